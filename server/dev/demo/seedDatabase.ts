@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import { runInTransaction, type Context } from '../../src/context.js';
+import { demoEmails } from './logins.js';
+import { seedUnit } from './seedAccounts.js';
+import { seedNetwork } from './seedNetwork.js';
+
+async function seedEmptySchool(context: Context): Promise<void> {
+  await seedUnit(
+    context,
+    { name: 'My school' },
+    { role: 'admin', email: demoEmails.admin, displayName: 'Alex' },
+  );
+}
+
+/** Each step may read what the steps before it wrote. */
+async function seedDemoData(context: Context): Promise<void> {
+  const network = await seedNetwork(context);
+  // Classes and enrolments
+
+  // Attendance and grades
+
+  // Finance
+
+  // Inventory and orders
+
+  // Documents
+
+  // Leads and messages
+
+  // Tasks
+}
+
+/** Seeds a database that has no unit yet, all or nothing. */
+export async function seedDatabase(context: Context, dataSet: 'demo' | 'empty'): Promise<void> {
+  if (await context.database.selectFrom('units').select('id').executeTakeFirst()) return;
+  console.log(`Seeding the ${dataSet} data set...`);
+  await runInTransaction(context, dataSet === 'demo' ? seedDemoData : seedEmptySchool);
+  await sql`analyze`.execute(context.database);
+}

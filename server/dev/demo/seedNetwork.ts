@@ -1,0 +1,37 @@
+import type { Context } from '../../src/context.js';
+import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
+import { demoEmails } from './logins.js';
+import { random } from './random.js';
+import { seedUnit } from './seedAccounts.js';
+import { seedPeople, seedPeopleWithLogins } from './seedPeople.js';
+
+const schoolProfiles = [
+  { name: 'Pinheiros', adminName: 'Sofia Martins', email: demoEmails.admin, studentCount: 140 },
+  { name: 'Campinas', adminName: 'Rafael Teixeira', email: 'campinas@example.com', studentCount: 90 },
+  { name: 'Santos', adminName: 'Luana Freitas', email: 'santos@example.com', studentCount: 50 },
+];
+
+export async function seedNetwork(context: Context): Promise<DemoNetwork> {
+  const franchisorContext = await seedUnit(
+    context,
+    { name: 'Horizonte Idiomas', legalName: 'Horizonte Idiomas Franquias Ltda.' },
+    { role: 'franchisor', email: demoEmails.franchisor, displayName: 'Helena Duarte' },
+  );
+  const schools: DemoSchool[] = [];
+  for (const { name, adminName, email, studentCount } of schoolProfiles) {
+    const unit = {
+      name,
+      parentUnitId: franchisorContext.unit.id,
+      legalName: `Horizonte Idiomas ${name} Ltda.`,
+      taxId: random.helpers.replaceSymbols('##.###.###/0001-##'),
+      address: `${random.location.street()}, ${random.number.int({ min: 100, max: 900 })}, ${name}`,
+      phone: random.helpers.replaceSymbols('+551197#######'),
+    };
+    const adminContext = await seedUnit(context, unit, { role: 'admin', email, displayName: adminName });
+    const school: DemoSchool = { context: adminContext, teachers: [], students: [] };
+    if (schools.length === 0) await seedPeopleWithLogins(school);
+    await seedPeople(school, studentCount);
+    schools.push(school);
+  }
+  return { context, franchisorContext, schools };
+}

@@ -1,0 +1,54 @@
+import { writeFile } from 'node:fs/promises';
+import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { z } from 'zod';
+import { fileResponseSchema, type Route } from '../src/http/defineRoute.js';
+import { errorSchema } from '../src/http/schemas.js';
+import { routes } from '../src/routes.js';
+
+const binarySchema = z.string().meta({ format: 'binary' });
+
+function describeRequest({ path, query, body, upload }: Route): RouteConfig['request'] {
+  const parameterNames = [...path.matchAll(/{(\w+)}/g)].map((match) => match[1]);
+  const params = z.object(Object.fromEntries(parameterNames.map((name) => [name, z.guid()])));
+  if (upload) {
+    const schema = z.object({ ...(body instanceof z.ZodObject ? body.shape : {}), file: binarySchema });
+    return { params, query, body: { required: true, content: { 'multipart/form-data': { schema } } } };
+  }
+  return {
+    params,
+    query,
+    body: body && { required: true, content: { 'application/json': { schema: body } } },
+  };
+}
+
+function describeSuccess({ response, status }: Route): RouteConfig['responses'] {
+  if (!response) return { [status ?? 204]: { description: 'Success' } };
+  const content =
+    response === fileResponseSchema
+      ? { 'application/octet-stream': { schema: binarySchema } }
+      : { 'application/json': { schema: response } };
+  return { [status ?? 200]: { description: 'Success', content } };
+}
+
+const registry = new OpenAPIRegistry();
+registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
+for (const route of routes) {
+  registry.registerPath({
+    operationId: route.operationId,
+    method: route.method,
+    path: route.path,
+    description: route.roles === 'public' ? 'Public.' : `Roles: ${route.roles.join(', ')}.`,
+    security: route.roles === 'public' ? [] : [{ accessToken: [] }],
+    request: describeRequest(route),
+    responses: {
+      ...describeSuccess(route),
+      default: { description: 'Error', content: { 'application/json': { schema: errorSchema } } },
+    },
+  });
+}
+
+const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  openapi: '3.1.0',
+  info: { title: 'Cognate API', version: '0.1.0' },
+});
+await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);

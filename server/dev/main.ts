@@ -1,0 +1,45 @@
+import { parseArgs } from 'node:util';
+import { runCommand } from '../src/commands/runCommand.js';
+import { parseConfig } from '../src/config.js';
+import { createContext } from '../src/context.js';
+import { migrateDatabase } from '../src/database/migrateDatabase.js';
+import { createRuntime } from '../src/runtime.js';
+import { startServer, stopOnSignal } from '../src/startServer.js';
+import { createDevAdapters } from './createDevAdapters.js';
+import { createSiblingDatabase, dropSiblingDatabase } from './databases.js';
+import { seedDatabase } from './demo/seedDatabase.js';
+
+const { values: options } = parseArgs({
+  options: {
+    database: { type: 'string', default: 'dev' },
+    reset: { type: 'boolean', default: false },
+    empty: { type: 'boolean', default: false },
+    'seed-only': { type: 'boolean', default: false },
+  },
+});
+
+await runCommand(async () => {
+  if (options.reset) await dropSiblingDatabase(options.database);
+  const port = process.env.PORT || '3000';
+  const config = parseConfig({
+    HOST: '0.0.0.0',
+    LOG_LEVEL: 'warn',
+    CORS_ORIGINS: 'http://localhost:8082',
+    PUBLIC_URL: `http://localhost:${port}`,
+    ...process.env,
+    PORT: port,
+    // Production secrets in server/.env must not sign demo logins.
+    TOKEN_SECRET: 'development-only-secret-for-demo-data',
+    DATABASE_URL: await createSiblingDatabase(options.database),
+  });
+  await migrateDatabase(config.DATABASE_URL);
+
+  const adapters = createDevAdapters();
+  const { runtime, pool } = createRuntime(config, adapters);
+  await seedDatabase(createContext(runtime), options.empty ? 'empty' : 'demo');
+  await pool.end();
+  if (options['seed-only']) return;
+
+  stopOnSignal(await startServer(config, adapters));
+  console.log(`API ready at ${config.PUBLIC_URL}`);
+});

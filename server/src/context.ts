@@ -1,0 +1,70 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import type { Database } from './database/connection.js';
+import type { UserRole } from './database/schema.generated.js';
+import type { RateLimits } from './http/rateLimits.js';
+import type { Adapters } from './integrations/adapters.js';
+import type { Language } from './values/language.js';
+
+/** What a server instance holds for its whole lifetime. */
+export interface Runtime {
+  database: Database;
+  config: Config;
+  adapters: Adapters;
+  logger: Logger;
+  rateLimits: RateLimits;
+}
+
+/** One request or job. Inside a transaction, `database` is that transaction. */
+export interface Context extends Runtime {
+  now: Date;
+}
+
+export interface Actor {
+  userId: string;
+  sessionId: string;
+  role: UserRole;
+  unitId: string;
+  personId: string | null;
+  guardianId: string | null;
+  email: string;
+  displayName: string;
+  language: Language;
+}
+
+export interface ActiveUnit {
+  id: string;
+  name: string;
+  parentUnitId: string | null;
+  currency: string;
+  timeZone: string;
+  countryCode: string;
+  language: Language;
+}
+
+/** Work inside one unit. `actor` is null in jobs. */
+export interface UnitContext extends Context {
+  unit: ActiveUnit;
+  /** The unit's local date at `now`, as YYYY-MM-DD. */
+  today: string;
+  actor: Actor | null;
+}
+
+export interface RequestContext extends UnitContext {
+  actor: Actor;
+  /** True when a franchisor has selected no unit. `unit` is then the franchisor's own. */
+  isNetworkScope: boolean;
+}
+
+export function createContext(runtime: Runtime): Context {
+  return { ...runtime, now: runtime.adapters.clock.getTime() };
+}
+
+/** Runs `operation` in a transaction, joining the context's transaction when it has one. */
+export function runInTransaction<TContext extends Context, TResult>(
+  context: TContext,
+  operation: (context: TContext) => Promise<TResult>,
+): Promise<TResult> {
+  if (context.database.isTransaction) return operation(context);
+  return context.database.transaction().execute((database) => operation({ ...context, database }));
+}

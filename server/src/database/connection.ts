@@ -1,0 +1,44 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../config.js';
+import type { DB } from './schema.generated.js';
+
+export type Database = Kysely<DB>;
+
+// By default pg parses DATE into a local Date, which shifts the day in other time zones.
+pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    options: '-c jit=off -c timezone=UTC',
+  });
+  // Without these listeners a dropped connection would terminate the process.
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ reason: error.message }, 'database connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+/** Opens a single connection, for work that precedes the pool. */
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5_000 });
+  try {
+    await client.connect();
+  } catch (error) {
+    const reason = error instanceof Error && error.message ? error.message : 'connection refused';
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${reason}). Start the server or correct DATABASE_URL.`,
+    );
+  }
+  return client;
+}

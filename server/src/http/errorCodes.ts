@@ -1,0 +1,26 @@
+/** Every `code` of an error response. The app has a translation for each. */
+export const errorCodes = [
+  // HTTP
+  'invalid_input',
+  'unauthenticated',
+  'forbidden',
+  'not_found',
+  'payload_too_large',
+  'rate_limited',
+  'idempotency_key_reused',
+  'internal_error',
+  // Accounts
+  'invalid_credentials',
+  'account_disabled',
+  'link_expired',
+  // People
+  // Classes and enrolments
+  // Attendance and grades
+  // Finance
+  // Inventory and orders
+  // Documents and imports
+  // Messaging and leads
+  // Reports
+] as const;
+
+export type ErrorCode = (typeof errorCodes)[number];

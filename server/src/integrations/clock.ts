@@ -1,0 +1,5 @@
+export interface Clock {
+  getTime(): Date;
+}
+
+export const systemClock: Clock = { getTime: () => new Date() };

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { Context } from '../context.js';
+
+/** A job's name and payload. It is declared apart from its handler, so any feature can enqueue it. */
+export interface Job<TPayload> {
+  name: string;
+  payloadSchema: z.ZodType<TPayload>;
+  /** Defaults to 10. A handler that throws is retried with exponential backoff. */
+  maxAttempts?: number;
+}
+
+export interface JobHandler {
+  name: string;
+  /** A crontab expression in UTC. */
+  schedule?: string;
+  run(context: Context, payload: unknown): Promise<void>;
+}
+
+interface EnqueueOptions {
+  runAt?: Date;
+  /** Replaces a waiting job with the same key. */
+  jobKey?: string;
+  /** Jobs with the same queue name run one at a time, in order. */
+  queueName?: string;
+}
+
+export function defineJobHandler<TPayload>(
+  job: Job<TPayload>,
+  handler: (context: Context, payload: TPayload) => Promise<void>,
+): JobHandler {
+  return { name: job.name, run: (context, payload) => handler(context, job.payloadSchema.parse(payload)) };
+}
+
+/** A job that one instance runs at each time that matches `schedule`. */
+export function defineScheduledJob(
+  name: string,
+  schedule: string,
+  handler: (context: Context) => Promise<void>,
+): JobHandler {
+  return { name, schedule, run: handler };
+}
+
+/** Enqueues in the context's transaction, so the job exists only if the change commits. */
+export async function enqueueJob<TPayload>(
+  context: Context,
+  job: Job<TPayload>,
+  payload: TPayload,
+  options: EnqueueOptions = {},
+): Promise<void> {
+  await sql`
+    select from graphile_worker.add_job(
+      ${job.name},
+      ${JSON.stringify(payload)},
+      queue_name => ${options.queueName ?? null},
+      run_at => ${options.runAt ?? null},
+      max_attempts => ${job.maxAttempts ?? 10},
+      job_key => ${options.jobKey ?? null}
+    )`.execute(context.database);
+}

@@ -1,0 +1,35 @@
+/** The app has a sentence for each type, filled from the activity's parameters. */
+export const activityTypes = [
+  // Accounts and units
+  // People
+  'student_created',
+  'teacher_created',
+  'person_updated',
+  'person_archived',
+  'person_restored',
+  'person_deleted',
+  // Classes and enrolments
+  // Attendance and grades
+  // Finance
+  // Inventory and orders
+  // Documents and imports
+  // Messaging and leads
+] as const;
+
+/** The kind of record that an activity opens. */
+export const activityEntities = [
+  'unit',
+  'user',
+  'person',
+  'class',
+  'lesson',
+  'assessment',
+  'invoice',
+  'expense',
+  'material',
+  'order',
+  'template',
+  'document',
+  'lead',
+  'task',
+] as const;

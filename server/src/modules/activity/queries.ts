@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { RequestContext, UnitContext } from '../../context.js';
+import { matchUnitScope } from '../../database/scope.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { instantSchema } from '../../http/schemas.js';
+import { LIVE_CHANNEL, type LiveEvent } from '../../live/events.js';
+import type { Activity, ActivityQuery } from './schemas.js';
+
+type ActivityContent = Pick<Activity, 'type' | 'parameters' | 'entity' | 'entityId'>;
+
+export interface NewActivity extends ActivityContent {
+  /** The person whom `parameters.name` names, so that anonymization can find the row. */
+  personId?: string;
+}
+
+const sortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
+
+/** Inserts the row and publishes `event` in one statement. */
+export async function insertActivity(context: UnitContext, activity: NewActivity, event: LiveEvent) {
+  await context.database
+    .insertInto('activities')
+    .values({
+      ...activity,
+      parameters: JSON.stringify(activity.parameters),
+      unitId: context.unit.id,
+      actorUserId: context.actor?.userId,
+      at: context.now,
+    })
+    .returning(sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`.as('notification'))
+    .execute();
+}
+
+export function findActivities(context: RequestContext, { limit, cursor, entityId }: ActivityQuery) {
+  let query = context.database
+    .selectFrom('activities')
+    .innerJoin('units', 'units.id', 'activities.unitId')
+    .leftJoin('users', 'users.id', 'activities.actorUserId')
+    .selectAll('activities')
+    .select(['units.name as unitName', 'users.displayName as actorName'])
+    .where(matchUnitScope(context, 'activities.unitId'));
+  if (entityId) query = query.where('entityId', '=', entityId);
+  if (cursor) {
+    const [at, sequence] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql<boolean>`(at, sequence) < (${at}, ${sequence})`);
+  }
+  return query
+    .orderBy('at', 'desc')
+    .orderBy('sequence', 'desc')
+    .limit(limit + 1)
+    .$narrowType<ActivityContent>()
+    .execute();
+}

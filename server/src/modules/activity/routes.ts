@@ -1,0 +1,16 @@
+import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { activityQuerySchema, activitySchema } from './schemas.js';
+import { listActivities } from './service.js';
+
+export const activityRoutes = [
+  defineRoute({
+    operationId: 'listActivities',
+    method: 'get',
+    path: '/activities',
+    roles: STAFF_ROLES,
+    query: activityQuerySchema,
+    response: createPageSchema(activitySchema),
+    handler: (context, { query }) => listActivities(context, query),
+  }),
+];

@@ -1,0 +1,21 @@
+import type { RequestContext, UnitContext } from '../../context.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { findActivities, insertActivity, type NewActivity } from './queries.js';
+import type { Activity, ActivityQuery } from './schemas.js';
+
+/** Logs a change and tells the unit's staff of it when the transaction commits. */
+export async function recordActivity(context: UnitContext, activity: NewActivity): Promise<void> {
+  const { entity, entityId } = activity;
+  await insertActivity(context, activity, { type: 'activity', unitId: context.unit.id, entity, entityId });
+}
+
+function describeActivity({ type, parameters }: Pick<Activity, 'type' | 'parameters'>): string {
+  const values = Object.entries(parameters).map(([name, value]) => `${name}: ${value}`);
+  return [type.replaceAll('_', ' '), ...values].join(', ');
+}
+
+export async function listActivities(context: RequestContext, query: ActivityQuery): Promise<Page<Activity>> {
+  const rows = await findActivities(context, query);
+  const activities = rows.map((row) => ({ ...row, text: describeActivity(row) }));
+  return toPage(activities, query.limit, (activity) => [activity.at, activity.sequence]);
+}

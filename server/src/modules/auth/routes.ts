@@ -1,0 +1,40 @@
+import { ALL_ROLES, definePublicRoute, defineRoute } from '../../http/defineRoute.js';
+import { currentUserSchema, loginSchema, refreshTokenSchema, sessionSchema } from './schemas.js';
+import { logIn, logOut, refreshSession, toCurrentUser } from './sessionService.js';
+
+export const authRoutes = [
+  definePublicRoute({
+    operationId: 'logIn',
+    method: 'post',
+    path: '/auth/login',
+    rateLimit: 'auth',
+    body: loginSchema,
+    response: sessionSchema,
+    handler: (context, { body, request }) => logIn(context, body, request.ip ?? ''),
+  }),
+  definePublicRoute({
+    operationId: 'refreshSession',
+    method: 'post',
+    path: '/auth/refresh',
+    rateLimit: 'auth',
+    body: refreshTokenSchema,
+    response: sessionSchema,
+    handler: (context, { body }) => refreshSession(context, body.refreshToken),
+  }),
+  definePublicRoute({
+    operationId: 'logOut',
+    method: 'post',
+    path: '/auth/logout',
+    rateLimit: 'auth',
+    body: refreshTokenSchema,
+    handler: (context, { body }) => logOut(context, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'getCurrentUser',
+    method: 'get',
+    path: '/auth/me',
+    roles: ALL_ROLES,
+    response: currentUserSchema,
+    handler: async (context) => toCurrentUser(context, context.now),
+  }),
+];

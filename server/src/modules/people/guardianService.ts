@@ -1,0 +1,20 @@
+import type { UnitContext } from '../../context.js';
+import { NotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { parsePhone } from '../../values/phone.js';
+import { findGuardians, insertGuardian, updateGuardianRow } from './guardianQueries.js';
+import type { Guardian, GuardianInput, GuardianQuery } from './schemas.js';
+
+export async function listGuardians(context: UnitContext, query: GuardianQuery): Promise<Page<Guardian>> {
+  const guardians = await findGuardians(context, query);
+  return toPage(guardians, query.limit, (guardian) => [guardian.searchName, guardian.id]);
+}
+
+/** Creates or updates a guardian and returns its id. */
+export async function saveGuardian(context: UnitContext, input: GuardianInput): Promise<string> {
+  const values = { ...input, phone: parsePhone(input.phone, context.unit.countryCode, 'guardian.phone') };
+  if (!input.id) return (await insertGuardian(context, values)).id;
+  const guardian = await updateGuardianRow(context, input.id, values);
+  if (!guardian) throw new NotFoundError('guardian', input.id);
+  return guardian.id;
+}

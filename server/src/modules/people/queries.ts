@@ -1,0 +1,127 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { z } from 'zod';
+import type { RequestContext, UnitContext } from '../../context.js';
+import { isForeignKeyViolation } from '../../database/constraintErrors.js';
+import type { People } from '../../database/schema.generated.js';
+import { matchStudentScope, matchUnitScope } from '../../database/scope.js';
+import { matchSearch } from '../../database/search.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { idSchema } from '../../http/schemas.js';
+import type { PeopleQuery, PersonSummary } from './schemas.js';
+
+export const nameSortKeySchema = z.tuple([z.string(), idSchema]);
+
+export function selectVisiblePeople(context: UnitContext) {
+  return context.database
+    .selectFrom('people')
+    .where('people.unitId', '=', context.unit.id)
+    .where(matchStudentScope(context, 'people.id'));
+}
+
+export function findPerson(context: UnitContext, id: string) {
+  return selectVisiblePeople(context)
+    .selectAll('people')
+    .select((person) =>
+      jsonObjectFrom(
+        person.selectFrom('guardians').selectAll().whereRef('guardians.id', '=', 'people.guardianId'),
+      ).as('guardian'),
+    )
+    .where('people.id', '=', id)
+    .executeTakeFirst();
+}
+
+function selectCurrentClasses(today: string) {
+  const aggregate = sql`coalesce(json_agg(json_build_object('name', name, 'slots', slots) order by name), '[]')`;
+  return sql<PersonSummary['classes']>`
+    case people.kind
+      when 'student' then (
+        select ${aggregate} from enrolments join classes on classes.id = enrolments.class_id
+        where enrolments.student_id = people.id and enrolments.status = 'active')
+      else (
+        select ${aggregate} from classes
+        where classes.teacher_id = people.id and classes.closed_at is null and classes.end_date >= ${today})
+    end`;
+}
+
+export function findPeople(context: RequestContext, filter: PeopleQuery) {
+  let query = context.database
+    .selectFrom('people')
+    .select([
+      'id',
+      'unitId',
+      'kind',
+      'fullName',
+      'docId',
+      'phone',
+      'email',
+      'status',
+      'archivedAt',
+      'searchName',
+    ])
+    .select(selectCurrentClasses(context.today).as('classes'))
+    .select(
+      sql<boolean>`coalesce((
+        select min(due_date) < ${context.today} from installments where student_id = people.id and outstanding
+      ), false)`.as('isDelinquent'),
+    )
+    .where(matchUnitScope(context, 'unitId'))
+    .where('archivedAt', filter.archived ? 'is not' : 'is', null);
+  if (filter.kind) query = query.where('kind', '=', filter.kind);
+  if (filter.status) query = query.where('status', '=', filter.status);
+  if (filter.search) query = query.where(matchSearch('searchText', filter.search));
+  if (filter.cursor) {
+    const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
+    query = query.where(sql<boolean>`(search_name, id) > (${searchName}, ${id})`);
+  }
+  return query
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(filter.limit + 1)
+    .execute();
+}
+
+export function countPeople(context: RequestContext) {
+  return context.database
+    .selectFrom('people')
+    .select([
+      sql<number>`(count(*) filter (where kind = 'student'))::int`.as('studentCount'),
+      sql<number>`(count(*) filter (where kind = 'teacher'))::int`.as('teacherCount'),
+    ])
+    .where(matchUnitScope(context, 'unitId'))
+    .where('archivedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+export function insertPerson(
+  context: UnitContext,
+  values: Omit<Insertable<People>, 'unitId' | `search${string}`>,
+) {
+  return context.database
+    .insertInto('people')
+    .values({ ...values, unitId: context.unit.id, createdAt: context.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function updatePersonRow(context: UnitContext, id: string, values: Updateable<People>) {
+  await context.database
+    .updateTable('people')
+    .set({ ...values, id })
+    .where('unitId', '=', context.unit.id)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Returns false, and deletes nothing, when any record refers to the person. */
+export async function deleteUnreferencedPerson({ database, unit }: UnitContext, id: string) {
+  await sql`savepoint delete_person`.execute(database);
+  try {
+    await database.deleteFrom('people').where('unitId', '=', unit.id).where('id', '=', id).execute();
+    return true;
+  } catch (error) {
+    if (!isForeignKeyViolation(error)) throw error;
+    await sql`rollback to savepoint delete_person`.execute(database);
+    return false;
+  }
+}

@@ -1,0 +1,88 @@
+import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { listGuardians } from './guardianService.js';
+import { countPeople } from './queries.js';
+import {
+  createPersonSchema,
+  deletePersonResultSchema,
+  guardianQuerySchema,
+  guardianSchema,
+  peopleCountsSchema,
+  peopleQuerySchema,
+  personSchema,
+  personSummarySchema,
+  updatePersonSchema,
+} from './schemas.js';
+import { createPerson, deletePerson, getPerson, listPeople, restorePerson, updatePerson } from './service.js';
+
+export const peopleRoutes = [
+  defineRoute({
+    operationId: 'listPeople',
+    method: 'get',
+    path: '/people',
+    roles: STAFF_ROLES,
+    query: peopleQuerySchema,
+    response: createPageSchema(personSummarySchema),
+    handler: (context, { query }) => listPeople(context, query),
+  }),
+  defineRoute({
+    operationId: 'countPeople',
+    method: 'get',
+    path: '/people/counts',
+    roles: STAFF_ROLES,
+    response: peopleCountsSchema,
+    handler: (context) => countPeople(context),
+  }),
+  defineRoute({
+    operationId: 'createPerson',
+    method: 'post',
+    path: '/people',
+    roles: STAFF_ROLES,
+    body: createPersonSchema,
+    response: personSchema,
+    status: 201,
+    handler: (context, { body }) => createPerson(context, body),
+  }),
+  defineRoute({
+    operationId: 'getPerson',
+    method: 'get',
+    path: '/people/{id}',
+    roles: STAFF_ROLES,
+    response: personSchema,
+    handler: (context, { params }) => getPerson(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updatePerson',
+    method: 'patch',
+    path: '/people/{id}',
+    roles: STAFF_ROLES,
+    body: updatePersonSchema,
+    response: personSchema,
+    handler: (context, { params, body }) => updatePerson(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deletePerson',
+    method: 'delete',
+    path: '/people/{id}',
+    roles: STAFF_ROLES,
+    response: deletePersonResultSchema,
+    handler: (context, { params }) => deletePerson(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'restorePerson',
+    method: 'post',
+    path: '/people/{id}/restore',
+    roles: STAFF_ROLES,
+    response: personSchema,
+    handler: (context, { params }) => restorePerson(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'listGuardians',
+    method: 'get',
+    path: '/guardians',
+    roles: STAFF_ROLES,
+    query: guardianQuerySchema,
+    response: createPageSchema(guardianSchema),
+    handler: (context, { query }) => listGuardians(context, query),
+  }),
+];

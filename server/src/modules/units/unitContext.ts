@@ -1,0 +1,33 @@
+import type { ActiveUnit, Context, UnitContext } from '../../context.js';
+import { NotFoundError } from '../../http/errors.js';
+import { getUnitDate } from '../../values/dates.js';
+
+export function toUnitContext(context: Context, unit: ActiveUnit): UnitContext {
+  return { ...context, unit, today: getUnitDate(context.now, unit.timeZone), actor: null };
+}
+
+const activeUnitColumns = [
+  'id',
+  'name',
+  'parentUnitId',
+  'currency',
+  'timeZone',
+  'countryCode',
+  'language',
+] as const;
+
+/** The context for working in `unitId`, with no actor. */
+export async function createUnitContext(context: Context, unitId: string): Promise<UnitContext> {
+  const unit = await context.database
+    .selectFrom('units')
+    .select(activeUnitColumns)
+    .where('id', '=', unitId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('unit', unitId));
+  return toUnitContext(context, unit);
+}
+
+/** One context per unit, for scheduled jobs. */
+export async function createAllUnitContexts(context: Context): Promise<UnitContext[]> {
+  const units = await context.database.selectFrom('units').select(activeUnitColumns).execute();
+  return units.map((unit) => toUnitContext(context, unit));
+}

@@ -1,0 +1,13 @@
+import type { Route } from './http/defineRoute.js';
+import { activityRoutes } from './modules/activity/routes.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { healthRoutes } from './modules/health/routes.js';
+import { peopleRoutes } from './modules/people/routes.js';
+
+export const routes: Route[] = [
+  // The lowest feature layer comes first.
+  ...healthRoutes,
+  ...activityRoutes,
+  ...authRoutes,
+  ...peopleRoutes,
+];

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+export const languageSchema = z.enum(['en', 'pt-BR', 'es']).meta({ id: 'Language' });
+export type Language = z.infer<typeof languageSchema>;
+
+/** Text for users, in each supported language. */
+export type Translations<TText> = Record<Language, TText>;
+
+export function getDefaultLanguage(countryCode: string): Language {
+  const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
+  if (language === 'pt') return 'pt-BR';
+  return language === 'es' ? 'es' : 'en';
+}
+
+/** The Intl locale for a language. English writes the day first, as the other two do. */
+export function getLocale(language: Language): string {
+  return language === 'en' ? 'en-GB' : language;
+}

@@ -1,0 +1,45 @@
+import Big from 'big.js';
+import { InvalidFieldError } from '../http/errors.js';
+import { getLocale, type Language } from './language.js';
+
+const scaleByCurrency = new Map<string, number>();
+
+/** The number of decimal digits of a currency: 2 for BRL, 0 for JPY. */
+export function getCurrencyScale(currency: string): number {
+  let scale = scaleByCurrency.get(currency);
+  if (scale === undefined) {
+    const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+    scale = format.resolvedOptions().maximumFractionDigits ?? 2;
+    scaleByCurrency.set(currency, scale);
+  }
+  return scale;
+}
+
+/** The API and storage form of an amount: a decimal string at the currency's scale, rounded half up. */
+export function formatAmount(amount: Big | string, currency: string): string {
+  return new Big(amount).toFixed(getCurrencyScale(currency), Big.roundHalfUp);
+}
+
+/** Reads an amount from a request, refusing more decimal digits than the currency has. */
+export function parseAmount(amount: string, currency: string, field: string): Big {
+  const value = new Big(amount);
+  const scale = getCurrencyScale(currency);
+  if (!value.round(scale).eq(value)) {
+    throw new InvalidFieldError(
+      field,
+      'too_precise',
+      `${field} allows ${scale} decimals, received ${amount}`,
+    );
+  }
+  return value;
+}
+
+export function sumAmounts(amounts: (Big | string)[]): Big {
+  return amounts.reduce<Big>((total, amount) => total.plus(amount), new Big(0));
+}
+
+/** An amount as users read it in documents and messages, such as "R$ 1.234,56". */
+export function formatCurrency(amount: Big | string, currency: string, language: Language): string {
+  const decimal = formatAmount(amount, currency) as Intl.StringNumericLiteral;
+  return new Intl.NumberFormat(getLocale(language), { style: 'currency', currency }).format(decimal);
+}

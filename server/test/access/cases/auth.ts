@@ -1,0 +1,5 @@
+import type { AccessCases } from '../accessFixture.js';
+
+export const accessCases: AccessCases = {
+  getCurrentUser: ({ student }) => ({ privateIds: [student.user.id] }),
+};

@@ -1,0 +1,7 @@
+import { FakeClock } from './FakeClock.js';
+
+export function createFakeAdapters() {
+  return {
+    clock: new FakeClock(),
+  };
+}

@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import { runOnce } from 'graphile-worker';
+import { afterAll, beforeEach, inject } from 'vitest';
+import { createSiblingDatabase, dropSiblingDatabase } from '../../dev/databases.js';
+import { parseConfig } from '../../src/config.js';
+import { createContext } from '../../src/context.js';
+import { createWorkerOptions } from '../../src/jobs/worker.js';
+import { startServer } from '../../src/startServer.js';
+import { createFakeAdapters } from './createFakeAdapters.js';
+
+/**
+ * Starts the real server on a database of its own, until the end of the test file. Each test gets new
+ * fakes, with `adapterOverrides` on top. Jobs run only when the test calls `runJobs`.
+ */
+export async function startTestServer({ environment = {}, adapterOverrides = {} } = {}) {
+  const suffix = `test_${randomBytes(6).toString('hex')}`;
+  const config = parseConfig({
+    DATABASE_URL: await createSiblingDatabase(suffix, inject('templateSuffix')),
+    TOKEN_SECRET: randomBytes(32).toString('hex'),
+    PUBLIC_URL: 'https://school.example.com',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...environment,
+  });
+  const adapters = { ...createFakeAdapters(), ...adapterOverrides };
+  const { port, runtime, pool, stop } = await startServer(config, adapters, { runJobs: false });
+
+  beforeEach(() => {
+    Object.assign(adapters, createFakeAdapters(), adapterOverrides);
+  });
+  afterAll(async () => {
+    await stop();
+    await dropSiblingDatabase(suffix);
+  });
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    config,
+    adapters,
+    database: runtime.database,
+    createContext: () => createContext(runtime),
+    /** Runs every queued job once, delayed ones and pending retries included. */
+    async runJobs() {
+      await pool.query('UPDATE graphile_worker._private_jobs SET run_at = now()');
+      await runOnce(createWorkerOptions(runtime, pool));
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
