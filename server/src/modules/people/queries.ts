@@ -24,7 +24,10 @@ export function findPerson(context: UnitContext, id: string) {
     .selectAll('people')
     .select((person) =>
       jsonObjectFrom(
-        person.selectFrom('guardians').selectAll().whereRef('guardians.id', '=', 'people.guardianId'),
+        person
+          .selectFrom('guardians')
+          .select(['id', 'fullName', 'docId', 'phone', 'email', 'whatsappOptOut'])
+          .whereRef('guardians.id', '=', 'people.guardianId'),
       ).as('guardian'),
     )
     .where('people.id', '=', id)
