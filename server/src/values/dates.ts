@@ -6,6 +6,12 @@ import { getLocale, type Language } from './language.js';
 const inUtc = { in: tz('UTC') };
 const dateFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+/** An inclusive range of calendar dates. An omitted bound is open. */
+export interface Period {
+  from?: string;
+  to?: string;
+}
+
 function toIsoDate(date: Date): string {
   return date.toISOString().slice(0, 10);
 }

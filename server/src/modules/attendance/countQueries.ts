@@ -1,0 +1,41 @@
+import { sql, type Expression } from 'kysely';
+import type { Context } from '../../context.js';
+import type { Period } from '../../values/dates.js';
+
+/** Aggregate over `selectCountedAttendance`: the lessons that count, summed over students. */
+export const heldCount = sql<number>`count(*)::int`;
+
+/** Aggregate over `selectCountedAttendance`: present and late marks. An unmarked student did not attend. */
+export const attendedCount = sql<number>`(count(*) filter (where attendance.mark in ('present', 'late')))::int`;
+
+/** A percentage with one decimal, rounded half up. NULL when no lesson was held. */
+export function calculateAttendancePct(attended: Expression<unknown>, held: Expression<unknown>) {
+  return sql<number | null>`round(100.0 * ${attended} / nullif(${held}, 0), 1)::float8`;
+}
+
+/** Aggregate over `selectCountedAttendance`: the pooled percentage of the group. */
+export const attendancePct = calculateAttendancePct(attendedCount, heldCount);
+
+/**
+ * One row per student and held lesson that counts for that student. It applies no access scope: the caller
+ * filters by `attendance.unitId`, `classId` or `studentId`, and groups as it needs.
+ */
+export function selectCountedAttendance({ database }: Context, { from, to }: Period = {}) {
+  let query = database.selectFrom('attendance').where('attendance.lessonStatus', '=', sql.lit('held'));
+  if (from) query = query.where('attendance.lessonDate', '>=', from);
+  if (to) query = query.where('attendance.lessonDate', '<=', to);
+  return query;
+}
+
+/** The counts and percentage per student and class. A pair with no held lesson has no row. */
+export function selectAttendanceCounts(context: Context, period?: Period) {
+  return selectCountedAttendance(context, period)
+    .select([
+      'attendance.studentId',
+      'attendance.classId',
+      attendedCount.as('attendedCount'),
+      heldCount.as('heldCount'),
+      attendancePct.as('attendancePct'),
+    ])
+    .groupBy(['attendance.studentId', 'attendance.classId']);
+}
