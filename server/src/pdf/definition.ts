@@ -1,0 +1,61 @@
+import type { Language } from '../values/language.js';
+
+export type Alignment = 'left' | 'center' | 'right';
+
+export interface PdfSchool {
+  name: string;
+  legalName: string | null;
+  taxId: string | null;
+  address: string | null;
+  phone: string | null;
+}
+
+export interface PdfColumn {
+  header: string;
+  /** The column's share of the page width, relative to the other columns. Defaults to 1. */
+  weight?: number;
+  align?: Alignment;
+}
+
+export interface PdfTable {
+  type: 'table';
+  columns: PdfColumn[];
+  rows: string[][];
+  totalRow?: string[];
+}
+
+export interface PdfBarChart {
+  type: 'barChart';
+  /** One or two series. A legend is drawn when there are two. */
+  seriesNames: string[];
+  groups: { label: string; values: number[] }[];
+  formatTick: (value: number) => string;
+}
+
+export interface PdfParagraph {
+  type: 'paragraph';
+  text: string;
+  /** `display` is the main figure or name of a document; `note` is small print. */
+  style?: 'body' | 'large' | 'display' | 'note';
+  align?: Alignment;
+}
+
+export type PdfBlock =
+  | PdfParagraph
+  | PdfTable
+  | PdfBarChart
+  | { type: 'heading'; text: string }
+  | { type: 'fields'; fields: { label: string; value: string }[] }
+  | { type: 'signatures'; labels: string[] }
+  | { type: 'spacer'; height: number };
+
+/** A document as plain data. All text is already translated and formatted. */
+export interface PdfDefinition {
+  school: PdfSchool;
+  language: Language;
+  title: string;
+  subtitle?: string;
+  titleAlign?: Alignment;
+  orientation?: 'portrait' | 'landscape';
+  blocks: PdfBlock[];
+}
