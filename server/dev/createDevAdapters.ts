@@ -1,9 +1,13 @@
 import type { Adapters } from '../src/integrations/adapters.js';
 import { systemClock } from '../src/integrations/clock.js';
+import { consoleWhatsAppSender } from './consoleWhatsAppSender.js';
+import { FakeLanguageModel } from './FakeLanguageModel.js';
 
 /** Stand-ins that need no account and no network. */
 export function createDevAdapters(): Adapters {
   return {
     clock: systemClock,
+    whatsAppSender: consoleWhatsAppSender,
+    languageModel: new FakeLanguageModel(),
   };
 }

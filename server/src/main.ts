@@ -7,7 +7,7 @@ import { startServer, stopOnSignal } from './startServer.js';
 await runCommand(async () => {
   const config = parseConfig(process.env);
   await migrateDatabase(config.DATABASE_URL);
-  const server = await startServer(config, createAdapters());
+  const server = await startServer(config, createAdapters(config));
   stopOnSignal(server);
   server.runtime.logger.info({ host: config.HOST, port: server.port }, 'listening');
 });

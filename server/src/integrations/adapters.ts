@@ -1,6 +1,10 @@
 import type { Clock } from './clock.js';
+import type { LanguageModel } from './languageModel.js';
+import type { WhatsAppSender } from './whatsAppSender.js';
 
 /** The outside world. An integration that is not configured is null. */
 export interface Adapters {
   clock: Clock;
+  whatsAppSender: WhatsAppSender | null;
+  languageModel: LanguageModel | null;
 }

@@ -1,0 +1,37 @@
+import type {
+  FaqItem,
+  LanguageModel,
+  ModelAnswer,
+  SchoolProfile,
+} from '../src/integrations/languageModel.js';
+
+const FAILURE_KEYWORD = '#fail';
+
+function extractKeywords(text: string): string[] {
+  return text.toLowerCase().match(/\p{L}{5,}/gu) ?? [];
+}
+
+function countSharedKeywords({ question }: FaqItem, message: string): number {
+  return extractKeywords(question).filter((keyword) => extractKeywords(message).includes(keyword)).length;
+}
+
+/** Answers with the FAQ entry that shares the most keywords with the message, and otherwise hands over. */
+export class FakeLanguageModel implements LanguageModel {
+  isUnreachable = false;
+
+  async answer(profile: SchoolProfile, faq: FaqItem[], message: string): Promise<ModelAnswer> {
+    if (this.isUnreachable || message.includes(FAILURE_KEYWORD)) {
+      throw new Error('FakeLanguageModel is set to fail');
+    }
+    const [closestEntry] = faq
+      .filter((entry) => countSharedKeywords(entry, message) > 0)
+      .toSorted(
+        (first, second) => countSharedKeywords(second, message) - countSharedKeywords(first, message),
+      );
+    if (closestEntry) return { reply: closestEntry.answer, handover: false };
+    return {
+      reply: `Thanks for writing! Someone from ${profile.name} will answer you soon.`,
+      handover: true,
+    };
+  }
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { InvalidFieldError } from '../http/errors.js';
+import type { Translations } from './language.js';
+
+export const messageTags = ['payer.fullName', 'student.fullName', 'unit.name', 'amount', 'dueDate'] as const;
+export type MessageTagValues = Record<(typeof messageTags)[number], string>;
+
+const TAG_PATTERN = /{{\s*([^{}]*?)\s*}}/g;
+// WhatsApp's limit for a template's body, with its parameters filled in.
+const MAX_BODY_LENGTH = 1024;
+const MAX_PARAMETER_LENGTH = 60;
+const messageTagSchema = z.enum(messageTags);
+
+/** Worded as neutral account notices, because Meta does not approve debt collection. */
+export const defaultMessageTemplates: Translations<{ due: string; overdue: string }> = {
+  en: {
+    due: 'Hello {{payer.fullName}}, this is {{unit.name}}. The installment of {{amount}} for {{student.fullName}} is due on {{dueDate}}. If you have already paid, please ignore this message.',
+    overdue:
+      'Hello {{payer.fullName}}, this is {{unit.name}}. The account of {{student.fullName}} shows {{amount}} open since {{dueDate}}. If you have already paid or have a question, just reply here.',
+  },
+  'pt-BR': {
+    due: 'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. A parcela de {{amount}} de {{student.fullName}} vence em {{dueDate}}. Se você já pagou, desconsidere esta mensagem.',
+    overdue:
+      'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. A conta de {{student.fullName}} tem {{amount}} em aberto desde {{dueDate}}. Se você já pagou ou tem alguma dúvida, é só responder aqui.',
+  },
+  es: {
+    due: 'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. La cuota de {{amount}} de {{student.fullName}} vence el {{dueDate}}. Si ya la pagaste, ignora este mensaje.',
+    overdue:
+      'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. La cuenta de {{student.fullName}} tiene {{amount}} pendiente desde el {{dueDate}}. Si ya pagaste o tienes alguna duda, responde aquí.',
+  },
+};
+
+/** Throws 400 for `field` when WhatsApp would not accept `template`. */
+export function validateMessageTemplate(template: string, field: string): void {
+  const tags = Array.from(template.matchAll(TAG_PATTERN), ([, tag]) => tag);
+  const unknownTags = tags.filter((tag) => !messageTagSchema.safeParse(tag).success);
+  const fixedText = template.replace(TAG_PATTERN, '');
+  if (unknownTags.length > 0 || /[{}]/.test(fixedText)) {
+    const message = `${field} allows only the tags ${messageTags.join(', ')}, each in double braces`;
+    throw new InvalidFieldError(field, 'unknown_tag', message);
+  }
+  if (template.startsWith('{{') || template.endsWith('}}')) {
+    throw new InvalidFieldError(field, 'tag_at_edge', `${field} must neither start nor end with a tag`);
+  }
+  if (fixedText.length + tags.length * MAX_PARAMETER_LENGTH > MAX_BODY_LENGTH) {
+    const message = `${field} can exceed ${MAX_BODY_LENGTH} characters once its tags are filled`;
+    throw new InvalidFieldError(field, 'too_big', message);
+  }
+}
+
+/** A parameter must not contain a newline, a tab or a run of spaces. */
+function toParameter(value: string): string {
+  return [...value.replace(/[^\S\u00a0]+/g, ' ').trim()].slice(0, MAX_PARAMETER_LENGTH).join('');
+}
+
+/** Fills a valid template. `parameters` holds one value per tag, in the order of the text. */
+export function renderMessageTemplate(
+  template: string,
+  values: MessageTagValues,
+): { text: string; parameters: string[] } {
+  const parameters: string[] = [];
+  const text = template.replace(TAG_PATTERN, (_match, tag) => {
+    const parameter = toParameter(values[messageTagSchema.parse(tag)]);
+    parameters.push(parameter);
+    return parameter;
+  });
+  return { text, parameters };
+}
+
+/** The text to register with Meta, which numbers its parameters: `{{1}}`, `{{2}}`. */
+export function toRegistrationText(template: string): string {
+  let parameterCount = 0;
+  return template.replace(TAG_PATTERN, () => `{{${++parameterCount}}}`);
+}
