@@ -18,6 +18,15 @@ export const errorCodes = [
   // Attendance and grades
   // Finance
   // Inventory and orders
+  'material_unavailable',
+  'material_status_conflict',
+  'material_invoice_paid',
+  'holder_archived',
+  'catalogue_item_inactive',
+  'order_status_conflict',
+  'credit_currency_mismatch',
+  'insufficient_credit',
+  'nothing_to_order',
   // Documents and imports
   // Messaging and leads
   // Reports

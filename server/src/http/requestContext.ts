@@ -24,6 +24,9 @@ const tableByPathPrefix: Record<string, keyof DB> = {
   installments: 'installments',
   payments: 'payments',
   expenses: 'expenses',
+  materials: 'materials',
+  'material-titles': 'materials',
+  orders: 'orders',
 };
 
 async function findRecordUnitId(

@@ -12,6 +12,22 @@ export const activityTypes = [
   // Attendance and grades
   // Finance
   // Inventory and orders
+  'materials_received',
+  'material_title_updated',
+  'material_reserved',
+  'material_withdrawn',
+  'material_returned',
+  'material_released',
+  'material_written_off',
+  'order_drafted',
+  'order_submitted',
+  'order_grouped',
+  'order_priced',
+  'order_confirmed',
+  'order_received',
+  'order_cancelled',
+  'credit_added',
+  'credit_removed',
   // Documents and imports
   // Messaging and leads
 ] as const;
