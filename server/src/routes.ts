@@ -1,6 +1,9 @@
 import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { lessonRoutes } from './modules/classes/lessonRoutes.js';
+import { classRoutes } from './modules/classes/routes.js';
+import { enrolmentRoutes } from './modules/enrolments/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
 
@@ -10,4 +13,7 @@ export const routes: Route[] = [
   ...activityRoutes,
   ...authRoutes,
   ...peopleRoutes,
+  ...classRoutes,
+  ...lessonRoutes,
+  ...enrolmentRoutes,
 ];

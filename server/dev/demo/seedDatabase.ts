@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../src/context.js';
 import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
+import { seedClasses } from './seedClasses.js';
 import { seedNetwork } from './seedNetwork.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
@@ -16,6 +17,7 @@ async function seedEmptySchool(context: Context): Promise<void> {
 async function seedDemoData(context: Context): Promise<void> {
   const network = await seedNetwork(context);
   // Classes and enrolments
+  await seedClasses(network);
 
   // Attendance and grades
 

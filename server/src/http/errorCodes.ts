@@ -15,6 +15,17 @@ export const errorCodes = [
   'link_expired',
   // People
   // Classes and enrolments
+  'class_full',
+  'class_closed',
+  'class_not_closed',
+  'class_in_use',
+  'capacity_below_enrolments',
+  'already_enrolled',
+  'enrolment_not_active',
+  'person_archived',
+  'lesson_has_attendance',
+  'lesson_overlap',
+  'blank_scores_unresolved',
   // Attendance and grades
   // Finance
   // Inventory and orders

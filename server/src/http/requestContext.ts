@@ -18,6 +18,7 @@ const tableByPathPrefix: Record<string, keyof DB> = {
   guardians: 'guardians',
   classes: 'classes',
   lessons: 'lessons',
+  holidays: 'holidays',
   enrolments: 'enrolments',
   assessments: 'assessments',
   invoices: 'invoices',

@@ -9,6 +9,23 @@ export const activityTypes = [
   'person_restored',
   'person_deleted',
   // Classes and enrolments
+  'class_created',
+  'class_updated',
+  'class_deleted',
+  'class_closed',
+  'class_reopened',
+  'class_renewed',
+  'lesson_added',
+  'lesson_moved',
+  'lesson_cancelled',
+  'lesson_restored',
+  'lesson_teacher_changed',
+  'holiday_created',
+  'holiday_deleted',
+  'enrolment_created',
+  'enrolment_cancelled',
+  'enrolment_transferred',
+  'enrolment_start_changed',
   // Attendance and grades
   // Finance
   // Inventory and orders
@@ -39,6 +56,7 @@ export const activityEntities = [
   'person',
   'class',
   'lesson',
+  'holiday',
   'assessment',
   'invoice',
   'expense',

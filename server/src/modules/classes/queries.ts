@@ -1,0 +1,110 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { UnitContext } from '../../context.js';
+import type { Classes } from '../../database/schema.generated.js';
+import { matchStudentScope } from '../../database/scope.js';
+import { matchSearch } from '../../database/search.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { nameSortKeySchema } from '../people/queries.js';
+import type { ClassQuery, ClassStatus } from './schemas.js';
+
+/** Staff see the unit's classes, a teacher their own, and a student or guardian the enrolled ones. */
+export function selectVisibleClasses(context: UnitContext) {
+  const { actor } = context;
+  const query = context.database.selectFrom('classes').where('classes.unitId', '=', context.unit.id);
+  if (actor?.role === 'teacher') return query.where('classes.teacherId', '=', actor.personId);
+  if (actor?.role !== 'student' && actor?.role !== 'guardian') return query;
+  return query.where(sql<boolean>`classes.id in (
+    select class_id from enrolments where ${matchStudentScope(context, 'enrolments.studentId')})`);
+}
+
+function selectClassStatus(today: string) {
+  return sql<ClassStatus>`case
+    when classes.closed_at is not null then 'closed'
+    when classes.start_date > ${today} then 'upcoming'
+    when classes.end_date < ${today} then 'ended'
+    else 'running' end`;
+}
+
+function selectClassSummaries(context: UnitContext) {
+  return selectVisibleClasses(context)
+    .innerJoin('people as teachers', 'teachers.id', 'classes.teacherId')
+    .selectAll('classes')
+    .select([
+      'teachers.fullName as teacherName',
+      selectClassStatus(context.today).as('status'),
+      sql<number>`(
+        select count(*)::int from enrolments where class_id = classes.id and status <> 'cancelled'
+      )`.as('studentCount'),
+    ]);
+}
+
+export function findClasses(context: UnitContext, filter: ClassQuery) {
+  let query = selectClassSummaries(context);
+  if (filter.status === 'open') query = query.where('classes.closedAt', 'is', null);
+  else if (filter.status) query = query.where(selectClassStatus(context.today), '=', filter.status);
+  if (filter.teacherId) query = query.where('classes.teacherId', '=', filter.teacherId);
+  if (filter.search) query = query.where(matchSearch('classes.searchName', filter.search));
+  if (filter.cursor) {
+    const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
+    query = query.where(sql<boolean>`(classes.search_name, classes.id) > (${searchName}, ${id})`);
+  }
+  return query
+    .orderBy('classes.searchName')
+    .orderBy('classes.id')
+    .limit(filter.limit + 1)
+    .execute();
+}
+
+export function findClass(context: UnitContext, id: string) {
+  const countLessons = sql`select count(*)::int from lessons where class_id = classes.id`;
+  return selectClassSummaries(context)
+    .select((row) => [
+      sql<number>`(${countLessons} and status <> 'cancelled')`.as('lessonCount'),
+      sql<number>`(${countLessons} and status = 'held')`.as('heldLessonCount'),
+      jsonObjectFrom(
+        row
+          .selectFrom('classes as nextClasses')
+          .select(['nextClasses.id', 'nextClasses.name'])
+          .whereRef('nextClasses.renewedFromClassId', '=', 'classes.id')
+          .orderBy('nextClasses.startDate', 'desc')
+          .limit(1),
+      ).as('nextClass'),
+    ])
+    .where('classes.id', '=', id)
+    .executeTakeFirst();
+}
+
+/** Locks in id order, so that two transactions over the same classes cannot deadlock. */
+export function lockClassRows(context: UnitContext, ids: string[]) {
+  return selectVisibleClasses(context)
+    .selectAll('classes')
+    .where(sql<boolean>`classes.id = any(${ids}::uuid[])`)
+    .orderBy('classes.id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function insertClass(
+  { database, unit }: UnitContext,
+  values: Omit<Insertable<Classes>, 'unitId' | 'searchName'>,
+) {
+  return database
+    .insertInto('classes')
+    .values({ ...values, unitId: unit.id })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateClassRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: Updateable<Classes>,
+) {
+  await database
+    .updateTable('classes')
+    .set({ ...values, id })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  amountSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  searchSchema,
+  timeSchema,
+} from '../../http/schemas.js';
+
+export const minutesSchema = z.number().int().min(5).max(720);
+
+const slotSchema = z
+  .object({ weekday: z.number().int().min(1).max(7), start: timeSchema, minutes: minutesSchema })
+  .meta({ id: 'Slot' });
+export type Slot = z.infer<typeof slotSchema>;
+
+/** `ended` is past its end date and not yet closed. */
+const classStatusSchema = z.enum(['upcoming', 'running', 'ended', 'closed']).meta({ id: 'ClassStatus' });
+export type ClassStatus = z.infer<typeof classStatusSchema>;
+
+export const classSummarySchema = z
+  .object({
+    id: z.string(),
+    unitId: z.string(),
+    name: z.string(),
+    level: z.string(),
+    teacherId: z.string(),
+    teacherName: z.string(),
+    room: z.string().nullable(),
+    capacity: z.number(),
+    startDate: z.string(),
+    endDate: z.string(),
+    slots: z.array(slotSchema),
+    status: classStatusSchema,
+    /** Active and finished enrolments. An open class has no finished ones. */
+    studentCount: z.number(),
+    /** Null for anyone but staff. */
+    tuitionAmount: z.string().nullable(),
+    installmentCount: z.number().nullable(),
+  })
+  .meta({ id: 'ClassSummary' });
+export type ClassSummary = z.infer<typeof classSummarySchema>;
+
+export const classSchema = z
+  .object({
+    ...classSummarySchema.shape,
+    closedAt: z.date().nullable(),
+    /** Lessons that are not cancelled. */
+    lessonCount: z.number(),
+    heldLessonCount: z.number(),
+    /** The latest class that renewed this one. */
+    nextClass: z.object({ id: z.string(), name: z.string() }).nullable(),
+  })
+  .meta({ id: 'Class' });
+export type Class = z.infer<typeof classSchema>;
+
+export const scheduleSchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema,
+  slots: z.array(slotSchema).min(1).max(21),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const createClassSchema = scheduleSchema.extend({
+  name: createTextSchema(120),
+  level: createTextSchema(60),
+  teacherId: idSchema,
+  room: createOptionalTextSchema(60),
+  capacity: z.number().int().min(1).max(1000),
+  tuitionAmount: amountSchema.nullish(),
+  installmentCount: z.number().int().min(1).max(60).nullish(),
+});
+export type CreateClassInput = z.infer<typeof createClassSchema>;
+
+export const updateClassSchema = createClassSchema.partial();
+export type UpdateClassInput = z.infer<typeof updateClassSchema>;
+
+export const classQuerySchema = pageQuerySchema.extend({
+  /** `open` is every class that is not closed. */
+  status: z.enum(['open', ...classStatusSchema.options]).optional(),
+  teacherId: idSchema.optional(),
+  search: searchSchema,
+});
+export type ClassQuery = z.infer<typeof classQuerySchema>;

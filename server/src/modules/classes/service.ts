@@ -1,0 +1,117 @@
+import type { Selectable } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import type { Classes } from '../../database/schema.generated.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { publishEvents } from '../../live/events.js';
+import { formatAmount, parseAmount } from '../../values/money.js';
+import type { Activity } from '../activity/schemas.js';
+import { recordActivity } from '../activity/service.js';
+import type { Person } from '../people/schemas.js';
+import { getPerson } from '../people/service.js';
+import { findHolidaysInRange } from './holidayQueries.js';
+import { insertLessons } from './lessonQueries.js';
+import { findClass, findClasses, insertClass, lockClassRows } from './queries.js';
+import { listOccurrences, sortSlots, validateSchedule } from './schedule.js';
+import type { Class, ClassQuery, ClassSummary, CreateClassInput } from './schemas.js';
+
+export type ClassRow = Selectable<Classes>;
+
+function hidePriceFromNonStaff<TRow extends ClassSummary>({ actor }: UnitContext, row: TRow): TRow {
+  const isStaff = !actor || actor.role === 'admin' || actor.role === 'franchisor';
+  return isStaff ? row : { ...row, tuitionAmount: null, installmentCount: null };
+}
+
+export async function listClasses(context: UnitContext, query: ClassQuery): Promise<Page<ClassSummary>> {
+  const rows = (await findClasses(context, query)).map((row) => hidePriceFromNonStaff(context, row));
+  return toPage(rows, query.limit, (row) => [row.searchName, row.id]);
+}
+
+/** Throws 404 when the class is outside the actor's scope. */
+export async function getClass(context: UnitContext, id: string): Promise<Class> {
+  const row = await findClass(context, id);
+  if (!row) throw new NotFoundError('class', id);
+  return hidePriceFromNonStaff(context, row);
+}
+
+/** Locks the class until the transaction ends, which serializes changes to its seats and schedule. */
+export async function lockClass(context: UnitContext, id: string): Promise<ClassRow> {
+  const [row] = await lockClassRows(context, [id]);
+  if (!row) throw new NotFoundError('class', id);
+  return row;
+}
+
+export function assertClassOpen({ id, closedAt }: Pick<ClassRow, 'id' | 'closedAt'>): void {
+  if (closedAt) throw new ConflictError('class_closed', `classId ${id} is closed`);
+}
+
+export async function lockOpenClass(context: UnitContext, id: string): Promise<ClassRow> {
+  const row = await lockClass(context, id);
+  assertClassOpen(row);
+  return row;
+}
+
+export async function getAssignableTeacher(context: UnitContext, teacherId: string): Promise<Person> {
+  const teacher = await getPerson(context, teacherId, 'teacher');
+  if (teacher.archivedAt) {
+    throw new ConflictError('person_archived', `teacherId ${teacherId} is archived`, {
+      name: teacher.fullName,
+    });
+  }
+  return teacher;
+}
+
+export function publishScheduleChanges(context: UnitContext, classIds: string[]): Promise<void> {
+  const unitId = context.unit.id;
+  return publishEvents(
+    context,
+    [...new Set(classIds)].map((classId) => ({ type: 'schedule', unitId, classId })),
+  );
+}
+
+export async function recordClassActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  { id, name }: Pick<Class, 'id' | 'name'>,
+): Promise<void> {
+  await recordActivity(context, { type, parameters: { className: name }, entity: 'class', entityId: id });
+  await publishScheduleChanges(context, [id]);
+}
+
+/** null and undefined pass through, to clear or keep the column. */
+export function parseTuitionAmount(
+  { unit }: UnitContext,
+  amount: string | null | undefined,
+): string | null | undefined {
+  return amount && formatAmount(parseAmount(amount, unit.currency, 'tuitionAmount'), unit.currency);
+}
+
+/** Creates the class and one lesson for each occurrence of its slots outside the unit's holidays. */
+export async function createClass(
+  context: UnitContext,
+  input: CreateClassInput & { renewedFromClassId?: string },
+): Promise<Class> {
+  validateSchedule(input);
+  const { id: teacherId } = await getAssignableTeacher(context, input.teacherId);
+  const occurrences = listOccurrences(input, await findHolidaysInRange(context, input));
+  if (occurrences.length === 0) {
+    throw new InvalidFieldError('slots', 'no_lessons', 'no slot occurs between startDate and endDate');
+  }
+  const { id } = await insertClass(context, {
+    ...input,
+    slots: JSON.stringify(sortSlots(input.slots)),
+    tuitionAmount: parseTuitionAmount(context, input.tuitionAmount),
+  });
+  await insertLessons(
+    context,
+    occurrences.map((occurrence) => ({
+      ...occurrence,
+      classId: id,
+      teacherId,
+      slotDate: occurrence.date,
+      slotStart: occurrence.start,
+    })),
+  );
+  await recordClassActivity(context, 'class_created', { id, name: input.name });
+  return getClass(context, id);
+}

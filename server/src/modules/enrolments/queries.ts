@@ -1,0 +1,101 @@
+import { sql, type Updateable } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import type { Enrolments } from '../../database/schema.generated.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { selectVisibleClasses } from '../classes/queries.js';
+import { nameSortKeySchema } from '../people/queries.js';
+import { matchStudentScope } from '../../database/scope.js';
+import type { EnrolmentQuery } from './schemas.js';
+
+export interface NewEnrolment {
+  classId: string;
+  studentId: string;
+  startDate: string;
+  discountPct?: number | null;
+}
+
+export function selectVisibleEnrolments(context: UnitContext) {
+  return selectVisibleClasses(context)
+    .innerJoin('enrolments', 'enrolments.classId', 'classes.id')
+    .where(matchStudentScope(context, 'enrolments.studentId'));
+}
+
+function selectEnrolmentDetails(context: UnitContext) {
+  return selectVisibleEnrolments(context)
+    .innerJoin('people as students', 'students.id', 'enrolments.studentId')
+    .innerJoin('people as teachers', 'teachers.id', 'classes.teacherId')
+    .leftJoin('classes as targetClasses', 'targetClasses.id', 'enrolments.transferredToClassId')
+    .select([
+      'enrolments.id',
+      'enrolments.classId',
+      'enrolments.studentId',
+      'enrolments.status',
+      'enrolments.startDate',
+      'enrolments.endDate',
+      'enrolments.cancellationReason',
+      'enrolments.result',
+      sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
+      sql<number | null>`enrolments.final_grade::float8`.as('finalGrade'),
+      sql<number | null>`enrolments.attendance_pct::float8`.as('attendancePct'),
+      'classes.name as className',
+      'classes.level',
+      'classes.slots',
+      'teachers.fullName as teacherName',
+      'students.fullName as studentName',
+      'students.searchName',
+      'targetClasses.name as transferredToClassName',
+    ]);
+}
+
+export function findEnrolment(context: UnitContext, id: string) {
+  return selectEnrolmentDetails(context).where('enrolments.id', '=', id).executeTakeFirst();
+}
+
+export function findEnrolments(context: UnitContext, filter: EnrolmentQuery) {
+  let query = selectEnrolmentDetails(context);
+  if (filter.classId) query = query.where('enrolments.classId', '=', filter.classId);
+  if (filter.studentId) query = query.where('enrolments.studentId', '=', filter.studentId);
+  if (filter.status) query = query.where('enrolments.status', '=', filter.status);
+  if (filter.cursor) {
+    const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
+    query = query.where(sql<boolean>`(students.search_name, enrolments.id) > (${searchName}, ${id})`);
+  }
+  return query
+    .orderBy('students.searchName')
+    .orderBy('enrolments.id')
+    .limit(filter.limit + 1)
+    .execute();
+}
+
+export function findActiveEnrolments({ database, unit }: UnitContext, classIds: string[]) {
+  return database
+    .selectFrom('enrolments')
+    .select(['id', 'classId', 'studentId'])
+    .where('unitId', '=', unit.id)
+    .where(sql<boolean>`class_id = any(${classIds}::uuid[])`)
+    .where('status', '=', 'active')
+    .execute();
+}
+
+export async function insertEnrolments({ database, unit, now }: UnitContext, enrolments: NewEnrolment[]) {
+  const { rows } = await sql<{ id: string; classId: string; studentId: string }>`
+    insert into enrolments (unit_id, created_at, class_id, student_id, start_date, discount_pct)
+    select ${unit.id}, ${now}, input.*
+    from jsonb_to_recordset(${JSON.stringify(enrolments)})
+      as input("classId" uuid, "studentId" uuid, "startDate" date, "discountPct" numeric)
+    returning id, class_id, student_id`.execute(database);
+  return rows;
+}
+
+export async function updateEnrolmentRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: Updateable<Enrolments>,
+) {
+  await database
+    .updateTable('enrolments')
+    .set(values)
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,73 @@
+import type { UnitContext } from '../../context.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { lockClassRows } from '../classes/queries.js';
+import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/service.js';
+import { findActiveEnrolments, insertEnrolments, type NewEnrolment } from './queries.js';
+
+export type SeatRequest = Omit<NewEnrolment, 'startDate'> & { startDate?: string };
+
+export interface Seat {
+  id: string;
+  classId: string;
+  studentId: string;
+}
+
+/** Defaults to today. A date before the class's first day becomes that day. */
+export function resolveStartDate(
+  { today }: UnitContext,
+  { startDate, endDate }: Pick<ClassRow, 'startDate' | 'endDate'>,
+  requestedDate?: string,
+): string {
+  if (requestedDate && requestedDate > endDate) {
+    const message = `startDate ${requestedDate} is after the class's endDate ${endDate}`;
+    throw new InvalidFieldError('startDate', 'after_class_end', message);
+  }
+  const date = requestedDate ?? today;
+  return date < startDate ? startDate : date;
+}
+
+function takeSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: string): void {
+  const { id, name: className, capacity } = schoolClass;
+  assertClassOpen(schoolClass);
+  if (studentIds.has(studentId)) {
+    throw new ConflictError('already_enrolled', `studentId ${studentId} is active in classId ${id}`, {
+      className,
+    });
+  }
+  if (studentIds.size >= capacity) {
+    throw new ConflictError('class_full', `classId ${id} is at capacity ${capacity}`, {
+      capacity,
+      className,
+    });
+  }
+  studentIds.add(studentId);
+}
+
+/**
+ * Enrols any number of students in four statements, with no invoice, contract or activity. Throws
+ * class_closed, already_enrolled or class_full. The caller has checked that each studentId is a student.
+ */
+export async function createEnrolmentsInBulk(context: UnitContext, requests: SeatRequest[]): Promise<Seat[]> {
+  const classIds = [...new Set(requests.map((request) => request.classId))];
+  // The row locks serialize concurrent requests for the same classId.
+  const classes = await lockClassRows(context, classIds);
+  const rosterByClassId = new Map(
+    classes.map((schoolClass) => [schoolClass.id, { schoolClass, studentIds: new Set<string>() }]),
+  );
+  for (const { classId, studentId } of await findActiveEnrolments(context, classIds)) {
+    rosterByClassId.get(classId)?.studentIds.add(studentId);
+  }
+  const enrolments = requests.map(({ classId, studentId, startDate, discountPct }) => {
+    const roster = rosterByClassId.get(classId);
+    if (!roster) throw new NotFoundError('class', classId);
+    takeSeat(roster.schoolClass, roster.studentIds, studentId);
+    return {
+      classId,
+      studentId,
+      discountPct,
+      startDate: resolveStartDate(context, roster.schoolClass, startDate),
+    };
+  });
+  await publishScheduleChanges(context, classIds);
+  return insertEnrolments(context, enrolments);
+}

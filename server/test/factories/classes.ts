@@ -1,0 +1,34 @@
+import { readBody } from '../support/testClient.js';
+import type { TestUser } from './accounts.js';
+import { createTestStudent, createTestTeacher } from './people.js';
+
+/** Mondays and Wednesdays at 18:00. The fake clock's today, 10 March 2027, is its 12th lesson of 44. */
+export async function createClassInput(admin: TestUser, overrides: Record<string, unknown> = {}) {
+  return {
+    name: 'English B1',
+    level: 'B1',
+    capacity: 12,
+    startDate: '2027-02-01',
+    endDate: '2027-06-30',
+    slots: [1, 3].map((weekday) => ({ weekday, start: '18:00', minutes: 90 })),
+    teacherId: overrides.teacherId ?? (await createTestTeacher(admin)).id,
+    ...overrides,
+  };
+}
+
+/** Creates a teacher too, unless `overrides` has a teacherId. */
+export async function createTestClass(admin: TestUser, overrides: Record<string, unknown> = {}) {
+  return readBody(admin.post('/classes', await createClassInput(admin, overrides)));
+}
+
+/** Creates the class and the student that `overrides` omits. The enrolment starts today by default. */
+export async function createTestEnrolment(admin: TestUser, overrides: Record<string, unknown> = {}) {
+  const classId = overrides.classId ?? (await createTestClass(admin)).id;
+  const studentId = overrides.studentId ?? (await createTestStudent(admin)).id;
+  return readBody(admin.post('/enrolments', { ...overrides, classId, studentId }));
+}
+
+export async function listTestLessons(user: TestUser, classId: string, query = {}) {
+  const page = await readBody(user.get(`/classes/${classId}/lessons`).query({ limit: 200, ...query }));
+  return page.items;
+}
