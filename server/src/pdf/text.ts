@@ -17,9 +17,17 @@ function applyFont(document: PDFKit.PDFDocument, fontName: FontName, size: numbe
   document.registerFont(fontName, getFontBytes(fontName)).font(fontName, size);
 }
 
+/** Options for a run that pdfkit's default, cached word-by-word shaping would get wrong. */
+function getShapingOptions(run: TextRun): object {
+  // Any feature list makes pdfkit shape the run whole, which keeps its words in right-to-left order.
+  if (run.isRightToLeft) return { features: [] };
+  // The ccmp feature splits letters such as "ị" into two glyphs, which then cannot be searched or copied.
+  return /[\u01F9\u1E00-\u1EFF]/.test(run.text) ? { features: { ccmp: false } } : {};
+}
+
 function measureRun(document: PDFKit.PDFDocument, run: TextRun, style: TextStyle): number {
   applyFont(document, run.fontName, style.size);
-  return document.widthOfString(run.text);
+  return document.widthOfString(run.text, getShapingOptions(run));
 }
 
 export function measureText(document: PDFKit.PDFDocument, line: string, style: TextStyle): number {
@@ -74,7 +82,11 @@ export function drawLines(
     let x = box.x + freeWidth * alignmentFactors[box.align ?? 'left'];
     for (const run of splitIntoRuns(line, style.weight)) {
       applyFont(document, run.fontName, style.size);
-      document.text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+      document.text(run.text, x, baseline, {
+        ...getShapingOptions(run),
+        lineBreak: false,
+        baseline: 'alphabetic',
+      });
       x += measureRun(document, run, style);
     }
   }

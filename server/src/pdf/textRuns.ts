@@ -13,11 +13,17 @@ const letterPattern = /\p{Letter}/u;
 
 function splitByFont(line: string, weight: TextStyle['weight']): TextRun[] {
   const runs: TextRun[] = [];
-  for (const character of line) {
+  const characters = Array.from(line);
+  for (const [index, character] of characters.entries()) {
     const fontName = selectFont(character, weight);
     const isRightToLeft = fontName === 'arabic' && rightToLeftPattern.test(character);
     const lastRun = runs.at(-1);
-    if (lastRun?.fontName === fontName && lastRun.isRightToLeft === isRightToLeft) {
+    const joinsRightToLeftWords =
+      character === ' ' && lastRun?.isRightToLeft && rightToLeftPattern.test(characters[index + 1] ?? '');
+    if (
+      joinsRightToLeftWords ||
+      (lastRun?.fontName === fontName && lastRun.isRightToLeft === isRightToLeft)
+    ) {
       lastRun.text += character;
     } else {
       runs.push({ text: character, fontName, isRightToLeft });
@@ -32,7 +38,7 @@ export function splitIntoRuns(line: string, weight: TextStyle['weight']): TextRu
   const visualRuns: TextRun[] = [];
   let phraseIndex: number | null = null;
   for (const [index, run] of runs.entries()) {
-    // Spaces and numbers between two right-to-left words belong to their phrase.
+    // Numbers and punctuation between two right-to-left words belong to their phrase.
     const isInsidePhrase =
       phraseIndex !== null && !letterPattern.test(run.text) && runs[index + 1]?.isRightToLeft;
     if (run.isRightToLeft || isInsidePhrase) {
