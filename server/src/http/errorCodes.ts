@@ -39,6 +39,17 @@ export const errorCodes = [
   'insufficient_credit',
   'nothing_to_order',
   // Documents and imports
+  'file_empty',
+  'file_damaged',
+  'file_not_utf8',
+  'file_inflates_too_large',
+  'template_is_pdf',
+  'template_is_legacy_word',
+  'template_type_unsupported',
+  'template_tag_unclosed',
+  'template_tag_unsupported',
+  'template_single_braces',
+  'template_too_many_tags',
   // Messaging and leads
   // Reports
 ] as const;

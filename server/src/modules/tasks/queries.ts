@@ -12,11 +12,11 @@ export interface NewTask {
   deduplicationKey?: string;
 }
 
-export function insertTask({ database, unit, now }: UnitContext, task: NewTask) {
+export function insertTasks({ database, unit, now }: UnitContext, tasks: NewTask[]) {
   return database
     .insertInto('tasks')
-    .values({ ...task, unitId: unit.id, dueAt: task.dueAt ?? now, createdAt: now })
+    .values(tasks.map((task) => ({ ...task, unitId: unit.id, dueAt: task.dueAt ?? now, createdAt: now })))
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
-    .executeTakeFirst();
+    .execute();
 }

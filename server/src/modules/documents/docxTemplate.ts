@@ -1,0 +1,70 @@
+import Docxtemplater from 'docxtemplater';
+import PizZip from 'pizzip';
+import { z } from 'zod';
+import { HttpError } from '../../http/errors.js';
+import { InvalidFileError } from '../files/errors.js';
+import { getTagValue, SECTION_TAG, type InstallmentRow, type MergeData, type TagUse } from './mergeTags.js';
+import { createSyntaxError, createUnsupportedTagError } from './templateErrors.js';
+
+/** docxtemplater's scope: empty at the top level, and one per repetition inside a section. */
+interface Scope {
+  isInSection?: true;
+  row?: InstallmentRow;
+}
+
+type TagResolver = (name: string, part: Docxtemplater.DXT.Part, scope: Scope) => string | Scope[];
+
+const syntaxErrorSchema = z.object({
+  properties: z.object({
+    id: z.literal('multi_error'),
+    errors: z.array(z.object({ properties: z.object({ xtag: z.unknown().optional() }) })),
+  }),
+});
+
+function renderDocx(archive: PizZip, resolveTag: TagResolver): Docxtemplater {
+  return new Docxtemplater(archive, {
+    delimiters: { start: '{{', end: '}}' },
+    syntax: { changeDelimiterPrefix: null },
+    paragraphLoop: true,
+    linebreaks: true,
+    stripInvalidXMLChars: true,
+    errorLogging: false,
+    warnFn: () => undefined,
+    parser: (tag) => ({ get: (scope: Scope, { meta }) => resolveTag(tag.trim(), meta.part, scope) }),
+  }).render({});
+}
+
+function toInspectionError(error: unknown): HttpError {
+  const errors = syntaxErrorSchema.safeParse(error).data?.properties.errors ?? [];
+  const excerpt = errors.map(({ properties }) => properties.xtag).find((tag) => typeof tag === 'string');
+  if (excerpt !== undefined) return createSyntaxError(excerpt);
+  return new InvalidFileError('file_damaged', 'file is not a readable DOCX document');
+}
+
+/** Lists tags by rendering every section once, because `getTags` omits footnotes. */
+export function inspectDocx(content: Buffer): { uses: TagUse[]; text: string } {
+  const uses: TagUse[] = [];
+  const unsupportedTags: string[] = [];
+  let document: Docxtemplater;
+  try {
+    document = renderDocx(new PizZip(content), (name, part, scope) => {
+      if (part.module === 'rawxml') unsupportedTags.push(`@${name}`);
+      if (part.inverted) unsupportedTags.push(`^${name}`);
+      const isSection = part.module === 'loop';
+      uses.push({ name, isSection, isInSection: scope.isInSection ?? false });
+      return isSection ? [{ isInSection: true }] : '';
+    });
+  } catch (error) {
+    if (unsupportedTags[0] === undefined) throw toInspectionError(error);
+    throw createUnsupportedTagError(unsupportedTags[0]);
+  }
+  if (unsupportedTags[0] !== undefined) throw createUnsupportedTagError(unsupportedTags[0]);
+  return { uses, text: document.getFullText() };
+}
+
+export function fillDocx(content: Buffer, data: MergeData): Buffer {
+  return renderDocx(new PizZip(content), (name, part, scope) => {
+    if (part.module !== 'loop') return getTagValue(name, data, scope.row);
+    return name === SECTION_TAG && !scope.row ? data.installments.map((row) => ({ row })) : [scope];
+  }).toBuffer();
+}
