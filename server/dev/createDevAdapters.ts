@@ -1,5 +1,6 @@
 import type { Adapters } from '../src/integrations/adapters.js';
 import { systemClock } from '../src/integrations/clock.js';
+import { consoleMailSender } from './consoleMailSender.js';
 import { consoleWhatsAppSender } from './consoleWhatsAppSender.js';
 import { FakeLanguageModel } from './FakeLanguageModel.js';
 
@@ -7,6 +8,7 @@ import { FakeLanguageModel } from './FakeLanguageModel.js';
 export function createDevAdapters(): Adapters {
   return {
     clock: systemClock,
+    mailSender: consoleMailSender,
     whatsAppSender: consoleWhatsAppSender,
     languageModel: new FakeLanguageModel(),
   };

@@ -26,7 +26,8 @@ CREATE TABLE units (
   address text,
   phone text,
   whatsapp_phone_number_id text UNIQUE,
-  created_at timestamptz(3) NOT NULL DEFAULT now()
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  search_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (to_search_text(name)) STORED
 );
 
 CREATE TABLE settings (

@@ -14,10 +14,11 @@ CREATE TABLE users (
   language language_code NOT NULL,
   active boolean NOT NULL DEFAULT true,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
+  search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (to_search_text(display_name) || ' ' || email) STORED,
   FOREIGN KEY (unit_id, person_id) REFERENCES people (unit_id, id) ON DELETE CASCADE,
   FOREIGN KEY (unit_id, guardian_id) REFERENCES guardians (unit_id, id) ON DELETE CASCADE
 );
-CREATE INDEX ON users (unit_id);
+CREATE INDEX ON users (unit_id, search_text, id);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -6,12 +6,20 @@ import { classRoutes } from './modules/classes/routes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
+import { settingsRoutes } from './modules/settings/routes.js';
+import { taskRoutes } from './modules/tasks/routes.js';
+import { unitRoutes } from './modules/units/routes.js';
+import { userRoutes } from './modules/users/routes.js';
 
 export const routes: Route[] = [
   // The lowest feature layer comes first.
   ...healthRoutes,
+  ...unitRoutes,
+  ...taskRoutes,
   ...activityRoutes,
   ...authRoutes,
+  ...userRoutes,
+  ...settingsRoutes,
   ...peopleRoutes,
   ...classRoutes,
   ...lessonRoutes,

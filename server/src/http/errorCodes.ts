@@ -13,6 +13,12 @@ export const errorCodes = [
   'invalid_credentials',
   'account_disabled',
   'link_expired',
+  'email_taken',
+  'account_exists',
+  'invitation_accepted',
+  'last_admin',
+  'currency_locked',
+  'whatsapp_number_taken',
   // People
   // Classes and enrolments
   'class_full',

@@ -3,11 +3,13 @@ import type { Adapters } from './adapters.js';
 import { createChatCompletionsModel } from './chatCompletionsModel.js';
 import { systemClock } from './clock.js';
 import { createCloudApiSender } from './cloudApiSender.js';
+import { createSmtpMailSender } from './mailSender.js';
 
 /** The production adapters. */
 export function createAdapters(config: Config): Adapters {
   return {
     clock: systemClock,
+    mailSender: createSmtpMailSender(config),
     whatsAppSender: config.WHATSAPP_ACCESS_TOKEN
       ? createCloudApiSender({ apiUrl: config.WHATSAPP_API_URL, accessToken: config.WHATSAPP_ACCESS_TOKEN })
       : null,

@@ -1,6 +1,12 @@
 /** The app has a sentence for each type, filled from the activity's parameters. */
 export const activityTypes = [
   // Accounts and units
+  'unit_created',
+  'unit_updated',
+  'settings_updated',
+  'user_invited',
+  'user_disabled',
+  'user_enabled',
   // People
   'student_created',
   'teacher_created',

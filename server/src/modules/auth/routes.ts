@@ -1,5 +1,15 @@
 import { ALL_ROLES, definePublicRoute, defineRoute } from '../../http/defineRoute.js';
-import { currentUserSchema, loginSchema, refreshTokenSchema, sessionSchema } from './schemas.js';
+import { changePassword, requestPasswordReset, setPassword } from './passwordService.js';
+import {
+  changePasswordSchema,
+  resetRequestSchema,
+  resetResultSchema,
+  setPasswordSchema,
+  currentUserSchema,
+  loginSchema,
+  refreshTokenSchema,
+  sessionSchema,
+} from './schemas.js';
 import { logIn, logOut, refreshSession, toCurrentUser } from './sessionService.js';
 
 export const authRoutes = [
@@ -36,5 +46,31 @@ export const authRoutes = [
     roles: ALL_ROLES,
     response: currentUserSchema,
     handler: async (context) => toCurrentUser(context, context.now),
+  }),
+  definePublicRoute({
+    operationId: 'requestPasswordReset',
+    method: 'post',
+    path: '/auth/reset',
+    rateLimit: 'auth',
+    body: resetRequestSchema,
+    response: resetResultSchema,
+    handler: (context, { body }) => requestPasswordReset(context, body.email),
+  }),
+  definePublicRoute({
+    operationId: 'setPassword',
+    method: 'post',
+    path: '/auth/password',
+    rateLimit: 'auth',
+    body: setPasswordSchema,
+    handler: (context, { body }) => setPassword(context, body),
+  }),
+  defineRoute({
+    operationId: 'changePassword',
+    method: 'put',
+    path: '/auth/me/password',
+    roles: ALL_ROLES,
+    body: changePasswordSchema,
+    transaction: false,
+    handler: (context, { body }) => changePassword(context, body),
   }),
 ];

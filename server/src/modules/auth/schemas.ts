@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ALL_ROLES } from '../../http/defineRoute.js';
+import { emailSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
 
 export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
@@ -41,3 +42,23 @@ export const loginSchema = z.object({
 export type LoginInput = z.infer<typeof loginSchema>;
 
 export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetResultSchema = z.object({ isMailConfigured: z.boolean() });
+export type ResetResult = z.infer<typeof resetResultSchema>;
+
+export const passwordPageQuerySchema = z.object({ token: z.string().default('') });
+
+export const setPasswordSchema = z.object({ token: z.string().max(200), password: passwordSchema });
+export type SetPasswordInput = z.infer<typeof setPasswordSchema>;
+
+export const changePasswordSchema = z.object({
+  currentPassword: z.string().max(MAX_PASSWORD_LENGTH),
+  password: passwordSchema,
+});
+export type ChangePasswordInput = z.infer<typeof changePasswordSchema>;

@@ -1,4 +1,11 @@
-import type { UnitContext } from '../../context.js';
+import { sql, type Updateable } from 'kysely';
+import { z } from 'zod';
+import type { RequestContext, UnitContext } from '../../context.js';
+import type { Tasks } from '../../database/schema.generated.js';
+import { matchUnitScope } from '../../database/scope.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { idSchema, instantSchema } from '../../http/schemas.js';
+import type { TaskQuery } from './schemas.js';
 
 export interface NewTask {
   title: string;
@@ -19,4 +26,81 @@ export function insertTasks({ database, unit, now }: UnitContext, tasks: NewTask
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();
+}
+
+const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
+const localDueAt = sql`(tasks.due_at at time zone units.time_zone)`;
+
+function selectVisibleTasks(context: RequestContext) {
+  return context.database
+    .selectFrom('tasks')
+    .innerJoin('units', 'units.id', 'tasks.unitId')
+    .leftJoin('users', 'users.id', 'tasks.assigneeId')
+    .leftJoin('people', 'people.id', 'tasks.studentId')
+    .leftJoin('leads', 'leads.id', 'tasks.leadId')
+    .selectAll('tasks')
+    .select([
+      'units.name as unitName',
+      'users.displayName as assigneeName',
+      'leads.name as leadName',
+      'people.fullName as studentName',
+      sql<string>`to_char(${localDueAt}, 'YYYY-MM-DD')`.as('dueDate'),
+      sql<string>`to_char(${localDueAt}, 'HH24:MI')`.as('dueTime'),
+      sql<boolean>`not tasks.done and tasks.due_at < ${context.now}`.as('isOverdue'),
+    ])
+    .where(matchUnitScope(context, 'tasks.unitId'));
+}
+
+export function findTask(context: RequestContext, id: string) {
+  return selectVisibleTasks(context).where('tasks.id', '=', id).executeTakeFirst();
+}
+
+/** Open tasks come first, the earliest due first. A list of only done tasks starts with the latest. */
+export function findTasks(context: RequestContext, filter: TaskQuery) {
+  const direction = filter.done ? 'desc' : 'asc';
+  let query = selectVisibleTasks(context);
+  if (filter.done !== undefined) query = query.where('tasks.done', '=', filter.done);
+  if (filter.assigneeId) query = query.where('tasks.assigneeId', '=', filter.assigneeId);
+  if (filter.leadId) query = query.where('tasks.leadId', '=', filter.leadId);
+  if (filter.studentId) query = query.where('tasks.studentId', '=', filter.studentId);
+  if (filter.due) {
+    const unitDate = sql`(${context.now}::timestamptz at time zone units.time_zone)::date`;
+    query = query.where(sql`${localDueAt}::date`, filter.due === 'today' ? '<=' : '>', unitDate);
+  }
+  if (filter.cursor) {
+    const [done, dueAt, id] = decodeCursor(filter.cursor, sortKeySchema);
+    const sortKey = sql`(tasks.done, tasks.due_at, tasks.id)`;
+    query = query.where(sortKey, direction === 'asc' ? '>' : '<', sql`(${done}, ${dueAt}, ${id})`);
+  }
+  return query
+    .orderBy('tasks.done', direction)
+    .orderBy('tasks.dueAt', direction)
+    .orderBy('tasks.id', direction)
+    .limit(filter.limit + 1)
+    .execute();
+}
+
+/** The unit's active admins, and the actor. */
+export function findAssignees({ database, unit, actor }: RequestContext) {
+  return database
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where((user) =>
+      user.or([user.and({ unitId: unit.id, role: 'admin', active: true }), user('id', '=', actor.userId)]),
+    )
+    .orderBy('displayName')
+    .execute();
+}
+
+export async function updateTaskRow({ database, unit }: UnitContext, id: string, values: Updateable<Tasks>) {
+  await database
+    .updateTable('tasks')
+    .set({ ...values, id })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function deleteTaskRow({ database, unit }: UnitContext, id: string) {
+  await database.deleteFrom('tasks').where('unitId', '=', unit.id).where('id', '=', id).execute();
 }

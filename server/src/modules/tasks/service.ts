@@ -1,6 +1,23 @@
-import type { UnitContext } from '../../context.js';
+import type { RequestContext, UnitContext } from '../../context.js';
+import { isForeignKeyViolation } from '../../database/constraintErrors.js';
+import { HttpError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
-import { insertTasks, type NewTask } from './queries.js';
+import { toInstant } from '../../values/dates.js';
+import {
+  deleteTaskRow,
+  findAssignees,
+  findTask,
+  findTasks,
+  insertTasks,
+  updateTaskRow,
+  type NewTask,
+} from './queries.js';
+import type { CreateTaskInput, Task, TaskQuery, UpdateTaskInput } from './schemas.js';
+
+function publishTaskEvent(context: UnitContext, taskId: string): Promise<void> {
+  return publishEvents(context, [{ type: 'task', unitId: context.unit.id, taskId }]);
+}
 
 /**
  * Raises a task for the unit's staff, with `title` in the unit's language. Returns its id, or null when
@@ -20,4 +37,59 @@ export async function raiseTasks(context: UnitContext, tasks: NewTask[]): Promis
     taskIds.map((taskId) => ({ type: 'task', unitId: context.unit.id, taskId })),
   );
   return taskIds;
+}
+
+export async function listTasks(context: RequestContext, query: TaskQuery): Promise<Page<Task>> {
+  return toPage(await findTasks(context, query), query.limit, (task) => [task.done, task.dueAt, task.id]);
+}
+
+export async function getTask(context: RequestContext, id: string): Promise<Task> {
+  const task = await findTask(context, id);
+  if (!task) throw new NotFoundError('task', id);
+  return task;
+}
+
+async function assertAssignable(context: RequestContext, assigneeId: string): Promise<void> {
+  const assignees = await findAssignees(context);
+  if (!assignees.some(({ id }) => id === assigneeId)) throw new NotFoundError('user', assigneeId);
+}
+
+/** The composite foreign keys refuse a lead or a student of another unit. */
+function rethrowMissingReference(error: unknown): never {
+  if (!isForeignKeyViolation(error)) throw error;
+  throw new HttpError(404, 'not_found', 'leadId or studentId was not found');
+}
+
+function toTaskColumns<TInput extends UpdateTaskInput>(
+  { unit }: UnitContext,
+  { localDueAt, ...columns }: TInput,
+): Omit<TInput, 'localDueAt'> {
+  if (!localDueAt) return columns;
+  return { ...columns, dueAt: toInstant(localDueAt.date, localDueAt.time, unit.timeZone) };
+}
+
+export async function createTask(context: RequestContext, input: CreateTaskInput): Promise<Task> {
+  if (input.assigneeId) await assertAssignable(context, input.assigneeId);
+  const id = await raiseTask(context, toTaskColumns(context, input)).catch(rethrowMissingReference);
+  if (!id) throw new Error('a task without deduplicationKey was not inserted');
+  return getTask(context, id);
+}
+
+export async function updateTask(context: RequestContext, id: string, input: UpdateTaskInput): Promise<Task> {
+  const task = await getTask(context, id);
+  if (input.assigneeId && input.assigneeId !== task.assigneeId) {
+    await assertAssignable(context, input.assigneeId);
+  }
+  // A newer open task may hold the same key by now, so a reopened task gives it up.
+  const deduplicationKey = task.done && input.done === false ? null : undefined;
+  const columns = { ...toTaskColumns(context, input), deduplicationKey };
+  await updateTaskRow(context, id, columns).catch(rethrowMissingReference);
+  await publishTaskEvent(context, id);
+  return getTask(context, id);
+}
+
+export async function deleteTask(context: RequestContext, id: string): Promise<void> {
+  await getTask(context, id);
+  await deleteTaskRow(context, id);
+  await publishTaskEvent(context, id);
 }

@@ -1,0 +1,37 @@
+import nodemailer from 'nodemailer';
+import { StartupError, type Config } from '../config.js';
+
+const SMTP_TIMEOUT_MS = 15_000;
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface MailSender {
+  /** Rejects when the mail server does not accept the message. */
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+/** Returns null when SMTP_URL is unset. */
+export function createSmtpMailSender({
+  SMTP_URL,
+  MAIL_FROM,
+}: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): MailSender | null {
+  if (!SMTP_URL) return null;
+  if (!MAIL_FROM)
+    throw new StartupError('Set MAIL_FROM in the environment or in server/.env: SMTP_URL requires it.');
+  const transport = nodemailer.createTransport({
+    url: SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ ...message, from: MAIL_FROM });
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { hash, verify } from '@node-rs/argon2';
+import { addHours } from 'date-fns';
+import { runInTransaction, type Context, type RequestContext } from '../../context.js';
+import type { PasswordTokenPurpose } from '../../database/schema.generated.js';
+import { HttpError, InvalidFieldError } from '../../http/errors.js';
+import { enqueueJob } from '../../jobs/defineJob.js';
+import { publishEvents } from '../../live/events.js';
+import { sendPasswordLinkJob, type PasswordLinkRequest } from './jobs.js';
+import { composePasswordMail } from './passwordMail.js';
+import {
+  deletePasswordTokens,
+  deleteUserSessions,
+  findActiveAccountByEmail,
+  findActiveAccountByToken,
+  insertPasswordToken,
+  updatePasswordHash,
+} from './passwordQueries.js';
+import type { ChangePasswordInput, ResetResult, SetPasswordInput } from './schemas.js';
+import { generateToken, hashToken } from './tokens.js';
+
+const linkLifetimeHours: Record<PasswordTokenPurpose, number> = { invitation: 7 * 24, reset: 1 };
+
+async function createPasswordLink(
+  context: Context,
+  userId: string,
+  purpose: PasswordTokenPurpose,
+): Promise<string> {
+  const token = generateToken();
+  const expiresAt = addHours(context.now, linkLifetimeHours[purpose]);
+  await insertPasswordToken(context, { tokenHash: hashToken(token), userId, purpose, expiresAt });
+  return `${context.config.PUBLIC_URL}/auth/password?token=${token}`;
+}
+
+/** Returns the URL of a new link, and ends the user's earlier links. */
+export async function replacePasswordLink(
+  context: Context,
+  userId: string,
+  purpose: PasswordTokenPurpose,
+): Promise<string> {
+  await deletePasswordTokens(context, userId);
+  return createPasswordLink(context, userId, purpose);
+}
+
+async function endSessions(context: Context, userId: string, keptSessionId?: string): Promise<void> {
+  await deleteUserSessions(context, userId, keptSessionId);
+  await publishEvents(context, [{ type: 'sessions_ended', userId }]);
+}
+
+/** Ends the user's links, sockets and sessions, except `keptSessionId`. */
+export async function revokeAccess(context: Context, userId: string, keptSessionId?: string): Promise<void> {
+  await deletePasswordTokens(context, userId);
+  await endSessions(context, userId, keptSessionId);
+}
+
+/** The job looks the account up, so neither the response nor its duration reveals whether `email` has one. */
+export async function requestPasswordReset(context: Context, email: string): Promise<ResetResult> {
+  await context.rateLimits.consume('resetEmail', email);
+  const isMailConfigured = context.adapters.mailSender !== null;
+  if (isMailConfigured) await enqueueJob(context, sendPasswordLinkJob, { email, purpose: 'reset' });
+  return { isMailConfigured };
+}
+
+export async function sendPasswordLink(
+  context: Context,
+  { email, purpose }: PasswordLinkRequest,
+): Promise<void> {
+  const { mailSender } = context.adapters;
+  const account = await findActiveAccountByEmail(context, email);
+  if (!mailSender || !account || (purpose === 'invitation' && account.passwordHash)) return;
+  const url = await createPasswordLink(context, account.id, purpose);
+  await mailSender.sendMail(composePasswordMail(account, purpose, url));
+}
+
+function createExpiredLinkError(): HttpError {
+  return new HttpError(400, 'link_expired', 'token is unknown, used or expired');
+}
+
+export async function setPassword(context: Context, { token, password }: SetPasswordInput): Promise<void> {
+  const tokenHash = hashToken(token);
+  const account = await findActiveAccountByToken(context, tokenHash);
+  if (!account) throw createExpiredLinkError();
+  const passwordHash = await hash(password);
+  await runInTransaction(context, async (transaction) => {
+    await updatePasswordHash(transaction, account.id, passwordHash);
+    // Of two concurrent requests with one link, only the first deletes its row.
+    const deletedTokens = await deletePasswordTokens(transaction, account.id);
+    if (!deletedTokens.some((row) => row.tokenHash === tokenHash)) throw createExpiredLinkError();
+    await endSessions(transaction, account.id);
+  });
+}
+
+/** Keeps the caller's session and ends the others. */
+export async function changePassword(context: RequestContext, input: ChangePasswordInput): Promise<void> {
+  const { userId, sessionId, email } = context.actor;
+  await context.rateLimits.consume('password', userId);
+  const account = await findActiveAccountByEmail(context, email);
+  if (!account?.passwordHash || !(await verify(account.passwordHash, input.currentPassword))) {
+    throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
+  }
+  await context.rateLimits.reset('password', userId);
+  const passwordHash = await hash(input.password);
+  await runInTransaction(context, async (transaction) => {
+    await updatePasswordHash(transaction, userId, passwordHash);
+    await revokeAccess(transaction, userId, sessionId);
+  });
+}

@@ -1,0 +1,23 @@
+import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { settingsSchema, updateSettingsSchema } from './schemas.js';
+import { getSettings, updateSettings } from './service.js';
+
+export const settingsRoutes = [
+  defineRoute({
+    operationId: 'getSettings',
+    method: 'get',
+    path: '/settings',
+    roles: STAFF_ROLES,
+    response: settingsSchema,
+    handler: (context) => getSettings(context),
+  }),
+  defineRoute({
+    operationId: 'updateSettings',
+    method: 'patch',
+    path: '/settings',
+    roles: STAFF_ROLES,
+    body: updateSettingsSchema,
+    response: settingsSchema,
+    handler: (context, { body }) => updateSettings(context, body),
+  }),
+];

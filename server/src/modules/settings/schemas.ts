@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { createOptionalTextSchema } from '../../http/schemas.js';
+
+export const settingsSchema = z
+  .object({
+    unitId: z.string(),
+    reminderDaysBefore: z.number(),
+    /** Null selects the default wording in the unit's language. */
+    messageTemplate: z.string().nullable(),
+    autoCollect: z.boolean(),
+    defaultDueDay: z.number(),
+    lateFeePct: z.number().nullable(),
+    passingGrade: z.number(),
+    minimumAttendancePct: z.number(),
+  })
+  .meta({ id: 'Settings' });
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const updateSettingsSchema = z
+  .object({
+    reminderDaysBefore: z.int().min(0).max(30),
+    messageTemplate: createOptionalTextSchema(1024),
+    autoCollect: z.boolean(),
+    defaultDueDay: z.int().min(1).max(31),
+    lateFeePct: z.number().min(0).max(100).multipleOf(0.01).nullable(),
+    passingGrade: z.number().min(0).max(10).multipleOf(0.01),
+    minimumAttendancePct: z.number().min(0).max(100).multipleOf(0.1),
+  })
+  .partial();
+export type UpdateSettingsInput = z.infer<typeof updateSettingsSchema>;

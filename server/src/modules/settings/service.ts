@@ -1,0 +1,26 @@
+import type { UnitContext } from '../../context.js';
+import { recordActivity } from '../activity/service.js';
+import { getUnitSettings } from '../units/queries.js';
+import { updateSettingsRow } from './queries.js';
+import type { Settings, UpdateSettingsInput } from './schemas.js';
+
+export async function getSettings(context: UnitContext): Promise<Settings> {
+  const settings = await getUnitSettings(context);
+  return {
+    ...settings,
+    lateFeePct: settings.lateFeePct === null ? null : Number(settings.lateFeePct),
+    passingGrade: Number(settings.passingGrade),
+    minimumAttendancePct: Number(settings.minimumAttendancePct),
+  };
+}
+
+export async function updateSettings(context: UnitContext, input: UpdateSettingsInput): Promise<Settings> {
+  await updateSettingsRow(context, input);
+  await recordActivity(context, {
+    type: 'settings_updated',
+    parameters: { name: context.unit.name },
+    entity: 'unit',
+    entityId: context.unit.id,
+  });
+  return getSettings(context);
+}

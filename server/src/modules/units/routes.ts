@@ -1,0 +1,49 @@
+import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import {
+  createUnitSchema,
+  unitQuerySchema,
+  unitSchema,
+  unitSummarySchema,
+  updateUnitSchema,
+} from './schemas.js';
+import { createUnit, getUnit, listUnits, updateUnit } from './service.js';
+
+export const unitRoutes = [
+  defineRoute({
+    operationId: 'listUnits',
+    method: 'get',
+    path: '/units',
+    roles: ['franchisor'],
+    query: unitQuerySchema,
+    response: createPageSchema(unitSummarySchema),
+    handler: (context, { query }) => listUnits(context, query),
+  }),
+  defineRoute({
+    operationId: 'createUnit',
+    method: 'post',
+    path: '/units',
+    roles: ['franchisor'],
+    body: createUnitSchema,
+    response: unitSchema,
+    status: 201,
+    handler: (context, { body }) => createUnit(context, body),
+  }),
+  defineRoute({
+    operationId: 'getUnit',
+    method: 'get',
+    path: '/units/{id}',
+    roles: STAFF_ROLES,
+    response: unitSchema,
+    handler: (context, { params }) => getUnit(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateUnit',
+    method: 'patch',
+    path: '/units/{id}',
+    roles: STAFF_ROLES,
+    body: updateUnitSchema,
+    response: unitSchema,
+    handler: (context, { params, body }) => updateUnit(context, params.id, body),
+  }),
+];

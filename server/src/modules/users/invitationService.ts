@@ -1,0 +1,105 @@
+import type { RequestContext } from '../../context.js';
+import { isUniqueViolation } from '../../database/constraintErrors.js';
+import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { enqueueJob } from '../../jobs/defineJob.js';
+import { sendPasswordLinkJob } from '../auth/jobs.js';
+import { findCredentials } from '../auth/sessionQueries.js';
+import { replacePasswordLink } from '../auth/passwordService.js';
+import { getPerson } from '../people/service.js';
+import { createUnitContext } from '../units/unitContext.js';
+import { findGuardian, findPersonUnit, insertUser, updateUserRow } from './queries.js';
+import type { CreateUserInput, InvitedUser, ResendInvitationInput } from './schemas.js';
+import { getUser, recordUserActivity } from './service.js';
+
+interface AccountHolder {
+  personId?: string;
+  guardianId?: string;
+  displayName: string;
+}
+
+/** The context of the unit that the new account belongs to. */
+async function selectUnit(context: RequestContext, input: CreateUserInput): Promise<RequestContext> {
+  const { actor } = context;
+  if (actor.role !== 'franchisor') {
+    if (input.role === 'franchisor') throw new ForbiddenError('only a franchisor can invite a franchisor');
+    if (input.unitId && input.unitId !== actor.unitId) throw new NotFoundError('unit', input.unitId);
+    return context;
+  }
+  const person =
+    context.isNetworkScope && input.personId ? await findPersonUnit(context, input.personId) : null;
+  const unitId =
+    input.role === 'franchisor' ? actor.unitId : (input.unitId ?? person?.unitId ?? context.unit.id);
+  return { ...(await createUnitContext(context, unitId)), actor, isNetworkScope: false };
+}
+
+async function getGuardianHolder(context: RequestContext, input: CreateUserInput): Promise<AccountHolder> {
+  const student = input.personId ? await getPerson(context, input.personId, 'student') : null;
+  const guardianId = input.guardianId ?? student?.guardianId;
+  if (!guardianId) {
+    const message = 'role guardian requires guardianId, or the personId of a student who has a guardian';
+    throw new InvalidFieldError('guardianId', 'required', message);
+  }
+  const guardian = await findGuardian(context, guardianId);
+  if (!guardian) throw new NotFoundError('guardian', guardianId);
+  return { guardianId, displayName: guardian.fullName };
+}
+
+async function getAccountHolder(context: RequestContext, input: CreateUserInput): Promise<AccountHolder> {
+  const { role, personId, email } = input;
+  if (role === 'franchisor' || role === 'admin') return { displayName: getEmailLocalPart(email) };
+  if (role === 'guardian') return getGuardianHolder(context, input);
+  if (!personId) throw new InvalidFieldError('personId', 'required', `role ${role} requires personId`);
+  return { personId, displayName: (await getPerson(context, personId, role)).fullName };
+}
+
+export function getEmailLocalPart(email: string): string {
+  return email.slice(0, email.lastIndexOf('@'));
+}
+
+function createEmailTakenError(): ConflictError {
+  return new ConflictError('email_taken', 'email belongs to another account');
+}
+
+async function issueInvitation(context: RequestContext, userId: string): Promise<InvitedUser> {
+  const user = await getUser(context, userId);
+  const invitationUrl = await replacePasswordLink(context, userId, 'invitation');
+  const isEmailQueued = context.adapters.mailSender !== null;
+  if (isEmailQueued)
+    await enqueueJob(context, sendPasswordLinkJob, { email: user.email, purpose: 'invitation' });
+  await recordUserActivity(context, 'user_invited', user);
+  return { ...user, invitationUrl, isEmailQueued };
+}
+
+export async function inviteUser(
+  requestContext: RequestContext,
+  input: CreateUserInput,
+): Promise<InvitedUser> {
+  const context = await selectUnit(requestContext, input);
+  const holder = await getAccountHolder(context, input);
+  const insertedUser = await insertUser(context, {
+    ...holder,
+    unitId: context.unit.id,
+    role: input.role,
+    email: input.email,
+    displayName: input.displayName ?? holder.displayName,
+    language: input.language ?? context.unit.language,
+  });
+  if (insertedUser) return issueInvitation(context, insertedUser.id);
+  if (await findCredentials(context, input.email)) throw createEmailTakenError();
+  throw new ConflictError('account_exists', 'the person or guardian already has an account');
+}
+
+/** Issues a new link and ends the earlier ones. */
+export async function resendInvitation(
+  context: RequestContext,
+  id: string,
+  { email }: ResendInvitationInput,
+): Promise<InvitedUser> {
+  const user = await getUser(context, id);
+  if (user.hasPassword) throw new ConflictError('invitation_accepted', `user ${id} has set a password`);
+  if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
+  await updateUserRow(context, id, { email }).catch((error: unknown) => {
+    throw isUniqueViolation(error) ? createEmailTakenError() : error;
+  });
+  return issueInvitation(context, id);
+}

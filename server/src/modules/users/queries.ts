@@ -1,0 +1,87 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Context, RequestContext } from '../../context.js';
+import type { UserRole, Users } from '../../database/schema.generated.js';
+import { matchUnitScope } from '../../database/scope.js';
+import { matchSearch } from '../../database/search.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { nameSortKeySchema } from '../people/queries.js';
+import type { UserQuery } from './schemas.js';
+
+function selectVisibleUsers(context: RequestContext) {
+  const query = context.database
+    .selectFrom('users')
+    .innerJoin('units', 'units.id', 'users.unitId')
+    .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
+    .select(['users.language', 'users.searchText', 'units.name as unitName'])
+    .select(sql<boolean>`password_hash is not null`.as('hasPassword'))
+    .where(matchUnitScope(context, 'users.unitId'));
+  return context.actor.role === 'franchisor' ? query : query.where('role', '!=', 'franchisor');
+}
+
+export function findUser(context: RequestContext, id: string) {
+  return selectVisibleUsers(context).where('users.id', '=', id).executeTakeFirst();
+}
+
+export function findUsers(context: RequestContext, filter: UserQuery) {
+  let query = selectVisibleUsers(context);
+  if (filter.role) query = query.where('role', '=', filter.role);
+  if (filter.unitId) query = query.where('unitId', '=', filter.unitId);
+  if (filter.personId) query = query.where('personId', '=', filter.personId);
+  if (filter.guardianId) query = query.where('guardianId', '=', filter.guardianId);
+  if (filter.search) query = query.where(matchSearch('users.searchText', filter.search));
+  if (filter.cursor) {
+    const [searchText, id] = decodeCursor(filter.cursor, nameSortKeySchema);
+    query = query.where(sql<boolean>`(users.search_text, users.id) > (${searchText}, ${id})`);
+  }
+  return query
+    .orderBy('users.searchText')
+    .orderBy('users.id')
+    .limit(filter.limit + 1)
+    .execute();
+}
+
+export function findPersonUnit({ database }: Context, personId: string) {
+  return database.selectFrom('people').select('unitId').where('id', '=', personId).executeTakeFirst();
+}
+
+export function findGuardian({ database, unit }: RequestContext, guardianId: string) {
+  return database
+    .selectFrom('guardians')
+    .select(['id', 'fullName'])
+    .where('unitId', '=', unit.id)
+    .where('id', '=', guardianId)
+    .executeTakeFirst();
+}
+
+export function findFranchisorUnit({ database }: Context) {
+  return database.selectFrom('users').select('unitId').where('role', '=', 'franchisor').executeTakeFirst();
+}
+
+/** Returns undefined when the email, the person or the guardian already has an account. */
+export function insertUser({ database, now }: Context, values: Insertable<Users>) {
+  return database
+    .insertInto('users')
+    .values({ ...values, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+}
+
+export async function updateUserRow({ database }: Context, id: string, values: Updateable<Users>) {
+  await database
+    .updateTable('users')
+    .set({ ...values, id })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The row locks serialize two users who disable each other at the same time. */
+export function lockActiveUsers({ database }: Context, unitId: string, role: UserRole) {
+  return database
+    .selectFrom('users')
+    .select('id')
+    .where((user) => user.and({ unitId, role, active: true }))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}

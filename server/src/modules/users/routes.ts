@@ -1,0 +1,75 @@
+import { runInTransaction } from '../../context.js';
+import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { currentUserSchema } from '../auth/schemas.js';
+import { inviteUser, resendInvitation } from './invitationService.js';
+import {
+  createUserSchema,
+  invitedUserSchema,
+  resendInvitationSchema,
+  updateCurrentUserSchema,
+  updateUserSchema,
+  userQuerySchema,
+  userSchema,
+} from './schemas.js';
+import { getUser, listUsers, setCurrentUserLanguage, updateUser } from './service.js';
+
+export const userRoutes = [
+  defineRoute({
+    operationId: 'listUsers',
+    method: 'get',
+    path: '/users',
+    roles: STAFF_ROLES,
+    query: userQuerySchema,
+    response: createPageSchema(userSchema),
+    handler: (context, { query }) => listUsers(context, query),
+  }),
+  defineRoute({
+    operationId: 'inviteUser',
+    method: 'post',
+    path: '/users',
+    roles: STAFF_ROLES,
+    body: createUserSchema,
+    response: invitedUserSchema,
+    status: 201,
+    transaction: false,
+    handler: (context, { body }) => runInTransaction(context, (transaction) => inviteUser(transaction, body)),
+  }),
+  defineRoute({
+    operationId: 'getUser',
+    method: 'get',
+    path: '/users/{id}',
+    roles: STAFF_ROLES,
+    response: userSchema,
+    handler: (context, { params }) => getUser(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateUser',
+    method: 'patch',
+    path: '/users/{id}',
+    roles: STAFF_ROLES,
+    body: updateUserSchema,
+    response: userSchema,
+    handler: (context, { params, body }) => updateUser(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'resendInvitation',
+    method: 'post',
+    path: '/users/{id}/invitation',
+    roles: STAFF_ROLES,
+    body: resendInvitationSchema,
+    response: invitedUserSchema,
+    transaction: false,
+    handler: (context, { params, body }) =>
+      runInTransaction(context, (transaction) => resendInvitation(transaction, params.id, body)),
+  }),
+  defineRoute({
+    operationId: 'updateCurrentUser',
+    method: 'patch',
+    path: '/auth/me',
+    roles: ALL_ROLES,
+    body: updateCurrentUserSchema,
+    response: currentUserSchema,
+    handler: (context, { body }) => setCurrentUserLanguage(context, body.language),
+  }),
+];

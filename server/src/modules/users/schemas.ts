@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import { createTextSchema, emailSchema, idSchema, searchSchema } from '../../http/schemas.js';
+import { languageSchema } from '../../values/language.js';
+import { roleSchema } from '../auth/schemas.js';
+
+const userBaseSchema = z.object({
+  id: z.string(),
+  unitId: z.string(),
+  unitName: z.string(),
+  role: roleSchema,
+  personId: z.string().nullable(),
+  guardianId: z.string().nullable(),
+  email: z.string(),
+  displayName: z.string(),
+  language: languageSchema,
+  active: z.boolean(),
+  /** False until the invitation is accepted. */
+  hasPassword: z.boolean(),
+});
+
+export const userSchema = userBaseSchema.extend({}).meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+export const invitedUserSchema = userBaseSchema
+  .extend({
+    invitationUrl: z.string(),
+    /** False when the server has no mail configuration, so the link must be shared another way. */
+    isEmailQueued: z.boolean(),
+  })
+  .meta({ id: 'InvitedUser' });
+export type InvitedUser = z.infer<typeof invitedUserSchema>;
+
+export const createUserSchema = z.object({
+  email: emailSchema,
+  role: roleSchema,
+  /** The teacher or student. For a guardian: one of the linked students, in place of `guardianId`. */
+  personId: idSchema.nullish(),
+  guardianId: idSchema.nullish(),
+  /** For a franchisor: the unit to invite into, in place of the X-Unit-Id header. */
+  unitId: idSchema.optional(),
+  /** Defaults to the person's name, else to the email's local part. */
+  displayName: createTextSchema(200).optional(),
+  /** Defaults to the unit's language. */
+  language: languageSchema.optional(),
+});
+export type CreateUserInput = z.infer<typeof createUserSchema>;
+
+export const updateUserSchema = z
+  .object({ active: z.boolean(), displayName: createTextSchema(200) })
+  .partial();
+export type UpdateUserInput = z.infer<typeof updateUserSchema>;
+
+export const resendInvitationSchema = z.object({
+  /** Corrects the address first. */
+  email: emailSchema.optional(),
+});
+export type ResendInvitationInput = z.infer<typeof resendInvitationSchema>;
+
+export const userQuerySchema = pageQuerySchema.extend({
+  role: roleSchema.optional(),
+  unitId: idSchema.optional(),
+  personId: idSchema.optional(),
+  guardianId: idSchema.optional(),
+  search: searchSchema,
+});
+export type UserQuery = z.infer<typeof userQuerySchema>;
+
+export const updateCurrentUserSchema = z.object({ language: languageSchema });

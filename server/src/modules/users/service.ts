@@ -1,0 +1,67 @@
+import type { RequestContext } from '../../context.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import type { Language } from '../../values/language.js';
+import type { Activity } from '../activity/schemas.js';
+import { recordActivity } from '../activity/service.js';
+import { revokeAccess } from '../auth/passwordService.js';
+import type { CurrentUser } from '../auth/schemas.js';
+import { toCurrentUser } from '../auth/sessionService.js';
+import { findUser, findUsers, lockActiveUsers, updateUserRow } from './queries.js';
+import type { UpdateUserInput, User, UserQuery } from './schemas.js';
+
+export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
+  return toPage(await findUsers(context, query), query.limit, (user) => [user.searchText, user.id]);
+}
+
+export async function getUser(context: RequestContext, id: string): Promise<User> {
+  const user = await findUser(context, id);
+  if (!user) throw new NotFoundError('user', id);
+  return user;
+}
+
+export async function recordUserActivity(
+  context: RequestContext,
+  type: Activity['type'],
+  user: User,
+): Promise<void> {
+  // Admins read their unit's activities, and must not learn of a franchisor's account.
+  if (user.role === 'franchisor') return;
+  await recordActivity(context, {
+    type,
+    parameters: { name: user.displayName },
+    entity: 'user',
+    entityId: user.id,
+    personId: user.personId ?? undefined,
+  });
+}
+
+async function assertAnotherAdminIsActive(context: RequestContext, user: User): Promise<void> {
+  const activeUsers = await lockActiveUsers(context, user.unitId, user.role);
+  if (activeUsers.every(({ id }) => id === user.id)) {
+    throw new ConflictError('last_admin', `user ${user.id} is the last active ${user.role} of its unit`);
+  }
+}
+
+export async function updateUser(context: RequestContext, id: string, input: UpdateUserInput): Promise<User> {
+  const user = await getUser(context, id);
+  const isDisabling = user.active && input.active === false;
+  if (isDisabling && (user.role === 'admin' || user.role === 'franchisor')) {
+    await assertAnotherAdminIsActive(context, user);
+  }
+  await updateUserRow(context, id, input);
+  if (isDisabling) {
+    await revokeAccess(context, id);
+    await recordUserActivity(context, 'user_disabled', user);
+  }
+  if (!user.active && input.active) await recordUserActivity(context, 'user_enabled', user);
+  return getUser(context, id);
+}
+
+export async function setCurrentUserLanguage(
+  context: RequestContext,
+  language: Language,
+): Promise<CurrentUser> {
+  await updateUserRow(context, context.actor.userId, { language });
+  return toCurrentUser({ actor: { ...context.actor, language }, unit: context.unit }, context.now);
+}
