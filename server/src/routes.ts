@@ -4,6 +4,10 @@ import { authRoutes } from './modules/auth/routes.js';
 import { lessonRoutes } from './modules/classes/lessonRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
+import { delinquencyRoutes } from './modules/finance/delinquencyRoutes.js';
+import { expenseRoutes } from './modules/finance/expenseRoutes.js';
+import { invoiceRoutes } from './modules/finance/invoiceRoutes.js';
+import { paymentRoutes } from './modules/finance/paymentRoutes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
 import { settingsRoutes } from './modules/settings/routes.js';
@@ -21,6 +25,10 @@ export const routes: Route[] = [
   ...userRoutes,
   ...settingsRoutes,
   ...peopleRoutes,
+  ...invoiceRoutes,
+  ...paymentRoutes,
+  ...delinquencyRoutes,
+  ...expenseRoutes,
   ...classRoutes,
   ...lessonRoutes,
   ...enrolmentRoutes,

@@ -34,6 +34,11 @@ export const errorCodes = [
   'blank_scores_unresolved',
   // Attendance and grades
   // Finance
+  'invoice_cancelled',
+  'invoice_paid',
+  'installment_paid',
+  'payment_exceeds_amount_due',
+  'payment_not_reversible',
   // Inventory and orders
   'material_unavailable',
   'material_status_conflict',

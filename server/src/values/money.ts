@@ -34,6 +34,14 @@ export function parseAmount(amount: string, currency: string, field: string): Bi
   return value;
 }
 
+/** Like `parseAmount`, and also refuses zero. */
+export function parsePositiveAmount(amount: string, currency: string, field: string): Big {
+  const value = parseAmount(amount, currency, field);
+  if (value.lte(0))
+    throw new InvalidFieldError(field, 'too_small', `${field} must be above 0, received ${amount}`);
+  return value;
+}
+
 export function sumAmounts(amounts: (Big | string)[]): Big {
   return amounts.reduce<Big>((total, amount) => total.plus(amount), new Big(0));
 }

@@ -34,6 +34,16 @@ export const activityTypes = [
   'enrolment_start_changed',
   // Attendance and grades
   // Finance
+  'invoice_created',
+  'invoice_cancelled',
+  'invoice_renegotiated',
+  'due_date_changed',
+  'payment_recorded',
+  'late_fee_waived',
+  'payment_reversed',
+  'expense_created',
+  'expense_updated',
+  'expense_deleted',
   // Inventory and orders
   'materials_received',
   'material_title_updated',

@@ -1,4 +1,5 @@
-import type { ActiveUnit, Context, UnitContext } from '../../context.js';
+import { sql, type Expression } from 'kysely';
+import type { ActiveUnit, Context, RequestContext, UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { getUnitDate } from '../../values/dates.js';
 
@@ -30,4 +31,18 @@ export async function createUnitContext(context: Context, unitId: string): Promi
 export async function createAllUnitContexts(context: Context): Promise<UnitContext[]> {
   const units = await context.database.selectFrom('units').select(activeUnitColumns).execute();
   return units.map((unit) => toUnitContext(context, unit));
+}
+
+/**
+ * The local date of the unit in `unitIdColumn`, for a query that may span the network. The dates are
+ * computed here, because PostgreSQL's time zone names can differ from Node's.
+ */
+export async function createUnitDateExpression(
+  context: RequestContext,
+  unitIdColumn: string,
+): Promise<Expression<string>> {
+  if (!context.isNetworkScope) return sql`${context.today}::date`;
+  const unitContexts = await createAllUnitContexts(context);
+  const dateByUnitId = Object.fromEntries(unitContexts.map(({ unit, today }) => [unit.id, today]));
+  return sql`(${JSON.stringify(dateByUnitId)}::jsonb ->> ${sql.ref(unitIdColumn)}::text)::date`;
 }

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import Big from 'big.js';
+import type { UnitContext } from '../../context.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
+import type { Translations } from '../../values/language.js';
+import type { Activity } from '../activity/schemas.js';
+import { getPerson } from '../people/service.js';
+import { getUnitSettings } from '../units/queries.js';
+import { buildInvoicePlan, getNextDueDate } from './invoicePlan.js';
+import { getInvoice } from './invoiceReadService.js';
+import type {
+  CreateInvoiceInput,
+  Invoice,
+  InvoiceDetail,
+  InvoiceItemInput,
+  InvoicePlan,
+  PreviewInvoiceInput,
+  RenegotiationInput,
+} from './invoiceSchemas.js';
+import {
+  insertInvoices,
+  lockInstallmentInvoices,
+  lockInvoice,
+  markInvoiceCancelled,
+  updateDueDate,
+} from './invoiceWriteQueries.js';
+import { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
+
+const renegotiationDescriptions: Translations<(invoiceNumber: number) => string> = {
+  en: (invoiceNumber) => `Balance of invoice ${invoiceNumber}`,
+  'pt-BR': (invoiceNumber) => `Saldo da fatura ${invoiceNumber}`,
+  es: (invoiceNumber) => `Saldo de la factura ${invoiceNumber}`,
+};
+
+async function announceInvoiceChange(
+  context: UnitContext,
+  type: Activity['type'],
+  { id: invoiceId, number: invoiceNumber, studentId, studentName, installments }: Invoice,
+  parameters: Activity['parameters'],
+): Promise<void> {
+  await recordInvoiceActivity(
+    context,
+    type,
+    { invoiceId, invoiceNumber, studentId, studentName },
+    parameters,
+  );
+  await publishInstallmentEvents(
+    context,
+    installments.map(({ id }) => ({ installmentId: id, invoiceId, studentId })),
+  );
+}
+
+function assertNotCancelled({ id, status }: Invoice): void {
+  if (status === 'cancelled') throw new ConflictError('invoice_cancelled', `invoice ${id} is cancelled`);
+}
+
+export async function previewInvoice(context: UnitContext, input: PreviewInvoiceInput): Promise<InvoicePlan> {
+  const firstDueDate =
+    input.firstDueDate ?? getNextDueDate(context.today, (await getUnitSettings(context)).defaultDueDay);
+  return buildInvoicePlan({ ...input, firstDueDate }, context.unit.currency);
+}
+
+/** Refuses a zero price or total with a field error, so a caller skips free items first. */
+export async function createInvoice(context: UnitContext, input: CreateInvoiceInput): Promise<InvoiceDetail> {
+  await getPerson(context, input.studentId, 'student');
+  const id = randomUUID();
+  await insertInvoices(context, [{ ...input, ...(await previewInvoice(context, input)), id }]);
+  const invoice = await getInvoice(context, id);
+  await announceInvoiceChange(context, 'invoice_created', invoice, { amount: invoice.total });
+  return invoice;
+}
+
+/** The invoice's payments stay revenue. Cancelling it again changes nothing. */
+export async function cancelInvoice(context: UnitContext, id: string): Promise<InvoiceDetail> {
+  const lockedInvoice = await lockInvoice(context, id);
+  if (!lockedInvoice) throw new NotFoundError('invoice', id);
+  if (lockedInvoice.status === 'cancelled') return getInvoice(context, id);
+  await markInvoiceCancelled(context, id);
+  const invoice = await getInvoice(context, id);
+  await announceInvoiceChange(context, 'invoice_cancelled', invoice, { amount: invoice.total });
+  return invoice;
+}
+
+export async function changeDueDate(
+  context: UnitContext,
+  installmentId: string,
+  dueDate: string,
+): Promise<InvoiceDetail> {
+  const [lockedInvoice] = await lockInstallmentInvoices(context, [installmentId]);
+  if (!lockedInvoice) throw new NotFoundError('installment', installmentId);
+  const invoice = await getInvoice(context, lockedInvoice.id);
+  assertNotCancelled(invoice);
+  if (!invoice.installments.some(({ id, outstanding }) => id === installmentId && outstanding)) {
+    throw new ConflictError('installment_paid', `installment ${installmentId} is paid`);
+  }
+  await updateDueDate(context, installmentId, dueDate);
+  await announceInvoiceChange(context, 'due_date_changed', invoice, { date: dueDate });
+  return getInvoice(context, invoice.id);
+}
+
+function createBalanceItem(
+  context: UnitContext,
+  invoice: Invoice,
+  { waiveLateFees }: RenegotiationInput,
+): InvoiceItemInput {
+  assertNotCancelled(invoice);
+  if (invoice.status === 'paid') throw new ConflictError('invoice_paid', `invoice ${invoice.id} is paid`);
+  const balance = new Big(invoice.amountDue).minus(waiveLateFees ? invoice.lateFee : 0);
+  const description = renegotiationDescriptions[context.unit.language](invoice.number);
+  return { description, quantity: 1, unitPrice: balance.toFixed() };
+}
+
+export async function previewRenegotiation(
+  context: UnitContext,
+  id: string,
+  input: RenegotiationInput,
+): Promise<InvoicePlan> {
+  const item = createBalanceItem(context, await getInvoice(context, id), input);
+  return previewInvoice(context, { ...input, items: [item] });
+}
+
+/** Cancels the invoice and returns a linked one for what is still owed. */
+export async function renegotiateInvoice(
+  context: UnitContext,
+  id: string,
+  input: RenegotiationInput,
+): Promise<InvoiceDetail> {
+  await lockInvoice(context, id);
+  const invoice = await getInvoice(context, id);
+  const { studentId, kind, enrolmentId } = invoice;
+  const items = [createBalanceItem(context, invoice, input)];
+  await markInvoiceCancelled(context, id);
+  await announceInvoiceChange(context, 'invoice_renegotiated', invoice, { amount: invoice.amountDue });
+  if (input.waiveLateFees && new Big(invoice.lateFee).gt(0)) {
+    await announceInvoiceChange(context, 'late_fee_waived', invoice, { amount: invoice.lateFee });
+  }
+  return createInvoice(context, {
+    ...input,
+    studentId,
+    kind,
+    enrolmentId,
+    items,
+    renegotiatedFromInvoiceId: id,
+  });
+}

@@ -1,0 +1,68 @@
+import Big from 'big.js';
+import type { UnitContext } from '../../context.js';
+import { getUnitSettings } from '../units/queries.js';
+import { buildInvoicePlan, calculateDiscount, getNextDueDate } from './invoicePlan.js';
+import type { InvoiceDetail, TuitionPreview } from './invoiceSchemas.js';
+import { createInvoice } from './invoiceService.js';
+
+export interface TuitionTerms {
+  /** The class's price for the whole course. */
+  tuitionAmount: string | null;
+  /** Defaults to 1. */
+  installmentCount?: number | null;
+  discountPct?: number | null;
+  /** The enrolment's first day. */
+  startDate: string;
+  /** Defaults to the unit's first default due day that is not before startDate or today. */
+  firstDueDate?: string;
+}
+
+export interface TuitionInvoiceInput extends TuitionTerms {
+  enrolmentId: string;
+  studentId: string;
+  className: string;
+}
+
+/** What `createTuitionInvoice` would issue for an enrolment, or why it would issue nothing. */
+export async function previewTuitionInvoice(
+  context: UnitContext,
+  terms: TuitionTerms,
+): Promise<TuitionPreview> {
+  const { autoCollect, defaultDueDay } = await getUnitSettings(context);
+  if (!autoCollect) return { outcome: 'auto_collect_off', plan: null };
+  if (terms.tuitionAmount === null) return { outcome: 'no_price', plan: null };
+
+  const { currency } = context.unit;
+  const price = new Big(terms.tuitionAmount);
+  const discountPct = terms.discountPct ?? 0;
+  if (calculateDiscount(price, { discountPct }, currency).gte(price)) {
+    return { outcome: 'zero_total', plan: null };
+  }
+  const earliestDueDate = terms.startDate > context.today ? terms.startDate : context.today;
+  const input = {
+    items: [{ quantity: 1, unitPrice: terms.tuitionAmount }],
+    discountPct,
+    installmentCount: terms.installmentCount ?? 1,
+    firstDueDate: terms.firstDueDate ?? getNextDueDate(earliestDueDate, defaultDueDay),
+  };
+  return { outcome: 'invoice', plan: buildInvoicePlan(input, currency) };
+}
+
+/** Issues an enrolment's tuition invoice when auto-collect is on and there is something to charge. */
+export async function createTuitionInvoice(
+  context: UnitContext,
+  input: TuitionInvoiceInput,
+): Promise<TuitionPreview & { invoice: InvoiceDetail | null }> {
+  const { outcome, plan } = await previewTuitionInvoice(context, input);
+  if (!plan) return { outcome, plan, invoice: null };
+  const invoice = await createInvoice(context, {
+    studentId: input.studentId,
+    enrolmentId: input.enrolmentId,
+    kind: 'tuition',
+    items: [{ description: input.className, quantity: 1, unitPrice: plan.subtotal }],
+    discount: plan.discount,
+    installmentCount: plan.installments.length,
+    firstDueDate: plan.installments[0]?.dueDate,
+  });
+  return { outcome, plan, invoice };
+}
