@@ -9,6 +9,11 @@ import { expenseRoutes } from './modules/finance/expenseRoutes.js';
 import { invoiceRoutes } from './modules/finance/invoiceRoutes.js';
 import { paymentRoutes } from './modules/finance/paymentRoutes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { inventoryRoutes } from './modules/inventory/routes.js';
+import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
+import { creditRoutes } from './modules/orders/creditRoutes.js';
+import { orderGroupRoutes } from './modules/orders/groupRoutes.js';
+import { orderRoutes } from './modules/orders/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
 import { settingsRoutes } from './modules/settings/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
@@ -31,5 +36,10 @@ export const routes: Route[] = [
   ...expenseRoutes,
   ...classRoutes,
   ...lessonRoutes,
+  ...inventoryRoutes,
   ...enrolmentRoutes,
+  ...catalogueRoutes,
+  ...orderRoutes,
+  ...orderGroupRoutes,
+  ...creditRoutes,
 ];

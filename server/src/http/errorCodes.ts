@@ -42,8 +42,7 @@ export const errorCodes = [
   // Inventory and orders
   'material_unavailable',
   'material_status_conflict',
-  'material_invoice_paid',
-  'holder_archived',
+  'invoice_has_payments',
   'catalogue_item_inactive',
   'order_status_conflict',
   'credit_currency_mismatch',

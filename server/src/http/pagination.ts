@@ -34,3 +34,8 @@ export function decodeCursor<TKey>(cursor: string, sortKeySchema: z.ZodType<TKey
     throw new InvalidFieldError('cursor', 'invalid', 'cursor is not a nextCursor of this list');
   }
 }
+
+/** Reads the cursor of a list that is sorted by a bigint `sequence` column. */
+export function decodeSequenceCursor(cursor: string): string {
+  return decodeCursor(cursor, z.tuple([z.string().regex(/^\d{1,18}$/)]))[0];
+}

@@ -42,6 +42,11 @@ export function parsePositiveAmount(amount: string, currency: string, field: str
   return value;
 }
 
+/** `parseAmount`, then `formatAmount`: an amount from a request, ready to store. */
+export function normalizeAmount(amount: string, currency: string, field: string): string {
+  return formatAmount(parseAmount(amount, currency, field), currency);
+}
+
 export function sumAmounts(amounts: (Big | string)[]): Big {
   return amounts.reduce<Big>((total, amount) => total.plus(amount), new Big(0));
 }

@@ -51,3 +51,15 @@ export function findActivities(context: RequestContext, { limit, cursor, entityI
     .$narrowType<ActivityContent>()
     .execute();
 }
+
+export type NewUnitActivity = NewActivity & { unitId: string };
+
+export async function insertActivities({ database, actor, now }: UnitContext, activities: NewUnitActivity[]) {
+  const rows = activities.map((activity) => ({
+    ...activity,
+    parameters: JSON.stringify(activity.parameters),
+    actorUserId: actor?.userId,
+    at: now,
+  }));
+  await database.insertInto('activities').values(rows).execute();
+}

@@ -1,12 +1,29 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { findActivities, insertActivity, type NewActivity } from './queries.js';
+import { publishEvents } from '../../live/events.js';
+import {
+  findActivities,
+  insertActivities,
+  insertActivity,
+  type NewActivity,
+  type NewUnitActivity,
+} from './queries.js';
 import type { Activity, ActivityQuery } from './schemas.js';
 
 /** Logs a change and tells the unit's staff of it when the transaction commits. */
 export async function recordActivity(context: UnitContext, activity: NewActivity): Promise<void> {
   const { entity, entityId } = activity;
   await insertActivity(context, activity, { type: 'activity', unitId: context.unit.id, entity, entityId });
+}
+
+/** `recordActivity` for many changes, in any units, in two statements. */
+export async function recordActivities(context: UnitContext, activities: NewUnitActivity[]): Promise<void> {
+  if (activities.length === 0) return;
+  await insertActivities(context, activities);
+  await publishEvents(
+    context,
+    activities.map(({ unitId, entity, entityId }) => ({ type: 'activity', unitId, entity, entityId })),
+  );
 }
 
 function describeActivity({ type, parameters }: Pick<Activity, 'type' | 'parameters'>): string {

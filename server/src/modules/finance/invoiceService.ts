@@ -81,6 +81,15 @@ export async function cancelInvoice(context: UnitContext, id: string): Promise<I
   return invoice;
 }
 
+/** Like `cancelInvoice`, but refuses an invoice that has received any money. */
+export async function cancelUnpaidInvoice(context: UnitContext, id: string): Promise<InvoiceDetail> {
+  const status = (await lockInvoice(context, id))?.status;
+  if (status === 'partial' || status === 'paid') {
+    throw new ConflictError('invoice_has_payments', `invoice ${id} is ${status}`);
+  }
+  return cancelInvoice(context, id);
+}
+
 export async function changeDueDate(
   context: UnitContext,
   installmentId: string,

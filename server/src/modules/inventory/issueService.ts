@@ -1,0 +1,73 @@
+import Big from 'big.js';
+import type { UnitContext } from '../../context.js';
+import { NotFoundError } from '../../http/errors.js';
+import { createInvoice } from '../finance/invoiceService.js';
+import { getUnitSettings } from '../units/queries.js';
+import { findMaterialsByIds, lockMaterialRows } from './queries.js';
+import type { Material } from './schemas.js';
+import {
+  applyStatusChange,
+  createUnavailableConflict,
+  getRecipient,
+  type StatusChange,
+} from './statusService.js';
+
+export interface IssueMaterialsInput {
+  studentId: string;
+  materialIds: string[];
+  /** Links the copies' invoices to an enrolment. */
+  enrolmentId?: string;
+  note?: string | null;
+}
+
+/** With auto-collect on, creates one invoice per physical copy that has a price. Returns the ids by copy. */
+async function createCopyInvoices(
+  context: UnitContext,
+  materials: Material[],
+  { studentId, enrolmentId }: IssueMaterialsInput,
+): Promise<Map<string, string>> {
+  const invoiceIdByMaterialId = new Map<string, string>();
+  const { autoCollect } = await getUnitSettings(context);
+  if (!autoCollect) return invoiceIdByMaterialId;
+  for (const { id, title, format, price } of materials) {
+    if (format !== 'physical' || new Big(price).eq(0)) continue;
+    const invoice = await createInvoice(context, {
+      studentId,
+      enrolmentId,
+      kind: 'material',
+      items: [{ description: title, quantity: 1, unitPrice: price, materialId: id }],
+      installmentCount: 1,
+    });
+    invoiceIdByMaterialId.set(id, invoice.id);
+  }
+  return invoiceIdByMaterialId;
+}
+
+/** Withdraws copies to a student, all or none. An available copy gets a reserve and a withdraw entry. */
+export async function issueMaterials(context: UnitContext, input: IssueMaterialsInput): Promise<Material[]> {
+  const { studentId, materialIds, note } = input;
+  if (materialIds.length === 0) return [];
+  await lockMaterialRows(context, materialIds);
+  const materials = await findMaterialsByIds(context, materialIds);
+  const missingId = materialIds.find((id) => !materials.some((material) => material.id === id));
+  if (missingId) throw new NotFoundError('material', missingId);
+  const student = await getRecipient(context, studentId);
+  for (const material of materials) {
+    const isReservedForStudent = material.status === 'reserved' && material.holderStudentId === studentId;
+    if (material.status !== 'available' && !isReservedForStudent) throw createUnavailableConflict(material);
+  }
+
+  const invoiceIdByMaterialId = await createCopyInvoices(context, materials, input);
+  const transactions = materials.flatMap(({ id: materialId, status }): StatusChange['transactions'] => {
+    const invoiceId = invoiceIdByMaterialId.get(materialId);
+    const withdrawal = { materialId, type: 'withdraw', invoiceId, note } as const;
+    return status === 'available' ? [{ materialId, type: 'reserve' }, withdrawal] : [withdrawal];
+  });
+  await applyStatusChange(context, materials, {
+    status: 'withdrawn',
+    activityType: 'material_withdrawn',
+    student,
+    transactions,
+  });
+  return findMaterialsByIds(context, materialIds);
+}

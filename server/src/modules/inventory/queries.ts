@@ -1,0 +1,132 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { z } from 'zod';
+import type { UnitContext } from '../../context.js';
+import type { Materials } from '../../database/schema.generated.js';
+import { matchStudentScope } from '../../database/scope.js';
+import { decodeCursor } from '../../http/pagination.js';
+import type { Material, MaterialQuery } from './schemas.js';
+
+export function selectVisibleMaterials(context: UnitContext) {
+  return context.database
+    .selectFrom('materials')
+    .leftJoin('catalogueItems', 'catalogueItems.id', 'materials.catalogueItemId')
+    .where('materials.unitId', '=', context.unit.id)
+    .where(matchStudentScope(context, 'materials.holderStudentId'));
+}
+
+export const textbookUrlExpression = sql<
+  string | null
+>`coalesce(materials.textbook_url, catalogue_items.textbook_url)`;
+
+/** Matches the copies that have the same title and format as the copy `materialId`. */
+export function matchSameTitle({ unit }: UnitContext, materialId: string) {
+  return sql<boolean>`(materials.search_title, materials.format) = (
+    select search_title, format from materials where id = ${materialId} and unit_id = ${unit.id})`;
+}
+
+const currentInvoiceExpression = sql<Material['invoice']>`
+  case when materials.status = 'withdrawn' then (
+    select json_build_object('id', id, 'number', number, 'total', total::text, 'status', status)
+    from invoices where id = (
+      select invoice_id from material_transactions
+      where material_id = materials.id order by sequence desc limit 1)
+  ) end`;
+
+function selectMaterialDetails(context: UnitContext) {
+  return selectVisibleMaterials(context)
+    .leftJoin('people', 'people.id', 'materials.holderStudentId')
+    .select([
+      'materials.id',
+      'materials.unitId',
+      'materials.number',
+      'materials.title',
+      'materials.format',
+      'materials.isbn',
+      'materials.price',
+      'materials.status',
+      'materials.updatedAt',
+      'materials.holderStudentId',
+      'people.fullName as holderName',
+      textbookUrlExpression.as('textbookUrl'),
+      currentInvoiceExpression.as('invoice'),
+      sql<string>`${context.unit.currency}::text`.as('currency'),
+    ])
+    .orderBy('materials.number');
+}
+
+export function findMaterialsByIds(context: UnitContext, ids: string[]) {
+  return selectMaterialDetails(context)
+    .where(sql<boolean>`materials.id = any(${ids})`)
+    .execute();
+}
+
+export function findMaterials(context: UnitContext, filter: MaterialQuery & { studentId?: string }) {
+  let query = selectMaterialDetails(context);
+  query = filter.status
+    ? query.where('materials.status', '=', filter.status)
+    : query.where('materials.status', '<>', 'written_off');
+  if (filter.format) query = query.where('materials.format', '=', filter.format);
+  if (filter.titleId) query = query.where(matchSameTitle(context, filter.titleId));
+  if (filter.studentId) query = query.where('materials.holderStudentId', '=', filter.studentId);
+  if (filter.cursor) {
+    const [number] = decodeCursor(filter.cursor, z.tuple([z.int32()]));
+    query = query.where('materials.number', '>', number);
+  }
+  return query.limit(filter.limit + 1).execute();
+}
+
+/** Locks in id order, so that requests with overlapping `ids` cannot deadlock. */
+export async function lockMaterialRows({ database, unit }: UnitContext, ids: string[]) {
+  await database
+    .selectFrom('materials')
+    .select('id')
+    .where('unitId', '=', unit.id)
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export type MaterialBatch = Pick<Insertable<Materials>, 'title' | 'format' | 'isbn' | 'textbookUrl'> & {
+  catalogueItemId?: string;
+  price: string;
+  quantity: number;
+};
+
+/** Inserts `quantity` copies of each batch, numbered from `firstNumber`, with their receive entries. */
+export async function insertMaterialBatches(
+  { database, unit, now, actor }: UnitContext,
+  batches: MaterialBatch[],
+  firstNumber: number,
+  orderId: string | null,
+) {
+  const { rows } = await sql<{ materialId: string }>`
+    with copies as (
+      insert into materials
+        (unit_id, number, updated_at, catalogue_item_id, title, format, isbn, price, textbook_url)
+      select ${unit.id}, ${firstNumber} - 1 + row_number() over (order by batch.title, batch.format), ${now},
+        batch."catalogueItemId", batch.title, batch.format, batch.isbn, batch.price, batch."textbookUrl"
+      from jsonb_to_recordset(${JSON.stringify(batches)}) as batch (
+        "catalogueItemId" uuid, title text, format material_format, isbn text, price numeric,
+        "textbookUrl" text, quantity integer)
+      cross join generate_series(1, batch.quantity)
+      returning id, number
+    )
+    insert into material_transactions (unit_id, material_id, type, order_id, by_user_id, at)
+    select ${unit.id}, id, 'receive', ${orderId}, ${actor?.userId ?? null}, ${now} from copies order by number
+    returning material_id`.execute(database);
+  return rows.map((row) => row.materialId);
+}
+
+export async function updateMaterialStatus(
+  { database, unit, now }: UnitContext,
+  ids: string[],
+  values: Pick<Updateable<Materials>, 'status' | 'holderStudentId'>,
+) {
+  await database
+    .updateTable('materials')
+    .set({ ...values, updatedAt: now })
+    .where('unitId', '=', unit.id)
+    .where('id', 'in', ids)
+    .execute();
+}

@@ -1,0 +1,100 @@
+import type { UnitContext } from '../../context.js';
+import type { MaterialAdjustment } from '../../database/schema.generated.js';
+import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { cancelUnpaidInvoice } from '../finance/invoiceService.js';
+import { issueMaterials } from './issueService.js';
+import { lockMaterialRows } from './queries.js';
+import type { CreateMaterialTransactionInput, Material, MaterialTransaction } from './schemas.js';
+import { getMaterial } from './service.js';
+import {
+  applyStatusChange,
+  createStatusConflict,
+  createUnavailableConflict,
+  getHolder,
+  getRecipient,
+} from './statusService.js';
+import { findMaterialTransactions } from './transactionQueries.js';
+
+function requireStudentId(studentId: string | null | undefined): string {
+  if (!studentId) throw new InvalidFieldError('studentId', 'invalid_type', 'studentId is required');
+  return studentId;
+}
+
+async function reserveMaterial(
+  context: UnitContext,
+  material: Material,
+  { studentId, note }: CreateMaterialTransactionInput,
+): Promise<void> {
+  const student = await getRecipient(context, requireStudentId(studentId));
+  if (material.status !== 'available') throw createUnavailableConflict(material);
+  await applyStatusChange(context, [material], {
+    status: 'reserved',
+    activityType: 'material_reserved',
+    student,
+    transactions: [{ materialId: material.id, type: 'reserve', note }],
+  });
+}
+
+async function withdrawMaterial(
+  context: UnitContext,
+  material: Material,
+  input: CreateMaterialTransactionInput,
+): Promise<void> {
+  const studentId = requireStudentId(input.studentId ?? material.holderStudentId);
+  await issueMaterials(context, { studentId, materialIds: [material.id], note: input.note });
+}
+
+async function returnMaterial(
+  context: UnitContext,
+  material: Material,
+  input: CreateMaterialTransactionInput,
+): Promise<void> {
+  if (material.status !== 'withdrawn') throw createStatusConflict(material, 'return');
+  const { invoice } = material;
+  if (input.cancelInvoice && invoice) await cancelUnpaidInvoice(context, invoice.id);
+  await applyStatusChange(context, [material], {
+    status: 'available',
+    activityType: 'material_returned',
+    student: getHolder(material),
+    transactions: [{ materialId: material.id, type: 'return', invoiceId: invoice?.id, note: input.note }],
+  });
+}
+
+async function adjustMaterial(
+  context: UnitContext,
+  material: Material,
+  input: CreateMaterialTransactionInput,
+): Promise<void> {
+  const isReserved = material.status === 'reserved';
+  const adjustment: MaterialAdjustment = input.adjustment ?? (isReserved ? 'release' : 'write_off');
+  const isRelease = adjustment === 'release';
+  if (isRelease ? !isReserved : material.status === 'written_off') {
+    throw createStatusConflict(material, adjustment);
+  }
+  await applyStatusChange(context, [material], {
+    status: isRelease ? 'available' : 'written_off',
+    activityType: isRelease ? 'material_released' : 'material_written_off',
+    student: getHolder(material),
+    transactions: [{ materialId: material.id, type: 'adjust', adjustment, note: input.note }],
+  });
+}
+
+const operationByType = {
+  reserve: reserveMaterial,
+  withdraw: withdrawMaterial,
+  return: returnMaterial,
+  adjust: adjustMaterial,
+};
+
+export async function createMaterialTransaction(
+  context: UnitContext,
+  materialId: string,
+  input: CreateMaterialTransactionInput,
+): Promise<MaterialTransaction> {
+  // The row lock serializes concurrent requests for the same materialId.
+  await lockMaterialRows(context, [materialId]);
+  await operationByType[input.type](context, await getMaterial(context, materialId), input);
+  const [transaction] = await findMaterialTransactions(context, { materialId }, { limit: 1 });
+  if (!transaction) throw new NotFoundError('materialTransaction of material', materialId);
+  return transaction;
+}

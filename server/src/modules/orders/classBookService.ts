@@ -1,0 +1,48 @@
+import type { RequestContext } from '../../context.js';
+import { ConflictError } from '../../http/errors.js';
+import type { Page } from '../../http/pagination.js';
+import { getClass, lockClass } from '../classes/service.js';
+import type { ClassBook } from './catalogueSchemas.js';
+import { getCatalogueItems } from './catalogueService.js';
+import { findClassBooks, replaceClassBooks } from './classBookQueries.js';
+import type { Order } from './schemas.js';
+import { createOrder } from './service.js';
+
+/** Stock and open orders serve every class that uses the book, so they cannot count twice. */
+function calculateSuggestedQty(book: Omit<ClassBook, 'suggestedQty'>): number {
+  if (!book.active) return 0;
+  const demandCount = book.studentsWithoutCopyCount + book.otherStudentsWithoutCopyCount;
+  const missingCount = Math.max(0, demandCount - book.availableCount - book.onOrderCount);
+  return Math.min(missingCount, book.studentsWithoutCopyCount);
+}
+
+export async function listClassBooks(context: RequestContext, classId: string): Promise<Page<ClassBook>> {
+  await getClass(context, classId);
+  const books = await findClassBooks(context, classId);
+  const items = books.map((book) => ({ ...book, suggestedQty: calculateSuggestedQty(book) }));
+  return { items, nextCursor: null };
+}
+
+export async function setClassBooks(
+  context: RequestContext,
+  classId: string,
+  catalogueItemIds: string[],
+): Promise<Page<ClassBook>> {
+  await lockClass(context, classId);
+  await getCatalogueItems(context, catalogueItemIds);
+  await replaceClassBooks(context, classId, catalogueItemIds);
+  return listClassBooks(context, classId);
+}
+
+export async function createSuggestedOrder(context: RequestContext, classId: string): Promise<Order> {
+  // The lock makes a concurrent request count this draft as an open order.
+  const { name } = await lockClass(context, classId);
+  const { items } = await listClassBooks(context, classId);
+  const lines = items
+    .filter((book) => book.suggestedQty > 0)
+    .map(({ catalogueItemId, suggestedQty }) => ({ catalogueItemId, qty: suggestedQty }));
+  if (lines.length === 0) {
+    throw new ConflictError('nothing_to_order', `stock and open orders cover classId ${classId}`);
+  }
+  return createOrder(context, { lines, note: name });
+}

@@ -1,0 +1,120 @@
+import type { RequestContext } from '../../context.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { formatAmount, normalizeAmount } from '../../values/money.js';
+import { confirmLockedOrders } from './confirmationService.js';
+import { findOrderGroup, findOrderGroupLines, findOrderGroups, insertOrderGroup } from './groupQueries.js';
+import {
+  findOrderLines,
+  findOrderRows,
+  lockOrderRows,
+  updateOrderPrices,
+  updateOrderRows,
+  WAITING_STATUSES,
+} from './queries.js';
+import type {
+  ConfirmationResult,
+  CreateOrderGroupInput,
+  Order,
+  OrderGroup,
+  OrderGroupSummary,
+  PriceOrderGroupInput,
+} from './schemas.js';
+import { getOrder, markPriced, toOrderSummary } from './service.js';
+import { assertTransition, createStatusConflict, lockOrder, setOrderStatus } from './statusService.js';
+
+/** A group spans units, whichever unit the franchisor has selected. */
+function toNetworkContext(context: RequestContext): RequestContext {
+  return { ...context, isNetworkScope: true };
+}
+
+function formatGroupTotal(group: OrderGroupSummary): OrderGroupSummary {
+  return { ...group, total: formatAmount(group.total, group.currency) };
+}
+
+async function getGroupSummary(context: RequestContext, id: string): Promise<OrderGroupSummary> {
+  const group = await findOrderGroup(context, id);
+  if (!group) throw new NotFoundError('orderGroup', id);
+  return formatGroupTotal(group);
+}
+
+export async function listOrderGroups(
+  context: RequestContext,
+  query: PageQuery,
+): Promise<Page<OrderGroupSummary>> {
+  const groups = (await findOrderGroups(context, query)).map(formatGroupTotal);
+  return toPage(groups, query.limit, (group) => [group.createdAt, group.id]);
+}
+
+export async function getOrderGroup(context: RequestContext, id: string): Promise<OrderGroup> {
+  const group = await getGroupSummary(context, id);
+  const orders = await findOrderRows(toNetworkContext(context), { groupId: id });
+  return { ...group, orders: orders.map(toOrderSummary), lines: await findOrderGroupLines(context, group) };
+}
+
+export async function createOrderGroup(
+  context: RequestContext,
+  { name, orderIds }: CreateOrderGroupInput,
+): Promise<OrderGroup> {
+  const orders = await lockOrderRows(toNetworkContext(context), { ids: orderIds });
+  const missingId = orderIds.find((id) => !orders.some((order) => order.id === id));
+  if (missingId) throw new NotFoundError('order', missingId);
+  for (const order of orders) assertTransition(order, 'grouped');
+
+  const currencies = [...new Set(orders.map((order) => order.currency))];
+  const [currency] = currencies;
+  if (!currency || currencies.length > 1) {
+    throw new ConflictError('credit_currency_mismatch', `orderIds mix currencies ${currencies.join(', ')}`);
+  }
+  const { id } = await insertOrderGroup(context, name, currency);
+  await updateOrderRows(context, orderIds, { groupId: id });
+  await setOrderStatus(context, orders, 'grouped');
+  return getOrderGroup(context, id);
+}
+
+/** Returns a waiting order to `submitted`, without the group's prices. */
+export async function ungroupOrder(context: RequestContext, id: string): Promise<Order> {
+  const order = await lockOrder(context, id);
+  if (!order.groupId || !WAITING_STATUSES.includes(order.status)) {
+    throw createStatusConflict(order, 'submitted');
+  }
+  const lines = await findOrderLines(context, order);
+  const blankPrices = lines.map(({ catalogueItemId }) => ({ catalogueItemId, unitPrice: null }));
+  await updateOrderPrices(context, [id], blankPrices);
+  await updateOrderRows(context, [id], { groupId: null });
+  await setOrderStatus(context, [order], 'submitted');
+  return getOrder(context, id);
+}
+
+/** Prices the group's waiting orders. Confirmed ones keep the prices that they were debited at. */
+export async function priceOrderGroup(
+  context: RequestContext,
+  id: string,
+  input: PriceOrderGroupInput,
+): Promise<OrderGroup> {
+  const networkContext = toNetworkContext(context);
+  const { currency } = await getGroupSummary(context, id);
+  const orders = await lockOrderRows(networkContext, { groupId: id });
+  const waitingIds = orders.filter((order) => WAITING_STATUSES.includes(order.status)).map(({ id }) => id);
+  if (waitingIds.length === 0) {
+    throw new ConflictError('order_status_conflict', `orderGroup ${id} has no waiting order`);
+  }
+  const prices = input.lines.map(({ catalogueItemId, unitPrice }, index) => ({
+    catalogueItemId,
+    unitPrice: normalizeAmount(unitPrice, currency, `lines.${index}.unitPrice`),
+  }));
+  await updateOrderPrices(context, waitingIds, prices);
+  await markPriced(networkContext, waitingIds);
+  return getOrderGroup(context, id);
+}
+
+/** Confirms the group's priced orders, oldest first, and lists those refused for insufficient credit. */
+export async function confirmOrderGroup(context: RequestContext, id: string): Promise<ConfirmationResult> {
+  await getGroupSummary(context, id);
+  const orders = await lockOrderRows(toNetworkContext(context), { groupId: id });
+  const pricedOrders = orders.filter((order) => order.status === 'priced');
+  if (pricedOrders.length === 0) {
+    throw new ConflictError('order_status_conflict', `orderGroup ${id} has no priced order`);
+  }
+  return confirmLockedOrders(context, pricedOrders);
+}

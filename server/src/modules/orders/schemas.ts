@@ -1,0 +1,177 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  amountSchema,
+  booleanQuerySchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+} from '../../http/schemas.js';
+import { materialFormatSchema, MAX_COPY_COUNT } from '../inventory/schemas.js';
+
+const MAX_LINE_COUNT = 50;
+const MAX_GROUP_SIZE = 200;
+
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+const orderStatusSchema = z
+  .enum(['draft', 'submitted', 'grouped', 'priced', 'confirmed', 'received', 'cancelled'])
+  .meta({ id: 'OrderStatus' });
+
+const orderFields = {
+  id: z.string(),
+  unitId: z.string(),
+  unitName: z.string(),
+  number: z.number(),
+  status: orderStatusSchema,
+  groupId: z.string().nullable(),
+  groupName: z.string().nullable(),
+  /** Zero until the order is priced. */
+  total: z.string(),
+  currency: z.string(),
+  isPriced: z.boolean(),
+  copyCount: z.number(),
+  updatedAt: z.date(),
+};
+
+export const orderSummarySchema = z.object(orderFields).meta({ id: 'OrderSummary' });
+export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
+const priceLineFields = {
+  catalogueItemId: z.string(),
+  title: z.string(),
+  format: materialFormatSchema,
+  qty: z.number(),
+  unitPrice: z.string().nullable(),
+  suggestedUnitPrice: z.string().nullable(),
+};
+
+export const creditTransactionSchema = z
+  .object({
+    id: z.string(),
+    unitId: z.string(),
+    kind: z.enum(['adjustment', 'order', 'refund', 'transfer']),
+    amount: z.string(),
+    balanceAfter: z.string(),
+    currency: z.string(),
+    note: z.string().nullable(),
+    orderId: z.string().nullable(),
+    orderNumber: z.number().nullable(),
+    counterpartUnitName: z.string().nullable(),
+    byUserName: z.string().nullable(),
+    at: z.date(),
+  })
+  .meta({ id: 'CreditTransaction' });
+export type CreditTransaction = z.infer<typeof creditTransactionSchema>;
+
+export const orderSchema = z
+  .object({
+    ...orderFields,
+    note: z.string().nullable(),
+    creditBalance: z.string(),
+    lines: z.array(z.object({ ...priceLineFields, id: z.string(), subtotal: z.string().nullable() })),
+    /** Oldest first. */
+    timeline: z.array(
+      z.object({
+        id: z.string(),
+        status: orderStatusSchema,
+        note: z.string().nullable(),
+        byUserName: z.string().nullable(),
+        at: z.date(),
+      }),
+    ),
+    creditTransactions: z.array(creditTransactionSchema),
+  })
+  .meta({ id: 'Order' });
+export type Order = z.infer<typeof orderSchema>;
+
+export const orderQuerySchema = pageQuerySchema.extend({
+  status: orderStatusSchema.optional(),
+  /** Submitted, grouped and priced orders, which wait for the franchisor. */
+  waiting: booleanQuerySchema.optional(),
+});
+export type OrderQuery = z.infer<typeof orderQuerySchema>;
+
+export const orderInputSchema = z.object({
+  lines: z
+    .array(z.object({ catalogueItemId: idSchema, qty: z.number().int().min(1).max(MAX_COPY_COUNT) }))
+    .min(1)
+    .max(MAX_LINE_COUNT)
+    .refine(
+      (lines) => hasUniqueValues(lines.map((line) => line.catalogueItemId)),
+      'catalogueItemId must be unique',
+    ),
+  note: createOptionalTextSchema(500),
+});
+export type OrderInput = z.infer<typeof orderInputSchema>;
+
+export const priceOrderSchema = z.object({
+  lines: z.array(z.object({ id: idSchema, unitPrice: amountSchema })).max(MAX_LINE_COUNT),
+});
+export type PriceOrderInput = z.infer<typeof priceOrderSchema>;
+
+export const confirmOrderSchema = z.object({ overrideReason: createOptionalTextSchema(500) });
+export const cancelOrderSchema = z.object({ reason: createOptionalTextSchema(500) });
+
+const orderGroupFields = { id: z.string(), name: z.string(), currency: z.string(), createdAt: z.date() };
+
+export const orderGroupSummarySchema = z
+  .object({ ...orderGroupFields, orderCount: z.number(), waitingCount: z.number(), total: z.string() })
+  .meta({ id: 'OrderGroupSummary' });
+export type OrderGroupSummary = z.infer<typeof orderGroupSummarySchema>;
+
+export const orderGroupSchema = orderGroupSummarySchema
+  .extend({
+    orders: z.array(orderSummarySchema),
+    /** One per title across the group. `unitPrice` is null unless all of its waiting orders share one. */
+    lines: z.array(z.object({ ...priceLineFields, isWaiting: z.boolean() })),
+  })
+  .meta({ id: 'OrderGroup' });
+export type OrderGroup = z.infer<typeof orderGroupSchema>;
+
+export const createOrderGroupSchema = z.object({
+  name: createTextSchema(100),
+  orderIds: z.array(idSchema).min(1).max(MAX_GROUP_SIZE).refine(hasUniqueValues, 'orderIds must be unique'),
+});
+export type CreateOrderGroupInput = z.infer<typeof createOrderGroupSchema>;
+
+export const priceOrderGroupSchema = z.object({
+  lines: z.array(z.object({ catalogueItemId: idSchema, unitPrice: amountSchema })).max(1000),
+});
+export type PriceOrderGroupInput = z.infer<typeof priceOrderGroupSchema>;
+
+const creditRefusalSchema = z
+  .object({
+    orderId: z.string(),
+    orderNumber: z.number(),
+    unitId: z.string(),
+    unitName: z.string(),
+    currency: z.string(),
+    total: z.string(),
+    creditBalance: z.string(),
+    shortfall: z.string(),
+  })
+  .meta({ id: 'CreditRefusal' });
+export type CreditRefusal = z.infer<typeof creditRefusalSchema>;
+
+export const confirmationResultSchema = z.object({
+  confirmedOrderIds: z.array(z.string()),
+  refusals: z.array(creditRefusalSchema),
+});
+export type ConfirmationResult = z.infer<typeof confirmationResultSchema>;
+
+export const adjustCreditSchema = z.object({
+  /** Negative to remove credit. */
+  amount: z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/),
+  note: createTextSchema(500),
+});
+export type AdjustCreditInput = z.infer<typeof adjustCreditSchema>;
+
+export const transferCreditSchema = z.object({
+  toUnitId: idSchema,
+  amount: amountSchema,
+  note: createTextSchema(500),
+});
+export type TransferCreditInput = z.infer<typeof transferCreditSchema>;

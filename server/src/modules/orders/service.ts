@@ -1,0 +1,149 @@
+import type { RequestContext } from '../../context.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { formatAmount, normalizeAmount } from '../../values/money.js';
+import type { MaterialTransaction } from '../inventory/schemas.js';
+import { addCopies, listMaterialTransactions } from '../inventory/service.js';
+import { reserveNumbers } from '../units/queries.js';
+import { getCatalogueItems } from './catalogueService.js';
+import { findCreditTransactions } from './creditQueries.js';
+import {
+  findOrderEvents,
+  findOrderLines,
+  findOrderRows,
+  findOrders,
+  insertOrder,
+  replaceOrderLines,
+  updateOrderPrices,
+  updateOrderRows,
+  type OrderRow,
+} from './queries.js';
+import type { Order, OrderInput, OrderQuery, OrderSummary, PriceOrderInput } from './schemas.js';
+import { lockOrderFor, setOrderStatus } from './statusService.js';
+
+export function toOrderSummary(order: OrderRow): OrderSummary {
+  return { ...order, total: formatAmount(order.total, order.currency) };
+}
+
+export async function listOrders(context: RequestContext, query: OrderQuery): Promise<Page<OrderSummary>> {
+  const page = toPage(await findOrders(context, query), query.limit, (order) => [order.sequence]);
+  return { ...page, items: page.items.map(toOrderSummary) };
+}
+
+async function getOrderRow(context: RequestContext, id: string): Promise<OrderRow> {
+  const [order] = await findOrderRows(context, { ids: [id] });
+  if (!order) throw new NotFoundError('order', id);
+  return order;
+}
+
+export async function getOrder(context: RequestContext, id: string): Promise<Order> {
+  const order = await getOrderRow(context, id);
+  return {
+    ...toOrderSummary(order),
+    note: order.note,
+    creditBalance: formatAmount(order.creditBalance, order.currency),
+    lines: await findOrderLines(context, order),
+    timeline: await findOrderEvents(context, id),
+    // An order has at most a debit and a refund.
+    creditTransactions: await findCreditTransactions(context, order.unitId, { orderId: id, limit: 2 }),
+  };
+}
+
+export async function listOrderMaterialHistory(
+  context: RequestContext,
+  orderId: string,
+  query: PageQuery,
+): Promise<Page<MaterialTransaction>> {
+  await getOrderRow(context, orderId);
+  return listMaterialTransactions(context, { orderId }, query);
+}
+
+async function saveLines(
+  context: RequestContext,
+  orderId: string,
+  lines: OrderInput['lines'],
+): Promise<void> {
+  const itemIds = lines.map((line) => line.catalogueItemId);
+  const items = await getCatalogueItems(context, itemIds);
+  const inactiveItem = items.find((item) => !item.active);
+  if (inactiveItem) {
+    throw new ConflictError('catalogue_item_inactive', `catalogueItemId ${inactiveItem.id} is not active`, {
+      title: inactiveItem.title,
+    });
+  }
+  const titledLines = lines.flatMap((line) =>
+    items.filter((item) => item.id === line.catalogueItemId).map(({ title }) => ({ ...line, title })),
+  );
+  await replaceOrderLines(context, orderId, titledLines);
+}
+
+export async function createOrder(context: RequestContext, { lines, note }: OrderInput): Promise<Order> {
+  const { id } = await insertOrder(context, await reserveNumbers(context, 'order'), note);
+  await saveLines(context, id, lines);
+  await setOrderStatus(context, [await getOrderRow(context, id)], 'draft');
+  return getOrder(context, id);
+}
+
+export async function updateOrder(context: RequestContext, id: string, input: OrderInput): Promise<Order> {
+  await lockOrderFor(context, id, 'draft');
+  await saveLines(context, id, input.lines);
+  await updateOrderRows(context, [id], { note: input.note });
+  return getOrder(context, id);
+}
+
+export async function submitOrder(context: RequestContext, id: string): Promise<Order> {
+  await setOrderStatus(context, [await lockOrderFor(context, id, 'submitted')], 'submitted');
+  return getOrder(context, id);
+}
+
+/** A line that `input` omits keeps its price, and must have one. */
+export async function priceOrder(
+  context: RequestContext,
+  id: string,
+  input: PriceOrderInput,
+): Promise<Order> {
+  const order = await lockOrderFor(context, id, 'priced');
+  const lines = await findOrderLines(context, order);
+  const prices = input.lines.map(({ id: lineId, unitPrice }, index) => {
+    const line = lines.find((candidate) => candidate.id === lineId);
+    if (!line) throw new InvalidFieldError(`lines.${index}.id`, 'invalid', `order has no line ${lineId}`);
+    return {
+      catalogueItemId: line.catalogueItemId,
+      unitPrice: normalizeAmount(unitPrice, order.currency, `lines.${index}.unitPrice`),
+    };
+  });
+  await updateOrderPrices(context, [id], prices);
+  await markPriced(context, [id]);
+  return getOrder(context, id);
+}
+
+/** Moves locked orders to `priced`. Throws 400, which rolls the prices back, while a line has none. */
+export async function markPriced(context: RequestContext, ids: string[]): Promise<void> {
+  const orders = await findOrderRows(context, { ids });
+  const unpricedOrder = orders.find((order) => !order.isPriced);
+  if (unpricedOrder) {
+    throw new InvalidFieldError(
+      'lines',
+      'too_small',
+      `order ${unpricedOrder.id} has a line without unitPrice`,
+    );
+  }
+  await setOrderStatus(context, orders, 'priced');
+}
+
+/** The copies take the catalogue's price for students, or 0 when it has none in the unit's currency. */
+export async function receiveOrder(context: RequestContext, id: string): Promise<Order> {
+  const order = await lockOrderFor(context, id, 'received');
+  const lines = await findOrderLines(context, order);
+  const batches = lines.map(({ catalogueItemId, title, format, isbn, qty, studentPrice }) => ({
+    catalogueItemId,
+    title,
+    format,
+    isbn,
+    quantity: qty,
+    price: formatAmount(studentPrice ?? '0', order.currency),
+  }));
+  await addCopies(context, batches, id);
+  await setOrderStatus(context, [order], 'received');
+  return getOrder(context, id);
+}

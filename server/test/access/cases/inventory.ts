@@ -1,0 +1,34 @@
+import { createTestHeldMaterial, createTestMaterial } from '../../factories/inventory.js';
+import type { AccessCases } from '../accessFixture.js';
+
+const listOwnMaterial = async ({ admin }) => ({ privateIds: [(await createTestMaterial(admin)).id] });
+const readOwnMaterial = async ({ admin }) => ({ params: { id: (await createTestMaterial(admin)).id } });
+
+async function readHeldMaterials({ admin, studentPerson }) {
+  await createTestHeldMaterial(admin, studentPerson.id);
+  return { params: { id: studentPerson.id } };
+}
+
+export const accessCases: AccessCases = {
+  listMaterials: listOwnMaterial,
+  listMaterialTitles: listOwnMaterial,
+  listIssuableMaterials: listOwnMaterial,
+  receiveMaterials: () => ({
+    body: { title: 'Pathways A1', format: 'physical', price: '150' },
+    privateIds: [],
+  }),
+  getMaterial: readOwnMaterial,
+  getMaterialTitle: readOwnMaterial,
+  listMaterialHistory: readOwnMaterial,
+  updateMaterialTitle: async (owners) => ({ ...(await readOwnMaterial(owners)), body: { price: '90' } }),
+  createMaterialTransaction: async (owners) => ({
+    ...(await readOwnMaterial(owners)),
+    body: { type: 'withdraw', studentId: owners.studentPerson.id },
+  }),
+  listStudentMaterials: readHeldMaterials,
+  listStudentMaterialHistory: readHeldMaterials,
+  issueMaterials: async ({ admin, studentPerson }) => ({
+    params: { id: studentPerson.id },
+    body: { materialIds: [(await createTestMaterial(admin)).id] },
+  }),
+};
