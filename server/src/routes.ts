@@ -8,6 +8,8 @@ import { delinquencyRoutes } from './modules/finance/delinquencyRoutes.js';
 import { expenseRoutes } from './modules/finance/expenseRoutes.js';
 import { invoiceRoutes } from './modules/finance/invoiceRoutes.js';
 import { paymentRoutes } from './modules/finance/paymentRoutes.js';
+import { documentRoutes } from './modules/documents/routes.js';
+import { templateRoutes } from './modules/documents/templateRoutes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
@@ -37,6 +39,8 @@ export const routes: Route[] = [
   ...classRoutes,
   ...lessonRoutes,
   ...inventoryRoutes,
+  ...templateRoutes,
+  ...documentRoutes,
   ...enrolmentRoutes,
   ...catalogueRoutes,
   ...orderRoutes,

@@ -60,6 +60,12 @@ export const errorCodes = [
   'template_tag_unsupported',
   'template_single_braces',
   'template_too_many_tags',
+  'template_archived',
+  'missing_fields',
+  'enrolment_required',
+  'signed_copy_type_unsupported',
+  'document_is_final',
+  'document_link_invalid',
   // Messaging and leads
   // Reports
 ] as const;

@@ -16,6 +16,8 @@ const tableByPathPrefix: Record<string, keyof DB> = {
   people: 'people',
   students: 'people',
   guardians: 'guardians',
+  templates: 'templates',
+  documents: 'documents',
   classes: 'classes',
   lessons: 'lessons',
   holidays: 'holidays',

@@ -62,6 +62,13 @@ export const activityTypes = [
   'credit_added',
   'credit_removed',
   // Documents and imports
+  'template_created',
+  'template_replaced',
+  'template_updated',
+  'template_archived',
+  'contract_generated',
+  'signed_copy_attached',
+  'signed_copy_deleted',
   // Messaging and leads
 ] as const;
 

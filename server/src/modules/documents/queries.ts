@@ -1,8 +1,82 @@
-import type { Insertable } from 'kysely';
-import type { UnitContext } from '../../context.js';
+import { sql, type Insertable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { z } from 'zod';
+import type { Context, UnitContext } from '../../context.js';
 import type { Documents } from '../../database/schema.generated.js';
+import { matchStudentScope } from '../../database/scope.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { idSchema, instantSchema } from '../../http/schemas.js';
+import type { DocumentQuery } from './schemas.js';
 
 export type DocumentValues = Omit<Insertable<Documents>, 'unitId' | 'createdAt'>;
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+function selectVisibleDocuments(context: UnitContext) {
+  return context.database
+    .selectFrom('documents')
+    .innerJoin('files', 'files.key', 'documents.fileKey')
+    .innerJoin('people', 'people.id', 'documents.studentId')
+    .leftJoin('enrolments', 'enrolments.id', 'documents.enrolmentId')
+    .leftJoin('classes', 'classes.id', 'enrolments.classId')
+    .selectAll('documents')
+    .select([
+      'files.name as fileName',
+      'contentType',
+      'people.fullName as studentName',
+      'classes.name as className',
+    ])
+    .select((document) =>
+      jsonArrayFrom(
+        document
+          .selectFrom('documents as copies')
+          .innerJoin('files as copyFiles', 'copyFiles.key', 'copies.fileKey')
+          .select(['copies.id', 'copyFiles.contentType'])
+          .whereRef('copies.originalId', '=', 'documents.id')
+          .orderBy('copies.createdAt'),
+      ).as('signedCopies'),
+    )
+    .where('documents.unitId', '=', context.unit.id)
+    .where(matchStudentScope(context, 'documents.studentId'));
+}
+
+export function findDocument(context: UnitContext, id: string) {
+  return selectVisibleDocuments(context).where('documents.id', '=', id).executeTakeFirst();
+}
+
+/** Signed copies are listed inside their originals. */
+export function findDocuments(context: UnitContext, { studentId, cursor, limit }: DocumentQuery) {
+  let query = selectVisibleDocuments(context).where('documents.originalId', 'is', null);
+  if (studentId) query = query.where('documents.studentId', '=', studentId);
+  if (cursor) {
+    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql<boolean>`(documents.created_at, documents.id) < (${createdAt}, ${id})`);
+  }
+  return query
+    .orderBy('documents.createdAt', 'desc')
+    .orderBy('documents.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}
+
+/** Checks no access: the caller has verified a link to `id`. */
+export function findDocumentFile({ database }: Context, id: string) {
+  return database
+    .selectFrom('documents')
+    .innerJoin('files', 'files.key', 'documents.fileKey')
+    .select(['files.name', 'contentType', 'content'])
+    .where('documents.id', '=', id)
+    .executeTakeFirst();
+}
+
+export function deleteDocumentRows({ database, unit }: UnitContext, column: 'id' | 'studentId', id: string) {
+  return database
+    .deleteFrom('documents')
+    .where('unitId', '=', unit.id)
+    .where(column, '=', id)
+    .returning(['studentId', 'fileKey'])
+    .execute();
+}
 
 export function insertDocuments({ database, unit, now }: UnitContext, documents: DocumentValues[]) {
   return database

@@ -1,12 +1,53 @@
+import { randomUUID } from 'node:crypto';
 import type { UnitContext } from '../../context.js';
+import type { UploadedFile } from '../../http/defineRoute.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
+import type { Activity } from '../activity/schemas.js';
+import { recordActivity } from '../activity/service.js';
+import { InvalidFileError } from '../files/errors.js';
+import { contentTypes, getBinaryType, toFileName } from '../files/fileTypes.js';
+import { assertReadablePdf } from '../files/pdfPages.js';
 import type { StoredFile } from '../files/queries.js';
 import { deleteFiles, storeFiles } from '../files/service.js';
-import { deleteCertificateRows, insertDocuments, type DocumentValues } from './queries.js';
+import {
+  deleteCertificateRows,
+  deleteDocumentRows,
+  findDocument,
+  findDocuments,
+  insertDocuments,
+  type DocumentValues,
+} from './queries.js';
+import type { Document, DocumentQuery } from './schemas.js';
 
 /** `name` is the title that users see, in the unit's language. */
 export interface NewDocument extends Omit<DocumentValues, 'fileKey'> {
   file: StoredFile;
+}
+
+export async function listDocuments(context: UnitContext, query: DocumentQuery): Promise<Page<Document>> {
+  return toPage(await findDocuments(context, query), query.limit, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export async function getDocument(context: UnitContext, id: string): Promise<Document> {
+  const document = await findDocument(context, id);
+  if (!document) throw new NotFoundError('document', id);
+  return document;
+}
+
+export function recordDocumentActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  document: Document,
+): Promise<void> {
+  return recordActivity(context, {
+    type,
+    parameters: { name: document.studentName, documentName: document.name },
+    entity: 'document',
+    entityId: document.id,
+    personId: document.studentId,
+  });
 }
 
 function publishStudentEvents(context: UnitContext, documents: { studentId: string }[]): Promise<void> {
@@ -25,6 +66,43 @@ export async function attachDocuments(context: UnitContext, documents: NewDocume
   return insertedDocuments.map((document) => document.id);
 }
 
+export async function attachDocument(context: UnitContext, document: NewDocument): Promise<Document> {
+  const id = randomUUID();
+  await attachDocuments(context, [{ ...document, id }]);
+  return getDocument(context, id);
+}
+
+/** An original can have several copies, such as a photo of each page. */
+export async function attachSignedCopy(
+  context: UnitContext,
+  originalId: string,
+  { content }: UploadedFile,
+): Promise<Document> {
+  const original = await getDocument(context, originalId);
+  if (original.kind === 'signed_copy') throw new NotFoundError('original document', originalId);
+  const type = getBinaryType(content);
+  if (type !== 'pdf' && type !== 'jpg' && type !== 'png') {
+    throw new InvalidFileError('signed_copy_type_unsupported', 'file must be a PDF, JPEG or PNG');
+  }
+  if (type === 'pdf') await assertReadablePdf(content);
+  const { studentId, studentName, enrolmentId, name } = original;
+  const file = {
+    name: toFileName(`${name} - ${studentName}`, type),
+    contentType: contentTypes[type],
+    content,
+  };
+  const copy = await attachDocument(context, {
+    kind: 'signed_copy',
+    originalId,
+    studentId,
+    enrolmentId,
+    name,
+    file,
+  });
+  await recordDocumentActivity(context, 'signed_copy_attached', original);
+  return copy;
+}
+
 async function releaseFiles(
   context: UnitContext,
   deletedDocuments: { studentId: string; fileKey: string }[],
@@ -40,4 +118,17 @@ async function releaseFiles(
 export async function deleteCertificates(context: UnitContext, enrolmentIds: string[]): Promise<void> {
   if (enrolmentIds.length > 0)
     await releaseFiles(context, await deleteCertificateRows(context, enrolmentIds));
+}
+
+export async function deleteSignedCopy(context: UnitContext, id: string): Promise<void> {
+  const { kind, originalId } = await getDocument(context, id);
+  if (!originalId)
+    throw new ConflictError('document_is_final', `document ${id} is a ${kind}, not a signed copy`);
+  await releaseFiles(context, await deleteDocumentRows(context, 'id', id));
+  await recordDocumentActivity(context, 'signed_copy_deleted', await getDocument(context, originalId));
+}
+
+/** For anonymization: a document's content names its student. */
+export async function deleteStudentDocuments(context: UnitContext, studentId: string): Promise<void> {
+  await releaseFiles(context, await deleteDocumentRows(context, 'studentId', studentId));
 }

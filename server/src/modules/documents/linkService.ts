@@ -1,0 +1,46 @@
+import { addMinutes, startOfSecond } from 'date-fns';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import type { Context, UnitContext } from '../../context.js';
+import { HttpError, NotFoundError } from '../../http/errors.js';
+import { getSigningKey } from '../auth/tokens.js';
+import type { StoredFile } from '../files/queries.js';
+import { findDocumentFile } from './queries.js';
+import type { DocumentLink } from './schemas.js';
+import { getDocument } from './service.js';
+
+const LINK_LIFETIME_MINUTES = 5;
+const LINK_AUDIENCE = 'document';
+
+export async function createDocumentLink(context: UnitContext, id: string): Promise<DocumentLink> {
+  await getDocument(context, id);
+  const expiresAt = startOfSecond(addMinutes(context.now, LINK_LIFETIME_MINUTES));
+  const token = await new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(id)
+    .setAudience(LINK_AUDIENCE)
+    .setExpirationTime(expiresAt)
+    .sign(await getSigningKey(context));
+  const documentUrl = `${context.config.PUBLIC_URL}/documents/${id}`;
+  return {
+    url: `${documentUrl}/file?token=${token}`,
+    viewUrl: `${documentUrl}/view?token=${token}`,
+    expiresAt,
+  };
+}
+
+export async function getLinkedFile(context: Context, id: string, token: string): Promise<StoredFile> {
+  try {
+    await jwtVerify(token, await getSigningKey(context), {
+      algorithms: ['HS256'],
+      audience: LINK_AUDIENCE,
+      subject: id,
+      currentDate: context.now,
+    });
+  } catch (error) {
+    if (!(error instanceof errors.JOSEError)) throw error;
+    throw new HttpError(403, 'document_link_invalid', `token is expired or is not a link to document ${id}`);
+  }
+  const file = await findDocumentFile(context, id);
+  if (!file) throw new NotFoundError('document', id);
+  return file;
+}

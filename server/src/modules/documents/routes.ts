@@ -1,0 +1,105 @@
+import {
+  definePublicRoute,
+  defineRoute,
+  fileResponseSchema,
+  PORTAL_ROLES,
+  STAFF_ROLES,
+} from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { getUploadedFile } from '../../http/requestInput.js';
+import { contentTypes } from '../files/fileTypes.js';
+import { generateContract } from './contractService.js';
+import { renderFileView } from './fileView.js';
+import { sandboxHeaders } from './htmlPage.js';
+import { createDocumentLink, getLinkedFile } from './linkService.js';
+import {
+  documentLinkSchema,
+  documentQuerySchema,
+  documentSchema,
+  generateDocumentSchema,
+  linkQuerySchema,
+} from './schemas.js';
+import { attachSignedCopy, deleteSignedCopy, getDocument, listDocuments } from './service.js';
+
+const READER_ROLES = [...STAFF_ROLES, ...PORTAL_ROLES];
+
+export const documentRoutes = [
+  defineRoute({
+    operationId: 'listDocuments',
+    method: 'get',
+    path: '/documents',
+    roles: READER_ROLES,
+    query: documentQuerySchema,
+    response: createPageSchema(documentSchema),
+    handler: (context, { query }) => listDocuments(context, query),
+  }),
+  defineRoute({
+    operationId: 'generateDocument',
+    method: 'post',
+    path: '/documents',
+    roles: STAFF_ROLES,
+    body: generateDocumentSchema,
+    response: documentSchema,
+    status: 201,
+    handler: (context, { body }) => generateContract(context, body),
+  }),
+  defineRoute({
+    operationId: 'getDocument',
+    method: 'get',
+    path: '/documents/{id}',
+    roles: READER_ROLES,
+    response: documentSchema,
+    handler: (context, { params }) => getDocument(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'attachSignedCopy',
+    method: 'post',
+    path: '/documents/{id}/signed-copies',
+    roles: STAFF_ROLES,
+    upload: true,
+    rateLimit: 'upload',
+    response: documentSchema,
+    status: 201,
+    handler: (context, { params, request }) => attachSignedCopy(context, params.id, getUploadedFile(request)),
+  }),
+  defineRoute({
+    operationId: 'deleteSignedCopy',
+    method: 'delete',
+    path: '/documents/{id}',
+    roles: STAFF_ROLES,
+    handler: (context, { params }) => deleteSignedCopy(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getDocumentLink',
+    method: 'get',
+    path: '/documents/{id}/link',
+    roles: READER_ROLES,
+    response: documentLinkSchema,
+    handler: (context, { params }) => createDocumentLink(context, params.id),
+  }),
+  definePublicRoute({
+    operationId: 'downloadDocument',
+    method: 'get',
+    path: '/documents/{id}/file',
+    rateLimit: 'export',
+    query: linkQuerySchema,
+    response: fileResponseSchema,
+    handler: async (context, { params, query }) => {
+      const { name, ...file } = await getLinkedFile(context, params.id, query.token);
+      return { ...file, fileName: name, headers: sandboxHeaders };
+    },
+  }),
+  definePublicRoute({
+    operationId: 'viewDocument',
+    method: 'get',
+    path: '/documents/{id}/view',
+    rateLimit: 'export',
+    query: linkQuerySchema,
+    response: fileResponseSchema,
+    handler: async (context, { params, query }) => ({
+      content: await renderFileView(await getLinkedFile(context, params.id, query.token)),
+      contentType: contentTypes.html,
+      headers: sandboxHeaders,
+    }),
+  }),
+];

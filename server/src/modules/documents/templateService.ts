@@ -1,0 +1,153 @@
+import { parse } from 'node:path';
+import type { RequestContext, UnitContext } from '../../context.js';
+import type { UploadedFile } from '../../http/defineRoute.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import type { Activity } from '../activity/schemas.js';
+import { recordActivity } from '../activity/service.js';
+import { InvalidFileError } from '../files/errors.js';
+import { getFile, type StoredFile } from '../files/queries.js';
+import { deleteFiles, storeFile } from '../files/service.js';
+import { findNearestTag } from './mergeTags.js';
+import { renderPreview } from './previewService.js';
+import {
+  MAX_TEMPLATE_NAME_LENGTH,
+  type Template,
+  type TemplateQuery,
+  type UpdateTemplateInput,
+} from './schemas.js';
+import { readTemplateFile } from './templateFile.js';
+import {
+  deleteDefaultTemplates,
+  findTemplate,
+  findTemplates,
+  insertTemplate,
+  updateTemplateRow,
+  upsertDefaultTemplate,
+  type TemplateRow,
+} from './templateQueries.js';
+
+type FileColumns = Pick<TemplateRow, 'format' | 'tags' | 'unknownTags' | 'fileKey'>;
+
+function canEditTemplate({ unit, actor }: RequestContext, template: TemplateRow): boolean {
+  return template.unitId === unit.id && (!template.published || actor.role === 'franchisor');
+}
+
+function assertEditable(context: RequestContext, template: TemplateRow): void {
+  if (!canEditTemplate(context, template)) {
+    throw new ForbiddenError(`template ${template.id} is published; only the franchisor can change it`);
+  }
+}
+
+export function assertNotArchived({ id, archivedAt }: TemplateRow): void {
+  if (archivedAt) throw new ConflictError('template_archived', `template ${id} is archived`);
+}
+
+function toTemplate(context: RequestContext, row: TemplateRow): Template {
+  const unknownTags = row.unknownTags.map((tag) => ({ tag, nearestTag: findNearestTag(tag) }));
+  return { ...row, unknownTags, canEdit: canEditTemplate(context, row) };
+}
+
+export async function getTemplateRow(context: UnitContext, id: string): Promise<TemplateRow> {
+  const template = await findTemplate(context, id);
+  if (!template) throw new NotFoundError('template', id);
+  return template;
+}
+
+export async function getTemplate(context: RequestContext, id: string): Promise<Template> {
+  return toTemplate(context, await getTemplateRow(context, id));
+}
+
+export async function listTemplates(context: RequestContext, query: TemplateQuery): Promise<Page<Template>> {
+  const page = toPage(await findTemplates(context, query), query.limit, (row) => [row.searchName, row.id]);
+  return { ...page, items: page.items.map((row) => toTemplate(context, row)) };
+}
+
+export async function getTemplateFile(context: UnitContext, id: string): Promise<StoredFile> {
+  return getFile(context, (await getTemplateRow(context, id)).fileKey);
+}
+
+export async function previewTemplate(context: UnitContext, id: string): Promise<string> {
+  const { format, fileKey } = await getTemplateRow(context, id);
+  return renderPreview(context, format, await getFile(context, fileKey));
+}
+
+async function storeTemplateFile(context: UnitContext, upload: UploadedFile): Promise<FileColumns> {
+  const { file, ...columns } = await readTemplateFile(upload);
+  // A file that cannot be rendered must be refused now, not during an enrolment.
+  await renderPreview(context, columns.format, file).catch(() => {
+    throw new InvalidFileError('file_damaged', 'file cannot be rendered with sample data');
+  });
+  return { ...columns, fileKey: await storeFile(context, file) };
+}
+
+async function recordTemplateChange(
+  context: RequestContext,
+  type: Activity['type'],
+  id: string,
+): Promise<Template> {
+  const template = await getTemplate(context, id);
+  await recordActivity(context, {
+    type,
+    parameters: { templateName: template.name },
+    entity: 'template',
+    entityId: id,
+  });
+  return template;
+}
+
+export async function createTemplate(
+  context: RequestContext,
+  upload: UploadedFile,
+  name?: string | null,
+): Promise<Template> {
+  const { id } = await insertTemplate(context, {
+    ...(await storeTemplateFile(context, upload)),
+    name: name ?? parse(upload.name).name.slice(0, MAX_TEMPLATE_NAME_LENGTH),
+  });
+  return recordTemplateChange(context, 'template_created', id);
+}
+
+/** Documents that were generated from the previous file do not change. */
+export async function replaceTemplateFile(
+  context: RequestContext,
+  id: string,
+  upload: UploadedFile,
+): Promise<Template> {
+  const template = await getTemplateRow(context, id);
+  assertEditable(context, template);
+  await updateTemplateRow(context, id, {
+    ...(await storeTemplateFile(context, upload)),
+    updatedAt: context.now,
+  });
+  await deleteFiles(context, [template.fileKey]);
+  return recordTemplateChange(context, 'template_replaced', id);
+}
+
+export async function updateTemplate(
+  context: RequestContext,
+  id: string,
+  input: UpdateTemplateInput,
+): Promise<Template> {
+  const { name, archived, published, isDefault } = input;
+  const template = await getTemplateRow(context, id);
+  if (published !== undefined && context.actor.role !== 'franchisor') {
+    throw new ForbiddenError(`role ${context.actor.role} cannot set published`);
+  }
+  // Choosing a default changes the unit, not the template, so it is allowed for a published one.
+  if ([name, archived, published].some((value) => value !== undefined)) {
+    assertEditable(context, template);
+    await updateTemplateRow(context, id, { name, published });
+  }
+  if (archived !== undefined)
+    await updateTemplateRow(context, id, { archivedAt: archived ? context.now : null });
+
+  if (archived) await deleteDefaultTemplates(context, id, 'allUnits');
+  if (published === false) await deleteDefaultTemplates(context, id, 'otherUnits');
+  if (isDefault === false) await deleteDefaultTemplates(context, id, 'ownUnit');
+  if (isDefault) {
+    assertNotArchived(await getTemplateRow(context, id));
+    await upsertDefaultTemplate(context, id);
+  }
+  return recordTemplateChange(context, archived ? 'template_archived' : 'template_updated', id);
+}
