@@ -54,6 +54,7 @@ CREATE TABLE lessons (
   slot_start char(5),
   -- The holiday that cancelled the lesson.
   holiday_id uuid,
+  cancelled_by_closing boolean NOT NULL DEFAULT false,
   UNIQUE (unit_id, id),
   FOREIGN KEY (unit_id, class_id) REFERENCES classes (unit_id, id),
   FOREIGN KEY (unit_id, holiday_id) REFERENCES holidays (unit_id, id),

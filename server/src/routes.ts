@@ -1,6 +1,7 @@
 import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { holidayRoutes } from './modules/classes/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessonRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
@@ -21,6 +22,7 @@ import { settingsRoutes } from './modules/settings/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { unitRoutes } from './modules/units/routes.js';
 import { userRoutes } from './modules/users/routes.js';
+import { termRoutes } from './modules/terms/routes.js';
 
 export const routes: Route[] = [
   // The lowest feature layer comes first.
@@ -46,4 +48,7 @@ export const routes: Route[] = [
   ...orderRoutes,
   ...orderGroupRoutes,
   ...creditRoutes,
+  ...holidayRoutes,
+  ...enrolmentRoutes,
+  ...termRoutes,
 ];

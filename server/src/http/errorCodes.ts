@@ -29,7 +29,6 @@ export const errorCodes = [
   'already_enrolled',
   'enrolment_not_active',
   'person_archived',
-  'lesson_has_attendance',
   'lesson_overlap',
   'blank_scores_unresolved',
   // Attendance and grades

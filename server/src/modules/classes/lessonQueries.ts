@@ -120,3 +120,14 @@ export async function updateHeldLesson(
     .where('id', '=', id)
     .execute();
 }
+
+/** A lesson whose attendance was submitted becomes held again. */
+export async function restoreLessonRow({ database, unit }: UnitContext, id: string) {
+  const wasSubmitted = sql`exists (select from attendance where lesson_id = lessons.id)`;
+  await database
+    .updateTable('lessons')
+    .set({ holidayId: null, status: sql`(case when ${wasSubmitted} then 'held' else 'scheduled' end)::lesson_status` })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}

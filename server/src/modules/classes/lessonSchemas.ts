@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { dateSchema, idSchema } from '../../http/schemas.js';
+import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
+import { clashSchema, minutesSchema } from './schemas.js';
 
 const lessonStatusSchema = z.enum(['scheduled', 'held', 'cancelled']).meta({ id: 'LessonStatus' });
 
@@ -43,3 +44,28 @@ export const lessonQuerySchema = classLessonQuerySchema.extend({
   studentId: idSchema.optional(),
 });
 export type LessonQuery = z.infer<typeof lessonQuerySchema> & { classId?: string };
+
+export const occurrenceSchema = z.object({ date: dateSchema, start: timeSchema, minutes: minutesSchema });
+
+export const createLessonSchema = occurrenceSchema.extend({
+  /** Defaults to the class's teacher. */
+  teacherId: idSchema.optional(),
+});
+export type CreateLessonInput = z.infer<typeof createLessonSchema>;
+
+export const updateLessonSchema = createLessonSchema.partial();
+export type UpdateLessonInput = z.infer<typeof updateLessonSchema>;
+
+export const cancelLessonSchema = z.object({ addReplacement: z.boolean().default(false) });
+
+export const cancelLessonResultSchema = z.object({
+  lesson: lessonSchema,
+  replacement: z.union([lessonSchema, z.null()]),
+});
+export type CancelLessonResult = z.infer<typeof cancelLessonResultSchema>;
+
+export const lessonWarningQuerySchema = createLessonSchema.extend({ minutes: z.coerce.number().pipe(minutesSchema) });
+export type LessonWarningQuery = z.infer<typeof lessonWarningQuerySchema>;
+
+export const lessonWarningsSchema = z.object({ clashes: z.array(clashSchema), holidayName: z.string().nullable() });
+export type LessonWarnings = z.infer<typeof lessonWarningsSchema>;

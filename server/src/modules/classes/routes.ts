@@ -1,6 +1,7 @@
 import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { classQuerySchema, classSchema, classSummarySchema, createClassSchema } from './schemas.js';
+import { deleteClass, previewSchedule } from './scheduleService.js';
+import { classQuerySchema, classSchema, classSummarySchema, createClassSchema, schedulePreviewInputSchema, schedulePreviewSchema } from './schemas.js';
 import { createClass, getClass, listClasses } from './service.js';
 
 export const classRoutes = [
@@ -30,5 +31,22 @@ export const classRoutes = [
     roles: TEACHING_ROLES,
     response: classSchema,
     handler: (context, { params }) => getClass(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewSchedule',
+    method: 'post',
+    path: '/classes/preview',
+    roles: STAFF_ROLES,
+    body: schedulePreviewInputSchema,
+    response: schedulePreviewSchema,
+    transaction: false,
+    handler: (context, { body }) => previewSchedule(context, body),
+  }),
+  defineRoute({
+    operationId: 'deleteClass',
+    method: 'delete',
+    path: '/classes/{id}',
+    roles: STAFF_ROLES,
+    handler: (context, { params }) => deleteClass(context, params.id),
   }),
 ];

@@ -2,7 +2,7 @@ import { InvalidFieldError } from '../../http/errors.js';
 import { addCalendarDays, countDaysBetween, getIsoWeekday } from '../../values/dates.js';
 import type { Schedule, Slot } from './schemas.js';
 
-const MAX_CLASS_DAY_COUNT = 3 * 366;
+export const MAX_CLASS_DAY_COUNT = 3 * 366;
 const MINUTES_PER_DAY = 24 * 60;
 
 export interface DateRange {

@@ -85,3 +85,33 @@ export const classQuerySchema = pageQuerySchema.extend({
   search: searchSchema,
 });
 export type ClassQuery = z.infer<typeof classQuerySchema>;
+
+export const clashSchema = z
+  .object({
+    classId: z.string(),
+    className: z.string(),
+    sharesTeacher: z.boolean(),
+    sharesRoom: z.boolean(),
+    firstDate: z.string(),
+    lessonCount: z.number(),
+  })
+  .meta({ id: 'Clash' });
+
+export const schedulePreviewInputSchema = scheduleSchema.extend({
+  /** The class that is being edited. */
+  classId: idSchema.optional(),
+  teacherId: idSchema.optional(),
+  room: createOptionalTextSchema(60),
+});
+export type SchedulePreviewInput = z.infer<typeof schedulePreviewInputSchema>;
+
+export const schedulePreviewSchema = z
+  .object({
+    lessonCount: z.number(),
+    totalMinutes: z.number(),
+    /** Slot occurrences that fall on holidays. */
+    holidayLessonCount: z.number(),
+    clashes: z.array(clashSchema),
+  })
+  .meta({ id: 'SchedulePreview' });
+export type SchedulePreview = z.infer<typeof schedulePreviewSchema>;

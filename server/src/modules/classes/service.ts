@@ -10,9 +10,9 @@ import { recordActivity } from '../activity/service.js';
 import type { Person } from '../people/schemas.js';
 import { getPerson } from '../people/service.js';
 import { findHolidaysInRange } from './holidayQueries.js';
-import { insertLessons } from './lessonQueries.js';
+import { insertLessons, type NewLesson } from './lessonQueries.js';
 import { findClass, findClasses, insertClass, lockClassRows } from './queries.js';
-import { listOccurrences, sortSlots, validateSchedule } from './schedule.js';
+import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule.js';
 import type { Class, ClassQuery, ClassSummary, CreateClassInput } from './schemas.js';
 
 export type ClassRow = Selectable<Classes>;
@@ -86,6 +86,10 @@ export function parseTuitionAmount(
   return amount && formatAmount(parseAmount(amount, unit.currency, 'tuitionAmount'), unit.currency);
 }
 
+export function toSlotLesson({ id, teacherId }: Pick<ClassRow, 'id' | 'teacherId'>, occurrence: Occurrence): NewLesson {
+  return { ...occurrence, classId: id, teacherId, slotDate: occurrence.date, slotStart: occurrence.start };
+}
+
 /** Creates the class and one lesson for each occurrence of its slots outside the unit's holidays. */
 export async function createClass(
   context: UnitContext,
@@ -104,13 +108,7 @@ export async function createClass(
   });
   await insertLessons(
     context,
-    occurrences.map((occurrence) => ({
-      ...occurrence,
-      classId: id,
-      teacherId,
-      slotDate: occurrence.date,
-      slotStart: occurrence.start,
-    })),
+    occurrences.map((occurrence) => toSlotLesson({ id, teacherId }, occurrence)),
   );
   await recordClassActivity(context, 'class_created', { id, name: input.name });
   return getClass(context, id);

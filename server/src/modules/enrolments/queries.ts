@@ -1,17 +1,21 @@
 import { sql, type Updateable } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import type { Enrolments } from '../../database/schema.generated.js';
+import { matchStudentScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { selectVisibleClasses } from '../classes/queries.js';
 import { nameSortKeySchema } from '../people/queries.js';
-import { matchStudentScope } from '../../database/scope.js';
-import type { EnrolmentQuery } from './schemas.js';
+import type { Enrolment, EnrolmentQuery } from './schemas.js';
 
 export interface NewEnrolment {
   classId: string;
   studentId: string;
   startDate: string;
   discountPct?: number | null;
+}
+
+export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attendancePct' | 'result'> {
+  enrolmentId: string;
 }
 
 export function selectVisibleEnrolments(context: UnitContext) {
@@ -97,5 +101,38 @@ export async function updateEnrolmentRow(
     .set(values)
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
+    .execute();
+}
+
+/** Moves the active enrolments that start on the class's previous first day, or before its new one. */
+export async function moveStartDates({ database }: UnitContext, classId: string, previousDate: string, startDate: string) {
+  await database
+    .updateTable('enrolments')
+    .set({ startDate })
+    .where('classId', '=', classId)
+    .where('status', '=', 'active')
+    .where((row) => row('startDate', '=', previousDate).or('startDate', '<', startDate))
+    .execute();
+}
+
+export async function updateFinishedEnrolments({ database }: UnitContext, outcomes: EnrolmentOutcome[], endDate: string) {
+  const { rows } = await sql<{ studentId: string }>`
+    update enrolments
+    set status = 'finished', end_date = ${endDate}, final_grade = outcomes."finalGrade",
+      attendance_pct = outcomes."attendancePct", result = outcomes.result
+    from jsonb_to_recordset(${JSON.stringify(outcomes)})
+      as outcomes("enrolmentId" uuid, "finalGrade" numeric, "attendancePct" numeric, result enrolment_result)
+    where enrolments.id = outcomes."enrolmentId"
+    returning student_id`.execute(database);
+  return rows;
+}
+
+export function updateReactivatedEnrolments({ database }: UnitContext, classId: string) {
+  return database
+    .updateTable('enrolments')
+    .set({ status: 'active', endDate: null, finalGrade: null, attendancePct: null, result: null })
+    .where('classId', '=', classId)
+    .where('status', '=', 'finished')
+    .returning(['id', 'studentId'])
     .execute();
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { dateSchema, idSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../classes/schemas.js';
 
 const enrolmentStatusSchema = z.enum(['active', 'finished', 'cancelled']).meta({ id: 'EnrolmentStatus' });
@@ -47,3 +47,15 @@ export const enrolmentQuerySchema = pageQuerySchema.extend({
   status: enrolmentStatusSchema.optional(),
 });
 export type EnrolmentQuery = z.infer<typeof enrolmentQuerySchema>;
+
+export const updateEnrolmentSchema = z.object({ startDate: dateSchema });
+
+export const cancelEnrolmentSchema = z.object({
+  /** The student's last day. Defaults to today. */
+  endDate: dateSchema.optional(),
+  reason: createOptionalTextSchema(300),
+});
+export type CancelEnrolmentInput = z.infer<typeof cancelEnrolmentSchema>;
+
+export const transferEnrolmentSchema = createEnrolmentSchema.pick({ classId: true, startDate: true });
+export type TransferEnrolmentInput = z.infer<typeof transferEnrolmentSchema>;

@@ -1,0 +1,134 @@
+import type { Selectable } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import type { Lessons } from '../../database/schema.generated.js';
+import { ConflictError, InvalidFieldError } from '../../http/errors.js';
+import { toInstant } from '../../values/dates.js';
+import { findHolidaysInRange } from './holidayQueries.js';
+import { planLessonChanges, type LessonPlan } from './lessonPlan.js';
+import { insertLessons } from './lessonQueries.js';
+import { updateClassRow } from './queries.js';
+import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule.js';
+import {
+  cancelLessonsOnClosing,
+  deleteLessons,
+  deleteUnreferencedClass,
+  findClashes,
+  findStoredLessons,
+  reassignRemainingLessons,
+  restoreLessonsOnReopening,
+} from './scheduleQueries.js';
+import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from './schemas.js';
+import {
+  getAssignableTeacher,
+  getClass,
+  lockClass,
+  lockOpenClass,
+  parseTuitionAmount,
+  recordClassActivity,
+  toSlotLesson,
+} from './service.js';
+
+interface ClassLessonPlan extends LessonPlan<Selectable<Lessons>> {
+  lessonsAfterChange: Occurrence[];
+}
+
+async function planScheduleChange(context: UnitContext, previous: Class, next: Schedule): Promise<ClassLessonPlan> {
+  const lessons = await findStoredLessons(context, [previous.id]);
+  const { removedLessons, additions } = planLessonChanges({
+    previous,
+    next,
+    lessons,
+    holidays: await findHolidaysInRange(context, next),
+    isFuture: ({ date, start }) => toInstant(date, start, context.unit.timeZone) > context.now,
+  });
+  const lessonsAfterChange = [
+    ...lessons.filter((lesson) => lesson.status !== 'cancelled' && !removedLessons.includes(lesson)),
+    ...additions
+      .filter(({ replacedLesson }) => replacedLesson?.status !== 'cancelled')
+      .map(({ occurrence }) => occurrence),
+  ];
+  return { removedLessons, additions, lessonsAfterChange };
+}
+
+/** The lessons that a new or edited class would have, and the clashes of those from today on. */
+export async function previewSchedule(context: UnitContext, input: SchedulePreviewInput): Promise<SchedulePreview> {
+  validateSchedule(input);
+  const occurrences = listOccurrences(input, await findHolidaysInRange(context, input));
+  const plan = input.classId && (await planScheduleChange(context, await getClass(context, input.classId), input));
+  const lessons = plan ? plan.lessonsAfterChange : occurrences;
+  return {
+    lessonCount: lessons.length,
+    totalMinutes: lessons.reduce((total, lesson) => total + lesson.minutes, 0),
+    holidayLessonCount: listOccurrences(input, []).length - occurrences.length,
+    clashes: await findClashes(context, {
+      occurrences: lessons.filter((lesson) => lesson.date >= context.today),
+      teacherId: input.teacherId,
+      room: input.room,
+      excludedClassId: input.classId,
+    }),
+  };
+}
+
+async function regenerateLessons(context: UnitContext, previous: Class, next: Schedule): Promise<void> {
+  const { removedLessons, additions, lessonsAfterChange } = await planScheduleChange(context, previous, next);
+  if (removedLessons.length > 0 && lessonsAfterChange.length === 0) {
+    throw new InvalidFieldError('slots', 'no_lessons', 'no slot occurs between startDate and endDate');
+  }
+  await deleteLessons(
+    context,
+    removedLessons.map((lesson) => lesson.id),
+  );
+  await insertLessons(
+    context,
+    additions.map(({ occurrence, replacedLesson }) => {
+      const lesson = toSlotLesson(previous, occurrence);
+      if (!replacedLesson) return lesson;
+      const { id, status, teacherId, topic, note } = replacedLesson;
+      return { ...lesson, id, status, teacherId, topic, note };
+    }),
+  );
+}
+
+/** Returns the class as it was before the change. */
+export async function updateClass(context: UnitContext, id: string, input: UpdateClassInput): Promise<Class> {
+  await lockOpenClass(context, id);
+  const previous = await getClass(context, id);
+  const next = { ...previous, ...input };
+  validateSchedule(next);
+  if (next.capacity < previous.studentCount) {
+    const message = `capacity ${next.capacity} is below the ${previous.studentCount} active enrolments`;
+    throw new ConflictError('capacity_below_enrolments', message, { studentCount: previous.studentCount });
+  }
+  await regenerateLessons(context, previous, next);
+  if (next.teacherId !== previous.teacherId) {
+    await getAssignableTeacher(context, next.teacherId);
+    await reassignRemainingLessons(context, id, previous.teacherId, next.teacherId);
+  }
+  await updateClassRow(context, id, {
+    ...input,
+    slots: JSON.stringify(sortSlots(next.slots)),
+    tuitionAmount: parseTuitionAmount(context, input.tuitionAmount),
+  });
+  await recordClassActivity(context, 'class_updated', next);
+  return previous;
+}
+
+/** Deletes a class that has no enrolment, attendance, assessment or renewal. */
+export async function deleteClass(context: UnitContext, id: string): Promise<void> {
+  const schoolClass = await lockClass(context, id);
+  if (!(await deleteUnreferencedClass(context, id))) {
+    throw new ConflictError('class_in_use', `classId ${id} has enrolments, attendance or assessments`);
+  }
+  await recordClassActivity(context, 'class_deleted', schoolClass);
+}
+
+/** Also cancels the scheduled lessons after today. The caller holds the class lock. */
+export async function markClassClosed(context: UnitContext, id: string): Promise<void> {
+  await updateClassRow(context, id, { closedAt: context.now });
+  await cancelLessonsOnClosing(context, id);
+}
+
+export async function markClassOpen(context: UnitContext, id: string): Promise<void> {
+  await updateClassRow(context, id, { closedAt: null });
+  await restoreLessonsOnReopening(context, id);
+}

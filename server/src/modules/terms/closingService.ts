@@ -1,0 +1,101 @@
+import type { UnitContext } from '../../context.js';
+import { ConflictError } from '../../http/errors.js';
+import { renderUnitPdf } from '../../pdf/renderUnitPdf.js';
+import { markClassClosed, markClassOpen } from '../classes/scheduleService.js';
+import type { Class } from '../classes/schemas.js';
+import { assertClassOpen, getClass, lockClass, lockOpenClass, recordClassActivity } from '../classes/service.js';
+import { attachDocuments, deleteCertificates, type NewDocument } from '../documents/attachmentService.js';
+import { finishEnrolments, reactivateEnrolments } from '../enrolments/resultService.js';
+import { toFileName } from '../files/fileTypes.js';
+import { resolveBlankScores } from '../grades/blankScoreService.js';
+import { getUnitSettings } from '../units/queries.js';
+import { createCertificateDefinition, type CompletedCourse } from './certificate.js';
+import { findBlankScores, findStandings, getLessonTotals } from './queries.js';
+import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.js';
+
+type PassCriteria = Pick<ClosingPreview, 'passingGrade' | 'minimumAttendancePct'>;
+type Standing = Omit<StudentResult, 'result' | 'isGradeBelowMinimum' | 'isAttendanceBelowMinimum'>;
+
+/** Compares the rounded figures that users see. A criterion without a figure is skipped. */
+function evaluateStanding(standing: Standing, criteria: PassCriteria): StudentResult {
+  const { finalGrade, attendancePct } = standing;
+  const isGradeBelowMinimum = finalGrade !== null && finalGrade < criteria.passingGrade;
+  const isAttendanceBelowMinimum = attendancePct !== null && attendancePct < criteria.minimumAttendancePct;
+  const result = isGradeBelowMinimum || isAttendanceBelowMinimum ? 'failed' : 'passed';
+  const hasFigures = finalGrade !== null || attendancePct !== null;
+  return { ...standing, isGradeBelowMinimum, isAttendanceBelowMinimum, result: hasFigures ? result : null };
+}
+
+async function calculateResults(
+  context: UnitContext,
+  classId: string,
+): Promise<PassCriteria & { results: StudentResult[] }> {
+  const settings = await getUnitSettings(context);
+  const criteria = {
+    passingGrade: Number(settings.passingGrade),
+    minimumAttendancePct: Number(settings.minimumAttendancePct),
+  };
+  const standings = await findStandings(context, classId);
+  return { ...criteria, results: standings.map((standing) => evaluateStanding(standing, criteria)) };
+}
+
+/** Applies `resolutions` in a transaction that is rolled back, so the preview uses the SQL of `closeClass`. */
+export async function previewClosing(
+  context: UnitContext,
+  classId: string,
+  { resolutions }: CloseClassInput,
+): Promise<ClosingPreview> {
+  assertClassOpen(await getClass(context, classId));
+  const blankScores = await findBlankScores(context, classId);
+  const lessonTotals = await getLessonTotals(context, classId);
+  const transaction = await context.database.startTransaction().execute();
+  try {
+    const transactionContext = { ...context, database: transaction };
+    await resolveBlankScores(transactionContext, classId, resolutions);
+    return { ...lessonTotals, blankScores, ...(await calculateResults(transactionContext, classId)) };
+  } finally {
+    await transaction.rollback().execute();
+  }
+}
+
+async function issueCertificates(context: UnitContext, course: CompletedCourse, results: StudentResult[]): Promise<void> {
+  const definitions = results.map((result) => createCertificateDefinition(course, result, context.unit.language));
+  const contents = await renderUnitPdfs(context, definitions);
+}
+
+export async function closeClass(
+  context: UnitContext,
+  classId: string,
+  { resolutions }: CloseClassInput,
+): Promise<{ results: StudentResult[] }> {
+  await lockOpenClass(context, classId);
+  await resolveBlankScores(context, classId, resolutions);
+  const blankScoreCount = (await findBlankScores(context, classId)).length;
+  if (blankScoreCount > 0) {
+    const message = `classId ${classId} has ${blankScoreCount} blank scores that resolutions omits`;
+    throw new ConflictError('blank_scores_unresolved', message, { count: blankScoreCount });
+  }
+  const schoolClass = await getClass(context, classId);
+  const { results } = await calculateResults(context, classId);
+  const { taughtMinutes, lastTaughtDate } = await getLessonTotals(context, classId);
+  const endDate = lastTaughtDate ?? context.today;
+  await finishEnrolments(context, results, endDate);
+  await markClassClosed(context, classId);
+  await issueCertificates(
+    context,
+    { ...schoolClass, className: schoolClass.name, endDate, minutes: taughtMinutes },
+    results.filter(({ result }) => result === 'passed'),
+  );
+  await recordClassActivity(context, 'class_closed', schoolClass);
+  return { results };
+}
+
+/** Clears the fixed results and withdraws the certificates. Zeros and exemptions from closing stay. */
+export async function reopenClass(context: UnitContext, classId: string): Promise<Class> {
+  const schoolClass = await lockClass(context, classId);
+  if (!schoolClass.closedAt) throw new ConflictError('class_not_closed', `classId ${classId} is open`);
+  await markClassOpen(context, classId);
+  await deleteCertificates(context, await reactivateEnrolments(context, classId));
+  await recordClassActivity(context, 'class_reopened', schoolClass);
+  return getClass(context, classId);
+}

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import { selectAttendanceCounts } from '../attendance/countQueries.js';
+import { selectVisibleEnrolments } from '../enrolments/queries.js';
+import { selectBlankScores } from '../grades/blankScoreQueries.js';
+import { selectFinalGrades } from '../grades/finalGradeQueries.js';
+
+export function findBlankScores(context: UnitContext, classId: string) {
+  return selectBlankScores(context, classId)
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .select([
+      'people.id as studentId',
+      'people.fullName as studentName',
+      'assessments.id as assessmentId',
+      'assessments.title as assessmentTitle',
+    ])
+    .orderBy('people.searchName')
+    .orderBy('assessments.date')
+    .execute();
+}
+
+/** The current grade and attendance of each active student. */
+export function findStandings(context: UnitContext, classId: string) {
+  const grades = selectFinalGrades(context).where('assessments.classId', '=', classId);
+  const attendanceCounts = selectAttendanceCounts(context).where('attendance.classId', '=', classId);
+  return selectVisibleEnrolments(context)
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .leftJoin(grades.as('finalGrades'), 'finalGrades.studentId', 'enrolments.studentId')
+    .leftJoin(attendanceCounts.as('attendanceCounts'), 'attendanceCounts.studentId', 'enrolments.studentId')
+    .select([
+      'enrolments.id as enrolmentId',
+      'enrolments.studentId',
+      'people.fullName as studentName',
+      'finalGrades.finalGrade',
+      'attendanceCounts.attendancePct',
+    ])
+    .where('enrolments.classId', '=', classId)
+    .where('enrolments.status', '=', 'active')
+    .orderBy('people.searchName')
+    .execute();
+}
+
+export function getLessonTotals({ database, today }: UnitContext, classId: string) {
+  const isTaught = sql`(status = 'held' or (status = 'scheduled' and date <= ${today}))`;
+  const countScheduled = (condition: ReturnType<typeof sql>) =>
+    sql<number>`(count(*) filter (where status = 'scheduled' and ${condition}))::int`;
+  return database
+    .selectFrom('lessons')
+    .select([
+      countScheduled(sql`date <= ${today}`).as('unmarkedLessonCount'),
+      countScheduled(sql`date > ${today}`).as('remainingLessonCount'),
+      sql<number>`coalesce(sum(minutes) filter (where ${isTaught}), 0)::int`.as('taughtMinutes'),
+      sql<string | null>`max(date) filter (where ${isTaught})`.as('lastTaughtDate'),
+    ])
+    .where('classId', '=', classId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Each student's latest enrolment in the class. */
+export function findLatestEnrolments(context: UnitContext, classId: string) {
+  return selectVisibleEnrolments(context)
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .distinctOn('enrolments.studentId')
+    .select([
+      'enrolments.studentId',
+      'people.fullName',
+      'people.archivedAt',
+      sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
+    ])
+    .where('enrolments.classId', '=', classId)
+    .orderBy('enrolments.studentId')
+    .orderBy('enrolments.createdAt', 'desc')
+    .execute();
+}
