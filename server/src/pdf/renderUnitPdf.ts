@@ -1,16 +1,19 @@
 import type { UnitContext } from '../context.js';
-import type { PdfDefinition } from './definition.js';
+import type { PdfDefinition, PdfSchool } from './definition.js';
 import { renderPdf } from './renderPdf.js';
 
-/** Renders a document under the header of the context's unit. */
-export async function renderUnitPdf(
-  { database, unit }: UnitContext,
-  definition: Omit<PdfDefinition, 'school'>,
-): Promise<Buffer> {
-  const school = await database
+export function getPdfSchool({ database, unit }: UnitContext): Promise<PdfSchool> {
+  return database
     .selectFrom('units')
     .select(['name', 'legalName', 'taxId', 'address', 'phone'])
     .where('id', '=', unit.id)
     .executeTakeFirstOrThrow();
-  return renderPdf({ ...definition, school });
+}
+
+/** Renders a document under the header of the context's unit. */
+export async function renderUnitPdf(
+  context: UnitContext,
+  definition: Omit<PdfDefinition, 'school'>,
+): Promise<Buffer> {
+  return renderPdf({ ...definition, school: await getPdfSchool(context) });
 }

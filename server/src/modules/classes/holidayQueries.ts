@@ -9,7 +9,10 @@ import type { DateRange } from './schedule.js';
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
 
 function selectVisibleHolidays({ database, unit }: UnitContext) {
-  return database.selectFrom('holidays').select(['id', 'name', 'startDate', 'endDate']).where('unitId', '=', unit.id);
+  return database
+    .selectFrom('holidays')
+    .select(['id', 'name', 'startDate', 'endDate'])
+    .where('unitId', '=', unit.id);
 }
 
 export function findHoliday(context: UnitContext, id: string) {
@@ -17,16 +20,22 @@ export function findHoliday(context: UnitContext, id: string) {
 }
 
 export function findHolidaysInRange(context: UnitContext, { startDate, endDate }: DateRange) {
-  return selectVisibleHolidays(context).where('endDate', '>=', startDate).where('startDate', '<=', endDate).execute();
+  return selectVisibleHolidays(context)
+    .where('endDate', '>=', startDate)
+    .where('startDate', '<=', endDate)
+    .execute();
 }
 
 export function findHolidays(context: UnitContext, { from, to, cursor, limit }: HolidayQuery) {
   let query = selectVisibleHolidays(context).select(
-    sql<number>`(select count(*)::int from lessons where holiday_id = holidays.id)`.as('cancelledLessonCount'),
+    sql<number>`(select count(*)::int from lessons where holiday_id = holidays.id)`.as(
+      'cancelledLessonCount',
+    ),
   );
   if (from) query = query.where('endDate', '>=', from);
   if (to) query = query.where('startDate', '<=', to);
-  if (cursor) query = query.where(sql<SqlBool>`(start_date, id) > (${sql.join(decodeCursor(cursor, sortKeySchema))})`);
+  if (cursor)
+    query = query.where(sql<SqlBool>`(start_date, id) > (${sql.join(decodeCursor(cursor, sortKeySchema))})`);
   return query
     .orderBy('startDate')
     .orderBy('id')
@@ -55,7 +64,11 @@ export function lockOpenClassesInRange({ database, unit }: UnitContext, { startD
     .execute();
 }
 
-export function cancelHolidayLessons({ database }: UnitContext, holiday: DateRange & { id: string }, classIds: string[]) {
+export function cancelHolidayLessons(
+  { database }: UnitContext,
+  holiday: DateRange & { id: string },
+  classIds: string[],
+) {
   return database
     .updateTable('lessons')
     .set({ status: 'cancelled', holidayId: holiday.id })

@@ -1,4 +1,4 @@
-import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { createHolidaySchema, holidayQuerySchema, holidaySchema } from './holidaySchemas.js';
 import { createHoliday, deleteHoliday, listHolidays } from './holidayService.js';
@@ -8,7 +8,7 @@ export const holidayRoutes = [
     operationId: 'listHolidays',
     method: 'get',
     path: '/holidays',
-    roles: ALL_ROLES,
+    roles: STAFF_ROLES,
     query: holidayQuerySchema,
     response: createPageSchema(holidaySchema),
     handler: (context, { query }) => listHolidays(context, query),

@@ -21,7 +21,10 @@ import { publishScheduleChanges, toSlotLesson, type ClassRow } from './service.j
 const MAX_HOLIDAY_DAY_COUNT = 120;
 
 export async function listHolidays(context: UnitContext, query: HolidayQuery): Promise<Page<Holiday>> {
-  return toPage(await findHolidays(context, query), query.limit, (holiday) => [holiday.startDate, holiday.id]);
+  return toPage(await findHolidays(context, query), query.limit, (holiday) => [
+    holiday.startDate,
+    holiday.id,
+  ]);
 }
 
 async function recordHolidayActivity(
@@ -47,7 +50,11 @@ export async function createHoliday(context: UnitContext, input: CreateHolidayIn
 }
 
 /** Generates the lessons, from today on, that classes skipped because `range` was a holiday. */
-async function generateSkippedLessons(context: UnitContext, classes: ClassRow[], range: DateRange): Promise<void> {
+async function generateSkippedLessons(
+  context: UnitContext,
+  classes: ClassRow[],
+  range: DateRange,
+): Promise<void> {
   const holidays = await findHolidaysInRange(context, range);
   const lessons = await findStoredLessons(
     context,

@@ -29,7 +29,11 @@ import {
 
 const REPLACEMENT_SEARCH_DAY_COUNT = 400;
 
-async function recordLessonActivity(context: UnitContext, type: Activity['type'], id: string): Promise<Lesson> {
+async function recordLessonActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  id: string,
+): Promise<Lesson> {
   const lesson = await getLesson(context, id);
   const parameters = { className: lesson.className, date: lesson.date };
   await recordActivity(context, { type, parameters, entity: 'class', entityId: lesson.classId });
@@ -38,7 +42,10 @@ async function recordLessonActivity(context: UnitContext, type: Activity['type']
 }
 
 /** Reads the lesson again under its class's lock. */
-async function lockLesson(context: UnitContext, id: string): Promise<{ lesson: Lesson; schoolClass: ClassRow }> {
+async function lockLesson(
+  context: UnitContext,
+  id: string,
+): Promise<{ lesson: Lesson; schoolClass: ClassRow }> {
   const schoolClass = await lockOpenClass(context, (await getLesson(context, id)).classId);
   return { lesson: await getLesson(context, id), schoolClass };
 }
@@ -50,10 +57,18 @@ async function reserveLessonTime(
   lesson: Occurrence & { id: string },
 ): Promise<void> {
   if (lesson.date < startDate) {
-    throw new InvalidFieldError('date', 'before_class_start', `date is before the class's startDate ${startDate}`);
+    throw new InvalidFieldError(
+      'date',
+      'before_class_start',
+      `date is before the class's startDate ${startDate}`,
+    );
   }
   if (lesson.date > addCalendarDays(startDate, MAX_CLASS_DAY_COUNT)) {
-    throw new InvalidFieldError('date', 'too_big', `date is over ${MAX_CLASS_DAY_COUNT} days after ${startDate}`);
+    throw new InvalidFieldError(
+      'date',
+      'too_big',
+      `date is over ${MAX_CLASS_DAY_COUNT} days after ${startDate}`,
+    );
   }
   const overlappingLesson = await selectOverlappingLessons(context, [lesson])
     .select('lessons.start')
@@ -62,7 +77,9 @@ async function reserveLessonTime(
     .executeTakeFirst();
   if (overlappingLesson) {
     const { start } = overlappingLesson;
-    throw new ConflictError('lesson_overlap', `classId ${classId} has a lesson at ${lesson.date} ${start}`, { start });
+    throw new ConflictError('lesson_overlap', `classId ${classId} has a lesson at ${lesson.date} ${start}`, {
+      start,
+    });
   }
   if (lesson.date > endDate) await updateClassRow(context, classId, { endDate: lesson.date });
 }
@@ -74,14 +91,22 @@ async function addLesson(context: UnitContext, schoolClass: ClassRow, values: Ne
   return recordLessonActivity(context, 'lesson_added', lesson.id);
 }
 
-export async function createLesson(context: UnitContext, classId: string, input: CreateLessonInput): Promise<Lesson> {
+export async function createLesson(
+  context: UnitContext,
+  classId: string,
+  input: CreateLessonInput,
+): Promise<Lesson> {
   const schoolClass = await lockOpenClass(context, classId);
   const teacher = await getAssignableTeacher(context, input.teacherId ?? schoolClass.teacherId);
   return addLesson(context, schoolClass, { ...input, classId, teacherId: teacher.id });
 }
 
 /** Moves the lesson or changes its teacher. Its marks move with it. */
-export async function updateLesson(context: UnitContext, id: string, input: UpdateLessonInput): Promise<Lesson> {
+export async function updateLesson(
+  context: UnitContext,
+  id: string,
+  input: UpdateLessonInput,
+): Promise<Lesson> {
   const { lesson, schoolClass } = await lockLesson(context, id);
   const next = { ...lesson, ...input };
   const isMoved = next.date !== lesson.date || next.start !== lesson.start || next.minutes !== lesson.minutes;
@@ -99,7 +124,8 @@ export async function getReplacementOccurrence(context: UnitContext, classId: st
   const startDate = addCalendarDays(endDate > context.today ? endDate : context.today, 1);
   const range = { startDate, endDate: addCalendarDays(startDate, REPLACEMENT_SEARCH_DAY_COUNT) };
   const [occurrence] = listOccurrences({ ...range, slots }, await findHolidaysInRange(context, range));
-  if (!occurrence) throw new InvalidFieldError('slots', 'no_lessons', `every slot after ${endDate} is a holiday`);
+  if (!occurrence)
+    throw new InvalidFieldError('slots', 'no_lessons', `every slot after ${endDate} is a holiday`);
   return occurrence;
 }
 
@@ -134,7 +160,10 @@ export async function getLessonWarnings(
   { teacherId, ...occurrence }: LessonWarningQuery,
 ): Promise<LessonWarnings> {
   const schoolClass = await getClass(context, classId);
-  const [holiday] = await findHolidaysInRange(context, { startDate: occurrence.date, endDate: occurrence.date });
+  const [holiday] = await findHolidaysInRange(context, {
+    startDate: occurrence.date,
+    endDate: occurrence.date,
+  });
   const clashes = await findClashes(context, {
     occurrences: [occurrence],
     teacherId: teacherId ?? schoolClass.teacherId,

@@ -54,7 +54,8 @@ export function planLessonChanges<TLesson extends StoredLesson>({
   const isCovered = ({ date, start }: Occurrence): boolean =>
     retainedLessons.some(
       ({ slotDate, slotStart }) =>
-        slotDate === date && (slotStart === start || (!isKeptSlot(date, slotStart) && !isKeptSlot(date, start))),
+        slotDate === date &&
+        (slotStart === start || (!isKeptSlot(date, slotStart) && !isKeptSlot(date, start))),
     );
   const isNew = (occurrence: Occurrence): boolean =>
     !isWithinRange(occurrence.date, previous) ||

@@ -126,7 +126,10 @@ export async function restoreLessonRow({ database, unit }: UnitContext, id: stri
   const wasSubmitted = sql`exists (select from attendance where lesson_id = lessons.id)`;
   await database
     .updateTable('lessons')
-    .set({ holidayId: null, status: sql`(case when ${wasSubmitted} then 'held' else 'scheduled' end)::lesson_status` })
+    .set({
+      holidayId: null,
+      status: sql`(case when ${wasSubmitted} then 'held' else 'scheduled' end)::lesson_status`,
+    })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
     .execute();

@@ -1,7 +1,25 @@
 import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { cancelLesson, createLesson, getLessonWarnings, getReplacementOccurrence, restoreLesson, updateLesson } from './lessonChangeService.js';
-import { cancelLessonResultSchema, cancelLessonSchema, classLessonQuerySchema, createLessonSchema, lessonQuerySchema, lessonSchema, lessonWarningQuerySchema, lessonWarningsSchema, occurrenceSchema, updateLessonSchema } from './lessonSchemas.js';
+import {
+  cancelLesson,
+  createLesson,
+  getLessonWarnings,
+  getReplacementOccurrence,
+  restoreLesson,
+  updateLesson,
+} from './lessonChangeService.js';
+import {
+  cancelLessonResultSchema,
+  cancelLessonSchema,
+  classLessonQuerySchema,
+  createLessonSchema,
+  lessonQuerySchema,
+  lessonSchema,
+  lessonWarningQuerySchema,
+  lessonWarningsSchema,
+  occurrenceSchema,
+  updateLessonSchema,
+} from './lessonSchemas.js';
 import { getLesson, listClassLessons, listLessons } from './lessonService.js';
 
 export const lessonRoutes = [

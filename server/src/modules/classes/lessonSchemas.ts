@@ -64,8 +64,13 @@ export const cancelLessonResultSchema = z.object({
 });
 export type CancelLessonResult = z.infer<typeof cancelLessonResultSchema>;
 
-export const lessonWarningQuerySchema = createLessonSchema.extend({ minutes: z.coerce.number().pipe(minutesSchema) });
+export const lessonWarningQuerySchema = createLessonSchema.extend({
+  minutes: z.coerce.number().pipe(minutesSchema),
+});
 export type LessonWarningQuery = z.infer<typeof lessonWarningQuerySchema>;
 
-export const lessonWarningsSchema = z.object({ clashes: z.array(clashSchema), holidayName: z.string().nullable() });
+export const lessonWarningsSchema = z.object({
+  clashes: z.array(clashSchema),
+  holidayName: z.string().nullable(),
+});
 export type LessonWarnings = z.infer<typeof lessonWarningsSchema>;

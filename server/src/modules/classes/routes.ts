@@ -1,7 +1,14 @@
 import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { deleteClass, previewSchedule } from './scheduleService.js';
-import { classQuerySchema, classSchema, classSummarySchema, createClassSchema, schedulePreviewInputSchema, schedulePreviewSchema } from './schemas.js';
+import {
+  classQuerySchema,
+  classSchema,
+  classSummarySchema,
+  createClassSchema,
+  schedulePreviewInputSchema,
+  schedulePreviewSchema,
+} from './schemas.js';
 import { createClass, getClass, listClasses } from './service.js';
 
 export const classRoutes = [

@@ -102,7 +102,10 @@ export function selectOverlappingLessons({ database, unit }: UnitContext, occurr
 }
 
 /** One row per other class that uses the teacher or the room at the same time. */
-export function findClashes(context: UnitContext, { occurrences, teacherId, room, excludedClassId }: ClashFilter) {
+export function findClashes(
+  context: UnitContext,
+  { occurrences, teacherId, room, excludedClassId }: ClashFilter,
+) {
   const sharesTeacher = sql<boolean>`coalesce(lessons.teacher_id = ${teacherId ?? null}, false)`;
   const sharesRoom = sql<boolean>`coalesce(to_search_text(classes.room) = to_search_text(${room ?? null}), false)`;
   return selectOverlappingLessons(context, occurrences)

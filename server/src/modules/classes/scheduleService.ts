@@ -32,7 +32,11 @@ interface ClassLessonPlan extends LessonPlan<Selectable<Lessons>> {
   lessonsAfterChange: Occurrence[];
 }
 
-async function planScheduleChange(context: UnitContext, previous: Class, next: Schedule): Promise<ClassLessonPlan> {
+async function planScheduleChange(
+  context: UnitContext,
+  previous: Class,
+  next: Schedule,
+): Promise<ClassLessonPlan> {
   const lessons = await findStoredLessons(context, [previous.id]);
   const { removedLessons, additions } = planLessonChanges({
     previous,
@@ -51,10 +55,14 @@ async function planScheduleChange(context: UnitContext, previous: Class, next: S
 }
 
 /** The lessons that a new or edited class would have, and the clashes of those from today on. */
-export async function previewSchedule(context: UnitContext, input: SchedulePreviewInput): Promise<SchedulePreview> {
+export async function previewSchedule(
+  context: UnitContext,
+  input: SchedulePreviewInput,
+): Promise<SchedulePreview> {
   validateSchedule(input);
   const occurrences = listOccurrences(input, await findHolidaysInRange(context, input));
-  const plan = input.classId && (await planScheduleChange(context, await getClass(context, input.classId), input));
+  const plan =
+    input.classId && (await planScheduleChange(context, await getClass(context, input.classId), input));
   const lessons = plan ? plan.lessonsAfterChange : occurrences;
   return {
     lessonCount: lessons.length,

@@ -86,7 +86,10 @@ export function parseTuitionAmount(
   return amount && formatAmount(parseAmount(amount, unit.currency, 'tuitionAmount'), unit.currency);
 }
 
-export function toSlotLesson({ id, teacherId }: Pick<ClassRow, 'id' | 'teacherId'>, occurrence: Occurrence): NewLesson {
+export function toSlotLesson(
+  { id, teacherId }: Pick<ClassRow, 'id' | 'teacherId'>,
+  occurrence: Occurrence,
+): NewLesson {
   return { ...occurrence, classId: id, teacherId, slotDate: occurrence.date, slotStart: occurrence.start };
 }
 

@@ -11,7 +11,11 @@ import { resolveStartDate } from './seatService.js';
 import { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
 
 /** Reads the enrolment again under the locks of its class and of `otherClassIds`. */
-async function lockActiveEnrolment(context: UnitContext, id: string, otherClassIds: string[] = []): Promise<Enrolment> {
+async function lockActiveEnrolment(
+  context: UnitContext,
+  id: string,
+  otherClassIds: string[] = [],
+): Promise<Enrolment> {
   const { classId } = await getEnrolment(context, id);
   await lockClassRows(context, [classId, ...otherClassIds]);
   const enrolment = await getEnrolment(context, id);
@@ -23,7 +27,11 @@ async function lockActiveEnrolment(context: UnitContext, id: string, otherClassI
 }
 
 /** Frees the seat at once. Marks, grades and invoices stay. */
-export async function cancelEnrolment(context: UnitContext, id: string, input: CancelEnrolmentInput): Promise<Enrolment> {
+export async function cancelEnrolment(
+  context: UnitContext,
+  id: string,
+  input: CancelEnrolmentInput,
+): Promise<Enrolment> {
   const enrolment = await lockActiveEnrolment(context, id);
   const endDate = input.endDate ?? context.today;
   if (endDate > context.today) {
@@ -48,11 +56,17 @@ export async function transferEnrolment(
     endDate: addCalendarDays(startDate ?? context.today, -1),
     transferredToClassId: classId,
   });
-  await recordEnrolmentActivity(context, 'enrolment_transferred', target, { previousClassName: source.className });
+  await recordEnrolmentActivity(context, 'enrolment_transferred', target, {
+    previousClassName: source.className,
+  });
   return target;
 }
 
-export async function changeStartDate(context: UnitContext, id: string, requestedDate: string): Promise<Enrolment> {
+export async function changeStartDate(
+  context: UnitContext,
+  id: string,
+  requestedDate: string,
+): Promise<Enrolment> {
   const enrolment = await lockActiveEnrolment(context, id);
   const startDate = resolveStartDate(context, await getClass(context, enrolment.classId), requestedDate);
   await updateEnrolmentRow(context, id, { startDate });
@@ -64,7 +78,11 @@ export async function changeStartDate(context: UnitContext, id: string, requeste
 }
 
 /** Edits a class. Enrolments that start on its first day follow that day when it moves. */
-export async function updateClassAndEnrolments(context: UnitContext, id: string, input: UpdateClassInput): Promise<Class> {
+export async function updateClassAndEnrolments(
+  context: UnitContext,
+  id: string,
+  input: UpdateClassInput,
+): Promise<Class> {
   const previous = await updateClass(context, id, input);
   const schoolClass = await getClass(context, id);
   if (schoolClass.startDate !== previous.startDate) {

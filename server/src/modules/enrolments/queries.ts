@@ -105,7 +105,12 @@ export async function updateEnrolmentRow(
 }
 
 /** Moves the active enrolments that start on the class's previous first day, or before its new one. */
-export async function moveStartDates({ database }: UnitContext, classId: string, previousDate: string, startDate: string) {
+export async function moveStartDates(
+  { database }: UnitContext,
+  classId: string,
+  previousDate: string,
+  startDate: string,
+) {
   await database
     .updateTable('enrolments')
     .set({ startDate })
@@ -115,7 +120,11 @@ export async function moveStartDates({ database }: UnitContext, classId: string,
     .execute();
 }
 
-export async function updateFinishedEnrolments({ database }: UnitContext, outcomes: EnrolmentOutcome[], endDate: string) {
+export async function updateFinishedEnrolments(
+  { database }: UnitContext,
+  outcomes: EnrolmentOutcome[],
+  endDate: string,
+) {
   const { rows } = await sql<{ studentId: string }>`
     update enrolments
     set status = 'finished', end_date = ${endDate}, final_grade = outcomes."finalGrade",

@@ -10,7 +10,11 @@ function publishStudentChanges(context: UnitContext, rows: { studentId: string }
 }
 
 /** Fixes each outcome and finishes its enrolment. The caller holds the class lock. */
-export async function finishEnrolments(context: UnitContext, outcomes: EnrolmentOutcome[], endDate: string): Promise<void> {
+export async function finishEnrolments(
+  context: UnitContext,
+  outcomes: EnrolmentOutcome[],
+  endDate: string,
+): Promise<void> {
   await publishStudentChanges(context, await updateFinishedEnrolments(context, outcomes, endDate));
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createOptionalTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../classes/schemas.js';
+import { tuitionPreviewSchema } from '../finance/invoiceSchemas.js';
 
 const enrolmentStatusSchema = z.enum(['active', 'finished', 'cancelled']).meta({ id: 'EnrolmentStatus' });
 export const enrolmentResultSchema = z.enum(['passed', 'failed']).meta({ id: 'EnrolmentResult' });
@@ -31,15 +32,31 @@ export const enrolmentSchema = z
   .meta({ id: 'Enrolment' });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
-export const discountPctSchema = z.number().min(0).max(100).multipleOf(0.01);
-
 export const createEnrolmentSchema = z.object({
   classId: idSchema,
   studentId: idSchema,
   startDate: dateSchema.optional(),
-  discountPct: discountPctSchema.nullish(),
+  discountPct: z.number().min(0).max(100).multipleOf(0.01).nullish(),
+  /** Copies to hand over with the enrolment. */
+  materialIds: z.array(idSchema).max(20).optional(),
 });
 export type CreateEnrolmentInput = z.infer<typeof createEnrolmentSchema>;
+
+export const createdEnrolmentSchema = z
+  .object({
+    ...enrolmentSchema.shape,
+    tuitionOutcome: tuitionPreviewSchema.shape.outcome,
+    tuitionInvoiceId: z.string().nullable(),
+    contractOutcome: z.enum(['generated', 'blocked', 'no_template']),
+  })
+  .meta({ id: 'CreatedEnrolment' });
+export type CreatedEnrolment = z.infer<typeof createdEnrolmentSchema>;
+
+export const enrolmentPreviewInputSchema = createEnrolmentSchema.omit({ studentId: true, materialIds: true });
+export type EnrolmentPreviewInput = z.infer<typeof enrolmentPreviewInputSchema>;
+
+export const enrolmentPreviewSchema = z.object({ startDate: z.string(), tuition: tuitionPreviewSchema });
+export type EnrolmentPreview = z.infer<typeof enrolmentPreviewSchema>;
 
 export const enrolmentQuerySchema = pageQuerySchema.extend({
   classId: idSchema.optional(),

@@ -1,12 +1,19 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
-import { renderUnitPdf } from '../../pdf/renderUnitPdf.js';
+import { renderPdf } from '../../pdf/renderPdf.js';
+import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
 import { markClassClosed, markClassOpen } from '../classes/scheduleService.js';
 import type { Class } from '../classes/schemas.js';
-import { assertClassOpen, getClass, lockClass, lockOpenClass, recordClassActivity } from '../classes/service.js';
-import { attachDocuments, deleteCertificates, type NewDocument } from '../documents/attachmentService.js';
+import {
+  assertClassOpen,
+  getClass,
+  lockClass,
+  lockOpenClass,
+  recordClassActivity,
+} from '../classes/service.js';
+import { attachDocuments, deleteCertificates, type NewDocument } from '../documents/service.js';
 import { finishEnrolments, reactivateEnrolments } from '../enrolments/resultService.js';
-import { toFileName } from '../files/fileTypes.js';
+import { contentTypes, toFileName } from '../files/fileTypes.js';
 import { resolveBlankScores } from '../grades/blankScoreService.js';
 import { getUnitSettings } from '../units/queries.js';
 import { createCertificateDefinition, type CompletedCourse } from './certificate.js';
@@ -58,9 +65,25 @@ export async function previewClosing(
   }
 }
 
-async function issueCertificates(context: UnitContext, course: CompletedCourse, results: StudentResult[]): Promise<void> {
-  const definitions = results.map((result) => createCertificateDefinition(course, result, context.unit.language));
-  const contents = await renderUnitPdfs(context, definitions);
+async function issueCertificates(
+  context: UnitContext,
+  course: CompletedCourse,
+  results: StudentResult[],
+): Promise<void> {
+  const school = await getPdfSchool(context);
+  const documents: NewDocument[] = [];
+  for (const result of results) {
+    const { studentId, studentName, enrolmentId } = result;
+    const definition = createCertificateDefinition(course, result, context.unit.language);
+    const name = `${definition.title} · ${course.className}`;
+    const file = {
+      name: toFileName(`${definition.title} - ${studentName}`, 'pdf'),
+      contentType: contentTypes.pdf,
+      content: await renderPdf({ ...definition, school }),
+    };
+    documents.push({ kind: 'certificate', studentId, enrolmentId, name, file });
+  }
+  await attachDocuments(context, documents);
 }
 
 export async function closeClass(

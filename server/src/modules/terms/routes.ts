@@ -1,7 +1,14 @@
 import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { classSchema } from '../classes/schemas.js';
 import { closeClass, previewClosing, reopenClass } from './closingService.js';
-import { closeClassSchema, closingPreviewSchema, closingResultSchema } from './schemas.js';
+import { renewClass } from './renewalService.js';
+import {
+  closeClassSchema,
+  closingPreviewSchema,
+  closingResultSchema,
+  renewalResultSchema,
+  renewClassSchema,
+} from './schemas.js';
 
 export const termRoutes = [
   defineRoute({
@@ -30,5 +37,15 @@ export const termRoutes = [
     roles: STAFF_ROLES,
     response: classSchema,
     handler: (context, { params }) => reopenClass(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'renewClass',
+    method: 'post',
+    path: '/classes/{id}/renew',
+    roles: STAFF_ROLES,
+    body: renewClassSchema,
+    response: renewalResultSchema,
+    status: 201,
+    handler: (context, { params, body }) => renewClass(context, params.id, body),
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.js';
-import { createClassSchema } from '../classes/schemas.js';
+import { classSchema, createClassSchema } from '../classes/schemas.js';
 import { enrolmentResultSchema } from '../enrolments/schemas.js';
 
 export const closeClassSchema = z.object({
@@ -54,3 +54,11 @@ export const closingResultSchema = z.object({ results: z.array(studentResultSche
 
 export const renewClassSchema = createClassSchema.extend({ studentIds: z.array(idSchema).max(1000) });
 export type RenewClassInput = z.infer<typeof renewClassSchema>;
+
+export const renewalResultSchema = z.object({
+  class: classSchema,
+  invoiceCount: z.number(),
+  /** Contracts that lack a field. Each has a task. */
+  blockedContractCount: z.number(),
+});
+export type RenewalResult = z.infer<typeof renewalResultSchema>;

@@ -1,0 +1,76 @@
+import {
+  createClassInput,
+  createTestClass,
+  createTestEnrolment,
+  listTestLessons,
+} from '../../factories/classes.js';
+import { readBody } from '../../support/testClient.js';
+import type { AccessCases } from '../accessFixture.js';
+
+const occurrence = { date: '2027-03-13', start: '09:00', minutes: 60 };
+
+async function createRecords({ admin, teacherPerson, studentPerson }) {
+  const { id: classId } = await createTestClass(admin, { teacherId: teacherPerson.id });
+  const { id: enrolmentId } = await createTestEnrolment(admin, { classId, studentId: studentPerson.id });
+  const [{ id: lessonId }] = await listTestLessons(admin, classId, { from: '2027-03-11' });
+  return { classId, enrolmentId, lessonId };
+}
+
+/** A case whose path holds the id of one of the records. */
+function createRecordCase(idName: 'classId' | 'enrolmentId' | 'lessonId', request = {}) {
+  return async (owners) => ({ params: { id: (await createRecords(owners))[idName] }, ...request });
+}
+
+function createHoliday({ admin }) {
+  return readBody(admin.post('/holidays', { name: 'Easter', startDate: '2027-03-26' }));
+}
+
+export const accessCases: AccessCases = {
+  listClasses: async (owners) => ({ privateIds: [(await createRecords(owners)).classId] }),
+  createClass: async ({ admin }) => ({ body: await createClassInput(admin) }),
+  previewSchedule: async (owners) => {
+    const { classId } = await createRecords(owners);
+    const body = await createClassInput(owners.admin, { teacherId: owners.teacherPerson.id });
+    return { body, privateIds: [classId] };
+  },
+  getClass: createRecordCase('classId'),
+  updateClass: createRecordCase('classId', { body: { room: 'Room 4' } }),
+  deleteClass: async ({ admin }) => ({ params: { id: (await createTestClass(admin)).id } }),
+  listLessons: async (owners) => ({
+    query: { studentId: owners.studentPerson.id },
+    privateIds: [(await createRecords(owners)).classId],
+  }),
+  listClassLessons: createRecordCase('classId'),
+  createLesson: createRecordCase('classId', { body: occurrence }),
+  getLessonWarnings: createRecordCase('classId', { query: occurrence }),
+  getReplacementOccurrence: createRecordCase('classId'),
+  getLesson: createRecordCase('lessonId'),
+  updateLesson: createRecordCase('lessonId', { body: occurrence }),
+  cancelLesson: createRecordCase('lessonId', { body: {} }),
+  restoreLesson: createRecordCase('lessonId'),
+  listHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id] }),
+  createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, privateIds: [] }),
+  deleteHoliday: async (owners) => ({ params: { id: (await createHoliday(owners)).id } }),
+  listEnrolments: async (owners) => ({ privateIds: [(await createRecords(owners)).enrolmentId] }),
+  createEnrolment: async ({ admin, studentPerson }) => ({
+    body: { classId: (await createTestClass(admin)).id, studentId: studentPerson.id },
+  }),
+  previewEnrolment: async ({ admin }) => ({ body: { classId: (await createTestClass(admin)).id } }),
+  updateEnrolment: createRecordCase('enrolmentId', { body: { startDate: '2027-03-01' } }),
+  cancelEnrolment: createRecordCase('enrolmentId', { body: {} }),
+  transferEnrolment: async (owners) => ({
+    params: { id: (await createRecords(owners)).enrolmentId },
+    body: { classId: (await createTestClass(owners.admin)).id },
+  }),
+  previewClosing: createRecordCase('classId', { body: {} }),
+  closeClass: createRecordCase('classId', { body: {} }),
+  reopenClass: async (owners) => {
+    const { classId } = await createRecords(owners);
+    await readBody(owners.admin.post(`/classes/${classId}/close`, {}));
+    return { params: { id: classId } };
+  },
+  renewClass: async (owners) => ({
+    params: { id: (await createRecords(owners)).classId },
+    body: { ...(await createClassInput(owners.admin)), studentIds: [owners.studentPerson.id] },
+  }),
+};
