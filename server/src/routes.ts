@@ -1,5 +1,6 @@
 import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
+import { attendanceRoutes } from './modules/attendance/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { holidayRoutes } from './modules/classes/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessonRoutes.js';
@@ -11,6 +12,7 @@ import { invoiceRoutes } from './modules/finance/invoiceRoutes.js';
 import { paymentRoutes } from './modules/finance/paymentRoutes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templateRoutes.js';
+import { gradeRoutes } from './modules/grades/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
@@ -18,6 +20,7 @@ import { creditRoutes } from './modules/orders/creditRoutes.js';
 import { orderGroupRoutes } from './modules/orders/groupRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
+import { atRiskRoutes } from './modules/reports/atRiskRoutes.js';
 import { settingsRoutes } from './modules/settings/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { unitRoutes } from './modules/units/routes.js';
@@ -51,4 +54,8 @@ export const routes: Route[] = [
   ...holidayRoutes,
   ...enrolmentRoutes,
   ...termRoutes,
+  ...attendanceRoutes,
+  ...gradeRoutes,
+  ...enrolmentRoutes,
+  ...atRiskRoutes,
 ];

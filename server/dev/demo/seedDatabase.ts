@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../src/context.js';
 import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
+import { seedAttendance } from './seedAttendance.js';
 import { seedClasses } from './seedClasses.js';
+import { seedGrades } from './seedGrades.js';
 import { seedNetwork } from './seedNetwork.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
@@ -20,6 +22,8 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedClasses(network);
 
   // Attendance and grades
+  await seedAttendance(network);
+  await seedGrades(network);
 
   // Finance
 

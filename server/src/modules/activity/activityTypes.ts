@@ -33,6 +33,13 @@ export const activityTypes = [
   'enrolment_transferred',
   'enrolment_start_changed',
   // Attendance and grades
+  'attendance_taken',
+  'attendance_updated',
+  'assessment_created',
+  'assessment_updated',
+  'assessment_deleted',
+  'scores_entered',
+  'scores_corrected',
   // Finance
   'invoice_created',
   'invoice_cancelled',

@@ -39,3 +39,18 @@ export function selectAttendanceCounts(context: Context, period?: Period) {
     ])
     .groupBy(['attendance.studentId', 'attendance.classId']);
 }
+
+/** The student's consecutive missed lessons in the class, counted back from the day before `beforeDate`. */
+export function countConsecutiveAbsences(
+  studentIdColumn: string,
+  classIdColumn: string,
+  beforeDate: Expression<unknown> = sql`'infinity'`,
+) {
+  const earlierLessons = sql`attendance as earlier
+    where earlier.student_id = ${sql.ref(studentIdColumn)} and earlier.class_id = ${sql.ref(classIdColumn)}
+      and earlier.lesson_status = 'held' and earlier.lesson_date < ${beforeDate}`;
+  return sql<number>`(
+    select count(*)::int from ${earlierLessons} and earlier.lesson_date > coalesce(
+      (select max(earlier.lesson_date) from ${earlierLessons} and earlier.mark in ('present', 'late')),
+      '-infinity'))`;
+}

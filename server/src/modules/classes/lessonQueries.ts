@@ -108,19 +108,6 @@ export async function updateLessonRow(
     .execute();
 }
 
-export async function updateHeldLesson(
-  { database, unit }: UnitContext,
-  id: string,
-  values: Pick<Updateable<Lessons>, 'topic' | 'note'>,
-) {
-  await database
-    .updateTable('lessons')
-    .set({ ...values, status: sql`case status when 'cancelled' then status else 'held' end` })
-    .where('unitId', '=', unit.id)
-    .where('id', '=', id)
-    .execute();
-}
-
 /** A lesson whose attendance was submitted becomes held again. */
 export async function restoreLessonRow({ database, unit }: UnitContext, id: string) {
   const wasSubmitted = sql`exists (select from attendance where lesson_id = lessons.id)`;

@@ -3,7 +3,7 @@ import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { toInstant } from '../../values/dates.js';
-import { findLesson, findLessons, updateHeldLesson } from './lessonQueries.js';
+import { findLesson, findLessons, updateLessonRow } from './lessonQueries.js';
 import type { Lesson, LessonQuery } from './lessonSchemas.js';
 import { getEndTime } from './schedule.js';
 import { getClass } from './service.js';
@@ -45,13 +45,13 @@ export async function listClassLessons(
 }
 
 /**
- * Marks a lesson held, unless it is cancelled. An undefined `topic` or `note` keeps the stored value.
- * The caller has already checked the actor's access to the lesson.
+ * Stores what attendance records about a lesson. An undefined field keeps the stored value.
+ * The caller has already locked the lesson and checked the actor's access to it.
  */
-export function markLessonHeld(
+export function saveLessonRecord(
   context: UnitContext,
   id: string,
-  { topic, note }: { topic?: string | null; note?: string | null } = {},
+  record: { status?: 'held'; topic?: string | null; note?: string | null },
 ): Promise<void> {
-  return updateHeldLesson(context, id, { topic, note });
+  return updateLessonRow(context, id, record);
 }

@@ -1,0 +1,74 @@
+import { addCalendarDays, countDaysBetween } from '../../src/values/dates.js';
+import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
+import { random } from './random.js';
+
+// `progress` is the assessment's position in the term, from 0 to 1.
+const assessmentPlan = [
+  { title: 'Listening quiz', weight: 1, progress: 0.1 },
+  { title: 'Writing task', weight: 2, progress: 0.2 },
+  { title: 'Speaking test', weight: 2, progress: 0.32 },
+  { title: 'Midterm exam', weight: 3, progress: 0.42 },
+  { title: 'Group project', weight: 2, progress: 0.7 },
+  { title: 'Final exam', weight: 4, progress: 0.95 },
+];
+const MARKING_DAY_COUNT = 7;
+
+/** Each student has a steady level. One in twenty is under the passing grade. */
+function generateScore(studentIndex: number): number {
+  const meanScore = studentIndex % 20 === 16 ? 5 : 8.7 - (studentIndex % 7) * 0.3;
+  const score = meanScore + random.number.float({ min: -1.2, max: 1.2 });
+  return Math.min(10, Math.round(score * 2) / 2);
+}
+
+async function seedAssessments({ context }: DemoSchool): Promise<void> {
+  const { database, unit, today } = context;
+  const classes = await database.selectFrom('classes').selectAll().where('unitId', '=', unit.id).execute();
+  const assessments = classes.flatMap(({ id, startDate, endDate }) =>
+    assessmentPlan.map(({ title, weight, progress }) => {
+      const date = addCalendarDays(startDate, Math.round(countDaysBetween(startDate, endDate) * progress));
+      return { unitId: unit.id, classId: id, title, weight, date };
+    }),
+  );
+  await database
+    .insertInto('assessments')
+    .values(assessments.filter((assessment) => assessment.date <= today))
+    .execute();
+}
+
+async function seedScores({ context, students }: DemoSchool, pendingTeacherId?: string): Promise<void> {
+  const { database, unit, today } = context;
+  const indexByStudentId = new Map(students.map((student, index) => [student.id, index]));
+  const rows = await database
+    .selectFrom('assessments')
+    .innerJoin('classes', 'classes.id', 'assessments.classId')
+    .innerJoin('enrolments', 'enrolments.classId', 'assessments.classId')
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .select([
+      'assessments.id',
+      'assessments.date',
+      'classes.teacherId',
+      'enrolments.studentId',
+      'enrolments.startDate',
+    ])
+    .where('assessments.unitId', '=', unit.id)
+    .orderBy('assessments.date')
+    .orderBy('people.searchName')
+    .execute();
+  const grades = rows.flatMap(({ id, date, teacherId, studentId, startDate }) => {
+    const studentIndex = indexByStudentId.get(studentId) ?? 0;
+    // The teacher login is still marking the latest assessments.
+    const isBeingMarked =
+      teacherId === pendingTeacherId && countDaysBetween(date, today) <= MARKING_DAY_COUNT;
+    if (isBeingMarked && studentIndex % 3 === 2) return [];
+    const score = date < startDate ? null : generateScore(studentIndex);
+    return [{ unitId: unit.id, assessmentId: id, studentId, score }];
+  });
+  await database.insertInto('grades').values(grades).execute();
+}
+
+export async function seedGrades({ schools }: DemoNetwork): Promise<void> {
+  for (const school of schools) {
+    await seedAssessments(school);
+    await seedScores(school, schools[0]?.teachers[0]?.id);
+  }
+}

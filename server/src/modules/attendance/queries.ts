@@ -1,0 +1,121 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { RequestContext, UnitContext } from '../../context.js';
+import { decodeCursor, type PageQuery } from '../../http/pagination.js';
+import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
+import { selectLessonDetails, selectVisibleLessons } from '../classes/lessonQueries.js';
+import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
+import type { MarkInput, RosterStudent } from './schemas.js';
+
+const MAX_OVERDUE_ROSTER_COUNT = 30;
+const historySortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
+
+// The students whom the row of `lessons` may mark: those enrolled on its date or later, and those already marked.
+const rosterMembers = sql`(
+  select student_id, min(start_date) as start_date from (
+    select student_id, start_date from enrolments
+    where class_id = lessons.class_id and coalesce(end_date, 'infinity') >= greatest(lessons.date, start_date)
+    union all
+    select student_id, null from attendance where lesson_id = lessons.id and mark is not null
+  ) as candidates
+  group by student_id)`;
+
+const rosterStudents = sql<RosterStudent[]>`(
+  select coalesce(json_agg(json_build_object(
+    'studentId', people.id,
+    'fullName', people.full_name,
+    'mark', attendance.mark,
+    'updatedAt', to_char(attendance.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'joinedOn', case when members.start_date > lessons.date then members.start_date end,
+    'previousAbsenceCount', ${countConsecutiveAbsences('people.id', 'lessons.classId', sql`lessons.date`)}
+  ) order by people.search_name, people.id), '[]')
+  from ${rosterMembers} as members
+  join people on people.id = members.student_id
+  left join attendance on attendance.lesson_id = lessons.id and attendance.student_id = people.id)`;
+
+function selectRosters(context: UnitContext) {
+  return selectLessonDetails(context).select(rosterStudents.as('students'));
+}
+
+export function findRoster(context: UnitContext, lessonId: string) {
+  return selectRosters(context).where('lessons.id', '=', lessonId).executeTakeFirst();
+}
+
+/** The lessons that the teacher gives from `from` to `to`, and the latest earlier ones without attendance. */
+export function findTeacherRosters(context: RequestContext, from: string, to: string) {
+  const teacherId = context.actor.personId;
+  const overdueLessonIds = selectVisibleLessons(context)
+    .select('lessons.id')
+    .where('lessons.teacherId', '=', teacherId)
+    .where('lessons.date', '<', from)
+    .where('lessons.status', '=', 'scheduled')
+    .where('classes.closedAt', 'is', null)
+    .where(sql<boolean>`exists (select from lesson_enrolments where lesson_id = lessons.id)`)
+    .orderBy('lessons.date', 'desc')
+    .limit(MAX_OVERDUE_ROSTER_COUNT);
+  return selectRosters(context)
+    .where('lessons.teacherId', '=', teacherId)
+    .where((row) =>
+      row.or([row.between('lessons.date', from, to), row('lessons.id', 'in', overdueLessonIds)]),
+    )
+    .orderBy('lessons.date')
+    .orderBy('lessons.start')
+    .execute();
+}
+
+/** Locks the class before the lesson, in the same order as schedule and enrolment changes. */
+export function lockLessonForAttendance(context: UnitContext, lessonId: string) {
+  return selectVisibleLessons(context)
+    .select([
+      'lessons.id',
+      'lessons.classId',
+      'lessons.date',
+      'lessons.status',
+      'classes.name',
+      'classes.closedAt',
+    ])
+    .select(sql<string[]>`array(select student_id::text from ${rosterMembers} as members)`.as('studentIds'))
+    .where('lessons.id', '=', lessonId)
+    .forNoKeyUpdate(['classes', 'lessons'])
+    .executeTakeFirst();
+}
+
+/** Keeps the greatest (updatedAt, mark) per student, in any order of arrival. Returns the changed students. */
+export async function upsertMarks({ database, now }: UnitContext, lessonId: string, marks: MarkInput[]) {
+  const { rows } = await sql<{ studentId: string }>`
+    insert into attendance (unit_id, lesson_id, class_id, lesson_date, lesson_status, student_id, mark, updated_at)
+    select distinct on (marks.student_id)
+      lessons.unit_id, lessons.id, lessons.class_id, lessons.date, lessons.status,
+      marks.student_id, marks.mark, least(marks.updated_at, ${now}) as clamped_updated_at
+    from lessons, unnest(
+      ${marks.map((item) => item.studentId)}::uuid[],
+      ${marks.map((item) => item.mark)}::attendance_mark[],
+      ${marks.map((item) => item.updatedAt)}::timestamptz[]
+    ) as marks (student_id, mark, updated_at)
+    where lessons.id = ${lessonId}
+    order by marks.student_id, clamped_updated_at desc, marks.mark desc
+    on conflict (lesson_id, student_id) do update set mark = excluded.mark, updated_at = excluded.updated_at
+    where attendance.mark is null
+      or (excluded.updated_at, excluded.mark) > (attendance.updated_at, attendance.mark)
+    returning student_id`.execute(database);
+  return rows.map((row) => row.studentId);
+}
+
+export function findAttendanceRecords(context: UnitContext, studentId: string, { limit, cursor }: PageQuery) {
+  let query = selectCountedAttendance(context)
+    .innerJoin('lessons', 'lessons.id', 'attendance.lessonId')
+    .innerJoin('classes', 'classes.id', 'attendance.classId')
+    .select(['attendance.lessonId', 'attendance.classId', 'attendance.mark', 'classes.name as className'])
+    .select(['lessons.date', 'lessons.start', 'lessons.topic'])
+    .where('attendance.studentId', '=', studentId);
+  if (cursor) {
+    const sortKey = sql.join(decodeCursor(cursor, historySortKeySchema));
+    query = query.where(sql<boolean>`(lessons.date, lessons.start, lessons.id) < (${sortKey})`);
+  }
+  return query
+    .orderBy('lessons.date', 'desc')
+    .orderBy('lessons.start', 'desc')
+    .orderBy('lessons.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}

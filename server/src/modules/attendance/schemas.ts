@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { lessonSchema } from '../classes/lessonSchemas.js';
+
+const markSchema = z.enum(['present', 'late', 'absent']).meta({ id: 'AttendanceMark' });
+
+const rosterStudentSchema = z
+  .object({
+    studentId: z.string(),
+    fullName: z.string(),
+    mark: z.union([markSchema, z.null()]),
+    updatedAt: z.string().nullable(),
+    /** The enrolment's start date, when it is after the lesson. The lesson then counts only if marked. */
+    joinedOn: z.string().nullable(),
+    /** Consecutive lessons of the class that the student missed just before this one. */
+    previousAbsenceCount: z.number(),
+  })
+  .meta({ id: 'RosterStudent' });
+export type RosterStudent = z.infer<typeof rosterStudentSchema>;
+
+export const rosterSchema = z
+  .object({ ...lessonSchema.shape, students: z.array(rosterStudentSchema) })
+  .meta({ id: 'Roster' });
+export type Roster = z.infer<typeof rosterSchema>;
+
+export const teacherScheduleSchema = z.object({ rosters: z.array(rosterSchema) });
+export type TeacherSchedule = z.infer<typeof teacherScheduleSchema>;
+
+const markInputSchema = z.object({ studentId: idSchema, mark: markSchema, updatedAt: instantSchema });
+export type MarkInput = z.infer<typeof markInputSchema>;
+
+export const saveAttendanceSchema = z.object({
+  /** Omitted saves only the topic and note, and leaves the lesson's status as it is. */
+  marks: z.array(markInputSchema).max(1000).optional(),
+  topic: createOptionalTextSchema(200),
+  note: createOptionalTextSchema(2000),
+});
+export type SaveAttendanceInput = z.infer<typeof saveAttendanceSchema>;
+
+export const savedRosterSchema = z.object({
+  ...rosterSchema.shape,
+  /** Students in the request who are not on the roster. Their marks were not stored. */
+  refusedStudentIds: z.array(z.string()),
+});
+export type SavedRoster = z.infer<typeof savedRosterSchema>;
+
+export const attendanceRecordSchema = z
+  .object({
+    lessonId: z.string(),
+    classId: z.string(),
+    className: z.string(),
+    date: z.string(),
+    start: z.string(),
+    topic: z.string().nullable(),
+    /** Null when the student was left unmarked, which counts as not attending. */
+    mark: z.union([markSchema, z.null()]),
+  })
+  .meta({ id: 'AttendanceRecord' });
+export type AttendanceRecord = z.infer<typeof attendanceRecordSchema>;

@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { UnitContext } from '../../context.js';
+import { decodeCursor, type PageQuery } from '../../http/pagination.js';
+import { dateSchema, idSchema } from '../../http/schemas.js';
+import { calculateAttendancePct, selectAttendanceCounts } from '../attendance/countQueries.js';
+import { selectVisiblePeople } from '../people/queries.js';
+import { countBlankScores, selectFinalGrades } from './finalGradeQueries.js';
+import type { Transcript } from './schemas.js';
+
+const scoreSortKeySchema = z.tuple([dateSchema, idSchema]);
+
+/** One row per class. A student who enrolled in it again is described by the latest enrolment. */
+function selectTranscriptRows(context: UnitContext, studentId: string) {
+  const attendanceCounts = selectAttendanceCounts(context).where('attendance.studentId', '=', studentId);
+  const finalGrades = selectFinalGrades(context).where('grades.studentId', '=', studentId);
+  return sql`
+    select distinct on (classes.id)
+      classes.id as class_id, classes.name as class_name, classes.level, teachers.full_name as teacher_name,
+      min(enrolments.start_date) over (partition by classes.id) as start_date,
+      greatest(enrolments.start_date, coalesce(enrolments.end_date, classes.end_date)) as end_date,
+      enrolments.status, enrolments.result,
+      coalesce(enrolments.final_grade, final_grades.final_grade) as final_grade,
+      final_grades.exact_final_grade,
+      enrolments.result is null and final_grades.final_grade is not null
+        and ${countBlankScores('enrolments.studentId', 'classes.id')} > 0 as is_provisional,
+      coalesce(enrolments.attendance_pct, counts.attendance_pct) as attendance_pct,
+      coalesce(counts.attended_count, 0) as attended_count, coalesce(counts.held_count, 0) as held_count
+    from enrolments
+    join classes on classes.id = enrolments.class_id
+    join people as teachers on teachers.id = classes.teacher_id
+    left join ${attendanceCounts} as counts on counts.class_id = classes.id
+    left join ${finalGrades} as final_grades on final_grades.class_id = classes.id
+    where enrolments.student_id = ${studentId}
+    order by classes.id, enrolments.status, enrolments.start_date desc`;
+}
+
+type TranscriptTotals = Pick<
+  Transcript,
+  'items' | 'attendedCount' | 'heldCount' | 'attendancePct' | 'averageGrade'
+>;
+
+export function findTranscript(context: UnitContext, studentId: string) {
+  const totals = sql<TranscriptTotals>`(
+    select
+      coalesce(json_agg(items order by status <> 'active', start_date desc, class_name), '[]') as items,
+      coalesce(sum(attended_count), 0)::int as attended_count,
+      coalesce(sum(held_count), 0)::int as held_count,
+      ${calculateAttendancePct(sql`sum(attended_count)`, sql`sum(held_count)`)} as attendance_pct,
+      round(avg(exact_final_grade), 1)::float8 as average_grade
+    from (${selectTranscriptRows(context, studentId)}) as items)`;
+  return selectVisiblePeople(context)
+    .innerJoin('settings', 'settings.unitId', 'people.unitId')
+    .crossJoin(totals.as('totals'))
+    .selectAll('totals')
+    .select([
+      'people.id as studentId',
+      'people.fullName as studentName',
+      sql<number>`settings.passing_grade::float8`.as('passingGrade'),
+      sql<number>`settings.minimum_attendance_pct::float8`.as('minimumAttendancePct'),
+    ])
+    .where('people.id', '=', studentId)
+    .where('people.kind', '=', 'student')
+    .executeTakeFirst();
+}
+
+export function findStudentScores(
+  { database }: UnitContext,
+  studentId: string,
+  { limit, cursor }: PageQuery,
+) {
+  let query = database
+    .selectFrom('grades')
+    .innerJoin('assessments', 'assessments.id', 'grades.assessmentId')
+    .innerJoin('classes', 'classes.id', 'assessments.classId')
+    .select(['grades.assessmentId', 'assessments.classId', 'assessments.title', 'assessments.date'])
+    .select([
+      'classes.name as className',
+      sql<number>`assessments.weight::float8`.as('weight'),
+      sql<number | null>`grades.score::float8`.as('score'),
+    ])
+    .where('grades.studentId', '=', studentId);
+  if (cursor) {
+    const sortKey = sql.join(decodeCursor(cursor, scoreSortKeySchema));
+    query = query.where(sql<boolean>`(assessments.date, assessments.id) < (${sortKey})`);
+  }
+  return query
+    .orderBy('assessments.date', 'desc')
+    .orderBy('assessments.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}
