@@ -3,6 +3,7 @@ import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteaso
 import { z } from 'zod';
 import { fileResponseSchema, type Route } from '../src/http/defineRoute.js';
 import { errorSchema } from '../src/http/schemas.js';
+import { liveMessageSchema } from '../src/live/messages.js';
 import { routes } from '../src/routes.js';
 
 const binarySchema = z.string().meta({ format: 'binary' });
@@ -47,7 +48,8 @@ for (const route of routes) {
   });
 }
 
-const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
+// OpenAPI cannot describe a WebSocket, so /live contributes only the schema of its messages.
+const document = new OpenApiGeneratorV31([...registry.definitions, liveMessageSchema]).generateDocument({
   openapi: '3.1.0',
   info: { title: 'Cognate API', version: '0.1.0' },
 });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type pg from 'pg';
 import type { Config } from './config.js';
@@ -6,6 +7,7 @@ import type { Runtime } from './context.js';
 import { createApp } from './http/createApp.js';
 import type { Adapters } from './integrations/adapters.js';
 import { startWorker } from './jobs/worker.js';
+import { startLiveServer } from './live/liveServer.js';
 import { routes } from './routes.js';
 import { createRuntime } from './runtime.js';
 
@@ -24,8 +26,9 @@ export async function startServer(
   { runJobs = true } = {},
 ): Promise<RunningServer> {
   const { runtime, pool } = createRuntime(config, adapters);
-  const httpServer = createApp(runtime, routes).listen(config.PORT, config.HOST);
-  await once(httpServer, 'listening');
+  const httpServer = createServer(createApp(runtime, routes));
+  const stopLiveServer = await startLiveServer(runtime, httpServer);
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const worker = runJobs ? await startWorker(runtime, pool) : null;
 
   return {
@@ -33,7 +36,7 @@ export async function startServer(
     runtime,
     pool,
     async stop() {
-      await Promise.all([once(httpServer.close(), 'close'), worker?.stop()]);
+      await Promise.all([once(httpServer.close(), 'close'), stopLiveServer(), worker?.stop()]);
       await pool.end();
     },
   };

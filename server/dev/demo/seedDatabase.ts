@@ -6,6 +6,8 @@ import { seedAttendance } from './seedAttendance.js';
 import { seedClasses } from './seedClasses.js';
 import { seedGrades } from './seedGrades.js';
 import { seedNetwork } from './seedNetwork.js';
+import { seedTasks } from './seedTasks.js';
+import { seedUsers } from './seedUsers.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
   await seedUnit(
@@ -33,7 +35,9 @@ async function seedDemoData(context: Context): Promise<void> {
 
   // Leads and messages
 
-  // Tasks
+  // Accounts and tasks
+  await seedUsers(network);
+  await seedTasks(network);
 }
 
 /** Seeds a database that has no unit yet, all or nothing. */

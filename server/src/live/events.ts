@@ -1,19 +1,11 @@
 import { sql } from 'kysely';
 import type { Context } from '../context.js';
+import type { UnitEvent } from './messages.js';
 
 export const LIVE_CHANNEL = 'live_events';
 
-/** Events carry only a type and ids. The ids also decide who may receive the event. */
-export type LiveEvent =
-  | { type: 'activity'; unitId: string; entity: string; entityId: string }
-  | { type: 'task'; unitId: string; taskId: string }
-  | { type: 'lead'; unitId: string; leadId: string }
-  | { type: 'installment'; unitId: string; studentId: string; invoiceId: string; installmentId: string }
-  | { type: 'attendance'; unitId: string; studentId: string; classId: string; lessonId: string }
-  | { type: 'grade'; unitId: string; studentId: string; classId: string; assessmentId: string }
-  | { type: 'schedule'; unitId: string; classId: string }
-  | { type: 'student'; unitId: string; studentId: string }
-  | { type: 'sessions_ended'; userId: string };
+/** `sessions_ended` reaches no client: it makes every instance close the user's ended sockets. */
+export type LiveEvent = UnitEvent | { type: 'sessions_ended'; userId: string };
 
 /** PostgreSQL delivers the events to every instance when the context's transaction commits. */
 export async function publishEvents(context: Context, events: LiveEvent[]): Promise<void> {

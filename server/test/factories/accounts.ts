@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { authenticateAccessToken, startSession } from '../../src/modules/auth/sessionService.js';
 import { insertUnit } from '../../src/modules/units/queries.js';
 import { toUnitContext } from '../../src/modules/units/unitContext.js';
-import { createTestClient } from '../support/testClient.js';
+import { createTestClient, readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
 
 // Tests move the clock freely, so their tokens are issued at a time after any they use.
@@ -59,4 +59,23 @@ export async function createTestSchool(server: TestServer, unitOverrides = {}) {
 
 export async function updateTestSettings(server: TestServer, unitId: string, settings: object) {
   await server.database.updateTable('settings').set(settings).where('unitId', '=', unitId).execute();
+}
+
+/** A franchisor with one school. */
+export async function createTestNetwork(server: TestServer) {
+  const franchisorUnit = await createTestUnit(server, { name: 'Head office' });
+  const franchisor = await loginAsRole(server, franchisorUnit.id, 'franchisor');
+  return { franchisor, ...(await createTestSchool(server, { parentUnitId: franchisorUnit.id })) };
+}
+
+/** Invites an admin unless `overrides` has a role. `token` is the invitation link's. */
+export async function inviteTestUser(inviter: TestUser, overrides = {}) {
+  const input = { email: `${randomUUID()}@example.com`, role: 'admin', ...overrides };
+  const user = await readBody(inviter.post('/users', input));
+  return { ...user, token: readLinkToken(user.invitationUrl) };
+}
+
+/** The token of the first password link in `text`. */
+export function readLinkToken(text: string) {
+  return /\?token=([\w-]+)/.exec(text)?.[1];
 }

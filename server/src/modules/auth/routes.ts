@@ -1,14 +1,16 @@
-import { ALL_ROLES, definePublicRoute, defineRoute } from '../../http/defineRoute.js';
+import { ALL_ROLES, definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
+import { renderPasswordPage } from './passwordPage.js';
 import { changePassword, requestPasswordReset, setPassword } from './passwordService.js';
 import {
   changePasswordSchema,
-  resetRequestSchema,
-  resetResultSchema,
-  setPasswordSchema,
   currentUserSchema,
   loginSchema,
+  passwordPageQuerySchema,
   refreshTokenSchema,
+  resetRequestSchema,
+  resetResultSchema,
   sessionSchema,
+  setPasswordSchema,
 } from './schemas.js';
 import { logIn, logOut, refreshSession, toCurrentUser } from './sessionService.js';
 
@@ -55,6 +57,15 @@ export const authRoutes = [
     body: resetRequestSchema,
     response: resetResultSchema,
     handler: (context, { body }) => requestPasswordReset(context, body.email),
+  }),
+  definePublicRoute({
+    operationId: 'getPasswordPage',
+    method: 'get',
+    path: '/auth/password',
+    query: passwordPageQuerySchema,
+    response: fileResponseSchema,
+    handler: (context, { query, request }) =>
+      renderPasswordPage(context, query.token, request.acceptsLanguages()),
   }),
   definePublicRoute({
     operationId: 'setPassword',

@@ -1,5 +1,6 @@
 import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
-import { settingsSchema, updateSettingsSchema } from './schemas.js';
+import { getIntegrations } from './integrationService.js';
+import { integrationsSchema, settingsSchema, updateSettingsSchema } from './schemas.js';
 import { getSettings, updateSettings } from './service.js';
 
 export const settingsRoutes = [
@@ -19,5 +20,13 @@ export const settingsRoutes = [
     body: updateSettingsSchema,
     response: settingsSchema,
     handler: (context, { body }) => updateSettings(context, body),
+  }),
+  defineRoute({
+    operationId: 'getIntegrations',
+    method: 'get',
+    path: '/settings/integrations',
+    roles: STAFF_ROLES,
+    response: integrationsSchema,
+    handler: (context) => getIntegrations(context),
   }),
 ];

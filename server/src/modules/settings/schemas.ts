@@ -28,3 +28,15 @@ export const updateSettingsSchema = z
   })
   .partial();
 export type UpdateSettingsInput = z.infer<typeof updateSettingsSchema>;
+
+/** Whether each integration is configured on this server. */
+export const integrationsSchema = z
+  .object({
+    mail: z.boolean(),
+    whatsApp: z.boolean(),
+    /** The unit has its own WhatsApp number, without which it can neither send nor receive. */
+    whatsAppNumber: z.boolean(),
+    languageModel: z.boolean(),
+  })
+  .meta({ id: 'Integrations' });
+export type Integrations = z.infer<typeof integrationsSchema>;

@@ -1,7 +1,10 @@
 import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
+import { getRegionOptions } from './regionOptions.js';
 import {
   createUnitSchema,
+  regionOptionsQuerySchema,
+  regionOptionsSchema,
   unitQuerySchema,
   unitSchema,
   unitSummarySchema,
@@ -45,5 +48,14 @@ export const unitRoutes = [
     body: updateUnitSchema,
     response: unitSchema,
     handler: (context, { params, body }) => updateUnit(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'getRegionOptions',
+    method: 'get',
+    path: '/region-options',
+    roles: STAFF_ROLES,
+    query: regionOptionsQuerySchema,
+    response: regionOptionsSchema,
+    handler: async (context, { query }) => getRegionOptions(query.language, context.now),
   }),
 ];

@@ -72,3 +72,16 @@ export type UpdateUnitInput = z.infer<typeof updateUnitSchema>;
 
 export const unitQuerySchema = pageQuerySchema.extend({ search: searchSchema });
 export type UnitQuery = z.infer<typeof unitQuerySchema>;
+
+export const regionOptionsQuerySchema = z.object({ language: languageSchema.default('en') });
+
+const namedCodesSchema = z.array(z.object({ code: z.string(), name: z.string() }));
+
+export const regionOptionsSchema = z
+  .object({
+    countries: namedCodesSchema,
+    currencies: namedCodesSchema,
+    timeZones: z.array(z.object({ name: z.string(), utcOffsetMinutes: z.number() })),
+  })
+  .meta({ id: 'RegionOptions' });
+export type RegionOptions = z.infer<typeof regionOptionsSchema>;

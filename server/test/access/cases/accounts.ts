@@ -13,7 +13,9 @@ export const accessCases: AccessCases = {
   }),
   getUnit: ({ unit }) => ({ params: { id: unit.id } }),
   updateUnit: ({ unit }) => ({ params: { id: unit.id }, body: { legalName: 'Pinheiros Ltda.' } }),
+  getRegionOptions: () => ({ privateIds: [] }),
 
+  getIntegrations: () => ({ privateIds: [] }),
   getSettings: ({ unit }) => ({ privateIds: [unit.id] }),
   updateSettings: ({ unit }) => ({ body: { autoCollect: true }, privateIds: [unit.id] }),
 

@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { StartupError } from '../../src/config.js';
+import { createSmtpMailSender } from '../../src/integrations/mailSender.js';
+
+const MAIL_FROM = 'School <no-reply@school.example>';
+const message = {
+  to: 'ana@example.com',
+  subject: 'Invitation',
+  text: 'Plain body',
+  html: '<p>HTML body</p>',
+};
+
+/** A loopback SMTP server that accepts only the password "p@ss". */
+async function startSmtpServer() {
+  const deliveries = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, callback) =>
+      password === 'p@ss' ? callback(null, { user: username }) : callback(new Error('invalid password')),
+    async onData(stream, { envelope }, callback) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      deliveries.push({ sender: envelope.mailFrom.address, recipients, content: await text(stream) });
+      callback();
+    },
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
+  const createSender = (password = 'p%40ss') =>
+    createSmtpMailSender({
+      SMTP_URL: `smtp://school:${password}@127.0.0.1:${listener.address().port}`,
+      MAIL_FROM,
+    });
+  return { deliveries, createSender };
+}
+
+test('sendMail delivers the text and HTML parts from MAIL_FROM to the recipient', async () => {
+  const { deliveries, createSender } = await startSmtpServer();
+  await createSender().sendMail(message);
+  expect(deliveries).toEqual([
+    {
+      sender: 'no-reply@school.example',
+      recipients: ['ana@example.com'],
+      content: expect.stringMatching(/Subject: Invitation.*Plain body.*<p>HTML body<\/p>/s),
+    },
+  ]);
+});
+
+test('sendMail keeps a line break in the subject from starting a header', async () => {
+  const { deliveries, createSender } = await startSmtpServer();
+  await createSender().sendMail({ ...message, subject: 'School\r\nBcc: other@example.com' });
+  expect(deliveries[0].content).not.toMatch(/^Bcc:/m);
+});
+
+test('sendMail rejects when the server refuses the credentials', async () => {
+  const { createSender } = await startSmtpServer();
+  await expect(createSender('wrong').sendMail(message)).rejects.toThrow('invalid password');
+});
+
+test('createSmtpMailSender returns null without SMTP_URL', () => {
+  expect(createSmtpMailSender({ MAIL_FROM })).toBeNull();
+});
+
+test('createSmtpMailSender throws StartupError for SMTP_URL without MAIL_FROM', () => {
+  expect(() => createSmtpMailSender({ SMTP_URL: 'smtp://127.0.0.1' })).toThrow(StartupError);
+});

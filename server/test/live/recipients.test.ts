@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, expect, test } from 'vitest';
+import { publishEvents } from '../../src/live/events.js';
+import { createAccessFixture } from '../access/accessFixture.js';
+import { loginAsRole } from '../factories/accounts.js';
+import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
+import { createTestTeacher } from '../factories/people.js';
+import { openAuthenticatedSocket } from '../support/liveSocket.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+const staff = ['franchisor', 'admin'];
+let users;
+let ids;
+
+beforeAll(async () => {
+  const { owners, outsiders } = await createAccessFixture(server);
+  const { unit, franchisor, admin, teacher, student, guardian, studentPerson, teacherPerson } = owners;
+  const { id: classId } = await createTestClass(admin, { teacherId: teacherPerson.id });
+  await createTestEnrolment(admin, { classId, studentId: studentPerson.id });
+  const { 'another student': classmate, ...otherOutsiders } = outsiders;
+  await createTestEnrolment(admin, { classId, studentId: classmate.user.personId });
+
+  const [lesson, substitutedLesson] = await listTestLessons(admin, classId);
+  const { id: substituteId } = await createTestTeacher(admin);
+  await server.database
+    .updateTable('lessons')
+    .set({ teacherId: substituteId })
+    .where('id', '=', substitutedLesson.id)
+    .execute();
+  const substitute = await loginAsRole(server, unit.id, 'teacher', { personId: substituteId });
+
+  // The classmate's guardian is "another guardian".
+  users = { franchisor, admin, teacher, substitute, student, guardian, classmate, ...otherOutsiders };
+  ids = { unitId: unit.id, studentId: studentPerson.id, classId, lesson, substitutedLesson };
+});
+
+/** Publishes `event`, and returns the labels of the users whose socket received it. */
+async function listRecipients(event) {
+  const connections = await Promise.all(
+    Object.entries(users).map(async ([label, user]) => ({
+      label,
+      ...(await openAuthenticatedSocket(server.url, user)),
+    })),
+  );
+  await publishEvents(server.createContext(), [{ ...event, unitId: ids.unitId }]);
+  // The franchisor receives every event. A pong then follows whatever the batch sent to each other socket.
+  await expect
+    .poll(() => connections[0].messages, { timeout: 15_000 })
+    .toContainEqual(expect.objectContaining(event));
+  await Promise.all(
+    connections.map(({ socket }) => new Promise((resolve) => socket.once('pong', resolve).ping())),
+  );
+  return connections
+    .filter(({ messages }) => messages.some(({ type }) => type === event.type))
+    .map(({ label }) => label);
+}
+
+test("an activity about a student reaches only the unit's staff", async () => {
+  expect(await listRecipients({ type: 'activity', entity: 'person', entityId: ids.studentId })).toEqual(
+    staff,
+  );
+});
+
+test("a lead event reaches only the unit's staff", async () => {
+  expect(await listRecipients({ type: 'lead', leadId: randomUUID() })).toEqual(staff);
+});
+
+test("a task event reaches only the unit's staff", async () => {
+  expect(await listRecipients({ type: 'task', taskId: randomUUID() })).toEqual(staff);
+});
+
+test('an installment event reaches the student and the guardian, but no classmate or teacher', async () => {
+  const event = {
+    type: 'installment',
+    studentId: ids.studentId,
+    invoiceId: randomUUID(),
+    installmentId: randomUUID(),
+  };
+  expect(await listRecipients(event)).toEqual([...staff, 'student', 'guardian']);
+});
+
+test("a grade event reaches the class's teacher, but no classmate or substitute", async () => {
+  const event = { type: 'grade', studentId: ids.studentId, classId: ids.classId, assessmentId: randomUUID() };
+  expect(await listRecipients(event)).toEqual([...staff, 'teacher', 'student', 'guardian']);
+});
+
+test("an attendance event reaches the class's teacher, but no classmate or substitute of another lesson", async () => {
+  const event = {
+    type: 'attendance',
+    studentId: ids.studentId,
+    classId: ids.classId,
+    lessonId: ids.lesson.id,
+  };
+  expect(await listRecipients(event)).toEqual([...staff, 'teacher', 'student', 'guardian']);
+});
+
+test("an attendance event reaches the lesson's substitute", async () => {
+  const lessonId = ids.substitutedLesson.id;
+  const event = { type: 'attendance', studentId: ids.studentId, classId: ids.classId, lessonId };
+  expect(await listRecipients(event)).toContain('substitute');
+});
+
+test("a schedule event reaches the class's teachers, students and their guardians", async () => {
+  expect(await listRecipients({ type: 'schedule', classId: ids.classId })).toEqual([
+    ...staff,
+    'teacher',
+    'substitute',
+    'student',
+    'guardian',
+    'classmate',
+    'another guardian',
+  ]);
+});
+
+test('a student event reaches the student and the guardian, but no sibling', async () => {
+  expect(await listRecipients({ type: 'student', studentId: ids.studentId })).toEqual([
+    ...staff,
+    'student',
+    'guardian',
+  ]);
+});

@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+import { createTestNetwork, createTestSchool, inviteTestUser, loginAsRole } from '../factories/accounts.js';
+import { createTestClient, readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+const client = createTestClient(server);
+const setActive = (actor, { id }, active) => actor.patch(`/users/${id}`, { active });
+
+async function createTwoAdmins() {
+  const { unit, admin } = await createTestSchool(server);
+  return { admin, colleague: await loginAsRole(server, unit.id, 'admin') };
+}
+
+async function createFranchisorUnitAdmin() {
+  const { franchisor } = await createTestNetwork(server);
+  return { franchisor, admin: await loginAsRole(server, franchisor.user.unitId, 'admin') };
+}
+
+test("a disabled user's next request returns 401", async () => {
+  const { admin, colleague } = await createTwoAdmins();
+  await setActive(admin, colleague.user, false);
+  expect((await colleague.get('/auth/me')).status).toBe(401);
+});
+
+test('enabling a user does not restore the sessions from before', async () => {
+  const { admin, colleague } = await createTwoAdmins();
+  await setActive(admin, colleague.user, false);
+  await setActive(admin, colleague.user, true);
+  expect((await client.post('/auth/refresh', { refreshToken: colleague.refreshToken })).status).toBe(401);
+});
+
+test('an enabled user signs in with the same password', async () => {
+  const { admin } = await createTestSchool(server);
+  const user = await inviteTestUser(admin);
+  const password = 'correct horse battery';
+  await client.post('/auth/password', { token: user.token, password });
+  await setActive(admin, user, false);
+  await setActive(admin, user, true);
+  expect((await client.post('/auth/login', { email: user.email, password })).status).toBe(200);
+});
+
+test('disabling a user ends their invitation link', async () => {
+  const { admin } = await createTestSchool(server);
+  const user = await inviteTestUser(admin);
+  await setActive(admin, user, false);
+  const response = await client.post('/auth/password', {
+    token: user.token,
+    password: 'correct horse battery',
+  });
+  expect(response.body.code).toBe('link_expired');
+});
+
+test('updateUser returns 409 last_admin for the last active admin', async () => {
+  const { admin } = await createTestSchool(server);
+  const response = await setActive(admin, admin.user, false);
+  expect([response.status, response.body.code]).toEqual([409, 'last_admin']);
+});
+
+test('updateUser returns 409 last_admin for the last active franchisor', async () => {
+  const { franchisor } = await createTestNetwork(server);
+  expect((await setActive(franchisor, franchisor.user, false)).body.code).toBe('last_admin');
+});
+
+test('of two admins who disable each other concurrently, one stays active', async () => {
+  const { admin, colleague } = await createTwoAdmins();
+  const responses = await Promise.all([
+    setActive(admin, colleague.user, false),
+    setActive(colleague, admin.user, false),
+  ]);
+  expect(responses.filter((response) => response.ok)).toHaveLength(1);
+});
+
+test("listUsers hides a franchisor from an admin of the franchisor's unit", async () => {
+  const { admin } = await createFranchisorUnitAdmin();
+  expect((await readBody(admin.get('/users'))).items.map((user) => user.id)).toEqual([admin.user.id]);
+});
+
+test("an admin of the franchisor's unit gets 404 for a franchisor's invitation", async () => {
+  const { franchisor, admin } = await createFranchisorUnitAdmin();
+  expect((await admin.post(`/users/${franchisor.user.id}/invitation`)).status).toBe(404);
+});
+
+test('listUsers searches names without accents', async () => {
+  const { admin } = await createTestSchool(server);
+  const { id } = await inviteTestUser(admin, { displayName: 'Inês Müller' });
+  expect((await readBody(admin.get('/users?search=ines'))).items.map((user) => user.id)).toEqual([id]);
+});
+
+test('listUsers pages by name', async () => {
+  const { admin } = await createTestSchool(server);
+  for (const displayName of ['Bia', 'Ana']) await inviteTestUser(admin, { displayName });
+  const { nextCursor } = await readBody(admin.get('/users?limit=1'));
+  const { items } = await readBody(admin.get('/users').query({ cursor: nextCursor }));
+  expect(items.map((user) => user.displayName)).toEqual(['Bia', 'Test admin']);
+});
+
+test('updateCurrentUser stores the language', async () => {
+  const { admin } = await createTestSchool(server);
+  await admin.patch('/auth/me', { language: 'es' });
+  expect((await readBody(admin.get('/auth/me'))).language).toBe('es');
+});
