@@ -5,6 +5,7 @@ import { seedUnit } from './seedAccounts.js';
 import { seedAttendance } from './seedAttendance.js';
 import { seedClasses } from './seedClasses.js';
 import { seedGrades } from './seedGrades.js';
+import { seedFinance } from './seedFinance.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
@@ -28,6 +29,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedGrades(network);
 
   // Finance
+  await seedFinance(network);
 
   // Inventory and orders
 

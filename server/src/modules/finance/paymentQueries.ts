@@ -104,10 +104,10 @@ export function findDebts(context: UnitContext, installmentIds: string[], asOf: 
 }
 export type DebtRow = Awaited<ReturnType<typeof findDebts>>[number];
 
-export const invoiceDescription = sql<string>`(
+const invoiceDescription = sql<string>`(
   select description from invoice_items where invoice_id = installments.invoice_id order by position limit 1)`;
 
-export const installmentCount = sql<number>`(
+const installmentCount = sql<number>`(
   select count(*)::int from installments as sibling where sibling.invoice_id = installments.invoice_id)`;
 
 export function findStudentDebts(context: UnitContext, studentId: string, asOf: string) {
@@ -129,6 +129,7 @@ export function findReceiptLines(context: UnitContext, receiptNumber: number) {
     .orderBy('payments.sequence')
     .execute();
 }
+export type ReceiptLine = Awaited<ReturnType<typeof findReceiptLines>>[number];
 
 /**
  * Inserts at most one payment per installment and adds its principal to the installment, in one

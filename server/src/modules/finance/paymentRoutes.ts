@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, PORTAL_ROLES, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getPaymentTotals, listPayments } from './paymentReadService.js';
 import {
@@ -12,6 +12,7 @@ import {
   reversePaymentSchema,
 } from './paymentSchemas.js';
 import { previewPayment, recordPayment, reversePayment } from './paymentService.js';
+import { renderReceipt } from './receiptService.js';
 
 export const paymentRoutes = [
   defineRoute({
@@ -61,5 +62,13 @@ export const paymentRoutes = [
     response: paymentSchema,
     status: 201,
     handler: (context, { params, body }) => reversePayment(context, params.id, body.reason),
+  }),
+  defineRoute({
+    operationId: 'getReceipt',
+    method: 'get',
+    path: '/payments/{id}/receipt',
+    roles: [...STAFF_ROLES, ...PORTAL_ROLES],
+    response: fileResponseSchema,
+    handler: (context, { params }) => renderReceipt(context, params.id),
   }),
 ];

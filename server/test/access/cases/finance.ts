@@ -53,6 +53,7 @@ export const accessCases: AccessCases = {
   }),
   listPayments: async (owners) => ({ privateIds: [(await createPayment(owners)).id] }),
   getPaymentTotals: async (owners) => ({ privateIds: [(await createPayment(owners)).amount] }),
+  getReceipt: async (owners) => ({ params: { id: (await createPayment(owners)).id } }),
   reversePayment: async (owners) => ({
     params: { id: (await createPayment(owners)).id },
     body: { reason: 'Wrong student' },
