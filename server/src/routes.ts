@@ -13,6 +13,7 @@ import { paymentRoutes } from './modules/finance/paymentRoutes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templateRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
+import { importRoutes } from './modules/imports/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
@@ -58,4 +59,5 @@ export const routes: Route[] = [
   ...gradeRoutes,
   ...enrolmentRoutes,
   ...atRiskRoutes,
+  ...importRoutes,
 ];

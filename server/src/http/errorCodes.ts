@@ -65,6 +65,12 @@ export const errorCodes = [
   'signed_copy_type_unsupported',
   'document_is_final',
   'document_link_invalid',
+  'import_type_unsupported',
+  'import_no_rows',
+  'import_too_many_rows',
+  'import_quote_unclosed',
+  'import_incomplete',
+  'import_committed',
   // Messaging and leads
   // Reports
 ] as const;

@@ -18,6 +18,7 @@ const tableByPathPrefix: Record<string, keyof DB> = {
   guardians: 'guardians',
   templates: 'templates',
   documents: 'documents',
+  imports: 'imports',
   classes: 'classes',
   lessons: 'lessons',
   holidays: 'holidays',

@@ -76,6 +76,7 @@ export const activityTypes = [
   'contract_generated',
   'signed_copy_attached',
   'signed_copy_deleted',
+  'students_imported',
   // Messaging and leads
 ] as const;
 

@@ -1,0 +1,33 @@
+/** A number comes from a numeric XLSX cell. An XLSX date arrives as YYYY-MM-DD. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** As the spreadsheet numbers it, from 1. */
+  number: number;
+  cells: Cell[];
+}
+
+const PLACEHOLDER = /^(?:[-–—?.]+|n\/[ad]|null|none|nan|\\N|#[A-Z/0]+[!?]?)$/i;
+
+/** Drops invisible characters, and the `="…"` or apostrophe that keeps a spreadsheet from reading a number. */
+export function cleanText(text: string): string {
+  const cleanedText = text
+    .normalize()
+    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'(?=[\d+])/, '');
+  return PLACEHOLDER.test(cleanedText) ? '' : cleanedText;
+}
+
+/** The words of `text`, without accents, letter case or punctuation. */
+export function toWords(text: string): string[] {
+  const plainText = text.normalize('NFKD').replace(/[\u0300-\u036F]/g, '');
+  return plainText.toLowerCase().match(/[\p{L}\p{M}\d]+/gu) ?? [];
+}
+
+/** Equal for two spellings of one name, header or document id. */
+export function toComparisonKey(text: string): string {
+  return toWords(text).join('');
+}

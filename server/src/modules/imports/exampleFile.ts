@@ -1,0 +1,85 @@
+import writeExcelFile from 'write-excel-file/node';
+import type { RequestContext } from '../../context.js';
+import type { FileResponse } from '../../http/defineRoute.js';
+import { addCalendarMonths, getMonthStart } from '../../values/dates.js';
+import type { Translations } from '../../values/language.js';
+
+const COLUMN_WIDTH = 22;
+const DATE_FORMAT = 'yyyy-mm-dd';
+
+const texts: Translations<{ fileName: string; headers: string[] }> = {
+  en: {
+    fileName: 'students-example.xlsx',
+    headers: [
+      'Name',
+      'Document ID',
+      'Birth date',
+      'Phone',
+      'Email',
+      'Guardian',
+      'Guardian phone',
+      'Class',
+      'Open balance',
+      'Due date',
+    ],
+  },
+  'pt-BR': {
+    fileName: 'alunos-exemplo.xlsx',
+    headers: [
+      'Nome',
+      'Documento',
+      'Data de nascimento',
+      'Telefone',
+      'E-mail',
+      'Responsável',
+      'Telefone do responsável',
+      'Turma',
+      'Saldo em aberto',
+      'Vencimento',
+    ],
+  },
+  es: {
+    fileName: 'alumnos-ejemplo.xlsx',
+    headers: [
+      'Nombre',
+      'Documento',
+      'Fecha de nacimiento',
+      'Teléfono',
+      'Correo',
+      'Tutor',
+      'Teléfono del tutor',
+      'Grupo',
+      'Saldo pendiente',
+      'Vencimiento',
+    ],
+  },
+};
+
+/** A workbook with the headers in the actor's language and two rows that import as they are. */
+export async function createExampleFile({ actor, today }: RequestContext): Promise<FileResponse> {
+  const { fileName, headers } = texts[actor.language];
+  const dueDate = addCalendarMonths(getMonthStart(today), 1);
+  const rows = [
+    [
+      'Laura Silva',
+      '00123456789',
+      new Date('2012-05-14'),
+      null,
+      null,
+      'Daniel Silva',
+      '+55 11 98888-0002',
+      null,
+      350,
+      new Date(dueDate),
+    ],
+    ['Marco Díaz', '98765432100', new Date('1995-11-23'), '+55 11 98888-0003', 'marco@example.com'],
+  ];
+  const headerRow = headers.map((value) => ({ value, fontWeight: 'bold' as const }));
+  const columns = headers.map(() => ({ width: COLUMN_WIDTH }));
+  const content = await writeExcelFile([headerRow, ...rows], { columns, dateFormat: DATE_FORMAT }).toBuffer();
+  return {
+    content,
+    fileName,
+    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  };
+}

@@ -1,0 +1,79 @@
+import { setImmediate } from 'node:timers/promises';
+import type { UnitContext } from '../../context.js';
+import { formatAmount, sumAmounts } from '../../values/money.js';
+import type { SheetRow } from './cells.js';
+import { resolveColumnFormats } from './columnFormats.js';
+import { ImportPlan } from './ImportPlan.js';
+import { getUnitRecords } from './queries.js';
+import { parseRow, type ParsedRow } from './rowParser.js';
+import type { ImportOptions, ImportPreview, ImportRow, ImportSummary } from './schemas.js';
+import type { Sheet } from './sheet.js';
+
+const ROWS_PER_YIELD = 500;
+const MAX_EXAMPLE_LENGTH = 60;
+
+export interface PendingImport {
+  id: string;
+  fileName: string;
+  sheet: Sheet;
+  options: ImportOptions;
+}
+
+function describeColumns(
+  sheet: Sheet,
+  rows: SheetRow[],
+  { fields, hasHeader }: ImportOptions,
+): ImportPreview['columns'] {
+  return fields.map((field, index) => {
+    const example = rows.find((row) => (row.cells[index] ?? '') !== '')?.cells[index] ?? '';
+    const header = hasHeader ? (sheet.header.cells[index] ?? '') : '';
+    return {
+      field,
+      header: String(header).slice(0, MAX_EXAMPLE_LENGTH),
+      example: String(example).slice(0, MAX_EXAMPLE_LENGTH),
+    };
+  });
+}
+
+function summarizePlan({ rows, enrolments, balances }: ImportPlan, currency: string): ImportSummary {
+  const countRows = (status: ImportRow['status']): number =>
+    rows.filter((row) => row.status === status).length;
+  return {
+    newCount: countRows('new'),
+    existingCount: countRows('existing'),
+    undecidedCount: countRows('undecided'),
+    errorCount: countRows('error'),
+    enrolmentCount: enrolments.length,
+    balanceCount: balances.length,
+    balanceTotal: formatAmount(sumAmounts(balances.map((balance) => balance.amount)), currency),
+    currency,
+  };
+}
+
+/** Compares the sheet with the unit's current records. It writes nothing. */
+export async function planImport(
+  context: UnitContext,
+  { id, fileName, sheet, options }: PendingImport,
+): Promise<{ plan: ImportPlan; preview: ImportPreview }> {
+  const { fields, hasHeader } = options;
+  const rows = hasHeader ? sheet.rows : [sheet.header, ...sheet.rows];
+  const { parsers, questions } = resolveColumnFormats(context, rows, options);
+  const parsedRows: ParsedRow[] = [];
+  for (const row of rows) {
+    parsedRows.push(parseRow(context, row, { fields, parsers }));
+    // Parsing is synchronous; yielding lets other requests run during a large import.
+    if (parsedRows.length % ROWS_PER_YIELD === 0) await setImmediate();
+  }
+  const plan = new ImportPlan(await getUnitRecords(context), parsedRows, options);
+  const preview = {
+    id,
+    fileName,
+    sheetName: sheet.name,
+    hasHeader,
+    hasNameColumn: fields.includes('fullName') || fields.includes('firstName'),
+    columns: describeColumns(sheet, rows, options),
+    questions,
+    summary: summarizePlan(plan, context.unit.currency),
+  };
+  return { plan, preview };
+}

@@ -1,0 +1,125 @@
+import Big from 'big.js';
+import type { UnitContext } from '../../context.js';
+import { emailSchema } from '../../http/schemas.js';
+import { toE164 } from '../../values/phone.js';
+import type { NewContact, NewStudent } from '../people/bulkQueries.js';
+import type { Cell, SheetRow } from './cells.js';
+import type { ColumnFormats } from './columnFormats.js';
+import type { CellResult } from './dateCells.js';
+import type { ImportField, ImportOptions, ImportRow, Problem, ProblemCode } from './schemas.js';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_ADDRESS_LENGTH = 300;
+const MAX_CODE_LENGTH = 40;
+const MAX_QUOTED_LENGTH = 80;
+const SCIENTIFIC_NOTATION = /^\+?\d(?:[.,]\d+)?E[+-]?\d+$/i;
+// A totals line, a footnote or a comment in the name column.
+const NOT_A_NAME =
+  /^(?:(?:grand |sub ?)?tota(?:l|ls|is|les)|sum|soma|suma)(?: geral| general)?$|^[#*=]|:|^\P{L}*$/iu;
+
+export interface RowFormat extends Pick<ImportOptions, 'fields'>, Pick<ColumnFormats, 'parsers'> {}
+
+export interface ParsedRow {
+  rowNumber: number;
+  student: Omit<NewStudent, 'id' | 'guardianId'>;
+  guardian: NewContact | null;
+  className: string | null;
+  balance: ImportRow['balance'];
+  problems: Problem[];
+}
+
+type CellParser = (cell: Cell) => CellResult;
+
+function createTextParser(maxLength: number): CellParser {
+  return (cell) => (String(cell).length > maxLength ? { problem: 'too_long' } : { value: String(cell) });
+}
+
+/** A phone or document id, which a spreadsheet may have treated as a number. */
+function parseDigits(cell: Cell): CellResult {
+  const text = String(cell).replace(/^(\d{5,})[.,]0{1,2}$/, '$1');
+  const hasLostDigits = typeof cell === 'number' && cell >= 1e15;
+  if (hasLostDigits || SCIENTIFIC_NOTATION.test(text)) return { problem: 'scientific_notation' };
+  return createTextParser(MAX_CODE_LENGTH)(text);
+}
+
+function parsePhoneCell(cell: Cell, countryCode: string): CellResult {
+  const digits = parseDigits(cell);
+  if ('problem' in digits) return digits;
+  const value = toE164(digits.value, countryCode);
+  return value ? { value } : { problem: 'invalid_phone' };
+}
+
+function parseEmailCell(cell: Cell): CellResult {
+  const value = emailSchema.safeParse(cell).data;
+  return value ? { value } : { problem: 'invalid_email' };
+}
+
+/** A name column beside a last name column, as in "Nombre" and "Apellidos", holds the first name. */
+function joinName(name: string, firstName: string, lastName: string): string {
+  const isWholeName = firstName
+    ? name.includes(' ')
+    : name.toLowerCase().endsWith(` ${lastName.toLowerCase()}`);
+  return isWholeName ? name : `${firstName || name} ${lastName}`.trim();
+}
+
+export function parseRow(
+  { unit, today }: UnitContext,
+  row: SheetRow,
+  { fields, parsers }: RowFormat,
+): ParsedRow {
+  const problems: Problem[] = [];
+  const getCell = (field: ImportField): Cell => row.cells[fields.indexOf(field)] ?? '';
+  const report = (code: ProblemCode, field: ImportField, value = getCell(field)): null => {
+    problems.push({ code, field, value: String(value).slice(0, MAX_QUOTED_LENGTH) });
+    return null;
+  };
+  const read = (field: ImportField, parse: CellParser): string | null => {
+    if (getCell(field) === '') return null;
+    const result = parse(getCell(field));
+    return 'value' in result ? result.value : report(result.problem, field);
+  };
+  const parsePhone: CellParser = (cell) => parsePhoneCell(cell, unit.countryCode);
+
+  // An unquoted delimiter inside a value shifts every later cell.
+  const extraCell = row.cells.slice(fields.length).find((cell) => cell !== '');
+  if (extraCell !== undefined) report('extra_cells', 'fullName', extraCell);
+
+  const fullName = joinName(`${getCell('fullName')}`, `${getCell('firstName')}`, `${getCell('lastName')}`);
+  if (fullName === '') report('name_required', 'fullName');
+  else if (fullName.length > MAX_NAME_LENGTH) report('too_long', 'fullName', fullName);
+  else if (NOT_A_NAME.test(fullName)) report('not_a_student', 'fullName', fullName);
+
+  const student = {
+    fullName: fullName.slice(0, MAX_NAME_LENGTH),
+    docId: read('docId', parseDigits),
+    birthDate: read('birthDate', parsers.birthDate),
+    phone: read('phone', parsePhone),
+    email: read('email', parseEmailCell),
+    address: read('address', createTextParser(MAX_ADDRESS_LENGTH)),
+  };
+  if (student.birthDate && student.birthDate > today) report('future_date', 'birthDate');
+
+  const guardianName = read('guardianName', createTextParser(MAX_NAME_LENGTH));
+  const guardianContact = {
+    docId: read('guardianDocId', parseDigits),
+    phone: read('guardianPhone', parsePhone),
+    email: read('guardianEmail', parseEmailCell),
+  };
+  if (getCell('guardianName') === '' && Object.values(guardianContact).some(Boolean)) {
+    report('guardian_name_required', 'guardianName');
+  }
+
+  const amount = read('balance', parsers.balance);
+  const isOwing = amount !== null && new Big(amount).gt(0);
+  const dueDate = isOwing ? read('dueDate', parsers.dueDate) : null;
+  if (isOwing && getCell('dueDate') === '') report('due_date_required', 'dueDate');
+
+  return {
+    rowNumber: row.number,
+    student,
+    guardian: guardianName ? { ...guardianContact, fullName: guardianName } : null,
+    className: read('className', createTextParser(MAX_NAME_LENGTH)),
+    balance: isOwing && dueDate ? { amount, dueDate } : null,
+    problems,
+  };
+}
