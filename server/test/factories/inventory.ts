@@ -27,3 +27,9 @@ export async function createTestHeldMaterial(
   await readBody(postMaterialTransaction(admin, id, type, { studentId }));
   return readBody(admin.get(`/materials/${id}`));
 }
+
+/** The types of a copy's history entries, oldest first. */
+export async function listTestHistoryTypes(admin: TestUser, materialId: string) {
+  const { items } = await readBody(admin.get(`/materials/${materialId}/transactions`));
+  return items.map((entry) => entry.type).reverse();
+}
