@@ -77,6 +77,7 @@ export function findMaterials(context: UnitContext, filter: MaterialQuery & { st
 
 /** Locks in id order, so that requests with overlapping `ids` cannot deadlock. */
 export async function lockMaterialRows({ database, unit }: UnitContext, ids: string[]) {
+  if (ids.length === 0) return;
   await database
     .selectFrom('materials')
     .select('id')

@@ -23,7 +23,7 @@ const adjustmentSchema = z.enum(['release', 'write_off']);
 export const textbookUrlSchema = z
   .union([
     z
-      .url({ protocol: /^https$/, normalize: true })
+      .url({ protocol: /^https$/, normalize: true, abort: true })
       .max(2000)
       .regex(/^https:\/\/[^/@]+\//),
     z.literal('').transform(() => null),
