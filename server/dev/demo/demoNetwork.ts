@@ -1,5 +1,5 @@
 import type { Context, RequestContext } from '../../src/context.js';
-import { getUnitDate, toInstant } from '../../src/values/dates.js';
+import { addCalendarDays, getUnitDate, toInstant } from '../../src/values/dates.js';
 
 export interface DemoPerson {
   id: string;
@@ -29,4 +29,8 @@ export function backdateContext(context: RequestContext, date: string, time = '1
   const instant = toInstant(date, time, context.unit.timeZone);
   const now = instant < context.now ? instant : context.now;
   return { ...context, now, today: getUnitDate(now, context.unit.timeZone) };
+}
+
+export function backdateByDays(context: RequestContext, daysAgo: number, time?: string): RequestContext {
+  return backdateContext(context, addCalendarDays(context.today, -daysAgo), time);
 }

@@ -6,6 +6,7 @@ import { seedAttendance } from './seedAttendance.js';
 import { seedClasses } from './seedClasses.js';
 import { seedGrades } from './seedGrades.js';
 import { seedFinance } from './seedFinance.js';
+import { seedInventory } from './seedInventory.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
@@ -32,6 +33,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedFinance(network);
 
   // Inventory and orders
+  await seedInventory(network);
 
   // Documents
 

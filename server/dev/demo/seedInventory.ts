@@ -15,7 +15,11 @@ async function setAutoCollect({ database, unit }: RequestContext, autoCollect: b
 }
 
 /** Names each class's books and hands them out at the start of term, while the stock lasts. */
-async function seedClassBooks({ context, students }: DemoSchool, books: DemoBook[], classLimit: number): Promise<void> {
+async function seedClassBooks(
+  { context, students }: DemoSchool,
+  books: DemoBook[],
+  classLimit: number,
+): Promise<void> {
   const { database, unit } = context;
   const copies = await database
     .selectFrom('materials')
@@ -23,7 +27,9 @@ async function seedClassBooks({ context, students }: DemoSchool, books: DemoBook
     .where('unitId', '=', unit.id)
     .orderBy('number')
     .execute();
-  const stockByBookId = new Map(books.map(({ id }) => [id, copies.filter((copy) => copy.catalogueItemId === id)]));
+  const stockByBookId = new Map(
+    books.map(({ id }) => [id, copies.filter((copy) => copy.catalogueItemId === id)]),
+  );
   const classes = await database
     .selectFrom('classes')
     .select(['id', 'name'])

@@ -1,7 +1,11 @@
 import type { RequestContext } from '../../src/context.js';
 import { cancelOrder, confirmOrder } from '../../src/modules/orders/confirmationService.js';
 import { adjustCredit, transferCredit } from '../../src/modules/orders/creditService.js';
-import { confirmOrderGroup, createOrderGroup, priceOrderGroup } from '../../src/modules/orders/groupService.js';
+import {
+  confirmOrderGroup,
+  createOrderGroup,
+  priceOrderGroup,
+} from '../../src/modules/orders/groupService.js';
 import type { Order, OrderInput } from '../../src/modules/orders/schemas.js';
 import { createOrder, priceOrder, receiveOrder, submitOrder } from '../../src/modules/orders/service.js';
 import { backdateByDays, type DemoNetwork } from './demoNetwork.js';
@@ -13,7 +17,9 @@ function createLines(books: DemoBook[], qty: number): OrderInput['lines'] {
   return books.map(({ id }) => ({ catalogueItemId: id, qty }));
 }
 
-function toSuggestedPrice<TLine extends { suggestedUnitPrice: string | null }>(line: TLine): TLine & { unitPrice: string } {
+function toSuggestedPrice<TLine extends { suggestedUnitPrice: string | null }>(
+  line: TLine,
+): TLine & { unitPrice: string } {
   return { ...line, unitPrice: line.suggestedUnitPrice ?? '0' };
 }
 
@@ -31,13 +37,24 @@ async function seedTermOrders({ franchisorContext, schools }: DemoNetwork, books
   const orderIds: string[] = [];
   for (const { context } of schools) {
     const { id: unitId } = context.unit;
-    await adjustCredit(backdateByDays(franchisorContext, 170), unitId, { amount: '5000', note: 'Opening deposit' });
-    await adjustCredit(backdateByDays(franchisorContext, 96), unitId, { amount: '10000', note: 'Bank transfer' });
+    await adjustCredit(backdateByDays(franchisorContext, 170), unitId, {
+      amount: '5000',
+      note: 'Opening deposit',
+    });
+    await adjustCredit(backdateByDays(franchisorContext, 96), unitId, {
+      amount: '10000',
+      note: 'Bank transfer',
+    });
     const lines = createLines(books, TERM_ORDER_QTY);
     orderIds.push((await placeOrder(context, 95, { lines, note: 'Books for the new term' })).id);
   }
-  const group = await createOrderGroup(backdateByDays(franchisorContext, 92), { name: 'Start of term', orderIds });
-  await priceOrderGroup(backdateByDays(franchisorContext, 91), group.id, { lines: group.lines.map(toSuggestedPrice) });
+  const group = await createOrderGroup(backdateByDays(franchisorContext, 92), {
+    name: 'Start of term',
+    orderIds,
+  });
+  await priceOrderGroup(backdateByDays(franchisorContext, 91), group.id, {
+    lines: group.lines.map(toSuggestedPrice),
+  });
   await confirmOrderGroup(backdateByDays(franchisorContext, 90), group.id);
   for (const [index, orderId] of orderIds.entries()) {
     const school = schools[index];
@@ -66,8 +83,16 @@ export async function seedOrders(network: DemoNetwork, books: DemoBook[]): Promi
   await priceAsSuggested(franchisorContext, 8, confirmedOrder);
   await confirmOrder(backdateByDays(franchisorContext, 7), confirmedOrder.id);
 
-  await priceAsSuggested(franchisorContext, 5, await placeOrder(first, 6, { lines: createLines(books.slice(10), 3) }));
-  await priceAsSuggested(franchisorContext, 5, await placeOrder(third, 6, { lines: createLines(books.slice(8, 10), 12) }));
+  await priceAsSuggested(
+    franchisorContext,
+    5,
+    await placeOrder(first, 6, { lines: createLines(books.slice(10), 3) }),
+  );
+  await priceAsSuggested(
+    franchisorContext,
+    5,
+    await placeOrder(third, 6, { lines: createLines(books.slice(8, 10), 12) }),
+  );
 
   const groupedOrders = [
     await placeOrder(first, 4, { lines: createLines(books.slice(6, 9), 4) }),

@@ -1,7 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { recordTestPayment } from '../factories/finance.js';
-import { createTestHeldMaterial, createTestMaterial, postMaterialTransaction } from '../factories/inventory.js';
+import {
+  createTestHeldMaterial,
+  createTestMaterial,
+  postMaterialTransaction,
+} from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

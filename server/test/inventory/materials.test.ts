@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, loginAsRole } from '../factories/accounts.js';
-import { createTestHeldMaterial, createTestMaterial, createTestMaterials, postMaterialTransaction } from '../factories/inventory.js';
+import {
+  createTestHeldMaterial,
+  createTestMaterial,
+  createTestMaterials,
+  postMaterialTransaction,
+} from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -53,7 +58,9 @@ describe('listMaterials', () => {
     await createTestMaterial(admin, textbook);
     await createTestHeldMaterial(admin, student.id);
     const expectedCopy = await createTestMaterial(admin);
-    expect(await listItems(admin, '/materials', { status: 'available', format: 'physical' })).toEqual([expectedCopy]);
+    expect(await listItems(admin, '/materials', { status: 'available', format: 'physical' })).toEqual([
+      expectedCopy,
+    ]);
   });
 
   test('omits written-off copies by default', async () => {
@@ -131,7 +138,9 @@ describe('listStudentMaterials', () => {
     const { admin, unit, student } = await setUpSchool();
     await createTestHeldMaterial(admin, student.id, type, textbook);
     const studentUser = await loginAsRole(server, unit.id, 'student', { personId: student.id });
-    expect(await listItems(studentUser, `/students/${student.id}/materials`)).toMatchObject([{ textbookUrl }]);
+    expect(await listItems(studentUser, `/students/${student.id}/materials`)).toMatchObject([
+      { textbookUrl },
+    ]);
   });
 });
 

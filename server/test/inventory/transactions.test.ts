@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
-import { createTestHeldMaterial, createTestMaterial, listTestHistoryTypes, postMaterialTransaction } from '../factories/inventory.js';
+import {
+  createTestHeldMaterial,
+  createTestMaterial,
+  listTestHistoryTypes,
+  postMaterialTransaction,
+} from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -12,7 +17,9 @@ async function setUpCopy(initialType?: 'reserve' | 'withdraw') {
   const { admin } = await createTestSchool(server);
   const holder = await createTestStudent(admin);
   const otherStudent = await createTestStudent(admin, { fullName: 'Bruno Carvalho' });
-  const { id } = await (initialType ? createTestHeldMaterial(admin, holder.id, initialType) : createTestMaterial(admin));
+  const { id } = await (initialType
+    ? createTestHeldMaterial(admin, holder.id, initialType)
+    : createTestMaterial(admin));
   return {
     admin,
     id,
@@ -29,7 +36,10 @@ describe('withdraw', () => {
     const { postTransaction, otherStudent, listHistoryTypes } = await setUpCopy('withdraw');
     const response = await postTransaction('withdraw', { studentId: otherStudent.id });
     expect(response.status).toBe(409);
-    expect(response.body).toMatchObject({ code: 'material_unavailable', details: { holderName: 'Ana Ribeiro' } });
+    expect(response.body).toMatchObject({
+      code: 'material_unavailable',
+      details: { holderName: 'Ana Ribeiro' },
+    });
     expect(await listHistoryTypes()).toEqual(['receive', 'reserve', 'withdraw']);
   });
 
@@ -59,7 +69,9 @@ describe('withdraw', () => {
   test('five concurrent requests withdraw the copy once', async () => {
     const { admin, postTransaction, listHistoryTypes } = await setUpCopy();
     const students = await Promise.all(Array.from({ length: 5 }, () => createTestStudent(admin)));
-    const responses = await Promise.all(students.map(({ id }) => postTransaction('withdraw', { studentId: id })));
+    const responses = await Promise.all(
+      students.map(({ id }) => postTransaction('withdraw', { studentId: id })),
+    );
     expect(responses.map((response) => response.status).sort()).toEqual([201, 409, 409, 409, 409]);
     expect(await listHistoryTypes()).toEqual(['receive', 'reserve', 'withdraw']);
   });
@@ -106,7 +118,10 @@ describe('adjust', () => {
     const { postTransaction, holder } = await setUpCopy();
     await postTransaction('adjust');
     const response = await postTransaction('reserve', { studentId: holder.id });
-    expect(response.body).toMatchObject({ code: 'material_status_conflict', details: { status: 'written_off' } });
+    expect(response.body).toMatchObject({
+      code: 'material_status_conflict',
+      details: { status: 'written_off' },
+    });
   });
 });
 
@@ -122,6 +137,8 @@ describe('issueMaterials', () => {
     const { admin, holder } = await setUpCopy('withdraw');
     await admin.delete(`/people/${holder.id}`);
     const materialIds = [(await createTestMaterial(admin)).id];
-    expect((await admin.post(`/students/${holder.id}/materials`, { materialIds })).body.code).toBe('person_archived');
+    expect((await admin.post(`/students/${holder.id}/materials`, { materialIds })).body.code).toBe(
+      'person_archived',
+    );
   });
 });

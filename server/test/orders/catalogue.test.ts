@@ -19,13 +19,18 @@ test("an admin sees only the prices in the unit's currency", async () => {
 test('updateCatalogueItem without prices keeps them', async () => {
   const { franchisor } = await createTestFranchise(server);
   const { id } = await createTestCatalogueItem(franchisor, { prices });
-  expect(await readBody(franchisor.patch(`/catalogue-items/${id}`, { title: 'Renamed' }))).toMatchObject({ title: 'Renamed', prices });
+  expect(await readBody(franchisor.patch(`/catalogue-items/${id}`, { title: 'Renamed' }))).toMatchObject({
+    title: 'Renamed',
+    prices,
+  });
 });
 
 test('listCatalogueItems with active omits inactive items', async () => {
   const { franchisor } = await createTestFranchise(server);
   const { title } = await createTestCatalogueItem(franchisor, { active: false });
-  expect((await readBody(franchisor.get('/catalogue-items').query({ search: title, active: true }))).items).toEqual([]);
+  expect(
+    (await readBody(franchisor.get('/catalogue-items').query({ search: title, active: true }))).items,
+  ).toEqual([]);
 });
 
 test('createCatalogueItem returns 400 for more decimals than the currency has', async () => {

@@ -17,7 +17,11 @@ async function setUpUnits(otherUnitOverrides = {}) {
     unit,
     otherUnit,
     transferCredit: (amount: string, from = unit, to = otherUnit) =>
-      franchisor.post(`/units/${from.id}/credit-transfers`, { toUnitId: to.id, amount, note: 'Shared purchase' }),
+      franchisor.post(`/units/${from.id}/credit-transfers`, {
+        toUnitId: to.id,
+        amount,
+        note: 'Shared purchase',
+      }),
     getBalances: () => Promise.all([unit, otherUnit].map(({ id }) => getCreditBalance(franchisor, id))),
   };
 }
@@ -38,7 +42,9 @@ describe('statement', () => {
     await addTestCredit(franchisor, unit.id, '1');
     const path = `/units/${unit.id}/credit-transactions?limit=1`;
     const { nextCursor: cursor } = await readBody(admin.get(path));
-    expect((await readBody(admin.get(path).query({ cursor }))).items).toMatchObject([{ balanceAfter: '110.00' }]);
+    expect((await readBody(admin.get(path).query({ cursor }))).items).toMatchObject([
+      { balanceAfter: '110.00' },
+    ]);
   });
 });
 
@@ -62,7 +68,10 @@ describe('transferCredit', () => {
 
   test('returns 409 with the shortfall when the source lacks credit', async () => {
     const { transferCredit } = await setUpUnits();
-    expect((await transferCredit('130')).body).toMatchObject({ code: 'insufficient_credit', details: { shortfall: '30.00' } });
+    expect((await transferCredit('130')).body).toMatchObject({
+      code: 'insufficient_credit',
+      details: { shortfall: '30.00' },
+    });
   });
 
   test('returns 409 between currencies', async () => {

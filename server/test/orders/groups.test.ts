@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
-import { addTestCredit, createTestCatalogueItem, createTestFranchise, createTestOrder, createTestOrderGroup } from '../factories/orders.js';
+import {
+  addTestCredit,
+  createTestCatalogueItem,
+  createTestFranchise,
+  createTestOrder,
+  createTestOrderGroup,
+} from '../factories/orders.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -13,9 +19,17 @@ async function setUpOrders(secondUnitOverrides = {}) {
   const { id: catalogueItemId } = await createTestCatalogueItem(franchisor);
   const orders = [
     await createTestOrder({ franchisor, admin }, 'submitted', { catalogueItemId, qty: 5 }),
-    await createTestOrder({ franchisor, admin: secondSchool.admin }, 'submitted', { catalogueItemId, qty: 3 }),
+    await createTestOrder({ franchisor, admin: secondSchool.admin }, 'submitted', {
+      catalogueItemId,
+      qty: 3,
+    }),
   ];
-  return { franchisor, orders, catalogueItemId, body: { name: 'March', orderIds: orders.map(({ id }) => id) } };
+  return {
+    franchisor,
+    orders,
+    catalogueItemId,
+    body: { name: 'March', orderIds: orders.map(({ id }) => id) },
+  };
 }
 
 async function setUpGroup() {
@@ -73,7 +87,10 @@ test('confirmOrderGroup confirms the covered order and lists the refused one', a
 test("confirmOrderGroup counts a unit's earlier order against its credit", async () => {
   const franchise = await createTestFranchise(server);
   const { franchisor, unit } = franchise;
-  const orders = [await createTestOrder(franchise, 'submitted'), await createTestOrder(franchise, 'submitted')];
+  const orders = [
+    await createTestOrder(franchise, 'submitted'),
+    await createTestOrder(franchise, 'submitted'),
+  ];
   const group = await createTestOrderGroup(franchisor, orders);
   const lines = group.lines.map((line) => ({ ...line, unitPrice: '20' }));
   await franchisor.post(`/order-groups/${group.id}/price`, { lines });

@@ -16,12 +16,19 @@ const indexArbitrary = fc.integer({ min: 0, max: 1 });
 
 /** Batches run one after another, and the commands of a batch concurrently. */
 function createBatchesArbitrary<TCommand>(commandArbitrary: fc.Arbitrary<TCommand>) {
-  return fc.array(fc.array(commandArbitrary, { minLength: 1, maxLength: 4 }), { minLength: 6, maxLength: 10 });
+  return fc.array(fc.array(commandArbitrary, { minLength: 1, maxLength: 4 }), {
+    minLength: 6,
+    maxLength: 10,
+  });
 }
 
-async function sendBatches<TCommand>(batches: TCommand[][], sendCommand: (command: TCommand) => PromiseLike<{ status: number }>) {
+async function sendBatches<TCommand>(
+  batches: TCommand[][],
+  sendCommand: (command: TCommand) => PromiseLike<{ status: number }>,
+) {
   for (const batch of batches) {
-    for (const { status } of await Promise.all(batch.map(sendCommand))) expect([200, 201, 409]).toContain(status);
+    for (const { status } of await Promise.all(batch.map(sendCommand)))
+      expect([200, 201, 409]).toContain(status);
   }
 }
 
@@ -29,7 +36,9 @@ const creditCommandArbitrary = fc.record({
   type: fc.constantFrom('add', 'remove', 'transfer', 'confirm', 'override', 'receive', 'cancel'),
   unitIndex: indexArbitrary,
   orderIndex: indexArbitrary,
-  amount: fc.tuple(fc.integer({ min: 1, max: 200 }), fc.integer({ min: 0, max: 99 })).map((parts) => parts.join('.')),
+  amount: fc
+    .tuple(fc.integer({ min: 1, max: 200 }), fc.integer({ min: 0, max: 99 }))
+    .map((parts) => parts.join('.')),
 });
 
 test("each unit's creditBalance equals the sum of its transactions", { timeout: TIMEOUT_MS }, async () => {
@@ -37,7 +46,9 @@ test("each unit's creditBalance equals the sum of its transactions", { timeout: 
     const { franchisor, ...firstSchool } = await createTestFranchise(server);
     const schools = [firstSchool, await createTestSchool(server)];
     const orders = await Promise.all(
-      schools.map(({ admin }) => Promise.all([0, 1].map(() => createTestOrder({ franchisor, admin }, 'priced')))),
+      schools.map(({ admin }) =>
+        Promise.all([0, 1].map(() => createTestOrder({ franchisor, admin }, 'priced'))),
+      ),
     );
 
     await sendBatches(batches, ({ type, unitIndex, orderIndex, amount }) => {
@@ -83,9 +94,15 @@ const nextStatusByStatus = {
 
 /** The status is undefined when `entries`, oldest first, hold a transition that the rules forbid. */
 function replayHistory(entries) {
-  const status = entries.reduce((current, entry) => nextStatusByStatus[current]?.[entry.adjustment ?? entry.type], 'new');
+  const status = entries.reduce(
+    (current, entry) => nextStatusByStatus[current]?.[entry.adjustment ?? entry.type],
+    'new',
+  );
   const isHeld = status === 'reserved' || status === 'withdrawn';
-  return { status, holderStudentId: isHeld ? entries.findLast((entry) => entry.type === 'reserve').studentId : null };
+  return {
+    status,
+    holderStudentId: isHeld ? entries.findLast((entry) => entry.type === 'reserve').studentId : null,
+  };
 }
 
 test("each material's status and holder match its history", { timeout: TIMEOUT_MS }, async () => {
@@ -96,7 +113,10 @@ test("each material's status and holder match its history", { timeout: TIMEOUT_M
     const students = [await createTestStudent(admin), await createTestStudent(admin)];
 
     await sendBatches(batches, ({ type, materialIndex, studentIndex, ...fields }) =>
-      postMaterialTransaction(admin, materials[materialIndex].id, type, { ...fields, studentId: students[studentIndex].id }),
+      postMaterialTransaction(admin, materials[materialIndex].id, type, {
+        ...fields,
+        studentId: students[studentIndex].id,
+      }),
     );
 
     for (const { id } of materials) {

@@ -1,12 +1,22 @@
 import { describe, expect, test } from 'vitest';
-import { addTestCredit, createTestCatalogueItem, createTestFranchise, createTestOrder, getCreditBalance } from '../factories/orders.js';
+import {
+  addTestCredit,
+  createTestCatalogueItem,
+  createTestFranchise,
+  createTestOrder,
+  getCreditBalance,
+} from '../factories/orders.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
 /** An order of 5 copies at 20, in a unit that had `credit` before it. */
-async function setUpOrder(status: Parameters<typeof createTestOrder>[1], credit?: string, itemOverrides = {}) {
+async function setUpOrder(
+  status: Parameters<typeof createTestOrder>[1],
+  credit?: string,
+  itemOverrides = {},
+) {
   const franchise = await createTestFranchise(server);
   const { franchisor, admin, unit } = franchise;
   if (credit) await addTestCredit(franchisor, unit.id, credit);
@@ -113,7 +123,9 @@ describe('confirmOrder', () => {
   test('two concurrent orders cannot spend the same credit', async () => {
     const setup = await setUpOrder('priced', '150');
     const orders = [setup.order, await createTestOrder(setup, 'priced')];
-    const responses = await Promise.all(orders.map(({ id }) => setup.franchisor.post(`/orders/${id}/confirm`)));
+    const responses = await Promise.all(
+      orders.map(({ id }) => setup.franchisor.post(`/orders/${id}/confirm`)),
+    );
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
 });
@@ -129,7 +141,9 @@ describe('receiveOrder', () => {
   });
 
   test("the copies follow a change of the catalogue's textbookUrl", async () => {
-    const { franchisor, catalogueItemId, listAvailableCopies } = await setUpOrder('received', '100', { format: 'digital' });
+    const { franchisor, catalogueItemId, listAvailableCopies } = await setUpOrder('received', '100', {
+      format: 'digital',
+    });
     await franchisor.patch(`/catalogue-items/${catalogueItemId}`, { textbookUrl: 'https://example.com/b2' });
     expect((await listAvailableCopies())[0].textbookUrl).toBe('https://example.com/b2');
   });
@@ -186,5 +200,7 @@ test('listOrders with waiting returns only orders that wait for the franchisor',
   const setup = await setUpOrder('submitted');
   await createTestOrder(setup, 'draft');
   await createTestOrder(setup, 'confirmed');
-  expect((await readBody(setup.admin.get('/orders?waiting=true'))).items).toMatchObject([{ id: setup.order.id }]);
+  expect((await readBody(setup.admin.get('/orders?waiting=true'))).items).toMatchObject([
+    { id: setup.order.id },
+  ]);
 });

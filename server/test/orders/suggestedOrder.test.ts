@@ -10,7 +10,9 @@ const server = await startTestServer();
 async function createClassWithBook(admin, catalogueItemId: string, studentCount: number) {
   const { id: classId } = await createTestClass(admin);
   await readBody(admin.put(`/classes/${classId}/books`, { catalogueItemIds: [catalogueItemId] }));
-  const enrolments = await Promise.all(Array.from({ length: studentCount }, () => createTestEnrolment(admin, { classId })));
+  const enrolments = await Promise.all(
+    Array.from({ length: studentCount }, () => createTestEnrolment(admin, { classId })),
+  );
   return { classId, enrolments, requestOrder: () => admin.post(`/classes/${classId}/suggested-order`) };
 }
 
@@ -26,7 +28,10 @@ test('6 students, less 1 holder, 1 copy in stock and 2 on order, draft 2 copies'
   await createTestHeldMaterial(admin, enrolments[0].studentId, 'withdraw', { title: book.title });
   await createTestMaterial(admin, { title: book.title });
   await createTestOrder(setup, 'submitted', { catalogueItemId: book.id, qty: 2 });
-  expect(await readBody(requestOrder())).toMatchObject({ status: 'draft', lines: [{ catalogueItemId: book.id, qty: 2 }] });
+  expect(await readBody(requestOrder())).toMatchObject({
+    status: 'draft',
+    lines: [{ catalogueItemId: book.id, qty: 2 }],
+  });
 });
 
 test('a received order counts once, as stock', async () => {
