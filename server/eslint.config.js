@@ -42,7 +42,6 @@ export default defineConfig(
   {
     files: ['src/**'],
     extends: [importPlugin.flatConfigs.typescript],
-    plugins: { import: importPlugin },
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
