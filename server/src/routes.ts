@@ -5,6 +5,7 @@ import { authRoutes } from './modules/auth/routes.js';
 import { holidayRoutes } from './modules/classes/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessonRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
+import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
 import { delinquencyRoutes } from './modules/finance/delinquencyRoutes.js';
 import { expenseRoutes } from './modules/finance/expenseRoutes.js';
@@ -22,6 +23,8 @@ import { orderGroupRoutes } from './modules/orders/groupRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
 import { atRiskRoutes } from './modules/reports/atRiskRoutes.js';
+import { reportExportRoutes } from './modules/reports/exportRoutes.js';
+import { reportRoutes } from './modules/reports/routes.js';
 import { settingsRoutes } from './modules/settings/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { unitRoutes } from './modules/units/routes.js';
@@ -60,4 +63,7 @@ export const routes: Route[] = [
   ...enrolmentRoutes,
   ...atRiskRoutes,
   ...importRoutes,
+  ...reportRoutes,
+  ...reportExportRoutes,
+  ...dashboardRoutes,
 ];

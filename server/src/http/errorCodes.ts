@@ -73,6 +73,7 @@ export const errorCodes = [
   'import_committed',
   // Messaging and leads
   // Reports
+  'export_too_large',
 ] as const;
 
 export type ErrorCode = (typeof errorCodes)[number];

@@ -3,6 +3,7 @@ import { InvalidFieldError } from '../http/errors.js';
 import { getLocale, type Language } from './language.js';
 
 const scaleByCurrency = new Map<string, number>();
+const currencyFormats = new Map<string, Intl.NumberFormat>();
 
 /** The number of decimal digits of a currency: 2 for BRL, 0 for JPY. */
 export function getCurrencyScale(currency: string): number {
@@ -54,5 +55,11 @@ export function sumAmounts(amounts: (Big | string)[]): Big {
 /** An amount as users read it in documents and messages, such as "R$ 1.234,56". */
 export function formatCurrency(amount: Big | string, currency: string, language: Language): string {
   const decimal = formatAmount(amount, currency) as Intl.StringNumericLiteral;
-  return new Intl.NumberFormat(getLocale(language), { style: 'currency', currency }).format(decimal);
+  const cacheKey = `${language} ${currency}`;
+  let format = currencyFormats.get(cacheKey);
+  if (!format) {
+    format = new Intl.NumberFormat(getLocale(language), { style: 'currency', currency });
+    currencyFormats.set(cacheKey, format);
+  }
+  return format.format(decimal);
 }

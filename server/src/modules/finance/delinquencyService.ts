@@ -1,10 +1,10 @@
 import { subMinutes } from 'date-fns';
 import type { Context, RequestContext, UnitContext } from '../../context.js';
-import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { toPage } from '../../http/pagination.js';
 import { getUnitDate } from '../../values/dates.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
 import { getPerson } from '../people/service.js';
+import { createFilterContext } from '../units/filterContext.js';
 import { createAllUnitContexts, createUnitDateExpression } from '../units/unitContext.js';
 import {
   findDelinquentStudents,
@@ -41,15 +41,7 @@ export async function getDelinquencyReport(
   context: RequestContext,
   query: DelinquencyQuery,
 ): Promise<DelinquencyReport> {
-  if (query.unitId && query.unitId !== context.unit.id && context.actor.role !== 'franchisor') {
-    throw new NotFoundError('unit', query.unitId);
-  }
-  if (query.from && query.to && query.to < query.from) {
-    throw new InvalidFieldError('to', 'too_small', `to ${query.to} is before from ${query.from}`);
-  }
-  // A franchisor's unitId takes precedence over the selected unit.
-  const isOtherUnit = query.unitId !== undefined && query.unitId !== context.unit.id;
-  const scope = { ...context, isNetworkScope: context.isNetworkScope || isOtherUnit };
+  const scope = await createFilterContext(context, query);
   const today = await createUnitDateExpression(scope, 'installments.unitId');
   const [rows, totals] = await Promise.all([
     findDelinquentStudents(scope, query, today),

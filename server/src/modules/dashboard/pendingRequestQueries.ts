@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { RequestContext } from '../../context.js';
+import { matchUnitScope } from '../../database/scope.js';
+import { decodeCursor, type PageQuery } from '../../http/pagination.js';
+import { idSchema, instantSchema } from '../../http/schemas.js';
+import type { PendingRequest } from './schemas.js';
+
+export interface PendingRequestRow {
+  request: PendingRequest;
+  priority: number;
+  at: Date;
+  totalCount: number;
+}
+
+const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
+
+/** Orders come before reserved copies, and the oldest of each kind comes first. */
+export async function findPendingRequests(context: RequestContext, { limit, cursor }: PageQuery) {
+  // A confirmed order waits for its unit to receive it, and no longer for the franchisor.
+  const orderStatuses = ['submitted', 'grouped', 'priced', ...(context.isNetworkScope ? [] : ['confirmed'])];
+  const isAfterCursor = cursor
+    ? sql`(priority, at, id) > (${sql.join(decodeCursor(cursor, sortKeySchema))})`
+    : sql`true`;
+
+  const { rows } = await sql<PendingRequestRow>`
+    with requests as (
+      select 'order' as kind, 2 as priority, id, unit_id, updated_at as at
+      from orders where status in (${sql.join(orderStatuses)})
+      union all
+      select 'withdrawal', 3, id, unit_id, updated_at from materials where status = 'reserved'
+    ), page as (
+      select *, (count(*) over ())::int as total_count from requests
+      where ${matchUnitScope(context, 'unitId')} and ${isAfterCursor}
+      order by priority, at, id limit ${limit + 1}
+    )
+    select priority, at, total_count,
+      jsonb_build_object(
+        'kind', kind, 'id', page.id, 'unitId', unit_id, 'unitName', units.name,
+        'date', (at at time zone units.time_zone)::date
+      ) || case kind
+        when 'order' then (
+          select jsonb_build_object(
+            'number', number, 'status', status,
+            'bookCount', (select coalesce(sum(qty), 0) from order_lines where order_id = orders.id))
+          from orders where orders.id = page.id)
+        else (
+          select jsonb_build_object('studentId', people.id, 'studentName', full_name, 'title', title)
+          from materials join people on people.id = holder_student_id where materials.id = page.id)
+      end as request
+    from page join units on units.id = page.unit_id
+    order by priority, at, page.id
+  `.execute(context.database);
+  return rows;
+}

@@ -1,0 +1,33 @@
+import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { dashboardSchema, pendingRequestSchema, searchQuerySchema, searchResultsSchema } from './schemas.js';
+import { getDashboard, listPendingRequests, searchRecords } from './service.js';
+
+export const dashboardRoutes = [
+  defineRoute({
+    operationId: 'getDashboard',
+    method: 'get',
+    path: '/dashboard',
+    roles: STAFF_ROLES,
+    response: dashboardSchema,
+    handler: (context) => getDashboard(context),
+  }),
+  defineRoute({
+    operationId: 'listPendingRequests',
+    method: 'get',
+    path: '/pending-requests',
+    roles: STAFF_ROLES,
+    query: pageQuerySchema,
+    response: createPageSchema(pendingRequestSchema),
+    handler: (context, { query }) => listPendingRequests(context, query),
+  }),
+  defineRoute({
+    operationId: 'searchRecords',
+    method: 'get',
+    path: '/search',
+    roles: STAFF_ROLES,
+    query: searchQuerySchema,
+    response: searchResultsSchema,
+    handler: (context, { query }) => searchRecords(context, query.search),
+  }),
+];

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../http/schemas.js';
+import { activitySchema } from '../activity/schemas.js';
+import { taskSchema } from '../tasks/schemas.js';
+
+const unitShape = { id: z.string(), unitId: z.string(), unitName: z.string() };
+
+export const pendingRequestSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      ...unitShape,
+      kind: z.literal('order'),
+      date: z.string(),
+      number: z.number(),
+      status: z.enum(['submitted', 'grouped', 'priced', 'confirmed']),
+      bookCount: z.number(),
+    }),
+    z.object({
+      ...unitShape,
+      kind: z.literal('withdrawal'),
+      date: z.string(),
+      studentId: z.string(),
+      studentName: z.string(),
+      title: z.string(),
+    }),
+  ])
+  .meta({ id: 'PendingRequest' });
+export type PendingRequest = z.infer<typeof pendingRequestSchema>;
+
+const currencyFiguresSchema = z
+  .object({
+    currency: z.string(),
+    revenue: z.string(),
+    /** The change against the same days of the previous month. Null when those had no revenue. */
+    revenueChangePct: z.number().nullable(),
+    /** The month's running total at the end of each day so far. */
+    revenueTrend: z.array(z.string()),
+    overdueAmount: z.string(),
+    overdueStudentCount: z.number(),
+  })
+  .meta({ id: 'CurrencyFigures' });
+export type CurrencyFigures = z.infer<typeof currencyFiguresSchema>;
+
+const unitFiguresSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    currency: z.string(),
+    revenue: z.string(),
+    overdueAmount: z.string(),
+    /** The share of active students with an overdue installment. */
+    overduePct: z.number().nullable(),
+    activeStudentCount: z.number(),
+    attendancePct: z.number().nullable(),
+  })
+  .meta({ id: 'UnitFigures' });
+
+export const dashboardSchema = z
+  .object({
+    today: z.string(),
+    currencies: z.array(currencyFiguresSchema),
+    activeStudentCount: z.number(),
+    newStudentCount: z.number(),
+    attendancePct: z.number().nullable(),
+    units: z.array(unitFiguresSchema),
+    /** Null once the school has an enrolment or an invoice. */
+    firstSteps: z
+      .object({ hasTeacher: z.boolean(), hasStudent: z.boolean(), hasClass: z.boolean() })
+      .nullable(),
+    pendingRequests: z.array(pendingRequestSchema),
+    pendingRequestCount: z.number(),
+    tasks: z.array(taskSchema),
+    hasMoreTasks: z.boolean(),
+    activities: z.array(activitySchema),
+  })
+  .meta({ id: 'Dashboard' });
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+export const searchQuerySchema = z.object({ search: createTextSchema(100) });
+
+export const searchResultsSchema = z
+  .object({
+    people: z.array(
+      z.object({
+        ...unitShape,
+        fullName: z.string(),
+        kind: z.enum(['student', 'teacher']),
+        isArchived: z.boolean(),
+      }),
+    ),
+    classes: z.array(z.object({ ...unitShape, name: z.string(), teacherName: z.string() })),
+    invoices: z.array(
+      z.object({
+        ...unitShape,
+        number: z.number(),
+        studentName: z.string(),
+        total: z.string(),
+        currency: z.string(),
+        status: z.enum(['open', 'partial', 'paid', 'cancelled']),
+      }),
+    ),
+    leads: z.array(
+      z.object({
+        ...unitShape,
+        name: z.string(),
+        stage: z.enum(['new', 'contacted', 'trial', 'proposal', 'won', 'lost']),
+      }),
+    ),
+  })
+  .meta({ id: 'SearchResults' });
+export type SearchResults = z.infer<typeof searchResultsSchema>;

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { RequestContext } from '../../context.js';
+import {
+  attendedCount,
+  calculateAttendancePct,
+  heldCount,
+  selectAttendanceCounts,
+  selectCountedAttendance,
+} from '../attendance/countQueries.js';
+import type { ClassReportQuery, StudentRowsQuery } from './schemas.js';
+import { matchClassScope, selectGroupName, toMonthStart } from './scopeQueries.js';
+import { getStudentRowOrder, matchStudentRowsAfter, studentRowColumns } from './studentRowQueries.js';
+
+const attendedSum = sql<number>`coalesce(sum(attended_count), 0)::int`;
+const heldSum = sql<number>`coalesce(sum(held_count), 0)::int`;
+const pooledFigures = [
+  attendedSum.as('attendedCount'),
+  heldSum.as('heldCount'),
+  calculateAttendancePct(attendedSum, heldSum).as('attendancePct'),
+] as const;
+
+/** Scans the marks once, into counts per group and day, and derives every figure from those. */
+export function findAttendanceFigures(context: RequestContext, filter: ClassReportQuery) {
+  const dailyCounts = selectCountedAttendance(context, filter)
+    .select([
+      sql.ref<string>(context.isNetworkScope ? 'unitId' : 'classId').as('groupId'),
+      'lessonDate',
+      attendedCount.as('attendedCount'),
+      heldCount.as('heldCount'),
+    ])
+    .where(matchClassScope(context, 'attendance', filter.classId))
+    .groupBy(['groupId', 'lessonDate']);
+
+  return context.database
+    .with('dailyCounts', () => dailyCounts)
+    .selectFrom('dailyCounts')
+    .select(pooledFigures)
+    .select(({ selectFrom }) => [
+      jsonArrayFrom(
+        selectFrom('dailyCounts')
+          .select([toMonthStart('lessonDate').as('month'), ...pooledFigures])
+          .groupBy('month')
+          .orderBy('month'),
+      ).as('months'),
+      jsonArrayFrom(
+        selectFrom('dailyCounts')
+          .select(['groupId as id', selectGroupName(context).as('name'), ...pooledFigures])
+          .groupBy('groupId')
+          .orderBy('attendancePct')
+          .orderBy('name'),
+      ).as('groups'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export function findStudentAttendanceRows(context: RequestContext, filter: StudentRowsQuery) {
+  const counts = selectAttendanceCounts(context, filter).where(
+    matchClassScope(context, 'attendance', filter.classId),
+  );
+  return context.database
+    .selectFrom(counts.as('counts'))
+    .innerJoin('people', 'people.id', 'counts.studentId')
+    .innerJoin('classes', 'classes.id', 'counts.classId')
+    .select([...studentRowColumns, 'attendedCount', 'heldCount', 'attendancePct'])
+    .where(matchStudentRowsAfter('attendancePct', filter.cursor))
+    .orderBy(getStudentRowOrder('attendancePct'))
+    .limit(filter.limit + 1)
+    .execute();
+}

@@ -1,0 +1,67 @@
+import writeExcelFile, { type CellObject, type FileContent, type Sheet } from 'write-excel-file/node';
+import { getCurrencyScale } from '../../../values/money.js';
+import type { Labels } from './labels/en.js';
+import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
+
+const numberFormats = { count: '#,##0', decimal: '0.0', hours: '#,##0.00' };
+const headerStyle = { fontWeight: 'bold', backgroundColor: '#ECEEFB' } as const;
+
+function getMoneyFormat(currency = ''): string {
+  const scale = currency ? getCurrencyScale(currency) : 0;
+  return scale > 0 ? `#,##0.${'0'.repeat(scale)}` : '#,##0';
+}
+
+/** A cell of type String is never evaluated, so a name that starts with "=" stays text. */
+function toCell(value: CellValue | undefined, type: ValueType, currency?: string): CellObject {
+  if (value === null || value === undefined) return {};
+  switch (type) {
+    case 'text':
+      return { type: String, value: String(value), format: '@' };
+    case 'date':
+      return { type: Date, value: new Date(value), format: 'yyyy-mm-dd' };
+    case 'month':
+      return { type: Date, value: new Date(value), format: 'mmm yyyy', align: 'left' };
+    case 'percent':
+      return { type: Number, value: Number(`${value}e-2`), format: '0.0%' };
+    case 'money':
+      return { type: Number, value: Number(value), format: getMoneyFormat(currency) };
+    default:
+      return { type: Number, value: Number(value), format: numberFormats[type] };
+  }
+}
+
+function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent> {
+  const { title, columns, rows, totalRow, currency } = table;
+  const toCells = (row: CellValue[], rowColumns = columns): CellObject[] =>
+    rowColumns.map(({ type }, index) => toCell(row[index], type, currency));
+  const data = [
+    columns.map<CellObject>(({ header, type }) => ({
+      ...toCell(type === 'money' ? `${header} (${currency})` : header, 'text'),
+      ...headerStyle,
+      align: type === 'text' || type === 'month' ? 'left' : 'right',
+    })),
+    ...rows.map((row) => toCells(row)),
+  ];
+  if (totalRow) {
+    const cells = [toCell(labels.total, 'text'), ...toCells(totalRow, columns.slice(1))];
+    data.push(cells.map((cell) => ({ ...cell, fontWeight: 'bold' })));
+  }
+  const columnWidths = columns.map(({ type }) => ({ width: type === 'text' ? 32 : 18 }));
+  return { sheet: title, data, columns: columnWidths, stickyRowsCount: 1 };
+}
+
+/** One sheet per table, each with a single header row so that it sorts and filters, then the filters. */
+export function renderReportXlsx(
+  { title, filters, tables }: ReportDocument,
+  labels: Labels,
+): Promise<Buffer> {
+  const filterSheet: Sheet<FileContent> = {
+    sheet: labels.filters,
+    columns: [{ width: 24 }, { width: 48 }],
+    data: [
+      [{ ...toCell(title, 'text'), fontWeight: 'bold' }],
+      ...filters.map(({ label, value }) => [toCell(label, 'text'), toCell(value, 'text')]),
+    ],
+  };
+  return writeExcelFile([...tables.map((table) => createTableSheet(table, labels)), filterSheet]).toBuffer();
+}

@@ -1,0 +1,41 @@
+import {
+  defineRoute,
+  fileResponseSchema,
+  STAFF_ROLES,
+  TEACHING_ROLES,
+  type Route,
+} from '../../http/defineRoute.js';
+import { exportReport, type ReportName } from './exportService.js';
+import { createReportContext } from './reportContext.js';
+import { classReportQuerySchema, reportQuerySchema } from './schemas.js';
+
+const formats = [
+  { format: 'pdf', operationSuffix: 'Pdf' },
+  { format: 'xlsx', operationSuffix: 'Xlsx' },
+] as const;
+
+function defineExportRoutes(name: ReportName, operationPrefix: string): Route[] {
+  const isClassReport = name === 'attendance' || name === 'grades';
+  return formats.map(({ format, operationSuffix }) =>
+    defineRoute({
+      operationId: operationPrefix + operationSuffix,
+      method: 'get',
+      path: `/reports/${name}/${format}`,
+      roles: isClassReport ? TEACHING_ROLES : STAFF_ROLES,
+      query: isClassReport ? classReportQuerySchema : reportQuerySchema,
+      response: fileResponseSchema,
+      rateLimit: 'export',
+      handler: async (context, { query }) =>
+        exportReport(await createReportContext(context, query), name, format, query),
+    }),
+  );
+}
+
+export const reportExportRoutes = [
+  ...defineExportRoutes('attendance', 'exportAttendanceReport'),
+  ...defineExportRoutes('grades', 'exportGradeReport'),
+  ...defineExportRoutes('finance', 'exportFinanceReport'),
+  ...defineExportRoutes('delinquency', 'exportDelinquencyReport'),
+  ...defineExportRoutes('leads', 'exportLeadReport'),
+  ...defineExportRoutes('teaching', 'exportTeachingReport'),
+];

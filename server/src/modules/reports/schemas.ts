@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import { dateSchema, idSchema } from '../../http/schemas.js';
+
+export const reportQuerySchema = z.object({
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+  unitId: idSchema.optional(),
+});
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
+
+export const classReportQuerySchema = reportQuerySchema.extend({ classId: idSchema.optional() });
+export type ClassReportQuery = z.infer<typeof classReportQuerySchema>;
+
+export const studentRowsQuerySchema = classReportQuerySchema.extend(pageQuerySchema.shape);
+export type StudentRowsQuery = z.infer<typeof studentRowsQuerySchema>;
+
+const groupShape = { id: z.string(), name: z.string() };
+const studentRowShape = {
+  studentId: z.string(),
+  studentName: z.string(),
+  classId: z.string(),
+  className: z.string(),
+};
+
+const attendanceFiguresSchema = z.object({
+  attendedCount: z.number(),
+  heldCount: z.number(),
+  attendancePct: z.number().nullable(),
+});
+export type AttendanceFigures = z.infer<typeof attendanceFiguresSchema>;
+
+export const attendanceReportSchema = attendanceFiguresSchema
+  .extend({
+    /** `month` is the month's first day. A month with no held lesson is left out. */
+    months: z.array(attendanceFiguresSchema.extend({ month: z.string() })),
+    groupedBy: z.enum(['unit', 'class']),
+    groups: z.array(attendanceFiguresSchema.extend(groupShape)),
+  })
+  .meta({ id: 'AttendanceReport' });
+export type AttendanceReport = z.infer<typeof attendanceReportSchema>;
+
+export const studentAttendanceRowSchema = attendanceFiguresSchema
+  .extend(studentRowShape)
+  .meta({ id: 'StudentAttendanceRow' });
+export type StudentAttendanceRow = z.infer<typeof studentAttendanceRowSchema>;
+
+const gradeFiguresSchema = z.object({ gradeCount: z.number(), averageGrade: z.number().nullable() });
+export type GradeFigures = z.infer<typeof gradeFiguresSchema>;
+
+export const gradeReportSchema = gradeFiguresSchema
+  .extend({
+    /** Ten counts of final grades: from 0 to 0.9 first, from 9 to 10 last. */
+    distribution: z.array(z.number()),
+    levels: z.array(gradeFiguresSchema.extend({ level: z.string() })),
+    groupedBy: z.enum(['unit', 'class']),
+    groups: z.array(gradeFiguresSchema.extend(groupShape)),
+  })
+  .meta({ id: 'GradeReport' });
+export type GradeReport = z.infer<typeof gradeReportSchema>;
+
+export const studentGradeRowSchema = z
+  .object({ ...studentRowShape, finalGrade: z.number() })
+  .meta({ id: 'StudentGradeRow' });
+export type StudentGradeRow = z.infer<typeof studentGradeRowSchema>;
+
+const cashFlowSchema = z.object({ revenue: z.string(), expenses: z.string(), net: z.string() });
+export type CashFlow = z.infer<typeof cashFlowSchema>;
+
+const currencyFinancesSchema = cashFlowSchema
+  .extend({
+    currency: z.string(),
+    months: z.array(cashFlowSchema.extend({ month: z.string() })),
+    units: z.array(cashFlowSchema.extend(groupShape)),
+    expenseCategories: z.array(z.object({ category: z.string(), amount: z.string() })),
+    /** Unpaid principal that falls due from today on, whatever the period. */
+    expectedMonths: z.array(
+      z.object({ month: z.string(), amount: z.string(), installmentCount: z.number() }),
+    ),
+  })
+  .meta({ id: 'CurrencyFinances' });
+export type CurrencyFinances = z.infer<typeof currencyFinancesSchema>;
+
+export const financeReportSchema = z
+  .object({ from: z.string(), to: z.string(), currencies: z.array(currencyFinancesSchema) })
+  .meta({ id: 'FinanceReport' });
+export type FinanceReport = z.infer<typeof financeReportSchema>;
+
+const overdueFiguresSchema = z.object({ amount: z.string(), studentCount: z.number() });
+export type OverdueFigures = z.infer<typeof overdueFiguresSchema>;
+
+const currencyAgingSchema = overdueFiguresSchema
+  .extend({
+    currency: z.string(),
+    /** An installment belongs to one bucket by its own age, so a student can be in several. */
+    buckets: z.array(overdueFiguresSchema.extend({ minDays: z.number(), maxDays: z.number().nullable() })),
+    units: z.array(overdueFiguresSchema.extend(groupShape)),
+  })
+  .meta({ id: 'CurrencyAging' });
+export type CurrencyAging = z.infer<typeof currencyAgingSchema>;
+
+export const agingReportSchema = z.object({ currencies: z.array(currencyAgingSchema) });
+export type AgingReport = z.infer<typeof agingReportSchema>;
+
+export const leadStages = ['new', 'contacted', 'trial', 'proposal', 'won', 'lost'] as const;
+
+const leadFiguresSchema = z.object({
+  leadCount: z.number(),
+  stageCounts: z.record(z.enum(leadStages), z.number()),
+  conversionPct: z.number().nullable(),
+});
+export type LeadFigures = z.infer<typeof leadFiguresSchema>;
+
+export const leadReportSchema = leadFiguresSchema
+  .extend({ sources: z.array(leadFiguresSchema.extend({ source: z.string() })) })
+  .meta({ id: 'LeadReport' });
+export type LeadReport = z.infer<typeof leadReportSchema>;
+
+const teachingFiguresSchema = z.object({ lessonCount: z.number(), hours: z.number() });
+export type TeachingFigures = z.infer<typeof teachingFiguresSchema>;
+
+export const teachingReportSchema = teachingFiguresSchema
+  .extend({
+    months: z.array(teachingFiguresSchema.extend({ month: z.string() })),
+    groupedBy: z.enum(['unit', 'teacher']),
+    groups: z.array(teachingFiguresSchema.extend(groupShape)),
+  })
+  .meta({ id: 'TeachingReport' });
+export type TeachingReport = z.infer<typeof teachingReportSchema>;
