@@ -32,3 +32,16 @@ export async function listTestLessons(user: TestUser, classId: string, query = {
   const page = await readBody(user.get(`/classes/${classId}/lessons`).query({ limit: 200, ...query }));
   return page.items;
 }
+
+export async function getTestLesson(user: TestUser, classId: string, date: string) {
+  const [lesson] = await listTestLessons(user, classId, { from: date, to: date });
+  return lesson;
+}
+
+/** Submits one mark for the class's lesson on `date`. */
+export async function markTestLesson(user: TestUser, { classId, studentId }, date: string, mark = 'present') {
+  const { id } = await getTestLesson(user, classId, date);
+  const marks = [{ studentId, mark, updatedAt: '2027-03-10T12:00:00Z' }];
+  await readBody(user.put(`/lessons/${id}/attendance`, { marks }));
+  return id;
+}

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { createTestSchool } from '../factories/accounts.js';
+import { createTestClass, createTestEnrolment, getTestLesson, markTestLesson } from '../factories/classes.js';
+import { readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+const HOLIDAY_DATE = '2027-03-15';
+
+function createHoliday(admin, overrides = {}) {
+  return readBody(admin.post('/holidays', { name: 'Founders Day', startDate: HOLIDAY_DATE, ...overrides }));
+}
+
+test('a class generates no lesson on a holiday', async () => {
+  const { admin } = await createTestSchool(server);
+  await createHoliday(admin, { endDate: '2027-03-19' });
+  expect((await createTestClass(admin)).lessonCount).toBe(42);
+});
+
+test("another unit's holiday has no effect", async () => {
+  const { admin } = await createTestSchool(server);
+  await createHoliday((await createTestSchool(server)).admin);
+  expect((await createTestClass(admin)).lessonCount).toBe(44);
+});
+
+test('createHoliday cancels scheduled lessons and keeps held ones', async () => {
+  const { admin } = await createTestSchool(server);
+  const enrolment = await createTestEnrolment(admin);
+  await markTestLesson(admin, enrolment, '2027-03-10');
+  await createHoliday(admin, { startDate: '2027-03-10', endDate: HOLIDAY_DATE });
+  const { items } = await readBody(admin.get('/lessons').query({ from: '2027-03-10', to: HOLIDAY_DATE }));
+  expect(items.map((lesson) => lesson.status)).toEqual(['held', 'cancelled']);
+});
+
+test('deleteHoliday restores the lessons that it cancelled', async () => {
+  const { admin } = await createTestSchool(server);
+  const { id: classId } = await createTestClass(admin);
+  const lesson = await getTestLesson(admin, classId, HOLIDAY_DATE);
+  await readBody(admin.delete(`/holidays/${(await createHoliday(admin)).id}`));
+  expect(await getTestLesson(admin, classId, HOLIDAY_DATE)).toEqual(lesson);
+});
+
+test('deleteHoliday generates the lessons that a later class skipped', async () => {
+  const { admin } = await createTestSchool(server);
+  const holiday = await createHoliday(admin);
+  const { id: classId } = await createTestClass(admin);
+  await readBody(admin.delete(`/holidays/${holiday.id}`));
+  expect((await getTestLesson(admin, classId, HOLIDAY_DATE)).status).toBe('scheduled');
+});
+
+test('deleteHoliday leaves a lesson cancelled when another holiday covers its date', async () => {
+  const { admin } = await createTestSchool(server);
+  const { id: classId } = await createTestClass(admin);
+  const holiday = await createHoliday(admin);
+  await createHoliday(admin, { name: 'Spring break', endDate: '2027-03-19' });
+  await readBody(admin.delete(`/holidays/${holiday.id}`));
+  expect((await getTestLesson(admin, classId, HOLIDAY_DATE)).status).toBe('cancelled');
+});
