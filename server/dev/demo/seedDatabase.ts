@@ -4,6 +4,7 @@ import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
 import { seedAttendance } from './seedAttendance.js';
 import { seedClasses } from './seedClasses.js';
+import { seedClosings } from './seedClosings.js';
 import { seedGrades } from './seedGrades.js';
 import { seedFinance } from './seedFinance.js';
 import { seedInventory } from './seedInventory.js';
@@ -28,6 +29,7 @@ async function seedDemoData(context: Context): Promise<void> {
   // Attendance and grades
   await seedAttendance(network);
   await seedGrades(network);
+  await seedClosings(network);
 
   // Finance
   await seedFinance(network);
