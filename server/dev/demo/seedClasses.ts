@@ -45,7 +45,12 @@ function createGroups({ teachers, students }: DemoSchool): Group[] {
   });
 }
 
-async function seedClass(context: RequestContext, group: Group, term: Term, renewedFromClassId?: string): Promise<Class> {
+async function seedClass(
+  context: RequestContext,
+  group: Group,
+  term: Term,
+  renewedFromClassId?: string,
+): Promise<Class> {
   const { level, teacherId, room, capacity, slots } = group;
   const startDate = addCalendarDays(context.today, term.startOffsetDays);
   const earlierContext = backdateContext(context, addCalendarDays(startDate, -3));
@@ -90,7 +95,12 @@ async function seedCalendarChanges(school: DemoSchool, classId?: string): Promis
   await createHoliday(context, { name: 'Teacher training day', startDate: addCalendarDays(today, 19) });
   const midTermBreak = { startDate: addCalendarDays(today, 43), endDate: addCalendarDays(today, 47) };
   await createHoliday(context, { name: 'Mid-term break', ...midTermBreak });
-  const { items } = await listLessons(context, { classId, from: addCalendarDays(today, 1), order: 'asc', limit: 2 });
+  const { items } = await listLessons(context, {
+    classId,
+    from: addCalendarDays(today, 1),
+    order: 'asc',
+    limit: 2,
+  });
   const [firstLesson, secondLesson] = items;
   if (firstLesson) await updateLesson(context, firstLesson.id, { teacherId: school.teachers[0]?.id });
   if (secondLesson) await cancelLesson(context, secondLesson.id, true);

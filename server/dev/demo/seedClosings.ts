@@ -1,19 +1,27 @@
 import { listClasses } from '../../src/modules/classes/service.js';
-import { closeClass } from '../../src/modules/terms/closingService.js';
+import { issueCertificates } from '../../src/modules/terms/certificateService.js';
+import { fixClassResults } from '../../src/modules/terms/closingService.js';
 import { findBlankScores } from '../../src/modules/terms/queries.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoNetwork } from './demoNetwork.js';
 import { PREVIOUS_TERM } from './seedClasses.js';
 
-/** Closes the previous term's classes, which fixes their results and issues their certificates. */
+/** Closes the previous term's classes. Rendering a PDF is slow, so only students with a login get a certificate. */
 export async function seedClosings({ schools }: DemoNetwork): Promise<void> {
+  const loginStudentIds = schools[0]?.students.slice(0, 3).map((student) => student.id) ?? [];
   for (const school of schools) {
     const closingDate = addCalendarDays(school.context.today, PREVIOUS_TERM.endOffsetDays + 1);
     const context = backdateContext(school.context, closingDate);
     const { items: classes } = await listClasses(context, { status: 'ended', limit: 200 });
     for (const { id } of classes) {
       const blankScores = await findBlankScores(context, id);
-      await closeClass(context, id, { resolutions: blankScores.map((blank) => ({ ...blank, resolution: 'exempt' })) });
+      const resolutions = blankScores.map((blank) => ({ ...blank, resolution: 'exempt' as const }));
+      const { course, results } = await fixClassResults(context, id, { resolutions });
+      await issueCertificates(
+        context,
+        course,
+        results.filter((result) => loginStudentIds.includes(result.studentId)),
+      );
     }
   }
 }

@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, loginAsRole } from '../factories/accounts.js';
-import { createClassInput, createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
+import {
+  createClassInput,
+  createTestClass,
+  createTestEnrolment,
+  listTestLessons,
+} from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -34,8 +39,14 @@ describe('createClass', () => {
   test.each([
     [{ endDate: '2027-01-31' }, { field: 'endDate', reason: 'before_start' }],
     [{ endDate: '2031-01-01' }, { field: 'endDate', reason: 'too_big' }],
-    [{ startDate: '2027-03-11', endDate: '2027-03-12' }, { field: 'slots', reason: 'no_lessons' }],
-    [{ slots: [mondaySlot, { ...mondaySlot, start: '19:00' }] }, { field: 'slots', reason: 'overlapping_slots' }],
+    [
+      { startDate: '2027-03-11', endDate: '2027-03-12' },
+      { field: 'slots', reason: 'no_lessons' },
+    ],
+    [
+      { slots: [mondaySlot, { ...mondaySlot, start: '19:00' }] },
+      { field: 'slots', reason: 'overlapping_slots' },
+    ],
     [{ tuitionAmount: '10.005' }, { field: 'tuitionAmount', reason: 'too_precise' }],
   ])('returns 400 naming the field for %j', async (overrides, expectedField) => {
     const { admin } = await createTestSchool(server);
@@ -103,7 +114,10 @@ describe('previewSchedule', () => {
   });
 
   test('reports no clash of an edited class with itself', async () => {
-    const { clashes } = await previewAgainstExistingClass(({ id, teacherId }) => ({ classId: id, teacherId }));
+    const { clashes } = await previewAgainstExistingClass(({ id, teacherId }) => ({
+      classId: id,
+      teacherId,
+    }));
     expect(clashes).toEqual([]);
   });
 });
@@ -120,6 +134,9 @@ describe('deleteClass', () => {
     const { admin } = await createTestSchool(server);
     const { classId } = await createTestEnrolment(admin);
     const response = await admin.delete(`/classes/${classId}`);
-    expect([response.body.code, (await listTestLessons(admin, classId)).length]).toEqual(['class_in_use', 44]);
+    expect([response.body.code, (await listTestLessons(admin, classId)).length]).toEqual([
+      'class_in_use',
+      44,
+    ]);
   });
 });

@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, loginAsRole } from '../factories/accounts.js';
-import { createTestClass, createTestEnrolment, getTestLesson, listTestLessons, markTestLesson } from '../factories/classes.js';
+import {
+  createTestClass,
+  createTestEnrolment,
+  getTestLesson,
+  listTestLessons,
+  markTestLesson,
+} from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -18,7 +24,9 @@ describe('listLessons', () => {
     const { admin, classId } = await createLessonFixture();
     const firstPage = await readBody(admin.get('/lessons').query({ order, limit: 30 }));
     const secondPage = await readBody(admin.get('/lessons').query({ order, cursor: firstPage.nextCursor }));
-    expect([...firstPage.items, ...secondPage.items]).toEqual(await listTestLessons(admin, classId, { order }));
+    expect([...firstPage.items, ...secondPage.items]).toEqual(
+      await listTestLessons(admin, classId, { order }),
+    );
   });
 
   test("gives a student only the lessons within the enrolment's dates", async () => {
@@ -33,7 +41,9 @@ describe('listLessons', () => {
   test("omits the teacher's note for a student", async () => {
     const { unit, admin, classId, lesson } = await createLessonFixture();
     const { studentId } = await createTestEnrolment(admin, { classId });
-    await readBody(admin.put(`/lessons/${lesson.id}/attendance`, { marks: [], topic: 'Travel', note: 'Noisy' }));
+    await readBody(
+      admin.put(`/lessons/${lesson.id}/attendance`, { marks: [], topic: 'Travel', note: 'Noisy' }),
+    );
     const student = await loginAsRole(server, unit.id, 'student', { personId: studentId });
     expect(await getTestLesson(student, classId, lesson.date)).toMatchObject({ topic: 'Travel', note: null });
   });
@@ -49,15 +59,24 @@ describe('listLessons', () => {
 });
 
 describe('createLesson', () => {
-  test("extends the class to a date after its endDate", async () => {
+  test('extends the class to a date after its endDate', async () => {
     const { admin, classId } = await createLessonFixture();
-    await readBody(admin.post(`/classes/${classId}/lessons`, { date: '2027-07-03', start: '09:00', minutes: 60 }));
-    expect(await readBody(admin.get(`/classes/${classId}`))).toMatchObject({ endDate: '2027-07-03', lessonCount: 45 });
+    await readBody(
+      admin.post(`/classes/${classId}/lessons`, { date: '2027-07-03', start: '09:00', minutes: 60 }),
+    );
+    expect(await readBody(admin.get(`/classes/${classId}`))).toMatchObject({
+      endDate: '2027-07-03',
+      lessonCount: 45,
+    });
   });
 
   test('returns 409 lesson_overlap when the class has a lesson at that time', async () => {
     const { admin, classId } = await createLessonFixture();
-    const response = await admin.post(`/classes/${classId}/lessons`, { date: '2027-03-15', start: '19:00', minutes: 60 });
+    const response = await admin.post(`/classes/${classId}/lessons`, {
+      date: '2027-03-15',
+      start: '19:00',
+      minutes: 60,
+    });
     expect(response.body).toMatchObject({ code: 'lesson_overlap', details: { start: '18:00' } });
   });
 });
@@ -84,7 +103,10 @@ describe('cancelLesson', () => {
     const { admin, lesson } = await createLessonFixture();
     await readBody(admin.post('/holidays', { name: 'Winter break', startDate: '2027-07-05' }));
     const result = await readBody(admin.post(`/lessons/${lesson.id}/cancel`, { addReplacement: true }));
-    expect(result).toMatchObject({ lesson: { status: 'cancelled' }, replacement: { date: '2027-07-07', start: '18:00' } });
+    expect(result).toMatchObject({
+      lesson: { status: 'cancelled' },
+      replacement: { date: '2027-07-07', start: '18:00' },
+    });
   });
 
   test('adds one replacement when it is called twice', async () => {

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
-import { createTestClass, createTestEnrolment, getTestLesson, listTestLessons, markTestLesson } from '../factories/classes.js';
+import {
+  createTestClass,
+  createTestEnrolment,
+  getTestLesson,
+  listTestLessons,
+  markTestLesson,
+} from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -46,7 +52,11 @@ test("a new time keeps a lesson's id and its cancellation", async () => {
   const { id } = await getTestLesson(admin, classId, '2027-03-15');
   await readBody(admin.post(`/lessons/${id}/cancel`, {}));
   await updateClass({ slots: createSlots(1, '20:00') });
-  expect(await getTestLesson(admin, classId, '2027-03-15')).toMatchObject({ id, start: '20:00', status: 'cancelled' });
+  expect(await getTestLesson(admin, classId, '2027-03-15')).toMatchObject({
+    id,
+    start: '20:00',
+    status: 'cancelled',
+  });
 });
 
 test('a moved lesson stays where it was moved', async () => {

@@ -14,8 +14,10 @@ async function createEnrolmentFixture() {
     admin,
     enrolment,
     path: `/enrolments/${enrolment.id}`,
-    listEnrolments: async (status) => (await readBody(admin.get('/enrolments').query({ studentId, status }))).items,
-    getAttendancePct: async () => (await readBody(admin.get(`/students/${studentId}/transcript`))).items[0].attendancePct,
+    listEnrolments: async (status) =>
+      (await readBody(admin.get('/enrolments').query({ studentId, status }))).items,
+    getAttendancePct: async () =>
+      (await readBody(admin.get(`/students/${studentId}/transcript`))).items[0].attendancePct,
   };
 }
 
@@ -23,7 +25,11 @@ describe('cancelEnrolment', () => {
   test('ends the enrolment today and stores the reason', async () => {
     const { admin, path } = await createEnrolmentFixture();
     const response = await admin.post(`${path}/cancel`, { reason: 'Moved away' });
-    expect(response.body).toMatchObject({ status: 'cancelled', endDate: '2027-03-10', cancellationReason: 'Moved away' });
+    expect(response.body).toMatchObject({
+      status: 'cancelled',
+      endDate: '2027-03-10',
+      cancellationReason: 'Moved away',
+    });
   });
 
   test('keeps the recorded attendance', async () => {
@@ -51,14 +57,21 @@ describe('transferEnrolment', () => {
     const { admin, path } = await createEnrolmentFixture();
     const { id: classId } = await createTestClass(admin);
     const response = await admin.post(`${path}/transfer`, { classId });
-    expect(response.body).toMatchObject({ classId, status: 'active', startDate: '2027-03-10', discountPct: 10 });
+    expect(response.body).toMatchObject({
+      classId,
+      status: 'active',
+      startDate: '2027-03-10',
+      discountPct: 10,
+    });
   });
 
   test('ends the previous enrolment the day before and names the new class', async () => {
     const { admin, path, listEnrolments } = await createEnrolmentFixture();
     const { id: classId } = await createTestClass(admin, { name: 'English B2' });
     await readBody(admin.post(`${path}/transfer`, { classId, startDate: '2027-03-15' }));
-    expect(await listEnrolments('cancelled')).toMatchObject([{ endDate: '2027-03-14', transferredToClassName: 'English B2' }]);
+    expect(await listEnrolments('cancelled')).toMatchObject([
+      { endDate: '2027-03-14', transferredToClassName: 'English B2' },
+    ]);
   });
 
   test('keeps the enrolment when the target class is full', async () => {
@@ -66,14 +79,20 @@ describe('transferEnrolment', () => {
     const { id: classId } = await createTestClass(admin, { capacity: 1 });
     await createTestEnrolment(admin, { classId });
     const response = await admin.post(`${path}/transfer`, { classId });
-    expect([response.body.code, await listEnrolments('active')]).toMatchObject(['class_full', [{ id: enrolment.id }]]);
+    expect([response.body.code, await listEnrolments('active')]).toMatchObject([
+      'class_full',
+      [{ id: enrolment.id }],
+    ]);
   });
 });
 
 describe('updateEnrolment', () => {
   test('an earlier startDate makes the lessons held since then count', async () => {
     const { admin, enrolment, path, getAttendancePct } = await createEnrolmentFixture();
-    const classmate = await createTestEnrolment(admin, { classId: enrolment.classId, startDate: '2027-02-01' });
+    const classmate = await createTestEnrolment(admin, {
+      classId: enrolment.classId,
+      startDate: '2027-02-01',
+    });
     await markTestLesson(admin, classmate, '2027-02-24');
     await markTestLesson(admin, enrolment, '2027-03-01');
     await readBody(admin.patch(path, { startDate: '2027-02-24' }));

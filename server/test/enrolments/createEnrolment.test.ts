@@ -25,7 +25,9 @@ describe('seats', () => {
     const { admin } = await createTestSchool(server);
     const { id: classId } = await createTestClass(admin, { capacity: 1 });
     const students = await Promise.all(Array.from({ length: 5 }, () => createTestStudent(admin)));
-    const responses = await Promise.all(students.map(({ id }) => admin.post('/enrolments', { classId, studentId: id })));
+    const responses = await Promise.all(
+      students.map(({ id }) => admin.post('/enrolments', { classId, studentId: id })),
+    );
     const outcomes = responses.map(({ body }) => body.code ?? body.status).sort();
     expect(outcomes).toEqual(['active', 'class_full', 'class_full', 'class_full', 'class_full']);
   });
@@ -65,7 +67,9 @@ describe('startDate', () => {
 
   test("returns 400 after the class's endDate", async () => {
     const { admin } = await createTestSchool(server);
-    const response = await postEnrolment(admin, (await createTestClass(admin)).id, { startDate: '2027-07-01' });
+    const response = await postEnrolment(admin, (await createTestClass(admin)).id, {
+      startDate: '2027-07-01',
+    });
     expect(response.body.details.fields).toEqual([{ field: 'startDate', reason: 'after_class_end' }]);
   });
 });

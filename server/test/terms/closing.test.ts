@@ -23,7 +23,8 @@ async function createClosingFixture() {
     async addAssessment(weight: number, score?: number) {
       const body = { title: 'Test', weight, date: '2027-03-08' };
       const { id } = await readBody(admin.post(`/classes/${classId}/assessments`, body));
-      if (score !== undefined) await readBody(admin.put(`/assessments/${id}/grades`, { grades: [{ studentId, score }] }));
+      if (score !== undefined)
+        await readBody(admin.put(`/assessments/${id}/grades`, { grades: [{ studentId, score }] }));
       return { studentId, assessmentId: id };
     },
     async markLessons(marks: string[]) {
@@ -47,12 +48,15 @@ describe('closeClass', () => {
   test.each([
     ['exempt', { finalGrade: 8, result: 'passed' }],
     ['zero', { finalGrade: 3.2, result: 'failed' }],
-  ])('score 8 at weight 2 and a blank at weight 3 resolved as %s gives %j', async (resolution, expectedOutcome) => {
-    const { addAssessment, closeClass, getEnrolment } = await createClosingFixture();
-    await addAssessment(2, 8);
-    await closeClass([{ ...(await addAssessment(3)), resolution }]);
-    expect(await getEnrolment()).toMatchObject({ ...expectedOutcome, status: 'finished' });
-  });
+  ])(
+    'score 8 at weight 2 and a blank at weight 3 resolved as %s gives %j',
+    async (resolution, expectedOutcome) => {
+      const { addAssessment, closeClass, getEnrolment } = await createClosingFixture();
+      await addAssessment(2, 8);
+      await closeClass([{ ...(await addAssessment(3)), resolution }]);
+      expect(await getEnrolment()).toMatchObject({ ...expectedOutcome, status: 'finished' });
+    },
+  );
 
   test('passes a grade that rounds to the passing grade', async () => {
     const { addAssessment, closeClass } = await createClosingFixture();
@@ -63,12 +67,15 @@ describe('closeClass', () => {
   test.each([
     [75, 'passed'],
     [75.1, 'failed'],
-  ])('attendance of 75%% against minimumAttendancePct %d is %s', async (minimumAttendancePct, expectedResult) => {
-    const { unit, markLessons, closeClass } = await createClosingFixture();
-    await updateTestSettings(server, unit.id, { minimumAttendancePct });
-    await markLessons(['present', 'present', 'late', 'absent']);
-    expect((await closeClass()).results).toMatchObject([{ attendancePct: 75, result: expectedResult }]);
-  });
+  ])(
+    'attendance of 75%% against minimumAttendancePct %d is %s',
+    async (minimumAttendancePct, expectedResult) => {
+      const { unit, markLessons, closeClass } = await createClosingFixture();
+      await updateTestSettings(server, unit.id, { minimumAttendancePct });
+      await markLessons(['present', 'present', 'late', 'absent']);
+      expect((await closeClass()).results).toMatchObject([{ attendancePct: 75, result: expectedResult }]);
+    },
+  );
 
   test('gives no result to a student with neither a score nor a held lesson', async () => {
     const { closeClass } = await createClosingFixture();
@@ -81,8 +88,14 @@ describe('closeClass', () => {
     await closeClass();
     const [certificate] = await listDocuments();
     const url = new URL((await readBody(admin.get(`/documents/${certificate.id}/link`))).url);
-    const content = await readBody(createTestClient(server).get(url.pathname + url.search).responseType('blob'));
-    expect(await readPdfText(content)).toContain('Ana Ribeiro has passed English B1, level B1, a course of 6 hours');
+    const content = await readBody(
+      createTestClient(server)
+        .get(url.pathname + url.search)
+        .responseType('blob'),
+    );
+    expect(await readPdfText(content)).toContain(
+      'Ana Ribeiro has passed English B1, level B1, a course of 6 hours',
+    );
   });
 
   test('attaches no certificate to a student who failed', async () => {
@@ -95,13 +108,19 @@ describe('closeClass', () => {
   test('cancels the lessons after today', async () => {
     const { admin, classId, closeClass } = await createClosingFixture();
     await closeClass();
-    expect(await readBody(admin.get(`/classes/${classId}`))).toMatchObject({ status: 'closed', lessonCount: 4 });
+    expect(await readBody(admin.get(`/classes/${classId}`))).toMatchObject({
+      status: 'closed',
+      lessonCount: 4,
+    });
   });
 
   test('a closed class returns 409 class_closed to an enrolment', async () => {
     const { admin, classId, closeClass } = await createClosingFixture();
     await closeClass();
-    const response = await admin.post('/enrolments', { classId, studentId: (await createTestStudent(admin)).id });
+    const response = await admin.post('/enrolments', {
+      classId,
+      studentId: (await createTestStudent(admin)).id,
+    });
     expect(response.body.code).toBe('class_closed');
   });
 });
@@ -131,12 +150,20 @@ describe('reopenClass', () => {
     const fixture = await createClosingFixture();
     await fixture.addAssessment(1, 9);
     await fixture.closeClass();
-    return { ...fixture, schoolClass: await readBody(fixture.admin.post(`/classes/${fixture.classId}/reopen`)) };
+    return {
+      ...fixture,
+      schoolClass: await readBody(fixture.admin.post(`/classes/${fixture.classId}/reopen`)),
+    };
   }
 
   test('reactivates the enrolments and clears their results', async () => {
     const { getEnrolment } = await createReopenedClass();
-    expect(await getEnrolment()).toMatchObject({ status: 'active', endDate: null, finalGrade: null, result: null });
+    expect(await getEnrolment()).toMatchObject({
+      status: 'active',
+      endDate: null,
+      finalGrade: null,
+      result: null,
+    });
   });
 
   test('withdraws the certificates', async () => {

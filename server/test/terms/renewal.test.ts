@@ -11,8 +11,16 @@ async function createRenewalFixture() {
   const { unit, admin } = await createTestSchool(server);
   const { classId, studentId: discountedStudentId } = await createTestEnrolment(admin, { discountPct: 10 });
   const { studentId } = await createTestEnrolment(admin, { classId });
-  const nextTerm = { name: 'English B2', startDate: '2027-08-02', endDate: '2027-12-15', tuitionAmount: '1800' };
-  const input = { ...(await createClassInput(admin, nextTerm)), studentIds: [discountedStudentId, studentId] };
+  const nextTerm = {
+    name: 'English B2',
+    startDate: '2027-08-02',
+    endDate: '2027-12-15',
+    tuitionAmount: '1800',
+  };
+  const input = {
+    ...(await createClassInput(admin, nextTerm)),
+    studentIds: [discountedStudentId, studentId],
+  };
   return {
     unit,
     admin,
@@ -32,7 +40,10 @@ test('enrols only the chosen students, from the first day of the next class', as
 test('links the class to the next one', async () => {
   const { admin, classId, postRenewal } = await createRenewalFixture();
   const renewal = await readBody(postRenewal());
-  expect((await readBody(admin.get(`/classes/${classId}`))).nextClass).toEqual({ id: renewal.class.id, name: 'English B2' });
+  expect((await readBody(admin.get(`/classes/${classId}`))).nextClass).toEqual({
+    id: renewal.class.id,
+    name: 'English B2',
+  });
 });
 
 test("issues each tuition invoice with the student's discount when auto-collect is on", async () => {
@@ -46,10 +57,15 @@ test("issues each tuition invoice with the student's discount when auto-collect 
 test('generates the default contract for each student', async () => {
   const { admin, postRenewal } = await createRenewalFixture();
   const content = Buffer.from('<p>{{student.fullName}} joins {{class.name}}.</p>');
-  const template = await readBody(admin.post('/templates').field('name', 'Contract').attach('file', content, 'contract.html'));
+  const template = await readBody(
+    admin.post('/templates').field('name', 'Contract').attach('file', content, 'contract.html'),
+  );
   await readBody(admin.patch(`/templates/${template.id}`, { isDefault: true }));
   await readBody(postRenewal());
-  expect((await readBody(admin.get('/documents'))).items).toMatchObject([{ kind: 'contract' }, { kind: 'contract' }]);
+  expect((await readBody(admin.get('/documents'))).items).toMatchObject([
+    { kind: 'contract' },
+    { kind: 'contract' },
+  ]);
 });
 
 test('returns 409 class_full and creates no class when the students exceed its capacity', async () => {

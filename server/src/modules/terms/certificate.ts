@@ -83,12 +83,12 @@ export function createCertificateDefinition(
     titleAlign: 'center',
     orientation: 'landscape',
     blocks: [
-      { type: 'spacer', height: 24 },
+      { type: 'spacer', height: 56 },
       { type: 'paragraph', text: text.introduction, style: 'large', align: 'center' },
       { type: 'paragraph', text: studentName, style: 'display', align: 'center' },
       { type: 'paragraph', text: description, style: 'large', align: 'center' },
       { type: 'paragraph', text: figures.filter(Boolean).join('  ·  '), align: 'center' },
-      { type: 'spacer', height: 24 },
+      { type: 'spacer', height: 56 },
       { type: 'signatures', labels: [course.teacherName, text.management] },
     ],
   };

@@ -1,7 +1,5 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
-import { renderPdf } from '../../pdf/renderPdf.js';
-import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
 import { markClassClosed, markClassOpen } from '../classes/scheduleService.js';
 import type { Class } from '../classes/schemas.js';
 import {
@@ -11,12 +9,12 @@ import {
   lockOpenClass,
   recordClassActivity,
 } from '../classes/service.js';
-import { attachDocuments, deleteCertificates, type NewDocument } from '../documents/service.js';
+import { deleteCertificates } from '../documents/service.js';
 import { finishEnrolments, reactivateEnrolments } from '../enrolments/resultService.js';
-import { contentTypes, toFileName } from '../files/fileTypes.js';
 import { resolveBlankScores } from '../grades/blankScoreService.js';
 import { getUnitSettings } from '../units/queries.js';
-import { createCertificateDefinition, type CompletedCourse } from './certificate.js';
+import type { CompletedCourse } from './certificate.js';
+import { issueCertificates } from './certificateService.js';
 import { findBlankScores, findStandings, getLessonTotals } from './queries.js';
 import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.js';
 
@@ -65,32 +63,12 @@ export async function previewClosing(
   }
 }
 
-async function issueCertificates(
-  context: UnitContext,
-  course: CompletedCourse,
-  results: StudentResult[],
-): Promise<void> {
-  const school = await getPdfSchool(context);
-  const documents: NewDocument[] = [];
-  for (const result of results) {
-    const { studentId, studentName, enrolmentId } = result;
-    const definition = createCertificateDefinition(course, result, context.unit.language);
-    const name = `${definition.title} · ${course.className}`;
-    const file = {
-      name: toFileName(`${definition.title} - ${studentName}`, 'pdf'),
-      contentType: contentTypes.pdf,
-      content: await renderPdf({ ...definition, school }),
-    };
-    documents.push({ kind: 'certificate', studentId, enrolmentId, name, file });
-  }
-  await attachDocuments(context, documents);
-}
-
-export async function closeClass(
+/** Everything in closing except the certificates. */
+export async function fixClassResults(
   context: UnitContext,
   classId: string,
   { resolutions }: CloseClassInput,
-): Promise<{ results: StudentResult[] }> {
+): Promise<{ course: CompletedCourse; results: StudentResult[] }> {
   await lockOpenClass(context, classId);
   await resolveBlankScores(context, classId, resolutions);
   const blankScoreCount = (await findBlankScores(context, classId)).length;
@@ -104,12 +82,20 @@ export async function closeClass(
   const endDate = lastTaughtDate ?? context.today;
   await finishEnrolments(context, results, endDate);
   await markClassClosed(context, classId);
-  await issueCertificates(
-    context,
-    { ...schoolClass, className: schoolClass.name, endDate, minutes: taughtMinutes },
-    results.filter(({ result }) => result === 'passed'),
-  );
   await recordClassActivity(context, 'class_closed', schoolClass);
+  return {
+    course: { ...schoolClass, className: schoolClass.name, endDate, minutes: taughtMinutes },
+    results,
+  };
+}
+
+export async function closeClass(
+  context: UnitContext,
+  classId: string,
+  input: CloseClassInput,
+): Promise<{ results: StudentResult[] }> {
+  const { course, results } = await fixClassResults(context, classId, input);
+  await issueCertificates(context, course, results);
   return { results };
 }
 
