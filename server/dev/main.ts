@@ -8,6 +8,7 @@ import { startServer, stopOnSignal } from '../src/startServer.js';
 import { createDevAdapters } from './createDevAdapters.js';
 import { createSiblingDatabase, dropSiblingDatabase } from './databases.js';
 import { seedDatabase } from './demo/seedDatabase.js';
+import { DEV_WHATSAPP_APP_SECRET } from './whatsAppWebhook.js';
 
 const { values: options } = parseArgs({
   options: {
@@ -30,6 +31,8 @@ await runCommand(async () => {
     PORT: port,
     // Production secrets in server/.env must not sign demo logins.
     TOKEN_SECRET: 'development-only-secret-for-demo-data',
+    WHATSAPP_APP_SECRET: DEV_WHATSAPP_APP_SECRET,
+    WHATSAPP_VERIFY_TOKEN: 'development-only-verify-token',
     DATABASE_URL: await createSiblingDatabase(options.database),
   });
   await migrateDatabase(config.DATABASE_URL);

@@ -6,6 +6,8 @@ import { holidayRoutes } from './modules/classes/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessonRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
+import { assistantRoutes } from './modules/crm/assistantRoutes.js';
+import { leadRoutes } from './modules/crm/routes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
 import { delinquencyRoutes } from './modules/finance/delinquencyRoutes.js';
 import { expenseRoutes } from './modules/finance/expenseRoutes.js';
@@ -17,11 +19,13 @@ import { gradeRoutes } from './modules/grades/routes.js';
 import { importRoutes } from './modules/imports/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
+import { messagingRoutes } from './modules/messaging/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
 import { creditRoutes } from './modules/orders/creditRoutes.js';
 import { orderGroupRoutes } from './modules/orders/groupRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
+import { reminderRoutes } from './modules/reminders/routes.js';
 import { atRiskRoutes } from './modules/reports/atRiskRoutes.js';
 import { reportExportRoutes } from './modules/reports/exportRoutes.js';
 import { reportRoutes } from './modules/reports/routes.js';
@@ -50,7 +54,11 @@ export const routes: Route[] = [
   ...inventoryRoutes,
   ...templateRoutes,
   ...documentRoutes,
+  ...messagingRoutes,
   ...enrolmentRoutes,
+  ...reminderRoutes,
+  ...leadRoutes,
+  ...assistantRoutes,
   ...catalogueRoutes,
   ...orderRoutes,
   ...orderGroupRoutes,

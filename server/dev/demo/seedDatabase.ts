@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../src/context.js';
+import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
 import { seedAttendance } from './seedAttendance.js';
@@ -11,11 +12,13 @@ import { seedInventory } from './seedInventory.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
+import { seedLeads } from './seedLeads.js';
+import { seedReminders } from './seedReminders.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
   await seedUnit(
     context,
-    { name: 'My school' },
+    { name: 'My school', whatsappPhoneNumberId: DEV_PHONE_NUMBER_ID },
     { role: 'admin', email: demoEmails.admin, displayName: 'Alex' },
   );
 }
@@ -40,6 +43,8 @@ async function seedDemoData(context: Context): Promise<void> {
   // Documents
 
   // Leads and messages
+  await seedLeads(network);
+  await seedReminders(network);
 
   // Accounts and tasks
   await seedUsers(network);

@@ -1,4 +1,5 @@
 import type { Context } from '../../src/context.js';
+import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
 import { random } from './random.js';
@@ -25,6 +26,7 @@ export async function seedNetwork(context: Context): Promise<DemoNetwork> {
       legalName: `Horizonte Idiomas ${name} Ltda.`,
       taxId: random.helpers.replaceSymbols('##.###.###/0001-##'),
       address: `${random.location.street()}, ${random.number.int({ min: 100, max: 900 })}, ${name}`,
+      whatsappPhoneNumberId: String(Number(DEV_PHONE_NUMBER_ID) + schools.length),
       phone: random.helpers.replaceSymbols('+551197#######'),
     };
     const adminContext = await seedUnit(context, unit, { role: 'admin', email, displayName: adminName });

@@ -72,6 +72,9 @@ export const errorCodes = [
   'import_incomplete',
   'import_committed',
   // Messaging and leads
+  'nothing_overdue',
+  'reply_unavailable',
+  'faq_full',
   // Reports
   'export_too_large',
 ] as const;

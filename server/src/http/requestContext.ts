@@ -28,6 +28,8 @@ const tableByPathPrefix: Record<string, keyof DB> = {
   installments: 'installments',
   payments: 'payments',
   expenses: 'expenses',
+  leads: 'leads',
+  'faq-entries': 'faqEntries',
   materials: 'materials',
   'material-titles': 'materials',
   orders: 'orders',

@@ -8,6 +8,8 @@ export interface Job<TPayload> {
   payloadSchema: z.ZodType<TPayload>;
   /** Defaults to 10. A handler that throws is retried with exponential backoff. */
   maxAttempts?: number;
+  /** Defaults to 0. A lower number runs first. */
+  priority?: number;
 }
 
 export interface JobHandler {
@@ -55,6 +57,22 @@ export async function enqueueJob<TPayload>(
       queue_name => ${options.queueName ?? null},
       run_at => ${options.runAt ?? null},
       max_attempts => ${job.maxAttempts ?? 10},
+      priority => ${job.priority ?? 0},
       job_key => ${options.jobKey ?? null}
+    )`.execute(context.database);
+}
+
+/** Like `enqueueJob`, in one statement for any number of payloads. */
+export async function enqueueJobs<TPayload>(
+  context: Context,
+  job: Job<TPayload>,
+  payloads: TPayload[],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const options = { identifier: job.name, max_attempts: job.maxAttempts ?? 10, priority: job.priority ?? 0 };
+  const specifications = JSON.stringify(payloads.map((payload) => ({ ...options, payload })));
+  await sql`
+    select from graphile_worker.add_jobs(
+      array(select json_populate_recordset(null::graphile_worker.job_spec, ${specifications}))
     )`.execute(context.database);
 }

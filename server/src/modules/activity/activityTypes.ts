@@ -78,6 +78,12 @@ export const activityTypes = [
   'signed_copy_deleted',
   'students_imported',
   // Messaging and leads
+  'reminder_sent',
+  'lead_created',
+  'lead_stage_changed',
+  'lead_handed_over',
+  'lead_converted',
+  'lead_deleted',
 ] as const;
 
 /** The kind of record that an activity opens. */

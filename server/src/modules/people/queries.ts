@@ -128,3 +128,16 @@ export async function deleteUnreferencedPerson({ database, unit }: UnitContext, 
     return false;
   }
 }
+
+export async function setWhatsAppOptOut(
+  { database, unit }: UnitContext,
+  table: 'people' | 'guardians',
+  phones: string[],
+) {
+  await database
+    .updateTable(table)
+    .set({ whatsappOptOut: true })
+    .where('unitId', '=', unit.id)
+    .where(sql<boolean>`phone = any(${phones})`)
+    .execute();
+}

@@ -11,6 +11,7 @@ import {
   findPeople,
   findPerson,
   insertPerson,
+  setWhatsAppOptOut,
   updatePersonRow,
 } from './queries.js';
 import type {
@@ -107,4 +108,10 @@ export async function restorePerson(context: UnitContext, id: string): Promise<P
   const person = await getPerson(context, id);
   await recordPersonActivity(context, 'person_restored', person);
   return person;
+}
+
+/** Opts out every person and guardian of the unit who has one of `phones`. */
+export async function optOutOfWhatsApp(context: UnitContext, phones: string[]): Promise<void> {
+  await setWhatsAppOptOut(context, 'people', phones);
+  await setWhatsAppOptOut(context, 'guardians', phones);
 }

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { createOptionalTextSchema } from '../../http/schemas.js';
 
+// Meta's rule for the name of a message template.
+const templateNameSchema = z
+  .string()
+  .trim()
+  .regex(/^[a-z0-9_]{1,512}$/);
+
 export const settingsSchema = z
   .object({
     unitId: z.string(),
     reminderDaysBefore: z.number(),
     /** Null selects the default wording in the unit's language. */
     messageTemplate: z.string().nullable(),
+    messageTemplateName: z.string(),
+    overdueMessageTemplate: z.string().nullable(),
+    overdueMessageTemplateName: z.string(),
     autoCollect: z.boolean(),
     defaultDueDay: z.number(),
     lateFeePct: z.number().nullable(),
@@ -20,6 +29,9 @@ export const updateSettingsSchema = z
   .object({
     reminderDaysBefore: z.int().min(0).max(30),
     messageTemplate: createOptionalTextSchema(1024),
+    messageTemplateName: templateNameSchema,
+    overdueMessageTemplate: createOptionalTextSchema(1024),
+    overdueMessageTemplateName: templateNameSchema,
     autoCollect: z.boolean(),
     defaultDueDay: z.int().min(1).max(31),
     lateFeePct: z.number().min(0).max(100).multipleOf(0.01).nullable(),

@@ -1,4 +1,5 @@
 import type { UnitContext } from '../../context.js';
+import { validateMessageTemplate } from '../../values/messageTemplate.js';
 import { recordActivity } from '../activity/service.js';
 import { getUnitSettings } from '../units/queries.js';
 import { updateSettingsRow } from './queries.js';
@@ -15,6 +16,9 @@ export async function getSettings(context: UnitContext): Promise<Settings> {
 }
 
 export async function updateSettings(context: UnitContext, input: UpdateSettingsInput): Promise<Settings> {
+  for (const field of ['messageTemplate', 'overdueMessageTemplate'] as const) {
+    if (input[field]) validateMessageTemplate(input[field], field);
+  }
   await updateSettingsRow(context, input);
   await recordActivity(context, {
     type: 'settings_updated',

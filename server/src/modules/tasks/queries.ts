@@ -104,3 +104,14 @@ export async function updateTaskRow({ database, unit }: UnitContext, id: string,
 export async function deleteTaskRow({ database, unit }: UnitContext, id: string) {
   await database.deleteFrom('tasks').where('unitId', '=', unit.id).where('id', '=', id).execute();
 }
+
+export function completeOpenTask({ database, unit }: UnitContext, deduplicationKey: string) {
+  return database
+    .updateTable('tasks')
+    .set({ done: true })
+    .where('unitId', '=', unit.id)
+    .where('deduplicationKey', '=', deduplicationKey)
+    .where('done', '=', false)
+    .returning('id')
+    .executeTakeFirst();
+}

@@ -5,6 +5,7 @@ import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { toInstant } from '../../values/dates.js';
 import {
+  completeOpenTask,
   deleteTaskRow,
   findAssignees,
   findTask,
@@ -37,6 +38,12 @@ export async function raiseTasks(context: UnitContext, tasks: NewTask[]): Promis
     taskIds.map((taskId) => ({ type: 'task', unitId: context.unit.id, taskId })),
   );
   return taskIds;
+}
+
+/** Completes the open task with `deduplicationKey`, if there is one. */
+export async function resolveTask(context: UnitContext, deduplicationKey: string): Promise<void> {
+  const task = await completeOpenTask(context, deduplicationKey);
+  if (task) await publishTaskEvent(context, task.id);
 }
 
 export async function listTasks(context: RequestContext, query: TaskQuery): Promise<Page<Task>> {

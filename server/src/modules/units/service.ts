@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import type { Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { getDefaultLanguage } from '../../values/language.js';
 import { formatAmount } from '../../values/money.js';
@@ -79,8 +79,18 @@ export async function createUnit(context: RequestContext, input: CreateUnitInput
   return unit;
 }
 
+/** In a network only the franchisor may, because the id decides which unit receives a number's messages. */
+export function canEditWhatsAppNumber({ actor, unit }: RequestContext): boolean {
+  return actor.role === 'franchisor' || unit.parentUnitId === null;
+}
+
 export async function updateUnit(context: RequestContext, id: string, input: UpdateUnitInput): Promise<Unit> {
-  const { currency, countryCode, isCurrencyLocked } = await getUnit(context, id);
+  const { currency, countryCode, isCurrencyLocked, whatsappPhoneNumberId } = await getUnit(context, id);
+  const isNumberChanged =
+    input.whatsappPhoneNumberId !== undefined && input.whatsappPhoneNumberId !== whatsappPhoneNumberId;
+  if (isNumberChanged && !canEditWhatsAppNumber(context)) {
+    throw new ForbiddenError('only the franchisor sets whatsappPhoneNumberId of a unit in a network');
+  }
   if (isCurrencyLocked && input.currency && input.currency !== currency) {
     throw new ConflictError('currency_locked', `unit ${id} has money records in ${currency}`, { currency });
   }

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import type { MessageKind } from '../../database/schema.generated.js';
+import type { Job } from '../../jobs/defineJob.js';
+
+const deliveryPayloadSchema = z.object({ unitId: z.string(), messageId: z.string() });
+export type DeliveryPayload = z.infer<typeof deliveryPayloadSchema>;
+
+const inboundMessageSchema = z.object({
+  providerMessageId: z.string(),
+  phone: z.string().nullable(),
+  userId: z.string().nullable(),
+  profileName: z.string().nullable(),
+  /** Unix time in milliseconds. */
+  sentAtMs: z.number(),
+  text: z.string(),
+  /** WhatsApp's type for a message that is not text. `text` is then its caption. */
+  mediaType: z.string().nullable(),
+  isFromAd: z.boolean(),
+});
+export type InboundMessage = z.infer<typeof inboundMessageSchema>;
+
+const deliveryStatusSchema = z.object({
+  providerMessageId: z.string(),
+  messageId: z.string().nullable(),
+  status: z.enum(['sent', 'delivered', 'read', 'failed']),
+  errorCode: z.number().nullable(),
+});
+export type DeliveryStatus = z.infer<typeof deliveryStatusSchema>;
+
+const userIdChangeSchema = z.object({ previousUserId: z.string(), userId: z.string() });
+export type UserIdChange = z.infer<typeof userIdChangeSchema>;
+
+export type WithUnitId<TPayload> = TPayload & { unitId: string };
+const unitIdShape = { unitId: z.string() };
+
+// A morning's reminders and their statuses must not delay the answer to a lead.
+const BULK_PRIORITY = 10;
+
+/** Handled by the reminders feature, which rechecks the balance. */
+export const sendReminderJob: Job<DeliveryPayload> = {
+  name: 'send_reminder',
+  payloadSchema: deliveryPayloadSchema,
+  priority: BULK_PRIORITY,
+};
+
+/** Handled by the crm feature. */
+export const sendLeadReplyJob: Job<DeliveryPayload> = {
+  name: 'send_lead_reply',
+  payloadSchema: deliveryPayloadSchema,
+};
+
+/** Handled by the crm feature. */
+export const receiveMessageJob: Job<WithUnitId<InboundMessage>> = {
+  name: 'receive_message',
+  payloadSchema: inboundMessageSchema.extend(unitIdShape),
+};
+
+/** Handled by the crm feature. */
+export const changeUserIdJob: Job<WithUnitId<UserIdChange>> = {
+  name: 'change_whatsapp_user_id',
+  payloadSchema: userIdChangeSchema.extend(unitIdShape),
+};
+
+export const applyDeliveryStatusJob: Job<WithUnitId<DeliveryStatus>> = {
+  name: 'apply_delivery_status',
+  payloadSchema: deliveryStatusSchema.extend(unitIdShape),
+  priority: BULK_PRIORITY,
+};
+
+export function getDeliveryJob(kind: MessageKind): Job<DeliveryPayload> {
+  return kind === 'ai_reply' || kind === 'staff_reply' ? sendLeadReplyJob : sendReminderJob;
+}

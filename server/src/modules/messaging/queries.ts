@@ -1,0 +1,91 @@
+import { sql, type Selectable, type Updateable } from 'kysely';
+import { z } from 'zod';
+import type { UnitContext } from '../../context.js';
+import type { OutboundMessages } from '../../database/schema.generated.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { idSchema, instantSchema } from '../../http/schemas.js';
+import type { MessageQuery } from './schemas.js';
+
+export type MessageRow = Selectable<OutboundMessages>;
+
+export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 'phone' | 'text'> &
+  Partial<Pick<MessageRow, 'reason' | 'studentId' | 'installmentId' | 'leadId'>>;
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+function selectVisibleMessages({ database, unit }: UnitContext) {
+  return database.selectFrom('outboundMessages').selectAll().where('unitId', '=', unit.id);
+}
+
+export function findMessages(context: UnitContext, { status, cursor, limit }: MessageQuery) {
+  let query = selectVisibleMessages(context);
+  if (status) query = query.where('status', '=', status);
+  if (cursor) {
+    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
+  }
+  return query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}
+
+export function findMessage(context: UnitContext, id: string) {
+  return selectVisibleMessages(context).where('id', '=', id).executeTakeFirst();
+}
+
+export function lockMessage(context: UnitContext, column: 'id' | 'providerMessageId', value: string) {
+  return selectVisibleMessages(context).where(column, '=', value).forNoKeyUpdate().executeTakeFirst();
+}
+
+/** One statement for any number of rows. Skips a reminder that its installment already has. */
+export function insertMessages({ database, unit, now }: UnitContext, messages: NewMessage[]) {
+  return database
+    .insertInto('outboundMessages')
+    .columns([
+      'unitId',
+      'createdAt',
+      'kind',
+      'status',
+      'reason',
+      'recipientName',
+      'phone',
+      'text',
+      'studentId',
+      'installmentId',
+      'leadId',
+    ])
+    .expression(
+      sql`
+        select ${unit.id}::uuid, ${now}::timestamptz, * from json_to_recordset(${JSON.stringify(messages)}) as (
+          kind message_kind, status message_status, reason message_failure_reason, "recipientName" text,
+          phone text, text text, "studentId" uuid, "installmentId" uuid, "leadId" uuid
+        )`,
+    )
+    .onConflict((conflict) => conflict.columns(['installmentId', 'kind']).doNothing())
+    .returningAll()
+    .execute();
+}
+
+export async function updateMessage(
+  { database, unit }: UnitContext,
+  id: string,
+  values: Updateable<OutboundMessages>,
+) {
+  await database
+    .updateTable('outboundMessages')
+    .set(values)
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function findPhoneNumberId({ database, unit }: UnitContext) {
+  const { whatsappPhoneNumberId } = await database
+    .selectFrom('units')
+    .select('whatsappPhoneNumberId')
+    .where('id', '=', unit.id)
+    .executeTakeFirstOrThrow();
+  return whatsappPhoneNumberId;
+}

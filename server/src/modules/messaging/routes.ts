@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { definePublicRoute, defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { getRawBody } from '../../http/requestInput.js';
+import {
+  messageQuerySchema,
+  outboundMessageSchema,
+  subscriptionQuerySchema,
+  whatsAppConnectionSchema,
+} from './schemas.js';
+import { getWhatsAppConnection, listMessages } from './service.js';
+import { confirmSubscription, storeWebhookEvents, verifyWebhookSignature } from './webhookService.js';
+
+export const messagingRoutes = [
+  defineRoute({
+    operationId: 'listMessages',
+    method: 'get',
+    path: '/messages',
+    roles: STAFF_ROLES,
+    query: messageQuerySchema,
+    response: createPageSchema(outboundMessageSchema),
+    handler: (context, { query }) => listMessages(context, query),
+  }),
+  defineRoute({
+    operationId: 'getWhatsAppConnection',
+    method: 'get',
+    path: '/whatsapp-connection',
+    roles: STAFF_ROLES,
+    response: whatsAppConnectionSchema,
+    handler: (context) => getWhatsAppConnection(context),
+  }),
+  definePublicRoute({
+    operationId: 'confirmWhatsAppSubscription',
+    method: 'get',
+    path: '/webhooks/whatsapp',
+    query: subscriptionQuerySchema,
+    response: fileResponseSchema,
+    handler: async (context, { query }) => confirmSubscription(context, query),
+  }),
+  definePublicRoute({
+    operationId: 'receiveWhatsAppWebhook',
+    method: 'post',
+    path: '/webhooks/whatsapp',
+    body: z.unknown(),
+    // WhatsApp repeats a delivery after any status but 200, so the route must have a response body.
+    response: z.object({}),
+    async handler(context, { body, request }) {
+      verifyWebhookSignature(context, getRawBody(request), request.get('X-Hub-Signature-256'));
+      await storeWebhookEvents(context, body);
+      return {};
+    },
+  }),
+];

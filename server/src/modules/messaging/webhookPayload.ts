@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { idSchema } from '../../http/schemas.js';
+import type { DeliveryStatus, InboundMessage, UserIdChange } from './jobs.js';
+
+export interface WebhookChange {
+  phoneNumberId: string;
+  messages: InboundMessage[];
+  statuses: DeliveryStatus[];
+  userIdChanges: UserIdChange[];
+}
+
+const UNANSWERED_TYPES = ['reaction', 'system', 'request_welcome'];
+
+/** Drops elements that do not match, so that one unknown shape does not lose the rest of a batch. */
+function createLenientArraySchema<TElement>(elementSchema: z.ZodType<TElement>): z.ZodType<TElement[]> {
+  return z
+    .array(elementSchema.nullable().catch(null))
+    .catch([])
+    .transform((elements) => elements.filter((element) => element !== null));
+}
+
+// PostgreSQL stores neither NUL nor a lone surrogate.
+const textSchema = z.string().overwrite((text) => text.replace(/[\0\p{Surrogate}]/gu, '').trim());
+const identifierSchema = textSchema.min(1).max(500);
+const titleSchema = z.object({ title: textSchema }).optional();
+const captionSchema = z.object({ caption: textSchema.optional() }).optional();
+
+const messageSchema = z.object({
+  id: identifierSchema,
+  from: textSchema.optional(),
+  from_user_id: identifierSchema.optional(),
+  // Eleven digits of Unix seconds stay within the range of Date.
+  timestamp: z.coerce.number().min(0).max(1e11),
+  type: identifierSchema,
+  text: z.object({ body: textSchema }).optional(),
+  button: z.object({ text: textSchema }).optional(),
+  interactive: z.object({ button_reply: titleSchema, list_reply: titleSchema }).optional(),
+  image: captionSchema,
+  video: captionSchema,
+  document: captionSchema,
+  referral: z.object({}).optional(),
+  system: z.object({ user_id: textSchema.optional(), previous_user_id: textSchema.optional() }).optional(),
+});
+type WebhookMessage = z.infer<typeof messageSchema>;
+
+const contactSchema = z.object({
+  wa_id: textSchema.optional(),
+  user_id: textSchema.optional(),
+  profile: z.object({ name: textSchema.optional() }).optional(),
+});
+type WebhookContact = z.infer<typeof contactSchema>;
+
+const statusSchema = z
+  .object({
+    id: identifierSchema,
+    status: z.enum(['sent', 'delivered', 'read', 'failed']),
+    biz_opaque_callback_data: idSchema.nullable().catch(null),
+    errors: createLenientArraySchema(z.object({ code: z.int32() })),
+  })
+  .transform((status) => ({
+    providerMessageId: status.id,
+    messageId: status.biz_opaque_callback_data,
+    status: status.status,
+    errorCode: status.errors[0]?.code ?? null,
+  }));
+
+const changeSchema = z.object({
+  value: z.object({
+    metadata: z.object({ phone_number_id: identifierSchema }),
+    contacts: createLenientArraySchema(contactSchema),
+    messages: createLenientArraySchema(messageSchema),
+    statuses: createLenientArraySchema(statusSchema),
+  }),
+});
+
+const payloadSchema = z
+  .object({ entry: createLenientArraySchema(z.object({ changes: createLenientArraySchema(changeSchema) })) })
+  .catch({ entry: [] });
+
+function findContact(message: WebhookMessage, contacts: WebhookContact[]): WebhookContact | undefined {
+  return contacts.find((contact) =>
+    message.from ? contact.wa_id === message.from : contact.user_id === message.from_user_id,
+  );
+}
+
+function toInboundMessage(message: WebhookMessage, contact?: WebhookContact): InboundMessage {
+  const { interactive } = message;
+  const text =
+    message.text?.body ??
+    message.button?.text ??
+    (interactive?.button_reply ?? interactive?.list_reply)?.title;
+  const caption = (message.image ?? message.video ?? message.document)?.caption;
+  const phoneDigits = message.from?.replace(/\D/g, '');
+  return {
+    providerMessageId: message.id,
+    phone: phoneDigits ? `+${phoneDigits}` : null,
+    userId: message.from_user_id ?? (contact?.user_id || null),
+    profileName: contact?.profile?.name || null,
+    sentAtMs: message.timestamp * 1000,
+    text: text ?? caption ?? '',
+    mediaType: text ? null : message.type,
+    isFromAd: message.referral !== undefined,
+  };
+}
+
+function toUserIdChanges({ system }: WebhookMessage): UserIdChange[] {
+  if (!system?.user_id || !system.previous_user_id) return [];
+  return [{ previousUserId: system.previous_user_id, userId: system.user_id }];
+}
+
+/** Extracts what the server acts on from a webhook body. It never throws. */
+export function parseWebhookPayload(body: unknown): WebhookChange[] {
+  const changes = payloadSchema.parse(body).entry.flatMap((entry) => entry.changes);
+  return changes.map(({ value }) => ({
+    phoneNumberId: value.metadata.phone_number_id,
+    messages: value.messages
+      .filter((message) => !UNANSWERED_TYPES.includes(message.type))
+      .map((message) => toInboundMessage(message, findContact(message, value.contacts)))
+      .filter((message) => message.phone ?? message.userId),
+    statuses: value.statuses,
+    userIdChanges: value.messages.flatMap(toUserIdChanges),
+  }));
+}

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { Context, UnitContext } from '../../context.js';
+import type { InboundMessage, WithUnitId } from './jobs.js';
+
+export function findUnitsByPhoneNumberIds({ database }: Context, phoneNumberIds: string[]) {
+  return database
+    .selectFrom('units')
+    .select(['id', 'whatsappPhoneNumberId'])
+    .where(sql<boolean>`whatsapp_phone_number_id = any(${phoneNumberIds})`)
+    .execute();
+}
+
+/** Returns only the ids that were not stored yet. */
+export function insertInboundMessageIds({ database, now }: Context, messages: WithUnitId<InboundMessage>[]) {
+  const unitIds = messages.map((message) => message.unitId);
+  const providerMessageIds = messages.map((message) => message.providerMessageId);
+  return database
+    .insertInto('inboundMessages')
+    .columns(['unitId', 'providerMessageId', 'receivedAt'])
+    .expression(
+      sql`select *, ${now}::timestamptz from unnest(${unitIds}::uuid[], ${providerMessageIds}::text[]) order by 1, 2`,
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('providerMessageId')
+    .execute();
+}
+
+export function markInboundMessageProcessed({ database, unit }: UnitContext, providerMessageId: string) {
+  return database
+    .updateTable('inboundMessages')
+    .set({ processed: true })
+    .where('unitId', '=', unit.id)
+    .where('providerMessageId', '=', providerMessageId)
+    .where('processed', '=', false)
+    .returning('providerMessageId')
+    .executeTakeFirst();
+}

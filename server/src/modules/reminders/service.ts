@@ -1,0 +1,78 @@
+import type { Context, UnitContext } from '../../context.js';
+import { ConflictError } from '../../http/errors.js';
+import { recordActivity } from '../activity/service.js';
+import { deliverMessage, type PreparedAttempt } from '../messaging/deliveryService.js';
+import type { DeliveryPayload } from '../messaging/jobs.js';
+import type { MessageRow, NewMessage } from '../messaging/queries.js';
+import { canSendMessages, createMessage } from '../messaging/service.js';
+import { getPerson } from '../people/service.js';
+import { findInstallmentDebt, findLastReminderTime, findOverdueDebt, type Debt } from './queries.js';
+import { buildReminder, renderReminder, resolveRecipient } from './reminderContent.js';
+import type { ManualReminder, ReminderPreview } from './schemas.js';
+import { getReminderTemplates } from './templateService.js';
+
+async function buildManualReminder(context: UnitContext, studentId: string): Promise<NewMessage> {
+  const debt = await findOverdueDebt(context, studentId);
+  if (!debt) throw new ConflictError('nothing_overdue', `studentId ${studentId} has no overdue installment`);
+  const { overdue } = await getReminderTemplates(context);
+  const reminder = buildReminder(context.unit, 'manual_reminder', overdue.template, debt);
+  const opensOnPhone = reminder.status === 'queued' && !(await canSendMessages(context));
+  return opensOnPhone ? { ...reminder, status: 'opened_on_phone' } : reminder;
+}
+
+export async function previewManualReminder(
+  context: UnitContext,
+  studentId: string,
+): Promise<ReminderPreview> {
+  await getPerson(context, studentId, 'student');
+  const reminder = await buildManualReminder(context, studentId);
+  return {
+    ...reminder,
+    reason: reminder.reason ?? null,
+    opensOnPhone: reminder.status === 'opened_on_phone',
+    lastRemindedAt: await findLastReminderTime(context, studentId),
+  };
+}
+
+/** Reminds the payer of everything that the student has overdue. */
+export async function sendManualReminder(context: UnitContext, studentId: string): Promise<ManualReminder> {
+  const student = await getPerson(context, studentId, 'student');
+  const message = await createMessage(context, await buildManualReminder(context, studentId));
+  if (message.status !== 'not_sent') {
+    await recordActivity(context, {
+      type: 'reminder_sent',
+      parameters: { name: student.fullName },
+      entity: 'person',
+      entityId: studentId,
+      personId: studentId,
+    });
+  }
+  const whatsappUrl = `https://wa.me/${message.phone?.replace(/\D/g, '')}?text=${encodeURIComponent(message.text)}`;
+  return { ...message, whatsappUrl: message.status === 'opened_on_phone' ? whatsappUrl : null };
+}
+
+async function findCurrentDebt(context: UnitContext, message: MessageRow): Promise<Debt | undefined> {
+  if (message.installmentId) return findInstallmentDebt(context, message.installmentId);
+  return message.studentId ? findOverdueDebt(context, message.studentId) : undefined;
+}
+
+/** Rereads the balance and the payer, because either may have changed since the reminder was queued. */
+async function prepareReminderAttempt(context: UnitContext, message: MessageRow): Promise<PreparedAttempt> {
+  const debt = await findCurrentDebt(context, message);
+  if (!debt) return { reason: 'nothing_due' };
+  const recipient = resolveRecipient(context.unit, debt);
+  if ('reason' in recipient) return recipient;
+  const { due, overdue, languageCode } = await getReminderTemplates(context);
+  const { name, template } = message.kind === 'due_reminder' ? due : overdue;
+  const { text, parameters } = renderReminder(context.unit, template, debt);
+  return {
+    recipientName: debt.payerName,
+    recipient,
+    text,
+    content: { type: 'template', name, languageCode, parameters },
+  };
+}
+
+export function deliverReminder(context: Context, payload: DeliveryPayload): Promise<void> {
+  return deliverMessage(context, payload, prepareReminderAttempt);
+}

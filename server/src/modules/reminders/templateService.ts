@@ -1,0 +1,39 @@
+import type { UnitContext } from '../../context.js';
+import { addCalendarDays } from '../../values/dates.js';
+import {
+  defaultMessageTemplates,
+  messageTags,
+  toRegistrationText,
+  validateMessageTemplate,
+} from '../../values/messageTemplate.js';
+import { getUnitSettings } from '../units/queries.js';
+import { renderReminder } from './reminderContent.js';
+import type { ReminderTemplates, TemplatePreview } from './schemas.js';
+
+const sampleDebt = { payerName: 'Maria Silva', studentName: 'Lucas Silva', amountDue: '300' };
+
+export async function getReminderTemplates(context: UnitContext): Promise<ReminderTemplates> {
+  const settings = await getUnitSettings(context);
+  const { due, overdue } = defaultMessageTemplates[context.unit.language];
+  return {
+    due: {
+      name: settings.messageTemplateName,
+      template: settings.messageTemplate ?? due,
+      defaultTemplate: due,
+    },
+    overdue: {
+      name: settings.overdueMessageTemplateName,
+      template: settings.overdueMessageTemplate ?? overdue,
+      defaultTemplate: overdue,
+    },
+    languageCode: context.unit.language.replace('-', '_'),
+    tags: [...messageTags],
+  };
+}
+
+/** Fills `template` with sample values. */
+export function previewTemplate({ unit, today }: UnitContext, template: string): TemplatePreview {
+  validateMessageTemplate(template, 'template');
+  const { text } = renderReminder(unit, template, { ...sampleDebt, dueDate: addCalendarDays(today, 3) });
+  return { text, registrationText: toRegistrationText(template) };
+}

@@ -1,0 +1,21 @@
+import { createTestInvoice } from '../../factories/finance.js';
+import { readBody } from '../../support/testClient.js';
+import type { AccessCases } from '../accessFixture.js';
+
+async function createDebtorRequest({ admin, studentPerson }) {
+  await createTestInvoice(admin, studentPerson.id, { firstDueDate: '2027-03-01' });
+  return { params: { id: studentPerson.id } };
+}
+
+export const accessCases: AccessCases = {
+  async listMessages(owners) {
+    const { params } = await createDebtorRequest(owners);
+    const message = await readBody(owners.admin.post(`/students/${params.id}/reminders`));
+    return { privateIds: [message.id] };
+  },
+  getWhatsAppConnection: ({ unit }) => ({ privateIds: [unit.id] }),
+  getReminderTemplates: () => ({ privateIds: [] }),
+  previewReminderTemplate: () => ({ body: { template: 'Hello {{payer.fullName}}!' }, privateIds: [] }),
+  previewReminder: createDebtorRequest,
+  sendReminder: createDebtorRequest,
+};

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+import {
+  defaultMessageTemplates,
+  renderMessageTemplate,
+  validateMessageTemplate,
+} from '../../src/values/messageTemplate.js';
+import { createTestSchool } from '../factories/accounts.js';
+import { readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+test.each(Object.values(defaultMessageTemplates).flatMap(Object.values))(
+  'the default "%s" is valid',
+  (template) => {
+    expect(() => validateMessageTemplate(template, 'template')).not.toThrow();
+  },
+);
+
+test('a parameter has no newline, tab or run of spaces', () => {
+  const values = { 'payer.fullName': 'Ana\n\tde   Souza' };
+  expect(renderMessageTemplate('Hi {{payer.fullName}}!', values).parameters).toEqual(['Ana de Souza']);
+});
+
+test.each([
+  ['Hi {{payer.age}}!', 'unknown_tag'],
+  ['Hi {amount}!', 'unknown_tag'],
+  ['{{amount}} is due.', 'tag_at_edge'],
+  ['Please pay {{amount}}', 'tag_at_edge'],
+  [`${'a'.repeat(1000)} {{amount}}.`, 'too_big'],
+])('updateSettings refuses invalid template %#', async (messageTemplate, reason) => {
+  const { admin } = await createTestSchool(server);
+  const response = await admin.patch('/settings', { messageTemplate });
+  expect(response.body.details.fields).toEqual([{ field: 'messageTemplate', reason }]);
+});
+
+test('a saved template replaces the default', async () => {
+  const { admin } = await createTestSchool(server);
+  const template = 'Hi, {{amount}} is open.';
+  await readBody(
+    admin.patch('/settings', { overdueMessageTemplate: template, overdueMessageTemplateName: 'open' }),
+  );
+  expect((await readBody(admin.get('/reminder-templates'))).overdue).toMatchObject({
+    name: 'open',
+    template,
+  });
+});
+
+test('the preview has the sample text and the numbered text to register', async () => {
+  const { admin } = await createTestSchool(server);
+  const template = 'Hi {{ payer.fullName }}, {{amount}} is due.';
+  expect(await readBody(admin.post('/reminder-templates/preview', { template }))).toEqual({
+    text: 'Hi Maria Silva, R$300.00 is due.',
+    registrationText: 'Hi {{1}}, {{2}} is due.',
+  });
+});
