@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {
   defineRoute,
   fileResponseSchema,
@@ -8,6 +9,9 @@ import {
 import { exportReport, type ReportName } from './exportService.js';
 import { createReportContext } from './reportContext.js';
 import { classReportQuerySchema, reportQuerySchema } from './schemas.js';
+
+// An instance builds one report file at a time, which bounds its memory.
+const enqueueExport = pLimit(1);
 
 const formats = [
   { format: 'pdf', operationSuffix: 'Pdf' },
@@ -26,7 +30,7 @@ function defineExportRoutes(name: ReportName, operationPrefix: string): Route[] 
       response: fileResponseSchema,
       rateLimit: 'export',
       handler: async (context, { query }) =>
-        exportReport(await createReportContext(context, query), name, format, query),
+        enqueueExport(exportReport, await createReportContext(context, query), name, format, query),
     }),
   );
 }

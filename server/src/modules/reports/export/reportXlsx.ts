@@ -1,4 +1,6 @@
-import writeExcelFile, { type CellObject, type FileContent, type Sheet } from 'write-excel-file/node';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import type { CellObject, FileContent, Sheet } from 'write-excel-file/node';
 import { getCurrencyScale } from '../../../values/money.js';
 import type { Labels } from './labels/en.js';
 import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
@@ -11,22 +13,22 @@ function getMoneyFormat(currency = ''): string {
   return scale > 0 ? `#,##0.${'0'.repeat(scale)}` : '#,##0';
 }
 
-/** A cell of type String is never evaluated, so a name that starts with "=" stays text. */
+/** A string value is written as a shared string, never as a formula, so a name that starts with "=" stays text. */
 function toCell(value: CellValue | undefined, type: ValueType, currency?: string): CellObject {
   if (value === null || value === undefined) return {};
   switch (type) {
     case 'text':
-      return { type: String, value: String(value), format: '@' };
+      return { value: String(value), format: '@' };
     case 'date':
-      return { type: Date, value: new Date(value), format: 'yyyy-mm-dd' };
+      return { value: new Date(value), format: 'yyyy-mm-dd' };
     case 'month':
-      return { type: Date, value: new Date(value), format: 'mmm yyyy', align: 'left' };
+      return { value: new Date(value), format: 'mmm yyyy', align: 'left' };
     case 'percent':
-      return { type: Number, value: Number(`${value}e-2`), format: '0.0%' };
+      return { value: Number(`${value}e-2`), format: '0.0%' };
     case 'money':
-      return { type: Number, value: Number(value), format: getMoneyFormat(currency) };
+      return { value: Number(value), format: getMoneyFormat(currency) };
     default:
-      return { type: Number, value: Number(value), format: numberFormats[type] };
+      return { value: Number(value), format: numberFormats[type] };
   }
 }
 
@@ -50,6 +52,14 @@ function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent
   return { sheet: title, data, columns: columnWidths, stickyRowsCount: 1 };
 }
 
+/** The library builds a workbook synchronously, so it runs in a worker thread. */
+async function writeWorkbook(sheets: Sheet<FileContent>[]): Promise<Buffer> {
+  const worker = new Worker(new URL('./xlsxWorker.js', import.meta.url), { workerData: sheets });
+  const [content] = await once(worker, 'message');
+  await worker.terminate();
+  return Buffer.from(content);
+}
+
 /** One sheet per table, each with a single header row so that it sorts and filters, then the filters. */
 export function renderReportXlsx(
   { title, filters, tables }: ReportDocument,
@@ -63,5 +73,5 @@ export function renderReportXlsx(
       ...filters.map(({ label, value }) => [toCell(label, 'text'), toCell(value, 'text')]),
     ],
   };
-  return writeExcelFile([...tables.map((table) => createTableSheet(table, labels)), filterSheet]).toBuffer();
+  return writeWorkbook([...tables.map((table) => createTableSheet(table, labels)), filterSheet]);
 }
