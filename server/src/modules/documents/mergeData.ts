@@ -3,7 +3,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { UnitContext } from '../../context.js';
 import { formatDate } from '../../values/dates.js';
 import { getLocale, type Language } from '../../values/language.js';
-import { formatAmount, formatCurrency, sumAmounts } from '../../values/money.js';
+import { formatCurrency, sumAmounts } from '../../values/money.js';
+import { calculateDiscount } from '../finance/invoicePlan.js';
 import type { MergeEnrolment, MergeStudent, UnitProfile } from './mergeDataQueries.js';
 import type { MergeData } from './mergeTags.js';
 
@@ -40,8 +41,8 @@ function getTuitionTotal(
 ): Big | null {
   if (installments.length > 0) return sumAmounts(installments.map((installment) => installment.amount));
   if (tuitionAmount === null) return null;
-  const discount = formatAmount(new Big(tuitionAmount).times(discountPct ?? 0).div(100), currency);
-  return new Big(tuitionAmount).minus(discount);
+  const price = new Big(tuitionAmount);
+  return price.minus(calculateDiscount(price, { discountPct: Number(discountPct ?? 0) }, currency));
 }
 
 function getEnrolmentValues({ unit }: UnitContext, enrolment: Enrolment): MergeData['values'] {

@@ -1,0 +1,39 @@
+import { createHtmlFile, createPdfFile, createTestDocument, createTestTemplate, uploadTestFile } from '../../factories/documents.js';
+import { readBody } from '../../support/testClient.js';
+import type { AccessCases } from '../accessFixture.js';
+
+const file = createHtmlFile('<p>{{today}}</p>');
+
+async function requestTemplate({ admin }) {
+  return { params: { id: (await createTestTemplate(admin)).id } };
+}
+
+async function requestDocument({ admin, studentPerson }) {
+  return { params: { id: (await createTestDocument(admin, studentPerson.id)).id } };
+}
+
+export const accessCases: AccessCases = {
+  listTemplates: async ({ admin }) => ({ privateIds: [(await createTestTemplate(admin)).id] }),
+  createTemplate: ({ unit }) => ({ file, privateIds: [unit.id] }),
+  createStarterTemplate: ({ unit }) => ({ privateIds: [unit.id] }),
+  listMergeTags: () => ({ privateIds: [] }),
+  getTemplate: requestTemplate,
+  previewTemplate: requestTemplate,
+  downloadTemplateFile: requestTemplate,
+  updateTemplate: async (owners) => ({ ...(await requestTemplate(owners)), body: { isDefault: true } }),
+  replaceTemplateFile: async (owners) => ({ ...(await requestTemplate(owners)), file }),
+  listDocuments: async ({ admin, studentPerson }) => ({
+    query: { studentId: studentPerson.id },
+    privateIds: [(await createTestDocument(admin, studentPerson.id)).id],
+  }),
+  generateDocument: async ({ admin, studentPerson }) => ({
+    body: { templateId: (await createTestTemplate(admin)).id, studentId: studentPerson.id },
+  }),
+  getDocument: requestDocument,
+  getDocumentLink: requestDocument,
+  attachSignedCopy: async (owners) => ({ ...(await requestDocument(owners)), file: await createPdfFile() }),
+  deleteSignedCopy: async (owners) => {
+    const path = `/documents/${(await requestDocument(owners)).params.id}/signed-copies`;
+    return { params: { id: (await readBody(uploadTestFile(owners.admin, path, await createPdfFile()))).id } };
+  },
+};

@@ -1,0 +1,62 @@
+import { Document, Packer, Paragraph } from 'docx';
+import PDFDocument from 'pdfkit';
+import PizZip from 'pizzip';
+import { buffer } from 'node:stream/consumers';
+import { createTestClient, readBody } from '../support/testClient.js';
+import type { TestServer } from '../support/testServer.js';
+import type { TestUser } from './accounts.js';
+
+export interface TestFile {
+  name: string;
+  content: Buffer;
+}
+
+export function createHtmlFile(html: string): TestFile {
+  return { name: 'contract.html', content: Buffer.from(html) };
+}
+
+/** A string in `children` becomes a paragraph. */
+export async function createDocxFile(children, sectionOptions = {}, documentOptions = {}): Promise<TestFile> {
+  const blocks = children.map((child) => (typeof child === 'string' ? new Paragraph(child) : child));
+  const document = new Document({ ...documentOptions, sections: [{ ...sectionOptions, children: blocks }] });
+  return { name: 'contract.docx', content: await Packer.toBuffer(document) };
+}
+
+export async function createPdfFile(text = 'Signed'): Promise<TestFile> {
+  const document = new PDFDocument();
+  document.text(text).end();
+  return { name: 'signed.pdf', content: await buffer(document) };
+}
+
+export function uploadTestFile(user: TestUser, path: string, file: TestFile) {
+  return user.post(path).attach('file', file.content, file.name);
+}
+
+export function createTestTemplate(admin: TestUser, file = createHtmlFile('<p>{{student.fullName}}</p>')) {
+  return readBody(uploadTestFile(admin, '/templates', file));
+}
+
+export async function createDefaultTemplate(admin: TestUser, file?: TestFile) {
+  const template = await createTestTemplate(admin, file);
+  return readBody(admin.patch(`/templates/${template.id}`, { isDefault: true }));
+}
+
+export async function createTestDocument(admin: TestUser, studentId: string, file?: TestFile) {
+  const template = await createTestTemplate(admin, file);
+  return readBody(admin.post('/documents', { templateId: template.id, studentId }));
+}
+
+/** Requests a signed link, with no access token, from the test server instead of PUBLIC_URL. */
+export function openLink(server: TestServer, url: string) {
+  return createTestClient(server).get(url.replace(server.config.PUBLIC_URL, '')).responseType('blob');
+}
+
+export async function readLinkedFile(server: TestServer, user: TestUser, documentId: string, urlField = 'url') {
+  const link = await readBody(user.get(`/documents/${documentId}/link`));
+  return (await readBody(openLink(server, link[urlField]))) as Buffer;
+}
+
+/** The XML-escaped text of one part of a DOCX file. */
+export function readDocxText(content: Buffer, part = 'document') {
+  return new PizZip(content).file(`word/${part}.xml`)?.asText().replace(/<[^>]+>/g, '').trim();
+}

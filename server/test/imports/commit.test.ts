@@ -1,0 +1,158 @@
+import { describe, expect, test } from 'vitest';
+import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
+import { createTestClass } from '../factories/classes.js';
+import { createDefaultTemplate } from '../factories/documents.js';
+import { commitTestImport, createCsvFile, previewTestImport } from '../factories/imports.js';
+import { createTestStudent } from '../factories/people.js';
+import { readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+const familyFile = createCsvFile(
+  'Name,CPF,Birth date,Guardian,Guardian phone,Class,Balance,Due date',
+  'Bruno Carvalho,111,,Paula Carvalho,11 98888-7777,english b1,300,2027-02-10',
+  'Clara Carvalho,,2015-06-01,Paula Carvalho,11 98888-7777,English B1,,',
+);
+
+async function createSchoolWithClass(classOverrides = {}) {
+  const school = await createTestSchool(server);
+  await createTestClass(school.admin, classOverrides);
+  return school;
+}
+
+async function countRows(unitId: string, tables: string[]) {
+  const entries = tables.map(async (table) => {
+    const rows = await server.database.selectFrom(table).select('id').where('unitId', '=', unitId).execute();
+    return [table, rows.length];
+  });
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+describe('commitImport', () => {
+  const tables = ['people', 'guardians', 'enrolments', 'invoices'];
+  // The class's teacher is the third person.
+  const expectedCounts = { people: 3, guardians: 1, enrolments: 2, invoices: 1 };
+
+  test('creates the students, their shared guardian, enrolments and balance', async () => {
+    const { unit, admin } = await createSchoolWithClass();
+    await commitTestImport(admin, familyFile);
+    expect(await countRows(unit.id, tables)).toEqual(expectedCounts);
+  });
+
+  test('adds nothing when the same file is imported again', async () => {
+    const { unit, admin } = await createSchoolWithClass();
+    await commitTestImport(admin, familyFile);
+    await commitTestImport(admin, familyFile);
+    expect(await countRows(unit.id, tables)).toEqual(expectedCounts);
+  });
+
+  test('adds each person once when two imports of a file commit concurrently', async () => {
+    const { unit, admin } = await createSchoolWithClass();
+    await Promise.all([commitTestImport(admin, familyFile), commitTestImport(admin, familyFile)]);
+    expect(await countRows(unit.id, tables)).toEqual(expectedCounts);
+  });
+
+  test('adds nobody when a file of names alone is imported again', async () => {
+    const { admin } = await createTestSchool(server);
+    await commitTestImport(admin, createCsvFile('Name', 'Ana'));
+    expect((await commitTestImport(admin, createCsvFile('Name', 'Ana'))).newCount).toBe(0);
+  });
+
+  test('returns the first result when it is repeated', async () => {
+    const { admin } = await createSchoolWithClass();
+    const { id } = await previewTestImport(admin, familyFile);
+    const firstResult = await readBody(admin.post(`/imports/${id}/commit`));
+    expect(await readBody(admin.post(`/imports/${id}/commit`))).toEqual(firstResult);
+  });
+
+  test('an opening balance is overdue from its original due date', async () => {
+    const { admin } = await createSchoolWithClass();
+    await commitTestImport(admin, familyFile);
+    const [{ id }] = (await readBody(admin.get('/invoices'))).items;
+    const { installments } = await readBody(admin.get(`/invoices/${id}`));
+    expect(installments).toMatchObject([{ amount: '300.00', dueDate: '2027-02-10', status: 'overdue' }]);
+  });
+
+  test('creates no tuition invoice, payment, contract or message, and one activity', async () => {
+    const { unit, admin } = await createSchoolWithClass({ tuitionAmount: '1000' });
+    await updateTestSettings(server, unit.id, { autoCollect: true });
+    await createDefaultTemplate(admin);
+    const { activities } = await countRows(unit.id, ['activities']);
+    await commitTestImport(admin, familyFile);
+    expect(await countRows(unit.id, ['invoices', 'payments', 'documents', 'outboundMessages', 'activities'])).toEqual({
+      invoices: 1,
+      payments: 0,
+      documents: 0,
+      outboundMessages: 0,
+      activities: activities + 1,
+    });
+  });
+
+  test('skips a row that has a problem', async () => {
+    const { admin } = await createTestSchool(server);
+    await commitTestImport(admin, createCsvFile('Name,Birth date', 'Ana,31/02/2011', 'Bia,28/02/2011'));
+    expect((await readBody(admin.get('/people'))).items).toMatchObject([{ fullName: 'Bia' }]);
+  });
+
+  test('keeps guardians apart when only their names are equal', async () => {
+    const { unit, admin } = await createTestSchool(server);
+    await commitTestImport(admin, createCsvFile('Name,Guardian', 'Ana,Maria Silva', 'Bia,Maria Silva'));
+    expect(await countRows(unit.id, ['guardians'])).toEqual({ guardians: 2 });
+  });
+});
+
+describe('matching', () => {
+  const storedStudent = { docId: '001.234.567-89', birthDate: '2011-03-25', phone: '11 98888-7777' };
+
+  test.each([
+    ['the document id', 'ANA RIBEIRO,00123456789,,', 'existing'],
+    ['the name and birth date', 'Ana Ribeiro,,2011-03-25,', 'existing'],
+    ['the name alone', 'Ana Ribeiro,,,', 'undecided'],
+    ['the name but not the birth date', 'Ana Ribeiro,,1990-01-01,', 'new'],
+    ['the phone alone', 'Bia Ribeiro,,,11 98888-7777', 'new'],
+    ['the document id but not the name', 'Bia Ribeiro,00123456789,,', 'error'],
+  ])('a row that shares %s with a student', async (_description, line, expectedStatus) => {
+    const { admin } = await createTestSchool(server);
+    await createTestStudent(admin, storedStudent);
+    const { rows } = await previewTestImport(admin, createCsvFile('Name,CPF,Birth date,Phone', line));
+    expect(rows[0].status).toBe(expectedStatus);
+  });
+
+  test('one document id under two names in a file is an error on both rows', async () => {
+    const { admin } = await createTestSchool(server);
+    const { rows } = await previewTestImport(admin, createCsvFile('Name,CPF', 'Ana,111', 'Bia,111'));
+    expect(rows).toMatchObject([
+      { problems: [{ code: 'doc_id_conflict', value: 'Bia' }] },
+      { problems: [{ code: 'doc_id_conflict', value: 'Ana' }] },
+    ]);
+  });
+
+  test.each([
+    ['the candidate', (id: string) => ({ decisions: { 2: id } }), { existingCount: 1 }],
+    ['a different person', () => ({ decisions: { 2: 'new' } }), { newCount: 1 }],
+    ['acceptNameMatches', () => ({ acceptNameMatches: true }), { existingCount: 1 }],
+  ])('a match on the name alone is decided as %s', async (_description, createInput, expectedCounts) => {
+    const { admin } = await createTestSchool(server);
+    const student = await createTestStudent(admin);
+    const { id } = await previewTestImport(admin, createCsvFile('Name', 'Ana Ribeiro'));
+    await readBody(admin.patch(`/imports/${id}`, createInput(student.id)));
+    expect(await readBody(admin.post(`/imports/${id}/commit`))).toMatchObject(expectedCounts);
+  });
+
+  test('a student on two rows joins both classes and owes the repeated balance once', async () => {
+    const { admin } = await createSchoolWithClass();
+    await createTestClass(admin, { name: 'English B1+' });
+    const lines = ['English B1', 'English B1+'].map((className) => `Ana,111,${className},300,2027-02-10`);
+    const summary = await commitTestImport(admin, createCsvFile('Name,CPF,Class,Balance,Due date', ...lines));
+    expect(summary).toMatchObject({ newCount: 1, enrolmentCount: 2, balanceTotal: '300.00' });
+  });
+});
+
+test.each([
+  ['is unknown', { name: 'French A1' }, 'class_not_found'],
+  ['has no seat left', { capacity: 1 }, 'class_full'],
+])('a class that %s is a row error', async (_description, classOverrides, code) => {
+  const { admin } = await createSchoolWithClass(classOverrides);
+  expect((await previewTestImport(admin, familyFile)).rows[1].problems).toMatchObject([{ code }]);
+});
