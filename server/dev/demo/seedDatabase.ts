@@ -6,6 +6,7 @@ import { seedUnit } from './seedAccounts.js';
 import { seedAttendance } from './seedAttendance.js';
 import { seedClasses } from './seedClasses.js';
 import { seedClosings } from './seedClosings.js';
+import { seedDocuments } from './seedDocuments.js';
 import { seedGrades } from './seedGrades.js';
 import { seedFinance } from './seedFinance.js';
 import { seedInventory } from './seedInventory.js';
@@ -41,6 +42,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedInventory(network);
 
   // Documents
+  await seedDocuments(network);
 
   // Leads and messages
   await seedLeads(network);

@@ -27,7 +27,11 @@ async function seedContracts({ context, students }: DemoSchool): Promise<void> {
     .where('enrolments.status', '=', 'active')
     .where('invoices.kind', '=', 'tuition')
     .where('invoices.status', '<>', 'cancelled')
-    .where('enrolments.studentId', 'in', students.slice(0, CONTRACT_STUDENT_COUNT).map(({ id }) => id))
+    .where(
+      'enrolments.studentId',
+      'in',
+      students.slice(0, CONTRACT_STUDENT_COUNT).map(({ id }) => id),
+    )
     .execute();
   for (const { id, startDate } of enrolments) {
     await generateDefaultContracts(backdateContext(context, startDate), [id]);

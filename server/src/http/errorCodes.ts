@@ -58,7 +58,7 @@ export const errorCodes = [
   'template_tag_unclosed',
   'template_tag_unsupported',
   'template_single_braces',
-  'template_too_many_tags',
+  'template_too_long',
   'template_archived',
   'missing_fields',
   'enrolment_required',

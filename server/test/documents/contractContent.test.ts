@@ -2,14 +2,23 @@ import { Footer, FootnoteReferenceRun, Header, Paragraph, Table, TableCell, Tabl
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
-import { createDocxFile, createHtmlFile, createTestDocument, readDocxText, readLinkedFile } from '../factories/documents.js';
+import {
+  createDocxFile,
+  createHtmlFile,
+  createTestDocument,
+  readDocxText,
+  readLinkedFile,
+} from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
 /** Fills `file` for a student enrolled at 1000 in three installments, and returns the document. */
-async function fillTemplate(file, { unit: unitOverrides = {}, student: studentOverrides = {}, urlField = 'url' } = {}) {
+async function fillTemplate(
+  file,
+  { unit: unitOverrides = {}, student: studentOverrides = {}, urlField = 'url' } = {},
+) {
   const { unit, admin } = await createTestSchool(server, unitOverrides);
   await updateTestSettings(server, unit.id, { autoCollect: true });
   const student = await createTestStudent(admin, studentOverrides);
@@ -33,14 +42,19 @@ describe('DOCX', () => {
   };
 
   test('fills a tag that is split across runs', async () => {
-    const runs = ['{', '{student.', 'full', 'Name}', '}'].map((text, index) => new TextRun({ text, bold: index % 2 === 0 }));
+    const runs = ['{', '{student.', 'full', 'Name}', '}'].map(
+      (text, index) => new TextRun({ text, bold: index % 2 === 0 }),
+    );
     const content = await fillTemplate(await createDocxFile([new Paragraph({ children: runs })]));
     expect(readDocxText(content)).toBe('Ana Ribeiro');
   });
 
   test('fills headers and footers', async () => {
     const content = await fillTemplate(await createDocxFile(['Terms'], margins));
-    expect([readDocxText(content, 'header1'), readDocxText(content, 'footer1')]).toEqual(['Pinheiros', '10 March 2027']);
+    expect([readDocxText(content, 'header1'), readDocxText(content, 'footer1')]).toEqual([
+      'Pinheiros',
+      '10 March 2027',
+    ]);
   });
 
   test('shows headers and footers in the view', async () => {
@@ -59,12 +73,17 @@ describe('DOCX', () => {
     const cells = ['{{#installments}}{{number}}:', '{{amount}};{{/installments}}'].map(
       (text) => new TableCell({ children: [new Paragraph(text)] }),
     );
-    const content = await fillTemplate(await createDocxFile([new Table({ rows: [new TableRow({ children: cells })] })]));
+    const content = await fillTemplate(
+      await createDocxFile([new Table({ rows: [new TableRow({ children: cells })] })]),
+    );
     expect(readDocxText(content)).toBe('1:R$333.33;2:R$333.33;3:R$333.34;');
   });
 
   test('writes names with XML characters exactly', async () => {
-    const content = await fillTemplate(await createDocxFile(['{{student.fullName}}, {{unit.name}}']), specialNames);
+    const content = await fillTemplate(
+      await createDocxFile(['{{student.fullName}}, {{unit.name}}']),
+      specialNames,
+    );
     expect(readDocxText(content)).toBe('Lia D&apos;Ávila, Read &amp; Speak &lt;Centro&gt;');
   });
 });
@@ -93,7 +112,9 @@ describe('HTML', () => {
 });
 
 test("dates, money and weekdays follow the unit's language", async () => {
-  const body = await fillHtml('{{today}}; {{enrolment.total}}; {{class.schedule}}', { unit: { language: 'pt-BR' } });
+  const body = await fillHtml('{{today}}; {{enrolment.total}}; {{class.schedule}}', {
+    unit: { language: 'pt-BR' },
+  });
   expect(body).toBe('10 de março de 2027; R$ 1.000,00; segunda-feira 18:00 e quarta-feira 18:00');
 });
 
@@ -103,5 +124,7 @@ test('the payer is the guardian when there is one', async () => {
 });
 
 test('the payer is the student when there is no guardian', async () => {
-  expect(await fillHtml('{{payer.fullName}} {{payer.docId}}', { student: { docId: '111' } })).toBe('Ana Ribeiro 111');
+  expect(await fillHtml('{{payer.fullName}} {{payer.docId}}', { student: { docId: '111' } })).toBe(
+    'Ana Ribeiro 111',
+  );
 });

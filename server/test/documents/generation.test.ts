@@ -1,7 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
-import { createDefaultTemplate, createDocxFile, createHtmlFile, createTestDocument, createTestTemplate, readLinkedFile } from '../factories/documents.js';
+import {
+  createDefaultTemplate,
+  createDocxFile,
+  createHtmlFile,
+  createTestDocument,
+  createTestTemplate,
+  readLinkedFile,
+} from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -12,7 +19,8 @@ async function createScenario(file, studentOverrides = {}) {
   const { admin } = await createTestSchool(server);
   const student = await createTestStudent(admin, studentOverrides);
   const template = await createTestTemplate(admin, file);
-  const generate = (overrides = {}) => admin.post('/documents', { templateId: template.id, studentId: student.id, ...overrides });
+  const generate = (overrides = {}) =>
+    admin.post('/documents', { templateId: template.id, studentId: student.id, ...overrides });
   return { admin, student, generate };
 }
 
@@ -22,14 +30,22 @@ async function listItems(admin, path: string) {
 
 describe('generateDocument', () => {
   test('acceptance check 8: an empty docId blocks generation and is listed', async () => {
-    const { admin, generate } = await createScenario(await createDocxFile(['{{student.docId}}']), { docId: '' });
+    const { admin, generate } = await createScenario(await createDocxFile(['{{student.docId}}']), {
+      docId: '',
+    });
     const { status, body } = await generate();
-    expect([status, body.code, body.details.missingFields]).toEqual([409, 'missing_fields', ['student.docId']]);
+    expect([status, body.code, body.details.missingFields]).toEqual([
+      409,
+      'missing_fields',
+      ['student.docId'],
+    ]);
     expect(await listItems(admin, '/documents')).toEqual([]);
   });
 
   test('lists every missing field and unknown tag at once', async () => {
-    const { generate } = await createScenario(createHtmlFile('{{student.email}} {{unit.taxId}} {{class.name}} {{shoeSize}}'));
+    const { generate } = await createScenario(
+      createHtmlFile('{{student.email}} {{unit.taxId}} {{class.name}} {{shoeSize}}'),
+    );
     expect((await generate()).body.details).toMatchObject({
       missingFields: ['student.email', 'unit.taxId', 'class.name'],
       unknownTags: ['shoeSize'],
@@ -37,12 +53,17 @@ describe('generateDocument', () => {
   });
 
   test("does not fill a guardian's blank docId with the student's", async () => {
-    const { generate } = await createScenario(createHtmlFile('{{payer.docId}}'), { docId: '111', guardianName: 'Paula' });
+    const { generate } = await createScenario(createHtmlFile('{{payer.docId}}'), {
+      docId: '111',
+      guardianName: 'Paula',
+    });
     expect((await generate()).body.details.missingFields).toEqual(['payer.docId']);
   });
 
   test('the installment table is missing until the enrolment has a tuition invoice', async () => {
-    const { admin, student, generate } = await createScenario(createHtmlFile('{{#installments}}{{amount}}{{/installments}}'));
+    const { admin, student, generate } = await createScenario(
+      createHtmlFile('{{#installments}}{{amount}}{{/installments}}'),
+    );
     await createTestEnrolment(admin, { studentId: student.id });
     expect((await generate()).body.details.missingFields).toEqual(['installments']);
   });
@@ -50,7 +71,9 @@ describe('generateDocument', () => {
   test('attaches the document to the student', async () => {
     const { admin, student, generate } = await createScenario(createHtmlFile('{{today}}'));
     const { id } = await readBody(generate());
-    expect(await listItems(admin, `/documents?studentId=${student.id}`)).toMatchObject([{ id, kind: 'contract' }]);
+    expect(await listItems(admin, `/documents?studentId=${student.id}`)).toMatchObject([
+      { id, kind: 'contract' },
+    ]);
   });
 
   test('a student with a document is archived instead of deleted', async () => {
@@ -72,7 +95,10 @@ describe('with two active enrolments', () => {
     const { admin, student } = scenario;
     await createTestEnrolment(admin, { studentId: student.id });
     const spanishClass = await createTestClass(admin, { name: 'Spanish A1' });
-    const spanishEnrolment = await createTestEnrolment(admin, { studentId: student.id, classId: spanishClass.id });
+    const spanishEnrolment = await createTestEnrolment(admin, {
+      studentId: student.id,
+      classId: spanishClass.id,
+    });
     return { ...scenario, spanishEnrolment };
   }
 
@@ -96,7 +122,9 @@ describe('enrolment with a default template', () => {
     const { admin } = await createTestSchool(server);
     const template = await createDefaultTemplate(admin);
     const enrolment = await createTestEnrolment(admin);
-    expect(await listItems(admin, '/documents')).toMatchObject([{ templateId: template.id, enrolmentId: enrolment.id }]);
+    expect(await listItems(admin, '/documents')).toMatchObject([
+      { templateId: template.id, enrolmentId: enrolment.id },
+    ]);
   });
 
   test('stands when the contract is blocked, and a task lists the fields', async () => {
@@ -104,7 +132,9 @@ describe('enrolment with a default template', () => {
     await createDefaultTemplate(admin, createHtmlFile('{{student.docId}}'));
     const { status, studentId } = await createTestEnrolment(admin);
     expect(status).toBe('active');
-    expect(await listItems(admin, '/tasks')).toMatchObject([{ studentId, note: expect.stringContaining('student.docId') }]);
+    expect(await listItems(admin, '/tasks')).toMatchObject([
+      { studentId, note: expect.stringContaining('student.docId') },
+    ]);
   });
 
   test('generating the blocked contract later completes its task', async () => {

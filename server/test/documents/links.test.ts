@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
-import { createHtmlFile, createPdfFile, createTestDocument, openLink, readLinkedFile, uploadTestFile } from '../factories/documents.js';
+import {
+  createHtmlFile,
+  createPdfFile,
+  createTestDocument,
+  openLink,
+  readLinkedFile,
+  uploadTestFile,
+} from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -29,7 +36,9 @@ describe.each(['url', 'viewUrl'])("a link's %s", (urlField) => {
     const { link } = await createLinkedDocument();
     const payload = link[urlField].split('.').at(-2);
     const claims = JSON.parse(Buffer.from(payload, 'base64url').toString());
-    const alteredPayload = Buffer.from(JSON.stringify({ ...claims, exp: claims.exp + 60 })).toString('base64url');
+    const alteredPayload = Buffer.from(JSON.stringify({ ...claims, exp: claims.exp + 60 })).toString(
+      'base64url',
+    );
     expect((await openLink(server, link[urlField].replace(payload, alteredPayload))).status).toBe(403);
   });
 
@@ -60,7 +69,9 @@ describe('a signed copy', () => {
     const { admin, document, attachCopy } = await createLinkedDocument();
     const copy = await readBody(attachCopy(await createPdfFile()));
     const { items } = await readBody(admin.get('/documents'));
-    expect(items).toMatchObject([{ id: document.id, signedCopies: [{ id: copy.id, contentType: 'application/pdf' }] }]);
+    expect(items).toMatchObject([
+      { id: document.id, signedCopies: [{ id: copy.id, contentType: 'application/pdf' }] },
+    ]);
   });
 
   test('that is a photo downloads unchanged', async () => {
@@ -78,7 +89,11 @@ describe('a signed copy', () => {
   });
 
   test.each([
-    ['HTML under a PDF name', { ...createHtmlFile('<p>Signed</p>'), name: 'signed.pdf' }, 'signed_copy_type_unsupported'],
+    [
+      'HTML under a PDF name',
+      { ...createHtmlFile('<p>Signed</p>'), name: 'signed.pdf' },
+      'signed_copy_type_unsupported',
+    ],
     ['a damaged PDF', { name: 'signed.pdf', content: Buffer.from('%PDF-1.7 truncated') }, 'file_damaged'],
   ])('cannot be %s', async (_description, file, expectedCode) => {
     const { attachCopy } = await createLinkedDocument();

@@ -1,7 +1,13 @@
 import PizZip from 'pizzip';
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
-import { createDocxFile, createHtmlFile, createPdfFile, createTestTemplate, uploadTestFile } from '../factories/documents.js';
+import {
+  createDocxFile,
+  createHtmlFile,
+  createPdfFile,
+  createTestTemplate,
+  uploadTestFile,
+} from '../factories/documents.js';
 import { createXlsxFile } from '../factories/imports.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -32,7 +38,10 @@ async function createTruncatedFile() {
 describe.each(formats)('a %s template', (_format, createFile) => {
   test('lists each tag once, without its inner spaces', async () => {
     const { admin } = await createTestSchool(server);
-    const template = await createTestTemplate(admin, await createFile('{{ student.docId }} {{today}} {{today}}'));
+    const template = await createTestTemplate(
+      admin,
+      await createFile('{{ student.docId }} {{today}} {{today}}'),
+    );
     expect(template.tags).toEqual(['student.docId', 'today']);
   });
 
@@ -49,7 +58,10 @@ describe.each(formats)('a %s template', (_format, createFile) => {
 
   test('previews with sample data and leaves an inherited property name unfilled', async () => {
     const { admin } = await createTestSchool(server);
-    const template = await createTestTemplate(admin, await createFile('{{student.fullName}} {{constructor.name}}'));
+    const template = await createTestTemplate(
+      admin,
+      await createFile('{{student.fullName}} {{constructor.name}}'),
+    );
     const { html } = await readBody(admin.get(`/templates/${template.id}/preview`));
     expect(html).toContain('Laura Silva {{constructor.name}}');
   });
@@ -70,7 +82,11 @@ describe.each(formats)('a %s template', (_format, createFile) => {
 
 test.each([
   ['a PDF', createPdfFile, 'template_is_pdf'],
-  ['a .doc', () => ({ name: 'contract.doc', content: Buffer.from('d0cf11e0a1b11ae1', 'hex') }), 'template_is_legacy_word'],
+  [
+    'a .doc',
+    () => ({ name: 'contract.doc', content: Buffer.from('d0cf11e0a1b11ae1', 'hex') }),
+    'template_is_legacy_word',
+  ],
   ['a workbook', () => createXlsxFile([['Name']]), 'template_type_unsupported'],
   ['an empty file', () => createHtmlFile(''), 'file_empty'],
   ['a truncated DOCX', createTruncatedFile, 'file_damaged'],
@@ -79,19 +95,34 @@ test.each([
   ['an unescaped HTML tag', () => createHtmlFile('{{{student.fullName}}}'), 'template_tag_unsupported'],
   ['a partial', () => createHtmlFile('{{>footer}}'), 'template_tag_unsupported'],
   ['a file over 10 MB', () => createHtmlFile('a'.repeat(10 * MEGABYTE + 1)), 'payload_too_large'],
-  ['a file that inflates past 50 MB', () => createInflatingFile({ hasFalseSize: false }), 'file_inflates_too_large'],
-  ['a file that understates its inflated size', () => createInflatingFile({ hasFalseSize: true }), 'file_damaged'],
+  [
+    'a file that inflates past 50 MB',
+    () => createInflatingFile({ hasFalseSize: false }),
+    'file_inflates_too_large',
+  ],
+  [
+    'a file that understates its inflated size',
+    () => createInflatingFile({ hasFalseSize: true }),
+    'file_damaged',
+  ],
   ['a DOCX with megabytes of text', () => createDocxFile(['word '.repeat(MEGABYTE)]), 'template_too_long'],
 ])('refuses %s and stores nothing', async (_description, createFile, expectedCode) => {
   const { unit, admin } = await createTestSchool(server);
   const { body } = await uploadTestFile(admin, '/templates', await createFile());
-  const files = await server.database.selectFrom('files').select('key').where('unitId', '=', unit.id).execute();
+  const files = await server.database
+    .selectFrom('files')
+    .select('key')
+    .where('unitId', '=', unit.id)
+    .execute();
   expect([body.code, files]).toEqual([expectedCode, []]);
 });
 
 test('a template without a name takes the accented name of its file', async () => {
   const { admin } = await createTestSchool(server);
-  const template = await createTestTemplate(admin, { ...createHtmlFile('{{today}}'), name: 'Matrícula.html' });
+  const template = await createTestTemplate(admin, {
+    ...createHtmlFile('{{today}}'),
+    name: 'Matrícula.html',
+  });
   expect(template.name).toBe('Matrícula');
 });
 

@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
-import { createDefaultTemplate, createHtmlFile, createTestDocument, createTestTemplate, readLinkedFile, uploadTestFile } from '../factories/documents.js';
+import {
+  createDefaultTemplate,
+  createHtmlFile,
+  createTestDocument,
+  createTestTemplate,
+  readLinkedFile,
+  uploadTestFile,
+} from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -19,7 +26,9 @@ describe('replacing the file', () => {
   test('updates the tags', async () => {
     const { admin } = await createTestSchool(server);
     const { id } = await createTestTemplate(admin);
-    const template = await readBody(uploadTestFile(admin, `/templates/${id}/file`, createHtmlFile('{{today}}')));
+    const template = await readBody(
+      uploadTestFile(admin, `/templates/${id}/file`, createHtmlFile('{{today}}')),
+    );
     expect(template.tags).toEqual(['today']);
   });
 
@@ -34,7 +43,9 @@ describe('replacing the file', () => {
     const { admin } = await createTestSchool(server);
     const document = await createTestDocument(admin, (await createTestStudent(admin)).id);
     const expectedContent = await readLinkedFile(server, admin, document.id);
-    await readBody(uploadTestFile(admin, `/templates/${document.templateId}/file`, createHtmlFile('{{today}}')));
+    await readBody(
+      uploadTestFile(admin, `/templates/${document.templateId}/file`, createHtmlFile('{{today}}')),
+    );
     expect(await readLinkedFile(server, admin, document.id)).toEqual(expectedContent);
   });
 });
@@ -57,7 +68,10 @@ describe('an archived template', () => {
     const { admin } = await createTestSchool(server);
     const { id } = await createTestTemplate(admin);
     await readBody(admin.patch(`/templates/${id}`, { archived: true }));
-    const response = await admin.post('/documents', { templateId: id, studentId: (await createTestStudent(admin)).id });
+    const response = await admin.post('/documents', {
+      templateId: id,
+      studentId: (await createTestStudent(admin)).id,
+    });
     expect(response.body.code).toBe('template_archived');
   });
 });

@@ -51,12 +51,21 @@ export function openLink(server: TestServer, url: string) {
   return createTestClient(server).get(url.replace(server.config.PUBLIC_URL, '')).responseType('blob');
 }
 
-export async function readLinkedFile(server: TestServer, user: TestUser, documentId: string, urlField = 'url') {
+export async function readLinkedFile(
+  server: TestServer,
+  user: TestUser,
+  documentId: string,
+  urlField = 'url',
+) {
   const link = await readBody(user.get(`/documents/${documentId}/link`));
   return (await readBody(openLink(server, link[urlField]))) as Buffer;
 }
 
 /** The XML-escaped text of one part of a DOCX file. */
 export function readDocxText(content: Buffer, part = 'document') {
-  return new PizZip(content).file(`word/${part}.xml`)?.asText().replace(/<[^>]+>/g, '').trim();
+  return new PizZip(content)
+    .file(`word/${part}.xml`)
+    ?.asText()
+    .replace(/<[^>]+>/g, '')
+    .trim();
 }

@@ -8,7 +8,10 @@ export function createCsvFile(...lines: string[]): TestFile {
 }
 
 export async function createXlsxFile(rows): Promise<TestFile> {
-  return { name: 'students.xlsx', content: await writeExcelFile(rows, { dateFormat: 'dd/mm/yyyy' }).toBuffer() };
+  return {
+    name: 'students.xlsx',
+    content: await writeExcelFile(rows, { dateFormat: 'dd/mm/yyyy' }).toBuffer(),
+  };
 }
 
 export async function listImportRows(admin: TestUser, importId: string) {

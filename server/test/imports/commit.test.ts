@@ -80,7 +80,9 @@ describe('commitImport', () => {
     await createDefaultTemplate(admin);
     const { activities } = await countRows(unit.id, ['activities']);
     await commitTestImport(admin, familyFile);
-    expect(await countRows(unit.id, ['invoices', 'payments', 'documents', 'outboundMessages', 'activities'])).toEqual({
+    expect(
+      await countRows(unit.id, ['invoices', 'payments', 'documents', 'outboundMessages', 'activities']),
+    ).toEqual({
       invoices: 1,
       payments: 0,
       documents: 0,

@@ -1,7 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
 import { createDocxFile, createPdfFile, uploadTestFile } from '../factories/documents.js';
-import { commitTestImport, createCsvFile, createXlsxFile, listImportRows, previewTestImport } from '../factories/imports.js';
+import {
+  commitTestImport,
+  createCsvFile,
+  createXlsxFile,
+  listImportRows,
+  previewTestImport,
+} from '../factories/imports.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -38,12 +44,42 @@ describe('a CSV gives the same row with', () => {
     ['a title above the header', toText([['Students, by class, 2027'], [], header, values], ';')],
     ['empty rows', toText([[], header, ['', '', ''], values, []])],
     ['a repeated header', toText([header, values, header])],
-    ['extra columns', toText([['Password', ...header, 'Notes'], ['secret', ...values, 'Likes chess']])],
+    [
+      'extra columns',
+      toText([
+        ['Password', ...header, 'Notes'],
+        ['secret', ...values, 'Likes chess'],
+      ]),
+    ],
     ['upper-case headers', toText([header.map((cell) => cell.toUpperCase()), values])],
-    ['Portuguese headers', toText([['Nome do aluno', 'CPF', 'Data de nascimento', 'Celular', 'Saldo em aberto', 'Vencimento'], values])],
-    ['Spanish headers', toText([['Nombre completo', 'DNI', 'Fecha de nacimiento', 'Teléfono', 'Saldo pendiente', 'Vencimiento'], values])],
-    ['first and last names', toText([['first_name', 'last_name', ...header.slice(1)], ['Lia', "D'Ávila", ...values.slice(1)]])],
-    ['Nombre and Apellidos', toText([['Nombre', 'Apellidos', ...header.slice(1)], ['Lia', "D'Ávila", ...values.slice(1)]])],
+    [
+      'Portuguese headers',
+      toText([
+        ['Nome do aluno', 'CPF', 'Data de nascimento', 'Celular', 'Saldo em aberto', 'Vencimento'],
+        values,
+      ]),
+    ],
+    [
+      'Spanish headers',
+      toText([
+        ['Nombre completo', 'DNI', 'Fecha de nacimiento', 'Teléfono', 'Saldo pendiente', 'Vencimiento'],
+        values,
+      ]),
+    ],
+    [
+      'first and last names',
+      toText([
+        ['first_name', 'last_name', ...header.slice(1)],
+        ['Lia', "D'Ávila", ...values.slice(1)],
+      ]),
+    ],
+    [
+      'Nombre and Apellidos',
+      toText([
+        ['Nombre', 'Apellidos', ...header.slice(1)],
+        ['Lia', "D'Ávila", ...values.slice(1)],
+      ]),
+    ],
     ['a decimal comma', replaceValue('Balance', '1250,50')],
     ['a currency symbol and grouping', replaceValue('Balance', 'R$ 1.250,50')],
     ['grouping commas', replaceValue('Balance', '1,250.5')],
@@ -68,7 +104,10 @@ describe('an XLSX gives the same row with', () => {
     ['text cells', [header, values]],
     ['date and number cells', [header, typedValues]],
     ['a title above the header', [['Students'], [null], header, typedValues]],
-    ['a document id padded by its number format', [header, typedValues.with(1, { value: 123456789, format: '00000000000' })]],
+    [
+      'a document id padded by its number format',
+      [header, typedValues.with(1, { value: 123456789, format: '00000000000' })],
+    ],
   ])('%s', async (_form, rows) => {
     const { admin } = await createTestSchool(server);
     expect((await previewTestImport(admin, await createXlsxFile(rows))).rows).toMatchObject([expectedRow]);
@@ -101,7 +140,10 @@ test.each([
 
 test('an unquoted delimiter inside a value is a row error', async () => {
   const { admin } = await createTestSchool(server);
-  const { rows } = await previewTestImport(admin, createCsvFile('Name,Due date,Balance', 'Ana,2027-02-20,150,75'));
+  const { rows } = await previewTestImport(
+    admin,
+    createCsvFile('Name,Due date,Balance', 'Ana,2027-02-20,150,75'),
+  );
   expect(rows[0].problems).toMatchObject([{ code: 'extra_cells' }]);
 });
 
@@ -113,20 +155,27 @@ describe('an ambiguous value', () => {
     ['03/25/2011', '2011-03-04'],
   ])('follows the order that %s proves for its column', async (otherDate, expectedDate) => {
     const { admin } = await createTestSchool(server);
-    const { rows } = await previewTestImport(admin, createCsvFile('Name,Birth date', 'Ana,03/04/2011', `Bia,${otherDate}`));
+    const { rows } = await previewTestImport(
+      admin,
+      createCsvFile('Name,Birth date', 'Ana,03/04/2011', `Bia,${otherDate}`),
+    );
     expect(rows[0].birthDate).toBe(expectedDate);
   });
 
   test('is a question when no value of its column proves the day order', async () => {
     const { admin } = await createTestSchool(server);
     const { questions } = await previewTestImport(admin, ambiguousFile);
-    expect(questions).toMatchObject([{ field: 'birthDate', choices: [{ value: '2011-04-03' }, { value: '2011-03-04' }] }]);
+    expect(questions).toMatchObject([
+      { field: 'birthDate', choices: [{ value: '2011-04-03' }, { value: '2011-03-04' }] },
+    ]);
   });
 
   test('is a question when no value of its column proves the decimal separator', async () => {
     const { admin } = await createTestSchool(server);
     const { questions } = await previewTestImport(admin, createCsvFile(replaceValue('Balance', '1.250')));
-    expect(questions).toMatchObject([{ field: 'balance', choices: [{ value: '1250.00' }, { value: '1.25' }] }]);
+    expect(questions).toMatchObject([
+      { field: 'balance', choices: [{ value: '1250.00' }, { value: '1.25' }] },
+    ]);
   });
 
   test('blocks the commit until it is answered', async () => {
@@ -153,7 +202,9 @@ test('unknown headers can be assigned by hand', async () => {
 test('the first row is a student when hasHeader is false', async () => {
   const { admin } = await createTestSchool(server);
   const { id } = await previewTestImport(admin, createCsvFile('Ana', 'Bia'));
-  const { summary } = await readBody(admin.patch(`/imports/${id}`, { fields: ['fullName'], hasHeader: false }));
+  const { summary } = await readBody(
+    admin.patch(`/imports/${id}`, { fields: ['fullName'], hasHeader: false }),
+  );
   expect(summary.newCount).toBe(2);
 });
 
@@ -170,13 +221,16 @@ test.each([
   expect((await uploadTestFile(admin, '/imports', await createFile())).body.code).toBe(expectedCode);
 });
 
-test.each(['en', 'pt-BR', 'es'])('the %s example file imports with every column matched', async (language) => {
-  const { admin } = await createTestSchool(server);
-  await server.database.updateTable('users').set({ language }).where('id', '=', admin.user.id).execute();
-  const content = await readBody(admin.get('/imports/example').responseType('blob'));
-  const { columns, summary } = await previewTestImport(admin, { name: 'example.xlsx', content });
-  expect([columns.filter(({ field }) => !field), summary.newCount]).toEqual([[], 2]);
-});
+test.each(['en', 'pt-BR', 'es'])(
+  'the %s example file imports with every column matched',
+  async (language) => {
+    const { admin } = await createTestSchool(server);
+    await server.database.updateTable('users').set({ language }).where('id', '=', admin.user.id).execute();
+    const content = await readBody(admin.get('/imports/example').responseType('blob'));
+    const { columns, summary } = await previewTestImport(admin, { name: 'example.xlsx', content });
+    expect([columns.filter(({ field }) => !field), summary.newCount]).toEqual([[], 2]);
+  },
+);
 
 test('20,000 rows import', async () => {
   const { admin } = await createTestSchool(server);

@@ -4,7 +4,7 @@ import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { contentTypes, toFileName } from '../files/fileTypes.js';
 import { getFile } from '../files/queries.js';
 import type { NewTask } from '../tasks/queries.js';
-import { raiseTasks } from '../tasks/service.js';
+import { resolveTask, raiseTasks } from '../tasks/service.js';
 import { describeBlockedContract, type Blockers } from './blockedContractTask.js';
 import { createMergeData } from './mergeData.js';
 import {
@@ -22,6 +22,10 @@ import { findDefaultTemplate, type TemplateRow } from './templateQueries.js';
 import { assertNotArchived, getTemplateRow } from './templateService.js';
 
 export type ContractOutcome = 'generated' | 'blocked' | 'no_template';
+
+function getTaskKey(enrolmentId: string): string {
+  return `contract:${enrolmentId}`;
+}
 
 function findBlockers(template: TemplateRow, data: MergeData): Blockers | null {
   const missingFields = findMissingFields(template, data);
@@ -92,6 +96,7 @@ export async function generateContract(
     enrolmentId,
   });
   await recordDocumentActivity(context, 'contract_generated', contract);
+  if (enrolmentId && template.isDefault) await resolveTask(context, getTaskKey(enrolmentId));
   return contract;
 }
 
@@ -124,7 +129,7 @@ export async function generateDefaultContracts(
       outcomes.set(enrolment.id, blockers ? 'blocked' : 'generated');
       if (blockers) {
         const text = describeBlockedContract(student.fullName, blockers, context.unit.language);
-        tasks.push({ ...text, studentId: student.id, deduplicationKey: `contract:${enrolment.id}` });
+        tasks.push({ ...text, studentId: student.id, deduplicationKey: getTaskKey(enrolment.id) });
       } else {
         const contract = renderContract(template, content, data);
         documents.push({ ...contract, studentId: student.id, enrolmentId: enrolment.id });

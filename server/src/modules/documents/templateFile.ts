@@ -10,6 +10,8 @@ import { fillHtml, inspectHtml } from './htmlTemplate.js';
 import { createTagReport, type MergeData, type TagReport } from './mergeTags.js';
 
 const MAX_TAG_COUNT = 200;
+// Parsing takes about a hundred bytes of memory per byte of markup. A long contract has under 1 MB.
+const maxMarkupBytes: Record<TemplateFormat, number> = { docx: 3_000_000, html: 1_000_000 };
 const SINGLE_BRACE_TAG = /(?<!\{)\{ ?[#/]?[\p{L}_][\p{L}\d_. ]{0,60}\}(?!\})/u;
 
 export interface TemplateFile extends TagReport {
@@ -30,17 +32,31 @@ function getTemplateFormat({ name, content }: UploadedFile): TemplateFormat {
   throw new InvalidFileError('template_type_unsupported', 'file must be DOCX or HTML');
 }
 
+function assertMarkupSize(format: TemplateFormat, byteCount: number): void {
+  if (byteCount > maxMarkupBytes[format]) {
+    throw new InvalidFileError(
+      'template_too_long',
+      `${format} markup exceeds ${maxMarkupBytes[format]} bytes`,
+    );
+  }
+}
+
 async function repackDocx(content: Buffer): Promise<Buffer> {
   const archive = await readZipArchive(content);
   if (archive.file(/^word\//).length === 0) {
     throw new InvalidFileError('template_type_unsupported', 'file is a ZIP archive without a Word document');
   }
+  assertMarkupSize(
+    'docx',
+    archive.file(/\.xml$/).reduce((total, part) => total + part.asNodeBuffer().length, 0),
+  );
   return archive.generate({ type: 'nodebuffer', compression: 'DEFLATE' });
 }
 
 /** Validates an upload and lists its tags. Each refusal has an error code that names the cause. */
 export async function readTemplateFile(upload: UploadedFile): Promise<TemplateFile> {
   const format = getTemplateFormat(upload);
+  if (format === 'html') assertMarkupSize(format, upload.content.length);
   const content = format === 'docx' ? await repackDocx(upload.content) : upload.content;
   const { uses, text } = format === 'docx' ? inspectDocx(content) : inspectHtml(decodeText(content));
   const report = createTagReport(uses);
@@ -51,7 +67,7 @@ export async function readTemplateFile(upload: UploadedFile): Promise<TemplateFi
     throw new InvalidFileError('template_single_braces', message, { tag: singleBraceTag });
   }
   if (report.tags.length > MAX_TAG_COUNT) {
-    throw new InvalidFileError('template_too_many_tags', `template has over ${MAX_TAG_COUNT} different tags`);
+    throw new InvalidFileError('template_too_long', `template has over ${MAX_TAG_COUNT} different tags`);
   }
   return { ...report, format, file: { name: upload.name, contentType: contentTypes[format], content } };
 }

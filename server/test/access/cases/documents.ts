@@ -1,4 +1,10 @@
-import { createHtmlFile, createPdfFile, createTestDocument, createTestTemplate, uploadTestFile } from '../../factories/documents.js';
+import {
+  createHtmlFile,
+  createPdfFile,
+  createTestDocument,
+  createTestTemplate,
+  uploadTestFile,
+} from '../../factories/documents.js';
 import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
