@@ -1,0 +1,26 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { QueryProvider } from './common/api/QueryProvider';
+import { DeviceContext, type DeviceAdapters } from './common/device/deviceAdapters';
+import './i18n';
+
+void preventAutoHideAsync();
+
+const routeFiles = require.context('./app');
+
+export function AppRoot({ adapters }: { adapters: DeviceAdapters }): ReactElement {
+  return (
+    <DeviceContext value={adapters}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <QueryProvider>
+            <ExpoRoot context={routeFiles} />
+          </QueryProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </DeviceContext>
+  );
+}

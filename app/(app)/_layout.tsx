@@ -1,0 +1,3 @@
+export { AppLayout as default } from '@/modules/navigation/AppLayout';
+
+export const unstable_settings = { anchor: '(drawer)' };

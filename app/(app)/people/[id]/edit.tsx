@@ -1,0 +1,1 @@
+export { EditPersonScreen as default } from '@/modules/people/screens/EditPersonScreen';

@@ -1,0 +1,1 @@
+export { NewPersonScreen as default } from '@/modules/people/screens/NewPersonScreen';

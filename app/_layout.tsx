@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/modules/navigation/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/modules/navigation/CrashScreen';

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import type { Schemas } from './types';
+
+export type ApiErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout';
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    /** 0 when no response arrived. */
+    readonly status = 0,
+    readonly details: Record<string, unknown> = {},
+  ) {
+    super(message);
+  }
+}
+
+const errorBodySchema = z.object({
+  code: z.custom<Schemas['ErrorCode']>((code) => typeof code === 'string'),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()),
+});
+
+/** A body in another format comes from a proxy, which means that the API did not answer. */
+export function toApiError(status: number, body: unknown): ApiError {
+  const { data } = errorBodySchema.safeParse(body);
+  if (data) return new ApiError(data.code, data.message, status, data.details);
+  return new ApiError(status === 413 ? 'payload_too_large' : 'network', `unexpected HTTP ${status}`, status);
+}
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}

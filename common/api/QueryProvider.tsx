@@ -1,0 +1,47 @@
+import { focusManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../device/deviceAdapters';
+import { useSessionStore } from '../session/sessionStore';
+import { cachePersister } from './cachePersister';
+import { monitorConnectivity } from './connectivity';
+import { CACHE_LIFETIME_MS, queryClient } from './queryClient';
+
+const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: cachePersister,
+  maxAge: CACHE_LIFETIME_MS,
+  // A new version of the app may expect other response shapes.
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+};
+
+/** Provides the cache, stores it for offline starts, and erases it and shared files when the session ends. */
+export function QueryProvider({ children }: PropsWithChildren): ReactElement {
+  const { deleteSharedFiles } = useDevice();
+
+  useEffect(monitorConnectivity, []);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ session }, previousState) => {
+        if (session || !previousState.session) return;
+        queryClient.clear();
+        void cachePersister.removeClient();
+        deleteSharedFiles();
+      }),
+    [deleteSharedFiles],
+  );
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,41 @@
+import { sendAuthorized } from './authorization';
+import { sendRequest } from './transport';
+import type { ApiInput, ApiOutput, ApiPath, Method } from './types';
+
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+export interface RequestOptions {
+  idempotencyKey?: string;
+  /** Overrides a franchisor's selected unit. */
+  unitId?: string | null;
+  timeoutMs?: number;
+}
+
+/** Calls the API as the signed-in user. Components use the hooks in this directory instead. */
+export async function requestApi<TMethod extends Method, TPath extends ApiPath<TMethod>>(
+  method: TMethod,
+  path: TPath,
+  input: ApiInput<TMethod, TPath>,
+  { idempotencyKey, unitId, timeoutMs }: RequestOptions = {},
+): Promise<ApiOutput<TMethod, TPath>> {
+  const { data } = await sendAuthorized(
+    (headers) =>
+      sendRequest(method, path, input, {
+        headers: { ...headers, ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) },
+        timeoutMs,
+      }),
+    unitId,
+  );
+  return data as ApiOutput<TMethod, TPath>;
+}
+
+export async function downloadFile<TPath extends ApiPath<'get'>>(
+  path: TPath,
+  input: ApiInput<'get', TPath>,
+): Promise<{ content: Uint8Array<ArrayBuffer>; mimeType: string }> {
+  const { data, response } = await sendAuthorized((headers) =>
+    sendRequest('get', path, input, { headers, parseAs: 'arrayBuffer', timeoutMs: DOWNLOAD_TIMEOUT_MS }),
+  );
+  const [mimeType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
+  return { content: new Uint8Array(data as ArrayBuffer), mimeType };
+}

@@ -1,0 +1,58 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { getSession } from '../session/sessionStore';
+import { requestApi } from './requestApi';
+import type { RequestInput } from './transport';
+import type { ApiInput, ApiOutput, ApiPath } from './types';
+import { useCacheScope, useIsScreenFocused, type QueryOptions } from './useApiQuery';
+
+interface Page<TItem> {
+  items: TItem[];
+  nextCursor: string | null;
+}
+
+type ListPath = {
+  [TPath in ApiPath<'get'>]: ApiOutput<'get', TPath> extends Page<unknown> ? TPath : never;
+}[ApiPath<'get'>];
+
+type ListItem<TPath extends ListPath> = ApiOutput<'get', TPath> extends Page<infer TItem> ? TItem : never;
+
+export interface ApiList<TItem, TPage = unknown> {
+  /** The items of every loaded page. */
+  items: TItem[];
+  /** For the totals that a list carries beside its items. */
+  firstPage: TPage | undefined;
+  query: UseInfiniteQueryResult<InfiniteData<TPage>>;
+}
+
+/** Reads a paged GET route. The key is `[path, input, scope, 'pages']`. */
+export function useApiList<TPath extends ListPath>(
+  path: TPath,
+  input: ApiInput<'get', TPath>,
+  { enabled, keepsPreviousData }: QueryOptions = {},
+): ApiList<ListItem<TPath>, ApiOutput<'get', TPath>> {
+  type ListPage = ApiOutput<'get', TPath> & Page<ListItem<TPath>>;
+  const unitId = getSession()?.selectedUnitId;
+
+  async function fetchPage(cursor: string | null): Promise<ListPage> {
+    const pageInput = { ...input, query: Object.assign({ cursor }, (input as RequestInput).query) };
+    return (await requestApi('get', path, pageInput, { unitId })) as ListPage;
+  }
+
+  const query = useInfiniteQuery({
+    queryKey: [path, input, useCacheScope(), 'pages'],
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsScreenFocused(),
+    enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { items, firstPage: query.data?.pages[0], query };
+}

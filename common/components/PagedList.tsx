@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import type { ApiList } from '../api/useApiList';
+import { hasContent, QueryFallback, RefreshFailureNotice } from '../feedback/QueryView';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { createStyles, radii, spacing, useColors } from '../theme';
+import { Divider } from './Card';
+import { Text } from './Text';
+
+// Lets the last row scroll clear of a Fab.
+const BOTTOM_CLEARANCE = 88;
+
+interface PagedListProps<TItem> {
+  list: ApiList<TItem>;
+  getKey(item: TItem): string;
+  renderRow(item: TItem): ReactElement;
+  /** An EmptyState or NoMatchState. */
+  empty: ReactElement;
+  /** Scrolls with the rows, once they have loaded. */
+  header?: ReactNode;
+  /** Consecutive rows with the same title share a card under it. */
+  getGroupTitle?(item: TItem): string;
+}
+
+/** A virtualized list whose rows share one card, with its loading, error, offline and empty states. */
+export function PagedList<TItem>({ list, getKey, renderRow, empty, header, getGroupTitle }: PagedListProps<TItem>): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const refreshProps = usePullToRefresh();
+  const { items, query } = list;
+
+  if (!hasContent(query) || items.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+        {hasContent(query) && header}
+        {hasContent(query) ? empty : <QueryFallback query={query} skeleton={[8]} />}
+      </ScrollView>
+    );
+  }
+
+  function renderItem({ item, index }: { item: TItem; index: number }): ReactElement {
+    const groupTitle = getGroupTitle?.(item);
+    const isInGroup = (neighbour?: TItem): boolean => neighbour !== undefined && getGroupTitle?.(neighbour) === groupTitle;
+    const isFirst = !isInGroup(items[index - 1]);
+    const isLast = !isInGroup(items[index + 1]);
+    return (
+      <View>
+        {isFirst && groupTitle ? (
+          <Text variant="section" role="heading" style={styles.groupTitle}>
+            {groupTitle}
+          </Text>
+        ) : null}
+        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+          {!isFirst && <Divider />}
+          {renderRow(item)}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={[styles.header, Boolean(header || query.error) && styles.filledHeader]}>
+          <RefreshFailureNotice query={query} />
+          {header}
+        </View>
+      }
+      ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      }}
+      onEndReachedThreshold={1}
+      {...refreshProps}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  state: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: BOTTOM_CLEARANCE },
+  header: { gap: spacing.md },
+  filledHeader: { paddingBottom: spacing.md },
+  groupTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  row: { backgroundColor: colors.card },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: { marginBottom: spacing.md, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+}));

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../api/connectivity';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { createStyles, shadows, sizes, spacing, useColors } from '../theme';
+import { ScreenHeader, useIsTabScreen, type ScreenHeaderProps } from './ScreenHeader';
+
+// Keeps a focused field clear of the footer, which moves up with the keyboard.
+const KEYBOARD_CLEARANCE = 120;
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Fixed under the header: a SegmentedControl, a SearchField, chips. */
+  toolbar?: ReactNode;
+  /** Fixed at the bottom and above the keyboard: the main button. */
+  footer?: ReactNode;
+  /** Replaces the offline banner's text. */
+  offlineMessage?: string;
+  children: ReactNode;
+}
+
+/** The frame of a screen whose body scrolls by itself, such as a PagedList. */
+export function Screen({ toolbar, footer, offlineMessage, children, ...headerProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  // The tab bar already covers the bottom inset.
+  const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}>
+      <View style={styles.column}>
+        <ScreenHeader {...headerProps} />
+        {(toolbar || !isOnline) && (
+          <View style={styles.toolbar}>
+            <OfflineBanner message={offlineMessage} />
+            {toolbar}
+          </View>
+        )}
+        <View style={styles.body}>{children}</View>
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+/** A screen of cards or fields that scroll together. Unless it is modal, pulling refreshes it. */
+export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const refreshProps = usePullToRefresh();
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, screenProps.isModal && styles.formContent]}
+        refreshControl={screenProps.isModal ? undefined : <RefreshControl tintColor={colors.primary} {...refreshProps} />}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  toolbar: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
+  formContent: { gap: spacing.lg },
+  footer: { backgroundColor: colors.card, boxShadow: shadows.card },
+  footerContent: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+}));

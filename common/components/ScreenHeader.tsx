@@ -1,0 +1,65 @@
+import { DrawerActions } from '@react-navigation/native';
+import { router, useNavigation } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSessionStore } from '../session/sessionStore';
+import { sizes, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** Defaults to the name of the unit that a franchisor has opened. */
+  subtitle?: string;
+  /** IconButtons, or one small Button. */
+  actions?: ReactNode;
+  /** Shows a close icon instead of the back arrow. */
+  isModal?: boolean;
+}
+
+/** Returns to the previous screen, or to Home when a link opened this one. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function useIsTabScreen(): boolean {
+  return useNavigation().getState()?.type === 'tab';
+}
+
+export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTabScreen = useIsTabScreen();
+  const selectedUnitName = useSessionStore(({ session }) => (session?.selectedUnitId ? session.user.unit.name : null));
+  const shownSubtitle = subtitle ?? selectedUnitName;
+
+  return (
+    <View style={styles.header}>
+      {isTabScreen ? (
+        <IconButton icon="menu-outline" label={t('menu')} onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
+      ) : (
+        <IconButton icon={isModal ? 'close' : 'chevron-back'} label={t(isModal ? 'close' : 'back')} onPress={goBack} />
+      )}
+      <View style={styles.titles}>
+        {title ? (
+          <Text variant="title" role="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+        {shownSubtitle ? (
+          <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+            {shownSubtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: 10 },
+  titles: { flex: 1, paddingHorizontal: 6, paddingVertical: spacing.xs },
+});

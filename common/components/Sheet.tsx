@@ -1,0 +1,120 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
+import { Text } from './Text';
+
+const DISMISS_DISTANCE = 90;
+const slideIn = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** Asked before a swipe, the backdrop or the back button closes the sheet. */
+  confirmClose?(): Promise<boolean>;
+  /** Fixed under the content: the main button. */
+  footer?: ReactNode;
+  /** `padded` and `rows` scroll and fit their content. `list` is tall, for a child that scrolls by itself. */
+  layout?: 'padded' | 'rows' | 'list';
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. A sheet that opens from it must be rendered inside it. */
+export function Sheet({ title, subtitle, onClose, confirmClose, footer, layout = 'padded', children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const offset = useSharedValue(windowHeight);
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
+
+  useEffect(() => offset.set(withTiming(0, slideIn)), [offset]);
+
+  async function dismissSheet(): Promise<void> {
+    if (confirmClose && !(await confirmClose())) return offset.set(withTiming(0, slideIn));
+    offset.set(withTiming(windowHeight, { duration: durationsMs.fast }, () => scheduleOnRN(onClose)));
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) scheduleOnRN(dismissSheet);
+      else offset.set(withTiming(0, { duration: durationsMs.fast }));
+    });
+
+  return (
+    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+      <GestureHandlerRootView>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+          <Pressable role="button" aria-label={t('close')} onPress={dismissSheet} style={styles.backdrop} />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { marginTop: insets.top + spacing.xxl }]}
+        >
+          <Animated.View style={[styles.panel, layout === 'list' && styles.listPanel, { paddingBottom: insets.bottom }, panelStyle]}>
+            <GestureDetector gesture={swipeGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Text variant="headline" role="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="detail" color="secondaryText">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+            </GestureDetector>
+            {layout === 'list' ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  backdrop: { flex: 1 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  listPanel: { flex: 1, backgroundColor: colors.page },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 10,
+    marginBottom: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+    opacity: 0.5,
+  },
+  padded: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  rows: { paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+}));

@@ -1,0 +1,58 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button } from '../components/Button';
+import { Column } from '../components/Layout';
+import { Sheet } from '../components/Sheet';
+import { useColors, useIsDarkTheme } from '../theme';
+import type { DatePickerProps } from './deviceAdapters';
+
+/** Android's picker is a dialog with its own buttons. */
+function AndroidDatePicker({ mode, value, onSelect, onClose }: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      is24Hour: true,
+      onChange: (event, selectedValue) => {
+        onClose();
+        if (event.type === 'set' && selectedValue) onSelect(selectedValue);
+      },
+    }),
+  );
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+/** The iOS picker is a view, so it is shown in a sheet. */
+function IosDatePicker({ mode, title, value, onSelect, onClose }: DatePickerProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const colors = useColors();
+  const isDarkTheme = useIsDarkTheme();
+  const [selectedValue, setSelectedValue] = useState(value);
+
+  function confirmSelection(): void {
+    onClose();
+    onSelect(selectedValue);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label={t('done')} onPress={confirmSelection} />}>
+      <Column align="center">
+        <DateTimePicker
+          testID="date-picker"
+          mode={mode}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          value={selectedValue}
+          locale={i18n.language}
+          accentColor={colors.primary}
+          themeVariant={isDarkTheme ? 'dark' : 'light'}
+          onChange={(_event, changedValue) => changedValue && setSelectedValue(changedValue)}
+        />
+      </Column>
+    </Sheet>
+  );
+}
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

@@ -1,0 +1,68 @@
+import { createContext, use, type ComponentType } from 'react';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** In the phone's time zone. */
+  value: Date;
+  onSelect(value: Date): void;
+  onClose(): void;
+}
+
+export interface WebContentProps {
+  title: string;
+  /** A `uri` runs its scripts and may navigate to https pages. `html` runs none and cannot navigate. */
+  source: { uri: string } | { html: string };
+  onLoad?(): void;
+  onError?(): void;
+}
+
+export interface PickedFile {
+  name: string;
+  size: number | undefined;
+  appendTo(form: FormData, partName: string): void;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: Uint8Array<ArrayBuffer>;
+}
+
+/** What the app needs from the phone. The entry point supplies an implementation. */
+export interface DeviceAdapters {
+  secureStorage: SecureStorage;
+  confirm(confirmation: Confirmation): Promise<boolean>;
+  /** Open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  WebContent: ComponentType<WebContentProps>;
+  /** Resolves to null when the user cancels. */
+  pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+  shareFile(file: SharedFile): Promise<void>;
+  shareHtmlAsPdf(html: string, fileName: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  deleteSharedFiles(): void;
+  openUrl(url: string): Promise<void>;
+}
+
+export const DeviceContext = createContext<DeviceAdapters | null>(null);
+
+export function useDevice(): DeviceAdapters {
+  const adapters = use(DeviceContext);
+  if (!adapters) throw new Error('useDevice requires a DeviceContext provider');
+  return adapters;
+}

@@ -1,0 +1,40 @@
+import * as SecureStore from 'expo-secure-store';
+import { Alert, Linking, Share } from 'react-native';
+import type { Confirmation, DeviceAdapters } from './deviceAdapters';
+import { NativeDatePicker } from './NativeDatePicker';
+import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf } from './nativeFiles';
+import { NativeWebContent } from './NativeWebContent';
+
+function showConfirmation(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+export const nativeAdapters: DeviceAdapters = {
+  secureStorage: {
+    getItem: (key) => SecureStore.getItemAsync(key),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value),
+    removeItem: (key) => SecureStore.deleteItemAsync(key),
+  },
+  confirm: showConfirmation,
+  DatePicker: NativeDatePicker,
+  WebContent: NativeWebContent,
+  pickFile,
+  shareFile,
+  shareHtmlAsPdf,
+  shareText: async (message) => {
+    await Share.share({ message });
+  },
+  deleteSharedFiles,
+  openUrl: (url) => Linking.openURL(url),
+};

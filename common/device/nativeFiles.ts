@@ -1,0 +1,46 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { PickedFile, SharedFile } from './deviceAdapters';
+
+declare global {
+  interface FormData {
+    /** React Native uploads a file by reference. */
+    append(name: string, file: { uri: string; name: string; type: string }): void;
+  }
+}
+
+const A4_POINTS = { width: 595, height: 842 };
+const SHARED_DIRECTORY = 'shared';
+// Where expo-document-picker copies a picked file.
+const PICKED_DIRECTORY = 'DocumentPicker';
+
+export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+  if (!assets?.[0]) return null;
+  const { uri, name, size, mimeType = 'application/octet-stream' } = assets[0];
+  return { name, size, appendTo: (form, partName) => form.append(partName, { uri, name, type: mimeType }) };
+}
+
+export async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const safeFileName = fileName.replace(/[\\/:*?"<>|#%[\]{}^`]/g, '-');
+  const file = new File(Paths.cache, SHARED_DIRECTORY, safeFileName);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+}
+
+export async function shareHtmlAsPdf(html: string, fileName: string): Promise<void> {
+  const printedFile = new File((await printToFileAsync({ html, ...A4_POINTS })).uri);
+  const content = await printedFile.bytes();
+  printedFile.delete();
+  await shareFile({ fileName, mimeType: 'application/pdf', content });
+}
+
+export function deleteSharedFiles(): void {
+  for (const name of [SHARED_DIRECTORY, PICKED_DIRECTORY]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}

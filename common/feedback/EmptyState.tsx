@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../components/Button';
+import type { IconName } from '../components/Icon';
+import { IconTile } from '../components/IconTile';
+import { createStyles, radii, shadows, spacing } from '../theme';
+import { StateMessage } from './StateMessage';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The create action. */
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  const picture = (
+    <View aria-hidden style={styles.picture}>
+      <View style={styles.backCard} />
+      <View style={styles.frontCard}>
+        <IconTile icon={icon} />
+        <View style={styles.longLine} />
+        <View style={styles.shortLine} />
+      </View>
+    </View>
+  );
+  return (
+    <StateMessage picture={picture} title={title} message={message} action={action && <Button icon="add" {...action} />} />
+  );
+}
+
+/** For a search or filter that matches nothing. */
+export function NoMatchState({ onClear }: { onClear(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search"
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={{ label: t('noMatch.clear'), icon: 'close', variant: 'tonal', onPress: onClear }}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  picture: { width: 160, height: 104 },
+  backCard: {
+    width: 130,
+    height: 84,
+    marginTop: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryContainer,
+    transform: [{ rotate: '-7deg' }],
+  },
+  frontCard: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: 136,
+    gap: 6,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  longLine: { width: 96, height: 8, borderRadius: radii.pill, backgroundColor: colors.tint },
+  shortLine: { width: 58, height: 8, borderRadius: radii.pill, backgroundColor: colors.tint },
+}));

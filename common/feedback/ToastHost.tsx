@@ -1,0 +1,53 @@
+import { Fragment, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { createStyles, durationsMs, radii, shadows, sizes, spacing } from '../theme';
+import { useToastStore } from './toastStore';
+
+// On iOS a modal screen would cover a plain view.
+const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+// Clears the tab bar and a screen's footer button.
+const BOTTOM_OFFSET = 92;
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+
+  return (
+    <Overlay>
+      <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <Animated.View key={toast.message} entering={FadeInDown.duration(durationsMs.fast)} role="status" style={styles.toast}>
+          <Icon
+            name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
+            color={toast.tone === 'error' ? 'errorContainer' : 'successContainer'}
+          />
+          <Text variant="label" color="page" shrinks>
+            {toast.message}
+          </Text>
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { position: 'absolute', left: spacing.xl, right: spacing.xl, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+    boxShadow: shadows.raised,
+  },
+}));

@@ -1,0 +1,34 @@
+import { addDays, addMonths, differenceInCalendarDays, format, getISODay, parseISO } from 'date-fns';
+
+// A calendar date is a YYYY-MM-DD string, as in the API.
+
+/** The date that the phone's calendar shows at `instant`. */
+export function toCalendarDate(instant: Date): string {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+export function addCalendarMonths(date: string, monthCount: number): string {
+  return toCalendarDate(addMonths(parseISO(date), monthCount));
+}
+
+export function countDaysBetween(from: string, to: string): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 8)}01`;
+}
+
+/** 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(date: string): number {
+  return getISODay(parseISO(date));
+}
+
+/** Adds to a time of day written as HH:MM. */
+export function addMinutesToTime(time: string, minuteCount: number): string {
+  return new Date(Date.parse(`1970-01-01T${time}:00Z`) + minuteCount * 60_000).toISOString().slice(11, 16);
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../api/connectivity';
+import { Button, type ButtonProps } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { ScrollScreen, type ScreenProps } from '../components/Screen';
+import { Sheet, type SheetProps } from '../components/Sheet';
+import { FocusOrder } from './FocusOrder';
+import type { FormStatus } from './useAppForm';
+import { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';
+
+interface SubmitProps {
+  form: FormStatus;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  submitVariant?: ButtonProps['variant'];
+  /** Disables the submit button while offline, and says why. */
+  needsConnection?: boolean;
+}
+
+/** The submit button, under the reason that the last submission failed. */
+export function FormFooter({ form, submitLabel, submitVariant, needsConnection }: SubmitProps): ReactElement {
+  const { t } = useTranslation();
+  const isBlockedOffline = !useIsOnline() && needsConnection;
+  return (
+    <>
+      {isBlockedOffline && <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.readOnly')} />}
+      {!isBlockedOffline && form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
+      <Button
+        label={submitLabel ?? t('save')}
+        variant={submitVariant}
+        isLoading={form.isSubmitting}
+        needsConnection={needsConnection}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+export function FormScreen({ children, ...props }: SubmitProps & Omit<ScreenProps, 'footer' | 'isModal'>): ReactElement {
+  const { title, subtitle, actions, toolbar, offlineMessage, ...submitProps } = props;
+  useDiscardGuard(props.form.hasUnsavedChanges);
+  return (
+    <ScrollScreen isModal {...{ title, subtitle, actions, toolbar, offlineMessage }} footer={<FormFooter {...submitProps} />}>
+      <FocusOrder>{children}</FocusOrder>
+    </ScrollScreen>
+  );
+}
+
+export function FormSheet({
+  title,
+  subtitle,
+  onClose,
+  children,
+  ...submitProps
+}: SubmitProps & Pick<SheetProps, 'title' | 'subtitle' | 'onClose' | 'children'>): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      confirmClose={submitProps.form.hasUnsavedChanges ? confirmDiscard : undefined}
+      footer={<FormFooter {...submitProps} />}
+    >
+      <FocusOrder>{children}</FocusOrder>
+    </Sheet>
+  );
+}

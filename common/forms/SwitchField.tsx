@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Switch } from 'react-native';
+import { Column, Row } from '../components/Layout';
+import { Text } from '../components/Text';
+import { sizes, useColors } from '../theme';
+import type { FieldProps } from './Field';
+
+export function SwitchField<TValues extends FieldValues>({ control, name, label, hint }: FieldProps<TValues>): ReactElement {
+  const colors = useColors();
+  const { field } = useController({ control, name });
+  return (
+    <Row style={{ minHeight: sizes.touchTarget }}>
+      <Column gap="xxs" grows>
+        <Text variant="row">{label}</Text>
+        {hint ? (
+          <Text variant="secondary" color="secondaryText">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
+      <Switch
+        aria-label={label}
+        value={field.value}
+        onValueChange={field.onChange}
+        trackColor={{ true: colors.primary, false: colors.outline }}
+        thumbColor={colors.onBrand}
+      />
+    </Row>
+  );
+}

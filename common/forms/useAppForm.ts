@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { get, useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { hasErrorCode } from '../api/ApiError';
+import { getErrorMessage } from '../feedback/getErrorMessage';
+
+const fieldErrorsSchema = z.array(z.object({ field: z.string(), reason: z.string() })).catch([]);
+
+/** What FormScreen and FormSheet need from a form. */
+export interface FormStatus {
+  submit(): Promise<void>;
+  isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
+  /** The translated failure of the last submission, when it concerns no single field. */
+  errorMessage: string | undefined;
+}
+
+interface AppFormOptions<TValues extends FieldValues, TOutput> {
+  schema: z.ZodType<TOutput, TValues>;
+  defaultValues: NoInfer<DefaultValues<TValues>>;
+  /** A rejection is shown in the form, beside its field when the server names one, and the input is kept. */
+  onSubmit(output: TOutput): Promise<unknown>;
+}
+
+export type AppForm<TValues extends FieldValues, TOutput> = UseFormReturn<TValues, unknown, TOutput> & FormStatus;
+
+export function useAppForm<TValues extends FieldValues, TOutput>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: AppFormOptions<TValues, TOutput>): AppForm<TValues, TOutput> {
+  const form = useForm<TValues, unknown, TOutput>({ resolver: zodResolver(schema), defaultValues });
+  const { isSubmitting, isDirty, errors } = form.formState;
+  const isSubmissionInFlight = useRef(false);
+
+  function showFailure(error: unknown): void {
+    const fieldErrors = hasErrorCode(error, 'invalid_input') ? fieldErrorsSchema.parse(error.details.fields) : [];
+    const visibleErrors = fieldErrors.filter(({ field }) => typeof get(form.getValues(), field) === 'string');
+    for (const { field, reason } of visibleErrors) {
+      form.setError(field as FieldPath<TValues>, { message: reason }, { shouldFocus: true });
+    }
+    if (visibleErrors.length === 0) form.setError('root.submit', { message: getErrorMessage(error) });
+  }
+
+  async function submitOutput(output: TOutput): Promise<void> {
+    try {
+      await onSubmit(output);
+      form.reset(form.getValues());
+    } catch (error) {
+      showFailure(error);
+    }
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isSubmissionInFlight.current) return;
+    isSubmissionInFlight.current = true;
+    await form.handleSubmit(submitOutput)();
+    isSubmissionInFlight.current = false;
+  }
+
+  return {
+    ...form,
+    submit: submitForm,
+    isSubmitting,
+    // onSubmit may leave the screen, which must not ask about discarding.
+    hasUnsavedChanges: isDirty && !isSubmitting,
+    errorMessage: errors.root?.submit?.message,
+  };
+}

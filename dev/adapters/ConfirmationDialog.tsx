@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Modal, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from '@/common/components/Button';
+import { Card } from '@/common/components/Card';
+import { Text } from '@/common/components/Text';
+import type { Confirmation } from '@/common/device/deviceAdapters';
+import { createStyles, spacing } from '@/common/theme';
+
+const useDialogStore = create<{ dialog: (Confirmation & { resolve(answer: boolean): void }) | null }>(() => ({
+  dialog: null,
+}));
+
+export function showConfirmation(confirmation: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
+}
+
+/** Stands in for the phone's alert, which a browser does not have. */
+export function ConfirmationDialog(): ReactElement | null {
+  const styles = useStyles();
+  const dialog = useDialogStore((state) => state.dialog);
+  if (!dialog) return null;
+
+  function submitAnswer(answer: boolean): void {
+    useDialogStore.setState({ dialog: null });
+    dialog?.resolve(answer);
+  }
+
+  return (
+    <Modal transparent aria-label={dialog.title} onRequestClose={() => submitAnswer(false)}>
+      <View role="alertdialog" aria-label={dialog.title} style={styles.backdrop}>
+        <Card style={styles.dialog}>
+          <Text variant="title">{dialog.title}</Text>
+          <Text color="secondaryText">{dialog.message}</Text>
+          <Button label={dialog.confirmLabel} variant={dialog.isDestructive ? 'danger' : 'primary'} onPress={() => submitAnswer(true)} />
+          <Button label={dialog.cancelLabel} variant="text" onPress={() => submitAnswer(false)} />
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl, backgroundColor: colors.scrim },
+  dialog: { width: '100%', maxWidth: 360, padding: spacing.xl },
+}));

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import type { DeviceAdapters, PickedFile, SharedFile, WebContentProps } from '@/common/device/deviceAdapters';
+import { showToast } from '@/common/feedback/toastStore';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { showConfirmation } from './ConfirmationDialog';
+
+function BrowserWebContent({ title, source, onLoad, onError }: WebContentProps): ReactElement {
+  const sourceProps = 'uri' in source ? { src: source.uri, sandbox: 'allow-scripts' } : { srcDoc: source.html, sandbox: '' };
+  return <iframe title={title} onLoad={onLoad} onError={onError} style={{ flex: 1, border: 0, background: 'white' }} {...sourceProps} />;
+}
+
+function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept: mimeTypes.join() });
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(file ? { name: file.name, size: file.size, appendTo: (form, partName) => form.append(partName, file) } : null);
+    };
+    input.click();
+  });
+}
+
+async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
+export const browserAdapters: DeviceAdapters = {
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  confirm: showConfirmation,
+  DatePicker: BrowserDatePicker,
+  WebContent: BrowserWebContent,
+  pickFile,
+  shareFile: downloadFile,
+  // A page cannot write a PDF, so the preview saves the HTML.
+  shareHtmlAsPdf: (html, fileName) =>
+    downloadFile({ fileName: `${fileName}.html`, mimeType: 'text/html', content: new TextEncoder().encode(html) }),
+  shareText: async (text) => {
+    await navigator.clipboard.writeText(text);
+    showToast('Copied. A phone opens its share sheet here.');
+  },
+  deleteSharedFiles: () => undefined,
+  // The preview contacts no outside host.
+  openUrl: async (url) => showToast(`A phone opens ${url}`),
+};

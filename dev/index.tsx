@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { AppRoot } from '../AppRoot';
+import { browserAdapters } from './adapters/browserAdapters';
+import { ConfirmationDialog } from './adapters/ConfirmationDialog';
+
+function BrowserPreview(): ReactElement {
+  return (
+    <>
+      <AppRoot adapters={browserAdapters} />
+      <ConfirmationDialog />
+    </>
+  );
+}
+
+registerRootComponent(BrowserPreview);

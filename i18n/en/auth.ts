@@ -1,0 +1,15 @@
+export const auth = {
+  tagline: 'Your language school, in one app.',
+  email: 'Email',
+  password: 'Password',
+  signIn: {
+    title: 'Sign in',
+    subtitle: 'Use the email your school invited.',
+    submit: 'Sign in',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message: 'Your school’s data will be removed from this phone.',
+    confirm: 'Sign out',
+  },
+};

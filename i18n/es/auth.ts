@@ -1,0 +1,17 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  tagline: 'Tu escuela de idiomas en una sola app.',
+  email: 'Correo',
+  password: 'Contraseña',
+  signIn: {
+    title: 'Iniciar sesión',
+    subtitle: 'Usa el correo que invitó tu escuela.',
+    submit: 'Iniciar sesión',
+  },
+  signOut: {
+    title: '¿Cerrar sesión?',
+    message: 'Los datos de la escuela se borrarán de este teléfono.',
+    confirm: 'Cerrar sesión',
+  },
+};

@@ -1,0 +1,33 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  account_disabled: 'Esta cuenta está desactivada. Pide a tu escuela que la active.',
+  fields: {
+    future_date: 'La fecha no puede ser futura.',
+    invalid: 'Revisa este valor.',
+    invalid_date: 'Escribe una fecha válida, con año de cuatro cifras.',
+    invalid_email: 'Escribe un correo como nombre@ejemplo.com.',
+    invalid_number: 'Escribe un número.',
+    invalid_phone: 'Escribe un teléfono con su prefijo.',
+    invalid_time: 'Escribe una hora como 18:30.',
+    negative: 'El valor no puede ser negativo.',
+    not_positive: 'Escribe un valor mayor que cero.',
+    required: 'Completa este campo.',
+    too_big: 'El valor es demasiado alto.',
+    too_long: 'El texto es demasiado largo.',
+    too_precise: 'Usa menos decimales.',
+    too_small: 'El valor es demasiado bajo.',
+  },
+  forbidden: 'Tu cuenta no tiene permiso para esto.',
+  idempotency_key_reused: 'Esto ya se envió con otros datos. Vuelve a abrir la pantalla para comprobarlo.',
+  internal_error: 'Algo falló de nuestro lado. Reintenta en un momento.',
+  invalid_credentials: 'El correo o la contraseña no son correctos.',
+  invalid_input: 'Algunos datos no son válidos. Revísalos y reintenta.',
+  link_expired: 'Este enlace caducó o ya se usó.',
+  network: 'No podemos conectar con el servidor de la escuela. Revisa la conexión y reintenta.',
+  not_found: 'Este registro se eliminó o ya no tienes acceso a él.',
+  payload_too_large: 'Es demasiado grande. Un archivo puede ocupar hasta 10 MB.',
+  rate_limited: 'Demasiados intentos. Espera unos minutos y reintenta.',
+  timeout: 'El servidor no respondió a tiempo. Revisa la conexión y reintenta.',
+  unauthenticated: 'Tu sesión terminó. Inicia sesión de nuevo.',
+};

@@ -1,0 +1,17 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  tagline: 'Sua escola de idiomas em um só app.',
+  email: 'E-mail',
+  password: 'Senha',
+  signIn: {
+    title: 'Entrar',
+    subtitle: 'Use o e-mail que a escola convidou.',
+    submit: 'Entrar',
+  },
+  signOut: {
+    title: 'Sair da conta?',
+    message: 'Os dados da escola serão removidos deste celular.',
+    confirm: 'Sair',
+  },
+};

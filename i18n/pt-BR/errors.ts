@@ -1,0 +1,33 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  account_disabled: 'Esta conta está desativada. Peça à escola para reativá-la.',
+  fields: {
+    future_date: 'A data não pode estar no futuro.',
+    invalid: 'Confira este valor.',
+    invalid_date: 'Informe uma data válida, com ano de quatro dígitos.',
+    invalid_email: 'Informe um e-mail como nome@exemplo.com.',
+    invalid_number: 'Informe um número.',
+    invalid_phone: 'Informe um telefone com DDD.',
+    invalid_time: 'Informe um horário como 18:30.',
+    negative: 'O valor não pode ser negativo.',
+    not_positive: 'Informe um valor maior que zero.',
+    required: 'Preencha este campo.',
+    too_big: 'O valor é alto demais.',
+    too_long: 'O texto é longo demais.',
+    too_precise: 'Use menos casas decimais.',
+    too_small: 'O valor é baixo demais.',
+  },
+  forbidden: 'Sua conta não tem permissão para isso.',
+  idempotency_key_reused: 'Isto já foi enviado com outros dados. Abra a tela de novo para conferir.',
+  internal_error: 'Algo deu errado do nosso lado. Tente de novo em instantes.',
+  invalid_credentials: 'O e-mail ou a senha não confere.',
+  invalid_input: 'Alguns dados não são válidos. Confira e tente de novo.',
+  link_expired: 'Este link expirou ou já foi usado.',
+  network: 'Não conseguimos falar com o servidor da escola. Verifique a conexão e tente de novo.',
+  not_found: 'Este registro foi removido ou você não tem mais acesso a ele.',
+  payload_too_large: 'É grande demais. Um arquivo pode ter até 10 MB.',
+  rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
+  timeout: 'O servidor não respondeu a tempo. Verifique a conexão e tente de novo.',
+  unauthenticated: 'Sua sessão terminou. Entre de novo.',
+};

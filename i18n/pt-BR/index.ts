@@ -1,0 +1,6 @@
+export { activity } from './activity';
+export { auth } from './auth';
+export { common } from './common';
+export { errors } from './errors';
+export { navigation } from './navigation';
+export { people } from './people';

@@ -1,0 +1,78 @@
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandGradient, Card } from '@/common/components/Card';
+import { Column, Row } from '@/common/components/Layout';
+import { Logo } from '@/common/components/Logo';
+import { Text } from '@/common/components/Text';
+import { FocusOrder } from '@/common/forms/FocusOrder';
+import { createStyles, shadows, spacing } from '@/common/theme';
+import { LanguageButton } from './LanguageButton';
+
+// Keeps the card's button above the keyboard.
+const KEYBOARD_CLEARANCE = 110;
+const MAX_CARD_WIDTH = 440;
+
+/** The brand header and floating card of the screens before sign-in. */
+export function AuthLayout({ title, subtitle, children }: PropsWithChildren<{ title: string; subtitle: string }>): ReactElement {
+  const { t } = useTranslation('auth');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      <StatusBar style="light" />
+      <BrandGradient style={[styles.header, { paddingTop: insets.top + 56 }]}>
+        <Column gap="lg" style={[styles.column, styles.brand]}>
+          <Row>
+            <Logo size={52} />
+            <Text variant="figure" color="onBrand">
+              Cognate
+            </Text>
+          </Row>
+          <Text color="onBrandSecondary">{t('tagline')}</Text>
+        </Column>
+        <View style={styles.slant} />
+      </BrandGradient>
+      <View style={[styles.column, styles.body]}>
+        <Card style={styles.card}>
+          <Column gap="xxs">
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            <Text variant="detail" color="secondaryText">
+              {subtitle}
+            </Text>
+          </Column>
+          <FocusOrder>{children}</FocusOrder>
+        </Card>
+        <LanguageButton />
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  page: { flexGrow: 1, backgroundColor: colors.page },
+  header: { paddingBottom: 124, overflow: 'hidden' },
+  slant: {
+    position: 'absolute',
+    left: -20,
+    right: -20,
+    bottom: -40,
+    height: 60,
+    backgroundColor: colors.page,
+    transform: [{ rotate: '-2deg' }],
+  },
+  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CARD_WIDTH, paddingHorizontal: spacing.xl },
+  brand: { paddingHorizontal: 28 },
+  body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xl, marginTop: -68 },
+  card: { gap: spacing.lg, padding: 24, boxShadow: shadows.raised },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Icon } from '@/common/components/Icon';
+import { FormFooter } from '@/common/forms/FormScreen';
+import { PasswordField, TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { requireEmail } from '@/common/forms/validation';
+import { signIn } from '@/common/session/sessionActions';
+import { AuthLayout } from '../components/AuthLayout';
+
+const signInSchema = z.object({ email: requireEmail(), password: z.string().min(1, 'required') });
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const form = useAppForm({ schema: signInSchema, defaultValues: { email: '', password: '' }, onSubmit: signIn });
+
+  return (
+    <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('email')}
+        kind="email"
+        autoComplete="username"
+        leading={<Icon name="mail-outline" />}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        leading={<Icon name="lock-closed-outline" />}
+      />
+      <FormFooter form={form} submitLabel={t('signIn.submit')} />
+    </AuthLayout>
+  );
+}

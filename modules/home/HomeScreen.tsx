@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useSession } from '@/common/session/useSession';
+import { PeopleScreen } from '@/modules/people/screens/PeopleScreen';
+
+export function HomeScreen(): ReactElement {
+  switch (useSession().audience) {
+    case 'network':
+    case 'staff':
+      return <PeopleScreen />;
+
+    case 'teacher':
+      return <PeopleScreen />;
+
+    case 'portal':
+      return <PeopleScreen />;
+  }
+}

@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { reloadUser } from '@/common/session/sessionActions';
+import { useIsSignedIn, useSession } from '@/common/session/useSession';
+import { screenAccess } from './screenAccess';
+
+/** Keeps the stored user and unit current. Offline, the stored ones remain in use. */
+function useUserReload(): void {
+  useEffect(() => {
+    const reloadQuietly = (): void => void reloadUser().catch(() => undefined);
+    reloadQuietly();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && reloadQuietly());
+    return () => subscription.remove();
+  }, []);
+}
+
+function SignedInStack(): ReactElement {
+  const { audience } = useSession();
+  useUserReload();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(drawer)" />
+      {Object.entries(screenAccess).map(([name, { audiences, isModal }]) => (
+        <Stack.Protected key={name} guard={audiences.includes(audience)}>
+          <Stack.Screen name={name} options={isModal ? { presentation: 'fullScreenModal' } : undefined} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
+/** Unmounts every screen as soon as the session ends, so no screen renders without a user. */
+export function AppLayout(): ReactElement | null {
+  return useIsSignedIn() ? <SignedInStack /> : null;
+}

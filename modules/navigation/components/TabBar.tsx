@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/common/components/Icon';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { useSession } from '@/common/session/useSession';
+import { createStyles, radii, shadows, sizes, spacing } from '@/common/theme';
+import { iconByTab, tabsByAudience } from '../tabs';
+
+const MAX_LABEL_SCALE = 1.2;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation('navigation');
+  const styles = useStyles();
+  const { audience } = useSession();
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabsByAudience[audience].map((name) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const color = isSelected ? 'primary' : 'secondaryText';
+          return (
+            <Touchable key={name} role="tab" aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon name={isSelected ? iconByTab[name] : `${iconByTab[name]}-outline`} size="lg" color={color} />
+              </View>
+              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                {t(name)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, minHeight: sizes.touchTarget },
+  // Android drops the radius of a view whose background is added later, unless it clips.
+  indicator: { alignItems: 'center', justifyContent: 'center', width: 56, height: 32, borderRadius: 16, overflow: 'hidden' },
+  selectedIndicator: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,26 @@
+import type { Audience } from '@/common/session/useSession';
+
+const STAFF: Audience[] = ['staff'];
+const MANAGEMENT: Audience[] = ['network', 'staff'];
+const TEACHING: Audience[] = ['staff', 'teacher'];
+const PORTAL: Audience[] = ['portal'];
+const EVERYONE: Audience[] = ['network', 'staff', 'teacher', 'portal'];
+
+export const audiences = { STAFF, MANAGEMENT, TEACHING, PORTAL, EVERYONE };
+
+/** Every screen above the tabs, by its file under `app/(app)/`. A form opens as a modal. */
+export const screenAccess: Record<string, { audiences: Audience[]; isModal?: true }> = {
+  // People
+  'people/new': { audiences: STAFF, isModal: true },
+  'people/[id]/index': { audiences: STAFF },
+  'people/[id]/edit': { audiences: STAFF, isModal: true },
+  // Accounts, units, tasks and settings
+  // Classes and enrolments
+  // Attendance and grades
+  // Finance
+  // Inventory and orders
+  // Documents and imports
+  // Messaging and leads
+  // Dashboard and reports
+  // Portal
+};

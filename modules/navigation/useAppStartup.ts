@@ -1,0 +1,29 @@
+import { useFonts } from 'expo-font';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { iconFont } from '@/common/components/Icon';
+import { useDevice } from '@/common/device/deviceAdapters';
+import { usePreferences } from '@/common/session/preferences';
+import { restoreSession } from '@/common/session/sessionStore';
+import { fontAssets } from '@/common/theme';
+
+/** Loads the fonts, preferences and session behind the splash screen. Returns whether that is done. */
+export function useAppStartup(): boolean {
+  const { secureStorage } = useDevice();
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFont });
+  const [isStateRestored, setIsStateRestored] = useState(false);
+  const isReady = isStateRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    // If the stored session cannot be read, the user signs in again.
+    void Promise.allSettled([restoreSession(secureStorage), usePreferences.persist.rehydrate()]).then(() =>
+      setIsStateRestored(true),
+    );
+  }, [secureStorage]);
+
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+
+  return isReady;
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { Schemas } from '@/common/api/types';
+import { showErrorToast } from '@/common/feedback/toastStore';
+import { selectUnit } from '@/common/session/sessionActions';
+import { useSession } from '@/common/session/useSession';
+
+type Entity = Schemas['ActivityEntity'];
+
+const hrefByEntity: Record<Entity, (id: string) => string> = {
+  unit: (id) => `/units/${id}`,
+  user: () => '/accounts',
+  person: (id) => `/people/${id}`,
+  class: (id) => `/classes/${id}`,
+  lesson: (id) => `/lessons/${id}`,
+  assessment: (id) => `/assessments/${id}`,
+  invoice: (id) => `/invoices/${id}`,
+  expense: (id) => `/expenses/${id}`,
+  material: (id) => `/materials/${id}`,
+  order: (id) => `/orders/${id}`,
+  template: (id) => `/templates/${id}`,
+  document: (id) => `/documents/${id}`,
+  lead: (id) => `/leads/${id}`,
+  task: () => '/tasks',
+};
+
+/** A franchisor opens these without entering their unit. */
+const networkEntities: Entity[] = ['unit', 'user', 'order', 'task'];
+
+/** Moves a franchisor into a unit and opens a screen there. */
+export async function openInUnit(unitId: string, href: string): Promise<void> {
+  try {
+    await selectUnit(unitId);
+    // The screen becomes reachable only after the navigators have rendered for the new audience.
+    requestAnimationFrame(() => router.navigate(href));
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
+
+export function useOpenRecord(): (record: { entity: Entity; entityId: string; unitId?: string }) => void {
+  const { audience } = useSession();
+  return ({ entity, entityId, unitId }) => {
+    const href = hrefByEntity[entity](entityId);
+    if (unitId && audience === 'network' && !networkEntities.includes(entity)) void openInUnit(unitId, href);
+    else router.push(href);
+  };
+}

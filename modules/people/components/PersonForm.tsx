@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Column } from '@/common/components/Layout';
+import { Section } from '@/common/components/Section';
+import { ChoiceField } from '@/common/forms/ChoiceField';
+import { DateField } from '@/common/forms/DateField';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { personStatuses } from '../personStatuses';
+import { personFormSchema, toPersonFormValues, type PersonInput } from '../validation/personForm';
+import { GuardianFields } from './GuardianFields';
+
+interface PersonFormProps {
+  kind: Schemas['PersonKind'];
+  /** The person being edited. */
+  person?: Schemas['Person'];
+  onSubmit(input: PersonInput): Promise<void>;
+}
+
+export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactElement {
+  const { t } = useTranslation('people');
+  const form = useAppForm({ schema: personFormSchema, defaultValues: toPersonFormValues(person), onSubmit });
+  const { control } = form;
+  const statusOptions = personStatuses.map((value) => ({ value, label: t(`status.${value}`) }));
+
+  return (
+    <FormScreen form={form} title={t(person ? `editTitle.${kind}` : `newTitle.${kind}`)}>
+      <TextField control={control} name="fullName" label={t('fields.fullName')} kind="name" autoFocus={!person} />
+      <TextField control={control} name="docId" label={t('fields.docId')} kind="code" />
+      <DateField control={control} name="birthDate" label={t('fields.birthDate')} />
+      <TextField control={control} name="phone" label={t('fields.phone')} kind="phone" />
+      <TextField control={control} name="email" label={t('fields.email')} kind="email" />
+      <TextField control={control} name="address" label={t('fields.address')} />
+      {kind === 'student' && <GuardianFields form={form} />}
+      <Section title={t('moreDetails')}>
+        <Column gap="lg">
+          <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />
+          <TextField control={control} name="notes" label={t('fields.notes')} hint={t('notesHint')} kind="paragraph" />
+          {kind === 'student' && <SwitchField control={control} name="whatsappOptOut" label={t('fields.whatsappOptOut')} />}
+        </Column>
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Avatar } from '@/common/components/Avatar';
+import { Badge } from '@/common/components/Badge';
+import { ListRow } from '@/common/components/ListRow';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+
+interface PersonRowProps {
+  person: Schemas['PersonSummary'];
+  onPress(): void;
+}
+
+export function PersonRow({ person, onPress }: PersonRowProps): ReactElement {
+  const { t } = useTranslation('people');
+  const { formatSlots } = useFormatter();
+
+  function describeClasses(): string {
+    const [firstClass, ...otherClasses] = person.classes;
+    if (!firstClass) return t(`noClasses.${person.kind}`);
+    if (otherClasses.length === 0) return joinDetails(firstClass.name, formatSlots(firstClass.slots));
+    return person.classes.map(({ name }) => name).join(', ');
+  }
+
+  function renderBadge(): ReactNode {
+    if (person.isDelinquent) return <Badge label={t('overdue')} tone="error" />;
+    return person.status === 'active' ? undefined : <Badge label={t(`status.${person.status}`)} />;
+  }
+
+  return (
+    <ListRow
+      title={person.fullName}
+      subtitle={describeClasses()}
+      leading={<Avatar name={person.fullName} />}
+      trailing={renderBadge()}
+      onPress={onPress}
+    />
+  );
+}

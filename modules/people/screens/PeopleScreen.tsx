@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Chip, ChipRow } from '@/common/components/Chip';
+import { Fab } from '@/common/components/Fab';
+import { IconButton } from '@/common/components/IconButton';
+import { OptionSheet } from '@/common/components/OptionSheet';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen } from '@/common/components/Screen';
+import { SearchField } from '@/common/components/SearchField';
+import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useSearch } from '@/common/hooks/useSearch';
+import { PersonRow } from '../components/PersonRow';
+import { personStatuses } from '../personStatuses';
+
+type Filter = 'all' | Schemas['PersonStatus'] | 'archived';
+const filters: Filter[] = ['all', ...personStatuses, 'archived'];
+
+function toFilterQuery(filter: Filter): { status?: Schemas['PersonStatus']; archived?: 'true' } {
+  if (filter === 'all') return {};
+  return filter === 'archived' ? { archived: 'true' } : { status: filter };
+}
+
+export function PeopleScreen(): ReactElement {
+  const { t } = useTranslation('people');
+  const { formatNumber } = useFormatter();
+  const [kind, setKind] = useState<Schemas['PersonKind']>('student');
+  const [filter, setFilter] = useState<Filter>('all');
+  const search = useSearch();
+  const filterSheet = useDisclosure();
+  const counts = useApiQuery('/people/counts', {}).data;
+  const people = useApiList(
+    '/people',
+    { query: { kind, search: search.query, ...toFilterQuery(filter) } },
+    { keepsPreviousData: true },
+  );
+
+  const openForm = (): void => router.push({ pathname: '/people/new', params: { kind } });
+  const kindOptions = (['student', 'teacher'] as const).map((value) => ({
+    value,
+    label: joinDetails(t(`tabs.${value}`), counts && formatNumber(counts[`${value}Count`])),
+  }));
+
+  function clearFilters(): void {
+    search.setText('');
+    setFilter('all');
+  }
+
+  const emptyState =
+    search.query || filter !== 'all' ? (
+      <NoMatchState onClear={clearFilters} />
+    ) : (
+      <EmptyState
+        icon="people"
+        title={t(`empty.${kind}.title`)}
+        message={t(`empty.${kind}.message`)}
+        action={{ label: t(`add.${kind}`), onPress: openForm }}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={<IconButton icon="options-outline" label={t('filter')} onPress={filterSheet.open} />}
+      toolbar={
+        <>
+          <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />
+          <SearchField value={search.text} onChange={search.setText} placeholder={t('searchPlaceholder')} />
+          {filter !== 'all' && (
+            <ChipRow>
+              <Chip label={t(`status.${filter}`)} icon="close" isSelected onPress={() => setFilter('all')} />
+            </ChipRow>
+          )}
+        </>
+      }
+    >
+      <PagedList
+        list={people}
+        getKey={(person) => person.id}
+        renderRow={(person) => <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />}
+        empty={emptyState}
+      />
+      {people.items.length > 0 && <Fab label={t(`kind.${kind}`)} accessibilityLabel={t(`add.${kind}`)} onPress={openForm} />}
+      {filterSheet.isOpen && (
+        <OptionSheet
+          title={t('filter')}
+          options={filters.map((value) => ({ value, label: t(`status.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+          onClose={filterSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

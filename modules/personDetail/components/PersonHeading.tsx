@@ -1,0 +1,56 @@
+import { differenceInYears, parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { Avatar } from '@/common/components/Avatar';
+import { Badge } from '@/common/components/Badge';
+import { Column, Row } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
+import { Text } from '@/common/components/Text';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+
+export function PersonHeading({ person }: { person: Schemas['Person'] }): ReactElement {
+  const { t } = useTranslation('people');
+  const { getToday } = useFormatter();
+  const restorePerson = useApiMutation('post', '/people/{id}/restore', {
+    onSuccess: () => showToast(t('toasts.restored', { name: person.fullName })),
+    onError: showErrorToast,
+  });
+  const details = joinDetails(
+    person.birthDate
+      ? t('age', { age: differenceInYears(parseISO(getToday()), parseISO(person.birthDate)) })
+      : t(`kind.${person.kind}`),
+    person.guardianName && t('guardian.summary', { name: person.guardianName }),
+  );
+
+  return (
+    <>
+      <Row>
+        <Avatar name={person.fullName} size="large" />
+        <Column gap="none" grows>
+          <Text variant="headline" role="heading">
+            {person.fullName}
+          </Text>
+          <Text variant="secondary" color="secondaryText">
+            {details}
+          </Text>
+        </Column>
+        {person.status !== 'active' && <Badge label={t(`status.${person.status}`)} />}
+      </Row>
+      {person.archivedAt && (
+        <Notice
+          icon="archive-outline"
+          message={t('archivedNotice')}
+          action={{
+            label: t('restore'),
+            isLoading: restorePerson.isPending,
+            onPress: () => restorePerson.mutate({ path: { id: person.id } }),
+          }}
+        />
+      )}
+    </>
+  );
+}

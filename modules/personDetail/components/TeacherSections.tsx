@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Section } from '@/common/components/Section';
+import { PersonProfile } from './PersonProfile';
+
+export function TeacherSections({ teacher }: { teacher: Schemas['Person'] }): ReactElement {
+  const { t } = useTranslation('people');
+  return (
+    <>
+      <Section title={t('sections.profile')}>
+        <PersonProfile person={teacher} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { ScrollScreen } from '@/common/components/Screen';
+import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { PersonHeaderActions } from '../components/PersonHeaderActions';
+import { PersonHeading } from '../components/PersonHeading';
+import { StudentSections } from '../components/StudentSections';
+import { TeacherSections } from '../components/TeacherSections';
+
+export function PersonDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const personQuery = useApiQuery('/people/{id}', { path: { id } });
+
+  return (
+    <ScrollScreen actions={hasContent(personQuery) && <PersonHeaderActions person={personQuery.data} />}>
+      <QueryView query={personQuery} skeleton={[1, 'tiles', 4]}>
+        {(person) => (
+          <>
+            <PersonHeading person={person} />
+            {person.kind === 'student' ? <StudentSections student={person} /> : <TeacherSections teacher={person} />}
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

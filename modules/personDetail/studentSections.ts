@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+import type { Schemas } from '@/common/api/types';
+import type { people } from '@/i18n/en/people';
+
+// Each feature contributes its part of the student's detail screen here.
+
+export type StudentSection = ComponentType<{ student: Schemas['Person'] }>;
+export type StudentTab = keyof typeof people.sections;
+
+/** StatTiles. */
+export const studentStats: StudentSection[] = [
+  // Attendance and grade
+
+  // Overdue amount
+
+];
+
+/** Small tonal Buttons that grow. They are hidden for an archived student. */
+export const studentActions: StudentSection[] = [
+  // Enrol
+
+  // Contract
+
+  // Issue book
+
+];
+
+export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
+  // enrolment
+
+  // attendance, grades, transcript
+
+  // finance
+
+  // materials
+
+  // documents
+
+};

@@ -1,0 +1,55 @@
+import { defineConfig } from '@playwright/test';
+import { API_URL, findChromium, PREVIEW_URL, usesRunningServers } from './e2e/support/environment';
+
+const screenVariants = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  'pt-BR': { locale: 'pt-BR' },
+  'es-narrow': { locale: 'es-ES', viewport: { width: 320, height: 640 } },
+  wide: { viewport: { width: 430, height: 932 } },
+  tablet: { viewport: { width: 820, height: 1180 } },
+  empty: {},
+  loading: {},
+  error: {},
+  offline: {},
+  accessibility: {},
+} as const;
+
+export default defineConfig({
+  outputDir: 'output/playwright',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: usesRunningServers ? 1 : '75%',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'America/Sao_Paulo',
+    actionTimeout: 20_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    ...Object.entries(screenVariants).map(([name, use]) => ({ name: `screens:${name}`, testDir: 'e2e/screens', use })),
+  ],
+  webServer: usesRunningServers
+    ? []
+    : [
+        {
+          command: 'npx tsx dev/main.ts --database e2e --reset',
+          cwd: 'server',
+          url: `${API_URL}/health`,
+          env: { HOST: '127.0.0.1', PORT: new URL(API_URL).port, CORS_ORIGINS: PREVIEW_URL },
+          timeout: 240_000,
+        },
+        {
+          command: 'npx tsx e2e/support/servePreview.ts',
+          url: PREVIEW_URL,
+          timeout: 480_000,
+        },
+      ],
+});
