@@ -34,7 +34,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    ...Object.entries(screenVariants).map(([name, use]) => ({ name: `screens:${name}`, testDir: 'e2e/screens', use })),
+    ...Object.entries(screenVariants).map(([name, use]) => ({
+      name: `screens:${name}`,
+      testDir: 'e2e/screens',
+      use,
+    })),
   ],
   webServer: usesRunningServers
     ? []

@@ -1,5 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { PersistQueryClientProvider, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  PersistQueryClientProvider,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
@@ -24,7 +27,9 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(monitorConnectivity, []);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   }, []);
 

@@ -17,7 +17,13 @@ function toStoredQuery(query: PersistedQuery): PersistedQuery {
   const { data } = query.state;
   const storedData = isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data;
   // The record may change while the app is closed, so a restored query is stale.
-  const state = { ...query.state, data: storedData, error: null, fetchFailureReason: null, isInvalidated: true };
+  const state = {
+    ...query.state,
+    data: storedData,
+    error: null,
+    fetchFailureReason: null,
+    isInvalidated: true,
+  };
   return { ...query, state: { ...state, status: 'success' } };
 }
 

@@ -13,7 +13,9 @@ type JsonContent<TJson> = { content: { 'application/json': TJson } };
 
 /** The `path`, `query` and `body` of an operation. */
 export type ApiInput<TMethod extends Method, TPath extends keyof paths> =
-  Operation<TMethod, TPath> extends { parameters: infer TParameters extends { path?: unknown; query?: unknown } }
+  Operation<TMethod, TPath> extends {
+    parameters: infer TParameters extends { path?: unknown; query?: unknown };
+  }
     ? Pick<TParameters, 'path' | 'query'> &
         (Operation<TMethod, TPath> extends { requestBody: JsonContent<infer TBody> }
           ? { body: TBody }

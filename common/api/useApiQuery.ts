@@ -25,7 +25,10 @@ export function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
   const subscribe = useCallback(
     (listener: () => void) => {
-      const unsubscribers = [navigation?.addListener('focus', listener), navigation?.addListener('blur', listener)];
+      const unsubscribers = [
+        navigation?.addListener('focus', listener),
+        navigation?.addListener('blur', listener),
+      ];
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
     },
     [navigation],

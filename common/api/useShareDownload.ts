@@ -5,7 +5,11 @@ import { downloadFile } from './requestApi';
 import type { ApiInput, ApiPath } from './types';
 
 interface ShareDownload {
-  shareDownload<TPath extends ApiPath<'get'>>(path: TPath, input: ApiInput<'get', TPath>, fileName: string): void;
+  shareDownload<TPath extends ApiPath<'get'>>(
+    path: TPath,
+    input: ApiInput<'get', TPath>,
+    fileName: string,
+  ): void;
   isSharing: boolean;
 }
 

@@ -19,7 +19,13 @@ function selectTone(name: string): Tone {
   return avatarTones[checksum % avatarTones.length] ?? 'primary';
 }
 
-export function Avatar({ name, size = 'regular' }: { name: string; size?: 'regular' | 'large' }): ReactElement {
+export function Avatar({
+  name,
+  size = 'regular',
+}: {
+  name: string;
+  size?: 'regular' | 'large';
+}): ReactElement {
   const { foreground, background } = tones[selectTone(name)];
   return (
     <View aria-hidden style={[styles.avatar, styles[size], { backgroundColor: useColors()[background] }]}>

@@ -9,5 +9,11 @@ export function Fab(props: ButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fab: { position: 'absolute', right: spacing.xl, bottom: spacing.lg, minHeight: 52, boxShadow: shadows.raised },
+  fab: {
+    position: 'absolute',
+    right: spacing.xl,
+    bottom: spacing.lg,
+    minHeight: 52,
+    boxShadow: shadows.raised,
+  },
 });

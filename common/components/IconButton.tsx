@@ -14,7 +14,14 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color = 'text', size = 'lg', disabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'text',
+  size = 'lg',
+  disabled,
+}: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={size} color={color} />
@@ -23,5 +30,10 @@ export function IconButton({ icon, label, onPress, color = 'text', size = 'lg', 
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

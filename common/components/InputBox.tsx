@@ -1,6 +1,15 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { createStyles, MAX_FONT_SCALE, radii, sizes, spacing, typography, useColors, useIsDarkTheme } from '../theme';
+import {
+  createStyles,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useColors,
+  useIsDarkTheme,
+} from '../theme';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -12,7 +21,15 @@ export interface InputBoxProps extends TextInputProps {
   boxStyle?: StyleProp<ViewStyle>;
 }
 
-export function InputBox({ leading, trailing, hasError, isLarge, boxStyle, style, ...props }: InputBoxProps): ReactElement {
+export function InputBox({
+  leading,
+  trailing,
+  hasError,
+  isLarge,
+  boxStyle,
+  style,
+  ...props
+}: InputBoxProps): ReactElement {
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
   const colors = useColors();
@@ -83,6 +100,10 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  large: { minHeight: 56, fontFamily: typography.headline.fontFamily, fontSize: typography.headline.fontSize },
+  large: {
+    minHeight: 56,
+    fontFamily: typography.headline.fontFamily,
+    fontSize: typography.headline.fontSize,
+  },
   multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

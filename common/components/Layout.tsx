@@ -11,7 +11,15 @@ interface LayoutProps extends ViewProps {
   wraps?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, grows, wraps, style, ...props }: LayoutProps): ReactElement {
+export function Column({
+  gap = 'md',
+  align,
+  justify,
+  grows,
+  wraps,
+  style,
+  ...props
+}: LayoutProps): ReactElement {
   const layoutStyle: FlexStyle = {
     gap: spacing[gap],
     alignItems: align,

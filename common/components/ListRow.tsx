@@ -22,7 +22,17 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'd
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, titleColor, subtitleColor, lineCount = 1, leading, trailing, action, ...pressProps } = props;
+  const {
+    title,
+    subtitle,
+    titleColor,
+    subtitleColor,
+    lineCount = 1,
+    leading,
+    trailing,
+    action,
+    ...pressProps
+  } = props;
   const hasChevron = pressProps.onPress && trailing === undefined && !action;
   const content = (
     <>

@@ -8,6 +8,12 @@ export function LoadMoreButton({ list: { query } }: { list: ApiList<unknown> }):
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
-    <Button label={t('showMore')} variant="text" size="small" isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+    <Button
+      label={t('showMore')}
+      variant="text"
+      size="small"
+      isLoading={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
   );
 }

@@ -21,7 +21,10 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: useColors()[background] }]}>
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: useColors()[background] }]}
+    >
       <Icon name={icon ?? iconByTone[tone] ?? 'information-circle-outline'} color={foreground} />
       <Text variant="secondary" color={foreground} style={styles.message}>
         {message}
@@ -32,7 +35,13 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.tile },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
   message: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%' },
 });

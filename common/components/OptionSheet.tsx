@@ -11,7 +11,12 @@ interface OptionSheetProps<TValue> extends SelectionProps<TValue> {
 }
 
 /** A short list of choices. Choosing one closes the sheet. */
-export function OptionSheet<TValue>({ options, value, onChange, ...sheetProps }: OptionSheetProps<TValue>): ReactElement {
+export function OptionSheet<TValue>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<TValue>): ReactElement {
   return (
     <Sheet layout="rows" {...sheetProps}>
       {options.map((option) => (
@@ -23,7 +28,9 @@ export function OptionSheet<TValue>({ options, value, onChange, ...sheetProps }:
           subtitle={option.description}
           lineCount={2}
           leading={option.icon && <IconTile icon={option.icon} />}
-          trailing={option.value === value ? <Icon name="checkmark-circle" size="lg" color="primary" /> : null}
+          trailing={
+            option.value === value ? <Icon name="checkmark-circle" size="lg" color="primary" /> : null
+          }
           onPress={() => {
             sheetProps.onClose();
             onChange(option.value);

@@ -24,7 +24,14 @@ interface PagedListProps<TItem> {
 }
 
 /** A virtualized list whose rows share one card, with its loading, error, offline and empty states. */
-export function PagedList<TItem>({ list, getKey, renderRow, empty, header, getGroupTitle }: PagedListProps<TItem>): ReactElement {
+export function PagedList<TItem>({
+  list,
+  getKey,
+  renderRow,
+  empty,
+  header,
+  getGroupTitle,
+}: PagedListProps<TItem>): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
@@ -41,7 +48,8 @@ export function PagedList<TItem>({ list, getKey, renderRow, empty, header, getGr
 
   function renderItem({ item, index }: { item: TItem; index: number }): ReactElement {
     const groupTitle = getGroupTitle?.(item);
-    const isInGroup = (neighbour?: TItem): boolean => neighbour !== undefined && getGroupTitle?.(neighbour) === groupTitle;
+    const isInGroup = (neighbour?: TItem): boolean =>
+      neighbour !== undefined && getGroupTitle?.(neighbour) === groupTitle;
     const isFirst = !isInGroup(items[index - 1]);
     const isLast = !isInGroup(items[index + 1]);
     return (
@@ -74,7 +82,9 @@ export function PagedList<TItem>({ list, getKey, renderRow, empty, header, getGr
           {header}
         </View>
       }
-      ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
+      ListFooterComponent={
+        query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
+      }
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
       }}
@@ -92,5 +102,9 @@ const useStyles = createStyles((colors) => ({
   groupTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: { backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastRow: { marginBottom: spacing.md, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  lastRow: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));

@@ -22,7 +22,13 @@ export interface ScreenProps extends ScreenHeaderProps {
 }
 
 /** The frame of a screen whose body scrolls by itself, such as a PagedList. */
-export function Screen({ toolbar, footer, offlineMessage, children, ...headerProps }: ScreenProps): ReactElement {
+export function Screen({
+  toolbar,
+  footer,
+  offlineMessage,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -42,7 +48,10 @@ export function Screen({ toolbar, footer, offlineMessage, children, ...headerPro
         <View style={styles.body}>{children}</View>
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
           <View style={styles.footerContent}>{footer}</View>
         </KeyboardStickyView>
       )}
@@ -61,7 +70,9 @@ export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactEl
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, screenProps.isModal && styles.formContent]}
-        refreshControl={screenProps.isModal ? undefined : <RefreshControl tintColor={colors.primary} {...refreshProps} />}
+        refreshControl={
+          screenProps.isModal ? undefined : <RefreshControl tintColor={colors.primary} {...refreshProps} />
+        }
       >
         {children}
       </KeyboardAwareScrollView>
@@ -72,7 +83,12 @@ export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactEl
 const useStyles = createStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
-  toolbar: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  toolbar: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
   formContent: { gap: spacing.lg },

@@ -32,15 +32,25 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTabScreen = useIsTabScreen();
-  const selectedUnitName = useSessionStore(({ session }) => (session?.selectedUnitId ? session.user.unit.name : null));
+  const selectedUnitName = useSessionStore(({ session }) =>
+    session?.selectedUnitId ? session.user.unit.name : null,
+  );
   const shownSubtitle = subtitle ?? selectedUnitName;
 
   return (
     <View style={styles.header}>
       {isTabScreen ? (
-        <IconButton icon="menu-outline" label={t('menu')} onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
+        <IconButton
+          icon="menu-outline"
+          label={t('menu')}
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
       ) : (
-        <IconButton icon={isModal ? 'close' : 'chevron-back'} label={t(isModal ? 'close' : 'back')} onPress={goBack} />
+        <IconButton
+          icon={isModal ? 'close' : 'chevron-back'}
+          label={t(isModal ? 'close' : 'back')}
+          onPress={goBack}
+        />
       )}
       <View style={styles.titles}>
         {title ? (

@@ -29,7 +29,13 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: SearchF
       leading={<Icon name="search-outline" />}
       trailing={
         value ? (
-          <IconButton icon="close-circle" size="md" color="secondaryText" label={t('clear')} onPress={() => onChange('')} />
+          <IconButton
+            icon="close-circle"
+            size="md"
+            color="secondaryText"
+            label={t('clear')}
+            onPress={() => onChange('')}
+          />
         ) : null
       }
       boxStyle={useStyles().box}

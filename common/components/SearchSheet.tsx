@@ -8,7 +8,8 @@ import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface SearchSheetProps<TItem>
-  extends ComponentProps<typeof PagedList<TItem>>,
+  extends
+    ComponentProps<typeof PagedList<TItem>>,
     Pick<SheetProps, 'title' | 'subtitle' | 'footer' | 'onClose'> {
   search: Search;
   placeholder: string;
@@ -22,7 +23,10 @@ export function SearchSheet<TItem>(props: SearchSheetProps<TItem>): ReactElement
       <View style={styles.search}>
         <SearchField value={search.text} onChange={search.setText} placeholder={placeholder} />
       </View>
-      <PagedList {...listProps} empty={search.query ? <NoMatchState onClear={() => search.setText('')} /> : empty} />
+      <PagedList
+        {...listProps}
+        empty={search.query ? <NoMatchState onClear={() => search.setText('')} /> : empty}
+      />
     </Sheet>
   );
 }

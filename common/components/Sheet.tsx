@@ -26,7 +26,15 @@ export interface SheetProps {
 }
 
 /** A bottom sheet, open while it is mounted. A sheet that opens from it must be rendered inside it. */
-export function Sheet({ title, subtitle, onClose, confirmClose, footer, layout = 'padded', children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  confirmClose,
+  footer,
+  layout = 'padded',
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,7 +58,13 @@ export function Sheet({ title, subtitle, onClose, confirmClose, footer, layout =
     });
 
   return (
-    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={dismissSheet}
+    >
       <GestureHandlerRootView>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
           <Pressable role="button" aria-label={t('close')} onPress={dismissSheet} style={styles.backdrop} />
@@ -60,7 +74,14 @@ export function Sheet({ title, subtitle, onClose, confirmClose, footer, layout =
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { marginTop: insets.top + spacing.xxl }]}
         >
-          <Animated.View style={[styles.panel, layout === 'list' && styles.listPanel, { paddingBottom: insets.bottom }, panelStyle]}>
+          <Animated.View
+            style={[
+              styles.panel,
+              layout === 'list' && styles.listPanel,
+              { paddingBottom: insets.bottom },
+              panelStyle,
+            ]}
+          >
             <GestureDetector gesture={swipeGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
@@ -116,5 +137,10 @@ const useStyles = createStyles((colors) => ({
   },
   padded: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   rows: { paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 }));

@@ -16,7 +16,13 @@ interface StatTileProps {
 }
 
 /** One of two or three figures in a `<Row gap="sm" align="stretch" wraps>`. It widens to fit its value. */
-export function StatTile({ label, value = '–', caption = ' ', valueColor, onPress }: StatTileProps): ReactElement {
+export function StatTile({
+  label,
+  value = '–',
+  caption = ' ',
+  valueColor,
+  onPress,
+}: StatTileProps): ReactElement {
   const isLong = value.length > LONG_VALUE_LENGTH;
   return (
     <Card onPress={onPress} style={[styles.tile, isLong && styles.wideTile]}>
@@ -34,6 +40,12 @@ export function StatTile({ label, value = '–', caption = ' ', valueColor, onPr
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 88, gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 88,
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+  },
   wideTile: { flexBasis: 'auto' },
 });

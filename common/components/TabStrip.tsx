@@ -15,7 +15,9 @@ export function TabStrip<TValue>({ options, value, onChange }: SelectionProps<TV
   const offsetByValue = useRef(new Map<TValue, number>());
 
   function revealTab(tabValue: TValue): void {
-    scrollView.current?.scrollTo({ x: Math.max(0, (offsetByValue.current.get(tabValue) ?? 0) - SCROLL_MARGIN) });
+    scrollView.current?.scrollTo({
+      x: Math.max(0, (offsetByValue.current.get(tabValue) ?? 0) - SCROLL_MARGIN),
+    });
   }
 
   function recordOffset(tabValue: TValue, event: LayoutChangeEvent): void {
@@ -57,8 +59,19 @@ export function TabStrip<TValue>({ options, value, onChange }: SelectionProps<TV
 }
 
 const useStyles = createStyles((colors) => ({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl, borderBottomWidth: 1, borderColor: colors.divider },
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.xl,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   tabs: { gap: spacing.xl, paddingHorizontal: spacing.xl },
-  tab: { justifyContent: 'center', minHeight: sizes.touchTarget, borderBottomWidth: 3, borderColor: 'transparent' },
+  tab: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
   selectedTab: { borderColor: colors.primary },
 }));

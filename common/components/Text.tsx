@@ -12,7 +12,15 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', align, shrinks, isTabular, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  shrinks,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText

@@ -11,7 +11,9 @@ export function NativeWebContent({ title, source, onLoad, onError }: WebContentP
       javaScriptEnabled={isRemote}
       // An origin outside the whitelist would open in another app, so the callback decides instead.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank' || (isRemote && url.startsWith('https://'))}
+      onShouldStartLoadWithRequest={({ url }) =>
+        url === 'about:blank' || (isRemote && url.startsWith('https://'))
+      }
       setSupportMultipleWindows={false}
       allowsBackForwardNavigationGestures={isRemote}
       incognito

@@ -13,7 +13,11 @@ function showConfirmation(confirmation: Confirmation): Promise<boolean> {
       message,
       [
         { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
       ],
       { cancelable: true, onDismiss: () => resolve(false) },
     );

@@ -28,7 +28,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
     </View>
   );
   return (
-    <StateMessage picture={picture} title={title} message={message} action={action && <Button icon="add" {...action} />} />
+    <StateMessage
+      picture={picture}
+      title={title}
+      message={message}
+      action={action && <Button icon="add" {...action} />}
+    />
   );
 }
 

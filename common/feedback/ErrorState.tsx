@@ -15,7 +15,8 @@ const appearances = {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  const kind = (['network', 'timeout', 'not_found'] as const).find((code) => hasErrorCode(error, code)) ?? 'other';
+  const kind =
+    (['network', 'timeout', 'not_found'] as const).find((code) => hasErrorCode(error, code)) ?? 'other';
   return (
     <StateMessage
       picture={<IconTile {...appearances[kind]} size="large" />}

@@ -28,11 +28,17 @@ function CachedContentNotice(): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const fetchInstant = useOldestFetchInstant();
-  const message = fetchInstant ? t('offline.cached', { time: formatDateTime(fetchInstant) }) : t('offline.banner');
+  const message = fetchInstant
+    ? t('offline.cached', { time: formatDateTime(fetchInstant) })
+    : t('offline.banner');
   return <Notice tone="warning" icon="cloud-offline-outline" message={message} />;
 }
 
 export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
   if (useIsOnline()) return null;
-  return message ? <Notice tone="warning" icon="cloud-offline-outline" message={message} /> : <CachedContentNotice />;
+  return message ? (
+    <Notice tone="warning" icon="cloud-offline-outline" message={message} />
+  ) : (
+    <CachedContentNotice />
+  );
 }

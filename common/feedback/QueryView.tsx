@@ -28,7 +28,8 @@ interface QueryFallbackProps {
 /** The loading, offline or error state of a query that has no content. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactElement {
   if (query.isPaused) return <ErrorState error={offlineError} onRetry={() => void checkConnectivity()} />;
-  if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  if (query.error && !query.isFetching)
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
   return <Skeleton blocks={skeleton} />;
 }
 
@@ -36,7 +37,13 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactEle
 export function RefreshFailureNotice({ query }: { query: QueryState<unknown> }): ReactElement | null {
   const { t } = useTranslation();
   if (!query.error || query.isFetching || query.isPaused) return null;
-  return <Notice tone="warning" message={t('refreshFailed')} action={{ label: t('retry'), onPress: () => query.refetch() }} />;
+  return (
+    <Notice
+      tone="warning"
+      message={t('refreshFailed')}
+      action={{ label: t('retry'), onPress: () => query.refetch() }}
+    />
+  );
 }
 
 interface QueryViewProps<TData> extends QueryFallbackProps {

@@ -53,7 +53,12 @@ export function Skeleton({ blocks = [6] }: { blocks?: SkeletonBlock[] }): ReactE
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.container, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.container, pulseStyle]}
+    >
       {blocks.map((block, index) => (
         <Block key={index} block={block} />
       ))}
@@ -65,7 +70,13 @@ const useStyles = createStyles((colors) => ({
   container: { gap: spacing.md },
   card: { height: 104 },
   tile: { flex: 1, height: 88 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, height: sizes.row, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    height: sizes.row,
+    paddingHorizontal: spacing.lg,
+  },
   avatar: { width: 38, height: 38, borderRadius: radii.pill, backgroundColor: colors.tint },
   title: { width: '62%', height: 12, borderRadius: radii.pill, backgroundColor: colors.tint },
   subtitle: { width: '40%', height: 10, borderRadius: radii.pill, backgroundColor: colors.tint },

@@ -30,6 +30,12 @@ export function StateMessage({ picture, title, message, action }: StateMessagePr
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, paddingVertical: spacing.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
   text: { width: '100%', maxWidth: 320 },
 });

@@ -22,7 +22,12 @@ export function ToastHost(): ReactElement | null {
   return (
     <Overlay>
       <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <Animated.View key={toast.message} entering={FadeInDown.duration(durationsMs.fast)} role="status" style={styles.toast}>
+        <Animated.View
+          key={toast.message}
+          entering={FadeInDown.duration(durationsMs.fast)}
+          role="status"
+          style={styles.toast}
+        >
           <Icon
             name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
             color={toast.tone === 'error' ? 'errorContainer' : 'successContainer'}
@@ -37,7 +42,13 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { position: 'absolute', left: spacing.xl, right: spacing.xl, alignItems: 'center', pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,9 @@ import { translateMessage } from '../format/translateMessage';
 /** What happened and what to do, in the user's language. */
 export function getErrorMessage(error: unknown): string {
   const fallback = t('errors:internal_error');
-  return error instanceof ApiError ? translateMessage(`errors:${error.code}`, error.details, fallback) : fallback;
+  return error instanceof ApiError
+    ? translateMessage(`errors:${error.code}`, error.details, fallback)
+    : fallback;
 }
 
 /** Translates the reason of a field error, from the app's validation or from the server's. */

@@ -47,11 +47,13 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
   const formatByOptions = new Map<string, Intl.DateTimeFormat>();
   function formatWithOptions(date: string, options: Intl.DateTimeFormatOptions): string {
     const key = JSON.stringify(options);
-    const dateFormat = formatByOptions.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    const dateFormat =
+      formatByOptions.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     formatByOptions.set(key, dateFormat);
     return capitalizeText(dateFormat.format(new Date(`${date}T12:00:00Z`)).replace(/\.(?=,|$)/g, ''));
   }
-  const getUnitClock = (): string => new Date(getServerTime().getTime() + utcOffsetMinutes * 60_000).toISOString();
+  const getUnitClock = (): string =>
+    new Date(getServerTime().getTime() + utcOffsetMinutes * 60_000).toISOString();
 
   const formatter: DateFormatter = {
     isMonthFirst: locale === 'en-US',
@@ -63,7 +65,9 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
       return formatWithOptions(date, needsYear ? { ...options, year: 'numeric' } : options);
     },
     formatRelativeDate(date) {
-      const relativeKey = (['yesterday', 'today', 'tomorrow'] as const)[countDaysBetween(formatter.getToday(), date) + 1];
+      const relativeKey = (['yesterday', 'today', 'tomorrow'] as const)[
+        countDaysBetween(formatter.getToday(), date) + 1
+      ];
       return relativeKey ? t(`time.${relativeKey}`) : formatter.formatDate(date, 'weekday');
     },
     // 1 January 2024 was a Monday.

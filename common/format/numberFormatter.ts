@@ -30,11 +30,17 @@ export function createNumberFormatter(locale: string, unitCurrency: string): Num
     formatByOptions.set(key, format);
     return format;
   }
-  const formatFraction = (value: number, minimumFractionDigits: number, maximumFractionDigits: number): string =>
-    getFormat({ minimumFractionDigits, maximumFractionDigits }).format(value);
+  const formatFraction = (
+    value: number,
+    minimumFractionDigits: number,
+    maximumFractionDigits: number,
+  ): string => getFormat({ minimumFractionDigits, maximumFractionDigits }).format(value);
   const decimalSeparator = formatFraction(1.5, 1, 1).charAt(1);
 
-  function formatMoney(amount: string | number, { currency = unitCurrency, isCompact }: MoneyOptions = {}): string {
+  function formatMoney(
+    amount: string | number,
+    { currency = unitCurrency, isCompact }: MoneyOptions = {},
+  ): string {
     const value = Number(amount);
     const digits = isCompact && Number.isInteger(value) ? { minimumFractionDigits: 0 } : {};
     // English joins a lettered symbol to the digits ("R$306.00"), which reads poorly.

@@ -10,7 +10,11 @@ interface EditScreenLoaderProps<TData> {
 }
 
 /** Shows a form once its record is current, so that saving does not write back stale cached values. */
-export function EditScreenLoader<TData>({ query, title, children }: EditScreenLoaderProps<TData>): ReactElement {
+export function EditScreenLoader<TData>({
+  query,
+  title,
+  children,
+}: EditScreenLoaderProps<TData>): ReactElement {
   const [record, setRecord] = useState<TData>();
   if (record !== undefined) return children(record);
   if (hasContent(query) && !query.isFetching) setRecord(query.data);

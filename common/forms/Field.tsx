@@ -32,7 +32,11 @@ export function Field(props: PropsWithChildren<FieldLayoutProps & { errorReason?
       </Row>
       {children}
       {message ? (
-        <Text variant="secondary" color={errorReason ? 'error' : 'secondaryText'} role={errorReason ? 'alert' : undefined}>
+        <Text
+          variant="secondary"
+          color={errorReason ? 'error' : 'secondaryText'}
+          role={errorReason ? 'alert' : undefined}
+        >
           {message}
         </Text>
       ) : null}

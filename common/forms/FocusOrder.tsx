@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement, type RefObject } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import type { TextInput } from 'react-native';
 
 type InputRef = RefObject<TextInput | null>;

@@ -24,7 +24,9 @@ export function FormFooter({ form, submitLabel, submitVariant, needsConnection }
   const isBlockedOffline = !useIsOnline() && needsConnection;
   return (
     <>
-      {isBlockedOffline && <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.readOnly')} />}
+      {isBlockedOffline && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.readOnly')} />
+      )}
       {!isBlockedOffline && form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
       <Button
         label={submitLabel ?? t('save')}
@@ -37,11 +39,18 @@ export function FormFooter({ form, submitLabel, submitVariant, needsConnection }
   );
 }
 
-export function FormScreen({ children, ...props }: SubmitProps & Omit<ScreenProps, 'footer' | 'isModal'>): ReactElement {
+export function FormScreen({
+  children,
+  ...props
+}: SubmitProps & Omit<ScreenProps, 'footer' | 'isModal'>): ReactElement {
   const { title, subtitle, actions, toolbar, offlineMessage, ...submitProps } = props;
   useDiscardGuard(props.form.hasUnsavedChanges);
   return (
-    <ScrollScreen isModal {...{ title, subtitle, actions, toolbar, offlineMessage }} footer={<FormFooter {...submitProps} />}>
+    <ScrollScreen
+      isModal
+      {...{ title, subtitle, actions, toolbar, offlineMessage }}
+      footer={<FormFooter {...submitProps} />}
+    >
       <FocusOrder>{children}</FocusOrder>
     </ScrollScreen>
   );

@@ -11,7 +11,10 @@ import { Touchable } from '../components/Touchable';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { Field, type FieldProps } from './Field';
 
-interface PickerFieldProps<TValues extends FieldValues, TName extends FieldPath<TValues>> extends FieldProps<TValues> {
+interface PickerFieldProps<
+  TValues extends FieldValues,
+  TName extends FieldPath<TValues>,
+> extends FieldProps<TValues> {
   name: TName;
   placeholder?: string;
   disabled?: boolean;
@@ -64,13 +67,23 @@ export function PickerField<TValues extends FieldValues, TName extends FieldPath
 export function SelectField<TValues extends FieldValues>({
   options,
   ...props
-}: FieldProps<TValues> & { options: Option<unknown>[]; placeholder?: string; disabled?: boolean }): ReactElement {
+}: FieldProps<TValues> & {
+  options: Option<unknown>[];
+  placeholder?: string;
+  disabled?: boolean;
+}): ReactElement {
   return (
     <PickerField
       {...props}
       getValueLabel={(value) => options.find((option) => option.value === value)?.label}
       renderSheet={({ value, onSelect, onClose }) => (
-        <OptionSheet title={props.label} options={options} value={value} onChange={onSelect} onClose={onClose} />
+        <OptionSheet
+          title={props.label}
+          options={options}
+          value={value}
+          onChange={onSelect}
+          onClose={onClose}
+        />
       )}
     />
   );

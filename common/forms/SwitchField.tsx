@@ -6,7 +6,12 @@ import { Text } from '../components/Text';
 import { sizes, useColors } from '../theme';
 import type { FieldProps } from './Field';
 
-export function SwitchField<TValues extends FieldValues>({ control, name, label, hint }: FieldProps<TValues>): ReactElement {
+export function SwitchField<TValues extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<TValues>): ReactElement {
   const colors = useColors();
   const { field } = useController({ control, name });
   return (

@@ -20,7 +20,12 @@ const inputPropsByKind = {
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
-  paragraph: { multiline: true, submitBehavior: 'newline', enterKeyHint: 'enter', onSubmitEditing: undefined },
+  paragraph: {
+    multiline: true,
+    submitBehavior: 'newline',
+    enterKeyHint: 'enter',
+    onSubmitEditing: undefined,
+  },
 } satisfies Record<string, InputBoxProps>;
 
 export interface TextFieldProps<TValues extends FieldValues> extends FieldProps<TValues>, InputBoxProps {
@@ -35,7 +40,13 @@ export function TextField<TValues extends FieldValues>(props: TextFieldProps<TVa
   useImperativeHandle(field.ref, () => ({ focus: () => input.current?.focus() }));
 
   return (
-    <Field label={label} hint={hint} labelAction={labelAction} grows={grows} errorReason={fieldState.error?.message}>
+    <Field
+      label={label}
+      hint={hint}
+      labelAction={labelAction}
+      grows={grows}
+      errorReason={fieldState.error?.message}
+    >
       <InputBox
         ref={input}
         aria-label={label}

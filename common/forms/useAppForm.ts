@@ -1,6 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { get, useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { z } from 'zod';
 import { hasErrorCode } from '../api/ApiError';
 import { getErrorMessage } from '../feedback/getErrorMessage';
@@ -23,7 +30,8 @@ interface AppFormOptions<TValues extends FieldValues, TOutput> {
   onSubmit(output: TOutput): Promise<unknown>;
 }
 
-export type AppForm<TValues extends FieldValues, TOutput> = UseFormReturn<TValues, unknown, TOutput> & FormStatus;
+export type AppForm<TValues extends FieldValues, TOutput> = UseFormReturn<TValues, unknown, TOutput> &
+  FormStatus;
 
 export function useAppForm<TValues extends FieldValues, TOutput>({
   schema,
@@ -35,7 +43,9 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
   const isSubmissionInFlight = useRef(false);
 
   function showFailure(error: unknown): void {
-    const fieldErrors = hasErrorCode(error, 'invalid_input') ? fieldErrorsSchema.parse(error.details.fields) : [];
+    const fieldErrors = hasErrorCode(error, 'invalid_input')
+      ? fieldErrorsSchema.parse(error.details.fields)
+      : [];
     const visibleErrors = fieldErrors.filter(({ field }) => typeof get(form.getValues(), field) === 'string');
     for (const { field, reason } of visibleErrors) {
       form.setError(field as FieldPath<TValues>, { message: reason }, { shouldFocus: true });

@@ -33,24 +33,42 @@ export function requireTime(): z.ZodType<string, string> {
 
 /** For a picker whose value is the chosen record, or null. */
 export function requireSelection<TRecord extends object>(): z.ZodType<TRecord, TRecord | null> {
-  return z.custom<TRecord | null>().pipe(z.custom<TRecord, TRecord | null>((record) => record !== null, 'required'));
+  return z.custom<TRecord | null>().transform((record, context) => {
+    if (record === null) context.addIssue({ code: 'custom', message: 'required' });
+    return record ?? z.NEVER;
+  });
 }
 
 function requireDecimal(getMaxDecimals: () => number): z.ZodType<string, string> {
   const countDecimals = (decimal: string): number => decimal.split('.')[1]?.replace(/0+$/, '').length ?? 0;
   return requireText()
     .transform((text) => parseTypedDecimal(text, getFormatter().decimalSeparator))
-    .pipe(z.string('invalid_number').refine((decimal) => countDecimals(decimal) <= getMaxDecimals(), 'too_precise'));
+    .pipe(
+      z
+        .string('invalid_number')
+        .refine((decimal) => countDecimals(decimal) <= getMaxDecimals(), 'too_precise'),
+    );
 }
 
-export function requireNumber({ min, max, maxDecimals = 0 }: { min: number; max: number; maxDecimals?: number }): z.ZodType<number, string> {
+export function requireNumber({
+  min,
+  max,
+  maxDecimals = 0,
+}: {
+  min: number;
+  max: number;
+  maxDecimals?: number;
+}): z.ZodType<number, string> {
   return requireDecimal(() => maxDecimals)
     .transform(Number)
     .pipe(z.number().min(min, 'too_small').max(max, 'too_big'));
 }
 
 /** Money typed in the user's locale, as a decimal string. `currency` defaults to the active unit's. */
-export function requireAmount({ allowsZero = false, currency }: { allowsZero?: boolean; currency?: string } = {}): z.ZodType<string, string> {
+export function requireAmount({
+  allowsZero = false,
+  currency,
+}: { allowsZero?: boolean; currency?: string } = {}): z.ZodType<string, string> {
   return requireDecimal(() => getFormatter().getCurrencyScale(currency))
     .refine((amount) => !amount.startsWith('-'), 'negative')
     .refine((amount) => allowsZero || Number(amount) !== 0, 'not_positive')

@@ -26,7 +26,13 @@ export function BrowserDatePicker({ mode, title, value, onSelect, onClose }: Dat
 
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label={t('done')} onPress={confirmSelection} />}>
-      <input aria-label={title} type={mode} value={text} onChange={(event) => setText(event.target.value)} style={inputStyle} />
+      <input
+        aria-label={title}
+        type={mode}
+        value={text}
+        onChange={(event) => setText(event.target.value)}
+        style={inputStyle}
+      />
     </Sheet>
   );
 }

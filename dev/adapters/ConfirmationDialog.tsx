@@ -32,7 +32,11 @@ export function ConfirmationDialog(): ReactElement | null {
         <Card style={styles.dialog}>
           <Text variant="title">{dialog.title}</Text>
           <Text color="secondaryText">{dialog.message}</Text>
-          <Button label={dialog.confirmLabel} variant={dialog.isDestructive ? 'danger' : 'primary'} onPress={() => submitAnswer(true)} />
+          <Button
+            label={dialog.confirmLabel}
+            variant={dialog.isDestructive ? 'danger' : 'primary'}
+            onPress={() => submitAnswer(true)}
+          />
           <Button label={dialog.cancelLabel} variant="text" onPress={() => submitAnswer(false)} />
         </Card>
       </View>
@@ -41,6 +45,12 @@ export function ConfirmationDialog(): ReactElement | null {
 }
 
 const useStyles = createStyles((colors) => ({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl, backgroundColor: colors.scrim },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: colors.scrim,
+  },
   dialog: { width: '100%', maxWidth: 360, padding: spacing.xl },
 }));

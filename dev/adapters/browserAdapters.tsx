@@ -5,8 +5,17 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { showConfirmation } from './ConfirmationDialog';
 
 function BrowserWebContent({ title, source, onLoad, onError }: WebContentProps): ReactElement {
-  const sourceProps = 'uri' in source ? { src: source.uri, sandbox: 'allow-scripts' } : { srcDoc: source.html, sandbox: '' };
-  return <iframe title={title} onLoad={onLoad} onError={onError} style={{ flex: 1, border: 0, background: 'white' }} {...sourceProps} />;
+  const sourceProps =
+    'uri' in source ? { src: source.uri, sandbox: 'allow-scripts' } : { srcDoc: source.html, sandbox: '' };
+  return (
+    <iframe
+      title={title}
+      onLoad={onLoad}
+      onError={onError}
+      style={{ flex: 1, border: 0, background: 'white' }}
+      {...sourceProps}
+    />
+  );
 }
 
 function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
@@ -15,7 +24,11 @@ function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, size: file.size, appendTo: (form, partName) => form.append(partName, file) } : null);
+      resolve(
+        file
+          ? { name: file.name, size: file.size, appendTo: (form, partName) => form.append(partName, file) }
+          : null,
+      );
     };
     input.click();
   });
@@ -39,7 +52,11 @@ export const browserAdapters: DeviceAdapters = {
   shareFile: downloadFile,
   // A page cannot write a PDF, so the preview saves the HTML.
   shareHtmlAsPdf: (html, fileName) =>
-    downloadFile({ fileName: `${fileName}.html`, mimeType: 'text/html', content: new TextEncoder().encode(html) }),
+    downloadFile({
+      fileName: `${fileName}.html`,
+      mimeType: 'text/html',
+      content: new TextEncoder().encode(html),
+    }),
   shareText: async (text) => {
     await navigator.clipboard.writeText(text);
     showToast('Copied. A phone opens its share sheet here.');

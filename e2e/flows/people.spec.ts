@@ -1,6 +1,14 @@
 import { expect, test } from '@playwright/test';
 import { createEmptySchool } from '../support/api';
-import { answerConfirmation, disconnectApi, findButton, findField, findText, openApp, openTab } from '../support/app';
+import {
+  answerConfirmation,
+  disconnectApi,
+  findButton,
+  findField,
+  findText,
+  openApp,
+  openTab,
+} from '../support/app';
 
 test('an admin signs in and registers a student, who then appears in the list', async ({ page }) => {
   const admin = await createEmptySchool();

@@ -22,9 +22,20 @@ defineScreens([
   { name: 'people-no-match', path: '/people', prepare: (page) => page.getByRole('searchbox').fill('zzz') },
   { name: 'people-filter', path: '/people', prepare: (page) => findButton(page, 'Filter by status').click() },
   { name: 'people-form-invalid', path: '/people/new', prepare: (page) => findButton(page, 'Save').click() },
-  { name: 'people-guardian-picker', path: '/people/new', prepare: (page) => findButton(page, 'Choose existing').click() },
+  {
+    name: 'people-guardian-picker',
+    path: '/people/new',
+    prepare: (page) => findButton(page, 'Choose existing').click(),
+  },
   { name: 'people-edit', path: async (account) => `${await getStudentPath(account)}/edit` },
   { name: 'people-student', path: async (account) => `${await getStudentPath(account)}?tab=profile` },
-  { name: 'people-actions', path: getStudentPath, prepare: (page) => findButton(page, 'More actions').click() },
-  { name: 'people-teacher', path: async (account) => `/people/${await findPersonId(account, 'Marta Lopes')}` },
+  {
+    name: 'people-actions',
+    path: getStudentPath,
+    prepare: (page) => findButton(page, 'More actions').click(),
+  },
+  {
+    name: 'people-teacher',
+    path: async (account) => `/people/${await findPersonId(account, 'Marta Lopes')}`,
+  },
 ]);

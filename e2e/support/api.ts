@@ -64,5 +64,7 @@ export async function createEmptySchool(name = `School ${randomUUID().slice(0, 8
 
 /** The date in São Paulo, `dayOffset` days from now, as YYYY-MM-DD. */
 export function getSchoolDate(dayOffset = 0) {
-  return new Date(Date.now() + dayOffset * 86_400_000).toLocaleDateString('sv-SE', { timeZone: 'America/Sao_Paulo' });
+  return new Date(Date.now() + dayOffset * 86_400_000).toLocaleDateString('sv-SE', {
+    timeZone: 'America/Sao_Paulo',
+  });
 }

@@ -42,7 +42,10 @@ async function interceptApi(page: Page, variant: string) {
 
 async function openScreen(page: Page, screen: ScreenDefinition, variant: string) {
   const { role = 'admin' } = screen;
-  const account = variant === 'empty' ? await createEmptySchool() : await logInAsDemo(role === 'signedOut' ? 'admin' : role);
+  const account =
+    variant === 'empty'
+      ? await createEmptySchool()
+      : await logInAsDemo(role === 'signedOut' ? 'admin' : role);
   const path = typeof screen.path === 'string' ? screen.path : await screen.path(account);
   await interceptApi(page, variant);
   if (role === 'signedOut') await page.goto(path).then(() => page.getByRole('button').first().waitFor());
@@ -55,7 +58,12 @@ async function openScreen(page: Page, screen: ScreenDefinition, variant: string)
     await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
     await disconnectApi(page);
     await page.reload();
-    await expect(page.getByText(/offline/i).filter({ visible: true }).first()).toBeVisible();
+    await expect(
+      page
+        .getByText(/offline/i)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible();
     await waitForContent(page);
   }
 }

@@ -8,10 +8,14 @@ import { API_URL, PREVIEW_URL } from './environment';
 const outputDirectory = path.resolve('output/preview');
 
 // Metro caches the inlined API address, hence --clear.
-execFileSync('npx', ['expo', 'export', '--platform', 'web', '--clear', '--output-dir', outputDirectory, 'dev'], {
-  env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  stdio: 'inherit',
-});
+execFileSync(
+  'npx',
+  ['expo', 'export', '--platform', 'web', '--clear', '--output-dir', outputDirectory, 'dev'],
+  {
+    env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'inherit',
+  },
+);
 
 const serveFile = serveStatic(outputDirectory);
 const { port, hostname } = new URL(PREVIEW_URL);

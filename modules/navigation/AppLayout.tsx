@@ -10,7 +10,10 @@ function useUserReload(): void {
   useEffect(() => {
     const reloadQuietly = (): void => void reloadUser().catch(() => undefined);
     reloadQuietly();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && reloadQuietly());
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && reloadQuietly(),
+    );
     return () => subscription.remove();
   }, []);
 }

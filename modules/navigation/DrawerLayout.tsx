@@ -9,7 +9,12 @@ export function DrawerLayout(): ReactElement {
   return (
     <Drawer
       drawerContent={(props) => <DrawerContent {...props} />}
-      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer, overlayColor: colors.scrim }}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: styles.drawer,
+        overlayColor: colors.scrim,
+      }}
     />
   );
 }

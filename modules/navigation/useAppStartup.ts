@@ -3,7 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { iconFont } from '@/common/components/Icon';
 import { useDevice } from '@/common/device/deviceAdapters';
-import { usePreferences } from '@/common/session/preferences';
+import { restorePreferences } from '@/common/session/preferences';
 import { restoreSession } from '@/common/session/sessionStore';
 import { fontAssets } from '@/common/theme';
 
@@ -16,7 +16,7 @@ export function useAppStartup(): boolean {
 
   useEffect(() => {
     // If the stored session cannot be read, the user signs in again.
-    void Promise.allSettled([restoreSession(secureStorage), usePreferences.persist.rehydrate()]).then(() =>
+    void Promise.allSettled([restoreSession(secureStorage), restorePreferences()]).then(() =>
       setIsStateRestored(true),
     );
   }, [secureStorage]);

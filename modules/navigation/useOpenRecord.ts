@@ -12,6 +12,7 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   person: (id) => `/people/${id}`,
   class: (id) => `/classes/${id}`,
   lesson: (id) => `/lessons/${id}`,
+  holiday: () => '/holidays',
   assessment: (id) => `/assessments/${id}`,
   invoice: (id) => `/invoices/${id}`,
   expense: (id) => `/expenses/${id}`,

@@ -12,7 +12,6 @@ export const studentStats: StudentSection[] = [
   // Attendance and grade
 
   // Overdue amount
-
 ];
 
 /** Small tonal Buttons that grow. They are hidden for an archived student. */
@@ -22,7 +21,6 @@ export const studentActions: StudentSection[] = [
   // Contract
 
   // Issue book
-
 ];
 
 export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
@@ -35,5 +33,4 @@ export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
   // materials
 
   // documents
-
 };

@@ -17,7 +17,11 @@ const KEYBOARD_CLEARANCE = 110;
 const MAX_CARD_WIDTH = 440;
 
 /** The brand header and floating card of the screens before sign-in. */
-export function AuthLayout({ title, subtitle, children }: PropsWithChildren<{ title: string; subtitle: string }>): ReactElement {
+export function AuthLayout({
+  title,
+  subtitle,
+  children,
+}: PropsWithChildren<{ title: string; subtitle: string }>): ReactElement {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const insets = useSafeAreaInsets();

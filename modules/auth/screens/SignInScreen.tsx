@@ -13,7 +13,11 @@ const signInSchema = z.object({ email: requireEmail(), password: z.string().min(
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const form = useAppForm({ schema: signInSchema, defaultValues: { email: '', password: '' }, onSubmit: signIn });
+  const form = useAppForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: signIn,
+  });
 
   return (
     <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')}>

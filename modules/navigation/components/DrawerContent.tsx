@@ -40,7 +40,9 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
   const insets = useSafeAreaInsets();
   const { user, unit, audience } = useSession();
   const signOut = useSignOut();
-  const items = drawerItems.filter((item) => item.audiences.includes(audience) && (!item.needsNetwork || unit.parentUnitId));
+  const items = drawerItems.filter(
+    (item) => item.audiences.includes(audience) && (!item.needsNetwork || unit.parentUnitId),
+  );
 
   function openScreen(href: string): void {
     navigation.closeDrawer();
@@ -55,7 +57,10 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
   return (
     <ScrollView
       aria-hidden={getDrawerStatusFromState(state) === 'closed'}
-      contentContainerStyle={[styles.content, { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.md }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.md },
+      ]}
     >
       <Row style={styles.profile}>
         <Avatar name={user.displayName} size="large" />
@@ -83,6 +88,12 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.xl },
   profile: { marginBottom: spacing.xl },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, minHeight: sizes.control, paddingHorizontal: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xs,
+  },
   spacer: { flexGrow: 1, minHeight: spacing.lg },
 });

@@ -23,9 +23,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'primary' : 'secondaryText';
           return (
-            <Touchable key={name} role="tab" aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon name={isSelected ? iconByTab[name] : `${iconByTab[name]}-outline`} size="lg" color={color} />
+                <Icon
+                  name={isSelected ? iconByTab[name] : `${iconByTab[name]}-outline`}
+                  size="lg"
+                  color={color}
+                />
               </View>
               <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {t(name)}
@@ -49,6 +59,13 @@ const useStyles = createStyles((colors) => ({
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, minHeight: sizes.touchTarget },
   // Android drops the radius of a view whose background is added later, unless it clips.
-  indicator: { alignItems: 'center', justifyContent: 'center', width: 56, height: 32, borderRadius: 16, overflow: 'hidden' },
+  indicator: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 32,
+    borderRadius: 16,
+    overflow: 'hidden',
+  },
   selectedIndicator: { backgroundColor: colors.primaryContainer },
 }));

@@ -26,7 +26,11 @@ function GuardianPickerSheet({ onSelect, onClose }: GuardianPickerSheetProps): R
   const { t } = useTranslation('people');
   const { formatPhone } = useFormatter();
   const search = useSearch();
-  const guardians = useApiList('/guardians', { query: { search: search.query } }, { keepsPreviousData: true });
+  const guardians = useApiList(
+    '/guardians',
+    { query: { search: search.query } },
+    { keepsPreviousData: true },
+  );
   return (
     <SearchSheet
       title={t('guardian.choose')}
@@ -43,12 +47,18 @@ function GuardianPickerSheet({ onSelect, onClose }: GuardianPickerSheetProps): R
           onPress={() => onSelect(guardian)}
         />
       )}
-      empty={<EmptyState icon="people" title={t('guardian.emptyTitle')} message={t('guardian.emptyMessage')} />}
+      empty={
+        <EmptyState icon="people" title={t('guardian.emptyTitle')} message={t('guardian.emptyMessage')} />
+      }
     />
   );
 }
 
-export function GuardianFields({ form }: { form: Pick<AppForm<PersonFormValues, unknown>, 'control' | 'setValue'> }): ReactElement {
+export function GuardianFields({
+  form,
+}: {
+  form: Pick<AppForm<PersonFormValues, unknown>, 'control' | 'setValue'>;
+}): ReactElement {
   const { t } = useTranslation('people');
   const { control } = form;
   const isLinked = Boolean(useWatch({ control, name: 'guardian.id' }));
@@ -76,7 +86,13 @@ export function GuardianFields({ form }: { form: Pick<AppForm<PersonFormValues, 
         <TextField control={control} name="guardian.phone" label={t('guardian.phone')} kind="phone" />
         <TextField control={control} name="guardian.email" label={t('guardian.email')} kind="email" />
         <TextField control={control} name="guardian.docId" label={t('guardian.docId')} kind="code" />
-        {isLinked && <SwitchField control={control} name="guardian.whatsappOptOut" label={t('guardian.whatsappOptOut')} />}
+        {isLinked && (
+          <SwitchField
+            control={control}
+            name="guardian.whatsappOptOut"
+            label={t('guardian.whatsappOptOut')}
+          />
+        )}
       </Column>
       {picker.isOpen && <GuardianPickerSheet onSelect={setGuardian} onClose={picker.close} />}
     </Section>

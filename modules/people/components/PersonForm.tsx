@@ -28,7 +28,13 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
 
   return (
     <FormScreen form={form} title={t(person ? `editTitle.${kind}` : `newTitle.${kind}`)}>
-      <TextField control={control} name="fullName" label={t('fields.fullName')} kind="name" autoFocus={!person} />
+      <TextField
+        control={control}
+        name="fullName"
+        label={t('fields.fullName')}
+        kind="name"
+        autoFocus={!person}
+      />
       <TextField control={control} name="docId" label={t('fields.docId')} kind="code" />
       <DateField control={control} name="birthDate" label={t('fields.birthDate')} />
       <TextField control={control} name="phone" label={t('fields.phone')} kind="phone" />
@@ -38,8 +44,16 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
       <Section title={t('moreDetails')}>
         <Column gap="lg">
           <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />
-          <TextField control={control} name="notes" label={t('fields.notes')} hint={t('notesHint')} kind="paragraph" />
-          {kind === 'student' && <SwitchField control={control} name="whatsappOptOut" label={t('fields.whatsappOptOut')} />}
+          <TextField
+            control={control}
+            name="notes"
+            label={t('fields.notes')}
+            hint={t('notesHint')}
+            kind="paragraph"
+          />
+          {kind === 'student' && (
+            <SwitchField control={control} name="whatsappOptOut" label={t('fields.whatsappOptOut')} />
+          )}
         </Column>
       </Section>
     </FormScreen>

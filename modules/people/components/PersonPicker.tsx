@@ -25,7 +25,11 @@ interface PersonPickerSheetProps {
 export function PersonPickerSheet({ kind, title, onSelect, onClose }: PersonPickerSheetProps): ReactElement {
   const { t } = useTranslation('people');
   const search = useSearch();
-  const people = useApiList('/people', { query: { kind, search: search.query } }, { keepsPreviousData: true });
+  const people = useApiList(
+    '/people',
+    { query: { kind, search: search.query } },
+    { keepsPreviousData: true },
+  );
   return (
     <SearchSheet
       title={title}
@@ -34,7 +38,9 @@ export function PersonPickerSheet({ kind, title, onSelect, onClose }: PersonPick
       placeholder={t('searchPlaceholder')}
       list={people}
       getKey={(person) => person.id}
-      renderRow={(person) => <PersonRow person={person} onPress={() => onSelect({ id: person.id, fullName: person.fullName })} />}
+      renderRow={(person) => (
+        <PersonRow person={person} onPress={() => onSelect({ id: person.id, fullName: person.fullName })} />
+      )}
       empty={<EmptyState icon="people" title={t(`empty.${kind}.title`)} message={t('empty.picker')} />}
     />
   );
@@ -49,7 +55,9 @@ export function PersonField<TValues extends FieldValues>({
     <PickerField
       {...props}
       getValueLabel={(person) => person?.fullName}
-      renderSheet={({ onSelect, onClose }) => <PersonPickerSheet kind={kind} title={props.label} onSelect={onSelect} onClose={onClose} />}
+      renderSheet={({ onSelect, onClose }) => (
+        <PersonPickerSheet kind={kind} title={props.label} onSelect={onSelect} onClose={onClose} />
+      )}
     />
   );
 }

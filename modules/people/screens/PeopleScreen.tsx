@@ -84,10 +84,14 @@ export function PeopleScreen(): ReactElement {
       <PagedList
         list={people}
         getKey={(person) => person.id}
-        renderRow={(person) => <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />}
+        renderRow={(person) => (
+          <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />
+        )}
         empty={emptyState}
       />
-      {people.items.length > 0 && <Fab label={t(`kind.${kind}`)} accessibilityLabel={t(`add.${kind}`)} onPress={openForm} />}
+      {people.items.length > 0 && (
+        <Fab label={t(`kind.${kind}`)} accessibilityLabel={t(`add.${kind}`)} onPress={openForm} />
+      )}
       {filterSheet.isOpen && (
         <OptionSheet
           title={t('filter')}

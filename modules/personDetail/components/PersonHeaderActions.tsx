@@ -38,13 +38,28 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
 
   const actions: (SheetAction | false)[] = [
     phone !== null && { label: t('call'), icon: 'call-outline', onPress: () => openUrl(`tel:${phone}`) },
-    !person.archivedAt && { label: t('deletion.action'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
+    !person.archivedAt && {
+      label: t('deletion.action'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
   ];
 
   return (
     <>
-      {phone && <IconButton icon="logo-whatsapp" label={t('openWhatsApp')} onPress={() => openUrl(createWhatsAppUrl(phone))} />}
-      <IconButton icon="create-outline" label={t('common:edit')} onPress={() => router.push(`/people/${person.id}/edit`)} />
+      {phone && (
+        <IconButton
+          icon="logo-whatsapp"
+          label={t('openWhatsApp')}
+          onPress={() => openUrl(createWhatsAppUrl(phone))}
+        />
+      )}
+      <IconButton
+        icon="create-outline"
+        label={t('common:edit')}
+        onPress={() => router.push(`/people/${person.id}/edit`)}
+      />
       <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
       {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
     </>

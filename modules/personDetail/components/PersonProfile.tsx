@@ -27,7 +27,10 @@ export function PersonProfile({ person }: { person: Schemas['Person'] }): ReactE
     <>
       <Card>
         <ContactRows contact={person} />
-        <DetailRow label={t('fields.birthDate')} value={person.birthDate ? formatDate(person.birthDate) : '–'} />
+        <DetailRow
+          label={t('fields.birthDate')}
+          value={person.birthDate ? formatDate(person.birthDate) : '–'}
+        />
         <DetailRow label={t('fields.address')} value={person.address ?? '–'} />
       </Card>
       {person.guardian && (

@@ -18,7 +18,11 @@ export function PersonDetailScreen(): ReactElement {
         {(person) => (
           <>
             <PersonHeading person={person} />
-            {person.kind === 'student' ? <StudentSections student={person} /> : <TeacherSections teacher={person} />}
+            {person.kind === 'student' ? (
+              <StudentSections student={person} />
+            ) : (
+              <TeacherSections teacher={person} />
+            )}
           </>
         )}
       </QueryView>

@@ -1,0 +1,35 @@
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { PeopleScreen } from './PeopleScreen';
+
+const student = { id: '1', kind: 'student', fullName: 'Ana Ribeiro', status: 'active', classes: [] };
+const createPage = (items) => ({ items, nextCursor: null });
+
+test('marks a student who has an overdue installment', async () => {
+  installFakeApi({ 'GET /people': createPage([{ ...student, isDelinquent: true }]) });
+  renderScreen(PeopleScreen);
+  expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});
+
+test('offers the create action when there are no students', async () => {
+  installFakeApi({ 'GET /people': createPage([]) });
+  renderScreen(PeopleScreen);
+  expect(await screen.findByRole('button', { name: 'Add a student' })).toBeOnTheScreen();
+});
+
+test('loads the list when the user retries after a failure', async () => {
+  const answerRequest = jest.fn(() => createPage([student]));
+  answerRequest.mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
+  installFakeApi({ 'GET /people': answerRequest });
+  renderScreen(PeopleScreen);
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('Ana Ribeiro')).toBeOnTheScreen();
+});
+
+test('shows the offline state instead of an empty list', async () => {
+  onlineManager.setOnline(false);
+  renderScreen(PeopleScreen);
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});

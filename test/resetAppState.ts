@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { queryClient } from '@/common/api/queryClient';
+import { useSessionStore } from '@/common/session/sessionStore';
+import '@/i18n';
+
+// Garbage collection timers would keep Jest running after the last test.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  useSessionStore.setState({ session: null });
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,29 @@
+import { useSessionStore } from '@/common/session/sessionStore';
+
+export function createTestSession(userOverrides = {}) {
+  const unit = {
+    id: 'unit-1',
+    name: 'Pinheiros',
+    parentUnitId: null,
+    currency: 'BRL',
+    countryCode: 'BR',
+    timeZone: 'America/Sao_Paulo',
+    utcOffsetMinutes: -180,
+  };
+  const user = {
+    id: 'user-1',
+    email: 'sofia@example.com',
+    displayName: 'Sofia Martins',
+    role: 'admin',
+    unitId: unit.id,
+    personId: null,
+    language: 'en',
+    unit,
+    ...userOverrides,
+  };
+  return { accessToken: 'access-1', refreshToken: 'refresh-1', selectedUnitId: null, user };
+}
+
+export function startTestSession(userOverrides = {}) {
+  useSessionStore.setState({ session: createTestSession(userOverrides) });
+}
