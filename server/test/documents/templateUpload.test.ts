@@ -49,7 +49,10 @@ describe.each(formats)('a %s template', (_format, createFile) => {
     ['student.fulName', 'student.fullName'],
     ['student_doc_id', 'student.docId'],
     ['birthDate', 'student.birthDate'],
+    ['school_name', 'unit.name'],
+    ['email_address', 'student.email'],
     ['amount', '#installments'],
+    ['zip', null],
   ])('flags the unknown tag %s with the nearest tag %s', async (tag, nearestTag) => {
     const { admin } = await createTestSchool(server);
     const template = await createTestTemplate(admin, await createFile(`{{${tag}}}`));

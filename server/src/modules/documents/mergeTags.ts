@@ -1,5 +1,3 @@
-import { closest } from 'fastest-levenshtein';
-
 const fieldsByGroup = {
   student: ['fullName', 'docId', 'birthDate', 'phone', 'email', 'address', 'guardianName'],
   payer: ['fullName', 'docId', 'phone', 'email'],
@@ -52,17 +50,6 @@ function isKnownTag({ name, isSection, isInSection }: TagUse): boolean {
 export function createTagReport(uses: TagUse[]): TagReport {
   const listNames = (someUses: TagUse[]): string[] => [...new Set(someUses.map((use) => use.name))];
   return { tags: listNames(uses), unknownTags: listNames(uses.filter((use) => !isKnownTag(use))) };
-}
-
-/** The valid tag that an unknown one most resembles. A misplaced row tag needs its section. */
-export function findNearestTag(name: string): string {
-  if ([SECTION_TAG, ...rowTags].includes(name)) return `#${SECTION_TAG}`;
-  const normalize = (tag: string): string => tag.toLowerCase().replace(/[^\p{L}\d]/gu, '');
-  const normalizedName = normalize(name);
-  const candidates = [...valueTags, `#${SECTION_TAG}`, ...rowTags];
-  const nearest = closest(normalizedName, candidates.map(normalize));
-  const fieldMatch = candidates.find((tag) => normalize(tag.split('.').at(-1) ?? '') === normalizedName);
-  return fieldMatch ?? candidates.find((tag) => normalize(tag) === nearest) ?? name;
 }
 
 export function requiresEnrolment(tags: string[]): boolean {

@@ -18,7 +18,7 @@ export const templateSchema = z
     format: z.enum(['docx', 'html']),
     fileName: z.string(),
     tags: z.array(z.string()),
-    unknownTags: z.array(z.object({ tag: z.string(), nearestTag: z.string() })),
+    unknownTags: z.array(z.object({ tag: z.string(), nearestTag: z.string().nullable() })),
     isDefault: z.boolean(),
     published: z.boolean(),
     canEdit: z.boolean(),

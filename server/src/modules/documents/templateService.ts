@@ -8,7 +8,7 @@ import { recordActivity } from '../activity/service.js';
 import { InvalidFileError } from '../files/errors.js';
 import { getFile, type StoredFile } from '../files/queries.js';
 import { deleteFiles, storeFile } from '../files/service.js';
-import { findNearestTag } from './mergeTags.js';
+import { findNearestTag } from './nearestTag.js';
 import { renderPreview } from './previewService.js';
 import {
   MAX_TEMPLATE_NAME_LENGTH,

@@ -7,12 +7,17 @@ export interface SheetRow {
   cells: Cell[];
 }
 
-const PLACEHOLDER = /^(?:[-–—?.]+|n\/[ad]|null|none|nan|\\N|#[A-Z/0]+[!?]?)$/i;
+// Longer than any field allows, so a truncated cell is still reported as too long.
+const MAX_CELL_LENGTH = 2000;
+const PLACEHOLDER = /^(?:[-–—]+|n\/[ad]|null|none|\\N)$/i;
 
 /** Drops invisible characters, and the `="…"` or apostrophe that keeps a spreadsheet from reading a number. */
 export function cleanText(text: string): string {
   const cleanedText = text
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
     .normalize()
+    .replace(/[\uFF01-\uFF5E]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
     .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

@@ -6,6 +6,7 @@ import { createTableSizeError, MAX_COLUMN_COUNT, MAX_ROW_NUMBER } from './limits
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
+const OVERSIZED_LINE = /^.{100000}/m;
 
 function parseRecords(text: string, delimiter: string, isSample: boolean): string[][] {
   return parse(text, {
@@ -40,6 +41,7 @@ function trimEmptyRows(text: string): string {
 }
 
 export function readCsvRows(text: string): SheetRow[] {
+  if (OVERSIZED_LINE.test(text)) throw createTableSizeError();
   try {
     const records = parseRecords(trimEmptyRows(text), chooseDelimiter(text), false);
     const isTooWide = records.some((cells) => cells.length > MAX_COLUMN_COUNT);

@@ -13,6 +13,7 @@ const MAX_ADDRESS_LENGTH = 300;
 const MAX_CODE_LENGTH = 40;
 const MAX_QUOTED_LENGTH = 80;
 const SCIENTIFIC_NOTATION = /^\+?\d(?:[.,]\d+)?E[+-]?\d+$/i;
+const FORMULA_ERROR = /^(?:#[\p{Lu}¡¿/0]+[!?]?|NaN)$/u;
 // A totals line, a footnote or a comment in the name column.
 const NOT_A_NAME =
   /^(?:(?:grand |sub ?)?tota(?:l|ls|is|les)|sum|soma|suma)(?: geral| general)?$|^[#*=]|:|^\P{L}*$/iu;
@@ -75,6 +76,7 @@ export function parseRow(
   };
   const read = (field: ImportField, parse: CellParser): string | null => {
     if (getCell(field) === '') return null;
+    if (FORMULA_ERROR.test(`${getCell(field)}`)) return report('formula_error', field);
     const result = parse(getCell(field));
     return 'value' in result ? result.value : report(result.problem, field);
   };

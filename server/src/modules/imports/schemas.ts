@@ -61,6 +61,7 @@ const problemCodeSchema = z
     'not_a_student',
     'extra_cells',
     'too_long',
+    'formula_error',
     'scientific_notation',
     'invalid_phone',
     'invalid_email',

@@ -43,6 +43,11 @@ function restoreLeadingZeros(xml: string, paddedWidths: number[]): string {
   });
 }
 
+/** The parser reads a cell such as #REF! as empty, which would drop a balance unnoticed. */
+function exposeFormulaErrors(xml: string): string {
+  return xml.replace(/(<c [^<>]*)t="e"/g, '$1t="str"');
+}
+
 function toCell(value: unknown): Cell {
   if (typeof value === 'number') return value;
   if (value instanceof Date && !Number.isNaN(value.getTime())) return value.toISOString().slice(0, 10);
@@ -55,9 +60,9 @@ export async function readXlsxSheets(content: Buffer): Promise<NamedSheet[]> {
   if (parts.length === 0) throw new InvalidFileError('import_type_unsupported', 'file has no XLSX worksheet');
   const paddedWidths = readPaddedWidths(archive);
   for (const part of parts) {
-    const xml = part.asText();
+    const xml = part.asNodeBuffer().toString();
     assertSheetSize(xml);
-    if (paddedWidths.some(Boolean)) archive.file(part.name, restoreLeadingZeros(xml, paddedWidths));
+    archive.file(part.name, Buffer.from(restoreLeadingZeros(exposeFormulaErrors(xml), paddedWidths)));
   }
   const sheets = await readExcelFile(archive.generate({ type: 'nodebuffer' })).catch(() => {
     throw new InvalidFileError('file_damaged', 'file is not a readable XLSX workbook');

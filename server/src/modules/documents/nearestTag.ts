@@ -1,0 +1,38 @@
+import { closest, distance } from 'fastest-levenshtein';
+import { rowTags, SECTION_TAG, valueTags } from './mergeTags.js';
+
+const MAX_MISSPELLING_DISTANCE = 2;
+const candidates = [...valueTags, `#${SECTION_TAG}`, ...rowTags];
+
+function splitWords(tag: string): string[] {
+  const text = tag
+    .replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ')
+    .toLowerCase()
+    .replace('school', 'unit');
+  return text.match(/[\p{L}\d]+/gu) ?? [];
+}
+
+function findMisspelledTag(words: string[]): string | undefined {
+  const spellings = candidates.map((tag) => splitWords(tag).join(''));
+  const spelling = closest(words.join(''), spellings);
+  return distance(words.join(''), spelling) <= MAX_MISSPELLING_DISTANCE
+    ? candidates[spellings.indexOf(spelling)]
+    : undefined;
+}
+
+/** The tag that shares the most words. An earlier word breaks a tie: email_address is an email. */
+function findRelatedTag(words: string[]): string | undefined {
+  const scores = candidates.map((tag) => {
+    const isShared = (word: string): boolean => splitWords(tag).some((tagWord) => word.startsWith(tagWord));
+    return words.reduce((score, word, index) => (isShared(word) ? score + 1 + 0.1 / (index + 1) : score), 0);
+  });
+  const bestScore = Math.max(...scores);
+  return bestScore > 0 ? candidates[scores.indexOf(bestScore)] : undefined;
+}
+
+/** The valid tag that an unknown one most resembles, if any. A misplaced row tag needs its section. */
+export function findNearestTag(name: string): string | null {
+  if ([SECTION_TAG, ...rowTags].includes(name)) return `#${SECTION_TAG}`;
+  const words = splitWords(name.slice(0, 100));
+  return findMisspelledTag(words) ?? findRelatedTag(words) ?? null;
+}
