@@ -1,6 +1,23 @@
 import type { activity as english } from '../en/activity';
 
 export const activity: typeof english = {
+  class_closed: 'Se cerró {{className}}',
+  class_created: 'Se creó {{className}}',
+  class_deleted: 'Se eliminó {{className}}',
+  class_renewed: 'Alumnos renovados en {{className}}',
+  class_reopened: 'Se reabrió {{className}}',
+  class_updated: 'Se editó {{className}}',
+  enrolment_cancelled: '{{name}} dejó {{className}}',
+  enrolment_created: '{{name}} se matriculó en {{className}}',
+  enrolment_start_changed: '{{name}} empieza {{className}} el {{date}}, no el {{previousDate}}',
+  enrolment_transferred: '{{name}} pasó de {{previousClassName}} a {{className}}',
+  holiday_created: 'Festivo añadido: {{holidayName}}',
+  holiday_deleted: 'Festivo eliminado: {{holidayName}}',
+  lesson_added: '{{className}}: clase añadida el {{date}}',
+  lesson_cancelled: '{{className}}: clase del {{date}} cancelada',
+  lesson_moved: '{{className}}: clase movida al {{date}}',
+  lesson_restored: '{{className}}: clase del {{date}} restaurada',
+  lesson_teacher_changed: '{{className}}: otro profesor el {{date}}',
   person_archived: 'Ficha de {{name}} archivada',
   person_deleted: 'Ficha de {{name}} eliminada',
   person_restored: 'Ficha de {{name}} restaurada',

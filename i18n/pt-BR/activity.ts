@@ -1,6 +1,23 @@
 import type { activity as english } from '../en/activity';
 
 export const activity: typeof english = {
+  class_closed: '{{className}} foi encerrada',
+  class_created: '{{className}} foi criada',
+  class_deleted: '{{className}} foi excluída',
+  class_renewed: 'Alunos rematriculados em {{className}}',
+  class_reopened: '{{className}} foi reaberta',
+  class_updated: '{{className}} foi editada',
+  enrolment_cancelled: '{{name}} saiu de {{className}}',
+  enrolment_created: '{{name}} entrou em {{className}}',
+  enrolment_start_changed: '{{name}} começa {{className}} em {{date}}, não em {{previousDate}}',
+  enrolment_transferred: '{{name}} mudou de {{previousClassName}} para {{className}}',
+  holiday_created: 'Feriado adicionado: {{holidayName}}',
+  holiday_deleted: 'Feriado excluído: {{holidayName}}',
+  lesson_added: '{{className}}: aula adicionada em {{date}}',
+  lesson_cancelled: '{{className}}: aula de {{date}} cancelada',
+  lesson_moved: '{{className}}: aula remarcada para {{date}}',
+  lesson_restored: '{{className}}: aula de {{date}} restaurada',
+  lesson_teacher_changed: '{{className}}: outro professor em {{date}}',
   person_archived: 'Cadastro de {{name}} arquivado',
   person_deleted: 'Cadastro de {{name}} excluído',
   person_restored: 'Cadastro de {{name}} restaurado',

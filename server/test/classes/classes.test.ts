@@ -38,7 +38,7 @@ describe('createClass', () => {
 
   test.each([
     [{ endDate: '2027-01-31' }, { field: 'endDate', reason: 'before_start' }],
-    [{ endDate: '2031-01-01' }, { field: 'endDate', reason: 'too_big' }],
+    [{ endDate: '2031-01-01' }, { field: 'endDate', reason: 'period_too_long' }],
     [
       { startDate: '2027-03-11', endDate: '2027-03-12' },
       { field: 'slots', reason: 'no_lessons' },

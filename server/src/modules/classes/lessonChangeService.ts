@@ -66,7 +66,7 @@ async function reserveLessonTime(
   if (lesson.date > addCalendarDays(startDate, MAX_CLASS_DAY_COUNT)) {
     throw new InvalidFieldError(
       'date',
-      'too_big',
+      'period_too_long',
       `date is over ${MAX_CLASS_DAY_COUNT} days after ${startDate}`,
     );
   }

@@ -50,7 +50,11 @@ export function validateDateRange({ startDate, endDate }: DateRange, maxDayCount
     throw new InvalidFieldError('endDate', 'before_start', `endDate ${endDate} is before ${startDate}`);
   }
   if (countDaysBetween(startDate, endDate) > maxDayCount) {
-    throw new InvalidFieldError('endDate', 'too_big', `endDate is over ${maxDayCount} days after startDate`);
+    throw new InvalidFieldError(
+      'endDate',
+      'period_too_long',
+      `endDate is over ${maxDayCount} days after startDate`,
+    );
   }
 }
 

@@ -37,6 +37,7 @@ function takeSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: str
   if (studentIds.size >= capacity) {
     throw new ConflictError('class_full', `classId ${id} is at capacity ${capacity}`, {
       capacity,
+      count: capacity,
       className,
     });
   }
@@ -44,7 +45,7 @@ function takeSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: str
 }
 
 /**
- * Enrols any number of students in four statements, with no invoice, contract or activity. Throws
+ * Enrols any number of students in a fixed number of statements, with no invoice, contract or activity. Throws
  * class_closed, already_enrolled or class_full. The caller has checked that each studentId is a student.
  */
 export async function createEnrolmentsInBulk(context: UnitContext, requests: SeatRequest[]): Promise<Seat[]> {

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Notice } from '@/common/components/Notice';
+import { showToast } from '@/common/feedback/toastStore';
+import { useFormatter } from '@/common/format/useFormatter';
+import { FormSheet } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
+import { useAppForm } from '@/common/forms/useAppForm';
+
+interface CancelLessonSheetProps {
+  lesson: Schemas['Lesson'];
+  subtitle: string;
+  onClose(): void;
+}
+
+export function CancelLessonSheet({ lesson, subtitle, onClose }: CancelLessonSheetProps): ReactElement {
+  const { t } = useTranslation('calendar');
+  const { formatDate } = useFormatter();
+  const slot = useApiQuery('/classes/{id}/replacement-slot', { path: { id: lesson.classId } }).data;
+  const cancelLesson = useApiMutation('post', '/lessons/{id}/cancel');
+  const form = useAppForm({
+    schema: z.object({ addReplacement: z.boolean() }),
+    defaultValues: { addReplacement: false },
+    async onSubmit(body) {
+      const { replacement } = await cancelLesson.mutateAsync({ path: { id: lesson.id }, body });
+      showToast(
+        replacement ? t('cancel.replaced', { date: formatDate(replacement.date) }) : t('cancel.done'),
+      );
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('cancel.title')}
+      subtitle={subtitle}
+      submitLabel={t('cancel.title')}
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <Notice message={t(lesson.status === 'held' ? 'cancel.heldEffect' : 'cancel.effect')} />
+      <SwitchField
+        control={form.control}
+        name="addReplacement"
+        label={t('cancel.addReplacement')}
+        hint={
+          slot && t('cancel.replacementHint', { date: formatDate(slot.date, 'weekday'), start: slot.start })
+        }
+      />
+    </FormSheet>
+  );
+}

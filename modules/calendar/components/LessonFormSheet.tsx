@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { ApiInput, Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Row } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
+import { DateField, TimeField } from '@/common/forms/DateField';
+import { FormSheet } from '@/common/forms/FormScreen';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { requireDate, requireSelection, requireTime } from '@/common/forms/validation';
+import { requireLessonMinutes } from '@/modules/classes/validation/classForm';
+import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
+import { ClashNotices } from './ClashNotices';
+
+export type LessonInput = ApiInput<'post', '/classes/{id}/lessons'>['body'];
+
+const lessonFormSchema = z
+  .object({
+    date: requireDate(),
+    start: requireTime(),
+    minutes: requireLessonMinutes(),
+    teacher: requireSelection<PersonReference>(),
+  })
+  .transform(({ teacher, ...occurrence }): LessonInput => ({ ...occurrence, teacherId: teacher.id }));
+
+interface LessonFormSheetProps {
+  title: string;
+  subtitle: string;
+  submitLabel: string;
+  fields: 'time' | 'teacher' | 'all';
+  lesson: Pick<Schemas['Lesson'], 'classId' | 'date' | 'start' | 'minutes' | 'teacherId' | 'teacherName'>;
+  onSubmit(input: LessonInput): Promise<void>;
+  onClose(): void;
+}
+
+function LessonWarnings({ classId, input }: { classId: string; input: LessonInput }): ReactElement | null {
+  const { t } = useTranslation('calendar');
+  const warnings = useApiQuery('/classes/{id}/lesson-warnings', { path: { id: classId }, query: input }).data;
+  if (!warnings) return null;
+  return (
+    <>
+      {warnings.holidayName ? (
+        <Notice tone="warning" message={t('clash.holiday', { name: warnings.holidayName })} />
+      ) : null}
+      <ClashNotices clashes={warnings.clashes} />
+    </>
+  );
+}
+
+export function LessonFormSheet({
+  fields,
+  lesson,
+  onSubmit,
+  ...sheetProps
+}: LessonFormSheetProps): ReactElement {
+  const { t } = useTranslation('calendar');
+  const form = useAppForm({
+    schema: lessonFormSchema,
+    defaultValues: {
+      date: lesson.date,
+      start: lesson.start,
+      minutes: String(lesson.minutes),
+      teacher: { id: lesson.teacherId, fullName: lesson.teacherName },
+    },
+    onSubmit,
+  });
+  const { control } = form;
+  const input = lessonFormSchema.safeParse(useWatch({ control })).data;
+
+  return (
+    <FormSheet form={form} {...sheetProps}>
+      {fields !== 'teacher' && (
+        <>
+          <DateField control={control} name="date" label={t('fields.date')} />
+          <Row align="flex-start">
+            <TimeField control={control} name="start" label={t('fields.start')} grows />
+            <TextField control={control} name="minutes" label={t('fields.minutes')} kind="integer" grows />
+          </Row>
+        </>
+      )}
+      {fields !== 'time' && (
+        <PersonField control={control} name="teacher" label={t('fields.teacher')} kind="teacher" />
+      )}
+      {input && <LessonWarnings classId={lesson.classId} input={input} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getServerTime } from '@/common/api/serverClock';
+import type { Schemas } from '@/common/api/types';
+import { Icon } from '@/common/components/Icon';
+import { IconButton } from '@/common/components/IconButton';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { getIsoWeekday } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { createStyles, radii, spacing } from '@/common/theme';
+
+type Lesson = Schemas['Lesson'];
+
+interface LessonRowProps {
+  lesson: Lesson;
+  /** `time` suits a list grouped by day, `date` one that spans days, and `class` the lessons of one class. */
+  layout?: 'time' | 'date' | 'class';
+  onPress?(): void;
+  /** Shows the button for `useLessonActions`, unless the class is closed. */
+  onOpenActions?(lesson: Lesson): void;
+}
+
+const statusColors = { cancelled: 'error', unmarked: 'warning', substitute: 'accent' } as const;
+
+function getNotableStatus(lesson: Lesson, takesAttendance: boolean): keyof typeof statusColors | undefined {
+  if (lesson.status === 'cancelled') return 'cancelled';
+  const hasEnded = new Date(lesson.endsAt) < getServerTime();
+  if (lesson.status === 'scheduled' && hasEnded && takesAttendance) return 'unmarked';
+  return lesson.hasSubstitute && !hasEnded ? 'substitute' : undefined;
+}
+
+export function LessonRow({ lesson, layout = 'time', onPress, onOpenActions }: LessonRowProps): ReactElement {
+  const { t } = useTranslation('calendar');
+  const styles = useStyles();
+  const { audience } = useSession();
+  const { formatDate, formatWeekday } = useFormatter();
+  const status = getNotableStatus(lesson, audience !== 'portal');
+  const isCancelled = status === 'cancelled';
+  const weekdayAndTime = `${formatWeekday(getIsoWeekday(lesson.date))} ${lesson.start}–${lesson.end}`;
+  const [primaryText, secondaryText] =
+    layout === 'time'
+      ? [lesson.start, lesson.end]
+      : [String(Number(lesson.date.slice(8))), formatDate(lesson.date, 'shortMonth')];
+  const details = {
+    time: joinDetails(lesson.teacherName, lesson.room),
+    date: joinDetails(weekdayAndTime, lesson.room),
+    class: lesson.topic ?? lesson.teacherName,
+  };
+
+  const actionsButton = onOpenActions && !lesson.isClassClosed && (
+    <View style={styles.action}>
+      <IconButton
+        icon="ellipsis-vertical"
+        size="md"
+        color="secondaryText"
+        label={t('lesson.actionsLabel', { className: lesson.className, date: formatDate(lesson.date) })}
+        onPress={() => onOpenActions(lesson)}
+      />
+    </View>
+  );
+
+  return (
+    <ListRow
+      title={layout === 'class' ? weekdayAndTime : lesson.className}
+      titleColor={isCancelled ? 'secondaryText' : 'text'}
+      subtitle={joinDetails(status && t(`lesson.${status}`), details[layout])}
+      subtitleColor={status && statusColors[status]}
+      leading={
+        <View style={styles.tile}>
+          <Text
+            variant="label"
+            color={isCancelled ? 'secondaryText' : 'primary'}
+            style={isCancelled && styles.cancelled}
+          >
+            {primaryText}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {secondaryText}
+          </Text>
+        </View>
+      }
+      trailing={
+        lesson.status === 'held' ? (
+          <View role="img" aria-label={t('lesson.held')}>
+            <Icon name="checkmark-circle" color="success" />
+          </View>
+        ) : undefined
+      }
+      action={actionsButton}
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    alignItems: 'center',
+    minWidth: 54,
+    padding: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.tint,
+  },
+  cancelled: { textDecorationLine: 'line-through' },
+  action: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+}));

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ApiInput, Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { SearchSheet } from '@/common/components/SearchSheet';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import type { FieldProps } from '@/common/forms/Field';
+import { PickerField } from '@/common/forms/SelectField';
+import { useSearch } from '@/common/hooks/useSearch';
+import { ClassRow } from './ClassRow';
+
+export type ClassFilter = NonNullable<NonNullable<ApiInput<'get', '/classes'>['query']>['status']>;
+
+interface ClassPickerSheetProps {
+  title: string;
+  /** Defaults to the classes that are not closed. */
+  status?: ClassFilter | 'all';
+  onSelect(schoolClass: Schemas['ClassSummary']): void;
+  onClose(): void;
+}
+
+export function ClassPickerSheet({
+  title,
+  status = 'open',
+  onSelect,
+  onClose,
+}: ClassPickerSheetProps): ReactElement {
+  const { t } = useTranslation('classes');
+  const search = useSearch();
+  const classes = useApiList(
+    '/classes',
+    { query: { status: status === 'all' ? undefined : status, search: search.query } },
+    { keepsPreviousData: true },
+  );
+  return (
+    <SearchSheet
+      title={title}
+      onClose={onClose}
+      search={search}
+      placeholder={t('searchPlaceholder')}
+      list={classes}
+      getKey={(schoolClass) => schoolClass.id}
+      renderRow={(schoolClass) => (
+        <ClassRow schoolClass={schoolClass} onPress={() => onSelect(schoolClass)} />
+      )}
+      empty={<EmptyState icon="calendar" title={t('empty.title')} message={t('empty.picker')} />}
+    />
+  );
+}
+
+/** Its value is a ClassSummary or null. Validate it with `requireSelection`. */
+export function ClassField<TValues extends FieldValues>(props: FieldProps<TValues>): ReactElement {
+  return (
+    <PickerField
+      {...props}
+      getValueLabel={(schoolClass) => schoolClass?.name}
+      renderSheet={({ onSelect, onClose }) => (
+        <ClassPickerSheet title={props.label} onSelect={onSelect} onClose={onClose} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Badge } from '@/common/components/Badge';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { getFirstName, joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { LevelTile } from './LevelTile';
+
+const toneByStatus = { upcoming: 'info', running: 'success', ended: 'warning', closed: 'neutral' } as const;
+
+export function ClassStatusBadge({ status }: { status: Schemas['ClassStatus'] }): ReactElement {
+  const { t } = useTranslation('classes');
+  return <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />;
+}
+
+interface ClassRowProps {
+  schoolClass: Schemas['ClassSummary'];
+  onPress(): void;
+}
+
+export function ClassRow({ schoolClass, onPress }: ClassRowProps): ReactElement {
+  const { t } = useTranslation('classes');
+  const { formatSlots, formatDate } = useFormatter();
+  const { name, level, status, studentCount, capacity } = schoolClass;
+  const timing = {
+    upcoming: joinDetails(
+      t('startsOn', { date: formatDate(schoolClass.startDate, 'short') }),
+      formatSlots(schoolClass.slots),
+    ),
+    running: formatSlots(schoolClass.slots),
+    ended: formatSlots(schoolClass.slots),
+    closed: formatDate(schoolClass.endDate, 'month'),
+  };
+
+  function renderTrailing(): ReactElement {
+    if (status === 'ended' || status === 'closed') return <ClassStatusBadge status={status} />;
+    if (studentCount >= capacity) return <Badge label={t('full')} tone="accent" />;
+    return (
+      <Text
+        variant="secondary"
+        color="secondaryText"
+        isTabular
+        aria-label={t('seatsTaken', { studentCount, capacity })}
+      >
+        {`${studentCount}/${capacity}`}
+      </Text>
+    );
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(timing[status], getFirstName(schoolClass.teacherName))}
+      leading={<LevelTile level={level} />}
+      trailing={renderTrailing()}
+      onPress={onPress}
+    />
+  );
+}
