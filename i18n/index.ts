@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { changeLanguage, use as addPlugin } from 'i18next';
+import { changeLanguage, use as addPlugin, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { usePreferences } from '@/common/session/preferences';
@@ -15,6 +15,9 @@ declare module 'i18next' {
     resources: typeof english;
   }
 }
+
+/** Any key, written with its namespace. */
+export type TranslationKey = ParseKeys<['common', ...(keyof typeof english)[]]>;
 
 /** Each language is named in itself. */
 export const languageOptions: { value: Language; label: string }[] = [

@@ -18,6 +18,8 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'd
   trailing?: ReactNode;
   /** A control of its own, outside the row's pressable area. */
   action?: ReactNode;
+  /** Like `action`, at the start of the row. */
+  leadingAction?: ReactNode;
   onPress?(): void;
 }
 
@@ -31,6 +33,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     leading,
     trailing,
     action,
+    leadingAction,
     ...pressProps
   } = props;
   const hasChevron = pressProps.onPress && trailing === undefined && !action;
@@ -53,6 +56,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   return (
     <View style={styles.row}>
+      {leadingAction}
       {pressProps.onPress ? (
         <Touchable {...pressProps} style={styles.content}>
           {content}

@@ -20,6 +20,12 @@ export const activity = {
   person_deleted: '{{name}} was deleted',
   person_restored: '{{name}} was restored',
   person_updated: '{{name}}’s details changed',
+  settings_updated: '{{name}}’s settings changed',
   student_created: '{{name}} was registered',
   teacher_created: '{{name}} joined as a teacher',
+  unit_created: '{{name}} joined the network',
+  unit_updated: '{{name}}’s profile changed',
+  user_disabled: '{{name}}’s account was disabled',
+  user_enabled: '{{name}}’s account was enabled',
+  user_invited: '{{name}} was invited to the app',
 };

@@ -22,6 +22,12 @@ export const activity: typeof english = {
   person_deleted: 'Ficha de {{name}} eliminada',
   person_restored: 'Ficha de {{name}} restaurada',
   person_updated: 'Datos de {{name}} modificados',
+  settings_updated: 'Cambiaron los ajustes de {{name}}',
   student_created: 'Alta de {{name}}',
   teacher_created: '{{name}} se unió al profesorado',
+  unit_created: '{{name}} se unió a la red',
+  unit_updated: 'Cambió el perfil de {{name}}',
+  user_disabled: 'Se desactivó la cuenta de {{name}}',
+  user_enabled: 'Se activó la cuenta de {{name}}',
+  user_invited: '{{name}} recibió una invitación a la app',
 };

@@ -22,6 +22,12 @@ export const activity: typeof english = {
   person_deleted: 'Cadastro de {{name}} excluído',
   person_restored: 'Cadastro de {{name}} restaurado',
   person_updated: 'Dados de {{name}} alterados',
+  settings_updated: 'As configurações de {{name}} foram alteradas',
   student_created: 'Cadastro de {{name}}',
   teacher_created: '{{name}} entrou para a equipe',
+  unit_created: '{{name}} entrou na rede',
+  unit_updated: 'O perfil de {{name}} foi alterado',
+  user_disabled: 'A conta de {{name}} foi desativada',
+  user_enabled: 'A conta de {{name}} foi reativada',
+  user_invited: '{{name}} recebeu um convite para o app',
 };

@@ -1,3 +1,4 @@
+export { accounts } from './accounts';
 export { activity } from './activity';
 export { auth } from './auth';
 export { calendar } from './calendar';
@@ -6,3 +7,6 @@ export { common } from './common';
 export { errors } from './errors';
 export { navigation } from './navigation';
 export { people } from './people';
+export { settings } from './settings';
+export { tasks } from './tasks';
+export { units } from './units';

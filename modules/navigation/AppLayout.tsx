@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { reloadUser } from '@/common/session/sessionActions';
 import { useIsSignedIn, useSession } from '@/common/session/useSession';
+import { useLanguageSync } from '@/modules/settings/useLanguageSync';
 import { screenAccess } from './screenAccess';
 
 /** Keeps the stored user and unit current. Offline, the stored ones remain in use. */
@@ -21,6 +22,7 @@ function useUserReload(): void {
 function SignedInStack(): ReactElement {
   const { audience } = useSession();
   useUserReload();
+  useLanguageSync();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -15,6 +15,14 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'people/[id]/index': { audiences: STAFF },
   'people/[id]/edit': { audiences: STAFF, isModal: true },
   // Accounts, units, tasks and settings
+  'units/new': { audiences: ['network'], isModal: true },
+  'units/[id]/index': { audiences: MANAGEMENT },
+  'units/[id]/edit': { audiences: MANAGEMENT, isModal: true },
+  'tasks/index': { audiences: MANAGEMENT },
+  'tasks/new': { audiences: MANAGEMENT, isModal: true },
+  'tasks/[id]': { audiences: MANAGEMENT },
+  'settings/index': { audiences: EVERYONE },
+  'settings/password': { audiences: EVERYONE, isModal: true },
   // Classes and enrolments
   // Attendance and grades
   // Finance

@@ -21,7 +21,7 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   template: (id) => `/templates/${id}`,
   document: (id) => `/documents/${id}`,
   lead: (id) => `/leads/${id}`,
-  task: () => '/tasks',
+  task: (id) => `/tasks/${id}`,
 };
 
 /** A franchisor opens these without entering their unit. */

@@ -1,0 +1,1 @@
+export { EditTaskScreen as default } from '@/modules/tasks/screens/EditTaskScreen';

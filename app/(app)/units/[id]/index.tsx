@@ -1,0 +1,1 @@
+export { UnitDetailScreen as default } from '@/modules/units/screens/UnitDetailScreen';

@@ -1,0 +1,1 @@
+export { NewUnitScreen as default } from '@/modules/units/screens/NewUnitScreen';

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Badge } from '@/common/components/Badge';
+import { RowGroup } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { QueryView } from '@/common/feedback/QueryView';
+import { useSession } from '@/common/session/useSession';
+
+const iconByIntegration = {
+  mail: 'mail-outline',
+  whatsApp: 'logo-whatsapp',
+  languageModel: 'sparkles-outline',
+} as const;
+
+interface IntegrationRowProps {
+  name: keyof typeof iconByIntegration;
+  isOn: boolean;
+  /** Replaces the description of the state. */
+  description?: string;
+}
+
+function IntegrationRow({ name, isOn, description }: IntegrationRowProps): ReactElement {
+  const { t } = useTranslation('settings');
+  const state = isOn ? 'on' : 'off';
+  const tone = isOn ? 'success' : 'neutral';
+  return (
+    <ListRow
+      title={t(`integrations.${name}.title`)}
+      subtitle={description ?? t(`integrations.${name}.${state}`)}
+      lineCount={3}
+      leading={<IconTile icon={iconByIntegration[name]} tone={tone} />}
+      trailing={<Badge label={t(`integrations.${state}`)} tone={tone} />}
+    />
+  );
+}
+
+export function IntegrationsSection(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { audience } = useSession();
+  const integrationsQuery = useApiQuery('/settings/integrations', {});
+  return (
+    <Section title={t('integrations.title')}>
+      <QueryView query={integrationsQuery} skeleton={[3]}>
+        {({ mail, whatsApp, whatsAppNumber, languageModel }) => {
+          const needsNumber = whatsApp && !whatsAppNumber && audience === 'staff';
+          return (
+            <RowGroup>
+              <IntegrationRow name="mail" isOn={mail} />
+              <IntegrationRow
+                name="whatsApp"
+                isOn={whatsApp && !needsNumber}
+                description={needsNumber ? t('integrations.whatsApp.needsNumber') : undefined}
+              />
+              <IntegrationRow name="languageModel" isOn={languageModel} />
+            </RowGroup>
+          );
+        }}
+      </QueryView>
+      <Text variant="secondary" color="secondaryText">
+        {t('integrations.hint')}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { Section } from '@/common/components/Section';
+import { useSession } from '@/common/session/useSession';
+import { settingsLinks } from '../settingsLinks';
+
+export function SchoolSection(): ReactElement {
+  const { t, i18n } = useTranslation('settings');
+  const { unit, audience } = useSession();
+  const scope = audience === 'network' ? 'network' : 'school';
+  return (
+    <Section title={t(`${scope}.title`)}>
+      <RowGroup>
+        <ListRow
+          title={t(`${scope}.profile`)}
+          subtitle={unit.name}
+          leading={<IconTile icon="business-outline" />}
+          onPress={() => router.push(`/units/${unit.id}/edit`)}
+        />
+        {settingsLinks
+          .filter((link) => link.audiences.includes(audience))
+          .map(({ title, subtitle, icon, href }) => (
+            <ListRow
+              key={href}
+              title={i18n.t(title)}
+              subtitle={i18n.t(subtitle)}
+              lineCount={2}
+              leading={<IconTile icon={icon} />}
+              onPress={() => router.push(href)}
+            />
+          ))}
+      </RowGroup>
+    </Section>
+  );
+}

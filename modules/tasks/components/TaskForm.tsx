@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestApi } from '@/common/api/requestApi';
+import type { Schemas } from '@/common/api/types';
+import { useCacheScope } from '@/common/api/useApiQuery';
+import { Row } from '@/common/components/Layout';
+import type { Option } from '@/common/components/SegmentedControl';
+import { DateField, TimeField } from '@/common/forms/DateField';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { SelectField } from '@/common/forms/SelectField';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { useSession } from '@/common/session/useSession';
+import {
+  createTaskFormValues,
+  taskFormSchema,
+  toTaskFormValues,
+  type TaskInput,
+} from '../validation/taskForm';
+
+interface TaskFormProps {
+  /** The task being edited. */
+  task?: Schemas['Task'];
+  actions?: ReactNode;
+  /** Shown above the fields. */
+  header?: ReactNode;
+  onSubmit(input: TaskInput): Promise<void>;
+}
+
+/** The staff of the task's unit, which for a franchisor need not be the active unit. */
+function useAssigneeOptions(task?: Schemas['Task']): Option<string | null>[] {
+  const { t } = useTranslation('tasks');
+  const { user, unit } = useSession();
+  const unitId = task?.unitId ?? unit.id;
+  const { data } = useQuery({
+    queryKey: ['/tasks/assignees', { unitId }, useCacheScope()],
+    queryFn: () => requestApi('get', '/tasks/assignees', {}, { unitId }),
+  });
+  const nameById = new Map([user, ...(data?.items ?? [])].map(({ id, displayName }) => [id, displayName]));
+  if (task?.assigneeId && task.assigneeName) nameById.set(task.assigneeId, task.assigneeName);
+  return [
+    { value: null, label: t('unassigned') },
+    ...[...nameById].map(([value, label]) => ({ value, label })),
+  ];
+}
+
+export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { user } = useSession();
+  const assigneeOptions = useAssigneeOptions(task);
+  const defaultValues = task ? toTaskFormValues(task) : createTaskFormValues(user.id);
+  const form = useAppForm({ schema: taskFormSchema, defaultValues, onSubmit });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(task ? 'task' : 'newTitle')}
+      subtitle={user.role === 'franchisor' ? task?.unitName : undefined}
+      actions={actions}
+    >
+      {header}
+      <TextField control={control} name="title" label={t('fields.title')} autoFocus={!task} />
+      <Row align="flex-start">
+        <DateField control={control} name="date" label={t('fields.date')} grows />
+        <TimeField control={control} name="time" label={t('fields.time')} grows />
+      </Row>
+      <SelectField
+        control={control}
+        name="assigneeId"
+        label={t('fields.assignee')}
+        options={assigneeOptions}
+      />
+      <TextField control={control} name="note" label={t('fields.note')} kind="paragraph" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { Badge } from '@/common/components/Badge';
+import { Icon } from '@/common/components/Icon';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { playSelectionHaptic } from '@/common/feedback/haptics';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { sizes, spacing } from '@/common/theme';
+
+interface TaskProps {
+  task: Schemas['Task'];
+}
+
+function TaskCheckbox({ task }: TaskProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const updateTask = useApiMutation('patch', '/tasks/{id}', {
+    onSuccess: ({ done }) => showToast(t(done ? 'toasts.completed' : 'toasts.reopened')),
+    onError: showErrorToast,
+  });
+  const isDone = (updateTask.isError ? undefined : updateTask.variables?.body.done) ?? task.done;
+
+  function toggleTask(): void {
+    playSelectionHaptic();
+    updateTask.mutate({ path: { id: task.id }, body: { done: !isDone } });
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={task.title}
+      aria-checked={isDone}
+      onPress={toggleTask}
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+        size="lg"
+        color={isDone ? 'success' : 'outline'}
+      />
+    </Touchable>
+  );
+}
+
+function DueLabel({ task }: TaskProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { getToday, formatDate } = useFormatter();
+  const isDueToday = task.dueDate === getToday();
+  if (task.isOverdue) {
+    return isDueToday ? (
+      <Badge label={t('now')} tone="warning" />
+    ) : (
+      <Badge label={t('overdue')} tone="error" />
+    );
+  }
+  return (
+    <Text variant="secondary" color="secondaryText" isTabular>
+      {isDueToday ? task.dueTime : formatDate(task.dueDate, 'short')}
+    </Text>
+  );
+}
+
+/** A row of a RowGroup or PagedList. Its checkbox completes the task, and the rest opens it. */
+export function TaskRow({ task }: TaskProps): ReactElement {
+  const { audience, user } = useSession();
+  const details = joinDetails(
+    audience === 'network' && task.unitName,
+    task.note ?? task.leadName ?? task.studentName,
+    task.assigneeId !== user.id && task.assigneeName,
+  );
+  return (
+    <ListRow
+      title={task.title}
+      titleColor={task.done ? 'secondaryText' : 'text'}
+      subtitle={details}
+      lineCount={2}
+      // The key drops the optimistic state when the server's value arrives, or the list recycles the row.
+      leadingAction={<TaskCheckbox key={`${task.id}:${task.done}`} task={task} />}
+      trailing={<DueLabel task={task} />}
+      onPress={() => router.push(`/tasks/${task.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.xs,
+  },
+});

@@ -1,0 +1,87 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Avatar } from '@/common/components/Avatar';
+import { RowGroup } from '@/common/components/Card';
+import { IconButton } from '@/common/components/IconButton';
+import { ListRow } from '@/common/components/ListRow';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+import { TaskForm } from '../components/TaskForm';
+import type { TaskInput } from '../validation/taskForm';
+
+/** The lead or student that the task concerns. */
+function SubjectLink({ task }: { task: Schemas['Task'] }): ReactElement | null {
+  const { t } = useTranslation('tasks');
+  const openRecord = useOpenRecord();
+  const entity = task.leadId ? 'lead' : 'person';
+  const entityId = task.leadId ?? task.studentId;
+  const name = task.leadName ?? task.studentName;
+  if (!entityId || !name) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        title={name}
+        subtitle={t(`open.${entity}`)}
+        leading={<Avatar name={name} />}
+        onPress={() => openRecord({ entity, entityId, unitId: task.unitId })}
+      />
+    </RowGroup>
+  );
+}
+
+function DeleteTaskButton({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation(['tasks', 'common']);
+  const confirm = useConfirm();
+  const deleteTask = useApiMutation('delete', '/tasks/{id}', {
+    onSuccess: () => {
+      showToast(t('toasts.deleted'));
+      goBack();
+    },
+    onError: showErrorToast,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deletion.title'),
+      message: t('deletion.message'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteTask.mutate({ path: { id } });
+  }
+
+  return <IconButton icon="trash-outline" label={t('deletion.action')} onPress={confirmDeletion} />;
+}
+
+export function EditTaskScreen(): ReactElement {
+  const { t } = useTranslation(['tasks', 'common']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const taskQuery = useApiQuery('/tasks/{id}', { path: { id } });
+  const updateTask = useApiMutation('patch', '/tasks/{id}');
+
+  async function saveTask(body: TaskInput): Promise<void> {
+    await updateTask.mutateAsync({ path: { id }, body });
+    showToast(t('common:saved'));
+    goBack();
+  }
+
+  return (
+    <EditScreenLoader query={taskQuery} title={t('task')}>
+      {(task) => (
+        <TaskForm
+          task={task}
+          actions={<DeleteTaskButton id={id} />}
+          header={<SubjectLink task={task} />}
+          onSubmit={saveTask}
+        />
+      )}
+    </EditScreenLoader>
+  );
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showToast } from '@/common/feedback/toastStore';
+import { TaskForm } from '../components/TaskForm';
+import type { TaskInput } from '../validation/taskForm';
+
+export function NewTaskScreen(): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { leadId, studentId } = useLocalSearchParams<{ leadId?: string; studentId?: string }>();
+  const createTask = useApiMutation('post', '/tasks');
+
+  async function saveTask(input: TaskInput): Promise<void> {
+    await createTask.mutateAsync({ body: { ...input, leadId, studentId } });
+    showToast(t('toasts.created'));
+    goBack();
+  }
+
+  return <TaskForm onSubmit={saveTask} />;
+}

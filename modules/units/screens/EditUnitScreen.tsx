@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { reloadUser } from '@/common/session/sessionActions';
+import { UnitForm } from '../components/UnitForm';
+import { toUnitFormValues, type UnitInput } from '../validation/unitForm';
+
+export function EditUnitScreen(): ReactElement {
+  const { t } = useTranslation(['units', 'common']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const unitQuery = useApiQuery('/units/{id}', { path: { id } });
+  const updateUnit = useApiMutation('patch', '/units/{id}');
+
+  async function saveUnit(body: UnitInput): Promise<void> {
+    await updateUnit.mutateAsync({ path: { id }, body });
+    // The session holds the active unit's name, currency and time zone.
+    reloadUser().catch(showErrorToast);
+    showToast(t('common:saved'));
+    goBack();
+  }
+
+  return (
+    <EditScreenLoader query={unitQuery} title={t('editTitle')}>
+      {(unit) => (
+        <UnitForm
+          title={t('editTitle')}
+          defaultValues={toUnitFormValues(unit)}
+          isCurrencyLocked={unit.isCurrencyLocked}
+          onSubmit={saveUnit}
+        />
+      )}
+    </EditScreenLoader>
+  );
+}
