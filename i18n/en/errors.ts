@@ -22,6 +22,7 @@ export const errors = {
     invalid_email: 'Enter an email like name@example.com.',
     invalid_number: 'Enter a number.',
     invalid_phone: 'Enter a phone number with its area code.',
+    invalid_pix_key: 'Enter a valid CPF, CNPJ, mobile number, email or random key.',
     invalid_time: 'Enter a time like 18:30.',
     negative: 'This can’t be negative.',
     no_lessons: 'No lesson falls between these dates. Change the days or the dates.',
@@ -48,6 +49,8 @@ export const errors = {
   link_expired: 'This link has expired or was already used.',
   network: 'We can’t reach your school’s server. Check your connection and try again.',
   not_found: 'This record was removed, or you no longer have access to it.',
+  online_payment_unavailable:
+    'Your school doesn’t take online payments. Pay by transfer or at the front desk.',
   payload_too_large: 'This is too large. A file can be up to 10 MB.',
   person_archived: 'This person is archived. Restore them in People first.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',

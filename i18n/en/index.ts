@@ -10,3 +10,4 @@ export { people } from './people';
 export { settings } from './settings';
 export { tasks } from './tasks';
 export { units } from './units';
+export { portal } from './portal';

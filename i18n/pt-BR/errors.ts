@@ -24,6 +24,7 @@ export const errors: typeof english = {
     invalid_email: 'Informe um e-mail como nome@exemplo.com.',
     invalid_number: 'Informe um número.',
     invalid_phone: 'Informe um telefone com DDD.',
+    invalid_pix_key: 'Informe um CPF, CNPJ, celular, e-mail ou chave aleatória válida.',
     invalid_time: 'Informe um horário como 18:30.',
     negative: 'O valor não pode ser negativo.',
     no_lessons: 'Nenhuma aula cai entre essas datas. Mude os dias ou as datas.',
@@ -50,6 +51,8 @@ export const errors: typeof english = {
   link_expired: 'Este link expirou ou já foi usado.',
   network: 'Não conseguimos falar com o servidor da escola. Verifique a conexão e tente de novo.',
   not_found: 'Este registro foi removido ou você não tem mais acesso a ele.',
+  online_payment_unavailable:
+    'A escola não recebe pagamentos online. Pague por transferência ou na secretaria.',
   payload_too_large: 'É grande demais. Um arquivo pode ter até 10 MB.',
   person_archived: 'Esta pessoa está arquivada. Restaure-a primeiro em Pessoas.',
   rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',

@@ -3,6 +3,7 @@ import { systemClock } from '../src/integrations/clock.js';
 import { consoleMailSender } from './consoleMailSender.js';
 import { consoleWhatsAppSender } from './consoleWhatsAppSender.js';
 import { FakeLanguageModel } from './FakeLanguageModel.js';
+import { FakePaymentGateway } from './FakePaymentGateway.js';
 
 /** Stand-ins that need no account and no network. */
 export function createDevAdapters(): Adapters {
@@ -11,5 +12,6 @@ export function createDevAdapters(): Adapters {
     mailSender: consoleMailSender,
     whatsAppSender: consoleWhatsAppSender,
     languageModel: new FakeLanguageModel(),
+    paymentGateway: process.env.FAKE_PAYMENT_GATEWAY === 'off' ? null : new FakePaymentGateway(),
   };
 }

@@ -24,6 +24,8 @@ import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
 import { creditRoutes } from './modules/orders/creditRoutes.js';
 import { orderGroupRoutes } from './modules/orders/groupRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
+import { checkoutRoutes } from './modules/checkout/routes.js';
+import { portalRoutes } from './modules/portal/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
 import { reminderRoutes } from './modules/reminders/routes.js';
 import { atRiskRoutes } from './modules/reports/atRiskRoutes.js';
@@ -68,10 +70,12 @@ export const routes: Route[] = [
   ...termRoutes,
   ...attendanceRoutes,
   ...gradeRoutes,
+  ...checkoutRoutes,
   ...enrolmentRoutes,
   ...atRiskRoutes,
   ...importRoutes,
   ...reportRoutes,
   ...reportExportRoutes,
   ...dashboardRoutes,
+  ...portalRoutes,
 ];

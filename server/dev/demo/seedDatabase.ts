@@ -4,6 +4,7 @@ import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
 import { seedAttendance } from './seedAttendance.js';
+import { seedCheckout } from './seedCheckout.js';
 import { seedClasses } from './seedClasses.js';
 import { seedClosings } from './seedClosings.js';
 import { seedDocuments } from './seedDocuments.js';
@@ -37,6 +38,7 @@ async function seedDemoData(context: Context): Promise<void> {
 
   // Finance
   await seedFinance(network);
+  await seedCheckout(network);
 
   // Inventory and orders
   await seedInventory(network);

@@ -33,6 +33,7 @@ export const errorCodes = [
   'blank_scores_unresolved',
   // Attendance and grades
   // Finance
+  'online_payment_unavailable',
   'invoice_cancelled',
   'invoice_paid',
   'installment_paid',

@@ -27,6 +27,7 @@ const tableByPathPrefix: Record<string, keyof DB> = {
   invoices: 'invoices',
   installments: 'installments',
   payments: 'payments',
+  'payment-notices': 'paymentNotices',
   expenses: 'expenses',
   leads: 'leads',
   'faq-entries': 'faqEntries',

@@ -9,6 +9,8 @@ import { createSmtpMailSender } from './mailSender.js';
 export function createAdapters(config: Config): Adapters {
   return {
     clock: systemClock,
+    // Payers transfer the money and staff confirm it. docs/integrations/payments.md tells how to add a gateway.
+    paymentGateway: null,
     mailSender: createSmtpMailSender(config),
     whatsAppSender: config.WHATSAPP_ACCESS_TOKEN
       ? createCloudApiSender({ apiUrl: config.WHATSAPP_API_URL, accessToken: config.WHATSAPP_ACCESS_TOKEN })

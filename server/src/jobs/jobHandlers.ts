@@ -17,6 +17,7 @@ import {
 } from '../modules/messaging/jobs.js';
 import { queueScheduledReminders } from '../modules/reminders/scheduleService.js';
 import { deliverReminder } from '../modules/reminders/service.js';
+import { checkAttemptJob, reportUnfinishedAttempt } from '../modules/checkout/chargeService.js';
 import { defineJobHandler, defineScheduledJob, type JobHandler } from './defineJob.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
@@ -31,6 +32,7 @@ export const jobHandlers: JobHandler[] = [
   ),
   // Every quarter of an hour reaches 09:00 in each time zone.
   defineScheduledJob('queue_reminders', '*/15 * * * *', queueScheduledReminders),
+  defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
   defineJobHandler(sendReminderJob, deliverReminder),
   defineJobHandler(sendLeadReplyJob, deliverLeadReply),
   defineJobHandler(applyDeliveryStatusJob, applyDeliveryStatus),

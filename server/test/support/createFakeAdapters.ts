@@ -1,4 +1,5 @@
 import { FakeLanguageModel } from '../../dev/FakeLanguageModel.js';
+import { FakePaymentGateway } from '../../dev/FakePaymentGateway.js';
 import { FakeClock } from './FakeClock.js';
 import { FakeMailSender } from './FakeMailSender.js';
 import { FakeWhatsAppSender } from './FakeWhatsAppSender.js';
@@ -10,5 +11,6 @@ export function createFakeAdapters() {
     mailSender: new FakeMailSender(),
     whatsAppSender: new FakeWhatsAppSender(clock),
     languageModel: new FakeLanguageModel(),
+    paymentGateway: new FakePaymentGateway(),
   };
 }

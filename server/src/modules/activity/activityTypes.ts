@@ -41,6 +41,9 @@ export const activityTypes = [
   'scores_entered',
   'scores_corrected',
   // Finance
+  'payment_details_updated',
+  'payment_reported',
+  'payment_notice_declined',
   'invoice_created',
   'invoice_cancelled',
   'invoice_renegotiated',

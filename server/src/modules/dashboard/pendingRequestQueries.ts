@@ -15,7 +15,7 @@ export interface PendingRequestRow {
 
 const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
 
-/** Orders come before reserved copies, and the oldest of each kind comes first. */
+/** Reported payments come first, then orders, then reserved copies, and the oldest of each kind comes first. */
 export async function findPendingRequests(context: RequestContext, { limit, cursor }: PageQuery) {
   // A confirmed order waits for its unit to receive it, and no longer for the franchisor.
   const orderStatuses = ['submitted', 'grouped', 'priced', ...(context.isNetworkScope ? [] : ['confirmed'])];
@@ -25,7 +25,10 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
 
   const { rows } = await sql<PendingRequestRow>`
     with requests as (
-      select 'order' as kind, 2 as priority, id, unit_id, updated_at as at
+      select 'payment' as kind, 1 as priority, id, unit_id, created_at as at
+      from open_payment_notices where not declined
+      union all
+      select 'order', 2, id, unit_id, updated_at
       from orders where status in (${sql.join(orderStatuses)})
       union all
       select 'withdrawal', 3, id, unit_id, updated_at from materials where status = 'reserved'
@@ -39,6 +42,11 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
         'kind', kind, 'id', page.id, 'unitId', unit_id, 'unitName', units.name,
         'date', (at at time zone units.time_zone)::date
       ) || case kind
+        when 'payment' then (
+          select jsonb_build_object(
+            'installmentId', installment_id, 'invoiceId', invoice_id, 'studentName', full_name,
+            'amount', amount::text, 'currency', units.currency)
+          from open_payment_notices as notice join people on people.id = student_id where notice.id = page.id)
         when 'order' then (
           select jsonb_build_object(
             'number', number, 'status', status,

@@ -9,6 +9,16 @@ export const pendingRequestSchema = z
   .discriminatedUnion('kind', [
     z.object({
       ...unitShape,
+      kind: z.literal('payment'),
+      date: z.string(),
+      installmentId: z.string(),
+      invoiceId: z.string(),
+      studentName: z.string(),
+      amount: z.string(),
+      currency: z.string(),
+    }),
+    z.object({
+      ...unitShape,
       kind: z.literal('order'),
       date: z.string(),
       number: z.number(),

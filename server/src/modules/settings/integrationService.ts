@@ -10,5 +10,6 @@ export async function getIntegrations(context: RequestContext): Promise<Integrat
     whatsApp: adapters.whatsAppSender !== null,
     whatsAppNumber: unit.whatsappPhoneNumberId !== null,
     languageModel: adapters.languageModel !== null,
+    paymentGateway: adapters.paymentGateway !== null,
   };
 }

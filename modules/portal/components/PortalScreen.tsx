@@ -1,0 +1,44 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips } from '@/common/components/Chip';
+import { Screen, ScrollScreen, type ScreenProps } from '@/common/components/Screen';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { QueryView } from '@/common/feedback/QueryView';
+import { getFirstName } from '@/common/format/text';
+import { usePortalStudent, type PortalStudent } from '../hooks/usePortalStudent';
+
+interface PortalScreenProps extends Omit<ScreenProps, 'children'> {
+  /** False for a body that scrolls by itself, such as a PagedList. */
+  scrolls?: boolean;
+  children(student: PortalStudent): ReactNode;
+}
+
+/** A screen about one student, with a switcher for a guardian who has several children. */
+export function PortalScreen({ scrolls = true, toolbar, children, ...screenProps }: PortalScreenProps): ReactElement {
+  const { t } = useTranslation('portal');
+  const { query, student, selectStudent } = usePortalStudent();
+
+  if (!student) {
+    return (
+      <ScrollScreen {...screenProps}>
+        <QueryView query={query} skeleton={['card', 3]}>
+          {() => <EmptyState icon="people" title={t('noStudents.title')} message={t('noStudents.message')} />}
+        </QueryView>
+      </ScrollScreen>
+    );
+  }
+
+  const Frame = scrolls ? ScrollScreen : Screen;
+  const options = (query.data?.students ?? []).map(({ id, fullName }) => ({ value: id, label: getFirstName(fullName) }));
+  const toolbarWithSwitcher = (
+    <>
+      <FilterChips options={options} value={student.id} onChange={selectStudent} />
+      {toolbar}
+    </>
+  );
+  return (
+    <Frame {...screenProps} toolbar={options.length > 1 ? toolbarWithSwitcher : toolbar}>
+      <Fragment key={student.id}>{children(student)}</Fragment>
+    </Frame>
+  );
+}

@@ -1,0 +1,104 @@
+import { addMinutes } from 'date-fns';
+import { z } from 'zod';
+import { runInTransaction, type Context, type UnitContext } from '../../context.js';
+import { ConflictError } from '../../http/errors.js';
+import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGateway.js';
+import { enqueueJob, type Job } from '../../jobs/defineJob.js';
+import { formatCurrency } from '../../values/money.js';
+import { previewPayment, recordPayment } from '../finance/paymentService.js';
+import { raiseTask } from '../tasks/service.js';
+import { createUnitContext } from '../units/unitContext.js';
+import { findUnresolvedAttempt, getAttempt, insertAttempt, updateAttempt, type AttemptRow } from './queries.js';
+import type { ChargeOutcome } from './schemas.js';
+import { lockInstallment } from './service.js';
+import { chargeTaskTexts } from './taskTexts.js';
+
+const CHARGE_TIMEOUT_MS = 10_000;
+const ATTEMPT_CHECK_DELAY_MINUTES = 2;
+
+const attemptReferenceSchema = z.object({ unitId: z.string(), attemptId: z.string() });
+type AttemptReference = z.infer<typeof attemptReferenceSchema>;
+
+export const checkAttemptJob: Job<AttemptReference> = {
+  name: 'check_payment_attempt',
+  payloadSchema: attemptReferenceSchema,
+};
+
+async function raiseChargeTask(context: UnitContext, attempt: AttemptRow, reason: 'unknown' | 'unapplied'): Promise<void> {
+  const { currency, language } = context.unit;
+  const { getTitle, note } = chargeTaskTexts[language][reason];
+  await raiseTask(context, {
+    title: getTitle(attempt.studentName, formatCurrency(attempt.amount, currency, language)),
+    note: `${note} (${attempt.externalRef ?? attempt.id})`,
+    studentId: attempt.studentId,
+    deduplicationKey: `charge_${reason}:${attempt.id}`,
+  });
+}
+
+/** Tells staff of an attempt that an instance started and did not finish. */
+export async function reportUnfinishedAttempt(context: Context, { unitId, attemptId }: AttemptReference): Promise<void> {
+  const unitContext = await createUnitContext(context, unitId);
+  const attempt = await getAttempt(unitContext, attemptId);
+  if (attempt.status === 'unknown') await raiseChargeTask(unitContext, attempt, 'unknown');
+}
+
+/** Reuses the installment's unresolved attempt, so that a retry or a double tap charges once. */
+async function startAttempt(context: UnitContext, installmentId: string): Promise<AttemptRow> {
+  await lockInstallment(context, installmentId);
+  const unresolvedAttempt = await findUnresolvedAttempt(context, installmentId);
+  if (unresolvedAttempt) return unresolvedAttempt;
+  const { amountDue } = await previewPayment(context, installmentId);
+  const { id } = await insertAttempt(context, installmentId, amountDue);
+  const runAt = addMinutes(context.now, ATTEMPT_CHECK_DELAY_MINUTES);
+  await enqueueJob(context, checkAttemptJob, { unitId: context.unit.id, attemptId: id }, { runAt });
+  return getAttempt(context, id);
+}
+
+/** Returns null when the outcome is unknown. */
+async function requestCharge(context: UnitContext, gateway: PaymentGateway, attempt: AttemptRow): Promise<ChargeResult | null> {
+  const { id, amount, studentId } = attempt;
+  try {
+    const signal = AbortSignal.timeout(CHARGE_TIMEOUT_MS);
+    return await gateway.charge({ idempotencyKey: id, amount, currency: context.unit.currency, studentId, signal });
+  } catch (error) {
+    context.logger.warn({ error, attemptId: id }, 'charge outcome is unknown');
+    return null;
+  }
+}
+
+async function applyApprovedCharge(context: UnitContext, attempt: AttemptRow, externalRef: string): Promise<void> {
+  const input = { amount: attempt.amount, method: 'online', externalRef, receivedOn: attempt.startedOn } as const;
+  try {
+    const payment = await recordPayment(context, attempt.installmentId, input);
+    await updateAttempt(context, attempt.id, { status: 'paid', externalRef, paymentId: payment.id });
+  } catch (error) {
+    // recordPayment refuses before it writes, so the transaction is still usable.
+    if (!(error instanceof ConflictError)) throw error;
+    await updateAttempt(context, attempt.id, { status: 'unapplied', externalRef });
+    await raiseChargeTask(context, { ...attempt, externalRef }, 'unapplied');
+  }
+}
+
+async function finishAttempt(context: UnitContext, attempt: AttemptRow, result: ChargeResult | null): Promise<AttemptRow> {
+  await lockInstallment(context, attempt.installmentId);
+  // A concurrent request for the same attempt may have finished it while the gateway was answering.
+  const currentAttempt = await getAttempt(context, attempt.id);
+  if (currentAttempt.status !== 'unknown') return currentAttempt;
+
+  if (!result) await raiseChargeTask(context, attempt, 'unknown');
+  else if (result.status === 'refused') await updateAttempt(context, attempt.id, { status: 'refused' });
+  else await applyApprovedCharge(context, attempt, result.externalRef);
+  return getAttempt(context, attempt.id);
+}
+
+/** Charges the amount due. The attempt is committed before the gateway is called. */
+export async function payInstallment(context: UnitContext, installmentId: string): Promise<ChargeOutcome> {
+  const gateway = context.adapters.paymentGateway;
+  if (!gateway) throw new ConflictError('online_payment_unavailable', 'no payment gateway is configured');
+  const attempt = await runInTransaction(context, (transaction) => startAttempt(transaction, installmentId));
+  const result = await requestCharge(context, gateway, attempt);
+  const { status, amount, paymentId } = await runInTransaction(context, (transaction) =>
+    finishAttempt(transaction, attempt, result),
+  );
+  return { outcome: status, amount, paymentId };
+}

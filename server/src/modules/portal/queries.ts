@@ -1,0 +1,15 @@
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { UnitContext } from '../../context.js';
+import { selectVisiblePeople } from '../people/queries.js';
+
+export function getPortal(context: UnitContext) {
+  const students = selectVisiblePeople(context)
+    .select(['people.id', 'people.fullName'])
+    .orderBy('people.archivedAt', 'desc')
+    .orderBy('people.searchName');
+  return context.database
+    .selectFrom('units')
+    .select(['phone as schoolPhone', jsonArrayFrom(students).as('students')])
+    .where('id', '=', context.unit.id)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,23 @@
+import { defineRoute, PORTAL_ROLES } from '../../http/defineRoute.js';
+import { getPortal } from './queries.js';
+import { portalSchema, studentHomeSchema } from './schemas.js';
+import { getStudentHome } from './service.js';
+
+export const portalRoutes = [
+  defineRoute({
+    operationId: 'getPortal',
+    method: 'get',
+    path: '/portal',
+    roles: PORTAL_ROLES,
+    response: portalSchema,
+    handler: (context) => getPortal(context),
+  }),
+  defineRoute({
+    operationId: 'getStudentHome',
+    method: 'get',
+    path: '/students/{id}/home',
+    roles: PORTAL_ROLES,
+    response: studentHomeSchema,
+    handler: (context, { params }) => getStudentHome(context, params.id),
+  }),
+];

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { noticeStatusSchema } from '../checkout/schemas.js';
+import { lessonSchema } from '../classes/lessonSchemas.js';
+import { studentScoreSchema } from '../grades/schemas.js';
+
+export const portalSchema = z
+  .object({
+    /** The student, or a guardian's children. */
+    students: z.array(z.object({ id: z.string(), fullName: z.string() })),
+    schoolPhone: z.string().nullable(),
+  })
+  .meta({ id: 'Portal' });
+
+const balanceDueSchema = z
+  .object({
+    /** Everything overdue, with late fees, or else the next installment. */
+    amount: z.string(),
+    overdueCount: z.number(),
+    /** The installment to pay first. */
+    installmentId: z.string(),
+    installmentNumber: z.number(),
+    installmentCount: z.number(),
+    dueDate: z.string(),
+    noticeStatus: noticeStatusSchema,
+  })
+  .meta({ id: 'BalanceDue' });
+export type BalanceDue = z.infer<typeof balanceDueSchema>;
+
+export const studentHomeSchema = z
+  .object({
+    classNames: z.array(z.string()),
+    upcomingLessons: z.array(lessonSchema),
+    balanceDue: z.union([balanceDueSchema, z.null()]),
+    attendancePct: z.number().nullable(),
+    averageGrade: z.number().nullable(),
+    latestScores: z.array(studentScoreSchema),
+  })
+  .meta({ id: 'StudentHome' });
+export type StudentHome = z.infer<typeof studentHomeSchema>;
