@@ -14,7 +14,11 @@ interface DetailRowProps {
 export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps): ReactElement {
   return (
     <Row align="flex-start" justify="space-between">
-      <Text variant={isTotal ? 'row' : 'detail'} color={isTotal ? 'text' : 'secondaryText'} style={{ maxWidth: '64%' }}>
+      <Text
+        variant={isTotal ? 'row' : 'detail'}
+        color={isTotal ? 'text' : 'secondaryText'}
+        style={{ maxWidth: '64%' }}
+      >
         {label}
       </Text>
       <Text variant={isTotal ? 'row' : 'detail'} color={valueColor} align="right" shrinks>

@@ -14,7 +14,12 @@ interface PortalScreenProps extends Omit<ScreenProps, 'children'> {
 }
 
 /** A screen about one student, with a switcher for a guardian who has several children. */
-export function PortalScreen({ scrolls = true, toolbar, children, ...screenProps }: PortalScreenProps): ReactElement {
+export function PortalScreen({
+  scrolls = true,
+  toolbar,
+  children,
+  ...screenProps
+}: PortalScreenProps): ReactElement {
   const { t } = useTranslation('portal');
   const { query, student, selectStudent } = usePortalStudent();
 
@@ -29,7 +34,10 @@ export function PortalScreen({ scrolls = true, toolbar, children, ...screenProps
   }
 
   const Frame = scrolls ? ScrollScreen : Screen;
-  const options = (query.data?.students ?? []).map(({ id, fullName }) => ({ value: id, label: getFirstName(fullName) }));
+  const options = (query.data?.students ?? []).map(({ id, fullName }) => ({
+    value: id,
+    label: getFirstName(fullName),
+  }));
   const toolbarWithSwitcher = (
     <>
       <FilterChips options={options} value={student.id} onChange={selectStudent} />

@@ -11,8 +11,10 @@ const REFUSED_AMOUNT = '100.51';
 const LOST_ANSWER_AMOUNT = '100.52';
 
 const payInstallment = ({ student, installmentId }) => student.post(`/installments/${installmentId}/pay`);
-const listPayments = async ({ admin, invoice }) => (await readBody(admin.get(`/invoices/${invoice.id}`))).payments;
-const listTaskTitles = async ({ admin }) => (await readBody(admin.get('/tasks'))).items.map((task) => task.title);
+const listPayments = async ({ admin, invoice }) =>
+  (await readBody(admin.get(`/invoices/${invoice.id}`))).payments;
+const listTaskTitles = async ({ admin }) =>
+  (await readBody(admin.get('/tasks'))).items.map((task) => task.title);
 
 test('an approved charge records an online payment with its external reference', async () => {
   const payer = await createTestPayer(server);
@@ -37,7 +39,10 @@ test('a refused charge records no payment', async () => {
 test('concurrent requests charge and record once', async () => {
   const payer = await createTestPayer(server);
   await Promise.all([payInstallment(payer), payInstallment(payer), payInstallment(payer)]);
-  expect([server.adapters.paymentGateway.chargedAmountByKey.size, (await listPayments(payer)).length]).toEqual([1, 1]);
+  expect([
+    server.adapters.paymentGateway.chargedAmountByKey.size,
+    (await listPayments(payer)).length,
+  ]).toEqual([1, 1]);
 });
 
 test('a paid installment returns 409 installment_paid', async () => {

@@ -2,7 +2,11 @@ import { expect, test } from 'vitest';
 import { encodePixCode, normalizePixKey } from '../../src/modules/checkout/pix.js';
 
 test("encodePixCode reproduces the central bank's published example", () => {
-  const charge = { key: '123e4567-e12b-12d1-a456-426655440000', recipientName: 'Fulano de Tal', city: 'BRASILIA' };
+  const charge = {
+    key: '123e4567-e12b-12d1-a456-426655440000',
+    recipientName: 'Fulano de Tal',
+    city: 'BRASILIA',
+  };
   expect(encodePixCode(charge)).toBe(
     '00020126580014br.gov.bcb.pix0136123e4567-e12b-12d1-a456-4266554400005204000053039865802BR5913Fulano de Tal6008BRASILIA62070503***63041D3D',
   );

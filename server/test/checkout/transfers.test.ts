@@ -6,9 +6,11 @@ import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-const getCheckout = ({ student, installmentId }) => readBody(student.get(`/installments/${installmentId}/checkout`));
+const getCheckout = ({ student, installmentId }) =>
+  readBody(student.get(`/installments/${installmentId}/checkout`));
 const listRequests = async ({ admin }) => (await readBody(admin.get('/dashboard'))).pendingRequests;
-const reportPayment = ({ student, installmentId }) => student.post(`/installments/${installmentId}/payment-notices`);
+const reportPayment = ({ student, installmentId }) =>
+  student.post(`/installments/${installmentId}/payment-notices`);
 
 async function createReportedPayment() {
   const payer = await createTestPayer(server);
@@ -36,7 +38,9 @@ test('reporting a payment leaves the amount due unchanged', async () => {
 test('a payment reported twice is one pending request', async () => {
   const payer = await createReportedPayment();
   await reportPayment(payer);
-  expect(await listRequests(payer)).toMatchObject([{ kind: 'payment', amount: '100.00', date: '2027-03-10' }]);
+  expect(await listRequests(payer)).toMatchObject([
+    { kind: 'payment', amount: '100.00', date: '2027-03-10' },
+  ]);
 });
 
 test('recording a payment answers the request', async () => {

@@ -16,19 +16,30 @@ test('the balance due is the next installment when nothing is overdue', async ()
 });
 
 test('the balance due is the sum of the overdue installments', async () => {
-  const payer = await createTestPayer(server, { amount: '900.00', installmentCount: 3, firstDueDate: '2027-02-05' });
-  expect((await getHome(payer)).balanceDue).toMatchObject({ amount: '600.00', overdueCount: 2, installmentNumber: 1 });
+  const payer = await createTestPayer(server, {
+    amount: '900.00',
+    installmentCount: 3,
+    firstDueDate: '2027-02-05',
+  });
+  expect((await getHome(payer)).balanceDue).toMatchObject({
+    amount: '600.00',
+    overdueCount: 2,
+    installmentNumber: 1,
+  });
 });
 
 test.each([
   ['2027-03-10T22:29:00Z', '2027-03-10'],
   ['2027-03-10T22:31:00Z', '2027-03-15'],
-])('at %s the next lesson is on %s, because a lesson is next until it ends', async (instant, expectedDate) => {
-  const payer = await createTestPayer(server);
-  await createTestEnrolment(payer.admin, { studentId: payer.studentId });
-  server.adapters.clock.setTime(instant);
-  expect((await getHome(payer)).upcomingLessons[0].date).toBe(expectedDate);
-});
+])(
+  'at %s the next lesson is on %s, because a lesson is next until it ends',
+  async (instant, expectedDate) => {
+    const payer = await createTestPayer(server);
+    await createTestEnrolment(payer.admin, { studentId: payer.studentId });
+    server.adapters.clock.setTime(instant);
+    expect((await getHome(payer)).upcomingLessons[0].date).toBe(expectedDate);
+  },
+);
 
 test("acceptance check 9: a student's invoice list holds only their own invoices", async () => {
   const { admin, student, invoice } = await createTestPayer(server);

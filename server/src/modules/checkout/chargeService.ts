@@ -8,7 +8,13 @@ import { formatCurrency } from '../../values/money.js';
 import { previewPayment, recordPayment } from '../finance/paymentService.js';
 import { raiseTask } from '../tasks/service.js';
 import { createUnitContext } from '../units/unitContext.js';
-import { findUnresolvedAttempt, getAttempt, insertAttempt, updateAttempt, type AttemptRow } from './queries.js';
+import {
+  findUnresolvedAttempt,
+  getAttempt,
+  insertAttempt,
+  updateAttempt,
+  type AttemptRow,
+} from './queries.js';
 import type { ChargeOutcome } from './schemas.js';
 import { lockInstallment } from './service.js';
 import { chargeTaskTexts } from './taskTexts.js';
@@ -24,7 +30,11 @@ export const checkAttemptJob: Job<AttemptReference> = {
   payloadSchema: attemptReferenceSchema,
 };
 
-async function raiseChargeTask(context: UnitContext, attempt: AttemptRow, reason: 'unknown' | 'unapplied'): Promise<void> {
+async function raiseChargeTask(
+  context: UnitContext,
+  attempt: AttemptRow,
+  reason: 'unknown' | 'unapplied',
+): Promise<void> {
   const { currency, language } = context.unit;
   const { getTitle, note } = chargeTaskTexts[language][reason];
   await raiseTask(context, {
@@ -36,7 +46,10 @@ async function raiseChargeTask(context: UnitContext, attempt: AttemptRow, reason
 }
 
 /** Tells staff of an attempt that an instance started and did not finish. */
-export async function reportUnfinishedAttempt(context: Context, { unitId, attemptId }: AttemptReference): Promise<void> {
+export async function reportUnfinishedAttempt(
+  context: Context,
+  { unitId, attemptId }: AttemptReference,
+): Promise<void> {
   const unitContext = await createUnitContext(context, unitId);
   const attempt = await getAttempt(unitContext, attemptId);
   if (attempt.status === 'unknown') await raiseChargeTask(unitContext, attempt, 'unknown');
@@ -55,19 +68,38 @@ async function startAttempt(context: UnitContext, installmentId: string): Promis
 }
 
 /** Returns null when the outcome is unknown. */
-async function requestCharge(context: UnitContext, gateway: PaymentGateway, attempt: AttemptRow): Promise<ChargeResult | null> {
+async function requestCharge(
+  context: UnitContext,
+  gateway: PaymentGateway,
+  attempt: AttemptRow,
+): Promise<ChargeResult | null> {
   const { id, amount, studentId } = attempt;
   try {
     const signal = AbortSignal.timeout(CHARGE_TIMEOUT_MS);
-    return await gateway.charge({ idempotencyKey: id, amount, currency: context.unit.currency, studentId, signal });
+    return await gateway.charge({
+      idempotencyKey: id,
+      amount,
+      currency: context.unit.currency,
+      studentId,
+      signal,
+    });
   } catch (error) {
     context.logger.warn({ error, attemptId: id }, 'charge outcome is unknown');
     return null;
   }
 }
 
-async function applyApprovedCharge(context: UnitContext, attempt: AttemptRow, externalRef: string): Promise<void> {
-  const input = { amount: attempt.amount, method: 'online', externalRef, receivedOn: attempt.startedOn } as const;
+async function applyApprovedCharge(
+  context: UnitContext,
+  attempt: AttemptRow,
+  externalRef: string,
+): Promise<void> {
+  const input = {
+    amount: attempt.amount,
+    method: 'online',
+    externalRef,
+    receivedOn: attempt.startedOn,
+  } as const;
   try {
     const payment = await recordPayment(context, attempt.installmentId, input);
     await updateAttempt(context, attempt.id, { status: 'paid', externalRef, paymentId: payment.id });
@@ -79,7 +111,11 @@ async function applyApprovedCharge(context: UnitContext, attempt: AttemptRow, ex
   }
 }
 
-async function finishAttempt(context: UnitContext, attempt: AttemptRow, result: ChargeResult | null): Promise<AttemptRow> {
+async function finishAttempt(
+  context: UnitContext,
+  attempt: AttemptRow,
+  result: ChargeResult | null,
+): Promise<AttemptRow> {
   await lockInstallment(context, attempt.installmentId);
   // A concurrent request for the same attempt may have finished it while the gateway was answering.
   const currentAttempt = await getAttempt(context, attempt.id);

@@ -50,7 +50,11 @@ export function insertAttempt({ database, unit, today }: UnitContext, installmen
     .executeTakeFirstOrThrow();
 }
 
-export async function updateAttempt({ database }: UnitContext, id: string, values: Updateable<PaymentAttempts>) {
+export async function updateAttempt(
+  { database }: UnitContext,
+  id: string,
+  values: Updateable<PaymentAttempts>,
+) {
   await database.updateTable('paymentAttempts').set(values).where('id', '=', id).execute();
 }
 

@@ -1,7 +1,12 @@
 import { defineRoute, PORTAL_ROLES, STAFF_ROLES } from '../../http/defineRoute.js';
 import { payInstallment } from './chargeService.js';
 import { findPaymentDetails } from './queries.js';
-import { chargeOutcomeSchema, checkoutSchema, paymentDetailsInputSchema, paymentDetailsSchema } from './schemas.js';
+import {
+  chargeOutcomeSchema,
+  checkoutSchema,
+  paymentDetailsInputSchema,
+  paymentDetailsSchema,
+} from './schemas.js';
 import { declinePaymentNotice, getCheckout, reportPayment, savePaymentDetails } from './service.js';
 
 export const checkoutRoutes = [

@@ -25,17 +25,30 @@ export async function lockInstallment(context: UnitContext, installmentId: strin
   if (invoices.length === 0) throw new NotFoundError('installment', installmentId);
 }
 
-export async function savePaymentDetails(context: UnitContext, input: PaymentDetailsInput): Promise<PaymentDetails> {
+export async function savePaymentDetails(
+  context: UnitContext,
+  input: PaymentDetailsInput,
+): Promise<PaymentDetails> {
   const { transferInstructions = null, pixCity = null } = input;
   const pixKey = input.pixKey ? normalizePixKey(input.pixKey) : null;
   if (input.pixKey && !pixKey) {
-    throw new InvalidFieldError('pixKey', 'invalid_pix_key', 'pixKey must be a CPF, CNPJ, mobile number, email or UUID');
+    throw new InvalidFieldError(
+      'pixKey',
+      'invalid_pix_key',
+      'pixKey must be a CPF, CNPJ, mobile number, email or UUID',
+    );
   }
-  if (pixKey && !pixCity) throw new InvalidFieldError('pixCity', 'required', 'pixCity is required with pixKey');
+  if (pixKey && !pixCity)
+    throw new InvalidFieldError('pixCity', 'required', 'pixCity is required with pixKey');
   const details = { transferInstructions, pixKey, pixCity };
   await upsertPaymentDetails(context, details);
   const { id, name } = context.unit;
-  await recordActivity(context, { type: 'payment_details_updated', parameters: { name }, entity: 'unit', entityId: id });
+  await recordActivity(context, {
+    type: 'payment_details_updated',
+    parameters: { name },
+    entity: 'unit',
+    entityId: id,
+  });
   return details;
 }
 
@@ -44,11 +57,12 @@ export async function getCheckout(context: UnitContext, installmentId: string): 
   const preview = await previewPayment(context, installmentId);
   const installment = preview.installments.find(({ id }) => id === installmentId);
   if (!installment) throw new NotFoundError('installment', installmentId);
-  const [{ transferInstructions, pixKey, pixCity, legalName }, unresolvedAttempt, noticeStatus] = await Promise.all([
-    findPaymentDetails(context),
-    findUnresolvedAttempt(context, installmentId),
-    findNoticeStatus(context, installmentId),
-  ]);
+  const [{ transferInstructions, pixKey, pixCity, legalName }, unresolvedAttempt, noticeStatus] =
+    await Promise.all([
+      findPaymentDetails(context),
+      findUnresolvedAttempt(context, installmentId),
+      findNoticeStatus(context, installmentId),
+    ]);
   const recipientName = legalName ?? context.unit.name;
   const pixCode =
     pixKey && pixCity && preview.currency === PIX_CURRENCY
@@ -65,7 +79,12 @@ export async function getCheckout(context: UnitContext, installmentId: string): 
   };
 }
 
-async function announceNotice(context: UnitContext, type: Activity['type'], installmentId: string, amount: string): Promise<void> {
+async function announceNotice(
+  context: UnitContext,
+  type: Activity['type'],
+  installmentId: string,
+  amount: string,
+): Promise<void> {
   for (const debt of await findDebts(context, [installmentId], context.today)) {
     await recordInvoiceActivity(context, type, debt, { amount });
     await publishInstallmentEvents(context, [debt]);

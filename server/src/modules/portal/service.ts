@@ -34,8 +34,12 @@ export async function getStudentHome(context: UnitContext, studentId: string): P
     findBalanceDue(context, studentId),
   ]);
   return {
-    classNames: transcript.items.filter(({ status }) => status === 'active').map(({ className }) => className),
-    upcomingLessons: lessons.items.filter(({ endsAt }) => endsAt > context.now).slice(0, UPCOMING_LESSON_COUNT),
+    classNames: transcript.items
+      .filter(({ status }) => status === 'active')
+      .map(({ className }) => className),
+    upcomingLessons: lessons.items
+      .filter(({ endsAt }) => endsAt > context.now)
+      .slice(0, UPCOMING_LESSON_COUNT),
     balanceDue,
     attendancePct: transcript.attendancePct,
     averageGrade: transcript.averageGrade,
