@@ -4,6 +4,7 @@ export { auth } from './auth';
 export { calendar } from './calendar';
 export { classes } from './classes';
 export { common } from './common';
+export { dashboard } from './dashboard';
 export { errors } from './errors';
 export { navigation } from './navigation';
 export { people } from './people';

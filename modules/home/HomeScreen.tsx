@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useSession } from '@/common/session/useSession';
+import { DashboardScreen } from '@/modules/dashboard/screens/DashboardScreen';
 import { PeopleScreen } from '@/modules/people/screens/PeopleScreen';
 
 export function HomeScreen(): ReactElement {
   switch (useSession().audience) {
     case 'network':
     case 'staff':
-      return <PeopleScreen />;
+      return <DashboardScreen />;
 
     case 'teacher':
       return <PeopleScreen />;

@@ -30,5 +30,8 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   // Documents and imports
   // Messaging and leads
   // Dashboard and reports
+  search: { audiences: MANAGEMENT },
+  activity: { audiences: MANAGEMENT },
+  'pending-requests': { audiences: MANAGEMENT },
   // Portal
 };

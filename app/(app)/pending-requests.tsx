@@ -1,0 +1,1 @@
+export { PendingRequestsScreen as default } from '@/modules/dashboard/screens/PendingRequestsScreen';

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { BrandCard, RowGroup } from '@/common/components/Card';
+import type { IconName } from '@/common/components/Icon';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { useSession } from '@/common/session/useSession';
+import type { dashboard } from '@/i18n/en/dashboard';
+
+interface Step {
+  name: keyof typeof dashboard.firstSteps.steps;
+  icon: IconName;
+  href: string;
+  isDone?: boolean;
+}
+
+interface FirstStepsProps {
+  progress: NonNullable<Schemas['Dashboard']['firstSteps']>;
+  unitCount: number;
+}
+
+function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['progress']): Step[] {
+  return [
+    { name: 'teacher', icon: 'person-add-outline', href: '/people/new?kind=teacher', isDone: hasTeacher },
+    { name: 'class', icon: 'calendar-outline', href: '/classes/new', isDone: hasClass },
+    { name: 'student', icon: 'people-outline', href: '/people/new?kind=student', isDone: hasStudent },
+    { name: 'enrolment', icon: 'school-outline', href: '/enrolments/new' },
+    { name: 'import', icon: 'cloud-upload-outline', href: '/import' },
+  ];
+}
+
+function listNetworkSteps(unitCount: number): Step[] {
+  return [
+    { name: 'unit', icon: 'business-outline', href: '/units', isDone: unitCount > 0 },
+    { name: 'admin', icon: 'key-outline', href: '/accounts' },
+    { name: 'catalogue', icon: 'book-outline', href: '/catalogue' },
+  ];
+}
+
+/** Stands in for the indicators until the first enrolment or invoice. */
+export function FirstSteps({ progress, unitCount }: FirstStepsProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const isNetwork = useSession().audience === 'network';
+  const steps = isNetwork ? listNetworkSteps(unitCount) : listSchoolSteps(progress);
+  return (
+    <>
+      <BrandCard>
+        <Text variant="headline" role="heading" color="onBrand">
+          {t(isNetwork ? 'firstSteps.networkTitle' : 'firstSteps.schoolTitle')}
+        </Text>
+        <Text variant="detail" color="onBrandSecondary">
+          {t('firstSteps.message')}
+        </Text>
+      </BrandCard>
+      <RowGroup>
+        {steps.map(({ name, icon, href, isDone }) => (
+          <ListRow
+            key={name}
+            title={t(`firstSteps.steps.${name}.title`)}
+            subtitle={isDone ? t('firstSteps.done') : t(`firstSteps.steps.${name}.hint`)}
+            lineCount={2}
+            leading={<IconTile icon={isDone ? 'checkmark' : icon} tone={isDone ? 'success' : 'primary'} />}
+            onPress={() => router.navigate(href)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

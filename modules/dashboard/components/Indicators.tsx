@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Row } from '@/common/components/Layout';
+import { StatTile } from '@/common/components/StatTile';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { useCurrencySelection } from '@/modules/reports/hooks/useCurrencySelection';
+import { RevenueCard } from './RevenueCard';
+import { UnitRanking } from './UnitRanking';
+
+/** The four cards, and across the network the ranking of units. */
+export function Indicators({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactElement | null {
+  const { t } = useTranslation('dashboard');
+  const { formatMoney, formatNumber, formatPercent } = useFormatter();
+  const isNetwork = useSession().audience === 'network';
+  const { figures, currencyChips } = useCurrencySelection(dashboard.currencies);
+  if (!figures) return null;
+  const { currency, overdueAmount, overdueStudentCount } = figures;
+
+  function openReport(report: string, period = ''): void {
+    const pathname = isNetwork ? '/reports' : '/unit-reports';
+    router.navigate({ pathname, params: { report, period, unitId: '', classId: '' } });
+  }
+
+  return (
+    <>
+      {currencyChips}
+      <RevenueCard figures={figures} today={dashboard.today} onPress={() => openReport('finance')} />
+      <Row gap="sm" align="stretch" wraps>
+        <StatTile
+          label={t('overdue.title')}
+          value={formatMoney(overdueAmount, { currency, isCompact: true })}
+          valueColor={overdueStudentCount > 0 ? 'error' : undefined}
+          caption={
+            overdueStudentCount > 0 ? t('studentCount', { count: overdueStudentCount }) : t('overdue.none')
+          }
+          onPress={() => (isNetwork ? openReport('delinquency') : router.push('/delinquency'))}
+        />
+        <StatTile
+          label={t('students.title')}
+          value={formatNumber(dashboard.activeStudentCount)}
+          caption={
+            dashboard.newStudentCount > 0
+              ? t('students.new', { number: formatNumber(dashboard.newStudentCount) })
+              : t('students.active')
+          }
+          onPress={() => router.navigate(isNetwork ? '/units' : '/people')}
+        />
+        <StatTile
+          label={t('attendance.title')}
+          value={formatPercent(dashboard.attendancePct)}
+          caption={t('attendance.period')}
+          onPress={() => openReport('attendance', 'last30Days')}
+        />
+      </Row>
+      {isNetwork && dashboard.units.length > 0 && <UnitRanking units={dashboard.units} currency={currency} />}
+    </>
+  );
+}

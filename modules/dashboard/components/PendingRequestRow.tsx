@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { Button } from '@/common/components/Button';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+
+type Request<TKind> = Extract<Schemas['PendingRequest'], { kind: TKind }>;
+
+function OrderRow({ request }: { request: Request<'order'> }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatDate } = useFormatter();
+  const openRecord = useOpenRecord();
+  const isNetwork = useSession().audience === 'network';
+  const statusText = t(`requests.orderStatus.${request.status}`, { date: formatDate(request.date) });
+  return (
+    <ListRow
+      title={t('requests.order', { number: request.number, count: request.bookCount })}
+      subtitle={joinDetails(isNetwork && request.unitName, statusText)}
+      leading={<IconTile icon="cube-outline" tone="info" />}
+      onPress={() => openRecord({ entity: 'order', entityId: request.id })}
+    />
+  );
+}
+
+function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const openRecord = useOpenRecord();
+  const isNetwork = useSession().audience === 'network';
+  const { id, unitId, unitName, studentId, studentName, title } = request;
+  const withdrawal = useApiMutation('post', '/materials/{id}/transactions', {
+    onSuccess: () => showToast(t('requests.handedOver', { title, name: studentName })),
+    onError: (error) => showErrorToast(error),
+  });
+  const handOverButton = (
+    <Button
+      label={t('requests.handOver')}
+      variant="tonal"
+      size="small"
+      needsConnection
+      isLoading={withdrawal.isPending}
+      onPress={() => withdrawal.mutate({ path: { id }, body: { type: 'withdraw', studentId } })}
+    />
+  );
+  return (
+    <ListRow
+      title={studentName}
+      subtitle={joinDetails(isNetwork && unitName, t('requests.reserved', { title }))}
+      leading={<IconTile icon="book-outline" tone="accent" />}
+      action={isNetwork ? undefined : handOverButton}
+      onPress={() => openRecord({ entity: 'material', entityId: id, unitId })}
+    />
+  );
+}
+
+export function PendingRequestRow({ request }: { request: Schemas['PendingRequest'] }): ReactElement {
+  switch (request.kind) {
+    case 'order':
+      return <OrderRow request={request} />;
+    case 'withdrawal':
+      return <WithdrawalRow request={request} />;
+  }
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/common/api/types';
+import { Sparkline } from '@/common/charts/Sparkline';
+import { BrandCard } from '@/common/components/Card';
+import { Icon } from '@/common/components/Icon';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { addCalendarMonths } from '@/common/format/calendar';
+import { useFormatter } from '@/common/format/useFormatter';
+
+interface RevenueCardProps {
+  figures: Schemas['CurrencyFigures'];
+  today: string;
+  onPress(): void;
+}
+
+export function RevenueCard({ figures, today, onPress }: RevenueCardProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatMoney, formatNumber, formatDate } = useFormatter();
+  const { currency, revenue, revenueChangePct, revenueTrend } = figures;
+
+  function describeChange(changePct: number): string {
+    const lastDay = addCalendarMonths(today, -1);
+    const month = formatDate(lastDay, 'shortMonth');
+    const values = { percent: formatNumber(Math.abs(changePct), 1), day: Number(lastDay.slice(8)), month };
+    if (changePct === 0) return t('revenue.unchanged', values);
+    return t(changePct > 0 ? 'revenue.above' : 'revenue.below', values);
+  }
+
+  return (
+    <BrandCard onPress={onPress}>
+      <Row justify="space-between">
+        <Column gap="xxs" style={styles.figures}>
+          <Text variant="secondary" color="onBrandSecondary">
+            {t('revenue.title')}
+          </Text>
+          <Text variant="figure" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney(revenue, { currency, isCompact: true })}
+          </Text>
+          <Row gap="xs">
+            {revenueChangePct ? (
+              <Icon
+                name={revenueChangePct > 0 ? 'trending-up' : 'trending-down'}
+                size="sm"
+                color="onBrandSecondary"
+              />
+            ) : null}
+            <Text variant="secondary" color="onBrandSecondary" shrinks>
+              {revenueChangePct === null ? formatDate(today, 'month') : describeChange(revenueChangePct)}
+            </Text>
+          </Row>
+        </Column>
+        <Sparkline values={[0, ...revenueTrend.map(Number)]} />
+      </Row>
+    </BrandCard>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { flexShrink: 1 } });

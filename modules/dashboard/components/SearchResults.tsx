@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Avatar } from '@/common/components/Avatar';
+import { RowGroup } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { Section } from '@/common/components/Section';
+import { NoMatchState } from '@/common/feedback/EmptyState';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+
+interface Result {
+  id: string;
+  unitId: string;
+  unitName: string;
+  title: string;
+  detail: string;
+  leading: ReactElement;
+}
+
+interface ResultSectionProps {
+  entity: 'person' | 'class' | 'invoice' | 'lead';
+  results: Result[];
+}
+
+function ResultSection({ entity, results }: ResultSectionProps): ReactElement | null {
+  const { t } = useTranslation('dashboard');
+  const openRecord = useOpenRecord();
+  const isNetwork = useSession().audience === 'network';
+  if (results.length === 0) return null;
+  return (
+    <Section title={t(`search.sections.${entity}`)}>
+      <RowGroup>
+        {results.map(({ id, unitId, unitName, title, detail, leading }) => (
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={joinDetails(isNetwork && unitName, detail)}
+            leading={leading}
+            onPress={() => openRecord({ entity, entityId: id, unitId })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+interface SearchResultsProps {
+  results: Schemas['SearchResults'];
+  onClear(): void;
+}
+
+export function SearchResults({ results, onClear }: SearchResultsProps): ReactElement {
+  const { t } = useTranslation(['dashboard', 'people']);
+  const { formatMoney } = useFormatter();
+  if (Object.values(results).every((records) => records.length === 0))
+    return <NoMatchState onClear={onClear} />;
+
+  const people = results.people.map((person) => ({
+    ...person,
+    title: person.fullName,
+    detail: joinDetails(t(`people:kind.${person.kind}`), person.isArchived && t('people:status.archived')),
+    leading: <Avatar name={person.fullName} />,
+  }));
+  const classes = results.classes.map((schoolClass) => ({
+    ...schoolClass,
+    title: schoolClass.name,
+    detail: schoolClass.teacherName,
+    leading: <IconTile icon="calendar-outline" />,
+  }));
+  const invoices = results.invoices.map((invoice) => ({
+    ...invoice,
+    title: invoice.studentName,
+    detail: joinDetails(`#${invoice.number}`, formatMoney(invoice.total, { currency: invoice.currency })),
+    leading: <IconTile icon="receipt-outline" tone="success" />,
+  }));
+  const leads = results.leads.map((lead) => ({
+    ...lead,
+    title: lead.name,
+    detail: '',
+    leading: <IconTile icon="chatbubbles-outline" tone="info" />,
+  }));
+
+  return (
+    <>
+      <ResultSection entity="person" results={people} />
+      <ResultSection entity="class" results={classes} />
+      <ResultSection entity="invoice" results={invoices} />
+      <ResultSection entity="lead" results={leads} />
+    </>
+  );
+}

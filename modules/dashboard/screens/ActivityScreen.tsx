@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/useApiList';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen } from '@/common/components/Screen';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { toCalendarDate } from '@/common/format/calendar';
+import { useFormatter } from '@/common/format/useFormatter';
+import { ActivityRow } from '../components/ActivityRow';
+
+export function ActivityScreen(): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatDate } = useFormatter();
+  return (
+    <Screen title={t('activity.title')}>
+      <PagedList
+        list={useApiList('/activities', {})}
+        getKey={(activity) => activity.id}
+        getGroupTitle={(activity) => formatDate(toCalendarDate(new Date(activity.at)), 'weekday')}
+        renderRow={(activity) => <ActivityRow activity={activity} />}
+        empty={
+          <EmptyState icon="time" title={t('activity.emptyTitle')} message={t('activity.emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { RowGroup } from '@/common/components/Card';
+import { IconButton } from '@/common/components/IconButton';
+import { ScrollScreen } from '@/common/components/Screen';
+import { Section } from '@/common/components/Section';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { useGreeting } from '@/modules/home/useGreeting';
+import { ActivityRow } from '../components/ActivityRow';
+import { FirstSteps } from '../components/FirstSteps';
+import { Indicators } from '../components/Indicators';
+import { PendingRequestRow } from '../components/PendingRequestRow';
+
+function DashboardContent({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { firstSteps, pendingRequests, pendingRequestCount, activities } = dashboard;
+  return (
+    <>
+      {firstSteps ? (
+        <FirstSteps progress={firstSteps} unitCount={dashboard.units.length} />
+      ) : (
+        <Indicators dashboard={dashboard} />
+      )}
+      {pendingRequests.length > 0 && (
+        <Section
+          title={t('requests.title')}
+          action={{
+            label: joinDetails(
+              t('common:seeAll'),
+              pendingRequestCount > pendingRequests.length && `${pendingRequestCount}`,
+            ),
+            onPress: () => router.push('/pending-requests'),
+          }}
+        >
+          <RowGroup>
+            {pendingRequests.map((request) => (
+              <PendingRequestRow key={request.id} request={request} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {activities.length > 0 && (
+        <Section
+          title={t('activity.recent')}
+          action={{ label: t('common:seeAll'), onPress: () => router.push('/activity') }}
+        >
+          <RowGroup>
+            {activities.map((activity) => (
+              <ActivityRow key={activity.id} activity={activity} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { formatDate, getToday } = useFormatter();
+  const { unit, audience } = useSession();
+  const query = useApiQuery('/dashboard', {});
+  return (
+    <ScrollScreen
+      title={useGreeting()}
+      subtitle={joinDetails(
+        audience === 'network' ? t('allUnits') : unit.name,
+        formatDate(getToday(), 'weekday'),
+      )}
+      actions={
+        <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />
+      }
+    >
+      <QueryView query={query} skeleton={['card', 'tiles', 2, 3]}>
+        {(dashboard) => <DashboardContent dashboard={dashboard} />}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
