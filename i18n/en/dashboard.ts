@@ -96,6 +96,7 @@ export const dashboard = {
     handedOver: '{{name}} now has {{title}}',
     emptyTitle: 'Nothing is waiting',
     emptyMessage: 'Orders, reserved books and reported payments appear here.',
+    reported: 'Reported paying {{amount}}',
   },
   activity: {
     title: 'Activity',
@@ -113,5 +114,13 @@ export const dashboard = {
       invoice: 'Invoices',
       lead: 'Leads',
     },
+  },
+  tasks: {
+    title: 'Tasks due',
+    seeAll: 'See all tasks',
+  },
+  atRisk: {
+    title: 'Students at risk',
+    hint: 'Absences, low grades or debts',
   },
 };

@@ -98,6 +98,7 @@ export const dashboard: typeof english = {
     handedOver: '{{name}} ya tiene {{title}}',
     emptyTitle: 'Nada pendiente',
     emptyMessage: 'Aquí aparecen pedidos, libros reservados y pagos informados.',
+    reported: 'Informó un pago de {{amount}}',
   },
   activity: {
     title: 'Actividad',
@@ -115,5 +116,13 @@ export const dashboard: typeof english = {
       invoice: 'Facturas',
       lead: 'Leads',
     },
+  },
+  tasks: {
+    title: 'Tareas de hoy',
+    seeAll: 'Ver todas las tareas',
+  },
+  atRisk: {
+    title: 'Alumnos en riesgo',
+    hint: 'Faltas, notas bajas o deudas',
   },
 };

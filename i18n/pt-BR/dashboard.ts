@@ -98,6 +98,7 @@ export const dashboard: typeof english = {
     handedOver: '{{name}} está com {{title}}',
     emptyTitle: 'Nada pendente',
     emptyMessage: 'Pedidos, livros reservados e pagamentos informados aparecem aqui.',
+    reported: 'Informou que pagou {{amount}}',
   },
   activity: {
     title: 'Atividade',
@@ -115,5 +116,13 @@ export const dashboard: typeof english = {
       invoice: 'Faturas',
       lead: 'Leads',
     },
+  },
+  tasks: {
+    title: 'Tarefas de hoje',
+    seeAll: 'Ver todas as tarefas',
+  },
+  atRisk: {
+    title: 'Alunos em risco',
+    hint: 'Faltas, notas baixas ou dívidas',
   },
 };

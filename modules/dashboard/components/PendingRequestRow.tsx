@@ -13,6 +13,25 @@ import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 
 type Request<TKind> = Extract<Schemas['PendingRequest'], { kind: TKind }>;
 
+function PaymentRow({ request }: { request: Request<'payment'> }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatMoney } = useFormatter();
+  const openRecord = useOpenRecord();
+  const isNetwork = useSession().audience === 'network';
+  const { invoiceId, unitId, unitName, studentName, amount, currency } = request;
+  return (
+    <ListRow
+      title={studentName}
+      subtitle={joinDetails(
+        isNetwork && unitName,
+        t('requests.reported', { amount: formatMoney(amount, { currency }) }),
+      )}
+      leading={<IconTile icon="cash-outline" tone="success" />}
+      onPress={() => openRecord({ entity: 'invoice', entityId: invoiceId, unitId })}
+    />
+  );
+}
+
 function OrderRow({ request }: { request: Request<'order'> }): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatDate } = useFormatter();
@@ -61,6 +80,8 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
 
 export function PendingRequestRow({ request }: { request: Schemas['PendingRequest'] }): ReactElement {
   switch (request.kind) {
+    case 'payment':
+      return <PaymentRow request={request} />;
     case 'order':
       return <OrderRow request={request} />;
     case 'withdrawal':
