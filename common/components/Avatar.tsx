@@ -14,7 +14,7 @@ function getInitials(name: string): string {
 }
 
 /** The same name always gets the same tone. */
-function selectTone(name: string): Tone {
+export function selectTone(name: string): Tone {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return avatarTones[checksum % avatarTones.length] ?? 'primary';
 }

@@ -6,6 +6,7 @@ export { classes } from './classes';
 export { common } from './common';
 export { dashboard } from './dashboard';
 export { errors } from './errors';
+export { inventory } from './inventory';
 export { navigation } from './navigation';
 export { people } from './people';
 export { settings } from './settings';

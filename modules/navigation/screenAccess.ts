@@ -27,6 +27,11 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   // Attendance and grades
   // Finance
   // Inventory and orders
+  'inventory/index': { audiences: STAFF },
+  'inventory/receive': { audiences: STAFF, isModal: true },
+  'inventory/[id]/index': { audiences: STAFF },
+  'inventory/[id]/edit': { audiences: STAFF, isModal: true },
+  'materials/[id]': { audiences: STAFF },
   // Documents and imports
   // Messaging and leads
   // Dashboard and reports

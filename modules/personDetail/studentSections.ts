@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { Schemas } from '@/common/api/types';
 import type { people } from '@/i18n/en/people';
+import { IssueMaterialsButton } from '@/modules/inventory/components/IssueMaterialsButton';
+import { StudentMaterialsTab } from '@/modules/inventory/components/StudentMaterialsTab';
 
 // Each feature contributes its part of the student's detail screen here.
 
@@ -21,6 +23,7 @@ export const studentActions: StudentSection[] = [
   // Contract
 
   // Issue book
+  IssueMaterialsButton,
 ];
 
 export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
@@ -31,6 +34,7 @@ export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
   // finance
 
   // materials
+  materials: StudentMaterialsTab,
 
   // documents
 };

@@ -70,7 +70,7 @@ describe('transferCredit', () => {
     const { transferCredit } = await setUpUnits();
     expect((await transferCredit('130')).body).toMatchObject({
       code: 'insufficient_credit',
-      details: { shortfall: '30.00' },
+      details: { shortfallAmount: '30.00' },
     });
   });
 

@@ -80,7 +80,7 @@ test('confirmOrderGroup confirms the covered order and lists the refused one', a
   await addTestCredit(franchisor, orders[0].unitId, '100');
   expect(await readBody(franchisor.post(`${path}/confirm`))).toMatchObject({
     confirmedOrderIds: [orders[0].id],
-    refusals: [{ orderId: orders[1].id, unitName: 'Santos', shortfall: '60.00' }],
+    refusals: [{ orderId: orders[1].id, unitName: 'Santos', shortfallAmount: '60.00' }],
   });
 });
 
@@ -96,7 +96,7 @@ test("confirmOrderGroup counts a unit's earlier order against its credit", async
   await franchisor.post(`/order-groups/${group.id}/price`, { lines });
   await addTestCredit(franchisor, unit.id, '150');
   const { refusals } = await readBody(franchisor.post(`/order-groups/${group.id}/confirm`));
-  expect(refusals).toMatchObject([{ orderId: orders[1].id, shortfall: '50.00' }]);
+  expect(refusals).toMatchObject([{ orderId: orders[1].id, shortfallAmount: '50.00' }]);
 });
 
 test("ungroupOrder returns the order to submitted without the group's prices", async () => {

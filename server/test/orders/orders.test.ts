@@ -36,7 +36,7 @@ test('acceptance check 7: an order is refused at credit 50, confirmed at 200 and
   const { franchisor, admin, unit, path, getBalance, listAvailableCopies } = await setUpOrder('priced', '50');
   const refusal = await franchisor.post(`${path}/confirm`);
   expect(refusal.status).toBe(409);
-  expect(refusal.body).toMatchObject({ code: 'insufficient_credit', details: { shortfall: '50.00' } });
+  expect(refusal.body).toMatchObject({ code: 'insufficient_credit', details: { shortfallAmount: '50.00' } });
 
   await addTestCredit(franchisor, unit.id, '150');
   await readBody(franchisor.post(`${path}/confirm`));

@@ -23,7 +23,7 @@ function createRefusal(order: OrderRow, creditBalance: string): CreditRefusal {
     currency,
     total,
     creditBalance: formatAmount(creditBalance, currency),
-    shortfall: formatAmount(new Big(total).minus(creditBalance), currency),
+    shortfallAmount: formatAmount(new Big(total).minus(creditBalance), currency),
   };
 }
 

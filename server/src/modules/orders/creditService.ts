@@ -103,7 +103,7 @@ export async function transferCredit(
         unitName: source.name,
         currency,
         creditBalance: formatAmount(source.creditBalance, currency),
-        shortfall: formatAmount(amount.minus(source.creditBalance), currency),
+        shortfallAmount: formatAmount(amount.minus(source.creditBalance), currency),
       },
     );
   }

@@ -151,7 +151,7 @@ const creditRefusalSchema = z
     currency: z.string(),
     total: z.string(),
     creditBalance: z.string(),
-    shortfall: z.string(),
+    shortfallAmount: z.string(),
   })
   .meta({ id: 'CreditRefusal' });
 export type CreditRefusal = z.infer<typeof creditRefusalSchema>;

@@ -1,0 +1,1 @@
+export { EditTitleScreen as default } from '@/modules/inventory/screens/EditTitleScreen';

@@ -1,0 +1,1 @@
+export { ReceiveMaterialsScreen as default } from '@/modules/inventory/screens/ReceiveMaterialsScreen';

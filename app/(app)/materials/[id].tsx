@@ -1,0 +1,1 @@
+export { MaterialScreen as default } from '@/modules/inventory/screens/MaterialScreen';

@@ -1,0 +1,121 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { Button } from '@/common/components/Button';
+import { CheckRow } from '@/common/components/CheckRow';
+import { SearchSheet } from '@/common/components/SearchSheet';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import type { FieldProps } from '@/common/forms/Field';
+import { PickerField } from '@/common/forms/SelectField';
+import { useSearch } from '@/common/hooks/useSearch';
+import { BookCover, type Book } from './BookCover';
+import { BookInvoiceNotice } from './BookInvoiceNotice';
+
+export type IssuableMaterial = Schemas['IssuableMaterial'];
+
+interface MaterialScope {
+  /** Offers the copies reserved for this student. */
+  studentId?: string;
+  /** Lists this class's books first. */
+  classId?: string;
+}
+
+interface MaterialPickerSheetProps extends MaterialScope {
+  title: string;
+  subtitle?: string;
+  selection: IssuableMaterial[];
+  onChange(selection: IssuableMaterial[]): void;
+  footer: ReactNode;
+  onClose(): void;
+}
+
+// The copy that a title offers can change between requests, so a selection is matched by title.
+function isSameTitle(first: Book, second: Book): boolean {
+  return first.title === second.title && first.format === second.format;
+}
+
+export function MaterialPickerSheet({
+  studentId,
+  classId,
+  selection,
+  onChange,
+  ...sheetProps
+}: MaterialPickerSheetProps): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { formatMoney } = useFormatter();
+  const search = useSearch();
+  const materials = useApiList(
+    '/materials/issuable',
+    { query: { studentId, classId, search: search.query } },
+    { keepsPreviousData: true },
+  );
+
+  function renderRow(material: IssuableMaterial): ReactElement {
+    const otherSelections = selection.filter((selected) => !isSameTitle(selected, material));
+    const isChecked = otherSelections.length < selection.length;
+    return (
+      <CheckRow
+        title={material.title}
+        subtitle={joinDetails(
+          material.isAlreadyHeld && t('picker.alreadyHeld'),
+          material.isClassBook && t('picker.classBook'),
+          formatMoney(material.price),
+          material.isReserved
+            ? t('picker.reserved')
+            : t('counts.available', { count: material.availableCount }),
+        )}
+        leading={<BookCover book={material} />}
+        isChecked={isChecked}
+        onToggle={() => onChange(isChecked ? otherSelections : [...selection, material])}
+      />
+    );
+  }
+
+  return (
+    <SearchSheet
+      {...sheetProps}
+      search={search}
+      placeholder={t('searchPlaceholder')}
+      list={materials}
+      getKey={(material) => material.id}
+      renderRow={renderRow}
+      empty={<EmptyState icon="library" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />}
+    />
+  );
+}
+
+/** Its value is an array of IssuableMaterial, whose ids are the `materialIds` of a request. */
+export function MaterialsField<TValues extends FieldValues>({
+  studentId,
+  classId,
+  ...fieldProps
+}: FieldProps<TValues> & MaterialScope): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  const selection: IssuableMaterial[] = field.value;
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        placeholder={t('picker.none')}
+        getValueLabel={() => selection.map((material) => material.title).join(', ') || undefined}
+        renderSheet={({ onClose }) => (
+          <MaterialPickerSheet
+            title={fieldProps.label}
+            studentId={studentId}
+            classId={classId}
+            selection={selection}
+            onChange={field.onChange}
+            footer={<Button label={t('done', { ns: 'common' })} onPress={onClose} />}
+            onClose={onClose}
+          />
+        )}
+      />
+      <BookInvoiceNotice books={selection} />
+    </>
+  );
+}

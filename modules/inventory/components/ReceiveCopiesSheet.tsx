@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { showToast } from '@/common/feedback/toastStore';
+import { FormSheet } from '@/common/forms/FormScreen';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { requireCopyCount } from '../validation/bookFields';
+
+const schema = z.object({ quantity: requireCopyCount() });
+
+/** Adds copies to a title that the unit already has. */
+export function ReceiveCopiesSheet({
+  book,
+  onClose,
+}: {
+  book: Schemas['MaterialTitle'];
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation('inventory');
+  const receiveMaterials = useApiMutation('post', '/materials');
+  const { title, format, price, isbn, textbookUrl } = book;
+  const form = useAppForm({
+    schema,
+    defaultValues: { quantity: '1' },
+    async onSubmit({ quantity }) {
+      await receiveMaterials.mutateAsync({ body: { title, format, price, isbn, textbookUrl, quantity } });
+      onClose();
+      showToast(t('receive.done', { count: quantity }));
+    },
+  });
+  return (
+    <FormSheet
+      title={t('receive.title')}
+      subtitle={title}
+      form={form}
+      submitLabel={t('receive.submit')}
+      needsConnection
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="quantity"
+        kind="integer"
+        label={t('fields.quantity')}
+        isLarge
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

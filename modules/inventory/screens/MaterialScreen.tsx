@@ -1,0 +1,136 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Avatar } from '@/common/components/Avatar';
+import { Button } from '@/common/components/Button';
+import { RowGroup } from '@/common/components/Card';
+import { IconButton } from '@/common/components/IconButton';
+import { IconTile } from '@/common/components/IconTile';
+import { Row } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { ScrollScreen } from '@/common/components/Screen';
+import { Section } from '@/common/components/Section';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { BookHeading } from '../components/BookCover';
+import { MaterialHistory } from '../components/MaterialHistory';
+import { MaterialOperationSheet, type MaterialOperation } from '../components/MaterialOperationSheet';
+import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
+
+const HISTORY_PAGE_SIZE = 20;
+
+// Withdrawing stays on offer for a held copy, so that the server's refusal names its holder.
+const operationsByStatus: Record<Schemas['MaterialStatus'], MaterialOperation[]> = {
+  available: ['reserve', 'withdraw'],
+  reserved: ['release', 'withdraw'],
+  withdrawn: ['withdraw', 'return'],
+  written_off: [],
+};
+
+function MaterialSummary({ material }: { material: Schemas['Material'] }): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { formatMoney } = useFormatter();
+  const { id, status, holderName, holderStudentId, invoice } = material;
+  return (
+    <>
+      <BookHeading
+        book={material}
+        details={joinDetails(
+          t('copy', { number: material.number }),
+          t(`format.${material.format}`),
+          formatMoney(material.price),
+        )}
+        badge={<MaterialStatusBadge status={status} />}
+      />
+      <RowGroup>
+        {holderName ? (
+          <ListRow
+            title={holderName}
+            subtitle={t(status === 'reserved' ? 'holder.reserved' : 'holder.withdrawn')}
+            leading={<Avatar name={holderName} />}
+            onPress={() => router.push(`/people/${holderStudentId}?tab=materials`)}
+          />
+        ) : null}
+        {invoice && (
+          <ListRow
+            title={t('invoice', { number: invoice.number })}
+            subtitle={joinDetails(formatMoney(invoice.total), t(`invoiceStatus.${invoice.status}`))}
+            leading={<IconTile icon="receipt-outline" tone="accent" />}
+            onPress={() => router.push(`/invoices/${invoice.id}`)}
+          />
+        )}
+        <ListRow
+          title={t('allCopies')}
+          leading={<IconTile icon="library-outline" />}
+          onPress={() => router.push(`/inventory/${id}`)}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function MaterialScreen(): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const materialQuery = useApiQuery('/materials/{id}', { path: { id } });
+  const history = useApiList('/materials/{id}/transactions', {
+    path: { id },
+    query: { limit: HISTORY_PAGE_SIZE },
+  });
+  const [operation, setOperation] = useState<MaterialOperation | null>(null);
+  const material = materialQuery.data;
+  const operations = material ? operationsByStatus[material.status] : [];
+  const hasOperations = operations.length > 0;
+
+  const footer = (
+    <Row gap="sm" align="stretch">
+      {operations.map((name, index) => (
+        <Button
+          key={name}
+          label={t(`operations.${name}.action`)}
+          variant={index === operations.length - 1 ? 'primary' : 'tonal'}
+          grows
+          needsConnection
+          onPress={() => setOperation(name)}
+        />
+      ))}
+    </Row>
+  );
+
+  return (
+    <ScrollScreen
+      actions={
+        hasOperations && (
+          <IconButton
+            icon="trash-outline"
+            label={t('operations.write_off.action')}
+            onPress={() => setOperation('write_off')}
+          />
+        )
+      }
+      footer={hasOperations && footer}
+    >
+      <QueryView query={materialQuery} skeleton={['card', 2, 3]}>
+        {(loadedMaterial) => (
+          <>
+            <MaterialSummary material={loadedMaterial} />
+            <Section title={t('history.title')}>
+              <MaterialHistory history={history} owner="material" />
+            </Section>
+          </>
+        )}
+      </QueryView>
+      {material && operation && (
+        <MaterialOperationSheet
+          material={material}
+          operation={operation}
+          onClose={() => setOperation(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

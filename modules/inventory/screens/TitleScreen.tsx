@@ -1,0 +1,116 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Avatar } from '@/common/components/Avatar';
+import { Fab } from '@/common/components/Fab';
+import { IconButton } from '@/common/components/IconButton';
+import { IconTile } from '@/common/components/IconTile';
+import { Row } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen, ScrollScreen } from '@/common/components/Screen';
+import { StatTile } from '@/common/components/StatTile';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { BookHeading } from '../components/BookCover';
+import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
+import { ReceiveCopiesSheet } from '../components/ReceiveCopiesSheet';
+import { StatusFilter, type MaterialStatusFilter } from '../components/StatusFilter';
+import { iconByFormat } from '../materialAppearance';
+
+function TitleSummary({ book }: { book: Schemas['MaterialTitle'] }): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { formatMoney, formatNumber } = useFormatter();
+  return (
+    <>
+      <BookHeading
+        book={book}
+        details={joinDetails(
+          t(`format.${book.format}`),
+          formatMoney(book.price),
+          book.isbn && `ISBN ${book.isbn}`,
+        )}
+      />
+      <Row gap="sm" align="stretch" wraps>
+        {(['available', 'reserved', 'withdrawn'] as const).map((status) => (
+          <StatTile
+            key={status}
+            label={t(`status.${status}`)}
+            value={formatNumber(book[`${status}Count`])}
+            caption={t('counts.copies', { count: book[`${status}Count`] })}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function CopyRow({ material }: { material: Schemas['Material'] }): ReactElement {
+  const { t } = useTranslation('inventory');
+  return (
+    <ListRow
+      title={t('copy', { number: material.number })}
+      subtitle={material.holderName}
+      leading={
+        material.holderName ? (
+          <Avatar name={material.holderName} />
+        ) : (
+          <IconTile icon={iconByFormat[material.format]} tone="neutral" />
+        )
+      }
+      trailing={<MaterialStatusBadge status={material.status} />}
+      onPress={() => router.push(`/materials/${material.id}`)}
+    />
+  );
+}
+
+/** One title and its copies. The `id` parameter is that of any of the copies. */
+export function TitleScreen(): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { id, ...params } = useLocalSearchParams<{ id: string; status?: Schemas['MaterialStatus'] }>();
+  const [status, setStatus] = useState<MaterialStatusFilter>(params.status);
+  const titleQuery = useApiQuery('/material-titles/{id}', { path: { id } });
+  const copies = useApiList('/materials', { query: { titleId: id, status } }, { keepsPreviousData: true });
+  const receiveSheet = useDisclosure();
+
+  if (!hasContent(titleQuery)) {
+    return (
+      <ScrollScreen>
+        <QueryFallback query={titleQuery} skeleton={['card', 'tiles', 5]} />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('editTitle')}
+          onPress={() => router.push(`/inventory/${id}/edit`)}
+        />
+      }
+    >
+      <PagedList
+        list={copies}
+        header={
+          <>
+            <TitleSummary book={titleQuery.data} />
+            <StatusFilter value={status} onChange={setStatus} />
+          </>
+        }
+        getKey={(material) => material.id}
+        renderRow={(material) => <CopyRow material={material} />}
+        empty={<EmptyState icon="library" title={t('noCopiesTitle')} message={t('noCopiesMessage')} />}
+      />
+      <Fab label={t('receive.action')} needsConnection onPress={receiveSheet.open} />
+      {receiveSheet.isOpen && <ReceiveCopiesSheet book={titleQuery.data} onClose={receiveSheet.close} />}
+    </Screen>
+  );
+}
