@@ -1,6 +1,7 @@
 import type { Audience } from '@/common/session/useSession';
 
 const STAFF: Audience[] = ['staff'];
+const NETWORK: Audience[] = ['network'];
 const MANAGEMENT: Audience[] = ['network', 'staff'];
 const TEACHING: Audience[] = ['staff', 'teacher'];
 const PORTAL: Audience[] = ['portal'];
@@ -32,6 +33,18 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'inventory/[id]/index': { audiences: STAFF },
   'inventory/[id]/edit': { audiences: STAFF, isModal: true },
   'materials/[id]': { audiences: STAFF },
+  'unit-orders': { audiences: STAFF },
+  'orders/new': { audiences: STAFF, isModal: true },
+  'orders/[id]/index': { audiences: MANAGEMENT },
+  'orders/[id]/edit': { audiences: MANAGEMENT, isModal: true },
+  'orders/[id]/price': { audiences: MANAGEMENT, isModal: true },
+  'order-groups/new': { audiences: NETWORK, isModal: true },
+  'order-groups/[id]/index': { audiences: NETWORK },
+  'order-groups/[id]/price': { audiences: NETWORK, isModal: true },
+  'catalogue/index': { audiences: NETWORK },
+  'catalogue/new': { audiences: NETWORK, isModal: true },
+  'catalogue/[id]': { audiences: NETWORK, isModal: true },
+  'units/[id]/credit': { audiences: MANAGEMENT },
   // Documents and imports
   // Messaging and leads
   // Dashboard and reports

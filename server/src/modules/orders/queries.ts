@@ -85,7 +85,6 @@ export function findOrderLines(context: UnitContext, { id, currency }: OrderRow)
       'catalogueItems.isbn',
       'cataloguePrices.unitPrice as suggestedUnitPrice',
       'cataloguePrices.studentPrice',
-      sql<string | null>`order_lines.qty * order_lines.unit_price`.as('subtotal'),
     ])
     .where('orderLines.orderId', '=', id)
     .orderBy('orderLines.position')

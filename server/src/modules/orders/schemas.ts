@@ -31,6 +31,8 @@ const orderFields = {
   /** Zero until the order is priced. */
   total: z.string(),
   currency: z.string(),
+  /** The unit's current balance. */
+  creditBalance: z.string(),
   isPriced: z.boolean(),
   copyCount: z.number(),
   updatedAt: z.date(),
@@ -70,8 +72,7 @@ export const orderSchema = z
   .object({
     ...orderFields,
     note: z.string().nullable(),
-    creditBalance: z.string(),
-    lines: z.array(z.object({ ...priceLineFields, id: z.string(), subtotal: z.string().nullable() })),
+    lines: z.array(z.object({ ...priceLineFields, id: z.string() })),
     /** Oldest first. */
     timeline: z.array(
       z.object({

@@ -22,7 +22,12 @@ import type { Order, OrderInput, OrderQuery, OrderSummary, PriceOrderInput } fro
 import { lockOrderFor, setOrderStatus } from './statusService.js';
 
 export function toOrderSummary(order: OrderRow): OrderSummary {
-  return { ...order, total: formatAmount(order.total, order.currency) };
+  const { total, creditBalance, currency } = order;
+  return {
+    ...order,
+    total: formatAmount(total, currency),
+    creditBalance: formatAmount(creditBalance, currency),
+  };
 }
 
 export async function listOrders(context: RequestContext, query: OrderQuery): Promise<Page<OrderSummary>> {
@@ -41,7 +46,6 @@ export async function getOrder(context: RequestContext, id: string): Promise<Ord
   return {
     ...toOrderSummary(order),
     note: order.note,
-    creditBalance: formatAmount(order.creditBalance, order.currency),
     lines: await findOrderLines(context, order),
     timeline: await findOrderEvents(context, id),
     // An order has at most a debit and a refund.

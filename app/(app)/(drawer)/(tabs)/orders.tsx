@@ -1,0 +1,1 @@
+export { NetworkOrdersScreen as default } from '@/modules/orders/screens/NetworkOrdersScreen';

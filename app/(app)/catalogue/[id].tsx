@@ -1,0 +1,1 @@
+export { EditCatalogueItemScreen as default } from '@/modules/orders/screens/EditCatalogueItemScreen';

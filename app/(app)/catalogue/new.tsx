@@ -1,0 +1,1 @@
+export { NewCatalogueItemScreen as default } from '@/modules/orders/screens/NewCatalogueItemScreen';

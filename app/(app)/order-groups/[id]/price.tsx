@@ -1,0 +1,1 @@
+export { PriceGroupScreen as default } from '@/modules/orders/screens/PriceGroupScreen';

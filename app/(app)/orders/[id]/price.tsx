@@ -1,0 +1,1 @@
+export { PriceOrderScreen as default } from '@/modules/orders/screens/PriceOrderScreen';

@@ -1,0 +1,1 @@
+export { UnitOrdersScreen as default } from '@/modules/orders/screens/UnitOrdersScreen';

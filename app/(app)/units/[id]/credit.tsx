@@ -1,0 +1,1 @@
+export { CreditScreen as default } from '@/modules/orders/screens/CreditScreen';

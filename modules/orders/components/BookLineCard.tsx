@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Card } from '@/common/components/Card';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { BookCover, type Book } from '@/modules/inventory/components/BookCover';
+
+/** A book in a form, beside the field that belongs to it. */
+export function BookLineCard({
+  book,
+  details,
+  action,
+  children,
+}: PropsWithChildren<{ book: Book; details: string; action?: ReactNode }>): ReactElement {
+  return (
+    <Card>
+      <Row>
+        <BookCover book={book} />
+        <Column gap="xxs" grows>
+          <Text variant="row">{book.title}</Text>
+          <Text variant="secondary" color="secondaryText">
+            {details}
+          </Text>
+        </Column>
+        {action}
+      </Row>
+      {children}
+    </Card>
+  );
+}

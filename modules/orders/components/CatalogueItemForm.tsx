@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { ApiInput, Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Row } from '@/common/components/Layout';
+import { goBack } from '@/common/components/ScreenHeader';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { showToast } from '@/common/feedback/toastStore';
+import { useFormatter } from '@/common/format/useFormatter';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
+import { MoneyField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { allowBlank, requireNumber } from '@/common/forms/validation';
+import { BookFields } from '@/modules/inventory/components/BookFields';
+import { bookFieldSchemas, toBookFieldValues } from '@/modules/inventory/validation/bookFields';
+
+export type CatalogueItemInput = ApiInput<'post', '/catalogue-items'>['body'];
+
+// The server checks each price against the scale of its own currency, which is at most 3.
+const priceSchema = allowBlank(requireNumber({ min: 0, max: 999_999_999, maxDecimals: 3 }).transform(String));
+
+const schema = z.object({
+  ...bookFieldSchemas,
+  active: z.boolean(),
+  prices: z.array(z.object({ currency: z.string(), unitPrice: priceSchema, studentPrice: priceSchema })),
+});
+
+interface CatalogueItemFormProps {
+  title: string;
+  item?: Schemas['CatalogueItem'];
+  saveItem(input: CatalogueItemInput): Promise<unknown>;
+}
+
+function LoadedForm({
+  title,
+  item,
+  currencies,
+  saveItem,
+}: CatalogueItemFormProps & { currencies: string[] }): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatDecimalInput } = useFormatter();
+  const prices = currencies.map((currency) => {
+    const price = item?.prices.find((candidate) => candidate.currency === currency);
+    return {
+      currency,
+      unitPrice: formatDecimalInput(price?.unitPrice),
+      studentPrice: formatDecimalInput(price?.studentPrice),
+    };
+  });
+  const form = useAppForm({
+    schema,
+    defaultValues: { ...toBookFieldValues(item), active: item?.active ?? true, prices },
+    async onSubmit(input) {
+      await saveItem(input);
+      showToast(t('catalogue.saved', { title: input.title }));
+      goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={title} form={form} needsConnection>
+      <BookFields control={control} isNew={!item} />
+      <Section title={t('catalogue.prices')}>
+        {currencies.map((currency, index) => (
+          <Row key={currency} align="flex-start">
+            <MoneyField
+              control={control}
+              name={`prices.${index}.unitPrice`}
+              currency={currency}
+              label={t('catalogue.unitPrice', { code: currency })}
+              grows
+            />
+            <MoneyField
+              control={control}
+              name={`prices.${index}.studentPrice`}
+              currency={currency}
+              label={t('catalogue.studentPrice', { code: currency })}
+              grows
+            />
+          </Row>
+        ))}
+        <Text variant="secondary" color="secondaryText">
+          {t('catalogue.pricesHint')}
+        </Text>
+      </Section>
+      {item && (
+        <SwitchField
+          control={control}
+          name="active"
+          label={t('catalogue.active')}
+          hint={t('catalogue.activeHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Has a pair of prices for each currency of the network. */
+export function CatalogueItemForm(props: CatalogueItemFormProps): ReactElement {
+  const currenciesQuery = useApiQuery('/catalogue-items/currencies', {});
+  return (
+    <EditScreenLoader query={currenciesQuery} title={props.title}>
+      {({ currencies }) => <LoadedForm {...props} currencies={currencies} />}
+    </EditScreenLoader>
+  );
+}

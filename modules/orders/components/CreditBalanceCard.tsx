@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { BrandCard } from '@/common/components/Card';
+import { Icon } from '@/common/components/Icon';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { useFormatter } from '@/common/format/useFormatter';
+
+interface CreditBalanceCardProps {
+  /** Undefined while it loads. */
+  unit: Pick<Schemas['Unit'], 'creditBalance' | 'currency'> | undefined;
+  onPress?(): void;
+}
+
+export function CreditBalanceCard({ unit, onPress }: CreditBalanceCardProps): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatMoney } = useFormatter();
+  const isNegative = unit?.creditBalance.startsWith('-');
+  return (
+    <BrandCard onPress={onPress}>
+      <Row>
+        <Column gap="xxs" grows>
+          <Text variant="secondary" color="onBrandSecondary">
+            {t('credit.balance')}
+          </Text>
+          <Text variant="figure" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+            {unit ? formatMoney(unit.creditBalance, { currency: unit.currency }) : '–'}
+          </Text>
+          <Text variant="secondary" color="onBrandSecondary">
+            {t(isNegative ? 'credit.negative' : 'credit.purpose')}
+          </Text>
+        </Column>
+        {onPress && <Icon name="chevron-forward" color="onBrand" />}
+      </Row>
+    </BrandCard>
+  );
+}

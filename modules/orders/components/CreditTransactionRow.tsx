@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { IconTile } from '@/common/components/IconTile';
+import { Column } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { toCalendarDate } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+
+const iconByKind = {
+  adjustment: 'wallet-outline',
+  order: 'cube-outline',
+  refund: 'return-down-back-outline',
+  transfer: 'swap-horizontal-outline',
+} as const;
+
+interface CreditTransactionRowProps {
+  transaction: Schemas['CreditTransaction'];
+  onPress?(): void;
+}
+
+export function CreditTransactionRow({ transaction, onPress }: CreditTransactionRowProps): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatMoney, formatDate } = useFormatter();
+  const { kind, amount, currency } = transaction;
+  const isDebit = amount.startsWith('-');
+  const titleKey =
+    kind === 'order' || kind === 'refund' ? kind : (`${kind}${isDebit ? 'Out' : 'In'}` as const);
+  return (
+    <ListRow
+      title={t(`credit.kinds.${titleKey}`, {
+        number: transaction.orderNumber,
+        unit: transaction.counterpartUnitName,
+      })}
+      subtitle={joinDetails(formatDate(toCalendarDate(new Date(transaction.at)), 'short'), transaction.note)}
+      lineCount={4}
+      leading={<IconTile icon={iconByKind[kind]} tone={isDebit ? 'neutral' : 'success'} />}
+      trailing={
+        <Column gap="xxs" align="flex-end">
+          <Text variant="row" color={isDebit ? 'text' : 'success'} isTabular>
+            {`${isDebit ? '' : '+'}${formatMoney(amount, { currency, isCompact: true })}`}
+          </Text>
+          <Text variant="caption" color="secondaryText" isTabular>
+            {t('credit.balanceAfter', {
+              amount: formatMoney(transaction.balanceAfter, { currency, isCompact: true }),
+            })}
+          </Text>
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}

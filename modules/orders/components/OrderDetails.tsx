@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { Card, RowGroup } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { Row } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { Notice } from '@/common/components/Notice';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { Timeline } from '@/common/components/Timeline';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { MaterialHistory } from '@/modules/inventory/components/MaterialHistory';
+import { getOrderActions } from '../orderActions';
+import { appearanceByOrderStatus } from '../orderAppearance';
+import { CreditTransactionRow } from './CreditTransactionRow';
+import { OrderLines } from './OrderLines';
+import { OrderStatusBadge } from './OrderRow';
+
+const HISTORY_PAGE_SIZE = 5;
+
+function ReceivedCopies({ order }: { order: Schemas['Order'] }): ReactElement {
+  const { t } = useTranslation('orders');
+  const history = useApiList('/orders/{id}/material-transactions', {
+    path: { id: order.id },
+    query: { limit: HISTORY_PAGE_SIZE },
+  });
+  return (
+    <Section title={t('receivedCopies')}>
+      <MaterialHistory history={history} owner="order" unitId={order.unitId} />
+    </Section>
+  );
+}
+
+export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatMoney, formatDateTime } = useFormatter();
+  const { user, audience } = useSession();
+  const { status, currency, groupName } = order;
+  const hasNextAction = getOrderActions(order, user.role).next !== null;
+  const timeline = order.timeline.map((event) => ({
+    ...appearanceByOrderStatus[event.status],
+    id: event.id,
+    title: t(`status.${event.status}`),
+    subtitle: joinDetails(formatDateTime(event.at), event.byUserName),
+    note: event.note,
+  }));
+
+  return (
+    <>
+      <Card>
+        <Row justify="space-between">
+          <Text variant="section" shrinks>
+            {order.unitName}
+          </Text>
+          <OrderStatusBadge status={status} />
+        </Row>
+        <Text variant="detail" color="secondaryText">
+          {t(
+            hasNextAction || status === 'received' || status === 'cancelled'
+              ? `guidance.${status}`
+              : 'guidance.waiting',
+          )}
+        </Text>
+        {order.note ? <Notice icon="chatbox-outline" tone="neutral" message={order.note} /> : null}
+      </Card>
+      <OrderLines lines={order.lines} currency={currency} total={order.isPriced ? order.total : null} />
+      {groupName && audience === 'network' ? (
+        <RowGroup>
+          <ListRow
+            title={groupName}
+            subtitle={t('group.one')}
+            leading={<IconTile icon="layers-outline" tone="accent" />}
+            onPress={() => router.navigate(`/order-groups/${order.groupId}`)}
+          />
+        </RowGroup>
+      ) : null}
+      <Section title={t('credit.title')}>
+        <RowGroup>
+          {order.creditTransactions.map((transaction) => (
+            <CreditTransactionRow key={transaction.id} transaction={transaction} />
+          ))}
+          <ListRow
+            title={formatMoney(order.creditBalance, { currency })}
+            subtitle={t('credit.currentBalance')}
+            leading={<IconTile icon="wallet-outline" />}
+            onPress={() => router.push(`/units/${order.unitId}/credit`)}
+          />
+        </RowGroup>
+      </Section>
+      <Section title={t('timeline')}>
+        <Timeline entries={timeline} />
+      </Section>
+      {status === 'received' && <ReceivedCopies order={order} />}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { RowGroup } from '@/common/components/Card';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { BookCover } from '@/modules/inventory/components/BookCover';
+
+type Line = Pick<
+  Schemas['Order']['lines'][number],
+  'catalogueItemId' | 'title' | 'format' | 'qty' | 'unitPrice'
+>;
+
+interface OrderLinesProps {
+  lines: Line[];
+  currency: string;
+  /** Null until the lines are priced. */
+  total: string | null;
+}
+
+/** The titles of an order or of a group, with their quantities and the total. */
+export function OrderLines({ lines, currency, total }: OrderLinesProps): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatMoney, formatNumber } = useFormatter();
+  const copyCount = lines.reduce((count, line) => count + line.qty, 0);
+  return (
+    <RowGroup>
+      {lines.map((line) => (
+        <ListRow
+          key={line.catalogueItemId}
+          title={line.title}
+          subtitle={
+            line.unitPrice
+              ? t('priceEach', { amount: formatMoney(line.unitPrice, { currency }) })
+              : t(`format.${line.format}`, { ns: 'inventory' })
+          }
+          lineCount={2}
+          leading={<BookCover book={line} />}
+          trailing={<Text variant="row" isTabular>{`× ${formatNumber(line.qty)}`}</Text>}
+        />
+      ))}
+      <ListRow
+        title={t('total')}
+        subtitle={t('bookCount', { count: copyCount })}
+        trailing={
+          total === null ? (
+            <Text variant="detail" color="secondaryText">
+              {t('notPriced')}
+            </Text>
+          ) : (
+            <Text variant="stat">{formatMoney(total, { currency })}</Text>
+          )
+        }
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Badge } from '@/common/components/Badge';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { toCalendarDate } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { appearanceByOrderStatus } from '../orderAppearance';
+
+export function OrderStatusBadge({ status }: { status: Schemas['OrderStatus'] }): ReactElement {
+  const { t } = useTranslation('orders');
+  return <Badge label={t(`status.${status}`)} tone={appearanceByOrderStatus[status].tone} />;
+}
+
+/** A franchisor's list names each order's unit. */
+export function useOrderLabels(order: Schemas['OrderSummary']): { title: string; subtitle: string } {
+  const { t } = useTranslation('orders');
+  const { formatMoney, formatDate } = useFormatter();
+  const isNetwork = useSession().audience === 'network';
+  return {
+    title: joinDetails(isNetwork && order.unitName, t('order', { number: order.number })),
+    subtitle: joinDetails(
+      t('bookCount', { count: order.copyCount }),
+      order.isPriced
+        ? formatMoney(order.total, { currency: order.currency })
+        : formatDate(toCalendarDate(new Date(order.updatedAt)), 'short'),
+    ),
+  };
+}
+
+export function OrderRow({ order }: { order: Schemas['OrderSummary'] }): ReactElement {
+  return (
+    <ListRow
+      {...useOrderLabels(order)}
+      leading={<IconTile {...appearanceByOrderStatus[order.status]} />}
+      trailing={<OrderStatusBadge status={order.status} />}
+      onPress={() => router.push(`/orders/${order.id}`)}
+    />
+  );
+}

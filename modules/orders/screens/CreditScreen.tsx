@@ -1,0 +1,80 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Button } from '@/common/components/Button';
+import { Row } from '@/common/components/Layout';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen } from '@/common/components/Screen';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { toCalendarDate } from '@/common/format/calendar';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { CreditBalanceCard } from '../components/CreditBalanceCard';
+import { CreditChangeSheet, type CreditChange } from '../components/CreditChangeSheet';
+import { CreditTransactionRow } from '../components/CreditTransactionRow';
+
+const iconByChange = { add: 'add', remove: 'remove', transfer: 'swap-horizontal' } as const;
+
+export function CreditScreen(): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatDate } = useFormatter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isFranchisor = useSession().user.role === 'franchisor';
+  const unit = useApiQuery('/units/{id}', { path: { id } }).data;
+  const transactions = useApiList('/units/{id}/credit-transactions', { path: { id } });
+  const [change, setChange] = useState<CreditChange | null>(null);
+
+  const header = (
+    <>
+      <CreditBalanceCard unit={unit} />
+      {isFranchisor && (
+        <Row gap="sm" align="stretch" wraps>
+          {(['add', 'remove', 'transfer'] as const).map((name) => (
+            <Button
+              key={name}
+              label={t(`credit.${name}.action`)}
+              icon={iconByChange[name]}
+              variant="tonal"
+              size="small"
+              grows
+              needsConnection
+              onPress={() => setChange(name)}
+            />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('credit.title')} subtitle={unit?.name}>
+      <PagedList
+        list={transactions}
+        header={header}
+        getKey={(transaction) => transaction.id}
+        getGroupTitle={(transaction) => formatDate(toCalendarDate(new Date(transaction.at)), 'month')}
+        renderRow={(transaction) => (
+          <CreditTransactionRow
+            transaction={transaction}
+            onPress={transaction.orderId ? () => router.push(`/orders/${transaction.orderId}`) : undefined}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="wallet"
+            title={t('credit.emptyTitle')}
+            message={t(isFranchisor ? 'credit.emptyMessage' : 'credit.emptyMessageForUnit')}
+            action={
+              isFranchisor
+                ? { label: t('credit.add.title'), needsConnection: true, onPress: () => setChange('add') }
+                : undefined
+            }
+          />
+        }
+      />
+      {unit && change && <CreditChangeSheet unit={unit} change={change} onClose={() => setChange(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,132 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Button } from '@/common/components/Button';
+import { RowGroup } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { ScrollScreen } from '@/common/components/Screen';
+import { Section } from '@/common/components/Section';
+import { QueryView } from '@/common/feedback/QueryView';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { CreditRefusalSheet } from '../components/CreditRefusalSheet';
+import { OrderLines } from '../components/OrderLines';
+import { OrderRow } from '../components/OrderRow';
+import type { CreditRefusal } from '../creditRefusal';
+
+function RefusalList({
+  refusals,
+  onSelect,
+}: {
+  refusals: CreditRefusal[];
+  onSelect(refusal: CreditRefusal): void;
+}): ReactElement {
+  const { t } = useTranslation('orders');
+  const { formatMoney } = useFormatter();
+  return (
+    <Section title={t('group.refused')}>
+      <RowGroup>
+        {refusals.map((refusal) => (
+          <ListRow
+            key={refusal.orderId}
+            title={joinDetails(refusal.unitName, t('order', { number: refusal.orderNumber }))}
+            subtitle={t('group.shortBy', {
+              amount: formatMoney(refusal.shortfallAmount, { currency: refusal.currency }),
+            })}
+            subtitleColor="error"
+            leading={<IconTile icon="alert-outline" tone="error" />}
+            onPress={() => onSelect(refusal)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function GroupScreen(): ReactElement {
+  const { t } = useTranslation('orders');
+  const confirm = useConfirm();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const groupQuery = useApiQuery('/order-groups/{id}', { path: { id } });
+  const confirmGroup = useApiMutation('post', '/order-groups/{id}/confirm', {
+    onSuccess: ({ confirmedOrderIds: { length: count } }) =>
+      count > 0 && showToast(t('group.confirmed', { count })),
+    onError: showErrorToast,
+  });
+  const [openRefusal, setOpenRefusal] = useState<CreditRefusal | null>(null);
+  const group = groupQuery.data;
+  const pricedOrders = group?.orders.filter((order) => order.status === 'priced') ?? [];
+  const count = pricedOrders.length;
+  // A refusal stays listed until its order moves on or its unit's credit changes.
+  const refusals =
+    confirmGroup.data?.refusals.filter((refusal) =>
+      pricedOrders.some(
+        (order) => order.id === refusal.orderId && order.creditBalance === refusal.creditBalance,
+      ),
+    ) ?? [];
+
+  async function confirmOrders(): Promise<void> {
+    const question = {
+      title: t('group.confirm', { count }),
+      message: t('group.confirmEffect'),
+      confirmLabel: t('actions.confirm.answer'),
+    };
+    if (await confirm(question)) confirmGroup.mutate({ path: { id } });
+  }
+
+  const footer = (
+    <>
+      {count > 0 && (
+        <Button
+          label={t('group.confirm', { count })}
+          needsConnection
+          isLoading={confirmGroup.isPending}
+          onPress={confirmOrders}
+        />
+      )}
+      <Button
+        label={t(count > 0 ? 'actions.reprice.label' : 'actions.price.label')}
+        variant={count > 0 ? 'tonal' : 'primary'}
+        needsConnection
+        onPress={() => router.push(`/order-groups/${id}/price`)}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      title={group?.name}
+      subtitle={group && t('orderCount', { count: group.orderCount })}
+      offlineMessage={t('offline')}
+      footer={group && group.waitingCount > 0 && footer}
+    >
+      <QueryView query={groupQuery} skeleton={[4, 3]}>
+        {({ lines, orders, currency, total }) => (
+          <>
+            {refusals.length > 0 && <RefusalList refusals={refusals} onSelect={setOpenRefusal} />}
+            <Section title={t('group.quantities')}>
+              <OrderLines
+                lines={lines}
+                currency={currency}
+                total={orders.every((order) => order.isPriced || order.status === 'cancelled') ? total : null}
+              />
+            </Section>
+            <Section title={t('title')}>
+              <RowGroup>
+                {orders.map((order) => (
+                  <OrderRow key={order.id} order={order} />
+                ))}
+              </RowGroup>
+            </Section>
+          </>
+        )}
+      </QueryView>
+      {openRefusal && <CreditRefusalSheet refusal={openRefusal} onClose={() => setOpenRefusal(null)} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
+import { Button } from '@/common/components/Button';
+import type { IconName } from '@/common/components/Icon';
+import { IconButton } from '@/common/components/IconButton';
+import { ScrollScreen } from '@/common/components/Screen';
+import { QueryView } from '@/common/feedback/QueryView';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useSession } from '@/common/session/useSession';
+import { CancelOrderSheet } from '../components/CancelOrderSheet';
+import { CreditRefusalSheet } from '../components/CreditRefusalSheet';
+import { OrderDetails } from '../components/OrderDetails';
+import type { CreditRefusal } from '../creditRefusal';
+import { useOrderTransitions } from '../hooks/useOrderTransitions';
+import { getOrderActions, type OrderAction, type OrderActions } from '../orderActions';
+
+const iconByAction: Record<OrderAction, IconName> = {
+  submit: 'paper-plane-outline',
+  price: 'pricetag-outline',
+  confirm: 'checkmark-outline',
+  receive: 'download-outline',
+  edit: 'create-outline',
+  reprice: 'pricetag-outline',
+  ungroup: 'layers-outline',
+  cancel: 'close-outline',
+};
+
+export function OrderScreen(): ReactElement {
+  const { t } = useTranslation('orders');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { role } = useSession().user;
+  const orderQuery = useApiQuery('/orders/{id}', { path: { id } });
+  const [refusal, setRefusal] = useState<CreditRefusal | null>(null);
+  const { requestTransition, isPending } = useOrderTransitions(setRefusal);
+  const menu = useDisclosure();
+  const cancelSheet = useDisclosure();
+  const order = orderQuery.data;
+  const { next, others }: OrderActions = order ? getOrderActions(order, role) : { next: null, others: [] };
+  const title = order && t('order', { number: order.number });
+
+  function runAction(action: OrderAction): void {
+    if (action === 'edit') router.push(`/orders/${id}/edit`);
+    else if (action === 'price' || action === 'reprice') router.push(`/orders/${id}/price`);
+    else if (action === 'cancel') cancelSheet.open();
+    else if (order) void requestTransition(order, action);
+  }
+
+  const toControlProps = (action: OrderAction): SheetAction => ({
+    label: t(`actions.${action}.label`),
+    icon: iconByAction[action],
+    needsConnection: true,
+    onPress: () => runAction(action),
+  });
+
+  return (
+    <ScrollScreen
+      title={title}
+      offlineMessage={t('offline')}
+      actions={
+        others.length > 0 && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('moreActions', { ns: 'common' })}
+            onPress={menu.open}
+          />
+        )
+      }
+      footer={next && <Button {...toControlProps(next)} isLoading={isPending} />}
+    >
+      <QueryView query={orderQuery} skeleton={['card', 3, 2]}>
+        {(loadedOrder) => <OrderDetails order={loadedOrder} />}
+      </QueryView>
+      {title && menu.isOpen ? (
+        <ActionSheet
+          title={title}
+          actions={others.map((action) => ({
+            ...toControlProps(action),
+            isDestructive: action === 'cancel',
+          }))}
+          onClose={menu.close}
+        />
+      ) : null}
+      {order && cancelSheet.isOpen && <CancelOrderSheet order={order} onClose={cancelSheet.close} />}
+      {refusal && <CreditRefusalSheet refusal={refusal} onClose={() => setRefusal(null)} />}
+    </ScrollScreen>
+  );
+}
