@@ -135,4 +135,17 @@ export const inventory = {
       done: 'Copy written off',
     },
   },
+  portal: {
+    emptyMessage: 'Books appear here when the school hands them over or sets them aside.',
+    reserved: 'Ready to collect',
+    reservedHint: 'Pick these up at the front desk.',
+    held: 'Books',
+  },
+  textbook: {
+    reload: 'Reload the textbook',
+    emptyTitle: 'No online textbook',
+    emptyMessage: 'When the school issues a digital book, it opens here.',
+    failedTitle: 'The textbook didn’t open',
+    failedMessage: 'Check your connection and try again. If it keeps failing, tell your school.',
+  },
 };

@@ -138,4 +138,17 @@ export const inventory: typeof english = {
       done: 'Ejemplar dado de baja',
     },
   },
+  portal: {
+    emptyMessage: 'Los libros aparecen aquí cuando la escuela los entrega o los reserva.',
+    reserved: 'Listos para recoger',
+    reservedHint: 'Recógelos en la recepción.',
+    held: 'Libros',
+  },
+  textbook: {
+    reload: 'Recargar el libro',
+    emptyTitle: 'Sin libro digital',
+    emptyMessage: 'Cuando la escuela entregue un libro digital, se abrirá aquí.',
+    failedTitle: 'El libro no se abrió',
+    failedMessage: 'Revisa tu conexión e inténtalo de nuevo. Si sigue fallando, avisa a tu escuela.',
+  },
 };

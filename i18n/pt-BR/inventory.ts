@@ -137,4 +137,17 @@ export const inventory: typeof english = {
       done: 'Exemplar baixado',
     },
   },
+  portal: {
+    emptyMessage: 'Os livros aparecem aqui quando a escola os entrega ou reserva.',
+    reserved: 'Prontos para retirar',
+    reservedHint: 'Retire na secretaria da escola.',
+    held: 'Livros',
+  },
+  textbook: {
+    reload: 'Recarregar o livro',
+    emptyTitle: 'Nenhum livro digital',
+    emptyMessage: 'Quando a escola entregar um livro digital, ele abre aqui.',
+    failedTitle: 'O livro não abriu',
+    failedMessage: 'Verifique a conexão e tente de novo. Se continuar, avise a escola.',
+  },
 };

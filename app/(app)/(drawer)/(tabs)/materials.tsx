@@ -1,0 +1,1 @@
+export { PortalMaterialsScreen as default } from '@/modules/inventory/screens/PortalMaterialsScreen';

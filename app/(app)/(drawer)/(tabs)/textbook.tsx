@@ -1,0 +1,1 @@
+export { TextbookScreen as default } from '@/modules/inventory/screens/TextbookScreen';
