@@ -6,7 +6,6 @@ export const units = {
   created: '{{name}} was added. Now invite its admin.',
   open: 'Work in this unit',
   credit: 'Credit',
-  creditBalance: 'Credit balance',
   searchPlaceholder: 'Unit name',
   studentCount_one: '{{count}} active student',
   studentCount_other: '{{count}} active students',

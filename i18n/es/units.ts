@@ -8,7 +8,6 @@ export const units: typeof english = {
   created: 'Se añadió {{name}}. Ahora invita a su administración.',
   open: 'Trabajar en esta sede',
   credit: 'Crédito',
-  creditBalance: 'Saldo de crédito',
   searchPlaceholder: 'Nombre de la sede',
   studentCount_one: '{{count}} alumno activo',
   studentCount_other: '{{count}} alumnos activos',

@@ -8,7 +8,6 @@ export const units: typeof english = {
   created: '{{name}} foi adicionada. Agora convide a administração.',
   open: 'Trabalhar nesta unidade',
   credit: 'Crédito',
-  creditBalance: 'Saldo de crédito',
   searchPlaceholder: 'Nome da unidade',
   studentCount_one: '{{count}} aluno ativo',
   studentCount_other: '{{count}} alunos ativos',

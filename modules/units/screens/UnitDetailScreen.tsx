@@ -4,37 +4,22 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Button } from '@/common/components/Button';
-import { BrandCard, Card } from '@/common/components/Card';
+import { Card } from '@/common/components/Card';
 import { DetailRow } from '@/common/components/DetailRow';
 import { IconButton } from '@/common/components/IconButton';
 import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { languageOptions } from '@/i18n';
 import { openInUnit } from '@/modules/navigation/useOpenRecord';
+import { CreditBalanceCard } from '@/modules/orders/components/CreditBalanceCard';
 import { formatUtcOffset, getTimeZoneCity } from '../useRegionOptions';
 
 interface UnitProps {
   unit: Schemas['Unit'];
-}
-
-function CreditCard({ unit }: UnitProps): ReactElement {
-  const { t } = useTranslation('units');
-  const { formatMoney } = useFormatter();
-  return (
-    <BrandCard>
-      <Text variant="secondary" color="onBrandSecondary">
-        {t('creditBalance')}
-      </Text>
-      <Text variant="figure" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(unit.creditBalance, { currency: unit.currency })}
-      </Text>
-    </BrandCard>
-  );
 }
 
 function ProfileSection({ unit }: UnitProps): ReactElement {
@@ -83,7 +68,9 @@ export function UnitDetailScreen(): ReactElement {
       <QueryView query={unitQuery} skeleton={['card', 2, 'card']}>
         {(unit) => (
           <>
-            {unit.parentUnitId !== null && <CreditCard unit={unit} />}
+            {unit.parentUnitId !== null && (
+              <CreditBalanceCard unit={unit} onPress={() => router.push(`/units/${id}/credit`)} />
+            )}
             {audience === 'network' && unit.parentUnitId !== null && (
               <Button
                 label={t('open')}
