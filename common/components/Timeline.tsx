@@ -22,36 +22,37 @@ export interface TimelineEntry {
 export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
-      {entries.map(({ id, icon, tone, title, subtitle, note, links }, index) => {
-        const isLast = index === entries.length - 1;
-        return (
-          <Row key={id} align="stretch">
-            <Column gap="none" align="center">
-              <IconTile icon={icon} tone={tone} />
-              {!isLast && <View style={styles.connector} />}
-            </Column>
-            <Column gap="xxs" grows style={!isLast && styles.spacedEntry}>
-              <Text variant="row">{title}</Text>
-              <Text variant="secondary" color="secondaryText">
-                {subtitle}
-              </Text>
-              {note ? <Text variant="detail">{note}</Text> : null}
-              {links ? (
-                <Row gap="sm" wraps style={styles.links}>
-                  {links}
-                </Row>
-              ) : null}
-            </Column>
-          </Row>
-        );
-      })}
+    <Card>
+      <View role="list">
+        {entries.map(({ id, icon, tone, title, subtitle, note, links }, index) => {
+          const isLast = index === entries.length - 1;
+          return (
+            <Row key={id} role="listitem" align="stretch">
+              <Column gap="none" align="center">
+                <IconTile icon={icon} tone={tone} />
+                {!isLast && <View style={styles.connector} />}
+              </Column>
+              <Column gap="xxs" grows style={!isLast && styles.spacedEntry}>
+                <Text variant="row">{title}</Text>
+                <Text variant="secondary" color="secondaryText">
+                  {subtitle}
+                </Text>
+                {note ? <Text variant="detail">{note}</Text> : null}
+                {links ? (
+                  <Row gap="sm" wraps style={styles.links}>
+                    {links}
+                  </Row>
+                ) : null}
+              </Column>
+            </Row>
+          );
+        })}
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { gap: spacing.none },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
   spacedEntry: { paddingBottom: spacing.lg },
   links: { marginTop: spacing.xs },

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '@playwright/test';
+import { createEmptySchool, getSchoolDate, logInAsDemo } from '../support/api';
+import { answerConfirmation, disconnectApi, findButton, findField, findText, openApp } from '../support/app';
+
+async function setUpFranchise(credit?: string) {
+  const franchisor = await logInAsDemo('franchisor');
+  const admin = await createEmptySchool();
+  const book = await franchisor.post('/catalogue-items', {
+    title: `Workbook ${randomUUID().slice(0, 8)}`,
+    format: 'physical',
+  });
+  if (credit)
+    await franchisor.post(`/units/${admin.unitId}/credit-transactions`, { amount: credit, note: 'Deposit' });
+  return { franchisor, admin, book };
+}
+
+async function submitOrder(admin, book, qty = 5) {
+  const { id } = await admin.post('/orders', { lines: [{ catalogueItemId: book.id, qty }] });
+  return admin.post(`/orders/${id}/submit`);
+}
+
+async function chooseBook(page, title: string) {
+  await findButton(page, 'Choose books').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill(title);
+  await page.getByRole('checkbox', { name: title }).click();
+}
+
+async function setPrice(page, price: string) {
+  await findButton(page, 'Set prices').click();
+  await findField(page, 'Price per copy').fill(price);
+  await findButton(page, 'Save prices').click();
+}
+
+async function pressAndConfirm(page, buttonName: string, answer: string) {
+  await findButton(page, buttonName).click();
+  await answerConfirmation(page, answer);
+}
+
+test('acceptance check 7: an order is refused at credit 50, confirmed at 200 and received', async ({
+  page,
+  browser,
+}) => {
+  const { franchisor, admin, book } = await setUpFranchise('50');
+  await openApp(page, admin, '/unit-orders');
+  await findButton(page, 'New order').click();
+  await chooseBook(page, book.title);
+  await findButton(page, 'Done').click();
+  await findField(page, 'Copies').fill('5');
+  await findButton(page, 'Save draft').click();
+  await pressAndConfirm(page, 'Submit order', 'Submit');
+  await expect(findText(page, /Waiting for the franchisor/)).toBeVisible();
+
+  const franchisorPage = await browser.newPage();
+  await openApp(franchisorPage, franchisor, new URL(page.url()).pathname);
+  await setPrice(franchisorPage, '20');
+  await pressAndConfirm(franchisorPage, 'Confirm order', 'Confirm');
+  await expect(findText(franchisorPage, 'Not enough credit')).toBeVisible();
+
+  await findButton(franchisorPage, 'Add credit').click();
+  await findField(franchisorPage, 'Amount').fill('150');
+  await findField(franchisorPage, 'Note').fill('Bank transfer');
+  await findButton(franchisorPage, /Add R\$\s150/).click();
+  await expect(findButton(franchisorPage, /200.00.*Current balance/)).toBeVisible();
+  await pressAndConfirm(franchisorPage, 'Confirm order', 'Confirm');
+  await expect(findButton(franchisorPage, /100.00.*Current balance/)).toBeVisible();
+  await franchisorPage.close();
+
+  await page.reload();
+  await pressAndConfirm(page, 'Receive order', 'Receive');
+  await expect(findText(page, 'Copies received')).toBeVisible();
+  await page.goto('/inventory');
+  await expect(findButton(page, new RegExp(`${book.title}.*5 available`))).toBeVisible();
+});
+
+test('a group is priced once, and its refused order is confirmed with an override', async ({ page }) => {
+  const { franchisor, admin, book } = await setUpFranchise('100');
+  const otherAdmin = await createEmptySchool();
+  const orders = [await submitOrder(admin, book, 5), await submitOrder(otherAdmin, book, 3)];
+  await openApp(page, franchisor, '/order-groups/new');
+  for (const { unitName } of orders) await page.getByRole('checkbox', { name: unitName }).click();
+  await findButton(page, 'Create group').click();
+  await expect(findText(page, '× 8')).toBeVisible();
+
+  await setPrice(page, '20');
+  await pressAndConfirm(page, 'Confirm 2 orders', 'Confirm');
+  await findButton(page, /Short by R\$\s60/).click();
+  await findButton(page, 'Confirm anyway').click();
+  await findField(page, 'Reason').fill('Pays on Friday');
+  await findButton(page, 'Confirm with negative credit').click();
+  await expect(findButton(page, new RegExp(`${orders[1].unitName}.*Confirmed`))).toBeVisible();
+});
+
+test("one tap drafts an order for a class's students without the book", async ({ page }) => {
+  const { admin, book } = await setUpFranchise();
+  const teacher = await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
+  const { id: classId } = await admin.post('/classes', {
+    name: 'English B1',
+    level: 'B1',
+    teacherId: teacher.id,
+    capacity: 10,
+    startDate: getSchoolDate(),
+    endDate: getSchoolDate(30),
+    slots: [{ weekday: 1, start: '18:00', minutes: 60 }],
+  });
+  for (const fullName of ['Ana Ribeiro', 'Bruno Carvalho']) {
+    const student = await admin.post('/people', { kind: 'student', fullName });
+    await admin.post('/enrolments', { classId, studentId: student.id });
+  }
+  await openApp(page, admin, `/classes/${classId}?tab=books`);
+  await chooseBook(page, book.title);
+  await findButton(page, 'Save').click();
+  await findButton(page, 'Draft an order for 2 books').click();
+  await expect(findText(page, '× 2')).toBeVisible();
+});
+
+test('an order is read-only offline', async ({ page }) => {
+  const { admin, book } = await setUpFranchise();
+  const { id } = await admin.post('/orders', { lines: [{ catalogueItemId: book.id, qty: 1 }] });
+  await openApp(page, admin, `/orders/${id}`);
+  await expect(findButton(page, 'Submit order')).toBeEnabled();
+  await disconnectApi(page);
+  await pressAndConfirm(page, 'Submit order', 'Submit');
+  await expect(findText(page, /Orders are read-only/)).toBeVisible();
+  await expect(findButton(page, 'Submit order')).toBeDisabled();
+});

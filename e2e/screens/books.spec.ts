@@ -1,0 +1,141 @@
+import { answerConfirmation, findButton, findText, openTab } from '../support/app';
+import { defineScreens } from '../support/defineScreens';
+import { findPersonId } from '../support/demoRecords';
+import { serveTextbooks } from '../support/textbooks';
+
+const createMaterialPath = (query: string) => async (account) =>
+  `/materials/${(await account.get(`/materials?${query}`)).items.at(-1).id}`;
+
+const createOrderPath =
+  (status: string, suffix = '') =>
+  async (account) => {
+    const { items } = await account.get(`/orders?status=${status}&limit=200`);
+    return `/orders/${items.findLast((order) => order.unitName === 'Pinheiros').id}${suffix}`;
+  };
+
+const createGroupPath =
+  (suffix = '') =>
+  async (account) => {
+    const { items } = await account.get('/order-groups?limit=200');
+    return `/order-groups/${items.find((group) => group.name === 'Mid-term restock').id}${suffix}`;
+  };
+
+async function getTitlePath(account) {
+  return `/inventory/${(await account.get('/material-titles?search=dictionary')).items[0].id}`;
+}
+
+async function getSoldCopyPath(account) {
+  const [title] = (await account.get('/material-titles?search=dictionary')).items;
+  return `/materials/${title.id}`;
+}
+
+async function getUnaffordableOrderPath(account) {
+  const { items } = await account.get('/orders?status=priced&limit=200');
+  return `/orders/${items.findLast((order) => order.unitName === 'Santos').id}`;
+}
+
+async function getCreditPath(account) {
+  return `/units/${(await account.get('/units?search=Pinheiros')).items[0].id}/credit`;
+}
+
+async function getClassBooksPath(account) {
+  const { items } = await account.get('/classes?search=English Morning B2');
+  return `/classes/${items[0].id}?tab=books`;
+}
+
+const getStudentPath = async (account) =>
+  `/people/${await findPersonId(account, 'Ana Ribeiro')}?tab=materials`;
+
+async function chooseFirstBooks(page) {
+  await page.getByRole('dialog').getByRole('checkbox').nth(0).click();
+  await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
+}
+
+defineScreens([
+  { name: 'books-inventory', path: '/inventory', hasEmptyState: true },
+  {
+    name: 'books-receive',
+    path: '/inventory/receive',
+    prepare: (page) => page.getByRole('radio', { name: 'Digital' }).click(),
+  },
+  { name: 'books-title', path: getTitlePath },
+  { name: 'books-title-edit', path: async (account) => `${await getTitlePath(account)}/edit` },
+  { name: 'books-title-receive', path: getTitlePath, prepare: (page) => findButton(page, 'Receive').click() },
+  { name: 'books-copy', path: getSoldCopyPath },
+  {
+    name: 'books-copy-return',
+    path: getSoldCopyPath,
+    prepare: (page) => findButton(page, /^Return$/).click(),
+  },
+  {
+    name: 'books-copy-withdraw',
+    path: createMaterialPath('status=reserved'),
+    prepare: (page) => findButton(page, /^Withdraw$/).click(),
+  },
+  { name: 'books-student', path: getStudentPath },
+  {
+    name: 'books-student-issue',
+    path: getStudentPath,
+    prepare: async (page) => {
+      await findButton(page, 'Issue book').click();
+      await chooseFirstBooks(page);
+    },
+  },
+  { name: 'books-class', path: getClassBooksPath },
+  { name: 'books-portal-materials', role: 'student', path: '/materials' },
+  {
+    name: 'books-portal-textbook',
+    role: 'guardian',
+    path: '/materials',
+    prepare: async (page) => {
+      await serveTextbooks(page);
+      await openTab(page, 'Textbook');
+    },
+  },
+  { name: 'orders-unit', path: '/unit-orders', hasEmptyState: true },
+  { name: 'orders-form-empty', path: '/orders/new' },
+  {
+    name: 'orders-form-picker',
+    path: '/orders/new',
+    prepare: async (page) => {
+      await findButton(page, 'Choose books').click();
+      await chooseFirstBooks(page);
+    },
+  },
+  { name: 'orders-form', path: createOrderPath('draft', '/edit') },
+  { name: 'orders-confirmed', path: createOrderPath('confirmed') },
+  {
+    name: 'orders-received',
+    path: createOrderPath('received'),
+    prepare: (page) => findText(page, 'Copies received').scrollIntoViewIfNeeded(),
+  },
+  { name: 'orders-network', role: 'franchisor', path: '/orders' },
+  { name: 'orders-groups', role: 'franchisor', path: '/orders', prepare: (page) => openTab(page, 'Groups') },
+  { name: 'orders-group-new', role: 'franchisor', path: '/order-groups/new' },
+  { name: 'orders-group', role: 'franchisor', path: createGroupPath() },
+  { name: 'orders-group-price', role: 'franchisor', path: createGroupPath('/price') },
+  {
+    name: 'orders-refusal',
+    role: 'franchisor',
+    path: getUnaffordableOrderPath,
+    prepare: async (page) => {
+      await findButton(page, 'Confirm order').click();
+      await answerConfirmation(page, 'Confirm');
+      await findText(page, 'Short by').waitFor();
+    },
+  },
+  { name: 'orders-credit', role: 'franchisor', path: getCreditPath },
+  {
+    name: 'orders-credit-transfer',
+    role: 'franchisor',
+    path: getCreditPath,
+    prepare: (page) => findButton(page, 'Transfer').click(),
+  },
+  { name: 'orders-catalogue', role: 'franchisor', path: '/catalogue' },
+  {
+    name: 'orders-catalogue-item',
+    role: 'franchisor',
+    path: async (account) =>
+      `/catalogue/${(await account.get('/catalogue-items?search=B1 Online')).items[0].id}`,
+  },
+]);
