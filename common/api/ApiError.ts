@@ -31,3 +31,10 @@ export function toApiError(status: number, body: unknown): ApiError {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+const fieldErrorsSchema = z.array(z.object({ field: z.string(), reason: z.string() })).catch([]);
+
+/** The fields that the server refused. Empty for any other error. */
+export function getFieldErrors(error: unknown): { field: string; reason: string }[] {
+  return hasErrorCode(error, 'invalid_input') ? fieldErrorsSchema.parse(error.details.fields) : [];
+}

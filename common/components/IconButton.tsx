@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { sizes, type ColorRole } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type ColorRole } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -29,7 +29,17 @@ export function IconButton({
   );
 }
 
+/** The `action` of a ListRow that opens an ActionSheet. */
+export function RowMenuButton(props: Pick<IconButtonProps, 'label' | 'onPress'>): ReactElement {
+  return (
+    <View style={styles.rowMenu}>
+      <IconButton icon="ellipsis-vertical" size="md" color="secondaryText" {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  rowMenu: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

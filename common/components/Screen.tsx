@@ -21,6 +21,11 @@ export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
+/** The frame of `toolbar`. A screen's body can also render one, for the controls whose state it owns. */
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().toolbar}>{children}</View>;
+}
+
 /** The frame of a screen whose body scrolls by itself, such as a PagedList. */
 export function Screen({
   toolbar,
@@ -40,10 +45,10 @@ export function Screen({
       <View style={styles.column}>
         <ScreenHeader {...headerProps} />
         {(toolbar || !isOnline) && (
-          <View style={styles.toolbar}>
+          <Toolbar>
             <OfflineBanner message={offlineMessage} />
             {toolbar}
-          </View>
+          </Toolbar>
         )}
         <View style={styles.body}>{children}</View>
       </View>

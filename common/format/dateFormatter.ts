@@ -26,6 +26,8 @@ export interface DateFormatter {
   getUnitTime(): string;
   /** A style with a day adds the year when it is not the current one. */
   formatDate(date: string, style?: keyof typeof dateStyles): string;
+  /** "5 Mar – 9 Mar", or one date when both are the same. */
+  formatDateRange(startDate: string, endDate: string): string;
   /** Today, Tomorrow, Yesterday, or the date with its weekday. */
   formatRelativeDate(date: string): string;
   /** Takes an ISO weekday. */
@@ -64,6 +66,8 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
       const needsYear = 'day' in options && !date.startsWith(getUnitClock().slice(0, 4));
       return formatWithOptions(date, needsYear ? { ...options, year: 'numeric' } : options);
     },
+    formatDateRange: (startDate, endDate) =>
+      [...new Set([startDate, endDate])].map((date) => formatter.formatDate(date, 'short')).join(' – '),
     formatRelativeDate(date) {
       const relativeKey = (['yesterday', 'today', 'tomorrow'] as const)[
         countDaysBetween(formatter.getToday(), date) + 1

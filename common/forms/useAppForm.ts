@@ -8,11 +8,9 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { z } from 'zod';
-import { hasErrorCode } from '../api/ApiError';
+import type { z } from 'zod';
+import { getFieldErrors } from '../api/ApiError';
 import { getErrorMessage } from '../feedback/getErrorMessage';
-
-const fieldErrorsSchema = z.array(z.object({ field: z.string(), reason: z.string() })).catch([]);
 
 /** What FormScreen and FormSheet need from a form. */
 export interface FormStatus {
@@ -43,10 +41,9 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
   const isSubmissionInFlight = useRef(false);
 
   function showFailure(error: unknown): void {
-    const fieldErrors = hasErrorCode(error, 'invalid_input')
-      ? fieldErrorsSchema.parse(error.details.fields)
-      : [];
-    const visibleErrors = fieldErrors.filter(({ field }) => typeof get(form.getValues(), field) === 'string');
+    const visibleErrors = getFieldErrors(error).filter(
+      ({ field }) => typeof get(form.getValues(), field) === 'string',
+    );
     for (const { field, reason } of visibleErrors) {
       form.setError(field as FieldPath<TValues>, { message: reason }, { shouldFocus: true });
     }

@@ -83,5 +83,6 @@ export const calendar = {
     deleted: 'Holiday deleted',
     emptyTitle: 'No holidays',
     emptyMessage: 'Add the days your school is closed, and no lessons are scheduled on them.',
+    subtitle: 'The days the school is closed',
   },
 };

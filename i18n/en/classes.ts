@@ -56,7 +56,6 @@ export const classes = {
     level: 'Level {{level}}',
     students: 'Students',
     lessons: 'Lessons',
-    fraction: '{{value}} of {{total}}',
     seatsLeft_one: '{{count}} seat left',
     seatsLeft_other: '{{count}} seats left',
     finished: 'Finished',
@@ -99,5 +98,9 @@ export const classes = {
     nextLessons: 'Next lessons',
     noClasses: 'This teacher has no current classes.',
     noLessons: 'No lessons are scheduled.',
+  },
+  views: {
+    all: 'All classes',
+    own: 'My classes',
   },
 };

@@ -84,5 +84,6 @@ export const calendar: typeof english = {
     deleted: 'Festivo eliminado',
     emptyTitle: 'No hay festivos',
     emptyMessage: 'Indica los días en que cierra la escuela y no se programarán clases.',
+    subtitle: 'Los días en que cierra la escuela',
   },
 };

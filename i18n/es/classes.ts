@@ -58,7 +58,6 @@ export const classes: typeof english = {
     level: 'Nivel {{level}}',
     students: 'Alumnos',
     lessons: 'Clases',
-    fraction: '{{value}} de {{total}}',
     seatsLeft_one: '{{count}} plaza libre',
     seatsLeft_other: '{{count}} plazas libres',
     finished: 'Terminaron',
@@ -101,5 +100,9 @@ export const classes: typeof english = {
     nextLessons: 'Próximas clases',
     noClasses: 'Este profesor no tiene grupos ahora.',
     noLessons: 'No hay clases programadas.',
+  },
+  views: {
+    all: 'Todos los grupos',
+    own: 'Mis grupos',
   },
 };

@@ -85,5 +85,6 @@ export const calendar: typeof english = {
     deleted: 'Feriado excluído',
     emptyTitle: 'Nenhum feriado',
     emptyMessage: 'Informe os dias em que a escola fecha, e nenhuma aula será marcada neles.',
+    subtitle: 'Os dias em que a escola fecha',
   },
 };

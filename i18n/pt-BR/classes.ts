@@ -58,7 +58,6 @@ export const classes: typeof english = {
     level: 'Nível {{level}}',
     students: 'Alunos',
     lessons: 'Aulas',
-    fraction: '{{value}} de {{total}}',
     seatsLeft_one: '{{count}} vaga livre',
     seatsLeft_other: '{{count}} vagas livres',
     finished: 'Concluíram',
@@ -101,5 +100,9 @@ export const classes: typeof english = {
     nextLessons: 'Próximas aulas',
     noClasses: 'Este professor não tem turmas no momento.',
     noLessons: 'Nenhuma aula agendada.',
+  },
+  views: {
+    all: 'Todas as turmas',
+    own: 'Minhas turmas',
   },
 };

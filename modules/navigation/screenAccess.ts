@@ -25,6 +25,15 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'settings/index': { audiences: EVERYONE },
   'settings/password': { audiences: EVERYONE, isModal: true },
   // Classes and enrolments
+  'classes/new': { audiences: STAFF, isModal: true },
+  'classes/[id]/index': { audiences: TEACHING },
+  'classes/[id]/edit': { audiences: STAFF, isModal: true },
+  'classes/[id]/close': { audiences: STAFF, isModal: true },
+  'classes/[id]/renew': { audiences: STAFF, isModal: true },
+  'enrolments/new': { audiences: STAFF, isModal: true },
+  'people/[id]/agenda': { audiences: STAFF },
+  holidays: { audiences: STAFF },
+  'settings/passing': { audiences: STAFF, isModal: true },
   // Attendance and grades
   // Finance
   // Inventory and orders

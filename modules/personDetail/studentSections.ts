@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Schemas } from '@/common/api/types';
+import { EnrolButton, StudentEnrolments } from '@/modules/enrolments/components/StudentEnrolments';
 import type { people } from '@/i18n/en/people';
 import { IssueMaterialsButton } from '@/modules/inventory/components/IssueMaterialsButton';
 import { StudentMaterialsTab } from '@/modules/inventory/components/StudentMaterialsTab';
@@ -19,6 +20,7 @@ export const studentStats: StudentSection[] = [
 /** Small tonal Buttons that grow. They are hidden for an archived student. */
 export const studentActions: StudentSection[] = [
   // Enrol
+  EnrolButton,
 
   // Contract
 
@@ -28,6 +30,7 @@ export const studentActions: StudentSection[] = [
 
 export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
   // enrolment
+  enrolment: StudentEnrolments,
 
   // attendance, grades, transcript
 

@@ -14,6 +14,20 @@ interface SettingsLink {
 /** The school's settings screens, listed in Settings after the school profile. */
 export const settingsLinks: SettingsLink[] = [
   // Classes and grades
+  {
+    title: 'terms:criteria.title',
+    subtitle: 'terms:criteria.subtitle',
+    icon: 'ribbon-outline',
+    href: '/settings/passing',
+    audiences: ['staff'],
+  },
+  {
+    title: 'calendar:holidays.title',
+    subtitle: 'calendar:holidays.subtitle',
+    icon: 'sunny-outline',
+    href: '/holidays',
+    audiences: ['staff'],
+  },
   // Finance
   // Payments
   // Documents and imports

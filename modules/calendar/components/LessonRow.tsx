@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getServerTime } from '@/common/api/serverClock';
 import type { Schemas } from '@/common/api/types';
 import { Icon } from '@/common/components/Icon';
-import { IconButton } from '@/common/components/IconButton';
+import { RowMenuButton } from '@/common/components/IconButton';
 import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { getIsoWeekday } from '@/common/format/calendar';
@@ -52,15 +52,10 @@ export function LessonRow({ lesson, layout = 'time', onPress, onOpenActions }: L
   };
 
   const actionsButton = onOpenActions && !lesson.isClassClosed && (
-    <View style={styles.action}>
-      <IconButton
-        icon="ellipsis-vertical"
-        size="md"
-        color="secondaryText"
-        label={t('lesson.actionsLabel', { className: lesson.className, date: formatDate(lesson.date) })}
-        onPress={() => onOpenActions(lesson)}
-      />
-    </View>
+    <RowMenuButton
+      label={t('lesson.actionsLabel', { className: lesson.className, date: formatDate(lesson.date) })}
+      onPress={() => onOpenActions(lesson)}
+    />
   );
 
   return (
@@ -105,5 +100,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.tint,
   },
   cancelled: { textDecorationLine: 'line-through' },
-  action: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 }));

@@ -56,3 +56,9 @@ test('deleteHoliday leaves a lesson cancelled when another holiday covers its da
   await readBody(admin.delete(`/holidays/${holiday.id}`));
   expect((await getTestLesson(admin, classId, HOLIDAY_DATE)).status).toBe('cancelled');
 });
+
+test("listHolidays omits another unit's holidays", async () => {
+  const { admin } = await createTestSchool(server);
+  await createHoliday((await createTestSchool(server)).admin);
+  expect((await readBody(admin.get('/holidays'))).items).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { createHolidaySchema, holidayQuerySchema, holidaySchema } from './holidaySchemas.js';
 import { createHoliday, deleteHoliday, listHolidays } from './holidayService.js';
@@ -8,7 +8,7 @@ export const holidayRoutes = [
     operationId: 'listHolidays',
     method: 'get',
     path: '/holidays',
-    roles: STAFF_ROLES,
+    roles: TEACHING_ROLES,
     query: holidayQuerySchema,
     response: createPageSchema(holidaySchema),
     handler: (context, { query }) => listHolidays(context, query),

@@ -48,7 +48,8 @@ export const accessCases: AccessCases = {
   updateLesson: createRecordCase('lessonId', { body: occurrence }),
   cancelLesson: createRecordCase('lessonId', { body: {} }),
   restoreLesson: createRecordCase('lessonId'),
-  listHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id] }),
+  // Every teacher of a unit may read its holidays. holidays.test.ts covers the unit boundary.
+  listHolidays: () => ({ privateIds: [] }),
   createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, privateIds: [] }),
   deleteHoliday: async (owners) => ({ params: { id: (await createHoliday(owners)).id } }),
   listEnrolments: async (owners) => ({ privateIds: [(await createRecords(owners)).enrolmentId] }),

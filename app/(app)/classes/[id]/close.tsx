@@ -1,0 +1,1 @@
+export { CloseClassScreen as default } from '@/modules/terms/screens/CloseClassScreen';

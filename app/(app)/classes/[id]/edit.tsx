@@ -1,0 +1,1 @@
+export { EditClassScreen as default } from '@/modules/classes/screens/EditClassScreen';

@@ -1,0 +1,1 @@
+export { ClassDetailScreen as default } from '@/modules/classes/screens/ClassDetailScreen';

@@ -1,0 +1,1 @@
+export { RenewClassScreen as default } from '@/modules/terms/screens/RenewClassScreen';

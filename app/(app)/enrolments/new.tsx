@@ -1,0 +1,1 @@
+export { NewEnrolmentScreen as default } from '@/modules/enrolments/screens/NewEnrolmentScreen';

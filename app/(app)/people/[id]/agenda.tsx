@@ -1,0 +1,1 @@
+export { TeacherAgendaScreen as default } from '@/modules/calendar/screens/TeacherAgendaScreen';

@@ -1,0 +1,1 @@
+export { PassCriteriaScreen as default } from '@/modules/terms/screens/PassCriteriaScreen';

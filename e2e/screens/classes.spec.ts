@@ -1,0 +1,76 @@
+import { findButton, findField } from '../support/app';
+import { defineScreens } from '../support/defineScreens';
+import { findClassId, findPersonId } from '../support/demoRecords';
+
+function getClassPath(name: string, suffix = '', status = 'open') {
+  return async (account) => `/classes/${await findClassId(account, name, status)}${suffix}`;
+}
+
+function getPersonPath(fullName: string, suffix = '') {
+  return async (account) => `/people/${await findPersonId(account, fullName)}${suffix}`;
+}
+
+/** Presses buttons in order. */
+function pressButtons(...names: (string | RegExp)[]) {
+  return async (page) => {
+    for (const name of names) await findButton(page, name).click();
+  };
+}
+
+const lessonsPath = getClassPath('English B1', '?tab=lessons');
+const enrolmentsPath = getPersonPath('Bruno Carvalho', '?tab=enrolment');
+const lessonMenu = /^Change the/;
+const enrolmentMenu = /^Change enrolment/;
+
+defineScreens([
+  { name: 'classes-list', path: '/classes', hasEmptyState: true },
+  { name: 'classes-list-teacher', role: 'teacher', path: '/classes' },
+  { name: 'classes-new', path: '/classes/new' },
+  {
+    name: 'classes-edit-clash',
+    path: getClassPath('French A1', '/edit'),
+    prepare: async (page) => {
+      await findField(page, 'Room').fill('Room 1');
+      await page.getByRole('checkbox', { name: 'Monday' }).click();
+      await page.getByText(/uses the room/).waitFor();
+      await findField(page, 'Installments').scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'classes-detail', path: getClassPath('English B1') },
+  { name: 'classes-detail-teacher', role: 'teacher', path: lessonsPath },
+  { name: 'classes-detail-lessons', path: lessonsPath },
+  { name: 'classes-detail-ended', path: getClassPath('Intensive', '?tab=lessons') },
+  { name: 'classes-detail-closed', path: getClassPath('Teens A1', '', 'closed') },
+  { name: 'classes-detail-actions', path: getClassPath('English B1'), prepare: pressButtons('More actions') },
+  { name: 'calendar-day', path: '/classes?view=agenda', hasEmptyState: true },
+  { name: 'calendar-teacher-week', path: getPersonPath('Marta Lopes', '/agenda') },
+  { name: 'calendar-lesson-actions', path: lessonsPath, prepare: pressButtons(lessonMenu) },
+  { name: 'calendar-lesson-add', path: lessonsPath, prepare: pressButtons('Add a lesson') },
+  { name: 'calendar-lesson-move', path: lessonsPath, prepare: pressButtons(lessonMenu, 'Move lesson') },
+  {
+    name: 'calendar-lesson-substitute',
+    path: lessonsPath,
+    prepare: pressButtons(lessonMenu, 'Substitute teacher'),
+  },
+  { name: 'calendar-lesson-cancel', path: lessonsPath, prepare: pressButtons(lessonMenu, 'Cancel lesson') },
+  { name: 'calendar-holidays', path: '/holidays', hasEmptyState: true },
+  { name: 'calendar-holiday-add', path: '/holidays', prepare: pressButtons('Add a holiday') },
+  { name: 'enrolments-student', path: enrolmentsPath },
+  {
+    name: 'enrolments-new',
+    path: async (account) => `/enrolments/new?classId=${await findClassId(account, 'English B1')}`,
+  },
+  { name: 'enrolments-class-picker', path: '/enrolments/new', prepare: pressButtons(/^Class$/) },
+  { name: 'enrolments-actions', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu) },
+  { name: 'enrolments-transfer', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu, 'Transfer') },
+  { name: 'enrolments-start-date', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu, 'start date') },
+  {
+    name: 'enrolments-cancel',
+    path: enrolmentsPath,
+    prepare: pressButtons(enrolmentMenu, 'Cancel enrolment'),
+  },
+  { name: 'terms-close', path: getClassPath('Intensive', '/close') },
+  { name: 'terms-close-early', path: getClassPath('English B1', '/close') },
+  { name: 'terms-renew', path: getClassPath('Intensive', '/renew') },
+  { name: 'terms-pass-marks', path: '/settings/passing' },
+]);

@@ -1,0 +1,63 @@
+import type { terms as english } from '../en/terms';
+
+export const terms: typeof english = {
+  closing: {
+    title: 'Cerrar el grupo',
+    withCertificate: 'Con certificado',
+    belowMinimum: 'Por debajo de un mínimo',
+    remainingLessons_one: 'Queda {{count}} clase. Al cerrar se cancela.',
+    remainingLessons_other: 'Quedan {{count}} clases. Al cerrar se cancelan.',
+    unmarkedLessons_one: '{{count}} clase no tiene asistencia y no cuenta.',
+    unmarkedLessons_other: '{{count}} clases no tienen asistencia y no cuentan.',
+    blankScores: 'Notas en blanco',
+    blankScoresHint: 'Un cero baja la nota final. La exención deja la evaluación fuera del cálculo.',
+    zero: 'Cero',
+    exempt: 'Exento',
+    all: {
+      zero: 'Todas cero',
+      exempt: 'Todas exentas',
+    },
+    unresolved_one: '{{count}} nota en blanco por decidir',
+    unresolved_other: '{{count}} notas en blanco por decidir',
+    results: 'Resultados',
+    criteria: 'Para aprobar se necesita un {{grade}} y un {{percent}}% de asistencia.',
+    lowGrade: 'Nota insuficiente',
+    lowAttendance: 'Asistencia insuficiente',
+    noFigures: 'Sin notas ni asistencia',
+    noStudents: 'Este grupo no tiene alumnos activos.',
+    confirmTitle: '¿Cerrar este grupo?',
+    confirmMessage_one:
+      'Se fijan los resultados, terminan las matrículas y se emite {{count}} certificado. Puedes reabrir el grupo después.',
+    confirmMessage_other:
+      'Se fijan los resultados, terminan las matrículas y se emiten {{count}} certificados. Puedes reabrir el grupo después.',
+    done_one: 'Grupo cerrado. {{count}} certificado emitido.',
+    done_other: 'Grupo cerrado. {{count}} certificados emitidos.',
+  },
+  renewal: {
+    title: 'Renovar el grupo',
+    students: 'Quién continúa',
+    selectAll: 'Marcar todos',
+    selectNone: 'Desmarcar todos',
+    alreadyRenewed: 'Este grupo ya se renovó como {{name}}.',
+    invoiceNotice: 'A cada alumno elegido se le factura el nuevo precio, menos su descuento.',
+    submitEmpty: 'Crear grupo',
+    submit_one: 'Crear y matricular a {{count}} alumno',
+    submit_other: 'Crear y matricular a {{count}} alumnos',
+    done_one: '{{name}} creado con {{count}} alumno',
+    done_other: '{{name}} creado con {{count}} alumnos',
+    invoices_one: '{{count}} factura',
+    invoices_other: '{{count}} facturas',
+    blockedContracts_one: '{{count}} contrato necesita datos: míralo en Tareas',
+    blockedContracts_other: '{{count}} contratos necesitan datos: míralo en Tareas',
+  },
+  criteria: {
+    title: 'Aprobación',
+    subtitle: 'Nota para aprobar y asistencia mínima',
+    passingGrade: 'Nota para aprobar',
+    passingGradeHint: 'De 0 a 10.',
+    minimumAttendance: 'Asistencia mínima (%)',
+    minimumAttendanceHint: 'Llegar tarde cuenta como asistencia.',
+    effect:
+      'Deciden quién aprueba al cerrar un grupo y quién aparece en riesgo. Los grupos cerrados conservan sus resultados.',
+  },
+};

@@ -1,0 +1,63 @@
+import type { terms as english } from '../en/terms';
+
+export const terms: typeof english = {
+  closing: {
+    title: 'Encerrar turma',
+    withCertificate: 'Com certificado',
+    belowMinimum: 'Abaixo de um mínimo',
+    remainingLessons_one: 'Ainda falta {{count}} aula. O encerramento a cancela.',
+    remainingLessons_other: 'Ainda faltam {{count}} aulas. O encerramento as cancela.',
+    unmarkedLessons_one: '{{count}} aula está sem chamada e não entra no cálculo.',
+    unmarkedLessons_other: '{{count}} aulas estão sem chamada e não entram no cálculo.',
+    blankScores: 'Notas em branco',
+    blankScoresHint: 'O zero reduz a nota final. A dispensa tira a avaliação do cálculo.',
+    zero: 'Zero',
+    exempt: 'Dispensa',
+    all: {
+      zero: 'Zerar todas',
+      exempt: 'Dispensar todas',
+    },
+    unresolved_one: '{{count}} nota em branco a decidir',
+    unresolved_other: '{{count}} notas em branco a decidir',
+    results: 'Resultados',
+    criteria: 'Para passar, é preciso nota {{grade}} e {{percent}}% de frequência.',
+    lowGrade: 'Nota insuficiente',
+    lowAttendance: 'Frequência insuficiente',
+    noFigures: 'Sem notas nem chamadas',
+    noStudents: 'Esta turma não tem alunos ativos.',
+    confirmTitle: 'Encerrar esta turma?',
+    confirmMessage_one:
+      'Os resultados são fixados, as matrículas terminam e {{count}} certificado é emitido. Você pode reabrir a turma depois.',
+    confirmMessage_other:
+      'Os resultados são fixados, as matrículas terminam e {{count}} certificados são emitidos. Você pode reabrir a turma depois.',
+    done_one: 'Turma encerrada. {{count}} certificado emitido.',
+    done_other: 'Turma encerrada. {{count}} certificados emitidos.',
+  },
+  renewal: {
+    title: 'Renovar turma',
+    students: 'Quem continua',
+    selectAll: 'Marcar todos',
+    selectNone: 'Desmarcar todos',
+    alreadyRenewed: 'Esta turma já foi renovada como {{name}}.',
+    invoiceNotice: 'Cada aluno escolhido recebe uma fatura com o novo preço, menos o seu desconto.',
+    submitEmpty: 'Criar turma',
+    submit_one: 'Criar e matricular {{count}} aluno',
+    submit_other: 'Criar e matricular {{count}} alunos',
+    done_one: '{{name}} criada com {{count}} aluno',
+    done_other: '{{name}} criada com {{count}} alunos',
+    invoices_one: '{{count}} fatura',
+    invoices_other: '{{count}} faturas',
+    blockedContracts_one: '{{count}} contrato precisa de dados: veja em Tarefas',
+    blockedContracts_other: '{{count}} contratos precisam de dados: veja em Tarefas',
+  },
+  criteria: {
+    title: 'Aprovação',
+    subtitle: 'Nota de aprovação e frequência mínima',
+    passingGrade: 'Nota de aprovação',
+    passingGradeHint: 'De 0 a 10.',
+    minimumAttendance: 'Frequência mínima (%)',
+    minimumAttendanceHint: 'Atraso conta como presença.',
+    effect:
+      'Definem quem passa no encerramento da turma e quem aparece em risco. Turmas encerradas mantêm seus resultados.',
+  },
+};

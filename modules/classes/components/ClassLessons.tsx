@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { RowGroup } from '@/common/components/Card';
+import { Chip, ChipRow } from '@/common/components/Chip';
+import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { Notice } from '@/common/components/Notice';
+import { QueryView } from '@/common/feedback/QueryView';
+import { showToast } from '@/common/feedback/toastStore';
+import { addCalendarDays } from '@/common/format/calendar';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { LessonFormSheet, type LessonInput } from '@/modules/calendar/components/LessonFormSheet';
+import { LessonRow } from '@/modules/calendar/components/LessonRow';
+import { useLessonActions } from '@/modules/calendar/hooks/useLessonActions';
+
+const PAGE_SIZE = 20;
+const periods = ['upcoming', 'past'] as const;
+
+export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
+  const { t } = useTranslation(['classes', 'calendar']);
+  const today = useFormatter().getToday();
+  const { id, status, teacherId, teacherName } = schoolClass;
+  const [period, setPeriod] = useState<(typeof periods)[number]>(
+    status === 'ended' || status === 'closed' ? 'past' : 'upcoming',
+  );
+  const { openActions, sheet } = useLessonActions();
+  const addSheet = useDisclosure();
+  const createLesson = useApiMutation('post', '/classes/{id}/lessons');
+  const periodQuery =
+    period === 'upcoming' ? { from: today } : { to: addCalendarDays(today, -1), order: 'desc' as const };
+  const lessons = useApiList('/classes/{id}/lessons', {
+    path: { id },
+    query: { ...periodQuery, limit: PAGE_SIZE },
+  });
+  const { start = '', minutes = 60 } = schoolClass.slots[0] ?? {};
+
+  async function addLesson(body: LessonInput): Promise<void> {
+    await createLesson.mutateAsync({ path: { id }, body });
+    showToast(t('calendar:add.done'));
+    addSheet.close();
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {periods.map((value) => (
+          <Chip
+            key={value}
+            label={t(`detail.${value}`)}
+            isSelected={value === period}
+            onPress={() => setPeriod(value)}
+          />
+        ))}
+        {openActions && status !== 'closed' && (
+          <Chip label={t('calendar:add.title')} icon="add" onPress={addSheet.open} />
+        )}
+      </ChipRow>
+      <QueryView query={lessons.query}>
+        {() =>
+          lessons.items.length === 0 ? (
+            <Notice tone="neutral" icon="calendar-outline" message={t(`detail.noLessons.${period}`)} />
+          ) : (
+            <RowGroup>
+              {lessons.items.map((lesson) => (
+                <LessonRow
+                  key={lesson.id}
+                  lesson={lesson}
+                  layout="class"
+                  onPress={() => router.push(`/lessons/${lesson.id}`)}
+                  onOpenActions={openActions}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryView>
+      <LoadMoreButton list={lessons} />
+      {sheet}
+      {addSheet.isOpen && (
+        <LessonFormSheet
+          title={t('calendar:add.title')}
+          subtitle={schoolClass.name}
+          submitLabel={t('calendar:add.submit')}
+          fields="all"
+          lesson={{ classId: id, date: '', start, minutes, teacherId, teacherName }}
+          onSubmit={addLesson}
+          onClose={addSheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/useApiList';
+import { FilterChips } from '@/common/components/Chip';
+import { Fab } from '@/common/components/Fab';
+import { PagedList } from '@/common/components/PagedList';
+import { Toolbar } from '@/common/components/Screen';
+import { SearchField } from '@/common/components/SearchField';
+import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
+import { useSearch } from '@/common/hooks/useSearch';
+import { useSession } from '@/common/session/useSession';
+import { ClassRow } from './ClassRow';
+
+const filters = ['open', 'upcoming', 'ended', 'closed'] as const;
+
+export function ClassList(): ReactElement {
+  const { t } = useTranslation('classes');
+  const isStaff = useSession().audience === 'staff';
+  const [status, setStatus] = useState<(typeof filters)[number]>('open');
+  const search = useSearch();
+  const classes = useApiList(
+    '/classes',
+    { query: { status, search: search.query } },
+    { keepsPreviousData: true },
+  );
+  const openForm = (): void => router.push('/classes/new');
+
+  function clearFilters(): void {
+    search.setText('');
+    setStatus('open');
+  }
+
+  const emptyState =
+    search.query || status !== 'open' ? (
+      <NoMatchState onClear={clearFilters} />
+    ) : (
+      <EmptyState
+        icon="calendar"
+        title={t('empty.title')}
+        message={t(isStaff ? 'empty.message' : 'empty.teacher')}
+        action={isStaff ? { label: t('create'), onPress: openForm } : undefined}
+      />
+    );
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField value={search.text} onChange={search.setText} placeholder={t('searchPlaceholder')} />
+        <FilterChips
+          options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </Toolbar>
+      <PagedList
+        list={classes}
+        getKey={(schoolClass) => schoolClass.id}
+        renderRow={(schoolClass) => (
+          <ClassRow schoolClass={schoolClass} onPress={() => router.push(`/classes/${schoolClass.id}`)} />
+        )}
+        empty={emptyState}
+      />
+      {isStaff && classes.items.length > 0 && (
+        <Fab label={t('singular')} accessibilityLabel={t('create')} onPress={openForm} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Card, RowGroup } from '@/common/components/Card';
+import { Icon, type IconName } from '@/common/components/Icon';
+import { IconTile } from '@/common/components/IconTile';
+import { Column, Row } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { StatTile } from '@/common/components/StatTile';
+import { Text } from '@/common/components/Text';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { ClassStatusBadge } from './ClassRow';
+import { LevelTile } from './LevelTile';
+
+function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <Row gap="sm">
+      <Icon name={icon} size="sm" color="primary" />
+      <Text variant="detail" shrinks>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
+  const { t } = useTranslation('classes');
+  const { formatDate, formatMoney, formatSlots } = useFormatter();
+  const isStaff = useSession().audience === 'staff';
+  const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
+
+  function describeSeats(): string {
+    if (status === 'closed') return t('detail.finished');
+    return studentCount < capacity ? t('detail.seatsLeft', { count: capacity - studentCount }) : t('full');
+  }
+
+  return (
+    <>
+      <Row>
+        <LevelTile level={schoolClass.level} size="large" />
+        <Column gap="none" grows>
+          <Text variant="headline" role="heading">
+            {schoolClass.name}
+          </Text>
+          <Text variant="secondary" color="secondaryText">
+            {joinDetails(t('detail.level', { level: schoolClass.level }), schoolClass.teacherName)}
+          </Text>
+        </Column>
+        {status !== 'running' && <ClassStatusBadge status={status} />}
+      </Row>
+      <Row gap="sm" align="stretch" wraps>
+        <StatTile
+          label={t('detail.students')}
+          value={`${studentCount}/${capacity}`}
+          caption={describeSeats()}
+        />
+        <StatTile
+          label={t('detail.lessons')}
+          value={`${schoolClass.heldLessonCount}/${schoolClass.lessonCount}`}
+          caption={t('detail.held')}
+        />
+        {isStaff && (
+          <StatTile
+            label={t('form.price')}
+            value={tuitionAmount ? formatMoney(tuitionAmount, { isCompact: true }) : undefined}
+            caption={
+              tuitionAmount
+                ? t('detail.installments', { count: schoolClass.installmentCount ?? 1 })
+                : t('detail.noPrice')
+            }
+          />
+        )}
+      </Row>
+      <Card>
+        <Column gap="sm">
+          <IconLine
+            icon="time-outline"
+            text={joinDetails(formatSlots(schoolClass.slots), schoolClass.room)}
+          />
+          <IconLine
+            icon="calendar-outline"
+            text={`${formatDate(schoolClass.startDate)} – ${formatDate(schoolClass.endDate)}`}
+          />
+        </Column>
+      </Card>
+      {isStaff && nextClass && (
+        <RowGroup>
+          <ListRow
+            title={nextClass.name}
+            subtitle={t('detail.nextClass')}
+            leading={<IconTile icon="arrow-forward" tone="accent" />}
+            onPress={() => router.push(`/classes/${nextClass.id}`)}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

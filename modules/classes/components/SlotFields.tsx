@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useController, useFieldArray, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/common/components/Button';
+import { Card } from '@/common/components/Card';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { useFormatter } from '@/common/format/useFormatter';
+import { TimeField } from '@/common/forms/DateField';
+import { Field } from '@/common/forms/Field';
+import { TextField } from '@/common/forms/TextField';
+import { createStyles, radii, sizes } from '@/common/theme';
+import { emptySlotGroup, type ClassFormValues, type ClassInput } from '../validation/classForm';
+
+export type ClassFormControl = Control<ClassFormValues, unknown, ClassInput>;
+
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const MAX_GROUP_COUNT = 7;
+
+function WeekdayField({ control, index }: { control: ClassFormControl; index: number }): ReactElement {
+  const { t } = useTranslation('classes');
+  const styles = useStyles();
+  const { formatWeekday } = useFormatter();
+  const { field, fieldState } = useController({ control, name: `slots.${index}.weekdays` });
+
+  return (
+    <Field label={t('form.weekdays')} errorReason={fieldState.error?.message}>
+      <Row gap="xs">
+        {ISO_WEEKDAYS.map((weekday) => {
+          const isSelected = field.value.includes(weekday);
+          const otherWeekdays = field.value.filter((value) => value !== weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={formatWeekday(weekday, 'long')}
+              onPress={() => field.onChange(isSelected ? otherWeekdays : [...otherWeekdays, weekday])}
+              style={[styles.weekday, isSelected && styles.selectedWeekday]}
+            >
+              <Text
+                variant="badge"
+                color={isSelected ? 'onPrimary' : 'secondaryText'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatWeekday(weekday)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+/** One card for each weekly time, with the weekdays that share it. */
+export function SlotFields({ control }: { control: ClassFormControl }): ReactElement {
+  const { t } = useTranslation(['classes', 'calendar']);
+  const { fields: groups, append, remove } = useFieldArray({ control, name: 'slots' });
+
+  return (
+    <Column>
+      {groups.map((group, index) => (
+        <Card key={group.id}>
+          <WeekdayField control={control} index={index} />
+          <Row align="flex-start">
+            <TimeField
+              control={control}
+              name={`slots.${index}.start`}
+              label={t('calendar:fields.start')}
+              grows
+            />
+            <TextField
+              control={control}
+              name={`slots.${index}.minutes`}
+              label={t('calendar:fields.minutes')}
+              kind="integer"
+              grows
+            />
+          </Row>
+          {groups.length > 1 && (
+            <Button
+              label={t('form.removeTime')}
+              icon="trash-outline"
+              variant="text"
+              size="small"
+              onPress={() => remove(index)}
+            />
+          )}
+        </Card>
+      ))}
+      {groups.length < MAX_GROUP_COUNT && (
+        <Button
+          label={t('form.addTime')}
+          icon="add"
+          variant="tonal"
+          size="small"
+          onPress={() => append(emptySlotGroup, { shouldFocus: false })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  weekday: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.tile,
+    backgroundColor: colors.tint,
+  },
+  selectedWeekday: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,89 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Button } from '@/common/components/Button';
+import type { IconName } from '@/common/components/Icon';
+import { Row } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
+import { ScrollScreen } from '@/common/components/Screen';
+import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { useSession } from '@/common/session/useSession';
+import { ClassRoster } from '@/modules/enrolments/components/ClassRoster';
+import { ClassHeaderActions } from '../components/ClassHeaderActions';
+import { ClassLessons } from '../components/ClassLessons';
+import { ClassOverview } from '../components/ClassOverview';
+
+function ClassShortcuts({
+  schoolClass: { id, status, nextClass },
+}: {
+  schoolClass: Schemas['Class'];
+}): ReactElement {
+  const { t } = useTranslation(['classes', 'enrolments']);
+  const isStaff = useSession().audience === 'staff';
+  const isOver = status === 'ended' || status === 'closed';
+  const renderShortcut = (label: string, icon: IconName, href: string): ReactElement => (
+    <Button label={label} icon={icon} variant="tonal" size="small" grows onPress={() => router.push(href)} />
+  );
+
+  return (
+    <>
+      {isStaff && status === 'ended' && (
+        <Notice
+          tone="warning"
+          message={t('detail.endedNotice')}
+          action={{ label: t('detail.close'), onPress: () => router.push(`/classes/${id}/close`) }}
+        />
+      )}
+      <Row gap="sm" align="stretch" wraps>
+        {isStaff &&
+          !isOver &&
+          renderShortcut(t('enrolments:enrol'), 'person-add-outline', `/enrolments/new?classId=${id}`)}
+        {isStaff &&
+          isOver &&
+          !nextClass &&
+          renderShortcut(t('detail.renew'), 'repeat-outline', `/classes/${id}/renew`)}
+        {renderShortcut(t('detail.grades'), 'ribbon-outline', `/classes/${id}/gradebook`)}
+      </Row>
+    </>
+  );
+}
+
+/** The `tab` parameter of the route selects the students or the lessons. */
+export function ClassDetailScreen(): ReactElement {
+  const { t } = useTranslation('classes');
+  const isStaff = useSession().audience === 'staff';
+  const { id, tab = 'students' } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const classQuery = useApiQuery('/classes/{id}', { path: { id } });
+  const tabOptions = (['students', 'lessons'] as const).map((value) => ({
+    value,
+    label: t(`detail.${value}`),
+  }));
+
+  return (
+    <ScrollScreen
+      actions={isStaff && hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
+    >
+      <QueryView query={classQuery} skeleton={[1, 'tiles', 6]}>
+        {(schoolClass) => (
+          <>
+            <ClassOverview schoolClass={schoolClass} />
+            <ClassShortcuts schoolClass={schoolClass} />
+            <SegmentedControl
+              options={tabOptions}
+              value={tab}
+              onChange={(value) => router.setParams({ tab: value })}
+            />
+            {tab === 'lessons' ? (
+              <ClassLessons schoolClass={schoolClass} />
+            ) : (
+              <ClassRoster schoolClass={schoolClass} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

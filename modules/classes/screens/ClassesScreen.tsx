@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/common/components/Button';
+import { Screen } from '@/common/components/Screen';
+import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { useSession } from '@/common/session/useSession';
+import { Agenda } from '@/modules/calendar/components/Agenda';
+import { ClassList } from '../components/ClassList';
+
+/** The `view` parameter of the route selects the list or the agenda. */
+export function ClassesScreen(): ReactElement {
+  const { t } = useTranslation(['classes', 'calendar']);
+  const isStaff = useSession().audience === 'staff';
+  const { view = 'list' } = useLocalSearchParams<{ view?: string }>();
+  const viewOptions = [
+    { value: 'list', label: t(isStaff ? 'views.all' : 'views.own') },
+    { value: 'agenda', label: t('calendar:agenda') },
+  ];
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        isStaff && (
+          <Button
+            label={t('calendar:holidays.title')}
+            icon="sunny-outline"
+            variant="tonal"
+            size="small"
+            onPress={() => router.push('/holidays')}
+          />
+        )
+      }
+      toolbar={
+        <SegmentedControl
+          options={viewOptions}
+          value={view}
+          onChange={(value) => router.setParams({ view: value })}
+        />
+      }
+    >
+      {view === 'agenda' ? <Agenda /> : <ClassList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { EditClassScreen } from './EditClassScreen';
+
+const schoolClass = {
+  id: '1',
+  name: 'English B1',
+  level: 'B1',
+  teacherId: '2',
+  teacherName: 'Marta Lopes',
+  room: null,
+  capacity: 12,
+  startDate: '2027-02-01',
+  endDate: '2027-06-30',
+  slots: [
+    { weekday: 1, start: '18:00', minutes: 90 },
+    { weekday: 3, start: '18:00', minutes: 90 },
+    { weekday: 6, start: '09:00', minutes: 180 },
+  ],
+};
+const preview = { lessonCount: 65, totalMinutes: 7740, holidayLessonCount: 0, clashes: [] };
+
+async function renderForm(answers = {}) {
+  const requests = installFakeApi({
+    'GET /classes/1': schoolClass,
+    'POST /classes/preview': preview,
+    'PATCH /classes/1': createErrorResponse(409, 'capacity_below_enrolments', { studentCount: 9 }),
+    ...answers,
+  });
+  renderScreen(EditClassScreen, { params: { id: '1' } });
+  await screen.findByText('65 lessons · 129 h');
+  return requests;
+}
+
+test('sends the slots of an unchanged form as they were', async () => {
+  const requests = await renderForm();
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await waitFor(() => {
+    expect(requests.find(({ route }) => route === 'PATCH /classes/1')?.body).toMatchObject({
+      slots: schoolClass.slots,
+    });
+  });
+});
+
+test('requires a weekday for each weekly time', async () => {
+  await renderForm();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Saturday', checked: true }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
+});
+
+test('names the other class of a clash', async () => {
+  const clash = {
+    classId: '3',
+    className: 'French A1',
+    sharesTeacher: true,
+    firstDate: '2027-03-15',
+    lessonCount: 4,
+  };
+  await renderForm({ 'POST /classes/preview': { ...preview, clashes: [clash] } });
+  expect(screen.getByText(/The teacher has French A1 at this time/)).toBeOnTheScreen();
+});
+
+test("shows the server's refusal of a capacity", async () => {
+  await renderForm();
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText(/lower than the 9 students enrolled/)).toBeOnTheScreen();
+});

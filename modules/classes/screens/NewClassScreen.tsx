@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { showToast } from '@/common/feedback/toastStore';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { ClassFields } from '../components/ClassFields';
+import { classFormSchema, toClassFormValues } from '../validation/classForm';
+
+export function NewClassScreen(): ReactElement {
+  const { t } = useTranslation('classes');
+  const createClass = useApiMutation('post', '/classes');
+  const form = useAppForm({
+    schema: classFormSchema,
+    defaultValues: toClassFormValues(),
+    async onSubmit(body) {
+      const { id, lessonCount } = await createClass.mutateAsync({ body });
+      showToast(t('form.created', { count: lessonCount }));
+      router.replace(`/classes/${id}`);
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={t('form.newTitle')} submitLabel={t('form.create')}>
+      <ClassFields control={form.control} autoFocus />
+    </FormScreen>
+  );
+}

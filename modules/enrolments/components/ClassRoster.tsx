@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { QueryView } from '@/common/feedback/QueryView';
+import { useSession } from '@/common/session/useSession';
+import { useEnrolments } from '../hooks/useEnrolments';
+import { EnrolmentList } from './EnrolmentList';
+
+export function ClassRoster({
+  schoolClass: { id, status },
+}: {
+  schoolClass: Schemas['Class'];
+}): ReactElement {
+  const { t } = useTranslation(['classes', 'enrolments']);
+  const canEnrol = useSession().audience === 'staff' && status !== 'closed';
+  const { items, query } = useEnrolments({ classId: id });
+  const enrolAction = {
+    label: t('enrolments:title'),
+    onPress: () => router.push(`/enrolments/new?classId=${id}`),
+  };
+
+  return (
+    <QueryView query={query}>
+      {() => (
+        <EnrolmentList
+          subject="student"
+          current={items.filter((enrolment) => enrolment.status !== 'cancelled')}
+          pastTitle={t('detail.formerStudents')}
+          past={items.filter((enrolment) => enrolment.status === 'cancelled')}
+          empty={
+            <EmptyState
+              icon="people"
+              title={t('detail.noStudentsTitle')}
+              message={t('detail.noStudentsMessage')}
+              action={canEnrol ? enrolAction : undefined}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

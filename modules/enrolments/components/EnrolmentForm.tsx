@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { DateField } from '@/common/forms/DateField';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { allowBlank, requireDate, requireNumber, requireSelection } from '@/common/forms/validation';
+import { ClassField } from '@/modules/classes/components/ClassPicker';
+import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
+import { TuitionPreview } from './TuitionPreview';
+
+const termsSchema = z.object({
+  startDate: requireDate(),
+  discountPct: allowBlank(requireNumber({ min: 0, max: 100, maxDecimals: 2 })),
+});
+
+const enrolmentFormSchema = termsSchema.extend({
+  student: requireSelection<PersonReference>(),
+  schoolClass: requireSelection<Schemas['ClassSummary']>(),
+});
+
+interface EnrolmentFormProps {
+  student?: PersonReference;
+  schoolClass?: Schemas['ClassSummary'];
+}
+
+export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
+  const { t } = useTranslation(['enrolments', 'classes']);
+  const { getToday, formatDate, formatSlots } = useFormatter();
+  const createEnrolment = useApiMutation('post', '/enrolments');
+  const form = useAppForm({
+    schema: enrolmentFormSchema,
+    defaultValues: {
+      student: presets.student ?? null,
+      schoolClass: presets.schoolClass ?? null,
+      startDate: getToday(),
+      discountPct: '',
+    },
+    async onSubmit({ student, schoolClass, ...terms }) {
+      const enrolment = await createEnrolment.mutateAsync({
+        body: { ...terms, studentId: student.id, classId: schoolClass.id },
+      });
+      const messages = [
+        t('created.enrolled', { name: student.fullName, className: schoolClass.name }),
+        enrolment.tuitionInvoiceId && t('created.invoice'),
+        enrolment.contractOutcome !== 'no_template' && t(`created.${enrolment.contractOutcome}`),
+      ];
+      showToast(messages.filter(Boolean).join(' '));
+      goBack();
+    },
+  });
+  const { control } = form;
+  const [schoolClass, startDate, discountPct] = useWatch({
+    control,
+    name: ['schoolClass', 'startDate', 'discountPct'],
+  });
+  const terms = termsSchema.safeParse({ startDate, discountPct }).data;
+  const isBeforeClass = schoolClass && terms && terms.startDate < schoolClass.startDate;
+  const classHint =
+    schoolClass &&
+    joinDetails(
+      formatSlots(schoolClass.slots),
+      t('classes:seatsTaken', { studentCount: schoolClass.studentCount, capacity: schoolClass.capacity }),
+    );
+
+  return (
+    <FormScreen form={form} title={t('title')} submitLabel={t('enrol')} needsConnection>
+      <PersonField control={control} name="student" label={t('fields.student')} kind="student" />
+      <ClassField
+        control={control}
+        name="schoolClass"
+        label={t('classes:singular')}
+        hint={classHint ?? undefined}
+      />
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('fields.startDate')}
+        hint={isBeforeClass ? t('startsWithClass', { date: formatDate(schoolClass.startDate) }) : undefined}
+      />
+      <TextField
+        control={control}
+        name="discountPct"
+        label={t('fields.discountPct')}
+        kind="decimal"
+        placeholder="0"
+      />
+      {schoolClass && terms && <TuitionPreview input={{ ...terms, classId: schoolClass.id }} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Schemas } from '@/common/api/types';
+import { RowGroup } from '@/common/components/Card';
+import { Section } from '@/common/components/Section';
+import { useSession } from '@/common/session/useSession';
+import { useEnrolmentActions } from '../hooks/useEnrolmentActions';
+import { EnrolmentRow } from './EnrolmentRow';
+
+type Enrolment = Schemas['Enrolment'];
+
+interface EnrolmentListProps {
+  subject: 'student' | 'class';
+  current: Enrolment[];
+  /** Shown in place of `current` when it is empty. */
+  empty: ReactElement;
+  pastTitle: string;
+  past: Enrolment[];
+}
+
+export function EnrolmentList({
+  subject,
+  current,
+  empty,
+  pastTitle,
+  past,
+}: EnrolmentListProps): ReactElement {
+  const isStaff = useSession().audience === 'staff';
+  const { openActions, sheet } = useEnrolmentActions();
+
+  function renderRow(enrolment: Enrolment): ReactElement {
+    const href = subject === 'student' ? `/people/${enrolment.studentId}` : `/classes/${enrolment.classId}`;
+    const staffProps = { onPress: () => router.push(href), onOpenActions: openActions };
+    return (
+      <EnrolmentRow key={enrolment.id} enrolment={enrolment} subject={subject} {...(isStaff && staffProps)} />
+    );
+  }
+
+  return (
+    <>
+      {current.length > 0 ? <RowGroup>{current.map(renderRow)}</RowGroup> : empty}
+      {past.length > 0 && (
+        <Section title={pastTitle}>
+          <RowGroup>{past.map(renderRow)}</RowGroup>
+        </Section>
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Avatar } from '@/common/components/Avatar';
+import { Badge } from '@/common/components/Badge';
+import { RowMenuButton } from '@/common/components/IconButton';
+import { ListRow } from '@/common/components/ListRow';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { LevelTile } from '@/modules/classes/components/LevelTile';
+
+type Enrolment = Schemas['Enrolment'];
+
+export function ResultBadge({ result }: Pick<Enrolment, 'result'>): ReactElement {
+  const { t } = useTranslation('enrolments');
+  if (!result) return <Badge label={t('result.none')} />;
+  return <Badge label={t(`result.${result}`)} tone={result === 'passed' ? 'success' : 'error'} />;
+}
+
+/** Returns a function that describes a student's final grade and attendance. */
+export function useDescribeFigures(): (figures: Pick<Enrolment, 'finalGrade' | 'attendancePct'>) => string {
+  const { t } = useTranslation('enrolments');
+  const { formatScore, formatPercent } = useFormatter();
+  return ({ finalGrade, attendancePct }) =>
+    joinDetails(
+      finalGrade !== null && t('grade', { grade: formatScore(finalGrade) }),
+      attendancePct !== null && t('attendance', { percent: formatPercent(attendancePct) }),
+    );
+}
+
+interface EnrolmentRowProps {
+  enrolment: Enrolment;
+  /** The side of the enrolment that the row names. */
+  subject: 'student' | 'class';
+  onPress?(): void;
+  /** Shows the button for `useEnrolmentActions` while the enrolment is active. */
+  onOpenActions?(enrolment: Enrolment): void;
+}
+
+export function EnrolmentRow({
+  enrolment,
+  subject,
+  onPress,
+  onOpenActions,
+}: EnrolmentRowProps): ReactElement {
+  const { t } = useTranslation('enrolments');
+  const { formatDate, formatDateRange, formatNumber, formatSlots, getToday } = useFormatter();
+  const describeFigures = useDescribeFigures();
+  const { status, startDate, discountPct, transferredToClassName } = enrolment;
+  const endDate = enrolment.endDate ?? startDate;
+  const title = subject === 'student' ? enrolment.studentName : enrolment.className;
+  const period = endDate < startDate ? t('neverStarted') : formatDateRange(startDate, endDate);
+
+  const subtitles = {
+    active: joinDetails(
+      subject === 'class' && formatSlots(enrolment.slots),
+      t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
+      discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
+    ),
+    finished: describeFigures(enrolment) || period,
+    cancelled: joinDetails(
+      transferredToClassName ? t('movedTo', { className: transferredToClassName }) : t('cancelled'),
+      period,
+      enrolment.cancellationReason,
+    ),
+  };
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitles[status]}
+      lineCount={2}
+      leading={subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />}
+      trailing={status === 'finished' ? <ResultBadge result={enrolment.result} /> : undefined}
+      action={
+        onOpenActions &&
+        status === 'active' && (
+          <RowMenuButton
+            label={t('actionsLabel', { name: title })}
+            onPress={() => onOpenActions(enrolment)}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Avatar } from '@/common/components/Avatar';
+import { RowGroup } from '@/common/components/Card';
+import { ListRow } from '@/common/components/ListRow';
+import { Notice } from '@/common/components/Notice';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { ResultBadge, useDescribeFigures } from '@/modules/enrolments/components/EnrolmentRow';
+
+export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview'] }): ReactElement {
+  const { t } = useTranslation('terms');
+  const { formatScore, formatNumber } = useFormatter();
+  const describeFigures = useDescribeFigures();
+  if (preview.results.length === 0) return <Notice message={t('closing.noStudents')} />;
+
+  function describeResult(student: Schemas['StudentResult']): string {
+    if (!student.result) return t('closing.noFigures');
+    const figures = describeFigures(student);
+    const { isGradeBelowMinimum, isAttendanceBelowMinimum } = student;
+    if (isGradeBelowMinimum === isAttendanceBelowMinimum) return figures;
+    return `${figures}\n${t(isGradeBelowMinimum ? 'closing.lowGrade' : 'closing.lowAttendance')}`;
+  }
+
+  return (
+    <Section
+      title={t('closing.results')}
+      action={{ label: t('criteria.title'), onPress: () => router.push('/settings/passing') }}
+    >
+      <Text variant="secondary" color="secondaryText">
+        {t('closing.criteria', {
+          grade: formatScore(preview.passingGrade),
+          percent: formatNumber(preview.minimumAttendancePct),
+        })}
+      </Text>
+      <RowGroup>
+        {preview.results.map((student) => (
+          <ListRow
+            key={student.enrolmentId}
+            title={student.studentName}
+            subtitle={describeResult(student)}
+            lineCount={3}
+            leading={<Avatar name={student.studentName} />}
+            trailing={<ResultBadge result={student.result} />}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Avatar } from '@/common/components/Avatar';
+import { RowGroup } from '@/common/components/Card';
+import { CheckRow } from '@/common/components/CheckRow';
+import { Notice } from '@/common/components/Notice';
+import { Section } from '@/common/components/Section';
+import { showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { ClassFields } from '@/modules/classes/components/ClassFields';
+import { classFormSchema, toClassFormValues, type ClassInput } from '@/modules/classes/validation/classForm';
+import { suggestNextTerm } from '../nextTerm';
+
+interface RenewalFormProps {
+  schoolClass: Schemas['Class'];
+  /** The active or finished enrolments of the class. */
+  enrolments: Schemas['Enrolment'][];
+}
+
+export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): ReactElement {
+  const { t } = useTranslation(['terms', 'enrolments']);
+  const { getToday, formatNumber } = useFormatter();
+  const settings = useApiQuery('/settings', {}).data;
+  const renewClass = useApiMutation('post', '/classes/{id}/renew');
+  const [studentIds, setStudentIds] = useState(() =>
+    enrolments.filter(({ result }) => result !== 'failed').map(({ studentId }) => studentId),
+  );
+  const count = studentIds.length;
+  const isEveryoneSelected = count === enrolments.length;
+
+  async function submitRenewal(input: ClassInput): Promise<void> {
+    const renewal = await renewClass.mutateAsync({
+      path: { id: schoolClass.id },
+      body: { ...input, studentIds },
+    });
+    showToast(
+      joinDetails(
+        t('renewal.done', { count, name: input.name }),
+        renewal.invoiceCount > 0 && t('renewal.invoices', { count: renewal.invoiceCount }),
+        renewal.blockedContractCount > 0 &&
+          t('renewal.blockedContracts', { count: renewal.blockedContractCount }),
+      ),
+    );
+    router.replace(`/classes/${renewal.class.id}`);
+  }
+
+  const form = useAppForm({
+    schema: classFormSchema,
+    defaultValues: { ...toClassFormValues(schoolClass), ...suggestNextTerm(schoolClass, getToday()) },
+    onSubmit: submitRenewal,
+  });
+
+  function renderStudent({
+    studentId,
+    studentName,
+    result,
+    discountPct,
+  }: Schemas['Enrolment']): ReactElement {
+    const isChecked = studentIds.includes(studentId);
+    return (
+      <CheckRow
+        key={studentId}
+        title={studentName}
+        subtitle={joinDetails(
+          result && t(`enrolments:result.${result}`),
+          discountPct ? t('enrolments:discountOf', { percent: formatNumber(discountPct) }) : null,
+        )}
+        leading={<Avatar name={studentName} />}
+        isChecked={isChecked}
+        onToggle={() =>
+          setStudentIds(isChecked ? studentIds.filter((id) => id !== studentId) : [...studentIds, studentId])
+        }
+      />
+    );
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('renewal.title')}
+      subtitle={schoolClass.name}
+      submitLabel={count === 0 ? t('renewal.submitEmpty') : t('renewal.submit', { count })}
+      needsConnection
+    >
+      {schoolClass.nextClass && (
+        <Notice tone="warning" message={t('renewal.alreadyRenewed', { name: schoolClass.nextClass.name })} />
+      )}
+      {settings?.autoCollect && <Notice icon="receipt-outline" message={t('renewal.invoiceNotice')} />}
+      <ClassFields control={form.control} />
+      {enrolments.length > 0 && (
+        <Section
+          title={t('renewal.students')}
+          action={{
+            label: t(isEveryoneSelected ? 'renewal.selectNone' : 'renewal.selectAll'),
+            onPress: () =>
+              setStudentIds(isEveryoneSelected ? [] : enrolments.map(({ studentId }) => studentId)),
+          }}
+        >
+          <RowGroup>{enrolments.map(renderStudent)}</RowGroup>
+        </Section>
+      )}
+    </FormScreen>
+  );
+}

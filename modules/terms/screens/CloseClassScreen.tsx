@@ -1,0 +1,122 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { invalidateAllQueries } from '@/common/api/queryClient';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiPreview } from '@/common/api/useApiPreview';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Button } from '@/common/components/Button';
+import { Row } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
+import { ScrollScreen } from '@/common/components/Screen';
+import { goBack } from '@/common/components/ScreenHeader';
+import { StatTile } from '@/common/components/StatTile';
+import { getErrorMessage } from '@/common/feedback/getErrorMessage';
+import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { useDiscardGuard } from '@/common/forms/useDiscardGuard';
+import { BlankScores, isResolutionOf, type Resolution } from '../components/BlankScores';
+import { ClosingResults } from '../components/ClosingResults';
+
+// Closing renders one PDF for each student who passed.
+const CLOSING_TIMEOUT_MS = 120_000;
+
+function countResults(results: Schemas['StudentResult'][], result: Schemas['EnrolmentResult']): number {
+  return results.filter((student) => student.result === result).length;
+}
+
+export function CloseClassScreen(): ReactElement {
+  const { t } = useTranslation(['terms', 'enrolments']);
+  const confirm = useConfirm();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const className = useApiQuery('/classes/{id}', { path: { id } }).data?.name;
+  const [resolutions, setResolutions] = useState<Resolution[]>([]);
+  const request = { path: { id }, body: { resolutions } };
+  const closeClass = useApiMutation('post', '/classes/{id}/close', {
+    timeoutMs: CLOSING_TIMEOUT_MS,
+    onSuccess({ results }) {
+      showToast(t('closing.done', { count: countResults(results, 'passed') }));
+      goBack();
+    },
+    // A teacher may have added an assessment, so the blanks are read again.
+    onError: invalidateAllQueries,
+  });
+  const { query: previewQuery, isCurrent } = useApiPreview('/classes/{id}/closing-preview', request);
+  useDiscardGuard(resolutions.length > 0 && !closeClass.isPending && !closeClass.isSuccess);
+
+  function renderFooter({ blankScores, results }: Schemas['ClosingPreview']): ReactElement {
+    const unresolvedBlanks = blankScores.filter(
+      (blank) => !resolutions.some((resolution) => isResolutionOf(resolution, blank)),
+    );
+
+    async function confirmClosing(): Promise<void> {
+      const message = t('closing.confirmMessage', { count: countResults(results, 'passed') });
+      if (await confirm({ title: t('closing.confirmTitle'), message, confirmLabel: t('closing.title') }))
+        closeClass.mutate(request);
+    }
+
+    return (
+      <>
+        {closeClass.error && <Notice tone="error" message={getErrorMessage(closeClass.error)} />}
+        <Button
+          label={
+            unresolvedBlanks.length > 0
+              ? t('closing.unresolved', { count: unresolvedBlanks.length })
+              : t('closing.title')
+          }
+          disabled={unresolvedBlanks.length > 0 || !isCurrent}
+          isLoading={closeClass.isPending}
+          needsConnection
+          onPress={confirmClosing}
+        />
+      </>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      title={t('closing.title')}
+      subtitle={className}
+      isModal
+      footer={hasContent(previewQuery) && renderFooter(previewQuery.data)}
+    >
+      <QueryView query={previewQuery} skeleton={['tiles', 6]}>
+        {(preview) => (
+          <>
+            <Row gap="sm" align="stretch">
+              <StatTile
+                label={t('enrolments:result.passed')}
+                value={String(countResults(preview.results, 'passed'))}
+                valueColor="success"
+                caption={t('closing.withCertificate')}
+              />
+              <StatTile
+                label={t('enrolments:result.failed')}
+                value={String(countResults(preview.results, 'failed'))}
+                caption={t('closing.belowMinimum')}
+              />
+            </Row>
+            {preview.remainingLessonCount > 0 && (
+              <Notice
+                tone="warning"
+                message={t('closing.remainingLessons', { count: preview.remainingLessonCount })}
+              />
+            )}
+            {preview.unmarkedLessonCount > 0 && (
+              <Notice
+                tone="warning"
+                message={t('closing.unmarkedLessons', { count: preview.unmarkedLessonCount })}
+              />
+            )}
+            {preview.blankScores.length > 0 && (
+              <BlankScores blanks={preview.blankScores} resolutions={resolutions} onChange={setResolutions} />
+            )}
+            <ClosingResults preview={preview} />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { ScrollScreen } from '@/common/components/Screen';
+import { QueryFallback } from '@/common/feedback/QueryView';
+import { useEnrolments } from '@/modules/enrolments/hooks/useEnrolments';
+import { RenewalForm } from '../components/RenewalForm';
+
+export function RenewClassScreen(): ReactElement {
+  const { t } = useTranslation('terms');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const classQuery = useApiQuery('/classes/{id}', { path: { id } });
+  const { items, query: enrolmentQuery } = useEnrolments({ classId: id });
+  // The form takes its first selection from the roster, so it waits until the roster is current and whole.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && enrolmentQuery.data && !enrolmentQuery.isFetching && !enrolmentQuery.hasNextPage)
+    setIsReady(true);
+
+  if (isReady && classQuery.data) {
+    return (
+      <RenewalForm
+        schoolClass={classQuery.data}
+        enrolments={items.filter(({ status }) => status !== 'cancelled')}
+      />
+    );
+  }
+  return (
+    <ScrollScreen title={t('renewal.title')} isModal>
+      <QueryFallback query={classQuery.data ? enrolmentQuery : classQuery} skeleton={['card', 'card', 4]} />
+    </ScrollScreen>
+  );
+}
