@@ -14,12 +14,19 @@ interface SubmitProps {
   /** Defaults to "Save". */
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
+  isSubmitDisabled?: boolean;
   /** Disables the submit button while offline, and says why. */
   needsConnection?: boolean;
 }
 
 /** The submit button, under the reason that the last submission failed. */
-export function FormFooter({ form, submitLabel, submitVariant, needsConnection }: SubmitProps): ReactElement {
+export function FormFooter({
+  form,
+  submitLabel,
+  submitVariant,
+  isSubmitDisabled,
+  needsConnection,
+}: SubmitProps): ReactElement {
   const { t } = useTranslation();
   const isBlockedOffline = !useIsOnline() && needsConnection;
   return (
@@ -32,6 +39,7 @@ export function FormFooter({ form, submitLabel, submitVariant, needsConnection }
         label={submitLabel ?? t('save')}
         variant={submitVariant}
         isLoading={form.isSubmitting}
+        disabled={isSubmitDisabled}
         needsConnection={needsConnection}
         onPress={form.submit}
       />

@@ -8,6 +8,7 @@ export { dashboard } from './dashboard';
 export { enrolments } from './enrolments';
 export { errors } from './errors';
 export { inventory } from './inventory';
+export { finance } from './finance';
 export { navigation } from './navigation';
 export { orders } from './orders';
 export { people } from './people';

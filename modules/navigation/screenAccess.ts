@@ -36,6 +36,13 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'settings/passing': { audiences: STAFF, isModal: true },
   // Attendance and grades
   // Finance
+  'invoices/new': { audiences: STAFF, isModal: true },
+  'invoices/[id]/index': { audiences: [...STAFF, ...PORTAL] },
+  'invoices/[id]/renegotiate': { audiences: STAFF, isModal: true },
+  'expenses/new': { audiences: STAFF, isModal: true },
+  'expenses/[id]': { audiences: STAFF, isModal: true },
+  delinquency: { audiences: MANAGEMENT },
+  'auto-collection': { audiences: STAFF, isModal: true },
   // Inventory and orders
   'inventory/index': { audiences: STAFF },
   'inventory/receive': { audiences: STAFF, isModal: true },

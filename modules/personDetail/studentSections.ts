@@ -4,6 +4,8 @@ import { EnrolButton, StudentEnrolments } from '@/modules/enrolments/components/
 import type { people } from '@/i18n/en/people';
 import { IssueMaterialsButton } from '@/modules/inventory/components/IssueMaterialsButton';
 import { StudentMaterialsTab } from '@/modules/inventory/components/StudentMaterialsTab';
+import { StudentFinanceTab } from '@/modules/finance/components/StudentFinanceTab';
+import { StudentOverdueTile } from '@/modules/finance/components/StudentOverdueTile';
 
 // Each feature contributes its part of the student's detail screen here.
 
@@ -14,7 +16,7 @@ export type StudentTab = keyof typeof people.sections;
 export const studentStats: StudentSection[] = [
   // Attendance and grade
 
-  // Overdue amount
+  StudentOverdueTile,
 ];
 
 /** Small tonal Buttons that grow. They are hidden for an archived student. */
@@ -34,7 +36,7 @@ export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
 
   // attendance, grades, transcript
 
-  // finance
+  finance: StudentFinanceTab,
 
   // materials
   materials: StudentMaterialsTab,

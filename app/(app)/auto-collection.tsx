@@ -1,0 +1,1 @@
+export { AutoCollectionScreen as default } from '@/modules/finance/screens/AutoCollectionScreen';

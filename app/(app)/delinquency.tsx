@@ -1,0 +1,1 @@
+export { DelinquencyScreen as default } from '@/modules/finance/screens/DelinquencyScreen';

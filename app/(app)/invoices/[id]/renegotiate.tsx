@@ -1,0 +1,1 @@
+export { RenegotiationScreen as default } from '@/modules/finance/screens/RenegotiationScreen';

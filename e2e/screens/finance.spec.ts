@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import type { Account } from '../support/api';
+import { findButton, findField } from '../support/app';
+import { defineScreens } from '../support/defineScreens';
+import { findPersonId } from '../support/demoRecords';
+
+const getStudentId = (account: Account) => findPersonId(account, 'Bruno Carvalho');
+
+async function getInvoicePath(account: Account) {
+  const { items } = await account.get('/invoices?overdue=true&search=Bruno+Carvalho');
+  return `/invoices/${items[0].id}`;
+}
+
+async function openPaymentSheet(page: Page) {
+  await findButton(page, /^Bruno Carvalho/).click();
+  await findField(page, 'Amount received').waitFor();
+}
+
+const openPaymentDetail = (page: Page) => findButton(page, /Receipt \d/).click();
+
+defineScreens([
+  { name: 'finance-invoices', path: '/finance', hasEmptyState: true },
+  { name: 'finance-payments', path: '/finance?tab=payments', hasEmptyState: true },
+  { name: 'finance-expenses', path: '/finance?tab=expenses', hasEmptyState: true },
+  { name: 'finance-delinquency', path: '/delinquency', hasEmptyState: true },
+  { name: 'finance-delinquency-network', role: 'franchisor', path: '/delinquency' },
+  {
+    name: 'finance-delinquency-actions',
+    path: '/delinquency',
+    prepare: (page) => findButton(page, 'Actions for Bruno Carvalho').click(),
+  },
+  { name: 'finance-record-payment', path: '/delinquency', prepare: openPaymentSheet },
+  {
+    name: 'finance-record-several',
+    path: '/delinquency',
+    prepare: async (page) => {
+      await openPaymentSheet(page);
+      await findButton(page, 'Choose installments').click();
+      await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
+      await findField(page, 'Amount received').fill('500');
+    },
+  },
+  { name: 'finance-invoice', path: getInvoicePath },
+  {
+    name: 'finance-invoice-actions',
+    path: getInvoicePath,
+    prepare: (page) => findButton(page, 'More actions').click(),
+  },
+  {
+    name: 'finance-due-date',
+    path: getInvoicePath,
+    prepare: async (page) => {
+      await findButton(page, /days overdue/).click();
+      await findButton(page, 'Change due date').click();
+    },
+  },
+  { name: 'finance-payment-detail', path: getInvoicePath, prepare: openPaymentDetail },
+  {
+    name: 'finance-reversal',
+    path: getInvoicePath,
+    prepare: async (page) => {
+      await openPaymentDetail(page);
+      await findButton(page, 'Reverse payment').click();
+    },
+  },
+  { name: 'finance-renegotiation', path: async (account) => `${await getInvoicePath(account)}/renegotiate` },
+  {
+    name: 'finance-invoice-form',
+    path: async (account) => `/invoices/new?studentId=${await getStudentId(account)}`,
+  },
+  {
+    name: 'finance-invoice-plan',
+    path: '/invoices/new',
+    prepare: async (page) => {
+      await findField(page, 'Unit price').fill('1000');
+      await findField(page, 'Monthly installments').fill('3');
+      await page.getByText('Total', { exact: true }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'finance-student', path: async (account) => `/people/${await getStudentId(account)}?tab=finance` },
+  {
+    name: 'finance-expense-form',
+    path: async (account) => `/expenses/${(await account.get('/expenses')).items[0].id}`,
+  },
+  { name: 'finance-auto-collection', path: '/auto-collection' },
+]);

@@ -1,0 +1,59 @@
+import { parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Icon } from '@/common/components/Icon';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { useDevice } from '@/common/device/deviceAdapters';
+import { toCalendarDate } from '@/common/format/calendar';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { sizes, spacing } from '@/common/theme';
+
+interface DateButtonProps {
+  label: string;
+  date: string;
+  onChange(date: string): void;
+}
+
+/** Shows a date as "Today" or by its weekday, and opens the date picker. */
+export function DateButton({ label, date, onChange }: DateButtonProps): ReactElement {
+  const { DatePicker } = useDevice();
+  const dateLabel = useFormatter().formatRelativeDate(date);
+  const picker = useDisclosure();
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    picker.open();
+  }
+
+  return (
+    <>
+      <Touchable aria-label={`${label}: ${dateLabel}`} onPress={openPicker} style={styles.button}>
+        <Text variant="row" color="primary" shrinks>
+          {dateLabel}
+        </Text>
+        <Icon name="chevron-down" size="sm" color="primary" />
+      </Touchable>
+      {picker.isOpen && (
+        <DatePicker
+          mode="date"
+          title={label}
+          value={parseISO(date)}
+          onSelect={(value) => onChange(toCalendarDate(value))}
+          onClose={picker.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+});

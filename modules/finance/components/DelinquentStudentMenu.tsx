@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { ActionSheet } from '@/common/components/ActionSheet';
+import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { openInUnit } from '@/modules/navigation/useOpenRecord';
+
+interface DelinquentStudentMenuProps {
+  student: Schemas['DelinquentStudent'];
+  onRecordPayment(): void;
+  onClose(): void;
+}
+
+export function DelinquentStudentMenu({
+  student,
+  onRecordPayment,
+  onClose,
+}: DelinquentStudentMenuProps): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatPhone } = useFormatter();
+  const { audience } = useSession();
+  const openUrl = useOpenUrl();
+  const { contactPhone, contactEmail, guardianName, currency } = student;
+  const studentHref = `/people/${student.studentId}?tab=finance`;
+
+  return (
+    <ActionSheet
+      title={student.studentName}
+      subtitle={joinDetails(
+        formatMoney(student.amountDue, { currency }),
+        t('installment.count', { count: student.installmentIds.length }),
+      )}
+      actions={[
+        { label: t('payment.record'), icon: 'cash-outline', needsConnection: true, onPress: onRecordPayment },
+        contactPhone !== null && {
+          label: t('delinquency.call'),
+          description: joinDetails(formatPhone(contactPhone), guardianName),
+          icon: 'call-outline',
+          onPress: () => openUrl(`tel:${contactPhone}`),
+        },
+        contactPhone !== null && {
+          label: t('delinquency.openWhatsApp'),
+          icon: 'logo-whatsapp',
+          onPress: () => openUrl(createWhatsAppUrl(contactPhone)),
+        },
+        contactEmail !== null && {
+          label: t('delinquency.email'),
+          description: contactEmail,
+          icon: 'mail-outline',
+          onPress: () => openUrl(`mailto:${contactEmail}`),
+        },
+        {
+          label: t('delinquency.openStudent'),
+          icon: 'person-outline',
+          onPress: () =>
+            audience === 'network' ? openInUnit(student.unitId, studentHref) : router.push(studentHref),
+        },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@/common/api/types';
+import { IconButton } from '@/common/components/IconButton';
+import { ListRow } from '@/common/components/ListRow';
+import { getFirstName, joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { spacing } from '@/common/theme';
+import { isPositiveAmount } from '../invoiceLabels';
+import { RowAmount } from './RowAmount';
+
+interface DelinquentStudentRowProps {
+  student: Schemas['DelinquentStudent'];
+  onPress(): void;
+  onMenuPress(): void;
+}
+
+export function DelinquentStudentRow({
+  student,
+  onPress,
+  onMenuPress,
+}: DelinquentStudentRowProps): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatPhone } = useFormatter();
+  const { audience } = useSession();
+  const { currency, lateFee, contactPhone, guardianName } = student;
+  const status = joinDetails(
+    t('daysOverdue', { count: student.daysOverdue }),
+    audience === 'network' && student.unitName,
+  );
+  const contact = joinDetails(
+    contactPhone ? formatPhone(contactPhone) : (student.contactEmail ?? t('delinquency.noContact')),
+    guardianName && getFirstName(guardianName),
+  );
+
+  return (
+    <ListRow
+      title={student.studentName}
+      subtitle={`${status}\n${contact}`}
+      lineCount={3}
+      trailing={
+        <RowAmount
+          amount={student.overdueAmount}
+          currency={currency}
+          color="error"
+          caption={
+            isPositiveAmount(lateFee)
+              ? t('plusFee', { amount: formatMoney(lateFee, { currency }) })
+              : undefined
+          }
+        />
+      }
+      action={
+        <View style={{ marginLeft: -spacing.sm, marginRight: -spacing.lg }}>
+          <IconButton
+            icon="ellipsis-vertical"
+            size="md"
+            color="secondaryText"
+            label={t('delinquency.actionsFor', { name: student.studentName })}
+            onPress={onMenuPress}
+          />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Card } from '@/common/components/Card';
+import { FilterChips } from '@/common/components/Chip';
+import { DetailRow } from '@/common/components/DetailRow';
+import { Fab } from '@/common/components/Fab';
+import { Column } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { PagedList } from '@/common/components/PagedList';
+import { ProgressBar } from '@/common/components/ProgressBar';
+import { Text } from '@/common/components/Text';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { addCalendarMonths, getMonthStart } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { FinanceFrame } from './FinanceFrame';
+import { PeriodStepper } from './PeriodStepper';
+import { RowAmount } from './RowAmount';
+
+function ExpenseSummary({
+  totals,
+  category,
+}: {
+  totals: Schemas['ExpenseTotals'];
+  category?: string;
+}): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatMoney } = useFormatter();
+  const rows = totals.byCategory.filter((row) => category === undefined || row.category === category);
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Text variant="secondary" color="secondaryText">
+          {t('expenses.monthTotal')}
+        </Text>
+        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(totals.amount)}
+        </Text>
+      </Column>
+      {rows.map((row) => (
+        <Column key={row.category} gap="xs">
+          <DetailRow label={row.category} value={formatMoney(row.amount)} />
+          <ProgressBar fraction={Number(row.amount) / Number(totals.amount)} />
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+export function ExpensesView(): ReactElement {
+  const { t } = useTranslation(['finance', 'common']);
+  const { formatDate, getToday } = useFormatter();
+  const [monthStart, setMonthStart] = useState(() => getMonthStart(getToday()));
+  const [selectedCategory, setSelectedCategory] = useState<string>();
+  const month = monthStart.slice(0, 7);
+  const totals = useApiQuery('/expenses/totals', { query: { month } }).data;
+  const categories = totals?.byCategory.map((row) => row.category) ?? [];
+  // A category that this month does not have filters nothing.
+  const category = categories.find((name) => name === selectedCategory);
+  const expenses = useApiList('/expenses', { query: { month, category } });
+  const hasExpenses = expenses.items.length > 0;
+
+  const openForm = (): void => router.push('/expenses/new');
+  const categoryOptions = [undefined, ...categories].map((value) => ({
+    value,
+    label: value ?? t('common:all'),
+  }));
+
+  return (
+    <FinanceFrame
+      tab="expenses"
+      toolbar={
+        <>
+          <PeriodStepper
+            previousLabel={t('expenses.previousMonth')}
+            nextLabel={t('expenses.nextMonth')}
+            onStep={(monthCount) => setMonthStart(addCalendarMonths(monthStart, monthCount))}
+          >
+            <Text variant="row">{formatDate(monthStart, 'month')}</Text>
+          </PeriodStepper>
+          {categories.length > 1 && (
+            <FilterChips options={categoryOptions} value={category} onChange={setSelectedCategory} />
+          )}
+        </>
+      }
+    >
+      <PagedList
+        list={expenses}
+        getKey={(expense) => expense.id}
+        header={hasExpenses && totals && <ExpenseSummary totals={totals} category={category} />}
+        renderRow={(expense) => (
+          <ListRow
+            title={expense.note ?? expense.category}
+            subtitle={joinDetails(formatDate(expense.date), expense.note !== null && expense.category)}
+            trailing={<RowAmount amount={expense.amount} currency={expense.currency} />}
+            onPress={() => router.push(`/expenses/${expense.id}`)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="wallet"
+            title={t('expenses.emptyTitle')}
+            message={t('expenses.emptyMessage')}
+            action={{ label: t('expense.add'), needsConnection: true, onPress: openForm }}
+          />
+        }
+      />
+      {hasExpenses && (
+        <Fab
+          label={t('expense.label')}
+          accessibilityLabel={t('expense.add')}
+          needsConnection
+          onPress={openForm}
+        />
+      )}
+    </FinanceFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/common/components/IconButton';
+import { Screen, type ScreenProps } from '@/common/components/Screen';
+import { SegmentedControl } from '@/common/components/SegmentedControl';
+
+const financeTabs = ['invoices', 'payments', 'expenses'] as const;
+
+interface FinanceFrameProps extends Pick<ScreenProps, 'actions' | 'toolbar' | 'children'> {
+  tab: (typeof financeTabs)[number];
+}
+
+/** The header and tabs that the three views of the finance screen share. */
+export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFrameProps): ReactElement {
+  const { t } = useTranslation('finance');
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <>
+          {actions}
+          <IconButton
+            icon="settings-outline"
+            label={t('autoCollection.title')}
+            onPress={() => router.push('/auto-collection')}
+          />
+        </>
+      }
+      toolbar={
+        <>
+          <SegmentedControl
+            options={financeTabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+            value={tab}
+            onChange={(selectedTab) => router.setParams({ tab: selectedTab })}
+          />
+          {toolbar}
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

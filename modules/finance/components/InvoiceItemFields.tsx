@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/common/components/Button';
+import { Card } from '@/common/components/Card';
+import { Row } from '@/common/components/Layout';
+import { Section } from '@/common/components/Section';
+import { MoneyField, TextField } from '@/common/forms/TextField';
+import { spacing } from '@/common/theme';
+import { blankInvoiceItem, MAX_ITEM_COUNT, type InvoiceFormValues } from '../validation/invoiceForm';
+
+const QUANTITY_WIDTH = 84;
+
+/** The items of the invoice form in the enclosing FormProvider. */
+export function InvoiceItemFields(): ReactElement {
+  const { t } = useTranslation(['finance', 'common']);
+  const { control } = useFormContext<InvoiceFormValues>();
+  const { fields, append, remove } = useFieldArray({ control, name: 'items' });
+  return (
+    <Section
+      title={t('items.title')}
+      action={{
+        label: t('items.add'),
+        disabled: fields.length >= MAX_ITEM_COUNT,
+        onPress: () => append(blankInvoiceItem),
+      }}
+    >
+      {fields.map(({ id }, index) => (
+        <Card key={id}>
+          <TextField
+            control={control}
+            name={`items.${index}.description`}
+            label={t('items.description')}
+            labelAction={
+              fields.length > 1 && (
+                <Button
+                  label={t('common:remove')}
+                  variant="text"
+                  size="small"
+                  style={{ marginVertical: -spacing.md }}
+                  onPress={() => remove(index)}
+                />
+              )
+            }
+          />
+          <Row align="flex-start">
+            <View style={{ width: QUANTITY_WIDTH }}>
+              <TextField
+                control={control}
+                name={`items.${index}.quantity`}
+                kind="integer"
+                label={t('items.quantity')}
+              />
+            </View>
+            <MoneyField
+              control={control}
+              name={`items.${index}.unitPrice`}
+              label={t('items.unitPrice')}
+              grows
+            />
+          </Row>
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Card } from '@/common/components/Card';
+import { DetailRow } from '@/common/components/DetailRow';
+import { Column } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { isPositiveAmount } from '../invoiceLabels';
+
+/** The server's preview of an invoice's total, amounts and due dates. */
+export function InvoicePlanCard({
+  plan,
+  title,
+}: {
+  plan: Schemas['InvoicePlan'];
+  title?: string;
+}): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatDate } = useFormatter();
+  const { currency, installments } = plan;
+  return (
+    <Card>
+      <Text variant="section" role="heading">
+        {title ?? t('plan.title')}
+      </Text>
+      <Column gap="sm">
+        {installments.map(({ number, dueDate, amount }) => (
+          <DetailRow
+            key={number}
+            label={joinDetails(
+              t('installment.position', { number, total: installments.length }),
+              formatDate(dueDate),
+            )}
+            value={formatMoney(amount, { currency })}
+          />
+        ))}
+      </Column>
+      <Column gap="xxs">
+        <DetailRow label={t('total')} value={formatMoney(plan.total, { currency })} isTotal />
+        {isPositiveAmount(plan.discount) && (
+          <Text variant="secondary" color="secondaryText">
+            {t('plan.discounted', {
+              subtotal: formatMoney(plan.subtotal, { currency }),
+              discount: formatMoney(plan.discount, { currency }),
+            })}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}

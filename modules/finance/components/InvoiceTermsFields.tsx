@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/common/components/Button';
+import { Text } from '@/common/components/Text';
+import { DateField } from '@/common/forms/DateField';
+import { MoneyField, TextField } from '@/common/forms/TextField';
+import { spacing } from '@/common/theme';
+import type { InvoiceTermsValues } from '../validation/invoiceForm';
+
+/** The discount and the installment plan, of the form in the enclosing FormProvider. */
+export function InvoiceTermsFields(): ReactElement {
+  const { t } = useTranslation('finance');
+  const { control, resetField } = useFormContext<InvoiceTermsValues>();
+  const [isPercentage, setIsPercentage] = useState(false);
+
+  function switchDiscountField(): void {
+    resetField(isPercentage ? 'discountPct' : 'discount');
+    setIsPercentage(!isPercentage);
+  }
+
+  const discountProps = {
+    control,
+    label: t('terms.discount'),
+    labelAction: (
+      <Button
+        label={t(isPercentage ? 'terms.useAmount' : 'terms.usePercentage')}
+        variant="text"
+        size="small"
+        style={{ marginVertical: -spacing.md }}
+        onPress={switchDiscountField}
+      />
+    ),
+  };
+
+  return (
+    <>
+      {isPercentage ? (
+        <TextField
+          {...discountProps}
+          name="discountPct"
+          kind="decimal"
+          leading={<Text color="secondaryText">%</Text>}
+        />
+      ) : (
+        <MoneyField {...discountProps} name="discount" />
+      )}
+      <TextField
+        control={control}
+        name="installmentCount"
+        kind="integer"
+        label={t('terms.installmentCount')}
+      />
+      <DateField
+        control={control}
+        name="firstDueDate"
+        label={t('terms.firstDueDate')}
+        hint={t('terms.firstDueDateHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@/common/api/types';
+import { Button } from '@/common/components/Button';
+import { DetailRow } from '@/common/components/DetailRow';
+import { Icon } from '@/common/components/Icon';
+import { Column } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { createStyles, radii, spacing } from '@/common/theme';
+import { isPositiveAmount } from '../invoiceLabels';
+
+interface PaymentBreakdownProps {
+  debt: Schemas['PaymentPreview'];
+  selectedIds: string[];
+  onToggle(installmentId: string): void;
+}
+
+/** What the amount due consists of, and the choice of the student's other installments. */
+export function PaymentBreakdown({ debt, selectedIds, onToggle }: PaymentBreakdownProps): ReactElement {
+  const { t } = useTranslation('finance');
+  const styles = useStyles();
+  const { formatMoney, formatDate, formatNumber } = useFormatter();
+  const checklist = useDisclosure();
+  const { currency, installments } = debt;
+  const hasLateFee = isPositiveAmount(debt.lateFee);
+  const listedInstallments = checklist.isOpen ? [] : installments.filter(({ isSelected }) => isSelected);
+
+  return (
+    <View style={styles.panel}>
+      {checklist.isOpen &&
+        installments.map(({ id, dueDate, description, unpaidAmount }) => {
+          const isSelected = selectedIds.includes(id);
+          return (
+            <ListRow
+              key={id}
+              role="checkbox"
+              aria-checked={isSelected}
+              title={t('installment.dueOn', { date: formatDate(dueDate, 'short') })}
+              subtitle={description}
+              leading={
+                <Icon
+                  name={isSelected ? 'checkbox' : 'square-outline'}
+                  size="lg"
+                  color={isSelected ? 'primary' : 'secondaryText'}
+                />
+              }
+              trailing={<Text variant="detail">{formatMoney(unpaidAmount, { currency })}</Text>}
+              onPress={() => onToggle(id)}
+            />
+          );
+        })}
+      {(hasLateFee || !checklist.isOpen) && (
+        <Column gap="sm" style={styles.lines}>
+          {listedInstallments.map(({ id, dueDate, unpaidAmount }) => (
+            <DetailRow
+              key={id}
+              label={t('payment.installmentLine', { date: formatDate(dueDate) })}
+              value={formatMoney(unpaidAmount, { currency })}
+            />
+          ))}
+          {hasLateFee && (
+            <DetailRow
+              label={t('payment.lateFeeLine', { percent: formatNumber(debt.lateFeePct ?? 0) })}
+              value={formatMoney(debt.lateFee, { currency })}
+            />
+          )}
+          {!checklist.isOpen && installments.length > 1 && (
+            <Button
+              label={t('payment.chooseInstallments')}
+              variant="text"
+              size="small"
+              style={styles.chooseButton}
+              onPress={checklist.open}
+            />
+          )}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: { borderRadius: radii.control, backgroundColor: colors.page },
+  lines: { padding: spacing.lg },
+  // Keeps the full touch target at the height of a line.
+  chooseButton: { alignSelf: 'flex-start', marginVertical: -spacing.md },
+}));

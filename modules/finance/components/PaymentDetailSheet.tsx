@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { closeSheetThen } from '@/common/components/ActionSheet';
+import { Button } from '@/common/components/Button';
+import { DetailRow } from '@/common/components/DetailRow';
+import { Column } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
+import { Sheet } from '@/common/components/Sheet';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useSession } from '@/common/session/useSession';
+import { useShareReceipt } from '../hooks/useShareReceipt';
+import { isPositiveAmount } from '../invoiceLabels';
+import { ReversalSheet } from './ReversalSheet';
+
+interface PaymentDetailSheetProps {
+  payment: Schemas['Payment'];
+  linksToInvoice?: boolean;
+  onClose(): void;
+}
+
+export function PaymentDetailSheet({
+  payment,
+  linksToInvoice,
+  onClose,
+}: PaymentDetailSheetProps): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatDate } = useFormatter();
+  const { audience } = useSession();
+  const { shareReceipt } = useShareReceipt();
+  const reversal = useDisclosure();
+  const { currency, lateFeeAmount, recordedByName, reversalReason } = payment;
+  const isReversal = payment.reversesPaymentId !== null;
+
+  return (
+    <Sheet
+      title={isReversal ? t('reversal.label') : t('receipt.numbered', { number: payment.receiptNumber })}
+      subtitle={payment.studentName}
+      onClose={onClose}
+    >
+      {payment.isReversed && <Notice tone="warning" message={t('reversal.notice')} />}
+      <Column gap="sm">
+        <DetailRow label={t('amount')} value={formatMoney(payment.amount, { currency })} isTotal />
+        {isPositiveAmount(lateFeeAmount) && (
+          <DetailRow label={t('payment.feeIncluded')} value={formatMoney(lateFeeAmount, { currency })} />
+        )}
+        <DetailRow label={t('date')} value={formatDate(payment.receivedOn)} />
+        <DetailRow label={t('payment.method')} value={t(`method.${payment.method}`)} />
+        <DetailRow
+          label={t('invoice.title', { number: payment.invoiceNumber })}
+          value={t('installment.numbered', { number: payment.installmentNumber })}
+        />
+        {recordedByName ? <DetailRow label={t('payment.recordedBy')} value={recordedByName} /> : null}
+        {reversalReason ? <DetailRow label={t('reversal.reason')} value={reversalReason} /> : null}
+      </Column>
+      <Column gap="sm">
+        {!isReversal && (
+          <Button
+            label={t('receipt.share')}
+            icon="share-outline"
+            needsConnection
+            onPress={() => closeSheetThen(onClose, () => shareReceipt(payment.id, payment.studentName))}
+          />
+        )}
+        {linksToInvoice && (
+          <Button
+            label={t('invoice.open')}
+            variant="tonal"
+            onPress={() => closeSheetThen(onClose, () => router.push(`/invoices/${payment.invoiceId}`))}
+          />
+        )}
+        {audience === 'staff' && !isReversal && !payment.isReversed && (
+          <Button label={t('reversal.title')} variant="danger" needsConnection onPress={reversal.open} />
+        )}
+      </Column>
+      {reversal.isOpen && (
+        <ReversalSheet payment={payment} onClose={() => closeSheetThen(reversal.close, onClose)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { closeSheetThen } from '@/common/components/ActionSheet';
+import { Button } from '@/common/components/Button';
+import { IconTile } from '@/common/components/IconTile';
+import { Column, Row } from '@/common/components/Layout';
+import { Sheet } from '@/common/components/Sheet';
+import { Text } from '@/common/components/Text';
+import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { FormFooter } from '@/common/forms/FormScreen';
+import { useConfirmDiscard } from '@/common/forms/useDiscardGuard';
+import { usePaymentForm, type PaymentTarget } from '../hooks/usePaymentForm';
+import { useShareReceipt } from '../hooks/useShareReceipt';
+import { PaymentFields } from './PaymentFields';
+
+interface PaymentConfirmationProps {
+  payment: Schemas['Payment'];
+  amount: string;
+  onClose(): void;
+}
+
+function PaymentConfirmation({ payment, amount, onClose }: PaymentConfirmationProps): ReactElement {
+  const { t } = useTranslation(['finance', 'common']);
+  const { formatMoney } = useFormatter();
+  const { shareReceipt } = useShareReceipt();
+  return (
+    <>
+      <Column align="center" gap="sm" role="alert">
+        <IconTile icon="checkmark" tone="success" size="large" />
+        <Text variant="figure">{formatMoney(amount, { currency: payment.currency })}</Text>
+        <Text variant="detail" color="secondaryText">
+          {joinDetails(
+            t(`method.${payment.method}`),
+            t('receipt.numbered', { number: payment.receiptNumber }),
+          )}
+        </Text>
+      </Column>
+      <Row gap="sm" wraps>
+        <Button
+          label={t('receipt.share')}
+          icon="share-outline"
+          variant="tonal"
+          grows
+          needsConnection
+          onPress={() => closeSheetThen(onClose, () => shareReceipt(payment.id, payment.studentName))}
+        />
+        <Button label={t('common:done')} grows onPress={onClose} />
+      </Row>
+    </>
+  );
+}
+
+/** Records a payment, prefilled with the amount due, then offers its receipt. */
+export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose(): void }): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatMoney } = useFormatter();
+  const confirmDiscard = useConfirmDiscard();
+  const paymentForm = usePaymentForm(target);
+  const {
+    form,
+    amount,
+    result,
+    debt: { query },
+  } = paymentForm;
+
+  // Every state returns a Sheet at the root, so the same modal stays presented throughout.
+  if (result) {
+    return (
+      <Sheet title={t('payment.recorded')} subtitle={result.payment.studentName} onClose={onClose}>
+        <PaymentConfirmation {...result} onClose={onClose} />
+      </Sheet>
+    );
+  }
+  if (!hasContent(query)) {
+    return (
+      <Sheet title={t('payment.record')} onClose={onClose}>
+        <QueryFallback query={query} skeleton={['card', 3]} />
+      </Sheet>
+    );
+  }
+
+  const { studentName, currency, installments } = query.data;
+  const selectedInstallments = installments.filter(({ isSelected }) => isSelected);
+  const [installment] = selectedInstallments;
+  const selectionLabel =
+    installment && selectedInstallments.length === 1
+      ? `${installment.description}, ${t('installment.position', { number: installment.number, total: installment.installmentCount })}`
+      : t('installment.count', { count: selectedInstallments.length });
+
+  return (
+    <Sheet
+      title={t('payment.record')}
+      subtitle={joinDetails(studentName, selectionLabel)}
+      onClose={onClose}
+      confirmClose={form.hasUnsavedChanges ? confirmDiscard : undefined}
+      footer={
+        <FormFooter
+          form={form}
+          submitLabel={
+            amount ? t('payment.submit', { amount: formatMoney(amount, { currency }) }) : t('payment.record')
+          }
+          isSubmitDisabled={!paymentForm.isEffectShown}
+          needsConnection
+        />
+      }
+    >
+      <PaymentFields paymentForm={paymentForm} debt={query.data} />
+    </Sheet>
+  );
+}

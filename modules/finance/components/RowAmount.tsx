@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Column } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { useFormatter } from '@/common/format/useFormatter';
+import type { ColorRole } from '@/common/theme';
+
+interface RowAmountProps extends PropsWithChildren {
+  amount: string;
+  currency: string;
+  color?: ColorRole;
+  caption?: string;
+}
+
+/** The `trailing` of a ListRow: an amount above a caption or a badge. */
+export function RowAmount({ amount, currency, color, caption, children }: RowAmountProps): ReactElement {
+  const { formatMoney } = useFormatter();
+  return (
+    <Column gap="xxs" align="flex-end">
+      <Text variant="row" color={color} isTabular>
+        {formatMoney(amount, { currency })}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color="secondaryText">
+          {caption}
+        </Text>
+      ) : null}
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiPreview, type ApiPreview } from '@/common/api/useApiPreview';
+import { playSuccessHaptic } from '@/common/feedback/haptics';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useAppForm, type AppForm } from '@/common/forms/useAppForm';
+import { createPaymentSchema, type DeskPaymentMethod, type PaymentValues } from '../validation/paymentForm';
+
+const PREVIEW_PATH = '/installments/{id}/payment-preview';
+
+export interface PaymentTarget {
+  installmentId: string;
+  /** More installments of the same student, selected from the start. */
+  additionalInstallmentIds?: string[];
+  /** Defaults to cash. */
+  method?: DeskPaymentMethod;
+  /** Defaults to the unit's today. */
+  receivedOn?: string;
+}
+
+export interface PaymentForm {
+  form: AppForm<PaymentValues, PaymentValues>;
+  /** What the selected installments owe on receivedOn. */
+  debt: ApiPreview<Schemas['PaymentPreview']>;
+  /** What the typed amount would waive and leave. Undefined for a full payment, and while it loads. */
+  partialEffect: Schemas['PaymentPreview'] | undefined;
+  /** False while the figures on screen do not yet describe the input. */
+  isEffectShown: boolean;
+  /** The typed amount as a decimal string, or undefined while it is not valid. */
+  amount: string | undefined;
+  receivedOn: string | undefined;
+  setReceivedOn(date: string): void;
+  installmentIds: string[];
+  /** The last selected installment stays selected. */
+  toggleInstallment(id: string): void;
+  /** Set once the payment is recorded. `amount` is the total over all its installments. */
+  result: { payment: Schemas['Payment']; amount: string } | undefined;
+}
+
+export function usePaymentForm(target: PaymentTarget): PaymentForm {
+  const { formatDecimalInput } = useFormatter();
+  const [installmentIds, setInstallmentIds] = useState([
+    target.installmentId,
+    ...(target.additionalInstallmentIds ?? []),
+  ]);
+  const [receivedOn, setReceivedOn] = useState(target.receivedOn);
+  const [id = target.installmentId, ...additionalInstallmentIds] = installmentIds;
+  const path = { id };
+  const selection = { additionalInstallmentIds, receivedOn };
+
+  const recordPayment = useApiMutation('post', '/installments/{id}/payments', {
+    onSuccess: playSuccessHaptic,
+  });
+  const debt = useApiPreview(PREVIEW_PATH, recordPayment.isSuccess ? null : { path, body: selection });
+  const amountDue = debt.query.data?.amountDue;
+  const schema = createPaymentSchema(debt.query.data);
+  const form = useAppForm({
+    schema,
+    defaultValues: { amount: '', method: target.method ?? 'cash' },
+    onSubmit: (values) => recordPayment.mutateAsync({ path, body: { ...selection, ...values } }),
+  });
+
+  // The field follows the amount due until the user edits it.
+  const { getFieldState, resetField } = form;
+  useEffect(() => {
+    if (amountDue === undefined || getFieldState('amount').isDirty) return;
+    resetField('amount', { defaultValue: formatDecimalInput(amountDue) });
+  }, [amountDue, formatDecimalInput, getFieldState, resetField]);
+
+  const amount = schema.safeParse(useWatch({ control: form.control })).data?.amount;
+  const isPartial = !recordPayment.isSuccess && Number(amount) < Number(amountDue);
+  const effect = useApiPreview(PREVIEW_PATH, isPartial ? { path, body: { ...selection, amount } } : null);
+
+  function toggleInstallment(toggledId: string): void {
+    const otherIds = installmentIds.filter((selectedId) => selectedId !== toggledId);
+    if (!installmentIds.includes(toggledId)) setInstallmentIds([...installmentIds, toggledId]);
+    else if (otherIds.length > 0) setInstallmentIds(otherIds);
+  }
+
+  return {
+    form,
+    debt,
+    partialEffect: isPartial && effect.isCurrent ? effect.query.data : undefined,
+    isEffectShown: debt.isCurrent && (!isPartial || effect.isCurrent || effect.query.isError),
+    amount,
+    receivedOn,
+    setReceivedOn,
+    installmentIds,
+    toggleInstallment,
+    result: recordPayment.isSuccess
+      ? { payment: recordPayment.data, amount: recordPayment.variables.body.amount }
+      : undefined,
+  };
+}

@@ -1,0 +1,34 @@
+import { t } from 'i18next';
+import type { Schemas } from '@/common/api/types';
+import type { IconName } from '@/common/components/Icon';
+import { joinDetails } from '@/common/format/text';
+
+export const iconByPaymentMethod: Record<Schemas['PaymentMethod'], IconName> = {
+  cash: 'cash-outline',
+  transfer: 'swap-horizontal-outline',
+  card: 'card-outline',
+  online: 'globe-outline',
+};
+
+export function isPositiveAmount(amount: string): boolean {
+  return Number(amount) > 0;
+}
+
+export function isInvoiceOutstanding({ status }: Schemas['Invoice']): boolean {
+  return status === 'open' || status === 'partial';
+}
+
+/** "Tuition · English A2" */
+export function getInvoiceTitle({ kind, items }: Schemas['Invoice']): string {
+  const descriptions = items.map((item) => item.description).join(', ');
+  return joinDetails(kind !== 'other' && t(`finance:kind.${kind}`), descriptions);
+}
+
+/** The outstanding installment that falls due first. */
+export function findNextInstallment({
+  installments,
+}: Schemas['Invoice']): Schemas['Installment'] | undefined {
+  return installments
+    .filter((installment) => installment.outstanding)
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate))[0];
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Card } from '@/common/components/Card';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showToast } from '@/common/feedback/toastStore';
+import { useFormatter } from '@/common/format/useFormatter';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { allowBlank, requireNumber } from '@/common/forms/validation';
+
+const autoCollectionSchema = z.object({
+  autoCollect: z.boolean(),
+  defaultDueDay: requireNumber({ min: 1, max: 31 }),
+  lateFeePct: allowBlank(requireNumber({ min: 0, max: 100, maxDecimals: 2 })),
+});
+
+function AutoCollectionForm({ settings }: { settings: Schemas['Settings'] }): ReactElement {
+  const { t } = useTranslation(['finance', 'common']);
+  const { formatDecimalInput } = useFormatter();
+  const updateSettings = useApiMutation('patch', '/settings');
+  const form = useAppForm({
+    schema: autoCollectionSchema,
+    defaultValues: {
+      autoCollect: settings.autoCollect,
+      defaultDueDay: String(settings.defaultDueDay),
+      lateFeePct: formatDecimalInput(settings.lateFeePct),
+    },
+    async onSubmit(body) {
+      await updateSettings.mutateAsync({ body });
+      showToast(t('common:saved'));
+      goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={t('autoCollection.title')} form={form} needsConnection>
+      <Card>
+        <SwitchField
+          control={control}
+          name="autoCollect"
+          label={t('autoCollection.toggle')}
+          hint={t('autoCollection.toggleHint')}
+        />
+      </Card>
+      <TextField
+        control={control}
+        name="defaultDueDay"
+        kind="integer"
+        label={t('autoCollection.dueDay')}
+        hint={t('autoCollection.dueDayHint')}
+      />
+      <TextField
+        control={control}
+        name="lateFeePct"
+        kind="decimal"
+        label={t('autoCollection.lateFee')}
+        placeholder={t('autoCollection.noLateFee')}
+        hint={t('autoCollection.lateFeeHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function AutoCollectionScreen(): ReactElement {
+  const { t } = useTranslation('finance');
+  return (
+    <EditScreenLoader query={useApiQuery('/settings', {})} title={t('autoCollection.title')}>
+      {(settings) => <AutoCollectionForm settings={settings} />}
+    </EditScreenLoader>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { Row } from '@/common/components/Layout';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen } from '@/common/components/Screen';
+import { StatTile } from '@/common/components/StatTile';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { useFormatter } from '@/common/format/useFormatter';
+import { DelinquentStudentMenu } from '../components/DelinquentStudentMenu';
+import { DelinquentStudentRow } from '../components/DelinquentStudentRow';
+import { PaymentSheet } from '../components/PaymentSheet';
+import type { PaymentTarget } from '../hooks/usePaymentForm';
+
+function DelinquencyTotals({ totals }: Pick<Schemas['DelinquencyReport'], 'totals'>): ReactElement[] {
+  const { t } = useTranslation('finance');
+  const { formatMoney } = useFormatter();
+  return totals.map(({ currency, overdueAmount, lateFee, amountDue, studentCount }) => (
+    <Row key={currency} gap="sm" align="stretch" wraps>
+      <StatTile
+        label={t('overdue')}
+        value={formatMoney(overdueAmount, { currency })}
+        valueColor="error"
+        caption={t('delinquency.studentCount', { count: studentCount })}
+      />
+      <StatTile
+        label={t('delinquency.withFees')}
+        value={formatMoney(amountDue, { currency })}
+        caption={t('delinquency.feeTotal', { amount: formatMoney(lateFee, { currency }) })}
+      />
+    </Row>
+  ));
+}
+
+export function DelinquencyScreen(): ReactElement {
+  const { t } = useTranslation('finance');
+  const students = useApiList('/reports/delinquency', {});
+  const [paymentTarget, setPaymentTarget] = useState<PaymentTarget>();
+  const [menuStudent, setMenuStudent] = useState<Schemas['DelinquentStudent']>();
+
+  function openPayment({ installmentIds }: Schemas['DelinquentStudent']): void {
+    const [installmentId, ...additionalInstallmentIds] = installmentIds;
+    if (installmentId) setPaymentTarget({ installmentId, additionalInstallmentIds });
+  }
+
+  return (
+    <Screen title={t('delinquency.title')}>
+      <PagedList
+        list={students}
+        getKey={(student) => student.studentId}
+        header={<DelinquencyTotals totals={students.firstPage?.totals ?? []} />}
+        renderRow={(student) => (
+          <DelinquentStudentRow
+            student={student}
+            onPress={() => openPayment(student)}
+            onMenuPress={() => setMenuStudent(student)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            title={t('delinquency.emptyTitle')}
+            message={t('delinquency.emptyMessage')}
+          />
+        }
+      />
+      {menuStudent && (
+        <DelinquentStudentMenu
+          student={menuStudent}
+          onRecordPayment={() => openPayment(menuStudent)}
+          onClose={() => setMenuStudent(undefined)}
+        />
+      )}
+      {paymentTarget && <PaymentSheet {...paymentTarget} onClose={() => setPaymentTarget(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { useFormatter } from '@/common/format/useFormatter';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { ExpenseForm, type ExpenseInput } from '../components/ExpenseForm';
+
+export function EditExpenseScreen(): ReactElement {
+  const { t } = useTranslation(['finance', 'common']);
+  const { formatMoney } = useFormatter();
+  const confirm = useConfirm();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const expenseQuery = useApiQuery('/expenses/{id}', { path: { id } });
+  const updateExpense = useApiMutation('patch', '/expenses/{id}');
+  const deleteExpense = useApiMutation('delete', '/expenses/{id}', {
+    onSuccess: () => showToast(t('expense.deleted')),
+    onError: (error) => showErrorToast(error),
+  });
+
+  // Leaves after the render that lifts the form's discard guard.
+  const isDeleted = deleteExpense.isSuccess;
+  useEffect(() => {
+    if (isDeleted) goBack();
+  }, [isDeleted]);
+
+  async function saveExpense(body: ExpenseInput): Promise<void> {
+    await updateExpense.mutateAsync({ path: { id }, body });
+    showToast(t('common:saved'));
+    goBack();
+  }
+
+  async function confirmDeletion({ amount, category }: Schemas['Expense']): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('expense.deleteQuestion'),
+      message: t('expense.deleteEffect', { amount: formatMoney(amount), category }),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteExpense.mutate({ path: { id } });
+  }
+
+  return (
+    <EditScreenLoader query={expenseQuery} title={t('expense.edit')}>
+      {(expense) => (
+        <ExpenseForm
+          expense={expense}
+          isDeleted={isDeleted}
+          onSubmit={saveExpense}
+          onDelete={() => confirmDeletion(expense)}
+        />
+      )}
+    </EditScreenLoader>
+  );
+}

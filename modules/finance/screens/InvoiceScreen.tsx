@@ -1,0 +1,99 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Avatar } from '@/common/components/Avatar';
+import { RowGroup } from '@/common/components/Card';
+import { ListRow } from '@/common/components/ListRow';
+import { ScrollScreen } from '@/common/components/Screen';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { AmountCard } from '../components/AmountCard';
+import { InvoiceCard } from '../components/InvoiceCard';
+import { InvoiceMenu } from '../components/InvoiceMenu';
+import {
+  InvoiceItemsSection,
+  InvoicePaymentsSection,
+  RenegotiationLinks,
+} from '../components/InvoiceSections';
+import { StaffInvoiceCard } from '../components/StaffInvoiceCard';
+import type { PaymentTarget } from '../hooks/usePaymentForm';
+import { findNextInstallment, isPositiveAmount } from '../invoiceLabels';
+import { deskPaymentMethods } from '../validation/paymentForm';
+
+/** The route's `installmentId`, with an optional `method` and `receivedOn`, opens the payment sheet. */
+function useRequestedPayment(): PaymentTarget | undefined {
+  const { installmentId, method, receivedOn } = useLocalSearchParams<{
+    installmentId?: string;
+    method?: string;
+    receivedOn?: string;
+  }>();
+  if (!installmentId) return undefined;
+  return { installmentId, receivedOn, method: deskPaymentMethods.find((value) => value === method) };
+}
+
+function AmountDueCard({ invoice }: { invoice: Schemas['Invoice'] }): ReactElement | null {
+  const { t } = useTranslation('finance');
+  const { formatMoney, formatDate } = useFormatter();
+  const { overdueAmount, lateFee } = invoice;
+  const nextInstallment = findNextInstallment(invoice);
+  if (!nextInstallment) return null;
+  const caption = isPositiveAmount(overdueAmount)
+    ? joinDetails(
+        t('invoice.overdueAmount', { amount: formatMoney(overdueAmount) }),
+        isPositiveAmount(lateFee) && t('invoice.lateFeeAmount', { amount: formatMoney(lateFee) }),
+      )
+    : t('invoice.nextDue', { date: formatDate(nextInstallment.dueDate) });
+  return (
+    <AmountCard
+      label={t('invoice.amountDue')}
+      amount={invoice.amountDue}
+      currency={invoice.currency}
+      caption={caption}
+    />
+  );
+}
+
+export function InvoiceScreen(): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatDate } = useFormatter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const requestedPayment = useRequestedPayment();
+  const isStaff = useSession().audience === 'staff';
+  const invoiceQuery = useApiQuery('/invoices/{id}', { path: { id } });
+  const { data } = invoiceQuery;
+
+  return (
+    <ScrollScreen
+      title={data ? t('invoice.title', { number: data.number }) : t('invoice.label')}
+      actions={isStaff && data && data.status !== 'cancelled' && <InvoiceMenu invoice={data} />}
+    >
+      <QueryView query={invoiceQuery} skeleton={['card', 1, 4]}>
+        {(invoice) => (
+          <>
+            <RenegotiationLinks invoice={invoice} />
+            <AmountDueCard invoice={invoice} />
+            <RowGroup>
+              <ListRow
+                title={invoice.studentName}
+                subtitle={t('invoice.issuedOn', { date: formatDate(invoice.issuedOn) })}
+                leading={<Avatar name={invoice.studentName} />}
+                onPress={isStaff ? () => router.push(`/people/${invoice.studentId}?tab=finance`) : undefined}
+              />
+            </RowGroup>
+            {isStaff ? (
+              <StaffInvoiceCard invoice={invoice} initialPaymentTarget={requestedPayment} />
+            ) : (
+              <InvoiceCard invoice={invoice} />
+            )}
+            <InvoicePaymentsSection invoice={invoice} />
+            <InvoiceItemsSection invoice={invoice} />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
