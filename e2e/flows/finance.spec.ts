@@ -1,0 +1,132 @@
+import { expect, test, type Page } from '@playwright/test';
+import { createEmptySchool, getSchoolDate } from '../support/api';
+import { answerConfirmation, findButton, findField, findText, openApp, openTab } from '../support/app';
+
+/** A school whose student owes 100.00 in one installment, due yesterday unless overridden. */
+async function createSchoolWithInvoice({ lateFeePct = null, ...terms } = {}) {
+  const admin = await createEmptySchool();
+  await admin.patch('/settings', { lateFeePct });
+  const student = await admin.post('/people', { kind: 'student', fullName: 'Bruno Carvalho' });
+  const invoice = await admin.post('/invoices', {
+    studentId: student.id,
+    kind: 'tuition',
+    items: [{ description: 'English A2', quantity: 1, unitPrice: '100.00' }],
+    installmentCount: 1,
+    firstDueDate: getSchoolDate(-1),
+    ...terms,
+  });
+  return { admin, invoice, invoicePath: `/invoices/${invoice.id}` };
+}
+
+async function recordPayment(page: Page, amount: string) {
+  await findField(page, 'Amount received').fill(amount);
+  await findButton(page, new RegExp(`^Record R\\$\\s${amount}`)).click();
+  await findButton(page, 'Done').click();
+}
+
+test('acceptance check 2: an invoice for 1000 in 3 installments is 333.33, 333.33 and 333.34', async ({
+  page,
+}) => {
+  const admin = await createEmptySchool();
+  await admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro' });
+  await openApp(page, admin, '/finance');
+  await findButton(page, 'Create an invoice').click();
+  await findButton(page, 'Student').click();
+  await findButton(page, /Ana Ribeiro/).click();
+  await findField(page, 'Description').fill('English B1');
+  await findField(page, 'Unit price').fill('1,000.00');
+  await findField(page, 'Monthly installments').fill('3');
+  await expect(findText(page, /333[.,]34/)).toBeVisible();
+  await findButton(page, /^Issue invoice/).click();
+
+  await expect(page.getByRole('button', { name: /\d of 3/ })).toHaveText([
+    /333[.,]33/,
+    /333[.,]33/,
+    /333[.,]34/,
+  ]);
+});
+
+test('acceptance check 3: an installment due yesterday is overdue and its student is delinquent', async ({
+  page,
+}) => {
+  const { admin } = await createSchoolWithInvoice();
+  await openApp(page, admin);
+  await findButton(page, /^Overdue\sR\$\s100/).click();
+  await expect(findButton(page, /^Bruno Carvalho 1 day overdue/)).toBeVisible();
+});
+
+test('acceptance check 4: a payment of 60 on 100 leaves the installment overdue and the invoice partial', async ({
+  page,
+}) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice();
+  await openApp(page, admin, invoicePath);
+  await findButton(page, 'Record payment').click();
+  await recordPayment(page, '60');
+
+  await expect(findText(page, 'Partial')).toBeVisible();
+  await expect(findButton(page, /R\$\s40[.,]00 1 day overdue/)).toBeVisible();
+});
+
+test('a full payment takes three taps from the overdue card', async ({ page }) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice({ lateFeePct: 2 });
+  await openApp(page, admin);
+  await findButton(page, /^Overdue\sR\$/).click();
+  await findButton(page, /^Bruno Carvalho \d/).click();
+  await findButton(page, /^Record R\$\s102/).click();
+
+  await expect(findText(page, 'Payment recorded')).toBeVisible();
+  expect(await admin.get(invoicePath)).toMatchObject({ status: 'paid', payments: [{ amount: '102.00' }] });
+});
+
+test('two installments paid together share one receipt', async ({ page }) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice({ installmentCount: 2 });
+  await openApp(page, admin, invoicePath);
+  await findButton(page, 'Record payment').click();
+  await findButton(page, 'Choose installments').click();
+  await page.getByRole('checkbox', { checked: false }).click();
+  await findButton(page, /^Record R\$\s100/).click();
+  const download = page.waitForEvent('download');
+  await findButton(page, 'Share receipt').click();
+
+  expect((await download).suggestedFilename()).toBe('Receipt Bruno Carvalho.pdf');
+  await expect(page.getByText('Cash · Receipt 1')).toHaveCount(2);
+});
+
+test("a reversal takes a payment off the day's total", async ({ page }) => {
+  const { admin, invoice } = await createSchoolWithInvoice();
+  await admin.post(`/installments/${invoice.installments[0].id}/payments`, { amount: '100', method: 'cash' });
+  await openApp(page, admin, '/finance');
+  await openTab(page, 'Payments');
+  await findButton(page, /Bruno Carvalho/).click();
+  await findButton(page, 'Reverse payment').click();
+  await findField(page, 'Reason').fill('Wrong student');
+  await findButton(page, /^Reverse R\$/).click();
+
+  await expect(findText(page, '0 payments')).toBeVisible();
+  await expect(findButton(page, /Wrong student/)).toBeVisible();
+});
+
+test('renegotiating opens the new invoice for what is still owed', async ({ page }) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice({ lateFeePct: 2 });
+  await openApp(page, admin, invoicePath);
+  await findButton(page, 'More actions').click();
+  await findButton(page, /^Renegotiate/).click();
+  await findField(page, 'Monthly installments').fill('2');
+  await findButton(page, /^Renegotiate for R\$\s102/).click();
+
+  await expect(findButton(page, /R\$\s51[.,]00 2 of 2/)).toBeVisible();
+});
+
+test('an expense is added, then deleted from its changed form', async ({ page }) => {
+  await openApp(page, await createEmptySchool(), '/finance?tab=expenses');
+  await findButton(page, 'Add an expense').click();
+  await findField(page, 'Amount').fill('1.234,56');
+  await page.getByRole('checkbox', { name: 'Rent' }).click();
+  await findButton(page, 'Save').click();
+  await findButton(page, /Rent.*1[.,]234[.,]56/).click();
+  await findField(page, 'Amount').fill('1');
+  await findButton(page, 'Delete expense').click();
+  await answerConfirmation(page, 'Delete');
+
+  await expect(findText(page, 'No expenses in this month')).toBeVisible();
+});
