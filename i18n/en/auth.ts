@@ -6,6 +6,7 @@ export const auth = {
     title: 'Sign in',
     subtitle: 'Use the email your school invited.',
     submit: 'Sign in',
+    forgotPassword: 'Forgot password?',
   },
   signOut: {
     title: 'Sign out?',

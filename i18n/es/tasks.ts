@@ -27,13 +27,14 @@ export const tasks: typeof english = {
     note: 'Nota',
   },
   open: {
-    lead: 'Abrir el contacto',
+    lead: 'Abrir el lead',
     person: 'Abrir el alumno',
   },
   empty: {
     open: {
       title: 'Todo al día',
-      message: 'Crea un recordatorio para ti o para un colega. Los seguimientos también aparecen aquí.',
+      message:
+        'Crea un recordatorio para ti o para un colega. Los seguimientos de leads también aparecen aquí.',
     },
     mine: {
       title: 'Nada para ti',

@@ -9,4 +9,116 @@ export const accounts: typeof english = {
     otherPhones: 'Você continua conectado aqui. Os outros celulares são desconectados.',
     changed: 'Senha alterada',
   },
+  account: 'Conta',
+  appAccess: 'Acesso ao app',
+  invite: 'Convidar',
+  inviteSomeone: 'Convidar alguém',
+  inviteNamed: 'Convidar {{name}}',
+  send: 'Enviar convite',
+  enable: 'Reativar conta',
+  rename: 'Alterar nome',
+  openPerson: 'Abrir o cadastro',
+  noAccount: 'Ainda sem conta',
+  noAdmin: 'Ninguém administra esta unidade ainda. Envie um convite.',
+  searchPlaceholder: 'Nome ou e-mail',
+  emailHint: 'É usado para entrar. Cada conta precisa do seu.',
+  shareText:
+    '{{unitName}} convidou você para o Cognate. Escolha uma senha aqui e entre no aplicativo com {{email}}: {{url}}',
+  fields: {
+    name: 'Nome',
+    email: 'E-mail',
+    role: 'Perfil',
+    school: 'Escola',
+  },
+  status: {
+    active: 'Ativa',
+    invited: 'Convidada',
+    disabled: 'Desativada',
+  },
+  statusHint: {
+    invited: 'A senha ainda não foi escolhida. O convite vale por 7 dias.',
+    disabled: 'Não é possível entrar com esta conta. Os registros são mantidos.',
+  },
+  filters: {
+    franchisor: 'Franqueadores',
+    admin: 'Administração',
+    teacher: 'Professores',
+    student: 'Alunos',
+    guardian: 'Responsáveis',
+  },
+  access: {
+    franchisor: 'Gerencia todas as unidades, com pedidos e crédito.',
+    admin: 'Administra toda a escola, inclusive as finanças.',
+    teacher: 'Faz chamada e lança notas nas próprias turmas.',
+    student: 'Vê as próprias notas, faturas e livros.',
+    guardian: 'Vê as notas, faturas e livros dos filhos.',
+  },
+  inviteTitle: {
+    franchisor: 'Convidar franqueador',
+    admin: 'Convidar administrador',
+    teacher: 'Convidar professor',
+    student: 'Convidar aluno',
+    guardian: 'Convidar responsável',
+  },
+  pick: {
+    role: 'Quem você vai convidar?',
+    networkHint: 'Para convidar professores ou alunos, entre na unidade deles.',
+    unit: 'De qual unidade?',
+    teacher: 'Qual professor?',
+    student: 'Qual aluno?',
+    guardian: 'Responsável por quem?',
+  },
+  noGuardian: {
+    title: 'Sem responsável cadastrado',
+    message: 'Adicione um responsável ao cadastro de {{name}} e depois envie o convite.',
+    action: 'Adicionar responsável',
+  },
+  empty: {
+    title: 'Nenhuma conta aqui ainda',
+    message: 'Convide as pessoas para que entrem pelo próprio celular.',
+  },
+  result: {
+    share: 'Compartilhar o link',
+    validity:
+      'O link funciona uma vez, por 7 dias. Quem o abrir define a senha, então envie só para {{name}}.',
+    emailed: {
+      title: 'Convite a caminho',
+      message: 'Estamos enviando para {{email}}. Você também pode compartilhar o link.',
+    },
+    linkOnly: {
+      title: 'Agora compartilhe o link',
+      message: 'O servidor da escola não envia e-mails, então envie você o link para {{name}}.',
+    },
+  },
+  resend: {
+    title: 'Reenviar convite',
+    notice: 'Isso cria um novo link. O anterior deixa de funcionar.',
+  },
+  disabling: {
+    action: 'Desativar conta',
+    title: 'Desativar a conta de {{name}}?',
+    message:
+      'A pessoa é desconectada na hora e só volta a entrar quando você reativar a conta. Os registros são mantidos.',
+    ownMessage: 'Esta é a sua conta. Você sai na hora, e só um colega poderá reativá-la.',
+    confirm: 'Desativar',
+  },
+  toasts: {
+    enabled: '{{name}} já pode entrar de novo',
+    disabled: 'A conta de {{name}} foi desativada',
+  },
+  reset: {
+    title: 'Redefina sua senha',
+    subtitle: 'Enviaremos um link para você escolher outra.',
+    submit: 'Enviar o link',
+    back: 'Voltar para entrar',
+    sent: {
+      title: 'Confira seu e-mail',
+      message:
+        'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por 1 hora. Veja também o spam.',
+    },
+    noMail: {
+      title: 'Fale com sua escola',
+      message: 'O servidor da escola não envia e-mails. Quem o administra pode gerar um novo link para você.',
+    },
+  },
 };

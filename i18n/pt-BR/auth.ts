@@ -8,6 +8,7 @@ export const auth: typeof english = {
     title: 'Entrar',
     subtitle: 'Use o e-mail que a escola convidou.',
     submit: 'Entrar',
+    forgotPassword: 'Esqueceu a senha?',
   },
   signOut: {
     title: 'Sair da conta?',

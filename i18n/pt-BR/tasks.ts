@@ -27,14 +27,13 @@ export const tasks: typeof english = {
     note: 'Observação',
   },
   open: {
-    lead: 'Abrir o interessado',
+    lead: 'Abrir o lead',
     person: 'Abrir o aluno',
   },
   empty: {
     open: {
       title: 'Tudo em dia',
-      message:
-        'Crie um lembrete para você ou para um colega. Os retornos a interessados também aparecem aqui.',
+      message: 'Crie um lembrete para você ou para um colega. Os retornos a leads também aparecem aqui.',
     },
     mine: {
       title: 'Nada para você',

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { startLiveUpdates } from '@/common/live/startLiveUpdates';
 import { reloadUser } from '@/common/session/sessionActions';
 import { useIsSignedIn, useSession } from '@/common/session/useSession';
 import { useLanguageSync } from '@/modules/settings/useLanguageSync';
@@ -23,6 +24,7 @@ function SignedInStack(): ReactElement {
   const { audience } = useSession();
   useUserReload();
   useLanguageSync();
+  useEffect(startLiveUpdates, []);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -16,6 +16,10 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'people/[id]/index': { audiences: STAFF },
   'people/[id]/edit': { audiences: STAFF, isModal: true },
   // Accounts, units, tasks and settings
+  'accounts/index': { audiences: MANAGEMENT },
+  'accounts/invite': { audiences: MANAGEMENT, isModal: true },
+  'accounts/[id]/index': { audiences: MANAGEMENT },
+  'accounts/[id]/resend': { audiences: MANAGEMENT, isModal: true },
   'units/new': { audiences: ['network'], isModal: true },
   'units/[id]/index': { audiences: MANAGEMENT },
   'units/[id]/edit': { audiences: MANAGEMENT, isModal: true },

@@ -8,7 +8,7 @@ type Entity = Schemas['ActivityEntity'];
 
 const hrefByEntity: Record<Entity, (id: string) => string> = {
   unit: (id) => `/units/${id}`,
-  user: () => '/accounts',
+  user: (id) => `/accounts/${id}`,
   person: (id) => `/people/${id}`,
   class: (id) => `/classes/${id}`,
   lesson: (id) => `/lessons/${id}`,

@@ -6,6 +6,7 @@ import { DetailRow } from '@/common/components/DetailRow';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { PersonAccounts } from '@/modules/accounts/components/PersonAccounts';
 
 function ContactRows({ contact }: { contact: Schemas['Guardian'] }): ReactElement {
   const { t } = useTranslation('people');
@@ -41,6 +42,7 @@ export function PersonProfile({ person }: { person: Schemas['Person'] }): ReactE
           </Card>
         </Section>
       )}
+      <PersonAccounts person={person} />
       {person.notes ? (
         <Section title={t('fields.notes')}>
           <Card>

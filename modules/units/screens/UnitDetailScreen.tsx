@@ -14,6 +14,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { languageOptions } from '@/i18n';
+import { UnitAdmins } from '@/modules/accounts/components/UnitAdmins';
 import { openInUnit } from '@/modules/navigation/useOpenRecord';
 import { CreditBalanceCard } from '@/modules/orders/components/CreditBalanceCard';
 import { formatUtcOffset, getTimeZoneCity } from '../useRegionOptions';
@@ -79,6 +80,7 @@ export function UnitDetailScreen(): ReactElement {
                 onPress={() => openInUnit(id, '/')}
               />
             )}
+            <UnitAdmins unitId={id} />
             <ProfileSection unit={unit} />
           </>
         )}

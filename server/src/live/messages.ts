@@ -3,18 +3,16 @@ import { z } from 'zod';
 const id = z.string();
 
 /** What happened in a unit. An event carries only a type and ids, which also decide who may receive it. */
-export const unitEventSchema = z
-  .discriminatedUnion('type', [
-    z.object({ type: z.literal('activity'), unitId: id, entity: z.string(), entityId: id }),
-    z.object({ type: z.literal('task'), unitId: id, taskId: id }),
-    z.object({ type: z.literal('lead'), unitId: id, leadId: id }),
-    z.object({ type: z.literal('installment'), unitId: id, studentId: id, invoiceId: id, installmentId: id }),
-    z.object({ type: z.literal('attendance'), unitId: id, studentId: id, classId: id, lessonId: id }),
-    z.object({ type: z.literal('grade'), unitId: id, studentId: id, classId: id, assessmentId: id }),
-    z.object({ type: z.literal('schedule'), unitId: id, classId: id }),
-    z.object({ type: z.literal('student'), unitId: id, studentId: id }),
-  ])
-  .meta({ id: 'LiveEvent' });
+export const unitEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('activity'), unitId: id, entity: z.string(), entityId: id }),
+  z.object({ type: z.literal('task'), unitId: id, taskId: id }),
+  z.object({ type: z.literal('lead'), unitId: id, leadId: id }),
+  z.object({ type: z.literal('installment'), unitId: id, studentId: id, invoiceId: id, installmentId: id }),
+  z.object({ type: z.literal('attendance'), unitId: id, studentId: id, classId: id, lessonId: id }),
+  z.object({ type: z.literal('grade'), unitId: id, studentId: id, classId: id, assessmentId: id }),
+  z.object({ type: z.literal('schedule'), unitId: id, classId: id }),
+  z.object({ type: z.literal('student'), unitId: id, studentId: id }),
+]);
 export type UnitEvent = z.infer<typeof unitEventSchema>;
 
 /** Everything that the server sends on /live. */

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { showErrorToast } from '@/common/feedback/toastStore';
+import { FormSheet } from '@/common/forms/FormScreen';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { requireText } from '@/common/forms/validation';
+import { reloadUser } from '@/common/session/sessionActions';
+
+const renameSchema = z.object({ displayName: requireText() });
+
+export function RenameSheet({ user, onClose }: { user: Schemas['User']; onClose(): void }): ReactElement {
+  const { t } = useTranslation('accounts');
+  const updateUser = useApiMutation('patch', '/users/{id}');
+  const form = useAppForm({
+    schema: renameSchema,
+    defaultValues: { displayName: user.displayName },
+    async onSubmit(body) {
+      await updateUser.mutateAsync({ path: { id: user.id }, body });
+      // The account may be the signed-in one.
+      reloadUser().catch(showErrorToast);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} title={t('rename')} onClose={onClose}>
+      <TextField control={form.control} name="displayName" label={t('fields.name')} kind="name" autoFocus />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { IconTile } from '@/common/components/IconTile';
+import { Column } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { Text } from '@/common/components/Text';
+import { useFormatter } from '@/common/format/useFormatter';
+
+export function UnitRow({ unit, onPress }: { unit: Schemas['UnitSummary']; onPress(): void }): ReactElement {
+  const { t } = useTranslation('units');
+  const { formatMoney } = useFormatter();
+  const { creditBalance, currency } = unit;
+  return (
+    <ListRow
+      title={unit.name}
+      subtitle={t('studentCount', { count: unit.activeStudentCount })}
+      leading={<IconTile icon="business-outline" />}
+      trailing={
+        <Column gap="xxs" align="flex-end">
+          <Text variant="row" color={creditBalance.startsWith('-') ? 'error' : 'text'} isTabular>
+            {formatMoney(creditBalance, { currency })}
+          </Text>
+          <Text variant="secondary" color="secondaryText">
+            {t('credit')}
+          </Text>
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
