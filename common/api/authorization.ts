@@ -1,3 +1,4 @@
+import { showErrorToast } from '../feedback/toastStore';
 import { getSession, saveSession, type StoredSession } from '../session/sessionStore';
 import { hasErrorCode } from './ApiError';
 import { sendRequest } from './transport';
@@ -15,7 +16,10 @@ async function exchangeRefreshToken(refreshToken: string): Promise<void> {
     await saveSession({ ...session, accessToken: renewed.accessToken, refreshToken: renewed.refreshToken });
   } catch (error) {
     // Only the server's refusal ends the session. A network failure never does.
-    if (hasErrorCode(error, 'unauthenticated') && isSessionUnchanged()) await saveSession(null);
+    if (hasErrorCode(error, 'unauthenticated') && isSessionUnchanged()) {
+      await saveSession(null);
+      showErrorToast(error);
+    }
     throw error;
   }
 }

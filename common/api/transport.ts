@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import createClient from 'openapi-fetch';
 import { ApiError, toApiError } from './ApiError';
 import { API_URL } from './apiUrl';
+import { checkConnectivity } from './connectivity';
 import { recordServerTime } from './serverClock';
 import type { Method } from './types';
 
@@ -43,7 +44,11 @@ export async function sendRequest(
   const { data, error, response } = await client
     .request(method, path, { params, body, headers, parseAs, signal: controller.signal })
     .catch(() => {
-      if (controller.signal.aborted) throw new ApiError('timeout', `${path} exceeded ${timeoutMs} ms`);
+      if (controller.signal.aborted) {
+        // A network that drops packets shows only as a timeout, as a slow route does.
+        void checkConnectivity();
+        throw new ApiError('timeout', `${path} exceeded ${timeoutMs} ms`);
+      }
       onlineManager.setOnline(false);
       throw new ApiError('network', `${path} is unreachable`);
     })

@@ -8,14 +8,13 @@ import {
   findText,
   openApp,
   openTab,
+  submitSignIn,
 } from '../support/app';
 
 test('an admin signs in and registers a student, who then appears in the list', async ({ page }) => {
   const admin = await createEmptySchool();
   await page.goto('/');
-  await findField(page, 'Email').fill(admin.email);
-  await findField(page, 'Password').fill(admin.password);
-  await findButton(page, 'Sign in').click();
+  await submitSignIn(page, admin);
 
   await openTab(page, 'People');
   await findButton(page, 'Add a student').click();

@@ -32,6 +32,12 @@ export function openTab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name }).filter({ visible: true }).last().click();
 }
 
+export async function submitSignIn(page: Page, { email, password }: { email: string; password: string }) {
+  await findField(page, 'Email').fill(email);
+  await findField(page, 'Password').fill(password);
+  await findButton(page, 'Sign in').click();
+}
+
 export function answerConfirmation(page: Page, buttonName: string) {
   return page.getByRole('alertdialog').getByRole('button', { name: buttonName, exact: true }).click();
 }

@@ -37,5 +37,10 @@ export const settings = {
       on: 'Answers leads from your FAQ',
       off: 'Each lead’s message becomes a task',
     },
+    payments: {
+      title: 'Online payments',
+      on: 'Students pay in the app',
+      off: 'Students see your transfer details',
+    },
   },
 };

@@ -39,5 +39,10 @@ export const settings: typeof english = {
       on: 'Responde con tus preguntas frecuentes',
       off: 'Los mensajes recibidos pasan a ser tareas',
     },
+    payments: {
+      title: 'Pagos en línea',
+      on: 'Los alumnos pagan en la app',
+      off: 'Los alumnos ven los datos para transferir',
+    },
   },
 };

@@ -39,5 +39,10 @@ export const settings: typeof english = {
       on: 'Responde com base nas perguntas frequentes',
       off: 'As mensagens recebidas viram tarefas',
     },
+    payments: {
+      title: 'Pagamento on-line',
+      on: 'Os alunos pagam pelo app',
+      off: 'Os alunos veem os dados para transferência',
+    },
   },
 };

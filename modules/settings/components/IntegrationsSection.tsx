@@ -14,6 +14,7 @@ const iconByIntegration = {
   mail: 'mail-outline',
   whatsApp: 'logo-whatsapp',
   languageModel: 'sparkles-outline',
+  payments: 'card-outline',
 } as const;
 
 interface IntegrationRowProps {
@@ -44,8 +45,8 @@ export function IntegrationsSection(): ReactElement {
   const integrationsQuery = useApiQuery('/settings/integrations', {});
   return (
     <Section title={t('integrations.title')}>
-      <QueryView query={integrationsQuery} skeleton={[3]}>
-        {({ mail, whatsApp, whatsAppNumber, languageModel }) => {
+      <QueryView query={integrationsQuery} skeleton={[4]}>
+        {({ mail, whatsApp, whatsAppNumber, languageModel, payments }) => {
           const needsNumber = whatsApp && !whatsAppNumber && audience === 'staff';
           return (
             <RowGroup>
@@ -56,6 +57,7 @@ export function IntegrationsSection(): ReactElement {
                 description={needsNumber ? t('integrations.whatsApp.needsNumber') : undefined}
               />
               <IntegrationRow name="languageModel" isOn={languageModel} />
+              <IntegrationRow name="payments" isOn={payments} />
             </RowGroup>
           );
         }}

@@ -1,29 +1,26 @@
+import { findCredentials } from '../../src/modules/auth/sessionQueries.js';
+import { getPerson } from '../../src/modules/people/service.js';
 import { insertUser, updateUserRow } from '../../src/modules/users/queries.js';
-import type { DemoNetwork, DemoPerson, DemoSchool } from './demoNetwork.js';
+import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { seedUser } from './seedAccounts.js';
 
-function createEmail({ id, fullName }: DemoPerson): string {
-  const firstName = fullName
-    .normalize('NFD')
-    .split(' ')[0]
-    ?.replace(/[^a-z]/gi, '');
-  return `${firstName}.${id.slice(0, 4)}@example.com`.toLowerCase();
-}
+const INVITED_STUDENT_COUNT = 3;
 
 async function seedSchoolUsers({ context, teachers, students }: DemoSchool): Promise<void> {
-  const toUser = (person: DemoPerson): Record<'unitId' | 'personId' | 'displayName' | 'email', string> => ({
-    unitId: context.unit.id,
-    personId: person.id,
-    displayName: person.fullName,
-    email: createEmail(person),
-  });
-  for (const teacher of teachers.slice(1)) await seedUser(context, { ...toUser(teacher), role: 'teacher' });
-  for (const [index, student] of students.slice(10, 16).entries()) {
-    const { actor } = await seedUser(context, { ...toUser(student), role: 'student' });
-    if (index === 0) await updateUserRow(context, actor.userId, { active: false });
-  }
-  for (const student of students.slice(16, 19)) {
-    await insertUser(context, { ...toUser(student), role: 'student', language: context.unit.language });
+  const personIds = [...teachers.slice(1), ...students.slice(10, 19)].map((person) => person.id);
+  for (const [index, personId] of personIds.entries()) {
+    const { kind: role, fullName: displayName, email } = await getPerson(context, personId);
+    // Namesakes share a demo email, which only one account can have.
+    if (!email || (await findCredentials(context, email))) continue;
+    const user = { unitId: context.unit.id, role, personId, displayName, email };
+    const countFromEnd = personIds.length - index;
+    if (countFromEnd <= INVITED_STUDENT_COUNT) {
+      await insertUser(context, { ...user, language: context.unit.language });
+      continue;
+    }
+    const { actor } = await seedUser(context, user);
+    if (countFromEnd === INVITED_STUDENT_COUNT + 1)
+      await updateUserRow(context, actor.userId, { active: false });
   }
 }
 

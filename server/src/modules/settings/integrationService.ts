@@ -10,6 +10,7 @@ export async function getIntegrations(context: RequestContext): Promise<Integrat
     whatsApp: adapters.whatsAppSender !== null,
     whatsAppNumber: unit.whatsappPhoneNumberId !== null,
     languageModel: adapters.languageModel !== null,
+    payments: adapters.paymentGateway !== null,
     paymentGateway: adapters.paymentGateway !== null,
   };
 }

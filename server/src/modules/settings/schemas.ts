@@ -49,6 +49,7 @@ export const integrationsSchema = z
     /** The unit has its own WhatsApp number, without which it can neither send nor receive. */
     whatsAppNumber: z.boolean(),
     languageModel: z.boolean(),
+    payments: z.boolean(),
     paymentGateway: z.boolean(),
   })
   .meta({ id: 'Integrations' });
