@@ -14,6 +14,7 @@ import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireDate, requireNumber, requireSelection } from '@/common/forms/validation';
 import { ClassField } from '@/modules/classes/components/ClassPicker';
+import { MaterialsField, type IssuableMaterial } from '@/modules/inventory/components/MaterialPicker';
 import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
 import { TuitionPreview } from './TuitionPreview';
 
@@ -25,6 +26,7 @@ const termsSchema = z.object({
 const enrolmentFormSchema = termsSchema.extend({
   student: requireSelection<PersonReference>(),
   schoolClass: requireSelection<Schemas['ClassSummary']>(),
+  materials: z.custom<IssuableMaterial[]>(),
 });
 
 interface EnrolmentFormProps {
@@ -43,10 +45,12 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
       schoolClass: presets.schoolClass ?? null,
       startDate: getToday(),
       discountPct: '',
+      materials: [],
     },
-    async onSubmit({ student, schoolClass, ...terms }) {
+    async onSubmit({ student, schoolClass, materials, ...terms }) {
+      const materialIds = materials.map((material) => material.id);
       const enrolment = await createEnrolment.mutateAsync({
-        body: { ...terms, studentId: student.id, classId: schoolClass.id },
+        body: { ...terms, studentId: student.id, classId: schoolClass.id, materialIds },
       });
       const messages = [
         t('created.enrolled', { name: student.fullName, className: schoolClass.name }),
@@ -58,9 +62,9 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     },
   });
   const { control } = form;
-  const [schoolClass, startDate, discountPct] = useWatch({
+  const [student, schoolClass, startDate, discountPct] = useWatch({
     control,
-    name: ['schoolClass', 'startDate', 'discountPct'],
+    name: ['student', 'schoolClass', 'startDate', 'discountPct'],
   });
   const terms = termsSchema.safeParse({ startDate, discountPct }).data;
   const isBeforeClass = schoolClass && terms && terms.startDate < schoolClass.startDate;
@@ -92,6 +96,13 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         label={t('fields.discountPct')}
         kind="decimal"
         placeholder="0"
+      />
+      <MaterialsField
+        control={control}
+        name="materials"
+        label={t('fields.materials')}
+        studentId={student?.id}
+        classId={schoolClass?.id}
       />
       {schoolClass && terms && <TuitionPreview input={{ ...terms, classId: schoolClass.id }} />}
     </FormScreen>
