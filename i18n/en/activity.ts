@@ -1,4 +1,9 @@
 export const activity = {
+  assessment_created: '{{title}} added to {{className}}',
+  assessment_deleted: '{{title}} deleted from {{className}}',
+  assessment_updated: '{{title}} edited in {{className}}',
+  attendance_taken: 'Attendance taken in {{className}}, {{date}}',
+  attendance_updated: 'Attendance changed in {{className}}, {{date}}',
   class_closed: '{{className}} was closed',
   class_created: '{{className}} was created',
   class_deleted: '{{className}} was deleted',
@@ -49,6 +54,8 @@ export const activity = {
   person_deleted: '{{name}} was deleted',
   person_restored: '{{name}} was restored',
   person_updated: '{{name}}’s details changed',
+  scores_corrected: 'Score corrected in {{title}}, {{className}}',
+  scores_entered: 'Scores entered for {{title}}, {{className}}',
   settings_updated: '{{name}}’s settings changed',
   student_created: '{{name}} was registered',
   teacher_created: '{{name}} joined as a teacher',

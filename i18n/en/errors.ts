@@ -33,6 +33,7 @@ export const errors = {
     no_lessons: 'No lesson falls between these dates. Change the days or the dates.',
     no_order_selected: 'Choose at least one order.',
     no_weekday: 'Choose at least one day.',
+    not_enrolled: 'This student is not in the class.',
     not_positive: 'Enter more than zero.',
     overlapping_slots: 'Two weekly times overlap on the same day.',
     password_too_short: 'Use at least 8 characters.',

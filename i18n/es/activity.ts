@@ -1,6 +1,11 @@
 import type { activity as english } from '../en/activity';
 
 export const activity: typeof english = {
+  assessment_created: '{{title}} creada en {{className}}',
+  assessment_deleted: '{{title}} eliminada de {{className}}',
+  assessment_updated: '{{title}} editada en {{className}}',
+  attendance_taken: 'Asistencia tomada en {{className}}, {{date}}',
+  attendance_updated: 'Asistencia modificada en {{className}}, {{date}}',
   class_closed: 'Se cerró {{className}}',
   class_created: 'Se creó {{className}}',
   class_deleted: 'Se eliminó {{className}}',
@@ -51,6 +56,8 @@ export const activity: typeof english = {
   person_deleted: 'Ficha de {{name}} eliminada',
   person_restored: 'Ficha de {{name}} restaurada',
   person_updated: 'Datos de {{name}} modificados',
+  scores_corrected: 'Nota corregida en {{title}}, {{className}}',
+  scores_entered: 'Notas puestas en {{title}}, {{className}}',
   settings_updated: 'Cambiaron los ajustes de {{name}}',
   student_created: 'Alta de {{name}}',
   teacher_created: '{{name}} se unió al profesorado',

@@ -1,6 +1,11 @@
 import type { activity as english } from '../en/activity';
 
 export const activity: typeof english = {
+  assessment_created: '{{title}} criada em {{className}}',
+  assessment_deleted: '{{title}} excluída de {{className}}',
+  assessment_updated: '{{title}} editada em {{className}}',
+  attendance_taken: 'Chamada feita em {{className}}, {{date}}',
+  attendance_updated: 'Chamada alterada em {{className}}, {{date}}',
   class_closed: '{{className}} foi encerrada',
   class_created: '{{className}} foi criada',
   class_deleted: '{{className}} foi excluída',
@@ -51,6 +56,8 @@ export const activity: typeof english = {
   person_deleted: 'Cadastro de {{name}} excluído',
   person_restored: 'Cadastro de {{name}} restaurado',
   person_updated: 'Dados de {{name}} alterados',
+  scores_corrected: 'Nota corrigida em {{title}}, {{className}}',
+  scores_entered: 'Notas lançadas em {{title}}, {{className}}',
   settings_updated: 'As configurações de {{name}} foram alteradas',
   student_created: 'Cadastro de {{name}}',
   teacher_created: '{{name}} entrou para a equipe',

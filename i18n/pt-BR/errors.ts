@@ -35,6 +35,7 @@ export const errors: typeof english = {
     no_lessons: 'Nenhuma aula cai entre essas datas. Mude os dias ou as datas.',
     no_order_selected: 'Escolha pelo menos um pedido.',
     no_weekday: 'Escolha pelo menos um dia.',
+    not_enrolled: 'Este aluno não está na turma.',
     not_positive: 'Informe um valor maior que zero.',
     overlapping_slots: 'Dois horários se sobrepõem no mesmo dia.',
     password_too_short: 'Use pelo menos 8 caracteres.',

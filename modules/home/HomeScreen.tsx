@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '@/common/session/useSession';
 import { DashboardScreen } from '@/modules/dashboard/screens/DashboardScreen';
 import { PeopleScreen } from '@/modules/people/screens/PeopleScreen';
+import { TeacherHomeScreen } from '@/modules/teacherHome/screens/TeacherHomeScreen';
 
 export function HomeScreen(): ReactElement {
   switch (useSession().audience) {
@@ -10,7 +11,7 @@ export function HomeScreen(): ReactElement {
       return <DashboardScreen />;
 
     case 'teacher':
-      return <PeopleScreen />;
+      return <TeacherHomeScreen />;
 
     case 'portal':
       return <PeopleScreen />;

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { startLiveUpdates } from '@/common/live/startLiveUpdates';
 import { reloadUser } from '@/common/session/sessionActions';
 import { useIsSignedIn, useSession } from '@/common/session/useSession';
+import { useAttendanceSync } from '@/modules/attendance/hooks/useAttendanceSync';
 import { useLanguageSync } from '@/modules/settings/useLanguageSync';
 import { screenAccess } from './screenAccess';
 
@@ -23,6 +24,7 @@ function useUserReload(): void {
 function SignedInStack(): ReactElement {
   const { audience } = useSession();
   useUserReload();
+  useAttendanceSync();
   useLanguageSync();
   useEffect(startLiveUpdates, []);
 

@@ -39,6 +39,12 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   holidays: { audiences: STAFF },
   'settings/passing': { audiences: STAFF, isModal: true },
   // Attendance and grades
+  'lessons/[id]': { audiences: TEACHING },
+  'classes/[id]/gradebook': { audiences: TEACHING },
+  'assessments/new': { audiences: TEACHING, isModal: true },
+  'assessments/[id]/index': { audiences: TEACHING },
+  'assessments/[id]/edit': { audiences: TEACHING, isModal: true },
+  'at-risk': { audiences: MANAGEMENT },
   // Finance
   'invoices/new': { audiences: STAFF, isModal: true },
   'invoices/[id]/index': { audiences: [...STAFF, ...PORTAL] },

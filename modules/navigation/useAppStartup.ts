@@ -1,13 +1,15 @@
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { restoreClockOffset } from '@/common/api/serverClock';
 import { iconFont } from '@/common/components/Icon';
 import { useDevice } from '@/common/device/deviceAdapters';
 import { restorePreferences } from '@/common/session/preferences';
 import { restoreSession } from '@/common/session/sessionStore';
 import { fontAssets } from '@/common/theme';
+import { restoreOutboxes } from '@/modules/attendance/offline/outboxStore';
 
-/** Loads the fonts, preferences and session behind the splash screen. Returns whether that is done. */
+/** Loads the fonts, the session and other stored state behind the splash screen. Returns whether that is done. */
 export function useAppStartup(): boolean {
   const { secureStorage } = useDevice();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFont });
@@ -16,9 +18,12 @@ export function useAppStartup(): boolean {
 
   useEffect(() => {
     // If the stored session cannot be read, the user signs in again.
-    void Promise.allSettled([restoreSession(secureStorage), restorePreferences()]).then(() =>
-      setIsStateRestored(true),
-    );
+    void Promise.allSettled([
+      restoreSession(secureStorage),
+      restorePreferences(),
+      restoreClockOffset(),
+      restoreOutboxes(),
+    ]).then(() => setIsStateRestored(true));
   }, [secureStorage]);
 
   useEffect(() => {

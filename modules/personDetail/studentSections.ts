@@ -6,6 +6,12 @@ import { IssueMaterialsButton } from '@/modules/inventory/components/IssueMateri
 import { StudentMaterialsTab } from '@/modules/inventory/components/StudentMaterialsTab';
 import { StudentFinanceTab } from '@/modules/finance/components/StudentFinanceTab';
 import { StudentOverdueTile } from '@/modules/finance/components/StudentOverdueTile';
+import {
+  AttendanceTab,
+  GradesTab,
+  StudentRecordTiles,
+  TranscriptTab,
+} from '@/modules/transcript/components/StudentRecordSections';
 
 // Each feature contributes its part of the student's detail screen here.
 
@@ -15,6 +21,7 @@ export type StudentTab = keyof typeof people.sections;
 /** StatTiles. */
 export const studentStats: StudentSection[] = [
   // Attendance and grade
+  StudentRecordTiles,
 
   StudentOverdueTile,
 ];
@@ -35,6 +42,9 @@ export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
   enrolment: StudentEnrolments,
 
   // attendance, grades, transcript
+  attendance: AttendanceTab,
+  grades: GradesTab,
+  transcript: TranscriptTab,
 
   finance: StudentFinanceTab,
 

@@ -1,0 +1,1 @@
+export { GradesScreen as default } from '@/modules/grades/screens/GradesScreen';

@@ -1,0 +1,1 @@
+export { EditAssessmentScreen as default } from '@/modules/grades/screens/EditAssessmentScreen';

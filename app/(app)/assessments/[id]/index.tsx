@@ -1,0 +1,1 @@
+export { ScoreSheetScreen as default } from '@/modules/grades/screens/ScoreSheetScreen';

@@ -1,0 +1,1 @@
+export { NewAssessmentScreen as default } from '@/modules/grades/screens/NewAssessmentScreen';

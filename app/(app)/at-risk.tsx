@@ -1,0 +1,1 @@
+export { AtRiskScreen as default } from '@/modules/atRisk/screens/AtRiskScreen';

@@ -1,0 +1,1 @@
+export { GradebookScreen as default } from '@/modules/grades/screens/GradebookScreen';

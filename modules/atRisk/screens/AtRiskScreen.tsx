@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '@/common/api/queryClient';
+import { requestApi } from '@/common/api/requestApi';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen } from '@/common/components/Screen';
+import { Text } from '@/common/components/Text';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { AtRiskRow } from '../components/AtRiskRow';
+import { describeReason } from '../describeReason';
+
+export function AtRiskScreen(): ReactElement {
+  const { t } = useTranslation('atRisk');
+  const students = useApiList('/reports/at-risk', {});
+  const createTask = useMutation({
+    async mutationFn({ studentId, fullName, unitId, reasons }: Schemas['AtRiskStudent']) {
+      const note = reasons.map((reason) => joinDetails(describeReason(reason), reason.className)).join('\n');
+      const body = { studentId, title: t('taskTitle', { name: fullName }), note };
+      // A franchisor sees every unit's students here, so the request names the student's unit.
+      await requestApi('post', '/tasks', { body }, { unitId });
+      showToast(t('taskCreated'));
+      // Waiting for the refetch keeps the button disabled until the row shows its task.
+      await queryClient.invalidateQueries();
+    },
+    onError: (error) => showErrorToast(error),
+  });
+
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        list={students}
+        getKey={(student) => student.studentId}
+        header={
+          <Text variant="secondary" color="secondaryText">
+            {t('explanation')}
+          </Text>
+        }
+        renderRow={(student) => (
+          <AtRiskRow
+            student={student}
+            isCreatingTask={createTask.isPending && createTask.variables.studentId === student.studentId}
+            onCreateTask={() => createTask.mutate(student)}
+          />
+        )}
+        empty={<EmptyState icon="happy" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

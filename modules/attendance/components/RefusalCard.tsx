@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/common/components/Button';
+import { Card } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { showErrorToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { translateMessage } from '@/common/format/translateMessage';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { discardBatch, retryBatch } from '../offline/outboxActions';
+import type { Batch } from '../offline/outboxStore';
+
+/** Shows what the server refused and why. It lists the marks, so that they can be passed on to the office. */
+export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
+  const { t } = useTranslation(['attendance', 'common', 'errors']);
+  const { formatRelativeDate } = useFormatter();
+  const { user } = useSession();
+  const confirm = useConfirm();
+  const reason =
+    batch.refusal === 'not_on_roster'
+      ? t('refusal.notOnRoster', { count: batch.marks?.length })
+      : translateMessage(`errors:${batch.refusal}`, {}, t('errors:internal_error'));
+  const markLines = batch.marks?.map(({ fullName, mark }) => `${fullName}: ${t(`marks.${mark}`)}`) ?? [];
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('refusal.discardTitle'),
+      message: t('refusal.discardMessage'),
+      confirmLabel: t('common:discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardBatch(user, batch).catch(showErrorToast);
+  }
+
+  return (
+    <Card>
+      <Row role="alert">
+        <IconTile icon="alert-circle-outline" tone="error" />
+        <Column gap="xxs" grows>
+          <Text variant="row">{t('refusal.title', { className: batch.className })}</Text>
+          <Text variant="secondary" color="secondaryText">
+            {formatRelativeDate(batch.date)}
+          </Text>
+        </Column>
+      </Row>
+      <Text variant="detail" color="error">
+        {reason}
+      </Text>
+      <Text variant="secondary" color="secondaryText">
+        {[...markLines, batch.topic, batch.note].filter(Boolean).join('\n')}
+      </Text>
+      <Row gap="sm">
+        <Button
+          label={t('common:discard.confirm')}
+          variant="danger"
+          size="small"
+          grows
+          onPress={confirmDiscard}
+        />
+        <Button
+          label={t('common:retry')}
+          variant="tonal"
+          size="small"
+          grows
+          needsConnection
+          onPress={() => retryBatch(user, batch).catch(showErrorToast)}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Button } from '@/common/components/Button';
+import { RowGroup } from '@/common/components/Card';
+import { IconButton } from '@/common/components/IconButton';
+import { IconTile } from '@/common/components/IconTile';
+import { Row } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
+import { Notice } from '@/common/components/Notice';
+import { ScrollScreen } from '@/common/components/Screen';
+import { RefreshFailureNotice, type QueryState } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useRosterActions } from '../hooks/useRosterActions';
+import { applyOutbox, getSyncState } from '../offline/applyOutbox';
+import { useOutbox } from '../offline/outboxStore';
+import { LessonNotesSheet } from './LessonNotesSheet';
+import { MarkCounts } from './MarkCounts';
+import { OutboxStatus } from './OutboxStatus';
+import { RosterStudents } from './RosterStudents';
+import { SyncBadge } from './SyncBadge';
+
+interface RosterEditorProps {
+  storedRoster: Schemas['Roster'];
+  query: QueryState<unknown>;
+}
+
+export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { formatRelativeDate } = useFormatter();
+  const notesSheet = useDisclosure();
+  const outbox = useOutbox();
+  const roster = applyOutbox(storedRoster, outbox);
+  const syncState = getSyncState(storedRoster, outbox);
+  const actions = useRosterActions(roster);
+  const unmarkedCount = actions.unmarkedStudents.length;
+  const hasDraft = syncState === 'draft';
+  const isOpen = !roster.isClassClosed;
+
+  const submitButton = isOpen && (unmarkedCount > 0 || hasDraft) && (
+    <Button
+      label={unmarkedCount > 0 ? t('roster.markRestPresent', { count: unmarkedCount }) : t('roster.save')}
+      isLoading={actions.isSubmitting}
+      onPress={actions.submitRestAsPresent}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      title={roster.className}
+      subtitle={joinDetails(`${formatRelativeDate(roster.date)} ${roster.start}–${roster.end}`, roster.room)}
+      actions={
+        isOpen && <IconButton icon="create-outline" label={t('notes.title')} onPress={notesSheet.open} />
+      }
+      offlineMessage={t('roster.offline')}
+      toolbar={
+        roster.students.length > 0 && <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} />
+      }
+      footer={submitButton}
+    >
+      <RefreshFailureNotice query={query} />
+      {!isOpen && <Notice icon="lock-closed-outline" message={t('roster.closed')} />}
+      {roster.status === 'cancelled' && <Notice tone="warning" message={t('roster.cancelled')} />}
+      <OutboxStatus lessonId={roster.id} />
+      <RosterStudents roster={roster} onSelect={actions.selectMark} />
+      {roster.status === 'held' && unmarkedCount > 0 && (
+        <Notice tone="warning" message={t('unmarked.notice', { count: unmarkedCount })} />
+      )}
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="reader-outline" />}
+          title={roster.topic ?? t('notes.noTopic')}
+          subtitle={roster.note}
+          lineCount={6}
+          onPress={isOpen ? notesSheet.open : undefined}
+        />
+        <ListRow
+          leading={<IconTile icon="person-outline" tone="accent" />}
+          title={roster.teacherName}
+          subtitle={t(roster.hasSubstitute ? 'roster.substitute' : 'roster.teacher')}
+          trailing={<SyncBadge state={syncState} />}
+        />
+      </RowGroup>
+      {hasDraft && (
+        <Row justify="space-around" wraps>
+          <Button label={t('draft.discard')} variant="text" size="small" onPress={actions.discardChanges} />
+          {isOpen && unmarkedCount > 0 && (
+            <Button
+              label={t('unmarked.save', { count: unmarkedCount })}
+              variant="text"
+              size="small"
+              onPress={actions.submitWithUnmarked}
+            />
+          )}
+        </Row>
+      )}
+      {notesSheet.isOpen && <LessonNotesSheet roster={roster} onClose={notesSheet.close} />}
+    </ScrollScreen>
+  );
+}

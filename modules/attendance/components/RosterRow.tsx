@@ -1,0 +1,100 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Schemas } from '@/common/api/types';
+import { Avatar } from '@/common/components/Avatar';
+import { Icon } from '@/common/components/Icon';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
+import { useFormatter } from '@/common/format/useFormatter';
+import { createStyles, radii, sizes, spacing, useColors } from '@/common/theme';
+import { markAppearances, marks, type Mark } from '../marks';
+
+const MIN_STREAK_LENGTH = 2;
+const MIN_WIDTH_FOR_AVATAR = 360;
+
+type RosterStudent = Schemas['RosterStudent'];
+
+interface RosterRowProps extends RosterStudent {
+  isReadOnly: boolean;
+  onSelect(student: RosterStudent, mark: Mark): void;
+}
+
+/** The student's fields are separate props, so that `memo` skips every row whose values did not change. */
+export const RosterRow = memo(function RosterRow({
+  isReadOnly,
+  onSelect,
+  ...student
+}: RosterRowProps): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { formatDate } = useFormatter();
+  const styles = useStyles();
+  const colors = useColors();
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const { fullName, joinedOn, previousAbsenceCount } = student;
+  const streakLength = {
+    absent: previousAbsenceCount + 1,
+    unmarked: previousAbsenceCount,
+    present: 0,
+    late: 0,
+  }[student.mark ?? 'unmarked'];
+
+  return (
+    <View style={styles.row}>
+      {hasAvatar && <Avatar name={fullName} />}
+      <View style={styles.text}>
+        <Text variant="row" numberOfLines={2}>
+          {fullName}
+        </Text>
+        {streakLength >= MIN_STREAK_LENGTH && (
+          <Text variant="secondary" color="error">
+            {t(student.mark ? 'roster.streak' : 'roster.previousStreak', { count: streakLength })}
+          </Text>
+        )}
+        {joinedOn ? (
+          <Text variant="secondary" color="secondaryText">
+            {t('roster.joinedOn', { date: formatDate(joinedOn, 'short') })}
+          </Text>
+        ) : null}
+      </View>
+      <View role="radiogroup" aria-label={fullName} style={styles.toggles}>
+        {marks.map((mark) => {
+          const isSelected = mark === student.mark;
+          const { icon, tone } = markAppearances[mark];
+          return (
+            <Touchable
+              key={mark}
+              role="radio"
+              aria-label={`${fullName}: ${t(`marks.${mark}`)}`}
+              aria-checked={isSelected}
+              disabled={isReadOnly}
+              onPress={() => onSelect(student, mark)}
+              style={[styles.toggle, isSelected && { backgroundColor: colors[tone], opacity: 1 }]}
+            >
+              <Icon name={icon} color={isSelected ? 'card' : 'secondaryText'} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+  toggles: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.tint },
+  toggle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { RowGroup } from '@/common/components/Card';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import type { RosterActions } from '../hooks/useRosterActions';
+import { RosterRow } from './RosterRow';
+
+interface RosterStudentsProps {
+  roster: Schemas['Roster'];
+  onSelect: RosterActions['selectMark'];
+}
+
+export function RosterStudents({ roster, onSelect }: RosterStudentsProps): ReactElement {
+  const { t } = useTranslation('attendance');
+  const enrolledStudents = roster.students.filter((student) => !student.joinedOn);
+  const laterStudents = roster.students.filter((student) => student.joinedOn);
+  const renderRow = (student: Schemas['RosterStudent']): ReactElement => (
+    <RosterRow key={student.studentId} {...student} isReadOnly={roster.isClassClosed} onSelect={onSelect} />
+  );
+
+  if (roster.students.length === 0) {
+    return <EmptyState icon="people" title={t('roster.emptyTitle')} message={t('roster.emptyMessage')} />;
+  }
+  return (
+    <>
+      {enrolledStudents.length > 0 && <RowGroup>{enrolledStudents.map(renderRow)}</RowGroup>}
+      {laterStudents.length > 0 && (
+        <Section title={t('roster.joinedLater')}>
+          <Text variant="secondary" color="secondaryText">
+            {t('roster.joinedLaterHint')}
+          </Text>
+          <RowGroup>{laterStudents.map(renderRow)}</RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

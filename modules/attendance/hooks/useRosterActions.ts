@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/common/api/connectivity';
+import type { Schemas } from '@/common/api/types';
+import { goBack } from '@/common/components/ScreenHeader';
+import { playSelectionHaptic, playSuccessHaptic } from '@/common/feedback/haptics';
+import { showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import type { Mark } from '../marks';
+import { discardDraft, enqueueAttendance, saveDraftMark } from '../offline/outboxActions';
+
+type RosterStudent = Schemas['RosterStudent'];
+
+export interface RosterActions {
+  /** The students for whom the lesson counts and who have no mark. */
+  unmarkedStudents: RosterStudent[];
+  isSubmitting: boolean;
+  /** Keeps its identity between renders. */
+  selectMark(student: RosterStudent, mark: Mark): void;
+  submitRestAsPresent(): void;
+  submitWithUnmarked(): Promise<void>;
+  discardChanges(): Promise<void>;
+}
+
+export function useRosterActions(roster: Schemas['Roster']): RosterActions {
+  const { t } = useTranslation(['attendance', 'common']);
+  const { getToday, formatDate } = useFormatter();
+  const { user } = useSession();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const unmarkedStudents = roster.students.filter((student) => !student.mark && !student.joinedOn);
+  const reportStorageFailure = useCallback(() => showToast(t('storageFailed'), 'error'), [t]);
+
+  const selectMark = useCallback(
+    (student: RosterStudent, mark: Mark) => {
+      playSelectionHaptic();
+      saveDraftMark(user, roster.id, student, mark).catch(reportStorageFailure);
+    },
+    [user, roster.id, reportStorageFailure],
+  );
+
+  async function confirmLessonDate(): Promise<boolean> {
+    if (roster.date <= getToday()) return true;
+    const message = t('future.message', { date: formatDate(roster.date, 'weekday') });
+    return confirm({ title: t('future.title'), message, confirmLabel: t('common:save') });
+  }
+
+  const submission = useMutation({
+    async mutationFn(presentStudents: RosterStudent[]) {
+      if (!(await confirmLessonDate())) return;
+      await enqueueAttendance(user, roster, presentStudents);
+      playSuccessHaptic();
+      showToast(t(isOnline ? 'saved' : 'savedOffline'));
+      goBack();
+    },
+    onError: reportStorageFailure,
+  });
+
+  async function submitWithUnmarked(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('unmarked.title', { count: unmarkedStudents.length }),
+      message: t('unmarked.notice', { count: unmarkedStudents.length }),
+      confirmLabel: t('common:save'),
+    });
+    if (isConfirmed) submission.mutate([]);
+  }
+
+  async function discardChanges(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('common:discard.title'),
+      message: t('draft.discardMessage'),
+      confirmLabel: t('common:discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardDraft(user, roster.id).catch(reportStorageFailure);
+  }
+
+  return {
+    unmarkedStudents,
+    isSubmitting: submission.isPending,
+    selectMark,
+    submitRestAsPresent: () => submission.mutate(unmarkedStudents),
+    submitWithUnmarked,
+    discardChanges,
+  };
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'expo-crypto';
+import { getServerTime } from '@/common/api/serverClock';
+import type { Schemas } from '@/common/api/types';
+import type { Mark } from '../marks';
+import { updateOutbox, type Batch, type LessonNotes, type LocalMark, type Outbox } from './outboxStore';
+import { replaceBatch, syncOutbox } from './syncOutbox';
+
+type User = Schemas['CurrentUser'];
+type Roster = Schemas['Roster'];
+type RosterStudent = Schemas['RosterStudent'];
+
+function omitDraft({ draftByLessonId }: Outbox, lessonId: string): Outbox['draftByLessonId'] {
+  return Object.fromEntries(Object.entries(draftByLessonId).filter(([id]) => id !== lessonId));
+}
+
+function createBatch(user: User, { id, className, date }: Roster, content: Partial<Batch>): Batch {
+  return { idempotencyKey: randomUUID(), unitId: user.unit.id, lessonId: id, className, date, ...content };
+}
+
+export function saveDraftMark(
+  user: User,
+  lessonId: string,
+  student: RosterStudent,
+  mark: Mark,
+): Promise<void> {
+  const { studentId, fullName } = student;
+  // The tap must outrank the mark that the user is looking at, even if that one came from a faster clock.
+  const earliestTimeMs = student.updatedAt ? Date.parse(student.updatedAt) + 1 : 0;
+  const updatedAt = new Date(Math.max(getServerTime().getTime(), earliestTimeMs)).toISOString();
+  return updateOutbox(user.id, ({ draftByLessonId }) => {
+    const otherMarks = draftByLessonId[lessonId]?.filter((item) => item.studentId !== studentId) ?? [];
+    const draft = [...otherMarks, { studentId, fullName, mark, updatedAt }];
+    return { draftByLessonId: { ...draftByLessonId, [lessonId]: draft } };
+  });
+}
+
+export function discardDraft(user: User, lessonId: string): Promise<void> {
+  return updateOutbox(user.id, (outbox) => ({ draftByLessonId: omitDraft(outbox, lessonId) }));
+}
+
+async function enqueueChanges(user: User, getChanges: (outbox: Outbox) => Partial<Outbox>): Promise<void> {
+  try {
+    await updateOutbox(user.id, getChanges);
+  } finally {
+    // When storage is full, the batch is still in memory and can be sent.
+    void syncOutbox();
+  }
+}
+
+/** Moves the lesson's draft to the queue, with a present mark for each of `presentStudents`. */
+export function enqueueAttendance(
+  user: User,
+  roster: Roster,
+  presentStudents: RosterStudent[],
+): Promise<void> {
+  // Dated at the lesson's start, these marks lose to any that a colleague tapped since.
+  const updatedAt = new Date(Math.min(Date.parse(roster.startsAt), getServerTime().getTime())).toISOString();
+  const presentMarks = presentStudents.map(({ studentId, fullName }): LocalMark => ({
+    studentId,
+    fullName,
+    mark: 'present',
+    updatedAt,
+  }));
+  return enqueueChanges(user, (outbox) => {
+    const marks = [...(outbox.draftByLessonId[roster.id] ?? []), ...presentMarks];
+    return {
+      draftByLessonId: omitDraft(outbox, roster.id),
+      batches: [...outbox.batches, createBatch(user, roster, { marks })],
+    };
+  });
+}
+
+export function enqueueLessonNotes(user: User, roster: Roster, notes: LessonNotes): Promise<void> {
+  return enqueueChanges(user, ({ batches }) => ({ batches: [...batches, createBatch(user, roster, notes)] }));
+}
+
+/** The retry takes a new idempotency key, because the old one would replay the refusal of its marks. */
+export async function retryBatch(user: User, batch: Batch): Promise<void> {
+  await replaceBatch(user.id, batch, { ...batch, idempotencyKey: randomUUID(), refusal: undefined });
+  await syncOutbox();
+}
+
+export function discardBatch(user: User, batch: Batch): Promise<void> {
+  return replaceBatch(user.id, batch, null);
+}

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import type { ApiErrorCode } from '@/common/api/ApiError';
+import { useSessionStore } from '@/common/session/sessionStore';
+import type { Mark } from '../marks';
+
+const STORAGE_KEY = 'attendance-outbox';
+
+export interface LocalMark {
+  studentId: string;
+  /** Names the student in a refusal, when the roster no longer lists them. */
+  fullName: string;
+  mark: Mark;
+  updatedAt: string;
+}
+
+/** An undefined field keeps the lesson's value. */
+export interface LessonNotes {
+  topic?: string | null;
+  note?: string | null;
+}
+
+export interface Batch extends LessonNotes {
+  idempotencyKey: string;
+  unitId: string;
+  lessonId: string;
+  className: string;
+  date: string;
+  /** Undefined when the batch holds only notes. */
+  marks?: LocalMark[];
+  /** Why the server refused the batch. A refused batch is not sent again until the user retries it. */
+  refusal?: ApiErrorCode | 'not_on_roster';
+}
+
+/** One user's attendance that the server does not have yet. */
+export interface Outbox {
+  /** Marks that were tapped and not submitted. */
+  draftByLessonId: Record<string, LocalMark[]>;
+  /** Submissions, oldest first. */
+  batches: Batch[];
+}
+
+const EMPTY_OUTBOX: Outbox = { draftByLessonId: {}, batches: [] };
+
+// Keyed by userId, so that an outbox outlasts a sign-out and stays out of reach of the phone's next user.
+const useOutboxStore = create<Record<string, Outbox>>(() => ({}));
+
+export async function restoreOutboxes(): Promise<void> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  useOutboxStore.setState(json ? (JSON.parse(json) as Record<string, Outbox>) : {}, true);
+}
+
+export function getOutbox(userId: string): Outbox {
+  return useOutboxStore.getState()[userId] ?? EMPTY_OUTBOX;
+}
+
+/** Applies the change at once, and resolves when it is in storage. */
+export function updateOutbox(userId: string, getChanges: (outbox: Outbox) => Partial<Outbox>): Promise<void> {
+  const outbox = getOutbox(userId);
+  useOutboxStore.setState({ [userId]: { ...outbox, ...getChanges(outbox) } });
+  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useOutboxStore.getState()));
+}
+
+/** The signed-in user's outbox. */
+export function useOutbox(): Outbox {
+  const userId = useSessionStore((state) => state.session?.user.id ?? '');
+  return useOutboxStore((outboxes) => outboxes[userId] ?? EMPTY_OUTBOX);
+}
+
+export function countUnsentLessons({ draftByLessonId, batches }: Outbox): number {
+  return new Set([...Object.keys(draftByLessonId), ...batches.map((batch) => batch.lessonId)]).size;
+}

@@ -1,0 +1,84 @@
+import { t } from 'i18next';
+import { ApiError } from '@/common/api/ApiError';
+import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
+import { requestApi } from '@/common/api/requestApi';
+import type { ApiOutput } from '@/common/api/types';
+import { createQueryOptions } from '@/common/api/useApiQuery';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { getSession } from '@/common/session/sessionStore';
+import { getOutbox, updateOutbox, type Batch } from './outboxStore';
+
+type SavedRoster = ApiOutput<'put', '/lessons/{id}/attendance'>;
+type TeacherSchedule = ApiOutput<'get', '/teacher-schedule'>;
+
+// These answers concern the batch itself, so sending it again unchanged would not help.
+const REFUSAL_STATUSES = [400, 403, 404, 409, 413];
+
+let latestSync = Promise.resolve();
+
+export function replaceBatch(userId: string, batch: Batch, replacement: Batch | null): Promise<void> {
+  return updateOutbox(userId, ({ batches }) => ({
+    batches: batches.flatMap((item) =>
+      item.idempotencyKey === batch.idempotencyKey ? (replacement ?? []) : item,
+    ),
+  }));
+}
+
+/** Without this, the marks would vanish from the screens between leaving the queue and the refetch. */
+function cacheRoster(roster: SavedRoster): void {
+  const { queryKey } = createQueryOptions('/lessons/{id}/attendance', { path: { id: roster.id } });
+  queryClient.setQueryData(queryKey, roster);
+  const scheduleKey = createQueryOptions('/teacher-schedule', {}).queryKey;
+  queryClient.setQueryData<TeacherSchedule>(
+    scheduleKey,
+    (schedule) =>
+      schedule && { rosters: schedule.rosters.map((item) => (item.id === roster.id ? roster : item)) },
+    // The other rosters are no fresher than before.
+    { updatedAt: queryClient.getQueryState(scheduleKey)?.dataUpdatedAt },
+  );
+}
+
+/** Returns the refused part of the batch, or null when the server stored all of it. Throws when it should be retried. */
+async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
+  const { idempotencyKey, unitId, lessonId, topic, note } = batch;
+  const marks = batch.marks?.map(({ studentId, mark, updatedAt }) => ({ studentId, mark, updatedAt }));
+  const input = { path: { id: lessonId }, body: { marks, topic, note } };
+  try {
+    const roster = await requestApi('put', '/lessons/{id}/attendance', input, { idempotencyKey, unitId });
+    if (getSession()?.user.id === userId) cacheRoster(roster);
+    const refusedMarks = batch.marks?.filter((mark) => roster.refusedStudentIds.includes(mark.studentId));
+    return refusedMarks?.length ? { ...batch, marks: refusedMarks, refusal: 'not_on_roster' } : null;
+  } catch (error) {
+    const isRefusal =
+      error instanceof ApiError && error.code !== 'network' && REFUSAL_STATUSES.includes(error.status);
+    if (!isRefusal) throw error;
+    return { ...batch, refusal: error.code };
+  }
+}
+
+async function sendWaitingBatches(): Promise<void> {
+  // A failed batch delays only the later ones of its lesson, whose notes must arrive in order.
+  const failedLessonIds = new Set<string>();
+  for (let userId = getSession()?.user.id; userId; userId = getSession()?.user.id) {
+    const batch = getOutbox(userId).batches.find(
+      (item) => !item.refusal && !failedLessonIds.has(item.lessonId),
+    );
+    if (!batch) return;
+    const refusedBatch = await sendBatch(userId, batch).catch(() => 'failed' as const);
+    if (refusedBatch === 'failed') {
+      failedLessonIds.add(batch.lessonId);
+      continue;
+    }
+    replaceBatch(userId, batch, refusedBatch).catch(showErrorToast);
+    invalidateAllQueries();
+    if (refusedBatch && getSession()?.user.id === userId) {
+      showToast(t('attendance:refusal.title', { className: batch.className }), 'error');
+    }
+  }
+}
+
+/** Sends the signed-in user's waiting batches. A call during a sync starts another when that one ends. */
+export function syncOutbox(): Promise<void> {
+  latestSync = latestSync.then(sendWaitingBatches);
+  return latestSync;
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '@/common/components/Screen';
+import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
+import { OutboxStatus } from '../components/OutboxStatus';
+import { RosterEditor } from '../components/RosterEditor';
+import { useRosterQuery } from '../hooks/useRosterQuery';
+
+export function RosterScreen(): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRosterQuery(id);
+
+  if (hasContent(query)) return <RosterEditor storedRoster={query.data} query={query} />;
+  return (
+    <ScrollScreen title={t('title')}>
+      <OutboxStatus lessonId={id} />
+      <QueryFallback query={query} skeleton={[9]} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/common/api/types';
+import { Avatar } from '@/common/components/Avatar';
+import { InputBox, type InputBoxProps } from '@/common/components/InputBox';
+import { ListRow } from '@/common/components/ListRow';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { sizes, spacing, typography } from '@/common/theme';
+import type { ScoreEdit } from '../hooks/useScoreEntry';
+import { scoreTextSchema } from '../validation/assessmentForm';
+
+interface ScoreRowProps extends InputBoxProps {
+  grade: Schemas['ScoreSheetRow'];
+  edit: ScoreEdit | undefined;
+  hasSaveFailed: boolean;
+}
+
+export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRowProps): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatDecimalInput, formatScore } = useFormatter();
+  const { text, isExempt } = edit ?? { text: formatDecimalInput(grade.score), isExempt: grade.isExempt };
+
+  function getProblem(): string | null {
+    if (!edit) return null;
+    if (!scoreTextSchema.safeParse(text).success) return t('sheet.invalidScore');
+    return hasSaveFailed ? t('sheet.notSaved') : null;
+  }
+  const problem = getProblem();
+  const runningGrade =
+    grade.finalGrade === null
+      ? t('sheet.noGrade')
+      : joinDetails(
+          t('sheet.finalGrade', { grade: formatScore(grade.finalGrade) }),
+          grade.isProvisional && t('provisional'),
+        );
+
+  return (
+    <ListRow
+      leading={<Avatar name={grade.fullName} />}
+      title={grade.fullName}
+      subtitle={problem ?? runningGrade}
+      subtitleColor={problem ? 'error' : undefined}
+      lineCount={2}
+      action={
+        <InputBox
+          aria-label={t('sheet.scoreFor', { name: grade.fullName })}
+          value={text}
+          placeholder={isExempt ? t('exempt') : '–'}
+          hasError={problem !== null}
+          inputMode="decimal"
+          maxLength={5}
+          selectTextOnFocus
+          autoComplete="off"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          boxStyle={styles.box}
+          style={[styles.input, isExempt && styles.exemptInput]}
+          {...inputProps}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { width: 72, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  input: { textAlign: 'center', fontFamily: typography.button.fontFamily },
+  exemptInput: { fontSize: typography.secondary.fontSize },
+});

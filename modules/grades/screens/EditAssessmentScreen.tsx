@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { goBack } from '@/common/components/ScreenHeader';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { AssessmentForm } from '../components/AssessmentForm';
+
+export function EditAssessmentScreen(): ReactElement {
+  const { t } = useTranslation('grades');
+  const path = { id: useLocalSearchParams<{ id: string }>().id };
+  const sheetQuery = useApiQuery('/assessments/{id}/grades', { path });
+  const updateAssessment = useApiMutation('patch', '/assessments/{id}');
+
+  return (
+    <EditScreenLoader query={sheetQuery} title={t('assessment.edit')}>
+      {(sheet) => (
+        <AssessmentForm
+          assessment={sheet}
+          onSubmit={(body) => updateAssessment.mutateAsync({ path, body }).then(goBack)}
+        />
+      )}
+    </EditScreenLoader>
+  );
+}

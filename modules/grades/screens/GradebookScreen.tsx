@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Button } from '@/common/components/Button';
+import { Row } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
+import { ScrollScreen } from '@/common/components/Screen';
+import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { StatTile } from '@/common/components/StatTile';
+import { QueryView } from '@/common/feedback/QueryView';
+import { useFormatter } from '@/common/format/useFormatter';
+import { GradebookAssessments } from '../components/GradebookAssessments';
+import { GradebookStudents } from '../components/GradebookStudents';
+
+const views = ['assessments', 'students'] as const;
+
+export function GradebookScreen(): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatPercent, formatScore } = useFormatter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [view, setView] = useState<(typeof views)[number]>('assessments');
+  const gradebookQuery = useApiQuery('/classes/{id}/gradebook', { path: { id } });
+
+  const createButton = gradebookQuery.data?.isClassClosed === false && (
+    <Button
+      icon="add"
+      label={t('assessment.new')}
+      onPress={() => router.push(`/assessments/new?classId=${id}`)}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      title={gradebookQuery.data?.className ?? t('title')}
+      subtitle={t('gradebook.subtitle')}
+      footer={createButton}
+    >
+      <QueryView query={gradebookQuery} skeleton={['tiles', 5]}>
+        {(gradebook) => (
+          <>
+            {gradebook.isClassClosed && <Notice icon="lock-closed-outline" message={t('closed')} />}
+            <Row gap="sm" align="stretch" wraps>
+              <StatTile
+                label={t('classAverage')}
+                value={formatScore(gradebook.averageGrade)}
+                caption={t('passingGrade', { grade: formatScore(gradebook.passingGrade) })}
+              />
+              <StatTile
+                label={t('attendance')}
+                value={formatPercent(gradebook.attendancePct)}
+                caption={t('minimumAttendance', { percent: formatPercent(gradebook.minimumAttendancePct) })}
+              />
+            </Row>
+            <SegmentedControl
+              options={views.map((value) => ({ value, label: t(`gradebook.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+            {view === 'assessments' ? (
+              <GradebookAssessments gradebook={gradebook} />
+            ) : (
+              <GradebookStudents gradebook={gradebook} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { PagedList } from '@/common/components/PagedList';
+import { Screen } from '@/common/components/Screen';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { ScoreBadge } from '../components/ScoreBadge';
+
+function GradebookRow({ gradebook }: { gradebook: Schemas['GradebookSummary'] }): ReactElement {
+  const { t } = useTranslation('grades');
+  const { classId, className, isClassClosed, assessmentCount, dueScoreCount, averageGrade } = gradebook;
+  const hasDueScores = dueScoreCount > 0;
+  return (
+    <ListRow
+      leading={<IconTile icon="ribbon-outline" tone={isClassClosed ? 'neutral' : 'accent'} />}
+      title={className}
+      subtitle={
+        hasDueScores
+          ? t('dueScoreCount', { count: dueScoreCount })
+          : t('assessmentCount', { count: assessmentCount })
+      }
+      subtitleColor={hasDueScores ? 'warning' : undefined}
+      trailing={<ScoreBadge score={averageGrade} />}
+      onPress={() => router.push(`/classes/${classId}/gradebook`)}
+    />
+  );
+}
+
+export function GradesScreen(): ReactElement {
+  const { t } = useTranslation('grades');
+  const gradebooks = useApiList('/gradebooks', {});
+  return (
+    <Screen title={t('title')} subtitle={t('list.subtitle')}>
+      <PagedList
+        list={gradebooks}
+        getKey={(gradebook) => gradebook.classId}
+        getGroupTitle={(gradebook) => t(gradebook.isClassClosed ? 'list.closed' : 'list.current')}
+        renderRow={(gradebook) => <GradebookRow gradebook={gradebook} />}
+        empty={<EmptyState icon="ribbon" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

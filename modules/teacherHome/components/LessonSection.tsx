@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Schemas } from '@/common/api/types';
+import type { ButtonProps } from '@/common/components/Button';
+import { RowGroup } from '@/common/components/Card';
+import type { IconName } from '@/common/components/Icon';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { Section } from '@/common/components/Section';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import type { Tone } from '@/common/theme';
+import { SyncBadge } from '@/modules/attendance/components/SyncBadge';
+import { getSyncState } from '@/modules/attendance/offline/applyOutbox';
+import { useOutbox } from '@/modules/attendance/offline/outboxStore';
+
+interface LessonSectionProps {
+  title: string;
+  rosters: Schemas['Roster'][];
+  icon: IconName;
+  tone: Tone;
+  action?: ButtonProps;
+}
+
+export function LessonSection({
+  title,
+  rosters,
+  icon,
+  tone,
+  action,
+}: LessonSectionProps): ReactElement | null {
+  const { formatRelativeDate } = useFormatter();
+  const outbox = useOutbox();
+  if (rosters.length === 0) return null;
+
+  return (
+    <Section title={title} action={action}>
+      <RowGroup>
+        {rosters.map((roster) => {
+          const syncState = getSyncState(roster, outbox);
+          return (
+            <ListRow
+              key={roster.id}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={roster.className}
+              subtitle={joinDetails(formatRelativeDate(roster.date), roster.start)}
+              lineCount={2}
+              trailing={syncState === 'notTaken' ? undefined : <SyncBadge state={syncState} />}
+              onPress={() => router.push(`/lessons/${roster.id}`)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

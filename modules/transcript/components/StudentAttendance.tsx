@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/useApiList';
+import { Badge } from '@/common/components/Badge';
+import { RowGroup } from '@/common/components/Card';
+import { ListRow } from '@/common/components/ListRow';
+import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { markAppearances } from '@/modules/attendance/marks';
+
+const PAGE_SIZE = 20;
+
+/** A student's marks, latest first. For staff, a row opens its roster. */
+export function StudentAttendance({ studentId }: { studentId: string }): ReactElement {
+  const { t } = useTranslation(['transcript', 'attendance']);
+  const { formatRelativeDate } = useFormatter();
+  const isStaff = useSession().audience === 'staff';
+  const records = useApiList('/students/{id}/attendance', {
+    path: { id: studentId },
+    query: { limit: PAGE_SIZE },
+  });
+
+  return (
+    <QueryView query={records.query} skeleton={[4]}>
+      {() =>
+        records.items.length === 0 ? (
+          <EmptyState
+            icon="checkmark-done"
+            title={t('noAttendanceTitle')}
+            message={t('noAttendanceMessage')}
+          />
+        ) : (
+          <>
+            <RowGroup>
+              {records.items.map(({ lessonId, className, date, topic, mark }) => (
+                <ListRow
+                  key={lessonId}
+                  title={formatRelativeDate(date)}
+                  subtitle={joinDetails(className, topic)}
+                  trailing={
+                    <Badge
+                      tone={mark ? markAppearances[mark].tone : 'neutral'}
+                      label={t(`attendance:marks.${mark ?? 'unmarked'}`)}
+                    />
+                  }
+                  onPress={isStaff ? () => router.push(`/lessons/${lessonId}`) : undefined}
+                />
+              ))}
+            </RowGroup>
+            <LoadMoreButton list={records} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Badge } from '@/common/components/Badge';
+import { Card } from '@/common/components/Card';
+import { Column, Row } from '@/common/components/Layout';
+import { ProgressBar } from '@/common/components/ProgressBar';
+import { Text } from '@/common/components/Text';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import type { ColorRole } from '@/common/theme';
+
+const MAX_SCORE = 10;
+const toneByOutcome = {
+  active: 'info',
+  finished: 'neutral',
+  cancelled: 'neutral',
+  passed: 'success',
+  failed: 'error',
+} as const;
+
+interface FigureProps {
+  label: string;
+  value: string;
+  caption: string;
+  fraction: number;
+  color: ColorRole;
+}
+
+function Figure({ label, value, caption, fraction, color }: FigureProps): ReactElement {
+  return (
+    <Column gap="xs" grows>
+      <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+        {label}
+      </Text>
+      <Text variant="headline" isTabular>
+        {value}
+      </Text>
+      <ProgressBar fraction={fraction} color={color} />
+      <Text variant="caption" color="secondaryText">
+        {caption}
+      </Text>
+    </Column>
+  );
+}
+
+interface TranscriptCardProps {
+  item: Schemas['TranscriptItem'];
+  transcript: Schemas['Transcript'];
+}
+
+export function TranscriptCard({ item, transcript }: TranscriptCardProps): ReactElement {
+  const { t } = useTranslation(['transcript', 'grades']);
+  const { formatDate, formatPercent, formatScore } = useFormatter();
+  const { passingGrade, minimumAttendancePct } = transcript;
+  const outcome = item.result ?? item.status;
+  const period = `${formatDate(item.startDate, 'short')} – ${formatDate(item.endDate, 'short')}`;
+
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Row justify="space-between">
+          <Text variant="section" role="heading" shrinks>
+            {item.className}
+          </Text>
+          <Badge tone={toneByOutcome[outcome]} label={t(`outcomes.${outcome}`)} />
+        </Row>
+        <Text variant="secondary" color="secondaryText">
+          {joinDetails(period, item.teacherName)}
+        </Text>
+      </Column>
+      <Row gap="xl" align="flex-start">
+        <Figure
+          label={t(item.status === 'active' ? 'gradeSoFar' : 'finalGrade')}
+          value={formatScore(item.finalGrade)}
+          caption={
+            item.isProvisional
+              ? t('grades:provisional')
+              : t('grades:passingGrade', { grade: formatScore(passingGrade) })
+          }
+          fraction={(item.finalGrade ?? 0) / MAX_SCORE}
+          color={(item.finalGrade ?? 0) < passingGrade ? 'error' : 'primary'}
+        />
+        <Figure
+          label={t('grades:attendance')}
+          value={formatPercent(item.attendancePct)}
+          caption={t('attendedLessons', { attendedCount: item.attendedCount, count: item.heldCount })}
+          fraction={(item.attendancePct ?? 0) / 100}
+          color={(item.attendancePct ?? 0) < minimumAttendancePct ? 'error' : 'success'}
+        />
+      </Row>
+    </Card>
+  );
+}
