@@ -13,6 +13,7 @@ import { RefreshFailureNotice, type QueryState } from '@/common/feedback/QueryVi
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useLessonActions } from '@/modules/calendar/hooks/useLessonActions';
 import { useRosterActions } from '../hooks/useRosterActions';
 import { applyOutbox, getSyncState } from '../offline/applyOutbox';
 import { useOutbox } from '../offline/outboxStore';
@@ -28,9 +29,10 @@ interface RosterEditorProps {
 }
 
 export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactElement {
-  const { t } = useTranslation('attendance');
+  const { t } = useTranslation(['attendance', 'common']);
   const { formatRelativeDate } = useFormatter();
   const notesSheet = useDisclosure();
+  const { openActions, sheet: lessonSheet } = useLessonActions();
   const outbox = useOutbox();
   const roster = applyOutbox(storedRoster, outbox);
   const syncState = getSyncState(storedRoster, outbox);
@@ -39,6 +41,18 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   const hasDraft = syncState === 'draft';
   const isOpen = !roster.isClassClosed;
 
+  const headerActions = isOpen && (
+    <>
+      <IconButton icon="create-outline" label={t('notes.title')} onPress={notesSheet.open} />
+      {openActions && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common:moreActions')}
+          onPress={() => openActions(roster)}
+        />
+      )}
+    </>
+  );
   const submitButton = isOpen && (unmarkedCount > 0 || hasDraft) && (
     <Button
       label={unmarkedCount > 0 ? t('roster.markRestPresent', { count: unmarkedCount }) : t('roster.save')}
@@ -51,9 +65,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
     <ScrollScreen
       title={roster.className}
       subtitle={joinDetails(`${formatRelativeDate(roster.date)} ${roster.start}–${roster.end}`, roster.room)}
-      actions={
-        isOpen && <IconButton icon="create-outline" label={t('notes.title')} onPress={notesSheet.open} />
-      }
+      actions={headerActions}
       offlineMessage={t('roster.offline')}
       toolbar={
         roster.students.length > 0 && <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} />
@@ -97,6 +109,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
         </Row>
       )}
       {notesSheet.isOpen && <LessonNotesSheet roster={roster} onClose={notesSheet.close} />}
+      {lessonSheet}
     </ScrollScreen>
   );
 }

@@ -1,0 +1,154 @@
+import { recordServerTime, restoreClockOffset } from '@/common/api/serverClock';
+import { getSession } from '@/common/session/sessionStore';
+import { createTestRoster } from '@/test/createTestRoster';
+import { createErrorResponse, failNetwork, installFakeApi } from '@/test/fakeApi';
+import { createTestSession, startTestSession } from '@/test/testSession';
+import { applyOutbox } from './applyOutbox';
+import { enqueueAttendance, enqueueLessonNotes, retryBatch, saveDraftMark } from './outboxActions';
+import { getOutbox, restoreOutboxes } from './outboxStore';
+import { syncOutbox } from './syncOutbox';
+
+jest.mock('@/common/feedback/toastStore');
+
+const ROUTE = 'PUT /lessons/lesson-1/attendance';
+const OTHER_ROUTE = 'PUT /lessons/lesson-2/attendance';
+const { user } = createTestSession();
+const roster = createTestRoster(['Ana', 'Bruno']);
+const otherRoster = createTestRoster(['Ana'], { id: 'lesson-2' });
+const [ana, bruno] = roster.students;
+
+/** Queues an absence for Ana and a bulk present mark for Bruno while the network is down. */
+async function submitOffline() {
+  const requests = installFakeApi({ [ROUTE]: failNetwork });
+  await saveDraftMark(user, roster.id, ana, 'absent');
+  await enqueueAttendance(user, roster, [bruno]);
+  await syncOutbox();
+  return requests;
+}
+
+beforeEach(async () => {
+  startTestSession();
+  await Promise.all([restoreOutboxes(), restoreClockOffset()]);
+});
+
+describe('storage', () => {
+  test('a draft is restored after a restart', async () => {
+    await saveDraftMark(user, roster.id, ana, 'late');
+    const outboxBeforeRestart = getOutbox(user.id);
+    await restoreOutboxes();
+    expect(getOutbox(user.id)).not.toBe(outboxBeforeRestart);
+    expect(applyOutbox(roster, getOutbox(user.id)).students[0].mark).toBe('late');
+  });
+
+  test('a batch keeps its idempotency key across a restart', async () => {
+    const [failedRequest] = await submitOffline();
+    await restoreOutboxes();
+    const requests = installFakeApi({ [ROUTE]: roster });
+    await syncOutbox();
+    expect(requests.map(({ headers }) => headers['idempotency-key'])).toEqual([
+      failedRequest.headers['idempotency-key'],
+    ]);
+  });
+
+  test("another user's sync does not send the batch", async () => {
+    await submitOffline();
+    startTestSession({ id: 'user-2' });
+    const requests = installFakeApi({ [ROUTE]: roster });
+    await syncOutbox();
+    expect([requests.length, getOutbox(user.id).batches.length]).toEqual([0, 1]);
+  });
+});
+
+describe('updatedAt', () => {
+  test("a bulk present mark carries the lesson's start", async () => {
+    const [{ body }] = await submitOffline();
+    expect(body.marks[1]).toEqual({ studentId: 'Bruno', mark: 'present', updatedAt: roster.startsAt });
+  });
+
+  test('a bulk present mark carries now when the lesson has not started', async () => {
+    installFakeApi({ [ROUTE]: failNetwork });
+    await enqueueAttendance(user, { ...roster, startsAt: '2199-01-01T00:00:00.000Z' }, [ana]);
+    expect(Date.parse(getOutbox(user.id).batches[0].marks[0].updatedAt)).toBeLessThanOrEqual(Date.now());
+  });
+
+  test("a tap is dated by the server's clock, with the offset restored after a restart", async () => {
+    const serverTime = new Date(Date.now() - 3_600_000);
+    recordServerTime(serverTime.toUTCString());
+    await restoreClockOffset();
+    await saveDraftMark(user, roster.id, ana, 'late');
+    const [{ updatedAt }] = getOutbox(user.id).draftByLessonId[roster.id];
+    expect(Math.abs(Date.parse(updatedAt) - serverTime.getTime())).toBeLessThan(60_000);
+  });
+
+  test('a newer stored mark is shown instead of an older queued one', async () => {
+    await submitOffline();
+    const students = [ana, { ...bruno, mark: 'absent', updatedAt: '2024-01-08T21:05:00.000Z' }];
+    expect(applyOutbox({ ...roster, students }, getOutbox(user.id)).students[1].mark).toBe('absent');
+  });
+});
+
+describe('sync', () => {
+  test('renews an expired token and sends the batch', async () => {
+    await submitOffline();
+    installFakeApi({
+      [ROUTE]: ({ headers }) =>
+        headers.authorization === 'Bearer access-2' ? roster : createErrorResponse(401, 'unauthenticated'),
+      'POST /auth/refresh': { accessToken: 'access-2', refreshToken: 'refresh-2' },
+    });
+    await syncOutbox();
+    expect(getOutbox(user.id).batches).toEqual([]);
+  });
+
+  test('keeps the batch waiting when the session has ended', async () => {
+    await submitOffline();
+    const unauthenticated = createErrorResponse(401, 'unauthenticated');
+    installFakeApi({ [ROUTE]: unauthenticated, 'POST /auth/refresh': unauthenticated });
+    await syncOutbox();
+    expect([getSession(), getOutbox(user.id).batches.map((batch) => batch.refusal)]).toEqual([
+      null,
+      [undefined],
+    ]);
+  });
+
+  test('keeps only the refused marks of a partly stored batch', async () => {
+    await submitOffline();
+    installFakeApi({ [ROUTE]: { ...roster, refusedStudentIds: ['Bruno'] } });
+    await syncOutbox();
+    expect(getOutbox(user.id).batches).toMatchObject([
+      { refusal: 'not_on_roster', marks: [{ fullName: 'Bruno' }] },
+    ]);
+  });
+
+  test.each([
+    { status: 409, code: 'class_closed', expectedRefusal: 'class_closed' },
+    { status: 500, code: 'internal_error', expectedRefusal: undefined },
+  ])(
+    "a $status keeps its batch and does not block another lesson's",
+    async ({ status, code, expectedRefusal }) => {
+      await submitOffline();
+      installFakeApi({ [ROUTE]: createErrorResponse(status, code), [OTHER_ROUTE]: otherRoster });
+      await enqueueAttendance(user, otherRoster, [ana]);
+      await syncOutbox();
+      const remainingBatches = getOutbox(user.id).batches.map(({ lessonId, refusal }) => [lessonId, refusal]);
+      expect(remainingBatches).toEqual([[roster.id, expectedRefusal]]);
+    },
+  );
+
+  test('a refused batch is sent again only when the user retries it', async () => {
+    await submitOffline();
+    installFakeApi({ [ROUTE]: createErrorResponse(409, 'class_closed') });
+    await syncOutbox();
+    const requests = installFakeApi({ [ROUTE]: roster });
+    await syncOutbox();
+    expect(requests).toEqual([]);
+    await retryBatch(user, getOutbox(user.id).batches[0]);
+    expect(getOutbox(user.id).batches).toEqual([]);
+  });
+
+  test('notes are sent without marks, which would hold the lesson', async () => {
+    const requests = installFakeApi({ [ROUTE]: roster });
+    await enqueueLessonNotes(user, roster, { topic: 'Past tense' });
+    await syncOutbox();
+    expect(requests.map(({ body }) => body)).toEqual([{ topic: 'Past tense' }]);
+  });
+});

@@ -1,0 +1,91 @@
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/common/api/queryClient';
+import { createQueryOptions } from '@/common/api/useApiQuery';
+import { Avatar } from '@/common/components/Avatar';
+import { createTestRoster } from '@/test/createTestRoster';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { startTestSession } from '@/test/testSession';
+import { enqueueAttendance } from '../offline/outboxActions';
+import { getOutbox, restoreOutboxes } from '../offline/outboxStore';
+import { syncOutbox } from '../offline/syncOutbox';
+import { RosterScreen } from './RosterScreen';
+
+// Each row renders one Avatar, so its calls count the rows' renders.
+jest.mock('@/common/components/Avatar', () => ({ Avatar: jest.fn(() => null) }));
+jest.mock('@/common/feedback/toastStore');
+
+const PATH = '/lessons/lesson-1/attendance';
+
+function renderRoster(roster, deviceOverrides = {}) {
+  const requests = installFakeApi({ [`GET ${PATH}`]: roster, [`PUT ${PATH}`]: roster });
+  const { device } = renderScreen(RosterScreen, { params: { id: roster.id }, deviceOverrides });
+  const findSubmission = () => requests.find(({ route }) => route.startsWith('PUT'))?.body;
+  return { device, findSubmission };
+}
+
+beforeEach(async () => {
+  startTestSession({ role: 'teacher' });
+  await restoreOutboxes();
+});
+
+test('toggling one student on a roster of 40 renders one row again', async () => {
+  renderRoster(createTestRoster(Array.from({ length: 40 }, (_value, index) => `Student ${index}`)));
+  const toggle = await screen.findByLabelText('Student 17: Absent');
+  Avatar.mockClear();
+  fireEvent.press(toggle);
+  await screen.findByText('1 absent');
+  expect(Avatar.mock.calls.map(([props]) => props.name)).toEqual(['Student 17']);
+});
+
+test('the main button marks the rest present, except stored marks and students who joined later', async () => {
+  const roster = createTestRoster(['Ana', 'Bruno', 'Camila', 'Diego']);
+  Object.assign(roster.students[2], { mark: 'late', updatedAt: roster.startsAt });
+  roster.students[3].joinedOn = '2024-02-01';
+  const { findSubmission } = renderRoster(roster);
+  fireEvent.press(await screen.findByLabelText('Ana: Absent'));
+  fireEvent.press(screen.getByLabelText('Mark 1 present and save'));
+  await waitFor(() =>
+    expect(findSubmission()?.marks).toMatchObject([
+      { studentId: 'Ana', mark: 'absent' },
+      { studentId: 'Bruno', mark: 'present' },
+    ]),
+  );
+});
+
+test('a future lesson is not submitted when the confirmation is declined', async () => {
+  const confirm = jest.fn(async () => false);
+  const { findSubmission } = renderRoster(createTestRoster(['Ana'], { date: '2199-01-01' }), { confirm });
+  fireEvent.press(await screen.findByLabelText('Mark 1 present and save'));
+  await waitFor(() => expect(confirm).toHaveBeenCalled());
+  await waitFor(() => expect(screen.getByLabelText('Mark 1 present and save')).not.toBeBusy());
+  expect([findSubmission(), getOutbox('user-1').batches]).toEqual([undefined, []]);
+});
+
+test('saving with an unmarked student says that it counts as not attending', async () => {
+  const { device, findSubmission } = renderRoster(createTestRoster(['Ana', 'Bruno']));
+  fireEvent.press(await screen.findByLabelText('Ana: Present'));
+  fireEvent.press(screen.getByLabelText('Save with 1 unmarked'));
+  await waitFor(() => expect(findSubmission()?.marks).toHaveLength(1));
+  expect(device.confirm.mock.calls[0][0].message).toBe('1 unmarked student counts as not attending.');
+});
+
+test("offline, a roster that was never opened comes from the teacher's schedule", async () => {
+  const roster = createTestRoster(['Ana']);
+  queryClient.setQueryData(createQueryOptions('/teacher-schedule', {}).queryKey, { rosters: [roster] });
+  onlineManager.setOnline(false);
+  renderScreen(RosterScreen, { params: { id: roster.id } });
+  expect(await screen.findByLabelText('Ana: Present')).toBeOnTheScreen();
+});
+
+test('a refused batch is shown with its reason and marks', async () => {
+  const roster = createTestRoster(['Ana']);
+  installFakeApi({ [`PUT ${PATH}`]: createErrorResponse(409, 'class_closed') });
+  await enqueueAttendance({ id: 'user-1', unit: { id: 'unit-1' } }, roster, roster.students);
+  await syncOutbox();
+  renderRoster(roster);
+  await screen.findByLabelText('Ana: Present');
+  expect(screen.getByText(/This class is closed/)).toBeOnTheScreen();
+  expect(screen.getByText('Ana: Present')).toBeOnTheScreen();
+});
