@@ -1,0 +1,30 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { REQUEST_TIMEOUT_MS, sendRequest } from './transport';
+
+afterEach(() => jest.useRealTimers());
+
+test('a request without an answer fails as a timeout after 15 seconds', async () => {
+  jest.useFakeTimers();
+  globalThis.fetch = (request) =>
+    new Promise((_resolve, reject) =>
+      request.signal.addEventListener('abort', () => reject(new Error('aborted'))),
+    );
+  const failure = sendRequest('get', '/people', {}).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  expect((await failure).code).toBe('timeout');
+});
+
+test("a refusal keeps the server's code and details", async () => {
+  installFakeApi({ 'POST /enrolments': createErrorResponse(409, 'class_full', { capacity: 12 }) });
+  await expect(sendRequest('post', '/enrolments', {})).rejects.toMatchObject({
+    code: 'class_full',
+    details: { capacity: 12 },
+  });
+});
+
+test("a proxy's error page sets the app offline", async () => {
+  installFakeApi({ 'GET /people': new Response('Bad Gateway', { status: 502 }) });
+  await sendRequest('get', '/people', {}).catch(() => undefined);
+  expect(onlineManager.isOnline()).toBe(false);
+});

@@ -1,0 +1,39 @@
+// The part of expo-file-system that the app uses, in memory.
+
+const contentByUri = new Map<string, Uint8Array>();
+
+export const Paths = { cache: 'file:///cache' };
+
+export class Directory {
+  readonly uri: string;
+
+  constructor(...segments: string[]) {
+    this.uri = segments.join('/');
+  }
+
+  private listUris() {
+    return [...contentByUri.keys()].filter((uri) => uri.startsWith(this.uri));
+  }
+
+  get exists() {
+    return this.listUris().length > 0;
+  }
+
+  delete() {
+    this.listUris().forEach((uri) => contentByUri.delete(uri));
+  }
+}
+
+export class File extends Directory {
+  create() {
+    this.write(new Uint8Array());
+  }
+
+  write(content: Uint8Array) {
+    contentByUri.set(this.uri, content);
+  }
+
+  async bytes() {
+    return contentByUri.get(this.uri) ?? new Uint8Array();
+  }
+}
