@@ -1,0 +1,1 @@
+export { PortalInvoicesScreen as default } from '@/modules/portal/screens/PortalInvoicesScreen';

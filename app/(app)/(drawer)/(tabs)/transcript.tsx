@@ -1,0 +1,1 @@
+export { PortalTranscriptScreen as default } from '@/modules/portal/screens/PortalTranscriptScreen';

@@ -1,0 +1,1 @@
+export { PaymentDetailsScreen as default } from '@/modules/portal/screens/PaymentDetailsScreen';

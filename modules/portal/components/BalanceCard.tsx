@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Card } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { countDaysBetween } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { PayButton } from './PayButton';
+import { TransferNotice } from './TransferNotice';
+
+export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null }): ReactElement {
+  const { t } = useTranslation(['portal', 'finance']);
+  const { formatMoney, getToday } = useFormatter();
+
+  function describeDueDate({ overdueCount, dueDate, installmentNumber, installmentCount }: Schemas['BalanceDue']): string {
+    if (overdueCount > 1) return t('home.overdueInstallments', { count: overdueCount });
+    const dayCount = countDaysBetween(getToday(), dueDate);
+    const position = t('finance:installment.position', { number: installmentNumber, total: installmentCount });
+    if (dayCount < 0) return joinDetails(t('finance:daysOverdue', { count: -dayCount }), position);
+    return joinDetails(dayCount === 0 ? t('home.dueToday') : t('home.dueIn', { count: dayCount }), position);
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Column gap="none" grows>
+          <Text variant="secondary" color="secondaryText">
+            {t('home.balanceDue')}
+          </Text>
+          <Text variant="headline">{balance ? formatMoney(balance.amount) : t('home.nothingDue')}</Text>
+          {balance && (
+            <Text variant="secondary" color={balance.overdueCount > 0 ? 'error' : 'secondaryText'}>
+              {describeDueDate(balance)}
+            </Text>
+          )}
+        </Column>
+        {balance ? (
+          <PayButton installmentId={balance.installmentId} style={{ minWidth: 88 }} />
+        ) : (
+          <IconTile icon="checkmark" tone="success" />
+        )}
+      </Row>
+      <TransferNotice status={balance?.noticeStatus ?? null} />
+    </Card>
+  );
+}

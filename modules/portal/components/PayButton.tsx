@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Button, type ButtonProps } from '@/common/components/Button';
+import { findNextInstallment } from '@/modules/finance/invoiceLabels';
+
+export function PayButton({ installmentId, ...buttonProps }: { installmentId: string } & Partial<ButtonProps>): ReactElement {
+  const { t } = useTranslation('portal');
+  return <Button label={t('pay.action')} needsConnection onPress={() => router.push(`/pay/${installmentId}`)} {...buttonProps} />;
+}
+
+interface InstallmentPayButtonProps {
+  invoice: Schemas['Invoice'];
+  installment: Schemas['Installment'];
+}
+
+/** Overdue installments stand out, then the next one. Later ones can still be paid early. */
+export function InstallmentPayButton({ invoice, installment }: InstallmentPayButtonProps): ReactElement {
+  const isNext = findNextInstallment(invoice)?.id === installment.id;
+  const pendingVariant = isNext ? 'tonal' : 'text';
+  return (
+    <PayButton
+      installmentId={installment.id}
+      size="small"
+      variant={installment.status === 'overdue' ? 'primary' : pendingVariant}
+      style={{ minWidth: 64 }}
+    />
+  );
+}

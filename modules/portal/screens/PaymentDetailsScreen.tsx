@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Notice } from '@/common/components/Notice';
+import { goBack } from '@/common/components/ScreenHeader';
+import { showToast } from '@/common/feedback/toastStore';
+import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { allowBlank, requireText } from '@/common/forms/validation';
+import { useSession } from '@/common/session/useSession';
+
+const paymentDetailsSchema = z.object({
+  transferInstructions: allowBlank(requireText(1000)),
+  pixKey: allowBlank(requireText(100)),
+  pixCity: allowBlank(requireText(60)),
+});
+
+function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] }): ReactElement {
+  const { t } = useTranslation(['portal', 'common']);
+  const supportsPix = useSession().unit.currency === 'BRL';
+  const saveDetails = useApiMutation('put', '/settings/payment-details');
+  const form = useAppForm({
+    schema: paymentDetailsSchema,
+    defaultValues: {
+      transferInstructions: details.transferInstructions ?? '',
+      pixKey: details.pixKey ?? '',
+      pixCity: details.pixCity ?? '',
+    },
+    onSubmit: async (body) => {
+      await saveDetails.mutateAsync({ body });
+      showToast(t('common:saved'));
+      goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title={t('details.title')} needsConnection>
+      <Notice message={t('details.explanation')} />
+      {supportsPix && (
+        <>
+          <TextField control={control} name="pixKey" label={t('details.pixKey')} hint={t('details.pixKeyHint')} kind="code" />
+          <TextField control={control} name="pixCity" label={t('details.pixCity')} kind="name" />
+        </>
+      )}
+      <TextField
+        control={control}
+        name="transferInstructions"
+        label={t('transfer.bankTransfer')}
+        hint={t('details.instructionsHint')}
+        kind="paragraph"
+      />
+    </FormScreen>
+  );
+}
+
+export function PaymentDetailsScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  const detailsQuery = useApiQuery('/settings/payment-details', {});
+  return (
+    <EditScreenLoader query={detailsQuery} title={t('details.title')}>
+      {(details) => <PaymentDetailsForm details={details} />}
+    </EditScreenLoader>
+  );
+}

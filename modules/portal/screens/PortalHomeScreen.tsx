@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { RowGroup } from '@/common/components/Card';
+import { IconButton } from '@/common/components/IconButton';
+import { ListRow } from '@/common/components/ListRow';
+import { Section } from '@/common/components/Section';
+import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
+import { QueryView } from '@/common/feedback/QueryView';
+import { getFirstName, joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { LessonRow } from '@/modules/calendar/components/LessonRow';
+import { ScoreBadge } from '@/modules/grades/components/ScoreBadge';
+import { BalanceCard } from '../components/BalanceCard';
+import { NextLessonCard } from '../components/NextLessonCard';
+import { PortalScreen } from '../components/PortalScreen';
+import { ProgressCards } from '../components/ProgressCards';
+import { usePortalStudent } from '../hooks/usePortalStudent';
+
+function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement {
+  const { t } = useTranslation('portal');
+  const { formatDate } = useFormatter();
+  const nextLesson = home.upcomingLessons.find(({ status }) => status !== 'cancelled');
+  const otherLessons = home.upcomingLessons.filter((lesson) => lesson !== nextLesson);
+  const transcriptLink = { label: t('transcript.title'), onPress: () => router.navigate('/transcript') };
+
+  return (
+    <>
+      <NextLessonCard lesson={nextLesson} />
+      <BalanceCard balance={home.balanceDue} />
+      <ProgressCards home={home} />
+      <Section title={t('home.latestGrades')} action={transcriptLink}>
+        <RowGroup>
+          {home.latestScores.length === 0 && <ListRow title={t('home.noGrades')} subtitle={t('home.noGradesHint')} lineCount={2} />}
+          {home.latestScores.map(({ assessmentId, title, date, className, score }) => (
+            <ListRow
+              key={assessmentId}
+              title={title}
+              subtitle={joinDetails(formatDate(date), home.classNames.length !== 1 && className)}
+              trailing={<ScoreBadge score={score} />}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      {otherLessons.length > 0 && (
+        <Section title={t('home.comingLessons')}>
+          <RowGroup>
+            {otherLessons.map((lesson) => (
+              <LessonRow key={lesson.id} lesson={lesson} layout="date" />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function PortalHomeScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  const { user, unit } = useSession();
+  const openUrl = useOpenUrl();
+  const { student, query: portalQuery } = usePortalStudent();
+  const schoolPhone = portalQuery.data?.schoolPhone;
+  const homeQuery = useApiQuery('/students/{id}/home', { path: { id: student?.id ?? '' } }, { enabled: student !== undefined });
+
+  return (
+    <PortalScreen
+      title={t('home.greeting', { name: getFirstName(user.displayName) })}
+      subtitle={joinDetails(homeQuery.data?.classNames.join(', '), unit.name)}
+      actions={
+        schoolPhone ? (
+          <IconButton icon="logo-whatsapp" label={t('messageSchool')} onPress={() => openUrl(createWhatsAppUrl(schoolPhone))} />
+        ) : null
+      }
+    >
+      {() => (
+        <QueryView query={homeQuery} skeleton={['card', 'card', 3]}>
+          {(home) => <HomeSections home={home} />}
+        </QueryView>
+      )}
+    </PortalScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { ScrollScreen } from '@/common/components/Screen';
+import { Section } from '@/common/components/Section';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { QueryView } from '@/common/feedback/QueryView';
+import { getFirstName, joinDetails } from '@/common/format/text';
+import { useSession } from '@/common/session/useSession';
+import { InvoiceCard } from '@/modules/finance/components/InvoiceCard';
+import { isInvoiceOutstanding } from '@/modules/finance/invoiceLabels';
+import { InstallmentPayButton } from '../components/PayButton';
+
+type Invoice = Schemas['Invoice'];
+
+/** Invoices still to pay come first. A guardian's are also grouped by child. */
+function groupInvoices(invoices: Invoice[], getTitle: (invoice: Invoice) => string): [string, Invoice[]][] {
+  const invoicesByTitle = new Map<string, Invoice[]>();
+  const settledInvoices = invoices.filter((invoice) => !isInvoiceOutstanding(invoice));
+  for (const invoice of [...invoices.filter(isInvoiceOutstanding), ...settledInvoices]) {
+    const title = getTitle(invoice);
+    invoicesByTitle.set(title, [...(invoicesByTitle.get(title) ?? []), invoice]);
+  }
+  return [...invoicesByTitle];
+}
+
+export function PortalInvoicesScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  const isGuardian = useSession().user.role === 'guardian';
+  const invoices = useApiList('/invoices', { query: { limit: 100 } });
+  const groups = groupInvoices(invoices.items, (invoice) =>
+    joinDetails(
+      isGuardian && getFirstName(invoice.studentName),
+      t(isInvoiceOutstanding(invoice) ? 'invoices.toPay' : 'invoices.settled'),
+    ),
+  );
+
+  const renderGroup = ([title, groupedInvoices]: [string, Invoice[]]): ReactElement => (
+    <Section key={title} title={title}>
+      {groupedInvoices.map((invoice) => (
+        <InvoiceCard
+          key={invoice.id}
+          invoice={invoice}
+          onPress={() => router.push(`/invoices/${invoice.id}`)}
+          renderAction={(installment) => <InstallmentPayButton invoice={invoice} installment={installment} />}
+        />
+      ))}
+    </Section>
+  );
+
+  return (
+    <ScrollScreen title={t('invoices.title')}>
+      <QueryView query={invoices.query} skeleton={[5, 1]}>
+        {() =>
+          groups.length > 0 ? (
+            groups.map(renderGroup)
+          ) : (
+            <EmptyState icon="receipt" title={t('invoices.emptyTitle')} message={t('invoices.emptyMessage')} />
+          )
+        }
+      </QueryView>
+      <LoadMoreButton list={invoices} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StudentTranscript } from '@/modules/transcript/components/StudentTranscript';
+import { PortalScreen } from '../components/PortalScreen';
+
+export function PortalTranscriptScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  return <PortalScreen title={t('transcript.title')}>{(student) => <StudentTranscript student={student} />}</PortalScreen>;
+}
