@@ -1,0 +1,91 @@
+import { expect, test } from '@playwright/test';
+import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
+import { findButton, findText, openApp, openTab } from '../support/app';
+
+async function createBilledStudent(admin, fullName: string, unitPrice: string, overrides = {}) {
+  const student = await admin.post('/people', { kind: 'student', fullName, ...overrides });
+  const invoice = await admin.post('/invoices', {
+    studentId: student.id,
+    kind: 'other',
+    items: [{ description: `Course of ${fullName}`, quantity: 1, unitPrice }],
+    firstDueDate: getSchoolDate(5),
+  });
+  return { ...student, installmentId: invoice.installments[0].id };
+}
+
+async function createPayer(amount: string) {
+  const admin = await createEmptySchool();
+  const student = await createBilledStudent(admin, 'Ana Ribeiro', amount);
+  return { admin, student, account: await createAccount(admin, { role: 'student', personId: student.id }) };
+}
+
+async function gradeStudents(admin, scoreByStudentId: Record<string, number>) {
+  const teacher = await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
+  const { id: classId } = await admin.post('/classes', {
+    name: 'English B1',
+    level: 'B1',
+    teacherId: teacher.id,
+    capacity: 5,
+    startDate: getSchoolDate(),
+    endDate: getSchoolDate(30),
+    slots: [{ weekday: 1, start: '18:00', minutes: 60 }],
+  });
+  const grades = Object.entries(scoreByStudentId).map(([studentId, score]) => ({ studentId, score }));
+  for (const { studentId } of grades) await admin.post('/enrolments', { classId, studentId });
+  const assessment = await admin.post(`/classes/${classId}/assessments`, { title: 'Quiz', weight: 1, date: getSchoolDate() });
+  await admin.put(`/assessments/${assessment.id}/grades`, { grades });
+}
+
+test("acceptance check 9: only the signed-in student's grades and invoices appear", async ({ page }) => {
+  const { admin, student, account } = await createPayer('111.00');
+  const classmate = await createBilledStudent(admin, 'Bruno Carvalho', '222.00');
+  await gradeStudents(admin, { [student.id]: 9.5, [classmate.id]: 4.5 });
+  await openApp(page, account);
+
+  await expect(findText(page, '9.5')).toBeVisible();
+  await openTab(page, 'Invoices');
+  await expect(findText(page, 'Course of Ana Ribeiro')).toBeVisible();
+  await expect(page.getByText(/Bruno|222\.00|4\.5/)).toHaveCount(0);
+});
+
+test('a new grade appears on an open Home', async ({ page }) => {
+  const { admin, student, account } = await createPayer('100.00');
+  await openApp(page, account);
+  await findText(page, 'No grades yet').waitFor();
+  await gradeStudents(admin, { [student.id]: 9.5 });
+  await expect(findText(page, '9.5')).toBeVisible();
+});
+
+test('a student resolves an unconfirmed payment by checking again', async ({ page }) => {
+  await openApp(page, (await createPayer('100.52')).account);
+  await findButton(page, /^Pay$/).click();
+  await findButton(page, /^Pay R/).click();
+  await findButton(page, 'Check again').click();
+  await findButton(page, 'Done').click();
+  await expect(findText(page, 'Nothing to pay')).toBeVisible();
+});
+
+test('staff confirm a reported transfer from Home', async ({ page, browser }) => {
+  const { admin, student, account } = await createPayer('100.00');
+  await admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
+  await openApp(page, account, `/pay/${student.installmentId}`);
+  await openTab(page, 'Transfer');
+  await findButton(page, 'I’ve paid').click();
+  await findText(page, 'The school is confirming it').waitFor();
+
+  const staffPage = await (await browser.newContext()).newPage();
+  await openApp(staffPage, admin);
+  await findButton(staffPage, /Ana Ribeiro.*Reported/).click();
+  await findButton(staffPage, /^Record R/).click();
+
+  await expect(findText(page, 'Nothing to pay')).toBeVisible();
+});
+
+test('a guardian switches between children', async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { guardian } = await createBilledStudent(admin, 'Bruno Carvalho', '111.00', { guardianName: 'Paula' });
+  await createBilledStudent(admin, 'Clara Carvalho', '222.00', { guardian });
+  await openApp(page, await createAccount(admin, { role: 'guardian', guardianId: guardian.id }));
+  await page.getByRole('checkbox', { name: 'Clara' }).click();
+  await expect(findText(page, '222.00')).toBeVisible();
+});
