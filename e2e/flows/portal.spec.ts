@@ -32,7 +32,11 @@ async function gradeStudents(admin, scoreByStudentId: Record<string, number>) {
   });
   const grades = Object.entries(scoreByStudentId).map(([studentId, score]) => ({ studentId, score }));
   for (const { studentId } of grades) await admin.post('/enrolments', { classId, studentId });
-  const assessment = await admin.post(`/classes/${classId}/assessments`, { title: 'Quiz', weight: 1, date: getSchoolDate() });
+  const assessment = await admin.post(`/classes/${classId}/assessments`, {
+    title: 'Quiz',
+    weight: 1,
+    date: getSchoolDate(),
+  });
   await admin.put(`/assessments/${assessment.id}/grades`, { grades });
 }
 
@@ -83,7 +87,9 @@ test('staff confirm a reported transfer from Home', async ({ page, browser }) =>
 
 test('a guardian switches between children', async ({ page }) => {
   const admin = await createEmptySchool();
-  const { guardian } = await createBilledStudent(admin, 'Bruno Carvalho', '111.00', { guardianName: 'Paula' });
+  const { guardian } = await createBilledStudent(admin, 'Bruno Carvalho', '111.00', {
+    guardianName: 'Paula',
+  });
   await createBilledStudent(admin, 'Clara Carvalho', '222.00', { guardian });
   await openApp(page, await createAccount(admin, { role: 'guardian', guardianId: guardian.id }));
   await page.getByRole('checkbox', { name: 'Clara' }).click();

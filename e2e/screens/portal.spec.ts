@@ -32,7 +32,12 @@ defineScreens([
   { name: 'portal-invoices', role: 'student', path: '/invoices' },
   { name: 'portal-invoices-guardian', role: 'guardian', path: '/invoices' },
   { name: 'portal-pay', role: 'guardian', path: getPayPath },
-  { name: 'portal-pay-transfer', role: 'guardian', path: getPayPath, prepare: (page) => openTab(page, 'Transfer') },
+  {
+    name: 'portal-pay-transfer',
+    role: 'guardian',
+    path: getPayPath,
+    prepare: (page) => openTab(page, 'Transfer'),
+  },
   defineOutcomeScreen('confirming', 'a few seconds'),
   defineOutcomeScreen('paid', 'Thank you'),
   defineOutcomeScreen('refused', 'Payment refused'),

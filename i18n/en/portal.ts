@@ -94,4 +94,10 @@ export const portal = {
     pixCity: 'City of the account',
     instructionsHint: 'Bank, account number and holder.',
   },
+  decline: {
+    action: 'Decline',
+    title: 'Didn’t the money arrive?',
+    message:
+      '{{name}} will see that the school didn’t find the payment of {{amount}}. The installment stays due.',
+  },
 };

@@ -96,4 +96,9 @@ export const portal: typeof english = {
     pixCity: 'Ciudad de la cuenta',
     instructionsHint: 'Banco, número de cuenta y titular.',
   },
+  decline: {
+    action: 'Rechazar',
+    title: '¿No llegó el dinero?',
+    message: '{{name}} verá que la escuela no encontró el pago de {{amount}}. La cuota sigue pendiente.',
+  },
 };

@@ -97,4 +97,10 @@ export const portal: typeof english = {
     pixCity: 'Cidade da conta',
     instructionsHint: 'Banco, agência, conta e titular.',
   },
+  decline: {
+    action: 'Recusar',
+    title: 'O dinheiro não chegou?',
+    message:
+      '{{name}} verá que a escola não localizou o pagamento de {{amount}}. A parcela continua em aberto.',
+  },
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSession } from '@/common/session/useSession';
 import { DashboardScreen } from '@/modules/dashboard/screens/DashboardScreen';
-import { PeopleScreen } from '@/modules/people/screens/PeopleScreen';
+import { PortalHomeScreen } from '@/modules/portal/screens/PortalHomeScreen';
 import { TeacherHomeScreen } from '@/modules/teacherHome/screens/TeacherHomeScreen';
 
 export function HomeScreen(): ReactElement {
@@ -14,6 +14,6 @@ export function HomeScreen(): ReactElement {
       return <TeacherHomeScreen />;
 
     case 'portal':
-      return <PeopleScreen />;
+      return <PortalHomeScreen />;
   }
 }

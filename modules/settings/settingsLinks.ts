@@ -30,6 +30,13 @@ export const settingsLinks: SettingsLink[] = [
   },
   // Finance
   // Payments
+  {
+    title: 'portal:details.title',
+    subtitle: 'portal:details.subtitle',
+    icon: 'qr-code-outline',
+    href: '/settings/payment-details',
+    audiences: ['staff'],
+  },
   // Documents and imports
   // Messaging and leads
 ];

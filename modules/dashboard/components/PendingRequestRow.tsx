@@ -10,27 +10,9 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+import { ReportedPaymentRow } from './ReportedPaymentRow';
 
 type Request<TKind> = Extract<Schemas['PendingRequest'], { kind: TKind }>;
-
-function PaymentRow({ request }: { request: Request<'payment'> }): ReactElement {
-  const { t } = useTranslation('dashboard');
-  const { formatMoney } = useFormatter();
-  const openRecord = useOpenRecord();
-  const isNetwork = useSession().audience === 'network';
-  const { invoiceId, unitId, unitName, studentName, amount, currency } = request;
-  return (
-    <ListRow
-      title={studentName}
-      subtitle={joinDetails(
-        isNetwork && unitName,
-        t('requests.reported', { amount: formatMoney(amount, { currency }) }),
-      )}
-      leading={<IconTile icon="cash-outline" tone="success" />}
-      onPress={() => openRecord({ entity: 'invoice', entityId: invoiceId, unitId })}
-    />
-  );
-}
 
 function OrderRow({ request }: { request: Request<'order'> }): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -81,7 +63,7 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
 export function PendingRequestRow({ request }: { request: Schemas['PendingRequest'] }): ReactElement {
   switch (request.kind) {
     case 'payment':
-      return <PaymentRow request={request} />;
+      return <ReportedPaymentRow request={request} />;
     case 'order':
       return <OrderRow request={request} />;
     case 'withdrawal':

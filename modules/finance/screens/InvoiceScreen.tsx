@@ -11,6 +11,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { InstallmentPayButton } from '@/modules/portal/components/PayButton';
 import { AmountCard } from '../components/AmountCard';
 import { InvoiceCard } from '../components/InvoiceCard';
 import { InvoiceMenu } from '../components/InvoiceMenu';
@@ -87,7 +88,12 @@ export function InvoiceScreen(): ReactElement {
             {isStaff ? (
               <StaffInvoiceCard invoice={invoice} initialPaymentTarget={requestedPayment} />
             ) : (
-              <InvoiceCard invoice={invoice} />
+              <InvoiceCard
+                invoice={invoice}
+                renderAction={(installment) => (
+                  <InstallmentPayButton invoice={invoice} installment={installment} />
+                )}
+              />
             )}
             <InvoicePaymentsSection invoice={invoice} />
             <InvoiceItemsSection invoice={invoice} />

@@ -15,10 +15,18 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
   const { t } = useTranslation(['portal', 'finance']);
   const { formatMoney, getToday } = useFormatter();
 
-  function describeDueDate({ overdueCount, dueDate, installmentNumber, installmentCount }: Schemas['BalanceDue']): string {
+  function describeDueDate({
+    overdueCount,
+    dueDate,
+    installmentNumber,
+    installmentCount,
+  }: Schemas['BalanceDue']): string {
     if (overdueCount > 1) return t('home.overdueInstallments', { count: overdueCount });
     const dayCount = countDaysBetween(getToday(), dueDate);
-    const position = t('finance:installment.position', { number: installmentNumber, total: installmentCount });
+    const position = t('finance:installment.position', {
+      number: installmentNumber,
+      total: installmentCount,
+    });
     if (dayCount < 0) return joinDetails(t('finance:daysOverdue', { count: -dayCount }), position);
     return joinDetails(dayCount === 0 ? t('home.dueToday') : t('home.dueIn', { count: dayCount }), position);
   }

@@ -11,7 +11,10 @@ import { isPositiveAmount } from '@/modules/finance/invoiceLabels';
 export function CheckoutSummary({ checkout }: { checkout: Schemas['Checkout'] }): ReactElement {
   const { t } = useTranslation(['portal', 'finance']);
   const { formatMoney, formatDate } = useFormatter();
-  const position = t('finance:installment.position', { number: checkout.number, total: checkout.installmentCount });
+  const position = t('finance:installment.position', {
+    number: checkout.number,
+    total: checkout.installmentCount,
+  });
   return (
     <>
       <AmountCard
@@ -21,8 +24,13 @@ export function CheckoutSummary({ checkout }: { checkout: Schemas['Checkout'] })
         caption={joinDetails(checkout.description, position)}
       />
       <Card>
-        <DetailRow label={t('pay.installmentDue', { date: formatDate(checkout.dueDate) })} value={formatMoney(checkout.unpaidAmount)} />
-        {isPositiveAmount(checkout.lateFee) && <DetailRow label={t('pay.lateFee')} value={formatMoney(checkout.lateFee)} />}
+        <DetailRow
+          label={t('pay.installmentDue', { date: formatDate(checkout.dueDate) })}
+          value={formatMoney(checkout.unpaidAmount)}
+        />
+        {isPositiveAmount(checkout.lateFee) && (
+          <DetailRow label={t('pay.lateFee')} value={formatMoney(checkout.lateFee)} />
+        )}
       </Card>
     </>
   );

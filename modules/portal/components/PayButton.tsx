@@ -5,9 +5,19 @@ import type { Schemas } from '@/common/api/types';
 import { Button, type ButtonProps } from '@/common/components/Button';
 import { findNextInstallment } from '@/modules/finance/invoiceLabels';
 
-export function PayButton({ installmentId, ...buttonProps }: { installmentId: string } & Partial<ButtonProps>): ReactElement {
+export function PayButton({
+  installmentId,
+  ...buttonProps
+}: { installmentId: string } & Partial<ButtonProps>): ReactElement {
   const { t } = useTranslation('portal');
-  return <Button label={t('pay.action')} needsConnection onPress={() => router.push(`/pay/${installmentId}`)} {...buttonProps} />;
+  return (
+    <Button
+      label={t('pay.action')}
+      needsConnection
+      onPress={() => router.push(`/pay/${installmentId}`)}
+      {...buttonProps}
+    />
+  );
 }
 
 interface InstallmentPayButtonProps {

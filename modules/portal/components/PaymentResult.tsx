@@ -31,9 +31,11 @@ export function PaymentResult({ state, payment, studentName }: PaymentResultProp
   const paymentId = payment.charge?.paymentId;
 
   function renderFooter(): ReactElement {
-    if (state === 'confirming') return <Button label={t('pay.confirming.title')} isLoading onPress={payment.pay} />;
+    if (state === 'confirming')
+      return <Button label={t('pay.confirming.title')} isLoading onPress={payment.pay} />;
     if (state === 'refused') return <Button label={t('common:retry')} onPress={payment.reset} />;
-    if (state === 'unknown') return <Button label={t('pay.checkAgain')} needsConnection onPress={payment.pay} />;
+    if (state === 'unknown')
+      return <Button label={t('pay.checkAgain')} needsConnection onPress={payment.pay} />;
     return <Button label={t('common:done')} onPress={goBack} />;
   }
 

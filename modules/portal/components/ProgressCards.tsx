@@ -18,16 +18,30 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 function ProgressRing({ percent }: { percent: number }): ReactElement {
   const colors = useColors();
-  const ring = { cx: RING_SIZE / 2, cy: RING_SIZE / 2, r: RING_RADIUS, strokeWidth: RING_WIDTH, fill: 'none' };
+  const ring = {
+    cx: RING_SIZE / 2,
+    cy: RING_SIZE / 2,
+    r: RING_RADIUS,
+    strokeWidth: RING_WIDTH,
+    fill: 'none',
+  };
   return (
     <Svg aria-hidden width={RING_SIZE} height={RING_SIZE} style={styles.ring}>
       <Circle {...ring} stroke={colors.tint} />
-      <Circle {...ring} stroke={colors.success} strokeDasharray={`${(RING_LENGTH * percent) / 100} ${RING_LENGTH}`} />
+      <Circle
+        {...ring}
+        stroke={colors.success}
+        strokeDasharray={`${(RING_LENGTH * percent) / 100} ${RING_LENGTH}`}
+      />
     </Svg>
   );
 }
 
-function ProgressCard({ label, value, children }: PropsWithChildren<{ label: string; value: string }>): ReactElement {
+function ProgressCard({
+  label,
+  value,
+  children,
+}: PropsWithChildren<{ label: string; value: string }>): ReactElement {
   return (
     <Card onPress={() => router.navigate('/transcript')} style={styles.card}>
       <Column gap="none" grows>

@@ -4,7 +4,11 @@ import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/Notice';
 
 /** What became of the payer's "I've paid". */
-export function TransferNotice({ status }: { status: Schemas['Checkout']['noticeStatus'] }): ReactElement | null {
+export function TransferNotice({
+  status,
+}: {
+  status: Schemas['Checkout']['noticeStatus'];
+}): ReactElement | null {
   const { t } = useTranslation('portal');
   if (!status) return null;
   return <Notice tone={status === 'declined' ? 'warning' : 'info'} message={t(`transfer.${status}`)} />;

@@ -66,7 +66,9 @@ export function PayScreen(): ReactElement {
       <>
         {payment.refusal && <Notice tone="error" message={getErrorMessage(payment.refusal)} />}
         <Button
-          label={unconfirmedAmount ? t('pay.checkAgain') : t('pay.submit', { amount: formatMoney(amountDue) })}
+          label={
+            unconfirmedAmount ? t('pay.checkAgain') : t('pay.submit', { amount: formatMoney(amountDue) })
+          }
           icon="lock-closed-outline"
           needsConnection
           // A cached amount may differ from the one that the server would charge.
@@ -78,14 +80,22 @@ export function PayScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen title={t('pay.title')} isModal offlineMessage={t('common:offline.readOnly')} footer={checkout && renderFooter(checkout)}>
+    <ScrollScreen
+      title={t('pay.title')}
+      isModal
+      offlineMessage={t('common:offline.readOnly')}
+      footer={checkout && renderFooter(checkout)}
+    >
       <QueryView query={checkoutQuery} skeleton={['card', 1, 'card']}>
         {(details) => (
           <>
             <CheckoutSummary checkout={details} />
             <TransferNotice status={details.noticeStatus} />
             {details.unconfirmedAmount ? (
-              <Notice tone="warning" message={t('pay.unconfirmed', { amount: formatMoney(details.unconfirmedAmount) })} />
+              <Notice
+                tone="warning"
+                message={t('pay.unconfirmed', { amount: formatMoney(details.unconfirmedAmount) })}
+              />
             ) : null}
             {details.canPayOnline && (details.pixCode || details.transferInstructions) ? (
               <SegmentedControl
@@ -94,7 +104,11 @@ export function PayScreen(): ReactElement {
                 onChange={setPreferredMethod}
               />
             ) : null}
-            {isOnlineMethod ? <Notice icon="flash-outline" message={t('pay.onlineHint')} /> : <TransferDetails checkout={details} />}
+            {isOnlineMethod ? (
+              <Notice icon="flash-outline" message={t('pay.onlineHint')} />
+            ) : (
+              <TransferDetails checkout={details} />
+            )}
           </>
         )}
       </QueryView>

@@ -44,7 +44,13 @@ function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] })
       <Notice message={t('details.explanation')} />
       {supportsPix && (
         <>
-          <TextField control={control} name="pixKey" label={t('details.pixKey')} hint={t('details.pixKeyHint')} kind="code" />
+          <TextField
+            control={control}
+            name="pixKey"
+            label={t('details.pixKey')}
+            hint={t('details.pixKeyHint')}
+            kind="code"
+          />
           <TextField control={control} name="pixCity" label={t('details.pixCity')} kind="name" />
         </>
       )}

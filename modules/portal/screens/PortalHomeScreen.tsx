@@ -34,7 +34,9 @@ function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement 
       <ProgressCards home={home} />
       <Section title={t('home.latestGrades')} action={transcriptLink}>
         <RowGroup>
-          {home.latestScores.length === 0 && <ListRow title={t('home.noGrades')} subtitle={t('home.noGradesHint')} lineCount={2} />}
+          {home.latestScores.length === 0 && (
+            <ListRow title={t('home.noGrades')} subtitle={t('home.noGradesHint')} lineCount={2} />
+          )}
           {home.latestScores.map(({ assessmentId, title, date, className, score }) => (
             <ListRow
               key={assessmentId}
@@ -64,7 +66,11 @@ export function PortalHomeScreen(): ReactElement {
   const openUrl = useOpenUrl();
   const { student, query: portalQuery } = usePortalStudent();
   const schoolPhone = portalQuery.data?.schoolPhone;
-  const homeQuery = useApiQuery('/students/{id}/home', { path: { id: student?.id ?? '' } }, { enabled: student !== undefined });
+  const homeQuery = useApiQuery(
+    '/students/{id}/home',
+    { path: { id: student?.id ?? '' } },
+    { enabled: student !== undefined },
+  );
 
   return (
     <PortalScreen
@@ -72,7 +78,11 @@ export function PortalHomeScreen(): ReactElement {
       subtitle={joinDetails(homeQuery.data?.classNames.join(', '), unit.name)}
       actions={
         schoolPhone ? (
-          <IconButton icon="logo-whatsapp" label={t('messageSchool')} onPress={() => openUrl(createWhatsAppUrl(schoolPhone))} />
+          <IconButton
+            icon="logo-whatsapp"
+            label={t('messageSchool')}
+            onPress={() => openUrl(createWhatsAppUrl(schoolPhone))}
+          />
         ) : null
       }
     >

@@ -58,7 +58,11 @@ export function PortalInvoicesScreen(): ReactElement {
           groups.length > 0 ? (
             groups.map(renderGroup)
           ) : (
-            <EmptyState icon="receipt" title={t('invoices.emptyTitle')} message={t('invoices.emptyMessage')} />
+            <EmptyState
+              icon="receipt"
+              title={t('invoices.emptyTitle')}
+              message={t('invoices.emptyMessage')}
+            />
           )
         }
       </QueryView>

@@ -5,5 +5,9 @@ import { PortalScreen } from '../components/PortalScreen';
 
 export function PortalTranscriptScreen(): ReactElement {
   const { t } = useTranslation('portal');
-  return <PortalScreen title={t('transcript.title')}>{(student) => <StudentTranscript student={student} />}</PortalScreen>;
+  return (
+    <PortalScreen title={t('transcript.title')}>
+      {(student) => <StudentTranscript studentId={student.id} />}
+    </PortalScreen>
+  );
 }
