@@ -56,3 +56,8 @@ export function useApiList<TPath extends ListPath>(
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { items, firstPage: query.data?.pages[0], query };
 }
+
+/** For a list's `onEndReached`, which can fire again while a page is loading. */
+export function loadNextPage(query: ApiList<unknown>['query']): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import type { ApiList } from '../api/useApiList';
+import { loadNextPage, type ApiList } from '../api/useApiList';
 import { hasContent, QueryFallback, RefreshFailureNotice } from '../feedback/QueryView';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyles, radii, spacing, useColors } from '../theme';
@@ -85,9 +85,7 @@ export function PagedList<TItem>({
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
       }
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...refreshProps}
     />

@@ -73,6 +73,14 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'units/[id]/credit': { audiences: MANAGEMENT },
   // Documents and imports
   // Messaging and leads
+  'leads/new': { audiences: STAFF, isModal: true },
+  'leads/[id]/index': { audiences: STAFF },
+  'leads/[id]/edit': { audiences: STAFF, isModal: true },
+  messages: { audiences: STAFF },
+  'settings/reminders': { audiences: STAFF },
+  'settings/reminder-template': { audiences: STAFF, isModal: true },
+  'settings/whatsapp': { audiences: STAFF },
+  'settings/assistant': { audiences: STAFF },
   // Dashboard and reports
   search: { audiences: MANAGEMENT },
   activity: { audiences: MANAGEMENT },

@@ -39,4 +39,25 @@ export const settingsLinks: SettingsLink[] = [
   },
   // Documents and imports
   // Messaging and leads
+  {
+    title: 'messages:reminders.title',
+    subtitle: 'messages:reminders.summary',
+    icon: 'alarm-outline',
+    href: '/settings/reminders',
+    audiences: ['staff'],
+  },
+  {
+    title: 'messages:connection.title',
+    subtitle: 'messages:connection.summary',
+    icon: 'logo-whatsapp',
+    href: '/settings/whatsapp',
+    audiences: ['staff'],
+  },
+  {
+    title: 'assistant:title',
+    subtitle: 'assistant:summary',
+    icon: 'sparkles-outline',
+    href: '/settings/assistant',
+    audiences: ['staff'],
+  },
 ];

@@ -10,7 +10,7 @@ export const demoFaq = {
     answer: 'Of course! The first lesson is free, and it includes a 15-minute placement chat with a teacher.',
   },
   price: {
-    question: 'How much does a course cost, and how can I pay the price?',
+    question: 'What is the price of a course?',
     answer:
       'A semester starts at R$ 1,800, in up to six installments. You can pay by Pix, transfer, card or cash.',
   },

@@ -1,4 +1,4 @@
-import { addHours, addMinutes, subMinutes } from 'date-fns';
+import { addHours, addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../src/context.js';
 import { handOverLead } from '../../src/modules/crm/answerService.js';
@@ -12,6 +12,7 @@ import {
 import { updateLeadRow, type LeadRow } from '../../src/modules/crm/queries.js';
 import { registerLead } from '../../src/modules/crm/service.js';
 import { raiseTask } from '../../src/modules/tasks/service.js';
+import { addCalendarDays, toInstant } from '../../src/values/dates.js';
 import type { DemoNetwork, DemoPerson, DemoSchool } from './demoNetwork.js';
 import {
   demoFaq,
@@ -65,7 +66,7 @@ async function seedLead(context: RequestContext, demoLead: DemoLead, studentId?:
   if (task) await raiseTask(context, { title: task, leadId: lead.id, dueAt: addHours(context.now, 2) });
 }
 
-function generateLead(daysAgo: number, student?: DemoPerson): DemoLead {
+function generateLead({ now, today, unit }: RequestContext, daysAgo: number, student?: DemoPerson): DemoLead {
   const openStage = random.helpers.arrayElement([
     'new',
     'contacted',
@@ -73,14 +74,16 @@ function generateLead(daysAgo: number, student?: DemoPerson): DemoLead {
     'trial',
     'proposal',
   ] as const);
-  const isLost = daysAgo > OPEN_LEAD_MAX_AGE_DAYS || random.datatype.boolean(0.25);
+  const isLost = daysAgo > OPEN_LEAD_MAX_AGE_DAYS || random.datatype.boolean(0.35);
   const stage = student ? 'won' : isLost ? 'lost' : openStage;
   const source = random.helpers.arrayElement(SOURCES);
   const staffNote = random.helpers.arrayElement(staffNotesByStage[stage]);
   const events: DemoEvent[] = [{ type: source === 'walk_in' ? 'visit' : 'call', text: staffNote }];
   if (source === 'whatsapp' || source === 'ad') events.unshift(random.helpers.arrayElement(openingQuestions));
   const name = student?.fullName ?? `${random.person.firstName()} ${random.person.lastName()}`;
-  const hoursAgo = daysAgo * 24 + random.number.int({ max: 8 });
+  const time = `${random.number.int({ min: 10, max: 19 })}:${random.number.int({ min: 10, max: 50 })}`;
+  const hoursAgo =
+    differenceInMinutes(now, toInstant(addCalendarDays(today, -daysAgo), time, unit.timeZone)) / 60;
   return { name, stage, source, hoursAgo, events };
 }
 
@@ -91,7 +94,7 @@ async function seedLeadHistory({ context, students }: DemoSchool): Promise<void>
     // The square puts more leads in recent weeks, where the board's open columns come from.
     const daysAgo = 2 + Math.floor(HISTORY_DAYS * (index / leadCount) ** 2);
     const student = index % 3 === 2 ? students.at(-1 - Math.floor(index / 3)) : undefined;
-    await seedLead(context, generateLead(daysAgo, student), student?.id);
+    await seedLead(context, generateLead(context, daysAgo, student), student?.id);
   }
 }
 

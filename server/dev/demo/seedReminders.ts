@@ -1,6 +1,10 @@
+import { addMinutes, subDays, subMinutes } from 'date-fns';
 import type { RequestContext } from '../../src/context.js';
+import { enqueueJob } from '../../src/jobs/defineJob.js';
+import { getDelinquencyReport } from '../../src/modules/finance/delinquencyService.js';
+import { sendReminderJob } from '../../src/modules/messaging/jobs.js';
 import type { MessageRow } from '../../src/modules/messaging/queries.js';
-import { findUnremindedDebts } from '../../src/modules/reminders/queries.js';
+import { findOverdueDebt, findUnremindedDebts } from '../../src/modules/reminders/queries.js';
 import { buildReminder } from '../../src/modules/reminders/reminderContent.js';
 import { getReminderTemplates } from '../../src/modules/reminders/templateService.js';
 import { addCalendarDays, toInstant } from '../../src/values/dates.js';
@@ -53,9 +57,42 @@ async function seedReminderHistory(
   if (rows.length > 0) await context.database.insertInto('outboundMessages').values(rows).execute();
 }
 
+/** One reminder that staff sent from their own phone, and one that waits for a retry. */
+async function seedManualReminders(context: RequestContext): Promise<void> {
+  const { database, unit, now } = context;
+  const { template } = (await getReminderTemplates(context)).overdue;
+  const [firstDebtor, secondDebtor] = (await getDelinquencyReport(context, { limit: 2 })).items;
+  const rows = [
+    { debtor: firstDebtor, status: 'opened_on_phone', createdAt: subDays(now, 1) },
+    {
+      debtor: secondDebtor,
+      status: 'queued',
+      createdAt: subMinutes(now, 6),
+      attemptCount: 3,
+      reason: 'service_unavailable',
+    },
+  ] as const;
+  for (const { debtor, ...columns } of rows) {
+    const debt = debtor && (await findOverdueDebt(context, debtor.studentId));
+    if (!debt) continue;
+    const { id } = await database
+      .insertInto('outboundMessages')
+      .values({ ...buildReminder(unit, 'manual_reminder', template, debt), ...columns, unitId: unit.id })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await enqueueJob(
+      context,
+      sendReminderJob,
+      { unitId: unit.id, messageId: id },
+      { runAt: addMinutes(now, 30) },
+    );
+  }
+}
+
 export async function seedReminders({ schools }: DemoNetwork): Promise<void> {
   for (const { context } of schools) {
     await seedReminderHistory(context, 'due', -REMINDER_DAYS_BEFORE);
     await seedReminderHistory(context, 'overdue', 1);
+    await seedManualReminders(context);
   }
 }

@@ -44,7 +44,7 @@ export function validateMessageTemplate(template: string, field: string): void {
   }
   if (fixedText.length + tags.length * MAX_PARAMETER_LENGTH > MAX_BODY_LENGTH) {
     const message = `${field} can exceed ${MAX_BODY_LENGTH} characters once its tags are filled`;
-    throw new InvalidFieldError(field, 'too_big', message);
+    throw new InvalidFieldError(field, 'too_long', message);
   }
 }
 

@@ -27,7 +27,7 @@ test.each([
   ['Hi {amount}!', 'unknown_tag'],
   ['{{amount}} is due.', 'tag_at_edge'],
   ['Please pay {{amount}}', 'tag_at_edge'],
-  [`${'a'.repeat(1000)} {{amount}}.`, 'too_big'],
+  [`${'a'.repeat(1000)} {{amount}}.`, 'too_long'],
 ])('updateSettings refuses invalid template %#', async (messageTemplate, reason) => {
   const { admin } = await createTestSchool(server);
   const response = await admin.patch('/settings', { messageTemplate });

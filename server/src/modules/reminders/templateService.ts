@@ -1,5 +1,4 @@
 import type { UnitContext } from '../../context.js';
-import { addCalendarDays } from '../../values/dates.js';
 import {
   defaultMessageTemplates,
   messageTags,
@@ -34,6 +33,6 @@ export async function getReminderTemplates(context: UnitContext): Promise<Remind
 /** Fills `template` with sample values. */
 export function previewTemplate({ unit, today }: UnitContext, template: string): TemplatePreview {
   validateMessageTemplate(template, 'template');
-  const { text } = renderReminder(unit, template, { ...sampleDebt, dueDate: addCalendarDays(today, 3) });
+  const { text } = renderReminder(unit, template, { ...sampleDebt, dueDate: today });
   return { text, registrationText: toRegistrationText(template) };
 }

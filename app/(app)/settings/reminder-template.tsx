@@ -1,0 +1,1 @@
+export { ReminderTemplateScreen as default } from '@/modules/messaging/screens/ReminderTemplateScreen';

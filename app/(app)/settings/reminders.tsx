@@ -1,0 +1,1 @@
+export { ReminderSettingsScreen as default } from '@/modules/messaging/screens/ReminderSettingsScreen';

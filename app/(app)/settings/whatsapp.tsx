@@ -1,0 +1,1 @@
+export { WhatsAppSettingsScreen as default } from '@/modules/messaging/screens/WhatsAppSettingsScreen';

@@ -1,0 +1,19 @@
+import { defineScreens } from '../support/defineScreens';
+
+defineScreens([
+  { name: 'messages-list', path: '/messages', hasEmptyState: true },
+  {
+    name: 'messages-not-sent',
+    path: '/messages',
+    async prepare(page) {
+      await page.getByRole('checkbox', { name: 'Not sent' }).click();
+      await page
+        .getByRole('button', { name: /Not sent/ })
+        .first()
+        .click();
+    },
+  },
+  { name: 'messages-reminders', path: '/settings/reminders' },
+  { name: 'messages-template', path: '/settings/reminder-template?kind=overdue' },
+  { name: 'messages-whatsapp', path: '/settings/whatsapp', hasEmptyState: true },
+]);

@@ -1,0 +1,152 @@
+import type { messages as english } from '../en/messages';
+
+export const messages: typeof english = {
+  title: 'Mensajes',
+  status: 'Estado',
+  phone: 'Teléfono',
+  attempts: 'Intentos',
+  errorCode: 'Código para el soporte de Meta',
+  openLead: 'Abrir lead',
+  openStudent: 'Abrir alumno',
+  willRetry: 'WhatsApp no respondió. Lo intentaremos de nuevo en breve.',
+  copy: 'Copiar',
+  copied: 'Copiado',
+  empty: {
+    title: 'Aún no hay mensajes',
+    message: 'Los recordatorios de pago y las respuestas a leads aparecen aquí, con su estado de entrega.',
+    action: 'Configurar recordatorios',
+  },
+  kinds: {
+    due_reminder: 'Aviso de vencimiento',
+    overdue_reminder: 'Aviso de atraso',
+    manual_reminder: 'Aviso manual',
+    ai_reply: 'Respuesta de la IA',
+    staff_reply: 'Respuesta del equipo',
+  },
+  statuses: {
+    queued: 'Enviando',
+    opened_on_phone: 'Desde el móvil',
+    sent: 'Enviado',
+    delivered: 'Entregado',
+    read: 'Leído',
+    not_sent: 'No enviado',
+  },
+  reasons: {
+    missing_phone: {
+      title: 'Sin teléfono',
+      help: 'El pagador no tiene teléfono. Añade uno en la ficha del alumno.',
+    },
+    invalid_phone: {
+      title: 'Teléfono no válido',
+      help: 'El teléfono del pagador no es válido. Corrígelo en la ficha del alumno.',
+    },
+    opted_out: {
+      title: 'Se dio de baja',
+      help: 'Pidió no recibir mensajes de WhatsApp. Llama o escribe un correo.',
+    },
+    nothing_due: {
+      title: 'Nada por pagar',
+      help: 'Se pagó o se canceló antes de enviar el recordatorio.',
+    },
+    not_configured: {
+      title: 'WhatsApp sin conectar',
+      help: 'El WhatsApp del centro no estaba conectado. Revísalo en Ajustes.',
+    },
+    window_closed: {
+      title: 'Plazo de respuesta vencido',
+      help: 'Habían pasado más de 24 horas desde su último mensaje. Llama o escribe desde tu móvil.',
+    },
+    undeliverable: {
+      title: 'No se pudo entregar',
+      help: 'WhatsApp no pudo entregarlo. Comprueba que este número usa WhatsApp.',
+    },
+    rejected: {
+      title: 'Rechazado',
+      help: 'WhatsApp rechazó este mensaje. Contacta por otro medio.',
+    },
+    template_fault: {
+      title: 'Problema de plantilla',
+      help: 'Comprueba que Meta aprobó la plantilla, con el nombre y el texto de Ajustes.',
+    },
+    account_fault: {
+      title: 'Problema de cuenta',
+      help: 'La cuenta de empresa de WhatsApp necesita atención. Avisa a quien administra el servidor.',
+    },
+    service_unavailable: {
+      title: 'WhatsApp no disponible',
+      help: 'WhatsApp no aceptó el mensaje tras cuatro intentos. Envíalo de nuevo más tarde.',
+    },
+  },
+  send: {
+    action: 'Enviar recordatorio',
+    actionFor: 'Enviar recordatorio: {{name}}',
+    openWhatsApp: 'Abrir WhatsApp',
+    opensOnPhone: 'El WhatsApp del centro no está conectado, así que se abre en tu móvil, listo para enviar.',
+    recipient: 'Para',
+    lastReminded: 'Último recordatorio',
+    never: 'Ninguno',
+    queued: 'Recordatorio en camino a {{name}}',
+    notSent: 'No enviado: {{reason}}',
+  },
+  reminders: {
+    title: 'Recordatorios',
+    summary: 'Cuándo enviar y plantillas',
+    first: 'Primer recordatorio',
+    second: 'Segundo recordatorio',
+    onDueDate: 'El día del vencimiento',
+    daysBefore_one: '{{count}} día antes del vencimiento',
+    daysBefore_other: '{{count}} días antes del vencimiento',
+    firstOverdueDay: 'El primer día de atraso',
+    explanation: 'Se envían por WhatsApp desde las 09:00, al tutor si lo hay, por el importe pendiente.',
+  },
+  template: {
+    titles: {
+      due: 'Antes de vencer',
+      overdue: 'Con atraso',
+    },
+    edit: {
+      due: 'Editar el mensaje previo al vencimiento',
+      overdue: 'Editar el mensaje de atraso',
+    },
+    wording: 'Mensaje',
+    wordingHint: 'Que sea un aviso neutro. Toca un campo de abajo para insertarlo.',
+    tags: {
+      payer: 'Pagador',
+      student: 'Alumno',
+      school: 'Centro',
+      amount: 'Importe',
+      dueDate: 'Vencimiento',
+    },
+    preview: 'Vista previa',
+    previewOffline: 'La vista previa aparece al reconectar.',
+    restore: 'Restaurar',
+    registrationTitle: 'Texto para registrar',
+    registrationHint:
+      'WhatsApp solo entrega textos aprobados por Meta. Registra este texto de nuevo cada vez que lo cambies.',
+    name: 'Nombre de la plantilla aprobada',
+    nameHint: 'Tal como se registró en Meta, en el idioma {{languageCode}}.',
+  },
+  connection: {
+    title: 'WhatsApp',
+    on: 'Activo',
+    off: 'Inactivo',
+    setUp: 'Configurar',
+    onNotice: 'Los recordatorios y las respuestas salen del número del centro.',
+    offNotice: 'WhatsApp no está conectado, así que no hay recordatorios diarios.',
+    offExplanation:
+      'Sin conectar. No hay recordatorios diarios, y «Enviar recordatorio» abre WhatsApp en tu móvil.',
+    numberTitle: 'Número del centro',
+    phoneNumberId: 'ID del número de teléfono',
+    phoneNumberIdHint:
+      'El ID que Meta muestra para el número, no el número en sí. Déjalo vacío para desconectar.',
+    notSet: 'Sin definir',
+    setByFranchisor: 'Esto lo define el franquiciador.',
+    serverTitle: 'Servidor',
+    sending: 'Envío de mensajes',
+    receiving: 'Recepción de mensajes',
+    askOperator: 'Pide a quien administra el servidor de Cognate que lo active.',
+    webhookTitle: 'Dirección del webhook',
+    webhookHint: 'Meta envía los mensajes y los avisos de entrega a esta dirección.',
+    summary: 'El número del centro',
+  },
+};

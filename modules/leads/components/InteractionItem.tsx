@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Card } from '@/common/components/Card';
+import type { IconName } from '@/common/components/Icon';
+import { IconTile } from '@/common/components/IconTile';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { MessageBubble } from '@/modules/messaging/components/MessageBubble';
+
+const iconByChannel: Record<Schemas['InteractionChannel'], IconName> = {
+  call: 'call-outline',
+  visit: 'walk-outline',
+  whatsapp: 'logo-whatsapp',
+  ai: 'sparkles-outline',
+};
+
+const namedMediaTypes = ['image', 'audio', 'video', 'document', 'sticker', 'location'] as const;
+
+interface InteractionProps {
+  interaction: Schemas['Interaction'];
+}
+
+function LogEntry({ interaction }: InteractionProps): ReactElement {
+  const { t } = useTranslation('leads');
+  const { formatTime } = useFormatter();
+  const { channel, authorName, text, at } = interaction;
+  return (
+    <Card>
+      <Row align="flex-start">
+        <IconTile icon={iconByChannel[channel]} tone="info" />
+        <Column gap="xxs" grows>
+          <Text variant="caption" color="secondaryText">
+            {joinDetails(t(`channels.${channel}`), authorName, formatTime(at))}
+          </Text>
+          <Text variant="detail" selectable>
+            {text}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function ChatMessage({ interaction }: InteractionProps): ReactElement {
+  const { t } = useTranslation(['leads', 'messages']);
+  const { formatTime } = useFormatter();
+  const { direction, byAi, authorName, mediaType, messageStatus, failureReason, text, at } = interaction;
+  const mediaKey = namedMediaTypes.find((type) => type === mediaType) ?? 'other';
+  const staffOrAi = byAi ? 'assistant' : 'school';
+  return (
+    <MessageBubble
+      sender={direction === 'inbound' ? 'contact' : staffOrAi}
+      label={byAi ? t('assistant') : authorName}
+      text={[mediaType && t(`media.${mediaKey}`), text].filter(Boolean).join('\n')}
+      caption={joinDetails(
+        formatTime(at),
+        messageStatus && t(`messages:statuses.${messageStatus}`),
+        failureReason && t(`messages:reasons.${failureReason}.title`),
+      )}
+      hasFailed={messageStatus === 'not_sent'}
+    />
+  );
+}
+
+/** A WhatsApp message as a bubble, or an entry that staff logged as a card. */
+export function InteractionItem({ interaction }: InteractionProps): ReactElement {
+  return interaction.direction ? (
+    <ChatMessage interaction={interaction} />
+  ) : (
+    <LogEntry interaction={interaction} />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { SelectField } from '@/common/forms/SelectField';
+import { TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { getSourceLabel, leadSources } from '../leadSources';
+import { leadFormSchema, toLeadFormValues, type LeadInput } from '../validation/leadForm';
+
+interface LeadFormProps {
+  /** The lead being edited. */
+  lead?: Schemas['Lead'];
+  onSubmit(input: LeadInput): Promise<void>;
+}
+
+export function LeadForm({ lead, onSubmit }: LeadFormProps): ReactElement {
+  const { t } = useTranslation('leads');
+  const defaultValues = toLeadFormValues(lead);
+  const form = useAppForm({
+    schema: leadFormSchema,
+    defaultValues,
+    // An untouched phone is sent as stored, because a WhatsApp sender's number may not be a valid one.
+    onSubmit: (input) =>
+      onSubmit(lead && input.phone === defaultValues.phone ? { ...input, phone: lead.phone } : input),
+  });
+  const { control } = form;
+  const sources = [...new Set([...leadSources, defaultValues.source])];
+
+  return (
+    <FormScreen form={form} title={t(lead ? 'editTitle' : 'newTitle')}>
+      <TextField control={control} name="name" label={t('fields.name')} kind="name" autoFocus={!lead} />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('fields.phone')}
+        hint={t('fields.phoneHint')}
+        kind="phone"
+      />
+      <SelectField
+        control={control}
+        name="source"
+        label={t('fields.source')}
+        options={sources.map((value) => ({ value, label: getSourceLabel(value) }))}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('fields.notes')}
+        placeholder={t('fields.notesPlaceholder')}
+        kind="paragraph"
+      />
+    </FormScreen>
+  );
+}

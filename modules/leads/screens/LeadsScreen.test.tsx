@@ -1,0 +1,43 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { LeadsScreen } from './LeadsScreen';
+
+const lead = {
+  id: '1',
+  name: 'Lucas Prado',
+  stage: 'new',
+  source: 'whatsapp',
+  needsReply: true,
+  lastActivityAt: '2027-03-10T15:00:00Z',
+};
+
+/** Returns the recorded requests. */
+async function moveLeadToTrial(answerMove: unknown) {
+  const requests = installFakeApi({
+    'GET /leads/counts': { stages: [{ stage: 'new', leadCount: 1 }], wonThisMonthPct: null },
+    'GET /leads': ({ query }) => ({ items: query.stage === 'new' ? [lead] : [], nextCursor: null }),
+    'PATCH /leads/1': answerMove,
+  });
+  renderScreen(LeadsScreen);
+  fireEvent.press(await screen.findByRole('button', { name: 'Move Lucas Prado' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Trial' }));
+  return requests;
+}
+
+test('Move to saves the chosen stage', async () => {
+  const requests = await moveLeadToTrial(lead);
+  await waitFor(() =>
+    expect(requests).toContainEqual(
+      expect.objectContaining({ route: 'PATCH /leads/1', body: { stage: 'trial' } }),
+    ),
+  );
+});
+
+test('a move shows before the server answers, and is undone when it fails', async () => {
+  let resolveMove;
+  await moveLeadToTrial(() => new Promise((resolve) => (resolveMove = resolve)));
+  expect(await screen.findByRole('tab', { name: 'Trial 1' })).toBeOnTheScreen();
+  await waitFor(() => resolveMove(createErrorResponse(500, 'internal_error')));
+  expect(await screen.findByRole('tab', { name: 'New 1' })).toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { Notice } from '@/common/components/Notice';
+
+/** Says that automatic sending is off. Renders nothing while it is on or unknown. */
+export function ConnectionNotice(): ReactElement | null {
+  const { t } = useTranslation('messages');
+  const connection = useApiQuery('/whatsapp-connection', {}).data;
+  if (!connection || connection.canSend) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('connection.offNotice')}
+      action={{ label: t('connection.setUp'), onPress: () => router.push('/settings/whatsapp') }}
+    />
+  );
+}

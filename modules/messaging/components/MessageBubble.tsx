@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/common/components/Icon';
+import { Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { spacing, useColors, type ColorRole } from '@/common/theme';
+
+const backgroundBySender = {
+  contact: 'card',
+  school: 'primaryContainer',
+  assistant: 'accentContainer',
+} satisfies Record<string, ColorRole>;
+
+interface MessageBubbleProps {
+  sender: keyof typeof backgroundBySender;
+  text: string;
+  /** Names the author, above the text. */
+  label?: string | null;
+  caption?: string;
+  hasFailed?: boolean;
+  /** For a preview, which is not one side of a conversation. */
+  isFullWidth?: boolean;
+}
+
+export function MessageBubble({
+  sender,
+  text,
+  label,
+  caption,
+  hasFailed,
+  isFullWidth,
+}: MessageBubbleProps): ReactElement {
+  const backgroundColor = useColors()[backgroundBySender[sender]];
+  const labelColor = sender === 'assistant' ? 'accent' : 'primary';
+  const side = sender === 'contact' ? styles.inbound : styles.outbound;
+  return (
+    <View style={[styles.bubble, side, isFullWidth && styles.fullWidth, { backgroundColor }]}>
+      {label ? (
+        <Row gap="xs">
+          {sender === 'assistant' && <Icon name="sparkles" size="sm" color={labelColor} />}
+          <Text variant="badge" color={labelColor} shrinks>
+            {label}
+          </Text>
+        </Row>
+      ) : null}
+      <Text variant="detail" selectable>
+        {text}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color={hasFailed ? 'error' : 'secondaryText'} align="right">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '85%',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: spacing.lg,
+  },
+  inbound: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
+  outbound: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
+  fullWidth: { alignSelf: 'stretch', maxWidth: '100%' },
+});
