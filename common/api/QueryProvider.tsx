@@ -17,7 +17,10 @@ const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   maxAge: CACHE_LIFETIME_MS,
   // A new version of the app may expect other response shapes.
   buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  // A query with `meta.isTransient`, such as a document's content, is never written to storage.
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+  },
 };
 
 /** Provides the cache, stores it for offline starts, and erases it and shared files when the session ends. */

@@ -10,6 +10,29 @@ interface OptionSheetProps<TValue> extends SelectionProps<TValue> {
   onClose(): void;
 }
 
+/** One radio row per option. */
+export function OptionRows<TValue>({ options, value, onChange }: SelectionProps<TValue>): ReactElement[] {
+  return options.map((option) => (
+    <ListRow
+      key={String(option.value)}
+      role="radio"
+      aria-checked={option.value === value}
+      title={option.label}
+      subtitle={option.description}
+      lineCount={2}
+      leading={option.icon && <IconTile icon={option.icon} />}
+      trailing={
+        option.value === value ? (
+          <Icon name="checkmark-circle" size="lg" color="primary" />
+        ) : (
+          <Icon name="ellipse-outline" size="lg" color="outline" />
+        )
+      }
+      onPress={() => onChange(option.value)}
+    />
+  ));
+}
+
 /** A short list of choices. Choosing one closes the sheet. */
 export function OptionSheet<TValue>({
   options,
@@ -17,26 +40,14 @@ export function OptionSheet<TValue>({
   onChange,
   ...sheetProps
 }: OptionSheetProps<TValue>): ReactElement {
+  function selectOption(selectedValue: TValue): void {
+    sheetProps.onClose();
+    onChange(selectedValue);
+  }
+
   return (
     <Sheet layout="rows" {...sheetProps}>
-      {options.map((option) => (
-        <ListRow
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          title={option.label}
-          subtitle={option.description}
-          lineCount={2}
-          leading={option.icon && <IconTile icon={option.icon} />}
-          trailing={
-            option.value === value ? <Icon name="checkmark-circle" size="lg" color="primary" /> : null
-          }
-          onPress={() => {
-            sheetProps.onClose();
-            onChange(option.value);
-          }}
-        />
-      ))}
+      <OptionRows options={options} value={value} onChange={selectOption} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '../components/Button';
 import type { IconName } from '../components/Icon';
 import { IconTile } from '../components/IconTile';
+import { Column } from '../components/Layout';
 import { createStyles, radii, shadows, spacing } from '../theme';
 import { StateMessage } from './StateMessage';
 
@@ -13,9 +14,10 @@ interface EmptyStateProps {
   message: string;
   /** The create action. */
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const picture = (
     <View aria-hidden style={styles.picture}>
@@ -32,7 +34,14 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       picture={picture}
       title={title}
       message={message}
-      action={action && <Button icon="add" {...action} />}
+      action={
+        action && (
+          <Column gap="xs">
+            <Button icon="add" {...action} />
+            {secondaryAction && <Button variant="text" size="small" {...secondaryAction} />}
+          </Column>
+        )
+      }
     />
   );
 }

@@ -70,4 +70,8 @@ export const common = {
     student: 'Student',
     guardian: 'Guardian',
   },
+  upload: {
+    sending: 'Sending {{percent}}%',
+    checking: 'Checking…',
+  },
 };

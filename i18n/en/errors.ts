@@ -12,9 +12,12 @@ export const errors = {
   class_not_closed: 'This class is already open.',
   credit_currency_mismatch: 'These units use different currencies. Choose units with the same one.',
   currency_locked: 'The currency can’t change, because amounts are already recorded in {{currency}}.',
+  document_is_final: 'A generated document can’t be deleted.',
+  document_link_invalid: 'This link has expired. Open the document again.',
   email_taken: 'This email already has an account. Use another one.',
   enrolment_not_active: 'This enrolment has already ended.',
   faq_full: 'The FAQ holds up to {{limit}} questions. Delete or merge some first.',
+  enrolment_required: 'This student is in several classes. Choose the one that the contract is for.',
   fields: {
     after_class_end: 'This is after the class’s last day.',
     before_class_start: 'This is before the class’s first day.',
@@ -51,10 +54,24 @@ export const errors = {
     wrong_password: 'This is not your current password.',
     zero_installment: 'The total is too small for this many installments.',
   },
+  file_damaged: 'This file is damaged or locked with a password. Open it, save a new copy and try that one.',
+  file_empty: 'This file is empty. Choose another one.',
+  file_inflates_too_large:
+    'This file holds over 50 MB once opened. Remove large pictures or unused sheets and try again.',
+  file_not_utf8:
+    'We can’t read the letters in this file. Save it as UTF-8: in Excel, choose “CSV UTF-8” or XLSX; in Word, choose DOCX.',
   forbidden: 'Your account is not allowed to do this.',
   idempotency_key_reused: 'This was already sent with other details. Reopen the screen to check.',
   insufficient_credit: 'Not enough credit. {{unitName}} is {{shortfallAmount}} short.',
   installment_paid: 'This installment is already paid.',
+  import_committed: 'This file was already imported.',
+  import_incomplete: 'Choose the name column and answer the questions under Columns first.',
+  import_no_rows: 'This file has no students. It needs a row of column names, then one row per student.',
+  import_quote_unclosed:
+    'Row {{rowNumber}} has a quotation mark that is never closed. Fix it, or save the file as XLSX.',
+  import_too_many_rows: 'This file has over 20,000 rows or 200 columns. Split it and import each part.',
+  import_type_unsupported:
+    'We can’t read this kind of file. Save it as XLSX or “CSV UTF-8”, with no password.',
   internal_error: 'Something went wrong on our side. Try again in a moment.',
   invalid_credentials: 'The email or password is not right.',
   invalid_input: 'Some of the details are not valid. Check them and try again.',
@@ -68,6 +85,7 @@ export const errors = {
   material_status_conflict: 'The status of this copy of {{title}} has changed. Refresh and try again.',
   material_unavailable:
     'This copy of {{title}} is already taken by {{holderName}}. Return or release it first, or choose another copy.',
+  missing_fields: 'The contract needs details that are not filled in yet.',
   network: 'We can’t reach your school’s server. Check your connection and try again.',
   not_found: 'This record was removed, or you no longer have access to it.',
   nothing_to_order: 'Your stock and open orders already cover this class.',
@@ -81,6 +99,19 @@ export const errors = {
   person_archived: 'This person is archived. Restore them in People first.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   reply_unavailable: 'You can’t reply to this lead on WhatsApp right now.',
+  signed_copy_type_unsupported: 'A signed copy is a PDF, or a JPEG or PNG photo.',
+  template_archived: 'This template is archived. Restore it or choose another.',
+  template_is_legacy_word:
+    'This is an old .doc file, or it has a password. In Word, save it as DOCX with no password.',
+  template_is_pdf: 'A PDF can’t be filled in. Upload the Word file (DOCX) that it was made from.',
+  template_single_braces:
+    '{{tag}} has single braces. Tags need two braces on each side; copy them from the tag list.',
+  template_tag_unclosed:
+    'A tag is not opened or closed at “{{tag}}”. Each tag needs two braces on each side, and the installment table needs its start and end tags.',
+  template_tag_unsupported:
+    'The tag “{{tag}}” is of a kind that templates can’t use. Replace it with one from the tag list.',
+  template_too_long: 'This file has too much text or too many tags for a template. Shorten it and try again.',
+  template_type_unsupported: 'A template is a Word (DOCX) or HTML file.',
   timeout: 'The server didn’t answer in time. Check your connection and try again.',
   unauthenticated: 'Your session has ended. Sign in again.',
   whatsapp_number_taken: 'Another unit already uses this WhatsApp phone number ID.',

@@ -101,4 +101,5 @@ export const people = {
     documents: 'Documents',
     profile: 'Profile',
   },
+  importStudents: 'Import from a spreadsheet',
 };

@@ -72,4 +72,8 @@ export const common: typeof english = {
     student: 'Alumno',
     guardian: 'Tutor',
   },
+  upload: {
+    sending: 'Enviando {{percent}}%',
+    checking: 'Revisando…',
+  },
 };

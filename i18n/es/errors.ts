@@ -14,9 +14,12 @@ export const errors: typeof english = {
   class_not_closed: 'Este grupo ya está abierto.',
   credit_currency_mismatch: 'Estas sedes usan monedas distintas. Elige sedes con la misma moneda.',
   currency_locked: 'La moneda no puede cambiar, porque ya hay importes registrados en {{currency}}.',
+  document_is_final: 'Un documento generado no se puede eliminar.',
+  document_link_invalid: 'Este enlace caducó. Abre el documento de nuevo.',
   email_taken: 'Este correo ya tiene una cuenta. Usa otro.',
   enrolment_not_active: 'Esta matrícula ya terminó.',
   faq_full: 'Caben hasta {{limit}} preguntas. Elimina o une algunas primero.',
+  enrolment_required: 'Este alumno está en varios grupos. Elige el del contrato.',
   fields: {
     after_class_end: 'Es después del último día del grupo.',
     before_class_start: 'Es antes del primer día del grupo.',
@@ -53,10 +56,27 @@ export const errors: typeof english = {
     wrong_password: 'Esta no es tu contraseña actual.',
     zero_installment: 'El total es muy bajo para tantas cuotas.',
   },
+  file_damaged:
+    'Este archivo está dañado o tiene contraseña. Ábrelo, guarda una copia nueva y prueba con ella.',
+  file_empty: 'Este archivo está vacío. Elige otro.',
+  file_inflates_too_large:
+    'Este archivo supera los 50 MB al abrirlo. Quita imágenes grandes u hojas sin usar e inténtalo de nuevo.',
+  file_not_utf8:
+    'No podemos leer las letras de este archivo. Guárdalo en UTF-8: en Excel, elige «CSV UTF-8» o XLSX; en Word, elige DOCX.',
   forbidden: 'Tu cuenta no tiene permiso para esto.',
   idempotency_key_reused: 'Esto ya se envió con otros datos. Vuelve a abrir la pantalla para comprobarlo.',
   insufficient_credit: 'Crédito insuficiente. A {{unitName}} le faltan {{shortfallAmount}}.',
   installment_paid: 'Esta cuota ya está pagada.',
+  import_committed: 'Este archivo ya se importó.',
+  import_incomplete: 'Primero elige la columna del nombre y responde las preguntas en Columnas.',
+  import_no_rows:
+    'Este archivo no tiene alumnos. Necesita una fila con los nombres de las columnas y una fila por alumno.',
+  import_quote_unclosed:
+    'La fila {{rowNumber}} tiene comillas sin cerrar. Corrígela o guarda el archivo como XLSX.',
+  import_too_many_rows:
+    'Este archivo tiene más de 20.000 filas o 200 columnas. Divídelo e importa cada parte.',
+  import_type_unsupported:
+    'No podemos leer este tipo de archivo. Guárdalo como XLSX o «CSV UTF-8», sin contraseña.',
   internal_error: 'Algo falló de nuestro lado. Reintenta en un momento.',
   invalid_credentials: 'El correo o la contraseña no son correctos.',
   invalid_input: 'Algunos datos no son válidos. Revísalos y reintenta.',
@@ -71,6 +91,7 @@ export const errors: typeof english = {
     'El estado de este ejemplar de {{title}} ha cambiado. Actualiza e inténtalo de nuevo.',
   material_unavailable:
     'Este ejemplar de {{title}} ya lo tiene {{holderName}}. Devuélvelo o libéralo antes, o elige otro ejemplar.',
+  missing_fields: 'El contrato necesita datos que aún faltan.',
   network: 'No podemos conectar con el servidor de la escuela. Revisa la conexión y reintenta.',
   not_found: 'Este registro se eliminó o ya no tienes acceso a él.',
   nothing_to_order: 'Las existencias y los pedidos abiertos ya cubren este grupo.',
@@ -83,6 +104,20 @@ export const errors: typeof english = {
   person_archived: 'Esta persona está archivada. Restáurala primero en Personas.',
   rate_limited: 'Demasiados intentos. Espera unos minutos y reintenta.',
   reply_unavailable: 'Ahora no puedes responder a este lead por WhatsApp.',
+  signed_copy_type_unsupported: 'La copia firmada debe ser un PDF o una foto JPEG o PNG.',
+  template_archived: 'Esta plantilla está archivada. Restáurala o elige otra.',
+  template_is_legacy_word:
+    'Es un archivo .doc antiguo o tiene contraseña. En Word, guárdalo como DOCX sin contraseña.',
+  template_is_pdf: 'Un PDF no se puede rellenar. Sube el archivo de Word (DOCX) del que salió.',
+  template_single_braces:
+    '{{tag}} tiene llaves simples. Los campos llevan dos llaves a cada lado; cópialos de la lista de campos.',
+  template_tag_unclosed:
+    'Un campo no está abierto o cerrado en «{{tag}}». Cada campo lleva dos llaves a cada lado, y la tabla de cuotas necesita inicio y fin.',
+  template_tag_unsupported:
+    'El campo «{{tag}}» es de un tipo que las plantillas no admiten. Cámbialo por uno de la lista de campos.',
+  template_too_long:
+    'Este archivo tiene demasiado texto o demasiados campos para una plantilla. Acórtalo e inténtalo de nuevo.',
+  template_type_unsupported: 'La plantilla debe ser un archivo de Word (DOCX) o HTML.',
   timeout: 'El servidor no respondió a tiempo. Revisa la conexión y reintenta.',
   unauthenticated: 'Tu sesión terminó. Inicia sesión de nuevo.',
   whatsapp_number_taken: 'Otra sede ya usa este ID de número de WhatsApp.',

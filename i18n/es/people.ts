@@ -103,4 +103,5 @@ export const people: typeof english = {
     documents: 'Documentos',
     profile: 'Ficha',
   },
+  importStudents: 'Importar de una hoja de cálculo',
 };

@@ -72,4 +72,8 @@ export const common: typeof english = {
     student: 'Aluno',
     guardian: 'Responsável',
   },
+  upload: {
+    sending: 'Enviando {{percent}}%',
+    checking: 'Verificando…',
+  },
 };

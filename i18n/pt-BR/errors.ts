@@ -14,9 +14,12 @@ export const errors: typeof english = {
   class_not_closed: 'Esta turma já está aberta.',
   credit_currency_mismatch: 'Estas unidades usam moedas diferentes. Escolha unidades com a mesma moeda.',
   currency_locked: 'A moeda não pode mudar, pois já há valores registrados em {{currency}}.',
+  document_is_final: 'Um documento gerado não pode ser excluído.',
+  document_link_invalid: 'Este link expirou. Abra o documento de novo.',
   email_taken: 'Este e-mail já tem uma conta. Use outro.',
   enrolment_not_active: 'Esta matrícula já foi encerrada.',
   faq_full: 'O FAQ comporta até {{limit}} perguntas. Exclua ou junte algumas antes.',
+  enrolment_required: 'Este aluno está em várias turmas. Escolha a do contrato.',
   fields: {
     after_class_end: 'É depois do último dia da turma.',
     before_class_start: 'É antes do primeiro dia da turma.',
@@ -53,10 +56,27 @@ export const errors: typeof english = {
     wrong_password: 'Esta não é a sua senha atual.',
     zero_installment: 'O total é baixo demais para tantas parcelas.',
   },
+  file_damaged:
+    'Este arquivo está danificado ou protegido por senha. Abra-o, salve uma nova cópia e tente com ela.',
+  file_empty: 'Este arquivo está vazio. Escolha outro.',
+  file_inflates_too_large:
+    'Este arquivo passa de 50 MB depois de aberto. Remova imagens grandes ou abas sem uso e tente de novo.',
+  file_not_utf8:
+    'Não conseguimos ler as letras deste arquivo. Salve-o em UTF-8: no Excel, escolha “CSV UTF-8” ou XLSX; no Word, escolha DOCX.',
   forbidden: 'Sua conta não tem permissão para isso.',
   idempotency_key_reused: 'Isto já foi enviado com outros dados. Abra a tela de novo para conferir.',
   insufficient_credit: 'Crédito insuficiente. Faltam {{shortfallAmount}} para {{unitName}}.',
   installment_paid: 'Esta parcela já foi paga.',
+  import_committed: 'Este arquivo já foi importado.',
+  import_incomplete: 'Escolha a coluna do nome e responda às perguntas em Colunas primeiro.',
+  import_no_rows:
+    'Este arquivo não tem alunos. Ele precisa de uma linha com os nomes das colunas e uma linha por aluno.',
+  import_quote_unclosed:
+    'A linha {{rowNumber}} tem aspas que não se fecham. Corrija-a ou salve o arquivo como XLSX.',
+  import_too_many_rows:
+    'Este arquivo tem mais de 20.000 linhas ou 200 colunas. Divida-o e importe cada parte.',
+  import_type_unsupported:
+    'Não conseguimos ler este tipo de arquivo. Salve-o como XLSX ou “CSV UTF-8”, sem senha.',
   internal_error: 'Algo deu errado do nosso lado. Tente de novo em instantes.',
   invalid_credentials: 'O e-mail ou a senha não confere.',
   invalid_input: 'Alguns dados não são válidos. Confira e tente de novo.',
@@ -70,6 +90,7 @@ export const errors: typeof english = {
   material_status_conflict: 'A situação deste exemplar de {{title}} mudou. Atualize e tente de novo.',
   material_unavailable:
     'Este exemplar de {{title}} já está com {{holderName}}. Devolva ou libere antes, ou escolha outro exemplar.',
+  missing_fields: 'O contrato precisa de dados que ainda não foram preenchidos.',
   network: 'Não conseguimos falar com o servidor da escola. Verifique a conexão e tente de novo.',
   not_found: 'Este registro foi removido ou você não tem mais acesso a ele.',
   nothing_to_order: 'O estoque e os pedidos em aberto já atendem esta turma.',
@@ -83,6 +104,19 @@ export const errors: typeof english = {
   person_archived: 'Esta pessoa está arquivada. Restaure-a primeiro em Pessoas.',
   rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
   reply_unavailable: 'Não é possível responder a este lead pelo WhatsApp agora.',
+  signed_copy_type_unsupported: 'A via assinada deve ser um PDF ou uma foto JPEG ou PNG.',
+  template_archived: 'Este modelo está arquivado. Restaure-o ou escolha outro.',
+  template_is_legacy_word:
+    'Este é um arquivo .doc antigo ou com senha. No Word, salve-o como DOCX sem senha.',
+  template_is_pdf: 'Um PDF não pode ser preenchido. Envie o arquivo do Word (DOCX) que deu origem a ele.',
+  template_single_braces:
+    '{{tag}} tem chaves simples. Os campos precisam de duas chaves de cada lado; copie-os da lista de campos.',
+  template_tag_unclosed:
+    'Um campo não foi aberto ou fechado em “{{tag}}”. Cada campo precisa de duas chaves de cada lado, e a tabela de parcelas precisa de início e fim.',
+  template_tag_unsupported:
+    'O campo “{{tag}}” é de um tipo que os modelos não aceitam. Troque-o por um da lista de campos.',
+  template_too_long: 'Este arquivo tem texto ou campos demais para um modelo. Reduza-o e tente de novo.',
+  template_type_unsupported: 'O modelo deve ser um arquivo do Word (DOCX) ou HTML.',
   timeout: 'O servidor não respondeu a tempo. Verifique a conexão e tente de novo.',
   unauthenticated: 'Sua sessão terminou. Entre de novo.',
   whatsapp_number_taken: 'Outra unidade já usa este ID de número do WhatsApp.',

@@ -103,4 +103,5 @@ export const people: typeof english = {
     documents: 'Documentos',
     profile: 'Cadastro',
   },
+  importStudents: 'Importar de uma planilha',
 };

@@ -72,6 +72,11 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'catalogue/[id]': { audiences: NETWORK, isModal: true },
   'units/[id]/credit': { audiences: MANAGEMENT },
   // Documents and imports
+  'templates/index': { audiences: MANAGEMENT },
+  'templates/tags': { audiences: MANAGEMENT },
+  'templates/[id]': { audiences: MANAGEMENT },
+  'documents/[id]': { audiences: [...STAFF, ...PORTAL] },
+  import: { audiences: STAFF },
   // Messaging and leads
   'leads/new': { audiences: STAFF, isModal: true },
   'leads/[id]/index': { audiences: STAFF },

@@ -12,6 +12,7 @@ import {
   StudentRecordTiles,
   TranscriptTab,
 } from '@/modules/transcript/components/StudentRecordSections';
+import { ContractAction, StudentDocumentsTab } from '@/modules/documents/components/StudentDocuments';
 
 // Each feature contributes its part of the student's detail screen here.
 
@@ -32,6 +33,7 @@ export const studentActions: StudentSection[] = [
   EnrolButton,
 
   // Contract
+  ContractAction,
 
   // Issue book
   IssueMaterialsButton,
@@ -52,4 +54,5 @@ export const studentTabs: Partial<Record<StudentTab, StudentSection>> = {
   materials: StudentMaterialsTab,
 
   // documents
+  documents: StudentDocumentsTab,
 };

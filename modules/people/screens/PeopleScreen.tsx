@@ -43,6 +43,7 @@ export function PeopleScreen(): ReactElement {
   );
 
   const openForm = (): void => router.push({ pathname: '/people/new', params: { kind } });
+  const openImport = (): void => router.push('/import');
   const kindOptions = (['student', 'teacher'] as const).map((value) => ({
     value,
     label: joinDetails(t(`tabs.${value}`), counts && formatNumber(counts[`${value}Count`])),
@@ -62,13 +63,19 @@ export function PeopleScreen(): ReactElement {
         title={t(`empty.${kind}.title`)}
         message={t(`empty.${kind}.message`)}
         action={{ label: t(`add.${kind}`), onPress: openForm }}
+        secondaryAction={kind === 'student' ? { label: t('importStudents'), onPress: openImport } : undefined}
       />
     );
 
   return (
     <Screen
       title={t('title')}
-      actions={<IconButton icon="options-outline" label={t('filter')} onPress={filterSheet.open} />}
+      actions={
+        <>
+          <IconButton icon="cloud-upload-outline" label={t('importStudents')} onPress={openImport} />
+          <IconButton icon="options-outline" label={t('filter')} onPress={filterSheet.open} />
+        </>
+      }
       toolbar={
         <>
           <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />

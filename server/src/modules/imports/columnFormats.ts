@@ -2,14 +2,14 @@ import type { UnitContext } from '../../context.js';
 import { getSeparatorEvidence, parseAmountCell } from './amountCells.js';
 import type { Cell, SheetRow } from './cells.js';
 import { getDayOrderEvidence, parseDateCell, type CellResult } from './dateCells.js';
-import type { Formats, ImportOptions, Question } from './schemas.js';
+import type { Format, Formats, ImportOptions, Question } from './schemas.js';
 
 // A due date can be some years ahead. A birth date cannot.
 const DUE_DATE_HORIZON_YEARS = 20;
 
 type FormatField = keyof Formats;
 
-interface ColumnReader<TFormat extends string> {
+interface ColumnReader<TFormat extends Format> {
   field: FormatField;
   formats: TFormat[];
   answer: TFormat | undefined;
@@ -23,7 +23,7 @@ export interface ColumnFormats {
 }
 
 /** The column's values decide its format when they agree on one. Otherwise an ambiguous value is a question. */
-function resolveColumn<TFormat extends string>(
+function resolveColumn<TFormat extends Format>(
   cells: Cell[],
   { field, formats, answer, getEvidence, parse }: ColumnReader<TFormat>,
 ): { parse: (cell: Cell) => CellResult; questions: Question[] } {

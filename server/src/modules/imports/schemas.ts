@@ -28,6 +28,9 @@ export type DayOrder = z.infer<typeof dayOrderSchema>;
 const decimalSeparatorSchema = z.enum(['comma', 'point']);
 export type DecimalSeparator = z.infer<typeof decimalSeparatorSchema>;
 
+const formatSchema = z.enum([...dayOrderSchema.options, ...decimalSeparatorSchema.options]);
+export type Format = z.infer<typeof formatSchema>;
+
 /** How to read each column whose values can be read in two ways. */
 const formatsSchema = z.object({
   birthDate: dayOrderSchema.optional(),
@@ -142,8 +145,8 @@ export type ImportSummary = z.infer<typeof importSummarySchema>;
 const questionSchema = z.object({
   field: formatsSchema.keyof(),
   example: z.string(),
-  answer: z.string().nullable(),
-  choices: z.array(z.object({ format: z.string(), value: z.string().nullable() })),
+  answer: formatSchema.nullable(),
+  choices: z.array(z.object({ format: formatSchema, value: z.string().nullable() })),
 });
 export type Question = z.infer<typeof questionSchema>;
 

@@ -1,0 +1,1 @@
+export { TemplateScreen as default } from '@/modules/documents/screens/TemplateScreen';

@@ -1,0 +1,1 @@
+export { TemplatesScreen as default } from '@/modules/documents/screens/TemplatesScreen';

@@ -1,0 +1,1 @@
+export { MergeTagsScreen as default } from '@/modules/documents/screens/MergeTagsScreen';

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { closeSheetThen } from '@/common/components/ActionSheet';
+import { Button } from '@/common/components/Button';
+import { Notice } from '@/common/components/Notice';
+import { OptionRows } from '@/common/components/OptionSheet';
+import { Sheet } from '@/common/components/Sheet';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { getErrorMessage } from '@/common/feedback/getErrorMessage';
+import { QueryView } from '@/common/feedback/QueryView';
+import { readBlockers, readEnrolmentChoices, type EnrolmentChoices } from '../contractBlockers';
+import { BlockerList } from './BlockerList';
+
+interface ContractSheetProps {
+  student: Schemas['Person'];
+  onClose(): void;
+}
+
+/** Asks for a template, then for an enrolment when the server needs one, and lists what blocks the contract. */
+export function ContractSheet({ student, onClose }: ContractSheetProps): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const templatesQuery = useApiQuery('/templates', { query: { limit: 200 } });
+  const [chosenTemplateId, setChosenTemplateId] = useState<string>();
+  const [enrolments, setEnrolments] = useState<EnrolmentChoices>();
+  const [chosenEnrolmentId, setChosenEnrolmentId] = useState<string>();
+  const openScreen = (href: string): void => closeSheetThen(onClose, () => router.push(href));
+  const generation = useApiMutation('post', '/documents', {
+    onSuccess: ({ id }) => openScreen(`/documents/${id}`),
+    onError: (error) => setEnrolments(readEnrolmentChoices(error) ?? enrolments),
+  });
+
+  const templates = templatesQuery.data?.items ?? [];
+  const templateId = chosenTemplateId ?? (templates.find(({ isDefault }) => isDefault) ?? templates[0])?.id;
+  const enrolmentId = chosenEnrolmentId ?? enrolments?.[0]?.id;
+  const { error } = generation;
+  const blockers = readBlockers(error);
+
+  if (blockers && templateId) {
+    return (
+      <Sheet
+        layout="rows"
+        title={t('contract.blockedTitle')}
+        subtitle={t('contract.blockedHint')}
+        onClose={onClose}
+        footer={<Button label={t('common:back')} variant="tonal" onPress={generation.reset} />}
+      >
+        <BlockerList blockers={blockers} student={student} templateId={templateId} onOpen={openScreen} />
+      </Sheet>
+    );
+  }
+
+  const footer = templateId ? (
+    <>
+      {error && !readEnrolmentChoices(error) && <Notice tone="error" message={getErrorMessage(error)} />}
+      <Button
+        label={t('contract.generate')}
+        isLoading={generation.isPending}
+        needsConnection
+        onPress={() => generation.mutate({ body: { templateId, studentId: student.id, enrolmentId } })}
+      />
+    </>
+  ) : undefined;
+
+  const templateOptions = templates.map(({ id, name, isDefault, format }) => ({
+    value: id,
+    label: name,
+    description: isDefault ? t('template.default') : t(`formats.${format}`),
+    icon: 'document-text-outline' as const,
+  }));
+
+  return (
+    <Sheet
+      layout="rows"
+      title={t(enrolments ? 'contract.chooseEnrolment' : 'contract.title')}
+      subtitle={student.fullName}
+      onClose={onClose}
+      footer={footer}
+    >
+      {enrolments ? (
+        <OptionRows
+          options={enrolments.map(({ id, className }) => ({
+            value: id,
+            label: className,
+            icon: 'school-outline',
+          }))}
+          value={enrolmentId}
+          onChange={setChosenEnrolmentId}
+        />
+      ) : (
+        <QueryView query={templatesQuery} skeleton={[2]}>
+          {({ items }) =>
+            items.length > 0 ? (
+              <OptionRows options={templateOptions} value={templateId} onChange={setChosenTemplateId} />
+            ) : (
+              <EmptyState
+                icon="document-text"
+                title={t('empty.templates.title')}
+                message={t('empty.templates.message')}
+                action={{ label: t('add.title'), onPress: () => openScreen('/templates') }}
+              />
+            )
+          }
+        </QueryView>
+      )}
+    </Sheet>
+  );
+}

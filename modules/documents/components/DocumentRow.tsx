@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Badge } from '@/common/components/Badge';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { toCalendarDate } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+
+interface DocumentRowProps {
+  document: Schemas['Document'];
+  /** For a list of several students' documents. */
+  showsStudent?: boolean;
+}
+
+export function DocumentRow({ document, showsStudent }: DocumentRowProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatDate } = useFormatter();
+  const date = formatDate(toCalendarDate(new Date(document.createdAt)), 'short');
+  const isCertificate = document.kind === 'certificate';
+  return (
+    <ListRow
+      title={showsStudent ? document.studentName : document.name}
+      subtitle={joinDetails(date, showsStudent ? document.name : document.className)}
+      leading={
+        <IconTile
+          icon={isCertificate ? 'ribbon-outline' : 'document-text-outline'}
+          tone={isCertificate ? 'accent' : 'primary'}
+        />
+      }
+      trailing={document.signedCopies.length > 0 ? <Badge label={t('signed')} tone="success" /> : undefined}
+      onPress={() => router.push(`/documents/${document.id}`)}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import type { ApiInput } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+
+type TemplateChanges = ApiInput<'patch', '/templates/{id}'>['body'];
+
+export function useUpdateTemplate(id: string): {
+  updateTemplate(changes: TemplateChanges): void;
+  isUpdating: boolean;
+} {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useApiMutation('patch', '/templates/{id}', {
+    onSuccess: () => showToast(t('saved')),
+    onError: showErrorToast,
+  });
+  return { updateTemplate: (body) => mutate({ path: { id }, body }), isUpdating: isPending };
+}

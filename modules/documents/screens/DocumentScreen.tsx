@@ -1,0 +1,127 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { useFileUpload } from '@/common/api/useFileUpload';
+import { Button } from '@/common/components/Button';
+import { FilterChips } from '@/common/components/Chip';
+import { IconButton } from '@/common/components/IconButton';
+import { Row } from '@/common/components/Layout';
+import { Screen, ScrollScreen } from '@/common/components/Screen';
+import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { UploadStatus } from '@/common/feedback/UploadStatus';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { joinDetails } from '@/common/format/text';
+import { useSession } from '@/common/session/useSession';
+import { PageView } from '../components/PageView';
+import { useDocumentPage, useShareDocument } from '../hooks/useDocumentContent';
+import { SIGNED_COPY_MIME_TYPES } from '../mimeTypes';
+
+function DeleteCopyButton({ id, onDeleted }: { id: string; onDeleted(): void }): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const confirm = useConfirm();
+  const deleteCopy = useApiMutation('delete', '/documents/{id}', {
+    onSuccess: onDeleted,
+    onError: showErrorToast,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('copies.deleteTitle'),
+      message: t('copies.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteCopy.mutate({ path: { id } });
+  }
+
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('copies.delete')}
+      disabled={deleteCopy.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const isStaff = useSession().audience === 'staff';
+  const [shownId, setShownId] = useState(original.id);
+  const pageQuery = useDocumentPage(shownId);
+  const shareDocument = useShareDocument();
+  const upload = useFileUpload('/documents/{id}/signed-copies', {
+    path: { id: original.id },
+    mimeTypes: SIGNED_COPY_MIME_TYPES,
+    onSuccess: (copy) => {
+      setShownId(copy.id);
+      showToast(t('copies.attached'));
+    },
+  });
+
+  const { signedCopies } = original;
+  const versions = [
+    { value: original.id, label: t('copies.original') },
+    ...signedCopies.map(({ id }, index) => ({
+      value: id,
+      label: t('copies.label', { count: signedCopies.length, number: index + 1 }),
+    })),
+  ];
+
+  return (
+    <Screen
+      title={original.name}
+      subtitle={joinDetails(original.studentName, original.className)}
+      actions={
+        isStaff &&
+        shownId !== original.id && <DeleteCopyButton id={shownId} onDeleted={() => setShownId(original.id)} />
+      }
+      toolbar={
+        <>
+          {versions.length > 1 && <FilterChips options={versions} value={shownId} onChange={setShownId} />}
+          <UploadStatus upload={upload} />
+        </>
+      }
+      footer={
+        <Row gap="sm" align="stretch">
+          {isStaff && (
+            <Button
+              label={t('copies.attach')}
+              icon="attach-outline"
+              variant="tonal"
+              grows
+              needsConnection
+              isLoading={upload.isPending}
+              onPress={upload.start}
+            />
+          )}
+          <Button
+            label={t('common:share')}
+            icon="share-outline"
+            grows={!isStaff}
+            needsConnection
+            isLoading={shareDocument.isPending}
+            onPress={() => shareDocument.mutate(shownId)}
+          />
+        </Row>
+      }
+    >
+      <PageView title={original.name} query={pageQuery} />
+    </Screen>
+  );
+}
+
+export function DocumentScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const documentQuery = useApiQuery('/documents/{id}', { path: { id } });
+  if (hasContent(documentQuery)) return <DocumentViewer key={id} original={documentQuery.data} />;
+  return (
+    <ScrollScreen>
+      <QueryFallback query={documentQuery} skeleton={['card', 5]} />
+    </ScrollScreen>
+  );
+}

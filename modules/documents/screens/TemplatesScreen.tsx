@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { useFileUpload } from '@/common/api/useFileUpload';
+import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
+import { Button } from '@/common/components/Button';
+import { Screen } from '@/common/components/Screen';
+import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { showErrorToast } from '@/common/feedback/toastStore';
+import { UploadStatus } from '@/common/feedback/UploadStatus';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useSession } from '@/common/session/useSession';
+import { languageOptions } from '@/i18n';
+import { DocumentList } from '../components/DocumentList';
+import { TemplateList } from '../components/TemplateList';
+import { TEMPLATE_MIME_TYPES } from '../mimeTypes';
+
+type Segment = 'templates' | 'generated' | 'archived';
+
+function openTemplate({ id }: Schemas['Template']): void {
+  router.push(`/templates/${id}`);
+}
+
+export function TemplatesScreen(): ReactElement {
+  const { t } = useTranslation('documents');
+  const { audience } = useSession();
+  const [segment, setSegment] = useState<Segment>('templates');
+  const addSheet = useDisclosure();
+  const upload = useFileUpload('/templates', { mimeTypes: TEMPLATE_MIME_TYPES, onSuccess: openTemplate });
+  const createStarter = useApiMutation('post', '/templates/starter', {
+    onSuccess: openTemplate,
+    onError: showErrorToast,
+  });
+
+  const segments: Segment[] =
+    audience === 'network' ? ['templates', 'archived'] : ['templates', 'generated', 'archived'];
+  const addActions: SheetAction[] = [
+    {
+      label: t('add.upload'),
+      description: t('add.uploadHint'),
+      icon: 'cloud-upload-outline',
+      needsConnection: true,
+      onPress: upload.start,
+    },
+    ...languageOptions.map(({ value: language, label }): SheetAction => ({
+      label: t('add.starter', { language: label }),
+      icon: 'sparkles-outline',
+      needsConnection: true,
+      onPress: () => createStarter.mutate({ body: { language } }),
+    })),
+  ];
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <Button
+          label={t('tags.short')}
+          icon="code-slash-outline"
+          variant="tonal"
+          size="small"
+          onPress={() => router.push('/templates/tags')}
+        />
+      }
+      toolbar={
+        <>
+          <SegmentedControl
+            options={segments.map((value) => ({ value, label: t(`segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+          <UploadStatus upload={upload} />
+        </>
+      }
+    >
+      {segment === 'generated' ? (
+        <DocumentList
+          empty={
+            <EmptyState
+              icon="documents"
+              title={t('empty.documents.title')}
+              message={t('empty.documents.unitMessage')}
+              action={{
+                label: t('empty.documents.openPeople'),
+                icon: 'people-outline',
+                onPress: () => router.dismissTo('/people'),
+              }}
+            />
+          }
+        />
+      ) : (
+        <TemplateList isArchived={segment === 'archived'} onAdd={addSheet.open} />
+      )}
+      {addSheet.isOpen && (
+        <ActionSheet title={t('add.title')} actions={addActions} onClose={addSheet.close} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { Button } from '@/common/components/Button';
+import { Notice } from '@/common/components/Notice';
+import { getErrorMessage } from '@/common/feedback/getErrorMessage';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { useFormatter } from '@/common/format/useFormatter';
+
+const COMMIT_TIMEOUT_MS = 120_000;
+
+interface CommitFooterProps {
+  preview: Schemas['ImportPreview'];
+  disabled: boolean;
+  onCommitted(summary: Schemas['ImportSummary']): void;
+}
+
+export function CommitFooter({
+  preview: { id, summary },
+  disabled,
+  onCommitted,
+}: CommitFooterProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const { formatMoney } = useFormatter();
+  const confirm = useConfirm();
+  const commit = useApiMutation('post', '/imports/{id}/commit', {
+    timeoutMs: COMMIT_TIMEOUT_MS,
+    onSuccess: onCommitted,
+  });
+  const { newCount, enrolmentCount, balanceCount } = summary;
+  const hasChanges = newCount + enrolmentCount + balanceCount > 0;
+  const label = newCount > 0 ? t('commit.students', { count: newCount }) : t('commit.action');
+
+  async function confirmCommit(): Promise<void> {
+    const skippedCount = summary.errorCount + summary.undecidedCount;
+    const effects = [
+      balanceCount > 0 &&
+        t('commit.invoices', { count: balanceCount, amount: formatMoney(summary.balanceTotal) }),
+      skippedCount > 0 && t('commit.skipped', { count: skippedCount }),
+    ].filter(Boolean);
+    const confirmation = { title: label, message: effects.join(' '), confirmLabel: t('commit.action') };
+    if (effects.length === 0 || (await confirm(confirmation))) commit.mutate({ path: { id } });
+  }
+
+  return (
+    <>
+      {commit.error && <Notice tone="error" message={getErrorMessage(commit.error)} />}
+      <Button
+        label={hasChanges ? label : t('commit.nothing')}
+        disabled={disabled || !hasChanges}
+        isLoading={commit.isPending}
+        needsConnection
+        onPress={confirmCommit}
+      />
+    </>
+  );
+}

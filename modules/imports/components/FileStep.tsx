@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFileUpload } from '@/common/api/useFileUpload';
+import { useShareDownload } from '@/common/api/useShareDownload';
+import { Button } from '@/common/components/Button';
+import { RowGroup } from '@/common/components/Card';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
+import { ScrollScreen } from '@/common/components/Screen';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { UploadStatus } from '@/common/feedback/UploadStatus';
+
+// Android reports a CSV under any of the first four types.
+const SPREADSHEET_MIME_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'application/vnd.ms-excel',
+  'text/plain',
+  'text/tab-separated-values',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+const tips = [
+  { key: 'columns', icon: 'grid-outline' },
+  { key: 'classes', icon: 'calendar-outline' },
+  { key: 'preview', icon: 'shield-checkmark-outline' },
+] as const;
+
+export function FileStep({ onUploaded }: { onUploaded(importId: string): void }): ReactElement {
+  const { t } = useTranslation('imports');
+  const { shareDownload, isSharing } = useShareDownload();
+  const upload = useFileUpload('/imports', {
+    mimeTypes: SPREADSHEET_MIME_TYPES,
+    onSuccess: ({ id }) => onUploaded(id),
+  });
+  return (
+    <ScrollScreen
+      title={t('title')}
+      footer={
+        <>
+          <UploadStatus upload={upload} />
+          <Button
+            label={t('file.choose')}
+            icon="cloud-upload-outline"
+            isLoading={upload.isPending}
+            needsConnection
+            onPress={upload.start}
+          />
+          <Button
+            label={t('file.example')}
+            variant="text"
+            size="small"
+            isLoading={isSharing}
+            needsConnection
+            onPress={() => shareDownload('/imports/example', {}, t('file.exampleName'))}
+          />
+        </>
+      }
+    >
+      <EmptyState icon="people" title={t('file.title')} message={t('file.message')} />
+      <RowGroup>
+        {tips.map(({ key, icon }) => (
+          <ListRow
+            key={key}
+            title={t(`tips.${key}.title`)}
+            subtitle={t(`tips.${key}.message`)}
+            lineCount={5}
+            leading={<IconTile icon={icon} />}
+          />
+        ))}
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Button } from '@/common/components/Button';
+import { IconTile } from '@/common/components/IconTile';
+import { ScrollScreen } from '@/common/components/Screen';
+import { goBack } from '@/common/components/ScreenHeader';
+import { StateMessage } from '@/common/feedback/StateMessage';
+import { FileStep } from '../components/FileStep';
+import { ImportTotals } from '../components/ImportTotals';
+import { ReviewStep } from '../components/ReviewStep';
+
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation(['imports', 'common']);
+  const [importId, setImportId] = useState<string>();
+  const [result, setResult] = useState<Schemas['ImportSummary']>();
+
+  if (!importId) return <FileStep onUploaded={setImportId} />;
+  if (!result) {
+    return (
+      <ReviewStep importId={importId} onChangeFile={() => setImportId(undefined)} onCommitted={setResult} />
+    );
+  }
+  const hasSkippedRows = result.errorCount + result.undecidedCount > 0;
+  return (
+    <ScrollScreen title={t('title')} footer={<Button label={t('common:done')} onPress={goBack} />}>
+      <StateMessage
+        picture={<IconTile icon="checkmark" tone="success" size="large" />}
+        title={t('result.title')}
+        message={t(hasSkippedRows ? 'result.skipped' : 'result.complete')}
+      />
+      <ImportTotals summary={result} />
+    </ScrollScreen>
+  );
+}

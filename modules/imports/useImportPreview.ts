@@ -1,0 +1,28 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { ApiInput, Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { createQueryOptions, useApiQuery } from '@/common/api/useApiQuery';
+import { showErrorToast } from '@/common/feedback/toastStore';
+
+export type ImportChanges = ApiInput<'patch', '/imports/{id}'>['body'];
+
+interface ImportPreviewState {
+  previewQuery: UseQueryResult<Schemas['ImportPreview']>;
+  updateImport(changes: ImportChanges): void;
+  isUpdating: boolean;
+}
+
+export function useImportPreview(id: string): ImportPreviewState {
+  const queryClient = useQueryClient();
+  const input = { path: { id } };
+  const { mutate, isPending } = useApiMutation('patch', '/imports/{id}', {
+    onSuccess: (preview) =>
+      queryClient.setQueryData(createQueryOptions('/imports/{id}', input).queryKey, preview),
+    onError: showErrorToast,
+  });
+  return {
+    previewQuery: useApiQuery('/imports/{id}', input),
+    updateImport: (body) => mutate({ ...input, body }),
+    isUpdating: isPending,
+  };
+}
