@@ -102,4 +102,5 @@ export const people = {
     profile: 'Profile',
   },
   importStudents: 'Import from a spreadsheet',
+  anonymizedNotice: 'Anonymized. Only money records, marks and grades remain.',
 };

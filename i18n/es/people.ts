@@ -104,4 +104,5 @@ export const people: typeof english = {
     profile: 'Ficha',
   },
   importStudents: 'Importar de una hoja de cálculo',
+  anonymizedNotice: 'Anonimizado. Solo quedan los registros de dinero, la asistencia y las notas.',
 };

@@ -104,4 +104,5 @@ export const people: typeof english = {
     profile: 'Cadastro',
   },
   importStudents: 'Importar de uma planilha',
+  anonymizedNotice: 'Anonimizado. Restam apenas os registros financeiros, a frequência e as notas.',
 };

@@ -76,6 +76,7 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'templates/tags': { audiences: MANAGEMENT },
   'templates/[id]': { audiences: MANAGEMENT },
   'documents/[id]': { audiences: [...STAFF, ...PORTAL] },
+  'my-documents': { audiences: PORTAL },
   import: { audiences: STAFF },
   // Messaging and leads
   'leads/new': { audiences: STAFF, isModal: true },

@@ -17,6 +17,7 @@ import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templateRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
 import { importRoutes } from './modules/imports/routes.js';
+import { privacyRoutes } from './modules/privacy/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { messagingRoutes } from './modules/messaging/routes.js';
@@ -72,6 +73,7 @@ export const routes: Route[] = [
   ...checkoutRoutes,
   ...atRiskRoutes,
   ...importRoutes,
+  ...privacyRoutes,
   ...reportRoutes,
   ...reportExportRoutes,
   ...dashboardRoutes,

@@ -10,12 +10,14 @@ import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { usePrivacyActions } from '@/modules/privacy/usePrivacyActions';
 
 export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const confirm = useConfirm();
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
+  const privacyActions = usePrivacyActions(person);
   const name = person.fullName;
   const phone = person.guardian?.phone ?? person.phone;
   const deletePerson = useApiMutation('delete', '/people/{id}', {
@@ -38,6 +40,7 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
 
   const actions: (SheetAction | false)[] = [
     phone !== null && { label: t('call'), icon: 'call-outline', onPress: () => openUrl(`tel:${phone}`) },
+    ...privacyActions,
     !person.archivedAt && {
       label: t('deletion.action'),
       icon: 'trash-outline',
@@ -55,11 +58,13 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
           onPress={() => openUrl(createWhatsAppUrl(phone))}
         />
       )}
-      <IconButton
-        icon="create-outline"
-        label={t('common:edit')}
-        onPress={() => router.push(`/people/${person.id}/edit`)}
-      />
+      {!person.anonymizedAt && (
+        <IconButton
+          icon="create-outline"
+          label={t('common:edit')}
+          onPress={() => router.push(`/people/${person.id}/edit`)}
+        />
+      )}
       <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
       {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
     </>

@@ -40,7 +40,8 @@ export function PersonHeading({ person }: { person: Schemas['Person'] }): ReactE
         </Column>
         {person.status !== 'active' && <Badge label={t(`status.${person.status}`)} />}
       </Row>
-      {person.archivedAt && (
+      {person.anonymizedAt && <Notice icon="eye-off-outline" message={t('anonymizedNotice')} />}
+      {person.archivedAt && !person.anonymizedAt && (
         <Notice
           icon="archive-outline"
           message={t('archivedNotice')}

@@ -72,6 +72,8 @@ export const errorCodes = [
   'import_quote_unclosed',
   'import_incomplete',
   'import_committed',
+  'person_not_archived',
+  'person_anonymized',
   // Messaging and leads
   'nothing_overdue',
   'reply_unavailable',

@@ -80,6 +80,8 @@ export const activityTypes = [
   'signed_copy_attached',
   'signed_copy_deleted',
   'students_imported',
+  'personal_data_exported',
+  'person_anonymized',
   // Messaging and leads
   'reminder_sent',
   'lead_created',

@@ -49,6 +49,7 @@ export const personSchema = contactSchema
     guardianName: z.string().nullable(),
     guardian: z.union([guardianSchema, z.null()]),
     archivedAt: z.date().nullable(),
+    anonymizedAt: z.date().nullable(),
   })
   .meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;

@@ -1,6 +1,6 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { PersonKind } from '../../database/schema.generated.js';
-import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import type { Activity } from '../activity/schemas.js';
@@ -36,7 +36,17 @@ export async function getPerson(context: UnitContext, id: string, kind?: PersonK
   return { ...person, guardianName: person.guardian?.fullName ?? null };
 }
 
-function recordPersonActivity(context: UnitContext, type: Activity['type'], person: Person): Promise<void> {
+async function getEditablePerson(context: UnitContext, id: string): Promise<Person> {
+  const person = await getPerson(context, id);
+  if (person.anonymizedAt) throw new ConflictError('person_anonymized', `person ${id} is anonymized`);
+  return person;
+}
+
+export function recordPersonActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  person: Person,
+): Promise<void> {
   const parameters = { name: person.fullName };
   return recordActivity(context, {
     type,
@@ -87,7 +97,7 @@ export async function updatePerson(
   id: string,
   input: UpdatePersonInput,
 ): Promise<Person> {
-  const { guardianId } = await getPerson(context, id);
+  const { guardianId } = await getEditablePerson(context, id);
   await updatePersonRow(context, id, await toPersonColumns(context, input, guardianId ?? undefined));
   const person = await getPerson(context, id);
   await recordPersonActivity(context, 'person_updated', person);
@@ -104,6 +114,7 @@ export async function deletePerson(context: UnitContext, id: string): Promise<De
 }
 
 export async function restorePerson(context: UnitContext, id: string): Promise<Person> {
+  await getEditablePerson(context, id);
   await updatePersonRow(context, id, { archivedAt: null });
   const person = await getPerson(context, id);
   await recordPersonActivity(context, 'person_restored', person);

@@ -1,0 +1,77 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import type { DataSubject } from './queries.js';
+
+/** By section of the export. A table that refers to a person needs a section here. */
+function createSectionQueries({
+  personId,
+  leadIds,
+  userIds,
+}: DataSubject): Record<string, RawBuilder<unknown>> {
+  const invoiceIds = sql`(select id from invoices where student_id = ${personId})`;
+  const installmentIds = sql`(select id from installments where student_id = ${personId})`;
+  const isLinked = sql`(student_id = ${personId} or lead_id = any(${leadIds}))`;
+  return {
+    users: sql`
+      select id, role, email, display_name, language, active, created_at from users where id = any(${userIds})`,
+    enrolments: sql`
+      select enrolments.*, classes.name as class_name, classes.level
+      from enrolments join classes on classes.id = class_id where student_id = ${personId} order by created_at`,
+    attendance: sql`
+      select lesson_date, classes.name as class_name, mark, updated_at
+      from attendance join classes on classes.id = class_id where student_id = ${personId} order by lesson_date`,
+    grades: sql`
+      select date, classes.name as class_name, title, weight, score
+      from grades join assessments on assessments.id = assessment_id join classes on classes.id = class_id
+      where student_id = ${personId} order by date`,
+    classes: sql`
+      select name, level, room, start_date, end_date, slots from classes
+      where teacher_id = ${personId} order by start_date`,
+    lessons: sql`
+      select date, start, minutes, classes.name as class_name, status, topic
+      from lessons join classes on classes.id = class_id where lessons.teacher_id = ${personId} order by date`,
+    invoices: sql`select * from invoices where student_id = ${personId} order by number`,
+    invoiceItems: sql`select * from invoice_items where invoice_id in ${invoiceIds} order by invoice_id, position`,
+    installments: sql`select * from installments where student_id = ${personId} order by due_date`,
+    payments: sql`select * from payments where installment_id in ${installmentIds} order by at`,
+    paymentAttempts: sql`select * from payment_attempts where installment_id in ${installmentIds}`,
+    paymentNotices: sql`select * from payment_notices where installment_id in ${installmentIds}`,
+    materials: sql`select title, format, number, status from materials where holder_student_id = ${personId}`,
+    materialTransactions: sql`
+      select at, type, title, note from material_transactions join materials on materials.id = material_id
+      where student_id = ${personId} order by at`,
+    documents: sql`
+      select id, kind, name, enrolment_id, original_id, created_at from documents
+      where student_id = ${personId} order by created_at`,
+    leads: sql`
+      select id, name, phone, stage, source, notes, whatsapp_phone, whatsapp_user_id, whatsapp_opt_out, created_at
+      from leads where id = any(${leadIds})`,
+    interactions: sql`
+      select at, channel, direction, text, media_type, by_ai from interactions
+      where lead_id = any(${leadIds}) order by at, sequence`,
+    outboundMessages: sql`
+      select created_at, kind, status, reason, recipient_name, phone, text from outbound_messages
+      where ${isLinked} order by created_at`,
+    tasks: sql`select created_at, due_at, title, note, done from tasks where ${isLinked} order by created_at`,
+    activities: sql`
+      select at, type, parameters from activities
+      where person_id = ${personId} or entity_id = any(${[...leadIds, ...userIds]}) order by at, sequence`,
+  };
+}
+
+export async function findSubjectRecords({ database }: UnitContext, subject: DataSubject) {
+  const rowsBySection: Record<string, unknown[]> = {};
+  for (const [section, query] of Object.entries(createSectionQueries(subject))) {
+    rowsBySection[section] = (await query.execute(database)).rows;
+  }
+  return rowsBySection;
+}
+
+export function findSubjectFiles({ database }: UnitContext, personId: string) {
+  return database
+    .selectFrom('documents')
+    .innerJoin('files', 'files.key', 'documents.fileKey')
+    .select(['documents.id', 'files.name', 'files.content'])
+    .where('studentId', '=', personId)
+    .execute();
+}
