@@ -1,0 +1,81 @@
+import { expect, test, type Page } from '@playwright/test';
+import { createAccount, createEmptySchool } from '../support/api';
+import { findButton, findField, findText, openApp, openTab } from '../support/app';
+import { pickFile, shareFile, uploadHtmlTemplate } from '../support/files';
+
+const ONE_PIXEL_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);
+
+function findDocumentBody(page: Page) {
+  return page.locator('iframe').filter({ visible: true }).contentFrame().locator('body');
+}
+
+async function createSchoolWithTemplate(html: string) {
+  const admin = await createEmptySchool('Read & Speak <Centro>');
+  const student = await admin.post('/people', { kind: 'student', fullName: "Lia D'Ávila" });
+  const template = await uploadHtmlTemplate(admin, 'Terms', html);
+  const generateDocument = () => admin.post('/documents', { templateId: template.id, studentId: student.id });
+  return { admin, student, generateDocument };
+}
+
+async function generateContract(page: Page) {
+  await page.getByRole('button', { name: 'Contract', exact: true }).click();
+  await findButton(page, /^Generate$/).click();
+}
+
+test('acceptance check 8: an empty docId blocks the contract and is listed', async ({ page }) => {
+  const { admin, student } = await createSchoolWithTemplate('<p>{{student.docId}}</p>');
+  await openApp(page, admin, `/people/${student.id}`);
+  await generateContract(page);
+  await expect(findButton(page, /Document ID.*student\.docId/)).toBeVisible();
+  expect((await admin.get('/documents')).items).toEqual([]);
+});
+
+test('a missing field opens its form, and the contract then shows the exact values', async ({ page }) => {
+  const { admin, student } = await createSchoolWithTemplate(
+    '{{student.fullName}}, {{student.docId}}, {{unit.name}}',
+  );
+  await openApp(page, admin, `/people/${student.id}`);
+  await generateContract(page);
+  await findButton(page, /student\.docId/).click();
+  await findField(page, 'Document ID').fill('00123');
+  await findButton(page, 'Save').click();
+  await generateContract(page);
+  await expect(findDocumentBody(page)).toHaveText("Lia D'Ávila, 00123, Read & Speak <Centro>");
+});
+
+test('an uploaded template flags an unknown tag with the nearest one', async ({ page }) => {
+  await openApp(page, await createEmptySchool(), '/templates');
+  await findButton(page, 'Add a template').click();
+  await pickFile(page, /Upload your contract/, 'Terms.html', '{{student.fulName}}');
+  await expect(findText(page, 'Did you mean {{student.fullName}}?')).toBeVisible();
+});
+
+test("a script in a template's preview does not run", async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { id } = await uploadHtmlTemplate(
+    admin,
+    'Terms',
+    '<p>Terms</p><script>document.write("ran")</script>',
+  );
+  await openApp(page, admin, `/templates/${id}`);
+  await openTab(page, 'Sample preview');
+  await expect(findDocumentBody(page)).toHaveText('Terms');
+});
+
+test('a photo is attached as the signed copy and shown', async ({ page }) => {
+  const { admin, generateDocument } = await createSchoolWithTemplate('{{today}}');
+  await openApp(page, admin, `/documents/${(await generateDocument()).id}`);
+  await pickFile(page, 'Add signed copy', 'photo.png', ONE_PIXEL_PNG);
+  await expect(findDocumentBody(page).getByRole('img')).toBeVisible();
+});
+
+test('a student opens and shares their contract', async ({ page }) => {
+  const { admin, student, generateDocument } = await createSchoolWithTemplate('{{student.fullName}}');
+  await generateDocument();
+  await openApp(page, await createAccount(admin, { role: 'student', personId: student.id }), '/my-documents');
+  await findButton(page, /Terms/).click();
+  expect((await shareFile(page, 'Share')).suggestedFilename()).toContain("Terms - Lia D'Ávila.pdf");
+});

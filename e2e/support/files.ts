@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import type { Account } from './api';
+import { findButton } from './app';
+import { API_URL } from './environment';
+
+/** Presses the button that opens the document picker, and picks a file with the given content. */
+export async function pickFile(
+  page: Page,
+  buttonName: string | RegExp,
+  name: string,
+  content: string | Buffer,
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await findButton(page, buttonName).click();
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** Presses the button that shares a file. The preview downloads it instead. */
+export async function shareFile(page: Page, buttonName: string | RegExp) {
+  const download = page.waitForEvent('download');
+  await findButton(page, buttonName).click();
+  return download;
+}
+
+export async function uploadHtmlTemplate(account: Account, name: string, html: string) {
+  const body = new FormData();
+  body.append('file', new File([html], `${name}.html`));
+  const headers = { Authorization: `Bearer ${account.session.accessToken}` };
+  return (await fetch(`${API_URL}/templates`, { method: 'POST', headers, body })).json();
+}

@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { startTestSession } from '@/test/testSession';
+import { DocumentScreen } from './DocumentScreen';
+
+function renderDocument({
+  fileName = 'Terms.docx',
+  contentType = 'application/msword',
+  deviceOverrides = {},
+} = {}) {
+  const requests = installFakeApi({
+    'GET /documents/1': { id: '1', name: 'Terms', studentName: 'Ana', fileName, signedCopies: [] },
+    'GET /documents/1/link': {
+      url: 'https://school.example.com/documents/1/file?token=signed',
+      viewUrl: 'https://school.example.com/documents/1/view?token=signed',
+    },
+    'GET /documents/1/view': new Response('<p>Matrícula</p>'),
+    'GET /documents/1/file': new Response('<p>Terms</p>', { headers: { 'Content-Type': contentType } }),
+  });
+  return { requests, ...renderScreen(DocumentScreen, { params: { id: '1' }, deviceOverrides }) };
+}
+
+test('gives the web view the page as HTML, which runs no script', async () => {
+  const WebContent = jest.fn(() => null);
+  renderDocument({ deviceOverrides: { WebContent } });
+  await waitFor(() => expect(WebContent.mock.lastCall?.[0].source).toEqual({ html: '<p>Matrícula</p>' }));
+});
+
+test("downloads the shared file with its link's token", async () => {
+  const { device, requests } = renderDocument();
+  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
+  expect(requests.find(({ route }) => route === 'GET /documents/1/file').query).toEqual({ token: 'signed' });
+});
+
+test('shares an HTML document as a PDF', async () => {
+  const { device } = renderDocument({ fileName: 'Terms.html', contentType: 'text/html' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await waitFor(() => expect(device.shareHtmlAsPdf).toHaveBeenCalledWith('<p>Terms</p>', 'Terms.pdf'));
+});
+
+test('refuses a signed copy over 10 MB without uploading it', async () => {
+  renderDocument({ deviceOverrides: { pickFile: async () => ({ name: 'scan.pdf', size: 11_000_000 }) } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Add signed copy' }));
+  expect(await screen.findByText(/up to 10 MB/)).toBeOnTheScreen();
+});
+
+test('does not offer a student to attach a signed copy', async () => {
+  startTestSession({ role: 'student' });
+  renderDocument();
+  await screen.findByRole('button', { name: 'Share' });
+  expect(screen.queryByRole('button', { name: 'Add signed copy' })).toBeNull();
+});
