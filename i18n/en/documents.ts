@@ -16,7 +16,7 @@ export const documents = {
     title: 'Add a template',
     short: 'Template',
     upload: 'Upload your contract',
-    uploadHint: 'A Word (DOCX) or HTML file with tags, up to 10 MB',
+    uploadHint: 'Word (DOCX) or HTML, with tags',
     starter: 'Starter contract in {{language}}',
   },
   empty: {
@@ -90,10 +90,11 @@ export const documents = {
     copied: 'Copied {{tag}}',
     sectionStart: 'Starts the table row that repeats for each installment',
     sectionEnd: 'Ends that row, in its last cell',
+    payerHint: 'The guardian, or the student when there is none.',
   },
   tagGroups: {
     student: 'Student',
-    payer: 'Payer (guardian, else the student)',
+    payer: 'Payer',
     unit: 'School',
     class: 'Class',
     enrolment: 'Enrolment',
@@ -146,4 +147,5 @@ export const documents = {
     deleteTitle: 'Delete this signed copy?',
     deleteMessage: 'The file is deleted for good. The original stays.',
   },
+  certificate: 'Certificate',
 };

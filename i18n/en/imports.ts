@@ -77,7 +77,7 @@ export const imports = {
   rows: {
     number: 'Row {{number}}',
     noName: 'No name',
-    sameName: 'Someone else has this name',
+    sameName: 'A student has the same name',
     balance: '{{amount}} due {{date}}',
   },
   match: {

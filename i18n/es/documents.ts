@@ -18,7 +18,7 @@ export const documents: typeof english = {
     title: 'Añadir plantilla',
     short: 'Plantilla',
     upload: 'Subir tu contrato',
-    uploadHint: 'Un archivo Word (DOCX) o HTML con campos, hasta 10 MB',
+    uploadHint: 'Word (DOCX) o HTML, con campos',
     starter: 'Contrato base en {{language}}',
   },
   empty: {
@@ -93,10 +93,11 @@ export const documents: typeof english = {
     copied: '{{tag}} copiado',
     sectionStart: 'Inicia la fila de la tabla que se repite por cada cuota',
     sectionEnd: 'Cierra esa fila, en su última celda',
+    payerHint: 'El tutor o, si no hay, el alumno.',
   },
   tagGroups: {
     student: 'Alumno',
-    payer: 'Pagador (tutor o el alumno)',
+    payer: 'Pagador',
     unit: 'Escuela',
     class: 'Grupo',
     enrolment: 'Matrícula',
@@ -149,4 +150,5 @@ export const documents: typeof english = {
     deleteTitle: '¿Eliminar esta copia firmada?',
     deleteMessage: 'El archivo se elimina para siempre. El original se conserva.',
   },
+  certificate: 'Certificado',
 };

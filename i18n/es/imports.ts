@@ -80,7 +80,7 @@ export const imports: typeof english = {
   rows: {
     number: 'Fila {{number}}',
     noName: 'Sin nombre',
-    sameName: 'Ya hay alguien con este nombre',
+    sameName: 'Hay un alumno con el mismo nombre',
     balance: '{{amount}}, vence el {{date}}',
   },
   match: {

@@ -18,7 +18,7 @@ export const documents: typeof english = {
     title: 'Adicionar modelo',
     short: 'Modelo',
     upload: 'Enviar seu contrato',
-    uploadHint: 'Um arquivo Word (DOCX) ou HTML com campos, até 10 MB',
+    uploadHint: 'Word (DOCX) ou HTML, com campos',
     starter: 'Contrato pronto em {{language}}',
   },
   empty: {
@@ -93,10 +93,11 @@ export const documents: typeof english = {
     copied: '{{tag}} copiado',
     sectionStart: 'Inicia a linha da tabela que se repete a cada parcela',
     sectionEnd: 'Encerra essa linha, na última célula',
+    payerHint: 'O responsável ou, se não houver, o aluno.',
   },
   tagGroups: {
     student: 'Aluno',
-    payer: 'Pagador (responsável ou o aluno)',
+    payer: 'Pagador',
     unit: 'Escola',
     class: 'Turma',
     enrolment: 'Matrícula',
@@ -149,4 +150,5 @@ export const documents: typeof english = {
     deleteTitle: 'Excluir esta via assinada?',
     deleteMessage: 'O arquivo é excluído de vez. O original permanece.',
   },
+  certificate: 'Certificado',
 };

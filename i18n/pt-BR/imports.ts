@@ -80,7 +80,7 @@ export const imports: typeof english = {
   rows: {
     number: 'Linha {{number}}',
     noName: 'Sem nome',
-    sameName: 'Já existe alguém com este nome',
+    sameName: 'Há um aluno com o mesmo nome',
     balance: '{{amount}}, vence em {{date}}',
   },
   match: {

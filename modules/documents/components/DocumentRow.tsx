@@ -20,10 +20,11 @@ export function DocumentRow({ document, showsStudent }: DocumentRowProps): React
   const { formatDate } = useFormatter();
   const date = formatDate(toCalendarDate(new Date(document.createdAt)), 'short');
   const isCertificate = document.kind === 'certificate';
+  const title = isCertificate ? t('certificate') : document.name;
   return (
     <ListRow
-      title={showsStudent ? document.studentName : document.name}
-      subtitle={joinDetails(date, showsStudent ? document.name : document.className)}
+      title={showsStudent ? document.studentName : title}
+      subtitle={joinDetails(date, document.className, showsStudent && title)}
       leading={
         <IconTile
           icon={isCertificate ? 'ribbon-outline' : 'document-text-outline'}

@@ -74,7 +74,7 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
 
   return (
     <Screen
-      title={original.name}
+      title={original.kind === 'certificate' ? t('certificate') : original.name}
       subtitle={joinDetails(original.studentName, original.className)}
       actions={
         isStaff &&

@@ -8,6 +8,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { Notice } from '@/common/components/Notice';
 import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useCopyTag } from '../hooks/useCopyTag';
@@ -32,6 +33,11 @@ function TagGroup({ group, tags }: { group: string; tags: Schemas['MergeTag'][] 
   const isTable = group === SECTION_TAG;
   return (
     <Section title={getGroupLabel(group)}>
+      {group === 'payer' && (
+        <Text variant="detail" color="secondaryText">
+          {t('tags.payerHint')}
+        </Text>
+      )}
       <RowGroup>
         {isTable && <TagRow tag={`#${SECTION_TAG}`} description={t('tags.sectionStart')} />}
         {tags.map(({ tag, example }) => (

@@ -8,8 +8,8 @@ export const sandboxHeaders = { 'Content-Security-Policy': `sandbox; ${CONTENT_P
 const BASE_STYLE = `
   @page { margin: 18mm; }
   html { background: #fff; color: #111; }
-  body { max-width: 720px; margin: 0 auto; font: 15px/1.5 system-ui, sans-serif; overflow-wrap: break-word; }
-  @media screen { body { padding: 20px; } }
+  body { max-width: 720px; margin: 0 auto; font: 14px/1.5 system-ui, sans-serif; overflow-wrap: break-word; }
+  @media screen { body { padding: 8px 16px 16px; } table { font-size: 12px; } }
   h1 { font-size: 21px; line-height: 1.3; }
   h2 { font-size: 17px; }
   img { max-width: 100%; }
