@@ -79,6 +79,7 @@ export const classes = {
       upcoming: 'No lessons ahead',
       past: 'No past lessons',
     },
+    books: 'Books',
   },
   reopen: {
     action: 'Reopen class',

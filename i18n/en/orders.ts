@@ -189,7 +189,7 @@ export const orders = {
     inactive: 'Discontinued',
   },
   classBooks: {
-    title: 'Books',
+    title: 'Books of this class',
     choose: 'Choose books',
     emptyTitle: 'No books for this class',
     emptyMessage: 'Name its books to see how many students lack one, and order them in one tap.',

@@ -81,6 +81,7 @@ export const classes: typeof english = {
       upcoming: 'No quedan clases',
       past: 'No hay clases pasadas',
     },
+    books: 'Libros',
   },
   reopen: {
     action: 'Reabrir el grupo',

@@ -193,7 +193,7 @@ export const orders: typeof english = {
     inactive: 'Descatalogado',
   },
   classBooks: {
-    title: 'Libros',
+    title: 'Libros de este grupo',
     choose: 'Elegir libros',
     emptyTitle: 'Este grupo no tiene libros',
     emptyMessage: 'Indica sus libros para ver a cuántos alumnos les faltan y pedirlos con un toque.',

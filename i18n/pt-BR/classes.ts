@@ -81,6 +81,7 @@ export const classes: typeof english = {
       upcoming: 'Nenhuma aula futura',
       past: 'Nenhuma aula anterior',
     },
+    books: 'Livros',
   },
   reopen: {
     action: 'Reabrir turma',

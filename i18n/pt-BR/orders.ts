@@ -192,7 +192,7 @@ export const orders: typeof english = {
     inactive: 'Descontinuado',
   },
   classBooks: {
-    title: 'Livros',
+    title: 'Livros desta turma',
     choose: 'Escolher livros',
     emptyTitle: 'Nenhum livro para esta turma',
     emptyMessage: 'Indique os livros para ver quantos alunos estão sem e pedir com um toque.',

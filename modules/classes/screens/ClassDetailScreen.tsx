@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { useSession } from '@/common/session/useSession';
 import { ClassRoster } from '@/modules/enrolments/components/ClassRoster';
+import { ClassBooksSection } from '@/modules/orders/components/ClassBooksSection';
 import { ClassHeaderActions } from '../components/ClassHeaderActions';
 import { ClassLessons } from '../components/ClassLessons';
 import { ClassOverview } from '../components/ClassOverview';
@@ -51,13 +52,16 @@ function ClassShortcuts({
   );
 }
 
-/** The `tab` parameter of the route selects the students or the lessons. */
+/** The `tab` parameter of the route selects the students, the lessons or the books. */
 export function ClassDetailScreen(): ReactElement {
   const { t } = useTranslation('classes');
-  const isStaff = useSession().audience === 'staff';
+  const { audience, unit } = useSession();
+  const isStaff = audience === 'staff';
+  const hasCatalogue = isStaff && unit.parentUnitId !== null;
   const { id, tab = 'students' } = useLocalSearchParams<{ id: string; tab?: string }>();
   const classQuery = useApiQuery('/classes/{id}', { path: { id } });
-  const tabOptions = (['students', 'lessons'] as const).map((value) => ({
+  const tabs = ['students', 'lessons', ...(hasCatalogue ? (['books'] as const) : [])] as const;
+  const tabOptions = tabs.map((value) => ({
     value,
     label: t(`detail.${value}`),
   }));
@@ -76,11 +80,9 @@ export function ClassDetailScreen(): ReactElement {
               value={tab}
               onChange={(value) => router.setParams({ tab: value })}
             />
-            {tab === 'lessons' ? (
-              <ClassLessons schoolClass={schoolClass} />
-            ) : (
-              <ClassRoster schoolClass={schoolClass} />
-            )}
+            {tab === 'students' && <ClassRoster schoolClass={schoolClass} />}
+            {tab === 'lessons' && <ClassLessons schoolClass={schoolClass} />}
+            {tab === 'books' && <ClassBooksSection classId={id} />}
           </>
         )}
       </QueryView>

@@ -29,11 +29,8 @@ export function IssueMaterialsSheet({ student, onClose }: StudentProps & { onClo
 
   const footer = (
     <>
-      {issueMaterials.error ? (
-        <Notice tone="error" message={getErrorMessage(issueMaterials.error)} />
-      ) : (
-        <BookInvoiceNotice books={selection} />
-      )}
+      {issueMaterials.error && <Notice tone="error" message={getErrorMessage(issueMaterials.error)} />}
+      <BookInvoiceNotice books={selection} />
       <Button
         label={selection.length === 0 ? t('issue.choose') : t('issue.submit', { count: selection.length })}
         disabled={selection.length === 0}
@@ -55,10 +52,7 @@ export function IssueMaterialsSheet({ student, onClose }: StudentProps & { onClo
       subtitle={student.fullName}
       studentId={student.id}
       selection={selection}
-      onChange={(materials) => {
-        issueMaterials.reset();
-        setSelection(materials);
-      }}
+      onChange={setSelection}
       footer={footer}
       onClose={onClose}
     />

@@ -76,7 +76,7 @@ export function MaterialHistory({ history, owner, unitId }: MaterialHistoryProps
     return {
       ...appearanceByOperation[operation],
       id: entry.id,
-      title: joinDetails(t(`history.${operation}`), owner !== 'material' && entry.title),
+      title: joinDetails(owner !== 'order' && t(`history.${operation}`), owner !== 'material' && entry.title),
       subtitle: joinDetails(formatDateTime(entry.at), entry.byUserName),
       note: entry.note,
       links: links.length > 0 && links,

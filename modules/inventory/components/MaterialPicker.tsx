@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
@@ -54,20 +54,35 @@ export function MaterialPickerSheet({
     { keepsPreviousData: true },
   );
 
+  // When a colleague takes a selected copy, the selection moves to the copy that its title now offers.
+  useEffect(() => {
+    const currentSelection = selection.map(
+      (selected) => materials.items.find((material) => isSameTitle(material, selected)) ?? selected,
+    );
+    if (currentSelection.some(({ id }, index) => id !== selection[index]?.id)) onChange(currentSelection);
+  }, [materials.items, selection, onChange]);
+
+  function describeSupply({
+    isAlreadyHeld,
+    isReserved,
+    isClassBook,
+    availableCount,
+  }: IssuableMaterial): string {
+    if (isReserved) return t('picker.reserved');
+    if (isAlreadyHeld) return t('picker.alreadyHeld');
+    return joinDetails(
+      isClassBook && t('picker.classBook'),
+      t('counts.available', { count: availableCount }),
+    );
+  }
+
   function renderRow(material: IssuableMaterial): ReactElement {
     const otherSelections = selection.filter((selected) => !isSameTitle(selected, material));
     const isChecked = otherSelections.length < selection.length;
     return (
       <CheckRow
         title={material.title}
-        subtitle={joinDetails(
-          material.isAlreadyHeld && t('picker.alreadyHeld'),
-          material.isClassBook && t('picker.classBook'),
-          formatMoney(material.price),
-          material.isReserved
-            ? t('picker.reserved')
-            : t('counts.available', { count: material.availableCount }),
-        )}
+        subtitle={joinDetails(formatMoney(material.price), describeSupply(material))}
         leading={<BookCover book={material} />}
         isChecked={isChecked}
         onToggle={() => onChange(isChecked ? otherSelections : [...selection, material])}
