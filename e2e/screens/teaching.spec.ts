@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { API_URL } from '../support/environment';
 import { disconnectApi, findButton, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
+import { API_URL } from '../support/environment';
 
 async function findRosterPath(account, status: string) {
   const { rosters } = await account.get('/teacher-schedule');

@@ -4,7 +4,7 @@ export const grades = {
   classAverage: 'Class average',
   passingGrade: 'Pass mark {{grade}}',
   minimumAttendance: 'Minimum {{percent}}',
-  weight: 'weight {{weight}}',
+  weight: 'weight {{weight}}',
   provisional: 'Provisional',
   exempt: 'Exempt',
   closed: 'This class is closed, so its grades can’t change.',

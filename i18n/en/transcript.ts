@@ -21,4 +21,5 @@ export const transcript = {
   noAttendanceMessage: 'Each lesson appears here once the teacher has taken attendance.',
   noScoresTitle: 'No grades yet',
   noScoresMessage: 'Scores appear here as soon as the teacher enters them.',
+  attendedShare: '{{attendedCount}} of {{heldCount}}',
 };

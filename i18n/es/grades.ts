@@ -6,7 +6,7 @@ export const grades: typeof english = {
   classAverage: 'Media del grupo',
   passingGrade: 'Mínima {{grade}}',
   minimumAttendance: 'Mínima {{percent}}',
-  weight: 'peso {{weight}}',
+  weight: 'peso {{weight}}',
   provisional: 'Provisional',
   exempt: 'Exento',
   closed: 'Este grupo está cerrado y sus notas no se pueden cambiar.',

@@ -23,4 +23,5 @@ export const transcript: typeof english = {
   noAttendanceMessage: 'Cada clase aparece aquí cuando el docente pasa lista.',
   noScoresTitle: 'Aún no hay notas',
   noScoresMessage: 'Las notas aparecen aquí en cuanto el docente las pone.',
+  attendedShare: '{{attendedCount}} de {{heldCount}}',
 };

@@ -6,7 +6,7 @@ export const grades: typeof english = {
   classAverage: 'Média da turma',
   passingGrade: 'Mínima {{grade}}',
   minimumAttendance: 'Mínima {{percent}}',
-  weight: 'peso {{weight}}',
+  weight: 'peso {{weight}}',
   provisional: 'Provisória',
   exempt: 'Isento',
   closed: 'Esta turma está encerrada, então as notas não podem mudar.',

@@ -23,4 +23,5 @@ export const transcript: typeof english = {
   noAttendanceMessage: 'Cada aula aparece aqui depois que o professor faz a chamada.',
   noScoresTitle: 'Ainda sem notas',
   noScoresMessage: 'As notas aparecem aqui assim que o professor as lança.',
+  attendedShare: '{{attendedCount}} de {{heldCount}}',
 };

@@ -4,14 +4,17 @@ import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
 import { Row } from '@/common/components/Layout';
 import { markAppearances, marks } from '../marks';
+import type { SyncState } from '../offline/applyOutbox';
+import { SyncBadge } from './SyncBadge';
 
 interface MarkCountsProps {
   students: Schemas['RosterStudent'][];
   unmarkedCount: number;
+  syncState: SyncState;
 }
 
-/** Every count is always shown, so that the rows under them do not move during marking. */
-export function MarkCounts({ students, unmarkedCount }: MarkCountsProps): ReactElement {
+/** There are always four badges, so that the rows under them do not move during marking. */
+export function MarkCounts({ students, unmarkedCount, syncState }: MarkCountsProps): ReactElement {
   const { t } = useTranslation('attendance');
   return (
     <Row gap="xs" wraps>
@@ -22,7 +25,11 @@ export function MarkCounts({ students, unmarkedCount }: MarkCountsProps): ReactE
           label={t(`counts.${mark}`, { count: students.filter((student) => student.mark === mark).length })}
         />
       ))}
-      <Badge label={t('counts.unmarked', { count: unmarkedCount })} />
+      {unmarkedCount > 0 ? (
+        <Badge label={t('counts.unmarked', { count: unmarkedCount })} />
+      ) : (
+        <SyncBadge state={syncState} />
+      )}
     </Row>
   );
 }

@@ -10,6 +10,7 @@ import { useConfirm } from '@/common/feedback/useConfirm';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { marks } from '../marks';
 import { discardBatch, retryBatch } from '../offline/outboxActions';
 import type { Batch } from '../offline/outboxStore';
 
@@ -23,7 +24,10 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
     batch.refusal === 'not_on_roster'
       ? t('refusal.notOnRoster', { count: batch.marks?.length })
       : translateMessage(`errors:${batch.refusal}`, {}, t('errors:internal_error'));
-  const markLines = batch.marks?.map(({ fullName, mark }) => `${fullName}: ${t(`marks.${mark}`)}`) ?? [];
+  const markLines = marks.map((mark) => {
+    const names = batch.marks?.filter((item) => item.mark === mark).map((item) => item.fullName) ?? [];
+    return names.length > 0 && `${t(`marks.${mark}`)}: ${names.join(', ')}`;
+  });
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({

@@ -10,6 +10,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { Notice } from '@/common/components/Notice';
 import { ScrollScreen } from '@/common/components/Screen';
 import { RefreshFailureNotice, type QueryState } from '@/common/feedback/QueryView';
+import { countDaysBetween } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
@@ -21,7 +22,6 @@ import { LessonNotesSheet } from './LessonNotesSheet';
 import { MarkCounts } from './MarkCounts';
 import { OutboxStatus } from './OutboxStatus';
 import { RosterStudents } from './RosterStudents';
-import { SyncBadge } from './SyncBadge';
 
 interface RosterEditorProps {
   storedRoster: Schemas['Roster'];
@@ -30,7 +30,7 @@ interface RosterEditorProps {
 
 export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
-  const { formatRelativeDate } = useFormatter();
+  const { formatDate, formatRelativeDate, getToday } = useFormatter();
   const notesSheet = useDisclosure();
   const { openActions, sheet: lessonSheet } = useLessonActions();
   const outbox = useOutbox();
@@ -40,6 +40,8 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   const unmarkedCount = actions.unmarkedStudents.length;
   const hasDraft = syncState === 'draft';
   const isOpen = !roster.isClassClosed;
+  const hasRelativeName = Math.abs(countDaysBetween(getToday(), roster.date)) <= 1;
+  const day = hasRelativeName ? formatRelativeDate(roster.date) : `${formatDate(roster.date, 'short')},`;
 
   const headerActions = isOpen && (
     <>
@@ -64,11 +66,13 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   return (
     <ScrollScreen
       title={roster.className}
-      subtitle={joinDetails(`${formatRelativeDate(roster.date)} ${roster.start}–${roster.end}`, roster.room)}
+      subtitle={joinDetails(`${day} ${roster.start}–${roster.end}`, roster.room)}
       actions={headerActions}
       offlineMessage={t('roster.offline')}
       toolbar={
-        roster.students.length > 0 && <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} />
+        roster.students.length > 0 && (
+          <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} syncState={syncState} />
+        )
       }
       footer={submitButton}
     >
@@ -92,7 +96,6 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
           leading={<IconTile icon="person-outline" tone="accent" />}
           title={roster.teacherName}
           subtitle={t(roster.hasSubstitute ? 'roster.substitute' : 'roster.teacher')}
-          trailing={<SyncBadge state={syncState} />}
         />
       </RowGroup>
       {hasDraft && (

@@ -11,6 +11,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { OutboxStatus } from '@/modules/attendance/components/OutboxStatus';
 import { useGreeting } from '@/modules/home/useGreeting';
 import { ActivityRow } from '../components/ActivityRow';
 import { FirstSteps } from '../components/FirstSteps';
@@ -77,6 +78,7 @@ export function DashboardScreen(): ReactElement {
         <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />
       }
     >
+      <OutboxStatus />
       <QueryView query={query} skeleton={['card', 'tiles', 2, 3]}>
         {(dashboard) => <DashboardContent dashboard={dashboard} />}
       </QueryView>

@@ -41,6 +41,11 @@ export function ScoreSheetEditor({ sheet, query }: ScoreSheetEditorProps): React
     else finishEntry();
   }
 
+  function hasScore({ studentId, score }: Schemas['ScoreSheetRow']): boolean {
+    const edit = editByStudentId[studentId];
+    return edit ? edit.text !== '' : score !== null;
+  }
+
   function toggleExemption({ studentId, isExempt }: Schemas['ScoreSheetRow']): void {
     editScore(studentId, { text: '', isExempt: !isExempt });
     void saveScores();
@@ -63,6 +68,7 @@ export function ScoreSheetEditor({ sheet, query }: ScoreSheetEditorProps): React
             label={t(activeGrade.isExempt ? 'sheet.removeExemption' : 'sheet.exempt')}
             variant="tonal"
             size="small"
+            disabled={hasScore(activeGrade)}
             onPress={() => toggleExemption(activeGrade)}
           />
           <Button label={t('common:done')} variant="tonal" size="small" onPress={finishEntry} />

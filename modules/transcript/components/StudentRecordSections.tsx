@@ -35,7 +35,7 @@ export function StudentRecordTiles({ student }: SectionProps): ReactElement {
         valueColor={attendancePct !== null && attendancePct < minimumAttendancePct ? 'error' : undefined}
         caption={
           transcript?.heldCount
-            ? t('attendedLessons', { attendedCount: transcript.attendedCount, count: transcript.heldCount })
+            ? t('attendedShare', { attendedCount: transcript.attendedCount, heldCount: transcript.heldCount })
             : undefined
         }
         onPress={() => router.setParams({ tab: 'attendance' })}
