@@ -64,14 +64,20 @@ export function Screen({
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  /** A new value remounts the content, scrolled to the top. */
+  contentKey?: string;
+}
+
 /** A screen of cards or fields that scroll together. Unless it is modal, pulling refreshes it. */
-export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+export function ScrollScreen({ children, contentKey, ...screenProps }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
+        key={contentKey}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, screenProps.isModal && styles.formContent]}

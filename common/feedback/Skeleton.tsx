@@ -8,8 +8,8 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 
-/** A row of the skeleton: one tall card, three tiles, or a card with that many list rows. */
-export type SkeletonBlock = 'card' | 'tiles' | number;
+/** A row of the skeleton: one tall card, a chart, three tiles, or a card with that many list rows. */
+export type SkeletonBlock = 'card' | 'chart' | 'tiles' | number;
 
 function SkeletonLines(): ReactElement {
   const styles = useStyles();
@@ -24,11 +24,11 @@ function SkeletonLines(): ReactElement {
 function Block({ block }: { block: SkeletonBlock }): ReactElement {
   const styles = useStyles();
   const card = (key?: number): ReactElement => (
-    <Card key={key} style={block === 'card' ? styles.card : styles.tile}>
+    <Card key={key} style={block === 'card' || block === 'chart' ? styles[block] : styles.tile}>
       <SkeletonLines />
     </Card>
   );
-  if (block === 'card') return card();
+  if (block === 'card' || block === 'chart') return card();
   if (block === 'tiles') return <Row gap="sm">{[0, 1, 2].map(card)}</Row>;
   return (
     <RowGroup>
@@ -69,6 +69,7 @@ export function Skeleton({ blocks = [6] }: { blocks?: SkeletonBlock[] }): ReactE
 const useStyles = createStyles((colors) => ({
   container: { gap: spacing.md },
   card: { height: 104 },
+  chart: { height: 280 },
   tile: { flex: 1, height: 88 },
   row: {
     flexDirection: 'row',

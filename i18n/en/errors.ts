@@ -18,6 +18,7 @@ export const errors = {
   enrolment_not_active: 'This enrolment has already ended.',
   faq_full: 'The FAQ holds up to {{limit}} questions. Delete or merge some first.',
   enrolment_required: 'This student is in several classes. Choose the one that the contract is for.',
+  export_too_large: 'This report has too many rows for one file. Choose a unit, a class or a shorter period.',
   fields: {
     after_class_end: 'This is after the class’s last day.',
     before_class_start: 'This is before the class’s first day.',

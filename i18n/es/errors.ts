@@ -20,6 +20,8 @@ export const errors: typeof english = {
   enrolment_not_active: 'Esta matrícula ya terminó.',
   faq_full: 'Caben hasta {{limit}} preguntas. Elimina o une algunas primero.',
   enrolment_required: 'Este alumno está en varios grupos. Elige el del contrato.',
+  export_too_large:
+    'Este informe tiene demasiadas filas para un archivo. Elige una sede, un grupo o un periodo más corto.',
   fields: {
     after_class_end: 'Es después del último día del grupo.',
     before_class_start: 'Es antes del primer día del grupo.',

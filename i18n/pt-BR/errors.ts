@@ -20,6 +20,8 @@ export const errors: typeof english = {
   enrolment_not_active: 'Esta matrícula já foi encerrada.',
   faq_full: 'O FAQ comporta até {{limit}} perguntas. Exclua ou junte algumas antes.',
   enrolment_required: 'Este aluno está em várias turmas. Escolha a do contrato.',
+  export_too_large:
+    'Este relatório tem linhas demais para um arquivo. Escolha uma unidade, uma turma ou um período menor.',
   fields: {
     after_class_end: 'É depois do último dia da turma.',
     before_class_start: 'É antes do primeiro dia da turma.',

@@ -22,6 +22,7 @@ export { orders } from './orders';
 export { people } from './people';
 export { portal } from './portal';
 export { privacy } from './privacy';
+export { reports } from './reports';
 export { settings } from './settings';
 export { tasks } from './tasks';
 export { terms } from './terms';

@@ -88,6 +88,7 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'settings/whatsapp': { audiences: STAFF },
   'settings/assistant': { audiences: STAFF },
   // Dashboard and reports
+  'unit-reports': { audiences: TEACHING },
   search: { audiences: MANAGEMENT },
   activity: { audiences: MANAGEMENT },
   'pending-requests': { audiences: MANAGEMENT },

@@ -34,7 +34,7 @@ function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['
 
 function listNetworkSteps(unitCount: number): Step[] {
   return [
-    { name: 'unit', icon: 'business-outline', href: '/units', isDone: unitCount > 0 },
+    { name: 'unit', icon: 'business-outline', href: '/units/new', isDone: unitCount > 0 },
     { name: 'admin', icon: 'key-outline', href: '/accounts' },
     { name: 'catalogue', icon: 'book-outline', href: '/catalogue' },
   ];

@@ -10,6 +10,7 @@ import { NoMatchState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { InvoiceStatusBadge } from '@/modules/finance/components/InvoiceStatusBadge';
 import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 
 interface Result {
@@ -19,6 +20,7 @@ interface Result {
   title: string;
   detail: string;
   leading: ReactElement;
+  trailing?: ReactElement;
 }
 
 interface ResultSectionProps {
@@ -34,12 +36,13 @@ function ResultSection({ entity, results }: ResultSectionProps): ReactElement | 
   return (
     <Section title={t(`search.sections.${entity}`)}>
       <RowGroup>
-        {results.map(({ id, unitId, unitName, title, detail, leading }) => (
+        {results.map(({ id, unitId, unitName, title, detail, leading, trailing }) => (
           <ListRow
             key={id}
             title={title}
             subtitle={joinDetails(isNetwork && unitName, detail)}
             leading={leading}
+            trailing={trailing}
             onPress={() => openRecord({ entity, entityId: id, unitId })}
           />
         ))}
@@ -54,7 +57,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ results, onClear }: SearchResultsProps): ReactElement {
-  const { t } = useTranslation(['dashboard', 'people']);
+  const { t } = useTranslation(['people', 'leads']);
   const { formatMoney } = useFormatter();
   if (Object.values(results).every((records) => records.length === 0))
     return <NoMatchState onClear={onClear} />;
@@ -76,11 +79,12 @@ export function SearchResults({ results, onClear }: SearchResultsProps): ReactEl
     title: invoice.studentName,
     detail: joinDetails(`#${invoice.number}`, formatMoney(invoice.total, { currency: invoice.currency })),
     leading: <IconTile icon="receipt-outline" tone="success" />,
+    trailing: <InvoiceStatusBadge status={invoice.status} />,
   }));
   const leads = results.leads.map((lead) => ({
     ...lead,
     title: lead.name,
-    detail: '',
+    detail: t(`leads:stages.${lead.stage}`),
     leading: <IconTile icon="chatbubbles-outline" tone="info" />,
   }));
 

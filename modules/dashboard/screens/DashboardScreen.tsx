@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
+import { Button } from '@/common/components/Button';
 import { RowGroup } from '@/common/components/Card';
 import { IconButton } from '@/common/components/IconButton';
+import { IconTile } from '@/common/components/IconTile';
+import { ListRow } from '@/common/components/ListRow';
 import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
 import { QueryView } from '@/common/feedback/QueryView';
@@ -13,6 +16,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { OutboxStatus } from '@/modules/attendance/components/OutboxStatus';
 import { useGreeting } from '@/modules/home/useGreeting';
+import { TaskSection } from '@/modules/tasks/components/TaskSection';
 import { ActivityRow } from '../components/ActivityRow';
 import { FirstSteps } from '../components/FirstSteps';
 import { Indicators } from '../components/Indicators';
@@ -45,6 +49,20 @@ function DashboardContent({ dashboard }: { dashboard: Schemas['Dashboard'] }): R
             ))}
           </RowGroup>
         </Section>
+      )}
+      <TaskSection title={t('tasks.title')} tasks={dashboard.tasks} />
+      {dashboard.hasMoreTasks && (
+        <Button label={t('tasks.seeAll')} variant="text" size="small" onPress={() => router.push('/tasks')} />
+      )}
+      {!firstSteps && (
+        <RowGroup>
+          <ListRow
+            title={t('atRisk.title')}
+            subtitle={t('atRisk.hint')}
+            leading={<IconTile icon="alert-circle-outline" tone="warning" />}
+            onPress={() => router.push('/at-risk')}
+          />
+        </RowGroup>
       )}
       {activities.length > 0 && (
         <Section

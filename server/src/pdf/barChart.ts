@@ -44,7 +44,7 @@ export function createBarChartBand(layout: Layout, chart: PdfBarChart): Band {
   const barWidth = Math.min(maxBarWidth, (groupWidth * 0.7) / chart.seriesNames.length);
   const groups = chart.groups.map(({ label, values }) => ({
     values,
-    labelLines: wrapText(document, label, labelStyle, groupWidth - 3).slice(0, 4),
+    labelLines: wrapText(document, label, labelStyle, groupWidth - 10).slice(0, 4),
   }));
   const labelHeight = Math.max(1, ...groups.map((group) => group.labelLines.length)) * labelStyle.lineHeight;
 

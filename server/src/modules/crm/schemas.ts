@@ -5,7 +5,7 @@ import { failureReasonSchema, messageStatusSchema } from '../messaging/schemas.j
 
 export const MAX_LEAD_NAME_LENGTH = 200;
 
-const leadStageSchema = z
+export const leadStageSchema = z
   .enum(['new', 'contacted', 'trial', 'proposal', 'won', 'lost'])
   .meta({ id: 'LeadStage' });
 const channelSchema = z.enum(['whatsapp', 'call', 'visit', 'ai']).meta({ id: 'InteractionChannel' });

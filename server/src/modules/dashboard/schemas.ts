@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.js';
 import { activitySchema } from '../activity/schemas.js';
+import { leadStageSchema } from '../crm/schemas.js';
+import { invoiceStatusSchema } from '../finance/invoiceSchemas.js';
+import { personKindSchema } from '../people/schemas.js';
 import { taskSchema } from '../tasks/schemas.js';
 
 const unitShape = { id: z.string(), unitId: z.string(), unitName: z.string() };
@@ -94,7 +97,7 @@ export const searchResultsSchema = z
       z.object({
         ...unitShape,
         fullName: z.string(),
-        kind: z.enum(['student', 'teacher']),
+        kind: personKindSchema,
         isArchived: z.boolean(),
       }),
     ),
@@ -106,14 +109,14 @@ export const searchResultsSchema = z
         studentName: z.string(),
         total: z.string(),
         currency: z.string(),
-        status: z.enum(['open', 'partial', 'paid', 'cancelled']),
+        status: invoiceStatusSchema,
       }),
     ),
     leads: z.array(
       z.object({
         ...unitShape,
         name: z.string(),
-        stage: z.enum(['new', 'contacted', 'trial', 'proposal', 'won', 'lost']),
+        stage: leadStageSchema,
       }),
     ),
   })

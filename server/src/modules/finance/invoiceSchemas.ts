@@ -11,7 +11,9 @@ import {
 import { paymentMethodSchema, paymentSchema } from './paymentSchemas.js';
 
 const invoiceKindSchema = z.enum(['tuition', 'material', 'other']).meta({ id: 'InvoiceKind' });
-const invoiceStatusSchema = z.enum(['open', 'partial', 'paid', 'cancelled']).meta({ id: 'InvoiceStatus' });
+export const invoiceStatusSchema = z
+  .enum(['open', 'partial', 'paid', 'cancelled'])
+  .meta({ id: 'InvoiceStatus' });
 
 const installmentSchema = z
   .object({

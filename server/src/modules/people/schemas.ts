@@ -10,7 +10,7 @@ import {
   searchSchema,
 } from '../../http/schemas.js';
 
-const personKindSchema = z.enum(['student', 'teacher']).meta({ id: 'PersonKind' });
+export const personKindSchema = z.enum(['student', 'teacher']).meta({ id: 'PersonKind' });
 const personStatusSchema = z.enum(['active', 'paused', 'left']).meta({ id: 'PersonStatus' });
 
 const contactInputSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
+import { leadStageSchema } from '../crm/schemas.js';
 
 export const reportQuerySchema = z.object({
   from: dateSchema.optional(),
@@ -102,11 +103,18 @@ export type CurrencyAging = z.infer<typeof currencyAgingSchema>;
 export const agingReportSchema = z.object({ currencies: z.array(currencyAgingSchema) });
 export type AgingReport = z.infer<typeof agingReportSchema>;
 
-export const leadStages = ['new', 'contacted', 'trial', 'proposal', 'won', 'lost'] as const;
+export const leadStages = leadStageSchema.options;
 
 const leadFiguresSchema = z.object({
   leadCount: z.number(),
-  stageCounts: z.record(z.enum(leadStages), z.number()),
+  stageCounts: z.object({
+    new: z.number(),
+    contacted: z.number(),
+    trial: z.number(),
+    proposal: z.number(),
+    won: z.number(),
+    lost: z.number(),
+  }),
   conversionPct: z.number().nullable(),
 });
 export type LeadFigures = z.infer<typeof leadFiguresSchema>;

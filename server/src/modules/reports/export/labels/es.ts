@@ -60,7 +60,7 @@ export const es: Labels = {
   stages: {
     new: 'Nuevo',
     contacted: 'Contactado',
-    trial: 'Clase de prueba',
+    trial: 'Prueba',
     proposal: 'Propuesta',
     won: 'Ganado',
     lost: 'Perdido',

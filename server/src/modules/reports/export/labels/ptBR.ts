@@ -60,7 +60,7 @@ export const ptBR: Labels = {
   stages: {
     new: 'Novo',
     contacted: 'Contatado',
-    trial: 'Aula experimental',
+    trial: 'Aula teste',
     proposal: 'Proposta',
     won: 'Ganho',
     lost: 'Perdido',

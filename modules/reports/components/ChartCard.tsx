@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/common/components/Card';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { radii, spacing, useColors, type ColorRole } from '@/common/theme';
+
+interface ChartCardProps {
+  caption: string;
+  value: string;
+  valueColor?: ColorRole;
+  /** A detail with a colour is the legend of that series. */
+  details: { text: string; color?: ColorRole }[];
+  children: ReactNode;
+}
+
+/** A chart under the figure of its selected bar, or of the whole report. */
+export function ChartCard({ caption, value, valueColor, details, children }: ChartCardProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Card>
+      <Column gap="xxs" aria-live="polite">
+        <Text variant="secondary" color="secondaryText">
+          {caption}
+        </Text>
+        <Text variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Text>
+        <Row gap="xxs" wraps style={styles.details}>
+          {details.map(({ text, color }) => (
+            <Row key={text} gap="xs">
+              {color && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
+              <Text variant="secondary" color="secondaryText" shrinks>
+                {text}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.md },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+});

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { BarChart } from '@/common/charts/BarChart';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useChartSelection } from '../hooks/useChartSelection';
+import { useCurrencySelection } from '../hooks/useCurrencySelection';
+import type { ReportFilters } from '../hooks/useReportFilters';
+import type { ReportQuery } from '../reportFilters';
+import { BarSection } from './BarSection';
+import { ChartCard } from './ChartCard';
+import { EmptyReport } from './EmptyReport';
+import { STUDENT_PAGE_SIZE, StudentSection } from './StudentSection';
+
+type Aging = Schemas['CurrencyAging'];
+
+function AgingChart({ aging }: { aging: Aging }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatMoney } = useFormatter();
+  const { currency } = aging;
+  const buckets = aging.buckets.map(({ minDays, maxDays, amount, studentCount }) => {
+    const label = maxDays ? `${minDays}–${maxDays}` : `> ${minDays - 1}`;
+    const caption = maxDays
+      ? t('delinquency.dayRange', { from: minDays, to: maxDays })
+      : t('delinquency.overDays', { days: minDays - 1 });
+    const description = joinDetails(caption, formatMoney(amount, { currency }));
+    return { label, values: [Number(amount)], description, caption, amount, studentCount };
+  });
+  const { selectedRow, selectionProps } = useChartSelection(buckets);
+  const { amount, studentCount } = selectedRow ?? aging;
+  const studentText = t('studentCount', { count: studentCount });
+  return (
+    <ChartCard
+      caption={selectedRow?.caption ?? t('delinquency.total')}
+      value={formatMoney(amount, { currency, isCompact: true })}
+      details={[{ text: joinDetails(studentText, !selectedRow && t('delinquency.byAge')) }]}
+    >
+      <BarChart groups={buckets} seriesColors={['error']} {...selectionProps} />
+    </ChartCard>
+  );
+}
+
+function DebtsByStudent({ query }: { query: ReportQuery }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatMoney } = useFormatter();
+  return (
+    <StudentSection
+      list={useApiList('/reports/delinquency', { query: { ...query, limit: STUDENT_PAGE_SIZE } })}
+      unitId={query.unitId}
+      describeRow={({ daysOverdue, overdueAmount, currency }) => ({
+        detail: t('delinquency.daysOverdue', { count: daysOverdue }),
+        valueText: formatMoney(overdueAmount, { currency }),
+      })}
+    />
+  );
+}
+
+function DelinquencyContent({
+  currencies,
+  filters,
+}: {
+  currencies: Aging[];
+  filters: ReportFilters;
+}): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatMoney } = useFormatter();
+  const { figures: aging, currencyChips } = useCurrencySelection(currencies);
+  if (!aging || aging.studentCount === 0) return <EmptyReport report="delinquency" />;
+
+  const unitItems = aging.units.map((unit) => ({
+    key: unit.id,
+    label: unit.name,
+    detail: t('studentCount', { count: unit.studentCount }),
+    value: Number(unit.amount),
+    valueText: formatMoney(unit.amount, { currency: aging.currency }),
+    onPress: () => filters.setUnit(unit),
+  }));
+  return (
+    <>
+      {currencyChips}
+      <AgingChart aging={aging} />
+      {filters.isAllUnits ? (
+        <BarSection title={t('groupedBy.unit')} items={unitItems} color="error" />
+      ) : (
+        <DebtsByStudent query={filters.query} />
+      )}
+    </>
+  );
+}
+
+export function DelinquencyReport({ filters }: { filters: ReportFilters }): ReactElement {
+  return (
+    <QueryView
+      query={useApiQuery('/reports/delinquency/aging', { query: filters.query })}
+      skeleton={['chart', 4]}
+    >
+      {({ currencies }) => <DelinquencyContent currencies={currencies} filters={filters} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,144 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiQuery } from '@/common/api/useApiQuery';
+import { BarChart } from '@/common/charts/BarChart';
+import type { BarListItem } from '@/common/charts/BarList';
+import { RowGroup } from '@/common/components/Card';
+import { ListRow } from '@/common/components/ListRow';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useChartSelection } from '../hooks/useChartSelection';
+import { useCurrencySelection } from '../hooks/useCurrencySelection';
+import type { ReportFilters } from '../hooks/useReportFilters';
+import { BarSection } from './BarSection';
+import { ChartCard } from './ChartCard';
+import { EmptyReport } from './EmptyReport';
+
+type Finances = Schemas['CurrencyFinances'];
+
+/** "Revenue 231,900" and "Expenses 159,500". The figure beside them names the currency. */
+function useCashFlowTexts(
+  currency: string,
+): (row: Pick<Finances, 'revenue' | 'expenses'>) => [string, string] {
+  const { t } = useTranslation('reports');
+  const { formatMoney, getCurrencySymbol } = useFormatter();
+  const formatAmount = (amount: string): string =>
+    formatMoney(amount, { currency, isCompact: true }).replace(getCurrencySymbol(currency), '').trim();
+  return ({ revenue, expenses }) => [
+    t('finance.revenue', { amount: formatAmount(revenue) }),
+    t('finance.expenses', { amount: formatAmount(expenses) }),
+  ];
+}
+
+function CashFlowChart({ finances }: { finances: Finances }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatDate, formatMoney } = useFormatter();
+  const { currency, months } = finances;
+  const getCashFlowTexts = useCashFlowTexts(currency);
+  const { selectedRow, selectionProps } = useChartSelection(months);
+  const shownRow = selectedRow ?? finances;
+  const [revenueText, expensesText] = getCashFlowTexts(shownRow);
+  const groups = months.map((row) => ({
+    label: formatDate(row.month, 'shortMonth'),
+    values: [Number(row.revenue), Number(row.expenses)],
+    description: joinDetails(formatDate(row.month, 'month'), ...getCashFlowTexts(row)),
+  }));
+  return (
+    <ChartCard
+      caption={
+        selectedRow
+          ? t('finance.monthNet', { month: formatDate(selectedRow.month, 'month') })
+          : t('finance.net')
+      }
+      value={formatMoney(shownRow.net, { currency, isCompact: true })}
+      valueColor={Number(shownRow.net) < 0 ? 'error' : undefined}
+      details={[
+        { text: revenueText, color: 'primary' },
+        { text: expensesText, color: 'outline' },
+      ]}
+    >
+      <BarChart groups={groups} seriesColors={['primary', 'outline']} {...selectionProps} />
+    </ChartCard>
+  );
+}
+
+function MonthSection({ finances: { currency, months } }: { finances: Finances }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatDate, formatMoney } = useFormatter();
+  const getCashFlowTexts = useCashFlowTexts(currency);
+  return (
+    <Section title={t('finance.netByMonth')}>
+      <RowGroup>
+        {[...months].reverse().map((row) => (
+          <ListRow
+            key={row.month}
+            title={formatDate(row.month, 'month')}
+            subtitle={getCashFlowTexts(row).join('\n')}
+            lineCount={2}
+            trailing={
+              <Text variant="row" color={Number(row.net) < 0 ? 'error' : 'text'} isTabular>
+                {formatMoney(row.net, { currency })}
+              </Text>
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function FinanceContent({
+  currencies,
+  filters,
+}: {
+  currencies: Finances[];
+  filters: ReportFilters;
+}): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatDate, formatMoney } = useFormatter();
+  const { figures: finances, currencyChips } = useCurrencySelection(currencies);
+  if (!finances || (finances.units.length === 0 && finances.expectedMonths.length === 0)) {
+    return <EmptyReport report="finance" />;
+  }
+
+  const toItem = (key: string, label: string, amount: string): BarListItem => ({
+    key,
+    label,
+    value: Number(amount),
+    valueText: formatMoney(amount, { currency: finances.currency }),
+  });
+  const unitItems = finances.units.map((unit) => ({
+    ...toItem(unit.id, unit.name, unit.revenue),
+    onPress: () => filters.setUnit(unit),
+  }));
+  const categoryItems = finances.expenseCategories.map((row) =>
+    toItem(row.category, row.category, row.amount),
+  );
+  const expectedItems = finances.expectedMonths.map((row) => ({
+    ...toItem(row.month, formatDate(row.month, 'month'), row.amount),
+    detail: t('finance.installmentCount', { count: row.installmentCount }),
+  }));
+
+  return (
+    <>
+      {currencyChips}
+      <CashFlowChart finances={finances} />
+      {filters.isAllUnits && <BarSection title={t('finance.revenueByUnit')} items={unitItems} />}
+      <MonthSection finances={finances} />
+      <BarSection title={t('finance.expensesByCategory')} items={categoryItems} color="outline" />
+      <BarSection title={t('finance.expected')} items={expectedItems} color="success" />
+    </>
+  );
+}
+
+export function FinanceReport({ filters }: { filters: ReportFilters }): ReactElement {
+  return (
+    <QueryView query={useApiQuery('/reports/finance', { query: filters.query })} skeleton={['chart', 4]}>
+      {({ currencies }) => <FinanceContent currencies={currencies} filters={filters} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ApiList } from '@/common/api/useApiList';
+import { Avatar } from '@/common/components/Avatar';
+import { RowGroup } from '@/common/components/Card';
+import { ListRow } from '@/common/components/ListRow';
+import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { Section } from '@/common/components/Section';
+import { Text } from '@/common/components/Text';
+import { QueryView } from '@/common/feedback/QueryView';
+import { useSession } from '@/common/session/useSession';
+import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+
+export const STUDENT_PAGE_SIZE = 20;
+
+interface StudentRow {
+  studentId: string;
+  studentName: string;
+  classId?: string;
+}
+
+interface StudentSectionProps<TRow> {
+  list: ApiList<TRow>;
+  unitId: string | undefined;
+  describeRow(row: TRow): { detail: string; valueText: string };
+}
+
+/** The students behind a report. A row opens the student, or for a teacher the class. */
+export function StudentSection<TRow extends StudentRow>({
+  list,
+  unitId,
+  describeRow,
+}: StudentSectionProps<TRow>): ReactElement {
+  const { t } = useTranslation('reports');
+  const openRecord = useOpenRecord();
+  const isTeacher = useSession().audience === 'teacher';
+
+  function openRow({ studentId, classId }: StudentRow): void {
+    if (isTeacher && classId) openRecord({ entity: 'class', entityId: classId });
+    else openRecord({ entity: 'person', entityId: studentId, unitId });
+  }
+
+  function renderRow(row: TRow): ReactElement {
+    const { detail, valueText } = describeRow(row);
+    return (
+      <ListRow
+        key={`${row.studentId}:${row.classId}`}
+        title={row.studentName}
+        subtitle={detail}
+        leading={<Avatar name={row.studentName} />}
+        trailing={
+          <Text variant="row" isTabular>
+            {valueText}
+          </Text>
+        }
+        onPress={() => openRow(row)}
+      />
+    );
+  }
+
+  return (
+    <Section title={t('groupedBy.student')}>
+      <QueryView query={list.query} skeleton={[3]}>
+        {() => <RowGroup>{list.items.map(renderRow)}</RowGroup>}
+      </QueryView>
+      <LoadMoreButton list={list} />
+    </Section>
+  );
+}
