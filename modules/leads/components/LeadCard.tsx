@@ -45,19 +45,30 @@ export function LeadCard({ lead, drag, onChooseStage }: LeadCardProps): ReactEle
   const { t } = useTranslation('leads');
   const styles = useStyles();
   const cardRef = useRef<View>(null);
+  const hasPressBecomeDrag = useRef(false);
   const { cancelDrag } = drag;
   const isDragged = drag.card?.lead.id === lead.id;
 
   // A colleague's move can unmount the card mid-drag, and its gesture then never ends.
   useEffect(() => (isDragged ? cancelDrag : undefined), [isDragged, cancelDrag]);
 
+  const dragGesture = drag.createCardGesture(lead, () => {
+    hasPressBecomeDrag.current = true;
+    return measureView(cardRef.current);
+  });
+
+  function openLead(): void {
+    if (!hasPressBecomeDrag.current) router.push(`/leads/${lead.id}`);
+  }
+
   return (
-    <GestureDetector gesture={drag.createCardGesture(lead, () => measureView(cardRef.current))}>
+    <GestureDetector gesture={dragGesture}>
       <View ref={cardRef} collapsable={false}>
         <Touchable
           accessibilityHint={t('board.cardHint')}
           disabled={isDragged}
-          onPress={() => router.push(`/leads/${lead.id}`)}
+          onPressIn={() => (hasPressBecomeDrag.current = false)}
+          onPress={openLead}
           style={[styles.card, isDragged && styles.hidden]}
         >
           <LeadCardContent lead={lead} />
