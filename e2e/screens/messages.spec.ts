@@ -1,3 +1,4 @@
+import { findButton } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 
 defineScreens([
@@ -11,6 +12,17 @@ defineScreens([
         .getByRole('button', { name: /Not sent/ })
         .first()
         .click();
+    },
+  },
+  {
+    name: 'messages-send-reminder',
+    path: '/delinquency',
+    async prepare(page) {
+      await page
+        .getByRole('button', { name: /^Actions for/ })
+        .first()
+        .click();
+      await findButton(page, 'Send reminder').click();
     },
   },
   { name: 'messages-reminders', path: '/settings/reminders' },

@@ -77,7 +77,6 @@ export const messages = {
   },
   send: {
     action: 'Send reminder',
-    actionFor: 'Send reminder: {{name}}',
     openWhatsApp: 'Open WhatsApp',
     opensOnPhone: 'The school’s WhatsApp is not connected, so this opens on your phone, ready to send.',
     recipient: 'To',

@@ -79,7 +79,6 @@ export const messages: typeof english = {
   },
   send: {
     action: 'Enviar recordatorio',
-    actionFor: 'Enviar recordatorio: {{name}}',
     openWhatsApp: 'Abrir WhatsApp',
     opensOnPhone: 'El WhatsApp del centro no está conectado, así que se abre en tu móvil, listo para enviar.',
     recipient: 'Para',

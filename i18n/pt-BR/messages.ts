@@ -79,7 +79,6 @@ export const messages: typeof english = {
   },
   send: {
     action: 'Enviar lembrete',
-    actionFor: 'Enviar lembrete: {{name}}',
     openWhatsApp: 'Abrir o WhatsApp',
     opensOnPhone:
       'O WhatsApp da escola não está conectado, então a mensagem abre no seu celular, pronta para enviar.',

@@ -12,15 +12,17 @@ import { openInUnit } from '@/modules/navigation/useOpenRecord';
 interface DelinquentStudentMenuProps {
   student: Schemas['DelinquentStudent'];
   onRecordPayment(): void;
+  onSendReminder(): void;
   onClose(): void;
 }
 
 export function DelinquentStudentMenu({
   student,
   onRecordPayment,
+  onSendReminder,
   onClose,
 }: DelinquentStudentMenuProps): ReactElement {
-  const { t } = useTranslation('finance');
+  const { t } = useTranslation(['finance', 'messages']);
   const { formatMoney, formatPhone } = useFormatter();
   const { audience } = useSession();
   const openUrl = useOpenUrl();
@@ -36,6 +38,12 @@ export function DelinquentStudentMenu({
       )}
       actions={[
         { label: t('payment.record'), icon: 'cash-outline', needsConnection: true, onPress: onRecordPayment },
+        {
+          label: t('messages:send.action'),
+          icon: 'alarm-outline',
+          needsConnection: true,
+          onPress: onSendReminder,
+        },
         contactPhone !== null && {
           label: t('delinquency.call'),
           description: joinDetails(formatPhone(contactPhone), guardianName),

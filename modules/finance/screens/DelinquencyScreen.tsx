@@ -8,6 +8,7 @@ import { Screen } from '@/common/components/Screen';
 import { StatTile } from '@/common/components/StatTile';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
+import { SendReminderSheet } from '@/modules/messaging/components/SendReminderSheet';
 import { DelinquentStudentMenu } from '../components/DelinquentStudentMenu';
 import { DelinquentStudentRow } from '../components/DelinquentStudentRow';
 import { PaymentSheet } from '../components/PaymentSheet';
@@ -38,6 +39,7 @@ export function DelinquencyScreen(): ReactElement {
   const students = useApiList('/reports/delinquency', {});
   const [paymentTarget, setPaymentTarget] = useState<PaymentTarget>();
   const [menuStudent, setMenuStudent] = useState<Schemas['DelinquentStudent']>();
+  const [studentToRemind, setStudentToRemind] = useState<Schemas['DelinquentStudent']>();
 
   function openPayment({ installmentIds }: Schemas['DelinquentStudent']): void {
     const [installmentId, ...additionalInstallmentIds] = installmentIds;
@@ -69,8 +71,12 @@ export function DelinquencyScreen(): ReactElement {
         <DelinquentStudentMenu
           student={menuStudent}
           onRecordPayment={() => openPayment(menuStudent)}
+          onSendReminder={() => setStudentToRemind(menuStudent)}
           onClose={() => setMenuStudent(undefined)}
         />
+      )}
+      {studentToRemind && (
+        <SendReminderSheet {...studentToRemind} onClose={() => setStudentToRemind(undefined)} />
       )}
       {paymentTarget && <PaymentSheet {...paymentTarget} onClose={() => setPaymentTarget(undefined)} />}
     </Screen>
