@@ -42,10 +42,5 @@ export const settings = {
       on: 'Students pay in the app',
       off: 'Students see your transfer details',
     },
-    paymentGateway: {
-      title: 'Online payments',
-      on: 'Students pay in the app, and the installment is settled at once.',
-      off: 'Students pay by transfer, and you confirm each one.',
-    },
   },
 };

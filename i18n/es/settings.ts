@@ -44,10 +44,5 @@ export const settings: typeof english = {
       on: 'Los alumnos pagan en la app',
       off: 'Los alumnos ven los datos para transferir',
     },
-    paymentGateway: {
-      title: 'Pagos en línea',
-      on: 'Los alumnos pagan en la app y la cuota se salda al instante.',
-      off: 'Los alumnos pagan por transferencia y tú confirmas cada una.',
-    },
   },
 };

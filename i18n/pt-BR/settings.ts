@@ -44,10 +44,5 @@ export const settings: typeof english = {
       on: 'Os alunos pagam pelo app',
       off: 'Os alunos veem os dados para transferência',
     },
-    paymentGateway: {
-      title: 'Pagamentos online',
-      on: 'Os alunos pagam pelo app e a parcela é quitada na hora.',
-      off: 'Os alunos pagam por transferência e você confirma cada uma.',
-    },
   },
 };

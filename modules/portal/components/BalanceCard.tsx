@@ -16,17 +16,21 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
   const { formatMoney, getToday } = useFormatter();
 
   function describeDueDate({
-    overdueCount,
+    dueCount,
+    isOverdue,
     dueDate,
     installmentNumber,
     installmentCount,
   }: Schemas['BalanceDue']): string {
-    if (overdueCount > 1) return t('home.overdueInstallments', { count: overdueCount });
+    if (isOverdue && dueCount > 1) return t('home.overdueInstallments', { count: dueCount });
     const dayCount = countDaysBetween(getToday(), dueDate);
-    const position = t('finance:installment.position', {
-      number: installmentNumber,
-      total: installmentCount,
-    });
+    const position =
+      dueCount > 1
+        ? t('finance:installment.count', { count: dueCount })
+        : t('finance:installment.position', {
+            number: installmentNumber,
+            total: installmentCount,
+          });
     if (dayCount < 0) return joinDetails(t('finance:daysOverdue', { count: -dayCount }), position);
     return joinDetails(dayCount === 0 ? t('home.dueToday') : t('home.dueIn', { count: dayCount }), position);
   }
@@ -40,7 +44,7 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
           </Text>
           <Text variant="headline">{balance ? formatMoney(balance.amount) : t('home.nothingDue')}</Text>
           {balance && (
-            <Text variant="secondary" color={balance.overdueCount > 0 ? 'error' : 'secondaryText'}>
+            <Text variant="secondary" color={balance.isOverdue ? 'error' : 'secondaryText'}>
               {describeDueDate(balance)}
             </Text>
           )}

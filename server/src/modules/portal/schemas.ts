@@ -13,9 +13,10 @@ export const portalSchema = z
 
 const balanceDueSchema = z
   .object({
-    /** Everything overdue, with late fees, or else the next installment. */
+    /** Everything overdue, with late fees, or else everything due on the next due date. */
     amount: z.string(),
-    overdueCount: z.number(),
+    dueCount: z.number(),
+    isOverdue: z.boolean(),
     /** The installment to pay first. */
     installmentId: z.string(),
     installmentNumber: z.number(),

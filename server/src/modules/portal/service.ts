@@ -16,12 +16,14 @@ async function findBalanceDue(context: UnitContext, studentId: string): Promise<
   const [oldestDebt] = debts;
   if (!oldestDebt) return null;
   const overdueDebts = debts.filter(({ dueDate }) => dueDate < context.today);
-  const dueDebts = overdueDebts.length > 0 ? overdueDebts : [oldestDebt];
+  const nextDebts = debts.filter(({ dueDate }) => dueDate === oldestDebt.dueDate);
+  const dueDebts = overdueDebts.length > 0 ? overdueDebts : nextDebts;
   const amount = sumAmounts(dueDebts.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee]));
   return {
     ...oldestDebt,
     amount: formatAmount(amount, context.unit.currency),
-    overdueCount: overdueDebts.length,
+    dueCount: dueDebts.length,
+    isOverdue: overdueDebts.length > 0,
     noticeStatus: await findNoticeStatus(context, oldestDebt.installmentId),
   };
 }
