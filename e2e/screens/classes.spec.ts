@@ -1,4 +1,4 @@
-import { findButton, findField } from '../support/app';
+import { findField } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findClassId, findPersonId } from '../support/demoRecords';
 
@@ -10,10 +10,10 @@ function getPersonPath(fullName: string, suffix = '') {
   return async (account) => `/people/${await findPersonId(account, fullName)}${suffix}`;
 }
 
-/** Presses buttons in order. */
+/** Presses the first button with each name, in order. */
 function pressButtons(...names: (string | RegExp)[]) {
   return async (page) => {
-    for (const name of names) await findButton(page, name).click();
+    for (const name of names) await page.getByRole('button', { name }).first().click();
   };
 }
 
