@@ -25,9 +25,9 @@ export const terms = {
     noStudents: 'This class has no active students.',
     confirmTitle: 'Close this class?',
     confirmMessage_one:
-      'The results are fixed, the enrolments finish, and {{count}} certificate is issued. You can reopen the class later.',
+      'The results become final, the enrolments finish, and {{count}} certificate is issued. You can reopen the class later.',
     confirmMessage_other:
-      'The results are fixed, the enrolments finish, and {{count}} certificates are issued. You can reopen the class later.',
+      'The results become final, the enrolments finish, and {{count}} certificates are issued. You can reopen the class later.',
     done_one: 'Class closed. {{count}} certificate issued.',
     done_other: 'Class closed. {{count}} certificates issued.',
   },
@@ -47,6 +47,7 @@ export const terms = {
     invoices_other: '{{count}} invoices',
     blockedContracts_one: '{{count}} contract needs details: see Tasks',
     blockedContracts_other: '{{count}} contracts need details: see Tasks',
+    nextClass: 'Next class',
   },
   criteria: {
     title: 'Pass marks',

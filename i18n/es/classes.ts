@@ -53,6 +53,7 @@ export const classes: typeof english = {
     skipped_other: '{{count}} omitidas por festivos',
     created_one: 'Grupo creado con {{count}} clase',
     created_other: 'Grupo creado con {{count}} clases',
+    namePlaceholder: 'Inglés B1 tarde',
   },
   detail: {
     level: 'Nivel {{level}}',
@@ -70,7 +71,7 @@ export const classes: typeof english = {
     closeDescription: 'Fijar los resultados y emitir certificados',
     renew: 'Renovar',
     renewDescription: 'Crear el siguiente grupo con estos alumnos',
-    endedNotice: 'Ya pasó el último día. Cierra el grupo para fijar los resultados.',
+    endedNotice: 'Ya pasó el último día. Al cerrar, los resultados son definitivos.',
     nextClass: 'Siguiente grupo',
     upcoming: 'Próximas',
     past: 'Pasadas',

@@ -27,9 +27,9 @@ export const terms: typeof english = {
     noStudents: 'Este grupo no tiene alumnos activos.',
     confirmTitle: '¿Cerrar este grupo?',
     confirmMessage_one:
-      'Se fijan los resultados, terminan las matrículas y se emite {{count}} certificado. Puedes reabrir el grupo después.',
+      'Los resultados pasan a ser definitivos, terminan las matrículas y se emite {{count}} certificado. Puedes reabrir el grupo después.',
     confirmMessage_other:
-      'Se fijan los resultados, terminan las matrículas y se emiten {{count}} certificados. Puedes reabrir el grupo después.',
+      'Los resultados pasan a ser definitivos, terminan las matrículas y se emiten {{count}} certificados. Puedes reabrir el grupo después.',
     done_one: 'Grupo cerrado. {{count}} certificado emitido.',
     done_other: 'Grupo cerrado. {{count}} certificados emitidos.',
   },
@@ -49,6 +49,7 @@ export const terms: typeof english = {
     invoices_other: '{{count}} facturas',
     blockedContracts_one: '{{count}} contrato necesita datos: míralo en Tareas',
     blockedContracts_other: '{{count}} contratos necesitan datos: míralo en Tareas',
+    nextClass: 'Siguiente grupo',
   },
   criteria: {
     title: 'Aprobación',

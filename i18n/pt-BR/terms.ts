@@ -27,9 +27,9 @@ export const terms: typeof english = {
     noStudents: 'Esta turma não tem alunos ativos.',
     confirmTitle: 'Encerrar esta turma?',
     confirmMessage_one:
-      'Os resultados são fixados, as matrículas terminam e {{count}} certificado é emitido. Você pode reabrir a turma depois.',
+      'Os resultados ficam definitivos, as matrículas terminam e {{count}} certificado é emitido. Você pode reabrir a turma depois.',
     confirmMessage_other:
-      'Os resultados são fixados, as matrículas terminam e {{count}} certificados são emitidos. Você pode reabrir a turma depois.',
+      'Os resultados ficam definitivos, as matrículas terminam e {{count}} certificados são emitidos. Você pode reabrir a turma depois.',
     done_one: 'Turma encerrada. {{count}} certificado emitido.',
     done_other: 'Turma encerrada. {{count}} certificados emitidos.',
   },
@@ -49,6 +49,7 @@ export const terms: typeof english = {
     invoices_other: '{{count}} faturas',
     blockedContracts_one: '{{count}} contrato precisa de dados: veja em Tarefas',
     blockedContracts_other: '{{count}} contratos precisam de dados: veja em Tarefas',
+    nextClass: 'Próxima turma',
   },
   criteria: {
     title: 'Aprovação',

@@ -14,7 +14,6 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { addCalendarDays } from '@/common/format/calendar';
-import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { HolidayFormSheet } from '../components/HolidayFormSheet';
@@ -48,13 +47,11 @@ export function HolidaysScreen(): ReactElement {
 
   function renderRow(holiday: Schemas['Holiday']): ReactElement {
     const { name, startDate, endDate, cancelledLessonCount: count } = holiday;
+    const dates = formatDateRange(startDate, endDate);
     return (
       <ListRow
         title={name}
-        subtitle={joinDetails(
-          formatDateRange(startDate, endDate),
-          count > 0 && t('holidays.cancelledLessons', { count }),
-        )}
+        subtitle={count > 0 ? `${dates}\n${t('holidays.cancelledLessons', { count })}` : dates}
         lineCount={2}
         leading={<IconTile icon="sunny-outline" tone="accent" />}
         action={

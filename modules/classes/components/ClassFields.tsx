@@ -20,9 +20,23 @@ export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): 
   const { t } = useTranslation('classes');
   return (
     <>
-      <TextField control={control} name="name" label={t('form.name')} kind="name" autoFocus={autoFocus} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        kind="name"
+        autoFocus={autoFocus}
+      />
       <Row align="flex-start">
-        <TextField control={control} name="level" label={t('form.level')} kind="name" grows />
+        <TextField
+          control={control}
+          name="level"
+          label={t('form.level')}
+          placeholder="B1"
+          kind="name"
+          grows
+        />
         <TextField control={control} name="room" label={t('form.room')} kind="name" grows />
         <TextField control={control} name="capacity" label={t('form.capacity')} kind="integer" grows />
       </Row>

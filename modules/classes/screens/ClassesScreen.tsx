@@ -5,6 +5,7 @@ import { Button } from '@/common/components/Button';
 import { Screen } from '@/common/components/Screen';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { useSession } from '@/common/session/useSession';
+import { spacing } from '@/common/theme';
 import { Agenda } from '@/modules/calendar/components/Agenda';
 import { ClassList } from '../components/ClassList';
 
@@ -29,6 +30,7 @@ export function ClassesScreen(): ReactElement {
             variant="tonal"
             size="small"
             onPress={() => router.push('/holidays')}
+            style={{ marginRight: spacing.sm }}
           />
         )
       }

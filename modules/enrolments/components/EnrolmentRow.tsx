@@ -51,12 +51,12 @@ export function EnrolmentRow({
   const title = subject === 'student' ? enrolment.studentName : enrolment.className;
   const period = endDate < startDate ? t('neverStarted') : formatDateRange(startDate, endDate);
 
+  const terms = joinDetails(
+    t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
+    discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
+  );
   const subtitles = {
-    active: joinDetails(
-      subject === 'class' && formatSlots(enrolment.slots),
-      t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
-      discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
-    ),
+    active: subject === 'class' ? `${formatSlots(enrolment.slots)}\n${terms}` : terms,
     finished: describeFigures(enrolment) || period,
     cancelled: joinDetails(
       transferredToClassName ? t('movedTo', { className: transferredToClassName }) : t('cancelled'),

@@ -7,6 +7,7 @@ import { useApiQuery } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
 import { RowGroup } from '@/common/components/Card';
 import { CheckRow } from '@/common/components/CheckRow';
+import { Column } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
 import { Section } from '@/common/components/Section';
 import { showToast } from '@/common/feedback/toastStore';
@@ -93,7 +94,6 @@ export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): Reac
         <Notice tone="warning" message={t('renewal.alreadyRenewed', { name: schoolClass.nextClass.name })} />
       )}
       {settings?.autoCollect && <Notice icon="receipt-outline" message={t('renewal.invoiceNotice')} />}
-      <ClassFields control={form.control} />
       {enrolments.length > 0 && (
         <Section
           title={t('renewal.students')}
@@ -106,6 +106,11 @@ export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): Reac
           <RowGroup>{enrolments.map(renderStudent)}</RowGroup>
         </Section>
       )}
+      <Section title={t('renewal.nextClass')}>
+        <Column gap="lg">
+          <ClassFields control={form.control} />
+        </Column>
+      </Section>
     </FormScreen>
   );
 }

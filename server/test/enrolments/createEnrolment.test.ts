@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
+import { createDefaultTemplate } from '../factories/documents.js';
 import { createTestHeldMaterial, createTestMaterial } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
@@ -125,4 +126,12 @@ describe('auto-collect', () => {
     const teacher = await loginAsRole(server, unit.id, 'teacher', { personId: teacherId });
     expect((await readBody(teacher.get('/enrolments'))).items).toMatchObject([{ discountPct: null }]);
   });
+});
+
+test('generates the default contract for the enrolment', async () => {
+  const { admin } = await createTestSchool(server);
+  await createDefaultTemplate(admin);
+  const { id: enrolmentId, contractOutcome } = await createTestEnrolment(admin);
+  const { items } = await readBody(admin.get('/documents'));
+  expect([contractOutcome, items]).toMatchObject(['generated', [{ enrolmentId }]]);
 });

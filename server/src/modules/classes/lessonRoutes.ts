@@ -20,7 +20,7 @@ import {
   occurrenceSchema,
   updateLessonSchema,
 } from './lessonSchemas.js';
-import { getLesson, listClassLessons, listLessons } from './lessonService.js';
+import { listClassLessons, listLessons } from './lessonService.js';
 
 export const lessonRoutes = [
   defineRoute({
@@ -67,14 +67,6 @@ export const lessonRoutes = [
     roles: STAFF_ROLES,
     response: occurrenceSchema,
     handler: (context, { params }) => getReplacementOccurrence(context, params.id),
-  }),
-  defineRoute({
-    operationId: 'getLesson',
-    method: 'get',
-    path: '/lessons/{id}',
-    roles: STAFF_ROLES,
-    response: lessonSchema,
-    handler: (context, { params }) => getLesson(context, params.id),
   }),
   defineRoute({
     operationId: 'updateLesson',

@@ -2,7 +2,7 @@ import type { UnitContext } from '../../context.js';
 import { publishEvents } from '../../live/events.js';
 import { updateFinishedEnrolments, updateReactivatedEnrolments, type EnrolmentOutcome } from './queries.js';
 
-function publishStudentChanges(context: UnitContext, rows: { studentId: string }[]): Promise<void> {
+export function publishStudentChanges(context: UnitContext, rows: { studentId: string }[]): Promise<void> {
   return publishEvents(
     context,
     rows.map(({ studentId }) => ({ type: 'student', unitId: context.unit.id, studentId })),

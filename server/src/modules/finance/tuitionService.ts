@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { getUnitSettings } from '../units/queries.js';
 import { buildInvoicePlan, calculateDiscount, getNextDueDate } from './invoicePlan.js';
 import type { InvoiceDetail, TuitionPreview } from './invoiceSchemas.js';
 import { createInvoice } from './invoiceService.js';
+import { insertInvoices, type NewInvoice } from './invoiceWriteQueries.js';
 
 export interface TuitionTerms {
   /** The class's price for the whole course. */
@@ -23,12 +25,11 @@ export interface TuitionInvoiceInput extends TuitionTerms {
   className: string;
 }
 
-/** What `createTuitionInvoice` would issue for an enrolment, or why it would issue nothing. */
-export async function previewTuitionInvoice(
+function planTuition(
   context: UnitContext,
+  { autoCollect, defaultDueDay }: { autoCollect: boolean; defaultDueDay: number },
   terms: TuitionTerms,
-): Promise<TuitionPreview> {
-  const { autoCollect, defaultDueDay } = await getUnitSettings(context);
+): TuitionPreview {
   if (!autoCollect) return { outcome: 'auto_collect_off', plan: null };
   if (terms.tuitionAmount === null) return { outcome: 'no_price', plan: null };
 
@@ -48,6 +49,14 @@ export async function previewTuitionInvoice(
   return { outcome: 'invoice', plan: buildInvoicePlan(input, currency) };
 }
 
+/** What `createTuitionInvoice` would issue for an enrolment, or why it would issue nothing. */
+export async function previewTuitionInvoice(
+  context: UnitContext,
+  terms: TuitionTerms,
+): Promise<TuitionPreview> {
+  return planTuition(context, await getUnitSettings(context), terms);
+}
+
 /** Issues an enrolment's tuition invoice when auto-collect is on and there is something to charge. */
 export async function createTuitionInvoice(
   context: UnitContext,
@@ -65,4 +74,20 @@ export async function createTuitionInvoice(
     firstDueDate: plan.installments[0]?.dueDate,
   });
   return { outcome, plan, invoice };
+}
+
+/** Like `createTuitionInvoice` for many enrolments, with no activity or event. Returns the invoice count. */
+export async function createTuitionInvoices(
+  context: UnitContext,
+  inputs: TuitionInvoiceInput[],
+): Promise<number> {
+  const settings = await getUnitSettings(context);
+  const invoices = inputs.flatMap(({ enrolmentId, studentId, className, ...terms }): NewInvoice[] => {
+    const { plan } = planTuition(context, settings, terms);
+    if (!plan) return [];
+    const items = [{ description: className, quantity: 1, unitPrice: plan.subtotal }];
+    return [{ ...plan, id: randomUUID(), kind: 'tuition', enrolmentId, studentId, items }];
+  });
+  if (invoices.length > 0) await insertInvoices(context, invoices);
+  return invoices.length;
 }

@@ -2,8 +2,9 @@ import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { createClass, getClass, recordClassActivity } from '../classes/service.js';
 import { generateDefaultContracts } from '../documents/contractService.js';
+import { publishStudentChanges } from '../enrolments/resultService.js';
 import { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from '../enrolments/seatService.js';
-import { createTuitionInvoice } from '../finance/tuitionService.js';
+import { createTuitionInvoices } from '../finance/tuitionService.js';
 import { findLatestEnrolments } from './queries.js';
 import type { RenewalResult, RenewClassInput } from './schemas.js';
 
@@ -39,19 +40,21 @@ export async function renewClass(
     context,
     students.map((student) => ({ ...student, classId: nextClass.id })),
   );
-  let invoiceCount = 0;
-  for (const { id: enrolmentId, studentId } of seats) {
-    const { invoice } = await createTuitionInvoice(context, {
-      enrolmentId,
-      studentId,
-      className: nextClass.name,
-      tuitionAmount: nextClass.tuitionAmount,
-      installmentCount: nextClass.installmentCount,
-      discountPct: students.find((student) => student.studentId === studentId)?.discountPct,
-      startDate: resolveStartDate(context, nextClass),
-    });
-    if (invoice) invoiceCount += 1;
-  }
+  const { name: className, tuitionAmount, installmentCount } = nextClass;
+  const terms = {
+    className,
+    tuitionAmount,
+    installmentCount,
+    startDate: resolveStartDate(context, nextClass),
+  };
+  const invoiceCount = await createTuitionInvoices(
+    context,
+    seats.map(({ id: enrolmentId, studentId }) => {
+      const discountPct = students.find((student) => student.studentId === studentId)?.discountPct;
+      return { ...terms, enrolmentId, studentId, discountPct };
+    }),
+  );
+  await publishStudentChanges(context, seats);
   const contractOutcomes = await generateDefaultContracts(
     context,
     seats.map((seat) => seat.id),
