@@ -4,15 +4,26 @@ import { REQUEST_TIMEOUT_MS, sendRequest } from './transport';
 
 afterEach(() => jest.useRealTimers());
 
-test('a request without an answer fails as a timeout after 15 seconds', async () => {
+/** Sends a request over a network that drops every packet, and returns its failure. */
+async function sendUnansweredRequest() {
   jest.useFakeTimers();
-  globalThis.fetch = (request) =>
+  globalThis.fetch = (request, options) =>
     new Promise((_resolve, reject) =>
-      request.signal.addEventListener('abort', () => reject(new Error('aborted'))),
+      (options ?? request).signal.addEventListener('abort', () => reject(new Error('aborted'))),
     );
   const failure = sendRequest('get', '/people', {}).catch((error) => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
-  expect((await failure).code).toBe('timeout');
+  return failure;
+}
+
+test('a request without an answer fails as a timeout after 15 seconds', async () => {
+  expect((await sendUnansweredRequest()).code).toBe('timeout');
+});
+
+test('a timeout sets the app offline when the health check gets no answer either', async () => {
+  await sendUnansweredRequest();
+  await jest.runOnlyPendingTimersAsync();
+  expect(onlineManager.isOnline()).toBe(false);
 });
 
 test("a refusal keeps the server's code and details", async () => {

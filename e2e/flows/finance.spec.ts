@@ -1,6 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createEmptySchool, getSchoolDate } from '../support/api';
-import { answerConfirmation, findButton, findField, findText, openApp, openTab } from '../support/app';
+import {
+  answerConfirmation,
+  disconnectApi,
+  findButton,
+  findField,
+  findText,
+  openApp,
+  openTab,
+} from '../support/app';
 
 /** A school whose student owes 100.00 in one installment, due yesterday unless overridden. */
 async function createSchoolWithInvoice({ lateFeePct = null, ...terms } = {}) {
@@ -129,4 +137,13 @@ test('an expense is added, then deleted from its changed form', async ({ page })
   await answerConfirmation(page, 'Delete');
 
   await expect(findText(page, 'No expenses in this month')).toBeVisible();
+});
+
+test('a cached invoice is read-only after an offline start', async ({ page }) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice();
+  await openApp(page, admin, invoicePath);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('English A2');
+  await disconnectApi(page);
+  await page.reload();
+  await expect(findButton(page, 'Record payment')).toBeDisabled();
 });

@@ -17,10 +17,10 @@ const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStor
 /** Opens People in a school with one student, and waits until the cache is stored. */
 async function openCachedPeople(page: Page) {
   const admin = await createEmptySchool();
-  const student = await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' });
+  await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' });
   await openApp(page, admin, '/people');
   await expect.poll(() => readStorage(page)).toContain('Lia Prado');
-  return { admin, student };
+  return admin;
 }
 
 async function signOut(page: Page) {
@@ -30,7 +30,7 @@ async function signOut(page: Page) {
 }
 
 test("a colleague's change appears without a refresh", async ({ page }) => {
-  const { admin } = await openCachedPeople(page);
+  const admin = await openCachedPeople(page);
   await admin.post('/people', { kind: 'student', fullName: 'Caio Nunes' });
   await expect(findButton(page, /Caio Nunes/)).toBeVisible();
 });
@@ -44,7 +44,7 @@ test('a cold start without the API shows the cached content under the banner', a
 });
 
 test('a change made during an outage appears once the API answers again', async ({ page }) => {
-  const { admin } = await openCachedPeople(page);
+  const admin = await openCachedPeople(page);
   await page.routeWebSocket(/\/live$/, (socket) => socket.close());
   await disconnectApi(page);
   await page.reload();

@@ -30,7 +30,7 @@ export const settings = {
       title: 'WhatsApp',
       on: 'Sends reminders and lead replies',
       off: 'No reminders are sent',
-      needsNumber: 'Add the phone number ID in the school profile',
+      needsNumber: 'Add the school’s number under WhatsApp, above',
     },
     languageModel: {
       title: 'AI assistant',
@@ -43,4 +43,5 @@ export const settings = {
       off: 'Students see your transfer details',
     },
   },
+  autoCollectionSummary: 'Automatic invoices and the late fee',
 };

@@ -28,12 +28,10 @@ export const units = {
     taxId: 'Tax ID',
     address: 'Address',
     phone: 'Phone',
-    whatsappPhoneNumberId: 'Phone number ID',
   },
   hints: {
     currency: 'It can’t change once a price or an amount is recorded.',
     currencyLocked: 'Locked, because amounts are already recorded in it.',
     language: 'Used for documents, messages and invitations.',
-    whatsappPhoneNumberId: 'From Meta’s WhatsApp Manager. It is not the phone number itself.',
   },
 };

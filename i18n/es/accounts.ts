@@ -31,9 +31,9 @@ export const accounts: typeof english = {
     school: 'Escuela',
   },
   status: {
-    active: 'Activa',
-    invited: 'Invitada',
-    disabled: 'Desactivada',
+    active: 'Con acceso',
+    invited: 'Pendiente',
+    disabled: 'Sin acceso',
   },
   statusHint: {
     invited: 'Aún no ha elegido una contraseña. La invitación dura 7 días.',

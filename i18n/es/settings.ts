@@ -32,7 +32,7 @@ export const settings: typeof english = {
       title: 'WhatsApp',
       on: 'Envía recordatorios y respuestas',
       off: 'No se envían recordatorios',
-      needsNumber: 'Añade el ID del número en el perfil de la escuela',
+      needsNumber: 'Añade el número de la escuela en WhatsApp, arriba',
     },
     languageModel: {
       title: 'Asistente de IA',
@@ -45,4 +45,5 @@ export const settings: typeof english = {
       off: 'Los alumnos ven los datos para transferir',
     },
   },
+  autoCollectionSummary: 'Facturas automáticas y recargo por mora',
 };

@@ -30,12 +30,10 @@ export const units: typeof english = {
     taxId: 'Identificación fiscal',
     address: 'Dirección',
     phone: 'Teléfono',
-    whatsappPhoneNumberId: 'ID del número de teléfono',
   },
   hints: {
     currency: 'No se puede cambiar después de registrar un precio o un importe.',
     currencyLocked: 'Bloqueada, porque ya hay importes registrados en ella.',
     language: 'Se usa en documentos, mensajes e invitaciones.',
-    whatsappPhoneNumberId: 'Está en el Administrador de WhatsApp de Meta. No es el número de teléfono.',
   },
 };

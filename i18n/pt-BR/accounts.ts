@@ -31,9 +31,9 @@ export const accounts: typeof english = {
     school: 'Escola',
   },
   status: {
-    active: 'Ativa',
-    invited: 'Convidada',
-    disabled: 'Desativada',
+    active: 'Com acesso',
+    invited: 'Pendente',
+    disabled: 'Sem acesso',
   },
   statusHint: {
     invited: 'A senha ainda não foi escolhida. O convite vale por 7 dias.',

@@ -32,7 +32,7 @@ export const settings: typeof english = {
       title: 'WhatsApp',
       on: 'Envia lembretes e respostas',
       off: 'Nenhum lembrete é enviado',
-      needsNumber: 'Informe o ID do número no perfil da escola',
+      needsNumber: 'Informe o número da escola em WhatsApp, acima',
     },
     languageModel: {
       title: 'Assistente de IA',
@@ -45,4 +45,5 @@ export const settings: typeof english = {
       off: 'Os alunos veem os dados para transferência',
     },
   },
+  autoCollectionSummary: 'Faturas automáticas e multa por atraso',
 };

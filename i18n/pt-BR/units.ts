@@ -30,12 +30,10 @@ export const units: typeof english = {
     taxId: 'CNPJ ou ID fiscal',
     address: 'Endereço',
     phone: 'Telefone',
-    whatsappPhoneNumberId: 'ID do número de telefone',
   },
   hints: {
     currency: 'Não pode mudar depois que um preço ou valor for registrado.',
     currencyLocked: 'Bloqueada, pois já há valores registrados nela.',
     language: 'Usado em documentos, mensagens e convites.',
-    whatsappPhoneNumberId: 'Fica no Gerenciador do WhatsApp da Meta. Não é o número de telefone.',
   },
 };

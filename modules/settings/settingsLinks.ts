@@ -29,6 +29,13 @@ export const settingsLinks: SettingsLink[] = [
     audiences: ['staff'],
   },
   // Finance
+  {
+    title: 'finance:autoCollection.title',
+    subtitle: 'settings:autoCollectionSummary',
+    icon: 'repeat-outline',
+    href: '/auto-collection',
+    audiences: ['staff'],
+  },
   // Payments
   {
     title: 'portal:details.title',

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
 import { useCacheScope } from '@/common/api/useApiQuery';
@@ -62,9 +63,13 @@ export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): Re
     >
       {header}
       <TextField control={control} name="title" label={t('fields.title')} autoFocus={!task} />
-      <Row align="flex-start">
-        <DateField control={control} name="date" label={t('fields.date')} grows />
-        <TimeField control={control} name="time" label={t('fields.time')} grows />
+      <Row align="flex-start" wraps>
+        <View style={styles.date}>
+          <DateField control={control} name="date" label={t('fields.date')} />
+        </View>
+        <View style={styles.time}>
+          <TimeField control={control} name="time" label={t('fields.time')} />
+        </View>
       </Row>
       <SelectField
         control={control}
@@ -76,3 +81,9 @@ export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): Re
     </FormScreen>
   );
 }
+
+// The two fields stack on a screen that is too narrow for a whole date.
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexBasis: 170 },
+  time: { flexGrow: 1, flexBasis: 125 },
+});

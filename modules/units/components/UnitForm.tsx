@@ -71,15 +71,6 @@ export function UnitForm({ title, defaultValues, isCurrencyLocked, onSubmit }: U
           <TextField control={control} name="phone" label={t('fields.phone')} kind="phone" />
         </Column>
       </Section>
-      <Section title="WhatsApp">
-        <TextField
-          control={control}
-          name="whatsappPhoneNumberId"
-          label={t('fields.whatsappPhoneNumberId')}
-          hint={t('hints.whatsappPhoneNumberId')}
-          kind="integer"
-        />
-      </Section>
     </FormScreen>
   );
 }

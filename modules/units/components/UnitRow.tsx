@@ -15,6 +15,7 @@ export function UnitRow({ unit, onPress }: { unit: Schemas['UnitSummary']; onPre
     <ListRow
       title={unit.name}
       subtitle={t('studentCount', { count: unit.activeStudentCount })}
+      lineCount={2}
       leading={<IconTile icon="business-outline" />}
       trailing={
         <Column gap="xxs" align="flex-end">

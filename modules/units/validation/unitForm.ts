@@ -12,7 +12,6 @@ export const unitFormSchema = z.object({
   timeZone: requireText(),
   currency: requireText(),
   language: z.custom<Schemas['Language']>(),
-  whatsappPhoneNumberId: allowBlank(requireText(64).pipe(z.string().regex(/^\d+$/, 'invalid_number'))),
 });
 
 export type UnitFormValues = z.input<typeof unitFormSchema>;
@@ -31,6 +30,5 @@ export function toUnitFormValues(unit: Region & Partial<Schemas['Unit']>): UnitF
     timeZone: unit.timeZone,
     currency: unit.currency,
     language: unit.language,
-    whatsappPhoneNumberId: unit.whatsappPhoneNumberId ?? '',
   };
 }

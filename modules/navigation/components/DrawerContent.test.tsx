@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+import { renderComponent } from '@/test/renderScreen';
+import { createTestSession, startTestSession } from '@/test/testSession';
+import { DrawerContent } from './DrawerContent';
+
+const openDrawerState = { history: [{ type: 'drawer', status: 'open' }] };
+
+function renderAdminDrawer(parentUnitId: string | null) {
+  startTestSession({ unit: { ...createTestSession().user.unit, parentUnitId } });
+  renderComponent(<DrawerContent state={openDrawerState} />);
+}
+
+test('a school of a network has Orders', () => {
+  renderAdminDrawer('franchisor-unit');
+  expect(screen.getByText('Orders')).toBeOnTheScreen();
+});
+
+test('a school without a franchisor has no Orders', () => {
+  renderAdminDrawer(null);
+  expect(screen.queryByText('Orders')).toBeNull();
+});
