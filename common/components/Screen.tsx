@@ -18,6 +18,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Replaces the offline banner's text. */
   offlineMessage?: string;
+  /** The offline banner also says why the screen's actions are disabled. */
+  isReadOnlyOffline?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function Screen({
   toolbar,
   footer,
   offlineMessage,
+  isReadOnlyOffline,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -46,7 +49,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {(toolbar || !isOnline) && (
           <Toolbar>
-            <OfflineBanner message={offlineMessage} />
+            <OfflineBanner message={offlineMessage} isReadOnly={isReadOnlyOffline} />
             {toolbar}
           </Toolbar>
         )}

@@ -24,21 +24,32 @@ function subscribeToCache(listener: () => void): () => void {
   return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 }
 
-function CachedContentNotice(): ReactElement {
+function CachedContentNotice({ isReadOnly }: { isReadOnly?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const fetchInstant = useOldestFetchInstant();
   const message = fetchInstant
     ? t('offline.cached', { time: formatDateTime(fetchInstant) })
     : t('offline.banner');
-  return <Notice tone="warning" icon="cloud-offline-outline" message={message} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      message={isReadOnly ? `${message} ${t('offline.noChanges')}` : message}
+    />
+  );
 }
 
-export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
+interface OfflineBannerProps {
+  message?: string;
+  isReadOnly?: boolean;
+}
+
+export function OfflineBanner({ message, isReadOnly }: OfflineBannerProps): ReactElement | null {
   if (useIsOnline()) return null;
   return message ? (
     <Notice tone="warning" icon="cloud-offline-outline" message={message} />
   ) : (
-    <CachedContentNotice />
+    <CachedContentNotice isReadOnly={isReadOnly} />
   );
 }

@@ -82,5 +82,5 @@ defineScreens([
     name: 'finance-expense-form',
     path: async (account) => `/expenses/${(await account.get('/expenses')).items[0].id}`,
   },
-  { name: 'finance-auto-collection', path: '/auto-collection' },
+  { name: 'finance-auto-collection', path: '/settings/auto-collection' },
 ]);

@@ -43,6 +43,7 @@ export const common = {
     banner: 'You’re offline.',
     cached: 'Offline. Showing data from {{time}}.',
     readOnly: 'Offline. You can do this once you reconnect.',
+    noChanges: 'Reconnect to make changes.',
   },
   discard: {
     title: 'Discard your changes?',

@@ -48,7 +48,7 @@ export const finance = {
     searchPlaceholder: 'Student or invoice number',
     closeSearch: 'Close search',
     emptyTitle: 'No invoices yet',
-    emptyMessage: 'Charge tuition, books or anything else, in as many installments as you like.',
+    emptyMessage: 'Charge tuition, books or anything else, at once or in installments.',
   },
   invoice: {
     label: 'Invoice',
@@ -224,5 +224,6 @@ export const finance = {
     noLateFee: 'No late fee',
     lateFeeHint:
       'Charged once on what is unpaid after the due date. A change also applies to installments that are already overdue.',
+    summary: 'Invoices, due day and late fee',
   },
 };

@@ -45,6 +45,7 @@ export const common: typeof english = {
     banner: 'Estás sin conexión.',
     cached: 'Sin conexión. Datos del {{time}}.',
     readOnly: 'Sin conexión. Podrás hacerlo al reconectar.',
+    noChanges: 'Vuelve a conectarte para hacer cambios.',
   },
   discard: {
     title: '¿Descartar los cambios?',

@@ -226,5 +226,6 @@ export const finance: typeof english = {
     noLateFee: 'Sin recargo',
     lateFeeHint:
       'Se cobra una vez sobre lo que quede sin pagar tras el vencimiento. Un cambio también afecta a las cuotas ya vencidas.',
+    summary: 'Facturas, vencimiento y recargo',
   },
 };

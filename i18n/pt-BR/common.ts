@@ -45,6 +45,7 @@ export const common: typeof english = {
     banner: 'Você está sem conexão.',
     cached: 'Sem conexão. Dados de {{time}}.',
     readOnly: 'Sem conexão. Você poderá fazer isso ao reconectar.',
+    noChanges: 'Reconecte para fazer alterações.',
   },
   discard: {
     title: 'Descartar as alterações?',

@@ -226,5 +226,6 @@ export const finance: typeof english = {
     noLateFee: 'Sem multa',
     lateFeeHint:
       'Cobrada uma vez sobre o que ficar sem pagar após o vencimento. Uma alteração também vale para as parcelas já em atraso.',
+    summary: 'Faturas, vencimento e multa',
   },
 };

@@ -52,7 +52,7 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'expenses/new': { audiences: STAFF, isModal: true },
   'expenses/[id]': { audiences: STAFF, isModal: true },
   delinquency: { audiences: MANAGEMENT },
-  'auto-collection': { audiences: STAFF, isModal: true },
+  'settings/auto-collection': { audiences: STAFF, isModal: true },
   // Inventory and orders
   'inventory/index': { audiences: STAFF },
   'inventory/receive': { audiences: STAFF, isModal: true },

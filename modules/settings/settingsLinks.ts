@@ -31,6 +31,13 @@ export const settingsLinks: SettingsLink[] = [
   // Finance
   {
     title: 'finance:autoCollection.title',
+    subtitle: 'finance:autoCollection.summary',
+    icon: 'repeat-outline',
+    href: '/settings/auto-collection',
+    audiences: ['staff'],
+  },
+  {
+    title: 'finance:autoCollection.title',
     subtitle: 'settings:autoCollectionSummary',
     icon: 'repeat-outline',
     href: '/auto-collection',

@@ -39,7 +39,7 @@ export function DelinquentStudentRow({
     <ListRow
       title={student.studentName}
       subtitle={`${status}\n${contact}`}
-      lineCount={3}
+      lineCount={4}
       trailing={
         <RowAmount
           amount={student.overdueAmount}

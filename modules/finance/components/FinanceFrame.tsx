@@ -17,13 +17,14 @@ export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFramePr
   return (
     <Screen
       title={t('title')}
+      isReadOnlyOffline
       actions={
         <>
           {actions}
           <IconButton
             icon="settings-outline"
             label={t('autoCollection.title')}
-            onPress={() => router.push('/auto-collection')}
+            onPress={() => router.push('/settings/auto-collection')}
           />
         </>
       }

@@ -10,20 +10,14 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { isPositiveAmount } from '../invoiceLabels';
 
 /** The server's preview of an invoice's total, amounts and due dates. */
-export function InvoicePlanCard({
-  plan,
-  title,
-}: {
-  plan: Schemas['InvoicePlan'];
-  title?: string;
-}): ReactElement {
+export function InvoicePlanCard({ plan }: { plan: Schemas['InvoicePlan'] }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney, formatDate } = useFormatter();
   const { currency, installments } = plan;
   return (
     <Card>
       <Text variant="section" role="heading">
-        {title ?? t('plan.title')}
+        {t('plan.title')}
       </Text>
       <Column gap="sm">
         {installments.map(({ number, dueDate, amount }) => (

@@ -47,6 +47,7 @@ export function InvoiceRow({
     <ListRow
       title={invoice.studentName}
       subtitle={joinDetails(t(`kind.${invoice.kind}`), dateLabel)}
+      lineCount={2}
       leading={<Avatar name={invoice.studentName} />}
       trailing={trailing}
       onPress={onPress}

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
 import { renderComponent } from '@/test/renderScreen';
@@ -30,10 +30,16 @@ async function openSheet({ answerPayment = () => payment, pickedDate = '2027-03-
   const requests = installFakeApi({
     'POST /installments/first/payment-preview': answerPreview,
     [PAYMENT_ROUTE]: answerPayment,
-    'GET /payments/payment-1/receipt': new Response('%PDF', { headers: { 'Content-Type': 'application/pdf' } }),
+    'GET /payments/payment-1/receipt': new Response('%PDF', {
+      headers: { 'Content-Type': 'application/pdf' },
+    }),
   });
-  const DatePicker = ({ onSelect }) => <Button title="Pick" onPress={() => onSelect(new Date(`${pickedDate}T12:00`))} />;
-  const { device } = renderComponent(<PaymentSheet installmentId="first" onClose={jest.fn()} />, { DatePicker });
+  const DatePicker = ({ onSelect }) => (
+    <Button title="Pick" onPress={() => onSelect(new Date(`${pickedDate}T12:00`))} />
+  );
+  const { device } = renderComponent(<PaymentSheet installmentId="first" onClose={jest.fn()} />, {
+    DatePicker,
+  });
   await screen.findByRole('button', { name: /^Record R\$\s340/ });
   return { device, getPaymentRequests: () => requests.filter(({ route }) => route === PAYMENT_ROUTE) };
 }
@@ -75,7 +81,7 @@ test('keeps a typed amount when the amount due changes', async () => {
   await openSheet();
   typeAmount('60');
   pickDate();
-  await waitFor(() => expect(screen.queryByText('Late fee, 2%')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Late fee, 2%'));
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('60');
 });
 
@@ -98,7 +104,9 @@ test.each([
 });
 
 test('reuses the Idempotency-Key when the user retries after a failure', async () => {
-  const answerPayment = jest.fn(() => payment).mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
+  const answerPayment = jest
+    .fn(() => payment)
+    .mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
   const { getPaymentRequests } = await openSheet({ answerPayment });
   await submitPayment();
   await screen.findByText(/Something went wrong/);
@@ -112,8 +120,19 @@ test('shares the receipt of the recorded payment', async () => {
   const { device } = await openSheet();
   await submitPayment();
   fireEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
-  const expectedFile = expect.objectContaining({ fileName: 'Receipt Bruno.pdf', mimeType: 'application/pdf' });
+  const expectedFile = expect.objectContaining({
+    fileName: 'Receipt Bruno.pdf',
+    mimeType: 'application/pdf',
+  });
   await waitFor(() => expect(device.shareFile).toHaveBeenCalledWith(expectedFile));
+});
+
+test('says so when the installment is already paid', async () => {
+  installFakeApi({
+    'POST /installments/first/payment-preview': createErrorResponse(409, 'installment_paid'),
+  });
+  renderComponent(<PaymentSheet installmentId="first" onClose={jest.fn()} />);
+  expect(await screen.findByText('This installment is already paid.')).toBeOnTheScreen();
 });
 
 test('disables the submit button offline', async () => {

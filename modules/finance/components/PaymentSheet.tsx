@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { closeSheetThen } from '@/common/components/ActionSheet';
 import { Button } from '@/common/components/Button';
 import { IconTile } from '@/common/components/IconTile';
 import { Column, Row } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
 import { Sheet } from '@/common/components/Sheet';
 import { Text } from '@/common/components/Text';
+import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -75,9 +78,14 @@ export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose()
     );
   }
   if (!hasContent(query)) {
+    const isRefused = query.error instanceof ApiError && query.error.status === 409;
     return (
       <Sheet title={t('payment.record')} onClose={onClose}>
-        <QueryFallback query={query} skeleton={['card', 3]} />
+        {isRefused ? (
+          <Notice message={getErrorMessage(query.error)} />
+        ) : (
+          <QueryFallback query={query} skeleton={['card', 3]} />
+        )}
       </Sheet>
     );
   }

@@ -47,7 +47,7 @@ export function DelinquencyScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('delinquency.title')}>
+    <Screen isReadOnlyOffline title={t('delinquency.title')}>
       <PagedList
         list={students}
         getKey={(student) => student.studentId}

@@ -69,6 +69,7 @@ export function InvoiceScreen(): ReactElement {
 
   return (
     <ScrollScreen
+      isReadOnlyOffline
       title={data ? t('invoice.title', { number: data.number }) : t('invoice.label')}
       actions={isStaff && data && data.status !== 'cancelled' && <InvoiceMenu invoice={data} />}
     >
@@ -80,7 +81,7 @@ export function InvoiceScreen(): ReactElement {
             <RowGroup>
               <ListRow
                 title={invoice.studentName}
-                subtitle={t('invoice.issuedOn', { date: formatDate(invoice.issuedOn) })}
+                subtitle={t('invoice.issuedOn', { date: formatDate(invoice.issuedOn, 'short') })}
                 leading={<Avatar name={invoice.studentName} />}
                 onPress={isStaff ? () => router.push(`/people/${invoice.studentId}?tab=finance`) : undefined}
               />
