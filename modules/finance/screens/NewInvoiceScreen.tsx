@@ -26,6 +26,7 @@ import {
 function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | null }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
+  const linked = useLocalSearchParams<{ studentId?: string; enrolmentId?: string }>();
   const createInvoice = useApiMutation('post', '/invoices');
   const form = useAppForm({
     schema: invoiceFormSchema,
@@ -36,7 +37,8 @@ function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | nul
       items: [blankInvoiceItem],
     },
     async onSubmit({ student, ...input }) {
-      const invoice = await createInvoice.mutateAsync({ body: { ...input, studentId: student.id } });
+      const enrolmentId = student.id === linked.studentId ? linked.enrolmentId : undefined;
+      const invoice = await createInvoice.mutateAsync({ body: { ...input, studentId: student.id, enrolmentId } });
       showToast(t('invoice.created', { number: invoice.number }));
       router.replace(`/invoices/${invoice.id}`);
     },

@@ -9,11 +9,13 @@ import {
   createTestTemplate,
   readLinkedFile,
 } from '../factories/documents.js';
+import { createTestInvoice } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
+const installmentTable = createHtmlFile('{{#installments}}{{amount}}{{/installments}}');
 
 async function createScenario(file, studentOverrides = {}) {
   const { admin } = await createTestSchool(server);
@@ -62,8 +64,23 @@ describe('generateDocument', () => {
 
   test('the installment table is missing until the enrolment has a tuition invoice', async () => {
     const { admin, student, generate } = await createScenario(
-      createHtmlFile('{{#installments}}{{amount}}{{/installments}}'),
+      installmentTable,
     );
+    await createTestEnrolment(admin, { studentId: student.id });
+    expect((await generate()).body.details.missingFields).toEqual(['installments']);
+  });
+
+  test("a tuition invoice made by hand fills the table of the student's only enrolment", async () => {
+    const { admin, student, generate } = await createScenario(installmentTable);
+    await createTestEnrolment(admin, { studentId: student.id });
+    await createTestInvoice(admin, student.id, { amount: '450.00' });
+    expect(String(await readLinkedFile(server, admin, (await readBody(generate())).id))).toContain('450.00');
+  });
+
+  test('a tuition invoice from before the enrolment does not fill its table', async () => {
+    const { admin, student, generate } = await createScenario(installmentTable);
+    await createTestInvoice(admin, student.id);
+    server.adapters.clock.setTime('2027-03-11T15:00:00Z');
     await createTestEnrolment(admin, { studentId: student.id });
     expect((await generate()).body.details.missingFields).toEqual(['installments']);
   });

@@ -26,12 +26,22 @@ export function findMergeStudents({ database, unit }: UnitContext, studentIds: s
     .execute();
 }
 
+// An invoice made by hand names no enrolment. It belongs to the student's only active one, if issued after it.
+const isEnrolmentInvoice = sql`(
+  invoices.enrolment_id = enrolments.id or (
+    invoices.enrolment_id is null and invoices.renegotiated_from_invoice_id is null
+    and invoices.created_at >= enrolments.created_at
+    and not exists (
+      select from enrolments as others
+      where others.student_id = enrolments.student_id and others.id <> enrolments.id and others.status = 'active')))`;
+
 const tuitionInstallments = sql<{ dueDate: string; amount: string }[]>`(
   select coalesce(
     json_agg(json_build_object('dueDate', due_date, 'amount', amount::text) order by due_date, installments.number),
     '[]')
   from invoices join installments on installments.invoice_id = invoices.id
-  where invoices.enrolment_id = enrolments.id and invoices.kind = 'tuition' and invoices.status <> 'cancelled')`;
+  where invoices.student_id = enrolments.student_id and ${isEnrolmentInvoice}
+    and invoices.kind = 'tuition' and invoices.status <> 'cancelled')`;
 
 function selectMergeEnrolments({ database, unit }: UnitContext) {
   return database
