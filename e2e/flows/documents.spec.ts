@@ -22,6 +22,7 @@ async function createSchoolWithTemplate(html: string) {
 
 async function generateContract(page: Page) {
   await page.getByRole('button', { name: 'Contract', exact: true }).click();
+  await expect(page.getByRole('radio', { name: /Terms/ })).toBeChecked();
   await findButton(page, /^Generate$/).click();
 }
 

@@ -34,7 +34,9 @@ export function ContractSheet({ student, onClose }: ContractSheetProps): ReactEl
   });
 
   const templates = templatesQuery.data?.items ?? [];
-  const templateId = chosenTemplateId ?? (templates.find(({ isDefault }) => isDefault) ?? templates[0])?.id;
+  const ownTemplate = templates.find(({ unitId }) => unitId === student.unitId);
+  const suggestedTemplate = templates.find(({ isDefault }) => isDefault) ?? ownTemplate ?? templates[0];
+  const templateId = chosenTemplateId ?? suggestedTemplate?.id;
   const enrolmentId = chosenEnrolmentId ?? enrolments?.[0]?.id;
   const { error } = generation;
   const blockers = readBlockers(error);

@@ -38,7 +38,9 @@ function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | nul
     },
     async onSubmit({ student, ...input }) {
       const enrolmentId = student.id === linked.studentId ? linked.enrolmentId : undefined;
-      const invoice = await createInvoice.mutateAsync({ body: { ...input, studentId: student.id, enrolmentId } });
+      const invoice = await createInvoice.mutateAsync({
+        body: { ...input, studentId: student.id, enrolmentId },
+      });
       showToast(t('invoice.created', { number: invoice.number }));
       router.replace(`/invoices/${invoice.id}`);
     },

@@ -63,9 +63,7 @@ describe('generateDocument', () => {
   });
 
   test('the installment table is missing until the enrolment has a tuition invoice', async () => {
-    const { admin, student, generate } = await createScenario(
-      installmentTable,
-    );
+    const { admin, student, generate } = await createScenario(installmentTable);
     await createTestEnrolment(admin, { studentId: student.id });
     expect((await generate()).body.details.missingFields).toEqual(['installments']);
   });
