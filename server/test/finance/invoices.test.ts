@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
+import { createTestEnrolment } from '../factories/classes.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
@@ -16,6 +17,19 @@ describe('createInvoice', () => {
   test('splits 1000 in 3 installments as 333.33, 333.33 and 333.34 (acceptance check 2)', async () => {
     const { invoice } = await createInvoiceFixture(server, { amount: '1000', installmentCount: 3 });
     expect(invoice.installments.map(({ amount }) => amount)).toEqual(['333.33', '333.33', '333.34']);
+  });
+
+  test("returns 404 for another student's enrolmentId", async () => {
+    const { admin } = await createTestSchool(server);
+    const enrolment = await createTestEnrolment(admin);
+    const student = await createTestStudent(admin);
+    const body = {
+      studentId: student.id,
+      enrolmentId: enrolment.id,
+      kind: 'tuition',
+      items: createItems('100'),
+    };
+    expect((await admin.post('/invoices', body)).status).toBe(404);
   });
 
   test('totals the items less the discount', async () => {

@@ -30,7 +30,7 @@ export function findMergeStudents({ database, unit }: UnitContext, studentIds: s
 const isEnrolmentInvoice = sql`(
   invoices.enrolment_id = enrolments.id or (
     invoices.enrolment_id is null and invoices.renegotiated_from_invoice_id is null
-    and invoices.created_at >= enrolments.created_at
+    and enrolments.status = 'active' and invoices.created_at >= enrolments.created_at
     and not exists (
       select from enrolments as others
       where others.student_id = enrolments.student_id and others.id <> enrolments.id and others.status = 'active')))`;

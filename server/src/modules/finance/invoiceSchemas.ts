@@ -109,14 +109,14 @@ export type PreviewInvoiceInput = z.infer<typeof previewInvoiceSchema>;
 
 export const createInvoiceSchema = invoiceTermsSchema.extend({
   studentId: idSchema,
+  enrolmentId: idSchema.nullish(),
   kind: invoiceKindSchema,
   items: z.array(invoiceItemInputSchema).min(1).max(50),
 });
 
-/** The links to other records are set by services, never by a request. */
+/** The links to materials and to a renegotiated invoice are set by services, never by a request. */
 export interface CreateInvoiceInput extends z.infer<typeof createInvoiceSchema> {
   items: InvoiceItemInput[];
-  enrolmentId?: string | null;
   renegotiatedFromInvoiceId?: string;
 }
 

@@ -18,6 +18,7 @@ import type {
   RenegotiationInput,
 } from './invoiceSchemas.js';
 import {
+  findStudentEnrolment,
   insertInvoices,
   lockInstallmentInvoices,
   lockInvoice,
@@ -63,6 +64,9 @@ export async function previewInvoice(context: UnitContext, input: PreviewInvoice
 /** Refuses a zero price or total with a field error, so a caller skips free items first. */
 export async function createInvoice(context: UnitContext, input: CreateInvoiceInput): Promise<InvoiceDetail> {
   await getPerson(context, input.studentId, 'student');
+  if (input.enrolmentId && !(await findStudentEnrolment(context, input.studentId, input.enrolmentId))) {
+    throw new NotFoundError('enrolment', input.enrolmentId);
+  }
   const id = randomUUID();
   await insertInvoices(context, [{ ...input, ...(await previewInvoice(context, input)), id }]);
   const invoice = await getInvoice(context, id);

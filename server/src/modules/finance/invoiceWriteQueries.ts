@@ -100,3 +100,12 @@ export function findOpeningBalances({ database, unit }: UnitContext) {
     .$narrowType<{ dueDate: string }>()
     .execute();
 }
+
+export function findStudentEnrolment({ database }: UnitContext, studentId: string, id: string) {
+  return database
+    .selectFrom('enrolments')
+    .select('id')
+    .where('id', '=', id)
+    .where('studentId', '=', studentId)
+    .executeTakeFirst();
+}
