@@ -89,7 +89,7 @@ export const leads: typeof english = {
     other: '[Un mensaje que no se puede mostrar aquí]',
   },
   log: {
-    action: 'Anotar contacto',
+    action: 'Anotar',
     channel: 'Cómo',
     text: 'Qué pasó',
   },

@@ -129,5 +129,11 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.control,
   },
   moveButton: { position: 'absolute', top: 0, right: 0 },
-  floating: { position: 'absolute', boxShadow: shadows.raised, pointerEvents: 'none' },
+  floating: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.primary,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
 }));

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { Button } from '@/common/components/Button';
@@ -10,20 +11,18 @@ import { Notice } from '@/common/components/Notice';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { iconByStage } from '../leadStages';
-import { ConvertLeadSheet } from './ConvertLeadSheet';
 import { StageSheet } from './StageSheet';
 
 /** The lead's stage, and the step that follows it. */
-export function LeadToolbar({ lead }: { lead: Schemas['Lead'] }): ReactElement {
+export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConvert(): void }): ReactElement {
   const { t } = useTranslation('leads');
   const stageSheet = useDisclosure();
-  const convertSheet = useDisclosure();
   const updateLead = useApiMutation('patch', '/leads/{id}', { onError: showErrorToast });
   const path = { id: lead.id };
 
   return (
     <>
-      <Row gap="sm" justify="space-between" wraps>
+      <Row gap="sm" justify="space-between">
         <Chip
           label={t(`stages.${lead.stage}`)}
           icon={iconByStage[lead.stage]}
@@ -33,18 +32,13 @@ export function LeadToolbar({ lead }: { lead: Schemas['Lead'] }): ReactElement {
         {lead.studentId ? (
           <Button
             label={t('openStudent')}
-            icon="school-outline"
             variant="tonal"
             size="small"
+            style={styles.nextStep}
             onPress={() => router.push(`/people/${lead.studentId}`)}
           />
         ) : (
-          <Button
-            label={t('convert.action')}
-            icon="school-outline"
-            size="small"
-            onPress={convertSheet.open}
-          />
+          <Button label={t('convert.action')} size="small" style={styles.nextStep} onPress={onConvert} />
         )}
       </Row>
       {lead.aiPaused && !lead.studentId && lead.replyState === 'open' && (
@@ -67,7 +61,8 @@ export function LeadToolbar({ lead }: { lead: Schemas['Lead'] }): ReactElement {
           onClose={stageSheet.close}
         />
       )}
-      {convertSheet.isOpen && <ConvertLeadSheet lead={lead} onClose={convertSheet.close} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ nextStep: { flexShrink: 1 } });

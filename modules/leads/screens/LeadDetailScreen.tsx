@@ -15,6 +15,7 @@ import { useDiscardGuard } from '@/common/forms/useDiscardGuard';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { spacing } from '@/common/theme';
 import { LeadTaskSection } from '@/modules/tasks/components/TaskSection';
+import { ConvertLeadSheet } from '../components/ConvertLeadSheet';
 import { LeadDetails } from '../components/LeadDetails';
 import { LeadHeaderActions } from '../components/LeadHeaderActions';
 import { LeadTimeline } from '../components/LeadTimeline';
@@ -34,6 +35,7 @@ function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: Rea
   // A small phone has no room for the toolbar, the conversation and the keyboard together.
   const isComposing = useKeyboardState((keyboard) => keyboard.isVisible) && isReplyFocused;
   const logSheet = useDisclosure();
+  const convertSheet = useDisclosure();
   const openTaskCount = useApiList('/tasks', { query: { leadId: lead.id, done: 'false' } }).items.length;
   useDiscardGuard(draft.trim() !== '');
 
@@ -52,7 +54,7 @@ function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: Rea
         !isComposing && (
           <>
             {notice}
-            <LeadToolbar lead={lead} />
+            <LeadToolbar lead={lead} onConvert={convertSheet.open} />
             <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
           </>
         )
@@ -76,6 +78,7 @@ function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: Rea
           {tab === 'tasks' ? <LeadTaskSection leadId={lead.id} /> : <LeadDetails lead={lead} />}
         </ScrollView>
       )}
+      {convertSheet.isOpen && <ConvertLeadSheet lead={lead} onClose={convertSheet.close} />}
       {logSheet.isOpen && <LogContactSheet lead={lead} onClose={logSheet.close} />}
     </Screen>
   );

@@ -47,6 +47,7 @@ export function MessagesScreen(): ReactElement {
         title={message.recipientName}
         subtitle={joinDetails(formatTime(message.createdAt), description)}
         subtitleColor={message.status === 'not_sent' ? 'error' : undefined}
+        lineCount={2}
         leading={<Avatar name={message.recipientName} />}
         trailing={<MessageStatusBadge status={message.status} />}
         onPress={() => setOpenMessage(message)}
