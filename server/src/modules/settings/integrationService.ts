@@ -11,6 +11,5 @@ export async function getIntegrations(context: RequestContext): Promise<Integrat
     whatsAppNumber: unit.whatsappPhoneNumberId !== null,
     languageModel: adapters.languageModel !== null,
     payments: adapters.paymentGateway !== null,
-    paymentGateway: adapters.paymentGateway !== null,
   };
 }

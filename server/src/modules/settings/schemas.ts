@@ -50,7 +50,6 @@ export const integrationsSchema = z
     whatsAppNumber: z.boolean(),
     languageModel: z.boolean(),
     payments: z.boolean(),
-    paymentGateway: z.boolean(),
   })
   .meta({ id: 'Integrations' });
 export type Integrations = z.infer<typeof integrationsSchema>;
