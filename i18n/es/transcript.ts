@@ -16,7 +16,7 @@ export const transcript: typeof english = {
     failed: 'No aprobado',
   },
   share: 'Compartir en PDF',
-  fileName: 'Expediente - {{name}}.pdf',
+  fileName: 'Historial - {{name}}.pdf',
   emptyTitle: 'Aún no hay grupos',
   emptyMessage: 'Tras la primera matrícula, cada grupo aparece aquí con su nota y asistencia.',
   noAttendanceTitle: 'Aún no hay asistencia',

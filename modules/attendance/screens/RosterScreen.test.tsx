@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/common/api/queryClient';
 import { createQueryOptions } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
@@ -25,6 +25,18 @@ function renderRoster(roster, deviceOverrides = {}) {
   return { device, findSubmission };
 }
 
+/** Presses a button inside `act`, until the requests and cache notifications that it starts have ended. */
+function pressAndSettle(label: string) {
+  const button = screen.getByLabelText(label);
+  return act(async () => {
+    fireEvent.press(button);
+    do await new Promise((resolve) => setTimeout(resolve, 20));
+    while (queryClient.isMutating() + queryClient.isFetching() > 0);
+    await syncOutbox();
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  });
+}
+
 beforeEach(async () => {
   startTestSession({ role: 'teacher' });
   await restoreOutboxes();
@@ -45,7 +57,7 @@ test('the main button marks the rest present, except stored marks and students w
   roster.students[3].joinedOn = '2024-02-01';
   const { findSubmission } = renderRoster(roster);
   fireEvent.press(await screen.findByLabelText('Ana: Absent'));
-  fireEvent.press(screen.getByLabelText('Mark 1 present and save'));
+  await pressAndSettle('Mark 1 present and save');
   await waitFor(() =>
     expect(findSubmission()?.marks).toMatchObject([
       { studentId: 'Ana', mark: 'absent' },
@@ -66,7 +78,7 @@ test('a future lesson is not submitted when the confirmation is declined', async
 test('saving with an unmarked student says that it counts as not attending', async () => {
   const { device, findSubmission } = renderRoster(createTestRoster(['Ana', 'Bruno']));
   fireEvent.press(await screen.findByLabelText('Ana: Present'));
-  fireEvent.press(screen.getByLabelText('Save with 1 unmarked'));
+  await pressAndSettle('Save with 1 unmarked');
   await waitFor(() => expect(findSubmission()?.marks).toHaveLength(1));
   expect(device.confirm.mock.calls[0][0].message).toBe('1 unmarked student counts as not attending.');
 });

@@ -49,7 +49,7 @@ const textByLanguage: Translations<typeof englishText> = {
       `As notas vão de 0 a 10. A aprovação exige nota ${grade} e ${attendance} de frequência.`,
   },
   es: {
-    title: 'Expediente académico',
+    title: 'Historial académico',
     student: 'Estudiante',
     issuedOn: 'Emitido el',
     class: 'Grupo',
@@ -64,7 +64,7 @@ const textByLanguage: Translations<typeof englishText> = {
     cancelled: 'Baja',
     passed: 'Aprobado',
     failed: 'No aprobado',
-    empty: 'No hay matrículas en este expediente.',
+    empty: 'No hay matrículas en este historial.',
     provisional: '* Provisional: algunas evaluaciones aún no tienen nota.',
     scale: (grade, attendance) =>
       `Las notas van de 0 a 10. Para aprobar se necesita un ${grade} y un ${attendance} de asistencia.`,
