@@ -124,3 +124,40 @@ test('closing a class resolves a blank score, and renewing it enrols the student
   await expect(page.getByRole('heading', { name: 'English B2' })).toBeVisible();
   await expect(findButton(page, 'Change enrolment: Ana Ribeiro')).toBeVisible();
 });
+
+test('choosing a substitute warns of their other class and still assigns them', async ({ page }) => {
+  const admin = await createEmptySchool();
+  await createRunningClass(admin);
+  const substitute = await admin.post('/people', { kind: 'teacher', fullName: 'Tom Reed' });
+  await createRunningClass(admin, { name: 'French A1', teacherId: substitute.id });
+  await openApp(page, admin, '/classes?view=agenda');
+  await findButton(page, /^Change the English B1 lesson/).click();
+  await findButton(page, 'Substitute teacher').click();
+  await pickRecord(page, 'Teacher: Marta Lopes', 'Tom Reed');
+  await expect(findText(page, /The teacher has French A1 at this time/)).toBeVisible();
+  await findButton(page, 'Assign for this lesson').click();
+  await expect(findButton(page, /English B1.*Tom Reed/)).toBeVisible();
+});
+
+test("a transfer keeps the previous class in the student's history", async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { studentIds } = await createRunningClass(admin);
+  await createRunningClass(admin, { name: 'French A1' });
+  await openApp(page, admin, `/people/${studentIds[0]}`);
+  await findButton(page, 'Change enrolment: English B1').click();
+  await findButton(page, 'Transfer to another class').click();
+  await pickRecord(page, 'New class', 'French A1');
+  await findButton(page, /^Transfer$/).click();
+  await expect(findButton(page, /English B1.*Moved to French A1/)).toBeVisible();
+});
+
+test('adding a holiday cancels its lessons', async ({ page }) => {
+  const admin = await createEmptySchool();
+  await createRunningClass(admin);
+  await openApp(page, admin, '/holidays');
+  await findButton(page, 'Add a holiday').click();
+  await findField(page, 'Name').fill('Founders Day');
+  await findField(page, 'First day').fill(getSchoolDate(2));
+  await findButton(page, 'Add holiday').click();
+  await expect(findText(page, 'Holiday added · 1 lesson cancelled')).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ApiInput, Schemas } from '@/common/api/types';
+import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
 import { SearchSheet } from '@/common/components/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
@@ -10,27 +10,18 @@ import { PickerField } from '@/common/forms/SelectField';
 import { useSearch } from '@/common/hooks/useSearch';
 import { ClassRow } from './ClassRow';
 
-export type ClassFilter = NonNullable<NonNullable<ApiInput<'get', '/classes'>['query']>['status']>;
-
 interface ClassPickerSheetProps {
   title: string;
-  /** Defaults to the classes that are not closed. */
-  status?: ClassFilter | 'all';
   onSelect(schoolClass: Schemas['ClassSummary']): void;
   onClose(): void;
 }
 
-export function ClassPickerSheet({
-  title,
-  status = 'open',
-  onSelect,
-  onClose,
-}: ClassPickerSheetProps): ReactElement {
+function ClassPickerSheet({ title, onSelect, onClose }: ClassPickerSheetProps): ReactElement {
   const { t } = useTranslation('classes');
   const search = useSearch();
   const classes = useApiList(
     '/classes',
-    { query: { status: status === 'all' ? undefined : status, search: search.query } },
+    { query: { status: 'open', search: search.query } },
     { keepsPreviousData: true },
   );
   return (
