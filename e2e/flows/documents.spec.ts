@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createAccount, createEmptySchool } from '../support/api';
+import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
 import { findButton, findField, findText, openApp, openTab } from '../support/app';
 import { pickFile, shareFile, uploadHtmlTemplate } from '../support/files';
 
@@ -79,4 +79,39 @@ test('a student opens and shares their contract', async ({ page }) => {
   await openApp(page, await createAccount(admin, { role: 'student', personId: student.id }), '/my-documents');
   await findButton(page, /Terms/).click();
   expect((await shareFile(page, 'Share')).suggestedFilename()).toContain("Terms - Lia D'Ávila.pdf");
+});
+
+test('a missing installment table opens the invoice form for the chosen enrolment', async ({ page }) => {
+  const { admin, student } = await createSchoolWithTemplate('{{#installments}}{{amount}}{{/installments}}');
+  const teacher = await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
+  const term = {
+    startDate: getSchoolDate(),
+    endDate: getSchoolDate(60),
+    slots: [{ weekday: 1, start: '18:00', minutes: 60 }],
+  };
+  for (const name of ['English B1', 'Spanish A1']) {
+    const { id } = await admin.post('/classes', {
+      ...term,
+      name,
+      level: 'A1',
+      teacherId: teacher.id,
+      capacity: 5,
+    });
+    await admin.post('/enrolments', { classId: id, studentId: student.id });
+  }
+  const generateSpanishContract = async () => {
+    await generateContract(page);
+    await page.getByRole('radio', { name: 'Spanish A1' }).click();
+    await findButton(page, /^Generate$/).click();
+  };
+
+  await openApp(page, admin, `/people/${student.id}`);
+  await generateSpanishContract();
+  await findButton(page, /Tuition invoice/).click();
+  await findField(page, 'Description').fill('Spanish A1');
+  await findField(page, 'Unit price').fill('450');
+  await findButton(page, /^Issue/).click();
+  await findButton(page, 'Back').click();
+  await generateSpanishContract();
+  await expect(findDocumentBody(page)).toHaveText('R$450.00');
 });
