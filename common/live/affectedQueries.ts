@@ -17,7 +17,7 @@ const schedule = [
   '/students',
 ];
 const finance = ['/invoices', '/installments', '/payment', '/students', '/people'];
-const inventory = ['/material', '/students'];
+const inventory = ['/material', '/students', '/classes/{id}/books'];
 const grades = ['/assessments', '/gradebooks', '/classes', '/enrolments', '/students'];
 const documents = ['/templates', '/documents'];
 const leads = ['/leads', '/messages'];

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MAX_PAGE_SIZE } from '@/common/api/useAllPages';
 import { useApiList } from '@/common/api/useApiList';
 import { FilterChips } from '@/common/components/Chip';
 import { IconButton } from '@/common/components/IconButton';
@@ -12,8 +13,6 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { spacing } from '@/common/theme';
 import { PortalScreen } from '@/modules/portal/components/PortalScreen';
 import { TextbookViewer } from '../components/TextbookViewer';
-
-const MAX_PAGE_SIZE = 200;
 
 function StudentTextbook({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation('inventory');
