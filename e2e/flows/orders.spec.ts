@@ -124,3 +124,43 @@ test('an order is read-only offline', async ({ page }) => {
   await expect(findText(page, /Orders are read-only/)).toBeVisible();
   await expect(findButton(page, 'Submit order')).toBeDisabled();
 });
+
+test('the franchisor adds a title with its suggested price to the catalogue', async ({ page }) => {
+  const title = `Workbook ${randomUUID().slice(0, 8)}`;
+  await openApp(page, await logInAsDemo('franchisor'), '/catalogue');
+  await findButton(page, 'New title').click();
+  await findField(page, 'Title').fill(title);
+  await findField(page, 'For units (BRL)').fill('42,5');
+  await findButton(page, 'Save').click();
+  await page.getByRole('searchbox').fill(title);
+  await expect(findButton(page, new RegExp(`${title}.*42.50`))).toBeVisible();
+});
+
+test('a transfer appears on the statement with the new balance', async ({ page }) => {
+  const { franchisor, admin } = await setUpFranchise('100');
+  const targetName = (await createEmptySchool()).session.user.unit.name;
+  await openApp(page, franchisor, `/units/${admin.unitId}`);
+  await findButton(page, 'Credit balance').click();
+  await findButton(page, 'Transfer').click();
+  await findButton(page, 'To unit').click();
+  await page.getByRole('searchbox').fill(targetName);
+  await findButton(page, targetName).click();
+  await findField(page, 'Amount').fill('40');
+  await findField(page, 'Note').fill('Shared purchase');
+  await findButton(page, /Transfer R\$\s40/).click();
+  await expect(findText(page, `To ${targetName}`)).toBeVisible();
+  await expect(findText(page, /^Balance R\$\s60$/)).toBeVisible();
+});
+
+test('cancelling a confirmed order shows its refund', async ({ page }) => {
+  const { franchisor, admin, book } = await setUpFranchise('100');
+  const { id, lines } = await submitOrder(admin, book);
+  await franchisor.post(`/orders/${id}/price`, { lines: [{ id: lines[0].id, unitPrice: '20' }] });
+  await franchisor.post(`/orders/${id}/confirm`);
+  await openApp(page, franchisor, `/orders/${id}`);
+  await findButton(page, 'More actions').click();
+  await findButton(page, 'Cancel order').click();
+  await findField(page, 'Reason (optional)').fill('Ordered twice');
+  await findButton(page, 'Cancel order').click();
+  await expect(findText(page, 'Order 1 refund')).toBeVisible();
+});

@@ -41,8 +41,6 @@ export const inventory = {
     withdrawn_other: '{{count}} withdrawn',
     writtenOff_one: '{{count}} written off',
     writtenOff_other: '{{count}} written off',
-    copies_one: 'copy',
-    copies_other: 'copies',
     outOfStock: 'None left',
   },
   fields: {

@@ -44,8 +44,6 @@ export const inventory: typeof english = {
     withdrawn_other: '{{count}} retirados',
     writtenOff_one: '{{count}} de baja',
     writtenOff_other: '{{count}} de baja',
-    copies_one: 'ejemplar',
-    copies_other: 'ejemplares',
     outOfStock: 'Agotado',
   },
   fields: {

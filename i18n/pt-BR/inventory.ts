@@ -43,8 +43,6 @@ export const inventory: typeof english = {
     withdrawn_other: '{{count}} retirados',
     writtenOff_one: '{{count}} baixado',
     writtenOff_other: '{{count}} baixados',
-    copies_one: 'exemplar',
-    copies_other: 'exemplares',
     outOfStock: 'Esgotado',
   },
   fields: {

@@ -35,6 +35,7 @@ function TitleRow({
     <ListRow
       title={book.title}
       subtitle={counts || t(`format.${book.format}`)}
+      lineCount={2}
       leading={<BookCover book={book} />}
       trailing={
         availableCount > 0 ? (

@@ -5,14 +5,15 @@ import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
+import { Card } from '@/common/components/Card';
 import { Fab } from '@/common/components/Fab';
 import { IconButton } from '@/common/components/IconButton';
 import { IconTile } from '@/common/components/IconTile';
-import { Row } from '@/common/components/Layout';
+import { Column, Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { PagedList } from '@/common/components/PagedList';
 import { Screen, ScrollScreen } from '@/common/components/Screen';
-import { StatTile } from '@/common/components/StatTile';
+import { Text } from '@/common/components/Text';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
@@ -37,16 +38,18 @@ function TitleSummary({ book }: { book: Schemas['MaterialTitle'] }): ReactElemen
           book.isbn && `ISBN ${book.isbn}`,
         )}
       />
-      <Row gap="sm" align="stretch" wraps>
-        {(['available', 'reserved', 'withdrawn'] as const).map((status) => (
-          <StatTile
-            key={status}
-            label={t(`status.${status}`)}
-            value={formatNumber(book[`${status}Count`])}
-            caption={t('counts.copies', { count: book[`${status}Count`] })}
-          />
-        ))}
-      </Row>
+      <Card>
+        <Row gap="xs" align="flex-start">
+          {(['available', 'reserved', 'withdrawn'] as const).map((status) => (
+            <Column key={status} gap="xxs" align="center" grows>
+              <Text variant="headline">{formatNumber(book[`${status}Count`])}</Text>
+              <Text variant="secondary" color="secondaryText" align="center">
+                {t(`status.${status}`)}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      </Card>
     </>
   );
 }
@@ -82,7 +85,7 @@ export function TitleScreen(): ReactElement {
   if (!hasContent(titleQuery)) {
     return (
       <ScrollScreen>
-        <QueryFallback query={titleQuery} skeleton={['card', 'tiles', 5]} />
+        <QueryFallback query={titleQuery} skeleton={['card', 1, 5]} />
       </ScrollScreen>
     );
   }

@@ -36,6 +36,7 @@ export function OrderRow({ order }: { order: Schemas['OrderSummary'] }): ReactEl
   return (
     <ListRow
       {...useOrderLabels(order)}
+      lineCount={2}
       leading={<IconTile {...appearanceByOrderStatus[order.status]} />}
       trailing={<OrderStatusBadge status={order.status} />}
       onPress={() => router.push(`/orders/${order.id}`)}

@@ -79,7 +79,7 @@ export async function seedOrders(network: DemoNetwork, books: DemoBook[]): Promi
     note: 'Shared stand at the education fair',
   });
 
-  const confirmedOrder = await placeOrder(first, 9, { lines: createLines(books.slice(3, 5), 6) });
+  const confirmedOrder = await placeOrder(first, 9, { lines: createLines(books.slice(3, 5), 4) });
   await priceAsSuggested(franchisorContext, 8, confirmedOrder);
   await confirmOrder(backdateByDays(franchisorContext, 7), confirmedOrder.id);
 
