@@ -92,7 +92,7 @@ function ClassBookRow({ book }: { book: ClassBook }): ReactElement {
         count === 0 ? t('classBooks.complete') : supply,
         !book.active && t('catalogue.inactive'),
       )}
-      lineCount={3}
+      lineCount={6}
       leading={<BookCover book={book} />}
       trailing={
         suggestedQty > 0 && <Badge label={t('classBooks.missing', { count: suggestedQty })} tone="warning" />

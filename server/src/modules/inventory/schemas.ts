@@ -32,16 +32,20 @@ export const textbookUrlSchema = z
 
 export const materialIdsSchema = z.array(idSchema).max(MAX_ISSUED_COUNT);
 
+const bookFields = {
+  title: z.string(),
+  format: materialFormatSchema,
+  price: z.string(),
+  currency: z.string(),
+};
+
 export const materialSchema = z
   .object({
     id: z.string(),
     unitId: z.string(),
     number: z.number(),
-    title: z.string(),
-    format: materialFormatSchema,
+    ...bookFields,
     isbn: z.string().nullable(),
-    price: z.string(),
-    currency: z.string(),
     textbookUrl: z.string().nullable(),
     status: materialStatusSchema,
     updatedAt: z.date(),
@@ -64,11 +68,8 @@ export const materialTitleSchema = z
   .object({
     /** The id of the title's first copy. The id of any other copy also identifies the title. */
     id: z.string(),
-    title: z.string(),
-    format: materialFormatSchema,
+    ...bookFields,
     isbn: z.string().nullable(),
-    price: z.string(),
-    currency: z.string(),
     textbookUrl: z.string().nullable(),
     availableCount: z.number(),
     reservedCount: z.number(),
@@ -82,10 +83,7 @@ export const issuableMaterialSchema = z
   .object({
     /** The copy reserved for the student, else the first available one. */
     id: z.string(),
-    title: z.string(),
-    format: materialFormatSchema,
-    price: z.string(),
-    currency: z.string(),
+    ...bookFields,
     availableCount: z.number(),
     isReserved: z.boolean(),
     isAlreadyHeld: z.boolean(),
