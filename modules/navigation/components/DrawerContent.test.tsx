@@ -10,9 +10,9 @@ function renderAdminDrawer(parentUnitId: string | null) {
   renderComponent(<DrawerContent state={openDrawerState} />);
 }
 
-test('a school of a network has Orders', () => {
+test('a school of a network has Orders', async () => {
   renderAdminDrawer('franchisor-unit');
-  expect(screen.getByText('Orders')).toBeOnTheScreen();
+  expect(await screen.findByText('Orders')).toBeOnTheScreen();
 });
 
 test('a school without a franchisor has no Orders', () => {
