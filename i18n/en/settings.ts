@@ -43,5 +43,4 @@ export const settings = {
       off: 'Students see your transfer details',
     },
   },
-  autoCollectionSummary: 'Automatic invoices and the late fee',
 };

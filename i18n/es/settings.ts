@@ -45,5 +45,4 @@ export const settings: typeof english = {
       off: 'Los alumnos ven los datos para transferir',
     },
   },
-  autoCollectionSummary: 'Facturas automáticas y recargo por mora',
 };

@@ -45,5 +45,4 @@ export const settings: typeof english = {
       off: 'Os alunos veem os dados para transferência',
     },
   },
-  autoCollectionSummary: 'Faturas automáticas e multa por atraso',
 };

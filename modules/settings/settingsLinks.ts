@@ -36,13 +36,6 @@ export const settingsLinks: SettingsLink[] = [
     href: '/settings/auto-collection',
     audiences: ['staff'],
   },
-  {
-    title: 'finance:autoCollection.title',
-    subtitle: 'settings:autoCollectionSummary',
-    icon: 'repeat-outline',
-    href: '/auto-collection',
-    audiences: ['staff'],
-  },
   // Payments
   {
     title: 'portal:details.title',
