@@ -147,3 +147,36 @@ test('a cached invoice is read-only after an offline start', async ({ page }) =>
   await page.reload();
   await expect(findButton(page, 'Record payment')).toBeDisabled();
 });
+
+test('a later due date ends the overdue status', async ({ page }) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice();
+  await openApp(page, admin, invoicePath);
+  await findButton(page, /1 day overdue/).click();
+  await findButton(page, 'Change due date').click();
+  await findField(page, 'Due date').fill(getSchoolDate(10));
+  await findButton(page, 'Save').click();
+
+  await expect(findButton(page, /1 of 1 · Due/)).toBeVisible();
+});
+
+test('a cancelled invoice stays visible', async ({ page }) => {
+  const { admin, invoicePath } = await createSchoolWithInvoice();
+  await openApp(page, admin, invoicePath);
+  await findButton(page, 'More actions').click();
+  await findButton(page, 'Cancel invoice').click();
+  await answerConfirmation(page, 'Cancel invoice');
+
+  await expect(findText(page, '1 of 1 · Cancelled')).toBeVisible();
+});
+
+test('the auto-collection settings are saved', async ({ page }) => {
+  const admin = await createEmptySchool();
+  await openApp(page, admin, '/finance');
+  await findButton(page, 'Auto-collection').click();
+  await page.getByRole('switch').click();
+  await findField(page, 'Late fee (%)').fill('2,5');
+  await findButton(page, 'Save').click();
+
+  await expect(findText(page, 'Changes saved')).toBeVisible();
+  expect(await admin.get('/settings')).toMatchObject({ autoCollect: true, lateFeePct: 2.5 });
+});
