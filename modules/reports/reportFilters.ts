@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addCalendarDays, addCalendarMonths, getMonthStart } from '@/common/format/calendar';
 
-export const reportNames = ['finance', 'delinquency', 'attendance', 'grades', 'leads', 'teaching'] as const;
+export const reportNames = ['finance', 'delinquency', 'attendance', 'grades', 'teaching', 'leads'] as const;
 export type ReportName = (typeof reportNames)[number];
 
 export const periodNames = [

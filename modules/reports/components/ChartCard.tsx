@@ -26,9 +26,9 @@ export function ChartCard({ caption, value, valueColor, details, children }: Cha
         <Text variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
-        <Row gap="xxs" wraps style={styles.details}>
+        <Row gap="xxs" wraps>
           {details.map(({ text, color }) => (
-            <Row key={text} gap="xs">
+            <Row key={text} gap="xs" style={styles.detail}>
               {color && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
               <Text variant="secondary" color="secondaryText" shrinks>
                 {text}
@@ -43,6 +43,6 @@ export function ChartCard({ caption, value, valueColor, details, children }: Cha
 }
 
 const styles = StyleSheet.create({
-  details: { columnGap: spacing.md },
+  detail: { flexShrink: 1, marginRight: spacing.md },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

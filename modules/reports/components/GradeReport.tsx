@@ -26,14 +26,14 @@ function GradeChart({ report }: { report: Report }): ReactElement {
   const bins = report.distribution.map((count, index) => {
     const highestGrade = index + 1 === MAX_GRADE ? MAX_GRADE : index + 0.9;
     const rangeText = t('grades.range', { from: formatScore(index), to: formatScore(highestGrade) });
-    const countText = t('studentCount', { count });
+    const countText = t('grades.gradeCount', { count });
     const description = joinDetails(rangeText, countText);
     return { label: String(index), values: [count], description, rangeText, countText, count };
   });
   const { selectedRow, selectionProps } = useChartSelection(bins);
   const detail = selectedRow
     ? t('grades.share', { percent: formatPercent((100 * selectedRow.count) / report.gradeCount) })
-    : t('grades.distribution', { count: report.gradeCount });
+    : t('grades.gradeCount', { count: report.gradeCount });
   return (
     <ChartCard
       caption={selectedRow?.rangeText ?? t('grades.average')}
@@ -62,7 +62,7 @@ export function GradeReport({ filters }: { filters: ReportFilters }): ReactEleme
   const { query, isAllUnits } = filters;
 
   function toItem(key: string, label: string, row: Pick<Report, 'gradeCount' | 'averageGrade'>): BarListItem {
-    const detail = t('studentCount', { count: row.gradeCount });
+    const detail = t('grades.gradeCount', { count: row.gradeCount });
     return { key, label, detail, value: row.averageGrade ?? 0, valueText: formatScore(row.averageGrade) };
   }
 

@@ -1,13 +1,15 @@
 import type { UnitContext } from '../context.js';
+import { formatPhone } from '../values/phone.js';
 import type { PdfDefinition, PdfSchool } from './definition.js';
 import { renderPdf } from './renderPdf.js';
 
-export function getPdfSchool({ database, unit }: UnitContext): Promise<PdfSchool> {
-  return database
+export async function getPdfSchool({ database, unit }: UnitContext): Promise<PdfSchool> {
+  const school = await database
     .selectFrom('units')
     .select(['name', 'legalName', 'taxId', 'address', 'phone'])
     .where('id', '=', unit.id)
     .executeTakeFirstOrThrow();
+  return { ...school, phone: formatPhone(school.phone) };
 }
 
 /** Renders a document under the header of the context's unit. */

@@ -20,3 +20,8 @@ export function parsePhone(
   }
   return number;
 }
+
+/** An E.164 number as users read it in documents, such as "+55 11 98888 7777". */
+export function formatPhone(phone: string | null): string | null {
+  return phone && (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone);
+}

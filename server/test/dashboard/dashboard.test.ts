@@ -118,7 +118,7 @@ describe('firstSteps', () => {
 });
 
 describe('pending requests', () => {
-  test('are open orders, then reserved copies', async () => {
+  test('are reserved copies, then open orders', async () => {
     const parties = await createTestFranchise(server);
     const student = await createTestStudent(parties.admin);
     await createTestHeldMaterial(parties.admin, student.id, 'reserve');
@@ -129,8 +129,8 @@ describe('pending requests', () => {
     expect(await getDashboard(parties.admin)).toMatchObject({
       pendingRequestCount: 2,
       pendingRequests: [
-        { kind: 'order', status: 'confirmed', bookCount: 25, date: '2027-03-10' },
         { kind: 'withdrawal', studentName: 'Ana Ribeiro', title: 'Pathways A1' },
+{ kind: 'order', status: 'confirmed', bookCount: 25, date: '2027-03-10' },
       ],
     });
   });
@@ -151,6 +151,6 @@ describe('pending requests', () => {
     await createTestHeldMaterial(parties.admin, (await createTestStudent(parties.admin)).id, 'reserve');
     const { nextCursor } = await readBody(parties.admin.get('/pending-requests?limit=1'));
     const page = await readBody(parties.admin.get('/pending-requests').query({ cursor: nextCursor }));
-    expect(page).toMatchObject({ items: [{ kind: 'withdrawal' }], nextCursor: null });
+    expect(page).toMatchObject({ items: [{ kind: 'order' }], nextCursor: null });
   });
 });

@@ -15,7 +15,7 @@ export interface PendingRequestRow {
 
 const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
 
-/** Reported payments, orders, then reserved copies, each from the oldest. Across the network, orders lead. */
+/** Reported payments, reserved copies, then orders, each from the oldest. Across the network, orders lead. */
 export async function findPendingRequests(context: RequestContext, { limit, cursor }: PageQuery) {
   // A confirmed order waits for its unit to receive it, and no longer for the franchisor.
   const orderStatuses = ['submitted', 'grouped', 'priced', ...(context.isNetworkScope ? [] : ['confirmed'])];
@@ -28,10 +28,10 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
       select 'payment' as kind, 1 as priority, id, unit_id, created_at as at
       from open_payment_notices where not declined
       union all
-      select 'order', ${sql.lit(context.isNetworkScope ? 0 : 2)}, id, unit_id, updated_at
+      select 'order', ${sql.lit(context.isNetworkScope ? 0 : 3)}, id, unit_id, updated_at
       from orders where status in (${sql.join(orderStatuses)})
       union all
-      select 'withdrawal', 3, id, unit_id, updated_at from materials where status = 'reserved'
+      select 'withdrawal', 2, id, unit_id, updated_at from materials where status = 'reserved'
     ), page as (
       select *, (count(*) over ())::int as total_count from requests
       where ${matchUnitScope(context, 'unitId')} and ${isAfterCursor}

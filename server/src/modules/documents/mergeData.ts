@@ -1,9 +1,9 @@
 import Big from 'big.js';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { UnitContext } from '../../context.js';
 import { formatDate } from '../../values/dates.js';
 import { getLocale, type Language } from '../../values/language.js';
 import { formatCurrency, sumAmounts } from '../../values/money.js';
+import { formatPhone } from '../../values/phone.js';
 import { calculateDiscount } from '../finance/invoicePlan.js';
 import type { MergeEnrolment, MergeStudent, UnitProfile } from './mergeDataQueries.js';
 import type { MergeData } from './mergeTags.js';
@@ -19,9 +19,7 @@ export interface MergeRecords {
 
 type Enrolment = NonNullable<MergeRecords['enrolment']>;
 
-function formatPhone(phone: string | null): string | null {
-  return phone && (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone);
-}
+
 
 /** Such as "Monday 18:00 and Wednesday 18:00". */
 function formatSchedule(slots: Enrolment['slots'], language: Language): string {

@@ -69,7 +69,7 @@ export async function createGradeTables(
     ? []
     : await listExportRows((page) => listStudentGradeRows(context, { ...query, ...page }));
   const columns: ReportColumn[] = [
-    { header: labels.students, type: 'count' },
+    { header: labels.finalGrades, type: 'count' },
     { header: labels.average, type: 'decimal' },
   ];
   const toCells = (row: GradeFigures): CellValue[] => [row.gradeCount, row.averageGrade];
@@ -79,7 +79,7 @@ export async function createGradeTables(
       title: labels.byGrade,
       columns: [
         { header: labels.finalGrade, type: 'text' },
-        { header: labels.students, type: 'count' },
+        { header: labels.finalGrades, type: 'count' },
       ],
       rows: distribution.map((gradeCount, index) => [`${index}–${index + 1}`, gradeCount]),
       chartColumnIndexes: [1],

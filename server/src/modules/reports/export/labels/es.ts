@@ -38,6 +38,7 @@ export const es: Labels = {
   attended: 'Asistencias',
   held: 'Clases contadas',
   finalGrade: 'Nota final',
+  finalGrades: 'Notas finales',
   average: 'Promedio',
   revenue: 'Ingresos',
   expenses: 'Gastos',

@@ -38,6 +38,7 @@ export const ptBR: Labels = {
   attended: 'Presenças',
   held: 'Aulas contadas',
   finalGrade: 'Nota final',
+  finalGrades: 'Notas finais',
   average: 'Média',
   revenue: 'Receitas',
   expenses: 'Despesas',
