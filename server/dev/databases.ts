@@ -51,7 +51,11 @@ export async function createSiblingDatabase(suffix: string, templateSuffix?: str
 }
 
 export async function dropSiblingDatabase(suffix: string): Promise<void> {
+  const name = getDatabaseName(suffix);
+  // WITH (FORCE) is refused while autovacuum runs in the database. A plain DROP stops autovacuum by itself.
   await runMaintenanceQuery(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(suffix))} WITH (FORCE)`,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
+  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
