@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing, type ColorRole } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
-const LONG_VALUE_LENGTH = 8;
+// A third of the screen holds about one character of the value per this many points of its width.
+const SCREEN_WIDTH_PER_CHARACTER = 47;
 
 interface StatTileProps {
   label: string;
@@ -23,7 +24,7 @@ export function StatTile({
   valueColor,
   onPress,
 }: StatTileProps): ReactElement {
-  const isLong = value.length > LONG_VALUE_LENGTH;
+  const isLong = value.length > useWindowDimensions().width / SCREEN_WIDTH_PER_CHARACTER;
   return (
     <Card onPress={onPress} style={[styles.tile, isLong && styles.wideTile]}>
       <Text variant="secondary" color="secondaryText" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createEmptySchool, getSchoolDate, logInAsDemo } from '../support/api';
-import { findButton, findText, openApp, openTab } from '../support/app';
+import { findButton, findField, findText, openApp, openTab } from '../support/app';
 
 async function createInvoice(admin, fullName = 'Ana Ribeiro') {
   const student = await admin.post('/people', { kind: 'student', fullName });
@@ -71,6 +71,20 @@ test('a franchisor goes from the attendance card to one unit and one class', asy
 
   await expect(findText(page, 'By class')).toBeHidden();
   await expect(findText(page, 'By student')).toBeVisible();
+});
+
+test('chosen dates limit the overdue report to those due dates', async ({ page }) => {
+  const admin = await createEmptySchool();
+  await createInvoice(admin);
+  await openApp(page, admin, '/unit-reports?report=delinquency');
+
+  await findButton(page, 'All dates').click();
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await findField(page, 'From').fill('01012020');
+  await findField(page, 'To').fill('31012020');
+  await findButton(page, 'Show report').click();
+
+  await expect(findText(page, 'Nothing is overdue')).toBeVisible();
 });
 
 test('an admin exports the overdue report as a spreadsheet', async ({ page }) => {

@@ -53,6 +53,7 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
     <ListRow
       title={studentName}
       subtitle={joinDetails(isNetwork && unitName, t('requests.reserved', { title }))}
+      lineCount={2}
       leading={<IconTile icon="book-outline" tone="accent" />}
       action={isNetwork ? undefined : handOverButton}
       onPress={() => openRecord({ entity: 'material', entityId: id, unitId })}

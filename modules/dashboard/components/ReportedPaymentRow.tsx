@@ -50,6 +50,7 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
     <ListRow
       title={studentName}
       subtitle={joinDetails(isNetwork && unitName, t('requests.reported', { amount }))}
+      lineCount={2}
       leading={<IconTile icon="cash-outline" tone="success" />}
       action={isNetwork ? undefined : declineButton}
       onPress={() => (isNetwork ? void openInUnit(unitId, href) : router.push(href))}

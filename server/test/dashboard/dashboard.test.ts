@@ -130,7 +130,7 @@ describe('pending requests', () => {
       pendingRequestCount: 2,
       pendingRequests: [
         { kind: 'withdrawal', studentName: 'Ana Ribeiro', title: 'Pathways A1' },
-{ kind: 'order', status: 'confirmed', bookCount: 25, date: '2027-03-10' },
+        { kind: 'order', status: 'confirmed', bookCount: 25, date: '2027-03-10' },
       ],
     });
   });

@@ -19,8 +19,6 @@ export interface MergeRecords {
 
 type Enrolment = NonNullable<MergeRecords['enrolment']>;
 
-
-
 /** Such as "Monday 18:00 and Wednesday 18:00". */
 function formatSchedule(slots: Enrolment['slots'], language: Language): string {
   const locale = getLocale(language);

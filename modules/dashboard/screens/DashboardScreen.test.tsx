@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { startTestSession } from '@/test/testSession';
+import { DashboardScreen } from './DashboardScreen';
+
+function createFigures(currency: string, revenue: string, revenueChangePct = null) {
+  return {
+    currency,
+    revenue,
+    revenueChangePct,
+    revenueTrend: [revenue],
+    overdueAmount: '0.00',
+    overdueStudentCount: 0,
+  };
+}
+
+function renderDashboard(overrides) {
+  installFakeApi({
+    'GET /dashboard': {
+      today: '2027-03-31',
+      currencies: [createFigures('BRL', '350.00')],
+      activeStudentCount: 2,
+      newStudentCount: 0,
+      attendancePct: null,
+      units: [],
+      firstSteps: null,
+      pendingRequests: [],
+      pendingRequestCount: 0,
+      tasks: [],
+      hasMoreTasks: false,
+      activities: [],
+      ...overrides,
+    },
+  });
+  renderScreen(DashboardScreen);
+}
+
+test('names the days of the previous month that revenue is compared with', async () => {
+  renderDashboard({ currencies: [createFigures('BRL', '350.00', -12.5)] });
+  expect(await screen.findByText('12.5% below 1–28 Feb')).toBeOnTheScreen();
+});
+
+test('shows a franchisor one currency at a time', async () => {
+  startTestSession({ role: 'franchisor' });
+  renderDashboard({ currencies: [createFigures('BRL', '350.00'), createFigures('EUR', '40.00')] });
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'EUR' }));
+  expect(screen.getByText('€40')).toBeOnTheScreen();
+  expect(screen.queryByText(/350/)).toBeNull();
+});
+
+test('shows a new school its first steps instead of zeros', async () => {
+  renderDashboard({ firstSteps: { hasTeacher: true, hasStudent: false, hasClass: false } });
+  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  expect(screen.queryByText('Revenue this month')).toBeNull();
+});
