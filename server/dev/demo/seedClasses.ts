@@ -30,10 +30,10 @@ interface Group extends DemoCourse {
   students: DemoPerson[];
 }
 
-/** Splits the school's long-standing students over the courses, so that each login has a lesson every day. */
+/** Splits the school's long-standing students over the courses. The student login takes English and Spanish. */
 function createGroups({ teachers, students }: DemoSchool): Group[] {
   const [adult, teenager, child, ...unassignedStudents] = students.slice(0, -RECENT_STUDENT_COUNT);
-  const fixedStudents = [adult, teenager, adult, child, adult];
+  const fixedStudents = [adult, teenager, undefined, child, adult];
   return demoCourses.flatMap((course, index) => {
     const teacherIndex = index < 3 ? 0 : 1 + ((index - 3) % (teachers.length - 1));
     const teacher = teachers[teacherIndex];

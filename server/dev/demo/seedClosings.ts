@@ -1,7 +1,8 @@
-import { listClasses } from '../../src/modules/classes/service.js';
-import { issueCertificates } from '../../src/modules/terms/certificateService.js';
+import { getClass, listClasses } from '../../src/modules/classes/service.js';
+import { attachDocuments } from '../../src/modules/documents/service.js';
+import { renderCertificates } from '../../src/modules/terms/certificateService.js';
 import { fixClassResults } from '../../src/modules/terms/closingService.js';
-import { findBlankScores } from '../../src/modules/terms/queries.js';
+import { findBlankScores, findUncertifiedEnrolments } from '../../src/modules/terms/queries.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoNetwork } from './demoNetwork.js';
 import { PREVIOUS_TERM } from './seedClasses.js';
@@ -16,12 +17,11 @@ export async function seedClosings({ schools }: DemoNetwork): Promise<void> {
     for (const { id } of classes) {
       const blankScores = await findBlankScores(context, id);
       const resolutions = blankScores.map((blank) => ({ ...blank, resolution: 'exempt' as const }));
-      const { course, results } = await fixClassResults(context, id, { resolutions });
-      await issueCertificates(
-        context,
-        course,
-        results.filter((result) => loginStudentIds.includes(result.studentId)),
+      await fixClassResults(context, id, { resolutions });
+      const enrolments = (await findUncertifiedEnrolments(context, id)).filter(({ studentId }) =>
+        loginStudentIds.includes(studentId),
       );
+      await attachDocuments(context, await renderCertificates(context, await getClass(context, id), enrolments));
     }
   }
 }

@@ -1,15 +1,16 @@
-import { addCalendarDays, countDaysBetween } from '../../src/values/dates.js';
+import type { Slot } from '../../src/modules/classes/schemas.js';
+import { addCalendarDays, countDaysBetween, getIsoWeekday } from '../../src/values/dates.js';
 import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { random } from './random.js';
 
 // `progress` is the assessment's position in the term, from 0 to 1.
 const assessmentPlan = [
-  { title: 'Listening quiz', weight: 1, progress: 0.1 },
-  { title: 'Writing task', weight: 2, progress: 0.2 },
-  { title: 'Speaking test', weight: 2, progress: 0.32 },
-  { title: 'Midterm exam', weight: 3, progress: 0.42 },
-  { title: 'Group project', weight: 2, progress: 0.7 },
-  { title: 'Final exam', weight: 4, progress: 0.95 },
+  { titles: ['Listening quiz', 'Vocabulary quiz', 'Unit 1 check', 'Dictation'], weight: 1, progress: 0.1 },
+  { titles: ['Writing task', 'Informal email', 'Short story', 'Reading test'], weight: 2, progress: 0.2 },
+  { titles: ['Speaking test', 'Role play', 'Oral presentation', 'Interview'], weight: 2, progress: 0.32 },
+  { titles: ['Midterm exam', 'Progress test', 'Units 1–5 test'], weight: 3, progress: 0.42 },
+  { titles: ['Group project', 'Book report', 'Podcast project', 'Debate'], weight: 2, progress: 0.7 },
+  { titles: ['Final exam'], weight: 4, progress: 0.95 },
 ];
 const MARKING_DAY_COUNT = 7;
 
@@ -20,13 +21,20 @@ function generateScore(studentIndex: number): number {
   return Math.min(10, Math.round(score * 2) / 2);
 }
 
+/** The latest date, up to `date`, on which one of `slots` occurs. */
+function findSlotDate(slots: Slot[], date: string): string {
+  const isSlotDate = slots.some((slot) => slot.weekday === getIsoWeekday(date));
+  return isSlotDate ? date : findSlotDate(slots, addCalendarDays(date, -1));
+}
+
 async function seedAssessments({ context }: DemoSchool): Promise<void> {
   const { database, unit, today } = context;
   const classes = await database.selectFrom('classes').selectAll().where('unitId', '=', unit.id).execute();
-  const assessments = classes.flatMap(({ id, startDate, endDate }) =>
-    assessmentPlan.map(({ title, weight, progress }) => {
-      const date = addCalendarDays(startDate, Math.round(countDaysBetween(startDate, endDate) * progress));
-      return { unitId: unit.id, classId: id, title, weight, date };
+  const assessments = classes.flatMap(({ id, startDate, endDate, slots }) =>
+    assessmentPlan.map(({ titles, weight, progress }) => {
+      const dayOffset = Math.round(countDaysBetween(startDate, endDate) * progress);
+      const date = findSlotDate(slots, addCalendarDays(startDate, dayOffset));
+      return { unitId: unit.id, classId: id, title: random.helpers.arrayElement(titles), weight, date };
     }),
   );
   await database

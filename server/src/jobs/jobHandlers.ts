@@ -18,6 +18,7 @@ import {
 import { queueScheduledReminders } from '../modules/reminders/scheduleService.js';
 import { deliverReminder } from '../modules/reminders/service.js';
 import { checkAttemptJob, reportUnfinishedAttempt } from '../modules/checkout/chargeService.js';
+import { issueCertificates, issueCertificatesJob } from '../modules/terms/certificateService.js';
 import { defineJobHandler, defineScheduledJob, type JobHandler } from './defineJob.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
@@ -38,5 +39,6 @@ export const jobHandlers: JobHandler[] = [
   defineJobHandler(applyDeliveryStatusJob, applyDeliveryStatus),
   defineJobHandler(receiveMessageJob, receiveMessage),
   defineJobHandler(changeUserIdJob, changeUserId),
+  defineJobHandler(issueCertificatesJob, issueCertificates),
   defineJobHandler(answerLeadJob, answerLead),
 ];

@@ -33,7 +33,11 @@ async function createClosingFixture() {
     },
     closeClass: (resolutions = []) => readBody(admin.post(`/classes/${classId}/close`, { resolutions })),
     getEnrolment: async () => (await readBody(admin.get('/enrolments').query({ studentId }))).items[0],
-    listDocuments: async () => (await readBody(admin.get('/documents').query({ studentId }))).items,
+    /** Runs the certificate job first. */
+    async listDocuments() {
+      await server.runJobs();
+      return (await readBody(admin.get('/documents').query({ studentId }))).items;
+    },
   };
 }
 
@@ -150,6 +154,7 @@ describe('reopenClass', () => {
     const fixture = await createClosingFixture();
     await fixture.addAssessment(1, 9);
     await fixture.closeClass();
+    await server.runJobs();
     return {
       ...fixture,
       schoolClass: await readBody(fixture.admin.post(`/classes/${fixture.classId}/reopen`)),
@@ -169,6 +174,23 @@ describe('reopenClass', () => {
   test('withdraws the certificates', async () => {
     const { listDocuments } = await createReopenedClass();
     expect(await listDocuments()).toEqual([]);
+  });
+
+  test('a certificate job that runs after the reopening attaches nothing', async () => {
+    const { admin, classId, addAssessment, closeClass, listDocuments } = await createClosingFixture();
+    await addAssessment(1, 9);
+    await closeClass();
+    await readBody(admin.post(`/classes/${classId}/reopen`));
+    expect(await listDocuments()).toEqual([]);
+  });
+
+  test('two closings before the certificate job runs attach one certificate', async () => {
+    const { admin, classId, addAssessment, closeClass, listDocuments } = await createClosingFixture();
+    await addAssessment(1, 9);
+    await closeClass();
+    await readBody(admin.post(`/classes/${classId}/reopen`));
+    await closeClass();
+    expect(await listDocuments()).toHaveLength(1);
   });
 
   test('restores the lessons that closing cancelled', async () => {

@@ -24,7 +24,7 @@ export function selectVisibleEnrolments(context: UnitContext) {
     .where(matchStudentScope(context, 'enrolments.studentId'));
 }
 
-function selectEnrolmentDetails(context: UnitContext) {
+export function selectEnrolmentDetails(context: UnitContext) {
   return selectVisibleEnrolments(context)
     .innerJoin('people as students', 'students.id', 'enrolments.studentId')
     .innerJoin('people as teachers', 'teachers.id', 'classes.teacherId')
@@ -48,6 +48,8 @@ function selectEnrolmentDetails(context: UnitContext) {
       'students.fullName as studentName',
       'students.searchName',
       'targetClasses.name as transferredToClassName',
+      sql<boolean>`students.status = 'left' or students.archived_at is not null`.as('hasStudentLeft'),
+      sql<boolean>`classes.end_date < ${context.today}`.as('hasClassEnded'),
     ]);
 }
 
@@ -68,6 +70,14 @@ export function findEnrolments(context: UnitContext, filter: EnrolmentQuery) {
     .orderBy('students.searchName')
     .orderBy('enrolments.id')
     .limit(filter.limit + 1)
+    .execute();
+}
+
+export function findActiveStudentEnrolments(context: UnitContext, studentId: string) {
+  return selectEnrolmentDetails(context)
+    .where('enrolments.studentId', '=', studentId)
+    .where('enrolments.status', '=', 'active')
+    .orderBy('enrolments.classId')
     .execute();
 }
 

@@ -17,6 +17,10 @@ export const enrolmentSchema = z
     teacherName: z.string(),
     studentId: z.string(),
     studentName: z.string(),
+    /** True when the student is archived or has the status `left`. */
+    hasStudentLeft: z.boolean(),
+    /** True after the class's last day. An active enrolment then only waits for its result. */
+    hasClassEnded: z.boolean(),
     status: enrolmentStatusSchema,
     startDate: z.string(),
     endDate: z.string().nullable(),

@@ -2,6 +2,7 @@ import type { UnitContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { lockClassRows } from '../classes/queries.js';
 import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/service.js';
+import { reactivateDepartedStudents } from '../people/queries.js';
 import { findActiveEnrolments, insertEnrolments, type NewEnrolment } from './queries.js';
 
 export type SeatRequest = Omit<NewEnrolment, 'startDate'> & { startDate?: string };
@@ -69,6 +70,7 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
       startDate: resolveStartDate(context, roster.schoolClass, startDate),
     };
   });
+  await reactivateDepartedStudents(context, requests.map((request) => request.studentId));
   await publishScheduleChanges(context, classIds);
   return insertEnrolments(context, enrolments);
 }

@@ -116,6 +116,17 @@ export async function updatePersonRow(context: UnitContext, id: string, values: 
     .execute();
 }
 
+/** Changes the status `left` to `active`. Any other status stays. */
+export async function reactivateDepartedStudents({ database, unit }: UnitContext, ids: string[]) {
+  await database
+    .updateTable('people')
+    .set({ status: 'active' })
+    .where('unitId', '=', unit.id)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .where('status', '=', 'left')
+    .execute();
+}
+
 /** Returns false, and deletes nothing, when any record refers to the person. */
 export async function deleteUnreferencedPerson({ database, unit }: UnitContext, id: string) {
   await sql`savepoint delete_person`.execute(database);

@@ -1,5 +1,6 @@
 import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
+import { removePerson, updatePersonAndEnrolments } from './departureService.js';
 import { listGuardians } from './guardianService.js';
 import { countPeople } from './queries.js';
 import {
@@ -13,7 +14,7 @@ import {
   personSummarySchema,
   updatePersonSchema,
 } from './schemas.js';
-import { createPerson, deletePerson, getPerson, listPeople, restorePerson, updatePerson } from './service.js';
+import { createPerson, getPerson, listPeople, restorePerson } from './service.js';
 
 export const peopleRoutes = [
   defineRoute({
@@ -58,7 +59,7 @@ export const peopleRoutes = [
     roles: STAFF_ROLES,
     body: updatePersonSchema,
     response: personSchema,
-    handler: (context, { params, body }) => updatePerson(context, params.id, body),
+    handler: (context, { params, body }) => updatePersonAndEnrolments(context, params.id, body),
   }),
   defineRoute({
     operationId: 'deletePerson',
@@ -66,7 +67,7 @@ export const peopleRoutes = [
     path: '/people/{id}',
     roles: STAFF_ROLES,
     response: deletePersonResultSchema,
-    handler: (context, { params }) => deletePerson(context, params.id),
+    handler: (context, { params }) => removePerson(context, params.id),
   }),
   defineRoute({
     operationId: 'restorePerson',

@@ -61,7 +61,7 @@ const certificateTexts: Translations<CertificateText> = {
 
 export function createCertificateDefinition(
   course: CompletedCourse,
-  { studentName, finalGrade, attendancePct }: StudentResult,
+  { studentName, finalGrade, attendancePct }: Pick<StudentResult, 'studentName' | 'finalGrade' | 'attendancePct'>,
   language: Language,
 ): Omit<PdfDefinition, 'school'> {
   const text = certificateTexts[language];

@@ -1,29 +1,61 @@
-import type { UnitContext } from '../../context.js';
+import { z } from 'zod';
+import { runInTransaction, type Context, type UnitContext } from '../../context.js';
+import type { Job } from '../../jobs/defineJob.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
+import { findClass } from '../classes/queries.js';
+import type { Class } from '../classes/schemas.js';
+import { lockClass } from '../classes/service.js';
 import { attachDocuments, type NewDocument } from '../documents/service.js';
+import type { Enrolment } from '../enrolments/schemas.js';
 import { contentTypes, toFileName } from '../files/fileTypes.js';
-import { createCertificateDefinition, type CompletedCourse } from './certificate.js';
-import type { StudentResult } from './schemas.js';
+import { createUnitContext } from '../units/unitContext.js';
+import { createCertificateDefinition } from './certificate.js';
+import { findUncertifiedEnrolments, getLessonTotals } from './queries.js';
 
-/** Attaches a PDF certificate to each student in `results` who passed. */
-export async function issueCertificates(
+export const issueCertificatesJob: Job<{ unitId: string; classId: string }> = {
+  name: 'issue_certificates',
+  payloadSchema: z.object({ unitId: z.string(), classId: z.string() }),
+};
+
+export async function renderCertificates(
   context: UnitContext,
-  course: CompletedCourse,
-  results: StudentResult[],
-): Promise<void> {
+  schoolClass: Class,
+  enrolments: Enrolment[],
+): Promise<NewDocument[]> {
   const school = await getPdfSchool(context);
+  const { taughtMinutes: minutes } = await getLessonTotals(context, schoolClass.id);
   const documents: NewDocument[] = [];
-  for (const result of results.filter((candidate) => candidate.result === 'passed')) {
-    const { studentId, studentName, enrolmentId } = result;
-    const definition = createCertificateDefinition(course, result, context.unit.language);
-    const name = `${definition.title} · ${course.className}`;
+  for (const enrolment of enrolments) {
+    const { id: enrolmentId, studentId, studentName, className } = enrolment;
+    const course = { ...schoolClass, className, minutes, endDate: enrolment.endDate ?? schoolClass.endDate };
+    const definition = createCertificateDefinition(course, enrolment, context.unit.language);
     const file = {
       name: toFileName(`${definition.title} - ${studentName}`, 'pdf'),
       contentType: contentTypes.pdf,
       content: await renderPdf({ ...definition, school }),
     };
-    documents.push({ kind: 'certificate', studentId, enrolmentId, name, file });
+    documents.push({ kind: 'certificate', studentId, enrolmentId, name: `${definition.title} · ${className}`, file });
   }
-  await attachDocuments(context, documents);
+  return documents;
+}
+
+/** Attaches a certificate to each student who passed and has none. Rendering is slow, so it holds no lock. */
+export async function issueCertificates(
+  baseContext: Context,
+  { unitId, classId }: { unitId: string; classId: string },
+): Promise<void> {
+  const unitContext = await createUnitContext(baseContext, unitId);
+  const schoolClass = await findClass(unitContext, classId);
+  if (!schoolClass?.closedAt) return;
+  const closingTime = schoolClass.closedAt.getTime();
+  const documents = await renderCertificates(unitContext, schoolClass, await findUncertifiedEnrolments(unitContext, classId));
+
+  await runInTransaction(unitContext, async (context) => {
+    // A reopening during the rendering invalidates the figures. The next closing enqueues its own job.
+    if ((await lockClass(context, classId)).closedAt?.getTime() !== closingTime) return;
+    const enrolments = await findUncertifiedEnrolments(context, classId);
+    const missingDocuments = documents.filter(({ enrolmentId }) => enrolments.some(({ id }) => id === enrolmentId));
+    await attachDocuments(context, missingDocuments);
+  });
 }

@@ -1,5 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
+import { enqueueJob } from '../../jobs/defineJob.js';
 import { markClassClosed, markClassOpen } from '../classes/scheduleService.js';
 import type { Class } from '../classes/schemas.js';
 import {
@@ -13,8 +14,7 @@ import { deleteCertificates } from '../documents/service.js';
 import { finishEnrolments, reactivateEnrolments } from '../enrolments/resultService.js';
 import { resolveBlankScores } from '../grades/blankScoreService.js';
 import { getUnitSettings } from '../units/queries.js';
-import type { CompletedCourse } from './certificate.js';
-import { issueCertificates } from './certificateService.js';
+import { issueCertificatesJob } from './certificateService.js';
 import { findBlankScores, findStandings, getLessonTotals } from './queries.js';
 import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.js';
 
@@ -68,25 +68,20 @@ export async function fixClassResults(
   context: UnitContext,
   classId: string,
   { resolutions }: CloseClassInput,
-): Promise<{ course: CompletedCourse; results: StudentResult[] }> {
-  await lockOpenClass(context, classId);
+): Promise<StudentResult[]> {
+  const schoolClass = await lockOpenClass(context, classId);
   await resolveBlankScores(context, classId, resolutions);
   const blankScoreCount = (await findBlankScores(context, classId)).length;
   if (blankScoreCount > 0) {
     const message = `classId ${classId} has ${blankScoreCount} blank scores that resolutions omits`;
     throw new ConflictError('blank_scores_unresolved', message, { count: blankScoreCount });
   }
-  const schoolClass = await getClass(context, classId);
   const { results } = await calculateResults(context, classId);
-  const { taughtMinutes, lastTaughtDate } = await getLessonTotals(context, classId);
-  const endDate = lastTaughtDate ?? context.today;
-  await finishEnrolments(context, results, endDate);
+  const { lastTaughtDate } = await getLessonTotals(context, classId);
+  await finishEnrolments(context, results, lastTaughtDate ?? context.today);
   await markClassClosed(context, classId);
   await recordClassActivity(context, 'class_closed', schoolClass);
-  return {
-    course: { ...schoolClass, className: schoolClass.name, endDate, minutes: taughtMinutes },
-    results,
-  };
+  return results;
 }
 
 export async function closeClass(
@@ -94,8 +89,8 @@ export async function closeClass(
   classId: string,
   input: CloseClassInput,
 ): Promise<{ results: StudentResult[] }> {
-  const { course, results } = await fixClassResults(context, classId, input);
-  await issueCertificates(context, course, results);
+  const results = await fixClassResults(context, classId, input);
+  await enqueueJob(context, issueCertificatesJob, { unitId: context.unit.id, classId });
   return { results };
 }
 

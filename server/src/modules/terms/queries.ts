@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { selectAttendanceCounts } from '../attendance/countQueries.js';
-import { selectVisibleEnrolments } from '../enrolments/queries.js';
+import { selectEnrolmentDetails, selectVisibleEnrolments } from '../enrolments/queries.js';
 import { selectBlankScores } from '../grades/blankScoreQueries.js';
 import { selectFinalGrades } from '../grades/finalGradeQueries.js';
 
@@ -37,6 +37,15 @@ export function findStandings(context: UnitContext, classId: string) {
     .where('enrolments.classId', '=', classId)
     .where('enrolments.status', '=', 'active')
     .orderBy('people.searchName')
+    .execute();
+}
+
+/** The class's passed enrolments that have no certificate. */
+export function findUncertifiedEnrolments(context: UnitContext, classId: string) {
+  return selectEnrolmentDetails(context)
+    .where('enrolments.classId', '=', classId)
+    .where('enrolments.result', '=', 'passed')
+    .where(sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'certificate')`)
     .execute();
 }
 

@@ -1,0 +1,69 @@
+import { describe, expect, test } from 'vitest';
+import { createTestSchool, loginAsRole } from '../factories/accounts.js';
+import { createTestClass, createTestEnrolment } from '../factories/classes.js';
+import { createTestStudent } from '../factories/people.js';
+import { readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+async function createEnrolledStudent(classOverrides = {}) {
+  const { unit, admin } = await createTestSchool(server);
+  const { id: classId, teacherId } = await createTestClass(admin, classOverrides);
+  const { studentId } = await createTestEnrolment(admin, { classId, startDate: '2027-02-01' });
+  return {
+    unit,
+    admin,
+    studentId,
+    teacherId,
+    path: `/people/${studentId}`,
+    listEnrolments: async () => (await readBody(admin.get('/enrolments').query({ studentId }))).items,
+  };
+}
+
+describe.each([
+  { name: 'archiving a student', depart: (admin, path) => admin.delete(path) },
+  { name: 'the status left', depart: (admin, path) => admin.patch(path, { status: 'left' }) },
+])('$name', ({ depart }) => {
+  test('cancels the active enrolment as of today', async () => {
+    const { admin, path, listEnrolments } = await createEnrolledStudent();
+    await readBody(depart(admin, path));
+    expect(await listEnrolments()).toMatchObject([{ status: 'cancelled', endDate: '2027-03-10' }]);
+  });
+
+  test('keeps the enrolment in a class that has ended and is not closed', async () => {
+    const { admin, path, listEnrolments } = await createEnrolledStudent({ endDate: '2027-03-09' });
+    await readBody(depart(admin, path));
+    expect(await listEnrolments()).toMatchObject([{ status: 'active', hasStudentLeft: true }]);
+  });
+});
+
+test('the status paused keeps the seat', async () => {
+  const { admin, path, listEnrolments } = await createEnrolledStudent();
+  await readBody(admin.patch(path, { status: 'paused' }));
+  expect(await listEnrolments()).toMatchObject([{ status: 'active' }]);
+});
+
+test.each([
+  ['left', 'active'],
+  ['paused', 'paused'],
+])('enrolling a student with the status %s gives the status %s', async (status, expectedStatus) => {
+  const { admin } = await createTestSchool(server);
+  const { id: studentId } = await createTestStudent(admin, { status });
+  await createTestEnrolment(admin, { studentId });
+  expect((await readBody(admin.get(`/people/${studentId}`))).status).toBe(expectedStatus);
+});
+
+test("archiving a teacher ends the teacher's session", async () => {
+  const { unit, admin, teacherId } = await createEnrolledStudent();
+  const teacher = await loginAsRole(server, unit.id, 'teacher', { personId: teacherId });
+  await readBody(admin.delete(`/people/${teacherId}`));
+  expect((await teacher.get('/classes')).status).toBe(401);
+});
+
+test("archiving a student keeps the student's session", async () => {
+  const { unit, admin, studentId, path } = await createEnrolledStudent();
+  const student = await loginAsRole(server, unit.id, 'student', { personId: studentId });
+  await readBody(admin.delete(path));
+  expect((await student.get('/invoices')).status).toBe(200);
+});
