@@ -57,6 +57,9 @@ export const attendance = {
   draft: {
     discard: 'Undo my changes',
     discardMessage: 'The marks you tapped since the last save will be removed.',
+    unsaved: 'The attendance of {{className}} on {{date}} is still a draft.',
+    review: 'Review',
+    orphaned: 'Your draft for {{className}} on {{date}} can no longer be saved.',
   },
   syncStates: {
     notTaken: 'Not taken',

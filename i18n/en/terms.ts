@@ -28,8 +28,9 @@ export const terms = {
       'The results become final, the enrolments finish, and {{count}} certificate is issued. You can reopen the class later.',
     confirmMessage_other:
       'The results become final, the enrolments finish, and {{count}} certificates are issued. You can reopen the class later.',
-    done_one: 'Class closed. {{count}} certificate issued.',
-    done_other: 'Class closed. {{count}} certificates issued.',
+    closed: 'Class closed',
+    certificates_one: 'Preparing {{count}} certificate',
+    certificates_other: 'Preparing {{count}} certificates',
   },
   renewal: {
     title: 'Renew class',

@@ -59,6 +59,9 @@ export const attendance: typeof english = {
   draft: {
     discard: 'Deshacer mis cambios',
     discardMessage: 'Se quitarán las marcas que hiciste desde el último guardado.',
+    unsaved: 'La asistencia de {{className}} del {{date}} sigue en borrador.',
+    review: 'Revisar',
+    orphaned: 'Tu borrador de {{className}} del {{date}} ya no se puede guardar.',
   },
   syncStates: {
     notTaken: 'Sin pasar',

@@ -30,8 +30,9 @@ export const terms: typeof english = {
       'Los resultados pasan a ser definitivos, terminan las matrículas y se emite {{count}} certificado. Puedes reabrir el grupo después.',
     confirmMessage_other:
       'Los resultados pasan a ser definitivos, terminan las matrículas y se emiten {{count}} certificados. Puedes reabrir el grupo después.',
-    done_one: 'Grupo cerrado. {{count}} certificado emitido.',
-    done_other: 'Grupo cerrado. {{count}} certificados emitidos.',
+    closed: 'Grupo cerrado',
+    certificates_one: 'Preparando {{count}} certificado',
+    certificates_other: 'Preparando {{count}} certificados',
   },
   renewal: {
     title: 'Renovar el grupo',

@@ -59,6 +59,9 @@ export const attendance: typeof english = {
   draft: {
     discard: 'Desfazer alterações',
     discardMessage: 'As marcações feitas desde o último salvamento serão removidas.',
+    unsaved: 'A chamada de {{className}} em {{date}} ainda é um rascunho.',
+    review: 'Revisar',
+    orphaned: 'Seu rascunho de {{className}} em {{date}} não pode mais ser salvo.',
   },
   syncStates: {
     notTaken: 'Sem chamada',

@@ -105,4 +105,15 @@ export const people: typeof english = {
   },
   importStudents: 'Importar de uma planilha',
   anonymizedNotice: 'Anonimizado. Restam apenas os registros financeiros, a frequência e as notas.',
+  departure: {
+    title: 'Arquivar {{name}}?',
+    confirm: 'Arquivar',
+    student_one:
+      'A matrícula em {{classNames}} termina hoje e a vaga é liberada. A frequência e as notas são mantidas, e as faturas em aberto continuam devidas.',
+    student_other:
+      'As matrículas em {{classNames}} terminam hoje e as vagas são liberadas. A frequência e as notas são mantidas, e as faturas em aberto continuam devidas.',
+    teacher_one: 'O acesso ao app será desativado, então {{classNames}} precisará de outro professor.',
+    teacher_other:
+      'O acesso ao app será desativado, então estas turmas precisarão de outro professor: {{classNames}}.',
+  },
 };

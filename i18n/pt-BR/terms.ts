@@ -30,8 +30,9 @@ export const terms: typeof english = {
       'Os resultados ficam definitivos, as matrículas terminam e {{count}} certificado é emitido. Você pode reabrir a turma depois.',
     confirmMessage_other:
       'Os resultados ficam definitivos, as matrículas terminam e {{count}} certificados são emitidos. Você pode reabrir a turma depois.',
-    done_one: 'Turma encerrada. {{count}} certificado emitido.',
-    done_other: 'Turma encerrada. {{count}} certificados emitidos.',
+    closed: 'Turma encerrada',
+    certificates_one: 'Preparando {{count}} certificado',
+    certificates_other: 'Preparando {{count}} certificados',
   },
   renewal: {
     title: 'Renovar turma',

@@ -11,7 +11,7 @@ test('a lesson in progress is featured', () => {
 });
 
 test('an ended lesson with only a draft is overdue', () => {
-  const outbox = { ...EMPTY_OUTBOX, draftByLessonId: { [lesson.id]: [] } };
+  const outbox = { ...EMPTY_OUTBOX, draftByLessonId: { [lesson.id]: { marks: [] } } };
   expect(groupLessons([lesson], outbox, AFTER_LESSON).overdue).toEqual([lesson]);
 });
 

@@ -15,6 +15,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useLessonActions } from '@/modules/calendar/hooks/useLessonActions';
+import { useDiscardDraft } from '../hooks/useDiscardDraft';
 import { useRosterActions } from '../hooks/useRosterActions';
 import { applyOutbox, getSyncState } from '../offline/applyOutbox';
 import { useOutbox } from '../offline/outboxStore';
@@ -37,6 +38,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   const roster = applyOutbox(storedRoster, outbox);
   const syncState = getSyncState(storedRoster, outbox);
   const actions = useRosterActions(roster);
+  const confirmDiscard = useDiscardDraft(roster.id);
   const unmarkedCount = actions.unmarkedStudents.length;
   const hasDraft = syncState === 'draft';
   const isOpen = !roster.isClassClosed;
@@ -100,7 +102,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       </RowGroup>
       {hasDraft && (
         <Row justify="space-around" wraps>
-          <Button label={t('draft.discard')} variant="text" size="small" onPress={actions.discardChanges} />
+          <Button label={t('draft.discard')} variant="text" size="small" onPress={confirmDiscard} />
           {isOpen && unmarkedCount > 0 && (
             <Button
               label={t('unmarked.save', { count: unmarkedCount })}

@@ -10,7 +10,7 @@ import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import type { Mark } from '../marks';
-import { discardDraft, enqueueAttendance, saveDraftMark } from '../offline/outboxActions';
+import { enqueueAttendance, saveDraftMark } from '../offline/outboxActions';
 
 type RosterStudent = Schemas['RosterStudent'];
 
@@ -22,7 +22,6 @@ export interface RosterActions {
   selectMark(student: RosterStudent, mark: Mark): void;
   submitRestAsPresent(): void;
   submitWithUnmarked(): Promise<void>;
-  discardChanges(): Promise<void>;
 }
 
 export function useRosterActions(roster: Schemas['Roster']): RosterActions {
@@ -31,20 +30,21 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
   const { user } = useSession();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const { id, className, date } = roster;
   const unmarkedStudents = roster.students.filter((student) => !student.mark && !student.joinedOn);
   const reportStorageFailure = useCallback(() => showToast(t('storageFailed'), 'error'), [t]);
 
   const selectMark = useCallback(
     (student: RosterStudent, mark: Mark) => {
       playSelectionHaptic();
-      saveDraftMark(user, roster.id, student, mark).catch(reportStorageFailure);
+      saveDraftMark(user, { id, className, date }, student, mark).catch(reportStorageFailure);
     },
-    [user, roster.id, reportStorageFailure],
+    [user, id, className, date, reportStorageFailure],
   );
 
   async function confirmLessonDate(): Promise<boolean> {
-    if (roster.date <= getToday()) return true;
-    const message = t('future.message', { date: formatDate(roster.date, 'weekday') });
+    if (date <= getToday()) return true;
+    const message = t('future.message', { date: formatDate(date, 'weekday') });
     return confirm({ title: t('future.title'), message, confirmLabel: t('common:save') });
   }
 
@@ -68,22 +68,11 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
     if (isConfirmed) submission.mutate([]);
   }
 
-  async function discardChanges(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('common:discard.title'),
-      message: t('draft.discardMessage'),
-      confirmLabel: t('common:discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardDraft(user, roster.id).catch(reportStorageFailure);
-  }
-
   return {
     unmarkedStudents,
     isSubmitting: submission.isPending,
     selectMark,
     submitRestAsPresent: () => submission.mutate(unmarkedStudents),
     submitWithUnmarked,
-    discardChanges,
   };
 }

@@ -22,7 +22,7 @@ export function applyOutbox(roster: Roster, { batches, draftByLessonId }: Outbox
   const waitingBatches = batches.filter((batch) => batch.lessonId === roster.id && !batch.refusal);
   const localMarks = [
     ...waitingBatches.flatMap((batch) => batch.marks ?? []),
-    ...(draftByLessonId[roster.id] ?? []),
+    ...(draftByLessonId[roster.id]?.marks ?? []),
   ];
   const rosterWithNotes = waitingBatches.reduce(
     (current, { topic = current.topic, note = current.note }) => ({ ...current, topic, note }),

@@ -20,7 +20,7 @@ const [ana, bruno] = roster.students;
 /** Queues an absence for Ana and a bulk present mark for Bruno while the network is down. */
 async function submitOffline() {
   const requests = installFakeApi({ [ROUTE]: failNetwork });
-  await saveDraftMark(user, roster.id, ana, 'absent');
+  await saveDraftMark(user, roster, ana, 'absent');
   await enqueueAttendance(user, roster, [bruno]);
   await syncOutbox();
   return requests;
@@ -33,7 +33,7 @@ beforeEach(async () => {
 
 describe('storage', () => {
   test('a draft is restored after a restart', async () => {
-    await saveDraftMark(user, roster.id, ana, 'late');
+    await saveDraftMark(user, roster, ana, 'late');
     const outboxBeforeRestart = getOutbox(user.id);
     await restoreOutboxes();
     expect(getOutbox(user.id)).not.toBe(outboxBeforeRestart);
@@ -75,8 +75,8 @@ describe('updatedAt', () => {
     const serverTime = new Date(Date.now() - 3_600_000);
     recordServerTime(serverTime.toUTCString());
     await restoreClockOffset();
-    await saveDraftMark(user, roster.id, ana, 'late');
-    const [{ updatedAt }] = getOutbox(user.id).draftByLessonId[roster.id];
+    await saveDraftMark(user, roster, ana, 'late');
+    const [{ updatedAt }] = getOutbox(user.id).draftByLessonId[roster.id].marks;
     expect(Math.abs(Date.parse(updatedAt) - serverTime.getTime())).toBeLessThan(60_000);
   });
 

@@ -19,7 +19,7 @@ function createBatch(user: User, { id, className, date }: Roster, content: Parti
 
 export function saveDraftMark(
   user: User,
-  lessonId: string,
+  { id: lessonId, className, date }: Pick<Roster, 'id' | 'className' | 'date'>,
   student: RosterStudent,
   mark: Mark,
 ): Promise<void> {
@@ -28,8 +28,8 @@ export function saveDraftMark(
   const earliestTimeMs = student.updatedAt ? Date.parse(student.updatedAt) + 1 : 0;
   const updatedAt = new Date(Math.max(getServerTime().getTime(), earliestTimeMs)).toISOString();
   return updateOutbox(user.id, ({ draftByLessonId }) => {
-    const otherMarks = draftByLessonId[lessonId]?.filter((item) => item.studentId !== studentId) ?? [];
-    const draft = [...otherMarks, { studentId, fullName, mark, updatedAt }];
+    const otherMarks = draftByLessonId[lessonId]?.marks.filter((item) => item.studentId !== studentId) ?? [];
+    const draft = { className, date, marks: [...otherMarks, { studentId, fullName, mark, updatedAt }] };
     return { draftByLessonId: { ...draftByLessonId, [lessonId]: draft } };
   });
 }
@@ -62,7 +62,7 @@ export function enqueueAttendance(
     updatedAt,
   }));
   return enqueueChanges(user, (outbox) => {
-    const marks = [...(outbox.draftByLessonId[roster.id] ?? []), ...presentMarks];
+    const marks = [...(outbox.draftByLessonId[roster.id]?.marks ?? []), ...presentMarks];
     return {
       draftByLessonId: omitDraft(outbox, roster.id),
       batches: [...outbox.batches, createBatch(user, roster, { marks })],

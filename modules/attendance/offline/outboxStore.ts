@@ -32,10 +32,16 @@ export interface Batch extends LessonNotes {
   refusal?: ApiErrorCode | 'not_on_roster';
 }
 
+/** Marks that were tapped and not submitted. It names its lesson, which may be deleted meanwhile. */
+interface Draft {
+  className: string;
+  date: string;
+  marks: LocalMark[];
+}
+
 /** One user's attendance that the server does not have yet. */
 export interface Outbox {
-  /** Marks that were tapped and not submitted. */
-  draftByLessonId: Record<string, LocalMark[]>;
+  draftByLessonId: Record<string, Draft>;
   /** Submissions, oldest first. */
   batches: Batch[];
 }

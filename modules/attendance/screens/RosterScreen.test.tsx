@@ -7,7 +7,7 @@ import { createTestRoster } from '@/test/createTestRoster';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
 import { startTestSession } from '@/test/testSession';
-import { enqueueAttendance } from '../offline/outboxActions';
+import { enqueueAttendance, saveDraftMark } from '../offline/outboxActions';
 import { getOutbox, restoreOutboxes } from '../offline/outboxStore';
 import { syncOutbox } from '../offline/syncOutbox';
 import { RosterScreen } from './RosterScreen';
@@ -100,4 +100,14 @@ test('a refused batch is shown with its reason and marks', async () => {
   await screen.findByLabelText('Ana: Present');
   expect(screen.getByText(/This class is closed/)).toBeOnTheScreen();
   expect(screen.getByText('Present: Ana')).toBeOnTheScreen();
+});
+
+test('the draft of a deleted lesson can be discarded', async () => {
+  const roster = createTestRoster(['Ana']);
+  await saveDraftMark({ id: 'user-1' }, roster, roster.students[0], 'absent');
+  installFakeApi({ [`GET ${PATH}`]: createErrorResponse(404, 'not_found') });
+  renderScreen(RosterScreen, { params: { id: roster.id } });
+  await screen.findByLabelText('Discard');
+  await pressAndSettle('Discard');
+  expect(getOutbox('user-1').draftByLessonId).toEqual({});
 });

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/common/api/ApiError';
 import { ScrollScreen } from '@/common/components/Screen';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
+import { OrphanedDraftNotice } from '../components/OrphanedDraftNotice';
 import { OutboxStatus } from '../components/OutboxStatus';
 import { RosterEditor } from '../components/RosterEditor';
 import { useRosterQuery } from '../hooks/useRosterQuery';
@@ -16,6 +18,7 @@ export function RosterScreen(): ReactElement {
   return (
     <ScrollScreen title={t('title')}>
       <OutboxStatus lessonId={id} />
+      {hasErrorCode(query.error, 'not_found') && <OrphanedDraftNotice lessonId={id} />}
       <QueryFallback query={query} skeleton={[9]} />
     </ScrollScreen>
   );

@@ -14,6 +14,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { DraftNotices } from '@/modules/attendance/components/DraftNotices';
 import { OutboxStatus } from '@/modules/attendance/components/OutboxStatus';
 import { useGreeting } from '@/modules/home/useGreeting';
 import { TaskSection } from '@/modules/tasks/components/TaskSection';
@@ -97,6 +98,7 @@ export function DashboardScreen(): ReactElement {
       }
     >
       <OutboxStatus />
+      <DraftNotices />
       <QueryView query={query} skeleton={['card', 'tiles', 2, 3]}>
         {(dashboard) => <DashboardContent dashboard={dashboard} />}
       </QueryView>

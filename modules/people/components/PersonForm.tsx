@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Column } from '@/common/components/Layout';
@@ -11,6 +12,7 @@ import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { personStatuses } from '../personStatuses';
 import { personFormSchema, toPersonFormValues, type PersonInput } from '../validation/personForm';
+import { DepartureNotice } from './DepartureNotice';
 import { GuardianFields } from './GuardianFields';
 
 interface PersonFormProps {
@@ -24,6 +26,8 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
   const { t } = useTranslation('people');
   const form = useAppForm({ schema: personFormSchema, defaultValues: toPersonFormValues(person), onSubmit });
   const { control } = form;
+  const status = useWatch({ control, name: 'status' });
+  const isLeaving = person?.kind === 'student' && person.status !== 'left' && status === 'left';
   const statusOptions = personStatuses.map((value) => ({ value, label: t(`status.${value}`) }));
 
   return (
@@ -44,6 +48,7 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
       <Section title={t('moreDetails')}>
         <Column gap="lg">
           <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />
+          {isLeaving && <DepartureNotice studentId={person.id} />}
           <TextField
             control={control}
             name="notes"

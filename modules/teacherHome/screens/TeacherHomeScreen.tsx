@@ -13,9 +13,10 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useNow } from '@/common/hooks/useNow';
 import { useSession } from '@/common/session/useSession';
+import { DraftNotices } from '@/modules/attendance/components/DraftNotices';
 import { OutboxStatus } from '@/modules/attendance/components/OutboxStatus';
 import { getSyncState } from '@/modules/attendance/offline/applyOutbox';
-import { useOutbox } from '@/modules/attendance/offline/outboxStore';
+import { countUnsentLessons, useOutbox } from '@/modules/attendance/offline/outboxStore';
 import { useGreeting } from '@/modules/home/useGreeting';
 import { FeaturedLessonCard } from '../components/FeaturedLessonCard';
 import { LessonSection } from '../components/LessonSection';
@@ -26,11 +27,11 @@ function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactEle
   const outbox = useOutbox();
   const now = useNow();
   const { featured, overdue, upcoming, recent } = groupLessons(rosters, outbox, now);
-  const hasUnsentAttendance =
-    outbox.batches.length > 0 || rosters.some(({ id }) => outbox.draftByLessonId[id]);
+  const listedLessonIds = [featured ?? [], overdue, upcoming].flat().map((roster) => roster.id);
 
   return (
     <>
+      <DraftNotices listedLessonIds={listedLessonIds} />
       {featured ? (
         <FeaturedLessonCard
           roster={featured}
@@ -40,7 +41,7 @@ function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactEle
       ) : (
         <EmptyState icon="calendar" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
       )}
-      {rosters.length > 0 && !hasUnsentAttendance && (
+      {rosters.length > 0 && countUnsentLessons(outbox) === 0 && (
         <Row gap="sm" justify="center">
           <Icon name="cloud-done-outline" size="sm" color="success" />
           <Text variant="secondary" color="secondaryText" shrinks>

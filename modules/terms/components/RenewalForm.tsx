@@ -21,7 +21,7 @@ import { suggestNextTerm } from '../nextTerm';
 
 interface RenewalFormProps {
   schoolClass: Schemas['Class'];
-  /** The active or finished enrolments of the class. */
+  /** The class's active or finished enrolments, without those of students who have left the school. */
   enrolments: Schemas['Enrolment'][];
 }
 

@@ -16,12 +16,10 @@ import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
+import { joinDetails } from '@/common/format/text';
 import { useDiscardGuard } from '@/common/forms/useDiscardGuard';
 import { BlankScores, isResolutionOf, type Resolution } from '../components/BlankScores';
 import { ClosingResults } from '../components/ClosingResults';
-
-// Closing renders one PDF for each student who passed.
-const CLOSING_TIMEOUT_MS = 120_000;
 
 function countResults(results: Schemas['StudentResult'][], result: Schemas['EnrolmentResult']): number {
   return results.filter((student) => student.result === result).length;
@@ -35,9 +33,9 @@ export function CloseClassScreen(): ReactElement {
   const [resolutions, setResolutions] = useState<Resolution[]>([]);
   const request = { path: { id }, body: { resolutions } };
   const closeClass = useApiMutation('post', '/classes/{id}/close', {
-    timeoutMs: CLOSING_TIMEOUT_MS,
     onSuccess({ results }) {
-      showToast(t('closing.done', { count: countResults(results, 'passed') }));
+      const count = countResults(results, 'passed');
+      showToast(joinDetails(t('closing.closed'), count > 0 && t('closing.certificates', { count })));
       goBack();
     },
     // A teacher may have added an assessment, so the blanks are read again.

@@ -21,7 +21,7 @@ export function RenewClassScreen(): ReactElement {
     return (
       <RenewalForm
         schoolClass={classQuery.data}
-        enrolments={items.filter(({ status }) => status !== 'cancelled')}
+        enrolments={items.filter(({ status, hasStudentLeft }) => status !== 'cancelled' && !hasStudentLeft)}
       />
     );
   }

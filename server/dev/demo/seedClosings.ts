@@ -21,7 +21,10 @@ export async function seedClosings({ schools }: DemoNetwork): Promise<void> {
       const enrolments = (await findUncertifiedEnrolments(context, id)).filter(({ studentId }) =>
         loginStudentIds.includes(studentId),
       );
-      await attachDocuments(context, await renderCertificates(context, await getClass(context, id), enrolments));
+      await attachDocuments(
+        context,
+        await renderCertificates(context, await getClass(context, id), enrolments),
+      );
     }
   }
 }

@@ -70,7 +70,10 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
       startDate: resolveStartDate(context, roster.schoolClass, startDate),
     };
   });
-  await reactivateDepartedStudents(context, requests.map((request) => request.studentId));
+  await reactivateDepartedStudents(
+    context,
+    requests.map((request) => request.studentId),
+  );
   await publishScheduleChanges(context, classIds);
   return insertEnrolments(context, enrolments);
 }

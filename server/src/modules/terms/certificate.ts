@@ -61,7 +61,11 @@ const certificateTexts: Translations<CertificateText> = {
 
 export function createCertificateDefinition(
   course: CompletedCourse,
-  { studentName, finalGrade, attendancePct }: Pick<StudentResult, 'studentName' | 'finalGrade' | 'attendancePct'>,
+  {
+    studentName,
+    finalGrade,
+    attendancePct,
+  }: Pick<StudentResult, 'studentName' | 'finalGrade' | 'attendancePct'>,
   language: Language,
 ): Omit<PdfDefinition, 'school'> {
   const text = certificateTexts[language];

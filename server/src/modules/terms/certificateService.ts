@@ -35,7 +35,13 @@ export async function renderCertificates(
       contentType: contentTypes.pdf,
       content: await renderPdf({ ...definition, school }),
     };
-    documents.push({ kind: 'certificate', studentId, enrolmentId, name: `${definition.title} · ${className}`, file });
+    documents.push({
+      kind: 'certificate',
+      studentId,
+      enrolmentId,
+      name: `${definition.title} · ${className}`,
+      file,
+    });
   }
   return documents;
 }
@@ -49,13 +55,19 @@ export async function issueCertificates(
   const schoolClass = await findClass(unitContext, classId);
   if (!schoolClass?.closedAt) return;
   const closingTime = schoolClass.closedAt.getTime();
-  const documents = await renderCertificates(unitContext, schoolClass, await findUncertifiedEnrolments(unitContext, classId));
+  const documents = await renderCertificates(
+    unitContext,
+    schoolClass,
+    await findUncertifiedEnrolments(unitContext, classId),
+  );
 
   await runInTransaction(unitContext, async (context) => {
     // A reopening during the rendering invalidates the figures. The next closing enqueues its own job.
     if ((await lockClass(context, classId)).closedAt?.getTime() !== closingTime) return;
     const enrolments = await findUncertifiedEnrolments(context, classId);
-    const missingDocuments = documents.filter(({ enrolmentId }) => enrolments.some(({ id }) => id === enrolmentId));
+    const missingDocuments = documents.filter(({ enrolmentId }) =>
+      enrolments.some(({ id }) => id === enrolmentId),
+    );
     await attachDocuments(context, missingDocuments);
   });
 }

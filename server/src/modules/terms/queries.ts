@@ -45,7 +45,9 @@ export function findUncertifiedEnrolments(context: UnitContext, classId: string)
   return selectEnrolmentDetails(context)
     .where('enrolments.classId', '=', classId)
     .where('enrolments.result', '=', 'passed')
-    .where(sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'certificate')`)
+    .where(
+      sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'certificate')`,
+    )
     .execute();
 }
 

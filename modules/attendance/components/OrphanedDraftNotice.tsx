@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/common/components/Notice';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDiscardDraft } from '../hooks/useDiscardDraft';
+import { useOutbox } from '../offline/outboxStore';
+
+/** Offers to discard the draft of a lesson that was deleted, or given to another teacher. */
+export function OrphanedDraftNotice({ lessonId }: { lessonId: string }): ReactElement | null {
+  const { t } = useTranslation(['attendance', 'common']);
+  const { formatDate } = useFormatter();
+  const draft = useOutbox().draftByLessonId[lessonId];
+  const confirmDiscard = useDiscardDraft(lessonId);
+  if (!draft) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('draft.orphaned', { className: draft.className, date: formatDate(draft.date, 'short') })}
+      action={{ label: t('common:discard.confirm'), onPress: confirmDiscard }}
+    />
+  );
+}
