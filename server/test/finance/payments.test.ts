@@ -126,9 +126,9 @@ describe('recordPayment with additionalInstallmentIds', () => {
     expect(payments).toMatchObject([expectedPayment, expectedPayment]);
   });
 
-  test('settles principal first, oldest first', async () => {
+  test('settles the older installment and its fee before the newer', async () => {
     const { installments } = await payTwoInstallments('150');
-    expect(installments.map(({ paidAmount }) => paidAmount)).toEqual(['100.00', '50.00']);
+    expect(installments.map(({ paidAmount }) => paidAmount)).toEqual(['100.00', '48.00']);
   });
 
   test('records nothing for an installment that the amount does not reach', async () => {

@@ -14,29 +14,30 @@ export interface Allocation<TDebt> {
   waivedLateFee: Big;
 }
 
-/** The part of `amount` that reaches `limits[index]` when the limits are filled in order. */
-function getShare(amount: Big, limits: string[], index: number): Big {
-  const available = amount.minus(sumAmounts(limits.slice(0, index)));
-  const limit = new Big(limits[index] ?? 0);
-  if (available.lte(0)) return new Big(0);
-  return available.lt(limit) ? available : limit;
+function limitAmount(amount: Big, maximum: Big | string): Big {
+  return amount.lt(maximum) ? amount : new Big(maximum);
 }
 
 /**
- * Spreads `amount` over installments in their order: first all the principal, then the late fees.
+ * Spreads `amount` over installments in their order: each one's principal, then its late fee. An amount
+ * that covers all the principal settles every installment, and only its excess goes to the fees.
  * An installment that the amount does not reach gets no allocation.
  */
 export function allocatePayment<TDebt extends Debt>(amount: Big, installments: TDebt[]): Allocation<TDebt>[] {
-  const unpaidAmounts = installments.map(({ unpaidAmount }) => unpaidAmount);
-  const lateFees = installments.map(({ lateFee }) => lateFee);
-  const amountForFees = amount.minus(sumAmounts(unpaidAmounts));
-  return installments
-    .map((installment, index) => {
-      const principal = getShare(amount, unpaidAmounts, index);
-      const lateFee = getShare(amountForFees, lateFees, index);
-      const isSettled = principal.eq(installment.unpaidAmount);
-      const waivedLateFee = isSettled ? new Big(installment.lateFee).minus(lateFee) : new Big(0);
-      return { installment, principal, lateFee, waivedLateFee };
-    })
-    .filter(({ principal }) => principal.gt(0));
+  const totalPrincipal = sumAmounts(installments.map(({ unpaidAmount }) => unpaidAmount));
+  const allocations: Allocation<TDebt>[] = [];
+  let remainingAmount = amount;
+  let remainingForFees = amount.gte(totalPrincipal) ? amount.minus(totalPrincipal) : amount;
+  for (const installment of installments) {
+    if (remainingAmount.eq(0)) break;
+    const principal = limitAmount(remainingAmount, installment.unpaidAmount);
+    const availableForFee = limitAmount(remainingAmount.minus(principal), remainingForFees);
+    const lateFee = limitAmount(availableForFee, installment.lateFee);
+    const isSettled = principal.eq(installment.unpaidAmount);
+    const waivedLateFee = isSettled ? new Big(installment.lateFee).minus(lateFee) : new Big(0);
+    allocations.push({ installment, principal, lateFee, waivedLateFee });
+    remainingAmount = remainingAmount.minus(principal).minus(lateFee);
+    remainingForFees = remainingForFees.minus(lateFee);
+  }
+  return allocations;
 }
