@@ -151,11 +151,16 @@ export const finance = {
     notice: 'This payment was reversed.',
     title: 'Reverse payment',
     submit: 'Reverse {{amount}}',
-    effect:
-      '{{amount}} is taken off today’s total. The installment is owed again, unless its invoice is cancelled. Any refund is yours to make.',
+    effect: '{{amount}} is taken off today’s total. Any refund is yours to make.',
     reason: 'Reason',
     reasonPlaceholder: 'Wrong student, refund…',
     done: 'Payment reversed',
+    debt: {
+      reopened: 'The installment is owed again.',
+      reinvoiced:
+        'This invoice was renegotiated, so the amount is owed again on a new invoice. Cancel that one if this is a refund.',
+      notOwed: 'This invoice is cancelled, so the amount is not owed again.',
+    },
   },
   till: {
     received: 'Received, less reversals',

@@ -153,11 +153,16 @@ export const finance: typeof english = {
     notice: 'Este pago fue revertido.',
     title: 'Revertir pago',
     submit: 'Revertir {{amount}}',
-    effect:
-      'Se restan {{amount}} del total de hoy. La cuota vuelve a deberse, salvo que la factura esté anulada. La devolución del dinero corre por tu cuenta.',
+    effect: 'Se restan {{amount}} del total de hoy. La devolución del dinero corre por tu cuenta.',
     reason: 'Motivo',
     reasonPlaceholder: 'Estudiante equivocado, devolución…',
     done: 'Pago revertido',
+    debt: {
+      reopened: 'La cuota vuelve a deberse.',
+      reinvoiced:
+        'Esta factura se renegoció, así que el importe vuelve a deberse en una factura nueva. Anúlala si es una devolución.',
+      notOwed: 'Esta factura está anulada, así que el importe no vuelve a deberse.',
+    },
   },
   till: {
     received: 'Recibido, menos reversiones',

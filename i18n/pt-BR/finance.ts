@@ -153,11 +153,16 @@ export const finance: typeof english = {
     notice: 'Este pagamento foi estornado.',
     title: 'Estornar pagamento',
     submit: 'Estornar {{amount}}',
-    effect:
-      '{{amount}} sai do total de hoje. A parcela volta a ser devida, a menos que a fatura esteja cancelada. A devolução do dinheiro fica por sua conta.',
+    effect: '{{amount}} sai do total de hoje. A devolução do dinheiro fica por sua conta.',
     reason: 'Motivo',
     reasonPlaceholder: 'Aluno errado, devolução…',
     done: 'Pagamento estornado',
+    debt: {
+      reopened: 'A parcela volta a ser devida.',
+      reinvoiced:
+        'Esta fatura foi renegociada, então o valor volta a ser devido em uma nova fatura. Cancele-a se for uma devolução.',
+      notOwed: 'Esta fatura está cancelada, então o valor não volta a ser devido.',
+    },
   },
   till: {
     received: 'Recebido, menos estornos',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiQuery } from '@/common/api/useApiQuery';
 import { Notice } from '@/common/components/Notice';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -13,6 +14,11 @@ import { requireText } from '@/common/forms/validation';
 
 const reversalSchema = z.object({ reason: requireText(300) });
 
+function getDebtEffect(invoice: Schemas['Invoice']): 'reopened' | 'reinvoiced' | 'notOwed' {
+  if (invoice.renegotiatedToInvoiceId) return 'reinvoiced';
+  return invoice.status === 'cancelled' ? 'notOwed' : 'reopened';
+}
+
 export function ReversalSheet({
   payment,
   onClose,
@@ -22,6 +28,8 @@ export function ReversalSheet({
 }): ReactElement {
   const { t } = useTranslation('finance');
   const amount = useFormatter().formatMoney(payment.amount, { currency: payment.currency });
+  const { data: invoice } = useApiQuery('/invoices/{id}', { path: { id: payment.invoiceId } });
+  const effects = [t('reversal.effect', { amount }), invoice && t(`reversal.debt.${getDebtEffect(invoice)}`)];
   const reversePayment = useApiMutation('post', '/payments/{id}/reverse');
   const form = useAppForm({
     schema: reversalSchema,
@@ -42,7 +50,7 @@ export function ReversalSheet({
       needsConnection
       onClose={onClose}
     >
-      <Notice tone="warning" message={t('reversal.effect', { amount })} />
+      <Notice tone="warning" message={effects.filter(Boolean).join(' ')} />
       <TextField
         control={form.control}
         name="reason"

@@ -26,11 +26,18 @@ import {
   updateDueDate,
 } from './invoiceWriteQueries.js';
 import { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
+import type { Payment } from './paymentSchemas.js';
 
 const renegotiationDescriptions: Translations<(invoiceNumber: number) => string> = {
   en: (invoiceNumber) => `Balance of invoice ${invoiceNumber}`,
   'pt-BR': (invoiceNumber) => `Saldo da fatura ${invoiceNumber}`,
   es: (invoiceNumber) => `Saldo de la factura ${invoiceNumber}`,
+};
+
+const reversalDescriptions: Translations<(invoiceNumber: number) => string> = {
+  en: (invoiceNumber) => `Reversed payment of invoice ${invoiceNumber}`,
+  'pt-BR': (invoiceNumber) => `Pagamento estornado da fatura ${invoiceNumber}`,
+  es: (invoiceNumber) => `Pago revertido de la factura ${invoiceNumber}`,
 };
 
 async function announceInvoiceChange(
@@ -154,5 +161,25 @@ export async function renegotiateInvoice(
     enrolmentId,
     items,
     renegotiatedFromInvoiceId: id,
+  });
+}
+
+/**
+ * A renegotiated invoice cannot reopen, and its replacement omits what had been paid, so a reversed payment
+ * is owed on an invoice of its own. Does nothing when the payment's invoice was not renegotiated.
+ */
+export async function invoiceReversedPayment(context: UnitContext, payment: Payment): Promise<void> {
+  const invoice = await getInvoice(context, payment.invoiceId);
+  if (!invoice.renegotiatedToInvoiceId) return;
+  const { studentId, kind, enrolmentId, number, installments } = invoice;
+  const dueDate = installments.find(({ id }) => id === payment.installmentId)?.dueDate;
+  const description = reversalDescriptions[context.unit.language](number);
+  await createInvoice(context, {
+    studentId,
+    kind,
+    enrolmentId,
+    items: [{ description, quantity: 1, unitPrice: payment.amount }],
+    // A past due date would add a late fee that the replacement may already include.
+    firstDueDate: dueDate && dueDate > context.today ? dueDate : context.today,
   });
 }

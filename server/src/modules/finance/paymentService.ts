@@ -5,6 +5,7 @@ import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/erro
 import { toInstant } from '../../values/dates.js';
 import { formatAmount, parsePositiveAmount, sumAmounts } from '../../values/money.js';
 import { getUnitSettings, reserveNumbers } from '../units/queries.js';
+import { invoiceReversedPayment } from './invoiceService.js';
 import { lockInstallmentInvoices, updateInvoiceStatuses } from './invoiceWriteQueries.js';
 import { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
 import { allocatePayment, type Allocation } from './paymentAllocation.js';
@@ -172,5 +173,6 @@ export async function reversePayment(context: UnitContext, id: string, reason: s
   await updateInvoiceStatuses(context, [payment.invoiceId]);
   await recordInvoiceActivity(context, 'payment_reversed', payment, { amount: payment.amount });
   await publishInstallmentEvents(context, [payment]);
+  await invoiceReversedPayment(context, payment);
   return getPayment(context, reversal.id);
 }
