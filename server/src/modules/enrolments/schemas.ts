@@ -24,8 +24,9 @@ export const enrolmentSchema = z
     status: enrolmentStatusSchema,
     startDate: z.string(),
     endDate: z.string().nullable(),
-    /** Null for teachers, as is `cancellationReason`. */
+    /** Null for teachers. */
     discountPct: z.number().nullable(),
+    /** Null for everyone but staff. */
     cancellationReason: z.string().nullable(),
     transferredToClassName: z.string().nullable(),
     /** Fixed when the class closes, with `attendancePct` and `result`. */

@@ -21,19 +21,20 @@ import type {
 } from './schemas.js';
 import { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from './seatService.js';
 
-function hideOfficeFieldsFromTeacher<TRow extends Enrolment>({ actor }: UnitContext, row: TRow): TRow {
-  return actor?.role === 'teacher' ? { ...row, discountPct: null, cancellationReason: null } : row;
+function hideOfficeFields<TRow extends Enrolment>({ actor }: UnitContext, row: TRow): TRow {
+  if (actor?.role === 'teacher') return { ...row, discountPct: null, cancellationReason: null };
+  return actor?.role === 'student' || actor?.role === 'guardian' ? { ...row, cancellationReason: null } : row;
 }
 
 export async function listEnrolments(context: UnitContext, query: EnrolmentQuery): Promise<Page<Enrolment>> {
-  const rows = (await findEnrolments(context, query)).map((row) => hideOfficeFieldsFromTeacher(context, row));
+  const rows = (await findEnrolments(context, query)).map((row) => hideOfficeFields(context, row));
   return toPage(rows, query.limit, (row) => [row.searchName, row.id]);
 }
 
 export async function getEnrolment(context: UnitContext, id: string): Promise<Enrolment> {
   const row = await findEnrolment(context, id);
   if (!row) throw new NotFoundError('enrolment', id);
-  return hideOfficeFieldsFromTeacher(context, row);
+  return hideOfficeFields(context, row);
 }
 
 export async function recordEnrolmentActivity(
