@@ -74,6 +74,12 @@ describe('when the gateway does not answer', () => {
     expect(await listTaskTitles(payer)).toEqual(['Check an online payment of R$100.52 for Ana Ribeiro']);
   });
 
+  test("a retry that gets an answer completes staff's task", async () => {
+    const { payer } = await createUnknownAttempt();
+    await payInstallment(payer);
+    expect((await readBody(payer.admin.get('/tasks').query({ done: false }))).items).toEqual([]);
+  });
+
   test('a retry resolves the same charge', async () => {
     const { payer } = await createUnknownAttempt();
     const { body } = await payInstallment(payer);

@@ -6,7 +6,7 @@ import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGat
 import { enqueueJob, type Job } from '../../jobs/defineJob.js';
 import { formatCurrency } from '../../values/money.js';
 import { previewPayment, recordPayment } from '../finance/paymentService.js';
-import { raiseTask } from '../tasks/service.js';
+import { raiseTask, resolveTask } from '../tasks/service.js';
 import { createUnitContext } from '../units/unitContext.js';
 import {
   findUnresolvedAttempt,
@@ -30,10 +30,16 @@ export const checkAttemptJob: Job<AttemptReference> = {
   payloadSchema: attemptReferenceSchema,
 };
 
+type ChargeTaskReason = 'unknown' | 'unapplied';
+
+function getTaskKey(attempt: AttemptRow, reason: ChargeTaskReason): string {
+  return `charge_${reason}:${attempt.id}`;
+}
+
 async function raiseChargeTask(
   context: UnitContext,
   attempt: AttemptRow,
-  reason: 'unknown' | 'unapplied',
+  reason: ChargeTaskReason,
 ): Promise<void> {
   const { currency, language } = context.unit;
   const { getTitle, note } = chargeTaskTexts[language][reason];
@@ -41,7 +47,7 @@ async function raiseChargeTask(
     title: getTitle(attempt.studentName, formatCurrency(attempt.amount, currency, language)),
     note: `${note} (${attempt.externalRef ?? attempt.id})`,
     studentId: attempt.studentId,
-    deduplicationKey: `charge_${reason}:${attempt.id}`,
+    deduplicationKey: getTaskKey(attempt, reason),
   });
 }
 
@@ -121,8 +127,12 @@ async function finishAttempt(
   const currentAttempt = await getAttempt(context, attempt.id);
   if (currentAttempt.status !== 'unknown') return currentAttempt;
 
-  if (!result) await raiseChargeTask(context, attempt, 'unknown');
-  else if (result.status === 'refused') await updateAttempt(context, attempt.id, { status: 'refused' });
+  if (!result) {
+    await raiseChargeTask(context, attempt, 'unknown');
+    return currentAttempt;
+  }
+  await resolveTask(context, getTaskKey(attempt, 'unknown'));
+  if (result.status === 'refused') await updateAttempt(context, attempt.id, { status: 'refused' });
   else await applyApprovedCharge(context, attempt, result.externalRef);
   return getAttempt(context, attempt.id);
 }
