@@ -21,9 +21,13 @@ export const portal = {
     noGrades: 'No grades yet',
     noGradesHint: 'They appear as soon as the teacher enters them.',
     comingLessons: 'Coming lessons',
+    payFirst: 'Pay 1 of {{total}}',
+    classCount_one: '{{count}} class',
+    classCount_other: '{{count}} classes',
   },
   transcript: {
     title: 'Transcript',
+    attendanceByLesson: 'Attendance by lesson',
   },
   invoices: {
     title: 'Invoices',

@@ -23,9 +23,13 @@ export const portal: typeof english = {
     noGrades: 'Aún no hay notas',
     noGradesHint: 'Aparecen en cuanto el profesor las registra.',
     comingLessons: 'Próximas clases',
+    payFirst: 'Pagar 1 de {{total}}',
+    classCount_one: '{{count}} grupo',
+    classCount_other: '{{count}} grupos',
   },
   transcript: {
     title: 'Historial',
+    attendanceByLesson: 'Asistencia por clase',
   },
   invoices: {
     title: 'Facturas',

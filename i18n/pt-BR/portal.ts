@@ -23,9 +23,13 @@ export const portal: typeof english = {
     noGrades: 'Nenhuma nota ainda',
     noGradesHint: 'Elas aparecem assim que o professor lançar.',
     comingLessons: 'Próximas aulas',
+    payFirst: 'Pagar 1 de {{total}}',
+    classCount_one: '{{count}} turma',
+    classCount_other: '{{count}} turmas',
   },
   transcript: {
     title: 'Histórico',
+    attendanceByLesson: 'Frequência por aula',
   },
   invoices: {
     title: 'Faturas',

@@ -37,8 +37,8 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
 
   return (
     <Card>
-      <Row>
-        <Column gap="none" grows>
+      <Row wraps justify="space-between">
+        <Column gap="none" style={{ maxWidth: '100%' }}>
           <Text variant="secondary" color="secondaryText">
             {t('home.balanceDue')}
           </Text>
@@ -50,7 +50,11 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
           )}
         </Column>
         {balance ? (
-          <PayButton installmentId={balance.installmentId} style={{ minWidth: 88 }} />
+          <PayButton
+            installmentId={balance.installmentId}
+            label={balance.dueCount > 1 ? t('home.payFirst', { total: balance.dueCount }) : t('pay.action')}
+            style={{ minWidth: 88 }}
+          />
         ) : (
           <IconTile icon="checkmark" tone="success" />
         )}

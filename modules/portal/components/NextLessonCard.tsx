@@ -20,7 +20,13 @@ function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElem
   );
 }
 
-export function NextLessonCard({ lesson }: { lesson: Schemas['Lesson'] | undefined }): ReactElement {
+interface NextLessonCardProps {
+  lesson: Schemas['Lesson'] | undefined;
+  /** Names the class beside the topic, for a student who has several. */
+  showsClassName: boolean;
+}
+
+export function NextLessonCard({ lesson, showsClassName }: NextLessonCardProps): ReactElement {
   const { t } = useTranslation('portal');
   const { formatRelativeDate } = useFormatter();
   return (
@@ -38,6 +44,9 @@ export function NextLessonCard({ lesson }: { lesson: Schemas['Lesson'] | undefin
       </Text>
       {lesson && (
         <Row wraps style={{ marginTop: spacing.sm, rowGap: spacing.xs }}>
+          {showsClassName && lesson.topic ? (
+            <LessonFact icon="school-outline" text={lesson.className} />
+          ) : null}
           {lesson.room ? <LessonFact icon="location-outline" text={lesson.room} /> : null}
           <LessonFact icon="person-outline" text={lesson.teacherName} />
           <LessonFact icon="time-outline" text={t('home.minutes', { minutes: lesson.minutes })} />

@@ -29,7 +29,7 @@ function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement 
 
   return (
     <>
-      <NextLessonCard lesson={nextLesson} />
+      <NextLessonCard lesson={nextLesson} showsClassName={home.classNames.length > 1} />
       <BalanceCard balance={home.balanceDue} />
       <ProgressCards home={home} />
       <Section title={t('home.latestGrades')} action={transcriptLink}>
@@ -71,11 +71,14 @@ export function PortalHomeScreen(): ReactElement {
     { path: { id: student?.id ?? '' } },
     { enabled: student !== undefined },
   );
+  const classNames = homeQuery.data?.classNames ?? [];
+  const classLabel =
+    classNames.length > 1 ? t('home.classCount', { count: classNames.length }) : classNames[0];
 
   return (
     <PortalScreen
       title={t('home.greeting', { name: getFirstName(user.displayName) })}
-      subtitle={joinDetails(homeQuery.data?.classNames.join(', '), unit.name)}
+      subtitle={joinDetails(classLabel, unit.name)}
       actions={
         schoolPhone ? (
           <IconButton

@@ -15,14 +15,20 @@ import { markAppearances } from '@/modules/attendance/marks';
 
 const PAGE_SIZE = 20;
 
+interface StudentAttendanceProps {
+  studentId: string;
+  /** Defaults to every class. */
+  classId?: string;
+}
+
 /** A student's marks, latest first. For staff, a row opens its roster. */
-export function StudentAttendance({ studentId }: { studentId: string }): ReactElement {
+export function StudentAttendance({ studentId, classId }: StudentAttendanceProps): ReactElement {
   const { t } = useTranslation(['transcript', 'attendance']);
   const { formatRelativeDate } = useFormatter();
   const isStaff = useSession().audience === 'staff';
   const records = useApiList('/students/{id}/attendance', {
     path: { id: studentId },
-    query: { limit: PAGE_SIZE },
+    query: { classId, limit: PAGE_SIZE },
   });
 
   return (
@@ -41,7 +47,7 @@ export function StudentAttendance({ studentId }: { studentId: string }): ReactEl
                 <ListRow
                   key={lessonId}
                   title={formatRelativeDate(date)}
-                  subtitle={joinDetails(className, topic)}
+                  subtitle={joinDetails(!classId && className, topic)}
                   trailing={
                     <Badge
                       tone={mark ? markAppearances[mark].tone : 'neutral'}

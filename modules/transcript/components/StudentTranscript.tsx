@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { useShareDownload } from '@/common/api/useShareDownload';
 import { Button } from '@/common/components/Button';
@@ -7,8 +8,14 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { TranscriptCard } from './TranscriptCard';
 
+interface StudentTranscriptProps {
+  studentId: string;
+  /** More content at the end of each class's card. */
+  renderDetails?(item: Schemas['TranscriptItem']): ReactNode;
+}
+
 /** One card per class, and the button that shares them as a PDF. */
-export function StudentTranscript({ studentId }: { studentId: string }): ReactElement {
+export function StudentTranscript({ studentId, renderDetails }: StudentTranscriptProps): ReactElement {
   const { t } = useTranslation('transcript');
   const { shareDownload, isSharing } = useShareDownload();
   const input = { path: { id: studentId } };
@@ -22,7 +29,9 @@ export function StudentTranscript({ studentId }: { studentId: string }): ReactEl
         ) : (
           <>
             {transcript.items.map((item) => (
-              <TranscriptCard key={item.classId} item={item} transcript={transcript} />
+              <TranscriptCard key={item.classId} item={item} transcript={transcript}>
+                {renderDetails?.(item)}
+              </TranscriptCard>
             ))}
             <Button
               label={t('share')}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
@@ -44,12 +44,12 @@ function Figure({ label, value, caption, fraction, color }: FigureProps): ReactE
   );
 }
 
-interface TranscriptCardProps {
+interface TranscriptCardProps extends PropsWithChildren {
   item: Schemas['TranscriptItem'];
   transcript: Schemas['Transcript'];
 }
 
-export function TranscriptCard({ item, transcript }: TranscriptCardProps): ReactElement {
+export function TranscriptCard({ item, transcript, children }: TranscriptCardProps): ReactElement {
   const { t } = useTranslation(['transcript', 'grades']);
   const { formatDate, formatPercent, formatScore } = useFormatter();
   const { passingGrade, minimumAttendancePct } = transcript;
@@ -89,6 +89,7 @@ export function TranscriptCard({ item, transcript }: TranscriptCardProps): React
           color={(item.attendancePct ?? 0) < minimumAttendancePct ? 'error' : 'success'}
         />
       </Row>
+      {children}
     </Card>
   );
 }

@@ -101,13 +101,18 @@ export async function upsertMarks({ database, now }: UnitContext, lessonId: stri
   return rows.map((row) => row.studentId);
 }
 
-export function findAttendanceRecords(context: UnitContext, studentId: string, { limit, cursor }: PageQuery) {
+export function findAttendanceRecords(
+  context: UnitContext,
+  studentId: string,
+  { classId, limit, cursor }: PageQuery & { classId?: string },
+) {
   let query = selectCountedAttendance(context)
     .innerJoin('lessons', 'lessons.id', 'attendance.lessonId')
     .innerJoin('classes', 'classes.id', 'attendance.classId')
     .select(['attendance.lessonId', 'attendance.classId', 'attendance.mark', 'classes.name as className'])
     .select(['lessons.date', 'lessons.start', 'lessons.topic'])
     .where('attendance.studentId', '=', studentId);
+  if (classId) query = query.where('attendance.classId', '=', classId);
   if (cursor) {
     const sortKey = sql.join(decodeCursor(cursor, historySortKeySchema));
     query = query.where(sql<boolean>`(lessons.date, lessons.start, lessons.id) < (${sortKey})`);

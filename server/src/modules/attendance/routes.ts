@@ -1,5 +1,6 @@
 import { defineRoute, PORTAL_ROLES, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { idSchema } from '../../http/schemas.js';
 import {
   attendanceRecordSchema,
   rosterSchema,
@@ -40,7 +41,7 @@ export const attendanceRoutes = [
     method: 'get',
     path: '/students/{id}/attendance',
     roles: [...STAFF_ROLES, ...PORTAL_ROLES],
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ classId: idSchema.optional() }),
     response: createPageSchema(attendanceRecordSchema),
     handler: (context, { params, query }) => listAttendanceRecords(context, params.id, query),
   }),

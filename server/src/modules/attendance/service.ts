@@ -94,7 +94,7 @@ export async function saveAttendance(
 export async function listAttendanceRecords(
   context: UnitContext,
   studentId: string,
-  query: PageQuery,
+  query: PageQuery & { classId?: string },
 ): Promise<Page<AttendanceRecord>> {
   await getPerson(context, studentId, 'student');
   const records = await findAttendanceRecords(context, studentId, query);

@@ -6,6 +6,7 @@ import {
   TEACHING_ROLES,
 } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { idSchema } from '../../http/schemas.js';
 import {
   assessmentSchema,
   createAssessmentSchema,
@@ -96,7 +97,7 @@ export const gradeRoutes = [
     method: 'get',
     path: '/students/{id}/grades',
     roles: STUDENT_RECORD_ROLES,
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ classId: idSchema.optional() }),
     response: createPageSchema(studentScoreSchema),
     handler: (context, { params, query }) => listStudentScores(context, params.id, query),
   }),

@@ -67,7 +67,7 @@ export function findTranscript(context: UnitContext, studentId: string) {
 export function findStudentScores(
   { database }: UnitContext,
   studentId: string,
-  { limit, cursor }: PageQuery,
+  { classId, limit, cursor }: PageQuery & { classId?: string },
 ) {
   let query = database
     .selectFrom('grades')
@@ -80,6 +80,7 @@ export function findStudentScores(
       sql<number | null>`grades.score::float8`.as('score'),
     ])
     .where('grades.studentId', '=', studentId);
+  if (classId) query = query.where('assessments.classId', '=', classId);
   if (cursor) {
     const sortKey = sql.join(decodeCursor(cursor, scoreSortKeySchema));
     query = query.where(sql<boolean>`(assessments.date, assessments.id) < (${sortKey})`);

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiList } from '@/common/api/useApiList';
+import { Badge } from '@/common/components/Badge';
+import { Button } from '@/common/components/Button';
+import { Column, Row } from '@/common/components/Layout';
+import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { Sheet } from '@/common/components/Sheet';
+import { Text } from '@/common/components/Text';
+import { QueryView } from '@/common/feedback/QueryView';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { ScoreBadge } from '@/modules/grades/components/ScoreBadge';
+import { StudentAttendance } from '@/modules/transcript/components/StudentAttendance';
+
+function ScoreLine({ item }: { item: Schemas['StudentScore'] }): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatDate, formatNumber } = useFormatter();
+  return (
+    <Row accessible>
+      <Column gap="none" grows>
+        <Text variant="row">{item.title}</Text>
+        <Text variant="secondary" color="secondaryText">
+          {joinDetails(formatDate(item.date, 'short'), t('weight', { weight: formatNumber(item.weight) }))}
+        </Text>
+      </Column>
+      {item.score === null ? <Badge label={t('exempt')} /> : <ScoreBadge score={item.score} />}
+    </Row>
+  );
+}
+
+interface ClassRecordProps {
+  studentId: string;
+  item: Schemas['TranscriptItem'];
+}
+
+/** The student's assessments in one class, and the button that opens their marks by lesson. */
+export function ClassRecord({ studentId, item }: ClassRecordProps): ReactElement {
+  const { t } = useTranslation('portal');
+  const attendanceSheet = useDisclosure();
+  const { classId, className, heldCount } = item;
+  const scores = useApiList('/students/{id}/grades', { path: { id: studentId }, query: { classId } });
+
+  return (
+    <>
+      <QueryView query={scores.query} skeleton={[2]}>
+        {() => scores.items.map((score) => <ScoreLine key={score.assessmentId} item={score} />)}
+      </QueryView>
+      <LoadMoreButton list={scores} />
+      {heldCount > 0 && (
+        <Button
+          label={t('transcript.attendanceByLesson')}
+          accessibilityLabel={joinDetails(t('transcript.attendanceByLesson'), className)}
+          icon="calendar-outline"
+          variant="tonal"
+          size="small"
+          onPress={attendanceSheet.open}
+        />
+      )}
+      {attendanceSheet.isOpen && (
+        <Sheet title={t('home.attendance')} subtitle={className} onClose={attendanceSheet.close}>
+          <StudentAttendance studentId={studentId} classId={classId} />
+        </Sheet>
+      )}
+    </>
+  );
+}
