@@ -1,5 +1,6 @@
 import { Router, type Request, type Response } from 'express';
 import { createContext, runInTransaction, type Context, type Runtime } from '../context.js';
+import { getClientAddress } from './clientAddress.js';
 import { fileResponseSchema, type ProtectedRoute, type PublicRoute, type Route } from './defineRoute.js';
 import { runIdempotently } from './idempotency.js';
 import { createRequestContext } from './requestContext.js';
@@ -29,7 +30,7 @@ async function handlePublicRoute(
   request: Request,
   response: Response,
 ): Promise<void> {
-  if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, request.ip ?? '');
+  if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, getClientAddress(request));
   sendResult(route, response, await route.handler(context, await readInput(route, request, response)));
 }
 

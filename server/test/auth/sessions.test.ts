@@ -1,10 +1,11 @@
 import { hash } from '@node-rs/argon2';
 import { expect, test } from 'vitest';
 import { createTestUnit, loginAsRole } from '../factories/accounts.js';
+import { waitForBlockedBackend } from '../support/waitForBlockedBackend.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ environment: { TRUSTED_PROXY_COUNT: '1' } });
 const client = createTestClient(server);
 const password = 'correct horse battery';
 const passwordHash = await hash(password);
@@ -53,9 +54,19 @@ test('logIn does not reveal a disabled account to a wrong password', async () =>
   expect((await client.post('/auth/login', { email, password: 'wrong' })).status).toBe(401);
 });
 
-async function exhaustPasswordAttempts(email) {
+test('logIn refuses a password that is replaced while it is being verified', async () => {
+  const { id, email } = await createAccount();
+  const transaction = await server.database.startTransaction().execute();
+  await transaction.updateTable('users').set({ passwordHash: 'replaced' }).where('id', '=', id).execute();
+  const status = client.post('/auth/login', { email, password }).then((response) => response.status);
+  await waitForBlockedBackend(server.database);
+  await transaction.commit().execute();
+  expect(await status).toBe(401);
+});
+
+async function exhaustPasswordAttempts(email, headers = {}) {
   for (let attempt = 0; attempt < 10; attempt++)
-    await client.post('/auth/login', { email, password: 'wrong' });
+    await client.post('/auth/login', { email, password: 'wrong' }).set(headers);
 }
 
 test('logIn returns 429 after 10 wrong passwords', async () => {
@@ -69,6 +80,20 @@ test('the password limit of one account does not affect another at the same addr
   const { email } = await createAccount();
   expect((await client.post('/auth/login', { email, password })).status).toBe(200);
 });
+
+test.each([
+  { firstAddress: '2001:db8:0:1::1', secondAddress: '2001:db8:0:1::2', expectedStatus: 429 },
+  { firstAddress: '2001:db8:0:1::1', secondAddress: '2001:db8:0:2::1', expectedStatus: 200 },
+  { firstAddress: '::ffff:192.0.2.1', secondAddress: '::ffff:192.0.2.2', expectedStatus: 200 },
+])(
+  'after 10 wrong passwords from $firstAddress, $secondAddress gets $expectedStatus',
+  async ({ firstAddress, secondAddress, expectedStatus }) => {
+    const { email } = await createAccount();
+    await exhaustPasswordAttempts(email, { 'X-Forwarded-For': firstAddress });
+    const response = await client.post('/auth/login', { email, password }).set('X-Forwarded-For', secondAddress);
+    expect(response.status).toBe(expectedStatus);
+  },
+);
 
 test('an access token expires after 15 minutes', async () => {
   const { accessToken } = await startSession();

@@ -1,3 +1,4 @@
+import { getClientAddress } from '../../http/clientAddress.js';
 import { ALL_ROLES, definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { renderPasswordPage } from './passwordPage.js';
 import { changePassword, requestPasswordReset, setPassword } from './passwordService.js';
@@ -22,7 +23,7 @@ export const authRoutes = [
     rateLimit: 'auth',
     body: loginSchema,
     response: sessionSchema,
-    handler: (context, { body, request }) => logIn(context, body, request.ip ?? ''),
+    handler: (context, { body, request }) => logIn(context, body, getClientAddress(request)),
   }),
   definePublicRoute({
     operationId: 'refreshSession',

@@ -13,6 +13,17 @@ export function findCredentials({ database }: Context, email: string) {
     .executeTakeFirst();
 }
 
+/** Finds no row when the password has changed. Otherwise a change waits for the context's transaction. */
+export function lockCredentials({ database }: Context, userId: string, passwordHash: string | null) {
+  return database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('passwordHash', '=', passwordHash)
+    .forShare()
+    .executeTakeFirst();
+}
+
 /** The user and unit behind a session, unless the session has ended or the account is disabled. */
 export async function findPrincipal(
   { database }: Context,

@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { hash, verify } from '@node-rs/argon2';
 import { addDays } from 'date-fns';
-import type { Context } from '../../context.js';
+import { runInTransaction, type Context } from '../../context.js';
 import { HttpError, UnauthenticatedError } from '../../http/errors.js';
 import { publishEvents } from '../../live/events.js';
 import type { CurrentUser, LoginInput, Session } from './schemas.js';
@@ -10,6 +10,7 @@ import {
   findCredentials,
   findPrincipal,
   insertSession,
+  lockCredentials,
   rotateRefreshToken,
   type Principal,
 } from './sessionQueries.js';
@@ -47,6 +48,10 @@ export async function startSession(context: Context, userId: string): Promise<Se
   return toSession(context, id, refreshToken);
 }
 
+function createInvalidCredentialsError(): HttpError {
+  return new HttpError(401, 'invalid_credentials', 'email or password is incorrect');
+}
+
 export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
   const rateLimitKey = `${clientAddress} ${input.email}`;
   await context.rateLimits.consume('password', rateLimitKey);
@@ -55,12 +60,14 @@ export async function logIn(context: Context, input: LoginInput, clientAddress: 
     user?.passwordHash ?? (await placeholderPasswordHash),
     input.password,
   );
-  if (!user || !isPasswordCorrect) {
-    throw new HttpError(401, 'invalid_credentials', 'email or password is incorrect');
-  }
+  if (!user || !isPasswordCorrect) throw createInvalidCredentialsError();
   await context.rateLimits.reset('password', rateLimitKey);
   if (!user.active) throw new HttpError(403, 'account_disabled', 'the account is disabled');
-  return startSession(context, user.id);
+  return runInTransaction(context, async (transaction) => {
+    // A password change ends all sessions, and must not miss one that starts at the same time.
+    if (!(await lockCredentials(transaction, user.id, user.passwordHash))) throw createInvalidCredentialsError();
+    return startSession(transaction, user.id);
+  });
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {
