@@ -31,7 +31,10 @@ export function createSmtpMailSender({
   });
   return {
     async sendMail(message) {
-      await transport.sendMail({ ...message, from: MAIL_FROM });
+      await transport.sendMail({ ...message, from: MAIL_FROM }).catch((error: Error) => {
+        // A refusal quotes the recipient's address, which must not reach the log.
+        throw new Error(error.message.replaceAll(message.to, '[recipient]'));
+      });
     },
   };
 }

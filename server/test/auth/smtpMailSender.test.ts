@@ -21,6 +21,8 @@ async function startSmtpServer() {
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, callback) =>
       password === 'p@ss' ? callback(null, { user: username }) : callback(new Error('invalid password')),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(address.startsWith('unknown') ? new Error(`<${address}> has no mailbox`) : undefined),
     async onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       deliveries.push({ sender: envelope.mailFrom.address, recipients, content: await text(stream) });
@@ -59,6 +61,12 @@ test('sendMail keeps a line break in the subject from starting a header', async 
 test('sendMail rejects when the server refuses the credentials', async () => {
   const { createSender } = await startSmtpServer();
   await expect(createSender('wrong').sendMail(message)).rejects.toThrow('invalid password');
+});
+
+test("sendMail's error omits the address of a refused recipient", async () => {
+  const { createSender } = await startSmtpServer();
+  const delivery = createSender().sendMail({ ...message, to: 'unknown@example.com' });
+  await expect(delivery).rejects.toThrow('<[recipient]> has no mailbox');
 });
 
 test('createSmtpMailSender returns null without SMTP_URL', () => {
