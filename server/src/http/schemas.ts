@@ -21,15 +21,19 @@ export const booleanQuerySchema = z.enum(['true', 'false']).transform((value) =>
 
 export const searchSchema = z.string().trim().max(100).optional();
 
+// Text that was cut inside an emoji ends in a lone surrogate, which PostgreSQL refuses in JSON.
+const textSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\p{Surrogate}/gu, '\uFFFD'))
+  .trim();
+
 export function createTextSchema(maxLength: number) {
-  return z.string().trim().min(1).max(maxLength);
+  return textSchema.min(1).max(maxLength);
 }
 
 /** Omitted keeps the stored value; null or blank clears it. */
 export function createOptionalTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
+  return textSchema
     .max(maxLength)
     .transform((text) => text || null)
     .nullish();

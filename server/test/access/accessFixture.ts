@@ -18,20 +18,26 @@ async function createMembers(server: TestServer, admin) {
   };
 }
 
-/** The owners of a case's records, and everyone who must not reach those records. */
-export async function createAccessFixture(server: TestServer) {
+/** A user of each role, who may reach the records that a case creates. */
+export async function createOwners(server: TestServer) {
   const franchisorUnit = await createTestUnit(server);
   const franchisor = await loginAsRole(server, franchisorUnit.id, 'franchisor');
   const { unit, admin } = await createTestSchool(server, { parentUnitId: franchisorUnit.id });
-  const members = await createMembers(server, admin);
+  return { server, unit, franchisor, admin, ...(await createMembers(server, admin)) };
+}
+
+/** The owners of a case's records, and everyone who must not reach those records. */
+export async function createAccessFixture(server: TestServer) {
+  const owners = await createOwners(server);
+  const { unit, admin } = owners;
   const peers = await createMembers(server, admin);
-  const { email, guardian } = members.studentPerson;
+  const { email, guardian } = owners.studentPerson;
   const siblingPerson = await createTestStudent(admin, { email, guardian });
   const sibling = await loginAsRole(server, unit.id, 'student', { personId: siblingPerson.id });
-  const otherSchool = await createTestSchool(server, { parentUnitId: franchisorUnit.id });
+  const otherSchool = await createTestSchool(server, { parentUnitId: owners.franchisor.user.unitId });
   const otherMembers = await createMembers(server, otherSchool.admin);
   return {
-    owners: { server, unit, franchisor, admin, ...members },
+    owners,
     outsiders: {
       'admin of another unit': otherSchool.admin,
       'teacher of another unit': otherMembers.teacher,
@@ -45,7 +51,7 @@ export async function createAccessFixture(server: TestServer) {
   };
 }
 
-type Owners = Awaited<ReturnType<typeof createAccessFixture>>['owners'];
+type Owners = Awaited<ReturnType<typeof createOwners>>;
 
 export interface AccessRequest {
   params?: Record<string, string>;

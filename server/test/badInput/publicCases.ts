@@ -1,0 +1,35 @@
+import type { AccessCases } from '../access/accessFixture.js';
+import { inviteTestUser } from '../factories/accounts.js';
+import { createTestDocument } from '../factories/documents.js';
+import { whatsAppEnvironment } from '../factories/whatsApp.js';
+import { readBody } from '../support/testClient.js';
+
+const password = 'correct horse battery';
+
+async function requestLinkedDocument({ admin, studentPerson }) {
+  const { id } = await createTestDocument(admin, studentPerson.id);
+  const { url } = await readBody(admin.get(`/documents/${id}/link`));
+  return { params: { id }, query: { token: new URL(url).searchParams.get('token') } };
+}
+
+/** A request for each route that has no access case, because it needs no token. */
+export const publicCases: AccessCases = {
+  getHealth: () => ({}),
+  logIn: ({ admin }) => ({ body: { email: admin.user.email, password } }),
+  refreshSession: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),
+  logOut: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),
+  requestPasswordReset: ({ admin }) => ({ body: { email: admin.user.email } }),
+  getPasswordPage: async ({ admin }) => ({ query: { token: (await inviteTestUser(admin)).token } }),
+  setPassword: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token, password } }),
+  downloadDocument: requestLinkedDocument,
+  viewDocument: requestLinkedDocument,
+  confirmWhatsAppSubscription: () => ({
+    query: {
+      'hub.mode': 'subscribe',
+      'hub.verify_token': whatsAppEnvironment.WHATSAPP_VERIFY_TOKEN,
+      'hub.challenge': '42',
+    },
+  }),
+  // Signed bodies with bad values are in messaging/webhook.test.ts.
+  receiveWhatsAppWebhook: () => ({ body: {} }),
+};
