@@ -101,6 +101,7 @@ export const errors = {
   person_archived: '{{name}} is archived. Restore them in People first.',
   person_not_archived: 'Only an archived person can be anonymized.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  service_unavailable: 'The service is unavailable right now. Try again in a moment.',
   reply_unavailable: 'You can’t reply to this lead on WhatsApp right now.',
   signed_copy_type_unsupported: 'A signed copy is a PDF, or a JPEG or PNG photo.',
   template_archived: 'This template is archived. Restore it or choose another.',

@@ -107,6 +107,7 @@ export const errors: typeof english = {
   person_archived: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',
   rate_limited: 'Demasiados intentos. Espera unos minutos y reintenta.',
+  service_unavailable: 'El servicio no está disponible ahora. Reintenta en un momento.',
   reply_unavailable: 'Ahora no puedes responder a este lead por WhatsApp.',
   signed_copy_type_unsupported: 'La copia firmada debe ser un PDF o una foto JPEG o PNG.',
   template_archived: 'Esta plantilla está archivada. Restáurala o elige otra.',

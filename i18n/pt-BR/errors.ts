@@ -107,6 +107,7 @@ export const errors: typeof english = {
   person_archived: 'O cadastro de {{name}} está arquivado. Restaure-o primeiro em Pessoas.',
   person_not_archived: 'Só uma pessoa arquivada pode ser anonimizada.',
   rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
+  service_unavailable: 'O serviço está indisponível agora. Tente de novo em instantes.',
   reply_unavailable: 'Não é possível responder a este lead pelo WhatsApp agora.',
   signed_copy_type_unsupported: 'A via assinada deve ser um PDF ou uma foto JPEG ou PNG.',
   template_archived: 'Este modelo está arquivado. Restaure-o ou escolha outro.',

@@ -14,6 +14,10 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: 16,
     connectionTimeoutMillis: 10_000,
+    // These end a connection whose other side has vanished, so that it holds no request or row lock.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
     options: '-c jit=off -c timezone=UTC',
   });
   // Without these listeners a dropped connection would terminate the process.

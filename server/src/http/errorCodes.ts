@@ -9,6 +9,7 @@ export const errorCodes = [
   'rate_limited',
   'idempotency_key_reused',
   'internal_error',
+  'service_unavailable',
   // Accounts
   'invalid_credentials',
   'account_disabled',

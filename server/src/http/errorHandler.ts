@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isUnstorableValue } from '../database/constraintErrors.js';
+import { isTransientDatabaseError } from '../database/transientErrors.js';
 import { HttpError } from './errors.js';
 
 // Express and its body parser mark a malformed request with a 4xx status.
@@ -11,6 +12,9 @@ function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (isUnstorableValue(error)) {
     return new HttpError(400, 'invalid_input', 'a value is out of range or contains a NUL character');
+  }
+  if (isTransientDatabaseError(error)) {
+    return new HttpError(503, 'service_unavailable', 'the database is unavailable or busy', { retryAfterSeconds: 1 });
   }
   const status = malformedRequestSchema.safeParse(error).data?.status;
   if (status === 413) return new HttpError(413, 'payload_too_large', 'the request body is too large');
@@ -23,7 +27,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const { status, code, message, details } = toHttpError(error);
     if (status === 500) logger.error({ error }, 'request failed');
-    if (status === 429) response.set('Retry-After', String(details.retryAfterSeconds));
+    if (status === 503) logger.warn({ error }, 'database unavailable');
+    if (details.retryAfterSeconds !== undefined) response.set('Retry-After', String(details.retryAfterSeconds));
     response.status(status).json({ code, message, details });
   };
 }

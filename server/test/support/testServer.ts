@@ -38,6 +38,7 @@ export async function startTestServer({ environment = {}, adapterOverrides = {} 
     config,
     adapters,
     database: runtime.database,
+    pool,
     createContext: () => createContext(runtime),
     /** Runs every queued job once, delayed ones and pending retries included. */
     async runJobs() {
