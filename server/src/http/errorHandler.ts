@@ -14,7 +14,9 @@ function toHttpError(error: unknown): HttpError {
     return new HttpError(400, 'invalid_input', 'a value is out of range or contains a NUL character');
   }
   if (isTransientDatabaseError(error)) {
-    return new HttpError(503, 'service_unavailable', 'the database is unavailable or busy', { retryAfterSeconds: 1 });
+    return new HttpError(503, 'service_unavailable', 'the database is unavailable or busy', {
+      retryAfterSeconds: 1,
+    });
   }
   const status = malformedRequestSchema.safeParse(error).data?.status;
   if (status === 413) return new HttpError(413, 'payload_too_large', 'the request body is too large');
@@ -28,7 +30,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const { status, code, message, details } = toHttpError(error);
     if (status === 500) logger.error({ error }, 'request failed');
     if (status === 503) logger.warn({ error }, 'database unavailable');
-    if (details.retryAfterSeconds !== undefined) response.set('Retry-After', String(details.retryAfterSeconds));
+    if (details.retryAfterSeconds !== undefined)
+      response.set('Retry-After', String(details.retryAfterSeconds));
     response.status(status).json({ code, message, details });
   };
 }

@@ -1,9 +1,4 @@
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type RunnerOptions,
-} from 'graphile-worker';
+import { Logger as WorkerLogger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
 import type pg from 'pg';
 import { createContext, type Runtime } from '../context.js';
 import { isTransientDatabaseError } from '../database/transientErrors.js';
@@ -45,7 +40,9 @@ export async function startWorker(runtime: Runtime, pool: pg.Pool): Promise<() =
   });
   // A timer, because a scheduled job would wait behind stalled jobs.
   const unlockTimer = setInterval(() => {
-    unlockAbandonedJobs(database).catch((error: unknown) => logger.warn({ error }, 'unlockAbandonedJobs failed'));
+    unlockAbandonedJobs(database).catch((error: unknown) =>
+      logger.warn({ error }, 'unlockAbandonedJobs failed'),
+    );
   }, UNLOCK_INTERVAL_MS);
 
   return () => {

@@ -90,7 +90,9 @@ test.each([
   async ({ firstAddress, secondAddress, expectedStatus }) => {
     const { email } = await createAccount();
     await exhaustPasswordAttempts(email, { 'X-Forwarded-For': firstAddress });
-    const response = await client.post('/auth/login', { email, password }).set('X-Forwarded-For', secondAddress);
+    const response = await client
+      .post('/auth/login', { email, password })
+      .set('X-Forwarded-For', secondAddress);
     expect(response.status).toBe(expectedStatus);
   },
 );

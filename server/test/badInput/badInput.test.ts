@@ -33,22 +33,27 @@ function isFailure({ status, text = '' }) {
   return status >= 500 || (status >= 400 && INTERNAL_DETAIL_PATTERN.test(text));
 }
 
-test.each(operations)('$operationId returns no 5xx and no internal detail for bad input', async (operation) => {
-  const failures = [];
-  let badRequests = await prepareBadRequests(operation);
-  let hasChangedRecords = false;
-  for (const index of badRequests.keys()) {
-    let response = await badRequests[index].send();
-    // An accepted write or a rate limit can make the server refuse the next request before it uses the value.
-    if (response.status === 429 || (hasChangedRecords && [404, 409].includes(response.status))) {
-      badRequests = await prepareBadRequests(operation);
-      hasChangedRecords = false;
-      response = await badRequests[index].send();
+test.each(operations)(
+  '$operationId returns no 5xx and no internal detail for bad input',
+  async (operation) => {
+    const failures = [];
+    let badRequests = await prepareBadRequests(operation);
+    let hasChangedRecords = false;
+    for (const index of badRequests.keys()) {
+      let response = await badRequests[index].send();
+      // An accepted write or a rate limit can make the server refuse the next request before it uses the value.
+      if (response.status === 429 || (hasChangedRecords && [404, 409].includes(response.status))) {
+        badRequests = await prepareBadRequests(operation);
+        hasChangedRecords = false;
+        response = await badRequests[index].send();
+      }
+      hasChangedRecords ||= response.ok && operation.method !== 'get';
+      if (isFailure(response)) {
+        failures.push(
+          `${response.status} ${inspect(badRequests[index].mutation, { depth: 4, maxStringLength: 40, maxArrayLength: 2, breakLength: Infinity })}`,
+        );
+      }
     }
-    hasChangedRecords ||= response.ok && operation.method !== 'get';
-    if (isFailure(response)) {
-      failures.push(`${response.status} ${inspect(badRequests[index].mutation, { depth: 4, maxStringLength: 40, maxArrayLength: 2, breakLength: Infinity })}`);
-    }
-  }
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);

@@ -19,7 +19,9 @@ export const badCursors = ['a\0b', '\ud800', '0000-01-01', '0000-01-01T00:00:00Z
 
 /** Three bytes a character and incompressible, which can exceed the size limit of an index entry. */
 function createWideText(length: number) {
-  return Array.from({ length }, (_item, index) => String.fromCharCode(0x4e00 + ((index * 7_919) % 20_000))).join('');
+  return Array.from({ length }, (_item, index) =>
+    String.fromCharCode(0x4e00 + ((index * 7_919) % 20_000)),
+  ).join('');
 }
 
 function listBadStrings({ format, pattern, maxLength = 1_000 }) {

@@ -19,7 +19,8 @@ function createExample(unresolvedSchema) {
   const { type, format, items, properties, required = [], enum: options } = resolveSchema(unresolvedSchema);
   if (options) return options[0];
   if (type === 'array') return [createExample(items)];
-  if (type === 'object') return Object.fromEntries(required.map((name) => [name, createExample(properties[name])]));
+  if (type === 'object')
+    return Object.fromEntries(required.map((name) => [name, createExample(properties[name])]));
   if (type === 'string') return { uuid: randomUUID(), date: '2027-03-10' }[format] ?? '10';
   return type === 'boolean' ? true : 1;
 }

@@ -16,7 +16,9 @@ async function interruptWrite() {
   const response = await server.database.transaction().execute(async (transaction) => {
     await transaction.selectFrom('people').select('id').where('id', '=', id).forUpdate().execute();
     const pendingResponse = Promise.resolve(sendWrite());
-    await sql`select pg_terminate_backend(${await waitForBlockedBackend(server.database)})`.execute(transaction);
+    await sql`select pg_terminate_backend(${await waitForBlockedBackend(server.database)})`.execute(
+      transaction,
+    );
     return pendingResponse;
   });
   return { response, sendWrite };
@@ -24,7 +26,11 @@ async function interruptWrite() {
 
 test('a write that loses its database connection returns 503 with Retry-After', async () => {
   const { response } = await interruptWrite();
-  expect([response.status, response.body.code, response.get('Retry-After')]).toEqual([503, 'service_unavailable', '1']);
+  expect([response.status, response.body.code, response.get('Retry-After')]).toEqual([
+    503,
+    'service_unavailable',
+    '1',
+  ]);
 });
 
 test('a write that returned 503 succeeds when repeated with its Idempotency-Key', async () => {
@@ -38,7 +44,10 @@ test.each([
   ['cannot_connect_now', true],
   ['unique_violation', false],
 ])('isTransientDatabaseError for %s is %s', async (condition, isTransient) => {
-  const error = await sql.raw(`do $$ begin raise ${condition}; end $$`).execute(server.database).catch((reason) => reason);
+  const error = await sql
+    .raw(`do $$ begin raise ${condition}; end $$`)
+    .execute(server.database)
+    .catch((reason) => reason);
   expect(isTransientDatabaseError(error)).toBe(isTransient);
 });
 

@@ -65,7 +65,8 @@ export async function logIn(context: Context, input: LoginInput, clientAddress: 
   if (!user.active) throw new HttpError(403, 'account_disabled', 'the account is disabled');
   return runInTransaction(context, async (transaction) => {
     // A password change ends all sessions, and must not miss one that starts at the same time.
-    if (!(await lockCredentials(transaction, user.id, user.passwordHash))) throw createInvalidCredentialsError();
+    if (!(await lockCredentials(transaction, user.id, user.passwordHash)))
+      throw createInvalidCredentialsError();
     return startSession(transaction, user.id);
   });
 }
