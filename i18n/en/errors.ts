@@ -80,7 +80,8 @@ export const errors = {
   invoice_cancelled: 'This invoice is cancelled.',
   invoice_has_payments: 'This invoice has a payment, so it can’t be cancelled here.',
   invoice_paid: 'This invoice is already paid in full.',
-  last_admin: 'This is the last account that can manage the school. Invite another one first.',
+  last_admin:
+    'This is the last account that can manage the school. Invite another one, and wait until it has a password.',
   lesson_overlap: 'This class already has a lesson at {{start}} that day.',
   link_expired: 'This link has expired or was already used.',
   material_status_conflict: 'The status of this copy of {{title}} has changed. Refresh and try again.',

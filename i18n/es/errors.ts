@@ -86,7 +86,7 @@ export const errors: typeof english = {
   invoice_cancelled: 'Esta factura está anulada.',
   invoice_has_payments: 'Esta factura tiene un pago y no se puede cancelar aquí.',
   invoice_paid: 'Esta factura ya está pagada.',
-  last_admin: 'Es la última cuenta que administra la escuela. Invita a otra primero.',
+  last_admin: 'Es la última cuenta que administra la escuela. Invita a otra y espera a que tenga contraseña.',
   lesson_overlap: 'Este grupo ya tiene una clase a las {{start}} ese día.',
   link_expired: 'Este enlace caducó o ya se usó.',
   material_status_conflict:

@@ -86,7 +86,8 @@ export const errors: typeof english = {
   invoice_cancelled: 'Esta fatura foi cancelada.',
   invoice_has_payments: 'Esta fatura tem um pagamento e não pode ser cancelada aqui.',
   invoice_paid: 'Esta fatura já está quitada.',
-  last_admin: 'Esta é a última conta que administra a escola. Convide outra antes.',
+  last_admin:
+    'Esta é a última conta que administra a escola. Convide outra e espere até que ela tenha senha.',
   lesson_overlap: 'Esta turma já tem uma aula às {{start}} nesse dia.',
   link_expired: 'Este link expirou ou já foi usado.',
   material_status_conflict: 'A situação deste exemplar de {{title}} mudou. Atualize e tente de novo.',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestNetwork, createTestSchool, inviteTestUser, loginAsRole } from '../factories/accounts.js';
+import { createTestClass } from '../factories/classes.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -55,6 +56,27 @@ test('updateUser returns 409 last_admin for the last active admin', async () => 
   const { admin } = await createTestSchool(server);
   const response = await setActive(admin, admin.user, false);
   expect([response.status, response.body.code]).toEqual([409, 'last_admin']);
+});
+
+test('updateUser returns 409 last_admin when the only other admin has not set a password', async () => {
+  const { admin } = await createTestSchool(server);
+  await inviteTestUser(admin);
+  expect((await setActive(admin, admin.user, false)).body.code).toBe('last_admin');
+});
+
+test('an admin disables their own account once another admin has set a password', async () => {
+  const { admin } = await createTestSchool(server);
+  const { token } = await inviteTestUser(admin);
+  await client.post('/auth/password', { token, password: 'correct horse battery' });
+  expect((await setActive(admin, admin.user, false)).status).toBe(200);
+});
+
+test("archiving a teacher ends the teacher's access", async () => {
+  const { unit, admin } = await createTestSchool(server);
+  const { teacherId } = await createTestClass(admin);
+  const teacher = await loginAsRole(server, unit.id, 'teacher', { personId: teacherId });
+  await readBody(admin.delete(`/people/${teacherId}`));
+  expect((await teacher.get('/classes')).status).toBe(401);
 });
 
 test('updateUser returns 409 last_admin for the last active franchisor', async () => {

@@ -5,6 +5,7 @@ import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
+import { disablePersonAccount } from '../users/service.js';
 import { saveGuardian } from './guardianService.js';
 import {
   deleteUnreferencedPerson,
@@ -105,10 +106,12 @@ export async function updatePerson(
 }
 
 /** Deletes a person who has no records. One with an invoice, enrolment, class, document or book is archived. */
-export async function deletePerson(context: UnitContext, id: string): Promise<DeletePersonResult> {
+export async function deletePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
   const person = await getPerson(context, id);
   const outcome = (await deleteUnreferencedPerson(context, id)) ? 'deleted' : 'archived';
   if (outcome === 'archived') await updatePersonRow(context, id, { archivedAt: context.now });
+  // An archived student keeps the account, to pay. An archived teacher must no longer read or grade classes.
+  if (person.kind === 'teacher') await disablePersonAccount(context, id);
   await recordPersonActivity(context, `person_${outcome}`, person);
   return { outcome };
 }

@@ -7,13 +7,15 @@ import { decodeCursor } from '../../http/pagination.js';
 import { nameSortKeySchema } from '../people/queries.js';
 import type { UserQuery } from './schemas.js';
 
+const hasPassword = sql<boolean>`password_hash is not null`.as('hasPassword');
+
 function selectVisibleUsers(context: RequestContext) {
   const query = context.database
     .selectFrom('users')
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
-    .select(sql<boolean>`password_hash is not null`.as('hasPassword'))
+    .select(hasPassword)
     .where(matchUnitScope(context, 'users.unitId'));
   return context.actor.role === 'franchisor' ? query : query.where('role', '!=', 'franchisor');
 }
@@ -79,7 +81,7 @@ export async function updateUserRow({ database }: Context, id: string, values: U
 export function lockActiveUsers({ database }: Context, unitId: string, role: UserRole) {
   return database
     .selectFrom('users')
-    .select('id')
+    .select(['id', hasPassword])
     .where((user) => user.and({ unitId, role, active: true }))
     .orderBy('id')
     .forNoKeyUpdate()

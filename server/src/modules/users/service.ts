@@ -38,7 +38,10 @@ export async function recordUserActivity(
 
 async function assertAnotherAdminIsActive(context: RequestContext, user: User): Promise<void> {
   const activeUsers = await lockActiveUsers(context, user.unitId, user.role);
-  if (activeUsers.every(({ id }) => id === user.id)) {
+  const otherUsers = activeUsers.filter(({ id }) => id !== user.id);
+  // A user who disables their own account must leave someone who can already sign in.
+  const successors = user.id === context.actor.userId ? otherUsers.filter((other) => other.hasPassword) : otherUsers;
+  if (successors.length === 0) {
     throw new ConflictError('last_admin', `user ${user.id} is the last active ${user.role} of its unit`);
   }
 }
@@ -56,6 +59,12 @@ export async function updateUser(context: RequestContext, id: string, input: Upd
   }
   if (!user.active && input.active) await recordUserActivity(context, 'user_enabled', user);
   return getUser(context, id);
+}
+
+/** Disables the account of `personId`, if there is one. */
+export async function disablePersonAccount(context: RequestContext, personId: string): Promise<void> {
+  const [user] = await findUsers(context, { personId, limit: 1 });
+  if (user) await updateUser(context, user.id, { active: false });
 }
 
 export async function setCurrentUserLanguage(
