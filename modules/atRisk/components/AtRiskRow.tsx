@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,16 +26,14 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
   const openRecord = useOpenRecord();
   const openUrl = useOpenUrl();
   const isNetwork = useSession().audience === 'network';
-  const { studentId, fullName, unitId, unitName, guardianName, whatsappPhone, reasons, hasOpenTask } =
+  const { studentId, fullName, unitId, unitName, guardianName, whatsappPhone, reasons, openTaskId } =
     student;
   const classNames = [...new Set(reasons.map((reason) => reason.className))];
   const details = joinDetails(isNetwork && unitName, ...classNames);
-  const openStudentRecord = (entity: 'person' | 'task'): void =>
-    openRecord({ entity, entityId: studentId, unitId });
 
   return (
     <Row gap="none" style={styles.row}>
-      <Touchable onPress={() => openStudentRecord('person')} style={styles.content}>
+      <Touchable onPress={() => openRecord({ entity: 'person', entityId: studentId, unitId })} style={styles.content}>
         <Avatar name={fullName} />
         <Column gap="xxs" grows>
           <Text variant="row" numberOfLines={2}>
@@ -59,11 +58,11 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
         />
       ) : null}
       <IconButton
-        icon={hasOpenTask ? 'checkbox' : 'add-circle-outline'}
+        icon={openTaskId ? 'checkbox' : 'add-circle-outline'}
         color="primary"
-        label={t(hasOpenTask ? 'openTask' : 'createTask', { name: fullName })}
+        label={t(openTaskId ? 'openTask' : 'createTask', { name: fullName })}
         disabled={isCreatingTask}
-        onPress={hasOpenTask ? () => openStudentRecord('task') : onCreateTask}
+        onPress={openTaskId ? () => router.push(`/tasks/${openTaskId}`) : onCreateTask}
       />
     </Row>
   );

@@ -68,9 +68,10 @@ export function findAtRiskStudents(context: RequestContext, { limit, cursor }: P
       sql<string | null>`case
         when guardians.id is null and not people.whatsapp_opt_out then people.phone
         when not guardians.whatsapp_opt_out then guardians.phone end`.as('whatsappPhone'),
-      sql<boolean>`exists (
-        select from tasks where tasks.unit_id = people.unit_id and tasks.student_id = people.id and not done
-      )`.as('hasOpenTask'),
+      sql<string | null>`(
+        select id from tasks where tasks.unit_id = people.unit_id and tasks.student_id = people.id and not done
+        order by due_at, id limit 1
+      )`.as('openTaskId'),
     ]);
   if (cursor) {
     const sortKey = sql.join(decodeCursor(cursor, nameSortKeySchema));

@@ -20,7 +20,7 @@ export const atRiskStudentSchema = z
     guardianName: z.string().nullable(),
     /** The guardian's phone, or the student's when there is no guardian. Null after an opt-out. */
     whatsappPhone: z.string().nullable(),
-    hasOpenTask: z.boolean(),
+    openTaskId: z.string().nullable(),
     reasons: z.array(riskReasonSchema),
   })
   .meta({ id: 'AtRiskStudent' });
