@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../../context.js';
+import { getLocale, type Language } from '../../../values/language.js';
 import type { AttendanceFigures, ClassReportQuery, GradeFigures, TeachingFigures } from '../schemas.js';
 import {
   getAttendanceReport,
@@ -59,6 +60,12 @@ export async function createAttendanceTables(
   ];
 }
 
+/** "7–7.9", or "9–10" for the last bin, which includes the top grade. */
+function describeGradeBin(index: number, language: Language): string {
+  const highestGrade = index === 9 ? 10 : index + 0.9;
+  return `${index}–${highestGrade.toLocaleString(getLocale(language))}`;
+}
+
 export async function createGradeTables(
   context: RequestContext,
   query: ClassReportQuery,
@@ -69,7 +76,7 @@ export async function createGradeTables(
     ? []
     : await listExportRows((page) => listStudentGradeRows(context, { ...query, ...page }));
   const columns: ReportColumn[] = [
-    { header: labels.finalGrades, type: 'count' },
+    { header: labels.gradeCount, type: 'count' },
     { header: labels.average, type: 'decimal' },
   ];
   const toCells = (row: GradeFigures): CellValue[] => [row.gradeCount, row.averageGrade];
@@ -79,9 +86,9 @@ export async function createGradeTables(
       title: labels.byGrade,
       columns: [
         { header: labels.finalGrade, type: 'text' },
-        { header: labels.finalGrades, type: 'count' },
+        { header: labels.gradeCount, type: 'count' },
       ],
-      rows: distribution.map((gradeCount, index) => [`${index}–${index + 1}`, gradeCount]),
+      rows: distribution.map((gradeCount, index) => [describeGradeBin(index, context.actor.language), gradeCount]),
       chartColumnIndexes: [1],
     },
     {

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../../context.js';
+import { formatPhone } from '../../../values/phone.js';
 import type { DelinquentStudent } from '../../finance/delinquencySchemas.js';
 import { getDelinquencyReport } from '../../finance/delinquencyService.js';
 import { getAgingReport } from '../agingService.js';
@@ -102,7 +103,7 @@ function createDebtorTable(students: DelinquentStudent[], isNetwork: boolean, la
     ],
     rows: students.map((student) => [
       student.studentName,
-      isNetwork ? student.unitName : student.contactPhone,
+      isNetwork ? student.unitName : formatPhone(student.contactPhone),
       student.oldestDueDate,
       student.daysOverdue,
       student.overdueAmount,

@@ -30,7 +30,7 @@ function createCellFormatter(language: Language, currency: string): CellFormatte
   const formatters: Record<ValueType, (value: string | number) => string> = {
     text: String,
     count: (value) => numberFormat.format(Number(value)),
-    hours: (value) => numberFormat.format(Number(value)),
+    hours: (value) => decimalFormat.format(Number(value)),
     decimal: (value) => decimalFormat.format(Number(value)),
     percent: (value) => `${decimalFormat.format(Number(value))}%`,
     money: (value) => formatCurrency(String(value), currency, language),

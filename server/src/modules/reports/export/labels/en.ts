@@ -36,7 +36,7 @@ export const en = {
   attended: 'Attended',
   held: 'Lessons counted',
   finalGrade: 'Final grade',
-  finalGrades: 'Final grades',
+  gradeCount: 'Number of grades',
   average: 'Average',
   revenue: 'Revenue',
   expenses: 'Expenses',

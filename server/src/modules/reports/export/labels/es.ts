@@ -38,7 +38,7 @@ export const es: Labels = {
   attended: 'Asistencias',
   held: 'Clases contadas',
   finalGrade: 'Nota final',
-  finalGrades: 'Notas finales',
+  gradeCount: 'Número de notas',
   average: 'Promedio',
   revenue: 'Ingresos',
   expenses: 'Gastos',

@@ -38,7 +38,7 @@ export const ptBR: Labels = {
   attended: 'Presenças',
   held: 'Aulas contadas',
   finalGrade: 'Nota final',
-  finalGrades: 'Notas finais',
+  gradeCount: 'Número de notas',
   average: 'Média',
   revenue: 'Receitas',
   expenses: 'Despesas',
