@@ -5,7 +5,7 @@ import type { Schemas } from '../api/types';
 export type LiveEvent = Extract<Schemas['LiveMessage'], { unitId: string }>;
 
 // Each entry is the start of a GET route's path, which is the first element of a query's key.
-const summaries = ['/dashboard', '/pending-requests', '/reports', '/portal'];
+const summaries = ['/dashboard', '/pending-requests', '/reports', '/search', '/portal'];
 const people = ['/people', '/guardians', '/students', '/users'];
 const schedule = [
   '/classes',
@@ -26,7 +26,7 @@ const pathPrefixesByEntity: Record<string, string[]> = {
   // Imports and settings can change any record of the unit.
   unit: ['/'],
   user: ['/users', '/tasks/assignees'],
-  person: [...people, ...finance, ...schedule, ...documents],
+  person: [...people, ...finance, ...schedule, ...documents, ...inventory, ...leads, '/tasks', '/units'],
   class: [...schedule, '/people'],
   lesson: schedule,
   holiday: schedule,
@@ -37,8 +37,7 @@ const pathPrefixesByEntity: Record<string, string[]> = {
   order: [...inventory, '/order', '/units', '/catalogue-items'],
   template: documents,
   document: documents,
-  lead: leads,
-  task: ['/tasks'],
+  lead: [...leads, '/tasks'],
 } satisfies Record<Schemas['ActivityEntity'], string[]>;
 
 const pathPrefixesByType: Record<LiveEvent['type'], string[]> = {
@@ -49,6 +48,8 @@ const pathPrefixesByType: Record<LiveEvent['type'], string[]> = {
   attendance: schedule,
   grade: grades,
   schedule,
+  message: ['/messages'],
+  account: ['/users'],
   student: [...finance, ...schedule, ...inventory, ...documents],
 };
 

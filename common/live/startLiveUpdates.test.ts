@@ -55,6 +55,14 @@ test('an event refetches the matching query and no other', async () => {
   expect(queryFns.map((queryFn) => queryFn.mock.calls.length)).toEqual([1, 0]);
 });
 
+test("a change to the active unit updates the session's unit", async () => {
+  const { user } = createTestSession();
+  installFakeApi({ 'GET /auth/me': { ...user, unit: { ...user.unit, currency: 'EUR' } } });
+  sockets[0].emitMessage({ type: 'activity', unitId: 'unit-1', entity: 'unit', entityId: 'unit-1' });
+  await jest.advanceTimersByTimeAsync(COALESCING_DELAY_MS);
+  expect(getSession().user.unit.currency).toBe('EUR');
+});
+
 test('a burst of events causes one refetch', async () => {
   const queryFn = observeQuery('/tasks');
   for (let index = 0; index < 20; index++) sockets[0].emitMessage(taskEvent);

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { invalidateAllQueries, queryClient } from '../api/queryClient';
+import { reloadUser } from '../session/sessionActions';
 import { getSession } from '../session/sessionStore';
 import { isQueryAffected, type LiveEvent } from './affectedQueries';
 import { LiveConnection } from './LiveConnection';
@@ -37,8 +38,12 @@ export function startLiveUpdates(): () => void {
     // The server replays nothing, so any query may have missed an event.
     if (message.type === 'ready' || message.type === 'resync') invalidateAllQueries();
     if (!('unitId' in message)) return;
-    const selectedUnitId = getSession()?.selectedUnitId;
-    if (!selectedUnitId || selectedUnitId === message.unitId) enqueueEvent(message);
+    const session = getSession();
+    if (!session?.selectedUnitId || session.selectedUnitId === message.unitId) enqueueEvent(message);
+    // The session holds the active unit's name, currency and time zone.
+    if (message.type === 'activity' && message.entityId === session?.user.unit.id) {
+      reloadUser().catch(() => undefined);
+    }
   });
 
   // The system suspends a socket in the background without closing it.

@@ -120,3 +120,10 @@ test('a student event reaches the student and the guardian, but no sibling', asy
     'guardian',
   ]);
 });
+
+test.each([
+  { type: 'message', messageId: randomUUID() },
+  { type: 'account', userId: randomUUID() },
+])("a $type event reaches only the unit's staff", async (event) => {
+  expect(await listRecipients(event)).toEqual(staff);
+});

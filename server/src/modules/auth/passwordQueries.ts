@@ -18,7 +18,7 @@ export function findActiveAccountByEmail(context: Context, email: string) {
 export function findActiveAccountByToken(context: Context, tokenHash: string) {
   return selectActiveAccounts(context)
     .innerJoin('passwordTokens', 'passwordTokens.userId', 'users.id')
-    .select('purpose')
+    .select(['purpose', 'unitId', 'role'])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', context.now)
     .executeTakeFirst();

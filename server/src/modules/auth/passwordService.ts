@@ -86,6 +86,10 @@ export async function setPassword(context: Context, { token, password }: SetPass
     const deletedTokens = await deletePasswordTokens(transaction, account.id);
     if (!deletedTokens.some((row) => row.tokenHash === tokenHash)) throw createExpiredLinkError();
     await endSessions(transaction, account.id);
+    // Staff see the invitation accepted. Admins must not learn of a franchisor's account.
+    if (account.role !== 'franchisor') {
+      await publishEvents(transaction, [{ type: 'account', unitId: account.unitId, userId: account.id }]);
+    }
   });
 }
 

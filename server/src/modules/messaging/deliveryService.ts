@@ -25,8 +25,9 @@ export type PreparedAttempt =
 type PrepareAttempt = (context: UnitContext, message: MessageRow) => Promise<PreparedAttempt>;
 type AttemptResult = { providerMessageId: string } | MessageFailure;
 
-async function publishStatusChange(context: UnitContext, { leadId }: MessageRow): Promise<void> {
-  if (leadId) await publishEvents(context, [{ type: 'lead', unitId: context.unit.id, leadId }]);
+async function publishStatusChange(context: UnitContext, { id, leadId }: MessageRow): Promise<void> {
+  const unitId = context.unit.id;
+  await publishEvents(context, [leadId ? { type: 'lead', unitId, leadId } : { type: 'message', unitId, messageId: id }]);
 }
 
 async function recordFailure(
