@@ -14,7 +14,7 @@ export const dashboard = {
   },
   students: {
     title: 'Students',
-    new: '+{{number}} this month',
+    new: '+{{number}} in {{month}}',
     active: 'Active now',
   },
   attendance: {
@@ -95,8 +95,10 @@ export const dashboard = {
     handOver: 'Hand over',
     handedOver: '{{name}} now has {{title}}',
     emptyTitle: 'Nothing is waiting',
-    emptyMessage: 'Orders, reserved books and reported payments appear here.',
+    emptyMessage:
+      'Requests that need your answer, such as reserved books and reported payments, appear here.',
     reported: 'Reported paying {{amount}}',
+    confirmPayment: 'Confirm the payment',
   },
   activity: {
     title: 'Activity',

@@ -16,7 +16,7 @@ export const dashboard: typeof english = {
   },
   students: {
     title: 'Alumnos',
-    new: '+{{number}} este mes',
+    new: '+{{number}} en {{month}}',
     active: 'Activos ahora',
   },
   attendance: {
@@ -97,8 +97,9 @@ export const dashboard: typeof english = {
     handOver: 'Entregar',
     handedOver: '{{name}} ya tiene {{title}}',
     emptyTitle: 'Nada pendiente',
-    emptyMessage: 'Aquí aparecen pedidos, libros reservados y pagos informados.',
+    emptyMessage: 'Lo que espera tu respuesta, como libros reservados y pagos informados, aparece aquí.',
     reported: 'Informó un pago de {{amount}}',
+    confirmPayment: 'Confirmar el pago',
   },
   activity: {
     title: 'Actividad',

@@ -16,7 +16,7 @@ export const dashboard: typeof english = {
   },
   students: {
     title: 'Alunos',
-    new: '+{{number}} no mês',
+    new: '+{{number}} em {{month}}',
     active: 'Ativos agora',
   },
   attendance: {
@@ -97,8 +97,9 @@ export const dashboard: typeof english = {
     handOver: 'Entregar',
     handedOver: '{{name}} está com {{title}}',
     emptyTitle: 'Nada pendente',
-    emptyMessage: 'Pedidos, livros reservados e pagamentos informados aparecem aqui.',
+    emptyMessage: 'O que depende de você, como livros reservados e pagamentos informados, aparece aqui.',
     reported: 'Informou que pagou {{amount}}',
+    confirmPayment: 'Confirmar o pagamento',
   },
   activity: {
     title: 'Atividade',

@@ -21,11 +21,10 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   template: (id) => `/templates/${id}`,
   document: (id) => `/documents/${id}`,
   lead: (id) => `/leads/${id}`,
-  task: (id) => `/tasks/${id}`,
 };
 
 /** A franchisor opens these without entering their unit. */
-const networkEntities: Entity[] = ['unit', 'user', 'order', 'task'];
+const networkEntities: Entity[] = ['unit', 'user', 'order'];
 
 /** Moves a franchisor into a unit and opens a screen there. */
 export async function openInUnit(unitId: string, href: string): Promise<void> {
@@ -38,11 +37,19 @@ export async function openInUnit(unitId: string, href: string): Promise<void> {
   }
 }
 
-export function useOpenRecord(): (record: { entity: Entity; entityId: string; unitId?: string }) => void {
+/** Opens one of a unit's own screens. From the network view, that enters the unit. */
+export function useOpenUnitScreen(): (unitId: string, href: string) => void {
   const { audience } = useSession();
+  return (unitId, href) => (audience === 'network' ? void openInUnit(unitId, href) : router.navigate(href));
+}
+
+export function useOpenRecord(): (record: { entity: Entity; entityId: string; unitId?: string }) => void {
+  const { audience, user } = useSession();
   return ({ entity, entityId, unitId }) => {
     const href = hrefByEntity[entity](entityId);
-    if (unitId && audience === 'network' && !networkEntities.includes(entity)) void openInUnit(unitId, href);
+    const isNetworkRecord =
+      networkEntities.includes(entity) || (entity === 'template' && unitId === user.unitId);
+    if (unitId && audience === 'network' && !isNetworkRecord) void openInUnit(unitId, href);
     else router.push(href);
   };
 }

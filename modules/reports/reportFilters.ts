@@ -35,6 +35,7 @@ export const reportParamsSchema = z.object({
   period: z.enum(periodNames).optional().catch(undefined),
   from: optionalDateSchema,
   to: optionalDateSchema,
+  currency: optionalTextSchema,
   unitId: optionalTextSchema,
   unitName: optionalTextSchema,
   classId: optionalTextSchema,

@@ -26,14 +26,16 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
   const openRecord = useOpenRecord();
   const openUrl = useOpenUrl();
   const isNetwork = useSession().audience === 'network';
-  const { studentId, fullName, unitId, unitName, guardianName, whatsappPhone, reasons, openTaskId } =
-    student;
+  const { studentId, fullName, unitId, unitName, guardianName, whatsappPhone, reasons, openTaskId } = student;
   const classNames = [...new Set(reasons.map((reason) => reason.className))];
   const details = joinDetails(isNetwork && unitName, ...classNames);
 
   return (
     <Row gap="none" style={styles.row}>
-      <Touchable onPress={() => openRecord({ entity: 'person', entityId: studentId, unitId })} style={styles.content}>
+      <Touchable
+        onPress={() => openRecord({ entity: 'person', entityId: studentId, unitId })}
+        style={styles.content}
+      >
         <Avatar name={fullName} />
         <Column gap="xxs" grows>
           <Text variant="row" numberOfLines={2}>

@@ -6,7 +6,7 @@ import { joinDetails } from '@/common/format/text';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+import { useOpenActivity } from '../useOpenActivity';
 
 const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof IconTile>> = {
   unit: { icon: 'business-outline', tone: 'neutral' },
@@ -23,21 +23,19 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
   template: { icon: 'document-text-outline', tone: 'neutral' },
   document: { icon: 'document-text-outline', tone: 'info' },
   lead: { icon: 'chatbubbles-outline', tone: 'info' },
-  task: { icon: 'checkbox-outline', tone: 'neutral' },
 };
 
 export function ActivityRow({ activity }: { activity: Schemas['Activity'] }): ReactElement {
   const { formatTimeAgo } = useFormatter();
-  const openRecord = useOpenRecord();
+  const openActivity = useOpenActivity();
   const isNetwork = useSession().audience === 'network';
-  const isRecordDeleted = activity.type === `${activity.entity}_deleted`;
   return (
     <ListRow
       title={translateMessage(`activity:${activity.type}`, activity.parameters, activity.text)}
       subtitle={joinDetails(isNetwork ? activity.unitName : activity.actorName, formatTimeAgo(activity.at))}
       lineCount={2}
       leading={<IconTile {...tileByEntity[activity.entity]} />}
-      onPress={isRecordDeleted ? undefined : () => openRecord(activity)}
+      onPress={activity.isRecordDeleted ? undefined : () => openActivity(activity)}
     />
   );
 }

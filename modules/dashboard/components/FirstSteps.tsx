@@ -19,7 +19,7 @@ interface Step {
 
 interface FirstStepsProps {
   progress: NonNullable<Schemas['Dashboard']['firstSteps']>;
-  unitCount: number;
+  units: Schemas['UnitFigures'][];
 }
 
 function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['progress']): Step[] {
@@ -32,19 +32,22 @@ function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['
   ];
 }
 
-function listNetworkSteps(unitCount: number): Step[] {
+function listNetworkSteps({ progress, units }: FirstStepsProps): Step[] {
+  const [firstUnit] = units;
+  // An admin is invited into a unit, so that step starts by adding one when there is none.
+  const adminHref = firstUnit ? `/units/${firstUnit.id}` : '/units/new';
   return [
-    { name: 'unit', icon: 'business-outline', href: '/units/new', isDone: unitCount > 0 },
-    { name: 'admin', icon: 'key-outline', href: '/accounts' },
-    { name: 'catalogue', icon: 'book-outline', href: '/catalogue' },
+    { name: 'unit', icon: 'business-outline', href: '/units/new', isDone: firstUnit !== undefined },
+    { name: 'admin', icon: 'key-outline', href: adminHref, isDone: progress.hasAdmin },
+    { name: 'catalogue', icon: 'book-outline', href: '/catalogue', isDone: progress.hasCatalogueItem },
   ];
 }
 
 /** Stands in for the indicators until the first enrolment or invoice. */
-export function FirstSteps({ progress, unitCount }: FirstStepsProps): ReactElement {
+export function FirstSteps({ progress, units }: FirstStepsProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const isNetwork = useSession().audience === 'network';
-  const steps = isNetwork ? listNetworkSteps(unitCount) : listSchoolSteps(progress);
+  const steps = isNetwork ? listNetworkSteps({ progress, units }) : listSchoolSteps(progress);
   return (
     <>
       <BrandCard>

@@ -1,32 +1,33 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Row } from '@/common/components/Layout';
 import { StatTile } from '@/common/components/StatTile';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { useCurrencySelection } from '@/modules/reports/hooks/useCurrencySelection';
+import { CurrencyChips, findCurrencyFigures } from '@/modules/reports/components/CurrencyChips';
 import { RevenueCard } from './RevenueCard';
 import { UnitRanking } from './UnitRanking';
 
 /** The four cards, and across the network the ranking of units. */
 export function Indicators({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  const { formatMoney, formatNumber, formatPercent } = useFormatter();
+  const { formatDate, formatMoney, formatNumber, formatPercent } = useFormatter();
   const isNetwork = useSession().audience === 'network';
-  const { figures, currencyChips } = useCurrencySelection(dashboard.currencies);
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
+  const figures = findCurrencyFigures(dashboard.currencies, selectedCurrency);
   if (!figures) return null;
   const { currency, overdueAmount, overdueStudentCount } = figures;
 
   function openReport(report: string, period = ''): void {
     const pathname = isNetwork ? '/reports' : '/unit-reports';
-    router.navigate({ pathname, params: { report, period, unitId: '', classId: '' } });
+    router.navigate({ pathname, params: { report, period, currency, unitId: '', classId: '' } });
   }
 
   return (
     <>
-      {currencyChips}
+      <CurrencyChips currencies={dashboard.currencies} value={currency} onChange={setSelectedCurrency} />
       <RevenueCard figures={figures} today={dashboard.today} onPress={() => openReport('finance')} />
       <Row gap="sm" align="stretch" wraps>
         <StatTile
@@ -43,7 +44,10 @@ export function Indicators({ dashboard }: { dashboard: Schemas['Dashboard'] }): 
           value={formatNumber(dashboard.activeStudentCount)}
           caption={
             dashboard.newStudentCount > 0
-              ? t('students.new', { number: formatNumber(dashboard.newStudentCount) })
+              ? t('students.new', {
+                  number: formatNumber(dashboard.newStudentCount),
+                  month: formatDate(dashboard.today, 'shortMonth'),
+                })
               : t('students.active')
           }
           onPress={() => router.navigate(isNetwork ? '/units' : '/people')}

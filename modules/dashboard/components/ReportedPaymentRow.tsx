@@ -1,17 +1,18 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/common/api/connectivity';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
-import { Button } from '@/common/components/Button';
+import { IconButton } from '@/common/components/IconButton';
 import { IconTile } from '@/common/components/IconTile';
+import { Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { openInUnit } from '@/modules/navigation/useOpenRecord';
+import { useOpenUnitScreen } from '@/modules/navigation/useOpenRecord';
 
 type ReportedPayment = Extract<Schemas['PendingRequest'], { kind: 'payment' }>;
 
@@ -20,6 +21,8 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
   const { t } = useTranslation(['dashboard', 'portal']);
   const { formatMoney } = useFormatter();
   const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const openUnitScreen = useOpenUnitScreen();
   const isNetwork = useSession().audience === 'network';
   const declineNotice = useApiMutation('post', '/payment-notices/{id}/decline', { onError: showErrorToast });
   const { id, invoiceId, installmentId, date, unitId, unitName, studentName, currency } = request;
@@ -36,15 +39,23 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
     if (isConfirmed) declineNotice.mutate({ path: { id } });
   }
 
-  const declineButton = (
-    <Button
-      label={t('portal:decline.action')}
-      variant="text"
-      size="small"
-      needsConnection
-      isLoading={declineNotice.isPending}
-      onPress={confirmDecline}
-    />
+  const openPayment = (): void => openUnitScreen(unitId, href);
+  const answerButtons = (
+    <Row gap="xxs">
+      <IconButton
+        icon="close-circle-outline"
+        label={t('portal:decline.action')}
+        color="secondaryText"
+        disabled={!isOnline || declineNotice.isPending}
+        onPress={confirmDecline}
+      />
+      <IconButton
+        icon="checkmark-circle"
+        label={t('requests.confirmPayment')}
+        color="success"
+        onPress={openPayment}
+      />
+    </Row>
   );
   return (
     <ListRow
@@ -52,8 +63,8 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
       subtitle={joinDetails(isNetwork && unitName, t('requests.reported', { amount }))}
       lineCount={2}
       leading={<IconTile icon="cash-outline" tone="success" />}
-      action={isNetwork ? undefined : declineButton}
-      onPress={() => (isNetwork ? void openInUnit(unitId, href) : router.push(href))}
+      action={isNetwork ? undefined : answerButtons}
+      onPress={openPayment}
     />
   );
 }

@@ -29,7 +29,7 @@ function DashboardContent({ dashboard }: { dashboard: Schemas['Dashboard'] }): R
   return (
     <>
       {firstSteps ? (
-        <FirstSteps progress={firstSteps} unitCount={dashboard.units.length} />
+        <FirstSteps progress={firstSteps} units={dashboard.units} />
       ) : (
         <Indicators dashboard={dashboard} />
       )}

@@ -8,11 +8,11 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useChartSelection } from '../hooks/useChartSelection';
-import { useCurrencySelection } from '../hooks/useCurrencySelection';
 import type { ReportFilters } from '../hooks/useReportFilters';
 import type { ReportQuery } from '../reportFilters';
 import { BarSection } from './BarSection';
 import { ChartCard } from './ChartCard';
+import { CurrencyChips, findCurrencyFigures } from './CurrencyChips';
 import { EmptyReport } from './EmptyReport';
 import { STUDENT_PAGE_SIZE, StudentSection } from './StudentSection';
 
@@ -68,7 +68,7 @@ function DelinquencyContent({
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatMoney } = useFormatter();
-  const { figures: aging, currencyChips } = useCurrencySelection(currencies);
+  const aging = findCurrencyFigures(currencies, filters.currency);
   if (!aging || aging.studentCount === 0) return <EmptyReport report="delinquency" />;
 
   const unitItems = aging.units.map((unit) => ({
@@ -81,7 +81,7 @@ function DelinquencyContent({
   }));
   return (
     <>
-      {currencyChips}
+      <CurrencyChips currencies={currencies} value={aging.currency} onChange={filters.setCurrency} />
       <AgingChart aging={aging} />
       {filters.isAllUnits ? (
         <BarSection title={t('groupedBy.unit')} items={unitItems} color="error" />

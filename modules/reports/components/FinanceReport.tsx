@@ -12,10 +12,10 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useChartSelection } from '../hooks/useChartSelection';
-import { useCurrencySelection } from '../hooks/useCurrencySelection';
 import type { ReportFilters } from '../hooks/useReportFilters';
 import { BarSection } from './BarSection';
 import { ChartCard } from './ChartCard';
+import { CurrencyChips, findCurrencyFigures } from './CurrencyChips';
 import { EmptyReport } from './EmptyReport';
 
 type Finances = Schemas['CurrencyFinances'];
@@ -100,7 +100,7 @@ function FinanceContent({
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatDate, formatMoney } = useFormatter();
-  const { figures: finances, currencyChips } = useCurrencySelection(currencies);
+  const finances = findCurrencyFigures(currencies, filters.currency);
   if (!finances || (finances.units.length === 0 && finances.expectedMonths.length === 0)) {
     return <EmptyReport report="finance" />;
   }
@@ -125,7 +125,7 @@ function FinanceContent({
 
   return (
     <>
-      {currencyChips}
+      <CurrencyChips currencies={currencies} value={finances.currency} onChange={filters.setCurrency} />
       <CashFlowChart finances={finances} />
       {filters.isAllUnits && <BarSection title={t('finance.revenueByUnit')} items={unitItems} />}
       <MonthSection finances={finances} />

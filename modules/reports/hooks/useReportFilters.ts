@@ -23,12 +23,14 @@ export interface ReportFilters {
   report: ReportName;
   period: PeriodName;
   query: ReportQuery;
+  currency?: string;
   unitName?: string;
   className?: string;
   /** True when the report covers every unit. */
   isAllUnits: boolean;
   setReport(report: ReportName): void;
   setPeriod(period: Pick<ReportParams, 'period' | 'from' | 'to'>): void;
+  setCurrency(currency: string): void;
   setUnit(unit: NamedRecord | null): void;
   setClass(schoolClass: NamedRecord | null): void;
 }
@@ -50,6 +52,7 @@ export function useReportFilters(): ReportFilters {
     report,
     period,
     query: { ...resolvePeriod(period, getToday(), params), unitId, classId },
+    currency: params.currency,
     unitName: unitId && params.unitName,
     className: classId && params.className,
     isAllUnits: audience === 'network' && !unitId,
@@ -59,6 +62,7 @@ export function useReportFilters(): ReportFilters {
       router.setParams({ report: nextReport, period: keepsPeriod ? period : '' });
     },
     setPeriod: (selection) => router.setParams(selection),
+    setCurrency: (currency) => router.setParams({ currency }),
     setUnit: (unit) => router.setParams({ unitId: unit?.id ?? '', unitName: unit?.name ?? '', classId: '' }),
     setClass: (schoolClass) =>
       router.setParams({ classId: schoolClass?.id ?? '', className: schoolClass?.name ?? '' }),

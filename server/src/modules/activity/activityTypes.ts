@@ -107,5 +107,4 @@ export const activityEntities = [
   'template',
   'document',
   'lead',
-  'task',
 ] as const;

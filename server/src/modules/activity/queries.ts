@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { RequestContext, UnitContext } from '../../context.js';
+import type { DB } from '../../database/schema.generated.js';
 import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
@@ -15,6 +16,30 @@ export interface NewActivity extends ActivityContent {
 }
 
 const sortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
+
+const tableByEntity: Record<Activity['entity'], keyof DB> = {
+  unit: 'units',
+  user: 'users',
+  person: 'people',
+  class: 'classes',
+  lesson: 'lessons',
+  holiday: 'holidays',
+  assessment: 'assessments',
+  invoice: 'invoices',
+  expense: 'expenses',
+  material: 'materials',
+  order: 'orders',
+  template: 'templates',
+  document: 'documents',
+  lead: 'leads',
+};
+
+// Scalar subqueries: the planner may answer `exists` by hashing a whole table.
+const recordIdCases = Object.entries(tableByEntity).map(
+  ([entity, table]) =>
+    sql`when ${sql.lit(entity)} then (select id from ${sql.table(table)} where id = activities.entity_id)`,
+);
+const isRecordDeleted = sql<boolean>`case activities.entity ${sql.join(recordIdCases, sql` `)} end is null`;
 
 /** Inserts the row and publishes `event` in one statement. */
 export async function insertActivity(context: UnitContext, activity: NewActivity, event: LiveEvent) {
@@ -38,6 +63,7 @@ export function findActivities(context: RequestContext, { limit, cursor, entityI
     .leftJoin('users', 'users.id', 'activities.actorUserId')
     .selectAll('activities')
     .select(['units.name as unitName', 'users.displayName as actorName'])
+    .select(isRecordDeleted.as('isRecordDeleted'))
     .where(matchUnitScope(context, 'activities.unitId'));
   if (entityId) query = query.where('entityId', '=', entityId);
   if (cursor) {

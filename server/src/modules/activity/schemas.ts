@@ -15,6 +15,7 @@ export const activitySchema = z
     text: z.string(),
     entity: z.enum(activityEntities).meta({ id: 'ActivityEntity' }),
     entityId: z.string(),
+    isRecordDeleted: z.boolean(),
     actorName: z.string().nullable(),
     at: z.date(),
   })

@@ -99,6 +99,8 @@ export function findSetupProgress(context: RequestContext) {
       checkExists('people', sql`kind = 'teacher'`).as('hasTeacher'),
       checkExists('people', sql`kind = 'student'`).as('hasStudent'),
       checkExists('classes').as('hasClass'),
+      checkExists('users', sql`role = 'admin'`).as('hasAdmin'),
+      sql<boolean>`exists (select from catalogue_items)`.as('hasCatalogueItem'),
       sql<boolean>`${checkExists('enrolments')} or ${checkExists('invoices')}`.as('isInUse'),
     ])
     .executeTakeFirstOrThrow();

@@ -78,7 +78,13 @@ export const dashboardSchema = z
     units: z.array(unitFiguresSchema),
     /** Null once the school has an enrolment or an invoice. */
     firstSteps: z
-      .object({ hasTeacher: z.boolean(), hasStudent: z.boolean(), hasClass: z.boolean() })
+      .object({
+        hasTeacher: z.boolean(),
+        hasStudent: z.boolean(),
+        hasClass: z.boolean(),
+        hasAdmin: z.boolean(),
+        hasCatalogueItem: z.boolean(),
+      })
       .nullable(),
     pendingRequests: z.array(pendingRequestSchema),
     pendingRequestCount: z.number(),

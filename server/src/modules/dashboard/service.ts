@@ -10,7 +10,8 @@ import type { CurrencyFigures, Dashboard, PendingRequest, SearchResults } from '
 import { searchClasses, searchInvoices, searchLeads, searchPeople } from './searchQueries.js';
 
 const ACTIVITY_COUNT = 20;
-const PREVIEW_COUNT = 5;
+const REQUEST_COUNT = 3;
+const TASK_COUNT = 5;
 
 function sumCounts(counts: number[]): number {
   return counts.reduce((sum, count) => sum + count, 0);
@@ -57,8 +58,8 @@ export async function getDashboard(context: RequestContext): Promise<Dashboard> 
   const [unitRows, attendanceRows, requestRows, tasks, activities] = await Promise.all([
     findUnitFigures(context),
     findRecentAttendance(context),
-    findPendingRequests(context, { limit: PREVIEW_COUNT }),
-    listTasks(context, { done: false, due: 'today', limit: PREVIEW_COUNT }),
+    findPendingRequests(context, { limit: REQUEST_COUNT }),
+    listTasks(context, { done: false, due: 'today', limit: TASK_COUNT }),
     listActivities(context, { limit: ACTIVITY_COUNT }),
   ]);
   // A head office that teaches nobody is not one of the network's schools.
@@ -85,7 +86,7 @@ export async function getDashboard(context: RequestContext): Promise<Dashboard> 
     })),
     // Attendance implies an enrolment, which spares a running school the statement.
     firstSteps: attendancePct === null ? await getFirstSteps(context) : null,
-    pendingRequests: requestRows.slice(0, PREVIEW_COUNT).map((row) => row.request),
+    pendingRequests: requestRows.slice(0, REQUEST_COUNT).map((row) => row.request),
     pendingRequestCount: requestRows[0]?.totalCount ?? 0,
     tasks: tasks.items,
     hasMoreTasks: tasks.nextCursor !== null,

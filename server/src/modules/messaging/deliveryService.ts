@@ -27,7 +27,9 @@ type AttemptResult = { providerMessageId: string } | MessageFailure;
 
 async function publishStatusChange(context: UnitContext, { id, leadId }: MessageRow): Promise<void> {
   const unitId = context.unit.id;
-  await publishEvents(context, [leadId ? { type: 'lead', unitId, leadId } : { type: 'message', unitId, messageId: id }]);
+  await publishEvents(context, [
+    leadId ? { type: 'lead', unitId, leadId } : { type: 'message', unitId, messageId: id },
+  ]);
 }
 
 async function recordFailure(

@@ -40,7 +40,8 @@ async function assertAnotherAdminIsActive(context: RequestContext, user: User): 
   const activeUsers = await lockActiveUsers(context, user.unitId, user.role);
   const otherUsers = activeUsers.filter(({ id }) => id !== user.id);
   // A user who disables their own account must leave someone who can already sign in.
-  const successors = user.id === context.actor.userId ? otherUsers.filter((other) => other.hasPassword) : otherUsers;
+  const successors =
+    user.id === context.actor.userId ? otherUsers.filter((other) => other.hasPassword) : otherUsers;
   if (successors.length === 0) {
     throw new ConflictError('last_admin', `user ${user.id} is the last active ${user.role} of its unit`);
   }

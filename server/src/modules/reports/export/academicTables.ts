@@ -88,7 +88,10 @@ export async function createGradeTables(
         { header: labels.finalGrade, type: 'text' },
         { header: labels.gradeCount, type: 'count' },
       ],
-      rows: distribution.map((gradeCount, index) => [describeGradeBin(index, context.actor.language), gradeCount]),
+      rows: distribution.map((gradeCount, index) => [
+        describeGradeBin(index, context.actor.language),
+        gradeCount,
+      ]),
       chartColumnIndexes: [1],
     },
     {
