@@ -56,6 +56,8 @@ export function listBadFiles({ name, content }) {
     { name, content: Buffer.concat([content, Buffer.from('\0')]) },
     { name, content: Buffer.concat([Buffer.from('PK\x03\x04'), Buffer.alloc(200, 0xff)]) },
     { name, content: Buffer.from('<div>'.repeat(20_000)) },
+    // Cutting this cell at any even length splits a surrogate pair.
+    { name, content: Buffer.from(`Name\na${'😀'.repeat(2_000)}`) },
     { name: `${'é'.repeat(3_000)}${name}`, content },
     { name: `a\0${name}`, content },
   ];

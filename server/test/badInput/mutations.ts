@@ -37,7 +37,7 @@ function mutateValue(unresolvedSchema, suppliedValue) {
   const validValue = suppliedValue ?? createExample(schema);
   const itemMutations = schema.items ? mutateValue(schema.items, validValue[0]).map((item) => [item]) : [];
   return [
-    ...listBadValues(schema, validValue),
+    ...listBadValues(schema, validValue).filter((value) => value !== suppliedValue),
     ...itemMutations,
     ...mutateProperties(schema.properties ?? {}, validValue),
   ];

@@ -18,7 +18,7 @@ export function cleanText(text: string): string {
     .slice(0, MAX_CELL_LENGTH)
     .normalize()
     .replace(/[\uFF01-\uFF5E]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
-    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF\p{Surrogate}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')
