@@ -33,7 +33,9 @@ export class StartupError extends Error {}
 /** Validates the environment. An empty variable counts as unset. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
   if (!result.success) {
     const problems = result.error.issues.map((issue) => `${issue.path.join('.')} (${issue.message})`);
     throw new StartupError(`Set these in the environment or in server/.env: ${problems.join('; ')}`);
