@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.js';
+import { enablePreparedStatements } from './preparedStatements.js';
 import type { DB } from './schema.generated.js';
 
 export type Database = Kysely<DB>;
@@ -13,6 +14,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 16,
+    // A connection holds its prepared statements, so an idle one is kept, and an old one makes room for new ones.
+    idleTimeoutMillis: 300_000,
+    maxLifetimeSeconds: 3_600,
     connectionTimeoutMillis: 10_000,
     // These end a connection whose other side has vanished, so that it holds no request or row lock.
     keepAlive: true,
@@ -30,7 +34,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const dialect = new PostgresDialect({ pool: enablePreparedStatements(pool) });
+  return new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] });
 }
 
 /** Opens a single connection, for work that precedes the pool. */
