@@ -22,8 +22,8 @@ CREATE TABLE attendance (
   FOREIGN KEY (unit_id, student_id) REFERENCES people (unit_id, id)
 );
 CREATE INDEX ON attendance (student_id, class_id, lesson_date) INCLUDE (lesson_status, mark);
-CREATE INDEX ON attendance (unit_id, lesson_date) INCLUDE (class_id, student_id, mark)
-  WHERE lesson_status = 'held';
+-- Reports count marks in this order without sorting. It has no INCLUDE column, so equal keys are deduplicated.
+CREATE INDEX ON attendance (unit_id, lesson_date, class_id, mark) WHERE lesson_status = 'held';
 
 -- The students on a lesson's roster: those whose enrolment dates include the lesson's date.
 CREATE VIEW lesson_enrolments AS

@@ -61,7 +61,8 @@ CREATE TABLE installments (
   FOREIGN KEY (unit_id, invoice_id) REFERENCES invoices (unit_id, id),
   FOREIGN KEY (unit_id, student_id) REFERENCES people (unit_id, id)
 );
-CREATE INDEX ON installments (unit_id, due_date) WHERE outstanding;
+CREATE INDEX ON installments (unit_id, due_date) INCLUDE (id, student_id, amount, paid_amount, outstanding)
+  WHERE outstanding;
 CREATE INDEX ON installments (student_id, due_date) WHERE outstanding;
 
 CREATE TABLE payments (

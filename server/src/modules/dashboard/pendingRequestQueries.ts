@@ -29,13 +29,13 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
       from open_payment_notices where not declined
       union all
       select 'order', ${sql.lit(context.isNetworkScope ? 0 : 3)}, id, unit_id, updated_at
-      from orders where status in (${sql.join(orderStatuses)})
+      from orders where status in (${sql.join(orderStatuses.map((status) => sql.lit(status)))})
       union all
       select 'withdrawal', 2, id, unit_id, updated_at from materials where status = 'reserved'
     ), page as (
       select *, (count(*) over ())::int as total_count from requests
       where ${matchUnitScope(context, 'unitId')} and ${isAfterCursor}
-      order by priority, at, id limit ${limit + 1}
+      order by priority, at, id limit ${sql.lit(limit + 1)}
     )
     select priority, at, total_count,
       jsonb_build_object(

@@ -126,6 +126,8 @@ export async function recordPayment(
 
   const { receivedOn, oldestDebt } = plan;
   const staffMember = isStaffActor(context) ? context.actor : null;
+  await announcePayment(context, plan, input.method);
+  // The unit's counter stays locked until the commit, so it is taken as late as possible.
   const receiptNumber = await reserveNumbers(context, 'receipt');
   const payments = await insertPayments(
     context,
@@ -142,7 +144,6 @@ export async function recordPayment(
     receivedOn === context.today ? context.now : toInstant(receivedOn, '12:00', timeZone),
   );
   await updateInvoiceStatuses(context, invoiceIds);
-  await announcePayment(context, plan, input.method);
 
   const payment = payments.find((row) => row.installmentId === oldestDebt.installmentId);
   if (!payment) throw new Error(`no payment was allocated to installment ${oldestDebt.installmentId}`);

@@ -30,7 +30,8 @@ export function findAttendanceFigures(context: RequestContext, filter: ClassRepo
       heldCount.as('heldCount'),
     ])
     .where(matchClassScope(context, 'attendance', filter.classId))
-    .groupBy(['groupId', 'lessonDate']);
+    // The order of the index, so the marks need no sort or hash table.
+    .groupBy(['unitId', 'lessonDate', 'groupId']);
 
   return context.database
     .with('dailyCounts', () => dailyCounts)
