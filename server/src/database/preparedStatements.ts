@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from 'kysely';
+import {
+  sql,
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
+  type RawBuilder,
+} from 'kysely';
 import pg from 'pg';
 
 // These bound the memory that a connection's plans take in PostgreSQL. Other statements run unnamed.
@@ -9,6 +16,16 @@ const MAX_PREPARED_STATEMENT_LENGTH = 8_000;
 /** The error code with which PostgreSQL refuses a prepared statement whose result columns have changed. */
 const FEATURE_NOT_SUPPORTED = '0A000';
 
+const CUSTOM_PLAN_MARKER = '/* custom plan */';
+
+/**
+ * Makes PostgreSQL plan the enclosing statement for its parameter values at each execution. It is for a
+ * `condition` that matches few rows or most of them, depending on those values.
+ */
+export function requireCustomPlan<TValue>(condition: RawBuilder<TValue>): RawBuilder<TValue> {
+  return sql`${sql.raw(CUSTOM_PLAN_MARKER)} ${condition}`;
+}
+
 /**
  * Adapts `pool` for Kysely so that each connection parses a statement once and PostgreSQL can reuse its
  * plan. Planning costs more than execution for most queries of this server. No result is cached.
@@ -17,7 +34,7 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   let statementNamesByClient = new WeakMap<pg.PoolClient, Map<string, string>>();
 
   function getStatementName(client: pg.PoolClient, text: string): string | undefined {
-    if (text.length > MAX_PREPARED_STATEMENT_LENGTH) return undefined;
+    if (text.length > MAX_PREPARED_STATEMENT_LENGTH || text.includes(CUSTOM_PLAN_MARKER)) return undefined;
     const nameByText = statementNamesByClient.get(client) ?? new Map<string, string>();
     statementNamesByClient.set(client, nameByText);
     if (!nameByText.has(text) && nameByText.size < MAX_PREPARED_STATEMENT_COUNT) {

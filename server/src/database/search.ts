@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { requireCustomPlan } from './preparedStatements.js';
 
 function matchSubstring(column: string, substring: string): RawBuilder<SqlBool> {
   const pattern = `%${substring.replace(/[\\%_]/g, '\\$&')}%`;
@@ -18,5 +19,5 @@ export function matchSearch(column: string, search: string): RawBuilder<SqlBool>
       if (!/\d/.test(word)) return literalMatch;
       return sql`(${literalMatch} or ${matchSubstring(column, word.replace(/[^\p{L}\d]/gu, ''))})`;
     });
-  return sql`(${sql.join(conditions, sql` and `)})`;
+  return requireCustomPlan(sql`(${sql.join(conditions, sql` and `)})`);
 }

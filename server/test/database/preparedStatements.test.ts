@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { MAX_PREPARED_STATEMENT_COUNT } from '../../src/database/preparedStatements.js';
+import { MAX_PREPARED_STATEMENT_COUNT, requireCustomPlan } from '../../src/database/preparedStatements.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { database } = await startTestServer();
@@ -23,6 +23,12 @@ test('a repeated statement is prepared once', () =>
     for (const value of ['a', 'b']) await sql`select upper(${value})`.execute(connection);
     const statements = await listPreparedStatements(connection);
     expect(statements.filter((statement) => statement.includes('upper'))).toHaveLength(1);
+  }));
+
+test('a statement that requires a custom plan is not prepared', () =>
+  database.connection().execute(async (connection) => {
+    await sql`select where ${requireCustomPlan(sql`'text' like ${'t%'}`)}`.execute(connection);
+    expect((await listPreparedStatements(connection)).join()).not.toContain('like');
   }));
 
 test('a read succeeds after a migration adds a column to its table', () =>

@@ -1,5 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context.js';
+import { matchPeriod } from '../../database/period.js';
 import type { Period } from '../../values/dates.js';
 
 /** Aggregate over `selectCountedAttendance`: the lessons that count, summed over students. */
@@ -20,11 +21,9 @@ export const attendancePct = calculateAttendancePct(attendedCount, heldCount);
  * One row per student and held lesson that counts for that student. It applies no access scope: the caller
  * filters by `attendance.unitId`, `classId` or `studentId`, and groups as it needs.
  */
-export function selectCountedAttendance({ database }: Context, { from, to }: Period = {}) {
-  let query = database.selectFrom('attendance').where('attendance.lessonStatus', '=', sql.lit('held'));
-  if (from) query = query.where('attendance.lessonDate', '>=', from);
-  if (to) query = query.where('attendance.lessonDate', '<=', to);
-  return query;
+export function selectCountedAttendance({ database }: Context, period?: Period) {
+  const query = database.selectFrom('attendance').where('attendance.lessonStatus', '=', sql.lit('held'));
+  return period ? query.where(matchPeriod(sql.ref('attendance.lessonDate'), period)) : query;
 }
 
 /** The counts and percentage per student and class. A pair with no held lesson has no row. */

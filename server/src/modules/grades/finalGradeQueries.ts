@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context.js';
+import { matchPeriod } from '../../database/period.js';
 import type { Period } from '../../values/dates.js';
 
 /** Aggregate over `selectScores`: the weighted mean, not rounded, for averages that must round only once. */
@@ -12,14 +13,12 @@ export const finalGrade = sql<number>`round(${exactFinalGrade}, 1)::float8`;
  * Entered scores with their assessments. Blanks and exemptions are left out. It applies no access scope:
  * the caller filters by `assessments.unitId`, `assessments.classId` or `grades.studentId`.
  */
-export function selectScores({ database }: Context, { from, to }: Period = {}) {
-  let query = database
+export function selectScores({ database }: Context, period?: Period) {
+  const query = database
     .selectFrom('grades')
     .innerJoin('assessments', 'assessments.id', 'grades.assessmentId')
     .where('grades.score', 'is not', null);
-  if (from) query = query.where('assessments.date', '>=', from);
-  if (to) query = query.where('assessments.date', '<=', to);
-  return query;
+  return period ? query.where(matchPeriod(sql.ref('assessments.date'), period)) : query;
 }
 
 /** The final grade per student and class. A pair with no score has no row. */

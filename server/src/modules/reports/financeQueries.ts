@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context.js';
+import { matchPeriod } from '../../database/period.js';
 import { matchUnitScope } from '../../database/scope.js';
 import type { Period } from '../../values/dates.js';
 import { selectUnpaidAmount } from '../finance/amountDueQueries.js';
-import { matchPeriod, selectScopedUnits, toMonthStart } from './scopeQueries.js';
+import { selectScopedUnits, toMonthStart } from './scopeQueries.js';
 
 const EXPECTED_MONTH_COUNT = 6;
 

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext } from '../../context.js';
+import { matchPeriod } from '../../database/period.js';
 import type { Period } from '../../values/dates.js';
 import { leadStages, type LeadFigures } from './schemas.js';
-import { matchPeriod, selectScopedUnits } from './scopeQueries.js';
+import { selectScopedUnits } from './scopeQueries.js';
 
 const stageCounts = leadStages.map(
   (stage) => sql`${sql.lit(stage)}, count(*) filter (where stage = ${sql.lit(stage)})`,

@@ -1,7 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context.js';
 import { matchUnitScope } from '../../database/scope.js';
-import type { Period } from '../../values/dates.js';
 import { selectVisibleClasses } from '../classes/queries.js';
 
 /** The units in scope, each with its own local date. */
@@ -26,10 +25,6 @@ export function matchClassScope(
     conditions.push(sql`${classIdColumn} in ${selectVisibleClasses(context).select('classes.id')}`);
   }
   return sql`${sql.join(conditions, sql` and `)}`;
-}
-
-export function matchPeriod(date: RawBuilder<unknown>, { from, to }: Period): RawBuilder<SqlBool> {
-  return sql`${date} between ${from ?? '-infinity'}::date and ${to ?? 'infinity'}::date`;
 }
 
 export function toMonthStart(dateColumn: string) {

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext } from '../../context.js';
+import { matchPeriod } from '../../database/period.js';
 import { matchUnitScope } from '../../database/scope.js';
 import type { Period } from '../../values/dates.js';
-import { matchPeriod, selectGroupName, toMonthStart } from './scopeQueries.js';
+import { selectGroupName, toMonthStart } from './scopeQueries.js';
 
 const teachingFigures = [
   sql<number>`count(*)::int`.as('lessonCount'),
