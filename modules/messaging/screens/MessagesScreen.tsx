@@ -32,8 +32,10 @@ export function MessagesScreen(): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const { formatRelativeDate, formatTime } = useFormatter();
   const [status, setStatus] = useState<Schemas['MessageStatus']>();
-  const [openMessage, setOpenMessage] = useState<Message | null>(null);
+  const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const messages = useApiList('/messages', { query: { status } }, { keepsPreviousData: true });
+  // A new status can take the open message out of the filtered list.
+  const openMessage = messages.items.find(({ id }) => id === selectedMessage?.id) ?? selectedMessage;
   const openReminderSettings = (): void => router.push('/settings/reminders');
   const statusOptions = [
     { value: undefined, label: t('common:all') },
@@ -50,7 +52,7 @@ export function MessagesScreen(): ReactElement {
         lineCount={2}
         leading={<Avatar name={message.recipientName} />}
         trailing={<MessageStatusBadge status={message.status} />}
-        onPress={() => setOpenMessage(message)}
+        onPress={() => setSelectedMessage(message)}
       />
     );
   }
@@ -86,7 +88,7 @@ export function MessagesScreen(): ReactElement {
         renderRow={renderRow}
         empty={emptyState}
       />
-      {openMessage && <MessageSheet message={openMessage} onClose={() => setOpenMessage(null)} />}
+      {openMessage && <MessageSheet message={openMessage} onClose={() => setSelectedMessage(null)} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
 import { createWhatsAppSchool, SENDER_DIGITS, SENDER_PHONE } from '../factories/whatsApp.js';
+import { openAuthenticatedSocket } from '../support/liveSocket.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -18,6 +19,16 @@ async function createDebtor({ firstDueDate = '2027-02-05', ...studentOverrides }
 test('states the total overdue and the oldest due date', async () => {
   const { admin, path } = await createDebtor();
   expect((await readBody(admin.post(path))).text).toContain('R$200.00 open since 5 February 2027');
+});
+
+test('publishes a live event when its status changes', async () => {
+  const { admin, path } = await createDebtor();
+  const { id } = await readBody(admin.post(path));
+  const { messages } = await openAuthenticatedSocket(server.url, admin);
+  await server.runJobs();
+  await expect
+    .poll(() => messages)
+    .toContainEqual(expect.objectContaining({ type: 'message', messageId: id }));
 });
 
 test('returns 409 nothing_overdue when no installment is overdue', async () => {

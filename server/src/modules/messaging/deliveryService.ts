@@ -7,12 +7,12 @@ import {
   type WhatsAppRecipient,
 } from '../../integrations/whatsAppSender.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
-import { publishEvents } from '../../live/events.js';
 import { createUnitContext } from '../units/unitContext.js';
 import { raiseFailureTasks, type MessageFailure } from './failureTasks.js';
 import { getDeliveryJob, type DeliveryPayload, type DeliveryStatus, type WithUnitId } from './jobs.js';
 import { findMessage, findPhoneNumberId, lockMessage, updateMessage, type MessageRow } from './queries.js';
 import { messageStatusSchema } from './schemas.js';
+import { publishMessageChanges } from './service.js';
 
 /** Three retries, so four attempts in all. */
 const RETRY_DELAYS_MINUTES = [1, 5, 30];
@@ -24,13 +24,6 @@ export type PreparedAttempt =
 
 type PrepareAttempt = (context: UnitContext, message: MessageRow) => Promise<PreparedAttempt>;
 type AttemptResult = { providerMessageId: string } | MessageFailure;
-
-async function publishStatusChange(context: UnitContext, { id, leadId }: MessageRow): Promise<void> {
-  const unitId = context.unit.id;
-  await publishEvents(context, [
-    leadId ? { type: 'lead', unitId, leadId } : { type: 'message', unitId, messageId: id },
-  ]);
-}
 
 async function recordFailure(
   context: UnitContext,
@@ -56,7 +49,7 @@ async function recordFailure(
     context.logger.warn({ messageId: message.id, reason, errorCode }, 'WhatsApp message not sent');
     await raiseFailureTasks(context, message, failure);
   }
-  await publishStatusChange(context, message);
+  await publishMessageChanges(context, [message]);
 }
 
 /** Moves the status forward only, because WhatsApp reports statuses in any order. */
@@ -70,7 +63,7 @@ async function recordProgress(
   if (statusOrder.indexOf(status) <= statusOrder.indexOf(message.status)) return;
   if (status === 'sent' && message.failedProviderMessageIds.includes(providerMessageId)) return;
   await updateMessage(context, message.id, { status, providerMessageId, reason: null, errorCode: null });
-  await publishStatusChange(context, message);
+  await publishMessageChanges(context, [message]);
 }
 
 async function runAttempt(

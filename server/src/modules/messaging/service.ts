@@ -1,9 +1,16 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
+import { publishEvents } from '../../live/events.js';
 import { canEditWhatsAppNumber } from '../units/service.js';
 import { getDeliveryJob, sendLeadReplyJob, sendReminderJob } from './jobs.js';
-import { findMessages, findPhoneNumberId, insertMessages, type NewMessage } from './queries.js';
+import {
+  findMessages,
+  findPhoneNumberId,
+  insertMessages,
+  type MessageRow,
+  type NewMessage,
+} from './queries.js';
 import type { MessageQuery, OutboundMessage, WhatsAppConnection } from './schemas.js';
 
 export async function listMessages(
@@ -32,6 +39,16 @@ export async function getWhatsAppConnection(context: RequestContext): Promise<Wh
   };
 }
 
+/** A reply's status also shows in its lead's conversation. */
+export function publishMessageChanges(context: UnitContext, messages: MessageRow[]): Promise<void> {
+  const events = messages.map(({ id, unitId, leadId }) =>
+    leadId
+      ? ({ type: 'lead', unitId, leadId } as const)
+      : ({ type: 'message', unitId, messageId: id } as const),
+  );
+  return publishEvents(context, events);
+}
+
 /** Logs the messages and enqueues a delivery for each queued one, in a constant number of statements. */
 export async function createMessages(
   context: UnitContext,
@@ -44,6 +61,7 @@ export async function createMessages(
       .map((row) => ({ unitId: row.unitId, messageId: row.id }));
     await enqueueJobs(context, job, payloads);
   }
+  await publishMessageChanges(context, rows);
   return rows;
 }
 
