@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import PizZip from 'pizzip';
 import { describe, expect, test } from 'vitest';
+import { freeTextTables } from '../../src/modules/privacy/freeTextQueries.js';
 import { createTestSchool, loginAsRole } from '../factories/accounts.js';
 import { saveTestMarks } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
@@ -41,7 +42,7 @@ async function createStudentHistory() {
   });
   await loginAsRole(server, unit.id, 'guardian', { guardianId: student.guardianId, displayName: marker });
 
-  const schoolClass = await createTestClass(admin);
+  const schoolClass = await createTestClass(admin, { name: `Private: ${fullName}` });
   await createTestEnrolment(admin, { classId: schoolClass.id, studentId, startDate: '2027-02-01' });
   const [lesson] = await listTestLessons(admin, schoolClass.id);
   await saveTestMarks(admin, lesson.id, { [studentId]: 'present' });
@@ -54,6 +55,13 @@ async function createStudentHistory() {
   await createTestTask(admin, { title: `Call ${marker}`, studentId });
   await createTestTask(admin, { title: `Print a card for ${fullName.toUpperCase()}` });
   await createTestExpense(admin, { note: `Refund to ${fullName}` });
+  await createTestLead(admin, { name: `Rita ${marker}`, phone: contact.phone });
+  const friend = await createTestStudent(admin, { notes: `Cousin of ${fullName}` });
+  await createTestTask(admin, { title: `Seat beside ${fullName}`, studentId: friend.id });
+  const referral = await createTestLead(admin, { source: fullName, notes: `Referred by ${fullName}` });
+  await readBody(
+    admin.post(`/leads/${referral.id}/interactions`, { channel: 'visit', text: `With ${fullName}` }),
+  );
   await previewTestImport(admin, createCsvFile('Name', fullName));
   return { admin, login, student, marker };
 }
@@ -121,6 +129,19 @@ describe('anonymizePerson', () => {
     expect(await findTablesContaining(marker)).toContain('idempotency_keys');
     await anonymizePerson(admin, student.id);
     expect(await findTablesContaining(marker)).toEqual([]);
+  });
+
+  test('covers every table with text that can name a person', async () => {
+    const clearedTables = ['activities', 'documents', 'files', 'guardians', 'idempotency_keys', 'users'];
+    const impersonalTablePattern =
+      '^(catalogue_|order_(groups|lines)|materials|templates|unit|settings|payment_(attempts|details)|inbound_messages|sessions|password_tokens|rate_limits|pgmigrations)';
+    const { rows } = await sql`
+      select distinct table_name from information_schema.columns join pg_tables on tablename = table_name
+      where table_schema = 'public' and udt_name in ('text', '_text', 'varchar', 'jsonb')
+        and table_name !~ ${impersonalTablePattern}`.execute(server.database);
+    expect(rows.map(({ tableName }) => tableName).sort()).toEqual(
+      [...clearedTables, ...Object.keys(freeTextTables)].sort(),
+    );
   });
 
   test('keeps invoices, installments and payments whole', async () => {

@@ -2,17 +2,6 @@ import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import type { DataSubject } from './queries.js';
 
-/** Free text that staff type, which can mention a person without referring to them. */
-const freeTextColumns = [
-  ['lessons', 'note'],
-  ['invoice_items', 'description'],
-  ['payments', 'reversal_reason'],
-  ['expenses', 'note'],
-  ['material_transactions', 'note'],
-  ['tasks', 'title'],
-  ['tasks', 'note'],
-] as const;
-
 export async function clearPerson({ database, now }: UnitContext, personId: string, pseudonym: string) {
   const contact = { docId: null, birthDate: null, phone: null, email: null, address: null, guardianId: null };
   await database
@@ -64,19 +53,6 @@ export async function renameInActivities(
     where unit_id = ${unit.id}
       and (person_id = ${subject.personId} or entity_id = any(${[...subject.leadIds, ...subject.userIds]}))
   `.execute(database);
-}
-
-/** Replaces `fullName` where it stands as whole words, in any letter case. */
-export async function renameInFreeText({ database, unit }: UnitContext, fullName: string, pseudonym: string) {
-  const pattern = `(?<![[:alnum:]])${fullName.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}(?![[:alnum:]])`;
-  for (const [table, columnName] of freeTextColumns) {
-    const column = sql.ref(columnName);
-    // A task that is linked to someone else is about a namesake.
-    const isUnlinked = table === 'tasks' ? sql`student_id is null and lead_id is null` : sql`true`;
-    await sql`
-      update ${sql.table(table)} set ${column} = regexp_replace(${column}, ${pattern}, ${pseudonym}, 'gi')
-      where unit_id = ${unit.id} and ${column} ~* ${pattern} and ${isUnlinked}`.execute(database);
-  }
 }
 
 /** The keys stay, so a retried request is still not repeated. It gets an empty response. */

@@ -13,9 +13,9 @@ import {
   deleteGuardian,
   deletePendingImports,
   renameInActivities,
-  renameInFreeText,
 } from './anonymizationQueries.js';
-import { findDataSubject, findSoleGuardianUserIds, lockPerson } from './queries.js';
+import { renameInFreeText } from './freeTextQueries.js';
+import { findDataSubject, findGuardianLeadIds, findSoleGuardianUserIds, lockPerson } from './queries.js';
 
 const pseudonymPrefixes: Translations<string> = { en: 'Anonymous', 'pt-BR': 'Anônimo', es: 'Anónimo' };
 
@@ -33,6 +33,7 @@ export async function anonymizePerson(context: UnitContext, personId: string): P
   const soleGuardian = guardianUserIds && person.guardian;
   const subject = await findDataSubject(context, personId);
   subject.userIds.push(...(guardianUserIds ?? []));
+  if (soleGuardian) subject.leadIds.push(...(await findGuardianLeadIds(context, soleGuardian.id)));
   // A single word, such as "Ana", would also match other people's names.
   const fullNames = [person.fullName, soleGuardian?.fullName ?? ''].filter((name) => name.includes(' '));
 

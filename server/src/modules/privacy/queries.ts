@@ -48,6 +48,20 @@ export async function findSoleGuardianUserIds(
   return users.map(({ id }) => id);
 }
 
+/** The leads that have both the guardian's name and phone, and did not become a student. */
+export async function findGuardianLeadIds({ database, unit }: UnitContext, guardianId: string) {
+  const leads = await database
+    .selectFrom('leads')
+    .innerJoin('guardians', 'guardians.phone', 'leads.phone')
+    .select('leads.id')
+    .where('leads.unitId', '=', unit.id)
+    .where('leads.studentId', 'is', null)
+    .where('guardians.id', '=', guardianId)
+    .where(sql<boolean>`to_search_text(leads.name) = guardians.search_name`)
+    .execute();
+  return leads.map(({ id }) => id);
+}
+
 export async function lockPerson({ database, unit }: UnitContext, id: string) {
   await database
     .selectFrom('people')
