@@ -49,6 +49,11 @@ describe('DOCX', () => {
     expect(readDocxText(content)).toBe('Ana Ribeiro');
   });
 
+  test('fills a tag that holds an invisible character', async () => {
+    const content = await fillTemplate(await createDocxFile(['{{student.\u200BfullName}}']));
+    expect(readDocxText(content)).toBe('Ana Ribeiro');
+  });
+
   test('fills headers and footers', async () => {
     const content = await fillTemplate(await createDocxFile(['Terms'], margins));
     expect([readDocxText(content, 'header1'), readDocxText(content, 'footer1')]).toEqual([

@@ -51,6 +51,8 @@ describe.each(formats)('a %s template', (_format, createFile) => {
     ['birthDate', 'student.birthDate'],
     ['school_name', 'unit.name'],
     ['email_address', 'student.email'],
+    ['student.cpf', 'student.docId'],
+    ['nome do aluno', 'student.fullName'],
     ['amount', '#installments'],
     ['zip', null],
   ])('flags the unknown tag %s with the nearest tag %s', async (tag, nearestTag) => {

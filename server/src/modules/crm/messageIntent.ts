@@ -1,3 +1,5 @@
+import { toWords } from '../../values/words.js';
+
 const STOP_COMMANDS = [
   'stop',
   'unsubscribe',
@@ -17,22 +19,13 @@ const PERSON_REQUEST_PATTERNS = [
   /^(human|agent|atendente|humano|agente)$/,
 ];
 
-/** Lower-case words without accents or punctuation. */
-function normalizeText(text: string): string {
-  const unaccentedText = text.normalize('NFD').replace(/\p{Mark}/gu, '');
-  return unaccentedText
-    .toLowerCase()
-    .replace(/[^\p{Letter}\p{Number}]+/gu, ' ')
-    .trim();
-}
-
 /** True when the whole message is an opt-out word in a supported language. */
 export function isStopCommand(text: string): boolean {
-  return STOP_COMMANDS.includes(normalizeText(text));
+  return STOP_COMMANDS.includes(toWords(text).join(' '));
 }
 
 /** Matches the common phrasings, so that their handover does not depend on the model. */
 export function isPersonRequest(text: string): boolean {
-  const normalizedText = normalizeText(text);
+  const normalizedText = toWords(text).join(' ');
   return PERSON_REQUEST_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }

@@ -21,6 +21,11 @@ const syntaxErrorSchema = z.object({
   }),
 });
 
+/** A tag that was pasted into Word can hold invisible formatting characters. */
+function cleanTagName(tag: string): string {
+  return tag.replace(/\p{Cf}/gu, '').trim();
+}
+
 function renderDocx(archive: PizZip, resolveTag: TagResolver): Docxtemplater {
   return new Docxtemplater(archive, {
     delimiters: { start: '{{', end: '}}' },
@@ -30,14 +35,15 @@ function renderDocx(archive: PizZip, resolveTag: TagResolver): Docxtemplater {
     stripInvalidXMLChars: true,
     errorLogging: false,
     warnFn: () => undefined,
-    parser: (tag) => ({ get: (scope: Scope, { meta }) => resolveTag(tag.trim(), meta.part, scope) }),
+    parser: (tag) => ({ get: (scope: Scope, { meta }) => resolveTag(cleanTagName(tag), meta.part, scope) }),
   }).render({});
 }
 
 function toInspectionError(error: unknown): HttpError {
   const errors = syntaxErrorSchema.safeParse(error).data?.properties.errors ?? [];
   const excerpt = errors.map(({ properties }) => properties.xtag).find((tag) => typeof tag === 'string');
-  if (excerpt !== undefined) return createSyntaxError(excerpt);
+  // Closing braces that follow no tag have an empty excerpt.
+  if (excerpt !== undefined) return createSyntaxError(excerpt || '}}');
   return new InvalidFileError('file_damaged', 'file is not a readable DOCX document');
 }
 

@@ -1,15 +1,29 @@
 import { closest, distance } from 'fastest-levenshtein';
+import { toWords } from '../../values/words.js';
 import { rowTags, SECTION_TAG, valueTags } from './mergeTags.js';
 
 const MAX_MISSPELLING_DISTANCE = 2;
 const candidates = [...valueTags, `#${SECTION_TAG}`, ...rowTags];
 
+/** Tags are in English, but a school may write its own in any of the app's languages. */
+const synonyms: [pattern: RegExp, tagWords: string][] = [
+  [/^(?:school|escola|escuela)$/, 'unit'],
+  [/^(?:alun[oa]|alumn[oa])$/, 'student'],
+  [/^(?:responsavel|contratante|tutor)$/, 'payer'],
+  [/^(?:turma|grupo|curso)$/, 'class'],
+  [/^(?:nome|nombre)$/, 'name'],
+  [/^(?:cpf|rg|dni|documento)$/, 'doc id'],
+  [/^(?:cnpj|nif)$/, 'tax id'],
+  [/^(?:telefon[eo]|celular)$/, 'phone'],
+  [/^(?:endereco|direccion)$/, 'address'],
+  [/^(?:nascimento|nacimiento)$/, 'birth'],
+];
+
 function splitWords(tag: string): string[] {
-  const text = tag
-    .replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ')
-    .toLowerCase()
-    .replace('school', 'unit');
-  return text.match(/[\p{L}\d]+/gu) ?? [];
+  const text = tag.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
+  return toWords(text).flatMap(
+    (word) => synonyms.find(([pattern]) => pattern.test(word))?.[1].split(' ') ?? word,
+  );
 }
 
 function findMisspelledTag(words: string[]): string | undefined {
