@@ -68,7 +68,8 @@ export const errors = {
   import_no_rows: 'This file has no students. It needs a row of column names, then one row per student.',
   import_quote_unclosed:
     'Row {{rowNumber}} has a quotation mark that is never closed. Fix it, or save the file as XLSX.',
-  import_too_many_rows: 'This file has over 20,000 rows or 200 columns. Split it and import each part.',
+  import_too_many_rows:
+    'This file is too big: the limit is 20,000 rows. Remove the sheets and columns that you do not need, or split it and import each part.',
   import_type_unsupported:
     'We can’t read this kind of file. Save it as XLSX or “CSV UTF-8”, with no password.',
   installment_paid: 'This installment is already paid.',

@@ -34,6 +34,7 @@ export const imports = {
     hasHeader: 'The first row holds column names',
     nameRequired: 'Tap the column that holds the students’ names.',
     next: 'Review the students',
+    sheet: 'Sheet to import',
   },
   question: {
     title: 'What does {{example}} mean?',
@@ -88,7 +89,7 @@ export const imports = {
     differentHint: 'Add as a new student',
     notice_one: '{{count}} row matches a student by name only. Tap it to decide.',
     notice_other: '{{count}} rows match a student by name only. Tap each to decide.',
-    acceptAll: 'All the same',
+    acceptAll: 'Match all',
   },
   totals: {
     students: 'New students',
@@ -112,6 +113,7 @@ export const imports = {
     title: 'Import complete',
     complete: 'Your students are in People.',
     skipped: 'Correct the rows that were left out and import the same file again. Nobody is added twice.',
+    importMore: 'Import another file or sheet',
   },
   problems: {
     name_required: 'The name is empty.',

@@ -74,7 +74,7 @@ export const errors: typeof english = {
   import_quote_unclosed:
     'La fila {{rowNumber}} tiene comillas sin cerrar. Corrígela o guarda el archivo como XLSX.',
   import_too_many_rows:
-    'Este archivo tiene más de 20.000 filas o 200 columnas. Divídelo e importa cada parte.',
+    'Este archivo es demasiado grande: el límite es de 20.000 filas. Quita las hojas y columnas que no necesites, o divídelo e importa cada parte.',
   import_type_unsupported:
     'No podemos leer este tipo de archivo. Guárdalo como XLSX o «CSV UTF-8», sin contraseña.',
   installment_paid: 'Esta cuota ya está pagada.',

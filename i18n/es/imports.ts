@@ -37,6 +37,7 @@ export const imports: typeof english = {
     hasHeader: 'La primera fila tiene los nombres de las columnas',
     nameRequired: 'Toca la columna con los nombres de los alumnos.',
     next: 'Revisar los alumnos',
+    sheet: 'Hoja para importar',
   },
   question: {
     title: '¿Qué significa {{example}}?',
@@ -115,6 +116,7 @@ export const imports: typeof english = {
     title: 'Importación completada',
     complete: 'Tus alumnos están en Personas.',
     skipped: 'Corrige las filas omitidas e importa el mismo archivo de nuevo. No se duplica a nadie.',
+    importMore: 'Importar otro archivo u hoja',
   },
   problems: {
     name_required: 'Falta el nombre.',

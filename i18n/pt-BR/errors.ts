@@ -74,7 +74,7 @@ export const errors: typeof english = {
   import_quote_unclosed:
     'A linha {{rowNumber}} tem aspas que não se fecham. Corrija-a ou salve o arquivo como XLSX.',
   import_too_many_rows:
-    'Este arquivo tem mais de 20.000 linhas ou 200 colunas. Divida-o e importe cada parte.',
+    'Este arquivo é grande demais: o limite é de 20.000 linhas. Remova as abas e colunas desnecessárias, ou divida-o e importe cada parte.',
   import_type_unsupported:
     'Não conseguimos ler este tipo de arquivo. Salve-o como XLSX ou “CSV UTF-8”, sem senha.',
   installment_paid: 'Esta parcela já foi paga.',

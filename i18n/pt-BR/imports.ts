@@ -37,6 +37,7 @@ export const imports: typeof english = {
     hasHeader: 'A primeira linha tem os nomes das colunas',
     nameRequired: 'Toque na coluna com os nomes dos alunos.',
     next: 'Conferir os alunos',
+    sheet: 'Aba a importar',
   },
   question: {
     title: 'O que significa {{example}}?',
@@ -115,6 +116,7 @@ export const imports: typeof english = {
     title: 'Importação concluída',
     complete: 'Seus alunos estão em Pessoas.',
     skipped: 'Corrija as linhas que ficaram de fora e importe o mesmo arquivo de novo. Ninguém é duplicado.',
+    importMore: 'Importar outro arquivo ou aba',
   },
   problems: {
     name_required: 'O nome está vazio.',

@@ -4,7 +4,7 @@ CREATE TABLE imports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   unit_id uuid NOT NULL REFERENCES units,
   file_name text NOT NULL,
-  -- JSON. The commit clears it and sets result.
+  -- JSON: the file's tables. The commit clears it and sets result.
   sheet text,
   options text NOT NULL,
   result jsonb CHECK ((result IS NULL) <> (sheet IS NULL)),

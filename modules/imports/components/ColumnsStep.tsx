@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
 import { RowGroup } from '@/common/components/Card';
+import { FilterChips } from '@/common/components/Chip';
 import { Icon } from '@/common/components/Icon';
 import { Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
@@ -22,7 +23,7 @@ interface ColumnsStepProps {
 export function ColumnsStep({ preview, isUpdating, onChange }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation('imports');
   const [editedIndex, setEditedIndex] = useState<number>();
-  const { columns, questions, hasHeader } = preview;
+  const { columns, questions, hasHeader, sheetNames } = preview;
   const fields = columns.map((column) => column.field);
   const getColumnTitle = (index: number): string =>
     columns[index]?.header || t('columns.numbered', { number: index + 1 });
@@ -31,6 +32,15 @@ export function ColumnsStep({ preview, isUpdating, onChange }: ColumnsStepProps)
 
   return (
     <>
+      {sheetNames.length > 1 && (
+        <Section title={t('columns.sheet')}>
+          <FilterChips
+            options={sheetNames.map((label, index) => ({ value: index, label }))}
+            value={preview.sheetIndex}
+            onChange={(sheetIndex) => onChange({ sheetIndex })}
+          />
+        </Section>
+      )}
       {!preview.hasNameColumn && <Notice tone="warning" message={t('columns.nameRequired')} />}
       {questions.map((question) => (
         <FormatQuestion

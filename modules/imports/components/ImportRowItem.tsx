@@ -7,7 +7,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import type { Tone } from '@/common/theme';
 
-const LINES_PER_PROBLEM = 6;
+const MAX_LINES_PER_TEXT = 6;
 
 const toneByStatus: Record<Schemas['ImportRowStatus'], Tone> = {
   new: 'success',
@@ -25,26 +25,34 @@ export function ImportRowItem({
 }): ReactElement {
   const { t } = useTranslation('imports');
   const { formatDate, formatMoney, formatPhone } = useFormatter();
-  const { status, problems, birthDate, phone, balance } = row;
+  const { status, problems, birthDate, phone, guardianName, balance } = row;
   const rowLabel = t('rows.number', { number: row.rowNumber });
   const problemLines = problems.map(({ code, field, value }) =>
     t(`problems.${code}`, { field: t(`fields.${field}`), value }),
   );
-  const details = joinDetails(
-    status === 'undecided' && t('rows.sameName'),
-    row.docId,
-    birthDate && formatDate(birthDate, 'short'),
-    phone && formatPhone(phone),
-    row.className,
-    balance &&
-      t('rows.balance', { amount: formatMoney(balance.amount), date: formatDate(balance.dueDate, 'short') }),
-  );
+  const detailLines = [
+    joinDetails(
+      rowLabel,
+      status === 'undecided' && t('rows.sameName'),
+      row.docId,
+      birthDate && formatDate(birthDate, 'short'),
+    ),
+    joinDetails(phone && formatPhone(phone), guardianName && `${t('fields.guardianName')}: ${guardianName}`),
+    joinDetails(
+      row.className,
+      balance &&
+        t('rows.balance', {
+          amount: formatMoney(balance.amount),
+          date: formatDate(balance.dueDate, 'short'),
+        }),
+    ),
+  ].filter(Boolean);
   return (
     <ListRow
       title={row.fullName || t('rows.noName')}
-      subtitle={joinDetails(rowLabel, problemLines.join('\n') || details)}
+      subtitle={status === 'error' ? joinDetails(rowLabel, problemLines.join('\n')) : detailLines.join('\n')}
       subtitleColor={status === 'error' ? 'error' : undefined}
-      lineCount={Math.max(3, problems.length * LINES_PER_PROBLEM)}
+      lineCount={Math.max(1, problems.length) * MAX_LINES_PER_TEXT}
       trailing={<Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />}
       onPress={row.candidates.length > 0 ? onDecide : undefined}
     />

@@ -30,7 +30,7 @@ export function ReviewStep({ importId, onChangeFile, onCommitted }: ReviewStepPr
 
   const screenProps = {
     title: t('title'),
-    subtitle: preview && joinDetails(preview.fileName, preview.sheetName),
+    subtitle: preview && joinDetails(preview.fileName, preview.sheetNames[preview.sheetIndex]),
     actions: <IconButton icon="folder-open-outline" label={t('file.change')} onPress={onChangeFile} />,
     toolbar: (
       <SegmentedControl

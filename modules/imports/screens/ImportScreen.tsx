@@ -15,6 +15,11 @@ export function ImportScreen(): ReactElement {
   const [importId, setImportId] = useState<string>();
   const [result, setResult] = useState<Schemas['ImportSummary']>();
 
+  function startNextImport(): void {
+    setImportId(undefined);
+    setResult(undefined);
+  }
+
   if (!importId) return <FileStep onUploaded={setImportId} />;
   if (!result) {
     return (
@@ -23,7 +28,15 @@ export function ImportScreen(): ReactElement {
   }
   const hasSkippedRows = result.errorCount + result.undecidedCount > 0;
   return (
-    <ScrollScreen title={t('title')} footer={<Button label={t('common:done')} onPress={goBack} />}>
+    <ScrollScreen
+      title={t('title')}
+      footer={
+        <>
+          <Button label={t('common:done')} onPress={goBack} />
+          <Button label={t('result.importMore')} variant="text" size="small" onPress={startNextImport} />
+        </>
+      }
+    >
       <StateMessage
         picture={<IconTile icon="checkmark" tone="success" size="large" />}
         title={t('result.title')}

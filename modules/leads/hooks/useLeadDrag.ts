@@ -88,7 +88,6 @@ export function useLeadDrag(onDrop: (lead: BoardLead, stage: LeadStage) => void)
       if (stage) onDrop(lead, stage);
     }
     return Gesture.Pan()
-
       .activateAfterLongPress(LONG_PRESS_MS)
       .onStart(({ x, y }) => {
         translation.set({ x: 0, y: 0 });

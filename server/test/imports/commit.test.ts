@@ -97,6 +97,20 @@ describe('commitImport', () => {
     expect((await readBody(admin.get('/people'))).items).toMatchObject([{ fullName: 'Bia' }]);
   });
 
+  test("shares a guardian who has only a name when the students' phones are equal", async () => {
+    const { unit, admin } = await createTestSchool(server);
+    const rows = ['Ana,Maria Silva,11 98888-7777', 'Bia,Maria Silva,(11) 988887777'];
+    await commitTestImport(admin, createCsvFile('Name,Guardian,Phone', ...rows));
+    expect(await countRows(unit.id, ['guardians'])).toEqual({ guardians: 1 });
+  });
+
+  test('invoices every balance of a file that spans several batches', async () => {
+    const { unit, admin } = await createTestSchool(server);
+    const rows = Array.from({ length: 1_001 }, (_, index) => `Student ${index},10,2027-02-10`);
+    await commitTestImport(admin, createCsvFile('Name,Balance,Due date', ...rows));
+    expect(await countRows(unit.id, ['invoices'])).toEqual({ invoices: 1_001 });
+  });
+
   test('keeps guardians apart when only their names are equal', async () => {
     const { unit, admin } = await createTestSchool(server);
     await commitTestImport(admin, createCsvFile('Name,Guardian', 'Ana,Maria Silva', 'Bia,Maria Silva'));

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
+import { matchHeaders } from '../../src/modules/imports/headers.js';
 import { createTestSchool } from '../factories/accounts.js';
 import { createDocxFile, createPdfFile, uploadTestFile } from '../factories/documents.js';
 import {
@@ -193,6 +195,69 @@ describe('an ambiguous value', () => {
     expect(await listImportRows(admin, id)).toMatchObject([{ birthDate: '2011-03-04' }]);
   });
 });
+
+test.each([
+  ['Cel.', 'phone'],
+  ['Telefone/WhatsApp', 'phone'],
+  ['Telefone 1', 'phone'],
+  ['Contact phone', 'phone'],
+  ['Tel. resp.', 'guardianPhone'],
+  ['CPF/RG', 'docId'],
+  ['Em aberto (R$)', 'balance'],
+])('the header %s is the field %s', (text, expectedField) => {
+  expect(matchHeaders([text])).toEqual([expectedField]);
+});
+
+describe('a workbook with several sheets', () => {
+  async function previewWorkbook() {
+    const { admin } = await createTestSchool(server);
+    const content = await writeExcelFile([
+      {
+        sheet: 'Totals',
+        data: [
+          ['Level', 'Count'],
+          ['B1', 2],
+        ],
+      },
+      { sheet: 'English', data: [header, values] },
+      {
+        sheet: 'Spanish',
+        data: [
+          ['CPF', 'Nome'],
+          ['123', 'Bia'],
+        ],
+      },
+    ]).toBuffer();
+    return { admin, preview: await previewTestImport(admin, { name: 'students.xlsx', content }) };
+  }
+
+  test('starts with the sheet that has the best header', async () => {
+    const { preview } = await previewWorkbook();
+    expect(preview).toMatchObject({ sheetNames: ['English', 'Spanish', 'Totals'], rows: [expectedRow] });
+  });
+
+  test("matches another sheet's own columns when it is chosen", async () => {
+    const { admin, preview } = await previewWorkbook();
+    await readBody(admin.patch(`/imports/${preview.id}`, { sheetIndex: 1 }));
+    expect(await listImportRows(admin, preview.id)).toMatchObject([{ fullName: 'Bia', docId: '123' }]);
+  });
+
+  test('refuses a sheetIndex past the last sheet', async () => {
+    const { admin, preview } = await previewWorkbook();
+    expect((await admin.patch(`/imports/${preview.id}`, { sheetIndex: 3 })).status).toBe(400);
+  });
+});
+
+test.each(['Caio Prado,11 96123-4567,', 'O próprio,,11 96123-4567'])(
+  'a student who is their own guardian gets none: %s',
+  async (cells) => {
+    const { admin } = await createTestSchool(server);
+    const file = createCsvFile('Name,Guardian,Phone,Guardian phone', `Caio Prado,${cells}`);
+    expect((await previewTestImport(admin, file)).rows).toMatchObject([
+      { guardianName: null, phone: expectedRow.phone },
+    ]);
+  },
+);
 
 test('unknown headers can be assigned by hand', async () => {
   const { admin } = await createTestSchool(server);

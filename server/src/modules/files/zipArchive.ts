@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import PizZip from 'pizzip';
 import yauzl from 'yauzl';
 import { HttpError } from '../../http/errors.js';
@@ -22,7 +21,8 @@ async function inflateEntries(content: Buffer): Promise<PizZip> {
     inflatedBytes += entry.uncompressedSize;
     if (inflatedBytes > MAX_INFLATED_BYTES) throw createSizeError();
     if (entry.fileName.endsWith('/')) continue;
-    archive.file(entry.fileName, await buffer(await source.openReadStreamPromise(entry)));
+    const stream = await source.openReadStreamPromise(entry);
+    archive.file(entry.fileName, Buffer.concat(await stream.toArray()));
   }
   return archive;
 }

@@ -4,6 +4,9 @@ import type { Translations } from '../../values/language.js';
 import { buildInvoicePlan } from './invoicePlan.js';
 import { findOpeningBalances, insertInvoices, type NewInvoice } from './invoiceWriteQueries.js';
 
+// An invoice takes several kilobytes of memory until it is inserted.
+const BATCH_SIZE = 1_000;
+
 const descriptions: Translations<string> = {
   en: 'Opening balance',
   'pt-BR': 'Saldo inicial',
@@ -18,7 +21,7 @@ export interface OpeningBalance {
 }
 
 /** Leaves out each balance whose student already has an opening balance imported with that dueDate. */
-export async function filterNewOpeningBalances<TBalance extends Omit<OpeningBalance, 'amount'>>(
+async function filterNewOpeningBalances<TBalance extends Omit<OpeningBalance, 'amount'>>(
   context: UnitContext,
   balances: TBalance[],
 ): Promise<TBalance[]> {
@@ -26,6 +29,12 @@ export async function filterNewOpeningBalances<TBalance extends Omit<OpeningBala
     `${studentId} ${dueDate}`;
   const existingKeys = new Set((await findOpeningBalances(context)).map(getKey));
   return balances.filter((balance) => !existingKeys.has(getKey(balance)));
+}
+
+function buildInvoice({ unit }: UnitContext, { studentId, amount, dueDate }: OpeningBalance): NewInvoice {
+  const items = [{ description: descriptions[unit.language], quantity: 1, unitPrice: amount }];
+  const plan = buildInvoicePlan({ items, firstDueDate: dueDate }, unit.currency);
+  return { ...plan, id: randomUUID(), studentId, kind: 'other', items, openingBalanceDueDate: dueDate };
 }
 
 /**
@@ -36,13 +45,13 @@ export async function createOpeningBalanceInvoices(
   context: UnitContext,
   balances: OpeningBalance[],
 ): Promise<number> {
-  const { currency, language } = context.unit;
   const newBalances = await filterNewOpeningBalances(context, balances);
-  const invoices = newBalances.map(({ studentId, amount, dueDate }): NewInvoice => {
-    const items = [{ description: descriptions[language], quantity: 1, unitPrice: amount }];
-    const plan = buildInvoicePlan({ items, firstDueDate: dueDate }, currency);
-    return { ...plan, id: randomUUID(), studentId, kind: 'other', items, openingBalanceDueDate: dueDate };
-  });
-  if (invoices.length > 0) await insertInvoices(context, invoices);
-  return invoices.length;
+  for (let index = 0; index < newBalances.length; index += BATCH_SIZE) {
+    const batch = newBalances.slice(index, index + BATCH_SIZE);
+    await insertInvoices(
+      context,
+      batch.map((balance) => buildInvoice(context, balance)),
+    );
+  }
+  return newBalances.length;
 }

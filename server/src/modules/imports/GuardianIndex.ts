@@ -1,23 +1,33 @@
-import type { NewContact } from '../people/bulkQueries.js';
+import type { NewContact, NewGuardian, NewStudent } from '../people/bulkQueries.js';
 import { toComparisonKey } from './cells.js';
 import { toDocIdKey } from './StudentIndex.js';
 
-/** A guardian's login shows every linked student, so a name alone never joins two families. */
-function getKeys({ fullName, docId, phone, email }: NewContact): string[] {
+type StudentContact = Pick<NewStudent, 'phone' | 'email' | 'address'>;
+
+/**
+ * A guardian's login shows every linked student, so a name alone never joins two families. A row that gives
+ * only the guardian's name is identified by the student's contact, which siblings share.
+ */
+function getKeys({ fullName, docId, phone, email }: NewContact, student?: StudentContact): string[] {
   const name = toComparisonKey(fullName);
-  return [toDocIdKey(docId), phone, email].filter(Boolean).map((detail) => `${name} ${detail}`);
+  const ownDetails = [toDocIdKey(docId), phone, email].filter(Boolean);
+  const details =
+    ownDetails.length > 0 || !student
+      ? ownDetails
+      : [student.phone, student.email, toComparisonKey(student.address ?? '')].filter(Boolean);
+  return details.map((detail) => `${name} ${detail}`);
 }
 
-/** Finds a guardian by name together with a document id, phone or email. */
+/** Finds a guardian by name together with one more detail. */
 export class GuardianIndex {
   private readonly idByKey = new Map<string, string>();
 
-  add(guardian: NewContact & { id: string }): void {
-    for (const key of getKeys(guardian)) this.idByKey.set(key, guardian.id);
+  add(guardian: NewGuardian, student?: StudentContact): void {
+    for (const key of getKeys(guardian, student)) this.idByKey.set(key, guardian.id);
   }
 
-  findId(guardian: NewContact): string | undefined {
-    return getKeys(guardian)
+  findId(guardian: NewContact, student: StudentContact): string | undefined {
+    return getKeys(guardian, student)
       .map((key) => this.idByKey.get(key))
       .find(Boolean);
   }

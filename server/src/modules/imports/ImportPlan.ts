@@ -13,7 +13,15 @@ import { StudentIndex, toDocIdKey, type KnownStudent } from './StudentIndex.js';
 type Decisions = Pick<ImportOptions, 'decisions' | 'acceptNameMatches'>;
 type Outcome = Pick<ImportRow, 'status'> & Partial<ImportRow>;
 
-/** What an import would write. The preview shows it, and the commit inserts it. */
+/** randomUUID returns a rope of about 450 bytes. toLowerCase keeps its value and returns a flat string. */
+function createId(): string {
+  return randomUUID().toLowerCase();
+}
+
+/**
+ * What an import would write. The preview shows it, and the commit inserts it. No object that is kept per row
+ * starts with a spread, because V8 then gives each one its own hidden class, which inflates the plan's memory.
+ */
 export class ImportPlan {
   readonly rows: ImportRow[] = [];
   readonly students: NewStudent[] = [];
@@ -35,7 +43,7 @@ export class ImportPlan {
     private readonly options: Decisions,
   ) {
     for (const student of records.students)
-      this.studentIndex.add({ ...student, key: student.id, rowNumber: null });
+      this.studentIndex.add({ key: student.id, rowNumber: null, ...student });
     for (const guardian of records.guardians) this.guardianIndex.add(guardian);
     for (const { studentId, dueDate } of records.balances)
       this.amountByBalanceKey.set(`${studentId} ${dueDate}`, null);
@@ -79,7 +87,7 @@ export class ImportPlan {
     const decision = this.options.decisions[row.rowNumber] ?? defaultDecision;
     const student = candidates.find(({ key }) => key === decision);
     if (!student && decision !== 'new') return { status: 'undecided', candidates };
-    return { ...this.planRecords(row, student), candidates };
+    return { candidates, ...this.planRecords(row, student) };
   }
 
   private findOtherName({ docId, fullName }: ParsedRow['student']): string | undefined {
@@ -90,7 +98,7 @@ export class ImportPlan {
 
   /** Checks the class and the balance first, so that a row with a problem adds nothing. */
   private planRecords(row: ParsedRow, knownStudent?: KnownStudent): Outcome {
-    const studentId = knownStudent?.id ?? randomUUID();
+    const studentId = knownStudent?.id ?? createId();
     const { className, balance } = row;
     const refuse = (problem: Problem): Outcome => ({ status: 'error', problems: [problem] });
 
@@ -114,7 +122,7 @@ export class ImportPlan {
     }
     if (newBalance) {
       this.amountByBalanceKey.set(balanceKey, newBalance.amount);
-      this.balances.push({ ...newBalance, studentId });
+      this.balances.push({ studentId, ...newBalance });
     }
     return {
       status: knownStudent ? 'existing' : 'new',
@@ -123,14 +131,19 @@ export class ImportPlan {
     };
   }
 
-  private addStudent({ rowNumber, student, guardian }: ParsedRow, id: string): void {
-    let guardianId = guardian && this.guardianIndex.findId(guardian);
-    if (guardian && !guardianId) {
-      guardianId = randomUUID();
-      this.guardians.push({ ...guardian, id: guardianId });
-      this.guardianIndex.add({ ...guardian, id: guardianId });
-    }
-    this.students.push({ ...student, id, guardianId: guardianId ?? null });
-    this.studentIndex.add({ ...student, id, key: `row-${rowNumber}`, rowNumber, isArchived: false });
+  private resolveGuardianId({ student, guardian }: ParsedRow): string | null {
+    if (!guardian) return null;
+    const knownId = this.guardianIndex.findId(guardian, student);
+    if (knownId) return knownId;
+    const newGuardian = { id: createId(), ...guardian };
+    this.guardians.push(newGuardian);
+    this.guardianIndex.add(newGuardian, student);
+    return newGuardian.id;
+  }
+
+  private addStudent(row: ParsedRow, id: string): void {
+    const { rowNumber, student } = row;
+    this.students.push({ id, guardianId: this.resolveGuardianId(row), ...student });
+    this.studentIndex.add({ id, key: `row-${rowNumber}`, rowNumber, isArchived: false, ...student });
   }
 }

@@ -42,7 +42,7 @@ export class StudentIndex {
     for (const key of keys) {
       if (!key) continue;
       const students = this.getStudents(key);
-      if (students.length < MAX_CANDIDATE_COUNT) this.studentsByKey.set(key, [...students, student]);
+      if (students.length < MAX_CANDIDATE_COUNT) this.studentsByKey.set(key, students.concat(student));
     }
   }
 

@@ -1,3 +1,5 @@
+import { toWords } from '../../values/words.js';
+
 /** A number comes from a numeric XLSX cell. An XLSX date arrives as YYYY-MM-DD. */
 export type Cell = string | number;
 
@@ -24,12 +26,6 @@ export function cleanText(text: string): string {
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+])/, '');
   return PLACEHOLDER.test(cleanedText) ? '' : cleanedText;
-}
-
-/** The words of `text`, without accents, letter case or punctuation. */
-export function toWords(text: string): string[] {
-  const plainText = text.normalize('NFKD').replace(/[\u0300-\u036F]/g, '');
-  return plainText.toLowerCase().match(/[\p{L}\p{M}\d]+/gu) ?? [];
 }
 
 /** Equal for two spellings of one name, header or document id. */

@@ -2,13 +2,14 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { InvalidFileError } from '../files/errors.js';
 import { cleanText, type SheetRow } from './cells.js';
 import { findHeaderRow } from './headers.js';
-import { createTableSizeError, MAX_COLUMN_COUNT, MAX_ROW_NUMBER } from './limits.js';
+import { createTableSizeError, MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_NUMBER } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
 const OVERSIZED_LINE = /^.{100000}/m;
 
 function parseRecords(text: string, delimiter: string, isSample: boolean): string[][] {
+  let cellCount = 0;
   return parse(text, {
     delimiter,
     record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'],
@@ -16,7 +17,14 @@ function parseRecords(text: string, delimiter: string, isSample: boolean): strin
     relax_quotes: true,
     ltrim: delimiter !== '\t',
     skip_records_with_error: isSample,
-    to: MAX_ROW_NUMBER + 1,
+    on_record(cells: string[], { records: recordCount }) {
+      cellCount += cells.length;
+      const isTooLarge =
+        cells.length > MAX_COLUMN_COUNT || recordCount > MAX_ROW_NUMBER || cellCount > MAX_CELL_COUNT;
+      // A sample may be split by the wrong delimiter.
+      if (isTooLarge && !isSample) throw createTableSizeError();
+      return cells;
+    },
   });
 }
 
@@ -43,10 +51,7 @@ function trimEmptyRows(text: string): string {
 export function readCsvRows(text: string): SheetRow[] {
   if (OVERSIZED_LINE.test(text)) throw createTableSizeError();
   try {
-    const records = parseRecords(trimEmptyRows(text), chooseDelimiter(text), false);
-    const isTooWide = records.some((cells) => cells.length > MAX_COLUMN_COUNT);
-    if (isTooWide || records.length > MAX_ROW_NUMBER) throw createTableSizeError();
-    return toRows(records);
+    return toRows(parseRecords(trimEmptyRows(text), chooseDelimiter(text), false));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + 1;

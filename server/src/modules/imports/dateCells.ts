@@ -1,7 +1,8 @@
 import { isExists } from 'date-fns';
 import { addCalendarDays } from '../../values/dates.js';
 import { getLocale, languageSchema } from '../../values/language.js';
-import { toWords, type Cell } from './cells.js';
+import { toWords } from '../../values/words.js';
+import type { Cell } from './cells.js';
 import type { DayOrder, ProblemCode } from './schemas.js';
 
 export type CellResult = { value: string } | { problem: ProblemCode };

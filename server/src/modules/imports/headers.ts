@@ -1,4 +1,5 @@
-import { toWords, type Cell, type SheetRow } from './cells.js';
+import { toWords } from '../../values/words.js';
+import type { Cell, SheetRow } from './cells.js';
 import type { ImportField } from './schemas.js';
 
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -7,7 +8,7 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const fillerWords = /^(?:of|the|s|d[aeo]s?|del|la|el|a|o|n|no|nr|num|number|numero)$/;
 const studentWords = /^(?:student|pupil|learner|alun[oa]|alumn[oa]|estudante|estudiante)$/;
 const guardianWords =
-  /^(?:guardian|parent|mother|father|responsavel|mae|pai|tutora?|responsable|apoderad[oa]|acudiente|madre|padre|legal|financeiro)$/;
+  /^(?:guardian|parent|mother|father|responsavel|resp|mae|pai|tutora?|responsable|apoderad[oa]|acudiente|madre|padre|legal|financeiro)$/;
 
 /** Headers in English, Portuguese and Spanish, without spaces, accents and the words above. */
 const patternByField: [ImportField, RegExp][] = [
@@ -19,7 +20,7 @@ const patternByField: [ImportField, RegExp][] = [
   ['lastName', /^(?:(?:last|family|sur)names?|last|sobrenome|ultimonome|apellidos?)$/],
   [
     'docId',
-    /^(?:doc(?:umento?)?(?:id|identidade?)?|iddocument|nationalid|taxid|passport|cpf|rg|dni|nie|nif|curp|rut|cedula|identidade|identificacion|pas?saporte)$/,
+    /^(?:doc(?:umento?)?(?:id|identidade?)?|iddocument|nationalid|taxid|passport|cpf(?:cnpj|rg)?|rg|dni|nie|nif|curp|rut|cedula|identidade|identificacion|pas?saporte)$/,
   ],
   [
     'birthDate',
@@ -27,14 +28,14 @@ const patternByField: [ImportField, RegExp][] = [
   ],
   [
     'phone',
-    /^(?:(?:mobile|cell|tele|contact)?phone|mobile|cell|tel|fone|telefon[eo](?:celular|movil)?|celular|movil|whatsapp)$/,
+    /^(?:phone|telephone|mobile|cell?|tel|fone|telefon[eo]|celular|movil|whatsapp|contact(?=phone)){1,2}1?$/,
   ],
   ['email', /^(?:e?mail(?:address)?|correo(?:electronico)?|correioeletronico)$/],
   ['address', /^(?:address|endereco|direccion|domicilio)$/],
   ['className', /^(?:class(?:name)?|group|course|(?:nome)?turma|curso|clase|classe|grupo)$/],
   [
     'balance',
-    /^(?:(?:open|opening|outstanding)?balance(?:due)?|amount(?:due|owed)|debt|(?:saldo|valor)(?:emaberto|devedor|devido|pendiente|pendente|inicial)|saldo|divida|deuda|debito)$/,
+    /^(?:(?:open|opening|outstanding)?balance(?:due)?|amount(?:due|owed)|debt|(?:saldo|valor)(?:emaberto|devedor|devido|pendiente|pendente|inicial)|saldo|emaberto|divida|deuda|debito)$/,
   ],
   ['dueDate', /^(?:(?:balance)?due(?:date|on)?|(?:data|fecha)?(?:vencimi?ento|venc)(?:saldo)?)$/],
 ];

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { UnitContext } from '../../context.js';
+import { InvalidFieldError } from '../../http/errors.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
 import type { SheetRow } from './cells.js';
 import { resolveColumnFormats } from './columnFormats.js';
@@ -15,8 +16,15 @@ const MAX_EXAMPLE_LENGTH = 60;
 export interface PendingImport {
   id: string;
   fileName: string;
-  sheet: Sheet;
+  sheets: Sheet[];
   options: ImportOptions;
+}
+
+export function getSheet(sheets: Sheet[], sheetIndex: number): Sheet {
+  const sheet = sheets[sheetIndex];
+  if (!sheet)
+    throw new InvalidFieldError('sheetIndex', 'invalid', `sheetIndex must be below ${sheets.length}`);
+  return sheet;
 }
 
 function describeColumns(
@@ -53,9 +61,10 @@ function summarizePlan({ rows, enrolments, balances }: ImportPlan, currency: str
 /** Compares the sheet with the unit's current records. It writes nothing. */
 export async function planImport(
   context: UnitContext,
-  { id, fileName, sheet, options }: PendingImport,
+  { id, fileName, sheets, options }: PendingImport,
 ): Promise<{ plan: ImportPlan; preview: ImportPreview }> {
-  const { fields, hasHeader } = options;
+  const { sheetIndex, fields, hasHeader } = options;
+  const sheet = getSheet(sheets, sheetIndex);
   const rows = hasHeader ? sheet.rows : [sheet.header, ...sheet.rows];
   const { parsers, questions } = resolveColumnFormats(context, rows, options);
   const parsedRows: ParsedRow[] = [];
@@ -68,7 +77,8 @@ export async function planImport(
   const preview = {
     id,
     fileName,
-    sheetName: sheet.name,
+    sheetNames: sheets.flatMap(({ name }) => name ?? []),
+    sheetIndex,
     hasHeader,
     hasNameColumn: fields.includes('fullName') || fields.includes('firstName'),
     columns: describeColumns(sheet, rows, options),

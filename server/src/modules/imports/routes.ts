@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+import { runInTransaction } from '../../context.js';
 import { defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
@@ -11,6 +13,10 @@ import {
 } from './schemas.js';
 import { commitImport, createImport, getImportPreview, listImportRows, updateImport } from './service.js';
 
+// Each request holds its whole sheet in memory, so an instance serves one at a time. A write starts its
+// transaction after the wait, which keeps waiting requests from exhausting the connection pool.
+const enqueueImportTask = pLimit(1);
+
 export const importRoutes = [
   defineRoute({
     operationId: 'createImport',
@@ -19,11 +25,11 @@ export const importRoutes = [
     roles: STAFF_ROLES,
     upload: true,
     rateLimit: 'upload',
-    // It writes one row, and its response holds personal data that an idempotency key would keep.
     transaction: false,
     response: importPreviewSchema,
     status: 201,
-    handler: (context, { request }) => createImport(context, getUploadedFile(request)),
+    handler: (context, { request }) =>
+      enqueueImportTask(() => createImport(context, getUploadedFile(request))),
   }),
   defineRoute({
     operationId: 'downloadImportExample',
@@ -40,7 +46,7 @@ export const importRoutes = [
     path: '/imports/{id}',
     roles: STAFF_ROLES,
     response: importPreviewSchema,
-    handler: (context, { params }) => getImportPreview(context, params.id),
+    handler: (context, { params }) => enqueueImportTask(() => getImportPreview(context, params.id)),
   }),
   defineRoute({
     operationId: 'listImportRows',
@@ -49,7 +55,8 @@ export const importRoutes = [
     roles: STAFF_ROLES,
     query: importRowQuerySchema,
     response: createPageSchema(importRowSchema),
-    handler: (context, { params, query }) => listImportRows(context, params.id, query),
+    handler: (context, { params, query }) =>
+      enqueueImportTask(() => listImportRows(context, params.id, query)),
   }),
   defineRoute({
     operationId: 'updateImport',
@@ -58,7 +65,11 @@ export const importRoutes = [
     roles: STAFF_ROLES,
     body: updateImportSchema,
     response: importPreviewSchema,
-    handler: (context, { params, body }) => updateImport(context, params.id, body),
+    transaction: false,
+    handler: (context, { params, body }) =>
+      enqueueImportTask(() =>
+        runInTransaction(context, (transactionContext) => updateImport(transactionContext, params.id, body)),
+      ),
   }),
   defineRoute({
     operationId: 'commitImport',
@@ -66,6 +77,10 @@ export const importRoutes = [
     path: '/imports/{id}/commit',
     roles: STAFF_ROLES,
     response: importSummarySchema,
-    handler: (context, { params }) => commitImport(context, params.id),
+    transaction: false,
+    handler: (context, { params }) =>
+      enqueueImportTask(() =>
+        runInTransaction(context, (transactionContext) => commitImport(transactionContext, params.id)),
+      ),
   }),
 ];

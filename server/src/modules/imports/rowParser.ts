@@ -3,7 +3,7 @@ import type { UnitContext } from '../../context.js';
 import { emailSchema } from '../../http/schemas.js';
 import { toE164 } from '../../values/phone.js';
 import type { NewContact, NewStudent } from '../people/bulkQueries.js';
-import type { Cell, SheetRow } from './cells.js';
+import { toComparisonKey, type Cell, type SheetRow } from './cells.js';
 import type { ColumnFormats } from './columnFormats.js';
 import type { CellResult } from './dateCells.js';
 import type { ImportField, ImportOptions, ImportRow, Problem, ProblemCode } from './schemas.js';
@@ -17,6 +17,9 @@ const FORMULA_ERROR = /^(?:#[\p{Lu}¡¿/0]+[!?]?|NaN)$/u;
 // A totals line, a footnote or a comment in the name column.
 const NOT_A_NAME =
   /^(?:(?:grand |sub ?)?tota(?:l|ls|is|les)|sum|soma|suma)(?: geral| general)?$|^[#*=]|:|^\P{L}*$/iu;
+
+// What lists write as the guardian of an adult who pays for their own course, as a comparison key.
+const SELF_REFERENCE = /^(?:self|same|[oa]?(?:propri|mesm)[oa](?:alun[oa])?|(?:el|ella|la)?mism[oa])$/;
 
 export interface RowFormat extends Pick<ImportOptions, 'fields'>, Pick<ColumnFormats, 'parsers'> {}
 
@@ -61,6 +64,23 @@ function joinName(name: string, firstName: string, lastName: string): string {
     ? name.includes(' ')
     : name.toLowerCase().endsWith(` ${lastName.toLowerCase()}`);
   return isWholeName ? name : `${firstName || name} ${lastName}`.trim();
+}
+
+/** Without this, an adult listed as their own guardian would get a guardian with no phone, and no reminders. */
+function resolvePayer(
+  student: ParsedRow['student'],
+  guardian: NewContact,
+): Pick<ParsedRow, 'student' | 'guardian'> {
+  const { docId, phone, email } = guardian;
+  const name = toComparisonKey(guardian.fullName);
+  const repeatsName = name === toComparisonKey(student.fullName) && !docId && !phone && !email;
+  if (!repeatsName && !SELF_REFERENCE.test(name)) return { student, guardian };
+  const contact = {
+    docId: student.docId ?? docId,
+    phone: student.phone ?? phone,
+    email: student.email ?? email,
+  };
+  return { student: { ...student, ...contact }, guardian: null };
 }
 
 export function parseRow(
@@ -118,8 +138,9 @@ export function parseRow(
 
   return {
     rowNumber: row.number,
-    student,
-    guardian: guardianName ? { ...guardianContact, fullName: guardianName } : null,
+    ...(guardianName
+      ? resolvePayer(student, { fullName: guardianName, ...guardianContact })
+      : { student, guardian: null }),
     className: read('className', createTextParser(MAX_NAME_LENGTH)),
     balance: isOwing && dueDate ? { amount, dueDate } : null,
     problems,

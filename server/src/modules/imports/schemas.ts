@@ -40,6 +40,8 @@ const formatsSchema = z.object({
 export type Formats = z.infer<typeof formatsSchema>;
 
 export const importOptionsSchema = z.object({
+  /** An index into the preview's sheetNames. Changing it resets the other options. */
+  sheetIndex: z.int().min(0),
   /** The field of each column, by column index. Null ignores the column. */
   fields: z.array(z.union([importFieldSchema, z.null()])).refine((fields) => {
     const assignedFields = fields.filter((field) => field !== null);
@@ -154,7 +156,9 @@ export const importPreviewSchema = z
   .object({
     id: z.string(),
     fileName: z.string(),
-    sheetName: z.string().nullable(),
+    /** A workbook's sheets that have rows. Empty for a CSV. */
+    sheetNames: z.array(z.string()),
+    sheetIndex: z.number(),
     hasHeader: z.boolean(),
     hasNameColumn: z.boolean(),
     columns: z.array(

@@ -8,7 +8,7 @@ import { createEnrolmentsInBulk } from '../enrolments/seatService.js';
 import { createOpeningBalanceInvoices } from '../finance/openingBalanceService.js';
 import { createStudentsInBulk } from '../people/bulkService.js';
 import { matchHeaders } from './headers.js';
-import { planImport, type PendingImport } from './previewService.js';
+import { getSheet, planImport, type PendingImport } from './previewService.js';
 import { findImport, insertImport, lockUnitImports, updateImportRow } from './queries.js';
 import {
   importOptionsSchema,
@@ -20,7 +20,7 @@ import {
   type ImportSummary,
   type UpdateImportInput,
 } from './schemas.js';
-import { readSheet, type Sheet } from './sheet.js';
+import { readSheets, type Sheet } from './sheet.js';
 
 type StoredImport = NonNullable<Awaited<ReturnType<typeof findImport>>>;
 
@@ -35,7 +35,7 @@ function toPendingImport({ id, fileName, sheet, options }: StoredImport): Pendin
   return {
     id,
     fileName,
-    sheet: JSON.parse(sheet) as Sheet,
+    sheets: JSON.parse(sheet) as Sheet[],
     options: importOptionsSchema.parse(JSON.parse(options)),
   };
 }
@@ -44,23 +44,21 @@ async function getPendingImport(context: UnitContext, id: string): Promise<Pendi
   return toPendingImport(await getStoredImport(context, id));
 }
 
+function createDefaultOptions(sheets: Sheet[], sheetIndex: number): ImportOptions {
+  const fields = matchHeaders(getSheet(sheets, sheetIndex).header.cells);
+  return { sheetIndex, fields, hasHeader: true, formats: {}, decisions: {}, acceptNameMatches: false };
+}
+
 export async function createImport(context: UnitContext, upload: UploadedFile): Promise<ImportPreview> {
-  const sheet = await readSheet(upload);
-  const fields = matchHeaders(sheet.header.cells);
-  const options: ImportOptions = {
-    fields,
-    hasHeader: true,
-    formats: {},
-    decisions: {},
-    acceptNameMatches: false,
-  };
+  const sheets = await readSheets(upload);
+  const options = createDefaultOptions(sheets, 0);
   const fileName = upload.name;
   const { id } = await insertImport(context, {
     fileName,
-    sheet: JSON.stringify(sheet),
+    sheet: JSON.stringify(sheets),
     options: JSON.stringify(options),
   });
-  return (await planImport(context, { id, fileName, sheet, options })).preview;
+  return (await planImport(context, { id, fileName, sheets, options })).preview;
 }
 
 export async function getImportPreview(context: UnitContext, id: string): Promise<ImportPreview> {
@@ -85,7 +83,11 @@ export async function updateImport(
 ): Promise<ImportPreview> {
   await lockUnitImports(context);
   const pendingImport = await getPendingImport(context, id);
-  const { fields, formats, decisions } = pendingImport.options;
+  const { sheets, options: storedOptions } = pendingImport;
+  const { sheetIndex = storedOptions.sheetIndex } = input;
+  const baseOptions =
+    sheetIndex === storedOptions.sheetIndex ? storedOptions : createDefaultOptions(sheets, sheetIndex);
+  const { fields, formats, decisions } = baseOptions;
   if (input.fields && input.fields.length !== fields.length) {
     throw new InvalidFieldError(
       'fields',
@@ -94,7 +96,7 @@ export async function updateImport(
     );
   }
   const options = {
-    ...pendingImport.options,
+    ...baseOptions,
     ...input,
     formats: { ...formats, ...input.formats },
     decisions: { ...decisions, ...input.decisions },

@@ -8,12 +8,12 @@ import { findHeaderRow } from './headers.js';
 import { createTableSizeError, MAX_ROW_COUNT } from './limits.js';
 import { readXlsxSheets, type NamedSheet } from './xlsxReader.js';
 
-/** The table of an upload, without titles and empty rows. */
+/** A table of an upload, without titles and empty rows. */
 export interface Sheet extends NamedSheet {
   header: SheetRow;
 }
 
-async function readSheets(content: Buffer): Promise<NamedSheet[]> {
+async function readNamedSheets(content: Buffer): Promise<NamedSheet[]> {
   const binaryType = getBinaryType(content);
   if (binaryType === 'zip') return readXlsxSheets(content);
   if (binaryType)
@@ -21,22 +21,21 @@ async function readSheets(content: Buffer): Promise<NamedSheet[]> {
   return [{ name: null, rows: readCsvRows(decodeText(content)) }];
 }
 
-/** Of a workbook's sheets, takes the one with the best header. */
-export async function readSheet({ content }: UploadedFile): Promise<Sheet> {
-  const tables = (await readSheets(content)).map(({ name, rows }) => {
+/** The tables that have rows, with the best header first. A CSV has one. */
+export async function readSheets({ content }: UploadedFile): Promise<[Sheet, ...Sheet[]]> {
+  const tables = (await readNamedSheets(content)).flatMap(({ name, rows }) => {
     const filledRows = rows.filter((row) => row.cells.some((cell) => cell !== ''));
     const { index, score } = findHeaderRow(filledRows);
-    return { name, score, header: filledRows[index], rows: filledRows.slice(index + 1) };
+    const header = filledRows[index];
+    // A paginated report repeats its header on every page.
+    const headerText = header?.cells.join('');
+    const dataRows = filledRows.slice(index + 1).filter((row) => row.cells.join('') !== headerText);
+    if (dataRows.length > MAX_ROW_COUNT) throw createTableSizeError();
+    return header && dataRows.length > 0 ? { score, sheet: { name, header, rows: dataRows } } : [];
   });
-  const [table] = tables
-    .filter(({ rows }) => rows.length > 0)
-    .sort((first, second) => second.score - first.score);
-  if (!table?.header) throw new InvalidFileError('import_no_rows', 'file has no row below its header');
-
-  const { name, header } = table;
-  // A paginated report repeats its header on every page.
-  const headerText = header.cells.join('');
-  const rows = table.rows.filter((row) => row.cells.join('') !== headerText);
-  if (rows.length > MAX_ROW_COUNT) throw createTableSizeError();
-  return { name, header, rows };
+  const [bestSheet, ...otherSheets] = tables
+    .sort((first, second) => second.score - first.score)
+    .map(({ sheet }) => sheet);
+  if (!bestSheet) throw new InvalidFileError('import_no_rows', 'file has no row below its header');
+  return [bestSheet, ...otherSheets];
 }

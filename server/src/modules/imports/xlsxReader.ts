@@ -3,9 +3,17 @@ import readExcelFile from 'read-excel-file/node';
 import { InvalidFileError } from '../files/errors.js';
 import { readZipArchive } from '../files/zipArchive.js';
 import { cleanText, type Cell, type SheetRow } from './cells.js';
-import { createTableSizeError, MAX_COLUMN_COUNT, MAX_ROW_NUMBER } from './limits.js';
+import {
+  createTableSizeError,
+  MAX_CELL_COUNT,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_NUMBER,
+  MAX_TEXT_LENGTH,
+} from './limits.js';
 
-const CELL_WITH_CONTENT = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
+const EMPTY_CELL = /<(?:\w+:)?c [^<>]*(?:\/>|><\/(?:\w+:)?c>)/g;
+const EMPTY_ROW = /<(?:\w+:)?row [^<>]*(?:\/>|>\s*<\/(?:\w+:)?row>)/g;
+const ROW_OR_CELL_ADDRESS = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br=["']([A-Z]*)(\d+)/g;
 const INTEGER_CELL = /<c (r="\w+" s="(\d+)")(?: t="n")?><v>(\d+)<\/v>/g;
 const ZERO_PADDED_FORMAT = /^00(?:0|\\.|&quot;.&quot;|[-/ ])*$/;
 
@@ -14,12 +22,30 @@ export interface NamedSheet {
   rows: SheetRow[];
 }
 
-/** Runs before parsing, because the parser allocates every cell up to the farthest one. */
-function assertSheetSize(xml: string): void {
-  for (const [, letters = '', rowNumber] of xml.matchAll(CELL_WITH_CONTENT)) {
+/** A sheet can be formatted down to its last row, and the parser allocates every row that it lists. */
+function removeEmptyRows(xml: string): string {
+  return xml.replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
+}
+
+/** The cells that the parser allocates: all of them up to the farthest row and column. */
+function countAllocatedCells(xml: string): number {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters = '', rowNumber] of xml.matchAll(ROW_OR_CELL_ADDRESS)) {
     const columnNumber = [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
-    if (columnNumber > MAX_COLUMN_COUNT || Number(rowNumber) > MAX_ROW_NUMBER) throw createTableSizeError();
+    columnCount = Math.max(columnCount, columnNumber);
+    rowCount = Math.max(rowCount, Number(rowNumber));
   }
+  if (columnCount > MAX_COLUMN_COUNT || rowCount > MAX_ROW_NUMBER) throw createTableSizeError();
+  return rowCount * columnCount;
+}
+
+function assertTextLength(sheets: { data: unknown[][] }[]): void {
+  let textLength = 0;
+  for (const values of sheets.flatMap(({ data }) => data)) {
+    for (const value of values) textLength += typeof value === 'string' ? value.length : 0;
+  }
+  if (textLength > MAX_TEXT_LENGTH) throw createTableSizeError();
 }
 
 /** By style index: the digit count of a number format such as 00000000000, else 0. */
@@ -54,19 +80,27 @@ function toCell(value: unknown): Cell {
   return cleanText(String(value ?? ''));
 }
 
-export async function readXlsxSheets(content: Buffer): Promise<NamedSheet[]> {
+/** The workbook as an uncompressed archive that the parser reads correctly and within the limits. */
+async function prepareWorkbook(content: Buffer): Promise<Buffer> {
   const archive = await readZipArchive(content);
   const parts = archive.file(/^xl\/worksheets\/[^/]+\.xml$/);
   if (parts.length === 0) throw new InvalidFileError('import_type_unsupported', 'file has no XLSX worksheet');
   const paddedWidths = readPaddedWidths(archive);
+  let cellCount = 0;
   for (const part of parts) {
-    const xml = part.asNodeBuffer().toString();
-    assertSheetSize(xml);
+    const xml = removeEmptyRows(part.asNodeBuffer().toString());
+    cellCount += countAllocatedCells(xml);
+    if (cellCount > MAX_CELL_COUNT) throw createTableSizeError();
     archive.file(part.name, Buffer.from(restoreLeadingZeros(exposeFormulaErrors(xml), paddedWidths)));
   }
-  const sheets = await readExcelFile(archive.generate({ type: 'nodebuffer' })).catch(() => {
+  return archive.generate({ type: 'nodebuffer' });
+}
+
+export async function readXlsxSheets(content: Buffer): Promise<NamedSheet[]> {
+  const sheets = await readExcelFile(await prepareWorkbook(content)).catch(() => {
     throw new InvalidFileError('file_damaged', 'file is not a readable XLSX workbook');
   });
+  assertTextLength(sheets);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map((values, index) => ({ number: index + 1, cells: values.map(toCell) })),
