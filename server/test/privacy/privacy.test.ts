@@ -134,7 +134,7 @@ describe('anonymizePerson', () => {
   test('covers every table with text that can name a person', async () => {
     const clearedTables = ['activities', 'documents', 'files', 'guardians', 'idempotency_keys', 'users'];
     const impersonalTablePattern =
-      '^(catalogue_|order_(groups|lines)|materials|templates|unit|settings|payment_(attempts|details)|inbound_messages|sessions|password_tokens|rate_limits|pgmigrations)';
+      '^(catalogue_|order_(groups|lines)|materials|templates|unit|settings|payment_(attempts|details)|inbound_messages|sessions|password_tokens|rate_limits|migrations)';
     const { rows } = await sql`
       select distinct table_name from information_schema.columns join pg_tables on tablename = table_name
       where table_schema = 'public' and udt_name in ('text', '_text', 'varchar', 'jsonb')
