@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { createEmptySchool } from '../support/api';
 import { findButton, findField, findText, openApp } from '../support/app';
 import { API_URL } from '../support/environment';
-import { createWhatsAppSchool, dragCard, findLeadCard } from '../support/leads';
+import { createWhatsAppSchool, dragCard, findLeadCard, dropCardByTouch } from '../support/leads';
 
 async function openBoardWithLead(page: Page) {
   const admin = await createEmptySchool();
@@ -28,6 +28,17 @@ test('a card can be dropped on the next column', async ({ page }) => {
   await dragCard(page, card, page.getByRole('group', { name: 'Contacted' }));
   await page.mouse.up();
   await expect.poll(getStage).toBe('contacted');
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a long press drags a card to a stage', async ({ page }) => {
+    const { card, getStage } = await openBoardWithLead(page);
+    const { x, y } = await page.getByRole('tab', { name: 'Proposal 0' }).boundingBox();
+    await dropCardByTouch(page, card, { x: x + 20, y: y + 20 });
+    await expect.poll(getStage).toBe('proposal');
+  });
 });
 
 test('a card released in its own column stays on the board', async ({ page }) => {

@@ -3,7 +3,7 @@ import { createEmptySchool, getSchoolDate, type Account } from '../support/api';
 import { findButton, findField, findText, openApp } from '../support/app';
 import { createWhatsAppSchool } from '../support/leads';
 
-async function openReminderSheet(page: Page, admin: Account) {
+async function createDebtor(admin: Account) {
   const student = await admin.post('/people', {
     kind: 'student',
     fullName: 'Ana Ribeiro',
@@ -16,6 +16,11 @@ async function openReminderSheet(page: Page, admin: Account) {
     installmentCount: 1,
     firstDueDate: getSchoolDate(-10),
   });
+  return student;
+}
+
+async function openReminderSheet(page: Page, admin: Account) {
+  await createDebtor(admin);
   await openApp(page, admin, '/delinquency');
   await findButton(page, 'Actions for Ana Ribeiro').click();
   await findButton(page, 'Send reminder').click();
@@ -28,6 +33,15 @@ test('a reminder from the overdue list appears in Messages as sent', async ({ pa
   await findButton(page, 'Send reminder').click();
   await expect.poll(async () => (await admin.get('/messages?status=sent')).items).toHaveLength(1);
   await page.goto('/messages');
+  await expect(findButton(page, /Ana Ribeiro.*Sent/)).toBeVisible();
+});
+
+test("Messages shows a reminder's status without a reload", async ({ page }) => {
+  const { admin } = await createWhatsAppSchool();
+  const student = await createDebtor(admin);
+  await openApp(page, admin, '/messages');
+  await expect(findText(page, 'No messages yet')).toBeVisible();
+  await admin.post(`/students/${student.id}/reminders`, {});
   await expect(findButton(page, /Ana Ribeiro.*Sent/)).toBeVisible();
 });
 

@@ -38,6 +38,20 @@ export function findLeadCard(page: Page, stage: string, name: string) {
     .getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
+/** Long-presses `card` with a finger, moves it to `point` and lifts it. */
+export async function dropCardByTouch(page: Page, card: Locator, point: { x: number; y: number }) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const box = await card.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await sendTouch('touchStart', [{ x, y }]);
+  await page.waitForTimeout(LONG_PRESS_WAIT_MS);
+  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
+    await sendTouch('touchMove', [{ x: x + (point.x - x) * fraction, y: y + (point.y - y) * fraction }]);
+  }
+  await sendTouch('touchEnd', []);
+}
+
 /** Long-presses `card` and moves the pointer over `target`, without releasing it. */
 export async function dragCard(page: Page, card: Locator, target: Locator) {
   await card.hover();

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
+import { settleRequests } from '@/test/settleRequests';
 import { LeadsScreen } from './LeadsScreen';
 
 const lead = {
@@ -20,6 +21,7 @@ async function moveLeadToTrial(answerMove: unknown) {
     'PATCH /leads/1': answerMove,
   });
   renderScreen(LeadsScreen);
+  await settleRequests();
   fireEvent.press(await screen.findByRole('button', { name: 'Move Lucas Prado' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Trial' }));
   return requests;
@@ -27,17 +29,16 @@ async function moveLeadToTrial(answerMove: unknown) {
 
 test('Move to saves the chosen stage', async () => {
   const requests = await moveLeadToTrial(lead);
-  await waitFor(() =>
-    expect(requests).toContainEqual(
-      expect.objectContaining({ route: 'PATCH /leads/1', body: { stage: 'trial' } }),
-    ),
-  );
+  await settleRequests();
+  expect(requests).toContainEqual(expect.objectContaining({ route: 'PATCH /leads/1', body: { stage: 'trial' } }));
 });
 
 test('a move shows before the server answers, and is undone when it fails', async () => {
   let resolveMove;
-  await moveLeadToTrial(() => new Promise((resolve) => (resolveMove = resolve)));
+  const response = new Promise((resolve) => (resolveMove = resolve));
+  await moveLeadToTrial(() => response);
   expect(await screen.findByRole('tab', { name: 'Trial 1' })).toBeOnTheScreen();
-  await waitFor(() => resolveMove(createErrorResponse(500, 'internal_error')));
-  expect(await screen.findByRole('tab', { name: 'New 1' })).toBeOnTheScreen();
+  resolveMove(createErrorResponse(500, 'internal_error'));
+  await settleRequests();
+  expect(screen.getByRole('tab', { name: 'New 1' })).toBeOnTheScreen();
 });
