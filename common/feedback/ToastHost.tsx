@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useEffect, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +12,19 @@ import { useToastStore } from './toastStore';
 const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 92;
+const TOAST_DURATION_MS = 4_000;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   if (!toast) return null;
 
   return (

@@ -30,7 +30,9 @@ async function moveLeadToTrial(answerMove: unknown) {
 test('Move to saves the chosen stage', async () => {
   const requests = await moveLeadToTrial(lead);
   await settleRequests();
-  expect(requests).toContainEqual(expect.objectContaining({ route: 'PATCH /leads/1', body: { stage: 'trial' } }));
+  expect(requests).toContainEqual(
+    expect.objectContaining({ route: 'PATCH /leads/1', body: { stage: 'trial' } }),
+  );
 });
 
 test('a move shows before the server answers, and is undone when it fails', async () => {
