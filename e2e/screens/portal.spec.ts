@@ -29,6 +29,12 @@ defineScreens([
   { name: 'portal-home', role: 'student', path: '/' },
   { name: 'portal-home-guardian', role: 'guardian', path: '/' },
   { name: 'portal-transcript', role: 'student', path: '/transcript' },
+  {
+    name: 'portal-transcript-attendance',
+    role: 'student',
+    path: '/transcript',
+    prepare: (page) => findButton(page, 'Attendance by lesson').click(),
+  },
   { name: 'portal-invoices', role: 'student', path: '/invoices' },
   { name: 'portal-invoices-guardian', role: 'guardian', path: '/invoices' },
   { name: 'portal-pay', role: 'guardian', path: getPayPath },

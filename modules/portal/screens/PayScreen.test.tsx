@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { startTestSession } from '@/test/testSession';
+import { PayScreen } from './PayScreen';
+
+const CHECKOUT_ROUTE = 'GET /installments/first/checkout';
+const PAY_ROUTE = 'POST /installments/first/pay';
+const NOTICE_ROUTE = 'POST /installments/first/payment-notices';
+const checkout = {
+  studentName: 'Ana Ribeiro',
+  description: 'English B1',
+  number: 2,
+  installmentCount: 3,
+  dueDate: '2027-03-05',
+  currency: 'BRL',
+  unpaidAmount: '333.33',
+  lateFee: '6.67',
+  amountDue: '340.00',
+  canPayOnline: true,
+  unconfirmedAmount: null,
+  transferInstructions: null,
+  pixCode: null,
+  noticeStatus: null,
+};
+const transferCheckout = { ...checkout, canPayOnline: false, transferInstructions: 'Bank 001, account 123' };
+
+function renderPayScreen(answers: Record<string, unknown>) {
+  startTestSession({ role: 'student', personId: 'ana' });
+  const requests = installFakeApi({ [CHECKOUT_ROUTE]: checkout, ...answers });
+  renderScreen(PayScreen, { params: { id: 'first' } });
+  return requests;
+}
+
+async function payOnline(answer: unknown) {
+  renderPayScreen({ [PAY_ROUTE]: answer });
+  fireEvent.press(await screen.findByRole('button', { name: /^Pay R\$\s340/, disabled: false }));
+}
+
+test.each([
+  ['paid', 'Paid'],
+  ['refused', 'Payment refused'],
+  ['unknown', 'Not confirmed yet'],
+  ['unapplied', 'The school will contact you'],
+])('the outcome %s shows "%s"', async (outcome, expectedTitle) => {
+  await payOnline({ outcome, amount: '340.00', paymentId: null });
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('a server failure is an unknown outcome, not a refusal', async () => {
+  await payOnline(createErrorResponse(500, 'internal_error'));
+  expect(await screen.findByRole('button', { name: 'Check again' })).toBeOnTheScreen();
+});
+
+test('an installment that is already paid says so', async () => {
+  renderPayScreen({ [CHECKOUT_ROUTE]: createErrorResponse(409, 'installment_paid') });
+  expect(await screen.findByText('This installment is paid')).toBeOnTheScreen();
+});
+
+describe('without a gateway', () => {
+  test("shows the school's transfer details", async () => {
+    renderPayScreen({ [CHECKOUT_ROUTE]: transferCheckout });
+    expect(await screen.findByText(transferCheckout.transferInstructions)).toBeOnTheScreen();
+  });
+
+  test('"I’ve paid" sends a notice and no charge', async () => {
+    const requests = renderPayScreen({ [CHECKOUT_ROUTE]: transferCheckout, [NOTICE_ROUTE]: {} });
+    fireEvent.press(await screen.findByRole('button', { name: 'I’ve paid' }));
+    const getPostRoutes = () =>
+      requests.map(({ route }) => route).filter((route) => route.startsWith('POST'));
+    await waitFor(() => expect(getPostRoutes()).toEqual([NOTICE_ROUTE]));
+  });
+
+  test('a pending notice cannot be sent again', async () => {
+    renderPayScreen({ [CHECKOUT_ROUTE]: { ...transferCheckout, noticeStatus: 'pending' } });
+    await screen.findByText(/The school is confirming it/);
+    expect(screen.queryByRole('button', { name: 'I’ve paid' })).toBeNull();
+  });
+});
