@@ -42,6 +42,7 @@ CREATE TABLE people (
   FOREIGN KEY (unit_id, guardian_id) REFERENCES guardians (unit_id, id)
 );
 CREATE INDEX ON people (unit_id, kind, search_name, id);
+CREATE INDEX ON people (kind, search_name, id);
 CREATE INDEX ON people USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON people (unit_id, phone);
 CREATE INDEX ON people (guardian_id) WHERE guardian_id IS NOT NULL;

@@ -24,6 +24,7 @@ CREATE TABLE invoices (
   FOREIGN KEY (unit_id, enrolment_id) REFERENCES enrolments (unit_id, id)
 );
 CREATE INDEX ON invoices (unit_id, created_at, number, id);
+CREATE INDEX ON invoices (created_at, number, id);
 CREATE INDEX ON invoices (student_id);
 CREATE INDEX ON invoices (enrolment_id) WHERE enrolment_id IS NOT NULL;
 

@@ -22,7 +22,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     idle_in_transaction_session_timeout: 60_000,
-    options: '-c jit=off -c timezone=UTC',
+    // The planner's defaults suit spinning disks, and at the default work_mem a large report sorts on disk.
+    options: '-c jit=off -c timezone=UTC -c random_page_cost=1.1 -c work_mem=16MB',
   });
   // Without these listeners a dropped connection would terminate the process.
   const logConnectionError = (error: Error): void => {

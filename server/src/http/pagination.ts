@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { InvalidFieldError } from './errors.js';
 
@@ -38,4 +39,9 @@ export function decodeCursor<TKey>(cursor: string, sortKeySchema: z.ZodType<TKey
 /** Reads the cursor of a list that is sorted by a bigint `sequence` column. */
 export function decodeSequenceCursor(cursor: string): string {
   return decodeCursor(cursor, z.tuple([z.string().regex(/^\d{1,18}$/)]))[0];
+}
+
+/** `limit + 1` as a literal, for a frequent query: PostgreSQL replans a statement whose LIMIT is a parameter. */
+export function getPageLimit({ limit }: Pick<PageQuery, 'limit'>): RawBuilder<number> {
+  return sql.lit(limit + 1);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { DB } from '../../database/schema.generated.js';
 import { matchUnitScope } from '../../database/scope.js';
-import { decodeCursor } from '../../http/pagination.js';
+import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
 import { LIVE_CHANNEL, type LiveEvent } from '../../live/events.js';
 import type { Activity, ActivityQuery } from './schemas.js';
@@ -73,7 +73,7 @@ export function findActivities(context: RequestContext, { limit, cursor, entityI
   return query
     .orderBy('at', 'desc')
     .orderBy('sequence', 'desc')
-    .limit(limit + 1)
+    .limit(getPageLimit({ limit }))
     .$narrowType<ActivityContent>()
     .execute();
 }

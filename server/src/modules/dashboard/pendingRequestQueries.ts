@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { RequestContext } from '../../context.js';
 import { matchUnitScope } from '../../database/scope.js';
-import { decodeCursor, type PageQuery } from '../../http/pagination.js';
+import { decodeCursor, getPageLimit, type PageQuery } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import type { PendingRequest } from './schemas.js';
 
@@ -35,7 +35,7 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
     ), page as (
       select *, (count(*) over ())::int as total_count from requests
       where ${matchUnitScope(context, 'unitId')} and ${isAfterCursor}
-      order by priority, at, id limit ${sql.lit(limit + 1)}
+      order by priority, at, id limit ${getPageLimit({ limit })}
     )
     select priority, at, total_count,
       jsonb_build_object(

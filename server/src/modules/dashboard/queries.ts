@@ -52,8 +52,9 @@ export async function findUnitFigures(context: RequestContext) {
     ) as previous,
     lateral (
       select coalesce(sum(amount), 0) as overdue_amount, count(*)::int as overdue_student_count,
-        count(*) filter (where exists (select from people where id = student_id and ${isActiveStudent}))
-          as active_count
+        count(*) filter (
+          where exists (select from people where unit_id = units.id and id = student_id and ${isActiveStudent})
+        ) as active_count
       from (
         select student_id, sum(${selectUnpaidAmount()}) as amount from installments
         where unit_id = units.id and ${matchOverdue(sql`units.today`)}

@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { matchUnitScope } from '../../database/scope.js';
-import { decodeCursor } from '../../http/pagination.js';
+import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
+import { addCalendarDays } from '../../values/dates.js';
 import {
   matchOverdue,
   selectLateFee,
@@ -27,6 +28,8 @@ export function selectOverdueInstallments(
   let query = context.database
     .selectFrom('installments')
     .where(matchUnitScope(context, 'installments.unitId'))
+    // No time zone is more than two days ahead. Unlike each unit's own date, this bound can use the index.
+    .where('installments.dueDate', '<', addCalendarDays(context.today, 2))
     .where(matchOverdue(today));
   if (filter.unitId) query = query.where('installments.unitId', '=', filter.unitId);
   if (filter.from) query = query.where('installments.dueDate', '>=', filter.from);
@@ -47,7 +50,7 @@ export function findDelinquentStudents(context: RequestContext, filter: Delinque
     .groupBy('studentId')
     .orderBy('oldestDueDate')
     .orderBy('studentId')
-    .limit(filter.limit + 1);
+    .limit(getPageLimit(filter));
   if (filter.cursor) {
     const [oldestDueDate, studentId] = decodeCursor(filter.cursor, sortKeySchema);
     page = page.having(sql<boolean>`(min(due_date), student_id) > (${oldestDueDate}, ${studentId})`);

@@ -6,7 +6,7 @@ import { isForeignKeyViolation } from '../../database/constraintErrors.js';
 import type { People } from '../../database/schema.generated.js';
 import { matchStudentScope, matchUnitScope } from '../../database/scope.js';
 import { matchSearch } from '../../database/search.js';
-import { decodeCursor } from '../../http/pagination.js';
+import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import type { PeopleQuery, PersonSummary } from './schemas.js';
 
@@ -80,7 +80,7 @@ export function findPeople(context: RequestContext, filter: PeopleQuery) {
   return query
     .orderBy('searchName')
     .orderBy('id')
-    .limit(filter.limit + 1)
+    .limit(getPageLimit(filter))
     .execute();
 }
 
