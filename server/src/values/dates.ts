@@ -1,10 +1,11 @@
 import { TZDate, tz } from '@date-fns/tz';
-import { addDays, addMonths, differenceInCalendarDays, getISODay } from 'date-fns';
+import { addMonths } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getLocale, type Language } from './language.js';
 
 // A calendar date is a YYYY-MM-DD string. Arithmetic on it runs in UTC, which has no daylight saving.
 const inUtc = { in: tz('UTC') };
-const dateFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** An inclusive range of calendar dates. An omitted bound is open. */
 export interface Period {
@@ -16,15 +17,21 @@ function toIsoDate(date: Date): string {
   return date.toISOString().slice(0, 10);
 }
 
+/** A format is slow to construct and holds native memory, so each one is constructed once. */
+function getDateFormat(locale: string, dateStyle: 'short' | 'long', timeZone: string): Intl.DateTimeFormat {
+  const key = `${locale} ${dateStyle} ${timeZone}`;
+  let dateFormat = dateFormats.get(key);
+  if (!dateFormat) {
+    dateFormat = new Intl.DateTimeFormat(locale, { dateStyle, timeZone });
+    dateFormats.set(key, dateFormat);
+  }
+  return dateFormat;
+}
+
 /** The calendar date in `timeZone` at `instant`. */
 export function getUnitDate(instant: Date, timeZone: string): string {
-  let dateFormat = dateFormatByTimeZone.get(timeZone);
-  if (!dateFormat) {
-    // The Swedish locale writes dates as YYYY-MM-DD.
-    dateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });
-    dateFormatByTimeZone.set(timeZone, dateFormat);
-  }
-  return dateFormat.format(instant);
+  // The Swedish locale writes dates as YYYY-MM-DD.
+  return getDateFormat('sv-SE', 'short', timeZone).format(instant);
 }
 
 /** The instant at which clocks in `timeZone` show `date` and `time` (HH:MM). */
@@ -34,7 +41,7 @@ export function toInstant(date: string, time: string, timeZone: string): Date {
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return toIsoDate(addDays(date, dayCount, inUtc));
+  return toIsoDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
 }
 
 /** Clamps to the last day of a shorter month: 31 January plus one month is 28 February. */
@@ -43,7 +50,7 @@ export function addCalendarMonths(date: string, monthCount: number): string {
 }
 
 export function countDaysBetween(from: string, to: string): number {
-  return differenceInCalendarDays(to, from, inUtc);
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 export function getMonthStart(date: string): string {
@@ -52,10 +59,10 @@ export function getMonthStart(date: string): string {
 
 /** 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: string): number {
-  return getISODay(date, inUtc);
+  return new Date(date).getUTCDay() || 7;
 }
 
 /** A date as users read it in documents and messages. */
 export function formatDate(date: string, language: Language, dateStyle: 'short' | 'long' = 'long'): string {
-  return new Intl.DateTimeFormat(getLocale(language), { dateStyle, timeZone: 'UTC' }).format(new Date(date));
+  return getDateFormat(getLocale(language), dateStyle, 'UTC').format(new Date(date));
 }

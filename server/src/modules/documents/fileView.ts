@@ -1,4 +1,3 @@
-import mammoth from 'mammoth';
 import Mustache from 'mustache';
 import PizZip from 'pizzip';
 import { contentTypes } from '../files/fileTypes.js';
@@ -31,6 +30,8 @@ function renderMargin(archive: PizZip, margin: 'header' | 'footer'): string {
 async function renderWordContent(content: Buffer): Promise<string> {
   const archive = new PizZip(content);
   inlineNumbering(archive);
+  // Loaded on first use, to keep it out of the memory of an instance that shows no DOCX file.
+  const { default: mammoth } = await import('mammoth');
   const { value: body } = await mammoth.convertToHtml(
     { buffer: archive.generate({ type: 'nodebuffer' }) },
     { styleMap: ["p[style-name='Title'] => h1:fresh", 'u => u'], includeEmbeddedStyleMap: false },

@@ -12,7 +12,6 @@ import {
   templateSchema,
   updateTemplateSchema,
 } from './schemas.js';
-import { createStarterFile } from './starterTemplate.js';
 import {
   createTemplate,
   getTemplate,
@@ -54,8 +53,11 @@ export const templateRoutes = [
     body: createStarterTemplateSchema,
     response: templateSchema,
     status: 201,
-    handler: async (context, { body }) =>
-      createTemplate(context, await createStarterFile(body.language ?? context.unit.language)),
+    handler: async (context, { body }) => {
+      // Loaded on first use: the docx library is large, and a unit needs it once.
+      const { createStarterFile } = await import('./starterTemplate.js');
+      return createTemplate(context, await createStarterFile(body.language ?? context.unit.language));
+    },
   }),
   defineRoute({
     operationId: 'listMergeTags',

@@ -77,11 +77,7 @@ export function findPeople(context: RequestContext, filter: PeopleQuery) {
     const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
     query = query.where(sql<boolean>`(search_name, id) > (${searchName}, ${id})`);
   }
-  return query
-    .orderBy('searchName')
-    .orderBy('id')
-    .limit(getPageLimit(filter))
-    .execute();
+  return query.orderBy('searchName').orderBy('id').limit(getPageLimit(filter)).execute();
 }
 
 export function countPeople(context: RequestContext) {
