@@ -1,9 +1,9 @@
 import type { atRisk as english } from '../en/atRisk';
 
 export const atRisk: typeof english = {
-  title: 'Estudiantes en riesgo',
+  title: 'Alumnos en riesgo',
   explanation:
-    'Estos estudiantes podrían darse de baja. Escribe a la familia por WhatsApp o toca + para crear una tarea.',
+    'Estos alumnos podrían darse de baja. Escribe a la familia por WhatsApp o toca + para crear una tarea.',
   reasons: {
     absence_streak: '{{value}} faltas seguidas',
     low_attendance: 'Asistencia baja: {{value}}',

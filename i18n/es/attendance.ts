@@ -31,7 +31,7 @@ export const attendance: typeof english = {
     joinedLater: 'Se unieron después',
     joinedLaterHint: 'Esta clase solo cuenta para ellos si los marcas.',
     emptyTitle: 'Nadie en la lista',
-    emptyMessage: 'Los estudiantes aparecen aquí al matricularse en este grupo.',
+    emptyMessage: 'Los alumnos aparecen aquí al matricularse en este grupo.',
     closed: 'Este grupo está cerrado y su asistencia no se puede cambiar.',
     cancelled: 'Esta clase está cancelada. Sus marcas se conservan, pero no cuentan.',
     teacher: 'Docente',
@@ -40,21 +40,21 @@ export const attendance: typeof english = {
   notes: {
     title: 'Tema y nota',
     topic: 'Tema',
-    topicHint: 'Los estudiantes ven el tema.',
+    topicHint: 'Los alumnos ven el tema.',
     note: 'Nota',
     noteHint: 'Solo los docentes y el personal ven la nota.',
     noTopic: 'Aún sin tema',
   },
   future: {
     title: 'Esta clase aún no se ha dado',
-    message: 'Es el {{date}}. Al guardar, cuenta como dada para todos los estudiantes.',
+    message: 'Es el {{date}}. Al guardar, cuenta como dada para todos los alumnos.',
   },
   unmarked: {
     save: 'Guardar con {{count}} sin marcar',
-    title_one: '¿Dejar a {{count}} estudiante sin marcar?',
-    title_other: '¿Dejar a {{count}} estudiantes sin marcar?',
-    notice_one: '{{count}} estudiante sin marcar cuenta como ausente.',
-    notice_other: '{{count}} estudiantes sin marcar cuentan como ausentes.',
+    title_one: '¿Dejar a {{count}} alumno sin marcar?',
+    title_other: '¿Dejar a {{count}} alumnos sin marcar?',
+    notice_one: '{{count}} alumno sin marcar cuenta como ausente.',
+    notice_other: '{{count}} alumnos sin marcar cuentan como ausentes.',
   },
   draft: {
     discard: 'Deshacer mis cambios',
@@ -79,8 +79,8 @@ export const attendance: typeof english = {
   },
   refusal: {
     title: 'No se guardó en {{className}}',
-    notOnRoster_one: 'Este estudiante ya no está en el grupo. Las demás marcas se guardaron.',
-    notOnRoster_other: 'Estos estudiantes ya no están en el grupo. Las demás marcas se guardaron.',
+    notOnRoster_one: 'Este alumno ya no está en el grupo. Las demás marcas se guardaron.',
+    notOnRoster_other: 'Estos alumnos ya no están en el grupo. Las demás marcas se guardaron.',
     discardTitle: '¿Descartar lo que no se guardó?',
     discardMessage: 'Solo existe en este teléfono y no se puede recuperar.',
   },
@@ -91,8 +91,8 @@ export const attendance: typeof english = {
   home: {
     inProgress: 'En curso ahora',
     nextLesson: 'Próxima clase',
-    studentCount_one: '{{count}} estudiante',
-    studentCount_other: '{{count}} estudiantes',
+    studentCount_one: '{{count}} alumno',
+    studentCount_other: '{{count}} alumnos',
     openLesson: 'Abrir la clase',
     actions: {
       notTaken: 'Pasar lista',

@@ -61,7 +61,7 @@ export const classes: typeof english = {
     lessons: 'Clases',
     seatsLeft_one: '{{count}} plaza libre',
     seatsLeft_other: '{{count}} plazas libres',
-    finished: 'Terminaron',
+    finished: 'Al cierre',
     held: 'Impartidas',
     installments_one: '{{count}} cuota',
     installments_other: '{{count}} cuotas',

@@ -43,7 +43,7 @@ export const errors: typeof english = {
     no_lessons: 'Ninguna clase cae entre estas fechas. Cambia los días o las fechas.',
     no_order_selected: 'Elige al menos un pedido.',
     no_weekday: 'Elige al menos un día.',
-    not_enrolled: 'Este estudiante no está en el grupo.',
+    not_enrolled: 'Este alumno no está en el grupo.',
     not_positive: 'Escribe un valor mayor que cero.',
     overlapping_slots: 'Dos horarios se solapan el mismo día.',
     password_too_short: 'Usa al menos 8 caracteres.',

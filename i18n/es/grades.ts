@@ -15,8 +15,8 @@ export const grades: typeof english = {
   dueScoreCount_one: '{{count}} nota por poner',
   dueScoreCount_other: '{{count}} notas por poner',
   blankCount: '{{count}} sin nota',
-  noStudentsTitle: 'Aún no hay estudiantes',
-  noStudentsMessage: 'Los estudiantes aparecen aquí al matricularse en este grupo.',
+  noStudentsTitle: 'Aún no hay alumnos',
+  noStudentsMessage: 'Los alumnos aparecen aquí al matricularse en este grupo.',
   list: {
     subtitle: 'Tus grupos y sus medias',
     current: 'Grupos actuales',
@@ -27,10 +27,10 @@ export const grades: typeof english = {
   gradebook: {
     subtitle: 'Notas y asistencia',
     assessments: 'Evaluaciones',
-    students: 'Estudiantes',
+    students: 'Alumnos',
     studentAttendance: '{{percent}} de asistencia',
     emptyTitle: 'Aún no hay evaluaciones',
-    emptyMessage: 'Crea un examen o una tarea y pon la nota de cada estudiante.',
+    emptyMessage: 'Crea un examen o una tarea y pon la nota de cada alumno.',
   },
   assessment: {
     new: 'Nueva evaluación',

@@ -86,6 +86,7 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
         renderRow={(lesson) => (
           <LessonRow
             lesson={lesson}
+            hidesTeacher={teacherId !== undefined}
             onPress={() => router.push(`/lessons/${lesson.id}`)}
             onOpenActions={openActions}
           />

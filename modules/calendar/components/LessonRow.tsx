@@ -19,6 +19,8 @@ interface LessonRowProps {
   lesson: Lesson;
   /** `time` suits a list grouped by day, `date` one that spans days, and `class` the lessons of one class. */
   layout?: 'time' | 'date' | 'class';
+  /** Leaves the teacher's name out of the `time` layout, for one teacher's agenda. */
+  hidesTeacher?: boolean;
   onPress?(): void;
   /** Shows the button for `useLessonActions`, unless the class is closed. */
   onOpenActions?(lesson: Lesson): void;
@@ -33,7 +35,7 @@ function getNotableStatus(lesson: Lesson, takesAttendance: boolean): keyof typeo
   return lesson.hasSubstitute && !hasEnded ? 'substitute' : undefined;
 }
 
-export function LessonRow({ lesson, layout = 'time', onPress, onOpenActions }: LessonRowProps): ReactElement {
+export function LessonRow({ lesson, layout = 'time', hidesTeacher, onPress, onOpenActions }: LessonRowProps): ReactElement {
   const { t } = useTranslation('calendar');
   const styles = useStyles();
   const { audience } = useSession();
@@ -46,7 +48,7 @@ export function LessonRow({ lesson, layout = 'time', onPress, onOpenActions }: L
       ? [lesson.start, lesson.end]
       : [String(Number(lesson.date.slice(8))), formatDate(lesson.date, 'shortMonth')];
   const details = {
-    time: joinDetails(lesson.teacherName, lesson.room),
+    time: joinDetails(!hidesTeacher && lesson.teacherName, lesson.room),
     date: joinDetails(weekdayAndTime, lesson.room),
     class: lesson.topic ?? lesson.teacherName,
   };

@@ -28,7 +28,7 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 
 export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
   const { t } = useTranslation('classes');
-  const { formatDate, formatMoney, formatSlots } = useFormatter();
+  const { formatDateRange, formatMoney, formatSlots } = useFormatter();
   const isStaff = useSession().audience === 'staff';
   const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
 
@@ -82,7 +82,7 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
           />
           <IconLine
             icon="calendar-outline"
-            text={`${formatDate(schoolClass.startDate)} – ${formatDate(schoolClass.endDate)}`}
+            text={formatDateRange(schoolClass.startDate, schoolClass.endDate)}
           />
         </Column>
       </Card>

@@ -15,7 +15,7 @@ import { useAppForm } from '@/common/forms/useAppForm';
 import { requireNumber } from '@/common/forms/validation';
 
 const criteriaSchema = z.object({
-  passingGrade: requireNumber({ min: 0, max: 10, maxDecimals: 2 }),
+  passingGrade: requireNumber({ min: 0, max: 10, maxDecimals: 1 }),
   minimumAttendancePct: requireNumber({ min: 0, max: 100, maxDecimals: 1 }),
 });
 

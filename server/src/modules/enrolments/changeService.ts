@@ -50,7 +50,7 @@ export async function cancelStudentEnrolments(context: UnitContext, studentId: s
   }
 }
 
-/** Ends the enrolment the day before the new one starts, and returns the new one. Invoices do not change. */
+/** Ends the enrolment the day before `startDate`, and returns the new one. Invoices do not change. */
 export async function transferEnrolment(
   context: UnitContext,
   id: string,
