@@ -1,6 +1,5 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { cancelStudentEnrolments } from '../enrolments/changeService.js';
-import { listUsers, updateUser } from '../users/service.js';
 import type { DeletePersonResult, Person, UpdatePersonInput } from './schemas.js';
 import { deletePerson, getPerson, updatePerson } from './service.js';
 
@@ -15,15 +14,8 @@ export async function updatePersonAndEnrolments(
   return updatePerson(context, id, input);
 }
 
-async function disableTeacherAccount(context: RequestContext, personId: string): Promise<void> {
-  const [user] = (await listUsers(context, { personId, limit: 1 })).items;
-  if (user?.role === 'teacher') await updateUser(context, user.id, { active: false });
-}
-
-/** Deletes or archives a person. A student loses their seats but keeps the login, to pay; a teacher loses the login. */
+/** Frees a student's seats, then deletes or archives the person. */
 export async function removePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
   await cancelStudentEnrolments(context, id);
-  const result = await deletePerson(context, id);
-  if (result.outcome === 'archived') await disableTeacherAccount(context, id);
-  return result;
+  return deletePerson(context, id);
 }
