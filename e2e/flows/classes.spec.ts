@@ -110,7 +110,9 @@ test('adding a holiday cancels its lessons', async ({ page }) => {
   await expect(findText(page, 'Holiday added · 1 lesson cancelled')).toBeVisible();
 });
 
-test('archiving a student says that the seat is freed, and restoring brings the student back', async ({ page }) => {
+test('archiving a student says that the seat is freed, and restoring brings the student back', async ({
+  page,
+}) => {
   const admin = await createEmptySchool();
   const { classId } = await createRunningClass(admin);
   await openApp(page, admin, `/classes/${classId}`);

@@ -17,7 +17,11 @@ async function createTeacherAndClass(page: Page) {
 
 async function openFirstLesson(page: Page) {
   await openTab(page, 'Lessons');
-  await page.getByRole('button', { name: /18:00–19/ }).filter({ visible: true }).first().click();
+  await page
+    .getByRole('button', { name: /18:00–19/ })
+    .filter({ visible: true })
+    .first()
+    .click();
 }
 
 test('the main job, from an empty school, changes the four dashboard cards', async ({ page }) => {
@@ -96,5 +100,5 @@ test('imported students take a term, and the one who passes is certified and ren
   await expect(page.getByRole('heading', { name: 'English B2' })).toBeVisible();
   await findButton(page, /Ana Ribeiro Starts/).click();
   await openTab(page, 'Documents');
-  await expect(findButton(page, /Certificate of completion/)).toBeVisible();
+  await expect(findButton(page, /Certificate.*English B1/)).toBeVisible();
 });

@@ -17,6 +17,9 @@ export const attendance = {
     absent_one: '{{count}} absent',
     absent_other: '{{count}} absent',
     unmarked: '{{count}} unmarked',
+    present_zero: '{{count}} present',
+    late_zero: '{{count}} late',
+    absent_zero: '{{count}} absent',
   },
   roster: {
     offline: 'Offline. Marks stay on this phone and sync later.',

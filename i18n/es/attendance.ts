@@ -19,6 +19,9 @@ export const attendance: typeof english = {
     absent_one: '{{count}} falta',
     absent_other: '{{count}} faltas',
     unmarked: '{{count}} sin marcar',
+    present_zero: '{{count}} presentes',
+    late_zero: '{{count}} tarde',
+    absent_zero: '{{count}} faltas',
   },
   roster: {
     offline: 'Sin conexión. Las marcas se guardan y se envían después.',

@@ -8,7 +8,7 @@ export const auth: typeof english = {
     title: 'Iniciar sesión',
     subtitle: 'Usa el correo que invitó tu escuela.',
     submit: 'Iniciar sesión',
-    forgotPassword: '¿Olvidaste tu contraseña?',
+    forgotPassword: '¿La olvidaste?',
   },
   signOut: {
     title: '¿Cerrar sesión?',

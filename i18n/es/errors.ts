@@ -82,7 +82,8 @@ export const errors: typeof english = {
   internal_error: 'Algo falló de nuestro lado. Reintenta en un momento.',
   invalid_credentials: 'El correo o la contraseña no son correctos.',
   invalid_input: 'Algunos datos no son válidos. Revísalos y reintenta.',
-  invitation_accepted: 'Esta invitación ya se aceptó. Puede usar “¿Olvidaste tu contraseña?” para entrar.',
+  invitation_accepted:
+    'Esta invitación ya se aceptó. Puede restablecer su contraseña desde el inicio de sesión.',
   invoice_cancelled: 'Esta factura está anulada.',
   invoice_has_payments: 'Esta factura tiene un pago y no se puede cancelar aquí.',
   invoice_paid: 'Esta factura ya está pagada.',

@@ -19,6 +19,9 @@ export const attendance: typeof english = {
     absent_one: '{{count}} falta',
     absent_other: '{{count}} faltas',
     unmarked: '{{count}} a marcar',
+    present_zero: '{{count}} presentes',
+    late_zero: '{{count}} atrasos',
+    absent_zero: '{{count}} faltas',
   },
   roster: {
     offline: 'Offline. A chamada fica no celular e é enviada depois.',

@@ -36,9 +36,11 @@ export function AtRiskScreen(): ReactElement {
         list={students}
         getKey={(student) => student.studentId}
         header={
-          <Text variant="secondary" color="secondaryText">
-            {t('explanation')}
-          </Text>
+          students.items.length > 0 && (
+            <Text variant="secondary" color="secondaryText">
+              {t('explanation')}
+            </Text>
+          )
         }
         renderRow={(student) => (
           <AtRiskRow

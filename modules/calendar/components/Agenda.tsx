@@ -22,7 +22,7 @@ const spans = ['day', 'week'] as const;
 
 /** The body of a Screen. With `teacherId` it shows that teacher; without, staff can filter by any teacher. */
 export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'classes']);
   const { getToday, formatRelativeDate, formatDateRange } = useFormatter();
   const canFilter = useSession().audience === 'staff' && !teacherId;
   const [date, setDate] = useState(getToday);
@@ -41,6 +41,7 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
   );
   const shownLessons = lessons.items.filter((lesson) => lesson.date >= from && lesson.date <= to);
 
+  const createAction = { label: t('classes:create'), onPress: () => router.push('/classes/new') };
   const holidayNotices = holidays.map(({ id, name, startDate, endDate }) => (
     <Notice
       key={id}
@@ -91,7 +92,14 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
             onOpenActions={openActions}
           />
         )}
-        empty={<EmptyState icon="calendar" title={t(`empty.${span}`)} message={t('empty.message')} />}
+        empty={
+          <EmptyState
+            icon="calendar"
+            title={t(`empty.${span}`)}
+            message={t('empty.message')}
+            action={canFilter ? createAction : undefined}
+          />
+        }
       />
       {sheet}
       {teacherPicker.isOpen && (

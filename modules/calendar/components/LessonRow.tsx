@@ -35,7 +35,13 @@ function getNotableStatus(lesson: Lesson, takesAttendance: boolean): keyof typeo
   return lesson.hasSubstitute && !hasEnded ? 'substitute' : undefined;
 }
 
-export function LessonRow({ lesson, layout = 'time', hidesTeacher, onPress, onOpenActions }: LessonRowProps): ReactElement {
+export function LessonRow({
+  lesson,
+  layout = 'time',
+  hidesTeacher,
+  onPress,
+  onOpenActions,
+}: LessonRowProps): ReactElement {
   const { t } = useTranslation('calendar');
   const styles = useStyles();
   const { audience } = useSession();

@@ -32,7 +32,8 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
   const isStaff = useSession().audience === 'staff';
   const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
 
-  function describeSeats(): string {
+  function describeSeats(): string | undefined {
+    if (status === 'ended') return undefined;
     if (status === 'closed') return t('detail.finished');
     return studentCount < capacity ? t('detail.seatsLeft', { count: capacity - studentCount }) : t('full');
   }
