@@ -107,7 +107,7 @@ export function findClashes(
   { occurrences, teacherId, room, excludedClassId }: ClashFilter,
 ) {
   const sharesTeacher = sql<boolean>`coalesce(lessons.teacher_id = ${teacherId ?? null}, false)`;
-  const sharesRoom = sql<boolean>`coalesce(to_search_text(classes.room) = to_search_text(${room ?? null}), false)`;
+  const sharesRoom = sql<boolean>`coalesce(to_search_text(classes.room) = (select to_search_text(${room ?? null})), false)`;
   return selectOverlappingLessons(context, occurrences)
     .select([
       'classes.id as classId',

@@ -20,6 +20,7 @@ export function selectUnpaidAmount() {
 /**
  * The unit's lateFeePct of the principal that was unpaid when the due date ended, rounded half up, less
  * any fee already received. A reversal counts on the date of the payment that it reverses.
+ * Every payment includes principal, so an installment with no paid_amount needs no look at its payments.
  */
 export function selectLateFee(asOf: AsOfDate) {
   return sql<string>`(case when ${matchOverdue(asOf)} then (
@@ -31,7 +32,7 @@ export function selectLateFee(asOf: AsOfDate) {
     ) - coalesce(sum(payment.late_fee_amount), 0))
     from payments as payment
     left join payments as original on original.id = payment.reverses_payment_id
-    where payment.installment_id = installments.id
+    where payment.installment_id = installments.id and installments.paid_amount > 0
   ) else 0 end)`;
 }
 

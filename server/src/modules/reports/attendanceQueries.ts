@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext } from '../../context.js';
+import { matchUnitScope } from '../../database/scope.js';
 import {
   attendedCount,
   calculateAttendancePct,
@@ -64,6 +65,7 @@ export function findStudentAttendanceRows(context: RequestContext, filter: Stude
     .innerJoin('people', 'people.id', 'counts.studentId')
     .innerJoin('classes', 'classes.id', 'counts.classId')
     .select([...studentRowColumns, 'attendedCount', 'heldCount', 'attendancePct'])
+    .where(matchUnitScope(context, 'people.unitId'))
     .where(matchStudentRowsAfter('attendancePct', filter.cursor))
     .orderBy(getStudentRowOrder('attendancePct'))
     .limit(filter.limit + 1)

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext } from '../../context.js';
+import { matchUnitScope } from '../../database/scope.js';
 import { selectFinalGrades } from '../grades/finalGradeQueries.js';
 import type { ClassReportQuery, StudentRowsQuery } from './schemas.js';
 import { matchClassScope, selectGroupName } from './scopeQueries.js';
@@ -58,6 +59,7 @@ export function findStudentGradeRows(context: RequestContext, filter: StudentRow
   return selectScopedFinalGrades(context, filter)
     .innerJoin('people', 'people.id', 'finalGrades.studentId')
     .select([...studentRowColumns, 'finalGrade'])
+    .where(matchUnitScope(context, 'people.unitId'))
     .where(matchStudentRowsAfter('finalGrade', filter.cursor))
     .orderBy(getStudentRowOrder('finalGrade'))
     .limit(filter.limit + 1)
