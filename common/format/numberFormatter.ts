@@ -21,7 +21,19 @@ export interface NumberFormatter {
 
 const NO_VALUE = '–';
 
-export function createNumberFormatter(locale: string, unitCurrency: string): NumberFormatter {
+/**
+ * Locales such as en-ES write euros as 1,234.50 but other numbers as 1.234,5, so a typed "1,500" would mean
+ * 1.50. Those fall back to their language.
+ */
+function resolveLocale(locale: string, currency: string): string {
+  const number = new Intl.NumberFormat(locale).format(1.5);
+  const digits = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
+  const money = new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits }).format(1.5);
+  return money.includes(number) ? locale : locale.replace(/-.*/, '');
+}
+
+export function createNumberFormatter(requestedLocale: string, unitCurrency: string): NumberFormatter {
+  const locale = resolveLocale(requestedLocale, unitCurrency);
   // Constructing an Intl formatter is slow on Hermes.
   const formatByOptions = new Map<string, Intl.NumberFormat>();
   function getFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
