@@ -60,6 +60,14 @@ describe('returning', () => {
     expect(await listInvoices()).toMatchObject([{ status }]);
   });
 
+  test('with cancelInvoice cancels the replacement of a renegotiated invoice', async () => {
+    const { admin, studentId, listInvoices } = await setUpSchool();
+    const { id, invoice } = await createTestHeldMaterial(admin, studentId);
+    await readBody(admin.post(`/invoices/${invoice.id}/renegotiate`, { installmentCount: 2 }));
+    await readBody(postMaterialTransaction(admin, id, 'return', { cancelInvoice: true }));
+    expect(await listInvoices()).toMatchObject([{ status: 'cancelled' }, { status: 'cancelled' }]);
+  });
+
   test('with cancelInvoice returns 409 when the invoice has a payment', async () => {
     const { admin, studentId } = await setUpSchool();
     const { id, invoice } = await createTestHeldMaterial(admin, studentId);

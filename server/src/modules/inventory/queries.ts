@@ -24,12 +24,19 @@ export function matchSameTitle({ unit }: UnitContext, materialId: string) {
     select search_title, format from materials where id = ${materialId} and unit_id = ${unit.id})`;
 }
 
+/** The withdrawal's invoice or, after renegotiations, its latest replacement. */
 const currentInvoiceExpression = sql<Material['invoice']>`
   case when materials.status = 'withdrawn' then (
+    with recursive chain as (
+      select id, number, total, status from invoices where id = (
+        select invoice_id from material_transactions
+        where material_id = materials.id order by sequence desc limit 1)
+      union all
+      select replacement.id, replacement.number, replacement.total, replacement.status
+      from chain join invoices as replacement on replacement.renegotiated_from_invoice_id = chain.id
+    )
     select json_build_object('id', id, 'number', number, 'total', total::text, 'status', status)
-    from invoices where id = (
-      select invoice_id from material_transactions
-      where material_id = materials.id order by sequence desc limit 1)
+    from chain order by number desc limit 1
   ) end`;
 
 function selectMaterialDetails(context: UnitContext) {
