@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
-import { findButton, findText, openApp, openTab } from '../support/app';
+import { answerConfirmation, findButton, findText, openApp, openTab } from '../support/app';
 
 async function createBilledStudent(admin, fullName: string, unitPrice: string, overrides = {}) {
   const student = await admin.post('/people', { kind: 'student', fullName, ...overrides });
@@ -83,6 +83,26 @@ test('staff confirm a reported transfer from Home', async ({ page, browser }) =>
   await findButton(staffPage, /^Record R/).click();
 
   await expect(findText(page, 'Nothing to pay')).toBeVisible();
+});
+
+test('a student sees that staff declined a reported transfer', async ({ page, browser }) => {
+  const { admin, student, account } = await createPayer('100.00');
+  await account.post(`/installments/${student.installmentId}/payment-notices`);
+  await openApp(page, account);
+
+  const staffPage = await browser.newPage();
+  await openApp(staffPage, admin);
+  await findButton(staffPage, /^Decline/).click();
+  await answerConfirmation(staffPage, 'Decline');
+
+  await expect(findText(page, 'didn’t find the payment')).toBeVisible();
+});
+
+test("the transcript lists a class's assessments", async ({ page }) => {
+  const { admin, student, account } = await createPayer('100.00');
+  await gradeStudents(admin, { [student.id]: 9.5 });
+  await openApp(page, account, '/transcript');
+  await expect(findText(page, 'Quiz')).toBeVisible();
 });
 
 test('a guardian switches between children', async ({ page }) => {

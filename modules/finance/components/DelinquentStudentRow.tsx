@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
-import { IconButton } from '@/common/components/IconButton';
+import { RowMenuButton } from '@/common/components/IconButton';
 import { ListRow } from '@/common/components/ListRow';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { spacing } from '@/common/theme';
 import { isPositiveAmount } from '../invoiceLabels';
 import { RowAmount } from './RowAmount';
 
@@ -53,15 +51,10 @@ export function DelinquentStudentRow({
         />
       }
       action={
-        <View style={{ marginLeft: -spacing.sm, marginRight: -spacing.lg }}>
-          <IconButton
-            icon="ellipsis-vertical"
-            size="md"
-            color="secondaryText"
-            label={t('delinquency.actionsFor', { name: student.studentName })}
-            onPress={onMenuPress}
-          />
-        </View>
+        <RowMenuButton
+          label={t('delinquency.actionsFor', { name: student.studentName })}
+          onPress={onMenuPress}
+        />
       }
       onPress={onPress}
     />

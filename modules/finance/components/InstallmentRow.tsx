@@ -6,6 +6,7 @@ import { Icon } from '@/common/components/Icon';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useShareReceipt } from '../hooks/useShareReceipt';
 import { isPositiveAmount } from '../invoiceLabels';
 
@@ -27,6 +28,7 @@ interface InstallmentRowProps {
 export function InstallmentRow({ invoice, installment, action, onPress }: InstallmentRowProps): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney, formatDate } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { shareReceipt, isSharing } = useShareReceipt();
   const { status, outstanding, lastPaymentId, paidAmount, dueDate } = installment;
   const { currency } = invoice;
@@ -66,8 +68,8 @@ export function InstallmentRow({ invoice, installment, action, onPress }: Instal
         isPartlyPaid && t('installment.partlyPaid', { amount: formatMoney(paidAmount, { currency }) }),
       )}
       subtitleColor={state === 'overdue' ? 'error' : undefined}
-      lineCount={3}
-      leading={<Icon size="lg" {...iconByState[state]} />}
+      lineCount={4}
+      leading={!isNarrow && <Icon size="lg" {...iconByState[state]} />}
       action={action || receiptButton}
       onPress={onPress}
     />

@@ -5,6 +5,7 @@ import { Avatar } from '@/common/components/Avatar';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { findNextInstallment } from '../invoiceLabels';
 import { RowAmount } from './RowAmount';
 
@@ -25,6 +26,7 @@ export function InvoiceRow({
 }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatDate } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { currency, status } = invoice;
   const nextInstallment = findNextInstallment(invoice);
   const dateLabel = nextInstallment
@@ -48,7 +50,7 @@ export function InvoiceRow({
       title={invoice.studentName}
       subtitle={joinDetails(t(`kind.${invoice.kind}`), dateLabel)}
       lineCount={2}
-      leading={<Avatar name={invoice.studentName} />}
+      leading={!isNarrow && <Avatar name={invoice.studentName} />}
       trailing={trailing}
       onPress={onPress}
     />

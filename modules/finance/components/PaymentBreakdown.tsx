@@ -58,7 +58,7 @@ export function PaymentBreakdown({ debt, selectedIds, onToggle }: PaymentBreakdo
           {listedInstallments.map(({ id, dueDate, unpaidAmount }) => (
             <DetailRow
               key={id}
-              label={t('payment.installmentLine', { date: formatDate(dueDate) })}
+              label={t('payment.installmentLine', { date: formatDate(dueDate, 'short') })}
               value={formatMoney(unpaidAmount, { currency })}
             />
           ))}

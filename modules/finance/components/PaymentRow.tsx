@@ -5,6 +5,7 @@ import { IconTile } from '@/common/components/IconTile';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { iconByPaymentMethod, isPositiveAmount } from '../invoiceLabels';
 import { RowAmount } from './RowAmount';
 
@@ -18,6 +19,7 @@ interface PaymentRowProps {
 export function PaymentRow({ payment, title, onPress }: PaymentRowProps): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { amount, currency, method, isReversed, lateFeeAmount } = payment;
   const methodLabel = t(`method.${method}`);
 
@@ -26,7 +28,8 @@ export function PaymentRow({ payment, title, onPress }: PaymentRowProps): ReactE
       <ListRow
         title={title}
         subtitle={joinDetails(methodLabel, payment.reversalReason)}
-        leading={<IconTile icon="arrow-undo-outline" tone="error" />}
+        lineCount={2}
+        leading={!isNarrow && <IconTile icon="arrow-undo-outline" tone="error" />}
         trailing={
           <RowAmount amount={amount} currency={currency} color="error" caption={t('reversal.label')} />
         }
@@ -42,7 +45,10 @@ export function PaymentRow({ payment, title, onPress }: PaymentRowProps): ReactE
     <ListRow
       title={title}
       subtitle={joinDetails(methodLabel, t('receipt.numbered', { number: payment.receiptNumber }))}
-      leading={<IconTile icon={iconByPaymentMethod[method]} tone={isReversed ? 'neutral' : 'success'} />}
+      lineCount={2}
+      leading={
+        !isNarrow && <IconTile icon={iconByPaymentMethod[method]} tone={isReversed ? 'neutral' : 'success'} />
+      }
       trailing={
         <RowAmount
           amount={amount}

@@ -8,6 +8,7 @@ import { Text } from '@/common/components/Text';
 import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 
 const iconByKind = {
   adjustment: 'wallet-outline',
@@ -24,6 +25,7 @@ interface CreditTransactionRowProps {
 export function CreditTransactionRow({ transaction, onPress }: CreditTransactionRowProps): ReactElement {
   const { t } = useTranslation('orders');
   const { formatMoney, formatDate } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { kind, amount, currency } = transaction;
   const isDebit = amount.startsWith('-');
   const titleKey =
@@ -36,7 +38,7 @@ export function CreditTransactionRow({ transaction, onPress }: CreditTransaction
       })}
       subtitle={joinDetails(formatDate(toCalendarDate(new Date(transaction.at)), 'short'), transaction.note)}
       lineCount={4}
-      leading={<IconTile icon={iconByKind[kind]} tone={isDebit ? 'neutral' : 'success'} />}
+      leading={!isNarrow && <IconTile icon={iconByKind[kind]} tone={isDebit ? 'neutral' : 'success'} />}
       trailing={
         <Column gap="xxs" align="flex-end">
           <Text variant="row" color={isDebit ? 'text' : 'success'} isTabular>

@@ -27,7 +27,8 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
     const position =
       dueCount > 1
         ? t('finance:installment.count', { count: dueCount })
-        : t('finance:installment.position', {
+        : installmentCount > 1 &&
+          t('finance:installment.position', {
             number: installmentNumber,
             total: installmentCount,
           });

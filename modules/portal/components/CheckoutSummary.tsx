@@ -21,11 +21,11 @@ export function CheckoutSummary({ checkout }: { checkout: Schemas['Checkout'] })
         label={checkout.studentName}
         amount={checkout.amountDue}
         currency={checkout.currency}
-        caption={joinDetails(checkout.description, position)}
+        caption={joinDetails(checkout.description, checkout.installmentCount > 1 && position)}
       />
       <Card>
         <DetailRow
-          label={t('pay.installmentDue', { date: formatDate(checkout.dueDate) })}
+          label={t('pay.installmentDue', { date: formatDate(checkout.dueDate, 'short') })}
           value={formatMoney(checkout.unpaidAmount)}
         />
         {isPositiveAmount(checkout.lateFee) && (

@@ -74,11 +74,14 @@ export function PortalHomeScreen(): ReactElement {
   const classNames = homeQuery.data?.classNames ?? [];
   const classLabel =
     classNames.length > 1 ? t('home.classCount', { count: classNames.length }) : classNames[0];
+  // With several children, the switcher names the selected one.
+  const hasOneChild = user.role === 'guardian' && portalQuery.data?.students.length === 1;
+  const childName = hasOneChild && student && getFirstName(student.fullName);
 
   return (
     <PortalScreen
       title={t('home.greeting', { name: getFirstName(user.displayName) })}
-      subtitle={joinDetails(classLabel, unit.name)}
+      subtitle={joinDetails(childName, classLabel, unit.name)}
       actions={
         schoolPhone ? (
           <IconButton
