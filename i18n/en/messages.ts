@@ -43,8 +43,8 @@ export const messages = {
       help: 'They asked not to get WhatsApp messages. Call or email instead.',
     },
     nothing_due: {
-      title: 'Nothing left to pay',
-      help: 'It was paid or cancelled before the reminder went out.',
+      title: 'No longer due',
+      help: 'It was paid, postponed or cancelled before the reminder went out.',
     },
     not_configured: {
       title: 'WhatsApp not connected',

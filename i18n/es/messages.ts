@@ -45,8 +45,8 @@ export const messages: typeof english = {
       help: 'Pidió no recibir mensajes de WhatsApp. Llama o escribe un correo.',
     },
     nothing_due: {
-      title: 'Nada por pagar',
-      help: 'Se pagó o se canceló antes de enviar el recordatorio.',
+      title: 'Ya no hace falta',
+      help: 'Se pagó, se aplazó o se canceló antes de enviar el recordatorio.',
     },
     not_configured: {
       title: 'WhatsApp sin conectar',

@@ -45,8 +45,8 @@ export const messages: typeof english = {
       help: 'A pessoa pediu para não receber mensagens no WhatsApp. Ligue ou envie um e-mail.',
     },
     nothing_due: {
-      title: 'Nada a pagar',
-      help: 'Foi pago ou cancelado antes do envio do lembrete.',
+      title: 'Não é mais necessário',
+      help: 'Foi pago, adiado ou cancelado antes do envio do lembrete.',
     },
     not_configured: {
       title: 'WhatsApp desconectado',

@@ -64,14 +64,16 @@ CREATE TABLE outbound_messages (
   text text NOT NULL,
   student_id uuid,
   installment_id uuid,
+  -- The installment's due date when its scheduled reminder was queued.
+  due_date date,
   lead_id uuid,
   provider_message_id text,
   -- Attempts that WhatsApp accepted and later reported as failed. Their late statuses are ignored.
   failed_provider_message_ids text[] NOT NULL DEFAULT '{}',
   created_at timestamptz(3) NOT NULL,
   UNIQUE (unit_id, id),
-  -- An installment gets each scheduled reminder once, however often the job runs.
-  UNIQUE (installment_id, kind),
+  -- An installment gets each scheduled reminder once per due date, however often the job runs.
+  UNIQUE (installment_id, kind, due_date),
   FOREIGN KEY (unit_id, student_id) REFERENCES people (unit_id, id) ON DELETE CASCADE,
   FOREIGN KEY (unit_id, installment_id) REFERENCES installments (unit_id, id),
   FOREIGN KEY (unit_id, lead_id) REFERENCES leads (unit_id, id) ON DELETE CASCADE

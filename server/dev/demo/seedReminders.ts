@@ -51,6 +51,7 @@ async function seedReminderHistory(
       ...(reminder.status === 'queued' && outcomes[index % outcomes.length]),
       unitId: unit.id,
       installmentId: debt.installmentId,
+      dueDate: debt.dueDate,
       createdAt: toInstant(addCalendarDays(debt.dueDate, daysAfterDueDate), '09:00', unit.timeZone),
     };
   });

@@ -56,6 +56,27 @@ test('a due reminder is not caught up after the due date', async () => {
   expect(await runScheduleAt('2027-04-11T09:00')).toMatchObject([{ kind: 'overdue_reminder' }]);
 });
 
+async function postponeInvoice({ admin, invoice }, dueDate: string) {
+  await readBody(admin.patch(`/installments/${invoice.installments[0].id}`, { dueDate }));
+}
+
+test('a postponed installment is reminded again before its new due date', async () => {
+  const debtor = await createDebtor();
+  await debtor.runScheduleAt('2027-04-07T09:00');
+  await postponeInvoice(debtor, '2027-04-25');
+  expect(await debtor.runScheduleAt('2027-04-22T09:00')).toMatchObject([
+    { status: 'sent', text: expect.stringContaining('25 April') },
+    { status: 'sent', text: expect.stringContaining('10 April') },
+  ]);
+});
+
+test('a queued reminder is not sent after its installment is postponed', async () => {
+  const debtor = await createDebtor();
+  await queueUnitReminders(await debtor.createContextAt('2027-04-11T09:00'));
+  await postponeInvoice(debtor, '2027-04-25');
+  expect(await debtor.runScheduleAt('2027-04-11T09:01')).toMatchObject([{ reason: 'nothing_due' }]);
+});
+
 test('three concurrent runs send once', async () => {
   const context = await (await createDebtor()).createContextAt('2027-04-07T09:00');
   await Promise.all([1, 2, 3].map(() => queueUnitReminders(context)));

@@ -9,7 +9,7 @@ import type { MessageQuery } from './schemas.js';
 export type MessageRow = Selectable<OutboundMessages>;
 
 export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 'phone' | 'text'> &
-  Partial<Pick<MessageRow, 'reason' | 'studentId' | 'installmentId' | 'leadId'>>;
+  Partial<Pick<MessageRow, 'reason' | 'studentId' | 'installmentId' | 'dueDate' | 'leadId'>>;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -39,7 +39,7 @@ export function lockMessage(context: UnitContext, column: 'id' | 'providerMessag
   return selectVisibleMessages(context).where(column, '=', value).forNoKeyUpdate().executeTakeFirst();
 }
 
-/** One statement for any number of rows. Skips a reminder that its installment already has. */
+/** One statement for any number of rows. Skips a reminder that its installment already has for that dueDate. */
 export function insertMessages({ database, unit, now }: UnitContext, messages: NewMessage[]) {
   return database
     .insertInto('outboundMessages')
@@ -54,16 +54,17 @@ export function insertMessages({ database, unit, now }: UnitContext, messages: N
       'text',
       'studentId',
       'installmentId',
+      'dueDate',
       'leadId',
     ])
     .expression(
       sql`
         select ${unit.id}::uuid, ${now}::timestamptz, * from json_to_recordset(${JSON.stringify(messages)}) as (
           kind message_kind, status message_status, reason message_failure_reason, "recipientName" text,
-          phone text, text text, "studentId" uuid, "installmentId" uuid, "leadId" uuid
+          phone text, text text, "studentId" uuid, "installmentId" uuid, "dueDate" date, "leadId" uuid
         )`,
     )
-    .onConflict((conflict) => conflict.columns(['installmentId', 'kind']).doNothing())
+    .onConflict((conflict) => conflict.columns(['installmentId', 'kind', 'dueDate']).doNothing())
     .returningAll()
     .execute();
 }

@@ -40,19 +40,22 @@ function selectInstallmentDebts(context: UnitContext) {
   ]);
 }
 
-/** Outstanding installments due from `from` to `to` that have no reminder of `kind` yet. */
+/** Outstanding installments due from `from` to `to` that have no reminder of `kind` for that date yet. */
 export function findUnremindedDebts(context: UnitContext, kind: MessageKind, from: string, to: string) {
   return selectInstallmentDebts(context)
     .where('installments.dueDate', '>=', from)
     .where('installments.dueDate', '<=', to)
     .where(
-      sql<boolean>`not exists (select from outbound_messages where installment_id = installments.id and kind = ${kind})`,
+      sql<boolean>`not exists (
+        select from outbound_messages
+        where installment_id = installments.id and kind = ${kind} and due_date = installments.due_date)`,
     )
     .execute();
 }
 
-export function findInstallmentDebt(context: UnitContext, installmentId: string) {
-  return selectInstallmentDebts(context).where('installments.id', '=', installmentId).executeTakeFirst();
+/** Finds nothing when the installment was settled or moved from `dueDate`. */
+export function findInstallmentDebt(context: UnitContext, installmentId: string, dueDate: string | null) {
+  return selectInstallmentDebts(context).where('installments.id', '=', installmentId).where('installments.dueDate', '=', dueDate).executeTakeFirst();
 }
 
 /** The total of a student's overdue installments, with the oldest due date. */

@@ -40,13 +40,14 @@ async function buildScheduledReminders(context: UnitContext): Promise<NewMessage
       reminders.push({
         ...buildReminder(context.unit, kind, template, debt),
         installmentId: debt.installmentId,
+        dueDate: debt.dueDate,
       });
     }
   }
   return reminders;
 }
 
-/** Safe to repeat and to run concurrently: an installment gets each kind of reminder once. */
+/** Safe to repeat and to run concurrently: an installment gets each reminder once per due date. */
 export async function queueUnitReminders(context: UnitContext): Promise<void> {
   if (!isWithinSendingHours(context) || !(await canSendMessages(context))) return;
   const reminders = await buildScheduledReminders(context);

@@ -52,7 +52,7 @@ export async function sendManualReminder(context: UnitContext, studentId: string
 }
 
 async function findCurrentDebt(context: UnitContext, message: MessageRow): Promise<Debt | undefined> {
-  if (message.installmentId) return findInstallmentDebt(context, message.installmentId);
+  if (message.installmentId) return findInstallmentDebt(context, message.installmentId, message.dueDate);
   return message.studentId ? findOverdueDebt(context, message.studentId) : undefined;
 }
 
