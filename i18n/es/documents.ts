@@ -144,7 +144,7 @@ export const documents: typeof english = {
     original: 'Original',
     label_one: 'Copia firmada',
     label_other: 'Copia firmada {{number}}',
-    attach: 'Adjuntar firmada',
+    attach: 'Adjuntar copia firmada',
     attached: 'Copia firmada adjuntada',
     delete: 'Eliminar esta copia firmada',
     deleteTitle: '¿Eliminar esta copia firmada?',

@@ -118,7 +118,7 @@ export const leads: typeof english = {
     waitingNotice: 'Espera a una persona. El asistente está en pausa.',
   },
   convert: {
-    action: 'Convertir en alumno',
+    action: 'Pasar a alumno',
     effect: 'El lead queda como ganado y se crea su ficha de alumno. Después eliges el grupo.',
     fullName: 'Nombre completo del alumno',
     submit: 'Crear alumno',

@@ -8,7 +8,6 @@ import { useFileUpload } from '@/common/api/useFileUpload';
 import { Button } from '@/common/components/Button';
 import { FilterChips } from '@/common/components/Chip';
 import { IconButton } from '@/common/components/IconButton';
-import { Row } from '@/common/components/Layout';
 import { Screen, ScrollScreen } from '@/common/components/Screen';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
@@ -54,6 +53,7 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
   const [shownId, setShownId] = useState(original.id);
   const pageQuery = useDocumentPage(shownId);
   const shareDocument = useShareDocument();
+  const shareShownDocument = (): void => shareDocument.mutate(shownId);
   const upload = useFileUpload('/documents/{id}/signed-copies', {
     path: { id: original.id },
     mimeTypes: SIGNED_COPY_MIME_TYPES,
@@ -77,8 +77,19 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
       title={original.kind === 'certificate' ? t('certificate') : original.name}
       subtitle={joinDetails(original.studentName, original.className)}
       actions={
-        isStaff &&
-        shownId !== original.id && <DeleteCopyButton id={shownId} onDeleted={() => setShownId(original.id)} />
+        isStaff && (
+          <>
+            {shownId !== original.id && (
+              <DeleteCopyButton id={shownId} onDeleted={() => setShownId(original.id)} />
+            )}
+            <IconButton
+              icon="share-outline"
+              label={t('common:share')}
+              disabled={shareDocument.isPending}
+              onPress={shareShownDocument}
+            />
+          </>
+        )
       }
       toolbar={
         <>
@@ -87,27 +98,24 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
         </>
       }
       footer={
-        <Row gap="sm" align="stretch">
-          {isStaff && (
-            <Button
-              label={t('copies.attach')}
-              icon="attach-outline"
-              variant="tonal"
-              grows
-              needsConnection
-              isLoading={upload.isPending}
-              onPress={upload.start}
-            />
-          )}
+        isStaff ? (
+          <Button
+            label={t('copies.attach')}
+            icon="attach-outline"
+            variant="tonal"
+            needsConnection
+            isLoading={upload.isPending}
+            onPress={upload.start}
+          />
+        ) : (
           <Button
             label={t('common:share')}
             icon="share-outline"
-            grows={!isStaff}
             needsConnection
             isLoading={shareDocument.isPending}
-            onPress={() => shareDocument.mutate(shownId)}
+            onPress={shareShownDocument}
           />
-        </Row>
+        )
       }
     >
       <PageView title={original.name} query={pageQuery} />
@@ -116,11 +124,12 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
 }
 
 export function DocumentScreen(): ReactElement {
+  const { t } = useTranslation('documents');
   const { id } = useLocalSearchParams<{ id: string }>();
   const documentQuery = useApiQuery('/documents/{id}', { path: { id } });
   if (hasContent(documentQuery)) return <DocumentViewer key={id} original={documentQuery.data} />;
   return (
-    <ScrollScreen>
+    <ScrollScreen title={t('title')}>
       <QueryFallback query={documentQuery} skeleton={['card', 5]} />
     </ScrollScreen>
   );

@@ -60,7 +60,7 @@ export function TemplatesScreen(): ReactElement {
         <Button
           label={t('tags.short')}
           icon="code-slash-outline"
-          variant="tonal"
+          variant="text"
           size="small"
           onPress={() => router.push('/templates/tags')}
         />

@@ -55,7 +55,10 @@ export function findUnremindedDebts(context: UnitContext, kind: MessageKind, fro
 
 /** Finds nothing when the installment was settled or moved from `dueDate`. */
 export function findInstallmentDebt(context: UnitContext, installmentId: string, dueDate: string | null) {
-  return selectInstallmentDebts(context).where('installments.id', '=', installmentId).where('installments.dueDate', '=', dueDate).executeTakeFirst();
+  return selectInstallmentDebts(context)
+    .where('installments.id', '=', installmentId)
+    .where('installments.dueDate', '=', dueDate)
+    .executeTakeFirst();
 }
 
 /** The total of a student's overdue installments, with the oldest due date. */
