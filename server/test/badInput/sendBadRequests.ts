@@ -1,21 +1,19 @@
 import { inspect } from 'node:util';
-import { expect, test } from 'vitest';
 import { routes } from '../../src/routes.js';
 import { accessCases, sendRequest } from '../access/accessCases.js';
 import { createOwners } from '../access/accessFixture.js';
-import { whatsAppEnvironment } from '../factories/whatsApp.js';
-import { startTestServer } from '../support/testServer.js';
-import { listMutations, operations } from './mutations.js';
+import type { TestServer } from '../support/testServer.js';
+import { listMutations } from './mutations.js';
 import { publicCases } from './publicCases.js';
 
 const INTERNAL_DETAIL_PATTERN = /node_modules|\.[jt]s:\d+|select .+ from|violates .*constraint|syntax error/;
+const INSPECT_OPTIONS = { depth: 4, maxStringLength: 40, maxArrayLength: 2 };
 const DEEP_JSON = `${'{"name":['.repeat(10_000)}${']}'.repeat(10_000)}`;
 
-const server = await startTestServer({ environment: whatsAppEnvironment });
 const validCases = { ...accessCases, ...publicCases };
 
 /** Creates new records for the operation, and returns the bad requests for them, each as a function. */
-async function prepareBadRequests(operation) {
+async function prepareBadRequests(server: TestServer, operation) {
   await server.database.deleteFrom('rateLimits').execute();
   const owners = await createOwners(server);
   const { roles } = routes.find((route) => route.operationId === operation.operationId);
@@ -33,27 +31,23 @@ function isFailure({ status, text = '' }) {
   return status >= 500 || (status >= 400 && INTERNAL_DETAIL_PATTERN.test(text));
 }
 
-test.each(operations)(
-  '$operationId returns no 5xx and no internal detail for bad input',
-  async (operation) => {
-    const failures = [];
-    let badRequests = await prepareBadRequests(operation);
-    let hasChangedRecords = false;
-    for (const index of badRequests.keys()) {
-      let response = await badRequests[index].send();
-      // An accepted write or a rate limit can make the server refuse the next request before it uses the value.
-      if (response.status === 429 || (hasChangedRecords && [404, 409].includes(response.status))) {
-        badRequests = await prepareBadRequests(operation);
-        hasChangedRecords = false;
-        response = await badRequests[index].send();
-      }
-      hasChangedRecords ||= response.ok && operation.method !== 'get';
-      if (isFailure(response)) {
-        failures.push(
-          `${response.status} ${inspect(badRequests[index].mutation, { depth: 4, maxStringLength: 40, maxArrayLength: 2, breakLength: Infinity })}`,
-        );
-      }
+/** Sends every mutation of the operation, and describes each that got a 5xx, SQL or a stack trace. */
+export async function sendBadRequests(server: TestServer, operation): Promise<string[]> {
+  const failures = [];
+  let badRequests = await prepareBadRequests(server, operation);
+  let hasChangedRecords = false;
+  for (const index of badRequests.keys()) {
+    let response = await badRequests[index].send();
+    // An accepted write or a rate limit can make the server refuse the next request before it uses the value.
+    if (response.status === 429 || (hasChangedRecords && [404, 409].includes(response.status))) {
+      badRequests = await prepareBadRequests(server, operation);
+      hasChangedRecords = false;
+      response = await badRequests[index].send();
     }
-    expect(failures).toEqual([]);
-  },
-);
+    hasChangedRecords ||= response.ok && operation.method !== 'get';
+    if (isFailure(response)) {
+      failures.push(`${response.status} ${inspect(badRequests[index].mutation, INSPECT_OPTIONS)}`);
+    }
+  }
+  return failures;
+}
