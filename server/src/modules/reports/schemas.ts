@@ -122,7 +122,6 @@ export type LeadFigures = z.infer<typeof leadFiguresSchema>;
 export const leadReportSchema = leadFiguresSchema
   .extend({ sources: z.array(leadFiguresSchema.extend({ source: z.string() })) })
   .meta({ id: 'LeadReport' });
-export type LeadReport = z.infer<typeof leadReportSchema>;
 
 const teachingFiguresSchema = z.object({ lessonCount: z.number(), hours: z.number() });
 export type TeachingFigures = z.infer<typeof teachingFiguresSchema>;
