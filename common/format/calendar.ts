@@ -27,8 +27,3 @@ export function getMonthStart(date: string): string {
 export function getIsoWeekday(date: string): number {
   return getISODay(parseISO(date));
 }
-
-/** Adds to a time of day written as HH:MM. */
-export function addMinutesToTime(time: string, minuteCount: number): string {
-  return new Date(Date.parse(`1970-01-01T${time}:00Z`) + minuteCount * 60_000).toISOString().slice(11, 16);
-}
