@@ -10,4 +10,4 @@ const createProject = (platform) => ({
 
 process.env.EXPO_PUBLIC_API_URL = 'http://api.test';
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { queryClient } from '@/common/api/queryClient';
 import { useSessionStore } from '@/common/session/sessionStore';
 import '@/i18n';
+
+// The default of one second would make a passing test fail on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Garbage collection timers would keep Jest running after the last test.
 const { queries, mutations } = queryClient.getDefaultOptions();

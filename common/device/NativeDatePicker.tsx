@@ -1,5 +1,8 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../components/Button';
@@ -10,18 +13,17 @@ import type { DatePickerProps } from './deviceAdapters';
 
 /** Android's picker is a dialog with its own buttons. */
 function AndroidDatePicker({ mode, value, onSelect, onClose }: DatePickerProps): null {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      mode,
-      value,
-      is24Hour: true,
-      onChange: (event, selectedValue) => {
-        onClose();
-        if (event.type === 'set' && selectedValue) onSelect(selectedValue);
-      },
-    }),
-  );
-  useEffect(() => openDialog(), []);
+  // Captured once, because opening the dialog again would reset the user's selection.
+  const [dialogOptions] = useState<AndroidNativeProps>({
+    mode,
+    value,
+    is24Hour: true,
+    onChange: (event, selectedValue) => {
+      onClose();
+      if (event.type === 'set' && selectedValue) onSelect(selectedValue);
+    },
+  });
+  useEffect(() => DateTimePickerAndroid.open(dialogOptions), [dialogOptions]);
   return null;
 }
 
