@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
@@ -34,7 +35,9 @@ export function getRawBody(request: Request): Buffer {
 
 export function getUploadedFile(request: Request): UploadedFile {
   if (!request.file) throw new InvalidFieldError('file', 'required', 'the multipart part "file" is required');
-  return { name: request.file.originalname, content: request.file.buffer };
+  // React Native percent-encodes the name. Decoding must not yield a path separator or a control character.
+  const name = querystring.unescape(request.file.originalname).replace(/[\\/\p{Cc}]/gu, '_');
+  return { name, content: request.file.buffer };
 }
 
 function parseInput(schema: z.ZodType | undefined, value: unknown): unknown {

@@ -146,3 +146,13 @@ test('every listed tag has an example', async () => {
   const { items } = await readBody(admin.get('/templates/tags'));
   expect(items.filter(({ example }) => !example || example.includes('{{'))).toEqual([]);
 });
+
+test.each([
+  ['Contrato%20padr%C3%A3o.html', 'Contrato padrão.html'],
+  ['100% online.html', '100% online.html'],
+  ['..%2Fa%00.html', '.._a_.html'],
+])('the uploaded name %s is stored as %s', async (name, expectedName) => {
+  const { admin } = await createTestSchool(server);
+  const template = await createTestTemplate(admin, { ...createHtmlFile('{{today}}'), name });
+  expect(template.fileName).toBe(expectedName);
+});
