@@ -85,6 +85,7 @@ export function PagedList<TItem>({
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
       }
+      onViewableItemsChanged={({ viewableItems: [first] }) => first && list.setVisibleItem(first.item)}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...refreshProps}

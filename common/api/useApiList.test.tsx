@@ -1,0 +1,69 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { installFakeApi } from '@/test/fakeApi';
+import { startTestSession } from '@/test/testSession';
+import { queryClient } from './queryClient';
+import { useApiList } from './useApiList';
+
+const PAGE_COUNT = 8;
+
+const Provider = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+
+/** Loads 8 pages of one item each. A page's cursor is its index, and every later response has version 2. */
+async function renderLoadedList() {
+  let version = 1;
+  startTestSession();
+  const requests = installFakeApi({
+    'GET /people': ({ query }) => {
+      const index = Number(query.cursor ?? 0);
+      const nextCursor = index + 1 < PAGE_COUNT ? String(index + 1) : null;
+      return { items: [{ index, version }], nextCursor, version };
+    },
+  });
+  const { result: list } = renderHook(() => useApiList('/people', {}), { wrapper: Provider });
+  for (let pageCount = 1; pageCount <= PAGE_COUNT; pageCount++) {
+    await waitFor(() => expect(list.current.items).toHaveLength(pageCount));
+    if (pageCount < PAGE_COUNT) await act(() => list.current.query.fetchNextPage());
+  }
+  version = 2;
+  requests.length = 0;
+  return { list, getRequestedPages: () => requests.map(({ query }) => Number(query.cursor ?? 0)) };
+}
+
+async function refetchAt(list, visibleIndex?: number) {
+  if (visibleIndex !== undefined) list.current.setVisibleItem(list.current.items[visibleIndex]);
+  await act(() => list.current.query.refetch());
+  await waitFor(() => expect(list.current.firstPage.version).toBe(2));
+}
+
+test('a refetch requests the first page and the pages around the visible item', async () => {
+  const { list, getRequestedPages } = await renderLoadedList();
+  await refetchAt(list, 5);
+  expect(getRequestedPages()).toEqual([0, 4, 5, 6]);
+});
+
+test('a refetch keeps the items above the visible one', async () => {
+  const { list } = await renderLoadedList();
+  await refetchAt(list, 5);
+  expect(list.current.items.map((item) => item.index)).toEqual([0, 1, 2, 3, 4, 5, 6]);
+});
+
+test('a page that a refetch dropped can be loaded again', async () => {
+  const { list } = await renderLoadedList();
+  await refetchAt(list, 0);
+  await act(() => list.current.query.fetchNextPage());
+  await waitFor(() => expect(list.current.items.map((item) => item.index)).toEqual([0, 1, 2]));
+});
+
+test('a page that a refetch skipped is refetched when it becomes visible', async () => {
+  const { list } = await renderLoadedList();
+  await refetchAt(list, 5);
+  act(() => list.current.setVisibleItem(list.current.items[2]));
+  await waitFor(() => expect(list.current.items[2].version).toBe(2));
+});
+
+test('a list that reports no visible item refetches every loaded page', async () => {
+  const { list, getRequestedPages } = await renderLoadedList();
+  await refetchAt(list);
+  expect(getRequestedPages()).toHaveLength(PAGE_COUNT);
+});
