@@ -6,10 +6,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { QueryProvider } from './common/api/QueryProvider';
 import { DeviceContext, type DeviceAdapters } from './common/device/deviceAdapters';
 import './i18n';
+import { routeFiles } from './modules/navigation/routeFiles';
 
 void preventAutoHideAsync();
-
-const routeFiles = require.context('./app');
 
 export function AppRoot({ adapters }: { adapters: DeviceAdapters }): ReactElement {
   return (

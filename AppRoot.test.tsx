@@ -1,0 +1,46 @@
+import { fireEvent, render, screen } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import { installFakeApi } from '@/test/fakeApi';
+import { FakeWebSocket } from '@/test/FakeWebSocket';
+import { createTestSession } from '@/test/testSession';
+import { AppRoot } from './AppRoot';
+import { nativeAdapters } from './common/device/nativeAdapters';
+
+jest.mock('./modules/navigation/routeFiles', () => ({
+  routeFiles: require('expo-router/testing-library').getMockContext('app'),
+}));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
+jest.mock('expo-secure-store');
+jest.mock('expo-file-system', () => require('@/test/fakeFileSystem'));
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+
+// The first render loads the app's modules.
+const STARTUP_WAIT = { timeout: 30_000 };
+const session = createTestSession({ role: 'teacher', personId: 'teacher-1' });
+
+function startApp(storedSession: object | null) {
+  FakeWebSocket.install();
+  installFakeApi({
+    'POST /auth/login': session,
+    'GET /auth/me': session.user,
+    'GET /teacher-schedule': { rosters: [] },
+  });
+  SecureStore.getItemAsync.mockResolvedValue(storedSession && JSON.stringify(storedSession));
+  render(<AppRoot adapters={nativeAdapters} />);
+}
+
+test('without a stored session, signing in leads to Home', async () => {
+  startApp(null);
+
+  fireEvent.changeText(await screen.findByLabelText('Email', {}, STARTUP_WAIT), session.user.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(await screen.findByRole('heading', { name: /Sofia/ }, STARTUP_WAIT)).toBeOnTheScreen();
+});
+
+test('a stored session opens Home', async () => {
+  startApp(session);
+
+  expect(await screen.findByRole('heading', { name: /Sofia/ }, STARTUP_WAIT)).toBeOnTheScreen();
+});
