@@ -39,6 +39,9 @@ export default defineConfig({
       testDir: 'e2e/screens',
       use,
     })),
+    { name: 'bench:timing', testDir: 'e2e/bench', fullyParallel: false, timeout: 900_000 },
+    // The dependency keeps these pages from competing with the timed ones for the CPU.
+    { name: 'bench:requests', testDir: 'e2e/screens', dependencies: ['bench:timing'] },
   ],
   webServer: usesRunningServers
     ? []

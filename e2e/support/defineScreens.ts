@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createEmptySchool, logInAsDemo, type Account, type DemoRole } from './api';
 import { disconnectApi, openApp } from './app';
-import { API_URL } from './environment';
+import { holdApiRequests, isDataRequest } from './requestRounds';
 
 interface ScreenDefinition {
   name: string;
@@ -18,10 +18,12 @@ interface ScreenDefinition {
 // The app writes its cache to storage at most once a second.
 const CACHE_WRITE_DELAY_MS = 1_300;
 const SETTLE_DELAY_MS = 400;
+const MAX_SEQUENTIAL_REQUESTS = 2;
 const FAILURE_VARIANTS = ['loading', 'error', 'offline'];
 
 function isApplicable(screen: ScreenDefinition, variant: string) {
   if (variant === 'empty') return screen.hasEmptyState === true;
+  if (variant === 'requests') return screen.prepare === undefined;
   const isStatic = screen.prepare !== undefined || screen.role === 'signedOut';
   if (FAILURE_VARIANTS.includes(variant)) return !isStatic;
   return !screen.prepare || !['pt-BR', 'es-narrow'].includes(variant);
@@ -34,7 +36,6 @@ async function waitForContent(page: Page) {
 }
 
 async function interceptApi(page: Page, variant: string) {
-  const isDataRequest = (url: URL) => url.origin === API_URL && url.pathname !== '/health';
   const failure = { status: 500, json: { code: 'internal_error', message: 'simulated', details: {} } };
   if (variant === 'loading') await page.route(isDataRequest, () => undefined);
   if (variant === 'error') await page.route(isDataRequest, (route) => route.fulfill(failure));
@@ -50,6 +51,7 @@ async function openScreen(page: Page, screen: ScreenDefinition, variant: string)
   await interceptApi(page, variant);
   if (role === 'signedOut') await page.goto(path).then(() => page.getByRole('button').first().waitFor());
   else await openApp(page, account, path);
+  if (variant === 'requests') return;
   if (variant === 'loading') return page.waitForTimeout(SETTLE_DELAY_MS);
 
   await waitForContent(page);
@@ -78,16 +80,28 @@ async function findAccessibilityViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
 }
 
-/** Saves each screen under `output/screenshots/`, once per Playwright project named `screens:<variant>`. */
+async function checkSequentialRequests(page: Page, screen: ScreenDefinition) {
+  const releaseRequests = await holdApiRequests(page);
+  await openScreen(page, screen, 'requests');
+  const rounds = await releaseRequests();
+  console.log(`${screen.name}: ${rounds.length} in sequence, ${rounds.flat().length} in all`);
+  expect(rounds.length, JSON.stringify(rounds)).toBeLessThanOrEqual(MAX_SEQUENTIAL_REQUESTS);
+}
+
+/**
+ * Saves each screen under `output/screenshots/`, once per Playwright project named `screens:<variant>`.
+ * The project `bench:requests` counts its requests instead.
+ */
 export function defineScreens(screens: ScreenDefinition[]) {
   for (const screen of screens) {
     test.describe(() => {
-      const getVariant = () => test.info().project.name.replace('screens:', '');
+      const getVariant = () => test.info().project.name.split(':')[1];
       // Skipping in a hook avoids opening a page for nothing.
       test.beforeAll(() => test.skip(!isApplicable(screen, getVariant())));
 
       test(screen.name, async ({ page }) => {
         const variant = getVariant();
+        if (variant === 'requests') return checkSequentialRequests(page, screen);
         const pageErrors = [];
         page.on('pageerror', (error) => pageErrors.push(error.message));
         await openScreen(page, screen, variant);
