@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import {
   createStyles,
@@ -30,6 +31,7 @@ export function InputBox({
   style,
   ...props
 }: InputBoxProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
   const colors = useColors();
@@ -51,6 +53,8 @@ export function InputBox({
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={isDarkTheme ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // An iOS number pad has no return key. The button that replaces it is in English by default.
+        inputAccessoryViewButtonLabel={t(props.enterKeyHint === 'next' ? 'next' : 'done')}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { ToastHost } from '../feedback/ToastHost';
 import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 90;
@@ -47,7 +49,11 @@ export function Sheet({
 
   async function dismissSheet(): Promise<void> {
     if (confirmClose && !(await confirmClose())) return offset.set(withTiming(0, slideIn));
-    offset.set(withTiming(windowHeight, { duration: durationsMs.fast }, () => scheduleOnRN(onClose)));
+    offset.set(
+      withTiming(windowHeight, { duration: durationsMs.fast }, (isFinished) => {
+        if (isFinished) scheduleOnRN(onClose);
+      }),
+    );
   }
 
   const swipeGesture = Gesture.Pan()
@@ -98,13 +104,13 @@ export function Sheet({
             {layout === 'list' ? (
               children
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
-                {children}
-              </ScrollView>
+              <SheetScrollView contentStyle={styles[layout]}>{children}</SheetScrollView>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        {/* On Android a modal is a window of its own, which covers the app's toasts. */}
+        {Platform.OS === 'android' && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

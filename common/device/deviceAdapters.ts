@@ -57,6 +57,8 @@ export interface DeviceAdapters {
   shareText(text: string): Promise<void>;
   deleteSharedFiles(): void;
   openUrl(url: string): Promise<void>;
+  /** Themes the platform's own alerts, pickers and keyboard. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
 }
 
 export const DeviceContext = createContext<DeviceAdapters | null>(null);

@@ -5,7 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Alert, Platform } from 'react-native';
+import { Alert, Appearance, Platform } from 'react-native';
 import { nativeAdapters } from './nativeAdapters';
 
 jest.mock('expo-secure-store');
@@ -39,6 +39,15 @@ test.each([
   });
   const confirmation = { title: 'Delete?', message: '', confirmLabel: 'Delete', cancelLabel: 'Cancel' };
   expect(await nativeAdapters.confirm(confirmation)).toBe(expectedAnswer);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('setAppearance applies %s as the colour scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  nativeAdapters.setAppearance(appearance);
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 test('pickFile appends the file to a form by reference', async () => {

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { Alert, Linking, Share } from 'react-native';
+import { Alert, Appearance, Linking, Share } from 'react-native';
 import type { Confirmation, DeviceAdapters } from './deviceAdapters';
 import { NativeDatePicker } from './NativeDatePicker';
 import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf } from './nativeFiles';
@@ -41,4 +41,6 @@ export const nativeAdapters: DeviceAdapters = {
   },
   deleteSharedFiles,
   openUrl: (url) => Linking.openURL(url),
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

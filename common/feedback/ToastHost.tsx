@@ -1,5 +1,6 @@
-import { Fragment, useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -8,15 +9,20 @@ import { Text } from '../components/Text';
 import { createStyles, durationsMs, radii, shadows, sizes, spacing } from '../theme';
 import { useToastStore } from './toastStore';
 
-// On iOS a modal screen would cover a plain view.
-const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 92;
 const TOAST_DURATION_MS = 4_000;
 
+/** On iOS a modal screen would cover a plain view. VoiceOver still reaches the screen under the overlay. */
+function Overlay({ children }: PropsWithChildren): ReactNode {
+  if (Platform.OS !== 'ios') return children;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -29,7 +35,7 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <Overlay>
-      <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}>
         <Animated.View
           key={toast.message}
           entering={FadeInDown.duration(durationsMs.fast)}

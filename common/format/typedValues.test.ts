@@ -1,4 +1,4 @@
-import { parseTypedDate, parseTypedDecimal, parseTypedTime } from './typedValues';
+import { insertDateSeparators, parseTypedDate, parseTypedDecimal, parseTypedTime } from './typedValues';
 
 test.each([
   ['1.234,56', ',', '1234.56'],
@@ -38,4 +38,16 @@ test.each([
   ['24:00', null],
 ])('parseTypedTime reads %j as %j', (text, expectedTime) => {
   expect(parseTypedTime(text)).toBe(expectedTime);
+});
+
+test.each([
+  ['05', '05'],
+  ['050', '05/0'],
+  ['05/032', '05/03/2'],
+  ['05032011', '05/03/2011'],
+  ['05/03/', '05/03/'],
+  ['05/3/2011', '05/3/2011'],
+  ['2011-03-05', '2011-03-05'],
+])('insertDateSeparators turns %s into %s', (text, expectedText) => {
+  expect(insertDateSeparators(text)).toBe(expectedText);
 });

@@ -29,6 +29,11 @@ export function parseTypedDate(text: string, isMonthFirst: boolean): string | nu
   return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
+/** Adds the slashes to a date while it is typed, since a number pad has no key for them. */
+export function insertDateSeparators(text: string): string {
+  return text.replace(/^(\d{2})(\d{1,2})$/, '$1/$2').replace(/^(\d{2})\/?(\d{2})(\d+)$/, '$1/$2/$3');
+}
+
 /** Reads 9, 9:30, 930, 18h or 18h30 and returns HH:MM, or null. */
 export function parseTypedTime(text: string): string | null {
   const [, hours, minutes = '00'] = /^([01]?\d|2[0-3])[:.h]?([0-5]\d)?$/i.exec(text.trim()) ?? [];

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { useDevice } from '../device/deviceAdapters';
 import { toCalendarDate } from '../format/calendar';
-import { parseTypedDate, parseTypedTime } from '../format/typedValues';
+import { insertDateSeparators, parseTypedDate, parseTypedTime } from '../format/typedValues';
 import { useFormatter } from '../format/useFormatter';
 import { useDisclosure } from '../hooks/useDisclosure';
 import type { FieldProps } from './Field';
@@ -15,6 +15,8 @@ import { TextField } from './TextField';
 interface PickerTextFieldProps<TValues extends FieldValues> extends FieldProps<TValues> {
   mode: 'date' | 'time';
   placeholder: string;
+  /** Rewrites the text after each keystroke. */
+  maskText?(text: string): string;
   parseText(text: string): string | null;
   formatValue(value: string): string;
   toPickerValue(value: string): Date;
@@ -23,7 +25,7 @@ interface PickerTextFieldProps<TValues extends FieldValues> extends FieldProps<T
 
 /** The form holds the parsed value, or the raw text while it does not parse, which then fails validation. */
 function PickerTextField<TValues extends FieldValues>(props: PickerTextFieldProps<TValues>): ReactElement {
-  const { mode, parseText, formatValue, toPickerValue, fromPickerValue, ...fieldProps } = props;
+  const { mode, maskText, parseText, formatValue, toPickerValue, fromPickerValue, ...fieldProps } = props;
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const { field } = useController({ control: props.control, name: props.name });
@@ -44,7 +46,8 @@ function PickerTextField<TValues extends FieldValues>(props: PickerTextFieldProp
         {...fieldProps}
         inputMode="numeric"
         value={typedText ?? (parsedValue ? formatValue(parsedValue) : field.value)}
-        onChangeText={(text) => {
+        onChangeText={(rawText) => {
+          const text = maskText?.(rawText) ?? rawText;
           setTypedText(text);
           field.onChange(parseText(text) ?? text);
         }}
@@ -81,6 +84,7 @@ export function DateField<TValues extends FieldValues>(props: FieldProps<TValues
       {...props}
       mode="date"
       placeholder={isMonthFirst ? 'MM/DD/YYYY' : t('datePlaceholder')}
+      maskText={insertDateSeparators}
       parseText={(text) => parseTypedDate(text, isMonthFirst)}
       formatValue={(date) => formatDate(date, 'numeric')}
       toPickerValue={parseISO}

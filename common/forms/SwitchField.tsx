@@ -25,7 +25,8 @@ export function SwitchField<TValues extends FieldValues>({
         ) : null}
       </Column>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={field.value}
         onValueChange={field.onChange}
         trackColor={{ true: colors.primary, false: colors.outline }}

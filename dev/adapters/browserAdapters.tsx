@@ -64,4 +64,7 @@ export const browserAdapters: DeviceAdapters = {
   deleteSharedFiles: () => undefined,
   // The preview contacts no outside host.
   openUrl: async (url) => showToast(`A phone opens ${url}`),
+  setAppearance: (appearance) => {
+    document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+  },
 };

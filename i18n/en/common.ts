@@ -75,4 +75,5 @@ export const common = {
     sending: 'Sending {{percent}}%',
     checking: 'Checking…',
   },
+  next: 'Next',
 };

@@ -77,4 +77,5 @@ export const common: typeof english = {
     sending: 'Enviando {{percent}}%',
     checking: 'Verificando…',
   },
+  next: 'Próximo',
 };

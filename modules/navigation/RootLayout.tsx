@@ -1,8 +1,10 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useDevice } from '@/common/device/deviceAdapters';
 import { ToastHost } from '@/common/feedback/ToastHost';
+import { usePreferences } from '@/common/session/preferences';
 import { useIsSignedIn } from '@/common/session/useSession';
 import { darkColors, lightColors, useIsDarkTheme } from '@/common/theme';
 import { useAppStartup } from './useAppStartup';
@@ -14,6 +16,9 @@ export function RootLayout(): ReactElement | null {
   const isReady = useAppStartup();
   const isSignedIn = useIsSignedIn();
   const isDarkTheme = useIsDarkTheme();
+  const { setAppearance } = useDevice();
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  useEffect(() => setAppearance(appearance), [setAppearance, appearance]);
   if (!isReady) return null;
 
   return (
