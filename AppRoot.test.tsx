@@ -11,6 +11,7 @@ jest.mock('./modules/navigation/routeFiles', () => ({
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 jest.mock('expo-secure-store');
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-file-system', () => require('@/test/fakeFileSystem'));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 
