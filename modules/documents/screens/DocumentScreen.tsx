@@ -127,6 +127,8 @@ export function DocumentScreen(): ReactElement {
   const { t } = useTranslation('documents');
   const { id } = useLocalSearchParams<{ id: string }>();
   const documentQuery = useApiQuery('/documents/{id}', { path: { id } });
+  // Starts the viewer's download now, instead of after the document has loaded.
+  useDocumentPage(id);
   if (hasContent(documentQuery)) return <DocumentViewer key={id} original={documentQuery.data} />;
   return (
     <ScrollScreen title={t('title')}>
