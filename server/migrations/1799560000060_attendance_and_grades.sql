@@ -21,7 +21,7 @@ CREATE TABLE attendance (
     REFERENCES lessons (unit_id, id, class_id, date, status) ON UPDATE CASCADE,
   FOREIGN KEY (unit_id, student_id) REFERENCES people (unit_id, id)
 );
-CREATE INDEX ON attendance (student_id, class_id, lesson_date) INCLUDE (unit_id, lesson_status, mark);
+CREATE INDEX ON attendance (student_id, class_id, lesson_date) INCLUDE (lesson_status, mark);
 -- Reports count marks in this order without sorting. It has no INCLUDE column, so equal keys are deduplicated.
 CREATE INDEX ON attendance (unit_id, lesson_date, class_id, mark) WHERE lesson_status = 'held';
 
