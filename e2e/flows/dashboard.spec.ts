@@ -60,6 +60,14 @@ test("a franchisor's search opens a student inside the student's unit", async ({
   await expect(page.getByRole('heading', { name: fullName })).toBeVisible();
 });
 
+test("a franchisor returns to the network from a unit's dashboard", async ({ page }) => {
+  await openApp(page, await logInAsDemo('franchisor'));
+  await findButton(page, /^Pinheiros R\$/).click();
+  await findText(page, 'You’re working in Pinheiros').waitFor();
+  await page.getByRole('button', { name: 'All units', exact: true }).click();
+  await expect(page.getByRole('tab', { name: 'Units' })).toBeVisible();
+});
+
 test('a franchisor goes from the attendance card to one unit and one class', async ({ page }) => {
   await openApp(page, await logInAsDemo('franchisor'));
 

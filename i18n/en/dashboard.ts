@@ -75,6 +75,7 @@ export const dashboard = {
         hint: 'Units order from it',
       },
     },
+    blocked: 'After the steps above',
   },
   requests: {
     title: 'Pending requests',
@@ -97,7 +98,7 @@ export const dashboard = {
     emptyTitle: 'Nothing is waiting',
     emptyMessage:
       'Requests that need your answer, such as reserved books and reported payments, appear here.',
-    reported: 'Reported paying {{amount}}',
+    reported: '{{amount}} to confirm',
     confirmPayment: 'Confirm the payment',
   },
   activity: {
@@ -125,4 +126,5 @@ export const dashboard = {
     title: 'Students at risk',
     hint: 'Absences, low grades or debts',
   },
+  selectedUnit: 'You’re working in {{name}}',
 };

@@ -77,6 +77,7 @@ export const dashboard: typeof english = {
         hint: 'Las sedes piden desde ahí',
       },
     },
+    blocked: 'Después de los pasos anteriores',
   },
   requests: {
     title: 'Solicitudes pendientes',
@@ -98,7 +99,7 @@ export const dashboard: typeof english = {
     handedOver: '{{name}} ya tiene {{title}}',
     emptyTitle: 'Nada pendiente',
     emptyMessage: 'Lo que espera tu respuesta, como libros reservados y pagos informados, aparece aquí.',
-    reported: 'Informó un pago de {{amount}}',
+    reported: '{{amount}} por confirmar',
     confirmPayment: 'Confirmar el pago',
   },
   activity: {
@@ -126,4 +127,5 @@ export const dashboard: typeof english = {
     title: 'Alumnos en riesgo',
     hint: 'Faltas, notas bajas o deudas',
   },
+  selectedUnit: 'Estás trabajando en {{name}}',
 };

@@ -77,6 +77,7 @@ export const dashboard: typeof english = {
         hint: 'As unidades fazem pedidos por ele',
       },
     },
+    blocked: 'Depois dos passos acima',
   },
   requests: {
     title: 'Solicitações pendentes',
@@ -98,7 +99,7 @@ export const dashboard: typeof english = {
     handedOver: '{{name}} está com {{title}}',
     emptyTitle: 'Nada pendente',
     emptyMessage: 'O que depende de você, como livros reservados e pagamentos informados, aparece aqui.',
-    reported: 'Informou que pagou {{amount}}',
+    reported: '{{amount}} a confirmar',
     confirmPayment: 'Confirmar o pagamento',
   },
   activity: {
@@ -126,4 +127,5 @@ export const dashboard: typeof english = {
     title: 'Alunos em risco',
     hint: 'Faltas, notas baixas ou dívidas',
   },
+  selectedUnit: 'Você está trabalhando em {{name}}',
 };

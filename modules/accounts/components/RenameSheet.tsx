@@ -12,7 +12,12 @@ import { reloadUser } from '@/common/session/sessionActions';
 
 const renameSchema = z.object({ displayName: requireText() });
 
-export function RenameSheet({ user, onClose }: { user: Schemas['User']; onClose(): void }): ReactElement {
+interface RenameSheetProps {
+  user: Pick<Schemas['User'], 'id' | 'displayName'>;
+  onClose(): void;
+}
+
+export function RenameSheet({ user, onClose }: RenameSheetProps): ReactElement {
   const { t } = useTranslation('accounts');
   const updateUser = useApiMutation('patch', '/users/{id}');
   const form = useAppForm({

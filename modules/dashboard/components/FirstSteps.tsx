@@ -15,6 +15,8 @@ interface Step {
   icon: IconName;
   href: string;
   isDone?: boolean;
+  /** An earlier step must be done first. */
+  isBlocked?: boolean;
 }
 
 interface FirstStepsProps {
@@ -25,22 +27,62 @@ interface FirstStepsProps {
 function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['progress']): Step[] {
   return [
     { name: 'teacher', icon: 'person-add-outline', href: '/people/new?kind=teacher', isDone: hasTeacher },
-    { name: 'class', icon: 'calendar-outline', href: '/classes/new', isDone: hasClass },
+    {
+      name: 'class',
+      icon: 'calendar-outline',
+      href: '/classes/new',
+      isDone: hasClass,
+      isBlocked: !hasTeacher,
+    },
     { name: 'student', icon: 'people-outline', href: '/people/new?kind=student', isDone: hasStudent },
-    { name: 'enrolment', icon: 'school-outline', href: '/enrolments/new' },
+    {
+      name: 'enrolment',
+      icon: 'school-outline',
+      href: '/enrolments/new',
+      isBlocked: !hasClass || !hasStudent,
+    },
     { name: 'import', icon: 'cloud-upload-outline', href: '/import' },
   ];
 }
 
 function listNetworkSteps({ progress, units }: FirstStepsProps): Step[] {
   const [firstUnit] = units;
-  // An admin is invited into a unit, so that step starts by adding one when there is none.
-  const adminHref = firstUnit ? `/units/${firstUnit.id}` : '/units/new';
   return [
     { name: 'unit', icon: 'business-outline', href: '/units/new', isDone: firstUnit !== undefined },
-    { name: 'admin', icon: 'key-outline', href: adminHref, isDone: progress.hasAdmin },
+    {
+      name: 'admin',
+      icon: 'key-outline',
+      href: `/units/${firstUnit?.id}`,
+      isDone: progress.hasAdmin,
+      isBlocked: !firstUnit,
+    },
     { name: 'catalogue', icon: 'book-outline', href: '/catalogue', isDone: progress.hasCatalogueItem },
   ];
+}
+
+function StepRow({ step: { name, icon, href, isDone, isBlocked } }: { step: Step }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const title = t(`firstSteps.steps.${name}.title`);
+  if (isBlocked) {
+    return (
+      <ListRow
+        title={title}
+        titleColor="secondaryText"
+        subtitle={t('firstSteps.blocked')}
+        lineCount={2}
+        leading={<IconTile icon={icon} tone="neutral" />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={title}
+      subtitle={isDone ? t('firstSteps.done') : t(`firstSteps.steps.${name}.hint`)}
+      lineCount={2}
+      leading={<IconTile icon={isDone ? 'checkmark' : icon} tone={isDone ? 'success' : 'primary'} />}
+      onPress={() => router.navigate(href)}
+    />
+  );
 }
 
 /** Stands in for the indicators until the first enrolment or invoice. */
@@ -59,15 +101,8 @@ export function FirstSteps({ progress, units }: FirstStepsProps): ReactElement {
         </Text>
       </BrandCard>
       <RowGroup>
-        {steps.map(({ name, icon, href, isDone }) => (
-          <ListRow
-            key={name}
-            title={t(`firstSteps.steps.${name}.title`)}
-            subtitle={isDone ? t('firstSteps.done') : t(`firstSteps.steps.${name}.hint`)}
-            lineCount={2}
-            leading={<IconTile icon={isDone ? 'checkmark' : icon} tone={isDone ? 'success' : 'primary'} />}
-            onPress={() => router.navigate(href)}
-          />
+        {steps.map((step) => (
+          <StepRow key={step.name} step={step} />
         ))}
       </RowGroup>
     </>

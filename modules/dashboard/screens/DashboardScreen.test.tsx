@@ -54,3 +54,19 @@ test('shows a new school its first steps instead of zeros', async () => {
   expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
   expect(screen.queryByText('Revenue this month')).toBeNull();
 });
+
+test('a first step is not a button until its prerequisite is done', async () => {
+  renderDashboard({ firstSteps: { hasTeacher: false, hasStudent: false, hasClass: false } });
+  await screen.findByText('Create your first class');
+  expect(screen.queryByRole('button', { name: /Create your first class/ })).toBeNull();
+});
+
+test("names a lead's new stage in its activity", async () => {
+  const parameters = { name: 'Lucas Prado', stage: 'trial' };
+  renderDashboard({
+    activities: [
+      { id: '1', type: 'lead_stage_changed', entity: 'lead', parameters, at: '2027-03-31T12:00:00Z' },
+    ],
+  });
+  expect(await screen.findByText('Lucas Prado moved to Trial')).toBeOnTheScreen();
+});

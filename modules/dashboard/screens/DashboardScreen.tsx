@@ -22,6 +22,7 @@ import { ActivityRow } from '../components/ActivityRow';
 import { FirstSteps } from '../components/FirstSteps';
 import { Indicators } from '../components/Indicators';
 import { PendingRequestRow } from '../components/PendingRequestRow';
+import { SelectedUnitNotice } from '../components/SelectedUnitNotice';
 
 function DashboardContent({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
@@ -97,6 +98,7 @@ export function DashboardScreen(): ReactElement {
         <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />
       }
     >
+      <SelectedUnitNotice />
       <OutboxStatus />
       <DraftNotices />
       <QueryView query={query} skeleton={['card', 'tiles', 2, 3]}>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/common/components/Avatar';
 import { Card, RowGroup } from '@/common/components/Card';
+import { IconButton } from '@/common/components/IconButton';
 import { IconTile } from '@/common/components/IconTile';
 import { Column, Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
@@ -11,7 +12,9 @@ import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { joinDetails } from '@/common/format/text';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSession } from '@/common/session/useSession';
+import { RenameSheet } from '@/modules/accounts/components/RenameSheet';
 import { useSignOut } from '@/modules/auth/useSignOut';
 import { audiences } from '@/modules/navigation/screenAccess';
 import { IntegrationsSection } from '../components/IntegrationsSection';
@@ -19,10 +22,13 @@ import { PreferencesSection } from '../components/PreferencesSection';
 import { SchoolSection } from '../components/SchoolSection';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common', 'navigation']);
-  const { user, audience } = useSession();
+  const { t } = useTranslation(['settings', 'common', 'navigation', 'accounts']);
+  const { user, unit, audience } = useSession();
   const signOut = useSignOut();
   const isManager = audiences.MANAGEMENT.includes(audience);
+  // A franchisor's account is not among the accounts of another unit.
+  const canRename = isManager && user.unitId === unit.id;
+  const renameSheet = useDisclosure();
 
   return (
     <ScrollScreen title={t('navigation:settings')}>
@@ -35,8 +41,12 @@ export function SettingsScreen(): ReactElement {
               {joinDetails(t(`common:roles.${user.role}`), user.email)}
             </Text>
           </Column>
+          {canRename && (
+            <IconButton icon="create-outline" label={t('accounts:rename')} onPress={renameSheet.open} />
+          )}
         </Row>
       </Card>
+      {renameSheet.isOpen && <RenameSheet user={user} onClose={renameSheet.close} />}
       {isManager && <SchoolSection />}
       <PreferencesSection />
       {isManager && <IntegrationsSection />}
