@@ -50,7 +50,7 @@ export const reports = {
     revenue: 'Revenue {{amount}}',
     expenses: 'Expenses {{amount}}',
     netByMonth: 'Net result by month',
-    revenueByUnit: 'Revenue by unit',
+    revenueByUnit: 'Period revenue by unit',
     expensesByCategory: 'Expenses by category',
     expected: 'Expected in the coming months',
     installmentCount_one: '{{count}} installment',

@@ -52,7 +52,7 @@ export const reports: typeof english = {
     revenue: 'Ingresos {{amount}}',
     expenses: 'Gastos {{amount}}',
     netByMonth: 'Resultado por mes',
-    revenueByUnit: 'Ingresos por sede',
+    revenueByUnit: 'Ingresos del periodo por sede',
     expensesByCategory: 'Gastos por categoría',
     expected: 'Por cobrar en los próximos meses',
     installmentCount_one: '{{count}} cuota',

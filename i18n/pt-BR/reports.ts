@@ -52,7 +52,7 @@ export const reports: typeof english = {
     revenue: 'Receitas {{amount}}',
     expenses: 'Despesas {{amount}}',
     netByMonth: 'Resultado por mês',
-    revenueByUnit: 'Receita por unidade',
+    revenueByUnit: 'Receita do período por unidade',
     expensesByCategory: 'Despesas por categoria',
     expected: 'A receber nos próximos meses',
     installmentCount_one: '{{count}} parcela',

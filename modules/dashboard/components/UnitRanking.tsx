@@ -16,7 +16,7 @@ export function UnitRanking({ units, currency }: { units: Unit[]; currency: stri
   const [metric, setMetric] = useState<RankingMetric>('revenue');
 
   function describeUnit(unit: Unit): Pick<BarListItem, 'valueText' | 'detail'> {
-    const moneyOptions = { currency: unit.currency, isCompact: true };
+    const moneyOptions = { currency: unit.currency };
     switch (metric) {
       case 'revenue':
         return { valueText: formatMoney(unit.revenue, moneyOptions) };
