@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Card } from '@/common/components/Card';
 import { IconTile } from '@/common/components/IconTile';
@@ -38,8 +39,8 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
 
   return (
     <Card>
-      <Row wraps justify="space-between">
-        <Column gap="none" style={{ maxWidth: '100%' }}>
+      <Row wraps>
+        <Column gap="none" style={styles.balance}>
           <Text variant="secondary" color="secondaryText">
             {t('home.balanceDue')}
           </Text>
@@ -54,7 +55,7 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
           <PayButton
             installmentId={balance.installmentId}
             label={balance.dueCount > 1 ? t('home.payFirst', { total: balance.dueCount }) : t('pay.action')}
-            style={{ minWidth: 88 }}
+            style={styles.payButton}
           />
         ) : (
           <IconTile icon="checkmark" tone="success" />
@@ -64,3 +65,9 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
     </Card>
   );
 }
+
+// The balance takes the row's free space, so the button grows only when it wraps to a row of its own.
+const styles = StyleSheet.create({
+  balance: { flexGrow: 100, maxWidth: '100%' },
+  payButton: { flexGrow: 1, minWidth: 88 },
+});
