@@ -14,6 +14,7 @@ import { UploadStatus } from '@/common/feedback/UploadStatus';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSession } from '@/common/session/useSession';
 import { languageOptions } from '@/i18n';
+import { spacing } from '@/common/theme';
 import { DocumentList } from '../components/DocumentList';
 import { TemplateList } from '../components/TemplateList';
 import { TEMPLATE_MIME_TYPES } from '../mimeTypes';
@@ -61,6 +62,7 @@ export function TemplatesScreen(): ReactElement {
           label={t('tags.short')}
           icon="code-slash-outline"
           variant="text"
+          style={{ marginRight: spacing.md }}
           size="small"
           onPress={() => router.push('/templates/tags')}
         />
