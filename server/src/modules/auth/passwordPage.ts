@@ -55,7 +55,7 @@ const pageText: Record<Language, typeof englishText> = {
     successMessage: 'Abre la aplicación Cognate e inicia sesión con tu correo y esta contraseña.',
     expiredTitle: 'Este enlace ya no funciona',
     expiredMessage:
-      'Caducó o ya se usó. Para recibir otro, toca “¿Olvidaste tu contraseña?” en la aplicación Cognate o consulta a tu escuela.',
+      'Caducó o ya se usó. Para recibir otro, toca “¿La olvidaste?” junto a la contraseña en la aplicación Cognate o consulta a tu escuela.',
   },
 };
 
