@@ -68,3 +68,8 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
 
   return { connect: async () => wrapClient(await pool.connect()), end: () => pool.end() };
 }
+
+/** An array of a few ids, one parameter each. PostgreSQL replans a statement whose array has an unknown length. */
+export function toIdArray(ids: string[]): RawBuilder<string[]> {
+  return sql`array[${sql.join(ids)}]::uuid[]`;
+}

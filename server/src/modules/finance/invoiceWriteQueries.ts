@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import { toIdArray } from '../../database/preparedStatements.js';
 import { matchStudentScope } from '../../database/scope.js';
 import { reserveNumbers } from '../units/queries.js';
 import type { CreateInvoiceInput, InvoicePlan } from './invoiceSchemas.js';
@@ -65,7 +66,9 @@ export function lockInvoice(context: UnitContext, id: string) {
 
 export function lockInstallmentInvoices(context: UnitContext, installmentIds: string[]) {
   return selectInvoicesForUpdate(context)
-    .where(sql<boolean>`id in (select invoice_id from installments where id = any(${installmentIds}))`)
+    .where(
+      sql<boolean>`id in (select invoice_id from installments where id = any(${toIdArray(installmentIds)}))`,
+    )
     .execute();
 }
 
@@ -88,7 +91,7 @@ export async function updateInvoiceStatuses({ database }: UnitContext, invoiceId
         else 'open'
       end::invoice_status
       from installments where invoice_id = invoices.id)
-    where id = any(${invoiceIds}) and status <> 'cancelled'`.execute(database);
+    where id = any(${toIdArray(invoiceIds)}) and status <> 'cancelled'`.execute(database);
 }
 
 export function findOpeningBalances({ database, unit }: UnitContext) {

@@ -1,6 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
+import { toIdArray } from '../../database/preparedStatements.js';
 import type { Payments } from '../../database/schema.generated.js';
 import { matchStudentScope } from '../../database/scope.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
@@ -99,7 +100,7 @@ function selectDebts(context: UnitContext, asOf: string) {
 /** The installments with what they owe on the date `asOf`, oldest first. */
 export function findDebts(context: UnitContext, installmentIds: string[], asOf: string) {
   return selectDebts(context, asOf)
-    .where(sql<boolean>`installments.id = any(${installmentIds})`)
+    .where(sql<boolean>`installments.id = any(${toIdArray(installmentIds)})`)
     .execute();
 }
 export type DebtRow = Awaited<ReturnType<typeof findDebts>>[number];
