@@ -1,12 +1,14 @@
 import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { classSchema, updateClassSchema } from '../classes/schemas.js';
+import { deletePersonResultSchema, personSchema, updatePersonSchema } from '../people/schemas.js';
 import {
   cancelEnrolment,
   changeStartDate,
   transferEnrolment,
   updateClassAndEnrolments,
 } from './changeService.js';
+import { removePerson, updatePersonAndEnrolments } from './departureService.js';
 import {
   cancelEnrolmentSchema,
   createdEnrolmentSchema,
@@ -78,7 +80,7 @@ export const enrolmentRoutes = [
     status: 201,
     handler: (context, { params, body }) => transferEnrolment(context, params.id, body),
   }),
-  // Declared here because editing a class's dates also changes its enrolments.
+  // The routes below are declared here because they also change the enrolments of the class or person.
   defineRoute({
     operationId: 'updateClass',
     method: 'patch',
@@ -87,5 +89,22 @@ export const enrolmentRoutes = [
     body: updateClassSchema,
     response: classSchema,
     handler: (context, { params, body }) => updateClassAndEnrolments(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updatePerson',
+    method: 'patch',
+    path: '/people/{id}',
+    roles: STAFF_ROLES,
+    body: updatePersonSchema,
+    response: personSchema,
+    handler: (context, { params, body }) => updatePersonAndEnrolments(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deletePerson',
+    method: 'delete',
+    path: '/people/{id}',
+    roles: STAFF_ROLES,
+    response: deletePersonResultSchema,
+    handler: (context, { params }) => removePerson(context, params.id),
   }),
 ];

@@ -1,18 +1,15 @@
 import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { removePerson, updatePersonAndEnrolments } from './departureService.js';
 import { listGuardians } from './guardianService.js';
 import { countPeople } from './queries.js';
 import {
   createPersonSchema,
-  deletePersonResultSchema,
   guardianQuerySchema,
   guardianSchema,
   peopleCountsSchema,
   peopleQuerySchema,
   personSchema,
   personSummarySchema,
-  updatePersonSchema,
 } from './schemas.js';
 import { createPerson, getPerson, listPeople, restorePerson } from './service.js';
 
@@ -51,23 +48,6 @@ export const peopleRoutes = [
     roles: STAFF_ROLES,
     response: personSchema,
     handler: (context, { params }) => getPerson(context, params.id),
-  }),
-  defineRoute({
-    operationId: 'updatePerson',
-    method: 'patch',
-    path: '/people/{id}',
-    roles: STAFF_ROLES,
-    body: updatePersonSchema,
-    response: personSchema,
-    handler: (context, { params, body }) => updatePersonAndEnrolments(context, params.id, body),
-  }),
-  defineRoute({
-    operationId: 'deletePerson',
-    method: 'delete',
-    path: '/people/{id}',
-    roles: STAFF_ROLES,
-    response: deletePersonResultSchema,
-    handler: (context, { params }) => removePerson(context, params.id),
   }),
   defineRoute({
     operationId: 'restorePerson',

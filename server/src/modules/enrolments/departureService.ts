@@ -1,7 +1,7 @@
 import type { RequestContext, UnitContext } from '../../context.js';
-import { cancelStudentEnrolments } from '../enrolments/changeService.js';
-import type { DeletePersonResult, Person, UpdatePersonInput } from './schemas.js';
-import { deletePerson, getPerson, updatePerson } from './service.js';
+import type { DeletePersonResult, Person, UpdatePersonInput } from '../people/schemas.js';
+import { deletePerson, getPerson, updatePerson } from '../people/service.js';
+import { cancelStudentEnrolments } from './changeService.js';
 
 /** Edits a person. A change of status to `left` also frees the student's seats. */
 export async function updatePersonAndEnrolments(
