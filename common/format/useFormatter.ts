@@ -19,7 +19,9 @@ export function getFormatter(): Formatter {
   const key = [language, countryCode, currency, utcOffsetMinutes].join();
   if (current?.key === key) return current.formatter;
 
-  const numberLocale = language === 'pt-BR' ? language : `${language}-${countryCode}`;
+  // The es-BR locale has a decimal point, which neither Brazil nor most Spanish speakers there write.
+  const usesBrazilianNumbers = language === 'pt-BR' || (language === 'es' && countryCode === 'BR');
+  const numberLocale = usesBrazilianNumbers ? 'pt-BR' : `${language}-${countryCode}`;
   const englishDateLocale = countryCode === 'US' ? 'en-US' : 'en-GB';
   const formatter: Formatter = {
     ...createNumberFormatter(numberLocale, currency),

@@ -56,7 +56,7 @@ export const receiptTexts: Translations<ReceiptTexts> = {
   },
   es: {
     receipt: 'Recibo',
-    student: 'Estudiante',
+    student: 'Alumno',
     receivedOn: 'Recibido el',
     method: 'Forma de pago',
     methods: { cash: 'Efectivo', transfer: 'Transferencia', card: 'Tarjeta', online: 'En línea' },

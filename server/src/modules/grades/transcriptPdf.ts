@@ -50,7 +50,7 @@ const textByLanguage: Translations<typeof englishText> = {
   },
   es: {
     title: 'Historial académico',
-    student: 'Estudiante',
+    student: 'Alumno',
     issuedOn: 'Emitido el',
     class: 'Grupo',
     level: 'Nivel',
