@@ -39,6 +39,10 @@ test.each([
   expect((await postUnit({ [field]: value })).body.details.fields).toMatchObject([{ field }]);
 });
 
+test("createUnit stores the database's name for the time zone", async () => {
+  expect((await postUnit({ timeZone: 'europe/madrid' })).body.timeZone).toBe('Europe/Madrid');
+});
+
 test("createUnit returns 409 whatsapp_number_taken for another unit's whatsappPhoneNumberId", async () => {
   await postUnit({ whatsappPhoneNumberId: '1001' });
   expect((await postUnit({ whatsappPhoneNumberId: '1001' })).body.code).toBe('whatsapp_number_taken');

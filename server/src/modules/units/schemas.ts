@@ -3,17 +3,9 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createOptionalTextSchema, createTextSchema, searchSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
+import { findCanonicalTimeZone } from './timeZones.js';
 
 const currencies = new Set(Intl.supportedValuesOf('currency'));
-
-/** Intl also accepts UTC offsets, whose sign PostgreSQL reads the other way round. */
-function isNamedTimeZone(timeZone: string): boolean {
-  try {
-    return /^[A-Za-z]/.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
-  } catch {
-    return false;
-  }
-}
 
 const unitBaseSchema = z.object({
   id: z.string(),
@@ -49,7 +41,7 @@ export const createUnitSchema = z.object({
     .string()
     .toUpperCase()
     .refine((currency) => currencies.has(currency), 'must be an ISO 4217 code, such as BRL'),
-  timeZone: z.string().max(64).refine(isNamedTimeZone, 'must be an IANA name, such as America/Sao_Paulo'),
+  timeZone: z.string().max(64).refine(findCanonicalTimeZone, 'must be an IANA name, such as America/Sao_Paulo'),
   countryCode: z
     .string()
     .toUpperCase()

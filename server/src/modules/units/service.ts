@@ -10,6 +10,7 @@ import { recordActivity } from '../activity/service.js';
 import { findSchoolUnits, findUnit, setParentOfAllUnits, updateUnitRow } from './networkQueries.js';
 import { insertUnit } from './queries.js';
 import type { CreateUnitInput, Unit, UnitQuery, UnitSummary, UpdateUnitInput } from './schemas.js';
+import { resolveTimeZone } from './timeZones.js';
 import { toUnitContext } from './unitContext.js';
 
 function toUnitSummary<TRow extends Omit<UnitSummary, 'utcOffsetMinutes'>>(
@@ -59,6 +60,7 @@ export async function registerUnit(
   const { id } = await insertUnit(context, {
     ...input,
     parentUnitId,
+    timeZone: await resolveTimeZone(context, input.timeZone),
     language: input.language ?? getDefaultLanguage(input.countryCode),
     phone: parsePhone(input.phone, input.countryCode),
     createdAt: context.now,
@@ -95,7 +97,8 @@ export async function updateUnit(context: RequestContext, id: string, input: Upd
     throw new ConflictError('currency_locked', `unit ${id} has money records in ${currency}`, { currency });
   }
   const phone = parsePhone(input.phone, input.countryCode ?? countryCode);
-  await updateUnitRow(context, id, { ...input, phone }).catch(rethrowWhatsAppConflict);
+  const timeZone = input.timeZone && (await resolveTimeZone(context, input.timeZone));
+  await updateUnitRow(context, id, { ...input, phone, timeZone }).catch(rethrowWhatsAppConflict);
   const unit = await getUnit(context, id);
   await recordUnitActivity(context, 'unit_updated', unit);
   return unit;
