@@ -59,6 +59,6 @@ const { result } = concurrently(
       env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: networkApiUrl },
     },
   ],
-  { killOthersOn: ['failure', 'success'] },
+  { killOthersOn: ['failure', 'success'], successCondition: 'first' },
 );
 result.catch(() => process.exit(1));

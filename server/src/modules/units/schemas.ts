@@ -41,7 +41,10 @@ export const createUnitSchema = z.object({
     .string()
     .toUpperCase()
     .refine((currency) => currencies.has(currency), 'must be an ISO 4217 code, such as BRL'),
-  timeZone: z.string().max(64).refine(findCanonicalTimeZone, 'must be an IANA name, such as America/Sao_Paulo'),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(findCanonicalTimeZone, 'must be an IANA name, such as America/Sao_Paulo'),
   countryCode: z
     .string()
     .toUpperCase()
