@@ -44,9 +44,9 @@ export function useFileUpload<TPath extends ApiPath<'post'>>(
     },
   });
 
-  function start(): void {
+  function startUpload(): void {
     pickFile(mimeTypes).then((file) => file && mutate(file, { onSuccess }), showErrorToast);
   }
 
-  return { start, reset, isPending, fileName: variables?.name, fraction, error };
+  return { start: startUpload, reset, isPending, fileName: variables?.name, fraction, error };
 }

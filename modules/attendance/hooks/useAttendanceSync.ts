@@ -12,13 +12,13 @@ export function useAttendanceSync(): void {
   const { user, audience } = useSession();
 
   useEffect(() => {
-    function synchronize(): void {
+    function startSync(): void {
       if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
       void syncOutbox();
       if (audience === 'teacher') void queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}));
     }
-    synchronize();
-    const unsubscribers = [onlineManager.subscribe(synchronize), focusManager.subscribe(synchronize)];
+    startSync();
+    const unsubscribers = [onlineManager.subscribe(startSync), focusManager.subscribe(startSync)];
     const interval = setInterval(() => onlineManager.isOnline() && void syncOutbox(), RETRY_INTERVAL_MS);
     return () => {
       unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -23,7 +23,7 @@ export async function startListener(
   const { signal } = stopController;
   const logFailure = (error: unknown): void => logger.warn({ error }, 'the LISTEN connection failed');
 
-  async function connect(): Promise<pg.Client> {
+  async function openConnection(): Promise<pg.Client> {
     const client = new pg.Client({
       connectionString: config.DATABASE_URL,
       application_name: LISTENER_APPLICATION_NAME,
@@ -62,7 +62,7 @@ export async function startListener(
     while (!signal.aborted) {
       try {
         await delay(RECONNECT_DELAY_MS, undefined, { signal });
-        const client = await connect();
+        const client = await openConnection();
         callbacks.onReconnect();
         await holdConnection(client);
       } catch (error) {
@@ -71,7 +71,7 @@ export async function startListener(
     }
   }
 
-  const listening = listenUntilStopped(await connect());
+  const listening = listenUntilStopped(await openConnection());
   return async () => {
     stopController.abort();
     await listening;

@@ -5,7 +5,7 @@ import { colors, pageMargin, type TextStyle } from './theme.js';
 /** A full-width strip of content that a page break never divides. */
 export interface Band {
   height: number;
-  draw: (y: number) => void;
+  drawAt: (y: number) => void;
   /** Moves to the next page together with the band after it. */
   keepWithNext?: boolean;
   /** Drawn first when this band starts a page: a table's header row. */
@@ -29,7 +29,7 @@ const rowPaddingY = 4;
 const maxCellLineCount = 20;
 
 export function createSpacerBand(height: number, keepWithNext = false): Band {
-  return { height, keepWithNext, draw: () => undefined };
+  return { height, keepWithNext, drawAt: () => undefined };
 }
 
 /** One band per line, so that a long paragraph continues on the next page. */
@@ -37,7 +37,7 @@ export function createTextBands(layout: Layout, text: string, style: TextStyle, 
   const { document, contentWidth } = layout;
   return wrapText(document, text, style, contentWidth).map((line) => ({
     height: style.lineHeight,
-    draw: (y) => drawLines(document, [line], style, { x: pageMargin, y, width: contentWidth, align }),
+    drawAt: (y) => drawLines(document, [line], style, { x: pageMargin, y, width: contentWidth, align }),
   }));
 }
 
@@ -59,7 +59,7 @@ export function createRowBand(layout: Layout, cells: Cell[], { paddingX = 6, isT
   const textHeight = Math.max(...wrappedCells.map(({ lines, style }) => lines.length * style.lineHeight));
   const height = textHeight + 2 * rowPaddingY;
 
-  function draw(y: number): void {
+  function drawAt(y: number): void {
     if (isTinted) layout.document.rect(pageMargin, y, layout.contentWidth, height).fill(colors.tintedSurface);
     else drawRule(layout, y + height);
     let x = pageMargin;
@@ -69,7 +69,7 @@ export function createRowBand(layout: Layout, cells: Cell[], { paddingX = 6, isT
       x += width;
     }
   }
-  return { height, draw };
+  return { height, drawAt };
 }
 
 /** Groups bands into pages of at most `pageHeight`. Lazy, so that only one page is in memory. */

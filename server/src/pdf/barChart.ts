@@ -48,7 +48,7 @@ export function createBarChartBand(layout: Layout, chart: PdfBarChart): Band {
   }));
   const labelHeight = Math.max(1, ...groups.map((group) => group.labelLines.length)) * labelStyle.lineHeight;
 
-  function draw(y: number): void {
+  function drawAt(y: number): void {
     const toY = (value: number): number => y + legendHeight + (maximum - value) * scale;
     if (chart.seriesNames.length > 1) drawLegend(layout, chart.seriesNames, y);
     for (const tick of ticks) {
@@ -68,5 +68,5 @@ export function createBarChartBand(layout: Layout, chart: PdfBarChart): Band {
       drawLines(document, labelLines, labelStyle, { x, y: labelY, width: groupWidth, align: 'center' });
     }
   }
-  return { height: legendHeight + plotHeight + 4 + labelHeight, draw };
+  return { height: legendHeight + plotHeight + 4 + labelHeight, drawAt };
 }

@@ -46,14 +46,14 @@ function createSignaturesBand({ document, contentWidth }: Layout, labels: string
   const labelLines = labels.map((label) => wrapText(document, label, textStyles.label, width));
   const labelHeight = Math.max(...labelLines.map((lines) => lines.length)) * textStyles.label.lineHeight;
 
-  function draw(y: number): void {
+  function drawAt(y: number): void {
     for (const [index, lines] of labelLines.entries()) {
       const x = pageMargin + index * columnWidth + (columnWidth - width) / 2;
       document.rect(x, y + signingHeight - 4, width, 0.5).fill(colors.secondaryText);
       drawLines(document, lines, textStyles.label, { x, y: y + signingHeight, width, align: 'center' });
     }
   }
-  return { height: signingHeight + labelHeight, draw };
+  return { height: signingHeight + labelHeight, drawAt };
 }
 
 function createBlockBands(layout: Layout, block: PdfBlock): Iterable<Band> {

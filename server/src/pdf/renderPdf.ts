@@ -29,7 +29,7 @@ function createSchoolBands(layout: Layout, school: PdfSchool): Band[] {
     ...createTextBands(layout, school.name, textStyles.schoolName),
     ...(details ? createTextBands(layout, details.replace(/\s+/g, ' '), textStyles.note) : []),
     createSpacerBand(8),
-    { height: 16, draw: (y) => drawRule(layout, y, colors.primary, 1) },
+    { height: 16, drawAt: (y) => drawRule(layout, y, colors.primary, 1) },
   ];
 }
 
@@ -70,7 +70,7 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
     if (pageNumber > 1) document.addPage();
     let y = pageMargin;
     for (const band of [...schoolBands, ...bodyBands]) {
-      band.draw(y);
+      band.drawAt(y);
       y += band.height;
     }
     drawFooter(layout, title, pageLabels[language](pageNumber, pageCount));
