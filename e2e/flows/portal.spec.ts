@@ -79,7 +79,7 @@ test('staff confirm a reported transfer from Home', async ({ page, browser }) =>
 
   const staffPage = await (await browser.newContext()).newPage();
   await openApp(staffPage, admin);
-  await findButton(staffPage, /Ana Ribeiro.*Reported/).click();
+  await findButton(staffPage, /Ana Ribeiro.*to confirm/).click();
   await findButton(staffPage, /^Record R/).click();
 
   await expect(findText(page, 'Nothing to pay')).toBeVisible();
