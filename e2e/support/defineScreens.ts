@@ -76,8 +76,6 @@ async function findAccessibilityViolations(page: Page) {
     // These rules concern a web page's document and keyboard focus, which a phone app does not have.
     .disableRules(['document-title', 'aria-hidden-focus', 'scrollable-region-focusable', 'meta-viewport'])
     .exclude('iframe')
-    // react-native-web removes the dialog role from a sheet while another sheet covers it.
-    .exclude('[aria-modal]:not([role])')
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { closeSheetThen } from '@/common/components/ActionSheet';
@@ -9,7 +9,6 @@ import { Column } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
 import { Sheet } from '@/common/components/Sheet';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSession } from '@/common/session/useSession';
 import { useShareReceipt } from '../hooks/useShareReceipt';
 import { isPositiveAmount } from '../invoiceLabels';
@@ -25,15 +24,24 @@ export function PaymentDetailSheet({
   payment,
   linksToInvoice,
   onClose,
-}: PaymentDetailSheetProps): ReactElement {
+}: PaymentDetailSheetProps): ReactElement | null {
   const { t } = useTranslation('finance');
   const { formatMoney, formatDate } = useFormatter();
   const { audience } = useSession();
   const { shareReceipt } = useShareReceipt();
-  const reversal = useDisclosure();
+  const [visibleSheet, setVisibleSheet] = useState<'detail' | 'reversal' | null>('detail');
   const { currency, lateFeeAmount, recordedByName, reversalReason } = payment;
   const isReversal = payment.reversesPaymentId !== null;
 
+  function openReversal(): void {
+    closeSheetThen(
+      () => setVisibleSheet(null),
+      () => setVisibleSheet('reversal'),
+    );
+  }
+
+  if (visibleSheet === null) return null;
+  if (visibleSheet === 'reversal') return <ReversalSheet payment={payment} onClose={onClose} />;
   return (
     <Sheet
       title={isReversal ? t('reversal.label') : t('receipt.numbered', { number: payment.receiptNumber })}
@@ -72,12 +80,9 @@ export function PaymentDetailSheet({
           />
         )}
         {audience === 'staff' && !isReversal && !payment.isReversed && (
-          <Button label={t('reversal.title')} variant="danger" needsConnection onPress={reversal.open} />
+          <Button label={t('reversal.title')} variant="danger" needsConnection onPress={openReversal} />
         )}
       </Column>
-      {reversal.isOpen && (
-        <ReversalSheet payment={payment} onClose={() => closeSheetThen(reversal.close, onClose)} />
-      )}
     </Sheet>
   );
 }
