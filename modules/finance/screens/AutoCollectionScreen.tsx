@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Card } from '@/common/components/Card';
-import { goBack } from '@/common/components/ScreenHeader';
-import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
@@ -14,6 +11,7 @@ import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireNumber } from '@/common/forms/validation';
+import { useSaveSettings } from '@/modules/settings/useSaveSettings';
 
 const autoCollectionSchema = z.object({
   autoCollect: z.boolean(),
@@ -22,9 +20,9 @@ const autoCollectionSchema = z.object({
 });
 
 function AutoCollectionForm({ settings }: { settings: Schemas['Settings'] }): ReactElement {
-  const { t } = useTranslation(['finance', 'common']);
+  const { t } = useTranslation('finance');
   const { formatDecimalInput } = useFormatter();
-  const updateSettings = useApiMutation('patch', '/settings');
+  const saveSettings = useSaveSettings();
   const form = useAppForm({
     schema: autoCollectionSchema,
     defaultValues: {
@@ -32,11 +30,7 @@ function AutoCollectionForm({ settings }: { settings: Schemas['Settings'] }): Re
       defaultDueDay: String(settings.defaultDueDay),
       lateFeePct: formatDecimalInput(settings.lateFeePct),
     },
-    async onSubmit(body) {
-      await updateSettings.mutateAsync({ body });
-      showToast(t('common:saved'));
-      goBack();
-    },
+    onSubmit: saveSettings,
   });
   const { control } = form;
 

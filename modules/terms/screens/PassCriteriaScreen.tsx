@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Notice } from '@/common/components/Notice';
-import { goBack } from '@/common/components/ScreenHeader';
-import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireNumber } from '@/common/forms/validation';
+import { useSaveSettings } from '@/modules/settings/useSaveSettings';
 
 const criteriaSchema = z.object({
   passingGrade: requireNumber({ min: 0, max: 10, maxDecimals: 1 }),
@@ -20,20 +18,16 @@ const criteriaSchema = z.object({
 });
 
 function PassCriteriaForm({ settings }: { settings: Schemas['Settings'] }): ReactElement {
-  const { t } = useTranslation(['terms', 'common']);
+  const { t } = useTranslation('terms');
   const { formatDecimalInput } = useFormatter();
-  const updateSettings = useApiMutation('patch', '/settings');
+  const saveSettings = useSaveSettings();
   const form = useAppForm({
     schema: criteriaSchema,
     defaultValues: {
       passingGrade: formatDecimalInput(settings.passingGrade),
       minimumAttendancePct: formatDecimalInput(settings.minimumAttendancePct),
     },
-    async onSubmit(body) {
-      await updateSettings.mutateAsync({ body });
-      showToast(t('common:saved'));
-      goBack();
-    },
+    onSubmit: saveSettings,
   });
   const { control } = form;
 
