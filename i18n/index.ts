@@ -1,5 +1,6 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, useLocales, type Locale } from 'expo-localization';
 import { changeLanguage, use as addPlugin, type ParseKeys } from 'i18next';
+import { useLayoutEffect } from 'react';
 import { initReactI18next } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { usePreferences } from '@/common/session/preferences';
@@ -26,23 +27,28 @@ export const languageOptions: { value: Language; label: string }[] = [
   { value: 'es', label: 'Español' },
 ];
 
-const phoneLanguage =
-  languageOptions.find(({ value }) => value.split('-')[0] === getLocales()[0]?.languageCode)?.value ?? 'en';
+function getPhoneLanguage([locale]: Locale[]): Language {
+  return languageOptions.find(({ value }) => value.split('-')[0] === locale?.languageCode)?.value ?? 'en';
+}
 
+/** The user's choice, or else the phone's language, which Android changes without restarting the app. */
 export function useLanguage(): Language {
-  return usePreferences((preferences) => preferences.language ?? phoneLanguage);
+  const phoneLanguage = getPhoneLanguage(useLocales());
+  return usePreferences((preferences) => preferences.language) ?? phoneLanguage;
+}
+
+/** Keeps i18next in the language of `useLanguage`. The root layout calls it. */
+export function useLanguageChanges(): void {
+  const language = useLanguage();
+  useLayoutEffect(() => void changeLanguage(language), [language]);
 }
 
 void addPlugin(initReactI18next).init({
   resources: { en: english, 'pt-BR': portuguese, es: spanish } satisfies Record<Language, typeof english>,
-  lng: phoneLanguage,
+  lng: getPhoneLanguage(getLocales()),
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
   // React Native renders text, not HTML.
   interpolation: { escapeValue: false },
-});
-
-usePreferences.subscribe(({ language }, previousPreferences) => {
-  if (language !== previousPreferences.language) void changeLanguage(language ?? phoneLanguage);
 });

@@ -7,6 +7,7 @@ import { ToastHost } from '@/common/feedback/ToastHost';
 import { usePreferences } from '@/common/session/preferences';
 import { useIsSignedIn } from '@/common/session/useSession';
 import { darkColors, lightColors, useIsDarkTheme } from '@/common/theme';
+import { useLanguageChanges } from '@/i18n';
 import { useAppStartup } from './useAppStartup';
 
 const lightTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: lightColors.page } };
@@ -19,6 +20,7 @@ export function RootLayout(): ReactElement | null {
   const { setAppearance } = useDevice();
   const appearance = usePreferences((preferences) => preferences.appearance);
   useEffect(() => setAppearance(appearance), [setAppearance, appearance]);
+  useLanguageChanges();
   if (!isReady) return null;
 
   return (
