@@ -1,19 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { API_URL, findChromium, PREVIEW_URL, usesRunningServers } from './e2e/support/environment';
 
-const screenVariants = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  'pt-BR': { locale: 'pt-BR' },
-  'es-narrow': { locale: 'es-ES', viewport: { width: 320, height: 640 } },
-  wide: { viewport: { width: 430, height: 932 } },
-  tablet: { viewport: { width: 820, height: 1180 } },
-  empty: {},
-  loading: {},
-  error: {},
-  offline: {},
-  accessibility: {},
-} as const;
+// `empty` is last, since the schools that it creates would show in the franchisor's screens.
+const screenStates = ['loaded', 'long-values', 'loading', 'error', 'offline', 'empty'];
 
 export default defineConfig({
   outputDir: 'output/playwright',
@@ -34,11 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    ...Object.entries(screenVariants).map(([name, use]) => ({
-      name: `screens:${name}`,
-      testDir: 'e2e/screens',
-      use,
-    })),
+    ...screenStates.map((state) => ({ name: `screens:${state}`, testDir: 'e2e/screens' })),
     { name: 'bench:timing', testDir: 'e2e/bench', fullyParallel: false, timeout: 900_000 },
     // The dependency keeps these pages from competing with the timed ones for the CPU.
     { name: 'bench:requests', testDir: 'e2e/screens', dependencies: ['bench:timing'] },

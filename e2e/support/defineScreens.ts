@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createEmptySchool, logInAsDemo, type Account, type DemoRole } from './api';
 import { disconnectApi, openApp } from './app';
+import { applyDisplayVariant, displayVariants, NARROW_VIEWPORT } from './displayVariants';
+import { lengthenApiValues } from './longValues';
 import { holdApiRequests, isDataRequest } from './requestRounds';
 
 interface ScreenDefinition {
@@ -9,7 +11,7 @@ interface ScreenDefinition {
   /** Defaults to the admin. */
   role?: DemoRole | 'signedOut';
   path: string | ((account: Account) => Promise<string>);
-  /** Opens a sheet or fills a form. It uses English labels, so it runs only in the English variants. */
+  /** Opens a sheet or fills a form. It runs in English, before any change of language. */
   prepare?(page: Page, account: Account): Promise<unknown>;
   /** The screen is also saved for a school with no data. */
   hasEmptyState?: true;
@@ -19,14 +21,14 @@ interface ScreenDefinition {
 const CACHE_WRITE_DELAY_MS = 1_300;
 const SETTLE_DELAY_MS = 400;
 const MAX_SEQUENTIAL_REQUESTS = 2;
-const FAILURE_VARIANTS = ['loading', 'error', 'offline'];
+const FAILURE_STATES = ['loading', 'error', 'offline'];
 
-function isApplicable(screen: ScreenDefinition, variant: string) {
-  if (variant === 'empty') return screen.hasEmptyState === true;
-  if (variant === 'requests') return screen.prepare === undefined;
+function isApplicable(screen: ScreenDefinition, state: string) {
+  if (state === 'empty') return screen.hasEmptyState === true;
+  if (state === 'requests') return screen.prepare === undefined;
   const isStatic = screen.prepare !== undefined || screen.role === 'signedOut';
-  if (FAILURE_VARIANTS.includes(variant)) return !isStatic;
-  return !screen.prepare || !['pt-BR', 'es-narrow'].includes(variant);
+  if (FAILURE_STATES.includes(state)) return !isStatic;
+  return state === 'loaded' || screen.role !== 'signedOut';
 }
 
 async function waitForContent(page: Page) {
@@ -35,28 +37,27 @@ async function waitForContent(page: Page) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
-async function interceptApi(page: Page, variant: string) {
+async function interceptApi(page: Page, state: string) {
   const failure = { status: 500, json: { code: 'internal_error', message: 'simulated', details: {} } };
-  if (variant === 'loading') await page.route(isDataRequest, () => undefined);
-  if (variant === 'error') await page.route(isDataRequest, (route) => route.fulfill(failure));
+  if (state === 'loading') await page.route(isDataRequest, () => undefined);
+  if (state === 'error') await page.route(isDataRequest, (route) => route.fulfill(failure));
+  if (state === 'long-values') await lengthenApiValues(page);
 }
 
-async function openScreen(page: Page, screen: ScreenDefinition, variant: string) {
+async function openScreen(page: Page, screen: ScreenDefinition, state: string) {
   const { role = 'admin' } = screen;
   const account =
-    variant === 'empty'
-      ? await createEmptySchool()
-      : await logInAsDemo(role === 'signedOut' ? 'admin' : role);
+    state === 'empty' ? await createEmptySchool() : await logInAsDemo(role === 'signedOut' ? 'admin' : role);
   const path = typeof screen.path === 'string' ? screen.path : await screen.path(account);
-  await interceptApi(page, variant);
+  await interceptApi(page, state);
   if (role === 'signedOut') await page.goto(path).then(() => page.getByRole('button').first().waitFor());
   else await openApp(page, account, path);
-  if (variant === 'requests') return;
-  if (variant === 'loading') return page.waitForTimeout(SETTLE_DELAY_MS);
+  if (state === 'requests') return;
+  if (state === 'loading') return page.waitForTimeout(SETTLE_DELAY_MS);
 
   await waitForContent(page);
   if (screen.prepare) await screen.prepare(page, account).then(() => waitForContent(page));
-  if (variant === 'offline') {
+  if (state === 'offline') {
     await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
     await disconnectApi(page);
     await page.reload();
@@ -88,25 +89,41 @@ async function checkSequentialRequests(page: Page, screen: ScreenDefinition) {
   expect(rounds.length, JSON.stringify(rounds)).toBeLessThanOrEqual(MAX_SEQUENTIAL_REQUESTS);
 }
 
+async function saveScreenshot(page: Page, fileName: string) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `output/screenshots/${fileName}.png` });
+}
+
+async function saveLoadedScreen(page: Page, screenName: string) {
+  const violations = await findAccessibilityViolations(page);
+  for (const displayVariant of displayVariants) {
+    await applyDisplayVariant(page, displayVariant);
+    await saveScreenshot(page, `${screenName}.${displayVariant.name}`);
+  }
+  expect(violations).toEqual([]);
+}
+
 /**
- * Saves each screen under `output/screenshots/`, once per Playwright project named `screens:<variant>`.
+ * Saves each screen under `output/screenshots/`, once per Playwright project named `screens:<state>`.
+ * The loaded state is saved in every display variant, and checked for accessibility.
  * The project `bench:requests` counts its requests instead.
  */
 export function defineScreens(screens: ScreenDefinition[]) {
   for (const screen of screens) {
     test.describe(() => {
-      const getVariant = () => test.info().project.name.split(':')[1];
+      const getState = () => test.info().project.name.split(':')[1];
       // Skipping in a hook avoids opening a page for nothing.
-      test.beforeAll(() => test.skip(!isApplicable(screen, getVariant())));
+      test.beforeAll(() => test.skip(!isApplicable(screen, getState())));
 
       test(screen.name, async ({ page }) => {
-        const variant = getVariant();
-        if (variant === 'requests') return checkSequentialRequests(page, screen);
+        const state = getState();
+        if (state === 'requests') return checkSequentialRequests(page, screen);
         const pageErrors = [];
         page.on('pageerror', (error) => pageErrors.push(error.message));
-        await openScreen(page, screen, variant);
-        if (variant === 'accessibility') expect(await findAccessibilityViolations(page)).toEqual([]);
-        else await page.screenshot({ path: `output/screenshots/${screen.name}.${variant}.png` });
+        await openScreen(page, screen, state);
+        if (state === 'long-values') await page.setViewportSize(NARROW_VIEWPORT);
+        if (state === 'loaded') await saveLoadedScreen(page, screen.name);
+        else await saveScreenshot(page, `${screen.name}.${state}`);
         expect(pageErrors).toEqual([]);
       });
     });

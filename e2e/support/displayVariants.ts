@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+interface DisplayVariant {
+  name: string;
+  width?: number;
+  height?: number;
+  colorScheme?: 'dark';
+  locale?: string;
+  hasLargeText?: true;
+}
+
+const LARGE_FONT_SCALE = 1.5;
+export const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+/** Large text is last, since it is not undone. */
+export const displayVariants: DisplayVariant[] = [
+  { name: 'light' },
+  { name: 'dark', colorScheme: 'dark' },
+  { name: 'wide', width: 430, height: 932 },
+  { name: 'tall', height: 1680 },
+  { name: 'tablet', width: 820, height: 1180 },
+  { name: 'pt-BR', locale: 'pt-BR' },
+  { name: 'es-narrow', locale: 'es-ES', ...NARROW_VIEWPORT },
+  // The preview always reports a fontScale of 1. This width selects the narrow layouts, as large text does on a phone.
+  { name: 'large-text', width: 359, hasLargeText: true },
+];
+
+function setLocale(page: Page, locale: string) {
+  return page.evaluate((languageTag) => {
+    Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, locale);
+}
+
+/** Scales the text styles, as a phone's text size setting does. Icons have inline sizes and keep them. */
+function enlargeText(page: Page) {
+  return page.evaluate((fontScale) => {
+    for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+      if (!(rule instanceof CSSStyleRule) || !rule.selectorText.startsWith('.r-')) continue;
+      for (const property of ['font-size', 'line-height']) {
+        const value = rule.style.getPropertyValue(property);
+        if (value) rule.style.setProperty(property, `calc(${value} * ${fontScale})`);
+      }
+    }
+  }, LARGE_FONT_SCALE);
+}
+
+/** Changes the open page's theme, size, language and text size without reloading it. */
+export async function applyDisplayVariant(page: Page, variant: DisplayVariant) {
+  const { width = 390, height = 844, colorScheme = 'light', locale = 'en-GB' } = variant;
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await setLocale(page, locale);
+  if (variant.hasLargeText) await enlargeText(page);
+}
