@@ -5,9 +5,11 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { playSelectionHaptic } from '../feedback/haptics';
 import { useFormatter } from '../format/useFormatter';
+import { useFontScale } from '../hooks/useFontScale';
 import { opacities, sizes, spacing, useColors, type ColorRole } from '../theme';
 
 const BAR_HEIGHT = 26;
+const LABEL_WIDTH = 80;
 
 interface FunnelChartProps<TKey> {
   steps: { key: TKey; label: string; count: number; color: ColorRole }[];
@@ -24,6 +26,7 @@ export function FunnelChart<TKey extends string>({
 }: FunnelChartProps<TKey>): ReactElement {
   const colors = useColors();
   const { formatNumber } = useFormatter();
+  const labelStyle = { width: LABEL_WIDTH * useFontScale() };
   const highestCount = Math.max(1, ...steps.map((step) => step.count));
 
   function selectStep(key: TKey): void {
@@ -42,7 +45,7 @@ export function FunnelChart<TKey extends string>({
           onPress={() => selectStep(key)}
           style={styles.step}
         >
-          <Text variant={key === selectedKey ? 'badge' : 'caption'} numberOfLines={2} style={styles.label}>
+          <Text variant={key === selectedKey ? 'badge' : 'caption'} numberOfLines={2} style={labelStyle}>
             {label}
           </Text>
           <View aria-hidden style={styles.track}>
@@ -68,7 +71,6 @@ export function FunnelChart<TKey extends string>({
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget },
-  label: { width: 80 },
   track: { flex: 1 },
   count: { minWidth: 36 },
 });

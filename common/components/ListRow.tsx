@@ -1,16 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { sizes, spacing, type ColorRole } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+// A `trailing` or an `action` that would leave the text less than this width moves under it.
+const MIN_TEXT_WIDTH = 104;
+const LEADING_WIDTH = 50;
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorRole;
   subtitleColor?: ColorRole;
-  /** The line limit of the title and of the subtitle. */
+  /** The line limit of the title and of the subtitle. A narrow screen allows one more. */
   lineCount?: number;
   /** An Avatar, IconTile or Icon. */
   leading?: ReactNode;
@@ -37,20 +43,25 @@ export function ListRow(props: ListRowProps): ReactElement {
     ...pressProps
   } = props;
   const hasChevron = pressProps.onPress && trailing === undefined && !action;
+  const lineLimit = useIsNarrowScreen() ? lineCount + 1 : lineCount;
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const contentStyle = [styles.content, { flexBasis: minTextWidth + (leading ? LEADING_WIDTH : 0) }];
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="row" color={titleColor} numberOfLines={lineCount}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color={subtitleColor ?? 'secondaryText'} numberOfLines={lineCount}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          <Text variant="row" color={titleColor} numberOfLines={lineLimit}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="secondary" color={subtitleColor ?? 'secondaryText'} numberOfLines={lineLimit}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" size="sm" />}
     </>
   );
@@ -58,26 +69,43 @@ export function ListRow(props: ListRowProps): ReactElement {
     <View style={styles.row}>
       {leadingAction}
       {pressProps.onPress ? (
-        <Touchable {...pressProps} style={styles.content}>
+        <Touchable {...pressProps} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.row - 1,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, gap: spacing.xxs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -54,12 +54,12 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
       )}
       <View style={styles.titles}>
         {title ? (
-          <Text variant="title" role="heading" numberOfLines={1}>
+          <Text variant="title" role="heading" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
         {shownSubtitle ? (
-          <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+          <Text variant="secondary" color="secondaryText" numberOfLines={2}>
             {shownSubtitle}
           </Text>
         ) : null}

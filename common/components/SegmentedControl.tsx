@@ -20,7 +20,7 @@ export interface SelectionProps<TValue> {
 
 const INSET = 3;
 
-/** Switches between two to four views of a screen. */
+/** Switches between two to four views of a screen. Labels that do not fit on one line take a second. */
 export function SegmentedControl<TValue>({ options, value, onChange }: SelectionProps<TValue>): ReactElement {
   const styles = useStyles();
   return (
@@ -47,7 +47,13 @@ export function SegmentedControl<TValue>({ options, value, onChange }: Selection
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', padding: INSET, borderRadius: radii.control, backgroundColor: colors.tint },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: INSET,
+    borderRadius: radii.control,
+    backgroundColor: colors.tint,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

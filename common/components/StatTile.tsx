@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
 import { spacing, type ColorRole } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
 // A third of the screen holds about one character of the value per this many points of its width.
 const SCREEN_WIDTH_PER_CHARACTER = 47;
+const MIN_WIDTH = 88;
 
 interface StatTileProps {
   label: string;
@@ -24,9 +26,10 @@ export function StatTile({
   valueColor,
   onPress,
 }: StatTileProps): ReactElement {
-  const isLong = value.length > useWindowDimensions().width / SCREEN_WIDTH_PER_CHARACTER;
+  const fontScale = useFontScale();
+  const isLong = value.length * fontScale > useWindowDimensions().width / SCREEN_WIDTH_PER_CHARACTER;
   return (
-    <Card onPress={onPress} style={[styles.tile, isLong && styles.wideTile]}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis: isLong ? 'auto' : MIN_WIDTH * fontScale }]}>
       <Text variant="secondary" color="secondaryText" numberOfLines={1}>
         {label}
       </Text>
@@ -43,10 +46,9 @@ export function StatTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 88,
+    flexShrink: 1,
     gap: spacing.xxs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
-  wideTile: { flexBasis: 'auto' },
 });

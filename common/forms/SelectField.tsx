@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Icon } from '../components/Icon';
 import { useInputBoxStyles } from '../components/InputBox';
 import { OptionSheet } from '../components/OptionSheet';
@@ -9,6 +9,7 @@ import type { Option } from '../components/SegmentedControl';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { spacing } from '../theme';
 import { Field, type FieldProps } from './Field';
 
 interface PickerFieldProps<
@@ -52,9 +53,9 @@ export function PickerField<TValues extends FieldValues, TName extends FieldPath
           Keyboard.dismiss();
           sheet.open();
         }}
-        style={[boxStyles.box, { justifyContent: 'space-between' }, fieldState.invalid && boxStyles.invalid]}
+        style={[boxStyles.box, styles.box, fieldState.invalid && boxStyles.invalid]}
       >
-        <Text color={valueLabel ? 'text' : 'secondaryText'} numberOfLines={1} shrinks>
+        <Text color={valueLabel ? 'text' : 'secondaryText'} numberOfLines={2} shrinks>
           {valueLabel ?? placeholder ?? t('choose')}
         </Text>
         <Icon name="chevron-down" />
@@ -88,3 +89,5 @@ export function SelectField<TValues extends FieldValues>({
     />
   );
 }
+
+const styles = StyleSheet.create({ box: { justifyContent: 'space-between', paddingVertical: spacing.xs } });

@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './useFontScale';
 
 const NARROW_SCREEN_WIDTH = 360;
 
-/** True on the smallest phones, where a row drops its decoration to fit its figures. */
+/** True when a line holds little text: on the smallest phones, and on any phone with large text. */
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  return useWindowDimensions().width / useFontScale() < NARROW_SCREEN_WIDTH;
 }

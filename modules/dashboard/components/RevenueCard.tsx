@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Sparkline } from '@/common/charts/Sparkline';
 import { BrandCard } from '@/common/components/Card';
+import { Figure } from '@/common/components/Figure';
 import { Icon } from '@/common/components/Icon';
 import { Column, Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
@@ -36,9 +37,7 @@ export function RevenueCard({ figures, today, onPress }: RevenueCardProps): Reac
           <Text variant="secondary" color="onBrandSecondary">
             {t('revenue.title')}
           </Text>
-          <Text variant="figure" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(revenue, { currency, isCompact: true })}
-          </Text>
+          <Figure value={formatMoney(revenue, { currency, isCompact: true })} color="onBrand" />
           <Row gap="xs">
             {revenueChangePct ? (
               <Icon

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BrandCard } from '@/common/components/Card';
+import { Figure } from '@/common/components/Figure';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
 
@@ -18,9 +19,7 @@ export function AmountCard({ label, amount, currency, caption }: AmountCardProps
       <Text variant="secondary" color="onBrandSecondary">
         {label}
       </Text>
-      <Text variant="figure" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(amount, { currency })}
-      </Text>
+      <Figure value={formatMoney(amount, { currency })} color="onBrand" />
       {caption ? (
         <Text variant="secondary" color="onBrandSecondary">
           {caption}

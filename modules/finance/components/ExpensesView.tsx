@@ -8,6 +8,7 @@ import { Card } from '@/common/components/Card';
 import { FilterChips } from '@/common/components/Chip';
 import { DetailRow } from '@/common/components/DetailRow';
 import { Fab } from '@/common/components/Fab';
+import { Figure } from '@/common/components/Figure';
 import { Column } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { PagedList } from '@/common/components/PagedList';
@@ -37,9 +38,7 @@ function ExpenseSummary({
         <Text variant="secondary" color="secondaryText">
           {t('expenses.monthTotal')}
         </Text>
-        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(totals.amount)}
-        </Text>
+        <Figure value={formatMoney(totals.amount)} />
       </Column>
       {rows.map((row) => (
         <Column key={row.category} gap="xs">

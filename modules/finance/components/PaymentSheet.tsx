@@ -4,6 +4,7 @@ import { ApiError } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { closeSheetThen } from '@/common/components/ActionSheet';
 import { Button } from '@/common/components/Button';
+import { Figure } from '@/common/components/Figure';
 import { IconTile } from '@/common/components/IconTile';
 import { Column, Row } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
@@ -33,7 +34,7 @@ function PaymentConfirmation({ payment, amount, onClose }: PaymentConfirmationPr
     <>
       <Column align="center" gap="sm" role="alert">
         <IconTile icon="checkmark" tone="success" size="large" />
-        <Text variant="figure">{formatMoney(amount, { currency: payment.currency })}</Text>
+        <Figure value={formatMoney(amount, { currency: payment.currency })} />
         <Text variant="detail" color="secondaryText">
           {joinDetails(
             t(`method.${payment.method}`),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { BrandCard } from '@/common/components/Card';
+import { Figure } from '@/common/components/Figure';
 import { Icon } from '@/common/components/Icon';
 import { Column, Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
@@ -24,9 +25,10 @@ export function CreditBalanceCard({ unit, onPress }: CreditBalanceCardProps): Re
           <Text variant="secondary" color="onBrandSecondary">
             {t('credit.balance')}
           </Text>
-          <Text variant="figure" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
-            {unit ? formatMoney(unit.creditBalance, { currency: unit.currency }) : '–'}
-          </Text>
+          <Figure
+            value={unit ? formatMoney(unit.creditBalance, { currency: unit.currency }) : '–'}
+            color="onBrand"
+          />
           <Text variant="secondary" color="onBrandSecondary">
             {t(isNegative ? 'credit.negative' : 'credit.purpose')}
           </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/common/components/Card';
+import { Figure } from '@/common/components/Figure';
 import { Column, Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
 import { radii, spacing, useColors, type ColorRole } from '@/common/theme';
@@ -23,9 +24,7 @@ export function ChartCard({ caption, value, valueColor, details, children }: Cha
         <Text variant="secondary" color="secondaryText">
           {caption}
         </Text>
-        <Text variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </Text>
+        <Figure value={value} color={valueColor} />
         <Row gap="xxs" wraps>
           {details.map(({ text, color }) => (
             <Row key={text} gap="xs" style={styles.detail}>
