@@ -4,7 +4,8 @@ import { getFormatter } from '../format/useFormatter';
 
 // A field holds text; these schemas turn it into the API's value. Messages are keys of `errors:fields`.
 
-const MAX_AMOUNT = 999_999_999;
+// The API's exclusive limit: 12 integer digits.
+const AMOUNT_LIMIT = 1e12;
 
 export function requireText(maxLength = 200): z.ZodType<string, string> {
   return z.string().trim().min(1, 'required').max(maxLength, 'too_long');
@@ -72,5 +73,5 @@ export function requireAmount({
   return requireDecimal(() => getFormatter().getCurrencyScale(currency))
     .refine((amount) => !amount.startsWith('-'), 'negative')
     .refine((amount) => allowsZero || Number(amount) !== 0, 'not_positive')
-    .refine((amount) => Number(amount) <= MAX_AMOUNT, 'too_big');
+    .refine((amount) => Number(amount) < AMOUNT_LIMIT, 'too_big');
 }

@@ -14,20 +14,18 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { MoneyField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { allowBlank, requireNumber } from '@/common/forms/validation';
+import { allowBlank, requireAmount } from '@/common/forms/validation';
 import { BookFields } from '@/modules/inventory/components/BookFields';
 import { bookFieldSchemas, toBookFieldValues } from '@/modules/inventory/validation/bookFields';
 
 export type CatalogueItemInput = ApiInput<'post', '/catalogue-items'>['body'];
 
-// The server checks each price against the scale of its own currency, which is at most 3.
-const priceSchema = allowBlank(requireNumber({ min: 0, max: 999_999_999, maxDecimals: 3 }).transform(String));
+type Price<TAmount> = Record<'unitPrice' | 'studentPrice', TAmount>;
 
-const schema = z.object({
-  ...bookFieldSchemas,
-  active: z.boolean(),
-  prices: z.array(z.object({ currency: z.string(), unitPrice: priceSchema, studentPrice: priceSchema })),
-});
+function createPriceSchema(currency: string): z.ZodType<Price<string | null>, Price<string>> {
+  const amountSchema = allowBlank(requireAmount({ allowsZero: true, currency }));
+  return z.object({ unitPrice: amountSchema, studentPrice: amountSchema });
+}
 
 interface CatalogueItemFormProps {
   title: string;
@@ -43,19 +41,30 @@ function LoadedForm({
 }: CatalogueItemFormProps & { currencies: string[] }): ReactElement {
   const { t } = useTranslation('orders');
   const { formatDecimalInput } = useFormatter();
-  const prices = currencies.map((currency) => {
-    const price = item?.prices.find((candidate) => candidate.currency === currency);
-    return {
-      currency,
-      unitPrice: formatDecimalInput(price?.unitPrice),
-      studentPrice: formatDecimalInput(price?.studentPrice),
+  const priceEntries = currencies.map((currency) => {
+    const { unitPrice, studentPrice } = item?.prices.find((price) => price.currency === currency) ?? {};
+    const texts = {
+      unitPrice: formatDecimalInput(unitPrice),
+      studentPrice: formatDecimalInput(studentPrice),
     };
+    return [currency, texts] as const;
   });
   const form = useAppForm({
-    schema,
-    defaultValues: { ...toBookFieldValues(item), active: item?.active ?? true, prices },
-    async onSubmit(input) {
-      await saveItem(input);
+    schema: z.object({
+      ...bookFieldSchemas,
+      active: z.boolean(),
+      pricesByCurrency: z.object(
+        Object.fromEntries(currencies.map((currency) => [currency, createPriceSchema(currency)])),
+      ),
+    }),
+    defaultValues: {
+      ...toBookFieldValues(item),
+      active: item?.active ?? true,
+      pricesByCurrency: Object.fromEntries(priceEntries),
+    },
+    async onSubmit({ pricesByCurrency, ...input }) {
+      const prices = Object.entries(pricesByCurrency).map(([currency, price]) => ({ currency, ...price }));
+      await saveItem({ ...input, prices });
       showToast(t('catalogue.saved', { title: input.title }));
       goBack();
     },
@@ -66,18 +75,18 @@ function LoadedForm({
     <FormScreen title={title} form={form} needsConnection>
       <BookFields control={control} isNew={!item} />
       <Section title={t('catalogue.prices')}>
-        {currencies.map((currency, index) => (
+        {currencies.map((currency) => (
           <Row key={currency} align="flex-start">
             <MoneyField
               control={control}
-              name={`prices.${index}.unitPrice`}
+              name={`pricesByCurrency.${currency}.unitPrice`}
               currency={currency}
               label={t('catalogue.unitPrice', { code: currency })}
               grows
             />
             <MoneyField
               control={control}
-              name={`prices.${index}.studentPrice`}
+              name={`pricesByCurrency.${currency}.studentPrice`}
               currency={currency}
               label={t('catalogue.studentPrice', { code: currency })}
               grows
