@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
-import { createTestClass, createTestEnrolment, getTestLesson, markTestLesson } from '../factories/classes.js';
+import {
+  createTestClass,
+  createTestEnrolment,
+  getTestLesson,
+  listTestLessons,
+  markTestLesson,
+} from '../factories/classes.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -38,6 +44,34 @@ test('deleteHoliday restores the lessons that it cancelled', async () => {
   const lesson = await getTestLesson(admin, classId, HOLIDAY_DATE);
   await readBody(admin.delete(`/holidays/${(await createHoliday(admin)).id}`));
   expect(await getTestLesson(admin, classId, HOLIDAY_DATE)).toEqual(lesson);
+});
+
+test('deleteHoliday holds a lesson whose marks arrived while it was cancelled', async () => {
+  const { admin } = await createTestSchool(server);
+  const enrolment = await createTestEnrolment(admin);
+  const holiday = await createHoliday(admin);
+  await markTestLesson(admin, enrolment, HOLIDAY_DATE);
+  await readBody(admin.delete(`/holidays/${holiday.id}`));
+  expect((await getTestLesson(admin, enrolment.classId, HOLIDAY_DATE)).status).toBe('held');
+});
+
+test('deleteHoliday generates no lesson at the time of one that was moved there', async () => {
+  const { admin } = await createTestSchool(server);
+  const holiday = await createHoliday(admin);
+  const { id: classId } = await createTestClass(admin);
+  const { id } = await getTestLesson(admin, classId, '2027-03-17');
+  await readBody(admin.patch(`/lessons/${id}`, { date: HOLIDAY_DATE }));
+  await readBody(admin.delete(`/holidays/${holiday.id}`));
+  expect(await listTestLessons(admin, classId, { from: HOLIDAY_DATE, to: HOLIDAY_DATE })).toHaveLength(1);
+});
+
+test('reopenClass leaves a lesson cancelled on a holiday that was added while the class was closed', async () => {
+  const { admin } = await createTestSchool(server);
+  const { id: classId } = await createTestClass(admin);
+  await readBody(admin.post(`/classes/${classId}/close`, {}));
+  await createHoliday(admin);
+  await readBody(admin.post(`/classes/${classId}/reopen`));
+  expect((await getTestLesson(admin, classId, HOLIDAY_DATE)).status).toBe('cancelled');
 });
 
 test('deleteHoliday generates the lessons that a later class skipped', async () => {

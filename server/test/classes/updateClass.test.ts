@@ -67,6 +67,20 @@ test('a moved lesson stays where it was moved', async () => {
   expect(await listLessonTimes()).toEqual(['03-01 18:00', '03-08 18:00', '03-17 18:00', '03-22 20:00']);
 });
 
+test('a new slot generates no lesson that overlaps a moved one', async () => {
+  const { admin, classId, updateClass, listLessonTimes } = await createMondayClass();
+  const { id } = await getTestLesson(admin, classId, '2027-03-15');
+  await readBody(admin.patch(`/lessons/${id}`, { date: '2027-03-17' }));
+  await updateClass({ slots: createSlots(3, '18:30') });
+  expect(await listLessonTimes()).toEqual([
+    '03-01 18:00',
+    '03-08 18:00',
+    '03-10 18:30',
+    '03-17 18:00',
+    '03-24 18:30',
+  ]);
+});
+
 test('a later endDate adds lessons', async () => {
   const { updateClass, listLessonTimes } = await createMondayClass();
   await updateClass({ endDate: '2027-03-29' });

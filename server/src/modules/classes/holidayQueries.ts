@@ -4,6 +4,7 @@ import type { UnitContext } from '../../context.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
 import type { HolidayQuery } from './holidaySchemas.js';
+import { restoredLessonStatus } from './lessonQueries.js';
 import type { DateRange } from './schedule.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
@@ -80,17 +81,24 @@ export function cancelHolidayLessons(
     .execute();
 }
 
+/** For a row of `lessons`: a holiday on its date other than `excludedId`, or NULL. */
+export function selectCoveringHolidayId(excludedId: string | null = null) {
+  return sql<string | null>`(
+    select id from holidays
+    where unit_id = lessons.unit_id and id is distinct from ${excludedId}
+      and lessons.date between start_date and end_date
+    limit 1)`;
+}
+
 /** Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date. */
 export async function deleteHolidayRow({ database, unit }: UnitContext, id: string, classIds: string[]) {
-  const otherHolidayId = sql<string | null>`(
-    select id from holidays
-    where unit_id = ${unit.id} and id <> ${id} and lessons.date between start_date and end_date limit 1)`;
+  const otherHolidayId = selectCoveringHolidayId(id);
   await database
     .updateTable('lessons')
     .set({
       holidayId: otherHolidayId,
       status: sql`case when ${otherHolidayId} is null and class_id = any(${classIds}::uuid[])
-        then 'scheduled' else status end`,
+        then ${restoredLessonStatus} else status end`,
     })
     .where('holidayId', '=', id)
     .execute();

@@ -60,7 +60,13 @@ async function generateSkippedLessons(
     context,
     classes.map((schoolClass) => schoolClass.id),
   );
-  const coveredDays = new Set(lessons.map((lesson) => `${lesson.classId} ${lesson.slotDate ?? lesson.date}`));
+  // A moved lesson covers both the day of its slot and the day that it was moved to.
+  const coveredDays = new Set(
+    lessons.flatMap(({ classId, date, slotDate }) => [
+      `${classId} ${date}`,
+      `${classId} ${slotDate ?? date}`,
+    ]),
+  );
   const skippedLessons = classes.flatMap((schoolClass) =>
     listOccurrences({ ...range, slots: schoolClass.slots }, holidays)
       .filter(({ date }) => date >= context.today && isWithinRange(date, schoolClass))

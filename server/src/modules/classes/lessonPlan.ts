@@ -1,6 +1,12 @@
 import type { LessonStatus } from '../../database/schema.generated.js';
 import { getIsoWeekday } from '../../values/dates.js';
-import { isWithinRange, listOccurrences, type DateRange, type Occurrence } from './schedule.js';
+import {
+  areOverlapping,
+  isWithinRange,
+  listOccurrences,
+  type DateRange,
+  type Occurrence,
+} from './schedule.js';
 import type { Schedule, Slot } from './schemas.js';
 
 export interface StoredLesson extends Occurrence {
@@ -57,13 +63,15 @@ export function planLessonChanges<TLesson extends StoredLesson>({
         slotDate === date &&
         (slotStart === start || (!isKeptSlot(date, slotStart) && !isKeptSlot(date, start))),
     );
+  const isOccupied = (occurrence: Occurrence): boolean =>
+    retainedLessons.some((lesson) => lesson.status !== 'cancelled' && areOverlapping(lesson, occurrence));
   const isNew = (occurrence: Occurrence): boolean =>
     !isWithinRange(occurrence.date, previous) ||
     (isFuture(occurrence) && !isKeptSlot(occurrence.date, occurrence.start));
 
   const replaceableLessonByDate = new Map(removedLessons.map((lesson) => [lesson.date, lesson]));
   const additions = listOccurrences(next, holidays)
-    .filter((occurrence) => isNew(occurrence) && !isCovered(occurrence))
+    .filter((occurrence) => isNew(occurrence) && !isCovered(occurrence) && !isOccupied(occurrence))
     .map((occurrence) => {
       const replacedLesson = replaceableLessonByDate.get(occurrence.date);
       replaceableLessonByDate.delete(occurrence.date);

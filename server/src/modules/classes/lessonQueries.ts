@@ -1,7 +1,7 @@
 import { sql, type Insertable, type SqlBool, type Updateable } from 'kysely';
 import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
-import type { Lessons } from '../../database/schema.generated.js';
+import type { Lessons, LessonStatus } from '../../database/schema.generated.js';
 import { matchStudentScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
@@ -108,15 +108,15 @@ export async function updateLessonRow(
     .execute();
 }
 
-/** A lesson whose attendance was submitted becomes held again. */
+/** For a cancelled row of `lessons`: held when its attendance was submitted, else scheduled. */
+export const restoredLessonStatus = sql<LessonStatus>`(case
+  when exists (select from attendance where lesson_id = lessons.id) then 'held'
+  else 'scheduled' end)::lesson_status`;
+
 export async function restoreLessonRow({ database, unit }: UnitContext, id: string) {
-  const wasSubmitted = sql`exists (select from attendance where lesson_id = lessons.id)`;
   await database
     .updateTable('lessons')
-    .set({
-      holidayId: null,
-      status: sql`(case when ${wasSubmitted} then 'held' else 'scheduled' end)::lesson_status`,
-    })
+    .set({ holidayId: null, status: restoredLessonStatus })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
     .execute();

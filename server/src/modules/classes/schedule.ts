@@ -31,6 +31,12 @@ export function isWithinRange(date: string, { startDate, endDate }: DateRange): 
   return date >= startDate && date <= endDate;
 }
 
+export function areOverlapping(first: Occurrence, second: Occurrence): boolean {
+  const startsBeforeEnd = (one: Occurrence, other: Occurrence): boolean =>
+    toMinuteOfDay(one.start) < toMinuteOfDay(other.start) + other.minutes;
+  return first.date === second.date && startsBeforeEnd(first, second) && startsBeforeEnd(second, first);
+}
+
 export function sortSlots(slots: Slot[]): Slot[] {
   return slots.toSorted(
     (first, second) => first.weekday - second.weekday || first.start.localeCompare(second.start),

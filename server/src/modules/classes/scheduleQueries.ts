@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
+import { selectCoveringHolidayId } from './holidayQueries.js';
 import type { Occurrence } from './schedule.js';
 
 const hasMarks = sql<boolean>`exists (
@@ -58,9 +59,15 @@ export async function cancelLessonsOnClosing(context: UnitContext, classId: stri
     .execute();
 }
 
+/** A lesson stays cancelled when a holiday was added on its date while the class was closed. */
 export async function restoreLessonsOnReopening(context: UnitContext, classId: string) {
+  const holidayId = selectCoveringHolidayId();
   await updateClassLessons(context, classId)
-    .set({ status: 'scheduled', cancelledByClosing: false })
+    .set({
+      holidayId,
+      status: sql`case when ${holidayId} is null then 'scheduled' else status end`,
+      cancelledByClosing: false,
+    })
     .where('cancelledByClosing', '=', true)
     .execute();
 }
