@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { resolveBlankScores } from '../../src/modules/grades/blankScoreService.js';
 import { createTestClassroom, getTranscriptItem, saveTestMarkSeries } from '../factories/attendance.js';
-import { createTestClass } from '../factories/classes.js';
+import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createScoredAssessment, createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { createTestStudent } from '../factories/people.js';
 import { readPdfText } from '../support/readPdf.js';
@@ -213,6 +213,19 @@ describe("a student's records", () => {
     const { id } = await createTestStudent(admin);
     const transcript = await readBody(admin.get(`/students/${id}/transcript`));
     expect(transcript).toMatchObject({ items: [], averageGrade: null, attendancePct: null });
+  });
+
+  test('the transcript omits an enrolment that was cancelled before it started', async () => {
+    const { admin, classId } = await createGradedClassroom();
+    const { id, studentId } = await createTestEnrolment(admin, { classId, startDate: '2027-04-05' });
+    await readBody(admin.post(`/enrolments/${id}/cancel`, {}));
+    expect((await readBody(admin.get(`/students/${studentId}/transcript`))).items).toEqual([]);
+  });
+
+  test('the transcript keeps a score of an enrolment that was cancelled before it started', async () => {
+    const { admin, ana } = await createGradedClassroom([[8, 1]]);
+    await readBody(admin.post(`/enrolments/${ana.enrolmentId}/cancel`, { endDate: '2027-01-31' }));
+    expect((await getTranscriptItem(admin, ana.id)).finalGrade).toBe(8);
   });
 
   test('the transcript PDF shows the same figures as the transcript', async () => {

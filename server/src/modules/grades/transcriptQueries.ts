@@ -10,10 +10,15 @@ import type { Transcript } from './schemas.js';
 
 const scoreSortKeySchema = z.tuple([dateSchema, idSchema]);
 
-/** One row per class. A student who enrolled in it again is described by the latest enrolment. */
+/**
+ * One row per class. A student who enrolled in it again is described by the latest enrolment. An enrolment
+ * that was cancelled before its start has a row only when it has a mark or a score.
+ */
 function selectTranscriptRows(context: UnitContext, studentId: string) {
   const attendanceCounts = selectAttendanceCounts(context).where('attendance.studentId', '=', studentId);
   const finalGrades = selectFinalGrades(context).where('grades.studentId', '=', studentId);
+  const hasStarted = sql`(enrolments.status <> 'cancelled' or enrolments.end_date >= enrolments.start_date)`;
+
   return sql`
     select distinct on (classes.id)
       classes.id as class_id, classes.name as class_name, classes.level, teachers.full_name as teacher_name,
@@ -32,6 +37,7 @@ function selectTranscriptRows(context: UnitContext, studentId: string) {
     left join ${attendanceCounts} as counts on counts.class_id = classes.id
     left join ${finalGrades} as final_grades on final_grades.class_id = classes.id
     where enrolments.student_id = ${studentId}
+      and (${hasStarted} or counts.class_id is not null or final_grades.class_id is not null)
     order by classes.id, enrolments.status, enrolments.start_date desc`;
 }
 
