@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
+import { createTestClassroom } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
@@ -28,6 +29,15 @@ describe.each([
     expect(await listEnrolments()).toMatchObject([{ status: 'cancelled', endDate: '2027-03-10' }]);
   });
 
+  test('ends today an enrolment that a transfer would end later', async () => {
+    const { admin, path, listEnrolments } = await createEnrolledStudent();
+    const [{ id }] = await listEnrolments();
+    const transfer = { classId: (await createTestClass(admin)).id, startDate: '2027-04-05' };
+    await readBody(admin.post(`/enrolments/${id}/transfer`, transfer));
+    await readBody(depart(admin, path));
+    expect((await listEnrolments()).map(({ endDate }) => endDate)).toEqual(['2027-03-10', '2027-03-10']);
+  });
+
   test('keeps the enrolment in a class that has ended and is not closed', async () => {
     const { admin, path, listEnrolments } = await createEnrolledStudent({ endDate: '2027-03-09' });
     await readBody(depart(admin, path));
@@ -49,4 +59,10 @@ test.each([
   const { id: studentId } = await createTestStudent(admin, { status });
   await createTestEnrolment(admin, { studentId });
   expect((await readBody(admin.get(`/people/${studentId}`))).status).toBe(expectedStatus);
+});
+
+test("the status left ends a teacher's access", async () => {
+  const { admin, teacher } = await createTestClassroom(server, []);
+  await readBody(admin.patch(`/people/${teacher.user.personId}`, { status: 'left' }));
+  expect((await teacher.get('/classes')).status).toBe(401);
 });

@@ -134,6 +134,21 @@ describe('deletePerson', () => {
     expect((await admin.get(`/people/${student.id}`)).status).toBe(404);
   });
 
+  test("deletes the guardian of a deleted student who was the guardian's only one", async () => {
+    const { admin } = await createTestSchool(server);
+    const student = await createTestStudent(admin, { guardianName: 'Paula' });
+    await readBody(admin.delete(`/people/${student.id}`));
+    expect((await readBody(admin.get('/guardians'))).items).toEqual([]);
+  });
+
+  test("keeps the guardian of a deleted student's sibling", async () => {
+    const { admin } = await createTestSchool(server);
+    const student = await createTestStudent(admin, { guardianName: 'Paula' });
+    await createTestStudent(admin, { guardian: student.guardian });
+    await readBody(admin.delete(`/people/${student.id}`));
+    expect((await readBody(admin.get('/guardians'))).items).toEqual([student.guardian]);
+  });
+
   test('archives a person who has an invoice', async () => {
     const { admin } = await createTestSchool(server);
     await createArchivedStudent(admin);

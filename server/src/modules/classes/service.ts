@@ -8,7 +8,7 @@ import { formatAmount, parseAmount } from '../../values/money.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import type { Person } from '../people/schemas.js';
-import { getPerson } from '../people/service.js';
+import { assertNotArchived, getPerson } from '../people/service.js';
 import { findHolidaysInRange } from './holidayQueries.js';
 import { insertLessons, type NewLesson } from './lessonQueries.js';
 import { findClass, findClasses, insertClass, lockClassRows } from './queries.js';
@@ -53,11 +53,7 @@ export async function lockOpenClass(context: UnitContext, id: string): Promise<C
 
 export async function getAssignableTeacher(context: UnitContext, teacherId: string): Promise<Person> {
   const teacher = await getPerson(context, teacherId, 'teacher');
-  if (teacher.archivedAt) {
-    throw new ConflictError('person_archived', `teacherId ${teacherId} is archived`, {
-      name: teacher.fullName,
-    });
-  }
+  assertNotArchived(teacher);
   return teacher;
 }
 

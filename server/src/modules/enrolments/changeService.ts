@@ -5,7 +5,7 @@ import { lockClassRows } from '../classes/queries.js';
 import { updateClass } from '../classes/scheduleService.js';
 import type { Class, UpdateClassInput } from '../classes/schemas.js';
 import { getClass, publishScheduleChanges } from '../classes/service.js';
-import { findActiveStudentEnrolments, moveStartDates, updateEnrolmentRow } from './queries.js';
+import { moveStartDates, updateEnrolmentRow } from './queries.js';
 import type { CancelEnrolmentInput, Enrolment, TransferEnrolmentInput } from './schemas.js';
 import { resolveStartDate } from './seatService.js';
 import { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
@@ -40,14 +40,6 @@ export async function cancelEnrolment(
   await updateEnrolmentRow(context, id, { status: 'cancelled', endDate, cancellationReason: input.reason });
   await recordEnrolmentActivity(context, 'enrolment_cancelled', enrolment);
   return getEnrolment(context, id);
-}
-
-/** Frees the student's seats. An enrolment in a class that has ended stays, so that closing gives it a result. */
-export async function cancelStudentEnrolments(context: UnitContext, studentId: string): Promise<void> {
-  const enrolments = await findActiveStudentEnrolments(context, studentId);
-  for (const { id } of enrolments.filter((enrolment) => !enrolment.hasClassEnded)) {
-    await cancelEnrolment(context, id, { endDate: context.today });
-  }
 }
 
 /** Ends the enrolment the day before `startDate`, and returns the new one. Invoices do not change. */

@@ -1,21 +1,37 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { DeletePersonResult, Person, UpdatePersonInput } from '../people/schemas.js';
 import { deletePerson, getPerson, updatePerson } from '../people/service.js';
-import { cancelStudentEnrolments } from './changeService.js';
+import { disablePersonAccount } from '../users/service.js';
+import { cancelEnrolment } from './changeService.js';
+import { endPendingTransfers, findActiveStudentEnrolments } from './queries.js';
 
-/** Edits a person. A change of status to `left` also frees the student's seats. */
+/** An enrolment in a class that has ended stays, so that closing gives it a result. */
+async function cancelStudentEnrolments(context: UnitContext, studentId: string): Promise<void> {
+  const enrolments = await findActiveStudentEnrolments(context, studentId);
+  for (const { id } of enrolments.filter((enrolment) => !enrolment.hasClassEnded)) {
+    await cancelEnrolment(context, id, { endDate: context.today });
+  }
+  await endPendingTransfers(context, studentId);
+}
+
+/** A student loses the seats and keeps the account, to pay. A teacher loses the account. */
+function applyDeparture(context: RequestContext, { id, kind }: Person): Promise<void> {
+  return kind === 'student' ? cancelStudentEnrolments(context, id) : disablePersonAccount(context, id);
+}
+
+/** Edits a person. A change of status to `left` is a departure. */
 export async function updatePersonAndEnrolments(
-  context: UnitContext,
+  context: RequestContext,
   id: string,
   input: UpdatePersonInput,
 ): Promise<Person> {
-  const { status: previousStatus } = await getPerson(context, id);
-  if (input.status === 'left' && previousStatus !== 'left') await cancelStudentEnrolments(context, id);
+  const person = await getPerson(context, id);
+  if (input.status === 'left' && person.status !== 'left') await applyDeparture(context, person);
   return updatePerson(context, id, input);
 }
 
-/** Frees a student's seats, then deletes or archives the person. */
+/** Applies the departure, then deletes or archives the person. */
 export async function removePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
-  await cancelStudentEnrolments(context, id);
+  await applyDeparture(context, await getPerson(context, id));
   return deletePerson(context, id);
 }

@@ -114,6 +114,18 @@ export async function updateEnrolmentRow(
     .execute();
 }
 
+/** A transfer with a future date leaves the student on the previous class's rosters until then. This ends that today. */
+export function endPendingTransfers({ database, unit, today }: UnitContext, studentId: string) {
+  return database
+    .updateTable('enrolments')
+    .set({ endDate: today })
+    .where('unitId', '=', unit.id)
+    .where('studentId', '=', studentId)
+    .where('status', '=', 'cancelled')
+    .where('endDate', '>', today)
+    .execute();
+}
+
 /** Moves the active enrolments that start on the class's previous first day, or before its new one. */
 export async function moveStartDates(
   { database }: UnitContext,

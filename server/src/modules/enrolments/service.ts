@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import type { Activity } from '../activity/schemas.js';
@@ -9,7 +9,7 @@ import { generateDefaultContracts } from '../documents/contractService.js';
 import { createTuitionInvoice, previewTuitionInvoice } from '../finance/tuitionService.js';
 import { issueMaterials } from '../inventory/issueService.js';
 import { lockMaterialRows } from '../inventory/queries.js';
-import { getPerson } from '../people/service.js';
+import { assertNotArchived, getPerson } from '../people/service.js';
 import { findEnrolment, findEnrolments } from './queries.js';
 import type {
   CreatedEnrolment,
@@ -56,11 +56,7 @@ export async function recordEnrolmentActivity(
 /** Takes one seat for a student who is not archived. */
 export async function enrolStudent(context: UnitContext, request: SeatRequest): Promise<Enrolment> {
   const student = await getPerson(context, request.studentId, 'student');
-  if (student.archivedAt) {
-    throw new ConflictError('person_archived', `studentId ${student.id} is archived`, {
-      name: student.fullName,
-    });
-  }
+  assertNotArchived(student);
   const [seat] = await createEnrolmentsInBulk(context, [request]);
   if (!seat) throw new Error(`no enrolment was inserted for studentId ${student.id}`);
   return getEnrolment(context, seat.id);

@@ -36,3 +36,14 @@ export function updateGuardianRow({ database, unit }: UnitContext, id: string, v
     .returning('id')
     .executeTakeFirst();
 }
+
+/** Deletes nothing while the guardian has a student or an account. */
+export async function deleteUnreferencedGuardian({ database, unit }: UnitContext, id: string) {
+  await database
+    .deleteFrom('guardians')
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .where(sql<boolean>`not exists (select from people where guardian_id = guardians.id)`)
+    .where(sql<boolean>`not exists (select from users where guardian_id = guardians.id)`)
+    .execute();
+}

@@ -5,7 +5,7 @@ import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
-import { disablePersonAccount } from '../users/service.js';
+import { deleteUnreferencedGuardian } from './guardianQueries.js';
 import { saveGuardian } from './guardianService.js';
 import {
   deleteUnreferencedPerson,
@@ -35,6 +35,14 @@ export async function getPerson(context: UnitContext, id: string, kind?: PersonK
   const person = await findPerson(context, id);
   if (!person || (kind && person.kind !== kind)) throw new NotFoundError(kind ?? 'person', id);
   return { ...person, guardianName: person.guardian?.fullName ?? null };
+}
+
+export function assertNotArchived({
+  id,
+  fullName,
+  archivedAt,
+}: Pick<Person, 'id' | 'fullName' | 'archivedAt'>): void {
+  if (archivedAt) throw new ConflictError('person_archived', `person ${id} is archived`, { name: fullName });
 }
 
 async function getEditablePerson(context: UnitContext, id: string): Promise<Person> {
@@ -106,12 +114,11 @@ export async function updatePerson(
 }
 
 /** Deletes a person who has no records. One with an invoice, enrolment, class, document or book is archived. */
-export async function deletePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
+export async function deletePerson(context: UnitContext, id: string): Promise<DeletePersonResult> {
   const person = await getPerson(context, id);
   const outcome = (await deleteUnreferencedPerson(context, id)) ? 'deleted' : 'archived';
   if (outcome === 'archived') await updatePersonRow(context, id, { archivedAt: context.now });
-  // An archived student keeps the account, to pay. An archived teacher must no longer read or grade classes.
-  if (person.kind === 'teacher') await disablePersonAccount(context, id);
+  else if (person.guardianId) await deleteUnreferencedGuardian(context, person.guardianId);
   await recordPersonActivity(context, `person_${outcome}`, person);
   return { outcome };
 }
