@@ -1,9 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, test, vi } from 'vitest';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
 import { createWhatsAppSchool, SENDER_PHONE, whatsAppEnvironment } from '../factories/whatsApp.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
+import { waitForBlockedBackend } from '../support/waitForBlockedBackend.js';
 
 const server = await startTestServer({ environment: whatsAppEnvironment });
 
@@ -66,6 +68,25 @@ describe('attempts', () => {
     server.adapters.whatsAppSender.errorCode = errorCode;
     await server.runJobs();
     expect(await listItems('/tasks')).toMatchObject([{ title: expect.stringMatching(expectedTitle) }]);
+  });
+
+  test('a connection that drops while an accepted message is recorded does not send it again', async () => {
+    await queueReminder();
+    const { whatsAppSender } = server.adapters;
+    const sendMessage = whatsAppSender.send.bind(whatsAppSender);
+    const transaction = await server.database.startTransaction().execute();
+    vi.spyOn(whatsAppSender, 'send').mockImplementationOnce(async (message) => {
+      await sql`select from outbound_messages where id = ${message.id} for update`.execute(transaction);
+      return sendMessage(message);
+    });
+
+    const firstRun = server.runJobs();
+    await sql`select pg_terminate_backend(${await waitForBlockedBackend(server.database)})`.execute(transaction);
+    await transaction.commit().execute();
+    await firstRun;
+    await runAllRetries();
+
+    expect(whatsAppSender.acceptedMessages).toHaveLength(1);
   });
 
   test('a reminder is dropped when the installment is paid before the attempt', async () => {

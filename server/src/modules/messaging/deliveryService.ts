@@ -1,6 +1,8 @@
 import { addMinutes } from 'date-fns';
+import pRetry from 'p-retry';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import type { MessageFailureReason } from '../../database/schema.generated.js';
+import { isTransientDatabaseError } from '../../database/transientErrors.js';
 import {
   classifyWhatsAppError,
   type WhatsAppContent,
@@ -16,6 +18,9 @@ import { publishMessageChanges } from './service.js';
 
 /** Three retries, so four attempts in all. */
 const RETRY_DELAYS_MINUTES = [1, 5, 30];
+
+// With the send's own timeout, this stays under the 60 seconds after which a job counts as abandoned.
+const RECORDING_RETRY_OPTIONS = { minTimeout: 100, maxRetryTime: 20_000 };
 
 /** What an attempt sends, or the reason to send nothing. */
 export type PreparedAttempt =
@@ -88,6 +93,16 @@ async function runAttempt(
   return sender.send({ id: message.id, phoneNumberId, recipient, content });
 }
 
+async function recordAttempt(unitContext: UnitContext, messageId: string, result: AttemptResult): Promise<void> {
+  await runInTransaction(unitContext, async (context) => {
+    const message = await lockMessage(context, 'id', messageId);
+    // A status can arrive through the webhook before the attempt returns.
+    if (message?.status !== 'queued') return;
+    if ('reason' in result) await recordFailure(context, message, result);
+    else await recordProgress(context, message, 'sent', result.providerMessageId);
+  });
+}
+
 /** Makes one attempt at a queued message. `prepareAttempt` reads the current facts, right before sending. */
 export async function deliverMessage(
   baseContext: Context,
@@ -99,12 +114,10 @@ export async function deliverMessage(
   if (queuedMessage?.status !== 'queued') return;
   const result = await runAttempt(unitContext, queuedMessage, prepareAttempt);
 
-  await runInTransaction(unitContext, async (context) => {
-    const message = await lockMessage(context, 'id', messageId);
-    // A status can arrive through the webhook before the attempt returns.
-    if (message?.status !== 'queued') return;
-    if ('reason' in result) await recordFailure(context, message, result);
-    else await recordProgress(context, message, 'sent', result.providerMessageId);
+  // A failure here would run the job again and send the message twice.
+  await pRetry(() => recordAttempt(unitContext, messageId, result), {
+    ...RECORDING_RETRY_OPTIONS,
+    shouldRetry: ({ error }) => isTransientDatabaseError(error),
   });
 }
 
