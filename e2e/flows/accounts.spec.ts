@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
+import { DEMO_PASSWORD } from '../../server/dev/demo/logins';
 import { createAccount, createEmptySchool, logInAsDemo } from '../support/api';
 import {
   answerConfirmation,
@@ -73,6 +74,30 @@ test('an admin invites a student from Accounts', async ({ page }) => {
   await findButton(page, 'Send invitation').click();
   await findButton(page, 'Done').click();
   await expect(findButton(page, /Lia Prado.*Invited/)).toBeVisible();
+});
+
+test('an admin gives a locked-out teacher a link that sets a new password', async ({ page, browser }) => {
+  const admin = await createEmptySchool();
+  const person = await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
+  const { user } = (await createAccount(admin, { role: 'teacher', personId: person.id })).session;
+  await openApp(page, admin, `/accounts/${user.id}`);
+  await findButton(page, 'Reset password').click();
+  await findButton(page, 'Create a link').click();
+
+  const teacherPage = await browser.newPage();
+  await teacherPage.goto(await readSharedLink(page));
+  await submitPasswordPage(teacherPage, 'a different password');
+  await expect(findText(teacherPage, 'Your password is saved')).toBeVisible();
+});
+
+test('an admin changes their own email', async ({ page }) => {
+  const email = createEmail();
+  await openApp(page, await createEmptySchool(), '/settings');
+  await findButton(page, 'Change email').click();
+  await findField(page, 'New email').fill(email);
+  await findField(page, 'Current password').fill(DEMO_PASSWORD);
+  await findButton(page, 'Save').click();
+  await expect(findText(page, email)).toBeVisible();
 });
 
 test("disabling an account signs its user's open app out", async ({ page, browser }) => {

@@ -8,6 +8,11 @@ async function getInvitedAccountPath(account) {
   return `/accounts/${items.find((user) => !user.hasPassword).id}`;
 }
 
+async function getTeacherAccountPath(account) {
+  const { items } = await account.get('/users?role=teacher');
+  return `/accounts/${items.find((user) => user.active && user.hasPassword).id}`;
+}
+
 async function getUnitPath(account) {
   const { items } = await account.get('/units?search=Pinheiros');
   return `/units/${items[0].id}`;
@@ -28,8 +33,23 @@ defineScreens([
   { name: 'accounts-detail', path: getInvitedAccountPath },
   {
     name: 'accounts-rename',
-    path: getInvitedAccountPath,
+    path: '/settings',
     prepare: (page) => findButton(page, 'Change name').click(),
+  },
+  { name: 'accounts-detail-active', path: getTeacherAccountPath },
+  {
+    name: 'accounts-reset-link',
+    path: getTeacherAccountPath,
+    async prepare(page) {
+      await findButton(page, 'Reset password').click();
+      await findButton(page, 'Create a link').click();
+      await findButton(page, 'Share the link').waitFor();
+    },
+  },
+  {
+    name: 'accounts-change-email',
+    path: '/settings',
+    prepare: (page) => findButton(page, 'Change email').click(),
   },
   { name: 'accounts-resend', path: async (account) => `${await getInvitedAccountPath(account)}/resend` },
   { name: 'accounts-invite', path: '/accounts/invite?role=admin' },

@@ -116,7 +116,23 @@ export const accounts = {
     },
     noMail: {
       title: 'Ask your school',
-      message: 'Your school’s server doesn’t send email. Whoever runs it can give you a new link.',
+      message:
+        'Your school doesn’t send email from Cognate. Ask its office for a link to choose a new password.',
     },
+  },
+  email: {
+    title: 'Change email',
+    new: 'New email',
+    effect: 'They are signed out, and sign in with this email and the same password.',
+    changed: 'Email changed',
+  },
+  resetLink: {
+    title: 'Reset password',
+    explanation:
+      'Create a link that lets them choose a new password. The current one works until the link is used.',
+    create: 'Create a link',
+    ready: 'The link is ready. It works once, for 1 hour, so send it now and only to {{name}}.',
+    shareText:
+      '{{unitName}} sent you a link to choose a new Cognate password for {{email}}. It works for 1 hour: {{url}}',
   },
 };

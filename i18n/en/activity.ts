@@ -78,6 +78,8 @@ export const activity = {
   unit_created: '{{name}} joined the network',
   unit_updated: '{{name}}’s profile changed',
   user_disabled: '{{name}}’s account was disabled',
+  user_email_changed: '{{name}}’s sign-in email was changed',
   user_enabled: '{{name}}’s account was enabled',
   user_invited: '{{name}} was invited to the app',
+  user_reset_link_created: 'Password reset link created for {{name}}',
 };

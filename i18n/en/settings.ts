@@ -24,7 +24,7 @@ export const settings = {
     mail: {
       title: 'Email',
       on: 'Sends invitations and reset links',
-      off: 'Share invitation links yourself',
+      off: 'Share invitation and reset links yourself',
     },
     whatsApp: {
       title: 'WhatsApp',

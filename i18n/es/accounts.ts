@@ -119,7 +119,23 @@ export const accounts: typeof english = {
     },
     noMail: {
       title: 'Consulta a tu escuela',
-      message: 'El servidor de tu escuela no envía correos. Quien lo administra puede darte un enlace nuevo.',
+      message:
+        'Tu escuela no envía correos desde Cognate. Pide en secretaría un enlace para elegir una contraseña nueva.',
     },
+  },
+  email: {
+    title: 'Cambiar correo',
+    new: 'Correo nuevo',
+    effect: 'Se cierra su sesión, y entrará con este correo y la misma contraseña.',
+    changed: 'Correo cambiado',
+  },
+  resetLink: {
+    title: 'Restablecer contraseña',
+    explanation:
+      'Crea un enlace para que elija una contraseña nueva. La actual sigue valiendo hasta que se use el enlace.',
+    create: 'Crear enlace',
+    ready: 'El enlace está listo. Funciona una vez, durante 1 hora, así que envíalo ahora y solo a {{name}}.',
+    shareText:
+      '{{unitName}} te envía un enlace para elegir una nueva contraseña de Cognate para {{email}}. Vale por 1 hora: {{url}}',
   },
 };

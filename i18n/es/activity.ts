@@ -80,6 +80,8 @@ export const activity: typeof english = {
   unit_created: '{{name}} se unió a la red',
   unit_updated: 'Cambió el perfil de {{name}}',
   user_disabled: 'Se desactivó la cuenta de {{name}}',
+  user_email_changed: 'Se cambió el correo de acceso de {{name}}',
   user_enabled: 'Se activó la cuenta de {{name}}',
   user_invited: '{{name}} recibió una invitación a la app',
+  user_reset_link_created: 'Enlace de nueva contraseña creado para {{name}}',
 };

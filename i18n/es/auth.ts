@@ -6,7 +6,7 @@ export const auth: typeof english = {
   password: 'Contraseña',
   signIn: {
     title: 'Iniciar sesión',
-    subtitle: 'Usa el correo que invitó tu escuela.',
+    subtitle: 'Usa el correo registrado en tu escuela.',
     submit: 'Iniciar sesión',
     forgotPassword: '¿La olvidaste?',
   },

@@ -26,7 +26,7 @@ export const settings: typeof english = {
     mail: {
       title: 'Correo',
       on: 'Envía invitaciones y enlaces de contraseña',
-      off: 'Comparte tú los enlaces de invitación',
+      off: 'Comparte tú los enlaces de invitación y de contraseña',
     },
     whatsApp: {
       title: 'WhatsApp',

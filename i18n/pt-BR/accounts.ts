@@ -118,7 +118,23 @@ export const accounts: typeof english = {
     },
     noMail: {
       title: 'Fale com sua escola',
-      message: 'O servidor da escola não envia e-mails. Quem o administra pode gerar um novo link para você.',
+      message:
+        'Sua escola não envia e-mails pelo Cognate. Peça à secretaria um link para escolher uma nova senha.',
     },
+  },
+  email: {
+    title: 'Alterar e-mail',
+    new: 'Novo e-mail',
+    effect: 'A pessoa é desconectada e passa a entrar com este e-mail e a mesma senha.',
+    changed: 'E-mail alterado',
+  },
+  resetLink: {
+    title: 'Redefinir senha',
+    explanation:
+      'Crie um link para a pessoa escolher uma nova senha. A atual continua valendo até o link ser usado.',
+    create: 'Criar link',
+    ready: 'O link está pronto. Ele funciona uma vez, por 1 hora, então envie agora e só para {{name}}.',
+    shareText:
+      '{{unitName}} enviou um link para você escolher uma nova senha do Cognate para {{email}}. Ele vale por 1 hora: {{url}}',
   },
 };

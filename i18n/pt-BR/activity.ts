@@ -80,6 +80,8 @@ export const activity: typeof english = {
   unit_created: '{{name}} entrou na rede',
   unit_updated: 'O perfil de {{name}} foi alterado',
   user_disabled: 'A conta de {{name}} foi desativada',
+  user_email_changed: 'O e-mail de acesso de {{name}} foi alterado',
   user_enabled: 'A conta de {{name}} foi reativada',
   user_invited: '{{name}} recebeu um convite para o app',
+  user_reset_link_created: 'Link de nova senha criado para {{name}}',
 };

@@ -6,7 +6,7 @@ export const auth: typeof english = {
   password: 'Senha',
   signIn: {
     title: 'Entrar',
-    subtitle: 'Use o e-mail que a escola convidou.',
+    subtitle: 'Use o e-mail cadastrado na sua escola.',
     submit: 'Entrar',
     forgotPassword: 'Esqueceu a senha?',
   },

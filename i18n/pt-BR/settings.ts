@@ -26,7 +26,7 @@ export const settings: typeof english = {
     mail: {
       title: 'E-mail',
       on: 'Envia convites e links de senha',
-      off: 'Compartilhe você os links de convite',
+      off: 'Compartilhe você os links de convite e de senha',
     },
     whatsApp: {
       title: 'WhatsApp',

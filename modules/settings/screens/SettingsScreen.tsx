@@ -14,6 +14,7 @@ import { Text } from '@/common/components/Text';
 import { joinDetails } from '@/common/format/text';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSession } from '@/common/session/useSession';
+import { ChangeEmailSheet } from '@/modules/accounts/components/ChangeEmailSheet';
 import { RenameSheet } from '@/modules/accounts/components/RenameSheet';
 import { useSignOut } from '@/modules/auth/useSignOut';
 import { audiences } from '@/modules/navigation/screenAccess';
@@ -27,8 +28,9 @@ export function SettingsScreen(): ReactElement {
   const signOut = useSignOut();
   const isManager = audiences.MANAGEMENT.includes(audience);
   // A franchisor's account is not among the accounts of another unit.
-  const canRename = isManager && user.unitId === unit.id;
+  const canEditAccount = isManager && user.unitId === unit.id;
   const renameSheet = useDisclosure();
+  const emailSheet = useDisclosure();
 
   return (
     <ScrollScreen title={t('navigation:settings')}>
@@ -41,17 +43,25 @@ export function SettingsScreen(): ReactElement {
               {joinDetails(t(`common:roles.${user.role}`), user.email)}
             </Text>
           </Column>
-          {canRename && (
+          {canEditAccount && (
             <IconButton icon="create-outline" label={t('accounts:rename')} onPress={renameSheet.open} />
           )}
         </Row>
       </Card>
       {renameSheet.isOpen && <RenameSheet user={user} onClose={renameSheet.close} />}
+      {emailSheet.isOpen && <ChangeEmailSheet user={user} onClose={emailSheet.close} />}
       {isManager && <SchoolSection />}
       <PreferencesSection />
       {isManager && <IntegrationsSection />}
       <Section title={t('account')}>
         <RowGroup>
+          {canEditAccount && (
+            <ListRow
+              title={t('accounts:email.title')}
+              leading={<IconTile icon="mail-outline" />}
+              onPress={emailSheet.open}
+            />
+          )}
           <ListRow
             title={t('changePassword')}
             leading={<IconTile icon="lock-closed-outline" />}

@@ -9,11 +9,11 @@ import type { TaskInput } from '../validation/taskForm';
 
 export function NewTaskScreen(): ReactElement {
   const { t } = useTranslation('tasks');
-  const { leadId, studentId } = useLocalSearchParams<{ leadId?: string; studentId?: string }>();
+  const { leadId } = useLocalSearchParams<{ leadId?: string }>();
   const createTask = useApiMutation('post', '/tasks');
 
   async function saveTask(input: TaskInput): Promise<void> {
-    await createTask.mutateAsync({ body: { ...input, leadId, studentId } });
+    await createTask.mutateAsync({ body: { ...input, leadId } });
     showToast(t('toasts.created'));
     goBack();
   }

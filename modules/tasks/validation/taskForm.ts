@@ -10,7 +10,7 @@ const CLOSING_TIME = '18:00';
 export const taskFormSchema = z
   .object({
     title: requireText(300),
-    note: allowBlank(requireText(2000)),
+    note: allowBlank(requireText(5000)),
     date: requireDate(),
     time: requireTime(),
     assigneeId: z.string().nullable(),

@@ -42,6 +42,14 @@ test('a reset link replaces the password', async () => {
   expect((await client.post('/auth/login', { email: user.email, password })).status).toBe(200);
 });
 
+test('a reset lifts the limit that wrong passwords reached at the same address', async () => {
+  const { user } = await createAccount();
+  const logIn = () => client.post('/auth/login', { email: user.email, password });
+  for (let attempt = 0; attempt < 10; attempt++) await logIn();
+  await setPassword(await requestResetToken(user));
+  expect((await logIn()).status).toBe(200);
+});
+
 test("the reset mail is written in the user's language", async () => {
   const { user } = await createAccount({ language: 'es' });
   expect((await requestResetMail(user)).subject).toBe('Restablece tu contraseña de Cognate');

@@ -81,7 +81,9 @@ describe('attempts', () => {
     });
 
     const firstRun = server.runJobs();
-    await sql`select pg_terminate_backend(${await waitForBlockedBackend(server.database)})`.execute(transaction);
+    await sql`select pg_terminate_backend(${await waitForBlockedBackend(server.database)})`.execute(
+      transaction,
+    );
     await transaction.commit().execute();
     await firstRun;
     await runAllRetries();

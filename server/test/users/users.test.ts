@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createTestNetwork, createTestSchool, inviteTestUser, loginAsRole } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
+import { createTestStudent } from '../factories/people.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -101,6 +102,17 @@ test("listUsers hides a franchisor from an admin of the franchisor's unit", asyn
 test("an admin of the franchisor's unit gets 404 for a franchisor's invitation", async () => {
   const { franchisor, admin } = await createFranchisorUnitAdmin();
   expect((await admin.post(`/users/${franchisor.user.id}/invitation`)).status).toBe(404);
+});
+
+test.each([
+  ['student', 'Ana Lima'],
+  ['guardian', 'Paula Lima'],
+])("correcting the name on a %s's record renames the account", async (role, expectedName) => {
+  const { admin } = await createTestSchool(server);
+  const student = await createTestStudent(admin, { guardianName: 'Paula Carvalho' });
+  const { id } = await inviteTestUser(admin, { role, personId: student.id });
+  await readBody(admin.patch(`/people/${student.id}`, { fullName: 'Ana Lima', guardianName: 'Paula Lima' }));
+  expect((await readBody(admin.get(`/users/${id}`))).displayName).toBe(expectedName);
 });
 
 test('listUsers searches names without accents', async () => {

@@ -7,6 +7,8 @@ export const activityTypes = [
   'user_invited',
   'user_disabled',
   'user_enabled',
+  'user_email_changed',
+  'user_reset_link_created',
   // People
   'student_created',
   'teacher_created',

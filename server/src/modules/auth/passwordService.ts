@@ -16,6 +16,7 @@ import {
   updatePasswordHash,
 } from './passwordQueries.js';
 import type { ChangePasswordInput, ResetResult, SetPasswordInput } from './schemas.js';
+import { getLoginRateLimitKey } from './sessionService.js';
 import { generateToken, hashToken } from './tokens.js';
 
 const linkLifetimeHours: Record<PasswordTokenPurpose, number> = { invitation: 7 * 24, reset: 1 };
@@ -75,7 +76,11 @@ function createExpiredLinkError(): HttpError {
   return new HttpError(400, 'link_expired', 'token is unknown, used or expired');
 }
 
-export async function setPassword(context: Context, { token, password }: SetPasswordInput): Promise<void> {
+export async function setPassword(
+  context: Context,
+  { token, password }: SetPasswordInput,
+  clientAddress: string,
+): Promise<void> {
   const tokenHash = hashToken(token);
   const account = await findActiveAccountByToken(context, tokenHash);
   if (!account) throw createExpiredLinkError();
@@ -91,17 +96,26 @@ export async function setPassword(context: Context, { token, password }: SetPass
       await publishEvents(transaction, [{ type: 'account', unitId: account.unitId, userId: account.id }]);
     }
   });
+  // The wrong guesses that led to this reset must not block the new password.
+  await context.rateLimits.reset('password', getLoginRateLimitKey(clientAddress, account.email));
+}
+
+/** Throws 400 unless `currentPassword` is the actor's. Wrong attempts are rate limited. */
+export async function verifyCurrentPassword(context: RequestContext, currentPassword: string): Promise<void> {
+  const { userId, email } = context.actor;
+  await context.rateLimits.consume('password', userId);
+  const account = await findActiveAccountByEmail(context, email);
+  if (!account?.passwordHash || !(await verify(account.passwordHash, currentPassword))) {
+    throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
+  }
+  await context.rateLimits.reset('password', userId);
 }
 
 /** Keeps the caller's session and ends the others. */
 export async function changePassword(context: RequestContext, input: ChangePasswordInput): Promise<void> {
-  const { userId, sessionId, email } = context.actor;
-  await context.rateLimits.consume('password', userId);
-  const account = await findActiveAccountByEmail(context, email);
-  if (!account?.passwordHash || !(await verify(account.passwordHash, input.currentPassword))) {
-    throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
-  }
-  await context.rateLimits.reset('password', userId);
+  const { userId, sessionId } = context.actor;
+  await verifyCurrentPassword(context, input.currentPassword);
+
   const passwordHash = await hash(input.password);
   await runInTransaction(context, async (transaction) => {
     await updatePasswordHash(transaction, userId, passwordHash);

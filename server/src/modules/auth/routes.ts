@@ -74,7 +74,7 @@ export const authRoutes = [
     path: '/auth/password',
     rateLimit: 'auth',
     body: setPasswordSchema,
-    handler: (context, { body }) => setPassword(context, body),
+    handler: (context, { body, request }) => setPassword(context, body, getClientAddress(request)),
   }),
   defineRoute({
     operationId: 'changePassword',

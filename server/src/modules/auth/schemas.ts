@@ -3,6 +3,9 @@ import { ALL_ROLES } from '../../http/defineRoute.js';
 import { emailSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
 
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+
 export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
 
 export const currentUserSchema = z
@@ -37,14 +40,12 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const loginSchema = z.object({
   email: z.string().trim().toLowerCase().max(254),
-  password: z.string().max(200),
+  password: z.string().max(MAX_PASSWORD_LENGTH),
 });
 export type LoginInput = z.infer<typeof loginSchema>;
 
 export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
 const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const resetRequestSchema = z.object({ email: emailSchema });

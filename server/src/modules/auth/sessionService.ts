@@ -52,8 +52,12 @@ function createInvalidCredentialsError(): HttpError {
   return new HttpError(401, 'invalid_credentials', 'email or password is incorrect');
 }
 
+export function getLoginRateLimitKey(clientAddress: string, email: string): string {
+  return `${clientAddress} ${email}`;
+}
+
 export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
-  const rateLimitKey = `${clientAddress} ${input.email}`;
+  const rateLimitKey = getLoginRateLimitKey(clientAddress, input.email);
   await context.rateLimits.consume('password', rateLimitKey);
   const user = await findCredentials(context, input.email);
   const isPasswordCorrect = await verify(

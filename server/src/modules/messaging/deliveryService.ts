@@ -93,7 +93,11 @@ async function runAttempt(
   return sender.send({ id: message.id, phoneNumberId, recipient, content });
 }
 
-async function recordAttempt(unitContext: UnitContext, messageId: string, result: AttemptResult): Promise<void> {
+async function recordAttempt(
+  unitContext: UnitContext,
+  messageId: string,
+  result: AttemptResult,
+): Promise<void> {
   await runInTransaction(unitContext, async (context) => {
     const message = await lockMessage(context, 'id', messageId);
     // A status can arrive through the webhook before the attempt returns.

@@ -2,6 +2,7 @@ import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
+import { renameHolderAccount } from '../users/service.js';
 import { findGuardians, insertGuardian, updateGuardianRow } from './guardianQueries.js';
 import type { Guardian, GuardianInput, GuardianQuery } from './schemas.js';
 
@@ -16,5 +17,6 @@ export async function saveGuardian(context: UnitContext, input: GuardianInput): 
   if (!input.id) return (await insertGuardian(context, values)).id;
   const guardian = await updateGuardianRow(context, input.id, values);
   if (!guardian) throw new NotFoundError('guardian', input.id);
+  await renameHolderAccount(context, { guardianId: guardian.id }, input.fullName);
   return guardian.id;
 }

@@ -5,6 +5,7 @@ import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
+import { renameHolderAccount } from '../users/service.js';
 import { deleteUnreferencedGuardian } from './guardianQueries.js';
 import { saveGuardian } from './guardianService.js';
 import {
@@ -109,6 +110,7 @@ export async function updatePerson(
   const { guardianId } = await getEditablePerson(context, id);
   await updatePersonRow(context, id, await toPersonColumns(context, input, guardianId ?? undefined));
   const person = await getPerson(context, id);
+  await renameHolderAccount(context, { personId: id }, person.fullName);
   await recordPersonActivity(context, 'person_updated', person);
   return person;
 }

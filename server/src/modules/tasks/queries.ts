@@ -62,10 +62,9 @@ export function findTasks(context: RequestContext, filter: TaskQuery) {
   if (filter.done !== undefined) query = query.where('tasks.done', '=', filter.done);
   if (filter.assigneeId) query = query.where('tasks.assigneeId', '=', filter.assigneeId);
   if (filter.leadId) query = query.where('tasks.leadId', '=', filter.leadId);
-  if (filter.studentId) query = query.where('tasks.studentId', '=', filter.studentId);
   if (filter.due) {
     const unitDate = sql`(${context.now}::timestamptz at time zone units.time_zone)::date`;
-    query = query.where(sql`${localDueAt}::date`, filter.due === 'today' ? '<=' : '>', unitDate);
+    query = query.where(sql`${localDueAt}::date`, '<=', unitDate);
   }
   if (filter.cursor) {
     const [done, dueAt, id] = decodeCursor(filter.cursor, sortKeySchema);

@@ -35,7 +35,8 @@ export type Task = z.infer<typeof taskSchema>;
 
 export const createTaskSchema = z.object({
   title: createTextSchema(300),
-  note: createOptionalTextSchema(2000),
+  // A task raised for a WhatsApp message quotes up to 4,096 characters, and must stay editable.
+  note: createOptionalTextSchema(5000),
   /** Defaults to now. */
   dueAt: instantSchema.optional(),
   /** Sets `dueAt` from a date and time in the unit's time zone. */
@@ -52,10 +53,9 @@ export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
 export const taskQuerySchema = pageQuerySchema.extend({
   done: booleanQuerySchema.optional(),
   /** `today` is everything due until the end of the unit's day, overdue tasks included. */
-  due: z.enum(['today', 'later']).optional(),
+  due: z.literal('today').optional(),
   assigneeId: idSchema.optional(),
   leadId: idSchema.optional(),
-  studentId: idSchema.optional(),
 });
 export type TaskQuery = z.infer<typeof taskQuerySchema>;
 

@@ -1,5 +1,4 @@
 import type { RequestContext } from '../../context.js';
-import { isUniqueViolation } from '../../database/constraintErrors.js';
 import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { sendPasswordLinkJob } from '../auth/jobs.js';
@@ -7,9 +6,9 @@ import { findCredentials } from '../auth/sessionQueries.js';
 import { replacePasswordLink } from '../auth/passwordService.js';
 import { getPerson } from '../people/service.js';
 import { createUnitContext } from '../units/unitContext.js';
-import { findGuardian, findPersonUnit, insertUser, updateUserRow } from './queries.js';
+import { findGuardian, findPersonUnit, insertUser } from './queries.js';
 import type { CreateUserInput, InvitedUser, ResendInvitationInput } from './schemas.js';
-import { getUser, recordUserActivity } from './service.js';
+import { createEmailTakenError, getUser, recordUserActivity, setUserEmail } from './service.js';
 
 interface AccountHolder {
   personId?: string;
@@ -56,10 +55,6 @@ export function getEmailLocalPart(email: string): string {
   return email.slice(0, email.lastIndexOf('@'));
 }
 
-function createEmailTakenError(): ConflictError {
-  return new ConflictError('email_taken', 'email belongs to another account');
-}
-
 async function issueInvitation(context: RequestContext, userId: string): Promise<InvitedUser> {
   const user = await getUser(context, userId);
   const invitationUrl = await replacePasswordLink(context, userId, 'invitation');
@@ -98,8 +93,6 @@ export async function resendInvitation(
   const user = await getUser(context, id);
   if (user.hasPassword) throw new ConflictError('invitation_accepted', `user ${id} has set a password`);
   if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
-  await updateUserRow(context, id, { email }).catch((error: unknown) => {
-    throw isUniqueViolation(error) ? createEmailTakenError() : error;
-  });
+  if (email) await setUserEmail(context, id, email);
   return issueInvitation(context, id);
 }

@@ -16,6 +16,7 @@ function selectVisibleUsers(context: RequestContext) {
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
     .select(hasPassword)
+    .select(sql<boolean>`role not in ('franchisor', ${context.actor.role})`.as('isLowerRank'))
     .where(matchUnitScope(context, 'users.unitId'));
   return context.actor.role === 'franchisor' ? query : query.where('role', '!=', 'franchisor');
 }
@@ -74,6 +75,18 @@ export async function updateUserRow({ database }: Context, id: string, values: U
     .updateTable('users')
     .set({ ...values, id })
     .where('id', '=', id)
+    .execute();
+}
+
+export async function updateDisplayName(
+  { database }: Context,
+  holder: { personId: string } | { guardianId: string },
+  displayName: string,
+) {
+  await database
+    .updateTable('users')
+    .set({ displayName })
+    .where((user) => user.and(holder))
     .execute();
 }
 

@@ -3,10 +3,13 @@ import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { currentUserSchema } from '../auth/schemas.js';
 import { inviteUser, resendInvitation } from './invitationService.js';
+import { changeEmail, createResetLink } from './recoveryService.js';
 import {
+  changeEmailSchema,
   createUserSchema,
   invitedUserSchema,
   resendInvitationSchema,
+  resetLinkSchema,
   updateCurrentUserSchema,
   updateUserSchema,
   userQuerySchema,
@@ -62,6 +65,24 @@ export const userRoutes = [
     transaction: false,
     handler: (context, { params, body }) =>
       runInTransaction(context, (transaction) => resendInvitation(transaction, params.id, body)),
+  }),
+  defineRoute({
+    operationId: 'createResetLink',
+    method: 'post',
+    path: '/users/{id}/reset-link',
+    roles: STAFF_ROLES,
+    response: resetLinkSchema,
+    transaction: false,
+    handler: (context, { params }) => createResetLink(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'changeEmail',
+    method: 'put',
+    path: '/users/{id}/email',
+    roles: STAFF_ROLES,
+    body: changeEmailSchema,
+    transaction: false,
+    handler: (context, { params, body }) => changeEmail(context, params.id, body),
   }),
   defineRoute({
     operationId: 'updateCurrentUser',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createTextSchema, emailSchema, idSchema, searchSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
-import { roleSchema } from '../auth/schemas.js';
+import { MAX_PASSWORD_LENGTH, roleSchema } from '../auth/schemas.js';
 
 const userBaseSchema = z.object({
   id: z.string(),
@@ -17,6 +17,8 @@ const userBaseSchema = z.object({
   active: z.boolean(),
   /** False until the invitation is accepted. */
   hasPassword: z.boolean(),
+  /** True when the caller's role is above the account's, so that the caller may restore access to it. */
+  isLowerRank: z.boolean(),
 });
 
 export const userSchema = userBaseSchema.extend({}).meta({ id: 'User' });
@@ -56,6 +58,16 @@ export const resendInvitationSchema = z.object({
   email: emailSchema.optional(),
 });
 export type ResendInvitationInput = z.infer<typeof resendInvitationSchema>;
+
+export const resetLinkSchema = z.object({ url: z.string() });
+export type ResetLink = z.infer<typeof resetLinkSchema>;
+
+export const changeEmailSchema = z.object({
+  email: emailSchema,
+  /** Required for the caller's own account. */
+  currentPassword: z.string().max(MAX_PASSWORD_LENGTH).default(''),
+});
+export type ChangeEmailInput = z.infer<typeof changeEmailSchema>;
 
 export const userQuerySchema = pageQuerySchema.extend({
   role: roleSchema.optional(),

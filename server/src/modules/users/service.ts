@@ -1,4 +1,5 @@
-import type { RequestContext } from '../../context.js';
+import type { Context, RequestContext } from '../../context.js';
+import { isUniqueViolation } from '../../database/constraintErrors.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import type { Language } from '../../values/language.js';
@@ -7,7 +8,7 @@ import { recordActivity } from '../activity/service.js';
 import { revokeAccess } from '../auth/passwordService.js';
 import type { CurrentUser } from '../auth/schemas.js';
 import { toCurrentUser } from '../auth/sessionService.js';
-import { findUser, findUsers, lockActiveUsers, updateUserRow } from './queries.js';
+import { findUser, findUsers, lockActiveUsers, updateDisplayName, updateUserRow } from './queries.js';
 import type { UpdateUserInput, User, UserQuery } from './schemas.js';
 
 export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
@@ -33,6 +34,16 @@ export async function recordUserActivity(
     entity: 'user',
     entityId: user.id,
     personId: user.personId ?? undefined,
+  });
+}
+
+export function createEmailTakenError(): ConflictError {
+  return new ConflictError('email_taken', 'email belongs to another account');
+}
+
+export async function setUserEmail(context: Context, id: string, email: string): Promise<void> {
+  await updateUserRow(context, id, { email }).catch((error: unknown) => {
+    throw isUniqueViolation(error) ? createEmailTakenError() : error;
   });
 }
 
@@ -66,6 +77,15 @@ export async function updateUser(context: RequestContext, id: string, input: Upd
 export async function disablePersonAccount(context: RequestContext, personId: string): Promise<void> {
   const [user] = await findUsers(context, { personId, limit: 1 });
   if (user) await updateUser(context, user.id, { active: false });
+}
+
+/** Gives the account of `holder`, if there is one, the name on the holder's record. */
+export async function renameHolderAccount(
+  context: Context,
+  holder: { personId: string } | { guardianId: string },
+  fullName: string,
+): Promise<void> {
+  await updateDisplayName(context, holder, fullName);
 }
 
 export async function setCurrentUserLanguage(

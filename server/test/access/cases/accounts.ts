@@ -30,6 +30,11 @@ export const accessCases: AccessCases = {
   getUser: ({ student }) => ({ params: { id: student.user.id } }),
   updateUser: ({ student }) => ({ params: { id: student.user.id }, body: { active: false } }),
   resendInvitation: ({ student }) => ({ params: { id: student.user.id } }),
+  createResetLink: ({ student }) => ({ params: { id: student.user.id } }),
+  changeEmail: ({ student }) => ({
+    params: { id: student.user.id },
+    body: { email: `${randomUUID()}@example.com` },
+  }),
   updateCurrentUser: ({ guardian }) => ({ body: { language: 'es' }, privateIds: [guardian.user.id] }),
   changePassword: async ({ server, guardian }) => {
     const passwordHash = await hash(password);

@@ -1,0 +1,42 @@
+import { runInTransaction, type RequestContext } from '../../context.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { replacePasswordLink, revokeAccess, verifyCurrentPassword } from '../auth/passwordService.js';
+import type { ChangeEmailInput, ResetLink, User } from './schemas.js';
+import { getUser, recordUserActivity, setUserEmail } from './service.js';
+
+/** Whoever holds an account's reset link or chooses its email can sign in to it. */
+function assertLowerRank({ actor }: RequestContext, user: User): void {
+  if (!user.isLowerRank) {
+    throw new ForbiddenError(`role ${actor.role} cannot restore access to an account of role ${user.role}`);
+  }
+}
+
+/** A link for staff to hand over when the user cannot get one by email. It ends the user's earlier links. */
+export async function createResetLink(context: RequestContext, id: string): Promise<ResetLink> {
+  const user = await getUser(context, id);
+  assertLowerRank(context, user);
+  if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
+
+  return runInTransaction(context, async (transaction) => {
+    await recordUserActivity(transaction, 'user_reset_link_created', user);
+    return { url: await replacePasswordLink(transaction, id, 'reset') };
+  });
+}
+
+/** Ends the links and sessions of the account, except the caller's session. */
+export async function changeEmail(
+  context: RequestContext,
+  id: string,
+  input: ChangeEmailInput,
+): Promise<void> {
+  const user = await getUser(context, id);
+  if (user.id === context.actor.userId) await verifyCurrentPassword(context, input.currentPassword);
+  else assertLowerRank(context, user);
+  if (input.email === user.email) return;
+
+  await runInTransaction(context, async (transaction) => {
+    await setUserEmail(transaction, id, input.email);
+    await revokeAccess(transaction, id, context.actor.sessionId);
+    await recordUserActivity(transaction, 'user_email_changed', user);
+  });
+}
