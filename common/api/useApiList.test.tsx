@@ -30,8 +30,12 @@ async function renderLoadedList() {
   return { list, getRequestedPages: () => requests.map(({ query }) => Number(query.cursor ?? 0)) };
 }
 
+function scrollToItem(list, index: number) {
+  list.current.onViewableItemsChanged({ viewableItems: [{ item: list.current.items[index] }] });
+}
+
 async function refetchAt(list, visibleIndex?: number) {
-  if (visibleIndex !== undefined) list.current.setVisibleItem(list.current.items[visibleIndex]);
+  if (visibleIndex !== undefined) scrollToItem(list, visibleIndex);
   await act(() => list.current.query.refetch());
   await waitFor(() => expect(list.current.firstPage.version).toBe(2));
 }
@@ -58,7 +62,7 @@ test('a page that a refetch dropped can be loaded again', async () => {
 test('a page that a refetch skipped is refetched when it becomes visible', async () => {
   const { list } = await renderLoadedList();
   await refetchAt(list, 5);
-  act(() => list.current.setVisibleItem(list.current.items[2]));
+  act(() => scrollToItem(list, 2));
   await waitFor(() => expect(list.current.items[2].version).toBe(2));
 });
 

@@ -4,13 +4,13 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { getSession } from '../session/sessionStore';
 import { queryClient } from './queryClient';
 import { requestApi } from './requestApi';
 import type { RequestInput } from './transport';
 import type { ApiInput, ApiOutput, ApiPath } from './types';
-import { useCacheScope, useIsScreenFocused, type QueryOptions } from './useApiQuery';
+import { useCacheScope, useEnabledWhileFocused, type QueryOptions } from './useApiQuery';
 
 /** A virtualized list refetches the visible page and this many pages on each side of it. */
 const ADJACENT_PAGE_COUNT = 1;
@@ -34,11 +34,13 @@ export interface ApiList<TItem, TPage = unknown> {
   /** For the totals that a list carries beside its items. */
   firstPage: TPage | undefined;
   query: UseInfiniteQueryResult<InfiniteData<TPage>>;
+  /** Changes with the filters and the search text. */
+  inputJson: string;
   /**
-   * Takes the first item on screen. From then on, a refetch drops the pages far below that item and skips
-   * those far above it. Both are requested again when they are scrolled into view.
+   * For a FlatList or FlashList. From then on, a refetch drops the pages far below the first visible item
+   * and skips those far above it. Both are requested again when they are scrolled into view.
    */
-  setVisibleItem(item: TItem): void;
+  onViewableItemsChanged(change: { viewableItems: { item: TItem }[] }): void;
 }
 
 /** Reads a paged GET route. The key is `[path, input, scope, 'pages']`. */
@@ -81,8 +83,7 @@ export function useApiList<TPath extends ListPath>(
     queryFn: ({ pageParam }) => loadPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: getNextCursor,
-    subscribed: useIsScreenFocused(),
-    enabled,
+    enabled: useEnabledWhileFocused(enabled),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
   const pages = query.data?.pages;
@@ -98,11 +99,21 @@ export function useApiList<TPath extends ListPath>(
     refetchStalePage();
   }
 
-  // The user may have scrolled to a page while a refetch was skipping it.
-  useEffect(refetchStalePage);
+  const latestSetVisibleItem = useRef(setVisibleItem);
+  useEffect(() => {
+    latestSetVisibleItem.current = setVisibleItem;
+    // The user may have scrolled to a page while a refetch was skipping it.
+    refetchStalePage();
+  });
+
+  // A FlatList may keep the callback that it was first given.
+  const onViewableItemsChanged = useCallback<ApiList<ListItem<TPath>>['onViewableItemsChanged']>(
+    ({ viewableItems: [first] }) => first && latestSetVisibleItem.current(first.item),
+    [],
+  );
 
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { items, firstPage: pages?.[0], query, setVisibleItem };
+  return { items, firstPage: pages?.[0], query, inputJson: JSON.stringify(input), onViewableItemsChanged };
 }
 
 /** For a list's `onEndReached`, which can fire again while a page is loading. */

@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use, useEffect } from 'react';
 import { getSession, useSessionStore, type StoredSession } from '../session/sessionStore';
+import { refetchStaleQueries } from './queryClient';
 import { requestApi } from './requestApi';
 import type { ApiInput, ApiOutput, ApiPath } from './types';
 
@@ -20,20 +21,14 @@ export function useCacheScope(): string {
   return useSessionStore((state) => toCacheScope(state.session));
 }
 
-/** Like `useIsFocused`, and true outside any screen. */
-export function useIsScreenFocused(): boolean {
+/**
+ * Returns the `enabled` option of a query that fetches only while its screen is focused. It is a function,
+ * which the cache calls when it needs the answer, so a change of focus renders nothing.
+ */
+export function useEnabledWhileFocused(enabled = true): () => boolean {
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const unsubscribers = [
-        navigation?.addListener('focus', listener),
-        navigation?.addListener('blur', listener),
-      ];
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  useEffect(() => navigation?.addListener('focus', refetchStaleQueries), [navigation]);
+  return () => enabled && (navigation?.isFocused() ?? true);
 }
 
 /** The key is `[path, input, scope]`. Use it to prefetch or edit what `useApiQuery` reads. */
@@ -54,8 +49,7 @@ export function useApiQuery<TPath extends ApiPath<'get'>>(
 ): UseQueryResult<ApiOutput<'get', TPath>> {
   return useQuery({
     ...createQueryOptions(path, input, useCacheScope()),
-    subscribed: useIsScreenFocused(),
-    enabled,
+    enabled: useEnabledWhileFocused(enabled),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

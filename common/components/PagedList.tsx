@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, RefreshControl, ScrollView, View } from 'react-native';
 import { loadNextPage, type ApiList } from '../api/useApiList';
 import { hasContent, QueryFallback, RefreshFailureNotice } from '../feedback/QueryView';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -35,11 +35,19 @@ export function PagedList<TItem>({
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
-  const { items, query } = list;
+  const flashList = useRef<FlashListRef<TItem>>(null);
+  const { items, query, inputJson } = list;
+
+  // The results of another filter or search are shown from their first row.
+  useEffect(() => flashList.current?.scrollToOffset({ offset: 0, animated: false }), [inputJson]);
 
   if (!hasContent(query) || items.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.state}
+        refreshControl={<RefreshControl tintColor={colors.primary} {...refreshProps} />}
+      >
         {hasContent(query) && header}
         {hasContent(query) ? empty : <QueryFallback query={query} skeleton={[8]} />}
       </ScrollView>
@@ -69,6 +77,7 @@ export function PagedList<TItem>({
 
   return (
     <FlashList
+      ref={flashList}
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
@@ -85,7 +94,7 @@ export function PagedList<TItem>({
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
       }
-      onViewableItemsChanged={({ viewableItems: [first] }) => first && list.setVisibleItem(first.item)}
+      onViewableItemsChanged={list.onViewableItemsChanged}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...refreshProps}

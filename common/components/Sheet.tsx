@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,10 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ToastHost } from '../feedback/ToastHost';
 import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
+import { SheetContext } from './SheetContext';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 800;
 const slideIn = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps {
@@ -44,8 +46,17 @@ export function Sheet({
   const offset = useSharedValue(windowHeight);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
+  const [hasOpened, setHasOpened] = useState(false);
+  const [isCovered, setIsCovered] = useState(false);
+  const sheetContext = useMemo(() => ({ hasOpened, setIsCovered }), [hasOpened]);
+  const setIsParentCovered = use(SheetContext)?.setIsCovered;
 
-  useEffect(() => offset.set(withTiming(0, slideIn)), [offset]);
+  useEffect(() => offset.set(withTiming(0, slideIn, () => scheduleOnRN(setHasOpened, true))), [offset]);
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
 
   async function dismissSheet(): Promise<void> {
     if (confirmClose && !(await confirmClose())) return offset.set(withTiming(0, slideIn));
@@ -58,14 +69,15 @@ export function Sheet({
 
   const swipeGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(dismissSheet);
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(dismissSheet);
       else offset.set(withTiming(0, { duration: durationsMs.fast }));
     });
 
   return (
     <Modal
       aria-label={title}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -91,22 +103,24 @@ export function Sheet({
             <GestureDetector gesture={swipeGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
-                <Text variant="headline" role="heading">
+                <Text variant="headline" role="heading" numberOfLines={3}>
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="detail" color="secondaryText">
+                  <Text variant="detail" color="secondaryText" numberOfLines={3}>
                     {subtitle}
                   </Text>
                 ) : null}
               </View>
             </GestureDetector>
-            {layout === 'list' ? (
-              children
-            ) : (
-              <SheetScrollView contentStyle={styles[layout]}>{children}</SheetScrollView>
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            <SheetContext value={sheetContext}>
+              {layout === 'list' ? (
+                children
+              ) : (
+                <SheetScrollView contentStyle={styles[layout]}>{children}</SheetScrollView>
+              )}
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </SheetContext>
           </Animated.View>
         </KeyboardAvoidingView>
         {/* On Android a modal is a window of its own, which covers the app's toasts. */}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { InputBox, type InputBoxProps } from '../components/InputBox';
+import { useAutoFocus } from '../components/SheetContext';
 import { Text } from '../components/Text';
 import { useFormatter } from '../format/useFormatter';
 import { useDisclosure } from '../hooks/useDisclosure';
@@ -37,6 +38,7 @@ export function TextField<TValues extends FieldValues>(props: TextFieldProps<TVa
   const { field, fieldState } = useController({ control, name });
   const input = useRef<TextInput>(null);
   const focusNext = useFocusNext(input);
+  const autoFocus = useAutoFocus(input, props.autoFocus);
   useImperativeHandle(field.ref, () => ({ focus: () => input.current?.focus() }));
 
   return (
@@ -61,6 +63,7 @@ export function TextField<TValues extends FieldValues>(props: TextFieldProps<TVa
         onSubmitEditing={focusNext}
         {...inputPropsByKind[kind]}
         {...inputProps}
+        autoFocus={autoFocus}
       />
     </Field>
   );

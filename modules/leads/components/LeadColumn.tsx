@@ -27,7 +27,11 @@ export function LeadColumn({ stage, search, width, drag, onChooseStage }: LeadCo
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
-  const { items, query } = useApiList('/leads', { query: { stage, search } }, { keepsPreviousData: true });
+  const { items, query, onViewableItemsChanged } = useApiList(
+    '/leads',
+    { query: { stage, search } },
+    { keepsPreviousData: true },
+  );
   const isDropTarget = drag.hoveredStage === stage && drag.card?.lead.stage !== stage;
 
   const emptyContent = hasContent(query) ? (
@@ -67,6 +71,7 @@ export function LeadColumn({ stage, search, width, drag, onChooseStage }: LeadCo
         ListFooterComponent={
           query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
         }
+        onViewableItemsChanged={onViewableItemsChanged}
         onEndReached={() => loadNextPage(query)}
         {...refreshProps}
       />

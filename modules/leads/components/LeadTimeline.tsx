@@ -29,7 +29,9 @@ export function LeadTimeline({
 }): ReactElement {
   const { t } = useTranslation('leads');
   const { formatRelativeDate } = useFormatter();
-  const { items, query } = useApiList('/leads/{id}/interactions', { path: { id: leadId } });
+  const { items, query, onViewableItemsChanged } = useApiList('/leads/{id}/interactions', {
+    path: { id: leadId },
+  });
   const bottomInset = useSafeAreaInsets().bottom;
   const keyboardOffset = useReanimatedKeyboardAnimation().height;
   // The reply box rises with the keyboard, and the latest message must stay above both.
@@ -77,6 +79,7 @@ export function LeadTimeline({
         renderItem={renderItem}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
+        onViewableItemsChanged={onViewableItemsChanged}
         onEndReached={() => loadNextPage(query)}
       />
     </Animated.View>
