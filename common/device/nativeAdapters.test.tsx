@@ -8,7 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { Alert, Appearance, Platform } from 'react-native';
 import { nativeAdapters } from './nativeAdapters';
 
-jest.mock('expo-secure-store');
+jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -25,9 +25,11 @@ const receipt = { fileName: 'Receipt 1/2.pdf', mimeType: 'application/pdf', cont
 
 beforeEach(() => jest.clearAllMocks());
 
-test('secureStorage writes to the keychain', async () => {
+test('secureStorage writes to the keychain of this device only', async () => {
   await nativeAdapters.secureStorage.setItem('session', 'tokens');
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'tokens');
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'tokens', {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });
 
 test.each([
@@ -81,14 +83,14 @@ test('shareHtmlAsPdf prints on A4', async () => {
   expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>Contract</p>', width: 595, height: 842 });
 });
 
-test("DatePicker reports the date chosen in the platform's picker", () => {
+test("DatePicker reports the date chosen in the platform's picker", async () => {
   const onSelect = jest.fn();
   const chosenDate = new Date(2027, 2, 5);
   render(<DatePicker mode="date" title="Due" value={new Date()} onSelect={onSelect} onClose={jest.fn()} />);
   if (Platform.OS === 'android') {
     DateTimePickerAndroid.open.mock.calls[0][0].onChange({ type: 'set' }, chosenDate);
   } else {
-    fireEvent(screen.getByTestId('date-picker'), 'change', { type: 'set' }, chosenDate);
+    fireEvent(await screen.findByTestId('date-picker'), 'change', { type: 'set' }, chosenDate);
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
   expect(onSelect).toHaveBeenCalledWith(chosenDate);

@@ -5,6 +5,9 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf } from './nativeFiles';
 import { NativeWebContent } from './NativeWebContent';
 
+// The session stays out of backups, and a token refresh can save it after the screen has locked.
+const keychainOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 function showConfirmation(confirmation: Confirmation): Promise<boolean> {
   const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
   return new Promise((resolve) => {
@@ -27,7 +30,7 @@ function showConfirmation(confirmation: Confirmation): Promise<boolean> {
 export const nativeAdapters: DeviceAdapters = {
   secureStorage: {
     getItem: (key) => SecureStore.getItemAsync(key),
-    setItem: (key, value) => SecureStore.setItemAsync(key, value),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, keychainOptions),
     removeItem: (key) => SecureStore.deleteItemAsync(key),
   },
   confirm: showConfirmation,
