@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { AppRoot } from '../AppRoot';
 import { browserAdapters } from './adapters/browserAdapters';
 import { ConfirmationDialog } from './adapters/ConfirmationDialog';
+import { followBrowserTextSize } from './adapters/followBrowserTextSize';
+
+followBrowserTextSize();
 
 function BrowserPreview(): ReactElement {
   return (

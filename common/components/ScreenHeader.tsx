@@ -3,6 +3,7 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useSessionStore } from '../session/sessionStore';
 import { sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
@@ -32,6 +33,7 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTabScreen = useIsTabScreen();
+  const isNarrow = useIsNarrowScreen();
   const selectedUnitName = useSessionStore(({ session }) =>
     session?.selectedUnitId ? session.user.unit.name : null,
   );
@@ -54,7 +56,7 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
       )}
       <View style={styles.titles}>
         {title ? (
-          <Text variant="title" role="heading" numberOfLines={2}>
+          <Text variant={isNarrow ? 'section' : 'title'} role="heading" numberOfLines={2}>
             {title}
           </Text>
         ) : null}

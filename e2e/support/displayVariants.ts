@@ -21,8 +21,7 @@ export const displayVariants: DisplayVariant[] = [
   { name: 'tablet', width: 820, height: 1180 },
   { name: 'pt-BR', locale: 'pt-BR' },
   { name: 'es-narrow', locale: 'es-ES', ...NARROW_VIEWPORT },
-  // The preview always reports a fontScale of 1. This width selects the narrow layouts, as large text does on a phone.
-  { name: 'large-text', width: 359, hasLargeText: true },
+  { name: 'large-text', width: 360, hasLargeText: true },
 ];
 
 function setLocale(page: Page, locale: string) {
@@ -33,16 +32,24 @@ function setLocale(page: Page, locale: string) {
 }
 
 /** Scales the text styles, as a phone's text size setting does. Icons have inline sizes and keep them. */
-function enlargeText(page: Page) {
-  return page.evaluate((fontScale) => {
+async function enlargeText(page: Page) {
+  // As on a phone, the text of avatars and chart axes keeps its size, and the tab bar's has a lower limit.
+  await page.addStyleTag({
+    content: `:root { font-size: ${LARGE_FONT_SCALE * 100}%; --font-scale: ${LARGE_FONT_SCALE} }
+      [role=tab]:has([aria-hidden]) { --font-scale: 1.2 }
+      [aria-hidden=true] { --font-scale: 1 }`,
+  });
+  await page.evaluate(() => {
     for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
       if (!(rule instanceof CSSStyleRule) || !rule.selectorText.startsWith('.r-')) continue;
       for (const property of ['font-size', 'line-height']) {
         const value = rule.style.getPropertyValue(property);
-        if (value) rule.style.setProperty(property, `calc(${value} * ${fontScale})`);
+        if (value) rule.style.setProperty(property, `calc(${value} * var(--font-scale))`);
       }
     }
-  }, LARGE_FONT_SCALE);
+    // The preview reads its fontScale from the root font after a resize.
+    visualViewport.dispatchEvent(new Event('resize'));
+  });
 }
 
 /** Changes the open page's theme, size, language and text size without reloading it. */
