@@ -24,9 +24,14 @@ export async function shareFile(page: Page, buttonName: string | RegExp) {
   return download;
 }
 
-export async function uploadHtmlTemplate(account: Account, name: string, html: string) {
+/** Posts a file to an upload route, and resolves to the response body. */
+export async function uploadFile(account: Account, path: string, fileName: string, content: string) {
   const body = new FormData();
-  body.append('file', new File([html], `${name}.html`));
+  body.append('file', new File([content], fileName));
   const headers = { Authorization: `Bearer ${account.session.accessToken}` };
-  return (await fetch(`${API_URL}/templates`, { method: 'POST', headers, body })).json();
+  return (await fetch(API_URL + path, { method: 'POST', headers, body })).json();
+}
+
+export function uploadHtmlTemplate(account: Account, name: string, html: string) {
+  return uploadFile(account, '/templates', `${name}.html`, html);
 }
