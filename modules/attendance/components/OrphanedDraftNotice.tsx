@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/common/components/Notice';
 import { useFormatter } from '@/common/format/useFormatter';
+import { describeMarks } from '../describeMarks';
 import { useDiscardDraft } from '../hooks/useDiscardDraft';
 import { useOutbox } from '../offline/outboxStore';
 
@@ -12,10 +13,12 @@ export function OrphanedDraftNotice({ lessonId }: { lessonId: string }): ReactEl
   const draft = useOutbox().draftByLessonId[lessonId];
   const confirmDiscard = useDiscardDraft(lessonId);
   if (!draft) return null;
+
+  const reason = t('draft.orphaned', { className: draft.className, date: formatDate(draft.date, 'short') });
   return (
     <Notice
       tone="warning"
-      message={t('draft.orphaned', { className: draft.className, date: formatDate(draft.date, 'short') })}
+      message={[reason, ...describeMarks(draft.marks)].join('\n')}
       action={{ label: t('common:discard.confirm'), onPress: confirmDiscard }}
     />
   );

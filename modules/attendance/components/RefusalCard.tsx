@@ -10,11 +10,11 @@ import { useConfirm } from '@/common/feedback/useConfirm';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { marks } from '../marks';
+import { describeMarks } from '../describeMarks';
 import { discardBatch, retryBatch } from '../offline/outboxActions';
 import type { Batch } from '../offline/outboxStore';
 
-/** Shows what the server refused and why. It lists the marks, so that they can be passed on to the office. */
+/** Shows what the server refused and why. */
 export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation(['attendance', 'common', 'errors']);
   const { formatRelativeDate } = useFormatter();
@@ -24,10 +24,6 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
     batch.refusal === 'not_on_roster'
       ? t('refusal.notOnRoster', { count: batch.marks?.length })
       : translateMessage(`errors:${batch.refusal}`, {}, t('errors:internal_error'));
-  const markLines = marks.map((mark) => {
-    const names = batch.marks?.filter((item) => item.mark === mark).map((item) => item.fullName) ?? [];
-    return names.length > 0 && `${t(`marks.${mark}`)}: ${names.join(', ')}`;
-  });
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -54,7 +50,7 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
         {reason}
       </Text>
       <Text variant="secondary" color="secondaryText">
-        {[...markLines, batch.topic, batch.note].filter(Boolean).join('\n')}
+        {[...describeMarks(batch.marks ?? []), batch.topic, batch.note].filter(Boolean).join('\n')}
       </Text>
       <Row gap="sm">
         <Button

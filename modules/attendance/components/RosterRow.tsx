@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/Avatar';
 import { Icon } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes, spacing, useColors } from '@/common/theme';
 import { markAppearances, marks, type Mark } from '../marks';
 
 const MIN_STREAK_LENGTH = 2;
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 type RosterStudent = Schemas['RosterStudent'];
 
@@ -30,7 +30,7 @@ export const RosterRow = memo(function RosterRow({
   const { formatDate } = useFormatter();
   const styles = useStyles();
   const colors = useColors();
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = !useIsNarrowScreen();
   const { fullName, joinedOn, previousAbsenceCount } = student;
   const streakLength = {
     absent: previousAbsenceCount + 1,

@@ -12,11 +12,13 @@ export function useAttendanceSync(): void {
   const { user, audience } = useSession();
 
   useEffect(() => {
-    function startSync(): void {
+    async function syncAndPrefetch(): Promise<void> {
       if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
-      void syncOutbox();
-      if (audience === 'teacher') void queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}));
+      // A schedule that is read during the sync could replace the synced rosters with older ones.
+      await syncOutbox();
+      if (audience === 'teacher') await queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}));
     }
+    const startSync = (): void => void syncAndPrefetch();
     startSync();
     const unsubscribers = [onlineManager.subscribe(startSync), focusManager.subscribe(startSync)];
     const interval = setInterval(() => onlineManager.isOnline() && void syncOutbox(), RETRY_INTERVAL_MS);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { recordServerTime, restoreClockOffset } from '@/common/api/serverClock';
 import { getSession } from '@/common/session/sessionStore';
 import { createTestRoster } from '@/test/createTestRoster';
@@ -50,6 +51,19 @@ describe('storage', () => {
     ]);
   });
 
+  test('a tap after a failed read of the storage keeps the stored batch and draft', async () => {
+    await submitOffline();
+    await saveDraftMark(user, otherRoster, ana, 'late');
+    AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+    await restoreOutboxes().catch(() => undefined);
+    await saveDraftMark(user, otherRoster, bruno, 'absent');
+    await restoreOutboxes();
+    expect(getOutbox(user.id)).toMatchObject({
+      batches: [{ lessonId: roster.id }],
+      draftByLessonId: { [otherRoster.id]: { marks: [{ mark: 'late' }, { mark: 'absent' }] } },
+    });
+  });
+
   test("another user's sync does not send the batch", async () => {
     await submitOffline();
     startTestSession({ id: 'user-2' });
@@ -60,15 +74,13 @@ describe('storage', () => {
 });
 
 describe('updatedAt', () => {
-  test("a bulk present mark carries the lesson's start", async () => {
-    const [{ body }] = await submitOffline();
-    expect(body.marks[1]).toEqual({ studentId: 'Bruno', mark: 'present', updatedAt: roster.startsAt });
-  });
-
-  test('a bulk present mark carries now when the lesson has not started', async () => {
-    installFakeApi({ [ROUTE]: failNetwork });
-    await enqueueAttendance(user, { ...roster, startsAt: '2199-01-01T00:00:00.000Z' }, [ana]);
-    expect(Date.parse(getOutbox(user.id).batches[0].marks[0].updatedAt)).toBeLessThanOrEqual(Date.now());
+  test.each([
+    ['before', '2024-01-08T20:55:00.000Z'],
+    ['after', '2024-01-08T21:05:00.000Z'],
+  ])("a bulk present mark loses to an absence tapped %s the lesson's start", async (_order, updatedAt) => {
+    await submitOffline();
+    const students = [ana, { ...bruno, mark: 'absent', updatedAt }];
+    expect(applyOutbox({ ...roster, students }, getOutbox(user.id)).students[1].mark).toBe('absent');
   });
 
   test("a tap is dated by the server's clock, with the offset restored after a restart", async () => {
@@ -80,10 +92,10 @@ describe('updatedAt', () => {
     expect(Math.abs(Date.parse(updatedAt) - serverTime.getTime())).toBeLessThan(60_000);
   });
 
-  test('a newer stored mark is shown instead of an older queued one', async () => {
-    await submitOffline();
-    const students = [ana, { ...bruno, mark: 'absent', updatedAt: '2024-01-08T21:05:00.000Z' }];
-    expect(applyOutbox({ ...roster, students }, getOutbox(user.id)).students[1].mark).toBe('absent');
+  test('a tap outranks the displayed mark when that one came from a faster clock', async () => {
+    const student = { ...ana, mark: 'absent', updatedAt: '2199-01-01T00:00:00.000Z' };
+    await saveDraftMark(user, roster, student, 'present');
+    expect(applyOutbox({ ...roster, students: [student] }, getOutbox(user.id)).students[0].mark).toBe('present');
   });
 });
 

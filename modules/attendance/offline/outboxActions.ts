@@ -9,6 +9,9 @@ type User = Schemas['CurrentUser'];
 type Roster = Schemas['Roster'];
 type RosterStudent = Schemas['RosterStudent'];
 
+// Older than any tap, so that a bulk mark never replaces one, even one made before the lesson started.
+const BULK_MARK_TIME = new Date(0).toISOString();
+
 function omitDraft({ draftByLessonId }: Outbox, lessonId: string): Outbox['draftByLessonId'] {
   return Object.fromEntries(Object.entries(draftByLessonId).filter(([id]) => id !== lessonId));
 }
@@ -29,7 +32,8 @@ export function saveDraftMark(
   const updatedAt = new Date(Math.max(getServerTime().getTime(), earliestTimeMs)).toISOString();
   return updateOutbox(user.id, ({ draftByLessonId }) => {
     const otherMarks = draftByLessonId[lessonId]?.marks.filter((item) => item.studentId !== studentId) ?? [];
-    const draft = { className, date, marks: [...otherMarks, { studentId, fullName, mark, updatedAt }] };
+    const marks = [...otherMarks, { studentId, fullName, mark, updatedAt }];
+    const draft = { unitId: user.unit.id, className, date, marks };
     return { draftByLessonId: { ...draftByLessonId, [lessonId]: draft } };
   });
 }
@@ -53,13 +57,11 @@ export function enqueueAttendance(
   roster: Roster,
   presentStudents: RosterStudent[],
 ): Promise<void> {
-  // Dated at the lesson's start, these marks lose to any that a colleague tapped since.
-  const updatedAt = new Date(Math.min(Date.parse(roster.startsAt), getServerTime().getTime())).toISOString();
   const presentMarks = presentStudents.map(({ studentId, fullName }): LocalMark => ({
     studentId,
     fullName,
     mark: 'present',
-    updatedAt,
+    updatedAt: BULK_MARK_TIME,
   }));
   return enqueueChanges(user, (outbox) => {
     const marks = [...(outbox.draftByLessonId[roster.id]?.marks ?? []), ...presentMarks];

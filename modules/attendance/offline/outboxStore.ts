@@ -34,6 +34,7 @@ export interface Batch extends LessonNotes {
 
 /** Marks that were tapped and not submitted. It names its lesson, which may be deleted meanwhile. */
 interface Draft {
+  unitId: string;
   className: string;
   date: string;
   marks: LocalMark[];
@@ -51,20 +52,43 @@ const EMPTY_OUTBOX: Outbox = { draftByLessonId: {}, batches: [] };
 // Keyed by userId, so that an outbox outlasts a sign-out and stays out of reach of the phone's next user.
 const useOutboxStore = create<Record<string, Outbox>>(() => ({}));
 
-export async function restoreOutboxes(): Promise<void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
-  useOutboxStore.setState(json ? (JSON.parse(json) as Record<string, Outbox>) : {}, true);
-}
+let isStorageLoaded = false;
 
 export function getOutbox(userId: string): Outbox {
   return useOutboxStore.getState()[userId] ?? EMPTY_OUTBOX;
 }
 
+function mergeOutboxes(older: Outbox, newer: Outbox): Outbox {
+  const draftByLessonId = { ...older.draftByLessonId };
+  for (const [lessonId, draft] of Object.entries(newer.draftByLessonId)) {
+    const olderMarks = draftByLessonId[lessonId]?.marks ?? [];
+    draftByLessonId[lessonId] = { ...draft, marks: [...olderMarks, ...draft.marks] };
+  }
+  return { draftByLessonId, batches: [...older.batches, ...newer.batches] };
+}
+
+async function loadStorage(): Promise<void> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  if (isStorageLoaded) return;
+  isStorageLoaded = true;
+  for (const [userId, outbox] of Object.entries(JSON.parse(json ?? '{}') as Record<string, Outbox>)) {
+    useOutboxStore.setState({ [userId]: mergeOutboxes(outbox, getOutbox(userId)) });
+  }
+}
+
+export function restoreOutboxes(): Promise<void> {
+  isStorageLoaded = false;
+  useOutboxStore.setState({}, true);
+  return loadStorage();
+}
+
 /** Applies the change at once, and resolves when it is in storage. */
-export function updateOutbox(userId: string, getChanges: (outbox: Outbox) => Partial<Outbox>): Promise<void> {
+export async function updateOutbox(userId: string, getChanges: (outbox: Outbox) => Partial<Outbox>): Promise<void> {
   const outbox = getOutbox(userId);
   useOutboxStore.setState({ [userId]: { ...outbox, ...getChanges(outbox) } });
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useOutboxStore.getState()));
+  // If the read at start-up failed, writing without reading again would erase the stored marks.
+  if (!isStorageLoaded) await loadStorage();
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useOutboxStore.getState()));
 }
 
 /** The signed-in user's outbox. */

@@ -1,11 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/common/api/queryClient';
 import { createQueryOptions } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
+import { getSession } from '@/common/session/sessionStore';
 import { createTestRoster } from '@/test/createTestRoster';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
+import { settleRequests } from '@/test/settleRequests';
 import { startTestSession } from '@/test/testSession';
 import { enqueueAttendance, saveDraftMark } from '../offline/outboxActions';
 import { getOutbox, restoreOutboxes } from '../offline/outboxStore';
@@ -25,16 +27,9 @@ function renderRoster(roster, deviceOverrides = {}) {
   return { device, findSubmission };
 }
 
-/** Presses a button inside `act`, until the requests and cache notifications that it starts have ended. */
-function pressAndSettle(label: string) {
-  const button = screen.getByLabelText(label);
-  return act(async () => {
-    fireEvent.press(button);
-    do await new Promise((resolve) => setTimeout(resolve, 20));
-    while (queryClient.isMutating() + queryClient.isFetching() > 0);
-    await syncOutbox();
-    await new Promise((resolve) => setTimeout(resolve, 20));
-  });
+async function pressAndSettle(label: string) {
+  fireEvent.press(screen.getByLabelText(label));
+  await settleRequests();
 }
 
 beforeEach(async () => {
@@ -94,7 +89,7 @@ test("offline, a roster that was never opened comes from the teacher's schedule"
 test('a refused batch is shown with its reason and marks', async () => {
   const roster = createTestRoster(['Ana']);
   installFakeApi({ [`PUT ${PATH}`]: createErrorResponse(409, 'class_closed') });
-  await enqueueAttendance({ id: 'user-1', unit: { id: 'unit-1' } }, roster, roster.students);
+  await enqueueAttendance(getSession().user, roster, roster.students);
   await syncOutbox();
   renderRoster(roster);
   await screen.findByLabelText('Ana: Present');
@@ -102,12 +97,21 @@ test('a refused batch is shown with its reason and marks', async () => {
   expect(screen.getByText('Present: Ana')).toBeOnTheScreen();
 });
 
-test('the draft of a deleted lesson can be discarded', async () => {
-  const roster = createTestRoster(['Ana']);
-  await saveDraftMark({ id: 'user-1' }, roster, roster.students[0], 'absent');
-  installFakeApi({ [`GET ${PATH}`]: createErrorResponse(404, 'not_found') });
-  renderScreen(RosterScreen, { params: { id: roster.id } });
-  await screen.findByLabelText('Discard');
-  await pressAndSettle('Discard');
-  expect(getOutbox('user-1').draftByLessonId).toEqual({});
+describe('the draft of a deleted lesson', () => {
+  beforeEach(async () => {
+    const roster = createTestRoster(['Ana']);
+    await saveDraftMark(getSession().user, roster, roster.students[0], 'absent');
+    installFakeApi({ [`GET ${PATH}`]: createErrorResponse(404, 'not_found') });
+    renderScreen(RosterScreen, { params: { id: roster.id } });
+  });
+
+  test('lists its marks', async () => {
+    expect(await screen.findByText(/Absent: Ana/)).toBeOnTheScreen();
+  });
+
+  test('can be discarded', async () => {
+    await screen.findByLabelText('Discard');
+    await pressAndSettle('Discard');
+    expect(getOutbox('user-1').draftByLessonId).toEqual({});
+  });
 });

@@ -1,0 +1,11 @@
+import { t } from 'i18next';
+import { marks } from './marks';
+import type { LocalMark } from './offline/outboxStore';
+
+/** One line per mark, such as "Absent: Ana, Bruno", so that unsaved marks can be passed on to the office. */
+export function describeMarks(localMarks: LocalMark[]): string[] {
+  return marks.flatMap((mark) => {
+    const names = localMarks.filter((item) => item.mark === mark).map((item) => item.fullName);
+    return names.length > 0 ? `${t(`attendance:marks.${mark}`)}: ${names.join(', ')}` : [];
+  });
+}
