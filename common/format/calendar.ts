@@ -27,3 +27,9 @@ export function getMonthStart(date: string): string {
 export function getIsoWeekday(date: string): number {
   return getISODay(parseISO(date));
 }
+
+/** The Monday of the week that contains `date`. */
+export function getWeekStart(date: string): string {
+  return addCalendarDays(date, 1 - getIsoWeekday(date));
+}
+

@@ -9,6 +9,7 @@ import {
   openApp,
   openTab,
   reconnectApi,
+  submitSignIn,
 } from '../support/app';
 import { createClassroom } from '../support/createClassroom';
 
@@ -24,12 +25,6 @@ async function openOtherDevice(browser: Browser, account: Account, path: string)
 
 function waitUntilRostersCached(page: Page) {
   return page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('Bruno Carvalho'));
-}
-
-async function signIn(page: Page, { email, password }: Account) {
-  await findField(page, 'Email').fill(email);
-  await findField(page, 'Password').fill(password);
-  await findButton(page, 'Sign in').click();
 }
 
 test('acceptance check 5: offline marks survive restarts, sync on reconnect and update the percentage', async ({
@@ -76,13 +71,13 @@ test('unsent attendance outlasts a sign-out, for its own user only', async ({ pa
   await answerConfirmation(page, 'Sign out');
   await reconnectApi(page);
 
-  await signIn(page, admin);
+  await submitSignIn(page, admin);
   await signOut();
   await expect(findText(page, 'Your school’s data will be removed from this phone.')).toBeVisible();
   await answerConfirmation(page, 'Sign out');
   expect((await admin.get(`/lessons/${lessons[0].id}/attendance`)).status).toBe('scheduled');
 
-  await signIn(page, teacher);
+  await submitSignIn(page, teacher);
   await expect(findButton(page, /Yesterday.*Synced/)).toBeVisible();
 });
 

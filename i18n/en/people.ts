@@ -54,7 +54,7 @@ export const people = {
     address: 'Address',
     status: 'Status',
     notes: 'Notes',
-    whatsappOptOut: 'Send no WhatsApp messages',
+    whatsappOptOut: 'Send the student no WhatsApp messages',
   },
   moreDetails: 'More details',
   notesHint: 'Only the office sees these.',
@@ -75,8 +75,8 @@ export const people = {
     emptyMessage: 'Type the guardian’s details in the form. Siblings can then share them.',
   },
   age: 'Age {{age}}',
-  call: 'Call',
-  openWhatsApp: 'Open WhatsApp',
+  call: 'Call {{name}}',
+  openWhatsApp: 'Message {{name}} on WhatsApp',
   archivedNotice: 'Archived. The records are kept.',
   restore: 'Restore',
   deletion: {
@@ -113,5 +113,6 @@ export const people = {
     teacher_one: 'They will no longer be able to sign in, so {{classNames}} will need another teacher.',
     teacher_other:
       'They will no longer be able to sign in, so these classes will need another teacher: {{classNames}}.',
+    teacherLeft: 'They will no longer be able to sign in. Give any current class to another teacher.',
   },
 };

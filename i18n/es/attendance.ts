@@ -8,7 +8,7 @@ export const attendance: typeof english = {
   marks: {
     present: 'Presente',
     late: 'Tarde',
-    absent: 'Ausente',
+    absent: 'Falta',
     unmarked: 'Sin marcar',
   },
   counts: {
@@ -37,15 +37,15 @@ export const attendance: typeof english = {
     emptyMessage: 'Los alumnos aparecen aquí al matricularse en este grupo.',
     closed: 'Este grupo está cerrado y su asistencia no se puede cambiar.',
     cancelled: 'Esta clase está cancelada. Sus marcas se conservan, pero no cuentan.',
-    teacher: 'Docente',
-    substitute: 'Docente suplente',
+    teacher: 'Profesor',
+    substitute: 'Profesor suplente',
   },
   notes: {
-    title: 'Tema y nota',
+    title: 'Tema y observación',
     topic: 'Tema',
     topicHint: 'Los alumnos ven el tema.',
-    note: 'Nota',
-    noteHint: 'Solo los docentes y el personal ven la nota.',
+    note: 'Observación',
+    noteHint: 'Solo los profesores y la secretaría ven la observación.',
     noTopic: 'Aún sin tema',
   },
   future: {
@@ -104,7 +104,7 @@ export const attendance: typeof english = {
       synced: 'Asistencia enviada',
       refused: 'Revisar la asistencia',
     },
-    overdue: 'Aún sin asistencia',
+    overdue: 'Falta pasar lista',
     upcoming: 'A continuación',
     recent: 'Listas recientes',
     emptyTitle: 'No hay clases próximas',

@@ -17,9 +17,9 @@ export const calendar: typeof english = {
   lesson: {
     actionsLabel: 'Cambiar la clase de {{className}} del {{date}}',
     cancelled: 'Cancelada',
-    unmarked: 'Sin asistencia',
+    unmarked: 'Sin pasar lista',
     substitute: 'Suplencia',
-    held: 'Asistencia tomada',
+    held: 'Lista pasada',
   },
   fields: {
     date: 'Fecha',

@@ -56,14 +56,14 @@ export const people: typeof english = {
     address: 'Dirección',
     status: 'Estado',
     notes: 'Observaciones',
-    whatsappOptOut: 'No enviar mensajes por WhatsApp',
+    whatsappOptOut: 'No enviar WhatsApp al alumno',
   },
   moreDetails: 'Más detalles',
   notesHint: 'Solo las ve la secretaría.',
   optedOut: 'No quiere recibir',
   guardian: {
     title: 'Tutor',
-    summary: 'Tutor {{name}}',
+    summary: 'Tutor: {{name}}',
     name: 'Nombre del tutor',
     phone: 'Teléfono del tutor',
     email: 'Correo del tutor',
@@ -77,8 +77,8 @@ export const people: typeof english = {
     emptyMessage: 'Escribe los datos en el formulario. Luego los hermanos podrán compartirlos.',
   },
   age: '{{age}} años',
-  call: 'Llamar',
-  openWhatsApp: 'Abrir WhatsApp',
+  call: 'Llamar a {{name}}',
+  openWhatsApp: 'Escribir a {{name}} por WhatsApp',
   archivedNotice: 'Archivado. Los registros se conservan.',
   restore: 'Restaurar',
   deletion: {
@@ -115,5 +115,6 @@ export const people: typeof english = {
     teacher_one: 'Ya no podrá iniciar sesión, así que {{classNames}} necesitará otro profesor.',
     teacher_other:
       'Ya no podrá iniciar sesión, así que estos grupos necesitarán otro profesor: {{classNames}}.',
+    teacherLeft: 'Ya no podrá iniciar sesión. Asigna sus grupos actuales a otro profesor.',
   },
 };

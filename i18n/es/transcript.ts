@@ -20,8 +20,8 @@ export const transcript: typeof english = {
   emptyTitle: 'Aún no hay grupos',
   emptyMessage: 'Tras la primera matrícula, cada grupo aparece aquí con su nota y asistencia.',
   noAttendanceTitle: 'Aún no hay asistencia',
-  noAttendanceMessage: 'Cada clase aparece aquí cuando el docente pasa lista.',
+  noAttendanceMessage: 'Cada clase aparece aquí cuando el profesor pasa lista.',
   noScoresTitle: 'Aún no hay notas',
-  noScoresMessage: 'Las notas aparecen aquí en cuanto el docente las pone.',
+  noScoresMessage: 'Las notas aparecen aquí en cuanto el profesor las pone.',
   attendedShare: '{{attendedCount}} de {{heldCount}}',
 };

@@ -56,14 +56,14 @@ export const people: typeof english = {
     address: 'Endereço',
     status: 'Situação',
     notes: 'Observações',
-    whatsappOptOut: 'Não enviar mensagens por WhatsApp',
+    whatsappOptOut: 'Não enviar WhatsApp ao aluno',
   },
   moreDetails: 'Mais detalhes',
   notesHint: 'Só a secretaria vê.',
   optedOut: 'Não quer receber',
   guardian: {
     title: 'Responsável',
-    summary: 'Responsável {{name}}',
+    summary: 'Responsável: {{name}}',
     name: 'Nome do responsável',
     phone: 'Telefone do responsável',
     email: 'E-mail do responsável',
@@ -77,8 +77,8 @@ export const people: typeof english = {
     emptyMessage: 'Digite os dados no formulário. Depois, irmãos podem compartilhá-los.',
   },
   age: '{{age}} anos',
-  call: 'Ligar',
-  openWhatsApp: 'Abrir o WhatsApp',
+  call: 'Ligar para {{name}}',
+  openWhatsApp: 'Falar com {{name}} no WhatsApp',
   archivedNotice: 'Arquivado. Os registros foram mantidos.',
   restore: 'Restaurar',
   deletion: {
@@ -115,5 +115,6 @@ export const people: typeof english = {
     teacher_one: 'O acesso ao app será desativado, então {{classNames}} precisará de outro professor.',
     teacher_other:
       'O acesso ao app será desativado, então estas turmas precisarão de outro professor: {{classNames}}.',
+    teacherLeft: 'O acesso ao app será desativado. Passe as turmas atuais para outro professor.',
   },
 };

@@ -27,7 +27,7 @@ export function AtRiskScreen(): ReactElement {
       // Waiting for the refetch keeps the button disabled until the row shows its task.
       await queryClient.invalidateQueries();
     },
-    onError: (error) => showErrorToast(error),
+    onError: showErrorToast,
   });
 
   return (

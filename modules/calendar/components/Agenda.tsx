@@ -8,7 +8,7 @@ import { Notice } from '@/common/components/Notice';
 import { PagedList } from '@/common/components/PagedList';
 import { Toolbar } from '@/common/components/Screen';
 import { EmptyState } from '@/common/feedback/EmptyState';
-import { addCalendarDays } from '@/common/format/calendar';
+import { addCalendarDays, getWeekStart } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
@@ -16,7 +16,7 @@ import { useSession } from '@/common/session/useSession';
 import { PersonPickerSheet, type PersonReference } from '@/modules/people/components/PersonPicker';
 import { useLessonActions } from '../hooks/useLessonActions';
 import { LessonRow } from './LessonRow';
-import { getWeekStart, WeekStrip } from './WeekStrip';
+import { WeekStrip } from './WeekStrip';
 
 const spans = ['day', 'week'] as const;
 

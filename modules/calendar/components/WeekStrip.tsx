@@ -6,16 +6,11 @@ import { IconButton } from '@/common/components/IconButton';
 import { Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
-import { addCalendarDays, getIsoWeekday } from '@/common/format/calendar';
+import { addCalendarDays, getIsoWeekday, getWeekStart } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { createStyles, radii, shadows, spacing, useColors, type ColorRole } from '@/common/theme';
 
 const MAX_DOT_COUNT = 3;
-
-/** The Monday of the week that contains `date`. */
-export function getWeekStart(date: string): string {
-  return addCalendarDays(date, 1 - getIsoWeekday(date));
-}
 
 interface DayButtonProps {
   date: string;

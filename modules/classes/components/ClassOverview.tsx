@@ -12,7 +12,7 @@ import { Text } from '@/common/components/Text';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { ClassStatusBadge } from './ClassRow';
+import { ClassStatusBadge } from './ClassStatusBadge';
 import { LevelTile } from './LevelTile';
 
 function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {

@@ -6,14 +6,8 @@ import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { ClassStatusBadge } from './ClassStatusBadge';
 import { LevelTile } from './LevelTile';
-
-const toneByStatus = { upcoming: 'info', running: 'success', ended: 'warning', closed: 'neutral' } as const;
-
-export function ClassStatusBadge({ status }: { status: Schemas['ClassStatus'] }): ReactElement {
-  const { t } = useTranslation('classes');
-  return <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />;
-}
 
 interface ClassRowProps {
   schoolClass: Schemas['ClassSummary'];

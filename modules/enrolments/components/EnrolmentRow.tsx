@@ -2,31 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/Avatar';
-import { Badge } from '@/common/components/Badge';
 import { RowMenuButton } from '@/common/components/IconButton';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { LevelTile } from '@/modules/classes/components/LevelTile';
+import { describeFigures } from '../describeFigures';
+import { ResultBadge } from './ResultBadge';
 
 type Enrolment = Schemas['Enrolment'];
-
-export function ResultBadge({ result }: Pick<Enrolment, 'result'>): ReactElement {
-  const { t } = useTranslation('enrolments');
-  if (!result) return <Badge label={t('result.none')} />;
-  return <Badge label={t(`result.${result}`)} tone={result === 'passed' ? 'success' : 'error'} />;
-}
-
-/** Returns a function that describes a student's final grade and attendance. */
-export function useDescribeFigures(): (figures: Pick<Enrolment, 'finalGrade' | 'attendancePct'>) => string {
-  const { t } = useTranslation('enrolments');
-  const { formatScore, formatPercent } = useFormatter();
-  return ({ finalGrade, attendancePct }) =>
-    joinDetails(
-      finalGrade !== null && t('grade', { grade: formatScore(finalGrade) }),
-      attendancePct !== null && t('attendance', { percent: formatPercent(attendancePct) }),
-    );
-}
 
 interface EnrolmentRowProps {
   enrolment: Enrolment;
@@ -45,7 +29,6 @@ export function EnrolmentRow({
 }: EnrolmentRowProps): ReactElement {
   const { t } = useTranslation('enrolments');
   const { formatDate, formatDateRange, formatNumber, formatSlots, getToday } = useFormatter();
-  const describeFigures = useDescribeFigures();
   const { status, startDate, discountPct, transferredToClassName } = enrolment;
   const endDate = enrolment.endDate ?? startDate;
   const title = subject === 'student' ? enrolment.studentName : enrolment.className;

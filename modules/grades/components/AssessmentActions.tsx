@@ -19,7 +19,7 @@ export function AssessmentActions({ sheet }: { sheet: Schemas['ScoreSheet'] }): 
       showToast(t('assessment.deleted'));
       goBack();
     },
-    onError: (error) => showErrorToast(error),
+    onError: showErrorToast,
   });
 
   async function confirmDeletion(): Promise<void> {

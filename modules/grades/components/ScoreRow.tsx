@@ -22,12 +22,12 @@ export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRow
   const { formatDecimalInput, formatScore } = useFormatter();
   const { text, isExempt } = edit ?? { text: formatDecimalInput(grade.score), isExempt: grade.isExempt };
 
-  function getProblem(): string | null {
+  function getErrorText(): string | null {
     if (!edit) return null;
     if (!scoreTextSchema.safeParse(text).success) return t('sheet.invalidScore');
     return hasSaveFailed ? t('sheet.notSaved') : null;
   }
-  const problem = getProblem();
+  const errorText = getErrorText();
   const runningGrade =
     grade.finalGrade === null
       ? t('sheet.noGrade')
@@ -40,15 +40,15 @@ export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRow
     <ListRow
       leading={<Avatar name={grade.fullName} />}
       title={grade.fullName}
-      subtitle={problem ?? runningGrade}
-      subtitleColor={problem ? 'error' : undefined}
+      subtitle={errorText ?? runningGrade}
+      subtitleColor={errorText ? 'error' : undefined}
       lineCount={2}
       action={
         <InputBox
           aria-label={t('sheet.scoreFor', { name: grade.fullName })}
           value={text}
           placeholder={isExempt ? t('exempt') : '–'}
-          hasError={problem !== null}
+          hasError={errorText !== null}
           inputMode="decimal"
           maxLength={5}
           selectTextOnFocus

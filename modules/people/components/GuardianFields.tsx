@@ -61,7 +61,8 @@ export function GuardianFields({
 }): ReactElement {
   const { t } = useTranslation('people');
   const { control } = form;
-  const isLinked = Boolean(useWatch({ control, name: 'guardian.id' }));
+  const [guardianId, guardianName] = useWatch({ control, name: ['guardian.id', 'guardian.fullName'] });
+  const isLinked = guardianId !== undefined;
   const picker = useDisclosure();
 
   function setGuardian(guardian: Schemas['Guardian'] | null): void {
@@ -86,7 +87,7 @@ export function GuardianFields({
         <TextField control={control} name="guardian.phone" label={t('guardian.phone')} kind="phone" />
         <TextField control={control} name="guardian.email" label={t('guardian.email')} kind="email" />
         <TextField control={control} name="guardian.docId" label={t('guardian.docId')} kind="code" />
-        {isLinked && (
+        {guardianName !== '' && (
           <SwitchField
             control={control}
             name="guardian.whatsappOptOut"

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Column } from '@/common/components/Layout';
+import { Notice } from '@/common/components/Notice';
 import { Section } from '@/common/components/Section';
 import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
@@ -27,7 +28,7 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
   const form = useAppForm({ schema: personFormSchema, defaultValues: toPersonFormValues(person), onSubmit });
   const { control } = form;
   const status = useWatch({ control, name: 'status' });
-  const isLeaving = person?.kind === 'student' && person.status !== 'left' && status === 'left';
+  const isLeaving = person !== undefined && person.status !== 'left' && status === 'left';
   const statusOptions = personStatuses.map((value) => ({ value, label: t(`status.${value}`) }));
 
   return (
@@ -48,7 +49,8 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
       <Section title={t('moreDetails')}>
         <Column gap="lg">
           <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />
-          {isLeaving && <DepartureNotice studentId={person.id} />}
+          {isLeaving && kind === 'student' && <DepartureNotice studentId={person.id} />}
+{isLeaving && kind === 'teacher' && <Notice tone="warning" message={t('departure.teacherLeft')} />}
           <TextField
             control={control}
             name="notes"

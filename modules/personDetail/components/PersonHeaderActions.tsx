@@ -5,20 +5,35 @@ import type { Schemas } from '@/common/api/types';
 import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
 import { IconButton } from '@/common/components/IconButton';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
+import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePrivacyActions } from '@/modules/privacy/usePrivacyActions';
 import { useRemovePerson } from '../hooks/useRemovePerson';
 
+/** The guardian, then the person, leaving out whoever has no phone. */
+function listPhoneContacts(person: Schemas['Person']): { name: string; phone: string }[] {
+  return [person.guardian, person].flatMap((contact) =>
+    contact?.phone ? { name: contact.fullName, phone: contact.phone } : [],
+  );
+}
+
 export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
+  const { formatPhone } = useFormatter();
   const removePerson = useRemovePerson(person);
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
   const privacyActions = usePrivacyActions(person);
-  const phone = person.guardian?.phone ?? person.phone;
+  const contacts = listPhoneContacts(person);
+  const [mainContact] = contacts;
 
   const actions: (SheetAction | false)[] = [
-    phone !== null && { label: t('call'), icon: 'call-outline', onPress: () => openUrl(`tel:${phone}`) },
+    ...contacts.map(({ name, phone }): SheetAction => ({
+      label: t('call', { name }),
+      description: formatPhone(phone),
+      icon: 'call-outline',
+      onPress: () => openUrl(`tel:${phone}`),
+    })),
     ...privacyActions,
     !person.archivedAt && {
       label: t('deletion.action'),
@@ -30,11 +45,11 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
 
   return (
     <>
-      {phone && (
+      {mainContact && (
         <IconButton
           icon="logo-whatsapp"
-          label={t('openWhatsApp')}
-          onPress={() => openUrl(createWhatsAppUrl(phone))}
+          label={t('openWhatsApp', { name: mainContact.name })}
+          onPress={() => openUrl(createWhatsAppUrl(mainContact.phone))}
         />
       )}
       {!person.anonymizedAt && (

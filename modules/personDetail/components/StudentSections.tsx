@@ -4,37 +4,51 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Row } from '@/common/components/Layout';
 import { TabStrip } from '@/common/components/TabStrip';
-import { studentActions, studentStats, studentTabs, type StudentTab } from '../studentSections';
+import { ContractAction, StudentDocumentsTab } from '@/modules/documents/components/StudentDocuments';
+import { EnrolButton, StudentEnrolments } from '@/modules/enrolments/components/StudentEnrolments';
+import { StudentFinanceTab } from '@/modules/finance/components/StudentFinanceTab';
+import { StudentOverdueTile } from '@/modules/finance/components/StudentOverdueTile';
+import { IssueMaterialsButton } from '@/modules/inventory/components/IssueMaterialsButton';
+import { StudentMaterialsTab } from '@/modules/inventory/components/StudentMaterialsTab';
+import { StudentAttendance } from '@/modules/transcript/components/StudentAttendance';
+import { StudentRecordTiles } from '@/modules/transcript/components/StudentRecordTiles';
+import { StudentScores } from '@/modules/transcript/components/StudentScores';
+import { StudentTranscript } from '@/modules/transcript/components/StudentTranscript';
 import { PersonProfile } from './PersonProfile';
 
-const tabNames = [...Object.keys(studentTabs), 'profile'] as StudentTab[];
+const tabs = ['enrolment', 'attendance', 'grades', 'transcript', 'finance', 'materials', 'documents', 'profile'] as const;
 
 /** The `tab` parameter of the route selects the section. */
 export function StudentSections({ student }: { student: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation('people');
-  const { tab = tabNames[0] ?? 'profile' } = useLocalSearchParams<{ tab?: StudentTab }>();
-  const TabContent = studentTabs[tab];
+  const { tab = 'enrolment' } = useLocalSearchParams<{ tab?: (typeof tabs)[number] }>();
 
   return (
     <>
       <Row gap="sm" align="stretch" wraps>
-        {studentStats.map((Stat, index) => (
-          <Stat key={index} student={student} />
-        ))}
+        <StudentRecordTiles student={student} />
+        <StudentOverdueTile student={student} />
       </Row>
       {!student.archivedAt && (
         <Row gap="sm" align="stretch" wraps>
-          {studentActions.map((Action, index) => (
-            <Action key={index} student={student} />
-          ))}
+          <EnrolButton student={student} />
+          <ContractAction student={student} />
+          <IssueMaterialsButton student={student} />
         </Row>
       )}
       <TabStrip
-        options={tabNames.map((value) => ({ value, label: t(`sections.${value}`) }))}
+        options={tabs.map((value) => ({ value, label: t(`sections.${value}`) }))}
         value={tab}
         onChange={(selectedTab) => router.setParams({ tab: selectedTab })}
       />
-      {TabContent ? <TabContent student={student} /> : <PersonProfile person={student} />}
+      {tab === 'enrolment' && <StudentEnrolments student={student} />}
+      {tab === 'attendance' && <StudentAttendance studentId={student.id} />}
+      {tab === 'grades' && <StudentScores studentId={student.id} />}
+      {tab === 'transcript' && <StudentTranscript studentId={student.id} />}
+      {tab === 'finance' && <StudentFinanceTab student={student} />}
+      {tab === 'materials' && <StudentMaterialsTab student={student} />}
+      {tab === 'documents' && <StudentDocumentsTab student={student} />}
+      {tab === 'profile' && <PersonProfile person={student} />}
     </>
   );
 }

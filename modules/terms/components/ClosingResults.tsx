@@ -9,12 +9,12 @@ import { Notice } from '@/common/components/Notice';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { ResultBadge, useDescribeFigures } from '@/modules/enrolments/components/EnrolmentRow';
+import { ResultBadge } from '@/modules/enrolments/components/ResultBadge';
+import { describeFigures } from '@/modules/enrolments/describeFigures';
 
 export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview'] }): ReactElement {
   const { t } = useTranslation('terms');
   const { formatScore, formatNumber } = useFormatter();
-  const describeFigures = useDescribeFigures();
   if (preview.results.length === 0) return <Notice message={t('closing.noStudents')} />;
 
   function describeResult(student: Schemas['StudentResult']): string {

@@ -51,10 +51,10 @@ interface TranscriptCardProps extends PropsWithChildren {
 
 export function TranscriptCard({ item, transcript, children }: TranscriptCardProps): ReactElement {
   const { t } = useTranslation(['transcript', 'grades']);
-  const { formatDate, formatPercent, formatScore } = useFormatter();
+  const { formatDateRange, formatPercent, formatScore } = useFormatter();
   const { passingGrade, minimumAttendancePct } = transcript;
   const outcome = item.result ?? item.status;
-  const period = `${formatDate(item.startDate, 'short')} – ${formatDate(item.endDate, 'short')}`;
+  const period = formatDateRange(item.startDate, item.endDate);
 
   return (
     <Card>

@@ -18,7 +18,7 @@ function createSectionQueries({
       select enrolments.*, classes.name as class_name, classes.level
       from enrolments join classes on classes.id = class_id where student_id = ${personId} order by created_at`,
     attendance: sql`
-      select lesson_date, classes.name as class_name, mark, updated_at
+      select lesson_date, classes.name as class_name, mark, nullif(updated_at, 'epoch') as updated_at
       from attendance join classes on classes.id = class_id where student_id = ${personId} order by lesson_date`,
     grades: sql`
       select date, classes.name as class_name, title, weight, score

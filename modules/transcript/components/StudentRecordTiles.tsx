@@ -5,17 +5,9 @@ import type { Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { StatTile } from '@/common/components/StatTile';
 import { useFormatter } from '@/common/format/useFormatter';
-import { StudentAttendance } from './StudentAttendance';
-import { StudentScores } from './StudentScores';
-import { StudentTranscript } from './StudentTranscript';
 
-// The parts of the student's detail screen that show attendance and grades.
-
-interface SectionProps {
-  student: Schemas['Person'];
-}
-
-export function StudentRecordTiles({ student }: SectionProps): ReactElement {
+/** The attendance and grade tiles of a student's detail screen. Each selects its tab. */
+export function StudentRecordTiles({ student }: { student: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation(['transcript', 'grades']);
   const { formatPercent, formatScore } = useFormatter();
   const { data: transcript } = useApiQuery('/students/{id}/transcript', { path: { id: student.id } });
@@ -49,16 +41,4 @@ export function StudentRecordTiles({ student }: SectionProps): ReactElement {
       />
     </>
   );
-}
-
-export function AttendanceTab({ student }: SectionProps): ReactElement {
-  return <StudentAttendance studentId={student.id} />;
-}
-
-export function GradesTab({ student }: SectionProps): ReactElement {
-  return <StudentScores studentId={student.id} />;
-}
-
-export function TranscriptTab({ student }: SectionProps): ReactElement {
-  return <StudentTranscript studentId={student.id} />;
 }
