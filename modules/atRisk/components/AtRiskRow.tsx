@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/Avatar';
+import { Badge } from '@/common/components/Badge';
 import { IconButton } from '@/common/components/IconButton';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
-import { Touchable } from '@/common/components/Touchable';
+import { Row } from '@/common/components/Layout';
+import { ListRow } from '@/common/components/ListRow';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { joinDetails } from '@/common/format/text';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
-import { sizes, spacing } from '@/common/theme';
+import { spacing } from '@/common/theme';
 import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 import { describeReason } from '../describeReason';
 
@@ -25,32 +26,13 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
   const { t } = useTranslation('atRisk');
   const openRecord = useOpenRecord();
   const openUrl = useOpenUrl();
+  const isNarrowScreen = useIsNarrowScreen();
   const isNetwork = useSession().audience === 'network';
   const { studentId, fullName, unitId, unitName, guardianName, whatsappPhone, reasons, openTaskId } = student;
   const classNames = [...new Set(reasons.map((reason) => reason.className))];
-  const details = joinDetails(isNetwork && unitName, ...classNames);
 
-  return (
-    <Row gap="none" style={styles.row}>
-      <Touchable
-        onPress={() => openRecord({ entity: 'person', entityId: studentId, unitId })}
-        style={styles.content}
-      >
-        <Avatar name={fullName} />
-        <Column gap="xxs" grows>
-          <Text variant="row" numberOfLines={2}>
-            {fullName}
-          </Text>
-          {details ? (
-            <Text variant="secondary" color="secondaryText">
-              {details}
-            </Text>
-          ) : null}
-          <Text variant="secondary" color="error">
-            {reasons.map(describeReason).join('\n')}
-          </Text>
-        </Column>
-      </Touchable>
+  const actions = (
+    <Row gap="none" style={styles.actions}>
       {whatsappPhone ? (
         <IconButton
           icon="logo-whatsapp"
@@ -68,16 +50,26 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
       />
     </Row>
   );
+
+  return (
+    <>
+      <ListRow
+        title={fullName}
+        subtitle={joinDetails(isNetwork && unitName, ...classNames)}
+        leading={isNarrowScreen ? undefined : <Avatar name={fullName} />}
+        action={actions}
+        onPress={() => openRecord({ entity: 'person', entityId: studentId, unitId })}
+      />
+      <Row gap="xs" wraps style={styles.reasons}>
+        {reasons.map((reason, index) => (
+          <Badge key={index} tone="error" label={describeReason(reason)} />
+        ))}
+      </Row>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.row,
-    paddingVertical: 10,
-  },
+  actions: { marginRight: -spacing.sm },
+  reasons: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
