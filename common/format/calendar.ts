@@ -32,4 +32,3 @@ export function getIsoWeekday(date: string): number {
 export function getWeekStart(date: string): string {
   return addCalendarDays(date, 1 - getIsoWeekday(date));
 }
-

@@ -60,6 +60,7 @@ defineScreens([
     name: 'enrolments-new',
     path: async (account) => `/enrolments/new?classId=${await findClassId(account, 'English B1')}`,
   },
+  { name: 'enrolments-student-picker', path: '/enrolments/new', prepare: pressButtons(/^Student$/) },
   { name: 'enrolments-class-picker', path: '/enrolments/new', prepare: pressButtons(/^Class$/) },
   { name: 'enrolments-actions', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu) },
   { name: 'enrolments-transfer', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu, 'Transfer') },

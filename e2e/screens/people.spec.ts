@@ -1,4 +1,4 @@
-import { findButton, findField } from '../support/app';
+import { findButton, findField, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
 
@@ -19,6 +19,7 @@ defineScreens([
   },
   { name: 'navigation-drawer', path: '/people', prepare: (page) => findButton(page, 'Menu').click() },
   { name: 'people-list', path: '/people', hasEmptyState: true },
+  { name: 'people-teachers', path: '/people', prepare: (page) => openTab(page, /^Teachers/) },
   { name: 'people-no-match', path: '/people', prepare: (page) => page.getByRole('searchbox').fill('zzz') },
   { name: 'people-filter', path: '/people', prepare: (page) => findButton(page, 'Filter by status').click() },
   { name: 'people-form-invalid', path: '/people/new', prepare: (page) => findButton(page, 'Save').click() },
@@ -28,6 +29,14 @@ defineScreens([
     prepare: (page) => findButton(page, 'Choose existing').click(),
   },
   { name: 'people-edit', path: async (account) => `${await getStudentPath(account)}/edit` },
+  {
+    name: 'people-edit-departure',
+    path: async (account) => `${await getStudentPath(account)}/edit`,
+    prepare: async (page) => {
+      await page.getByRole('radio', { name: 'Left' }).click();
+      await findField(page, 'Notes').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'people-student', path: async (account) => `${await getStudentPath(account)}?tab=profile` },
   {
     name: 'people-actions',

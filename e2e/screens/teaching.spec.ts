@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { disconnectApi, findButton, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
-import { findPersonId } from '../support/demoRecords';
+import { findClassId, findPersonId } from '../support/demoRecords';
 import { API_URL } from '../support/environment';
 
 async function findRosterPath(account, status: string) {
@@ -15,6 +15,11 @@ async function findRosterPath(account, status: string) {
 async function findGradebook(account) {
   const { items } = await account.get('/gradebooks');
   return account.get(`/classes/${items[1].classId}/gradebook`);
+}
+
+async function getClosedRosterPath(account) {
+  const { items } = await account.get(`/classes/${await findClassId(account, 'Teens A1', 'closed')}/lessons`);
+  return `/lessons/${items[0].id}`;
 }
 
 const getPendingRosterPath = (account) => findRosterPath(account, 'scheduled');
@@ -49,6 +54,11 @@ const teacherScreens = [
       await findButton(page, /present and save/).click();
     },
   },
+  {
+    name: 'teaching-home-draft',
+    path: getPendingRosterPath,
+    prepare: (page) => tapMarks(page).then(() => findButton(page, 'Back').click()),
+  },
   { name: 'teaching-roster', path: getPendingRosterPath },
   { name: 'teaching-roster-marking', path: getPendingRosterPath, prepare: tapMarks },
   { name: 'teaching-roster-held', path: (account) => findRosterPath(account, 'held') },
@@ -80,6 +90,7 @@ const teacherScreens = [
 
 defineScreens([
   ...teacherScreens.map((screen) => ({ ...screen, role: 'teacher' as const })),
+  { name: 'teaching-roster-closed', path: getClosedRosterPath },
   { name: 'teaching-student-attendance', path: createStudentPath('attendance') },
   { name: 'teaching-student-grades', path: createStudentPath('grades') },
   { name: 'teaching-student-transcript', path: createStudentPath('transcript') },

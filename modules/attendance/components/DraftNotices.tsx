@@ -25,7 +25,10 @@ export function DraftNotices({ listedLessonIds = [] }: { listedLessonIds?: strin
           icon="create-outline"
           tone="warning"
           message={t('draft.unsaved', { className, date: formatDate(date, 'short') })}
-          action={{ label: t('draft.review'), onPress: () => openRecord({ entity: 'lesson', entityId: lessonId, unitId }) }}
+          action={{
+            label: t('draft.review'),
+            onPress: () => openRecord({ entity: 'lesson', entityId: lessonId, unitId }),
+          }}
         />
       ))}
     </>

@@ -16,7 +16,8 @@ export function useAttendanceSync(): void {
       if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
       // A schedule that is read during the sync could replace the synced rosters with older ones.
       await syncOutbox();
-      if (audience === 'teacher') await queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}));
+      if (audience === 'teacher')
+        await queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}));
     }
     const startSync = (): void => void syncAndPrefetch();
     startSync();

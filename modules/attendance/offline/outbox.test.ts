@@ -95,7 +95,9 @@ describe('updatedAt', () => {
   test('a tap outranks the displayed mark when that one came from a faster clock', async () => {
     const student = { ...ana, mark: 'absent', updatedAt: '2199-01-01T00:00:00.000Z' };
     await saveDraftMark(user, roster, student, 'present');
-    expect(applyOutbox({ ...roster, students: [student] }, getOutbox(user.id)).students[0].mark).toBe('present');
+    expect(applyOutbox({ ...roster, students: [student] }, getOutbox(user.id)).students[0].mark).toBe(
+      'present',
+    );
   });
 });
 

@@ -83,7 +83,10 @@ export function restoreOutboxes(): Promise<void> {
 }
 
 /** Applies the change at once, and resolves when it is in storage. */
-export async function updateOutbox(userId: string, getChanges: (outbox: Outbox) => Partial<Outbox>): Promise<void> {
+export async function updateOutbox(
+  userId: string,
+  getChanges: (outbox: Outbox) => Partial<Outbox>,
+): Promise<void> {
   const outbox = getOutbox(userId);
   useOutboxStore.setState({ [userId]: { ...outbox, ...getChanges(outbox) } });
   // If the read at start-up failed, writing without reading again would erase the stored marks.

@@ -9,4 +9,3 @@ export function ClassStatusBadge({ status }: { status: Schemas['ClassStatus'] })
   const { t } = useTranslation('classes');
   return <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />;
 }
-

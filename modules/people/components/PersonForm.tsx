@@ -50,7 +50,7 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
         <Column gap="lg">
           <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />
           {isLeaving && kind === 'student' && <DepartureNotice studentId={person.id} />}
-{isLeaving && kind === 'teacher' && <Notice tone="warning" message={t('departure.teacherLeft')} />}
+          {isLeaving && kind === 'teacher' && <Notice tone="warning" message={t('departure.teacherLeft')} />}
           <TextField
             control={control}
             name="notes"

@@ -16,7 +16,16 @@ import { StudentScores } from '@/modules/transcript/components/StudentScores';
 import { StudentTranscript } from '@/modules/transcript/components/StudentTranscript';
 import { PersonProfile } from './PersonProfile';
 
-const tabs = ['enrolment', 'attendance', 'grades', 'transcript', 'finance', 'materials', 'documents', 'profile'] as const;
+const tabs = [
+  'enrolment',
+  'attendance',
+  'grades',
+  'transcript',
+  'finance',
+  'materials',
+  'documents',
+  'profile',
+] as const;
 
 /** The `tab` parameter of the route selects the section. */
 export function StudentSections({ student }: { student: Schemas['Person'] }): ReactElement {
