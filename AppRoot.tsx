@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { QueryProvider } from './common/api/QueryProvider';
 import { DeviceContext, type DeviceAdapters } from './common/device/deviceAdapters';
+import { ColorSchemeProvider } from './common/theme';
 import './i18n';
 import { routeFiles } from './modules/navigation/routeFiles';
 
@@ -16,7 +17,9 @@ export function AppRoot({ adapters }: { adapters: DeviceAdapters }): ReactElemen
       <GestureHandlerRootView>
         <KeyboardProvider>
           <QueryProvider>
-            <ExpoRoot context={routeFiles} />
+            <ColorSchemeProvider>
+              <ExpoRoot context={routeFiles} />
+            </ColorSchemeProvider>
           </QueryProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { AppRoot } from '../AppRoot';
+import { ColorSchemeProvider } from '../common/theme';
 import { browserAdapters } from './adapters/browserAdapters';
 import { ConfirmationDialog } from './adapters/ConfirmationDialog';
 import { followBrowserTextSize } from './adapters/followBrowserTextSize';
@@ -12,7 +13,9 @@ function BrowserPreview(): ReactElement {
   return (
     <>
       <AppRoot adapters={browserAdapters} />
-      <ConfirmationDialog />
+      <ColorSchemeProvider>
+        <ConfirmationDialog />
+      </ColorSchemeProvider>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, RefreshControl, ScrollView, View } from 'react-native';
@@ -38,6 +39,7 @@ export function PagedList<TItem>({
   const flashList = useRef<FlashListRef<TItem>>(null);
   const { items, query, inputJson } = list;
 
+  useScrollToTop(flashList);
   // The results of another filter or search are shown from their first row.
   useEffect(() => flashList.current?.scrollToOffset({ offset: 0, animated: false }), [inputJson]);
 

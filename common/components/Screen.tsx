@@ -1,6 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connectivity';
 import { OfflineBanner } from '../feedback/OfflineBanner';
@@ -77,10 +82,13 @@ export function ScrollScreen({ children, contentKey, ...screenProps }: ScrollScr
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollView);
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
         key={contentKey}
+        ref={scrollView}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, screenProps.isModal && styles.formContent]}

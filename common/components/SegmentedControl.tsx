@@ -63,5 +63,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - INSET,
   },
-  selectedSegment: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selectedSegment: { backgroundColor: colors.aboveTint, boxShadow: shadows.card },
 }));

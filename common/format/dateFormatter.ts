@@ -52,7 +52,7 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
     const dateFormat =
       formatByOptions.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     formatByOptions.set(key, dateFormat);
-    return capitalizeText(dateFormat.format(new Date(`${date}T12:00:00Z`)).replace(/\.(?=,|$)/g, ''));
+    return dateFormat.format(new Date(`${date}T12:00:00Z`)).replace(/\.(?=,|$)/g, '');
   }
   const getUnitClock = (): string =>
     new Date(getServerTime().getTime() + utcOffsetMinutes * 60_000).toISOString();
@@ -64,7 +64,9 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
     formatDate(date, style = 'long') {
       const options = dateStyles[style];
       const needsYear = 'day' in options && !date.startsWith(getUnitClock().slice(0, 4));
-      return formatWithOptions(date, needsYear ? { ...options, year: 'numeric' } : options);
+      const text = formatWithOptions(date, needsYear ? { ...options, year: 'numeric' } : options);
+      // A short month goes inside sentences, where Portuguese and Spanish write it in lower case.
+      return style === 'shortMonth' ? text : capitalizeText(text);
     },
     formatDateRange: (startDate, endDate) =>
       [...new Set([startDate, endDate])].map((date) => formatter.formatDate(date, 'short')).join(' – '),
@@ -75,7 +77,8 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
       return relativeKey ? t(`time.${relativeKey}`) : formatter.formatDate(date, 'weekday');
     },
     // 1 January 2024 was a Monday.
-    formatWeekday: (weekday, style = 'short') => formatWithOptions(`2024-01-0${weekday}`, { weekday: style }),
+    formatWeekday: (weekday, style = 'short') =>
+      capitalizeText(formatWithOptions(`2024-01-0${weekday}`, { weekday: style })),
     formatTime: (instant) => format(new Date(instant), 'HH:mm'),
     formatDateTime: (instant) =>
       `${formatter.formatDate(toCalendarDate(new Date(instant)), 'short')}, ${formatter.formatTime(instant)}`,

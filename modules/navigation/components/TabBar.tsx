@@ -7,7 +7,7 @@ import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useSession } from '@/common/session/useSession';
 import { createStyles, radii, shadows, sizes, spacing } from '@/common/theme';
-import { iconByTab, tabsByAudience } from '../tabs';
+import { iconByTab, tabsByAudience, type TabName } from '../tabs';
 
 const MAX_LABEL_SCALE = 1.2;
 
@@ -15,6 +15,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation('navigation');
   const styles = useStyles();
   const { audience } = useSession();
+
+  function selectTab(name: TabName): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
@@ -27,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={name}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(name)}
               style={styles.tab}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

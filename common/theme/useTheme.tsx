@@ -1,11 +1,20 @@
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { usePreferences } from '../session/preferences';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export function useIsDarkTheme(): boolean {
+const DarkThemeContext = createContext(false);
+
+/** Subscribes to the system's scheme and the user's choice once, for every text and icon below it. */
+export function ColorSchemeProvider({ children }: PropsWithChildren): ReactElement {
   const systemScheme = useColorScheme();
   const appearance = usePreferences((preferences) => preferences.appearance);
-  return (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const isDarkTheme = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  return <DarkThemeContext value={isDarkTheme}>{children}</DarkThemeContext>;
+}
+
+export function useIsDarkTheme(): boolean {
+  return use(DarkThemeContext);
 }
 
 export function useColors(): Colors {
