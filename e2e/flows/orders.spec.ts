@@ -121,7 +121,7 @@ test('an order is read-only offline', async ({ page }) => {
   await expect(findButton(page, 'Submit order')).toBeEnabled();
   await disconnectApi(page);
   await pressAndConfirm(page, 'Submit order', 'Submit');
-  await expect(findText(page, /Orders are read-only/)).toBeVisible();
+  await expect(findText(page, 'Reconnect to make changes')).toBeVisible();
   await expect(findButton(page, 'Submit order')).toBeDisabled();
 });
 

@@ -19,6 +19,19 @@ async function createPayer(amount: string) {
   return { admin, student, account: await createAccount(admin, { role: 'student', personId: student.id }) };
 }
 
+/** A student with two overdue installments of 100.00, and a third that is not due yet. */
+async function createOverduePayer() {
+  const payer = await createPayer('100.00');
+  await payer.admin.post('/invoices', {
+    studentId: payer.student.id,
+    kind: 'tuition',
+    items: [{ description: 'English B1', quantity: 1, unitPrice: '200.00' }],
+    installmentCount: 2,
+    firstDueDate: getSchoolDate(-40),
+  });
+  return payer;
+}
+
 async function gradeStudents(admin, scoreByStudentId: Record<string, number>) {
   const teacher = await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
   const { id: classId } = await admin.post('/classes', {
@@ -69,10 +82,28 @@ test('a student resolves an unconfirmed payment by checking again', async ({ pag
   await expect(findText(page, 'Nothing to pay')).toBeVisible();
 });
 
-test('staff confirm a reported transfer from Home', async ({ page, browser }) => {
-  const { admin, student, account } = await createPayer('100.00');
+test('a student pays two overdue installments with one charge', async ({ page }) => {
+  const { account } = await createOverduePayer();
+  await openApp(page, account);
+  await findButton(page, /^Pay$/).click();
+  await findButton(page, /^Pay R\$\s200/).click();
+  await findButton(page, 'Done').click();
+  await expect(findText(page, /^Due in \d+ days/)).toBeVisible();
+});
+
+test('a student leaves an overdue installment out of a payment', async ({ page }) => {
+  await openApp(page, (await createOverduePayer()).account);
+  await findButton(page, /^Pay$/).click();
+  await findButton(page, 'Choose installments').click();
+  await page.getByRole('checkbox', { checked: true }).last().click();
+  await expect(findButton(page, /^Pay R\$\s100/)).toBeEnabled();
+});
+
+test('staff confirm a reported transfer of two installments from Home', async ({ page, browser }) => {
+  const { admin, account } = await createOverduePayer();
   await admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
-  await openApp(page, account, `/pay/${student.installmentId}`);
+  await openApp(page, account);
+  await findButton(page, /^Pay$/).click();
   await openTab(page, 'Transfer');
   await findButton(page, 'I’ve paid').click();
   await findText(page, 'The school is confirming it').waitFor();
@@ -80,9 +111,9 @@ test('staff confirm a reported transfer from Home', async ({ page, browser }) =>
   const staffPage = await (await browser.newContext()).newPage();
   await openApp(staffPage, admin);
   await findButton(staffPage, /Ana Ribeiro.*to confirm/).click();
-  await findButton(staffPage, /^Record R/).click();
+  await findButton(staffPage, /^Record R\$\s200/).click();
 
-  await expect(findText(page, 'Nothing to pay')).toBeVisible();
+  await expect(findText(page, /^Due in \d+ days/)).toBeVisible();
 });
 
 test('a student sees that staff declined a reported transfer', async ({ page, browser }) => {

@@ -5,7 +5,7 @@ import { API_URL } from '../support/environment';
 async function getPayPath(account) {
   const { students } = await account.get('/portal');
   const { balanceDue } = await account.get(`/students/${students[0].id}/home`);
-  return `/pay/${balanceDue.installmentId}`;
+  return `/pay/${[balanceDue.installmentId, ...balanceDue.additionalInstallmentIds].join(',')}`;
 }
 
 /** The outcome is simulated, so that the demo installment stays unpaid. */

@@ -22,12 +22,6 @@ export const inventory = {
     withdrawn: 'Withdrawn',
     written_off: 'Written off',
   },
-  invoiceStatus: {
-    open: 'Not paid',
-    partial: 'Partly paid',
-    paid: 'Paid',
-    cancelled: 'Cancelled',
-  },
   holder: {
     reserved: 'Reserved for this student',
     withdrawn: 'Has this copy',

@@ -2,7 +2,6 @@ export const orders = {
   title: 'Orders',
   order: 'Order {{number}}',
   newOrder: 'New order',
-  offline: 'Offline. Orders are read-only until you reconnect.',
   emptyTitle: 'No orders yet',
   emptyMessage: 'Order books from the catalogue. They enter your inventory when you receive them.',
   emptyMessageForNetwork: 'Units order from your catalogue, and their orders arrive here for pricing.',

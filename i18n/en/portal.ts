@@ -20,8 +20,7 @@ export const portal = {
     latestGrades: 'Latest grades',
     noGrades: 'No grades yet',
     noGradesHint: 'They appear as soon as the teacher enters them.',
-    comingLessons: 'Coming lessons',
-    payFirst: 'Pay 1 of {{total}}',
+    comingLessons: 'Upcoming lessons',
     classCount_one: '{{count}} class',
     classCount_other: '{{count}} classes',
   },
@@ -40,13 +39,11 @@ export const portal = {
     action: 'Pay',
     title: 'Payment',
     submit: 'Pay {{amount}}',
-    installmentDue: 'Installment, due {{date}}',
-    lateFee: 'Late fee',
     methods: {
       online: 'Pay online',
       transfer: 'Transfer',
     },
-    onlineHint: 'The installment is settled at once, and you get a receipt.',
+    onlineHint: 'The school has your payment at once, and you get a receipt.',
     checkAgain: 'Check again',
     unconfirmed: 'Your payment of {{amount}} is not confirmed yet. Check it before paying another way.',
     confirming: {
@@ -58,8 +55,8 @@ export const portal = {
       message: 'Your payment of {{amount}} has reached the school. Thank you.',
     },
     alreadyPaid: {
-      title: 'This installment is paid',
-      message: 'There is nothing more to pay. The receipt is under Invoices.',
+      title: 'Already paid',
+      message: 'The school has already recorded a payment. Your balance and receipts are under Invoices.',
     },
     refused: {
       title: 'Payment refused',
@@ -72,7 +69,11 @@ export const portal = {
     unapplied: {
       title: 'The school will contact you',
       message:
-        'You were charged {{amount}}, but this installment had just been settled. The school has been told to refund or reassign it.',
+        'You were charged {{amount}}, but what you owe had just changed. The school has been told to refund or reassign it.',
+    },
+    cancelled: {
+      title: 'This invoice was cancelled',
+      message: 'There is nothing to pay on it. If the school issued a new one, it is under Invoices.',
     },
   },
   transfer: {
@@ -101,7 +102,6 @@ export const portal = {
   decline: {
     action: 'Decline',
     title: 'Didn’t the money arrive?',
-    message:
-      '{{name}} will see that the school didn’t find the payment of {{amount}}. The installment stays due.',
+    message: '{{name}} will see that the school didn’t find the payment of {{amount}}. The amount stays due.',
   },
 };

@@ -23,7 +23,6 @@ export const portal: typeof english = {
     noGrades: 'Aún no hay notas',
     noGradesHint: 'Aparecen en cuanto el profesor las registra.',
     comingLessons: 'Próximas clases',
-    payFirst: 'Pagar 1 de {{total}}',
     classCount_one: '{{count}} grupo',
     classCount_other: '{{count}} grupos',
   },
@@ -42,13 +41,11 @@ export const portal: typeof english = {
     action: 'Pagar',
     title: 'Pago',
     submit: 'Pagar {{amount}}',
-    installmentDue: 'Cuota del {{date}}',
-    lateFee: 'Recargo por mora',
     methods: {
       online: 'Pagar en línea',
       transfer: 'Transferir',
     },
-    onlineHint: 'La cuota se salda al instante y recibes el comprobante.',
+    onlineHint: 'La escuela recibe el pago al instante, y obtienes el recibo.',
     checkAgain: 'Comprobar de nuevo',
     unconfirmed: 'Tu pago de {{amount}} aún no está confirmado. Compruébalo antes de pagar de otra forma.',
     confirming: {
@@ -60,8 +57,8 @@ export const portal: typeof english = {
       message: 'La escuela recibió tu pago de {{amount}}. Gracias.',
     },
     alreadyPaid: {
-      title: 'Esta cuota está pagada',
-      message: 'No queda nada por pagar. El comprobante está en Facturas.',
+      title: 'Pago ya registrado',
+      message: 'La escuela ya registró un pago. Tu saldo y tus recibos están en Facturas.',
     },
     refused: {
       title: 'Pago rechazado',
@@ -74,7 +71,11 @@ export const portal: typeof english = {
     unapplied: {
       title: 'La escuela te contactará',
       message:
-        'Se te cobraron {{amount}}, pero la cuota acababa de saldarse. Avisamos a la escuela para que lo devuelva o lo reasigne.',
+        'Se te cobraron {{amount}}, pero lo que debes acababa de cambiar. Avisamos a la escuela para que lo devuelva o lo reasigne.',
+    },
+    cancelled: {
+      title: 'Esta factura fue anulada',
+      message: 'No hay nada que pagar en ella. Si la escuela emitió otra, está en Facturas.',
     },
   },
   transfer: {
@@ -103,6 +104,6 @@ export const portal: typeof english = {
   decline: {
     action: 'Rechazar',
     title: '¿No llegó el dinero?',
-    message: '{{name}} verá que la escuela no encontró el pago de {{amount}}. La cuota sigue pendiente.',
+    message: '{{name}} verá que la escuela no encontró el pago de {{amount}}. El importe sigue pendiente.',
   },
 };

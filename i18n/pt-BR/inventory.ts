@@ -22,27 +22,21 @@ export const inventory: typeof english = {
     available: 'Disponível',
     reserved: 'Reservado',
     withdrawn: 'Retirado',
-    written_off: 'Baixado',
-  },
-  invoiceStatus: {
-    open: 'Não paga',
-    partial: 'Paga em parte',
-    paid: 'Paga',
-    cancelled: 'Cancelada',
+    written_off: 'Com baixa',
   },
   holder: {
     reserved: 'Reservado para este aluno',
     withdrawn: 'Está com este exemplar',
   },
   counts: {
-    available_one: '{{count}} livre',
-    available_other: '{{count}} livres',
+    available_one: '{{count}} em estoque',
+    available_other: '{{count}} em estoque',
     reserved_one: '{{count}} reservado',
     reserved_other: '{{count}} reservados',
     withdrawn_one: '{{count}} retirado',
     withdrawn_other: '{{count}} retirados',
-    writtenOff_one: '{{count}} baixado',
-    writtenOff_other: '{{count}} baixados',
+    writtenOff_one: '{{count}} com baixa',
+    writtenOff_other: '{{count}} com baixa',
     outOfStock: 'Esgotado',
   },
   fields: {
@@ -72,7 +66,7 @@ export const inventory: typeof english = {
     emptyMessage: 'Receba livros no Estoque e eles aparecem aqui.',
   },
   issue: {
-    action: 'Dar livro',
+    action: 'Entregar livro',
     title: 'Entregar materiais',
     choose: 'Escolha os livros',
     submit_one: 'Entregar {{count}} livro',
@@ -94,7 +88,7 @@ export const inventory: typeof english = {
     withdraw: 'Retirado',
     return: 'Devolvido',
     release: 'Reserva liberada',
-    write_off: 'Baixado',
+    write_off: 'Baixa',
   },
   operations: {
     reserve: {
@@ -132,7 +126,7 @@ export const inventory: typeof english = {
       effect:
         'Para um exemplar perdido ou danificado. Ele sai do estoque de vez, e o histórico e a fatura permanecem.',
       submit: 'Dar baixa neste exemplar',
-      done: 'Exemplar baixado',
+      done: 'Baixa registrada',
     },
   },
   portal: {

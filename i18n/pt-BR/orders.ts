@@ -4,7 +4,6 @@ export const orders: typeof english = {
   title: 'Pedidos',
   order: 'Pedido {{number}}',
   newOrder: 'Novo pedido',
-  offline: 'Sem conexão. Os pedidos ficam só para leitura.',
   emptyTitle: 'Nenhum pedido ainda',
   emptyMessage: 'Peça livros do catálogo. Eles entram no estoque quando você os recebe.',
   emptyMessageForNetwork: 'As unidades pedem pelo seu catálogo, e os pedidos chegam aqui para cotação.',

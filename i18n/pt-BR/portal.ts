@@ -23,7 +23,6 @@ export const portal: typeof english = {
     noGrades: 'Nenhuma nota ainda',
     noGradesHint: 'Elas aparecem assim que o professor lançar.',
     comingLessons: 'Próximas aulas',
-    payFirst: 'Pagar 1 de {{total}}',
     classCount_one: '{{count}} turma',
     classCount_other: '{{count}} turmas',
   },
@@ -42,13 +41,11 @@ export const portal: typeof english = {
     action: 'Pagar',
     title: 'Pagamento',
     submit: 'Pagar {{amount}}',
-    installmentDue: 'Parcela de {{date}}',
-    lateFee: 'Multa por atraso',
     methods: {
       online: 'Pagar online',
       transfer: 'Transferir',
     },
-    onlineHint: 'A parcela é quitada na hora e você recebe o recibo.',
+    onlineHint: 'A escola recebe o pagamento na hora, e o recibo fica disponível.',
     checkAgain: 'Verificar de novo',
     unconfirmed:
       'Seu pagamento de {{amount}} ainda não foi confirmado. Verifique antes de pagar de outra forma.',
@@ -61,8 +58,8 @@ export const portal: typeof english = {
       message: 'A escola recebeu seu pagamento de {{amount}}. Obrigado.',
     },
     alreadyPaid: {
-      title: 'Esta parcela está paga',
-      message: 'Não há mais nada a pagar. O recibo está em Faturas.',
+      title: 'Pagamento já registrado',
+      message: 'A escola já registrou um pagamento. O saldo e os recibos estão em Faturas.',
     },
     refused: {
       title: 'Pagamento recusado',
@@ -75,7 +72,11 @@ export const portal: typeof english = {
     unapplied: {
       title: 'A escola vai entrar em contato',
       message:
-        'Foram cobrados {{amount}}, mas a parcela tinha acabado de ser quitada. A escola foi avisada para devolver ou realocar o valor.',
+        'Foram cobrados {{amount}}, mas o valor devido tinha acabado de mudar. A escola foi avisada para devolver ou realocar o pagamento.',
+    },
+    cancelled: {
+      title: 'Esta fatura foi cancelada',
+      message: 'Não há nada a pagar nela. Se a escola emitiu outra, ela está em Faturas.',
     },
   },
   transfer: {
@@ -105,6 +106,6 @@ export const portal: typeof english = {
     action: 'Recusar',
     title: 'O dinheiro não chegou?',
     message:
-      '{{name}} verá que a escola não localizou o pagamento de {{amount}}. A parcela continua em aberto.',
+      '{{name}} verá que a escola não localizou o pagamento de {{amount}}. O valor continua em aberto.',
   },
 };

@@ -3,6 +3,9 @@ import type { Schemas } from '@/common/api/types';
 import type { IconName } from '@/common/components/Icon';
 import { joinDetails } from '@/common/format/text';
 
+/** What a selection of one student's installments owes, for staff or for the payer. */
+export type Debt = Schemas['PaymentPreview'] | Schemas['Checkout'];
+
 export const iconByPaymentMethod: Record<Schemas['PaymentMethod'], IconName> = {
   cash: 'cash-outline',
   transfer: 'swap-horizontal-outline',
@@ -22,6 +25,17 @@ export function isInvoiceOutstanding({ status }: Schemas['Invoice']): boolean {
 export function getInvoiceTitle({ kind, items }: Schemas['Invoice']): string {
   const descriptions = items.map((item) => item.description).join(', ');
   return joinDetails(kind !== 'other' && t(`finance:kind.${kind}`), descriptions);
+}
+
+/** "English A2, 2 of 4" for one selected installment, else "3 installments". */
+export function getSelectionLabel({ installments }: Debt): string {
+  const selectedInstallments = installments.filter(({ isSelected }) => isSelected);
+  const [installment] = selectedInstallments;
+  if (!installment || selectedInstallments.length > 1) {
+    return t('finance:installment.count', { count: selectedInstallments.length });
+  }
+  const { description, number, installmentCount: total } = installment;
+  return total > 1 ? `${description}, ${t('finance:installment.position', { number, total })}` : description;
 }
 
 /** The outstanding installment that falls due first. */

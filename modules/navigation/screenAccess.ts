@@ -93,6 +93,6 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   activity: { audiences: MANAGEMENT },
   'pending-requests': { audiences: MANAGEMENT },
   // Portal
-  'pay/[id]': { audiences: PORTAL, isModal: true },
+  'pay/[ids]': { audiences: PORTAL, isModal: true },
   'settings/payment-details': { audiences: STAFF, isModal: true },
 };

@@ -13,7 +13,9 @@ CREATE TABLE payment_attempts (
   -- Also the gateway's idempotency key.
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   unit_id uuid NOT NULL,
+  -- The oldest installment of the charge, and the student's others that it also pays.
   installment_id uuid NOT NULL,
+  additional_installment_ids uuid[] NOT NULL DEFAULT '{}',
   amount money_amount NOT NULL,
   started_on date NOT NULL,
   status payment_attempt_status NOT NULL DEFAULT 'unknown',
@@ -29,7 +31,9 @@ CREATE TABLE payment_notices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   unit_id uuid NOT NULL,
+  -- The oldest installment of the transfer, and the student's others that it also pays.
   installment_id uuid NOT NULL,
+  additional_installment_ids uuid[] NOT NULL DEFAULT '{}',
   amount money_amount NOT NULL,
   reported_on date NOT NULL,
   -- The installment's latest payment when the notice was made. Any later payment answers the notice.

@@ -25,9 +25,10 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
   const openUnitScreen = useOpenUnitScreen();
   const isNetwork = useSession().audience === 'network';
   const declineNotice = useApiMutation('post', '/payment-notices/{id}/decline', { onError: showErrorToast });
-  const { id, invoiceId, installmentId, date, unitId, unitName, studentName, currency } = request;
+  const { id, invoiceId, date, unitId, unitName, studentName, currency } = request;
   const amount = formatMoney(request.amount, { currency });
-  const href = `/invoices/${invoiceId}?installmentId=${installmentId}&method=transfer&receivedOn=${date}`;
+  const installmentIds = [request.installmentId, ...request.additionalInstallmentIds].join(',');
+  const href = `/invoices/${invoiceId}?installmentIds=${installmentIds}&method=transfer&receivedOn=${date}`;
 
   async function confirmDecline(): Promise<void> {
     const isConfirmed = await confirm({

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/Button';
 import { DetailRow } from '@/common/components/DetailRow';
 import { Icon } from '@/common/components/Icon';
@@ -10,17 +9,19 @@ import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { createStyles, radii, spacing } from '@/common/theme';
-import { isPositiveAmount } from '../invoiceLabels';
+import { createStyles, radii, shadows, spacing } from '@/common/theme';
+import type { InstallmentSelection } from '../hooks/useInstallmentSelection';
+import { isPositiveAmount, type Debt } from '../invoiceLabels';
 
 interface PaymentBreakdownProps {
-  debt: Schemas['PaymentPreview'];
-  selectedIds: string[];
-  onToggle(installmentId: string): void;
+  debt: Debt;
+  selection: InstallmentSelection;
+  /** On a page it is a card, and in a sheet a tinted panel. */
+  isCard?: boolean;
 }
 
 /** What the amount due consists of, and the choice of the student's other installments. */
-export function PaymentBreakdown({ debt, selectedIds, onToggle }: PaymentBreakdownProps): ReactElement {
+export function PaymentBreakdown({ debt, selection, isCard }: PaymentBreakdownProps): ReactElement {
   const { t } = useTranslation('finance');
   const styles = useStyles();
   const { formatMoney, formatDate, formatNumber } = useFormatter();
@@ -30,10 +31,10 @@ export function PaymentBreakdown({ debt, selectedIds, onToggle }: PaymentBreakdo
   const listedInstallments = checklist.isOpen ? [] : installments.filter(({ isSelected }) => isSelected);
 
   return (
-    <View style={styles.panel}>
+    <View style={isCard ? styles.card : styles.panel}>
       {checklist.isOpen &&
         installments.map(({ id, dueDate, description, unpaidAmount }) => {
-          const isSelected = selectedIds.includes(id);
+          const isSelected = selection.installmentIds.includes(id);
           return (
             <ListRow
               key={id}
@@ -49,7 +50,7 @@ export function PaymentBreakdown({ debt, selectedIds, onToggle }: PaymentBreakdo
                 />
               }
               trailing={<Text variant="detail">{formatMoney(unpaidAmount, { currency })}</Text>}
-              onPress={() => onToggle(id)}
+              onPress={() => selection.toggleInstallment(id)}
             />
           );
         })}
@@ -85,6 +86,7 @@ export function PaymentBreakdown({ debt, selectedIds, onToggle }: PaymentBreakdo
 
 const useStyles = createStyles((colors) => ({
   panel: { borderRadius: radii.control, backgroundColor: colors.page },
+  card: { borderRadius: radii.card, backgroundColor: colors.card, boxShadow: shadows.card },
   lines: { padding: spacing.lg },
   // Keeps the full touch target at the height of a line.
   chooseButton: { alignSelf: 'flex-start', marginVertical: -spacing.md },

@@ -63,11 +63,7 @@ export function PaymentFields({
 
   return (
     <>
-      <PaymentBreakdown
-        debt={debt}
-        selectedIds={paymentForm.installmentIds}
-        onToggle={paymentForm.toggleInstallment}
-      />
+      <PaymentBreakdown debt={debt} selection={paymentForm.selection} />
       <MoneyField
         control={form.control}
         name="amount"

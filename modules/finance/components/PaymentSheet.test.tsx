@@ -37,7 +37,7 @@ async function openSheet({ answerPayment = () => payment, pickedDate = '2027-03-
   const DatePicker = ({ onSelect }) => (
     <Button title="Pick" onPress={() => onSelect(new Date(`${pickedDate}T12:00`))} />
   );
-  const { device } = renderComponent(<PaymentSheet installmentId="first" onClose={jest.fn()} />, {
+  const { device } = renderComponent(<PaymentSheet installmentIds={['first']} onClose={jest.fn()} />, {
     DatePicker,
   });
   await screen.findByRole('button', { name: /^Record R\$\s340/ });
@@ -131,7 +131,7 @@ test('says so when the installment is already paid', async () => {
   installFakeApi({
     'POST /installments/first/payment-preview': createErrorResponse(409, 'installment_paid'),
   });
-  renderComponent(<PaymentSheet installmentId="first" onClose={jest.fn()} />);
+  renderComponent(<PaymentSheet installmentIds={['first']} onClose={jest.fn()} />);
   expect(await screen.findByText('This installment is already paid.')).toBeOnTheScreen();
 });
 

@@ -18,6 +18,7 @@ import { FormFooter } from '@/common/forms/FormScreen';
 import { useConfirmDiscard } from '@/common/forms/useDiscardGuard';
 import { usePaymentForm, type PaymentTarget } from '../hooks/usePaymentForm';
 import { useShareReceipt } from '../hooks/useShareReceipt';
+import { getSelectionLabel } from '../invoiceLabels';
 import { PaymentFields } from './PaymentFields';
 
 interface PaymentConfirmationProps {
@@ -91,18 +92,11 @@ export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose()
     );
   }
 
-  const { studentName, currency, installments } = query.data;
-  const selectedInstallments = installments.filter(({ isSelected }) => isSelected);
-  const [installment] = selectedInstallments;
-  const selectionLabel =
-    installment && selectedInstallments.length === 1
-      ? `${installment.description}, ${t('installment.position', { number: installment.number, total: installment.installmentCount })}`
-      : t('installment.count', { count: selectedInstallments.length });
-
+  const { studentName, currency } = query.data;
   return (
     <Sheet
       title={t('payment.record')}
-      subtitle={joinDetails(studentName, selectionLabel)}
+      subtitle={joinDetails(studentName, getSelectionLabel(query.data))}
       onClose={onClose}
       confirmClose={form.hasUnsavedChanges ? confirmDiscard : undefined}
       footer={

@@ -38,7 +38,7 @@ export function StaffInvoiceCard({
         size="small"
         needsConnection
         style={{ maxWidth: '46%' }}
-        onPress={() => setPaymentTarget({ installmentId: id })}
+        onPress={() => setPaymentTarget({ installmentIds: [id] })}
       />
     );
   }
@@ -66,7 +66,7 @@ export function StaffInvoiceCard({
               label: t('payment.record'),
               icon: 'cash-outline',
               needsConnection: true,
-              onPress: () => setPaymentTarget({ installmentId: menuInstallment.id }),
+              onPress: () => setPaymentTarget({ installmentIds: [menuInstallment.id] }),
             },
             {
               label: t('dueDate.change'),

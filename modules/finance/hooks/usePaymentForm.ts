@@ -7,13 +7,13 @@ import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm, type AppForm } from '@/common/forms/useAppForm';
 import { createPaymentSchema, type DeskPaymentMethod, type PaymentValues } from '../validation/paymentForm';
+import { useInstallmentSelection, type InstallmentSelection } from './useInstallmentSelection';
 
 const PREVIEW_PATH = '/installments/{id}/payment-preview';
 
 export interface PaymentTarget {
-  installmentId: string;
-  /** More installments of the same student, selected from the start. */
-  additionalInstallmentIds?: string[];
+  /** The installments of one student that are selected from the start. */
+  installmentIds: string[];
   /** Defaults to cash. */
   method?: DeskPaymentMethod;
   /** Defaults to the unit's today. */
@@ -32,34 +32,28 @@ export interface PaymentForm {
   amount: string | undefined;
   receivedOn: string | undefined;
   setReceivedOn(date: string): void;
-  installmentIds: string[];
-  /** The last selected installment stays selected. */
-  toggleInstallment(id: string): void;
+  selection: InstallmentSelection;
   /** Set once the payment is recorded. `amount` is the total over all its installments. */
   result: { payment: Schemas['Payment']; amount: string } | undefined;
 }
 
 export function usePaymentForm(target: PaymentTarget): PaymentForm {
   const { formatDecimalInput } = useFormatter();
-  const [installmentIds, setInstallmentIds] = useState([
-    target.installmentId,
-    ...(target.additionalInstallmentIds ?? []),
-  ]);
+  const selection = useInstallmentSelection(target.installmentIds);
   const [receivedOn, setReceivedOn] = useState(target.receivedOn);
-  const [id = target.installmentId, ...additionalInstallmentIds] = installmentIds;
-  const path = { id };
-  const selection = { additionalInstallmentIds, receivedOn };
+  const { path, additionalInstallmentIds } = selection;
+  const debtInput = { additionalInstallmentIds, receivedOn };
 
   const recordPayment = useApiMutation('post', '/installments/{id}/payments', {
     onSuccess: playSuccessHaptic,
   });
-  const debt = useApiPreview(PREVIEW_PATH, recordPayment.isSuccess ? null : { path, body: selection });
+  const debt = useApiPreview(PREVIEW_PATH, recordPayment.isSuccess ? null : { path, body: debtInput });
   const amountDue = debt.query.data?.amountDue;
   const schema = createPaymentSchema(debt.query.data);
   const form = useAppForm({
     schema,
     defaultValues: { amount: '', method: target.method ?? 'cash' },
-    onSubmit: (values) => recordPayment.mutateAsync({ path, body: { ...selection, ...values } }),
+    onSubmit: (values) => recordPayment.mutateAsync({ path, body: { ...debtInput, ...values } }),
   });
 
   // The field follows the amount due until the user edits it.
@@ -71,13 +65,7 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
 
   const amount = schema.safeParse(useWatch({ control: form.control })).data?.amount;
   const isPartial = !recordPayment.isSuccess && Number(amount) < Number(amountDue);
-  const effect = useApiPreview(PREVIEW_PATH, isPartial ? { path, body: { ...selection, amount } } : null);
-
-  function toggleInstallment(toggledId: string): void {
-    const otherIds = installmentIds.filter((selectedId) => selectedId !== toggledId);
-    if (!installmentIds.includes(toggledId)) setInstallmentIds([...installmentIds, toggledId]);
-    else if (otherIds.length > 0) setInstallmentIds(otherIds);
-  }
+  const effect = useApiPreview(PREVIEW_PATH, isPartial ? { path, body: { ...debtInput, amount } } : null);
 
   return {
     form,
@@ -87,8 +75,7 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
     amount,
     receivedOn,
     setReceivedOn,
-    installmentIds,
-    toggleInstallment,
+    selection,
     result: recordPayment.isSuccess
       ? { payment: recordPayment.data, amount: recordPayment.variables.body.amount }
       : undefined,

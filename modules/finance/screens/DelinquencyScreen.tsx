@@ -12,7 +12,6 @@ import { SendReminderSheet } from '@/modules/messaging/components/SendReminderSh
 import { DelinquentStudentMenu } from '../components/DelinquentStudentMenu';
 import { DelinquentStudentRow } from '../components/DelinquentStudentRow';
 import { PaymentSheet } from '../components/PaymentSheet';
-import type { PaymentTarget } from '../hooks/usePaymentForm';
 
 function DelinquencyTotals({ totals }: Pick<Schemas['DelinquencyReport'], 'totals'>): ReactElement[] {
   const { t } = useTranslation('finance');
@@ -37,14 +36,9 @@ function DelinquencyTotals({ totals }: Pick<Schemas['DelinquencyReport'], 'total
 export function DelinquencyScreen(): ReactElement {
   const { t } = useTranslation('finance');
   const students = useApiList('/reports/delinquency', {});
-  const [paymentTarget, setPaymentTarget] = useState<PaymentTarget>();
+  const [payingStudent, setPayingStudent] = useState<Schemas['DelinquentStudent']>();
   const [menuStudent, setMenuStudent] = useState<Schemas['DelinquentStudent']>();
   const [studentToRemind, setStudentToRemind] = useState<Schemas['DelinquentStudent']>();
-
-  function openPayment({ installmentIds }: Schemas['DelinquentStudent']): void {
-    const [installmentId, ...additionalInstallmentIds] = installmentIds;
-    if (installmentId) setPaymentTarget({ installmentId, additionalInstallmentIds });
-  }
 
   return (
     <Screen isReadOnlyOffline title={t('delinquency.title')}>
@@ -55,7 +49,7 @@ export function DelinquencyScreen(): ReactElement {
         renderRow={(student) => (
           <DelinquentStudentRow
             student={student}
-            onPress={() => openPayment(student)}
+            onPress={() => setPayingStudent(student)}
             onMenuPress={() => setMenuStudent(student)}
           />
         )}
@@ -70,7 +64,7 @@ export function DelinquencyScreen(): ReactElement {
       {menuStudent && (
         <DelinquentStudentMenu
           student={menuStudent}
-          onRecordPayment={() => openPayment(menuStudent)}
+          onRecordPayment={() => setPayingStudent(menuStudent)}
           onSendReminder={() => setStudentToRemind(menuStudent)}
           onClose={() => setMenuStudent(undefined)}
         />
@@ -78,7 +72,12 @@ export function DelinquencyScreen(): ReactElement {
       {studentToRemind && (
         <SendReminderSheet {...studentToRemind} onClose={() => setStudentToRemind(undefined)} />
       )}
-      {paymentTarget && <PaymentSheet {...paymentTarget} onClose={() => setPaymentTarget(undefined)} />}
+      {payingStudent && (
+        <PaymentSheet
+          installmentIds={payingStudent.installmentIds}
+          onClose={() => setPayingStudent(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -25,15 +25,19 @@ import type { PaymentTarget } from '../hooks/usePaymentForm';
 import { findNextInstallment, isPositiveAmount } from '../invoiceLabels';
 import { deskPaymentMethods } from '../validation/paymentForm';
 
-/** The route's `installmentId`, with an optional `method` and `receivedOn`, opens the payment sheet. */
+/** The route's comma-separated `installmentIds`, with an optional `method` and `receivedOn`, opens the payment sheet. */
 function useRequestedPayment(): PaymentTarget | undefined {
-  const { installmentId, method, receivedOn } = useLocalSearchParams<{
-    installmentId?: string;
+  const { installmentIds, method, receivedOn } = useLocalSearchParams<{
+    installmentIds?: string;
     method?: string;
     receivedOn?: string;
   }>();
-  if (!installmentId) return undefined;
-  return { installmentId, receivedOn, method: deskPaymentMethods.find((value) => value === method) };
+  if (!installmentIds) return undefined;
+  return {
+    installmentIds: installmentIds.split(','),
+    receivedOn,
+    method: deskPaymentMethods.find((value) => value === method),
+  };
 }
 
 function AmountDueCard({ invoice }: { invoice: Schemas['Invoice'] }): ReactElement | null {

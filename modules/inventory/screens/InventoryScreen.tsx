@@ -78,6 +78,7 @@ export function InventoryScreen(): ReactElement {
 
   return (
     <Screen
+      isReadOnlyOffline
       title={t('title')}
       toolbar={
         <>

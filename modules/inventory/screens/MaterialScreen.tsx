@@ -32,7 +32,7 @@ const operationsByStatus: Record<Schemas['MaterialStatus'], MaterialOperation[]>
 };
 
 function MaterialSummary({ material }: { material: Schemas['Material'] }): ReactElement {
-  const { t } = useTranslation('inventory');
+  const { t } = useTranslation(['inventory', 'finance']);
   const { formatMoney } = useFormatter();
   const { id, status, holderName, holderStudentId, invoice } = material;
   return (
@@ -58,7 +58,7 @@ function MaterialSummary({ material }: { material: Schemas['Material'] }): React
         {invoice && (
           <ListRow
             title={t('invoice', { number: invoice.number })}
-            subtitle={joinDetails(formatMoney(invoice.total), t(`invoiceStatus.${invoice.status}`))}
+            subtitle={joinDetails(formatMoney(invoice.total), t(`finance:status.${invoice.status}`))}
             leading={<IconTile icon="receipt-outline" tone="accent" />}
             onPress={() => router.push(`/invoices/${invoice.id}`)}
           />
@@ -103,6 +103,7 @@ export function MaterialScreen(): ReactElement {
 
   return (
     <ScrollScreen
+      isReadOnlyOffline
       actions={
         hasOperations && (
           <IconButton

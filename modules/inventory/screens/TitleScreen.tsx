@@ -92,6 +92,7 @@ export function TitleScreen(): ReactElement {
 
   return (
     <Screen
+      isReadOnlyOffline
       actions={
         <IconButton
           icon="create-outline"

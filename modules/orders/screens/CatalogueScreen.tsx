@@ -47,6 +47,7 @@ export function CatalogueScreen(): ReactElement {
   };
   return (
     <Screen
+      isReadOnlyOffline
       title={t('catalogue.title')}
       toolbar={
         <SearchField

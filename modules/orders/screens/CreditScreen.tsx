@@ -49,7 +49,7 @@ export function CreditScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('credit.title')} subtitle={unit?.name}>
+    <Screen isReadOnlyOffline={isFranchisor} title={t('credit.title')} subtitle={unit?.name}>
       <PagedList
         list={transactions}
         header={header}

@@ -102,7 +102,7 @@ export function GroupScreen(): ReactElement {
     <ScrollScreen
       title={group?.name}
       subtitle={group && t('orderCount', { count: group.orderCount })}
-      offlineMessage={t('offline')}
+      isReadOnlyOffline
       footer={group && group.waitingCount > 0 && footer}
     >
       <QueryView query={groupQuery} skeleton={[4, 3]}>

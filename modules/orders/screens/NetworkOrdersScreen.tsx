@@ -81,7 +81,7 @@ export function NetworkOrdersScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      offlineMessage={t('offline')}
+      isReadOnlyOffline
       actions={<IconButton icon="book-outline" label={t('catalogue.title')} onPress={openCatalogue} />}
       toolbar={
         <>

@@ -58,7 +58,7 @@ export function OrderScreen(): ReactElement {
   return (
     <ScrollScreen
       title={title}
-      offlineMessage={t('offline')}
+      isReadOnlyOffline
       actions={
         others.length > 0 && (
           <IconButton

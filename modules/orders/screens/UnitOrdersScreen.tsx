@@ -20,7 +20,7 @@ export function UnitOrdersScreen(): ReactElement {
   };
 
   return (
-    <Screen title={t('title')} offlineMessage={t('offline')}>
+    <Screen title={t('title')} isReadOnlyOffline>
       <OrderList
         filter={filter}
         onClearFilter={() => setFilter('all')}

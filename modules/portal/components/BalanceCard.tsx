@@ -17,12 +17,13 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
   const { formatMoney, getToday } = useFormatter();
 
   function describeDueDate({
-    dueCount,
+    additionalInstallmentIds,
     isOverdue,
     dueDate,
     installmentNumber,
     installmentCount,
   }: Schemas['BalanceDue']): string {
+    const dueCount = 1 + additionalInstallmentIds.length;
     if (isOverdue && dueCount > 1) return t('home.overdueInstallments', { count: dueCount });
     const dayCount = countDaysBetween(getToday(), dueDate);
     const position =
@@ -53,8 +54,7 @@ export function BalanceCard({ balance }: { balance: Schemas['BalanceDue'] | null
         </Column>
         {balance ? (
           <PayButton
-            installmentId={balance.installmentId}
-            label={balance.dueCount > 1 ? t('home.payFirst', { total: balance.dueCount }) : t('pay.action')}
+            installmentIds={[balance.installmentId, ...balance.additionalInstallmentIds]}
             style={styles.payButton}
           />
         ) : (

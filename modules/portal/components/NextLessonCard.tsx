@@ -21,7 +21,7 @@ function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElem
 }
 
 interface NextLessonCardProps {
-  lesson: Schemas['Lesson'] | undefined;
+  lesson: Schemas['Lesson'] | null;
   /** Names the class beside the topic, for a student who has several. */
   showsClassName: boolean;
 }

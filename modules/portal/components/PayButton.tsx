@@ -6,15 +6,15 @@ import { Button, type ButtonProps } from '@/common/components/Button';
 import { findNextInstallment } from '@/modules/finance/invoiceLabels';
 
 export function PayButton({
-  installmentId,
+  installmentIds,
   ...buttonProps
-}: { installmentId: string } & Partial<ButtonProps>): ReactElement {
+}: { installmentIds: string[] } & Partial<ButtonProps>): ReactElement {
   const { t } = useTranslation('portal');
   return (
     <Button
       label={t('pay.action')}
       needsConnection
-      onPress={() => router.push(`/pay/${installmentId}`)}
+      onPress={() => router.push(`/pay/${installmentIds.join(',')}`)}
       {...buttonProps}
     />
   );
@@ -31,7 +31,7 @@ export function InstallmentPayButton({ invoice, installment }: InstallmentPayBut
   const pendingVariant = isNext ? 'tonal' : 'text';
   return (
     <PayButton
-      installmentId={installment.id}
+      installmentIds={[installment.id]}
       size="small"
       variant={installment.status === 'overdue' ? 'primary' : pendingVariant}
       style={{ minWidth: 64 }}

@@ -13,6 +13,7 @@ const appearances = {
   confirming: { icon: 'hourglass-outline', tone: 'primary' },
   paid: { icon: 'checkmark', tone: 'success' },
   alreadyPaid: { icon: 'checkmark', tone: 'success' },
+  cancelled: { icon: 'receipt-outline', tone: 'neutral' },
   refused: { icon: 'close', tone: 'error' },
   unknown: { icon: 'help-outline', tone: 'warning' },
   unapplied: { icon: 'swap-horizontal', tone: 'warning' },

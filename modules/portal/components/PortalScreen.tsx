@@ -4,7 +4,7 @@ import { FilterChips } from '@/common/components/Chip';
 import { Screen, ScrollScreen, type ScreenProps } from '@/common/components/Screen';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
-import { getFirstName } from '@/common/format/text';
+import { getShortName } from '../getShortName';
 import { usePortalStudent, type PortalStudent } from '../hooks/usePortalStudent';
 
 interface PortalScreenProps extends Omit<ScreenProps, 'children'> {
@@ -34,9 +34,11 @@ export function PortalScreen({
   }
 
   const Frame = scrolls ? ScrollScreen : Screen;
-  const options = (query.data?.students ?? []).map(({ id, fullName }) => ({
+  const students = query.data?.students ?? [];
+  const fullNames = students.map(({ fullName }) => fullName);
+  const options = students.map(({ id, fullName }) => ({
     value: id,
-    label: getFirstName(fullName),
+    label: getShortName(fullName, fullNames),
   }));
   const toolbarWithSwitcher = (
     <>

@@ -2,8 +2,10 @@ import { ApiError, hasErrorCode } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
+import type { InstallmentSelection } from '@/modules/finance/hooks/useInstallmentSelection';
 
-export type PaymentOutcome = Schemas['ChargeOutcome']['outcome'] | 'alreadyPaid';
+type ClosedState = 'alreadyPaid' | 'cancelled';
+export type PaymentOutcome = Schemas['ChargeOutcome']['outcome'] | ClosedState;
 
 export interface OnlinePayment {
   pay(): void;
@@ -15,20 +17,25 @@ export interface OnlinePayment {
   reset(): void;
 }
 
-/** Unless the server refused the request, the charge may have gone through. */
-function toOutcome(error: Error): PaymentOutcome | undefined {
+/** Why there is nothing to pay, when `error` says so. */
+export function toClosedState(error: Error | null): ClosedState | undefined {
   if (hasErrorCode(error, 'installment_paid')) return 'alreadyPaid';
-  const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
-  return isRefusal ? undefined : 'unknown';
+  return hasErrorCode(error, 'invoice_cancelled') ? 'cancelled' : undefined;
 }
 
-export function useOnlinePayment(installmentId: string): OnlinePayment {
+/** Unless the server refused the request, the charge may have gone through. */
+function toOutcome(error: Error): PaymentOutcome | undefined {
+  const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
+  return isRefusal ? toClosedState(error) : 'unknown';
+}
+
+export function useOnlinePayment({ path, additionalInstallmentIds }: InstallmentSelection): OnlinePayment {
   const { mutate, isPending, data, error, reset } = useApiMutation('post', '/installments/{id}/pay', {
     onSuccess: ({ outcome }) => outcome === 'paid' && playSuccessHaptic(),
   });
   const outcome = error ? toOutcome(error) : data?.outcome;
   return {
-    pay: () => mutate({ path: { id: installmentId } }),
+    pay: () => mutate({ path, body: { additionalInstallmentIds } }),
     isConfirming: isPending,
     outcome,
     charge: data,

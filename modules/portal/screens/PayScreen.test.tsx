@@ -7,12 +7,11 @@ import { PayScreen } from './PayScreen';
 const CHECKOUT_ROUTE = 'GET /installments/first/checkout';
 const PAY_ROUTE = 'POST /installments/first/pay';
 const NOTICE_ROUTE = 'POST /installments/first/payment-notices';
+const installment = { description: 'English B1', number: 2, installmentCount: 3, dueDate: '2027-03-05' };
 const checkout = {
   studentName: 'Ana Ribeiro',
-  description: 'English B1',
-  number: 2,
-  installmentCount: 3,
-  dueDate: '2027-03-05',
+  installments: [{ ...installment, id: 'first', unpaidAmount: '333.33', isSelected: true }],
+  lateFeePct: 2,
   currency: 'BRL',
   unpaidAmount: '333.33',
   lateFee: '6.67',
@@ -25,10 +24,10 @@ const checkout = {
 };
 const transferCheckout = { ...checkout, canPayOnline: false, transferInstructions: 'Bank 001, account 123' };
 
-function renderPayScreen(answers: Record<string, unknown>) {
+function renderPayScreen(answers: Record<string, unknown>, ids = 'first') {
   startTestSession({ role: 'student', personId: 'ana' });
   const requests = installFakeApi({ [CHECKOUT_ROUTE]: checkout, ...answers });
-  renderScreen(PayScreen, { params: { id: 'first' } });
+  renderScreen(PayScreen, { params: { ids } });
   return requests;
 }
 
@@ -52,9 +51,21 @@ test('a server failure is an unknown outcome, not a refusal', async () => {
   expect(await screen.findByRole('button', { name: 'Check again' })).toBeOnTheScreen();
 });
 
-test('an installment that is already paid says so', async () => {
-  renderPayScreen({ [CHECKOUT_ROUTE]: createErrorResponse(409, 'installment_paid') });
-  expect(await screen.findByText('This installment is paid')).toBeOnTheScreen();
+test.each([
+  ['installment_paid', 'Already paid'],
+  ['invoice_cancelled', 'This invoice was cancelled'],
+])('the refusal %s shows "%s" instead of the ways to pay', async (code, expectedTitle) => {
+  renderPayScreen({ [CHECKOUT_ROUTE]: createErrorResponse(409, code) });
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test("one charge covers every installment of the route's ids", async () => {
+  const requests = renderPayScreen({ [PAY_ROUTE]: { outcome: 'paid', amount: '340.00' } }, 'first,second');
+  fireEvent.press(await screen.findByRole('button', { name: /^Pay R\$/, disabled: false }));
+  await screen.findByText('Paid');
+  expect(requests.filter(({ route }) => route === PAY_ROUTE)).toMatchObject([
+    { body: { additionalInstallmentIds: ['second'] } },
+  ]);
 });
 
 describe('without a gateway', () => {
@@ -65,7 +76,7 @@ describe('without a gateway', () => {
 
   test('"I’ve paid" sends a notice and no charge', async () => {
     const requests = renderPayScreen({ [CHECKOUT_ROUTE]: transferCheckout, [NOTICE_ROUTE]: {} });
-    fireEvent.press(await screen.findByRole('button', { name: 'I’ve paid' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'I’ve paid', disabled: false }));
     const getPostRoutes = () =>
       requests.map(({ route }) => route).filter((route) => route.startsWith('POST'));
     await waitFor(() => expect(getPostRoutes()).toEqual([NOTICE_ROUTE]));

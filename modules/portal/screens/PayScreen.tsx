@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiQuery } from '@/common/api/useApiQuery';
@@ -14,15 +13,27 @@ import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { QueryView } from '@/common/feedback/QueryView';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
-import { CheckoutSummary } from '../components/CheckoutSummary';
+import { AmountCard } from '@/modules/finance/components/AmountCard';
+import { PaymentBreakdown } from '@/modules/finance/components/PaymentBreakdown';
+import {
+  useInstallmentSelection,
+  type InstallmentSelection,
+} from '@/modules/finance/hooks/useInstallmentSelection';
+import { getSelectionLabel } from '@/modules/finance/invoiceLabels';
 import { PaymentResult } from '../components/PaymentResult';
 import { TransferDetails } from '../components/TransferDetails';
 import { TransferNotice } from '../components/TransferNotice';
-import { useOnlinePayment } from '../hooks/useOnlinePayment';
+import { toClosedState, useOnlinePayment } from '../hooks/useOnlinePayment';
 
 const methods = ['online', 'transfer'] as const;
 
-function ReportPaymentButton({ installmentId }: { installmentId: string }): ReactElement {
+function ReportPaymentButton({
+  selection: { path, additionalInstallmentIds },
+  disabled,
+}: {
+  selection: InstallmentSelection;
+  disabled: boolean;
+}): ReactElement {
   const { t } = useTranslation('portal');
   const reportPayment = useApiMutation('post', '/installments/{id}/payment-notices', {
     onSuccess: () => {
@@ -35,32 +46,43 @@ function ReportPaymentButton({ installmentId }: { installmentId: string }): Reac
     <Button
       label={t('transfer.report')}
       needsConnection
+      disabled={disabled}
       isLoading={reportPayment.isPending}
-      onPress={() => reportPayment.mutate({ path: { id: installmentId } })}
+      onPress={() => reportPayment.mutate({ path, body: { additionalInstallmentIds } })}
     />
   );
 }
 
+/** The route's `ids` are the comma-separated installments that are selected from the start. */
 export function PayScreen(): ReactElement {
   const { t } = useTranslation(['portal', 'common']);
   const { formatMoney } = useFormatter();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
+  const selection = useInstallmentSelection(ids.split(','));
+  const { path, additionalInstallmentIds } = selection;
   const [preferredMethod, setPreferredMethod] = useState<(typeof methods)[number]>('online');
-  const payment = useOnlinePayment(id);
-  const checkoutQuery = useApiQuery('/installments/{id}/checkout', { path: { id } });
+  const payment = useOnlinePayment(selection);
+  const checkoutQuery = useApiQuery(
+    '/installments/{id}/checkout',
+    { path, query: { additionalInstallmentIds } },
+    { keepsPreviousData: true },
+  );
   const checkout = checkoutQuery.data;
   const isOnlineMethod = checkout?.canPayOnline && preferredMethod === 'online';
 
-  const settledState = hasErrorCode(checkoutQuery.error, 'installment_paid') ? 'alreadyPaid' : undefined;
-  const resultState = payment.isConfirming ? 'confirming' : (payment.outcome ?? settledState);
+  const resultState = payment.isConfirming
+    ? 'confirming'
+    : (payment.outcome ?? toClosedState(checkoutQuery.error));
   if (resultState) {
     return <PaymentResult state={resultState} payment={payment} studentName={checkout?.studentName ?? ''} />;
   }
 
   function renderFooter({ amountDue, unconfirmedAmount, noticeStatus }: Schemas['Checkout']): ReactElement {
+    // A cached amount may differ from the one that the server would charge or report.
+    const isAmountStale = checkoutQuery.isFetching;
     if (!isOnlineMethod) {
       if (noticeStatus === 'pending') return <Button label={t('common:done')} onPress={goBack} />;
-      return <ReportPaymentButton installmentId={id} />;
+      return <ReportPaymentButton selection={selection} disabled={isAmountStale} />;
     }
     return (
       <>
@@ -71,8 +93,7 @@ export function PayScreen(): ReactElement {
           }
           icon="lock-closed-outline"
           needsConnection
-          // A cached amount may differ from the one that the server would charge.
-          disabled={checkoutQuery.isFetching}
+          disabled={isAmountStale}
           onPress={payment.pay}
         />
       </>
@@ -83,13 +104,19 @@ export function PayScreen(): ReactElement {
     <ScrollScreen
       title={t('pay.title')}
       isModal
-      offlineMessage={t('common:offline.readOnly')}
+      isReadOnlyOffline
       footer={checkout && renderFooter(checkout)}
     >
       <QueryView query={checkoutQuery} skeleton={['card', 1, 'card']}>
         {(details) => (
           <>
-            <CheckoutSummary checkout={details} />
+            <AmountCard
+              label={details.studentName}
+              amount={details.amountDue}
+              currency={details.currency}
+              caption={getSelectionLabel(details)}
+            />
+            <PaymentBreakdown debt={details} selection={selection} isCard />
             <TransferNotice status={details.noticeStatus} />
             {details.unconfirmedAmount ? (
               <Notice

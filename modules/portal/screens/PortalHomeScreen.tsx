@@ -23,8 +23,7 @@ import { usePortalStudent } from '../hooks/usePortalStudent';
 function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement {
   const { t } = useTranslation('portal');
   const { formatDate } = useFormatter();
-  const nextLesson = home.upcomingLessons.find(({ status }) => status !== 'cancelled');
-  const otherLessons = home.upcomingLessons.filter((lesson) => lesson !== nextLesson);
+  const { nextLesson, otherLessons } = home;
   const transcriptLink = { label: t('transcript.title'), onPress: () => router.navigate('/transcript') };
 
   return (
@@ -80,6 +79,7 @@ export function PortalHomeScreen(): ReactElement {
 
   return (
     <PortalScreen
+      isReadOnlyOffline={Boolean(homeQuery.data?.balanceDue)}
       title={t('home.greeting', { name: getFirstName(user.displayName) })}
       subtitle={joinDetails(childName, classLabel, unit.name)}
       actions={

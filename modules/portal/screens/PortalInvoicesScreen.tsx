@@ -8,11 +8,12 @@ import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
-import { getFirstName, joinDetails } from '@/common/format/text';
+import { joinDetails } from '@/common/format/text';
 import { useSession } from '@/common/session/useSession';
 import { InvoiceCard } from '@/modules/finance/components/InvoiceCard';
 import { isInvoiceOutstanding } from '@/modules/finance/invoiceLabels';
 import { InstallmentPayButton } from '../components/PayButton';
+import { getShortName } from '../getShortName';
 
 type Invoice = Schemas['Invoice'];
 
@@ -31,9 +32,10 @@ export function PortalInvoicesScreen(): ReactElement {
   const { t } = useTranslation('portal');
   const isGuardian = useSession().user.role === 'guardian';
   const invoices = useApiList('/invoices', { query: { limit: 100 } });
+  const studentNames = invoices.items.map(({ studentName }) => studentName);
   const groups = groupInvoices(invoices.items, (invoice) =>
     joinDetails(
-      isGuardian && getFirstName(invoice.studentName),
+      isGuardian && getShortName(invoice.studentName, studentNames),
       t(isInvoiceOutstanding(invoice) ? 'invoices.toPay' : 'invoices.settled'),
     ),
   );
@@ -52,7 +54,7 @@ export function PortalInvoicesScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen title={t('invoices.title')}>
+    <ScrollScreen isReadOnlyOffline title={t('invoices.title')}>
       <QueryView query={invoices.query} skeleton={[5, 1]}>
         {() =>
           groups.length > 0 ? (

@@ -19,6 +19,7 @@ export async function seedCheckout({ schools }: DemoNetwork): Promise<void> {
       .where('studentId', 'not in', studentIdsWithLogin)
       .orderBy('dueDate', 'desc')
       .executeTakeFirst();
-    if (installment) await reportPayment(context, installment.id);
+    if (installment)
+      await reportPayment(context, { installmentId: installment.id, additionalInstallmentIds: [] });
   }
 }

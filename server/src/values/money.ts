@@ -2,6 +2,9 @@ import Big from 'big.js';
 import { InvalidFieldError } from '../http/errors.js';
 import { getLocale, type Language } from './language.js';
 
+/** The exclusive limit of `amountSchema`. It also bounds the totals that are calculated from such amounts. */
+export const AMOUNT_LIMIT = new Big('1e12');
+
 const scaleByCurrency = new Map<string, number>();
 const currencyFormats = new Map<string, Intl.NumberFormat>();
 

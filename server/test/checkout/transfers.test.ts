@@ -49,6 +49,13 @@ test('recording a payment answers the request', async () => {
   expect(await listRequests(payer)).toEqual([]);
 });
 
+test('declining a request that a payment has answered returns 404', async () => {
+  const payer = await createReportedPayment();
+  const [request] = await listRequests(payer);
+  await recordTestPayment(payer.admin, payer.installmentId, '100.00');
+  expect((await payer.admin.post(`/payment-notices/${request.id}/decline`)).status).toBe(404);
+});
+
 test('a declined request is shown to the payer', async () => {
   const payer = await createReportedPayment();
   const [request] = await listRequests(payer);

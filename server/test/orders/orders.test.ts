@@ -80,6 +80,14 @@ describe('priceOrder', () => {
     expect((await franchisor.post(`${path}/price`, { lines: [] })).status).toBe(400);
   });
 
+  test('returns 400 for a total that reaches the amount limit', async () => {
+    const franchise = await createTestFranchise(server);
+    const order = await createTestOrder(franchise, 'submitted', { qty: 1000 });
+    const lines = [{ id: order.lines[0].id, unitPrice: '1000000000' }];
+    const { body } = await franchise.franchisor.post(`/orders/${order.id}/price`, { lines });
+    expect(body.details?.fields).toEqual([{ field: 'lines.0.unitPrice', reason: 'too_big' }]);
+  });
+
   test.each(['draft', 'confirmed'] as const)('returns 409 for a %s order', async (status) => {
     const { franchisor, path, order } = await setUpOrder(status);
     const lines = [{ id: order.lines[0].id, unitPrice: '1' }];

@@ -17,8 +17,11 @@ test('the balance due is the next installment when nothing is overdue', async ()
 
 test('the balance due adds the installments that share the next due date', async () => {
   const payer = await createTestPayer(server, { amount: '100.00' });
-  await createTestInvoice(payer.admin, payer.studentId, { amount: '50.00' });
-  expect((await getHome(payer)).balanceDue).toMatchObject({ amount: '150.00', dueCount: 2 });
+  const { installments } = await createTestInvoice(payer.admin, payer.studentId, { amount: '50.00' });
+  expect((await getHome(payer)).balanceDue).toMatchObject({
+    amount: '150.00',
+    additionalInstallmentIds: [installments[0].id],
+  });
 });
 
 test('the balance due is the sum of the overdue installments', async () => {
@@ -29,8 +32,8 @@ test('the balance due is the sum of the overdue installments', async () => {
   });
   expect((await getHome(payer)).balanceDue).toMatchObject({
     amount: '600.00',
-    dueCount: 2,
-    installmentNumber: 1,
+    installmentId: payer.installmentId,
+    additionalInstallmentIds: [payer.invoice.installments[1].id],
   });
 });
 
@@ -43,9 +46,17 @@ test.each([
     const payer = await createTestPayer(server);
     await createTestEnrolment(payer.admin, { studentId: payer.studentId });
     server.adapters.clock.setTime(instant);
-    expect((await getHome(payer)).upcomingLessons[0].date).toBe(expectedDate);
+    expect((await getHome(payer)).nextLesson.date).toBe(expectedDate);
   },
 );
+
+test('the next lesson is the one after five cancelled lessons', async () => {
+  const payer = await createTestPayer(server);
+  const { classId } = await createTestEnrolment(payer.admin, { studentId: payer.studentId });
+  const { items: lessons } = await readBody(payer.admin.get(`/classes/${classId}/lessons?from=2027-03-10`));
+  for (const { id } of lessons.slice(0, 5)) await readBody(payer.admin.post(`/lessons/${id}/cancel`));
+  expect((await getHome(payer)).nextLesson.id).toBe(lessons[5].id);
+});
 
 test("acceptance check 9: a student's invoice list holds only their own invoices", async () => {
   const { admin, student, invoice } = await createTestPayer(server);

@@ -5,7 +5,7 @@ import { ConflictError } from '../../http/errors.js';
 import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGateway.js';
 import { enqueueJob, type Job } from '../../jobs/defineJob.js';
 import { formatCurrency } from '../../values/money.js';
-import { previewPayment, recordPayment } from '../finance/paymentService.js';
+import { recordPayment } from '../finance/paymentService.js';
 import { raiseTask, resolveTask } from '../tasks/service.js';
 import { createUnitContext } from '../units/unitContext.js';
 import {
@@ -15,8 +15,8 @@ import {
   updateAttempt,
   type AttemptRow,
 } from './queries.js';
-import type { ChargeOutcome } from './schemas.js';
-import { lockInstallment } from './service.js';
+import type { ChargeOutcome, InstallmentSelection } from './schemas.js';
+import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
 import { chargeTaskTexts } from './taskTexts.js';
 
 const CHARGE_TIMEOUT_MS = 10_000;
@@ -61,13 +61,12 @@ export async function reportUnfinishedAttempt(
   if (attempt.status === 'unknown') await raiseChargeTask(unitContext, attempt, 'unknown');
 }
 
-/** Reuses the installment's unresolved attempt, so that a retry or a double tap charges once. */
-async function startAttempt(context: UnitContext, installmentId: string): Promise<AttemptRow> {
-  await lockInstallment(context, installmentId);
-  const unresolvedAttempt = await findUnresolvedAttempt(context, installmentId);
+/** Reuses the unresolved attempt of any selected installment, so that a retry or a double tap charges once. */
+async function startAttempt(context: UnitContext, selection: InstallmentSelection): Promise<AttemptRow> {
+  await lockSelection(context, selection);
+  const unresolvedAttempt = await findUnresolvedAttempt(context, getInstallmentIds(selection));
   if (unresolvedAttempt) return unresolvedAttempt;
-  const { amountDue } = await previewPayment(context, installmentId);
-  const { id } = await insertAttempt(context, installmentId, amountDue);
+  const { id } = await insertAttempt(context, await priceSelection(context, selection));
   const runAt = addMinutes(context.now, ATTEMPT_CHECK_DELAY_MINUTES);
   await enqueueJob(context, checkAttemptJob, { unitId: context.unit.id, attemptId: id }, { runAt });
   return getAttempt(context, id);
@@ -105,6 +104,7 @@ async function applyApprovedCharge(
     method: 'online',
     externalRef,
     receivedOn: attempt.startedOn,
+    additionalInstallmentIds: attempt.additionalInstallmentIds,
   } as const;
   try {
     const payment = await recordPayment(context, attempt.installmentId, input);
@@ -122,7 +122,7 @@ async function finishAttempt(
   attempt: AttemptRow,
   result: ChargeResult | null,
 ): Promise<AttemptRow> {
-  await lockInstallment(context, attempt.installmentId);
+  await lockSelection(context, attempt);
   // A concurrent request for the same attempt may have finished it while the gateway was answering.
   const currentAttempt = await getAttempt(context, attempt.id);
   if (currentAttempt.status !== 'unknown') return currentAttempt;
@@ -138,10 +138,13 @@ async function finishAttempt(
 }
 
 /** Charges the amount due. The attempt is committed before the gateway is called. */
-export async function payInstallment(context: UnitContext, installmentId: string): Promise<ChargeOutcome> {
+export async function payInstallments(
+  context: UnitContext,
+  selection: InstallmentSelection,
+): Promise<ChargeOutcome> {
   const gateway = context.adapters.paymentGateway;
   if (!gateway) throw new ConflictError('online_payment_unavailable', 'no payment gateway is configured');
-  const attempt = await runInTransaction(context, (transaction) => startAttempt(transaction, installmentId));
+  const attempt = await runInTransaction(context, (transaction) => startAttempt(transaction, selection));
   const result = await requestCharge(context, gateway, attempt);
   const { status, amount, paymentId } = await runInTransaction(context, (transaction) =>
     finishAttempt(transaction, attempt, result),

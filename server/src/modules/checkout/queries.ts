@@ -1,7 +1,18 @@
-import { sql, type Expression, type Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import type { PaymentAttempts } from '../../database/schema.generated.js';
-import type { PaymentDetails } from './schemas.js';
+import { matchStudentScope } from '../../database/scope.js';
+import type { InstallmentSelection, PaymentDetails } from './schemas.js';
+
+/** A selection whose `installmentId` is its oldest installment, with the amount due. */
+export interface PricedSelection extends InstallmentSelection {
+  amount: string;
+}
+
+/** Matches the attempts or notices that pay at least one of `installmentIds`. */
+function matchAnyInstallment(installmentIds: string[]) {
+  return sql<boolean>`(installment_id || additional_installment_ids) && ${installmentIds}::uuid[]`;
+}
 
 export function findPaymentDetails({ database, unit }: UnitContext) {
   return database
@@ -35,17 +46,20 @@ export function getAttempt(context: UnitContext, id: string) {
 }
 export type AttemptRow = Awaited<ReturnType<typeof getAttempt>>;
 
-export function findUnresolvedAttempt(context: UnitContext, installmentId: string) {
+export function findUnresolvedAttempt(context: UnitContext, installmentIds: string[]) {
   return selectAttempts(context)
-    .where('installmentId', '=', installmentId)
+    .where(matchStudentScope(context, 'installments.studentId'))
+    .where(matchAnyInstallment(installmentIds))
     .where('paymentAttempts.status', '=', 'unknown')
+    .orderBy('installments.dueDate')
+    .orderBy('paymentAttempts.id')
     .executeTakeFirst();
 }
 
-export function insertAttempt({ database, unit, today }: UnitContext, installmentId: string, amount: string) {
+export function insertAttempt({ database, unit, today }: UnitContext, selection: PricedSelection) {
   return database
     .insertInto('paymentAttempts')
-    .values({ unitId: unit.id, installmentId, amount, startedOn: today })
+    .values({ ...selection, unitId: unit.id, startedOn: today })
     .returning('id')
     .executeTakeFirstOrThrow();
 }
@@ -58,40 +72,41 @@ export async function updateAttempt(
   await database.updateTable('paymentAttempts').set(values).where('id', '=', id).execute();
 }
 
-/** The state of the latest unanswered notice of the installment in `installmentId`, or null. */
-export function selectNoticeStatus(installmentId: Expression<string>) {
-  return sql<'pending' | 'declined' | null>`(
-    select case when declined then 'declined' else 'pending' end from open_payment_notices
-    where installment_id = ${installmentId} order by sequence desc limit 1)`;
+/** The state of the installments' unanswered notices. A pending one takes precedence over a declined one. */
+export async function findNoticeStatus({ database, unit }: UnitContext, installmentIds: string[]) {
+  const notice = await database
+    .selectFrom('openPaymentNotices')
+    .select(sql<'pending' | 'declined'>`case when declined then 'declined' else 'pending' end`.as('status'))
+    .where('unitId', '=', unit.id)
+    .where(matchAnyInstallment(installmentIds))
+    .orderBy('declined')
+    .executeTakeFirst();
+  return notice?.status ?? null;
 }
 
-export async function findNoticeStatus({ database }: UnitContext, installmentId: string) {
-  const { status } = await database
-    .selectNoFrom(selectNoticeStatus(sql.val(installmentId)).as('status'))
-    .executeTakeFirstOrThrow();
-  return status;
-}
-
-export async function insertNotice(context: UnitContext, installmentId: string, amount: string) {
-  await context.database
+export async function insertNotice({ database, unit, today, now }: UnitContext, selection: PricedSelection) {
+  await database
     .insertInto('paymentNotices')
     .values({
-      unitId: context.unit.id,
-      installmentId,
-      amount,
-      reportedOn: context.today,
-      lastPaymentSequence: sql`(select coalesce(max(sequence), 0) from payments where installment_id = ${installmentId})`,
-      createdAt: context.now,
+      ...selection,
+      unitId: unit.id,
+      reportedOn: today,
+      lastPaymentSequence: sql`(
+        select coalesce(max(sequence), 0) from payments where installment_id = ${selection.installmentId})`,
+      createdAt: now,
     })
     .execute();
 }
 
+/** Returns nothing when the notice is already declined or answered. */
 export function markNoticeDeclined({ database, unit }: UnitContext, id: string) {
   return database
     .updateTable('paymentNotices')
     .set({ declined: true })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
+    .where('declined', '=', false)
+    .where(sql<boolean>`id in (select id from open_payment_notices)`)
     .returning(['installmentId', 'amount'])
     .executeTakeFirst();
 }

@@ -1,9 +1,11 @@
 import { defineRoute, PORTAL_ROLES, STAFF_ROLES } from '../../http/defineRoute.js';
-import { payInstallment } from './chargeService.js';
+import { payInstallments } from './chargeService.js';
 import { findPaymentDetails } from './queries.js';
 import {
   chargeOutcomeSchema,
+  checkoutQuerySchema,
   checkoutSchema,
+  installmentSelectionSchema,
   paymentDetailsInputSchema,
   paymentDetailsSchema,
 } from './schemas.js';
@@ -32,8 +34,9 @@ export const checkoutRoutes = [
     method: 'get',
     path: '/installments/{id}/checkout',
     roles: PORTAL_ROLES,
+    query: checkoutQuerySchema,
     response: checkoutSchema,
-    handler: (context, { params }) => getCheckout(context, params.id),
+    handler: (context, { params, query }) => getCheckout(context, { ...query, installmentId: params.id }),
   }),
   defineRoute({
     operationId: 'payInstallment',
@@ -41,15 +44,17 @@ export const checkoutRoutes = [
     path: '/installments/{id}/pay',
     roles: PORTAL_ROLES,
     transaction: false,
+    body: installmentSelectionSchema,
     response: chargeOutcomeSchema,
-    handler: (context, { params }) => payInstallment(context, params.id),
+    handler: (context, { params, body }) => payInstallments(context, { ...body, installmentId: params.id }),
   }),
   defineRoute({
     operationId: 'reportPayment',
     method: 'post',
     path: '/installments/{id}/payment-notices',
     roles: PORTAL_ROLES,
-    handler: (context, { params }) => reportPayment(context, params.id),
+    body: installmentSelectionSchema,
+    handler: (context, { params, body }) => reportPayment(context, { ...body, installmentId: params.id }),
   }),
   defineRoute({
     operationId: 'declinePaymentNotice',

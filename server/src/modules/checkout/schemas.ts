@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createOptionalTextSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, idSchema } from '../../http/schemas.js';
+import { additionalInstallmentIdsSchema, debtSchema } from '../finance/paymentSchemas.js';
 
 export const paymentDetailsSchema = z
   .object({
@@ -19,17 +20,25 @@ export type PaymentDetailsInput = z.infer<typeof paymentDetailsInputSchema>;
 
 export const noticeStatusSchema = z.enum(['pending', 'declined']).nullable();
 
+export const installmentSelectionSchema = z.object({
+  additionalInstallmentIds: additionalInstallmentIdsSchema.default([]),
+});
+
+export const checkoutQuerySchema = z.object({
+  // A parameter that occurs once arrives as a string.
+  additionalInstallmentIds: z
+    .union([additionalInstallmentIdsSchema, idSchema.transform((id) => [id])])
+    .default([]),
+});
+
+/** Installments of one student that are paid together. */
+export interface InstallmentSelection extends z.infer<typeof installmentSelectionSchema> {
+  installmentId: string;
+}
+
 export const checkoutSchema = z
   .object({
-    studentName: z.string(),
-    description: z.string(),
-    number: z.number(),
-    installmentCount: z.number(),
-    dueDate: z.string(),
-    currency: z.string(),
-    unpaidAmount: z.string(),
-    lateFee: z.string(),
-    amountDue: z.string(),
+    ...debtSchema.shape,
     canPayOnline: z.boolean(),
     /** The amount of an earlier charge whose outcome is unknown. Paying again resolves that charge. */
     unconfirmedAmount: z.string().nullable(),
@@ -42,7 +51,7 @@ export type Checkout = z.infer<typeof checkoutSchema>;
 
 export const chargeOutcomeSchema = z
   .object({
-    /** `unapplied`: the charge was approved after the installment had been settled or cancelled. */
+    /** `unapplied`: the charge was approved after an installment had been settled or cancelled. */
     outcome: z.enum(['paid', 'refused', 'unknown', 'unapplied']),
     amount: z.string(),
     paymentId: z.string().nullable(),

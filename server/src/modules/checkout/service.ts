@@ -2,7 +2,6 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
-import { lockInstallmentInvoices } from '../finance/invoiceWriteQueries.js';
 import { publishInstallmentEvents, recordInvoiceActivity } from '../finance/notifications.js';
 import { findDebts } from '../finance/paymentQueries.js';
 import { previewPayment } from '../finance/paymentService.js';
@@ -15,15 +14,10 @@ import {
   markNoticeDeclined,
   upsertPaymentDetails,
 } from './queries.js';
-import type { Checkout, PaymentDetails, PaymentDetailsInput } from './schemas.js';
+import type { Checkout, InstallmentSelection, PaymentDetails, PaymentDetailsInput } from './schemas.js';
+import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
 
 const PIX_CURRENCY = 'BRL';
-
-/** Serializes everything that may settle the installment. Throws 404 when it is outside the actor's scope. */
-export async function lockInstallment(context: UnitContext, installmentId: string): Promise<void> {
-  const invoices = await lockInstallmentInvoices(context, [installmentId]);
-  if (invoices.length === 0) throw new NotFoundError('installment', installmentId);
-}
 
 export async function savePaymentDetails(
   context: UnitContext,
@@ -52,16 +46,15 @@ export async function savePaymentDetails(
   return details;
 }
 
-/** What an installment owes today, and the ways to pay it. */
-export async function getCheckout(context: UnitContext, installmentId: string): Promise<Checkout> {
-  const preview = await previewPayment(context, installmentId);
-  const installment = preview.installments.find(({ id }) => id === installmentId);
-  if (!installment) throw new NotFoundError('installment', installmentId);
+/** What the installments owe today, and the ways to pay it. */
+export async function getCheckout(context: UnitContext, selection: InstallmentSelection): Promise<Checkout> {
+  const preview = await previewPayment(context, selection.installmentId, selection);
+  const installmentIds = getInstallmentIds(selection);
   const [{ transferInstructions, pixKey, pixCity, legalName }, unresolvedAttempt, noticeStatus] =
     await Promise.all([
       findPaymentDetails(context),
-      findUnresolvedAttempt(context, installmentId),
-      findNoticeStatus(context, installmentId),
+      findUnresolvedAttempt(context, installmentIds),
+      findNoticeStatus(context, installmentIds),
     ]);
   const recipientName = legalName ?? context.unit.name;
   const pixCode =
@@ -69,7 +62,6 @@ export async function getCheckout(context: UnitContext, installmentId: string): 
       ? encodePixCode({ key: pixKey, recipientName, city: pixCity, amount: preview.amountDue })
       : null;
   return {
-    ...installment,
     ...preview,
     canPayOnline: context.adapters.paymentGateway !== null,
     unconfirmedAmount: unresolvedAttempt?.amount ?? null,
@@ -91,13 +83,13 @@ async function announceNotice(
   }
 }
 
-/** Asks staff to confirm a transfer of the amount due. A pending notice is not repeated. */
-export async function reportPayment(context: UnitContext, installmentId: string): Promise<void> {
-  await lockInstallment(context, installmentId);
-  const { amountDue } = await previewPayment(context, installmentId);
-  if ((await findNoticeStatus(context, installmentId)) === 'pending') return;
-  await insertNotice(context, installmentId, amountDue);
-  await announceNotice(context, 'payment_reported', installmentId, amountDue);
+/** Asks staff to confirm one transfer of the amount due. A pending notice is not repeated. */
+export async function reportPayment(context: UnitContext, selection: InstallmentSelection): Promise<void> {
+  await lockSelection(context, selection);
+  const notice = await priceSelection(context, selection);
+  if ((await findNoticeStatus(context, getInstallmentIds(selection))) === 'pending') return;
+  await insertNotice(context, notice);
+  await announceNotice(context, 'payment_reported', notice.installmentId, notice.amount);
 }
 
 export async function declinePaymentNotice(context: UnitContext, id: string): Promise<void> {

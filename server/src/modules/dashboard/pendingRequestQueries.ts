@@ -45,7 +45,9 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
         when 'payment' then (
           select jsonb_build_object(
             'installmentId', installment_id, 'invoiceId', invoice_id, 'studentName', full_name,
-            'amount', amount::text, 'currency', units.currency)
+            'amount', amount::text, 'currency', units.currency,
+            'additionalInstallmentIds',
+              array(select id from installments where id = any(additional_installment_ids) and outstanding))
           from open_payment_notices as notice join people on people.id = student_id where notice.id = page.id)
         when 'order' then (
           select jsonb_build_object(

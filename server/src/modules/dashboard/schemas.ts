@@ -15,6 +15,8 @@ export const pendingRequestSchema = z
       kind: z.literal('payment'),
       date: z.string(),
       installmentId: z.string(),
+      /** The transfer's other installments that are still outstanding. */
+      additionalInstallmentIds: z.array(z.string()),
       invoiceId: z.string(),
       studentName: z.string(),
       amount: z.string(),

@@ -1,11 +1,14 @@
 import Big from 'big.js';
 import { InvalidFieldError } from '../../http/errors.js';
 import { addCalendarMonths } from '../../values/dates.js';
-import { formatAmount, getCurrencyScale, parseAmount, parsePositiveAmount } from '../../values/money.js';
+import {
+  AMOUNT_LIMIT,
+  formatAmount,
+  getCurrencyScale,
+  parseAmount,
+  parsePositiveAmount,
+} from '../../values/money.js';
 import type { InvoicePlan, InvoiceTerms, PreviewInvoiceInput } from './invoiceSchemas.js';
-
-// The exclusive limit of `amountSchema`, so that any installment can be paid in one request.
-const TOTAL_LIMIT = new Big('1e12');
 
 /** Rounds each share down to the currency's scale. The last installment takes the rest. */
 export function splitInstallments(total: Big, installmentCount: number, currency: string): Big[] {
@@ -35,8 +38,8 @@ function calculateSubtotal(items: PreviewInvoiceInput['items'], currency: string
   for (const [index, { unitPrice, quantity }] of items.entries()) {
     const field = `items.${index}.unitPrice`;
     subtotal = subtotal.plus(parsePositiveAmount(unitPrice, currency, field).times(quantity));
-    if (subtotal.gte(TOTAL_LIMIT)) {
-      throw new InvalidFieldError(field, 'too_big', `the subtotal must be below ${TOTAL_LIMIT.toFixed()}`);
+    if (subtotal.gte(AMOUNT_LIMIT)) {
+      throw new InvalidFieldError(field, 'too_big', `the subtotal must be below ${AMOUNT_LIMIT.toFixed()}`);
     }
   }
   return subtotal;

@@ -1,13 +1,10 @@
 import { sql, type Insertable } from 'kysely';
-import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
 import { toIdArray } from '../../database/preparedStatements.js';
 import type { Payments } from '../../database/schema.generated.js';
 import { matchStudentScope } from '../../database/scope.js';
-import { decodeCursor, type PageQuery } from '../../http/pagination.js';
+import { decodeSequenceCursor, type PageQuery } from '../../http/pagination.js';
 import { selectLateFee, selectUnpaidAmount, selectVisibleInstallments } from './amountDueQueries.js';
-
-const sortKeySchema = z.tuple([z.string().regex(/^\d{1,18}$/)]);
 
 const isReversed = sql<boolean>`exists (
   select from payments as reversal where reversal.reverses_payment_id = payments.id)`;
@@ -47,7 +44,7 @@ export function findInvoicePayments(context: UnitContext, invoiceId: string) {
 
 export function findPaymentsByDate(context: UnitContext, date: string, { limit, cursor }: PageQuery) {
   let query = selectVisiblePayments(context).where('payments.receivedOn', '=', date);
-  if (cursor) query = query.where('payments.sequence', '<', decodeCursor(cursor, sortKeySchema)[0]);
+  if (cursor) query = query.where('payments.sequence', '<', decodeSequenceCursor(cursor));
   return query
     .orderBy('payments.sequence', 'desc')
     .limit(limit + 1)

@@ -69,6 +69,7 @@ export const paymentRoutes = [
     path: '/payments/{id}/receipt',
     roles: [...STAFF_ROLES, ...PORTAL_ROLES],
     response: fileResponseSchema,
+    rateLimit: 'export',
     handler: (context, { params }) => renderReceipt(context, params.id),
   }),
 ];

@@ -39,13 +39,15 @@ export const paymentSchema = z
   .meta({ id: 'Payment' });
 export type Payment = z.infer<typeof paymentSchema>;
 
+/** More installments of the same student that the amount settles. */
+export const additionalInstallmentIdsSchema = z.array(idSchema).max(200);
+
 export const previewPaymentSchema = z.object({
   /** Defaults to the amount due. */
   amount: amountSchema.optional(),
   /** Defaults to today. */
   receivedOn: dateSchema.optional(),
-  /** More installments of the same student that the amount settles. */
-  additionalInstallmentIds: z.array(idSchema).max(200).optional(),
+  additionalInstallmentIds: additionalInstallmentIdsSchema.optional(),
 });
 export type PreviewPaymentInput = z.infer<typeof previewPaymentSchema>;
 
@@ -56,28 +58,33 @@ export const recordPaymentSchema = previewPaymentSchema.extend({
 });
 export type RecordPaymentInput = z.infer<typeof recordPaymentSchema>;
 
+/** What a selection of one student's installments owes. */
+export const debtSchema = z.object({
+  studentName: z.string(),
+  currency: z.string(),
+  lateFeePct: z.number().nullable(),
+  /** Every outstanding installment of the student, oldest first, as of receivedOn. */
+  installments: z.array(
+    z.object({
+      id: z.string(),
+      number: z.number(),
+      installmentCount: z.number(),
+      description: z.string(),
+      dueDate: z.string(),
+      unpaidAmount: z.string(),
+      isSelected: z.boolean(),
+    }),
+  ),
+  // The totals of the selected installments.
+  unpaidAmount: z.string(),
+  lateFee: z.string(),
+  amountDue: z.string(),
+});
+
 export const paymentPreviewSchema = z
   .object({
-    studentName: z.string(),
-    currency: z.string(),
+    ...debtSchema.shape,
     today: z.string(),
-    lateFeePct: z.number().nullable(),
-    /** Every outstanding installment of the student, oldest first, as of receivedOn. */
-    installments: z.array(
-      z.object({
-        id: z.string(),
-        number: z.number(),
-        installmentCount: z.number(),
-        description: z.string(),
-        dueDate: z.string(),
-        unpaidAmount: z.string(),
-        isSelected: z.boolean(),
-      }),
-    ),
-    // The totals of the selected installments.
-    unpaidAmount: z.string(),
-    lateFee: z.string(),
-    amountDue: z.string(),
     // The effect of `amount`.
     waivedLateFee: z.string(),
     remainingAmount: z.string(),

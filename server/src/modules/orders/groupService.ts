@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { formatAmount, normalizeAmount } from '../../values/money.js';
+import { formatAmount } from '../../values/money.js';
 import { confirmLockedOrders } from './confirmationService.js';
 import { findOrderGroup, findOrderGroupLines, findOrderGroups, insertOrderGroup } from './groupQueries.js';
 import {
@@ -20,7 +20,7 @@ import type {
   OrderGroupSummary,
   PriceOrderGroupInput,
 } from './schemas.js';
-import { getOrder, markPriced, toOrderSummary } from './service.js';
+import { getOrder, markPriced, normalizeLinePrice, toOrderSummary } from './service.js';
 import { assertTransition, createStatusConflict, lockOrder, setOrderStatus } from './statusService.js';
 
 /** A group spans units, whichever unit the franchisor has selected. */
@@ -93,16 +93,17 @@ export async function priceOrderGroup(
   input: PriceOrderGroupInput,
 ): Promise<OrderGroup> {
   const networkContext = toNetworkContext(context);
-  const { currency } = await getGroupSummary(context, id);
+  const group = await getGroupSummary(context, id);
   const orders = await lockOrderRows(networkContext, { groupId: id });
   const waitingIds = orders.filter((order) => WAITING_STATUSES.includes(order.status)).map(({ id }) => id);
   if (waitingIds.length === 0) {
     throw new ConflictError('order_status_conflict', `orderGroup ${id} has no waiting order`);
   }
-  const prices = input.lines.map(({ catalogueItemId, unitPrice }, index) => ({
-    catalogueItemId,
-    unitPrice: normalizeAmount(unitPrice, currency, `lines.${index}.unitPrice`),
-  }));
+  const lines = await findOrderGroupLines(context, group);
+  const prices = input.lines.map(({ catalogueItemId, unitPrice }, index) => {
+    const qty = lines.find((line) => line.catalogueItemId === catalogueItemId)?.qty ?? 0;
+    return { catalogueItemId, unitPrice: normalizeLinePrice(unitPrice, qty, group.currency, index) };
+  });
   await updateOrderPrices(context, waitingIds, prices);
   await markPriced(networkContext, waitingIds);
   return getOrderGroup(context, id);

@@ -1,7 +1,8 @@
+import Big from 'big.js';
 import type { RequestContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { formatAmount, normalizeAmount } from '../../values/money.js';
+import { AMOUNT_LIMIT, formatAmount, normalizeAmount } from '../../values/money.js';
 import type { MaterialTransaction } from '../inventory/schemas.js';
 import { addCopies, listMaterialTransactions } from '../inventory/service.js';
 import { reserveNumbers } from '../units/queries.js';
@@ -100,6 +101,16 @@ export async function submitOrder(context: RequestContext, id: string): Promise<
   return getOrder(context, id);
 }
 
+/** The price of the request's line at `index`, ready to store. It refuses one whose `qty` copies cost too much. */
+export function normalizeLinePrice(unitPrice: string, qty: number, currency: string, index: number): string {
+  const field = `lines.${index}.unitPrice`;
+  if (new Big(unitPrice).times(qty).gte(AMOUNT_LIMIT)) {
+    const message = `${field} ${unitPrice} times qty ${qty} must be below ${AMOUNT_LIMIT.toFixed()}`;
+    throw new InvalidFieldError(field, 'too_big', message);
+  }
+  return normalizeAmount(unitPrice, currency, field);
+}
+
 /** A line that `input` omits keeps its price, and must have one. */
 export async function priceOrder(
   context: RequestContext,
@@ -113,7 +124,7 @@ export async function priceOrder(
     if (!line) throw new InvalidFieldError(`lines.${index}.id`, 'invalid', `order has no line ${lineId}`);
     return {
       catalogueItemId: line.catalogueItemId,
-      unitPrice: normalizeAmount(unitPrice, order.currency, `lines.${index}.unitPrice`),
+      unitPrice: normalizeLinePrice(unitPrice, line.qty, order.currency, index),
     };
   });
   await updateOrderPrices(context, [id], prices);

@@ -15,13 +15,13 @@ const balanceDueSchema = z
   .object({
     /** Everything overdue, with late fees, or else everything due on the next due date. */
     amount: z.string(),
-    dueCount: z.number(),
     isOverdue: z.boolean(),
-    /** The installment to pay first. */
+    /** The oldest installment of `amount`, which the three fields below describe. */
     installmentId: z.string(),
     installmentNumber: z.number(),
     installmentCount: z.number(),
     dueDate: z.string(),
+    additionalInstallmentIds: z.array(z.string()),
     noticeStatus: noticeStatusSchema,
   })
   .meta({ id: 'BalanceDue' });
@@ -30,7 +30,9 @@ export type BalanceDue = z.infer<typeof balanceDueSchema>;
 export const studentHomeSchema = z
   .object({
     classNames: z.array(z.string()),
-    upcomingLessons: z.array(lessonSchema),
+    nextLesson: z.union([lessonSchema, z.null()]),
+    /** The coming lessons besides `nextLesson`, cancelled ones included. */
+    otherLessons: z.array(lessonSchema),
     balanceDue: z.union([balanceDueSchema, z.null()]),
     attendancePct: z.number().nullable(),
     averageGrade: z.number().nullable(),

@@ -6,9 +6,9 @@ import { findStudentDebts } from '../finance/paymentQueries.js';
 import { getTranscript, listStudentScores } from '../grades/transcriptService.js';
 import type { BalanceDue, StudentHome } from './schemas.js';
 
-const UPCOMING_LESSON_COUNT = 5;
+const OTHER_LESSON_COUNT = 4;
 const LATEST_SCORE_COUNT = 3;
-// Leaves room for today's finished lessons and for blank scores, which the home omits.
+// Leaves room for finished and cancelled lessons before the next one, and for blank scores.
 const CANDIDATE_ROW_COUNT = 20;
 
 async function findBalanceDue(context: UnitContext, studentId: string): Promise<BalanceDue | null> {
@@ -19,12 +19,13 @@ async function findBalanceDue(context: UnitContext, studentId: string): Promise<
   const nextDebts = debts.filter(({ dueDate }) => dueDate === oldestDebt.dueDate);
   const dueDebts = overdueDebts.length > 0 ? overdueDebts : nextDebts;
   const amount = sumAmounts(dueDebts.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee]));
+  const installmentIds = dueDebts.map(({ installmentId }) => installmentId);
   return {
     ...oldestDebt,
     amount: formatAmount(amount, context.unit.currency),
-    dueCount: dueDebts.length,
+    additionalInstallmentIds: installmentIds.slice(1),
     isOverdue: overdueDebts.length > 0,
-    noticeStatus: await findNoticeStatus(context, oldestDebt.installmentId),
+    noticeStatus: await findNoticeStatus(context, installmentIds),
   };
 }
 
@@ -35,13 +36,14 @@ export async function getStudentHome(context: UnitContext, studentId: string): P
     listStudentScores(context, studentId, { limit: CANDIDATE_ROW_COUNT }),
     findBalanceDue(context, studentId),
   ]);
+  const upcomingLessons = lessons.items.filter(({ endsAt }) => endsAt > context.now);
+  const nextLesson = upcomingLessons.find(({ status }) => status !== 'cancelled') ?? null;
   return {
     classNames: transcript.items
       .filter(({ status }) => status === 'active')
       .map(({ className }) => className),
-    upcomingLessons: lessons.items
-      .filter(({ endsAt }) => endsAt > context.now)
-      .slice(0, UPCOMING_LESSON_COUNT),
+    nextLesson,
+    otherLessons: upcomingLessons.filter((lesson) => lesson !== nextLesson).slice(0, OTHER_LESSON_COUNT),
     balanceDue,
     attendancePct: transcript.attendancePct,
     averageGrade: transcript.averageGrade,
