@@ -5,13 +5,13 @@ export const assistant: typeof english = {
   summary: 'Lo que la IA dice a los leads',
   name: 'Asistente de IA',
   introduction:
-    'El asistente responde con el perfil del centro, los grupos con plazas y estas preguntas. Lo demás pasa a una persona.',
+    'El asistente responde con el perfil de la escuela, los grupos con plazas y estas preguntas. Lo demás pasa a una persona.',
   faq: 'Preguntas',
   add: 'Añadir una pregunta',
   editTitle: 'Editar pregunta',
   question: 'Pregunta',
   answer: 'Respuesta',
-  answerHint: 'Cualquiera que escriba al centro puede recibir esta información.',
+  answerHint: 'Cualquiera que escriba a la escuela puede recibir esta información.',
   empty: {
     title: 'Aún no hay preguntas',
     message: 'Empieza por lo que más preguntan: precios, horarios y clases de prueba.',

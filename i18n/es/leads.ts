@@ -20,7 +20,7 @@ export const leads: typeof english = {
     lost: 'Perdido',
   },
   sources: {
-    walk_in: 'Visita al centro',
+    walk_in: 'Visita a la escuela',
     phone: 'Teléfono',
     whatsapp: 'WhatsApp',
     referral: 'Recomendación',
@@ -99,11 +99,11 @@ export const leads: typeof english = {
     openWhatsApp: 'Mi WhatsApp',
     windowEnds: 'Puedes responder aquí hasta el {{time}}',
     unavailable: {
-      no_conversation: 'Podrás responder aquí cuando escriba al WhatsApp del centro.',
+      no_conversation: 'Podrás responder aquí cuando escriba al WhatsApp de la escuela.',
       window_closed:
         'WhatsApp permite responder durante 24 horas tras su último mensaje, y ese plazo ya pasó.',
       opted_out: 'Pidió no recibir mensajes de WhatsApp.',
-      not_configured: 'El WhatsApp del centro no está conectado, así que no puedes responder desde aquí.',
+      not_configured: 'El WhatsApp de la escuela no está conectado, así que no puedes responder desde aquí.',
     },
   },
   ai: {

@@ -25,7 +25,7 @@ export const messages: typeof english = {
   },
   statuses: {
     queued: 'Enviando',
-    opened_on_phone: 'Desde el móvil',
+    opened_on_phone: 'Desde el teléfono',
     sent: 'Enviado',
     delivered: 'Entregado',
     read: 'Leído',
@@ -50,11 +50,11 @@ export const messages: typeof english = {
     },
     not_configured: {
       title: 'WhatsApp sin conectar',
-      help: 'El WhatsApp del centro no estaba conectado. Revísalo en Ajustes.',
+      help: 'El WhatsApp de la escuela no estaba conectado. Revísalo en Ajustes.',
     },
     window_closed: {
       title: 'Plazo de respuesta vencido',
-      help: 'Habían pasado más de 24 horas desde su último mensaje. Llama o escribe desde tu móvil.',
+      help: 'Habían pasado más de 24 horas desde su último mensaje. Llama o escribe desde tu teléfono.',
     },
     undeliverable: {
       title: 'No se pudo entregar',
@@ -80,7 +80,7 @@ export const messages: typeof english = {
   send: {
     action: 'Enviar recordatorio',
     openWhatsApp: 'Abrir WhatsApp',
-    opensOnPhone: 'El WhatsApp del centro no está conectado, así que se abre en tu móvil, listo para enviar.',
+    opensOnPhone: 'El WhatsApp de la escuela no está conectado, así que se abre en tu teléfono, listo para enviar.',
     recipient: 'Para',
     lastReminded: 'Último recordatorio',
     never: 'Ninguno',
@@ -112,7 +112,7 @@ export const messages: typeof english = {
     tags: {
       payer: 'Pagador',
       student: 'Alumno',
-      school: 'Centro',
+      school: 'Escuela',
       amount: 'Importe',
       dueDate: 'Vencimiento',
     },
@@ -130,11 +130,11 @@ export const messages: typeof english = {
     on: 'Activo',
     off: 'Inactivo',
     setUp: 'Configurar',
-    onNotice: 'Los recordatorios y las respuestas salen del número del centro.',
+    onNotice: 'Los recordatorios y las respuestas salen del número de la escuela.',
     offNotice: 'WhatsApp no está conectado, así que no hay recordatorios diarios.',
     offExplanation:
-      'Sin conectar. No hay recordatorios diarios, y «Enviar recordatorio» abre WhatsApp en tu móvil.',
-    numberTitle: 'Número del centro',
+      'Sin conectar. No hay recordatorios diarios, y «Enviar recordatorio» abre WhatsApp en tu teléfono.',
+    numberTitle: 'Número de la escuela',
     phoneNumberId: 'ID del número de teléfono',
     phoneNumberIdHint:
       'El ID que Meta muestra para el número, no el número en sí. Déjalo vacío para desconectar.',
@@ -146,6 +146,6 @@ export const messages: typeof english = {
     askOperator: 'Pide a quien administra el servidor de Cognate que lo active.',
     webhookTitle: 'Dirección del webhook',
     webhookHint: 'Meta envía los mensajes y los avisos de entrega a esta dirección.',
-    summary: 'El número del centro',
+    summary: 'El número de la escuela',
   },
 };

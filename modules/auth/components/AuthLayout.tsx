@@ -8,6 +8,7 @@ import { BrandGradient, Card } from '@/common/components/Card';
 import { Column, Row } from '@/common/components/Layout';
 import { Logo } from '@/common/components/Logo';
 import { Text } from '@/common/components/Text';
+import { OfflineBanner } from '@/common/feedback/OfflineBanner';
 import { FocusOrder } from '@/common/forms/FocusOrder';
 import { createStyles, shadows, spacing } from '@/common/theme';
 import { LanguageButton } from './LanguageButton';
@@ -22,7 +23,7 @@ export function AuthLayout({
   subtitle,
   children,
 }: PropsWithChildren<{ title: string; subtitle: string }>): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -55,6 +56,7 @@ export function AuthLayout({
               {subtitle}
             </Text>
           </Column>
+          <OfflineBanner message={t('common:offline.banner')} />
           <FocusOrder>{children}</FocusOrder>
         </Card>
         <LanguageButton />

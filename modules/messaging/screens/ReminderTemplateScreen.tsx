@@ -5,18 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Chip } from '@/common/components/Chip';
 import { Row } from '@/common/components/Layout';
-import { goBack } from '@/common/components/ScreenHeader';
 import { Section } from '@/common/components/Section';
-import { showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireText } from '@/common/forms/validation';
+import { useSaveSettings } from '@/modules/settings/useSaveSettings';
 import { TemplatePreview } from '../components/TemplatePreview';
 
 type TemplateKind = 'due' | 'overdue';
@@ -47,8 +45,8 @@ function TemplateForm({
   kind: TemplateKind;
   templates: Schemas['ReminderTemplates'];
 }): ReactElement {
-  const { t } = useTranslation(['messages', 'common']);
-  const updateSettings = useApiMutation('patch', '/settings');
+  const { t } = useTranslation('messages');
+  const saveSettings = useSaveSettings();
   const field = fieldByKind[kind];
   const nameField = `${field}Name` as const;
   const { defaultTemplate } = templates[kind];
@@ -62,9 +60,7 @@ function TemplateForm({
     },
     async onSubmit(values) {
       const wording = values[field] === defaultTemplate ? null : values[field];
-      await updateSettings.mutateAsync({ body: { [field]: wording, [nameField]: values[nameField] } });
-      showToast(t('common:saved'));
-      goBack();
+      await saveSettings({ [field]: wording, [nameField]: values[nameField] });
     },
   });
   const template = useWatch({ control: form.control, name: field });

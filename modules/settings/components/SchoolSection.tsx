@@ -21,9 +21,7 @@ export function SchoolSection(): ReactElement {
           leading={<IconTile icon="business-outline" />}
           onPress={() => router.push(`/units/${unit.id}/edit`)}
         />
-        {settingsLinks
-          .filter((link) => link.audiences.includes(audience))
-          .map(({ title, subtitle, icon, href }) => (
+        {scope === 'school' && settingsLinks.map(({ title, subtitle, icon, href }) => (
             <ListRow
               key={href}
               title={i18n.t(title)}
