@@ -24,7 +24,7 @@ export function Field(props: PropsWithChildren<FieldLayoutProps & { errorReason?
   const message = errorReason ? getFieldErrorMessage(errorReason) : hint;
   return (
     <Column gap="xs" grows={grows}>
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <Text variant="label" color="secondaryText" shrinks>
           {label}
         </Text>

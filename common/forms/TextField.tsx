@@ -8,6 +8,7 @@ import { useAutoFocus } from '../components/SheetContext';
 import { Text } from '../components/Text';
 import { useFormatter } from '../format/useFormatter';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { sizes } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { useFocusNext } from './FocusOrder';
 
@@ -21,6 +22,8 @@ const inputPropsByKind = {
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  /** One line of text, which wraps instead of scrolling sideways. */
+  sentence: { multiline: true, style: { minHeight: sizes.control } },
   paragraph: {
     multiline: true,
     submitBehavior: 'newline',

@@ -134,6 +134,14 @@ test('an admin adds a task and completes it', async ({ page }) => {
   await expect(findText(page, 'All caught up')).toBeVisible();
 });
 
+test('a task is completed from its own screen', async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { id } = await admin.post('/tasks', { title: 'Order markers' });
+  await openApp(page, admin, `/tasks/${id}`);
+  await page.getByRole('checkbox', { name: 'Mark as done' }).click();
+  await expect.poll(async () => (await admin.get(`/tasks/${id}`)).done).toBe(true);
+});
+
 test("choosing a language changes the screen and the account's language", async ({ page }) => {
   const admin = await createEmptySchool();
   await openApp(page, admin, '/settings');

@@ -98,7 +98,7 @@ test('a new FAQ entry answers a lead, and a staff reply then pauses the assistan
   await expect(findText(page, 'Yes, behind the bakery.')).toBeVisible();
   await findField(page, 'Reply on WhatsApp').fill('See you soon!');
   await findButton(page, 'Send').click();
-  await expect(findText(page, 'The assistant is paused for this lead.')).toBeVisible();
+  await expect(findText(page, 'The assistant is paused')).toBeVisible();
 });
 
 test('a lead is added, converted and taken into enrolment', async ({ page }) => {

@@ -93,6 +93,7 @@ defineScreens([
   },
 
   { name: 'tasks-list', path: '/tasks', hasEmptyState: true },
+  { name: 'tasks-new', path: '/tasks/new' },
   { name: 'tasks-edit', path: getTaskPath },
 
   { name: 'settings', path: '/settings' },
@@ -101,6 +102,7 @@ defineScreens([
     path: '/settings',
     prepare: (page) => findText(page, 'Integrations').evaluate((heading) => heading.scrollIntoView()),
   },
+  { name: 'settings-network', role: 'franchisor', path: '/settings' },
   { name: 'settings-student', role: 'student', path: '/settings' },
   {
     name: 'settings-appearance',

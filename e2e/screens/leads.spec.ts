@@ -31,6 +31,7 @@ defineScreens([
     path: getHandoverPath,
     prepare: (page) => findButton(page, 'Convert to student').click(),
   },
+  { name: 'leads-menu', path: getHandoverPath, prepare: (page) => findButton(page, 'More actions').click() },
   { name: 'assistant-faq', path: '/settings/assistant', hasEmptyState: true },
   {
     name: 'assistant-answer',

@@ -14,7 +14,7 @@ export const dashboard = {
   },
   students: {
     title: 'Students',
-    new: '+{{number}} in {{month}}',
+    new: '+{{number}} this month',
     active: 'Active now',
   },
   attendance: {
@@ -108,7 +108,7 @@ export const dashboard = {
     emptyMessage: 'Enrolments, payments and other changes appear here as they happen.',
   },
   search: {
-    placeholder: 'Name, phone or invoice number',
+    placeholder: 'Name, phone or invoice',
     promptTitle: 'Find anything',
     promptMessage: 'Search people, classes, invoices and leads.',
     sections: {

@@ -110,10 +110,10 @@ export const leads = {
     pause: 'Pause the assistant',
     pauseEffect: 'Their messages become tasks for you',
     resume: 'Resume the assistant',
-    resumeShort: 'Resume',
+    resumeShort: 'Resume AI',
     resumeEffect: 'It answers their next message',
-    pausedNotice: 'The assistant is paused for this lead.',
-    waitingNotice: 'Waiting for a person. The assistant is paused.',
+    pausedNotice: 'The assistant is paused',
+    waitingNotice: 'Waiting for you',
   },
   convert: {
     action: 'Convert to student',

@@ -9,7 +9,6 @@ export const settings = {
   },
   preferences: 'Preferences',
   account: 'Account',
-  changePassword: 'Change password',
   appearance: {
     title: 'Appearance',
     system: 'Same as the phone',

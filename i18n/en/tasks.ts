@@ -53,4 +53,5 @@ export const tasks = {
     reopened: 'Task reopened',
     deleted: 'Task deleted',
   },
+  markDone: 'Mark as done',
 };

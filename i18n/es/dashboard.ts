@@ -16,7 +16,7 @@ export const dashboard: typeof english = {
   },
   students: {
     title: 'Alumnos',
-    new: '+{{number}} en {{month}}',
+    new: '+{{number}} este mes',
     active: 'Activos ahora',
   },
   attendance: {
@@ -109,7 +109,7 @@ export const dashboard: typeof english = {
     emptyMessage: 'Las matrículas, los pagos y otros cambios aparecen aquí al momento.',
   },
   search: {
-    placeholder: 'Nombre, teléfono o n.º de factura',
+    placeholder: 'Nombre, teléfono o factura',
     promptTitle: 'Encuentra lo que buscas',
     promptMessage: 'Busca personas, grupos, facturas y leads.',
     sections: {

@@ -89,7 +89,7 @@ export const leads: typeof english = {
     other: '[Un mensaje que no se puede mostrar aquí]',
   },
   log: {
-    action: 'Anotar',
+    action: 'Anotar contacto',
     channel: 'Cómo',
     text: 'Qué pasó',
   },
@@ -112,10 +112,10 @@ export const leads: typeof english = {
     pause: 'Pausar el asistente',
     pauseEffect: 'Sus mensajes pasan a ser tareas para ti',
     resume: 'Reanudar el asistente',
-    resumeShort: 'Reanudar',
+    resumeShort: 'Activar IA',
     resumeEffect: 'Responderá a su próximo mensaje',
-    pausedNotice: 'El asistente está en pausa para este lead.',
-    waitingNotice: 'Espera a una persona. El asistente está en pausa.',
+    pausedNotice: 'Asistente en pausa',
+    waitingNotice: 'Te está esperando',
   },
   convert: {
     action: 'Pasar a alumno',

@@ -80,7 +80,8 @@ export const messages: typeof english = {
   send: {
     action: 'Enviar recordatorio',
     openWhatsApp: 'Abrir WhatsApp',
-    opensOnPhone: 'El WhatsApp de la escuela no está conectado, así que se abre en tu teléfono, listo para enviar.',
+    opensOnPhone:
+      'El WhatsApp de la escuela no está conectado, así que se abre en tu teléfono, listo para enviar.',
     recipient: 'Para',
     lastReminded: 'Último recordatorio',
     never: 'Ninguno',
@@ -141,8 +142,8 @@ export const messages: typeof english = {
     notSet: 'Sin definir',
     setByFranchisor: 'Esto lo define el franquiciador.',
     serverTitle: 'Servidor',
-    sending: 'Envío de mensajes',
-    receiving: 'Recepción de mensajes',
+    sending: 'Envío',
+    receiving: 'Recepción',
     askOperator: 'Pide a quien administra el servidor de Cognate que lo active.',
     webhookTitle: 'Dirección del webhook',
     webhookHint: 'Meta envía los mensajes y los avisos de entrega a esta dirección.',

@@ -11,7 +11,6 @@ export const settings: typeof english = {
   },
   preferences: 'Preferencias',
   account: 'Cuenta',
-  changePassword: 'Cambiar contraseña',
   appearance: {
     title: 'Apariencia',
     system: 'Igual que el teléfono',

@@ -56,4 +56,5 @@ export const tasks: typeof english = {
     reopened: 'Tarea reabierta',
     deleted: 'Tarea eliminada',
   },
+  markDone: 'Marcar como hecha',
 };

@@ -16,7 +16,7 @@ export const dashboard: typeof english = {
   },
   students: {
     title: 'Alunos',
-    new: '+{{number}} em {{month}}',
+    new: '+{{number}} no mês',
     active: 'Ativos agora',
   },
   attendance: {
@@ -109,7 +109,7 @@ export const dashboard: typeof english = {
     emptyMessage: 'Matrículas, pagamentos e outras mudanças aparecem aqui na hora.',
   },
   search: {
-    placeholder: 'Nome, telefone ou nº da fatura',
+    placeholder: 'Nome, telefone ou fatura',
     promptTitle: 'Encontre o que precisa',
     promptMessage: 'Busque pessoas, turmas, faturas e leads.',
     sections: {

@@ -112,10 +112,10 @@ export const leads: typeof english = {
     pause: 'Pausar o assistente',
     pauseEffect: 'As mensagens viram tarefas para você',
     resume: 'Reativar o assistente',
-    resumeShort: 'Reativar',
+    resumeShort: 'Reativar IA',
     resumeEffect: 'Ele responde à próxima mensagem',
-    pausedNotice: 'O assistente está pausado para este lead.',
-    waitingNotice: 'Aguardando uma pessoa. O assistente está pausado.',
+    pausedNotice: 'Assistente pausado',
+    waitingNotice: 'Aguardando você',
   },
   convert: {
     action: 'Converter em aluno',

@@ -11,7 +11,6 @@ export const settings: typeof english = {
   },
   preferences: 'Preferências',
   account: 'Conta',
-  changePassword: 'Alterar senha',
   appearance: {
     title: 'Aparência',
     system: 'Igual ao celular',

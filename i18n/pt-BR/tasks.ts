@@ -55,4 +55,5 @@ export const tasks: typeof english = {
     reopened: 'Tarefa reaberta',
     deleted: 'Tarefa excluída',
   },
+  markDone: 'Marcar como concluída',
 };

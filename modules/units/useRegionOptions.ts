@@ -1,6 +1,7 @@
 import { useApiQuery } from '@/common/api/useApiQuery';
 import type { Option } from '@/common/components/SegmentedControl';
 import type { QueryState } from '@/common/feedback/QueryView';
+import { useSession } from '@/common/session/useSession';
 import { useLanguage } from '@/i18n';
 
 type RegionOptions = Record<'countries' | 'currencies' | 'timeZones', Option<string>[]>;
@@ -19,11 +20,15 @@ export function formatUtcOffset(minuteCount: number): string {
 export function useRegionOptions(): RegionOptions & { query: QueryState<unknown> } {
   const query = useApiQuery('/region-options', { query: { language: useLanguage() } });
   const { countries = [], currencies = [], timeZones = [] } = query.data ?? {};
+  const { unit } = useSession();
+  const getDistance = (timeZone: { utcOffsetMinutes: number }): number =>
+    Math.abs(timeZone.utcOffsetMinutes - unit.utcOffsetMinutes);
+  const nearestTimeZones = [...timeZones].sort((first, second) => getDistance(first) - getDistance(second));
   return {
     query,
     countries: countries.map(({ code, name }) => ({ value: code, label: name })),
     currencies: currencies.map(({ code, name }) => ({ value: code, label: name, description: code })),
-    timeZones: timeZones.map(({ name, utcOffsetMinutes }) => ({
+    timeZones: nearestTimeZones.map(({ name, utcOffsetMinutes }) => ({
       value: name,
       label: getTimeZoneCity(name),
       description: `${name.split('/')[0]} · ${formatUtcOffset(utcOffsetMinutes)}`,

@@ -13,6 +13,8 @@ const invitationSchema = z.object({ displayName: requireText(), email: requireEm
 
 interface InvitationFormProps {
   title: string;
+  /** Defaults to `name`. */
+  subtitle?: string;
   notice: string;
   /** Without it, the form asks for a name. */
   name?: string;
@@ -21,7 +23,14 @@ interface InvitationFormProps {
 }
 
 /** Asks where to send an invitation, then offers its link for sharing. */
-export function InvitationForm({ title, notice, name, email, onSubmit }: InvitationFormProps): ReactElement {
+export function InvitationForm({
+  title,
+  subtitle,
+  notice,
+  name,
+  email,
+  onSubmit,
+}: InvitationFormProps): ReactElement {
   const { t } = useTranslation('accounts');
   const [invitedUser, setInvitedUser] = useState<Schemas['InvitedUser']>();
   const form = useAppForm({
@@ -32,7 +41,7 @@ export function InvitationForm({ title, notice, name, email, onSubmit }: Invitat
   if (invitedUser) return <InvitationResult user={invitedUser} />;
 
   return (
-    <FormScreen form={form} title={title} subtitle={name} submitLabel={t('send')}>
+    <FormScreen form={form} title={title} subtitle={subtitle ?? name} submitLabel={t('send')}>
       {name === undefined && (
         <TextField control={form.control} name="displayName" label={t('fields.name')} kind="name" autoFocus />
       )}

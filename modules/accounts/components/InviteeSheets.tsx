@@ -43,7 +43,7 @@ export function InviteeSheets({ step, onStepChange }: InviteeSheetsProps): React
     return (
       <UnitPickerSheet
         title={t('pick.unit')}
-        onSelect={(unit) => openForm({ role: 'admin', unitId: unit.id })}
+        onSelect={(unit) => openForm({ role: 'admin', unitId: unit.id, unitName: unit.name })}
         onClose={closeSheet}
       />
     );

@@ -9,7 +9,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { openInvitation } from '../openInvitation';
 import { AccountRow } from './AccountRow';
 
-export function UnitAdmins({ unitId }: { unitId: string }): ReactElement {
+export function UnitAdmins({ unitId, unitName }: { unitId: string; unitName: string }): ReactElement {
   const { t } = useTranslation('accounts');
   const admins = useApiList('/users', { query: { unitId, role: 'admin' } });
   return (
@@ -18,7 +18,7 @@ export function UnitAdmins({ unitId }: { unitId: string }): ReactElement {
       action={{
         label: t('invite'),
         accessibilityLabel: t('inviteTitle.admin'),
-        onPress: () => openInvitation({ role: 'admin', unitId }),
+        onPress: () => openInvitation({ role: 'admin', unitId, unitName }),
       }}
     >
       <QueryView query={admins.query} skeleton={[1]}>

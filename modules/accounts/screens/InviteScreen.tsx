@@ -12,6 +12,7 @@ import type { InvitationParams } from '../openInvitation';
 
 function NewAccountForm({
   holder,
+  unitName,
   ...invitation
 }: InvitationParams & { holder?: Schemas['Guardian'] }): ReactElement {
   const { t } = useTranslation('accounts');
@@ -19,6 +20,7 @@ function NewAccountForm({
   return (
     <InvitationForm
       title={t(`inviteTitle.${invitation.role}`)}
+      subtitle={unitName}
       notice={t(`access.${invitation.role}`)}
       name={holder?.fullName}
       email={holder?.email}
@@ -62,10 +64,10 @@ function PersonInvitation({ role, personId }: InvitationParams & { personId: str
 }
 
 export function InviteScreen(): ReactElement {
-  const { role = 'admin', personId, unitId } = useLocalSearchParams<Partial<InvitationParams>>();
+  const { role = 'admin', personId, unitId, unitName } = useLocalSearchParams<Partial<InvitationParams>>();
   return personId ? (
     <PersonInvitation role={role} personId={personId} />
   ) : (
-    <NewAccountForm role={role} unitId={unitId} />
+    <NewAccountForm role={role} unitId={unitId} unitName={unitName} />
   );
 }

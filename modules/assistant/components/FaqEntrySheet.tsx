@@ -45,7 +45,13 @@ export function FaqEntrySheet({ draft, onClose }: { draft: FaqDraft; onClose(): 
 
   return (
     <FormSheet form={form} title={t(id ? 'editTitle' : 'add')} onClose={onClose}>
-      <TextField control={form.control} name="question" label={t('question')} autoFocus={!question} />
+      <TextField
+        control={form.control}
+        name="question"
+        label={t('question')}
+        kind="sentence"
+        autoFocus={!question}
+      />
       <TextField
         control={form.control}
         name="answer"

@@ -33,7 +33,7 @@ export function ActivityRow({ activity }: { activity: Schemas['Activity'] }): Re
     <ListRow
       title={translateMessage(`activity:${activity.type}`, activity.parameters, activity.text)}
       subtitle={joinDetails(isNetwork ? activity.unitName : activity.actorName, formatTimeAgo(activity.at))}
-      lineCount={2}
+      lineCount={3}
       leading={<IconTile {...tileByEntity[activity.entity]} />}
       onPress={activity.isRecordDeleted ? undefined : () => openActivity(activity)}
     />

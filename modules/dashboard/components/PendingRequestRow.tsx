@@ -8,6 +8,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 import { ReportedPaymentRow } from './ReportedPaymentRow';
@@ -19,12 +20,13 @@ function OrderRow({ request }: { request: Request<'order'> }): ReactElement {
   const { formatDate } = useFormatter();
   const openRecord = useOpenRecord();
   const isNetwork = useSession().audience === 'network';
+  const isNarrow = useIsNarrowScreen();
   const statusText = t(`requests.orderStatus.${request.status}`, { date: formatDate(request.date) });
   return (
     <ListRow
       title={t('requests.order', { number: request.number, count: request.bookCount })}
       subtitle={joinDetails(isNetwork && request.unitName, statusText)}
-      leading={<IconTile icon="cube-outline" tone="info" />}
+      leading={!isNarrow && <IconTile icon="cube-outline" tone="info" />}
       onPress={() => openRecord({ entity: 'order', entityId: request.id })}
     />
   );
@@ -34,10 +36,11 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
   const { t } = useTranslation('dashboard');
   const openRecord = useOpenRecord();
   const isNetwork = useSession().audience === 'network';
+  const isNarrow = useIsNarrowScreen();
   const { id, unitId, unitName, studentId, studentName, title } = request;
   const withdrawal = useApiMutation('post', '/materials/{id}/transactions', {
     onSuccess: () => showToast(t('requests.handedOver', { title, name: studentName })),
-    onError: (error) => showErrorToast(error),
+    onError: showErrorToast,
   });
   const handOverButton = (
     <Button
@@ -54,7 +57,7 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
       title={studentName}
       subtitle={joinDetails(isNetwork && unitName, t('requests.reserved', { title }))}
       lineCount={2}
-      leading={<IconTile icon="book-outline" tone="accent" />}
+      leading={!isNarrow && <IconTile icon="book-outline" tone="accent" />}
       action={isNetwork ? undefined : handOverButton}
       onPress={() => openRecord({ entity: 'material', entityId: id, unitId })}
     />

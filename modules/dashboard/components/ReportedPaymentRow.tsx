@@ -11,6 +11,7 @@ import { showErrorToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { useOpenUnitScreen } from '@/modules/navigation/useOpenRecord';
 
@@ -24,6 +25,7 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
   const isOnline = useIsOnline();
   const openUnitScreen = useOpenUnitScreen();
   const isNetwork = useSession().audience === 'network';
+  const isNarrow = useIsNarrowScreen();
   const declineNotice = useApiMutation('post', '/payment-notices/{id}/decline', { onError: showErrorToast });
   const { id, invoiceId, date, unitId, unitName, studentName, currency } = request;
   const amount = formatMoney(request.amount, { currency });
@@ -63,7 +65,7 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
       title={studentName}
       subtitle={joinDetails(isNetwork && unitName, t('requests.reported', { amount }))}
       lineCount={2}
-      leading={<IconTile icon="cash-outline" tone="success" />}
+      leading={!isNarrow && <IconTile icon="cash-outline" tone="success" />}
       action={isNetwork ? undefined : answerButtons}
       onPress={openPayment}
     />

@@ -10,13 +10,13 @@ import { ActivityRow } from '../components/ActivityRow';
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
-  const { formatDate } = useFormatter();
+  const { formatRelativeDate } = useFormatter();
   return (
     <Screen title={t('activity.title')}>
       <PagedList
         list={useApiList('/activities', {})}
         getKey={(activity) => activity.id}
-        getGroupTitle={(activity) => formatDate(toCalendarDate(new Date(activity.at)), 'weekday')}
+        getGroupTitle={(activity) => formatRelativeDate(toCalendarDate(new Date(activity.at)))}
         renderRow={(activity) => <ActivityRow activity={activity} />}
         empty={
           <EmptyState icon="time" title={t('activity.emptyTitle')} message={t('activity.emptyMessage')} />

@@ -28,7 +28,7 @@ function LeadCardContent({ lead }: { lead: BoardLead }): ReactElement {
   const details = lead.excerpt ?? lead.notes ?? (lead.phone && formatPhone(lead.phone));
   return (
     <Column gap="xs" align="flex-start">
-      <Text variant="row" numberOfLines={1} style={styles.name}>
+      <Text variant="row" numberOfLines={2} style={styles.name}>
         {lead.name}
       </Text>
       {details ? (

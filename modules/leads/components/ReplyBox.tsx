@@ -35,7 +35,7 @@ function ClosedReplyBox({ lead, draft, onLogContact }: ReplyBoxProps): ReactElem
       <Text variant="secondary" color="secondaryText">
         {replyState !== 'open' && t(`reply.unavailable.${replyState}`)}
       </Text>
-      <Row gap="sm">
+      <Row gap="sm" wraps>
         <Button
           label={t('log.action')}
           icon="add"

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes, spacing } from '@/common/theme';
 import type { LeadDrag } from '../hooks/useLeadDrag';
 import { getLeadCount, leadStages, type LeadStage } from '../leadStages';
-
-const NARROW_SCREEN_WIDTH = 375;
 
 interface StageGridProps {
   counts: Schemas['LeadCounts'];
@@ -24,7 +23,7 @@ export function StageGrid({ counts, visibleStage, drag, onSelect }: StageGridPro
   const { t } = useTranslation('leads');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
-  const textVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'badge' : 'label';
+  const textVariant = useIsNarrowScreen() ? 'badge' : 'label';
   const highlightedStage = drag.card ? drag.hoveredStage : visibleStage;
 
   return (
@@ -42,7 +41,7 @@ export function StageGrid({ counts, visibleStage, drag, onSelect }: StageGridPro
               onPress={() => onSelect(stage)}
               style={[styles.tile, drag.card && styles.dropTarget, isHighlighted && styles.highlighted]}
             >
-              <Text variant={textVariant} color={color} numberOfLines={1} shrinks>
+              <Text variant={textVariant} color={color}>
                 {t(`stages.${stage}`)}
               </Text>
               <Text variant={textVariant} color={color}>
@@ -61,7 +60,8 @@ const CELL_PADDING = 3;
 
 const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xl - CELL_PADDING },
-  cell: { flexGrow: 1, flexBasis: '30%', padding: CELL_PADDING },
+  // Three to a row, unless a label needs more room.
+  cell: { flexGrow: 1, minWidth: '33%', padding: CELL_PADDING },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,7 +48,7 @@ function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: Rea
   return (
     <Screen
       title={lead.name}
-      subtitle={joinDetails(lead.phone && formatPhone(lead.phone), getSourceLabel(lead.source))}
+      subtitle={lead.phone ? formatPhone(lead.phone) : getSourceLabel(lead.source)}
       actions={<LeadHeaderActions lead={lead} />}
       toolbar={
         !isComposing && (

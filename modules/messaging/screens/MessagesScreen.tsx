@@ -13,6 +13,7 @@ import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { ConnectionNotice } from '../components/ConnectionNotice';
 import { MessageSheet } from '../components/MessageSheet';
 import { MessageStatusBadge } from '../components/MessageStatusBadge';
@@ -31,6 +32,7 @@ const statuses: Schemas['MessageStatus'][] = [
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const { formatRelativeDate, formatTime } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const [status, setStatus] = useState<Schemas['MessageStatus']>();
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const messages = useApiList('/messages', { query: { status } }, { keepsPreviousData: true });
@@ -50,7 +52,7 @@ export function MessagesScreen(): ReactElement {
         subtitle={joinDetails(formatTime(message.createdAt), description)}
         subtitleColor={message.status === 'not_sent' ? 'error' : undefined}
         lineCount={2}
-        leading={<Avatar name={message.recipientName} />}
+        leading={!isNarrow && <Avatar name={message.recipientName} />}
         trailing={<MessageStatusBadge status={message.status} />}
         onPress={() => setSelectedMessage(message)}
       />

@@ -21,7 +21,8 @@ export function SchoolSection(): ReactElement {
           leading={<IconTile icon="business-outline" />}
           onPress={() => router.push(`/units/${unit.id}/edit`)}
         />
-        {scope === 'school' && settingsLinks.map(({ title, subtitle, icon, href }) => (
+        {scope === 'school' &&
+          settingsLinks.map(({ title, subtitle, icon, href }) => (
             <ListRow
               key={href}
               title={i18n.t(title)}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
 import { useCacheScope } from '@/common/api/useApiQuery';
@@ -12,6 +12,7 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
+import { useFontScale } from '@/common/hooks/useFontScale';
 import { useSession } from '@/common/session/useSession';
 import {
   createTaskFormValues,
@@ -19,6 +20,10 @@ import {
   toTaskFormValues,
   type TaskInput,
 } from '../validation/taskForm';
+
+// The two fields stack on a screen that is too narrow for a whole date.
+const DATE_FIELD_WIDTH = 170;
+const TIME_FIELD_WIDTH = 125;
 
 interface TaskFormProps {
   /** The task being edited. */
@@ -49,6 +54,7 @@ function useAssigneeOptions(task?: Schemas['Task']): Option<string | null>[] {
 export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): ReactElement {
   const { t } = useTranslation('tasks');
   const { user } = useSession();
+  const fontScale = useFontScale();
   const assigneeOptions = useAssigneeOptions(task);
   const defaultValues = task ? toTaskFormValues(task) : createTaskFormValues(user.id);
   const form = useAppForm({ schema: taskFormSchema, defaultValues, onSubmit });
@@ -62,12 +68,12 @@ export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): Re
       actions={actions}
     >
       {header}
-      <TextField control={control} name="title" label={t('fields.title')} autoFocus={!task} />
+      <TextField control={control} name="title" label={t('fields.title')} kind="sentence" autoFocus={!task} />
       <Row align="flex-start" wraps>
-        <View style={styles.date}>
+        <View style={{ flexGrow: 1, flexBasis: DATE_FIELD_WIDTH * fontScale }}>
           <DateField control={control} name="date" label={t('fields.date')} />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 1, flexBasis: TIME_FIELD_WIDTH * fontScale }}>
           <TimeField control={control} name="time" label={t('fields.time')} />
         </View>
       </Row>
@@ -81,9 +87,3 @@ export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): Re
     </FormScreen>
   );
 }
-
-// The two fields stack on a screen that is too narrow for a whole date.
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 170 },
-  time: { flexGrow: 1, flexBasis: 125 },
-});

@@ -3,42 +3,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { Badge } from '@/common/components/Badge';
 import { Icon } from '@/common/components/Icon';
 import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
-import { playSelectionHaptic } from '@/common/feedback/haptics';
-import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { sizes, spacing } from '@/common/theme';
+import { useTaskCompletion } from '../useTaskCompletion';
 
 interface TaskProps {
   task: Schemas['Task'];
 }
 
 function TaskCheckbox({ task }: TaskProps): ReactElement {
-  const { t } = useTranslation('tasks');
-  const updateTask = useApiMutation('patch', '/tasks/{id}', {
-    onSuccess: ({ done }) => showToast(t(done ? 'toasts.completed' : 'toasts.reopened')),
-    onError: showErrorToast,
-  });
-  const isDone = (updateTask.isError ? undefined : updateTask.variables?.body.done) ?? task.done;
-
-  function toggleTask(): void {
-    playSelectionHaptic();
-    updateTask.mutate({ path: { id: task.id }, body: { done: !isDone } });
-  }
-
+  const { isDone, toggleDone } = useTaskCompletion(task);
   return (
     <Touchable
       role="checkbox"
       aria-label={task.title}
       aria-checked={isDone}
-      onPress={toggleTask}
+      onPress={toggleDone}
       style={styles.checkbox}
     >
       <Icon

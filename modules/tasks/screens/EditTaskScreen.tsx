@@ -6,7 +6,9 @@ import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
 import { RowGroup } from '@/common/components/Card';
+import { CheckRow } from '@/common/components/CheckRow';
 import { IconButton } from '@/common/components/IconButton';
+import { IconTile } from '@/common/components/IconTile';
 import { ListRow } from '@/common/components/ListRow';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
@@ -14,23 +16,33 @@ import { useConfirm } from '@/common/feedback/useConfirm';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 import { TaskForm } from '../components/TaskForm';
+import { useTaskCompletion } from '../useTaskCompletion';
 import type { TaskInput } from '../validation/taskForm';
 
-/** The lead or student that the task concerns. */
-function SubjectLink({ task }: { task: Schemas['Task'] }): ReactElement | null {
+/** The lead or student that the task concerns, and whether it is done. */
+function TaskSummary({ task }: { task: Schemas['Task'] }): ReactElement {
   const { t } = useTranslation('tasks');
   const openRecord = useOpenRecord();
+  const { isDone, toggleDone } = useTaskCompletion(task);
   const entity = task.leadId ? 'lead' : 'person';
   const entityId = task.leadId ?? task.studentId;
   const name = task.leadName ?? task.studentName;
-  if (!entityId || !name) return null;
+
   return (
     <RowGroup>
-      <ListRow
-        title={name}
-        subtitle={t(`open.${entity}`)}
-        leading={<Avatar name={name} />}
-        onPress={() => openRecord({ entity, entityId, unitId: task.unitId })}
+      {entityId && name ? (
+        <ListRow
+          title={name}
+          subtitle={t(`open.${entity}`)}
+          leading={<Avatar name={name} />}
+          onPress={() => openRecord({ entity, entityId, unitId: task.unitId })}
+        />
+      ) : null}
+      <CheckRow
+        title={t(isDone ? 'toasts.completed' : 'markDone')}
+        leading={<IconTile icon="checkmark-done" tone="success" />}
+        isChecked={isDone}
+        onToggle={toggleDone}
       />
     </RowGroup>
   );
@@ -78,7 +90,7 @@ export function EditTaskScreen(): ReactElement {
         <TaskForm
           task={task}
           actions={<DeleteTaskButton id={id} />}
-          header={<SubjectLink task={task} />}
+          header={<TaskSummary task={taskQuery.data ?? task} />}
           onSubmit={saveTask}
         />
       )}

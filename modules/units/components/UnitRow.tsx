@@ -6,17 +6,19 @@ import { Column } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 
 export function UnitRow({ unit, onPress }: { unit: Schemas['UnitSummary']; onPress(): void }): ReactElement {
   const { t } = useTranslation('units');
   const { formatMoney } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { creditBalance, currency } = unit;
   return (
     <ListRow
       title={unit.name}
       subtitle={t('studentCount', { count: unit.activeStudentCount })}
       lineCount={2}
-      leading={<IconTile icon="business-outline" />}
+      leading={!isNarrow && <IconTile icon="business-outline" />}
       trailing={
         <Column gap="xxs" align="flex-end">
           <Text variant="row" color={creditBalance.startsWith('-') ? 'error' : 'text'} isTabular>

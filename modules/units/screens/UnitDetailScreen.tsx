@@ -80,7 +80,7 @@ export function UnitDetailScreen(): ReactElement {
                 onPress={() => openInUnit(id, '/')}
               />
             )}
-            <UnitAdmins unitId={id} />
+            <UnitAdmins unitId={id} unitName={unit.name} />
             <ProfileSection unit={unit} />
           </>
         )}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
+import { playSelectionHaptic } from '@/common/feedback/haptics';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+
+/** `isDone` changes at once, and changes back when the request fails. */
+export function useTaskCompletion(task: Schemas['Task']): { isDone: boolean; toggleDone(): void } {
+  const { t } = useTranslation('tasks');
+  const updateTask = useApiMutation('patch', '/tasks/{id}', {
+    onSuccess: ({ done }) => showToast(t(done ? 'toasts.completed' : 'toasts.reopened')),
+    onError: showErrorToast,
+  });
+  const isDone = (updateTask.isError ? undefined : updateTask.variables?.body.done) ?? task.done;
+
+  function toggleDone(): void {
+    playSelectionHaptic();
+    updateTask.mutate({ path: { id: task.id }, body: { done: !isDone } });
+  }
+
+  return { isDone, toggleDone };
+}
