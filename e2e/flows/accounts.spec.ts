@@ -111,6 +111,15 @@ test("disabling an account signs its user's open app out", async ({ page, browse
   await expect(findButton(colleaguePage, 'Sign in')).toBeVisible();
 });
 
+test('signing in to a disabled account says so', async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { id, email } = (await createAccount(admin, { role: 'admin' })).session.user;
+  await admin.patch(`/users/${id}`, { active: false });
+  await page.goto('/');
+  await submitSignIn(page, { email, password: DEMO_PASSWORD });
+  await expect(findText(page, /This account is disabled/)).toBeVisible();
+});
+
 test('a franchisor works inside a unit and returns to the network', async ({ page }) => {
   const admin = await createEmptySchool();
   await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' });

@@ -26,7 +26,11 @@ defineScreens([
     },
   },
   { name: 'messages-reminders', path: '/settings/reminders' },
-  { name: 'messages-timing', path: '/settings/reminders', prepare: (page) => findButton(page, /First reminder/).click() },
+  {
+    name: 'messages-timing',
+    path: '/settings/reminders',
+    prepare: (page) => findButton(page, /First reminder/).click(),
+  },
   { name: 'messages-template', path: '/settings/reminder-template?kind=overdue' },
   { name: 'messages-whatsapp', path: '/settings/whatsapp', hasEmptyState: true },
 ]);

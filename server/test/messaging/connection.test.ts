@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
+import { createTestNetwork, createTestSchool } from '../factories/accounts.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-
-async function createNetworkSchool() {
-  const { id: parentUnitId } = await createTestUnit(server);
-  const franchisor = await loginAsRole(server, parentUnitId, 'franchisor');
-  return { franchisor, ...(await createTestSchool(server, { parentUnitId })) };
-}
 
 function setPhoneNumberId(user, unit) {
   return user.patch(`/units/${unit.id}`, { whatsappPhoneNumberId: randomUUID() });
@@ -23,12 +17,12 @@ test('the admin of a school without a franchisor sets the phone number id', asyn
 });
 
 test('the franchisor sets the phone number id of a unit', async () => {
-  const { franchisor, unit } = await createNetworkSchool();
+  const { franchisor, unit } = await createTestNetwork(server);
   expect((await setPhoneNumberId(franchisor, unit)).status).toBe(200);
 });
 
 test('the admin of a unit in a network gets 403 for the phone number id', async () => {
-  const { admin, unit } = await createNetworkSchool();
+  const { admin, unit } = await createTestNetwork(server);
   expect((await setPhoneNumberId(admin, unit)).status).toBe(403);
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestNetwork, createTestSchool, inviteTestUser, readLinkToken } from '../factories/accounts.js';
+import { createTestClass } from '../factories/classes.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -79,6 +80,14 @@ test('inviteUser returns 409 account_exists for a person who has an account', as
   await inviteTestUser(admin, input);
   const response = await admin.post('/users', { ...input, email: 'second@example.com' });
   expect([response.status, response.body.code]).toEqual([409, 'account_exists']);
+});
+
+test('inviteUser returns 409 person_archived for an archived teacher', async () => {
+  const { admin } = await createTestSchool(server);
+  const { teacherId: personId } = await createTestClass(admin);
+  await readBody(admin.delete(`/people/${personId}`));
+  const response = await admin.post('/users', { email: 'archived@example.com', role: 'teacher', personId });
+  expect([response.status, response.body.code]).toEqual([409, 'person_archived']);
 });
 
 test('inviteUser returns 400 for a student without personId', async () => {

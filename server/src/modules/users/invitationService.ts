@@ -4,7 +4,7 @@ import { enqueueJob } from '../../jobs/defineJob.js';
 import { sendPasswordLinkJob } from '../auth/jobs.js';
 import { findCredentials } from '../auth/sessionQueries.js';
 import { replacePasswordLink } from '../auth/passwordService.js';
-import { getPerson } from '../people/service.js';
+import { assertNotArchived, getPerson } from '../people/service.js';
 import { createUnitContext } from '../units/unitContext.js';
 import { findGuardian, findPersonUnit, insertUser } from './queries.js';
 import type { CreateUserInput, InvitedUser, ResendInvitationInput } from './schemas.js';
@@ -48,7 +48,10 @@ async function getAccountHolder(context: RequestContext, input: CreateUserInput)
   if (role === 'franchisor' || role === 'admin') return { displayName: getEmailLocalPart(email) };
   if (role === 'guardian') return getGuardianHolder(context, input);
   if (!personId) throw new InvalidFieldError('personId', 'required', `role ${role} requires personId`);
-  return { personId, displayName: (await getPerson(context, personId, role)).fullName };
+  const person = await getPerson(context, personId, role);
+  // An archived student may still need an account, to pay.
+  if (role === 'teacher') assertNotArchived(person);
+  return { personId, displayName: person.fullName };
 }
 
 export function getEmailLocalPart(email: string): string {
