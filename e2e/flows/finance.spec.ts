@@ -9,6 +9,7 @@ import {
   openApp,
   openTab,
 } from '../support/app';
+import { createClassroom } from '../support/createClassroom';
 
 /** A school whose student owes 100.00 in one installment, due yesterday unless overridden. */
 async function createSchoolWithInvoice({ lateFeePct = null, ...terms } = {}) {
@@ -52,6 +53,19 @@ test('acceptance check 2: an invoice for 1000 in 3 installments is 333.33, 333.3
     /333[.,]33/,
     /333[.,]34/,
   ]);
+});
+
+test("an enrolment fills in its class's price, discount and installments, and is linked", async ({ page }) => {
+  const { admin, classId } = await createClassroom();
+  await admin.patch(`/classes/${classId}`, { tuitionAmount: '1800', installmentCount: 6 });
+  const { id: studentId } = await admin.post('/people', { kind: 'student', fullName: 'Camila Duarte' });
+  const { id: enrolmentId } = await admin.post('/enrolments', { classId, studentId, discountPct: 10 });
+  await openApp(page, admin, `/invoices/new?studentId=${studentId}`);
+  await page.getByRole('checkbox', { name: 'English B1' }).click();
+  await findButton(page, /^Issue invoice for R\$\s1.620/).click();
+
+  await expect(findButton(page, /R\$\s270[.,]00 6 of 6/)).toBeVisible();
+  expect((await admin.get('/invoices')).items).toMatchObject([{ enrolmentId }]);
 });
 
 test('acceptance check 3: an installment due yesterday is overdue and its student is delinquent', async ({

@@ -66,6 +66,7 @@ export const finance = {
     nextDue: 'Next installment due {{date}}',
     overdueAmount: '{{amount}} overdue',
     lateFeeAmount: '{{amount}} late fee',
+    fillFromEnrolment: 'Fill in from an enrolment',
   },
   items: {
     title: 'Items',

@@ -68,6 +68,7 @@ export const finance: typeof english = {
     nextDue: 'Próxima cuota el {{date}}',
     overdueAmount: '{{amount}} vencidos',
     lateFeeAmount: '{{amount}} de recargo',
+    fillFromEnrolment: 'Completar con una matrícula',
   },
   items: {
     title: 'Conceptos',

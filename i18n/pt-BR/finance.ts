@@ -68,6 +68,7 @@ export const finance: typeof english = {
     nextDue: 'Próxima parcela em {{date}}',
     overdueAmount: '{{amount}} em atraso',
     lateFeeAmount: '{{amount}} de multa',
+    fillFromEnrolment: 'Preencher com uma matrícula',
   },
   items: {
     title: 'Itens',

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/common/components/Button';
 import { Text } from '@/common/components/Text';
@@ -11,11 +11,14 @@ import type { InvoiceTermsValues } from '../validation/invoiceForm';
 /** The discount and the installment plan, of the form in the enclosing FormProvider. */
 export function InvoiceTermsFields(): ReactElement {
   const { t } = useTranslation('finance');
-  const { control, resetField } = useFormContext<InvoiceTermsValues>();
+  const { control, setValue } = useFormContext<InvoiceTermsValues>();
   const [isPercentage, setIsPercentage] = useState(false);
+  // An enrolment can fill in a percentage while the amount field shows.
+  const hasPercentage = useWatch({ control, name: 'discountPct' }) !== '';
+  if (hasPercentage && !isPercentage) setIsPercentage(true);
 
   function switchDiscountField(): void {
-    resetField(isPercentage ? 'discountPct' : 'discount');
+    setValue(isPercentage ? 'discountPct' : 'discount', '', { shouldDirty: true, shouldValidate: true });
     setIsPercentage(!isPercentage);
   }
 

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiPreview } from '@/common/api/useApiPreview';
 import { useApiQuery } from '@/common/api/useApiQuery';
@@ -12,6 +13,7 @@ import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
+import { EnrolmentSuggestions } from '../components/EnrolmentSuggestions';
 import { InvoiceItemFields } from '../components/InvoiceItemFields';
 import { InvoicePlanPreview } from '../components/InvoicePlanPreview';
 import { InvoiceTermsFields } from '../components/InvoiceTermsFields';
@@ -21,12 +23,20 @@ import {
   invoiceFormSchema,
   invoiceKinds,
   invoicePreviewSchema,
+  toTuitionValues,
 } from '../validation/invoiceForm';
 
-function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | null }): ReactElement {
+interface InvoiceFormProps {
+  initialStudent: PersonReference | null;
+  initialEnrolment?: Schemas['UninvoicedEnrolment'];
+}
+
+function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
-  const linked = useLocalSearchParams<{ studentId?: string; enrolmentId?: string }>();
+  const params = useLocalSearchParams<{ studentId?: string; enrolmentId?: string }>();
+  // The link applies only while the form's student is the enrolment's.
+  const [link, setLink] = useState(params);
   const createInvoice = useApiMutation('post', '/invoices');
   const form = useAppForm({
     schema: invoiceFormSchema,
@@ -35,9 +45,10 @@ function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | nul
       student: initialStudent,
       kind: 'tuition',
       items: [blankInvoiceItem],
+      ...(initialEnrolment && toTuitionValues(initialEnrolment)),
     },
     async onSubmit({ student, ...input }) {
-      const enrolmentId = student.id === linked.studentId ? linked.enrolmentId : undefined;
+      const enrolmentId = student.id === link.studentId ? link.enrolmentId : undefined;
       const invoice = await createInvoice.mutateAsync({
         body: { ...input, studentId: student.id, enrolmentId },
       });
@@ -46,9 +57,15 @@ function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | nul
     },
   });
   const { control } = form;
+  const studentId = useWatch({ control, name: 'student' })?.id;
   const body = invoicePreviewSchema.safeParse(useWatch({ control })).data;
   const preview = useApiPreview('/invoices/preview', body ? { body } : null);
   const total = preview.isCurrent ? preview.query.data?.total : undefined;
+
+  function selectEnrolment(enrolment: Schemas['UninvoicedEnrolment'] | undefined): void {
+    setLink({ studentId, enrolmentId: enrolment?.id });
+    if (enrolment) form.reset({ ...form.getValues(), ...toTuitionValues(enrolment) }, { keepDefaultValues: true });
+  }
 
   return (
     <FormScreen
@@ -59,6 +76,7 @@ function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | nul
     >
       <FormProvider {...form}>
         <PersonField control={control} name="student" kind="student" label={t('student')} />
+        {studentId ? <EnrolmentSuggestions studentId={studentId} selectedId={link.enrolmentId} onSelect={selectEnrolment} /> : null}
         <ChoiceField
           control={control}
           name="kind"
@@ -73,17 +91,22 @@ function InvoiceForm({ initialStudent }: { initialStudent: PersonReference | nul
   );
 }
 
-function StudentInvoiceForm({ studentId }: { studentId: string }): ReactElement {
+function StudentInvoiceForm({ studentId, enrolmentId }: { studentId: string; enrolmentId?: string }): ReactElement {
   const { t } = useTranslation('finance');
-  const studentQuery = useApiQuery('/people/{id}', { path: { id: studentId } });
+  const path = { id: studentId };
+  const studentQuery = useApiQuery('/people/{id}', { path });
+  const enrolmentsQuery = useApiQuery('/students/{id}/uninvoiced-enrolments', { path });
   return (
     <EditScreenLoader query={studentQuery} title={t('invoice.new')}>
-      {({ id, fullName }) => <InvoiceForm initialStudent={{ id, fullName }} />}
+      {({ id, fullName }) => (
+<EditScreenLoader query={enrolmentsQuery} title={t('invoice.new')}>
+{({ items }) => <InvoiceForm initialStudent={{ id, fullName }} initialEnrolment={items.find((enrolment) => enrolment.id === enrolmentId)} />}
+</EditScreenLoader>)}
     </EditScreenLoader>
   );
 }
 
 export function NewInvoiceScreen(): ReactElement {
-  const { studentId } = useLocalSearchParams<{ studentId?: string }>();
-  return studentId ? <StudentInvoiceForm studentId={studentId} /> : <InvoiceForm initialStudent={null} />;
+  const { studentId, enrolmentId } = useLocalSearchParams<{ studentId?: string; enrolmentId?: string }>();
+  return studentId ? <StudentInvoiceForm studentId={studentId} enrolmentId={enrolmentId} /> : <InvoiceForm initialStudent={null} />;
 }

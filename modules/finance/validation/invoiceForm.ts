@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Schemas } from '@/common/api/types';
+import { getFormatter } from '@/common/format/useFormatter';
 import {
   allowBlank,
   requireAmount,
@@ -48,5 +50,19 @@ export const invoiceFormSchema = invoiceTermsSchema.extend({
   items: z.array(itemPriceSchema.extend({ description: requireText(200) })),
 });
 export type InvoiceFormValues = z.input<typeof invoiceFormSchema>;
+
+/** The fields that an enrolment fills in. */
+export function toTuitionValues(
+  enrolment: Schemas['UninvoicedEnrolment'],
+): Omit<InvoiceFormValues, 'student' | 'firstDueDate'> {
+  const { formatDecimalInput } = getFormatter();
+  return {
+    kind: 'tuition',
+    items: [{ description: enrolment.className, quantity: '1', unitPrice: formatDecimalInput(enrolment.tuitionAmount) }],
+    discount: '',
+    discountPct: formatDecimalInput(enrolment.discountPct),
+    installmentCount: String(enrolment.installmentCount ?? 1),
+  };
+}
 
 export const renegotiationFormSchema = invoiceTermsSchema.extend({ waiveLateFees: z.boolean() });

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invalidateAllQueries } from '@/common/api/queryClient';
 import { useApiMutation } from '@/common/api/useApiMutation';
+import { closeSheetThen } from '@/common/components/ActionSheet';
 import { Button } from '@/common/components/Button';
 import { Notice } from '@/common/components/Notice';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
@@ -54,6 +56,7 @@ export function IssueMaterialsSheet({ student, onClose }: StudentProps & { onClo
       selection={selection}
       onChange={setSelection}
       footer={footer}
+      emptyAction={{ label: t('receive.title'), needsConnection: true, onPress: () => closeSheetThen(onClose, () => router.push('/inventory/receive')) }}
       onClose={onClose}
     />
   );

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
-import { Button } from '@/common/components/Button';
+import { Button, type ButtonProps } from '@/common/components/Button';
 import { CheckRow } from '@/common/components/CheckRow';
 import { SearchSheet } from '@/common/components/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
@@ -30,6 +30,8 @@ interface MaterialPickerSheetProps extends MaterialScope {
   selection: IssuableMaterial[];
   onChange(selection: IssuableMaterial[]): void;
   footer: ReactNode;
+  /** Offered when nothing is in stock. */
+  emptyAction?: ButtonProps;
   onClose(): void;
 }
 
@@ -43,6 +45,7 @@ export function MaterialPickerSheet({
   classId,
   selection,
   onChange,
+  emptyAction,
   ...sheetProps
 }: MaterialPickerSheetProps): ReactElement {
   const { t } = useTranslation('inventory');
@@ -98,7 +101,7 @@ export function MaterialPickerSheet({
       list={materials}
       getKey={(material) => material.id}
       renderRow={renderRow}
-      empty={<EmptyState icon="library" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />}
+      empty={<EmptyState icon="library" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} action={emptyAction} />}
     />
   );
 }

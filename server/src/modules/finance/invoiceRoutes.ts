@@ -11,6 +11,7 @@ import {
   invoiceTotalsSchema,
   previewInvoiceSchema,
   renegotiationSchema,
+  uninvoicedEnrolmentSchema,
   updateInstallmentSchema,
 } from './invoiceSchemas.js';
 import {
@@ -21,6 +22,7 @@ import {
   previewRenegotiation,
   renegotiateInvoice,
 } from './invoiceService.js';
+import { listUninvoicedEnrolments } from './tuitionService.js';
 
 export const invoiceRoutes = [
   defineRoute({
@@ -40,6 +42,14 @@ export const invoiceRoutes = [
     query: invoiceFilterSchema,
     response: invoiceTotalsSchema,
     handler: (context, { query }) => getInvoiceTotals(context, query),
+  }),
+  defineRoute({
+    operationId: 'listUninvoicedEnrolments',
+    method: 'get',
+    path: '/students/{id}/uninvoiced-enrolments',
+    roles: STAFF_ROLES,
+    response: createPageSchema(uninvoicedEnrolmentSchema),
+    handler: (context, { params }) => listUninvoicedEnrolments(context, params.id),
   }),
   defineRoute({
     operationId: 'previewInvoice',

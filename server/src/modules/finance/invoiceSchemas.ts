@@ -140,6 +140,17 @@ export const tuitionPreviewSchema = z
   .meta({ id: 'TuitionPreview' });
 export type TuitionPreview = z.infer<typeof tuitionPreviewSchema>;
 
+export const uninvoicedEnrolmentSchema = z
+  .object({
+    id: z.string(),
+    className: z.string(),
+    tuitionAmount: z.string().nullable(),
+    installmentCount: z.number().nullable(),
+    discountPct: z.number().nullable(),
+  })
+  .meta({ id: 'UninvoicedEnrolment' });
+export type UninvoicedEnrolment = z.infer<typeof uninvoicedEnrolmentSchema>;
+
 export const renegotiationSchema = invoiceTermsSchema.extend({ waiveLateFees: z.boolean().optional() });
 export type RenegotiationInput = z.infer<typeof renegotiationSchema>;
 

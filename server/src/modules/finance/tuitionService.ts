@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
+import type { Page } from '../../http/pagination.js';
+import { getPerson } from '../people/service.js';
 import { getUnitSettings } from '../units/queries.js';
 import { buildInvoicePlan, calculateDiscount, getNextDueDate } from './invoicePlan.js';
-import type { InvoiceDetail, TuitionPreview } from './invoiceSchemas.js';
+import type { InvoiceDetail, TuitionPreview, UninvoicedEnrolment } from './invoiceSchemas.js';
 import { createInvoice } from './invoiceService.js';
 import { insertInvoices, type NewInvoice } from './invoiceWriteQueries.js';
+import { findUninvoicedEnrolments } from './tuitionQueries.js';
 
 export interface TuitionTerms {
   /** The class's price for the whole course. */
@@ -90,4 +93,10 @@ export async function createTuitionInvoices(
   });
   if (invoices.length > 0) await insertInvoices(context, invoices);
   return invoices.length;
+}
+
+/** The student's active enrolments that have no tuition invoice, with the terms that one would take. */
+export async function listUninvoicedEnrolments(context: UnitContext, studentId: string): Promise<Page<UninvoicedEnrolment>> {
+  await getPerson(context, studentId, 'student');
+  return { items: await findUninvoicedEnrolments(context, studentId), nextCursor: null };
 }

@@ -62,6 +62,7 @@ export const accessCases: AccessCases = {
     query: { unitId: owners.unit.id },
     privateIds: [(await createOverdueInvoice(owners)).studentId],
   }),
+  listUninvoicedEnrolments: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
   getStudentBalance: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
   listExpenses: async ({ admin }) => ({ privateIds: [(await createTestExpense(admin)).id] }),
   getExpenseTotals: async (owners) => ({
