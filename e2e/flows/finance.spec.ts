@@ -55,7 +55,9 @@ test('acceptance check 2: an invoice for 1000 in 3 installments is 333.33, 333.3
   ]);
 });
 
-test("an enrolment fills in its class's price, discount and installments, and is linked", async ({ page }) => {
+test("an enrolment fills in its class's price, discount and installments, and is linked", async ({
+  page,
+}) => {
   const { admin, classId } = await createClassroom();
   await admin.patch(`/classes/${classId}`, { tuitionAmount: '1800', installmentCount: 6 });
   const { id: studentId } = await admin.post('/people', { kind: 'student', fullName: 'Camila Duarte' });

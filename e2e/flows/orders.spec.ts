@@ -5,7 +5,10 @@ import { answerConfirmation, disconnectApi, findButton, findField, findText, ope
 import { createClassroom } from '../support/createClassroom';
 
 function createBook(franchisor) {
-  return franchisor.post('/catalogue-items', { title: `Workbook ${randomUUID().slice(0, 8)}`, format: 'physical' });
+  return franchisor.post('/catalogue-items', {
+    title: `Workbook ${randomUUID().slice(0, 8)}`,
+    format: 'physical',
+  });
 }
 
 async function setUpFranchise(credit?: string) {

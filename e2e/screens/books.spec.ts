@@ -51,6 +51,12 @@ async function chooseFirstBooks(page) {
   await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
 }
 
+async function openRefusal(page) {
+  await findButton(page, 'Confirm order').click();
+  await answerConfirmation(page, 'Confirm');
+  await findText(page, 'Short by').waitFor();
+}
+
 defineScreens([
   { name: 'books-inventory', path: '/inventory', hasEmptyState: true },
   {
@@ -71,6 +77,11 @@ defineScreens([
     name: 'books-copy-withdraw',
     path: createMaterialPath('status=reserved'),
     prepare: (page) => findButton(page, /^Withdraw$/).click(),
+  },
+  {
+    name: 'books-copy-write-off',
+    path: getSoldCopyPath,
+    prepare: (page) => findButton(page, 'Write off').click(),
   },
   { name: 'books-student', path: getStudentPath },
   {
@@ -103,6 +114,14 @@ defineScreens([
     },
   },
   { name: 'orders-form', path: createOrderPath('draft', '/edit') },
+  {
+    name: 'orders-cancel',
+    path: createOrderPath('draft'),
+    prepare: async (page) => {
+      await findButton(page, 'More actions').click();
+      await findButton(page, 'Cancel order').click();
+    },
+  },
   { name: 'orders-confirmed', path: createOrderPath('confirmed') },
   {
     name: 'orders-received',
@@ -118,10 +137,15 @@ defineScreens([
     name: 'orders-refusal',
     role: 'franchisor',
     path: getUnaffordableOrderPath,
+    prepare: openRefusal,
+  },
+  {
+    name: 'orders-override',
+    role: 'franchisor',
+    path: getUnaffordableOrderPath,
     prepare: async (page) => {
-      await findButton(page, 'Confirm order').click();
-      await answerConfirmation(page, 'Confirm');
-      await findText(page, 'Short by').waitFor();
+      await openRefusal(page);
+      await findButton(page, 'Confirm anyway').click();
     },
   },
   { name: 'orders-credit', role: 'franchisor', path: getCreditPath },

@@ -3,6 +3,7 @@ import type { Account } from '../support/api';
 import { findButton, findField } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
+import { API_URL } from '../support/environment';
 
 const getStudentId = (account: Account) => findPersonId(account, 'Bruno Carvalho');
 
@@ -40,11 +41,33 @@ defineScreens([
       await findField(page, 'Amount received').fill('500');
     },
   },
+  {
+    name: 'finance-payment-recorded',
+    path: '/delinquency',
+    prepare: async (page) => {
+      // The answer is simulated, so that the demo installment stays unpaid.
+      const payment = {
+        id: 'payment-1',
+        studentName: 'Bruno Carvalho',
+        currency: 'BRL',
+        method: 'cash',
+        receiptNumber: 1042,
+      };
+      await page.route(`${API_URL}/installments/*/payments`, (route) => route.fulfill({ json: payment }));
+      await openPaymentSheet(page);
+      await findButton(page, /^Record R/).click();
+    },
+  },
   { name: 'finance-invoice', path: getInvoicePath },
   {
     name: 'finance-invoice-actions',
     path: getInvoicePath,
     prepare: (page) => findButton(page, 'More actions').click(),
+  },
+  {
+    name: 'finance-installment-actions',
+    path: getInvoicePath,
+    prepare: (page) => findButton(page, /days overdue/).click(),
   },
   {
     name: 'finance-due-date',
@@ -82,5 +105,6 @@ defineScreens([
     name: 'finance-expense-form',
     path: async (account) => `/expenses/${(await account.get('/expenses')).items[0].id}`,
   },
+  { name: 'finance-expense-new', path: '/expenses/new', hasEmptyState: true },
   { name: 'finance-auto-collection', path: '/settings/auto-collection' },
 ]);

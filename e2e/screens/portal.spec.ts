@@ -37,6 +37,20 @@ defineScreens([
   },
   { name: 'portal-invoices', role: 'student', path: '/invoices' },
   { name: 'portal-invoices-guardian', role: 'guardian', path: '/invoices' },
+  {
+    name: 'portal-invoice',
+    role: 'guardian',
+    path: async (account) => `/invoices/${(await account.get('/invoices?overdue=true')).items[0].id}`,
+  },
+  {
+    name: 'portal-pay-choose',
+    role: 'guardian',
+    path: getPayPath,
+    prepare: async (page) => {
+      await findButton(page, 'Choose installments').click();
+      await page.getByRole('checkbox', { checked: false }).first().click();
+    },
+  },
   { name: 'portal-pay', role: 'guardian', path: getPayPath },
   {
     name: 'portal-pay-transfer',

@@ -14,9 +14,14 @@ interface EnrolmentSuggestionsProps {
 }
 
 /** The student's enrolments that have no tuition invoice yet. It shows nothing when there are none. */
-export function EnrolmentSuggestions({ studentId, selectedId, onSelect }: EnrolmentSuggestionsProps): ReactElement | null {
+export function EnrolmentSuggestions({
+  studentId,
+  selectedId,
+  onSelect,
+}: EnrolmentSuggestionsProps): ReactElement | null {
   const { t } = useTranslation('finance');
-  const enrolments = useApiQuery('/students/{id}/uninvoiced-enrolments', { path: { id: studentId } }).data?.items;
+  const enrolments = useApiQuery('/students/{id}/uninvoiced-enrolments', { path: { id: studentId } }).data
+    ?.items;
   if (!enrolments?.length) return null;
   return (
     <Field label={t('invoice.fillFromEnrolment')}>

@@ -64,7 +64,8 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
 
   function selectEnrolment(enrolment: Schemas['UninvoicedEnrolment'] | undefined): void {
     setLink({ studentId, enrolmentId: enrolment?.id });
-    if (enrolment) form.reset({ ...form.getValues(), ...toTuitionValues(enrolment) }, { keepDefaultValues: true });
+    if (enrolment)
+      form.reset({ ...form.getValues(), ...toTuitionValues(enrolment) }, { keepDefaultValues: true });
   }
 
   return (
@@ -76,7 +77,13 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
     >
       <FormProvider {...form}>
         <PersonField control={control} name="student" kind="student" label={t('student')} />
-        {studentId ? <EnrolmentSuggestions studentId={studentId} selectedId={link.enrolmentId} onSelect={selectEnrolment} /> : null}
+        {studentId ? (
+          <EnrolmentSuggestions
+            studentId={studentId}
+            selectedId={link.enrolmentId}
+            onSelect={selectEnrolment}
+          />
+        ) : null}
         <ChoiceField
           control={control}
           name="kind"
@@ -91,7 +98,13 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
   );
 }
 
-function StudentInvoiceForm({ studentId, enrolmentId }: { studentId: string; enrolmentId?: string }): ReactElement {
+function StudentInvoiceForm({
+  studentId,
+  enrolmentId,
+}: {
+  studentId: string;
+  enrolmentId?: string;
+}): ReactElement {
   const { t } = useTranslation('finance');
   const path = { id: studentId };
   const studentQuery = useApiQuery('/people/{id}', { path });
@@ -99,14 +112,24 @@ function StudentInvoiceForm({ studentId, enrolmentId }: { studentId: string; enr
   return (
     <EditScreenLoader query={studentQuery} title={t('invoice.new')}>
       {({ id, fullName }) => (
-<EditScreenLoader query={enrolmentsQuery} title={t('invoice.new')}>
-{({ items }) => <InvoiceForm initialStudent={{ id, fullName }} initialEnrolment={items.find((enrolment) => enrolment.id === enrolmentId)} />}
-</EditScreenLoader>)}
+        <EditScreenLoader query={enrolmentsQuery} title={t('invoice.new')}>
+          {({ items }) => (
+            <InvoiceForm
+              initialStudent={{ id, fullName }}
+              initialEnrolment={items.find((enrolment) => enrolment.id === enrolmentId)}
+            />
+          )}
+        </EditScreenLoader>
+      )}
     </EditScreenLoader>
   );
 }
 
 export function NewInvoiceScreen(): ReactElement {
   const { studentId, enrolmentId } = useLocalSearchParams<{ studentId?: string; enrolmentId?: string }>();
-  return studentId ? <StudentInvoiceForm studentId={studentId} enrolmentId={enrolmentId} /> : <InvoiceForm initialStudent={null} />;
+  return studentId ? (
+    <StudentInvoiceForm studentId={studentId} enrolmentId={enrolmentId} />
+  ) : (
+    <InvoiceForm initialStudent={null} />
+  );
 }

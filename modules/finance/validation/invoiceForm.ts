@@ -58,7 +58,13 @@ export function toTuitionValues(
   const { formatDecimalInput } = getFormatter();
   return {
     kind: 'tuition',
-    items: [{ description: enrolment.className, quantity: '1', unitPrice: formatDecimalInput(enrolment.tuitionAmount) }],
+    items: [
+      {
+        description: enrolment.className,
+        quantity: '1',
+        unitPrice: formatDecimalInput(enrolment.tuitionAmount),
+      },
+    ],
     discount: '',
     discountPct: formatDecimalInput(enrolment.discountPct),
     installmentCount: String(enrolment.installmentCount ?? 1),

@@ -56,7 +56,11 @@ export function IssueMaterialsSheet({ student, onClose }: StudentProps & { onClo
       selection={selection}
       onChange={setSelection}
       footer={footer}
-      emptyAction={{ label: t('receive.title'), needsConnection: true, onPress: () => closeSheetThen(onClose, () => router.push('/inventory/receive')) }}
+      emptyAction={{
+        label: t('receive.title'),
+        needsConnection: true,
+        onPress: () => closeSheetThen(onClose, () => router.push('/inventory/receive')),
+      }}
       onClose={onClose}
     />
   );

@@ -101,7 +101,14 @@ export function MaterialPickerSheet({
       list={materials}
       getKey={(material) => material.id}
       renderRow={renderRow}
-      empty={<EmptyState icon="library" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} action={emptyAction} />}
+      empty={
+        <EmptyState
+          icon="library"
+          title={t('picker.emptyTitle')}
+          message={t('picker.emptyMessage')}
+          action={emptyAction}
+        />
+      }
     />
   );
 }

@@ -15,14 +15,21 @@ async function createEnrolmentFixture() {
     admin,
     enrolmentId,
     createInvoice: (kind: string) => createTestInvoice(admin, studentId, { enrolmentId, kind }),
-    listEnrolments: async () => (await readBody(admin.get(`/students/${studentId}/uninvoiced-enrolments`))).items,
+    listEnrolments: async () =>
+      (await readBody(admin.get(`/students/${studentId}/uninvoiced-enrolments`))).items,
   };
 }
 
 test("an enrolment is listed with its class's price and installments, and its own discount", async () => {
   const { enrolmentId, listEnrolments } = await createEnrolmentFixture();
   expect(await listEnrolments()).toEqual([
-    { id: enrolmentId, className: 'English B1', tuitionAmount: '1800.00', installmentCount: 6, discountPct: 10 },
+    {
+      id: enrolmentId,
+      className: 'English B1',
+      tuitionAmount: '1800.00',
+      installmentCount: 6,
+      discountPct: 10,
+    },
   ]);
 });
 

@@ -96,7 +96,10 @@ export async function createTuitionInvoices(
 }
 
 /** The student's active enrolments that have no tuition invoice, with the terms that one would take. */
-export async function listUninvoicedEnrolments(context: UnitContext, studentId: string): Promise<Page<UninvoicedEnrolment>> {
+export async function listUninvoicedEnrolments(
+  context: UnitContext,
+  studentId: string,
+): Promise<Page<UninvoicedEnrolment>> {
   await getPerson(context, studentId, 'student');
   return { items: await findUninvoicedEnrolments(context, studentId), nextCursor: null };
 }
