@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/createTemplateDatabase.ts',
+    setupFiles: 'test/support/setUpSubprocesses.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,3 +1,4 @@
+import type { Language } from '../values/language.js';
 import type { Alignment } from './definition.js';
 import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, type TextStyle } from './theme.js';
@@ -14,6 +15,7 @@ export interface Band {
 
 export interface Layout {
   document: PDFKit.PDFDocument;
+  language: Language;
   contentWidth: number;
 }
 
@@ -53,17 +55,18 @@ function wrapCell({ document }: Layout, cell: Cell, width: number): string[] {
 /** Cells side by side, over a divider or on a tinted background. */
 export function createRowBand(layout: Layout, cells: Cell[], { paddingX = 6, isTinted = false } = {}): Band {
   const wrappedCells = cells.map((cell) => ({
-    ...cell,
+    cell,
     lines: wrapCell(layout, cell, cell.width - 2 * paddingX),
   }));
-  const textHeight = Math.max(...wrappedCells.map(({ lines, style }) => lines.length * style.lineHeight));
+  const textHeight = Math.max(...wrappedCells.map(({ cell, lines }) => lines.length * cell.style.lineHeight));
   const height = textHeight + 2 * rowPaddingY;
 
   function drawAt(y: number): void {
     if (isTinted) layout.document.rect(pageMargin, y, layout.contentWidth, height).fill(colors.tintedSurface);
     else drawRule(layout, y + height);
     let x = pageMargin;
-    for (const { lines, style, width, align } of wrappedCells) {
+    for (const { cell, lines } of wrappedCells) {
+      const { style, width, align } = cell;
       const box = { x: x + paddingX, y: y + rowPaddingY, width: width - 2 * paddingX, align };
       drawLines(layout.document, lines, style, box);
       x += width;
@@ -72,7 +75,7 @@ export function createRowBand(layout: Layout, cells: Cell[], { paddingX = 6, isT
   return { height, drawAt };
 }
 
-/** Groups bands into pages of at most `pageHeight`. Lazy, so that only one page is in memory. */
+/** Groups bands into pages of at most `pageHeight`. Lazy, so that the caller can yield between pages. */
 export function* paginateBands(bands: Iterable<Band>, pageHeight: number): Generator<Band[]> {
   let page: Band[] = [];
   for (const band of bands) {

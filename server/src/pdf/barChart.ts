@@ -1,3 +1,4 @@
+import { getLocale } from '../values/language.js';
 import { drawRule, type Band, type Layout } from './bands.js';
 import type { PdfBarChart } from './definition.js';
 import { drawLines, measureText, wrapText } from './text.js';
@@ -36,7 +37,7 @@ function drawLegend({ document }: Layout, seriesNames: string[], y: number): voi
 }
 
 export function createBarChartBand(layout: Layout, chart: PdfBarChart): Band {
-  const { document, contentWidth } = layout;
+  const { document, language, contentWidth } = layout;
   const ticks = getTicks(chart.groups.flatMap((group) => group.values));
   const maximum = Math.max(...ticks);
   const scale = plotHeight / (maximum - Math.min(...ticks));
@@ -54,7 +55,7 @@ export function createBarChartBand(layout: Layout, chart: PdfBarChart): Band {
     for (const tick of ticks) {
       drawRule(layout, toY(tick));
       const box = { x: pageMargin, y: toY(tick) - labelStyle.lineHeight, width: axisWidth };
-      drawLines(document, [chart.formatTick(tick)], labelStyle, box);
+      drawLines(document, [tick.toLocaleString(getLocale(language)) + chart.tickSuffix], labelStyle, box);
     }
     for (const [groupIndex, { values, labelLines }] of groups.entries()) {
       const x = pageMargin + axisWidth + groupIndex * groupWidth;

@@ -29,7 +29,8 @@ export interface PdfBarChart {
   /** One or two series. A legend is drawn when there are two. */
   seriesNames: string[];
   groups: { label: string; values: number[] }[];
-  formatTick: (value: number) => string;
+  /** Follows each number on the axis, such as "%". */
+  tickSuffix: string;
 }
 
 export interface PdfParagraph {

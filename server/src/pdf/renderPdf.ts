@@ -42,8 +42,7 @@ function drawFooter({ document, contentWidth }: Layout, title: string, pageLabel
 
 /**
  * Renders an A4 document with the school's header and a numbered footer on every page.
- * A first pass counts the pages, so the second can write each page out instead of buffering them all.
- * Both yield to the event loop between pages, so a long document does not block other requests.
+ * It yields to the event loop between pages, so a long document does not block other requests.
  */
 export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
   const { title, school, language, orientation = 'portrait' } = definition;
@@ -55,25 +54,25 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
     info: { Title: title, Author: school.name, Creator: 'Cognate' },
   });
   const output = buffer(document);
-  const layout = { document, contentWidth: document.page.width - 2 * pageMargin };
+  const layout = { document, language, contentWidth: document.page.width - 2 * pageMargin };
   const schoolBands = createSchoolBands(layout, school);
   const headerHeight = schoolBands.reduce((sum, band) => sum + band.height, 0);
   const bodyHeight = document.page.height - 2 * pageMargin - headerHeight - footerHeight;
-  const createPages = (): Generator<Band[]> => paginateBands(createBodyBands(layout, definition), bodyHeight);
 
-  let pageCount = 0;
-  for (const pages = createPages(); !pages.next().done; pageCount += 1) await setImmediate();
+  const pages: Band[][] = [];
+  for (const bodyBands of paginateBands(createBodyBands(layout, definition), bodyHeight)) {
+    pages.push(bodyBands);
+    await setImmediate();
+  }
 
-  let pageNumber = 0;
-  for (const bodyBands of createPages()) {
-    pageNumber += 1;
-    if (pageNumber > 1) document.addPage();
+  for (const [pageIndex, bodyBands] of pages.entries()) {
+    if (pageIndex > 0) document.addPage();
     let y = pageMargin;
     for (const band of [...schoolBands, ...bodyBands]) {
       band.drawAt(y);
       y += band.height;
     }
-    drawFooter(layout, title, pageLabels[language](pageNumber, pageCount));
+    drawFooter(layout, title, pageLabels[language](pageIndex + 1, pages.length));
     await setImmediate();
   }
   document.end();

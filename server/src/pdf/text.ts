@@ -1,5 +1,4 @@
 import type { Alignment } from './definition.js';
-import { getFontBytes, type FontName } from './fonts.js';
 import { splitIntoRuns, type TextRun } from './textRuns.js';
 import type { TextStyle } from './theme.js';
 
@@ -13,10 +12,6 @@ export interface TextBox {
 const alignmentFactors: Record<Alignment, number> = { left: 0, center: 0.5, right: 1 };
 const graphemeSegmenter = new Intl.Segmenter();
 
-function applyFont(document: PDFKit.PDFDocument, fontName: FontName, size: number): void {
-  document.registerFont(fontName, getFontBytes(fontName)).font(fontName, size);
-}
-
 /** Options for a run that pdfkit's default, cached word-by-word shaping would get wrong. */
 function getShapingOptions(run: TextRun): object {
   // Any feature list makes pdfkit shape the run whole, which keeps its words in right-to-left order.
@@ -26,8 +21,7 @@ function getShapingOptions(run: TextRun): object {
 }
 
 function measureRun(document: PDFKit.PDFDocument, run: TextRun, style: TextStyle): number {
-  applyFont(document, run.fontName, style.size);
-  return document.widthOfString(run.text, getShapingOptions(run));
+  return document.font(run.font, style.size).widthOfString(run.text, getShapingOptions(run));
 }
 
 export function measureText(document: PDFKit.PDFDocument, line: string, style: TextStyle): number {
@@ -78,16 +72,16 @@ export function drawLines(
   for (const [index, line] of lines.entries()) {
     // The fonts differ in ascent, so runs are placed by their shared baseline.
     const baseline = box.y + (index + 0.5) * style.lineHeight + style.size * 0.36;
-    const freeWidth = box.width - measureText(document, line, style);
+    const runs = splitIntoRuns(line, style.weight).map((run) => ({
+      run,
+      width: measureRun(document, run, style),
+    }));
+    const freeWidth = runs.reduce((remainingWidth, { width }) => remainingWidth - width, box.width);
     let x = box.x + freeWidth * alignmentFactors[box.align ?? 'left'];
-    for (const run of splitIntoRuns(line, style.weight)) {
-      applyFont(document, run.fontName, style.size);
-      document.text(run.text, x, baseline, {
-        ...getShapingOptions(run),
-        lineBreak: false,
-        baseline: 'alphabetic',
-      });
-      x += measureRun(document, run, style);
+    for (const { run, width } of runs) {
+      const options = { lineBreak: false, baseline: 'alphabetic' as const, ...getShapingOptions(run) };
+      document.font(run.font, style.size).text(run.text, x, baseline, options);
+      x += width;
     }
   }
 }

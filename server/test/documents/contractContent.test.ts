@@ -67,6 +67,11 @@ describe('DOCX', () => {
     expect(String(page)).toContain('<header>Pinheiros</header><p>Terms</p><footer>10 March 2027</footer>');
   });
 
+  test('shows a long contract in the view', async () => {
+    const file = await createDocxFile(['word '.repeat(200_000), '{{student.fullName}}']);
+    expect(String(await fillTemplate(file, { urlField: 'viewUrl' }))).toContain('<p>Ana Ribeiro</p>');
+  });
+
   test('fills a footnote', async () => {
     const paragraph = new Paragraph({ children: [new FootnoteReferenceRun(1)] });
     const footnotes = { 1: { children: [new Paragraph('{{class.level}}')] } };

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createTestSchool } from '../factories/accounts.js';
 import {
@@ -76,7 +77,7 @@ describe('a signed copy', () => {
 
   test('that is a photo downloads unchanged', async () => {
     const { admin, attachCopy } = await createLinkedDocument();
-    const content = Buffer.from('ffd8ffe000104a464946', 'hex');
+    const content = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), randomBytes(200_000)]);
     const copy = await readBody(attachCopy({ name: 'photo.jpg', content }));
     expect(await readLinkedFile(server, admin, copy.id)).toEqual(content);
   });

@@ -1,7 +1,6 @@
 import { Footer, PageNumber, Paragraph, TextRun } from 'docx';
 import { expect, test } from 'vitest';
-import { renderFileView } from '../../src/modules/documents/fileView.js';
-import { contentTypes } from '../../src/modules/files/fileTypes.js';
+import { renderWordView } from '../../src/modules/documents/wordView.js';
 import { createDocxFile } from '../factories/documents.js';
 
 const levels = [
@@ -18,7 +17,7 @@ function createClause(text: string, level = 0, instance = 0) {
 async function renderView(children, sectionOptions = {}) {
   const numbering = { config: [{ reference: 'clauses', levels }] };
   const file = await createDocxFile(children, sectionOptions, { numbering });
-  return renderFileView({ ...file, contentType: contentTypes.docx });
+  return String(await renderWordView(file.content));
 }
 
 test('clause numbers continue after an unnumbered paragraph', async () => {

@@ -118,6 +118,13 @@ describe('commitImport', () => {
   });
 });
 
+test('20,000 rows import', async () => {
+  const { admin } = await createTestSchool(server);
+  const lines = Array.from({ length: 20_000 }, (_, index) => `Student ${index},${index + 1}`);
+  await commitTestImport(admin, createCsvFile('Name,CPF', ...lines));
+  expect((await readBody(admin.get('/people/counts'))).studentCount).toBe(20_000);
+});
+
 describe('matching', () => {
   const storedStudent = { docId: '001.234.567-89', birthDate: '2011-03-25', phone: '11 98888-7777' };
 
@@ -133,6 +140,17 @@ describe('matching', () => {
     await createTestStudent(admin, storedStudent);
     const { rows } = await previewTestImport(admin, createCsvFile('Name,CPF,Birth date,Phone', line));
     expect(rows[0].status).toBe(expectedStatus);
+  });
+
+  test.each([
+    ["Lia D'Ávila", 'LIA DAVILA'],
+    ['Андрей Ким', 'андреи ким'],
+    ['王 芳', '王芳'],
+  ])('the stored name %s matches the row %s', async (fullName, rowName) => {
+    const { admin } = await createTestSchool(server);
+    await createTestStudent(admin, { fullName });
+    const { rows } = await previewTestImport(admin, createCsvFile('Name', rowName));
+    expect(rows[0].candidates).toMatchObject([{ fullName }]);
   });
 
   test('one document id under two names in a file is an error on both rows', async () => {

@@ -20,12 +20,23 @@ function createNames(count: number) {
 }
 
 describe('renderPdf', () => {
-  test.each(['Łucja Şahin', 'Олена Коваль', 'Nguyễn Thị An', '王芳', '김민준', 'محمد علي'])(
-    'prints %s',
-    async (name) => {
-      expect(await readPdfText(await renderBlocks([createTable([name])]))).toContain(name);
-    },
-  );
+  test.each([
+    'Łucja Şahin',
+    'Олена Коваль',
+    'Nguyễn Thị An',
+    '王芳',
+    '김민준',
+    'محمد علي',
+    'דוד כהן',
+    'สมชาย',
+  ])('prints %s', async (name) => {
+    expect(await readPdfText(await renderBlocks([createTable([name])]))).toContain(name);
+  });
+
+  test('keeps the text of a letter that an earlier document printed only with an accent', async () => {
+    await renderBlocks([createTable(['Ź'])]);
+    expect(await readPdfText(await renderBlocks([createTable(['Zoe'])]))).toContain('Zoe');
+  });
 
   test('repeats the school and the table header on every page', async () => {
     const pages = await readPdfPages(await renderBlocks([createTable(createNames(80))]));

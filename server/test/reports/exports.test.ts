@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import readExcelFile from 'read-excel-file/node';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MAX_EXPORT_ROW_COUNT } from '../../src/modules/reports/export/reportTable.js';
+import { LARGE_REPORT_ROW_COUNT } from '../../src/modules/reports/exportService.js';
 import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestExpense } from '../factories/finance.js';
@@ -33,8 +34,8 @@ async function getPdfText(name: string, query = {}, user = fixture.admin) {
   return readPdfText(await readBody(user.get(`/reports/${name}/pdf`).query(query)));
 }
 
-async function getSheetRows(name: string, sheetName: string) {
-  const content = await readBody(fixture.admin.get(`/reports/${name}/xlsx`).responseType('blob'));
+async function getSheetRows(name: string, sheetName: string, user = fixture.admin) {
+  const content = await readBody(user.get(`/reports/${name}/xlsx`).responseType('blob'));
   return (await readExcelFile(content)).find(({ sheet }) => sheet === sheetName)?.data;
 }
 
@@ -98,15 +99,26 @@ describe('XLSX export', () => {
   });
 });
 
-test('an export returns 409 export_too_large above MAX_EXPORT_ROW_COUNT rows', async () => {
+async function createGradedStudents(studentCount: number) {
   const { unit, admin } = await createTestSchool(server);
   const assessment = await createTestAssessment(admin, (await createTestClass(admin)).id);
   await sql`
     with students as (
       insert into people (unit_id, kind, full_name)
-      select ${unit.id}, 'student', 'Student' from generate_series(0, ${MAX_EXPORT_ROW_COUNT}::int) returning id)
+      select ${unit.id}, 'student', 'Student' from generate_series(1, ${studentCount}::int) returning id)
     insert into grades (unit_id, assessment_id, student_id, score)
     select ${unit.id}, ${assessment.id}, id, 7 from students`.execute(server.database);
+  return admin;
+}
+
+test('an export that runs in a subprocess holds every row', async () => {
+  const admin = await createGradedStudents(LARGE_REPORT_ROW_COUNT + 1);
+  const [, ...rows] = await getSheetRows('grades', 'By student', admin);
+  expect(rows).toHaveLength(LARGE_REPORT_ROW_COUNT + 1);
+});
+
+test('an export returns 409 export_too_large above MAX_EXPORT_ROW_COUNT rows', async () => {
+  const admin = await createGradedStudents(MAX_EXPORT_ROW_COUNT + 1);
   const response = await admin.get('/reports/grades/pdf');
   expect([response.status, response.body.code]).toEqual([409, 'export_too_large']);
 });

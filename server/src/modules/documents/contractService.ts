@@ -21,6 +21,9 @@ import { fillTemplate } from './templateFile.js';
 import { findDefaultTemplate, type TemplateRow } from './templateQueries.js';
 import { assertNotArchived, getTemplateRow } from './templateService.js';
 
+// Each contract holds a copy of its template's images, so those of a large template are stored in batches.
+const MAX_PENDING_BYTES = 8 * 1024 * 1024;
+
 export type ContractOutcome = 'generated' | 'blocked' | 'no_template';
 
 function getTaskKey(enrolmentId: string): string {
@@ -134,6 +137,8 @@ export async function generateDefaultContracts(
         const contract = renderContract(template, content, data);
         documents.push({ ...contract, studentId: student.id, enrolmentId: enrolment.id });
       }
+      if (documents.length * content.length > MAX_PENDING_BYTES)
+        await attachDocuments(context, documents.splice(0));
       // Rendering is synchronous; yielding lets other requests run during a class's renewal.
       await setImmediate();
     }

@@ -37,11 +37,11 @@ export function sanitizeContent(html: string): string {
 }
 
 /** The policy is repeated in the page, because a shared or printed file has no response headers. */
-export function createPage(sanitizedContent: string): string {
-  return `<!doctype html>
+export function createPage(sanitizedContent: string): Buffer {
+  return Buffer.from(`<!doctype html>
 <html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>${BASE_STYLE}</style></head>
-<body>${sanitizedContent}</body></html>`;
+<body>${sanitizedContent}</body></html>`);
 }

@@ -47,6 +47,6 @@ export function inspectHtml(source: string): { uses: TagUse[]; text: string } {
   return { uses: collectUses(parseTokens(source), false), text: source };
 }
 
-export function fillHtml(source: string, data: MergeData): string {
+export function fillHtml(source: string, data: MergeData): Buffer {
   return createPage(sanitizeContent(renderTokens(parseTokens(source), data)));
 }

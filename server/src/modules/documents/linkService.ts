@@ -3,8 +3,8 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context, UnitContext } from '../../context.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
 import { getSigningKey } from '../auth/tokens.js';
-import type { StoredFile } from '../files/queries.js';
-import { findDocumentFile } from './queries.js';
+import { getFile, type StoredFile } from '../files/queries.js';
+import { findDocumentFileKey } from './queries.js';
 import type { DocumentLink } from './schemas.js';
 import { getDocument } from './service.js';
 
@@ -40,7 +40,7 @@ export async function getLinkedFile(context: Context, id: string, token: string)
     if (!(error instanceof errors.JOSEError)) throw error;
     throw new HttpError(403, 'document_link_invalid', `token is expired or is not a link to document ${id}`);
   }
-  const file = await findDocumentFile(context, id);
-  if (!file) throw new NotFoundError('document', id);
-  return file;
+  const document = await findDocumentFileKey(context, id);
+  if (!document) throw new NotFoundError('document', id);
+  return getFile(context, document.fileKey);
 }

@@ -62,7 +62,7 @@ export async function renderPreview(
   file: StoredFile,
 ): Promise<string> {
   const content = fillTemplate(format, file.content, await createSampleData(context));
-  return renderFileView({ ...file, content });
+  return String(await renderFileView({ ...file, content }));
 }
 
 export async function listMergeTags(context: UnitContext): Promise<MergeTag[]> {

@@ -60,13 +60,8 @@ export function findDocuments(context: UnitContext, { studentId, cursor, limit }
 }
 
 /** Checks no access: the caller has verified a link to `id`. */
-export function findDocumentFile({ database }: Context, id: string) {
-  return database
-    .selectFrom('documents')
-    .innerJoin('files', 'files.key', 'documents.fileKey')
-    .select(['files.name', 'contentType', 'content'])
-    .where('documents.id', '=', id)
-    .executeTakeFirst();
+export function findDocumentFileKey({ database }: Context, id: string) {
+  return database.selectFrom('documents').select('fileKey').where('id', '=', id).executeTakeFirst();
 }
 
 export function deleteDocumentRows({ database, unit }: UnitContext, column: 'id' | 'studentId', id: string) {

@@ -4,11 +4,11 @@ import type { UploadedFile } from '../../http/defineRoute.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
+import { runInSubprocess } from '../../subprocess/runTask.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { InvalidFileError } from '../files/errors.js';
 import { contentTypes, getBinaryType, toFileName } from '../files/fileTypes.js';
-import { assertReadablePdf } from '../files/pdfPages.js';
 import type { StoredFile } from '../files/queries.js';
 import { deleteFiles, storeFiles } from '../files/service.js';
 import {
@@ -84,7 +84,7 @@ export async function attachSignedCopy(
   if (type !== 'pdf' && type !== 'jpg' && type !== 'png') {
     throw new InvalidFileError('signed_copy_type_unsupported', 'file must be a PDF, JPEG or PNG');
   }
-  if (type === 'pdf') await assertReadablePdf(content);
+  if (type === 'pdf') await runInSubprocess('assertReadablePdf', [content]);
   const { studentId, studentName, enrolmentId, name } = original;
   const file = {
     name: toFileName(`${name} - ${studentName}`, type),

@@ -11,7 +11,7 @@ import { createTagReport, type MergeData, type TagReport } from './mergeTags.js'
 
 const MAX_TAG_COUNT = 200;
 // Parsing takes about a hundred bytes of memory per byte of markup. A long contract has under 1 MB.
-const maxMarkupBytes: Record<TemplateFormat, number> = { docx: 3_000_000, html: 1_000_000 };
+const maxMarkupBytes: Record<TemplateFormat, number> = { docx: 1_500_000, html: 1_000_000 };
 const SINGLE_BRACE_TAG = /(?<!\{)\{ ?[#/]?[\p{L}_][\p{L}\d_. ]{0,60}\}(?!\})/u;
 
 export interface TemplateFile extends TagReport {
@@ -73,5 +73,5 @@ export async function readTemplateFile(upload: UploadedFile): Promise<TemplateFi
 }
 
 export function fillTemplate(format: TemplateFormat, content: Buffer, data: MergeData): Buffer {
-  return format === 'docx' ? fillDocx(content, data) : Buffer.from(fillHtml(decodeText(content), data));
+  return format === 'docx' ? fillDocx(content, data) : fillHtml(decodeText(content), data);
 }

@@ -1,11 +1,14 @@
 import { parse } from 'node:path';
 import type { RequestContext, UnitContext } from '../../context.js';
+import { isTransientDatabaseError } from '../../database/transientErrors.js';
 import type { UploadedFile } from '../../http/defineRoute.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
+import { runTask } from '../../subprocess/runTask.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { InvalidFileError } from '../files/errors.js';
+import { isLargeFile } from '../files/fileSize.js';
 import { getFile, type StoredFile } from '../files/queries.js';
 import { deleteFiles, storeFile } from '../files/service.js';
 import { findNearestTag } from './nearestTag.js';
@@ -16,7 +19,6 @@ import {
   type TemplateQuery,
   type UpdateTemplateInput,
 } from './schemas.js';
-import { readTemplateFile } from './templateFile.js';
 import {
   deleteDefaultTemplates,
   findTemplate,
@@ -73,9 +75,12 @@ export async function previewTemplate(context: UnitContext, id: string): Promise
 }
 
 async function storeTemplateFile(context: UnitContext, upload: UploadedFile): Promise<FileColumns> {
-  const { file, ...columns } = await readTemplateFile(upload);
+  const { file, ...columns } = await runTask('readTemplateFile', [upload], {
+    isLarge: await isLargeFile(upload.content),
+  });
   // A file that cannot be rendered must be refused now, not during an enrolment.
-  await renderPreview(context, columns.format, file).catch(() => {
+  await renderPreview(context, columns.format, file).catch((error: unknown) => {
+    if (isTransientDatabaseError(error)) throw error;
     throw new InvalidFileError('file_damaged', 'file cannot be rendered with sample data');
   });
   return { ...columns, fileKey: await storeFile(context, file) };

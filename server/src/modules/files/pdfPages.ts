@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { PDFiumLibrary, type PDFiumDocument, type PDFiumPage } from '@hyzyla/pdfium';
 import jpeg from 'jpeg-js';
 import { InvalidFileError } from './errors.js';
@@ -12,7 +11,7 @@ export interface RenderedPage {
   text: string;
 }
 
-/** WebAssembly memory never shrinks, so each file gets an instance that is collected afterwards. */
+/** Call it in a subprocess: rendering is synchronous, and WebAssembly memory never shrinks. */
 async function readPdf<TResult>(
   content: Buffer,
   read: (document: PDFiumDocument) => Promise<TResult>,
@@ -45,8 +44,6 @@ export function renderPdfPages(content: Buffer): Promise<{ pages: RenderedPage[]
     const pages: RenderedPage[] = [];
     while (pages.length < Math.min(pageCount, MAX_RENDERED_PAGE_COUNT)) {
       pages.push(await renderPage(document.getPage(pages.length)));
-      // Rendering is synchronous; yielding lets other requests run between pages.
-      await setImmediate();
     }
     return { pages, pageCount };
   });

@@ -1,4 +1,8 @@
+import { sql } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
+import { NotFoundError } from '../../http/errors.js';
+
+const CHUNK_BYTES = 64 * 1024;
 
 export interface StoredFile {
   name: string;
@@ -22,12 +26,18 @@ export async function insertFiles({ database, unit }: UnitContext, files: (Store
 }
 
 /** Checks no access: the caller reads `key` from a record that it may see. */
-export function getFile({ database }: Context, key: string): Promise<StoredFile> {
-  return database
+export async function getFile({ database }: Context, key: string): Promise<StoredFile> {
+  // One row per chunk, because pg takes several times a value's size in memory to decode it.
+  const chunks = await database
     .selectFrom('files')
-    .select(['name', 'contentType', 'content'])
+    .crossJoinLateral(sql`generate_series(0, length(content), ${sql.lit(CHUNK_BYTES)})`.as('chunkOffset'))
+    .select(['name', 'contentType'])
+    .select(sql<Buffer>`substring(content from chunk_offset + 1 for ${sql.lit(CHUNK_BYTES)})`.as('content'))
     .where('key', '=', key)
-    .executeTakeFirstOrThrow();
+    .orderBy(sql`chunk_offset`)
+    .execute();
+  if (!chunks[0]) throw new NotFoundError('file', key);
+  return { ...chunks[0], content: Buffer.concat(chunks.map((chunk) => chunk.content)) };
 }
 
 export async function deleteFileRows({ database }: Context, keys: string[]) {

@@ -1,5 +1,5 @@
 import { toComparisonKey } from './cells.js';
-import type { ClassRoster } from './queries.js';
+import type { ClassRoster } from './matchQueries.js';
 import type { ProblemCode } from './schemas.js';
 
 export interface TargetClass {

@@ -5,7 +5,7 @@ import type { NewGuardian, NewStudent } from '../people/bulkQueries.js';
 import { toComparisonKey } from './cells.js';
 import { ClassIndex } from './ClassIndex.js';
 import { GuardianIndex } from './GuardianIndex.js';
-import type { UnitRecords } from './queries.js';
+import type { CandidateRecords } from './matchQueries.js';
 import type { ParsedRow } from './rowParser.js';
 import type { ImportOptions, ImportRow, Problem } from './schemas.js';
 import { StudentIndex, toDocIdKey, type KnownStudent } from './StudentIndex.js';
@@ -38,7 +38,7 @@ export class ImportPlan {
   private readonly namesByDocId = new Map<string, string[]>();
 
   constructor(
-    records: UnitRecords,
+    records: CandidateRecords,
     parsedRows: ParsedRow[],
     private readonly options: Decisions,
   ) {

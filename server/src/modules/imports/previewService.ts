@@ -5,7 +5,7 @@ import { formatAmount, sumAmounts } from '../../values/money.js';
 import type { SheetRow } from './cells.js';
 import { resolveColumnFormats } from './columnFormats.js';
 import { ImportPlan } from './ImportPlan.js';
-import { getUnitRecords } from './queries.js';
+import { findCandidateRecords } from './matchQueries.js';
 import { parseRow, type ParsedRow } from './rowParser.js';
 import type { ImportOptions, ImportPreview, ImportRow, ImportSummary } from './schemas.js';
 import type { Sheet } from './sheet.js';
@@ -73,7 +73,7 @@ export async function planImport(
     // Parsing is synchronous; yielding lets other requests run during a large import.
     if (parsedRows.length % ROWS_PER_YIELD === 0) await setImmediate();
   }
-  const plan = new ImportPlan(await getUnitRecords(context), parsedRows, options);
+  const plan = new ImportPlan(await findCandidateRecords(context, parsedRows), parsedRows, options);
   const preview = {
     id,
     fileName,

@@ -3,8 +3,10 @@ import type { UnitContext } from '../../context.js';
 import type { UploadedFile } from '../../http/defineRoute.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { decodeCursor, toPage, type Page } from '../../http/pagination.js';
+import { runTask } from '../../subprocess/runTask.js';
 import { recordActivity } from '../activity/service.js';
 import { createEnrolmentsInBulk } from '../enrolments/seatService.js';
+import { isLargeFile } from '../files/fileSize.js';
 import { createOpeningBalanceInvoices } from '../finance/openingBalanceService.js';
 import { createStudentsInBulk } from '../people/bulkService.js';
 import { matchHeaders } from './headers.js';
@@ -20,7 +22,7 @@ import {
   type ImportSummary,
   type UpdateImportInput,
 } from './schemas.js';
-import { readSheets, type Sheet } from './sheet.js';
+import type { Sheet } from './sheet.js';
 
 type StoredImport = NonNullable<Awaited<ReturnType<typeof findImport>>>;
 
@@ -50,7 +52,7 @@ function createDefaultOptions(sheets: Sheet[], sheetIndex: number): ImportOption
 }
 
 export async function createImport(context: UnitContext, upload: UploadedFile): Promise<ImportPreview> {
-  const sheets = await readSheets(upload);
+  const sheets = await runTask('readSheets', [upload], { isLarge: await isLargeFile(upload.content) });
   const options = createDefaultOptions(sheets, 0);
   const fileName = upload.name;
   const { id } = await insertImport(context, {

@@ -1,5 +1,6 @@
 import type { RequestContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
+import { runTask } from '../../subprocess/runTask.js';
 import { formatDate, type Period } from '../../values/dates.js';
 import type { Language } from '../../values/language.js';
 import { getClass } from '../classes/service.js';
@@ -8,11 +9,13 @@ import { createDelinquencyTables, createFinanceTables } from './export/financeTa
 import type { Labels } from './export/labels/en.js';
 import { getLabels } from './export/labels/getLabels.js';
 import { createLeadTables } from './export/leadTables.js';
-import { renderReportPdf } from './export/reportPdf.js';
+import { createReportPdfDefinition } from './export/reportPdf.js';
 import type { ReportDocument, ReportTable } from './export/reportTable.js';
-import { renderReportXlsx } from './export/reportXlsx.js';
 import { getFinancePeriod } from './financeService.js';
 import type { ClassReportQuery } from './schemas.js';
+
+/** Above it, a file is built in a subprocess. */
+export const LARGE_REPORT_ROW_COUNT = 3_000;
 
 const tableFactories = {
   attendance: createAttendanceTables,
@@ -58,6 +61,18 @@ function prepareTables(tables: ReportTable[]): ReportTable[] {
     );
 }
 
+async function renderReport(
+  context: RequestContext,
+  document: ReportDocument,
+  format: ExportFormat,
+  labels: Labels,
+): Promise<Buffer> {
+  const rowCount = document.tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  const isLarge = rowCount > LARGE_REPORT_ROW_COUNT;
+  if (format === 'xlsx') return runTask('renderReportXlsx', [document, labels], { isLarge });
+  return runTask('renderPdf', [await createReportPdfDefinition(context, document, labels)], { isLarge });
+}
+
 /** Builds a report's file, in the reader's language, from the services that answer its screen. */
 export async function exportReport(
   context: RequestContext,
@@ -73,9 +88,7 @@ export async function exportReport(
     tables: prepareTables(await tableFactories[name](context, query, labels)),
   };
   return {
-    content: await (format === 'pdf'
-      ? renderReportPdf(context, document, labels)
-      : renderReportXlsx(document, labels)),
+    content: await renderReport(context, document, format, labels),
     contentType: format,
     fileName: `${document.title} ${context.today}.${format}`,
   };

@@ -1,6 +1,6 @@
 import type { RequestContext } from '../../../context.js';
-import type { PdfBlock, PdfColumn } from '../../../pdf/definition.js';
-import { renderUnitPdf } from '../../../pdf/renderUnitPdf.js';
+import type { PdfBlock, PdfColumn, PdfDefinition } from '../../../pdf/definition.js';
+import { getPdfSchool } from '../../../pdf/renderUnitPdf.js';
 import { getLocale, type Language } from '../../../values/language.js';
 import { formatCurrency } from '../../../values/money.js';
 import type { Labels } from './labels/en.js';
@@ -48,12 +48,10 @@ function toPdfColumn({ header, type }: ReportColumn): PdfColumn {
   };
 }
 
-function createChartBlocks(table: ReportTable, textRows: string[][], language: Language): PdfBlock[] {
+function createChartBlocks(table: ReportTable, textRows: string[][]): PdfBlock[] {
   const columnIndexes = table.chartColumnIndexes;
   if (!columnIndexes) return [];
   const series = table.columns.filter((_, index) => columnIndexes.includes(index));
-  const tickFormat = new Intl.NumberFormat(getLocale(language));
-  const tickSuffix = series[0]?.type === 'percent' ? '%' : '';
   const groups = table.rows.map((row, rowIndex) => ({
     label: textRows[rowIndex]?.[0] ?? '',
     values: columnIndexes.map((index) => Number(row[index])),
@@ -63,7 +61,7 @@ function createChartBlocks(table: ReportTable, textRows: string[][], language: L
       type: 'barChart',
       seriesNames: series.map((column) => column.header),
       groups: groups.slice(-MAX_CHART_GROUP_COUNT),
-      formatTick: (value) => tickFormat.format(value) + tickSuffix,
+      tickSuffix: series[0]?.type === 'percent' ? '%' : '',
     },
   ];
 }
@@ -76,20 +74,20 @@ function createTableBlocks({ actor, unit }: RequestContext, table: ReportTable, 
   const totalRow = table.totalRow && [labels.total, ...formatRow(table.totalRow, table.columns.slice(1))];
   return [
     { type: 'heading', text: table.title },
-    ...createChartBlocks(table, rows, actor.language),
+    ...createChartBlocks(table, rows),
     { type: 'table', columns: table.columns.map(toPdfColumn), rows, totalRow },
   ];
 }
 
-export function renderReportPdf(
+export async function createReportPdfDefinition(
   context: RequestContext,
   { title, filters, tables }: ReportDocument,
   labels: Labels,
-): Promise<Buffer> {
+): Promise<PdfDefinition> {
   const blocks: PdfBlock[] = [
     { type: 'fields', fields: filters },
     ...tables.flatMap((table) => createTableBlocks(context, table, labels)),
   ];
   if (tables.length === 0) blocks.push({ type: 'paragraph', text: labels.noRows });
-  return renderUnitPdf(context, { title, language: context.actor.language, blocks });
+  return { title, language: context.actor.language, school: await getPdfSchool(context), blocks };
 }

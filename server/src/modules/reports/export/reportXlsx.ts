@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import type { CellObject, FileContent, Sheet } from 'write-excel-file/node';
+import writeExcelFile, { type CellObject, type FileContent, type Sheet } from 'write-excel-file/node';
 import { getCurrencyScale } from '../../../values/money.js';
 import type { Labels } from './labels/en.js';
 import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
@@ -52,14 +50,6 @@ function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent
   return { sheet: title, data, columns: columnWidths, stickyRowsCount: 1 };
 }
 
-/** The library builds a workbook synchronously, so it runs in a worker thread. */
-async function writeWorkbook(sheets: Sheet<FileContent>[]): Promise<Buffer> {
-  const worker = new Worker(new URL('./xlsxWorker.js', import.meta.url), { workerData: sheets });
-  const [content] = await once(worker, 'message');
-  await worker.terminate();
-  return Buffer.from(content);
-}
-
 /** One sheet per table, each with a single header row so that it sorts and filters, then the filters. */
 export function renderReportXlsx(
   { title, filters, tables }: ReportDocument,
@@ -73,5 +63,5 @@ export function renderReportXlsx(
       ...filters.map(({ label, value }) => [toCell(label, 'text'), toCell(value, 'text')]),
     ],
   };
-  return writeWorkbook([...tables.map((table) => createTableSheet(table, labels)), filterSheet]);
+  return writeExcelFile([...tables.map((table) => createTableSheet(table, labels)), filterSheet]).toBuffer();
 }

@@ -1,0 +1,29 @@
+import Mustache from 'mustache';
+import { contentTypes } from '../files/fileTypes.js';
+import { renderPdfPages } from '../files/pdfPages.js';
+import type { StoredFile } from '../files/queries.js';
+import { createPage } from './htmlPage.js';
+
+const IMAGE_STYLE = `<style>
+  html { background: #e8e9ef; }
+  body { padding: 12px; }
+  figure { margin: 0 0 12px; text-align: center; font-size: 12px; }
+  img { display: block; width: 100%; }
+</style>`;
+
+function renderImage(contentType: string, content: Buffer, description: string, caption = ''): string {
+  const source = `data:${contentType};base64,${content.toString('base64')}`;
+  return `<figure><img src="${source}" alt="${Mustache.escape(description)}">${caption}</figure>`;
+}
+
+export function renderImageView({ name, contentType, content }: StoredFile): Buffer {
+  return createPage(IMAGE_STYLE + renderImage(contentType, content, name));
+}
+
+export async function renderPdfView(content: Buffer): Promise<Buffer> {
+  const { pages, pageCount } = await renderPdfPages(content);
+  const images = pages.map(({ jpegContent, text }, index) =>
+    renderImage(contentTypes.jpg, jpegContent, text, `${index + 1} / ${pageCount}`),
+  );
+  return createPage(IMAGE_STYLE + images.join(''));
+}
