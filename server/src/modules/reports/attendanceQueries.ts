@@ -34,20 +34,29 @@ export function findAttendanceFigures(context: RequestContext, filter: ClassRepo
     // The order of the index, so the marks need no sort or hash table.
     .groupBy(['unitId', 'lessonDate', 'groupId']);
 
+  // One pass yields a row per day, whose groupId is null, and a row per group, whose lessonDate is null.
+  const subtotals = context.database
+    .selectFrom(dailyCounts.as('dailyCounts'))
+    .select(['groupId', 'lessonDate', attendedSum.as('attendedCount'), heldSum.as('heldCount')])
+    .groupBy(sql`grouping sets (lesson_date, group_id)`);
+
   return context.database
-    .with('dailyCounts', () => dailyCounts)
-    .selectFrom('dailyCounts')
+    .with('subtotals', () => subtotals)
+    .selectFrom('subtotals')
     .select(pooledFigures)
+    .where('groupId', 'is', null)
     .select(({ selectFrom }) => [
       jsonArrayFrom(
-        selectFrom('dailyCounts')
+        selectFrom('subtotals')
           .select([toMonthStart('lessonDate').as('month'), ...pooledFigures])
+          .where('groupId', 'is', null)
           .groupBy('month')
           .orderBy('month'),
       ).as('months'),
       jsonArrayFrom(
-        selectFrom('dailyCounts')
+        selectFrom('subtotals')
           .select(['groupId as id', selectGroupName(context).as('name'), ...pooledFigures])
+          .where('lessonDate', 'is', null)
           .groupBy('groupId')
           .orderBy('attendancePct')
           .orderBy('name'),
