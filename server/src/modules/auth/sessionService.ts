@@ -33,12 +33,12 @@ async function getPrincipal(context: Context, sessionId: string): Promise<Princi
 
 async function toSession(context: Context, sessionId: string, refreshToken: string): Promise<Session> {
   const principal = await getPrincipal(context, sessionId);
-  const accessToken = await signAccessToken(context, principal.actor);
+  const accessToken = signAccessToken(context, principal.actor);
   return { accessToken, refreshToken, user: toCurrentUser(principal, context.now) };
 }
 
 export async function authenticateAccessToken(context: Context, accessToken: string): Promise<Principal> {
-  return getPrincipal(context, await verifyAccessToken(context, accessToken));
+  return getPrincipal(context, verifyAccessToken(context, accessToken));
 }
 
 export async function startSession(context: Context, userId: string): Promise<Session> {

@@ -1,49 +1,48 @@
-import { createHash, randomBytes, webcrypto } from 'node:crypto';
-import { addMinutes } from 'date-fns';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createHash, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
+import { addMinutes, getUnixTime } from 'date-fns';
+import jwt, { type JwtPayload } from 'jsonwebtoken';
 import type { Actor, Context } from '../../context.js';
 import { UnauthenticatedError } from '../../http/errors.js';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
-const ACCESS_TOKEN_AUDIENCE = 'api';
 
-const signingKeyBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+/** A token signed for one audience is refused by the other. */
+type Audience = 'api' | 'document';
 
-/** The HS256 key. Importing it costs more than a verification, so it is imported once. */
-export function getSigningKey({ config }: Context): Promise<webcrypto.CryptoKey> {
-  let signingKey = signingKeyBySecret.get(config.TOKEN_SECRET);
-  if (!signingKey) {
-    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-    const secret = Buffer.from(config.TOKEN_SECRET);
-    signingKey = webcrypto.subtle.importKey('raw', secret, algorithm, false, ['sign', 'verify']);
-    signingKeyBySecret.set(config.TOKEN_SECRET, signingKey);
-  }
-  return signingKey;
+/** Given a string, jsonwebtoken first tries to parse it as an asymmetric key, which is slow. */
+function createSigningKey({ config }: Context): KeyObject {
+  return createSecretKey(config.TOKEN_SECRET, 'utf8');
 }
 
-export async function signAccessToken(context: Context, actor: Actor): Promise<string> {
-  return new SignJWT({ sid: actor.sessionId, role: actor.role, unitId: actor.unitId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(actor.userId)
-    .setAudience(ACCESS_TOKEN_AUDIENCE)
-    .setExpirationTime(addMinutes(context.now, ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(await getSigningKey(context));
+export function signToken(context: Context, audience: Audience, claims: JwtPayload, expiresAt: Date): string {
+  const payload = { ...claims, exp: getUnixTime(expiresAt) };
+  return jwt.sign(payload, createSigningKey(context), { audience, noTimestamp: true });
+}
+
+/** Returns the token's claims, or null when it is malformed, forged, expired or for another audience. */
+export function verifyToken(context: Context, audience: Audience, token: string): JwtPayload | null {
+  try {
+    const claims = jwt.verify(token, createSigningKey(context), {
+      algorithms: ['HS256'],
+      audience,
+      clockTimestamp: getUnixTime(context.now),
+    });
+    return typeof claims === 'string' ? null : claims;
+  } catch {
+    return null;
+  }
+}
+
+export function signAccessToken(context: Context, actor: Actor): string {
+  const claims = { sub: actor.userId, sid: actor.sessionId, role: actor.role, unitId: actor.unitId };
+  return signToken(context, 'api', claims, addMinutes(context.now, ACCESS_TOKEN_LIFETIME_MINUTES));
 }
 
 /** Returns the token's session id. */
-export async function verifyAccessToken(context: Context, accessToken: string): Promise<string> {
-  try {
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, await getSigningKey(context), {
-      algorithms: ['HS256'],
-      audience: ACCESS_TOKEN_AUDIENCE,
-      currentDate: context.now,
-    });
-    return payload.sid;
-  } catch (error) {
-    if (error instanceof errors.JOSEError)
-      throw new UnauthenticatedError('accessToken is invalid or expired');
-    throw error;
-  }
+export function verifyAccessToken(context: Context, accessToken: string): string {
+  const sessionId: unknown = verifyToken(context, 'api', accessToken)?.sid;
+  if (typeof sessionId !== 'string') throw new UnauthenticatedError('accessToken is invalid or expired');
+  return sessionId;
 }
 
 /** A random refresh or one-time token. Only its hash is stored. */

@@ -1,25 +1,18 @@
 import { addMinutes, startOfSecond } from 'date-fns';
-import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context, UnitContext } from '../../context.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
-import { getSigningKey } from '../auth/tokens.js';
+import { signToken, verifyToken } from '../auth/tokens.js';
 import { getFile, type StoredFile } from '../files/queries.js';
 import { findDocumentFileKey } from './queries.js';
 import type { DocumentLink } from './schemas.js';
 import { getDocument } from './service.js';
 
 const LINK_LIFETIME_MINUTES = 5;
-const LINK_AUDIENCE = 'document';
 
 export async function createDocumentLink(context: UnitContext, id: string): Promise<DocumentLink> {
   await getDocument(context, id);
   const expiresAt = startOfSecond(addMinutes(context.now, LINK_LIFETIME_MINUTES));
-  const token = await new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(id)
-    .setAudience(LINK_AUDIENCE)
-    .setExpirationTime(expiresAt)
-    .sign(await getSigningKey(context));
+  const token = signToken(context, 'document', { sub: id }, expiresAt);
   const documentUrl = `${context.config.PUBLIC_URL}/documents/${id}`;
   return {
     url: `${documentUrl}/file?token=${token}`,
@@ -29,15 +22,7 @@ export async function createDocumentLink(context: UnitContext, id: string): Prom
 }
 
 export async function getLinkedFile(context: Context, id: string, token: string): Promise<StoredFile> {
-  try {
-    await jwtVerify(token, await getSigningKey(context), {
-      algorithms: ['HS256'],
-      audience: LINK_AUDIENCE,
-      subject: id,
-      currentDate: context.now,
-    });
-  } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
+  if (verifyToken(context, 'document', token)?.sub !== id) {
     throw new HttpError(403, 'document_link_invalid', `token is expired or is not a link to document ${id}`);
   }
   const document = await findDocumentFileKey(context, id);
