@@ -32,8 +32,18 @@ function getInstallmentStatus(row: InstallmentRow): Installment['status'] {
 }
 
 function toInstallment(row: InstallmentRow, { currency, timeZone }: InvoiceRow): Installment {
+  // Spreading the row and adding fields is seven times slower on Node.js 20, and a page has hundreds of rows.
   return {
-    ...row,
+    id: row.id,
+    invoiceId: row.invoiceId,
+    number: row.number,
+    dueDate: row.dueDate,
+    amount: row.amount,
+    outstanding: row.outstanding,
+    daysOverdue: row.daysOverdue,
+    paidAt: row.paidAt,
+    method: row.method,
+    lastPaymentId: row.lastPaymentId,
     status: getInstallmentStatus(row),
     paidAmount: formatAmount(row.paidAmount, currency),
     lateFee: formatAmount(row.lateFee, currency),
