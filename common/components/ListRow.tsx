@@ -10,9 +10,12 @@ import { Touchable, type TouchableProps } from './Touchable';
 // A `trailing` or an `action` that would leave the text less than this width moves under it.
 const MIN_TEXT_WIDTH = 104;
 const LEADING_WIDTH = 50;
+const TITLE_DIGIT_WIDTH = 9;
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   title: string;
+  /** An amount cannot wrap, so the text keeps the width that it needs. */
+  isTitleAmount?: boolean;
   subtitle?: string | null;
   titleColor?: ColorRole;
   subtitleColor?: ColorRole;
@@ -32,6 +35,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'd
 export function ListRow(props: ListRowProps): ReactElement {
   const {
     title,
+    isTitleAmount,
     subtitle,
     titleColor,
     subtitleColor,
@@ -44,7 +48,8 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const hasChevron = pressProps.onPress && trailing === undefined && !action;
   const lineLimit = useIsNarrowScreen() ? lineCount + 1 : lineCount;
-  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const minTitleWidth = isTitleAmount ? title.length * TITLE_DIGIT_WIDTH : 0;
+  const minTextWidth = Math.max(MIN_TEXT_WIDTH, minTitleWidth) * useFontScale();
   const contentStyle = [styles.content, { flexBasis: minTextWidth + (leading ? LEADING_WIDTH : 0) }];
   const content = (
     <>

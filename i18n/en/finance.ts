@@ -97,6 +97,8 @@ export const finance = {
     dueOn: 'Due {{date}}',
     paidOn: 'Paid {{date}}',
     partlyPaid: '{{amount}} paid',
+    label: 'Installment',
+    recordPayment: 'Record payment',
   },
   dueDate: {
     change: 'Change due date',
@@ -132,7 +134,7 @@ export const finance = {
     method: 'Method',
     receivedOn: 'Received on',
     recordedBy: 'Recorded by',
-    installmentLine: 'Installment, due {{date}}',
+    installmentLine: '{{name}}, due {{date}}',
     lateFeeLine: 'Late fee, {{percent}}%',
     chooseInstallments: 'Choose installments',
     waiveFee: 'Waive the fee',

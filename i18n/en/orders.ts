@@ -198,7 +198,7 @@ export const orders = {
     otherClasses: '{{count}} more in other classes',
     inStock: '{{count}} in stock',
     onOrder: '{{count}} on order',
-    missing: 'Order {{count}}',
+    missing: '{{count}} to order',
     order_one: 'Draft an order for {{count}} book',
     order_other: 'Draft an order for {{count}} books',
   },

@@ -84,7 +84,7 @@ export const portal = {
     noDetails: 'Pay at the front desk, or ask the school for its bank details.',
     bankTransfer: 'Bank transfer',
     qrCode: 'Pix QR code',
-    pixHint: 'Scan it, or paste the code in your bank’s app. It has the exact amount.',
+    pixHint: 'Paste the code in your bank’s app, or scan it. It has the exact amount.',
     copyPix: 'Copy Pix code',
     copyDetails: 'Copy details',
     copied: 'Copied',

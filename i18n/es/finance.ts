@@ -99,6 +99,8 @@ export const finance: typeof english = {
     dueOn: 'Vence el {{date}}',
     paidOn: 'Pagada el {{date}}',
     partlyPaid: '{{amount}} pagados',
+    label: 'Cuota',
+    recordPayment: 'Cobrar',
   },
   dueDate: {
     change: 'Cambiar vencimiento',
@@ -134,7 +136,7 @@ export const finance: typeof english = {
     method: 'Forma de pago',
     receivedOn: 'Recibido el',
     recordedBy: 'Registrado por',
-    installmentLine: 'Cuota del {{date}}',
+    installmentLine: '{{name}}, vence el {{date}}',
     lateFeeLine: 'Recargo, {{percent}} %',
     chooseInstallments: 'Elegir cuotas',
     waiveFee: 'Sin recargo',

@@ -67,7 +67,7 @@ export const inventory: typeof english = {
     emptyMessage: 'Recibe libros en Inventario y aparecerán aquí.',
   },
   issue: {
-    action: 'Entregar libro',
+    action: 'Entregar',
     title: 'Entregar materiales',
     choose: 'Elige los libros',
     submit_one: 'Entregar {{count}} libro',

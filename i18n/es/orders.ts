@@ -202,7 +202,7 @@ export const orders: typeof english = {
     otherClasses: '{{count}} más en otros grupos',
     inStock: '{{count}} en stock',
     onOrder: '{{count}} en pedido',
-    missing: 'Pedir {{count}}',
+    missing: '{{count}} por pedir',
     order_one: 'Crear pedido de {{count}} libro',
     order_other: 'Crear pedido de {{count}} libros',
   },

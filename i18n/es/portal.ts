@@ -86,7 +86,7 @@ export const portal: typeof english = {
     noDetails: 'Paga en recepción o pide a la escuela sus datos bancarios.',
     bankTransfer: 'Transferencia bancaria',
     qrCode: 'Código QR de Pix',
-    pixHint: 'Escanéalo o pega el código en la app de tu banco. Ya incluye el importe.',
+    pixHint: 'Pega el código en la app de tu banco o escanéalo. Ya incluye el importe.',
     copyPix: 'Copiar código Pix',
     copyDetails: 'Copiar datos',
     copied: 'Copiado',

@@ -66,7 +66,7 @@ export const inventory: typeof english = {
     emptyMessage: 'Receba livros no Estoque e eles aparecem aqui.',
   },
   issue: {
-    action: 'Entregar livro',
+    action: 'Entregar',
     title: 'Entregar materiais',
     choose: 'Escolha os livros',
     submit_one: 'Entregar {{count}} livro',

@@ -201,7 +201,7 @@ export const orders: typeof english = {
     otherClasses: 'mais {{count}} em outras turmas',
     inStock: '{{count}} em estoque',
     onOrder: '{{count}} em pedido',
-    missing: 'Pedir {{count}}',
+    missing: '{{count}} a pedir',
     order_one: 'Criar pedido de {{count}} livro',
     order_other: 'Criar pedido de {{count}} livros',
   },

@@ -87,7 +87,7 @@ export const portal: typeof english = {
     noDetails: 'Pague na secretaria ou peça os dados bancários à escola.',
     bankTransfer: 'Transferência bancária',
     qrCode: 'QR code do Pix',
-    pixHint: 'Escaneie ou cole o código no app do banco. O valor já está incluído.',
+    pixHint: 'Cole o código no app do banco ou escaneie. O valor já está incluído.',
     copyPix: 'Copiar código Pix',
     copyDetails: 'Copiar dados',
     copied: 'Copiado',

@@ -5,6 +5,7 @@ import { RowMenuButton } from '@/common/components/IconButton';
 import { ListRow } from '@/common/components/ListRow';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { isPositiveAmount } from '../invoiceLabels';
 import { RowAmount } from './RowAmount';
@@ -23,6 +24,7 @@ export function DelinquentStudentRow({
   const { t } = useTranslation('finance');
   const { formatMoney, formatPhone } = useFormatter();
   const { audience } = useSession();
+  const isNarrow = useIsNarrowScreen();
   const { currency, lateFee, contactPhone, guardianName } = student;
   const status = joinDetails(
     t('daysOverdue', { count: student.daysOverdue }),
@@ -32,22 +34,22 @@ export function DelinquentStudentRow({
     contactPhone ? formatPhone(contactPhone) : (student.contactEmail ?? t('delinquency.noContact')),
     guardianName && getFirstName(guardianName),
   );
+  const feeCaption = isPositiveAmount(lateFee)
+    ? t('plusFee', { amount: formatMoney(lateFee, { currency }) })
+    : undefined;
 
+  // A narrow row leaves the contact to its menu, and the fee to the payment sheet.
   return (
     <ListRow
       title={student.studentName}
-      subtitle={`${status}\n${contact}`}
-      lineCount={4}
+      subtitle={isNarrow ? status : `${status}\n${contact}`}
+      lineCount={3}
       trailing={
         <RowAmount
           amount={student.overdueAmount}
           currency={currency}
           color="error"
-          caption={
-            isPositiveAmount(lateFee)
-              ? t('plusFee', { amount: formatMoney(lateFee, { currency }) })
-              : undefined
-          }
+          caption={isNarrow ? undefined : feeCaption}
         />
       }
       action={

@@ -31,7 +31,13 @@ export function DueDateSheet({
     },
   });
   return (
-    <FormSheet title={t('dueDate.change')} form={form} needsConnection onClose={onClose}>
+    <FormSheet
+      title={t('dueDate.change')}
+      subtitle={t('installment.numbered', { number: installment.number })}
+      form={form}
+      needsConnection
+      onClose={onClose}
+    >
       <DateField
         control={form.control}
         name="dueDate"

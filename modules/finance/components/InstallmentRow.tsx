@@ -61,6 +61,7 @@ export function InstallmentRow({ invoice, installment, action, onPress }: Instal
   return (
     <ListRow
       title={formatMoney(outstanding ? installment.amountDue : installment.amount, { currency })}
+      isTitleAmount
       titleColor={state === 'cancelled' ? 'secondaryText' : 'text'}
       subtitle={joinDetails(
         state !== 'overdue' && position,

@@ -7,6 +7,7 @@ import { Card } from '@/common/components/Card';
 import { Row } from '@/common/components/Layout';
 import { Section } from '@/common/components/Section';
 import { MoneyField, TextField } from '@/common/forms/TextField';
+import { useFontScale } from '@/common/hooks/useFontScale';
 import { spacing } from '@/common/theme';
 import { blankInvoiceItem, MAX_ITEM_COUNT, type InvoiceFormValues } from '../validation/invoiceForm';
 
@@ -17,6 +18,7 @@ export function InvoiceItemFields(): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
   const { control } = useFormContext<InvoiceFormValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
+  const quantityWidth = QUANTITY_WIDTH * useFontScale();
   return (
     <Section
       title={t('items.title')}
@@ -45,7 +47,7 @@ export function InvoiceItemFields(): ReactElement {
             }
           />
           <Row align="flex-start">
-            <View style={{ width: QUANTITY_WIDTH }}>
+            <View style={{ width: quantityWidth }}>
               <TextField
                 control={control}
                 name={`items.${index}.quantity`}

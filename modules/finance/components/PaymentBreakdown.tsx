@@ -56,10 +56,13 @@ export function PaymentBreakdown({ debt, selection, isCard }: PaymentBreakdownPr
         })}
       {(hasLateFee || !checklist.isOpen) && (
         <Column gap="sm" style={styles.lines}>
-          {listedInstallments.map(({ id, dueDate, unpaidAmount }) => (
+          {listedInstallments.map(({ id, dueDate, description, unpaidAmount }) => (
             <DetailRow
               key={id}
-              label={t('payment.installmentLine', { date: formatDate(dueDate, 'short') })}
+              label={t('payment.installmentLine', {
+                name: listedInstallments.length > 1 ? description : t('installment.label'),
+                date: formatDate(dueDate, 'short'),
+              })}
               value={formatMoney(unpaidAmount, { currency })}
             />
           ))}

@@ -1,18 +1,18 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Column } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
 import type { ColorRole } from '@/common/theme';
 
-interface RowAmountProps extends PropsWithChildren {
+interface RowAmountProps {
   amount: string;
   currency: string;
   color?: ColorRole;
   caption?: string;
 }
 
-/** The `trailing` of a ListRow: an amount above a caption or a badge. */
-export function RowAmount({ amount, currency, color, caption, children }: RowAmountProps): ReactElement {
+/** The `trailing` of a ListRow: an amount above a caption. */
+export function RowAmount({ amount, currency, color, caption }: RowAmountProps): ReactElement {
   const { formatMoney } = useFormatter();
   return (
     <Column gap="xxs" align="flex-end">
@@ -24,7 +24,6 @@ export function RowAmount({ amount, currency, color, caption, children }: RowAmo
           {caption}
         </Text>
       ) : null}
-      {children}
     </Column>
   );
 }

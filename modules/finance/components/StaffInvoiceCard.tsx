@@ -33,11 +33,10 @@ export function StaffInvoiceCard({
     if (status !== 'overdue' && id !== nextInstallmentId) return null;
     return (
       <Button
-        label={t('payment.record')}
+        label={t('installment.recordPayment')}
         variant={status === 'overdue' ? 'primary' : 'tonal'}
         size="small"
         needsConnection
-        style={{ maxWidth: '46%' }}
         onPress={() => setPaymentTarget({ installmentIds: [id] })}
       />
     );

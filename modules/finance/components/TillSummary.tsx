@@ -42,11 +42,13 @@ export function TillSummary({ totals }: { totals: Schemas['PaymentTotals'] }): R
         {totals.byStaffMember.map(({ userId, name, amount, byMethod }) => (
           <Column key={userId ?? 'portal'} gap="xxs">
             <DetailRow label={name ?? t('till.portal')} value={formatMoney(amount)} isTotal />
-            <Text variant="secondary" color="secondaryText">
-              {joinDetails(
-                ...byMethod.map((row) => `${t(`method.${row.method}`)}\u00a0${formatMoney(row.amount)}`),
-              )}
-            </Text>
+            {totals.byStaffMember.length > 1 && (
+              <Text variant="secondary" color="secondaryText">
+                {joinDetails(
+                  ...byMethod.map((row) => `${t(`method.${row.method}`)}\u00a0${formatMoney(row.amount)}`),
+                )}
+              </Text>
+            )}
           </Column>
         ))}
       </Card>

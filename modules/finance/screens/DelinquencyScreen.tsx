@@ -12,6 +12,7 @@ import { SendReminderSheet } from '@/modules/messaging/components/SendReminderSh
 import { DelinquentStudentMenu } from '../components/DelinquentStudentMenu';
 import { DelinquentStudentRow } from '../components/DelinquentStudentRow';
 import { PaymentSheet } from '../components/PaymentSheet';
+import { isPositiveAmount } from '../invoiceLabels';
 
 function DelinquencyTotals({ totals }: Pick<Schemas['DelinquencyReport'], 'totals'>): ReactElement[] {
   const { t } = useTranslation('finance');
@@ -24,11 +25,13 @@ function DelinquencyTotals({ totals }: Pick<Schemas['DelinquencyReport'], 'total
         valueColor="error"
         caption={t('delinquency.studentCount', { count: studentCount })}
       />
-      <StatTile
-        label={t('delinquency.withFees')}
-        value={formatMoney(amountDue, { currency })}
-        caption={t('delinquency.feeTotal', { amount: formatMoney(lateFee, { currency }) })}
-      />
+      {isPositiveAmount(lateFee) && (
+        <StatTile
+          label={t('delinquency.withFees')}
+          value={formatMoney(amountDue, { currency })}
+          caption={t('delinquency.feeTotal', { amount: formatMoney(lateFee, { currency }) })}
+        />
+      )}
     </Row>
   ));
 }

@@ -24,12 +24,10 @@ const appearanceByOperation = {
 interface MaterialHistoryProps {
   history: ApiList<Transaction>;
   /** The record whose screen shows the history. Entries link to every other record. */
-  owner: 'material' | 'person' | 'order';
-  /** Lets a franchisor open the links from outside the unit. */
-  unitId?: string;
+  owner: 'material' | 'person';
 }
 
-export function MaterialHistory({ history, owner, unitId }: MaterialHistoryProps): ReactElement {
+export function MaterialHistory({ history, owner }: MaterialHistoryProps): ReactElement {
   const { t } = useTranslation('inventory');
   const { formatDateTime } = useFormatter();
   const openRecord = useOpenRecord();
@@ -58,12 +56,7 @@ export function MaterialHistory({ history, owner, unitId }: MaterialHistoryProps
     ] as const;
     return links.flatMap(({ entity, entityId, icon, label }) =>
       entityId && entity !== owner ? (
-        <Chip
-          key={entity}
-          icon={icon}
-          label={label}
-          onPress={() => openRecord({ entity, entityId, unitId })}
-        />
+        <Chip key={entity} icon={icon} label={label} onPress={() => openRecord({ entity, entityId })} />
       ) : (
         []
       ),
@@ -76,7 +69,7 @@ export function MaterialHistory({ history, owner, unitId }: MaterialHistoryProps
     return {
       ...appearanceByOperation[operation],
       id: entry.id,
-      title: joinDetails(owner !== 'order' && t(`history.${operation}`), owner !== 'material' && entry.title),
+      title: joinDetails(t(`history.${operation}`), owner !== 'material' && entry.title),
       subtitle: joinDetails(formatDateTime(entry.at), entry.byUserName),
       note: entry.note,
       links: links.length > 0 && links,

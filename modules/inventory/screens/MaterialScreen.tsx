@@ -87,7 +87,7 @@ export function MaterialScreen(): ReactElement {
   const hasOperations = operations.length > 0;
 
   const footer = (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wraps>
       {operations.map((name, index) => (
         <Button
           key={name}

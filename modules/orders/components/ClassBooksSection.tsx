@@ -78,10 +78,12 @@ function ClassBookRow({ book }: { book: ClassBook }): ReactElement {
     onOrderCount,
     suggestedQty,
   } = book;
-  const supply = joinDetails(
+  const demand = joinDetails(
     t('classBooks.withoutCopy', { count }),
     otherStudentsWithoutCopyCount > 0 &&
       t('classBooks.otherClasses', { count: otherStudentsWithoutCopyCount }),
+  );
+  const supply = joinDetails(
     t('classBooks.inStock', { count: availableCount }),
     onOrderCount > 0 && t('classBooks.onOrder', { count: onOrderCount }),
   );
@@ -89,7 +91,7 @@ function ClassBookRow({ book }: { book: ClassBook }): ReactElement {
     <ListRow
       title={book.title}
       subtitle={joinDetails(
-        count === 0 ? t('classBooks.complete') : supply,
+        count === 0 ? t('classBooks.complete') : `${demand}\n${supply}`,
         !book.active && t('catalogue.inactive'),
       )}
       lineCount={6}

@@ -6,7 +6,6 @@ import { Column } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { toCalendarDate } from '@/common/format/calendar';
-import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 
@@ -26,7 +25,8 @@ export function CreditTransactionRow({ transaction, onPress }: CreditTransaction
   const { t } = useTranslation('orders');
   const { formatMoney, formatDate } = useFormatter();
   const isNarrow = useIsNarrowScreen();
-  const { kind, amount, currency } = transaction;
+  const { kind, amount, currency, note } = transaction;
+  const date = formatDate(toCalendarDate(new Date(transaction.at)), 'short');
   const isDebit = amount.startsWith('-');
   const titleKey =
     kind === 'order' || kind === 'refund' ? kind : (`${kind}${isDebit ? 'Out' : 'In'}` as const);
@@ -36,7 +36,7 @@ export function CreditTransactionRow({ transaction, onPress }: CreditTransaction
         number: transaction.orderNumber,
         unit: transaction.counterpartUnitName,
       })}
-      subtitle={joinDetails(formatDate(toCalendarDate(new Date(transaction.at)), 'short'), transaction.note)}
+      subtitle={note ? `${date}\n${note}` : date}
       lineCount={4}
       leading={!isNarrow && <IconTile icon={iconByKind[kind]} tone={isDebit ? 'neutral' : 'success'} />}
       trailing={

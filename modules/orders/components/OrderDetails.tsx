@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
 import { Card, RowGroup } from '@/common/components/Card';
 import { IconTile } from '@/common/components/IconTile';
 import { Row } from '@/common/components/Layout';
@@ -14,27 +13,12 @@ import { Timeline } from '@/common/components/Timeline';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { MaterialHistory } from '@/modules/inventory/components/MaterialHistory';
 import { getOrderActions } from '../orderActions';
 import { appearanceByOrderStatus } from '../orderAppearance';
 import { CreditTransactionRow } from './CreditTransactionRow';
 import { OrderLines } from './OrderLines';
 import { OrderStatusBadge } from './OrderRow';
-
-const HISTORY_PAGE_SIZE = 5;
-
-function ReceivedCopies({ order }: { order: Schemas['Order'] }): ReactElement {
-  const { t } = useTranslation('orders');
-  const history = useApiList('/orders/{id}/material-transactions', {
-    path: { id: order.id },
-    query: { limit: HISTORY_PAGE_SIZE },
-  });
-  return (
-    <Section title={t('receivedCopies')}>
-      <MaterialHistory history={history} owner="order" unitId={order.unitId} />
-    </Section>
-  );
-}
+import { ReceivedCopies } from './ReceivedCopies';
 
 export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactElement {
   const { t } = useTranslation('orders');

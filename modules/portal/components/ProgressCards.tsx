@@ -9,8 +9,10 @@ import { IconTile } from '@/common/components/IconTile';
 import { Column, Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useFontScale } from '@/common/hooks/useFontScale';
 import { spacing, useColors } from '@/common/theme';
 
+const MIN_CARD_WIDTH = 150;
 const RING_SIZE = 38;
 const RING_WIDTH = 5;
 const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
@@ -42,8 +44,9 @@ function ProgressCard({
   value,
   children,
 }: PropsWithChildren<{ label: string; value: string }>): ReactElement {
+  const flexBasis = MIN_CARD_WIDTH * useFontScale();
   return (
-    <Card onPress={() => router.navigate('/transcript')} style={styles.card}>
+    <Card onPress={() => router.navigate('/transcript')} style={[styles.card, { flexBasis }]}>
       <Column gap="none" grows>
         <Text variant="secondary" color="secondaryText" numberOfLines={1}>
           {label}
@@ -73,7 +76,7 @@ export function ProgressCards({ home }: { home: Schemas['StudentHome'] }): React
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  card: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // Starts the arc at the top.
   ring: { transform: [{ rotate: '-90deg' }] },
 });

@@ -33,13 +33,13 @@ export function TransferDetails({ checkout }: { checkout: Schemas['Checkout'] })
           <Text variant="section" role="heading">
             Pix
           </Text>
+          <CopyButton label={t('transfer.copyPix')} text={pixCode} />
           <Column align="center" accessible role="img" aria-label={t('transfer.qrCode')}>
             <QRCode value={pixCode} size={QR_CODE_SIZE} quietZone={spacing.md} />
           </Column>
           <Text variant="secondary" color="secondaryText" align="center">
             {t('transfer.pixHint')}
           </Text>
-          <CopyButton label={t('transfer.copyPix')} text={pixCode} />
         </Card>
       ) : null}
       {transferInstructions ? (
