@@ -1,3 +1,4 @@
+import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import { Drawer } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
 import { createStyles, radii, useColors } from '@/common/theme';
@@ -8,7 +9,9 @@ export function DrawerLayout(): ReactElement {
   const colors = useColors();
   return (
     <Drawer
-      drawerContent={(props) => <DrawerContent {...props} />}
+      drawerContent={({ navigation, state }) => (
+        <DrawerContent navigation={navigation} isOpen={getDrawerStatusFromState(state) === 'open'} />
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

@@ -3,11 +3,9 @@ import { renderComponent } from '@/test/renderScreen';
 import { createTestSession, startTestSession } from '@/test/testSession';
 import { DrawerContent } from './DrawerContent';
 
-const openDrawerState = { history: [{ type: 'drawer', status: 'open' }] };
-
 function renderAdminDrawer(parentUnitId: string | null) {
   startTestSession({ unit: { ...createTestSession().user.unit, parentUnitId } });
-  renderComponent(<DrawerContent state={openDrawerState} />);
+  renderComponent(<DrawerContent isOpen />);
 }
 
 test('a school of a network has Orders', async () => {

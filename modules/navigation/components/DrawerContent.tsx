@@ -1,6 +1,6 @@
-import { getDrawerStatusFromState, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,7 +35,15 @@ function DrawerRow({ label, icon, color, onPress }: DrawerRowProps): ReactElemen
   );
 }
 
-export function DrawerContent({ navigation, state }: DrawerContentComponentProps): ReactElement {
+interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
+  isOpen: boolean;
+}
+
+// Memoized, since the navigator renders its drawer for every change of tab.
+export const DrawerContent = memo(function DrawerContent({
+  navigation,
+  isOpen,
+}: DrawerContentProps): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
   const insets = useSafeAreaInsets();
   const { user, unit, audience } = useSession();
@@ -56,7 +64,7 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
 
   return (
     <ScrollView
-      aria-hidden={getDrawerStatusFromState(state) === 'closed'}
+      aria-hidden={!isOpen}
       contentContainerStyle={[
         styles.content,
         { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.md },
@@ -83,7 +91,7 @@ export function DrawerContent({ navigation, state }: DrawerContentComponentProps
       <DrawerRow label={t('signOut')} icon="log-out-outline" color="error" onPress={signOut} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.xl },

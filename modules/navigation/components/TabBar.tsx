@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/common/components/Icon';
@@ -11,44 +11,56 @@ import { iconByTab, tabsByAudience, type TabName } from '../tabs';
 
 const MAX_LABEL_SCALE = 1.2;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  routeKey: string | undefined;
+  isSelected: boolean;
+}
+
+// Memoized, since the navigator renders its bar twice for each change of tab.
+const TabButton = memo(function TabButton({
+  name,
+  routeKey,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
-  const { audience } = useSession();
+  const color = isSelected ? 'primary' : 'secondaryText';
 
-  function selectTab(name: TabName): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+  function selectTab(): void {
+    // A tab that is already shown scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   }
 
   return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon name={isSelected ? iconByTab[name] : `${iconByTab[name]}-outline`} size="lg" color={color} />
+      </View>
+      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {t(name)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { audience } = useSession();
+  return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabsByAudience[audience].map((name) => {
-          const isSelected = state.routes[state.index]?.name === name;
-          const color = isSelected ? 'primary' : 'secondaryText';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => selectTab(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon
-                  name={isSelected ? iconByTab[name] : `${iconByTab[name]}-outline`}
-                  size="lg"
-                  color={color}
-                />
-              </View>
-              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-                {t(name)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabsByAudience[audience].map((name) => (
+          <TabButton
+            key={name}
+            name={name}
+            routeKey={state.routes.find((route) => route.name === name)?.key}
+            isSelected={state.routes[state.index]?.name === name}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
