@@ -8,6 +8,8 @@ const dateStyles = {
   long: { day: 'numeric', month: 'long' },
   /** 5 Mar */
   short: { day: 'numeric', month: 'short' },
+  /** 5 Mar 2027 */
+  shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Fri 5 March */
   weekday: { weekday: 'short', day: 'numeric', month: 'long' },
   /** 05/03/2027 */
@@ -68,8 +70,11 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
       // A short month goes inside sentences, where Portuguese and Spanish write it in lower case.
       return style === 'shortMonth' ? text : capitalizeText(text);
     },
-    formatDateRange: (startDate, endDate) =>
-      [...new Set([startDate, endDate])].map((date) => formatter.formatDate(date, 'short')).join(' – '),
+    formatDateRange(startDate, endDate) {
+      const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+      const style = isOneYear ? 'short' : 'shortWithYear';
+      return [...new Set([startDate, endDate])].map((date) => formatter.formatDate(date, style)).join(' – ');
+    },
     formatRelativeDate(date) {
       const relativeKey = (['yesterday', 'today', 'tomorrow'] as const)[
         countDaysBetween(formatter.getToday(), date) + 1

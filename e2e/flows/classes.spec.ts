@@ -44,6 +44,28 @@ test('acceptance check 1: a second enrolment in a class of capacity 1 is refused
   await expect(findText(page, 'This class is full. Its only seat is taken.')).toBeVisible();
 });
 
+test('a walk-in student is added and enrolled without leaving the enrolment form', async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { classId } = await createRunningClass(admin);
+  await openApp(page, admin, `/classes/${classId}`);
+  await findButton(page, /^Enrol$/).click();
+  await findButton(page, /^Student$/).click();
+  await page.getByRole('searchbox').fill('Lia Prado');
+  await findButton(page, 'Add a student').click();
+  await findButton(page, 'Save').click();
+  await expect(findButton(page, 'Student: Lia Prado')).toBeVisible();
+  await findButton(page, /^Enrol$/).click();
+  await expect(findButton(page, /Lia Prado Since/)).toBeVisible();
+});
+
+test("a class created from a teacher's page starts with that teacher", async ({ page }) => {
+  const admin = await createEmptySchool();
+  const { id } = await admin.post('/people', { kind: 'teacher', fullName: 'Tom Reed' });
+  await openApp(page, admin, `/people/${id}`);
+  await findButton(page, 'Create a class').click();
+  await expect(findButton(page, 'Teacher: Tom Reed')).toBeVisible();
+});
+
 test('cancelling a lesson adds its replacement at the end of the course', async ({ page }) => {
   const admin = await createEmptySchool();
   const { classId } = await createRunningClass(admin);

@@ -61,6 +61,11 @@ defineScreens([
     path: async (account) => `/enrolments/new?classId=${await findClassId(account, 'English B1')}`,
   },
   { name: 'enrolments-student-picker', path: '/enrolments/new', prepare: pressButtons(/^Student$/) },
+  {
+    name: 'enrolments-new-student',
+    path: '/enrolments/new',
+    prepare: pressButtons(/^Student$/, 'Add a student'),
+  },
   { name: 'enrolments-class-picker', path: '/enrolments/new', prepare: pressButtons(/^Class$/) },
   { name: 'enrolments-actions', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu) },
   { name: 'enrolments-transfer', path: enrolmentsPath, prepare: pressButtons(enrolmentMenu, 'Transfer') },

@@ -22,7 +22,7 @@ export const attendance = {
     absent_zero: '{{count}} absent',
   },
   roster: {
-    offline: 'Offline. Marks stay on this phone and sync later.',
+    offline: 'Offline. Marks are kept here and sync later.',
     markRestPresent_one: 'Mark {{count}} present and save',
     markRestPresent_other: 'Mark {{count}} present and save',
     save: 'Save attendance',
@@ -45,6 +45,7 @@ export const attendance = {
     note: 'Note',
     noteHint: 'Only teachers and staff see the note.',
     noTopic: 'No topic yet',
+    addNote: 'Add a note',
   },
   future: {
     title: 'This lesson hasn’t happened yet',

@@ -6,7 +6,6 @@ export const calendar = {
   nextWeek: 'Next week',
   dayLabel_one: '{{date}}, {{count}} lesson',
   dayLabel_other: '{{date}}, {{count}} lessons',
-  allTeachers: 'All teachers',
   empty: {
     day: 'No lessons on this day',
     week: 'No lessons this week',
@@ -37,6 +36,7 @@ export const calendar = {
     title: 'Add a lesson',
     submit: 'Add lesson',
     done: 'Lesson added',
+    chip: 'Add a lesson',
   },
   move: {
     title: 'Move lesson',

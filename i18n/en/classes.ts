@@ -51,7 +51,8 @@ export const classes = {
     skipped_other: '{{count}} skipped for holidays',
     created_one: 'Class created with {{count}} lesson',
     created_other: 'Class created with {{count}} lessons',
-    namePlaceholder: 'English B1 evening',
+    namePlaceholder: 'e.g. English B1 evening',
+    levelPlaceholder: 'e.g. B1',
   },
   detail: {
     level: 'Level {{level}}',
@@ -60,7 +61,7 @@ export const classes = {
     seatsLeft_one: '{{count}} seat left',
     seatsLeft_other: '{{count}} seats left',
     finished: 'Finished',
-    held: 'Held so far',
+    held: 'Held',
     installments_one: '{{count}} installment',
     installments_other: '{{count}} installments',
     noPrice: 'Not set',
@@ -81,6 +82,7 @@ export const classes = {
       past: 'No past lessons',
     },
     books: 'Books',
+    enrolled: 'Enrolled',
   },
   reopen: {
     action: 'Reopen class',

@@ -1,7 +1,7 @@
 export const enrolments = {
   title: 'Enrol a student',
   enrol: 'Enrol',
-  history: 'History',
+  history: 'Past enrolments',
   since: 'Since {{date}}',
   starts: 'Starts {{date}}',
   neverStarted: 'Never started',

@@ -43,7 +43,6 @@ export const people = {
       title: 'No teachers yet',
       message: 'Add your teachers, then give them their classes.',
     },
-    picker: 'Add them in People first, then choose them here.',
   },
   fields: {
     fullName: 'Full name',
@@ -115,4 +114,5 @@ export const people = {
       'They will no longer be able to sign in, so these classes will need another teacher: {{classNames}}.',
     teacherLeft: 'They will no longer be able to sign in. Give any current class to another teacher.',
   },
+  shortFormHint: 'You can add the other details later, in People.',
 };

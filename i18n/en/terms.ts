@@ -31,6 +31,8 @@ export const terms = {
     closed: 'Class closed',
     certificates_one: 'Preparing {{count}} certificate',
     certificates_other: 'Preparing {{count}} certificates',
+    passed: 'Passed',
+    failed: 'Not passed',
   },
   renewal: {
     title: 'Renew class',
@@ -38,7 +40,7 @@ export const terms = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     alreadyRenewed: 'This class was already renewed as {{name}}.',
-    invoiceNotice: 'Each student you choose is invoiced the new price, less their discount.',
+    invoiceNotice: 'Each student you choose is invoiced {{amount}}, less their discount.',
     submitEmpty: 'Create class',
     submit_one: 'Create and enrol {{count}} student',
     submit_other: 'Create and enrol {{count}} students',
@@ -49,6 +51,8 @@ export const terms = {
     blockedContracts_one: '{{count}} contract needs details: see Tasks',
     blockedContracts_other: '{{count}} contracts need details: see Tasks',
     nextClass: 'Next class',
+    summary: 'Creates {{name}}, {{period}}, which you can change below.',
+    incomplete: 'Complete the next class’s details below.',
   },
   criteria: {
     title: 'Pass marks',
@@ -59,5 +63,6 @@ export const terms = {
     minimumAttendanceHint: 'Arriving late counts as attending.',
     effect:
       'These decide who passes when a class closes, and who is listed as at risk. Closed classes keep their results.',
+    short: 'Pass marks',
   },
 };

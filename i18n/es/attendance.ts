@@ -47,6 +47,7 @@ export const attendance: typeof english = {
     note: 'Observación',
     noteHint: 'Solo los profesores y la secretaría ven la observación.',
     noTopic: 'Aún sin tema',
+    addNote: 'Añadir una observación',
   },
   future: {
     title: 'Esta clase aún no se ha dado',

@@ -8,7 +8,6 @@ export const calendar: typeof english = {
   nextWeek: 'Semana siguiente',
   dayLabel_one: '{{date}}, {{count}} clase',
   dayLabel_other: '{{date}}, {{count}} clases',
-  allTeachers: 'Todos los profesores',
   empty: {
     day: 'No hay clases este día',
     week: 'No hay clases esta semana',
@@ -39,6 +38,7 @@ export const calendar: typeof english = {
     title: 'Añadir una clase',
     submit: 'Añadir clase',
     done: 'Clase añadida',
+    chip: 'Añadir',
   },
   move: {
     title: 'Mover la clase',

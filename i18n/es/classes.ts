@@ -53,7 +53,8 @@ export const classes: typeof english = {
     skipped_other: '{{count}} menos por festivos',
     created_one: 'Grupo creado con {{count}} clase',
     created_other: 'Grupo creado con {{count}} clases',
-    namePlaceholder: 'Inglés B1 tarde',
+    namePlaceholder: 'Ej.: Inglés B1 tarde',
+    levelPlaceholder: 'Ej.: B1',
   },
   detail: {
     level: 'Nivel {{level}}',
@@ -83,6 +84,7 @@ export const classes: typeof english = {
       past: 'No hay clases pasadas',
     },
     books: 'Libros',
+    enrolled: 'Matriculados',
   },
   reopen: {
     action: 'Reabrir el grupo',

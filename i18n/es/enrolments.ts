@@ -3,7 +3,7 @@ import type { enrolments as english } from '../en/enrolments';
 export const enrolments: typeof english = {
   title: 'Matricular a un alumno',
   enrol: 'Matricular',
-  history: 'Historial',
+  history: 'Matrículas anteriores',
   since: 'Desde el {{date}}',
   starts: 'Empieza el {{date}}',
   neverStarted: 'No llegó a empezar',
@@ -11,7 +11,7 @@ export const enrolments: typeof english = {
   cancelled: 'Cancelada',
   movedTo: 'Pasó a {{className}}',
   grade: 'Nota {{grade}}',
-  attendance: '{{percent}} de asistencia',
+  attendance: 'Asist. {{percent}}',
   actionsLabel: 'Cambiar matrícula: {{name}}',
   startsWithClass: 'La matrícula empieza con el grupo, el {{date}}.',
   result: {

@@ -22,7 +22,7 @@ export const people: typeof english = {
     student: 'Editar alumno',
     teacher: 'Editar profesor',
   },
-  searchPlaceholder: 'Nombre, teléfono o documento',
+  searchPlaceholder: 'Nombre, teléfono o doc.',
   filter: 'Filtrar por estado',
   status: {
     all: 'Todos',
@@ -45,7 +45,6 @@ export const people: typeof english = {
       title: 'Aún no hay profesores',
       message: 'Añade a tus profesores y luego asígnales grupos.',
     },
-    picker: 'Añádelos en Personas y luego elígelos aquí.',
   },
   fields: {
     fullName: 'Nombre completo',
@@ -117,4 +116,5 @@ export const people: typeof english = {
       'Ya no podrá iniciar sesión, así que estos grupos necesitarán otro profesor: {{classNames}}.',
     teacherLeft: 'Ya no podrá iniciar sesión. Asigna sus grupos actuales a otro profesor.',
   },
+  shortFormHint: 'Puedes completar los demás datos después, en Personas.',
 };

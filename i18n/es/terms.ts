@@ -4,7 +4,7 @@ export const terms: typeof english = {
   closing: {
     title: 'Cerrar el grupo',
     withCertificate: 'Con certificado',
-    belowMinimum: 'Por debajo de un mínimo',
+    belowMinimum: 'Bajo el mínimo',
     remainingLessons_one: 'Queda {{count}} clase. Al cerrar se cancela.',
     remainingLessons_other: 'Quedan {{count}} clases. Al cerrar se cancelan.',
     unmarkedLessons_one: 'En {{count}} clase no se pasó lista, así que no cuenta.',
@@ -33,6 +33,8 @@ export const terms: typeof english = {
     closed: 'Grupo cerrado',
     certificates_one: 'Preparando {{count}} certificado',
     certificates_other: 'Preparando {{count}} certificados',
+    passed: 'Aprobados',
+    failed: 'No aprobados',
   },
   renewal: {
     title: 'Renovar el grupo',
@@ -40,7 +42,7 @@ export const terms: typeof english = {
     selectAll: 'Marcar todos',
     selectNone: 'Desmarcar todos',
     alreadyRenewed: 'Este grupo ya se renovó como {{name}}.',
-    invoiceNotice: 'A cada alumno elegido se le factura el nuevo precio, menos su descuento.',
+    invoiceNotice: 'A cada alumno elegido se le facturan {{amount}}, menos su descuento.',
     submitEmpty: 'Crear grupo',
     submit_one: 'Crear y matricular a {{count}} alumno',
     submit_other: 'Crear y matricular a {{count}} alumnos',
@@ -51,9 +53,11 @@ export const terms: typeof english = {
     blockedContracts_one: '{{count}} contrato necesita datos: míralo en Tareas',
     blockedContracts_other: '{{count}} contratos necesitan datos: míralo en Tareas',
     nextClass: 'Siguiente grupo',
+    summary: 'Crea {{name}}, {{period}}. Puedes cambiarlo abajo.',
+    incomplete: 'Completa abajo los datos del siguiente grupo.',
   },
   criteria: {
-    title: 'Aprobación',
+    title: 'Criterios para aprobar',
     subtitle: 'Nota para aprobar y asistencia mínima',
     passingGrade: 'Nota para aprobar',
     passingGradeHint: 'De 0 a 10.',
@@ -61,5 +65,6 @@ export const terms: typeof english = {
     minimumAttendanceHint: 'Llegar tarde cuenta como asistencia.',
     effect:
       'Deciden quién aprueba al cerrar un grupo y quién aparece en riesgo. Los grupos cerrados conservan sus resultados.',
+    short: 'Criterios',
   },
 };

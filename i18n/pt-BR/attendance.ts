@@ -47,6 +47,7 @@ export const attendance: typeof english = {
     note: 'Observação',
     noteHint: 'Só professores e a secretaria veem a observação.',
     noTopic: 'Conteúdo não informado',
+    addNote: 'Adicionar observação',
   },
   future: {
     title: 'Esta aula ainda não aconteceu',

@@ -8,7 +8,6 @@ export const calendar: typeof english = {
   nextWeek: 'Próxima semana',
   dayLabel_one: '{{date}}, {{count}} aula',
   dayLabel_other: '{{date}}, {{count}} aulas',
-  allTeachers: 'Todos os professores',
   empty: {
     day: 'Nenhuma aula neste dia',
     week: 'Nenhuma aula nesta semana',
@@ -39,6 +38,7 @@ export const calendar: typeof english = {
     title: 'Adicionar aula',
     submit: 'Adicionar aula',
     done: 'Aula adicionada',
+    chip: 'Nova aula',
   },
   move: {
     title: 'Remarcar aula',

@@ -53,7 +53,8 @@ export const classes: typeof english = {
     skipped_other: '{{count}} a menos por feriados',
     created_one: 'Turma criada com {{count}} aula',
     created_other: 'Turma criada com {{count}} aulas',
-    namePlaceholder: 'Inglês B1 noite',
+    namePlaceholder: 'Ex.: Inglês B1 noite',
+    levelPlaceholder: 'Ex.: B1',
   },
   detail: {
     level: 'Nível {{level}}',
@@ -83,6 +84,7 @@ export const classes: typeof english = {
       past: 'Nenhuma aula anterior',
     },
     books: 'Livros',
+    enrolled: 'Matriculados',
   },
   reopen: {
     action: 'Reabrir turma',

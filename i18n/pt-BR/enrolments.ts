@@ -3,7 +3,7 @@ import type { enrolments as english } from '../en/enrolments';
 export const enrolments: typeof english = {
   title: 'Matricular aluno',
   enrol: 'Matricular',
-  history: 'Histórico',
+  history: 'Matrículas anteriores',
   since: 'Desde {{date}}',
   starts: 'Começa em {{date}}',
   neverStarted: 'Não chegou a começar',
@@ -11,7 +11,7 @@ export const enrolments: typeof english = {
   cancelled: 'Cancelada',
   movedTo: 'Mudou para {{className}}',
   grade: 'Nota {{grade}}',
-  attendance: '{{percent}} de frequência',
+  attendance: 'Freq. {{percent}}',
   actionsLabel: 'Alterar matrícula: {{name}}',
   startsWithClass: 'A matrícula começa com a turma, em {{date}}.',
   result: {

@@ -45,7 +45,6 @@ export const people: typeof english = {
       title: 'Nenhum professor ainda',
       message: 'Cadastre os professores e depois atribua as turmas.',
     },
-    picker: 'Cadastre em Pessoas e depois escolha aqui.',
   },
   fields: {
     fullName: 'Nome completo',
@@ -117,4 +116,5 @@ export const people: typeof english = {
       'O acesso ao app será desativado, então estas turmas precisarão de outro professor: {{classNames}}.',
     teacherLeft: 'O acesso ao app será desativado. Passe as turmas atuais para outro professor.',
   },
+  shortFormHint: 'Os outros dados podem ser preenchidos depois, em Pessoas.',
 };

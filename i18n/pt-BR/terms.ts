@@ -4,7 +4,7 @@ export const terms: typeof english = {
   closing: {
     title: 'Encerrar turma',
     withCertificate: 'Com certificado',
-    belowMinimum: 'Abaixo de um mínimo',
+    belowMinimum: 'Abaixo do mínimo',
     remainingLessons_one: 'Ainda falta {{count}} aula. O encerramento a cancela.',
     remainingLessons_other: 'Ainda faltam {{count}} aulas. O encerramento as cancela.',
     unmarkedLessons_one: '{{count}} aula está sem chamada e não entra no cálculo.',
@@ -33,6 +33,8 @@ export const terms: typeof english = {
     closed: 'Turma encerrada',
     certificates_one: 'Preparando {{count}} certificado',
     certificates_other: 'Preparando {{count}} certificados',
+    passed: 'Aprovados',
+    failed: 'Reprovados',
   },
   renewal: {
     title: 'Renovar turma',
@@ -40,7 +42,7 @@ export const terms: typeof english = {
     selectAll: 'Marcar todos',
     selectNone: 'Desmarcar todos',
     alreadyRenewed: 'Esta turma já foi renovada como {{name}}.',
-    invoiceNotice: 'Cada aluno escolhido recebe uma fatura com o novo preço, menos o seu desconto.',
+    invoiceNotice: 'Cada aluno escolhido recebe uma fatura de {{amount}}, menos o seu desconto.',
     submitEmpty: 'Criar turma',
     submit_one: 'Criar e matricular {{count}} aluno',
     submit_other: 'Criar e matricular {{count}} alunos',
@@ -51,9 +53,11 @@ export const terms: typeof english = {
     blockedContracts_one: '{{count}} contrato precisa de dados: veja em Tarefas',
     blockedContracts_other: '{{count}} contratos precisam de dados: veja em Tarefas',
     nextClass: 'Próxima turma',
+    summary: 'Cria {{name}}, {{period}}. Você pode alterar abaixo.',
+    incomplete: 'Preencha abaixo os dados da próxima turma.',
   },
   criteria: {
-    title: 'Aprovação',
+    title: 'Critérios de aprovação',
     subtitle: 'Nota de aprovação e frequência mínima',
     passingGrade: 'Nota de aprovação',
     passingGradeHint: 'De 0 a 10.',
@@ -61,5 +65,6 @@ export const terms: typeof english = {
     minimumAttendanceHint: 'Atraso conta como presença.',
     effect:
       'Definem quem passa no encerramento da turma e quem aparece em risco. Turmas encerradas mantêm seus resultados.',
+    short: 'Critérios',
   },
 };

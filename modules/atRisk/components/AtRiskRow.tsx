@@ -29,7 +29,7 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
   const isNarrowScreen = useIsNarrowScreen();
   const isNetwork = useSession().audience === 'network';
   const { studentId, fullName, unitId, unitName, guardianName, whatsappPhone, reasons, openTaskId } = student;
-  const classNames = [...new Set(reasons.map((reason) => reason.className))];
+  const classNames = [...new Set(reasons.flatMap((reason) => reason.className ?? []))];
 
   const actions = (
     <Row gap="none" style={styles.actions}>
@@ -62,7 +62,11 @@ export function AtRiskRow({ student, isCreatingTask, onCreateTask }: AtRiskRowPr
       />
       <Row gap="xs" wraps style={styles.reasons}>
         {reasons.map((reason, index) => (
-          <Badge key={index} tone="error" label={describeReason(reason)} />
+          <Badge
+            key={index}
+            tone="error"
+            label={joinDetails(describeReason(reason), classNames.length > 1 && reason.className)}
+          />
         ))}
       </Row>
     </>

@@ -52,7 +52,7 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
       <Text variant="secondary" color="secondaryText">
         {[...describeMarks(batch.marks ?? []), batch.topic, batch.note].filter(Boolean).join('\n')}
       </Text>
-      <Row gap="sm">
+      <Row gap="sm" wraps>
         <Button
           label={t('common:discard.confirm')}
           variant="danger"

@@ -90,7 +90,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
         <ListRow
           leading={<IconTile icon="reader-outline" />}
           title={roster.topic ?? t('notes.noTopic')}
-          subtitle={roster.note}
+          subtitle={roster.note ?? t(isOpen ? 'notes.addNote' : 'notes.topic')}
           lineCount={6}
           onPress={isOpen ? notesSheet.open : undefined}
         />

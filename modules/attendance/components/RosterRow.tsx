@@ -43,7 +43,7 @@ export const RosterRow = memo(function RosterRow({
     <View style={styles.row}>
       {hasAvatar && <Avatar name={fullName} />}
       <View style={styles.text}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={3}>
           {fullName}
         </Text>
         {streakLength >= MIN_STREAK_LENGTH && (

@@ -74,7 +74,7 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
             <Chip label={teacher.fullName} icon="close" isSelected onPress={() => setTeacher(null)} />
           )}
           {canFilter && !teacher && (
-            <Chip label={t('allTeachers')} icon="person-outline" hasMenu onPress={teacherPicker.open} />
+            <Chip label={t('fields.teacher')} icon="person-outline" hasMenu onPress={teacherPicker.open} />
           )}
         </ChipRow>
       </Toolbar>

@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ApiInput, Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
-import { Row } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
-import { DateField, TimeField } from '@/common/forms/DateField';
+import { DateField } from '@/common/forms/DateField';
 import { FormSheet } from '@/common/forms/FormScreen';
-import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireDate, requireSelection, requireTime } from '@/common/forms/validation';
 import { requireLessonMinutes } from '@/modules/classes/validation/classForm';
 import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
 import { ClashNotices } from './ClashNotices';
+import { LessonTimeFields } from './LessonTimeFields';
 
 export type LessonInput = ApiInput<'post', '/classes/{id}/lessons'>['body'];
 
@@ -75,10 +74,7 @@ export function LessonFormSheet({
       {fields !== 'teacher' && (
         <>
           <DateField control={control} name="date" label={t('fields.date')} />
-          <Row align="flex-start">
-            <TimeField control={control} name="start" label={t('fields.start')} grows />
-            <TextField control={control} name="minutes" label={t('fields.minutes')} kind="integer" grows />
-          </Row>
+          <LessonTimeFields control={control} startName="start" minutesName="minutes" />
         </>
       )}
       {fields !== 'time' && (

@@ -8,6 +8,7 @@ import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { addCalendarDays, getIsoWeekday, getWeekStart } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useFontScale } from '@/common/hooks/useFontScale';
 import { createStyles, radii, shadows, spacing, useColors, type ColorRole } from '@/common/theme';
 
 const MAX_DOT_COUNT = 3;
@@ -23,6 +24,7 @@ function DayButton({ date, isSelected, lessonCount, onPress }: DayButtonProps): 
   const { t } = useTranslation('calendar');
   const styles = useStyles();
   const { getToday, formatDate, formatWeekday } = useFormatter();
+  const hasLargeText = useFontScale() > 1;
   const isToday = date === getToday();
   const selectColor = (color: ColorRole): ColorRole => (isSelected ? 'onPrimary' : color);
   const dotColor = useColors()[selectColor('primary')];
@@ -35,8 +37,8 @@ function DayButton({ date, isSelected, lessonCount, onPress }: DayButtonProps): 
       onPress={onPress}
       style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
     >
-      <Text variant="caption" color={selectColor('secondaryText')} numberOfLines={1} adjustsFontSizeToFit>
-        {formatWeekday(getIsoWeekday(date))}
+      <Text variant="caption" color={selectColor('secondaryText')} numberOfLines={1}>
+        {formatWeekday(getIsoWeekday(date), hasLargeText ? 'narrow' : 'short')}
       </Text>
       <Text variant="section" color={selectColor(isToday ? 'primary' : 'text')} isTabular>
         {Number(date.slice(8))}

@@ -33,14 +33,14 @@ export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): 
           control={control}
           name="level"
           label={t('form.level')}
-          placeholder="B1"
+          placeholder={t('form.levelPlaceholder')}
           kind="name"
           grows
         />
-        <TextField control={control} name="room" label={t('form.room')} kind="name" grows />
         <TextField control={control} name="capacity" label={t('form.capacity')} kind="integer" grows />
       </Row>
       <PersonField control={control} name="teacher" label={t('form.teacher')} kind="teacher" />
+      <TextField control={control} name="room" label={t('form.room')} kind="name" />
       <Section title={t('form.schedule')}>
         <Column gap="lg">
           <DateField control={control} name="startDate" label={t('form.startDate')} />

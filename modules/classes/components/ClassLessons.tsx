@@ -56,7 +56,7 @@ export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] })
           />
         ))}
         {openActions && status !== 'closed' && (
-          <Chip label={t('calendar:add.title')} icon="add" onPress={addSheet.open} />
+          <Chip label={t('calendar:add.chip')} icon="add" onPress={addSheet.open} />
         )}
       </ChipRow>
       <QueryView query={lessons.query}>

@@ -12,12 +12,14 @@ import { useSearch } from '@/common/hooks/useSearch';
 import { useSession } from '@/common/session/useSession';
 import { ClassRow } from './ClassRow';
 
-const filters = ['open', 'upcoming', 'ended', 'closed'] as const;
+const staffFilters = ['open', 'upcoming', 'ended', 'closed'] as const;
+const teacherFilters = ['open', 'closed'] as const;
 
 export function ClassList(): ReactElement {
   const { t } = useTranslation('classes');
   const isStaff = useSession().audience === 'staff';
-  const [status, setStatus] = useState<(typeof filters)[number]>('open');
+  const filters = isStaff ? staffFilters : teacherFilters;
+  const [status, setStatus] = useState<(typeof staffFilters)[number]>('open');
   const search = useSearch();
   const classes = useApiList(
     '/classes',
@@ -57,7 +59,11 @@ export function ClassList(): ReactElement {
         list={classes}
         getKey={(schoolClass) => schoolClass.id}
         renderRow={(schoolClass) => (
-          <ClassRow schoolClass={schoolClass} onPress={() => router.push(`/classes/${schoolClass.id}`)} />
+          <ClassRow
+            schoolClass={schoolClass}
+            hidesTeacher={!isStaff}
+            onPress={() => router.push(`/classes/${schoolClass.id}`)}
+          />
         )}
         empty={emptyState}
       />

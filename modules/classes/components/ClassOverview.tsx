@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/common/components/Icon';
 import { IconTile } from '@/common/components/IconTile';
 import { Column, Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
+import { RecordHeading } from '@/common/components/RecordHeading';
 import { StatTile } from '@/common/components/StatTile';
 import { Text } from '@/common/components/Text';
 import { joinDetails } from '@/common/format/text';
@@ -32,26 +33,20 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
   const isStaff = useSession().audience === 'staff';
   const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
 
-  function describeSeats(): string | undefined {
-    if (status === 'ended') return undefined;
+  function describeSeats(): string {
+    if (status === 'ended') return t('detail.enrolled');
     if (status === 'closed') return t('detail.finished');
     return studentCount < capacity ? t('detail.seatsLeft', { count: capacity - studentCount }) : t('full');
   }
 
   return (
     <>
-      <Row>
-        <LevelTile level={schoolClass.level} size="large" />
-        <Column gap="none" grows>
-          <Text variant="headline" role="heading">
-            {schoolClass.name}
-          </Text>
-          <Text variant="secondary" color="secondaryText">
-            {joinDetails(t('detail.level', { level: schoolClass.level }), schoolClass.teacherName)}
-          </Text>
-        </Column>
-        {status !== 'running' && <ClassStatusBadge status={status} />}
-      </Row>
+      <RecordHeading
+        leading={<LevelTile level={schoolClass.level} size="large" />}
+        title={schoolClass.name}
+        subtitle={joinDetails(t('detail.level', { level: schoolClass.level }), schoolClass.teacherName)}
+        badge={status !== 'running' && <ClassStatusBadge status={status} />}
+      />
       <Row gap="sm" align="stretch" wraps>
         <StatTile
           label={t('detail.students')}

@@ -11,10 +11,12 @@ import { LevelTile } from './LevelTile';
 
 interface ClassRowProps {
   schoolClass: Schemas['ClassSummary'];
+  /** In one teacher's list, the room takes the place of the teacher's name. */
+  hidesTeacher?: boolean;
   onPress(): void;
 }
 
-export function ClassRow({ schoolClass, onPress }: ClassRowProps): ReactElement {
+export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps): ReactElement {
   const { t } = useTranslation('classes');
   const { formatSlots, formatDate } = useFormatter();
   const { name, level, status, studentCount, capacity } = schoolClass;
@@ -46,7 +48,10 @@ export function ClassRow({ schoolClass, onPress }: ClassRowProps): ReactElement 
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(timing[status], getFirstName(schoolClass.teacherName))}
+      subtitle={joinDetails(
+        timing[status],
+        hidesTeacher ? schoolClass.room : getFirstName(schoolClass.teacherName),
+      )}
       leading={<LevelTile level={level} />}
       trailing={renderTrailing()}
       onPress={onPress}

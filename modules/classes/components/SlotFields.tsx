@@ -7,10 +7,10 @@ import { Column, Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
-import { TimeField } from '@/common/forms/DateField';
 import { Field } from '@/common/forms/Field';
-import { TextField } from '@/common/forms/TextField';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes } from '@/common/theme';
+import { LessonTimeFields } from '@/modules/calendar/components/LessonTimeFields';
 import { emptySlotGroup, type ClassFormValues, type ClassInput } from '../validation/classForm';
 
 export type ClassFormControl = Control<ClassFormValues, unknown, ClassInput>;
@@ -22,11 +22,12 @@ function WeekdayField({ control, index }: { control: ClassFormControl; index: nu
   const { t } = useTranslation('classes');
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const { field, fieldState } = useController({ control, name: `slots.${index}.weekdays` });
 
   return (
     <Field label={t('form.weekdays')} errorReason={fieldState.error?.message}>
-      <Row gap="xs">
+      <Row gap="xs" wraps>
         {ISO_WEEKDAYS.map((weekday) => {
           const isSelected = field.value.includes(weekday);
           const otherWeekdays = field.value.filter((value) => value !== weekday);
@@ -37,14 +38,13 @@ function WeekdayField({ control, index }: { control: ClassFormControl; index: nu
               aria-checked={isSelected}
               aria-label={formatWeekday(weekday, 'long')}
               onPress={() => field.onChange(isSelected ? otherWeekdays : [...otherWeekdays, weekday])}
-              style={[styles.weekday, isSelected && styles.selectedWeekday]}
+              style={[
+                styles.weekday,
+                isNarrowScreen && styles.wrappedWeekday,
+                isSelected && styles.selectedWeekday,
+              ]}
             >
-              <Text
-                variant="badge"
-                color={isSelected ? 'onPrimary' : 'secondaryText'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <Text variant="badge" color={isSelected ? 'onPrimary' : 'secondaryText'}>
                 {formatWeekday(weekday)}
               </Text>
             </Touchable>
@@ -57,7 +57,7 @@ function WeekdayField({ control, index }: { control: ClassFormControl; index: nu
 
 /** One card for each weekly time, with the weekdays that share it. */
 export function SlotFields({ control }: { control: ClassFormControl }): ReactElement {
-  const { t } = useTranslation(['classes', 'calendar']);
+  const { t } = useTranslation('classes');
   const { fields: groups, append, remove } = useFieldArray({ control, name: 'slots' });
 
   return (
@@ -65,21 +65,11 @@ export function SlotFields({ control }: { control: ClassFormControl }): ReactEle
       {groups.map((group, index) => (
         <Card key={group.id}>
           <WeekdayField control={control} index={index} />
-          <Row align="flex-start">
-            <TimeField
-              control={control}
-              name={`slots.${index}.start`}
-              label={t('calendar:fields.start')}
-              grows
-            />
-            <TextField
-              control={control}
-              name={`slots.${index}.minutes`}
-              label={t('calendar:fields.minutes')}
-              kind="integer"
-              grows
-            />
-          </Row>
+          <LessonTimeFields
+            control={control}
+            startName={`slots.${index}.start`}
+            minutesName={`slots.${index}.minutes`}
+          />
           {groups.length > 1 && (
             <Button
               label={t('form.removeTime')}
@@ -106,12 +96,15 @@ export function SlotFields({ control }: { control: ClassFormControl }): ReactEle
 
 const useStyles = createStyles((colors) => ({
   weekday: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     borderRadius: radii.tile,
     backgroundColor: colors.tint,
   },
+  // Four to a line, since seven would each be narrower than a touch target.
+  wrappedWeekday: { flexGrow: 0, flexBasis: '23.5%' },
   selectedWeekday: { backgroundColor: colors.primary },
 }));

@@ -16,11 +16,8 @@ import { ClassRow } from './ClassRow';
 const NEXT_LESSON_COUNT = 4;
 
 /** A teacher's current classes and next lessons, for the person detail screen. */
-export function TeacherSchedule({
-  teacher: { id: teacherId },
-}: {
-  teacher: Schemas['Person'];
-}): ReactElement {
+export function TeacherSchedule({ teacher }: { teacher: Schemas['Person'] }): ReactElement {
+  const { id: teacherId, fullName: teacherName } = teacher;
   const { t } = useTranslation(['classes', 'calendar']);
   const today = useFormatter().getToday();
   const { openActions, sheet } = useLessonActions();
@@ -39,6 +36,7 @@ export function TeacherSchedule({
                 <ClassRow
                   key={schoolClass.id}
                   schoolClass={schoolClass}
+                  hidesTeacher
                   onPress={() => router.push(`/classes/${schoolClass.id}`)}
                 />
               ))}
@@ -46,7 +44,11 @@ export function TeacherSchedule({
                 <Notice
                   tone="neutral"
                   message={t('teacher.noClasses')}
-                  action={{ label: t('create'), onPress: () => router.push('/classes/new') }}
+                  action={{
+                    label: t('create'),
+                    onPress: () =>
+                      router.push({ pathname: '/classes/new', params: { teacherId, teacherName } }),
+                  }}
                 />
               )}
             </RowGroup>

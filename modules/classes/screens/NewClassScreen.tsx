@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/useApiMutation';
@@ -8,12 +8,20 @@ import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassFields } from '../components/ClassFields';
 import { classFormSchema, toClassFormValues } from '../validation/classForm';
 
+/** The `teacherId` and `teacherName` parameters of the route preset the teacher. */
 export function NewClassScreen(): ReactElement {
   const { t } = useTranslation('classes');
+  const { teacherId, teacherName = '' } = useLocalSearchParams<{
+    teacherId?: string;
+    teacherName?: string;
+  }>();
   const createClass = useApiMutation('post', '/classes');
   const form = useAppForm({
     schema: classFormSchema,
-    defaultValues: toClassFormValues(),
+    defaultValues: {
+      ...toClassFormValues(),
+      teacher: teacherId ? { id: teacherId, fullName: teacherName } : null,
+    },
     async onSubmit(body) {
       const { id, lessonCount } = await createClass.mutateAsync({ body });
       showToast(t('form.created', { count: lessonCount }));

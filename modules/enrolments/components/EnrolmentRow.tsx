@@ -6,6 +6,7 @@ import { RowMenuButton } from '@/common/components/IconButton';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { LevelTile } from '@/modules/classes/components/LevelTile';
 import { describeFigures } from '../describeFigures';
 import { ResultBadge } from './ResultBadge';
@@ -29,6 +30,7 @@ export function EnrolmentRow({
 }: EnrolmentRowProps): ReactElement {
   const { t } = useTranslation('enrolments');
   const { formatDate, formatDateRange, formatNumber, formatSlots, getToday } = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const { status, startDate, discountPct, transferredToClassName } = enrolment;
   const endDate = enrolment.endDate ?? startDate;
   const title = subject === 'student' ? enrolment.studentName : enrolment.className;
@@ -38,6 +40,7 @@ export function EnrolmentRow({
     t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
     discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
   );
+  const picture = subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />;
   const subtitles = {
     active: subject === 'class' ? `${formatSlots(enrolment.slots)}\n${terms}` : terms,
     finished: describeFigures(enrolment) || period,
@@ -53,7 +56,7 @@ export function EnrolmentRow({
       title={title}
       subtitle={subtitles[status]}
       lineCount={2}
-      leading={subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />}
+      leading={!isNarrowScreen && picture}
       trailing={status === 'finished' ? <ResultBadge result={enrolment.result} /> : undefined}
       action={
         onOpenActions &&

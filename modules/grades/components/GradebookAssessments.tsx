@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
 import { RowGroup } from '@/common/components/Card';
+import { Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
@@ -28,12 +29,12 @@ export function GradebookAssessments({ gradebook }: { gradebook: Schemas['Gradeb
           subtitle={joinDetails(formatDate(date, 'short'), t('weight', { weight: formatNumber(weight) }))}
           lineCount={2}
           trailing={
-            <>
+            <Row gap="sm">
               {blankCount > 0 && date <= getToday() && (
                 <Badge tone="warning" label={t('blankCount', { count: blankCount })} />
               )}
               <ScoreBadge score={averageScore} passingGrade={gradebook.passingGrade} />
-            </>
+            </Row>
           }
           onPress={() => router.push(`/assessments/${id}`)}
         />

@@ -7,9 +7,13 @@ import { InputBox, type InputBoxProps } from '@/common/components/InputBox';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useFontScale } from '@/common/hooks/useFontScale';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { sizes, spacing, typography } from '@/common/theme';
 import type { ScoreEdit } from '../hooks/useScoreEntry';
 import { scoreTextSchema } from '../validation/assessmentForm';
+
+const INPUT_WIDTH = 76;
 
 interface ScoreRowProps extends InputBoxProps {
   grade: Schemas['ScoreSheetRow'];
@@ -20,6 +24,8 @@ interface ScoreRowProps extends InputBoxProps {
 export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRowProps): ReactElement {
   const { t } = useTranslation('grades');
   const { formatDecimalInput, formatScore } = useFormatter();
+  const fontScale = useFontScale();
+  const hasAvatar = !useIsNarrowScreen();
   const { text, isExempt } = edit ?? { text: formatDecimalInput(grade.score), isExempt: grade.isExempt };
 
   function getErrorText(): string | null {
@@ -38,7 +44,7 @@ export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRow
 
   return (
     <ListRow
-      leading={<Avatar name={grade.fullName} />}
+      leading={hasAvatar && <Avatar name={grade.fullName} />}
       title={grade.fullName}
       subtitle={errorText ?? runningGrade}
       subtitleColor={errorText ? 'error' : undefined}
@@ -55,7 +61,7 @@ export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRow
           autoComplete="off"
           submitBehavior="submit"
           blurOnSubmit={false}
-          boxStyle={styles.box}
+          boxStyle={[styles.box, { width: INPUT_WIDTH * fontScale }]}
           style={[styles.input, isExempt && styles.exemptInput]}
           {...inputProps}
         />
@@ -65,7 +71,7 @@ export function ScoreRow({ grade, edit, hasSaveFailed, ...inputProps }: ScoreRow
 }
 
 const styles = StyleSheet.create({
-  box: { width: 72, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  box: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   input: { textAlign: 'center', fontFamily: typography.button.fontFamily },
   exemptInput: { fontSize: typography.secondary.fontSize },
 });

@@ -63,7 +63,7 @@ export function ScoreSheetEditor({ sheet, query }: ScoreSheetEditorProps): React
         />
       )}
       {activeGrade && (
-        <Row gap="sm">
+        <Row gap="sm" wraps>
           <Button
             label={t(activeGrade.isExempt ? 'sheet.removeExemption' : 'sheet.exempt')}
             variant="tonal"

@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
-import { IconTile } from '@/common/components/IconTile';
 import { ListRow } from '@/common/components/ListRow';
 import { PagedList } from '@/common/components/PagedList';
 import { Screen } from '@/common/components/Screen';
 import { EmptyState } from '@/common/feedback/EmptyState';
+import { LevelTile } from '@/modules/classes/components/LevelTile';
 import { ScoreBadge } from '../components/ScoreBadge';
 
 function GradebookRow({ gradebook }: { gradebook: Schemas['GradebookSummary'] }): ReactElement {
   const { t } = useTranslation('grades');
-  const { classId, className, isClassClosed, assessmentCount, dueScoreCount, averageGrade } = gradebook;
+  const { classId, className, level, assessmentCount, dueScoreCount, averageGrade } = gradebook;
   const hasDueScores = dueScoreCount > 0;
   return (
     <ListRow
-      leading={<IconTile icon="ribbon-outline" tone={isClassClosed ? 'neutral' : 'accent'} />}
+      leading={<LevelTile level={level} />}
       title={className}
       subtitle={
         hasDueScores

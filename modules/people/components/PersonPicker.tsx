@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
+import { closeSheetThen } from '@/common/components/ActionSheet';
+import { Button } from '@/common/components/Button';
 import { SearchSheet } from '@/common/components/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import type { FieldProps } from '@/common/forms/Field';
 import { PickerField } from '@/common/forms/SelectField';
 import { useSearch } from '@/common/hooks/useSearch';
+import { NewPersonSheet } from './NewPersonSheet';
 import { PersonRow } from './PersonRow';
 
 export interface PersonReference {
@@ -19,10 +22,18 @@ interface PersonPickerSheetProps {
   kind: Schemas['PersonKind'];
   title: string;
   onSelect(person: PersonReference): void;
+  /** Shows a button that adds a person. It receives the search text. */
+  onAdd?(searchText: string): void;
   onClose(): void;
 }
 
-export function PersonPickerSheet({ kind, title, onSelect, onClose }: PersonPickerSheetProps): ReactElement {
+export function PersonPickerSheet({
+  kind,
+  title,
+  onSelect,
+  onAdd,
+  onClose,
+}: PersonPickerSheetProps): ReactElement {
   const { t } = useTranslation('people');
   const search = useSearch();
   const people = useApiList(
@@ -41,8 +52,36 @@ export function PersonPickerSheet({ kind, title, onSelect, onClose }: PersonPick
       renderRow={(person) => (
         <PersonRow person={person} onPress={() => onSelect({ id: person.id, fullName: person.fullName })} />
       )}
-      empty={<EmptyState icon="people" title={t(`empty.${kind}.title`)} message={t('empty.picker')} />}
+      empty={
+        <EmptyState icon="people" title={t(`empty.${kind}.title`)} message={t(`empty.${kind}.message`)} />
+      }
+      footer={
+        onAdd && (
+          <Button label={t(`add.${kind}`)} icon="add" variant="tonal" onPress={() => onAdd(search.text)} />
+        )
+      }
     />
+  );
+}
+
+/** The picker, which the form for a new person replaces on request. */
+function PickOrAddPersonSheet(props: Omit<PersonPickerSheetProps, 'onAdd'>): ReactElement | null {
+  const [isPicking, setIsPicking] = useState(true);
+  const [newName, setNewName] = useState<string | null>(null);
+
+  function openForm(searchText: string): void {
+    // A search by phone or document is not a name.
+    const name = /\d/.test(searchText) ? '' : searchText;
+    closeSheetThen(
+      () => setIsPicking(false),
+      () => setNewName(name),
+    );
+  }
+
+  if (isPicking) return <PersonPickerSheet {...props} onAdd={openForm} />;
+  if (newName === null) return null;
+  return (
+    <NewPersonSheet kind={props.kind} fullName={newName} onCreated={props.onSelect} onClose={props.onClose} />
   );
 }
 
@@ -56,7 +95,7 @@ export function PersonField<TValues extends FieldValues>({
       {...props}
       getValueLabel={(person) => person?.fullName}
       renderSheet={({ onSelect, onClose }) => (
-        <PersonPickerSheet kind={kind} title={props.label} onSelect={onSelect} onClose={onClose} />
+        <PickOrAddPersonSheet kind={kind} title={props.label} onSelect={onSelect} onClose={onClose} />
       )}
     />
   );

@@ -5,9 +5,8 @@ import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { Avatar } from '@/common/components/Avatar';
 import { Badge } from '@/common/components/Badge';
-import { Column, Row } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
-import { Text } from '@/common/components/Text';
+import { RecordHeading } from '@/common/components/RecordHeading';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -28,18 +27,12 @@ export function PersonHeading({ person }: { person: Schemas['Person'] }): ReactE
 
   return (
     <>
-      <Row>
-        <Avatar name={person.fullName} size="large" />
-        <Column gap="none" grows>
-          <Text variant="headline" role="heading">
-            {person.fullName}
-          </Text>
-          <Text variant="secondary" color="secondaryText">
-            {details}
-          </Text>
-        </Column>
-        {person.status !== 'active' && <Badge label={t(`status.${person.status}`)} />}
-      </Row>
+      <RecordHeading
+        leading={<Avatar name={person.fullName} size="large" />}
+        title={person.fullName}
+        subtitle={details}
+        badge={person.status !== 'active' && <Badge label={t(`status.${person.status}`)} />}
+      />
       {person.anonymizedAt && <Notice icon="eye-off-outline" message={t('anonymizedNotice')} />}
       {person.archivedAt && !person.anonymizedAt && (
         <Notice

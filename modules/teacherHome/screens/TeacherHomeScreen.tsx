@@ -41,7 +41,7 @@ function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactEle
       ) : (
         <EmptyState icon="calendar" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
       )}
-      {rosters.length > 0 && countUnsentLessons(outbox) === 0 && (
+      {recent.length > 0 && overdue.length === 0 && countUnsentLessons(outbox) === 0 && (
         <Row gap="sm" justify="center">
           <Icon name="cloud-done-outline" size="sm" color="success" />
           <Text variant="secondary" color="secondaryText" shrinks>
@@ -55,7 +55,7 @@ function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactEle
         rosters={upcoming}
         icon="calendar-outline"
         tone="primary"
-        action={{ label: t('common:seeAll'), onPress: () => router.navigate('/classes') }}
+        action={{ label: t('common:seeAll'), onPress: () => router.navigate('/classes?view=agenda') }}
       />
       <LessonSection title={t('home.recent')} rosters={recent} icon="checkmark-done" tone="neutral" />
     </>

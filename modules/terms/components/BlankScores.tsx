@@ -66,7 +66,7 @@ export function BlankScores({ blanks, resolutions, onChange }: BlankScoresProps)
         {t('closing.blankScoresHint')}
       </Text>
       {blanks.length > 1 && (
-        <Row gap="sm">
+        <Row gap="sm" wraps>
           {choices.map((choice) => (
             <Button
               key={choice}

@@ -9,26 +9,30 @@ import { Notice } from '@/common/components/Notice';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { ResultBadge } from '@/modules/enrolments/components/ResultBadge';
 import { describeFigures } from '@/modules/enrolments/describeFigures';
 
 export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview'] }): ReactElement {
   const { t } = useTranslation('terms');
   const { formatScore, formatNumber } = useFormatter();
+  const hasAvatars = !useIsNarrowScreen();
   if (preview.results.length === 0) return <Notice message={t('closing.noStudents')} />;
 
   function describeResult(student: Schemas['StudentResult']): string {
     if (!student.result) return t('closing.noFigures');
-    const figures = describeFigures(student);
-    const { isGradeBelowMinimum, isAttendanceBelowMinimum } = student;
-    if (isGradeBelowMinimum === isAttendanceBelowMinimum) return figures;
-    return `${figures}\n${t(isGradeBelowMinimum ? 'closing.lowGrade' : 'closing.lowAttendance')}`;
+    const lines = [
+      describeFigures(student),
+      student.isGradeBelowMinimum && t('closing.lowGrade'),
+      student.isAttendanceBelowMinimum && t('closing.lowAttendance'),
+    ];
+    return lines.filter(Boolean).join('\n');
   }
 
   return (
     <Section
       title={t('closing.results')}
-      action={{ label: t('criteria.title'), onPress: () => router.push('/settings/passing') }}
+      action={{ label: t('criteria.short'), onPress: () => router.push('/settings/passing') }}
     >
       <Text variant="secondary" color="secondaryText">
         {t('closing.criteria', {
@@ -42,8 +46,8 @@ export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview']
             key={student.enrolmentId}
             title={student.studentName}
             subtitle={describeResult(student)}
-            lineCount={3}
-            leading={<Avatar name={student.studentName} />}
+            lineCount={4}
+            leading={hasAvatars && <Avatar name={student.studentName} />}
             trailing={<ResultBadge result={student.result} />}
           />
         ))}

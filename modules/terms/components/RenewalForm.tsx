@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
 import { RowGroup } from '@/common/components/Card';
 import { CheckRow } from '@/common/components/CheckRow';
@@ -18,6 +17,7 @@ import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassFields } from '@/modules/classes/components/ClassFields';
 import { classFormSchema, toClassFormValues, type ClassInput } from '@/modules/classes/validation/classForm';
 import { suggestNextTerm } from '../nextTerm';
+import { RenewalSummary } from './RenewalSummary';
 
 interface RenewalFormProps {
   schoolClass: Schemas['Class'];
@@ -28,7 +28,6 @@ interface RenewalFormProps {
 export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): ReactElement {
   const { t } = useTranslation(['terms', 'enrolments']);
   const { getToday, formatNumber } = useFormatter();
-  const settings = useApiQuery('/settings', {}).data;
   const renewClass = useApiMutation('post', '/classes/{id}/renew');
   const [studentIds, setStudentIds] = useState(() =>
     enrolments.filter(({ result }) => result !== 'failed').map(({ studentId }) => studentId),
@@ -93,7 +92,7 @@ export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): Reac
       {schoolClass.nextClass && (
         <Notice tone="warning" message={t('renewal.alreadyRenewed', { name: schoolClass.nextClass.name })} />
       )}
-      {settings?.autoCollect && <Notice icon="receipt-outline" message={t('renewal.invoiceNotice')} />}
+      <RenewalSummary control={form.control} />
       {enrolments.length > 0 && (
         <Section
           title={t('renewal.students')}

@@ -26,7 +26,7 @@ function countResults(results: Schemas['StudentResult'][], result: Schemas['Enro
 }
 
 export function CloseClassScreen(): ReactElement {
-  const { t } = useTranslation(['terms', 'enrolments']);
+  const { t } = useTranslation('terms');
   const confirm = useConfirm();
   const { id } = useLocalSearchParams<{ id: string }>();
   const className = useApiQuery('/classes/{id}', { path: { id } }).data?.name;
@@ -78,20 +78,21 @@ export function CloseClassScreen(): ReactElement {
       title={t('closing.title')}
       subtitle={className}
       isModal
+      isReadOnlyOffline
       footer={hasContent(previewQuery) && renderFooter(previewQuery.data)}
     >
       <QueryView query={previewQuery} skeleton={['tiles', 6]}>
         {(preview) => (
           <>
-            <Row gap="sm" align="stretch">
+            <Row gap="sm" align="stretch" wraps>
               <StatTile
-                label={t('enrolments:result.passed')}
+                label={t('closing.passed')}
                 value={String(countResults(preview.results, 'passed'))}
                 valueColor="success"
                 caption={t('closing.withCertificate')}
               />
               <StatTile
-                label={t('enrolments:result.failed')}
+                label={t('closing.failed')}
                 value={String(countResults(preview.results, 'failed'))}
                 caption={t('closing.belowMinimum')}
               />

@@ -19,7 +19,7 @@ const toneByOutcome = {
   failed: 'error',
 } as const;
 
-interface FigureProps {
+interface MeasureProps {
   label: string;
   value: string;
   caption: string;
@@ -27,7 +27,7 @@ interface FigureProps {
   color: ColorRole;
 }
 
-function Figure({ label, value, caption, fraction, color }: FigureProps): ReactElement {
+function Measure({ label, value, caption, fraction, color }: MeasureProps): ReactElement {
   return (
     <Column gap="xs" grows>
       <Text variant="secondary" color="secondaryText" numberOfLines={1}>
@@ -59,7 +59,7 @@ export function TranscriptCard({ item, transcript, children }: TranscriptCardPro
   return (
     <Card>
       <Column gap="xxs">
-        <Row justify="space-between">
+        <Row gap="xs" justify="space-between" wraps>
           <Text variant="section" role="heading" shrinks>
             {item.className}
           </Text>
@@ -70,7 +70,7 @@ export function TranscriptCard({ item, transcript, children }: TranscriptCardPro
         </Text>
       </Column>
       <Row gap="xl" align="flex-start">
-        <Figure
+        <Measure
           label={t(item.status === 'active' ? 'gradeSoFar' : 'finalGrade')}
           value={formatScore(item.finalGrade)}
           caption={
@@ -81,7 +81,7 @@ export function TranscriptCard({ item, transcript, children }: TranscriptCardPro
           fraction={(item.finalGrade ?? 0) / MAX_SCORE}
           color={(item.finalGrade ?? 0) < passingGrade ? 'error' : 'primary'}
         />
-        <Figure
+        <Measure
           label={t('grades:attendance')}
           value={formatPercent(item.attendancePct)}
           caption={t('attendedLessons', { attendedCount: item.attendedCount, count: item.heldCount })}
