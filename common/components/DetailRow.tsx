@@ -38,5 +38,5 @@ export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps)
 const styles = StyleSheet.create({
   row: { rowGap: spacing.xxs },
   label: { maxWidth: '64%' },
-  value: { flexGrow: 1 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

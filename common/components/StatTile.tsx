@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
 import { spacing, type ColorRole } from '../theme';
 import { Card } from './Card';
+import { Figure } from './Figure';
 import { Text } from './Text';
 
 // A third of the screen holds about one character of the value per this many points of its width.
@@ -33,9 +34,13 @@ export function StatTile({
       <Text variant="secondary" color="secondaryText" numberOfLines={1}>
         {label}
       </Text>
-      <Text variant="stat" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </Text>
+      {isLong ? (
+        <Figure variant="stat" value={value} color={valueColor} />
+      ) : (
+        <Text variant="stat" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Text>
+      )}
       <Text variant="caption" color="secondaryText" numberOfLines={2}>
         {caption}
       </Text>

@@ -14,7 +14,7 @@ export const dashboard = {
   },
   students: {
     title: 'Students',
-    new: '+{{number}} this month',
+    new: '+{{number}} in {{month}}',
     active: 'Active now',
   },
   attendance: {

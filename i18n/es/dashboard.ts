@@ -16,7 +16,7 @@ export const dashboard: typeof english = {
   },
   students: {
     title: 'Alumnos',
-    new: '+{{number}} este mes',
+    new: '+{{number}} en {{month}}',
     active: 'Activos ahora',
   },
   attendance: {

@@ -16,7 +16,7 @@ export const dashboard: typeof english = {
   },
   students: {
     title: 'Alunos',
-    new: '+{{number}} no mês',
+    new: '+{{number}} em {{month}}',
     active: 'Ativos agora',
   },
   attendance: {

@@ -23,7 +23,11 @@ export function useRegionOptions(): RegionOptions & { query: QueryState<unknown>
   const { unit } = useSession();
   const getDistance = (timeZone: { utcOffsetMinutes: number }): number =>
     Math.abs(timeZone.utcOffsetMinutes - unit.utcOffsetMinutes);
-  const nearestTimeZones = [...timeZones].sort((first, second) => getDistance(first) - getDistance(second));
+  const nearestTimeZones = [...timeZones].sort(
+    (first, second) =>
+      getDistance(first) - getDistance(second) ||
+      (getTimeZoneCity(first.name) < getTimeZoneCity(second.name) ? -1 : 1),
+  );
   return {
     query,
     countries: countries.map(({ code, name }) => ({ value: code, label: name })),

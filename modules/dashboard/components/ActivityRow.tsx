@@ -5,6 +5,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { useOpenActivity } from '../useOpenActivity';
 
@@ -28,13 +29,14 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
 export function ActivityRow({ activity }: { activity: Schemas['Activity'] }): ReactElement {
   const { formatTimeAgo } = useFormatter();
   const openActivity = useOpenActivity();
+  const isNarrow = useIsNarrowScreen();
   const isNetwork = useSession().audience === 'network';
   return (
     <ListRow
       title={translateMessage(`activity:${activity.type}`, activity.parameters, activity.text)}
       subtitle={joinDetails(isNetwork ? activity.unitName : activity.actorName, formatTimeAgo(activity.at))}
       lineCount={3}
-      leading={<IconTile {...tileByEntity[activity.entity]} />}
+      leading={!isNarrow && <IconTile {...tileByEntity[activity.entity]} />}
       onPress={activity.isRecordDeleted ? undefined : () => openActivity(activity)}
     />
   );

@@ -13,7 +13,7 @@ import { UnitRanking } from './UnitRanking';
 /** The four cards, and across the network the ranking of units. */
 export function Indicators({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  const { formatMoney, formatNumber, formatPercent } = useFormatter();
+  const { formatDate, formatMoney, formatNumber, formatPercent } = useFormatter();
   const isNetwork = useSession().audience === 'network';
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
   const figures = findCurrencyFigures(dashboard.currencies, selectedCurrency);
@@ -44,7 +44,10 @@ export function Indicators({ dashboard }: { dashboard: Schemas['Dashboard'] }): 
           value={formatNumber(dashboard.activeStudentCount)}
           caption={
             dashboard.newStudentCount > 0
-              ? t('students.new', { number: formatNumber(dashboard.newStudentCount) })
+              ? t('students.new', {
+                  number: formatNumber(dashboard.newStudentCount),
+                  month: formatDate(dashboard.today, 'shortMonth'),
+                })
               : t('students.active')
           }
           onPress={() => router.navigate(isNetwork ? '/units' : '/people')}

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { BarList, type BarListItem } from '@/common/charts/BarList';
+import { FilterChips } from '@/common/components/Chip';
 import { Section } from '@/common/components/Section';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { openInUnit } from '@/modules/navigation/useOpenRecord';
 import { rankingMetrics, rankUnits, type RankingMetric } from '../rankUnits';
 
@@ -13,6 +15,7 @@ type Unit = Schemas['UnitFigures'];
 export function UnitRanking({ units, currency }: { units: Unit[]; currency: string }): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatMoney, formatNumber, formatPercent } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const [metric, setMetric] = useState<RankingMetric>('revenue');
 
   function describeUnit(unit: Unit): Pick<BarListItem, 'valueText' | 'detail'> {
@@ -32,6 +35,8 @@ export function UnitRanking({ units, currency }: { units: Unit[]; currency: stri
     }
   }
 
+  const options = rankingMetrics.map((value) => ({ value, label: t(`ranking.metrics.${value}`) }));
+  const selection = { options, value: metric, onChange: setMetric };
   const items = rankUnits(units, metric, currency).map((unit) => ({
     key: unit.id,
     label: unit.name,
@@ -42,11 +47,7 @@ export function UnitRanking({ units, currency }: { units: Unit[]; currency: stri
 
   return (
     <Section title={t(`ranking.titles.${metric}`)}>
-      <SegmentedControl
-        options={rankingMetrics.map((value) => ({ value, label: t(`ranking.metrics.${value}`) }))}
-        value={metric}
-        onChange={setMetric}
-      />
+      {isNarrow ? <FilterChips {...selection} /> : <SegmentedControl {...selection} />}
       <BarList
         items={items}
         initialRowCount={5}

@@ -13,6 +13,7 @@ import { Section } from '@/common/components/Section';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { DraftNotices } from '@/modules/attendance/components/DraftNotices';
 import { OutboxStatus } from '@/modules/attendance/components/OutboxStatus';
@@ -86,13 +87,14 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { formatDate, getToday } = useFormatter();
   const { unit, audience } = useSession();
+  const isNarrow = useIsNarrowScreen();
   const query = useApiQuery('/dashboard', {});
   return (
     <ScrollScreen
       title={useGreeting()}
       subtitle={joinDetails(
         audience === 'network' ? t('allUnits') : unit.name,
-        formatDate(getToday(), 'weekday'),
+        !isNarrow && formatDate(getToday(), 'weekday'),
       )}
       actions={
         <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />

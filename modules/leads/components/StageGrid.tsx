@@ -5,10 +5,13 @@ import type { Schemas } from '@/common/api/types';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useFontScale } from '@/common/hooks/useFontScale';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes, spacing } from '@/common/theme';
 import type { LeadDrag } from '../hooks/useLeadDrag';
 import { getLeadCount, leadStages, type LeadStage } from '../leadStages';
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 interface StageGridProps {
   counts: Schemas['LeadCounts'];
@@ -24,6 +27,7 @@ export function StageGrid({ counts, visibleStage, drag, onSelect }: StageGridPro
   const { formatNumber } = useFormatter();
   const styles = useStyles();
   const textVariant = useIsNarrowScreen() ? 'badge' : 'label';
+  const minWidth = useFontScale() > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33%';
   const highlightedStage = drag.card ? drag.hoveredStage : visibleStage;
 
   return (
@@ -33,7 +37,12 @@ export function StageGrid({ counts, visibleStage, drag, onSelect }: StageGridPro
         const color = isHighlighted ? 'onPrimary' : 'secondaryText';
         const leadCount = formatNumber(getLeadCount(counts, stage));
         return (
-          <View key={stage} ref={drag.createTargetRef(stage)} collapsable={false} style={styles.cell}>
+          <View
+            key={stage}
+            ref={drag.createTargetRef(stage)}
+            collapsable={false}
+            style={[styles.cell, { minWidth }]}
+          >
             <Touchable
               role="tab"
               aria-label={`${t(`stages.${stage}`)} ${leadCount}`}
@@ -60,8 +69,7 @@ const CELL_PADDING = 3;
 
 const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xl - CELL_PADDING },
-  // Three to a row, unless a label needs more room.
-  cell: { flexGrow: 1, minWidth: '33%', padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',

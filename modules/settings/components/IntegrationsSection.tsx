@@ -8,6 +8,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { QueryView } from '@/common/feedback/QueryView';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 
 const iconByIntegration = {
@@ -26,6 +27,7 @@ interface IntegrationRowProps {
 
 function IntegrationRow({ name, isOn, description }: IntegrationRowProps): ReactElement {
   const { t } = useTranslation('settings');
+  const isNarrow = useIsNarrowScreen();
   const state = isOn ? 'on' : 'off';
   const tone = isOn ? 'success' : 'neutral';
   return (
@@ -33,7 +35,7 @@ function IntegrationRow({ name, isOn, description }: IntegrationRowProps): React
       title={t(`integrations.${name}.title`)}
       subtitle={description ?? t(`integrations.${name}.${state}`)}
       lineCount={3}
-      leading={<IconTile icon={iconByIntegration[name]} tone={tone} />}
+      leading={!isNarrow && <IconTile icon={iconByIntegration[name]} tone={tone} />}
       trailing={<Badge label={t(`integrations.${state}`)} tone={tone} />}
     />
   );

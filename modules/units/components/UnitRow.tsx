@@ -20,7 +20,7 @@ export function UnitRow({ unit, onPress }: { unit: Schemas['UnitSummary']; onPre
       lineCount={2}
       leading={!isNarrow && <IconTile icon="business-outline" />}
       trailing={
-        <Column gap="xxs" align="flex-end">
+        <Column gap="xxs" align="flex-end" style={{ marginLeft: 'auto' }}>
           <Text variant="row" color={creditBalance.startsWith('-') ? 'error' : 'text'} isTabular>
             {formatMoney(creditBalance, { currency })}
           </Text>

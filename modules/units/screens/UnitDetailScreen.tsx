@@ -54,7 +54,7 @@ export function UnitDetailScreen(): ReactElement {
 
   return (
     <ScrollScreen
-      title={loadedUnit?.name}
+      title={loadedUnit?.name ?? t('unit')}
       subtitle={loadedUnit && t('studentCount', { count: loadedUnit.activeStudentCount })}
       actions={
         loadedUnit && (

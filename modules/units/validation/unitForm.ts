@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
 import { allowBlank, requireText } from '@/common/forms/validation';
@@ -25,7 +26,8 @@ export function toUnitFormValues(unit: Region & Partial<Schemas['Unit']>): UnitF
     legalName: unit.legalName ?? '',
     taxId: unit.taxId ?? '',
     address: unit.address ?? '',
-    phone: unit.phone ?? '',
+    // The international form reads the same if the form's country changes.
+    phone: parsePhoneNumberFromString(unit.phone ?? '')?.formatInternational() ?? unit.phone ?? '',
     countryCode: unit.countryCode,
     timeZone: unit.timeZone,
     currency: unit.currency,
