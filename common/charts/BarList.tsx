@@ -7,9 +7,12 @@ import { Column, Row } from '../components/Layout';
 import { ProgressBar } from '../components/ProgressBar';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useFontScale } from '../hooks/useFontScale';
 import { spacing, type ColorRole } from '../theme';
 
 const EXPANSION_ROW_COUNT = 40;
+// A value that would leave the label less than this width moves under it.
+const MIN_LABEL_WIDTH = 104;
 
 export interface BarListItem {
   key: string;
@@ -38,10 +41,11 @@ function BarRow({
   fraction: number;
   color?: ColorRole;
 }): ReactElement {
+  const labelStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * useFontScale() };
   const content = (
     <>
-      <Row align="flex-start">
-        <Column gap="xxs" grows>
+      <Row align="flex-start" wraps style={styles.heading}>
+        <Column gap="xxs" style={labelStyle}>
           <Text variant="row" numberOfLines={2}>
             {item.label}
           </Text>
@@ -89,5 +93,6 @@ export function BarList({ items, maximum, color, initialRowCount = 8 }: BarListP
 }
 
 const styles = StyleSheet.create({
+  heading: { rowGap: spacing.xxs },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -8,8 +8,8 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 
-/** A row of the skeleton: one tall card, a chart, three tiles, or a card with that many list rows. */
-export type SkeletonBlock = 'card' | 'chart' | 'tiles' | number;
+/** A row of the skeleton: one tall card, a chart, three tiles, a page of text, or a card with that many list rows. */
+export type SkeletonBlock = 'card' | 'chart' | 'tiles' | 'page' | number;
 
 function SkeletonLines(): ReactElement {
   const styles = useStyles();
@@ -29,6 +29,14 @@ function Block({ block }: { block: SkeletonBlock }): ReactElement {
     </Card>
   );
   if (block === 'card' || block === 'chart') return card();
+  if (block === 'page')
+    return (
+      <Card style={styles.page}>
+        {[0, 1, 2, 3, 4, 5].map((key) => (
+          <SkeletonLines key={key} />
+        ))}
+      </Card>
+    );
   if (block === 'tiles') return <Row gap="sm">{[0, 1, 2].map(card)}</Row>;
   return (
     <RowGroup>
@@ -70,6 +78,7 @@ const useStyles = createStyles((colors) => ({
   container: { gap: spacing.md },
   card: { height: 104 },
   chart: { height: 280 },
+  page: { height: 440 },
   tile: { flex: 1, height: 88 },
   row: {
     flexDirection: 'row',

@@ -47,6 +47,19 @@ test('a missing field opens its form, and the contract then shows the exact valu
   await expect(findDocumentBody(page)).toHaveText("Lia D'Ávila, 00123, Read & Speak <Centro>");
 });
 
+test('a school with no template gets the starter from the contract sheet', async ({ page }) => {
+  const admin = await createEmptySchool();
+  const student = await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' });
+  // The demo network publishes a template to every unit.
+  await page.route('**/templates?*', (route) => route.fulfill({ json: { items: [], nextCursor: null } }), {
+    times: 1,
+  });
+  await openApp(page, admin, `/people/${student.id}`);
+  await page.getByRole('button', { name: 'Contract', exact: true }).click();
+  await findButton(page, 'Use our starter contract').click();
+  await expect(page.getByRole('radio', { name: /Enrolment contract/ })).toBeChecked();
+});
+
 test('an uploaded template flags an unknown tag with the nearest one', async ({ page }) => {
   await openApp(page, await createEmptySchool(), '/templates');
   await findButton(page, 'Add a template').click();

@@ -58,11 +58,28 @@ defineScreens([
     path: '/templates',
     prepare: async (page) => {
       await uploadTemplate(page, '{{student.fulName}} {{zip}} {{today}}');
-      await page.getByText('Tags found').waitFor();
+      await page.getByText('What it fills in').waitFor();
     },
   },
+  {
+    name: 'documents-template-rename',
+    path: getTemplatePath,
+    prepare: async (page) => {
+      await findButton(page, 'More actions').click();
+      await findButton(page, 'Rename').click();
+    },
+  },
+  { name: 'documents-archived', path: '/templates', prepare: (page) => openTab(page, 'Archived') },
   { name: 'documents-student-tab', path: getStudentPath },
   { name: 'documents-contract', path: getStudentPath, prepare: openContractSheet },
+  {
+    name: 'documents-contract-no-template',
+    path: getStudentPath,
+    prepare: async (page) => {
+      await page.route('**/templates?*', (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+      await openContractSheet(page);
+    },
+  },
   {
     name: 'documents-contract-blocked',
     path: getStudentPath,

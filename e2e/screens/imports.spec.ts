@@ -1,4 +1,4 @@
-import { findButton, openTab } from '../support/app';
+import { answerConfirmation, findButton, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { pickFile } from '../support/files';
 
@@ -7,6 +7,17 @@ Laura Pires;00123456789;25/03/2011;11 98888-0001;350,00;03/04/2027;Bolsista
 Bruno Carvalho;;;;;;
 Marco Díaz;;31/02/2011;5.51196E+12;;;
 Yuki Mori;;14/07/2001;;;;`;
+
+const summary = {
+  newCount: 248,
+  existingCount: 3,
+  undecidedCount: 0,
+  errorCount: 2,
+  enrolmentCount: 231,
+  balanceCount: 18,
+  balanceTotal: '6300.00',
+  currency: 'BRL',
+};
 
 async function uploadCsv(page) {
   await pickFile(page, 'Choose a file', 'Alunos 2027.csv', csv);
@@ -28,5 +39,17 @@ defineScreens([
     name: 'imports-match',
     path: '/import',
     prepare: (page) => openRows(page).then(() => findButton(page, /Bruno Carvalho/).click()),
+  },
+  {
+    name: 'imports-result',
+    path: '/import',
+    prepare: async (page) => {
+      // Answered here, so that the demo school keeps its students.
+      await page.route('**/commit', (route) => route.fulfill({ json: summary }));
+      await openRows(page);
+      await findButton(page, 'Import 2 students').click();
+      await answerConfirmation(page, 'Import');
+      await findButton(page, 'Done').waitFor();
+    },
   },
 ]);

@@ -17,7 +17,13 @@ export const documents = {
     short: 'Template',
     upload: 'Upload your contract',
     uploadHint: 'Word (DOCX) or HTML, with tags',
-    starter: 'Starter contract in {{language}}',
+    starter: 'Use our starter contract',
+    starterHint: 'Ready to use, and editable in Word',
+    starters: {
+      en: 'Starter contract in English',
+      'pt-BR': 'Starter contract in Portuguese',
+      es: 'Starter contract in Spanish',
+    },
   },
   empty: {
     templates: {
@@ -53,7 +59,7 @@ export const documents = {
     archivedHint: 'Archived. Documents made from it are still available.',
     publishedHint: 'Every unit can use this template.',
     readOnlyHint: 'Published by the franchisor. You can use it, but not change it.',
-    tagsFound: 'Tags found',
+    tagsFound: 'What it fills in',
     noTags: 'This file has no tags that we can fill, so it reads the same for every student.',
     name: 'Name',
     nameHint: 'Students see it as the title of their document.',

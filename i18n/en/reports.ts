@@ -89,6 +89,7 @@ export const reports = {
     emptyMessage: 'Enter scores for an assessment, or choose another period.',
     gradeCount_one: '{{count}} final grade',
     gradeCount_other: '{{count}} final grades',
+    byGrade: 'count per grade',
   },
   leads: {
     tab: 'Leads',
@@ -110,5 +111,9 @@ export const reports = {
     lessonCount_other: '{{count}} lessons',
     emptyTitle: 'No lessons held',
     emptyMessage: 'A lesson counts once its attendance is taken.',
+  },
+  showPeriod: {
+    allDates: 'Show all dates',
+    last12Months: 'Show the last 12 months',
   },
 };

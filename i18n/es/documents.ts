@@ -19,7 +19,13 @@ export const documents: typeof english = {
     short: 'Plantilla',
     upload: 'Subir tu contrato',
     uploadHint: 'Word (DOCX) o HTML, con campos',
-    starter: 'Contrato base en {{language}}',
+    starter: 'Usar nuestro contrato base',
+    starterHint: 'Úsalo tal cual o edítalo en Word',
+    starters: {
+      en: 'Contrato base en inglés',
+      'pt-BR': 'Contrato base en portugués',
+      es: 'Contrato base en español',
+    },
   },
   empty: {
     templates: {
@@ -34,7 +40,7 @@ export const documents: typeof english = {
     documents: {
       title: 'Aún no hay documentos',
       unitMessage:
-        'Abre un alumno y toca Contrato, o elige una plantilla predeterminada para generar uno con cada matrícula.',
+        'Abre un alumno y toca Contrato, o elige una plantilla principal para generar uno con cada matrícula.',
       studentMessage: 'Aquí se guardan contratos, copias firmadas y certificados.',
       portalMessage: 'Los contratos y certificados aparecen aquí cuando la escuela los emite.',
       openPeople: 'Elegir un alumno',
@@ -50,20 +56,20 @@ export const documents: typeof english = {
     unknownHint: 'No se puede generar ningún contrato hasta corregirlos en el archivo.',
     nearestTag: '¿Quisiste decir {{tag}}?',
     noNearestTag: 'Ningún campo se parece. Mira la lista.',
-    noDefault: 'Elige una plantilla predeterminada y cada matrícula tendrá su contrato.',
-    defaultHint: 'Es la predeterminada. Cada matrícula recibe este contrato.',
+    noDefault: 'Elige una plantilla principal y cada matrícula tendrá su contrato.',
+    defaultHint: 'Es la principal. Cada matrícula recibe este contrato.',
     archivedHint: 'Archivada. Los documentos generados con ella siguen disponibles.',
     publishedHint: 'Todas las sedes pueden usar esta plantilla.',
     readOnlyHint: 'Publicada por el franquiciador. Puedes usarla, pero no cambiarla.',
-    tagsFound: 'Campos encontrados',
+    tagsFound: 'Lo que se rellena',
     noTags: 'Este archivo no tiene campos que podamos rellenar, así que es igual para todos los alumnos.',
     name: 'Nombre',
     nameHint: 'Los alumnos lo ven como título de su documento.',
     replaced: 'Archivo reemplazado',
   },
   actions: {
-    setDefault: 'Usar como predeterminada',
-    unsetDefault: 'Dejar de usar como predeterminada',
+    setDefault: 'Usar como principal',
+    unsetDefault: 'Dejar de usar como principal',
     shareFile: 'Compartir el archivo',
     shareFileHint: 'Para editarlo en una computadora',
     replace: 'Reemplazar el archivo',
@@ -78,11 +84,11 @@ export const documents: typeof english = {
     archive: {
       title: '¿Archivar {{name}}?',
       message:
-        'Deja de generar contratos, también donde es la predeterminada. Los documentos existentes se conservan.',
+        'Deja de generar contratos, también donde es la principal. Los documentos existentes se conservan.',
     },
     unpublish: {
       title: '¿Retirar {{name}}?',
-      message: 'Las sedes que la usan como predeterminada dejan de tener contratos automáticos.',
+      message: 'Las sedes que la usan como principal dejan de tener contratos automáticos.',
     },
   },
   tags: {

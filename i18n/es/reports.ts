@@ -91,6 +91,7 @@ export const reports: typeof english = {
     emptyMessage: 'Registra las notas de una evaluación o elige otro periodo.',
     gradeCount_one: '{{count}} nota final',
     gradeCount_other: '{{count}} notas finales',
+    byGrade: 'cantidad por nota',
   },
   leads: {
     tab: 'Leads',
@@ -112,5 +113,9 @@ export const reports: typeof english = {
     lessonCount_other: '{{count}} clases',
     emptyTitle: 'Ninguna clase impartida',
     emptyMessage: 'Una clase cuenta cuando se pasa lista.',
+  },
+  showPeriod: {
+    allDates: 'Ver todas las fechas',
+    last12Months: 'Ver los últimos 12 meses',
   },
 };

@@ -19,7 +19,13 @@ export const documents: typeof english = {
     short: 'Modelo',
     upload: 'Enviar seu contrato',
     uploadHint: 'Word (DOCX) ou HTML, com campos',
-    starter: 'Contrato pronto em {{language}}',
+    starter: 'Usar nosso contrato pronto',
+    starterHint: 'Use como está ou edite no Word',
+    starters: {
+      en: 'Contrato pronto em inglês',
+      'pt-BR': 'Contrato pronto em português',
+      es: 'Contrato pronto em espanhol',
+    },
   },
   empty: {
     templates: {
@@ -55,7 +61,7 @@ export const documents: typeof english = {
     archivedHint: 'Arquivado. Os documentos gerados com ele continuam disponíveis.',
     publishedHint: 'Todas as unidades podem usar este modelo.',
     readOnlyHint: 'Publicado pela franqueadora. Você pode usá-lo, mas não alterá-lo.',
-    tagsFound: 'Campos encontrados',
+    tagsFound: 'O que é preenchido',
     noTags: 'Este arquivo não tem campos que possamos preencher, então fica igual para todos os alunos.',
     name: 'Nome',
     nameHint: 'Os alunos o veem como título do documento.',

@@ -91,6 +91,7 @@ export const reports: typeof english = {
     emptyMessage: 'Lance as notas de uma avaliação ou escolha outro período.',
     gradeCount_one: '{{count}} nota final',
     gradeCount_other: '{{count}} notas finais',
+    byGrade: 'quantidade por nota',
   },
   leads: {
     tab: 'Leads',
@@ -112,5 +113,9 @@ export const reports: typeof english = {
     lessonCount_other: '{{count}} aulas',
     emptyTitle: 'Nenhuma aula dada',
     emptyMessage: 'Uma aula conta depois que a chamada é feita.',
+  },
+  showPeriod: {
+    allDates: 'Ver todas as datas',
+    last12Months: 'Ver os últimos 12 meses',
   },
 };

@@ -20,3 +20,9 @@ export function getGroupLabel(group: string): string {
 export function getTagLabel(tag: string): string {
   return translateMessage(`documents:tagFields.${tag.split('.').at(-1)}`, {}, tag);
 }
+
+/** `items` by the group of their tag, in order of first appearance. */
+export function groupByTag<TItem extends { tag: string }>(items: TItem[]): [group: string, items: TItem[]][] {
+  const groups = new Set(items.map(({ tag }) => getTagGroup(tag)));
+  return [...groups].map((group) => [group, items.filter(({ tag }) => getTagGroup(tag) === group)]);
+}

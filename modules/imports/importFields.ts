@@ -2,24 +2,6 @@ import type { Schemas } from '@/common/api/types';
 
 export type ImportField = Schemas['ImportField'];
 
-export const importFields: ImportField[] = [
-  'fullName',
-  'firstName',
-  'lastName',
-  'docId',
-  'birthDate',
-  'phone',
-  'email',
-  'address',
-  'guardianName',
-  'guardianDocId',
-  'guardianPhone',
-  'guardianEmail',
-  'className',
-  'balance',
-  'dueDate',
-];
-
 /** Gives `field` to one column, and takes it from the column that had it. */
 export function assignField(
   fields: (ImportField | null)[],

@@ -9,11 +9,11 @@ import { Button } from '@/common/components/Button';
 import { Notice } from '@/common/components/Notice';
 import { OptionRows } from '@/common/components/OptionSheet';
 import { Sheet } from '@/common/components/Sheet';
-import { EmptyState } from '@/common/feedback/EmptyState';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { QueryView } from '@/common/feedback/QueryView';
 import { readBlockers, readEnrolmentChoices, type EnrolmentChoices } from '../contractBlockers';
 import { BlockerList } from './BlockerList';
+import { FirstTemplatePrompt } from './FirstTemplatePrompt';
 
 interface ContractSheetProps {
   student: Schemas['Person'];
@@ -98,12 +98,7 @@ export function ContractSheet({ student, onClose }: ContractSheetProps): ReactEl
             items.length > 0 ? (
               <OptionRows options={templateOptions} value={templateId} onChange={setChosenTemplateId} />
             ) : (
-              <EmptyState
-                icon="document-text"
-                title={t('empty.templates.title')}
-                message={t('empty.templates.message')}
-                action={{ label: t('add.title'), onPress: () => openScreen('/templates') }}
-              />
+              <FirstTemplatePrompt onAdded={setChosenTemplateId} />
             )
           }
         </QueryView>

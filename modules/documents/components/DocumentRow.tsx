@@ -21,10 +21,12 @@ export function DocumentRow({ document, showsStudent }: DocumentRowProps): React
   const date = formatDate(toCalendarDate(new Date(document.createdAt)), 'short');
   const isCertificate = document.kind === 'certificate';
   const title = isCertificate ? t('certificate') : document.name;
+  const details = joinDetails(document.className, date);
   return (
     <ListRow
       title={showsStudent ? document.studentName : title}
-      subtitle={joinDetails(date, document.className, showsStudent && title)}
+      subtitle={showsStudent ? `${title}\n${details}` : details}
+      lineCount={2}
       leading={
         <IconTile
           icon={isCertificate ? 'ribbon-outline' : 'document-text-outline'}

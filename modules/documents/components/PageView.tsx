@@ -21,7 +21,7 @@ export function PageView({ title, query }: PageViewProps): ReactElement {
           <WebContent title={title} source={{ html: query.data.html }} />
         </View>
       ) : (
-        <QueryFallback query={query} skeleton={['card', 5]} />
+        <QueryFallback query={query} skeleton={['page']} />
       )}
     </View>
   );

@@ -2,19 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/Badge';
-import { Card, RowGroup } from '@/common/components/Card';
-import { Icon } from '@/common/components/Icon';
+import { RowGroup } from '@/common/components/Card';
+import { Icon, type IconName } from '@/common/components/Icon';
 import { IconTile } from '@/common/components/IconTile';
-import { Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { Notice } from '@/common/components/Notice';
 import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useCopyTag } from '../hooks/useCopyTag';
-import { formatTag } from '../mergeTags';
+import { formatTag, getGroupLabel, getTagLabel, groupByTag, SECTION_TAG } from '../mergeTags';
 
 function UnknownTags({ unknownTags }: Pick<Schemas['Template'], 'unknownTags'>): ReactElement {
   const { t } = useTranslation('documents');
@@ -40,6 +37,34 @@ function UnknownTags({ unknownTags }: Pick<Schemas['Template'], 'unknownTags'>):
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+const iconByGroup: Record<string, IconName> = {
+  student: 'person-outline',
+  payer: 'wallet-outline',
+  unit: 'business-outline',
+  class: 'school-outline',
+  enrolment: 'clipboard-outline',
+  installments: 'grid-outline',
+};
+
+function KnownTags({ tags }: { tags: string[] }): ReactElement {
+  const { t } = useTranslation('documents');
+  const groups = groupByTag(tags.filter((tag) => tag !== SECTION_TAG).map((tag) => ({ tag })));
+  if (groups.length === 0) return <Notice message={t('template.noTags')} />;
+  return (
+    <RowGroup>
+      {groups.map(([group, items]) => (
+        <ListRow
+          key={group}
+          title={getGroupLabel(group)}
+          subtitle={joinDetails(...items.map(({ tag }) => getTagLabel(tag)))}
+          lineCount={4}
+          leading={<IconTile icon={iconByGroup[group] ?? 'calendar-outline'} tone="neutral" />}
+        />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -73,19 +98,7 @@ export function TemplateDetails({ template }: { template: Schemas['Template'] })
         title={t('template.tagsFound')}
         action={{ label: t('tags.all'), onPress: () => router.push('/templates/tags') }}
       >
-        <Card>
-          {knownTags.length === 0 ? (
-            <Text variant="detail" color="secondaryText">
-              {t('template.noTags')}
-            </Text>
-          ) : (
-            <Row gap="sm" wraps>
-              {knownTags.map((tag) => (
-                <Badge key={tag} label={tag} tone="primary" />
-              ))}
-            </Row>
-          )}
-        </Card>
+        <KnownTags tags={knownTags} />
       </Section>
     </>
   );

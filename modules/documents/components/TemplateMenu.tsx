@@ -72,7 +72,13 @@ export function TemplateMenu({ template, onReplace }: TemplateMenuProps): ReactE
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
-      {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
+      {menu.isOpen && (
+        <ActionSheet
+          title={name}
+          actions={actions.map((action) => action && { ...action, needsConnection: true })}
+          onClose={menu.close}
+        />
+      )}
       {renameSheet.isOpen && <RenameTemplateSheet template={template} onClose={renameSheet.close} />}
     </>
   );

@@ -132,7 +132,7 @@ export function DocumentScreen(): ReactElement {
   if (hasContent(documentQuery)) return <DocumentViewer key={id} original={documentQuery.data} />;
   return (
     <ScrollScreen title={t('title')}>
-      <QueryFallback query={documentQuery} skeleton={['card', 5]} />
+      <QueryFallback query={documentQuery} skeleton={['page']} />
     </ScrollScreen>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '@/common/components/Text';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useCopyTag } from '../hooks/useCopyTag';
-import { formatTag, getGroupLabel, getTagGroup, getTagLabel, SECTION_TAG } from '../mergeTags';
+import { formatTag, getGroupLabel, getTagLabel, groupByTag, SECTION_TAG } from '../mergeTags';
 
 function TagRow({ tag, description }: { tag: string; description: string }): ReactElement {
   const copyTag = useCopyTag();
@@ -58,12 +58,8 @@ export function MergeTagsScreen(): ReactElement {
         {({ items }) => (
           <>
             <Notice message={t('tags.hint')} />
-            {[...new Set(items.map(({ tag }) => getTagGroup(tag)))].map((group) => (
-              <TagGroup
-                key={group}
-                group={group}
-                tags={items.filter(({ tag }) => getTagGroup(tag) === group)}
-              />
+            {groupByTag(items).map(([group, tags]) => (
+              <TagGroup key={group} group={group} tags={tags} />
             ))}
           </>
         )}

@@ -87,8 +87,8 @@ export function TemplateScreen(): ReactElement {
       <TemplatePreview id={id} />
     </Screen>
   ) : (
-    <ScrollScreen {...screenProps}>
-      <QueryView query={templateQuery} skeleton={[1, 'card']}>
+    <ScrollScreen title={t('title')} {...screenProps}>
+      <QueryView query={templateQuery} skeleton={[1, 5]}>
         {(loadedTemplate) => <TemplateDetails template={loadedTemplate} />}
       </QueryView>
     </ScrollScreen>

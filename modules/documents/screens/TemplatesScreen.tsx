@@ -38,6 +38,11 @@ export function TemplatesScreen(): ReactElement {
 
   const segments: Segment[] =
     audience === 'network' ? ['templates', 'archived'] : ['templates', 'generated', 'archived'];
+  // Tags are filled in the unit's language, so only the network, whose units can differ, chooses another.
+  const starters =
+    audience === 'network'
+      ? languageOptions.map(({ value }) => ({ language: value, label: t(`add.starters.${value}`) }))
+      : [{ language: undefined, label: t('add.starter'), description: t('add.starterHint') }];
   const addActions: SheetAction[] = [
     {
       label: t('add.upload'),
@@ -46,8 +51,8 @@ export function TemplatesScreen(): ReactElement {
       needsConnection: true,
       onPress: upload.start,
     },
-    ...languageOptions.map(({ value: language, label }): SheetAction => ({
-      label: t('add.starter', { language: label }),
+    ...starters.map(({ language, ...text }): SheetAction => ({
+      ...text,
       icon: 'sparkles-outline',
       needsConnection: true,
       onPress: () => createStarter.mutate({ body: { language } }),

@@ -10,7 +10,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { Notice } from '@/common/components/Notice';
 import { OptionSheet } from '@/common/components/OptionSheet';
 import { Section } from '@/common/components/Section';
-import { assignField, importFields, type ImportField } from '../importFields';
+import { assignField, type ImportField } from '../importFields';
 import type { ImportChanges } from '../useImportPreview';
 import { FormatQuestion } from './FormatQuestion';
 
@@ -57,7 +57,7 @@ export function ColumnsStep({ preview, isUpdating, onChange }: ColumnsStepProps)
               title={getColumnTitle(index)}
               subtitle={example || t('columns.empty')}
               trailing={
-                <Row gap="xs" style={{ maxWidth: '55%' }}>
+                <Row gap="xs">
                   <Badge label={getFieldLabel(field)} tone={field ? 'primary' : 'neutral'} />
                   <Icon name="chevron-down" size="sm" />
                 </Row>
@@ -82,7 +82,10 @@ export function ColumnsStep({ preview, isUpdating, onChange }: ColumnsStepProps)
       {editedIndex !== undefined && (
         <OptionSheet
           title={getColumnTitle(editedIndex)}
-          options={[null, ...importFields].map((value) => ({ value, label: getFieldLabel(value) }))}
+          options={[null, ...preview.availableFields].map((value) => ({
+            value,
+            label: getFieldLabel(value),
+          }))}
           value={fields[editedIndex] ?? null}
           onChange={(field) => onChange({ fields: assignField(fields, editedIndex, field) })}
           onClose={() => setEditedIndex(undefined)}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
-import { ListRow } from '@/common/components/ListRow';
+import { Column, Row } from '@/common/components/Layout';
+import { Text } from '@/common/components/Text';
+import { Touchable } from '@/common/components/Touchable';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import type { Tone } from '@/common/theme';
-
-const MAX_LINES_PER_TEXT = 6;
+import { spacing, type Tone } from '@/common/theme';
 
 const toneByStatus: Record<Schemas['ImportRowStatus'], Tone> = {
   new: 'success',
@@ -26,35 +27,49 @@ export function ImportRowItem({
   const { t } = useTranslation('imports');
   const { formatDate, formatMoney, formatPhone } = useFormatter();
   const { status, problems, birthDate, phone, guardianName, balance } = row;
-  const rowLabel = t('rows.number', { number: row.rowNumber });
+  const details = joinDetails(
+    status === 'undecided' && t('rows.sameName'),
+    row.docId,
+    birthDate && formatDate(birthDate, 'short'),
+    phone && formatPhone(phone),
+    guardianName && `${t('fields.guardianName')}: ${guardianName}`,
+  );
+  const additions = joinDetails(
+    row.className,
+    balance &&
+      t('rows.balance', { amount: formatMoney(balance.amount), date: formatDate(balance.dueDate, 'short') }),
+  );
   const problemLines = problems.map(({ code, field, value }) =>
     t(`problems.${code}`, { field: t(`fields.${field}`), value }),
   );
-  const detailLines = [
-    joinDetails(
-      rowLabel,
-      status === 'undecided' && t('rows.sameName'),
-      row.docId,
-      birthDate && formatDate(birthDate, 'short'),
-    ),
-    joinDetails(phone && formatPhone(phone), guardianName && `${t('fields.guardianName')}: ${guardianName}`),
-    joinDetails(
-      row.className,
-      balance &&
-        t('rows.balance', {
-          amount: formatMoney(balance.amount),
-          date: formatDate(balance.dueDate, 'short'),
-        }),
-    ),
-  ].filter(Boolean);
+  const lines = status === 'error' ? problemLines : [details, additions].filter(Boolean);
+
+  const content = (
+    <>
+      <Row>
+        <Column gap="xxs" grows>
+          <Text variant="row">{row.fullName || t('rows.noName')}</Text>
+          <Text variant="secondary" color="secondaryText">
+            {t('rows.number', { number: row.rowNumber })}
+          </Text>
+        </Column>
+        <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />
+      </Row>
+      {lines.map((line, index) => (
+        <Text key={index} variant="secondary" color={status === 'error' ? 'error' : 'text'}>
+          {line}
+        </Text>
+      ))}
+    </>
+  );
+  if (row.candidates.length === 0) return <View style={styles.row}>{content}</View>;
   return (
-    <ListRow
-      title={row.fullName || t('rows.noName')}
-      subtitle={status === 'error' ? joinDetails(rowLabel, problemLines.join('\n')) : detailLines.join('\n')}
-      subtitleColor={status === 'error' ? 'error' : undefined}
-      lineCount={Math.max(1, problems.length) * MAX_LINES_PER_TEXT}
-      trailing={<Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />}
-      onPress={row.candidates.length > 0 ? onDecide : undefined}
-    />
+    <Touchable style={styles.row} onPress={onDecide}>
+      {content}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

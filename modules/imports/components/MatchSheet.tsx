@@ -18,12 +18,13 @@ export function MatchSheet({ row, onDecide, onClose }: MatchSheetProps): ReactEl
   const candidateActions = row.candidates.map(
     ({ key, docId, birthDate, phone, rowNumber }, index): SheetAction => ({
       label: t('match.same', { count: row.candidates.length, number: index + 1 }),
-      description: joinDetails(
-        rowNumber === null ? t('status.existing') : t('rows.number', { number: rowNumber }),
-        docId,
-        birthDate && formatDate(birthDate, 'short'),
-        phone && formatPhone(phone),
-      ),
+      description:
+        joinDetails(
+          rowNumber !== null && t('rows.number', { number: rowNumber }),
+          docId,
+          birthDate && formatDate(birthDate, 'short'),
+          phone && formatPhone(phone),
+        ) || t('status.existing'),
       icon: 'person-outline',
       onPress: () => onDecide(key),
     }),

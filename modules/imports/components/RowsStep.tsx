@@ -40,6 +40,7 @@ export function RowsStep({ preview: { id, summary }, onChange }: RowsStepProps):
       label: `${t(`filters.${value}`)} ${formatNumber(summary[`${value}Count`])}`,
     })),
   ];
+  const acceptAll = { label: t('match.acceptAll'), onPress: () => onChange({ acceptNameMatches: true }) };
   const header = (
     <>
       <ImportTotals summary={summary} />
@@ -47,7 +48,7 @@ export function RowsStep({ preview: { id, summary }, onChange }: RowsStepProps):
         <Notice
           tone="warning"
           message={t('match.notice', { count: summary.undecidedCount })}
-          action={{ label: t('match.acceptAll'), onPress: () => onChange({ acceptNameMatches: true }) }}
+          action={summary.undecidedCount > 1 ? acceptAll : undefined}
         />
       )}
       {presentStatuses.length > 1 && (

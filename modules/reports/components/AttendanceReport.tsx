@@ -63,7 +63,7 @@ export function AttendanceReport({ filters }: { filters: ReportFilters }): React
   const { query, isAllUnits } = filters;
 
   function renderReport(report: Report): ReactElement {
-    if (report.heldCount === 0) return <EmptyReport report="attendance" />;
+    if (report.heldCount === 0) return <EmptyReport />;
     const items = report.groups.map((group) => ({
       key: group.id,
       label: group.name,

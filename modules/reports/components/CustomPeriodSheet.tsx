@@ -6,7 +6,6 @@ import { DateField } from '@/common/forms/DateField';
 import { FormSheet } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireDate } from '@/common/forms/validation';
-
 import type { Period } from '../reportFilters';
 
 const MAX_MONTH_COUNT = 120;

@@ -69,7 +69,7 @@ function DelinquencyContent({
   const { t } = useTranslation('reports');
   const { formatMoney } = useFormatter();
   const aging = findCurrencyFigures(currencies, filters.currency);
-  if (!aging || aging.studentCount === 0) return <EmptyReport report="delinquency" />;
+  if (!aging || aging.studentCount === 0) return <EmptyReport />;
 
   const unitItems = aging.units.map((unit) => ({
     key: unit.id,

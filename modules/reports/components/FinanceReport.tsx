@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { BarChart } from '@/common/charts/BarChart';
 import type { BarListItem } from '@/common/charts/BarList';
 import { RowGroup } from '@/common/components/Card';
-import { ListRow } from '@/common/components/ListRow';
+import { DetailRow } from '@/common/components/DetailRow';
+import { Column, Row } from '@/common/components/Layout';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { spacing } from '@/common/theme';
 import { useChartSelection } from '../hooks/useChartSelection';
 import type { ReportFilters } from '../hooks/useReportFilters';
 import { BarSection } from './BarSection';
@@ -20,14 +23,14 @@ import { EmptyReport } from './EmptyReport';
 
 type Finances = Schemas['CurrencyFinances'];
 
-/** "Revenue 231,900" and "Expenses 159,500". The figure beside them names the currency. */
+/** "Revenue 2,319.00" and "Expenses 1,595.00". The figure beside them names the currency. */
 function useCashFlowTexts(
   currency: string,
 ): (row: Pick<Finances, 'revenue' | 'expenses'>) => [string, string] {
   const { t } = useTranslation('reports');
   const { formatMoney, getCurrencySymbol } = useFormatter();
   const formatAmount = (amount: string): string =>
-    formatMoney(amount, { currency, isCompact: true }).replace(getCurrencySymbol(currency), '').trim();
+    formatMoney(amount, { currency }).replace(getCurrencySymbol(currency), '').trim();
   return ({ revenue, expenses }) => [
     t('finance.revenue', { amount: formatAmount(revenue) }),
     t('finance.expenses', { amount: formatAmount(expenses) }),
@@ -66,25 +69,34 @@ function CashFlowChart({ finances }: { finances: Finances }): ReactElement {
   );
 }
 
-function MonthSection({ finances: { currency, months } }: { finances: Finances }): ReactElement {
+/** The months with revenue or expenses, latest first. */
+function MonthSection({ finances: { currency, months } }: { finances: Finances }): ReactElement | null {
   const { t } = useTranslation('reports');
   const { formatDate, formatMoney } = useFormatter();
   const getCashFlowTexts = useCashFlowTexts(currency);
+  const activeMonths = months.filter(
+    ({ revenue, expenses }) => Number(revenue) !== 0 || Number(expenses) !== 0,
+  );
+  if (activeMonths.length === 0) return null;
   return (
     <Section title={t('finance.netByMonth')}>
       <RowGroup>
-        {[...months].reverse().map((row) => (
-          <ListRow
-            key={row.month}
-            title={formatDate(row.month, 'month')}
-            subtitle={getCashFlowTexts(row).join('\n')}
-            lineCount={2}
-            trailing={
-              <Text variant="row" color={Number(row.net) < 0 ? 'error' : 'text'} isTabular>
-                {formatMoney(row.net, { currency })}
-              </Text>
-            }
-          />
+        {activeMonths.reverse().map((row) => (
+          <Column key={row.month} gap="xxs" style={styles.month}>
+            <DetailRow
+              label={formatDate(row.month, 'month')}
+              value={formatMoney(row.net, { currency })}
+              valueColor={Number(row.net) < 0 ? 'error' : undefined}
+              isTotal
+            />
+            <Row wraps style={styles.cashFlow}>
+              {getCashFlowTexts(row).map((text) => (
+                <Text key={text} variant="secondary" color="secondaryText">
+                  {text}
+                </Text>
+              ))}
+            </Row>
+          </Column>
         ))}
       </RowGroup>
     </Section>
@@ -102,7 +114,7 @@ function FinanceContent({
   const { formatDate, formatMoney } = useFormatter();
   const finances = findCurrencyFigures(currencies, filters.currency);
   if (!finances || (finances.units.length === 0 && finances.expectedMonths.length === 0)) {
-    return <EmptyReport report="finance" />;
+    return <EmptyReport />;
   }
 
   const toItem = (key: string, label: string, amount: string): BarListItem => ({
@@ -142,3 +154,8 @@ export function FinanceReport({ filters }: { filters: ReportFilters }): ReactEle
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  cashFlow: { rowGap: 0 },
+  month: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

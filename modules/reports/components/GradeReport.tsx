@@ -33,7 +33,7 @@ function GradeChart({ report }: { report: Report }): ReactElement {
   const { selectedRow, selectionProps } = useChartSelection(bins);
   const detail = selectedRow
     ? t('grades.share', { percent: formatPercent((100 * selectedRow.count) / report.gradeCount) })
-    : t('grades.gradeCount', { count: report.gradeCount });
+    : joinDetails(t('grades.gradeCount', { count: report.gradeCount }), t('grades.byGrade'));
   return (
     <ChartCard
       caption={selectedRow?.rangeText ?? t('grades.average')}
@@ -67,7 +67,7 @@ export function GradeReport({ filters }: { filters: ReportFilters }): ReactEleme
   }
 
   function renderReport(report: Report): ReactElement {
-    if (report.gradeCount === 0) return <EmptyReport report="grades" />;
+    if (report.gradeCount === 0) return <EmptyReport />;
     const levelItems = report.levels.map((row) => toItem(row.level, row.level, row));
     const groupItems = report.groups.map((group) => ({
       ...toItem(group.id, group.name, group),

@@ -19,7 +19,7 @@ function LeadContent({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation(['reports', 'leads']);
   const { formatNumber, formatPercent } = useFormatter();
   const [stage, setStage] = useState<LeadStage | null>(null);
-  if (report.leadCount === 0) return <EmptyReport report="leads" />;
+  if (report.leadCount === 0) return <EmptyReport />;
 
   const countLeads = (row: Omit<Report, 'sources'>): number =>
     stage ? row.stageCounts[stage] : row.leadCount;

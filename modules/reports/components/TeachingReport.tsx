@@ -24,7 +24,7 @@ function TeachingContent({
   const { formatDate, formatNumber } = useFormatter();
   const openRecord = useOpenRecord();
   const { selectedRow, selectionProps } = useChartSelection(report.months);
-  if (report.lessonCount === 0) return <EmptyReport report="teaching" />;
+  if (report.lessonCount === 0) return <EmptyReport />;
 
   const formatHours = (hours: number): string => t('teaching.hours', { hours: formatNumber(hours) });
   const { hours, lessonCount } = selectedRow ?? report;

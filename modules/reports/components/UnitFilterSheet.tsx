@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/useApiList';
 import { Button } from '@/common/components/Button';
 import { Icon } from '@/common/components/Icon';
+import { IconTile } from '@/common/components/IconTile';
 import { ListRow } from '@/common/components/ListRow';
 import { SearchSheet } from '@/common/components/SearchSheet';
 import { NoMatchState } from '@/common/feedback/EmptyState';
@@ -36,8 +37,11 @@ export function UnitFilterSheet({
         <ListRow
           title={unit.name}
           subtitle={unit.currency}
+          leading={<IconTile icon="business-outline" />}
           trailing={
-            unit.id === filters.query.unitId && <Icon name="checkmark-circle" size="lg" color="primary" />
+            unit.id === filters.query.unitId ? (
+              <Icon name="checkmark-circle" size="lg" color="primary" />
+            ) : undefined
           }
           onPress={() => selectUnit(unit)}
         />

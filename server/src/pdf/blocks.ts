@@ -80,8 +80,15 @@ function createBlockBands(layout: Layout, block: PdfBlock): Iterable<Band> {
 
 /** The title and every block, in reading order. */
 export function* createBodyBands(layout: Layout, definition: PdfDefinition): Generator<Band> {
-  const { title, subtitle, titleAlign, blocks } = definition;
-  yield* createTextBands(layout, title, textStyles.title, titleAlign);
+  const { title, subtitle, isCertificate, blocks } = definition;
+  const titleAlign = isCertificate ? 'center' : 'left';
+  if (isCertificate) yield createSpacerBand(36);
+  yield* createTextBands(
+    layout,
+    title,
+    isCertificate ? textStyles.certificateTitle : textStyles.title,
+    titleAlign,
+  );
   if (subtitle) yield* createTextBands(layout, subtitle, textStyles.label, titleAlign);
   for (const block of blocks) {
     yield createSpacerBand(blockGap, true);

@@ -56,7 +56,7 @@ export interface PdfDefinition {
   language: Language;
   title: string;
   subtitle?: string;
-  titleAlign?: Alignment;
-  orientation?: 'portrait' | 'landscape';
+  /** A certificate is in landscape, framed and centred, and has no footer. */
+  isCertificate?: boolean;
   blocks: PdfBlock[];
 }

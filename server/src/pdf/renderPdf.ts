@@ -11,11 +11,15 @@ import {
   type Layout,
 } from './bands.js';
 import { createBodyBands } from './blocks.js';
-import type { PdfDefinition, PdfSchool } from './definition.js';
+import type { PdfDefinition } from './definition.js';
 import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, textStyles } from './theme.js';
 
 const footerHeight = 16;
+const frameLines = [
+  { inset: 22, lineWidth: 4 },
+  { inset: 29, lineWidth: 0.75 },
+];
 
 const pageLabels: Translations<(pageNumber: number, pageCount: number) => string> = {
   en: (pageNumber, pageCount) => `Page ${pageNumber} of ${pageCount}`,
@@ -23,14 +27,26 @@ const pageLabels: Translations<(pageNumber: number, pageCount: number) => string
   es: (pageNumber, pageCount) => `Página ${pageNumber} de ${pageCount}`,
 };
 
-function createSchoolBands(layout: Layout, school: PdfSchool): Band[] {
+function createSchoolBands(layout: Layout, { school, isCertificate }: PdfDefinition): Band[] {
   const details = [school.legalName, school.taxId, school.address, school.phone].filter(Boolean).join(' · ');
+  const align = isCertificate ? 'center' : 'left';
+  const rule: Band = { height: 16, drawAt: (y) => drawRule(layout, y, colors.primary, 1) };
   return [
-    ...createTextBands(layout, school.name, textStyles.schoolName),
-    ...(details ? createTextBands(layout, details.replace(/\s+/g, ' '), textStyles.note) : []),
-    createSpacerBand(8),
-    { height: 16, drawAt: (y) => drawRule(layout, y, colors.primary, 1) },
+    createSpacerBand(isCertificate ? 20 : 0),
+    ...createTextBands(layout, school.name, textStyles.schoolName, align),
+    ...(details ? createTextBands(layout, details.replace(/\s+/g, ' '), textStyles.note, align) : []),
+    ...(isCertificate ? [] : [createSpacerBand(8), rule]),
   ];
+}
+
+function drawFrame({ document }: Layout): void {
+  const { width, height } = document.page;
+  for (const { inset, lineWidth } of frameLines) {
+    document
+      .rect(inset, inset, width - 2 * inset, height - 2 * inset)
+      .lineWidth(lineWidth)
+      .stroke(colors.primary);
+  }
 }
 
 function drawFooter({ document, contentWidth }: Layout, title: string, pageLabel: string): void {
@@ -41,21 +57,21 @@ function drawFooter({ document, contentWidth }: Layout, title: string, pageLabel
 }
 
 /**
- * Renders an A4 document with the school's header and a numbered footer on every page.
+ * Renders an A4 document with the school's header, and a numbered footer or a frame, on every page.
  * It yields to the event loop between pages, so a long document does not block other requests.
  */
 export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
-  const { title, school, language, orientation = 'portrait' } = definition;
+  const { title, school, language, isCertificate } = definition;
   const document = new PDFDocument({
     size: 'A4',
-    layout: orientation,
+    layout: isCertificate ? 'landscape' : 'portrait',
     margin: 0,
     lang: language,
     info: { Title: title, Author: school.name, Creator: 'Cognate' },
   });
   const output = buffer(document);
   const layout = { document, language, contentWidth: document.page.width - 2 * pageMargin };
-  const schoolBands = createSchoolBands(layout, school);
+  const schoolBands = createSchoolBands(layout, definition);
   const headerHeight = schoolBands.reduce((sum, band) => sum + band.height, 0);
   const bodyHeight = document.page.height - 2 * pageMargin - headerHeight - footerHeight;
 
@@ -72,7 +88,8 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
       band.drawAt(y);
       y += band.height;
     }
-    drawFooter(layout, title, pageLabels[language](pageIndex + 1, pages.length));
+    if (isCertificate) drawFrame(layout);
+    else drawFooter(layout, title, pageLabels[language](pageIndex + 1, pages.length));
     await setImmediate();
   }
   document.end();

@@ -64,10 +64,10 @@ describe('renderPdf', () => {
   });
 
   test.each([
-    ['portrait', [595.28, 841.89]],
-    ['landscape', [841.89, 595.28]],
-  ])('uses A4 in %s', async (orientation, expectedSize) => {
-    const document = await getDocumentProxy(new Uint8Array(await renderBlocks([], { orientation })));
+    [false, [595.28, 841.89]],
+    [true, [841.89, 595.28]],
+  ])('with isCertificate %s, the A4 page measures %j', async (isCertificate, expectedSize) => {
+    const document = await getDocumentProxy(new Uint8Array(await renderBlocks([], { isCertificate })));
     expect((await document.getPage(1)).view.slice(2)).toEqual(expectedSize);
   });
 

@@ -1,4 +1,5 @@
 import {
+  BorderStyle,
   Document,
   HeadingLevel,
   Packer,
@@ -15,7 +16,9 @@ import { starterTexts, type StarterText } from './starterText.js';
 
 // Lengths are in twentieths of a point, and font sizes in half points.
 const COLUMN_WIDTH = 3000;
-const SIGNATURE_LINE = '_'.repeat(28);
+const FONT = 'Arial';
+const BORDER = { style: BorderStyle.SINGLE, size: 4, color: 'C9CCDA' };
+const SIGNATURE_LINE = '_'.repeat(36);
 
 function createClauses(clauses: StarterText['openingClauses']): Paragraph[] {
   return clauses.flatMap(({ heading, text }) => [
@@ -33,6 +36,14 @@ function createInstallmentTable(columnHeadings: string[]): Table {
   return new Table({
     width: { size: COLUMN_WIDTH * columnHeadings.length, type: WidthType.DXA },
     columnWidths: columnHeadings.map(() => COLUMN_WIDTH),
+    borders: {
+      top: BORDER,
+      bottom: BORDER,
+      left: BORDER,
+      right: BORDER,
+      insideHorizontal: BORDER,
+      insideVertical: BORDER,
+    },
     margins: { top: 60, left: 100, right: 100 },
     rows: [
       createRow(columnHeadings, true),
@@ -59,9 +70,9 @@ export async function createStarterFile(language: Language): Promise<UploadedFil
     createSignature('{{unit.name}}'),
   ];
   const styles = {
-    document: { run: { font: 'Calibri', size: 22 }, paragraph: { spacing: { after: 100 } } },
-    heading1: { run: { size: 36, bold: true } },
-    heading2: { run: { size: 24, bold: true }, paragraph: { spacing: { before: 240 } } },
+    document: { run: { font: FONT, size: 21 }, paragraph: { spacing: { after: 100 } } },
+    heading1: { run: { font: FONT, size: 36, bold: true } },
+    heading2: { run: { font: FONT, size: 24, bold: true }, paragraph: { spacing: { before: 240 } } },
   };
   const document = new Document({ title, styles: { default: styles }, sections: [{ children }] });
   return { name: `${title}.docx`, content: await Packer.toBuffer(document) };

@@ -1,8 +1,8 @@
-import writeExcelFile from 'write-excel-file/node';
 import type { RequestContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { addCalendarMonths, getMonthStart } from '../../values/dates.js';
 import type { Translations } from '../../values/language.js';
+import { headerCellStyle, writeWorkbook } from '../files/workbook.js';
 
 const COLUMN_WIDTH = 22;
 const DATE_FORMAT = 'yyyy-mm-dd';
@@ -74,12 +74,12 @@ export async function createExampleFile({ actor, today }: RequestContext): Promi
     ],
     ['Marco Díaz', '98765432100', new Date('1995-11-23'), '+55 11 98888-0003', 'marco@example.com'],
   ];
-  const headerRow = headers.map((value) => ({ value, fontWeight: 'bold' as const }));
+  const headerRow = headers.map((value) => ({ value, ...headerCellStyle }));
   const columns = headers.map(() => ({ width: COLUMN_WIDTH }));
-  const content = await writeExcelFile([headerRow, ...rows], { columns, dateFormat: DATE_FORMAT }).toBuffer();
+  const content = await writeWorkbook([{ data: [headerRow, ...rows], columns, dateFormat: DATE_FORMAT }]);
   return {
     content,
     fileName,
-    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    contentType: 'xlsx',
   };
 }

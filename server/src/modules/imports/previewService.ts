@@ -7,7 +7,13 @@ import { resolveColumnFormats } from './columnFormats.js';
 import { ImportPlan } from './ImportPlan.js';
 import { findCandidateRecords } from './matchQueries.js';
 import { parseRow, type ParsedRow } from './rowParser.js';
-import type { ImportOptions, ImportPreview, ImportRow, ImportSummary } from './schemas.js';
+import {
+  importFieldSchema,
+  type ImportOptions,
+  type ImportPreview,
+  type ImportRow,
+  type ImportSummary,
+} from './schemas.js';
 import type { Sheet } from './sheet.js';
 
 const ROWS_PER_YIELD = 500;
@@ -82,6 +88,7 @@ export async function planImport(
     hasHeader,
     hasNameColumn: fields.includes('fullName') || fields.includes('firstName'),
     columns: describeColumns(sheet, rows, options),
+    availableFields: importFieldSchema.options,
     questions,
     summary: summarizePlan(plan, context.unit.currency),
   };

@@ -164,6 +164,8 @@ export const importPreviewSchema = z
     columns: z.array(
       z.object({ header: z.string(), example: z.string(), field: z.union([importFieldSchema, z.null()]) }),
     ),
+    /** Every field that a column can be given, in display order. */
+    availableFields: z.array(importFieldSchema),
     questions: z.array(questionSchema),
     summary: importSummarySchema,
   })

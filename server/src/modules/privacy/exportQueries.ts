@@ -67,11 +67,10 @@ export async function findSubjectRecords({ database }: UnitContext, subject: Dat
   return rowsBySection;
 }
 
-export function findSubjectFiles({ database }: UnitContext, personId: string) {
+export function findSubjectDocuments({ database }: UnitContext, personId: string) {
   return database
     .selectFrom('documents')
-    .innerJoin('files', 'files.key', 'documents.fileKey')
-    .select(['documents.id', 'files.name', 'files.content'])
+    .select(['id', 'fileKey'])
     .where('studentId', '=', personId)
     .execute();
 }

@@ -2,9 +2,10 @@ import PizZip from 'pizzip';
 import type { UnitContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { toFileName } from '../files/fileTypes.js';
+import { findFiles } from '../files/queries.js';
 import { personSchema } from '../people/schemas.js';
 import { getPerson, recordPersonActivity } from '../people/service.js';
-import { findSubjectFiles, findSubjectRecords } from './exportQueries.js';
+import { findSubjectDocuments, findSubjectRecords } from './exportQueries.js';
 import { findDataSubject } from './queries.js';
 
 /** A ZIP archive with the person's records in `data.json` and the files of their documents. */
@@ -21,8 +22,14 @@ export async function exportPersonalData(context: UnitContext, personId: string)
 
   const archive = new PizZip();
   archive.file('data.json', JSON.stringify(data, null, 2), { compression: 'DEFLATE' });
-  for (const file of await findSubjectFiles(context, personId)) {
-    archive.file(`documents/${file.id}/${file.name}`, file.content);
+  const documents = await findSubjectDocuments(context, personId);
+  const filesByKey = await findFiles(
+    context,
+    documents.map(({ fileKey }) => fileKey),
+  );
+  for (const { id, fileKey } of documents) {
+    const file = filesByKey.get(fileKey);
+    if (file) archive.file(`documents/${id}/${file.name}`, file.content);
   }
   await recordPersonActivity(context, 'personal_data_exported', person);
   return {

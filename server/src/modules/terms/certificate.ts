@@ -84,15 +84,14 @@ export function createCertificateDefinition(
   return {
     language,
     title: text.title,
-    titleAlign: 'center',
-    orientation: 'landscape',
+    isCertificate: true,
     blocks: [
-      { type: 'spacer', height: 56 },
+      { type: 'spacer', height: 20 },
       { type: 'paragraph', text: text.introduction, style: 'large', align: 'center' },
       { type: 'paragraph', text: studentName, style: 'display', align: 'center' },
       { type: 'paragraph', text: description, style: 'large', align: 'center' },
       { type: 'paragraph', text: figures.filter(Boolean).join('  ·  '), align: 'center' },
-      { type: 'spacer', height: 56 },
+      { type: 'spacer', height: 36 },
       { type: 'signatures', labels: [course.teacherName, text.management] },
     ],
   };

@@ -1,10 +1,10 @@
-import writeExcelFile, { type CellObject, type FileContent, type Sheet } from 'write-excel-file/node';
+import type { CellObject, FileContent, Sheet } from 'write-excel-file/node';
 import { getCurrencyScale } from '../../../values/money.js';
+import { headerCellStyle, writeWorkbook } from '../../files/workbook.js';
 import type { Labels } from './labels/en.js';
 import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
 
 const numberFormats = { count: '#,##0', decimal: '0.0', hours: '#,##0.00' };
-const headerStyle = { fontWeight: 'bold', backgroundColor: '#ECEEFB' } as const;
 
 function getMoneyFormat(currency = ''): string {
   const scale = currency ? getCurrencyScale(currency) : 0;
@@ -37,7 +37,7 @@ function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent
   const data = [
     columns.map<CellObject>(({ header, type }) => ({
       ...toCell(type === 'money' ? `${header} (${currency})` : header, 'text'),
-      ...headerStyle,
+      ...headerCellStyle,
       align: type === 'text' || type === 'month' ? 'left' : 'right',
     })),
     ...rows.map((row) => toCells(row)),
@@ -46,8 +46,8 @@ function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent
     const cells = [toCell(labels.total, 'text'), ...toCells(totalRow, columns.slice(1))];
     data.push(cells.map((cell) => ({ ...cell, fontWeight: 'bold' })));
   }
-  const columnWidths = columns.map(({ type }) => ({ width: type === 'text' ? 32 : 18 }));
-  return { sheet: title, data, columns: columnWidths, stickyRowsCount: 1 };
+  const columnWidths = columns.map(({ type }) => ({ width: type === 'text' ? 28 : 17 }));
+  return { sheet: title, data, columns: columnWidths, stickyRowsCount: 1, orientation: 'landscape' };
 }
 
 /** One sheet per table, each with a single header row so that it sorts and filters, then the filters. */
@@ -63,5 +63,5 @@ export function renderReportXlsx(
       ...filters.map(({ label, value }) => [toCell(label, 'text'), toCell(value, 'text')]),
     ],
   };
-  return writeExcelFile([...tables.map((table) => createTableSheet(table, labels)), filterSheet]).toBuffer();
+  return writeWorkbook([...tables.map((table) => createTableSheet(table, labels)), filterSheet]);
 }
