@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
 import { spacing, type ColorRole } from '../theme';
-import { Row } from './Layout';
 import { Text } from './Text';
+
+const MIN_LABEL_WIDTH = 84;
 
 interface DetailRowProps {
   label: string;
@@ -13,30 +15,21 @@ interface DetailRowProps {
 
 /** A label and its value, inside a Card. A value that does not fit beside the label moves under it. */
 export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps): ReactElement {
+  const variant = isTotal ? 'row' : 'detail';
+  const labelStyle = { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * useFontScale() };
   return (
-    <Row align="flex-start" wraps style={styles.row}>
-      <Text
-        variant={isTotal ? 'row' : 'detail'}
-        color={isTotal ? 'text' : 'secondaryText'}
-        style={styles.label}
-      >
+    <View style={styles.row}>
+      <Text variant={variant} color={isTotal ? 'text' : 'secondaryText'} style={labelStyle}>
         {label}
       </Text>
-      <Text
-        variant={isTotal ? 'row' : 'detail'}
-        color={valueColor}
-        align="right"
-        shrinks
-        style={styles.value}
-      >
+      <Text variant={variant} color={valueColor} style={styles.value}>
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: spacing.xxs },
-  label: { maxWidth: '64%' },
-  value: { flexGrow: 1, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xxs },
+  value: { maxWidth: '100%' },
 });

@@ -3,9 +3,8 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useSessionStore } from '../session/sessionStore';
-import { sizes, spacing } from '../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,7 +32,6 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTabScreen = useIsTabScreen();
-  const isNarrow = useIsNarrowScreen();
   const selectedUnitName = useSessionStore(({ session }) =>
     session?.selectedUnitId ? session.user.unit.name : null,
   );
@@ -56,12 +54,17 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
       )}
       <View style={styles.titles}>
         {title ? (
-          <Text variant={isNarrow ? 'section' : 'title'} role="heading" numberOfLines={2}>
+          <Text variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} role="heading" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
         {shownSubtitle ? (
-          <Text variant="secondary" color="secondaryText" numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {shownSubtitle}
           </Text>
         ) : null}

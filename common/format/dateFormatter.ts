@@ -38,7 +38,7 @@ export interface DateFormatter {
   formatTime(instant: string): string;
   formatDateTime(instant: string): string;
   /** "4 min ago", or the date and time after a day. */
-  formatTimeAgo(instant: string): string;
+  formatTimeAgo(instant: string, now: Date): string;
   /** "Mon, Wed 18:00" */
   formatSlots(slots: { weekday: number; start: string }[]): string;
 }
@@ -87,8 +87,8 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
     formatTime: (instant) => format(new Date(instant), 'HH:mm'),
     formatDateTime: (instant) =>
       `${formatter.formatDate(toCalendarDate(new Date(instant)), 'short')}, ${formatter.formatTime(instant)}`,
-    formatTimeAgo(instant) {
-      const minuteCount = differenceInMinutes(getServerTime(), new Date(instant));
+    formatTimeAgo(instant, now) {
+      const minuteCount = differenceInMinutes(now, new Date(instant));
       if (minuteCount < 1) return t('time.justNow');
       if (minuteCount < 60) return t('time.minutesAgo', { count: minuteCount });
       if (minuteCount < 24 * 60) return t('time.hoursAgo', { count: Math.floor(minuteCount / 60) });

@@ -6,6 +6,8 @@ import type { TextStyle } from 'react-native';
 export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
 export const MAX_FONT_SCALE = 1.5;
+/** The header and the tab bar grow less, as the platforms' own bars do, to leave the screen to its content. */
+export const MAX_BAR_FONT_SCALE = 1.2;
 
 const regular = 'Inter_400Regular';
 const semibold = 'Inter_600SemiBold';

@@ -55,6 +55,11 @@ defineScreens([
   { name: 'calendar-lesson-cancel', path: lessonsPath, prepare: pressButtons(lessonMenu, 'Cancel lesson') },
   { name: 'calendar-holidays', path: '/holidays', hasEmptyState: true },
   { name: 'calendar-holiday-add', path: '/holidays', prepare: pressButtons('Add a holiday') },
+  {
+    name: 'calendar-lesson-teacher-picker',
+    path: lessonsPath,
+    prepare: pressButtons('Add a lesson', /^Teacher:/),
+  },
   { name: 'enrolments-student', path: enrolmentsPath },
   {
     name: 'enrolments-new',

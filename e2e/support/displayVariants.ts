@@ -33,10 +33,10 @@ function setLocale(page: Page, locale: string) {
 
 /** Scales the text styles, as a phone's text size setting does. Icons have inline sizes and keep them. */
 async function enlargeText(page: Page) {
-  // As on a phone, the text of avatars and chart axes keeps its size, and the tab bar's has a lower limit.
+  // As on a phone, the text of avatars and chart axes keeps its size, and that of the tab bar and header has a lower limit.
   await page.addStyleTag({
     content: `:root { font-size: ${LARGE_FONT_SCALE * 100}%; --font-scale: ${LARGE_FONT_SCALE} }
-      [role=tab]:has([aria-hidden]) { --font-scale: 1.2 }
+      [role=tab]:has([aria-hidden]), button + div:has(> [role=heading]) { --font-scale: 1.2 }
       [aria-hidden=true] { --font-scale: 1 }`,
   });
   await page.evaluate(() => {

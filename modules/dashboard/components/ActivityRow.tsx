@@ -6,6 +6,7 @@ import { joinDetails } from '@/common/format/text';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { useNow } from '@/common/hooks/useNow';
 import { useSession } from '@/common/session/useSession';
 import { useOpenActivity } from '../useOpenActivity';
 
@@ -28,13 +29,17 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
 
 export function ActivityRow({ activity }: { activity: Schemas['Activity'] }): ReactElement {
   const { formatTimeAgo } = useFormatter();
+  const now = useNow();
   const openActivity = useOpenActivity();
   const isNarrow = useIsNarrowScreen();
   const isNetwork = useSession().audience === 'network';
   return (
     <ListRow
       title={translateMessage(`activity:${activity.type}`, activity.parameters, activity.text)}
-      subtitle={joinDetails(isNetwork ? activity.unitName : activity.actorName, formatTimeAgo(activity.at))}
+      subtitle={joinDetails(
+        isNetwork ? activity.unitName : activity.actorName,
+        formatTimeAgo(activity.at, now),
+      )}
       lineCount={3}
       leading={!isNarrow && <IconTile {...tileByEntity[activity.entity]} />}
       onPress={activity.isRecordDeleted ? undefined : () => openActivity(activity)}

@@ -11,11 +11,11 @@ interface RowAmountProps {
   caption?: string;
 }
 
-/** The `trailing` of a ListRow: an amount above a caption. */
+/** The `trailing` of a ListRow: an amount above a caption. It stays at the right when the row wraps. */
 export function RowAmount({ amount, currency, color, caption }: RowAmountProps): ReactElement {
   const { formatMoney } = useFormatter();
   return (
-    <Column gap="xxs" align="flex-end">
+    <Column gap="xxs" align="flex-end" style={{ marginLeft: 'auto' }}>
       <Text variant="row" color={color} isTabular>
         {formatMoney(amount, { currency })}
       </Text>

@@ -6,10 +6,8 @@ import { Icon } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useSession } from '@/common/session/useSession';
-import { createStyles, radii, shadows, sizes, spacing } from '@/common/theme';
+import { createStyles, MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '@/common/theme';
 import { iconByTab, tabsByAudience, type TabName } from '../tabs';
-
-const MAX_LABEL_SCALE = 1.2;
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: TabName;
@@ -39,7 +37,7 @@ const TabButton = memo(function TabButton({
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={isSelected ? iconByTab[name] : `${iconByTab[name]}-outline`} size="lg" color={color} />
       </View>
-      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t(name)}
       </Text>
     </Touchable>
