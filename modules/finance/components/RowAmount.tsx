@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Column } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import { RowValue } from '@/common/components/RowValue';
 import { useFormatter } from '@/common/format/useFormatter';
 import type { ColorRole } from '@/common/theme';
 
@@ -11,19 +10,8 @@ interface RowAmountProps {
   caption?: string;
 }
 
-/** The `trailing` of a ListRow: an amount above a caption. It stays at the right when the row wraps. */
+/** The `trailing` of a ListRow: an amount above a caption. */
 export function RowAmount({ amount, currency, color, caption }: RowAmountProps): ReactElement {
   const { formatMoney } = useFormatter();
-  return (
-    <Column gap="xxs" align="flex-end" style={{ marginLeft: 'auto' }}>
-      <Text variant="row" color={color} isTabular>
-        {formatMoney(amount, { currency })}
-      </Text>
-      {caption ? (
-        <Text variant="caption" color="secondaryText">
-          {caption}
-        </Text>
-      ) : null}
-    </Column>
-  );
+  return <RowValue value={formatMoney(amount, { currency })} color={color} caption={caption} />;
 }

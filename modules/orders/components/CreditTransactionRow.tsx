@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/IconTile';
-import { Column } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
-import { Text } from '@/common/components/Text';
+import { RowValue } from '@/common/components/RowValue';
 import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
@@ -40,16 +39,13 @@ export function CreditTransactionRow({ transaction, onPress }: CreditTransaction
       lineCount={4}
       leading={!isNarrow && <IconTile icon={iconByKind[kind]} tone={isDebit ? 'neutral' : 'success'} />}
       trailing={
-        <Column gap="xxs" align="flex-end">
-          <Text variant="row" color={isDebit ? 'text' : 'success'} isTabular>
-            {`${isDebit ? '' : '+'}${formatMoney(amount, { currency, isCompact: true })}`}
-          </Text>
-          <Text variant="caption" color="secondaryText" isTabular>
-            {t('credit.balanceAfter', {
-              amount: formatMoney(transaction.balanceAfter, { currency, isCompact: true }),
-            })}
-          </Text>
-        </Column>
+        <RowValue
+          value={`${isDebit ? '' : '+'}${formatMoney(amount, { currency, isCompact: true })}`}
+          color={isDebit ? 'text' : 'success'}
+          caption={t('credit.balanceAfter', {
+            amount: formatMoney(transaction.balanceAfter, { currency, isCompact: true }),
+          })}
+        />
       }
       onPress={onPress}
     />

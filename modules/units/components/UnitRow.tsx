@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/IconTile';
-import { Column } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
-import { Text } from '@/common/components/Text';
+import { RowValue } from '@/common/components/RowValue';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 
@@ -20,14 +19,11 @@ export function UnitRow({ unit, onPress }: { unit: Schemas['UnitSummary']; onPre
       lineCount={2}
       leading={!isNarrow && <IconTile icon="business-outline" />}
       trailing={
-        <Column gap="xxs" align="flex-end" style={{ marginLeft: 'auto' }}>
-          <Text variant="row" color={creditBalance.startsWith('-') ? 'error' : 'text'} isTabular>
-            {formatMoney(creditBalance, { currency })}
-          </Text>
-          <Text variant="secondary" color="secondaryText">
-            {t('credit')}
-          </Text>
-        </Column>
+        <RowValue
+          value={formatMoney(creditBalance, { currency })}
+          color={creditBalance.startsWith('-') ? 'error' : 'text'}
+          caption={t('credit')}
+        />
       }
       onPress={onPress}
     />
