@@ -21,14 +21,15 @@ const { values: options } = parseArgs({
 
 await runCommand(async () => {
   if (options.reset) await dropSiblingDatabase(options.database);
+  // A copy of .env.example sets these to the empty string, hence || and not ??.
   const port = process.env.PORT || '3000';
   const config = parseConfig({
-    HOST: '0.0.0.0',
-    LOG_LEVEL: 'warn',
-    CORS_ORIGINS: 'http://localhost:8082',
-    PUBLIC_URL: `http://localhost:${port}`,
     ...process.env,
+    HOST: process.env.HOST || '0.0.0.0',
     PORT: port,
+    LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
+    CORS_ORIGINS: process.env.CORS_ORIGINS || 'http://localhost:8082',
+    PUBLIC_URL: process.env.PUBLIC_URL || `http://localhost:${port}`,
     // Production secrets in server/.env must not sign demo logins.
     TOKEN_SECRET: 'development-only-secret-for-demo-data',
     WHATSAPP_APP_SECRET: DEV_WHATSAPP_APP_SECRET,

@@ -28,29 +28,16 @@ async function seedEmptySchool(context: Context): Promise<void> {
 /** Each step may read what the steps before it wrote. */
 async function seedDemoData(context: Context): Promise<void> {
   const network = await seedNetwork(context);
-  // Classes and enrolments
   await seedClasses(network);
-
-  // Attendance and grades
   await seedAttendance(network);
   await seedGrades(network);
   await seedClosings(network);
-
-  // Finance
   await seedFinance(network);
   await seedCheckout(network);
-
-  // Inventory and orders
   await seedInventory(network);
-
-  // Documents
   await seedDocuments(network);
-
-  // Leads and messages
   await seedLeads(network);
   await seedReminders(network);
-
-  // Accounts and tasks
   await seedUsers(network);
   await seedTasks(network);
 }

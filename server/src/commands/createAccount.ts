@@ -36,7 +36,9 @@ function readArguments(): unknown {
 }
 
 function parseOptions<TOptions>(schema: z.ZodType<TOptions>, values: unknown): TOptions {
-  const result = schema.safeParse(values);
+  const result = schema.safeParse(values, {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `--${issue.path.join('.')}: ${issue.message}`);
   throw new StartupError([...problems, USAGE].join('\n'));
