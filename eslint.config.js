@@ -54,6 +54,13 @@ module.exports = defineConfig(
         },
       ],
       'no-restricted-globals': ['error', 'document', 'window', 'localStorage', 'navigator'],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<function>: Metro would load all 300 modules at start-up.',
+        },
+      ],
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-syntax': [
         'error',

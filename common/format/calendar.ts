@@ -1,4 +1,9 @@
-import { addDays, addMonths, differenceInCalendarDays, format, getISODay, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a YYYY-MM-DD string, as in the API.
 

@@ -1,4 +1,5 @@
-import { differenceInMinutes, format } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import { getServerTime } from '../api/serverClock';
 import { countDaysBetween, toCalendarDate } from './calendar';

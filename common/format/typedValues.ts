@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 /**
  * Reads a number as people type it and returns a decimal string, or null. Either separator may mark the

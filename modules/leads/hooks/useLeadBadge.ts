@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { getServerTime } from '@/common/api/serverClock';
 import { joinDetails } from '@/common/format/text';
