@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { renderComponent } from '@/test/renderScreen';
 import { Sheet } from './Sheet';
 
@@ -31,4 +32,11 @@ test('a sheet is hidden from screen readers while another is open above it', asy
   );
   await act(async () => undefined);
   expect(listHiddenFlags()).toEqual([true, false]);
+});
+
+test('a sheet waits for an open keyboard to close', async () => {
+  KeyboardController.isVisible.mockReturnValueOnce(true);
+  renderComponent(<Sheet title="Picker" />);
+  expect(screen.queryByText('Picker')).toBeNull();
+  expect(await screen.findByText('Picker')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ToastHost } from '../feedback/ToastHost';
+import { useHasKeyboardClosed } from '../hooks/useHasKeyboardClosed';
 import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
 import { SheetContext } from './SheetContext';
 import { SheetScrollView } from './SheetScrollView';
@@ -46,12 +47,16 @@ export function Sheet({
   const offset = useSharedValue(windowHeight);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
+  // On Android a modal that opens while the keyboard is closing can get the wrong size.
+  const isVisible = useHasKeyboardClosed();
   const [hasOpened, setHasOpened] = useState(false);
   const [isCovered, setIsCovered] = useState(false);
   const sheetContext = useMemo(() => ({ hasOpened, setIsCovered }), [hasOpened]);
   const setIsParentCovered = use(SheetContext)?.setIsCovered;
 
-  useEffect(() => offset.set(withTiming(0, slideIn, () => scheduleOnRN(setHasOpened, true))), [offset]);
+  useEffect(() => {
+    if (isVisible) offset.set(withTiming(0, slideIn, () => scheduleOnRN(setHasOpened, true)));
+  }, [isVisible, offset]);
 
   useEffect(() => {
     setIsParentCovered?.(true);
@@ -78,6 +83,7 @@ export function Sheet({
     <Modal
       aria-label={title}
       aria-hidden={isCovered}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

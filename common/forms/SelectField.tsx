@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../components/Icon';
 import { useInputBoxStyles } from '../components/InputBox';
 import { OptionSheet } from '../components/OptionSheet';
@@ -49,10 +49,7 @@ export function PickerField<TValues extends FieldValues, TName extends FieldPath
       <Touchable
         aria-label={valueLabel ? `${props.label}: ${valueLabel}` : props.label}
         disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          sheet.open();
-        }}
+        onPress={sheet.open}
         style={[boxStyles.box, styles.box, fieldState.invalid && boxStyles.invalid]}
       >
         <Text color={valueLabel ? 'text' : 'secondaryText'} numberOfLines={2} shrinks>
