@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   get,
   useForm,
@@ -11,6 +11,7 @@ import {
 import type { z } from 'zod';
 import { getFieldErrors } from '../api/ApiError';
 import { getErrorMessage } from '../feedback/getErrorMessage';
+import { showErrorToast } from '../feedback/toastStore';
 
 /** What FormScreen and FormSheet need from a form. */
 export interface FormStatus {
@@ -39,6 +40,12 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
   const form = useForm<TValues, unknown, TOutput>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, isDirty, errors } = form.formState;
   const isSubmissionInFlight = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   function showFailure(error: unknown): void {
     const visibleErrors = getFieldErrors(error).filter(
@@ -55,7 +62,9 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
       await onSubmit(output);
       form.reset(form.getValues());
     } catch (error) {
-      showFailure(error);
+      // The user may close the form while its request is in flight.
+      if (isMounted.current) showFailure(error);
+      else showErrorToast(error);
     }
   }
 
