@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -39,6 +39,8 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
 }: AppFormOptions<TValues, TOutput>): AppForm<TValues, TOutput> {
   const form = useForm<TValues, unknown, TOutput>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, isDirty, errors } = form.formState;
+  // Translated when it is shown, because the sign-in screen can change the language.
+  const [submitError, setSubmitError] = useState<unknown>();
   const isSubmissionInFlight = useRef(false);
   const isMounted = useRef(false);
 
@@ -54,7 +56,9 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
     for (const { field, reason } of visibleErrors) {
       form.setError(field as FieldPath<TValues>, { message: reason }, { shouldFocus: true });
     }
-    if (visibleErrors.length === 0) form.setError('root.submit', { message: getErrorMessage(error) });
+    if (visibleErrors.length > 0) return;
+    setSubmitError(error);
+    form.setError('root.submit', {});
   }
 
   async function submitOutput(output: TOutput): Promise<void> {
@@ -81,6 +85,6 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
     isSubmitting,
     // onSubmit may leave the screen, which must not ask about discarding.
     hasUnsavedChanges: isDirty && !isSubmitting,
-    errorMessage: errors.root?.submit?.message,
+    errorMessage: errors.root?.submit && getErrorMessage(submitError),
   };
 }
