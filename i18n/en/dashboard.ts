@@ -74,6 +74,14 @@ export const dashboard = {
         title: 'Fill the book catalogue',
         hint: 'Units order from it',
       },
+      billing: {
+        title: 'Choose how you bill',
+        hint: 'Invoice on enrolment, or by hand',
+      },
+      transferDetails: {
+        title: 'Add your transfer details',
+        hint: 'So students know how to pay',
+      },
     },
     blocked: 'After the steps above',
   },

@@ -76,6 +76,14 @@ export const dashboard: typeof english = {
         title: 'Completa el catálogo de libros',
         hint: 'Las sedes piden desde ahí',
       },
+      billing: {
+        title: 'Elige cómo facturar',
+        hint: 'Al matricular o a mano',
+      },
+      transferDetails: {
+        title: 'Añade los datos de transferencia',
+        hint: 'Para que sepan cómo pagar',
+      },
     },
     blocked: 'Después de los pasos anteriores',
   },

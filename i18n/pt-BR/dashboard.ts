@@ -76,6 +76,14 @@ export const dashboard: typeof english = {
         title: 'Monte o catálogo de livros',
         hint: 'As unidades fazem pedidos por ele',
       },
+      billing: {
+        title: 'Escolha como cobrar',
+        hint: 'Fatura na matrícula ou manual',
+      },
+      transferDetails: {
+        title: 'Informe os dados para transferência',
+        hint: 'Para os alunos saberem como pagar',
+      },
     },
     blocked: 'Depois dos passos acima',
   },

@@ -124,6 +124,18 @@
         font-weight: 600;
         cursor: pointer;
       }
+      a {
+        display: block;
+        margin-top: 20px;
+        padding: 14px 16px;
+        border-radius: 14px;
+        background: var(--primary);
+        color: var(--on-primary);
+        font-weight: 600;
+        text-align: center;
+        text-decoration: none;
+      }
+      a:active,
       button:active,
       button:disabled {
         opacity: 0.7;
@@ -173,6 +185,7 @@
       <section id="success" hidden>
         <h1>{{text.successTitle}}</h1>
         <p>{{text.successMessage}}</p>
+        <a href="cognate://">{{text.openApp}}</a>
       </section>
       <script nonce="{{nonce}}">
         const form = document.querySelector('form');

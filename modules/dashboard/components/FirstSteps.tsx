@@ -24,7 +24,8 @@ interface FirstStepsProps {
   units: Schemas['UnitFigures'][];
 }
 
-function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['progress']): Step[] {
+function listSchoolSteps(progress: FirstStepsProps['progress']): Step[] {
+  const { hasTeacher, hasClass, hasStudent, hasAutoCollect, hasTransferDetails } = progress;
   return [
     { name: 'teacher', icon: 'person-add-outline', href: '/people/new?kind=teacher', isDone: hasTeacher },
     {
@@ -35,6 +36,13 @@ function listSchoolSteps({ hasTeacher, hasClass, hasStudent }: FirstStepsProps['
       isBlocked: !hasTeacher,
     },
     { name: 'student', icon: 'people-outline', href: '/people/new?kind=student', isDone: hasStudent },
+    { name: 'billing', icon: 'repeat-outline', href: '/settings/auto-collection', isDone: hasAutoCollect },
+    {
+      name: 'transferDetails',
+      icon: 'qr-code-outline',
+      href: '/settings/payment-details',
+      isDone: hasTransferDetails,
+    },
     {
       name: 'enrolment',
       icon: 'school-outline',

@@ -121,6 +121,16 @@ describe('firstSteps', () => {
     });
   });
 
+  test.each([
+    ['hasAutoCollect', 'patch', '/settings', { autoCollect: true }],
+    ['hasTransferDetails', 'put', '/settings/payment-details', { transferInstructions: 'Bank 1, account 2' }],
+  ])('%s becomes true after %s %s', async (field, method, path, body) => {
+    const { admin } = await createTestSchool(server);
+    const initialValue = (await getDashboard(admin)).firstSteps[field];
+    await readBody(admin[method](path, body));
+    expect([initialValue, (await getDashboard(admin)).firstSteps[field]]).toEqual([false, true]);
+  });
+
   test('is null once there is an invoice', async () => {
     const { admin } = await createTestSchool(server);
     await createTestDebt(admin, '100.00', '2027-04-10');

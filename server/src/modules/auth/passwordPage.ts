@@ -20,6 +20,7 @@ const englishText = {
   failure: 'We couldn’t save your password. Check your connection and try again.',
   successTitle: 'Your password is saved',
   successMessage: 'Open the Cognate app and sign in with your email and this password.',
+  openApp: 'Open Cognate',
   expiredTitle: 'This link no longer works',
   expiredMessage:
     'It has expired or was already used. To get a new one, tap “Forgot password?” in the Cognate app, or ask your school.',
@@ -38,6 +39,7 @@ const pageText: Record<Language, typeof englishText> = {
     failure: 'Não foi possível salvar sua senha. Verifique a conexão e tente de novo.',
     successTitle: 'Sua senha foi salva',
     successMessage: 'Abra o aplicativo Cognate e entre com seu e-mail e esta senha.',
+    openApp: 'Abrir o Cognate',
     expiredTitle: 'Este link não funciona mais',
     expiredMessage:
       'Ele expirou ou já foi usado. Para receber outro, toque em “Esqueceu a senha?” no aplicativo Cognate ou fale com sua escola.',
@@ -53,6 +55,7 @@ const pageText: Record<Language, typeof englishText> = {
     failure: 'No pudimos guardar tu contraseña. Revisa la conexión e inténtalo de nuevo.',
     successTitle: 'Tu contraseña se guardó',
     successMessage: 'Abre la aplicación Cognate e inicia sesión con tu correo y esta contraseña.',
+    openApp: 'Abrir Cognate',
     expiredTitle: 'Este enlace ya no funciona',
     expiredMessage:
       'Caducó o ya se usó. Para recibir otro, toca “¿La olvidaste?” junto a la contraseña en la aplicación Cognate o consulta a tu escuela.',

@@ -100,6 +100,10 @@ export function findSetupProgress(context: RequestContext) {
       checkExists('people', sql`kind = 'teacher'`).as('hasTeacher'),
       checkExists('people', sql`kind = 'student'`).as('hasStudent'),
       checkExists('classes').as('hasClass'),
+      checkExists('settings', sql`auto_collect`).as('hasAutoCollect'),
+      checkExists('paymentDetails', sql`coalesce(pix_key, transfer_instructions) is not null`).as(
+        'hasTransferDetails',
+      ),
       checkExists('users', sql`role = 'admin'`).as('hasAdmin'),
       sql<boolean>`exists (select from catalogue_items)`.as('hasCatalogueItem'),
       sql<boolean>`${checkExists('enrolments')} or ${checkExists('invoices')}`.as('isInUse'),

@@ -84,6 +84,8 @@ export const dashboardSchema = z
         hasTeacher: z.boolean(),
         hasStudent: z.boolean(),
         hasClass: z.boolean(),
+        hasAutoCollect: z.boolean(),
+        hasTransferDetails: z.boolean(),
         hasAdmin: z.boolean(),
         hasCatalogueItem: z.boolean(),
       })
