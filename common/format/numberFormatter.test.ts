@@ -7,3 +7,7 @@ test.each(['en-ES', 'en-DE', 'es-ES', 'en-IE', 'pt-BR'])(
     expect(formatMoney('12.50')).toContain(formatDecimalInput('12.50'));
   },
 );
+
+test('a negative amount starts with a minus sign, after which a line cannot break', () => {
+  expect(createNumberFormatter('en-GB', 'EUR').formatMoney('-522.00')).toBe('−€522.00');
+});

@@ -56,9 +56,11 @@ export function createNumberFormatter(requestedLocale: string, unitCurrency: str
     const value = Number(amount);
     const digits = isCompact && Number.isInteger(value) ? { minimumFractionDigits: 0 } : {};
     // English joins a lettered symbol to the digits ("R$306.00"), which reads poorly.
+    // A line can break after a hyphen, but not after a minus sign.
     return getFormat({ style: 'currency', currency, ...digits })
       .format(value)
-      .replace(/([A-Z]\$)(?=\d)/, '$1\u00a0');
+      .replace(/([A-Z]\$)(?=\d)/, '$1\u00a0')
+      .replace('-', '\u2212');
   }
 
   return {

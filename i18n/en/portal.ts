@@ -43,7 +43,7 @@ export const portal = {
       online: 'Pay online',
       transfer: 'Transfer',
     },
-    onlineHint: 'The school has your payment at once, and you get a receipt.',
+    onlineHint: 'The school receives it at once, and you get a receipt.',
     checkAgain: 'Check again',
     unconfirmed: 'Your payment of {{amount}} is not confirmed yet. Check it before paying another way.',
     confirming: {

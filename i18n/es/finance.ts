@@ -96,7 +96,7 @@ export const finance: typeof english = {
     position: '{{number}} de {{total}}',
     count_one: '{{count}} cuota',
     count_other: '{{count}} cuotas',
-    dueOn: 'Vence el {{date}}',
+    dueOn: 'Vence {{date}}',
     paidOn: 'Pagada el {{date}}',
     partlyPaid: '{{amount}} pagados',
     label: 'Cuota',
@@ -158,7 +158,7 @@ export const finance: typeof english = {
     submit: 'Revertir {{amount}}',
     effect: 'Se restan {{amount}} del total de hoy. La devolución del dinero corre por tu cuenta.',
     reason: 'Motivo',
-    reasonPlaceholder: 'Alumno equivocado, devolución…',
+    reasonPlaceholder: 'Error, devolución…',
     done: 'Pago revertido',
     debt: {
       reopened: 'La cuota vuelve a deberse.',

@@ -74,7 +74,7 @@ export const finance: typeof english = {
     title: 'Itens',
     add: 'Adicionar item',
     description: 'Descrição',
-    quantity: 'Qtd.',
+    quantity: 'Quantidade',
     unitPrice: 'Preço unitário',
   },
   terms: {

@@ -95,6 +95,7 @@ export function ExpensesView(): ReactElement {
           <ListRow
             title={expense.note ?? expense.category}
             subtitle={joinDetails(formatDate(expense.date), expense.note !== null && expense.category)}
+            lineCount={2}
             trailing={<RowAmount amount={expense.amount} currency={expense.currency} />}
             onPress={() => router.push(`/expenses/${expense.id}`)}
           />

@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/common/components/Button';
 import { Card } from '@/common/components/Card';
-import { Row } from '@/common/components/Layout';
 import { Section } from '@/common/components/Section';
+import { FieldRow } from '@/common/forms/FieldRow';
 import { MoneyField, TextField } from '@/common/forms/TextField';
-import { useFontScale } from '@/common/hooks/useFontScale';
 import { spacing } from '@/common/theme';
 import { blankInvoiceItem, MAX_ITEM_COUNT, type InvoiceFormValues } from '../validation/invoiceForm';
-
-const QUANTITY_WIDTH = 84;
 
 /** The items of the invoice form in the enclosing FormProvider. */
 export function InvoiceItemFields(): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
   const { control } = useFormContext<InvoiceFormValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
-  const quantityWidth = QUANTITY_WIDTH * useFontScale();
   return (
     <Section
       title={t('items.title')}
@@ -46,22 +41,16 @@ export function InvoiceItemFields(): ReactElement {
               )
             }
           />
-          <Row align="flex-start">
-            <View style={{ width: quantityWidth }}>
-              <TextField
-                control={control}
-                name={`items.${index}.quantity`}
-                kind="integer"
-                label={t('items.quantity')}
-              />
-            </View>
-            <MoneyField
+          <FieldRow>
+            <TextField
               control={control}
-              name={`items.${index}.unitPrice`}
-              label={t('items.unitPrice')}
-              grows
+              name={`items.${index}.quantity`}
+              kind="integer"
+              label={t('items.quantity')}
             />
-          </Row>
+
+            <MoneyField control={control} name={`items.${index}.unitPrice`} label={t('items.unitPrice')} />
+          </FieldRow>
         </Card>
       ))}
     </Section>

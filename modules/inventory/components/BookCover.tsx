@@ -1,10 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { selectTone } from '@/common/components/Avatar';
 import { Icon } from '@/common/components/Icon';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
 import { tones, useColors } from '@/common/theme';
 
 export interface Book {
@@ -39,31 +37,6 @@ export function BookCover({
         color={foreground}
       />
     </View>
-  );
-}
-
-export function BookHeading({
-  book,
-  details,
-  badge,
-}: {
-  book: Book;
-  details: string;
-  badge?: ReactNode;
-}): ReactElement {
-  return (
-    <Row gap="lg">
-      <BookCover book={book} size="large" />
-      <Column gap="xs" align="flex-start" grows>
-        <Text variant="headline" role="heading">
-          {book.title}
-        </Text>
-        <Text variant="secondary" color="secondaryText">
-          {details}
-        </Text>
-        {badge}
-      </Column>
-    </Row>
   );
 }
 

@@ -12,6 +12,7 @@ import { SearchField } from '@/common/components/SearchField';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSearch } from '@/common/hooks/useSearch';
 import { BookCover } from '../components/BookCover';
 import { StatusFilter, type MaterialStatusFilter } from '../components/StatusFilter';
@@ -25,6 +26,7 @@ function TitleRow({
   status: MaterialStatusFilter;
 }): ReactElement {
   const { t } = useTranslation('inventory');
+  const isNarrow = useIsNarrowScreen();
   const { availableCount, reservedCount, withdrawnCount, writtenOffCount } = book;
   const counts = joinDetails(
     reservedCount > 0 && t('counts.reserved', { count: reservedCount }),
@@ -36,7 +38,7 @@ function TitleRow({
       title={book.title}
       subtitle={counts || t(`format.${book.format}`)}
       lineCount={2}
-      leading={<BookCover book={book} />}
+      leading={!isNarrow && <BookCover book={book} />}
       trailing={
         availableCount > 0 ? (
           <Badge label={t('counts.available', { count: availableCount })} tone="success" />

@@ -11,12 +11,13 @@ import { IconButton } from '@/common/components/IconButton';
 import { IconTile } from '@/common/components/IconTile';
 import { Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
+import { RecordHeading } from '@/common/components/RecordHeading';
 import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { BookHeading } from '../components/BookCover';
+import { BookCover } from '../components/BookCover';
 import { MaterialHistory } from '../components/MaterialHistory';
 import { MaterialOperationSheet, type MaterialOperation } from '../components/MaterialOperationSheet';
 import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
@@ -37,9 +38,10 @@ function MaterialSummary({ material }: { material: Schemas['Material'] }): React
   const { id, status, holderName, holderStudentId, invoice } = material;
   return (
     <>
-      <BookHeading
-        book={material}
-        details={joinDetails(
+      <RecordHeading
+        leading={<BookCover book={material} size="large" />}
+        title={material.title}
+        subtitle={joinDetails(
           t('copy', { number: material.number }),
           t(`format.${material.format}`),
           formatMoney(material.price),

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/common/api/useApiMutation';
-import { Row } from '@/common/components/Layout';
 import { showToast } from '@/common/feedback/toastStore';
+import { FieldRow } from '@/common/forms/FieldRow';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
@@ -33,10 +33,10 @@ export function ReceiveMaterialsScreen(): ReactElement {
   return (
     <FormScreen title={t('receive.title')} form={form} submitLabel={t('receive.submit')} needsConnection>
       <BookFields control={form.control} isNew />
-      <Row align="flex-start">
-        <TextField control={form.control} name="quantity" kind="integer" label={t('fields.quantity')} grows />
-        <MoneyField control={form.control} name="price" label={t('fields.price')} grows />
-      </Row>
+      <FieldRow>
+        <TextField control={form.control} name="quantity" kind="integer" label={t('fields.quantity')} />
+        <MoneyField control={form.control} name="price" label={t('fields.price')} />
+      </FieldRow>
     </FormScreen>
   );
 }

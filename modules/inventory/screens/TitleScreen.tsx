@@ -12,6 +12,7 @@ import { IconTile } from '@/common/components/IconTile';
 import { Column, Row } from '@/common/components/Layout';
 import { ListRow } from '@/common/components/ListRow';
 import { PagedList } from '@/common/components/PagedList';
+import { RecordHeading } from '@/common/components/RecordHeading';
 import { Screen, ScrollScreen } from '@/common/components/Screen';
 import { Text } from '@/common/components/Text';
 import { EmptyState } from '@/common/feedback/EmptyState';
@@ -19,7 +20,7 @@ import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { BookHeading } from '../components/BookCover';
+import { BookCover } from '../components/BookCover';
 import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
 import { ReceiveCopiesSheet } from '../components/ReceiveCopiesSheet';
 import { StatusFilter, type MaterialStatusFilter } from '../components/StatusFilter';
@@ -30,18 +31,19 @@ function TitleSummary({ book }: { book: Schemas['MaterialTitle'] }): ReactElemen
   const { formatMoney, formatNumber } = useFormatter();
   return (
     <>
-      <BookHeading
-        book={book}
-        details={joinDetails(
+      <RecordHeading
+        leading={<BookCover book={book} size="large" />}
+        title={book.title}
+        subtitle={joinDetails(
           t(`format.${book.format}`),
           formatMoney(book.price),
           book.isbn && `ISBN ${book.isbn}`,
         )}
       />
       <Card>
-        <Row gap="xs" align="flex-start">
+        <Row align="flex-start" justify="space-around" wraps>
           {(['available', 'reserved', 'withdrawn'] as const).map((status) => (
-            <Column key={status} gap="xxs" align="center" grows>
+            <Column key={status} gap="xxs" align="center">
               <Text variant="headline">{formatNumber(book[`${status}Count`])}</Text>
               <Text variant="secondary" color="secondaryText" align="center">
                 {t(`status.${status}`)}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ApiInput, Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
-import { Row } from '@/common/components/Layout';
 import { goBack } from '@/common/components/ScreenHeader';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { FieldRow } from '@/common/forms/FieldRow';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { MoneyField } from '@/common/forms/TextField';
@@ -76,22 +76,20 @@ function LoadedForm({
       <BookFields control={control} isNew={!item} />
       <Section title={t('catalogue.prices')}>
         {currencies.map((currency) => (
-          <Row key={currency} align="flex-start">
+          <FieldRow key={currency}>
             <MoneyField
               control={control}
               name={`pricesByCurrency.${currency}.unitPrice`}
               currency={currency}
               label={t('catalogue.unitPrice', { code: currency })}
-              grows
             />
             <MoneyField
               control={control}
               name={`pricesByCurrency.${currency}.studentPrice`}
               currency={currency}
               label={t('catalogue.studentPrice', { code: currency })}
-              grows
             />
-          </Row>
+          </FieldRow>
         ))}
         <Text variant="secondary" color="secondaryText">
           {t('catalogue.pricesHint')}

@@ -16,6 +16,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { BookCover } from '@/modules/inventory/components/BookCover';
 import { CataloguePickerSheet, type CatalogueBook } from './CataloguePickerSheet';
 
@@ -71,6 +72,7 @@ function ClassBooksSheet({
 
 function ClassBookRow({ book }: { book: ClassBook }): ReactElement {
   const { t } = useTranslation('orders');
+  const isNarrow = useIsNarrowScreen();
   const {
     studentsWithoutCopyCount: count,
     otherStudentsWithoutCopyCount,
@@ -95,7 +97,7 @@ function ClassBookRow({ book }: { book: ClassBook }): ReactElement {
         !book.active && t('catalogue.inactive'),
       )}
       lineCount={6}
-      leading={<BookCover book={book} />}
+      leading={!isNarrow && <BookCover book={book} />}
       trailing={
         suggestedQty > 0 && <Badge label={t('classBooks.missing', { count: suggestedQty })} tone="warning" />
       }

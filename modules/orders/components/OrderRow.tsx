@@ -8,6 +8,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { appearanceByOrderStatus } from '../orderAppearance';
 
@@ -22,7 +23,7 @@ export function useOrderLabels(order: Schemas['OrderSummary']): { title: string;
   const { formatMoney, formatDate } = useFormatter();
   const isNetwork = useSession().audience === 'network';
   return {
-    title: joinDetails(isNetwork && order.unitName, t('order', { number: order.number })),
+    title: joinDetails(t('order', { number: order.number }), isNetwork && order.unitName),
     subtitle: joinDetails(
       t('bookCount', { count: order.copyCount }),
       order.isPriced
@@ -33,11 +34,12 @@ export function useOrderLabels(order: Schemas['OrderSummary']): { title: string;
 }
 
 export function OrderRow({ order }: { order: Schemas['OrderSummary'] }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <ListRow
       {...useOrderLabels(order)}
       lineCount={2}
-      leading={<IconTile {...appearanceByOrderStatus[order.status]} />}
+      leading={!isNarrow && <IconTile {...appearanceByOrderStatus[order.status]} />}
       trailing={<OrderStatusBadge status={order.status} />}
       onPress={() => router.push(`/orders/${order.id}`)}
     />

@@ -34,7 +34,7 @@ function RefusalList({
         {refusals.map((refusal) => (
           <ListRow
             key={refusal.orderId}
-            title={joinDetails(refusal.unitName, t('order', { number: refusal.orderNumber }))}
+            title={joinDetails(t('order', { number: refusal.orderNumber }), refusal.unitName)}
             subtitle={t('group.shortBy', {
               amount: formatMoney(refusal.shortfallAmount, { currency: refusal.currency }),
             })}
