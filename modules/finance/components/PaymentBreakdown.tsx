@@ -29,6 +29,7 @@ export function PaymentBreakdown({ debt, selection, isCard }: PaymentBreakdownPr
   const { currency, installments } = debt;
   const hasLateFee = isPositiveAmount(debt.lateFee);
   const listedInstallments = checklist.isOpen ? [] : installments.filter(({ isSelected }) => isSelected);
+  const hasSeveralDescriptions = new Set(listedInstallments.map(({ description }) => description)).size > 1;
 
   return (
     <View style={isCard ? styles.card : styles.panel}>
@@ -60,7 +61,7 @@ export function PaymentBreakdown({ debt, selection, isCard }: PaymentBreakdownPr
             <DetailRow
               key={id}
               label={t('payment.installmentLine', {
-                name: listedInstallments.length > 1 ? description : t('installment.label'),
+                name: hasSeveralDescriptions ? description : t('installment.label'),
                 date: formatDate(dueDate, 'short'),
               })}
               value={formatMoney(unpaidAmount, { currency })}
