@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { radii, spacing, tones, useColors, type Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -20,16 +21,26 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
+  const isActionBelow = useIsNarrowScreen();
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: useColors()[background] }]}
     >
       <Icon name={icon ?? iconByTone[tone] ?? 'information-circle-outline'} color={foreground} />
-      <Text variant="secondary" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      <View style={isActionBelow ? styles.column : styles.row}>
+        <Text variant="secondary" color={foreground} shrinks style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            variant="text"
+            size="small"
+            style={isActionBelow ? styles.actionBelow : styles.action}
+            {...action}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -42,6 +53,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.tile,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '40%' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  column: { flex: 1 },
+  message: { paddingVertical: 10 },
+  action: { maxWidth: '45%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.md },
 });

@@ -47,7 +47,10 @@ export function EmptyState({ icon, title, message, action, secondaryAction }: Em
 }
 
 /** For a search or filter that matches nothing. */
-export function NoMatchState({ onClear }: { onClear(): void }): ReactElement {
+export function NoMatchState({
+  onClear,
+  secondaryAction,
+}: { onClear(): void } & Pick<EmptyStateProps, 'secondaryAction'>): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -55,6 +58,7 @@ export function NoMatchState({ onClear }: { onClear(): void }): ReactElement {
       title={t('noMatch.title')}
       message={t('noMatch.message')}
       action={{ label: t('noMatch.clear'), icon: 'close', variant: 'tonal', onPress: onClear }}
+      secondaryAction={secondaryAction}
     />
   );
 }

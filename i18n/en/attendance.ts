@@ -85,6 +85,8 @@ export const attendance = {
     notOnRoster_other: 'These students are no longer in the class. Any other marks were saved.',
     discardTitle: 'Discard what wasn’t saved?',
     discardMessage: 'It exists only on this phone and can’t be recovered.',
+    classClosed: 'This class is closed. Try again once the office has reopened it.',
+    lessonGone: 'The lesson was removed or given to another teacher. Pass this on to the office.',
   },
   signOutWarning_one:
     'Attendance for {{count}} lesson hasn’t reached the school. It stays on this phone, for you only, until you sign in again.',

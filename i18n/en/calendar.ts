@@ -47,6 +47,7 @@ export const calendar = {
     title: 'Substitute teacher',
     submit: 'Assign for this lesson',
     done: 'Teacher changed for this lesson',
+    description: 'In place of {{name}}',
   },
   cancel: {
     title: 'Cancel lesson',

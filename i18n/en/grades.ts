@@ -52,7 +52,7 @@ export const grades = {
     invalidScore: 'Enter 0 to 10, with up to two decimals.',
     notSaved: 'Not saved yet',
     progress: '{{enteredCount}} of {{studentCount}} entered',
-    autosave: 'Scores save as you go',
+    autosave: 'Saves as you go',
     saving: 'Saving…',
     saved: 'All scores saved',
     next: 'Next',

@@ -87,6 +87,8 @@ export const attendance: typeof english = {
     notOnRoster_other: 'Estos alumnos ya no están en el grupo. Las demás marcas se guardaron.',
     discardTitle: '¿Descartar lo que no se guardó?',
     discardMessage: 'Solo existe en este teléfono y no se puede recuperar.',
+    classClosed: 'Este grupo está cerrado. Reintenta cuando la secretaría lo haya reabierto.',
+    lessonGone: 'La clase se eliminó o pasó a otro profesor. Comunica estos datos a la secretaría.',
   },
   signOutWarning_one:
     'La asistencia de {{count}} clase no ha llegado a la escuela. Queda en este teléfono, solo para ti, hasta que vuelvas a entrar.',

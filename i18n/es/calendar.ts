@@ -49,6 +49,7 @@ export const calendar: typeof english = {
     title: 'Profesor suplente',
     submit: 'Asignar a esta clase',
     done: 'Profesor cambiado en esta clase',
+    description: 'En lugar de {{name}}',
   },
   cancel: {
     title: 'Cancelar la clase',

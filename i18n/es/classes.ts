@@ -84,7 +84,7 @@ export const classes: typeof english = {
       past: 'No hay clases pasadas',
     },
     books: 'Libros',
-    enrolled: 'Matriculados',
+    enrolled: 'Inscritos',
   },
   reopen: {
     action: 'Reabrir el grupo',

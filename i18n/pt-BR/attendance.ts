@@ -24,7 +24,7 @@ export const attendance: typeof english = {
     absent_zero: '{{count}} faltas',
   },
   roster: {
-    offline: 'Offline. A chamada fica no celular e é enviada depois.',
+    offline: 'Sem conexão. A chamada fica salva e é enviada depois.',
     markRestPresent_one: 'Marcar {{count}} presente e salvar',
     markRestPresent_other: 'Marcar {{count}} presentes e salvar',
     save: 'Salvar chamada',
@@ -87,6 +87,8 @@ export const attendance: typeof english = {
     notOnRoster_other: 'Estes alunos não estão mais na turma. As outras marcações foram salvas.',
     discardTitle: 'Descartar o que não foi salvo?',
     discardMessage: 'Isso existe só neste celular e não pode ser recuperado.',
+    classClosed: 'Esta turma está encerrada. Tente de novo depois que a secretaria a reabrir.',
+    lessonGone: 'A aula foi removida ou passada a outro professor. Informe estes dados à secretaria.',
   },
   signOutWarning_one:
     'A chamada de {{count}} aula ainda não chegou à escola. Ela fica neste celular, só para você, até você entrar de novo.',

@@ -49,6 +49,7 @@ export const calendar: typeof english = {
     title: 'Professor substituto',
     submit: 'Atribuir a esta aula',
     done: 'Professor alterado nesta aula',
+    description: 'No lugar de {{name}}',
   },
   cancel: {
     title: 'Cancelar aula',

@@ -84,7 +84,7 @@ export const classes: typeof english = {
       past: 'Nenhuma aula anterior',
     },
     books: 'Livros',
-    enrolled: 'Matriculados',
+    enrolled: 'Na turma',
   },
   reopen: {
     action: 'Reabrir turma',

@@ -20,10 +20,13 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
   const { formatRelativeDate } = useFormatter();
   const { user } = useSession();
   const confirm = useConfirm();
-  const reason =
-    batch.refusal === 'not_on_roster'
-      ? t('refusal.notOnRoster', { count: batch.marks?.length })
-      : translateMessage(`errors:${batch.refusal}`, {}, t('errors:internal_error'));
+
+  function describeRefusal(): string {
+    if (batch.refusal === 'not_on_roster') return t('refusal.notOnRoster', { count: batch.marks?.length });
+    if (batch.refusal === 'class_closed') return t('refusal.classClosed');
+    if (batch.refusal === 'not_found') return t('refusal.lessonGone');
+    return translateMessage(`errors:${batch.refusal}`, {}, t('errors:internal_error'));
+  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -47,7 +50,7 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
         </Column>
       </Row>
       <Text variant="detail" color="error">
-        {reason}
+        {describeRefusal()}
       </Text>
       <Text variant="secondary" color="secondaryText">
         {[...describeMarks(batch.marks ?? []), batch.topic, batch.note].filter(Boolean).join('\n')}

@@ -10,6 +10,7 @@ import { Text } from '@/common/components/Text';
 import { getIsoWeekday } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { createStyles, radii, spacing } from '@/common/theme';
 
@@ -26,12 +27,17 @@ interface LessonRowProps {
   onOpenActions?(lesson: Lesson): void;
 }
 
-const statusColors = { cancelled: 'error', unmarked: 'warning', substitute: 'accent' } as const;
+const statusColors = {
+  held: 'success',
+  cancelled: 'error',
+  unmarked: 'warning',
+  substitute: 'accent',
+} as const;
 
 function getNotableStatus(lesson: Lesson, takesAttendance: boolean): keyof typeof statusColors | undefined {
-  if (lesson.status === 'cancelled') return 'cancelled';
+  if (lesson.status !== 'scheduled') return lesson.status;
   const hasEnded = new Date(lesson.endsAt) < getServerTime();
-  if (lesson.status === 'scheduled' && hasEnded && takesAttendance) return 'unmarked';
+  if (hasEnded && takesAttendance) return 'unmarked';
   return lesson.hasSubstitute && !hasEnded ? 'substitute' : undefined;
 }
 
@@ -47,6 +53,9 @@ export function LessonRow({
   const { audience } = useSession();
   const { formatDate, formatWeekday } = useFormatter();
   const status = getNotableStatus(lesson, audience !== 'portal');
+  // A held lesson shows a check, except where the check would wrap onto a line of its own.
+  const hasCheck = !useIsNarrowScreen() && status === 'held';
+  const textStatus = hasCheck ? undefined : status;
   const isCancelled = status === 'cancelled';
   const weekdayAndTime = `${formatWeekday(getIsoWeekday(lesson.date))} ${lesson.start}–${lesson.end}`;
   const [primaryText, secondaryText] =
@@ -70,8 +79,9 @@ export function LessonRow({
     <ListRow
       title={layout === 'class' ? weekdayAndTime : lesson.className}
       titleColor={isCancelled ? 'secondaryText' : 'text'}
-      subtitle={joinDetails(status && t(`lesson.${status}`), details[layout])}
-      subtitleColor={status && statusColors[status]}
+      subtitle={joinDetails(textStatus && t(`lesson.${textStatus}`), details[layout])}
+      subtitleColor={textStatus && statusColors[textStatus]}
+      lineCount={2}
       leading={
         <View style={styles.tile}>
           <Text
@@ -87,7 +97,7 @@ export function LessonRow({
         </View>
       }
       trailing={
-        lesson.status === 'held' ? (
+        hasCheck ? (
           <View role="img" aria-label={t('lesson.held')}>
             <Icon name="checkmark-circle" color="success" />
           </View>

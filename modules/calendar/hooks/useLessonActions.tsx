@@ -43,7 +43,7 @@ export function useLessonActions(): LessonActions {
       { label: t('move.title'), icon: 'calendar-outline', onPress: createOpener('move') },
       {
         label: t('substitute.title'),
-        description: lesson.teacherName,
+        description: t('substitute.description', { name: lesson.teacherName }),
         icon: 'swap-horizontal-outline',
         onPress: createOpener('substitute'),
       },

@@ -6,6 +6,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { ClassStatusBadge } from './ClassStatusBadge';
 import { LevelTile } from './LevelTile';
 
@@ -19,6 +20,7 @@ interface ClassRowProps {
 export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps): ReactElement {
   const { t } = useTranslation('classes');
   const { formatSlots, formatDate } = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const { name, level, status, studentCount, capacity } = schoolClass;
   const timing = {
     upcoming: joinDetails(
@@ -52,7 +54,7 @@ export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps):
         timing[status],
         hidesTeacher ? schoolClass.room : getFirstName(schoolClass.teacherName),
       )}
-      leading={<LevelTile level={level} />}
+      leading={!isNarrowScreen && <LevelTile level={level} />}
       trailing={renderTrailing()}
       onPress={onPress}
     />

@@ -8,12 +8,14 @@ import { ListRow } from '@/common/components/ListRow';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { ScoreBadge } from './ScoreBadge';
 
 export function GradebookStudents({ gradebook }: { gradebook: Schemas['Gradebook'] }): ReactElement {
   const { t } = useTranslation('grades');
   const { formatPercent } = useFormatter();
+  const hasAvatars = !useIsNarrowScreen();
   const isStaff = useSession().audience === 'staff';
 
   if (gradebook.students.length === 0) {
@@ -24,7 +26,7 @@ export function GradebookStudents({ gradebook }: { gradebook: Schemas['Gradebook
       {gradebook.students.map(({ studentId, fullName, finalGrade, isProvisional, attendancePct }) => (
         <ListRow
           key={studentId}
-          leading={<Avatar name={fullName} />}
+          leading={hasAvatars && <Avatar name={fullName} />}
           title={fullName}
           subtitle={joinDetails(
             attendancePct !== null &&

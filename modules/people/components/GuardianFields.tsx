@@ -33,7 +33,7 @@ function GuardianPickerSheet({ onSelect, onClose }: GuardianPickerSheetProps): R
   );
   return (
     <SearchSheet
-      title={t('guardian.choose')}
+      title={t('guardian.title')}
       onClose={onClose}
       search={search}
       placeholder={t('guardian.name')}

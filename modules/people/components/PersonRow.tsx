@@ -6,6 +6,7 @@ import { Badge } from '@/common/components/Badge';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 
 interface PersonRowProps {
   person: Schemas['PersonSummary'];
@@ -15,11 +16,13 @@ interface PersonRowProps {
 export function PersonRow({ person, onPress }: PersonRowProps): ReactElement {
   const { t } = useTranslation('people');
   const { formatSlots } = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
 
   function describeClasses(): string {
     const [firstClass, ...otherClasses] = person.classes;
     if (!firstClass) return t(`noClasses.${person.kind}`);
-    if (otherClasses.length === 0) return joinDetails(firstClass.name, formatSlots(firstClass.slots));
+    if (otherClasses.length === 0 && !isNarrowScreen)
+      return joinDetails(firstClass.name, formatSlots(firstClass.slots));
     return person.classes.map(({ name }) => name).join(', ');
   }
 

@@ -54,15 +54,16 @@ export function PeopleScreen(): ReactElement {
     setFilter('all');
   }
 
+  const addAction = { label: t(`add.${kind}`), onPress: openForm };
   const emptyState =
     search.query || filter !== 'all' ? (
-      <NoMatchState onClear={clearFilters} />
+      <NoMatchState onClear={clearFilters} secondaryAction={addAction} />
     ) : (
       <EmptyState
         icon="people"
         title={t(`empty.${kind}.title`)}
         message={t(`empty.${kind}.message`)}
-        action={{ label: t(`add.${kind}`), onPress: openForm }}
+        action={addAction}
         secondaryAction={kind === 'student' ? { label: t('importStudents'), onPress: openImport } : undefined}
       />
     );

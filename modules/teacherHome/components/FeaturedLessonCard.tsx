@@ -35,10 +35,10 @@ export function FeaturedLessonCard({ roster, syncState, hasStarted }: FeaturedLe
         {`${roster.start}–${roster.end}`}
       </Text>
       <Text variant="section" color="onBrand" numberOfLines={2}>
-        {roster.className}
+        {joinDetails(roster.className, roster.room)}
       </Text>
       <Text variant="detail" color="onBrandSecondary" numberOfLines={2}>
-        {joinDetails(roster.topic, roster.room, t('home.studentCount', { count: studentCount }))}
+        {joinDetails(t('home.studentCount', { count: studentCount }), roster.topic)}
       </Text>
       <Row justify="space-between" style={styles.action}>
         <Text variant="button" color="onBrand" shrinks>
