@@ -56,6 +56,8 @@ async function enlargeText(page: Page) {
 export async function applyDisplayVariant(page: Page, variant: DisplayVariant) {
   const { width = 390, height = 844, colorScheme = 'light', locale = 'en-GB' } = variant;
   await page.emulateMedia({ colorScheme });
+  // Chromium reports the change with the next frame, and not at all if a render reads the media query first.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize({ width, height });
   await setLocale(page, locale);
   if (variant.hasLargeText) await enlargeText(page);
