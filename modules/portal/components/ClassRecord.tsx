@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
+import type { ApiList } from '@/common/api/useApiList';
 import { Badge } from '@/common/components/Badge';
 import { Button } from '@/common/components/Button';
 import { Column, Row } from '@/common/components/Layout';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
 import { Sheet } from '@/common/components/Sheet';
 import { Text } from '@/common/components/Text';
 import { QueryView } from '@/common/feedback/QueryView';
@@ -34,21 +33,22 @@ function ScoreLine({ item }: { item: Schemas['StudentScore'] }): ReactElement {
 interface ClassRecordProps {
   studentId: string;
   item: Schemas['TranscriptItem'];
+  /** The student's scores in every class. */
+  scores: ApiList<Schemas['StudentScore']>;
 }
 
 /** The student's assessments in one class, and the button that opens their marks by lesson. */
-export function ClassRecord({ studentId, item }: ClassRecordProps): ReactElement {
+export function ClassRecord({ studentId, item, scores }: ClassRecordProps): ReactElement {
   const { t } = useTranslation('portal');
   const attendanceSheet = useDisclosure();
   const { classId, className, heldCount } = item;
-  const scores = useApiList('/students/{id}/grades', { path: { id: studentId }, query: { classId } });
+  const classScores = scores.items.filter((score) => score.classId === classId);
 
   return (
     <>
       <QueryView query={scores.query} skeleton={[2]}>
-        {() => scores.items.map((score) => <ScoreLine key={score.assessmentId} item={score} />)}
+        {() => classScores.map((score) => <ScoreLine key={score.assessmentId} item={score} />)}
       </QueryView>
-      <LoadMoreButton list={scores} />
       {heldCount > 0 && (
         <Button
           label={t('transcript.attendanceByLesson')}
