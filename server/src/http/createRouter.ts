@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { Router, type Request, type Response } from 'express';
 import { createContext, runInTransaction, type Context, type Runtime } from '../context.js';
 import { getClientAddress } from './clientAddress.js';
@@ -17,11 +19,13 @@ function sendJson(route: Route, response: Response, json: string | null): void {
   else response.type('application/json; charset=utf-8').end(json);
 }
 
-function sendResult(route: Route, response: Response, result: unknown): void {
+async function sendResult(route: Route, response: Response, result: unknown): Promise<void> {
   if (route.response !== fileResponseSchema) return sendJson(route, response, serializeResult(route, result));
   const { content, contentType, fileName, status = 200, headers = {} } = fileResponseSchema.parse(result);
   if (fileName) response.attachment(fileName);
-  response.status(status).type(contentType).set(headers).send(content);
+  response.status(status).type(contentType).set(headers);
+  if (content instanceof Readable) await pipeline(content, response);
+  else response.send(content);
 }
 
 async function handlePublicRoute(
@@ -31,7 +35,7 @@ async function handlePublicRoute(
   response: Response,
 ): Promise<void> {
   if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, getClientAddress(request));
-  sendResult(route, response, await route.handler(context, await readInput(route, request, response)));
+  await sendResult(route, response, await route.handler(context, await readInput(route, request, response)));
 }
 
 async function handleProtectedRoute(

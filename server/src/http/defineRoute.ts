@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { Context, RequestContext } from '../context.js';
@@ -10,7 +11,7 @@ export const ALL_ROLES = [...TEACHING_ROLES, ...PORTAL_ROLES] as const;
 
 /** The `response` of a route that sends a file or a page instead of JSON. */
 export const fileResponseSchema = z.object({
-  content: z.union([z.instanceof(Buffer), z.string()]),
+  content: z.union([z.instanceof(Buffer), z.instanceof(Readable), z.string()]),
   contentType: z.string(),
   /** Makes the response an attachment. */
   fileName: z.string().optional(),

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 export interface StoredFile {
   name: string;
@@ -25,30 +25,19 @@ export async function insertFiles({ database, unit }: UnitContext, files: (Store
     .execute();
 }
 
-/** Checks no access: the caller reads `keys` from records that it may see. */
-export async function findFiles({ database }: Context, keys: string[]): Promise<Map<string, StoredFile>> {
+/** Checks no access: the caller reads `key` from a record that it may see. */
+export async function getFile({ database }: Context, key: string): Promise<StoredFile> {
   // One row per chunk, because pg takes several times a value's size in memory to decode it.
   const chunks = await database
     .selectFrom('files')
     .crossJoinLateral(sql`generate_series(0, length(content), ${sql.lit(CHUNK_BYTES)})`.as('byteOffset'))
-    .select(['key', 'name', 'contentType'])
-    .select([sql<number>`length(content)`.as('byteCount'), sql<number>`byte_offset`.as('byteOffset')])
-    .select(sql<Buffer>`substring(content from byte_offset + 1 for ${sql.lit(CHUNK_BYTES)})`.as('bytes'))
-    .where(sql<boolean>`key = any(${keys})`)
+    .select(['name', 'contentType'])
+    .select(sql<Buffer>`substring(content from byte_offset + 1 for ${sql.lit(CHUNK_BYTES)})`.as('content'))
+    .where('key', '=', key)
+    .orderBy(sql`byte_offset`)
     .execute();
-  const filesByKey = new Map<string, StoredFile>();
-  for (const { key, name, contentType, byteCount, byteOffset, bytes } of chunks) {
-    const file = filesByKey.get(key) ?? { name, contentType, content: Buffer.alloc(byteCount) };
-    bytes.copy(file.content, byteOffset);
-    filesByKey.set(key, file);
-  }
-  return filesByKey;
-}
-
-export async function getFile(context: Context, key: string): Promise<StoredFile> {
-  const file = (await findFiles(context, [key])).get(key);
-  if (!file) throw new NotFoundError('file', key);
-  return file;
+  if (!chunks[0]) throw new NotFoundError('file', key);
+  return { ...chunks[0], content: Buffer.concat(chunks.map((chunk) => chunk.content)) };
 }
 
 export async function deleteFileRows({ database }: Context, keys: string[]) {

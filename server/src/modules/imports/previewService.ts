@@ -19,6 +19,8 @@ import type { Sheet } from './sheet.js';
 const ROWS_PER_YIELD = 500;
 const MAX_EXAMPLE_LENGTH = 60;
 
+type PlannedRecords = Pick<ImportPlan, 'students' | 'guardians' | 'enrolments' | 'balances'>;
+
 export interface PendingImport {
   id: string;
   fileName: string;
@@ -68,7 +70,7 @@ function summarizePlan({ rows, enrolments, balances }: ImportPlan, currency: str
 export async function planImport(
   context: UnitContext,
   { id, fileName, sheets, options }: PendingImport,
-): Promise<{ plan: ImportPlan; preview: ImportPreview }> {
+): Promise<{ plan: PlannedRecords; rows: ImportRow[]; preview: ImportPreview }> {
   const { sheetIndex, fields, hasHeader } = options;
   const sheet = getSheet(sheets, sheetIndex);
   const rows = hasHeader ? sheet.rows : [sheet.header, ...sheet.rows];
@@ -92,5 +94,7 @@ export async function planImport(
     questions,
     summary: summarizePlan(plan, context.unit.currency),
   };
-  return { plan, preview };
+  // Returning the lists alone frees the plan's indexes before the commit's writes.
+  const { students, guardians, enrolments, balances } = plan;
+  return { plan: { students, guardians, enrolments, balances }, rows: plan.rows, preview };
 }

@@ -73,9 +73,11 @@ export async function listImportRows(
   { status, cursor, limit }: ImportRowQuery,
 ): Promise<Page<ImportRow>> {
   const [lastRowNumber] = cursor ? decodeCursor(cursor, z.tuple([z.number()])) : [0];
-  const { plan } = await planImport(context, await getPendingImport(context, id));
-  const rows = plan.rows.filter((row) => row.rowNumber > lastRowNumber && (!status || row.status === status));
-  return toPage(rows, limit, (row) => [row.rowNumber]);
+  const { rows } = await planImport(context, await getPendingImport(context, id));
+  const matchingRows = rows.filter(
+    (row) => row.rowNumber > lastRowNumber && (!status || row.status === status),
+  );
+  return toPage(matchingRows, limit, (row) => [row.rowNumber]);
 }
 
 export async function updateImport(

@@ -70,7 +70,8 @@ export async function findSubjectRecords({ database }: UnitContext, subject: Dat
 export function findSubjectDocuments({ database }: UnitContext, personId: string) {
   return database
     .selectFrom('documents')
-    .select(['id', 'fileKey'])
+    .innerJoin('files', 'files.key', 'documents.fileKey')
+    .select(['documents.id', 'fileKey', 'files.name as fileName'])
     .where('studentId', '=', personId)
     .execute();
 }

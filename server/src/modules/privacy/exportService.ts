@@ -1,12 +1,33 @@
-import PizZip from 'pizzip';
+import { PassThrough, Readable } from 'node:stream';
+import { ZipFile } from 'yazl';
 import type { UnitContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { toFileName } from '../files/fileTypes.js';
-import { findFiles } from '../files/queries.js';
+import { getFile } from '../files/queries.js';
 import { personSchema } from '../people/schemas.js';
 import { getPerson, recordPersonActivity } from '../people/service.js';
 import { findSubjectDocuments, findSubjectRecords } from './exportQueries.js';
 import { findDataSubject } from './queries.js';
+
+type SubjectDocuments = Awaited<ReturnType<typeof findSubjectDocuments>>;
+
+/** Reads each file when its turn comes, so memory does not grow with the number of documents. */
+function streamArchive(context: UnitContext, data: object, documents: SubjectDocuments): Readable {
+  const archive = new ZipFile();
+  const output = archive.outputStream.pipe(new PassThrough());
+  archive.on('error', (error: Error) => output.destroy(error));
+  archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
+  for (const { id, fileKey, fileName } of documents) {
+    archive.addReadStreamLazy(`documents/${id}/${fileName}`, { compress: false }, (callback) => {
+      getFile(context, fileKey).then(
+        ({ content }) => callback(null, Readable.from([content])),
+        (error: Error) => output.destroy(error),
+      );
+    });
+  }
+  archive.end();
+  return output;
+}
 
 /** A ZIP archive with the person's records in `data.json` and the files of their documents. */
 export async function exportPersonalData(context: UnitContext, personId: string): Promise<FileResponse> {
@@ -20,20 +41,10 @@ export async function exportPersonalData(context: UnitContext, personId: string)
     ...records,
   };
 
-  const archive = new PizZip();
-  archive.file('data.json', JSON.stringify(data, null, 2), { compression: 'DEFLATE' });
   const documents = await findSubjectDocuments(context, personId);
-  const filesByKey = await findFiles(
-    context,
-    documents.map(({ fileKey }) => fileKey),
-  );
-  for (const { id, fileKey } of documents) {
-    const file = filesByKey.get(fileKey);
-    if (file) archive.file(`documents/${id}/${file.name}`, file.content);
-  }
   await recordPersonActivity(context, 'personal_data_exported', person);
   return {
-    content: archive.generate({ type: 'nodebuffer' }),
+    content: streamArchive(context, data, documents),
     contentType: 'application/zip',
     fileName: toFileName(person.fullName, 'zip'),
   };

@@ -1,11 +1,7 @@
-import pLimit from 'p-limit';
 import { defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
 import { personSchema } from '../people/schemas.js';
 import { anonymizePerson } from './anonymizationService.js';
 import { exportPersonalData } from './exportService.js';
-
-// An archive is built in memory, so an instance builds one at a time.
-const enqueueExport = pLimit(1);
 
 export const privacyRoutes = [
   defineRoute({
@@ -15,7 +11,7 @@ export const privacyRoutes = [
     roles: STAFF_ROLES,
     rateLimit: 'export',
     response: fileResponseSchema,
-    handler: (context, { params }) => enqueueExport(() => exportPersonalData(context, params.id)),
+    handler: (context, { params }) => exportPersonalData(context, params.id),
   }),
   defineRoute({
     operationId: 'anonymizePerson',
