@@ -40,6 +40,11 @@ test('a teacher is offered only attendance and grades', async () => {
   expect(screen.getAllByRole('tab')).toHaveLength(2);
 });
 
+test('an empty report offers all dates', async () => {
+  renderAttendanceReport({ 'GET /reports/attendance': { heldCount: 0, months: [], groups: [] } });
+  expect(await screen.findByRole('button', { name: 'Show all dates' })).toBeOnTheScreen();
+});
+
 test('an export opens the share sheet with the file', async () => {
   const response = new Response('%PDF', { headers: { 'Content-Type': 'application/pdf' } });
   const { device } = renderAttendanceReport({ 'GET /reports/attendance/pdf': response });
