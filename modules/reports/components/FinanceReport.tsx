@@ -89,9 +89,9 @@ function MonthSection({ finances: { currency, months } }: { finances: Finances }
               valueColor={Number(row.net) < 0 ? 'error' : undefined}
               isTotal
             />
-            <Row wraps style={styles.cashFlow}>
+            <Row gap="xxs" wraps>
               {getCashFlowTexts(row).map((text) => (
-                <Text key={text} variant="secondary" color="secondaryText">
+                <Text key={text} style={styles.cashFlow} variant="secondary" color="secondaryText">
                   {text}
                 </Text>
               ))}
@@ -156,6 +156,6 @@ export function FinanceReport({ filters }: { filters: ReportFilters }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  cashFlow: { rowGap: 0 },
+  cashFlow: { marginRight: spacing.md },
   month: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
