@@ -27,7 +27,7 @@ export const people: typeof english = {
   status: {
     all: 'Todos',
     active: 'Ativo',
-    paused: 'Trancado',
+    paused: 'Em pausa',
     left: 'Saiu',
     archived: 'Arquivado',
   },
