@@ -31,7 +31,7 @@ export function StatTile({
   const isLong = value.length * fontScale > useWindowDimensions().width / SCREEN_WIDTH_PER_CHARACTER;
   return (
     <Card onPress={onPress} style={[styles.tile, { flexBasis: isLong ? 'auto' : MIN_WIDTH * fontScale }]}>
-      <Text variant="secondary" color="secondaryText" numberOfLines={1} style={styles.label}>
+      <Text variant="secondary" color="secondaryText" numberOfLines={1}>
         {label}
       </Text>
       {isLong ? (
@@ -49,13 +49,13 @@ export function StatTile({
 }
 
 const styles = StyleSheet.create({
-  // At the minimum width, a label of ten letters needs part of the padding.
-  label: { marginRight: -spacing.sm },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
     gap: spacing.xxs,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    // At the minimum width, this leaves room for a label of ten letters.
+    paddingRight: spacing.xs,
     paddingVertical: spacing.md,
   },
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useSessionStore } from '@/common/session/sessionStore';
 import { createTestRoster } from '@/test/createTestRoster';
 import { renderComponent } from '@/test/renderScreen';
+import { settleRequests } from '@/test/settleRequests';
 import { createTestSession } from '@/test/testSession';
 import { saveDraftMark } from '../offline/outboxActions';
 import { restoreOutboxes } from '../offline/outboxStore';
@@ -23,6 +24,7 @@ test.each([
     const user = getUserInUnit(selectedUnitId ?? 'unit-1');
     useSessionStore.setState({ session: { ...session, selectedUnitId, user } });
     renderComponent(<DraftNotices />);
+    await settleRequests();
 
     expect(screen.queryAllByText(/is still a draft/)).toHaveLength(expectedCount);
   },
