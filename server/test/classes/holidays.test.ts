@@ -74,6 +74,16 @@ test('reopenClass leaves a lesson cancelled on a holiday that was added while th
   expect((await getTestLesson(admin, classId, HOLIDAY_DATE)).status).toBe('cancelled');
 });
 
+test('reopenClass restores the lesson of a holiday that was deleted while the class was closed', async () => {
+  const { admin } = await createTestSchool(server);
+  const { id: classId } = await createTestClass(admin);
+  const holiday = await createHoliday(admin);
+  await readBody(admin.post(`/classes/${classId}/close`, {}));
+  await readBody(admin.delete(`/holidays/${holiday.id}`));
+  await readBody(admin.post(`/classes/${classId}/reopen`));
+  expect((await getTestLesson(admin, classId, HOLIDAY_DATE)).status).toBe('scheduled');
+});
+
 test('deleteHoliday generates the lessons that a later class skipped', async () => {
   const { admin } = await createTestSchool(server);
   const holiday = await createHoliday(admin);

@@ -90,15 +90,19 @@ export function selectCoveringHolidayId(excludedId: string | null = null) {
     limit 1)`;
 }
 
-/** Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date. */
+/**
+ * Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date.
+ * Those of any other class, which is closed, are restored when it is reopened.
+ */
 export async function deleteHolidayRow({ database, unit }: UnitContext, id: string, classIds: string[]) {
   const otherHolidayId = selectCoveringHolidayId(id);
+  const isClassOpen = sql<boolean>`class_id = any(${classIds}::uuid[])`;
   await database
     .updateTable('lessons')
     .set({
       holidayId: otherHolidayId,
-      status: sql`case when ${otherHolidayId} is null and class_id = any(${classIds}::uuid[])
-        then ${restoredLessonStatus} else status end`,
+      status: sql`case when ${otherHolidayId} is null and ${isClassOpen} then ${restoredLessonStatus} else status end`,
+      cancelledByClosing: sql`not ${isClassOpen}`,
     })
     .where('holidayId', '=', id)
     .execute();

@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
 import { selectCoveringHolidayId } from './holidayQueries.js';
+import { restoredLessonStatus } from './lessonQueries.js';
 import type { Occurrence } from './schedule.js';
 
 const hasMarks = sql<boolean>`exists (
@@ -65,7 +66,7 @@ export async function restoreLessonsOnReopening(context: UnitContext, classId: s
   await updateClassLessons(context, classId)
     .set({
       holidayId,
-      status: sql`case when ${holidayId} is null then 'scheduled' else status end`,
+      status: sql`case when ${holidayId} is null then ${restoredLessonStatus} else status end`,
       cancelledByClosing: false,
     })
     .where('cancelledByClosing', '=', true)
