@@ -16,17 +16,17 @@ export const defaultMessageTemplates: Translations<{ due: string; overdue: strin
   en: {
     due: 'Hello {{payer.fullName}}, this is {{unit.name}}. The installment of {{amount}} for {{student.fullName}} is due on {{dueDate}}. If you have already paid, please ignore this message.',
     overdue:
-      'Hello {{payer.fullName}}, this is {{unit.name}}. The account of {{student.fullName}} shows {{amount}} open since {{dueDate}}. If you have already paid or have a question, just reply here.',
+      'Hello {{payer.fullName}}, this is {{unit.name}}. {{student.fullName}} has a payment of {{amount}} open since {{dueDate}}. If you have already paid or have a question, just reply here.',
   },
   'pt-BR': {
     due: 'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. A parcela de {{amount}} de {{student.fullName}} vence em {{dueDate}}. Se você já pagou, desconsidere esta mensagem.',
     overdue:
-      'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. A conta de {{student.fullName}} tem {{amount}} em aberto desde {{dueDate}}. Se você já pagou ou tem alguma dúvida, é só responder aqui.',
+      'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. Consta para {{student.fullName}} um pagamento de {{amount}} em aberto desde {{dueDate}}. Se você já pagou ou tem alguma dúvida, é só responder aqui.',
   },
   es: {
     due: 'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. La cuota de {{amount}} de {{student.fullName}} vence el {{dueDate}}. Si ya la pagaste, ignora este mensaje.',
     overdue:
-      'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. La cuenta de {{student.fullName}} tiene {{amount}} pendiente desde el {{dueDate}}. Si ya pagaste o tienes alguna duda, responde aquí.',
+      'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. {{student.fullName}} tiene un pago de {{amount}} pendiente desde el {{dueDate}}. Si ya pagaste o tienes alguna duda, responde aquí.',
   },
 };
 
