@@ -72,7 +72,7 @@ describe('closeClass', () => {
     [75, 'passed'],
     [75.1, 'failed'],
   ])(
-    'attendance of 75%% against minimumAttendancePct %d is %s',
+    'minimumAttendancePct %d makes an attendancePct of 75 %s',
     async (minimumAttendancePct, expectedResult) => {
       const { unit, markLessons, closeClass } = await createClosingFixture();
       await updateTestSettings(server, unit.id, { minimumAttendancePct });
@@ -150,15 +150,23 @@ describe('previewClosing', () => {
 });
 
 describe('reopenClass', () => {
-  async function createReopenedClass() {
+  /** A class closed before its last day, whose one student passed and has a certificate. */
+  async function createClosedClass() {
     const fixture = await createClosingFixture();
     await fixture.addAssessment(1, 9);
     await fixture.closeClass();
     await server.runJobs();
+    const { admin, classId, studentId } = fixture;
     return {
       ...fixture,
-      schoolClass: await readBody(fixture.admin.post(`/classes/${fixture.classId}/reopen`)),
+      archiveStudent: () => readBody(admin.delete(`/people/${studentId}`)),
+      reopenClass: () => readBody(admin.post(`/classes/${classId}/reopen`)),
     };
+  }
+
+  async function createReopenedClass() {
+    const fixture = await createClosedClass();
+    return { ...fixture, schoolClass: await fixture.reopenClass() };
   }
 
   test('reactivates the enrolments and clears their results', async () => {
@@ -169,6 +177,45 @@ describe('reopenClass', () => {
       finalGrade: null,
       result: null,
     });
+  });
+
+  test('keeps the result of a student who was archived after closing', async () => {
+    const { archiveStudent, reopenClass, getEnrolment } = await createClosedClass();
+    await archiveStudent();
+    await reopenClass();
+    expect(await getEnrolment()).toMatchObject({ status: 'finished', finalGrade: 9, result: 'passed' });
+  });
+
+  test('keeps the certificate of a student who was archived after closing', async () => {
+    const { archiveStudent, reopenClass, listDocuments } = await createClosedClass();
+    await archiveStudent();
+    await reopenClass();
+    expect(await listDocuments()).toHaveLength(1);
+  });
+
+  test('gives no seat to a student who has left', async () => {
+    const { admin, studentId, reopenClass } = await createClosedClass();
+    await readBody(admin.patch(`/people/${studentId}`, { status: 'left' }));
+    expect(await reopenClass()).toMatchObject({ studentCount: 0 });
+  });
+
+  test('reactivates a student who has left when the class has ended, so that a grade can be corrected', async () => {
+    const { admin, classId, studentId, closeClass, getEnrolment } = await createClosingFixture();
+    await readBody(admin.patch(`/classes/${classId}`, { endDate: '2027-03-08' }));
+    await closeClass();
+    await readBody(admin.patch(`/people/${studentId}`, { status: 'left' }));
+    await readBody(admin.post(`/classes/${classId}/reopen`));
+    expect(await getEnrolment()).toMatchObject({ status: 'active' });
+  });
+
+  test('closing again attaches no certificate to an anonymized student', async () => {
+    const { admin, studentId, archiveStudent, reopenClass, closeClass, listDocuments } =
+      await createClosedClass();
+    await archiveStudent();
+    await readBody(admin.post(`/people/${studentId}/anonymize`));
+    await reopenClass();
+    await closeClass();
+    expect(await listDocuments()).toEqual([]);
   });
 
   test('withdraws the certificates', async () => {

@@ -33,8 +33,10 @@ function selectClassSummaries(context: UnitContext) {
     .select([
       'teachers.fullName as teacherName',
       selectClassStatus(context.today).as('status'),
+      // In a reopened class, an enrolment that stayed finished takes no seat.
       sql<number>`(
-        select count(*)::int from enrolments where class_id = classes.id and status <> 'cancelled'
+        select count(*)::int from enrolments
+        where class_id = classes.id and (status = 'active' or (status = 'finished' and classes.closed_at is not null))
       )`.as('studentCount'),
     ]);
 }

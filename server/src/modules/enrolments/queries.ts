@@ -158,12 +158,18 @@ export async function updateFinishedEnrolments(
   return rows;
 }
 
-export function updateReactivatedEnrolments({ database }: UnitContext, classId: string) {
+/** Skips an archived student, and one who has left unless the class has ended, as a departure does. */
+export function updateReactivatedEnrolments({ database, today }: UnitContext, classId: string) {
+  const canReturn = sql<boolean>`exists (
+    select from people, classes
+    where people.id = enrolments.student_id and classes.id = enrolments.class_id
+      and people.archived_at is null and (people.status <> 'left' or classes.end_date < ${today}))`;
   return database
     .updateTable('enrolments')
     .set({ status: 'active', endDate: null, finalGrade: null, attendancePct: null, result: null })
     .where('classId', '=', classId)
     .where('status', '=', 'finished')
+    .where(canReturn)
     .returning(['id', 'studentId'])
     .execute();
 }

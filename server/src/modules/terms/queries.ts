@@ -40,11 +40,12 @@ export function findStandings(context: UnitContext, classId: string) {
     .execute();
 }
 
-/** The class's passed enrolments that have no certificate. */
+/** The class's passed enrolments that have no certificate. An anonymized student gets none. */
 export function findUncertifiedEnrolments(context: UnitContext, classId: string) {
   return selectEnrolmentDetails(context)
     .where('enrolments.classId', '=', classId)
     .where('enrolments.result', '=', 'passed')
+    .where('students.anonymizedAt', 'is', null)
     .where(
       sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'certificate')`,
     )
