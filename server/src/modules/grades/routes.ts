@@ -6,7 +6,6 @@ import {
   TEACHING_ROLES,
 } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { idSchema } from '../../http/schemas.js';
 import {
   assessmentSchema,
   createAssessmentSchema,
@@ -97,7 +96,7 @@ export const gradeRoutes = [
     method: 'get',
     path: '/students/{id}/grades',
     roles: STUDENT_RECORD_ROLES,
-    query: pageQuerySchema.extend({ classId: idSchema.optional() }),
+    query: pageQuerySchema,
     response: createPageSchema(studentScoreSchema),
     handler: (context, { params, query }) => listStudentScores(context, params.id, query),
   }),

@@ -73,7 +73,7 @@ export function findTranscript(context: UnitContext, studentId: string) {
 export function findStudentScores(
   { database }: UnitContext,
   studentId: string,
-  { classId, limit, cursor }: PageQuery & { classId?: string },
+  { limit, cursor }: PageQuery,
 ) {
   let query = database
     .selectFrom('grades')
@@ -86,7 +86,6 @@ export function findStudentScores(
       sql<number | null>`grades.score::float8`.as('score'),
     ])
     .where('grades.studentId', '=', studentId);
-  if (classId) query = query.where('assessments.classId', '=', classId);
   if (cursor) {
     const sortKey = sql.join(decodeCursor(cursor, scoreSortKeySchema));
     query = query.where(sql<boolean>`(assessments.date, assessments.id) < (${sortKey})`);

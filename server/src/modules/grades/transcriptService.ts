@@ -27,7 +27,7 @@ export async function getTranscriptPdf(context: RequestContext, studentId: strin
 export async function listStudentScores(
   context: UnitContext,
   studentId: string,
-  query: PageQuery & { classId?: string },
+  query: PageQuery,
 ): Promise<Page<StudentScore>> {
   await getPerson(context, studentId, 'student');
   const scores = await findStudentScores(context, studentId, query);
