@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
 import { queryClient } from '@/common/api/queryClient';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { createQueryOptions } from '@/common/api/useApiQuery';
@@ -58,6 +59,15 @@ export function useScoreEntry(assessmentId: string): ScoreEntry {
     }
     return Object.keys(latestEdits.current).length === 0;
   }
+
+  // The system can end an app in the background, and the focused field gets no blur event before that.
+  const handleAppStateChange = useEffectEvent((state: AppStateStatus) => {
+    if (state !== 'active') void saveScores();
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => handleAppStateChange(state));
+    return () => subscription.remove();
+  }, []);
 
   const hasEdits = Object.keys(editByStudentId).length > 0;
   usePreventRemove(hasEdits, async ({ data }) => {
