@@ -58,6 +58,18 @@ test('a walk-in student is added and enrolled without leaving the enrolment form
   await expect(findButton(page, /Lia Prado Since/)).toBeVisible();
 });
 
+test("a school's first class is created without leaving the enrolment form", async ({ page }) => {
+  const admin = await createEmptySchool();
+  await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
+  const { id } = await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' });
+  await openApp(page, admin, `/enrolments/new?studentId=${id}`);
+  await findButton(page, /^Class$/).click();
+  await createClass(page, 'Monday', { Capacity: '10', 'Last day': getSchoolDate(27) });
+  await findButton(page, /^Class$/).click();
+  await findButton(page, /English B1/).click();
+  await expect(findButton(page, 'Class: English B1')).toBeVisible();
+});
+
 test("a class created from a teacher's page starts with that teacher", async ({ page }) => {
   const admin = await createEmptySchool();
   const { id } = await admin.post('/people', { kind: 'teacher', fullName: 'Tom Reed' });

@@ -22,7 +22,6 @@ export const classes = {
     title: 'No classes yet',
     message: 'Pick a level, a teacher and the weekly times. The lessons are scheduled for you.',
     teacher: 'Your classes appear here when the school assigns them.',
-    picker: 'Create one in the Classes tab first.',
   },
   form: {
     newTitle: 'New class',

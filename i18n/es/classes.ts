@@ -24,7 +24,6 @@ export const classes: typeof english = {
     title: 'Aún no hay grupos',
     message: 'Elige el nivel, el profesor y el horario semanal. Las clases se programan solas.',
     teacher: 'Tus grupos aparecen aquí cuando la escuela los asigne.',
-    picker: 'Primero crea uno en la pestaña Grupos.',
   },
   form: {
     newTitle: 'Nuevo grupo',

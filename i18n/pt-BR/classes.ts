@@ -24,7 +24,6 @@ export const classes: typeof english = {
     title: 'Nenhuma turma ainda',
     message: 'Escolha o nível, o professor e os horários semanais. As aulas são agendadas para você.',
     teacher: 'Suas turmas aparecem aqui quando a escola as atribuir.',
-    picker: 'Primeiro, crie uma na aba Turmas.',
   },
   form: {
     newTitle: 'Nova turma',

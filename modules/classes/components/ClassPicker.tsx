@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
+import { closeSheetThen } from '@/common/components/ActionSheet';
 import { SearchSheet } from '@/common/components/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import type { FieldProps } from '@/common/forms/Field';
@@ -24,6 +26,8 @@ function ClassPickerSheet({ title, onSelect, onClose }: ClassPickerSheetProps): 
     { query: { status: 'open', search: search.query } },
     { keepsPreviousData: true },
   );
+  const openClassForm = (): void => closeSheetThen(onClose, () => router.push('/classes/new?from=picker'));
+
   return (
     <SearchSheet
       title={title}
@@ -35,7 +39,14 @@ function ClassPickerSheet({ title, onSelect, onClose }: ClassPickerSheetProps): 
       renderRow={(schoolClass) => (
         <ClassRow schoolClass={schoolClass} onPress={() => onSelect(schoolClass)} />
       )}
-      empty={<EmptyState icon="calendar" title={t('empty.title')} message={t('empty.picker')} />}
+      empty={
+        <EmptyState
+          icon="calendar"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('create'), onPress: openClassForm }}
+        />
+      }
     />
   );
 }

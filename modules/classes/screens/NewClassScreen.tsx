@@ -2,18 +2,27 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/useApiMutation';
+import { goBack } from '@/common/components/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassFields } from '../components/ClassFields';
 import { classFormSchema, toClassFormValues } from '../validation/classForm';
 
-/** The `teacherId` and `teacherName` parameters of the route preset the teacher. */
+/**
+ * The `teacherId` and `teacherName` parameters of the route preset the teacher. With `from=picker`, saving
+ * returns to the form that needs the class.
+ */
 export function NewClassScreen(): ReactElement {
   const { t } = useTranslation('classes');
-  const { teacherId, teacherName = '' } = useLocalSearchParams<{
+  const {
+    teacherId,
+    teacherName = '',
+    from,
+  } = useLocalSearchParams<{
     teacherId?: string;
     teacherName?: string;
+    from?: 'picker';
   }>();
   const createClass = useApiMutation('post', '/classes');
   const form = useAppForm({
@@ -25,7 +34,8 @@ export function NewClassScreen(): ReactElement {
     async onSubmit(body) {
       const { id, lessonCount } = await createClass.mutateAsync({ body });
       showToast(t('form.created', { count: lessonCount }));
-      router.replace(`/classes/${id}`);
+      if (from === 'picker') goBack();
+      else router.replace(`/classes/${id}`);
     },
   });
 
