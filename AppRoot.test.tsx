@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { installFakeApi } from '@/test/fakeApi';
 import { FakeWebSocket } from '@/test/FakeWebSocket';
+import { settleRequests } from '@/test/settleRequests';
 import { createTestSession } from '@/test/testSession';
 import { AppRoot } from './AppRoot';
 import { nativeAdapters } from './common/device/nativeAdapters';
@@ -30,6 +31,11 @@ function startApp(storedSession: object | null) {
   render(<AppRoot adapters={nativeAdapters} />);
 }
 
+async function findHomeHeading() {
+  await settleRequests();
+  return screen.findByRole('heading', { name: /Sofia/ }, STARTUP_WAIT);
+}
+
 test('without a stored session, signing in leads to Home', async () => {
   startApp(null);
 
@@ -37,11 +43,11 @@ test('without a stored session, signing in leads to Home', async () => {
   fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
-  expect(await screen.findByRole('heading', { name: /Sofia/ }, STARTUP_WAIT)).toBeOnTheScreen();
+  expect(await findHomeHeading()).toBeOnTheScreen();
 });
 
 test('a stored session opens Home', async () => {
   startApp(session);
 
-  expect(await screen.findByRole('heading', { name: /Sofia/ }, STARTUP_WAIT)).toBeOnTheScreen();
+  expect(await findHomeHeading()).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
+import { settleRequests } from '@/test/settleRequests';
 import { EditClassScreen } from './EditClassScreen';
 
 const schoolClass = {
@@ -30,24 +31,28 @@ async function renderForm(answers = {}) {
   });
   renderScreen(EditClassScreen, { params: { id: '1' } });
   await screen.findByText('65 lessons · 129 h');
+  await settleRequests();
   return requests;
+}
+
+async function pressControl(role, options) {
+  fireEvent.press(screen.getByRole(role, options));
+  await settleRequests();
 }
 
 test('sends the slots of an unchanged form as they were', async () => {
   const requests = await renderForm();
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await waitFor(() => {
-    expect(requests.find(({ route }) => route === 'PATCH /classes/1')?.body).toMatchObject({
-      slots: schoolClass.slots,
-    });
+  await pressControl('button', { name: 'Save' });
+  expect(requests.find(({ route }) => route === 'PATCH /classes/1')?.body).toMatchObject({
+    slots: schoolClass.slots,
   });
 });
 
 test('requires a weekday for each weekly time', async () => {
   await renderForm();
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Saturday', checked: true }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
+  await pressControl('checkbox', { name: 'Saturday', checked: true });
+  await pressControl('button', { name: 'Save' });
+  expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
 });
 
 test('names the other class of a clash', async () => {
@@ -64,6 +69,6 @@ test('names the other class of a clash', async () => {
 
 test("shows the server's refusal of a capacity", async () => {
   await renderForm();
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  expect(await screen.findByText(/lower than the 9 students enrolled/)).toBeOnTheScreen();
+  await pressControl('button', { name: 'Save' });
+  expect(screen.getByText(/lower than the 9 students enrolled/)).toBeOnTheScreen();
 });

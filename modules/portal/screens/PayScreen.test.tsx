@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
+import { settleRequests } from '@/test/settleRequests';
 import { startTestSession } from '@/test/testSession';
 import { PayScreen } from './PayScreen';
 
@@ -34,6 +35,7 @@ function renderPayScreen(answers: Record<string, unknown>, ids = 'first') {
 async function payOnline(answer: unknown) {
   renderPayScreen({ [PAY_ROUTE]: answer });
   fireEvent.press(await screen.findByRole('button', { name: /^Pay R\$\s340/, disabled: false }));
+  await settleRequests();
 }
 
 test.each([
@@ -62,7 +64,7 @@ test.each([
 test("one charge covers every installment of the route's ids", async () => {
   const requests = renderPayScreen({ [PAY_ROUTE]: { outcome: 'paid', amount: '340.00' } }, 'first,second');
   fireEvent.press(await screen.findByRole('button', { name: /^Pay R\$/, disabled: false }));
-  await screen.findByText('Paid');
+  await settleRequests();
   expect(requests.filter(({ route }) => route === PAY_ROUTE)).toMatchObject([
     { body: { additionalInstallmentIds: ['second'] } },
   ]);
@@ -77,9 +79,8 @@ describe('without a gateway', () => {
   test('"I’ve paid" sends a notice and no charge', async () => {
     const requests = renderPayScreen({ [CHECKOUT_ROUTE]: transferCheckout, [NOTICE_ROUTE]: {} });
     fireEvent.press(await screen.findByRole('button', { name: 'I’ve paid', disabled: false }));
-    const getPostRoutes = () =>
-      requests.map(({ route }) => route).filter((route) => route.startsWith('POST'));
-    await waitFor(() => expect(getPostRoutes()).toEqual([NOTICE_ROUTE]));
+    await settleRequests();
+    expect(requests.filter(({ route }) => route.startsWith('POST'))).toMatchObject([{ route: NOTICE_ROUTE }]);
   });
 
   test('a pending notice cannot be sent again', async () => {

@@ -28,7 +28,7 @@ describe('the late fee', () => {
   test.each([
     [1, YESTERDAY],
     [90, '2026-12-10'],
-  ])('on 333.33 at 2%% is 6.67 on day %i', async (daysOverdue, firstDueDate) => {
+  ])('on 333.33 at 2 percent is 6.67 on day %i', async (daysOverdue, firstDueDate) => {
     const { getInstallment } = await createOverdueFixture({ amount: '333.33', firstDueDate });
     expect(await getInstallment()).toMatchObject({ daysOverdue, lateFee: '6.67', amountDue: '340.00' });
   });
