@@ -16,9 +16,8 @@ test('a typed score is saved when the app goes to the background', async () => {
   fireEvent.changeText(screen.getByLabelText('Score'), '7,5');
   await settleRequests();
 
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('background');
-  });
+  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  act(() => handleAppStateChange('background'));
   await settleRequests();
 
   expect(requests).toMatchObject([{ body: { grades: [{ studentId: 'ana', score: 7.5 }] } }]);

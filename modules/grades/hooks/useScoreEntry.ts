@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { queryClient } from '@/common/api/queryClient';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { createQueryOptions } from '@/common/api/useApiQuery';
@@ -61,13 +61,12 @@ export function useScoreEntry(assessmentId: string): ScoreEntry {
   }
 
   // The system can end an app in the background, and the focused field gets no blur event before that.
-  const handleAppStateChange = useEffectEvent((state: AppStateStatus) => {
-    if (state !== 'active') void saveScores();
-  });
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => handleAppStateChange(state));
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') void saveScores();
+    });
     return () => subscription.remove();
-  }, []);
+  });
 
   const hasEdits = Object.keys(editByStudentId).length > 0;
   usePreventRemove(hasEdits, async ({ data }) => {
