@@ -76,4 +76,5 @@ export const common = {
     checking: 'Checking…',
   },
   next: 'Next',
+  numberedRoom: 'Room {{number}}',
 };

@@ -78,4 +78,5 @@ export const common: typeof english = {
     checking: 'Revisando…',
   },
   next: 'Siguiente',
+  numberedRoom: 'Aula {{number}}',
 };

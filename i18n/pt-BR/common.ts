@@ -78,4 +78,5 @@ export const common: typeof english = {
     checking: 'Verificando…',
   },
   next: 'Próximo',
+  numberedRoom: 'Sala {{number}}',
 };

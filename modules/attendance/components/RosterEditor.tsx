@@ -11,6 +11,7 @@ import { Notice } from '@/common/components/Notice';
 import { ScrollScreen } from '@/common/components/Screen';
 import { RefreshFailureNotice, type QueryState } from '@/common/feedback/QueryView';
 import { countDaysBetween } from '@/common/format/calendar';
+import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
@@ -68,7 +69,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   return (
     <ScrollScreen
       title={roster.className}
-      subtitle={joinDetails(`${day} ${roster.start}–${roster.end}`, roster.room)}
+      subtitle={joinDetails(`${day} ${roster.start}–${roster.end}`, formatRoom(roster.room))}
       actions={headerActions}
       offlineMessage={t('roster.offline')}
       toolbar={

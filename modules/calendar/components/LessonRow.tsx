@@ -8,6 +8,7 @@ import { RowMenuButton } from '@/common/components/IconButton';
 import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
 import { getIsoWeekday } from '@/common/format/calendar';
+import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
@@ -63,8 +64,8 @@ export function LessonRow({
       ? [lesson.start, lesson.end]
       : [String(Number(lesson.date.slice(8))), formatDate(lesson.date, 'shortMonth')];
   const details = {
-    time: joinDetails(!hidesTeacher && lesson.teacherName, lesson.room),
-    date: joinDetails(weekdayAndTime, lesson.room),
+    time: joinDetails(!hidesTeacher && lesson.teacherName, formatRoom(lesson.room)),
+    date: joinDetails(weekdayAndTime, formatRoom(lesson.room)),
     class: lesson.topic ?? lesson.teacherName,
   };
 

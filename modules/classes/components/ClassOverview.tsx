@@ -10,6 +10,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { RecordHeading } from '@/common/components/RecordHeading';
 import { StatTile } from '@/common/components/StatTile';
 import { Text } from '@/common/components/Text';
+import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
@@ -74,7 +75,7 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
         <Column gap="sm">
           <IconLine
             icon="time-outline"
-            text={joinDetails(formatSlots(schoolClass.slots), schoolClass.room)}
+            text={joinDetails(formatSlots(schoolClass.slots), formatRoom(schoolClass.room))}
           />
           <IconLine
             icon="calendar-outline"

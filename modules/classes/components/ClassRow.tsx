@@ -4,6 +4,7 @@ import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
 import { ListRow } from '@/common/components/ListRow';
 import { Text } from '@/common/components/Text';
+import { formatRoom } from '@/common/format/room';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
@@ -52,7 +53,7 @@ export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps):
       title={name}
       subtitle={joinDetails(
         timing[status],
-        hidesTeacher ? schoolClass.room : getFirstName(schoolClass.teacherName),
+        hidesTeacher ? formatRoom(schoolClass.room) : getFirstName(schoolClass.teacherName),
       )}
       leading={!isNarrowScreen && <LevelTile level={level} />}
       trailing={renderTrailing()}

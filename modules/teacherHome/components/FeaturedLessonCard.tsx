@@ -6,6 +6,7 @@ import { BrandCard } from '@/common/components/Card';
 import { Icon } from '@/common/components/Icon';
 import { Row } from '@/common/components/Layout';
 import { Text } from '@/common/components/Text';
+import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { createStyles, radii, sizes, spacing } from '@/common/theme';
@@ -35,7 +36,7 @@ export function FeaturedLessonCard({ roster, syncState, hasStarted }: FeaturedLe
         {`${roster.start}–${roster.end}`}
       </Text>
       <Text variant="section" color="onBrand" numberOfLines={2}>
-        {joinDetails(roster.className, roster.room)}
+        {joinDetails(roster.className, formatRoom(roster.room))}
       </Text>
       <Text variant="detail" color="onBrandSecondary" numberOfLines={2}>
         {joinDetails(t('home.studentCount', { count: studentCount }), roster.topic)}
