@@ -32,10 +32,12 @@ export const accounts = {
     active: 'Active',
     invited: 'Invited',
     disabled: 'Disabled',
+    expired: 'Expired',
   },
   statusHint: {
     invited: 'They haven’t chosen a password yet. An invitation lasts 7 days.',
     disabled: 'They can’t sign in. Their records are kept.',
+    expired: 'Their invitation ran out before they chose a password. Send it again.',
   },
   filters: {
     franchisor: 'Franchisors',

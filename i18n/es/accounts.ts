@@ -34,10 +34,12 @@ export const accounts: typeof english = {
     active: 'Con acceso',
     invited: 'Pendiente',
     disabled: 'Sin acceso',
+    expired: 'Caducada',
   },
   statusHint: {
     invited: 'Aún no ha elegido una contraseña. La invitación dura 7 días.',
     disabled: 'No puede iniciar sesión. Sus registros se conservan.',
+    expired: 'La invitación caducó antes de elegir la contraseña. Envíala de nuevo.',
   },
   filters: {
     franchisor: 'Franquiciadores',

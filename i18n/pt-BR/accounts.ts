@@ -34,10 +34,12 @@ export const accounts: typeof english = {
     active: 'Com acesso',
     invited: 'Pendente',
     disabled: 'Sem acesso',
+    expired: 'Expirado',
   },
   statusHint: {
     invited: 'A senha ainda não foi escolhida. O convite vale por 7 dias.',
     disabled: 'Não é possível entrar com esta conta. Os registros são mantidos.',
+    expired: 'O convite expirou antes da escolha da senha. Envie de novo.',
   },
   filters: {
     franchisor: 'Franqueadores',

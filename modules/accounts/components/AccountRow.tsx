@@ -7,11 +7,12 @@ import { Badge } from '@/common/components/Badge';
 import { ListRow } from '@/common/components/ListRow';
 import { joinDetails } from '@/common/format/text';
 
-const toneByStatus = { active: 'success', invited: 'info', disabled: 'neutral' } as const;
+const toneByStatus = { active: 'success', invited: 'info', expired: 'warning', disabled: 'neutral' } as const;
 
-export function getAccountStatus({ active, hasPassword }: Schemas['User']): keyof typeof toneByStatus {
-  if (!active) return 'disabled';
-  return hasPassword ? 'active' : 'invited';
+export function getAccountStatus(user: Schemas['User']): keyof typeof toneByStatus {
+  if (!user.active) return 'disabled';
+  if (user.isInvitationExpired) return 'expired';
+  return user.hasPassword ? 'active' : 'invited';
 }
 
 export function AccountBadge({ user }: { user: Schemas['User'] }): ReactElement {

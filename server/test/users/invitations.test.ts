@@ -1,5 +1,12 @@
+import { addDays } from 'date-fns';
 import { expect, test } from 'vitest';
-import { createTestNetwork, createTestSchool, inviteTestUser, readLinkToken } from '../factories/accounts.js';
+import {
+  createTestNetwork,
+  createTestSchool,
+  inviteTestUser,
+  loginAsRole,
+  readLinkToken,
+} from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import { createTestClient, readBody } from '../support/testClient.js';
@@ -157,6 +164,19 @@ test('resendInvitation ends the earlier link', async () => {
   const { id, token } = await inviteTestUser(admin);
   await readBody(admin.post(`/users/${id}/invitation`));
   expect((await setPassword(token)).body.code).toBe('link_expired');
+});
+
+test.each([
+  { dayCount: 6, isInvitationExpired: false },
+  { dayCount: 7, isInvitationExpired: true },
+])('after $dayCount days isInvitationExpired is $isInvitationExpired', async (testCase) => {
+  const { unit, admin } = await createTestSchool(server);
+  const { id } = await inviteTestUser(admin);
+  const { clock } = server.adapters;
+  clock.setTime(addDays(clock.getTime(), testCase.dayCount));
+  const laterAdmin = await loginAsRole(server, unit.id, 'admin');
+  const user = await readBody(laterAdmin.get(`/users/${id}`));
+  expect(user.isInvitationExpired).toBe(testCase.isInvitationExpired);
 });
 
 test('resendInvitation with a corrected email sends nothing to the mistyped one', async () => {

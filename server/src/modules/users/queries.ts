@@ -9,13 +9,18 @@ import type { UserQuery } from './schemas.js';
 
 const hasPassword = sql<boolean>`password_hash is not null`.as('hasPassword');
 
+function selectInvitationExpired(now: Date) {
+  return sql<boolean>`password_hash is null and not exists (
+    select from password_tokens where user_id = users.id and expires_at > ${now})`.as('isInvitationExpired');
+}
+
 function selectVisibleUsers(context: RequestContext) {
   const query = context.database
     .selectFrom('users')
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
-    .select(hasPassword)
+    .select([hasPassword, selectInvitationExpired(context.now)])
     .select(sql<boolean>`role not in ('franchisor', ${context.actor.role})`.as('isLowerRank'))
     .where(matchUnitScope(context, 'users.unitId'));
   return context.actor.role === 'franchisor' ? query : query.where('role', '!=', 'franchisor');

@@ -17,6 +17,8 @@ const userBaseSchema = z.object({
   active: z.boolean(),
   /** False until the invitation is accepted. */
   hasPassword: z.boolean(),
+  /** True when the account has no password and no link that could still set one. */
+  isInvitationExpired: z.boolean(),
   /** True when the caller's role is above the account's, so that the caller may restore access to it. */
   isLowerRank: z.boolean(),
 });
