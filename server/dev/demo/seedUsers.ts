@@ -1,3 +1,4 @@
+import { replacePasswordLink } from '../../src/modules/auth/passwordService.js';
 import { findCredentials } from '../../src/modules/auth/sessionQueries.js';
 import { getPerson } from '../../src/modules/people/service.js';
 import { insertUser, updateUserRow } from '../../src/modules/users/queries.js';
@@ -15,7 +16,9 @@ async function seedSchoolUsers({ context, teachers, students }: DemoSchool): Pro
     const user = { unitId: context.unit.id, role, personId, displayName, email };
     const countFromEnd = personIds.length - index;
     if (countFromEnd <= INVITED_STUDENT_COUNT) {
-      await insertUser(context, { ...user, language: context.unit.language });
+      const invitedUser = await insertUser(context, { ...user, language: context.unit.language });
+      // The last one gets no link, so that invitation shows as expired.
+      if (invitedUser && countFromEnd > 1) await replacePasswordLink(context, invitedUser.id, 'invitation');
       continue;
     }
     const { actor } = await seedUser(context, user);
