@@ -12,7 +12,9 @@ const sortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
 const INSERT_BATCH_SIZE = 5000;
 
 function matchEnrolledLessons(enrolmentCondition: ReturnType<typeof matchStudentScope>) {
-  return sql<SqlBool>`exists (
+  // Without the array of class ids, PostgreSQL walks all of the unit's lessons in date order.
+  return sql<SqlBool>`lessons.class_id = any(array(select class_id from enrolments where ${enrolmentCondition}))
+    and exists (
     select from enrolments
     where enrolments.class_id = lessons.class_id and ${enrolmentCondition}
       and lessons.date between enrolments.start_date and coalesce(enrolments.end_date, 'infinity'))`;

@@ -34,10 +34,11 @@ export function findPerson(context: UnitContext, id: string) {
     .executeTakeFirst();
 }
 
-function selectCurrentClasses(today: string) {
+/** With `kind` known, PostgreSQL plans only that branch. A search is planned at each request. */
+function selectCurrentClasses(today: string, kind: PeopleQuery['kind']) {
   const aggregate = sql`coalesce(json_agg(json_build_object('name', name, 'slots', slots) order by name), '[]')`;
   return sql<PersonSummary['classes']>`
-    case people.kind
+    case ${kind ? sql.lit(kind) : sql.ref('people.kind')}
       when 'student' then (
         select ${aggregate} from enrolments join classes on classes.id = enrolments.class_id
         where enrolments.student_id = people.id and enrolments.status = 'active')
@@ -62,7 +63,7 @@ export function findPeople(context: RequestContext, filter: PeopleQuery) {
       'archivedAt',
       'searchName',
     ])
-    .select(selectCurrentClasses(context.today).as('classes'))
+    .select(selectCurrentClasses(context.today, filter.kind).as('classes'))
     .select(
       sql<boolean>`coalesce((
         select min(due_date) < ${context.today} from installments where student_id = people.id and outstanding
