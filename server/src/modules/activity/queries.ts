@@ -5,7 +5,7 @@ import type { DB } from '../../database/schema.generated.js';
 import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
-import { LIVE_CHANNEL, type LiveEvent } from '../../live/events.js';
+import { selectNotifications, type LiveEvent } from '../../live/events.js';
 import type { Activity, ActivityQuery } from './schemas.js';
 
 type ActivityContent = Pick<Activity, 'type' | 'parameters' | 'entity' | 'entityId'>;
@@ -41,8 +41,8 @@ const recordIdCases = Object.entries(tableByEntity).map(
 );
 const isRecordDeleted = sql<boolean>`case activities.entity ${sql.join(recordIdCases, sql` `)} end is null`;
 
-/** Inserts the row and publishes `event` in one statement. */
-export async function insertActivity(context: UnitContext, activity: NewActivity, event: LiveEvent) {
+/** Inserts the row and publishes `events` in one statement. */
+export async function insertActivity(context: UnitContext, activity: NewActivity, events: LiveEvent[]) {
   await context.database
     .insertInto('activities')
     .values({
@@ -52,7 +52,7 @@ export async function insertActivity(context: UnitContext, activity: NewActivity
       actorUserId: context.actor?.userId,
       at: context.now,
     })
-    .returning(sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`.as('notification'))
+    .returning(sql`(${selectNotifications(events)})`.as('notificationCount'))
     .execute();
 }
 

@@ -1,6 +1,6 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { publishEvents } from '../../live/events.js';
+import { publishEvents, type LiveEvent } from '../../live/events.js';
 import {
   findActivities,
   insertActivities,
@@ -10,10 +10,15 @@ import {
 } from './queries.js';
 import type { Activity, ActivityQuery } from './schemas.js';
 
-/** Logs a change and tells the unit's staff of it when the transaction commits. */
-export async function recordActivity(context: UnitContext, activity: NewActivity): Promise<void> {
+/** Logs a change and tells the unit's staff of it when the transaction commits. `otherEvents` cost no further statement. */
+export async function recordActivity(
+  context: UnitContext,
+  activity: NewActivity,
+  otherEvents: LiveEvent[] = [],
+): Promise<void> {
   const { entity, entityId } = activity;
-  await insertActivity(context, activity, { type: 'activity', unitId: context.unit.id, entity, entityId });
+  const event: LiveEvent = { type: 'activity', unitId: context.unit.id, entity, entityId };
+  await insertActivity(context, activity, [event, ...otherEvents]);
 }
 
 /** `recordActivity` for many changes, in any units, in two statements. */

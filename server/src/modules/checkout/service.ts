@@ -2,7 +2,7 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
-import { publishInstallmentEvents, recordInvoiceActivity } from '../finance/notifications.js';
+import { recordInvoiceActivity } from '../finance/notifications.js';
 import { findDebts } from '../finance/paymentQueries.js';
 import { previewPayment } from '../finance/paymentService.js';
 import { encodePixCode, normalizePixKey } from './pix.js';
@@ -78,8 +78,7 @@ async function announceNotice(
   amount: string,
 ): Promise<void> {
   for (const debt of await findDebts(context, [installmentId], context.today)) {
-    await recordInvoiceActivity(context, type, debt, { amount });
-    await publishInstallmentEvents(context, [debt]);
+    await recordInvoiceActivity(context, type, debt, { amount }, [debt]);
   }
 }
 

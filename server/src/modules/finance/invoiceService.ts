@@ -25,7 +25,7 @@ import {
   markInvoiceCancelled,
   updateDueDate,
 } from './invoiceWriteQueries.js';
-import { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
+import { recordInvoiceActivity } from './notifications.js';
 import type { Payment } from './paymentSchemas.js';
 
 const renegotiationDescriptions: Translations<(invoiceNumber: number) => string> = {
@@ -51,9 +51,6 @@ async function announceInvoiceChange(
     type,
     { invoiceId, invoiceNumber, studentId, studentName },
     parameters,
-  );
-  await publishInstallmentEvents(
-    context,
     installments.map(({ id }) => ({ installmentId: id, invoiceId, studentId })),
   );
 }

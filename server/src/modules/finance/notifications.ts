@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { publishEvents } from '../../live/events.js';
+import { publishEvents, type LiveEvent } from '../../live/events.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 
@@ -10,34 +10,46 @@ interface InvoiceReference {
   studentName: string;
 }
 
-/** The activity's parameters are `name`, `number` and `currency`, with `parameters` added. */
+interface InstallmentReference {
+  installmentId: string;
+  invoiceId: string;
+  studentId: string;
+}
+
+function toInstallmentEvents({ unit }: UnitContext, installments: InstallmentReference[]): LiveEvent[] {
+  return installments.map(({ installmentId, invoiceId, studentId }) => ({
+    type: 'installment',
+    unitId: unit.id,
+    studentId,
+    invoiceId,
+    installmentId,
+  }));
+}
+
+/**
+ * The activity's parameters are `name`, `number` and `currency`, with `parameters` added.
+ * Each of `changedInstallments` gets a live event.
+ */
 export function recordInvoiceActivity(
   context: UnitContext,
   type: Activity['type'],
   { invoiceId, invoiceNumber, studentId, studentName }: InvoiceReference,
   parameters: Activity['parameters'],
+  changedInstallments: InstallmentReference[] = [],
 ): Promise<void> {
-  return recordActivity(context, {
+  const activity = {
     type,
     parameters: { name: studentName, number: invoiceNumber, currency: context.unit.currency, ...parameters },
-    entity: 'invoice',
+    entity: 'invoice' as const,
     entityId: invoiceId,
     personId: studentId,
-  });
+  };
+  return recordActivity(context, activity, toInstallmentEvents(context, changedInstallments));
 }
 
 export function publishInstallmentEvents(
   context: UnitContext,
-  installments: { installmentId: string; invoiceId: string; studentId: string }[],
+  installments: InstallmentReference[],
 ): Promise<void> {
-  return publishEvents(
-    context,
-    installments.map(({ installmentId, invoiceId, studentId }) => ({
-      type: 'installment',
-      unitId: context.unit.id,
-      studentId,
-      invoiceId,
-      installmentId,
-    })),
-  );
+  return publishEvents(context, toInstallmentEvents(context, installments));
 }

@@ -7,7 +7,7 @@ import { formatAmount, parsePositiveAmount, sumAmounts } from '../../values/mone
 import { getUnitSettings, reserveNumbers } from '../units/queries.js';
 import { invoiceReversedPayment } from './invoiceService.js';
 import { lockInstallmentInvoices, updateInvoiceStatuses } from './invoiceWriteQueries.js';
-import { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
+import { recordInvoiceActivity } from './notifications.js';
 import { allocatePayment, type Allocation } from './paymentAllocation.js';
 import { findDebts, findStudentDebts, insertPayments, type DebtRow } from './paymentQueries.js';
 import { getPayment, isStaffActor, toPayment } from './paymentReadService.js';
@@ -97,11 +97,8 @@ async function announcePayment(context: UnitContext, plan: PaymentPlan, method: 
     const parameters = { amount: formatAmount(plan.waivedLateFee, currency) };
     await recordInvoiceActivity(context, 'late_fee_waived', plan.oldestDebt, parameters);
   }
-  await recordInvoiceActivity(context, 'payment_recorded', plan.oldestDebt, { amount, method });
-  await publishInstallmentEvents(
-    context,
-    plan.allocations.map(({ installment }) => installment),
-  );
+  const installments = plan.allocations.map(({ installment }) => installment);
+  await recordInvoiceActivity(context, 'payment_recorded', plan.oldestDebt, { amount, method }, installments);
 }
 
 /**
@@ -172,8 +169,7 @@ export async function reversePayment(context: UnitContext, id: string, reason: s
   };
   await insertPayments(context, [reversal], null);
   await updateInvoiceStatuses(context, [payment.invoiceId]);
-  await recordInvoiceActivity(context, 'payment_reversed', payment, { amount: payment.amount });
-  await publishInstallmentEvents(context, [payment]);
+  await recordInvoiceActivity(context, 'payment_reversed', payment, { amount: payment.amount }, [payment]);
   await invoiceReversedPayment(context, payment);
   return getPayment(context, reversal.id);
 }
