@@ -78,15 +78,17 @@ export async function saveAttendance(
     lessonId,
   }));
   if (changesLesson) events.push({ type: 'schedule', unitId, classId });
-  await publishEvents(context, events);
 
   if (isFirstSubmission || changedStudentIds.length > 0) {
-    await recordActivity(context, {
+    const activity = {
       type: isFirstSubmission ? 'attendance_taken' : 'attendance_updated',
       parameters: { className: lesson.name, date: lesson.date },
       entity: 'lesson',
       entityId: lessonId,
-    });
+    } as const;
+    await recordActivity(context, activity, events);
+  } else {
+    await publishEvents(context, events);
   }
   return { ...(await getRoster(context, lessonId)), refusedStudentIds };
 }
