@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Router, type Request, type Response } from 'express';
-import { createContext, runInTransaction, type Context, type Runtime } from '../context.js';
+import { createContext, type Context, type Runtime } from '../context.js';
 import { getClientAddress } from './clientAddress.js';
 import { fileResponseSchema, type ProtectedRoute, type PublicRoute, type Route } from './defineRoute.js';
 import { runIdempotently } from './idempotency.js';
@@ -50,10 +50,8 @@ async function handleProtectedRoute(
   if (route.method === 'get' || route.transaction === false) {
     return sendResult(route, response, await route.handler(context, input));
   }
-  const json = await runInTransaction(context, (transactionContext) =>
-    runIdempotently(transactionContext, route.operationId, request, async () =>
-      serializeResult(route, await route.handler(transactionContext, input)),
-    ),
+  const json = await runIdempotently(context, route.operationId, request, async (transaction) =>
+    serializeResult(route, await route.handler(transaction, input)),
   );
   sendJson(route, response, json);
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Request } from 'express';
-import type { RequestContext } from '../context.js';
+import { runInTransaction, type RequestContext } from '../context.js';
 import { ConflictError, InvalidFieldError } from './errors.js';
 import { getRawBody } from './requestInput.js';
 
@@ -13,49 +13,44 @@ function hashRequest(context: RequestContext, request: Request): string {
 }
 
 /**
- * Runs `operation` at most once per Idempotency-Key and returns its JSON. It must be called in the
- * operation's transaction, so that a refusal rolls the key back.
+ * Runs `operation` in a transaction and returns its JSON. It commits at most once per Idempotency-Key: a repeat
+ * is rolled back and gets the stored JSON.
  */
 export async function runIdempotently(
   context: RequestContext,
   operationId: string,
   request: Request,
-  operation: () => Promise<string | null>,
+  operation: (transaction: RequestContext) => Promise<string | null>,
 ): Promise<string | null> {
   const key = request.get('Idempotency-Key');
-  if (!key) return operation();
+  if (!key) return runInTransaction(context, operation);
   if (key.length > MAX_KEY_LENGTH) {
     throw new InvalidFieldError('Idempotency-Key', 'too_big', `key exceeds ${MAX_KEY_LENGTH} characters`);
   }
 
-  const { database } = context;
   const primaryKey = { userId: context.actor.userId, operationId, key };
   const requestHash = hashRequest(context, request);
-  // The insert waits for a concurrent request with the same key to commit or roll back.
-  const insertedRow = await database
-    .insertInto('idempotencyKeys')
-    .values({ ...primaryKey, requestHash, createdAt: context.now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
-
-  if (!insertedRow) {
-    const storedRow = await database
+  try {
+    return await runInTransaction(context, async (transaction) => {
+      const responseBody = await operation(transaction);
+      // The insert waits for a concurrent request with the same key, and fails if that one commits.
+      await transaction.database
+        .insertInto('idempotencyKeys')
+        .values({ ...primaryKey, requestHash, responseBody, createdAt: context.now })
+        .execute();
+      return responseBody;
+    });
+  } catch (error) {
+    // A repeat fails on its key, or earlier, when a rule refuses the same change twice.
+    const storedRow = await context.database
       .selectFrom('idempotencyKeys')
       .select(['requestHash', 'responseBody'])
       .where((row) => row.and(primaryKey))
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!storedRow) throw error;
     if (storedRow.requestHash !== requestHash) {
       throw new ConflictError('idempotency_key_reused', 'Idempotency-Key was used with a different request');
     }
     return storedRow.responseBody;
   }
-
-  const responseBody = await operation();
-  await database
-    .updateTable('idempotencyKeys')
-    .set({ responseBody })
-    .where((row) => row.and(primaryKey))
-    .execute();
-  return responseBody;
 }

@@ -23,6 +23,21 @@ test('a repeated request returns the first response', async () => {
   expect([second.status, second.body]).toEqual([201, first.body]);
 });
 
+test('concurrent repeats that a rule would refuse return the first response', async () => {
+  const { admin } = await createTestSchool(server);
+  const { body: student } = await postStudent(admin);
+  const deleteStudent = () => admin.delete(`/people/${student.id}`).set('Idempotency-Key', 'key-2');
+  const responses = await Promise.all([deleteStudent(), deleteStudent(), deleteStudent()]);
+  expect(responses.map((response) => response.ok)).toEqual([true, true, true]);
+});
+
+test('a repeated request records no second activity', async () => {
+  const { admin } = await createTestSchool(server);
+  await postStudent(admin);
+  await postStudent(admin);
+  expect((await admin.get('/activities')).body.items).toHaveLength(1);
+});
+
 test('a key reused with another body returns 409', async () => {
   const { admin } = await createTestSchool(server);
   await postStudent(admin);
