@@ -16,6 +16,7 @@ export function ClassRoster({
   const { t } = useTranslation(['classes', 'enrolments']);
   const canEnrol = useSession().audience === 'staff' && status !== 'closed';
   const { items, query } = useEnrolments({ classId: id });
+  const currentStatus = status === 'closed' ? 'finished' : 'active';
   const enrolAction = {
     label: t('enrolments:title'),
     onPress: () => router.push(`/enrolments/new?classId=${id}`),
@@ -26,9 +27,9 @@ export function ClassRoster({
       {() => (
         <EnrolmentList
           subject="student"
-          current={items.filter((enrolment) => enrolment.status !== 'cancelled')}
+          current={items.filter((enrolment) => enrolment.status === currentStatus)}
           pastTitle={t('detail.formerStudents')}
-          past={items.filter((enrolment) => enrolment.status === 'cancelled')}
+          past={items.filter((enrolment) => enrolment.status !== currentStatus)}
           empty={
             <EmptyState
               icon="people"

@@ -193,6 +193,14 @@ describe('reopenClass', () => {
     expect(await listDocuments()).toHaveLength(1);
   });
 
+  test("leaves an archived student off a new assessment's sheet", async () => {
+    const { admin, archiveStudent, reopenClass, addAssessment } = await createClosedClass();
+    await archiveStudent();
+    await reopenClass();
+    const { assessmentId } = await addAssessment(1);
+    expect((await readBody(admin.get(`/assessments/${assessmentId}/grades`))).grades).toEqual([]);
+  });
+
   test('gives no seat to a student who has left', async () => {
     const { admin, studentId, reopenClass } = await createClosedClass();
     await readBody(admin.patch(`/people/${studentId}`, { status: 'left' }));

@@ -8,6 +8,10 @@ import { decodeCursor } from '../../http/pagination.js';
 import { nameSortKeySchema } from '../people/queries.js';
 import type { ClassQuery, ClassStatus } from './schemas.js';
 
+/** For rows of `enrolments` and `classes`. An enrolment that stayed finished in a reopened class is not current. */
+export const isCurrentEnrolment = sql<boolean>`(
+  enrolments.status = 'active' or (enrolments.status = 'finished' and classes.closed_at is not null))`;
+
 /** Staff see the unit's classes, a teacher their own, and a student or guardian the enrolled ones. */
 export function selectVisibleClasses(context: UnitContext) {
   const { actor } = context;
@@ -33,10 +37,8 @@ function selectClassSummaries(context: UnitContext) {
     .select([
       'teachers.fullName as teacherName',
       selectClassStatus(context.today).as('status'),
-      // In a reopened class, an enrolment that stayed finished takes no seat.
       sql<number>`(
-        select count(*)::int from enrolments
-        where class_id = classes.id and (status = 'active' or (status = 'finished' and classes.closed_at is not null))
+        select count(*)::int from enrolments where class_id = classes.id and ${isCurrentEnrolment}
       )`.as('studentCount'),
     ]);
 }

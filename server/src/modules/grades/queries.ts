@@ -2,7 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { UnitContext } from '../../context.js';
 import type { Assessments } from '../../database/schema.generated.js';
-import { selectVisibleClasses } from '../classes/queries.js';
+import { isCurrentEnrolment, selectVisibleClasses } from '../classes/queries.js';
 import { countBlankScores, finalGrade, selectScores } from './finalGradeQueries.js';
 import type { CreateAssessmentInput, GradeInput } from './schemas.js';
 
@@ -49,7 +49,7 @@ export function selectClassStudents(context: UnitContext) {
 }
 
 export const classStudentIds = sql`
-  select student_id from enrolments where class_id = classes.id and status <> 'cancelled'`;
+  select student_id from enrolments where class_id = classes.id and ${isCurrentEnrolment}`;
 
 export function findAssessment(context: UnitContext, id: string) {
   return selectAssessments(context).where('assessments.id', '=', id).executeTakeFirst();
