@@ -4,7 +4,10 @@ import { useApiMutation } from '@/common/api/useApiMutation';
 import { playSelectionHaptic } from '@/common/feedback/haptics';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 
-/** `isDone` changes at once, and changes back when the request fails. */
+/**
+ * `isDone` changes at once, and changes back when the request fails. Key the calling component by `task.id`
+ * and `task.done`, which drops the optimistic value when the server's arrives or a list recycles the row.
+ */
 export function useTaskCompletion(task: Schemas['Task']): { isDone: boolean; toggleDone(): void } {
   const { t } = useTranslation('tasks');
   const updateTask = useApiMutation('patch', '/tasks/{id}', {

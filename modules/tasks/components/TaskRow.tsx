@@ -69,7 +69,6 @@ export function TaskRow({ task }: TaskProps): ReactElement {
       titleColor={task.done ? 'secondaryText' : 'text'}
       subtitle={details}
       lineCount={2}
-      // The key drops the optimistic state when the server's value arrives, or the list recycles the row.
       leadingAction={<TaskCheckbox key={`${task.id}:${task.done}`} task={task} />}
       trailing={<DueLabel task={task} />}
       onPress={() => router.push(`/tasks/${task.id}`)}

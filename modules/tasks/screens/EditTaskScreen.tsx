@@ -90,7 +90,7 @@ export function EditTaskScreen(): ReactElement {
         <TaskForm
           task={task}
           actions={<DeleteTaskButton id={id} />}
-          header={<TaskSummary task={taskQuery.data ?? task} />}
+          header={<TaskSummary key={`${id}:${taskQuery.data?.done}`} task={taskQuery.data ?? task} />}
           onSubmit={saveTask}
         />
       )}
