@@ -19,13 +19,22 @@ function sendJson(route: Route, response: Response, json: string | null): void {
   else response.type('application/json; charset=utf-8').end(json);
 }
 
-async function sendResult(route: Route, response: Response, result: unknown): Promise<void> {
+async function sendResult(
+  { logger }: Context,
+  route: Route,
+  response: Response,
+  result: unknown,
+): Promise<void> {
   if (route.response !== fileResponseSchema) return sendJson(route, response, serializeResult(route, result));
   const { content, contentType, fileName, status = 200, headers = {} } = fileResponseSchema.parse(result);
   if (fileName) response.attachment(fileName);
   response.status(status).type(contentType).set(headers);
-  if (content instanceof Readable) await pipeline(content, response);
-  else response.send(content);
+  if (content instanceof Readable) {
+    // A failure or a lost client closes the socket, so no error response can follow.
+    await pipeline(content, response).catch((error: unknown) => logger.warn({ error }, 'stream ended early'));
+  } else {
+    response.send(content);
+  }
 }
 
 async function handlePublicRoute(
@@ -35,7 +44,12 @@ async function handlePublicRoute(
   response: Response,
 ): Promise<void> {
   if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, getClientAddress(request));
-  await sendResult(route, response, await route.handler(context, await readInput(route, request, response)));
+  await sendResult(
+    context,
+    route,
+    response,
+    await route.handler(context, await readInput(route, request, response)),
+  );
 }
 
 async function handleProtectedRoute(
@@ -48,7 +62,7 @@ async function handleProtectedRoute(
   if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, context.actor.userId);
   const input = await readInput(route, request, response);
   if (route.method === 'get' || route.transaction === false) {
-    return sendResult(route, response, await route.handler(context, input));
+    return sendResult(context, route, response, await route.handler(context, input));
   }
   const json = await runIdempotently(context, route.operationId, request, async (transaction) =>
     serializeResult(route, await route.handler(transaction, input)),
