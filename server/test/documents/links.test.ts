@@ -75,11 +75,11 @@ describe('a signed copy', () => {
     ]);
   });
 
-  test('that is a photo downloads unchanged', async () => {
+  test('that is a photo of several storage chunks downloads unchanged', async () => {
     const { admin, attachCopy } = await createLinkedDocument();
-    const content = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), randomBytes(200_000)]);
+    const content = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), randomBytes(600_000)]);
     const copy = await readBody(attachCopy({ name: 'photo.jpg', content }));
-    expect(await readLinkedFile(server, admin, copy.id)).toEqual(content);
+    expect(content.equals(await readLinkedFile(server, admin, copy.id))).toBe(true);
   });
 
   test('that is a PDF is viewed as page images with their text', async () => {

@@ -27,25 +27,23 @@ async function getLatestActivity(user) {
 }
 
 describe.each([
-  ['admin', 'teacher', true],
-  ['admin', 'student', true],
-  ['admin', 'guardian', true],
-  ['admin', 'admin', false],
-  ['admin', 'franchisor', false],
-  ['franchisor', 'admin', true],
-  ['franchisor', 'franchisor', false],
-])('caller role %s and account role %s', (callerRole, role, isAllowed) => {
-  const outcome = isAllowed ? 'succeeds' : 'is refused';
-
-  test(`createResetLink ${outcome}`, async () => {
+  { callerRole: 'admin', role: 'teacher', linkStatus: 200, emailStatus: 204 },
+  { callerRole: 'admin', role: 'student', linkStatus: 200, emailStatus: 204 },
+  { callerRole: 'admin', role: 'guardian', linkStatus: 200, emailStatus: 204 },
+  { callerRole: 'admin', role: 'admin', linkStatus: 403, emailStatus: 403 },
+  { callerRole: 'admin', role: 'franchisor', linkStatus: 404, emailStatus: 404 },
+  { callerRole: 'franchisor', role: 'admin', linkStatus: 200, emailStatus: 204 },
+  { callerRole: 'franchisor', role: 'franchisor', linkStatus: 403, emailStatus: 403 },
+])('caller role $callerRole and account role $role', ({ callerRole, role, linkStatus, emailStatus }) => {
+  test(`createResetLink returns ${linkStatus}`, async () => {
     const { caller, path } = await createAccounts(callerRole, role);
-    expect((await caller.post(`${path}/reset-link`)).clientError).toBe(!isAllowed);
+    expect((await caller.post(`${path}/reset-link`)).status).toBe(linkStatus);
   });
 
-  test(`changeEmail ${outcome}`, async () => {
+  test(`changeEmail returns ${emailStatus}`, async () => {
     const { caller, path } = await createAccounts(callerRole, role);
     const response = await caller.put(`${path}/email`, { email: createEmail(), currentPassword });
-    expect(response.clientError).toBe(!isAllowed);
+    expect(response.status).toBe(emailStatus);
   });
 });
 
