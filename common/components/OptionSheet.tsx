@@ -7,6 +7,7 @@ import { Sheet } from './Sheet';
 
 interface OptionSheetProps<TValue> extends SelectionProps<TValue> {
   title: string;
+  subtitle?: string;
   onClose(): void;
 }
 

@@ -6,7 +6,7 @@ export const leads = {
   editTitle: 'Edit lead',
   moveTo: 'Move to',
   call: 'Call',
-  openStudent: 'Open student',
+  openStudent: 'View student',
   noPhone: 'Not given',
   assistant: 'AI assistant',
   stages: {
@@ -69,7 +69,7 @@ export const leads = {
     createdAt: 'First contact',
   },
   tabs: {
-    conversation: 'Conversation',
+    conversation: 'Chat',
     tasks: 'Tasks',
     details: 'Details',
   },

@@ -8,7 +8,7 @@ export const leads: typeof english = {
   editTitle: 'Editar lead',
   moveTo: 'Mover a',
   call: 'Llamar',
-  openStudent: 'Abrir alumno',
+  openStudent: 'Ver alumno',
   noPhone: 'Sin indicar',
   assistant: 'Asistente de IA',
   stages: {
@@ -71,7 +71,7 @@ export const leads: typeof english = {
     createdAt: 'Primer contacto',
   },
   tabs: {
-    conversation: 'Conversación',
+    conversation: 'Chat',
     tasks: 'Tareas',
     details: 'Datos',
   },

@@ -8,7 +8,7 @@ export const leads: typeof english = {
   editTitle: 'Editar lead',
   moveTo: 'Mover para',
   call: 'Ligar',
-  openStudent: 'Abrir aluno',
+  openStudent: 'Ver aluno',
   noPhone: 'Não informado',
   assistant: 'Assistente de IA',
   stages: {

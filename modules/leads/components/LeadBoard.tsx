@@ -69,7 +69,7 @@ export function LeadBoard({ counts, search }: LeadBoardProps): ReactElement {
       </View>
       {leadToMove && (
         <StageSheet
-          stage={leadToMove.stage}
+          lead={leadToMove}
           onChange={(stage) => moveLead(leadToMove, stage)}
           onClose={() => setLeadToMove(null)}
         />

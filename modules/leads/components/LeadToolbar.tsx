@@ -56,7 +56,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
       )}
       {stageSheet.isOpen && (
         <StageSheet
-          stage={lead.stage}
+          lead={lead}
           onChange={(stage) => updateLead.mutate({ path, body: { stage } })}
           onClose={stageSheet.close}
         />

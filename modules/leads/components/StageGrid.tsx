@@ -27,7 +27,7 @@ export function StageGrid({ counts, visibleStage, drag, onSelect }: StageGridPro
   const { formatNumber } = useFormatter();
   const styles = useStyles();
   const textVariant = useIsNarrowScreen() ? 'badge' : 'label';
-  const minWidth = useFontScale() > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33%';
+  const width = useFontScale() > MAX_THREE_COLUMN_FONT_SCALE ? '49%' : '33%';
   const highlightedStage = drag.card ? drag.hoveredStage : visibleStage;
 
   return (
@@ -41,7 +41,7 @@ export function StageGrid({ counts, visibleStage, drag, onSelect }: StageGridPro
             key={stage}
             ref={drag.createTargetRef(stage)}
             collapsable={false}
-            style={[styles.cell, { minWidth }]}
+            style={[styles.cell, { width }]}
           >
             <Touchable
               role="tab"
@@ -71,12 +71,15 @@ const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xl - CELL_PADDING },
   cell: { flexGrow: 1, padding: CELL_PADDING },
   tile: {
+    flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    // A count that does not fit beside its label moves under it, so the columns keep equal widths.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.control,

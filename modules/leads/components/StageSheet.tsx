@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
 import { OptionSheet } from '@/common/components/OptionSheet';
 import { iconByStage, leadStages, type LeadStage } from '../leadStages';
 
 interface StageSheetProps {
-  stage: LeadStage;
+  lead: Pick<Schemas['Lead'], 'name' | 'stage'>;
   onChange(stage: LeadStage): void;
   onClose(): void;
 }
 
-export function StageSheet({ stage, onChange, onClose }: StageSheetProps): ReactElement {
+export function StageSheet({ lead, onChange, onClose }: StageSheetProps): ReactElement {
   const { t } = useTranslation('leads');
   const options = leadStages.map((value) => ({
     value,
@@ -17,6 +18,13 @@ export function StageSheet({ stage, onChange, onClose }: StageSheetProps): React
     icon: iconByStage[value],
   }));
   return (
-    <OptionSheet title={t('moveTo')} options={options} value={stage} onChange={onChange} onClose={onClose} />
+    <OptionSheet
+      title={t('moveTo')}
+      subtitle={lead.name}
+      options={options}
+      value={lead.stage}
+      onChange={onChange}
+      onClose={onClose}
+    />
   );
 }

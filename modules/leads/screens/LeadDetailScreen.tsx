@@ -93,7 +93,7 @@ export function LeadDetailScreen(): ReactElement {
   }
   return (
     <ScrollScreen title={t('lead')}>
-      <QueryFallback query={leadQuery} skeleton={['tiles', 'card', 'card']} />
+      <QueryFallback query={leadQuery} skeleton={[1, 'card', 'card']} />
     </ScrollScreen>
   );
 }
