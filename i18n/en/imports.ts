@@ -5,7 +5,7 @@ export const imports = {
     message: 'An Excel (XLSX) or CSV file, with one student per row.',
     choose: 'Choose a file',
     change: 'Choose another file',
-    example: 'Share an example file',
+    example: 'Get an example file',
     exampleName: 'students-example.xlsx',
   },
   tips: {

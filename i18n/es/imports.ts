@@ -7,7 +7,7 @@ export const imports: typeof english = {
     message: 'Un archivo Excel (XLSX) o CSV, con un alumno por fila.',
     choose: 'Elegir archivo',
     change: 'Elegir otro archivo',
-    example: 'Compartir un archivo de ejemplo',
+    example: 'Obtener un archivo de ejemplo',
     exampleName: 'alumnos-ejemplo.xlsx',
   },
   tips: {
@@ -44,8 +44,8 @@ export const imports: typeof english = {
     hint: 'Tu respuesta vale para toda la columna «{{field}}».',
   },
   formats: {
-    dayFirst: 'Día primero',
-    monthFirst: 'Mes primero',
+    dayFirst: 'Día y luego mes',
+    monthFirst: 'Mes y luego día',
     comma: 'Decimales tras la coma',
     point: 'Decimales tras el punto',
   },

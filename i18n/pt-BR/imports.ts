@@ -7,7 +7,7 @@ export const imports: typeof english = {
     message: 'Um arquivo Excel (XLSX) ou CSV, com um aluno por linha.',
     choose: 'Escolher arquivo',
     change: 'Escolher outro arquivo',
-    example: 'Compartilhar um arquivo de exemplo',
+    example: 'Baixar um arquivo de exemplo',
     exampleName: 'alunos-exemplo.xlsx',
   },
   tips: {
@@ -44,8 +44,8 @@ export const imports: typeof english = {
     hint: 'Sua resposta vale para toda a coluna “{{field}}”.',
   },
   formats: {
-    dayFirst: 'Dia primeiro',
-    monthFirst: 'Mês primeiro',
+    dayFirst: 'Dia e depois mês',
+    monthFirst: 'Mês e depois dia',
     comma: 'Decimais após a vírgula',
     point: 'Decimais após o ponto',
   },

@@ -36,6 +36,7 @@ export function FileStep({ onUploaded }: { onUploaded(importId: string): void })
   return (
     <ScrollScreen
       title={t('title')}
+      isReadOnlyOffline
       footer={
         <>
           <UploadStatus upload={upload} />

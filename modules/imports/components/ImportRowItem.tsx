@@ -27,10 +27,12 @@ export function ImportRowItem({
   const { t } = useTranslation('imports');
   const { formatDate, formatMoney, formatPhone } = useFormatter();
   const { status, problems, birthDate, phone, guardianName, balance } = row;
-  const details = joinDetails(
+  const identity = joinDetails(
     status === 'undecided' && t('rows.sameName'),
     row.docId,
     birthDate && formatDate(birthDate, 'short'),
+  );
+  const contact = joinDetails(
     phone && formatPhone(phone),
     guardianName && `${t('fields.guardianName')}: ${guardianName}`,
   );
@@ -42,7 +44,7 @@ export function ImportRowItem({
   const problemLines = problems.map(({ code, field, value }) =>
     t(`problems.${code}`, { field: t(`fields.${field}`), value }),
   );
-  const lines = status === 'error' ? problemLines : [details, additions].filter(Boolean);
+  const lines = status === 'error' ? problemLines : [identity, contact, additions].filter(Boolean);
 
   const content = (
     <>

@@ -16,18 +16,19 @@ export function MatchSheet({ row, onDecide, onClose }: MatchSheetProps): ReactEl
   const { t } = useTranslation('imports');
   const { formatDate, formatPhone } = useFormatter();
   const candidateActions = row.candidates.map(
-    ({ key, docId, birthDate, phone, rowNumber }, index): SheetAction => ({
-      label: t('match.same', { count: row.candidates.length, number: index + 1 }),
-      description:
-        joinDetails(
-          rowNumber !== null && t('rows.number', { number: rowNumber }),
-          docId,
-          birthDate && formatDate(birthDate, 'short'),
-          phone && formatPhone(phone),
-        ) || t('status.existing'),
-      icon: 'person-outline',
-      onPress: () => onDecide(key),
-    }),
+    ({ key, docId, birthDate, phone, rowNumber }, index): SheetAction => {
+      const identity = joinDetails(
+        rowNumber !== null && t('rows.number', { number: rowNumber }),
+        docId,
+        birthDate && formatDate(birthDate, 'short'),
+      );
+      return {
+        label: t('match.same', { count: row.candidates.length, number: index + 1 }),
+        description: [identity, phone && formatPhone(phone)].filter(Boolean).join('\n') || t('status.existing'),
+        icon: 'person-outline',
+        onPress: () => onDecide(key),
+      };
+    },
   );
   const newAction: SheetAction = {
     label: t('match.different'),
