@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/Badge';
-import { Row } from '@/common/components/Layout';
+import { ChipRow } from '@/common/components/Chip';
 import { markAppearances, marks } from '../marks';
 import type { SyncState } from '../offline/applyOutbox';
 import { SyncBadge } from './SyncBadge';
@@ -13,11 +13,11 @@ interface MarkCountsProps {
   syncState: SyncState;
 }
 
-/** There are always four badges, so that the rows under them do not move during marking. */
+/** The badges scroll instead of wrapping, so that the rows under them do not move during marking. */
 export function MarkCounts({ students, unmarkedCount, syncState }: MarkCountsProps): ReactElement {
   const { t } = useTranslation('attendance');
   return (
-    <Row gap="xs" wraps>
+    <ChipRow>
       {marks.map((mark) => (
         <Badge
           key={mark}
@@ -30,6 +30,6 @@ export function MarkCounts({ students, unmarkedCount, syncState }: MarkCountsPro
       ) : (
         <SyncBadge state={syncState} />
       )}
-    </Row>
+    </ChipRow>
   );
 }

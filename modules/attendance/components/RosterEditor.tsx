@@ -71,7 +71,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       title={roster.className}
       subtitle={joinDetails(`${day} ${roster.start}–${roster.end}`, formatRoom(roster.room))}
       actions={headerActions}
-      offlineMessage={t('roster.offline')}
+      offlineMessage={isOpen ? t('roster.offline') : undefined}
       toolbar={
         roster.students.length > 0 && (
           <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} syncState={syncState} />

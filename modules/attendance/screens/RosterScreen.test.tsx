@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/common/api/queryClient';
 import { createQueryOptions } from '@/common/api/useApiQuery';
 import { Avatar } from '@/common/components/Avatar';
@@ -84,6 +84,13 @@ test("offline, a roster that was never opened comes from the teacher's schedule"
   onlineManager.setOnline(false);
   renderScreen(RosterScreen, { params: { id: roster.id } });
   expect(await screen.findByLabelText('Ana: Present')).toBeOnTheScreen();
+});
+
+test('offline, the roster of a closed class does not promise to sync marks', async () => {
+  renderRoster({ ...createTestRoster(['Ana']), isClassClosed: true });
+  await screen.findByText('Ana');
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByText(/^Offline\. Showing data/)).toBeOnTheScreen();
 });
 
 test('a refused batch is shown with its reason and marks', async () => {

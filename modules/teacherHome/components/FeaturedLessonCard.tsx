@@ -36,10 +36,10 @@ export function FeaturedLessonCard({ roster, syncState, hasStarted }: FeaturedLe
         {`${roster.start}–${roster.end}`}
       </Text>
       <Text variant="section" color="onBrand" numberOfLines={2}>
-        {joinDetails(roster.className, formatRoom(roster.room))}
+        {roster.className}
       </Text>
       <Text variant="detail" color="onBrandSecondary" numberOfLines={2}>
-        {joinDetails(t('home.studentCount', { count: studentCount }), roster.topic)}
+        {joinDetails(formatRoom(roster.room), t('home.studentCount', { count: studentCount }), roster.topic)}
       </Text>
       <Row justify="space-between" style={styles.action}>
         <Text variant="button" color="onBrand" shrinks>
