@@ -25,8 +25,8 @@ export const tasks = {
     note: 'Note',
   },
   open: {
-    lead: 'Open the lead',
-    person: 'Open the student',
+    lead: 'View lead',
+    person: 'View student',
   },
   empty: {
     open: {

@@ -27,8 +27,8 @@ export const tasks: typeof english = {
     note: 'Nota',
   },
   open: {
-    lead: 'Abrir el lead',
-    person: 'Abrir el alumno',
+    lead: 'Ver lead',
+    person: 'Ver alumno',
   },
   empty: {
     open: {

@@ -27,8 +27,8 @@ export const tasks: typeof english = {
     note: 'Observação',
   },
   open: {
-    lead: 'Abrir o lead',
-    person: 'Abrir o aluno',
+    lead: 'Ver lead',
+    person: 'Ver aluno',
   },
   empty: {
     open: {

@@ -34,3 +34,8 @@ test('a task due before today is marked overdue', () => {
   renderComponent(<TaskRow task={task} />);
   expect(screen.getByText('Overdue')).toBeOnTheScreen();
 });
+
+test('a task due before today shows its due date', () => {
+  renderComponent(<TaskRow task={task} />);
+  expect(screen.getByText(/Mar.*2020/)).toBeOnTheScreen();
+});

@@ -58,7 +58,10 @@ function DueLabel({ task }: TaskProps): ReactElement {
 /** A row of a RowGroup or PagedList. Its checkbox completes the task, and the rest opens it. */
 export function TaskRow({ task }: TaskProps): ReactElement {
   const { audience, user } = useSession();
+  const { getToday, formatDate } = useFormatter();
   const details = joinDetails(
+    // The Overdue badge takes the position of the date.
+    task.isOverdue && task.dueDate < getToday() && formatDate(task.dueDate, 'short'),
     audience === 'network' && task.unitName,
     task.note ?? task.leadName ?? task.studentName,
     task.assigneeId !== user.id && task.assigneeName,
