@@ -70,7 +70,7 @@ function StudentTextbook({ studentId }: { studentId: string }): ReactElement {
 export function TextbookScreen(): ReactElement {
   const { t } = useTranslation('navigation');
   return (
-    <PortalScreen title={t('textbook')} scrolls={false}>
+    <PortalScreen title={t('textbook')} scrolls={false} skeleton={['card', 'card']}>
       {(student) => <StudentTextbook studentId={student.id} />}
     </PortalScreen>
   );

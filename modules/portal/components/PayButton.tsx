@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Button, type ButtonProps } from '@/common/components/Button';
 import { findNextInstallment } from '@/modules/finance/invoiceLabels';
@@ -29,12 +30,19 @@ interface InstallmentPayButtonProps {
 export function InstallmentPayButton({ invoice, installment }: InstallmentPayButtonProps): ReactElement {
   const isNext = findNextInstallment(invoice)?.id === installment.id;
   const pendingVariant = isNext ? 'tonal' : 'text';
+  const variant = installment.status === 'overdue' ? 'primary' : pendingVariant;
   return (
     <PayButton
       installmentIds={[installment.id]}
       size="small"
-      variant={installment.status === 'overdue' ? 'primary' : pendingVariant}
-      style={{ minWidth: 64 }}
+      variant={variant}
+      style={[styles.button, variant === 'text' && styles.textButton]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minWidth: 64 },
+  // Aligns the label with the Receipt button of the paid rows.
+  textButton: { justifyContent: 'flex-end' },
+});

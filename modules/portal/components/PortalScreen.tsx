@@ -4,18 +4,22 @@ import { FilterChips } from '@/common/components/Chip';
 import { Screen, ScrollScreen, type ScreenProps } from '@/common/components/Screen';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
+import type { SkeletonBlock } from '@/common/feedback/Skeleton';
 import { getShortName } from '../getShortName';
 import { usePortalStudent, type PortalStudent } from '../hooks/usePortalStudent';
 
 interface PortalScreenProps extends Omit<ScreenProps, 'children'> {
   /** False for a body that scrolls by itself, such as a PagedList. */
   scrolls?: boolean;
+  /** The shape of the body, shown while the students load. */
+  skeleton?: SkeletonBlock[];
   children(student: PortalStudent): ReactNode;
 }
 
 /** A screen about one student, with a switcher for a guardian who has several children. */
 export function PortalScreen({
   scrolls = true,
+  skeleton,
   toolbar,
   children,
   ...screenProps
@@ -26,7 +30,7 @@ export function PortalScreen({
   if (!student) {
     return (
       <ScrollScreen {...screenProps}>
-        <QueryView query={query} skeleton={['card', 3]}>
+        <QueryView query={query} skeleton={skeleton}>
           {() => <EmptyState icon="people" title={t('noStudents.title')} message={t('noStudents.message')} />}
         </QueryView>
       </ScrollScreen>

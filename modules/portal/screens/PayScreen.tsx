@@ -107,7 +107,7 @@ export function PayScreen(): ReactElement {
       isReadOnlyOffline
       footer={checkout && renderFooter(checkout)}
     >
-      <QueryView query={checkoutQuery} skeleton={['card', 1, 'card']}>
+      <QueryView query={checkoutQuery} skeleton={['card', 'card']}>
         {(details) => (
           <>
             <AmountCard

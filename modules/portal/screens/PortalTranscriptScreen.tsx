@@ -22,7 +22,7 @@ function DetailedTranscript({ studentId }: { studentId: string }): ReactElement 
 export function PortalTranscriptScreen(): ReactElement {
   const { t } = useTranslation('portal');
   return (
-    <PortalScreen title={t('transcript.title')}>
+    <PortalScreen title={t('transcript.title')} skeleton={['page']}>
       {(student) => <DetailedTranscript studentId={student.id} />}
     </PortalScreen>
   );

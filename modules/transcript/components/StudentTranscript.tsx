@@ -22,7 +22,7 @@ export function StudentTranscript({ studentId, renderDetails }: StudentTranscrip
   const transcriptQuery = useApiQuery('/students/{id}/transcript', input);
 
   return (
-    <QueryView query={transcriptQuery} skeleton={['card', 'card']}>
+    <QueryView query={transcriptQuery} skeleton={renderDetails ? ['page'] : ['card', 'card']}>
       {(transcript) =>
         transcript.items.length === 0 ? (
           <EmptyState icon="school" title={t('emptyTitle')} message={t('emptyMessage')} />
