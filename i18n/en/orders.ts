@@ -1,5 +1,6 @@
 export const orders = {
   title: 'Orders',
+  one: 'Order',
   order: 'Order {{number}}',
   newOrder: 'New order',
   emptyTitle: 'No orders yet',

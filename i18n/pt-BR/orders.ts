@@ -2,6 +2,7 @@ import type { orders as english } from '../en/orders';
 
 export const orders: typeof english = {
   title: 'Pedidos',
+  one: 'Pedido',
   order: 'Pedido {{number}}',
   newOrder: 'Novo pedido',
   emptyTitle: 'Nenhum pedido ainda',

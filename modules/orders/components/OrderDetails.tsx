@@ -12,6 +12,7 @@ import { Text } from '@/common/components/Text';
 import { Timeline } from '@/common/components/Timeline';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { getOrderActions } from '../orderActions';
 import { appearanceByOrderStatus } from '../orderAppearance';
@@ -24,6 +25,7 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
   const { t } = useTranslation('orders');
   const { formatMoney, formatDateTime } = useFormatter();
   const { user, audience } = useSession();
+  const isNarrow = useIsNarrowScreen();
   const { status, currency, groupName } = order;
   const hasNextAction = getOrderActions(order, user.role).next !== null;
   const timeline = order.timeline.map((event) => ({
@@ -37,7 +39,7 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
   return (
     <>
       <Card>
-        <Row justify="space-between">
+        <Row gap="xs" justify="space-between" wraps>
           <Text variant="section" shrinks>
             {order.unitName}
           </Text>
@@ -70,8 +72,9 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
           ))}
           <ListRow
             title={formatMoney(order.creditBalance, { currency })}
+            isTitleAmount
             subtitle={t('credit.currentBalance')}
-            leading={<IconTile icon="wallet-outline" />}
+            leading={!isNarrow && <IconTile icon="wallet-outline" />}
             onPress={() => router.push(`/units/${order.unitId}/credit`)}
           />
         </RowGroup>

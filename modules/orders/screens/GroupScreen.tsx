@@ -100,7 +100,7 @@ export function GroupScreen(): ReactElement {
 
   return (
     <ScrollScreen
-      title={group?.name}
+      title={group?.name ?? t('group.one')}
       subtitle={group && t('orderCount', { count: group.orderCount })}
       isReadOnlyOffline
       footer={group && group.waitingCount > 0 && footer}

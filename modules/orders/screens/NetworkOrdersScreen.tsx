@@ -15,11 +15,13 @@ import { SegmentedControl, type Option } from '@/common/components/SegmentedCont
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { OrderFilterChips, OrderList, type OrderFilter } from '../components/OrderList';
 
 function GroupRow({ group }: { group: Schemas['OrderGroupSummary'] }): ReactElement {
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { orderCount, waitingCount, total, currency } = group;
   return (
     <ListRow
@@ -28,7 +30,7 @@ function GroupRow({ group }: { group: Schemas['OrderGroupSummary'] }): ReactElem
         t('orderCount', { count: orderCount }),
         Number(total) > 0 && formatMoney(total, { currency }),
       )}
-      leading={<IconTile icon="layers-outline" tone="accent" />}
+      leading={!isNarrow && <IconTile icon="layers-outline" tone="accent" />}
       trailing={
         waitingCount > 0 ? (
           <Badge label={t('group.waitingCount', { count: waitingCount })} tone="warning" />

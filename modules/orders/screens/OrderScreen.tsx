@@ -57,7 +57,7 @@ export function OrderScreen(): ReactElement {
 
   return (
     <ScrollScreen
-      title={title}
+      title={title ?? t('one')}
       isReadOnlyOffline
       actions={
         others.length > 0 && (
