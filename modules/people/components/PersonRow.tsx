@@ -17,11 +17,12 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactElement {
   const { t } = useTranslation('people');
   const { formatSlots } = useFormatter();
   const isNarrowScreen = useIsNarrowScreen();
+  const hasBadge = person.isDelinquent || person.status !== 'active';
 
   function describeClasses(): string {
     const [firstClass, ...otherClasses] = person.classes;
     if (!firstClass) return t(`noClasses.${person.kind}`);
-    if (otherClasses.length === 0 && !isNarrowScreen)
+    if (otherClasses.length === 0 && !isNarrowScreen && !hasBadge)
       return joinDetails(firstClass.name, formatSlots(firstClass.slots));
     return person.classes.map(({ name }) => name).join(', ');
   }

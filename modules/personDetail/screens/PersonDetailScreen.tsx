@@ -13,7 +13,10 @@ export function PersonDetailScreen(): ReactElement {
   const personQuery = useApiQuery('/people/{id}', { path: { id } });
 
   return (
-    <ScrollScreen actions={hasContent(personQuery) && <PersonHeaderActions person={personQuery.data} />}>
+    <ScrollScreen
+      isReadOnlyOffline
+      actions={hasContent(personQuery) && <PersonHeaderActions person={personQuery.data} />}
+    >
       <QueryView query={personQuery} skeleton={[1, 'tiles', 4]}>
         {(person) => (
           <>

@@ -56,6 +56,7 @@ export function UnitDetailScreen(): ReactElement {
     <ScrollScreen
       title={loadedUnit?.name ?? t('unit')}
       subtitle={loadedUnit && t('studentCount', { count: loadedUnit.activeStudentCount })}
+      isReadOnlyOffline
       actions={
         loadedUnit && (
           <IconButton
