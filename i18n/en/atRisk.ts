@@ -6,7 +6,7 @@ export const atRisk = {
     absence_streak: '{{value}} absences in a row',
     low_attendance: 'Low attendance: {{value}}',
     low_grade: 'Low grade: {{value}}',
-    overdue: '{{value}} days overdue',
+    overdue: 'Payment {{value}} days late',
   },
   openWhatsApp: 'Message {{name}} on WhatsApp',
   createTask: 'Create a task for {{name}}',

@@ -3,7 +3,7 @@ export const grades = {
   attendance: 'Attendance',
   classAverage: 'Class average',
   passingGrade: 'Pass mark {{grade}}',
-  minimumAttendance: 'Minimum {{percent}}',
+  minimumAttendance: 'Minimum {{percent}}%',
   weight: 'weight {{weight}}',
   provisional: 'Provisional',
   exempt: 'Exempt',

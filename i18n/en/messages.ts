@@ -4,8 +4,8 @@ export const messages = {
   phone: 'Phone',
   attempts: 'Attempts',
   errorCode: 'Code for Meta’s support',
-  openLead: 'Open lead',
-  openStudent: 'Open student',
+  openLead: 'View lead',
+  openStudent: 'View student',
   willRetry: 'WhatsApp didn’t answer. We’ll try again shortly.',
   copy: 'Copy',
   copied: 'Copied',
@@ -121,7 +121,7 @@ export const messages = {
     registrationHint:
       'WhatsApp only delivers wording that Meta has approved. Register this text again whenever you change it.',
     name: 'Approved template name',
-    nameHint: 'As registered with Meta, in the language {{languageCode}}.',
+    nameHint: 'As registered with Meta, under the language code “{{languageCode}}”.',
   },
   connection: {
     title: 'WhatsApp',

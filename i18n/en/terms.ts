@@ -56,7 +56,7 @@ export const terms = {
   },
   criteria: {
     title: 'Pass marks',
-    subtitle: 'Passing grade and minimum attendance',
+    subtitle: 'Minimum grade and attendance',
     passingGrade: 'Passing grade',
     passingGradeHint: 'From 0 to 10.',
     minimumAttendance: 'Minimum attendance (%)',

@@ -8,7 +8,7 @@ export const atRisk: typeof english = {
     absence_streak: '{{value}} faltas seguidas',
     low_attendance: 'Asistencia baja: {{value}}',
     low_grade: 'Nota baja: {{value}}',
-    overdue: '{{value}} días de mora',
+    overdue: 'Pago: {{value}} días de mora',
   },
   openWhatsApp: 'Escribir a {{name}} por WhatsApp',
   createTask: 'Crear una tarea para {{name}}',

@@ -5,7 +5,7 @@ export const grades: typeof english = {
   attendance: 'Asistencia',
   classAverage: 'Media del grupo',
   passingGrade: 'Mínima {{grade}}',
-  minimumAttendance: 'Mínima {{percent}}',
+  minimumAttendance: 'Mínima {{percent}}%',
   weight: 'peso {{weight}}',
   provisional: 'Provisional',
   exempt: 'Exento',

@@ -6,8 +6,8 @@ export const messages: typeof english = {
   phone: 'Teléfono',
   attempts: 'Intentos',
   errorCode: 'Código para el soporte de Meta',
-  openLead: 'Abrir lead',
-  openStudent: 'Abrir alumno',
+  openLead: 'Ver lead',
+  openStudent: 'Ver alumno',
   willRetry: 'WhatsApp no respondió. Lo intentaremos de nuevo en breve.',
   copy: 'Copiar',
   copied: 'Copiado',
@@ -124,7 +124,7 @@ export const messages: typeof english = {
     registrationHint:
       'WhatsApp solo entrega textos aprobados por Meta. Registra este texto de nuevo cada vez que lo cambies.',
     name: 'Nombre de la plantilla aprobada',
-    nameHint: 'Tal como se registró en Meta, en el idioma {{languageCode}}.',
+    nameHint: 'Tal como se registró en Meta, con el código de idioma «{{languageCode}}».',
   },
   connection: {
     title: 'WhatsApp',

@@ -58,7 +58,7 @@ export const terms: typeof english = {
   },
   criteria: {
     title: 'Criterios para aprobar',
-    subtitle: 'Nota para aprobar y asistencia mínima',
+    subtitle: 'Nota y asistencia mínimas',
     passingGrade: 'Nota para aprobar',
     passingGradeHint: 'De 0 a 10.',
     minimumAttendance: 'Asistencia mínima (%)',

@@ -8,7 +8,7 @@ export const atRisk: typeof english = {
     absence_streak: '{{value}} faltas seguidas',
     low_attendance: 'Frequência baixa: {{value}}',
     low_grade: 'Nota baixa: {{value}}',
-    overdue: '{{value}} dias de atraso',
+    overdue: 'Fatura: {{value}} dias de atraso',
   },
   openWhatsApp: 'Falar com {{name}} no WhatsApp',
   createTask: 'Criar tarefa para {{name}}',

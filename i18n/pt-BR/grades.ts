@@ -5,7 +5,7 @@ export const grades: typeof english = {
   attendance: 'Frequência',
   classAverage: 'Média da turma',
   passingGrade: 'Mínima {{grade}}',
-  minimumAttendance: 'Mínima {{percent}}',
+  minimumAttendance: 'Mínima {{percent}}%',
   weight: 'peso {{weight}}',
   provisional: 'Provisória',
   exempt: 'Dispensa',

@@ -6,8 +6,8 @@ export const messages: typeof english = {
   phone: 'Telefone',
   attempts: 'Tentativas',
   errorCode: 'Código para o suporte da Meta',
-  openLead: 'Abrir lead',
-  openStudent: 'Abrir aluno',
+  openLead: 'Ver lead',
+  openStudent: 'Ver aluno',
   willRetry: 'O WhatsApp não respondeu. Vamos tentar de novo em breve.',
   copy: 'Copiar',
   copied: 'Copiado',
@@ -90,7 +90,7 @@ export const messages: typeof english = {
   },
   reminders: {
     title: 'Lembretes',
-    summary: 'Quando enviar e modelos de mensagem',
+    summary: 'Prazos e modelos de mensagem',
     first: 'Primeiro lembrete',
     second: 'Segundo lembrete',
     onDueDate: 'No dia do vencimento',
@@ -125,7 +125,7 @@ export const messages: typeof english = {
     registrationHint:
       'O WhatsApp só entrega textos aprovados pela Meta. Cadastre este texto de novo sempre que alterá-lo.',
     name: 'Nome do modelo aprovado',
-    nameHint: 'Como cadastrado na Meta, no idioma {{languageCode}}.',
+    nameHint: 'Como cadastrado na Meta, com o código de idioma “{{languageCode}}”.',
   },
   connection: {
     title: 'WhatsApp',

@@ -58,7 +58,7 @@ export const terms: typeof english = {
   },
   criteria: {
     title: 'Critérios de aprovação',
-    subtitle: 'Nota de aprovação e frequência mínima',
+    subtitle: 'Nota e frequência mínimas',
     passingGrade: 'Nota de aprovação',
     passingGradeHint: 'De 0 a 10.',
     minimumAttendance: 'Frequência mínima (%)',

@@ -17,7 +17,7 @@ const views = ['assessments', 'students'] as const;
 
 export function GradebookScreen(): ReactElement {
   const { t } = useTranslation('grades');
-  const { formatPercent, formatScore } = useFormatter();
+  const { formatNumber, formatPercent, formatScore } = useFormatter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [view, setView] = useState<(typeof views)[number]>('assessments');
   const gradebookQuery = useApiQuery('/classes/{id}/gradebook', { path: { id } });
@@ -33,7 +33,7 @@ export function GradebookScreen(): ReactElement {
   return (
     <ScrollScreen
       title={gradebookQuery.data?.className ?? t('title')}
-      subtitle={t('gradebook.subtitle')}
+      subtitle={gradebookQuery.data && t('gradebook.subtitle')}
       footer={createButton}
     >
       <QueryView query={gradebookQuery} skeleton={['tiles', 5]}>
@@ -49,7 +49,7 @@ export function GradebookScreen(): ReactElement {
               <StatTile
                 label={t('attendance')}
                 value={formatPercent(gradebook.attendancePct)}
-                caption={t('minimumAttendance', { percent: formatPercent(gradebook.minimumAttendancePct) })}
+                caption={t('minimumAttendance', { percent: formatNumber(gradebook.minimumAttendancePct) })}
               />
             </Row>
             <SegmentedControl

@@ -74,7 +74,7 @@ export function MessagesScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        <IconButton icon="options-outline" label={t('reminders.title')} onPress={openReminderSettings} />
+        <IconButton icon="settings-outline" label={t('reminders.title')} onPress={openReminderSettings} />
       }
       toolbar={
         <>

@@ -17,7 +17,7 @@ export function UnitFilterSheet({
   filters: ReportFilters;
   onClose(): void;
 }): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'units']);
   const search = useSearch();
   const units = useApiList('/units', { query: { search: search.query } }, { keepsPreviousData: true });
 
@@ -36,7 +36,7 @@ export function UnitFilterSheet({
       renderRow={(unit) => (
         <ListRow
           title={unit.name}
-          subtitle={unit.currency}
+          subtitle={t('units:studentCount', { count: unit.activeStudentCount })}
           leading={<IconTile icon="business-outline" />}
           trailing={
             unit.id === filters.query.unitId ? (

@@ -7,7 +7,7 @@ import { IconTile } from '@/common/components/IconTile';
 import { ListRow } from '@/common/components/ListRow';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
-import { QueryView } from '@/common/feedback/QueryView';
+import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 
@@ -64,9 +64,11 @@ export function IntegrationsSection(): ReactElement {
           );
         }}
       </QueryView>
-      <Text variant="secondary" color="secondaryText">
-        {t('integrations.hint')}
-      </Text>
+      {hasContent(integrationsQuery) && (
+        <Text variant="secondary" color="secondaryText">
+          {t('integrations.hint')}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -27,7 +27,7 @@ export function RenewClassScreen(): ReactElement {
   }
   return (
     <ScrollScreen title={t('renewal.title')} isModal>
-      <QueryFallback query={classQuery.data ? enrolmentQuery : classQuery} skeleton={['card', 'card', 4]} />
+      <QueryFallback query={classQuery.data ? enrolmentQuery : classQuery} skeleton={['card', 8]} />
     </ScrollScreen>
   );
 }
