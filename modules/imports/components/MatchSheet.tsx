@@ -24,7 +24,8 @@ export function MatchSheet({ row, onDecide, onClose }: MatchSheetProps): ReactEl
       );
       return {
         label: t('match.same', { count: row.candidates.length, number: index + 1 }),
-        description: [identity, phone && formatPhone(phone)].filter(Boolean).join('\n') || t('status.existing'),
+        description:
+          [identity, phone && formatPhone(phone)].filter(Boolean).join('\n') || t('status.existing'),
         icon: 'person-outline',
         onPress: () => onDecide(key),
       };

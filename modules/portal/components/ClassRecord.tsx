@@ -60,7 +60,12 @@ export function ClassRecord({ studentId, item, scores }: ClassRecordProps): Reac
         />
       )}
       {attendanceSheet.isOpen && (
-        <Sheet layout="rows" title={t('home.attendance')} subtitle={className} onClose={attendanceSheet.close}>
+        <Sheet
+          layout="rows"
+          title={t('home.attendance')}
+          subtitle={className}
+          onClose={attendanceSheet.close}
+        >
           <StudentAttendance studentId={studentId} classId={classId} />
         </Sheet>
       )}
