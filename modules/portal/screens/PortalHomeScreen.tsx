@@ -9,6 +9,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { Section } from '@/common/components/Section';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { QueryView } from '@/common/feedback/QueryView';
+import type { SkeletonBlock } from '@/common/feedback/Skeleton';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
@@ -19,6 +20,8 @@ import { NextLessonCard } from '../components/NextLessonCard';
 import { PortalScreen } from '../components/PortalScreen';
 import { ProgressCards } from '../components/ProgressCards';
 import { usePortalStudent } from '../hooks/usePortalStudent';
+
+const homeSkeleton: SkeletonBlock[] = ['card', 'card', 3];
 
 function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement {
   const { t } = useTranslation('portal');
@@ -79,6 +82,7 @@ export function PortalHomeScreen(): ReactElement {
 
   return (
     <PortalScreen
+      skeleton={homeSkeleton}
       isReadOnlyOffline={Boolean(homeQuery.data?.balanceDue)}
       title={t('home.greeting', { name: getFirstName(user.displayName) })}
       subtitle={joinDetails(childName, classLabel, unit.name)}
@@ -93,7 +97,7 @@ export function PortalHomeScreen(): ReactElement {
       }
     >
       {() => (
-        <QueryView query={homeQuery} skeleton={['card', 'card', 3]}>
+        <QueryView query={homeQuery} skeleton={homeSkeleton}>
           {(home) => <HomeSections home={home} />}
         </QueryView>
       )}
