@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import { getServerTime } from '../api/serverClock';
 import { countDaysBetween, toCalendarDate } from './calendar';
+import { NO_BREAK_SPACE } from './text';
 
 const dateStyles = {
   /** 5 March */
@@ -48,6 +49,11 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Prevents a line break beside the day or the year. */
+function preventNumberBreaks(text: string): string {
+  return text.replace(/\d | \d/g, (match) => match.replace(' ', NO_BREAK_SPACE));
+}
+
 export function createDateFormatter(locale: string, utcOffsetMinutes: number): DateFormatter {
   const formatByOptions = new Map<string, Intl.DateTimeFormat>();
   function formatWithOptions(date: string, options: Intl.DateTimeFormatOptions): string {
@@ -69,7 +75,9 @@ export function createDateFormatter(locale: string, utcOffsetMinutes: number): D
       const needsYear = 'day' in options && !date.startsWith(getUnitClock().slice(0, 4));
       const text = formatWithOptions(date, needsYear ? { ...options, year: 'numeric' } : options);
       // A short month goes inside sentences, where Portuguese and Spanish write it in lower case.
-      return style === 'shortMonth' ? text : capitalizeText(text);
+      if (style === 'shortMonth') return text;
+      // A date with a long month can be wider than its column, so it must be able to wrap.
+      return capitalizeText(options.month === 'short' ? preventNumberBreaks(text) : text);
     },
     formatDateRange(startDate, endDate) {
       const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);

@@ -1,6 +1,19 @@
-/** Joins the parts that are present with a middle dot. */
+export const NO_BREAK_SPACE = '\u00A0';
+const ZERO_WIDTH_SPACE = '\u200B';
+// A part of this length fits the narrowest text column of a ListRow.
+const MAX_UNBROKEN_PART_LENGTH = 13;
+
+/** Joins the parts that are present with a middle dot. No line breaks inside a short part or before a dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts
+    .flatMap((part) => part || [])
+    .map((part) => (part.length > MAX_UNBROKEN_PART_LENGTH ? part : part.replace(/ /g, NO_BREAK_SPACE)))
+    .join(`${NO_BREAK_SPACE}· `);
+}
+
+/** For display only: an address longer than its line wraps before the @ instead of at an arbitrary letter. */
+export function formatEmail(email: string): string {
+  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }
 
 export function getFirstName(fullName: string): string {

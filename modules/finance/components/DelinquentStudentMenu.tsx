@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { ActionSheet } from '@/common/components/ActionSheet';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
-import { joinDetails } from '@/common/format/text';
+import { formatEmail, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { openInUnit } from '@/modules/navigation/useOpenRecord';
@@ -57,7 +57,7 @@ export function DelinquentStudentMenu({
         },
         contactEmail !== null && {
           label: t('delinquency.email'),
-          description: contactEmail,
+          description: formatEmail(contactEmail),
           icon: 'mail-outline',
           onPress: () => openUrl(`mailto:${contactEmail}`),
         },

@@ -5,6 +5,7 @@ import { Card } from '@/common/components/Card';
 import { DetailRow } from '@/common/components/DetailRow';
 import { Section } from '@/common/components/Section';
 import { Text } from '@/common/components/Text';
+import { formatEmail } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { PersonAccounts } from '@/modules/accounts/components/PersonAccounts';
 
@@ -14,7 +15,7 @@ function ContactRows({ contact }: { contact: Schemas['Guardian'] }): ReactElemen
   return (
     <>
       <DetailRow label={t('fields.phone')} value={contact.phone ? formatPhone(contact.phone) : '–'} />
-      <DetailRow label={t('fields.email')} value={contact.email ?? '–'} />
+      <DetailRow label={t('fields.email')} value={contact.email ? formatEmail(contact.email) : '–'} />
       <DetailRow label={t('fields.docId')} value={contact.docId ?? '–'} />
       {contact.whatsappOptOut && <DetailRow label="WhatsApp" value={t('optedOut')} valueColor="warning" />}
     </>

@@ -1,0 +1,17 @@
+import { formatEmail, joinDetails } from './text';
+
+test('joinDetails skips absent parts', () => {
+  expect(joinDetails('Cash', null, '', false, undefined)).toBe('Cash');
+});
+
+test('joinDetails allows a line break only after the dot between short parts', () => {
+  expect(joinDetails('Room 1', 'Marta Lopes')).toBe('Room\u00A01\u00A0· Marta\u00A0Lopes');
+});
+
+test('joinDetails allows line breaks inside a long part', () => {
+  expect(joinDetails('Maria Luiza Martins')).toBe('Maria Luiza Martins');
+});
+
+test('formatEmail allows a line break before the @', () => {
+  expect(formatEmail('ana@example.com')).toBe('ana\u200B@example.com');
+});
