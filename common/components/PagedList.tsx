@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, RefreshControl, ScrollView, View } from 'react-native';
 import { loadNextPage, type ApiList } from '../api/useApiList';
 import { hasContent, QueryFallback, RefreshFailureNotice } from '../feedback/QueryView';
+import type { SkeletonBlock } from '../feedback/Skeleton';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyles, radii, spacing, useColors } from '../theme';
 import { Divider } from './Card';
@@ -20,6 +21,8 @@ interface PagedListProps<TItem> {
   empty: ReactElement;
   /** Scrolls with the rows, once they have loaded. */
   header?: ReactNode;
+  /** The shape of `header`, shown above the skeleton's rows. */
+  headerSkeleton?: SkeletonBlock[];
   /** Consecutive rows with the same title share a card under it. */
   getGroupTitle?(item: TItem): string;
 }
@@ -31,6 +34,7 @@ export function PagedList<TItem>({
   renderRow,
   empty,
   header,
+  headerSkeleton = [],
   getGroupTitle,
 }: PagedListProps<TItem>): ReactElement {
   const styles = useStyles();
@@ -51,7 +55,7 @@ export function PagedList<TItem>({
         refreshControl={<RefreshControl tintColor={colors.primary} {...refreshProps} />}
       >
         {hasContent(query) && header}
-        {hasContent(query) ? empty : <QueryFallback query={query} skeleton={[8]} />}
+        {hasContent(query) ? empty : <QueryFallback query={query} skeleton={[...headerSkeleton, 8]} />}
       </ScrollView>
     );
   }

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { Fragment, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Card, RowGroup } from '../components/Card';
 import { Column, Row } from '../components/Layout';
@@ -8,8 +8,8 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 
-/** A row of the skeleton: one tall card, a chart, three tiles, a page of text, or a card with that many list rows. */
-export type SkeletonBlock = 'card' | 'chart' | 'tiles' | 'page' | number;
+/** The name of a shape, or the row count of a list. */
+export type SkeletonBlock = 'heading' | 'card' | 'chart' | 'tiles' | 'twoTiles' | 'page' | 'form' | number;
 
 function SkeletonLines(): ReactElement {
   const styles = useStyles();
@@ -21,33 +21,63 @@ function SkeletonLines(): ReactElement {
   );
 }
 
-function Block({ block }: { block: SkeletonBlock }): ReactElement {
-  const styles = useStyles();
-  const card = (key?: number): ReactElement => (
-    <Card key={key} style={block === 'card' || block === 'chart' ? styles[block] : styles.tile}>
+function SkeletonCard({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <Card style={style}>
       <SkeletonLines />
     </Card>
   );
-  if (block === 'card' || block === 'chart') return card();
-  if (block === 'page')
-    return (
-      <Card style={styles.page}>
-        {[0, 1, 2, 3, 4, 5].map((key) => (
-          <SkeletonLines key={key} />
-        ))}
-      </Card>
-    );
-  if (block === 'tiles') return <Row gap="sm">{[0, 1, 2].map(card)}</Row>;
-  return (
-    <RowGroup>
-      {Array.from({ length: block }, (_value, index) => (
-        <View key={index} style={styles.row}>
-          <View style={styles.avatar} />
+}
+
+function repeatElement(count: number, element: ReactElement): ReactElement[] {
+  return Array.from({ length: count }, (_value, index) => <Fragment key={index}>{element}</Fragment>);
+}
+
+function Block({ block }: { block: SkeletonBlock }): ReactElement {
+  const styles = useStyles();
+  switch (block) {
+    case 'heading':
+      return (
+        <Row>
+          <View style={[styles.avatar, styles.largeAvatar]} />
           <SkeletonLines />
-        </View>
-      ))}
-    </RowGroup>
-  );
+        </Row>
+      );
+    case 'card':
+    case 'chart':
+      return <SkeletonCard style={styles[block]} />;
+    case 'tiles':
+    case 'twoTiles':
+      return (
+        <Row gap="sm">{repeatElement(block === 'tiles' ? 3 : 2, <SkeletonCard style={styles.tile} />)}</Row>
+      );
+    case 'page':
+      return <Card style={styles.page}>{repeatElement(6, <SkeletonLines />)}</Card>;
+    case 'form':
+      return (
+        <Column gap="xl">
+          {repeatElement(
+            4,
+            <Column gap="sm">
+              <View style={styles.subtitle} />
+              <View style={styles.field} />
+            </Column>,
+          )}
+        </Column>
+      );
+    default:
+      return (
+        <RowGroup>
+          {repeatElement(
+            block,
+            <View style={styles.row}>
+              <View style={styles.avatar} />
+              <SkeletonLines />
+            </View>,
+          )}
+        </RowGroup>
+      );
+  }
 }
 
 /** A placeholder in the shape of the content that is loading. */
@@ -87,7 +117,15 @@ const useStyles = createStyles((colors) => ({
     height: sizes.row,
     paddingHorizontal: spacing.lg,
   },
-  avatar: { width: 38, height: 38, borderRadius: radii.pill, backgroundColor: colors.tint },
-  title: { width: '62%', height: 12, borderRadius: radii.pill, backgroundColor: colors.tint },
-  subtitle: { width: '40%', height: 10, borderRadius: radii.pill, backgroundColor: colors.tint },
+  avatar: { width: 38, height: 38, borderRadius: radii.pill, backgroundColor: colors.divider },
+  largeAvatar: { width: 60, height: 60 },
+  field: {
+    height: sizes.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+  },
+  title: { width: '62%', height: 12, borderRadius: radii.pill, backgroundColor: colors.divider },
+  subtitle: { width: '40%', height: 10, borderRadius: radii.pill, backgroundColor: colors.divider },
 }));

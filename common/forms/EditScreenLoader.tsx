@@ -20,7 +20,7 @@ export function EditScreenLoader<TData>({
   if (hasContent(query) && !query.isFetching) setRecord(query.data);
   return (
     <ScrollScreen title={title} isModal>
-      <QueryFallback query={query} skeleton={['card', 'card', 'card']} />
+      <QueryFallback query={query} skeleton={['form']} />
     </ScrollScreen>
   );
 }

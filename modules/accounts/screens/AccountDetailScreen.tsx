@@ -10,6 +10,7 @@ import { Column, Row } from '@/common/components/Layout';
 import { ScrollScreen } from '@/common/components/Screen';
 import { Text } from '@/common/components/Text';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { formatEmail } from '@/common/format/text';
 import { AccountActions } from '../components/AccountActions';
 import { AccountMenu } from '../components/AccountMenu';
 import { AccountBadge, getAccountStatus } from '../components/AccountRow';
@@ -32,7 +33,7 @@ function AccountSummary({ user }: { user: Schemas['User'] }): ReactElement {
         {t(status === 'active' ? `access.${user.role}` : `statusHint.${status}`)}
       </Text>
       <Card>
-        <DetailRow label={t('fields.email')} value={user.email} />
+        <DetailRow label={t('fields.email')} value={formatEmail(user.email)} />
         <DetailRow label={t('fields.role')} value={t(`common:roles.${user.role}`)} />
         <DetailRow label={t('fields.school')} value={user.unitName} />
       </Card>
@@ -51,7 +52,7 @@ export function AccountDetailScreen(): ReactElement {
       title={t('account')}
       footer={hasContent(userQuery) && <AccountActions user={userQuery.data} />}
     >
-      <QueryView query={userQuery} skeleton={[1, 'card']}>
+      <QueryView query={userQuery} skeleton={['heading', 'card', 3]}>
         {(user) => <AccountSummary user={user} />}
       </QueryView>
     </ScrollScreen>

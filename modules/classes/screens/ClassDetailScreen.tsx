@@ -68,9 +68,10 @@ export function ClassDetailScreen(): ReactElement {
 
   return (
     <ScrollScreen
+      isReadOnlyOffline={isStaff}
       actions={isStaff && hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
     >
-      <QueryView query={classQuery} skeleton={[1, 'tiles', 6]}>
+      <QueryView query={classQuery} skeleton={['heading', 'tiles', 'card', 5]}>
         {(schoolClass) => (
           <>
             <ClassOverview schoolClass={schoolClass} />

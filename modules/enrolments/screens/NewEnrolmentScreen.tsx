@@ -21,7 +21,7 @@ export function NewEnrolmentScreen(): ReactElement {
   if (!pendingQuery) return <EnrolmentForm student={studentQuery.data} schoolClass={classQuery.data} />;
   return (
     <ScrollScreen title={t('title')} isModal>
-      <QueryFallback query={pendingQuery} skeleton={['card', 'card', 'card']} />
+      <QueryFallback query={pendingQuery} skeleton={['form']} />
     </ScrollScreen>
   );
 }

@@ -90,6 +90,7 @@ export function ExpensesView(): ReactElement {
       <PagedList
         list={expenses}
         getKey={(expense) => expense.id}
+        headerSkeleton={['chart']}
         header={hasExpenses && totals && <ExpenseSummary totals={totals} category={category} />}
         renderRow={(expense) => (
           <ListRow

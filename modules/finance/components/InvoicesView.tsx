@@ -121,6 +121,7 @@ export function InvoicesView(): ReactElement {
       <PagedList
         list={invoices}
         getKey={(invoice) => invoice.id}
+        headerSkeleton={['twoTiles']}
         header={hasInvoices && <InvoiceTotalTiles totals={summary?.totals[0]} />}
         renderRow={(invoice) => (
           <InvoiceRow invoice={invoice} onPress={() => router.push(`/invoices/${invoice.id}`)} />

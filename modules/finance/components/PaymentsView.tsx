@@ -46,6 +46,7 @@ export function PaymentsView(): ReactElement {
         list={payments}
         getKey={(payment) => payment.id}
         getGroupTitle={() => t('tabs.payments')}
+        headerSkeleton={['card', 'card']}
         header={
           payments.items.length > 0 && (
             <QueryView query={totalsQuery} skeleton={['card', 'card']}>

@@ -48,6 +48,7 @@ export function DelinquencyScreen(): ReactElement {
       <PagedList
         list={students}
         getKey={(student) => student.studentId}
+        headerSkeleton={['twoTiles']}
         header={<DelinquencyTotals totals={students.firstPage?.totals ?? []} />}
         renderRow={(student) => (
           <DelinquentStudentRow

@@ -117,7 +117,7 @@ export function MaterialScreen(): ReactElement {
       }
       footer={hasOperations && footer}
     >
-      <QueryView query={materialQuery} skeleton={['card', 2, 3]}>
+      <QueryView query={materialQuery} skeleton={['heading', 2, 3]}>
         {(loadedMaterial) => (
           <>
             <MaterialSummary material={loadedMaterial} />

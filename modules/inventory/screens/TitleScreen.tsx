@@ -87,7 +87,7 @@ export function TitleScreen(): ReactElement {
   if (!hasContent(titleQuery)) {
     return (
       <ScrollScreen>
-        <QueryFallback query={titleQuery} skeleton={['card', 1, 5]} />
+        <QueryFallback query={titleQuery} skeleton={['heading', 'card', 5]} />
       </ScrollScreen>
     );
   }

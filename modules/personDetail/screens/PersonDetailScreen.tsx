@@ -17,7 +17,7 @@ export function PersonDetailScreen(): ReactElement {
       isReadOnlyOffline
       actions={hasContent(personQuery) && <PersonHeaderActions person={personQuery.data} />}
     >
-      <QueryView query={personQuery} skeleton={[1, 'tiles', 4]}>
+      <QueryView query={personQuery} skeleton={['heading', 'tiles', 4]}>
         {(person) => (
           <>
             <PersonHeading person={person} />
