@@ -19,6 +19,11 @@ interface SubmitProps {
   needsConnection?: boolean;
 }
 
+interface FormFooterProps extends SubmitProps {
+  /** The screen's banner already says why the button is disabled. */
+  hasOfflineBanner?: boolean;
+}
+
 /** The submit button, under the reason that the last submission failed. */
 export function FormFooter({
   form,
@@ -26,12 +31,13 @@ export function FormFooter({
   submitVariant,
   isSubmitDisabled,
   needsConnection,
-}: SubmitProps): ReactElement {
+  hasOfflineBanner,
+}: FormFooterProps): ReactElement {
   const { t } = useTranslation();
   const isBlockedOffline = !useIsOnline() && needsConnection;
   return (
     <>
-      {isBlockedOffline && (
+      {isBlockedOffline && !hasOfflineBanner && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.readOnly')} />
       )}
       {!isBlockedOffline && form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
@@ -57,7 +63,8 @@ export function FormScreen({
     <ScrollScreen
       isModal
       {...{ title, subtitle, actions, toolbar, offlineMessage }}
-      footer={<FormFooter {...submitProps} />}
+      isReadOnlyOffline={props.needsConnection}
+      footer={<FormFooter hasOfflineBanner {...submitProps} />}
     >
       <FocusOrder>{children}</FocusOrder>
     </ScrollScreen>

@@ -56,6 +56,7 @@ export function ReportedPaymentRow({ request }: { request: ReportedPayment }): R
         icon="checkmark-circle"
         label={t('requests.confirmPayment')}
         color="success"
+        disabled={!isOnline}
         onPress={openPayment}
       />
     </Row>

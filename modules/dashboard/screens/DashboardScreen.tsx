@@ -91,6 +91,7 @@ export function DashboardScreen(): ReactElement {
   const query = useApiQuery('/dashboard', {});
   return (
     <ScrollScreen
+      isReadOnlyOffline
       title={useGreeting()}
       subtitle={joinDetails(
         audience === 'network' ? t('allUnits') : unit.name,

@@ -9,7 +9,7 @@ import { PendingRequestRow } from '../components/PendingRequestRow';
 export function PendingRequestsScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
   return (
-    <Screen title={t('requests.title')}>
+    <Screen title={t('requests.title')} isReadOnlyOffline>
       <PagedList
         list={useApiList('/pending-requests', {})}
         getKey={(request) => request.id}
