@@ -14,7 +14,7 @@ export const calendar = {
   lesson: {
     actionsLabel: 'Change the {{className}} lesson of {{date}}',
     cancelled: 'Cancelled',
-    unmarked: 'No attendance',
+    unmarked: 'Attendance due',
     substitute: 'Substitute',
     held: 'Attendance taken',
   },

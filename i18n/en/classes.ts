@@ -42,7 +42,7 @@ export const classes = {
     price: 'Price',
     tuitionAmount: 'Whole course',
     installmentCount: 'Installments',
-    priceHint: 'Optional. With auto-collect on, enrolling issues the invoice.',
+    priceHint: 'Optional. With auto-collection on, enrolling issues the invoice.',
     lessons_one: '{{count}} lesson',
     lessons_other: '{{count}} lessons',
     hours: '{{hours}} h',

@@ -50,7 +50,7 @@ export const enrolments = {
     endDate: 'Last day',
     reason: 'Reason (optional)',
     effect:
-      'The seat is freed. Attendance, grades and invoices are kept, and you can renegotiate what is unpaid next.',
+      'The seat is freed. Attendance, grades and invoices are kept. You can then renegotiate what is unpaid.',
     done: 'Enrolment cancelled',
   },
   transfer: {

@@ -154,7 +154,7 @@ export const finance = {
     notice: 'This payment was reversed.',
     title: 'Reverse payment',
     submit: 'Reverse {{amount}}',
-    effect: '{{amount}} is taken off today’s total. Any refund is yours to make.',
+    effect: '{{amount}} is taken off today’s total. No money is refunded automatically.',
     reason: 'Reason',
     reasonPlaceholder: 'Wrong student, refund…',
     done: 'Payment reversed',
@@ -183,7 +183,7 @@ export const finance = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     emptyTitle: 'No expenses in this month',
-    emptyMessage: 'Add rent, salaries and bills to see what the month really leaves.',
+    emptyMessage: 'Add rent, salaries and bills to see the month’s net result.',
   },
   expense: {
     label: 'Expense',

@@ -97,7 +97,7 @@ export const inventory = {
     },
     withdraw: {
       action: 'Withdraw',
-      title: 'Withdraw to a student',
+      title: 'Withdraw for a student',
       submit: 'Hand over this copy',
       done: 'Handed over to {{name}}',
     },

@@ -5,7 +5,7 @@ export const transcript = {
   attendedLessons_one: '{{attendedCount}} of {{count}} lesson',
   attendedLessons_other: '{{attendedCount}} of {{count}} lessons',
   gradedClassCount_one: 'In {{count}} class',
-  gradedClassCount_other: 'Over {{count}} classes',
+  gradedClassCount_other: 'In {{count}} classes',
   outcomes: {
     active: 'In progress',
     finished: 'Finished',
