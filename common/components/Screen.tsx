@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/connectivity';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { createStyles, shadows, sizes, spacing, useColors } from '../theme';
+import { createStyles, sizes, spacing, useColors } from '../theme';
 import { ScreenHeader, useIsTabScreen, type ScreenHeaderProps } from './ScreenHeader';
 
 // Keeps a focused field clear of the footer, which moves up with the keyboard.
@@ -114,7 +114,7 @@ const useStyles = createStyles((colors) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
   formContent: { gap: spacing.lg },
-  footer: { backgroundColor: colors.card, boxShadow: shadows.card },
+  footer: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
   footerContent: {
     alignSelf: 'center',
     width: '100%',

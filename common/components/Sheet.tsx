@@ -125,7 +125,9 @@ export function Sheet({
               ) : (
                 <SheetScrollView contentStyle={styles[layout]}>{children}</SheetScrollView>
               )}
-              {footer && <View style={styles.footer}>{footer}</View>}
+              {footer && (
+                <View style={[styles.footer, layout === 'list' && styles.listFooter]}>{footer}</View>
+              )}
             </SheetContext>
           </Animated.View>
         </KeyboardAvoidingView>
@@ -169,4 +171,5 @@ const useStyles = createStyles((colors) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  listFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
 }));

@@ -80,6 +80,8 @@ const useStyles = createStyles((colors) => ({
     width: 136,
     gap: 6,
     padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,

@@ -6,7 +6,7 @@ import { Icon } from '@/common/components/Icon';
 import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useSession } from '@/common/session/useSession';
-import { createStyles, MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '@/common/theme';
+import { createStyles, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/common/theme';
 import { iconByTab, tabsByAudience, type TabName } from '../tabs';
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
@@ -70,7 +70,8 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
-    boxShadow: shadows.card,
+    // Unlike a top border, this line follows the rounded corners.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, minHeight: sizes.touchTarget },
