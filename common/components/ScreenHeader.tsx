@@ -5,14 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSessionStore } from '../session/sessionStore';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme';
+import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const HEADER_PADDING = 10;
 
 export interface ScreenHeaderProps {
   title?: string;
   /** Defaults to the name of the unit that a franchisor has opened. */
   subtitle?: string;
-  /** IconButtons, or one small Button. */
+  /** IconButtons, or one HeaderButton. */
   actions?: ReactNode;
   /** Shows a close icon instead of the back arrow. */
   isModal?: boolean;
@@ -26,6 +29,11 @@ export function goBack(): void {
 
 export function useIsTabScreen(): boolean {
   return useNavigation().getState()?.type === 'tab';
+}
+
+/** A labelled header action, aligned with the page margin. */
+export function HeaderButton(props: Omit<ButtonProps, 'size' | 'style'>): ReactElement {
+  return <Button variant="tonal" size="small" style={styles.button} {...props} />;
 }
 
 export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeaderProps): ReactElement {
@@ -75,6 +83,12 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: 10 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: HEADER_PADDING,
+  },
+  button: { marginRight: spacing.xl - HEADER_PADDING },
   titles: { flex: 1, paddingHorizontal: 6, paddingVertical: spacing.xs },
 });

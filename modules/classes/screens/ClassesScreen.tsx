@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
 import { Screen } from '@/common/components/Screen';
+import { HeaderButton } from '@/common/components/ScreenHeader';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { useSession } from '@/common/session/useSession';
-import { spacing } from '@/common/theme';
 import { Agenda } from '@/modules/calendar/components/Agenda';
 import { ClassList } from '../components/ClassList';
 
@@ -24,13 +23,10 @@ export function ClassesScreen(): ReactElement {
       title={t('title')}
       actions={
         isStaff && (
-          <Button
+          <HeaderButton
             label={t('calendar:holidays.title')}
             icon="sunny-outline"
-            variant="tonal"
-            size="small"
             onPress={() => router.push('/holidays')}
-            style={{ marginRight: spacing.sm }}
           />
         )
       }

@@ -5,15 +5,14 @@ import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { useFileUpload } from '@/common/api/useFileUpload';
 import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
-import { Button } from '@/common/components/Button';
 import { Screen } from '@/common/components/Screen';
+import { HeaderButton } from '@/common/components/ScreenHeader';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { UploadStatus } from '@/common/feedback/UploadStatus';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSession } from '@/common/session/useSession';
-import { spacing } from '@/common/theme';
 import { languageOptions } from '@/i18n';
 import { DocumentList } from '../components/DocumentList';
 import { TemplateList } from '../components/TemplateList';
@@ -63,12 +62,10 @@ export function TemplatesScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        <Button
+        <HeaderButton
           label={t('tags.short')}
           icon="code-slash-outline"
           variant="text"
-          style={{ marginRight: spacing.md }}
-          size="small"
           onPress={() => router.push('/templates/tags')}
         />
       }

@@ -2,14 +2,13 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareDownload } from '@/common/api/useShareDownload';
 import { ActionSheet } from '@/common/components/ActionSheet';
-import { Button } from '@/common/components/Button';
 import { Notice } from '@/common/components/Notice';
 import { ScrollScreen } from '@/common/components/Screen';
+import { HeaderButton } from '@/common/components/ScreenHeader';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
 import { TabStrip } from '@/common/components/TabStrip';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { spacing } from '@/common/theme';
 import { AttendanceReport } from '../components/AttendanceReport';
 import { DelinquencyReport } from '../components/DelinquencyReport';
 import { FilterBar } from '../components/FilterBar';
@@ -64,14 +63,11 @@ export function ReportsScreen(): ReactElement {
       title={t('title')}
       contentKey={contentKey}
       actions={
-        <Button
+        <HeaderButton
           label={t('export.action')}
           icon="share-outline"
-          variant="tonal"
-          size="small"
           isLoading={isSharing}
           onPress={exportSheet.open}
-          style={{ marginRight: spacing.sm }}
         />
       }
       toolbar={
