@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { RowGroup } from '../components/Card';
-import { Column, Row } from '../components/Layout';
+import { Column } from '../components/Layout';
 import { ProgressBar } from '../components/ProgressBar';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -44,7 +44,7 @@ function BarRow({
   const labelStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * useFontScale() };
   const content = (
     <>
-      <Row align="flex-start" wraps style={styles.heading}>
+      <View style={styles.heading}>
         <Column gap="xxs" style={labelStyle}>
           <Text variant="row" numberOfLines={2}>
             {item.label}
@@ -58,7 +58,7 @@ function BarRow({
         <Text variant="row" isTabular>
           {item.valueText}
         </Text>
-      </Row>
+      </View>
       <ProgressBar fraction={fraction} color={color} />
     </>
   );
@@ -93,6 +93,6 @@ export function BarList({ items, maximum, color, initialRowCount = 8 }: BarListP
 }
 
 const styles = StyleSheet.create({
-  heading: { rowGap: spacing.xxs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xxs },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

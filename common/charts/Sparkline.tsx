@@ -4,6 +4,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '../theme';
 
 const HEIGHT = 56;
+// A narrower curve would exaggerate the trend, so none is drawn.
+const MIN_WIDTH = 48;
 const DOT_RADIUS = 4;
 
 interface Point {
@@ -37,7 +39,7 @@ export function Sparkline({ values }: { values: number[] }): ReactElement {
 
   return (
     <View aria-hidden style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      {lastPoint && width > HEIGHT / 2 && (
+      {lastPoint && width >= MIN_WIDTH && (
         <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
           <Path d={`${curvePath} V${HEIGHT} H1 Z`} fill={colors.onBrandTint} />
           <Path d={curvePath} fill="none" stroke={colors.onBrand} strokeWidth={2} strokeLinecap="round" />

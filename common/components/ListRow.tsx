@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.row - 1,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   body: {
     flex: 1,

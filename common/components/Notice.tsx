@@ -6,6 +6,9 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+// A message up to this length keeps its action beside it on a narrow screen too.
+const SHORT_MESSAGE_LENGTH = 20;
+
 const iconByTone: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle-outline',
   warning: 'warning-outline',
@@ -21,7 +24,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
-  const isActionBelow = useIsNarrowScreen();
+  const isActionBelow = useIsNarrowScreen() && message.length > SHORT_MESSAGE_LENGTH;
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+// A longer title takes a smaller size.
+const LONG_TITLE_LENGTH = 32;
 
 interface RecordHeadingProps {
   /** A large Avatar or tile. */
@@ -16,16 +21,26 @@ export function RecordHeading({ leading, title, subtitle, badge }: RecordHeading
     <Row>
       {leading}
       <Column gap="none" grows>
-        <Text variant="headline" role="heading">
+        <Text variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'headline'} role="heading">
           {title}
         </Text>
-        <Row gap="xs" justify="space-between" wraps>
+        <View style={styles.details}>
           <Text variant="secondary" color="secondaryText" shrinks>
             {subtitle}
           </Text>
           {badge}
-        </Row>
+        </View>
       </Column>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -30,7 +30,10 @@ export function StatTile({
   const fontScale = useFontScale();
   const isLong = value.length * fontScale > useWindowDimensions().width / SCREEN_WIDTH_PER_CHARACTER;
   return (
-    <Card onPress={onPress} style={[styles.tile, { flexBasis: isLong ? 'auto' : MIN_WIDTH * fontScale }]}>
+    <Card
+      onPress={onPress}
+      style={[styles.tile, isLong ? styles.longTile : { flexBasis: MIN_WIDTH * fontScale }]}
+    >
       <Text variant="secondary" color="secondaryText" numberOfLines={1}>
         {label}
       </Text>
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.md,
   },
+  longTile: { paddingRight: spacing.md },
 });

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { getFieldErrorMessage } from '../feedback/getErrorMessage';
@@ -7,7 +8,7 @@ import { getFieldErrorMessage } from '../feedback/getErrorMessage';
 interface FieldLayoutProps {
   label: string;
   hint?: string;
-  /** Shown at the end of the label's line. */
+  /** Shown at the end of the label's line, or of the next line when the two do not fit. */
   labelAction?: ReactNode;
   /** Shares a row equally with its siblings. */
   grows?: boolean;
@@ -24,8 +25,8 @@ export function Field(props: PropsWithChildren<FieldLayoutProps & { errorReason?
   const message = errorReason ? getFieldErrorMessage(errorReason) : hint;
   return (
     <Column gap="xs" grows={grows}>
-      <Row justify="space-between" wraps>
-        <Text variant="label" color="secondaryText" shrinks>
+      <Row justify="flex-end" wraps>
+        <Text variant="label" color="secondaryText" shrinks style={styles.label}>
           {label}
         </Text>
         {labelAction}
@@ -43,3 +44,5 @@ export function Field(props: PropsWithChildren<FieldLayoutProps & { errorReason?
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexGrow: 1 } });

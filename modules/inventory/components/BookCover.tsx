@@ -42,7 +42,7 @@ export function BookCover({
 
 const styles = StyleSheet.create({
   cover: { alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
-  regular: { width: 34, height: 44, marginHorizontal: 2 },
+  regular: { width: 32, height: 41, marginHorizontal: 3 },
   large: { width: 68, height: 90 },
   printed: { borderLeftWidth: 5, borderTopLeftRadius: 3, borderBottomLeftRadius: 3 },
   tablet: { borderWidth: 2, borderBottomWidth: 5 },
