@@ -1,15 +1,18 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../components/Button';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { getFieldErrorMessage } from '../feedback/getErrorMessage';
+import { useFontScale } from '../hooks/useFontScale';
+import { sizes, typography } from '../theme';
 
 interface FieldLayoutProps {
   label: string;
   hint?: string;
   /** Shown at the end of the label's line, or of the next line when the two do not fit. */
-  labelAction?: ReactNode;
+  labelAction?: ButtonProps | false;
   /** Shares a row equally with its siblings. */
   grows?: boolean;
 }
@@ -17,6 +20,12 @@ interface FieldLayoutProps {
 export interface FieldProps<TValues extends FieldValues> extends FieldLayoutProps {
   control: Control<TValues, unknown, unknown>;
   name: FieldPath<TValues>;
+}
+
+function LabelButton(props: ButtonProps): ReactElement {
+  // Keeps the full touch target without making the label's line taller.
+  const marginVertical = (typography.label.lineHeight * useFontScale() - sizes.touchTarget) / 2;
+  return <Button variant="text" size="small" style={{ marginVertical }} {...props} />;
 }
 
 /** The label above a control, and its hint or error below. */
@@ -29,7 +38,7 @@ export function Field(props: PropsWithChildren<FieldLayoutProps & { errorReason?
         <Text variant="label" color="secondaryText" shrinks style={styles.label}>
           {label}
         </Text>
-        {labelAction}
+        {labelAction && <LabelButton {...labelAction} />}
       </Row>
       {children}
       {message ? (

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/common/components/Button';
 import { Icon } from '@/common/components/Icon';
 import { FormFooter } from '@/common/forms/FormScreen';
 import { PasswordField, TextField } from '@/common/forms/TextField';
@@ -36,17 +34,11 @@ export function SignInScreen(): ReactElement {
         control={form.control}
         name="password"
         label={t('password')}
-        labelAction={
-          <Button
-            label={t('signIn.forgotPassword')}
-            variant="text"
-            size="small"
-            style={styles.labelAction}
-            onPress={() =>
-              router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })
-            }
-          />
-        }
+        labelAction={{
+          label: t('signIn.forgotPassword'),
+          onPress: () =>
+            router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } }),
+        }}
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={form.submit}
@@ -56,6 +48,3 @@ export function SignInScreen(): ReactElement {
     </AuthLayout>
   );
 }
-
-// Keeps the full touch target without making the label's line taller.
-const styles = StyleSheet.create({ labelAction: { marginVertical: -13 } });

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
 import { Card } from '@/common/components/Card';
 import { Section } from '@/common/components/Section';
 import { FieldRow } from '@/common/forms/FieldRow';
 import { MoneyField, TextField } from '@/common/forms/TextField';
-import { spacing } from '@/common/theme';
 import { blankInvoiceItem, MAX_ITEM_COUNT, type InvoiceFormValues } from '../validation/invoiceForm';
 
 /** The items of the invoice form in the enclosing FormProvider. */
@@ -29,17 +27,7 @@ export function InvoiceItemFields(): ReactElement {
             control={control}
             name={`items.${index}.description`}
             label={t('items.description')}
-            labelAction={
-              fields.length > 1 && (
-                <Button
-                  label={t('common:remove')}
-                  variant="text"
-                  size="small"
-                  style={{ marginVertical: -spacing.md }}
-                  onPress={() => remove(index)}
-                />
-              )
-            }
+            labelAction={fields.length > 1 && { label: t('common:remove'), onPress: () => remove(index) }}
           />
           <FieldRow>
             <TextField

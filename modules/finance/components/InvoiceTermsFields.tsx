@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
 import { Text } from '@/common/components/Text';
 import { DateField } from '@/common/forms/DateField';
 import { MoneyField, TextField } from '@/common/forms/TextField';
-import { spacing } from '@/common/theme';
 import type { InvoiceTermsValues } from '../validation/invoiceForm';
 
 /** The discount and the installment plan, of the form in the enclosing FormProvider. */
@@ -25,15 +23,10 @@ export function InvoiceTermsFields(): ReactElement {
   const discountProps = {
     control,
     label: t('terms.discount'),
-    labelAction: (
-      <Button
-        label={t(isPercentage ? 'terms.useAmount' : 'terms.usePercentage')}
-        variant="text"
-        size="small"
-        style={{ marginVertical: -spacing.md }}
-        onPress={switchDiscountField}
-      />
-    ),
+    labelAction: {
+      label: t(isPercentage ? 'terms.useAmount' : 'terms.usePercentage'),
+      onPress: switchDiscountField,
+    },
   };
 
   return (

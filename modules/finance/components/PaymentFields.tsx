@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Button } from '@/common/components/Button';
 import { Column, Row } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
 import { Text } from '@/common/components/Text';
@@ -9,7 +8,6 @@ import { getFieldErrorMessage } from '@/common/feedback/getErrorMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { ChoiceField } from '@/common/forms/ChoiceField';
 import { MoneyField } from '@/common/forms/TextField';
-import { spacing } from '@/common/theme';
 import type { PaymentForm } from '../hooks/usePaymentForm';
 import { iconByPaymentMethod, isPositiveAmount } from '../invoiceLabels';
 import { deskPaymentMethods } from '../validation/paymentForm';
@@ -46,20 +44,14 @@ export function PaymentFields({
     if (date <= debt.today) paymentForm.setReceivedOn(date);
   }
 
-  const waiveButton = isPositiveAmount(debt.lateFee) && (
-    <Button
-      label={t('payment.waiveFee')}
-      variant="text"
-      size="small"
-      style={{ marginVertical: -spacing.md }}
-      onPress={() =>
-        form.setValue('amount', formatDecimalInput(debt.unpaidAmount), {
-          shouldDirty: true,
-          shouldValidate: true,
-        })
-      }
-    />
-  );
+  const waiveAction = isPositiveAmount(debt.lateFee) && {
+    label: t('payment.waiveFee'),
+    onPress: () =>
+      form.setValue('amount', formatDecimalInput(debt.unpaidAmount), {
+        shouldDirty: true,
+        shouldValidate: true,
+      }),
+  };
 
   return (
     <>
@@ -68,7 +60,7 @@ export function PaymentFields({
         control={form.control}
         name="amount"
         label={t('payment.amount')}
-        labelAction={waiveButton}
+        labelAction={waiveAction}
         currency={debt.currency}
         isLarge
         enterKeyHint="done"
