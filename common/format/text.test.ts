@@ -9,7 +9,11 @@ test('joinDetails allows a line break only after the dot between short parts', (
 });
 
 test('joinDetails allows line breaks inside a long part', () => {
-  expect(joinDetails('Maria Luiza Martins')).toBe('Maria Luiza Martins');
+  expect(joinDetails('B1', 'Maria Luiza Martins')).toBe('B1\u00A0· Maria Luiza Martins');
+});
+
+test('joinDetails returns a single part unchanged', () => {
+  expect(joinDetails('Due in 5 days')).toBe('Due in 5 days');
 });
 
 test('formatEmail allows a line break before the @', () => {

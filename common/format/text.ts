@@ -3,10 +3,11 @@ const ZERO_WIDTH_SPACE = '\u200B';
 // A part of this length fits the narrowest text column of a ListRow.
 const MAX_UNBROKEN_PART_LENGTH = 13;
 
-/** Joins the parts that are present with a middle dot. No line breaks inside a short part or before a dot. */
+/** Joins the parts that are present with a middle dot. Lines then break neither in a short part nor before a dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts
-    .flatMap((part) => part || [])
+  const presentParts = parts.flatMap((part) => part || []);
+  if (presentParts.length < 2) return presentParts.join('');
+  return presentParts
     .map((part) => (part.length > MAX_UNBROKEN_PART_LENGTH ? part : part.replace(/ /g, NO_BREAK_SPACE)))
     .join(`${NO_BREAK_SPACE}· `);
 }
