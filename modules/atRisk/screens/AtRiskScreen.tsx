@@ -10,7 +10,6 @@ import { Screen } from '@/common/components/Screen';
 import { Text } from '@/common/components/Text';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
-import { joinDetails } from '@/common/format/text';
 import { AtRiskRow } from '../components/AtRiskRow';
 import { describeReason } from '../describeReason';
 
@@ -19,7 +18,10 @@ export function AtRiskScreen(): ReactElement {
   const students = useApiList('/reports/at-risk', {});
   const createTask = useMutation({
     async mutationFn({ studentId, fullName, unitId, reasons }: Schemas['AtRiskStudent']) {
-      const note = reasons.map((reason) => joinDetails(describeReason(reason), reason.className)).join('\n');
+      // The note is stored, so it has none of the no-break spaces that joinDetails adds for display.
+      const note = reasons
+        .map((reason) => [describeReason(reason), reason.className].filter(Boolean).join(' · '))
+        .join('\n');
       const body = { studentId, title: t('taskTitle', { name: fullName }), note };
       // A franchisor sees every unit's students here, so the request names the student's unit.
       await requestApi('post', '/tasks', { body }, { unitId });
