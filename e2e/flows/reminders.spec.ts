@@ -24,7 +24,7 @@ async function openReminderSheet(page: Page, admin: Account) {
   await openApp(page, admin, '/delinquency');
   await findButton(page, 'Actions for Ana Ribeiro').click();
   await findButton(page, 'Send reminder').click();
-  await expect(findText(page, /shows R\$100\.00 open/)).toBeVisible();
+  await expect(findText(page, /has a payment of R\$100\.00 open/)).toBeVisible();
 }
 
 test('a reminder from the overdue list appears in Messages as sent', async ({ page }) => {
