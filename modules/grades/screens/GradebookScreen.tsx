@@ -36,7 +36,7 @@ export function GradebookScreen(): ReactElement {
       subtitle={gradebookQuery.data && t('gradebook.subtitle')}
       footer={createButton}
     >
-      <QueryView query={gradebookQuery} skeleton={['tiles', 5]}>
+      <QueryView query={gradebookQuery} skeleton={['twoTiles', 5]}>
         {(gradebook) => (
           <>
             {gradebook.isClassClosed && <Notice icon="lock-closed-outline" message={t('closed')} />}

@@ -42,6 +42,7 @@ export function OrderList({ filter, onClearFilter, header, empty, fab }: OrderLi
       <PagedList
         list={orders}
         header={header}
+        headerSkeleton={header ? ['card'] : []}
         getKey={(order) => order.id}
         renderRow={(order) => <OrderRow order={order} />}
         empty={filter === 'all' ? empty : <NoMatchState onClear={onClearFilter} />}

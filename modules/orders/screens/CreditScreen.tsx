@@ -53,6 +53,7 @@ export function CreditScreen(): ReactElement {
       <PagedList
         list={transactions}
         header={header}
+        headerSkeleton={['card']}
         getKey={(transaction) => transaction.id}
         getGroupTitle={(transaction) => formatDate(toCalendarDate(new Date(transaction.at)), 'month')}
         renderRow={(transaction) => (

@@ -21,7 +21,7 @@ import { PortalScreen } from '../components/PortalScreen';
 import { ProgressCards } from '../components/ProgressCards';
 import { usePortalStudent } from '../hooks/usePortalStudent';
 
-const homeSkeleton: SkeletonBlock[] = ['card', 'card', 3];
+const homeSkeleton: SkeletonBlock[] = ['card', 'card', 'twoTiles', 3];
 
 function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement {
   const { t } = useTranslation('portal');

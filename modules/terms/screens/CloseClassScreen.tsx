@@ -81,7 +81,7 @@ export function CloseClassScreen(): ReactElement {
       isReadOnlyOffline
       footer={hasContent(previewQuery) && renderFooter(previewQuery.data)}
     >
-      <QueryView query={previewQuery} skeleton={['tiles', 6]}>
+      <QueryView query={previewQuery} skeleton={['twoTiles', 6]}>
         {(preview) => (
           <>
             <Row gap="sm" align="stretch" wraps>
