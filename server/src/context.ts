@@ -18,6 +18,8 @@ export interface Runtime {
 /** One request or job. Inside a transaction, `database` is that transaction. */
 export interface Context extends Runtime {
   now: Date;
+  /** Aborts when the client disconnects before the response is complete. A job has none. */
+  signal?: AbortSignal;
 }
 
 export interface Actor {

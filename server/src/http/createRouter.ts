@@ -4,6 +4,7 @@ import { Router, type Request, type Response } from 'express';
 import { createContext, type Context, type Runtime } from '../context.js';
 import { getClientAddress } from './clientAddress.js';
 import { fileResponseSchema, type ProtectedRoute, type PublicRoute, type Route } from './defineRoute.js';
+import { ConnectionClosedError } from './errors.js';
 import { runIdempotently } from './idempotency.js';
 import { createRequestContext } from './requestContext.js';
 import { readInput } from './requestInput.js';
@@ -60,7 +61,8 @@ async function handleProtectedRoute(
 ): Promise<void> {
   const context = await createRequestContext(baseContext, route, request);
   if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, context.actor.userId);
-  const input = await readInput(route, request, response);
+  const requestInput = await readInput(route, request, response);
+  const input = { ...requestInput, prepared: await route.prepare?.(context, requestInput) };
   if (route.method === 'get' || route.transaction === false) {
     return sendResult(context, route, response, await route.handler(context, input));
   }
@@ -70,13 +72,21 @@ async function handleProtectedRoute(
   sendJson(route, response, json);
 }
 
+function createDisconnectSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableFinished) controller.abort(new ConnectionClosedError());
+  });
+  return controller.signal;
+}
+
 export function createRouter(runtime: Runtime, routes: Route[]): Router {
   const router = Router();
   // Literal paths are registered first, so that /people/counts is not read as /people/{id}.
   const countParameters = (route: Route): number => route.path.split('{').length - 1;
   for (const route of routes.toSorted((first, second) => countParameters(first) - countParameters(second))) {
     router[route.method](route.path.replace(/{(\w+)}/g, ':$1'), (request, response) => {
-      const context = createContext(runtime);
+      const context = { ...createContext(runtime), signal: createDisconnectSignal(response) };
       // The app corrects the time of offline attendance marks by its offset from this clock.
       response.set({ 'Cache-Control': 'no-store', Date: context.now.toUTCString() });
       return route.roles === 'public'

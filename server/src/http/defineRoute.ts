@@ -56,8 +56,12 @@ interface RouteOptions {
   transaction?: false;
 }
 
-type Handler<TContext> = (context: TContext, input: RouteInput) => Promise<unknown>;
-export type ProtectedRoute = RouteOptions & { roles: readonly UserRole[]; handler: Handler<RequestContext> };
+type Handler<TContext> = (context: TContext, input: RouteInput & { prepared?: unknown }) => Promise<unknown>;
+export type ProtectedRoute = RouteOptions & {
+  roles: readonly UserRole[];
+  prepare?: Handler<RequestContext>;
+  handler: Handler<RequestContext>;
+};
 export type PublicRoute = RouteOptions & { roles: 'public'; handler: Handler<Context> };
 export type Route = ProtectedRoute | PublicRoute;
 
@@ -67,6 +71,7 @@ interface RouteDefinition<
   TQuery extends z.ZodObject,
   TBody extends z.ZodType,
   TResponse extends z.ZodType,
+  TPrepared = undefined,
 > extends RouteOptions {
   path: TPath;
   query?: TQuery;
@@ -74,7 +79,7 @@ interface RouteDefinition<
   response?: TResponse;
   handler: (
     context: TContext,
-    input: RouteInput<PathParameters<TPath>, z.output<TQuery>, z.output<TBody>>,
+    input: RouteInput<PathParameters<TPath>, z.output<TQuery>, z.output<TBody>> & { prepared: TPrepared },
   ) => Promise<z.input<TResponse>>;
 }
 
@@ -84,13 +89,23 @@ export function defineRoute<
   TQuery extends z.ZodObject,
   TBody extends z.ZodType,
   TResponse extends z.ZodType = z.ZodVoid,
+  TPrepared = undefined,
 >(
-  definition: RouteDefinition<RequestContext, TPath, TQuery, TBody, TResponse> & {
+  definition: RouteDefinition<RequestContext, TPath, TQuery, TBody, TResponse, TPrepared> & {
     roles: readonly UserRole[];
+    /** Slow work that writes nothing. It runs before the transaction, and `handler` gets it as `prepared`. */
+    prepare?: (
+      context: RequestContext,
+      input: RouteInput<PathParameters<TPath>, z.output<TQuery>, z.output<TBody>>,
+    ) => Promise<TPrepared>;
   },
 ): Route {
   // createRouter parses the input with the definition's own schemas before it calls the handler.
-  return { ...definition, handler: definition.handler as Handler<RequestContext> };
+  return {
+    ...definition,
+    prepare: definition.prepare as Handler<RequestContext> | undefined,
+    handler: definition.handler as Handler<RequestContext>,
+  };
 }
 
 /** Declares a route that needs no access token. Its handler starts any transaction it needs. */

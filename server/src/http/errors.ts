@@ -45,3 +45,17 @@ export class ConflictError extends HttpError {
     super(409, code, message, details);
   }
 }
+
+/** The caller or its unit is over a rate limit, or over its share of the instance. */
+export class RateLimitedError extends HttpError {
+  constructor(retryAfterSeconds: number) {
+    super(429, 'rate_limited', `retry after ${retryAfterSeconds} s`, { retryAfterSeconds });
+  }
+}
+
+/** The reason of `context.signal`. It is a 4xx so that a disconnect is not logged as a server failure. */
+export class ConnectionClosedError extends HttpError {
+  constructor() {
+    super(400, 'invalid_input', 'the connection closed before the request was processed');
+  }
+}

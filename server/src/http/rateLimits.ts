@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { HttpError } from './errors.js';
+import { RateLimitedError } from './errors.js';
 
 // A whole school can share one address, so the strict limit is per account and address.
 const policies = {
@@ -44,8 +44,7 @@ export function createRateLimits(pool: pg.Pool): RateLimits {
         await createLimiter(policyName).consume(hashKey(key));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-        throw new HttpError(429, 'rate_limited', `retry after ${retryAfterSeconds} s`, { retryAfterSeconds });
+        throw new RateLimitedError(Math.ceil(rejection.msBeforeNext / 1000));
       }
     },
     async reset(policyName, key) {
