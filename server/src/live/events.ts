@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../context.js';
 import type { UnitEvent } from './messages.js';
 
@@ -7,14 +7,10 @@ export const LIVE_CHANNEL = 'live_events';
 /** `sessions_ended` reaches no client: it makes every instance close the user's ended sockets. */
 export type LiveEvent = UnitEvent | { type: 'sessions_ended'; userId: string };
 
-/** A query that publishes the events, for a statement that also does other work. */
-export function selectNotifications(events: LiveEvent[]): RawBuilder<unknown> {
-  return sql`
-    select count(pg_notify(${LIVE_CHANNEL}, event::text))
-    from json_array_elements(${JSON.stringify(events)}) as event`;
-}
-
 /** PostgreSQL delivers the events to every instance when the context's transaction commits. */
 export async function publishEvents(context: Context, events: LiveEvent[]): Promise<void> {
-  if (events.length > 0) await selectNotifications(events).execute(context.database);
+  if (events.length === 0) return;
+  await sql`
+    select count(pg_notify(${LIVE_CHANNEL}, event::text))
+    from json_array_elements(${JSON.stringify(events)}) as event`.execute(context.database);
 }

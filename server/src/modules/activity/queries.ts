@@ -5,7 +5,6 @@ import type { DB } from '../../database/schema.generated.js';
 import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
-import { selectNotifications, type LiveEvent } from '../../live/events.js';
 import type { Activity, ActivityQuery } from './schemas.js';
 
 type ActivityContent = Pick<Activity, 'type' | 'parameters' | 'entity' | 'entityId'>;
@@ -40,21 +39,6 @@ const recordIdCases = Object.entries(tableByEntity).map(
     sql`when ${sql.lit(entity)} then (select id from ${sql.table(table)} where id = activities.entity_id)`,
 );
 const isRecordDeleted = sql<boolean>`case activities.entity ${sql.join(recordIdCases, sql` `)} end is null`;
-
-/** Inserts the row and publishes `events` in one statement. */
-export async function insertActivity(context: UnitContext, activity: NewActivity, events: LiveEvent[]) {
-  await context.database
-    .insertInto('activities')
-    .values({
-      ...activity,
-      parameters: JSON.stringify(activity.parameters),
-      unitId: context.unit.id,
-      actorUserId: context.actor?.userId,
-      at: context.now,
-    })
-    .returning(sql`(${selectNotifications(events)})`.as('notificationCount'))
-    .execute();
-}
 
 export function findActivities(context: RequestContext, { limit, cursor, entityId }: ActivityQuery) {
   let query = context.database

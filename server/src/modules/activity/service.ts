@@ -1,13 +1,7 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
-import {
-  findActivities,
-  insertActivities,
-  insertActivity,
-  type NewActivity,
-  type NewUnitActivity,
-} from './queries.js';
+import { findActivities, insertActivities, type NewActivity, type NewUnitActivity } from './queries.js';
 import type { Activity, ActivityQuery } from './schemas.js';
 
 /** Logs a change and tells the unit's staff of it when the transaction commits. `otherEvents` cost no further statement. */
@@ -18,7 +12,8 @@ export async function recordActivity(
 ): Promise<void> {
   const { entity, entityId } = activity;
   const event: LiveEvent = { type: 'activity', unitId: context.unit.id, entity, entityId };
-  await insertActivity(context, activity, [event, ...otherEvents]);
+  await insertActivities(context, [{ ...activity, unitId: context.unit.id }]);
+  await publishEvents(context, [event, ...otherEvents]);
 }
 
 /** `recordActivity` for many changes, in any units, in two statements. */
