@@ -42,10 +42,12 @@ export function CancelOrderSheet({
       onClose={onClose}
     >
       <Text>
-        {t(order.status === 'confirmed' ? 'actions.cancel.refundEffect' : 'actions.cancel.effect', {
-          unit: order.unitName,
-          amount: formatMoney(order.total, { currency: order.currency }),
-        })}
+        {order.cancellationRefund === null
+          ? t('actions.cancel.effect')
+          : t('actions.cancel.refundEffect', {
+              unit: order.unitName,
+              amount: formatMoney(order.cancellationRefund, { currency: order.currency }),
+            })}
       </Text>
       <TextField control={form.control} name="reason" label={t('actions.cancel.reason')} />
     </FormSheet>

@@ -14,7 +14,6 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
-import { getOrderActions } from '../orderActions';
 import { appearanceByOrderStatus } from '../orderAppearance';
 import { CreditTransactionRow } from './CreditTransactionRow';
 import { OrderLines } from './OrderLines';
@@ -24,10 +23,10 @@ import { ReceivedCopies } from './ReceivedCopies';
 export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactElement {
   const { t } = useTranslation('orders');
   const { formatMoney, formatDateTime } = useFormatter();
-  const { user, audience } = useSession();
+  const { audience } = useSession();
   const isNarrow = useIsNarrowScreen();
   const { status, currency, groupName } = order;
-  const hasNextAction = getOrderActions(order, user.role).next !== null;
+  const hasNextAction = order.nextAction !== null;
   const timeline = order.timeline.map((event) => ({
     ...appearanceByOrderStatus[event.status],
     id: event.id,

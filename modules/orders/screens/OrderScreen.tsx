@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
 import { Button } from '@/common/components/Button';
@@ -9,13 +10,13 @@ import { IconButton } from '@/common/components/IconButton';
 import { ScrollScreen } from '@/common/components/Screen';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { useSession } from '@/common/session/useSession';
 import { CancelOrderSheet } from '../components/CancelOrderSheet';
 import { CreditRefusalSheet } from '../components/CreditRefusalSheet';
 import { OrderDetails } from '../components/OrderDetails';
 import type { CreditRefusal } from '../creditRefusal';
 import { useOrderTransitions } from '../hooks/useOrderTransitions';
-import { getOrderActions, type OrderAction, type OrderActions } from '../orderActions';
+
+type OrderAction = Schemas['OrderAction'];
 
 const iconByAction: Record<OrderAction, IconName> = {
   submit: 'paper-plane-outline',
@@ -31,14 +32,14 @@ const iconByAction: Record<OrderAction, IconName> = {
 export function OrderScreen(): ReactElement {
   const { t } = useTranslation('orders');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { role } = useSession().user;
   const orderQuery = useApiQuery('/orders/{id}', { path: { id } });
   const [refusal, setRefusal] = useState<CreditRefusal | null>(null);
   const { requestTransition, isPending } = useOrderTransitions(setRefusal);
   const menu = useDisclosure();
   const cancelSheet = useDisclosure();
   const order = orderQuery.data;
-  const { next, others }: OrderActions = order ? getOrderActions(order, role) : { next: null, others: [] };
+  const nextAction = order?.nextAction;
+  const menuActions = order?.allowedActions.filter((action) => action !== nextAction) ?? [];
   const title = order && t('order', { number: order.number });
 
   function runAction(action: OrderAction): void {
@@ -60,7 +61,7 @@ export function OrderScreen(): ReactElement {
       title={title ?? t('one')}
       isReadOnlyOffline
       actions={
-        others.length > 0 && (
+        menuActions.length > 0 && (
           <IconButton
             icon="ellipsis-horizontal"
             label={t('moreActions', { ns: 'common' })}
@@ -68,7 +69,7 @@ export function OrderScreen(): ReactElement {
           />
         )
       }
-      footer={next && <Button {...toControlProps(next)} isLoading={isPending} />}
+      footer={nextAction && <Button {...toControlProps(nextAction)} isLoading={isPending} />}
     >
       <QueryView query={orderQuery} skeleton={['card', 3, 2]}>
         {(loadedOrder) => <OrderDetails order={loadedOrder} />}
@@ -76,7 +77,7 @@ export function OrderScreen(): ReactElement {
       {title && menu.isOpen ? (
         <ActionSheet
           title={title}
-          actions={others.map((action) => ({
+          actions={menuActions.map((action) => ({
             ...toControlProps(action),
             isDestructive: action === 'cancel',
           }))}

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type { RequestContext } from '../../context.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { formatAmount } from '../../values/money.js';
+import { hasCancelPermission, isRefundable } from './actions.js';
 import { insertCreditTransactions, lockCreditAccounts } from './creditQueries.js';
 import { getCreditAccount } from './creditService.js';
 import type { OrderRow } from './queries.js';
@@ -78,23 +79,21 @@ export async function confirmOrder(
   return getOrder(context, id);
 }
 
-/** Cancelling a confirmed order refunds its credit, so only the franchisor may. */
+/** Cancelling a confirmed order refunds its credit. */
 export async function cancelOrder(
   context: RequestContext,
   id: string,
   reason?: string | null,
 ): Promise<Order> {
   const order = await lockOrderFor(context, id, 'cancelled');
-  if (order.status === 'confirmed') {
-    if (context.actor.role !== 'franchisor') {
-      throw new ForbiddenError(`role ${context.actor.role} cannot cancel a confirmed order`);
-    }
-    if (hasCost(order)) {
-      await lockCreditAccounts(context, [order.unitId]);
-      await insertCreditTransactions(context, [
-        { kind: 'refund', unitId: order.unitId, orderId: id, amount: order.total, note: reason },
-      ]);
-    }
+  if (!hasCancelPermission(context, order)) {
+    throw new ForbiddenError(`role ${context.actor.role} cannot cancel a confirmed order`);
+  }
+  if (isRefundable(order) && hasCost(order)) {
+    await lockCreditAccounts(context, [order.unitId]);
+    await insertCreditTransactions(context, [
+      { kind: 'refund', unitId: order.unitId, orderId: id, amount: order.total, note: reason },
+    ]);
   }
   await setOrderStatus(context, [order], 'cancelled', reason);
   return getOrder(context, id);

@@ -2,6 +2,7 @@ import type { RequestContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { formatAmount } from '../../values/money.js';
+import { canUngroup } from './actions.js';
 import { confirmLockedOrders } from './confirmationService.js';
 import { findOrderGroup, findOrderGroupLines, findOrderGroups, insertOrderGroup } from './groupQueries.js';
 import {
@@ -75,9 +76,7 @@ export async function createOrderGroup(
 /** Returns a waiting order to `submitted`, without the group's prices. */
 export async function ungroupOrder(context: RequestContext, id: string): Promise<Order> {
   const order = await lockOrder(context, id);
-  if (!order.groupId || !WAITING_STATUSES.includes(order.status)) {
-    throw createStatusConflict(order, 'submitted');
-  }
+  if (!canUngroup(order)) throw createStatusConflict(order, 'submitted');
   const lines = await findOrderLines(context, order);
   const blankPrices = lines.map(({ catalogueItemId }) => ({ catalogueItemId, unitPrice: null }));
   await updateOrderPrices(context, [id], blankPrices);

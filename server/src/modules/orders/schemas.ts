@@ -20,6 +20,11 @@ const orderStatusSchema = z
   .enum(['draft', 'submitted', 'grouped', 'priced', 'confirmed', 'received', 'cancelled'])
   .meta({ id: 'OrderStatus' });
 
+export const orderActionSchema = z
+  .enum(['submit', 'price', 'confirm', 'receive', 'edit', 'reprice', 'ungroup', 'cancel'])
+  .meta({ id: 'OrderAction' });
+export type OrderAction = z.infer<typeof orderActionSchema>;
+
 const orderFields = {
   id: z.string(),
   unitId: z.string(),
@@ -84,6 +89,12 @@ export const orderSchema = z
       }),
     ),
     creditTransactions: z.array(creditTransactionSchema),
+    /** What the caller may do with the order now. */
+    allowedActions: z.array(orderActionSchema),
+    /** The allowed action that advances the order. Null while it waits for someone else. */
+    nextAction: orderActionSchema.nullable(),
+    /** The credit that cancelling returns to the unit. Null unless the order is confirmed. */
+    cancellationRefund: z.string().nullable(),
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof orderSchema>;

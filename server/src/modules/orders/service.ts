@@ -6,6 +6,7 @@ import { AMOUNT_LIMIT, formatAmount, normalizeAmount } from '../../values/money.
 import type { MaterialTransaction } from '../inventory/schemas.js';
 import { addCopies, listMaterialTransactions } from '../inventory/service.js';
 import { reserveNumbers } from '../units/queries.js';
+import { getOrderActions } from './actions.js';
 import { getCatalogueItems } from './catalogueService.js';
 import { findCreditTransactions } from './creditQueries.js';
 import {
@@ -46,6 +47,7 @@ export async function getOrder(context: RequestContext, id: string): Promise<Ord
   const order = await getOrderRow(context, id);
   return {
     ...toOrderSummary(order),
+    ...getOrderActions(context, order),
     note: order.note,
     lines: await findOrderLines(context, order),
     timeline: await findOrderEvents(context, id),

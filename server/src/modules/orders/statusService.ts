@@ -27,8 +27,12 @@ export function createStatusConflict({ id, number, status }: OrderRow, target: O
   });
 }
 
+export function canTransition(order: OrderRow, target: OrderStatus): boolean {
+  return sourceStatusesByTarget[target].includes(order.status);
+}
+
 export function assertTransition(order: OrderRow, target: OrderStatus): void {
-  if (!sourceStatusesByTarget[target].includes(order.status)) throw createStatusConflict(order, target);
+  if (!canTransition(order, target)) throw createStatusConflict(order, target);
 }
 
 export async function lockOrder(context: RequestContext, id: string): Promise<OrderRow> {
