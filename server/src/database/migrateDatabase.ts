@@ -4,11 +4,14 @@ import { runner } from 'node-pg-migrate';
 import { connectClient } from './connection.js';
 
 const MIGRATION_LOCK_ID = 2_646_283;
-const migrationsDirectory = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const discardLog = (): void => undefined;
 
-/** Applies pending migrations. Instances that start together wait for each other. */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+/** Applies all pending migrations, or none if one fails. Instances that start together wait for each other. */
+export async function migrateDatabase(
+  databaseUrl: string,
+  migrationsDirectory = MIGRATIONS_DIRECTORY,
+): Promise<void> {
   const client = await connectClient(databaseUrl);
   try {
     // Closing the connection releases the lock.
@@ -18,6 +21,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       dir: migrationsDirectory,
       direction: 'up',
       migrationsTable: 'migrations',
+      singleTransaction: true,
       noLock: true,
       log: discardLog,
     });

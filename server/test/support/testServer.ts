@@ -12,10 +12,14 @@ import { createFakeAdapters } from './createFakeAdapters.js';
  * Starts the real server on a database of its own, until the end of the test file. Each test gets new
  * fakes, with `adapterOverrides` on top. Jobs run only when the test calls `runJobs`.
  */
-export async function startTestServer({ environment = {}, adapterOverrides = {} } = {}) {
+export async function startTestServer({
+  environment = {},
+  adapterOverrides = {},
+  templateSuffix = inject('templateSuffix'),
+} = {}) {
   const suffix = `test_${randomBytes(6).toString('hex')}`;
   const config = parseConfig({
-    DATABASE_URL: await createSiblingDatabase(suffix, inject('templateSuffix')),
+    DATABASE_URL: await createSiblingDatabase(suffix, templateSuffix),
     TOKEN_SECRET: randomBytes(32).toString('hex'),
     PUBLIC_URL: 'https://school.example.com',
     PORT: '0',
