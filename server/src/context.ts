@@ -2,8 +2,10 @@ import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import type { Database } from './database/connection.js';
 import type { UserRole } from './database/schema.generated.js';
+import { runWithUnitLock, type UnitLockMode } from './database/unitLock.js';
 import type { RateLimits } from './http/rateLimits.js';
 import type { Adapters } from './integrations/adapters.js';
+import { getUnitDate } from './values/dates.js';
 import type { Language } from './values/language.js';
 
 /** What a server instance holds for its whole lifetime. */
@@ -50,6 +52,8 @@ export interface UnitContext extends Context {
   /** The unit's local date at `now`, as YYYY-MM-DD. */
   today: string;
   actor: Actor | null;
+  /** How this context's transactions lock the unit. Defaults to `exclusive`. */
+  unitLock?: UnitLockMode;
 }
 
 export interface RequestContext extends UnitContext {
@@ -62,11 +66,27 @@ export function createContext(runtime: Runtime): Context {
   return { ...runtime, now: runtime.adapters.clock.getTime() };
 }
 
-/** Runs `operation` in a transaction, joining the context's transaction when it has one. */
+function isUnitContext(context: Context): context is UnitContext {
+  return 'unit' in context;
+}
+
+/**
+ * Runs `operation` in a transaction, joining the context's transaction when it has one. A new transaction of a
+ * `UnitContext` first takes the unit's lock, so what `operation` reads and checks stays true until it commits.
+ */
 export function runInTransaction<TContext extends Context, TResult>(
   context: TContext,
   operation: (context: TContext) => Promise<TResult>,
 ): Promise<TResult> {
   if (context.database.isTransaction) return operation(context);
-  return context.database.transaction().execute((database) => operation({ ...context, database }));
+  if (!isUnitContext(context)) {
+    return context.database.transaction().execute((database) => operation({ ...context, database }));
+  }
+  return runWithUnitLock(
+    context.database,
+    context.unit.id,
+    context.unitLock ?? 'exclusive',
+    (database, unit) =>
+      operation({ ...context, database, unit, today: getUnitDate(context.now, unit.timeZone) }),
+  );
 }

@@ -59,7 +59,7 @@ async function handleProtectedRoute(
   request: Request,
   response: Response,
 ): Promise<void> {
-  const context = await createRequestContext(baseContext, route, request);
+  const context = { ...(await createRequestContext(baseContext, route, request)), unitLock: route.unitLock };
   if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, context.actor.userId);
   const requestInput = await readInput(route, request, response);
   const input = { ...requestInput, prepared: await route.prepare?.(context, requestInput) };

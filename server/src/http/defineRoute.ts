@@ -54,6 +54,11 @@ interface RouteOptions {
    * that calls an outside service, only previews, or returns a token. It then calls `runInTransaction`.
    */
   transaction?: false;
+  /**
+   * By default a unit's writes run one at a time. `shared` writes run beside each other, so their handlers lock
+   * the rows that they check. See Locks in docs/architecture.md.
+   */
+  unitLock?: 'shared';
 }
 
 type Handler<TContext> = (context: TContext, input: RouteInput & { prepared?: unknown }) => Promise<unknown>;

@@ -57,6 +57,16 @@ function parseUnitHeader(request: Request): string | undefined {
   return result.data;
 }
 
+/** A path under `/units/{id}` selects that unit whatever the header, so that a write locks the unit that it changes. */
+async function findSelectedUnitId(
+  context: Context,
+  route: ProtectedRoute,
+  request: Request,
+): Promise<string | undefined> {
+  if (route.path.startsWith('/units/{id}')) return parsePathParameters(request).id;
+  return parseUnitHeader(request) ?? findRecordUnitId(context, route, request);
+}
+
 /** Authenticates the caller, checks the route's roles, and selects the unit that the request works in. */
 export async function createRequestContext(
   context: Context,
@@ -71,8 +81,9 @@ export async function createRequestContext(
   }
 
   const isFranchisor = actor.role === 'franchisor';
-  const selectedUnitId =
-    parseUnitHeader(request) ?? (isFranchisor ? await findRecordUnitId(context, route, request) : undefined);
+  const selectedUnitId = isFranchisor
+    ? await findSelectedUnitId(context, route, request)
+    : parseUnitHeader(request);
   if (!selectedUnitId || selectedUnitId === unit.id) {
     return { ...toUnitContext(context, unit), actor, isNetworkScope: isFranchisor && !selectedUnitId };
   }

@@ -26,6 +26,7 @@ export const attendanceRoutes = [
     roles: TEACHING_ROLES,
     body: saveAttendanceSchema,
     response: savedRosterSchema,
+    unitLock: 'shared',
     handler: (context, { params, body }) => saveAttendance(context, params.id, body),
   }),
   defineRoute({

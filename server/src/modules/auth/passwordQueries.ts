@@ -6,7 +6,8 @@ function selectActiveAccounts({ database }: Context) {
   return database
     .selectFrom('users')
     .innerJoin('units', 'units.id', 'users.unitId')
-    .select(['users.id', 'email', 'displayName', 'passwordHash', 'users.language', 'units.name as unitName'])
+    .select(['users.id', 'email', 'displayName', 'passwordHash', 'users.language'])
+    .select(['unitId', 'units.name as unitName'])
     .where('users.active', '=', true);
 }
 
@@ -18,7 +19,7 @@ export function findActiveAccountByEmail(context: Context, email: string) {
 export function findActiveAccountByToken(context: Context, tokenHash: string) {
   return selectActiveAccounts(context)
     .innerJoin('passwordTokens', 'passwordTokens.userId', 'users.id')
-    .select(['purpose', 'unitId', 'role'])
+    .select(['purpose', 'role'])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', context.now)
     .executeTakeFirst();

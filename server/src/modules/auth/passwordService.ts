@@ -5,6 +5,7 @@ import type { PasswordTokenPurpose } from '../../database/schema.generated.js';
 import { HttpError, InvalidFieldError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { publishEvents } from '../../live/events.js';
+import { createUnitContext } from '../units/unitContext.js';
 import { sendPasswordLinkJob, type PasswordLinkRequest } from './jobs.js';
 import { composePasswordMail } from './passwordMail.js';
 import {
@@ -16,7 +17,7 @@ import {
   updatePasswordHash,
 } from './passwordQueries.js';
 import type { ChangePasswordInput, ResetResult, SetPasswordInput } from './schemas.js';
-import { getLoginRateLimitKey } from './sessionService.js';
+import { assertSessionActive, getLoginRateLimitKey } from './sessionService.js';
 import { generateToken, hashToken } from './tokens.js';
 
 const linkLifetimeHours: Record<PasswordTokenPurpose, number> = { invitation: 7 * 24, reset: 1 };
@@ -67,9 +68,18 @@ export async function sendPasswordLink(
 ): Promise<void> {
   const { mailSender } = context.adapters;
   const account = await findActiveAccountByEmail(context, email);
-  if (!mailSender || !account || (purpose === 'invitation' && account.passwordHash)) return;
-  const url = await createPasswordLink(context, account.id, purpose);
-  await mailSender.sendMail(composePasswordMail(account, purpose, url));
+  if (!mailSender || !account) return;
+  const url = await runInTransaction(
+    await createUnitContext(context, account.unitId),
+    async (transaction) => {
+      // A change of email ends the account's links, and must not miss one for the previous address.
+      const currentAccount = await findActiveAccountByEmail(transaction, email);
+      if (currentAccount?.id !== account.id) return null;
+      if (purpose === 'invitation' && currentAccount.passwordHash) return null;
+      return createPasswordLink(transaction, account.id, purpose);
+    },
+  );
+  if (url) await mailSender.sendMail(composePasswordMail(account, purpose, url));
 }
 
 function createExpiredLinkError(): HttpError {
@@ -85,7 +95,7 @@ export async function setPassword(
   const account = await findActiveAccountByToken(context, tokenHash);
   if (!account) throw createExpiredLinkError();
   const passwordHash = await hash(password);
-  await runInTransaction(context, async (transaction) => {
+  await runInTransaction(await createUnitContext(context, account.unitId), async (transaction) => {
     await updatePasswordHash(transaction, account.id, passwordHash);
     // Of two concurrent requests with one link, only the first deletes its row.
     const deletedTokens = await deletePasswordTokens(transaction, account.id);
@@ -118,6 +128,7 @@ export async function changePassword(context: RequestContext, input: ChangePassw
 
   const passwordHash = await hash(input.password);
   await runInTransaction(context, async (transaction) => {
+    await assertSessionActive(transaction, sessionId);
     await updatePasswordHash(transaction, userId, passwordHash);
     await revokeAccess(transaction, userId, sessionId);
   });

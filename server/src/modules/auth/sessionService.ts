@@ -14,7 +14,13 @@ import {
   rotateRefreshToken,
   type Principal,
 } from './sessionQueries.js';
-import { generateToken, hashToken, signAccessToken, verifyAccessToken } from './tokens.js';
+import {
+  deriveNextRefreshToken,
+  generateToken,
+  hashToken,
+  signAccessToken,
+  verifyAccessToken,
+} from './tokens.js';
 
 const SESSION_IDLE_LIFETIME_DAYS = 90;
 
@@ -29,6 +35,11 @@ async function getPrincipal(context: Context, sessionId: string): Promise<Princi
   const principal = await findPrincipal(context, sessionId);
   if (!principal) throw new UnauthenticatedError('the session has ended');
   return principal;
+}
+
+/** Throws 401 when the session has ended since the request was authenticated. */
+export async function assertSessionActive(context: Context, sessionId: string): Promise<void> {
+  await getPrincipal(context, sessionId);
 }
 
 async function toSession(context: Context, sessionId: string, refreshToken: string): Promise<Session> {
@@ -76,7 +87,7 @@ export async function logIn(context: Context, input: LoginInput, clientAddress: 
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {
-  const nextToken = generateToken();
+  const nextToken = deriveNextRefreshToken(context, refreshToken);
   const expiresAt = addDays(context.now, SESSION_IDLE_LIFETIME_DAYS);
   const session = await rotateRefreshToken(context, hashToken(refreshToken), hashToken(nextToken), expiresAt);
   if (!session) throw new UnauthenticatedError('refreshToken is invalid or expired');

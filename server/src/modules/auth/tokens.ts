@@ -1,4 +1,4 @@
-import { createHash, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
+import { createHash, createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { addMinutes, getUnixTime } from 'date-fns';
 import jwt, { type JwtPayload } from 'jsonwebtoken';
 import type { Actor, Context } from '../../context.js';
@@ -48,6 +48,13 @@ export function verifyAccessToken(context: Context, accessToken: string): string
 /** A random refresh or one-time token. Only its hash is stored. */
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
+}
+
+/** The same `refreshToken` always has the same successor, so a repeated refresh invalidates no response. */
+export function deriveNextRefreshToken(context: Context, refreshToken: string): string {
+  return createHmac('sha256', createSigningKey(context))
+    .update(`refresh:${refreshToken}`)
+    .digest('base64url');
 }
 
 export function hashToken(token: string): string {

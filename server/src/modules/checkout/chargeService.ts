@@ -56,9 +56,10 @@ export async function reportUnfinishedAttempt(
   context: Context,
   { unitId, attemptId }: AttemptReference,
 ): Promise<void> {
-  const unitContext = await createUnitContext(context, unitId);
-  const attempt = await getAttempt(unitContext, attemptId);
-  if (attempt.status === 'unknown') await raiseChargeTask(unitContext, attempt, 'unknown');
+  await runInTransaction(await createUnitContext(context, unitId), async (transaction) => {
+    const attempt = await getAttempt(transaction, attemptId);
+    if (attempt.status === 'unknown') await raiseChargeTask(transaction, attempt, 'unknown');
+  });
 }
 
 /** Reuses the unresolved attempt of any selected installment, so that a retry or a double tap charges once. */
@@ -128,12 +129,12 @@ async function finishAttempt(
   if (currentAttempt.status !== 'unknown') return currentAttempt;
 
   if (!result) {
-    await raiseChargeTask(context, attempt, 'unknown');
+    await raiseChargeTask(context, currentAttempt, 'unknown');
     return currentAttempt;
   }
   await resolveTask(context, getTaskKey(attempt, 'unknown'));
   if (result.status === 'refused') await updateAttempt(context, attempt.id, { status: 'refused' });
-  else await applyApprovedCharge(context, attempt, result.externalRef);
+  else await applyApprovedCharge(context, currentAttempt, result.externalRef);
   return getAttempt(context, attempt.id);
 }
 

@@ -63,11 +63,11 @@ async function reserveLessonTime(
       `date is before the class's startDate ${startDate}`,
     );
   }
-  if (lesson.date > addCalendarDays(startDate, MAX_CLASS_DAY_COUNT)) {
+  if (lesson.date >= addCalendarDays(startDate, MAX_CLASS_DAY_COUNT)) {
     throw new InvalidFieldError(
       'date',
       'period_too_long',
-      `date is over ${MAX_CLASS_DAY_COUNT} days after ${startDate}`,
+      `date must be within the ${MAX_CLASS_DAY_COUNT} days that start on ${startDate}`,
     );
   }
   const overlappingLesson = await selectOverlappingLessons(context, [lesson])

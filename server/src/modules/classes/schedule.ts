@@ -55,11 +55,12 @@ export function validateDateRange({ startDate, endDate }: DateRange, maxDayCount
   if (endDate < startDate) {
     throw new InvalidFieldError('endDate', 'before_start', `endDate ${endDate} is before ${startDate}`);
   }
-  if (countDaysBetween(startDate, endDate) > maxDayCount) {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  if (dayCount > maxDayCount) {
     throw new InvalidFieldError(
       'endDate',
       'period_too_long',
-      `endDate is over ${maxDayCount} days after startDate`,
+      `startDate and endDate must span at most ${maxDayCount} days, received ${dayCount}`,
     );
   }
 }

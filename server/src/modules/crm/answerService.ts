@@ -67,9 +67,9 @@ export async function answerLead(
   const result = initialBlockingReason ? null : await askAssistant(unitContext, question.text);
 
   await runInTransaction(unitContext, async (context) => {
-    // Staff may have replied, or the lead opted out, while the model was running.
+    // Staff may have replied, or the lead opted out or was anonymized, while the model was running.
     const lead = await findLeadForUpdate(context, question.leadId);
-    if (!lead || lead.whatsappOptOut) return;
+    if (!lead || lead.whatsappOptOut || !(await findInteraction(context, interactionId))) return;
     const blockingReason = initialBlockingReason ?? (await findBlockingReason(context, lead));
     if (blockingReason || !result?.reply) {
       return handOverLead(context, lead, blockingReason ?? 'model_failed', question.text);

@@ -100,5 +100,7 @@ export async function receiveMessage(
 }
 
 export async function changeUserId(context: Context, change: WithUnitId<UserIdChange>): Promise<void> {
-  await replaceUserId(await createUnitContext(context, change.unitId), change);
+  await runInTransaction(await createUnitContext(context, change.unitId), (transaction) =>
+    replaceUserId(transaction, change),
+  );
 }

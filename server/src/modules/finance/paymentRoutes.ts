@@ -33,6 +33,7 @@ export const paymentRoutes = [
     body: recordPaymentSchema,
     response: paymentSchema,
     status: 201,
+    unitLock: 'shared',
     handler: (context, { params, body }) => recordPayment(context, params.id, body),
   }),
   defineRoute({

@@ -89,6 +89,7 @@ export const gradeRoutes = [
     roles: TEACHING_ROLES,
     body: saveGradesSchema,
     response: scoreSheetSchema,
+    unitLock: 'shared',
     handler: (context, { params, body }) => saveGrades(context, params.id, body.grades),
   }),
   defineRoute({

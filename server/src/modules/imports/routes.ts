@@ -66,6 +66,7 @@ export const importRoutes = [
     body: updateImportSchema,
     response: importPreviewSchema,
     transaction: false,
+    unitLock: 'shared',
     handler: (context, { params, body }) =>
       enqueueImportTask(() =>
         runInTransaction(context, (transactionContext) => updateImport(transactionContext, params.id, body)),

@@ -50,9 +50,10 @@ async function buildScheduledReminders(context: UnitContext): Promise<NewMessage
 /** Safe to repeat and to run concurrently: an installment gets each reminder once per due date. */
 export async function queueUnitReminders(context: UnitContext): Promise<void> {
   if (!isWithinSendingHours(context) || !(await canSendMessages(context))) return;
-  const reminders = await buildScheduledReminders(context);
-  if (reminders.length === 0) return;
-  await runInTransaction(context, (transactionContext) => createMessages(transactionContext, reminders));
+  await runInTransaction(context, async (transaction) => {
+    const reminders = await buildScheduledReminders(transaction);
+    if (reminders.length > 0) await createMessages(transaction, reminders);
+  });
 }
 
 /** One unit's failure does not stop the others. The next run retries it. */

@@ -1,4 +1,5 @@
-import type { UnitContext } from '../../context.js';
+import { runInTransaction, type UnitContext } from '../../context.js';
+import { runAndRollBack } from '../../database/runAndRollBack.js';
 import { ConflictError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { markClassClosed, markClassOpen } from '../classes/scheduleService.js';
@@ -44,23 +45,21 @@ async function calculateResults(
   return { ...criteria, results: standings.map((standing) => evaluateStanding(standing, criteria)) };
 }
 
-/** Applies `resolutions` in a transaction that is rolled back, so the preview uses the SQL of `closeClass`. */
-export async function previewClosing(
-  context: UnitContext,
+/** Applies `resolutions` and rolls them back, so the preview uses the SQL of `closeClass`. */
+export function previewClosing(
+  unitContext: UnitContext,
   classId: string,
   { resolutions }: CloseClassInput,
 ): Promise<ClosingPreview> {
-  assertClassOpen(await getClass(context, classId));
-  const blankScores = await findBlankScores(context, classId);
-  const lessonTotals = await getLessonTotals(context, classId);
-  const transaction = await context.database.startTransaction().execute();
-  try {
-    const transactionContext = { ...context, database: transaction };
-    await resolveBlankScores(transactionContext, classId, resolutions);
-    return { ...lessonTotals, blankScores, ...(await calculateResults(transactionContext, classId)) };
-  } finally {
-    await transaction.rollback().execute();
-  }
+  return runInTransaction(unitContext, (context) =>
+    runAndRollBack(context.database, async () => {
+      assertClassOpen(await getClass(context, classId));
+      const blankScores = await findBlankScores(context, classId);
+      const lessonTotals = await getLessonTotals(context, classId);
+      await resolveBlankScores(context, classId, resolutions);
+      return { ...lessonTotals, blankScores, ...(await calculateResults(context, classId)) };
+    }),
+  );
 }
 
 /** Everything in closing except the certificates. */

@@ -49,6 +49,11 @@ export function findSchoolUnits(context: RequestContext, { search, cursor, limit
     .execute();
 }
 
+/** A credit transfer from another unit does not hold this unit's lock, only its row. */
+export async function lockUnitRow({ database, unit }: RequestContext) {
+  await database.selectFrom('units').select('id').where('id', '=', unit.id).forUpdate().execute();
+}
+
 export async function updateUnitRow({ database }: Context, id: string, values: Updateable<Units>) {
   await database
     .updateTable('units')

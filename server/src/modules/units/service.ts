@@ -7,7 +7,13 @@ import { getDefaultLanguage } from '../../values/language.js';
 import { formatAmount } from '../../values/money.js';
 import { parsePhone } from '../../values/phone.js';
 import { recordActivity } from '../activity/service.js';
-import { findSchoolUnits, findUnit, setParentOfAllUnits, updateUnitRow } from './networkQueries.js';
+import {
+  findSchoolUnits,
+  findUnit,
+  lockUnitRow,
+  setParentOfAllUnits,
+  updateUnitRow,
+} from './networkQueries.js';
 import { insertUnit } from './queries.js';
 import type { CreateUnitInput, Unit, UnitQuery, UnitSummary, UpdateUnitInput } from './schemas.js';
 import { resolveTimeZone } from './timeZones.js';
@@ -87,6 +93,7 @@ export function canEditWhatsAppNumber({ actor, unit }: RequestContext): boolean 
 }
 
 export async function updateUnit(context: RequestContext, id: string, input: UpdateUnitInput): Promise<Unit> {
+  await lockUnitRow(context);
   const { currency, countryCode, isCurrencyLocked, whatsappPhoneNumberId } = await getUnit(context, id);
   const isNumberChanged =
     input.whatsappPhoneNumberId !== undefined && input.whatsappPhoneNumberId !== whatsappPhoneNumberId;

@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.js';
+import { runInTransaction, type RequestContext } from '../../context.js';
 import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { sendPasswordLinkJob } from '../auth/jobs.js';
@@ -68,11 +68,7 @@ async function issueInvitation(context: RequestContext, userId: string): Promise
   return { ...user, invitationUrl, isEmailQueued };
 }
 
-export async function inviteUser(
-  requestContext: RequestContext,
-  input: CreateUserInput,
-): Promise<InvitedUser> {
-  const context = await selectUnit(requestContext, input);
+async function createInvitedUser(context: RequestContext, input: CreateUserInput): Promise<InvitedUser> {
   const holder = await getAccountHolder(context, input);
   const insertedUser = await insertUser(context, {
     ...holder,
@@ -85,6 +81,12 @@ export async function inviteUser(
   if (insertedUser) return issueInvitation(context, insertedUser.id);
   if (await findCredentials(context, input.email)) throw createEmailTakenError();
   throw new ConflictError('account_exists', 'the person or guardian already has an account');
+}
+
+export async function inviteUser(context: RequestContext, input: CreateUserInput): Promise<InvitedUser> {
+  return runInTransaction(await selectUnit(context, input), (transaction) =>
+    createInvitedUser(transaction, input),
+  );
 }
 
 /** Issues a new link and ends the earlier ones. */

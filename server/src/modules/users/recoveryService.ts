@@ -1,6 +1,7 @@
 import { runInTransaction, type RequestContext } from '../../context.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { replacePasswordLink, revokeAccess, verifyCurrentPassword } from '../auth/passwordService.js';
+import { assertSessionActive } from '../auth/sessionService.js';
 import type { ChangeEmailInput, ResetLink, User } from './schemas.js';
 import { getUser, recordUserActivity, setUserEmail } from './service.js';
 
@@ -12,14 +13,13 @@ function assertLowerRank({ actor }: RequestContext, user: User): void {
 }
 
 /** A link for staff to hand over when the user cannot get one by email. It ends the user's earlier links. */
-export async function createResetLink(context: RequestContext, id: string): Promise<ResetLink> {
-  const user = await getUser(context, id);
-  assertLowerRank(context, user);
-  if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
-
-  return runInTransaction(context, async (transaction) => {
-    await recordUserActivity(transaction, 'user_reset_link_created', user);
-    return { url: await replacePasswordLink(transaction, id, 'reset') };
+export function createResetLink(requestContext: RequestContext, id: string): Promise<ResetLink> {
+  return runInTransaction(requestContext, async (context) => {
+    const user = await getUser(context, id);
+    assertLowerRank(context, user);
+    if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
+    await recordUserActivity(context, 'user_reset_link_created', user);
+    return { url: await replacePasswordLink(context, id, 'reset') };
   });
 }
 
@@ -29,12 +29,14 @@ export async function changeEmail(
   id: string,
   input: ChangeEmailInput,
 ): Promise<void> {
-  const user = await getUser(context, id);
-  if (user.id === context.actor.userId) await verifyCurrentPassword(context, input.currentPassword);
-  else assertLowerRank(context, user);
-  if (input.email === user.email) return;
+  const isOwnAccount = (await getUser(context, id)).id === context.actor.userId;
+  if (isOwnAccount) await verifyCurrentPassword(context, input.currentPassword);
 
   await runInTransaction(context, async (transaction) => {
+    await assertSessionActive(transaction, context.actor.sessionId);
+    const user = await getUser(transaction, id);
+    if (!isOwnAccount) assertLowerRank(transaction, user);
+    if (input.email === user.email) return;
     await setUserEmail(transaction, id, input.email);
     await revokeAccess(transaction, id, context.actor.sessionId);
     await recordUserActivity(transaction, 'user_email_changed', user);

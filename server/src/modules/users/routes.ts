@@ -36,7 +36,7 @@ export const userRoutes = [
     response: invitedUserSchema,
     status: 201,
     transaction: false,
-    handler: (context, { body }) => runInTransaction(context, (transaction) => inviteUser(transaction, body)),
+    handler: (context, { body }) => inviteUser(context, body),
   }),
   defineRoute({
     operationId: 'getUser',
