@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
-import type { Translations } from '../values/language.js';
+import { getTranslator } from '../i18n/translator.js';
 import {
   createSpacerBand,
   createTextBands,
@@ -20,12 +20,6 @@ const frameLines = [
   { inset: 22, lineWidth: 4 },
   { inset: 29, lineWidth: 0.75 },
 ];
-
-const pageLabels: Translations<(pageNumber: number, pageCount: number) => string> = {
-  en: (pageNumber, pageCount) => `Page ${pageNumber} of ${pageCount}`,
-  'pt-BR': (pageNumber, pageCount) => `Página ${pageNumber} de ${pageCount}`,
-  es: (pageNumber, pageCount) => `Página ${pageNumber} de ${pageCount}`,
-};
 
 function createSchoolBands(layout: Layout, { school, isCertificate }: PdfDefinition): Band[] {
   const details = [school.legalName, school.taxId, school.address, school.phone].filter(Boolean).join(' · ');
@@ -89,7 +83,12 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
       y += band.height;
     }
     if (isCertificate) drawFrame(layout);
-    else drawFooter(layout, title, pageLabels[language](pageIndex + 1, pages.length));
+    else
+      drawFooter(
+        layout,
+        title,
+        getTranslator(language)('pageNumber', { pageNumber: pageIndex + 1, pageCount: pages.length }),
+      );
     await setImmediate();
   }
   document.end();

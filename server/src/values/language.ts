@@ -3,9 +3,6 @@ import { z } from 'zod';
 export const languageSchema = z.enum(['en', 'pt-BR', 'es']).meta({ id: 'Language' });
 export type Language = z.infer<typeof languageSchema>;
 
-/** Text for users, in each supported language. */
-export type Translations<TText> = Record<Language, TText>;
-
 export function getDefaultLanguage(countryCode: string): Language {
   const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
   if (language === 'pt') return 'pt-BR';

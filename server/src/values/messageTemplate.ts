@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { InvalidFieldError } from '../http/errors.js';
-import type { Translations } from './language.js';
 
 export const messageTags = ['payer.fullName', 'student.fullName', 'unit.name', 'amount', 'dueDate'] as const;
 export type MessageTagValues = Record<(typeof messageTags)[number], string>;
@@ -10,25 +9,6 @@ const TAG_PATTERN = /{{\s*([^{}]*?)\s*}}/g;
 const MAX_BODY_LENGTH = 1024;
 const MAX_PARAMETER_LENGTH = 60;
 const messageTagSchema = z.enum(messageTags);
-
-/** Worded as neutral account notices, because Meta does not approve debt collection. */
-export const defaultMessageTemplates: Translations<{ due: string; overdue: string }> = {
-  en: {
-    due: 'Hello {{payer.fullName}}, this is {{unit.name}}. The installment of {{amount}} for {{student.fullName}} is due on {{dueDate}}. If you have already paid, please ignore this message.',
-    overdue:
-      'Hello {{payer.fullName}}, this is {{unit.name}}. {{student.fullName}} has a payment of {{amount}} open since {{dueDate}}. If you have already paid or have a question, just reply here.',
-  },
-  'pt-BR': {
-    due: 'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. A parcela de {{amount}} de {{student.fullName}} vence em {{dueDate}}. Se você já pagou, desconsidere esta mensagem.',
-    overdue:
-      'Olá, {{payer.fullName}}! Aqui é da escola {{unit.name}}. Consta para {{student.fullName}} um pagamento de {{amount}} em aberto desde {{dueDate}}. Se você já pagou ou tem alguma dúvida, é só responder aqui.',
-  },
-  es: {
-    due: 'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. La cuota de {{amount}} de {{student.fullName}} vence el {{dueDate}}. Si ya la pagaste, ignora este mensaje.',
-    overdue:
-      'Hola, {{payer.fullName}}. Te escribimos de {{unit.name}}. {{student.fullName}} tiene un pago de {{amount}} pendiente desde el {{dueDate}}. Si ya pagaste o tienes alguna duda, responde aquí.',
-  },
-};
 
 /** Throws 400 for `field` when WhatsApp would not accept `template`. */
 export function validateMessageTemplate(template: string, field: string): void {

@@ -1,16 +1,18 @@
 import { expect, test } from 'vitest';
-import {
-  defaultMessageTemplates,
-  renderMessageTemplate,
-  validateMessageTemplate,
-} from '../../src/values/messageTemplate.js';
+import { getTranslator } from '../../src/i18n/translator.js';
+import { languageSchema } from '../../src/values/language.js';
+import { renderMessageTemplate, validateMessageTemplate } from '../../src/values/messageTemplate.js';
 import { createTestSchool } from '../factories/accounts.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-test.each(Object.values(defaultMessageTemplates).flatMap(Object.values))(
+function getDefaultTemplates(language) {
+  return getTranslator(language, 'reminders')('defaultTemplates', { returnObjects: true });
+}
+
+test.each(languageSchema.options.map(getDefaultTemplates).flatMap(Object.values))(
   'the default "%s" is valid',
   (template) => {
     expect(() => validateMessageTemplate(template, 'template')).not.toThrow();

@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns';
 import { z } from 'zod';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
+import { getTranslator } from '../../i18n/translator.js';
 import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGateway.js';
 import { enqueueJob, type Job } from '../../jobs/defineJob.js';
 import { formatCurrency } from '../../values/money.js';
@@ -17,7 +18,6 @@ import {
 } from './queries.js';
 import type { ChargeOutcome, InstallmentSelection } from './schemas.js';
 import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
-import { chargeTaskTexts } from './taskTexts.js';
 
 const CHARGE_TIMEOUT_MS = 10_000;
 const ATTEMPT_CHECK_DELAY_MINUTES = 2;
@@ -42,10 +42,11 @@ async function raiseChargeTask(
   reason: ChargeTaskReason,
 ): Promise<void> {
   const { currency, language } = context.unit;
-  const { getTitle, note } = chargeTaskTexts[language][reason];
+  const t = getTranslator(language, 'checkout', 'chargeTasks');
+  const amount = formatCurrency(attempt.amount, currency, language);
   await raiseTask(context, {
-    title: getTitle(attempt.studentName, formatCurrency(attempt.amount, currency, language)),
-    note: `${note} (${attempt.externalRef ?? attempt.id})`,
+    title: t(`${reason}.title`, { studentName: attempt.studentName, amount }),
+    note: t(`${reason}.note`, { reference: attempt.externalRef ?? attempt.id }),
     studentId: attempt.studentId,
     deduplicationKey: getTaskKey(attempt, reason),
   });

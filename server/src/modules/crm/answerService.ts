@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
+import { getTranslator } from '../../i18n/translator.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { toInstant } from '../../values/dates.js';
 import { getHandoverTaskKey } from '../messaging/failureTasks.js';
@@ -12,7 +13,9 @@ import { isPersonRequest } from './messageIntent.js';
 import { findLead, findLeadForUpdate, updateLeadRow, type LeadRow } from './queries.js';
 import { getReplyState } from './replyWindow.js';
 import { publishLeadChange, recordLeadActivity } from './service.js';
-import { taskTexts, type HandoverReason } from './taskTexts.js';
+
+type HandoverReason =
+  'model_failed' | 'person_needed' | 'media' | 'ai_paused' | 'daily_limit' | 'reply_unavailable';
 
 export const MAX_AI_REPLIES_PER_DAY = 20;
 const MAX_EXCERPT_LENGTH = 500;
@@ -32,11 +35,11 @@ export async function handOverLead(
   if (reason === 'person_needed' || reason === 'media' || isPersonRequest(messageText)) {
     await updateLeadRow(context, lead.id, { aiPaused: true });
   }
-  const texts = taskTexts[context.unit.language];
+  const t = getTranslator(context.unit.language, 'leads');
   const excerpt = messageText && `“${messageText.slice(0, MAX_EXCERPT_LENGTH)}”`;
   const taskId = await raiseTask(context, {
-    title: texts.formatReplyTitle(lead.name),
-    note: `${texts.handoverNotes[reason]}\n${excerpt}`.trim(),
+    title: t('replyTask', { name: lead.name }),
+    note: `${t(`handoverNotes.${reason}`)}\n${excerpt}`.trim(),
     leadId: lead.id,
     deduplicationKey: getHandoverTaskKey(lead.id),
   });

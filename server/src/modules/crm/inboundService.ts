@@ -1,5 +1,6 @@
 import { max, min } from 'date-fns';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
+import { getTranslator } from '../../i18n/translator.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { toE164 } from '../../values/phone.js';
 import type { InboundMessage, UserIdChange, WithUnitId } from '../messaging/jobs.js';
@@ -21,7 +22,6 @@ import { getPhoneVariants } from './phoneVariants.js';
 import { updateLeadRow, type LeadRow } from './queries.js';
 import { MAX_LEAD_NAME_LENGTH } from './schemas.js';
 import { registerLead } from './service.js';
-import { taskTexts } from './taskTexts.js';
 
 /** The valid form of the sender's number, or the number as received when no form is valid. */
 function getCanonicalPhone(context: UnitContext, phone: string | null): string | null {
@@ -60,10 +60,10 @@ async function raiseContactTask(
   contact: KnownContact,
   message: InboundMessage,
 ): Promise<void> {
-  const texts = taskTexts[context.unit.language];
+  const t = getTranslator(context.unit.language, 'leads');
   await raiseTask(context, {
-    title: texts.formatMessageTitle(contact.fullName),
-    note: [message.mediaType && texts.mediaNote, message.text].filter(Boolean).join('\n'),
+    title: t('messageTask', { name: contact.fullName }),
+    note: [message.mediaType && t('mediaNote'), message.text].filter(Boolean).join('\n'),
     studentId: contact.studentId,
   });
 }

@@ -11,8 +11,8 @@ import {
   WidthType,
 } from 'docx';
 import type { UploadedFile } from '../../http/defineRoute.js';
+import { getTranslator } from '../../i18n/translator.js';
 import type { Language } from '../../values/language.js';
-import { starterTexts, type StarterText } from './starterText.js';
 
 // Lengths are in twentieths of a point, and font sizes in half points.
 const COLUMN_WIDTH = 3000;
@@ -20,7 +20,7 @@ const FONT = 'Arial';
 const BORDER = { style: BorderStyle.SINGLE, size: 4, color: 'C9CCDA' };
 const SIGNATURE_LINE = '_'.repeat(36);
 
-function createClauses(clauses: StarterText['openingClauses']): Paragraph[] {
+function createClauses(clauses: { heading: string; text: string }[]): Paragraph[] {
   return clauses.flatMap(({ heading, text }) => [
     new Paragraph({ text: heading, heading: HeadingLevel.HEADING_2 }),
     new Paragraph(text),
@@ -59,7 +59,8 @@ function createSignature(signatoryTag: string): Paragraph {
 
 /** A Word contract that a school can use as it is, or edit and upload again. */
 export async function createStarterFile(language: Language): Promise<UploadedFile> {
-  const { title, openingClauses, columnHeadings, closingClauses } = starterTexts[language];
+  const t = getTranslator(language, 'documents');
+  const { title, openingClauses, columnHeadings, closingClauses } = t('starter', { returnObjects: true });
   const children = [
     new Paragraph({ text: title, heading: HeadingLevel.HEADING_1 }),
     new Paragraph('{{today}}'),

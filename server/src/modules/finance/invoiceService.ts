@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
-import type { Translations } from '../../values/language.js';
+import { getTranslator } from '../../i18n/translator.js';
 import type { Activity } from '../activity/schemas.js';
 import { getPerson } from '../people/service.js';
 import { getUnitSettings } from '../units/queries.js';
@@ -27,18 +27,6 @@ import {
 } from './invoiceWriteQueries.js';
 import { recordInvoiceActivity } from './notifications.js';
 import type { Payment } from './paymentSchemas.js';
-
-const renegotiationDescriptions: Translations<(invoiceNumber: number) => string> = {
-  en: (invoiceNumber) => `Balance of invoice ${invoiceNumber}`,
-  'pt-BR': (invoiceNumber) => `Saldo da fatura ${invoiceNumber}`,
-  es: (invoiceNumber) => `Saldo de la factura ${invoiceNumber}`,
-};
-
-const reversalDescriptions: Translations<(invoiceNumber: number) => string> = {
-  en: (invoiceNumber) => `Reversed payment of invoice ${invoiceNumber}`,
-  'pt-BR': (invoiceNumber) => `Pagamento estornado da fatura ${invoiceNumber}`,
-  es: (invoiceNumber) => `Pago revertido de la factura ${invoiceNumber}`,
-};
 
 async function announceInvoiceChange(
   context: UnitContext,
@@ -123,7 +111,8 @@ function createBalanceItem(
   assertNotCancelled(invoice);
   if (invoice.status === 'paid') throw new ConflictError('invoice_paid', `invoice ${invoice.id} is paid`);
   const balance = new Big(invoice.amountDue).minus(waiveLateFees ? invoice.lateFee : 0);
-  const description = renegotiationDescriptions[context.unit.language](invoice.number);
+  const t = getTranslator(context.unit.language, 'finance');
+  const description = t('invoiceItems.renegotiation', { invoiceNumber: invoice.number });
   return { description, quantity: 1, unitPrice: balance.toFixed() };
 }
 
@@ -170,7 +159,8 @@ export async function invoiceReversedPayment(context: UnitContext, payment: Paym
   if (!invoice.renegotiatedToInvoiceId) return;
   const { studentId, kind, enrolmentId, number, installments } = invoice;
   const dueDate = installments.find(({ id }) => id === payment.installmentId)?.dueDate;
-  const description = reversalDescriptions[context.unit.language](number);
+  const t = getTranslator(context.unit.language, 'finance');
+  const description = t('invoiceItems.reversal', { invoiceNumber: number });
   await createInvoice(context, {
     studentId,
     kind,

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { UnitContext } from '../../context.js';
-import type { Translations } from '../../values/language.js';
+import { getTranslator } from '../../i18n/translator.js';
 import { buildInvoicePlan } from './invoicePlan.js';
 import { findOpeningBalances, insertInvoices, type NewInvoice } from './invoiceWriteQueries.js';
 
 // An invoice takes several kilobytes of memory until it is inserted.
 const BATCH_SIZE = 1_000;
-
-const descriptions: Translations<string> = {
-  en: 'Opening balance',
-  'pt-BR': 'Saldo inicial',
-  es: 'Saldo inicial',
-};
 
 export interface OpeningBalance {
   studentId: string;
@@ -32,7 +26,8 @@ async function filterNewOpeningBalances<TBalance extends Omit<OpeningBalance, 'a
 }
 
 function buildInvoice({ unit }: UnitContext, { studentId, amount, dueDate }: OpeningBalance): NewInvoice {
-  const items = [{ description: descriptions[unit.language], quantity: 1, unitPrice: amount }];
+  const description = getTranslator(unit.language, 'finance')('invoiceItems.openingBalance');
+  const items = [{ description, quantity: 1, unitPrice: amount }];
   const plan = buildInvoicePlan({ items, firstDueDate: dueDate }, unit.currency);
   return { ...plan, id: randomUUID(), studentId, kind: 'other', items, openingBalanceDueDate: dueDate };
 }

@@ -1,43 +1,43 @@
 import type { UnitContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { NotFoundError } from '../../http/errors.js';
+import { getTranslator } from '../../i18n/translator.js';
 import type { PdfBlock, PdfTable } from '../../pdf/definition.js';
 import { renderUnitPdf } from '../../pdf/renderUnitPdf.js';
 import { formatDate } from '../../values/dates.js';
 import { formatCurrency, sumAmounts } from '../../values/money.js';
 import { findReceiptLines, type ReceiptLine } from './paymentQueries.js';
 import { getPayment } from './paymentReadService.js';
-import { receiptTexts } from './receiptTexts.js';
 
 function createLinesTable({ unit }: UnitContext, lines: ReceiptLine[], total: string): PdfTable {
   const { currency, language } = unit;
-  const texts = receiptTexts[language];
+  const t = getTranslator(language, 'finance', 'receipt');
   return {
     type: 'table',
     columns: [
-      { header: texts.description, weight: 2.2 },
-      { header: texts.invoice, weight: 0.8 },
-      { header: texts.installment, weight: 1.1 },
-      { header: texts.dueDate, weight: 1.2 },
-      { header: texts.lateFee, weight: 1.2, align: 'right' },
-      { header: texts.amount, weight: 1.5, align: 'right' },
+      { header: t('description'), weight: 2.2 },
+      { header: t('invoice'), weight: 0.8 },
+      { header: t('installment'), weight: 1.1 },
+      { header: t('dueDate'), weight: 1.2 },
+      { header: t('lateFee'), weight: 1.2, align: 'right' },
+      { header: t('amount'), weight: 1.5, align: 'right' },
     ],
     rows: lines.map((line) => [
-      line.isReversed ? `${line.description} (${texts.reversed})` : line.description,
+      line.isReversed ? `${line.description} (${t('reversed')})` : line.description,
       String(line.invoiceNumber),
       `${line.installmentNumber}/${line.installmentCount}`,
       formatDate(line.dueDate, language, 'short'),
       formatCurrency(line.lateFeeAmount, currency, language),
       formatCurrency(line.amount, currency, language),
     ]),
-    totalRow: [texts.total, '', '', '', '', total],
+    totalRow: [t('total'), '', '', '', '', total],
   };
 }
 
 /** The receipt of a payment and of those taken with it, in the unit's language. A reversal has none. */
 export async function renderReceipt(context: UnitContext, paymentId: string): Promise<FileResponse> {
   const { currency, language } = context.unit;
-  const texts = receiptTexts[language];
+  const t = getTranslator(language, 'finance', 'receipt');
   const { receiptNumber, studentName, receivedOn, method } = await getPayment(context, paymentId);
   if (receiptNumber === null) throw new NotFoundError('receipt', paymentId);
   const lines = await findReceiptLines(context, receiptNumber);
@@ -49,18 +49,18 @@ export async function renderReceipt(context: UnitContext, paymentId: string): Pr
     {
       type: 'fields',
       fields: [
-        { label: texts.student, value: studentName },
-        { label: texts.receivedOn, value: formatDate(receivedOn, language) },
-        { label: texts.method, value: texts.methods[method] },
+        { label: t('student'), value: studentName },
+        { label: t('receivedOn'), value: formatDate(receivedOn, language) },
+        { label: t('method'), value: t(`methods.${method}`) },
       ],
     },
     createLinesTable(context, lines, total),
   ];
-  if (validLines.length < lines.length) blocks.push({ type: 'paragraph', text: texts.reversalNotice });
-  if (validLines.length > 0) blocks.push({ type: 'signatures', labels: [texts.signature] });
+  if (validLines.length < lines.length) blocks.push({ type: 'paragraph', text: t('reversalNotice') });
+  if (validLines.length > 0) blocks.push({ type: 'signatures', labels: [t('signature')] });
 
-  const title = `${texts.receipt} ${receiptNumber}`;
-  const subtitle = validLines.length === 0 ? texts.reversed : undefined;
+  const title = `${t('receipt')} ${receiptNumber}`;
+  const subtitle = validLines.length === 0 ? t('reversed') : undefined;
   const content = await renderUnitPdf(context, { language, title, subtitle, blocks });
   return { content, contentType: 'application/pdf', fileName: `${title}.pdf` };
 }

@@ -1,63 +1,16 @@
 import type { RequestContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
+import { getTranslator } from '../../i18n/translator.js';
 import { addCalendarMonths, getMonthStart } from '../../values/dates.js';
-import type { Translations } from '../../values/language.js';
 import { headerCellStyle, writeWorkbook } from '../files/workbook.js';
 
 const COLUMN_WIDTH = 22;
 const DATE_FORMAT = 'yyyy-mm-dd';
 
-const texts: Translations<{ fileName: string; headers: string[] }> = {
-  en: {
-    fileName: 'students-example.xlsx',
-    headers: [
-      'Name',
-      'Document ID',
-      'Birth date',
-      'Phone',
-      'Email',
-      'Guardian',
-      'Guardian phone',
-      'Class',
-      'Open balance',
-      'Due date',
-    ],
-  },
-  'pt-BR': {
-    fileName: 'alunos-exemplo.xlsx',
-    headers: [
-      'Nome',
-      'Documento',
-      'Data de nascimento',
-      'Telefone',
-      'E-mail',
-      'Responsável',
-      'Telefone do responsável',
-      'Turma',
-      'Saldo em aberto',
-      'Vencimento',
-    ],
-  },
-  es: {
-    fileName: 'alumnos-ejemplo.xlsx',
-    headers: [
-      'Nombre',
-      'Documento',
-      'Fecha de nacimiento',
-      'Teléfono',
-      'Correo',
-      'Tutor',
-      'Teléfono del tutor',
-      'Grupo',
-      'Saldo pendiente',
-      'Vencimiento',
-    ],
-  },
-};
-
 /** A workbook with the headers in the actor's language and two rows that import as they are. */
 export async function createExampleFile({ actor, today }: RequestContext): Promise<FileResponse> {
-  const { fileName, headers } = texts[actor.language];
+  const t = getTranslator(actor.language, 'imports');
+  const { fileName, headers } = t('exampleFile', { returnObjects: true });
   const dueDate = addCalendarMonths(getMonthStart(today), 1);
   const rows = [
     [

@@ -1,6 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
-import type { Translations } from '../../values/language.js';
+import { getTranslator } from '../../i18n/translator.js';
 import { revokeAccess } from '../auth/passwordService.js';
 import { deleteStudentDocuments } from '../documents/service.js';
 import type { Person } from '../people/schemas.js';
@@ -17,8 +17,6 @@ import {
 import { renameInFreeText } from './freeTextQueries.js';
 import { findDataSubject, findGuardianLeadIds, findSoleGuardianUserIds, lockPerson } from './queries.js';
 
-const pseudonymPrefixes: Translations<string> = { en: 'Anonymous', 'pt-BR': 'Anônimo', es: 'Anónimo' };
-
 /** Irreversibly removes what identifies an archived person. Amounts, marks and grades stay, under a pseudonym. */
 export async function anonymizePerson(context: UnitContext, personId: string): Promise<Person> {
   await lockPerson(context, personId);
@@ -27,7 +25,8 @@ export async function anonymizePerson(context: UnitContext, personId: string): P
     throw new ConflictError('person_not_archived', `person ${personId} is not archived`);
   if (person.anonymizedAt) return person;
 
-  const pseudonym = `${pseudonymPrefixes[context.unit.language]} ${personId.slice(0, 6).toUpperCase()}`;
+  const t = getTranslator(context.unit.language, 'privacy');
+  const pseudonym = t('pseudonym', { code: personId.slice(0, 6).toUpperCase() });
   const guardianUserIds =
     person.guardian && (await findSoleGuardianUserIds(context, person.guardian.id, personId));
   const soleGuardian = guardianUserIds && person.guardian;

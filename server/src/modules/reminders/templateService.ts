@@ -1,10 +1,6 @@
 import type { UnitContext } from '../../context.js';
-import {
-  defaultMessageTemplates,
-  messageTags,
-  toRegistrationText,
-  validateMessageTemplate,
-} from '../../values/messageTemplate.js';
+import { getTranslator } from '../../i18n/translator.js';
+import { messageTags, toRegistrationText, validateMessageTemplate } from '../../values/messageTemplate.js';
 import { getUnitSettings } from '../units/queries.js';
 import { renderReminder } from './reminderContent.js';
 import type { ReminderTemplates, TemplatePreview } from './schemas.js';
@@ -13,7 +9,8 @@ const sampleDebt = { payerName: 'Maria Silva', studentName: 'Lucas Silva', amoun
 
 export async function getReminderTemplates(context: UnitContext): Promise<ReminderTemplates> {
   const settings = await getUnitSettings(context);
-  const { due, overdue } = defaultMessageTemplates[context.unit.language];
+  const t = getTranslator(context.unit.language, 'reminders');
+  const { due, overdue } = t('defaultTemplates', { returnObjects: true });
   return {
     due: {
       name: settings.messageTemplateName,

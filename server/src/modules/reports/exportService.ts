@@ -1,13 +1,13 @@
+import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
+import { getTranslator } from '../../i18n/translator.js';
 import { runTask } from '../../subprocess/runTask.js';
 import { formatDate, type Period } from '../../values/dates.js';
 import type { Language } from '../../values/language.js';
 import { getClass } from '../classes/service.js';
 import { createAttendanceTables, createGradeTables, createTeachingTables } from './export/academicTables.js';
 import { createDelinquencyTables, createFinanceTables } from './export/financeTables.js';
-import type { Labels } from './export/labels/en.js';
-import { getLabels } from './export/labels/getLabels.js';
 import { createLeadTables } from './export/leadTables.js';
 import { createReportPdfDefinition } from './export/reportPdf.js';
 import type { ReportDocument, ReportTable } from './export/reportTable.js';
@@ -29,26 +29,26 @@ const tableFactories = {
 export type ReportName = keyof typeof tableFactories;
 export type ExportFormat = 'pdf' | 'xlsx';
 
-function describePeriod({ from, to }: Period, language: Language, labels: Labels): string {
+function describePeriod({ from, to }: Period, language: Language, t: TFunction<'reports'>): string {
   if (from && to) return `${formatDate(from, language)} – ${formatDate(to, language)}`;
-  if (from) return `${labels.from} ${formatDate(from, language)}`;
-  return to ? `${labels.until} ${formatDate(to, language)}` : labels.allDates;
+  if (from) return `${t('from')} ${formatDate(from, language)}`;
+  return to ? `${t('until')} ${formatDate(to, language)}` : t('allDates');
 }
 
 async function describeFilters(
   context: RequestContext,
   query: ClassReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportDocument['filters']> {
   const { actor, unit, isNetworkScope, today } = context;
   const filters = [
-    { label: labels.period, value: describePeriod(query, actor.language, labels) },
-    { label: labels.unit, value: isNetworkScope ? labels.allUnits : unit.name },
+    { label: t('period'), value: describePeriod(query, actor.language, t) },
+    { label: t('unit'), value: isNetworkScope ? t('allUnits') : unit.name },
   ];
   if (query.classId)
-    filters.push({ label: labels.class, value: (await getClass(context, query.classId)).name });
-  if (actor.role === 'teacher') filters.push({ label: labels.teacher, value: actor.displayName });
-  return [...filters, { label: labels.createdOn, value: formatDate(today, actor.language) }];
+    filters.push({ label: t('class'), value: (await getClass(context, query.classId)).name });
+  if (actor.role === 'teacher') filters.push({ label: t('teacher'), value: actor.displayName });
+  return [...filters, { label: t('createdOn'), value: formatDate(today, actor.language) }];
 }
 
 /** Drops empty tables, and tells tables of different currencies apart by their titles. */
@@ -65,12 +65,12 @@ async function renderReport(
   context: RequestContext,
   document: ReportDocument,
   format: ExportFormat,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<Buffer> {
   const rowCount = document.tables.reduce((sum, { rows }) => sum + rows.length, 0);
   const isLarge = rowCount > LARGE_REPORT_ROW_COUNT;
-  if (format === 'xlsx') return runTask('renderReportXlsx', [document, labels], { isLarge });
-  return runTask('renderPdf', [await createReportPdfDefinition(context, document, labels)], { isLarge });
+  if (format === 'xlsx') return runTask('renderReportXlsx', [document, context.actor.language], { isLarge });
+  return runTask('renderPdf', [await createReportPdfDefinition(context, document, t)], { isLarge });
 }
 
 /** Builds a report's file, in the reader's language, from the services that answer its screen. */
@@ -80,15 +80,15 @@ export async function exportReport(
   format: ExportFormat,
   requestedQuery: ClassReportQuery,
 ): Promise<FileResponse> {
-  const labels = getLabels(context.actor.language);
+  const t = getTranslator(context.actor.language, 'reports');
   const query = name === 'finance' ? getFinancePeriod(context, requestedQuery) : requestedQuery;
   const document = {
-    title: labels[name],
-    filters: await describeFilters(context, query, labels),
-    tables: prepareTables(await tableFactories[name](context, query, labels)),
+    title: t(name),
+    filters: await describeFilters(context, query, t),
+    tables: prepareTables(await tableFactories[name](context, query, t)),
   };
   return {
-    content: await renderReport(context, document, format, labels),
+    content: await renderReport(context, document, format, t),
     contentType: format,
     fileName: `${document.title} ${context.today}.${format}`,
   };

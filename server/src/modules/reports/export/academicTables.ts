@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
 import { getLocale, type Language } from '../../../values/language.js';
 import type { AttendanceFigures, ClassReportQuery, GradeFigures, TeachingFigures } from '../schemas.js';
@@ -8,31 +9,30 @@ import {
   listStudentAttendanceRows,
   listStudentGradeRows,
 } from '../service.js';
-import type { Labels } from './labels/en.js';
 import { listExportRows, type CellValue, type ReportColumn, type ReportTable } from './reportTable.js';
 
 const groupTitleKeys = { unit: 'byUnit', class: 'byClass', teacher: 'byTeacher' } as const;
 
-function getStudentColumns(labels: Labels): ReportColumn[] {
+function getStudentColumns(t: TFunction<'reports'>): ReportColumn[] {
   return [
-    { header: labels.student, type: 'text' },
-    { header: labels.class, type: 'text' },
+    { header: t('student'), type: 'text' },
+    { header: t('class'), type: 'text' },
   ];
 }
 
 export async function createAttendanceTables(
   context: RequestContext,
   query: ClassReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
   const report = await getAttendanceReport(context, query);
   const students = context.isNetworkScope
     ? []
     : await listExportRows((page) => listStudentAttendanceRows(context, { ...query, ...page }));
   const columns: ReportColumn[] = [
-    { header: labels.attended, type: 'count' },
-    { header: labels.held, type: 'count' },
-    { header: labels.attendance, type: 'percent' },
+    { header: t('attended'), type: 'count' },
+    { header: t('held'), type: 'count' },
+    { header: t('attendance'), type: 'percent' },
   ];
   const toCells = (row: AttendanceFigures): CellValue[] => [
     row.attendedCount,
@@ -41,20 +41,20 @@ export async function createAttendanceTables(
   ];
   return [
     {
-      title: labels.byMonth,
-      columns: [{ header: labels.month, type: 'month' }, ...columns],
+      title: t('byMonth'),
+      columns: [{ header: t('month'), type: 'month' }, ...columns],
       rows: report.months.map((row) => [row.month, ...toCells(row)]),
       totalRow: toCells(report),
       chartColumnIndexes: [3],
     },
     {
-      title: labels[groupTitleKeys[report.groupedBy]],
-      columns: [{ header: labels[report.groupedBy], type: 'text' }, ...columns],
+      title: t(groupTitleKeys[report.groupedBy]),
+      columns: [{ header: t(report.groupedBy), type: 'text' }, ...columns],
       rows: report.groups.map((row) => [row.name, ...toCells(row)]),
     },
     {
-      title: labels.byStudent,
-      columns: [...getStudentColumns(labels), ...columns],
+      title: t('byStudent'),
+      columns: [...getStudentColumns(t), ...columns],
       rows: students.map((row) => [row.studentName, row.className, ...toCells(row)]),
     },
   ];
@@ -69,24 +69,24 @@ function describeGradeBin(index: number, language: Language): string {
 export async function createGradeTables(
   context: RequestContext,
   query: ClassReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
   const report = await getGradeReport(context, query);
   const students = context.isNetworkScope
     ? []
     : await listExportRows((page) => listStudentGradeRows(context, { ...query, ...page }));
   const columns: ReportColumn[] = [
-    { header: labels.gradeCount, type: 'count' },
-    { header: labels.average, type: 'decimal' },
+    { header: t('gradeCount'), type: 'count' },
+    { header: t('average'), type: 'decimal' },
   ];
   const toCells = (row: GradeFigures): CellValue[] => [row.gradeCount, row.averageGrade];
   const distribution = report.gradeCount > 0 ? report.distribution : [];
   return [
     {
-      title: labels.byGrade,
+      title: t('byGrade'),
       columns: [
-        { header: labels.finalGrade, type: 'text' },
-        { header: labels.gradeCount, type: 'count' },
+        { header: t('finalGrade'), type: 'text' },
+        { header: t('gradeCount'), type: 'count' },
       ],
       rows: distribution.map((gradeCount, index) => [
         describeGradeBin(index, context.actor.language),
@@ -95,19 +95,19 @@ export async function createGradeTables(
       chartColumnIndexes: [1],
     },
     {
-      title: labels.byLevel,
-      columns: [{ header: labels.level, type: 'text' }, ...columns],
+      title: t('byLevel'),
+      columns: [{ header: t('level'), type: 'text' }, ...columns],
       rows: report.levels.map((row) => [row.level, ...toCells(row)]),
       totalRow: toCells(report),
     },
     {
-      title: labels[groupTitleKeys[report.groupedBy]],
-      columns: [{ header: labels[report.groupedBy], type: 'text' }, ...columns],
+      title: t(groupTitleKeys[report.groupedBy]),
+      columns: [{ header: t(report.groupedBy), type: 'text' }, ...columns],
       rows: report.groups.map((row) => [row.name, ...toCells(row)]),
     },
     {
-      title: labels.byStudent,
-      columns: [...getStudentColumns(labels), { header: labels.finalGrade, type: 'decimal' }],
+      title: t('byStudent'),
+      columns: [...getStudentColumns(t), { header: t('finalGrade'), type: 'decimal' }],
       rows: students.map((row) => [row.studentName, row.className, row.finalGrade]),
     },
   ];
@@ -116,25 +116,25 @@ export async function createGradeTables(
 export async function createTeachingTables(
   context: RequestContext,
   query: ClassReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
   const report = await getTeachingReport(context, query);
   const columns: ReportColumn[] = [
-    { header: labels.lessons, type: 'count' },
-    { header: labels.hours, type: 'hours' },
+    { header: t('lessons'), type: 'count' },
+    { header: t('hours'), type: 'hours' },
   ];
   const toCells = (row: TeachingFigures): CellValue[] => [row.lessonCount, row.hours];
   return [
     {
-      title: labels.byMonth,
-      columns: [{ header: labels.month, type: 'month' }, ...columns],
+      title: t('byMonth'),
+      columns: [{ header: t('month'), type: 'month' }, ...columns],
       rows: report.months.map((row) => [row.month, ...toCells(row)]),
       totalRow: toCells(report),
       chartColumnIndexes: [2],
     },
     {
-      title: labels[groupTitleKeys[report.groupedBy]],
-      columns: [{ header: labels[report.groupedBy], type: 'text' }, ...columns],
+      title: t(groupTitleKeys[report.groupedBy]),
+      columns: [{ header: t(report.groupedBy), type: 'text' }, ...columns],
       rows: report.groups.map((row) => [row.name, ...toCells(row)]),
     },
   ];

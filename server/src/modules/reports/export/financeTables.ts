@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
 import { formatPhone } from '../../../values/phone.js';
 import type { DelinquentStudent } from '../../finance/delinquencySchemas.js';
@@ -5,43 +6,46 @@ import { getDelinquencyReport } from '../../finance/delinquencyService.js';
 import { getAgingReport } from '../agingService.js';
 import { getFinanceReport } from '../financeService.js';
 import type { CashFlow, CurrencyAging, CurrencyFinances, ReportQuery } from '../schemas.js';
-import type { Labels } from './labels/en.js';
 import { listExportRows, type CellValue, type ReportColumn, type ReportTable } from './reportTable.js';
 
-function createCashFlowTables(finances: CurrencyFinances, isNetwork: boolean, labels: Labels): ReportTable[] {
+function createCashFlowTables(
+  finances: CurrencyFinances,
+  isNetwork: boolean,
+  t: TFunction<'reports'>,
+): ReportTable[] {
   const columns: ReportColumn[] = [
-    { header: labels.revenue, type: 'money' },
-    { header: labels.expenses, type: 'money' },
-    { header: labels.net, type: 'money' },
+    { header: t('revenue'), type: 'money' },
+    { header: t('expenses'), type: 'money' },
+    { header: t('net'), type: 'money' },
   ];
   const toCells = (row: CashFlow): CellValue[] => [row.revenue, row.expenses, row.net];
   return [
     {
-      title: labels.byMonth,
-      columns: [{ header: labels.month, type: 'month' }, ...columns],
+      title: t('byMonth'),
+      columns: [{ header: t('month'), type: 'month' }, ...columns],
       rows: finances.months.map((row) => [row.month, ...toCells(row)]),
       totalRow: toCells(finances),
       chartColumnIndexes: [1, 2],
     },
     {
-      title: labels.byUnit,
-      columns: [{ header: labels.unit, type: 'text' }, ...columns],
+      title: t('byUnit'),
+      columns: [{ header: t('unit'), type: 'text' }, ...columns],
       rows: isNetwork ? finances.units.map((row) => [row.name, ...toCells(row)]) : [],
     },
     {
-      title: labels.expenseCategories,
+      title: t('expenseCategories'),
       columns: [
-        { header: labels.category, type: 'text' },
-        { header: labels.amount, type: 'money' },
+        { header: t('category'), type: 'text' },
+        { header: t('amount'), type: 'money' },
       ],
       rows: finances.expenseCategories.map((row) => [row.category, row.amount]),
     },
     {
-      title: labels.expectedInstallments,
+      title: t('expectedInstallments'),
       columns: [
-        { header: labels.month, type: 'month' },
-        { header: labels.installments, type: 'count' },
-        { header: labels.amount, type: 'money' },
+        { header: t('month'), type: 'month' },
+        { header: t('installments'), type: 'count' },
+        { header: t('amount'), type: 'money' },
       ],
       rows: finances.expectedMonths.map((row) => [row.month, row.installmentCount, row.amount]),
     },
@@ -51,30 +55,30 @@ function createCashFlowTables(finances: CurrencyFinances, isNetwork: boolean, la
 export async function createFinanceTables(
   context: RequestContext,
   query: ReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
   const { currencies } = await getFinanceReport(context, query);
   return currencies.flatMap((finances) =>
-    createCashFlowTables(finances, context.isNetworkScope, labels).map((table) => ({
+    createCashFlowTables(finances, context.isNetworkScope, t).map((table) => ({
       ...table,
       currency: finances.currency,
     })),
   );
 }
 
-function createAgingTables(aging: CurrencyAging, isNetwork: boolean, labels: Labels): ReportTable[] {
+function createAgingTables(aging: CurrencyAging, isNetwork: boolean, t: TFunction<'reports'>): ReportTable[] {
   const { currency } = aging;
   const columns: ReportColumn[] = [
-    { header: labels.students, type: 'count' },
-    { header: labels.overdue, type: 'money' },
+    { header: t('students'), type: 'count' },
+    { header: t('overdue'), type: 'money' },
   ];
   return [
     {
-      title: labels.byAge,
+      title: t('byAge'),
       currency,
-      columns: [{ header: labels.daysOverdue, type: 'text' }, ...columns],
+      columns: [{ header: t('daysOverdue'), type: 'text' }, ...columns],
       rows: aging.buckets.map(({ minDays, maxDays, studentCount, amount }) => [
-        maxDays ? `${minDays}–${maxDays}` : `${labels.over} ${minDays - 1}`,
+        maxDays ? `${minDays}–${maxDays}` : `${t('over')} ${minDays - 1}`,
         studentCount,
         amount,
       ]),
@@ -82,24 +86,28 @@ function createAgingTables(aging: CurrencyAging, isNetwork: boolean, labels: Lab
       chartColumnIndexes: [2],
     },
     {
-      title: labels.byUnit,
+      title: t('byUnit'),
       currency,
-      columns: [{ header: labels.unit, type: 'text' }, ...columns],
+      columns: [{ header: t('unit'), type: 'text' }, ...columns],
       rows: isNetwork ? aging.units.map((row) => [row.name, row.studentCount, row.amount]) : [],
     },
   ];
 }
 
-function createDebtorTable(students: DelinquentStudent[], isNetwork: boolean, labels: Labels): ReportTable {
+function createDebtorTable(
+  students: DelinquentStudent[],
+  isNetwork: boolean,
+  t: TFunction<'reports'>,
+): ReportTable {
   return {
-    title: labels.byStudent,
+    title: t('byStudent'),
     columns: [
-      { header: labels.student, type: 'text' },
-      { header: isNetwork ? labels.unit : labels.phone, type: 'text' },
-      { header: labels.dueSince, type: 'date' },
-      { header: labels.daysOverdue, type: 'count' },
-      { header: labels.overdue, type: 'money' },
-      { header: labels.lateFee, type: 'money' },
+      { header: t('student'), type: 'text' },
+      { header: isNetwork ? t('unit') : t('phone'), type: 'text' },
+      { header: t('dueSince'), type: 'date' },
+      { header: t('daysOverdue'), type: 'count' },
+      { header: t('overdue'), type: 'money' },
+      { header: t('lateFee'), type: 'money' },
     ],
     rows: students.map((student) => [
       student.studentName,
@@ -115,7 +123,7 @@ function createDebtorTable(students: DelinquentStudent[], isNetwork: boolean, la
 export async function createDelinquencyTables(
   context: RequestContext,
   query: ReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
   const { currencies } = await getAgingReport(context, query);
   const students = await listExportRows((page) => getDelinquencyReport(context, { ...query, ...page }));
@@ -123,8 +131,8 @@ export async function createDelinquencyTables(
     const { currency } = aging;
     const debtors = students.filter((student) => student.currency === currency);
     return [
-      ...createAgingTables(aging, context.isNetworkScope, labels),
-      { ...createDebtorTable(debtors, context.isNetworkScope, labels), currency },
+      ...createAgingTables(aging, context.isNetworkScope, t),
+      { ...createDebtorTable(debtors, context.isNetworkScope, t), currency },
     ];
   });
 }

@@ -1,7 +1,7 @@
+import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
 import { findLeadFigures } from '../leadQueries.js';
 import { leadStages, type LeadFigures, type ReportQuery } from '../schemas.js';
-import type { Labels } from './labels/en.js';
 import type { CellValue, ReportTable } from './reportTable.js';
 
 function toCells({ leadCount, stageCounts, conversionPct }: LeadFigures): CellValue[] {
@@ -11,28 +11,28 @@ function toCells({ leadCount, stageCounts, conversionPct }: LeadFigures): CellVa
 export async function createLeadTables(
   context: RequestContext,
   query: ReportQuery,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
   const report = await findLeadFigures(context, query);
-  const sourceLabels = new Map(Object.entries(labels.sources));
+  const sourceLabels = new Map(Object.entries(t('sources', { returnObjects: true })));
   return [
     {
-      title: labels.byStage,
+      title: t('byStage'),
       columns: [
-        { header: labels.stage, type: 'text' },
-        { header: labels.leadCount, type: 'count' },
+        { header: t('stage'), type: 'text' },
+        { header: t('leadCount'), type: 'count' },
       ],
-      rows: leadStages.map((stage) => [labels.stages[stage], report.stageCounts[stage]]),
+      rows: leadStages.map((stage) => [t(`stages.${stage}`), report.stageCounts[stage]]),
       chartColumnIndexes: [1],
     },
     {
-      title: labels.bySource,
+      title: t('bySource'),
       columns: [
-        { header: labels.source, type: 'text' },
-        { header: labels.leadCount, type: 'count' },
-        { header: labels.stages.won, type: 'count' },
-        { header: labels.stages.lost, type: 'count' },
-        { header: labels.conversion, type: 'percent' },
+        { header: t('source'), type: 'text' },
+        { header: t('leadCount'), type: 'count' },
+        { header: t('stages.won'), type: 'count' },
+        { header: t('stages.lost'), type: 'count' },
+        { header: t('conversion'), type: 'percent' },
       ],
       rows: report.sources.map((row) => [sourceLabels.get(row.source) ?? row.source, ...toCells(row)]),
       totalRow: toCells(report),

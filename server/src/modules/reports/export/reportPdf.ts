@@ -1,9 +1,9 @@
+import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
 import type { PdfBlock, PdfColumn, PdfDefinition } from '../../../pdf/definition.js';
 import { getPdfSchool } from '../../../pdf/renderUnitPdf.js';
 import { getLocale, type Language } from '../../../values/language.js';
 import { formatCurrency } from '../../../values/money.js';
-import type { Labels } from './labels/en.js';
 import type { CellValue, ReportColumn, ReportDocument, ReportTable, ValueType } from './reportTable.js';
 
 const MAX_CHART_GROUP_COUNT = 12;
@@ -66,12 +66,16 @@ function createChartBlocks(table: ReportTable, textRows: string[][]): PdfBlock[]
   ];
 }
 
-function createTableBlocks({ actor, unit }: RequestContext, table: ReportTable, labels: Labels): PdfBlock[] {
+function createTableBlocks(
+  { actor, unit }: RequestContext,
+  table: ReportTable,
+  t: TFunction<'reports'>,
+): PdfBlock[] {
   const formatCell = createCellFormatter(actor.language, table.currency ?? unit.currency);
   const formatRow = (row: CellValue[], columns = table.columns): string[] =>
     columns.map(({ type }, index) => formatCell(row[index], type));
   const rows = table.rows.map((row) => formatRow(row));
-  const totalRow = table.totalRow && [labels.total, ...formatRow(table.totalRow, table.columns.slice(1))];
+  const totalRow = table.totalRow && [t('total'), ...formatRow(table.totalRow, table.columns.slice(1))];
   return [
     { type: 'heading', text: table.title },
     ...createChartBlocks(table, rows),
@@ -82,12 +86,12 @@ function createTableBlocks({ actor, unit }: RequestContext, table: ReportTable, 
 export async function createReportPdfDefinition(
   context: RequestContext,
   { title, filters, tables }: ReportDocument,
-  labels: Labels,
+  t: TFunction<'reports'>,
 ): Promise<PdfDefinition> {
   const blocks: PdfBlock[] = [
     { type: 'fields', fields: filters },
-    ...tables.flatMap((table) => createTableBlocks(context, table, labels)),
+    ...tables.flatMap((table) => createTableBlocks(context, table, t)),
   ];
-  if (tables.length === 0) blocks.push({ type: 'paragraph', text: labels.noRows });
+  if (tables.length === 0) blocks.push({ type: 'paragraph', text: t('noRows') });
   return { title, language: context.actor.language, school: await getPdfSchool(context), blocks };
 }

@@ -1,7 +1,8 @@
 import type { CellObject, FileContent, Sheet } from 'write-excel-file/node';
+import { getTranslator } from '../../../i18n/translator.js';
 import { getCurrencyScale } from '../../../values/money.js';
 import { headerCellStyle, writeWorkbook } from '../../files/workbook.js';
-import type { Labels } from './labels/en.js';
+import type { Language } from '../../../values/language.js';
 import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
 
 const numberFormats = { count: '#,##0', decimal: '0.0', hours: '#,##0.00' };
@@ -30,7 +31,7 @@ function toCell(value: CellValue | undefined, type: ValueType, currency?: string
   }
 }
 
-function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent> {
+function createTableSheet(table: ReportTable, totalLabel: string): Sheet<FileContent> {
   const { title, columns, rows, totalRow, currency } = table;
   const toCells = (row: CellValue[], rowColumns = columns): CellObject[] =>
     rowColumns.map(({ type }, index) => toCell(row[index], type, currency));
@@ -43,7 +44,7 @@ function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent
     ...rows.map((row) => toCells(row)),
   ];
   if (totalRow) {
-    const cells = [toCell(labels.total, 'text'), ...toCells(totalRow, columns.slice(1))];
+    const cells = [toCell(totalLabel, 'text'), ...toCells(totalRow, columns.slice(1))];
     data.push(cells.map((cell) => ({ ...cell, fontWeight: 'bold' })));
   }
   const columnWidths = columns.map(({ type }) => ({ width: type === 'text' ? 28 : 17 }));
@@ -53,15 +54,16 @@ function createTableSheet(table: ReportTable, labels: Labels): Sheet<FileContent
 /** One sheet per table, each with a single header row so that it sorts and filters, then the filters. */
 export function renderReportXlsx(
   { title, filters, tables }: ReportDocument,
-  labels: Labels,
+  language: Language,
 ): Promise<Buffer> {
+  const t = getTranslator(language, 'reports');
   const filterSheet: Sheet<FileContent> = {
-    sheet: labels.filters,
+    sheet: t('filters'),
     columns: [{ width: 24 }, { width: 48 }],
     data: [
       [{ ...toCell(title, 'text'), fontWeight: 'bold' }],
       ...filters.map(({ label, value }) => [toCell(label, 'text'), toCell(value, 'text')]),
     ],
   };
-  return writeWorkbook([...tables.map((table) => createTableSheet(table, labels)), filterSheet]);
+  return writeWorkbook([...tables.map((table) => createTableSheet(table, t('total'))), filterSheet]);
 }

@@ -1,6 +1,6 @@
-import type { Labels } from './en.js';
+import type { reports as english } from '../en/reports.js';
 
-export const es: Labels = {
+export const reports: typeof english = {
   attendance: 'Asistencia',
   grades: 'Notas',
   finance: 'Ingresos y gastos',

@@ -1,6 +1,6 @@
-import type { Labels } from './en.js';
+import type { reports as english } from '../en/reports.js';
 
-export const ptBR: Labels = {
+export const reports: typeof english = {
   attendance: 'Frequência',
   grades: 'Notas',
   finance: 'Receitas e despesas',

@@ -1,4 +1,4 @@
-export const en = {
+export const reports = {
   attendance: 'Attendance',
   grades: 'Grades',
   finance: 'Revenue and expenses',
@@ -75,5 +75,3 @@ export const en = {
     other: 'Other',
   },
 };
-
-export type Labels = typeof en;

@@ -1,0 +1,3 @@
+export const common = {
+  pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
+};

@@ -1,0 +1,22 @@
+export const grades = {
+  transcript: {
+    title: 'Academic transcript',
+    student: 'Student',
+    issuedOn: 'Issued on',
+    class: 'Class',
+    level: 'Level',
+    period: 'Period',
+    finalGrade: 'Final grade',
+    attendance: 'Attendance',
+    outcome: 'Status',
+    overall: 'Overall',
+    active: 'In progress',
+    finished: 'Finished',
+    cancelled: 'Left',
+    passed: 'Passed',
+    failed: 'Not passed',
+    empty: 'This student has not been enrolled in a class.',
+    provisional: '* Provisional: some assessments have no score yet.',
+    scale: 'Grades run from 0 to 10. Passing requires a grade of {{grade}} and {{attendance}} attendance.',
+  },
+};

@@ -1,0 +1,13 @@
+export const leads = {
+  replyTask: 'Reply to {{name}}',
+  messageTask: '{{name}} wrote on WhatsApp',
+  mediaNote: 'The message is not text, so Cognate cannot show it.',
+  handoverNotes: {
+    model_failed: 'The assistant was not available, so nothing was sent.',
+    person_needed: 'This message needs a person.',
+    media: 'The assistant only reads text.',
+    ai_paused: 'The assistant is paused for this lead.',
+    daily_limit: 'The assistant reached today’s limit of replies to this lead.',
+    reply_unavailable: 'A reply could not be sent on WhatsApp.',
+  },
+};

@@ -1,0 +1,10 @@
+export const terms = {
+  certificate: {
+    title: 'Certificate of completion',
+    introduction: 'This certifies that',
+    finalGrade: 'Final grade',
+    attendance: 'Attendance',
+    management: 'School management',
+    course: 'has passed {{className}}, level {{level}}, a course of {{hours}} held from {{from}} to {{to}}.',
+  },
+};

@@ -1,0 +1,13 @@
+export { auth } from './auth.js';
+export { checkout } from './checkout.js';
+export { common } from './common.js';
+export { documents } from './documents.js';
+export { finance } from './finance.js';
+export { grades } from './grades.js';
+export { imports } from './imports.js';
+export { leads } from './leads.js';
+export { messaging } from './messaging.js';
+export { privacy } from './privacy.js';
+export { reminders } from './reminders.js';
+export { reports } from './reports.js';
+export { terms } from './terms.js';

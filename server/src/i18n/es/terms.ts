@@ -1,0 +1,13 @@
+import type { terms as english } from '../en/terms.js';
+
+export const terms: typeof english = {
+  certificate: {
+    title: 'Certificado de finalización',
+    introduction: 'Se certifica que',
+    finalGrade: 'Nota final',
+    attendance: 'Asistencia',
+    management: 'Dirección',
+    course:
+      'ha aprobado el curso {{className}}, nivel {{level}}, con una duración de {{hours}}, del {{from}} al {{to}}.',
+  },
+};

@@ -1,0 +1,13 @@
+import type { terms as english } from '../en/terms.js';
+
+export const terms: typeof english = {
+  certificate: {
+    title: 'Certificado de conclusão',
+    introduction: 'Certificamos que',
+    finalGrade: 'Nota final',
+    attendance: 'Frequência',
+    management: 'Direção',
+    course:
+      'concluiu com aprovação o curso {{className}}, nível {{level}}, com carga horária de {{hours}}, de {{from}} a {{to}}.',
+  },
+};
