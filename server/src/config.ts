@@ -12,7 +12,7 @@ const environmentSchema = z.object({
     .string()
     .transform((origins) => origins.split(',').map((origin) => origin.trim()))
     .default([]),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: optionalText,

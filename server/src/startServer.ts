@@ -13,6 +13,7 @@ import { createRuntime } from './runtime.js';
 
 // Longer than a reverse proxy keeps an idle connection, so that it never reuses one that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+const STALL_TIMEOUT_MS = 30_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -36,10 +37,11 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 export async function startServer(
   config: Config,
   adapters: Adapters,
-  { runJobs = true } = {},
+  { runJobs = true, stallTimeoutMs = STALL_TIMEOUT_MS } = {},
 ): Promise<RunningServer> {
   const { runtime, pool } = createRuntime(config, adapters);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(runtime, routes));
+  const app = createApp(runtime, routes, stallTimeoutMs);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const stopLiveServer = await startLiveServer(runtime, httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopWorker = runJobs ? await startWorker(runtime, pool) : null;

@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { Runtime } from '../context.js';
+import { createStallTimeout } from './connections.js';
 import { createRouter } from './createRouter.js';
 import type { Route } from './defineRoute.js';
 import { createErrorHandler } from './errorHandler.js';
@@ -21,11 +22,12 @@ function createRequestLogger(logger: Logger): RequestHandler {
   };
 }
 
-export function createApp(runtime: Runtime, routes: Route[]): Express {
+export function createApp(runtime: Runtime, routes: Route[], stallTimeoutMs: number): Express {
   const { config, logger } = runtime;
   const app = express();
   app.set('etag', false);
-  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT ?? 'loopback');
+  app.use(createStallTimeout(stallTimeoutMs));
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(

@@ -9,10 +9,17 @@ export const TEACHING_ROLES = [...STAFF_ROLES, 'teacher'] as const;
 export const PORTAL_ROLES = ['student', 'guardian'] as const;
 export const ALL_ROLES = [...TEACHING_ROLES, ...PORTAL_ROLES] as const;
 
+export const KILOBYTE = 1024;
+export const MEGABYTE = 1024 * KILOBYTE;
+export const DEFAULT_MAX_BODY_BYTES = 64 * KILOBYTE;
+const DEFAULT_MAX_PUBLIC_BODY_BYTES = 8 * KILOBYTE;
+
 /** The `response` of a route that sends a file or a page instead of JSON. */
 export const fileResponseSchema = z.object({
   content: z.union([z.instanceof(Buffer), z.instanceof(Readable), z.string()]),
   contentType: z.string(),
+  /** The length of a stream, by which the client detects a truncated file. */
+  byteLength: z.number().optional(),
   /** Makes the response an attachment. */
   fileName: z.string().optional(),
   status: z.number().optional(),
@@ -30,9 +37,16 @@ type PathParameters<TPath> = TPath extends `${string}{${infer TName}}${infer TRe
   ? Record<TName, string> & PathParameters<TRest>
   : unknown;
 
-export interface RouteInput<TParams = Record<string, string>, TQuery = unknown, TBody = unknown> {
+export interface UrlInput<TParams = Record<string, string>, TQuery = unknown> {
   params: TParams;
   query: TQuery;
+}
+
+export interface RouteInput<
+  TParams = Record<string, string>,
+  TQuery = unknown,
+  TBody = unknown,
+> extends UrlInput<TParams, TQuery> {
   body: TBody;
   request: Request;
 }
@@ -43,12 +57,19 @@ interface RouteOptions {
   path: string;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The limit of a JSON body, where `body` admits more than the default. */
+  maxBodyBytes?: number;
+  /** Throws to refuse a JSON body before it is parsed, which takes many times its size in memory. */
+  verifyBody?: (context: Context, rawBody: Buffer, request: Request) => void;
   /** Without a schema the route answers 204. */
   response?: z.ZodType;
   status?: 201 | 202;
   /** The body is multipart, with a part named `file`. Read it with `getUploadedFile`. */
   upload?: true;
+  /** `export` is for a large response. It also limits how many a unit has in flight. */
   rateLimit?: 'auth' | 'upload' | 'export';
+  /** The export is a stream from `openFile`. It holds little memory, so more can be in flight. */
+  streamed?: true;
   /**
    * A write runs in one transaction and honours Idempotency-Key. `false` turns off both, for a handler
    * that calls an outside service, only previews, or returns a token. It then calls `runInTransaction`.
@@ -62,12 +83,19 @@ interface RouteOptions {
 }
 
 type Handler<TContext> = (context: TContext, input: RouteInput & { prepared?: unknown }) => Promise<unknown>;
+type UnitIdResolver<TInput = UrlInput> = (context: Context, input: TInput) => Promise<string>;
 export type ProtectedRoute = RouteOptions & {
+  maxBodyBytes: number;
   roles: readonly UserRole[];
   prepare?: Handler<RequestContext>;
   handler: Handler<RequestContext>;
 };
-export type PublicRoute = RouteOptions & { roles: 'public'; handler: Handler<Context> };
+export type PublicRoute = RouteOptions & {
+  maxBodyBytes: number;
+  roles: 'public';
+  getUnitId?: UnitIdResolver;
+  handler: Handler<Context>;
+};
 export type Route = ProtectedRoute | PublicRoute;
 
 interface RouteDefinition<
@@ -107,6 +135,7 @@ export function defineRoute<
 ): Route {
   // createRouter parses the input with the definition's own schemas before it calls the handler.
   return {
+    maxBodyBytes: DEFAULT_MAX_BODY_BYTES,
     ...definition,
     prepare: definition.prepare as Handler<RequestContext> | undefined,
     handler: definition.handler as Handler<RequestContext>,
@@ -119,6 +148,17 @@ export function definePublicRoute<
   TQuery extends z.ZodObject,
   TBody extends z.ZodType,
   TResponse extends z.ZodType = z.ZodVoid,
->(definition: RouteDefinition<Context, TPath, TQuery, TBody, TResponse>): Route {
-  return { ...definition, roles: 'public', handler: definition.handler as Handler<Context> };
+>(
+  definition: RouteDefinition<Context, TPath, TQuery, TBody, TResponse> & {
+    /** The unit whose share of a transfer queue the request uses. Without it, each client address has a share. */
+    getUnitId?: UnitIdResolver<UrlInput<PathParameters<TPath>, z.output<TQuery>>>;
+  },
+): Route {
+  return {
+    maxBodyBytes: DEFAULT_MAX_PUBLIC_BODY_BYTES,
+    ...definition,
+    roles: 'public',
+    getUnitId: definition.getUnitId as UnitIdResolver | undefined,
+    handler: definition.handler as Handler<Context>,
+  };
 }

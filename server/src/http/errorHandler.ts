@@ -20,7 +20,7 @@ function toHttpError(error: unknown): HttpError {
   }
   const status = malformedRequestSchema.safeParse(error).data?.status;
   if (status === 413) return new HttpError(413, 'payload_too_large', 'the request body is too large');
-  if (status) return new HttpError(400, 'invalid_input', 'the request URL or JSON body is malformed');
+  if (status) return new HttpError(400, 'invalid_input', 'the request URL or body is malformed');
   return new HttpError(500, 'internal_error', 'the server failed to process the request');
 }
 

@@ -1,31 +1,37 @@
-import type { IncomingMessage } from 'node:http';
 import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
-import type { Route, RouteInput, UploadedFile } from './defineRoute.js';
-import { HttpError, InvalidFieldError, NotFoundError } from './errors.js';
+import type { Context } from '../context.js';
+import {
+  DEFAULT_MAX_BODY_BYTES,
+  KILOBYTE,
+  MEGABYTE,
+  type Route,
+  type RouteInput,
+  type UploadedFile,
+  type UrlInput,
+} from './defineRoute.js';
+import { ConnectionClosedError, HttpError, InvalidFieldError, NotFoundError } from './errors.js';
 import { idSchema } from './schemas.js';
 
-export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
-// WhatsApp webhook bodies reach 3 MB.
-const MAX_JSON_BYTES = 4 * 1024 * 1024;
+export const MAX_UPLOAD_BYTES = 10 * MEGABYTE;
 const MAX_REPORTED_ISSUES = 20;
 
-const rawBodyByRequest = new WeakMap<IncomingMessage, Buffer>();
-
-const readJsonBody = promisify(
-  express.json({
-    limit: MAX_JSON_BYTES,
-    verify: (request, _response, rawBody) => rawBodyByRequest.set(request, rawBody),
-  }),
-);
+const rawBodyByRequest = new WeakMap<Request, Buffer>();
 
 const readMultipartBody = promisify(
-  multer({ limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 20 }, defParamCharset: 'utf8' }).single(
-    'file',
-  ),
+  multer({
+    limits: {
+      fileSize: MAX_UPLOAD_BYTES,
+      files: 1,
+      fields: 20,
+      fieldSize: 2 * KILOBYTE,
+      fieldNestingDepth: 0,
+    },
+    defParamCharset: 'utf8',
+  }).single('file'),
 );
 
 /** The JSON body's bytes as they were received. */
@@ -59,9 +65,18 @@ export function parsePathParameters(request: Request): Record<string, string> {
   return Object.fromEntries(entries);
 }
 
-async function readUpload(request: Request, response: Response): Promise<void> {
+export function parseUrlInput(route: Route, request: Request): UrlInput {
+  return { params: parsePathParameters(request), query: parseInput(route.query, request.query) };
+}
+
+/** Returns the text fields. */
+async function readUpload(request: Request, response: Response): Promise<unknown> {
+  // multer would wait forever for the events of a destroyed stream.
+  if (request.destroyed) throw new ConnectionClosedError();
+  if (!request.is('multipart')) throw new InvalidFieldError('file', 'required', 'the body must be multipart');
   try {
     await readMultipartBody(request, response);
+    return request.body;
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
       throw new HttpError(413, 'payload_too_large', `file exceeds ${MAX_UPLOAD_BYTES} bytes`);
@@ -70,14 +85,50 @@ async function readUpload(request: Request, response: Response): Promise<void> {
   }
 }
 
+/** Returns the whole body or throws. It is empty only if the request has none. */
+async function readRawBody(route: Route, request: Request, response: Response): Promise<Buffer> {
+  if (!request.get('Content-Length') && !request.get('Transfer-Encoding')) return Buffer.alloc(0);
+  await promisify(express.raw({ limit: route.maxBodyBytes, type: () => true }))(request, response);
+  // The parser skips a request whose connection has closed, and reports no error.
+  if (!Buffer.isBuffer(request.body)) throw new ConnectionClosedError();
+  return request.body;
+}
+
+async function readJsonBody(
+  context: Context,
+  route: Route,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  const rawBody = await readRawBody(route, request, response);
+  rawBodyByRequest.set(request, rawBody);
+  route.verifyBody?.(context, rawBody, request);
+  if (rawBody.length === 0) return {};
+  if (!request.is('json')) throw new HttpError(400, 'invalid_input', 'Content-Type must be application/json');
+  try {
+    return JSON.parse(new TextDecoder().decode(rawBody));
+  } catch {
+    throw new HttpError(400, 'invalid_input', 'the JSON body is malformed');
+  }
+}
+
+function parseBody({ body: schema }: Route, request: Request, value: unknown): unknown {
+  // `validate` stops at the first issue. Listing every issue of a large body takes hundreds of megabytes.
+  if (getRawBody(request).length > DEFAULT_MAX_BODY_BYTES && !schema?.validate(value)) {
+    throw new HttpError(400, 'invalid_input', "the body does not match the route's schema");
+  }
+  return parseInput(schema, value);
+}
+
 /** Reads the body and validates all input against the route's schemas. */
-export async function readInput(route: Route, request: Request, response: Response): Promise<RouteInput> {
-  if (route.upload) await readUpload(request, response);
-  else if (route.method !== 'get') await readJsonBody(request, response);
-  return {
-    params: parsePathParameters(request),
-    query: parseInput(route.query, request.query),
-    body: parseInput(route.body, request.body ?? {}),
-    request,
-  };
+export async function readInput(
+  context: Context,
+  route: Route,
+  request: Request,
+  response: Response,
+): Promise<RouteInput> {
+  let body: unknown;
+  if (route.upload) body = await readUpload(request, response);
+  else if (route.method !== 'get') body = await readJsonBody(context, route, request, response);
+  return { ...parseUrlInput(route, request), body: parseBody(route, request, body), request };
 }

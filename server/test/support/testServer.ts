@@ -15,6 +15,7 @@ import { createFakeAdapters } from './createFakeAdapters.js';
 export async function startTestServer({
   environment = {},
   adapterOverrides = {},
+  stallTimeoutMs = undefined,
   templateSuffix = inject('templateSuffix'),
 } = {}) {
   const suffix = `test_${randomBytes(6).toString('hex')}`;
@@ -27,7 +28,10 @@ export async function startTestServer({
     ...environment,
   });
   const adapters = { ...createFakeAdapters(), ...adapterOverrides };
-  const { port, runtime, pool, stop } = await startServer(config, adapters, { runJobs: false });
+  const { port, runtime, pool, stop } = await startServer(config, adapters, {
+    runJobs: false,
+    stallTimeoutMs,
+  });
 
   beforeEach(() => {
     Object.assign(adapters, createFakeAdapters(), adapterOverrides);

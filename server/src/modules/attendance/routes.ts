@@ -1,4 +1,4 @@
-import { defineRoute, PORTAL_ROLES, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, KILOBYTE, PORTAL_ROLES, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import {
@@ -25,6 +25,7 @@ export const attendanceRoutes = [
     path: '/lessons/{id}/attendance',
     roles: TEACHING_ROLES,
     body: saveAttendanceSchema,
+    maxBodyBytes: 256 * KILOBYTE,
     response: savedRosterSchema,
     unitLock: 'shared',
     handler: (context, { params, body }) => saveAttendance(context, params.id, body),

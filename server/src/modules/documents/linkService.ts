@@ -21,11 +21,19 @@ export async function createDocumentLink(context: UnitContext, id: string): Prom
   };
 }
 
-export async function getLinkedFile(context: Context, id: string, token: string): Promise<StoredFile> {
+export async function getLinkedDocument(
+  context: Context,
+  id: string,
+  token: string,
+): Promise<{ unitId: string; fileKey: string }> {
   if (verifyToken(context, 'document', token)?.sub !== id) {
     throw new HttpError(403, 'document_link_invalid', `token is expired or is not a link to document ${id}`);
   }
   const document = await findDocumentFileKey(context, id);
   if (!document) throw new NotFoundError('document', id);
-  return getFile(context, document.fileKey);
+  return document;
+}
+
+export async function getLinkedFile(context: Context, id: string, token: string): Promise<StoredFile> {
+  return getFile(context, (await getLinkedDocument(context, id, token)).fileKey);
 }

@@ -61,7 +61,11 @@ export function findDocuments(context: UnitContext, { studentId, cursor, limit }
 
 /** Checks no access: the caller has verified a link to `id`. */
 export function findDocumentFileKey({ database }: Context, id: string) {
-  return database.selectFrom('documents').select('fileKey').where('id', '=', id).executeTakeFirst();
+  return database
+    .selectFrom('documents')
+    .select(['unitId', 'fileKey'])
+    .where('id', '=', id)
+    .executeTakeFirst();
 }
 
 export function deleteDocumentRows({ database, unit }: UnitContext, column: 'id' | 'studentId', id: string) {

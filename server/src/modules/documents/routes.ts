@@ -7,11 +7,12 @@ import {
 } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
+import { openFile } from '../files/fileStream.js';
 import { contentTypes } from '../files/fileTypes.js';
 import { generateContract } from './contractService.js';
 import { renderFileView } from './fileView.js';
 import { sandboxHeaders } from './htmlPage.js';
-import { createDocumentLink, getLinkedFile } from './linkService.js';
+import { createDocumentLink, getLinkedDocument, getLinkedFile } from './linkService.js';
 import {
   documentLinkSchema,
   documentQuerySchema,
@@ -82,10 +83,14 @@ export const documentRoutes = [
     method: 'get',
     path: '/documents/{id}/file',
     rateLimit: 'export',
+    streamed: true,
     query: linkQuerySchema,
     response: fileResponseSchema,
+    getUnitId: async (context, { params, query }) =>
+      (await getLinkedDocument(context, params.id, query.token)).unitId,
     handler: async (context, { params, query }) => {
-      const { name, ...file } = await getLinkedFile(context, params.id, query.token);
+      const { fileKey } = await getLinkedDocument(context, params.id, query.token);
+      const { name, ...file } = await openFile(context, fileKey);
       return { ...file, fileName: name, headers: sandboxHeaders };
     },
   }),
@@ -96,6 +101,8 @@ export const documentRoutes = [
     rateLimit: 'export',
     query: linkQuerySchema,
     response: fileResponseSchema,
+    getUnitId: async (context, { params, query }) =>
+      (await getLinkedDocument(context, params.id, query.token)).unitId,
     handler: async (context, { params, query }) => ({
       content: await renderFileView(await getLinkedFile(context, params.id, query.token)),
       contentType: contentTypes.html,

@@ -99,6 +99,7 @@ export const templateRoutes = [
     path: '/templates/{id}/file',
     roles: STAFF_ROLES,
     rateLimit: 'export',
+    streamed: true,
     response: fileResponseSchema,
     handler: async (context, { params }) => {
       const { name, ...file } = await getTemplateFile(context, params.id);

@@ -9,7 +9,8 @@ import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { InvalidFileError } from '../files/errors.js';
 import { isLargeFile } from '../files/fileSize.js';
-import { getFile, type StoredFile } from '../files/queries.js';
+import { openFile, type FileStream } from '../files/fileStream.js';
+import { getFile } from '../files/queries.js';
 import { deleteFiles, storeFile } from '../files/service.js';
 import { findNearestTag } from './nearestTag.js';
 import { renderPreview } from './previewService.js';
@@ -65,8 +66,8 @@ export async function listTemplates(context: RequestContext, query: TemplateQuer
   return { ...page, items: page.items.map((row) => toTemplate(context, row)) };
 }
 
-export async function getTemplateFile(context: UnitContext, id: string): Promise<StoredFile> {
-  return getFile(context, (await getTemplateRow(context, id)).fileKey);
+export async function getTemplateFile(context: UnitContext, id: string): Promise<FileStream> {
+  return openFile(context, (await getTemplateRow(context, id)).fileKey);
 }
 
 export async function previewTemplate(context: UnitContext, id: string): Promise<string> {

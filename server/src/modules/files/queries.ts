@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 
-const CHUNK_BYTES = 256 * 1024;
+export const CHUNK_BYTES = 256 * 1024;
 
 export interface StoredFile {
   name: string;
@@ -38,6 +38,23 @@ export async function getFile({ database }: Context, key: string): Promise<Store
     .execute();
   if (!chunks[0]) throw new NotFoundError('file', key);
   return { ...chunks[0], content: Buffer.concat(chunks.map((chunk) => chunk.content)) };
+}
+
+export function getFileMetadata({ database }: Context, key: string) {
+  return database
+    .selectFrom('files')
+    .select(['name', 'contentType', sql<number>`length(content)`.as('byteLength')])
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow(() => new NotFoundError('file', key));
+}
+
+export async function getFileChunk({ database }: Context, key: string, byteOffset: number): Promise<Buffer> {
+  const { chunk } = await database
+    .selectFrom('files')
+    .select(sql<Buffer>`substring(content from ${byteOffset + 1} for ${sql.lit(CHUNK_BYTES)})`.as('chunk'))
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow(() => new NotFoundError('file', key));
+  return chunk;
 }
 
 export async function deleteFileRows({ database }: Context, keys: string[]) {

@@ -1,6 +1,7 @@
 import {
   defineRoute,
   fileResponseSchema,
+  KILOBYTE,
   PORTAL_ROLES,
   STAFF_ROLES,
   TEACHING_ROLES,
@@ -88,6 +89,7 @@ export const gradeRoutes = [
     path: '/assessments/{id}/grades',
     roles: TEACHING_ROLES,
     body: saveGradesSchema,
+    maxBodyBytes: 256 * KILOBYTE,
     response: scoreSheetSchema,
     unitLock: 'shared',
     handler: (context, { params, body }) => saveGrades(context, params.id, body.grades),

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { runInTransaction } from '../../context.js';
-import { defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, MEGABYTE, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
 import { createExampleFile } from './exampleFile.js';
@@ -64,6 +64,7 @@ export const importRoutes = [
     path: '/imports/{id}',
     roles: STAFF_ROLES,
     body: updateImportSchema,
+    maxBodyBytes: 2 * MEGABYTE,
     response: importPreviewSchema,
     transaction: false,
     unitLock: 'shared',

@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { definePublicRoute, defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
+import {
+  definePublicRoute,
+  defineRoute,
+  fileResponseSchema,
+  MEGABYTE,
+  STAFF_ROLES,
+} from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { getRawBody } from '../../http/requestInput.js';
 import {
   messageQuerySchema,
   outboundMessageSchema,
@@ -42,10 +47,13 @@ export const messagingRoutes = [
     method: 'post',
     path: '/webhooks/whatsapp',
     body: z.unknown(),
+    // WhatsApp's bodies reach 3 MB.
+    maxBodyBytes: 4 * MEGABYTE,
+    verifyBody: (context, rawBody, request) =>
+      verifyWebhookSignature(context, rawBody, request.get('X-Hub-Signature-256')),
     // WhatsApp repeats a delivery after any status but 200, so the route must have a response body.
     response: z.object({}),
-    async handler(context, { body, request }) {
-      verifyWebhookSignature(context, getRawBody(request), request.get('X-Hub-Signature-256'));
+    async handler(context, { body }) {
       await storeWebhookEvents(context, body);
       return {};
     },

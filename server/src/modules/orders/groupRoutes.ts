@@ -1,4 +1,4 @@
-import { defineRoute } from '../../http/defineRoute.js';
+import { defineRoute, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import {
   confirmOrderGroup,
@@ -51,6 +51,7 @@ export const orderGroupRoutes = [
     path: '/order-groups/{id}/price',
     roles: ['franchisor'],
     body: priceOrderGroupSchema,
+    maxBodyBytes: 256 * KILOBYTE,
     response: orderGroupSchema,
     handler: (context, { params, body }) => priceOrderGroup(context, params.id, body),
   }),

@@ -1,9 +1,9 @@
-import { PassThrough, Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import type { UnitContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
+import { openFile } from '../files/fileStream.js';
 import { toFileName } from '../files/fileTypes.js';
-import { getFile } from '../files/queries.js';
 import { personSchema } from '../people/schemas.js';
 import { getPerson, recordPersonActivity } from '../people/service.js';
 import { findSubjectDocuments, findSubjectRecords } from './exportQueries.js';
@@ -11,17 +11,18 @@ import { findDataSubject } from './queries.js';
 
 type SubjectDocuments = Awaited<ReturnType<typeof findSubjectDocuments>>;
 
-/** Reads each file when its turn comes, so memory does not grow with the number of documents. */
+/** Streams the files in sequence, so memory does not grow with their size or number. */
 function streamArchive(context: UnitContext, data: object, documents: SubjectDocuments): Readable {
   const archive = new ZipFile();
   const output = archive.outputStream.pipe(new PassThrough());
-  archive.on('error', (error: Error) => output.destroy(error));
+  const abortOutput = (error: Error): void => void output.destroy(error);
+  archive.on('error', abortOutput);
   archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
   for (const { id, fileKey, fileName } of documents) {
     archive.addReadStreamLazy(`documents/${id}/${fileName}`, { compress: false }, (callback) => {
-      getFile(context, fileKey).then(
-        ({ content }) => callback(null, Readable.from([content])),
-        (error: Error) => output.destroy(error),
+      openFile(context, fileKey).then(
+        ({ content }) => callback(null, content.on('error', abortOutput)),
+        abortOutput,
       );
     });
   }

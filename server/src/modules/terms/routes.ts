@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, MEGABYTE, STAFF_ROLES } from '../../http/defineRoute.js';
 import { classSchema } from '../classes/schemas.js';
 import { closeClass, previewClosing, reopenClass } from './closingService.js';
 import { renewClass } from './renewalService.js';
@@ -17,6 +17,7 @@ export const termRoutes = [
     path: '/classes/{id}/closing-preview',
     roles: STAFF_ROLES,
     body: closeClassSchema,
+    maxBodyBytes: 2 * MEGABYTE,
     response: closingPreviewSchema,
     transaction: false,
     handler: (context, { params, body }) => previewClosing(context, params.id, body),
@@ -27,6 +28,7 @@ export const termRoutes = [
     path: '/classes/{id}/close',
     roles: STAFF_ROLES,
     body: closeClassSchema,
+    maxBodyBytes: 2 * MEGABYTE,
     response: closingResultSchema,
     handler: (context, { params, body }) => closeClass(context, params.id, body),
   }),
