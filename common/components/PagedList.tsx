@@ -100,7 +100,6 @@ export function PagedList<TItem>({
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
       }
-      onViewableItemsChanged={list.onViewableItemsChanged}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...refreshProps}

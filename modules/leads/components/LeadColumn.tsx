@@ -27,7 +27,7 @@ export function LeadColumn({ stage, search, width, drag, onChooseStage }: LeadCo
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
-  const { items, query, onViewableItemsChanged } = useApiList(
+  const { items, query } = useApiList(
     '/leads',
     { query: { stage, search } },
     { keepsPreviousData: true },
@@ -71,7 +71,6 @@ export function LeadColumn({ stage, search, width, drag, onChooseStage }: LeadCo
         ListFooterComponent={
           query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
         }
-        onViewableItemsChanged={onViewableItemsChanged}
         onEndReached={() => loadNextPage(query)}
         {...refreshProps}
       />

@@ -29,7 +29,7 @@ export function LeadTimeline({
 }): ReactElement {
   const { t } = useTranslation('leads');
   const { formatRelativeDate } = useFormatter();
-  const { items, query, onViewableItemsChanged } = useApiList('/leads/{id}/interactions', {
+  const { items, query } = useApiList('/leads/{id}/interactions', {
     path: { id: leadId },
   });
   const bottomInset = useSafeAreaInsets().bottom;
@@ -79,7 +79,6 @@ export function LeadTimeline({
         renderItem={renderItem}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
-        onViewableItemsChanged={onViewableItemsChanged}
         onEndReached={() => loadNextPage(query)}
       />
     </Animated.View>
