@@ -1,4 +1,4 @@
-import { isQueryAffected } from './affectedQueries';
+import { isQueryAffected, reasonByExemptResource } from './affectedQueries';
 
 const installmentEvent = {
   type: 'installment',
@@ -28,4 +28,9 @@ test.each([
   expect(
     isQueryAffected(['/expenses', {}], { type: 'activity', unitId: 'unit', entity, entityId: '1' }),
   ).toBe(expected);
+});
+
+test.each(Object.keys(reasonByExemptResource))('an activity about the unit affects %s', (path) => {
+  const event = { type: 'activity', unitId: 'unit', entity: 'unit', entityId: 'unit' } as const;
+  expect(isQueryAffected([path, {}], event)).toBe(true);
 });

@@ -1,12 +1,16 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
-import type { Schemas } from '../api/types';
+import type { ApiPath, Schemas } from '../api/types';
 
 export type LiveEvent = Extract<Schemas['LiveMessage'], { unitId: string }>;
 
-// Each entry is the start of a GET route's path, which is the first element of a query's key.
-const summaries = ['/dashboard', '/pending-requests', '/reports', '/search', '/portal'];
-const people = ['/people', '/guardians', '/students', '/users'];
+type FirstSegment<TPath> = TPath extends `/${infer TSegment}/${string}` ? `/${TSegment}` : TPath;
+type Resource = FirstSegment<ApiPath<'get'>>;
+/** The start of a GET route's path, which is the first element of a query's key. */
+type PathPrefix = '/' | Resource | ApiPath<'get'>;
+
+const summaries = ['/dashboard', '/pending-requests', '/reports', '/search', '/portal'] as const;
+const people = ['/people', '/guardians', '/students', '/users'] as const;
 const schedule = [
   '/classes',
   '/lessons',
@@ -15,14 +19,14 @@ const schedule = [
   '/teacher-schedule',
   '/gradebooks',
   '/students',
-];
-const finance = ['/invoices', '/installments', '/payment', '/students', '/people'];
-const inventory = ['/material', '/students', '/classes/{id}/books'];
-const grades = ['/assessments', '/gradebooks', '/classes', '/enrolments', '/students'];
-const documents = ['/templates', '/documents'];
-const leads = ['/leads', '/messages'];
+] as const;
+const finance = ['/invoices', '/installments', '/payments', '/students', '/people'] as const;
+const inventory = ['/materials', '/material-titles', '/students', '/classes/{id}/books'] as const;
+const grades = ['/assessments', '/gradebooks', '/classes', '/enrolments', '/students'] as const;
+const documents = ['/templates', '/documents'] as const;
+const leads = ['/leads', '/messages'] as const;
 
-const pathPrefixesByEntity: Record<string, string[]> = {
+const pathPrefixesByEntity = {
   // Imports and settings can change any record of the unit.
   unit: ['/'],
   user: ['/users', '/tasks/assignees'],
@@ -34,13 +38,13 @@ const pathPrefixesByEntity: Record<string, string[]> = {
   invoice: finance,
   expense: ['/expenses'],
   material: inventory,
-  order: [...inventory, '/order', '/units', '/catalogue-items'],
+  order: [...inventory, '/orders', '/order-groups', '/units', '/catalogue-items'],
   template: documents,
   document: documents,
   lead: [...leads, '/tasks'],
-} satisfies Record<Schemas['ActivityEntity'], string[]>;
+} satisfies Record<Schemas['ActivityEntity'], readonly PathPrefix[]>;
 
-const pathPrefixesByType: Record<LiveEvent['type'], string[]> = {
+const pathPrefixesByType = {
   activity: ['/activities'],
   task: ['/tasks', '/leads'],
   lead: leads,
@@ -51,6 +55,24 @@ const pathPrefixesByType: Record<LiveEvent['type'], string[]> = {
   message: ['/messages'],
   account: ['/users'],
   student: [...finance, ...schedule, ...inventory, ...documents],
+} satisfies Record<LiveEvent['type'], readonly PathPrefix[]>;
+
+type RegisteredPrefix =
+  | (typeof summaries)[number]
+  | (typeof pathPrefixesByEntity)[Schemas['ActivityEntity']][number]
+  | (typeof pathPrefixesByType)[LiveEvent['type']][number];
+
+/** Why each remaining resource has no event of its own. A new resource fails to compile until it is listed above or here. */
+export const reasonByExemptResource: Record<Exclude<Resource, RegisteredPrefix>, string> = {
+  '/auth': 'The session store holds the user.',
+  '/faq-entries': 'A setting of the unit.',
+  '/health': 'The app does not query it.',
+  '/imports': 'Only the importing user changes it.',
+  '/region-options': 'Constant.',
+  '/reminder-templates': 'A setting of the unit.',
+  '/settings': 'A setting of the unit.',
+  '/webhooks': 'The app does not query it.',
+  '/whatsapp-connection': 'A setting of the unit.',
 };
 
 /** The event's field that holds the `{id}` of each resource. */
@@ -76,10 +98,11 @@ function isAboutAnotherRecord(path: string, input: unknown, event: Record<string
 export function isQueryAffected([path, input]: QueryKey, event: LiveEvent): boolean {
   if (typeof path !== 'string') return false;
   // A newer server may send a type or an entity that this version does not know.
+  const prefixesByEntityName: Record<string, readonly string[]> = pathPrefixesByEntity;
   const prefixes = [
     ...summaries,
     ...(pathPrefixesByType[event.type] ?? []),
-    ...(event.type === 'activity' ? (pathPrefixesByEntity[event.entity] ?? []) : []),
+    ...(event.type === 'activity' ? (prefixesByEntityName[event.entity] ?? []) : []),
   ];
   return prefixes.some((prefix) => path.startsWith(prefix)) && !isAboutAnotherRecord(path, input, event);
 }

@@ -27,11 +27,7 @@ export function LeadColumn({ stage, search, width, drag, onChooseStage }: LeadCo
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
-  const { items, query } = useApiList(
-    '/leads',
-    { query: { stage, search } },
-    { keepsPreviousData: true },
-  );
+  const { items, query } = useApiList('/leads', { query: { stage, search } }, { keepsPreviousData: true });
   const isDropTarget = drag.hoveredStage === stage && drag.card?.lead.stage !== stage;
 
   const emptyContent = hasContent(query) ? (
