@@ -148,13 +148,20 @@ describe('sync', () => {
     },
   );
 
-  test('a refused batch is sent again only when the user retries it', async () => {
+  test('a refused batch is not sent again by a sync', async () => {
     await submitOffline();
     installFakeApi({ [ROUTE]: createErrorResponse(409, 'class_closed') });
     await syncOutbox();
     const requests = installFakeApi({ [ROUTE]: roster });
     await syncOutbox();
     expect(requests).toEqual([]);
+  });
+
+  test('a refused batch is sent again when the user retries it', async () => {
+    await submitOffline();
+    installFakeApi({ [ROUTE]: createErrorResponse(409, 'class_closed') });
+    await syncOutbox();
+    installFakeApi({ [ROUTE]: roster });
     await retryBatch(user, getOutbox(user.id).batches[0]);
     expect(getOutbox(user.id).batches).toEqual([]);
   });

@@ -35,11 +35,20 @@ test('Move to saves the chosen stage', async () => {
   );
 });
 
-test('a move shows before the server answers, and is undone when it fails', async () => {
+test('a move shows before the server responds', async () => {
   let resolveMove;
   const response = new Promise((resolve) => (resolveMove = resolve));
   await moveLeadToTrial(() => response);
   expect(await screen.findByRole('tab', { name: 'Trial 1' })).toBeOnTheScreen();
+  resolveMove({});
+  await settleRequests();
+});
+
+test('a move is undone when the server fails to save it', async () => {
+  let resolveMove;
+  const response = new Promise((resolve) => (resolveMove = resolve));
+  await moveLeadToTrial(() => response);
+  await screen.findByRole('tab', { name: 'Trial 1' });
   resolveMove(createErrorResponse(500, 'internal_error'));
   await settleRequests();
   expect(screen.getByRole('tab', { name: 'New 1' })).toBeOnTheScreen();
