@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { disconnectApi, findButton, openTab } from '../support/app';
+import { createClassroom } from '../support/createClassroom';
 import { defineScreens } from '../support/defineScreens';
 import { findClassId, findPersonId } from '../support/demoRecords';
 import { API_URL } from '../support/environment';
@@ -20,6 +21,19 @@ async function findGradebook(account) {
 async function getClosedRosterPath(account) {
   const { items } = await account.get(`/classes/${await findClassId(account, 'Teens A1', 'closed')}/lessons`);
   return `/lessons/${items[0].id}`;
+}
+
+async function createReplacedTeacher() {
+  const { admin, teacher, classId, students, lessons } = await createClassroom();
+  const marks = students.map(({ id }) => ({
+    studentId: id,
+    mark: 'present',
+    updatedAt: lessons[0].startsAt,
+  }));
+  await teacher.put(`/lessons/${lessons[0].id}/attendance`, { marks });
+  const { id: teacherId } = await admin.post('/people', { kind: 'teacher', fullName: 'Tom Reed' });
+  await admin.patch(`/classes/${classId}`, { teacherId });
+  return teacher;
 }
 
 const getPendingRosterPath = (account) => findRosterPath(account, 'scheduled');
@@ -91,6 +105,11 @@ const teacherScreens = [
 defineScreens([
   ...teacherScreens.map((screen) => ({ ...screen, role: 'teacher' as const })),
   { name: 'teaching-roster-closed', path: getClosedRosterPath },
+  {
+    name: 'teaching-roster-replaced',
+    createAccount: createReplacedTeacher,
+    path: async (teacher) => `/lessons/${(await teacher.get('/lessons')).items[0].id}`,
+  },
   { name: 'teaching-student-attendance', path: createStudentPath('attendance') },
   { name: 'teaching-student-grades', path: createStudentPath('grades') },
   { name: 'teaching-student-transcript', path: createStudentPath('transcript') },

@@ -10,6 +10,8 @@ interface ScreenDefinition {
   name: string;
   /** Defaults to the admin. */
   role?: DemoRole | 'signedOut';
+  /** Replaces the demo account, for a screen that needs records which the demo school lacks. */
+  createAccount?(): Promise<Account>;
   path: string | ((account: Account) => Promise<string>);
   /** Opens a sheet or fills a form. It runs in English, before any change of language. */
   prepare?(page: Page, account: Account): Promise<unknown>;
@@ -46,8 +48,8 @@ async function interceptApi(page: Page, state: string) {
 
 async function openScreen(page: Page, screen: ScreenDefinition, state: string) {
   const { role = 'admin' } = screen;
-  const account =
-    state === 'empty' ? await createEmptySchool() : await logInAsDemo(role === 'signedOut' ? 'admin' : role);
+  const createAccount = state === 'empty' ? createEmptySchool : screen.createAccount;
+  const account = await (createAccount?.() ?? logInAsDemo(role === 'signedOut' ? 'admin' : role));
   const path = typeof screen.path === 'string' ? screen.path : await screen.path(account);
   await interceptApi(page, state);
   if (role === 'signedOut') await page.goto(path).then(() => page.getByRole('button').first().waitFor());

@@ -34,6 +34,9 @@ export const attendance = {
     emptyTitle: 'Nobody to mark',
     emptyMessage: 'Students appear here once they are enrolled in this class.',
     closed: 'This class is closed, so its attendance can’t change.',
+    replaced:
+      'Another teacher has taken over this class. You can view this lesson, and the office can correct it.',
+    sendDraft: 'Send the marks you had taken',
     cancelled: 'This lesson is cancelled. Its marks are kept but don’t count.',
     teacher: 'Teacher',
     substitute: 'Substitute teacher',

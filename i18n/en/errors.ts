@@ -6,6 +6,8 @@ export const errors = {
   capacity_below_enrolments: 'The capacity can’t be lower than the {{studentCount}} students enrolled.',
   catalogue_item_inactive: '{{title}} can no longer be ordered. Remove it from the order.',
   class_closed: 'This class is closed. Reopen it to make changes.',
+  teacher_replaced:
+    'Another teacher has taken over, so you can’t change this lesson. Pass this on to the office.',
   class_full: 'This class is full. All {{capacity}} seats are taken.',
   class_full_one: 'This class is full. Its only seat is taken.',
   class_in_use: 'This class has students, attendance or grades. Close it instead.',
@@ -102,6 +104,7 @@ export const errors = {
   person_anonymized: 'This person was anonymized and can’t be changed or restored.',
   person_archived: '{{name}} is archived. Restore them in People first.',
   person_not_archived: 'Only an archived person can be anonymized.',
+  mention_changed: 'Someone has just edited a text that you selected. Check the list and try again.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   service_unavailable: 'The service is unavailable right now. Try again in a moment.',
   reply_unavailable: 'You can’t reply to this lead on WhatsApp right now.',

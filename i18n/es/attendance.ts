@@ -36,6 +36,9 @@ export const attendance: typeof english = {
     emptyTitle: 'Nadie en la lista',
     emptyMessage: 'Los alumnos aparecen aquí al matricularse en este grupo.',
     closed: 'Este grupo está cerrado y su asistencia no se puede cambiar.',
+    replaced:
+      'Otro profesor se hizo cargo de este grupo. Puedes consultar esta clase, y la secretaría puede corregirla.',
+    sendDraft: 'Enviar la asistencia ya tomada',
     cancelled: 'Esta clase está cancelada. Sus marcas se conservan, pero no cuentan.',
     teacher: 'Profesor',
     substitute: 'Profesor suplente',

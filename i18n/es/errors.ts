@@ -8,6 +8,8 @@ export const errors: typeof english = {
   capacity_below_enrolments: 'Las plazas no pueden ser menos que los {{studentCount}} alumnos matriculados.',
   catalogue_item_inactive: '{{title}} ya no se puede pedir. Quítalo del pedido.',
   class_closed: 'Este grupo está cerrado. Reábrelo para hacer cambios.',
+  teacher_replaced:
+    'Otro profesor se hizo cargo y ya no puedes cambiar esta clase. Comunica estos datos a la secretaría.',
   class_full: 'Este grupo está completo. Las {{capacity}} plazas están ocupadas.',
   class_full_one: 'Este grupo está completo. Su única plaza está ocupada.',
   class_in_use: 'Este grupo tiene alumnos, asistencia o notas. Ciérralo en su lugar.',
@@ -107,6 +109,8 @@ export const errors: typeof english = {
   person_anonymized: 'Esta persona fue anonimizada y no se puede cambiar ni restaurar.',
   person_archived: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',
+  mention_changed:
+    'Alguien acaba de editar un texto que seleccionaste. Revisa la lista y vuelve a intentarlo.',
   rate_limited: 'Demasiados intentos. Espera unos minutos y reintenta.',
   service_unavailable: 'El servicio no está disponible ahora. Reintenta en un momento.',
   reply_unavailable: 'Ahora no puedes responder a este lead por WhatsApp.',

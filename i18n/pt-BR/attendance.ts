@@ -36,6 +36,9 @@ export const attendance: typeof english = {
     emptyTitle: 'Ninguém na chamada',
     emptyMessage: 'Os alunos aparecem aqui depois de matriculados nesta turma.',
     closed: 'Esta turma está encerrada, então a chamada não pode mudar.',
+    replaced:
+      'Outro professor assumiu esta turma. Você pode consultar esta aula, e a secretaria pode corrigi-la.',
+    sendDraft: 'Enviar a chamada já feita',
     cancelled: 'Esta aula foi cancelada. As marcações ficam guardadas, mas não contam.',
     teacher: 'Professor(a)',
     substitute: 'Professor(a) substituto(a)',

@@ -8,6 +8,8 @@ export const errors: typeof english = {
   capacity_below_enrolments: 'As vagas não podem ser menos que os {{studentCount}} alunos matriculados.',
   catalogue_item_inactive: '{{title}} não pode mais ser pedido. Remova-o do pedido.',
   class_closed: 'Esta turma está encerrada. Reabra-a para fazer alterações.',
+  teacher_replaced:
+    'Outro professor assumiu, então você não pode alterar esta aula. Informe estes dados à secretaria.',
   class_full: 'Esta turma está lotada. As {{capacity}} vagas estão ocupadas.',
   class_full_one: 'Esta turma está lotada. A única vaga está ocupada.',
   class_in_use: 'Esta turma tem alunos, chamadas ou notas. Encerre-a em vez de excluir.',
@@ -107,6 +109,7 @@ export const errors: typeof english = {
   person_anonymized: 'Esta pessoa foi anonimizada e não pode ser alterada nem restaurada.',
   person_archived: 'O cadastro de {{name}} está arquivado. Restaure-o primeiro em Pessoas.',
   person_not_archived: 'Só uma pessoa arquivada pode ser anonimizada.',
+  mention_changed: 'Alguém acabou de editar um texto que você selecionou. Confira a lista e tente de novo.',
   rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
   service_unavailable: 'O serviço está indisponível agora. Tente de novo em instantes.',
   reply_unavailable: 'Não é possível responder a este lead pelo WhatsApp agora.',

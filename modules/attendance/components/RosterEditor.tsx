@@ -42,7 +42,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   const confirmDiscard = useDiscardDraft(roster.id);
   const unmarkedCount = actions.unmarkedStudents.length;
   const hasDraft = syncState === 'draft';
-  const isOpen = !roster.isClassClosed;
+  const isOpen = !roster.isClassClosed && !roster.isTeacherReplaced;
   const hasRelativeName = Math.abs(countDaysBetween(getToday(), roster.date)) <= 1;
   const day = hasRelativeName ? formatRelativeDate(roster.date) : `${formatDate(roster.date, 'short')},`;
 
@@ -65,6 +65,14 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       onPress={actions.submitRestAsPresent}
     />
   );
+  // The server accepts the marks that a teacher made before being replaced.
+  const sendDraftButton = hasDraft && !roster.isClassClosed && (
+    <Button
+      label={t('roster.sendDraft')}
+      isLoading={actions.isSubmitting}
+      onPress={unmarkedCount > 0 ? actions.submitWithUnmarked : actions.submitRestAsPresent}
+    />
+  );
 
   return (
     <ScrollScreen
@@ -77,13 +85,18 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
           <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} syncState={syncState} />
         )
       }
-      footer={submitButton}
+      footer={roster.isTeacherReplaced ? sendDraftButton : submitButton}
     >
       <RefreshFailureNotice query={query} />
-      {!isOpen && <Notice icon="lock-closed-outline" message={t('roster.closed')} />}
+      {!isOpen && (
+        <Notice
+          icon="lock-closed-outline"
+          message={t(roster.isClassClosed ? 'roster.closed' : 'roster.replaced')}
+        />
+      )}
       {roster.status === 'cancelled' && <Notice tone="warning" message={t('roster.cancelled')} />}
       <OutboxStatus lessonId={roster.id} />
-      <RosterStudents roster={roster} onSelect={actions.selectMark} />
+      <RosterStudents roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
       {roster.status === 'held' && unmarkedCount > 0 && (
         <Notice tone="warning" message={t('unmarked.notice', { count: unmarkedCount })} />
       )}
@@ -98,7 +111,9 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
         <ListRow
           leading={<IconTile icon="person-outline" tone="accent" />}
           title={roster.teacherName}
-          subtitle={t(roster.hasSubstitute ? 'roster.substitute' : 'roster.teacher')}
+          subtitle={t(
+            roster.hasSubstitute && !roster.isTeacherReplaced ? 'roster.substitute' : 'roster.teacher',
+          )}
         />
       </RowGroup>
       {hasDraft && (

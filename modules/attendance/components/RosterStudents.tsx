@@ -10,15 +10,16 @@ import { RosterRow } from './RosterRow';
 
 interface RosterStudentsProps {
   roster: Schemas['Roster'];
+  isReadOnly: boolean;
   onSelect: RosterActions['selectMark'];
 }
 
-export function RosterStudents({ roster, onSelect }: RosterStudentsProps): ReactElement {
+export function RosterStudents({ roster, isReadOnly, onSelect }: RosterStudentsProps): ReactElement {
   const { t } = useTranslation('attendance');
   const enrolledStudents = roster.students.filter((student) => !student.joinedOn);
   const laterStudents = roster.students.filter((student) => student.joinedOn);
   const renderRow = (student: Schemas['RosterStudent']): ReactElement => (
-    <RosterRow key={student.studentId} {...student} isReadOnly={roster.isClassClosed} onSelect={onSelect} />
+    <RosterRow key={student.studentId} {...student} isReadOnly={isReadOnly} onSelect={onSelect} />
   );
 
   if (roster.students.length === 0) {

@@ -104,6 +104,25 @@ test('a refused batch is shown with its reason and marks', async () => {
   expect(screen.getByText('Present: Ana')).toBeOnTheScreen();
 });
 
+describe("a replaced teacher's roster", () => {
+  const roster = createTestRoster(['Ana', 'Bruno'], { isTeacherReplaced: true });
+
+  test('is read-only, and says why', async () => {
+    renderRoster(roster);
+    expect(await screen.findByLabelText('Ana: Absent')).toBeDisabled();
+    expect(screen.getByText(/Another teacher has taken over/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/present and save/)).toBeNull();
+  });
+
+  test('sends an earlier draft without marking the rest present', async () => {
+    await saveDraftMark(getSession().user, roster, roster.students[0], 'late');
+    const { findSubmission } = renderRoster(roster);
+    await screen.findByText('Ana');
+    await pressAndSettle('Send the marks you had taken');
+    await waitFor(() => expect(findSubmission()?.marks).toMatchObject([{ studentId: 'Ana', mark: 'late' }]));
+  });
+});
+
 describe('the draft of a deleted lesson', () => {
   beforeEach(async () => {
     const roster = createTestRoster(['Ana']);

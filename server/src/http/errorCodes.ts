@@ -24,6 +24,7 @@ export const errorCodes = [
   // Classes and enrolments
   'class_full',
   'class_closed',
+  'teacher_replaced',
   'class_not_closed',
   'class_in_use',
   'capacity_below_enrolments',
@@ -75,6 +76,7 @@ export const errorCodes = [
   'import_committed',
   'person_not_archived',
   'person_anonymized',
+  'mention_changed',
   // Messaging and leads
   'nothing_overdue',
   'reply_unavailable',

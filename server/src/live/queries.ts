@@ -5,11 +5,12 @@ import type { UnitEvent } from './messages.js';
 const teacherMayRead = sql`
   event.type in ('attendance', 'grade', 'schedule') and (
     exists (select from classes where id = event."classId" and teacher_id = users.person_id)
-    -- A substitute reads the lessons that they give, but not the class's grades.
+    -- A substitute or a replaced teacher reads their own lessons, without grades or students who joined later.
     or exists (
       select from lessons
       where class_id = event."classId" and teacher_id = users.person_id
-        and (id = event."lessonId" or event.type = 'schedule')))`;
+        and (event.type = 'schedule' or id = event."lessonId" and exists (
+          select from lesson_enrolments where lesson_id = lessons.id and student_id = event."studentId"))))`;
 
 const ownStudentIds = sql`
   select id from people where id = users.person_id or guardian_id = users.guardian_id`;

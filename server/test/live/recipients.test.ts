@@ -21,7 +21,7 @@ beforeAll(async () => {
   const { 'another student': classmate, ...otherOutsiders } = outsiders;
   await createTestEnrolment(admin, { classId, studentId: classmate.user.personId });
 
-  const [lesson, substitutedLesson] = await listTestLessons(admin, classId);
+  const [lesson, substitutedLesson] = await listTestLessons(admin, classId, { from: '2027-03-10' });
   const { id: substituteId } = await createTestTeacher(admin);
   await server.database
     .updateTable('lessons')

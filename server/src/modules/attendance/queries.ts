@@ -3,38 +3,55 @@ import { z } from 'zod';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
-import { selectLessonDetails, selectVisibleLessons } from '../classes/lessonQueries.js';
+import {
+  selectLessonDetails,
+  selectMarkableLessons,
+  selectVisibleLessons,
+} from '../classes/lessonQueries.js';
+import { selectReplacedAt } from '../classes/replacedTeacherQueries.js';
 import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
 import type { MarkInput, RosterStudent } from './schemas.js';
 
 const MAX_OVERDUE_ROSTER_COUNT = 30;
 const historySortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
 
-// The students whom the row of `lessons` may mark: those enrolled on its date or later, and those already marked.
-const rosterMembers = sql`(
-  select student_id, min(start_date) as start_date from (
-    select student_id, start_date from enrolments
-    where class_id = lessons.class_id and coalesce(end_date, 'infinity') >= greatest(lessons.date, start_date)
-    union all
-    select student_id, null from attendance where lesson_id = lessons.id and mark is not null
-  ) as candidates
-  group by student_id)`;
+/**
+ * The students whom the row of `lessons` may mark: those enrolled on its date or later, and those already marked.
+ * Those who joined later are hidden from a teacher who is not the class's.
+ */
+function selectRosterMembers({ actor }: UnitContext) {
+  const seesWholeClass = actor?.role === 'teacher' ? sql`classes.teacher_id = ${actor.personId}` : sql`true`;
+  return sql`(
+    select student_id, min(start_date) as start_date from (
+      select student_id, start_date from enrolments
+      where class_id = lessons.class_id and coalesce(end_date, 'infinity') >= greatest(lessons.date, start_date)
+      union all
+      select student_id, null from attendance where lesson_id = lessons.id and mark is not null
+    ) as candidates
+    group by student_id
+    having ${seesWholeClass} or coalesce(min(start_date) <= lessons.date, true))`;
+}
 
-const rosterStudents = sql<RosterStudent[]>`(
-  select coalesce(json_agg(json_build_object(
-    'studentId', people.id,
-    'fullName', people.full_name,
-    'mark', attendance.mark,
-    'updatedAt', to_char(attendance.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-    'joinedOn', case when members.start_date > lessons.date then members.start_date end,
-    'previousAbsenceCount', ${countConsecutiveAbsences('people.id', 'lessons.classId', sql`lessons.date`)}
-  ) order by people.search_name, people.id), '[]')
-  from ${rosterMembers} as members
-  join people on people.id = members.student_id
-  left join attendance on attendance.lesson_id = lessons.id and attendance.student_id = people.id)`;
+function selectRosterStudents(context: UnitContext) {
+  return sql<RosterStudent[]>`(
+    select coalesce(json_agg(json_build_object(
+      'studentId', people.id,
+      'fullName', people.full_name,
+      'mark', attendance.mark,
+      'updatedAt', to_char(attendance.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'joinedOn', case when members.start_date > lessons.date then members.start_date end,
+      'previousAbsenceCount', ${countConsecutiveAbsences('people.id', 'lessons.classId', sql`lessons.date`)}
+    ) order by people.search_name, people.id), '[]')
+    from ${selectRosterMembers(context)} as members
+    join people on people.id = members.student_id
+    left join attendance on attendance.lesson_id = lessons.id and attendance.student_id = people.id)`;
+}
 
 function selectRosters(context: UnitContext) {
-  return selectLessonDetails(context).select(rosterStudents.as('students'));
+  return selectLessonDetails(context).select([
+    selectRosterStudents(context).as('students'),
+    sql<boolean>`${selectReplacedAt(context)} is not null`.as('isTeacherReplaced'),
+  ]);
 }
 
 export function findRoster(context: UnitContext, lessonId: string) {
@@ -47,6 +64,7 @@ export function findTeacherRosters(context: RequestContext, from: string, to: st
   const overdueLessonIds = selectVisibleLessons(context)
     .select('lessons.id')
     .where('lessons.teacherId', '=', teacherId)
+    .where(selectReplacedAt(context), 'is', null)
     .where('lessons.date', '<', from)
     .where('lessons.status', '=', 'scheduled')
     .where('classes.closedAt', 'is', null)
@@ -55,6 +73,7 @@ export function findTeacherRosters(context: RequestContext, from: string, to: st
     .limit(MAX_OVERDUE_ROSTER_COUNT);
   return selectRosters(context)
     .where('lessons.teacherId', '=', teacherId)
+    .where(selectReplacedAt(context), 'is', null)
     .where((row) =>
       row.or([row.between('lessons.date', from, to), row('lessons.id', 'in', overdueLessonIds)]),
     )
@@ -65,7 +84,7 @@ export function findTeacherRosters(context: RequestContext, from: string, to: st
 
 /** Locks the class before the lesson, in the same order as schedule and enrolment changes. */
 export function lockLessonForAttendance(context: UnitContext, lessonId: string) {
-  return selectVisibleLessons(context)
+  return selectMarkableLessons(context)
     .select([
       'lessons.id',
       'lessons.classId',
@@ -73,8 +92,13 @@ export function lockLessonForAttendance(context: UnitContext, lessonId: string) 
       'lessons.status',
       'classes.name',
       'classes.closedAt',
+      selectReplacedAt(context).as('replacedAt'),
     ])
-    .select(sql<string[]>`array(select student_id::text from ${rosterMembers} as members)`.as('studentIds'))
+    .select(
+      sql<string[]>`array(select student_id::text from ${selectRosterMembers(context)} as members)`.as(
+        'studentIds',
+      ),
+    )
     .where('lessons.id', '=', lessonId)
     .forNoKeyUpdate(['classes', 'lessons'])
     .executeTakeFirst();

@@ -19,7 +19,12 @@ const rosterStudentSchema = z
 export type RosterStudent = z.infer<typeof rosterStudentSchema>;
 
 export const rosterSchema = z
-  .object({ ...lessonSchema.shape, students: z.array(rosterStudentSchema) })
+  .object({
+    ...lessonSchema.shape,
+    students: z.array(rosterStudentSchema),
+    /** True when the caller is a teacher who was replaced, and so can only read the roster. */
+    isTeacherReplaced: z.boolean(),
+  })
   .meta({ id: 'Roster' });
 export type Roster = z.infer<typeof rosterSchema>;
 

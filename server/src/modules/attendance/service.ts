@@ -4,7 +4,7 @@ import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
 import { addCalendarDays } from '../../values/dates.js';
 import { recordActivity } from '../activity/service.js';
-import { saveLessonRecord, toLesson } from '../classes/lessonService.js';
+import { getLesson, saveLessonRecord, toLesson } from '../classes/lessonService.js';
 import { assertClassOpen } from '../classes/service.js';
 import { getPerson } from '../people/service.js';
 import {
@@ -14,6 +14,7 @@ import {
   lockLessonForAttendance,
   upsertMarks,
 } from './queries.js';
+import { assertQueuedBeforeReplacement } from './queuedMarks.js';
 import type {
   AttendanceRecord,
   Roster,
@@ -24,10 +25,24 @@ import type {
 
 const SCHEDULE_RADIUS_DAYS = 14;
 
+type RosterRow = NonNullable<Awaited<ReturnType<typeof findRoster>>>;
+
+function toRoster(context: UnitContext, row: RosterRow): Roster {
+  return { ...toLesson(context, row), students: row.students, isTeacherReplaced: row.isTeacherReplaced };
+}
+
+/** A replaced teacher who delivers marks for a lesson that is now a colleague's gets none of its content. */
+async function getSavedRoster(context: UnitContext, lessonId: string): Promise<Roster> {
+  const row = await findRoster(context, lessonId);
+  if (row) return toRoster(context, row);
+  const lesson = await getLesson({ ...context, actor: null }, lessonId);
+  return { ...lesson, topic: null, note: null, students: [], isTeacherReplaced: true };
+}
+
 export async function getRoster(context: UnitContext, lessonId: string): Promise<Roster> {
   const row = await findRoster(context, lessonId);
   if (!row) throw new NotFoundError('lesson', lessonId);
-  return { ...toLesson(context, row), students: row.students };
+  return toRoster(context, row);
 }
 
 /** Everything that a teacher needs to take attendance offline, in one response. */
@@ -35,20 +50,22 @@ export async function getTeacherSchedule(context: RequestContext): Promise<Teach
   const from = addCalendarDays(context.today, -SCHEDULE_RADIUS_DAYS);
   const to = addCalendarDays(context.today, SCHEDULE_RADIUS_DAYS);
   const rows = await findTeacherRosters(context, from, to);
-  return { rosters: rows.map((row) => ({ ...toLesson(context, row), students: row.students })) };
+  return { rosters: rows.map((row) => toRoster(context, row)) };
 }
 
 /** Stores the marks of the roster's students, and lists the other students without failing the request. */
 export async function saveAttendance(
   context: UnitContext,
   lessonId: string,
-  { marks, topic, note }: SaveAttendanceInput,
+  input: SaveAttendanceInput,
 ): Promise<SavedRoster> {
   const lesson = await lockLessonForAttendance(context, lessonId);
   if (!lesson) throw new NotFoundError('lesson', lessonId);
   const { classId } = lesson;
   assertClassOpen({ id: classId, closedAt: lesson.closedAt });
+  if (lesson.replacedAt) assertQueuedBeforeReplacement(input, lesson.replacedAt, context.now);
 
+  const { marks, topic, note } = input;
   const rosterStudentIds = new Set(lesson.studentIds);
   const acceptedMarks = marks?.filter((mark) => rosterStudentIds.has(mark.studentId)) ?? [];
   const requestedStudentIds = [...new Set(marks?.map((mark) => mark.studentId))];
@@ -90,7 +107,7 @@ export async function saveAttendance(
   } else {
     await publishEvents(context, events);
   }
-  return { ...(await getRoster(context, lessonId)), refusedStudentIds };
+  return { ...(await getSavedRoster(context, lessonId)), refusedStudentIds };
 }
 
 export async function listAttendanceRecords(

@@ -16,6 +16,7 @@ import type {
 } from './lessonSchemas.js';
 import { getLesson } from './lessonService.js';
 import { updateClassRow } from './queries.js';
+import { recordTeacherChange } from './replacedTeacherQueries.js';
 import { listOccurrences, MAX_CLASS_DAY_COUNT, type Occurrence } from './schedule.js';
 import { findClashes, selectOverlappingLessons } from './scheduleQueries.js';
 import {
@@ -115,6 +116,10 @@ export async function updateLesson(
   if (isMoved) await reserveLessonTime(context, schoolClass, next);
   if (isReassigned) await getAssignableTeacher(context, next.teacherId);
   await updateLessonRow(context, id, input);
+  if (isReassigned) {
+    const change = { previousTeacherId: lesson.teacherId, teacherId: next.teacherId };
+    await recordTeacherChange(context, { lessonId: id }, change);
+  }
   return recordLessonActivity(context, isMoved ? 'lesson_moved' : 'lesson_teacher_changed', id);
 }
 
@@ -141,7 +146,10 @@ export async function cancelLesson(
   const cancelledLesson = await recordLessonActivity(context, 'lesson_cancelled', id);
   if (!addReplacement) return { lesson: cancelledLesson, replacement: null };
   const occurrence = await getReplacementOccurrence(context, schoolClass.id);
-  const replacement = await addLesson(context, schoolClass, toSlotLesson(schoolClass, occurrence));
+  const replacement = await addLesson(context, schoolClass, {
+    ...toSlotLesson(schoolClass, occurrence),
+    isReplacement: true,
+  });
   return { lesson: cancelledLesson, replacement };
 }
 

@@ -6,6 +6,7 @@ import { matchStudentScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
 import type { LessonQuery } from './lessonSchemas.js';
+import { selectReplacedAt } from './replacedTeacherQueries.js';
 
 const sortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
 // PostgreSQL accepts 65,535 parameters in a statement.
@@ -20,21 +21,37 @@ function matchEnrolledLessons(enrolmentCondition: ReturnType<typeof matchStudent
       and lessons.date between enrolments.start_date and coalesce(enrolments.end_date, 'infinity'))`;
 }
 
+/** The unit's lessons, joined to `classes`. It applies no access scope. */
+function selectUnitLessons({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('lessons')
+    .innerJoin('classes', 'classes.id', 'lessons.classId')
+    .where('lessons.unitId', '=', unit.id);
+}
+
+function matchTeacherLessons(teacherId: string | null) {
+  return sql<SqlBool>`${teacherId} in (classes.teacher_id, lessons.teacher_id)`;
+}
+
 /**
- * Staff see the unit's lessons, a teacher those of their classes and those they give as a substitute,
+ * Staff see the unit's lessons, a teacher those of their classes and those they give or gave,
  * and a student or guardian those within an enrolment's dates. The query is joined to `classes`.
  */
 export function selectVisibleLessons(context: UnitContext) {
   const { actor } = context;
-  const query = context.database
-    .selectFrom('lessons')
-    .innerJoin('classes', 'classes.id', 'lessons.classId')
-    .where('lessons.unitId', '=', context.unit.id);
-  if (actor?.role === 'teacher') {
-    return query.where(sql<SqlBool>`${actor.personId} in (classes.teacher_id, lessons.teacher_id)`);
-  }
+  const query = selectUnitLessons(context);
+  if (actor?.role === 'teacher') return query.where(matchTeacherLessons(actor.personId));
   if (actor?.role !== 'student' && actor?.role !== 'guardian') return query;
   return query.where(matchEnrolledLessons(matchStudentScope(context, 'enrolments.studentId')));
+}
+
+/** The visible lessons, and those for which a replaced teacher may still have queued marks. */
+export function selectMarkableLessons(context: UnitContext) {
+  const { actor } = context;
+  if (actor?.role !== 'teacher') return selectVisibleLessons(context);
+  return selectUnitLessons(context).where(
+    sql<SqlBool>`(${matchTeacherLessons(actor.personId)} or ${selectReplacedAt(context)} is not null)`,
+  );
 }
 
 /** The visible lessons with every column that `toLesson` needs. */

@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
 import { selectCoveringHolidayId } from './holidayQueries.js';
+import type { StoredLesson } from './lessonPlan.js';
 import { restoredLessonStatus } from './lessonQueries.js';
 import type { Occurrence } from './schedule.js';
 
@@ -31,6 +32,15 @@ export async function deleteLessons({ database, unit }: UnitContext, ids: string
     .where('unitId', '=', unit.id)
     .where(sql<SqlBool>`id = any(${ids}::uuid[])`)
     .execute();
+}
+
+export async function updateLessonTimes({ database, unit }: UnitContext, lessons: StoredLesson[]) {
+  await sql`
+    update lessons set date = input.date, start = input.start, minutes = input.minutes,
+      slot_date = input."slotDate", slot_start = input."slotStart"
+    from jsonb_to_recordset(${JSON.stringify(lessons)})
+      as input (id uuid, date date, start text, minutes int, "slotDate" date, "slotStart" text)
+    where lessons.unit_id = ${unit.id} and lessons.id = input.id`.execute(database);
 }
 
 function updateClassLessons({ database, unit }: UnitContext, classId: string) {

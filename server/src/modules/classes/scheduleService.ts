@@ -1,13 +1,12 @@
-import type { Selectable } from 'kysely';
 import type { UnitContext } from '../../context.js';
-import type { Lessons } from '../../database/schema.generated.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import { toInstant } from '../../values/dates.js';
 import { findHolidaysInRange } from './holidayQueries.js';
 import { planLessonChanges, type LessonPlan } from './lessonPlan.js';
 import { insertLessons } from './lessonQueries.js';
 import { updateClassRow } from './queries.js';
-import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule.js';
+import { recordTeacherChange } from './replacedTeacherQueries.js';
+import { listOccurrences, sortSlots, validateSchedule } from './schedule.js';
 import {
   cancelLessonsOnClosing,
   deleteLessons,
@@ -16,6 +15,7 @@ import {
   findStoredLessons,
   reassignRemainingLessons,
   restoreLessonsOnReopening,
+  updateLessonTimes,
 } from './scheduleQueries.js';
 import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from './schemas.js';
 import {
@@ -28,30 +28,21 @@ import {
   toSlotLesson,
 } from './service.js';
 
-interface ClassLessonPlan extends LessonPlan<Selectable<Lessons>> {
-  lessonsAfterChange: Occurrence[];
-}
-
 async function planScheduleChange(
   context: UnitContext,
   previous: Class,
   next: Schedule,
-): Promise<ClassLessonPlan> {
-  const lessons = await findStoredLessons(context, [previous.id]);
-  const { removedLessons, additions } = planLessonChanges({
+): Promise<LessonPlan> {
+  return planLessonChanges({
     previous,
     next,
-    lessons,
+    lessons: await findStoredLessons(context, [previous.id]),
     holidays: await findHolidaysInRange(context, next),
-    isFuture: ({ date, start }) => toInstant(date, start, context.unit.timeZone) > context.now,
+    isFuture: ({ date, start }) =>
+      date === context.today
+        ? toInstant(date, start, context.unit.timeZone) > context.now
+        : date > context.today,
   });
-  const lessonsAfterChange = [
-    ...lessons.filter((lesson) => lesson.status !== 'cancelled' && !removedLessons.includes(lesson)),
-    ...additions
-      .filter(({ replacedLesson }) => replacedLesson?.status !== 'cancelled')
-      .map(({ occurrence }) => occurrence),
-  ];
-  return { removedLessons, additions, lessonsAfterChange };
 }
 
 /** The lessons that a new or edited class would have, and the clashes of those from today on. */
@@ -77,8 +68,12 @@ export async function previewSchedule(
   };
 }
 
-async function regenerateLessons(context: UnitContext, previous: Class, next: Schedule): Promise<void> {
-  const { removedLessons, additions, lessonsAfterChange } = await planScheduleChange(context, previous, next);
+async function rescheduleLessons(context: UnitContext, previous: Class, next: Schedule): Promise<void> {
+  const { removedLessons, updatedLessons, additions, lessonsAfterChange } = await planScheduleChange(
+    context,
+    previous,
+    next,
+  );
   if (removedLessons.length > 0 && lessonsAfterChange.length === 0) {
     throw new InvalidFieldError('slots', 'no_lessons', 'no slot occurs between startDate and endDate');
   }
@@ -86,15 +81,18 @@ async function regenerateLessons(context: UnitContext, previous: Class, next: Sc
     context,
     removedLessons.map((lesson) => lesson.id),
   );
+  await updateLessonTimes(context, updatedLessons);
   await insertLessons(
     context,
-    additions.map(({ occurrence, replacedLesson }) => {
-      const lesson = toSlotLesson(previous, occurrence);
-      if (!replacedLesson) return lesson;
-      const { id, status, teacherId, topic, note } = replacedLesson;
-      return { ...lesson, id, status, teacherId, topic, note };
-    }),
+    additions.map((occurrence) => toSlotLesson(previous, occurrence)),
   );
+}
+
+async function replaceClassTeacher(context: UnitContext, previous: Class, teacherId: string): Promise<void> {
+  const { id: classId, teacherId: previousTeacherId } = previous;
+  await updateClassRow(context, classId, { teacherId });
+  await reassignRemainingLessons(context, classId, previousTeacherId, teacherId);
+  await recordTeacherChange(context, { classId }, { previousTeacherId, teacherId });
 }
 
 /** Returns the class as it was before the change. */
@@ -107,10 +105,10 @@ export async function updateClass(context: UnitContext, id: string, input: Updat
     const message = `capacity ${next.capacity} is below the ${previous.studentCount} active enrolments`;
     throw new ConflictError('capacity_below_enrolments', message, { studentCount: previous.studentCount });
   }
-  await regenerateLessons(context, previous, next);
+  await rescheduleLessons(context, previous, next);
   if (next.teacherId !== previous.teacherId) {
     await getAssignableTeacher(context, next.teacherId);
-    await reassignRemainingLessons(context, id, previous.teacherId, next.teacherId);
+    await replaceClassTeacher(context, previous, next.teacherId);
   }
   await updateClassRow(context, id, {
     ...input,

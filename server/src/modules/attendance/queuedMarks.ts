@@ -1,0 +1,21 @@
+import { addDays } from 'date-fns';
+import { ConflictError } from '../../http/errors.js';
+import type { SaveAttendanceInput } from './schemas.js';
+
+// The client supplies updatedAt, so the period in which the server trusts it is limited.
+const QUEUED_MARK_DAY_COUNT = 30;
+
+/** A replaced teacher may only deliver a batch of marks that were all made before `replacedAt`. */
+export function assertQueuedBeforeReplacement(
+  { marks = [], topic, note }: SaveAttendanceInput,
+  replacedAt: Date,
+  now: Date,
+): void {
+  const hasOnlyMarks = marks.length > 0 && topic === undefined && note === undefined;
+  const isQueuedEarlier = marks.every(({ updatedAt }) => new Date(updatedAt) < replacedAt);
+  if (hasOnlyMarks && isQueuedEarlier && now <= addDays(replacedAt, QUEUED_MARK_DAY_COUNT)) return;
+  throw new ConflictError(
+    'teacher_replaced',
+    `only marks with updatedAt before ${replacedAt.toISOString()} are accepted, for ${QUEUED_MARK_DAY_COUNT} days`,
+  );
+}
