@@ -25,11 +25,20 @@ test("an admin exports a person's data", async ({ page }) => {
   expect((await shareFile(page, /Export personal data/)).suggestedFilename()).toBe('Lia Prado.zip');
 });
 
-test('an admin anonymizes an archived person', async ({ page }) => {
+test('an admin anonymizes an archived person, and decides on the other mentions', async ({ page }) => {
   const { admin, path } = await createArchivedStudent();
+  const texts = { address: 'Rua Lia Prado, 12', notes: 'Cousin of Lia Prado' };
+  const cousin = await admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro', ...texts });
   await openApp(page, admin, path);
   await findButton(page, 'More actions').click();
   await findButton(page, /Anonymize/).click();
+  await page.getByRole('checkbox', { name: /Cousin of/ }).click();
+  await findButton(page, 'Erase personal data').click();
   await answerConfirmation(page, 'Anonymize');
+  await expect(findText(page, /^Anonymized\./)).toBeVisible();
   await expect(findText(page, /^Anonymous [0-9A-F]{6}$/)).toBeVisible();
+  expect(await admin.get(`/people/${cousin.id}`)).toMatchObject({
+    address: texts.address,
+    notes: expect.stringMatching(/^Cousin of Anonymous/),
+  });
 });

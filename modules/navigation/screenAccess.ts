@@ -15,6 +15,7 @@ export const screenAccess: Record<string, { audiences: Audience[]; isModal?: tru
   'people/new': { audiences: STAFF, isModal: true },
   'people/[id]/index': { audiences: STAFF },
   'people/[id]/edit': { audiences: STAFF, isModal: true },
+  'people/[id]/anonymize': { audiences: STAFF, isModal: true },
   // Accounts, units, tasks and settings
   'accounts/index': { audiences: MANAGEMENT },
   'accounts/invite': { audiences: MANAGEMENT, isModal: true },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import PizZip from 'pizzip';
 import { describe, expect, test } from 'vitest';
-import { freeTextTables } from '../../src/modules/privacy/freeTextQueries.js';
+import { freeTextTables } from '../../src/modules/privacy/freeTextTables.js';
 import { createTestSchool, loginAsRole } from '../factories/accounts.js';
 import { saveTestMarks } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
@@ -96,7 +96,13 @@ describe('exportPersonalData', () => {
     const { admin, student } = await createStudentHistory();
     const data = await exportData(admin, student.id);
     const emptySections = Object.keys(data).filter((section) => data[section].length === 0);
-    expect(emptySections).toEqual(['classes', 'lessons', 'paymentAttempts', 'paymentNotices']);
+    expect(emptySections).toEqual([
+      'classes',
+      'lessons',
+      'replacedTeachers',
+      'paymentAttempts',
+      'paymentNotices',
+    ]);
   });
 
   test('has a section for every table that refers to people', async () => {
@@ -124,10 +130,14 @@ describe('exportPersonalData', () => {
 });
 
 describe('anonymizePerson', () => {
-  test('leaves no personal value in any table', async () => {
+  test('leaves no personal value in any table when every mention is selected', async () => {
     const { admin, student, marker } = await createStudentHistory();
     expect(await findTablesContaining(marker)).toContain('idempotency_keys');
-    await anonymizePerson(admin, student.id);
+    await readBody(admin.delete(`/people/${student.id}`));
+    const { mentions } = await readBody(admin.get(`/people/${student.id}/anonymization-preview`));
+    await readBody(
+      admin.post(`/people/${student.id}/anonymize`, { mentionIds: mentions.map(({ id }) => id) }),
+    );
     expect(await findTablesContaining(marker)).toEqual([]);
   });
 

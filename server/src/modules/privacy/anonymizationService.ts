@@ -1,10 +1,10 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
-import { getTranslator } from '../../i18n/translator.js';
 import { revokeAccess } from '../auth/passwordService.js';
 import { deleteStudentDocuments } from '../documents/service.js';
 import type { Person } from '../people/schemas.js';
 import { getPerson, recordPersonActivity } from '../people/service.js';
+import { planAnonymization } from './anonymizationPlan.js';
 import {
   clearCorrespondence,
   clearPerson,
@@ -14,37 +14,59 @@ import {
   deletePendingImports,
   renameInActivities,
 } from './anonymizationQueries.js';
-import { renameInFreeText } from './freeTextQueries.js';
-import { findDataSubject, findGuardianLeadIds, findSoleGuardianUserIds, lockPerson } from './queries.js';
+import { replaceNames, type TextMatch } from './freeTextQueries.js';
+import { splitAtNames } from './namePattern.js';
+import type { AnonymizationPreview } from './schemas.js';
 
-/** Irreversibly removes what identifies an archived person. Amounts, marks and grades stay, under a pseudonym. */
-export async function anonymizePerson(context: UnitContext, personId: string): Promise<Person> {
-  await lockPerson(context, personId);
+/** Lists the other records that hold the person's name, for staff to decide which are about this person. */
+export async function previewAnonymization(
+  context: UnitContext,
+  personId: string,
+): Promise<AnonymizationPreview> {
   const person = await getPerson(context, personId);
-  if (!person.archivedAt)
-    throw new ConflictError('person_not_archived', `person ${personId} is not archived`);
-  if (person.anonymizedAt) return person;
+  const { pseudonym, names, otherMatches } = await planAnonymization(context, person);
+  const mentions = otherMatches.map((match) => ({ ...match, segments: splitAtNames(match.text, names) }));
+  return { fullName: person.fullName, pseudonym, mentions };
+}
 
-  const t = getTranslator(context.unit.language, 'privacy');
-  const pseudonym = t('pseudonym', { code: personId.slice(0, 6).toUpperCase() });
-  const guardianUserIds =
-    person.guardian && (await findSoleGuardianUserIds(context, person.guardian.id, personId));
-  const soleGuardian = guardianUserIds && person.guardian;
-  const subject = await findDataSubject(context, personId);
-  subject.userIds.push(...(guardianUserIds ?? []));
-  if (soleGuardian) subject.leadIds.push(...(await findGuardianLeadIds(context, soleGuardian.id)));
-  // A single word, such as "Ana", would also match other people's names.
-  const fullNames = [person.fullName, soleGuardian?.fullName ?? ''].filter((name) => name.includes(' '));
+function getMatch(matches: TextMatch[], mentionId: string): TextMatch {
+  const match = matches.find(({ id }) => id === mentionId);
+  if (!match)
+    throw new ConflictError('mention_changed', `mentionId ${mentionId} is not in the current preview`);
+  return match;
+}
+
+/**
+ * Irreversibly removes what identifies an archived person. Amounts, marks and grades stay, under a pseudonym.
+ * Of the records that do not belong to the person, only those of `mentionIds` change.
+ */
+export async function anonymizePerson(
+  context: UnitContext,
+  personId: string,
+  mentionIds: string[] = [],
+): Promise<Person> {
+  const person = await getPerson(context, personId);
+  if (person.anonymizedAt) return person;
+  const plan = await planAnonymization(context, person);
+  const { pseudonym, subject, soleGuardianId, names } = plan;
+  const selectedMatches = mentionIds.map((mentionId) => getMatch(plan.otherMatches, mentionId));
+  // Nobody reviews the person's own records, where a single word such as "May" can have another meaning.
+  const fullNames = names.filter((name) => name.includes(' '));
 
   await clearPerson(context, personId, pseudonym);
   await clearUsers(context, subject.userIds, pseudonym);
   for (const userId of subject.userIds) await revokeAccess(context, userId);
-  if (soleGuardian) await deleteGuardian(context, soleGuardian.id);
+  if (soleGuardianId) await deleteGuardian(context, soleGuardianId);
   await deleteStudentDocuments(context, personId);
   await clearCorrespondence(context, subject, pseudonym);
   await renameInActivities(context, subject, pseudonym);
-  for (const fullName of fullNames) await renameInFreeText(context, fullName, pseudonym);
-  await clearStoredResponses(context, [personId, ...subject.leadIds, ...subject.userIds, ...fullNames]);
+  if (fullNames.length > 0) await replaceNames(context, plan.ownMatches, fullNames, pseudonym);
+  await replaceNames(context, selectedMatches, names, pseudonym);
+  // As JSON strings, these match whole values only, and not a longer name.
+  const erasedValues = [...names, ...selectedMatches.map(({ text }) => text)].map((text) =>
+    JSON.stringify(text),
+  );
+  await clearStoredResponses(context, [personId, ...subject.leadIds, ...subject.userIds, ...erasedValues]);
   await deletePendingImports(context);
 
   const anonymizedPerson = await getPerson(context, personId);

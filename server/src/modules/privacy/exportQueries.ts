@@ -30,6 +30,10 @@ function createSectionQueries({
     lessons: sql`
       select date, start, minutes, classes.name as class_name, status, topic
       from lessons join classes on classes.id = class_id where lessons.teacher_id = ${personId} order by date`,
+    replacedTeachers: sql`
+      select distinct replaced_at, classes.name as class_name
+      from replaced_teachers join lessons on lessons.id = lesson_id join classes on classes.id = class_id
+      where replaced_teachers.teacher_id = ${personId} order by replaced_at`,
     invoices: sql`select * from invoices where student_id = ${personId} order by number`,
     invoiceItems: sql`select * from invoice_items where invoice_id in ${invoiceIds} order by invoice_id, position`,
     installments: sql`select * from installments where student_id = ${personId} order by due_date`,

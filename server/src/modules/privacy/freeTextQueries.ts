@@ -1,72 +1,77 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import { freeTextTables } from './freeTextTables.js';
+import { createNamePattern } from './namePattern.js';
+import type { Mention } from './schemas.js';
 
-interface FreeTextTable {
-  columns: string[];
-  /** The columns with the id of the person or lead whom a row is about. */
-  subjectColumns?: string[];
+interface TextLocation {
+  table: string;
+  /** A column, or a key of `activities.parameters`. */
+  field: string;
+  id: string;
 }
 
-/** Text that can mention a person without referring to them, such as the name of a private class. */
-export const freeTextTables: Record<string, FreeTextTable> = {
-  assessments: { columns: ['title'] },
-  classes: { columns: ['name'] },
-  credit_transactions: { columns: ['note'] },
-  enrolments: { columns: ['cancellation_reason'], subjectColumns: ['student_id'] },
-  expenses: { columns: ['category', 'note'] },
-  faq_entries: { columns: ['question', 'answer'] },
-  holidays: { columns: ['name'] },
-  imports: { columns: ['file_name'] },
-  interactions: { columns: ['text'], subjectColumns: ['lead_id'] },
-  invoice_items: { columns: ['description'] },
-  leads: { columns: ['source', 'notes'], subjectColumns: ['id'] },
-  lessons: { columns: ['topic', 'note'] },
-  material_transactions: { columns: ['note'], subjectColumns: ['student_id'] },
-  order_events: { columns: ['note'] },
-  orders: { columns: ['note'] },
-  outbound_messages: { columns: ['text'], subjectColumns: ['student_id', 'lead_id'] },
-  payments: { columns: ['reversal_reason'] },
-  people: { columns: ['address', 'notes'], subjectColumns: ['id'] },
-  tasks: { columns: ['title', 'note'], subjectColumns: ['student_id', 'lead_id'] },
-};
+export interface TextMatch extends Pick<Mention, 'id' | 'source' | 'ownerName' | 'recordCount'> {
+  text: string;
+  ownerIds: string[];
+  locations: TextLocation[];
+}
 
-/** The other people and leads who have `fullName`, or whose guardian has. */
-async function findNamesakeIds({ database, unit }: UnitContext, fullName: string) {
-  const searchName = sql`to_search_text(${fullName})`;
-  const { rows } = await sql<{ id: string }>`
-    select people.id from people left join guardians on guardians.id = guardian_id
-    where people.unit_id = ${unit.id} and ${searchName} in (people.search_name, guardians.search_name)
-    union all
-    select id from leads where unit_id = ${unit.id} and to_search_text(name) = ${searchName}`.execute(
-    database,
+function selectFreeTexts(unitId: string): RawBuilder<unknown> {
+  const columnTexts = Object.entries(freeTextTables).flatMap(
+    ([table, { source, columns, ownerIds = sql`` }]) =>
+      columns.map(
+        (column) => sql`
+        select ${sql.lit(source)}, ${sql.lit(table)}, ${sql.lit(column)}, id, ${sql.ref(column)},
+          array[${ownerIds}]::uuid[]
+        from ${sql.table(table)} where unit_id = ${unitId}`,
+      ),
   );
-  return rows.map(({ id }) => id);
+  const activityTexts = sql`
+    select 'activity', 'activities', key, id, value #>> '{}',
+      array[person_id, case when entity in ('lead', 'user') then entity_id end]
+    from activities, jsonb_each(parameters) where unit_id = ${unitId} and jsonb_typeof(value) = 'string'`;
+  return sql`(${sql.join([...columnTexts, activityTexts], sql` union all `)})
+    as texts (source, table_name, field, record_id, text, owner_ids)`;
 }
 
-/**
- * Replaces `fullName` where it stands as whole words, in any letter case, except in a row about a namesake.
- * Call it after renaming the person, who would otherwise count as a namesake.
- */
-export async function renameInFreeText(context: UnitContext, fullName: string, pseudonym: string) {
-  const pattern = `(?<![[:alnum:]])${fullName.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}(?![[:alnum:]])`;
-  const namesakeIds = await findNamesakeIds(context, fullName);
-  const replaceName = (text: RawBuilder<unknown>) =>
-    sql`regexp_replace(${text}, ${pattern}, ${pseudonym}, 'gi')`;
-  const matchRows = (text: RawBuilder<unknown>, subjectColumns: string[] = []) => sql`
-    unit_id = ${context.unit.id} and ${text} ~* ${pattern}
-    and not array[${sql.join(subjectColumns.map(sql.ref))}]::uuid[] && ${namesakeIds}`;
+/** The unit's texts that hold any of `names`, in any letter case. Equal texts of one source and owner are one match. */
+export async function findTextMatches({ database, unit }: UnitContext, names: string[]) {
+  const { rows } = await sql<TextMatch>`
+    select md5(row(source, owner_ids, text)::text) as id, source, text,
+      array_remove(owner_ids, null)::text[] as owner_ids,
+      coalesce(
+        (select min(full_name) from people where people.id = any(owner_ids)),
+        (select min(name) from leads where leads.id = any(owner_ids))) as owner_name,
+      count(distinct record_id)::int as record_count,
+      json_agg(json_build_object('table', table_name, 'field', field, 'id', record_id)) as locations
+    from ${selectFreeTexts(unit.id)}
+    where text ~* ${createNamePattern(names)}
+    group by source, texts.owner_ids, text
+    order by owner_name nulls first, source = 'activity', source, text`.execute(database);
+  return rows;
+}
 
-  for (const [table, { columns, subjectColumns }] of Object.entries(freeTextTables)) {
-    for (const column of columns.map(sql.ref)) {
-      await sql`
-        update ${sql.table(table)} set ${column} = ${replaceName(column)}
-        where ${matchRows(column, subjectColumns)}`.execute(context.database);
+export async function replaceNames(
+  { database }: UnitContext,
+  matches: TextMatch[],
+  names: string[],
+  pseudonym: string,
+) {
+  const locations = matches.flatMap((match) => match.locations);
+  const replaceName = (text: RawBuilder<unknown>) =>
+    sql`regexp_replace(${text}, ${createNamePattern(names)}, ${pseudonym}, 'gi')`;
+
+  for (const table of new Set(locations.map((location) => location.table))) {
+    const tableLocations = locations.filter((location) => location.table === table);
+    for (const field of new Set(tableLocations.map((location) => location.field))) {
+      const ids = tableLocations.filter((location) => location.field === field).map(({ id }) => id);
+      const assignment =
+        table === 'activities'
+          ? sql`parameters = parameters || jsonb_build_object(
+              ${field}::text, ${replaceName(sql`parameters ->> ${field}::text`)})`
+          : sql`${sql.ref(field)} = ${replaceName(sql.ref(field))}`;
+      await sql`update ${sql.table(table)} set ${assignment} where id = any(${ids})`.execute(database);
     }
   }
-  await sql`
-    update activities set parameters = (
-      select jsonb_object_agg(key, case jsonb_typeof(value)
-        when 'string' then to_jsonb(${replaceName(sql`value #>> '{}'`)}) else value end)
-      from jsonb_each(parameters))
-    where ${matchRows(sql`parameters::text`, ['person_id', 'entity_id'])}`.execute(context.database);
 }

@@ -61,13 +61,3 @@ export async function findGuardianLeadIds({ database, unit }: UnitContext, guard
     .execute();
   return leads.map(({ id }) => id);
 }
-
-export async function lockPerson({ database, unit }: UnitContext, id: string) {
-  await database
-    .selectFrom('people')
-    .select('id')
-    .where('unitId', '=', unit.id)
-    .where('id', '=', id)
-    .forUpdate()
-    .execute();
-}

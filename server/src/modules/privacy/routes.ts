@@ -1,7 +1,8 @@
 import { defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
 import { personSchema } from '../people/schemas.js';
-import { anonymizePerson } from './anonymizationService.js';
+import { anonymizePerson, previewAnonymization } from './anonymizationService.js';
 import { exportPersonalData } from './exportService.js';
+import { anonymizationPreviewSchema, anonymizePersonSchema } from './schemas.js';
 
 export const privacyRoutes = [
   defineRoute({
@@ -14,11 +15,20 @@ export const privacyRoutes = [
     handler: (context, { params }) => exportPersonalData(context, params.id),
   }),
   defineRoute({
+    operationId: 'previewAnonymization',
+    method: 'get',
+    path: '/people/{id}/anonymization-preview',
+    roles: STAFF_ROLES,
+    response: anonymizationPreviewSchema,
+    handler: (context, { params }) => previewAnonymization(context, params.id),
+  }),
+  defineRoute({
     operationId: 'anonymizePerson',
     method: 'post',
     path: '/people/{id}/anonymize',
     roles: STAFF_ROLES,
+    body: anonymizePersonSchema,
     response: personSchema,
-    handler: (context, { params }) => anonymizePerson(context, params.id),
+    handler: (context, { params, body }) => anonymizePerson(context, params.id, body.mentionIds),
   }),
 ];

@@ -1,0 +1,1 @@
+export { AnonymizeScreen as default } from '@/modules/privacy/screens/AnonymizeScreen';

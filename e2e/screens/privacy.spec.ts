@@ -1,0 +1,31 @@
+import { createClassroom } from '../support/createClassroom';
+import { defineScreens } from '../support/defineScreens';
+import { findPersonId } from '../support/demoRecords';
+
+const createAccount = async () => (await createClassroom()).admin;
+
+async function getAnonymizationPath(admin) {
+  const id = await findPersonId(admin, 'Ana Ribeiro');
+  await admin.delete(`/people/${id}`);
+  return `/people/${id}/anonymize`;
+}
+
+async function getPathWithMentions(admin) {
+  await admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro Santos' });
+  await admin.patch(`/people/${await findPersonId(admin, 'Bruno Carvalho')}`, {
+    address: 'Rua Ana Ribeiro, 120',
+    notes: 'Cousin of Ana Ribeiro. They come to class together on Mondays.',
+  });
+  return getAnonymizationPath(admin);
+}
+
+defineScreens([
+  { name: 'privacy-anonymize', createAccount, path: getPathWithMentions },
+  {
+    name: 'privacy-anonymize-selected',
+    createAccount,
+    path: getPathWithMentions,
+    prepare: (page) => page.getByRole('checkbox').nth(1).click(),
+  },
+  { name: 'privacy-anonymize-no-mentions', createAccount, path: getAnonymizationPath },
+]);

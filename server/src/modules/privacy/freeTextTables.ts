@@ -1,0 +1,40 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Mention } from './schemas.js';
+
+interface FreeTextTable {
+  source: Mention['source'];
+  columns: string[];
+  /** The ids of the people, leads or users to whom a row belongs, as a comma-separated list. */
+  ownerIds?: RawBuilder<unknown>;
+}
+
+/** Text that can mention a person without referring to them, such as the name of a private class. */
+export const freeTextTables: Record<string, FreeTextTable> = {
+  assessments: { source: 'assessment', columns: ['title'] },
+  classes: { source: 'class', columns: ['name'] },
+  credit_transactions: { source: 'credit', columns: ['note'] },
+  enrolments: { source: 'enrolment', columns: ['cancellation_reason'], ownerIds: sql`student_id` },
+  expenses: { source: 'expense', columns: ['category', 'note'] },
+  faq_entries: { source: 'faq', columns: ['question', 'answer'] },
+  holidays: { source: 'holiday', columns: ['name'] },
+  imports: { source: 'import', columns: ['file_name'] },
+  interactions: { source: 'message', columns: ['text'], ownerIds: sql`lead_id` },
+  invoice_items: {
+    source: 'invoice',
+    columns: ['description'],
+    ownerIds: sql`(select student_id from invoices where invoices.id = invoice_id)`,
+  },
+  leads: { source: 'lead', columns: ['source', 'notes'], ownerIds: sql`id` },
+  lessons: { source: 'lesson', columns: ['topic', 'note'] },
+  material_transactions: { source: 'material', columns: ['note'], ownerIds: sql`student_id` },
+  order_events: { source: 'order', columns: ['note'] },
+  orders: { source: 'order', columns: ['note'] },
+  outbound_messages: { source: 'message', columns: ['text'], ownerIds: sql`student_id, lead_id` },
+  payments: {
+    source: 'payment',
+    columns: ['reversal_reason'],
+    ownerIds: sql`(select student_id from installments where installments.id = installment_id)`,
+  },
+  people: { source: 'person', columns: ['address', 'notes'], ownerIds: sql`id` },
+  tasks: { source: 'task', columns: ['title', 'note'], ownerIds: sql`student_id, lead_id` },
+};
