@@ -106,3 +106,12 @@ test("listHolidays omits another unit's holidays", async () => {
   await createHoliday((await createTestSchool(server)).admin);
   expect((await readBody(admin.get('/holidays'))).items).toEqual([]);
 });
+
+test.each([
+  { dayCount: 120, endDate: '2027-04-30', expectedStatus: 201 },
+  { dayCount: 121, endDate: '2027-05-01', expectedStatus: 400 },
+])('createHoliday returns $expectedStatus for $dayCount days', async ({ endDate, expectedStatus }) => {
+  const { admin } = await createTestSchool(server);
+  const response = await admin.post('/holidays', { name: 'Renovation', startDate: '2027-01-01', endDate });
+  expect(response.status).toBe(expectedStatus);
+});

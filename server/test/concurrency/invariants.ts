@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { findTablesContaining } from '../support/findTablesContaining.js';
+
+/** Each query selects the `unit_id` of the rows that break a rule. */
+const violationQueries = {
+  'an archived or departed student has a seat': sql`
+    select people.unit_id from people join enrolments on student_id = people.id
+    where enrolments.status = 'active' and (archived_at is not null or people.status = 'left')`,
+  'an anonymized person is not archived': sql`
+    select unit_id from people where anonymized_at is not null and archived_at is null`,
+  'a guardian has no student': sql`
+    select unit_id from guardians where not exists (select from people where guardian_id = guardians.id)`,
+  'a class exceeds its capacity': sql`
+    select unit_id from classes
+    where capacity < (select count(*) from enrolments where class_id = classes.id and status = 'active')`,
+  'a closed class has an active enrolment': sql`
+    select classes.unit_id from classes join enrolments on class_id = classes.id
+    where closed_at is not null and status = 'active'`,
+  'a lesson is scheduled on a holiday': sql`
+    select unit_id from lessons join holidays using (unit_id)
+    where status = 'scheduled' and date between start_date and end_date`,
+  'an amount in JPY has decimals': sql`
+    select unit_id from (select unit_id, amount from installments union select unit_id, amount from expenses
+      union select unit_id, tuition_amount from classes) as amounts
+    where amount <> round(amount) and unit_id in (select id from units where currency = 'JPY')`,
+  'an installment is overpaid': sql`
+    select unit_id from installments
+    where amount < (select sum(amount - late_fee_amount) from payments where installment_id = installments.id)`,
+  'a copy is withdrawn twice': sql`
+    select unit_id from material_transactions group by unit_id, material_id
+    having count(*) filter (where type = 'withdraw') > count(*) filter (where type = 'return') + 1`,
+  'a job has failed': sql`
+    select (payload ->> 'unitId')::uuid as unit_id from graphile_worker._private_jobs where last_error is not null`,
+};
+
+async function findRemainingNames({ server, student }) {
+  const person = await server.database
+    .selectFrom('people')
+    .select('anonymizedAt')
+    .where('id', '=', student.id)
+    .executeTakeFirst();
+  const tables = person?.anonymizedAt ? await findTablesContaining(server, student.fullName) : [];
+  return tables.map((table) => `${table} has the name of an anonymized person`);
+}
+
+/** Describes each rule that the fixture's unit breaks. */
+export async function findViolations(fixture) {
+  const violations = await findRemainingNames(fixture);
+  for (const [description, query] of Object.entries(violationQueries)) {
+    const unitQuery = sql`select from (${query}) as violations where unit_id = ${fixture.unitId}`;
+    if ((await unitQuery.execute(fixture.server.database)).rows.length > 0) violations.push(description);
+  }
+  return violations;
+}

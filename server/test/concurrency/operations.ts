@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
+import { createUnitContext } from '../../src/modules/units/unitContext.js';
+import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
+import { createTestTemplate } from '../factories/documents.js';
+import { createTestAssessment } from '../factories/grades.js';
+import { postMaterialTransaction } from '../factories/inventory.js';
+import { createTestStudent } from '../factories/people.js';
+import { readBody } from '../support/testClient.js';
+import { TERM, type FixtureName } from './raceFixture.js';
+
+interface Operation {
+  /** The fixtures that have the operation's records. It is raced against the others of each one. */
+  fixtures: FixtureName[];
+  /** Runs before the race. Its result is the second argument of `send`. */
+  prepare?(fixture): Promise<unknown>;
+  send(fixture, prepared): PromiseLike<unknown>;
+}
+
+function defineOperation(
+  fixtures: FixtureName[],
+  send: Operation['send'],
+  prepare?: Operation['prepare'],
+): Operation {
+  return { fixtures, send, prepare };
+}
+
+const prepareClassInput = ({ admin, teacherId }) =>
+  createClassInput(admin, { ...TERM, teacherId, tuitionAmount: '100.50' });
+
+async function prepareClosedClass({ admin, studentId, teacherId }) {
+  const { id: classId } = await createTestClass(admin, { ...TERM, teacherId });
+  await createTestEnrolment(admin, { classId, studentId });
+  await readBody(admin.post(`/classes/${classId}/close`, {}));
+  return classId;
+}
+
+/** To race a new kind of write against the others, add its entry. */
+export const operations = {
+  editPerson: defineOperation(['new', 'archived'], ({ admin, student }) =>
+    admin.patch(`/people/${student.id}`, { fullName: `${student.fullName} Neto` }),
+  ),
+  markAsLeft: defineOperation(['enrolled'], ({ admin, studentId }) =>
+    admin.patch(`/people/${studentId}`, { status: 'left' }),
+  ),
+  removePerson: defineOperation(['new', 'enrolled'], ({ admin, studentId }) =>
+    admin.delete(`/people/${studentId}`),
+  ),
+  restorePerson: defineOperation(['archived'], ({ admin, studentId }) =>
+    admin.post(`/people/${studentId}/restore`),
+  ),
+  anonymizePerson: defineOperation(['archived'], ({ admin, studentId }) =>
+    admin.post(`/people/${studentId}/anonymize`),
+  ),
+  anonymizeSibling: defineOperation(['archived'], ({ admin, siblingId }) =>
+    admin.post(`/people/${siblingId}/anonymize`),
+  ),
+  inviteStudent: defineOperation(['new', 'archived'], ({ admin, studentId }) =>
+    admin.post('/users', { role: 'student', personId: studentId, email: `${randomUUID()}@example.com` }),
+  ),
+  generateContract: defineOperation(
+    ['archived'],
+    ({ admin, studentId }, template) => admin.post('/documents', { templateId: template.id, studentId }),
+    ({ admin }) => createTestTemplate(admin),
+  ),
+  sendReminder: defineOperation(['archived'], ({ admin, studentId }) =>
+    admin.post(`/students/${studentId}/reminders`),
+  ),
+  queueReminders: defineOperation(['archived'], async ({ server, unitId }) =>
+    queueUnitReminders(await createUnitContext(server.createContext(), unitId)),
+  ),
+
+  createClass: defineOperation(
+    ['new'],
+    ({ admin }, input) => admin.post('/classes', input),
+    prepareClassInput,
+  ),
+  extendClass: defineOperation(['new'], ({ admin, emptyClassId }) =>
+    admin.patch(`/classes/${emptyClassId}`, { endDate: '2027-04-30' }),
+  ),
+  deleteClass: defineOperation(['new'], ({ admin, emptyClassId }) =>
+    admin.delete(`/classes/${emptyClassId}`),
+  ),
+  createHoliday: defineOperation(['new', 'enrolled'], ({ admin }) =>
+    admin.post('/holidays', { name: 'Easter', startDate: '2027-03-29', endDate: '2027-04-05' }),
+  ),
+  enrolStudent: defineOperation(['new', 'enrolled'], ({ admin, studentId, emptyClassId, materialIds }) =>
+    admin.post('/enrolments', { classId: emptyClassId, studentId, materialIds }),
+  ),
+  enrolOtherStudent: defineOperation(
+    ['enrolled'],
+    ({ admin, emptyClassId }, student) =>
+      admin.post('/enrolments', { classId: emptyClassId, studentId: student.id }),
+    ({ admin }) => createTestStudent(admin),
+  ),
+  transferEnrolment: defineOperation(['enrolled'], ({ admin, enrolmentId, emptyClassId }) =>
+    admin.post(`/enrolments/${enrolmentId}/transfer`, { classId: emptyClassId }),
+  ),
+  cancelEnrolment: defineOperation(['enrolled'], ({ admin, enrolmentId }) =>
+    admin.post(`/enrolments/${enrolmentId}/cancel`, {}),
+  ),
+  closeClass: defineOperation(['enrolled'], ({ admin, classId }) =>
+    admin.post(`/classes/${classId}/close`, {}),
+  ),
+  reopenClass: defineOperation(
+    ['enrolled'],
+    ({ admin }, classId) => admin.post(`/classes/${classId}/reopen`),
+    prepareClosedClass,
+  ),
+  renewClass: defineOperation(
+    ['enrolled'],
+    ({ admin, classId, studentId }, input) =>
+      admin.post(`/classes/${classId}/renew`, { ...input, studentIds: [studentId] }),
+    prepareClassInput,
+  ),
+  cancelLesson: defineOperation(['enrolled'], ({ admin, lessonId }) =>
+    admin.post(`/lessons/${lessonId}/cancel`, {}),
+  ),
+  saveAttendance: defineOperation(['enrolled'], ({ admin, lessonId, studentId }) =>
+    admin.put(`/lessons/${lessonId}/attendance`, {
+      marks: [{ studentId, mark: 'absent', updatedAt: '2027-03-10T12:00:00Z' }],
+    }),
+  ),
+  saveGrades: defineOperation(
+    ['enrolled'],
+    ({ admin, studentId }, { id }) =>
+      admin.put(`/assessments/${id}/grades`, { grades: [{ studentId, score: 2 }] }),
+    ({ admin, classId }) => createTestAssessment(admin, classId, { date: '2027-03-10' }),
+  ),
+
+  changeCurrency: defineOperation(['new'], ({ admin, unitId }) =>
+    admin.patch(`/units/${unitId}`, { currency: 'JPY' }),
+  ),
+  createInvoice: defineOperation(['new', 'archived'], ({ admin, studentId }) =>
+    admin.post('/invoices', {
+      studentId,
+      kind: 'tuition',
+      items: [{ description: 'English B1', quantity: 1, unitPrice: '100.50' }],
+      installmentCount: 1,
+    }),
+  ),
+  createExpense: defineOperation(['new'], ({ admin }) =>
+    admin.post('/expenses', { category: 'Rent', amount: '100.50' }),
+  ),
+  recordPayment: defineOperation(['enrolled'], ({ admin, installmentId }) =>
+    admin.post(`/installments/${installmentId}/payments`, { amount: '60.00', method: 'cash' }),
+  ),
+  settleInstallment: defineOperation(['enrolled'], ({ admin, installmentId }) =>
+    admin.post(`/installments/${installmentId}/payments`, { amount: '90.00', method: 'cash' }),
+  ),
+  reversePayment: defineOperation(['enrolled'], ({ admin, paymentId }) =>
+    admin.post(`/payments/${paymentId}/reverse`, { reason: 'Wrong student' }),
+  ),
+  renegotiateInvoice: defineOperation(['enrolled'], ({ admin, invoiceId }) =>
+    admin.post(`/invoices/${invoiceId}/renegotiate`, { installmentCount: 2, firstDueDate: '2027-05-10' }),
+  ),
+
+  editTitle: defineOperation(['enrolled'], ({ admin, materialIds }) =>
+    admin.patch(`/material-titles/${materialIds[0]}`, { price: '160.00' }),
+  ),
+  issueCopies: defineOperation(['enrolled'], ({ admin, studentId, materialIds }) =>
+    admin.post(`/students/${studentId}/materials`, { materialIds }),
+  ),
+  writeOffCopy: defineOperation(['enrolled'], ({ admin, materialIds }) =>
+    postMaterialTransaction(admin, materialIds[0], 'adjust'),
+  ),
+};
+
+export type OperationName = keyof typeof operations;
