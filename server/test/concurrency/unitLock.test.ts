@@ -32,6 +32,8 @@ test("more blocked writes than the pool has connections do not delay another uni
   const { blockedWrites, otherResponse } = await runInTransaction(await admin.createContext(), async () => {
     const writes = Array.from({ length: 2 * server.pool.options.max }, () => createTestStudent(admin));
     await waitForBlockedBackend(server.database);
+    // The server has received every write once it answers a later read.
+    await admin.get('/people');
     return { blockedWrites: writes, otherResponse: await otherAdmin.post('/tasks', { title: 'Call Ana' }) };
   });
   await Promise.all(blockedWrites);

@@ -10,7 +10,6 @@ const server = await startTestServer();
 const COPY_COUNT = 12;
 const DELAY_STEP_MS = 3;
 
-// Both requests lock the copy and the invoice counter. In opposite orders they would deadlock, with a 500.
 test('an enrolment with a book and a concurrent withdrawal of that copy: one succeeds, one gets 409', async () => {
   const { admin, unit } = await createTestSchool(server);
   await updateTestSettings(server, unit.id, { autoCollect: true });

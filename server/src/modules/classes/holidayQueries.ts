@@ -52,7 +52,7 @@ export function insertHoliday({ database, unit }: UnitContext, values: DateRange
     .executeTakeFirstOrThrow();
 }
 
-export function lockOpenClassesInRange({ database, unit }: UnitContext, { startDate, endDate }: DateRange) {
+export function findOpenClassesInRange({ database, unit }: UnitContext, { startDate, endDate }: DateRange) {
   return database
     .selectFrom('classes')
     .selectAll()
@@ -60,8 +60,6 @@ export function lockOpenClassesInRange({ database, unit }: UnitContext, { startD
     .where('closedAt', 'is', null)
     .where('endDate', '>=', startDate)
     .where('startDate', '<=', endDate)
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
 }
 

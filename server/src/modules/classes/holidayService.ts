@@ -10,7 +10,7 @@ import {
   findHolidays,
   findHolidaysInRange,
   insertHoliday,
-  lockOpenClassesInRange,
+  findOpenClassesInRange,
 } from './holidayQueries.js';
 import type { CreateHolidayInput, Holiday, HolidayQuery } from './holidaySchemas.js';
 import { insertLessons } from './lessonQueries.js';
@@ -42,7 +42,7 @@ async function recordHolidayActivity(
 export async function createHoliday(context: UnitContext, input: CreateHolidayInput): Promise<Holiday> {
   const values = { ...input, endDate: input.endDate ?? input.startDate };
   validateDateRange(values, MAX_HOLIDAY_DAY_COUNT);
-  const classIds = (await lockOpenClassesInRange(context, values)).map((schoolClass) => schoolClass.id);
+  const classIds = (await findOpenClassesInRange(context, values)).map((schoolClass) => schoolClass.id);
   const holiday = await insertHoliday(context, values);
   const cancelledLessons = await cancelHolidayLessons(context, holiday, classIds);
   await recordHolidayActivity(context, 'holiday_created', holiday, classIds);
@@ -79,7 +79,7 @@ async function generateSkippedLessons(
 export async function deleteHoliday(context: UnitContext, id: string): Promise<void> {
   const holiday = await findHoliday(context, id);
   if (!holiday) throw new NotFoundError('holiday', id);
-  const classes = await lockOpenClassesInRange(context, holiday);
+  const classes = await findOpenClassesInRange(context, holiday);
   const classIds = classes.map((schoolClass) => schoolClass.id);
   await deleteHolidayRow(context, id, classIds);
   await generateSkippedLessons(context, classes, holiday);

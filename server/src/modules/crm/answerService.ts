@@ -10,7 +10,7 @@ import { askAssistant } from './assistantService.js';
 import { countAiReplies, findInteraction, findReplyTo } from './interactionQueries.js';
 import { queueReply } from './interactionService.js';
 import { isPersonRequest } from './messageIntent.js';
-import { findLead, findLeadForUpdate, updateLeadRow, type LeadRow } from './queries.js';
+import { findLead, findLeadRow, updateLeadRow, type LeadRow } from './queries.js';
 import { getReplyState } from './replyWindow.js';
 import { publishLeadChange, recordLeadActivity } from './service.js';
 
@@ -71,7 +71,7 @@ export async function answerLead(
 
   await runInTransaction(unitContext, async (context) => {
     // Staff may have replied, or the lead opted out or was anonymized, while the model was running.
-    const lead = await findLeadForUpdate(context, question.leadId);
+    const lead = await findLeadRow(context, question.leadId);
     if (!lead || lead.whatsappOptOut || !(await findInteraction(context, interactionId))) return;
     const blockingReason = initialBlockingReason ?? (await findBlockingReason(context, lead));
     if (blockingReason || !result?.reply) {

@@ -8,11 +8,6 @@ export interface KnownContact {
   studentId: string | null;
 }
 
-/** Held until commit, so that concurrent first messages of one sender create one lead. */
-export async function lockUnitInbox({ database, unit }: UnitContext) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`inbox:${unit.id}`}, 0))`.execute(database);
-}
-
 /** The guardian, student or teacher with one of `phones`. An earlier phone wins, then a guardian. */
 export async function findKnownContact({ database, unit }: UnitContext, phones: string[]) {
   const { rows } = await sql<KnownContact>`
@@ -31,7 +26,7 @@ export async function findKnownContact({ database, unit }: UnitContext, phones: 
 }
 
 /** Prefers the lead with `userId`, then an earlier phone, then the latest activity. */
-export function lockSenderLead(context: UnitContext, phones: string[], userId: string | null) {
+export function findSenderLead(context: UnitContext, phones: string[], userId: string | null) {
   return selectVisibleLeads(context)
     .selectAll()
     .where(sql<boolean>`(whatsapp_user_id = ${userId} or phone = any(${phones}))`)
@@ -39,7 +34,6 @@ export function lockSenderLead(context: UnitContext, phones: string[], userId: s
     .orderBy(sql`array_position(${phones}::text[], phone)`)
     .orderBy('lastActivityAt', 'desc')
     .limit(1)
-    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 

@@ -9,13 +9,7 @@ import { optOutOfWhatsApp } from '../people/service.js';
 import { raiseTask } from '../tasks/service.js';
 import { createUnitContext } from '../units/unitContext.js';
 import { answerLeadJob, handOverLead } from './answerService.js';
-import {
-  findKnownContact,
-  lockSenderLead,
-  lockUnitInbox,
-  replaceUserId,
-  type KnownContact,
-} from './inboundQueries.js';
+import { findKnownContact, findSenderLead, replaceUserId, type KnownContact } from './inboundQueries.js';
 import { addInteraction } from './interactionService.js';
 import { isStopCommand } from './messageIntent.js';
 import { getPhoneVariants } from './phoneVariants.js';
@@ -70,7 +64,7 @@ async function raiseContactTask(
 
 async function routeMessage(context: UnitContext, message: InboundMessage): Promise<void> {
   const senderPhones = getPhoneVariants(message.phone);
-  const existingLead = await lockSenderLead(context, senderPhones, message.userId);
+  const existingLead = await findSenderLead(context, senderPhones, message.userId);
   // A sender who hides the number may still be known through the lead's phone.
   const phones = message.phone ? senderPhones : getPhoneVariants(existingLead?.phone ?? null);
   const contact = await findKnownContact(context, phones);
@@ -94,7 +88,6 @@ export async function receiveMessage(
   message: WithUnitId<InboundMessage>,
 ): Promise<void> {
   await runInTransaction(await createUnitContext(baseContext, message.unitId), async (context) => {
-    await lockUnitInbox(context);
     if (await claimInboundMessage(context, message.providerMessageId)) await routeMessage(context, message);
   });
 }

@@ -16,7 +16,7 @@ import {
 import { findLead, updateLeadRow, type LeadRow } from './queries.js';
 import { getReplyState } from './replyWindow.js';
 import type { Interaction, LogInteractionInput } from './schemas.js';
-import { getLead, lockLead, publishLeadChange } from './service.js';
+import { getLead, getLeadRow, publishLeadChange } from './service.js';
 
 export async function listInteractions(
   context: UnitContext,
@@ -43,7 +43,7 @@ export async function logInteraction(
   leadId: string,
   input: LogInteractionInput,
 ): Promise<Interaction> {
-  await lockLead(context, leadId);
+  await getLeadRow(context, leadId);
   return addInteraction(context, { ...input, leadId });
 }
 
@@ -80,7 +80,7 @@ export async function sendStaffReply(
   leadId: string,
   text: string,
 ): Promise<Interaction> {
-  const lead = await lockLead(context, leadId);
+  const lead = await getLeadRow(context, leadId);
   const replyState = await getReplyState(context, lead);
   if (replyState !== 'open') {
     throw new ConflictError('reply_unavailable', `leadId ${leadId} has replyState ${replyState}`, {

@@ -39,8 +39,8 @@ export function findLead(context: UnitContext, id: string) {
   return selectVisibleLeads(context).selectAll().select(needsReply).where('id', '=', id).executeTakeFirst();
 }
 
-export function findLeadForUpdate(context: UnitContext, id: string) {
-  return selectVisibleLeads(context).selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+export function findLeadRow(context: UnitContext, id: string) {
+  return selectVisibleLeads(context).selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 export function findLeads(context: UnitContext, { stage, search, cursor, limit }: LeadQuery) {

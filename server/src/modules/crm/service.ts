@@ -12,7 +12,7 @@ import {
   countLeadsByStage,
   deleteLeadRow,
   findLead,
-  findLeadForUpdate,
+  findLeadRow,
   findLeads,
   insertLead,
   updateLeadRow,
@@ -54,9 +54,8 @@ export async function getLead(context: UnitContext, id: string): Promise<Lead> {
   };
 }
 
-/** The row lock serializes moves, conversions and replies of one lead. */
-export async function lockLead(context: UnitContext, id: string): Promise<LeadRow> {
-  const lead = await findLeadForUpdate(context, id);
+export async function getLeadRow(context: UnitContext, id: string): Promise<LeadRow> {
+  const lead = await findLeadRow(context, id);
   if (!lead) throw new NotFoundError('lead', id);
   return lead;
 }
@@ -110,7 +109,7 @@ async function changePhone(context: UnitContext, lead: LeadRow, typedPhone: stri
 
 export async function updateLead(context: UnitContext, id: string, input: UpdateLeadInput): Promise<Lead> {
   const { stage, phone, ...columns } = input;
-  const lead = await lockLead(context, id);
+  const lead = await getLeadRow(context, id);
   await updateLeadRow(context, id, columns);
   if (phone !== undefined) await changePhone(context, lead, phone);
   if (stage) await moveLead(context, { ...lead, name: columns.name ?? lead.name }, stage);
@@ -120,7 +119,7 @@ export async function updateLead(context: UnitContext, id: string, input: Update
 
 /** Sets the stage to won. The student is created once, however often this is called. */
 export async function convertLead(context: UnitContext, id: string, input: ConvertLeadInput): Promise<Lead> {
-  const lead = await lockLead(context, id);
+  const lead = await getLeadRow(context, id);
   await moveLead(context, lead, 'won');
   if (!lead.studentId) {
     const student = await createPerson(context, {
@@ -139,7 +138,7 @@ export async function convertLead(context: UnitContext, id: string, input: Conve
 
 /** Also deletes the lead's interactions, messages and tasks. */
 export async function deleteLead(context: UnitContext, id: string): Promise<void> {
-  const lead = await lockLead(context, id);
+  const lead = await getLeadRow(context, id);
   await deleteLeadRow(context, id);
   await recordLeadActivity(context, 'lead_deleted', lead);
   await publishLeadChange(context, id);

@@ -9,7 +9,7 @@ export function publishStudentChanges(context: UnitContext, rows: { studentId: s
   );
 }
 
-/** Fixes each outcome and finishes its enrolment. The caller holds the class lock. */
+/** Fixes each outcome and finishes its enrolment. */
 export async function finishEnrolments(
   context: UnitContext,
   outcomes: EnrolmentOutcome[],
@@ -18,7 +18,7 @@ export async function finishEnrolments(
   await publishStudentChanges(context, await updateFinishedEnrolments(context, outcomes, endDate));
 }
 
-/** Undoes `finishEnrolments` for the class and returns the enrolment ids. The caller holds the class lock. */
+/** Undoes `finishEnrolments` for the class and returns the enrolment ids. */
 export async function reactivateEnrolments(context: UnitContext, classId: string): Promise<string[]> {
   const enrolments = await updateReactivatedEnrolments(context, classId);
   await publishStudentChanges(context, enrolments);

@@ -8,7 +8,6 @@ import { getClass } from '../classes/service.js';
 import { generateDefaultContracts } from '../documents/contractService.js';
 import { createTuitionInvoice, previewTuitionInvoice } from '../finance/tuitionService.js';
 import { issueMaterials } from '../inventory/issueService.js';
-import { lockMaterialRows } from '../inventory/queries.js';
 import { assertNotArchived, getPerson } from '../people/service.js';
 import { findEnrolment, findEnrolments } from './queries.js';
 import type {
@@ -83,8 +82,6 @@ export async function createEnrolment(
   const { tuitionAmount, installmentCount } = await getClass(context, enrolment.classId);
   const terms = { tuitionAmount, installmentCount, discountPct, startDate };
   const materialIds = input.materialIds ?? [];
-  // Copies are locked before the invoice counter, as in a withdrawal, so that the two cannot deadlock.
-  await lockMaterialRows(context, materialIds);
   const tuition = await createTuitionInvoice(context, { ...terms, enrolmentId, studentId, className });
   await issueMaterials(context, { enrolmentId, studentId, materialIds });
   const contractOutcomes = await generateDefaultContracts(context, [enrolmentId]);

@@ -3,7 +3,7 @@ import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { createInvoice } from '../finance/invoiceService.js';
 import { getUnitSettings } from '../units/queries.js';
-import { findMaterialsByIds, lockMaterialRows } from './queries.js';
+import { findMaterialsByIds } from './queries.js';
 import type { Material } from './schemas.js';
 import {
   applyStatusChange,
@@ -47,7 +47,6 @@ async function createCopyInvoices(
 export async function issueMaterials(context: UnitContext, input: IssueMaterialsInput): Promise<Material[]> {
   const { studentId, materialIds, note } = input;
   if (materialIds.length === 0) return [];
-  await lockMaterialRows(context, materialIds);
   const materials = await findMaterialsByIds(context, materialIds);
   const missingId = materialIds.find((id) => !materials.some((material) => material.id === id));
   if (missingId) throw new NotFoundError('material', missingId);

@@ -82,19 +82,6 @@ export function findMaterials(context: UnitContext, filter: MaterialQuery & { st
   return query.limit(filter.limit + 1).execute();
 }
 
-/** Locks in id order, so that requests with overlapping `ids` cannot deadlock. */
-export async function lockMaterialRows({ database, unit }: UnitContext, ids: string[]) {
-  if (ids.length === 0) return;
-  await database
-    .selectFrom('materials')
-    .select('id')
-    .where('unitId', '=', unit.id)
-    .where('id', 'in', ids)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
-
 export type MaterialBatch = Pick<Insertable<Materials>, 'title' | 'format' | 'isbn' | 'textbookUrl'> & {
   catalogueItemId?: string;
   price: string;

@@ -3,7 +3,6 @@ import type { MaterialAdjustment } from '../../database/schema.generated.js';
 import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { cancelUnpaidInvoice } from '../finance/invoiceService.js';
 import { issueMaterials } from './issueService.js';
-import { lockMaterialRows } from './queries.js';
 import type { CreateMaterialTransactionInput, Material, MaterialTransaction } from './schemas.js';
 import { getMaterial } from './service.js';
 import {
@@ -91,8 +90,6 @@ export async function createMaterialTransaction(
   materialId: string,
   input: CreateMaterialTransactionInput,
 ): Promise<MaterialTransaction> {
-  // The row lock serializes concurrent requests for the same materialId.
-  await lockMaterialRows(context, [materialId]);
   await operationByType[input.type](context, await getMaterial(context, materialId), input);
   const [transaction] = await findMaterialTransactions(context, { materialId }, { limit: 1 });
   if (!transaction) throw new NotFoundError('materialTransaction of material', materialId);

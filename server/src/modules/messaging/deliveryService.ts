@@ -12,7 +12,13 @@ import { enqueueJob } from '../../jobs/defineJob.js';
 import { createUnitContext } from '../units/unitContext.js';
 import { raiseFailureTasks, type MessageFailure } from './failureTasks.js';
 import { getDeliveryJob, type DeliveryPayload, type DeliveryStatus, type WithUnitId } from './jobs.js';
-import { findMessage, findPhoneNumberId, lockMessage, updateMessage, type MessageRow } from './queries.js';
+import {
+  findMessage,
+  findMessageByProviderId,
+  findPhoneNumberId,
+  updateMessage,
+  type MessageRow,
+} from './queries.js';
 import { messageStatusSchema } from './schemas.js';
 import { publishMessageChanges } from './service.js';
 
@@ -99,7 +105,7 @@ async function recordAttempt(
   result: AttemptResult,
 ): Promise<void> {
   await runInTransaction(unitContext, async (context) => {
-    const message = await lockMessage(context, 'id', messageId);
+    const message = await findMessage(context, messageId);
     // A status can arrive through the webhook before the attempt returns.
     if (message?.status !== 'queued') return;
     if ('reason' in result) await recordFailure(context, message, result);
@@ -131,8 +137,8 @@ export async function applyDeliveryStatus(
 ): Promise<void> {
   await runInTransaction(await createUnitContext(baseContext, unitId), async (context) => {
     const message = messageId
-      ? await lockMessage(context, 'id', messageId)
-      : await lockMessage(context, 'providerMessageId', providerMessageId);
+      ? await findMessage(context, messageId)
+      : await findMessageByProviderId(context, providerMessageId);
     if (!message) return;
     if (status !== 'failed') return recordProgress(context, message, status, providerMessageId);
 

@@ -35,8 +35,8 @@ export function findMessage(context: UnitContext, id: string) {
   return selectVisibleMessages(context).where('id', '=', id).executeTakeFirst();
 }
 
-export function lockMessage(context: UnitContext, column: 'id' | 'providerMessageId', value: string) {
-  return selectVisibleMessages(context).where(column, '=', value).forNoKeyUpdate().executeTakeFirst();
+export function findMessageByProviderId(context: UnitContext, providerMessageId: string) {
+  return selectVisibleMessages(context).where('providerMessageId', '=', providerMessageId).executeTakeFirst();
 }
 
 /** One statement for any number of rows. Skips a reminder that its installment already has for that dueDate. */

@@ -95,13 +95,10 @@ export async function updateDisplayName(
     .execute();
 }
 
-/** The row locks serialize two users who disable each other at the same time. */
-export function lockActiveUsers({ database }: Context, unitId: string, role: UserRole) {
+export function findActiveUsers({ database }: Context, unitId: string, role: UserRole) {
   return database
     .selectFrom('users')
     .select(['id', hasPassword])
     .where((user) => user.and({ unitId, role, active: true }))
-    .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
 }

@@ -8,7 +8,7 @@ import { recordActivity } from '../activity/service.js';
 import { revokeAccess } from '../auth/passwordService.js';
 import type { CurrentUser } from '../auth/schemas.js';
 import { toCurrentUser } from '../auth/sessionService.js';
-import { findUser, findUsers, lockActiveUsers, updateDisplayName, updateUserRow } from './queries.js';
+import { findUser, findUsers, findActiveUsers, updateDisplayName, updateUserRow } from './queries.js';
 import type { UpdateUserInput, User, UserQuery } from './schemas.js';
 
 export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
@@ -48,7 +48,7 @@ export async function setUserEmail(context: Context, id: string, email: string):
 }
 
 async function assertAnotherAdminIsActive(context: RequestContext, user: User): Promise<void> {
-  const activeUsers = await lockActiveUsers(context, user.unitId, user.role);
+  const activeUsers = await findActiveUsers(context, user.unitId, user.role);
   const otherUsers = activeUsers.filter(({ id }) => id !== user.id);
   // A user who disables their own account must leave someone who can already sign in.
   const successors =
