@@ -1,10 +1,12 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ALL_ROLES } from '../../src/http/defineRoute.js';
 import { routes } from '../../src/routes.js';
+import { createTestSchool } from '../factories/accounts.js';
 import { createTestClient } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { accessCases, sendRequest } from './accessCases.js';
-import { createAccessFixture, type AccessRequest } from './accessFixture.js';
+import { createAccessFixture, createOwners, type AccessRequest } from './accessFixture.js';
+import { readUnitRows } from './readUnitRows.js';
 
 const server = await startTestServer();
 const protectedRoutes = routes.filter((route) => route.roles !== 'public');
@@ -35,12 +37,18 @@ describe.each(protectedRoutes.filter((route) => accessCases[route.operationId]))
   });
 
   test("discloses nothing to users outside the record's scope", async () => {
+    const { privateIds, sharedWith } = accessRequest;
     for (const [label, outsider] of Object.entries(outsiders)) {
       const response = await sendRequest(outsider, route, accessRequest);
       if (!route.roles.includes(outsider.user.role)) {
         expect(response.status, label).toBe(403);
-      } else if (accessRequest.privateIds) {
-        const disclosedIds = accessRequest.privateIds.filter((id) => response.text?.includes(id));
+      } else if (
+        sharedWith === 'network' ||
+        (sharedWith === 'unit' && outsider.user.unitId === owners.unit.id)
+      ) {
+        expect(response.serverError, label).toBe(false);
+      } else if (privateIds) {
+        const disclosedIds = privateIds.filter((id) => response.text?.includes(id));
         expect({ disclosedIds, failed: response.serverError }, label).toEqual({
           disclosedIds: [],
           failed: false,
@@ -51,10 +59,30 @@ describe.each(protectedRoutes.filter((route) => accessCases[route.operationId]))
     }
   });
 
-  // Runs last, because it may change the records. It proves that the refused request was a valid one.
-  test('succeeds for the least privileged owner', async () => {
+  /** A successful write changes its records, so it gets records that no other test uses. */
+  async function getIsolatedFixture() {
+    if (route.method === 'get') return { owners, accessRequest };
+    const newOwners = await createOwners(server);
+    return { owners: newOwners, accessRequest: await accessCases[route.operationId](newOwners) };
+  }
+
+  if (route.method !== 'get') {
+    test("changes none of the unit's rows when another unit's admin sends it", async () => {
+      const rowsBefore = await readUnitRows(server, owners.unit.id);
+      const { admin } = await createTestSchool(server, { parentUnitId: owners.franchisor.user.unitId });
+      await sendRequest(admin, route, accessRequest);
+      expect(await readUnitRows(server, owners.unit.id)).toEqual(rowsBefore);
+    });
+  }
+
+  // Proves that the refused request is a valid one, and that a leak of privateIds would be visible.
+  test('succeeds for the least privileged owner, with its privateIds', async () => {
+    const fixture = await getIsolatedFixture();
     const role = ALL_ROLES.findLast((candidate) => route.roles.includes(candidate));
-    const response = await sendRequest(owners[role], route, accessRequest);
+    const response = await sendRequest(fixture.owners[role], route, fixture.accessRequest);
+    const { privateIds } = fixture.accessRequest;
     expect(response.ok, response.text).toBe(true);
+    expect(privateIds).not.toEqual([]);
+    for (const id of privateIds ?? []) expect(response.text).toContain(id);
   });
 });

@@ -60,10 +60,12 @@ export interface AccessRequest {
   /** Sent as the multipart part `file`, with `body` as the other fields. */
   file?: { name: string; content: Buffer };
   /**
-   * For a request that an outsider may also make, such as a list: the ids that the outsider's response
-   * must not contain. Without it, an outsider must get 404.
+   * For a request that an outsider may also make, such as a list: ids or other values that the owner's response
+   * contains, and an outsider's must not. Without it or `sharedWith`, an outsider must get 404.
    */
   privateIds?: string[];
+  /** `unit`: only other units' users are outsiders. `network`: the response holds no unit's stored data. */
+  sharedWith?: 'unit' | 'network';
 }
 
 /** By operationId: creates records that belong to the owners, and returns a valid request for them. */

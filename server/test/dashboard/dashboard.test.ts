@@ -65,15 +65,21 @@ test('the overdue amount is the unpaid principal due before today', async () => 
   expect(await getMoneyFigures(admin)).toMatchObject({ overdueAmount: '40.00', overdueStudentCount: 1 });
 });
 
-test('active students exclude teachers and paused students, and new ones joined this month', async () => {
+test('new students are those who joined in the current month', async () => {
   const { admin } = await createTestSchool(server);
   server.adapters.clock.setTime('2027-03-01T02:00:00Z');
   await createTestStudent(admin);
   server.adapters.clock.setTime('2027-03-10T15:00:00Z');
   await createTestStudent(admin);
+  expect(await getDashboard(admin)).toMatchObject({ activeStudentCount: 2, newStudentCount: 1 });
+});
+
+test('student counts exclude teachers and paused students', async () => {
+  const { admin } = await createTestSchool(server);
+  await createTestStudent(admin);
   await createTestStudent(admin, { status: 'paused' });
   await createTestTeacher(admin);
-  expect(await getDashboard(admin)).toMatchObject({ activeStudentCount: 2, newStudentCount: 1 });
+  expect(await getDashboard(admin)).toMatchObject({ activeStudentCount: 1, newStudentCount: 1 });
 });
 
 test('attendance covers the 30 days that end today', async () => {

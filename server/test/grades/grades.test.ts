@@ -167,17 +167,25 @@ test.each([0, -2])('createAssessment returns 400 for weight %s', async (weight) 
 });
 
 describe('gradebooks', () => {
-  test("getGradebook gives each student's final grade and attendance, and the class's averages", async () => {
+  test("getGradebook gives each student's final grade and attendance", async () => {
+    const { teacher, classId, lessons, ana, bruno } = await createGradedClassroom();
+    await createScoredAssessment(teacher, classId, { [ana.id]: 9, [bruno.id]: 6 });
+    await saveTestMarkSeries(teacher, lessons, ana.id, ['present']);
+    expect(await readBody(teacher.get(`/classes/${classId}/gradebook`))).toMatchObject({
+      students: [
+        { finalGrade: 9, attendancePct: 100 },
+        { finalGrade: 6, attendancePct: 0 },
+      ],
+    });
+  });
+
+  test("getGradebook gives the class's averages", async () => {
     const { teacher, classId, lessons, ana, bruno } = await createGradedClassroom();
     await createScoredAssessment(teacher, classId, { [ana.id]: 9, [bruno.id]: 6 });
     await saveTestMarkSeries(teacher, lessons, ana.id, ['present']);
     expect(await readBody(teacher.get(`/classes/${classId}/gradebook`))).toMatchObject({
       averageGrade: 7.5,
       attendancePct: 50,
-      students: [
-        { finalGrade: 9, attendancePct: 100 },
-        { finalGrade: 6, attendancePct: 0 },
-      ],
     });
   });
 

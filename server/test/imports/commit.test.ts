@@ -74,21 +74,24 @@ describe('commitImport', () => {
     expect(installments).toMatchObject([{ amount: '300.00', dueDate: '2027-02-10', status: 'overdue' }]);
   });
 
-  test('creates no tuition invoice, payment, contract or message, and one activity', async () => {
+  test('creates no tuition invoice, payment, contract or message', async () => {
     const { unit, admin } = await createSchoolWithClass({ tuitionAmount: '1000' });
     await updateTestSettings(server, unit.id, { autoCollect: true });
     await createDefaultTemplate(admin);
-    const { activities } = await countRows(unit.id, ['activities']);
     await commitTestImport(admin, familyFile);
-    expect(
-      await countRows(unit.id, ['invoices', 'payments', 'documents', 'outboundMessages', 'activities']),
-    ).toEqual({
+    expect(await countRows(unit.id, ['invoices', 'payments', 'documents', 'outboundMessages'])).toEqual({
       invoices: 1,
       payments: 0,
       documents: 0,
       outboundMessages: 0,
-      activities: activities + 1,
     });
+  });
+
+  test('records one activity', async () => {
+    const { unit, admin } = await createSchoolWithClass({ tuitionAmount: '1000' });
+    const { activities } = await countRows(unit.id, ['activities']);
+    await commitTestImport(admin, familyFile);
+    expect(await countRows(unit.id, ['activities'])).toEqual({ activities: activities + 1 });
   });
 
   test('skips a row that has a problem', async () => {

@@ -32,18 +32,29 @@ async function setUpOrder(
   };
 }
 
-test('acceptance check 7: an order is refused at credit 50, confirmed at 200 and received', async () => {
-  const { franchisor, admin, unit, path, getBalance, listAvailableCopies } = await setUpOrder('priced', '50');
-  const refusal = await franchisor.post(`${path}/confirm`);
-  expect(refusal.status).toBe(409);
-  expect(refusal.body).toMatchObject({ code: 'insufficient_credit', details: { shortfallAmount: '50.00' } });
+describe('acceptance check 7: an order of 100', () => {
+  test('is refused at credit 50', async () => {
+    const { franchisor, path } = await setUpOrder('priced', '50');
+    const refusal = await franchisor.post(`${path}/confirm`);
+    expect(refusal.status).toBe(409);
+    expect(refusal.body).toMatchObject({
+      code: 'insufficient_credit',
+      details: { shortfallAmount: '50.00' },
+    });
+  });
 
-  await addTestCredit(franchisor, unit.id, '150');
-  await readBody(franchisor.post(`${path}/confirm`));
-  expect(await getBalance()).toBe('100.00');
+  test('leaves 100 when it is confirmed after the credit is raised to 200', async () => {
+    const { franchisor, unit, path, getBalance } = await setUpOrder('priced', '50');
+    await addTestCredit(franchisor, unit.id, '150');
+    await readBody(franchisor.post(`${path}/confirm`));
+    expect(await getBalance()).toBe('100.00');
+  });
 
-  await readBody(admin.post(`${path}/receive`));
-  expect(await listAvailableCopies()).toHaveLength(5);
+  test('adds 5 available copies when it is received', async () => {
+    const { admin, path, listAvailableCopies } = await setUpOrder('confirmed', '200');
+    await readBody(admin.post(`${path}/receive`));
+    expect(await listAvailableCopies()).toHaveLength(5);
+  });
 });
 
 describe('drafts', () => {

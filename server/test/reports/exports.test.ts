@@ -79,9 +79,14 @@ describe('PDF export', () => {
 });
 
 describe('XLSX export', () => {
-  test('writes real dates and numbers, and keeps a name that starts with "=" as text', async () => {
+  test('writes real dates and numbers', async () => {
     const [, row] = await getSheetRows('delinquency', 'By student');
-    expect(row).toEqual(['=SUM(1,2)', null, new Date('2027-02-01'), 37, 333.33, 6.67]);
+    expect(row.slice(1)).toEqual([null, new Date('2027-02-01'), 37, 333.33, 6.67]);
+  });
+
+  test('keeps a name that starts with "=" as text', async () => {
+    const [, [studentName]] = await getSheetRows('delinquency', 'By student');
+    expect(studentName).toBe('=SUM(1,2)');
   });
 
   test('writes a percentage as a fraction', async () => {

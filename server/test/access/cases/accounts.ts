@@ -13,9 +13,9 @@ export const accessCases: AccessCases = {
   }),
   getUnit: ({ unit }) => ({ params: { id: unit.id } }),
   updateUnit: ({ unit }) => ({ params: { id: unit.id }, body: { legalName: 'Pinheiros Ltda.' } }),
-  getRegionOptions: () => ({ privateIds: [] }),
+  getRegionOptions: () => ({ sharedWith: 'network' }),
 
-  getIntegrations: () => ({ privateIds: [] }),
+  getIntegrations: () => ({ sharedWith: 'network' }),
   getSettings: ({ unit }) => ({ privateIds: [unit.id] }),
   updateSettings: ({ unit }) => ({ body: { autoCollect: true }, privateIds: [unit.id] }),
 
@@ -45,7 +45,7 @@ export const accessCases: AccessCases = {
       .execute();
     return {
       body: { currentPassword: password, password: 'another password' },
-      privateIds: [guardian.user.id],
+      sharedWith: 'network',
     };
   },
 

@@ -1,5 +1,5 @@
 import type { AccessCases } from '../accessFixture.js';
 
 export const accessCases: AccessCases = {
-  getCurrentUser: ({ student }) => ({ privateIds: [student.user.id] }),
+  getCurrentUser: ({ guardian }) => ({ privateIds: [guardian.user.id] }),
 };

@@ -47,9 +47,8 @@ export const accessCases: AccessCases = {
   updateLesson: createRecordCase('lessonId', { body: occurrence }),
   cancelLesson: createRecordCase('lessonId', { body: {} }),
   restoreLesson: createRecordCase('lessonId'),
-  // Every teacher of a unit may read its holidays. holidays.test.ts covers the unit boundary.
-  listHolidays: () => ({ privateIds: [] }),
-  createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, privateIds: [] }),
+  listHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id], sharedWith: 'unit' }),
+  createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, sharedWith: 'network' }),
   deleteHoliday: async (owners) => ({ params: { id: (await createHoliday(owners)).id } }),
   listEnrolments: async (owners) => ({ privateIds: [(await createRecords(owners)).enrolmentId] }),
   createEnrolment: async ({ admin, studentPerson }) => ({

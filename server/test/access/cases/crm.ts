@@ -39,7 +39,7 @@ export const accessCases: AccessCases = {
     return { params, body: { text: 'Hello!' } };
   },
   listFaqEntries: async ({ admin }) => ({ privateIds: [(await createTestFaqEntry(admin)).id] }),
-  createFaqEntry: () => ({ body: faqEntryBody, privateIds: [] }),
+  createFaqEntry: () => ({ body: faqEntryBody, sharedWith: 'network' }),
   updateFaqEntry: async ({ admin }) => ({
     params: { id: (await createTestFaqEntry(admin)).id },
     body: faqEntryBody,

@@ -22,7 +22,7 @@ export const accessCases: AccessCases = {
   listTemplates: async ({ admin }) => ({ privateIds: [(await createTestTemplate(admin)).id] }),
   createTemplate: ({ unit }) => ({ file, privateIds: [unit.id] }),
   createStarterTemplate: ({ unit }) => ({ privateIds: [unit.id] }),
-  listMergeTags: () => ({ privateIds: [] }),
+  listMergeTags: () => ({ sharedWith: 'network' }),
   getTemplate: requestTemplate,
   previewTemplate: requestTemplate,
   downloadTemplateFile: requestTemplate,

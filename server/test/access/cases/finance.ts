@@ -36,7 +36,7 @@ export const accessCases: AccessCases = {
     query: { studentId: owners.studentPerson.id },
     privateIds: [(await createPayment(owners)).amount],
   }),
-  previewInvoice: () => ({ body: { items }, privateIds: [] }),
+  previewInvoice: () => ({ body: { items }, sharedWith: 'network' }),
   createInvoice: ({ studentPerson }) => ({ body: { studentId: studentPerson.id, kind: 'tuition', items } }),
   getInvoice: async (owners) => ({ params: await getInvoiceParams(owners) }),
   cancelInvoice: async (owners) => ({ params: await getInvoiceParams(owners) }),

@@ -8,8 +8,8 @@ async function requestImport({ admin }) {
 }
 
 export const accessCases: AccessCases = {
-  createImport: ({ studentPerson }) => ({ file, privateIds: [studentPerson.id] }),
-  downloadImportExample: () => ({ privateIds: [] }),
+  createImport: () => ({ file, sharedWith: 'network' }),
+  downloadImportExample: () => ({ sharedWith: 'network' }),
   getImport: requestImport,
   listImportRows: requestImport,
   updateImport: requestImport,

@@ -13,9 +13,9 @@ export const accessCases: AccessCases = {
   listMaterials: listOwnMaterial,
   listMaterialTitles: listOwnMaterial,
   listIssuableMaterials: listOwnMaterial,
-  receiveMaterials: () => ({
+  receiveMaterials: ({ unit }) => ({
     body: { title: 'Pathways A1', format: 'physical', price: '150' },
-    privateIds: [],
+    privateIds: [unit.id],
   }),
   getMaterial: readOwnMaterial,
   getMaterialTitle: readOwnMaterial,

@@ -14,8 +14,14 @@ export const accessCases: AccessCases = {
     return { privateIds: [message.id] };
   },
   getWhatsAppConnection: ({ unit }) => ({ privateIds: [unit.id] }),
-  getReminderTemplates: () => ({ privateIds: [] }),
-  previewReminderTemplate: () => ({ body: { template: 'Hello {{payer.fullName}}!' }, privateIds: [] }),
+  async getReminderTemplates({ admin, unit }) {
+    await readBody(admin.patch('/settings', { messageTemplate: unit.id }));
+    return { privateIds: [unit.id] };
+  },
+  async previewReminderTemplate({ franchisor, unit }) {
+    await readBody(franchisor.patch(`/units/${unit.id}`, { name: unit.id }));
+    return { body: { template: 'Hello from {{unit.name}}!' }, privateIds: [unit.id] };
+  },
   previewReminder: createDebtorRequest,
   sendReminder: createDebtorRequest,
 };

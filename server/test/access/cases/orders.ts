@@ -36,7 +36,7 @@ async function createCatalogueItemRequest({ franchisor }) {
 }
 
 export const accessCases: AccessCases = {
-  listCatalogueItems: () => ({ privateIds: [] }),
+  listCatalogueItems: () => ({ sharedWith: 'network' }),
   listCatalogueCurrencies: () => ({}),
   createCatalogueItem: () => ({ body: { title: 'Pathways A1', format: 'physical' } }),
   getCatalogueItem: createCatalogueItemRequest,

@@ -3,7 +3,10 @@ import type { AccessCases } from '../accessFixture.js';
 
 export const accessCases: AccessCases = {
   listPeople: ({ studentPerson }) => ({ privateIds: [studentPerson.id] }),
-  countPeople: () => ({ privateIds: [] }),
+  async countPeople({ admin }) {
+    await createTestStudent(admin, { fullName: 'Zeca Prado' });
+    return { privateIds: [(await admin.get('/people/counts')).text] };
+  },
   createPerson: ({ studentPerson }) => ({
     body: { kind: 'student', fullName: 'Clara Carvalho', guardian: studentPerson.guardian },
   }),

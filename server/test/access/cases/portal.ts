@@ -13,7 +13,7 @@ export const accessCases: AccessCases = {
     await admin.put('/settings/payment-details', { transferInstructions: unit.id });
     return { privateIds: [unit.id] };
   },
-  savePaymentDetails: () => ({ body: {}, privateIds: [] }),
+  savePaymentDetails: () => ({ body: {}, sharedWith: 'network' }),
   getCheckout: createInstallmentRequest,
   payInstallment: createInstallmentRequest,
   reportPayment: createInstallmentRequest,

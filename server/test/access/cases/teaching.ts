@@ -20,18 +20,22 @@ function defineRecordCase(idName: string, createBody?: (studentId: string) => ob
   };
 }
 
-const listCase: AccessCases[string] = async (owners) => ({
-  privateIds: Object.values(await createRecords(owners)),
-});
+/** A case whose response lists the records' `idNames`. */
+function defineListCase(idNames: string[]): AccessCases[string] {
+  return async (owners) => {
+    const records = await createRecords(owners);
+    return { privateIds: idNames.map((idName) => records[idName]) };
+  };
+}
 
 export const accessCases: AccessCases = {
   getRoster: defineRecordCase('lessonId'),
   saveAttendance: defineRecordCase('lessonId', (studentId) => ({
     marks: [{ studentId, mark: 'present', updatedAt: EARLY_MARK_TIME }],
   })),
-  getTeacherSchedule: listCase,
+  getTeacherSchedule: defineListCase(['classId', 'lessonId', 'studentId']),
   listAttendanceRecords: defineRecordCase('studentId'),
-  listGradebooks: listCase,
+  listGradebooks: defineListCase(['classId']),
   getGradebook: defineRecordCase('classId'),
   createAssessment: defineRecordCase('classId', () => ({ title: 'Quiz', weight: 1, date: '2027-03-10' })),
   updateAssessment: defineRecordCase('assessmentId', () => ({ weight: 2 })),
@@ -41,5 +45,5 @@ export const accessCases: AccessCases = {
   listStudentScores: defineRecordCase('studentId'),
   getTranscript: defineRecordCase('studentId'),
   getTranscriptPdf: defineRecordCase('studentId'),
-  listAtRiskStudents: listCase,
+  listAtRiskStudents: defineListCase(['classId', 'studentId']),
 };
