@@ -6,7 +6,7 @@ import { createErrorResponse, failNetwork, installFakeApi } from '@/test/fakeApi
 import { createTestSession, startTestSession } from '@/test/testSession';
 import { applyOutbox } from './applyOutbox';
 import { enqueueAttendance, enqueueLessonNotes, retryBatch, saveDraftMark } from './outboxActions';
-import { getOutbox, restoreOutboxes } from './outboxStore';
+import { getOutbox, restoreOutboxes, updateOutbox } from './outboxStore';
 import { syncOutbox } from './syncOutbox';
 
 jest.mock('@/common/feedback/toastStore');
@@ -98,6 +98,40 @@ describe('updatedAt', () => {
     expect(applyOutbox({ ...roster, students: [student] }, getOutbox(user.id)).students[0].mark).toBe(
       'present',
     );
+  });
+});
+
+describe('idempotency_key_reused', () => {
+  const keyConflict = createErrorResponse(409, 'idempotency_key_reused');
+
+  function installKeyConflict(usedKey) {
+    return installFakeApi({
+      [ROUTE]: ({ headers }) => (headers['idempotency-key'] === usedKey ? keyConflict : roster),
+    });
+  }
+
+  test('the marks are sent again under a new key', async () => {
+    const [{ headers, body }] = await submitOffline();
+    const requests = installKeyConflict(headers['idempotency-key']);
+    await syncOutbox();
+    expect([requests.map((request) => request.body), getOutbox(user.id).batches]).toEqual([[body, body], []]);
+  });
+
+  test('the batch keeps waiting when the new key conflicts too', async () => {
+    await submitOffline();
+    installFakeApi({ [ROUTE]: keyConflict });
+    await syncOutbox();
+    expect(getOutbox(user.id).batches.map((batch) => batch.refusal)).toEqual([undefined]);
+  });
+
+  test('a batch that was stored with this refusal syncs after a restart', async () => {
+    await submitOffline();
+    const [batch] = getOutbox(user.id).batches;
+    await updateOutbox(user.id, () => ({ batches: [{ ...batch, refusal: 'idempotency_key_reused' }] }));
+    await restoreOutboxes();
+    installKeyConflict(batch.idempotencyKey);
+    await syncOutbox();
+    expect(getOutbox(user.id).batches).toEqual([]);
   });
 });
 

@@ -67,12 +67,18 @@ function mergeOutboxes(older: Outbox, newer: Outbox): Outbox {
   return { draftByLessonId, batches: [...older.batches, ...newer.batches] };
 }
 
+/** Earlier versions stored a key conflict as a refusal, although the server had not judged the marks. */
+function clearKeyConflict(batch: Batch): Batch {
+  return batch.refusal === 'idempotency_key_reused' ? { ...batch, refusal: undefined } : batch;
+}
+
 async function loadStorage(): Promise<void> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
   if (isStorageLoaded) return;
   isStorageLoaded = true;
   for (const [userId, outbox] of Object.entries(JSON.parse(json ?? '{}') as Record<string, Outbox>)) {
-    useOutboxStore.setState({ [userId]: mergeOutboxes(outbox, getOutbox(userId)) });
+    const storedOutbox = { ...outbox, batches: outbox.batches.map(clearKeyConflict) };
+    useOutboxStore.setState({ [userId]: mergeOutboxes(storedOutbox, getOutbox(userId)) });
   }
 }
 

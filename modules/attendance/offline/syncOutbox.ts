@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { ApiError } from '@/common/api/ApiError';
 import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
@@ -22,6 +23,12 @@ export function replaceBatch(userId: string, batch: Batch, replacement: Batch | 
       item.idempotencyKey === batch.idempotencyKey ? (replacement ?? []) : item,
     ),
   }));
+}
+
+function renewKey(userId: string, batch: Batch): string {
+  const idempotencyKey = randomUUID();
+  replaceBatch(userId, batch, { ...batch, idempotencyKey }).catch(showErrorToast);
+  return idempotencyKey;
 }
 
 /** Without this, the marks would vanish from the screens between leaving the queue and the refetch. */
@@ -59,6 +66,7 @@ async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
 async function sendWaitingBatches(): Promise<void> {
   // A failed batch delays only the later ones of its lesson, whose notes must arrive in order.
   const failedLessonIds = new Set<string>();
+  const renewedKeys = new Set<string>();
   for (let userId = getSession()?.user.id; userId; userId = getSession()?.user.id) {
     const batch = getOutbox(userId).batches.find(
       (item) => !item.refusal && !failedLessonIds.has(item.lessonId),
@@ -67,6 +75,12 @@ async function sendWaitingBatches(): Promise<void> {
     const refusedBatch = await sendBatch(userId, batch).catch(() => 'failed' as const);
     if (refusedBatch === 'failed') {
       failedLessonIds.add(batch.lessonId);
+      continue;
+    }
+    if (refusedBatch?.refusal === 'idempotency_key_reused') {
+      // The key holds a different request, so the batch is unsent. It gets one new key per sync.
+      if (renewedKeys.has(batch.idempotencyKey)) failedLessonIds.add(batch.lessonId);
+      else renewedKeys.add(renewKey(userId, batch));
       continue;
     }
     replaceBatch(userId, batch, refusedBatch).catch(showErrorToast);
