@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { render, renderHook } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/common/api/queryClient';
@@ -34,6 +34,11 @@ export function renderComponent(element, deviceOverrides = {}) {
   const { device, Providers } = createProviders(deviceOverrides);
   render(element, { wrapper: Providers });
   return { device };
+}
+
+export function renderAppHook(useHook, deviceOverrides = {}) {
+  const { device, Providers } = createProviders(deviceOverrides);
+  return { device, ...renderHook(useHook, { wrapper: Providers }) };
 }
 
 /** Renders a screen in a stack, with `params` as its route parameters. */

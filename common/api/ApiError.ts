@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Schemas } from './types';
 
-export type ApiErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout';
+/** `unconfirmed` is a mutation's `network` or `timeout`. */
+export type ApiErrorCode = Schemas['ErrorCode'] | 'network' | 'timeout' | 'unconfirmed';
 
 export class ApiError extends Error {
   constructor(
@@ -30,6 +31,16 @@ export function toApiError(status: number, body: unknown): ApiError {
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
+}
+
+/** True when a write that failed with `error` may have committed: no response arrived, or a 5xx did. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 0 || error.status >= 500);
+}
+
+/** The amount that applies now, when `error` is `amount_changed`. */
+export function getChangedAmount(error: unknown): string | undefined {
+  return hasErrorCode(error, 'amount_changed') ? z.string().safeParse(error.details.amount).data : undefined;
 }
 
 const fieldErrorsSchema = z.array(z.object({ field: z.string(), reason: z.string() })).catch([]);

@@ -3,7 +3,6 @@ import type { PickedFile } from '../device/deviceAdapters';
 import { ApiError, toApiError } from './ApiError';
 import { API_URL } from './apiUrl';
 import { sendAuthorized } from './authorization';
-import { invalidateAllQueries } from './queryClient';
 import type { ApiOutput, ApiPath } from './types';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -13,7 +12,7 @@ export interface Upload {
   /** The route's path parameters. */
   path?: Record<string, string>;
   fields?: Record<string, string>;
-  idempotencyKey?: string;
+  idempotencyKey: string;
   /** Receives the fraction sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
@@ -28,7 +27,7 @@ function sendForm(url: string, upload: Upload, headers: Record<string, string>):
     const request = new XMLHttpRequest();
     request.open('POST', url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    if (upload.idempotencyKey) request.setRequestHeader('Idempotency-Key', upload.idempotencyKey);
+    request.setRequestHeader('Idempotency-Key', upload.idempotencyKey);
     request.responseType = 'json';
     request.timeout = UPLOAD_TIMEOUT_MS;
     request.upload.onprogress = ({ loaded, total }) => upload.onProgress?.(total ? loaded / total : 0);
@@ -46,6 +45,5 @@ export async function uploadFile<TPath extends ApiPath<'post'>>(
 ): Promise<ApiOutput<'post', TPath>> {
   const url = API_URL + defaultPathSerializer(path, upload.path ?? {});
   const output = await sendAuthorized((headers) => sendForm(url, upload, headers));
-  invalidateAllQueries();
   return output as ApiOutput<'post', TPath>;
 }

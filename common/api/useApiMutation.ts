@@ -1,14 +1,11 @@
-import { useMutation, type UseMutationOptions, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
-import { invalidateAllQueries } from './queryClient';
+import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
+import { editCreatedRecord, updatePathByCreatePath } from './editCreatedRecord';
 import { requestApi } from './requestApi';
+import type { RequestInput } from './transport';
 import type { ApiInput, ApiOutput, ApiPath, Method } from './types';
+import { useIdempotentMutation } from './useIdempotentMutation';
 
-/**
- * Writes through a route, then refreshes the cached data. The same input sent again before it has
- * succeeded, as a retry or a double tap, reuses its idempotency key.
- */
+/** Writes through a route at most once per submission, then refreshes the cached data. */
 export function useApiMutation<TMethod extends Method, TPath extends ApiPath<TMethod>>(
   method: TMethod,
   path: TPath,
@@ -16,20 +13,15 @@ export function useApiMutation<TMethod extends Method, TPath extends ApiPath<TMe
     timeoutMs?: number;
   } = {},
 ): UseMutationResult<ApiOutput<TMethod, TPath>, Error, ApiInput<TMethod, TPath>> {
-  const pendingSubmission = useRef<{ inputJson: string; idempotencyKey: string }>(null);
-
-  return useMutation({
-    ...options,
-    mutationFn: async (input) => {
-      const inputJson = JSON.stringify(input);
-      if (pendingSubmission.current?.inputJson !== inputJson) {
-        pendingSubmission.current = { inputJson, idempotencyKey: randomUUID() };
-      }
-      const { idempotencyKey } = pendingSubmission.current;
-      const output = await requestApi(method, path, input, { idempotencyKey, timeoutMs: options.timeoutMs });
-      pendingSubmission.current = null;
-      invalidateAllQueries();
-      return output;
+  const updatePath = updatePathByCreatePath[path];
+  return useIdempotentMutation<ApiInput<TMethod, TPath>, ApiOutput<TMethod, TPath>>(
+    {
+      // An edited POST would add a second record. With other methods, the later body replaces the earlier.
+      getSubmissionId: (input) => JSON.stringify(method === 'post' ? [(input as RequestInput).path] : input),
+      sendInput: (input, idempotencyKey) =>
+        requestApi(method, path, input, { idempotencyKey, timeoutMs: options.timeoutMs }),
+      applyEdit: updatePath && ((saved, input) => editCreatedRecord(updatePath, saved, input)),
     },
-  });
+    options,
+  );
 }

@@ -9,6 +9,8 @@ export interface ApiPreview<TData> {
   query: UseQueryResult<TData>;
   /** True when `query.data` answers the current input. */
   isCurrent: boolean;
+  /** True while there is an input that has neither data nor an error. */
+  isLoading: boolean;
 }
 
 /** Reads a POST route that only calculates, as a form's input changes. A null input sends nothing. */
@@ -26,5 +28,5 @@ export function useApiPreview<TPath extends ApiPath<'post'>>(
     gcTime: 0,
   });
   const isCurrent = debouncedJson === inputJson && query.data !== undefined && !query.isPlaceholderData;
-  return { query, isCurrent };
+  return { query, isCurrent, isLoading: input !== null && !isCurrent && !query.isError };
 }

@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDevice, type PickedFile } from '../device/deviceAdapters';
 import { showErrorToast } from '../feedback/toastStore';
 import { ApiError } from './ApiError';
 import type { ApiOutput, ApiPath } from './types';
 import { uploadFile } from './uploadFile';
+import { useIdempotentMutation } from './useIdempotentMutation';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
@@ -34,13 +34,14 @@ export function useFileUpload<TPath extends ApiPath<'post'>>(
 ): FileUpload {
   const { pickFile } = useDevice();
   const [fraction, setFraction] = useState(0);
-  const { mutate, reset, isPending, variables, error } = useMutation({
-    mutationFn: async (file: PickedFile) => {
+  const { mutate, reset, isPending, variables, error } = useIdempotentMutation({
+    getSubmissionId: () => JSON.stringify([path]),
+    sendInput: async (file: PickedFile, idempotencyKey) => {
       if ((file.size ?? 0) > MAX_UPLOAD_BYTES) {
         throw new ApiError('payload_too_large', `file exceeds ${MAX_UPLOAD_BYTES} bytes`);
       }
       setFraction(0);
-      return uploadFile(route, { file, path, onProgress: setFraction });
+      return uploadFile(route, { file, path, idempotencyKey, onProgress: setFraction });
     },
   });
 

@@ -58,6 +58,16 @@ defineScreens([
       await findButton(page, /^Record R/).click();
     },
   },
+  {
+    name: 'finance-payment-unconfirmed',
+    path: '/delinquency',
+    prepare: async (page) => {
+      await page.route(`${API_URL}/installments/*/payments`, (route) => route.abort());
+      await openPaymentSheet(page);
+      await findButton(page, /^Record R/).click();
+      await page.getByText('Not confirmed yet').waitFor();
+    },
+  },
   { name: 'finance-invoice', path: getInvoicePath },
   {
     name: 'finance-invoice-actions',

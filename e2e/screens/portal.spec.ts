@@ -58,6 +58,18 @@ defineScreens([
     path: getPayPath,
     prepare: (page) => openTab(page, 'Transfer'),
   },
+  {
+    name: 'portal-pay-amount-changed',
+    role: 'student',
+    path: getPayPath,
+    prepare: async (page) => {
+      await page.route(`${API_URL}/installments/*/pay`, (route) =>
+        route.continue({ postData: { ...route.request().postDataJSON(), expectedAmount: '102.00' } }),
+      );
+      await findButton(page, /^Pay R/).click();
+      await findText(page, 'The amount changed').waitFor();
+    },
+  },
   defineOutcomeScreen('confirming', 'a few seconds'),
   defineOutcomeScreen('paid', 'Thank you'),
   defineOutcomeScreen('refused', 'Payment refused'),

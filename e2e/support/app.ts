@@ -50,3 +50,10 @@ export function disconnectApi(page: Page) {
 export function reconnectApi(page: Page) {
   return page.unroute(`${API_URL}/**`);
 }
+
+/** Lets the next `count` requests to `path` reach the server, and drops their responses. */
+export function dropResponses(page: Page, path: string, count: number) {
+  return page.route(API_URL + path, (route) => route.fetch().then(() => route.abort('connectionreset')), {
+    times: count,
+  });
+}

@@ -45,6 +45,13 @@ export const common = {
     readOnly: 'Offline. You can do this once you reconnect.',
     noChanges: 'Reconnect to make changes.',
   },
+  alreadySaved: {
+    title: 'Your first attempt was saved',
+    message:
+      'It went through before your last changes, so it doesn’t have them. Do you want to save the changed version as well?',
+    confirm: 'Save both',
+    cancel: 'Keep the first',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

@@ -2,6 +2,7 @@ export const errors = {
   account_disabled: 'This account is disabled. Ask your school to enable it.',
   account_exists: 'This person already has an account. Find it in Accounts.',
   already_enrolled: 'This student is already enrolled in {{className}}.',
+  amount_changed: 'The amount changed from {{expectedAmount}} to {{amount}}. Check it before you continue.',
   blank_scores_unresolved: 'Some scores are still blank. Choose zero or exempt for each.',
   capacity_below_enrolments: 'The capacity can’t be lower than the {{studentCount}} students enrolled.',
   catalogue_item_inactive: '{{title}} can no longer be ordered. Remove it from the order.',
@@ -123,5 +124,6 @@ export const errors = {
   template_type_unsupported: 'A template is a Word (DOCX) or HTML file.',
   timeout: 'The server didn’t answer in time. Check your connection and try again.',
   unauthenticated: 'Your session has ended. Sign in again.',
+  unconfirmed: 'We can’t reach your school’s server to confirm this. Try again: nothing is saved twice.',
   whatsapp_number_taken: 'Another unit already uses this WhatsApp phone number ID.',
 };

@@ -129,6 +129,8 @@ export const finance = {
   payment: {
     record: 'Record payment',
     recorded: 'Payment recorded',
+    confirming: 'Checking whether this payment was recorded…',
+    unconfirmed: 'Not confirmed yet',
     submit: 'Record {{amount}}',
     amount: 'Amount received',
     method: 'Method',

@@ -96,6 +96,13 @@ export const orders = {
       done: 'Order cancelled',
     },
   },
+  totalChanged: {
+    title: 'The total changed',
+    message:
+      'This order was repriced from {{previousAmount}} to {{amount}}. Nothing has been taken from the credit of {{unit}} yet.',
+    confirm: 'Confirm {{amount}}',
+    review: 'Review',
+  },
   refusal: {
     title: 'Not enough credit',
     total: 'Order total',
@@ -123,7 +130,7 @@ export const orders = {
     confirm_one: 'Confirm {{count}} order',
     confirm_other: 'Confirm {{count}} orders',
     confirmEffect:
-      'Each order’s total is taken from its unit’s credit. Orders without enough credit stay priced.',
+      '{{amount}} in all is taken from the units’ credit. Orders without enough credit stay priced.',
     confirmed_one: '{{count}} order confirmed',
     confirmed_other: '{{count}} orders confirmed',
     refused: 'Not enough credit',

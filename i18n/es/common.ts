@@ -47,6 +47,13 @@ export const common: typeof english = {
     readOnly: 'Sin conexión. Podrás hacerlo al reconectar.',
     noChanges: 'Vuelve a conectarte para hacer cambios.',
   },
+  alreadySaved: {
+    title: 'El primer intento se guardó',
+    message:
+      'Llegó antes de tus últimos cambios, así que no los incluye. ¿Quieres guardar también la versión modificada?',
+    confirm: 'Guardar ambos',
+    cancel: 'Dejar el primero',
+  },
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que escribiste no se ha guardado.',

@@ -4,6 +4,7 @@ export const errors: typeof english = {
   account_disabled: 'Esta cuenta está desactivada. Pide a tu escuela que la active.',
   account_exists: 'Esta persona ya tiene una cuenta. Búscala en Cuentas.',
   already_enrolled: 'Este alumno ya está matriculado en {{className}}.',
+  amount_changed: 'El importe cambió de {{expectedAmount}} a {{amount}}. Revísalo antes de continuar.',
   blank_scores_unresolved: 'Aún hay notas en blanco. Elige cero o exento para cada una.',
   capacity_below_enrolments: 'Las plazas no pueden ser menos que los {{studentCount}} alumnos matriculados.',
   catalogue_item_inactive: '{{title}} ya no se puede pedir. Quítalo del pedido.',
@@ -130,5 +131,6 @@ export const errors: typeof english = {
   template_type_unsupported: 'La plantilla debe ser un archivo de Word (DOCX) o HTML.',
   timeout: 'El servidor no respondió a tiempo. Revisa la conexión y reintenta.',
   unauthenticated: 'Tu sesión terminó. Inicia sesión de nuevo.',
+  unconfirmed: 'No podemos confirmarlo con el servidor de la escuela. Reintenta: nada se guarda dos veces.',
   whatsapp_number_taken: 'Otra sede ya usa este ID de número de WhatsApp.',
 };

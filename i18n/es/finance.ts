@@ -131,6 +131,8 @@ export const finance: typeof english = {
   payment: {
     record: 'Registrar pago',
     recorded: 'Pago registrado',
+    confirming: 'Comprobando si este pago se registró…',
+    unconfirmed: 'Aún sin confirmar',
     submit: 'Registrar {{amount}}',
     amount: 'Importe recibido',
     method: 'Forma de pago',

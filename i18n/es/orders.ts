@@ -98,6 +98,13 @@ export const orders: typeof english = {
       done: 'Pedido cancelado',
     },
   },
+  totalChanged: {
+    title: 'El total cambió',
+    message:
+      'Este pedido pasó de {{previousAmount}} a {{amount}}. Aún no se descontó nada del crédito de {{unit}}.',
+    confirm: 'Confirmar {{amount}}',
+    review: 'Revisar',
+  },
   refusal: {
     title: 'Crédito insuficiente',
     total: 'Total del pedido',
@@ -126,7 +133,7 @@ export const orders: typeof english = {
     confirm_one: 'Confirmar {{count}} pedido',
     confirm_other: 'Confirmar {{count}} pedidos',
     confirmEffect:
-      'El total de cada pedido se descuenta del crédito de su sede. Los pedidos sin crédito suficiente siguen cotizados.',
+      'En total se descuentan {{amount}} del crédito de las sedes. Los pedidos sin crédito suficiente siguen cotizados.',
     confirmed_one: '{{count}} pedido confirmado',
     confirmed_other: '{{count}} pedidos confirmados',
     refused: 'Crédito insuficiente',

@@ -47,6 +47,13 @@ export const common: typeof english = {
     readOnly: 'Sem conexão. Você poderá fazer isso ao reconectar.',
     noChanges: 'Reconecte para fazer alterações.',
   },
+  alreadySaved: {
+    title: 'A primeira tentativa foi salva',
+    message:
+      'Ela chegou antes das suas últimas alterações e ficou sem elas. Quer salvar também a versão alterada?',
+    confirm: 'Salvar as duas',
+    cancel: 'Manter a primeira',
+  },
   discard: {
     title: 'Descartar as alterações?',
     message: 'O que você digitou não foi salvo.',

@@ -4,6 +4,7 @@ export const errors: typeof english = {
   account_disabled: 'Esta conta está desativada. Peça à escola para reativá-la.',
   account_exists: 'Esta pessoa já tem uma conta. Procure em Contas.',
   already_enrolled: 'Este aluno já está matriculado em {{className}}.',
+  amount_changed: 'O valor mudou de {{expectedAmount}} para {{amount}}. Confira antes de continuar.',
   blank_scores_unresolved: 'Ainda há notas em branco. Escolha zero ou dispensa para cada uma.',
   capacity_below_enrolments: 'As vagas não podem ser menos que os {{studentCount}} alunos matriculados.',
   catalogue_item_inactive: '{{title}} não pode mais ser pedido. Remova-o do pedido.',
@@ -128,5 +129,6 @@ export const errors: typeof english = {
   template_type_unsupported: 'O modelo deve ser um arquivo do Word (DOCX) ou HTML.',
   timeout: 'O servidor não respondeu a tempo. Verifique a conexão e tente de novo.',
   unauthenticated: 'Sua sessão terminou. Entre de novo.',
+  unconfirmed: 'Não conseguimos confirmar com o servidor da escola. Tente de novo: nada é salvo duas vezes.',
   whatsapp_number_taken: 'Outra unidade já usa este ID de número do WhatsApp.',
 };

@@ -131,6 +131,8 @@ export const finance: typeof english = {
   payment: {
     record: 'Registrar pagamento',
     recorded: 'Pagamento registrado',
+    confirming: 'Verificando se este pagamento foi registrado…',
+    unconfirmed: 'Ainda sem confirmação',
     submit: 'Registrar {{amount}}',
     amount: 'Valor recebido',
     method: 'Forma de pagamento',

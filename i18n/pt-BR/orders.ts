@@ -98,6 +98,13 @@ export const orders: typeof english = {
       done: 'Pedido cancelado',
     },
   },
+  totalChanged: {
+    title: 'O total mudou',
+    message:
+      'Este pedido passou de {{previousAmount}} para {{amount}}. Nada saiu ainda do crédito de {{unit}}.',
+    confirm: 'Confirmar {{amount}}',
+    review: 'Revisar',
+  },
   refusal: {
     title: 'Crédito insuficiente',
     total: 'Total do pedido',
@@ -126,7 +133,7 @@ export const orders: typeof english = {
     confirm_one: 'Confirmar {{count}} pedido',
     confirm_other: 'Confirmar {{count}} pedidos',
     confirmEffect:
-      'O total de cada pedido sai do crédito da unidade. Os pedidos sem crédito suficiente continuam cotados.',
+      'Ao todo, {{amount}} sai do crédito das unidades. Os pedidos sem crédito suficiente continuam cotados.',
     confirmed_one: '{{count}} pedido confirmado',
     confirmed_other: '{{count}} pedidos confirmados',
     refused: 'Crédito insuficiente',

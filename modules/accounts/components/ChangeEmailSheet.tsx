@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { invalidateAllQueries } from '@/common/api/queryClient';
-import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
+import { useApiMutation } from '@/common/api/useApiMutation';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { FormSheet } from '@/common/forms/FormScreen';
 import { PasswordField, TextField } from '@/common/forms/TextField';
@@ -23,13 +22,13 @@ interface ChangeEmailSheetProps {
 export function ChangeEmailSheet({ user, onClose }: ChangeEmailSheetProps): ReactElement {
   const { t } = useTranslation('accounts');
   const isOwnAccount = useSession().user.id === user.id;
+  // With gcTime 0, the query client drops the password when the sheet closes.
+  const changeEmail = useApiMutation('put', '/users/{id}/email', { gcTime: 0 });
   const form = useAppForm({
     schema: isOwnAccount ? ownAccountSchema : otherAccountSchema,
     defaultValues: { email: user.email, currentPassword: '' },
     async onSubmit(body) {
-      // A mutation would keep the password in the query client's memory.
-      await requestApi('put', '/users/{id}/email', { path: { id: user.id }, body });
-      invalidateAllQueries();
+      await changeEmail.mutateAsync({ path: { id: user.id }, body });
       if (isOwnAccount) reloadUser().catch(showErrorToast);
       showToast(t('email.changed'));
       onClose();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestApi } from '@/common/api/requestApi';
+import { useApiMutation } from '@/common/api/useApiMutation';
 import { Notice } from '@/common/components/Notice';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
@@ -11,12 +11,13 @@ import { passwordFormSchema } from '../validation/passwordForm';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation('accounts');
+  // With gcTime 0, the query client drops both passwords when the screen closes.
+  const changePassword = useApiMutation('put', '/auth/me/password', { gcTime: 0 });
   const form = useAppForm({
     schema: passwordFormSchema,
     defaultValues: { currentPassword: '', password: '' },
     async onSubmit(body) {
-      // A mutation would keep both passwords in the query client's memory.
-      await requestApi('put', '/auth/me/password', { body });
+      await changePassword.mutateAsync({ body });
       showToast(t('password.changed'));
       goBack();
     },

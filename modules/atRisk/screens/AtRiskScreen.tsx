@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/common/api/queryClient';
 import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
 import { useApiList } from '@/common/api/useApiList';
+import { useIdempotentMutation } from '@/common/api/useIdempotentMutation';
 import { PagedList } from '@/common/components/PagedList';
 import { Screen } from '@/common/components/Screen';
 import { Text } from '@/common/components/Text';
@@ -16,21 +16,28 @@ import { describeReason } from '../describeReason';
 export function AtRiskScreen(): ReactElement {
   const { t } = useTranslation('atRisk');
   const students = useApiList('/reports/at-risk', {});
-  const createTask = useMutation({
-    async mutationFn({ studentId, fullName, unitId, reasons }: Schemas['AtRiskStudent']) {
-      // The note is stored, so it has none of the no-break spaces that joinDetails adds for display.
-      const note = reasons
-        .map((reason) => [describeReason(reason), reason.className].filter(Boolean).join(' · '))
-        .join('\n');
-      const body = { studentId, title: t('taskTitle', { name: fullName }), note };
-      // A franchisor sees every unit's students here, so the request names the student's unit.
-      await requestApi('post', '/tasks', { body }, { unitId });
-      showToast(t('taskCreated'));
-      // Waiting for the refetch keeps the button disabled until the row shows its task.
-      await queryClient.invalidateQueries();
+  const createTask = useIdempotentMutation(
+    {
+      getSubmissionId: ({ studentId }: Schemas['AtRiskStudent']) => studentId,
+      sendInput({ studentId, fullName, unitId, reasons }, idempotencyKey) {
+        // The note is stored, so it has none of the no-break spaces that joinDetails adds for display.
+        const note = reasons
+          .map((reason) => [describeReason(reason), reason.className].filter(Boolean).join(' · '))
+          .join('\n');
+        const body = { studentId, title: t('taskTitle', { name: fullName }), note };
+        // A franchisor sees every unit's students here, so the request names the student's unit.
+        return requestApi('post', '/tasks', { body }, { unitId, idempotencyKey });
+      },
     },
-    onError: showErrorToast,
-  });
+    {
+      async onSuccess() {
+        showToast(t('taskCreated'));
+        // Waiting for the refetch keeps the button disabled until the row shows its task.
+        await queryClient.invalidateQueries();
+      },
+      onError: showErrorToast,
+    },
+  );
 
   return (
     <Screen title={t('title')}>

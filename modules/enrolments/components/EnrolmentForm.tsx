@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiPreview } from '@/common/api/useApiPreview';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
@@ -47,10 +48,10 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
       discountPct: '',
       materials: [],
     },
-    async onSubmit({ student, schoolClass, materials, ...terms }) {
+    async onSubmit({ student, schoolClass, materials, ...terms }): Promise<void> {
       const materialIds = materials.map((material) => material.id);
       const enrolment = await createEnrolment.mutateAsync({
-        body: { ...terms, studentId: student.id, classId: schoolClass.id, materialIds },
+        body: { ...terms, studentId: student.id, classId: schoolClass.id, materialIds, expectedAmount },
       });
       const messages = [
         t('created.enrolled', { name: student.fullName, className: schoolClass.name }),
@@ -67,6 +68,9 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     name: ['student', 'schoolClass', 'startDate', 'discountPct'],
   });
   const terms = termsSchema.safeParse({ startDate, discountPct }).data;
+  const previewInput = schoolClass && terms ? { body: { ...terms, classId: schoolClass.id } } : null;
+  const preview = useApiPreview('/enrolments/preview', previewInput);
+  const expectedAmount = preview.isCurrent ? (preview.query.data?.tuition.plan?.total ?? '0') : undefined;
   const isBeforeClass = schoolClass && terms && terms.startDate < schoolClass.startDate;
   const classHint =
     schoolClass &&
@@ -76,7 +80,13 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     );
 
   return (
-    <FormScreen form={form} title={t('title')} submitLabel={t('enrol')} needsConnection>
+    <FormScreen
+      form={form}
+      title={t('title')}
+      submitLabel={t('enrol')}
+      isSubmitDisabled={preview.isLoading}
+      needsConnection
+    >
       <PersonField control={control} name="student" label={t('fields.student')} kind="student" />
       <ClassField
         control={control}
@@ -104,7 +114,7 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         studentId={student?.id}
         classId={schoolClass?.id}
       />
-      {schoolClass && terms && <TuitionPreview input={{ ...terms, classId: schoolClass.id }} />}
+      {schoolClass && terms && <TuitionPreview preview={preview} />}
     </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFieldErrors } from '@/common/api/ApiError';
-import type { ApiInput } from '@/common/api/types';
-import { useApiPreview } from '@/common/api/useApiPreview';
+import type { ApiOutput } from '@/common/api/types';
+import type { ApiPreview } from '@/common/api/useApiPreview';
 import { Card } from '@/common/components/Card';
 import { DetailRow } from '@/common/components/DetailRow';
 import { Notice } from '@/common/components/Notice';
@@ -12,13 +12,13 @@ import { useFormatter } from '@/common/format/useFormatter';
 
 /** The invoice that the enrolment will issue, or the reason that it issues none. */
 export function TuitionPreview({
-  input,
+  preview,
 }: {
-  input: ApiInput<'post', '/enrolments/preview'>['body'];
+  preview: ApiPreview<ApiOutput<'post', '/enrolments/preview'>>;
 }): ReactElement | null {
   const { t } = useTranslation('enrolments');
   const { formatMoney, formatDate } = useFormatter();
-  const { data, error } = useApiPreview('/enrolments/preview', { body: input }).query;
+  const { data, error } = preview.query;
   if (error) {
     const [fieldError] = getFieldErrors(error);
     return (

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { Button } from 'react-native';
-import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { createErrorResponse, failNetwork, installFakeApi } from '@/test/fakeApi';
 import { renderComponent } from '@/test/renderScreen';
 import { PaymentSheet } from './PaymentSheet';
 
@@ -139,4 +139,21 @@ test('disables the submit button offline', async () => {
   await openSheet();
   act(() => onlineManager.setOnline(false));
   expect(getSubmitButton()).toBeDisabled();
+});
+
+test('ends on the receipt when the response is lost', async () => {
+  await openSheet({ answerPayment: jest.fn(() => payment).mockImplementationOnce(failNetwork) });
+  await submitPayment();
+  expect(await screen.findByText('Payment recorded')).toBeOnTheScreen();
+});
+
+test('returns to the fields with the reason when the retry of an unconfirmed payment is refused', async () => {
+  const answerPayment = jest
+    .fn(() => createErrorResponse(409, 'invoice_cancelled'))
+    .mockReturnValueOnce(createErrorResponse(503, 'service_unavailable'));
+  await openSheet({ answerPayment });
+  await submitPayment();
+  await screen.findByText('Not confirmed yet');
+  await submitPayment();
+  expect(await screen.findByText(/invoice.*cancelled/)).toBeOnTheScreen();
 });

@@ -20,6 +20,7 @@ import { usePaymentForm, type PaymentTarget } from '../hooks/usePaymentForm';
 import { useShareReceipt } from '../hooks/useShareReceipt';
 import { getSelectionLabel } from '../invoiceLabels';
 import { PaymentFields } from './PaymentFields';
+import { PaymentRetry } from './PaymentRetry';
 
 interface PaymentConfirmationProps {
   payment: Schemas['Payment'];
@@ -68,6 +69,7 @@ export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose()
     form,
     amount,
     result,
+    unconfirmed,
     debt: { query },
   } = paymentForm;
 
@@ -76,6 +78,13 @@ export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose()
     return (
       <Sheet title={t('payment.recorded')} subtitle={result.payment.studentName} onClose={onClose}>
         <PaymentConfirmation {...result} onClose={onClose} />
+      </Sheet>
+    );
+  }
+  if (unconfirmed) {
+    return (
+      <Sheet title={t('payment.unconfirmed')} subtitle={query.data?.studentName} onClose={onClose}>
+        <PaymentRetry payment={unconfirmed} currency={query.data?.currency} />
       </Sheet>
     );
   }

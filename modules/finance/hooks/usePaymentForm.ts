@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { isOutcomeUnknown } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiPreview, type ApiPreview } from '@/common/api/useApiPreview';
+import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm, type AppForm } from '@/common/forms/useAppForm';
@@ -20,6 +22,14 @@ export interface PaymentTarget {
   receivedOn?: string;
 }
 
+export interface UnconfirmedPayment {
+  amount: string;
+  /** Null while the request is being repeated. */
+  error: Error | null;
+  /** Repeats the request without validating it, because the amount due may already reflect it. */
+  retry(): void;
+}
+
 export interface PaymentForm {
   form: AppForm<PaymentValues, PaymentValues>;
   /** What the selected installments owe on receivedOn. */
@@ -33,6 +43,8 @@ export interface PaymentForm {
   receivedOn: string | undefined;
   setReceivedOn(date: string): void;
   selection: InstallmentSelection;
+  /** Set while the last request may or may not have recorded the payment. */
+  unconfirmed: UnconfirmedPayment | undefined;
   /** Set once the payment is recorded. `amount` is the total over all its installments. */
   result: { payment: Schemas['Payment']; amount: string } | undefined;
 }
@@ -44,8 +56,10 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
   const { path, additionalInstallmentIds } = selection;
   const debtInput = { additionalInstallmentIds, receivedOn };
 
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   const recordPayment = useApiMutation('post', '/installments/{id}/payments', {
     onSuccess: playSuccessHaptic,
+    onSettled: (_payment, error) => setIsUnconfirmed(isOutcomeUnknown(error)),
   });
   const debt = useApiPreview(PREVIEW_PATH, recordPayment.isSuccess ? null : { path, body: debtInput });
   const amountDue = debt.query.data?.amountDue;
@@ -67,8 +81,11 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
   const isPartial = !recordPayment.isSuccess && Number(amount) < Number(amountDue);
   const effect = useApiPreview(PREVIEW_PATH, isPartial ? { path, body: { ...debtInput, amount } } : null);
 
+  const { variables: sentInput, error } = recordPayment;
+
   return {
-    form,
+    // A retry bypasses the form, so the latest failure is the mutation's.
+    form: { ...form, errorMessage: form.errorMessage && error ? getErrorMessage(error) : undefined },
     debt,
     partialEffect: isPartial && effect.isCurrent ? effect.query.data : undefined,
     isEffectShown: debt.isCurrent && (!isPartial || effect.isCurrent || effect.query.isError),
@@ -76,6 +93,10 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
     receivedOn,
     setReceivedOn,
     selection,
+    unconfirmed:
+      isUnconfirmed && sentInput
+        ? { amount: sentInput.body.amount, error, retry: () => recordPayment.mutate(sentInput) }
+        : undefined,
     result: recordPayment.isSuccess
       ? { payment: recordPayment.data, amount: recordPayment.variables.body.amount }
       : undefined,

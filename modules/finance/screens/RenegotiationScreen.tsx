@@ -31,7 +31,8 @@ function RenegotiationForm({ invoice }: { invoice: Schemas['Invoice'] }): ReactE
       installmentCount: String(outstandingCount || 1),
       waiveLateFees: false,
     },
-    async onSubmit(body) {
+    async onSubmit(values): Promise<void> {
+      const body = { ...values, expectedAmount: total };
       const newInvoice = await renegotiateInvoice.mutateAsync({ path, body });
       showToast(t('invoice.created', { number: newInvoice.number }));
       router.replace(`/invoices/${newInvoice.id}`);
@@ -49,6 +50,7 @@ function RenegotiationForm({ invoice }: { invoice: Schemas['Invoice'] }): ReactE
       submitLabel={
         total ? t('renegotiation.submit', { amount: formatMoney(total) }) : t('renegotiation.title')
       }
+      isSubmitDisabled={preview.isLoading}
       needsConnection
     >
       <Notice

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { hasErrorCode } from '@/common/api/ApiError';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { closeSheetThen } from '@/common/components/ActionSheet';
 import { Button } from '@/common/components/Button';
@@ -8,7 +9,7 @@ import { DetailRow } from '@/common/components/DetailRow';
 import { Column } from '@/common/components/Layout';
 import { Notice } from '@/common/components/Notice';
 import { Sheet } from '@/common/components/Sheet';
-import { showToast } from '@/common/feedback/toastStore';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { FormSheet } from '@/common/forms/FormScreen';
@@ -28,11 +29,19 @@ const overrideSchema = z.object({ overrideReason: requireText(500) });
 function OverrideSheet({ refusal, onClose }: RefusalProps): ReactElement {
   const { t } = useTranslation('orders');
   const { formatMoney } = useFormatter();
-  const confirmOrder = useApiMutation('post', '/orders/{id}/confirm');
+  const confirmOrder = useApiMutation('post', '/orders/{id}/confirm', {
+    onError(error) {
+      if (!hasErrorCode(error, 'amount_changed')) return;
+      // The shortfall in this sheet is outdated too, so the user starts again from the repriced order.
+      onClose();
+      showErrorToast(error);
+    },
+  });
   const form = useAppForm({
     schema: overrideSchema,
     defaultValues: { overrideReason: '' },
-    async onSubmit(body) {
+    async onSubmit({ overrideReason }) {
+      const body = { overrideReason, expectedAmount: refusal.total };
       await confirmOrder.mutateAsync({ path: { id: refusal.orderId }, body });
       onClose();
       showToast(t('actions.confirm.done'));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getChangedAmount } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
@@ -39,15 +40,34 @@ export function useOrderTransitions(onCreditRefusal: (refusal: CreditRefusal) =>
       }),
       confirmLabel: t(`actions.${transition}.answer`),
     });
-    if (!isConfirmed) return;
+    if (isConfirmed) await sendTransition(order, transition);
+  }
+
+  async function confirmChangedTotal(order: Schemas['Order'], total: string): Promise<void> {
+    const { currency } = order;
+    const amount = formatMoney(total, { currency });
+    const previousAmount = formatMoney(order.total, { currency });
+    const isConfirmed = await confirm({
+      title: t('totalChanged.title'),
+      message: t('totalChanged.message', { unit: order.unitName, previousAmount, amount }),
+      confirmLabel: t('totalChanged.confirm', { amount }),
+      cancelLabel: t('totalChanged.review'),
+    });
+    if (isConfirmed) await sendTransition({ ...order, total }, 'confirm');
+  }
+
+  async function sendTransition(order: Schemas['Order'], transition: OrderTransition): Promise<void> {
     const path = { id: order.id };
     try {
-      if (transition === 'confirm') await confirmOrder.mutateAsync({ path, body: {} });
+      if (transition === 'confirm')
+        await confirmOrder.mutateAsync({ path, body: { expectedAmount: order.total } });
       else await mutations[transition].mutateAsync({ path });
       showToast(t(`actions.${transition}.done`));
     } catch (error) {
       const refusal = readCreditRefusal(error);
+      const changedTotal = getChangedAmount(error);
       if (refusal) onCreditRefusal(refusal);
+      else if (changedTotal) await confirmChangedTotal(order, changedTotal);
       else showErrorToast(error);
     }
   }

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Button } from '@/common/components/Button';
@@ -10,7 +11,8 @@ import { ListRow } from '@/common/components/ListRow';
 import { ScrollScreen } from '@/common/components/Screen';
 import { Section } from '@/common/components/Section';
 import { QueryView } from '@/common/feedback/QueryView';
-import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { SubmitErrorNotice } from '@/common/feedback/SubmitErrorNotice';
+import { showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -50,13 +52,13 @@ function RefusalList({
 
 export function GroupScreen(): ReactElement {
   const { t } = useTranslation('orders');
+  const { formatMoney } = useFormatter();
   const confirm = useConfirm();
   const { id } = useLocalSearchParams<{ id: string }>();
   const groupQuery = useApiQuery('/order-groups/{id}', { path: { id } });
   const confirmGroup = useApiMutation('post', '/order-groups/{id}/confirm', {
     onSuccess: ({ confirmedOrderIds: { length: count } }) =>
       count > 0 && showToast(t('group.confirmed', { count })),
-    onError: showErrorToast,
   });
   const [openRefusal, setOpenRefusal] = useState<CreditRefusal | null>(null);
   const group = groupQuery.data;
@@ -70,23 +72,24 @@ export function GroupScreen(): ReactElement {
       ),
     ) ?? [];
 
-  async function confirmOrders(): Promise<void> {
+  async function confirmOrders({ pricedTotal, currency }: Schemas['OrderGroup']): Promise<void> {
     const question = {
       title: t('group.confirm', { count }),
-      message: t('group.confirmEffect'),
+      message: t('group.confirmEffect', { amount: formatMoney(pricedTotal, { currency }) }),
       confirmLabel: t('actions.confirm.answer'),
     };
-    if (await confirm(question)) confirmGroup.mutate({ path: { id } });
+    if (await confirm(question)) confirmGroup.mutate({ path: { id }, body: { expectedAmount: pricedTotal } });
   }
 
-  const footer = (
+  const footer = group && (
     <>
+      <SubmitErrorNotice error={confirmGroup.error} />
       {count > 0 && (
         <Button
           label={t('group.confirm', { count })}
           needsConnection
           isLoading={confirmGroup.isPending}
-          onPress={confirmOrders}
+          onPress={() => confirmOrders(group)}
         />
       )}
       <Button

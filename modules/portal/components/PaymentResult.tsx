@@ -33,10 +33,10 @@ export function PaymentResult({ state, payment, studentName }: PaymentResultProp
 
   function renderFooter(): ReactElement {
     if (state === 'confirming')
-      return <Button label={t('pay.confirming.title')} isLoading onPress={payment.pay} />;
+      return <Button label={t('pay.confirming.title')} isLoading onPress={payment.checkOutcome} />;
     if (state === 'refused') return <Button label={t('common:retry')} onPress={payment.reset} />;
     if (state === 'unknown')
-      return <Button label={t('pay.checkAgain')} needsConnection onPress={payment.pay} />;
+      return <Button label={t('pay.checkAgain')} needsConnection onPress={payment.checkOutcome} />;
     return <Button label={t('common:done')} onPress={goBack} />;
   }
 

@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '@/common/api/ApiError';
+import { hasErrorCode, isOutcomeUnknown } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
@@ -8,7 +8,10 @@ type ClosedState = 'alreadyPaid' | 'cancelled';
 export type PaymentOutcome = Schemas['ChargeOutcome']['outcome'] | ClosedState;
 
 export interface OnlinePayment {
-  pay(): void;
+  /** Charges `expectedAmount`, or nothing if the amount due differs. */
+  pay(expectedAmount: string): void;
+  /** Repeats the last request, to learn its outcome. */
+  checkOutcome(): void;
   isConfirming: boolean;
   outcome: PaymentOutcome | undefined;
   charge: Schemas['ChargeOutcome'] | undefined;
@@ -25,17 +28,21 @@ export function toClosedState(error: Error | null): ClosedState | undefined {
 
 /** Unless the server refused the request, the charge may have gone through. */
 function toOutcome(error: Error): PaymentOutcome | undefined {
-  const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
-  return isRefusal ? toClosedState(error) : 'unknown';
+  return isOutcomeUnknown(error) ? 'unknown' : toClosedState(error);
 }
 
 export function useOnlinePayment({ path, additionalInstallmentIds }: InstallmentSelection): OnlinePayment {
-  const { mutate, isPending, data, error, reset } = useApiMutation('post', '/installments/{id}/pay', {
-    onSuccess: ({ outcome }) => outcome === 'paid' && playSuccessHaptic(),
-  });
+  const { mutate, isPending, data, variables, error, reset } = useApiMutation(
+    'post',
+    '/installments/{id}/pay',
+    {
+      onSuccess: ({ outcome }) => outcome === 'paid' && playSuccessHaptic(),
+    },
+  );
   const outcome = error ? toOutcome(error) : data?.outcome;
   return {
-    pay: () => mutate({ path, body: { additionalInstallmentIds } }),
+    pay: (expectedAmount) => mutate({ path, body: { additionalInstallmentIds, expectedAmount } }),
+    checkOutcome: () => variables && mutate(variables),
     isConfirming: isPending,
     outcome,
     charge: data,

@@ -70,6 +70,20 @@ test("one charge covers every installment of the route's ids", async () => {
   ]);
 });
 
+test('after amount_changed, the next tap pays the new amount', async () => {
+  const requests = renderPayScreen({
+    [CHECKOUT_ROUTE]: jest.fn(() => ({ ...checkout, amountDue: '350.00' })).mockReturnValueOnce(checkout),
+    [PAY_ROUTE]: createErrorResponse(409, 'amount_changed', { amount: '350.00', expectedAmount: '340.00' }),
+  });
+  fireEvent.press(await screen.findByRole('button', { name: /^Pay R\$\s340/, disabled: false }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Pay R\$\s350/, disabled: false }));
+  await settleRequests();
+  expect(requests.filter(({ route }) => route === PAY_ROUTE)).toMatchObject([
+    { body: { expectedAmount: '340.00' } },
+    { body: { expectedAmount: '350.00' } },
+  ]);
+});
+
 describe('without a gateway', () => {
   test("shows the school's transfer details", async () => {
     renderPayScreen({ [CHECKOUT_ROUTE]: transferCheckout });
@@ -80,7 +94,9 @@ describe('without a gateway', () => {
     const requests = renderPayScreen({ [CHECKOUT_ROUTE]: transferCheckout, [NOTICE_ROUTE]: {} });
     fireEvent.press(await screen.findByRole('button', { name: 'I’ve paid', disabled: false }));
     await settleRequests();
-    expect(requests.filter(({ route }) => route.startsWith('POST'))).toMatchObject([{ route: NOTICE_ROUTE }]);
+    expect(requests.filter(({ route }) => route.startsWith('POST'))).toMatchObject([
+      { route: NOTICE_ROUTE, body: { expectedAmount: '340.00' } },
+    ]);
   });
 
   test('a pending notice cannot be sent again', async () => {

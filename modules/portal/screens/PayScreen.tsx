@@ -9,9 +9,9 @@ import { Notice } from '@/common/components/Notice';
 import { ScrollScreen } from '@/common/components/Screen';
 import { goBack } from '@/common/components/ScreenHeader';
 import { SegmentedControl } from '@/common/components/SegmentedControl';
-import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { QueryView } from '@/common/feedback/QueryView';
-import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { SubmitErrorNotice } from '@/common/feedback/SubmitErrorNotice';
+import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { AmountCard } from '@/modules/finance/components/AmountCard';
 import { PaymentBreakdown } from '@/modules/finance/components/PaymentBreakdown';
@@ -29,9 +29,11 @@ const methods = ['online', 'transfer'] as const;
 
 function ReportPaymentButton({
   selection: { path, additionalInstallmentIds },
+  expectedAmount,
   disabled,
 }: {
   selection: InstallmentSelection;
+  expectedAmount: string;
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation('portal');
@@ -40,16 +42,18 @@ function ReportPaymentButton({
       showToast(t('transfer.reported'));
       goBack();
     },
-    onError: showErrorToast,
   });
   return (
-    <Button
-      label={t('transfer.report')}
-      needsConnection
-      disabled={disabled}
-      isLoading={reportPayment.isPending}
-      onPress={() => reportPayment.mutate({ path, body: { additionalInstallmentIds } })}
-    />
+    <>
+      <SubmitErrorNotice error={reportPayment.error} />
+      <Button
+        label={t('transfer.report')}
+        needsConnection
+        disabled={disabled}
+        isLoading={reportPayment.isPending}
+        onPress={() => reportPayment.mutate({ path, body: { additionalInstallmentIds, expectedAmount } })}
+      />
+    </>
   );
 }
 
@@ -82,11 +86,13 @@ export function PayScreen(): ReactElement {
     const isAmountStale = checkoutQuery.isFetching;
     if (!isOnlineMethod) {
       if (noticeStatus === 'pending') return <Button label={t('common:done')} onPress={goBack} />;
-      return <ReportPaymentButton selection={selection} disabled={isAmountStale} />;
+      return (
+        <ReportPaymentButton selection={selection} expectedAmount={amountDue} disabled={isAmountStale} />
+      );
     }
     return (
       <>
-        {payment.refusal && <Notice tone="error" message={getErrorMessage(payment.refusal)} />}
+        <SubmitErrorNotice error={payment.refusal} />
         <Button
           label={
             unconfirmedAmount ? t('pay.checkAgain') : t('pay.submit', { amount: formatMoney(amountDue) })
@@ -94,7 +100,7 @@ export function PayScreen(): ReactElement {
           icon="lock-closed-outline"
           needsConnection
           disabled={isAmountStale}
-          onPress={payment.pay}
+          onPress={() => payment.pay(unconfirmedAmount ?? amountDue)}
         />
       </>
     );

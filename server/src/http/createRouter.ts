@@ -5,7 +5,7 @@ import { getClientAddress } from './clientAddress.js';
 import { createDisconnectSignal } from './connections.js';
 import type { ProtectedRoute, PublicRoute, Route } from './defineRoute.js';
 import type { FairQueue } from './FairQueue.js';
-import { runIdempotently } from './idempotency.js';
+import { findStoredResponse, readIdempotencyKey, runIdempotently } from './idempotency.js';
 import { createRequestContext } from './requestContext.js';
 import { parseUrlInput, readInput } from './requestInput.js';
 import { sendJson, sendResult, serializeResult } from './sendResult.js';
@@ -56,11 +56,19 @@ async function handleProtectedRoute(
   if (route.rateLimit) await context.rateLimits.consume(route.rateLimit, context.actor.userId);
   await runInQueue(context, exchange, context.unit.id, async () => {
     const requestInput = await readInput(context, route, request, response);
+    const isTransactional = route.method !== 'get' && route.transaction !== false;
+    const idempotencyKey = isTransactional
+      ? readIdempotencyKey(context, route.operationId, request)
+      : undefined;
+    // `prepare` precedes the transaction that claims the key, and must not run for a repeat.
+    const storedResponse =
+      route.prepare && idempotencyKey && (await findStoredResponse(context, idempotencyKey));
+    if (storedResponse) return sendJson(route, response, storedResponse.responseBody);
     const input = { ...requestInput, prepared: await route.prepare?.(context, requestInput) };
-    if (route.method === 'get' || route.transaction === false) {
+    if (!isTransactional) {
       return sendResult(context, route, response, await route.handler(context, input));
     }
-    const json = await runIdempotently(context, route.operationId, request, async (transaction) =>
+    const json = await runIdempotently(context, idempotencyKey, async (transaction) =>
       serializeResult(route, await route.handler(transaction, input)),
     );
     sendJson(route, response, json);

@@ -8,6 +8,7 @@ export const errorCodes = [
   'payload_too_large',
   'rate_limited',
   'idempotency_key_reused',
+  'amount_changed',
   'internal_error',
   'service_unavailable',
   // Accounts

@@ -1,10 +1,15 @@
 import { createHash } from 'node:crypto';
 import type { Request } from 'express';
-import { runInTransaction, type RequestContext } from '../context.js';
-import { ConflictError, InvalidFieldError } from './errors.js';
+import { runInTransaction, type Context, type RequestContext } from '../context.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from './errors.js';
 import { getRawBody } from './requestInput.js';
 
 const MAX_KEY_LENGTH = 200;
+
+export interface IdempotencyKey {
+  primaryKey: { userId: string; operationId: string; key: string };
+  requestHash: string;
+}
 
 function hashRequest(context: RequestContext, request: Request): string {
   const hash = createHash('sha256').update(`${context.unit.id} ${request.originalUrl} `);
@@ -12,45 +17,86 @@ function hashRequest(context: RequestContext, request: Request): string {
   return hash.update(getRawBody(request)).digest('base64');
 }
 
-/**
- * Runs `operation` in a transaction and returns its JSON. It commits at most once per Idempotency-Key: a repeat
- * is rolled back and gets the stored JSON.
- */
-export async function runIdempotently(
+/** Returns undefined without an Idempotency-Key header. The request's body must have been read. */
+export function readIdempotencyKey(
   context: RequestContext,
   operationId: string,
   request: Request,
-  operation: (transaction: RequestContext) => Promise<string | null>,
-): Promise<string | null> {
+): IdempotencyKey | undefined {
   const key = request.get('Idempotency-Key');
-  if (!key) return runInTransaction(context, operation);
+  if (!key) return undefined;
   if (key.length > MAX_KEY_LENGTH) {
     throw new InvalidFieldError('Idempotency-Key', 'too_big', `key exceeds ${MAX_KEY_LENGTH} characters`);
   }
-
   const primaryKey = { userId: context.actor.userId, operationId, key };
-  const requestHash = hashRequest(context, request);
-  try {
-    return await runInTransaction(context, async (transaction) => {
-      const responseBody = await operation(transaction);
-      // The insert waits for a concurrent request with the same key, and fails if that one commits.
-      await transaction.database
-        .insertInto('idempotencyKeys')
-        .values({ ...primaryKey, requestHash, responseBody, createdAt: context.now })
-        .execute();
-      return responseBody;
-    });
-  } catch (error) {
-    // A repeat fails on its key, or earlier, when a rule refuses the same change twice.
-    const storedRow = await context.database
-      .selectFrom('idempotencyKeys')
-      .select(['requestHash', 'responseBody'])
-      .where((row) => row.and(primaryKey))
-      .executeTakeFirst();
-    if (!storedRow) throw error;
-    if (storedRow.requestHash !== requestHash) {
-      throw new ConflictError('idempotency_key_reused', 'Idempotency-Key was used with a different request');
-    }
-    return storedRow.responseBody;
+  return { primaryKey, requestHash: hashRequest(context, request) };
+}
+
+/** Returns undefined when no request has committed under the key. Throws 409 when a different one has. */
+export async function findStoredResponse(
+  { database }: Context,
+  { primaryKey, requestHash }: IdempotencyKey,
+): Promise<{ responseBody: string | null } | undefined> {
+  const storedRow = await database
+    .selectFrom('idempotencyKeys')
+    .select(['requestHash', 'responseBody'])
+    .where((row) => row.and(primaryKey))
+    .executeTakeFirst();
+  if (storedRow && storedRow.requestHash !== requestHash) {
+    throw new ConflictError('idempotency_key_reused', 'Idempotency-Key was used with a different request');
   }
+  return storedRow;
+}
+
+/** Waits for a concurrent transaction that claimed the same key. Returns false if that one commits. */
+async function claimKey(
+  { database, now }: Context,
+  { primaryKey, requestHash }: IdempotencyKey,
+): Promise<boolean> {
+  const insertedRow = await database
+    .insertInto('idempotencyKeys')
+    .values({ ...primaryKey, requestHash, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+/**
+ * Claims the key, runs `operation` and stores its result, in one transaction. A repeat returns the stored
+ * result. When `operation` throws, the rollback releases the key.
+ */
+export function runIdempotently<TContext extends Context>(
+  context: TContext,
+  idempotencyKey: IdempotencyKey | undefined,
+  operation: (transaction: TContext) => Promise<string | null>,
+): Promise<string | null> {
+  return runInTransaction(context, async (transaction) => {
+    if (!idempotencyKey) return operation(transaction);
+    if (!(await claimKey(transaction, idempotencyKey))) {
+      return (await findStoredResponse(transaction, idempotencyKey))?.responseBody ?? null;
+    }
+    const responseBody = await operation(transaction);
+    await transaction.database
+      .updateTable('idempotencyKeys')
+      .set({ responseBody })
+      .where((row) => row.and(idempotencyKey.primaryKey))
+      .execute();
+    return responseBody;
+  });
+}
+
+/**
+ * For a route whose response cannot be stored with its key. Stores only the id that `createRecord` returns,
+ * so that a repeat continues with the same record.
+ */
+export async function createRecordOnce<TContext extends Context>(
+  context: TContext,
+  idempotencyKey: IdempotencyKey | undefined,
+  createRecord: (transaction: TContext) => Promise<string>,
+): Promise<string> {
+  const id = await runIdempotently(context, idempotencyKey, createRecord);
+  // Anonymization erases stored results.
+  if (id === null) throw new NotFoundError('record', 'of this Idempotency-Key');
+  return id;
 }

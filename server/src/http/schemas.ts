@@ -15,6 +15,12 @@ export const instantSchema = z.iso.datetime({ offset: true }).transform((instant
 /** An amount of zero or more in a request. `parseAmount` then checks the currency's scale. */
 export const amountSchema = z.string().regex(/^\d{1,12}(\.\d{1,6})?$/);
 
+/** The amount that the user agreed to, for an action whose amount the server calculates. */
+export const expectedAmountSchema = z
+  .string()
+  .regex(/^\d{1,18}(\.\d{1,6})?$/)
+  .optional();
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 export const booleanQuerySchema = z.enum(['true', 'false']).transform((value) => value === 'true');

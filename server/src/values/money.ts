@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { InvalidFieldError } from '../http/errors.js';
+import { ConflictError, InvalidFieldError } from '../http/errors.js';
 import { getLocale, type Language } from './language.js';
 
 /** The exclusive limit of `amountSchema`. It also bounds the totals that are calculated from such amounts. */
@@ -49,6 +49,18 @@ export function parsePositiveAmount(amount: string, currency: string, field: str
 /** `parseAmount`, then `formatAmount`: an amount from a request, ready to store. */
 export function normalizeAmount(amount: string, currency: string, field: string): string {
   return formatAmount(parseAmount(amount, currency, field), currency);
+}
+
+/** Throws 409 `amount_changed` when the request has an `expectedAmount` that differs from `amount`. */
+export function assertExpectedAmount(
+  amount: Big | string,
+  expectedAmount: string | undefined,
+  currency: string,
+): void {
+  if (expectedAmount === undefined || new Big(amount).eq(expectedAmount)) return;
+  const details = { amount: formatAmount(amount, currency), expectedAmount, currency };
+  const message = `amount is ${details.amount}, received expectedAmount ${expectedAmount}`;
+  throw new ConflictError('amount_changed', message, details);
 }
 
 export function sumAmounts(amounts: (Big | string)[]): Big {

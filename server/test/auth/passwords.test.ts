@@ -151,6 +151,19 @@ test('changePassword replaces the password', async () => {
   expect((await client.post('/auth/login', { email: account.user.email, password })).status).toBe(200);
 });
 
+test.each([
+  ['the same password', password, 204],
+  ['another password', `${password}-2`, 400],
+])(
+  'changePassword repeated under its Idempotency-Key with %s',
+  async (_description, repeatedPassword, expectedStatus) => {
+    const account = await createAccount();
+    const sendChange = (body) => account.put('/auth/me/password', body).set('Idempotency-Key', 'key');
+    await sendChange({ currentPassword, password });
+    expect((await sendChange({ currentPassword, password: repeatedPassword })).status).toBe(expectedStatus);
+  },
+);
+
 test('changePassword returns 400 for a wrong currentPassword', async () => {
   const response = await (
     await createAccount()

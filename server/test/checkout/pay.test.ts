@@ -99,3 +99,9 @@ test('a charge approved after staff took cash raises a task to refund it', async
     ['Refund or reassign R$100.00 paid online for Ana Ribeiro'],
   ]);
 });
+
+test('a repeat under the same Idempotency-Key returns the payment of the first request', async () => {
+  const payer = await createTestPayer(server);
+  const first = await readBody(payInstallment(payer).set('Idempotency-Key', 'key'));
+  expect((await payInstallment(payer).set('Idempotency-Key', 'key')).body).toEqual(first);
+});

@@ -49,3 +49,17 @@ test('a refusal does not consume the key', async () => {
   await postStudent(admin, { phone: '1' });
   expect((await postStudent(admin)).status).toBe(201);
 });
+
+test('a repeated request does not run its handler', async () => {
+  const { admin } = await createTestSchool(server);
+  const { body: student } = await postStudent(admin);
+  const renameStudent = () =>
+    admin.patch(`/people/${student.id}`, { fullName: 'Bia' }).set('Idempotency-Key', 'key-2');
+  await renameStudent();
+  // The handler would wait for this row lock.
+  const response = await server.database.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('people').select('id').where('id', '=', student.id).forUpdate().execute();
+    return renameStudent().timeout(5_000);
+  });
+  expect(response.body.fullName).toBe('Bia');
+});

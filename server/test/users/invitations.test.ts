@@ -67,12 +67,26 @@ test('without mail configuration the returned link works', async () => {
   expect([isEmailQueued, (await setPassword(token)).status]).toEqual([false, 204]);
 });
 
-test('inviteUser stores no response for an Idempotency-Key, because it holds a token', async () => {
+test('inviteUser stores only the user id for an Idempotency-Key, because the response holds a token', async () => {
   const { admin } = await createTestSchool(server);
-  await readBody(
+  const { id } = await readBody(
     admin.post('/users', { email: 'key@example.com', role: 'admin' }).set('Idempotency-Key', 'key'),
   );
-  expect(await server.database.selectFrom('idempotencyKeys').selectAll().execute()).toEqual([]);
+  expect(
+    await server.database
+      .selectFrom('idempotencyKeys')
+      .select('responseBody')
+      .where('key', '=', 'key')
+      .execute(),
+  ).toEqual([{ responseBody: id }]);
+});
+
+test('a repeated inviteUser returns the account that the first request created', async () => {
+  const { admin } = await createTestSchool(server);
+  const sendInvitation = () =>
+    admin.post('/users', { email: 'repeat@example.com', role: 'admin' }).set('Idempotency-Key', 'repeat');
+  const { id } = await readBody(sendInvitation());
+  expect((await sendInvitation()).body).toMatchObject({ id, invitationUrl: expect.any(String) });
 });
 
 test('inviteUser returns 409 email_taken for an existing email in another letter case', async () => {

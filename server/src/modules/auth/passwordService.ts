@@ -3,6 +3,7 @@ import { addHours } from 'date-fns';
 import { runInTransaction, type Context, type RequestContext } from '../../context.js';
 import type { PasswordTokenPurpose } from '../../database/schema.generated.js';
 import { HttpError, InvalidFieldError } from '../../http/errors.js';
+import { findStoredResponse, runIdempotently, type IdempotencyKey } from '../../http/idempotency.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { publishEvents } from '../../live/events.js';
 import { createUnitContext } from '../units/unitContext.js';
@@ -122,14 +123,24 @@ export async function verifyCurrentPassword(context: RequestContext, currentPass
 }
 
 /** Keeps the caller's session and ends the others. */
-export async function changePassword(context: RequestContext, input: ChangePasswordInput): Promise<void> {
+export async function changePassword(
+  context: RequestContext,
+  input: ChangePasswordInput,
+  requestKey: IdempotencyKey | undefined,
+): Promise<void> {
   const { userId, sessionId } = context.actor;
+  // A fast hash of passwords must not be stored, so a repeat is recognized by its new password instead.
+  const idempotencyKey = requestKey && { ...requestKey, requestHash: '' };
+  if (idempotencyKey && (await findStoredResponse(context, idempotencyKey))) {
+    return verifyCurrentPassword(context, input.password);
+  }
   await verifyCurrentPassword(context, input.currentPassword);
 
   const passwordHash = await hash(input.password);
-  await runInTransaction(context, async (transaction) => {
+  await runIdempotently(context, idempotencyKey, async (transaction) => {
     await assertSessionActive(transaction, sessionId);
     await updatePasswordHash(transaction, userId, passwordHash);
     await revokeAccess(transaction, userId, sessionId);
+    return null;
   });
 }

@@ -1,5 +1,6 @@
 import { getClientAddress } from '../../http/clientAddress.js';
 import { ALL_ROLES, definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
+import { readIdempotencyKey } from '../../http/idempotency.js';
 import { renderPasswordPage } from './passwordPage.js';
 import { changePassword, requestPasswordReset, setPassword } from './passwordService.js';
 import {
@@ -83,6 +84,7 @@ export const authRoutes = [
     roles: ALL_ROLES,
     body: changePasswordSchema,
     transaction: false,
-    handler: (context, { body }) => changePassword(context, body),
+    handler: (context, { body, request }) =>
+      changePassword(context, body, readIdempotencyKey(context, 'changePassword', request)),
   }),
 ];

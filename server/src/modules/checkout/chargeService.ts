@@ -2,10 +2,11 @@ import { addMinutes } from 'date-fns';
 import { z } from 'zod';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { ConflictError } from '../../http/errors.js';
+import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
 import { getTranslator } from '../../i18n/translator.js';
 import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGateway.js';
 import { enqueueJob, type Job } from '../../jobs/defineJob.js';
-import { formatCurrency } from '../../values/money.js';
+import { assertExpectedAmount, formatCurrency } from '../../values/money.js';
 import { recordPayment } from '../finance/paymentService.js';
 import { raiseTask, resolveTask } from '../tasks/service.js';
 import { createUnitContext } from '../units/unitContext.js';
@@ -16,7 +17,7 @@ import {
   updateAttempt,
   type AttemptRow,
 } from './queries.js';
-import type { ChargeOutcome, InstallmentSelection } from './schemas.js';
+import type { ChargeOutcome, PaymentRequest } from './schemas.js';
 import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
 
 const CHARGE_TIMEOUT_MS = 10_000;
@@ -63,15 +64,20 @@ export async function reportUnfinishedAttempt(
   });
 }
 
-/** Reuses the unresolved attempt of any selected installment, so that a retry or a double tap charges once. */
-async function startAttempt(context: UnitContext, selection: InstallmentSelection): Promise<AttemptRow> {
+/** Returns the attempt's id. An unresolved attempt of any selected installment is reused, and charges once. */
+async function startAttempt(
+  context: UnitContext,
+  { expectedAmount, ...selection }: PaymentRequest,
+): Promise<string> {
   await lockSelection(context, selection);
   const unresolvedAttempt = await findUnresolvedAttempt(context, getInstallmentIds(selection));
-  if (unresolvedAttempt) return unresolvedAttempt;
-  const { id } = await insertAttempt(context, await priceSelection(context, selection));
+  const charge = unresolvedAttempt ?? (await priceSelection(context, selection));
+  assertExpectedAmount(charge.amount, expectedAmount, context.unit.currency);
+  if (unresolvedAttempt) return unresolvedAttempt.id;
+  const { id } = await insertAttempt(context, charge);
   const runAt = addMinutes(context.now, ATTEMPT_CHECK_DELAY_MINUTES);
   await enqueueJob(context, checkAttemptJob, { unitId: context.unit.id, attemptId: id }, { runAt });
-  return getAttempt(context, id);
+  return id;
 }
 
 /** Returns null when the outcome is unknown. */
@@ -139,17 +145,25 @@ async function finishAttempt(
   return getAttempt(context, attempt.id);
 }
 
+function toChargeOutcome({ status, amount, paymentId }: AttemptRow): ChargeOutcome {
+  return { outcome: status, amount, paymentId };
+}
+
 /** Charges the amount due. The attempt is committed before the gateway is called. */
 export async function payInstallments(
   context: UnitContext,
-  selection: InstallmentSelection,
+  request: PaymentRequest,
+  idempotencyKey: IdempotencyKey | undefined,
 ): Promise<ChargeOutcome> {
   const gateway = context.adapters.paymentGateway;
   if (!gateway) throw new ConflictError('online_payment_unavailable', 'no payment gateway is configured');
-  const attempt = await runInTransaction(context, (transaction) => startAttempt(transaction, selection));
-  const result = await requestCharge(context, gateway, attempt);
-  const { status, amount, paymentId } = await runInTransaction(context, (transaction) =>
-    finishAttempt(transaction, attempt, result),
+  const attemptId = await createRecordOnce(context, idempotencyKey, (transaction) =>
+    startAttempt(transaction, request),
   );
-  return { outcome: status, amount, paymentId };
+  const attempt = await getAttempt(context, attemptId);
+  if (attempt.status !== 'unknown') return toChargeOutcome(attempt);
+  const result = await requestCharge(context, gateway, attempt);
+  return toChargeOutcome(
+    await runInTransaction(context, (transaction) => finishAttempt(transaction, attempt, result)),
+  );
 }

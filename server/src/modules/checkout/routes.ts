@@ -1,13 +1,14 @@
 import { defineRoute, PORTAL_ROLES, STAFF_ROLES } from '../../http/defineRoute.js';
+import { readIdempotencyKey } from '../../http/idempotency.js';
 import { payInstallments } from './chargeService.js';
 import { findPaymentDetails } from './queries.js';
 import {
   chargeOutcomeSchema,
   checkoutQuerySchema,
   checkoutSchema,
-  installmentSelectionSchema,
   paymentDetailsInputSchema,
   paymentDetailsSchema,
+  paymentRequestSchema,
 } from './schemas.js';
 import { declinePaymentNotice, getCheckout, reportPayment, savePaymentDetails } from './service.js';
 
@@ -44,16 +45,21 @@ export const checkoutRoutes = [
     path: '/installments/{id}/pay',
     roles: PORTAL_ROLES,
     transaction: false,
-    body: installmentSelectionSchema,
+    body: paymentRequestSchema,
     response: chargeOutcomeSchema,
-    handler: (context, { params, body }) => payInstallments(context, { ...body, installmentId: params.id }),
+    handler: (context, { params, body, request }) =>
+      payInstallments(
+        context,
+        { ...body, installmentId: params.id },
+        readIdempotencyKey(context, 'payInstallment', request),
+      ),
   }),
   defineRoute({
     operationId: 'reportPayment',
     method: 'post',
     path: '/installments/{id}/payment-notices',
     roles: PORTAL_ROLES,
-    body: installmentSelectionSchema,
+    body: paymentRequestSchema,
     handler: (context, { params, body }) => reportPayment(context, { ...body, installmentId: params.id }),
   }),
   defineRoute({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, idSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { additionalInstallmentIdsSchema, debtSchema } from '../finance/paymentSchemas.js';
 
 export const paymentDetailsSchema = z
@@ -20,8 +20,9 @@ export type PaymentDetailsInput = z.infer<typeof paymentDetailsInputSchema>;
 
 export const noticeStatusSchema = z.enum(['pending', 'declined']).nullable();
 
-export const installmentSelectionSchema = z.object({
+export const paymentRequestSchema = z.object({
   additionalInstallmentIds: additionalInstallmentIdsSchema.default([]),
+  expectedAmount: expectedAmountSchema,
 });
 
 export const checkoutQuerySchema = z.object({
@@ -32,9 +33,12 @@ export const checkoutQuerySchema = z.object({
 });
 
 /** Installments of one student that are paid together. */
-export interface InstallmentSelection extends z.infer<typeof installmentSelectionSchema> {
+export interface InstallmentSelection {
   installmentId: string;
+  additionalInstallmentIds: string[];
 }
+
+export type PaymentRequest = InstallmentSelection & z.infer<typeof paymentRequestSchema>;
 
 export const checkoutSchema = z
   .object({

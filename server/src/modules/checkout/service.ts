@@ -1,5 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { assertExpectedAmount } from '../../values/money.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { recordInvoiceActivity } from '../finance/notifications.js';
@@ -14,7 +15,13 @@ import {
   markNoticeDeclined,
   upsertPaymentDetails,
 } from './queries.js';
-import type { Checkout, InstallmentSelection, PaymentDetails, PaymentDetailsInput } from './schemas.js';
+import type {
+  Checkout,
+  InstallmentSelection,
+  PaymentDetails,
+  PaymentDetailsInput,
+  PaymentRequest,
+} from './schemas.js';
 import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
 
 const PIX_CURRENCY = 'BRL';
@@ -83,10 +90,14 @@ async function announceNotice(
 }
 
 /** Asks staff to confirm one transfer of the amount due. A pending notice is not repeated. */
-export async function reportPayment(context: UnitContext, selection: InstallmentSelection): Promise<void> {
+export async function reportPayment(
+  context: UnitContext,
+  { expectedAmount, ...selection }: PaymentRequest,
+): Promise<void> {
   await lockSelection(context, selection);
   const notice = await priceSelection(context, selection);
   if ((await findNoticeStatus(context, getInstallmentIds(selection))) === 'pending') return;
+  assertExpectedAmount(notice.amount, expectedAmount, context.unit.currency);
   await insertNotice(context, notice);
   await announceNotice(context, 'payment_reported', notice.installmentId, notice.amount);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { createOptionalTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, dateSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../classes/schemas.js';
 import { tuitionPreviewSchema } from '../finance/invoiceSchemas.js';
 
@@ -44,6 +44,8 @@ export const createEnrolmentSchema = z.object({
   discountPct: z.number().min(0).max(100).multipleOf(0.01).nullish(),
   /** Copies to hand over with the enrolment. */
   materialIds: z.array(idSchema).max(20).optional(),
+  /** Compared with the tuition invoice's total, or with 0 when none is issued. */
+  expectedAmount: expectedAmountSchema,
 });
 export type CreateEnrolmentInput = z.infer<typeof createEnrolmentSchema>;
 
@@ -57,7 +59,11 @@ export const createdEnrolmentSchema = z
   .meta({ id: 'CreatedEnrolment' });
 export type CreatedEnrolment = z.infer<typeof createdEnrolmentSchema>;
 
-export const enrolmentPreviewInputSchema = createEnrolmentSchema.omit({ studentId: true, materialIds: true });
+export const enrolmentPreviewInputSchema = createEnrolmentSchema.omit({
+  studentId: true,
+  materialIds: true,
+  expectedAmount: true,
+});
 export type EnrolmentPreviewInput = z.infer<typeof enrolmentPreviewInputSchema>;
 
 export const enrolmentPreviewSchema = z.object({ startDate: z.string(), tuition: tuitionPreviewSchema });

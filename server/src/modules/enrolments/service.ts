@@ -2,6 +2,7 @@ import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
+import { assertExpectedAmount } from '../../values/money.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { getClass } from '../classes/service.js';
@@ -83,6 +84,7 @@ export async function createEnrolment(
   const terms = { tuitionAmount, installmentCount, discountPct, startDate };
   const materialIds = input.materialIds ?? [];
   const tuition = await createTuitionInvoice(context, { ...terms, enrolmentId, studentId, className });
+  assertExpectedAmount(tuition.plan?.total ?? '0', input.expectedAmount, context.unit.currency);
   await issueMaterials(context, { enrolmentId, studentId, materialIds });
   const contractOutcomes = await generateDefaultContracts(context, [enrolmentId]);
   return {

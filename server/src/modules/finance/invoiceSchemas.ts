@@ -5,6 +5,7 @@ import {
   booleanQuerySchema,
   createTextSchema,
   dateSchema,
+  expectedAmountSchema,
   idSchema,
   searchSchema,
 } from '../../http/schemas.js';
@@ -153,6 +154,10 @@ export type UninvoicedEnrolment = z.infer<typeof uninvoicedEnrolmentSchema>;
 
 export const renegotiationSchema = invoiceTermsSchema.extend({ waiveLateFees: z.boolean().optional() });
 export type RenegotiationInput = z.infer<typeof renegotiationSchema>;
+
+/** `expectedAmount` is compared with the new invoice's total. */
+export const renegotiateInvoiceSchema = renegotiationSchema.extend({ expectedAmount: expectedAmountSchema });
+export type RenegotiateInvoiceInput = z.infer<typeof renegotiateInvoiceSchema>;
 
 export const updateInstallmentSchema = z.object({ dueDate: dateSchema });
 

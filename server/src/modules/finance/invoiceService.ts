@@ -3,6 +3,7 @@ import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { getTranslator } from '../../i18n/translator.js';
+import { assertExpectedAmount } from '../../values/money.js';
 import type { Activity } from '../activity/schemas.js';
 import { getPerson } from '../people/service.js';
 import { getUnitSettings } from '../units/queries.js';
@@ -15,6 +16,7 @@ import type {
   InvoiceItemInput,
   InvoicePlan,
   PreviewInvoiceInput,
+  RenegotiateInvoiceInput,
   RenegotiationInput,
 } from './invoiceSchemas.js';
 import {
@@ -129,7 +131,7 @@ export async function previewRenegotiation(
 export async function renegotiateInvoice(
   context: UnitContext,
   id: string,
-  input: RenegotiationInput,
+  { expectedAmount, ...input }: RenegotiateInvoiceInput,
 ): Promise<InvoiceDetail> {
   await lockInvoice(context, id);
   const invoice = await getInvoice(context, id);
@@ -140,7 +142,7 @@ export async function renegotiateInvoice(
   if (input.waiveLateFees && new Big(invoice.lateFee).gt(0)) {
     await announceInvoiceChange(context, 'late_fee_waived', invoice, { amount: invoice.lateFee });
   }
-  return createInvoice(context, {
+  const newInvoice = await createInvoice(context, {
     ...input,
     studentId,
     kind,
@@ -148,6 +150,8 @@ export async function renegotiateInvoice(
     items,
     renegotiatedFromInvoiceId: id,
   });
+  assertExpectedAmount(newInvoice.total, expectedAmount, newInvoice.currency);
+  return newInvoice;
 }
 
 /**

@@ -1,12 +1,12 @@
 import Big from 'big.js';
 import type { RequestContext } from '../../context.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { formatAmount } from '../../values/money.js';
+import { assertExpectedAmount, formatAmount } from '../../values/money.js';
 import { hasCancelPermission, isRefundable } from './actions.js';
 import { insertCreditTransactions, lockCreditAccounts } from './creditQueries.js';
 import { getCreditAccount } from './creditService.js';
 import type { OrderRow } from './queries.js';
-import type { ConfirmationResult, CreditRefusal, Order } from './schemas.js';
+import type { ConfirmationResult, ConfirmOrderInput, CreditRefusal, Order } from './schemas.js';
 import { getOrder } from './service.js';
 import { lockOrderFor, setOrderStatus } from './statusService.js';
 
@@ -68,9 +68,10 @@ export async function confirmLockedOrders(
 export async function confirmOrder(
   context: RequestContext,
   id: string,
-  overrideReason?: string | null,
+  { overrideReason, expectedAmount }: ConfirmOrderInput = {},
 ): Promise<Order> {
   const order = await lockOrderFor(context, id, 'confirmed');
+  assertExpectedAmount(order.total, expectedAmount, order.currency);
   const [refusal] = (await confirmLockedOrders(context, [order], overrideReason)).refusals;
   if (refusal) {
     const message = `total ${refusal.total} exceeds creditBalance ${refusal.creditBalance}`;

@@ -10,6 +10,7 @@ import {
 } from './groupService.js';
 import {
   confirmationResultSchema,
+  confirmOrderGroupSchema,
   createOrderGroupSchema,
   orderGroupSchema,
   orderGroupSummarySchema,
@@ -60,8 +61,9 @@ export const orderGroupRoutes = [
     method: 'post',
     path: '/order-groups/{id}/confirm',
     roles: ['franchisor'],
+    body: confirmOrderGroupSchema,
     response: confirmationResultSchema,
-    handler: (context, { params }) => confirmOrderGroup(context, params.id),
+    handler: (context, { params, body }) => confirmOrderGroup(context, params.id, body.expectedAmount),
   }),
   defineRoute({
     operationId: 'ungroupOrder',

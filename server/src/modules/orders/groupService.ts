@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { formatAmount } from '../../values/money.js';
+import { assertExpectedAmount, formatAmount, sumAmounts } from '../../values/money.js';
 import { canUngroup } from './actions.js';
 import { confirmLockedOrders } from './confirmationService.js';
 import { findOrderGroup, findOrderGroupLines, findOrderGroups, insertOrderGroup } from './groupQueries.js';
@@ -12,6 +12,7 @@ import {
   updateOrderPrices,
   updateOrderRows,
   WAITING_STATUSES,
+  type OrderRow,
 } from './queries.js';
 import type {
   ConfirmationResult,
@@ -33,6 +34,11 @@ function formatGroupTotal(group: OrderGroupSummary): OrderGroupSummary {
   return { ...group, total: formatAmount(group.total, group.currency) };
 }
 
+function sumPricedOrders(orders: Pick<OrderRow, 'status' | 'total'>[], currency: string): string {
+  const totals = orders.filter((order) => order.status === 'priced').map((order) => order.total);
+  return formatAmount(sumAmounts(totals), currency);
+}
+
 async function getGroupSummary(context: RequestContext, id: string): Promise<OrderGroupSummary> {
   const group = await findOrderGroup(context, id);
   if (!group) throw new NotFoundError('orderGroup', id);
@@ -50,7 +56,12 @@ export async function listOrderGroups(
 export async function getOrderGroup(context: RequestContext, id: string): Promise<OrderGroup> {
   const group = await getGroupSummary(context, id);
   const orders = await findOrderRows(toNetworkContext(context), { groupId: id });
-  return { ...group, orders: orders.map(toOrderSummary), lines: await findOrderGroupLines(context, group) };
+  return {
+    ...group,
+    pricedTotal: sumPricedOrders(orders, group.currency),
+    orders: orders.map(toOrderSummary),
+    lines: await findOrderGroupLines(context, group),
+  };
 }
 
 export async function createOrderGroup(
@@ -109,12 +120,17 @@ export async function priceOrderGroup(
 }
 
 /** Confirms the group's priced orders, oldest first, and lists those refused for insufficient credit. */
-export async function confirmOrderGroup(context: RequestContext, id: string): Promise<ConfirmationResult> {
-  await getGroupSummary(context, id);
+export async function confirmOrderGroup(
+  context: RequestContext,
+  id: string,
+  expectedAmount?: string,
+): Promise<ConfirmationResult> {
+  const { currency } = await getGroupSummary(context, id);
   const orders = await lockOrderRows(toNetworkContext(context), { groupId: id });
   const pricedOrders = orders.filter((order) => order.status === 'priced');
   if (pricedOrders.length === 0) {
     throw new ConflictError('order_status_conflict', `orderGroup ${id} has no priced order`);
   }
+  assertExpectedAmount(sumPricedOrders(orders, currency), expectedAmount, currency);
   return confirmLockedOrders(context, pricedOrders);
 }

@@ -83,7 +83,7 @@ export const orderRoutes = [
     roles: ['franchisor'],
     body: confirmOrderSchema,
     response: orderSchema,
-    handler: (context, { params, body }) => confirmOrder(context, params.id, body.overrideReason),
+    handler: (context, { params, body }) => confirmOrder(context, params.id, body),
   }),
   defineRoute({
     operationId: 'receiveOrder',

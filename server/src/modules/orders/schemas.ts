@@ -5,6 +5,7 @@ import {
   booleanQuerySchema,
   createOptionalTextSchema,
   createTextSchema,
+  expectedAmountSchema,
   idSchema,
 } from '../../http/schemas.js';
 import { materialFormatSchema, MAX_COPY_COUNT } from '../inventory/schemas.js';
@@ -124,7 +125,15 @@ export const priceOrderSchema = z.object({
 });
 export type PriceOrderInput = z.infer<typeof priceOrderSchema>;
 
-export const confirmOrderSchema = z.object({ overrideReason: createOptionalTextSchema(500) });
+export const confirmOrderSchema = z.object({
+  overrideReason: createOptionalTextSchema(500),
+  expectedAmount: expectedAmountSchema,
+});
+export type ConfirmOrderInput = z.infer<typeof confirmOrderSchema>;
+
+/** `expectedAmount` is compared with the group's `pricedTotal`. */
+export const confirmOrderGroupSchema = z.object({ expectedAmount: expectedAmountSchema });
+
 export const cancelOrderSchema = z.object({ reason: createOptionalTextSchema(500) });
 
 const orderGroupFields = { id: z.string(), name: z.string(), currency: z.string(), createdAt: z.date() };
@@ -137,6 +146,8 @@ export type OrderGroupSummary = z.infer<typeof orderGroupSummarySchema>;
 export const orderGroupSchema = orderGroupSummarySchema
   .extend({
     orders: z.array(orderSummarySchema),
+    /** The sum of the orders that await confirmation. */
+    pricedTotal: z.string(),
     /** One per title across the group. `unitPrice` is null unless all of its waiting orders share one. */
     lines: z.array(z.object({ ...priceLineFields, isWaiting: z.boolean() })),
   })

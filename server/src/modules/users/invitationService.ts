@@ -1,5 +1,6 @@
 import { runInTransaction, type RequestContext } from '../../context.js';
 import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { sendPasswordLinkJob } from '../auth/jobs.js';
 import { findCredentials } from '../auth/sessionQueries.js';
@@ -68,7 +69,7 @@ async function issueInvitation(context: RequestContext, userId: string): Promise
   return { ...user, invitationUrl, isEmailQueued };
 }
 
-async function createInvitedUser(context: RequestContext, input: CreateUserInput): Promise<InvitedUser> {
+async function createUser(context: RequestContext, input: CreateUserInput): Promise<string> {
   const holder = await getAccountHolder(context, input);
   const insertedUser = await insertUser(context, {
     ...holder,
@@ -78,15 +79,21 @@ async function createInvitedUser(context: RequestContext, input: CreateUserInput
     displayName: input.displayName ?? holder.displayName,
     language: input.language ?? context.unit.language,
   });
-  if (insertedUser) return issueInvitation(context, insertedUser.id);
+  if (insertedUser) return insertedUser.id;
   if (await findCredentials(context, input.email)) throw createEmailTakenError();
   throw new ConflictError('account_exists', 'the person or guardian already has an account');
 }
 
-export async function inviteUser(context: RequestContext, input: CreateUserInput): Promise<InvitedUser> {
-  return runInTransaction(await selectUnit(context, input), (transaction) =>
-    createInvitedUser(transaction, input),
-  );
+/** A repeat creates no second account. The first link's token was not stored, so it gets a new link. */
+export async function inviteUser(
+  context: RequestContext,
+  input: CreateUserInput,
+  idempotencyKey: IdempotencyKey | undefined,
+): Promise<InvitedUser> {
+  return runInTransaction(await selectUnit(context, input), async (transaction) => {
+    const userId = await createRecordOnce(transaction, idempotencyKey, () => createUser(transaction, input));
+    return resendInvitation(transaction, userId, {});
+  });
 }
 
 /** Issues a new link and ends the earlier ones. */

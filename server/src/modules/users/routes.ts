@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../context.js';
 import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { readIdempotencyKey } from '../../http/idempotency.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { currentUserSchema } from '../auth/schemas.js';
 import { inviteUser, resendInvitation } from './invitationService.js';
@@ -36,7 +37,8 @@ export const userRoutes = [
     response: invitedUserSchema,
     status: 201,
     transaction: false,
-    handler: (context, { body }) => inviteUser(context, body),
+    handler: (context, { body, request }) =>
+      inviteUser(context, body, readIdempotencyKey(context, 'inviteUser', request)),
   }),
   defineRoute({
     operationId: 'getUser',
