@@ -31,7 +31,7 @@ export const enrolments = {
   created: {
     enrolled: '{{name}} is enrolled in {{className}}.',
     invoice: 'Invoice issued.',
-    generated: 'Contract ready.',
+    generated: 'The contract will be ready in a moment.',
     blocked: 'The contract needs more details: see Tasks.',
   },
   tuition: {

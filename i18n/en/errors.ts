@@ -59,6 +59,7 @@ export const errors = {
     zero_installment: 'The total is too small for this many installments.',
   },
   file_damaged: 'This file is damaged or locked with a password. Open it, save a new copy and try that one.',
+  file_too_complex: 'This file is too complex to open here. Save a smaller or simpler copy and try that one.',
   file_empty: 'This file is empty. Choose another one.',
   file_inflates_too_large:
     'This file holds over 50 MB once opened. Remove large pictures or unused sheets and try again.',
@@ -120,9 +121,12 @@ export const errors = {
     'A tag is not opened or closed at “{{tag}}”. Each tag needs two braces on each side, and the installment table needs its start and end tags.',
   template_tag_unsupported:
     'The tag “{{tag}}” is of a kind that templates can’t use. Replace it with one from the tag list.',
+  template_too_complex:
+    'This template is too complex to fill in. Close any open HTML tags, shorten the installments section and upload it again.',
   template_too_long: 'This file has too much text or too many tags for a template. Shorten it and try again.',
   template_type_unsupported: 'A template is a Word (DOCX) or HTML file.',
   timeout: 'The server didn’t answer in time. Check your connection and try again.',
+  unit_busy: 'Your school is preparing several files right now. Try again in a few seconds.',
   unauthenticated: 'Your session has ended. Sign in again.',
   unconfirmed: 'We can’t reach your school’s server to confirm this. Try again: nothing is saved twice.',
   whatsapp_number_taken: 'Another unit already uses this WhatsApp phone number ID.',

@@ -33,7 +33,7 @@ export const enrolments: typeof english = {
   created: {
     enrolled: '{{name}} se matriculó en {{className}}.',
     invoice: 'Factura emitida.',
-    generated: 'Contrato listo.',
+    generated: 'El contrato estará listo en un momento.',
     blocked: 'Faltan datos para el contrato: míralo en Tareas.',
   },
   tuition: {

@@ -63,6 +63,8 @@ export const errors: typeof english = {
   },
   file_damaged:
     'Este archivo está dañado o tiene contraseña. Ábrelo, guarda una copia nueva y prueba con ella.',
+  file_too_complex:
+    'Este archivo es demasiado complejo para abrirlo aquí. Guarda una copia más pequeña o sencilla y prueba con ella.',
   file_empty: 'Este archivo está vacío. Elige otro.',
   file_inflates_too_large:
     'Este archivo supera los 50 MB al abrirlo. Quita imágenes grandes u hojas sin usar e inténtalo de nuevo.',
@@ -126,10 +128,13 @@ export const errors: typeof english = {
     'Un campo no está abierto o cerrado en «{{tag}}». Cada campo lleva dos llaves a cada lado, y la tabla de cuotas necesita inicio y fin.',
   template_tag_unsupported:
     'El campo «{{tag}}» es de un tipo que las plantillas no admiten. Cámbialo por uno de la lista de campos.',
+  template_too_complex:
+    'Esta plantilla es demasiado compleja para rellenarla. Cierra las etiquetas HTML abiertas, acorta la sección de cuotas y súbela de nuevo.',
   template_too_long:
     'Este archivo tiene demasiado texto o demasiados campos para una plantilla. Acórtalo e inténtalo de nuevo.',
   template_type_unsupported: 'La plantilla debe ser un archivo de Word (DOCX) o HTML.',
   timeout: 'El servidor no respondió a tiempo. Revisa la conexión y reintenta.',
+  unit_busy: 'Tu escuela está preparando varios archivos ahora. Inténtalo de nuevo en unos segundos.',
   unauthenticated: 'Tu sesión terminó. Inicia sesión de nuevo.',
   unconfirmed: 'No podemos confirmarlo con el servidor de la escuela. Reintenta: nada se guarda dos veces.',
   whatsapp_number_taken: 'Otra sede ya usa este ID de número de WhatsApp.',

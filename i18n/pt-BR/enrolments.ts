@@ -33,7 +33,7 @@ export const enrolments: typeof english = {
   created: {
     enrolled: '{{name}} entrou em {{className}}.',
     invoice: 'Fatura emitida.',
-    generated: 'Contrato pronto.',
+    generated: 'O contrato fica pronto em instantes.',
     blocked: 'Faltam dados para o contrato: veja em Tarefas.',
   },
   tuition: {

@@ -63,6 +63,8 @@ export const errors: typeof english = {
   },
   file_damaged:
     'Este arquivo está danificado ou protegido por senha. Abra-o, salve uma nova cópia e tente com ela.',
+  file_too_complex:
+    'Este arquivo é complexo demais para abrir aqui. Salve uma cópia menor ou mais simples e tente com ela.',
   file_empty: 'Este arquivo está vazio. Escolha outro.',
   file_inflates_too_large:
     'Este arquivo passa de 50 MB depois de aberto. Remova imagens grandes ou abas sem uso e tente de novo.',
@@ -125,9 +127,12 @@ export const errors: typeof english = {
     'Um campo não foi aberto ou fechado em “{{tag}}”. Cada campo precisa de duas chaves de cada lado, e a tabela de parcelas precisa de início e fim.',
   template_tag_unsupported:
     'O campo “{{tag}}” é de um tipo que os modelos não aceitam. Troque-o por um da lista de campos.',
+  template_too_complex:
+    'Este modelo é complexo demais para preencher. Feche as tags HTML abertas, encurte a seção de parcelas e envie-o de novo.',
   template_too_long: 'Este arquivo tem texto ou campos demais para um modelo. Reduza-o e tente de novo.',
   template_type_unsupported: 'O modelo deve ser um arquivo do Word (DOCX) ou HTML.',
   timeout: 'O servidor não respondeu a tempo. Verifique a conexão e tente de novo.',
+  unit_busy: 'Sua escola está preparando vários arquivos agora. Tente de novo em alguns segundos.',
   unauthenticated: 'Sua sessão terminou. Entre de novo.',
   unconfirmed: 'Não conseguimos confirmar com o servidor da escola. Tente de novo: nada é salvo duas vezes.',
   whatsapp_number_taken: 'Outra unidade já usa este ID de número do WhatsApp.',

@@ -3,6 +3,7 @@ import { attachDocuments } from '../../src/modules/documents/service.js';
 import { renderCertificates } from '../../src/modules/terms/certificateService.js';
 import { fixClassResults } from '../../src/modules/terms/closingService.js';
 import { findBlankScores, findUncertifiedEnrolments } from '../../src/modules/terms/queries.js';
+import { renderPdf } from '../../src/pdf/renderPdf.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoNetwork } from './demoNetwork.js';
 import { PREVIOUS_TERM } from './seedClasses.js';
@@ -23,7 +24,7 @@ export async function seedClosings({ schools }: DemoNetwork): Promise<void> {
       );
       await attachDocuments(
         context,
-        await renderCertificates(context, await getClass(context, id), enrolments),
+        await renderCertificates(context, await getClass(context, id), enrolments, renderPdf),
       );
     }
   }

@@ -1,6 +1,17 @@
 import type { RequestContext } from '../../src/context.js';
-import { generateDefaultContracts } from '../../src/modules/documents/contractService.js';
+import { findBlockers, toContract } from '../../src/modules/documents/contractService.js';
+import {
+  createEnrolmentDrafts,
+  queueDefaultContracts,
+} from '../../src/modules/documents/defaultContractService.js';
+import { attachDocuments } from '../../src/modules/documents/service.js';
 import { createStarterFile } from '../../src/modules/documents/starterTemplate.js';
+import {
+  fillTemplate,
+  readTemplateFile,
+  type TemplateFile,
+} from '../../src/modules/documents/templateFile.js';
+import { findDefaultTemplate } from '../../src/modules/documents/templateQueries.js';
 import { createTemplate, updateTemplate } from '../../src/modules/documents/templateService.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoNetwork, type DemoSchool } from './demoNetwork.js';
@@ -18,7 +29,12 @@ function backdateToSetup(context: RequestContext): RequestContext {
 }
 
 /** The students with logins come first, so each of them has a contract. */
-async function seedContracts({ context, students }: DemoSchool): Promise<void> {
+async function seedContracts(
+  { context, students }: DemoSchool,
+  { format, file }: TemplateFile,
+): Promise<void> {
+  const template = await findDefaultTemplate(context);
+  if (!template) return;
   const enrolments = await context.database
     .selectFrom('enrolments')
     .innerJoin('invoices', 'invoices.enrolmentId', 'enrolments.id')
@@ -34,22 +50,35 @@ async function seedContracts({ context, students }: DemoSchool): Promise<void> {
     )
     .execute();
   for (const { id, startDate } of enrolments) {
-    await generateDefaultContracts(backdateContext(context, startDate), [id]);
+    const enrolmentContext = backdateContext(context, startDate);
+    const [draft] = await createEnrolmentDrafts(enrolmentContext, template, [id]);
+    // A job would date the contract today, so it is filled here. A blocked one only raises its task.
+    if (!draft || findBlockers(draft)) await queueDefaultContracts(enrolmentContext, [id]);
+    else
+      await attachDocuments(enrolmentContext, [
+        toContract(draft, fillTemplate(format, file.content, draft.data)),
+      ]);
   }
 }
 
 export async function seedDocuments({ franchisorContext, schools }: DemoNetwork): Promise<void> {
   const networkContext = backdateToSetup(franchisorContext);
-  const file = { name: 'Proof of enrolment.html', content: Buffer.from(proofOfEnrolment) };
+  const file = await readTemplateFile({
+    name: 'Proof of enrolment.html',
+    content: Buffer.from(proofOfEnrolment),
+  });
   await updateTemplate(networkContext, (await createTemplate(networkContext, file)).id, { published: true });
 
-  const starterFile = await createStarterFile('en');
+  const starterFile = await readTemplateFile(await createStarterFile('en'));
   for (const school of schools) {
     const context = backdateToSetup(school.context);
     await updateTemplate(context, (await createTemplate(context, starterFile)).id, { isDefault: true });
   }
   const [school] = schools;
   if (!school) return;
-  await createTemplate(backdateToSetup(school.context), await createStarterFile('pt-BR'));
-  await seedContracts(school);
+  await createTemplate(
+    backdateToSetup(school.context),
+    await readTemplateFile(await createStarterFile('pt-BR')),
+  );
+  await seedContracts(school, starterFile);
 }

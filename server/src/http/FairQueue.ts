@@ -1,6 +1,10 @@
-import { RateLimitedError } from './errors.js';
+import { HttpError } from './errors.js';
 
 const RETRY_AFTER_SECONDS = 5;
+
+function createBusyError(message: string): HttpError {
+  return new HttpError(429, 'unit_busy', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
+}
 
 export interface FairQueueLimits {
   concurrency: number;
@@ -35,7 +39,8 @@ export class FairQueue {
   private acquireSlot(key: string, signal: AbortSignal | undefined): Promise<void> {
     signal?.throwIfAborted();
     const waiters = this.waitersByKey.get(key) ?? new Set();
-    if (waiters.size >= this.limits.maxWaitingPerKey) throw new RateLimitedError(RETRY_AFTER_SECONDS);
+    if (waiters.size >= this.limits.maxWaitingPerKey)
+      throw createBusyError(`${waiters.size} tasks are waiting`);
 
     return new Promise((resolve, reject) => {
       const settle = (error?: unknown): void => {
@@ -49,7 +54,7 @@ export class FairQueue {
       const start = (): void => settle();
       const abort = (): void => settle(signal?.reason);
       const timer = setTimeout(
-        () => settle(new RateLimitedError(RETRY_AFTER_SECONDS)),
+        () => settle(createBusyError(`the wait exceeded ${this.limits.maxWaitMs} ms`)),
         this.limits.maxWaitMs,
       );
       signal?.addEventListener('abort', abort);

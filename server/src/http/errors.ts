@@ -46,7 +46,7 @@ export class ConflictError extends HttpError {
   }
 }
 
-/** The caller or its unit is over a rate limit, or over its share of the instance. */
+/** The caller is over a rate limit. */
 export class RateLimitedError extends HttpError {
   constructor(retryAfterSeconds: number) {
     super(429, 'rate_limited', `retry after ${retryAfterSeconds} s`, { retryAfterSeconds });

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import nodemailer from 'nodemailer';
 import { StartupError, type Config } from '../config.js';
 
@@ -15,6 +16,22 @@ export interface MailSender {
   sendMail(message: MailMessage): Promise<void>;
 }
 
+function isLoopbackHost(hostname: string): boolean {
+  const address = hostname.replace(/^\[|\]$/g, '');
+  return ipaddr.isValid(address)
+    ? ipaddr.process(address).range() === 'loopback'
+    : /^localhost$/i.test(hostname);
+}
+
+/** Without `requireTLS`, a server that offers no STARTTLS gets the password and the links in clear text. */
+function applyTlsDefault(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (!url.searchParams.has('requireTLS') && !isLoopbackHost(url.hostname)) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+}
+
 /** Returns null when SMTP_URL is unset. */
 export function createSmtpMailSender({
   SMTP_URL,
@@ -24,7 +41,7 @@ export function createSmtpMailSender({
   if (!MAIL_FROM)
     throw new StartupError('Set MAIL_FROM in the environment or in server/.env: SMTP_URL requires it.');
   const transport = nodemailer.createTransport({
-    url: SMTP_URL,
+    url: applyTlsDefault(SMTP_URL),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -19,6 +19,7 @@ import { queueScheduledReminders } from '../modules/reminders/scheduleService.js
 import { deliverReminder } from '../modules/reminders/service.js';
 import { checkAttemptJob, reportUnfinishedAttempt } from '../modules/checkout/chargeService.js';
 import { issueCertificates, issueCertificatesJob } from '../modules/terms/certificateService.js';
+import { issueContract, issueContractJob } from '../modules/documents/defaultContractService.js';
 import { defineJobHandler, defineScheduledJob, type JobHandler } from './defineJob.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
@@ -39,6 +40,7 @@ export const jobHandlers: JobHandler[] = [
   defineJobHandler(applyDeliveryStatusJob, applyDeliveryStatus),
   defineJobHandler(receiveMessageJob, receiveMessage),
   defineJobHandler(changeUserIdJob, changeUserId),
+  defineJobHandler(issueContractJob, issueContract),
   defineJobHandler(issueCertificatesJob, issueCertificates),
   defineJobHandler(answerLeadJob, answerLead),
 ];

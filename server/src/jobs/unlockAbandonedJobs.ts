@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
 
-/** Longer than any job, because each outside call times out after 15 seconds or less. */
+/** Each outside call times out after 15 seconds or less. A rendering job can take longer, and is safe to repeat. */
 const JOB_LOCK_TIMEOUT_SECONDS = 60;
 
 /**
  * Frees the jobs of an instance that was killed, or that lost its connection while it released one.
- * graphile-worker would keep them locked for four hours. All of an instance's locks are freed together,
- * so an instance with any recent lock is skipped: it is still running that job.
+ * graphile-worker would keep them locked for four hours. All of a worker pool's locks are freed together,
+ * so a pool with any recent lock is skipped: it is still running that job.
  */
 export async function unlockAbandonedJobs(database: Database): Promise<void> {
   await sql`

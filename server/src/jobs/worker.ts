@@ -1,14 +1,22 @@
-import { Logger as WorkerLogger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+} from 'graphile-worker';
 import type pg from 'pg';
 import { createContext, type Runtime } from '../context.js';
 import { isTransientDatabaseError } from '../database/transientErrors.js';
+import type { JobHandler } from './defineJob.js';
 import { jobHandlers } from './jobHandlers.js';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
+import { workerPoolNames, workerPools, type WorkerPoolName } from './workerPools.js';
 
 const UNLOCK_INTERVAL_MS = 15_000;
 
-export function createWorkerOptions(runtime: Runtime, pool: pg.Pool): RunnerOptions {
-  const tasks = jobHandlers.map(
+export function createWorkerOptions(runtime: Runtime, pool: pg.Pool, handlers: JobHandler[]): RunnerOptions {
+  const tasks = handlers.map(
     (handler) => [handler.name, (payload: unknown) => handler.run(createContext(runtime), payload)] as const,
   );
   return {
@@ -21,6 +29,18 @@ export function createWorkerOptions(runtime: Runtime, pool: pg.Pool): RunnerOpti
   };
 }
 
+function startRunner(runtime: Runtime, pool: pg.Pool, poolName: WorkerPoolName): Promise<Runner> {
+  const handlers = jobHandlers.filter((handler) => handler.pool === poolName);
+  const cronItems = handlers.flatMap(({ name, schedule }) =>
+    schedule ? [{ task: name, match: schedule }] : [],
+  );
+  return run({
+    ...createWorkerOptions(runtime, pool, handlers),
+    concurrency: workerPools[poolName].concurrency,
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}
+
 /** Resolves to a function that finishes the jobs in progress and stops. */
 export async function startWorker(runtime: Runtime, pool: pg.Pool): Promise<() => Promise<void>> {
   const { database, logger } = runtime;
@@ -30,14 +50,8 @@ export async function startWorker(runtime: Runtime, pool: pg.Pool): Promise<() =
     logger.warn({ error }, 'a job was not released');
   });
 
-  const cronItems = jobHandlers.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule }] : [],
-  );
-  const runner = await run({
-    ...createWorkerOptions(runtime, pool),
-    concurrency: 6,
-    parsedCronItems: parseCronItems(cronItems),
-  });
+  const runners: Runner[] = [];
+  for (const poolName of workerPoolNames) runners.push(await startRunner(runtime, pool, poolName));
   // A timer, because a scheduled job would wait behind stalled jobs.
   const unlockTimer = setInterval(() => {
     unlockAbandonedJobs(database).catch((error: unknown) =>
@@ -45,8 +59,8 @@ export async function startWorker(runtime: Runtime, pool: pg.Pool): Promise<() =
     );
   }, UNLOCK_INTERVAL_MS);
 
-  return () => {
+  return async () => {
     clearInterval(unlockTimer);
-    return runner.stop();
+    await Promise.all(runners.map((runner) => runner.stop()));
   };
 }

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { getTranslator } from '../i18n/translator.js';
 import {
@@ -50,10 +49,7 @@ function drawFooter({ document, contentWidth }: Layout, title: string, pageLabel
   drawLines(document, [pageLabel], textStyles.note, { ...box, align: 'right' });
 }
 
-/**
- * Renders an A4 document with the school's header, and a numbered footer or a frame, on every page.
- * It yields to the event loop between pages, so a long document does not block other requests.
- */
+/** Renders an A4 document with the school's header, and a numbered footer or a frame, on every page. */
 export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
   const { title, school, language, isCertificate } = definition;
   const document = new PDFDocument({
@@ -69,12 +65,7 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
   const headerHeight = schoolBands.reduce((sum, band) => sum + band.height, 0);
   const bodyHeight = document.page.height - 2 * pageMargin - headerHeight - footerHeight;
 
-  const pages: Band[][] = [];
-  for (const bodyBands of paginateBands(createBodyBands(layout, definition), bodyHeight)) {
-    pages.push(bodyBands);
-    await setImmediate();
-  }
-
+  const pages = [...paginateBands(createBodyBands(layout, definition), bodyHeight)];
   for (const [pageIndex, bodyBands] of pages.entries()) {
     if (pageIndex > 0) document.addPage();
     let y = pageMargin;
@@ -89,7 +80,6 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
         title,
         getTranslator(language)('pageNumber', { pageNumber: pageIndex + 1, pageCount: pages.length }),
       );
-    await setImmediate();
   }
   document.end();
   return output;

@@ -15,6 +15,6 @@ async function handleRequest({ name, taskArguments }: TaskRequest): Promise<Task
 // A supervisor signals the whole process group. The server finishes its requests first, so the task must too.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 
-process.once('message', async (request: TaskRequest) => {
-  process.send?.(await handleRequest(request), () => process.exit());
+process.on('message', async (request: TaskRequest) => {
+  process.send?.(await handleRequest(request));
 });

@@ -1,51 +1,61 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import pLimit from 'p-limit';
 import { HttpError } from '../http/errors.js';
+import { SerialQueue, type QueueContext } from './SerialQueue.js';
 import type { TaskRequest, TaskResponse } from './messages.js';
-import { runInThisProcess, type TaskArguments, type TaskName, type TaskResult } from './tasks.js';
+import { TaskProcess } from './TaskProcess.js';
+import type { TaskArguments, TaskName, TaskResult } from './tasks.js';
 
-const SUBPROCESS_TIMEOUT_MS = 100_000;
+const SMALL_TASK_TIMEOUT_MS = 30_000;
+const LARGE_TASK_TIMEOUT_MS = 100_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
-// An instance has at most one subprocess, which bounds the memory of both.
-const enqueueSubprocess = pLimit(1);
+// An instance has at most one subprocess per queue, which bounds their memory.
+const smallTaskQueue = new SerialQueue({ maxWaitingPerUnit: 30 });
+const largeTaskQueue = new SerialQueue({ maxWaitingPerUnit: 6 });
 
-async function requestTask<TName extends TaskName>(
+let sharedProcess: TaskProcess | undefined;
+let idleTimer: NodeJS.Timeout | undefined;
+
+async function requestFromSharedProcess<TName extends TaskName>(
   request: TaskRequest<TName>,
+  signal?: AbortSignal,
 ): Promise<TaskResponse<TName>> {
-  const subprocess = fork(new URL('./main.js', import.meta.url), {
-    // It parses uploaded files, so it gets none of the server's secrets.
-    env: {},
-    serialization: 'advanced',
-    timeout: SUBPROCESS_TIMEOUT_MS,
-    killSignal: 'SIGKILL',
-  });
-  let response: TaskResponse<TName> | undefined;
-  subprocess.once('message', (message: TaskResponse<TName>) => (response = message));
-  subprocess.send(request);
-  const [exitCode, signal] = await once(subprocess, 'close');
-  if (!response)
-    throw new Error(`the subprocess of ${request.name} ended with ${signal ?? exitCode} and no response`);
-  return response;
+  clearTimeout(idleTimer);
+  if (!sharedProcess?.isRunning) sharedProcess = new TaskProcess();
+  try {
+    return await sharedProcess.sendRequest(request, SMALL_TASK_TIMEOUT_MS, signal);
+  } finally {
+    idleTimer = setTimeout(() => sharedProcess?.killProcess(), IDLE_TIMEOUT_MS).unref();
+  }
 }
 
-/** Runs a task in a new process, whose memory is released when it exits and whose work blocks no request. */
-export async function runInSubprocess<TName extends TaskName>(
+async function requestFromNewProcess<TName extends TaskName>(
+  request: TaskRequest<TName>,
+  signal?: AbortSignal,
+): Promise<TaskResponse<TName>> {
+  const taskProcess = new TaskProcess();
+  try {
+    return await taskProcess.sendRequest(request, LARGE_TASK_TIMEOUT_MS, signal);
+  } finally {
+    taskProcess.killProcess();
+  }
+}
+
+/**
+ * Runs a task in a subprocess, so that it blocks no request. A process takes some hundred milliseconds to start,
+ * so small tasks share one. A large task gets its own, whose memory is released afterwards.
+ */
+export async function runTask<TName extends TaskName>(
+  context: QueueContext,
   name: TName,
   taskArguments: TaskArguments<TName>,
+  { isLarge = false } = {},
 ): Promise<TaskResult<TName>> {
-  const response = await enqueueSubprocess(() => requestTask({ name, taskArguments }));
+  const request = { name, taskArguments };
+  const response = isLarge
+    ? await largeTaskQueue.runOperation(context, () => requestFromNewProcess(request, context.signal))
+    : await smallTaskQueue.runOperation(context, () => requestFromSharedProcess(request, context.signal));
   if ('result' in response) return response.result;
   if ('error' in response) throw response.error;
   const { status, code, message, details } = response.httpError;
   throw new HttpError(status, code, message, details);
-}
-
-/** A subprocess takes some hundred milliseconds to start, so only a large input gets one. */
-export function runTask<TName extends TaskName>(
-  name: TName,
-  taskArguments: TaskArguments<TName>,
-  { isLarge }: { isLarge: boolean },
-): Promise<TaskResult<TName>> {
-  return isLarge ? runInSubprocess(name, taskArguments) : runInThisProcess(name, taskArguments);
 }

@@ -1,10 +1,13 @@
 /**
- * The functions that can run in a subprocess. Their arguments and results must be plain data. Each is imported
+ * The functions that run in a subprocess. Their arguments and results must be plain data. Each is imported
  * on first use, so a process loads only the libraries that it needs.
  */
 const taskLoaders = {
   assertReadablePdf: async () => (await import('../modules/files/pdfPages.js')).assertReadablePdf,
-  readTemplateFile: async () => (await import('../modules/documents/templateFile.js')).readTemplateFile,
+  createStarterFile: async () => (await import('../modules/documents/starterTemplate.js')).createStarterFile,
+  fillTemplate: async () => (await import('../modules/documents/templateFile.js')).fillTemplate,
+  validateTemplate: async () => (await import('../modules/documents/templateTasks.js')).validateTemplate,
+  renderTemplateView: async () => (await import('../modules/documents/templateTasks.js')).renderTemplateView,
   renderImageView: async () => (await import('../modules/documents/imageView.js')).renderImageView,
   renderPdfView: async () => (await import('../modules/documents/imageView.js')).renderPdfView,
   renderWordView: async () => (await import('../modules/documents/wordView.js')).renderWordView,

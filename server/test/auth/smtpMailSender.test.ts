@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import nodemailer from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { StartupError } from '../../src/config.js';
 import { createSmtpMailSender } from '../../src/integrations/mailSender.js';
 
@@ -32,9 +33,9 @@ async function startSmtpServer() {
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
-  const createSender = (password = 'p%40ss') =>
+  const createSender = (password = 'p%40ss', query = '') =>
     createSmtpMailSender({
-      SMTP_URL: `smtp://school:${password}@127.0.0.1:${listener.address().port}`,
+      SMTP_URL: `smtp://school:${password}@127.0.0.1:${listener.address().port}${query}`,
       MAIL_FROM,
     });
   return { deliveries, createSender };
@@ -67,6 +68,26 @@ test("sendMail's error omits the address of a refused recipient", async () => {
   const { createSender } = await startSmtpServer();
   const delivery = createSender().sendMail({ ...message, to: 'unknown@example.com' });
   await expect(delivery).rejects.toThrow('<[recipient]> has no mailbox');
+});
+
+test('sendMail with requireTLS refuses a server that offers no STARTTLS', async () => {
+  const { createSender } = await startSmtpServer();
+  await expect(createSender('p%40ss', '?requireTLS=true').sendMail(message)).rejects.toThrow('STARTTLS');
+});
+
+test.each([
+  ['smtp://school:secret@smtp.school.example:587', true],
+  ['smtp://192.0.2.1', true],
+  ['smtp://localhost.school.example', true],
+  ['smtp://smtp.school.example?requireTLS=false', false],
+  ['smtp://localhost:1025', false],
+  ['smtp://127.0.0.1', false],
+  ['smtp://[::1]', false],
+])('the transport for %s has requireTLS %s', (SMTP_URL, expectedValue) => {
+  const createTransport = vi.spyOn(nodemailer, 'createTransport');
+  onTestFinished(() => createTransport.mockRestore());
+  createSmtpMailSender({ SMTP_URL, MAIL_FROM });
+  expect(Boolean(createTransport.mock.results[0].value.options.requireTLS)).toBe(expectedValue);
 });
 
 test('createSmtpMailSender returns null without SMTP_URL', () => {

@@ -132,6 +132,7 @@ test('generates the default contract for the enrolment', async () => {
   const { admin } = await createTestSchool(server);
   await createDefaultTemplate(admin);
   const { id: enrolmentId, contractOutcome } = await createTestEnrolment(admin);
+  await server.runJobs();
   const { items } = await readBody(admin.get('/documents'));
   expect([contractOutcome, items]).toMatchObject(['generated', [{ enrolmentId }]]);
 });

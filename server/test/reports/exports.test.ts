@@ -116,7 +116,14 @@ async function createGradedStudents(studentCount: number) {
   return admin;
 }
 
-test('an export that runs in a subprocess holds every row', async () => {
+test('an XLSX export drops the characters that XML forbids', async () => {
+  const { admin } = await createTestSchool(server);
+  await createTestDebt(admin, '100.00', '2027-02-01', 'Z\uFFFFo\uFFFEë 𠮷');
+  const content = await readBody(admin.get('/reports/delinquency/xlsx').responseType('blob'));
+  expect((await readExcelFile(content)).flatMap(({ data }) => data.flat())).toContain('Zoë 𠮷');
+});
+
+test('an export that runs in a subprocess of its own holds every row', async () => {
   const admin = await createGradedStudents(LARGE_REPORT_ROW_COUNT + 1);
   const [, ...rows] = await getSheetRows('grades', 'By student', admin);
   expect(rows).toHaveLength(LARGE_REPORT_ROW_COUNT + 1);

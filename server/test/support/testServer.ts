@@ -4,9 +4,13 @@ import { afterAll, beforeEach, inject } from 'vitest';
 import { createSiblingDatabase, dropSiblingDatabase } from '../../dev/databases.js';
 import { parseConfig } from '../../src/config.js';
 import { createContext } from '../../src/context.js';
+import { jobHandlers } from '../../src/jobs/jobHandlers.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { startServer } from '../../src/startServer.js';
 import { createFakeAdapters } from './createFakeAdapters.js';
+
+const SELECT_DUE_JOBS = `SELECT FROM graphile_worker.jobs
+  WHERE queue_name IS NOT NULL AND run_at <= now() AND last_error IS NULL AND locked_at IS NULL AND attempts < max_attempts`;
 
 /**
  * Starts the real server on a database of its own, until the end of the test file. Each test gets new
@@ -50,8 +54,10 @@ export async function startTestServer({
     createContext: () => createContext(runtime),
     /** Runs every queued job once, delayed ones and pending retries included. */
     async runJobs() {
-      await pool.query('UPDATE graphile_worker._private_jobs SET run_at = now()');
-      await runOnce(createWorkerOptions(runtime, pool));
+      await pool.query('UPDATE graphile_worker._private_jobs SET run_at = now(), last_error = NULL');
+      // runOnce returns early when the next job's named queue is not released yet.
+      do await runOnce(createWorkerOptions(runtime, pool, jobHandlers));
+      while ((await pool.query(SELECT_DUE_JOBS)).rowCount);
     },
   };
 }

@@ -59,6 +59,7 @@ test('generates the default contract for each student', async () => {
   const { admin, postRenewal } = await createRenewalFixture();
   await createDefaultTemplate(admin);
   await readBody(postRenewal());
+  await server.runJobs();
   expect((await readBody(admin.get('/documents'))).items).toMatchObject([
     { kind: 'contract' },
     { kind: 'contract' },

@@ -2,6 +2,8 @@ export const documents = {
   blockedContract: {
     title: 'Complete the contract for {{studentName}}',
     missingFields: 'Missing',
+    templateTooComplex:
+      'The default template is too complex to fill in. Replace its file, then generate the contract.',
     unknownTags: 'Unknown tags in the template',
     fields: {
       student: {

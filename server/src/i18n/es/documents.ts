@@ -4,6 +4,8 @@ export const documents: typeof english = {
   blockedContract: {
     title: 'Completar el contrato de {{studentName}}',
     missingFields: 'Faltan',
+    templateTooComplex:
+      'La plantilla predeterminada es demasiado compleja. Reemplaza su archivo y genera el contrato.',
     unknownTags: 'Campos desconocidos en la plantilla',
     fields: {
       student: {

@@ -4,6 +4,8 @@ export const documents: typeof english = {
   blockedContract: {
     title: 'Concluir o contrato de {{studentName}}',
     missingFields: 'Faltam',
+    templateTooComplex:
+      'O modelo padrão é complexo demais para preencher. Substitua o arquivo e gere o contrato.',
     unknownTags: 'Campos desconhecidos no modelo',
     fields: {
       student: {

@@ -5,4 +5,8 @@ const payloadSchema = z.object({ email: z.string(), purpose: z.enum(['invitation
 export type PasswordLinkRequest = z.infer<typeof payloadSchema>;
 
 /** The handler issues the link's token itself, so no usable token is ever stored in the queue. */
-export const sendPasswordLinkJob: Job<PasswordLinkRequest> = { name: 'send_password_link', payloadSchema };
+export const sendPasswordLinkJob: Job<PasswordLinkRequest> = {
+  name: 'send_password_link',
+  payloadSchema,
+  pool: 'mail',
+};

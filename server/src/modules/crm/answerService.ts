@@ -23,7 +23,11 @@ const MAX_EXCERPT_LENGTH = 500;
 const answerPayloadSchema = z.object({ unitId: z.string(), interactionId: z.string() });
 type AnswerPayload = z.infer<typeof answerPayloadSchema>;
 
-export const answerLeadJob: Job<AnswerPayload> = { name: 'answer_lead', payloadSchema: answerPayloadSchema };
+export const answerLeadJob: Job<AnswerPayload> = {
+  name: 'answer_lead',
+  payloadSchema: answerPayloadSchema,
+  pool: 'leads',
+};
 
 /** Raises the lead's one open handover task. A passing fault does not pause the AI; a need for a person does. */
 export async function handOverLead(

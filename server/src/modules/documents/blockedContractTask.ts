@@ -6,6 +6,14 @@ export interface Blockers {
   unknownTags: string[];
 }
 
+export function describeFailedContract(
+  studentName: string,
+  language: Language,
+): { title: string; note: string } {
+  const t = getTranslator(language, 'documents', 'blockedContract');
+  return { title: t('title', { studentName }), note: t('templateTooComplex') };
+}
+
 export function describeBlockedContract(
   studentName: string,
   { missingFields, unknownTags }: Blockers,

@@ -1,11 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { runTask } from '../../subprocess/runTask.js';
+import { isLargeFile } from '../files/fileSize.js';
 import { contentTypes, toFileName } from '../files/fileTypes.js';
 import { getFile } from '../files/queries.js';
-import type { NewTask } from '../tasks/queries.js';
-import { resolveTask, raiseTasks } from '../tasks/service.js';
-import { describeBlockedContract, type Blockers } from './blockedContractTask.js';
+import { resolveTask } from '../tasks/service.js';
+import type { Blockers } from './blockedContractTask.js';
 import { createMergeData } from './mergeData.js';
 import {
   findActiveMergeEnrolments,
@@ -13,40 +13,50 @@ import {
   findMergeStudents,
   getUnitProfile,
   type MergeEnrolment,
+  type MergeStudent,
 } from './mergeDataQueries.js';
 import { findMissingFields, requiresEnrolment, type MergeData } from './mergeTags.js';
 import type { Document, GenerateDocumentInput } from './schemas.js';
-import { attachDocument, attachDocuments, recordDocumentActivity, type NewDocument } from './service.js';
-import { fillTemplate } from './templateFile.js';
+import { attachDocument, recordDocumentActivity, type NewDocument } from './service.js';
 import { findDefaultTemplate, type TemplateRow } from './templateQueries.js';
 import { assertNotArchived, getTemplateRow } from './templateService.js';
 
-// Each contract holds a copy of its template's images, so those of a large template are stored in batches.
-const MAX_PENDING_BYTES = 8 * 1024 * 1024;
+/** A contract before it is rendered. */
+export interface ContractDraft {
+  template: TemplateRow;
+  student: MergeStudent;
+  enrolmentId: string | null;
+  data: MergeData;
+}
 
-export type ContractOutcome = 'generated' | 'blocked' | 'no_template';
-
-function getTaskKey(enrolmentId: string): string {
+export function getContractTaskKey(enrolmentId: string): string {
   return `contract:${enrolmentId}`;
 }
 
-function findBlockers(template: TemplateRow, data: MergeData): Blockers | null {
+export function findBlockers({ template, data }: ContractDraft): Blockers | null {
   const missingFields = findMissingFields(template, data);
   const { unknownTags } = template;
   return missingFields.length + unknownTags.length > 0 ? { missingFields, unknownTags } : null;
 }
 
-function renderContract(
-  { id, name, format }: TemplateRow,
-  content: Buffer,
-  data: MergeData,
-): Omit<NewDocument, 'studentId'> {
+export function toContract({ template, student, enrolmentId }: ContractDraft, content: Buffer): NewDocument {
+  const { id: templateId, name, format } = template;
   const file = {
-    name: toFileName(`${name} - ${data.values['student.fullName']}`, format),
+    name: toFileName(`${name} - ${student.fullName}`, format),
     contentType: contentTypes[format],
-    content: fillTemplate(format, content, data),
+    content,
   };
-  return { kind: 'contract', templateId: id, name, file };
+  return { kind: 'contract', templateId, studentId: student.id, enrolmentId, name, file };
+}
+
+export async function renderContract(context: UnitContext, draft: ContractDraft): Promise<NewDocument> {
+  const { format, fileKey } = draft.template;
+  const { content } = await getFile(context, fileKey);
+  const isLarge = await isLargeFile(content);
+  return toContract(
+    draft,
+    await runTask(context, 'fillTemplate', [format, content, draft.data], { isLarge }),
+  );
 }
 
 /** The requested enrolment, else the student's only active one. */
@@ -69,10 +79,10 @@ async function resolveEnrolment(
   });
 }
 
-export async function generateContract(
+export async function renderRequestedContract(
   context: UnitContext,
   input: GenerateDocumentInput,
-): Promise<Document> {
+): Promise<NewDocument> {
   const { studentId } = input;
   const template = await getTemplateRow(context, input.templateId);
   const [student] = await findMergeStudents(context, [studentId]);
@@ -82,7 +92,8 @@ export async function generateContract(
   const enrolmentId = enrolment?.id ?? null;
 
   const data = createMergeData(context, { unitProfile: await getUnitProfile(context), student, enrolment });
-  const blockers = findBlockers(template, data);
+  const draft = { template, student, enrolmentId, data };
+  const blockers = findBlockers(draft);
   if (blockers) {
     const message = `missingFields: [${blockers.missingFields.join(', ')}], unknownTags: [${blockers.unknownTags.join(', ')}]`;
     throw new ConflictError('missing_fields', message, {
@@ -92,58 +103,16 @@ export async function generateContract(
     });
   }
 
-  const { content } = await getFile(context, template.fileKey);
-  const contract = await attachDocument(context, {
-    ...renderContract(template, content, data),
-    studentId,
-    enrolmentId,
-  });
-  await recordDocumentActivity(context, 'contract_generated', contract);
-  if (enrolmentId && template.isDefault) await resolveTask(context, getTaskKey(enrolmentId));
-  return contract;
+  return renderContract(context, draft);
 }
 
-/**
- * Fills the unit's default template for each enrolment and returns the outcome by enrolment id. A blocked
- * contract raises a task and throws nothing. Call it after creating the enrolments' tuition invoices.
- */
-export async function generateDefaultContracts(
-  context: UnitContext,
-  enrolmentIds: string[],
-): Promise<Map<string, ContractOutcome>> {
-  const outcomes = new Map<string, ContractOutcome>(enrolmentIds.map((id) => [id, 'no_template']));
-  const template = enrolmentIds.length > 0 && (await findDefaultTemplate(context));
-  if (!template) return outcomes;
-
-  const { content } = await getFile(context, template.fileKey);
-  const unitProfile = await getUnitProfile(context);
-  const enrolments = await findMergeEnrolments(context, enrolmentIds);
-  const students = await findMergeStudents(
-    context,
-    enrolments.map((enrolment) => enrolment.studentId),
-  );
-
-  const documents: NewDocument[] = [];
-  const tasks: NewTask[] = [];
-  for (const student of students) {
-    for (const enrolment of enrolments.filter(({ studentId }) => studentId === student.id)) {
-      const data = createMergeData(context, { unitProfile, student, enrolment });
-      const blockers = findBlockers(template, data);
-      outcomes.set(enrolment.id, blockers ? 'blocked' : 'generated');
-      if (blockers) {
-        const text = describeBlockedContract(student.fullName, blockers, context.unit.language);
-        tasks.push({ ...text, studentId: student.id, deduplicationKey: getTaskKey(enrolment.id) });
-      } else {
-        const contract = renderContract(template, content, data);
-        documents.push({ ...contract, studentId: student.id, enrolmentId: enrolment.id });
-      }
-      if (documents.length * content.length > MAX_PENDING_BYTES)
-        await attachDocuments(context, documents.splice(0));
-      // Rendering is synchronous; yielding lets other requests run during a class's renewal.
-      await setImmediate();
-    }
+/** A contract from the default template completes its enrolment's task. */
+export async function attachContract(context: UnitContext, newContract: NewDocument): Promise<Document> {
+  const { enrolmentId, templateId } = newContract;
+  const contract = await attachDocument(context, newContract);
+  await recordDocumentActivity(context, 'contract_generated', contract);
+  if (enrolmentId && templateId === (await findDefaultTemplate(context))?.id) {
+    await resolveTask(context, getContractTaskKey(enrolmentId));
   }
-  await attachDocuments(context, documents);
-  await raiseTasks(context, tasks);
-  return outcomes;
+  return contract;
 }

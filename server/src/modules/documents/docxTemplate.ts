@@ -5,6 +5,10 @@ import { HttpError } from '../../http/errors.js';
 import { InvalidFileError } from '../files/errors.js';
 import { getTagValue, SECTION_TAG, type InstallmentRow, type MergeData, type TagUse } from './mergeTags.js';
 import { createSyntaxError, createUnsupportedTagError } from './templateErrors.js';
+import { OutputCounter } from './templateLimits.js';
+
+// The complement of the Char production of XML 1.0. docxtemplater strips only the control characters.
+const INVALID_XML_CHARACTERS = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 /** docxtemplater's scope: empty at the top level, and one per repetition inside a section. */
 interface Scope {
@@ -68,9 +72,27 @@ export function inspectDocx(content: Buffer): { uses: TagUse[]; text: string } {
   return { uses, text: document.getFullText() };
 }
 
+function getMarkupLength({ value, subparsed = [] }: Docxtemplater.DXT.Part): number {
+  return subparsed.reduce((length, part) => length + getMarkupLength(part), value.length);
+}
+
 export function fillDocx(content: Buffer, data: MergeData): Buffer {
-  return renderDocx(new PizZip(content), (name, part, scope) => {
-    if (part.module !== 'loop') return getTagValue(name, data, scope.row);
-    return name === SECTION_TAG && !scope.row ? data.installments.map((row) => ({ row })) : [scope];
-  }).toBuffer();
+  const counter = new OutputCounter();
+  const resolveTag: TagResolver = (name, part, scope) => {
+    if (part.module !== 'loop') {
+      const text = getTagValue(name, data, scope.row).replace(INVALID_XML_CHARACTERS, '');
+      counter.addLength(text.length);
+      return text;
+    }
+    if (name !== SECTION_TAG || scope.row) return [scope];
+    counter.addLength(getMarkupLength(part) * data.installments.length);
+    return data.installments.map((row) => ({ row }));
+  };
+  try {
+    return renderDocx(new PizZip(content), resolveTag).toBuffer();
+  } catch (error) {
+    // docxtemplater wraps the counter's error in one of its own.
+    counter.assertWithinLimit();
+    throw error;
+  }
 }

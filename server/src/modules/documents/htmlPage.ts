@@ -1,4 +1,5 @@
 import sanitizeHtml from 'sanitize-html';
+import { createComplexityError, MAX_ELEMENT_DEPTH } from './templateLimits.js';
 
 const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
@@ -19,7 +20,17 @@ const BASE_STYLE = `
 
 /** Keeps text, layout, styles and embedded images. Drops scripts, forms, frames, links and remote content. */
 export function sanitizeContent(html: string): string {
+  let depth = 0;
   return sanitizeHtml(html, {
+    // The nestingLimit option would drop deep elements but still parse them.
+    onOpenTag: () => {
+      depth += 1;
+      if (depth > MAX_ELEMENT_DEPTH)
+        throw createComplexityError(`elements nest over ${MAX_ELEMENT_DEPTH} deep`);
+    },
+    onCloseTag: () => {
+      depth -= 1;
+    },
     allowedTags: [...sanitizeHtml.defaults.allowedTags, 'img', 'style', 'center', 'font'],
     // Allows <style>. CONTENT_POLICY stops a style sheet from loading anything.
     allowVulnerableTags: true,

@@ -2,7 +2,8 @@ import { addMinutes, startOfSecond } from 'date-fns';
 import type { Context, UnitContext } from '../../context.js';
 import { HttpError, NotFoundError } from '../../http/errors.js';
 import { signToken, verifyToken } from '../auth/tokens.js';
-import { getFile, type StoredFile } from '../files/queries.js';
+import { getFile } from '../files/queries.js';
+import { renderFileView } from './fileView.js';
 import { findDocumentFileKey } from './queries.js';
 import type { DocumentLink } from './schemas.js';
 import { getDocument } from './service.js';
@@ -34,6 +35,7 @@ export async function getLinkedDocument(
   return document;
 }
 
-export async function getLinkedFile(context: Context, id: string, token: string): Promise<StoredFile> {
-  return getFile(context, (await getLinkedDocument(context, id, token)).fileKey);
+export async function renderLinkedView(context: Context, id: string, token: string): Promise<Buffer> {
+  const { fileKey, unitId } = await getLinkedDocument(context, id, token);
+  return renderFileView({ ...context, unit: { id: unitId } }, await getFile(context, fileKey));
 }

@@ -26,8 +26,10 @@ function splitWords(tag: string): string[] {
   );
 }
 
+const candidateWords = candidates.map(splitWords);
+const spellings = candidateWords.map((tagWords) => tagWords.join(''));
+
 function findMisspelledTag(words: string[]): string | undefined {
-  const spellings = candidates.map((tag) => splitWords(tag).join(''));
   const spelling = closest(words.join(''), spellings);
   return distance(words.join(''), spelling) <= MAX_MISSPELLING_DISTANCE
     ? candidates[spellings.indexOf(spelling)]
@@ -36,8 +38,8 @@ function findMisspelledTag(words: string[]): string | undefined {
 
 /** The tag that shares the most words. An earlier word breaks a tie: email_address is an email. */
 function findRelatedTag(words: string[]): string | undefined {
-  const scores = candidates.map((tag) => {
-    const isShared = (word: string): boolean => splitWords(tag).some((tagWord) => word.startsWith(tagWord));
+  const scores = candidateWords.map((tagWords) => {
+    const isShared = (word: string): boolean => tagWords.some((tagWord) => word.startsWith(tagWord));
     return words.reduce((score, word, index) => (isShared(word) ? score + 1 + 0.1 / (index + 1) : score), 0);
   });
   const bestScore = Math.max(...scores);

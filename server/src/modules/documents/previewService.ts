@@ -1,13 +1,14 @@
 import type { UnitContext } from '../../context.js';
 import type { TemplateFormat } from '../../database/schema.generated.js';
+import type { UploadedFile } from '../../http/defineRoute.js';
+import { runTask } from '../../subprocess/runTask.js';
 import { addCalendarMonths } from '../../values/dates.js';
-import type { StoredFile } from '../files/queries.js';
-import { renderFileView } from './fileView.js';
+import { isLargeFile } from '../files/fileSize.js';
 import { createMergeData } from './mergeData.js';
 import { getUnitProfile } from './mergeDataQueries.js';
 import { getTagValue, rowTags, valueTags, type MergeData } from './mergeTags.js';
 import type { MergeTag } from './schemas.js';
-import { fillTemplate } from './templateFile.js';
+import type { TemplateFile } from './templateFile.js';
 
 const SAMPLE_MONTH_COUNT = 3;
 
@@ -59,10 +60,17 @@ async function createSampleData(context: UnitContext): Promise<MergeData> {
 export async function renderPreview(
   context: UnitContext,
   format: TemplateFormat,
-  file: StoredFile,
+  content: Buffer,
 ): Promise<string> {
-  const content = fillTemplate(format, file.content, await createSampleData(context));
-  return String(await renderFileView({ ...file, content }));
+  const data = await createSampleData(context);
+  const isLarge = await isLargeFile(content);
+  return String(await runTask(context, 'renderTemplateView', [format, content, data], { isLarge }));
+}
+
+/** Validates an upload, lists its tags, and renders it once with sample data. */
+export async function readTemplateUpload(context: UnitContext, upload: UploadedFile): Promise<TemplateFile> {
+  const isLarge = await isLargeFile(upload.content);
+  return runTask(context, 'validateTemplate', [upload, await createSampleData(context)], { isLarge });
 }
 
 export async function listMergeTags(context: UnitContext): Promise<MergeTag[]> {

@@ -77,6 +77,16 @@ export function deleteDocumentRows({ database, unit }: UnitContext, column: 'id'
     .execute();
 }
 
+/** Those of `studentIds` that exist and are not anonymized. */
+export function findIdentifiedStudents({ database }: UnitContext, studentIds: string[]) {
+  return database
+    .selectFrom('people')
+    .select('id')
+    .where('id', 'in', studentIds)
+    .where('anonymizedAt', 'is', null)
+    .execute();
+}
+
 export function insertDocuments({ database, unit, now }: UnitContext, documents: DocumentValues[]) {
   return database
     .insertInto('documents')

@@ -9,10 +9,9 @@ import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
 import { openFile } from '../files/fileStream.js';
 import { contentTypes } from '../files/fileTypes.js';
-import { generateContract } from './contractService.js';
-import { renderFileView } from './fileView.js';
+import { attachContract, renderRequestedContract } from './contractService.js';
 import { sandboxHeaders } from './htmlPage.js';
-import { createDocumentLink, getLinkedDocument, getLinkedFile } from './linkService.js';
+import { createDocumentLink, getLinkedDocument, renderLinkedView } from './linkService.js';
 import {
   documentLinkSchema,
   documentQuerySchema,
@@ -20,7 +19,7 @@ import {
   generateDocumentSchema,
   linkQuerySchema,
 } from './schemas.js';
-import { attachSignedCopy, deleteSignedCopy, getDocument, listDocuments } from './service.js';
+import { attachSignedCopy, deleteSignedCopy, getDocument, listDocuments, readSignedCopy } from './service.js';
 
 const READER_ROLES = [...STAFF_ROLES, ...PORTAL_ROLES];
 
@@ -42,7 +41,8 @@ export const documentRoutes = [
     body: generateDocumentSchema,
     response: documentSchema,
     status: 201,
-    handler: (context, { body }) => generateContract(context, body),
+    prepare: (context, { body }) => renderRequestedContract(context, body),
+    handler: (context, { prepared }) => attachContract(context, prepared),
   }),
   defineRoute({
     operationId: 'getDocument',
@@ -61,7 +61,8 @@ export const documentRoutes = [
     rateLimit: 'upload',
     response: documentSchema,
     status: 201,
-    handler: (context, { params, request }) => attachSignedCopy(context, params.id, getUploadedFile(request)),
+    prepare: (context, { params, request }) => readSignedCopy(context, params.id, getUploadedFile(request)),
+    handler: (context, { prepared }) => attachSignedCopy(context, prepared),
   }),
   defineRoute({
     operationId: 'deleteSignedCopy',
@@ -104,7 +105,7 @@ export const documentRoutes = [
     getUnitId: async (context, { params, query }) =>
       (await getLinkedDocument(context, params.id, query.token)).unitId,
     handler: async (context, { params, query }) => ({
-      content: await renderFileView(await getLinkedFile(context, params.id, query.token)),
+      content: await renderLinkedView(context, params.id, query.token),
       contentType: contentTypes.html,
       headers: sandboxHeaders,
     }),

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { UnitContext } from '../../context.js';
 import type { UploadedFile } from '../../http/defineRoute.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
-import { runInSubprocess } from '../../subprocess/runTask.js';
+import { runTask } from '../../subprocess/runTask.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { InvalidFileError } from '../files/errors.js';
@@ -16,6 +15,7 @@ import {
   deleteDocumentRows,
   findDocument,
   findDocuments,
+  findIdentifiedStudents,
   insertDocuments,
   type DocumentValues,
 } from './queries.js';
@@ -25,6 +25,8 @@ import type { Document, DocumentQuery } from './schemas.js';
 export interface NewDocument extends Omit<DocumentValues, 'fileKey'> {
   file: StoredFile;
 }
+
+type NewSignedCopy = NewDocument & { originalId: string };
 
 export async function listDocuments(context: UnitContext, query: DocumentQuery): Promise<Page<Document>> {
   return toPage(await findDocuments(context, query), query.limit, ({ createdAt, id }) => [createdAt, id]);
@@ -58,47 +60,55 @@ function publishStudentEvents(context: UnitContext, documents: { studentId: stri
   );
 }
 
-/** Attaches ready files to students and returns the documents' ids. It records no activity. */
+/**
+ * Attaches ready files to students and returns the documents' ids. It records no activity. Files are rendered
+ * before the transaction, so it skips a student who was anonymized or deleted since.
+ */
 export async function attachDocuments(context: UnitContext, documents: NewDocument[]): Promise<string[]> {
   if (documents.length === 0) return [];
-  const insertedDocuments = await insertDocuments(context, await storeFiles(context, documents));
+  const students = await findIdentifiedStudents(
+    context,
+    documents.map((document) => document.studentId),
+  );
+  const allowedDocuments = documents.filter(({ studentId }) => students.some(({ id }) => id === studentId));
+  if (allowedDocuments.length === 0) return [];
+  const insertedDocuments = await insertDocuments(context, await storeFiles(context, allowedDocuments));
   await publishStudentEvents(context, insertedDocuments);
   return insertedDocuments.map((document) => document.id);
 }
 
 export async function attachDocument(context: UnitContext, document: NewDocument): Promise<Document> {
-  const id = randomUUID();
-  await attachDocuments(context, [{ ...document, id }]);
+  const [id] = await attachDocuments(context, [document]);
+  if (!id)
+    throw new ConflictError('person_anonymized', `student ${document.studentId} is anonymized or deleted`);
   return getDocument(context, id);
 }
 
 /** An original can have several copies, such as a photo of each page. */
-export async function attachSignedCopy(
+export async function readSignedCopy(
   context: UnitContext,
   originalId: string,
   { content }: UploadedFile,
-): Promise<Document> {
+): Promise<NewSignedCopy> {
   const original = await getDocument(context, originalId);
   if (original.kind === 'signed_copy') throw new NotFoundError('original document', originalId);
   const type = getBinaryType(content);
   if (type !== 'pdf' && type !== 'jpg' && type !== 'png') {
     throw new InvalidFileError('signed_copy_type_unsupported', 'file must be a PDF, JPEG or PNG');
   }
-  if (type === 'pdf') await runInSubprocess('assertReadablePdf', [content]);
+  if (type === 'pdf') await runTask(context, 'assertReadablePdf', [content], { isLarge: true });
   const { studentId, studentName, enrolmentId, name } = original;
   const file = {
     name: toFileName(`${name} - ${studentName}`, type),
     contentType: contentTypes[type],
     content,
   };
-  const copy = await attachDocument(context, {
-    kind: 'signed_copy',
-    originalId,
-    studentId,
-    enrolmentId,
-    name,
-    file,
-  });
+  return { kind: 'signed_copy', originalId, studentId, enrolmentId, name, file };
+}
+
+export async function attachSignedCopy(context: UnitContext, newCopy: NewSignedCopy): Promise<Document> {
+  const original = await getDocument(context, newCopy.originalId);
+  const copy = await attachDocument(context, newCopy);
   await recordDocumentActivity(context, 'signed_copy_attached', original);
   return copy;
 }

@@ -1,8 +1,9 @@
 import { defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
+import { runTask } from '../../subprocess/runTask.js';
 import { sandboxHeaders } from './htmlPage.js';
-import { listMergeTags } from './previewService.js';
+import { listMergeTags, readTemplateUpload } from './previewService.js';
 import {
   createStarterTemplateSchema,
   createTemplateSchema,
@@ -14,6 +15,7 @@ import {
 } from './schemas.js';
 import {
   createTemplate,
+  getEditableTemplate,
   getTemplate,
   getTemplateFile,
   listTemplates,
@@ -42,7 +44,8 @@ export const templateRoutes = [
     body: createTemplateSchema,
     response: templateSchema,
     status: 201,
-    handler: (context, { body, request }) => createTemplate(context, getUploadedFile(request), body.name),
+    prepare: (context, { request }) => readTemplateUpload(context, getUploadedFile(request)),
+    handler: (context, { body, prepared }) => createTemplate(context, prepared, body.name),
   }),
   defineRoute({
     operationId: 'createStarterTemplate',
@@ -53,11 +56,11 @@ export const templateRoutes = [
     body: createStarterTemplateSchema,
     response: templateSchema,
     status: 201,
-    handler: async (context, { body }) => {
-      // Loaded on first use: the docx library is large, and a unit needs it once.
-      const { createStarterFile } = await import('./starterTemplate.js');
-      return createTemplate(context, await createStarterFile(body.language ?? context.unit.language));
+    prepare: async (context, { body }) => {
+      const file = await runTask(context, 'createStarterFile', [body.language ?? context.unit.language]);
+      return readTemplateUpload(context, file);
     },
+    handler: (context, { prepared }) => createTemplate(context, prepared),
   }),
   defineRoute({
     operationId: 'listMergeTags',
@@ -114,7 +117,10 @@ export const templateRoutes = [
     upload: true,
     rateLimit: 'upload',
     response: templateSchema,
-    handler: (context, { params, request }) =>
-      replaceTemplateFile(context, params.id, getUploadedFile(request)),
+    prepare: async (context, { params, request }) => {
+      await getEditableTemplate(context, params.id);
+      return readTemplateUpload(context, getUploadedFile(request));
+    },
+    handler: (context, { params, prepared }) => replaceTemplateFile(context, params.id, prepared),
   }),
 ];

@@ -1,14 +1,9 @@
 import { parse } from 'node:path';
 import type { RequestContext, UnitContext } from '../../context.js';
-import { isTransientDatabaseError } from '../../database/transientErrors.js';
-import type { UploadedFile } from '../../http/defineRoute.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { runTask } from '../../subprocess/runTask.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
-import { InvalidFileError } from '../files/errors.js';
-import { isLargeFile } from '../files/fileSize.js';
 import { openFile, type FileStream } from '../files/fileStream.js';
 import { getFile } from '../files/queries.js';
 import { deleteFiles, storeFile } from '../files/service.js';
@@ -20,6 +15,7 @@ import {
   type TemplateQuery,
   type UpdateTemplateInput,
 } from './schemas.js';
+import type { TemplateFile } from './templateFile.js';
 import {
   deleteDefaultTemplates,
   findTemplate,
@@ -57,6 +53,12 @@ export async function getTemplateRow(context: UnitContext, id: string): Promise<
   return template;
 }
 
+export async function getEditableTemplate(context: RequestContext, id: string): Promise<TemplateRow> {
+  const template = await getTemplateRow(context, id);
+  assertEditable(context, template);
+  return template;
+}
+
 export async function getTemplate(context: RequestContext, id: string): Promise<Template> {
   return toTemplate(context, await getTemplateRow(context, id));
 }
@@ -72,18 +74,13 @@ export async function getTemplateFile(context: UnitContext, id: string): Promise
 
 export async function previewTemplate(context: UnitContext, id: string): Promise<string> {
   const { format, fileKey } = await getTemplateRow(context, id);
-  return renderPreview(context, format, await getFile(context, fileKey));
+  return renderPreview(context, format, (await getFile(context, fileKey)).content);
 }
 
-async function storeTemplateFile(context: UnitContext, upload: UploadedFile): Promise<FileColumns> {
-  const { file, ...columns } = await runTask('readTemplateFile', [upload], {
-    isLarge: await isLargeFile(upload.content),
-  });
-  // A file that cannot be rendered must be refused now, not during an enrolment.
-  await renderPreview(context, columns.format, file).catch((error: unknown) => {
-    if (isTransientDatabaseError(error)) throw error;
-    throw new InvalidFileError('file_damaged', 'file cannot be rendered with sample data');
-  });
+async function storeTemplateFile(
+  context: UnitContext,
+  { file, ...columns }: TemplateFile,
+): Promise<FileColumns> {
   return { ...columns, fileKey: await storeFile(context, file) };
 }
 
@@ -104,12 +101,12 @@ async function recordTemplateChange(
 
 export async function createTemplate(
   context: RequestContext,
-  upload: UploadedFile,
+  templateFile: TemplateFile,
   name?: string | null,
 ): Promise<Template> {
   const { id } = await insertTemplate(context, {
-    ...(await storeTemplateFile(context, upload)),
-    name: name ?? parse(upload.name).name.slice(0, MAX_TEMPLATE_NAME_LENGTH),
+    ...(await storeTemplateFile(context, templateFile)),
+    name: name ?? parse(templateFile.file.name).name.slice(0, MAX_TEMPLATE_NAME_LENGTH),
   });
   return recordTemplateChange(context, 'template_created', id);
 }
@@ -118,12 +115,11 @@ export async function createTemplate(
 export async function replaceTemplateFile(
   context: RequestContext,
   id: string,
-  upload: UploadedFile,
+  templateFile: TemplateFile,
 ): Promise<Template> {
-  const template = await getTemplateRow(context, id);
-  assertEditable(context, template);
+  const template = await getEditableTemplate(context, id);
   await updateTemplateRow(context, id, {
-    ...(await storeTemplateFile(context, upload)),
+    ...(await storeTemplateFile(context, templateFile)),
     updatedAt: context.now,
   });
   await deleteFiles(context, [template.fileKey]);

@@ -6,7 +6,7 @@ import { assertExpectedAmount } from '../../values/money.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
 import { getClass } from '../classes/service.js';
-import { generateDefaultContracts } from '../documents/contractService.js';
+import { queueDefaultContracts } from '../documents/defaultContractService.js';
 import { createTuitionInvoice, previewTuitionInvoice } from '../finance/tuitionService.js';
 import { issueMaterials } from '../inventory/issueService.js';
 import { assertNotArchived, getPerson } from '../people/service.js';
@@ -86,7 +86,7 @@ export async function createEnrolment(
   const tuition = await createTuitionInvoice(context, { ...terms, enrolmentId, studentId, className });
   assertExpectedAmount(tuition.plan?.total ?? '0', input.expectedAmount, context.unit.currency);
   await issueMaterials(context, { enrolmentId, studentId, materialIds });
-  const contractOutcomes = await generateDefaultContracts(context, [enrolmentId]);
+  const contractOutcomes = await queueDefaultContracts(context, [enrolmentId]);
   return {
     ...enrolment,
     tuitionOutcome: tuition.outcome,

@@ -1,8 +1,8 @@
-import pLimit from 'p-limit';
 import { runInTransaction } from '../../context.js';
 import { defineRoute, fileResponseSchema, MEGABYTE, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
+import { SerialQueue } from '../../subprocess/SerialQueue.js';
 import { createExampleFile } from './exampleFile.js';
 import {
   importPreviewSchema,
@@ -15,7 +15,7 @@ import { commitImport, createImport, getImportPreview, listImportRows, updateImp
 
 // Each request holds its whole sheet in memory, so an instance serves one at a time. A write starts its
 // transaction after the wait, which keeps waiting requests from exhausting the connection pool.
-const enqueueImportTask = pLimit(1);
+const importQueue = new SerialQueue({ maxWaitingPerUnit: 10 });
 
 export const importRoutes = [
   defineRoute({
@@ -29,7 +29,7 @@ export const importRoutes = [
     response: importPreviewSchema,
     status: 201,
     handler: (context, { request }) =>
-      enqueueImportTask(() => createImport(context, getUploadedFile(request))),
+      importQueue.runOperation(context, () => createImport(context, getUploadedFile(request))),
   }),
   defineRoute({
     operationId: 'downloadImportExample',
@@ -46,7 +46,8 @@ export const importRoutes = [
     path: '/imports/{id}',
     roles: STAFF_ROLES,
     response: importPreviewSchema,
-    handler: (context, { params }) => enqueueImportTask(() => getImportPreview(context, params.id)),
+    handler: (context, { params }) =>
+      importQueue.runOperation(context, () => getImportPreview(context, params.id)),
   }),
   defineRoute({
     operationId: 'listImportRows',
@@ -56,7 +57,7 @@ export const importRoutes = [
     query: importRowQuerySchema,
     response: createPageSchema(importRowSchema),
     handler: (context, { params, query }) =>
-      enqueueImportTask(() => listImportRows(context, params.id, query)),
+      importQueue.runOperation(context, () => listImportRows(context, params.id, query)),
   }),
   defineRoute({
     operationId: 'updateImport',
@@ -69,7 +70,7 @@ export const importRoutes = [
     transaction: false,
     unitLock: 'shared',
     handler: (context, { params, body }) =>
-      enqueueImportTask(() =>
+      importQueue.runOperation(context, () =>
         runInTransaction(context, (transactionContext) => updateImport(transactionContext, params.id, body)),
       ),
   }),
@@ -81,7 +82,7 @@ export const importRoutes = [
     response: importSummarySchema,
     transaction: false,
     handler: (context, { params }) =>
-      enqueueImportTask(() =>
+      importQueue.runOperation(context, () =>
         runInTransaction(context, (transactionContext) => commitImport(transactionContext, params.id)),
       ),
   }),

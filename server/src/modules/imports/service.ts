@@ -52,7 +52,9 @@ function createDefaultOptions(sheets: Sheet[], sheetIndex: number): ImportOption
 }
 
 export async function createImport(context: UnitContext, upload: UploadedFile): Promise<ImportPreview> {
-  const sheets = await runTask('readSheets', [upload], { isLarge: await isLargeFile(upload.content) });
+  const sheets = await runTask(context, 'readSheets', [upload], {
+    isLarge: await isLargeFile(upload.content),
+  });
   const options = createDefaultOptions(sheets, 0);
   const fileName = upload.name;
   const { id } = await insertImport(context, {

@@ -47,6 +47,7 @@ export const sendReminderJob: Job<DeliveryPayload> = {
 export const sendLeadReplyJob: Job<DeliveryPayload> = {
   name: 'send_lead_reply',
   payloadSchema: deliveryPayloadSchema,
+  pool: 'leads',
 };
 
 /** Handled by the crm feature. */

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import {
   defineRoute,
   fileResponseSchema,
@@ -6,12 +5,13 @@ import {
   TEACHING_ROLES,
   type Route,
 } from '../../http/defineRoute.js';
+import { SerialQueue } from '../../subprocess/SerialQueue.js';
 import { exportReport, type ReportName } from './exportService.js';
 import { createReportContext } from './reportContext.js';
 import { classReportQuerySchema, reportQuerySchema } from './schemas.js';
 
 // An instance builds one report file at a time, which bounds its memory.
-const enqueueExport = pLimit(1);
+const exportQueue = new SerialQueue({ maxWaitingPerUnit: 10 });
 
 const formats = [
   { format: 'pdf', operationSuffix: 'Pdf' },
@@ -29,8 +29,10 @@ function defineExportRoutes(name: ReportName, operationPrefix: string): Route[] 
       query: isClassReport ? classReportQuerySchema : reportQuerySchema,
       response: fileResponseSchema,
       rateLimit: 'export',
-      handler: async (context, { query }) =>
-        enqueueExport(exportReport, await createReportContext(context, query), name, format, query),
+      handler: async (context, { query }) => {
+        const reportContext = await createReportContext(context, query);
+        return exportQueue.runOperation(context, () => exportReport(reportContext, name, format, query));
+      },
     }),
   );
 }

@@ -14,7 +14,7 @@ import type { ReportDocument, ReportTable } from './export/reportTable.js';
 import { getFinancePeriod } from './financeService.js';
 import type { ClassReportQuery } from './schemas.js';
 
-/** Above it, a file is built in a subprocess. */
+/** Above it, a file is built in a subprocess of its own. */
 export const LARGE_REPORT_ROW_COUNT = 3_000;
 
 const tableFactories = {
@@ -69,8 +69,9 @@ async function renderReport(
 ): Promise<Buffer> {
   const rowCount = document.tables.reduce((sum, { rows }) => sum + rows.length, 0);
   const isLarge = rowCount > LARGE_REPORT_ROW_COUNT;
-  if (format === 'xlsx') return runTask('renderReportXlsx', [document, context.actor.language], { isLarge });
-  return runTask('renderPdf', [await createReportPdfDefinition(context, document, t)], { isLarge });
+  if (format === 'xlsx')
+    return runTask(context, 'renderReportXlsx', [document, context.actor.language], { isLarge });
+  return runTask(context, 'renderPdf', [await createReportPdfDefinition(context, document, t)], { isLarge });
 }
 
 /** Builds a report's file, in the reader's language, from the services that answer its screen. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import type { Job } from '../../jobs/defineJob.js';
-import { renderPdf } from '../../pdf/renderPdf.js';
+import type { PdfDefinition } from '../../pdf/definition.js';
 import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
+import { runTask } from '../../subprocess/runTask.js';
 import { findClass } from '../classes/queries.js';
 import type { Class } from '../classes/schemas.js';
 import { lockClass } from '../classes/service.js';
@@ -16,12 +17,14 @@ import { findUncertifiedEnrolments, getLessonTotals } from './queries.js';
 export const issueCertificatesJob: Job<{ unitId: string; classId: string }> = {
   name: 'issue_certificates',
   payloadSchema: z.object({ unitId: z.string(), classId: z.string() }),
+  pool: 'rendering',
 };
 
 export async function renderCertificates(
   context: UnitContext,
   schoolClass: Class,
   enrolments: Enrolment[],
+  renderPdf: (definition: PdfDefinition) => Promise<Buffer>,
 ): Promise<NewDocument[]> {
   const school = await getPdfSchool(context);
   const { taughtMinutes: minutes } = await getLessonTotals(context, schoolClass.id);
@@ -59,6 +62,7 @@ export async function issueCertificates(
     unitContext,
     schoolClass,
     await findUncertifiedEnrolments(unitContext, classId),
+    (definition) => runTask(unitContext, 'renderPdf', [definition]),
   );
 
   await runInTransaction(unitContext, async (context) => {

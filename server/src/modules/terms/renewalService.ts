@@ -1,7 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { createClass, getClass, recordClassActivity } from '../classes/service.js';
-import { generateDefaultContracts } from '../documents/contractService.js';
+import { queueDefaultContracts } from '../documents/defaultContractService.js';
 import { publishStudentChanges } from '../enrolments/resultService.js';
 import { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from '../enrolments/seatService.js';
 import { createTuitionInvoices } from '../finance/tuitionService.js';
@@ -52,7 +52,7 @@ export async function renewClass(
     }),
   );
   await publishStudentChanges(context, seats);
-  const contractOutcomes = await generateDefaultContracts(
+  const contractOutcomes = await queueDefaultContracts(
     context,
     seats.map((seat) => seat.id),
   );
