@@ -5,7 +5,7 @@ import { useIsOnline } from '../api/connectivity';
 import { radii, sizes, spacing, useColors, type ColorRole } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const variants = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -14,7 +14,7 @@ const variants = {
   text: { foreground: 'primary', background: null },
 } as const satisfies Record<string, { foreground: ColorRole; background: ColorRole | null }>;
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'ignoresDoubleTap'> {
   label: string;
   onPress(): unknown;
   variant?: keyof typeof variants;
@@ -44,7 +44,8 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={isLoading}
       accessibilityHint={isBlockedOffline ? t('offline.readOnly') : undefined}
       disabled={props.disabled || isBlockedOffline}
-      onPress={isLoading ? undefined : () => onPress()}
+      ignoresDoubleTap={props.ignoresDoubleTap}
+      onPress={isLoading ? undefined : onPress}
       style={[
         styles.button,
         isSmall && styles.small,

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type ColorRole } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'ignoresDoubleTap'> {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
@@ -17,13 +17,12 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
-  onPress,
   color = 'text',
   size = 'lg',
-  disabled,
+  ...pressProps
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} style={styles.button} {...pressProps}>
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );

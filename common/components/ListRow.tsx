@@ -17,6 +17,8 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'd
   /** An amount cannot wrap, so the text keeps the width that it needs. */
   isTitleAmount?: boolean;
   subtitle?: string | null;
+  /** A line under the subtitle that is never truncated, for the consequence of `action`. */
+  footnote?: string | null;
   titleColor?: ColorRole;
   subtitleColor?: ColorRole;
   /** The line limit of the title and of the subtitle. A narrow screen allows one more. */
@@ -37,6 +39,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     title,
     isTitleAmount,
     subtitle,
+    footnote,
     titleColor,
     subtitleColor,
     lineCount = 1,
@@ -64,6 +67,7 @@ export function ListRow(props: ListRowProps): ReactElement {
               {subtitle}
             </Text>
           ) : null}
+          {footnote ? <Text variant="secondary">{footnote}</Text> : null}
         </View>
         {trailing}
       </View>

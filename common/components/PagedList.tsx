@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, RefreshControl, ScrollView, View } from 'react-native';
 import { loadNextPage, type ApiList } from '../api/useApiList';
@@ -9,6 +8,7 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { createStyles, radii, spacing, useColors } from '../theme';
 import { Divider } from './Card';
 import { Text } from './Text';
+import { VirtualList, type VirtualListRef } from './VirtualList';
 
 // Lets the last row scroll clear of a Fab.
 const BOTTOM_CLEARANCE = 88;
@@ -40,12 +40,12 @@ export function PagedList<TItem>({
   const styles = useStyles();
   const colors = useColors();
   const refreshProps = usePullToRefresh();
-  const flashList = useRef<FlashListRef<TItem>>(null);
+  const listRef = useRef<VirtualListRef<TItem>>(null);
   const { items, query, inputJson } = list;
 
-  useScrollToTop(flashList);
+  useScrollToTop(listRef);
   // The results of another filter or search are shown from their first row.
-  useEffect(() => flashList.current?.scrollToOffset({ offset: 0, animated: false }), [inputJson]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [inputJson]);
 
   if (!hasContent(query) || items.length === 0) {
     return (
@@ -82,13 +82,11 @@ export function PagedList<TItem>({
   }
 
   return (
-    <FlashList
-      ref={flashList}
+    <VirtualList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { createStyles, durationsMs, radii, shadows, sizes, spacing } from '../theme';
-import { useToastStore } from './toastStore';
+import { hideToast, useToastStore } from './toastStore';
 
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 92;
 const TOAST_DURATION_MS = 4_000;
+const ACTION_TOAST_DURATION_MS = 8_000;
 
 /** On iOS a modal screen would cover a plain view. VoiceOver still reaches the screen under the overlay. */
 function Overlay({ children }: PropsWithChildren): ReactNode {
@@ -27,7 +29,10 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS);
+    const timer = setTimeout(
+      () => hideToast(toast),
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -35,7 +40,13 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <Overlay>
-      <View style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}>
+      <View
+        style={[
+          styles.container,
+          toast.action && styles.interactive,
+          { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET },
+        ]}
+      >
         <Animated.View
           key={toast.message}
           entering={FadeInDown.duration(durationsMs.fast)}
@@ -49,6 +60,13 @@ export function ToastHost(): ReactElement | null {
           <Text variant="label" color="page" shrinks>
             {toast.message}
           </Text>
+          {toast.action && (
+            <Touchable ignoresDoubleTap onPress={toast.action.onPress} style={styles.action}>
+              <Text variant="button" color="primaryContainer">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
         </Animated.View>
       </View>
     </Overlay>
@@ -62,6 +80,14 @@ const useStyles = createStyles((colors) => ({
     right: spacing.xl,
     alignItems: 'center',
     pointerEvents: 'none',
+  },
+  interactive: { pointerEvents: 'box-none' },
+  action: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    marginVertical: -spacing.md,
+    marginRight: -spacing.md,
   },
   toast: {
     flexDirection: 'row',

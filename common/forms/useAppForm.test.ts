@@ -36,3 +36,18 @@ test('a double tap submits once', async () => {
   await act(() => Promise.all([result.current.submit(), result.current.submit()]));
   expect(onSubmit).toHaveBeenCalledTimes(1);
 });
+
+test('changes omits a field that was refetched while the form was open', async () => {
+  const onSubmit = jest.fn(async () => undefined);
+  const schema = z.object({ name: z.string(), notes: z.string() });
+  const { result, rerender } = renderHook(
+    (defaultValues) => useAppForm({ schema, defaultValues, onSubmit }),
+    {
+      initialProps: { name: 'Ana', notes: '' },
+    },
+  );
+  rerender({ name: 'Ana', notes: 'Allergic' });
+  act(() => result.current.setValue('name', 'Bia'));
+  await act(() => result.current.submit());
+  expect(onSubmit).toHaveBeenCalledWith(expect.anything(), { name: 'Bia' });
+});

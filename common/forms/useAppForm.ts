@@ -12,6 +12,7 @@ import type { z } from 'zod';
 import { getFieldErrors } from '../api/ApiError';
 import { getErrorMessage } from '../feedback/getErrorMessage';
 import { showErrorToast } from '../feedback/toastStore';
+import { getFormChanges, type FormChanges } from './formChanges';
 
 /** What FormScreen and FormSheet need from a form. */
 export interface FormStatus {
@@ -25,14 +26,17 @@ export interface FormStatus {
 interface AppFormOptions<TValues extends FieldValues, TOutput> {
   schema: z.ZodType<TOutput, TValues>;
   defaultValues: NoInfer<DefaultValues<TValues>>;
-  /** A rejection is shown in the form, beside its field when the server names one, and the input is kept. */
-  onSubmit(output: TOutput): Promise<unknown>;
+  /**
+   * A form that edits a record sends `changes`, because `output` would revert a colleague's concurrent edit.
+   * A rejection is shown in the form, beside its field when the server names one, and the input is kept.
+   */
+  onSubmit(output: TOutput, changes: FormChanges<TOutput>): Promise<unknown>;
 }
 
 export type AppForm<TValues extends FieldValues, TOutput> = UseFormReturn<TValues, unknown, TOutput> &
   FormStatus;
 
-export function useAppForm<TValues extends FieldValues, TOutput>({
+export function useAppForm<TValues extends FieldValues, TOutput extends object>({
   schema,
   defaultValues,
   onSubmit,
@@ -63,7 +67,7 @@ export function useAppForm<TValues extends FieldValues, TOutput>({
 
   async function submitOutput(output: TOutput): Promise<void> {
     try {
-      await onSubmit(output);
+      await onSubmit(output, getFormChanges(schema, form.formState.defaultValues ?? {}, form.getValues()));
       form.reset(form.getValues());
     } catch (error) {
       // The user may close the form while its request is in flight.

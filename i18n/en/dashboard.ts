@@ -102,6 +102,8 @@ export const dashboard = {
     },
     reserved: 'Reserved {{title}}',
     handOver: 'Hand over',
+    raisesInvoice: 'Will invoice {{amount}}',
+    handedOverWithInvoice: '{{name}} now has {{title}} and an invoice for {{amount}}',
     handedOver: '{{name}} now has {{title}}',
     emptyTitle: 'Nothing is waiting',
     emptyMessage:

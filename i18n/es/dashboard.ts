@@ -104,6 +104,8 @@ export const dashboard: typeof english = {
     },
     reserved: 'Reservó {{title}}',
     handOver: 'Entregar',
+    raisesInvoice: 'Facturará {{amount}}',
+    handedOverWithInvoice: '{{name}} ya tiene {{title}} y una factura de {{amount}}',
     handedOver: '{{name}} ya tiene {{title}}',
     emptyTitle: 'Nada pendiente',
     emptyMessage: 'Lo que espera tu respuesta, como libros reservados y pagos informados, aparece aquí.',

@@ -104,6 +104,8 @@ export const dashboard: typeof english = {
     },
     reserved: 'Reservou {{title}}',
     handOver: 'Entregar',
+    raisesInvoice: 'Gera fatura de {{amount}}',
+    handedOverWithInvoice: '{{name}} está com {{title}}. Fatura de {{amount}} gerada',
     handedOver: '{{name}} está com {{title}}',
     emptyTitle: 'Nada pendente',
     emptyMessage: 'O que depende de você, como livros reservados e pagamentos informados, aparece aqui.',

@@ -3,13 +3,16 @@ import type { ApiInput } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
+import type { FormChanges } from '@/common/forms/formChanges';
 
-/** The `onSubmit` of a settings form: saves the given fields and closes the screen. */
-export function useSaveSettings(): (body: ApiInput<'patch', '/settings'>['body']) => Promise<void> {
+type SettingsChanges = FormChanges<ApiInput<'patch', '/settings'>['body']>;
+
+/** The `onSubmit` of a settings form: saves the changed fields and closes the screen. */
+export function useSaveSettings(): (input: unknown, changes: SettingsChanges) => Promise<void> {
   const { t } = useTranslation();
   const updateSettings = useApiMutation('patch', '/settings');
-  return async (body) => {
-    await updateSettings.mutateAsync({ body });
+  return async (_input, changes) => {
+    if (changes) await updateSettings.mutateAsync({ body: changes });
     showToast(t('saved'));
     goBack();
   };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useApiMutation } from '@/common/api/useApiMutation';
 import { playSelectionHaptic } from '@/common/feedback/haptics';
-import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { showErrorToast, showUndoToast } from '@/common/feedback/toastStore';
 
 /**
  * `isDone` changes at once, and changes back when the request fails. Key the calling component by `task.id`
@@ -10,15 +10,17 @@ import { showErrorToast, showToast } from '@/common/feedback/toastStore';
  */
 export function useTaskCompletion(task: Schemas['Task']): { isDone: boolean; toggleDone(): void } {
   const { t } = useTranslation('tasks');
-  const updateTask = useApiMutation('patch', '/tasks/{id}', {
-    onSuccess: ({ done }) => showToast(t(done ? 'toasts.completed' : 'toasts.reopened')),
-    onError: showErrorToast,
-  });
+  const updateTask = useApiMutation('patch', '/tasks/{id}');
   const isDone = (updateTask.isError ? undefined : updateTask.variables?.body.done) ?? task.done;
+
+  function saveDone(done: boolean): Promise<unknown> {
+    return updateTask.mutateAsync({ path: { id: task.id }, body: { done } });
+  }
 
   function toggleDone(): void {
     playSelectionHaptic();
-    updateTask.mutate({ path: { id: task.id }, body: { done: !isDone } });
+    const message = t(isDone ? 'toasts.reopened' : 'toasts.completed');
+    saveDone(!isDone).then(() => showUndoToast(message, () => saveDone(isDone)), showErrorToast);
   }
 
   return { isDone, toggleDone };

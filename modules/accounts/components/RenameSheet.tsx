@@ -23,8 +23,8 @@ export function RenameSheet({ user, onClose }: RenameSheetProps): ReactElement {
   const form = useAppForm({
     schema: renameSchema,
     defaultValues: { displayName: user.displayName },
-    async onSubmit(body) {
-      await updateUser.mutateAsync({ path: { id: user.id }, body });
+    async onSubmit(_input, changes) {
+      if (changes) await updateUser.mutateAsync({ path: { id: user.id }, body: changes });
       // The account may be the signed-in one.
       reloadUser().catch(showErrorToast);
       onClose();

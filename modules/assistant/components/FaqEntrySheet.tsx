@@ -21,14 +21,15 @@ export function FaqEntrySheet({ draft, onClose }: { draft: FaqDraft; onClose(): 
   const { t } = useTranslation(['assistant', 'common']);
   const confirm = useConfirm();
   const createEntry = useApiMutation('post', '/faq-entries');
-  const updateEntry = useApiMutation('put', '/faq-entries/{id}');
+  const updateEntry = useApiMutation('patch', '/faq-entries/{id}');
   const deleteEntry = useApiMutation('delete', '/faq-entries/{id}', { onSuccess: onClose });
   const { id, question = '', answer = '' } = draft;
   const form = useAppForm({
     schema: faqEntrySchema,
     defaultValues: { question, answer },
-    async onSubmit(body) {
-      await (id ? updateEntry.mutateAsync({ path: { id }, body }) : createEntry.mutateAsync({ body }));
+    async onSubmit(input, changes) {
+      if (!id) await createEntry.mutateAsync({ body: input });
+      else if (changes) await updateEntry.mutateAsync({ path: { id }, body: changes });
       onClose();
     },
   });

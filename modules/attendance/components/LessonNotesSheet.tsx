@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { FormSheet } from '@/common/forms/FormScreen';
@@ -16,14 +16,11 @@ interface LessonNotesSheetProps {
 export function LessonNotesSheet({ roster, onClose }: LessonNotesSheetProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { user } = useSession();
-  const [original] = useState(roster);
   const form = useAppForm({
     schema: lessonNotesFormSchema,
-    defaultValues: { topic: original.topic ?? '', note: original.note ?? '' },
-    async onSubmit({ topic, note }) {
-      // An unchanged field is left out, so that a cached value does not replace a colleague's edit.
-      const changes = { ...(topic !== original.topic && { topic }), ...(note !== original.note && { note }) };
-      if (Object.keys(changes).length > 0) await enqueueLessonNotes(user, roster, changes);
+    defaultValues: { topic: roster.topic ?? '', note: roster.note ?? '' },
+    async onSubmit(_input, changes) {
+      if (changes) await enqueueLessonNotes(user, roster, changes);
       onClose();
     },
   });

@@ -6,6 +6,7 @@ import type { ApiInput, Schemas } from '@/common/api/types';
 import { useApiQuery } from '@/common/api/useApiQuery';
 import { Notice } from '@/common/components/Notice';
 import { DateField } from '@/common/forms/DateField';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormSheet } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireDate, requireSelection, requireTime } from '@/common/forms/validation';
@@ -31,7 +32,7 @@ interface LessonFormSheetProps {
   submitLabel: string;
   fields: 'time' | 'teacher' | 'all';
   lesson: Pick<Schemas['Lesson'], 'classId' | 'date' | 'start' | 'minutes' | 'teacherId' | 'teacherName'>;
-  onSubmit(input: LessonInput): Promise<void>;
+  onSubmit(input: LessonInput, changes: FormChanges<LessonInput>): Promise<void>;
   onClose(): void;
 }
 

@@ -79,9 +79,9 @@ export function useLessonActions(): LessonActions {
         fields={name === 'move' ? 'time' : 'teacher'}
         lesson={lesson}
         onClose={closeSheet}
-        onSubmit={async ({ teacherId, ...occurrence }) => {
-          const body = name === 'move' ? occurrence : { teacherId };
-          await updateLesson.mutateAsync({ path: { id: lesson.id }, body });
+        onSubmit={async (_input, changes) => {
+          if (!changes) return closeSheet();
+          await updateLesson.mutateAsync({ path: { id: lesson.id }, body: changes });
           showToast(t(`${name}.done`));
           closeSheet();
         }}

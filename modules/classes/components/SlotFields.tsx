@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, type Control } from 'react-hook-form';
+import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/common/components/Button';
 import { Card } from '@/common/components/Card';
@@ -8,6 +8,7 @@ import { Text } from '@/common/components/Text';
 import { Touchable } from '@/common/components/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
 import { Field } from '@/common/forms/Field';
+import { useUndoableRemoval } from '@/common/forms/useUndoableRemoval';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes } from '@/common/theme';
 import { LessonTimeFields } from '@/modules/calendar/components/LessonTimeFields';
@@ -58,7 +59,8 @@ function WeekdayField({ control, index }: { control: ClassFormControl; index: nu
 /** One card for each weekly time, with the weekdays that share it. */
 export function SlotFields({ control }: { control: ClassFormControl }): ReactElement {
   const { t } = useTranslation('classes');
-  const { fields: groups, append, remove } = useFieldArray({ control, name: 'slots' });
+  const { fields: groups, append, insert, remove } = useFieldArray({ control, name: 'slots' });
+  const removeRow = useUndoableRemoval({ rows: useWatch({ control, name: 'slots' }), insert, remove });
 
   return (
     <Column>
@@ -76,7 +78,8 @@ export function SlotFields({ control }: { control: ClassFormControl }): ReactEle
               icon="trash-outline"
               variant="text"
               size="small"
-              onPress={() => remove(index)}
+              ignoresDoubleTap
+              onPress={() => removeRow(index)}
             />
           )}
         </Card>

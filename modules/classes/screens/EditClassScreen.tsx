@@ -18,8 +18,8 @@ function EditClassForm({ schoolClass }: { schoolClass: Schemas['Class'] }): Reac
   const form = useAppForm({
     schema: classFormSchema,
     defaultValues: toClassFormValues(schoolClass),
-    async onSubmit(body) {
-      await updateClass.mutateAsync({ path: { id: schoolClass.id }, body });
+    async onSubmit(_input, changes) {
+      if (changes) await updateClass.mutateAsync({ path: { id: schoolClass.id }, body: changes });
       showToast(t('common:saved'));
       goBack();
     },

@@ -5,7 +5,7 @@ import { useApiMutation } from '@/common/api/useApiMutation';
 import { Button } from '@/common/components/Button';
 import { IconTile } from '@/common/components/IconTile';
 import { ListRow } from '@/common/components/ListRow';
-import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { showErrorToast, showUndoToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
@@ -37,17 +37,29 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
   const openRecord = useOpenRecord();
   const isNetwork = useSession().audience === 'network';
   const isNarrow = useIsNarrowScreen();
-  const { id, unitId, unitName, studentId, studentName, title } = request;
+  const { formatMoney } = useFormatter();
+  const { id, unitId, unitName, studentId, studentName, title, issueCharge, currency } = request;
+  const undoWithdrawal = useApiMutation('post', '/material-transactions/{id}/undo');
   const withdrawal = useApiMutation('post', '/materials/{id}/transactions', {
-    onSuccess: () => showToast(t('requests.handedOver', { title, name: studentName })),
+    onSuccess({ id: transactionId, invoiceTotal }) {
+      const values = { title, name: studentName };
+      const message = invoiceTotal
+        ? t('requests.handedOverWithInvoice', { ...values, amount: formatMoney(invoiceTotal) })
+        : t('requests.handedOver', values);
+      showUndoToast(message, () => undoWithdrawal.mutateAsync({ path: { id: transactionId } }));
+    },
     onError: showErrorToast,
   });
+  const details = joinDetails(isNetwork && unitName, t('requests.reserved', { title }));
+  const invoiceNotice =
+    issueCharge && t('requests.raisesInvoice', { amount: formatMoney(issueCharge, { currency }) });
   const handOverButton = (
     <Button
       label={t('requests.handOver')}
       variant="tonal"
       size="small"
       needsConnection
+      ignoresDoubleTap
       isLoading={withdrawal.isPending}
       onPress={() => withdrawal.mutate({ path: { id }, body: { type: 'withdraw', studentId } })}
     />
@@ -55,7 +67,8 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
   return (
     <ListRow
       title={studentName}
-      subtitle={joinDetails(isNetwork && unitName, t('requests.reserved', { title }))}
+      subtitle={details}
+      footnote={invoiceNotice}
       lineCount={2}
       leading={!isNarrow && <IconTile icon="book-outline" tone="accent" />}
       action={isNetwork ? undefined : handOverButton}

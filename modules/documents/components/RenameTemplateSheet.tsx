@@ -21,7 +21,10 @@ export function RenameTemplateSheet({ template, onClose }: RenameTemplateSheetPr
   const form = useAppForm({
     schema,
     defaultValues: { name: template.name },
-    onSubmit: (body) => updateTemplate.mutateAsync({ path: { id: template.id }, body }).then(onClose),
+    async onSubmit(_input, changes) {
+      if (changes) await updateTemplate.mutateAsync({ path: { id: template.id }, body: changes });
+      onClose();
+    },
   });
   return (
     <FormSheet title={t('actions.rename')} form={form} onClose={onClose}>

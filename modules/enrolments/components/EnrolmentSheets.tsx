@@ -91,7 +91,8 @@ export function StartDateSheet({ enrolment, onClose }: Omit<EnrolmentSheetProps,
   const form = useAppForm({
     schema: z.object({ startDate: requireDate() }),
     defaultValues: { startDate: enrolment.startDate },
-    async onSubmit(body) {
+    async onSubmit(body, changes) {
+      if (!changes) return onClose();
       const { startDate } = await updateEnrolment.mutateAsync({ path: { id: enrolment.id }, body });
       showToast(t('startDate.done', { date: formatDate(startDate) }));
       onClose();

@@ -24,7 +24,8 @@ export function DueDateSheet({
   const form = useAppForm({
     schema: dueDateSchema,
     defaultValues: { dueDate: installment.dueDate },
-    async onSubmit(body) {
+    async onSubmit(body, changes) {
+      if (!changes) return onClose();
       await changeDueDate.mutateAsync({ path: { id: installment.id }, body });
       showToast(t('dueDate.changed'));
       onClose();

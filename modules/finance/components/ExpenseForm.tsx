@@ -9,6 +9,7 @@ import { Chip } from '@/common/components/Chip';
 import { Column, Row } from '@/common/components/Layout';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
@@ -26,7 +27,7 @@ export type ExpenseInput = z.output<typeof expenseSchema>;
 
 interface ExpenseFormProps {
   expense?: Schemas['Expense'];
-  onSubmit(input: ExpenseInput): Promise<void>;
+  onSubmit(input: ExpenseInput, changes: FormChanges<ExpenseInput>): Promise<void>;
   onDelete?(): Promise<void>;
   /** Lets the screen close without asking about unsaved input. */
   isDeleted?: boolean;

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/common/components/Card';
 import { Section } from '@/common/components/Section';
 import { FieldRow } from '@/common/forms/FieldRow';
 import { MoneyField, TextField } from '@/common/forms/TextField';
+import { useUndoableRemoval } from '@/common/forms/useUndoableRemoval';
 import { blankInvoiceItem, MAX_ITEM_COUNT, type InvoiceFormValues } from '../validation/invoiceForm';
 
 /** The items of the invoice form in the enclosing FormProvider. */
 export function InvoiceItemFields(): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
   const { control } = useFormContext<InvoiceFormValues>();
-  const { fields, append, remove } = useFieldArray({ control, name: 'items' });
+  const { fields, append, insert, remove } = useFieldArray({ control, name: 'items' });
+  const removeRow = useUndoableRemoval({ rows: useWatch({ control, name: 'items' }), insert, remove });
   return (
     <Section
       title={t('items.title')}
@@ -27,7 +29,13 @@ export function InvoiceItemFields(): ReactElement {
             control={control}
             name={`items.${index}.description`}
             label={t('items.description')}
-            labelAction={fields.length > 1 && { label: t('common:remove'), onPress: () => remove(index) }}
+            labelAction={
+              fields.length > 1 && {
+                label: t('common:remove'),
+                ignoresDoubleTap: true,
+                onPress: () => removeRow(index),
+              }
+            }
           />
           <FieldRow>
             <TextField

@@ -9,6 +9,7 @@ import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { ExpenseForm, type ExpenseInput } from '../components/ExpenseForm';
 
 export function EditExpenseScreen(): ReactElement {
@@ -29,8 +30,8 @@ export function EditExpenseScreen(): ReactElement {
     if (isDeleted) goBack();
   }, [isDeleted]);
 
-  async function saveExpense(body: ExpenseInput): Promise<void> {
-    await updateExpense.mutateAsync({ path: { id }, body });
+  async function saveExpense(_input: ExpenseInput, changes: FormChanges<ExpenseInput>): Promise<void> {
+    if (changes) await updateExpense.mutateAsync({ path: { id }, body: changes });
     showToast(t('common:saved'));
     goBack();
   }

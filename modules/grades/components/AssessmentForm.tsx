@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
@@ -10,7 +11,7 @@ import { assessmentFormSchema, type AssessmentInput } from '../validation/assess
 
 interface AssessmentFormProps {
   assessment?: Schemas['ScoreSheet'];
-  onSubmit(input: AssessmentInput): Promise<void>;
+  onSubmit(input: AssessmentInput, changes: FormChanges<AssessmentInput>): Promise<void>;
 }
 
 export function AssessmentForm({ assessment, onSubmit }: AssessmentFormProps): ReactElement {

@@ -18,7 +18,10 @@ export function EditAssessmentScreen(): ReactElement {
       {(sheet) => (
         <AssessmentForm
           assessment={sheet}
-          onSubmit={(body) => updateAssessment.mutateAsync({ path, body }).then(goBack)}
+          onSubmit={async (_input, changes) => {
+            if (changes) await updateAssessment.mutateAsync({ path, body: changes });
+            goBack();
+          }}
         />
       )}
     </EditScreenLoader>

@@ -26,10 +26,8 @@ function TitleForm({ book }: { book: Schemas['MaterialTitle'] }): ReactElement {
   const form = useAppForm({
     schema,
     defaultValues: { ...toBookFieldValues(book), price: formatDecimalInput(book.price) },
-    async onSubmit({ title, isbn, price, textbookUrl }) {
-      // An unchanged link is omitted, so that ordered copies keep following the catalogue's.
-      const body = { title, isbn, price, ...(textbookUrl !== book.textbookUrl && { textbookUrl }) };
-      await updateTitle.mutateAsync({ path: { id: book.id }, body });
+    async onSubmit(_input, changes) {
+      if (changes) await updateTitle.mutateAsync({ path: { id: book.id }, body: changes });
       showToast(t('saved', { ns: 'common' }));
       goBack();
     },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
@@ -11,19 +12,13 @@ import { leadFormSchema, toLeadFormValues, type LeadInput } from '../validation/
 interface LeadFormProps {
   /** The lead being edited. */
   lead?: Schemas['Lead'];
-  onSubmit(input: LeadInput): Promise<void>;
+  onSubmit(input: LeadInput, changes: FormChanges<LeadInput>): Promise<void>;
 }
 
 export function LeadForm({ lead, onSubmit }: LeadFormProps): ReactElement {
   const { t } = useTranslation('leads');
   const defaultValues = toLeadFormValues(lead);
-  const form = useAppForm({
-    schema: leadFormSchema,
-    defaultValues,
-    // An untouched phone is sent as stored, because a WhatsApp sender's number may not be a valid one.
-    onSubmit: (input) =>
-      onSubmit(lead && input.phone === defaultValues.phone ? { ...input, phone: lead.phone } : input),
-  });
+  const form = useAppForm({ schema: leadFormSchema, defaultValues, onSubmit });
   const { control } = form;
   const sources = [...new Set([...leadSources, defaultValues.source])];
 

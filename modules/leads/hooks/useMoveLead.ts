@@ -6,7 +6,7 @@ import { useApiMutation } from '@/common/api/useApiMutation';
 import { createQueryOptions, useCacheScope } from '@/common/api/useApiQuery';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
-import { showToast } from '@/common/feedback/toastStore';
+import { showToast, showUndoToast } from '@/common/feedback/toastStore';
 import { getLeadCount, leadStages, type BoardLead, type LeadStage } from '../leadStages';
 
 type ColumnData = InfiniteData<ApiOutput<'get', '/leads'>>;
@@ -63,7 +63,9 @@ export function useMoveLead(
     moveCachedLead({ ...lead, stage }, lead.stage, search, scope);
     try {
       await updateLead.mutateAsync({ path: { id: lead.id }, body: { stage } });
-      showToast(t('toasts.moved', { name: lead.name, stage: t(`stages.${stage}`) }));
+      showUndoToast(t('toasts.moved', { name: lead.name, stage: t(`stages.${stage}`) }), () =>
+        updateLead.mutateAsync({ path: { id: lead.id }, body: { stage: lead.stage } }),
+      );
     } catch (error) {
       moveCachedLead(lead, stage, search, scope);
       showToast(`${t('toasts.notMoved', { name: lead.name })} ${getErrorMessage(error)}`, 'error');

@@ -6,6 +6,7 @@ import { useApiQuery } from '@/common/api/useApiQuery';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { LeadForm } from '../components/LeadForm';
 import type { LeadInput } from '../validation/leadForm';
 
@@ -15,8 +16,8 @@ export function EditLeadScreen(): ReactElement {
   const leadQuery = useApiQuery('/leads/{id}', { path });
   const updateLead = useApiMutation('patch', '/leads/{id}');
 
-  async function saveLead(body: LeadInput): Promise<void> {
-    await updateLead.mutateAsync({ path, body });
+  async function saveLead(_input: LeadInput, changes: FormChanges<LeadInput>): Promise<void> {
+    if (changes) await updateLead.mutateAsync({ path, body: changes });
     showToast(t('common:saved'));
     goBack();
   }

@@ -58,9 +58,9 @@ function TemplateForm({
       overdueMessageTemplate: templates.overdue.template,
       overdueMessageTemplateName: templates.overdue.name,
     },
-    async onSubmit(values) {
-      const wording = values[field] === defaultTemplate ? null : values[field];
-      await saveSettings({ [field]: wording, [nameField]: values[nameField] });
+    async onSubmit(input, changes) {
+      const isDefaultRestored = changes?.[field] === defaultTemplate;
+      await saveSettings(input, isDefaultRestored ? { ...changes, [field]: null } : changes);
     },
   });
   const template = useWatch({ control: form.control, name: field });

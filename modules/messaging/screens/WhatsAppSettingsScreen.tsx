@@ -38,7 +38,10 @@ function PhoneNumberIdSheet({
   const form = useAppForm({
     schema: numberSchema,
     defaultValues: { whatsappPhoneNumberId: connection.phoneNumberId ?? '' },
-    onSubmit: (body) => updateUnit.mutateAsync({ path: { id: connection.unitId }, body }).then(onClose),
+    async onSubmit(_input, changes) {
+      if (changes) await updateUnit.mutateAsync({ path: { id: connection.unitId }, body: changes });
+      onClose();
+    },
   });
   return (
     <FormSheet form={form} title={t('connection.numberTitle')} onClose={onClose}>

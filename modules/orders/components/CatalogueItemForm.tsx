@@ -10,6 +10,7 @@ import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FieldRow } from '@/common/forms/FieldRow';
+import { getChangedFields, type FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { MoneyField } from '@/common/forms/TextField';
@@ -20,6 +21,7 @@ import { bookFieldSchemas, toBookFieldValues } from '@/modules/inventory/validat
 
 export type CatalogueItemInput = ApiInput<'post', '/catalogue-items'>['body'];
 
+type CatalogueItemChanges = FormChanges<ApiInput<'patch', '/catalogue-items/{id}'>['body']>;
 type Price<TAmount> = Record<'unitPrice' | 'studentPrice', TAmount>;
 
 function createPriceSchema(currency: string): z.ZodType<Price<string | null>, Price<string>> {
@@ -27,10 +29,20 @@ function createPriceSchema(currency: string): z.ZodType<Price<string | null>, Pr
   return z.object({ unitPrice: amountSchema, studentPrice: amountSchema });
 }
 
+function getPriceChanges(
+  initialTexts: Record<string, Price<string>>,
+  prices: Record<string, Price<string | null>>,
+): CatalogueItemInput['prices'] {
+  return Object.entries(prices).flatMap(([currency, price]) => {
+    const changes = getChangedFields(createPriceSchema(currency).parse(initialTexts[currency]), price);
+    return changes ? { currency, ...changes } : [];
+  });
+}
+
 interface CatalogueItemFormProps {
   title: string;
   item?: Schemas['CatalogueItem'];
-  saveItem(input: CatalogueItemInput): Promise<unknown>;
+  saveItem(input: CatalogueItemInput, changes: CatalogueItemChanges): Promise<unknown>;
 }
 
 function LoadedForm({
@@ -49,6 +61,7 @@ function LoadedForm({
     };
     return [currency, texts] as const;
   });
+  const initialPriceTexts = Object.fromEntries(priceEntries);
   const form = useAppForm({
     schema: z.object({
       ...bookFieldSchemas,
@@ -60,11 +73,13 @@ function LoadedForm({
     defaultValues: {
       ...toBookFieldValues(item),
       active: item?.active ?? true,
-      pricesByCurrency: Object.fromEntries(priceEntries),
+      pricesByCurrency: initialPriceTexts,
     },
-    async onSubmit({ pricesByCurrency, ...input }) {
+    async onSubmit({ pricesByCurrency, ...input }, changes) {
       const prices = Object.entries(pricesByCurrency).map(([currency, price]) => ({ currency, ...price }));
-      await saveItem({ ...input, prices });
+      const { pricesByCurrency: editedPrices, ...itemChanges } = changes ?? {};
+      const priceChanges = editedPrices && getPriceChanges(initialPriceTexts, editedPrices);
+      await saveItem({ ...input, prices }, changes && { ...itemChanges, priceChanges });
       showToast(t('catalogue.saved', { title: input.title }));
       goBack();
     },

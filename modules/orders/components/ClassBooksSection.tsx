@@ -32,7 +32,8 @@ function ClassBooksSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation('orders');
-  const setClassBooks = useApiMutation('put', '/classes/{id}/books', { onSuccess: onClose });
+  const updateClassBooks = useApiMutation('patch', '/classes/{id}/books', { onSuccess: onClose });
+  const [initialIds] = useState(books.map((book) => book.catalogueItemId));
   // The picker lists only titles that can be ordered, so saving drops the others.
   const [selectedIds, setSelectedIds] = useState(
     books.filter((book) => book.active).map((book) => book.catalogueItemId),
@@ -46,16 +47,20 @@ function ClassBooksSheet({
     );
   }
 
+  function saveBooks(): void {
+    const addedItemIds = selectedIds.filter((id) => !initialIds.includes(id));
+    const removedItemIds = initialIds.filter((id) => !selectedIds.includes(id));
+    updateClassBooks.mutate({ path: { id: classId }, body: { addedItemIds, removedItemIds } });
+  }
+
   const footer = (
     <>
-      {setClassBooks.error && <Notice tone="error" message={getErrorMessage(setClassBooks.error)} />}
+      {updateClassBooks.error && <Notice tone="error" message={getErrorMessage(updateClassBooks.error)} />}
       <Button
         label={t('save', { ns: 'common' })}
         needsConnection
-        isLoading={setClassBooks.isPending}
-        onPress={() =>
-          setClassBooks.mutate({ path: { id: classId }, body: { catalogueItemIds: selectedIds } })
-        }
+        isLoading={updateClassBooks.isPending}
+        onPress={saveBooks}
       />
     </>
   );

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ApiInput, Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/Button';
 import { IconButton } from '@/common/components/IconButton';
 import { EmptyState } from '@/common/feedback/EmptyState';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
+import { useUndoableRemoval } from '@/common/forms/useUndoableRemoval';
 import { allowBlank, requireText } from '@/common/forms/validation';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { materialFormats } from '@/modules/inventory/materialAppearance';
@@ -20,12 +22,14 @@ export type OrderInput = ApiInput<'post', '/orders'>['body'];
 
 const schema = z.object({
   lines: z.array(
-    z.object({
-      catalogueItemId: z.string(),
-      title: z.string(),
-      format: z.enum(materialFormats),
-      qty: requireCopyCount(),
-    }),
+    z
+      .object({
+        catalogueItemId: z.string(),
+        title: z.string(),
+        format: z.enum(materialFormats),
+        qty: requireCopyCount(),
+      })
+      .transform(({ catalogueItemId, qty }) => ({ catalogueItemId, qty })),
   ),
   note: allowBlank(requireText(500)),
 });
@@ -33,7 +37,7 @@ const schema = z.object({
 interface OrderFormProps {
   title: string;
   order?: Schemas['Order'];
-  onSubmit(input: OrderInput): Promise<void>;
+  onSubmit(input: OrderInput, changes: FormChanges<OrderInput>): Promise<void>;
 }
 
 export function OrderForm({ title, order, onSubmit }: OrderFormProps): ReactElement {
@@ -45,11 +49,11 @@ export function OrderForm({ title, order, onSubmit }: OrderFormProps): ReactElem
       lines: order?.lines.map((line) => ({ ...line, qty: String(line.qty) })) ?? [],
       note: order?.note ?? '',
     },
-    onSubmit: ({ lines, note }) =>
-      onSubmit({ note, lines: lines.map(({ catalogueItemId, qty }) => ({ catalogueItemId, qty })) }),
+    onSubmit,
   });
   const { control } = form;
-  const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
+  const { fields: lines, append, insert, remove } = useFieldArray({ control, name: 'lines' });
+  const removeRow = useUndoableRemoval({ rows: useWatch({ control, name: 'lines' }), insert, remove });
   const selectedIds = lines.map((line) => line.catalogueItemId);
   const hasLines = lines.length > 0;
 
@@ -78,7 +82,8 @@ export function OrderForm({ title, order, onSubmit }: OrderFormProps): ReactElem
               size="md"
               color="secondaryText"
               label={t('form.removeBook', { title: line.title })}
-              onPress={() => remove(index)}
+              ignoresDoubleTap
+              onPress={() => removeRow(index)}
             />
           }
         >

@@ -37,7 +37,12 @@ export function PriceForm({ subtitle, currency, lines, savePrices }: PriceFormPr
       })),
     },
     async onSubmit(values) {
-      await savePrices(values.lines);
+      // A suggested price is not stored yet, so it is sent even when its user did not change it.
+      const changedLines = values.lines.filter(({ unitPrice }, index) => {
+        const storedPrice = lines[index]?.unitPrice;
+        return !storedPrice || Number(storedPrice) !== Number(unitPrice);
+      });
+      await savePrices(changedLines);
       showToast(t('actions.price.done'));
       goBack();
     },

@@ -17,7 +17,9 @@ export function EditCatalogueItemScreen(): ReactElement {
         <CatalogueItemForm
           title={t('editTitle')}
           item={item}
-          saveItem={(body) => updateItem.mutateAsync({ path: { id }, body })}
+          saveItem={async (_input, changes) => {
+            if (changes) await updateItem.mutateAsync({ path: { id }, body: changes });
+          }}
         />
       )}
     </EditScreenLoader>

@@ -15,7 +15,7 @@ import { TextField } from '@/common/forms/TextField';
 import type { AppForm } from '@/common/forms/useAppForm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSearch } from '@/common/hooks/useSearch';
-import { toContactValues, type PersonFormValues } from '../validation/personForm';
+import { toGuardianValues, type PersonFormValues } from '../validation/personForm';
 
 interface GuardianPickerSheetProps {
   onSelect(guardian: Schemas['Guardian']): void;
@@ -61,13 +61,16 @@ export function GuardianFields({
 }): ReactElement {
   const { t } = useTranslation('people');
   const { control } = form;
-  const [guardianId, guardianName] = useWatch({ control, name: ['guardian.id', 'guardian.fullName'] });
-  const isLinked = guardianId !== undefined;
+  const [linkedGuardian, guardianName] = useWatch({
+    control,
+    name: ['guardian.linked', 'guardian.fullName'],
+  });
+  const isLinked = linkedGuardian !== null;
   const picker = useDisclosure();
 
   function setGuardian(guardian: Schemas['Guardian'] | null): void {
     picker.close();
-    form.setValue('guardian', toContactValues(guardian), { shouldDirty: true });
+    form.setValue('guardian', toGuardianValues(guardian), { shouldDirty: true });
   }
 
   const action = isLinked

@@ -7,6 +7,7 @@ import { Notice } from '@/common/components/Notice';
 import { Section } from '@/common/components/Section';
 import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
@@ -20,7 +21,7 @@ interface PersonFormProps {
   kind: Schemas['PersonKind'];
   /** The person being edited. */
   person?: Schemas['Person'];
-  onSubmit(input: PersonInput): Promise<void>;
+  onSubmit(input: PersonInput, changes: FormChanges<PersonInput>): Promise<void>;
 }
 
 export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactElement {

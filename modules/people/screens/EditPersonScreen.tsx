@@ -6,6 +6,7 @@ import { useApiQuery } from '@/common/api/useApiQuery';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { PersonForm } from '../components/PersonForm';
 import type { PersonInput } from '../validation/personForm';
 
@@ -15,8 +16,8 @@ export function EditPersonScreen(): ReactElement {
   const personQuery = useApiQuery('/people/{id}', { path: { id } });
   const updatePerson = useApiMutation('patch', '/people/{id}');
 
-  async function savePerson(body: PersonInput): Promise<void> {
-    await updatePerson.mutateAsync({ path: { id }, body });
+  async function savePerson(_input: PersonInput, changes: FormChanges<PersonInput>): Promise<void> {
+    if (changes) await updatePerson.mutateAsync({ path: { id }, body: changes });
     showToast(t('saved'));
     goBack();
   }

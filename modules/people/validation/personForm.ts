@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ApiInput, Schemas } from '@/common/api/types';
 import { getFormatter } from '@/common/format/useFormatter';
+import { getChangedFields } from '@/common/forms/formChanges';
 import { allowBlank, requireDate, requireEmail, requireText } from '@/common/forms/validation';
 
 const contactFields = {
@@ -11,12 +12,21 @@ const contactFields = {
 };
 
 const guardianSchema = z
-  .object({ ...contactFields, id: z.string().optional(), fullName: allowBlank(requireText()) })
+  .object({
+    ...contactFields,
+    fullName: allowBlank(requireText()),
+    /** The existing guardian, as the form first showed it. Only the fields that differ from it are sent. */
+    linked: z.custom<Schemas['Guardian'] | null>(),
+  })
   .refine(({ fullName, phone, email, docId }) => fullName || !(phone || email || docId), {
     path: ['fullName'],
     message: 'required',
   })
-  .transform(({ fullName, ...guardian }) => (fullName ? { ...guardian, fullName } : null));
+  .transform(({ linked, fullName, ...contact }) => {
+    if (!fullName) return null;
+    const guardian = { ...contact, fullName };
+    return linked ? { id: linked.id, ...getChangedFields(linked, guardian) } : guardian;
+  });
 
 export const personFormSchema = z.object({
   ...contactFields,
@@ -31,15 +41,21 @@ export const personFormSchema = z.object({
 export type PersonFormValues = z.input<typeof personFormSchema>;
 export type PersonInput = Omit<ApiInput<'post', '/people'>['body'], 'kind'>;
 
-export function toContactValues(contact?: Schemas['Guardian'] | null): PersonFormValues['guardian'] {
+type GuardianValues = PersonFormValues['guardian'];
+
+function toContactValues(contact?: Schemas['Guardian'] | null): Omit<GuardianValues, 'linked'> {
   return {
-    id: contact?.id,
     fullName: contact?.fullName ?? '',
     docId: contact?.docId ?? '',
     phone: contact?.phone ? getFormatter().formatPhone(contact.phone) : '',
     email: contact?.email ?? '',
     whatsappOptOut: contact?.whatsappOptOut ?? false,
   };
+}
+
+export function toGuardianValues(guardian?: Schemas['Guardian'] | null): GuardianValues {
+  const values = toContactValues(guardian);
+  return { ...values, linked: guardian ? { ...guardian, phone: values.phone || null } : null };
 }
 
 export function toPersonFormValues(person?: Schemas['Person']): PersonFormValues {
@@ -49,6 +65,6 @@ export function toPersonFormValues(person?: Schemas['Person']): PersonFormValues
     address: person?.address ?? '',
     notes: person?.notes ?? '',
     status: person?.status ?? 'active',
-    guardian: toContactValues(person?.guardian),
+    guardian: toGuardianValues(person?.guardian),
   };
 }

@@ -23,7 +23,7 @@ const paymentDetailsSchema = z.object({
 function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] }): ReactElement {
   const { t } = useTranslation(['portal', 'common']);
   const supportsPix = useSession().unit.currency === 'BRL';
-  const saveDetails = useApiMutation('put', '/settings/payment-details');
+  const saveDetails = useApiMutation('patch', '/settings/payment-details');
   const form = useAppForm({
     schema: paymentDetailsSchema,
     defaultValues: {
@@ -31,8 +31,8 @@ function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] })
       pixKey: details.pixKey ?? '',
       pixCity: details.pixCity ?? '',
     },
-    onSubmit: async (body) => {
-      await saveDetails.mutateAsync({ body });
+    async onSubmit(_input, changes) {
+      if (changes) await saveDetails.mutateAsync({ body: changes });
       showToast(t('common:saved'));
       goBack();
     },

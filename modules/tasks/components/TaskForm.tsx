@@ -8,6 +8,7 @@ import { useCacheScope } from '@/common/api/useApiQuery';
 import { Row } from '@/common/components/Layout';
 import type { Option } from '@/common/components/SegmentedControl';
 import { DateField, TimeField } from '@/common/forms/DateField';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
@@ -31,7 +32,7 @@ interface TaskFormProps {
   actions?: ReactNode;
   /** Shown above the fields. */
   header?: ReactNode;
-  onSubmit(input: TaskInput): Promise<void>;
+  onSubmit(input: TaskInput, changes: FormChanges<TaskInput>): Promise<void>;
 }
 
 /** The staff of the task's unit, which for a franchisor need not be the active unit. */

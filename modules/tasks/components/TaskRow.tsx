@@ -25,6 +25,7 @@ function TaskCheckbox({ task }: TaskProps): ReactElement {
       role="checkbox"
       aria-label={task.title}
       aria-checked={isDone}
+      ignoresDoubleTap
       onPress={toggleDone}
       style={styles.checkbox}
     >

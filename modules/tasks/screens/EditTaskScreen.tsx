@@ -14,6 +14,7 @@ import { goBack } from '@/common/components/ScreenHeader';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 import { TaskForm } from '../components/TaskForm';
 import { useTaskCompletion } from '../useTaskCompletion';
@@ -78,8 +79,8 @@ export function EditTaskScreen(): ReactElement {
   const taskQuery = useApiQuery('/tasks/{id}', { path: { id } });
   const updateTask = useApiMutation('patch', '/tasks/{id}');
 
-  async function saveTask(body: TaskInput): Promise<void> {
-    await updateTask.mutateAsync({ path: { id }, body });
+  async function saveTask(_input: TaskInput, changes: FormChanges<TaskInput>): Promise<void> {
+    if (changes) await updateTask.mutateAsync({ path: { id }, body: changes });
     showToast(t('common:saved'));
     goBack();
   }

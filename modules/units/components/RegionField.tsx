@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { ListRow } from '@/common/components/ListRow';
 import { SearchField } from '@/common/components/SearchField';
 import type { Option, SelectionProps } from '@/common/components/SegmentedControl';
 import { Sheet } from '@/common/components/Sheet';
+import { VirtualList } from '@/common/components/VirtualList';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { QueryView, type QueryState } from '@/common/feedback/QueryView';
 import type { FieldProps } from '@/common/forms/Field';
@@ -53,12 +53,10 @@ function RegionSheet({ title, query, options, value, onChange, onClose }: Region
       </View>
       <QueryView query={query}>
         {() => (
-          <FlashList
+          <VirtualList
             data={matches}
             keyExtractor={(option) => option.value}
             renderItem={renderOption}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             ListEmptyComponent={<NoMatchState onClear={() => setSearch('')} />}
           />

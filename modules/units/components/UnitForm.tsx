@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/common/components/Layout';
 import { Section } from '@/common/components/Section';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
@@ -15,7 +16,7 @@ interface UnitFormProps {
   title: string;
   defaultValues: UnitFormValues;
   isCurrencyLocked?: boolean;
-  onSubmit(input: UnitInput): Promise<void>;
+  onSubmit(input: UnitInput, changes: FormChanges<UnitInput>): Promise<void>;
 }
 
 export function UnitForm({ title, defaultValues, isCurrencyLocked, onSubmit }: UnitFormProps): ReactElement {

@@ -6,6 +6,7 @@ import { useApiQuery } from '@/common/api/useApiQuery';
 import { goBack } from '@/common/components/ScreenHeader';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import type { FormChanges } from '@/common/forms/formChanges';
 import { reloadUser } from '@/common/session/sessionActions';
 import { UnitForm } from '../components/UnitForm';
 import { toUnitFormValues, type UnitInput } from '../validation/unitForm';
@@ -16,8 +17,8 @@ export function EditUnitScreen(): ReactElement {
   const unitQuery = useApiQuery('/units/{id}', { path: { id } });
   const updateUnit = useApiMutation('patch', '/units/{id}');
 
-  async function saveUnit(body: UnitInput): Promise<void> {
-    await updateUnit.mutateAsync({ path: { id }, body });
+  async function saveUnit(_input: UnitInput, changes: FormChanges<UnitInput>): Promise<void> {
+    if (changes) await updateUnit.mutateAsync({ path: { id }, body: changes });
     // The session holds the active unit's name, currency and time zone.
     reloadUser().catch(showErrorToast);
     showToast(t('common:saved'));

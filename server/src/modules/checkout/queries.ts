@@ -23,12 +23,14 @@ export function findPaymentDetails({ database, unit }: UnitContext) {
     .executeTakeFirstOrThrow();
 }
 
-export async function upsertPaymentDetails({ database, unit }: UnitContext, details: PaymentDetails) {
-  await database
+export function upsertPaymentDetails({ database, unit }: UnitContext, details: Partial<PaymentDetails>) {
+  const values = { ...details, unitId: unit.id };
+  return database
     .insertInto('paymentDetails')
-    .values({ ...details, unitId: unit.id })
-    .onConflict((conflict) => conflict.column('unitId').doUpdateSet(details))
-    .execute();
+    .values(values)
+    .onConflict((conflict) => conflict.column('unitId').doUpdateSet(values))
+    .returning(['transferInstructions', 'pixKey', 'pixCity'])
+    .executeTakeFirstOrThrow();
 }
 
 function selectAttempts({ database, unit }: UnitContext) {

@@ -10,7 +10,13 @@ import {
   paymentDetailsSchema,
   paymentRequestSchema,
 } from './schemas.js';
-import { declinePaymentNotice, getCheckout, reportPayment, savePaymentDetails } from './service.js';
+import {
+  declinePaymentNotice,
+  getCheckout,
+  patchPaymentDetails,
+  reportPayment,
+  savePaymentDetails,
+} from './service.js';
 
 export const checkoutRoutes = [
   defineRoute({
@@ -29,6 +35,15 @@ export const checkoutRoutes = [
     body: paymentDetailsInputSchema,
     response: paymentDetailsSchema,
     handler: (context, { body }) => savePaymentDetails(context, body),
+  }),
+  defineRoute({
+    operationId: 'patchPaymentDetails',
+    method: 'patch',
+    path: '/settings/payment-details',
+    roles: STAFF_ROLES,
+    body: paymentDetailsInputSchema,
+    response: paymentDetailsSchema,
+    handler: (context, { body }) => patchPaymentDetails(context, body),
   }),
   defineRoute({
     operationId: 'getCheckout',

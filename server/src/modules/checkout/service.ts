@@ -26,12 +26,19 @@ import { getInstallmentIds, lockSelection, priceSelection } from './selectionSer
 
 const PIX_CURRENCY = 'BRL';
 
-export async function savePaymentDetails(
+/** Clears the fields that the input omits. */
+export function savePaymentDetails(
+  context: UnitContext,
+  { transferInstructions = null, pixKey = null, pixCity = null }: PaymentDetailsInput,
+): Promise<PaymentDetails> {
+  return patchPaymentDetails(context, { transferInstructions, pixKey, pixCity });
+}
+
+export async function patchPaymentDetails(
   context: UnitContext,
   input: PaymentDetailsInput,
 ): Promise<PaymentDetails> {
-  const { transferInstructions = null, pixCity = null } = input;
-  const pixKey = input.pixKey ? normalizePixKey(input.pixKey) : null;
+  const pixKey = input.pixKey && normalizePixKey(input.pixKey);
   if (input.pixKey && !pixKey) {
     throw new InvalidFieldError(
       'pixKey',
@@ -39,10 +46,10 @@ export async function savePaymentDetails(
       'pixKey must be a CPF, CNPJ, mobile number, email or UUID',
     );
   }
-  if (pixKey && !pixCity)
+  const details = await upsertPaymentDetails(context, { ...input, pixKey });
+  if (details.pixKey && !details.pixCity) {
     throw new InvalidFieldError('pixCity', 'required', 'pixCity is required with pixKey');
-  const details = { transferInstructions, pixKey, pixCity };
-  await upsertPaymentDetails(context, details);
+  }
   const { id, name } = context.unit;
   await recordActivity(context, {
     type: 'payment_details_updated',

@@ -47,10 +47,14 @@ export function insertFaqEntry({ database, unit }: UnitContext, values: FaqEntry
     .executeTakeFirstOrThrow();
 }
 
-export function updateFaqEntryRow({ database, unit }: UnitContext, id: string, values: FaqEntryInput) {
+export function updateFaqEntryRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: Partial<FaqEntryInput>,
+) {
   return database
     .updateTable('faqEntries')
-    .set(values)
+    .set({ ...values, id })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
     .returning(faqColumns)

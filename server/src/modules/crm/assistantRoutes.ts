@@ -38,6 +38,15 @@ export const assistantRoutes = [
     handler: (context, { params, body }) => updateFaqEntry(context, params.id, body),
   }),
   defineRoute({
+    operationId: 'patchFaqEntry',
+    method: 'patch',
+    path: '/faq-entries/{id}',
+    roles: STAFF_ROLES,
+    body: faqEntryInputSchema.partial(),
+    response: faqEntrySchema,
+    handler: (context, { params, body }) => updateFaqEntry(context, params.id, body),
+  }),
+  defineRoute({
     operationId: 'deleteFaqEntry',
     method: 'delete',
     path: '/faq-entries/{id}',

@@ -61,7 +61,7 @@ export async function createFaqEntry(context: UnitContext, input: FaqEntryInput)
 export async function updateFaqEntry(
   context: UnitContext,
   id: string,
-  input: FaqEntryInput,
+  input: Partial<FaqEntryInput>,
 ): Promise<FaqEntry> {
   const entry = await updateFaqEntryRow(context, id, input);
   if (!entry) throw new NotFoundError('faqEntry', id);

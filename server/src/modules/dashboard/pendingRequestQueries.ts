@@ -4,6 +4,7 @@ import type { RequestContext } from '../../context.js';
 import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor, getPageLimit, type PageQuery } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
+import { issueChargeExpression } from '../inventory/queries.js';
 import type { PendingRequest } from './schemas.js';
 
 export interface PendingRequestRow {
@@ -55,7 +56,9 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
             'bookCount', (select coalesce(sum(qty), 0) from order_lines where order_id = orders.id))
           from orders where orders.id = page.id)
         else (
-          select jsonb_build_object('studentId', people.id, 'studentName', full_name, 'title', title)
+          select jsonb_build_object(
+            'studentId', people.id, 'studentName', full_name, 'title', title,
+            'issueCharge', ${issueChargeExpression}, 'currency', units.currency)
           from materials join people on people.id = holder_student_id where materials.id = page.id)
       end as request
     from page join units on units.id = page.unit_id

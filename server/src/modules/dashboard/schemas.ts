@@ -37,6 +37,9 @@ export const pendingRequestSchema = z
       studentId: z.string(),
       studentName: z.string(),
       title: z.string(),
+      /** The amount that the withdrawal would invoice. Null when it would raise no invoice. */
+      issueCharge: z.string().nullable(),
+      currency: z.string(),
     }),
   ])
   .meta({ id: 'PendingRequest' });

@@ -1,8 +1,6 @@
-import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
 import { createInvoice } from '../finance/invoiceService.js';
-import { getUnitSettings } from '../units/queries.js';
 import { findMaterialsByIds } from './queries.js';
 import type { Material } from './schemas.js';
 import {
@@ -20,22 +18,20 @@ export interface IssueMaterialsInput {
   note?: string | null;
 }
 
-/** With auto-collect on, creates one invoice per physical copy that has a price. Returns the ids by copy. */
+/** Creates one invoice per copy that has an `issueCharge`. Returns the ids by copy. */
 async function createCopyInvoices(
   context: UnitContext,
   materials: Material[],
   { studentId, enrolmentId }: IssueMaterialsInput,
 ): Promise<Map<string, string>> {
   const invoiceIdByMaterialId = new Map<string, string>();
-  const { autoCollect } = await getUnitSettings(context);
-  if (!autoCollect) return invoiceIdByMaterialId;
-  for (const { id, title, format, price } of materials) {
-    if (format !== 'physical' || new Big(price).eq(0)) continue;
+  for (const { id, title, issueCharge } of materials) {
+    if (issueCharge === null) continue;
     const invoice = await createInvoice(context, {
       studentId,
       enrolmentId,
       kind: 'material',
-      items: [{ description: title, quantity: 1, unitPrice: price, materialId: id }],
+      items: [{ description: title, quantity: 1, unitPrice: issueCharge, materialId: id }],
       installmentCount: 1,
     });
     invoiceIdByMaterialId.set(id, invoice.id);

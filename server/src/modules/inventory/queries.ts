@@ -18,6 +18,12 @@ export const textbookUrlExpression = sql<
   string | null
 >`coalesce(materials.textbook_url, catalogue_items.textbook_url)`;
 
+/** The amount that issuing a copy invoices: the price of a physical copy, with auto-collect on. */
+export const issueChargeExpression = sql<string | null>`(
+  select materials.price::text from settings
+  where settings.unit_id = materials.unit_id and settings.auto_collect
+    and materials.format = 'physical' and materials.price > 0)`;
+
 /** Matches the copies that have the same title and format as the copy `materialId`. */
 export function matchSameTitle({ unit }: UnitContext, materialId: string) {
   return sql<boolean>`(materials.search_title, materials.format) = (
@@ -55,6 +61,7 @@ function selectMaterialDetails(context: UnitContext) {
       'materials.holderStudentId',
       'people.fullName as holderName',
       textbookUrlExpression.as('textbookUrl'),
+      issueChargeExpression.as('issueCharge'),
       currentInvoiceExpression.as('invoice'),
       sql<string>`${context.unit.currency}::text`.as('currency'),
     ])

@@ -26,7 +26,7 @@ import {
   receiveMaterials,
   updateMaterialTitle,
 } from './service.js';
-import { createMaterialTransaction } from './transactionService.js';
+import { createMaterialTransaction, undoWithdrawal } from './transactionService.js';
 
 export const inventoryRoutes = [
   defineRoute({
@@ -83,6 +83,14 @@ export const inventoryRoutes = [
     response: materialTransactionSchema,
     status: 201,
     handler: (context, { params, body }) => createMaterialTransaction(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'undoWithdrawal',
+    method: 'post',
+    path: '/material-transactions/{id}/undo',
+    roles: STAFF_ROLES,
+    response: materialSchema,
+    handler: (context, { params }) => undoWithdrawal(context, params.id),
   }),
   defineRoute({
     operationId: 'listMaterialTitles',

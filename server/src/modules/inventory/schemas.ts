@@ -51,6 +51,8 @@ export const materialSchema = z
     updatedAt: z.date(),
     holderStudentId: z.string().nullable(),
     holderName: z.string().nullable(),
+    /** The amount that issuing the copy now would invoice. Null when it would raise no invoice. */
+    issueCharge: z.string().nullable(),
     /** The invoice of the current withdrawal. */
     invoice: z
       .object({
@@ -106,6 +108,7 @@ export const materialTransactionSchema = z
     orderNumber: z.number().nullable(),
     invoiceId: z.string().nullable(),
     invoiceNumber: z.number().nullable(),
+    invoiceTotal: z.string().nullable(),
     note: z.string().nullable(),
     byUserId: z.string().nullable(),
     byUserName: z.string().nullable(),

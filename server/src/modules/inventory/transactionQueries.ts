@@ -37,6 +37,7 @@ export function findMaterialTransactions(
       'people.fullName as studentName',
       'orders.number as orderNumber',
       'invoices.number as invoiceNumber',
+      'invoices.total as invoiceTotal',
       'users.displayName as byUserName',
     ])
     .where('entries.unitId', '=', unit.id);
@@ -48,4 +49,13 @@ export function findMaterialTransactions(
     .orderBy('entries.sequence', 'desc')
     .limit(limit + 1)
     .execute();
+}
+
+export function findTransactionMaterialId({ database, unit }: UnitContext, transactionId: string) {
+  return database
+    .selectFrom('materialTransactions')
+    .select('materialId')
+    .where('unitId', '=', unit.id)
+    .where('id', '=', transactionId)
+    .executeTakeFirst();
 }

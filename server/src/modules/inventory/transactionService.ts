@@ -12,7 +12,7 @@ import {
   getHolder,
   getRecipient,
 } from './statusService.js';
-import { findMaterialTransactions } from './transactionQueries.js';
+import { findMaterialTransactions, findTransactionMaterialId } from './transactionQueries.js';
 
 function requireStudentId(studentId: string | null | undefined): string {
   if (!studentId) throw new InvalidFieldError('studentId', 'invalid_type', 'studentId is required');
@@ -94,4 +94,27 @@ export async function createMaterialTransaction(
   const [transaction] = await findMaterialTransactions(context, { materialId }, { limit: 1 });
   if (!transaction) throw new NotFoundError('materialTransaction of material', materialId);
   return transaction;
+}
+
+/** Cancels the invoice of a withdrawal that is the copy's latest entry, and reserves the copy for its student. */
+export async function undoWithdrawal(context: UnitContext, transactionId: string): Promise<Material> {
+  const { materialId } = (await findTransactionMaterialId(context, transactionId)) ?? {};
+  if (!materialId) throw new NotFoundError('materialTransaction', transactionId);
+  const material = await getMaterial(context, materialId);
+  const [latestTransaction] = await findMaterialTransactions(context, { materialId }, { limit: 1 });
+  if (material.status !== 'withdrawn' || latestTransaction?.id !== transactionId) {
+    throw createStatusConflict(material, `undo transaction ${transactionId} of`);
+  }
+  const invoiceId = material.invoice?.id;
+  if (invoiceId) await cancelUnpaidInvoice(context, invoiceId);
+  await applyStatusChange(context, [material], {
+    status: 'reserved',
+    activityType: 'material_reserved',
+    student: getHolder(material),
+    transactions: [
+      { materialId, type: 'return', invoiceId },
+      { materialId, type: 'reserve' },
+    ],
+  });
+  return getMaterial(context, materialId);
 }

@@ -6,6 +6,7 @@ import {
   catalogueQuerySchema,
   classBookSchema,
   createCatalogueItemSchema,
+  patchClassBooksSchema,
   setClassBooksSchema,
   updateCatalogueItemSchema,
 } from './catalogueSchemas.js';
@@ -16,7 +17,7 @@ import {
   listCatalogueItems,
   updateCatalogueItem,
 } from './catalogueService.js';
-import { createSuggestedOrder, listClassBooks, setClassBooks } from './classBookService.js';
+import { createSuggestedOrder, listClassBooks, patchClassBooks, setClassBooks } from './classBookService.js';
 import { orderSchema } from './schemas.js';
 
 export const catalogueRoutes = [
@@ -80,6 +81,15 @@ export const catalogueRoutes = [
     body: setClassBooksSchema,
     response: createPageSchema(classBookSchema),
     handler: (context, { params, body }) => setClassBooks(context, params.id, body.catalogueItemIds),
+  }),
+  defineRoute({
+    operationId: 'patchClassBooks',
+    method: 'patch',
+    path: '/classes/{id}/books',
+    roles: STAFF_ROLES,
+    body: patchClassBooksSchema,
+    response: createPageSchema(classBookSchema),
+    handler: (context, { params, body }) => patchClassBooks(context, params.id, body),
   }),
   defineRoute({
     operationId: 'createSuggestedOrder',

@@ -53,7 +53,13 @@ export const createCatalogueItemSchema = z.object({
 });
 export type CreateCatalogueItemInput = z.infer<typeof createCatalogueItemSchema>;
 
-export const updateCatalogueItemSchema = createCatalogueItemSchema.omit({ format: true }).partial();
+export const updateCatalogueItemSchema = createCatalogueItemSchema
+  .omit({ format: true })
+  .extend({
+    /** Sets the given amounts, and keeps the other amounts and currencies. */
+    priceChanges: createCatalogueItemSchema.shape.prices,
+  })
+  .partial();
 export type UpdateCatalogueItemInput = z.infer<typeof updateCatalogueItemSchema>;
 
 export const catalogueQuerySchema = pageQuerySchema.extend({
@@ -81,6 +87,15 @@ export const classBookSchema = z
   .meta({ id: 'ClassBook' });
 export type ClassBook = z.infer<typeof classBookSchema>;
 
+export const MAX_CLASS_BOOK_COUNT = 20;
+
+const classBookIdsSchema = z.array(idSchema).max(MAX_CLASS_BOOK_COUNT);
+
 export const setClassBooksSchema = z.object({
-  catalogueItemIds: z.array(idSchema).max(20).refine(hasUniqueValues, 'catalogueItemIds must be unique'),
+  catalogueItemIds: classBookIdsSchema.refine(hasUniqueValues, 'catalogueItemIds must be unique'),
 });
+
+export const patchClassBooksSchema = z
+  .object({ addedItemIds: classBookIdsSchema, removedItemIds: classBookIdsSchema })
+  .partial();
+export type PatchClassBooksInput = z.infer<typeof patchClassBooksSchema>;

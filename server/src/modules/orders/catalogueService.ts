@@ -44,11 +44,11 @@ export async function getCatalogueItem(context: UnitContext, id: string): Promis
   return item;
 }
 
-function normalizePrices(prices: CataloguePriceInput[]): CataloguePriceInput[] {
+function normalizePrices(prices: CataloguePriceInput[], field = 'prices'): CataloguePriceInput[] {
   return prices.map(({ currency, unitPrice, studentPrice }, index) => ({
     currency,
-    unitPrice: unitPrice && normalizeAmount(unitPrice, currency, `prices.${index}.unitPrice`),
-    studentPrice: studentPrice && normalizeAmount(studentPrice, currency, `prices.${index}.studentPrice`),
+    unitPrice: unitPrice && normalizeAmount(unitPrice, currency, `${field}.${index}.unitPrice`),
+    studentPrice: studentPrice && normalizeAmount(studentPrice, currency, `${field}.${index}.studentPrice`),
   }));
 }
 
@@ -61,12 +61,24 @@ export async function createCatalogueItem(
   return getCatalogueItem(context, id);
 }
 
+async function mergePrices(context: UnitContext, id: string, changes: CataloguePriceInput[]): Promise<void> {
+  const { prices } = await getCatalogueItem(context, id);
+  const priceByCurrency = new Map(prices.map((price) => [price.currency, price]));
+  for (const change of changes) {
+    const stored = priceByCurrency.get(change.currency) ?? { unitPrice: null, studentPrice: null };
+    const { currency, unitPrice = stored.unitPrice, studentPrice = stored.studentPrice } = change;
+    priceByCurrency.set(currency, { currency, unitPrice, studentPrice });
+  }
+  await replaceCataloguePrices(context, id, [...priceByCurrency.values()]);
+}
+
 export async function updateCatalogueItem(
   context: UnitContext,
   id: string,
-  { prices, ...columns }: UpdateCatalogueItemInput,
+  { prices, priceChanges, ...columns }: UpdateCatalogueItemInput,
 ): Promise<CatalogueItem> {
   if (!(await updateCatalogueItemRow(context, id, columns))) throw new NotFoundError('catalogueItem', id);
   if (prices) await replaceCataloguePrices(context, id, normalizePrices(prices));
+  if (priceChanges) await mergePrices(context, id, normalizePrices(priceChanges, 'priceChanges'));
   return getCatalogueItem(context, id);
 }

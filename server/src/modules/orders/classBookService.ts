@@ -1,8 +1,8 @@
 import type { RequestContext } from '../../context.js';
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
 import { getClass, lockClass } from '../classes/service.js';
-import type { ClassBook } from './catalogueSchemas.js';
+import { MAX_CLASS_BOOK_COUNT, type ClassBook, type PatchClassBooksInput } from './catalogueSchemas.js';
 import { getCatalogueItems } from './catalogueService.js';
 import { findClassBooks, replaceClassBooks } from './classBookQueries.js';
 import type { Order } from './schemas.js';
@@ -32,6 +32,20 @@ export async function setClassBooks(
   await getCatalogueItems(context, catalogueItemIds);
   await replaceClassBooks(context, classId, catalogueItemIds);
   return listClassBooks(context, classId);
+}
+
+export async function patchClassBooks(
+  context: RequestContext,
+  classId: string,
+  { addedItemIds = [], removedItemIds = [] }: PatchClassBooksInput,
+): Promise<Page<ClassBook>> {
+  const storedIds = (await findClassBooks(context, classId)).map((book) => book.catalogueItemId);
+  const itemIds = [...new Set([...storedIds, ...addedItemIds])].filter((id) => !removedItemIds.includes(id));
+  if (itemIds.length > MAX_CLASS_BOOK_COUNT) {
+    const message = `a class has at most ${MAX_CLASS_BOOK_COUNT} books, and the changes leave ${itemIds.length}`;
+    throw new InvalidFieldError('addedItemIds', 'too_big', message);
+  }
+  return setClassBooks(context, classId, itemIds);
 }
 
 export async function createSuggestedOrder(context: RequestContext, classId: string): Promise<Order> {

@@ -9,6 +9,7 @@ import {
   orderQuerySchema,
   orderSchema,
   orderSummarySchema,
+  patchOrderSchema,
   priceOrderSchema,
 } from './schemas.js';
 import {
@@ -16,6 +17,7 @@ import {
   getOrder,
   listOrderMaterialHistory,
   listOrders,
+  patchOrder,
   priceOrder,
   receiveOrder,
   submitOrder,
@@ -58,6 +60,15 @@ export const orderRoutes = [
     body: orderInputSchema,
     response: orderSchema,
     handler: (context, { params, body }) => updateOrder(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'patchOrder',
+    method: 'patch',
+    path: '/orders/{id}',
+    roles: STAFF_ROLES,
+    body: patchOrderSchema,
+    response: orderSchema,
+    handler: (context, { params, body }) => patchOrder(context, params.id, body),
   }),
   defineRoute({
     operationId: 'submitOrder',

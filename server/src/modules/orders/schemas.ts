@@ -10,7 +10,7 @@ import {
 } from '../../http/schemas.js';
 import { materialFormatSchema, MAX_COPY_COUNT } from '../inventory/schemas.js';
 
-const MAX_LINE_COUNT = 50;
+export const MAX_LINE_COUNT = 50;
 const MAX_GROUP_SIZE = 200;
 
 export function hasUniqueValues(values: string[]): boolean {
@@ -107,18 +107,27 @@ export const orderQuerySchema = pageQuerySchema.extend({
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;
 
-export const orderInputSchema = z.object({
-  lines: z
-    .array(z.object({ catalogueItemId: idSchema, qty: z.number().int().min(1).max(MAX_COPY_COUNT) }))
-    .min(1)
+function createLinesSchema(minQty: number) {
+  return z
+    .array(z.object({ catalogueItemId: idSchema, qty: z.number().int().min(minQty).max(MAX_COPY_COUNT) }))
     .max(MAX_LINE_COUNT)
     .refine(
       (lines) => hasUniqueValues(lines.map((line) => line.catalogueItemId)),
       'catalogueItemId must be unique',
-    ),
+    );
+}
+
+export const orderInputSchema = z.object({
+  lines: createLinesSchema(1).min(1),
   note: createOptionalTextSchema(500),
 });
 export type OrderInput = z.infer<typeof orderInputSchema>;
+
+export const patchOrderSchema = orderInputSchema.extend({
+  /** Adds or updates each line, or removes it when `qty` is 0. The order's other lines are kept. */
+  lines: createLinesSchema(0).optional(),
+});
+export type PatchOrderInput = z.infer<typeof patchOrderSchema>;
 
 export const priceOrderSchema = z.object({
   lines: z.array(z.object({ id: idSchema, unitPrice: amountSchema })).max(MAX_LINE_COUNT),

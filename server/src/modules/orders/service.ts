@@ -20,7 +20,15 @@ import {
   updateOrderRows,
   type OrderRow,
 } from './queries.js';
-import type { Order, OrderInput, OrderQuery, OrderSummary, PriceOrderInput } from './schemas.js';
+import {
+  MAX_LINE_COUNT,
+  type Order,
+  type OrderInput,
+  type OrderQuery,
+  type OrderSummary,
+  type PatchOrderInput,
+  type PriceOrderInput,
+} from './schemas.js';
 import { lockOrderFor, setOrderStatus } from './statusService.js';
 
 export function toOrderSummary(order: OrderRow): OrderSummary {
@@ -95,6 +103,34 @@ export async function updateOrder(context: RequestContext, id: string, input: Or
   await lockOrderFor(context, id, 'draft');
   await saveLines(context, id, input.lines);
   await updateOrderRows(context, [id], { note: input.note });
+  return getOrder(context, id);
+}
+
+function mergeLines(
+  storedLines: OrderInput['lines'],
+  changedLines: OrderInput['lines'],
+): OrderInput['lines'] {
+  const qtyByItemId = new Map(
+    [...storedLines, ...changedLines].map((line) => [line.catalogueItemId, line.qty]),
+  );
+  const lines = [...qtyByItemId].flatMap(([catalogueItemId, qty]) =>
+    qty > 0 ? { catalogueItemId, qty } : [],
+  );
+  if (lines.length === 0 || lines.length > MAX_LINE_COUNT) {
+    const message = `an order must have 1 to ${MAX_LINE_COUNT} lines, and the changes leave ${lines.length}`;
+    throw new InvalidFieldError('lines', lines.length === 0 ? 'too_small' : 'too_big', message);
+  }
+  return lines;
+}
+
+export async function patchOrder(
+  context: RequestContext,
+  id: string,
+  { lines, note }: PatchOrderInput,
+): Promise<Order> {
+  const order = await lockOrderFor(context, id, 'draft');
+  if (lines) await saveLines(context, id, mergeLines(await findOrderLines(context, order), lines));
+  await updateOrderRows(context, [id], { note });
   return getOrder(context, id);
 }
 

@@ -19,7 +19,10 @@ export function findGuardians({ database, unit }: UnitContext, { search, cursor,
     .execute();
 }
 
-export function insertGuardian({ database, unit }: UnitContext, values: GuardianInput) {
+export function insertGuardian(
+  { database, unit }: UnitContext,
+  values: GuardianInput & { fullName: string },
+) {
   return database
     .insertInto('guardians')
     .values({ ...values, unitId: unit.id })
@@ -33,7 +36,7 @@ export function updateGuardianRow({ database, unit }: UnitContext, id: string, v
     .set(values)
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
-    .returning('id')
+    .returning(['id', 'fullName'])
     .executeTakeFirst();
 }
 

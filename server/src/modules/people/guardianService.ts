@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { NotFoundError } from '../../http/errors.js';
+import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import { renameHolderAccount } from '../users/service.js';
@@ -11,12 +11,19 @@ export async function listGuardians(context: UnitContext, query: GuardianQuery):
   return toPage(guardians, query.limit, (guardian) => [guardian.searchName, guardian.id]);
 }
 
+async function createGuardian(context: UnitContext, { fullName, ...values }: GuardianInput): Promise<string> {
+  if (!fullName) {
+    throw new InvalidFieldError('guardian.fullName', 'required', 'guardian needs fullName when it has no id');
+  }
+  return (await insertGuardian(context, { ...values, fullName })).id;
+}
+
 /** Creates or updates a guardian and returns its id. */
 export async function saveGuardian(context: UnitContext, input: GuardianInput): Promise<string> {
   const values = { ...input, phone: parsePhone(input.phone, context.unit.countryCode, 'guardian.phone') };
-  if (!input.id) return (await insertGuardian(context, values)).id;
+  if (!input.id) return createGuardian(context, values);
   const guardian = await updateGuardianRow(context, input.id, values);
   if (!guardian) throw new NotFoundError('guardian', input.id);
-  await renameHolderAccount(context, { guardianId: guardian.id }, input.fullName);
+  await renameHolderAccount(context, { guardianId: guardian.id }, guardian.fullName);
   return guardian.id;
 }

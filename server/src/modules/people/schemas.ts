@@ -33,8 +33,8 @@ const contactSchema = z.object({
 export const guardianSchema = contactSchema.extend({}).meta({ id: 'Guardian' });
 export type Guardian = z.infer<typeof guardianSchema>;
 
-/** With `id`, links that guardian and updates the given fields. Without, creates a guardian. */
-const guardianInputSchema = contactInputSchema.extend({ id: idSchema.optional() });
+/** With `id`, links that guardian and updates the given fields. Without, creates one and needs `fullName`. */
+const guardianInputSchema = contactInputSchema.extend({ id: idSchema }).partial();
 export type GuardianInput = z.infer<typeof guardianInputSchema>;
 
 export const personSchema = contactSchema

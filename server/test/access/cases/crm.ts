@@ -44,6 +44,10 @@ export const accessCases: AccessCases = {
     params: { id: (await createTestFaqEntry(admin)).id },
     body: faqEntryBody,
   }),
+  patchFaqEntry: async ({ admin }) => ({
+    params: { id: (await createTestFaqEntry(admin)).id },
+    body: faqEntryBody,
+  }),
   deleteFaqEntry: async ({ admin }) => ({ params: { id: (await createTestFaqEntry(admin)).id } }),
   async previewAssistantAnswer({ admin }) {
     const { question, answer } = await createTestFaqEntry(admin);

@@ -1,4 +1,9 @@
-import { createTestHeldMaterial, createTestMaterial } from '../../factories/inventory.js';
+import {
+  createTestHeldMaterial,
+  createTestMaterial,
+  postMaterialTransaction,
+} from '../../factories/inventory.js';
+import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const listOwnMaterial = async ({ admin }) => ({ privateIds: [(await createTestMaterial(admin)).id] });
@@ -25,6 +30,11 @@ export const accessCases: AccessCases = {
     ...(await readOwnMaterial(owners)),
     body: { type: 'withdraw', studentId: owners.studentPerson.id },
   }),
+  async undoWithdrawal({ admin, studentPerson }) {
+    const { id } = await createTestMaterial(admin);
+    const withdrawal = postMaterialTransaction(admin, id, 'withdraw', { studentId: studentPerson.id });
+    return { params: { id: (await readBody(withdrawal)).id } };
+  },
   listStudentMaterials: readHeldMaterials,
   listStudentMaterialHistory: readHeldMaterials,
   issueMaterials: async ({ admin, studentPerson }) => ({

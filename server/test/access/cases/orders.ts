@@ -43,6 +43,10 @@ export const accessCases: AccessCases = {
   updateCatalogueItem: createCatalogueItemRequest,
   listClassBooks: createClassBookRequest,
   setClassBooks: createClassBookRequest,
+  async patchClassBooks(owners) {
+    const { params, body } = await createClassBookRequest(owners);
+    return { params, body: { addedItemIds: body.catalogueItemIds } };
+  },
   createSuggestedOrder: createClassBookRequest,
   listOrders: async (owners) => ({ privateIds: [(await createTestOrder(owners)).id] }),
   createOrder: async ({ franchisor, unit }) => ({
@@ -51,6 +55,7 @@ export const accessCases: AccessCases = {
   }),
   getOrder: createOrderCase('draft'),
   updateOrder: createOrderCase('draft', ({ lines }) => ({ lines })),
+  patchOrder: createOrderCase('draft', ({ lines }) => ({ lines })),
   submitOrder: createOrderCase('draft'),
   priceOrder: createOrderCase('priced', ({ lines }) => ({ lines })),
   confirmOrder: createOrderCase('priced', () => ({ overrideReason: 'Payment on its way' })),

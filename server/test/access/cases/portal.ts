@@ -14,6 +14,7 @@ export const accessCases: AccessCases = {
     return { privateIds: [unit.id] };
   },
   savePaymentDetails: () => ({ body: {}, sharedWith: 'network' }),
+  patchPaymentDetails: () => ({ body: {}, sharedWith: 'network' }),
   getCheckout: createInstallmentRequest,
   payInstallment: createInstallmentRequest,
   reportPayment: createInstallmentRequest,
