@@ -45,5 +45,5 @@ export const accessCases: AccessCases = {
   listStudentScores: defineRecordCase('studentId'),
   getTranscript: defineRecordCase('studentId'),
   getTranscriptPdf: defineRecordCase('studentId'),
-  listAtRiskStudents: defineListCase(['classId', 'studentId']),
+  listAtRiskStudents: defineListCase(['studentId']),
 };
