@@ -111,6 +111,14 @@ describe('a replaced teacher', () => {
     expect((await teacher.get(`/assessments/${assessment.id}/grades`)).status).toBe(404);
   });
 
+  test('gets no report on the class', async () => {
+    const { admin, teacher, ana, path } = await createReplacedTeacher();
+    await readBody(admin.put(path, createBatch(ana, AFTER_REPLACEMENT)));
+    const readReport = async (user) => JSON.stringify(await readBody(user.get('/reports/attendance')));
+    expect(await readReport(admin)).toContain('English B1');
+    expect(await readReport(teacher)).not.toContain('English B1');
+  });
+
   test('gets no live event about a student who joined later', async () => {
     const { unit, admin, classId, teacherId, ana, lessons } = await createReplacedTeacher();
     const camila = await enrolTestStudent(admin, classId, 'Camila Duarte', '2027-03-10');

@@ -1,4 +1,4 @@
-import { defineRoute, fileResponseSchema, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, KILOBYTE, STAFF_ROLES } from '../../http/defineRoute.js';
 import { personSchema } from '../people/schemas.js';
 import { anonymizePerson, previewAnonymization } from './anonymizationService.js';
 import { exportPersonalData } from './exportService.js';
@@ -28,6 +28,7 @@ export const privacyRoutes = [
     path: '/people/{id}/anonymize',
     roles: STAFF_ROLES,
     body: anonymizePersonSchema,
+    maxBodyBytes: 128 * KILOBYTE,
     response: personSchema,
     handler: (context, { params, body }) => anonymizePerson(context, params.id, body.mentionIds),
   }),
