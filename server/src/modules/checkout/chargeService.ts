@@ -18,7 +18,7 @@ import {
   type AttemptRow,
 } from './queries.js';
 import type { ChargeOutcome, PaymentRequest } from './schemas.js';
-import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
+import { getInstallmentIds, priceSelection } from './selectionService.js';
 
 const CHARGE_TIMEOUT_MS = 10_000;
 const ATTEMPT_CHECK_DELAY_MINUTES = 2;
@@ -69,7 +69,6 @@ async function startAttempt(
   context: UnitContext,
   { expectedAmount, ...selection }: PaymentRequest,
 ): Promise<string> {
-  await lockSelection(context, selection);
   const unresolvedAttempt = await findUnresolvedAttempt(context, getInstallmentIds(selection));
   const charge = unresolvedAttempt ?? (await priceSelection(context, selection));
   assertExpectedAmount(charge.amount, expectedAmount, context.unit.currency);
@@ -130,7 +129,6 @@ async function finishAttempt(
   attempt: AttemptRow,
   result: ChargeResult | null,
 ): Promise<AttemptRow> {
-  await lockSelection(context, attempt);
   // A concurrent request for the same attempt may have finished it while the gateway was answering.
   const currentAttempt = await getAttempt(context, attempt.id);
   if (currentAttempt.status !== 'unknown') return currentAttempt;

@@ -1,6 +1,4 @@
 import type { UnitContext } from '../../context.js';
-import { NotFoundError } from '../../http/errors.js';
-import { lockInstallmentInvoices } from '../finance/invoiceWriteQueries.js';
 import { previewPayment } from '../finance/paymentService.js';
 import type { PricedSelection } from './queries.js';
 import type { InstallmentSelection } from './schemas.js';
@@ -10,12 +8,6 @@ export function getInstallmentIds({
   additionalInstallmentIds,
 }: InstallmentSelection): string[] {
   return [installmentId, ...additionalInstallmentIds];
-}
-
-/** Serializes everything that may settle the installments. Throws 404 when none is in the actor's scope. */
-export async function lockSelection(context: UnitContext, selection: InstallmentSelection): Promise<void> {
-  const invoices = await lockInstallmentInvoices(context, getInstallmentIds(selection));
-  if (invoices.length === 0) throw new NotFoundError('installment', selection.installmentId);
 }
 
 /** Throws as `previewPayment` does unless every installment is one student's and is payable. */

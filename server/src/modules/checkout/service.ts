@@ -22,7 +22,7 @@ import type {
   PaymentDetailsInput,
   PaymentRequest,
 } from './schemas.js';
-import { getInstallmentIds, lockSelection, priceSelection } from './selectionService.js';
+import { getInstallmentIds, priceSelection } from './selectionService.js';
 
 const PIX_CURRENCY = 'BRL';
 
@@ -101,7 +101,6 @@ export async function reportPayment(
   context: UnitContext,
   { expectedAmount, ...selection }: PaymentRequest,
 ): Promise<void> {
-  await lockSelection(context, selection);
   const notice = await priceSelection(context, selection);
   if ((await findNoticeStatus(context, getInstallmentIds(selection))) === 'pending') return;
   assertExpectedAmount(notice.amount, expectedAmount, context.unit.currency);

@@ -22,7 +22,7 @@ import { findClashes, selectOverlappingLessons } from './scheduleQueries.js';
 import {
   getAssignableTeacher,
   getClass,
-  lockOpenClass,
+  getOpenClassRow,
   publishScheduleChanges,
   toSlotLesson,
   type ClassRow,
@@ -42,13 +42,12 @@ async function recordLessonActivity(
   return lesson;
 }
 
-/** Reads the lesson again under its class's lock. */
-async function lockLesson(
+async function getEditableLesson(
   context: UnitContext,
   id: string,
 ): Promise<{ lesson: Lesson; schoolClass: ClassRow }> {
-  const schoolClass = await lockOpenClass(context, (await getLesson(context, id)).classId);
-  return { lesson: await getLesson(context, id), schoolClass };
+  const lesson = await getLesson(context, id);
+  return { lesson, schoolClass: await getOpenClassRow(context, lesson.classId) };
 }
 
 /** Refuses a time that another lesson of the class occupies, and extends the class to a later date. */
@@ -97,7 +96,7 @@ export async function createLesson(
   classId: string,
   input: CreateLessonInput,
 ): Promise<Lesson> {
-  const schoolClass = await lockOpenClass(context, classId);
+  const schoolClass = await getOpenClassRow(context, classId);
   const teacher = await getAssignableTeacher(context, input.teacherId ?? schoolClass.teacherId);
   return addLesson(context, schoolClass, { ...input, classId, teacherId: teacher.id });
 }
@@ -108,7 +107,7 @@ export async function updateLesson(
   id: string,
   input: UpdateLessonInput,
 ): Promise<Lesson> {
-  const { lesson, schoolClass } = await lockLesson(context, id);
+  const { lesson, schoolClass } = await getEditableLesson(context, id);
   const next = { ...lesson, ...input };
   const isMoved = next.date !== lesson.date || next.start !== lesson.start || next.minutes !== lesson.minutes;
   const isReassigned = next.teacherId !== lesson.teacherId;
@@ -140,7 +139,7 @@ export async function cancelLesson(
   id: string,
   addReplacement: boolean,
 ): Promise<CancelLessonResult> {
-  const { lesson, schoolClass } = await lockLesson(context, id);
+  const { lesson, schoolClass } = await getEditableLesson(context, id);
   if (lesson.status === 'cancelled') return { lesson, replacement: null };
   await updateLessonRow(context, id, { status: 'cancelled' });
   const cancelledLesson = await recordLessonActivity(context, 'lesson_cancelled', id);
@@ -154,7 +153,7 @@ export async function cancelLesson(
 }
 
 export async function restoreLesson(context: UnitContext, id: string): Promise<Lesson> {
-  const { lesson, schoolClass } = await lockLesson(context, id);
+  const { lesson, schoolClass } = await getEditableLesson(context, id);
   if (lesson.status !== 'cancelled') return lesson;
   await reserveLessonTime(context, schoolClass, lesson);
   await restoreLessonRow(context, id);

@@ -79,13 +79,10 @@ export function findClass(context: UnitContext, id: string) {
     .executeTakeFirst();
 }
 
-/** Locks in id order, so that two transactions over the same classes cannot deadlock. */
-export function lockClassRows(context: UnitContext, ids: string[]) {
+export function findClassRows(context: UnitContext, ids: string[]) {
   return selectVisibleClasses(context)
     .selectAll('classes')
     .where(sql<boolean>`classes.id = any(${ids}::uuid[])`)
-    .orderBy('classes.id')
-    .forNoKeyUpdate()
     .execute();
 }
 

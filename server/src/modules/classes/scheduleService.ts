@@ -19,10 +19,10 @@ import {
 } from './scheduleQueries.js';
 import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from './schemas.js';
 import {
+  assertClassOpen,
   getAssignableTeacher,
   getClass,
-  lockClass,
-  lockOpenClass,
+  getClassRow,
   parseTuitionAmount,
   recordClassActivity,
   toSlotLesson,
@@ -97,8 +97,8 @@ async function replaceClassTeacher(context: UnitContext, previous: Class, teache
 
 /** Returns the class as it was before the change. */
 export async function updateClass(context: UnitContext, id: string, input: UpdateClassInput): Promise<Class> {
-  await lockOpenClass(context, id);
   const previous = await getClass(context, id);
+  assertClassOpen(previous);
   const next = { ...previous, ...input };
   validateSchedule(next);
   if (next.capacity < previous.studentCount) {
@@ -121,14 +121,14 @@ export async function updateClass(context: UnitContext, id: string, input: Updat
 
 /** Deletes a class that has no enrolment, attendance, assessment or renewal. */
 export async function deleteClass(context: UnitContext, id: string): Promise<void> {
-  const schoolClass = await lockClass(context, id);
+  const schoolClass = await getClassRow(context, id);
   if (!(await deleteUnreferencedClass(context, id))) {
     throw new ConflictError('class_in_use', `classId ${id} has enrolments, attendance or assessments`);
   }
   await recordClassActivity(context, 'class_deleted', schoolClass);
 }
 
-/** Also cancels the scheduled lessons after today. The caller holds the class lock. */
+/** Also cancels the scheduled lessons after today. */
 export async function markClassClosed(context: UnitContext, id: string): Promise<void> {
   await updateClassRow(context, id, { closedAt: context.now });
   await cancelLessonsOnClosing(context, id);

@@ -11,7 +11,7 @@ import type { Person } from '../people/schemas.js';
 import { assertNotArchived, getPerson } from '../people/service.js';
 import { findHolidaysInRange } from './holidayQueries.js';
 import { insertLessons, type NewLesson } from './lessonQueries.js';
-import { findClass, findClasses, insertClass, lockClassRows } from './queries.js';
+import { findClass, findClasses, insertClass, findClassRows } from './queries.js';
 import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule.js';
 import type { Class, ClassQuery, ClassSummary, CreateClassInput } from './schemas.js';
 
@@ -34,9 +34,8 @@ export async function getClass(context: UnitContext, id: string): Promise<Class>
   return hidePriceFromNonStaff(context, row);
 }
 
-/** Locks the class until the transaction ends, which serializes changes to its seats and schedule. */
-export async function lockClass(context: UnitContext, id: string): Promise<ClassRow> {
-  const [row] = await lockClassRows(context, [id]);
+export async function getClassRow(context: UnitContext, id: string): Promise<ClassRow> {
+  const [row] = await findClassRows(context, [id]);
   if (!row) throw new NotFoundError('class', id);
   return row;
 }
@@ -45,8 +44,8 @@ export function assertClassOpen({ id, closedAt }: Pick<ClassRow, 'id' | 'closedA
   if (closedAt) throw new ConflictError('class_closed', `classId ${id} is closed`);
 }
 
-export async function lockOpenClass(context: UnitContext, id: string): Promise<ClassRow> {
-  const row = await lockClass(context, id);
+export async function getOpenClassRow(context: UnitContext, id: string): Promise<ClassRow> {
+  const row = await getClassRow(context, id);
   assertClassOpen(row);
   return row;
 }

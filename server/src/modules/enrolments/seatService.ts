@@ -1,6 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
-import { lockClassRows } from '../classes/queries.js';
+import { findClassRows } from '../classes/queries.js';
 import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/service.js';
 import { reactivateDepartedStudents } from '../people/queries.js';
 import { findActiveEnrolments, insertEnrolments, type NewEnrolment } from './queries.js';
@@ -51,8 +51,7 @@ function takeSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: str
  */
 export async function createEnrolmentsInBulk(context: UnitContext, requests: SeatRequest[]): Promise<Seat[]> {
   const classIds = [...new Set(requests.map((request) => request.classId))];
-  // The row locks serialize concurrent requests for the same classId.
-  const classes = await lockClassRows(context, classIds);
+  const classes = await findClassRows(context, classIds);
   const rosterByClassId = new Map(
     classes.map((schoolClass) => [schoolClass.id, { schoolClass, studentIds: new Set<string>() }]),
   );

@@ -22,11 +22,10 @@ import type {
 import {
   findStudentEnrolment,
   insertInvoices,
-  lockInstallmentInvoices,
-  lockInvoice,
   markInvoiceCancelled,
   updateDueDate,
 } from './invoiceWriteQueries.js';
+import { findDebts } from './paymentQueries.js';
 import { recordInvoiceActivity } from './notifications.js';
 import type { Payment } from './paymentSchemas.js';
 
@@ -70,9 +69,8 @@ export async function createInvoice(context: UnitContext, input: CreateInvoiceIn
 
 /** The invoice's payments stay revenue. Cancelling it again changes nothing. */
 export async function cancelInvoice(context: UnitContext, id: string): Promise<InvoiceDetail> {
-  const lockedInvoice = await lockInvoice(context, id);
-  if (!lockedInvoice) throw new NotFoundError('invoice', id);
-  if (lockedInvoice.status === 'cancelled') return getInvoice(context, id);
+  const previous = await getInvoice(context, id);
+  if (previous.status === 'cancelled') return previous;
   await markInvoiceCancelled(context, id);
   const invoice = await getInvoice(context, id);
   await announceInvoiceChange(context, 'invoice_cancelled', invoice, { amount: invoice.total });
@@ -81,7 +79,7 @@ export async function cancelInvoice(context: UnitContext, id: string): Promise<I
 
 /** Like `cancelInvoice`, but refuses an invoice that has received any money. */
 export async function cancelUnpaidInvoice(context: UnitContext, id: string): Promise<InvoiceDetail> {
-  const status = (await lockInvoice(context, id))?.status;
+  const { status } = await getInvoice(context, id);
   if (status === 'partial' || status === 'paid') {
     throw new ConflictError('invoice_has_payments', `invoice ${id} is ${status}`);
   }
@@ -93,9 +91,9 @@ export async function changeDueDate(
   installmentId: string,
   dueDate: string,
 ): Promise<InvoiceDetail> {
-  const [lockedInvoice] = await lockInstallmentInvoices(context, [installmentId]);
-  if (!lockedInvoice) throw new NotFoundError('installment', installmentId);
-  const invoice = await getInvoice(context, lockedInvoice.id);
+  const [debt] = await findDebts(context, [installmentId], context.today);
+  if (!debt) throw new NotFoundError('installment', installmentId);
+  const invoice = await getInvoice(context, debt.invoiceId);
   assertNotCancelled(invoice);
   if (!invoice.installments.some(({ id, outstanding }) => id === installmentId && outstanding)) {
     throw new ConflictError('installment_paid', `installment ${installmentId} is paid`);
@@ -133,7 +131,6 @@ export async function renegotiateInvoice(
   id: string,
   { expectedAmount, ...input }: RenegotiateInvoiceInput,
 ): Promise<InvoiceDetail> {
-  await lockInvoice(context, id);
   const invoice = await getInvoice(context, id);
   const { studentId, kind, enrolmentId } = invoice;
   const items = [createBalanceItem(context, invoice, input)];

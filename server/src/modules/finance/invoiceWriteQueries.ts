@@ -49,26 +49,18 @@ export async function insertInvoices(context: UnitContext, invoices: NewInvoice[
   `.execute(context.database);
 }
 
-// Every change to an invoice, its installments or its payments first takes the invoice's row lock.
-function selectInvoicesForUpdate(context: UnitContext) {
+/** Serializes payments of the same invoices, which share the unit's lock. */
+export function lockInstallmentInvoices(context: UnitContext, installmentIds: string[]) {
   return context.database
     .selectFrom('invoices')
-    .select(['id', 'status'])
+    .select('id')
     .where('unitId', '=', context.unit.id)
     .where(matchStudentScope(context, 'studentId'))
-    .orderBy('id')
-    .forNoKeyUpdate();
-}
-
-export function lockInvoice(context: UnitContext, id: string) {
-  return selectInvoicesForUpdate(context).where('id', '=', id).executeTakeFirst();
-}
-
-export function lockInstallmentInvoices(context: UnitContext, installmentIds: string[]) {
-  return selectInvoicesForUpdate(context)
     .where(
       sql<boolean>`id in (select invoice_id from installments where id = any(${toIdArray(installmentIds)}))`,
     )
+    .orderBy('id')
+    .forNoKeyUpdate()
     .execute();
 }
 

@@ -151,7 +151,6 @@ export async function recordPayment(
 /** Records the payment's negative, dated today, and returns it. */
 export async function reversePayment(context: UnitContext, id: string, reason: string): Promise<Payment> {
   const { currency } = context.unit;
-  await lockInstallmentInvoices(context, [(await getPayment(context, id)).installmentId]);
   const payment = await getPayment(context, id);
   if (payment.isReversed || payment.reversesPaymentId) {
     throw new ConflictError('payment_not_reversible', `payment ${id} is reversed or is a reversal`);

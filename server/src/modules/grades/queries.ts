@@ -98,6 +98,16 @@ export function findGrades({ database }: UnitContext, assessmentId: string) {
     .execute();
 }
 
+export async function lockAssessmentRow({ database, unit }: UnitContext, id: string) {
+  await database
+    .selectFrom('assessments')
+    .select('id')
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function insertAssessment(
   { database, unit }: UnitContext,
   classId: string,

@@ -4,7 +4,7 @@ import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import type { Activity } from '../activity/schemas.js';
 import { recordActivity } from '../activity/service.js';
-import { lockOpenClass } from '../classes/service.js';
+import { getOpenClassRow } from '../classes/service.js';
 import { findGradebook, findGradebookSummaries } from './gradebookQueries.js';
 import {
   deleteAssessmentRow,
@@ -13,6 +13,7 @@ import {
   findGrades,
   findScoreSheet,
   insertAssessment,
+  lockAssessmentRow,
   replaceGrades,
   updateAssessmentRow,
 } from './queries.js';
@@ -54,11 +55,10 @@ async function getAssessment(context: UnitContext, id: string): Promise<Assessme
   return assessment;
 }
 
-/** The class lock serializes grade changes with each other and with closing the class. */
-async function lockAssessment(context: UnitContext, id: string): Promise<ClassAssessment> {
-  const { classId } = await getAssessment(context, id);
-  const { name } = await lockOpenClass(context, classId);
-  return { ...(await getAssessment(context, id)), className: name };
+async function getEditableAssessment(context: UnitContext, id: string): Promise<ClassAssessment> {
+  const assessment = await getAssessment(context, id);
+  const { name } = await getOpenClassRow(context, assessment.classId);
+  return { ...assessment, className: name };
 }
 
 function recordAssessmentActivity(
@@ -100,7 +100,7 @@ export async function createAssessment(
   classId: string,
   input: CreateAssessmentInput,
 ): Promise<Assessment> {
-  const { name } = await lockOpenClass(context, classId);
+  const { name } = await getOpenClassRow(context, classId);
   const { id } = await insertAssessment(context, classId, input);
   const assessment = await getAssessment(context, id);
   await announceAssessmentChange(context, 'assessment_created', { ...assessment, className: name });
@@ -112,7 +112,7 @@ export async function updateAssessment(
   id: string,
   input: UpdateAssessmentInput,
 ): Promise<Assessment> {
-  const { className } = await lockAssessment(context, id);
+  const { className } = await getEditableAssessment(context, id);
   await updateAssessmentRow(context, id, input);
   const assessment = await getAssessment(context, id);
   await announceAssessmentChange(context, 'assessment_updated', { ...assessment, className });
@@ -121,7 +121,7 @@ export async function updateAssessment(
 
 /** Deletes the assessment with its scores. */
 export async function deleteAssessment(context: UnitContext, id: string): Promise<void> {
-  const assessment = await lockAssessment(context, id);
+  const assessment = await getEditableAssessment(context, id);
   await deleteAssessmentRow(context, id);
   await announceAssessmentChange(context, 'assessment_deleted', assessment);
 }
@@ -145,7 +145,8 @@ export async function saveGrades(
   id: string,
   grades: GradeInput[],
 ): Promise<ScoreSheet> {
-  const assessment = await lockAssessment(context, id);
+  await lockAssessmentRow(context, id);
+  const assessment = await getEditableAssessment(context, id);
   await assertStudentsEnrolled(context, assessment.classId, grades);
   const storedScores = new Map(
     (await findGrades(context, id)).map((grade) => [grade.studentId, grade.score]),

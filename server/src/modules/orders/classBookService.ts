@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../context.js';
 import { ConflictError, InvalidFieldError } from '../../http/errors.js';
 import type { Page } from '../../http/pagination.js';
-import { getClass, lockClass } from '../classes/service.js';
+import { getClass, getClassRow } from '../classes/service.js';
 import { MAX_CLASS_BOOK_COUNT, type ClassBook, type PatchClassBooksInput } from './catalogueSchemas.js';
 import { getCatalogueItems } from './catalogueService.js';
 import { findClassBooks, replaceClassBooks } from './classBookQueries.js';
@@ -28,7 +28,7 @@ export async function setClassBooks(
   classId: string,
   catalogueItemIds: string[],
 ): Promise<Page<ClassBook>> {
-  await lockClass(context, classId);
+  await getClassRow(context, classId);
   await getCatalogueItems(context, catalogueItemIds);
   await replaceClassBooks(context, classId, catalogueItemIds);
   return listClassBooks(context, classId);
@@ -49,8 +49,7 @@ export async function patchClassBooks(
 }
 
 export async function createSuggestedOrder(context: RequestContext, classId: string): Promise<Order> {
-  // The lock makes a concurrent request count this draft as an open order.
-  const { name } = await lockClass(context, classId);
+  const { name } = await getClassRow(context, classId);
   const { items } = await listClassBooks(context, classId);
   const lines = items
     .filter((book) => book.suggestedQty > 0)

@@ -6,7 +6,7 @@ import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
 import { runTask } from '../../subprocess/runTask.js';
 import { findClass } from '../classes/queries.js';
 import type { Class } from '../classes/schemas.js';
-import { lockClass } from '../classes/service.js';
+import { getClassRow } from '../classes/service.js';
 import { attachDocuments, type NewDocument } from '../documents/service.js';
 import type { Enrolment } from '../enrolments/schemas.js';
 import { contentTypes, toFileName } from '../files/fileTypes.js';
@@ -67,7 +67,7 @@ export async function issueCertificates(
 
   await runInTransaction(unitContext, async (context) => {
     // A reopening during the rendering invalidates the figures. The next closing enqueues its own job.
-    if ((await lockClass(context, classId)).closedAt?.getTime() !== closingTime) return;
+    if ((await getClassRow(context, classId)).closedAt?.getTime() !== closingTime) return;
     const enrolments = await findUncertifiedEnrolments(context, classId);
     const missingDocuments = documents.filter(({ enrolmentId }) =>
       enrolments.some(({ id }) => id === enrolmentId),

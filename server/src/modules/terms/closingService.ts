@@ -7,8 +7,8 @@ import type { Class } from '../classes/schemas.js';
 import {
   assertClassOpen,
   getClass,
-  lockClass,
-  lockOpenClass,
+  getClassRow,
+  getOpenClassRow,
   recordClassActivity,
 } from '../classes/service.js';
 import { deleteCertificates } from '../documents/service.js';
@@ -68,7 +68,7 @@ export async function fixClassResults(
   classId: string,
   { resolutions }: CloseClassInput,
 ): Promise<StudentResult[]> {
-  const schoolClass = await lockOpenClass(context, classId);
+  const schoolClass = await getOpenClassRow(context, classId);
   await resolveBlankScores(context, classId, resolutions);
   const blankScoreCount = (await findBlankScores(context, classId)).length;
   if (blankScoreCount > 0) {
@@ -95,7 +95,7 @@ export async function closeClass(
 
 /** Clears the fixed results and withdraws the certificates. Zeros and exemptions from closing stay. */
 export async function reopenClass(context: UnitContext, classId: string): Promise<Class> {
-  const schoolClass = await lockClass(context, classId);
+  const schoolClass = await getClassRow(context, classId);
   if (!schoolClass.closedAt) throw new ConflictError('class_not_closed', `classId ${classId} is open`);
   await markClassOpen(context, classId);
   await deleteCertificates(context, await reactivateEnrolments(context, classId));
