@@ -17,16 +17,20 @@ export function getChangedFields<TRecord extends object>(
 
 /**
  * Compares the outputs of `schema` for `initialValues` and for the valid `values`. An initial value that
- * `schema` rejects was corrected by the user, so its field is a change.
+ * `schema` rejects was corrected by the user, so its field is a change. So is each of `unconfirmedFields`,
+ * whose stored value is unknown after a lost response.
  */
 export function getFormChanges<TOutput extends object>(
   schema: z.ZodType<TOutput>,
   initialValues: object,
   values: object,
+  unconfirmedFields: string[] = [],
 ): FormChanges<TOutput> {
   const correctedFields = schema.safeParse(initialValues).error?.issues.map(({ path }) => path[0]) ?? [];
   const corrections = Object.entries(values).filter(([field]) => correctedFields.includes(field));
   const initialOutput = schema.safeParse({ ...initialValues, ...Object.fromEntries(corrections) }).data ?? {};
-  const initialEntries = Object.entries(initialOutput).filter(([field]) => !correctedFields.includes(field));
+  const initialEntries = Object.entries(initialOutput).filter(
+    ([field]) => !correctedFields.includes(field) && !unconfirmedFields.includes(field),
+  );
   return getChangedFields(Object.fromEntries(initialEntries), schema.parse(values));
 }

@@ -51,3 +51,13 @@ test('changes omits a field that was refetched while the form was open', async (
   await act(() => result.current.submit());
   expect(onSubmit).toHaveBeenCalledWith(expect.anything(), { name: 'Bia' });
 });
+
+test('changes includes a field that was reverted after a lost response', async () => {
+  const onSubmit = jest.fn(() => Promise.reject(timeoutError));
+  const { result } = renderForm(onSubmit);
+  for (const name of ['Bia', 'Ana']) {
+    await act(async () => result.current.setValue('name', name));
+    await act(() => result.current.submit());
+  }
+  expect(onSubmit).toHaveBeenLastCalledWith(expect.anything(), { name: 'Ana' });
+});

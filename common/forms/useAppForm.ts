@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { getFieldErrors } from '../api/ApiError';
+import { getFieldErrors, isOutcomeUnknown } from '../api/ApiError';
 import { getErrorMessage } from '../feedback/getErrorMessage';
 import { showErrorToast } from '../feedback/toastStore';
 import { getFormChanges, type FormChanges } from './formChanges';
@@ -46,6 +46,7 @@ export function useAppForm<TValues extends FieldValues, TOutput extends object>(
   // Translated when it is shown, because the sign-in screen can change the language.
   const [submitError, setSubmitError] = useState<unknown>();
   const isSubmissionInFlight = useRef(false);
+  const unconfirmedFields = useRef<string[]>([]);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -66,10 +67,14 @@ export function useAppForm<TValues extends FieldValues, TOutput extends object>(
   }
 
   async function submitOutput(output: TOutput): Promise<void> {
+    const initialValues = form.formState.defaultValues ?? {};
+    const changes = getFormChanges(schema, initialValues, form.getValues(), unconfirmedFields.current);
     try {
-      await onSubmit(output, getFormChanges(schema, form.formState.defaultValues ?? {}, form.getValues()));
+      await onSubmit(output, changes);
+      unconfirmedFields.current = [];
       form.reset(form.getValues());
     } catch (error) {
+      if (isOutcomeUnknown(error)) unconfirmedFields.current = Object.keys(changes ?? {});
       // The user may close the form while its request is in flight.
       if (isMounted.current) showFailure(error);
       else showErrorToast(error);

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { createEmptySchool, getSchoolDate } from '../support/api';
+import { createEmptySchool, getSchoolDate, logInAsDemo } from '../support/api';
 import { findButton, findField, findText, openApp } from '../support/app';
 
 const PHONE = '+5511987654321';
@@ -106,4 +107,42 @@ test("linking a sibling's guardian keeps a concurrent opt-out", async ({ page })
     fullName: 'Rita Ribeiro',
     whatsappOptOut: true,
   });
+});
+
+function createCatalogueItem(franchisor) {
+  const prices = [{ currency: 'BRL', unitPrice: '50', studentPrice: '90' }];
+  return franchisor.post('/catalogue-items', {
+    title: `Workbook ${randomUUID()}`,
+    format: 'physical',
+    prices,
+  });
+}
+
+test("editing a catalogue price keeps a colleague's change of the other price", async ({ page }) => {
+  const franchisor = await logInAsDemo('franchisor');
+  const { id } = await createCatalogueItem(franchisor);
+  await openApp(page, franchisor, `/catalogue/${id}`);
+  await findField(page, 'For units (BRL)').fill('55');
+  await franchisor.patch(`/catalogue-items/${id}`, {
+    priceChanges: [{ currency: 'BRL', studentPrice: '95' }],
+  });
+
+  await findButton(page, 'Save').click();
+
+  const prices = [{ currency: 'BRL', unitPrice: '55.00', studentPrice: '95.00' }];
+  await expect.poll(() => franchisor.get(`/catalogue-items/${id}`)).toMatchObject({ prices });
+});
+
+test("editing an order's quantity keeps the line that a colleague added", async ({ page }) => {
+  const [admin, franchisor] = await Promise.all([createEmptySchool(), logInAsDemo('franchisor')]);
+  const books = await Promise.all([createCatalogueItem(franchisor), createCatalogueItem(franchisor)]);
+  const lines = books.map((book) => ({ catalogueItemId: book.id, qty: 5 }));
+  const { id } = await admin.post('/orders', { lines: lines.slice(0, 1) });
+  await openApp(page, admin, `/orders/${id}/edit`);
+  await findField(page, 'Copies').fill('9');
+  await admin.put(`/orders/${id}`, { lines });
+
+  await findButton(page, /^Save/).click();
+
+  await expect.poll(() => admin.get(`/orders/${id}`)).toMatchObject({ lines: [{ qty: 9 }, { qty: 5 }] });
 });
