@@ -13,15 +13,7 @@ import { StudentIndex, toDocIdKey, type KnownStudent } from './StudentIndex.js';
 type Decisions = Pick<ImportOptions, 'decisions' | 'acceptNameMatches'>;
 type Outcome = Pick<ImportRow, 'status'> & Partial<ImportRow>;
 
-/** randomUUID returns a rope of about 450 bytes. toLowerCase keeps its value and returns a flat string. */
-function createId(): string {
-  return randomUUID().toLowerCase();
-}
-
-/**
- * What an import would write. The preview shows it, and the commit inserts it. No object that is kept per row
- * starts with a spread, because V8 then gives each one its own hidden class, which inflates the plan's memory.
- */
+/** What an import would write. The preview shows it, and the commit inserts it. */
 export class ImportPlan {
   readonly rows: ImportRow[] = [];
   readonly students: NewStudent[] = [];
@@ -43,7 +35,7 @@ export class ImportPlan {
     private readonly options: Decisions,
   ) {
     for (const student of records.students)
-      this.studentIndex.add({ key: student.id, rowNumber: null, ...student });
+      this.studentIndex.add({ ...student, key: student.id, rowNumber: null });
     for (const guardian of records.guardians) this.guardianIndex.add(guardian);
     for (const { studentId, dueDate } of records.balances)
       this.amountByBalanceKey.set(`${studentId} ${dueDate}`, null);
@@ -54,8 +46,8 @@ export class ImportPlan {
       const { rowNumber, student, guardian } = row;
       const defaults = { className: null, balance: null, problems: [], candidates: [] };
       this.rows.push({
-        rowNumber,
         ...student,
+        rowNumber,
         guardianName: guardian?.fullName ?? null,
         ...defaults,
         ...this.planRow(row),
@@ -87,7 +79,7 @@ export class ImportPlan {
     const decision = this.options.decisions[row.rowNumber] ?? defaultDecision;
     const student = candidates.find(({ key }) => key === decision);
     if (!student && decision !== 'new') return { status: 'undecided', candidates };
-    return { candidates, ...this.planRecords(row, student) };
+    return { ...this.planRecords(row, student), candidates };
   }
 
   private findOtherName({ docId, fullName }: ParsedRow['student']): string | undefined {
@@ -98,7 +90,7 @@ export class ImportPlan {
 
   /** Checks the class and the balance first, so that a row with a problem adds nothing. */
   private planRecords(row: ParsedRow, knownStudent?: KnownStudent): Outcome {
-    const studentId = knownStudent?.id ?? createId();
+    const studentId = knownStudent?.id ?? randomUUID();
     const { className, balance } = row;
     const refuse = (problem: Problem): Outcome => ({ status: 'error', problems: [problem] });
 
@@ -122,7 +114,7 @@ export class ImportPlan {
     }
     if (newBalance) {
       this.amountByBalanceKey.set(balanceKey, newBalance.amount);
-      this.balances.push({ studentId, ...newBalance });
+      this.balances.push({ ...newBalance, studentId });
     }
     return {
       status: knownStudent ? 'existing' : 'new',
@@ -135,7 +127,7 @@ export class ImportPlan {
     if (!guardian) return null;
     const knownId = this.guardianIndex.findId(guardian, student);
     if (knownId) return knownId;
-    const newGuardian = { id: createId(), ...guardian };
+    const newGuardian = { ...guardian, id: randomUUID() };
     this.guardians.push(newGuardian);
     this.guardianIndex.add(newGuardian, student);
     return newGuardian.id;
@@ -143,7 +135,7 @@ export class ImportPlan {
 
   private addStudent(row: ParsedRow, id: string): void {
     const { rowNumber, student } = row;
-    this.students.push({ id, guardianId: this.resolveGuardianId(row), ...student });
-    this.studentIndex.add({ id, key: `row-${rowNumber}`, rowNumber, isArchived: false, ...student });
+    this.students.push({ ...student, id, guardianId: this.resolveGuardianId(row) });
+    this.studentIndex.add({ ...student, id, key: `row-${rowNumber}`, rowNumber, isArchived: false });
   }
 }
