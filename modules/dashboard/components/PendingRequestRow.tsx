@@ -61,7 +61,12 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
       needsConnection
       ignoresDoubleTap
       isLoading={withdrawal.isPending}
-      onPress={() => withdrawal.mutate({ path: { id }, body: { type: 'withdraw', studentId } })}
+      onPress={() =>
+        withdrawal.mutate({
+          path: { id },
+          body: { type: 'withdraw', studentId, expectedAmount: issueCharge ?? '0' },
+        })
+      }
     />
   );
   return (

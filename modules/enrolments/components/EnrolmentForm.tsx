@@ -51,7 +51,14 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     async onSubmit({ student, schoolClass, materials, ...terms }): Promise<void> {
       const materialIds = materials.map((material) => material.id);
       const enrolment = await createEnrolment.mutateAsync({
-        body: { ...terms, studentId: student.id, classId: schoolClass.id, materialIds, expectedAmount },
+        body: {
+          ...terms,
+          studentId: student.id,
+          classId: schoolClass.id,
+          materialIds,
+          expectedAmount,
+          expectedMaterialAmounts: materials.map((material) => material.price),
+        },
       });
       const messages = [
         t('created.enrolled', { name: student.fullName, className: schoolClass.name }),

@@ -41,7 +41,10 @@ export function IssueMaterialsSheet({ student, onClose }: StudentProps & { onClo
         onPress={() =>
           issueMaterials.mutate({
             path: { id: student.id },
-            body: { materialIds: selection.map(({ id }) => id) },
+            body: {
+              materialIds: selection.map(({ id }) => id),
+              expectedMaterialAmounts: selection.map(({ price }) => price),
+            },
           })
         }
       />

@@ -51,9 +51,10 @@ export function MaterialOperationSheet({
     },
     async onSubmit({ student, ...fields }) {
       const action = isAdjustment ? { type: 'adjust' as const, adjustment: operation } : { type: operation };
+      const expectedAmount = operation === 'withdraw' ? (material.issueCharge ?? '0') : undefined;
       await createTransaction.mutateAsync({
         path: { id },
-        body: { ...action, ...fields, studentId: student?.id },
+        body: { ...action, ...fields, studentId: student?.id, expectedAmount },
       });
       onClose();
       showToast(t(`operations.${operation}.done`, { name: student?.fullName }));

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
@@ -40,6 +40,27 @@ function isSameTitle(first: Book, second: Book): boolean {
   return first.title === second.title && first.format === second.format;
 }
 
+/** When a colleague takes or reprices a selected copy, the selection moves to what its title now offers. */
+function useCurrentSelection(
+  offeredMaterials: IssuableMaterial[],
+  selection: IssuableMaterial[],
+  onChange: (selection: IssuableMaterial[]) => void,
+): void {
+  const appliedMaterials = useRef<IssuableMaterial[]>(null);
+  useEffect(() => {
+    // Each list is applied once, because the field's and the sheet's can disagree.
+    if (appliedMaterials.current === offeredMaterials) return;
+    appliedMaterials.current = offeredMaterials;
+    const currentSelection = selection.map(
+      (selected) => offeredMaterials.find((material) => isSameTitle(material, selected)) ?? selected,
+    );
+    const hasChanged = currentSelection.some(
+      ({ id, price }, index) => id !== selection[index]?.id || price !== selection[index]?.price,
+    );
+    if (hasChanged) onChange(currentSelection);
+  }, [offeredMaterials, selection, onChange]);
+}
+
 export function MaterialPickerSheet({
   studentId,
   classId,
@@ -57,13 +78,7 @@ export function MaterialPickerSheet({
     { keepsPreviousData: true },
   );
 
-  // When a colleague takes a selected copy, the selection moves to the copy that its title now offers.
-  useEffect(() => {
-    const currentSelection = selection.map(
-      (selected) => materials.items.find((material) => isSameTitle(material, selected)) ?? selected,
-    );
-    if (currentSelection.some(({ id }, index) => id !== selection[index]?.id)) onChange(currentSelection);
-  }, [materials.items, selection, onChange]);
+  useCurrentSelection(materials.items, selection, onChange);
 
   function describeSupply({
     isAlreadyHeld,
@@ -122,6 +137,12 @@ export function MaterialsField<TValues extends FieldValues>({
   const { t } = useTranslation('inventory');
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
   const selection: IssuableMaterial[] = field.value;
+  const materials = useApiList(
+    '/materials/issuable',
+    { query: { studentId, classId } },
+    { enabled: selection.length > 0 },
+  );
+  useCurrentSelection(materials.items, selection, field.onChange);
   return (
     <>
       <PickerField

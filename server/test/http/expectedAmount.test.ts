@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { updateTestSettings } from '../factories/accounts.js';
 import { createTestPayer } from '../factories/checkout.js';
 import { createTestClass } from '../factories/classes.js';
+import { createTestMaterial } from '../factories/inventory.js';
 import {
   addTestCredit,
   createTestFranchise,
@@ -17,6 +18,12 @@ async function createFundedFranchise() {
   const franchise = await createTestFranchise(server);
   await addTestCredit(franchise.franchisor, franchise.unit.id, '500.00');
   return franchise;
+}
+
+async function createBookSale() {
+  const { admin, unit, studentId } = await createTestPayer(server);
+  await updateTestSettings(server, unit.id, { autoCollect: true });
+  return { admin, studentId, materialId: (await createTestMaterial(admin, { price: '100.00' })).id };
 }
 
 /** Each prepares a request whose amount the server calculates as 100.00. */
@@ -48,6 +55,15 @@ const prepareByAction = {
     await updateTestSettings(server, unit.id, { autoCollect: true });
     const { id: classId } = await createTestClass(admin, { tuitionAmount: '100.00' });
     return { admin, sender: admin, path: '/enrolments', body: { classId, studentId } };
+  },
+  async withdrawMaterial() {
+    const { admin, studentId, materialId } = await createBookSale();
+    return {
+      admin,
+      sender: admin,
+      path: `/materials/${materialId}/transactions`,
+      body: { type: 'withdraw', studentId },
+    };
   },
   async confirmOrder() {
     const franchise = await createFundedFranchise();
@@ -97,4 +113,21 @@ test('payInstallment compares expectedAmount with the unresolved charge that it 
   await readBody(student.post(`/installments/${installmentId}/pay`));
   const response = await student.post(`/installments/${installmentId}/pay`, { expectedAmount: '90.00' });
   expect(response.body.details).toMatchObject({ amount: '100.52' });
+});
+
+describe('a copy whose price differs from expectedMaterialAmounts', () => {
+  const expectedMaterialAmounts = ['90.00'];
+
+  test('is not issued', async () => {
+    const { admin, studentId, materialId } = await createBookSale();
+    const body = { materialIds: [materialId], expectedMaterialAmounts };
+    expect((await admin.post(`/students/${studentId}/materials`, body)).body.code).toBe('amount_changed');
+  });
+
+  test('stops the enrolment', async () => {
+    const { admin, studentId, materialId } = await createBookSale();
+    const { id: classId } = await createTestClass(admin);
+    const body = { classId, studentId, materialIds: [materialId], expectedMaterialAmounts };
+    expect((await admin.post('/enrolments', body)).body.code).toBe('amount_changed');
+  });
 });

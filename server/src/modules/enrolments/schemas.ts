@@ -3,6 +3,7 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import { createOptionalTextSchema, dateSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../classes/schemas.js';
 import { tuitionPreviewSchema } from '../finance/invoiceSchemas.js';
+import { expectedMaterialAmountsSchema } from '../inventory/schemas.js';
 
 const enrolmentStatusSchema = z.enum(['active', 'finished', 'cancelled']).meta({ id: 'EnrolmentStatus' });
 export const enrolmentResultSchema = z.enum(['passed', 'failed']).meta({ id: 'EnrolmentResult' });
@@ -44,6 +45,7 @@ export const createEnrolmentSchema = z.object({
   discountPct: z.number().min(0).max(100).multipleOf(0.01).nullish(),
   /** Copies to hand over with the enrolment. */
   materialIds: z.array(idSchema).max(20).optional(),
+  expectedMaterialAmounts: expectedMaterialAmountsSchema,
   /** Compared with the tuition invoice's total, or with 0 when none is issued. */
   expectedAmount: expectedAmountSchema,
 });
@@ -59,10 +61,10 @@ export const createdEnrolmentSchema = z
   .meta({ id: 'CreatedEnrolment' });
 export type CreatedEnrolment = z.infer<typeof createdEnrolmentSchema>;
 
-export const enrolmentPreviewInputSchema = createEnrolmentSchema.omit({
-  studentId: true,
-  materialIds: true,
-  expectedAmount: true,
+export const enrolmentPreviewInputSchema = createEnrolmentSchema.pick({
+  classId: true,
+  startDate: true,
+  discountPct: true,
 });
 export type EnrolmentPreviewInput = z.infer<typeof enrolmentPreviewInputSchema>;
 

@@ -82,10 +82,10 @@ export async function createEnrolment(
   await recordEnrolmentActivity(context, 'enrolment_created', enrolment);
   const { tuitionAmount, installmentCount } = await getClass(context, enrolment.classId);
   const terms = { tuitionAmount, installmentCount, discountPct, startDate };
-  const materialIds = input.materialIds ?? [];
+  const { materialIds = [], expectedMaterialAmounts } = input;
   const tuition = await createTuitionInvoice(context, { ...terms, enrolmentId, studentId, className });
   assertExpectedAmount(tuition.plan?.total ?? '0', input.expectedAmount, context.unit.currency);
-  await issueMaterials(context, { enrolmentId, studentId, materialIds });
+  await issueMaterials(context, { enrolmentId, studentId, materialIds, expectedMaterialAmounts });
   const contractOutcomes = await queueDefaultContracts(context, [enrolmentId]);
   return {
     ...enrolment,

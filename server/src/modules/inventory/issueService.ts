@@ -1,5 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../http/errors.js';
+import { assertExpectedAmount } from '../../values/money.js';
 import { createInvoice } from '../finance/invoiceService.js';
 import { findMaterialsByIds } from './queries.js';
 import type { Material } from './schemas.js';
@@ -13,6 +14,8 @@ import {
 export interface IssueMaterialsInput {
   studentId: string;
   materialIds: string[];
+  /** In the order of `materialIds`. */
+  expectedMaterialAmounts?: (string | undefined)[];
   /** Links the copies' invoices to an enrolment. */
   enrolmentId?: string;
   note?: string | null;
@@ -22,11 +25,16 @@ export interface IssueMaterialsInput {
 async function createCopyInvoices(
   context: UnitContext,
   materials: Material[],
-  { studentId, enrolmentId }: IssueMaterialsInput,
+  { studentId, enrolmentId, materialIds, expectedMaterialAmounts = [] }: IssueMaterialsInput,
 ): Promise<Map<string, string>> {
   const invoiceIdByMaterialId = new Map<string, string>();
   for (const { id, title, issueCharge } of materials) {
     if (issueCharge === null) continue;
+    assertExpectedAmount(
+      issueCharge,
+      expectedMaterialAmounts[materialIds.indexOf(id)],
+      context.unit.currency,
+    );
     const invoice = await createInvoice(context, {
       studentId,
       enrolmentId,

@@ -4,6 +4,7 @@ import {
   amountSchema,
   createOptionalTextSchema,
   createTextSchema,
+  expectedAmountSchema,
   idSchema,
   searchSchema,
 } from '../../http/schemas.js';
@@ -158,8 +159,16 @@ export const createMaterialTransactionSchema = z.object({
   adjustment: adjustmentSchema.optional(),
   /** For `return`: also cancels the copy's unpaid invoice. */
   cancelInvoice: z.boolean().optional(),
+  /** For `withdraw`: compared with the copy's invoice, if one is raised. */
+  expectedAmount: expectedAmountSchema,
   note: createOptionalTextSchema(500),
 });
 export type CreateMaterialTransactionInput = z.infer<typeof createMaterialTransactionSchema>;
 
-export const issueMaterialsSchema = z.object({ materialIds: materialIdsSchema.min(1) });
+/** In the order of `materialIds`. Each is compared with its copy's invoice, if one is raised. */
+export const expectedMaterialAmountsSchema = z.array(amountSchema).max(MAX_ISSUED_COUNT).optional();
+
+export const issueMaterialsSchema = z.object({
+  materialIds: materialIdsSchema.min(1),
+  expectedMaterialAmounts: expectedMaterialAmountsSchema,
+});

@@ -40,7 +40,12 @@ async function withdrawMaterial(
   input: CreateMaterialTransactionInput,
 ): Promise<void> {
   const studentId = requireStudentId(input.studentId ?? material.holderStudentId);
-  await issueMaterials(context, { studentId, materialIds: [material.id], note: input.note });
+  await issueMaterials(context, {
+    studentId,
+    materialIds: [material.id],
+    expectedMaterialAmounts: [input.expectedAmount],
+    note: input.note,
+  });
 }
 
 async function returnMaterial(
