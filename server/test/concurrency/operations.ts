@@ -3,7 +3,7 @@ import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.
 import { createUnitContext } from '../../src/modules/units/unitContext.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestTemplate } from '../factories/documents.js';
-import { createTestAssessment } from '../factories/grades.js';
+import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
@@ -125,7 +125,11 @@ export const operations = {
     ['enrolled'],
     ({ admin, studentId }, { id }) =>
       admin.put(`/assessments/${id}/grades`, { grades: [{ studentId, score: 2 }] }),
-    ({ admin, classId }) => createTestAssessment(admin, classId, { date: '2027-03-10' }),
+    async ({ admin, classId, studentId }) => {
+      const assessment = await createTestAssessment(admin, classId, { date: '2027-03-10' });
+      await saveTestScores(admin, assessment.id, { [studentId]: 1 });
+      return assessment;
+    },
   ),
 
   changeCurrency: defineOperation(['new'], ({ admin, unitId }) =>
