@@ -7,7 +7,7 @@ import { createTestSession } from '@/test/testSession';
 import { AppRoot } from './AppRoot';
 import { nativeAdapters } from './common/device/nativeAdapters';
 
-jest.mock('./modules/navigation/routeFiles', () => ({
+jest.mock('./modules/composite/navigation/routeFiles', () => ({
   routeFiles: require('expo-router/testing-library').getMockContext('app'),
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));

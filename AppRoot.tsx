@@ -7,7 +7,7 @@ import { QueryProvider } from './common/api/QueryProvider';
 import { DeviceContext, type DeviceAdapters } from './common/device/deviceAdapters';
 import { ColorSchemeProvider } from './common/theme';
 import './i18n';
-import { routeFiles } from './modules/navigation/routeFiles';
+import { routeFiles } from './modules/composite/navigation/routeFiles';
 
 void preventAutoHideAsync();
 

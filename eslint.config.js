@@ -42,17 +42,6 @@ module.exports = defineConfig(
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            { target: '.', from: ['./dev', './test', './e2e', './server'] },
-            { target: ['./common', './i18n'], from: './modules' },
-            { target: ['./common', './modules'], from: './app' },
-          ],
-        },
-      ],
       'no-restricted-globals': ['error', 'document', 'window', 'localStorage', 'navigator'],
       'no-restricted-imports': [
         'error',

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/modules/navigation/NotFoundScreen';
+export { NotFoundScreen as default } from '@/modules/composite/navigation/screens/NotFoundScreen';

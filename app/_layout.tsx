@@ -1,2 +1,2 @@
-export { RootLayout as default } from '@/modules/navigation/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/modules/navigation/CrashScreen';
+export { RootLayout as default } from '@/modules/composite/navigation/layouts/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/modules/composite/navigation/screens/CrashScreen';

@@ -1,1 +1,1 @@
-export { ForgotPasswordScreen as default } from '@/modules/accounts/screens/ForgotPasswordScreen';
+export { ForgotPasswordScreen as default } from '@/modules/users/screens/ForgotPasswordScreen';

@@ -4,9 +4,9 @@ import { useLayoutEffect } from 'react';
 import { initReactI18next } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { usePreferences } from '@/common/session/preferences';
-import * as english from './en';
-import * as spanish from './es';
-import * as portuguese from './pt-BR';
+import * as english from './resources/en';
+import * as spanish from './resources/es';
+import * as portuguese from './resources/pt-BR';
 
 type Language = Schemas['Language'];
 

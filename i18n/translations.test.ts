@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import * as english from './en';
-import * as spanish from './es';
-import * as portuguese from './pt-BR';
+import * as english from './resources/en';
+import * as spanish from './resources/es';
+import * as portuguese from './resources/pt-BR';
 
 const openApi = JSON.parse(readFileSync('server/openapi.json', 'utf8'));
 

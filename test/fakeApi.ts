@@ -30,9 +30,10 @@ export function installFakeApi(answers: Record<string, unknown>) {
       body: text ? JSON.parse(text) : undefined,
     };
     if (pathname !== '/health') requests.push(recordedRequest);
-    const answer =
+    const routeStub =
       { 'GET /health': {}, ...answers }[recordedRequest.route] ?? createErrorResponse(404, 'not_found');
-    const result = typeof answer === 'function' ? await answer(recordedRequest, request.signal) : answer;
+    const result =
+      typeof routeStub === 'function' ? await routeStub(recordedRequest, request.signal) : routeStub;
     return result instanceof Response ? result.clone() : Response.json(result);
   };
   return requests;

@@ -1,3 +1,3 @@
-export { AppLayout as default } from '@/modules/navigation/AppLayout';
+export { AppLayout as default } from '@/modules/composite/navigation/layouts/AppLayout';
 
 export const unstable_settings = { anchor: '(drawer)' };

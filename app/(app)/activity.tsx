@@ -1,1 +1,1 @@
-export { ActivityScreen as default } from '@/modules/dashboard/screens/ActivityScreen';
+export { ActivityScreen as default } from '@/modules/activity/screens/ActivityScreen';

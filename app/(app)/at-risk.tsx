@@ -1,1 +1,1 @@
-export { AtRiskScreen as default } from '@/modules/atRisk/screens/AtRiskScreen';
+export { AtRiskScreen as default } from '@/modules/reports/screens/AtRiskScreen';

@@ -1,1 +1,1 @@
-export { HolidaysScreen as default } from '@/modules/calendar/screens/HolidaysScreen';
+export { HolidaysScreen as default } from '@/modules/classes/screens/HolidaysScreen';

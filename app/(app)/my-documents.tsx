@@ -1,1 +1,1 @@
-export { MyDocumentsScreen as default } from '@/modules/documents/screens/MyDocumentsScreen';
+export { MyDocumentsScreen as default } from '@/modules/composite/portal/screens/MyDocumentsScreen';

@@ -1,1 +1,1 @@
-export { PendingRequestsScreen as default } from '@/modules/dashboard/screens/PendingRequestsScreen';
+export { PendingRequestsScreen as default } from '@/modules/composite/dashboard/screens/PendingRequestsScreen';

@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '@/modules/dashboard/screens/SearchScreen';
+export { SearchScreen as default } from '@/modules/composite/dashboard/screens/SearchScreen';

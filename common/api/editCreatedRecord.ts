@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import type { SavedAttempt } from './hooks/useIdempotentMutation';
 import { requestApi } from './requestApi';
 import type { paths } from './schema.generated';
 import type { ApiInput, ApiPath } from './types';
-import type { SavedAttempt } from './useIdempotentMutation';
 
 /** Each PATCH route accepts every editable field of its POST route, and returns the same record. */
 export const updatePathByCreatePath: Partial<Record<keyof paths, ApiPath<'patch'>>> = {

@@ -5,7 +5,7 @@ import { REQUEST_TIMEOUT_MS, sendRequest } from './transport';
 afterEach(() => jest.useRealTimers());
 
 /** Sends a request over a network that drops every packet, and returns its failure. */
-async function sendUnansweredRequest() {
+async function sendStalledRequest() {
   jest.useFakeTimers();
   globalThis.fetch = (request, options) =>
     new Promise((_resolve, reject) =>
@@ -17,11 +17,11 @@ async function sendUnansweredRequest() {
 }
 
 test('a request without an answer fails as a timeout after 15 seconds', async () => {
-  expect((await sendUnansweredRequest()).code).toBe('timeout');
+  expect((await sendStalledRequest()).code).toBe('timeout');
 });
 
 test('a timeout sets the app offline when the health check gets no answer either', async () => {
-  await sendUnansweredRequest();
+  await sendStalledRequest();
   await jest.runOnlyPendingTimersAsync();
   expect(onlineManager.isOnline()).toBe(false);
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { Text } from '../components/content/Text';
+import { Touchable } from '../components/controls/Touchable';
 import { playSelectionHaptic } from '../feedback/haptics';
 import { useFormatter } from '../format/useFormatter';
 import { createStyles, spacing, useColors, type ColorRole } from '../theme';
@@ -78,8 +78,8 @@ export function BarChart({
   const highest = Math.max(...ticks);
   const toY = (value: number): number => ((highest - value) / (highest - Math.min(...ticks))) * PLOT_HEIGHT;
   const scrolls = groups.length > MAX_FITTED_GROUP_COUNT;
-  const isCrowded = !scrolls && groups.length > MAX_LABELLED_GROUP_COUNT;
-  const skipsLabels = isCrowded && groups.some((group) => group.label.length > 2);
+  const exceedsLabelLimit = !scrolls && groups.length > MAX_LABELLED_GROUP_COUNT;
+  const skipsLabels = exceedsLabelLimit && groups.some((group) => group.label.length > 2);
 
   function formatTick(tick: number): string {
     const { value, suffix } = abbreviateTick(tick);
@@ -153,6 +153,6 @@ const useStyles = createStyles((colors) => ({
   fittedGroup: { flex: 1, minWidth: 0 },
   scrollingGroup: { width: 44 },
   bars: { width: '100%', maxWidth: 56 },
-  // Wider than a crowded group, so it must not take the touches of its neighbours.
+  // It can be wider than its group, so it must not receive the touches of adjacent groups.
   label: { width: LABEL_WIDTH, paddingBottom: spacing.xxs, pointerEvents: 'none' },
 }));

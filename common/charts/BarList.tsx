@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
-import { RowGroup } from '../components/Card';
-import { Column } from '../components/Layout';
-import { ProgressBar } from '../components/ProgressBar';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { ProgressBar } from '../components/content/ProgressBar';
+import { Text } from '../components/content/Text';
+import { Button } from '../components/controls/Button';
+import { Touchable } from '../components/controls/Touchable';
+import { RowGroup } from '../components/layout/Card';
+import { Column } from '../components/layout/Layout';
 import { useFontScale } from '../hooks/useFontScale';
 import { spacing, type ColorRole } from '../theme';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { Text } from '../components/content/Text';
+import { Touchable } from '../components/controls/Touchable';
 import { playSelectionHaptic } from '../feedback/haptics';
 import { useFormatter } from '../format/useFormatter';
 import { useFontScale } from '../hooks/useFontScale';

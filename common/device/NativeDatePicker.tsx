@@ -5,9 +5,9 @@ import DateTimePicker, {
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button } from '../components/Button';
-import { Column } from '../components/Layout';
-import { Sheet } from '../components/Sheet';
+import { Button } from '../components/controls/Button';
+import { Column } from '../components/layout/Layout';
+import { Sheet } from '../components/sheets/Sheet';
 import { useColors, useIsDarkTheme } from '../theme';
 import type { DatePickerProps } from './deviceAdapters';
 

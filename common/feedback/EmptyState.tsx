@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '../components/Button';
-import type { IconName } from '../components/Icon';
-import { IconTile } from '../components/IconTile';
-import { Column } from '../components/Layout';
+import type { IconName } from '../components/content/Icon';
+import { IconTile } from '../components/content/IconTile';
+import { Button, type ButtonProps } from '../components/controls/Button';
+import { Column } from '../components/layout/Layout';
 import { createStyles, radii, shadows, spacing } from '../theme';
 import { StateMessage } from './StateMessage';
 
@@ -19,8 +19,8 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const picture = (
-    <View aria-hidden style={styles.picture}>
+  const illustration = (
+    <View aria-hidden style={styles.illustration}>
       <View style={styles.backCard} />
       <View style={styles.frontCard}>
         <IconTile icon={icon} />
@@ -31,7 +31,7 @@ export function EmptyState({ icon, title, message, action, secondaryAction }: Em
   );
   return (
     <StateMessage
-      picture={picture}
+      illustration={illustration}
       title={title}
       message={message}
       action={
@@ -64,7 +64,7 @@ export function NoMatchState({
 }
 
 const useStyles = createStyles((colors) => ({
-  picture: { width: 160, height: 104 },
+  illustration: { width: 160, height: 104 },
   backCard: {
     width: 130,
     height: 84,

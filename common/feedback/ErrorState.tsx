@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/ApiError';
-import { Button } from '../components/Button';
-import { IconTile } from '../components/IconTile';
+import { IconTile } from '../components/content/IconTile';
+import { Button } from '../components/controls/Button';
 import { getErrorMessage } from './getErrorMessage';
 import { StateMessage } from './StateMessage';
 
@@ -19,7 +19,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
     (['network', 'timeout', 'not_found'] as const).find((code) => hasErrorCode(error, code)) ?? 'other';
   return (
     <StateMessage
-      picture={<IconTile {...appearances[kind]} size="large" />}
+      illustration={<IconTile {...appearances[kind]} size="large" />}
       title={t(`errorTitles.${kind}`)}
       message={getErrorMessage(error)}
       action={<Button label={t('retry')} icon="refresh" variant="tonal" onPress={onRetry} />}

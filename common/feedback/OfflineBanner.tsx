@@ -3,7 +3,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../api/connectivity';
 import { queryClient } from '../api/queryClient';
-import { Notice } from '../components/Notice';
+import { Notice } from '../components/content/Notice';
 import { useFormatter } from '../format/useFormatter';
 
 /** When the oldest data on the focused screen was fetched, if it shows any. */

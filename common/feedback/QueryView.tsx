@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, hasErrorCode } from '../api/ApiError';
 import { checkConnectivity } from '../api/connectivity';
-import { Notice } from '../components/Notice';
+import { Notice } from '../components/content/Notice';
 import { ErrorState } from './ErrorState';
 import { Skeleton, type SkeletonBlock } from './Skeleton';
 
@@ -16,8 +16,8 @@ const offlineError = new ApiError('network', 'the query is paused until the API 
 
 /** False while there is nothing true to show: no data, a deleted record, or another filter's data offline. */
 export function hasContent<TData>(query: QueryState<TData>): query is QueryState<TData> & { data: TData } {
-  const isStuckOnPlaceholder = query.isPlaceholderData && query.isPaused;
-  return query.data !== undefined && !isStuckOnPlaceholder && !hasErrorCode(query.error, 'not_found');
+  const isPlaceholderPaused = query.isPlaceholderData && query.isPaused;
+  return query.data !== undefined && !isPlaceholderPaused && !hasErrorCode(query.error, 'not_found');
 }
 
 interface QueryFallbackProps {

@@ -2,8 +2,8 @@ import { Fragment, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { Card, RowGroup } from '../components/Card';
-import { Column, Row } from '../components/Layout';
+import { Card, RowGroup } from '../components/layout/Card';
+import { Column, Row } from '../components/layout/Layout';
 import { createStyles, radii, sizes, spacing } from '../theme';
 
 const PULSE_DURATION_MS = 800;

@@ -1,21 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column } from '../components/Layout';
-import { Text } from '../components/Text';
+import { Text } from '../components/content/Text';
+import { Column } from '../components/layout/Layout';
 import { spacing } from '../theme';
 
 interface StateMessageProps {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   message: string;
   action?: ReactNode;
 }
 
 /** The centred layout of empty, error and result states. */
-export function StateMessage({ picture, title, message, action }: StateMessageProps): ReactElement {
+export function StateMessage({ illustration, title, message, action }: StateMessageProps): ReactElement {
   return (
     <View style={styles.container}>
-      {picture}
+      {illustration}
       <Column gap="sm" style={styles.text}>
         <Text variant="headline" align="center" role="heading">
           {title}

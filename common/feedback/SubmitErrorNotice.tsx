@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../api/ApiError';
-import { Notice } from '../components/Notice';
+import { Notice } from '../components/content/Notice';
 import { getErrorMessage } from './getErrorMessage';
 
 /** Why the last submission failed, for the space above its button. A changed amount is only a warning. */

@@ -4,9 +4,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { Icon } from '../components/content/Icon';
+import { Text } from '../components/content/Text';
+import { Touchable } from '../components/controls/Touchable';
 import { createStyles, durationsMs, radii, shadows, sizes, spacing } from '../theme';
 import { hideToast, useToastStore } from './toastStore';
 

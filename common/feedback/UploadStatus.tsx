@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FileUpload } from '../api/useFileUpload';
-import { Card } from '../components/Card';
-import { Row } from '../components/Layout';
-import { Notice } from '../components/Notice';
-import { ProgressBar } from '../components/ProgressBar';
-import { Text } from '../components/Text';
+import type { FileUpload } from '../api/hooks/useFileUpload';
+import { Notice } from '../components/content/Notice';
+import { ProgressBar } from '../components/content/ProgressBar';
+import { Text } from '../components/content/Text';
+import { Card } from '../components/layout/Card';
+import { Row } from '../components/layout/Layout';
 import { getErrorMessage } from './getErrorMessage';
 
 /** The progress of an upload, or why it failed. A failure stays until it is closed, as it says what to fix. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Icon } from '../components/Icon';
-import { Row } from '../components/Layout';
-import type { Option } from '../components/SegmentedControl';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { Icon } from '../components/content/Icon';
+import { Text } from '../components/content/Text';
+import type { Option } from '../components/controls/SegmentedControl';
+import { Touchable } from '../components/controls/Touchable';
+import { Row } from '../components/layout/Layout';
 import { createStyles, radii, sizes, spacing } from '../theme';
 import { Field, type FieldProps } from './Field';
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { IconButton } from '../components/IconButton';
+import { IconButton } from '../components/controls/IconButton';
 import { useDevice } from '../device/deviceAdapters';
 import { toCalendarDate } from '../format/calendar';
 import { insertDateSeparators, parseTypedDate, parseTypedTime } from '../format/typedValues';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { ScrollScreen } from '../components/Screen';
+import { ScrollScreen } from '../components/layout/Screen';
 import { hasContent, QueryFallback } from '../feedback/QueryView';
 
 interface EditScreenLoaderProps<TData> {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, type ButtonProps } from '../components/Button';
-import { Column, Row } from '../components/Layout';
-import { Text } from '../components/Text';
+import { Text } from '../components/content/Text';
+import { Button, type ButtonProps } from '../components/controls/Button';
+import { Column, Row } from '../components/layout/Layout';
 import { getFieldErrorMessage } from '../feedback/getErrorMessage';
 import { useFontScale } from '../hooks/useFontScale';
 import { sizes, typography } from '../theme';

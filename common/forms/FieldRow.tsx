@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Row } from '../components/Layout';
+import { Row } from '../components/layout/Layout';
 import { useFontScale } from '../hooks/useFontScale';
 
 const MIN_FIELD_WIDTH = 144;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../api/connectivity';
-import { Button, type ButtonProps } from '../components/Button';
-import { Notice } from '../components/Notice';
-import { ScrollScreen, type ScreenProps } from '../components/Screen';
-import { Sheet, type SheetProps } from '../components/Sheet';
+import { Notice } from '../components/content/Notice';
+import { Button, type ButtonProps } from '../components/controls/Button';
+import { ScrollScreen, type ScreenProps } from '../components/layout/Screen';
+import { Sheet, type SheetProps } from '../components/sheets/Sheet';
 import { FocusOrder } from './FocusOrder';
 import type { FormStatus } from './useAppForm';
 import { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';

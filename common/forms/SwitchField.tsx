@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Switch } from 'react-native';
-import { Column, Row } from '../components/Layout';
-import { Text } from '../components/Text';
+import { Text } from '../components/content/Text';
+import { Column, Row } from '../components/layout/Layout';
 import { sizes, useColors } from '../theme';
 import type { FieldProps } from './Field';
 

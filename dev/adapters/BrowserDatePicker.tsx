@@ -3,8 +3,8 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
-import { Sheet } from '@/common/components/Sheet';
+import { Button } from '@/common/components/controls/Button';
+import { Sheet } from '@/common/components/sheets/Sheet';
 import type { DatePickerProps } from '@/common/device/deviceAdapters';
 import { radii, spacing, typography } from '@/common/theme';
 

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 import { create } from 'zustand';
-import { Button } from '@/common/components/Button';
-import { Card } from '@/common/components/Card';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { Button } from '@/common/components/controls/Button';
+import { Card } from '@/common/components/layout/Card';
 import type { Confirmation } from '@/common/device/deviceAdapters';
 import { createStyles, spacing } from '@/common/theme';
 
-const useDialogStore = create<{ dialog: (Confirmation & { resolve(answer: boolean): void }) | null }>(() => ({
-  dialog: null,
-}));
+const useDialogStore = create<{ dialog: (Confirmation & { resolve(isConfirmed: boolean): void }) | null }>(
+  () => ({
+    dialog: null,
+  }),
+);
 
 export function showConfirmation(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
@@ -21,13 +23,13 @@ export function ConfirmationDialog(): ReactElement | null {
   const dialog = useDialogStore((state) => state.dialog);
   if (!dialog) return null;
 
-  function submitAnswer(answer: boolean): void {
+  function resolveDialog(isConfirmed: boolean): void {
     useDialogStore.setState({ dialog: null });
-    dialog?.resolve(answer);
+    dialog?.resolve(isConfirmed);
   }
 
   return (
-    <Modal transparent aria-label={dialog.title} onRequestClose={() => submitAnswer(false)}>
+    <Modal transparent aria-label={dialog.title} onRequestClose={() => resolveDialog(false)}>
       <View role="alertdialog" aria-label={dialog.title} style={styles.backdrop}>
         <Card style={styles.dialog}>
           <Text variant="title">{dialog.title}</Text>
@@ -35,9 +37,9 @@ export function ConfirmationDialog(): ReactElement | null {
           <Button
             label={dialog.confirmLabel}
             variant={dialog.isDestructive ? 'danger' : 'primary'}
-            onPress={() => submitAnswer(true)}
+            onPress={() => resolveDialog(true)}
           />
-          <Button label={dialog.cancelLabel} variant="text" onPress={() => submitAnswer(false)} />
+          <Button label={dialog.cancelLabel} variant="text" onPress={() => resolveDialog(false)} />
         </Card>
       </View>
     </Modal>

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createEmptySchool, getSchoolDate, type Account } from '../support/api';
-import { answerConfirmation, findButton, findField, findText, openApp, openTab } from '../support/app';
+import { findButton, findField, findText, openApp, openTab, pressConfirmationButton } from '../support/app';
 import { createClass, enrolStudent, pickRecord, registerPerson } from '../support/schoolForms';
 
 /** A class with a lesson every day, from a week ago to a week ahead, and two students. */
@@ -154,7 +154,7 @@ test('archiving a student says that the seat is freed, and restoring brings the 
   await findButton(page, 'More actions').click();
   await findButton(page, 'Delete or archive').click();
   await expect(findText(page, /The enrolment in English B1 ends today/)).toBeVisible();
-  await answerConfirmation(page, 'Archive');
+  await pressConfirmationButton(page, 'Archive');
   await expect(findText(page, '1/10')).toBeVisible();
 
   await findButton(page, /Ana Ribeiro Cancelled/).click();

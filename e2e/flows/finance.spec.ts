@@ -1,13 +1,13 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createEmptySchool, getSchoolDate } from '../support/api';
 import {
-  answerConfirmation,
   disconnectApi,
   findButton,
   findField,
   findText,
   openApp,
   openTab,
+  pressConfirmationButton,
 } from '../support/app';
 import { createClassroom } from '../support/createClassroom';
 
@@ -150,7 +150,7 @@ test('an expense is added, then deleted from its changed form', async ({ page })
   await findButton(page, /Rent.*1[.,]234[.,]56/).click();
   await findField(page, 'Amount').fill('1');
   await findButton(page, 'Delete expense').click();
-  await answerConfirmation(page, 'Delete');
+  await pressConfirmationButton(page, 'Delete');
 
   await expect(findText(page, 'No expenses in this month')).toBeVisible();
 });
@@ -180,7 +180,7 @@ test('a cancelled invoice stays visible', async ({ page }) => {
   await openApp(page, admin, invoicePath);
   await findButton(page, 'More actions').click();
   await findButton(page, 'Cancel invoice').click();
-  await answerConfirmation(page, 'Cancel invoice');
+  await pressConfirmationButton(page, 'Cancel invoice');
 
   await expect(findText(page, '1 of 1 · Cancelled')).toBeVisible();
 });

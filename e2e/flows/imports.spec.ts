@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createEmptySchool } from '../support/api';
-import { answerConfirmation, findButton, findText, openApp, openTab } from '../support/app';
+import { findButton, findText, openApp, openTab, pressConfirmationButton } from '../support/app';
 import { pickFile } from '../support/files';
 
 async function startImport(page: Page, csv: string) {
@@ -16,7 +16,7 @@ test('an admin imports a spreadsheet after choosing its day order', async ({ pag
   await findButton(page, 'Review the students').click();
   await expect(findText(page, /5\.51196E\+12 and lost its digits/)).toBeVisible();
   await findButton(page, 'Import 1 student').click();
-  await answerConfirmation(page, 'Import');
+  await pressConfirmationButton(page, 'Import');
   await findButton(page, 'Done').click();
 
   await expect(findButton(page, /Lia/)).toBeVisible();

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { createEmptySchool, logInAsDemo } from '../support/api';
-import { answerConfirmation, disconnectApi, findButton, findField, findText, openApp } from '../support/app';
+import {
+  disconnectApi,
+  findButton,
+  findField,
+  findText,
+  openApp,
+  pressConfirmationButton,
+} from '../support/app';
 import { createClassroom } from '../support/createClassroom';
 
 function createBook(franchisor) {
@@ -37,9 +44,9 @@ async function setPrice(page, price: string) {
   await findButton(page, 'Save prices').click();
 }
 
-async function pressAndConfirm(page, buttonName: string, answer: string) {
+async function pressAndConfirm(page, buttonName: string, confirmationLabel: string) {
   await findButton(page, buttonName).click();
-  await answerConfirmation(page, answer);
+  await pressConfirmationButton(page, confirmationLabel);
 }
 
 test('acceptance check 7: an order is refused at credit 50, confirmed at 200 and received', async ({

@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { createEmptySchool } from '../support/api';
 import {
-  answerConfirmation,
   disconnectApi,
   findButton,
   findField,
   findText,
   openApp,
   openTab,
+  pressConfirmationButton,
   submitSignIn,
 } from '../support/app';
 
@@ -47,6 +47,6 @@ test('closing a changed form asks before discarding', async ({ page }) => {
   await openApp(page, await createEmptySchool(), '/people/new');
   await findField(page, 'Full name').fill('Ana');
   await findButton(page, 'Close').click();
-  await answerConfirmation(page, 'Keep editing');
+  await pressConfirmationButton(page, 'Keep editing');
   await expect(findField(page, 'Full name')).toHaveValue('Ana');
 });

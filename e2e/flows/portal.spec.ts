@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
-import { answerConfirmation, findButton, findText, openApp, openTab } from '../support/app';
+import { findButton, findText, openApp, openTab, pressConfirmationButton } from '../support/app';
 
 async function createBilledStudent(admin, fullName: string, unitPrice: string, overrides = {}) {
   const student = await admin.post('/people', { kind: 'student', fullName, ...overrides });
@@ -124,7 +124,7 @@ test('a student sees that staff declined a reported transfer', async ({ page, br
   const staffPage = await browser.newPage();
   await openApp(staffPage, admin);
   await findButton(staffPage, /^Decline/).click();
-  await answerConfirmation(staffPage, 'Decline');
+  await pressConfirmationButton(staffPage, 'Decline');
 
   await expect(findText(page, 'didn’t find the payment')).toBeVisible();
 });

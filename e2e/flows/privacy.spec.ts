@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createEmptySchool, getSchoolDate } from '../support/api';
-import { answerConfirmation, findButton, findText, openApp } from '../support/app';
+import { findButton, findText, openApp, pressConfirmationButton } from '../support/app';
 import { shareFile } from '../support/files';
 
 async function createArchivedStudent() {
@@ -34,7 +34,7 @@ test('an admin anonymizes an archived person, and decides on the other mentions'
   await findButton(page, /Anonymize/).click();
   await page.getByRole('checkbox', { name: /Cousin of/ }).click();
   await findButton(page, 'Erase personal data').click();
-  await answerConfirmation(page, 'Anonymize');
+  await pressConfirmationButton(page, 'Anonymize');
   await expect(findText(page, /^Anonymized\./)).toBeVisible();
   await expect(findText(page, /^Anonymous [0-9A-F]{6}$/)).toBeVisible();
   expect(await admin.get(`/people/${cousin.id}`)).toMatchObject({

@@ -1,4 +1,4 @@
-import { answerConfirmation, findButton, openTab } from '../support/app';
+import { findButton, openTab, pressConfirmationButton } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { pickFile } from '../support/files';
 
@@ -48,7 +48,7 @@ defineScreens([
       await page.route('**/commit', (route) => route.fulfill({ json: summary }));
       await openRows(page);
       await findButton(page, 'Import 2 students').click();
-      await answerConfirmation(page, 'Import');
+      await pressConfirmationButton(page, 'Import');
       await findButton(page, 'Done').waitFor();
     },
   },

@@ -32,9 +32,9 @@ defineScreens([
     prepare: (page) => findButton(page, 'Convert to student').click(),
   },
   { name: 'leads-menu', path: getHandoverPath, prepare: (page) => findButton(page, 'More actions').click() },
-  { name: 'assistant-faq', path: '/settings/assistant', hasEmptyState: true },
+  { name: 'leads-assistant-faq', path: '/settings/assistant', hasEmptyState: true },
   {
-    name: 'assistant-answer',
+    name: 'leads-assistant-answer',
     path: '/settings/assistant',
     async prepare(page) {
       await findField(page, 'Try a question').fill('Is there parking?');
@@ -43,7 +43,7 @@ defineScreens([
     },
   },
   {
-    name: 'assistant-entry',
+    name: 'leads-assistant-entry',
     path: '/settings/assistant',
     prepare: (page) => findButton(page, /Saturday classes/).click(),
   },

@@ -39,4 +39,5 @@ defineScreens([
     },
   },
   { name: 'reports-export', path: '/unit-reports', prepare: (page) => findButton(page, 'Export').click() },
+  { name: 'reports-at-risk', path: '/at-risk', hasEmptyState: true },
 ]);

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Browser, type Page } from '@playwright/test';
 import type { Account } from './api';
 import { API_URL } from './environment';
 
@@ -13,6 +13,12 @@ export async function openApp(page: Page, account: Account, path = '/') {
   }, session);
   await page.goto(path);
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });
+}
+
+export async function openOtherDevice(browser: Browser, account: Account, path: string) {
+  const page = await browser.newPage();
+  await openApp(page, account, path);
+  return page;
 }
 
 /** Screens under the top one stay in the document, so these locators match only what is visible. */
@@ -38,7 +44,7 @@ export async function submitSignIn(page: Page, { email, password }: { email: str
   await findButton(page, 'Sign in').click();
 }
 
-export function answerConfirmation(page: Page, buttonName: string) {
+export function pressConfirmationButton(page: Page, buttonName: string) {
   return page.getByRole('alertdialog').getByRole('button', { name: buttonName, exact: true }).click();
 }
 

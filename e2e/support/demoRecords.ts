@@ -9,3 +9,6 @@ export async function findClassId(account: Account, name: string, status = 'open
   const { items } = await account.get(`/classes?status=${status}&search=${encodeURIComponent(name)}`);
   return items[0].id;
 }
+
+export const createStudentPath = (tab: string) => async (account) =>
+  `/people/${await findPersonId(account, 'Ana Ribeiro')}?tab=${tab}`;

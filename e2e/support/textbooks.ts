@@ -12,3 +12,8 @@ export async function serveTextbooks(page: Page) {
   });
   return requests;
 }
+
+export async function chooseFirstBooks(page: Page) {
+  await page.getByRole('dialog').getByRole('checkbox').nth(0).click();
+  await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
+}

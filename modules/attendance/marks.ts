@@ -1,5 +1,5 @@
 import type { Schemas } from '@/common/api/types';
-import type { IconName } from '@/common/components/Icon';
+import type { IconName } from '@/common/components/content/Icon';
 
 export type Mark = Schemas['AttendanceMark'];
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Schemas } from '@/common/api/types';
-import type { IconName } from '@/common/components/Icon';
+import type { IconName } from '@/common/components/content/Icon';
 import { joinDetails } from '@/common/format/text';
 
 /** What a selection of one student's installments owes, for staff or for the payer. */

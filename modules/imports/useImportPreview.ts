@@ -1,7 +1,7 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { createQueryOptions, useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { ApiInput, Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { createQueryOptions, useApiQuery } from '@/common/api/useApiQuery';
 import { showErrorToast } from '@/common/feedback/toastStore';
 
 export type ImportChanges = ApiInput<'patch', '/imports/{id}'>['body'];

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
-import { useShareDownload } from '@/common/api/useShareDownload';
-import type { SheetAction } from '@/common/components/ActionSheet';
+import type { SheetAction } from '@/common/components/sheets/ActionSheet';
 
 /** The export and anonymize entries of a person's action sheet. */
 export function usePrivacyActions(person: Schemas['Person']): (SheetAction | false)[] {

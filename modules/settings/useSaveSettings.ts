@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { ApiInput } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { goBack } from '@/common/components/ScreenHeader';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import type { FormChanges } from '@/common/forms/formChanges';
 

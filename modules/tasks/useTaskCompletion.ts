@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { playSelectionHaptic } from '@/common/feedback/haptics';
 import { showErrorToast, showUndoToast } from '@/common/feedback/toastStore';
 

@@ -1,5 +1,5 @@
-import { useApiQuery } from '@/common/api/useApiQuery';
-import type { Option } from '@/common/components/SegmentedControl';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Option } from '@/common/components/controls/SegmentedControl';
 import type { QueryState } from '@/common/feedback/QueryView';
 import { useSession } from '@/common/session/useSession';
 import { useLanguage } from '@/i18n';

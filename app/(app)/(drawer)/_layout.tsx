@@ -1,1 +1,1 @@
-export { DrawerLayout as default } from '@/modules/navigation/DrawerLayout';
+export { DrawerLayout as default } from '@/modules/composite/navigation/layouts/DrawerLayout';

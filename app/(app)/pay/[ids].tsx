@@ -1,1 +1,1 @@
-export { PayScreen as default } from '@/modules/portal/screens/PayScreen';
+export { PayScreen as default } from '@/modules/checkout/screens/PayScreen';

@@ -1,1 +1,1 @@
-export { AssistantScreen as default } from '@/modules/assistant/screens/AssistantScreen';
+export { AssistantScreen as default } from '@/modules/leads/screens/AssistantScreen';

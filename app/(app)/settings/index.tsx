@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/modules/settings/screens/SettingsScreen';
+export { SettingsScreen as default } from '@/modules/composite/settingsMenu/screens/SettingsScreen';

@@ -1,1 +1,1 @@
-export { ChangePasswordScreen as default } from '@/modules/accounts/screens/ChangePasswordScreen';
+export { ChangePasswordScreen as default } from '@/modules/users/screens/ChangePasswordScreen';

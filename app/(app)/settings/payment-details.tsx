@@ -1,1 +1,1 @@
-export { PaymentDetailsScreen as default } from '@/modules/portal/screens/PaymentDetailsScreen';
+export { PaymentDetailsScreen as default } from '@/modules/checkout/screens/PaymentDetailsScreen';

@@ -1,1 +1,1 @@
-export { ReminderTemplateScreen as default } from '@/modules/messaging/screens/ReminderTemplateScreen';
+export { ReminderTemplateScreen as default } from '@/modules/reminders/screens/ReminderTemplateScreen';

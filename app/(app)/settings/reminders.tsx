@@ -1,1 +1,1 @@
-export { ReminderSettingsScreen as default } from '@/modules/messaging/screens/ReminderSettingsScreen';
+export { ReminderSettingsScreen as default } from '@/modules/reminders/screens/ReminderSettingsScreen';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useOpenRecord } from '@/common/hooks/useOpenRecord';
 import { useSession } from '@/common/session/useSession';
-import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 import { useOutbox } from '../offline/outboxStore';
 
 /** Links to each of the user's drafts, except those of the lessons that the screen already lists. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/Badge';
-import { ChipRow } from '@/common/components/Chip';
+import { Badge } from '@/common/components/content/Badge';
+import { ChipRow } from '@/common/components/controls/Chip';
 import { markAppearances, marks } from '../marks';
 import type { SyncState } from '../offline/applyOutbox';
 import { SyncBadge } from './SyncBadge';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkConnectivity } from '@/common/api/connectivity';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
 import { useOutbox } from '../offline/outboxStore';
 import { syncOutbox } from '../offline/syncOutbox';
 import { RefusalCard } from './RefusalCard';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
-import { Card } from '@/common/components/Card';
-import { IconTile } from '@/common/components/IconTile';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Text } from '@/common/components/content/Text';
+import { Button } from '@/common/components/controls/Button';
+import { Card } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { translateMessage } from '@/common/format/translateMessage';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { RowGroup } from '@/common/components/Card';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import type { RosterActions } from '../hooks/useRosterActions';
 import { RosterRow } from './RosterRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/common/components/Badge';
+import { Badge } from '@/common/components/content/Badge';
 import type { Tone } from '@/common/theme';
 import type { SyncState } from '../offline/applyOutbox';
 

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { queryClient } from '@/common/api/queryClient';
-import { createQueryOptions } from '@/common/api/useApiQuery';
 import { useSession } from '@/common/session/useSession';
 import { syncOutbox } from '../offline/syncOutbox';
 

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/common/api/connectivity';
 import type { Schemas } from '@/common/api/types';
-import { goBack } from '@/common/components/ScreenHeader';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { playSelectionHaptic, playSuccessHaptic } from '@/common/feedback/haptics';
 import { showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';

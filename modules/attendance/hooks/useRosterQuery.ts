@@ -1,5 +1,5 @@
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import type { QueryState } from '@/common/feedback/QueryView';
 
 /** The lesson's roster. Until it has loaded, and offline, the copy in the teacher's schedule is used if newer. */

@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { ApiError } from '@/common/api/ApiError';
+import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
 import { requestApi } from '@/common/api/requestApi';
 import type { ApiOutput } from '@/common/api/types';
-import { createQueryOptions } from '@/common/api/useApiQuery';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { getSession } from '@/common/session/sessionStore';
 import { getOutbox, updateOutbox, type Batch } from './outboxStore';

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { queryClient } from '@/common/api/queryClient';
-import { createQueryOptions } from '@/common/api/useApiQuery';
-import { Avatar } from '@/common/components/Avatar';
+import { Avatar } from '@/common/components/content/Avatar';
 import { getSession } from '@/common/session/sessionStore';
 import { createTestRoster } from '@/test/createTestRoster';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
@@ -15,7 +15,7 @@ import { syncOutbox } from '../offline/syncOutbox';
 import { RosterScreen } from './RosterScreen';
 
 // Each row renders one Avatar, so its calls count the rows' renders.
-jest.mock('@/common/components/Avatar', () => ({ Avatar: jest.fn(() => null) }));
+jest.mock('@/common/components/content/Avatar', () => ({ Avatar: jest.fn(() => null) }));
 jest.mock('@/common/feedback/toastStore');
 
 const PATH = '/lessons/lesson-1/attendance';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/common/api/ApiError';
-import { ScrollScreen } from '@/common/components/Screen';
+import { ScrollScreen } from '@/common/components/layout/Screen';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { OrphanedDraftNotice } from '../components/OrphanedDraftNotice';
 import { OutboxStatus } from '../components/OutboxStatus';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
-import { OptionSheet } from '@/common/components/OptionSheet';
+import { Button } from '@/common/components/controls/Button';
+import { OptionSheet } from '@/common/components/sheets/OptionSheet';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePreferences } from '@/common/session/preferences';
 import { languageOptions, useLanguage } from '@/i18n';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Icon } from '@/common/components/Icon';
+import { Icon } from '@/common/components/content/Icon';
 import { FormFooter } from '@/common/forms/FormScreen';
 import { PasswordField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';

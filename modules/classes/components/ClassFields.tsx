@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/common/components/Layout';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { Column, Row } from '@/common/components/layout/Layout';
+import { Section } from '@/common/components/layout/Section';
 import { DateField } from '@/common/forms/DateField';
 import { MoneyField, TextField } from '@/common/forms/TextField';
-import { PersonField } from '@/modules/people/components/PersonPicker';
+import { PersonField } from '@/modules/people';
 import { SchedulePreview } from './SchedulePreview';
 import { SlotFields, type ClassFormControl } from './SlotFields';
 

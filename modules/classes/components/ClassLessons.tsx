@@ -1,27 +1,27 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { RowGroup } from '@/common/components/Card';
-import { Chip, ChipRow } from '@/common/components/Chip';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
+import { Chip, ChipRow } from '@/common/components/controls/Chip';
+import { RowGroup } from '@/common/components/layout/Card';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { QueryView } from '@/common/feedback/QueryView';
 import { showToast } from '@/common/feedback/toastStore';
 import { addCalendarDays } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { LessonFormSheet, type LessonInput } from '@/modules/calendar/components/LessonFormSheet';
-import { LessonRow } from '@/modules/calendar/components/LessonRow';
-import { useLessonActions } from '@/modules/calendar/hooks/useLessonActions';
+import { useLessonActions } from '../hooks/useLessonActions';
+import { LessonFormSheet, type LessonInput } from './calendar/LessonFormSheet';
+import { LessonRow } from './calendar/LessonRow';
 
 const PAGE_SIZE = 20;
 const periods = ['upcoming', 'past'] as const;
 
 export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
-  const { t } = useTranslation(['classes', 'calendar']);
+  const { t } = useTranslation('classes');
   const today = useFormatter().getToday();
   const { id, status, teacherId, teacherName } = schoolClass;
   const [period, setPeriod] = useState<(typeof periods)[number]>(
@@ -40,7 +40,7 @@ export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] })
 
   async function addLesson(body: LessonInput): Promise<void> {
     await createLesson.mutateAsync({ path: { id }, body });
-    showToast(t('calendar:add.done'));
+    showToast(t('calendar.add.done'));
     addSheet.close();
   }
 
@@ -56,7 +56,7 @@ export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] })
           />
         ))}
         {openActions && status !== 'closed' && (
-          <Chip label={t('calendar:add.chip')} icon="add" onPress={addSheet.open} />
+          <Chip label={t('calendar.add.chip')} icon="add" onPress={addSheet.open} />
         )}
       </ChipRow>
       <QueryView query={lessons.query}>
@@ -82,9 +82,9 @@ export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] })
       {sheet}
       {addSheet.isOpen && (
         <LessonFormSheet
-          title={t('calendar:add.title')}
+          title={t('calendar.add.title')}
           subtitle={schoolClass.name}
-          submitLabel={t('calendar:add.submit')}
+          submitLabel={t('calendar.add.submit')}
           fields="all"
           lesson={{ classId: id, date: '', start, minutes, teacherId, teacherName }}
           onSubmit={addLesson}

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '@/common/api/useApiList';
-import { FilterChips } from '@/common/components/Chip';
-import { Fab } from '@/common/components/Fab';
-import { PagedList } from '@/common/components/PagedList';
-import { Toolbar } from '@/common/components/Screen';
-import { SearchField } from '@/common/components/SearchField';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { FilterChips } from '@/common/components/controls/Chip';
+import { Fab } from '@/common/components/controls/Fab';
+import { SearchField } from '@/common/components/controls/SearchField';
+import { Toolbar } from '@/common/components/layout/Screen';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { useSearch } from '@/common/hooks/useSearch';
 import { useSession } from '@/common/session/useSession';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/Badge';
-import { ListRow } from '@/common/components/ListRow';
-import { Text } from '@/common/components/Text';
+import { Badge } from '@/common/components/content/Badge';
+import { Text } from '@/common/components/content/Text';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { formatRoom } from '@/common/format/room';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';

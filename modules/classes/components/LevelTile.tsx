@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
 import { radii, tones, useColors, type Tone } from '@/common/theme';
 
 const MAX_LABEL_LENGTH = 3;

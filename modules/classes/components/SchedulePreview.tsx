@@ -3,14 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getFieldErrors } from '@/common/api/ApiError';
-import { useApiPreview } from '@/common/api/useApiPreview';
-import { Column } from '@/common/components/Layout';
-import { Notice } from '@/common/components/Notice';
+import { useApiPreview } from '@/common/api/hooks/useApiPreview';
+import { Notice } from '@/common/components/content/Notice';
+import { Column } from '@/common/components/layout/Layout';
 import { getFieldErrorMessage } from '@/common/feedback/getErrorMessage';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { ClashNotices } from '@/modules/calendar/components/ClashNotices';
 import { scheduleFields } from '../validation/classForm';
+import { ClashNotices } from './calendar/ClashNotices';
 import type { ClassFormControl } from './SlotFields';
 
 const scheduleSchema = z.object(scheduleFields);

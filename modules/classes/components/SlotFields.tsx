@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/common/components/Button';
-import { Card } from '@/common/components/Card';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
-import { Touchable } from '@/common/components/Touchable';
+import { Text } from '@/common/components/content/Text';
+import { Button } from '@/common/components/controls/Button';
+import { Touchable } from '@/common/components/controls/Touchable';
+import { Card } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { useFormatter } from '@/common/format/useFormatter';
 import { Field } from '@/common/forms/Field';
 import { useUndoableRemoval } from '@/common/forms/useUndoableRemoval';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes } from '@/common/theme';
-import { LessonTimeFields } from '@/modules/calendar/components/LessonTimeFields';
 import { emptySlotGroup, type ClassFormValues, type ClassInput } from '../validation/classForm';
+import { LessonTimeFields } from './calendar/LessonTimeFields';
 
 export type ClassFormControl = Control<ClassFormValues, unknown, ClassInput>;
 

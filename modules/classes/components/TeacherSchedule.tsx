@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { RowGroup } from '@/common/components/Card';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
-import { Notice } from '@/common/components/Notice';
-import { Section } from '@/common/components/Section';
+import { Notice } from '@/common/components/content/Notice';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useFormatter } from '@/common/format/useFormatter';
-import { LessonRow } from '@/modules/calendar/components/LessonRow';
-import { useLessonActions } from '@/modules/calendar/hooks/useLessonActions';
+import { useLessonActions } from '../hooks/useLessonActions';
+import { LessonRow } from './calendar/LessonRow';
 import { ClassRow } from './ClassRow';
 
 const NEXT_LESSON_COUNT = 4;
@@ -18,7 +18,7 @@ const NEXT_LESSON_COUNT = 4;
 /** A teacher's current classes and next lessons, for the person detail screen. */
 export function TeacherSchedule({ teacher }: { teacher: Schemas['Person'] }): ReactElement {
   const { id: teacherId, fullName: teacherName } = teacher;
-  const { t } = useTranslation(['classes', 'calendar']);
+  const { t } = useTranslation('classes');
   const today = useFormatter().getToday();
   const { openActions, sheet } = useLessonActions();
   const classes = useApiList('/classes', { query: { teacherId, status: 'open' } });
@@ -58,7 +58,7 @@ export function TeacherSchedule({ teacher }: { teacher: Schemas['Person'] }): Re
       </Section>
       <Section
         title={t('teacher.nextLessons')}
-        action={{ label: t('calendar:agenda'), onPress: () => router.push(`/people/${teacherId}/agenda`) }}
+        action={{ label: t('calendar.agenda'), onPress: () => router.push(`/people/${teacherId}/agenda`) }}
       >
         <QueryView query={lessons.query} skeleton={[2]}>
           {() => (

@@ -1,21 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/common/components/Screen';
-import { HeaderButton } from '@/common/components/ScreenHeader';
-import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
+import { Screen } from '@/common/components/layout/Screen';
+import { HeaderButton } from '@/common/components/layout/ScreenHeader';
 import { useSession } from '@/common/session/useSession';
-import { Agenda } from '@/modules/calendar/components/Agenda';
+import { Agenda } from '../components/calendar/Agenda';
 import { ClassList } from '../components/ClassList';
 
 /** The `view` parameter of the route selects the list or the agenda. */
 export function ClassesScreen(): ReactElement {
-  const { t } = useTranslation(['classes', 'calendar']);
+  const { t } = useTranslation('classes');
   const isStaff = useSession().audience === 'staff';
   const { view = 'list' } = useLocalSearchParams<{ view?: string }>();
   const viewOptions = [
     { value: 'list', label: t(isStaff ? 'views.all' : 'views.own') },
-    { value: 'agenda', label: t('calendar:agenda') },
+    { value: 'agenda', label: t('calendar.agenda') },
   ];
 
   return (
@@ -24,7 +24,7 @@ export function ClassesScreen(): ReactElement {
       actions={
         isStaff && (
           <HeaderButton
-            label={t('calendar:holidays.title')}
+            label={t('calendar.holidays.title')}
             icon="sunny-outline"
             onPress={() => router.push('/holidays')}
           />

@@ -10,7 +10,7 @@ import {
   requireText,
   requireTime,
 } from '@/common/forms/validation';
-import type { PersonReference } from '@/modules/people/components/PersonPicker';
+import type { PersonReference } from '@/modules/people';
 
 export type ClassInput = ApiInput<'post', '/classes'>['body'];
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
+import { IconTile } from '@/common/components/content/IconTile';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { getFormHref, isEnrolmentTag, type ContractBlockers } from '../contractBlockers';
 import { formatTag, getGroupLabel, getTagGroup, getTagLabel } from '../mergeTags';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useApiList } from '@/common/api/useApiList';
-import { PagedList } from '@/common/components/PagedList';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { DocumentRow } from './DocumentRow';
 
 /** One student's documents or, without `studentId`, the whole unit's. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useFileUpload } from '@/common/api/useFileUpload';
-import { Column } from '@/common/components/Layout';
-import { Notice } from '@/common/components/Notice';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useFileUpload } from '@/common/api/hooks/useFileUpload';
+import { Notice } from '@/common/components/content/Notice';
+import { Column } from '@/common/components/layout/Layout';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { UploadStatus } from '@/common/feedback/UploadStatus';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Button } from '@/common/components/Button';
-import { RowGroup } from '@/common/components/Card';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { Button } from '@/common/components/controls/Button';
+import { RowGroup } from '@/common/components/layout/Card';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useDisclosure } from '@/common/hooks/useDisclosure';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
-import { useShareDownload } from '@/common/api/useShareDownload';
-import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
-import { IconButton } from '@/common/components/IconButton';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSession } from '@/common/session/useSession';

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useCacheScope } from '@/common/api/hooks/useApiQuery';
 import { downloadFile, requestApi } from '@/common/api/requestApi';
-import { useCacheScope } from '@/common/api/useApiQuery';
 import { useDevice, type SharedFile } from '@/common/device/deviceAdapters';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { HTML_MIME_TYPE } from '../mimeTypes';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { ApiInput } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 
 type TemplateChanges = ApiInput<'patch', '/templates/{id}'>['body'];

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiPreview } from '@/common/api/hooks/useApiPreview';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiPreview } from '@/common/api/useApiPreview';
-import { goBack } from '@/common/components/ScreenHeader';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -14,9 +14,9 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireDate, requireNumber, requireSelection } from '@/common/forms/validation';
-import { ClassField } from '@/modules/classes/components/ClassPicker';
-import { MaterialsField, type IssuableMaterial } from '@/modules/inventory/components/MaterialPicker';
-import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
+import { ClassField } from '@/modules/classes';
+import { MaterialsField, type IssuableMaterial } from '@/modules/inventory';
+import { PersonField, type PersonReference } from '@/modules/people';
 import { TuitionPreview } from './TuitionPreview';
 
 const termsSchema = z.object({

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/common/api/types';
-import { RowGroup } from '@/common/components/Card';
-import { Section } from '@/common/components/Section';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
 import { useSession } from '@/common/session/useSession';
 import { useEnrolmentActions } from '../hooks/useEnrolmentActions';
 import { EnrolmentRow } from './EnrolmentRow';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Avatar } from '@/common/components/Avatar';
-import { RowMenuButton } from '@/common/components/IconButton';
-import { ListRow } from '@/common/components/ListRow';
+import { Avatar } from '@/common/components/content/Avatar';
+import { RowMenuButton } from '@/common/components/controls/IconButton';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { LevelTile } from '@/modules/classes/components/LevelTile';
-import { describeFigures } from '../describeFigures';
+import { LevelTile } from '@/modules/classes';
+import { describeResultMetrics } from '../describeResultMetrics';
 import { ResultBadge } from './ResultBadge';
 
 type Enrolment = Schemas['Enrolment'];
@@ -40,10 +40,10 @@ export function EnrolmentRow({
     t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
     discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
   );
-  const picture = subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />;
+  const leading = subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />;
   const subtitles = {
     active: subject === 'class' ? `${formatSlots(enrolment.slots)}\n${terms}` : terms,
-    finished: describeFigures(enrolment) || period,
+    finished: describeResultMetrics(enrolment) || period,
     cancelled: joinDetails(
       transferredToClassName ? t('movedTo', { className: transferredToClassName }) : t('cancelled'),
       period,
@@ -56,7 +56,7 @@ export function EnrolmentRow({
       title={title}
       subtitle={subtitles[status]}
       lineCount={2}
-      leading={!isNarrowScreen && picture}
+      leading={!isNarrowScreen && leading}
       trailing={status === 'finished' ? <ResultBadge result={enrolment.result} /> : undefined}
       action={
         onOpenActions &&

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
 import { showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -12,7 +12,7 @@ import { FormSheet } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireDate, requireSelection, requireText } from '@/common/forms/validation';
-import { ClassField } from '@/modules/classes/components/ClassPicker';
+import { ClassField } from '@/modules/classes';
 
 interface EnrolmentSheetProps {
   enrolment: Schemas['Enrolment'];

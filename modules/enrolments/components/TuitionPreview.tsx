@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFieldErrors } from '@/common/api/ApiError';
+import type { ApiPreview } from '@/common/api/hooks/useApiPreview';
 import type { ApiOutput } from '@/common/api/types';
-import type { ApiPreview } from '@/common/api/useApiPreview';
-import { Card } from '@/common/components/Card';
-import { DetailRow } from '@/common/components/DetailRow';
-import { Notice } from '@/common/components/Notice';
-import { Text } from '@/common/components/Text';
+import { Notice } from '@/common/components/content/Notice';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { DetailRow } from '@/common/components/lists/DetailRow';
 import { getErrorMessage, getFieldErrorMessage } from '@/common/feedback/getErrorMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 

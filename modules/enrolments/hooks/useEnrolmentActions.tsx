@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
-import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/ActionSheet';
+import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { CancelEnrolmentSheet, StartDateSheet, TransferSheet } from '../components/EnrolmentSheets';

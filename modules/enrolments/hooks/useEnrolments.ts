@@ -1,6 +1,6 @@
+import { MAX_PAGE_SIZE, useAllPages } from '@/common/api/hooks/useAllPages';
+import { useApiList, type ApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { MAX_PAGE_SIZE, useAllPages } from '@/common/api/useAllPages';
-import { useApiList, type ApiList } from '@/common/api/useApiList';
 
 /** Every enrolment of a class or of a student, ended ones included. */
 export function useEnrolments(

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { ScrollScreen } from '@/common/components/Screen';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { ScrollScreen } from '@/common/components/layout/Screen';
 import { QueryFallback } from '@/common/feedback/QueryView';
 import { EnrolmentForm } from '../components/EnrolmentForm';
 

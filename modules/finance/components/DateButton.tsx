@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Icon } from '@/common/components/Icon';
-import { Text } from '@/common/components/Text';
-import { Touchable } from '@/common/components/Touchable';
+import { Icon } from '@/common/components/content/Icon';
+import { Text } from '@/common/components/content/Text';
+import { Touchable } from '@/common/components/controls/Touchable';
 import { useDevice } from '@/common/device/deviceAdapters';
 import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';

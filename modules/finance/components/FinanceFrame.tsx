@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/common/components/IconButton';
-import { Screen, type ScreenProps } from '@/common/components/Screen';
-import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
+import { Screen, type ScreenProps } from '@/common/components/layout/Screen';
 
 const financeTabs = ['invoices', 'payments', 'expenses'] as const;
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { IconButton } from '@/common/components/IconButton';
-import { Row } from '@/common/components/Layout';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { Row } from '@/common/components/layout/Layout';
 import { spacing } from '@/common/theme';
 
 interface PeriodStepperProps extends PropsWithChildren {

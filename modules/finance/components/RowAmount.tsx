@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RowValue } from '@/common/components/RowValue';
+import { RowValue } from '@/common/components/lists/RowValue';
 import { useFormatter } from '@/common/format/useFormatter';
 import type { ColorRole } from '@/common/theme';
 

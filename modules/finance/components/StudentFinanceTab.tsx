@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Button, type ButtonProps } from '@/common/components/Button';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
+import { Button, type ButtonProps } from '@/common/components/controls/Button';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { isInvoiceOutstanding } from '../invoiceLabels';
-import { StaffInvoiceCard } from './StaffInvoiceCard';
+import { StaffInvoiceCard } from './invoices/StaffInvoiceCard';
 
 export function StudentFinanceTab({ student }: { student: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation('finance');

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { StatTile } from '@/common/components/StatTile';
+import { StatTile } from '@/common/components/content/StatTile';
 import { useFormatter } from '@/common/format/useFormatter';
 import { isPositiveAmount } from '../invoiceLabels';
 

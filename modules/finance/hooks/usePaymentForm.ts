@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { isOutcomeUnknown } from '@/common/api/ApiError';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiPreview, type ApiPreview } from '@/common/api/hooks/useApiPreview';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiPreview, type ApiPreview } from '@/common/api/useApiPreview';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { useFormatter } from '@/common/format/useFormatter';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShareDownload } from '@/common/api/useShareDownload';
+import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 
 interface ReceiptSharing {
   shareReceipt(paymentId: string, studentName: string): void;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Card } from '@/common/components/Card';
+import { Card } from '@/common/components/layout/Card';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
@@ -11,7 +11,7 @@ import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireNumber } from '@/common/forms/validation';
-import { useSaveSettings } from '@/modules/settings/useSaveSettings';
+import { useSaveSettings } from '@/modules/settings';
 
 const autoCollectionSchema = z.object({
   autoCollect: z.boolean(),

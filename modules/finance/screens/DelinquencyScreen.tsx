@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Row } from '@/common/components/Layout';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
-import { StatTile } from '@/common/components/StatTile';
+import { StatTile } from '@/common/components/content/StatTile';
+import { Row } from '@/common/components/layout/Layout';
+import { Screen } from '@/common/components/layout/Screen';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
-import { SendReminderSheet } from '@/modules/messaging/components/SendReminderSheet';
-import { DelinquentStudentMenu } from '../components/DelinquentStudentMenu';
-import { DelinquentStudentRow } from '../components/DelinquentStudentRow';
-import { PaymentSheet } from '../components/PaymentSheet';
+import { SendReminderSheet } from '@/modules/reminders';
+import { DelinquentStudentMenu } from '../components/delinquency/DelinquentStudentMenu';
+import { DelinquentStudentRow } from '../components/delinquency/DelinquentStudentRow';
+import { PaymentSheet } from '../components/payments/PaymentSheet';
 import { isPositiveAmount } from '../invoiceLabels';
 
 function DelinquencyTotals({ totals }: Pick<Schemas['DelinquencyReport'], 'totals'>): ReactElement[] {

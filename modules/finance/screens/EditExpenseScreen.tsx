@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { goBack } from '@/common/components/ScreenHeader';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import type { FormChanges } from '@/common/forms/formChanges';
-import { ExpenseForm, type ExpenseInput } from '../components/ExpenseForm';
+import { ExpenseForm, type ExpenseInput } from '../components/expenses/ExpenseForm';
 
 export function EditExpenseScreen(): ReactElement {
   const { t } = useTranslation(['finance', 'common']);

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ExpensesView } from '../components/ExpensesView';
-import { InvoicesView } from '../components/InvoicesView';
-import { PaymentsView } from '../components/PaymentsView';
+import { ExpensesView } from '../components/expenses/ExpensesView';
+import { InvoicesView } from '../components/invoices/InvoicesView';
+import { PaymentsView } from '../components/payments/PaymentsView';
 
 /** The `tab` parameter of the route selects the view. */
 export function FinanceScreen(): ReactElement {

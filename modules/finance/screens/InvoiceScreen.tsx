@@ -1,26 +1,26 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Avatar } from '@/common/components/Avatar';
-import { RowGroup } from '@/common/components/Card';
-import { ListRow } from '@/common/components/ListRow';
-import { ScrollScreen } from '@/common/components/Screen';
+import { Avatar } from '@/common/components/content/Avatar';
+import { RowGroup } from '@/common/components/layout/Card';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { InstallmentPayButton } from '@/modules/portal/components/PayButton';
-import { AmountCard } from '../components/AmountCard';
-import { InvoiceCard } from '../components/InvoiceCard';
-import { InvoiceMenu } from '../components/InvoiceMenu';
+import { InvoiceCard } from '../components/invoices/InvoiceCard';
+import { InvoiceMenu } from '../components/invoices/InvoiceMenu';
 import {
   InvoiceItemsSection,
   InvoicePaymentsSection,
   RenegotiationLinks,
-} from '../components/InvoiceSections';
-import { StaffInvoiceCard } from '../components/StaffInvoiceCard';
+} from '../components/invoices/InvoiceSections';
+import { StaffInvoiceCard } from '../components/invoices/StaffInvoiceCard';
+import { AmountCard } from '../components/payments/AmountCard';
+import { InstallmentPayButton } from '../components/payments/PayButton';
 import type { PaymentTarget } from '../hooks/usePaymentForm';
 import { findNextInstallment, isPositiveAmount } from '../invoiceLabels';
 import { deskPaymentMethods } from '../validation/paymentForm';

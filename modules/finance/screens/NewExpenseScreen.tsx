@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { goBack } from '@/common/components/ScreenHeader';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
-import { ExpenseForm, type ExpenseInput } from '../components/ExpenseForm';
+import { ExpenseForm, type ExpenseInput } from '../components/expenses/ExpenseForm';
 
 export function NewExpenseScreen(): ReactElement {
   const { t } = useTranslation('finance');

@@ -2,21 +2,21 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiPreview } from '@/common/api/hooks/useApiPreview';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiPreview } from '@/common/api/useApiPreview';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { ChoiceField } from '@/common/forms/ChoiceField';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
-import { EnrolmentSuggestions } from '../components/EnrolmentSuggestions';
-import { InvoiceItemFields } from '../components/InvoiceItemFields';
-import { InvoicePlanPreview } from '../components/InvoicePlanPreview';
-import { InvoiceTermsFields } from '../components/InvoiceTermsFields';
+import { PersonField, type PersonReference } from '@/modules/people';
+import { EnrolmentSuggestions } from '../components/invoices/EnrolmentSuggestions';
+import { InvoiceItemFields } from '../components/invoices/InvoiceItemFields';
+import { InvoicePlanPreview } from '../components/invoices/InvoicePlanPreview';
+import { InvoiceTermsFields } from '../components/invoices/InvoiceTermsFields';
 import {
   blankInvoiceItem,
   defaultInvoiceTerms,

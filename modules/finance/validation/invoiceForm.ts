@@ -9,7 +9,7 @@ import {
   requireSelection,
   requireText,
 } from '@/common/forms/validation';
-import type { PersonReference } from '@/modules/people/components/PersonPicker';
+import type { PersonReference } from '@/modules/people';
 
 export const MAX_ITEM_COUNT = 50;
 export const invoiceKinds = ['tuition', 'material', 'other'] as const;

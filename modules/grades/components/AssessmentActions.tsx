@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { ActionSheet } from '@/common/components/ActionSheet';
-import { IconButton } from '@/common/components/IconButton';
-import { goBack } from '@/common/components/ScreenHeader';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { goBack } from '@/common/components/layout/ScreenHeader';
+import { ActionSheet } from '@/common/components/sheets/ActionSheet';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { radii, spacing, tones, useColors } from '@/common/theme';
 

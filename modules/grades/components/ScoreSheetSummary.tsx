@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
-import { Card } from '@/common/components/Card';
-import { Column, Row } from '@/common/components/Layout';
-import { ProgressBar } from '@/common/components/ProgressBar';
-import { Text } from '@/common/components/Text';
+import { ProgressBar } from '@/common/components/content/ProgressBar';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { useFormatter } from '@/common/format/useFormatter';
 import { spacing } from '@/common/theme';
 

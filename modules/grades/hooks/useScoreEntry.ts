@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { queryClient } from '@/common/api/queryClient';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { createQueryOptions } from '@/common/api/useApiQuery';
 import { useConfirmDiscard } from '@/common/forms/useDiscardGuard';
 import { scoreTextSchema } from '../validation/assessmentForm';
 

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { ListRow } from '@/common/components/ListRow';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
+import { Screen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
-import { LevelTile } from '@/modules/classes/components/LevelTile';
+import { LevelTile } from '@/modules/classes';
 import { ScoreBadge } from '../components/ScoreBadge';
 
 function GradebookRow({ gradebook }: { gradebook: Schemas['GradebookSummary'] }): ReactElement {

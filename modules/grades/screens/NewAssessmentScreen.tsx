@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { AssessmentForm } from '../components/AssessmentForm';
 import type { AssessmentInput } from '../validation/assessmentForm';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { Button } from '@/common/components/Button';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
+import { Button } from '@/common/components/controls/Button';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFileUpload } from '@/common/api/useFileUpload';
-import { useShareDownload } from '@/common/api/useShareDownload';
-import { Button } from '@/common/components/Button';
-import { RowGroup } from '@/common/components/Card';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
-import { ScrollScreen } from '@/common/components/Screen';
+import { useFileUpload } from '@/common/api/hooks/useFileUpload';
+import { useShareDownload } from '@/common/api/hooks/useShareDownload';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Button } from '@/common/components/controls/Button';
+import { RowGroup } from '@/common/components/layout/Card';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { UploadStatus } from '@/common/feedback/UploadStatus';
 

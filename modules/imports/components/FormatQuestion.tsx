@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { RowGroup } from '@/common/components/Card';
-import { OptionRows } from '@/common/components/OptionSheet';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { OptionRows } from '@/common/components/sheets/OptionSheet';
 import { useFormatter } from '@/common/format/useFormatter';
 
 type Question = Schemas['ImportPreview']['questions'][number];

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Card } from '@/common/components/Card';
-import { DetailRow } from '@/common/components/DetailRow';
+import { Card } from '@/common/components/layout/Card';
+import { DetailRow } from '@/common/components/lists/DetailRow';
 import { useFormatter } from '@/common/format/useFormatter';
 
 export function ImportTotals({ summary }: { summary: Schemas['ImportSummary'] }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { ActionSheet, type SheetAction } from '@/common/components/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Button } from '@/common/components/Button';
-import { IconButton } from '@/common/components/IconButton';
-import { Screen, ScrollScreen } from '@/common/components/Screen';
-import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { Button } from '@/common/components/controls/Button';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
+import { Screen, ScrollScreen } from '@/common/components/layout/Screen';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useImportPreview } from '../useImportPreview';

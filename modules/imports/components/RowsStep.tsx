@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { FilterChips } from '@/common/components/Chip';
-import { Notice } from '@/common/components/Notice';
-import { PagedList } from '@/common/components/PagedList';
+import { Notice } from '@/common/components/content/Notice';
+import { FilterChips } from '@/common/components/controls/Chip';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
 import type { ImportChanges } from '../useImportPreview';

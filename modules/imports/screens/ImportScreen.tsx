@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Button } from '@/common/components/Button';
-import { IconTile } from '@/common/components/IconTile';
-import { ScrollScreen } from '@/common/components/Screen';
-import { goBack } from '@/common/components/ScreenHeader';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Button } from '@/common/components/controls/Button';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { StateMessage } from '@/common/feedback/StateMessage';
 import { FileStep } from '../components/FileStep';
 import { ImportTotals } from '../components/ImportTotals';
@@ -38,7 +38,7 @@ export function ImportScreen(): ReactElement {
       }
     >
       <StateMessage
-        picture={<IconTile icon="checkmark" tone="success" size="large" />}
+        illustration={<IconTile icon="checkmark" tone="success" size="large" />}
         title={t('result.title')}
         message={t(hasSkippedRows ? 'result.skipped' : 'result.complete')}
       />

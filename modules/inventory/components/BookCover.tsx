@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
-import { selectTone } from '@/common/components/Avatar';
-import { Icon } from '@/common/components/Icon';
+import { selectTone } from '@/common/components/content/Avatar';
+import { Icon } from '@/common/components/content/Icon';
 import { tones, useColors } from '@/common/theme';
 
 export interface Book {

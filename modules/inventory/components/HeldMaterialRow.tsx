@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { ListRow } from '@/common/components/ListRow';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { invalidateAllQueries } from '@/common/api/queryClient';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { closeSheetThen } from '@/common/components/ActionSheet';
-import { Button } from '@/common/components/Button';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
+import { Button } from '@/common/components/controls/Button';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { showToast } from '@/common/feedback/toastStore';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import type { PersonReference } from '@/modules/people/components/PersonPicker';
+import type { PersonReference } from '@/modules/people';
 import { BookInvoiceNotice } from './BookInvoiceNotice';
 import { MaterialPickerSheet, type IssuableMaterial } from './MaterialPicker';
 

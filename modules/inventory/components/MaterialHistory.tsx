@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import type { ApiList } from '@/common/api/useApiList';
-import { Chip } from '@/common/components/Chip';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
-import { Timeline, type TimelineEntry } from '@/common/components/Timeline';
+import { Chip } from '@/common/components/controls/Chip';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
+import { Timeline, type TimelineEntry } from '@/common/components/lists/Timeline';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+import { useOpenRecord } from '@/common/hooks/useOpenRecord';
 
 type Transaction = Schemas['MaterialTransaction'];
 

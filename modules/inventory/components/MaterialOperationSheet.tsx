@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { Notice } from '@/common/components/Notice';
-import { Text } from '@/common/components/Text';
+import { Notice } from '@/common/components/content/Notice';
+import { Text } from '@/common/components/content/Text';
 import { showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -13,7 +13,7 @@ import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireSelection, requireText } from '@/common/forms/validation';
-import { PersonField, type PersonReference } from '@/modules/people/components/PersonPicker';
+import { PersonField, type PersonReference } from '@/modules/people';
 import { BookInvoiceNotice } from './BookInvoiceNotice';
 
 export type MaterialOperation = 'reserve' | 'withdraw' | 'return' | 'release' | 'write_off';

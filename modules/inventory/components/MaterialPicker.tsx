@@ -1,11 +1,11 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Button, type ButtonProps } from '@/common/components/Button';
-import { CheckRow } from '@/common/components/CheckRow';
-import { SearchSheet } from '@/common/components/SearchSheet';
+import { Button, type ButtonProps } from '@/common/components/controls/Button';
+import { CheckRow } from '@/common/components/lists/CheckRow';
+import { SearchSheet } from '@/common/components/sheets/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/Badge';
+import { Badge } from '@/common/components/content/Badge';
 import { toneByMaterialStatus } from '../materialAppearance';
 
 export function MaterialStatusBadge({ status }: { status: Schemas['MaterialStatus'] }): ReactElement {

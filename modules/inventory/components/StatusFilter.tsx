@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { FilterChips } from '@/common/components/Chip';
-import type { SelectionProps } from '@/common/components/SegmentedControl';
+import { FilterChips } from '@/common/components/controls/Chip';
+import type { SelectionProps } from '@/common/components/controls/SegmentedControl';
 
 export type MaterialStatusFilter = Schemas['MaterialStatus'] | undefined;
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { RowGroup } from '@/common/components/Card';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
-import { Section } from '@/common/components/Section';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useDisclosure } from '@/common/hooks/useDisclosure';

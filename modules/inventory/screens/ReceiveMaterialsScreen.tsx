@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { showToast } from '@/common/feedback/toastStore';
 import { FieldRow } from '@/common/forms/FieldRow';
 import { FormScreen } from '@/common/forms/FormScreen';

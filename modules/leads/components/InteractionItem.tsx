@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Card } from '@/common/components/Card';
-import type { IconName } from '@/common/components/Icon';
-import { IconTile } from '@/common/components/IconTile';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import type { IconName } from '@/common/components/content/Icon';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { MessageBubble } from '@/modules/messaging/components/MessageBubble';
+import { MessageBubble } from '@/modules/messaging';
 
 const iconByChannel: Record<Schemas['InteractionChannel'], IconName> = {
   call: 'call-outline',
@@ -45,7 +45,7 @@ function LogEntry({ interaction }: InteractionProps): ReactElement {
 }
 
 function ChatMessage({ interaction }: InteractionProps): ReactElement {
-  const { t } = useTranslation(['leads', 'messages']);
+  const { t } = useTranslation(['leads', 'messaging']);
   const { formatTime } = useFormatter();
   const { direction, byAi, authorName, mediaType, messageStatus, failureReason, text, at } = interaction;
   const mediaKey = namedMediaTypes.find((type) => type === mediaType) ?? 'other';
@@ -53,12 +53,12 @@ function ChatMessage({ interaction }: InteractionProps): ReactElement {
   return (
     <MessageBubble
       sender={direction === 'inbound' ? 'contact' : staffOrAi}
-      label={byAi ? t('assistant') : authorName}
+      label={byAi ? t('assistantName') : authorName}
       text={[mediaType && t(`media.${mediaKey}`), text].filter(Boolean).join('\n')}
       caption={joinDetails(
         formatTime(at),
-        messageStatus && t(`messages:statuses.${messageStatus}`),
-        failureReason && t(`messages:reasons.${failureReason}.title`),
+        messageStatus && t(`messaging:statuses.${messageStatus}`),
+        failureReason && t(`messaging:reasons.${failureReason}.title`),
       )}
       hasFailed={messageStatus === 'not_sent'}
     />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { loadNextPage, useApiList } from '@/common/api/useApiList';
-import { Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import { loadNextPage, useApiList } from '@/common/api/hooks/useApiList';
+import { Text } from '@/common/components/content/Text';
+import { Row } from '@/common/components/layout/Layout';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { usePullToRefresh } from '@/common/hooks/usePullToRefresh';
 import { createStyles, radii, spacing, useColors } from '@/common/theme';

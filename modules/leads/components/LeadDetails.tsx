@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Card } from '@/common/components/Card';
-import { DetailRow } from '@/common/components/DetailRow';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { DetailRow } from '@/common/components/lists/DetailRow';
 import { useFormatter } from '@/common/format/useFormatter';
 import { getSourceLabel } from '../leadSources';
 
@@ -23,7 +23,7 @@ export function LeadDetails({ lead }: { lead: Schemas['Lead'] }): ReactElement {
           <DetailRow label={t('fields.phone')} value={lead.phone ? formatPhone(lead.phone) : t('noPhone')} />
           <DetailRow label={t('fields.source')} value={getSourceLabel(lead.source)} />
           <DetailRow label={t('fields.createdAt')} value={formatDateTime(lead.createdAt)} />
-          <DetailRow label={t('assistant')} value={t(lead.aiPaused ? 'ai.paused' : 'ai.active')} />
+          <DetailRow label={t('assistantName')} value={t(lead.aiPaused ? 'ai.paused' : 'ai.active')} />
         </Card>
       </Section>
       {lead.notes ? (

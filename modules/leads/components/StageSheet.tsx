@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { OptionSheet } from '@/common/components/OptionSheet';
+import { OptionSheet } from '@/common/components/sheets/OptionSheet';
 import { iconByStage, leadStages, type LeadStage } from '../leadStages';
 
 interface StageSheetProps {

@@ -41,7 +41,7 @@ export function useLeadDrag(onDrop: (lead: BoardLead, stage: LeadStage) => void)
   // Relative to the point of the long press, so that a translation can be tested against them directly.
   const targets = useSharedValue<DropTarget[]>([]);
   const translation = useSharedValue<Point>({ x: 0, y: 0 });
-  const stageUnderFinger = useSharedValue<LeadStage | null>(null);
+  const stageUnderPointer = useSharedValue<LeadStage | null>(null);
 
   async function startDrag(lead: BoardLead, cardFrame: LayoutRectangle, pressPoint: Point): Promise<void> {
     const measureTarget = async ([view, stage]: [View, LeadStage]): Promise<DropTarget> => {
@@ -79,11 +79,11 @@ export function useLeadDrag(onDrop: (lead: BoardLead, stage: LeadStage) => void)
   }, [targets]);
 
   function createCardGesture(lead: BoardLead, measureCard: () => Promise<LayoutRectangle>): PanGesture {
-    async function pickUpCard(pressPoint: Point): Promise<void> {
+    async function startCardDrag(pressPoint: Point): Promise<void> {
       isDragging.current = true;
       await startDrag(lead, await measureCard(), pressPoint);
     }
-    function releaseCard(stage: LeadStage | null): void {
+    function endCardDrag(stage: LeadStage | null): void {
       cancelDrag();
       if (stage) onDrop(lead, stage);
     }
@@ -91,18 +91,18 @@ export function useLeadDrag(onDrop: (lead: BoardLead, stage: LeadStage) => void)
       .activateAfterLongPress(LONG_PRESS_MS)
       .onStart(({ x, y }) => {
         translation.set({ x: 0, y: 0 });
-        stageUnderFinger.set(null);
-        scheduleOnRN(pickUpCard, { x, y });
+        stageUnderPointer.set(null);
+        scheduleOnRN(startCardDrag, { x, y });
       })
       .onUpdate(({ translationX, translationY }) => {
         translation.set({ x: translationX, y: translationY });
         const stage = findStageAt(targets.get(), translationX, translationY);
-        if (stage === stageUnderFinger.get()) return;
-        stageUnderFinger.set(stage);
+        if (stage === stageUnderPointer.get()) return;
+        stageUnderPointer.set(stage);
         scheduleOnRN(hoverStage, stage);
       })
       .onEnd(({ translationX, translationY }, isReleased) => {
-        scheduleOnRN(releaseCard, isReleased ? findStageAt(targets.get(), translationX, translationY) : null);
+        scheduleOnRN(endCardDrag, isReleased ? findStageAt(targets.get(), translationX, translationY) : null);
       });
   }
 

@@ -1,9 +1,9 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { createQueryOptions, useCacheScope } from '@/common/api/hooks/useApiQuery';
 import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
 import type { ApiOutput, Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { createQueryOptions, useCacheScope } from '@/common/api/useApiQuery';
 import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { showToast, showUndoToast } from '@/common/feedback/toastStore';

@@ -14,11 +14,11 @@ const lead = {
 };
 
 /** Returns the recorded requests. */
-async function moveLeadToTrial(answerMove: unknown) {
+async function moveLeadToTrial(moveResponse: unknown) {
   const requests = installFakeApi({
     'GET /leads/counts': { stages: [{ stage: 'new', leadCount: 1 }], wonThisMonthPct: null },
     'GET /leads': ({ query }) => ({ items: query.stage === 'new' ? [lead] : [], nextCursor: null }),
-    'PATCH /leads/1': answerMove,
+    'PATCH /leads/1': moveResponse,
   });
   renderScreen(LeadsScreen);
   await settleRequests();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { goBack } from '@/common/components/ScreenHeader';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { LeadForm } from '../components/LeadForm';
 import type { LeadInput } from '../validation/leadForm';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Notice } from '@/common/components/Notice';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { Notice } from '@/common/components/content/Notice';
 
 /** Says that automatic sending is off. Renders nothing while it is on or unknown. */
 export function ConnectionNotice(): ReactElement | null {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   const connection = useApiQuery('/whatsapp-connection', {}).data;
   if (!connection || connection.canSend) return null;
   return (

@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/common/components/Card';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 
 export function CopyableText({
@@ -15,7 +15,7 @@ export function CopyableText({
   hint: string;
   text: string;
 }): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   const copyText = (): Promise<void> =>
     setStringAsync(text).then(() => showToast(t('copied')), showErrorToast);
   return (

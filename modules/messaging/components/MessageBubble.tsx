@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/common/components/Icon';
-import { Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import { Icon } from '@/common/components/content/Icon';
+import { Text } from '@/common/components/content/Text';
+import { Row } from '@/common/components/layout/Layout';
 import { spacing, useColors, type ColorRole } from '@/common/theme';
 
 const backgroundBySender = {

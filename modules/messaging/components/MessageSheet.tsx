@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { closeSheetThen } from '@/common/components/ActionSheet';
-import { Button } from '@/common/components/Button';
-import { DetailRow } from '@/common/components/DetailRow';
-import { Column } from '@/common/components/Layout';
-import { Notice } from '@/common/components/Notice';
-import { Sheet } from '@/common/components/Sheet';
+import { Notice } from '@/common/components/content/Notice';
+import { Button } from '@/common/components/controls/Button';
+import { Column } from '@/common/components/layout/Layout';
+import { DetailRow } from '@/common/components/lists/DetailRow';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
+import { Sheet } from '@/common/components/sheets/Sheet';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { MessageBubble } from './MessageBubble';
@@ -19,7 +19,7 @@ export function MessageSheet({
   message: Schemas['OutboundMessage'];
   onClose(): void;
 }): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   const { formatDateTime, formatPhone } = useFormatter();
   const { leadId, studentId, reason, phone, status, errorCode } = message;
   const openRecord = (): void => router.push(leadId ? `/leads/${leadId}` : `/people/${studentId}`);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/Badge';
+import { Badge } from '@/common/components/content/Badge';
 import type { Tone } from '@/common/theme';
 
 const toneByStatus: Record<Schemas['MessageStatus'], Tone> = {
@@ -14,6 +14,6 @@ const toneByStatus: Record<Schemas['MessageStatus'], Tone> = {
 };
 
 export function MessageStatusBadge({ status }: { status: Schemas['MessageStatus'] }): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   return <Badge label={t(`statuses.${status}`)} tone={toneByStatus[status]} />;
 }

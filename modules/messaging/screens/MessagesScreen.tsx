@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Avatar } from '@/common/components/Avatar';
-import { FilterChips } from '@/common/components/Chip';
-import { IconButton } from '@/common/components/IconButton';
-import { ListRow } from '@/common/components/ListRow';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
+import { Avatar } from '@/common/components/content/Avatar';
+import { FilterChips } from '@/common/components/controls/Chip';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { Screen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
@@ -30,7 +30,7 @@ const statuses: Schemas['MessageStatus'][] = [
 ];
 
 export function MessagesScreen(): ReactElement {
-  const { t } = useTranslation(['messages', 'common']);
+  const { t } = useTranslation(['messaging', 'common', 'reminders']);
   const { formatRelativeDate, formatTime } = useFormatter();
   const isNarrow = useIsNarrowScreen();
   const [status, setStatus] = useState<Schemas['MessageStatus']>();
@@ -74,7 +74,11 @@ export function MessagesScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        <IconButton icon="settings-outline" label={t('reminders.title')} onPress={openReminderSettings} />
+        <IconButton
+          icon="settings-outline"
+          label={t('reminders:settings.title')}
+          onPress={openReminderSettings}
+        />
       }
       toolbar={
         <>

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Badge } from '@/common/components/Badge';
-import { RowGroup } from '@/common/components/Card';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
-import { Notice } from '@/common/components/Notice';
-import { ScrollScreen } from '@/common/components/Screen';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Badge } from '@/common/components/content/Badge';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Notice } from '@/common/components/content/Notice';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { Section } from '@/common/components/layout/Section';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { QueryView } from '@/common/feedback/QueryView';
 import { FormSheet } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
@@ -33,7 +33,7 @@ function PhoneNumberIdSheet({
   connection: Connection;
   onClose(): void;
 }): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   const updateUnit = useApiMutation('patch', '/units/{id}');
   const form = useAppForm({
     schema: numberSchema,
@@ -58,7 +58,7 @@ function PhoneNumberIdSheet({
 }
 
 function ConnectionStatus({ connection }: { connection: Connection }): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   const sheet = useDisclosure();
   const { canSend, isSenderConfigured, isWebhookConfigured, phoneNumberId, canEditPhoneNumberId } =
     connection;
@@ -117,7 +117,7 @@ function ConnectionStatus({ connection }: { connection: Connection }): ReactElem
 }
 
 export function WhatsAppSettingsScreen(): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('messaging');
   return (
     <ScrollScreen title={t('connection.title')}>
       <QueryView query={useApiQuery('/whatsapp-connection', {})} skeleton={[1, 2, 'card']}>

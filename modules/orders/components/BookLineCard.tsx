@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Card } from '@/common/components/Card';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
-import { BookCover, type Book } from '@/modules/inventory/components/BookCover';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
+import { BookCover, type Book } from '@/modules/inventory';
 
 /** A book in a form, beside the field that belongs to it. */
 export function BookLineCard({

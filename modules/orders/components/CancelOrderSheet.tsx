@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { FormSheet } from '@/common/forms/FormScreen';

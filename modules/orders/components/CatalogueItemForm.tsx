@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { ApiInput, Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { goBack } from '@/common/components/ScreenHeader';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { goBack } from '@/common/components/layout/ScreenHeader';
+import { Section } from '@/common/components/layout/Section';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
@@ -16,8 +16,7 @@ import { SwitchField } from '@/common/forms/SwitchField';
 import { MoneyField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireAmount } from '@/common/forms/validation';
-import { BookFields } from '@/modules/inventory/components/BookFields';
-import { bookFieldSchemas, toBookFieldValues } from '@/modules/inventory/validation/bookFields';
+import { BookFields, bookFieldSchemas, toBookFieldValues } from '@/modules/inventory';
 
 export type CatalogueItemInput = ApiInput<'post', '/catalogue-items'>['body'];
 

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { CheckRow } from '@/common/components/CheckRow';
-import { SearchSheet } from '@/common/components/SearchSheet';
+import { CheckRow } from '@/common/components/lists/CheckRow';
+import { SearchSheet } from '@/common/components/sheets/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSearch } from '@/common/hooks/useSearch';
 import { useSession } from '@/common/session/useSession';
-import { BookCover, type Book } from '@/modules/inventory/components/BookCover';
+import { BookCover, type Book } from '@/modules/inventory';
 
 export type CatalogueBook = Book & { catalogueItemId: string };
 

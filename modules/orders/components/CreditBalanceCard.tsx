@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { BrandCard } from '@/common/components/Card';
-import { Figure } from '@/common/components/Figure';
-import { Icon } from '@/common/components/Icon';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import { Figure } from '@/common/components/content/Figure';
+import { Icon } from '@/common/components/content/Icon';
+import { Text } from '@/common/components/content/Text';
+import { BrandCard } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { useFormatter } from '@/common/format/useFormatter';
 
 interface CreditBalanceCardProps {

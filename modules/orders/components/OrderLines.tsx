@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { RowGroup } from '@/common/components/Card';
-import { ListRow } from '@/common/components/ListRow';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { useFormatter } from '@/common/format/useFormatter';
-import { BookCover } from '@/modules/inventory/components/BookCover';
+import { BookCover } from '@/modules/inventory';
 
 type Line = Pick<
   Schemas['Order']['lines'][number],

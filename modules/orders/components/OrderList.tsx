@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import type { ButtonProps } from '@/common/components/Button';
-import { FilterChips } from '@/common/components/Chip';
-import { Fab } from '@/common/components/Fab';
-import { PagedList } from '@/common/components/PagedList';
-import type { SelectionProps } from '@/common/components/SegmentedControl';
+import type { ButtonProps } from '@/common/components/controls/Button';
+import { FilterChips } from '@/common/components/controls/Chip';
+import { Fab } from '@/common/components/controls/Fab';
+import type { SelectionProps } from '@/common/components/controls/SegmentedControl';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { OrderRow } from './OrderRow';
 

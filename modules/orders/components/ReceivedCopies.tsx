@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { RowGroup } from '@/common/components/Card';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
-import { Section } from '@/common/components/Section';
+import { IconTile } from '@/common/components/content/IconTile';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { QueryView } from '@/common/feedback/QueryView';
-import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+import { useOpenRecord } from '@/common/hooks/useOpenRecord';
 
 const PAGE_SIZE = 10;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
-import { SearchSheet } from '@/common/components/SearchSheet';
+import { IconTile } from '@/common/components/content/IconTile';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { SearchSheet } from '@/common/components/sheets/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSearch } from '@/common/hooks/useSearch';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getChangedAmount } from '@/common/api/ApiError';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Badge } from '@/common/components/Badge';
-import { Fab } from '@/common/components/Fab';
-import { ListRow } from '@/common/components/ListRow';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
-import { SearchField } from '@/common/components/SearchField';
+import { Badge } from '@/common/components/content/Badge';
+import { Fab } from '@/common/components/controls/Fab';
+import { SearchField } from '@/common/components/controls/SearchField';
+import { Screen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSearch } from '@/common/hooks/useSearch';
-import { BookCover } from '@/modules/inventory/components/BookCover';
+import { BookCover } from '@/modules/inventory';
 
 function CatalogueRow({ item }: { item: Schemas['CatalogueItem'] }): ReactElement {
   const { t } = useTranslation(['orders', 'inventory']);

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '@/common/api/useApiList';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Button } from '@/common/components/Button';
-import { Row } from '@/common/components/Layout';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { Button } from '@/common/components/controls/Button';
+import { Row } from '@/common/components/layout/Layout';
+import { Screen } from '@/common/components/layout/Screen';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';

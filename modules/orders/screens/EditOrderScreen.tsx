@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { goBack } from '@/common/components/ScreenHeader';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import type { FormChanges } from '@/common/forms/formChanges';
 import { OrderForm, type OrderInput } from '../components/OrderForm';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { CatalogueItemForm } from '../components/CatalogueItemForm';
 
 export function NewCatalogueItemScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { OrderForm, type OrderInput } from '../components/OrderForm';
 
 export function NewOrderScreen(): ReactElement {

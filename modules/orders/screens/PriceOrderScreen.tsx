@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiQuery } from '@/common/api/useApiQuery';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { joinDetails } from '@/common/format/text';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { PriceForm } from '../components/PriceForm';

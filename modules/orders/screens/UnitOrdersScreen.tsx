@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Screen } from '@/common/components/Screen';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { Screen } from '@/common/components/layout/Screen';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useSession } from '@/common/session/useSession';
 import { CreditBalanceCard } from '../components/CreditBalanceCard';

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Column } from '@/common/components/Layout';
-import { Notice } from '@/common/components/Notice';
-import { Section } from '@/common/components/Section';
+import { Notice } from '@/common/components/content/Notice';
+import { Column } from '@/common/components/layout/Layout';
+import { Section } from '@/common/components/layout/Section';
 import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
 import type { FormChanges } from '@/common/forms/formChanges';
@@ -14,17 +14,18 @@ import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { personStatuses } from '../personStatuses';
 import { personFormSchema, toPersonFormValues, type PersonInput } from '../validation/personForm';
-import { DepartureNotice } from './DepartureNotice';
 import { GuardianFields } from './GuardianFields';
 
 interface PersonFormProps {
   kind: Schemas['PersonKind'];
   /** The person being edited. */
   person?: Schemas['Person'];
+  /** Shown while a student's status is being changed to `left`. */
+  departureNotice?: ReactNode;
   onSubmit(input: PersonInput, changes: FormChanges<PersonInput>): Promise<void>;
 }
 
-export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactElement {
+export function PersonForm({ kind, person, departureNotice, onSubmit }: PersonFormProps): ReactElement {
   const { t } = useTranslation('people');
   const form = useAppForm({ schema: personFormSchema, defaultValues: toPersonFormValues(person), onSubmit });
   const { control } = form;
@@ -50,7 +51,7 @@ export function PersonForm({ kind, person, onSubmit }: PersonFormProps): ReactEl
       <Section title={t('moreDetails')}>
         <Column gap="lg">
           <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />
-          {isLeaving && kind === 'student' && <DepartureNotice studentId={person.id} />}
+          {isLeaving && kind === 'student' && departureNotice}
           {isLeaving && kind === 'teacher' && <Notice tone="warning" message={t('departure.teacherLeft')} />}
           <TextField
             control={control}

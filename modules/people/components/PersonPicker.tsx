@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { closeSheetThen } from '@/common/components/ActionSheet';
-import { Button } from '@/common/components/Button';
-import { SearchSheet } from '@/common/components/SearchSheet';
+import { Button } from '@/common/components/controls/Button';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
+import { SearchSheet } from '@/common/components/sheets/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import type { FieldProps } from '@/common/forms/Field';
 import { PickerField } from '@/common/forms/SelectField';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Avatar } from '@/common/components/Avatar';
-import { Badge } from '@/common/components/Badge';
-import { ListRow } from '@/common/components/ListRow';
+import { Avatar } from '@/common/components/content/Avatar';
+import { Badge } from '@/common/components/content/Badge';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';

@@ -20,9 +20,9 @@ test('offers the create action when there are no students', async () => {
 });
 
 test('loads the list when the user retries after a failure', async () => {
-  const answerRequest = jest.fn(() => createPage([student]));
-  answerRequest.mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
-  installFakeApi({ 'GET /people': answerRequest });
+  const createResponse = jest.fn(() => createPage([student]));
+  createResponse.mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
+  installFakeApi({ 'GET /people': createResponse });
   renderScreen(PeopleScreen);
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
   expect(await screen.findByText('Ana Ribeiro')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '@/common/components/Card';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
+import { IconTile } from '@/common/components/content/IconTile';
+import { RowGroup } from '@/common/components/layout/Card';
+import { ListRow } from '@/common/components/lists/ListRow';
 
 export function AnonymizationSummary({ pseudonym }: { pseudonym: string }): ReactElement {
   const { t } = useTranslation('privacy');

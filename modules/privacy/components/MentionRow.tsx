@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Icon } from '@/common/components/Icon';
-import { Column } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
-import { Touchable } from '@/common/components/Touchable';
+import { Icon } from '@/common/components/content/Icon';
+import { Text } from '@/common/components/content/Text';
+import { Touchable } from '@/common/components/controls/Touchable';
+import { Column } from '@/common/components/layout/Layout';
 import { joinDetails } from '@/common/format/text';
 import { createStyles, spacing } from '@/common/theme';
 

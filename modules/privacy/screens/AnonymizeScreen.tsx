@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Button } from '@/common/components/Button';
-import { ScrollScreen } from '@/common/components/Screen';
-import { goBack } from '@/common/components/ScreenHeader';
+import { Button } from '@/common/components/controls/Button';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { BarChart } from '@/common/charts/BarChart';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';

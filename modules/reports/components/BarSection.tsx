@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { BarList } from '@/common/charts/BarList';
-import { Section } from '@/common/components/Section';
+import { Section } from '@/common/components/layout/Section';
 
 /** A titled BarList that is left out when it has no rows. */
 export function BarSection({

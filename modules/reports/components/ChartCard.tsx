@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/common/components/Card';
-import { Figure } from '@/common/components/Figure';
-import { Column, Row } from '@/common/components/Layout';
-import { Text } from '@/common/components/Text';
+import { Figure } from '@/common/components/content/Figure';
+import { Text } from '@/common/components/content/Text';
+import { Card } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { radii, spacing, useColors, type ColorRole } from '@/common/theme';
 
 interface ChartCardProps {

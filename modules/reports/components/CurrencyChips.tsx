@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FilterChips } from '@/common/components/Chip';
+import { FilterChips } from '@/common/components/controls/Chip';
 
 interface CurrencyChipsProps {
   currencies: { currency: string }[];
@@ -7,12 +7,12 @@ interface CurrencyChipsProps {
   onChange(currency: string): void;
 }
 
-/** The figures in `currency`, or in the first currency when there are none. */
-export function findCurrencyFigures<TFigures extends { currency: string }>(
-  currencies: TFigures[],
+/** The totals in `currency`, or in the first currency when there are none. */
+export function findCurrencyTotals<TTotals extends { currency: string }>(
+  currencies: TTotals[],
   currency: string | undefined,
-): TFigures | undefined {
-  return currencies.find((figures) => figures.currency === currency) ?? currencies[0];
+): TTotals | undefined {
+  return currencies.find((totals) => totals.currency === currency) ?? currencies[0];
 }
 
 /** Amounts in different currencies are never added, so a screen shows one currency at a time. */

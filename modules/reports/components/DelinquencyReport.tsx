@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { BarChart } from '@/common/charts/BarChart';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
@@ -12,7 +12,7 @@ import type { ReportFilters } from '../hooks/useReportFilters';
 import type { ReportQuery } from '../reportFilters';
 import { BarSection } from './BarSection';
 import { ChartCard } from './ChartCard';
-import { CurrencyChips, findCurrencyFigures } from './CurrencyChips';
+import { CurrencyChips, findCurrencyTotals } from './CurrencyChips';
 import { EmptyReport } from './EmptyReport';
 import { STUDENT_PAGE_SIZE, StudentSection } from './StudentSection';
 
@@ -68,7 +68,7 @@ function DelinquencyContent({
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatMoney } = useFormatter();
-  const aging = findCurrencyFigures(currencies, filters.currency);
+  const aging = findCurrencyTotals(currencies, filters.currency);
   if (!aging || aging.studentCount === 0) return <EmptyReport />;
 
   const unitItems = aging.units.map((unit) => ({

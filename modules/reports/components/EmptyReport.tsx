@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '@/common/components/Button';
+import type { ButtonProps } from '@/common/components/controls/Button';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useReportFilters } from '../hooks/useReportFilters';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { closeSheetThen } from '@/common/components/ActionSheet';
-import { Chip, ChipRow } from '@/common/components/Chip';
-import { OptionSheet } from '@/common/components/OptionSheet';
+import { Chip, ChipRow } from '@/common/components/controls/Chip';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
+import { OptionSheet } from '@/common/components/sheets/OptionSheet';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import type { ReportFilters } from '../hooks/useReportFilters';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { BarChart } from '@/common/charts/BarChart';
 import type { BarListItem } from '@/common/charts/BarList';
-import { RowGroup } from '@/common/components/Card';
-import { DetailRow } from '@/common/components/DetailRow';
-import { Column, Row } from '@/common/components/Layout';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Column, Row } from '@/common/components/layout/Layout';
+import { Section } from '@/common/components/layout/Section';
+import { DetailRow } from '@/common/components/lists/DetailRow';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -18,7 +18,7 @@ import { useChartSelection } from '../hooks/useChartSelection';
 import type { ReportFilters } from '../hooks/useReportFilters';
 import { BarSection } from './BarSection';
 import { ChartCard } from './ChartCard';
-import { CurrencyChips, findCurrencyFigures } from './CurrencyChips';
+import { CurrencyChips, findCurrencyTotals } from './CurrencyChips';
 import { EmptyReport } from './EmptyReport';
 
 type Finances = Schemas['CurrencyFinances'];
@@ -112,7 +112,7 @@ function FinanceContent({
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatDate, formatMoney } = useFormatter();
-  const finances = findCurrencyFigures(currencies, filters.currency);
+  const finances = findCurrencyTotals(currencies, filters.currency);
   if (!finances || (finances.units.length === 0 && finances.expectedMonths.length === 0)) {
     return <EmptyReport />;
   }

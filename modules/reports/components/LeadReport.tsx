@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { FunnelChart } from '@/common/charts/FunnelChart';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useFormatter } from '@/common/format/useFormatter';
-import { getSourceLabel } from '@/modules/leads/leadSources';
-import { colorByStage, leadStages, type LeadStage } from '@/modules/leads/leadStages';
+import { colorByStage, getSourceLabel, leadStages, type LeadStage } from '@/modules/leads';
 import type { ReportFilters } from '../hooks/useReportFilters';
 import { BarSection } from './BarSection';
 import { ChartCard } from './ChartCard';

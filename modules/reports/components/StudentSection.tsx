@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiList } from '@/common/api/useApiList';
-import { Avatar } from '@/common/components/Avatar';
-import { RowGroup } from '@/common/components/Card';
-import { ListRow } from '@/common/components/ListRow';
-import { LoadMoreButton } from '@/common/components/LoadMoreButton';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import type { ApiList } from '@/common/api/hooks/useApiList';
+import { Avatar } from '@/common/components/content/Avatar';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { QueryView } from '@/common/feedback/QueryView';
+import { useOpenRecord } from '@/common/hooks/useOpenRecord';
 import { useSession } from '@/common/session/useSession';
-import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
 
 export const STUDENT_PAGE_SIZE = 20;
 

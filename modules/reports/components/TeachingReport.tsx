@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
 import { BarChart } from '@/common/charts/BarChart';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useOpenRecord } from '@/modules/navigation/useOpenRecord';
+import { useOpenRecord } from '@/common/hooks/useOpenRecord';
 import { useChartSelection } from '../hooks/useChartSelection';
 import type { ReportFilters } from '../hooks/useReportFilters';
 import { BarSection } from './BarSection';

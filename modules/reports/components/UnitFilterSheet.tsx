@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '@/common/api/useApiList';
-import { Button } from '@/common/components/Button';
-import { Icon } from '@/common/components/Icon';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
-import { SearchSheet } from '@/common/components/SearchSheet';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { Icon } from '@/common/components/content/Icon';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Button } from '@/common/components/controls/Button';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { SearchSheet } from '@/common/components/sheets/SearchSheet';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { useSearch } from '@/common/hooks/useSearch';
 import type { ReportFilters } from '../hooks/useReportFilters';

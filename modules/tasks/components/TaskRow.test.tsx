@@ -20,13 +20,13 @@ test('the checkbox completes the task', async () => {
 });
 
 test('the checkbox is checked during the request and cleared when it fails', async () => {
-  let resolveAnswer;
-  const answer = new Promise((resolve) => (resolveAnswer = resolve));
-  installFakeApi({ 'PATCH /tasks/1': () => answer });
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  installFakeApi({ 'PATCH /tasks/1': () => response });
   renderComponent(<TaskRow task={task} />);
   fireEvent.press(screen.getByRole('checkbox'));
   await screen.findByRole('checkbox', { checked: true });
-  resolveAnswer(createErrorResponse(500, 'internal_error'));
+  resolveResponse(createErrorResponse(500, 'internal_error'));
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
 });
 

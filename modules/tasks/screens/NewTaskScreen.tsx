@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
-import { goBack } from '@/common/components/ScreenHeader';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { TaskForm } from '../components/TaskForm';
 import type { TaskInput } from '../validation/taskForm';

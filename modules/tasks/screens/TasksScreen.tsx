@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { Fab } from '@/common/components/Fab';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
-import { SegmentedControl } from '@/common/components/SegmentedControl';
+import { Fab } from '@/common/components/controls/Fab';
+import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
+import { Screen } from '@/common/components/layout/Screen';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiInput, Schemas } from '@/common/api/types';
-import { Button } from '@/common/components/Button';
-import { RowGroup } from '@/common/components/Card';
-import { Chip } from '@/common/components/Chip';
-import { Row } from '@/common/components/Layout';
-import { ListRow } from '@/common/components/ListRow';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Text } from '@/common/components/content/Text';
+import { Button } from '@/common/components/controls/Button';
+import { Chip } from '@/common/components/controls/Chip';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Row } from '@/common/components/layout/Layout';
+import { Section } from '@/common/components/layout/Section';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 
 export type Resolution = NonNullable<ApiInput<'post', '/classes/{id}/close'>['body']['resolutions']>[number];

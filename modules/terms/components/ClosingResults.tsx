@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { Avatar } from '@/common/components/Avatar';
-import { RowGroup } from '@/common/components/Card';
-import { ListRow } from '@/common/components/ListRow';
-import { Notice } from '@/common/components/Notice';
-import { Section } from '@/common/components/Section';
-import { Text } from '@/common/components/Text';
+import { Avatar } from '@/common/components/content/Avatar';
+import { Notice } from '@/common/components/content/Notice';
+import { Text } from '@/common/components/content/Text';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { ResultBadge } from '@/modules/enrolments/components/ResultBadge';
-import { describeFigures } from '@/modules/enrolments/describeFigures';
+import { describeResultMetrics, ResultBadge } from '@/modules/enrolments';
 
 export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview'] }): ReactElement {
   const { t } = useTranslation('terms');
@@ -20,9 +19,9 @@ export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview']
   if (preview.results.length === 0) return <Notice message={t('closing.noStudents')} />;
 
   function describeResult(student: Schemas['StudentResult']): string {
-    if (!student.result) return t('closing.noFigures');
+    if (!student.result) return t('closing.noMetrics');
     const lines = [
-      describeFigures(student),
+      describeResultMetrics(student),
       student.isGradeBelowMinimum && t('closing.lowGrade'),
       student.isAttendanceBelowMinimum && t('closing.lowAttendance'),
     ];

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Notice } from '@/common/components/Notice';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { Notice } from '@/common/components/content/Notice';
 import { useFormatter } from '@/common/format/useFormatter';
-import type { ClassFormControl } from '@/modules/classes/components/SlotFields';
-import { classFormSchema } from '@/modules/classes/validation/classForm';
+import { classFormSchema, type ClassFormControl } from '@/modules/classes';
 
 /** What renewing creates and invoices. The fields that decide it are further down, under the students. */
 export function RenewalSummary({ control }: { control: ClassFormControl }): ReactElement {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { Notice } from '@/common/components/Notice';
+import { Notice } from '@/common/components/content/Notice';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireNumber } from '@/common/forms/validation';
-import { useSaveSettings } from '@/modules/settings/useSaveSettings';
+import { useSaveSettings } from '@/modules/settings';
 
 const criteriaSchema = z.object({
   passingGrade: requireNumber({ min: 0, max: 10, maxDecimals: 1 }),

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/common/api/useApiQuery';
-import { ScrollScreen } from '@/common/components/Screen';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { ScrollScreen } from '@/common/components/layout/Screen';
 import { QueryFallback } from '@/common/feedback/QueryView';
-import { useEnrolments } from '@/modules/enrolments/hooks/useEnrolments';
+import { useEnrolments } from '@/modules/enrolments';
 import { RenewalForm } from '../components/RenewalForm';
 
 export function RenewClassScreen(): ReactElement {

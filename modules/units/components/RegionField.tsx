@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/common/components/Icon';
-import { ListRow } from '@/common/components/ListRow';
-import { SearchField } from '@/common/components/SearchField';
-import type { Option, SelectionProps } from '@/common/components/SegmentedControl';
-import { Sheet } from '@/common/components/Sheet';
-import { VirtualList } from '@/common/components/VirtualList';
+import { Icon } from '@/common/components/content/Icon';
+import { SearchField } from '@/common/components/controls/SearchField';
+import type { Option, SelectionProps } from '@/common/components/controls/SegmentedControl';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { VirtualList } from '@/common/components/lists/VirtualList';
+import { Sheet } from '@/common/components/sheets/Sheet';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { QueryView, type QueryState } from '@/common/feedback/QueryView';
 import type { FieldProps } from '@/common/forms/Field';

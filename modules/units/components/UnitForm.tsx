@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/common/components/Layout';
-import { Section } from '@/common/components/Section';
+import { Column } from '@/common/components/layout/Layout';
+import { Section } from '@/common/components/layout/Section';
 import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';

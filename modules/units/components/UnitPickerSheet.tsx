@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { useApiList } from '@/common/api/useApiList';
-import { SearchSheet } from '@/common/components/SearchSheet';
+import { SearchSheet } from '@/common/components/sheets/SearchSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useSearch } from '@/common/hooks/useSearch';
 import { UnitRow } from './UnitRow';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
-import { IconTile } from '@/common/components/IconTile';
-import { ListRow } from '@/common/components/ListRow';
-import { RowValue } from '@/common/components/RowValue';
+import { IconTile } from '@/common/components/content/IconTile';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { RowValue } from '@/common/components/lists/RowValue';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/common/api/useApiMutation';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { showToast } from '@/common/feedback/toastStore';
 import { useSession } from '@/common/session/useSession';
 import { useLanguage } from '@/i18n';

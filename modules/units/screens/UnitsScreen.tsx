@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '@/common/api/useApiList';
-import { Fab } from '@/common/components/Fab';
-import { PagedList } from '@/common/components/PagedList';
-import { Screen } from '@/common/components/Screen';
-import { SearchField } from '@/common/components/SearchField';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { Fab } from '@/common/components/controls/Fab';
+import { SearchField } from '@/common/components/controls/SearchField';
+import { Screen } from '@/common/components/layout/Screen';
+import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { useSearch } from '@/common/hooks/useSearch';
 import { UnitRow } from '../components/UnitRow';

@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/modules/navigation/TabsLayout';
+export { TabsLayout as default } from '@/modules/composite/navigation/layouts/TabsLayout';

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/modules/home/HomeScreen';
+export { HomeScreen as default } from '@/modules/composite/home/screens/HomeScreen';

@@ -1,1 +1,1 @@
-export { PortalInvoicesScreen as default } from '@/modules/portal/screens/PortalInvoicesScreen';
+export { PortalInvoicesScreen as default } from '@/modules/composite/portal/screens/PortalInvoicesScreen';

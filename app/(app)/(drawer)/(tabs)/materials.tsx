@@ -1,1 +1,1 @@
-export { PortalMaterialsScreen as default } from '@/modules/inventory/screens/PortalMaterialsScreen';
+export { PortalMaterialsScreen as default } from '@/modules/composite/portal/screens/PortalMaterialsScreen';

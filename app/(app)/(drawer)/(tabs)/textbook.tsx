@@ -1,1 +1,1 @@
-export { TextbookScreen as default } from '@/modules/inventory/screens/TextbookScreen';
+export { TextbookScreen as default } from '@/modules/composite/portal/screens/TextbookScreen';

@@ -1,1 +1,1 @@
-export { PortalTranscriptScreen as default } from '@/modules/portal/screens/PortalTranscriptScreen';
+export { PortalTranscriptScreen as default } from '@/modules/composite/portal/screens/PortalTranscriptScreen';

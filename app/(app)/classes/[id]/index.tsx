@@ -1,1 +1,1 @@
-export { ClassDetailScreen as default } from '@/modules/classes/screens/ClassDetailScreen';
+export { ClassDetailScreen as default } from '@/modules/composite/classRecord/screens/ClassDetailScreen';

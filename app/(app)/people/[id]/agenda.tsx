@@ -1,1 +1,1 @@
-export { TeacherAgendaScreen as default } from '@/modules/calendar/screens/TeacherAgendaScreen';
+export { TeacherAgendaScreen as default } from '@/modules/classes/screens/TeacherAgendaScreen';

@@ -1,1 +1,1 @@
-export { EditPersonScreen as default } from '@/modules/people/screens/EditPersonScreen';
+export { EditPersonScreen as default } from '@/modules/composite/personRecord/screens/EditPersonScreen';

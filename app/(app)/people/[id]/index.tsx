@@ -1,1 +1,1 @@
-export { PersonDetailScreen as default } from '@/modules/personDetail/screens/PersonDetailScreen';
+export { PersonDetailScreen as default } from '@/modules/composite/personRecord/screens/PersonDetailScreen';

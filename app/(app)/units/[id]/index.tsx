@@ -1,1 +1,1 @@
-export { UnitDetailScreen as default } from '@/modules/units/screens/UnitDetailScreen';
+export { UnitDetailScreen as default } from '@/modules/composite/unitRecord/screens/UnitDetailScreen';

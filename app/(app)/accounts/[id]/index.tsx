@@ -1,1 +1,0 @@
-export { AccountDetailScreen as default } from '@/modules/accounts/screens/AccountDetailScreen';

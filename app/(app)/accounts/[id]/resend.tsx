@@ -1,1 +1,0 @@
-export { ResendInvitationScreen as default } from '@/modules/accounts/screens/ResendInvitationScreen';

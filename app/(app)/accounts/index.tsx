@@ -1,1 +1,0 @@
-export { AccountsScreen as default } from '@/modules/accounts/screens/AccountsScreen';

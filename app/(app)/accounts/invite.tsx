@@ -1,1 +1,0 @@
-export { InviteScreen as default } from '@/modules/accounts/screens/InviteScreen';

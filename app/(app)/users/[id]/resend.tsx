@@ -1,0 +1,1 @@
+export { ResendInvitationScreen as default } from '@/modules/users/screens/ResendInvitationScreen';

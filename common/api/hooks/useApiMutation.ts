@@ -1,0 +1,27 @@
+import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
+import { editCreatedRecord, updatePathByCreatePath } from '../editCreatedRecord';
+import { requestApi } from '../requestApi';
+import type { RequestInput } from '../transport';
+import type { ApiInput, ApiOutput, ApiPath, Method } from '../types';
+import { useIdempotentMutation } from './useIdempotentMutation';
+
+/** Writes through a route at most once per submission, then refreshes the cached data. */
+export function useApiMutation<TMethod extends Method, TPath extends ApiPath<TMethod>>(
+  method: TMethod,
+  path: TPath,
+  options: UseMutationOptions<ApiOutput<TMethod, TPath>, Error, ApiInput<TMethod, TPath>> & {
+    timeoutMs?: number;
+  } = {},
+): UseMutationResult<ApiOutput<TMethod, TPath>, Error, ApiInput<TMethod, TPath>> {
+  const updatePath = updatePathByCreatePath[path];
+  return useIdempotentMutation<ApiInput<TMethod, TPath>, ApiOutput<TMethod, TPath>>(
+    {
+      // An edited POST would add a second record. With other methods, the later body replaces the earlier.
+      getSubmissionId: (input) => JSON.stringify(method === 'post' ? [(input as RequestInput).path] : input),
+      sendInput: (input, idempotencyKey) =>
+        requestApi(method, path, input, { idempotencyKey, timeoutMs: options.timeoutMs }),
+      applyEdit: updatePath && ((saved, input) => editCreatedRecord(updatePath, saved, input)),
+    },
+    options,
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useDevice, type PickedFile } from '../../device/deviceAdapters';
+import { showErrorToast } from '../../feedback/toastStore';
+import { ApiError } from '../ApiError';
+import type { ApiOutput, ApiPath } from '../types';
+import { uploadFile } from '../uploadFile';
+import { useIdempotentMutation } from './useIdempotentMutation';
+
+const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
+interface FileUploadOptions<TOutput> {
+  mimeTypes: string[];
+  /** The route's path parameters. */
+  path?: Record<string, string>;
+  onSuccess(output: TOutput): void;
+}
+
+export interface FileUpload {
+  /** Opens the picker and uploads the chosen file. */
+  start(): void;
+  /** Clears `error`. */
+  reset(): void;
+  isPending: boolean;
+  fileName: string | undefined;
+  /** The fraction sent, from 0 to 1. */
+  fraction: number;
+  error: Error | null;
+}
+
+/** Picks a file and posts it to an upload route. `UploadStatus` shows its progress and failure. */
+export function useFileUpload<TPath extends ApiPath<'post'>>(
+  route: TPath,
+  { mimeTypes, path, onSuccess }: FileUploadOptions<ApiOutput<'post', TPath>>,
+): FileUpload {
+  const { pickFile } = useDevice();
+  const [fraction, setFraction] = useState(0);
+  const { mutate, reset, isPending, variables, error } = useIdempotentMutation({
+    getSubmissionId: () => JSON.stringify([path]),
+    sendInput: async (file: PickedFile, idempotencyKey) => {
+      if ((file.size ?? 0) > MAX_UPLOAD_BYTES) {
+        throw new ApiError('payload_too_large', `file exceeds ${MAX_UPLOAD_BYTES} bytes`);
+      }
+      setFraction(0);
+      return uploadFile(route, { file, path, idempotencyKey, onProgress: setFraction });
+    },
+  });
+
+  function startUpload(): void {
+    pickFile(mimeTypes).then((file) => file && mutate(file, { onSuccess }), showErrorToast);
+  }
+
+  return { start: startUpload, reset, isPending, fileName: variables?.name, fraction, error };
+}

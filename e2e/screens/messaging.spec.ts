@@ -1,0 +1,17 @@
+import { defineScreens } from '../support/defineScreens';
+
+defineScreens([
+  { name: 'messaging-list', path: '/messages', hasEmptyState: true },
+  {
+    name: 'messaging-not-sent',
+    path: '/messages',
+    async prepare(page) {
+      await page.getByRole('checkbox', { name: 'Not sent' }).click();
+      await page
+        .getByRole('button', { name: /Not sent/ })
+        .first()
+        .click();
+    },
+  },
+  { name: 'messaging-whatsapp', path: '/settings/whatsapp', hasEmptyState: true },
+]);

@@ -1,0 +1,76 @@
+import type { enrolments as english } from './en';
+
+export const enrolments: typeof english = {
+  title: 'Matricular a un alumno',
+  enrol: 'Matricular',
+  history: 'Matrículas anteriores',
+  since: 'Desde el {{date}}',
+  starts: 'Empieza el {{date}}',
+  neverStarted: 'No llegó a empezar',
+  discountOf: '{{percent}}% de descuento',
+  cancelled: 'Cancelada',
+  movedTo: 'Pasó a {{className}}',
+  grade: 'Nota {{grade}}',
+  attendance: 'Asist. {{percent}}',
+  actionsLabel: 'Cambiar matrícula: {{name}}',
+  startsWithClass: 'La matrícula empieza con el grupo, el {{date}}.',
+  result: {
+    passed: 'Aprobado',
+    failed: 'No aprobado',
+    none: 'Sin resultado',
+  },
+  fields: {
+    student: 'Alumno',
+    startDate: 'Fecha de inicio',
+    discountPct: 'Descuento en el curso (%)',
+    materials: 'Libros para entregar',
+  },
+  empty: {
+    title: 'Sin grupo',
+    message: 'La matrícula incluye al alumno en las listas del grupo.',
+    action: 'Elegir un grupo',
+  },
+  created: {
+    enrolled: '{{name}} se matriculó en {{className}}.',
+    invoice: 'Factura emitida.',
+    generated: 'El contrato estará listo en un momento.',
+    blocked: 'Faltan datos para el contrato: míralo en Tareas.',
+  },
+  tuition: {
+    title: 'La matrícula emite esta factura',
+    price: 'Precio del curso',
+    discount: 'Descuento',
+    installments: 'Cuotas',
+    firstDueDate: 'Primer vencimiento',
+    total: 'Total',
+    auto_collect_off: 'El cobro automático está desactivado y no se emite factura. Créala en Finanzas.',
+    no_price: 'Este grupo no tiene precio y no se emite la factura del curso.',
+    zero_total: 'No hay nada que pagar por el curso y no se emite su factura.',
+  },
+  cancel: {
+    title: 'Cancelar la matrícula',
+    endDate: 'Último día',
+    reason: 'Motivo (opcional)',
+    effect:
+      'Se libera la plaza. La asistencia, las notas y las facturas se conservan, y después puedes renegociar lo pendiente.',
+    done: 'Matrícula cancelada',
+  },
+  transfer: {
+    title: 'Cambiar de grupo',
+    submit: 'Cambiar de grupo',
+    newClass: 'Nuevo grupo',
+    effect: 'La asistencia y las notas hasta hoy quedan en {{className}}. No se emite otra factura.',
+  },
+  startDate: {
+    title: 'Corregir la fecha de inicio',
+    hint: 'Las clases desde este día cuentan para la asistencia.',
+    done: 'La fecha de inicio ahora es el {{date}}',
+  },
+  unpaid: {
+    title: 'Aún queda saldo pendiente',
+    subtitle: 'La matrícula terminó, pero sus facturas siguen vigentes.',
+    renegotiate: 'Renegociar la factura {{number}}',
+    amount: '{{amount}} pendiente',
+    keep: 'Dejarlo como está',
+  },
+};

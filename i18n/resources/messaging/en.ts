@@ -1,0 +1,101 @@
+export const messaging = {
+  title: 'Messages',
+  status: 'Status',
+  phone: 'Phone',
+  attempts: 'Attempts',
+  errorCode: 'Code for Meta’s support',
+  openLead: 'View lead',
+  openStudent: 'View student',
+  willRetry: 'WhatsApp didn’t answer. We’ll try again shortly.',
+  copy: 'Copy',
+  copied: 'Copied',
+  empty: {
+    title: 'No messages yet',
+    message: 'Payment reminders and replies to leads appear here, with their delivery status.',
+    action: 'Set up reminders',
+  },
+  kinds: {
+    due_reminder: 'Due date reminder',
+    overdue_reminder: 'Overdue reminder',
+    manual_reminder: 'Manual reminder',
+    ai_reply: 'AI reply',
+    staff_reply: 'Staff reply',
+  },
+  statuses: {
+    queued: 'Sending',
+    opened_on_phone: 'From phone',
+    sent: 'Sent',
+    delivered: 'Delivered',
+    read: 'Read',
+    not_sent: 'Not sent',
+  },
+  reasons: {
+    missing_phone: {
+      title: 'No phone',
+      help: 'There is no phone for the payer. Add one in the student’s profile.',
+    },
+    invalid_phone: {
+      title: 'Invalid phone',
+      help: 'The payer’s phone is not a valid number. Correct it in the student’s profile.',
+    },
+    opted_out: {
+      title: 'Opted out',
+      help: 'They asked not to get WhatsApp messages. Call or email instead.',
+    },
+    nothing_due: {
+      title: 'No longer due',
+      help: 'It was paid, postponed or cancelled before the reminder went out.',
+    },
+    not_configured: {
+      title: 'WhatsApp not connected',
+      help: 'The school’s WhatsApp was not connected. Check it in Settings.',
+    },
+    window_closed: {
+      title: 'Reply window closed',
+      help: 'More than 24 hours had passed since their last message. Call, or write from your own phone.',
+    },
+    undeliverable: {
+      title: 'Cannot be delivered',
+      help: 'WhatsApp could not deliver it. Check that this number uses WhatsApp.',
+    },
+    rejected: {
+      title: 'Refused',
+      help: 'WhatsApp refused this message. Contact them another way.',
+    },
+    template_fault: {
+      title: 'Template problem',
+      help: 'Check that Meta approved the template, with the name and wording shown in Settings.',
+    },
+    account_fault: {
+      title: 'Account problem',
+      help: 'The WhatsApp business account needs attention. Tell whoever runs your server.',
+    },
+    service_unavailable: {
+      title: 'WhatsApp unavailable',
+      help: 'WhatsApp didn’t take the message after four attempts. Send it again later.',
+    },
+  },
+  connection: {
+    title: 'WhatsApp',
+    on: 'On',
+    off: 'Off',
+    setUp: 'Set up',
+    onNotice: 'Reminders and replies go out from the school’s number.',
+    offNotice: 'WhatsApp is not connected, so daily reminders are off.',
+    offExplanation:
+      'Not connected. Daily reminders are off, and “Send reminder” opens WhatsApp on your phone.',
+    numberTitle: 'School’s number',
+    phoneNumberId: 'Phone number ID',
+    phoneNumberIdHint:
+      'The ID that Meta shows for the number, not the number itself. Leave it blank to disconnect.',
+    notSet: 'Not set',
+    setByFranchisor: 'Your franchisor sets this.',
+    serverTitle: 'Server',
+    sending: 'Sending',
+    receiving: 'Receiving',
+    askOperator: 'Ask whoever runs your Cognate server to turn this on.',
+    webhookTitle: 'Webhook address',
+    webhookHint: 'Meta sends messages and delivery updates to this address.',
+    summary: 'The school’s number',
+  },
+};

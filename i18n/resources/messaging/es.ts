@@ -1,0 +1,103 @@
+import type { messaging as english } from './en';
+
+export const messaging: typeof english = {
+  title: 'Mensajes',
+  status: 'Estado',
+  phone: 'Teléfono',
+  attempts: 'Intentos',
+  errorCode: 'Código para el soporte de Meta',
+  openLead: 'Ver lead',
+  openStudent: 'Ver alumno',
+  willRetry: 'WhatsApp no respondió. Lo intentaremos de nuevo en breve.',
+  copy: 'Copiar',
+  copied: 'Copiado',
+  empty: {
+    title: 'Aún no hay mensajes',
+    message: 'Los recordatorios de pago y las respuestas a leads aparecen aquí, con su estado de entrega.',
+    action: 'Configurar recordatorios',
+  },
+  kinds: {
+    due_reminder: 'Aviso de vencimiento',
+    overdue_reminder: 'Aviso de atraso',
+    manual_reminder: 'Aviso manual',
+    ai_reply: 'Respuesta de la IA',
+    staff_reply: 'Respuesta del equipo',
+  },
+  statuses: {
+    queued: 'Enviando',
+    opened_on_phone: 'Desde el teléfono',
+    sent: 'Enviado',
+    delivered: 'Entregado',
+    read: 'Leído',
+    not_sent: 'No enviado',
+  },
+  reasons: {
+    missing_phone: {
+      title: 'Sin teléfono',
+      help: 'El pagador no tiene teléfono. Añade uno en la ficha del alumno.',
+    },
+    invalid_phone: {
+      title: 'Teléfono no válido',
+      help: 'El teléfono del pagador no es válido. Corrígelo en la ficha del alumno.',
+    },
+    opted_out: {
+      title: 'Se dio de baja',
+      help: 'Pidió no recibir mensajes de WhatsApp. Llama o escribe un correo.',
+    },
+    nothing_due: {
+      title: 'Ya no hace falta',
+      help: 'Se pagó, se aplazó o se canceló antes de enviar el recordatorio.',
+    },
+    not_configured: {
+      title: 'WhatsApp sin conectar',
+      help: 'El WhatsApp de la escuela no estaba conectado. Revísalo en Ajustes.',
+    },
+    window_closed: {
+      title: 'Plazo de respuesta vencido',
+      help: 'Habían pasado más de 24 horas desde su último mensaje. Llama o escribe desde tu teléfono.',
+    },
+    undeliverable: {
+      title: 'No se pudo entregar',
+      help: 'WhatsApp no pudo entregarlo. Comprueba que este número usa WhatsApp.',
+    },
+    rejected: {
+      title: 'Rechazado',
+      help: 'WhatsApp rechazó este mensaje. Contacta por otro medio.',
+    },
+    template_fault: {
+      title: 'Problema de plantilla',
+      help: 'Comprueba que Meta aprobó la plantilla, con el nombre y el texto de Ajustes.',
+    },
+    account_fault: {
+      title: 'Problema de cuenta',
+      help: 'La cuenta de empresa de WhatsApp necesita atención. Avisa a quien administra el servidor.',
+    },
+    service_unavailable: {
+      title: 'WhatsApp no disponible',
+      help: 'WhatsApp no aceptó el mensaje tras cuatro intentos. Envíalo de nuevo más tarde.',
+    },
+  },
+  connection: {
+    title: 'WhatsApp',
+    on: 'Activo',
+    off: 'Inactivo',
+    setUp: 'Configurar',
+    onNotice: 'Los recordatorios y las respuestas salen del número de la escuela.',
+    offNotice: 'WhatsApp no está conectado, así que no hay recordatorios diarios.',
+    offExplanation:
+      'Sin conectar. No hay recordatorios diarios, y «Enviar recordatorio» abre WhatsApp en tu teléfono.',
+    numberTitle: 'Número de la escuela',
+    phoneNumberId: 'ID del número de teléfono',
+    phoneNumberIdHint:
+      'El ID que Meta muestra para el número, no el número en sí. Déjalo vacío para desconectar.',
+    notSet: 'Sin definir',
+    setByFranchisor: 'Esto lo define el franquiciador.',
+    serverTitle: 'Servidor',
+    sending: 'Envío',
+    receiving: 'Recepción',
+    askOperator: 'Pide a quien administra el servidor de Cognate que lo active.',
+    webhookTitle: 'Dirección del webhook',
+    webhookHint: 'Meta envía los mensajes y los avisos de entrega a esta dirección.',
+    summary: 'El número de la escuela',
+  },
+};

@@ -1,0 +1,103 @@
+import type { messaging as english } from './en';
+
+export const messaging: typeof english = {
+  title: 'Mensagens',
+  status: 'Situação',
+  phone: 'Telefone',
+  attempts: 'Tentativas',
+  errorCode: 'Código para o suporte da Meta',
+  openLead: 'Ver lead',
+  openStudent: 'Ver aluno',
+  willRetry: 'O WhatsApp não respondeu. Vamos tentar de novo em breve.',
+  copy: 'Copiar',
+  copied: 'Copiado',
+  empty: {
+    title: 'Nenhuma mensagem ainda',
+    message: 'Lembretes de pagamento e respostas a leads aparecem aqui, com a situação da entrega.',
+    action: 'Configurar lembretes',
+  },
+  kinds: {
+    due_reminder: 'Lembrete de vencimento',
+    overdue_reminder: 'Lembrete de atraso',
+    manual_reminder: 'Lembrete manual',
+    ai_reply: 'Resposta da IA',
+    staff_reply: 'Resposta da equipe',
+  },
+  statuses: {
+    queued: 'Enviando',
+    opened_on_phone: 'Pelo celular',
+    sent: 'Enviada',
+    delivered: 'Entregue',
+    read: 'Lida',
+    not_sent: 'Não enviada',
+  },
+  reasons: {
+    missing_phone: {
+      title: 'Sem telefone',
+      help: 'O pagador não tem telefone. Adicione um no cadastro do aluno.',
+    },
+    invalid_phone: {
+      title: 'Telefone inválido',
+      help: 'O telefone do pagador não é válido. Corrija no cadastro do aluno.',
+    },
+    opted_out: {
+      title: 'Pediu para não receber',
+      help: 'A pessoa pediu para não receber mensagens no WhatsApp. Ligue ou envie um e-mail.',
+    },
+    nothing_due: {
+      title: 'Não é mais necessário',
+      help: 'Foi pago, adiado ou cancelado antes do envio do lembrete.',
+    },
+    not_configured: {
+      title: 'WhatsApp desconectado',
+      help: 'O WhatsApp da escola não estava conectado. Verifique nas Configurações.',
+    },
+    window_closed: {
+      title: 'Prazo de resposta encerrado',
+      help: 'Já haviam passado mais de 24 horas desde a última mensagem. Ligue ou escreva do seu celular.',
+    },
+    undeliverable: {
+      title: 'Não pôde ser entregue',
+      help: 'O WhatsApp não conseguiu entregar. Confira se este número usa WhatsApp.',
+    },
+    rejected: {
+      title: 'Recusada',
+      help: 'O WhatsApp recusou esta mensagem. Entre em contato de outra forma.',
+    },
+    template_fault: {
+      title: 'Problema no modelo',
+      help: 'Confira se a Meta aprovou o modelo, com o nome e o texto que estão nas Configurações.',
+    },
+    account_fault: {
+      title: 'Problema na conta',
+      help: 'A conta comercial do WhatsApp precisa de atenção. Avise quem administra o servidor.',
+    },
+    service_unavailable: {
+      title: 'WhatsApp indisponível',
+      help: 'O WhatsApp não aceitou a mensagem após quatro tentativas. Envie de novo mais tarde.',
+    },
+  },
+  connection: {
+    title: 'WhatsApp',
+    on: 'Ativo',
+    off: 'Inativo',
+    setUp: 'Configurar',
+    onNotice: 'Lembretes e respostas saem do número da escola.',
+    offNotice: 'O WhatsApp não está conectado, então os lembretes diários estão desligados.',
+    offExplanation:
+      'Não conectado. Os lembretes diários estão desligados, e “Enviar lembrete” abre o WhatsApp no seu celular.',
+    numberTitle: 'Número da escola',
+    phoneNumberId: 'ID do número de telefone',
+    phoneNumberIdHint:
+      'O ID que a Meta mostra para o número, não o número em si. Deixe em branco para desconectar.',
+    notSet: 'Não definido',
+    setByFranchisor: 'Quem define isto é a franqueadora.',
+    serverTitle: 'Servidor',
+    sending: 'Envio',
+    receiving: 'Recebimento',
+    askOperator: 'Peça a quem administra o servidor do Cognate para ativar.',
+    webhookTitle: 'Endereço do webhook',
+    webhookHint: 'A Meta envia as mensagens e as confirmações de entrega para este endereço.',
+    summary: 'O número da escola',
+  },
+};

@@ -1,0 +1,26 @@
+import type { navigation as english } from './en';
+
+export const navigation: typeof english = {
+  index: 'Inicio',
+  people: 'Personas',
+  classes: 'Grupos',
+  grades: 'Notas',
+  finance: 'Finanzas',
+  leads: 'Leads',
+  units: 'Sedes',
+  orders: 'Pedidos',
+  reports: 'Informes',
+  transcript: 'Historial',
+  invoices: 'Facturas',
+  materials: 'Materiales',
+  textbook: 'Libro',
+  inventory: 'Inventario',
+  catalogue: 'Catálogo',
+  documents: 'Documentos',
+  tasks: 'Tareas',
+  messages: 'Mensajes',
+  users: 'Cuentas',
+  settings: 'Ajustes',
+  backToNetwork: 'Volver a la red',
+  signOut: 'Cerrar sesión',
+};

@@ -1,0 +1,26 @@
+import type { navigation as english } from './en';
+
+export const navigation: typeof english = {
+  index: 'Início',
+  people: 'Pessoas',
+  classes: 'Turmas',
+  grades: 'Notas',
+  finance: 'Financeiro',
+  leads: 'Leads',
+  units: 'Unidades',
+  orders: 'Pedidos',
+  reports: 'Relatórios',
+  transcript: 'Histórico',
+  invoices: 'Faturas',
+  materials: 'Materiais',
+  textbook: 'Livro',
+  inventory: 'Estoque',
+  catalogue: 'Catálogo',
+  documents: 'Documentos',
+  tasks: 'Tarefas',
+  messages: 'Mensagens',
+  users: 'Contas',
+  settings: 'Configurações',
+  backToNetwork: 'Voltar para a rede',
+  signOut: 'Sair',
+};

@@ -1,0 +1,38 @@
+export const portal = {
+  noStudents: {
+    title: 'No students linked',
+    message: 'Ask the school to link your children to this account.',
+  },
+  messageSchool: 'Message the school',
+  home: {
+    greeting: 'Hi, {{name}}',
+    nextLesson: 'Next lesson',
+    noLesson: 'No lessons scheduled',
+    minutes: '{{minutes}} min',
+    balanceDue: 'Balance due',
+    nothingDue: 'Nothing to pay',
+    dueToday: 'Due today',
+    dueIn_one: 'Due tomorrow',
+    dueIn_other: 'Due in {{count}} days',
+    overdueInstallments: '{{count}} installments overdue',
+    attendance: 'Attendance',
+    grade: 'Grade so far',
+    latestGrades: 'Latest grades',
+    noGrades: 'No grades yet',
+    noGradesHint: 'They appear as soon as the teacher enters them.',
+    comingLessons: 'Upcoming lessons',
+    classCount_one: '{{count}} class',
+    classCount_other: '{{count}} classes',
+  },
+  transcript: {
+    title: 'Transcript',
+    attendanceByLesson: 'Attendance by lesson',
+  },
+  invoices: {
+    title: 'Invoices',
+    toPay: 'To pay',
+    settled: 'Closed',
+    emptyTitle: 'No invoices yet',
+    emptyMessage: 'Tuition and books appear here when the school bills them.',
+  },
+};

@@ -1,0 +1,40 @@
+import type { portal as english } from './en';
+
+export const portal: typeof english = {
+  noStudents: {
+    title: 'Nenhum aluno vinculado',
+    message: 'Peça à escola para vincular seus filhos a esta conta.',
+  },
+  messageSchool: 'Falar com a escola',
+  home: {
+    greeting: 'Olá, {{name}}',
+    nextLesson: 'Próxima aula',
+    noLesson: 'Nenhuma aula marcada',
+    minutes: '{{minutes}} min',
+    balanceDue: 'Saldo a pagar',
+    nothingDue: 'Tudo em dia',
+    dueToday: 'Vence hoje',
+    dueIn_one: 'Vence amanhã',
+    dueIn_other: 'Vence em {{count}} dias',
+    overdueInstallments: '{{count}} parcelas em atraso',
+    attendance: 'Frequência',
+    grade: 'Média atual',
+    latestGrades: 'Últimas notas',
+    noGrades: 'Nenhuma nota ainda',
+    noGradesHint: 'Elas aparecem assim que o professor lançar.',
+    comingLessons: 'Próximas aulas',
+    classCount_one: '{{count}} turma',
+    classCount_other: '{{count}} turmas',
+  },
+  transcript: {
+    title: 'Histórico',
+    attendanceByLesson: 'Frequência por aula',
+  },
+  invoices: {
+    title: 'Faturas',
+    toPay: 'A pagar',
+    settled: 'Encerradas',
+    emptyTitle: 'Nenhuma fatura ainda',
+    emptyMessage: 'Mensalidades e livros aparecem aqui quando a escola emitir.',
+  },
+};

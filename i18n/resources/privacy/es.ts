@@ -1,0 +1,51 @@
+import type { privacy as english } from './en';
+
+export const privacy: typeof english = {
+  export: {
+    action: 'Exportar datos personales',
+    hint: 'Todos los registros y documentos, en un archivo ZIP',
+  },
+  anonymize: {
+    action: 'Anonimizar',
+    hint: 'Borrar la identidad y conservar los registros financieros',
+    title: '¿Anonimizar a {{name}}?',
+    message: 'No se puede deshacer.',
+    messageWithKept_one: 'No se puede deshacer. El nombre queda en {{count}} texto que no seleccionaste.',
+    messageWithKept_other: 'No se puede deshacer. El nombre queda en {{count}} textos que no seleccionaste.',
+    submit: 'Borrar datos personales',
+    done: 'Datos personales borrados',
+  },
+  summary: {
+    erasedTitle: 'Se borra para siempre',
+    erased:
+      'El nombre, los contactos, el acceso, los contratos, los mensajes y las tareas, y un tutor sin otro alumno. Exporta antes si debes conservar los contratos.',
+    keptTitle: 'Se conserva como {{pseudonym}}',
+    kept: 'Facturas, pagos, deudas, asistencia y notas.',
+  },
+  mentions: {
+    title: 'El nombre en otros registros',
+    hint: 'Selecciona los que tratan de esta persona o de su tutor. Los demás quedan como están.',
+    none: 'Ningún otro registro menciona este nombre.',
+    records: '{{recordCount}} registros',
+  },
+  sources: {
+    activity: 'Actividad',
+    assessment: 'Evaluación',
+    class: 'Grupo',
+    credit: 'Crédito de la sede',
+    enrolment: 'Matrícula',
+    expense: 'Gasto',
+    faq: 'Respuesta del asistente',
+    holiday: 'Festivo',
+    import: 'Importación',
+    invoice: 'Factura',
+    lead: 'Lead',
+    lesson: 'Clase',
+    material: 'Historial del libro',
+    message: 'Mensaje',
+    order: 'Pedido',
+    payment: 'Pago',
+    person: 'Perfil',
+    task: 'Tarea',
+  },
+};

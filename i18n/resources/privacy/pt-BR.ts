@@ -1,0 +1,53 @@
+import type { privacy as english } from './en';
+
+export const privacy: typeof english = {
+  export: {
+    action: 'Exportar dados pessoais',
+    hint: 'Todos os registros e documentos, em um arquivo ZIP',
+  },
+  anonymize: {
+    action: 'Anonimizar',
+    hint: 'Apagar a identidade e manter os registros financeiros',
+    title: 'Anonimizar {{name}}?',
+    message: 'Isso não pode ser desfeito.',
+    messageWithKept_one:
+      'Isso não pode ser desfeito. O nome permanece em {{count}} texto que você não selecionou.',
+    messageWithKept_other:
+      'Isso não pode ser desfeito. O nome permanece em {{count}} textos que você não selecionou.',
+    submit: 'Apagar dados pessoais',
+    done: 'Dados pessoais apagados',
+  },
+  summary: {
+    erasedTitle: 'Apagados de vez',
+    erased:
+      'Nome, contatos, acesso, contratos, mensagens e tarefas, além de um responsável sem outro aluno. Exporte antes se precisar guardar os contratos.',
+    keptTitle: 'Mantidos como {{pseudonym}}',
+    kept: 'Faturas, pagamentos, dívidas, frequência e notas.',
+  },
+  mentions: {
+    title: 'O nome em outros registros',
+    hint: 'Selecione os que tratam desta pessoa ou de seu responsável. Os demais ficam como estão.',
+    none: 'Nenhum outro registro menciona este nome.',
+    records: '{{recordCount}} registros',
+  },
+  sources: {
+    activity: 'Atividade',
+    assessment: 'Avaliação',
+    class: 'Turma',
+    credit: 'Crédito da unidade',
+    enrolment: 'Matrícula',
+    expense: 'Despesa',
+    faq: 'Resposta do assistente',
+    holiday: 'Feriado',
+    import: 'Importação',
+    invoice: 'Fatura',
+    lead: 'Lead',
+    lesson: 'Aula',
+    material: 'Histórico do livro',
+    message: 'Mensagem',
+    order: 'Pedido',
+    payment: 'Pagamento',
+    person: 'Perfil',
+    task: 'Tarefa',
+  },
+};

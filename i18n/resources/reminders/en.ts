@@ -1,0 +1,50 @@
+export const reminders = {
+  send: {
+    action: 'Send reminder',
+    openWhatsApp: 'Open WhatsApp',
+    opensOnPhone: 'The school’s WhatsApp is not connected, so this opens on your phone, ready to send.',
+    recipient: 'To',
+    lastReminded: 'Last reminder',
+    never: 'None',
+    queued: 'Reminder on its way to {{name}}',
+    notSent: 'Not sent: {{reason}}',
+  },
+  settings: {
+    title: 'Reminders',
+    summary: 'Timing and message templates',
+    first: 'First reminder',
+    second: 'Second reminder',
+    onDueDate: 'On the due date',
+    daysBefore_one: '{{count}} day before the due date',
+    daysBefore_other: '{{count}} days before the due date',
+    firstOverdueDay: 'On the first overdue day',
+    explanation: 'Sent on WhatsApp from 09:00, to the guardian if there is one, for the amount still due.',
+  },
+  template: {
+    titles: {
+      due: 'Before the due date',
+      overdue: 'When overdue',
+    },
+    edit: {
+      due: 'Edit the message before the due date',
+      overdue: 'Edit the overdue message',
+    },
+    wording: 'Message',
+    wordingHint: 'Keep it a neutral notice. Tap a field below to insert it.',
+    tags: {
+      payer: 'Payer',
+      student: 'Student',
+      school: 'School',
+      amount: 'Amount',
+      dueDate: 'Due date',
+    },
+    preview: 'Preview',
+    previewOffline: 'The preview shows once you reconnect.',
+    restore: 'Restore default',
+    registrationTitle: 'Text to register',
+    registrationHint:
+      'WhatsApp only delivers wording that Meta has approved. Register this text again whenever you change it.',
+    name: 'Approved template name',
+    nameHint: 'As registered with Meta, under the language code “{{languageCode}}”.',
+  },
+};

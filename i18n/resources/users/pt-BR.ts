@@ -1,0 +1,142 @@
+import type { users as english } from './en';
+
+export const users: typeof english = {
+  password: {
+    title: 'Alterar senha',
+    current: 'Senha atual',
+    new: 'Nova senha',
+    hint: 'Use pelo menos 8 caracteres.',
+    otherPhones: 'Você continua conectado aqui. Os outros celulares são desconectados.',
+    changed: 'Senha alterada',
+  },
+  account: 'Conta',
+  appAccess: 'Acesso ao app',
+  invite: 'Convidar',
+  inviteSomeone: 'Convidar alguém',
+  inviteNamed: 'Convidar {{name}}',
+  send: 'Enviar convite',
+  enable: 'Reativar conta',
+  rename: 'Alterar nome',
+  openPerson: 'Abrir o cadastro',
+  noAccount: 'Ainda sem conta',
+  noAdmin: 'Ninguém administra esta unidade ainda. Envie um convite.',
+  searchPlaceholder: 'Nome ou e-mail',
+  emailHint: 'É usado para entrar. Cada conta precisa do seu.',
+  shareText:
+    '{{unitName}} convidou você para o Cognate. Escolha uma senha aqui e entre no aplicativo com {{email}}: {{url}}',
+  fields: {
+    name: 'Nome',
+    email: 'E-mail',
+    role: 'Perfil',
+    school: 'Escola',
+  },
+  status: {
+    active: 'Com acesso',
+    invited: 'Pendente',
+    disabled: 'Sem acesso',
+    expired: 'Expirado',
+  },
+  statusHint: {
+    invited: 'A senha ainda não foi escolhida. O convite vale por 7 dias.',
+    disabled: 'Não é possível entrar com esta conta. Os registros são mantidos.',
+    expired: 'O convite expirou antes da escolha da senha. Envie de novo.',
+  },
+  filters: {
+    franchisor: 'Franqueadores',
+    admin: 'Administração',
+    teacher: 'Professores',
+    student: 'Alunos',
+    guardian: 'Responsáveis',
+  },
+  access: {
+    franchisor: 'Gerencia todas as unidades, com pedidos e crédito.',
+    admin: 'Administra toda a escola, inclusive as finanças.',
+    teacher: 'Faz chamada e lança notas nas próprias turmas.',
+    student: 'Vê as próprias notas, faturas e livros.',
+    guardian: 'Vê as notas, faturas e livros dos filhos.',
+  },
+  inviteTitle: {
+    franchisor: 'Convidar franqueador',
+    admin: 'Convidar administrador',
+    teacher: 'Convidar professor',
+    student: 'Convidar aluno',
+    guardian: 'Convidar responsável',
+  },
+  pick: {
+    role: 'Quem você vai convidar?',
+    networkHint: 'Para convidar professores ou alunos, entre na unidade deles.',
+    unit: 'De qual unidade?',
+    teacher: 'Qual professor?',
+    student: 'Qual aluno?',
+    guardian: 'Responsável por quem?',
+  },
+  noGuardian: {
+    title: 'Sem responsável cadastrado',
+    message: 'Adicione um responsável ao cadastro de {{name}} e depois envie o convite.',
+    action: 'Adicionar responsável',
+  },
+  empty: {
+    title: 'Nenhuma conta aqui ainda',
+    message: 'Convide as pessoas para que entrem pelo próprio celular.',
+  },
+  result: {
+    share: 'Compartilhar o link',
+    validity:
+      'O link funciona uma vez, por 7 dias. Quem o abrir define a senha, então envie só para {{name}}.',
+    emailed: {
+      title: 'Convite a caminho',
+      message: 'Estamos enviando para {{email}}. Você também pode compartilhar o link.',
+    },
+    linkOnly: {
+      title: 'Agora compartilhe o link',
+      message: 'O servidor da escola não envia e-mails, então envie você o link para {{name}}.',
+    },
+  },
+  resend: {
+    title: 'Reenviar convite',
+    notice: 'Isso cria um novo link. O anterior deixa de funcionar.',
+  },
+  disabling: {
+    action: 'Desativar conta',
+    title: 'Desativar a conta de {{name}}?',
+    message:
+      'A pessoa é desconectada na hora e só volta a entrar quando você reativar a conta. Os registros são mantidos.',
+    ownMessage: 'Esta é a sua conta. Você sai na hora, e só um colega poderá reativá-la.',
+    confirm: 'Desativar',
+  },
+  toasts: {
+    enabled: '{{name}} já pode entrar de novo',
+    disabled: 'A conta de {{name}} foi desativada',
+  },
+  reset: {
+    title: 'Redefina sua senha',
+    subtitle: 'Enviaremos um link para você escolher outra.',
+    submit: 'Enviar o link',
+    back: 'Voltar para entrar',
+    sent: {
+      title: 'Confira seu e-mail',
+      message:
+        'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por 1 hora. Veja também o spam.',
+    },
+    noMail: {
+      title: 'Fale com sua escola',
+      message:
+        'Sua escola não envia e-mails pelo Cognate. Peça à secretaria um link para escolher uma nova senha.',
+    },
+  },
+  email: {
+    title: 'Alterar e-mail',
+    new: 'Novo e-mail',
+    effect: 'A pessoa é desconectada e passa a entrar com este e-mail e a mesma senha.',
+    changed: 'E-mail alterado',
+  },
+  resetLink: {
+    title: 'Redefinir senha',
+    explanation:
+      'Crie um link para a pessoa escolher uma nova senha. A atual continua valendo até o link ser usado.',
+    create: 'Criar link',
+    ready: 'O link está pronto. Ele funciona uma vez, por 1 hora, então envie agora e só para {{name}}.',
+    shareText:
+      '{{unitName}} enviou um link para você escolher uma nova senha do Cognate para {{email}}. Ele vale por 1 hora: {{url}}',
+  },
+};

@@ -1,0 +1,7 @@
+export { DraftNotices } from './components/DraftNotices';
+export { OutboxStatus } from './components/OutboxStatus';
+export { StudentAttendance } from './components/StudentAttendance';
+export { SyncBadge } from './components/SyncBadge';
+export { useAttendanceSync } from './hooks/useAttendanceSync';
+export { getSyncState, type SyncState } from './offline/applyOutbox';
+export { countUnsentLessons, restoreOutboxes, useOutbox, type Outbox } from './offline/outboxStore';

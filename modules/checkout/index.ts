@@ -1,0 +1,1 @@
+export { TransferNotice } from './components/TransferNotice';

@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_PAGE_SIZE, useAllPages } from '@/common/api/hooks/useAllPages';
+import { useApiList } from '@/common/api/hooks/useApiList';
+import { Notice } from '@/common/components/content/Notice';
+import { Chip, ChipRow } from '@/common/components/controls/Chip';
+import { Toolbar } from '@/common/components/layout/Screen';
+import { PagedList } from '@/common/components/lists/PagedList';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { addCalendarDays, getWeekStart } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useSession } from '@/common/session/useSession';
+import { PersonPickerSheet, type PersonReference } from '@/modules/people';
+import { useLessonActions } from '../../hooks/useLessonActions';
+import { LessonRow } from './LessonRow';
+import { WeekStrip } from './WeekStrip';
+
+const spans = ['day', 'week'] as const;
+
+/** The body of a Screen. With `teacherId` it shows that teacher; without, staff can filter by any teacher. */
+export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
+  const { t } = useTranslation('classes');
+  const { getToday, formatRelativeDate, formatDateRange } = useFormatter();
+  const canFilter = useSession().audience === 'staff' && !teacherId;
+  const [date, setDate] = useState(getToday);
+  const [span, setSpan] = useState<(typeof spans)[number]>(teacherId ? 'week' : 'day');
+  const [teacher, setTeacher] = useState<PersonReference | null>(null);
+  const teacherPicker = useDisclosure();
+  const { openActions, sheet } = useLessonActions();
+
+  const week = { from: getWeekStart(date), to: addCalendarDays(getWeekStart(date), 6) };
+  const lessons = useAllPages(
+    useApiList('/lessons', { query: { ...week, teacherId: teacherId ?? teacher?.id, limit: MAX_PAGE_SIZE } }),
+  );
+  const { from, to } = span === 'week' ? week : { from: date, to: date };
+  const holidays = useApiList('/holidays', { query: week }).items.filter(
+    (holiday) => holiday.startDate <= to && holiday.endDate >= from,
+  );
+  const shownLessons = lessons.items.filter((lesson) => lesson.date >= from && lesson.date <= to);
+
+  const createAction = { label: t('create'), onPress: () => router.push('/classes/new') };
+  const holidayNotices = holidays.map(({ id, name, startDate, endDate }) => (
+    <Notice
+      key={id}
+      tone="accent"
+      icon="sunny-outline"
+      message={joinDetails(name, formatDateRange(startDate, endDate))}
+    />
+  ));
+
+  return (
+    <>
+      <Toolbar>
+        <WeekStrip
+          date={date}
+          highlightsDate={span === 'day'}
+          countLessons={(day) =>
+            lessons.items.filter((lesson) => lesson.date === day && lesson.status !== 'cancelled').length
+          }
+          onChange={setDate}
+          onSelectDay={(day) => {
+            setDate(day);
+            setSpan('day');
+          }}
+        />
+        <ChipRow>
+          {spans.map((value) => (
+            <Chip
+              key={value}
+              label={t(`calendar.${value}`)}
+              isSelected={value === span}
+              onPress={() => setSpan(value)}
+            />
+          ))}
+          {canFilter && teacher && (
+            <Chip label={teacher.fullName} icon="close" isSelected onPress={() => setTeacher(null)} />
+          )}
+          {canFilter && !teacher && (
+            <Chip
+              label={t('calendar.fields.teacher')}
+              icon="person-outline"
+              hasMenu
+              onPress={teacherPicker.open}
+            />
+          )}
+        </ChipRow>
+      </Toolbar>
+      <PagedList
+        key={`${from} ${to}`}
+        list={{ ...lessons, items: shownLessons }}
+        header={holidays.length > 0 && holidayNotices}
+        getKey={(lesson) => lesson.id}
+        getGroupTitle={(lesson) => formatRelativeDate(lesson.date)}
+        renderRow={(lesson) => (
+          <LessonRow
+            lesson={lesson}
+            hidesTeacher={teacherId !== undefined}
+            onPress={() => router.push(`/lessons/${lesson.id}`)}
+            onOpenActions={openActions}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="calendar"
+            title={t(`calendar.empty.${span}`)}
+            message={t('calendar.empty.message')}
+            action={canFilter ? createAction : undefined}
+          />
+        }
+      />
+      {sheet}
+      {teacherPicker.isOpen && (
+        <PersonPickerSheet
+          kind="teacher"
+          title={t('calendar.fields.teacher')}
+          onClose={teacherPicker.close}
+          onSelect={(person) => {
+            teacherPicker.close();
+            setTeacher(person);
+          }}
+        />
+      )}
+    </>
+  );
+}

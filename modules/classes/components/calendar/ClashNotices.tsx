@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Notice } from '@/common/components/content/Notice';
+import { useFormatter } from '@/common/format/useFormatter';
+
+function getClashKind({ sharesTeacher, sharesRoom }: Schemas['Clash']): 'both' | 'teacher' | 'room' {
+  if (sharesTeacher && sharesRoom) return 'both';
+  return sharesTeacher ? 'teacher' : 'room';
+}
+
+export function ClashNotices({ clashes }: { clashes: Schemas['Clash'][] }): ReactElement[] {
+  const { t } = useTranslation('classes');
+  const { formatDate } = useFormatter();
+  return clashes.map((clash) => {
+    const conflict = t(`calendar.clash.${getClashKind(clash)}`, { className: clash.className });
+    const extent = t('calendar.clash.extent', {
+      count: clash.lessonCount,
+      date: formatDate(clash.firstDate),
+    });
+    return <Notice key={clash.classId} tone="warning" message={`${conflict} ${extent}`} />;
+  });
+}

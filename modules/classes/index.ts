@@ -1,0 +1,10 @@
+export { LessonRow } from './components/calendar/LessonRow';
+export { ClassFields } from './components/ClassFields';
+export { ClassLessons } from './components/ClassLessons';
+export { ClassOverview } from './components/ClassOverview';
+export { ClassField } from './components/ClassPicker';
+export { LevelTile } from './components/LevelTile';
+export type { ClassFormControl } from './components/SlotFields';
+export { TeacherSchedule } from './components/TeacherSchedule';
+export { useLessonActions } from './hooks/useLessonActions';
+export { classFormSchema, toClassFormValues, type ClassInput } from './validation/classForm';

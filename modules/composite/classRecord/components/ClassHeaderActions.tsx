@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import type { Schemas } from '@/common/api/types';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { goBack } from '@/common/components/layout/ScreenHeader';
+import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+
+export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
+  const { t } = useTranslation(['classes', 'common']);
+  const confirm = useConfirm();
+  const menu = useDisclosure();
+  const { id, name } = schoolClass;
+  const isClosed = schoolClass.status === 'closed';
+  const reopenClass = useApiMutation('post', '/classes/{id}/reopen', {
+    onSuccess: () => showToast(t('reopen.done')),
+    onError: showErrorToast,
+  });
+  const deleteClass = useApiMutation('delete', '/classes/{id}', {
+    onSuccess() {
+      showToast(t('delete.done'));
+      goBack();
+    },
+    onError: showErrorToast,
+  });
+
+  async function confirmAction(action: 'reopen' | 'delete'): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t(`${action}.title`, { name }),
+      message: t(`${action}.message`),
+      confirmLabel: t(action === 'reopen' ? 'reopen.confirm' : 'common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) (action === 'reopen' ? reopenClass : deleteClass).mutate({ path: { id } });
+  }
+
+  const actions: (SheetAction | false)[] = [
+    {
+      label: t('detail.renew'),
+      description: t('detail.renewDescription'),
+      icon: 'repeat-outline',
+      onPress: () => router.push(`/classes/${id}/renew`),
+    },
+    !isClosed && {
+      label: t('detail.close'),
+      description: t('detail.closeDescription'),
+      icon: 'ribbon-outline',
+      onPress: () => router.push(`/classes/${id}/close`),
+    },
+    isClosed && {
+      label: t('reopen.action'),
+      icon: 'lock-open-outline',
+      onPress: () => confirmAction('reopen'),
+    },
+    {
+      label: t('delete.action'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => confirmAction('delete'),
+    },
+  ];
+
+  return (
+    <>
+      {!isClosed && (
+        <IconButton
+          icon="create-outline"
+          label={t('common:edit')}
+          onPress={() => router.push(`/classes/${id}/edit`)}
+        />
+      )}
+      <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
+      {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
+import type { IconName } from '@/common/components/content/Icon';
+import { Notice } from '@/common/components/content/Notice';
+import { Button } from '@/common/components/controls/Button';
+import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
+import { Row } from '@/common/components/layout/Layout';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { useSession } from '@/common/session/useSession';
+import { ClassLessons, ClassOverview } from '@/modules/classes';
+import { ClassRoster } from '@/modules/enrolments';
+import { ClassBooksSection } from '@/modules/orders';
+import { ClassHeaderActions } from '../components/ClassHeaderActions';
+
+function ClassShortcuts({
+  schoolClass: { id, status, nextClass },
+}: {
+  schoolClass: Schemas['Class'];
+}): ReactElement {
+  const { t } = useTranslation(['classes', 'enrolments']);
+  const isStaff = useSession().audience === 'staff';
+  const isOver = status === 'ended' || status === 'closed';
+  const renderShortcut = (label: string, icon: IconName, href: string): ReactElement => (
+    <Button label={label} icon={icon} variant="tonal" size="small" grows onPress={() => router.push(href)} />
+  );
+
+  return (
+    <>
+      {isStaff && status === 'ended' && (
+        <Notice
+          tone="warning"
+          message={t('detail.endedNotice')}
+          action={{ label: t('detail.close'), onPress: () => router.push(`/classes/${id}/close`) }}
+        />
+      )}
+      <Row gap="sm" align="stretch" wraps>
+        {isStaff &&
+          !isOver &&
+          renderShortcut(t('enrolments:enrol'), 'person-add-outline', `/enrolments/new?classId=${id}`)}
+        {isStaff &&
+          isOver &&
+          !nextClass &&
+          renderShortcut(t('detail.renew'), 'repeat-outline', `/classes/${id}/renew`)}
+        {renderShortcut(t('detail.grades'), 'ribbon-outline', `/classes/${id}/gradebook`)}
+      </Row>
+    </>
+  );
+}
+
+/** The `tab` parameter of the route selects the students, the lessons or the books. */
+export function ClassDetailScreen(): ReactElement {
+  const { t } = useTranslation('classes');
+  const { audience, unit } = useSession();
+  const isStaff = audience === 'staff';
+  const hasCatalogue = isStaff && unit.parentUnitId !== null;
+  const { id, tab = 'students' } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const classQuery = useApiQuery('/classes/{id}', { path: { id } });
+  const tabs = ['students', 'lessons', ...(hasCatalogue ? (['books'] as const) : [])] as const;
+  const tabOptions = tabs.map((value) => ({
+    value,
+    label: t(`detail.${value}`),
+  }));
+
+  return (
+    <ScrollScreen
+      isReadOnlyOffline={isStaff}
+      actions={isStaff && hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
+    >
+      <QueryView query={classQuery} skeleton={['heading', 'tiles', 'card', 5]}>
+        {(schoolClass) => (
+          <>
+            <ClassOverview schoolClass={schoolClass} />
+            <ClassShortcuts schoolClass={schoolClass} />
+            <SegmentedControl
+              options={tabOptions}
+              value={tab}
+              onChange={(value) => router.setParams({ tab: value })}
+            />
+            {tab === 'students' && <ClassRoster schoolClass={schoolClass} />}
+            {tab === 'lessons' && <ClassLessons schoolClass={schoolClass} />}
+            {tab === 'books' && <ClassBooksSection classId={id} />}
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,107 @@
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '@/common/components/content/Avatar';
+import { Icon, type IconName } from '@/common/components/content/Icon';
+import { Text } from '@/common/components/content/Text';
+import { Touchable } from '@/common/components/controls/Touchable';
+import { Column, Row } from '@/common/components/layout/Layout';
+import { showErrorToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
+import { selectUnit } from '@/common/session/sessionActions';
+import { useSession } from '@/common/session/useSession';
+import { sizes, spacing, type ColorRole } from '@/common/theme';
+import { drawerItems } from '../drawerItems';
+import { useSignOut } from '../hooks/useSignOut';
+
+interface DrawerRowProps {
+  label: string;
+  icon: IconName;
+  color?: ColorRole;
+  onPress(): void;
+}
+
+function DrawerRow({ label, icon, color, onPress }: DrawerRowProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Icon name={icon} size="lg" color={color} />
+      <Text variant="row" color={color} shrinks>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
+  isOpen: boolean;
+}
+
+// Memoized, since the navigator renders its drawer for every change of tab.
+export const DrawerContent = memo(function DrawerContent({
+  navigation,
+  isOpen,
+}: DrawerContentProps): ReactElement {
+  const { t } = useTranslation(['navigation', 'common']);
+  const insets = useSafeAreaInsets();
+  const { user, unit, audience } = useSession();
+  const signOut = useSignOut();
+  const items = drawerItems.filter(
+    (item) => item.audiences.includes(audience) && (!item.needsNetwork || unit.parentUnitId),
+  );
+
+  function openScreen(href: string): void {
+    navigation.closeDrawer();
+    router.push(href);
+  }
+
+  function returnToNetwork(): void {
+    navigation.closeDrawer();
+    selectUnit(null).catch(showErrorToast);
+  }
+
+  return (
+    <ScrollView
+      aria-hidden={!isOpen}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.md },
+      ]}
+    >
+      <Row style={styles.profile}>
+        <Avatar name={user.displayName} size="large" />
+        <Column gap="xxs" grows>
+          <Text variant="section" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <Text variant="secondary" color="secondaryText" numberOfLines={2}>
+            {joinDetails(t(`common:roles.${user.role}`), unit.name)}
+          </Text>
+        </Column>
+      </Row>
+      {user.role === 'franchisor' && audience === 'staff' && (
+        <DrawerRow label={t('backToNetwork')} icon="arrow-back" color="primary" onPress={returnToNetwork} />
+      )}
+      {items.map(({ label, icon, href }) => (
+        <DrawerRow key={href} label={t(label)} icon={icon} onPress={() => openScreen(href)} />
+      ))}
+      <View style={styles.spacer} />
+      <DrawerRow label={t('signOut')} icon="log-out-outline" color="error" onPress={signOut} />
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.xl },
+  profile: { marginBottom: spacing.xl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xs,
+  },
+  spacer: { flexGrow: 1, minHeight: spacing.lg },
+});

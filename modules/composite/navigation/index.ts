@@ -1,0 +1,2 @@
+export { useSignOut } from './hooks/useSignOut';
+export { audiences } from './screenAccess';

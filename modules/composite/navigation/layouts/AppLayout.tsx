@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { startLiveUpdates } from '@/common/live/startLiveUpdates';
+import { reloadUser } from '@/common/session/sessionActions';
+import { useIsSignedIn, useSession } from '@/common/session/useSession';
+import { useAttendanceSync } from '@/modules/attendance';
+import { useLanguageSync } from '@/modules/settings';
+import { screenAccess } from '../screenAccess';
+
+/** Keeps the stored user and unit current. Offline, the stored ones remain in use. */
+function useUserReload(): void {
+  useEffect(() => {
+    const reloadUserIgnoringErrors = (): void => void reloadUser().catch(() => undefined);
+    reloadUserIgnoringErrors();
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && reloadUserIgnoringErrors(),
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+function SignedInStack(): ReactElement {
+  const { audience } = useSession();
+  useUserReload();
+  useAttendanceSync();
+  useLanguageSync();
+  useEffect(startLiveUpdates, []);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(drawer)" />
+      {Object.entries(screenAccess).map(([name, { audiences, isModal }]) => (
+        <Stack.Protected key={name} guard={audiences.includes(audience)}>
+          <Stack.Screen name={name} options={isModal ? { presentation: 'fullScreenModal' } : undefined} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
+/** Unmounts every screen as soon as the session ends, so no screen renders without a user. */
+export function AppLayout(): ReactElement | null {
+  return useIsSignedIn() ? <SignedInStack /> : null;
+}

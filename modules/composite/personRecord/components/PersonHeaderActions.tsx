@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { usePrivacyActions } from '@/modules/privacy';
+import { useRemovePerson } from '../hooks/useRemovePerson';
+
+/** The guardian, then the person, leaving out whoever has no phone. */
+function listPhoneContacts(person: Schemas['Person']): { name: string; phone: string }[] {
+  return [person.guardian, person].flatMap((contact) =>
+    contact?.phone ? { name: contact.fullName, phone: contact.phone } : [],
+  );
+}
+
+export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
+  const { t } = useTranslation(['people', 'common']);
+  const { formatPhone } = useFormatter();
+  const removePerson = useRemovePerson(person);
+  const openUrl = useOpenUrl();
+  const menu = useDisclosure();
+  const privacyActions = usePrivacyActions(person);
+  const contacts = listPhoneContacts(person);
+  const [mainContact] = contacts;
+
+  const actions: (SheetAction | false)[] = [
+    ...contacts.map(({ name, phone }): SheetAction => ({
+      label: t('call', { name }),
+      description: formatPhone(phone),
+      icon: 'call-outline',
+      onPress: () => openUrl(`tel:${phone}`),
+    })),
+    ...privacyActions,
+    !person.archivedAt && {
+      label: t('deletion.action'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: removePerson,
+    },
+  ];
+
+  return (
+    <>
+      {mainContact && (
+        <IconButton
+          icon="logo-whatsapp"
+          label={t('openWhatsApp', { name: mainContact.name })}
+          onPress={() => openUrl(createWhatsAppUrl(mainContact.phone))}
+        />
+      )}
+      {!person.anonymizedAt && (
+        <IconButton
+          icon="create-outline"
+          label={t('common:edit')}
+          onPress={() => router.push(`/people/${person.id}/edit`)}
+        />
+      )}
+      <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
+      {menu.isOpen && <ActionSheet title={person.fullName} actions={actions} onClose={menu.close} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Section } from '@/common/components/layout/Section';
+import { TeacherSchedule } from '@/modules/classes';
+import { PersonProfile } from './PersonProfile';
+
+export function TeacherSections({ teacher }: { teacher: Schemas['Person'] }): ReactElement {
+  const { t } = useTranslation('people');
+  return (
+    <>
+      <TeacherSchedule teacher={teacher} />
+      <Section title={t('sections.profile')}>
+        <PersonProfile person={teacher} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Icon, type IconName } from '@/common/components/content/Icon';
+import { Text } from '@/common/components/content/Text';
+import { BrandCard } from '@/common/components/layout/Card';
+import { Row } from '@/common/components/layout/Layout';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { spacing } from '@/common/theme';
+
+function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <Row gap="xs" style={{ maxWidth: '100%' }}>
+      <Icon name={icon} size="sm" color="onBrandSecondary" />
+      <Text variant="secondary" color="onBrandSecondary" shrinks>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+interface NextLessonCardProps {
+  lesson: Schemas['Lesson'] | null;
+  /** Names the class beside the topic, for a student who has several. */
+  showsClassName: boolean;
+}
+
+export function NextLessonCard({ lesson, showsClassName }: NextLessonCardProps): ReactElement {
+  const { t } = useTranslation('portal');
+  const { formatRelativeDate } = useFormatter();
+  return (
+    <BrandCard style={{ padding: spacing.xl }}>
+      <Text variant="secondary" color="onBrandSecondary">
+        {joinDetails(t('home.nextLesson'), lesson && formatRelativeDate(lesson.date))}
+      </Text>
+      {lesson && (
+        <Text variant="figure" color="onBrand">
+          {lesson.start}
+        </Text>
+      )}
+      <Text variant="section" color="onBrand">
+        {lesson ? (lesson.topic ?? lesson.className) : t('home.noLesson')}
+      </Text>
+      {lesson && (
+        <Row wraps style={{ marginTop: spacing.sm, rowGap: spacing.xs }}>
+          {showsClassName && lesson.topic ? (
+            <LessonFact icon="school-outline" text={lesson.className} />
+          ) : null}
+          {lesson.room ? <LessonFact icon="location-outline" text={lesson.room} /> : null}
+          <LessonFact icon="person-outline" text={lesson.teacherName} />
+          <LessonFact icon="time-outline" text={t('home.minutes', { minutes: lesson.minutes })} />
+        </Row>
+      )}
+    </BrandCard>
+  );
+}

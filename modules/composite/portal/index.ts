@@ -1,0 +1,1 @@
+export { PortalHomeScreen } from './screens/PortalHomeScreen';

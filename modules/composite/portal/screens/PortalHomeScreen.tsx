@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
+import { QueryView } from '@/common/feedback/QueryView';
+import type { SkeletonBlock } from '@/common/feedback/Skeleton';
+import { getFirstName, joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { LessonRow } from '@/modules/classes';
+import { ScoreBadge } from '@/modules/grades';
+import { BalanceCard } from '../components/BalanceCard';
+import { NextLessonCard } from '../components/NextLessonCard';
+import { PortalScreen } from '../components/PortalScreen';
+import { ProgressCards } from '../components/ProgressCards';
+import { usePortalStudent } from '../hooks/usePortalStudent';
+
+const homeSkeleton: SkeletonBlock[] = ['card', 'card', 'twoTiles', 3];
+
+function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement {
+  const { t } = useTranslation('portal');
+  const { formatDate } = useFormatter();
+  const { nextLesson, otherLessons } = home;
+  const transcriptLink = { label: t('transcript.title'), onPress: () => router.navigate('/transcript') };
+
+  return (
+    <>
+      <NextLessonCard lesson={nextLesson} showsClassName={home.classNames.length > 1} />
+      <BalanceCard balance={home.balanceDue} />
+      <ProgressCards home={home} />
+      <Section title={t('home.latestGrades')} action={transcriptLink}>
+        <RowGroup>
+          {home.latestScores.length === 0 && (
+            <ListRow title={t('home.noGrades')} subtitle={t('home.noGradesHint')} lineCount={2} />
+          )}
+          {home.latestScores.map(({ assessmentId, title, date, className, score }) => (
+            <ListRow
+              key={assessmentId}
+              title={title}
+              subtitle={joinDetails(formatDate(date), home.classNames.length !== 1 && className)}
+              trailing={<ScoreBadge score={score} />}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      {otherLessons.length > 0 && (
+        <Section title={t('home.comingLessons')}>
+          <RowGroup>
+            {otherLessons.map((lesson) => (
+              <LessonRow key={lesson.id} lesson={lesson} layout="date" />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function PortalHomeScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  const { user, unit } = useSession();
+  const openUrl = useOpenUrl();
+  const { student, query: portalQuery } = usePortalStudent();
+  const schoolPhone = portalQuery.data?.schoolPhone;
+  const homeQuery = useApiQuery(
+    '/students/{id}/home',
+    { path: { id: student?.id ?? '' } },
+    { enabled: student !== undefined },
+  );
+  const classNames = homeQuery.data?.classNames ?? [];
+  const classLabel =
+    classNames.length > 1 ? t('home.classCount', { count: classNames.length }) : classNames[0];
+  // With several children, the switcher names the selected one.
+  const hasOneChild = user.role === 'guardian' && portalQuery.data?.students.length === 1;
+  const childName = hasOneChild && student && getFirstName(student.fullName);
+
+  return (
+    <PortalScreen
+      skeleton={homeSkeleton}
+      isReadOnlyOffline={Boolean(homeQuery.data?.balanceDue)}
+      title={t('home.greeting', { name: getFirstName(user.displayName) })}
+      subtitle={joinDetails(childName, classLabel, unit.name)}
+      actions={
+        schoolPhone ? (
+          <IconButton
+            icon="logo-whatsapp"
+            label={t('messageSchool')}
+            onPress={() => openUrl(createWhatsAppUrl(schoolPhone))}
+          />
+        ) : null
+      }
+    >
+      {() => (
+        <QueryView query={homeQuery} skeleton={homeSkeleton}>
+          {(home) => <HomeSections home={home} />}
+        </QueryView>
+      )}
+    </PortalScreen>
+  );
+}

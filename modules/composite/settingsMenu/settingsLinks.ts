@@ -1,0 +1,56 @@
+import type { IconName } from '@/common/components/content/Icon';
+import type { TranslationKey } from '@/i18n';
+
+interface SettingsLink {
+  /** A key with its namespace, such as `'finance:settings.title'`. */
+  title: TranslationKey;
+  subtitle: TranslationKey;
+  icon: IconName;
+  href: string;
+}
+
+/** The school's settings screens, listed in Settings after the school profile. */
+export const settingsLinks: SettingsLink[] = [
+  {
+    title: 'terms:criteria.title',
+    subtitle: 'terms:criteria.subtitle',
+    icon: 'ribbon-outline',
+    href: '/settings/passing',
+  },
+  {
+    title: 'classes:calendar.holidays.title',
+    subtitle: 'classes:calendar.holidays.subtitle',
+    icon: 'sunny-outline',
+    href: '/holidays',
+  },
+  {
+    title: 'finance:autoCollection.title',
+    subtitle: 'finance:autoCollection.summary',
+    icon: 'repeat-outline',
+    href: '/settings/auto-collection',
+  },
+  {
+    title: 'checkout:details.title',
+    subtitle: 'checkout:details.subtitle',
+    icon: 'qr-code-outline',
+    href: '/settings/payment-details',
+  },
+  {
+    title: 'reminders:settings.title',
+    subtitle: 'reminders:settings.summary',
+    icon: 'alarm-outline',
+    href: '/settings/reminders',
+  },
+  {
+    title: 'messaging:connection.title',
+    subtitle: 'messaging:connection.summary',
+    icon: 'logo-whatsapp',
+    href: '/settings/whatsapp',
+  },
+  {
+    title: 'leads:assistant.title',
+    subtitle: 'leads:assistant.summary',
+    icon: 'sparkles-outline',
+    href: '/settings/assistant',
+  },
+];

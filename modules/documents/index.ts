@@ -1,0 +1,2 @@
+export { DocumentList } from './components/DocumentList';
+export { ContractAction, StudentDocumentsTab } from './components/StudentDocuments';

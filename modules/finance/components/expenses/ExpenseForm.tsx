@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
+import { Button } from '@/common/components/controls/Button';
+import { Chip } from '@/common/components/controls/Chip';
+import { Column, Row } from '@/common/components/layout/Layout';
+import { useFormatter } from '@/common/format/useFormatter';
+import { DateField } from '@/common/forms/DateField';
+import type { FormChanges } from '@/common/forms/formChanges';
+import { FormScreen } from '@/common/forms/FormScreen';
+import { MoneyField, TextField } from '@/common/forms/TextField';
+import { useAppForm } from '@/common/forms/useAppForm';
+import { allowBlank, requireAmount, requireDate, requireText } from '@/common/forms/validation';
+
+const commonCategories = ['rent', 'salaries', 'utilities', 'marketing', 'supplies', 'taxes'] as const;
+
+const expenseSchema = z.object({
+  amount: requireAmount(),
+  category: requireText(60),
+  date: requireDate(),
+  note: allowBlank(requireText(500)),
+});
+export type ExpenseInput = z.output<typeof expenseSchema>;
+
+interface ExpenseFormProps {
+  expense?: Schemas['Expense'];
+  onSubmit(input: ExpenseInput, changes: FormChanges<ExpenseInput>): Promise<void>;
+  onDelete?(): Promise<void>;
+  /** Lets the screen close without asking about unsaved input. */
+  isDeleted?: boolean;
+}
+
+export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseFormProps): ReactElement {
+  const { t } = useTranslation('finance');
+  const { formatDecimalInput, getToday } = useFormatter();
+  const usedCategories = useApiQuery('/expenses/categories', {}).data?.categories ?? [];
+  const form = useAppForm({
+    schema: expenseSchema,
+    defaultValues: {
+      amount: formatDecimalInput(expense?.amount),
+      category: expense?.category ?? '',
+      date: expense?.date ?? getToday(),
+      note: expense?.note ?? '',
+    },
+    onSubmit,
+  });
+  const { control } = form;
+  const category = useWatch({ control, name: 'category' });
+  const defaultCategories = usedCategories.length < commonCategories.length ? commonCategories : [];
+  const suggestions = new Set([
+    ...usedCategories,
+    ...defaultCategories.map((key) => t(`expense.categories.${key}`)),
+  ]);
+
+  return (
+    <FormScreen
+      title={t(expense ? 'expense.edit' : 'expense.new')}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
+      needsConnection
+    >
+      <MoneyField control={control} name="amount" label={t('amount')} isLarge autoFocus={!expense} />
+      <Column gap="sm">
+        <TextField control={control} name="category" label={t('expense.category')} />
+        <Row gap="sm" wraps>
+          {[...suggestions].map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === category}
+              onPress={() => form.setValue('category', name, { shouldDirty: true, shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      </Column>
+      <DateField control={control} name="date" label={t('date')} />
+      <TextField control={control} name="note" label={t('expense.note')} enterKeyHint="done" />
+      {onDelete && (
+        <Button
+          label={t('expense.delete')}
+          icon="trash-outline"
+          variant="danger"
+          needsConnection
+          onPress={onDelete}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Badge } from '@/common/components/content/Badge';
+import type { Tone } from '@/common/theme';
+
+const toneByStatus: Record<Schemas['InvoiceStatus'], Tone> = {
+  open: 'primary',
+  partial: 'info',
+  paid: 'success',
+  cancelled: 'neutral',
+};
+
+export function InvoiceStatusBadge({ status }: { status: Schemas['InvoiceStatus'] }): ReactElement {
+  const { t } = useTranslation('finance');
+  return <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />;
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/common/components/content/Text';
+import { DateField } from '@/common/forms/DateField';
+import { MoneyField, TextField } from '@/common/forms/TextField';
+import type { InvoiceTermsValues } from '../../validation/invoiceForm';
+
+/** The discount and the installment plan, of the form in the enclosing FormProvider. */
+export function InvoiceTermsFields(): ReactElement {
+  const { t } = useTranslation('finance');
+  const { control, setValue } = useFormContext<InvoiceTermsValues>();
+  const [isPercentage, setIsPercentage] = useState(false);
+  // An enrolment can fill in a percentage while the amount field shows.
+  const hasPercentage = useWatch({ control, name: 'discountPct' }) !== '';
+  if (hasPercentage && !isPercentage) setIsPercentage(true);
+
+  function switchDiscountField(): void {
+    setValue(isPercentage ? 'discountPct' : 'discount', '', { shouldDirty: true, shouldValidate: true });
+    setIsPercentage(!isPercentage);
+  }
+
+  const discountProps = {
+    control,
+    label: t('terms.discount'),
+    labelAction: {
+      label: t(isPercentage ? 'terms.useAmount' : 'terms.usePercentage'),
+      onPress: switchDiscountField,
+    },
+  };
+
+  return (
+    <>
+      {isPercentage ? (
+        <TextField
+          {...discountProps}
+          name="discountPct"
+          kind="decimal"
+          leading={<Text color="secondaryText">%</Text>}
+        />
+      ) : (
+        <MoneyField {...discountProps} name="discount" />
+      )}
+      <TextField
+        control={control}
+        name="installmentCount"
+        kind="integer"
+        label={t('terms.installmentCount')}
+      />
+      <DateField
+        control={control}
+        name="firstDueDate"
+        label={t('terms.firstDueDate')}
+        hint={t('terms.firstDueDateHint')}
+      />
+    </>
+  );
+}

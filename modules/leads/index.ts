@@ -1,0 +1,2 @@
+export { getSourceLabel } from './leadSources';
+export { colorByStage, leadStages, type LeadStage } from './leadStages';

@@ -1,0 +1,3 @@
+export { ConnectionNotice } from './components/ConnectionNotice';
+export { CopyableText } from './components/CopyableText';
+export { MessageBubble } from './components/MessageBubble';

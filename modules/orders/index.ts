@@ -1,0 +1,2 @@
+export { ClassBooksSection } from './components/ClassBooksSection';
+export { CreditBalanceCard } from './components/CreditBalanceCard';

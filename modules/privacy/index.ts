@@ -1,0 +1,1 @@
+export { usePrivacyActions } from './usePrivacyActions';

@@ -1,0 +1,1 @@
+export { SendReminderSheet } from './components/SendReminderSheet';

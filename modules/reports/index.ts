@@ -1,0 +1,1 @@
+export { CurrencyChips, findCurrencyTotals } from './components/CurrencyChips';

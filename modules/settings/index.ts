@@ -1,0 +1,2 @@
+export { useLanguageSync } from './useLanguageSync';
+export { useSaveSettings } from './useSaveSettings';

@@ -1,0 +1,1 @@
+export { LeadTaskSection, TaskSection } from './components/TaskSection';

@@ -1,0 +1,2 @@
+export { UnitPickerSheet } from './components/UnitPickerSheet';
+export { formatUtcOffset, getTimeZoneCity } from './useRegionOptions';

@@ -1,0 +1,4 @@
+export { ChangeEmailSheet } from './components/ChangeEmailSheet';
+export { PersonUsers } from './components/PersonUsers';
+export { RenameSheet } from './components/RenameSheet';
+export { UnitAdmins } from './components/UnitAdmins';

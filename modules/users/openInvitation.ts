@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { Schemas } from '@/common/api/types';
+
+/** The route parameters of the invitation form. For a guardian, `personId` is one of the linked students. */
+export type InvitationParams = {
+  role: Schemas['Role'];
+  personId?: string;
+  unitId?: string;
+  unitName?: string;
+};
+
+export function openInvitation(params: InvitationParams): void {
+  router.push({ pathname: '/users/invite', params });
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { renderScreen } from '@/test/renderScreen';
+import { InviteScreen } from './InviteScreen';
+
+const guardian = { id: '2', fullName: 'Paula Carvalho', email: 'paula@example.com' };
+const student = { id: '1', fullName: 'Bruno Carvalho', email: 'bruno@example.com', guardian };
+const invitedUser = {
+  displayName: guardian.fullName,
+  email: guardian.email,
+  unitName: 'Pinheiros',
+  language: 'pt-BR',
+  invitationUrl: 'https://school.example/auth/password?token=abc',
+  isEmailQueued: false,
+};
+const params = { role: 'guardian', personId: student.id };
+
+async function sendInvitation(response) {
+  const requests = installFakeApi({ 'GET /people/1': student, 'POST /users': response });
+  const { device } = renderScreen(InviteScreen, { params });
+  fireEvent.press(await screen.findByRole('button', { name: 'Send invitation' }));
+  return { device, requests };
+}
+
+test("a guardian's invitation goes to the guardian's email, not the student's", async () => {
+  const { requests } = await sendInvitation(invitedUser);
+  await screen.findByRole('button', { name: 'Share the link' });
+  expect(requests.find(({ route }) => route === 'POST /users').body).toMatchObject({
+    ...params,
+    email: guardian.email,
+  });
+});
+
+test('without mail configuration the screen asks to share the link', async () => {
+  await sendInvitation(invitedUser);
+  expect(await screen.findByText('Now share the link')).toBeOnTheScreen();
+});
+
+test("the shared text holds the link, in the invited user's language", async () => {
+  const { device } = await sendInvitation(invitedUser);
+  fireEvent.press(await screen.findByRole('button', { name: 'Share the link' }));
+  expect(device.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^Pinheiros convidou você.*\?token=abc$/),
+  );
+});
+
+test('a taken email is explained in the form', async () => {
+  await sendInvitation(createErrorResponse(409, 'email_taken'));
+  expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+});
+
+test('a student without a guardian leads to adding one', async () => {
+  installFakeApi({ 'GET /people/1': { ...student, guardian: null } });
+  renderScreen(InviteScreen, { params });
+  expect(await screen.findByRole('button', { name: 'Add a guardian' })).toBeOnTheScreen();
+});
