@@ -1,26 +1,7 @@
 import eslint from '@eslint/js';
-import importPlugin from 'eslint-plugin-import';
 import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
-
-// A feature imports only from its own layer and the layers before it.
-const featureLayers = [
-  ['health', 'units', 'activity', 'tasks', 'files'],
-  ['auth', 'people', 'users', 'settings'],
-  ['classes', 'finance', 'messaging'],
-  ['attendance', 'grades', 'inventory', 'documents', 'checkout'],
-  ['enrolments', 'orders', 'reminders', 'crm'],
-  ['imports', 'terms', 'privacy'],
-  ['dashboard', 'reports', 'portal'],
-];
-const toDirectory = (feature) => `./src/modules/${feature}`;
-const layerZones = featureLayers.slice(0, -1).map((features, index) => ({
-  target: features.map(toDirectory),
-  from: featureLayers
-    .slice(index + 1)
-    .flat()
-    .map(toDirectory),
-}));
+import { tableOwnershipRule } from './lint/tableOwnershipRule.js';
 
 export default defineConfig(
   { ignores: ['dist', '**/*.generated.ts'] },
@@ -41,21 +22,7 @@ export default defineConfig(
   },
   {
     files: ['src/**'],
-    extends: [importPlugin.flatConfigs.typescript],
-    settings: { 'import/resolver': { typescript: true } },
-    rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            { target: './src', from: ['./dev', './test', './bench'] },
-            { target: './src/modules/*/*ueries.ts', from: './src/modules/*/*ervice.ts' },
-            { target: './src/modules/**', from: './src/modules/*/*outes.ts' },
-            ...layerZones,
-          ],
-        },
-      ],
-    },
+    plugins: { local: { rules: { 'table-ownership': tableOwnershipRule } } },
+    rules: { 'local/table-ownership': 'error' },
   },
 );

@@ -1,10 +1,11 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
+import type { ActiveUnit } from './database/activeUnit.js';
 import type { Database } from './database/connection.js';
 import type { UserRole } from './database/schema.generated.js';
 import { runWithUnitLock, type UnitLockMode } from './database/unitLock.js';
-import type { RateLimits } from './http/rateLimits.js';
 import type { Adapters } from './integrations/adapters.js';
+import type { RateLimits } from './rateLimits.js';
 import { getUnitDate } from './values/dates.js';
 import type { Language } from './values/language.js';
 
@@ -33,16 +34,6 @@ export interface Actor {
   guardianId: string | null;
   email: string;
   displayName: string;
-  language: Language;
-}
-
-export interface ActiveUnit {
-  id: string;
-  name: string;
-  parentUnitId: string | null;
-  currency: string;
-  timeZone: string;
-  countryCode: string;
   language: Language;
 }
 

@@ -2,49 +2,53 @@ import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
 import { attendanceRoutes } from './modules/attendance/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
-import { holidayRoutes } from './modules/classes/holidayRoutes.js';
-import { lessonRoutes } from './modules/classes/lessonRoutes.js';
+import { checkoutRoutes } from './modules/checkout/routes.js';
+import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
+import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
-import { assistantRoutes } from './modules/crm/assistantRoutes.js';
-import { leadRoutes } from './modules/crm/routes.js';
-import { enrolmentRoutes } from './modules/enrolments/routes.js';
-import { delinquencyRoutes } from './modules/finance/delinquencyRoutes.js';
-import { expenseRoutes } from './modules/finance/expenseRoutes.js';
-import { invoiceRoutes } from './modules/finance/invoiceRoutes.js';
-import { paymentRoutes } from './modules/finance/paymentRoutes.js';
 import { documentRoutes } from './modules/documents/routes.js';
-import { templateRoutes } from './modules/documents/templateRoutes.js';
+import { templateRoutes } from './modules/documents/templates/templateRoutes.js';
+import { enrolmentRoutes } from './modules/enrolments/routes.js';
+import { delinquencyRoutes } from './modules/finance/delinquency/delinquencyRoutes.js';
+import { expenseRoutes } from './modules/finance/expenses/expenseRoutes.js';
+import { invoiceRoutes } from './modules/finance/invoices/invoiceRoutes.js';
+import { paymentRoutes } from './modules/finance/payments/paymentRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
-import { importRoutes } from './modules/imports/routes.js';
-import { privacyRoutes } from './modules/privacy/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
+import { assistantRoutes } from './modules/leads/assistantRoutes.js';
+import { leadRoutes } from './modules/leads/routes.js';
 import { messagingRoutes } from './modules/messaging/routes.js';
-import { catalogueRoutes } from './modules/orders/catalogueRoutes.js';
-import { creditRoutes } from './modules/orders/creditRoutes.js';
-import { orderGroupRoutes } from './modules/orders/groupRoutes.js';
+import { catalogueRoutes } from './modules/orders/catalogue/catalogueRoutes.js';
+import { creditRoutes } from './modules/orders/credit/creditRoutes.js';
+import { orderGroupRoutes } from './modules/orders/groups/groupRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
-import { checkoutRoutes } from './modules/checkout/routes.js';
-import { portalRoutes } from './modules/portal/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
+import { portalRoutes } from './modules/portal/routes.js';
 import { reminderRoutes } from './modules/reminders/routes.js';
-import { atRiskRoutes } from './modules/reports/atRiskRoutes.js';
-import { reportExportRoutes } from './modules/reports/exportRoutes.js';
+import { atRiskRoutes } from './modules/reports/atRisk/atRiskRoutes.js';
+import { reportExportRoutes } from './modules/reports/export/exportRoutes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { settingsRoutes } from './modules/settings/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { unitRoutes } from './modules/units/routes.js';
+import { passwordRoutes } from './modules/users/passwordRoutes.js';
 import { userRoutes } from './modules/users/routes.js';
-import { termRoutes } from './modules/terms/routes.js';
+import { classWorkflowRoutes } from './workflows/classes/routes.js';
+import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
+import { importRoutes } from './workflows/imports/routes.js';
+import { peopleWorkflowRoutes } from './workflows/people/routes.js';
+import { privacyRoutes } from './workflows/privacy/routes.js';
+import { termRoutes } from './workflows/terms/routes.js';
 
 export const routes: Route[] = [
-  // The lowest feature layer comes first.
   ...healthRoutes,
   ...unitRoutes,
   ...taskRoutes,
   ...activityRoutes,
   ...authRoutes,
+  ...passwordRoutes,
   ...userRoutes,
   ...settingsRoutes,
   ...peopleRoutes,
@@ -59,6 +63,9 @@ export const routes: Route[] = [
   ...documentRoutes,
   ...messagingRoutes,
   ...enrolmentRoutes,
+  ...enrolmentWorkflowRoutes,
+  ...classWorkflowRoutes,
+  ...peopleWorkflowRoutes,
   ...reminderRoutes,
   ...leadRoutes,
   ...assistantRoutes,

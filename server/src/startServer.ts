@@ -6,6 +6,7 @@ import type { Config } from './config.js';
 import type { Runtime } from './context.js';
 import { createApp } from './http/createApp.js';
 import type { Adapters } from './integrations/adapters.js';
+import { jobHandlers } from './jobHandlers.js';
 import { startWorker } from './jobs/worker.js';
 import { startLiveServer } from './live/liveServer.js';
 import { routes } from './routes.js';
@@ -44,7 +45,7 @@ export async function startServer(
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const stopLiveServer = await startLiveServer(runtime, httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
-  const stopWorker = runJobs ? await startWorker(runtime, pool) : null;
+  const stopWorker = runJobs ? await startWorker(runtime, pool, jobHandlers) : null;
 
   return {
     port: (httpServer.address() as AddressInfo).port,

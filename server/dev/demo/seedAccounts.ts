@@ -1,10 +1,11 @@
 import { hash } from '@node-rs/argon2';
 import type { Insertable } from 'kysely';
+import { authenticateAccessToken } from '../../src/access/authentication.js';
+import { toUnitContext } from '../../src/access/unitContext.js';
 import type { Context, RequestContext } from '../../src/context.js';
 import type { Units, Users } from '../../src/database/schema.generated.js';
-import { authenticateAccessToken, startSession } from '../../src/modules/auth/sessionService.js';
+import { startSession } from '../../src/modules/auth/sessionService.js';
 import { insertUnit } from '../../src/modules/units/queries.js';
-import { toUnitContext } from '../../src/modules/units/unitContext.js';
 import { DEMO_PASSWORD } from './logins.js';
 
 const passwordHash = await hash(DEMO_PASSWORD);

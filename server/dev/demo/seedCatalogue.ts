@@ -1,5 +1,5 @@
-import type { CatalogueItem } from '../../src/modules/orders/catalogueSchemas.js';
-import { createCatalogueItem } from '../../src/modules/orders/catalogueService.js';
+import type { CatalogueItem } from '../../src/modules/orders/catalogue/catalogueSchemas.js';
+import { createCatalogueItem } from '../../src/modules/orders/catalogue/catalogueService.js';
 import type { DemoNetwork } from './demoNetwork.js';
 import { random } from './random.js';
 

@@ -1,21 +1,21 @@
 import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../src/context.js';
 import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
+import { seedCheckout } from './finance/seedCheckout.js';
+import { seedFinance } from './finance/seedFinance.js';
+import { seedReminders } from './finance/seedReminders.js';
 import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
-import { seedAttendance } from './seedAttendance.js';
-import { seedCheckout } from './seedCheckout.js';
-import { seedClasses } from './seedClasses.js';
-import { seedClosings } from './seedClosings.js';
 import { seedDocuments } from './seedDocuments.js';
-import { seedGrades } from './seedGrades.js';
-import { seedFinance } from './seedFinance.js';
 import { seedInventory } from './seedInventory.js';
+import { seedLeads } from './seedLeads.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
 import { seedUsers } from './seedUsers.js';
-import { seedLeads } from './seedLeads.js';
-import { seedReminders } from './seedReminders.js';
+import { seedAttendance } from './teaching/seedAttendance.js';
+import { seedClasses } from './teaching/seedClasses.js';
+import { seedClosings } from './teaching/seedClosings.js';
+import { seedGrades } from './teaching/seedGrades.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
   await seedUnit(

@@ -1,18 +1,18 @@
 import type { RequestContext } from '../../src/context.js';
-import { findBlockers, toContract } from '../../src/modules/documents/contractService.js';
+import { findBlockers, toContract } from '../../src/modules/documents/contracts/contractService.js';
 import {
   createEnrolmentDrafts,
   queueDefaultContracts,
-} from '../../src/modules/documents/defaultContractService.js';
+} from '../../src/modules/documents/contracts/defaultContractService.js';
 import { attachDocuments } from '../../src/modules/documents/service.js';
-import { createStarterFile } from '../../src/modules/documents/starterTemplate.js';
+import { createStarterFile } from '../../src/modules/documents/templates/starterTemplate.js';
 import {
   fillTemplate,
   readTemplateFile,
   type TemplateFile,
-} from '../../src/modules/documents/templateFile.js';
-import { findDefaultTemplate } from '../../src/modules/documents/templateQueries.js';
-import { createTemplate, updateTemplate } from '../../src/modules/documents/templateService.js';
+} from '../../src/modules/documents/templates/templateFile.js';
+import { findDefaultTemplate } from '../../src/modules/documents/templates/templateQueries.js';
+import { createTemplate, updateTemplate } from '../../src/modules/documents/templates/templateService.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoNetwork, type DemoSchool } from './demoNetwork.js';
 

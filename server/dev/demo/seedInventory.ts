@@ -2,7 +2,7 @@ import type { RequestContext } from '../../src/context.js';
 import { issueMaterials } from '../../src/modules/inventory/issueService.js';
 import { receiveMaterials } from '../../src/modules/inventory/service.js';
 import { createMaterialTransaction } from '../../src/modules/inventory/transactionService.js';
-import { setClassBooks } from '../../src/modules/orders/classBookService.js';
+import { setClassBooks } from '../../src/modules/orders/catalogue/classBookService.js';
 import { getUnitSettings } from '../../src/modules/units/queries.js';
 import { backdateByDays, type DemoNetwork, type DemoSchool } from './demoNetwork.js';
 import { seedCatalogue, type DemoBook } from './seedCatalogue.js';

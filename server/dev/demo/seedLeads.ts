@@ -1,16 +1,16 @@
 import { addHours, addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../src/context.js';
-import { handOverLead } from '../../src/modules/crm/answerService.js';
-import { createFaqEntry } from '../../src/modules/crm/assistantService.js';
+import { handOverLead } from '../../src/modules/leads/answerService.js';
+import { createFaqEntry } from '../../src/modules/leads/assistantService.js';
 import {
   addInteraction,
   logInteraction,
   queueReply,
   sendStaffReply,
-} from '../../src/modules/crm/interactionService.js';
-import { updateLeadRow, type LeadRow } from '../../src/modules/crm/queries.js';
-import { registerLead } from '../../src/modules/crm/service.js';
+} from '../../src/modules/leads/interactionService.js';
+import { updateLeadRow, type LeadRow } from '../../src/modules/leads/queries.js';
+import { registerLead } from '../../src/modules/leads/service.js';
 import { raiseTask } from '../../src/modules/tasks/service.js';
 import { addCalendarDays, toInstant } from '../../src/values/dates.js';
 import type { DemoNetwork, DemoPerson, DemoSchool } from './demoNetwork.js';

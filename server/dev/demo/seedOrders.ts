@@ -1,11 +1,11 @@
 import type { RequestContext } from '../../src/context.js';
 import { cancelOrder, confirmOrder } from '../../src/modules/orders/confirmationService.js';
-import { adjustCredit, transferCredit } from '../../src/modules/orders/creditService.js';
+import { adjustCredit, transferCredit } from '../../src/modules/orders/credit/creditService.js';
 import {
   confirmOrderGroup,
   createOrderGroup,
   priceOrderGroup,
-} from '../../src/modules/orders/groupService.js';
+} from '../../src/modules/orders/groups/groupService.js';
 import type { Order, OrderInput } from '../../src/modules/orders/schemas.js';
 import { createOrder, priceOrder, receiveOrder, submitOrder } from '../../src/modules/orders/service.js';
 import { backdateByDays, type DemoNetwork } from './demoNetwork.js';

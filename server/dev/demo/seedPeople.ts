@@ -1,6 +1,6 @@
 import type { RequestContext } from '../../src/context.js';
 import type { CreatePersonInput, Person } from '../../src/modules/people/schemas.js';
-import { createPerson } from '../../src/modules/people/service.js';
+import { createPersonRecord } from '../../src/modules/people/service.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
@@ -42,7 +42,7 @@ function registerPerson(
   input: CreatePersonInput,
   daysAgo = SEMESTER_START_DAYS_AGO,
 ): Promise<Person> {
-  return createPerson(backdateContext(context, addCalendarDays(context.today, -daysAgo)), input);
+  return createPersonRecord(backdateContext(context, addCalendarDays(context.today, -daysAgo)), input);
 }
 
 /** The teacher, student and guardian who have logins. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { ActiveUnit } from '../context.js';
+import { activeUnitColumns, type ActiveUnit } from './activeUnit.js';
 import type { Database } from './connection.js';
 
 export type UnitLockMode = 'exclusive' | 'shared';
@@ -18,7 +18,7 @@ function getLimiter(unitId: string): LimitFunction {
 function lockUnit(transaction: Database, unitId: string, mode: UnitLockMode): Promise<ActiveUnit> {
   return transaction
     .selectFrom(sql<ActiveUnit>`lock_unit(${unitId}, ${mode === 'shared'})`.as('units'))
-    .select(['id', 'name', 'parentUnitId', 'currency', 'timeZone', 'countryCode', 'language'])
+    .select(activeUnitColumns)
     .executeTakeFirstOrThrow();
 }
 

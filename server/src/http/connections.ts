@@ -1,5 +1,5 @@
 import type { Request, RequestHandler, Response } from 'express';
-import { ConnectionClosedError } from './errors.js';
+import { ConnectionClosedError } from '../errors/httpErrors.js';
 
 /** Listens on the socket, because the response to a pipelined request emits no `close` before its turn. */
 export function createDisconnectSignal({ socket }: Request, response: Response): AbortSignal {

@@ -3,11 +3,11 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { Runtime } from '../context.js';
+import { HttpError } from '../errors/httpErrors.js';
 import { createStallTimeout } from './connections.js';
 import { createRouter } from './createRouter.js';
 import type { Route } from './defineRoute.js';
 import { createErrorHandler } from './errorHandler.js';
-import { HttpError } from './errors.js';
 
 /** Logs no query string, header or body, because they hold tokens and personal data. */
 function createRequestLogger(logger: Logger): RequestHandler {

@@ -1,10 +1,10 @@
 import { finished } from 'node:stream/promises';
 import { Router, type Request, type Response } from 'express';
 import { createContext, type Context, type Runtime } from '../context.js';
+import type { FairQueue } from '../FairQueue.js';
 import { getClientAddress } from './clientAddress.js';
 import { createDisconnectSignal } from './connections.js';
 import type { ProtectedRoute, PublicRoute, Route } from './defineRoute.js';
-import type { FairQueue } from './FairQueue.js';
 import { findStoredResponse, readIdempotencyKey, runIdempotently } from './idempotency.js';
 import { createRequestContext } from './requestContext.js';
 import { parseUrlInput, readInput } from './requestInput.js';

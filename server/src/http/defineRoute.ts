@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import type { Request } from 'express';
 import { z } from 'zod';
+import type { RequireRegisteredPrefix } from '../access/recordUnit.js';
 import type { Context, RequestContext } from '../context.js';
 import type { UserRole } from '../database/schema.generated.js';
 
@@ -124,14 +125,15 @@ export function defineRoute<
   TResponse extends z.ZodType = z.ZodVoid,
   TPrepared = undefined,
 >(
-  definition: RouteDefinition<RequestContext, TPath, TQuery, TBody, TResponse, TPrepared> & {
-    roles: readonly UserRole[];
-    /** Slow work that writes nothing. It runs before the transaction, and `handler` gets it as `prepared`. */
-    prepare?: (
-      context: RequestContext,
-      input: RouteInput<PathParameters<TPath>, z.output<TQuery>, z.output<TBody>>,
-    ) => Promise<TPrepared>;
-  },
+  definition: RouteDefinition<RequestContext, TPath, TQuery, TBody, TResponse, TPrepared> &
+    RequireRegisteredPrefix<TPath> & {
+      roles: readonly UserRole[];
+      /** Slow work that writes nothing. It runs before the transaction, and `handler` gets it as `prepared`. */
+      prepare?: (
+        context: RequestContext,
+        input: RouteInput<PathParameters<TPath>, z.output<TQuery>, z.output<TBody>>,
+      ) => Promise<TPrepared>;
+    },
 ): Route {
   // createRouter parses the input with the definition's own schemas before it calls the handler.
   return {

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isUnstorableValue } from '../database/constraintErrors.js';
 import { isTransientDatabaseError } from '../database/transientErrors.js';
-import { HttpError } from './errors.js';
+import { HttpError } from '../errors/httpErrors.js';
 
 // Express and its body parser mark a malformed request with a 4xx status.
 const malformedRequestSchema = z.object({ status: z.number().min(400).max(499) });

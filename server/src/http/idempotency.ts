@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
+import { subDays } from 'date-fns';
 import type { Request } from 'express';
 import { runInTransaction, type Context, type RequestContext } from '../context.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from './errors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../errors/httpErrors.js';
 import { getRawBody } from './requestInput.js';
 
 const MAX_KEY_LENGTH = 200;
@@ -99,4 +100,14 @@ export async function createRecordOnce<TContext extends Context>(
   // Anonymization erases stored results.
   if (id === null) throw new NotFoundError('record', 'of this Idempotency-Key');
   return id;
+}
+
+// An attendance batch can wait on an offline phone, with its key, for weeks.
+const IDEMPOTENCY_KEY_RETENTION_DAYS = 30;
+
+export async function deleteExpiredIdempotencyKeys({ database, now }: Context): Promise<void> {
+  await database
+    .deleteFrom('idempotencyKeys')
+    .where('createdAt', '<', subDays(now, IDEMPOTENCY_KEY_RETENTION_DAYS))
+    .execute();
 }

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import { InvalidFieldError } from './errors.js';
+import { InvalidFieldError } from '../errors/httpErrors.js';
+import { idSchema } from './schemas.js';
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(200).default(50),
@@ -45,3 +46,5 @@ export function decodeSequenceCursor(cursor: string): string {
 export function getPageLimit({ limit }: Pick<PageQuery, 'limit'>): RawBuilder<number> {
   return sql.lit(limit + 1);
 }
+
+export const nameSortKeySchema = z.tuple([z.string(), idSchema]);

@@ -1,53 +1,12 @@
 import type { Request } from 'express';
-import { sql } from 'kysely';
+import { authenticateAccessToken } from '../access/authentication.js';
+import { findRecordUnitId } from '../access/recordUnit.js';
+import { createUnitContext, toUnitContext } from '../access/unitContext.js';
 import type { Context, RequestContext } from '../context.js';
-import type { DB } from '../database/schema.generated.js';
-import { authenticateAccessToken } from '../modules/auth/sessionService.js';
-import { createUnitContext, toUnitContext } from '../modules/units/unitContext.js';
+import { ForbiddenError, NotFoundError, UnauthenticatedError } from '../errors/httpErrors.js';
 import type { ProtectedRoute } from './defineRoute.js';
-import { ForbiddenError, NotFoundError, UnauthenticatedError } from './errors.js';
 import { parsePathParameters } from './requestInput.js';
 import { idSchema } from './schemas.js';
-
-/** The table that holds the `{id}` of each path prefix. It lets a franchisor open any unit's record. */
-const tableByPathPrefix: Record<string, keyof DB> = {
-  users: 'users',
-  tasks: 'tasks',
-  people: 'people',
-  students: 'people',
-  guardians: 'guardians',
-  templates: 'templates',
-  documents: 'documents',
-  imports: 'imports',
-  classes: 'classes',
-  lessons: 'lessons',
-  holidays: 'holidays',
-  enrolments: 'enrolments',
-  assessments: 'assessments',
-  invoices: 'invoices',
-  installments: 'installments',
-  payments: 'payments',
-  'payment-notices': 'paymentNotices',
-  expenses: 'expenses',
-  leads: 'leads',
-  'faq-entries': 'faqEntries',
-  materials: 'materials',
-  'material-titles': 'materials',
-  orders: 'orders',
-};
-
-async function findRecordUnitId(
-  context: Context,
-  route: ProtectedRoute,
-  request: Request,
-): Promise<string | undefined> {
-  const table = tableByPathPrefix[route.path.split('/')[1] ?? ''];
-  const { id } = parsePathParameters(request);
-  if (!table || !id) return undefined;
-  const query = sql<{ unitId: string }>`select unit_id from ${sql.table(table)} where id = ${id}`;
-  const { rows } = await query.execute(context.database);
-  return rows[0]?.unitId;
-}
 
 function parseUnitHeader(request: Request): string | undefined {
   const header = request.get('X-Unit-Id');
@@ -64,7 +23,7 @@ async function findSelectedUnitId(
   request: Request,
 ): Promise<string | undefined> {
   if (route.path.startsWith('/units/{id}')) return parsePathParameters(request).id;
-  return parseUnitHeader(request) ?? findRecordUnitId(context, route, request);
+  return parseUnitHeader(request) ?? findRecordUnitId(context, route.path, parsePathParameters(request).id);
 }
 
 /** Authenticates the caller, checks the route's roles, and selects the unit that the request works in. */

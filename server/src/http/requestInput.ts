@@ -4,6 +4,7 @@ import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
 import type { Context } from '../context.js';
+import { ConnectionClosedError, HttpError, InvalidFieldError, NotFoundError } from '../errors/httpErrors.js';
 import {
   DEFAULT_MAX_BODY_BYTES,
   KILOBYTE,
@@ -13,7 +14,6 @@ import {
   type UploadedFile,
   type UrlInput,
 } from './defineRoute.js';
-import { ConnectionClosedError, HttpError, InvalidFieldError, NotFoundError } from './errors.js';
 import { idSchema } from './schemas.js';
 
 export const MAX_UPLOAD_BYTES = 10 * MEGABYTE;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { errorCodes } from './errorCodes.js';
+import { errorCodes } from '../errors/errorCodes.js';
 
 export const idSchema = z.guid().toLowerCase();
 

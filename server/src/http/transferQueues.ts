@@ -1,6 +1,6 @@
 import type { Request } from 'express';
+import { FairQueue } from '../FairQueue.js';
 import { DEFAULT_MAX_BODY_BYTES, type Route } from './defineRoute.js';
-import { FairQueue } from './FairQueue.js';
 
 const WAIT_LIMITS = { maxWaitingPerKey: 32, maxWaitMs: 30_000 };
 

@@ -2,13 +2,14 @@ import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context.js';
+import type { JobName } from './jobNames.js';
 import { workerPools, type WorkerPoolName } from './workerPools.js';
 
 const unitPayloadSchema = z.object({ unitId: z.string() });
 
 /** A job's name and payload. It is declared apart from its handler, so any feature can enqueue it. */
 export interface Job<TPayload> {
-  name: string;
+  name: JobName;
   payloadSchema: z.ZodType<TPayload>;
   /** Defaults to 10. A handler that throws is retried with exponential backoff. */
   maxAttempts?: number;

@@ -9,7 +9,6 @@ import type pg from 'pg';
 import { createContext, type Runtime } from '../context.js';
 import { isTransientDatabaseError } from '../database/transientErrors.js';
 import type { JobHandler } from './defineJob.js';
-import { jobHandlers } from './jobHandlers.js';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 import { workerPoolNames, workerPools, type WorkerPoolName } from './workerPools.js';
 
@@ -29,7 +28,12 @@ export function createWorkerOptions(runtime: Runtime, pool: pg.Pool, handlers: J
   };
 }
 
-function startRunner(runtime: Runtime, pool: pg.Pool, poolName: WorkerPoolName): Promise<Runner> {
+function startRunner(
+  runtime: Runtime,
+  pool: pg.Pool,
+  jobHandlers: JobHandler[],
+  poolName: WorkerPoolName,
+): Promise<Runner> {
   const handlers = jobHandlers.filter((handler) => handler.pool === poolName);
   const cronItems = handlers.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
@@ -42,7 +46,11 @@ function startRunner(runtime: Runtime, pool: pg.Pool, poolName: WorkerPoolName):
 }
 
 /** Resolves to a function that finishes the jobs in progress and stops. */
-export async function startWorker(runtime: Runtime, pool: pg.Pool): Promise<() => Promise<void>> {
+export async function startWorker(
+  runtime: Runtime,
+  pool: pg.Pool,
+  jobHandlers: JobHandler[],
+): Promise<() => Promise<void>> {
   const { database, logger } = runtime;
   // graphile-worker does not await the query that releases a job, so its failure would end the process.
   process.on('unhandledRejection', (error) => {
@@ -51,7 +59,8 @@ export async function startWorker(runtime: Runtime, pool: pg.Pool): Promise<() =
   });
 
   const runners: Runner[] = [];
-  for (const poolName of workerPoolNames) runners.push(await startRunner(runtime, pool, poolName));
+  for (const poolName of workerPoolNames)
+    runners.push(await startRunner(runtime, pool, jobHandlers, poolName));
   // A timer, because a scheduled job would wait behind stalled jobs.
   const unlockTimer = setInterval(() => {
     unlockAbandonedJobs(database).catch((error: unknown) =>

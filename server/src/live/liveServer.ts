@@ -1,8 +1,8 @@
 import type { Server } from 'node:http';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
+import { authenticateAccessToken } from '../access/authentication.js';
 import { createContext, type Runtime } from '../context.js';
-import { UnauthenticatedError } from '../http/errors.js';
-import { authenticateAccessToken } from '../modules/auth/sessionService.js';
+import { UnauthenticatedError } from '../errors/httpErrors.js';
 import { EventDispatcher, UNAUTHENTICATED_CLOSE_CODE } from './EventDispatcher.js';
 import { startListener } from './listener.js';
 import { authenticationMessageSchema } from './messages.js';

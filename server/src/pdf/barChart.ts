@@ -18,9 +18,9 @@ function getSeriesColor(seriesIndex: number): string {
 function getTicks(values: number[]): number[] {
   const minimum = Math.min(0, ...values);
   const maximum = Math.max(1, ...values);
-  const roughStep = Math.max(1, (maximum - minimum) / 5);
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
+  const unroundedStep = Math.max(1, (maximum - minimum) / 5);
+  const magnitude = 10 ** Math.floor(Math.log10(unroundedStep));
+  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= unroundedStep) ?? 10);
   const firstIndex = Math.floor(minimum / step);
   const tickCount = Math.ceil(maximum / step) - firstIndex + 1;
   return Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step);

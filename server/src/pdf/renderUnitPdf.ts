@@ -2,6 +2,7 @@ import type { UnitContext } from '../context.js';
 import { runTask } from '../subprocess/runTask.js';
 import { formatPhone } from '../values/phone.js';
 import type { PdfDefinition, PdfSchool } from './definition.js';
+import { renderPdfTask } from './subprocessTasks.js';
 
 export async function getPdfSchool({ database, unit }: UnitContext): Promise<PdfSchool> {
   const school = await database
@@ -17,5 +18,5 @@ export async function renderUnitPdf(
   context: UnitContext,
   definition: Omit<PdfDefinition, 'school'>,
 ): Promise<Buffer> {
-  return runTask(context, 'renderPdf', [{ ...definition, school: await getPdfSchool(context) }]);
+  return runTask(context, renderPdfTask, [{ ...definition, school: await getPdfSchool(context) }]);
 }

@@ -1,5 +1,5 @@
 import type { Context } from '../context.js';
-import { FairQueue } from '../http/FairQueue.js';
+import { FairQueue } from '../FairQueue.js';
 
 const MAX_WAIT_MS = 45_000;
 

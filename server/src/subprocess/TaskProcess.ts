@@ -1,8 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { HttpError } from '../http/errors.js';
+import { HttpError } from '../errors/httpErrors.js';
 import type { TaskRequest, TaskResponse } from './messages.js';
-import type { TaskName } from './tasks.js';
 
 /** A subprocess that answers one request at a time. */
 export class TaskProcess {
@@ -23,11 +22,11 @@ export class TaskProcess {
   }
 
   /** Kills the subprocess after `timeoutMs`, or when `signal` aborts. */
-  async sendRequest<TName extends TaskName>(
-    request: TaskRequest<TName>,
+  async sendRequest<TResult>(
+    request: TaskRequest,
     timeoutMs: number,
     signal?: AbortSignal,
-  ): Promise<TaskResponse<TName>> {
+  ): Promise<TaskResponse<TResult>> {
     signal?.throwIfAborted();
     const killProcess = (): void => this.killProcess();
     const timer = setTimeout(killProcess, timeoutMs);
@@ -55,7 +54,7 @@ export class TaskProcess {
   }
 
   /** A timeout or an exhausted heap ends the subprocess with a signal, and a fault in its code with an exit code. */
-  private createExitError(name: TaskName): Error {
+  private createExitError(name: string): Error {
     const { exitCode, signalCode } = this.subprocess;
     return signalCode
       ? new HttpError(400, 'file_too_complex', `${name} exceeded its time or memory limit (${signalCode})`)

@@ -1,10 +1,17 @@
-import { HttpError } from '../http/errors.js';
+import { HttpError } from '../errors/httpErrors.js';
+import type { SubprocessTask } from './defineTask.js';
 import type { TaskRequest, TaskResponse } from './messages.js';
-import { runInThisProcess } from './tasks.js';
 
-async function handleRequest({ name, taskArguments }: TaskRequest): Promise<TaskResponse> {
+async function executeTask({ declarationUrl, name, taskArguments }: TaskRequest): Promise<unknown> {
+  const tasks: Record<string, SubprocessTask<unknown[], unknown>> = await import(declarationUrl);
+  const task = Object.values(tasks).find((candidate) => candidate.name === name);
+  if (!task) throw new Error(`${declarationUrl} exports no task named ${name}`);
+  return (await task.loadFunction())(...taskArguments);
+}
+
+async function handleRequest(request: TaskRequest): Promise<TaskResponse> {
   try {
-    return { result: await runInThisProcess(name, taskArguments) };
+    return { result: await executeTask(request) };
   } catch (error) {
     if (!(error instanceof HttpError)) return { error };
     const { status, code, message, details } = error;

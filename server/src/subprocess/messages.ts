@@ -1,13 +1,12 @@
-import type { HttpError } from '../http/errors.js';
-import type { TaskArguments, TaskName, TaskResult } from './tasks.js';
+import type { HttpError } from '../errors/httpErrors.js';
+import type { TaskReference } from './defineTask.js';
 
-export interface TaskRequest<TName extends TaskName = TaskName> {
-  name: TName;
-  taskArguments: TaskArguments<TName>;
+export interface TaskRequest extends TaskReference {
+  taskArguments: unknown[];
 }
 
 /** A cloned error loses its class and its own fields, so an HttpError is sent as plain data. */
-export type TaskResponse<TName extends TaskName = TaskName> =
-  | { result: TaskResult<TName> }
+export type TaskResponse<TResult = unknown> =
+  | { result: TResult }
   | { httpError: Pick<HttpError, 'status' | 'code' | 'message' | 'details'> }
   | { error: unknown };

@@ -1,8 +1,8 @@
-import { HttpError } from '../http/errors.js';
-import { SerialQueue, type QueueContext } from './SerialQueue.js';
+import { HttpError } from '../errors/httpErrors.js';
+import type { SubprocessTask } from './defineTask.js';
 import type { TaskRequest, TaskResponse } from './messages.js';
+import { SerialQueue, type QueueContext } from './SerialQueue.js';
 import { TaskProcess } from './TaskProcess.js';
-import type { TaskArguments, TaskName, TaskResult } from './tasks.js';
 
 const SMALL_TASK_TIMEOUT_MS = 30_000;
 const LARGE_TASK_TIMEOUT_MS = 100_000;
@@ -15,10 +15,10 @@ const largeTaskQueue = new SerialQueue({ maxWaitingPerUnit: 6 });
 let sharedProcess: TaskProcess | undefined;
 let idleTimer: NodeJS.Timeout | undefined;
 
-async function requestFromSharedProcess<TName extends TaskName>(
-  request: TaskRequest<TName>,
+async function requestFromSharedProcess<TResult>(
+  request: TaskRequest,
   signal?: AbortSignal,
-): Promise<TaskResponse<TName>> {
+): Promise<TaskResponse<TResult>> {
   clearTimeout(idleTimer);
   if (!sharedProcess?.isRunning) sharedProcess = new TaskProcess();
   try {
@@ -28,10 +28,10 @@ async function requestFromSharedProcess<TName extends TaskName>(
   }
 }
 
-async function requestFromNewProcess<TName extends TaskName>(
-  request: TaskRequest<TName>,
+async function requestFromNewProcess<TResult>(
+  request: TaskRequest,
   signal?: AbortSignal,
-): Promise<TaskResponse<TName>> {
+): Promise<TaskResponse<TResult>> {
   const taskProcess = new TaskProcess();
   try {
     return await taskProcess.sendRequest(request, LARGE_TASK_TIMEOUT_MS, signal);
@@ -44,16 +44,20 @@ async function requestFromNewProcess<TName extends TaskName>(
  * Runs a task in a subprocess, so that it blocks no request. A process takes some hundred milliseconds to start,
  * so small tasks share one. A large task gets its own, whose memory is released afterwards.
  */
-export async function runTask<TName extends TaskName>(
+export async function runTask<TArguments extends unknown[], TResult>(
   context: QueueContext,
-  name: TName,
-  taskArguments: TaskArguments<TName>,
+  { declarationUrl, name }: SubprocessTask<TArguments, TResult>,
+  taskArguments: NoInfer<TArguments>,
   { isLarge = false } = {},
-): Promise<TaskResult<TName>> {
-  const request = { name, taskArguments };
+): Promise<TResult> {
+  const request = { declarationUrl, name, taskArguments };
   const response = isLarge
-    ? await largeTaskQueue.runOperation(context, () => requestFromNewProcess(request, context.signal))
-    : await smallTaskQueue.runOperation(context, () => requestFromSharedProcess(request, context.signal));
+    ? await largeTaskQueue.runOperation(context, () =>
+        requestFromNewProcess<TResult>(request, context.signal),
+      )
+    : await smallTaskQueue.runOperation(context, () =>
+        requestFromSharedProcess<TResult>(request, context.signal),
+      );
   if ('result' in response) return response.result;
   if ('error' in response) throw response.error;
   const { status, code, message, details } = response.httpError;

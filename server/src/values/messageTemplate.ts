@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { InvalidFieldError } from '../http/errors.js';
+import { InvalidFieldError } from '../errors/httpErrors.js';
 
 export const messageTags = ['payer.fullName', 'student.fullName', 'unit.name', 'amount', 'dueDate'] as const;
 export type MessageTagValues = Record<(typeof messageTags)[number], string>;

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { ConflictError, InvalidFieldError } from '../http/errors.js';
+import { ConflictError, InvalidFieldError } from '../errors/httpErrors.js';
 import { getLocale, type Language } from './language.js';
 
 /** The exclusive limit of `amountSchema`. It also bounds the totals that are calculated from such amounts. */

@@ -1,5 +1,5 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import { InvalidFieldError } from '../http/errors.js';
+import { InvalidFieldError } from '../errors/httpErrors.js';
 
 /** The E.164 form of a number typed as in `countryCode`, or null when it is not a valid number. */
 export function toE164(phone: string, countryCode: string): string | null {

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ALL_ROLES } from '../../src/http/defineRoute.js';
 import { routes } from '../../src/routes.js';
-import { createTestSchool } from '../factories/accounts.js';
+import { createTestSchool } from '../factories/users.js';
 import { createTestClient } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { accessCases, sendRequest } from './accessCases.js';

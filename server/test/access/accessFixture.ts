@@ -1,5 +1,5 @@
-import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
+import { createTestSchool, createTestUnit, loginAsRole } from '../factories/users.js';
 import type { TestServer } from '../support/testServer.js';
 
 async function createMembers(server: TestServer, admin) {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { loginAsRole } from '../factories/accounts.js';
 import {
   createTestClassroom,
   EARLY_MARK_TIME,
@@ -8,6 +7,7 @@ import {
   saveTestMarks,
 } from '../factories/attendance.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
+import { loginAsRole } from '../factories/users.js';
 import { DEFAULT_TEST_TIME } from '../support/FakeClock.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

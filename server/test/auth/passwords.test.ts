@@ -6,7 +6,7 @@ import {
   inviteTestUser,
   loginAsRole,
   readLinkToken,
-} from '../factories/accounts.js';
+} from '../factories/users.js';
 import { openAuthenticatedSocket } from '../support/liveSocket.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,9 +1,9 @@
 import { hash } from '@node-rs/argon2';
 import { expect, test } from 'vitest';
-import { createTestUnit, loginAsRole } from '../factories/accounts.js';
-import { waitForBlockedBackend } from '../support/waitForBlockedBackend.js';
+import { createTestUnit, loginAsRole } from '../factories/users.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
+import { waitForBlockedBackend } from '../support/waitForBlockedBackend.js';
 
 const server = await startTestServer({ environment: { TRUSTED_PROXY_COUNT: '1' } });
 const client = createTestClient(server);

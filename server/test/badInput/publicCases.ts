@@ -1,6 +1,6 @@
 import type { AccessCases } from '../access/accessFixture.js';
-import { inviteTestUser } from '../factories/accounts.js';
 import { createTestDocument } from '../factories/documents.js';
+import { inviteTestUser } from '../factories/users.js';
 import { whatsAppEnvironment } from '../factories/whatsApp.js';
 import { readBody } from '../support/testClient.js';
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { createAdapters } from '../../src/integrations/createAdapters.js';
-import { updateTestSettings } from '../factories/accounts.js';
 import { createTestPayer } from '../factories/checkout.js';
 import { recordTestPayment } from '../factories/finance.js';
+import { updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

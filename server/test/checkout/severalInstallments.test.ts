@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { loginAsRole, updateTestSettings } from '../factories/accounts.js';
 import { createTestPayer } from '../factories/checkout.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, loginAsRole } from '../factories/accounts.js';
 import {
   createTestClass,
   createTestEnrolment,
@@ -8,6 +7,7 @@ import {
   markTestLesson,
 } from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
+import { createTestSchool, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { saveTestMarks } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import {
   createTestClass,
   createTestEnrolment,
@@ -8,6 +7,7 @@ import {
   markTestLesson,
 } from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

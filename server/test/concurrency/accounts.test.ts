@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { expect, test } from 'vitest';
 import { sendPasswordLink } from '../../src/modules/auth/passwordService.js';
-import { createTestNetwork, inviteTestUser, loginAsRole } from '../factories/accounts.js';
+import { createTestNetwork, inviteTestUser, loginAsRole } from '../factories/users.js';
 import { installCommitBarrier, runInterleaved } from '../support/interleave.js';
 import { createTestClient } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

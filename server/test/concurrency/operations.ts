@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createUnitContext } from '../../src/access/unitContext.js';
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
-import { createUnitContext } from '../../src/modules/units/unitContext.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestTemplate } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';

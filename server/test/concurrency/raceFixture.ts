@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { updateTestSettings } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestMaterials } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { updateTestSettings } from '../factories/users.js';
 import { createWhatsAppSchool, SENDER_PHONE } from '../factories/whatsApp.js';
 import { readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';

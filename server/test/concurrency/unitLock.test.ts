@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { runInTransaction } from '../../src/context.js';
-import { createTestNetwork, createTestSchool } from '../factories/accounts.js';
 import { createTestClassroom, saveTestMarks } from '../factories/attendance.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestMaterials } from '../factories/inventory.js';
 import { addTestCredit } from '../factories/orders.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestNetwork, createTestSchool } from '../factories/users.js';
 import { installCommitBarrier, runInterleaved } from '../support/interleave.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitForBlockedBackend } from '../support/waitForBlockedBackend.js';

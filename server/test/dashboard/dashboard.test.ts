@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClassroom, saveTestMarkSeries } from '../factories/attendance.js';
 import { recordTestPayment } from '../factories/finance.js';
 import { createTestHeldMaterial } from '../factories/inventory.js';
@@ -7,6 +6,7 @@ import { createTestFranchise, createTestOrder } from '../factories/orders.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import { createTestDebt, createTestRevenue } from '../factories/reports.js';
 import { createTestTask } from '../factories/tasks.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -16,7 +16,7 @@ function getDashboard(user) {
   return readBody(user.get('/dashboard'));
 }
 
-async function getMoneyFigures(user) {
+async function getMoneyMetrics(user) {
   return (await getDashboard(user)).currencies[0];
 }
 
@@ -26,13 +26,13 @@ describe('revenue', () => {
     await createTestRevenue(admin, '200.00', '2027-02-10');
     await createTestRevenue(admin, '999.00', '2027-02-11');
     await createTestRevenue(admin, '225.00', '2027-03-01');
-    expect(await getMoneyFigures(admin)).toMatchObject({ revenue: '225.00', revenueChangePct: 12.5 });
+    expect(await getMoneyMetrics(admin)).toMatchObject({ revenue: '225.00', revenueChangePct: 12.5 });
   });
 
   test('has no change when the previous month had none', async () => {
     const { admin } = await createTestSchool(server);
     await createTestRevenue(admin, '225.00');
-    expect((await getMoneyFigures(admin)).revenueChangePct).toBeNull();
+    expect((await getMoneyMetrics(admin)).revenueChangePct).toBeNull();
   });
 
   test('has a running total for each day so far', async () => {
@@ -40,7 +40,7 @@ describe('revenue', () => {
     server.adapters.clock.setTime('2027-03-04T15:00:00Z');
     await createTestRevenue(admin, '0.10', '2027-03-02');
     await createTestRevenue(admin, '0.20', '2027-03-04');
-    expect((await getMoneyFigures(admin)).revenueTrend).toEqual(['0.00', '0.10', '0.10', '0.30']);
+    expect((await getMoneyMetrics(admin)).revenueTrend).toEqual(['0.00', '0.10', '0.10', '0.30']);
   });
 
   test.each([
@@ -53,7 +53,7 @@ describe('revenue', () => {
       server.adapters.clock.setTime('2027-04-01T01:30:00Z');
       await createTestRevenue(admin, '250.00');
       server.adapters.clock.setTime(instant);
-      expect((await getMoneyFigures(admin)).revenue).toBe(expectedRevenue);
+      expect((await getMoneyMetrics(admin)).revenue).toBe(expectedRevenue);
     },
   );
 });
@@ -62,7 +62,7 @@ test('the overdue amount is the unpaid principal due before today', async () => 
   const { admin } = await createTestSchool(server);
   await recordTestPayment(admin, (await createTestDebt(admin, '100.00', '2027-03-09')).id, '60.00');
   await createTestDebt(admin, '500.00', '2027-03-10');
-  expect(await getMoneyFigures(admin)).toMatchObject({ overdueAmount: '40.00', overdueStudentCount: 1 });
+  expect(await getMoneyMetrics(admin)).toMatchObject({ overdueAmount: '40.00', overdueStudentCount: 1 });
 });
 
 test('new students are those who joined in the current month', async () => {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestDebt, insertTestLeads } from '../factories/reports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

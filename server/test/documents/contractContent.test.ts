@@ -1,6 +1,5 @@
 import { Footer, FootnoteReferenceRun, Header, Paragraph, Table, TableCell, TableRow, TextRun } from 'docx';
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import {
   createDocxFile,
@@ -10,6 +9,7 @@ import {
   readLinkedFile,
 } from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

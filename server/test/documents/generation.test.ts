@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import {
   createDefaultTemplate,
@@ -11,6 +10,7 @@ import {
 } from '../factories/documents.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { issueContract } from '../../src/modules/documents/defaultContractService.js';
-import { createTestSchool } from '../factories/accounts.js';
+import { issueContract } from '../../src/modules/documents/contracts/defaultContractService.js';
 import { createTestEnrolment } from '../factories/classes.js';
 import {
   createDefaultTemplate,
@@ -11,6 +10,7 @@ import {
 } from '../factories/documents.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { interceptNextTask } from '../support/interceptNextTask.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { fillTemplate } from '../../src/modules/documents/templateFile.js';
-import { createTestSchool } from '../factories/accounts.js';
+import { fillTemplate } from '../../src/modules/documents/templates/templateFile.js';
 import { createTestEnrolment } from '../factories/classes.js';
 import {
   createDefaultTemplate,
@@ -9,6 +8,7 @@ import {
   readDocxText,
   uploadTestFile,
 } from '../factories/documents.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

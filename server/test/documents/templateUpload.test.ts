@@ -1,6 +1,5 @@
 import PizZip from 'pizzip';
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import {
   createDocxFile,
   createHtmlFile,
@@ -9,6 +8,7 @@ import {
   uploadTestFile,
 } from '../factories/documents.js';
 import { createXlsxFile } from '../factories/imports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

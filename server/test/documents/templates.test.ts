@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
 import {
   createDefaultTemplate,
   createHtmlFile,
@@ -9,6 +8,7 @@ import {
   uploadTestFile,
 } from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, createTestUnit, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

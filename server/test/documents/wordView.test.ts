@@ -1,6 +1,6 @@
 import { Footer, PageNumber, Paragraph, TextRun } from 'docx';
 import { expect, test } from 'vitest';
-import { renderWordView } from '../../src/modules/documents/wordView.js';
+import { renderWordView } from '../../src/modules/documents/views/wordView.js';
 import { createDocxFile } from '../factories/documents.js';
 
 const levels = [

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { createTestHeldMaterial, createTestMaterial } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,8 +1,8 @@
 import { readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
-import { createTestSchool, loginAsRole, type TestUser } from './accounts.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from './classes.js';
 import { createTestStudent } from './people.js';
+import { createTestSchool, loginAsRole, type TestUser } from './users.js';
 
 export const EARLY_MARK_TIME = '2027-01-01T00:00:00.000Z';
 

@@ -1,7 +1,7 @@
 import type { TestServer } from '../support/testServer.js';
-import { createTestSchool, loginAsRole } from './accounts.js';
 import { createTestInvoice } from './finance.js';
 import { createTestStudent } from './people.js';
+import { createTestSchool, loginAsRole } from './users.js';
 
 /** A new school with a signed-in student who has one invoice. */
 export async function createTestPayer(server: TestServer, invoiceOverrides = {}) {

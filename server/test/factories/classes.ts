@@ -1,6 +1,6 @@
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
 import { createTestStudent, createTestTeacher } from './people.js';
+import type { TestUser } from './users.js';
 
 /** Mondays and Wednesdays at 18:00. The fake clock's today, 10 March 2027, is its 12th lesson of 44. */
 export async function createClassInput(admin: TestUser, overrides: Record<string, unknown> = {}) {

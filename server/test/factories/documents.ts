@@ -4,7 +4,7 @@ import PizZip from 'pizzip';
 import { buffer } from 'node:stream/consumers';
 import { createTestClient, readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
-import type { TestUser } from './accounts.js';
+import type { TestUser } from './users.js';
 
 export interface TestFile {
   name: string;

@@ -1,5 +1,5 @@
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
+import type { TestUser } from './users.js';
 
 /** An invoice of one item priced `amount`, in one installment due on 10 April 2027 unless overridden. */
 export function createTestInvoice(

@@ -1,5 +1,5 @@
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
+import type { TestUser } from './users.js';
 
 export function createTestAssessment(user: TestUser, classId: string, overrides = {}) {
   const input = { title: 'Speaking test', weight: 1, date: '2027-03-08', ...overrides };

@@ -1,7 +1,7 @@
 import writeExcelFile from 'write-excel-file/node';
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
 import { uploadTestFile, type TestFile } from './documents.js';
+import type { TestUser } from './users.js';
 
 export function createCsvFile(...lines: string[]): TestFile {
   return { name: 'students.csv', content: Buffer.from(lines.join('\n')) };

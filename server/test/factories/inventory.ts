@@ -1,5 +1,5 @@
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
+import type { TestUser } from './users.js';
 
 /** Receives copies of one title and returns them. */
 export async function createTestMaterials(admin: TestUser, overrides = {}) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
-import { createTestSchool, createTestUnit, loginAsRole, type TestUser } from './accounts.js';
+import { createTestSchool, createTestUnit, loginAsRole, type TestUser } from './users.js';
 
 export interface OrderParties {
   franchisor: TestUser;

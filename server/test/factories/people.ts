@@ -1,5 +1,5 @@
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
+import type { TestUser } from './users.js';
 
 export function createTestStudent(admin: TestUser, overrides = {}) {
   return readBody(admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro', ...overrides }));

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from '../support/testServer.js';
-import { createTestSchool, loginAsRole, type TestUser } from './accounts.js';
 import { enrolTestStudent, saveTestMarkSeries } from './attendance.js';
 import { createTestClass, listTestLessons } from './classes.js';
 import { createTestInvoice, recordTestPayment } from './finance.js';
 import { createScoredAssessment } from './grades.js';
 import { createTestStudent, createTestTeacher } from './people.js';
+import { createTestSchool, loginAsRole, type TestUser } from './users.js';
 
 /** Invoices `amount` to a new student and returns its only installment, with the student's id. */
 export async function createTestDebt(

@@ -1,5 +1,5 @@
 import { readBody } from '../support/testClient.js';
-import type { TestUser } from './accounts.js';
+import type { TestUser } from './users.js';
 
 export function createTestTask(admin: TestUser, overrides = {}) {
   return readBody(admin.post('/tasks', { title: 'Call the printer', ...overrides }));

@@ -3,7 +3,7 @@ import { createTextMessage, createWebhookBody } from '../../dev/whatsAppWebhook.
 import { computeWebhookSignature } from '../../src/modules/messaging/webhookService.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
-import { createTestSchool } from './accounts.js';
+import { createTestSchool } from './users.js';
 
 export const SENDER_DIGITS = '5511988887777';
 export const SENDER_PHONE = `+${SENDER_DIGITS}`;

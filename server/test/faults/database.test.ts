@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { isTransientDatabaseError } from '../../src/database/transientErrors.js';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitForBlockedBackend } from '../support/waitForBlockedBackend.js';
 

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTextMessage, createWebhookBody } from '../../dev/whatsAppWebhook.js';
+import { jobHandlers } from '../../src/jobHandlers.js';
 import { startWorker } from '../../src/jobs/worker.js';
 import { createWhatsAppSchool, postWebhook, whatsAppEnvironment } from '../factories/whatsApp.js';
 import { createTestClient, readBody } from '../support/testClient.js';
@@ -30,7 +31,7 @@ async function startStalledWorkers() {
     if (modelArguments.includes(STALLED_QUESTION)) await modelPromise;
     return answer(...modelArguments);
   });
-  const stopWorker = await startWorker(server.createContext(), server.pool);
+  const stopWorker = await startWorker(server.createContext(), server.pool, jobHandlers);
   onTestFinished(async () => {
     unblockModel();
     await stopWorker();

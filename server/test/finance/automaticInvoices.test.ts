@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { createOpeningBalanceInvoices } from '../../src/modules/finance/openingBalanceService.js';
-import { previewTuitionInvoice } from '../../src/modules/finance/tuitionService.js';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
+import { createOpeningBalanceInvoices } from '../../src/modules/finance/invoices/openingBalanceService.js';
+import { previewTuitionInvoice } from '../../src/modules/finance/invoices/tuitionService.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

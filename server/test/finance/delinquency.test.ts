@@ -1,10 +1,10 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { connectClient } from '../../src/database/connection.js';
 import { LIVE_CHANNEL, publishEvents } from '../../src/live/events.js';
-import { publishOverdueEvents } from '../../src/modules/finance/delinquencyService.js';
-import { createTestUnit, loginAsRole } from '../factories/accounts.js';
+import { publishOverdueEvents } from '../../src/modules/finance/delinquency/delinquencyService.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestUnit, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { createInvoiceFixture, TODAY, YESTERDAY } from './financeFixture.js';

@@ -1,6 +1,6 @@
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
 

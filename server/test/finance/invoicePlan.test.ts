@@ -5,7 +5,7 @@ import {
   buildInvoicePlan,
   getNextDueDate,
   splitInstallments,
-} from '../../src/modules/finance/invoicePlan.js';
+} from '../../src/modules/finance/invoices/invoicePlan.js';
 import { getCurrencyScale, sumAmounts } from '../../src/values/money.js';
 
 function buildPlan(unitPrice: string, terms = {}, currency = 'BRL') {

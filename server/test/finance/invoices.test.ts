@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
 import { createTestEnrolment } from '../factories/classes.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
+import { createTestSchool, createTestUnit, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { createInvoiceFixture, YESTERDAY } from './financeFixture.js';

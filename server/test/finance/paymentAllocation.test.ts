@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { allocatePayment } from '../../src/modules/finance/paymentAllocation.js';
+import { allocatePayment } from '../../src/modules/finance/payments/paymentAllocation.js';
 import { sumAmounts } from '../../src/values/money.js';
 import { sumBy, toAmount } from './ledgerModel.js';
 

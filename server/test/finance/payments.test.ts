@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { runInTransaction } from '../../src/context.js';
-import { recordPayment } from '../../src/modules/finance/paymentService.js';
-import { loginAsRole } from '../factories/accounts.js';
+import { recordPayment } from '../../src/modules/finance/payments/paymentService.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { createInvoiceFixture, TODAY, YESTERDAY } from './financeFixture.js';

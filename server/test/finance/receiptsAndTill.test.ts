@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { loginAsRole } from '../factories/accounts.js';
 import { recordTestPayment } from '../factories/finance.js';
+import { loginAsRole } from '../factories/users.js';
 import { readPdfText } from '../support/readPdf.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

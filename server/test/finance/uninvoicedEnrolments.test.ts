@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestInvoice } from '../factories/finance.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

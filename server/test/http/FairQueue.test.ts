@@ -1,6 +1,6 @@
 import { setImmediate as flushTasks } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { FairQueue } from '../../src/http/FairQueue.js';
+import { FairQueue } from '../../src/FairQueue.js';
 
 /** The first letter of a task's name is its key. A task runs until `finishTask`. */
 function createTestQueue(limits = {}) {

@@ -1,8 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestEnrolment, listTestLessons } from '../factories/classes.js';
 import { createHtmlFile, uploadTestFile } from '../factories/documents.js';
+import { createTestSchool } from '../factories/users.js';
 import { formatRequest, formatUpload, writeAndClose } from '../support/rawSocket.js';
 import { startTestServer } from '../support/testServer.js';
 

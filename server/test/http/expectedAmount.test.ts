@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { updateTestSettings } from '../factories/accounts.js';
 import { createTestPayer } from '../factories/checkout.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestMaterial } from '../factories/inventory.js';
@@ -9,6 +8,7 @@ import {
   createTestOrder,
   createTestOrderGroup,
 } from '../factories/orders.js';
+import { updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
+import { createTestSchool } from '../factories/users.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

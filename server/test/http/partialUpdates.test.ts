@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
-import { createTestFaqEntry, createTestLead } from '../factories/crm.js';
 import { createTestExpense } from '../factories/finance.js';
 import { createTestAssessment } from '../factories/grades.js';
 import { createTestMaterial } from '../factories/inventory.js';
+import { createTestFaqEntry, createTestLead } from '../factories/leads.js';
 import { createTestCatalogueItem, createTestFranchise } from '../factories/orders.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createCsvFile, listImportRows, previewTestImport } from '../factories/imports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { expectedRow, replaceValue } from './studentRow.js';

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
-import { matchHeaders } from '../../src/modules/imports/headers.js';
-import { createTestSchool } from '../factories/accounts.js';
+import { matchHeaders } from '../../src/workflows/imports/parsing/headers.js';
 import { createCsvFile, listImportRows, previewTestImport } from '../factories/imports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { expectedRow, header, values } from './studentRow.js';

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { commitTestImport, createCsvFile, previewTestImport } from '../factories/imports.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

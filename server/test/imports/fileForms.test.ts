@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createDocxFile, createPdfFile, uploadTestFile } from '../factories/documents.js';
 import { createCsvFile, createXlsxFile, previewTestImport } from '../factories/imports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { expectedRow, header, replaceValue, toText, values } from './studentRow.js';

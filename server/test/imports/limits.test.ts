@@ -1,6 +1,6 @@
 import PizZip from 'pizzip';
 import { expect, test } from 'vitest';
-import { readSheets } from '../../src/modules/imports/sheet.js';
+import { readSheets } from '../../src/workflows/imports/parsing/sheet.js';
 import { createCsvFile, createXlsxFile } from '../factories/imports.js';
 
 /** A workbook with a header and one student, followed by `rowsXml`. Shared string 1 is `studentName`. */

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestMaterials, postMaterialTransaction } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { recordTestPayment } from '../factories/finance.js';
 import { createTestHeldMaterial, postMaterialTransaction } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { recordTestPayment } from '../factories/finance.js';
 import {
   createTestHeldMaterial,
@@ -7,6 +6,7 @@ import {
   postMaterialTransaction,
 } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

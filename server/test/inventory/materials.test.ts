@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, loginAsRole } from '../factories/accounts.js';
 import {
   createTestHeldMaterial,
   createTestMaterial,
@@ -7,6 +6,7 @@ import {
   postMaterialTransaction,
 } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { publishEvents } from '../../src/live/events.js';
 import { createAccessFixture } from '../access/accessFixture.js';
-import { loginAsRole } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
+import { loginAsRole } from '../factories/users.js';
 import { openAuthenticatedSocket } from '../support/liveSocket.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { createTestUnit } from '../factories/accounts.js';
 import { addTestCredit, createTestFranchise, getCreditBalance } from '../factories/orders.js';
+import { createTestUnit } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

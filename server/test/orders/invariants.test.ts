@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatAmount, sumAmounts } from '../../src/values/money.js';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestMaterials, postMaterialTransaction } from '../factories/inventory.js';
 import { createTestFranchise, createTestOrder, getCreditBalance } from '../factories/orders.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClassroom } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

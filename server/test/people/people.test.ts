@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, createTestUnit, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { createTestSchool, loginAsRole } from '../factories/accounts.js';
 import { createTestPayer } from '../factories/checkout.js';
 import { createTestEnrolment } from '../factories/classes.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

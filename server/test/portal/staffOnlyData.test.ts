@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { EARLY_MARK_TIME } from '../factories/attendance.js';
-import { createTestSchool, loginAsRole } from '../factories/accounts.js';
 import { createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestMaterial, postMaterialTransaction } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,8 +1,8 @@
 import PizZip from 'pizzip';
 import { expect, test } from 'vitest';
-import { freeTextTables } from '../../src/modules/privacy/freeTextTables.js';
-import { createTestSchool } from '../factories/accounts.js';
+import { freeTextTables } from '../../src/workflows/privacy/freeTextTables.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { createUnitContext } from '../../src/access/unitContext.js';
 import { queueScheduledReminders, queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
-import { createUnitContext } from '../../src/modules/units/unitContext.js';
-import { updateTestSettings } from '../factories/accounts.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
+import { updateTestSettings } from '../factories/users.js';
 import { createWhatsAppSchool, SENDER_PHONE } from '../factories/whatsApp.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { getTranslator } from '../../src/i18n/translator.js';
 import { languageSchema } from '../../src/values/language.js';
 import { renderMessageTemplate, validateMessageTemplate } from '../../src/values/messageTemplate.js';
-import { createTestSchool } from '../factories/accounts.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

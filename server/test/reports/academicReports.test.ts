@@ -1,9 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestClassroom, saveTestMarks } from '../factories/attendance.js';
 import { createScoredAssessment } from '../factories/grades.js';
 import { createTestTeacher } from '../factories/people.js';
 import { createAcademicFixture } from '../factories/reports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { updateTestSettings } from '../factories/accounts.js';
 import { createTestClassroom, saveTestMarkSeries } from '../factories/attendance.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createScoredAssessment } from '../factories/grades.js';
+import { updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

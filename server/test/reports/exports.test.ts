@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import readExcelFile from 'read-excel-file/node';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { LARGE_REPORT_ROW_COUNT } from '../../src/modules/reports/export/exportService.js';
 import { MAX_EXPORT_ROW_COUNT } from '../../src/modules/reports/export/reportTable.js';
-import { LARGE_REPORT_ROW_COUNT } from '../../src/modules/reports/exportService.js';
-import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestExpense } from '../factories/finance.js';
 import { createTestAssessment } from '../factories/grades.js';
@@ -13,6 +12,7 @@ import {
   createTestRevenue,
   insertTestLeads,
 } from '../factories/reports.js';
+import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readPdfText } from '../support/readPdf.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

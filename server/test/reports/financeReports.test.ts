@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { createTestExpense, recordTestPayment } from '../factories/finance.js';
 import { createTestDebt, createTestRevenue } from '../factories/reports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-async function getFigures(admin, path: string, query = {}) {
+async function getMetrics(admin, path: string, query = {}) {
   return (await readBody(admin.get(`/reports/${path}`).query(query))).currencies[0];
 }
 
@@ -18,7 +18,7 @@ describe('getFinanceReport', () => {
     await createTestRevenue(admin, '0.10', '2027-03-01');
     await createTestRevenue(admin, '0.20', '2027-03-10');
     await createTestExpense(admin, { amount: '100.00', date: '2027-03-05' });
-    expect(await getFigures(admin, 'finance', { from: '2027-01-01' })).toMatchObject({
+    expect(await getMetrics(admin, 'finance', { from: '2027-01-01' })).toMatchObject({
       revenue: '333.63',
       expenses: '100.00',
       net: '233.63',
@@ -34,7 +34,7 @@ describe('getFinanceReport', () => {
     const { admin } = await createTestSchool(server);
     server.adapters.clock.setTime('2027-04-01T01:30:00Z');
     await createTestRevenue(admin, '250.00');
-    const { months } = await getFigures(admin, 'finance', { from: '2027-03-01', to: '2027-04-30' });
+    const { months } = await getMetrics(admin, 'finance', { from: '2027-03-01', to: '2027-04-30' });
     expect(months.map((month) => month.revenue)).toEqual(['250.00', '0.00']);
   });
 
@@ -43,7 +43,7 @@ describe('getFinanceReport', () => {
     await createTestRevenue(admin, '70.00');
     const payment = await createTestRevenue(admin, '250.00');
     await readBody(admin.post(`/payments/${payment.id}/reverse`, { reason: 'Wrong student' }));
-    expect((await getFigures(admin, 'finance')).revenue).toBe('70.00');
+    expect((await getMetrics(admin, 'finance')).revenue).toBe('70.00');
   });
 
   test('sums expenses by category, the largest first', async () => {
@@ -51,7 +51,7 @@ describe('getFinanceReport', () => {
     await createTestExpense(admin, { category: 'Rent', amount: '900.00' });
     await createTestExpense(admin, { category: 'Payroll', amount: '600.00' });
     await createTestExpense(admin, { category: 'Payroll', amount: '400.50' });
-    expect((await getFigures(admin, 'finance')).expenseCategories).toEqual([
+    expect((await getMetrics(admin, 'finance')).expenseCategories).toEqual([
       { category: 'Payroll', amount: '1000.50' },
       { category: 'Rent', amount: '900.00' },
     ]);
@@ -64,7 +64,7 @@ describe('getFinanceReport', () => {
     await recordTestPayment(admin, (await createTestDebt(admin, '100.00', '2027-04-10')).id, '60.00');
     const cancelledDebt = await createTestDebt(admin, '33.00', '2027-04-10');
     await readBody(admin.post(`/invoices/${cancelledDebt.invoiceId}/cancel`, {}));
-    expect((await getFigures(admin, 'finance')).expectedMonths).toEqual([
+    expect((await getMetrics(admin, 'finance')).expectedMonths).toEqual([
       { month: '2027-03-01', amount: '22.00', installmentCount: 1 },
       { month: '2027-04-01', amount: '40.00', installmentCount: 1 },
     ]);
@@ -88,7 +88,7 @@ describe('getAgingReport', () => {
   ])('puts a debt %i days overdue (due %s) in bucket %i', async (_dayCount, dueDate, expectedIndex) => {
     const { admin } = await createTestSchool(server);
     await createTestDebt(admin, '100.00', dueDate);
-    const { buckets } = await getFigures(admin, 'delinquency/aging');
+    const { buckets } = await getMetrics(admin, 'delinquency/aging');
     expect(buckets.findIndex((bucket) => bucket.amount === '100.00')).toBe(expectedIndex);
   });
 
@@ -97,6 +97,6 @@ describe('getAgingReport', () => {
     await recordTestPayment(admin, (await createTestDebt(admin, '100.00', '2027-03-01')).id, '60.00');
     await createTestDebt(admin, '25.50', '2026-11-01');
     await createTestDebt(admin, '999.00', '2027-03-10');
-    expect(await getFigures(admin, 'delinquency/aging')).toMatchObject({ amount: '65.50', studentCount: 2 });
+    expect(await getMetrics(admin, 'delinquency/aging')).toMatchObject({ amount: '65.50', studentCount: 2 });
   });
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createTestSchool } from '../factories/accounts.js';
 import { insertTestLeads } from '../factories/reports.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
-import { createTestSchool, createTestUnit, loginAsRole } from '../factories/accounts.js';
 import { createAcademicFixture, createTestDebt, createTestRevenue } from '../factories/reports.js';
+import { createTestSchool, createTestUnit, loginAsRole } from '../factories/users.js';
 import { readPdfText } from '../support/readPdf.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -42,7 +42,7 @@ test('getDashboard gives the figures of each school and leaves out an idle head 
 test("getDashboard judges overdue by each unit's own date", async () => {
   server.adapters.clock.setTime('2027-03-11T01:30:00Z');
   const { currencies } = await readBody(franchisor.get('/dashboard'));
-  expect(currencies.map((figures) => figures.overdueAmount)).toEqual(['30.00', '7.00']);
+  expect(currencies.map((metrics) => metrics.overdueAmount)).toEqual(['30.00', '7.00']);
 });
 
 test('getDashboard covers one unit when X-Unit-Id selects it', async () => {

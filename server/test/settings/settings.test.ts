@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTestNetwork, createTestSchool } from '../factories/accounts.js';
+import { createTestNetwork, createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,21 +1,23 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { HttpError } from '../../src/http/errors.js';
-import { isLargeFile } from '../../src/modules/files/fileSize.js';
+import { HttpError } from '../../src/errors/httpErrors.js';
+import { isLargeFile } from '../../src/fileFormats/fileSize.js';
+import { createStarterFileTask } from '../../src/modules/documents/subprocessTasks.js';
 import { runTask } from '../../src/subprocess/runTask.js';
 import { TaskProcess } from '../../src/subprocess/TaskProcess.js';
+import { readSheetsTask } from '../../src/workflows/imports/subprocessTasks.js';
 import { createDocxFile } from '../factories/documents.js';
 import { createCsvFile } from '../factories/imports.js';
 
 const context = { unit: { id: 'A' }, database: { isTransaction: false } };
 
 test("runTask returns the task's result", async () => {
-  const [sheet] = await runTask(context, 'readSheets', [createCsvFile('Name', 'Ana')]);
+  const [sheet] = await runTask(context, readSheetsTask, [createCsvFile('Name', 'Ana')]);
   expect(sheet.rows).toEqual([{ number: 2, cells: ['Ana'] }]);
 });
 
 test("runTask rethrows an HttpError with the task's code and details", async () => {
-  const error = await runTask(context, 'readSheets', [createCsvFile('Name', '"Ana')]).catch(
+  const error = await runTask(context, readSheetsTask, [createCsvFile('Name', '"Ana')]).catch(
     (reason) => reason,
   );
   expect(error).toBeInstanceOf(HttpError);
@@ -23,12 +25,12 @@ test("runTask rethrows an HttpError with the task's code and details", async () 
 });
 
 test('runTask rethrows an unexpected error', async () => {
-  await expect(runTask(context, 'readSheets', [])).rejects.toBeInstanceOf(TypeError);
+  await expect(runTask(context, readSheetsTask, [])).rejects.toBeInstanceOf(TypeError);
 });
 
 test.each([true, false])('runTask with isLarge %s rejects with the reason of an abort', async (isLarge) => {
   const controller = new AbortController();
-  const task = runTask({ ...context, signal: controller.signal }, 'createStarterFile', ['en'], { isLarge });
+  const task = runTask({ ...context, signal: controller.signal }, createStarterFileTask, ['en'], { isLarge });
   await setImmediate();
   controller.abort(new Error('disconnected'));
   await expect(task).rejects.toThrow('disconnected');
@@ -36,8 +38,8 @@ test.each([true, false])('runTask with isLarge %s rejects with the reason of an 
 
 test('runTask replaces the shared subprocess after an abort', async () => {
   const controller = new AbortController();
-  const abortedTask = runTask({ ...context, signal: controller.signal }, 'createStarterFile', ['en']);
-  const nextTask = runTask(context, 'readSheets', [createCsvFile('Name', 'Ana')]);
+  const abortedTask = runTask({ ...context, signal: controller.signal }, createStarterFileTask, ['en']);
+  const nextTask = runTask(context, readSheetsTask, [createCsvFile('Name', 'Ana')]);
   await setImmediate();
   controller.abort();
   await abortedTask.catch(() => undefined);
@@ -52,7 +54,7 @@ test('runTask refuses a context that is in a transaction', async () => {
 test("runTask rejects with 429 unit_busy past a unit's share of the queue", async () => {
   const controller = new AbortController();
   const tasks = Array.from({ length: 8 }, () =>
-    runTask({ ...context, signal: controller.signal }, 'createStarterFile', ['en'], { isLarge: true }),
+    runTask({ ...context, signal: controller.signal }, createStarterFileTask, ['en'], { isLarge: true }),
   );
   controller.abort();
   const results = await Promise.allSettled(tasks);

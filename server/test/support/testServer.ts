@@ -4,7 +4,7 @@ import { afterAll, beforeEach, inject } from 'vitest';
 import { createSiblingDatabase, dropSiblingDatabase } from '../../dev/databases.js';
 import { parseConfig } from '../../src/config.js';
 import { createContext } from '../../src/context.js';
-import { jobHandlers } from '../../src/jobs/jobHandlers.js';
+import { jobHandlers } from '../../src/jobHandlers.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { startServer } from '../../src/startServer.js';
 import { createFakeAdapters } from './createFakeAdapters.js';

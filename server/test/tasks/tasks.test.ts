@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { raiseTask } from '../../src/modules/tasks/service.js';
-import { createTestNetwork, createTestSchool } from '../factories/accounts.js';
 import { createTestTask } from '../factories/tasks.js';
+import { createTestNetwork, createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createTestClass, createTestEnrolment, markTestLesson } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readPdfText } from '../support/readPdf.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

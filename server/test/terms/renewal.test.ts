@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { createTestSchool, updateTestSettings } from '../factories/accounts.js';
 import { createClassInput, createTestEnrolment } from '../factories/classes.js';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

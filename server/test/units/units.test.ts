@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createTestNetwork, createTestSchool } from '../factories/accounts.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestNetwork, createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestNetwork, createTestSchool, readLinkToken } from '../factories/accounts.js';
+import { createTestNetwork, createTestSchool, readLinkToken } from '../factories/users.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,14 +1,14 @@
 import { addDays } from 'date-fns';
 import { expect, test } from 'vitest';
+import { createTestClass } from '../factories/classes.js';
+import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import {
   createTestNetwork,
   createTestSchool,
   inviteTestUser,
   loginAsRole,
   readLinkToken,
-} from '../factories/accounts.js';
-import { createTestClass } from '../factories/classes.js';
-import { createTestStudent, createTestTeacher } from '../factories/people.js';
+} from '../factories/users.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

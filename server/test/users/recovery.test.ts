@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { describe, expect, test } from 'vitest';
-import { createTestNetwork, loginAsRole, readLinkToken } from '../factories/accounts.js';
+import { createTestNetwork, loginAsRole, readLinkToken } from '../factories/users.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createTestNetwork, createTestSchool, inviteTestUser, loginAsRole } from '../factories/accounts.js';
 import { createTestClass } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
+import { createTestNetwork, createTestSchool, inviteTestUser, loginAsRole } from '../factories/users.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 

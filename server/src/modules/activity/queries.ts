@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { DB } from '../../database/schema.generated.js';
-import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
 import type { Activity, ActivityQuery } from './schemas.js';

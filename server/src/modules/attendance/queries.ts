@@ -6,9 +6,9 @@ import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
 import {
   selectLessonDetails,
   selectMarkableLessons,
+  selectReplacedAt,
   selectVisibleLessons,
-} from '../classes/lessonQueries.js';
-import { selectReplacedAt } from '../classes/replacedTeacherQueries.js';
+} from '../classes/index.js';
 import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
 import type { MarkInput, RosterStudent } from './schemas.js';
 

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns';
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError } from '../../errors/httpErrors.js';
 import type { SaveAttendanceInput } from './schemas.js';
 
 // The client supplies updatedAt, so the period in which the server trusts it is limited.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
-import { lessonSchema } from '../classes/lessonSchemas.js';
+import { lessonSchema } from '../classes/index.js';
 
 const markSchema = z.enum(['present', 'late', 'absent']).meta({ id: 'AttendanceMark' });
 

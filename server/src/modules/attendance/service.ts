@@ -1,12 +1,11 @@
 import type { RequestContext, UnitContext } from '../../context.js';
-import { NotFoundError } from '../../http/errors.js';
+import { NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
 import { addCalendarDays } from '../../values/dates.js';
-import { recordActivity } from '../activity/service.js';
-import { getLesson, saveLessonRecord, toLesson } from '../classes/lessonService.js';
-import { assertClassOpen } from '../classes/service.js';
-import { getPerson } from '../people/service.js';
+import { recordActivity } from '../activity/index.js';
+import { assertClassOpen, getLesson, saveLessonRecord, toLesson } from '../classes/index.js';
+import { getPerson } from '../people/index.js';
 import {
   findAttendanceRecords,
   findRoster,

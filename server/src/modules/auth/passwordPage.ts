@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import Mustache from 'mustache';
+import { generateToken, hashToken } from '../../access/tokens.js';
 import type { Context } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { languageSchema, type Language } from '../../values/language.js';
 import { findActiveAccountByToken } from './passwordQueries.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './schemas.js';
-import { generateToken, hashToken } from './tokens.js';
 
 const pageTemplate = await readFile(new URL('../../../pages/password.html', import.meta.url), 'utf8');
 

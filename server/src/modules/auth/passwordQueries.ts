@@ -33,12 +33,12 @@ export function deletePasswordTokens({ database }: Context, userId: string) {
   return database.deleteFrom('passwordTokens').where('userId', '=', userId).returning('tokenHash').execute();
 }
 
-export async function updatePasswordHash({ database }: Context, userId: string, passwordHash: string) {
-  await database.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-}
-
 export async function deleteUserSessions({ database }: Context, userId: string, keptSessionId?: string) {
   let query = database.deleteFrom('sessions').where('userId', '=', userId);
   if (keptSessionId) query = query.where('id', '!=', keptSessionId);
   await query.execute();
+}
+
+export async function deleteExpiredPasswordTokens({ database, now }: Context) {
+  await database.deleteFrom('passwordTokens').where('expiresAt', '<', now).execute();
 }

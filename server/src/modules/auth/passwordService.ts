@@ -1,12 +1,12 @@
-import { hash, verify } from '@node-rs/argon2';
+import { verify } from '@node-rs/argon2';
 import { addHours } from 'date-fns';
+import { generateToken, hashToken } from '../../access/tokens.js';
+import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type RequestContext } from '../../context.js';
-import type { PasswordTokenPurpose } from '../../database/schema.generated.js';
-import { HttpError, InvalidFieldError } from '../../http/errors.js';
-import { findStoredResponse, runIdempotently, type IdempotencyKey } from '../../http/idempotency.js';
+import type { PasswordTokenPurpose, UserRole } from '../../database/schema.generated.js';
+import { HttpError, InvalidFieldError } from '../../errors/httpErrors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { publishEvents } from '../../live/events.js';
-import { createUnitContext } from '../units/unitContext.js';
 import { sendPasswordLinkJob, type PasswordLinkRequest } from './jobs.js';
 import { composePasswordMail } from './passwordMail.js';
 import {
@@ -15,11 +15,8 @@ import {
   findActiveAccountByEmail,
   findActiveAccountByToken,
   insertPasswordToken,
-  updatePasswordHash,
 } from './passwordQueries.js';
-import type { ChangePasswordInput, ResetResult, SetPasswordInput } from './schemas.js';
-import { assertSessionActive, getLoginRateLimitKey } from './sessionService.js';
-import { generateToken, hashToken } from './tokens.js';
+import type { ResetResult } from './schemas.js';
 
 const linkLifetimeHours: Record<PasswordTokenPurpose, number> = { invitation: 7 * 24, reset: 1 };
 
@@ -87,28 +84,22 @@ function createExpiredLinkError(): HttpError {
   return new HttpError(400, 'link_expired', 'token is unknown, used or expired');
 }
 
-export async function setPassword(
+/** Throws 400 link_expired unless `token` is an unused link of an active account. */
+export async function getPasswordLinkAccount(
   context: Context,
-  { token, password }: SetPasswordInput,
-  clientAddress: string,
-): Promise<void> {
-  const tokenHash = hashToken(token);
-  const account = await findActiveAccountByToken(context, tokenHash);
+  token: string,
+): Promise<{ id: string; unitId: string; role: UserRole; email: string }> {
+  const account = await findActiveAccountByToken(context, hashToken(token));
   if (!account) throw createExpiredLinkError();
-  const passwordHash = await hash(password);
-  await runInTransaction(await createUnitContext(context, account.unitId), async (transaction) => {
-    await updatePasswordHash(transaction, account.id, passwordHash);
-    // Of two concurrent requests with one link, only the first deletes its row.
-    const deletedTokens = await deletePasswordTokens(transaction, account.id);
-    if (!deletedTokens.some((row) => row.tokenHash === tokenHash)) throw createExpiredLinkError();
-    await endSessions(transaction, account.id);
-    // Staff see the invitation accepted. Admins must not learn of a franchisor's account.
-    if (account.role !== 'franchisor') {
-      await publishEvents(transaction, [{ type: 'account', unitId: account.unitId, userId: account.id }]);
-    }
-  });
-  // The wrong guesses that led to this reset must not block the new password.
-  await context.rateLimits.reset('password', getLoginRateLimitKey(clientAddress, account.email));
+  return account;
+}
+
+/** Ends the user's links and sessions. Of two concurrent requests with one `token`, only the first succeeds. */
+export async function consumePasswordLink(context: Context, userId: string, token: string): Promise<void> {
+  const tokenHash = hashToken(token);
+  const deletedTokens = await deletePasswordTokens(context, userId);
+  if (!deletedTokens.some((row) => row.tokenHash === tokenHash)) throw createExpiredLinkError();
+  await endSessions(context, userId);
 }
 
 /** Throws 400 unless `currentPassword` is the actor's. Wrong attempts are rate limited. */
@@ -120,27 +111,4 @@ export async function verifyCurrentPassword(context: RequestContext, currentPass
     throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
   }
   await context.rateLimits.reset('password', userId);
-}
-
-/** Keeps the caller's session and ends the others. */
-export async function changePassword(
-  context: RequestContext,
-  input: ChangePasswordInput,
-  requestKey: IdempotencyKey | undefined,
-): Promise<void> {
-  const { userId, sessionId } = context.actor;
-  // A fast hash of passwords must not be stored, so a repeat is recognized by its new password instead.
-  const idempotencyKey = requestKey && { ...requestKey, requestHash: '' };
-  if (idempotencyKey && (await findStoredResponse(context, idempotencyKey))) {
-    return verifyCurrentPassword(context, input.password);
-  }
-  await verifyCurrentPassword(context, input.currentPassword);
-
-  const passwordHash = await hash(input.password);
-  await runIdempotently(context, idempotencyKey, async (transaction) => {
-    await assertSessionActive(transaction, sessionId);
-    await updatePasswordHash(transaction, userId, passwordHash);
-    await revokeAccess(transaction, userId, sessionId);
-    return null;
-  });
 }

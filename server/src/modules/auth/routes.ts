@@ -1,10 +1,8 @@
 import { getClientAddress } from '../../http/clientAddress.js';
 import { ALL_ROLES, definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
-import { readIdempotencyKey } from '../../http/idempotency.js';
 import { renderPasswordPage } from './passwordPage.js';
-import { changePassword, requestPasswordReset, setPassword } from './passwordService.js';
+import { requestPasswordReset } from './passwordService.js';
 import {
-  changePasswordSchema,
   currentUserSchema,
   loginSchema,
   passwordPageQuerySchema,
@@ -12,7 +10,6 @@ import {
   resetRequestSchema,
   resetResultSchema,
   sessionSchema,
-  setPasswordSchema,
 } from './schemas.js';
 import { logIn, logOut, refreshSession, toCurrentUser } from './sessionService.js';
 
@@ -68,23 +65,5 @@ export const authRoutes = [
     response: fileResponseSchema,
     handler: (context, { query, request }) =>
       renderPasswordPage(context, query.token, request.acceptsLanguages()),
-  }),
-  definePublicRoute({
-    operationId: 'setPassword',
-    method: 'post',
-    path: '/auth/password',
-    rateLimit: 'auth',
-    body: setPasswordSchema,
-    handler: (context, { body, request }) => setPassword(context, body, getClientAddress(request)),
-  }),
-  defineRoute({
-    operationId: 'changePassword',
-    method: 'put',
-    path: '/auth/me/password',
-    roles: ALL_ROLES,
-    body: changePasswordSchema,
-    transaction: false,
-    handler: (context, { body, request }) =>
-      changePassword(context, body, readIdempotencyKey(context, 'changePassword', request)),
   }),
 ];

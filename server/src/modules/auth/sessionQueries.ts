@@ -1,9 +1,4 @@
-import type { ActiveUnit, Actor, Context } from '../../context.js';
-
-export interface Principal {
-  actor: Actor;
-  unit: ActiveUnit;
-}
+import type { Context } from '../../context.js';
 
 export function findCredentials({ database }: Context, email: string) {
   return database
@@ -22,28 +17,6 @@ export function lockCredentials({ database }: Context, userId: string, passwordH
     .where('passwordHash', '=', passwordHash)
     .forShare()
     .executeTakeFirst();
-}
-
-/** The user and unit behind a session, unless the session has ended or the account is disabled. */
-export async function findPrincipal(
-  { database }: Context,
-  sessionId: string,
-): Promise<Principal | undefined> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .innerJoin('units', 'units.id', 'users.unitId')
-    .select(['userId', 'role', 'unitId', 'personId', 'guardianId', 'email', 'displayName', 'users.language'])
-    .select(['name', 'parentUnitId', 'currency', 'timeZone', 'countryCode', 'units.language as unitLanguage'])
-    .where('sessions.id', '=', sessionId)
-    .where('users.active', '=', true)
-    .executeTakeFirst();
-  if (!row) return undefined;
-  const { name, parentUnitId, currency, timeZone, countryCode, unitLanguage, ...user } = row;
-  return {
-    actor: { ...user, sessionId },
-    unit: { id: user.unitId, name, parentUnitId, currency, timeZone, countryCode, language: unitLanguage },
-  };
 }
 
 export function insertSession(
@@ -82,4 +55,8 @@ export function deleteSession({ database }: Context, tokenHash: string) {
     .where((session) => session.or({ refreshTokenHash: tokenHash, previousRefreshTokenHash: tokenHash }))
     .returning('userId')
     .executeTakeFirst();
+}
+
+export async function deleteExpiredSessions({ database, now }: Context) {
+  await database.deleteFrom('sessions').where('expiresAt', '<', now).execute();
 }

@@ -1,26 +1,19 @@
 import { tzOffset } from '@date-fns/tz';
 import { hash, verify } from '@node-rs/argon2';
 import { addDays } from 'date-fns';
+import { getPrincipal, type Principal } from '../../access/authentication.js';
+import { deriveNextRefreshToken, generateToken, hashToken, signAccessToken } from '../../access/tokens.js';
 import { runInTransaction, type Context } from '../../context.js';
-import { HttpError, UnauthenticatedError } from '../../http/errors.js';
+import { HttpError, UnauthenticatedError } from '../../errors/httpErrors.js';
 import { publishEvents } from '../../live/events.js';
 import type { CurrentUser, LoginInput, Session } from './schemas.js';
 import {
   deleteSession,
   findCredentials,
-  findPrincipal,
   insertSession,
   lockCredentials,
   rotateRefreshToken,
-  type Principal,
 } from './sessionQueries.js';
-import {
-  deriveNextRefreshToken,
-  generateToken,
-  hashToken,
-  signAccessToken,
-  verifyAccessToken,
-} from './tokens.js';
 
 const SESSION_IDLE_LIFETIME_DAYS = 90;
 
@@ -31,25 +24,10 @@ export function toCurrentUser({ actor, unit }: Principal, now: Date): CurrentUse
   return { ...actor, id: actor.userId, unit: { ...unit, utcOffsetMinutes: tzOffset(unit.timeZone, now) } };
 }
 
-async function getPrincipal(context: Context, sessionId: string): Promise<Principal> {
-  const principal = await findPrincipal(context, sessionId);
-  if (!principal) throw new UnauthenticatedError('the session has ended');
-  return principal;
-}
-
-/** Throws 401 when the session has ended since the request was authenticated. */
-export async function assertSessionActive(context: Context, sessionId: string): Promise<void> {
-  await getPrincipal(context, sessionId);
-}
-
 async function toSession(context: Context, sessionId: string, refreshToken: string): Promise<Session> {
   const principal = await getPrincipal(context, sessionId);
   const accessToken = signAccessToken(context, principal.actor);
   return { accessToken, refreshToken, user: toCurrentUser(principal, context.now) };
-}
-
-export async function authenticateAccessToken(context: Context, accessToken: string): Promise<Principal> {
-  return getPrincipal(context, verifyAccessToken(context, accessToken));
 }
 
 export async function startSession(context: Context, userId: string): Promise<Session> {

@@ -1,15 +1,15 @@
 import { addMinutes } from 'date-fns';
 import { z } from 'zod';
+import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError } from '../../errors/httpErrors.js';
 import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
 import { getTranslator } from '../../i18n/translator.js';
 import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGateway.js';
 import { enqueueJob, type Job } from '../../jobs/defineJob.js';
 import { assertExpectedAmount, formatCurrency } from '../../values/money.js';
-import { recordPayment } from '../finance/paymentService.js';
-import { raiseTask, resolveTask } from '../tasks/service.js';
-import { createUnitContext } from '../units/unitContext.js';
+import { recordPayment } from '../finance/index.js';
+import { raiseTask, resolveTask } from '../tasks/index.js';
 import {
   findUnresolvedAttempt,
   getAttempt,

@@ -1,7 +1,7 @@
 import { sql, type Updateable } from 'kysely';
+import { matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { PaymentAttempts } from '../../database/schema.generated.js';
-import { matchStudentScope } from '../../database/scope.js';
 import type { InstallmentSelection, PaymentDetails } from './schemas.js';
 
 /** A selection whose `installmentId` is its oldest installment, with the amount due. */

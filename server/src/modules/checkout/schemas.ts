@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
-import { additionalInstallmentIdsSchema, debtSchema } from '../finance/paymentSchemas.js';
+import { additionalInstallmentIdsSchema, debtSchema } from '../finance/index.js';
 
 export const paymentDetailsSchema = z
   .object({

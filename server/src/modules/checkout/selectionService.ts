@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { previewPayment } from '../finance/paymentService.js';
+import { previewPayment } from '../finance/index.js';
 import type { PricedSelection } from './queries.js';
 import type { InstallmentSelection } from './schemas.js';
 

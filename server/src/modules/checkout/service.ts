@@ -1,11 +1,8 @@
 import type { UnitContext } from '../../context.js';
-import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { assertExpectedAmount } from '../../values/money.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
-import { recordInvoiceActivity } from '../finance/notifications.js';
-import { findDebts } from '../finance/paymentQueries.js';
-import { previewPayment } from '../finance/paymentService.js';
+import { recordActivity, type Activity } from '../activity/index.js';
+import { findDebts, previewPayment, recordInvoiceActivity } from '../finance/index.js';
 import { encodePixCode, normalizePixKey } from './pix.js';
 import {
   findNoticeStatus,
@@ -85,7 +82,7 @@ export async function getCheckout(context: UnitContext, selection: InstallmentSe
   };
 }
 
-async function announceNotice(
+async function recordNoticeActivity(
   context: UnitContext,
   type: Activity['type'],
   installmentId: string,
@@ -105,11 +102,11 @@ export async function reportPayment(
   if ((await findNoticeStatus(context, getInstallmentIds(selection))) === 'pending') return;
   assertExpectedAmount(notice.amount, expectedAmount, context.unit.currency);
   await insertNotice(context, notice);
-  await announceNotice(context, 'payment_reported', notice.installmentId, notice.amount);
+  await recordNoticeActivity(context, 'payment_reported', notice.installmentId, notice.amount);
 }
 
 export async function declinePaymentNotice(context: UnitContext, id: string): Promise<void> {
   const notice = await markNoticeDeclined(context, id);
   if (!notice) throw new NotFoundError('paymentNotice', id);
-  await announceNotice(context, 'payment_notice_declined', notice.installmentId, notice.amount);
+  await recordNoticeActivity(context, 'payment_notice_declined', notice.installmentId, notice.amount);
 }

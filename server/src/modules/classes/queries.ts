@@ -1,11 +1,10 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Classes } from '../../database/schema.generated.js';
-import { matchStudentScope } from '../../database/scope.js';
 import { matchSearch } from '../../database/search.js';
-import { decodeCursor } from '../../http/pagination.js';
-import { nameSortKeySchema } from '../people/queries.js';
+import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import type { ClassQuery, ClassStatus } from './schemas.js';
 
 /** For rows of `enrolments` and `classes`. An enrolment that stayed finished in a reopened class is not current. */

@@ -1,6 +1,6 @@
 import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { deleteClass, previewSchedule } from './scheduleService.js';
+import { deleteClass, previewSchedule } from './schedule/scheduleService.js';
 import {
   classQuerySchema,
   classSchema,

@@ -1,29 +1,27 @@
 import type { Selectable } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import type { Classes } from '../../database/schema.generated.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { formatAmount, parseAmount } from '../../values/money.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
-import type { Person } from '../people/schemas.js';
-import { assertNotArchived, getPerson } from '../people/service.js';
-import { findHolidaysInRange } from './holidayQueries.js';
-import { insertLessons, type NewLesson } from './lessonQueries.js';
-import { findClass, findClasses, insertClass, findClassRows } from './queries.js';
-import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule.js';
+import { recordActivity, type Activity } from '../activity/index.js';
+import { assertNotArchived, getPerson, type Person } from '../people/index.js';
+import { findHolidaysInRange } from './holidays/holidayQueries.js';
+import { insertLessons, type NewLesson } from './lessons/lessonQueries.js';
+import { findClass, findClasses, findClassRows, insertClass } from './queries.js';
+import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule/schedule.js';
 import type { Class, ClassQuery, ClassSummary, CreateClassInput } from './schemas.js';
 
 export type ClassRow = Selectable<Classes>;
 
-function hidePriceFromNonStaff<TRow extends ClassSummary>({ actor }: UnitContext, row: TRow): TRow {
+function redactPriceFields<TRow extends ClassSummary>({ actor }: UnitContext, row: TRow): TRow {
   const isStaff = !actor || actor.role === 'admin' || actor.role === 'franchisor';
   return isStaff ? row : { ...row, tuitionAmount: null, installmentCount: null };
 }
 
 export async function listClasses(context: UnitContext, query: ClassQuery): Promise<Page<ClassSummary>> {
-  const rows = (await findClasses(context, query)).map((row) => hidePriceFromNonStaff(context, row));
+  const rows = (await findClasses(context, query)).map((row) => redactPriceFields(context, row));
   return toPage(rows, query.limit, (row) => [row.searchName, row.id]);
 }
 
@@ -31,7 +29,7 @@ export async function listClasses(context: UnitContext, query: ClassQuery): Prom
 export async function getClass(context: UnitContext, id: string): Promise<Class> {
   const row = await findClass(context, id);
   if (!row) throw new NotFoundError('class', id);
-  return hidePriceFromNonStaff(context, row);
+  return redactPriceFields(context, row);
 }
 
 export async function getClassRow(context: UnitContext, id: string): Promise<ClassRow> {

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor, getPageLimit, type PageQuery } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
-import { issueChargeExpression } from '../inventory/queries.js';
+import { issueChargeExpression } from '../inventory/index.js';
 import type { PendingRequest } from './schemas.js';
 
 export interface PendingRequestRow {

@@ -1,18 +1,18 @@
 import { sql } from 'kysely';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import { matchUnitScope } from '../../database/scope.js';
 import {
   attendedCount,
   calculateAttendancePct,
   heldCount,
   selectCountedAttendance,
-} from '../attendance/countQueries.js';
-import { matchOverdue, selectUnpaidAmount } from '../finance/amountDueQueries.js';
-import { selectScopedUnits, toMonthStart } from '../reports/scopeQueries.js';
+} from '../attendance/index.js';
+import { matchOverdue, selectUnpaidAmount } from '../finance/index.js';
+import { selectScopedUnits, toMonthStart } from '../reports/index.js';
 
 const ATTENDANCE_DAY_COUNT = 30;
 
-export interface UnitFiguresRow {
+export interface UnitMetricsRow {
   id: string;
   name: string;
   currency: string;
@@ -30,8 +30,8 @@ const monthStart = toMonthStart('units.today');
 const isActiveStudent = sql`people.kind = 'student' and people.status = 'active' and people.archived_at is null`;
 
 /** One row per unit in scope, each by its own month and date, from the highest revenue. */
-export async function findUnitFigures(context: RequestContext) {
-  const { rows } = await sql<UnitFiguresRow>`
+export async function findUnitMetrics(context: RequestContext) {
+  const { rows } = await sql<UnitMetricsRow>`
     select units.id, units.name, units.currency, revenue.*, previous.*, overdue.*, students.*,
       round(100.0 * overdue.active_count / nullif(students.active_student_count, 0), 1)::float8 as overdue_pct
     from ${selectScopedUnits(context).as('units')},

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.js';
-import { activitySchema } from '../activity/schemas.js';
-import { leadStageSchema } from '../crm/schemas.js';
-import { invoiceStatusSchema } from '../finance/invoiceSchemas.js';
-import { personKindSchema } from '../people/schemas.js';
-import { taskSchema } from '../tasks/schemas.js';
+import { activitySchema } from '../activity/index.js';
+import { invoiceStatusSchema } from '../finance/index.js';
+import { leadStageSchema } from '../leads/index.js';
+import { personKindSchema } from '../people/index.js';
+import { taskSchema } from '../tasks/index.js';
 
 const unitShape = { id: z.string(), unitId: z.string(), unitName: z.string() };
 
@@ -45,7 +45,7 @@ export const pendingRequestSchema = z
   .meta({ id: 'PendingRequest' });
 export type PendingRequest = z.infer<typeof pendingRequestSchema>;
 
-const currencyFiguresSchema = z
+const currencyMetricsSchema = z
   .object({
     currency: z.string(),
     revenue: z.string(),
@@ -57,9 +57,9 @@ const currencyFiguresSchema = z
     overdueStudentCount: z.number(),
   })
   .meta({ id: 'CurrencyFigures' });
-export type CurrencyFigures = z.infer<typeof currencyFiguresSchema>;
+export type CurrencyMetrics = z.infer<typeof currencyMetricsSchema>;
 
-const unitFiguresSchema = z
+const unitMetricsSchema = z
   .object({
     id: z.string(),
     name: z.string(),
@@ -76,11 +76,11 @@ const unitFiguresSchema = z
 export const dashboardSchema = z
   .object({
     today: z.string(),
-    currencies: z.array(currencyFiguresSchema),
+    currencies: z.array(currencyMetricsSchema),
     activeStudentCount: z.number(),
     newStudentCount: z.number(),
     attendancePct: z.number().nullable(),
-    units: z.array(unitFiguresSchema),
+    units: z.array(unitMetricsSchema),
     /** Null once the school has an enrolment or an invoice. */
     firstSteps: z
       .object({

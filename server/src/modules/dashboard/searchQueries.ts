@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import { matchUnitScope } from '../../database/scope.js';
 import { matchSearch } from '../../database/search.js';
 
 const PEOPLE_LIMIT = 10;

@@ -1,12 +1,12 @@
 import type { RequestContext } from '../../context.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
-import { listActivities } from '../activity/service.js';
-import { sortCurrencies } from '../reports/currencies.js';
-import { listTasks } from '../tasks/service.js';
+import { listActivities } from '../activity/index.js';
+import { sortCurrencies } from '../reports/index.js';
+import { listTasks } from '../tasks/index.js';
 import { findPendingRequests } from './pendingRequestQueries.js';
-import { findRecentAttendance, findSetupProgress, findUnitFigures, type UnitFiguresRow } from './queries.js';
-import type { CurrencyFigures, Dashboard, PendingRequest, SearchResults } from './schemas.js';
+import { findRecentAttendance, findSetupProgress, findUnitMetrics, type UnitMetricsRow } from './queries.js';
+import type { CurrencyMetrics, Dashboard, PendingRequest, SearchResults } from './schemas.js';
 import { searchClasses, searchInvoices, searchLeads, searchPeople } from './searchQueries.js';
 
 const ACTIVITY_COUNT = 20;
@@ -17,7 +17,7 @@ function sumCounts(counts: number[]): number {
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
-function getRevenueTrend(units: UnitFiguresRow[], currency: string, today: string): string[] {
+function getRevenueTrend(units: UnitMetricsRow[], currency: string, today: string): string[] {
   const dailyRevenues = units.flatMap((unit) => unit.dailyRevenues);
   // A unit in another time zone can be a day ahead of the reader.
   const dayCount = Math.max(Number(today.slice(8)), ...dailyRevenues.map(({ day }) => day));
@@ -29,7 +29,7 @@ function getRevenueTrend(units: UnitFiguresRow[], currency: string, today: strin
   });
 }
 
-function getCurrencyFigures(allUnits: UnitFiguresRow[], currency: string, today: string): CurrencyFigures {
+function getCurrencyMetrics(allUnits: UnitMetricsRow[], currency: string, today: string): CurrencyMetrics {
   const units = allUnits.filter((unit) => unit.currency === currency);
   const revenue = sumAmounts(units.map((unit) => unit.revenue));
   const previousRevenue = sumAmounts(units.map((unit) => unit.previousRevenue));
@@ -45,7 +45,7 @@ function getCurrencyFigures(allUnits: UnitFiguresRow[], currency: string, today:
   };
 }
 
-function hasFigures(unit: UnitFiguresRow): boolean {
+function hasMetrics(unit: UnitMetricsRow): boolean {
   return unit.activeStudentCount > 0 || unit.overdueStudentCount > 0 || unit.dailyRevenues.length > 0;
 }
 
@@ -56,7 +56,7 @@ async function getFirstSteps(context: RequestContext): Promise<Dashboard['firstS
 
 export async function getDashboard(context: RequestContext): Promise<Dashboard> {
   const [unitRows, attendanceRows, requestRows, tasks, activities] = await Promise.all([
-    findUnitFigures(context),
+    findUnitMetrics(context),
     findRecentAttendance(context),
     findPendingRequests(context, { limit: REQUEST_COUNT }),
     listTasks(context, { done: false, due: 'today', limit: TASK_COUNT }),
@@ -64,7 +64,7 @@ export async function getDashboard(context: RequestContext): Promise<Dashboard> 
   ]);
   // A head office that teaches nobody is not one of the network's schools.
   const units = unitRows.filter(
-    (unit) => !context.isNetworkScope || unit.id !== context.unit.id || hasFigures(unit),
+    (unit) => !context.isNetworkScope || unit.id !== context.unit.id || hasMetrics(unit),
   );
   const currencies = units.map((unit) => unit.currency);
   const attendancePct = attendanceRows[0]?.pooledPct ?? null;
@@ -73,7 +73,7 @@ export async function getDashboard(context: RequestContext): Promise<Dashboard> 
   return {
     today: context.today,
     currencies: sortCurrencies(context, currencies).map((currency) =>
-      getCurrencyFigures(units, currency, context.today),
+      getCurrencyMetrics(units, currency, context.today),
     ),
     activeStudentCount: sumCounts(units.map((unit) => unit.activeStudentCount)),
     newStudentCount: sumCounts(units.map((unit) => unit.newStudentCount)),

@@ -1,12 +1,12 @@
 import { addMinutes, startOfSecond } from 'date-fns';
+import { signToken, verifyToken } from '../../access/tokens.js';
 import type { Context, UnitContext } from '../../context.js';
-import { HttpError, NotFoundError } from '../../http/errors.js';
-import { signToken, verifyToken } from '../auth/tokens.js';
-import { getFile } from '../files/queries.js';
-import { renderFileView } from './fileView.js';
+import { HttpError, NotFoundError } from '../../errors/httpErrors.js';
+import { getFile } from '../files/index.js';
 import { findDocumentFileKey } from './queries.js';
 import type { DocumentLink } from './schemas.js';
 import { getDocument } from './service.js';
+import { renderFileView } from './views/fileView.js';
 
 const LINK_LIFETIME_MINUTES = 5;
 

@@ -1,9 +1,9 @@
 import { sql, type Insertable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
+import { matchStudentScope } from '../../access/scope.js';
 import type { Context, UnitContext } from '../../context.js';
 import type { Documents } from '../../database/schema.generated.js';
-import { matchStudentScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import type { DocumentQuery } from './schemas.js';

@@ -1,3 +1,4 @@
+import { contentTypes } from '../../fileFormats/fileTypes.js';
 import {
   definePublicRoute,
   defineRoute,
@@ -7,10 +8,8 @@ import {
 } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
-import { openFile } from '../files/fileStream.js';
-import { contentTypes } from '../files/fileTypes.js';
-import { attachContract, renderRequestedContract } from './contractService.js';
-import { sandboxHeaders } from './htmlPage.js';
+import { openFile } from '../files/index.js';
+import { attachContract, renderRequestedContract } from './contracts/contractService.js';
 import { createDocumentLink, getLinkedDocument, renderLinkedView } from './linkService.js';
 import {
   documentLinkSchema,
@@ -20,6 +19,7 @@ import {
   linkQuerySchema,
 } from './schemas.js';
 import { attachSignedCopy, deleteSignedCopy, getDocument, listDocuments, readSignedCopy } from './service.js';
+import { sandboxHeaders } from './views/htmlPage.js';
 
 const READER_ROLES = [...STAFF_ROLES, ...PORTAL_ROLES];
 

@@ -1,15 +1,14 @@
 import type { UnitContext } from '../../context.js';
+import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
+import { InvalidFileError } from '../../fileFormats/errors.js';
+import { contentTypes, getBinaryType, toFileName } from '../../fileFormats/fileTypes.js';
+import { assertReadablePdfTask } from '../../fileFormats/subprocessTasks.js';
 import type { UploadedFile } from '../../http/defineRoute.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { runTask } from '../../subprocess/runTask.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
-import { InvalidFileError } from '../files/errors.js';
-import { contentTypes, getBinaryType, toFileName } from '../files/fileTypes.js';
-import type { StoredFile } from '../files/queries.js';
-import { deleteFiles, storeFiles } from '../files/service.js';
+import { recordActivity, type Activity } from '../activity/index.js';
+import { deleteFiles, storeFiles, type StoredFile } from '../files/index.js';
 import {
   deleteCertificateRows,
   deleteDocumentRows,
@@ -96,7 +95,7 @@ export async function readSignedCopy(
   if (type !== 'pdf' && type !== 'jpg' && type !== 'png') {
     throw new InvalidFileError('signed_copy_type_unsupported', 'file must be a PDF, JPEG or PNG');
   }
-  if (type === 'pdf') await runTask(context, 'assertReadablePdf', [content], { isLarge: true });
+  if (type === 'pdf') await runTask(context, assertReadablePdfTask, [content], { isLarge: true });
   const { studentId, studentName, enrolmentId, name } = original;
   const file = {
     name: toFileName(`${name} - ${studentName}`, type),

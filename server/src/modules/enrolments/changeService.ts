@@ -1,10 +1,8 @@
 import type { UnitContext } from '../../context.js';
-import { ConflictError, InvalidFieldError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError } from '../../errors/httpErrors.js';
 import { addCalendarDays } from '../../values/dates.js';
-import { updateClass } from '../classes/scheduleService.js';
-import type { Class, UpdateClassInput } from '../classes/schemas.js';
-import { getClass, publishScheduleChanges } from '../classes/service.js';
-import { moveStartDates, updateEnrolmentRow } from './queries.js';
+import { getClass, publishScheduleChanges } from '../classes/index.js';
+import { updateEnrolmentRow } from './queries.js';
 import type { CancelEnrolmentInput, Enrolment, TransferEnrolmentInput } from './schemas.js';
 import { resolveStartDate } from './seatService.js';
 import { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
@@ -69,18 +67,4 @@ export async function changeStartDate(
     previousDate: enrolment.startDate,
   });
   return getEnrolment(context, id);
-}
-
-/** Edits a class. Enrolments that start on its first day follow that day when it moves. */
-export async function updateClassAndEnrolments(
-  context: UnitContext,
-  id: string,
-  input: UpdateClassInput,
-): Promise<Class> {
-  const previous = await updateClass(context, id, input);
-  const schoolClass = await getClass(context, id);
-  if (schoolClass.startDate !== previous.startDate) {
-    await moveStartDates(context, id, previous.startDate, schoolClass.startDate);
-  }
-  return schoolClass;
 }

@@ -1,10 +1,9 @@
 import { sql, type Updateable } from 'kysely';
+import { matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Enrolments } from '../../database/schema.generated.js';
-import { matchStudentScope } from '../../database/scope.js';
-import { decodeCursor } from '../../http/pagination.js';
-import { selectVisibleClasses } from '../classes/queries.js';
-import { nameSortKeySchema } from '../people/queries.js';
+import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
+import { selectVisibleClasses } from '../classes/index.js';
 import type { Enrolment, EnrolmentQuery } from './schemas.js';
 
 export interface NewEnrolment {

@@ -9,7 +9,7 @@ export function publishStudentChanges(context: UnitContext, rows: { studentId: s
   );
 }
 
-/** Fixes each outcome and finishes its enrolment. */
+/** Stores each outcome and finishes its enrolment. */
 export async function finishEnrolments(
   context: UnitContext,
   outcomes: EnrolmentOutcome[],

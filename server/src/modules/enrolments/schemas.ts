@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { createOptionalTextSchema, dateSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
-import { classSummarySchema } from '../classes/schemas.js';
-import { tuitionPreviewSchema } from '../finance/invoiceSchemas.js';
-import { expectedMaterialAmountsSchema } from '../inventory/schemas.js';
+import { createOptionalTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { classSummarySchema } from '../classes/index.js';
 
 const enrolmentStatusSchema = z.enum(['active', 'finished', 'cancelled']).meta({ id: 'EnrolmentStatus' });
 export const enrolmentResultSchema = z.enum(['passed', 'failed']).meta({ id: 'EnrolmentResult' });
@@ -38,39 +36,6 @@ export const enrolmentSchema = z
   .meta({ id: 'Enrolment' });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
-export const createEnrolmentSchema = z.object({
-  classId: idSchema,
-  studentId: idSchema,
-  startDate: dateSchema.optional(),
-  discountPct: z.number().min(0).max(100).multipleOf(0.01).nullish(),
-  /** Copies to hand over with the enrolment. */
-  materialIds: z.array(idSchema).max(20).optional(),
-  expectedMaterialAmounts: expectedMaterialAmountsSchema,
-  /** Compared with the tuition invoice's total, or with 0 when none is issued. */
-  expectedAmount: expectedAmountSchema,
-});
-export type CreateEnrolmentInput = z.infer<typeof createEnrolmentSchema>;
-
-export const createdEnrolmentSchema = z
-  .object({
-    ...enrolmentSchema.shape,
-    tuitionOutcome: tuitionPreviewSchema.shape.outcome,
-    tuitionInvoiceId: z.string().nullable(),
-    contractOutcome: z.enum(['generated', 'blocked', 'no_template']),
-  })
-  .meta({ id: 'CreatedEnrolment' });
-export type CreatedEnrolment = z.infer<typeof createdEnrolmentSchema>;
-
-export const enrolmentPreviewInputSchema = createEnrolmentSchema.pick({
-  classId: true,
-  startDate: true,
-  discountPct: true,
-});
-export type EnrolmentPreviewInput = z.infer<typeof enrolmentPreviewInputSchema>;
-
-export const enrolmentPreviewSchema = z.object({ startDate: z.string(), tuition: tuitionPreviewSchema });
-export type EnrolmentPreview = z.infer<typeof enrolmentPreviewSchema>;
-
 export const enrolmentQuerySchema = pageQuerySchema.extend({
   classId: idSchema.optional(),
   studentId: idSchema.optional(),
@@ -87,5 +52,5 @@ export const cancelEnrolmentSchema = z.object({
 });
 export type CancelEnrolmentInput = z.infer<typeof cancelEnrolmentSchema>;
 
-export const transferEnrolmentSchema = createEnrolmentSchema.pick({ classId: true, startDate: true });
+export const transferEnrolmentSchema = z.object({ classId: idSchema, startDate: dateSchema.optional() });
 export type TransferEnrolmentInput = z.infer<typeof transferEnrolmentSchema>;

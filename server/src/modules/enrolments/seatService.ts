@@ -1,8 +1,7 @@
 import type { UnitContext } from '../../context.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
-import { findClassRows } from '../classes/queries.js';
-import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/service.js';
-import { reactivateDepartedStudents } from '../people/queries.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
+import { assertClassOpen, findClassRows, publishScheduleChanges, type ClassRow } from '../classes/index.js';
+import { reactivateDepartedStudents } from '../people/index.js';
 import { findActiveEnrolments, insertEnrolments, type NewEnrolment } from './queries.js';
 
 export type SeatRequest = Omit<NewEnrolment, 'startDate'> & { startDate?: string };
@@ -27,7 +26,7 @@ export function resolveStartDate(
   return date < startDate ? startDate : date;
 }
 
-function takeSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: string): void {
+function reserveSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: string): void {
   const { id, name: className, capacity } = schoolClass;
   assertClassOpen(schoolClass);
   if (studentIds.has(studentId)) {
@@ -61,7 +60,7 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
   const enrolments = requests.map(({ classId, studentId, startDate, discountPct }) => {
     const roster = rosterByClassId.get(classId);
     if (!roster) throw new NotFoundError('class', classId);
-    takeSeat(roster.schoolClass, roster.studentIds, studentId);
+    reserveSeat(roster.schoolClass, roster.studentIds, studentId);
     return {
       classId,
       studentId,

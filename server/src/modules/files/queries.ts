@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
-import { NotFoundError } from '../../http/errors.js';
+import { NotFoundError } from '../../errors/httpErrors.js';
 
 export const CHUNK_BYTES = 256 * 1024;
 

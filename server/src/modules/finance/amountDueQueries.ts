@@ -1,6 +1,6 @@
 import { sql, type Expression } from 'kysely';
+import { matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
-import { matchStudentScope } from '../../database/scope.js';
 
 // The one definition of what an installment owes. Each expression reads the row `installments` of the
 // enclosing query. Pass amounts through `formatAmount`, because a zero comes back without its scale.

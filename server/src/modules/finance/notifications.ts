@@ -1,7 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
+import { recordActivity, type Activity } from '../activity/index.js';
 
 interface InvoiceReference {
   invoiceId: string;

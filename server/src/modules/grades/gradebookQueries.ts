@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
-import { attendancePct, selectCountedAttendance } from '../attendance/countQueries.js';
-import { selectVisibleClasses } from '../classes/queries.js';
+import { attendancePct, selectCountedAttendance } from '../attendance/index.js';
+import { selectVisibleClasses } from '../classes/index.js';
 import { selectFinalGrades } from './finalGradeQueries.js';
 import { assessmentBlankCount, classStudentIds, selectAssessments, selectClassStudents } from './queries.js';
 

@@ -2,7 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { UnitContext } from '../../context.js';
 import type { Assessments } from '../../database/schema.generated.js';
-import { isCurrentEnrolment, selectVisibleClasses } from '../classes/queries.js';
+import { isCurrentEnrolment, selectVisibleClasses } from '../classes/index.js';
 import { countBlankScores, finalGrade, selectScores } from './finalGradeQueries.js';
 import type { CreateAssessmentInput, GradeInput } from './schemas.js';
 

@@ -1,10 +1,9 @@
 import type { UnitContext } from '../../context.js';
-import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
-import { getOpenClassRow } from '../classes/service.js';
+import { recordActivity, type Activity } from '../activity/index.js';
+import { getOpenClassRow } from '../classes/index.js';
 import { findGradebook, findGradebookSummaries } from './gradebookQueries.js';
 import {
   deleteAssessmentRow,
@@ -86,7 +85,7 @@ function publishGradeChanges(
 }
 
 /** Adding, reweighting or deleting an assessment can change the final grade of every student in the class. */
-async function announceAssessmentChange(
+async function recordAssessmentChange(
   context: UnitContext,
   type: Activity['type'],
   assessment: ClassAssessment,
@@ -103,7 +102,7 @@ export async function createAssessment(
   const { name } = await getOpenClassRow(context, classId);
   const { id } = await insertAssessment(context, classId, input);
   const assessment = await getAssessment(context, id);
-  await announceAssessmentChange(context, 'assessment_created', { ...assessment, className: name });
+  await recordAssessmentChange(context, 'assessment_created', { ...assessment, className: name });
   return assessment;
 }
 
@@ -115,7 +114,7 @@ export async function updateAssessment(
   const { className } = await getEditableAssessment(context, id);
   await updateAssessmentRow(context, id, input);
   const assessment = await getAssessment(context, id);
-  await announceAssessmentChange(context, 'assessment_updated', { ...assessment, className });
+  await recordAssessmentChange(context, 'assessment_updated', { ...assessment, className });
   return assessment;
 }
 
@@ -123,7 +122,7 @@ export async function updateAssessment(
 export async function deleteAssessment(context: UnitContext, id: string): Promise<void> {
   const assessment = await getEditableAssessment(context, id);
   await deleteAssessmentRow(context, id);
-  await announceAssessmentChange(context, 'assessment_deleted', assessment);
+  await recordAssessmentChange(context, 'assessment_deleted', assessment);
 }
 
 async function assertStudentsEnrolled(

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
-import { calculateAttendancePct, selectAttendanceCounts } from '../attendance/countQueries.js';
-import { selectVisiblePeople } from '../people/queries.js';
+import { calculateAttendancePct, selectAttendanceCounts } from '../attendance/index.js';
+import { selectVisiblePeople } from '../people/index.js';
 import { countBlankScores, selectFinalGrades } from './finalGradeQueries.js';
 import type { Transcript } from './schemas.js';
 

@@ -1,9 +1,9 @@
 import type { RequestContext, UnitContext } from '../../context.js';
+import { NotFoundError } from '../../errors/httpErrors.js';
 import type { FileResponse } from '../../http/defineRoute.js';
-import { NotFoundError } from '../../http/errors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { renderUnitPdf } from '../../pdf/renderUnitPdf.js';
-import { getPerson } from '../people/service.js';
+import { getPerson } from '../people/index.js';
 import type { StudentScore, Transcript } from './schemas.js';
 import { defineTranscriptPdf } from './transcriptPdf.js';
 import { findStudentScores, findTranscript } from './transcriptQueries.js';

@@ -1,7 +1,7 @@
 import type { UnitContext } from '../../context.js';
-import { NotFoundError } from '../../http/errors.js';
+import { NotFoundError } from '../../errors/httpErrors.js';
 import { assertExpectedAmount } from '../../values/money.js';
-import { createInvoice } from '../finance/invoiceService.js';
+import { createInvoice } from '../finance/index.js';
 import { findMaterialsByIds } from './queries.js';
 import type { Material } from './schemas.js';
 import {

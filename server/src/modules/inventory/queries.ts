@@ -1,8 +1,8 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { z } from 'zod';
+import { matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Materials } from '../../database/schema.generated.js';
-import { matchStudentScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import type { Material, MaterialQuery } from './schemas.js';
 

@@ -1,10 +1,10 @@
 import type { UnitContext } from '../../context.js';
-import { NotFoundError } from '../../http/errors.js';
+import { NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { normalizeAmount } from '../../values/money.js';
-import { recordActivity } from '../activity/service.js';
-import { getPerson } from '../people/service.js';
-import { reserveNumbers } from '../units/queries.js';
+import { recordActivity } from '../activity/index.js';
+import { getPerson } from '../people/index.js';
+import { reserveNumbers } from '../units/index.js';
 import { findMaterials, findMaterialsByIds, insertMaterialBatches, type MaterialBatch } from './queries.js';
 import type {
   IssuableMaterial,

@@ -1,11 +1,9 @@
 import type { UnitContext } from '../../context.js';
 import type { MaterialStatus } from '../../database/schema.generated.js';
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError } from '../../errors/httpErrors.js';
 import { publishEvents } from '../../live/events.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivities } from '../activity/service.js';
-import type { Person } from '../people/schemas.js';
-import { getPerson } from '../people/service.js';
+import { recordActivities, type Activity } from '../activity/index.js';
+import { getPerson, type Person } from '../people/index.js';
 import { updateMaterialStatus } from './queries.js';
 import type { Material } from './schemas.js';
 import { insertMaterialTransactions, type NewMaterialTransaction } from './transactionQueries.js';

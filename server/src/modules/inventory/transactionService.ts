@@ -1,7 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import type { MaterialAdjustment } from '../../database/schema.generated.js';
-import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
-import { cancelUnpaidInvoice } from '../finance/invoiceService.js';
+import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
+import { cancelUnpaidInvoice } from '../finance/index.js';
 import { issueMaterials } from './issueService.js';
 import type { CreateMaterialTransactionInput, Material, MaterialTransaction } from './schemas.js';
 import { getMaterial } from './service.js';

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns';
 import pRetry from 'p-retry';
+import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import type { MessageFailureReason } from '../../database/schema.generated.js';
 import { isTransientDatabaseError } from '../../database/transientErrors.js';
@@ -9,7 +10,6 @@ import {
   type WhatsAppRecipient,
 } from '../../integrations/whatsAppSender.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
-import { createUnitContext } from '../units/unitContext.js';
 import { raiseFailureTasks, type MessageFailure } from './failureTasks.js';
 import { getDeliveryJob, type DeliveryPayload, type DeliveryStatus, type WithUnitId } from './jobs.js';
 import {

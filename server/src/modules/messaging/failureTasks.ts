@@ -1,7 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import type { MessageFailureReason } from '../../database/schema.generated.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { raiseTask } from '../tasks/service.js';
+import { raiseTask } from '../tasks/index.js';
 import type { MessageRow } from './queries.js';
 
 export interface MessageFailure {

@@ -43,20 +43,20 @@ export const sendReminderJob: Job<DeliveryPayload> = {
   priority: BULK_PRIORITY,
 };
 
-/** Handled by the crm feature. */
+/** Handled by the leads feature. */
 export const sendLeadReplyJob: Job<DeliveryPayload> = {
   name: 'send_lead_reply',
   payloadSchema: deliveryPayloadSchema,
   pool: 'leads',
 };
 
-/** Handled by the crm feature. */
+/** Handled by the leads feature. */
 export const receiveMessageJob: Job<WithUnitId<InboundMessage>> = {
   name: 'receive_message',
   payloadSchema: inboundMessageSchema.extend(unitIdShape),
 };
 
-/** Handled by the crm feature. */
+/** Handled by the leads feature. */
 export const changeUserIdJob: Job<WithUnitId<UserIdChange>> = {
   name: 'change_whatsapp_user_id',
   payloadSchema: userIdChangeSchema.extend(unitIdShape),

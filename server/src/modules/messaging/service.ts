@@ -2,7 +2,7 @@ import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import { publishEvents } from '../../live/events.js';
-import { canEditWhatsAppNumber } from '../units/service.js';
+import { canEditWhatsAppNumber } from '../units/index.js';
 import { getDeliveryJob, sendLeadReplyJob, sendReminderJob } from './jobs.js';
 import {
   findMessages,

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
 import type { InboundMessage, WithUnitId } from './jobs.js';
@@ -34,4 +35,14 @@ export function markInboundMessageProcessed({ database, unit }: UnitContext, pro
     .where('processed', '=', false)
     .returning('providerMessageId')
     .executeTakeFirst();
+}
+
+// WhatsApp repeats a delivery for up to seven days.
+const INBOUND_MESSAGE_ID_RETENTION_DAYS = 30;
+
+export async function deleteExpiredInboundMessages({ database, now }: Context) {
+  await database
+    .deleteFrom('inboundMessages')
+    .where('receivedAt', '<', subDays(now, INBOUND_MESSAGE_ID_RETENTION_DAYS))
+    .execute();
 }

@@ -1,7 +1,7 @@
 import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
+import { ForbiddenError, UnauthenticatedError } from '../../errors/httpErrors.js';
 import type { FileResponse } from '../../http/defineRoute.js';
-import { ForbiddenError, UnauthenticatedError } from '../../http/errors.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import {
   applyDeliveryStatusJob,

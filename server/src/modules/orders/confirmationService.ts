@@ -1,10 +1,10 @@
 import Big from 'big.js';
 import type { RequestContext } from '../../context.js';
-import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { ConflictError, ForbiddenError } from '../../errors/httpErrors.js';
 import { assertExpectedAmount, formatAmount } from '../../values/money.js';
 import { hasCancelPermission, isRefundable } from './actions.js';
-import { insertCreditTransactions, lockCreditAccounts } from './creditQueries.js';
-import { getCreditAccount } from './creditService.js';
+import { insertCreditTransactions, lockCreditAccounts } from './credit/creditQueries.js';
+import { getCreditAccount } from './credit/creditService.js';
 import type { OrderRow } from './queries.js';
 import type { ConfirmationResult, ConfirmOrderInput, CreditRefusal, Order } from './schemas.js';
 import { getOrder } from './service.js';

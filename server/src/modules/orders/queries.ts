@@ -1,7 +1,7 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { OrderLines, Orders, OrderStatus } from '../../database/schema.generated.js';
-import { matchUnitScope } from '../../database/scope.js';
 import { decodeSequenceCursor } from '../../http/pagination.js';
 import type { OrderQuery } from './schemas.js';
 

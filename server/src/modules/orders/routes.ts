@@ -1,6 +1,6 @@
 import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { materialTransactionSchema } from '../inventory/schemas.js';
+import { materialTransactionSchema } from '../inventory/index.js';
 import { cancelOrder, confirmOrder } from './confirmationService.js';
 import {
   cancelOrderSchema,

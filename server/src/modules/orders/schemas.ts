@@ -8,7 +8,7 @@ import {
   expectedAmountSchema,
   idSchema,
 } from '../../http/schemas.js';
-import { materialFormatSchema, MAX_COPY_COUNT } from '../inventory/schemas.js';
+import { materialFormatSchema, MAX_COPY_COUNT } from '../inventory/index.js';
 
 export const MAX_LINE_COUNT = 50;
 const MAX_GROUP_SIZE = 200;

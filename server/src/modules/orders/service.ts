@@ -1,14 +1,13 @@
 import Big from 'big.js';
 import type { RequestContext } from '../../context.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { AMOUNT_LIMIT, formatAmount, normalizeAmount } from '../../values/money.js';
-import type { MaterialTransaction } from '../inventory/schemas.js';
-import { addCopies, listMaterialTransactions } from '../inventory/service.js';
-import { reserveNumbers } from '../units/queries.js';
+import { addCopies, listMaterialTransactions, type MaterialTransaction } from '../inventory/index.js';
+import { reserveNumbers } from '../units/index.js';
 import { getOrderActions } from './actions.js';
-import { getCatalogueItems } from './catalogueService.js';
-import { findCreditTransactions } from './creditQueries.js';
+import { getCatalogueItems } from './catalogue/catalogueService.js';
+import { findCreditTransactions } from './credit/creditQueries.js';
 import {
   findOrderEvents,
   findOrderLines,

@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../context.js';
 import type { OrderStatus } from '../../database/schema.generated.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
-import { recordActivities } from '../activity/service.js';
+import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
+import { recordActivities } from '../activity/index.js';
 import {
   insertOrderEvents,
   lockOrderRows,

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { matchSearch } from '../../database/search.js';
-import { decodeCursor } from '../../http/pagination.js';
-import { nameSortKeySchema } from './queries.js';
+import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import type { GuardianInput, GuardianQuery } from './schemas.js';
 
 export function findGuardians({ database, unit }: UnitContext, { search, cursor, limit }: GuardianQuery) {

@@ -1,8 +1,7 @@
 import type { UnitContext } from '../../context.js';
-import { InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
-import { renameHolderAccount } from '../users/service.js';
 import { findGuardians, insertGuardian, updateGuardianRow } from './guardianQueries.js';
 import type { Guardian, GuardianInput, GuardianQuery } from './schemas.js';
 
@@ -24,6 +23,5 @@ export async function saveGuardian(context: UnitContext, input: GuardianInput): 
   if (!input.id) return createGuardian(context, values);
   const guardian = await updateGuardianRow(context, input.id, values);
   if (!guardian) throw new NotFoundError('guardian', input.id);
-  await renameHolderAccount(context, { guardianId: guardian.id }, guardian.fullName);
   return guardian.id;
 }

@@ -1,16 +1,12 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { z } from 'zod';
+import { matchStudentScope, matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
 import type { People } from '../../database/schema.generated.js';
-import { matchStudentScope, matchUnitScope } from '../../database/scope.js';
 import { matchSearch } from '../../database/search.js';
-import { decodeCursor, getPageLimit } from '../../http/pagination.js';
-import { idSchema } from '../../http/schemas.js';
+import { decodeCursor, getPageLimit, nameSortKeySchema } from '../../http/pagination.js';
 import type { PeopleQuery, PersonSummary } from './schemas.js';
-
-export const nameSortKeySchema = z.tuple([z.string(), idSchema]);
 
 export function selectVisiblePeople(context: UnitContext) {
   return context.database
@@ -137,15 +133,8 @@ export async function deleteUnreferencedPerson({ database, unit }: UnitContext, 
   }
 }
 
-export async function setWhatsAppOptOut(
-  { database, unit }: UnitContext,
-  table: 'people' | 'guardians',
-  phones: string[],
-) {
-  await database
-    .updateTable(table)
-    .set({ whatsappOptOut: true })
-    .where('unitId', '=', unit.id)
-    .where(sql<boolean>`phone = any(${phones})`)
-    .execute();
+export async function setWhatsAppOptOut({ database, unit }: UnitContext, phones: string[]) {
+  const hasPhone = sql<boolean>`unit_id = ${unit.id} and phone = any(${phones})`;
+  await database.updateTable('people').set({ whatsappOptOut: true }).where(hasPhone).execute();
+  await database.updateTable('guardians').set({ whatsappOptOut: true }).where(hasPhone).execute();
 }

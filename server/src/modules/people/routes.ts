@@ -3,7 +3,6 @@ import { createPageSchema } from '../../http/pagination.js';
 import { listGuardians } from './guardianService.js';
 import { countPeople } from './queries.js';
 import {
-  createPersonSchema,
   guardianQuerySchema,
   guardianSchema,
   peopleCountsSchema,
@@ -11,7 +10,7 @@ import {
   personSchema,
   personSummarySchema,
 } from './schemas.js';
-import { createPerson, getPerson, listPeople, restorePerson } from './service.js';
+import { getPerson, listPeople, restorePerson } from './service.js';
 
 export const peopleRoutes = [
   defineRoute({
@@ -30,16 +29,6 @@ export const peopleRoutes = [
     roles: STAFF_ROLES,
     response: peopleCountsSchema,
     handler: (context) => countPeople(context),
-  }),
-  defineRoute({
-    operationId: 'createPerson',
-    method: 'post',
-    path: '/people',
-    roles: STAFF_ROLES,
-    body: createPersonSchema,
-    response: personSchema,
-    status: 201,
-    handler: (context, { body }) => createPerson(context, body),
   }),
   defineRoute({
     operationId: 'getPerson',

@@ -1,11 +1,9 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { PersonKind } from '../../database/schema.generated.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
-import { renameHolderAccount } from '../users/service.js';
+import { recordActivity, type Activity } from '../activity/index.js';
 import { deleteUnreferencedGuardian } from './guardianQueries.js';
 import { saveGuardian } from './guardianService.js';
 import {
@@ -94,7 +92,7 @@ async function toPersonColumns(
   };
 }
 
-export async function createPerson(context: UnitContext, input: CreatePersonInput): Promise<Person> {
+export async function createPersonRecord(context: UnitContext, input: CreatePersonInput): Promise<Person> {
   const columns = await toPersonColumns(context, input);
   const { id } = await insertPerson(context, { ...columns, kind: input.kind, fullName: input.fullName });
   const person = await getPerson(context, id);
@@ -102,7 +100,8 @@ export async function createPerson(context: UnitContext, input: CreatePersonInpu
   return person;
 }
 
-export async function updatePerson(
+/** Writes only the person and the guardian. `updatePerson` in workflows/people also applies a departure. */
+export async function updatePersonRecord(
   context: UnitContext,
   id: string,
   input: UpdatePersonInput,
@@ -110,13 +109,12 @@ export async function updatePerson(
   const { guardianId } = await getEditablePerson(context, id);
   await updatePersonRow(context, id, await toPersonColumns(context, input, guardianId ?? undefined));
   const person = await getPerson(context, id);
-  await renameHolderAccount(context, { personId: id }, person.fullName);
   await recordPersonActivity(context, 'person_updated', person);
   return person;
 }
 
 /** Deletes a person who has no records. One with an invoice, enrolment, class, document or book is archived. */
-export async function deletePerson(context: UnitContext, id: string): Promise<DeletePersonResult> {
+export async function deletePersonRecord(context: UnitContext, id: string): Promise<DeletePersonResult> {
   const person = await getPerson(context, id);
   const outcome = (await deleteUnreferencedPerson(context, id)) ? 'deleted' : 'archived';
   if (outcome === 'archived') await updatePersonRow(context, id, { archivedAt: context.now });
@@ -135,6 +133,5 @@ export async function restorePerson(context: UnitContext, id: string): Promise<P
 
 /** Opts out every person and guardian of the unit who has one of `phones`. */
 export async function optOutOfWhatsApp(context: UnitContext, phones: string[]): Promise<void> {
-  await setWhatsAppOptOut(context, 'people', phones);
-  await setWhatsAppOptOut(context, 'guardians', phones);
+  await setWhatsAppOptOut(context, phones);
 }

@@ -1,6 +1,6 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { UnitContext } from '../../context.js';
-import { selectVisiblePeople } from '../people/queries.js';
+import { selectVisiblePeople } from '../people/index.js';
 
 export function getPortal(context: UnitContext) {
   const students = selectVisiblePeople(context)

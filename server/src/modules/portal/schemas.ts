@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { noticeStatusSchema } from '../checkout/schemas.js';
-import { lessonSchema } from '../classes/lessonSchemas.js';
-import { studentScoreSchema } from '../grades/schemas.js';
+import { noticeStatusSchema } from '../checkout/index.js';
+import { lessonSchema } from '../classes/index.js';
+import { studentScoreSchema } from '../grades/index.js';
 
 export const portalSchema = z
   .object({

@@ -1,9 +1,9 @@
 import type { UnitContext } from '../../context.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
-import { findNoticeStatus } from '../checkout/queries.js';
-import { listLessons } from '../classes/lessonService.js';
-import { findStudentDebts } from '../finance/paymentQueries.js';
-import { getTranscript, listStudentScores } from '../grades/transcriptService.js';
+import { findNoticeStatus } from '../checkout/index.js';
+import { listLessons } from '../classes/index.js';
+import { findStudentDebts } from '../finance/index.js';
+import { getTranscript, listStudentScores } from '../grades/index.js';
 import type { BalanceDue, StudentHome } from './schemas.js';
 
 const OTHER_LESSON_COUNT = 4;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import type { MessageKind } from '../../database/schema.generated.js';
-import { matchOverdue, selectAmountDue, selectVisibleInstallments } from '../finance/amountDueQueries.js';
+import { matchOverdue, selectAmountDue, selectVisibleInstallments } from '../finance/index.js';
 
 /** What a reminder states, and who pays: the guardian if there is one, else the student. */
 export interface Debt {

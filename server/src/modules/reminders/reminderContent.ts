@@ -1,10 +1,10 @@
-import type { ActiveUnit } from '../../context.js';
+import type { ActiveUnit } from '../../database/activeUnit.js';
 import type { MessageFailureReason } from '../../database/schema.generated.js';
 import { formatDate } from '../../values/dates.js';
 import { renderMessageTemplate } from '../../values/messageTemplate.js';
 import { formatCurrency } from '../../values/money.js';
 import { toE164 } from '../../values/phone.js';
-import type { NewMessage } from '../messaging/queries.js';
+import type { NewMessage } from '../messaging/index.js';
 import type { Debt } from './queries.js';
 
 export function renderReminder(

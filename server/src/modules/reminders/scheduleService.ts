@@ -1,9 +1,8 @@
+import { createAllUnitContexts } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { addCalendarDays, toInstant } from '../../values/dates.js';
-import type { NewMessage } from '../messaging/queries.js';
-import { canSendMessages, createMessages } from '../messaging/service.js';
-import { getUnitSettings } from '../units/queries.js';
-import { createAllUnitContexts } from '../units/unitContext.js';
+import { canSendMessages, createMessages, type NewMessage } from '../messaging/index.js';
+import { getUnitSettings } from '../units/index.js';
 import { findUnremindedDebts } from './queries.js';
 import { buildReminder } from './reminderContent.js';
 import { getReminderTemplates } from './templateService.js';

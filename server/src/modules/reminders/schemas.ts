@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.js';
 import { messageTags } from '../../values/messageTemplate.js';
-import { failureReasonSchema, outboundMessageSchema } from '../messaging/schemas.js';
+import { failureReasonSchema, outboundMessageSchema } from '../messaging/index.js';
 
 const reminderTemplateSchema = z
   .object({ name: z.string(), template: z.string(), defaultTemplate: z.string() })

@@ -1,11 +1,16 @@
 import type { Context, UnitContext } from '../../context.js';
-import { ConflictError } from '../../http/errors.js';
-import { recordActivity } from '../activity/service.js';
-import { deliverMessage, type PreparedAttempt } from '../messaging/deliveryService.js';
-import type { DeliveryPayload } from '../messaging/jobs.js';
-import type { MessageRow, NewMessage } from '../messaging/queries.js';
-import { canSendMessages, createMessage } from '../messaging/service.js';
-import { getPerson } from '../people/service.js';
+import { ConflictError } from '../../errors/httpErrors.js';
+import { recordActivity } from '../activity/index.js';
+import {
+  canSendMessages,
+  createMessage,
+  deliverMessage,
+  type DeliveryPayload,
+  type MessageRow,
+  type NewMessage,
+  type PreparedAttempt,
+} from '../messaging/index.js';
+import { getPerson } from '../people/index.js';
 import { findInstallmentDebt, findLastReminderTime, findOverdueDebt, type Debt } from './queries.js';
 import { buildReminder, renderReminder, resolveRecipient } from './reminderContent.js';
 import type { ManualReminder, ReminderPreview } from './schemas.js';

@@ -1,7 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { messageTags, toRegistrationText, validateMessageTemplate } from '../../values/messageTemplate.js';
-import { getUnitSettings } from '../units/queries.js';
+import { getUnitSettings } from '../units/index.js';
 import { renderReminder } from './reminderContent.js';
 import type { ReminderTemplates, TemplatePreview } from './schemas.js';
 

@@ -1,28 +1,28 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import { matchUnitScope } from '../../database/scope.js';
 import {
   attendedCount,
   calculateAttendancePct,
   heldCount,
   selectAttendanceCounts,
   selectCountedAttendance,
-} from '../attendance/countQueries.js';
+} from '../attendance/index.js';
 import type { ClassReportQuery, StudentRowsQuery } from './schemas.js';
 import { matchClassScope, selectGroupName, toMonthStart } from './scopeQueries.js';
 import { getStudentRowOrder, matchStudentRowsAfter, studentRowColumns } from './studentRowQueries.js';
 
 const attendedSum = sql<number>`coalesce(sum(attended_count), 0)::int`;
 const heldSum = sql<number>`coalesce(sum(held_count), 0)::int`;
-const pooledFigures = [
+const pooledMetrics = [
   attendedSum.as('attendedCount'),
   heldSum.as('heldCount'),
   calculateAttendancePct(attendedSum, heldSum).as('attendancePct'),
 ] as const;
 
 /** Scans the marks once, into counts per group and day, and derives every figure from those. */
-export function findAttendanceFigures(context: RequestContext, filter: ClassReportQuery) {
+export function findAttendanceMetrics(context: RequestContext, filter: ClassReportQuery) {
   const dailyCounts = selectCountedAttendance(context, filter)
     .select([
       sql.ref<string>(context.isNetworkScope ? 'unitId' : 'classId').as('groupId'),
@@ -43,19 +43,19 @@ export function findAttendanceFigures(context: RequestContext, filter: ClassRepo
   return context.database
     .with('subtotals', () => subtotals)
     .selectFrom('subtotals')
-    .select(pooledFigures)
+    .select(pooledMetrics)
     .where('groupId', 'is', null)
     .select(({ selectFrom }) => [
       jsonArrayFrom(
         selectFrom('subtotals')
-          .select([toMonthStart('lessonDate').as('month'), ...pooledFigures])
+          .select([toMonthStart('lessonDate').as('month'), ...pooledMetrics])
           .where('groupId', 'is', null)
           .groupBy('month')
           .orderBy('month'),
       ).as('months'),
       jsonArrayFrom(
         selectFrom('subtotals')
-          .select(['groupId as id', selectGroupName(context).as('name'), ...pooledFigures])
+          .select(['groupId as id', selectGroupName(context).as('name'), ...pooledMetrics])
           .where('lessonDate', 'is', null)
           .groupBy('groupId')
           .orderBy('attendancePct')

@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import { matchUnitScope } from '../../database/scope.js';
-import { selectFinalGrades } from '../grades/finalGradeQueries.js';
+import { selectFinalGrades } from '../grades/index.js';
 import type { ClassReportQuery, StudentRowsQuery } from './schemas.js';
 import { matchClassScope, selectGroupName } from './scopeQueries.js';
 import { getStudentRowOrder, matchStudentRowsAfter, studentRowColumns } from './studentRowQueries.js';
 
 // An average is taken over the final grades before rounding, so it is rounded only once.
-const gradeFigures = [
+const gradeMetrics = [
   sql<number>`count(*)::int`.as('gradeCount'),
   sql<number | null>`round(avg(exact_final_grade), 1)::float8`.as('averageGrade'),
 ] as const;
@@ -22,7 +22,7 @@ function selectScopedFinalGrades(context: RequestContext, filter: ClassReportQue
     .innerJoin('classes', 'classes.id', 'finalGrades.classId');
 }
 
-export function findGradeFigures(context: RequestContext, filter: ClassReportQuery) {
+export function findGradeMetrics(context: RequestContext, filter: ClassReportQuery) {
   const results = selectScopedFinalGrades(context, filter).select([
     sql.ref<string>(context.isNetworkScope ? 'classes.unitId' : 'classes.id').as('groupId'),
     'level',
@@ -33,20 +33,20 @@ export function findGradeFigures(context: RequestContext, filter: ClassReportQue
   return context.database
     .with('results', () => results)
     .selectFrom('results')
-    .select(gradeFigures)
+    .select(gradeMetrics)
     .select(({ selectFrom }) => [
-      jsonArrayFrom(selectFrom('results').select(['binIndex', gradeFigures[0]]).groupBy('binIndex')).as(
+      jsonArrayFrom(selectFrom('results').select(['binIndex', gradeMetrics[0]]).groupBy('binIndex')).as(
         'bins',
       ),
       jsonArrayFrom(
         selectFrom('results')
-          .select(['level', ...gradeFigures])
+          .select(['level', ...gradeMetrics])
           .groupBy('level')
           .orderBy('level'),
       ).as('levels'),
       jsonArrayFrom(
         selectFrom('results')
-          .select(['groupId as id', selectGroupName(context).as('name'), ...gradeFigures])
+          .select(['groupId as id', selectGroupName(context).as('name'), ...gradeMetrics])
           .groupBy('groupId')
           .orderBy('averageGrade')
           .orderBy('name'),

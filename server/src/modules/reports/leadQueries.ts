@@ -3,20 +3,20 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext } from '../../context.js';
 import { matchPeriod } from '../../database/period.js';
 import type { Period } from '../../values/dates.js';
-import { leadStages, type LeadFigures } from './schemas.js';
+import { leadStages, type LeadMetrics } from './schemas.js';
 import { selectScopedUnits } from './scopeQueries.js';
 
 const stageCounts = leadStages.map(
   (stage) => sql`${sql.lit(stage)}, count(*) filter (where stage = ${sql.lit(stage)})`,
 );
-const leadFigures = [
+const leadMetrics = [
   sql<number>`count(*)::int`.as('leadCount'),
-  sql<LeadFigures['stageCounts']>`json_build_object(${sql.join(stageCounts)})`.as('stageCounts'),
+  sql<LeadMetrics['stageCounts']>`json_build_object(${sql.join(stageCounts)})`.as('stageCounts'),
   sql<number | null>`round(100 * avg((stage = 'won')::int), 1)::float8`.as('conversionPct'),
 ] as const;
 
 /** The leads created in `period`, counted by the stage that they are in now. */
-export function findLeadFigures(context: RequestContext, period: Period) {
+export function findLeadMetrics(context: RequestContext, period: Period) {
   const periodLeads = context.database
     .selectFrom(selectScopedUnits(context).as('units'))
     .innerJoin('leads', 'leads.unitId', 'units.id')
@@ -26,11 +26,11 @@ export function findLeadFigures(context: RequestContext, period: Period) {
   return context.database
     .with('periodLeads', () => periodLeads)
     .selectFrom('periodLeads')
-    .select(leadFigures)
+    .select(leadMetrics)
     .select(({ selectFrom }) =>
       jsonArrayFrom(
         selectFrom('periodLeads')
-          .select(['source', ...leadFigures])
+          .select(['source', ...leadMetrics])
           .groupBy('source')
           .orderBy('leadCount', 'desc')
           .orderBy('source'),

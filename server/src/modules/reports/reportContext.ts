@@ -1,6 +1,6 @@
+import { createFilterContext } from '../../access/filterContext.js';
 import type { RequestContext } from '../../context.js';
-import { getClass } from '../classes/service.js';
-import { createFilterContext } from '../units/filterContext.js';
+import { getClass } from '../classes/index.js';
 import type { ClassReportQuery } from './schemas.js';
 
 /** The context in the report's unit. Throws 404 when the caller cannot see `unitId` or `classId`. */

@@ -1,8 +1,8 @@
 import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { getAgingReport } from './agingService.js';
-import { getFinanceReport } from './financeService.js';
-import { findLeadFigures } from './leadQueries.js';
+import { getAgingReport } from './finance/agingService.js';
+import { getFinanceReport } from './finance/financeService.js';
+import { findLeadMetrics } from './leadQueries.js';
 import { createReportContext } from './reportContext.js';
 import {
   agingReportSchema,
@@ -90,7 +90,7 @@ export const reportRoutes = [
     roles: STAFF_ROLES,
     query: reportQuerySchema,
     response: leadReportSchema,
-    handler: async (context, { query }) => findLeadFigures(await createReportContext(context, query), query),
+    handler: async (context, { query }) => findLeadMetrics(await createReportContext(context, query), query),
   }),
   defineRoute({
     operationId: 'getTeachingReport',

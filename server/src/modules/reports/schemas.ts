@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
-import { leadStageSchema } from '../crm/schemas.js';
+import { leadStageSchema } from '../leads/index.js';
 
 export const reportQuerySchema = z.object({
   from: dateSchema.optional(),
@@ -24,38 +24,38 @@ const studentRowShape = {
   className: z.string(),
 };
 
-const attendanceFiguresSchema = z.object({
+const attendanceMetricsSchema = z.object({
   attendedCount: z.number(),
   heldCount: z.number(),
   attendancePct: z.number().nullable(),
 });
-export type AttendanceFigures = z.infer<typeof attendanceFiguresSchema>;
+export type AttendanceMetrics = z.infer<typeof attendanceMetricsSchema>;
 
-export const attendanceReportSchema = attendanceFiguresSchema
+export const attendanceReportSchema = attendanceMetricsSchema
   .extend({
     /** `month` is the month's first day. A month with no held lesson is left out. */
-    months: z.array(attendanceFiguresSchema.extend({ month: z.string() })),
+    months: z.array(attendanceMetricsSchema.extend({ month: z.string() })),
     groupedBy: z.enum(['unit', 'class']),
-    groups: z.array(attendanceFiguresSchema.extend(groupShape)),
+    groups: z.array(attendanceMetricsSchema.extend(groupShape)),
   })
   .meta({ id: 'AttendanceReport' });
 export type AttendanceReport = z.infer<typeof attendanceReportSchema>;
 
-export const studentAttendanceRowSchema = attendanceFiguresSchema
+export const studentAttendanceRowSchema = attendanceMetricsSchema
   .extend(studentRowShape)
   .meta({ id: 'StudentAttendanceRow' });
 export type StudentAttendanceRow = z.infer<typeof studentAttendanceRowSchema>;
 
-const gradeFiguresSchema = z.object({ gradeCount: z.number(), averageGrade: z.number().nullable() });
-export type GradeFigures = z.infer<typeof gradeFiguresSchema>;
+const gradeMetricsSchema = z.object({ gradeCount: z.number(), averageGrade: z.number().nullable() });
+export type GradeMetrics = z.infer<typeof gradeMetricsSchema>;
 
-export const gradeReportSchema = gradeFiguresSchema
+export const gradeReportSchema = gradeMetricsSchema
   .extend({
     /** Ten counts of final grades: from 0 to 0.9 first, from 9 to 10 last. */
     distribution: z.array(z.number()),
-    levels: z.array(gradeFiguresSchema.extend({ level: z.string() })),
+    levels: z.array(gradeMetricsSchema.extend({ level: z.string() })),
     groupedBy: z.enum(['unit', 'class']),
-    groups: z.array(gradeFiguresSchema.extend(groupShape)),
+    groups: z.array(gradeMetricsSchema.extend(groupShape)),
   })
   .meta({ id: 'GradeReport' });
 export type GradeReport = z.infer<typeof gradeReportSchema>;
@@ -87,15 +87,15 @@ export const financeReportSchema = z
   .meta({ id: 'FinanceReport' });
 export type FinanceReport = z.infer<typeof financeReportSchema>;
 
-const overdueFiguresSchema = z.object({ amount: z.string(), studentCount: z.number() });
-export type OverdueFigures = z.infer<typeof overdueFiguresSchema>;
+const overdueMetricsSchema = z.object({ amount: z.string(), studentCount: z.number() });
+export type OverdueMetrics = z.infer<typeof overdueMetricsSchema>;
 
-const currencyAgingSchema = overdueFiguresSchema
+const currencyAgingSchema = overdueMetricsSchema
   .extend({
     currency: z.string(),
     /** An installment belongs to one bucket by its own age, so a student can be in several. */
-    buckets: z.array(overdueFiguresSchema.extend({ minDays: z.number(), maxDays: z.number().nullable() })),
-    units: z.array(overdueFiguresSchema.extend(groupShape)),
+    buckets: z.array(overdueMetricsSchema.extend({ minDays: z.number(), maxDays: z.number().nullable() })),
+    units: z.array(overdueMetricsSchema.extend(groupShape)),
   })
   .meta({ id: 'CurrencyAging' });
 export type CurrencyAging = z.infer<typeof currencyAgingSchema>;
@@ -105,7 +105,7 @@ export type AgingReport = z.infer<typeof agingReportSchema>;
 
 export const leadStages = leadStageSchema.options;
 
-const leadFiguresSchema = z.object({
+const leadMetricsSchema = z.object({
   leadCount: z.number(),
   stageCounts: z.object({
     new: z.number(),
@@ -117,20 +117,20 @@ const leadFiguresSchema = z.object({
   }),
   conversionPct: z.number().nullable(),
 });
-export type LeadFigures = z.infer<typeof leadFiguresSchema>;
+export type LeadMetrics = z.infer<typeof leadMetricsSchema>;
 
-export const leadReportSchema = leadFiguresSchema
-  .extend({ sources: z.array(leadFiguresSchema.extend({ source: z.string() })) })
+export const leadReportSchema = leadMetricsSchema
+  .extend({ sources: z.array(leadMetricsSchema.extend({ source: z.string() })) })
   .meta({ id: 'LeadReport' });
 
-const teachingFiguresSchema = z.object({ lessonCount: z.number(), hours: z.number() });
-export type TeachingFigures = z.infer<typeof teachingFiguresSchema>;
+const teachingMetricsSchema = z.object({ lessonCount: z.number(), hours: z.number() });
+export type TeachingMetrics = z.infer<typeof teachingMetricsSchema>;
 
-export const teachingReportSchema = teachingFiguresSchema
+export const teachingReportSchema = teachingMetricsSchema
   .extend({
-    months: z.array(teachingFiguresSchema.extend({ month: z.string() })),
+    months: z.array(teachingMetricsSchema.extend({ month: z.string() })),
     groupedBy: z.enum(['unit', 'teacher']),
-    groups: z.array(teachingFiguresSchema.extend(groupShape)),
+    groups: z.array(teachingMetricsSchema.extend(groupShape)),
   })
   .meta({ id: 'TeachingReport' });
 export type TeachingReport = z.infer<typeof teachingReportSchema>;

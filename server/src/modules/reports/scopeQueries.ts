@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import { matchUnitScope } from '../../database/scope.js';
-import { selectVisibleClasses } from '../classes/queries.js';
+import { selectVisibleClasses } from '../classes/index.js';
 
 /** The units in scope, each with its own local date. */
 export function selectScopedUnits(context: RequestContext) {

@@ -1,8 +1,8 @@
 import type { RequestContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import type { Period } from '../../values/dates.js';
-import { findAttendanceFigures, findStudentAttendanceRows } from './attendanceQueries.js';
-import { findGradeFigures, findStudentGradeRows } from './gradeQueries.js';
+import { findAttendanceMetrics, findStudentAttendanceRows } from './attendanceQueries.js';
+import { findGradeMetrics, findStudentGradeRows } from './gradeQueries.js';
 import type {
   AttendanceReport,
   ClassReportQuery,
@@ -12,7 +12,7 @@ import type {
   StudentRowsQuery,
   TeachingReport,
 } from './schemas.js';
-import { findTeachingFigures } from './teachingQueries.js';
+import { findTeachingMetrics } from './teachingQueries.js';
 
 const GRADE_BIN_COUNT = 10;
 
@@ -20,8 +20,8 @@ export async function getAttendanceReport(
   context: RequestContext,
   query: ClassReportQuery,
 ): Promise<AttendanceReport> {
-  const figures = await findAttendanceFigures(context, query);
-  return { ...figures, groupedBy: context.isNetworkScope ? 'unit' : 'class' };
+  const metrics = await findAttendanceMetrics(context, query);
+  return { ...metrics, groupedBy: context.isNetworkScope ? 'unit' : 'class' };
 }
 
 export async function listStudentAttendanceRows(
@@ -33,12 +33,12 @@ export async function listStudentAttendanceRows(
 }
 
 export async function getGradeReport(context: RequestContext, query: ClassReportQuery): Promise<GradeReport> {
-  const { bins, ...figures } = await findGradeFigures(context, query);
+  const { bins, ...metrics } = await findGradeMetrics(context, query);
   const distribution = Array.from(
     { length: GRADE_BIN_COUNT },
     (_, index) => bins.find((bin) => bin.binIndex === index)?.gradeCount ?? 0,
   );
-  return { ...figures, distribution, groupedBy: context.isNetworkScope ? 'unit' : 'class' };
+  return { ...metrics, distribution, groupedBy: context.isNetworkScope ? 'unit' : 'class' };
 }
 
 export async function listStudentGradeRows(
@@ -50,6 +50,6 @@ export async function listStudentGradeRows(
 }
 
 export async function getTeachingReport(context: RequestContext, period: Period): Promise<TeachingReport> {
-  const figures = await findTeachingFigures(context, period);
-  return { ...figures, groupedBy: context.isNetworkScope ? 'unit' : 'teacher' };
+  const metrics = await findTeachingMetrics(context, period);
+  return { ...metrics, groupedBy: context.isNetworkScope ? 'unit' : 'teacher' };
 }

@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../context.js';
-import { getUnit } from '../units/service.js';
+import { getUnit } from '../units/index.js';
 import type { Integrations } from './schemas.js';
 
 export async function getIntegrations(context: RequestContext): Promise<Integrations> {

@@ -1,8 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { validateMessageTemplate } from '../../values/messageTemplate.js';
-import { recordActivity } from '../activity/service.js';
-import { getUnitSettings } from '../units/queries.js';
-import { updateSettingsRow } from './queries.js';
+import { recordActivity } from '../activity/index.js';
+import { getUnitSettings, updateSettingsRow } from '../units/index.js';
 import type { Settings, UpdateSettingsInput } from './schemas.js';
 
 export async function getSettings(context: UnitContext): Promise<Settings> {

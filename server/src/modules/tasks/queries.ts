@@ -1,8 +1,8 @@
 import { sql, type Updateable } from 'kysely';
 import { z } from 'zod';
+import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { Tasks } from '../../database/schema.generated.js';
-import { matchUnitScope } from '../../database/scope.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import type { TaskQuery } from './schemas.js';

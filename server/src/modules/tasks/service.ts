@@ -1,6 +1,6 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
-import { HttpError, NotFoundError } from '../../http/errors.js';
+import { HttpError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { toInstant } from '../../values/dates.js';

@@ -1,6 +1,6 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
-import type { Units } from '../../database/schema.generated.js';
+import type { Settings, Units } from '../../database/schema.generated.js';
 
 export async function insertUnit({ database }: Context, values: Insertable<Units>) {
   const unit = await database.insertInto('units').values(values).returningAll().executeTakeFirstOrThrow();
@@ -25,4 +25,27 @@ export async function reserveNumbers({ database, unit }: UnitContext, name: stri
     .returning('value')
     .executeTakeFirstOrThrow();
   return value - count + 1;
+}
+
+export async function updateSettingsRow({ database, unit }: UnitContext, values: Updateable<Settings>) {
+  await database
+    .updateTable('settings')
+    .set({ ...values, unitId: unit.id })
+    .where('unitId', '=', unit.id)
+    .execute();
+}
+
+/** `changes` are the credit transactions that the caller has just inserted. */
+export async function addToCreditBalances(
+  { database }: Context,
+  changes: { unitId: string; amount: string }[],
+) {
+  await sql`
+    update units set credit_balance = credit_balance + totals.amount
+    from (
+      select "unitId", sum(amount) as amount
+      from jsonb_to_recordset(${JSON.stringify(changes)}) as changes ("unitId" uuid, amount numeric)
+      group by "unitId"
+    ) as totals
+    where units.id = totals."unitId"`.execute(database);
 }

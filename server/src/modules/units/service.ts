@@ -1,12 +1,13 @@
 import { tzOffset } from '@date-fns/tz';
+import { toUnitContext } from '../../access/unitContext.js';
 import type { Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
-import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { getDefaultLanguage } from '../../values/language.js';
 import { formatAmount } from '../../values/money.js';
 import { parsePhone } from '../../values/phone.js';
-import { recordActivity } from '../activity/service.js';
+import { recordActivity } from '../activity/index.js';
 import {
   findSchoolUnits,
   findUnit,
@@ -17,7 +18,6 @@ import {
 import { insertUnit } from './queries.js';
 import type { CreateUnitInput, Unit, UnitQuery, UnitSummary, UpdateUnitInput } from './schemas.js';
 import { resolveTimeZone } from './timeZones.js';
-import { toUnitContext } from './unitContext.js';
 
 function toUnitSummary<TRow extends Omit<UnitSummary, 'utcOffsetMinutes'>>(
   row: TRow,

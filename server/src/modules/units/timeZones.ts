@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context.js';
-import { InvalidFieldError } from '../../http/errors.js';
+import { InvalidFieldError } from '../../errors/httpErrors.js';
 
 /** Null for an unknown name, and for a UTC offset, whose sign PostgreSQL reads the other way round. */
 export function findCanonicalTimeZone(timeZone: string): string | null {

@@ -1,12 +1,10 @@
+import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type RequestContext } from '../../context.js';
-import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
-import { sendPasswordLinkJob } from '../auth/jobs.js';
-import { findCredentials } from '../auth/sessionQueries.js';
-import { replacePasswordLink } from '../auth/passwordService.js';
-import { assertNotArchived, getPerson } from '../people/service.js';
-import { createUnitContext } from '../units/unitContext.js';
+import { findCredentials, replacePasswordLink, sendPasswordLinkJob } from '../auth/index.js';
+import { assertNotArchived, getPerson } from '../people/index.js';
 import { findGuardian, findPersonUnit, insertUser } from './queries.js';
 import type { CreateUserInput, InvitedUser, ResendInvitationInput } from './schemas.js';
 import { createEmailTakenError, getUser, recordUserActivity, setUserEmail } from './service.js';

@@ -1,10 +1,9 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
+import { matchUnitScope } from '../../access/scope.js';
 import type { Context, RequestContext } from '../../context.js';
 import type { UserRole, Users } from '../../database/schema.generated.js';
-import { matchUnitScope } from '../../database/scope.js';
 import { matchSearch } from '../../database/search.js';
-import { decodeCursor } from '../../http/pagination.js';
-import { nameSortKeySchema } from '../people/queries.js';
+import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import type { UserQuery } from './schemas.js';
 
 const hasPassword = sql<boolean>`password_hash is not null`.as('hasPassword');
@@ -101,4 +100,8 @@ export function findActiveUsers({ database }: Context, unitId: string, role: Use
     .select(['id', hasPassword])
     .where((user) => user.and({ unitId, role, active: true }))
     .execute();
+}
+
+export async function updatePasswordHash({ database }: Context, userId: string, passwordHash: string) {
+  await database.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
 }

@@ -1,7 +1,7 @@
+import { assertSessionActive } from '../../access/authentication.js';
 import { runInTransaction, type RequestContext } from '../../context.js';
-import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { replacePasswordLink, revokeAccess, verifyCurrentPassword } from '../auth/passwordService.js';
-import { assertSessionActive } from '../auth/sessionService.js';
+import { ConflictError, ForbiddenError } from '../../errors/httpErrors.js';
+import { replacePasswordLink, revokeAccess, verifyCurrentPassword } from '../auth/index.js';
 import type { ChangeEmailInput, ResetLink, User } from './schemas.js';
 import { getUser, recordUserActivity, setUserEmail } from './service.js';
 

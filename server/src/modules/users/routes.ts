@@ -2,7 +2,7 @@ import { runInTransaction } from '../../context.js';
 import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { currentUserSchema } from '../auth/schemas.js';
+import { currentUserSchema } from '../auth/index.js';
 import { inviteUser, resendInvitation } from './invitationService.js';
 import { changeEmail, createResetLink } from './recoveryService.js';
 import {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createTextSchema, emailSchema, idSchema, searchSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
-import { MAX_PASSWORD_LENGTH, roleSchema } from '../auth/schemas.js';
+import { MAX_PASSWORD_LENGTH, roleSchema } from '../auth/index.js';
 
 const userBaseSchema = z.object({
   id: z.string(),

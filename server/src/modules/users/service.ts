@@ -1,14 +1,11 @@
 import type { Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import type { Language } from '../../values/language.js';
-import type { Activity } from '../activity/schemas.js';
-import { recordActivity } from '../activity/service.js';
-import { revokeAccess } from '../auth/passwordService.js';
-import type { CurrentUser } from '../auth/schemas.js';
-import { toCurrentUser } from '../auth/sessionService.js';
-import { findUser, findUsers, findActiveUsers, updateDisplayName, updateUserRow } from './queries.js';
+import { recordActivity, type Activity } from '../activity/index.js';
+import { revokeAccess, toCurrentUser, type CurrentUser } from '../auth/index.js';
+import { findActiveUsers, findUser, findUsers, updateDisplayName, updateUserRow } from './queries.js';
 import type { UpdateUserInput, User, UserQuery } from './schemas.js';
 
 export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {

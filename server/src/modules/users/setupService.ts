@@ -1,9 +1,7 @@
+import { createUnitContext } from '../../access/unitContext.js';
 import type { Context } from '../../context.js';
-import { replacePasswordLink } from '../auth/passwordService.js';
-import { findCredentials } from '../auth/sessionQueries.js';
-import type { CreateUnitInput } from '../units/schemas.js';
-import { registerFranchisorUnit, registerUnit } from '../units/service.js';
-import { createUnitContext } from '../units/unitContext.js';
+import { findCredentials, replacePasswordLink } from '../auth/index.js';
+import { registerFranchisorUnit, registerUnit, type CreateUnitInput } from '../units/index.js';
 import { getEmailLocalPart } from './invitationService.js';
 import { findFranchisorUnit, insertUser, updateUserRow } from './queries.js';
 

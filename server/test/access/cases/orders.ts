@@ -1,4 +1,3 @@
-import { createTestSchool } from '../../factories/accounts.js';
 import { createTestClass, createTestEnrolment } from '../../factories/classes.js';
 import {
   addTestCredit,
@@ -6,6 +5,7 @@ import {
   createTestOrder,
   createTestOrderGroup,
 } from '../../factories/orders.js';
+import { createTestSchool } from '../../factories/users.js';
 import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
 import { getLocale, type Language } from '../../../values/language.js';
-import type { AttendanceFigures, ClassReportQuery, GradeFigures, TeachingFigures } from '../schemas.js';
+import type { AttendanceMetrics, ClassReportQuery, GradeMetrics, TeachingMetrics } from '../schemas.js';
 import {
   getAttendanceReport,
   getGradeReport,
@@ -34,7 +34,7 @@ export async function createAttendanceTables(
     { header: t('held'), type: 'count' },
     { header: t('attendance'), type: 'percent' },
   ];
-  const toCells = (row: AttendanceFigures): CellValue[] => [
+  const toCells = (row: AttendanceMetrics): CellValue[] => [
     row.attendedCount,
     row.heldCount,
     row.attendancePct,
@@ -79,7 +79,7 @@ export async function createGradeTables(
     { header: t('gradeCount'), type: 'count' },
     { header: t('average'), type: 'decimal' },
   ];
-  const toCells = (row: GradeFigures): CellValue[] => [row.gradeCount, row.averageGrade];
+  const toCells = (row: GradeMetrics): CellValue[] => [row.gradeCount, row.averageGrade];
   const distribution = report.gradeCount > 0 ? report.distribution : [];
   return [
     {
@@ -123,7 +123,7 @@ export async function createTeachingTables(
     { header: t('lessons'), type: 'count' },
     { header: t('hours'), type: 'hours' },
   ];
-  const toCells = (row: TeachingFigures): CellValue[] => [row.lessonCount, row.hours];
+  const toCells = (row: TeachingMetrics): CellValue[] => [row.lessonCount, row.hours];
   return [
     {
       title: t('byMonth'),

@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
 import { formatPhone } from '../../../values/phone.js';
-import type { DelinquentStudent } from '../../finance/delinquencySchemas.js';
-import { getDelinquencyReport } from '../../finance/delinquencyService.js';
-import { getAgingReport } from '../agingService.js';
-import { getFinanceReport } from '../financeService.js';
+import { getDelinquencyReport, type DelinquentStudent } from '../../finance/index.js';
+import { getAgingReport } from '../finance/agingService.js';
+import { getFinanceReport } from '../finance/financeService.js';
 import type { CashFlow, CurrencyAging, CurrencyFinances, ReportQuery } from '../schemas.js';
 import { listExportRows, type CellValue, type ReportColumn, type ReportTable } from './reportTable.js';
 

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { RequestContext } from '../../../context.js';
-import { findLeadFigures } from '../leadQueries.js';
-import { leadStages, type LeadFigures, type ReportQuery } from '../schemas.js';
+import { findLeadMetrics } from '../leadQueries.js';
+import { leadStages, type LeadMetrics, type ReportQuery } from '../schemas.js';
 import type { CellValue, ReportTable } from './reportTable.js';
 
-function toCells({ leadCount, stageCounts, conversionPct }: LeadFigures): CellValue[] {
+function toCells({ leadCount, stageCounts, conversionPct }: LeadMetrics): CellValue[] {
   return [leadCount, stageCounts.won, stageCounts.lost, conversionPct];
 }
 
@@ -13,7 +13,7 @@ export async function createLeadTables(
   query: ReportQuery,
   t: TFunction<'reports'>,
 ): Promise<ReportTable[]> {
-  const report = await findLeadFigures(context, query);
+  const report = await findLeadMetrics(context, query);
   const sourceLabels = new Map(Object.entries(t('sources', { returnObjects: true })));
   return [
     {

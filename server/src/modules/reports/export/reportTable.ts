@@ -1,4 +1,4 @@
-import { ConflictError } from '../../../http/errors.js';
+import { ConflictError } from '../../../errors/httpErrors.js';
 import type { Page, PageQuery } from '../../../http/pagination.js';
 
 /** A file is built in memory, so this bounds what one export can hold. */

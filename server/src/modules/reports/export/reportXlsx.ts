@@ -1,8 +1,8 @@
 import type { CellObject, FileContent, Sheet } from 'write-excel-file/node';
+import { headerCellStyle, writeWorkbook } from '../../../fileFormats/workbook.js';
 import { getTranslator } from '../../../i18n/translator.js';
-import { getCurrencyScale } from '../../../values/money.js';
-import { headerCellStyle, writeWorkbook } from '../../files/workbook.js';
 import type { Language } from '../../../values/language.js';
+import { getCurrencyScale } from '../../../values/money.js';
 import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
 
 const numberFormats = { count: '#,##0', decimal: '0.0', hours: '#,##0.00' };

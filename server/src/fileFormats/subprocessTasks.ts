@@ -1,0 +1,7 @@
+import { defineTask } from '../subprocess/defineTask.js';
+
+export const assertReadablePdfTask = defineTask(
+  import.meta.url,
+  'assertReadablePdf',
+  async () => (await import('./pdfPages.js')).assertReadablePdf,
+);

@@ -1,0 +1,52 @@
+import { defineJobHandler, defineScheduledJob, type JobHandler } from './jobs/defineJob.js';
+import type { JobName } from './jobs/jobNames.js';
+import { sendPasswordLinkJob } from './modules/auth/jobs.js';
+import { sendPasswordLink } from './modules/auth/passwordService.js';
+import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/chargeService.js';
+import { issueContract, issueContractJob } from './modules/documents/contracts/defaultContractService.js';
+import {
+  OVERDUE_CHECK_INTERVAL_MINUTES,
+  publishOverdueEvents,
+} from './modules/finance/delinquency/delinquencyService.js';
+import { answerLead, answerLeadJob } from './modules/leads/answerService.js';
+import { changeUserId, receiveMessage } from './modules/leads/inboundService.js';
+import { deliverLeadReply } from './modules/leads/interactionService.js';
+import { applyDeliveryStatus } from './modules/messaging/deliveryService.js';
+import {
+  applyDeliveryStatusJob,
+  changeUserIdJob,
+  receiveMessageJob,
+  sendLeadReplyJob,
+  sendReminderJob,
+} from './modules/messaging/jobs.js';
+import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
+import { deliverReminder } from './modules/reminders/service.js';
+import { deleteExpiredRows } from './workflows/retention/service.js';
+import { issueCertificates, issueCertificatesJob } from './workflows/terms/certificateService.js';
+
+const handlerByJobName: Record<JobName, JobHandler> = {
+  answer_lead: defineJobHandler(answerLeadJob, answerLead),
+  apply_delivery_status: defineJobHandler(applyDeliveryStatusJob, applyDeliveryStatus),
+  change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
+  check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
+  issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
+  issue_contract: defineJobHandler(issueContractJob, issueContract),
+  receive_message: defineJobHandler(receiveMessageJob, receiveMessage),
+  send_lead_reply: defineJobHandler(sendLeadReplyJob, deliverLeadReply),
+  send_password_link: defineJobHandler(sendPasswordLinkJob, sendPasswordLink),
+  send_reminder: defineJobHandler(sendReminderJob, deliverReminder),
+};
+
+const scheduledJobs: JobHandler[] = [
+  // Deletes expired sessions, links, rate limit counters and idempotency keys.
+  defineScheduledJob('delete_expired_rows', '17 * * * *', deleteExpiredRows),
+  defineScheduledJob(
+    'publish_overdue_events',
+    `*/${OVERDUE_CHECK_INTERVAL_MINUTES} * * * *`,
+    publishOverdueEvents,
+  ),
+  // Every quarter of an hour reaches 09:00 in each time zone.
+  defineScheduledJob('queue_reminders', '*/15 * * * *', queueScheduledReminders),
+];
+
+export const jobHandlers = [...Object.values(handlerByJobName), ...scheduledJobs];

@@ -1,0 +1,12 @@
+/** Every job that can be enqueued. src/jobHandlers.ts fails to compile until each has a handler. */
+export type JobName =
+  | 'answer_lead'
+  | 'apply_delivery_status'
+  | 'change_whatsapp_user_id'
+  | 'check_payment_attempt'
+  | 'issue_certificates'
+  | 'issue_contract'
+  | 'receive_message'
+  | 'send_lead_reply'
+  | 'send_password_link'
+  | 'send_reminder';

@@ -1,0 +1,9 @@
+export {
+  attendancePct,
+  attendedCount,
+  calculateAttendancePct,
+  countConsecutiveAbsences,
+  heldCount,
+  selectAttendanceCounts,
+  selectCountedAttendance,
+} from './countQueries.js';

@@ -1,0 +1,2 @@
+export { findNoticeStatus } from './queries.js';
+export { noticeStatusSchema } from './schemas.js';

@@ -1,0 +1,24 @@
+export { selectLessonDetails, selectMarkableLessons, selectVisibleLessons } from './lessons/lessonQueries.js';
+export { lessonSchema } from './lessons/lessonSchemas.js';
+export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
+export { findClass, findClassRows, isCurrentEnrolment, selectVisibleClasses } from './queries.js';
+export { selectReplacedAt } from './replacedTeacherQueries.js';
+export { markClassClosed, markClassOpen, updateClassAndLessons } from './schedule/scheduleService.js';
+export {
+  classSchema,
+  classSummarySchema,
+  createClassSchema,
+  updateClassSchema,
+  type Class,
+  type UpdateClassInput,
+} from './schemas.js';
+export {
+  assertClassOpen,
+  createClass,
+  getClass,
+  getClassRow,
+  getOpenClassRow,
+  publishScheduleChanges,
+  recordClassActivity,
+  type ClassRow,
+} from './service.js';

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import type { UnitContext } from '../../../context.js';
+import { ConflictError, InvalidFieldError } from '../../../errors/httpErrors.js';
+import { addCalendarDays } from '../../../values/dates.js';
+import { recordActivity, type Activity } from '../../activity/index.js';
+import { findHolidaysInRange } from '../holidays/holidayQueries.js';
+import { updateClassRow } from '../queries.js';
+import { recordTeacherChange } from '../replacedTeacherQueries.js';
+import { listOccurrences, MAX_CLASS_DAY_COUNT, type Occurrence } from '../schedule/schedule.js';
+import { findClashes, selectOverlappingLessons } from '../schedule/scheduleQueries.js';
+import {
+  getAssignableTeacher,
+  getClass,
+  getOpenClassRow,
+  publishScheduleChanges,
+  toSlotLesson,
+  type ClassRow,
+} from '../service.js';
+import { insertLessons, restoreLessonRow, updateLessonRow, type NewLesson } from './lessonQueries.js';
+import type {
+  CancelLessonResult,
+  CreateLessonInput,
+  Lesson,
+  LessonWarningQuery,
+  LessonWarnings,
+  UpdateLessonInput,
+} from './lessonSchemas.js';
+import { getLesson } from './lessonService.js';
+
+const REPLACEMENT_SEARCH_DAY_COUNT = 400;
+
+async function recordLessonActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  id: string,
+): Promise<Lesson> {
+  const lesson = await getLesson(context, id);
+  const parameters = { className: lesson.className, date: lesson.date };
+  await recordActivity(context, { type, parameters, entity: 'class', entityId: lesson.classId });
+  await publishScheduleChanges(context, [lesson.classId]);
+  return lesson;
+}
+
+async function getEditableLesson(
+  context: UnitContext,
+  id: string,
+): Promise<{ lesson: Lesson; schoolClass: ClassRow }> {
+  const lesson = await getLesson(context, id);
+  return { lesson, schoolClass: await getOpenClassRow(context, lesson.classId) };
+}
+
+/** Refuses a time that another lesson of the class occupies, and extends the class to a later date. */
+async function reserveLessonTime(
+  context: UnitContext,
+  { id: classId, startDate, endDate }: ClassRow,
+  lesson: Occurrence & { id: string },
+): Promise<void> {
+  if (lesson.date < startDate) {
+    throw new InvalidFieldError(
+      'date',
+      'before_class_start',
+      `date is before the class's startDate ${startDate}`,
+    );
+  }
+  if (lesson.date >= addCalendarDays(startDate, MAX_CLASS_DAY_COUNT)) {
+    throw new InvalidFieldError(
+      'date',
+      'period_too_long',
+      `date must be within the ${MAX_CLASS_DAY_COUNT} days that start on ${startDate}`,
+    );
+  }
+  const overlappingLesson = await selectOverlappingLessons(context, [lesson])
+    .select('lessons.start')
+    .where('lessons.classId', '=', classId)
+    .where('lessons.id', '<>', lesson.id)
+    .executeTakeFirst();
+  if (overlappingLesson) {
+    const { start } = overlappingLesson;
+    throw new ConflictError('lesson_overlap', `classId ${classId} has a lesson at ${lesson.date} ${start}`, {
+      start,
+    });
+  }
+  if (lesson.date > endDate) await updateClassRow(context, classId, { endDate: lesson.date });
+}
+
+async function addLesson(context: UnitContext, schoolClass: ClassRow, values: NewLesson): Promise<Lesson> {
+  const lesson = { ...values, id: randomUUID() };
+  await reserveLessonTime(context, schoolClass, lesson);
+  await insertLessons(context, [lesson]);
+  return recordLessonActivity(context, 'lesson_added', lesson.id);
+}
+
+export async function createLesson(
+  context: UnitContext,
+  classId: string,
+  input: CreateLessonInput,
+): Promise<Lesson> {
+  const schoolClass = await getOpenClassRow(context, classId);
+  const teacher = await getAssignableTeacher(context, input.teacherId ?? schoolClass.teacherId);
+  return addLesson(context, schoolClass, { ...input, classId, teacherId: teacher.id });
+}
+
+/** Moves the lesson or changes its teacher. Its marks move with it. */
+export async function updateLesson(
+  context: UnitContext,
+  id: string,
+  input: UpdateLessonInput,
+): Promise<Lesson> {
+  const { lesson, schoolClass } = await getEditableLesson(context, id);
+  const next = { ...lesson, ...input };
+  const isMoved = next.date !== lesson.date || next.start !== lesson.start || next.minutes !== lesson.minutes;
+  const isReassigned = next.teacherId !== lesson.teacherId;
+  if (!isMoved && !isReassigned) return lesson;
+  if (isMoved) await reserveLessonTime(context, schoolClass, next);
+  if (isReassigned) await getAssignableTeacher(context, next.teacherId);
+  await updateLessonRow(context, id, input);
+  if (isReassigned) {
+    const change = { previousTeacherId: lesson.teacherId, teacherId: next.teacherId };
+    await recordTeacherChange(context, { lessonId: id }, change);
+  }
+  return recordLessonActivity(context, isMoved ? 'lesson_moved' : 'lesson_teacher_changed', id);
+}
+
+/** The first slot occurrence after the class's last day, and after today, that is not a holiday. */
+export async function getReplacementOccurrence(context: UnitContext, classId: string): Promise<Occurrence> {
+  const { slots, endDate } = await getClass(context, classId);
+  const startDate = addCalendarDays(endDate > context.today ? endDate : context.today, 1);
+  const range = { startDate, endDate: addCalendarDays(startDate, REPLACEMENT_SEARCH_DAY_COUNT) };
+  const [occurrence] = listOccurrences({ ...range, slots }, await findHolidaysInRange(context, range));
+  if (!occurrence)
+    throw new InvalidFieldError('slots', 'no_lessons', `every slot after ${endDate} is a holiday`);
+  return occurrence;
+}
+
+/** Marks stay stored but stop counting. Cancelling a cancelled lesson changes nothing. */
+export async function cancelLesson(
+  context: UnitContext,
+  id: string,
+  addReplacement: boolean,
+): Promise<CancelLessonResult> {
+  const { lesson, schoolClass } = await getEditableLesson(context, id);
+  if (lesson.status === 'cancelled') return { lesson, replacement: null };
+  await updateLessonRow(context, id, { status: 'cancelled' });
+  const cancelledLesson = await recordLessonActivity(context, 'lesson_cancelled', id);
+  if (!addReplacement) return { lesson: cancelledLesson, replacement: null };
+  const occurrence = await getReplacementOccurrence(context, schoolClass.id);
+  const replacement = await addLesson(context, schoolClass, {
+    ...toSlotLesson(schoolClass, occurrence),
+    isReplacement: true,
+  });
+  return { lesson: cancelledLesson, replacement };
+}
+
+export async function restoreLesson(context: UnitContext, id: string): Promise<Lesson> {
+  const { lesson, schoolClass } = await getEditableLesson(context, id);
+  if (lesson.status !== 'cancelled') return lesson;
+  await reserveLessonTime(context, schoolClass, lesson);
+  await restoreLessonRow(context, id);
+  return recordLessonActivity(context, 'lesson_restored', id);
+}
+
+/** What staff should know before placing a lesson of the class at the given time. None of it blocks. */
+export async function getLessonWarnings(
+  context: UnitContext,
+  classId: string,
+  { teacherId, ...occurrence }: LessonWarningQuery,
+): Promise<LessonWarnings> {
+  const schoolClass = await getClass(context, classId);
+  const [holiday] = await findHolidaysInRange(context, {
+    startDate: occurrence.date,
+    endDate: occurrence.date,
+  });
+  const clashes = await findClashes(context, {
+    occurrences: [occurrence],
+    teacherId: teacherId ?? schoolClass.teacherId,
+    room: schoolClass.room,
+    excludedClassId: classId,
+  });
+  return { clashes, holidayName: holiday?.name ?? null };
+}

@@ -1,0 +1,142 @@
+import { sql, type Insertable, type SqlBool, type Updateable } from 'kysely';
+import { z } from 'zod';
+import { matchStudentScope } from '../../../access/scope.js';
+import type { UnitContext } from '../../../context.js';
+import type { Lessons, LessonStatus } from '../../../database/schema.generated.js';
+import { decodeCursor } from '../../../http/pagination.js';
+import { dateSchema, idSchema, timeSchema } from '../../../http/schemas.js';
+import { selectReplacedAt } from '../replacedTeacherQueries.js';
+import type { LessonQuery } from './lessonSchemas.js';
+
+const sortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
+// PostgreSQL accepts 65,535 parameters in a statement.
+const INSERT_BATCH_SIZE = 5000;
+
+function matchEnrolledLessons(enrolmentCondition: ReturnType<typeof matchStudentScope>) {
+  // Without the array of class ids, PostgreSQL walks all of the unit's lessons in date order.
+  return sql<SqlBool>`lessons.class_id = any(array(select class_id from enrolments where ${enrolmentCondition}))
+    and exists (
+    select from enrolments
+    where enrolments.class_id = lessons.class_id and ${enrolmentCondition}
+      and lessons.date between enrolments.start_date and coalesce(enrolments.end_date, 'infinity'))`;
+}
+
+/** The unit's lessons, joined to `classes`. It applies no access scope. */
+function selectUnitLessons({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('lessons')
+    .innerJoin('classes', 'classes.id', 'lessons.classId')
+    .where('lessons.unitId', '=', unit.id);
+}
+
+function matchTeacherLessons(teacherId: string | null) {
+  return sql<SqlBool>`${teacherId} in (classes.teacher_id, lessons.teacher_id)`;
+}
+
+/**
+ * Staff see the unit's lessons, a teacher those of their classes and those they give or gave,
+ * and a student or guardian those within an enrolment's dates. The query is joined to `classes`.
+ */
+export function selectVisibleLessons(context: UnitContext) {
+  const { actor } = context;
+  const query = selectUnitLessons(context);
+  if (actor?.role === 'teacher') return query.where(matchTeacherLessons(actor.personId));
+  if (actor?.role !== 'student' && actor?.role !== 'guardian') return query;
+  return query.where(matchEnrolledLessons(matchStudentScope(context, 'enrolments.studentId')));
+}
+
+/** The visible lessons, and those for which a replaced teacher may still have queued marks. */
+export function selectMarkableLessons(context: UnitContext) {
+  const { actor } = context;
+  if (actor?.role !== 'teacher') return selectVisibleLessons(context);
+  return selectUnitLessons(context).where(
+    sql<SqlBool>`(${matchTeacherLessons(actor.personId)} or ${selectReplacedAt(context)} is not null)`,
+  );
+}
+
+/** The visible lessons with every column that `toLesson` needs. */
+export function selectLessonDetails(context: UnitContext) {
+  return selectVisibleLessons(context)
+    .innerJoin('people as teachers', 'teachers.id', 'lessons.teacherId')
+    .selectAll('lessons')
+    .select([
+      'classes.name as className',
+      'classes.level',
+      'classes.room',
+      'teachers.fullName as teacherName',
+      sql<boolean>`lessons.teacher_id <> classes.teacher_id`.as('hasSubstitute'),
+      sql<boolean>`classes.closed_at is not null`.as('isClassClosed'),
+    ]);
+}
+
+export function findLesson(context: UnitContext, id: string) {
+  return selectLessonDetails(context).where('lessons.id', '=', id).executeTakeFirst();
+}
+
+export function findLessons(context: UnitContext, filter: LessonQuery) {
+  let query = selectLessonDetails(context);
+  if (filter.classId) query = query.where('lessons.classId', '=', filter.classId);
+  if (filter.teacherId) query = query.where('lessons.teacherId', '=', filter.teacherId);
+  if (filter.status) query = query.where('lessons.status', '=', filter.status);
+  if (filter.from) query = query.where('lessons.date', '>=', filter.from);
+  if (filter.to) query = query.where('lessons.date', '<=', filter.to);
+  if (filter.studentId) {
+    const isVisibleStudent = matchStudentScope(context, 'enrolments.studentId');
+    query = query.where(
+      matchEnrolledLessons(sql`enrolments.student_id = ${filter.studentId} and ${isVisibleStudent}`),
+    );
+  }
+  if (filter.cursor) {
+    const sortKey = sql`(${sql.join(decodeCursor(filter.cursor, sortKeySchema))})`;
+    query = query.where(
+      sql`(lessons.date, lessons.start, lessons.id)`,
+      filter.order === 'asc' ? '>' : '<',
+      sortKey,
+    );
+  }
+  return query
+    .orderBy('lessons.date', filter.order)
+    .orderBy('lessons.start', filter.order)
+    .orderBy('lessons.id', filter.order)
+    .limit(filter.limit + 1)
+    .execute();
+}
+
+export type NewLesson = Omit<Insertable<Lessons>, 'unitId'>;
+
+export async function insertLessons({ database, unit }: UnitContext, lessons: NewLesson[]) {
+  const rows = lessons.map((lesson) => ({ ...lesson, unitId: unit.id }));
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await database
+      .insertInto('lessons')
+      .values(rows.slice(offset, offset + INSERT_BATCH_SIZE))
+      .execute();
+  }
+}
+
+export async function updateLessonRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: Updateable<Lessons>,
+) {
+  await database
+    .updateTable('lessons')
+    .set({ ...values, id })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** For a cancelled row of `lessons`: held when its attendance was submitted, else scheduled. */
+export const restoredLessonStatus = sql<LessonStatus>`(case
+  when exists (select from attendance where lesson_id = lessons.id) then 'held'
+  else 'scheduled' end)::lesson_status`;
+
+export async function restoreLessonRow({ database, unit }: UnitContext, id: string) {
+  await database
+    .updateTable('lessons')
+    .set({ holidayId: null, status: restoredLessonStatus })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../../http/pagination.js';
+import { dateSchema, idSchema, timeSchema } from '../../../http/schemas.js';
+import { clashSchema, minutesSchema } from '../schemas.js';
+
+const lessonStatusSchema = z.enum(['scheduled', 'held', 'cancelled']).meta({ id: 'LessonStatus' });
+
+export const lessonSchema = z
+  .object({
+    id: z.string(),
+    classId: z.string(),
+    className: z.string(),
+    level: z.string(),
+    room: z.string().nullable(),
+    date: z.string(),
+    start: z.string(),
+    end: z.string(),
+    minutes: z.number(),
+    startsAt: z.date(),
+    endsAt: z.date(),
+    status: lessonStatusSchema,
+    teacherId: z.string(),
+    teacherName: z.string(),
+    /** True when `teacherId` is not the class's teacher. */
+    hasSubstitute: z.boolean(),
+    isClassClosed: z.boolean(),
+    topic: z.string().nullable(),
+    /** Null for students and guardians. */
+    note: z.string().nullable(),
+  })
+  .meta({ id: 'Lesson' });
+export type Lesson = z.infer<typeof lessonSchema>;
+
+export const classLessonQuerySchema = pageQuerySchema.extend({
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+  status: lessonStatusSchema.optional(),
+  order: z.enum(['asc', 'desc']).default('asc'),
+});
+
+export const lessonQuerySchema = classLessonQuerySchema.extend({
+  teacherId: idSchema.optional(),
+  /** The lessons within this student's enrolments. */
+  studentId: idSchema.optional(),
+});
+export type LessonQuery = z.infer<typeof lessonQuerySchema> & { classId?: string };
+
+export const occurrenceSchema = z.object({ date: dateSchema, start: timeSchema, minutes: minutesSchema });
+
+export const createLessonSchema = occurrenceSchema.extend({
+  /** Defaults to the class's teacher. */
+  teacherId: idSchema.optional(),
+});
+export type CreateLessonInput = z.infer<typeof createLessonSchema>;
+
+export const updateLessonSchema = createLessonSchema.partial();
+export type UpdateLessonInput = z.infer<typeof updateLessonSchema>;
+
+export const cancelLessonSchema = z.object({ addReplacement: z.boolean().default(false) });
+
+export const cancelLessonResultSchema = z.object({
+  lesson: lessonSchema,
+  replacement: z.union([lessonSchema, z.null()]),
+});
+export type CancelLessonResult = z.infer<typeof cancelLessonResultSchema>;
+
+export const lessonWarningQuerySchema = createLessonSchema.extend({
+  minutes: z.coerce.number().pipe(minutesSchema),
+});
+export type LessonWarningQuery = z.infer<typeof lessonWarningQuerySchema>;
+
+export const lessonWarningsSchema = z.object({
+  clashes: z.array(clashSchema),
+  holidayName: z.string().nullable(),
+});
+export type LessonWarnings = z.infer<typeof lessonWarningsSchema>;

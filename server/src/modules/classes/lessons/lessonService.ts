@@ -1,0 +1,57 @@
+import { addMinutes } from 'date-fns';
+import type { UnitContext } from '../../../context.js';
+import { NotFoundError } from '../../../errors/httpErrors.js';
+import { toPage, type Page } from '../../../http/pagination.js';
+import { toInstant } from '../../../values/dates.js';
+import { getEndTime } from '../schedule/schedule.js';
+import { getClass } from '../service.js';
+import { findLesson, findLessons, updateLessonRow } from './lessonQueries.js';
+import type { Lesson, LessonQuery } from './lessonSchemas.js';
+
+type LessonRow = Omit<Lesson, 'end' | 'startsAt' | 'endsAt'>;
+
+/** Completes a row of `selectLessonDetails`. */
+export function toLesson({ unit, actor }: UnitContext, row: LessonRow): Lesson {
+  const startsAt = toInstant(row.date, row.start, unit.timeZone);
+  const isPortalUser = actor?.role === 'student' || actor?.role === 'guardian';
+  return {
+    ...row,
+    end: getEndTime(row),
+    startsAt,
+    endsAt: addMinutes(startsAt, row.minutes),
+    note: isPortalUser ? null : row.note,
+  };
+}
+
+/** Throws 404 when the lesson is outside the actor's scope. */
+export async function getLesson(context: UnitContext, id: string): Promise<Lesson> {
+  const row = await findLesson(context, id);
+  if (!row) throw new NotFoundError('lesson', id);
+  return toLesson(context, row);
+}
+
+export async function listLessons(context: UnitContext, query: LessonQuery): Promise<Page<Lesson>> {
+  const lessons = (await findLessons(context, query)).map((row) => toLesson(context, row));
+  return toPage(lessons, query.limit, (lesson) => [lesson.date, lesson.start, lesson.id]);
+}
+
+export async function listClassLessons(
+  context: UnitContext,
+  classId: string,
+  query: LessonQuery,
+): Promise<Page<Lesson>> {
+  await getClass(context, classId);
+  return listLessons(context, { ...query, classId });
+}
+
+/**
+ * Stores what attendance records about a lesson. An undefined field keeps the stored value.
+ * The caller has already locked the lesson and checked the actor's access to it.
+ */
+export function saveLessonRecord(
+  context: UnitContext,
+  id: string,
+  record: { status?: 'held'; topic?: string | null; note?: string | null },
+): Promise<void> {
+  return updateLessonRow(context, id, record);
+}

@@ -1,0 +1,3 @@
+export { openFile, type FileStream } from './fileStream.js';
+export { getFile, type StoredFile } from './queries.js';
+export { deleteFiles, storeFile, storeFiles } from './service.js';

@@ -1,0 +1,83 @@
+import { defineRoute, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { createPageSchema } from '../../../http/pagination.js';
+import {
+  createExpenseSchema,
+  expenseCategoriesSchema,
+  expenseQuerySchema,
+  expenseSchema,
+  expenseTotalsQuerySchema,
+  expenseTotalsSchema,
+  updateExpenseSchema,
+} from './expenseSchemas.js';
+import {
+  createExpense,
+  deleteExpense,
+  getExpense,
+  getExpenseTotals,
+  listExpenseCategories,
+  listExpenses,
+  updateExpense,
+} from './expenseService.js';
+
+export const expenseRoutes = [
+  defineRoute({
+    operationId: 'listExpenses',
+    method: 'get',
+    path: '/expenses',
+    roles: STAFF_ROLES,
+    query: expenseQuerySchema,
+    response: createPageSchema(expenseSchema),
+    handler: (context, { query }) => listExpenses(context, query),
+  }),
+  defineRoute({
+    operationId: 'getExpenseTotals',
+    method: 'get',
+    path: '/expenses/totals',
+    roles: STAFF_ROLES,
+    query: expenseTotalsQuerySchema,
+    response: expenseTotalsSchema,
+    handler: (context, { query }) => getExpenseTotals(context, query.month),
+  }),
+  defineRoute({
+    operationId: 'listExpenseCategories',
+    method: 'get',
+    path: '/expenses/categories',
+    roles: STAFF_ROLES,
+    response: expenseCategoriesSchema,
+    handler: (context) => listExpenseCategories(context),
+  }),
+  defineRoute({
+    operationId: 'createExpense',
+    method: 'post',
+    path: '/expenses',
+    roles: STAFF_ROLES,
+    body: createExpenseSchema,
+    response: expenseSchema,
+    status: 201,
+    handler: (context, { body }) => createExpense(context, body),
+  }),
+  defineRoute({
+    operationId: 'getExpense',
+    method: 'get',
+    path: '/expenses/{id}',
+    roles: STAFF_ROLES,
+    response: expenseSchema,
+    handler: (context, { params }) => getExpense(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateExpense',
+    method: 'patch',
+    path: '/expenses/{id}',
+    roles: STAFF_ROLES,
+    body: updateExpenseSchema,
+    response: expenseSchema,
+    handler: (context, { params, body }) => updateExpense(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteExpense',
+    method: 'delete',
+    path: '/expenses/{id}',
+    roles: STAFF_ROLES,
+    handler: (context, { params }) => deleteExpense(context, params.id),
+  }),
+];

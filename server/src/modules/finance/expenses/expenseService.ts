@@ -1,0 +1,100 @@
+import type { UnitContext } from '../../../context.js';
+import { NotFoundError } from '../../../errors/httpErrors.js';
+import { toPage, type Page } from '../../../http/pagination.js';
+import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
+import { recordActivity, type Activity } from '../../activity/index.js';
+import {
+  deleteExpenseRow,
+  findCategorySpelling,
+  findExpense,
+  findExpenses,
+  findFrequentCategories,
+  insertExpense,
+  sumExpensesByCategory,
+  updateExpenseRow,
+} from './expenseQueries.js';
+import type {
+  CreateExpenseInput,
+  Expense,
+  ExpenseQuery,
+  ExpenseTotals,
+  UpdateExpenseInput,
+} from './expenseSchemas.js';
+
+type ExpenseRow = Omit<Expense, 'currency'>;
+
+function toExpense({ unit }: UnitContext, row: ExpenseRow): Expense {
+  return { ...row, currency: unit.currency };
+}
+
+function parseExpenseAmount({ unit }: UnitContext, amount: string): string {
+  return formatAmount(parsePositiveAmount(amount, unit.currency, 'amount'), unit.currency);
+}
+
+/** Reuses the unit's spelling, so that "rent" and "Rent" total together. */
+async function resolveCategory(context: UnitContext, category: string, expenseId?: string): Promise<string> {
+  return (await findCategorySpelling(context, category, expenseId))?.category ?? category;
+}
+
+function recordExpenseActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  { id, category, amount }: ExpenseRow,
+): Promise<void> {
+  const parameters = { category, amount, currency: context.unit.currency };
+  return recordActivity(context, { type, parameters, entity: 'expense', entityId: id });
+}
+
+export async function listExpenses(context: UnitContext, query: ExpenseQuery): Promise<Page<Expense>> {
+  const expenses = (await findExpenses(context, query)).map((row) => toExpense(context, row));
+  return toPage(expenses, query.limit, (expense) => [expense.date, expense.id]);
+}
+
+export async function getExpenseTotals(context: UnitContext, month: string): Promise<ExpenseTotals> {
+  const { currency } = context.unit;
+  const byCategory = await sumExpensesByCategory(context, month);
+  const amount = formatAmount(sumAmounts(byCategory.map((row) => row.amount)), currency);
+  return { currency, amount, byCategory };
+}
+
+export async function listExpenseCategories(context: UnitContext): Promise<{ categories: string[] }> {
+  return { categories: (await findFrequentCategories(context)).map(({ category }) => category) };
+}
+
+export async function getExpense(context: UnitContext, id: string): Promise<Expense> {
+  const row = await findExpense(context, id);
+  if (!row) throw new NotFoundError('expense', id);
+  return toExpense(context, row);
+}
+
+export async function createExpense(context: UnitContext, input: CreateExpenseInput): Promise<Expense> {
+  const row = await insertExpense(context, {
+    category: await resolveCategory(context, input.category),
+    amount: parseExpenseAmount(context, input.amount),
+    date: input.date ?? context.today,
+    note: input.note,
+  });
+  await recordExpenseActivity(context, 'expense_created', row);
+  return toExpense(context, row);
+}
+
+export async function updateExpense(
+  context: UnitContext,
+  id: string,
+  input: UpdateExpenseInput,
+): Promise<Expense> {
+  const row = await updateExpenseRow(context, id, {
+    ...input,
+    category: input.category && (await resolveCategory(context, input.category, id)),
+    amount: input.amount && parseExpenseAmount(context, input.amount),
+  });
+  if (!row) throw new NotFoundError('expense', id);
+  await recordExpenseActivity(context, 'expense_updated', row);
+  return toExpense(context, row);
+}
+
+export async function deleteExpense(context: UnitContext, id: string): Promise<void> {
+  const row = await deleteExpenseRow(context, id);
+  if (!row) throw new NotFoundError('expense', id);
+  await recordExpenseActivity(context, 'expense_deleted', row);
+}

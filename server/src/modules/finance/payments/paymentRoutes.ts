@@ -1,0 +1,76 @@
+import { defineRoute, fileResponseSchema, PORTAL_ROLES, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { createPageSchema } from '../../../http/pagination.js';
+import { getPaymentTotals, listPayments } from './paymentReadService.js';
+import {
+  paymentFilterSchema,
+  paymentPreviewSchema,
+  paymentQuerySchema,
+  paymentSchema,
+  paymentTotalsSchema,
+  previewPaymentSchema,
+  recordPaymentSchema,
+  reversePaymentSchema,
+} from './paymentSchemas.js';
+import { previewPayment, recordPayment, reversePayment } from './paymentService.js';
+import { renderReceipt } from './receiptService.js';
+
+export const paymentRoutes = [
+  defineRoute({
+    operationId: 'previewPayment',
+    method: 'post',
+    path: '/installments/{id}/payment-preview',
+    roles: STAFF_ROLES,
+    body: previewPaymentSchema,
+    response: paymentPreviewSchema,
+    transaction: false,
+    handler: (context, { params, body }) => previewPayment(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'recordPayment',
+    method: 'post',
+    path: '/installments/{id}/payments',
+    roles: STAFF_ROLES,
+    body: recordPaymentSchema,
+    response: paymentSchema,
+    status: 201,
+    unitLock: 'shared',
+    handler: (context, { params, body }) => recordPayment(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'listPayments',
+    method: 'get',
+    path: '/payments',
+    roles: STAFF_ROLES,
+    query: paymentQuerySchema,
+    response: createPageSchema(paymentSchema),
+    handler: (context, { query }) => listPayments(context, query),
+  }),
+  defineRoute({
+    operationId: 'getPaymentTotals',
+    method: 'get',
+    path: '/payments/totals',
+    roles: STAFF_ROLES,
+    query: paymentFilterSchema,
+    response: paymentTotalsSchema,
+    handler: (context, { query }) => getPaymentTotals(context, query.date),
+  }),
+  defineRoute({
+    operationId: 'reversePayment',
+    method: 'post',
+    path: '/payments/{id}/reverse',
+    roles: STAFF_ROLES,
+    body: reversePaymentSchema,
+    response: paymentSchema,
+    status: 201,
+    handler: (context, { params, body }) => reversePayment(context, params.id, body.reason),
+  }),
+  defineRoute({
+    operationId: 'getReceipt',
+    method: 'get',
+    path: '/payments/{id}/receipt',
+    roles: [...STAFF_ROLES, ...PORTAL_ROLES],
+    response: fileResponseSchema,
+    rateLimit: 'export',
+    handler: (context, { params }) => renderReceipt(context, params.id),
+  }),
+];

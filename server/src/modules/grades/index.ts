@@ -1,0 +1,5 @@
+export { selectBlankScores } from './blankScoreQueries.js';
+export { resolveBlankScores } from './blankScoreService.js';
+export { finalGrade, selectFinalGrades, selectScores } from './finalGradeQueries.js';
+export { studentScoreSchema } from './schemas.js';
+export { getTranscript, listStudentScores } from './transcriptService.js';

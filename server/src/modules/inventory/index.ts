@@ -1,0 +1,12 @@
+export { issueMaterials } from './issueService.js';
+export { issueChargeExpression } from './queries.js';
+export {
+  expectedMaterialAmountsSchema,
+  materialFormatSchema,
+  materialTransactionSchema,
+  MAX_COPY_COUNT,
+  textbookUrlSchema,
+  type MaterialTransaction,
+} from './schemas.js';
+export { addCopies, listMaterialTransactions } from './service.js';
+export { matchCatalogueItem } from './titleQueries.js';

@@ -1,0 +1,73 @@
+import type { UnitContext } from '../../context.js';
+import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
+import type { Page } from '../../http/pagination.js';
+import type { SchoolProfile } from '../../integrations/languageModel.js';
+import { formatCurrency } from '../../values/money.js';
+import {
+  deleteFaqEntryRow,
+  findClassesWithSeats,
+  findFaqEntries,
+  findUnitContact,
+  insertFaqEntry,
+  updateFaqEntryRow,
+} from './assistantQueries.js';
+import { isPersonRequest } from './messageIntent.js';
+import type { AssistantResult, FaqEntry, FaqEntryInput } from './schemas.js';
+
+// The whole FAQ goes into every prompt.
+export const MAX_FAQ_ENTRY_COUNT = 50;
+const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
+  const { name, language, currency } = context.unit;
+  const classes = await findClassesWithSeats(context);
+  const classesWithSeats = classes.map(({ slots, tuitionAmount, ...facts }) => ({
+    ...facts,
+    schedule: slots.map(
+      (slot) => `${WEEKDAY_NAMES[slot.weekday - 1]} ${slot.start}, ${slot.minutes} minutes`,
+    ),
+    tuition: tuitionAmount && formatCurrency(tuitionAmount, currency, language),
+  }));
+  return { name, language, ...(await findUnitContact(context)), today: context.today, classesWithSeats };
+}
+
+/** Asks the model, which sees only the profile, the FAQ and `message`. Stores and sends nothing. */
+export async function askAssistant(context: UnitContext, message: string): Promise<AssistantResult> {
+  const { languageModel } = context.adapters;
+  if (!languageModel) return { outcome: 'not_configured', reply: null };
+  const profile = await getSchoolProfile(context);
+  const faq = (await findFaqEntries(context)).map(({ question, answer }) => ({ question, answer }));
+  try {
+    const { reply, handover } = await languageModel.answer(profile, faq, message);
+    return { outcome: handover || isPersonRequest(message) ? 'handover' : 'answered', reply };
+  } catch (error) {
+    context.logger.warn({ error, unitId: context.unit.id }, 'languageModel.answer failed');
+    return { outcome: 'failed', reply: null };
+  }
+}
+
+export async function listFaqEntries(context: UnitContext): Promise<Page<FaqEntry>> {
+  return { items: await findFaqEntries(context), nextCursor: null };
+}
+
+export async function createFaqEntry(context: UnitContext, input: FaqEntryInput): Promise<FaqEntry> {
+  if ((await findFaqEntries(context)).length >= MAX_FAQ_ENTRY_COUNT) {
+    const limit = MAX_FAQ_ENTRY_COUNT;
+    throw new ConflictError('faq_full', `a unit has at most ${limit} FAQ entries`, { limit });
+  }
+  return insertFaqEntry(context, input);
+}
+
+export async function updateFaqEntry(
+  context: UnitContext,
+  id: string,
+  input: Partial<FaqEntryInput>,
+): Promise<FaqEntry> {
+  const entry = await updateFaqEntryRow(context, id, input);
+  if (!entry) throw new NotFoundError('faqEntry', id);
+  return entry;
+}
+
+export async function deleteFaqEntry(context: UnitContext, id: string): Promise<void> {
+  if (!(await deleteFaqEntryRow(context, id))) throw new NotFoundError('faqEntry', id);
+}

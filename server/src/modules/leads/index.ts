@@ -1,0 +1,1 @@
+export { leadStageSchema } from './schemas.js';

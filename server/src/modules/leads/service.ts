@@ -1,0 +1,144 @@
+import type { UnitContext } from '../../context.js';
+import type { LeadStage } from '../../database/schema.generated.js';
+import { NotFoundError } from '../../errors/httpErrors.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { publishEvents } from '../../live/events.js';
+import { getMonthStart, toInstant } from '../../values/dates.js';
+import { parsePhone, toE164 } from '../../values/phone.js';
+import { recordActivity, type Activity } from '../activity/index.js';
+import { createPersonRecord } from '../people/index.js';
+import {
+  countLeadsByStage,
+  deleteLeadRow,
+  findLead,
+  findLeadRow,
+  findLeads,
+  insertLead,
+  updateLeadRow,
+  type LeadRow,
+  type NewLead,
+} from './queries.js';
+import { getReplyState, getReplyWindowEnd } from './replyWindow.js';
+import type {
+  ConvertLeadInput,
+  CreateLeadInput,
+  Lead,
+  LeadCounts,
+  LeadQuery,
+  LeadSummary,
+  UpdateLeadInput,
+} from './schemas.js';
+
+export async function listLeads(context: UnitContext, query: LeadQuery): Promise<Page<LeadSummary>> {
+  return toPage(await findLeads(context, query), query.limit, (lead) => [lead.lastActivityAt, lead.id]);
+}
+
+export async function countLeads(context: UnitContext, search?: string): Promise<LeadCounts> {
+  const monthStartsAt = toInstant(getMonthStart(context.today), '00:00', context.unit.timeZone);
+  const stages = await countLeadsByStage(context, monthStartsAt, search);
+  const getMonthCount = (stage: LeadStage): number =>
+    stages.find((row) => row.stage === stage)?.monthCount ?? 0;
+  const closedCount = getMonthCount('won') + getMonthCount('lost');
+  const wonThisMonthPct = closedCount > 0 ? Math.round((100 * getMonthCount('won')) / closedCount) : null;
+  return { stages, wonThisMonthPct };
+}
+
+export async function getLead(context: UnitContext, id: string): Promise<Lead> {
+  const lead = await findLead(context, id);
+  if (!lead) throw new NotFoundError('lead', id);
+  return {
+    ...lead,
+    replyState: await getReplyState(context, lead),
+    replyWindowEndsAt: getReplyWindowEnd(lead),
+  };
+}
+
+export async function getLeadRow(context: UnitContext, id: string): Promise<LeadRow> {
+  const lead = await findLeadRow(context, id);
+  if (!lead) throw new NotFoundError('lead', id);
+  return lead;
+}
+
+export function publishLeadChange(context: UnitContext, leadId: string): Promise<void> {
+  return publishEvents(context, [{ type: 'lead', unitId: context.unit.id, leadId }]);
+}
+
+export function recordLeadActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  lead: Pick<LeadRow, 'id' | 'name'>,
+  parameters: Activity['parameters'] = {},
+): Promise<void> {
+  return recordActivity(context, {
+    type,
+    parameters: { name: lead.name, ...parameters },
+    entity: 'lead',
+    entityId: lead.id,
+  });
+}
+
+/** Stores `values` as they are, so a WhatsApp sender's number is never refused. */
+export async function registerLead(context: UnitContext, values: NewLead): Promise<LeadRow> {
+  const lead = await insertLead(context, values);
+  await recordLeadActivity(context, 'lead_created', lead);
+  await publishLeadChange(context, lead.id);
+  return lead;
+}
+
+export async function createLead(context: UnitContext, input: CreateLeadInput): Promise<Lead> {
+  const phone = parsePhone(input.phone, context.unit.countryCode);
+  return getLead(context, (await registerLead(context, { ...input, phone })).id);
+}
+
+async function moveLead(context: UnitContext, lead: LeadRow, stage: LeadStage): Promise<void> {
+  if (stage === lead.stage) return;
+  await updateLeadRow(context, lead.id, { stage, stageChangedAt: context.now, lastActivityAt: context.now });
+  await recordLeadActivity(context, 'lead_stage_changed', lead, { stage, previousStage: lead.stage });
+}
+
+async function changePhone(context: UnitContext, lead: LeadRow, typedPhone: string | null): Promise<void> {
+  // An unchanged number is not validated: WhatsApp may have supplied one that the library does not know.
+  if (typedPhone === lead.phone) return;
+  const phone = parsePhone(typedPhone, context.unit.countryCode);
+  if (phone === lead.phone) return;
+  // The conversation and its window belong to the previous number.
+  const conversationReset = lead.phone && { whatsappPhone: null, whatsappUserId: null, lastInboundAt: null };
+  await updateLeadRow(context, lead.id, { phone, ...conversationReset });
+}
+
+export async function updateLead(context: UnitContext, id: string, input: UpdateLeadInput): Promise<Lead> {
+  const { stage, phone, ...columns } = input;
+  const lead = await getLeadRow(context, id);
+  await updateLeadRow(context, id, columns);
+  if (phone !== undefined) await changePhone(context, lead, phone);
+  if (stage) await moveLead(context, { ...lead, name: columns.name ?? lead.name }, stage);
+  await publishLeadChange(context, id);
+  return getLead(context, id);
+}
+
+/** Sets the stage to won. The student is created once, however often this is called. */
+export async function convertLead(context: UnitContext, id: string, input: ConvertLeadInput): Promise<Lead> {
+  const lead = await getLeadRow(context, id);
+  await moveLead(context, lead, 'won');
+  if (!lead.studentId) {
+    const student = await createPersonRecord(context, {
+      kind: 'student',
+      fullName: input.fullName ?? lead.name,
+      phone: lead.phone && toE164(lead.phone, context.unit.countryCode),
+      notes: lead.notes,
+      whatsappOptOut: lead.whatsappOptOut,
+    });
+    await updateLeadRow(context, id, { studentId: student.id, aiPaused: true });
+    await recordLeadActivity(context, 'lead_converted', lead);
+  }
+  await publishLeadChange(context, id);
+  return getLead(context, id);
+}
+
+/** Also deletes the lead's interactions, messages and tasks. */
+export async function deleteLead(context: UnitContext, id: string): Promise<void> {
+  const lead = await getLeadRow(context, id);
+  await deleteLeadRow(context, id);
+  await recordLeadActivity(context, 'lead_deleted', lead);
+  await publishLeadChange(context, id);
+}

@@ -1,0 +1,8 @@
+export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
+export { getHandoverTaskKey } from './failureTasks.js';
+export type { DeliveryPayload, InboundMessage, UserIdChange, WithUnitId } from './jobs.js';
+export type { MessageRow, NewMessage } from './queries.js';
+export { failureReasonSchema, messageStatusSchema, outboundMessageSchema } from './schemas.js';
+export { canSendMessages, createMessage, createMessages } from './service.js';
+export { deleteExpiredInboundMessages } from './webhookQueries.js';
+export { claimInboundMessage } from './webhookService.js';

@@ -1,0 +1,100 @@
+import type { TFunction } from 'i18next';
+import type { RequestContext } from '../../../context.js';
+import type { FileResponse } from '../../../http/defineRoute.js';
+import { getTranslator } from '../../../i18n/translator.js';
+import { renderPdfTask } from '../../../pdf/subprocessTasks.js';
+import { runTask } from '../../../subprocess/runTask.js';
+import { formatDate, type Period } from '../../../values/dates.js';
+import type { Language } from '../../../values/language.js';
+import { getClass } from '../../classes/index.js';
+import { getFinancePeriod } from '../finance/financeService.js';
+import type { ClassReportQuery } from '../schemas.js';
+import { renderReportXlsxTask } from '../subprocessTasks.js';
+import { createAttendanceTables, createGradeTables, createTeachingTables } from './academicTables.js';
+import { createDelinquencyTables, createFinanceTables } from './financeTables.js';
+import { createLeadTables } from './leadTables.js';
+import { createReportPdfDefinition } from './reportPdf.js';
+import type { ReportDocument, ReportTable } from './reportTable.js';
+
+/** Above it, a file is built in a subprocess of its own. */
+export const LARGE_REPORT_ROW_COUNT = 3_000;
+
+const tableFactories = {
+  attendance: createAttendanceTables,
+  grades: createGradeTables,
+  finance: createFinanceTables,
+  delinquency: createDelinquencyTables,
+  leads: createLeadTables,
+  teaching: createTeachingTables,
+};
+
+export type ReportName = keyof typeof tableFactories;
+export type ExportFormat = 'pdf' | 'xlsx';
+
+function describePeriod({ from, to }: Period, language: Language, t: TFunction<'reports'>): string {
+  if (from && to) return `${formatDate(from, language)} – ${formatDate(to, language)}`;
+  if (from) return `${t('from')} ${formatDate(from, language)}`;
+  return to ? `${t('until')} ${formatDate(to, language)}` : t('allDates');
+}
+
+async function describeFilters(
+  context: RequestContext,
+  query: ClassReportQuery,
+  t: TFunction<'reports'>,
+): Promise<ReportDocument['filters']> {
+  const { actor, unit, isNetworkScope, today } = context;
+  const filters = [
+    { label: t('period'), value: describePeriod(query, actor.language, t) },
+    { label: t('unit'), value: isNetworkScope ? t('allUnits') : unit.name },
+  ];
+  if (query.classId)
+    filters.push({ label: t('class'), value: (await getClass(context, query.classId)).name });
+  if (actor.role === 'teacher') filters.push({ label: t('teacher'), value: actor.displayName });
+  return [...filters, { label: t('createdOn'), value: formatDate(today, actor.language) }];
+}
+
+/** Drops empty tables, and tells tables of different currencies apart by their titles. */
+function prepareTables(tables: ReportTable[]): ReportTable[] {
+  const hasSeveralCurrencies = new Set(tables.map((table) => table.currency)).size > 1;
+  return tables
+    .filter((table) => table.rows.length > 0)
+    .map((table) =>
+      hasSeveralCurrencies ? { ...table, title: `${table.title} (${table.currency})` } : table,
+    );
+}
+
+async function renderReport(
+  context: RequestContext,
+  document: ReportDocument,
+  format: ExportFormat,
+  t: TFunction<'reports'>,
+): Promise<Buffer> {
+  const rowCount = document.tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  const isLarge = rowCount > LARGE_REPORT_ROW_COUNT;
+  if (format === 'xlsx')
+    return runTask(context, renderReportXlsxTask, [document, context.actor.language], { isLarge });
+  return runTask(context, renderPdfTask, [await createReportPdfDefinition(context, document, t)], {
+    isLarge,
+  });
+}
+
+/** Builds a report's file, in the reader's language, from the services that answer its screen. */
+export async function exportReport(
+  context: RequestContext,
+  name: ReportName,
+  format: ExportFormat,
+  requestedQuery: ClassReportQuery,
+): Promise<FileResponse> {
+  const t = getTranslator(context.actor.language, 'reports');
+  const query = name === 'finance' ? getFinancePeriod(context, requestedQuery) : requestedQuery;
+  const document = {
+    title: t(name),
+    filters: await describeFilters(context, query, t),
+    tables: prepareTables(await tableFactories[name](context, query, t)),
+  };
+  return {
+    content: await renderReport(context, document, format, t),
+    contentType: format,
+    fileName: `${document.title} ${context.today}.${format}`,
+  };
+}

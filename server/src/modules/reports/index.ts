@@ -1,0 +1,2 @@
+export { sortCurrencies } from './currencies.js';
+export { selectScopedUnits, toMonthStart } from './scopeQueries.js';

@@ -1,0 +1,1 @@
+export { disablePersonAccount, renameHolderAccount } from './service.js';

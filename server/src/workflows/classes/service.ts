@@ -1,0 +1,18 @@
+import type { UnitContext } from '../../context.js';
+import {
+  getClass,
+  updateClassAndLessons,
+  type Class,
+  type UpdateClassInput,
+} from '../../modules/classes/index.js';
+import { moveStartDates } from '../../modules/enrolments/index.js';
+
+/** Edits a class. Enrolments that start on its first day follow that day when it moves. */
+export async function updateClass(context: UnitContext, id: string, input: UpdateClassInput): Promise<Class> {
+  const previous = await updateClassAndLessons(context, id, input);
+  const schoolClass = await getClass(context, id);
+  if (schoolClass.startDate !== previous.startDate) {
+    await moveStartDates(context, id, previous.startDate, schoolClass.startDate);
+  }
+  return schoolClass;
+}

@@ -1,0 +1,69 @@
+import type { RequestContext, UnitContext } from '../../context.js';
+import {
+  cancelEnrolment,
+  endPendingTransfers,
+  findActiveStudentEnrolments,
+} from '../../modules/enrolments/index.js';
+import {
+  createPersonRecord,
+  deletePersonRecord,
+  getPerson,
+  updatePersonRecord,
+  type CreatePersonInput,
+  type DeletePersonResult,
+  type Person,
+  type UpdatePersonInput,
+} from '../../modules/people/index.js';
+import { disablePersonAccount, renameHolderAccount } from '../../modules/users/index.js';
+
+/** An enrolment in a class that has ended stays, so that closing gives it a result. */
+async function cancelStudentEnrolments(context: UnitContext, studentId: string): Promise<void> {
+  const enrolments = await findActiveStudentEnrolments(context, studentId);
+  for (const { id } of enrolments.filter((enrolment) => !enrolment.hasClassEnded)) {
+    await cancelEnrolment(context, id, { endDate: context.today });
+  }
+  await endPendingTransfers(context, studentId);
+}
+
+/** A student loses the seats and keeps the account, to pay. A teacher loses the account. */
+function applyDeparture(context: RequestContext, { id, kind }: Person): Promise<void> {
+  return kind === 'student' ? cancelStudentEnrolments(context, id) : disablePersonAccount(context, id);
+}
+
+/** Gives the accounts of a person and of their guardian the names on their records. */
+async function renameAccounts(
+  context: UnitContext,
+  { id, fullName, guardian }: Person,
+  input: UpdatePersonInput,
+): Promise<void> {
+  await renameHolderAccount(context, { personId: id }, fullName);
+  if (guardian && (input.guardian?.fullName || input.guardianName)) {
+    await renameHolderAccount(context, { guardianId: guardian.id }, guardian.fullName);
+  }
+}
+
+/** `input.guardian` can rename an existing guardian, who may have an account. */
+export async function createPerson(context: UnitContext, input: CreatePersonInput): Promise<Person> {
+  const person = await createPersonRecord(context, input);
+  await renameAccounts(context, person, input);
+  return person;
+}
+
+/** Edits a person. A change of status to `left` is a departure. */
+export async function updatePerson(
+  context: RequestContext,
+  id: string,
+  input: UpdatePersonInput,
+): Promise<Person> {
+  const person = await getPerson(context, id);
+  if (input.status === 'left' && person.status !== 'left') await applyDeparture(context, person);
+  const updatedPerson = await updatePersonRecord(context, id, input);
+  await renameAccounts(context, updatedPerson, input);
+  return updatedPerson;
+}
+
+/** Applies the departure, then deletes or archives the person. */
+export async function deletePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
+  await applyDeparture(context, await getPerson(context, id));
+  return deletePersonRecord(context, id);
+}

@@ -1,0 +1,51 @@
+import { PassThrough, type Readable } from 'node:stream';
+import { ZipFile } from 'yazl';
+import type { UnitContext } from '../../context.js';
+import { toFileName } from '../../fileFormats/fileTypes.js';
+import type { FileResponse } from '../../http/defineRoute.js';
+import { openFile } from '../../modules/files/index.js';
+import { getPerson, personSchema, recordPersonActivity } from '../../modules/people/index.js';
+import { findSubjectDocuments, findSubjectRecords } from './exportQueries.js';
+import { findDataSubject } from './queries.js';
+
+type SubjectDocuments = Awaited<ReturnType<typeof findSubjectDocuments>>;
+
+/** Streams the files in sequence, so memory does not grow with their size or number. */
+function streamArchive(context: UnitContext, data: object, documents: SubjectDocuments): Readable {
+  const archive = new ZipFile();
+  const output = archive.outputStream.pipe(new PassThrough());
+  const abortOutput = (error: Error): void => void output.destroy(error);
+  archive.on('error', abortOutput);
+  archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
+  for (const { id, fileKey, fileName } of documents) {
+    archive.addReadStreamLazy(`documents/${id}/${fileName}`, { compress: false }, (callback) => {
+      openFile(context, fileKey).then(
+        ({ content }) => callback(null, content.on('error', abortOutput)),
+        abortOutput,
+      );
+    });
+  }
+  archive.end();
+  return output;
+}
+
+/** A ZIP archive with the person's records in `data.json` and the files of their documents. */
+export async function exportPersonalData(context: UnitContext, personId: string): Promise<FileResponse> {
+  const person = await getPerson(context, personId);
+  const records = await findSubjectRecords(context, await findDataSubject(context, personId));
+  const { name, currency } = context.unit;
+  const data = {
+    exportedAt: context.now,
+    unit: { name, currency },
+    person: personSchema.parse(person),
+    ...records,
+  };
+
+  const documents = await findSubjectDocuments(context, personId);
+  await recordPersonActivity(context, 'personal_data_exported', person);
+  return {
+    content: streamArchive(context, data, documents),
+    contentType: 'application/zip',
+    fileName: toFileName(person.fullName, 'zip'),
+  };
+}

@@ -1,0 +1,105 @@
+import { runInTransaction, type UnitContext } from '../../context.js';
+import { runAndRollBack } from '../../database/runAndRollBack.js';
+import { ConflictError } from '../../errors/httpErrors.js';
+import { enqueueJob } from '../../jobs/defineJob.js';
+import {
+  assertClassOpen,
+  getClass,
+  getClassRow,
+  getOpenClassRow,
+  markClassClosed,
+  markClassOpen,
+  recordClassActivity,
+  type Class,
+} from '../../modules/classes/index.js';
+import { deleteCertificates } from '../../modules/documents/index.js';
+import { finishEnrolments, reactivateEnrolments } from '../../modules/enrolments/index.js';
+import { resolveBlankScores } from '../../modules/grades/index.js';
+import { getUnitSettings } from '../../modules/units/index.js';
+import { issueCertificatesJob } from './certificateService.js';
+import { findBlankScores, findStudentMetrics, getLessonTotals } from './queries.js';
+import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.js';
+
+type PassCriteria = Pick<ClosingPreview, 'passingGrade' | 'minimumAttendancePct'>;
+type StudentMetrics = Omit<StudentResult, 'result' | 'isGradeBelowMinimum' | 'isAttendanceBelowMinimum'>;
+
+/** Compares the rounded figures that users see. A criterion without a figure is skipped. */
+function calculateResult(metrics: StudentMetrics, criteria: PassCriteria): StudentResult {
+  const { finalGrade, attendancePct } = metrics;
+  const isGradeBelowMinimum = finalGrade !== null && finalGrade < criteria.passingGrade;
+  const isAttendanceBelowMinimum = attendancePct !== null && attendancePct < criteria.minimumAttendancePct;
+  const result = isGradeBelowMinimum || isAttendanceBelowMinimum ? 'failed' : 'passed';
+  const hasMetrics = finalGrade !== null || attendancePct !== null;
+  return { ...metrics, isGradeBelowMinimum, isAttendanceBelowMinimum, result: hasMetrics ? result : null };
+}
+
+async function calculateResults(
+  context: UnitContext,
+  classId: string,
+): Promise<PassCriteria & { results: StudentResult[] }> {
+  const settings = await getUnitSettings(context);
+  const criteria = {
+    passingGrade: Number(settings.passingGrade),
+    minimumAttendancePct: Number(settings.minimumAttendancePct),
+  };
+  const studentMetrics = await findStudentMetrics(context, classId);
+  return { ...criteria, results: studentMetrics.map((metrics) => calculateResult(metrics, criteria)) };
+}
+
+/** Applies `resolutions` and rolls them back, so the preview uses the SQL of `closeClass`. */
+export function previewClosing(
+  unitContext: UnitContext,
+  classId: string,
+  { resolutions }: CloseClassInput,
+): Promise<ClosingPreview> {
+  return runInTransaction(unitContext, (context) =>
+    runAndRollBack(context.database, async () => {
+      assertClassOpen(await getClass(context, classId));
+      const blankScores = await findBlankScores(context, classId);
+      const lessonTotals = await getLessonTotals(context, classId);
+      await resolveBlankScores(context, classId, resolutions);
+      return { ...lessonTotals, blankScores, ...(await calculateResults(context, classId)) };
+    }),
+  );
+}
+
+/** Everything in closing except the certificates. */
+export async function storeClassResults(
+  context: UnitContext,
+  classId: string,
+  { resolutions }: CloseClassInput,
+): Promise<StudentResult[]> {
+  const schoolClass = await getOpenClassRow(context, classId);
+  await resolveBlankScores(context, classId, resolutions);
+  const blankScoreCount = (await findBlankScores(context, classId)).length;
+  if (blankScoreCount > 0) {
+    const message = `classId ${classId} has ${blankScoreCount} blank scores that resolutions omits`;
+    throw new ConflictError('blank_scores_unresolved', message, { count: blankScoreCount });
+  }
+  const { results } = await calculateResults(context, classId);
+  const { lastTaughtDate } = await getLessonTotals(context, classId);
+  await finishEnrolments(context, results, lastTaughtDate ?? context.today);
+  await markClassClosed(context, classId);
+  await recordClassActivity(context, 'class_closed', schoolClass);
+  return results;
+}
+
+export async function closeClass(
+  context: UnitContext,
+  classId: string,
+  input: CloseClassInput,
+): Promise<{ results: StudentResult[] }> {
+  const results = await storeClassResults(context, classId, input);
+  await enqueueJob(context, issueCertificatesJob, { unitId: context.unit.id, classId });
+  return { results };
+}
+
+/** Clears the fixed results and withdraws the certificates. Zeros and exemptions from closing stay. */
+export async function reopenClass(context: UnitContext, classId: string): Promise<Class> {
+  const schoolClass = await getClassRow(context, classId);
+  if (!schoolClass.closedAt) throw new ConflictError('class_not_closed', `classId ${classId} is open`);
+  await markClassOpen(context, classId);
+  await deleteCertificates(context, await reactivateEnrolments(context, classId));
+  await recordClassActivity(context, 'class_reopened', schoolClass);
+  return getClass(context, classId);
+}

@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import { selectAttendanceCounts } from '../../modules/attendance/index.js';
+import { selectEnrolmentDetails, selectVisibleEnrolments } from '../../modules/enrolments/index.js';
+import { selectBlankScores, selectFinalGrades } from '../../modules/grades/index.js';
+
+export function findBlankScores(context: UnitContext, classId: string) {
+  return selectBlankScores(context, classId)
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .select([
+      'people.id as studentId',
+      'people.fullName as studentName',
+      'assessments.id as assessmentId',
+      'assessments.title as assessmentTitle',
+    ])
+    .orderBy('people.searchName')
+    .orderBy('assessments.date')
+    .execute();
+}
+
+/** The current grade and attendance of each active student. */
+export function findStudentMetrics(context: UnitContext, classId: string) {
+  const grades = selectFinalGrades(context).where('assessments.classId', '=', classId);
+  const attendanceCounts = selectAttendanceCounts(context).where('attendance.classId', '=', classId);
+  return selectVisibleEnrolments(context)
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .leftJoin(grades.as('finalGrades'), 'finalGrades.studentId', 'enrolments.studentId')
+    .leftJoin(attendanceCounts.as('attendanceCounts'), 'attendanceCounts.studentId', 'enrolments.studentId')
+    .select([
+      'enrolments.id as enrolmentId',
+      'enrolments.studentId',
+      'people.fullName as studentName',
+      'finalGrades.finalGrade',
+      'attendanceCounts.attendancePct',
+    ])
+    .where('enrolments.classId', '=', classId)
+    .where('enrolments.status', '=', 'active')
+    .orderBy('people.searchName')
+    .execute();
+}
+
+/** The class's passed enrolments that have no certificate. An anonymized student gets none. */
+export function findUncertifiedEnrolments(context: UnitContext, classId: string) {
+  return selectEnrolmentDetails(context)
+    .where('enrolments.classId', '=', classId)
+    .where('enrolments.result', '=', 'passed')
+    .where('students.anonymizedAt', 'is', null)
+    .where(
+      sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'certificate')`,
+    )
+    .execute();
+}
+
+export function getLessonTotals({ database, today }: UnitContext, classId: string) {
+  const isTaught = sql`(status = 'held' or (status = 'scheduled' and date <= ${today}))`;
+  const countScheduled = (condition: ReturnType<typeof sql>) =>
+    sql<number>`(count(*) filter (where status = 'scheduled' and ${condition}))::int`;
+  return database
+    .selectFrom('lessons')
+    .select([
+      countScheduled(sql`date <= ${today}`).as('unmarkedLessonCount'),
+      countScheduled(sql`date > ${today}`).as('remainingLessonCount'),
+      sql<number>`coalesce(sum(minutes) filter (where ${isTaught}), 0)::int`.as('taughtMinutes'),
+      sql<string | null>`max(date) filter (where ${isTaught})`.as('lastTaughtDate'),
+    ])
+    .where('classId', '=', classId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Each student's latest enrolment in the class. */
+export function findLatestEnrolments(context: UnitContext, classId: string) {
+  return selectVisibleEnrolments(context)
+    .innerJoin('people', 'people.id', 'enrolments.studentId')
+    .distinctOn('enrolments.studentId')
+    .select([
+      'enrolments.studentId',
+      'people.fullName',
+      'people.archivedAt',
+      sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
+    ])
+    .where('enrolments.classId', '=', classId)
+    .orderBy('enrolments.studentId')
+    .orderBy('enrolments.createdAt', 'desc')
+    .execute();
+}

@@ -1,0 +1,53 @@
+import { defineRoute, MEGABYTE, STAFF_ROLES } from '../../http/defineRoute.js';
+import { classSchema } from '../../modules/classes/index.js';
+import { closeClass, previewClosing, reopenClass } from './closingService.js';
+import { renewClass } from './renewalService.js';
+import {
+  closeClassSchema,
+  closingPreviewSchema,
+  closingResultSchema,
+  renewalResultSchema,
+  renewClassSchema,
+} from './schemas.js';
+
+export const termRoutes = [
+  defineRoute({
+    operationId: 'previewClosing',
+    method: 'post',
+    path: '/classes/{id}/closing-preview',
+    roles: STAFF_ROLES,
+    body: closeClassSchema,
+    maxBodyBytes: 2 * MEGABYTE,
+    response: closingPreviewSchema,
+    transaction: false,
+    handler: (context, { params, body }) => previewClosing(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'closeClass',
+    method: 'post',
+    path: '/classes/{id}/close',
+    roles: STAFF_ROLES,
+    body: closeClassSchema,
+    maxBodyBytes: 2 * MEGABYTE,
+    response: closingResultSchema,
+    handler: (context, { params, body }) => closeClass(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'reopenClass',
+    method: 'post',
+    path: '/classes/{id}/reopen',
+    roles: STAFF_ROLES,
+    response: classSchema,
+    handler: (context, { params }) => reopenClass(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'renewClass',
+    method: 'post',
+    path: '/classes/{id}/renew',
+    roles: STAFF_ROLES,
+    body: renewClassSchema,
+    response: renewalResultSchema,
+    status: 201,
+    handler: (context, { params, body }) => renewClass(context, params.id, body),
+  }),
+];

@@ -1,0 +1,56 @@
+import { createTestFaqEntry, createTestLead } from '../../factories/leads.js';
+import type { AccessCases } from '../accessFixture.js';
+
+const faqEntryBody = { question: 'Is there parking?', answer: 'Yes.' };
+
+async function createLeadParams(admin) {
+  return { id: (await createTestLead(admin)).id };
+}
+
+export const accessCases: AccessCases = {
+  listLeads: async ({ admin }) => ({ privateIds: [(await createTestLead(admin)).id] }),
+  async countLeads({ admin }) {
+    await createTestLead(admin, { stage: 'proposal' });
+    return { privateIds: ['proposal'] };
+  },
+  createLead: ({ unit }) => ({ body: { name: 'Yuki Mori' }, privateIds: [unit.id] }),
+  getLead: async ({ admin }) => ({ params: await createLeadParams(admin) }),
+  updateLead: async ({ admin }) => ({ params: await createLeadParams(admin), body: { stage: 'trial' } }),
+  deleteLead: async ({ admin }) => ({ params: await createLeadParams(admin) }),
+  convertLead: async ({ admin }) => ({ params: await createLeadParams(admin) }),
+  listInteractions: async ({ admin }) => ({ params: await createLeadParams(admin) }),
+  logInteraction: async ({ admin }) => ({
+    params: await createLeadParams(admin),
+    body: { channel: 'call', text: 'No answer' },
+  }),
+  async sendLeadReply({ server, unit, admin }) {
+    const { database, adapters } = server;
+    const params = await createLeadParams(admin);
+    await database
+      .updateTable('units')
+      .set({ whatsappPhoneNumberId: unit.id })
+      .where('id', '=', unit.id)
+      .execute();
+    await database
+      .updateTable('leads')
+      .set({ lastInboundAt: adapters.clock.getTime() })
+      .where('id', '=', params.id)
+      .execute();
+    return { params, body: { text: 'Hello!' } };
+  },
+  listFaqEntries: async ({ admin }) => ({ privateIds: [(await createTestFaqEntry(admin)).id] }),
+  createFaqEntry: () => ({ body: faqEntryBody, sharedWith: 'network' }),
+  updateFaqEntry: async ({ admin }) => ({
+    params: { id: (await createTestFaqEntry(admin)).id },
+    body: faqEntryBody,
+  }),
+  patchFaqEntry: async ({ admin }) => ({
+    params: { id: (await createTestFaqEntry(admin)).id },
+    body: faqEntryBody,
+  }),
+  deleteFaqEntry: async ({ admin }) => ({ params: { id: (await createTestFaqEntry(admin)).id } }),
+  async previewAssistantAnswer({ admin }) {
+    const { question, answer } = await createTestFaqEntry(admin);
+    return { body: { question }, privateIds: [answer] };
+  },
+};
