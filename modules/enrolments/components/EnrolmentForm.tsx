@@ -57,7 +57,7 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
           classId: schoolClass.id,
           materialIds,
           expectedAmount,
-          expectedMaterialAmounts: materials.map((material) => material.price),
+          expectedMaterialAmounts: materials.map(({ issueCharge }) => issueCharge ?? '0'),
         },
       });
       const messages = [

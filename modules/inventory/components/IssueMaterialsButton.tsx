@@ -43,7 +43,7 @@ export function IssueMaterialsSheet({ student, onClose }: StudentProps & { onClo
             path: { id: student.id },
             body: {
               materialIds: selection.map(({ id }) => id),
-              expectedMaterialAmounts: selection.map(({ price }) => price),
+              expectedMaterialAmounts: selection.map(({ issueCharge }) => issueCharge ?? '0'),
             },
           })
         }

@@ -16,11 +16,9 @@ import { allowBlank, requireSelection, requireText } from '@/common/forms/valida
 import { PersonField, type PersonReference } from '@/modules/people';
 import { BookInvoiceNotice } from './BookInvoiceNotice';
 
-export type MaterialOperation = 'reserve' | 'withdraw' | 'return' | 'release' | 'write_off';
-
 interface MaterialOperationSheetProps {
   material: Schemas['Material'];
-  operation: MaterialOperation;
+  operation: Schemas['MaterialAction'];
   onClose(): void;
 }
 

@@ -55,7 +55,8 @@ function useCurrentSelection(
       (selected) => offeredMaterials.find((material) => isSameTitle(material, selected)) ?? selected,
     );
     const hasChanged = currentSelection.some(
-      ({ id, price }, index) => id !== selection[index]?.id || price !== selection[index]?.price,
+      ({ id, issueCharge }, index) =>
+        id !== selection[index]?.id || issueCharge !== selection[index]?.issueCharge,
     );
     if (hasChanged) onChange(currentSelection);
   }, [offeredMaterials, selection, onChange]);

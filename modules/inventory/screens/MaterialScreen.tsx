@@ -19,18 +19,16 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { BookCover } from '../components/BookCover';
 import { MaterialHistory } from '../components/MaterialHistory';
-import { MaterialOperationSheet, type MaterialOperation } from '../components/MaterialOperationSheet';
+import { MaterialOperationSheet } from '../components/MaterialOperationSheet';
 import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
 
 const HISTORY_PAGE_SIZE = 20;
 
-// Withdrawing stays on offer for a held copy, so that the server's refusal names its holder.
-const operationsByStatus: Record<Schemas['MaterialStatus'], MaterialOperation[]> = {
-  available: ['reserve', 'withdraw'],
-  reserved: ['release', 'withdraw'],
-  withdrawn: ['withdraw', 'return'],
-  written_off: [],
-};
+function listFooterOperations({ status, allowedActions }: Schemas['Material']): Schemas['MaterialAction'][] {
+  const operations = allowedActions.filter((action) => action !== 'write_off');
+  // Withdraw is also offered for a withdrawn copy, so that the server's refusal names its holder.
+  return status === 'withdrawn' ? ['withdraw', ...operations] : operations;
+}
 
 function MaterialSummary({ material }: { material: Schemas['Material'] }): ReactElement {
   const { t } = useTranslation(['inventory', 'finance']);
@@ -83,10 +81,9 @@ export function MaterialScreen(): ReactElement {
     path: { id },
     query: { limit: HISTORY_PAGE_SIZE },
   });
-  const [operation, setOperation] = useState<MaterialOperation | null>(null);
+  const [operation, setOperation] = useState<Schemas['MaterialAction'] | null>(null);
   const material = materialQuery.data;
-  const operations = material ? operationsByStatus[material.status] : [];
-  const hasOperations = operations.length > 0;
+  const operations = material ? listFooterOperations(material) : [];
 
   const footer = (
     <Row gap="sm" align="stretch" wraps>
@@ -107,7 +104,7 @@ export function MaterialScreen(): ReactElement {
     <ScrollScreen
       isReadOnlyOffline
       actions={
-        hasOperations && (
+        material?.allowedActions.includes('write_off') && (
           <IconButton
             icon="trash-outline"
             label={t('operations.write_off.action')}
@@ -115,7 +112,7 @@ export function MaterialScreen(): ReactElement {
           />
         )
       }
-      footer={hasOperations && footer}
+      footer={operations.length > 0 && footer}
     >
       <QueryView query={materialQuery} skeleton={['heading', 2, 3]}>
         {(loadedMaterial) => (

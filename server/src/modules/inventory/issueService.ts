@@ -56,8 +56,10 @@ export async function issueMaterials(context: UnitContext, input: IssueMaterials
   if (missingId) throw new NotFoundError('material', missingId);
   const student = await getRecipient(context, studentId);
   for (const material of materials) {
-    const isReservedForStudent = material.status === 'reserved' && material.holderStudentId === studentId;
-    if (material.status !== 'available' && !isReservedForStudent) throw createUnavailableConflict(material);
+    const hasOtherHolder = material.holderStudentId !== null && material.holderStudentId !== studentId;
+    if (!material.allowedActions.includes('withdraw') || hasOtherHolder) {
+      throw createUnavailableConflict(material);
+    }
   }
 
   const invoiceIdByMaterialId = await createCopyInvoices(context, materials, input);

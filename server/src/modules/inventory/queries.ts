@@ -4,6 +4,7 @@ import { matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Materials } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
+import { addAllowedActions } from './actions.js';
 import type { Material, MaterialQuery } from './schemas.js';
 
 export function selectVisibleMaterials(context: UnitContext) {
@@ -68,13 +69,14 @@ function selectMaterialDetails(context: UnitContext) {
     .orderBy('materials.number');
 }
 
-export function findMaterialsByIds(context: UnitContext, ids: string[]) {
-  return selectMaterialDetails(context)
+export async function findMaterialsByIds(context: UnitContext, ids: string[]) {
+  const rows = await selectMaterialDetails(context)
     .where(sql<boolean>`materials.id = any(${ids})`)
     .execute();
+  return rows.map(addAllowedActions);
 }
 
-export function findMaterials(context: UnitContext, filter: MaterialQuery & { studentId?: string }) {
+export async function findMaterials(context: UnitContext, filter: MaterialQuery & { studentId?: string }) {
   let query = selectMaterialDetails(context);
   query = filter.status
     ? query.where('materials.status', '=', filter.status)
@@ -86,7 +88,7 @@ export function findMaterials(context: UnitContext, filter: MaterialQuery & { st
     const [number] = decodeCursor(filter.cursor, z.tuple([z.int32()]));
     query = query.where('materials.number', '>', number);
   }
-  return query.limit(filter.limit + 1).execute();
+  return (await query.limit(filter.limit + 1).execute()).map(addAllowedActions);
 }
 
 export type MaterialBatch = Pick<Insertable<Materials>, 'title' | 'format' | 'isbn' | 'textbookUrl'> & {

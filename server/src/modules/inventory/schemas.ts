@@ -18,6 +18,11 @@ const materialStatusSchema = z
   .enum(['available', 'reserved', 'withdrawn', 'written_off'])
   .meta({ id: 'MaterialStatus' });
 
+const materialActionSchema = z
+  .enum(['reserve', 'release', 'withdraw', 'return', 'write_off'])
+  .meta({ id: 'MaterialAction' });
+export type MaterialAction = z.infer<typeof materialActionSchema>;
+
 const adjustmentSchema = z.enum(['release', 'write_off']);
 
 /** An https address without credentials. Omitted keeps the stored value; null or blank clears it. */
@@ -54,6 +59,8 @@ export const materialSchema = z
     holderName: z.string().nullable(),
     /** The amount that issuing the copy now would invoice. Null when it would raise no invoice. */
     issueCharge: z.string().nullable(),
+    /** What staff can do with the copy in its status. */
+    allowedActions: z.array(materialActionSchema),
     /** The invoice of the current withdrawal. */
     invoice: z
       .object({
@@ -88,6 +95,8 @@ export const issuableMaterialSchema = z
     id: z.string(),
     ...bookFields,
     availableCount: z.number(),
+    /** The amount that issuing the copy invoices. Null when it creates no invoice. */
+    issueCharge: z.string().nullable(),
     isReserved: z.boolean(),
     isAlreadyHeld: z.boolean(),
     isClassBook: z.boolean(),

@@ -4,7 +4,12 @@ import type { UnitContext } from '../../context.js';
 import type { MaterialFormat, MaterialStatus } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor } from '../../http/pagination.js';
-import { matchSameTitle, selectVisibleMaterials, textbookUrlExpression } from './queries.js';
+import {
+  issueChargeExpression,
+  matchSameTitle,
+  selectVisibleMaterials,
+  textbookUrlExpression,
+} from './queries.js';
 import {
   materialFormatSchema,
   type IssuableMaterialQuery,
@@ -94,13 +99,14 @@ export function findIssuableMaterials(context: UnitContext, filter: IssuableMate
     select from class_books join catalogue_items as book on book.id = class_books.catalogue_item_id
     where class_books.class_id = ${filter.classId ?? null} and class_books.unit_id = materials.unit_id
       and ${matchCatalogueItem('book')})`;
-  const selectFirstIssuable = (value: RawBuilder<unknown>) =>
-    sql<string>`(array_agg(${value} order by ${isReserved} desc, materials.number) filter (where ${isIssuable}))[1]`;
+  const selectFirstIssuable = <TValue>(value: RawBuilder<TValue>) =>
+    sql<TValue>`(array_agg(${value} order by ${isReserved} desc, materials.number) filter (where ${isIssuable}))[1]`;
 
   const titles = selectTitleGroups(context, filter.search)
     .select([
-      selectFirstIssuable(sql`materials.id`).as('id'),
-      selectFirstIssuable(sql`materials.price::text`).as('price'),
+      selectFirstIssuable(sql<string>`materials.id`).as('id'),
+      selectFirstIssuable(sql<string>`materials.price::text`).as('price'),
+      selectFirstIssuable(issueChargeExpression).as('issueCharge'),
       sql<boolean>`bool_or(${isReserved})`.as('isReserved'),
       sql<boolean>`bool_or(materials.status = 'withdrawn' and ${isHeldByStudent})`.as('isAlreadyHeld'),
       sql<boolean>`bool_or(${isClassBook})`.as('isClassBook'),

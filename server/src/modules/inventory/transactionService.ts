@@ -25,7 +25,7 @@ async function reserveMaterial(
   { studentId, note }: CreateMaterialTransactionInput,
 ): Promise<void> {
   const student = await getRecipient(context, requireStudentId(studentId));
-  if (material.status !== 'available') throw createUnavailableConflict(material);
+  if (!material.allowedActions.includes('reserve')) throw createUnavailableConflict(material);
   await applyStatusChange(context, [material], {
     status: 'reserved',
     activityType: 'material_reserved',
@@ -53,7 +53,7 @@ async function returnMaterial(
   material: Material,
   input: CreateMaterialTransactionInput,
 ): Promise<void> {
-  if (material.status !== 'withdrawn') throw createStatusConflict(material, 'return');
+  if (!material.allowedActions.includes('return')) throw createStatusConflict(material, 'return');
   const { invoice } = material;
   if (input.cancelInvoice && invoice) await cancelUnpaidInvoice(context, invoice.id);
   await applyStatusChange(context, [material], {
@@ -72,9 +72,7 @@ async function adjustMaterial(
   const isReserved = material.status === 'reserved';
   const adjustment: MaterialAdjustment = input.adjustment ?? (isReserved ? 'release' : 'write_off');
   const isRelease = adjustment === 'release';
-  if (isRelease ? !isReserved : material.status === 'written_off') {
-    throw createStatusConflict(material, adjustment);
-  }
+  if (!material.allowedActions.includes(adjustment)) throw createStatusConflict(material, adjustment);
   await applyStatusChange(context, [material], {
     status: isRelease ? 'available' : 'written_off',
     activityType: isRelease ? 'material_released' : 'material_written_off',
