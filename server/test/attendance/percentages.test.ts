@@ -129,3 +129,17 @@ test("a student's attendance history pages from the latest lesson and includes u
     'present',
   ]);
 });
+
+test('shortening a class deletes a cancelled lesson that has only unmarked rows', async () => {
+  const { admin, classId, lessons } = await createTestClassroom(server);
+  const [previousLesson, lastLesson] = lessons.slice(-2);
+  await updateRow('lessons', lastLesson.id, { status: 'held' });
+  await updateRow('lessons', lastLesson.id, { status: 'cancelled' });
+  const rowQuery = server.database
+    .selectFrom('attendance')
+    .select('mark')
+    .where('lessonId', '=', lastLesson.id);
+  expect(await rowQuery.execute()).toEqual([{ mark: null }, { mark: null }]);
+  await readBody(admin.patch(`/classes/${classId}`, { endDate: previousLesson.date }));
+  expect(await listTestLessons(admin, classId)).toHaveLength(lessons.length - 1);
+});

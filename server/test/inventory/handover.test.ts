@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { recordTestPayment } from '../factories/finance.js';
 import { createTestHeldMaterial, postMaterialTransaction } from '../factories/inventory.js';
 import { createTestStudent } from '../factories/people.js';
-import { createTestSchool, updateTestSettings } from '../factories/users.js';
+import { createTestNetwork, createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -37,6 +37,13 @@ test("a withdrawal returns its invoice's total", async () => {
 });
 
 describe('undoWithdrawal', () => {
+  test("selects the withdrawal's unit for a franchisor who sends no X-Unit-Id", async () => {
+    const { admin, franchisor } = await createTestNetwork(server);
+    const material = await createTestHeldMaterial(admin, (await createTestStudent(admin)).id, 'reserve');
+    const withdrawal = await readBody(postMaterialTransaction(admin, material.id, 'withdraw'));
+    expect((await franchisor.post(`/material-transactions/${withdrawal.id}/undo`)).status).toBe(200);
+  });
+
   test('reserves the copy for the same student', async () => {
     const { studentId, postUndo } = await createWithdrawal();
     expect(await readBody(postUndo())).toMatchObject({ status: 'reserved', holderStudentId: studentId });

@@ -47,7 +47,7 @@ test('runTask replaces the shared subprocess after an abort', async () => {
 });
 
 test('runTask refuses a context that is in a transaction', async () => {
-  const task = runTask({ ...context, database: { isTransaction: true } }, 'createStarterFile', ['en']);
+  const task = runTask({ ...context, database: { isTransaction: true } }, createStarterFileTask, ['en']);
   await expect(task).rejects.toThrow('transaction');
 });
 
@@ -64,7 +64,7 @@ test("runTask rejects with 429 unit_busy past a unit's share of the queue", asyn
 test("runTask serves another unit before one unit's backlog", async () => {
   const servedUnitIds = [];
   const tasks = ['A', 'A', 'A', 'B'].map(async (id) => {
-    await runTask({ ...context, unit: { id } }, 'readSheets', [createCsvFile('Name', 'Ana')]);
+    await runTask({ ...context, unit: { id } }, readSheetsTask, [createCsvFile('Name', 'Ana')]);
     servedUnitIds.push(id);
   });
   await Promise.all(tasks);
@@ -72,7 +72,8 @@ test("runTask serves another unit before one unit's backlog", async () => {
 });
 
 test('a task that exceeds timeoutMs rejects with 400 file_too_complex', async () => {
-  const response = new TaskProcess().sendRequest({ name: 'createStarterFile', taskArguments: ['en'] }, 0);
+  const { declarationUrl, name } = createStarterFileTask;
+  const response = new TaskProcess().sendRequest({ declarationUrl, name, taskArguments: ['en'] }, 0);
   await expect(response).rejects.toMatchObject({ status: 400, code: 'file_too_complex' });
 });
 
