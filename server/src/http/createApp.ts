@@ -4,7 +4,7 @@ import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { Runtime } from '../context.js';
 import { HttpError } from '../errors/httpErrors.js';
-import { createStallTimeout } from './connections.js';
+import { createBodyThrottle, createStallTimeout } from './connections.js';
 import { createRouter } from './createRouter.js';
 import type { Route } from './defineRoute.js';
 import { createErrorHandler } from './errorHandler.js';
@@ -28,6 +28,7 @@ export function createApp(runtime: Runtime, routes: Route[], stallTimeoutMs: num
   app.set('etag', false);
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT ?? 'loopback');
   app.use(createStallTimeout(stallTimeoutMs));
+  app.use(createBodyThrottle(stallTimeoutMs));
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(

@@ -25,13 +25,15 @@ function toHttpError(error: unknown): HttpError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
+  return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, code, message, details } = toHttpError(error);
     if (status === 500) logger.error({ error }, 'request failed');
     if (status === 503) logger.warn({ error }, 'database unavailable');
     if (details.retryAfterSeconds !== undefined)
       response.set('Retry-After', String(details.retryAfterSeconds));
+    // Node.js would discard an unread body at full speed, past the body throttle.
+    request.resume();
     response.status(status).json({ code, message, details });
   };
 }

@@ -1,5 +1,7 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { get } from 'node:http';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { createHtmlFile, createTestDocument, uploadTestFile } from '../factories/documents.js';
@@ -54,13 +56,13 @@ test('a streamed download holds every byte of the file', async () => {
 });
 
 test('a download reads the file only as fast as its client does', async () => {
-  const response = await fetch(server.url + (await createLargeDocument()));
+  // A new connection, because the receive buffer of a used one can have grown to hold the whole file.
+  const [response] = await once(
+    get(server.url + (await createLargeDocument()), { agent: false }),
+    'response',
+  );
   await server.pool.query("update files set content = overlay(content placing 'end' from 9499998)");
-  expect(
-    Buffer.from(await response.arrayBuffer())
-      .subarray(-3)
-      .toString(),
-  ).toBe('end');
+  expect((await buffer(response)).subarray(-3).toString()).toBe('end');
 });
 
 test.each([
@@ -112,6 +114,22 @@ test('an address has one large webhook body in flight', async () => {
 test('stalled large webhook bodies do not delay an ordinary delivery', async () => {
   await writeToSockets(5, formatRequest('POST /webhooks/whatsapp', { 'Content-Length': 4_000_000 }));
   expect((await postWebhook(server, { object: 'whatsapp_business_account', entry: [] })).status).toBe(200);
+});
+
+test.each([
+  { kind: 'an oversized body', formatText: (body) => formatRequest('POST /auth/login', {}, body) },
+  { kind: 'a body without a session', formatText: (body) => formatRequest('POST /people', {}, body) },
+  {
+    kind: 'an upload',
+    formatText: (body, headers) => formatUpload(`/templates/${randomUUID()}/file`, headers, body),
+  },
+])('$kind of 10 MB is read at a limited rate', async ({ formatText }) => {
+  const { admin } = await createTestSchool(server);
+  const text = formatText('a'.repeat(10_000_000), { Authorization: `Bearer ${admin.accessToken}` });
+  const socket = await writeToSocket(server, text + formatRequest('GET /health', { Connection: 'close' }));
+  const startTime = performance.now();
+  await once(socket.resume(), 'close');
+  expect(performance.now() - startTime).toBeGreaterThan(300);
 });
 
 test('a client that stops sending its body is disconnected', async () => {
