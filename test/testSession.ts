@@ -1,3 +1,4 @@
+import { permissionsByRole } from '@/common/session/rolePermissions.generated';
 import { useSessionStore } from '@/common/session/sessionStore';
 
 export function createTestSession(userOverrides = {}) {
@@ -21,7 +22,12 @@ export function createTestSession(userOverrides = {}) {
     unit,
     ...userOverrides,
   };
-  return { accessToken: 'access-1', refreshToken: 'refresh-1', selectedUnitId: null, user };
+  return {
+    accessToken: 'access-1',
+    refreshToken: 'refresh-1',
+    selectedUnitId: null,
+    user: { permissions: permissionsByRole[user.role], ...user },
+  };
 }
 
 export function startTestSession(userOverrides = {}) {

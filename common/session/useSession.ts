@@ -13,6 +13,7 @@ export interface ActiveSession {
 const audienceByRole: Record<Schemas['Role'], Audience> = {
   franchisor: 'network',
   admin: 'staff',
+  secretary: 'staff',
   teacher: 'teacher',
   student: 'portal',
   guardian: 'portal',

@@ -1,12 +1,18 @@
 import { writeFile } from 'node:fs/promises';
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
+import { getPermissions, getRolesWithPermission, userRoles } from '../src/access/roles.js';
 import { fileResponseSchema, type Route } from '../src/http/defineRoute.js';
 import { errorSchema } from '../src/http/schemas.js';
 import { liveMessageSchema } from '../src/live/messages.js';
 import { routes } from '../src/routes.js';
 
 const binarySchema = z.string().meta({ format: 'binary' });
+
+function describeAccess({ permission }: Route): string {
+  if (permission === 'public') return 'Public.';
+  return `Roles: ${getRolesWithPermission(permission).join(', ')}.`;
+}
 
 function describeRequest({ path, query, body, upload }: Route): RouteConfig['request'] {
   const parameterNames = [...path.matchAll(/{(\w+)}/g)].map((match) => match[1]);
@@ -38,8 +44,9 @@ for (const route of routes) {
     operationId: route.operationId,
     method: route.method,
     path: route.path,
-    description: route.roles === 'public' ? 'Public.' : `Roles: ${route.roles.join(', ')}.`,
-    security: route.roles === 'public' ? [] : [{ accessToken: [] }],
+    description: describeAccess(route),
+    'x-permission': route.permission,
+    security: route.permission === 'public' ? [] : [{ accessToken: [] }],
     request: describeRequest(route),
     responses: {
       ...describeSuccess(route),
@@ -52,5 +59,6 @@ for (const route of routes) {
 const document = new OpenApiGeneratorV31([...registry.definitions, liveMessageSchema]).generateDocument({
   openapi: '3.1.0',
   info: { title: 'Cognate API', version: '0.1.0' },
+  'x-permissions-by-role': Object.fromEntries(userRoles.map((role) => [role, getPermissions({ role })])),
 });
 await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { runCommand } from '../src/commands/runCommand.js';
 import { parseConfig } from '../src/config.js';
-import { createContext } from '../src/context.js';
+import { createContext, systemActor } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrateDatabase.js';
 import { createRuntime } from '../src/runtime.js';
 import { startServer, stopOnSignal } from '../src/startServer.js';
@@ -40,7 +40,7 @@ await runCommand(async () => {
 
   const adapters = createDevAdapters();
   const { runtime, pool } = createRuntime(config, adapters);
-  await seedDatabase(createContext(runtime), options.empty ? 'empty' : 'demo');
+  await seedDatabase(createContext(runtime, systemActor), options.empty ? 'empty' : 'demo');
   await pool.end();
   if (options['seed-only']) return;
 

@@ -21,10 +21,12 @@ export interface Runtime {
 /** One request or job. Inside a transaction, `database` is that transaction. */
 export interface Context extends Runtime {
   now: Date;
+  actor: Actor | NonUserActor;
   /** Aborts when the client disconnects before the response is complete. A job has none. */
   signal?: AbortSignal;
 }
 
+/** A signed-in user. */
 export interface Actor {
   userId: string;
   sessionId: string;
@@ -37,12 +39,31 @@ export interface Actor {
   language: Language;
 }
 
-/** Work inside one unit. `actor` is null in jobs. */
+interface NonUserActor {
+  role: 'system' | 'anonymous';
+  userId: null;
+  personId: null;
+  guardianId: null;
+  displayName: null;
+}
+
+/** Jobs and commands. It has every permission and sees every row of the context's unit. */
+export const systemActor: NonUserActor = {
+  role: 'system',
+  userId: null,
+  personId: null,
+  guardianId: null,
+  displayName: null,
+};
+
+/** A caller who has not authenticated. It has no permission and sees no row. */
+export const anonymousActor: NonUserActor = { ...systemActor, role: 'anonymous' };
+
+/** Work inside one unit. */
 export interface UnitContext extends Context {
   unit: ActiveUnit;
   /** The unit's local date at `now`, as YYYY-MM-DD. */
   today: string;
-  actor: Actor | null;
   /** How this context's transactions lock the unit. Defaults to `exclusive`. */
   unitLock?: UnitLockMode;
 }
@@ -53,8 +74,8 @@ export interface RequestContext extends UnitContext {
   isNetworkScope: boolean;
 }
 
-export function createContext(runtime: Runtime): Context {
-  return { ...runtime, now: runtime.adapters.clock.getTime() };
+export function createContext(runtime: Runtime, actor: NonUserActor): Context {
+  return { ...runtime, actor, now: runtime.adapters.clock.getTime() };
 }
 
 function isUnitContext(context: Context): context is UnitContext {

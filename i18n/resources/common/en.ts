@@ -77,6 +77,7 @@ export const common = {
   roles: {
     franchisor: 'Franchisor',
     admin: 'Admin',
+    secretary: 'Secretary',
     teacher: 'Teacher',
     student: 'Student',
     guardian: 'Guardian',

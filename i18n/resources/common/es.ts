@@ -79,6 +79,7 @@ export const common: typeof english = {
   roles: {
     franchisor: 'Franquiciador',
     admin: 'Administración',
+    secretary: 'Secretaría',
     teacher: 'Profesor',
     student: 'Alumno',
     guardian: 'Tutor',

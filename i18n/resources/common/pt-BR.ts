@@ -79,6 +79,7 @@ export const common: typeof english = {
   roles: {
     franchisor: 'Franqueador',
     admin: 'Administração',
+    secretary: 'Secretaria',
     teacher: 'Professor',
     student: 'Aluno',
     guardian: 'Responsável',

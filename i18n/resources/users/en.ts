@@ -42,6 +42,7 @@ export const users = {
   filters: {
     franchisor: 'Franchisors',
     admin: 'Admins',
+    secretary: 'Secretaries',
     teacher: 'Teachers',
     student: 'Students',
     guardian: 'Guardians',
@@ -49,6 +50,7 @@ export const users = {
   access: {
     franchisor: 'Manages every unit, with its orders and credit.',
     admin: 'Runs the whole school, including its finances.',
+    secretary: 'Runs the front desk and takes payments. Sees no revenue, expenses or settings.',
     teacher: 'Takes attendance and grades in their own classes.',
     student: 'Sees their own grades, invoices and books.',
     guardian: 'Sees their children’s grades, invoices and books.',
@@ -56,6 +58,7 @@ export const users = {
   inviteTitle: {
     franchisor: 'Invite a franchisor',
     admin: 'Invite an admin',
+    secretary: 'Invite a secretary',
     teacher: 'Invite a teacher',
     student: 'Invite a student',
     guardian: 'Invite a guardian',

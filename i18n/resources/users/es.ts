@@ -44,6 +44,7 @@ export const users: typeof english = {
   filters: {
     franchisor: 'Franquiciadores',
     admin: 'Administración',
+    secretary: 'Secretaría',
     teacher: 'Profesores',
     student: 'Alumnos',
     guardian: 'Tutores',
@@ -51,6 +52,7 @@ export const users: typeof english = {
   access: {
     franchisor: 'Gestiona todas las sedes, con sus pedidos y crédito.',
     admin: 'Administra toda la escuela, incluidas las finanzas.',
+    secretary: 'Atiende la recepción y cobra pagos. No ve ingresos, gastos ni ajustes.',
     teacher: 'Pasa lista y pone notas en sus propios grupos.',
     student: 'Ve sus propias notas, facturas y libros.',
     guardian: 'Ve las notas, facturas y libros de sus hijos.',
@@ -58,6 +60,7 @@ export const users: typeof english = {
   inviteTitle: {
     franchisor: 'Invitar franquiciador',
     admin: 'Invitar administrador',
+    secretary: 'Invitar a secretaría',
     teacher: 'Invitar profesor',
     student: 'Invitar alumno',
     guardian: 'Invitar tutor',

@@ -44,6 +44,7 @@ export const users: typeof english = {
   filters: {
     franchisor: 'Franqueadores',
     admin: 'Administração',
+    secretary: 'Secretaria',
     teacher: 'Professores',
     student: 'Alunos',
     guardian: 'Responsáveis',
@@ -51,6 +52,7 @@ export const users: typeof english = {
   access: {
     franchisor: 'Gerencia todas as unidades, com pedidos e crédito.',
     admin: 'Administra toda a escola, inclusive as finanças.',
+    secretary: 'Cuida do atendimento e recebe pagamentos. Não vê receita, despesas nem configurações.',
     teacher: 'Faz chamada e lança notas nas próprias turmas.',
     student: 'Vê as próprias notas, faturas e livros.',
     guardian: 'Vê as notas, faturas e livros dos filhos.',
@@ -58,6 +60,7 @@ export const users: typeof english = {
   inviteTitle: {
     franchisor: 'Convidar franqueador',
     admin: 'Convidar administrador',
+    secretary: 'Convidar para a secretaria',
     teacher: 'Convidar professor',
     student: 'Convidar aluno',
     guardian: 'Convidar responsável',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import type { IconName } from '@/common/components/content/Icon';
 import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { PersonPickerSheet } from '@/modules/people';
 import { UnitPickerSheet } from '@/modules/units';
@@ -14,6 +15,7 @@ export type InviteeStep = 'role' | 'unit' | 'teacher' | 'student' | 'guardian' |
 const iconByRole: Record<Schemas['Role'], IconName> = {
   franchisor: 'business-outline',
   admin: 'briefcase-outline',
+  secretary: 'call-outline',
   teacher: 'easel-outline',
   student: 'school-outline',
   guardian: 'people-outline',
@@ -28,6 +30,7 @@ interface InviteeSheetsProps {
 export function InviteeSheets({ step, onStepChange }: InviteeSheetsProps): ReactElement | null {
   const { t } = useTranslation(['users', 'common']);
   const isNetwork = useSession().audience === 'network';
+  const { hasPermission } = usePermissions();
   const closeSheet = (): void => onStepChange(null);
   const openForm = (params: InvitationParams): void =>
     closeSheetThen(closeSheet, () => openInvitation(params));
@@ -58,16 +61,18 @@ export function InviteeSheets({ step, onStepChange }: InviteeSheetsProps): React
       />
     );
   }
+  const staffActions = [
+    createAction('teacher', () => onStepChange('teacher')),
+    ...(['secretary', 'admin'] as const).map((role) => createAction(role, () => openInvitation({ role }))),
+  ];
   const actions = isNetwork
     ? [
         createAction('admin', () => onStepChange('unit')),
         createAction('franchisor', () => openInvitation({ role: 'franchisor' })),
       ]
     : [
-        ...(['student', 'guardian', 'teacher'] as const).map((role) =>
-          createAction(role, () => onStepChange(role)),
-        ),
-        createAction('admin', () => openInvitation({ role: 'admin' })),
+        ...(['student', 'guardian'] as const).map((role) => createAction(role, () => onStepChange(role))),
+        ...(hasPermission('staff.manage') ? staffActions : []),
       ];
   return (
     <ActionSheet

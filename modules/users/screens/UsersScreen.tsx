@@ -13,7 +13,7 @@ import { useSession } from '@/common/session/useSession';
 import { InviteeSheets, type InviteeStep } from '../components/InviteeSheets';
 import { UserRow } from '../components/UserRow';
 
-const schoolRoles = ['admin', 'teacher', 'student', 'guardian'] as const;
+const schoolRoles = ['admin', 'secretary', 'teacher', 'student', 'guardian'] as const;
 
 export function UsersScreen(): ReactElement {
   const { t } = useTranslation(['users', 'common', 'navigation']);

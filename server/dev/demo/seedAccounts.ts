@@ -1,5 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import type { Insertable } from 'kysely';
+import { isNetworkRole } from '../../src/access/accountRoles.js';
 import { authenticateAccessToken } from '../../src/access/authentication.js';
 import { toUnitContext } from '../../src/access/unitContext.js';
 import type { Context, RequestContext } from '../../src/context.js';
@@ -21,7 +22,7 @@ export async function seedUser(context: Context, user: DemoUser): Promise<Reques
     .executeTakeFirstOrThrow();
   const { accessToken } = await startSession(context, id);
   const { actor, unit } = await authenticateAccessToken(context, accessToken);
-  return { ...toUnitContext(context, unit), actor, isNetworkScope: actor.role === 'franchisor' };
+  return { ...toUnitContext(context, unit), actor, isNetworkScope: isNetworkRole(actor) };
 }
 
 export async function seedUnit(

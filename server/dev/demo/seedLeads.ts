@@ -1,6 +1,6 @@
 import { addHours, addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
-import type { RequestContext } from '../../src/context.js';
+import { systemActor, type RequestContext } from '../../src/context.js';
 import { handOverLead } from '../../src/modules/leads/answerService.js';
 import { createFaqEntry } from '../../src/modules/leads/assistantService.js';
 import {
@@ -39,7 +39,7 @@ async function seedEvent(context: RequestContext, lead: LeadRow, event: DemoEven
     await sendStaffReply(context, lead.id, text);
     return;
   }
-  const jobContext = { ...context, actor: null };
+  const jobContext = { ...context, actor: systemActor };
   await updateLeadRow(jobContext, lead.id, { lastInboundAt: context.now });
   const question = await addInteraction(jobContext, {
     leadId: lead.id,

@@ -3,7 +3,7 @@ import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
 import { random } from './random.js';
-import { seedUnit } from './seedAccounts.js';
+import { seedUnit, seedUser } from './seedAccounts.js';
 import { seedPeople, seedPeopleWithLogins } from './seedPeople.js';
 
 const schoolProfiles = [
@@ -11,6 +11,8 @@ const schoolProfiles = [
   { name: 'Campinas', adminName: 'Rafael Teixeira', email: 'campinas@example.com', studentCount: 90 },
   { name: 'Santos', adminName: 'Luana Freitas', email: 'santos@example.com', studentCount: 50 },
 ];
+
+const secretary = { role: 'secretary', email: demoEmails.secretary, displayName: 'Clara Nogueira' } as const;
 
 export async function seedNetwork(context: Context): Promise<DemoNetwork> {
   const franchisorContext = await seedUnit(
@@ -31,7 +33,10 @@ export async function seedNetwork(context: Context): Promise<DemoNetwork> {
     };
     const adminContext = await seedUnit(context, unit, { role: 'admin', email, displayName: adminName });
     const school: DemoSchool = { context: adminContext, teachers: [], students: [] };
-    if (schools.length === 0) await seedPeopleWithLogins(school);
+    if (schools.length === 0) {
+      await seedUser(context, { ...secretary, unitId: adminContext.unit.id });
+      await seedPeopleWithLogins(school);
+    }
     await seedPeople(school, studentCount);
     schools.push(school);
   }

@@ -1,6 +1,7 @@
 import type { RequestContext } from '../context.js';
 import { InvalidFieldError, NotFoundError } from '../errors/httpErrors.js';
 import type { Period } from '../values/dates.js';
+import { isNetworkRole } from './accountRoles.js';
 import { createUnitContext } from './unitContext.js';
 
 /** Validates a report's period, and narrows the context to the unit that `unitId` selects. */
@@ -13,6 +14,6 @@ export async function createFilterContext(
   }
   if (!unitId) return context;
   if (unitId === context.unit.id) return { ...context, isNetworkScope: false };
-  if (context.actor.role !== 'franchisor') throw new NotFoundError('unit', unitId);
+  if (!isNetworkRole(context.actor)) throw new NotFoundError('unit', unitId);
   return { ...(await createUnitContext(context, unitId)), actor: context.actor, isNetworkScope: false };
 }

@@ -1,17 +1,74 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { RequestContext, UnitContext } from '../context.js';
+import { getPermissions, getRowScope, type RowScope } from './roles.js';
+
+type Condition = RawBuilder<SqlBool>;
+
+/** Picks the condition of the actor's row scope. The office sees every row, and an unlisted scope none. */
+function matchRowScope({ actor }: UnitContext, conditions: Partial<Record<RowScope, Condition>>): Condition {
+  const rowScope = getRowScope(actor);
+  if (rowScope === 'network' || rowScope === 'unit') return sql`true`;
+  return conditions[rowScope] ?? sql`false`;
+}
 
 /** Matches the active unit's rows, or every unit's for a franchisor who has selected none. */
-export function matchUnitScope(context: RequestContext, unitIdColumn: string): RawBuilder<SqlBool> {
+export function matchUnitScope(context: RequestContext, unitIdColumn: string): Condition {
+  if (getRowScope(context.actor) === 'none') return sql`false`;
   return context.isNetworkScope ? sql`true` : sql`${sql.ref(unitIdColumn)} = ${context.unit.id}`;
 }
 
-/** Limits a student to their own rows and a guardian to the linked students'. Other actors are not limited. */
-export function matchStudentScope({ actor }: UnitContext, studentIdColumn: string): RawBuilder<SqlBool> {
+/** Limits a teacher to their classes' students, a student to their own rows, and a guardian to the linked students'. */
+export function matchStudentScope(context: UnitContext, studentIdColumn: string): Condition {
+  const { personId, guardianId } = context.actor;
   const studentId = sql.ref(studentIdColumn);
-  if (actor?.role === 'student') return sql`${studentId} = ${actor.personId}`;
-  if (actor?.role === 'guardian') {
-    return sql`${studentId} in (select id from people where guardian_id = ${actor.guardianId})`;
-  }
-  return sql`true`;
+  return matchRowScope(context, {
+    taught: sql`${studentId} in (
+      select student_id from enrolments where class_id in (select id from classes where teacher_id = ${personId}))`,
+    own: sql`${studentId} = ${personId}`,
+    linked: sql`${studentId} in (select id from people where guardian_id = ${guardianId})`,
+  });
+}
+
+/** For a row of `classes`. Limits a teacher to their own, and a student or guardian to the enrolled ones. */
+export function matchClassScope(context: UnitContext): Condition {
+  const isEnrolled: Condition = sql`classes.id in (
+    select class_id from enrolments where ${matchStudentScope(context, 'enrolments.studentId')})`;
+  return matchRowScope(context, {
+    taught: sql`classes.teacher_id = ${context.actor.personId}`,
+    own: isEnrolled,
+    linked: isEnrolled,
+  });
+}
+
+/** For a row of `lessons`: it lies within the dates of an enrolment that matches `enrolmentCondition`. */
+export function matchEnrolledLessons(enrolmentCondition: Condition): Condition {
+  // Without the array of class ids, PostgreSQL walks all of the unit's lessons in date order.
+  return sql`lessons.class_id = any(array(select class_id from enrolments where ${enrolmentCondition}))
+    and exists (
+    select from enrolments
+    where enrolments.class_id = lessons.class_id and ${enrolmentCondition}
+      and lessons.date between enrolments.start_date and coalesce(enrolments.end_date, 'infinity'))`;
+}
+
+/**
+ * For rows of `lessons` and `classes`. Limits a teacher to the lessons of their classes and those that they give
+ * or gave, and a student or guardian to those within an enrolment's dates.
+ */
+export function matchLessonScope(context: UnitContext): Condition {
+  const isEnrolled = matchEnrolledLessons(matchStudentScope(context, 'enrolments.studentId'));
+  return matchRowScope(context, {
+    taught: sql`${context.actor.personId} in (classes.teacher_id, lessons.teacher_id)`,
+    own: isEnrolled,
+    linked: isEnrolled,
+  });
+}
+
+/** Matches the rows whose `permissionColumn` is null or names one of the actor's permissions. */
+export function matchPermission({ actor }: UnitContext, permissionColumn: string): Condition {
+  return sql`coalesce(${sql.ref(permissionColumn)} = any(${getPermissions(actor)}), true)`;
+}
+
+/** Whether the actor's rows are limited to what they teach. */
+export function isTeachingScope({ actor }: UnitContext): boolean {
+  return getRowScope(actor) === 'taught';
 }

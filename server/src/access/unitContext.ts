@@ -5,10 +5,10 @@ import { NotFoundError } from '../errors/httpErrors.js';
 import { getUnitDate } from '../values/dates.js';
 
 export function toUnitContext(context: Context, unit: ActiveUnit): UnitContext {
-  return { ...context, unit, today: getUnitDate(context.now, unit.timeZone), actor: null };
+  return { ...context, unit, today: getUnitDate(context.now, unit.timeZone) };
 }
 
-/** The context for working in `unitId`, with no actor. */
+/** The context for working in `unitId`, as the same actor. */
 export async function createUnitContext(context: Context, unitId: string): Promise<UnitContext> {
   const unit = await context.database
     .selectFrom('units')

@@ -1,9 +1,8 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { parseConfig, StartupError } from '../config.js';
-import { createContext, runInTransaction, type Context } from '../context.js';
+import { createContext, runInTransaction, systemActor, type Context } from '../context.js';
 import { migrateDatabase } from '../database/migrateDatabase.js';
-import { STAFF_ROLES } from '../http/defineRoute.js';
 import { createTextSchema, emailSchema } from '../http/schemas.js';
 import { createAdapters } from '../integrations/createAdapters.js';
 import { createUnitSchema } from '../modules/units/schemas.js';
@@ -17,7 +16,7 @@ const USAGE =
 
 const optionsSchema = z.object({
   email: emailSchema,
-  role: z.enum(STAFF_ROLES),
+  role: z.enum(['franchisor', 'admin']),
   name: createTextSchema(200).optional(),
   'unit-name': createUnitSchema.shape.name,
   currency: createUnitSchema.shape.currency,
@@ -75,7 +74,7 @@ await runCommand(async () => {
   const { runtime, pool } = createRuntime(config, createAdapters(config));
   try {
     console.log(
-      await runInTransaction(createContext(runtime), (context) =>
+      await runInTransaction(createContext(runtime, systemActor), (context) =>
         createOrRecoverAccount(context, email, values),
       ),
     );

@@ -1,6 +1,6 @@
 import { finished } from 'node:stream/promises';
 import { Router, type Request, type Response } from 'express';
-import { createContext, type Context, type Runtime } from '../context.js';
+import { anonymousActor, createContext, type Context, type Runtime } from '../context.js';
 import type { FairQueue } from '../FairQueue.js';
 import { getClientAddress } from './clientAddress.js';
 import { createDisconnectSignal } from './connections.js';
@@ -82,11 +82,14 @@ export function createRouter(runtime: Runtime, routes: Route[]): Router {
   const countParameters = (route: Route): number => route.path.split('{').length - 1;
   for (const route of routes.toSorted((first, second) => countParameters(first) - countParameters(second))) {
     router[route.method](route.path.replace(/{(\w+)}/g, ':$1'), (request, response) => {
-      const context = { ...createContext(runtime), signal: createDisconnectSignal(request, response) };
+      const context = {
+        ...createContext(runtime, anonymousActor),
+        signal: createDisconnectSignal(request, response),
+      };
       const exchange = { request, response, queue: selectTransferQueue(queues, route, request) };
       // The app corrects the time of offline attendance marks by its offset from this clock.
       response.set({ 'Cache-Control': 'no-store', Date: context.now.toUTCString() });
-      return route.roles === 'public'
+      return route.permission === 'public'
         ? handlePublicRoute(context, route, exchange)
         : handleProtectedRoute(context, route, exchange);
     });

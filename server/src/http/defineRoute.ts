@@ -1,14 +1,9 @@
 import { Readable } from 'node:stream';
 import type { Request } from 'express';
 import { z } from 'zod';
+import type { Permission } from '../access/permissions.js';
 import type { RequireRegisteredPrefix } from '../access/recordUnit.js';
 import type { Context, RequestContext } from '../context.js';
-import type { UserRole } from '../database/schema.generated.js';
-
-export const STAFF_ROLES = ['franchisor', 'admin'] as const;
-export const TEACHING_ROLES = [...STAFF_ROLES, 'teacher'] as const;
-export const PORTAL_ROLES = ['student', 'guardian'] as const;
-export const ALL_ROLES = [...TEACHING_ROLES, ...PORTAL_ROLES] as const;
 
 export const KILOBYTE = 1024;
 export const MEGABYTE = 1024 * KILOBYTE;
@@ -87,13 +82,13 @@ type Handler<TContext> = (context: TContext, input: RouteInput & { prepared?: un
 type UnitIdResolver<TInput = UrlInput> = (context: Context, input: TInput) => Promise<string>;
 export type ProtectedRoute = RouteOptions & {
   maxBodyBytes: number;
-  roles: readonly UserRole[];
+  permission: Permission;
   prepare?: Handler<RequestContext>;
   handler: Handler<RequestContext>;
 };
 export type PublicRoute = RouteOptions & {
   maxBodyBytes: number;
-  roles: 'public';
+  permission: 'public';
   getUnitId?: UnitIdResolver;
   handler: Handler<Context>;
 };
@@ -117,7 +112,7 @@ interface RouteDefinition<
   ) => Promise<z.input<TResponse>>;
 }
 
-/** Declares a route once, for validation, handler types, the role check and the OpenAPI file. */
+/** Declares a route once, for validation, handler types, the permission check and the OpenAPI file. */
 export function defineRoute<
   TPath extends string,
   TQuery extends z.ZodObject,
@@ -127,7 +122,7 @@ export function defineRoute<
 >(
   definition: RouteDefinition<RequestContext, TPath, TQuery, TBody, TResponse, TPrepared> &
     RequireRegisteredPrefix<TPath> & {
-      roles: readonly UserRole[];
+      permission: Permission;
       /** Slow work that writes nothing. It runs before the transaction, and `handler` gets it as `prepared`. */
       prepare?: (
         context: RequestContext,
@@ -144,7 +139,7 @@ export function defineRoute<
   };
 }
 
-/** Declares a route that needs no access token. Its handler starts any transaction it needs. */
+/** Declares a route that needs no access token. Its handler acts as `anonymousActor`, and starts any transaction it needs. */
 export function definePublicRoute<
   TPath extends string,
   TQuery extends z.ZodObject,
@@ -159,7 +154,7 @@ export function definePublicRoute<
   return {
     maxBodyBytes: DEFAULT_MAX_PUBLIC_BODY_BYTES,
     ...definition,
-    roles: 'public',
+    permission: 'public',
     getUnitId: definition.getUnitId as UnitIdResolver | undefined,
     handler: definition.handler as Handler<Context>,
   };

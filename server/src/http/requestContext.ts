@@ -1,9 +1,11 @@
 import type { Request } from 'express';
+import { isNetworkRole } from '../access/accountRoles.js';
 import { authenticateAccessToken } from '../access/authentication.js';
 import { findRecordUnitId } from '../access/recordUnit.js';
+import { assertPermission } from '../access/roles.js';
 import { createUnitContext, toUnitContext } from '../access/unitContext.js';
 import type { Context, RequestContext } from '../context.js';
-import { ForbiddenError, NotFoundError, UnauthenticatedError } from '../errors/httpErrors.js';
+import { NotFoundError, UnauthenticatedError } from '../errors/httpErrors.js';
 import type { ProtectedRoute } from './defineRoute.js';
 import { parsePathParameters } from './requestInput.js';
 import { idSchema } from './schemas.js';
@@ -26,7 +28,7 @@ async function findSelectedUnitId(
   return parseUnitHeader(request) ?? findRecordUnitId(context, route.path, parsePathParameters(request).id);
 }
 
-/** Authenticates the caller, checks the route's roles, and selects the unit that the request works in. */
+/** Authenticates the caller, checks the route's permission, and selects the unit that the request works in. */
 export async function createRequestContext(
   context: Context,
   route: ProtectedRoute,
@@ -35,17 +37,15 @@ export async function createRequestContext(
   const accessToken = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
   if (!accessToken) throw new UnauthenticatedError('the Authorization header must hold a bearer token');
   const { actor, unit } = await authenticateAccessToken(context, accessToken);
-  if (!route.roles.includes(actor.role)) {
-    throw new ForbiddenError(`role ${actor.role} cannot call ${route.operationId}`);
-  }
+  assertPermission(actor, route.permission);
 
-  const isFranchisor = actor.role === 'franchisor';
-  const selectedUnitId = isFranchisor
+  const canSelectUnit = isNetworkRole(actor);
+  const selectedUnitId = canSelectUnit
     ? await findSelectedUnitId(context, route, request)
     : parseUnitHeader(request);
   if (!selectedUnitId || selectedUnitId === unit.id) {
-    return { ...toUnitContext(context, unit), actor, isNetworkScope: isFranchisor && !selectedUnitId };
+    return { ...toUnitContext(context, unit), actor, isNetworkScope: canSelectUnit && !selectedUnitId };
   }
-  if (!isFranchisor) throw new NotFoundError('unit', selectedUnitId);
+  if (!canSelectUnit) throw new NotFoundError('unit', selectedUnitId);
   return { ...(await createUnitContext(context, selectedUnitId)), actor, isNetworkScope: false };
 }

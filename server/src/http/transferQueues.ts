@@ -31,7 +31,8 @@ export function selectTransferQueue(
   route: Route,
   request: Request,
 ): FairQueue | null {
-  if (hasLargeBody(route, request)) return route.roles === 'public' ? queues.anonymousUpload : queues.upload;
+  if (hasLargeBody(route, request))
+    return route.permission === 'public' ? queues.anonymousUpload : queues.upload;
   if (route.rateLimit === 'export') return route.streamed ? queues.streamedDownload : queues.bufferedDownload;
   return null;
 }

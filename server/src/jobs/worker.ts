@@ -6,7 +6,7 @@ import {
   type RunnerOptions,
 } from 'graphile-worker';
 import type pg from 'pg';
-import { createContext, type Runtime } from '../context.js';
+import { createContext, systemActor, type Runtime } from '../context.js';
 import { isTransientDatabaseError } from '../database/transientErrors.js';
 import type { JobHandler } from './defineJob.js';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
@@ -16,7 +16,11 @@ const UNLOCK_INTERVAL_MS = 15_000;
 
 export function createWorkerOptions(runtime: Runtime, pool: pg.Pool, handlers: JobHandler[]): RunnerOptions {
   const tasks = handlers.map(
-    (handler) => [handler.name, (payload: unknown) => handler.run(createContext(runtime), payload)] as const,
+    (handler) =>
+      [
+        handler.name,
+        (payload: unknown) => handler.run(createContext(runtime, systemActor), payload),
+      ] as const,
   );
   return {
     pgPool: pool,

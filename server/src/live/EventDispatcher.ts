@@ -1,8 +1,10 @@
 import type { WebSocket } from 'ws';
+import { isNetworkRole } from '../access/accountRoles.js';
+import { findRecipients } from '../access/recipients.js';
 import type { Actor, Runtime } from '../context.js';
-import type { LiveEvent } from './events.js';
-import type { LiveMessage, UnitEvent } from './messages.js';
-import { findRecipients, findValidSessions } from './queries.js';
+import { toSubject, type LiveEvent, type PublishedEvent } from './events.js';
+import type { LiveMessage } from './messages.js';
+import { findValidSessions } from './queries.js';
 
 /** Tells the client that its token or session is no longer accepted. */
 export const UNAUTHENTICATED_CLOSE_CODE = 4401;
@@ -68,18 +70,21 @@ export class EventDispatcher {
     this.isDispatching = false;
   }
 
-  private async deliverEvents(events: UnitEvent[]): Promise<void> {
+  private async deliverEvents(events: PublishedEvent[]): Promise<void> {
     const unitIds = new Set(events.map((event) => event.unitId));
     const entries = [...this.actorBySocket].filter(
-      ([, actor]) => actor.role === 'franchisor' || unitIds.has(actor.unitId),
+      ([, actor]) => isNetworkRole(actor) || unitIds.has(actor.unitId),
     );
     if (events.length === 0 || entries.length === 0) return;
-    const sessionIds = entries.map(([, actor]) => actor.sessionId);
-    const recipients = await findRecipients(this.runtime.database, events, sessionIds);
-    const indexesBySessionId = new Map(recipients.map((row) => [row.sessionId, row.eventIndexes]));
+    const userIds = entries.map(([, actor]) => actor.userId);
+    const recipients = await findRecipients(this.runtime.database, events.map(toSubject), userIds);
+    const indexesBySessionId = new Map(
+      recipients.flatMap(({ sessionIds, subjectIndexes }) => sessionIds.map((id) => [id, subjectIndexes])),
+    );
+    const messages = events.map((event) => ({ ...event, permission: undefined }));
     for (const [socket, { sessionId }] of entries) {
-      const visibleEvents = indexesBySessionId.get(sessionId)?.flatMap((index) => events[index] ?? []);
-      visibleEvents?.forEach((event) => sendMessage(socket, event));
+      const visibleMessages = indexesBySessionId.get(sessionId)?.flatMap((index) => messages[index] ?? []);
+      visibleMessages?.forEach((message) => sendMessage(socket, message));
     }
   }
 }

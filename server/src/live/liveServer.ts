@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { authenticateAccessToken } from '../access/authentication.js';
-import { createContext, type Runtime } from '../context.js';
+import { anonymousActor, createContext, type Runtime } from '../context.js';
 import { UnauthenticatedError } from '../errors/httpErrors.js';
 import { EventDispatcher, UNAUTHENTICATED_CLOSE_CODE } from './EventDispatcher.js';
 import { startListener } from './listener.js';
@@ -29,7 +29,10 @@ function awaitAuthentication(runtime: Runtime, dispatcher: EventDispatcher, sock
   socket.once('message', async (message) => {
     clearTimeout(timeoutTimer);
     try {
-      const { actor } = await authenticateAccessToken(createContext(runtime), readAccessToken(message));
+      const { actor } = await authenticateAccessToken(
+        createContext(runtime, anonymousActor),
+        readAccessToken(message),
+      );
       if (socket.readyState === socket.OPEN) dispatcher.addSocket(socket, actor);
     } catch (error) {
       if (error instanceof UnauthenticatedError)

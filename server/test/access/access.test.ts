@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { ALL_ROLES } from '../../src/http/defineRoute.js';
+import { hasPermission, userRoles } from '../../src/access/roles.js';
 import { routes } from '../../src/routes.js';
 import { createTestSchool } from '../factories/users.js';
 import { createTestClient } from '../support/testClient.js';
@@ -9,7 +9,7 @@ import { createAccessFixture, createOwners, type AccessRequest } from './accessF
 import { readUnitRows } from './readUnitRows.js';
 
 const server = await startTestServer();
-const protectedRoutes = routes.filter((route) => route.roles !== 'public');
+const protectedRoutes = routes.filter((route) => route.permission !== 'public');
 
 test('every protected route has an access case', () => {
   const operationIds = protectedRoutes.map((route) => route.operationId);
@@ -31,16 +31,19 @@ describe.each(protectedRoutes.filter((route) => accessCases[route.operationId]))
     expect(response.status).toBe(401);
   });
 
-  test.each(ALL_ROLES.filter((role) => !route.roles.includes(role)))('returns 403 to a %s', async (role) => {
-    const response = await sendRequest(owners[role], route, accessRequest);
-    expect(response.status).toBe(403);
-  });
+  test.each(userRoles.filter((role) => !hasPermission({ role }, route.permission)))(
+    'returns 403 to a %s',
+    async (role) => {
+      const response = await sendRequest(owners[role], route, accessRequest);
+      expect(response.status).toBe(403);
+    },
+  );
 
   test("discloses nothing to users outside the record's scope", async () => {
     const { privateIds, sharedWith } = accessRequest;
     for (const [label, outsider] of Object.entries(outsiders)) {
       const response = await sendRequest(outsider, route, accessRequest);
-      if (!route.roles.includes(outsider.user.role)) {
+      if (!hasPermission(outsider.user, route.permission)) {
         expect(response.status, label).toBe(403);
       } else if (
         sharedWith === 'network' ||
@@ -78,7 +81,7 @@ describe.each(protectedRoutes.filter((route) => accessCases[route.operationId]))
   // Proves that the refused request is a valid one, and that a leak of privateIds would be visible.
   test('succeeds for the least privileged owner, with its privateIds', async () => {
     const fixture = await getIsolatedFixture();
-    const role = ALL_ROLES.findLast((candidate) => route.roles.includes(candidate));
+    const role = userRoles.findLast((candidate) => hasPermission({ role: candidate }, route.permission));
     const response = await sendRequest(fixture.owners[role], route, fixture.accessRequest);
     const { privateIds } = fixture.accessRequest;
     expect(response.ok, response.text).toBe(true);

@@ -12,6 +12,7 @@ async function createMembers(server: TestServer, admin) {
   return {
     teacherPerson,
     studentPerson,
+    secretary: await loginAsRole(server, unitId, 'secretary'),
     teacher: await loginAsRole(server, unitId, 'teacher', { personId: teacherPerson.id }),
     student: await loginAsRole(server, unitId, 'student', { personId: studentPerson.id }),
     guardian: await loginAsRole(server, unitId, 'guardian', { guardianId: studentPerson.guardianId }),
@@ -40,6 +41,7 @@ export async function createAccessFixture(server: TestServer) {
     owners,
     outsiders: {
       'admin of another unit': otherSchool.admin,
+      'secretary of another unit': otherMembers.secretary,
       'teacher of another unit': otherMembers.teacher,
       'student of another unit': otherMembers.student,
       'guardian of another unit': otherMembers.guardian,

@@ -3,7 +3,7 @@ import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createSiblingDatabase, dropSiblingDatabase } from '../../dev/databases.js';
 import { parseConfig } from '../../src/config.js';
-import { createContext } from '../../src/context.js';
+import { createContext, systemActor } from '../../src/context.js';
 import { jobHandlers } from '../../src/jobHandlers.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { startServer } from '../../src/startServer.js';
@@ -51,7 +51,7 @@ export async function startTestServer({
     adapters,
     database: runtime.database,
     pool,
-    createContext: () => createContext(runtime),
+    createContext: () => createContext(runtime, systemActor),
     /** Runs every queued job once, delayed ones and pending retries included. */
     async runJobs() {
       await pool.query('UPDATE graphile_worker._private_jobs SET run_at = now(), last_error = NULL');

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { sql, type Selectable } from 'kysely';
-import type { RequestContext } from '../../../src/context.js';
+import { systemActor, type RequestContext } from '../../../src/context.js';
 import type { Installments, PaymentMethod } from '../../../src/database/schema.generated.js';
 import { updateInvoiceStatuses } from '../../../src/modules/finance/invoices/invoiceWriteQueries.js';
 import { recordPayment } from '../../../src/modules/finance/payments/paymentService.js';
@@ -106,7 +106,7 @@ export async function seedPayments(school: DemoSchool): Promise<void> {
   for (const [index, { installment, method }] of todaysPayments.entries()) {
     const now = new Date(context.now.getTime() - (todaysPayments.length - index) * 11 * 60_000);
     const earliestTime = backdateContext(context, context.today, '00:00').now;
-    const actor = method === 'online' ? null : context.actor;
+    const actor = method === 'online' ? systemActor : context.actor;
     const paymentContext = { ...context, actor, now: now > earliestTime ? now : earliestTime };
     await recordPayment(paymentContext, installment.id, { amount: installment.amount, method });
   }

@@ -68,7 +68,7 @@ export async function insertActivities({ database, actor, now }: UnitContext, ac
   const rows = activities.map((activity) => ({
     ...activity,
     parameters: JSON.stringify(activity.parameters),
-    actorUserId: actor?.userId,
+    actorUserId: actor.userId,
     at: now,
   }));
   await database.insertInto('activities').values(rows).execute();

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { activityQuerySchema, activitySchema } from './schemas.js';
 import { listActivities } from './service.js';
@@ -8,7 +8,7 @@ export const activityRoutes = [
     operationId: 'listActivities',
     method: 'get',
     path: '/activities',
-    roles: STAFF_ROLES,
+    permission: 'activity.read',
     query: activityQuerySchema,
     response: createPageSchema(activitySchema),
     handler: (context, { query }) => listActivities(context, query),

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { matchClassScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
@@ -19,8 +20,8 @@ const historySortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
  * The students whom the row of `lessons` may mark: those enrolled on its date or later, and those already marked.
  * Those who joined later are hidden from a teacher who is not the class's.
  */
-function selectRosterMembers({ actor }: UnitContext) {
-  const seesWholeClass = actor?.role === 'teacher' ? sql`classes.teacher_id = ${actor.personId}` : sql`true`;
+function selectRosterMembers(context: UnitContext) {
+  const seesWholeClass = matchClassScope(context);
   return sql`(
     select student_id, min(start_date) as start_date from (
       select student_id, start_date from enrolments

@@ -1,4 +1,4 @@
-import { defineRoute, KILOBYTE, PORTAL_ROLES, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import {
@@ -15,7 +15,7 @@ export const attendanceRoutes = [
     operationId: 'getRoster',
     method: 'get',
     path: '/lessons/{id}/attendance',
-    roles: TEACHING_ROLES,
+    permission: 'attendance.record',
     response: rosterSchema,
     handler: (context, { params }) => getRoster(context, params.id),
   }),
@@ -23,7 +23,7 @@ export const attendanceRoutes = [
     operationId: 'saveAttendance',
     method: 'put',
     path: '/lessons/{id}/attendance',
-    roles: TEACHING_ROLES,
+    permission: 'attendance.record',
     body: saveAttendanceSchema,
     maxBodyBytes: 256 * KILOBYTE,
     response: savedRosterSchema,
@@ -34,7 +34,7 @@ export const attendanceRoutes = [
     operationId: 'getTeacherSchedule',
     method: 'get',
     path: '/teacher-schedule',
-    roles: ['teacher'],
+    permission: 'classes.teach',
     response: teacherScheduleSchema,
     handler: (context) => getTeacherSchedule(context),
   }),
@@ -42,7 +42,7 @@ export const attendanceRoutes = [
     operationId: 'listAttendanceRecords',
     method: 'get',
     path: '/students/{id}/attendance',
-    roles: [...STAFF_ROLES, ...PORTAL_ROLES],
+    permission: 'progress.read',
     query: pageQuerySchema.extend({ classId: idSchema.optional() }),
     response: createPageSchema(attendanceRecordSchema),
     handler: (context, { params, query }) => listAttendanceRecords(context, params.id, query),

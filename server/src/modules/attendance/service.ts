@@ -1,4 +1,4 @@
-import type { RequestContext, UnitContext } from '../../context.js';
+import { systemActor, type RequestContext, type UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
@@ -34,7 +34,7 @@ function toRoster(context: UnitContext, row: RosterRow): Roster {
 async function getSavedRoster(context: UnitContext, lessonId: string): Promise<Roster> {
   const row = await findRoster(context, lessonId);
   if (row) return toRoster(context, row);
-  const lesson = await getLesson({ ...context, actor: null }, lessonId);
+  const lesson = await getLesson({ ...context, actor: systemActor }, lessonId);
   return { ...lesson, topic: null, note: null, students: [], isTeacherReplaced: true };
 }
 

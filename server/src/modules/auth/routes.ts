@@ -1,5 +1,5 @@
 import { getClientAddress } from '../../http/clientAddress.js';
-import { ALL_ROLES, definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
+import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { renderPasswordPage } from './passwordPage.js';
 import { requestPasswordReset } from './passwordService.js';
 import {
@@ -44,7 +44,7 @@ export const authRoutes = [
     operationId: 'getCurrentUser',
     method: 'get',
     path: '/auth/me',
-    roles: ALL_ROLES,
+    permission: 'account.manage',
     response: currentUserSchema,
     handler: async (context) => toCurrentUser(context, context.now),
   }),

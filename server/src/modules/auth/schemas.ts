@@ -1,12 +1,13 @@
 import { z } from 'zod';
-import { ALL_ROLES } from '../../http/defineRoute.js';
+import { permissions } from '../../access/permissions.js';
+import { userRoles } from '../../access/roles.js';
 import { emailSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 
-export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
+export const roleSchema = z.enum(userRoles).meta({ id: 'Role' });
 
 export const currentUserSchema = z
   .object({
@@ -14,6 +15,7 @@ export const currentUserSchema = z
     email: z.string(),
     displayName: z.string(),
     role: roleSchema,
+    permissions: z.array(z.enum(permissions).meta({ id: 'Permission' })),
     unitId: z.string(),
     personId: z.string().nullable(),
     language: languageSchema,

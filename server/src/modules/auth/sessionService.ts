@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { hash, verify } from '@node-rs/argon2';
 import { addDays } from 'date-fns';
 import { getPrincipal, type Principal } from '../../access/authentication.js';
+import { getPermissions } from '../../access/roles.js';
 import { deriveNextRefreshToken, generateToken, hashToken, signAccessToken } from '../../access/tokens.js';
 import { runInTransaction, type Context } from '../../context.js';
 import { HttpError, UnauthenticatedError } from '../../errors/httpErrors.js';
@@ -21,7 +22,12 @@ const SESSION_IDLE_LIFETIME_DAYS = 90;
 const placeholderPasswordHash = hash(generateToken());
 
 export function toCurrentUser({ actor, unit }: Principal, now: Date): CurrentUser {
-  return { ...actor, id: actor.userId, unit: { ...unit, utcOffsetMinutes: tzOffset(unit.timeZone, now) } };
+  return {
+    ...actor,
+    id: actor.userId,
+    permissions: getPermissions(actor),
+    unit: { ...unit, utcOffsetMinutes: tzOffset(unit.timeZone, now) },
+  };
 }
 
 async function toSession(context: Context, sessionId: string, refreshToken: string): Promise<Session> {

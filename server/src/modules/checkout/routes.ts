@@ -1,4 +1,4 @@
-import { defineRoute, PORTAL_ROLES, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
 import { payInstallments } from './chargeService.js';
 import { findPaymentDetails } from './queries.js';
@@ -23,7 +23,7 @@ export const checkoutRoutes = [
     operationId: 'getPaymentDetails',
     method: 'get',
     path: '/settings/payment-details',
-    roles: STAFF_ROLES,
+    permission: 'paymentDetails.manage',
     response: paymentDetailsSchema,
     handler: (context) => findPaymentDetails(context),
   }),
@@ -31,7 +31,7 @@ export const checkoutRoutes = [
     operationId: 'savePaymentDetails',
     method: 'put',
     path: '/settings/payment-details',
-    roles: STAFF_ROLES,
+    permission: 'paymentDetails.manage',
     body: paymentDetailsInputSchema,
     response: paymentDetailsSchema,
     handler: (context, { body }) => savePaymentDetails(context, body),
@@ -40,7 +40,7 @@ export const checkoutRoutes = [
     operationId: 'patchPaymentDetails',
     method: 'patch',
     path: '/settings/payment-details',
-    roles: STAFF_ROLES,
+    permission: 'paymentDetails.manage',
     body: paymentDetailsInputSchema,
     response: paymentDetailsSchema,
     handler: (context, { body }) => patchPaymentDetails(context, body),
@@ -49,7 +49,7 @@ export const checkoutRoutes = [
     operationId: 'getCheckout',
     method: 'get',
     path: '/installments/{id}/checkout',
-    roles: PORTAL_ROLES,
+    permission: 'portal.pay',
     query: checkoutQuerySchema,
     response: checkoutSchema,
     handler: (context, { params, query }) => getCheckout(context, { ...query, installmentId: params.id }),
@@ -58,7 +58,7 @@ export const checkoutRoutes = [
     operationId: 'payInstallment',
     method: 'post',
     path: '/installments/{id}/pay',
-    roles: PORTAL_ROLES,
+    permission: 'portal.pay',
     transaction: false,
     body: paymentRequestSchema,
     response: chargeOutcomeSchema,
@@ -73,7 +73,7 @@ export const checkoutRoutes = [
     operationId: 'reportPayment',
     method: 'post',
     path: '/installments/{id}/payment-notices',
-    roles: PORTAL_ROLES,
+    permission: 'portal.pay',
     body: paymentRequestSchema,
     handler: (context, { params, body }) => reportPayment(context, { ...body, installmentId: params.id }),
   }),
@@ -81,7 +81,7 @@ export const checkoutRoutes = [
     operationId: 'declinePaymentNotice',
     method: 'post',
     path: '/payment-notices/{id}/decline',
-    roles: STAFF_ROLES,
+    permission: 'payments.take',
     handler: (context, { params }) => declinePaymentNotice(context, params.id),
   }),
 ];

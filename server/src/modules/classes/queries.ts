@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { matchStudentScope } from '../../access/scope.js';
+import { matchClassScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Classes } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
@@ -11,14 +11,11 @@ import type { ClassQuery, ClassStatus } from './schemas.js';
 export const isCurrentEnrolment = sql<boolean>`(
   enrolments.status = 'active' or (enrolments.status = 'finished' and classes.closed_at is not null))`;
 
-/** Staff see the unit's classes, a teacher their own, and a student or guardian the enrolled ones. */
 export function selectVisibleClasses(context: UnitContext) {
-  const { actor } = context;
-  const query = context.database.selectFrom('classes').where('classes.unitId', '=', context.unit.id);
-  if (actor?.role === 'teacher') return query.where('classes.teacherId', '=', actor.personId);
-  if (actor?.role !== 'student' && actor?.role !== 'guardian') return query;
-  return query.where(sql<boolean>`classes.id in (
-    select class_id from enrolments where ${matchStudentScope(context, 'enrolments.studentId')})`);
+  return context.database
+    .selectFrom('classes')
+    .where('classes.unitId', '=', context.unit.id)
+    .where(matchClassScope(context));
 }
 
 function selectClassStatus(today: string) {

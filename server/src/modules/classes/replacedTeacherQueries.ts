@@ -1,12 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
+import { isTeachingScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 
 /** For a row of `lessons`: when the acting teacher was replaced in it. NULL for anyone else. */
-export function selectReplacedAt({ actor }: UnitContext): RawBuilder<Date | null> {
-  if (actor?.role !== 'teacher') return sql`null::timestamptz`;
+export function selectReplacedAt(context: UnitContext): RawBuilder<Date | null> {
+  if (!isTeachingScope(context)) return sql`null::timestamptz`;
   return sql`(
     select replaced_at from replaced_teachers
-    where replaced_teachers.lesson_id = lessons.id and replaced_teachers.teacher_id = ${actor.personId})`;
+    where replaced_teachers.lesson_id = lessons.id and replaced_teachers.teacher_id = ${context.actor.personId})`;
 }
 
 interface TeacherChange {

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { deleteClass, previewSchedule } from './schedule/scheduleService.js';
 import {
@@ -16,7 +16,7 @@ export const classRoutes = [
     operationId: 'listClasses',
     method: 'get',
     path: '/classes',
-    roles: TEACHING_ROLES,
+    permission: 'classes.read',
     query: classQuerySchema,
     response: createPageSchema(classSummarySchema),
     handler: (context, { query }) => listClasses(context, query),
@@ -25,7 +25,7 @@ export const classRoutes = [
     operationId: 'createClass',
     method: 'post',
     path: '/classes',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: createClassSchema,
     response: classSchema,
     status: 201,
@@ -35,7 +35,7 @@ export const classRoutes = [
     operationId: 'getClass',
     method: 'get',
     path: '/classes/{id}',
-    roles: TEACHING_ROLES,
+    permission: 'classes.read',
     response: classSchema,
     handler: (context, { params }) => getClass(context, params.id),
   }),
@@ -43,7 +43,7 @@ export const classRoutes = [
     operationId: 'previewSchedule',
     method: 'post',
     path: '/classes/preview',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: schedulePreviewInputSchema,
     response: schedulePreviewSchema,
     transaction: false,
@@ -53,7 +53,7 @@ export const classRoutes = [
     operationId: 'deleteClass',
     method: 'delete',
     path: '/classes/{id}',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     handler: (context, { params }) => deleteClass(context, params.id),
   }),
 ];

@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { hasPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import type { Classes } from '../../database/schema.generated.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
@@ -16,8 +17,9 @@ import type { Class, ClassQuery, ClassSummary, CreateClassInput } from './schema
 export type ClassRow = Selectable<Classes>;
 
 function redactPriceFields<TRow extends ClassSummary>({ actor }: UnitContext, row: TRow): TRow {
-  const isStaff = !actor || actor.role === 'admin' || actor.role === 'franchisor';
-  return isStaff ? row : { ...row, tuitionAmount: null, installmentCount: null };
+  return hasPermission(actor, 'classes.manage')
+    ? row
+    : { ...row, tuitionAmount: null, installmentCount: null };
 }
 
 export async function listClasses(context: UnitContext, query: ClassQuery): Promise<Page<ClassSummary>> {

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { dashboardSchema, pendingRequestSchema, searchQuerySchema, searchResultsSchema } from './schemas.js';
 import { getDashboard, listPendingRequests, searchRecords } from './service.js';
@@ -8,7 +8,7 @@ export const dashboardRoutes = [
     operationId: 'getDashboard',
     method: 'get',
     path: '/dashboard',
-    roles: STAFF_ROLES,
+    permission: 'dashboard.read',
     response: dashboardSchema,
     handler: (context) => getDashboard(context),
   }),
@@ -16,7 +16,7 @@ export const dashboardRoutes = [
     operationId: 'listPendingRequests',
     method: 'get',
     path: '/pending-requests',
-    roles: STAFF_ROLES,
+    permission: 'requests.read',
     query: pageQuerySchema,
     response: createPageSchema(pendingRequestSchema),
     handler: (context, { query }) => listPendingRequests(context, query),
@@ -25,7 +25,7 @@ export const dashboardRoutes = [
     operationId: 'searchRecords',
     method: 'get',
     path: '/search',
-    roles: STAFF_ROLES,
+    permission: 'records.search',
     query: searchQuerySchema,
     response: searchResultsSchema,
     handler: (context, { query }) => searchRecords(context, query.search),

@@ -1,11 +1,5 @@
 import { contentTypes } from '../../fileFormats/fileTypes.js';
-import {
-  definePublicRoute,
-  defineRoute,
-  fileResponseSchema,
-  PORTAL_ROLES,
-  STAFF_ROLES,
-} from '../../http/defineRoute.js';
+import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
 import { openFile } from '../files/index.js';
@@ -21,14 +15,12 @@ import {
 import { attachSignedCopy, deleteSignedCopy, getDocument, listDocuments, readSignedCopy } from './service.js';
 import { sandboxHeaders } from './views/htmlPage.js';
 
-const READER_ROLES = [...STAFF_ROLES, ...PORTAL_ROLES];
-
 export const documentRoutes = [
   defineRoute({
     operationId: 'listDocuments',
     method: 'get',
     path: '/documents',
-    roles: READER_ROLES,
+    permission: 'documents.read',
     query: documentQuerySchema,
     response: createPageSchema(documentSchema),
     handler: (context, { query }) => listDocuments(context, query),
@@ -37,7 +29,7 @@ export const documentRoutes = [
     operationId: 'generateDocument',
     method: 'post',
     path: '/documents',
-    roles: STAFF_ROLES,
+    permission: 'documents.manage',
     body: generateDocumentSchema,
     response: documentSchema,
     status: 201,
@@ -48,7 +40,7 @@ export const documentRoutes = [
     operationId: 'getDocument',
     method: 'get',
     path: '/documents/{id}',
-    roles: READER_ROLES,
+    permission: 'documents.read',
     response: documentSchema,
     handler: (context, { params }) => getDocument(context, params.id),
   }),
@@ -56,7 +48,7 @@ export const documentRoutes = [
     operationId: 'attachSignedCopy',
     method: 'post',
     path: '/documents/{id}/signed-copies',
-    roles: STAFF_ROLES,
+    permission: 'documents.manage',
     upload: true,
     rateLimit: 'upload',
     response: documentSchema,
@@ -68,14 +60,14 @@ export const documentRoutes = [
     operationId: 'deleteSignedCopy',
     method: 'delete',
     path: '/documents/{id}',
-    roles: STAFF_ROLES,
+    permission: 'documents.manage',
     handler: (context, { params }) => deleteSignedCopy(context, params.id),
   }),
   defineRoute({
     operationId: 'getDocumentLink',
     method: 'get',
     path: '/documents/{id}/link',
-    roles: READER_ROLES,
+    permission: 'documents.read',
     response: documentLinkSchema,
     handler: (context, { params }) => createDocumentLink(context, params.id),
   }),

@@ -1,3 +1,4 @@
+import { hasPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
@@ -9,8 +10,11 @@ import type { Enrolment, EnrolmentQuery } from './schemas.js';
 import { createEnrolmentsInBulk, type SeatRequest } from './seatService.js';
 
 function redactStaffFields<TRow extends Enrolment>({ actor }: UnitContext, row: TRow): TRow {
-  if (actor?.role === 'teacher') return { ...row, discountPct: null, cancellationReason: null };
-  return actor?.role === 'student' || actor?.role === 'guardian' ? { ...row, cancellationReason: null } : row;
+  return {
+    ...row,
+    discountPct: hasPermission(actor, 'invoices.read') ? row.discountPct : null,
+    cancellationReason: hasPermission(actor, 'enrolments.manage') ? row.cancellationReason : null,
+  };
 }
 
 export async function listEnrolments(context: UnitContext, query: EnrolmentQuery): Promise<Page<Enrolment>> {

@@ -1,11 +1,4 @@
-import {
-  defineRoute,
-  fileResponseSchema,
-  KILOBYTE,
-  PORTAL_ROLES,
-  STAFF_ROLES,
-  TEACHING_ROLES,
-} from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import {
   assessmentSchema,
@@ -29,14 +22,12 @@ import {
 } from './service.js';
 import { getTranscript, getTranscriptPdf, listStudentScores } from './transcriptService.js';
 
-const STUDENT_RECORD_ROLES = [...STAFF_ROLES, ...PORTAL_ROLES];
-
 export const gradeRoutes = [
   defineRoute({
     operationId: 'listGradebooks',
     method: 'get',
     path: '/gradebooks',
-    roles: ['teacher'],
+    permission: 'classes.teach',
     query: pageQuerySchema,
     response: createPageSchema(gradebookSummarySchema),
     handler: (context, { query }) => listGradebooks(context, query),
@@ -45,7 +36,7 @@ export const gradeRoutes = [
     operationId: 'getGradebook',
     method: 'get',
     path: '/classes/{id}/gradebook',
-    roles: TEACHING_ROLES,
+    permission: 'grades.record',
     response: gradebookSchema,
     handler: (context, { params }) => getGradebook(context, params.id),
   }),
@@ -53,7 +44,7 @@ export const gradeRoutes = [
     operationId: 'createAssessment',
     method: 'post',
     path: '/classes/{id}/assessments',
-    roles: TEACHING_ROLES,
+    permission: 'grades.record',
     body: createAssessmentSchema,
     response: assessmentSchema,
     status: 201,
@@ -63,7 +54,7 @@ export const gradeRoutes = [
     operationId: 'updateAssessment',
     method: 'patch',
     path: '/assessments/{id}',
-    roles: TEACHING_ROLES,
+    permission: 'grades.record',
     body: updateAssessmentSchema,
     response: assessmentSchema,
     handler: (context, { params, body }) => updateAssessment(context, params.id, body),
@@ -72,14 +63,14 @@ export const gradeRoutes = [
     operationId: 'deleteAssessment',
     method: 'delete',
     path: '/assessments/{id}',
-    roles: TEACHING_ROLES,
+    permission: 'grades.record',
     handler: (context, { params }) => deleteAssessment(context, params.id),
   }),
   defineRoute({
     operationId: 'getScoreSheet',
     method: 'get',
     path: '/assessments/{id}/grades',
-    roles: TEACHING_ROLES,
+    permission: 'grades.record',
     response: scoreSheetSchema,
     handler: (context, { params }) => getScoreSheet(context, params.id),
   }),
@@ -87,7 +78,7 @@ export const gradeRoutes = [
     operationId: 'saveGrades',
     method: 'put',
     path: '/assessments/{id}/grades',
-    roles: TEACHING_ROLES,
+    permission: 'grades.record',
     body: saveGradesSchema,
     maxBodyBytes: 256 * KILOBYTE,
     response: scoreSheetSchema,
@@ -98,7 +89,7 @@ export const gradeRoutes = [
     operationId: 'listStudentScores',
     method: 'get',
     path: '/students/{id}/grades',
-    roles: STUDENT_RECORD_ROLES,
+    permission: 'progress.read',
     query: pageQuerySchema,
     response: createPageSchema(studentScoreSchema),
     handler: (context, { params, query }) => listStudentScores(context, params.id, query),
@@ -107,7 +98,7 @@ export const gradeRoutes = [
     operationId: 'getTranscript',
     method: 'get',
     path: '/students/{id}/transcript',
-    roles: STUDENT_RECORD_ROLES,
+    permission: 'progress.read',
     response: transcriptSchema,
     handler: (context, { params }) => getTranscript(context, params.id),
   }),
@@ -115,7 +106,7 @@ export const gradeRoutes = [
     operationId: 'getTranscriptPdf',
     method: 'get',
     path: '/students/{id}/transcript/pdf',
-    roles: STUDENT_RECORD_ROLES,
+    permission: 'progress.read',
     rateLimit: 'export',
     response: fileResponseSchema,
     handler: (context, { params }) => getTranscriptPdf(context, params.id),

@@ -117,7 +117,7 @@ export async function insertMaterialBatches(
       returning id, number
     )
     insert into material_transactions (unit_id, material_id, type, order_id, by_user_id, at)
-    select ${unit.id}, id, 'receive', ${orderId}, ${actor?.userId ?? null}, ${now} from copies order by number
+    select ${unit.id}, id, 'receive', ${orderId}, ${actor.userId}, ${now} from copies order by number
     returning material_id`.execute(database);
   return rows.map((row) => row.materialId);
 }

@@ -13,7 +13,7 @@ export async function insertMaterialTransactions(
 ) {
   await database
     .insertInto('materialTransactions')
-    .values(transactions.map((values) => ({ ...values, unitId: unit.id, byUserId: actor?.userId, at: now })))
+    .values(transactions.map((values) => ({ ...values, unitId: unit.id, byUserId: actor.userId, at: now })))
     .execute();
 }
 

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import {
   askAssistant,
@@ -14,7 +14,7 @@ export const assistantRoutes = [
     operationId: 'listFaqEntries',
     method: 'get',
     path: '/faq-entries',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     response: createPageSchema(faqEntrySchema),
     handler: (context) => listFaqEntries(context),
   }),
@@ -22,7 +22,7 @@ export const assistantRoutes = [
     operationId: 'createFaqEntry',
     method: 'post',
     path: '/faq-entries',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: faqEntryInputSchema,
     response: faqEntrySchema,
     status: 201,
@@ -32,7 +32,7 @@ export const assistantRoutes = [
     operationId: 'updateFaqEntry',
     method: 'put',
     path: '/faq-entries/{id}',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: faqEntryInputSchema,
     response: faqEntrySchema,
     handler: (context, { params, body }) => updateFaqEntry(context, params.id, body),
@@ -41,7 +41,7 @@ export const assistantRoutes = [
     operationId: 'patchFaqEntry',
     method: 'patch',
     path: '/faq-entries/{id}',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: faqEntryInputSchema.partial(),
     response: faqEntrySchema,
     handler: (context, { params, body }) => updateFaqEntry(context, params.id, body),
@@ -50,14 +50,14 @@ export const assistantRoutes = [
     operationId: 'deleteFaqEntry',
     method: 'delete',
     path: '/faq-entries/{id}',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     handler: (context, { params }) => deleteFaqEntry(context, params.id),
   }),
   defineRoute({
     operationId: 'previewAssistantAnswer',
     method: 'post',
     path: '/assistant/preview',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: questionSchema,
     response: assistantResultSchema,
     transaction: false,

@@ -62,7 +62,7 @@ export async function countAiReplies(context: UnitContext, leadId: string, since
 export function insertInteraction({ database, unit, now, actor }: UnitContext, values: NewInteraction) {
   return database
     .insertInto('interactions')
-    .values({ ...values, unitId: unit.id, authorUserId: actor?.userId, at: values.at ?? now })
+    .values({ ...values, unitId: unit.id, authorUserId: actor.userId, at: values.at ?? now })
     .returning('id')
     .executeTakeFirstOrThrow();
 }

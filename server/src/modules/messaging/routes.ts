@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  definePublicRoute,
-  defineRoute,
-  fileResponseSchema,
-  MEGABYTE,
-  STAFF_ROLES,
-} from '../../http/defineRoute.js';
+import { definePublicRoute, defineRoute, fileResponseSchema, MEGABYTE } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import {
   messageQuerySchema,
@@ -21,7 +15,7 @@ export const messagingRoutes = [
     operationId: 'listMessages',
     method: 'get',
     path: '/messages',
-    roles: STAFF_ROLES,
+    permission: 'messages.manage',
     query: messageQuerySchema,
     response: createPageSchema(outboundMessageSchema),
     handler: (context, { query }) => listMessages(context, query),
@@ -30,7 +24,7 @@ export const messagingRoutes = [
     operationId: 'getWhatsAppConnection',
     method: 'get',
     path: '/whatsapp-connection',
-    roles: STAFF_ROLES,
+    permission: 'messages.manage',
     response: whatsAppConnectionSchema,
     handler: (context) => getWhatsAppConnection(context),
   }),

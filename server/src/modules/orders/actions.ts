@@ -1,3 +1,4 @@
+import { hasPermission } from '../../access/roles.js';
 import type { RequestContext } from '../../context.js';
 import { formatAmount } from '../../values/money.js';
 import { WAITING_STATUSES, type OrderRow } from './queries.js';
@@ -12,7 +13,7 @@ export function isRefundable(order: OrderRow): boolean {
 
 /** A refund changes the unit's credit, so only the franchisor may cause one. */
 export function hasCancelPermission({ actor }: RequestContext, order: OrderRow): boolean {
-  return !isRefundable(order) || actor.role === 'franchisor';
+  return !isRefundable(order) || hasPermission(actor, 'orders.supply');
 }
 
 export function canUngroup(order: OrderRow): boolean {
@@ -23,16 +24,16 @@ export function getOrderActions(
   context: RequestContext,
   order: OrderRow,
 ): Pick<Order, 'allowedActions' | 'nextAction' | 'cancellationRefund'> {
-  const isFranchisor = context.actor.role === 'franchisor';
-  const canSetPrices = isFranchisor && canTransition(order, 'priced');
+  const isSupplier = hasPermission(context.actor, 'orders.supply');
+  const canSetPrices = isSupplier && canTransition(order, 'priced');
   const isAllowedByAction: Record<OrderAction, boolean> = {
     submit: canTransition(order, 'submitted'),
     price: canSetPrices && order.status !== 'priced',
-    confirm: isFranchisor && canTransition(order, 'confirmed'),
+    confirm: isSupplier && canTransition(order, 'confirmed'),
     receive: canTransition(order, 'received'),
     edit: canTransition(order, 'draft'),
     reprice: canSetPrices && order.status === 'priced',
-    ungroup: isFranchisor && canUngroup(order),
+    ungroup: isSupplier && canUngroup(order),
     cancel: canTransition(order, 'cancelled') && hasCancelPermission(context, order),
   };
   const allowedActions = orderActionSchema.options.filter((action) => isAllowedByAction[action]);

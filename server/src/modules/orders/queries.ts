@@ -128,7 +128,7 @@ export async function insertOrderEvents(
   status: OrderStatus,
   note?: string | null,
 ) {
-  const event = { status, note, byUserId: actor?.userId, at: now };
+  const event = { status, note, byUserId: actor.userId, at: now };
   await database
     .insertInto('orderEvents')
     .values(orders.map(({ id, unitId }) => ({ ...event, orderId: id, unitId })))

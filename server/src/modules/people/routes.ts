@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { listGuardians } from './guardianService.js';
 import { countPeople } from './queries.js';
@@ -17,7 +17,7 @@ export const peopleRoutes = [
     operationId: 'listPeople',
     method: 'get',
     path: '/people',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     query: peopleQuerySchema,
     response: createPageSchema(personSummarySchema),
     handler: (context, { query }) => listPeople(context, query),
@@ -26,7 +26,7 @@ export const peopleRoutes = [
     operationId: 'countPeople',
     method: 'get',
     path: '/people/counts',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     response: peopleCountsSchema,
     handler: (context) => countPeople(context),
   }),
@@ -34,7 +34,7 @@ export const peopleRoutes = [
     operationId: 'getPerson',
     method: 'get',
     path: '/people/{id}',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     response: personSchema,
     handler: (context, { params }) => getPerson(context, params.id),
   }),
@@ -42,7 +42,7 @@ export const peopleRoutes = [
     operationId: 'restorePerson',
     method: 'post',
     path: '/people/{id}/restore',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     response: personSchema,
     handler: (context, { params }) => restorePerson(context, params.id),
   }),
@@ -50,7 +50,7 @@ export const peopleRoutes = [
     operationId: 'listGuardians',
     method: 'get',
     path: '/guardians',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     query: guardianQuerySchema,
     response: createPageSchema(guardianSchema),
     handler: (context, { query }) => listGuardians(context, query),

@@ -1,4 +1,4 @@
-import { defineRoute, PORTAL_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { getPortal } from './queries.js';
 import { portalSchema, studentHomeSchema } from './schemas.js';
 import { getStudentHome } from './service.js';
@@ -8,7 +8,7 @@ export const portalRoutes = [
     operationId: 'getPortal',
     method: 'get',
     path: '/portal',
-    roles: PORTAL_ROLES,
+    permission: 'portal.read',
     response: portalSchema,
     handler: (context) => getPortal(context),
   }),
@@ -16,7 +16,7 @@ export const portalRoutes = [
     operationId: 'getStudentHome',
     method: 'get',
     path: '/students/{id}/home',
-    roles: PORTAL_ROLES,
+    permission: 'portal.read',
     response: studentHomeSchema,
     handler: (context, { params }) => getStudentHome(context, params.id),
   }),

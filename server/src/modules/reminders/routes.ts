@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import {
   manualReminderSchema,
   reminderPreviewSchema,
@@ -14,7 +14,7 @@ export const reminderRoutes = [
     operationId: 'getReminderTemplates',
     method: 'get',
     path: '/reminder-templates',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     response: reminderTemplatesSchema,
     handler: (context) => getReminderTemplates(context),
   }),
@@ -22,7 +22,7 @@ export const reminderRoutes = [
     operationId: 'previewReminderTemplate',
     method: 'post',
     path: '/reminder-templates/preview',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: templatePreviewInputSchema,
     response: templatePreviewSchema,
     transaction: false,
@@ -32,7 +32,7 @@ export const reminderRoutes = [
     operationId: 'previewReminder',
     method: 'get',
     path: '/students/{id}/reminders/preview',
-    roles: STAFF_ROLES,
+    permission: 'messages.manage',
     response: reminderPreviewSchema,
     handler: (context, { params }) => previewManualReminder(context, params.id),
   }),
@@ -40,7 +40,7 @@ export const reminderRoutes = [
     operationId: 'sendReminder',
     method: 'post',
     path: '/students/{id}/reminders',
-    roles: STAFF_ROLES,
+    permission: 'messages.manage',
     response: manualReminderSchema,
     status: 201,
     handler: (context, { params }) => sendManualReminder(context, params.id),

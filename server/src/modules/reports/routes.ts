@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getAgingReport } from './finance/agingService.js';
 import { getFinanceReport } from './finance/financeService.js';
@@ -30,7 +30,7 @@ export const reportRoutes = [
     operationId: 'getAttendanceReport',
     method: 'get',
     path: '/reports/attendance',
-    roles: TEACHING_ROLES,
+    permission: 'reports.academic',
     query: classReportQuerySchema,
     response: attendanceReportSchema,
     handler: async (context, { query }) =>
@@ -40,7 +40,7 @@ export const reportRoutes = [
     operationId: 'listStudentAttendanceRows',
     method: 'get',
     path: '/reports/attendance/students',
-    roles: TEACHING_ROLES,
+    permission: 'reports.academic',
     query: studentRowsQuerySchema,
     response: createPageSchema(studentAttendanceRowSchema),
     handler: async (context, { query }) =>
@@ -50,7 +50,7 @@ export const reportRoutes = [
     operationId: 'getGradeReport',
     method: 'get',
     path: '/reports/grades',
-    roles: TEACHING_ROLES,
+    permission: 'reports.academic',
     query: classReportQuerySchema,
     response: gradeReportSchema,
     handler: async (context, { query }) => getGradeReport(await createReportContext(context, query), query),
@@ -59,7 +59,7 @@ export const reportRoutes = [
     operationId: 'listStudentGradeRows',
     method: 'get',
     path: '/reports/grades/students',
-    roles: TEACHING_ROLES,
+    permission: 'reports.academic',
     query: studentRowsQuerySchema,
     response: createPageSchema(studentGradeRowSchema),
     handler: async (context, { query }) =>
@@ -69,7 +69,7 @@ export const reportRoutes = [
     operationId: 'getFinanceReport',
     method: 'get',
     path: '/reports/finance',
-    roles: STAFF_ROLES,
+    permission: 'reports.finance',
     query: reportQuerySchema,
     response: financeReportSchema,
     handler: async (context, { query }) => getFinanceReport(await createReportContext(context, query), query),
@@ -78,7 +78,7 @@ export const reportRoutes = [
     operationId: 'getAgingReport',
     method: 'get',
     path: '/reports/delinquency/aging',
-    roles: STAFF_ROLES,
+    permission: 'reports.finance',
     query: reportQuerySchema,
     response: agingReportSchema,
     handler: async (context, { query }) => getAgingReport(await createReportContext(context, query), query),
@@ -87,7 +87,7 @@ export const reportRoutes = [
     operationId: 'getLeadReport',
     method: 'get',
     path: '/reports/leads',
-    roles: STAFF_ROLES,
+    permission: 'leads.manage',
     query: reportQuerySchema,
     response: leadReportSchema,
     handler: async (context, { query }) => findLeadMetrics(await createReportContext(context, query), query),
@@ -96,7 +96,7 @@ export const reportRoutes = [
     operationId: 'getTeachingReport',
     method: 'get',
     path: '/reports/teaching',
-    roles: STAFF_ROLES,
+    permission: 'reports.teaching',
     query: reportQuerySchema,
     response: teachingReportSchema,
     handler: async (context, { query }) =>

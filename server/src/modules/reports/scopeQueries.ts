@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { matchUnitScope } from '../../access/scope.js';
+import { isTeachingScope, matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
 import { selectVisibleClasses } from '../classes/index.js';
 
@@ -21,7 +21,7 @@ export function matchClassScope(
   const classIdColumn = sql.ref(`${table}.classId`);
   const conditions = [matchUnitScope(context, `${table}.unitId`)];
   if (classId) conditions.push(sql`${classIdColumn} = ${classId}`);
-  if (context.actor.role === 'teacher') {
+  if (isTeachingScope(context)) {
     conditions.push(sql`${classIdColumn} in ${selectVisibleClasses(context).select('classes.id')}`);
   }
   return sql`${sql.join(conditions, sql` and `)}`;

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { getIntegrations } from './integrationService.js';
 import { integrationsSchema, settingsSchema, updateSettingsSchema } from './schemas.js';
 import { getSettings, updateSettings } from './service.js';
@@ -8,7 +8,7 @@ export const settingsRoutes = [
     operationId: 'getSettings',
     method: 'get',
     path: '/settings',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     response: settingsSchema,
     handler: (context) => getSettings(context),
   }),
@@ -16,7 +16,7 @@ export const settingsRoutes = [
     operationId: 'updateSettings',
     method: 'patch',
     path: '/settings',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: updateSettingsSchema,
     response: settingsSchema,
     handler: (context, { body }) => updateSettings(context, body),
@@ -25,7 +25,7 @@ export const settingsRoutes = [
     operationId: 'getIntegrations',
     method: 'get',
     path: '/settings/integrations',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     response: integrationsSchema,
     handler: (context) => getIntegrations(context),
   }),

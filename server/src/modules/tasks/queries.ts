@@ -1,6 +1,8 @@
 import { sql, type Updateable } from 'kysely';
 import { z } from 'zod';
-import { matchUnitScope } from '../../access/scope.js';
+import type { Permission } from '../../access/permissions.js';
+import { getRolesWithPermission, hasPermission } from '../../access/roles.js';
+import { matchPermission, matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { Tasks } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
@@ -13,8 +15,11 @@ export interface NewTask {
   /** Defaults to now. */
   dueAt?: Date;
   assigneeId?: string | null;
+  assignedByUserId?: string;
   leadId?: string | null;
   studentId?: string | null;
+  /** Hides the task from staff who lack it. */
+  permission?: Permission;
   /** A unit has at most one open task per key. */
   deduplicationKey?: string;
 }
@@ -30,6 +35,12 @@ export function insertTasks({ database, unit, now }: UnitContext, tasks: NewTask
 
 const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
 const localDueAt = sql`(tasks.due_at at time zone units.time_zone)`;
+
+/** A task that is assigned to a colleague is private to them, to whoever assigned it and to those who manage staff. */
+function matchTaskReader({ actor }: RequestContext) {
+  if (hasPermission(actor, 'staff.manage')) return sql<boolean>`true`;
+  return sql<boolean>`(tasks.assignee_id is null or ${actor.userId} in (tasks.assignee_id, tasks.assigned_by_user_id))`;
+}
 
 function selectVisibleTasks(context: RequestContext) {
   return context.database
@@ -48,7 +59,9 @@ function selectVisibleTasks(context: RequestContext) {
       sql<string>`to_char(${localDueAt}, 'HH24:MI')`.as('dueTime'),
       sql<boolean>`not tasks.done and tasks.due_at < ${context.now}`.as('isOverdue'),
     ])
-    .where(matchUnitScope(context, 'tasks.unitId'));
+    .where(matchUnitScope(context, 'tasks.unitId'))
+    .where(matchPermission(context, 'tasks.permission'))
+    .where(matchTaskReader(context));
 }
 
 export function findTask(context: RequestContext, id: string) {
@@ -79,13 +92,16 @@ export function findTasks(context: RequestContext, filter: TaskQuery) {
     .execute();
 }
 
-/** The unit's active admins, and the actor. */
+/** The unit's active office staff, and the actor. */
 export function findAssignees({ database, unit, actor }: RequestContext) {
   return database
     .selectFrom('users')
     .select(['id', 'displayName'])
     .where((user) =>
-      user.or([user.and({ unitId: unit.id, role: 'admin', active: true }), user('id', '=', actor.userId)]),
+      user.or([
+        user.and({ unitId: unit.id, active: true }).and('role', 'in', getRolesWithPermission('tasks.manage')),
+        user('id', '=', actor.userId),
+      ]),
     )
     .orderBy('displayName')
     .execute();

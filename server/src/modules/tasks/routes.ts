@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { findAssignees } from './queries.js';
 import {
@@ -15,7 +15,7 @@ export const taskRoutes = [
     operationId: 'listTasks',
     method: 'get',
     path: '/tasks',
-    roles: STAFF_ROLES,
+    permission: 'tasks.manage',
     query: taskQuerySchema,
     response: createPageSchema(taskSchema),
     handler: (context, { query }) => listTasks(context, query),
@@ -24,7 +24,7 @@ export const taskRoutes = [
     operationId: 'listTaskAssignees',
     method: 'get',
     path: '/tasks/assignees',
-    roles: STAFF_ROLES,
+    permission: 'tasks.manage',
     response: createPageSchema(taskAssigneeSchema),
     handler: async (context) => ({ items: await findAssignees(context), nextCursor: null }),
   }),
@@ -32,7 +32,7 @@ export const taskRoutes = [
     operationId: 'createTask',
     method: 'post',
     path: '/tasks',
-    roles: STAFF_ROLES,
+    permission: 'tasks.manage',
     body: createTaskSchema,
     response: taskSchema,
     status: 201,
@@ -42,7 +42,7 @@ export const taskRoutes = [
     operationId: 'getTask',
     method: 'get',
     path: '/tasks/{id}',
-    roles: STAFF_ROLES,
+    permission: 'tasks.manage',
     response: taskSchema,
     handler: (context, { params }) => getTask(context, params.id),
   }),
@@ -50,7 +50,7 @@ export const taskRoutes = [
     operationId: 'updateTask',
     method: 'patch',
     path: '/tasks/{id}',
-    roles: STAFF_ROLES,
+    permission: 'tasks.manage',
     body: updateTaskSchema,
     response: taskSchema,
     handler: (context, { params, body }) => updateTask(context, params.id, body),
@@ -59,7 +59,7 @@ export const taskRoutes = [
     operationId: 'deleteTask',
     method: 'delete',
     path: '/tasks/{id}',
-    roles: STAFF_ROLES,
+    permission: 'tasks.manage',
     handler: (context, { params }) => deleteTask(context, params.id),
   }),
 ];

@@ -77,19 +77,20 @@ function toTaskColumns<TInput extends UpdateTaskInput>(
 
 export async function createTask(context: RequestContext, input: CreateTaskInput): Promise<Task> {
   if (input.assigneeId) await assertAssignable(context, input.assigneeId);
-  const id = await raiseTask(context, toTaskColumns(context, input)).catch(rethrowMissingReference);
+  const task = { ...toTaskColumns(context, input), assignedByUserId: context.actor.userId };
+  const id = await raiseTask(context, task).catch(rethrowMissingReference);
   if (!id) throw new Error('a task without deduplicationKey was not inserted');
   return getTask(context, id);
 }
 
 export async function updateTask(context: RequestContext, id: string, input: UpdateTaskInput): Promise<Task> {
   const task = await getTask(context, id);
-  if (input.assigneeId && input.assigneeId !== task.assigneeId) {
-    await assertAssignable(context, input.assigneeId);
-  }
+  const newAssigneeId = input.assigneeId === task.assigneeId ? undefined : input.assigneeId;
+  if (newAssigneeId) await assertAssignable(context, newAssigneeId);
+  const assignedByUserId = newAssigneeId ? context.actor.userId : undefined;
   // A newer open task may hold the same key by now, so a reopened task gives it up.
   const deduplicationKey = task.done && input.done === false ? null : undefined;
-  const columns = { ...toTaskColumns(context, input), deduplicationKey };
+  const columns = { ...toTaskColumns(context, input), assignedByUserId, deduplicationKey };
   await updateTaskRow(context, id, columns).catch(rethrowMissingReference);
   await publishTaskEvent(context, id);
   return getTask(context, id);

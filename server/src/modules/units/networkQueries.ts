@@ -1,5 +1,6 @@
 import { sql, type Updateable } from 'kysely';
 import { z } from 'zod';
+import { isNetworkRole } from '../../access/accountRoles.js';
 import type { Context, RequestContext } from '../../context.js';
 import type { DB, Units } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
@@ -24,7 +25,7 @@ function selectVisibleUnits({ database, actor }: RequestContext) {
     .selectFrom('units')
     .selectAll('units')
     .select(activeStudentCount.as('activeStudentCount'));
-  return actor.role === 'franchisor' ? query : query.where('id', '=', actor.unitId);
+  return isNetworkRole(actor) ? query : query.where('id', '=', actor.unitId);
 }
 
 export function findUnit(context: RequestContext, id: string) {

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getRegionOptions } from './regionOptions.js';
 import {
@@ -17,7 +17,7 @@ export const unitRoutes = [
     operationId: 'listUnits',
     method: 'get',
     path: '/units',
-    roles: ['franchisor'],
+    permission: 'network.manage',
     query: unitQuerySchema,
     response: createPageSchema(unitSummarySchema),
     handler: (context, { query }) => listUnits(context, query),
@@ -26,7 +26,7 @@ export const unitRoutes = [
     operationId: 'createUnit',
     method: 'post',
     path: '/units',
-    roles: ['franchisor'],
+    permission: 'network.manage',
     body: createUnitSchema,
     response: unitSchema,
     status: 201,
@@ -36,7 +36,7 @@ export const unitRoutes = [
     operationId: 'getUnit',
     method: 'get',
     path: '/units/{id}',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     response: unitSchema,
     handler: (context, { params }) => getUnit(context, params.id),
   }),
@@ -44,7 +44,7 @@ export const unitRoutes = [
     operationId: 'updateUnit',
     method: 'patch',
     path: '/units/{id}',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     body: updateUnitSchema,
     response: unitSchema,
     handler: (context, { params, body }) => updateUnit(context, params.id, body),
@@ -53,7 +53,7 @@ export const unitRoutes = [
     operationId: 'getRegionOptions',
     method: 'get',
     path: '/region-options',
-    roles: STAFF_ROLES,
+    permission: 'settings.manage',
     query: regionOptionsQuerySchema,
     response: regionOptionsSchema,
     handler: async (context, { query }) => getRegionOptions(query.language, context.now),

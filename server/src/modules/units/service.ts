@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+import { hasPermission } from '../../access/roles.js';
 import { toUnitContext } from '../../access/unitContext.js';
 import type { Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
@@ -40,10 +41,12 @@ function recordUnitActivity(
   type: 'unit_created' | 'unit_updated',
   unit: Unit,
 ): Promise<void> {
-  return recordActivity(
-    { ...toUnitContext(context, unit), actor: context.actor },
-    { type, parameters: { name: unit.name }, entity: 'unit', entityId: unit.id },
-  );
+  return recordActivity(toUnitContext(context, unit), {
+    type,
+    parameters: { name: unit.name },
+    entity: 'unit',
+    entityId: unit.id,
+  });
 }
 
 export async function listUnits(context: RequestContext, query: UnitQuery): Promise<Page<UnitSummary>> {
@@ -89,7 +92,7 @@ export async function createUnit(context: RequestContext, input: CreateUnitInput
 
 /** In a network only the franchisor may, because the id decides which unit receives a number's messages. */
 export function canEditWhatsAppNumber({ actor, unit }: RequestContext): boolean {
-  return actor.role === 'franchisor' || unit.parentUnitId === null;
+  return hasPermission(actor, 'network.manage') || unit.parentUnitId === null;
 }
 
 export async function updateUnit(context: RequestContext, id: string, input: UpdateUnitInput): Promise<Unit> {

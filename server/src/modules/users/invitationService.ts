@@ -1,6 +1,8 @@
+import { getHolderKind, getManagingPermission, isNetworkRole } from '../../access/accountRoles.js';
+import { assertPermission } from '../../access/roles.js';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type RequestContext } from '../../context.js';
-import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { findCredentials, replacePasswordLink, sendPasswordLinkJob } from '../auth/index.js';
@@ -18,15 +20,14 @@ interface AccountHolder {
 /** The context of the unit that the new account belongs to. */
 async function selectUnit(context: RequestContext, input: CreateUserInput): Promise<RequestContext> {
   const { actor } = context;
-  if (actor.role !== 'franchisor') {
-    if (input.role === 'franchisor') throw new ForbiddenError('only a franchisor can invite a franchisor');
+  assertPermission(actor, getManagingPermission(input.role));
+  if (!isNetworkRole(actor)) {
     if (input.unitId && input.unitId !== actor.unitId) throw new NotFoundError('unit', input.unitId);
     return context;
   }
   const person =
     context.isNetworkScope && input.personId ? await findPersonUnit(context, input.personId) : null;
-  const unitId =
-    input.role === 'franchisor' ? actor.unitId : (input.unitId ?? person?.unitId ?? context.unit.id);
+  const unitId = isNetworkRole(input) ? actor.unitId : (input.unitId ?? person?.unitId ?? context.unit.id);
   return { ...(await createUnitContext(context, unitId)), actor, isNetworkScope: false };
 }
 
@@ -44,12 +45,13 @@ async function getGuardianHolder(context: RequestContext, input: CreateUserInput
 
 async function getAccountHolder(context: RequestContext, input: CreateUserInput): Promise<AccountHolder> {
   const { role, personId, email } = input;
-  if (role === 'franchisor' || role === 'admin') return { displayName: getEmailLocalPart(email) };
-  if (role === 'guardian') return getGuardianHolder(context, input);
+  const holderKind = getHolderKind(role);
+  if (!holderKind) return { displayName: getEmailLocalPart(email) };
+  if (holderKind === 'guardian') return getGuardianHolder(context, input);
   if (!personId) throw new InvalidFieldError('personId', 'required', `role ${role} requires personId`);
-  const person = await getPerson(context, personId, role);
+  const person = await getPerson(context, personId, holderKind);
   // An archived student may still need an account, to pay.
-  if (role === 'teacher') assertNotArchived(person);
+  if (holderKind === 'teacher') assertNotArchived(person);
   return { personId, displayName: person.fullName };
 }
 

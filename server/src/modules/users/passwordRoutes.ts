@@ -1,5 +1,5 @@
 import { getClientAddress } from '../../http/clientAddress.js';
-import { ALL_ROLES, definePublicRoute, defineRoute } from '../../http/defineRoute.js';
+import { definePublicRoute, defineRoute } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
 import { changePasswordSchema, setPasswordSchema } from '../auth/index.js';
 import { changePassword, setPassword } from './passwordService.js';
@@ -17,7 +17,7 @@ export const passwordRoutes = [
     operationId: 'changePassword',
     method: 'put',
     path: '/auth/me/password',
-    roles: ALL_ROLES,
+    permission: 'account.manage',
     body: changePasswordSchema,
     transaction: false,
     handler: (context, { body, request }) =>

@@ -1,4 +1,5 @@
 import { hash } from '@node-rs/argon2';
+import { getManagingPermission } from '../../access/accountRoles.js';
 import { assertSessionActive } from '../../access/authentication.js';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type RequestContext } from '../../context.js';
@@ -25,10 +26,11 @@ export async function setPassword(
   await runInTransaction(await createUnitContext(context, account.unitId), async (transaction) => {
     await updatePasswordHash(transaction, account.id, passwordHash);
     await consumePasswordLink(transaction, account.id, token);
-    // Staff see the invitation accepted. Admins must not learn of a franchisor's account.
-    if (account.role !== 'franchisor') {
-      await publishEvents(transaction, [{ type: 'account', unitId: account.unitId, userId: account.id }]);
-    }
+    // Those who manage the account see the invitation accepted.
+    const permission = getManagingPermission(account.role);
+    await publishEvents(transaction, [
+      { type: 'account', unitId: account.unitId, userId: account.id, permission },
+    ]);
   });
   // The wrong guesses that led to this reset must not block the new password.
   await context.rateLimits.reset('password', getLoginRateLimitKey(clientAddress, account.email));

@@ -1,4 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
+import { getManagedRoles, getSubordinateRoles } from '../../access/accountRoles.js';
+import { getRolesWithPermission } from '../../access/roles.js';
 import { matchUnitScope } from '../../access/scope.js';
 import type { Context, RequestContext } from '../../context.js';
 import type { UserRole, Users } from '../../database/schema.generated.js';
@@ -14,15 +16,15 @@ function selectInvitationExpired(now: Date) {
 }
 
 function selectVisibleUsers(context: RequestContext) {
-  const query = context.database
+  return context.database
     .selectFrom('users')
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
     .select([hasPassword, selectInvitationExpired(context.now)])
-    .select(sql<boolean>`role not in ('franchisor', ${context.actor.role})`.as('isLowerRank'))
-    .where(matchUnitScope(context, 'users.unitId'));
-  return context.actor.role === 'franchisor' ? query : query.where('role', '!=', 'franchisor');
+    .select(sql<boolean>`role = any(${getSubordinateRoles(context.actor)})`.as('isLowerRank'))
+    .where(matchUnitScope(context, 'users.unitId'))
+    .where(sql<boolean>`role = any(${getManagedRoles(context.actor)})`);
 }
 
 export function findUser(context: RequestContext, id: string) {
@@ -61,7 +63,11 @@ export function findGuardian({ database, unit }: RequestContext, guardianId: str
 }
 
 export function findFranchisorUnit({ database }: Context) {
-  return database.selectFrom('users').select('unitId').where('role', '=', 'franchisor').executeTakeFirst();
+  return database
+    .selectFrom('users')
+    .select('unitId')
+    .where('role', 'in', getRolesWithPermission('network.manage'))
+    .executeTakeFirst();
 }
 
 /** Returns undefined when the email, the person or the guardian already has an account. */

@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../context.js';
-import { ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { currentUserSchema } from '../auth/index.js';
@@ -23,7 +23,7 @@ export const userRoutes = [
     operationId: 'listUsers',
     method: 'get',
     path: '/users',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     query: userQuerySchema,
     response: createPageSchema(userSchema),
     handler: (context, { query }) => listUsers(context, query),
@@ -32,7 +32,7 @@ export const userRoutes = [
     operationId: 'inviteUser',
     method: 'post',
     path: '/users',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     body: createUserSchema,
     response: invitedUserSchema,
     status: 201,
@@ -44,7 +44,7 @@ export const userRoutes = [
     operationId: 'getUser',
     method: 'get',
     path: '/users/{id}',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     response: userSchema,
     handler: (context, { params }) => getUser(context, params.id),
   }),
@@ -52,7 +52,7 @@ export const userRoutes = [
     operationId: 'updateUser',
     method: 'patch',
     path: '/users/{id}',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     body: updateUserSchema,
     response: userSchema,
     handler: (context, { params, body }) => updateUser(context, params.id, body),
@@ -61,7 +61,7 @@ export const userRoutes = [
     operationId: 'resendInvitation',
     method: 'post',
     path: '/users/{id}/invitation',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     body: resendInvitationSchema,
     response: invitedUserSchema,
     transaction: false,
@@ -72,7 +72,7 @@ export const userRoutes = [
     operationId: 'createResetLink',
     method: 'post',
     path: '/users/{id}/reset-link',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     response: resetLinkSchema,
     transaction: false,
     handler: (context, { params }) => createResetLink(context, params.id),
@@ -81,7 +81,7 @@ export const userRoutes = [
     operationId: 'changeEmail',
     method: 'put',
     path: '/users/{id}/email',
-    roles: STAFF_ROLES,
+    permission: 'users.manage',
     body: changeEmailSchema,
     transaction: false,
     handler: (context, { params, body }) => changeEmail(context, params.id, body),
@@ -90,7 +90,7 @@ export const userRoutes = [
     operationId: 'updateCurrentUser',
     method: 'patch',
     path: '/auth/me',
-    roles: ALL_ROLES,
+    permission: 'account.manage',
     body: updateCurrentUserSchema,
     response: currentUserSchema,
     handler: (context, { body }) => setCurrentUserLanguage(context, body.language),

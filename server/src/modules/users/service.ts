@@ -1,3 +1,5 @@
+import { isNetworkRole } from '../../access/accountRoles.js';
+import { hasPermission } from '../../access/roles.js';
 import type { Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
@@ -24,7 +26,7 @@ export async function recordUserActivity(
   user: User,
 ): Promise<void> {
   // Admins read their unit's activities, and must not learn of a franchisor's account.
-  if (user.role === 'franchisor') return;
+  if (isNetworkRole(user)) return;
   await recordActivity(context, {
     type,
     parameters: { name: user.displayName },
@@ -58,7 +60,7 @@ async function assertAnotherAdminIsActive(context: RequestContext, user: User): 
 export async function updateUser(context: RequestContext, id: string, input: UpdateUserInput): Promise<User> {
   const user = await getUser(context, id);
   const isDisabling = user.active && input.active === false;
-  if (isDisabling && (user.role === 'admin' || user.role === 'franchisor')) {
+  if (isDisabling && hasPermission(user, 'staff.manage')) {
     await assertAnotherAdminIsActive(context, user);
   }
   await updateUserRow(context, id, input);

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { classSchema, updateClassSchema } from '../../modules/classes/index.js';
 import { updateClass } from './service.js';
 
@@ -7,7 +7,7 @@ export const classWorkflowRoutes = [
     operationId: 'updateClass',
     method: 'patch',
     path: '/classes/{id}',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: updateClassSchema,
     response: classSchema,
     handler: (context, { params, body }) => updateClass(context, params.id, body),

@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../context.js';
-import { defineRoute, fileResponseSchema, MEGABYTE, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, MEGABYTE } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
 import { SerialQueue } from '../../subprocess/SerialQueue.js';
@@ -22,7 +22,7 @@ export const importRoutes = [
     operationId: 'createImport',
     method: 'post',
     path: '/imports',
-    roles: STAFF_ROLES,
+    permission: 'imports.manage',
     upload: true,
     rateLimit: 'upload',
     transaction: false,
@@ -35,7 +35,7 @@ export const importRoutes = [
     operationId: 'downloadImportExample',
     method: 'get',
     path: '/imports/example',
-    roles: STAFF_ROLES,
+    permission: 'imports.manage',
     rateLimit: 'export',
     response: fileResponseSchema,
     handler: (context) => createExampleFile(context),
@@ -44,7 +44,7 @@ export const importRoutes = [
     operationId: 'getImport',
     method: 'get',
     path: '/imports/{id}',
-    roles: STAFF_ROLES,
+    permission: 'imports.manage',
     response: importPreviewSchema,
     handler: (context, { params }) =>
       importQueue.runOperation(context, () => getImportPreview(context, params.id)),
@@ -53,7 +53,7 @@ export const importRoutes = [
     operationId: 'listImportRows',
     method: 'get',
     path: '/imports/{id}/rows',
-    roles: STAFF_ROLES,
+    permission: 'imports.manage',
     query: importRowQuerySchema,
     response: createPageSchema(importRowSchema),
     handler: (context, { params, query }) =>
@@ -63,7 +63,7 @@ export const importRoutes = [
     operationId: 'updateImport',
     method: 'patch',
     path: '/imports/{id}',
-    roles: STAFF_ROLES,
+    permission: 'imports.manage',
     body: updateImportSchema,
     maxBodyBytes: 2 * MEGABYTE,
     response: importPreviewSchema,
@@ -78,7 +78,7 @@ export const importRoutes = [
     operationId: 'commitImport',
     method: 'post',
     path: '/imports/{id}/commit',
-    roles: STAFF_ROLES,
+    permission: 'imports.manage',
     response: importSummarySchema,
     transaction: false,
     handler: (context, { params }) =>

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import {
   createPersonSchema,
   deletePersonResultSchema,
@@ -12,7 +12,7 @@ export const peopleWorkflowRoutes = [
     operationId: 'createPerson',
     method: 'post',
     path: '/people',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     body: createPersonSchema,
     response: personSchema,
     status: 201,
@@ -22,7 +22,7 @@ export const peopleWorkflowRoutes = [
     operationId: 'updatePerson',
     method: 'patch',
     path: '/people/{id}',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     body: updatePersonSchema,
     response: personSchema,
     handler: (context, { params, body }) => updatePerson(context, params.id, body),
@@ -31,7 +31,7 @@ export const peopleWorkflowRoutes = [
     operationId: 'deletePerson',
     method: 'delete',
     path: '/people/{id}',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     response: deletePersonResultSchema,
     handler: (context, { params }) => deletePerson(context, params.id),
   }),

@@ -1,4 +1,4 @@
-import { defineRoute, fileResponseSchema, KILOBYTE, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, KILOBYTE } from '../../http/defineRoute.js';
 import { personSchema } from '../../modules/people/index.js';
 import { anonymizePerson, previewAnonymization } from './anonymizationService.js';
 import { exportPersonalData } from './exportService.js';
@@ -9,7 +9,7 @@ export const privacyRoutes = [
     operationId: 'exportPersonalData',
     method: 'get',
     path: '/people/{id}/export',
-    roles: STAFF_ROLES,
+    permission: 'privacy.manage',
     rateLimit: 'export',
     response: fileResponseSchema,
     handler: (context, { params }) => exportPersonalData(context, params.id),
@@ -18,7 +18,7 @@ export const privacyRoutes = [
     operationId: 'previewAnonymization',
     method: 'get',
     path: '/people/{id}/anonymization-preview',
-    roles: STAFF_ROLES,
+    permission: 'privacy.manage',
     response: anonymizationPreviewSchema,
     handler: (context, { params }) => previewAnonymization(context, params.id),
   }),
@@ -26,7 +26,7 @@ export const privacyRoutes = [
     operationId: 'anonymizePerson',
     method: 'post',
     path: '/people/{id}/anonymize',
-    roles: STAFF_ROLES,
+    permission: 'privacy.manage',
     body: anonymizePersonSchema,
     maxBodyBytes: 128 * KILOBYTE,
     response: personSchema,

@@ -1,4 +1,4 @@
-import { defineRoute, MEGABYTE, STAFF_ROLES } from '../../http/defineRoute.js';
+import { defineRoute, MEGABYTE } from '../../http/defineRoute.js';
 import { classSchema } from '../../modules/classes/index.js';
 import { closeClass, previewClosing, reopenClass } from './closingService.js';
 import { renewClass } from './renewalService.js';
@@ -15,7 +15,7 @@ export const termRoutes = [
     operationId: 'previewClosing',
     method: 'post',
     path: '/classes/{id}/closing-preview',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: closeClassSchema,
     maxBodyBytes: 2 * MEGABYTE,
     response: closingPreviewSchema,
@@ -26,7 +26,7 @@ export const termRoutes = [
     operationId: 'closeClass',
     method: 'post',
     path: '/classes/{id}/close',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: closeClassSchema,
     maxBodyBytes: 2 * MEGABYTE,
     response: closingResultSchema,
@@ -36,7 +36,7 @@ export const termRoutes = [
     operationId: 'reopenClass',
     method: 'post',
     path: '/classes/{id}/reopen',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     response: classSchema,
     handler: (context, { params }) => reopenClass(context, params.id),
   }),
@@ -44,7 +44,7 @@ export const termRoutes = [
     operationId: 'renewClass',
     method: 'post',
     path: '/classes/{id}/renew',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: renewClassSchema,
     response: renewalResultSchema,
     status: 201,

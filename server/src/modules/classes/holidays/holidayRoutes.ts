@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES, TEACHING_ROLES } from '../../../http/defineRoute.js';
+import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import { createHolidaySchema, holidayQuerySchema, holidaySchema } from './holidaySchemas.js';
 import { createHoliday, deleteHoliday, listHolidays } from './holidayService.js';
@@ -8,7 +8,7 @@ export const holidayRoutes = [
     operationId: 'listHolidays',
     method: 'get',
     path: '/holidays',
-    roles: TEACHING_ROLES,
+    permission: 'classes.read',
     query: holidayQuerySchema,
     response: createPageSchema(holidaySchema),
     handler: (context, { query }) => listHolidays(context, query),
@@ -17,7 +17,7 @@ export const holidayRoutes = [
     operationId: 'createHoliday',
     method: 'post',
     path: '/holidays',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     body: createHolidaySchema,
     response: holidaySchema,
     status: 201,
@@ -27,7 +27,7 @@ export const holidayRoutes = [
     operationId: 'deleteHoliday',
     method: 'delete',
     path: '/holidays/{id}',
-    roles: STAFF_ROLES,
+    permission: 'classes.manage',
     handler: (context, { params }) => deleteHoliday(context, params.id),
   }),
 ];

@@ -1,6 +1,6 @@
 import { sql, type Insertable, type SqlBool, type Updateable } from 'kysely';
 import { z } from 'zod';
-import { matchStudentScope } from '../../../access/scope.js';
+import { matchEnrolledLessons, matchLessonScope, matchStudentScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
 import type { Lessons, LessonStatus } from '../../../database/schema.generated.js';
 import { decodeCursor } from '../../../http/pagination.js';
@@ -12,15 +12,6 @@ const sortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
 // PostgreSQL accepts 65,535 parameters in a statement.
 const INSERT_BATCH_SIZE = 5000;
 
-function matchEnrolledLessons(enrolmentCondition: ReturnType<typeof matchStudentScope>) {
-  // Without the array of class ids, PostgreSQL walks all of the unit's lessons in date order.
-  return sql<SqlBool>`lessons.class_id = any(array(select class_id from enrolments where ${enrolmentCondition}))
-    and exists (
-    select from enrolments
-    where enrolments.class_id = lessons.class_id and ${enrolmentCondition}
-      and lessons.date between enrolments.start_date and coalesce(enrolments.end_date, 'infinity'))`;
-}
-
 /** The unit's lessons, joined to `classes`. It applies no access scope. */
 function selectUnitLessons({ database, unit }: UnitContext) {
   return database
@@ -29,28 +20,15 @@ function selectUnitLessons({ database, unit }: UnitContext) {
     .where('lessons.unitId', '=', unit.id);
 }
 
-function matchTeacherLessons(teacherId: string | null) {
-  return sql<SqlBool>`${teacherId} in (classes.teacher_id, lessons.teacher_id)`;
-}
-
-/**
- * Staff see the unit's lessons, a teacher those of their classes and those they give or gave,
- * and a student or guardian those within an enrolment's dates. The query is joined to `classes`.
- */
+/** The query is joined to `classes`. */
 export function selectVisibleLessons(context: UnitContext) {
-  const { actor } = context;
-  const query = selectUnitLessons(context);
-  if (actor?.role === 'teacher') return query.where(matchTeacherLessons(actor.personId));
-  if (actor?.role !== 'student' && actor?.role !== 'guardian') return query;
-  return query.where(matchEnrolledLessons(matchStudentScope(context, 'enrolments.studentId')));
+  return selectUnitLessons(context).where(matchLessonScope(context));
 }
 
 /** The visible lessons, and those for which a replaced teacher may still have queued marks. */
 export function selectMarkableLessons(context: UnitContext) {
-  const { actor } = context;
-  if (actor?.role !== 'teacher') return selectVisibleLessons(context);
   return selectUnitLessons(context).where(
-    sql<SqlBool>`(${matchTeacherLessons(actor.personId)} or ${selectReplacedAt(context)} is not null)`,
+    sql<SqlBool>`(${matchLessonScope(context)} or ${selectReplacedAt(context)} is not null)`,
   );
 }
 

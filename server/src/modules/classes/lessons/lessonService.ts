@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns';
+import { hasPermission } from '../../../access/roles.js';
 import type { UnitContext } from '../../../context.js';
 import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
@@ -13,13 +14,13 @@ type LessonRow = Omit<Lesson, 'end' | 'startsAt' | 'endsAt'>;
 /** Completes a row of `selectLessonDetails`. */
 export function toLesson({ unit, actor }: UnitContext, row: LessonRow): Lesson {
   const startsAt = toInstant(row.date, row.start, unit.timeZone);
-  const isPortalUser = actor?.role === 'student' || actor?.role === 'guardian';
+  const readsStaffFields = hasPermission(actor, 'classes.read');
   return {
     ...row,
     end: getEndTime(row),
     startsAt,
     endsAt: addMinutes(startsAt, row.minutes),
-    note: isPortalUser ? null : row.note,
+    note: readsStaffFields ? row.note : null,
   };
 }
 

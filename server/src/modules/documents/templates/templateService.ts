@@ -1,4 +1,5 @@
 import { parse } from 'node:path';
+import { assertPermission, hasPermission } from '../../../access/roles.js';
 import type { RequestContext, UnitContext } from '../../../context.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
@@ -26,7 +27,7 @@ import {
 type FileColumns = Pick<TemplateRow, 'format' | 'tags' | 'unknownTags' | 'fileKey'>;
 
 function canEditTemplate({ unit, actor }: RequestContext, template: TemplateRow): boolean {
-  return template.unitId === unit.id && (!template.published || actor.role === 'franchisor');
+  return template.unitId === unit.id && (!template.published || hasPermission(actor, 'templates.publish'));
 }
 
 function assertEditable(context: RequestContext, template: TemplateRow): void {
@@ -130,9 +131,7 @@ export async function updateTemplate(
 ): Promise<Template> {
   const { name, archived, published, isDefault } = input;
   const template = await getTemplateRow(context, id);
-  if (published !== undefined && context.actor.role !== 'franchisor') {
-    throw new ForbiddenError(`role ${context.actor.role} cannot set published`);
-  }
+  if (published !== undefined) assertPermission(context.actor, 'templates.publish');
   // Choosing a default changes the unit, not the template, so it is allowed for a published one.
   if ([name, archived, published].some((value) => value !== undefined)) {
     assertEditable(context, template);

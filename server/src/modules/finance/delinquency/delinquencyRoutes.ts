@@ -1,4 +1,4 @@
-import { defineRoute, PORTAL_ROLES, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { defineRoute } from '../../../http/defineRoute.js';
 import {
   delinquencyQuerySchema,
   delinquencyReportSchema,
@@ -11,7 +11,7 @@ export const delinquencyRoutes = [
     operationId: 'getDelinquencyReport',
     method: 'get',
     path: '/reports/delinquency',
-    roles: STAFF_ROLES,
+    permission: 'reports.finance',
     query: delinquencyQuerySchema,
     response: delinquencyReportSchema,
     handler: (context, { query }) => getDelinquencyReport(context, query),
@@ -20,7 +20,7 @@ export const delinquencyRoutes = [
     operationId: 'getStudentBalance',
     method: 'get',
     path: '/students/{id}/balance',
-    roles: [...STAFF_ROLES, ...PORTAL_ROLES],
+    permission: 'invoices.read',
     response: studentBalanceSchema,
     handler: (context, { params }) => getStudentBalance(context, params.id),
   }),

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import {
   createExpenseSchema,
@@ -24,7 +24,7 @@ export const expenseRoutes = [
     operationId: 'listExpenses',
     method: 'get',
     path: '/expenses',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     query: expenseQuerySchema,
     response: createPageSchema(expenseSchema),
     handler: (context, { query }) => listExpenses(context, query),
@@ -33,7 +33,7 @@ export const expenseRoutes = [
     operationId: 'getExpenseTotals',
     method: 'get',
     path: '/expenses/totals',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     query: expenseTotalsQuerySchema,
     response: expenseTotalsSchema,
     handler: (context, { query }) => getExpenseTotals(context, query.month),
@@ -42,7 +42,7 @@ export const expenseRoutes = [
     operationId: 'listExpenseCategories',
     method: 'get',
     path: '/expenses/categories',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     response: expenseCategoriesSchema,
     handler: (context) => listExpenseCategories(context),
   }),
@@ -50,7 +50,7 @@ export const expenseRoutes = [
     operationId: 'createExpense',
     method: 'post',
     path: '/expenses',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     body: createExpenseSchema,
     response: expenseSchema,
     status: 201,
@@ -60,7 +60,7 @@ export const expenseRoutes = [
     operationId: 'getExpense',
     method: 'get',
     path: '/expenses/{id}',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     response: expenseSchema,
     handler: (context, { params }) => getExpense(context, params.id),
   }),
@@ -68,7 +68,7 @@ export const expenseRoutes = [
     operationId: 'updateExpense',
     method: 'patch',
     path: '/expenses/{id}',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     body: updateExpenseSchema,
     response: expenseSchema,
     handler: (context, { params, body }) => updateExpense(context, params.id, body),
@@ -77,7 +77,7 @@ export const expenseRoutes = [
     operationId: 'deleteExpense',
     method: 'delete',
     path: '/expenses/{id}',
-    roles: STAFF_ROLES,
+    permission: 'expenses.manage',
     handler: (context, { params }) => deleteExpense(context, params.id),
   }),
 ];

@@ -1,3 +1,4 @@
+import { hasPermission } from '../../../access/roles.js';
 import type { UnitContext } from '../../../context.js';
 import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
@@ -20,7 +21,7 @@ type SubtotalRow = PaymentTotals['byMethod'][number];
 type Subtotals = Pick<PaymentTotals, 'amount' | 'paymentCount' | 'byMethod'>;
 
 export function isStaffActor({ actor }: UnitContext): boolean {
-  return actor?.role === 'admin' || actor?.role === 'franchisor';
+  return hasPermission(actor, 'payments.take');
 }
 
 export function toPayment(context: UnitContext, row: PaymentRow): Payment {

@@ -1,4 +1,4 @@
-import { defineRoute, fileResponseSchema, PORTAL_ROLES, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import { getPaymentTotals, listPayments } from './paymentReadService.js';
 import {
@@ -19,7 +19,7 @@ export const paymentRoutes = [
     operationId: 'previewPayment',
     method: 'post',
     path: '/installments/{id}/payment-preview',
-    roles: STAFF_ROLES,
+    permission: 'payments.take',
     body: previewPaymentSchema,
     response: paymentPreviewSchema,
     transaction: false,
@@ -29,7 +29,7 @@ export const paymentRoutes = [
     operationId: 'recordPayment',
     method: 'post',
     path: '/installments/{id}/payments',
-    roles: STAFF_ROLES,
+    permission: 'payments.take',
     body: recordPaymentSchema,
     response: paymentSchema,
     status: 201,
@@ -40,7 +40,7 @@ export const paymentRoutes = [
     operationId: 'listPayments',
     method: 'get',
     path: '/payments',
-    roles: STAFF_ROLES,
+    permission: 'payments.take',
     query: paymentQuerySchema,
     response: createPageSchema(paymentSchema),
     handler: (context, { query }) => listPayments(context, query),
@@ -49,7 +49,7 @@ export const paymentRoutes = [
     operationId: 'getPaymentTotals',
     method: 'get',
     path: '/payments/totals',
-    roles: STAFF_ROLES,
+    permission: 'revenue.read',
     query: paymentFilterSchema,
     response: paymentTotalsSchema,
     handler: (context, { query }) => getPaymentTotals(context, query.date),
@@ -58,7 +58,7 @@ export const paymentRoutes = [
     operationId: 'reversePayment',
     method: 'post',
     path: '/payments/{id}/reverse',
-    roles: STAFF_ROLES,
+    permission: 'payments.refund',
     body: reversePaymentSchema,
     response: paymentSchema,
     status: 201,
@@ -68,7 +68,7 @@ export const paymentRoutes = [
     operationId: 'getReceipt',
     method: 'get',
     path: '/payments/{id}/receipt',
-    roles: [...STAFF_ROLES, ...PORTAL_ROLES],
+    permission: 'invoices.read',
     response: fileResponseSchema,
     rateLimit: 'export',
     handler: (context, { params }) => renderReceipt(context, params.id),

@@ -162,7 +162,7 @@ export async function reversePayment(context: UnitContext, id: string, reason: s
     lateFeeAmount: formatAmount(new Big(payment.lateFeeAmount).neg(), currency),
     method: payment.method,
     receivedOn: context.today,
-    recordedByUserId: context.actor?.userId,
+    recordedByUserId: context.actor.userId,
     reversesPaymentId: id,
     reversalReason: reason,
   };

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { z } from 'zod';
+import { hasPermission } from '../../../access/roles.js';
 import type { Context, UnitContext } from '../../../context.js';
 import type { CatalogueItems, CataloguePrices } from '../../../database/schema.generated.js';
 import { matchSearch } from '../../../database/search.js';
@@ -9,7 +10,9 @@ import type { CatalogueItem, CatalogueQuery } from './catalogueSchemas.js';
 
 /** A unit's staff see the prices in their own currency only. */
 function selectCatalogueItems({ database, actor, unit }: UnitContext) {
-  const currencyMatch = actor?.role === 'franchisor' ? sql`true` : sql`currency = ${unit.currency}`;
+  const currencyMatch = hasPermission(actor, 'catalogue.manage')
+    ? sql`true`
+    : sql`currency = ${unit.currency}`;
   return database
     .selectFrom('catalogueItems')
     .selectAll()

@@ -25,7 +25,7 @@ export async function insertCreditTransactions(context: UnitContext, transaction
   const { database, actor, now } = context;
   const changes = await database
     .insertInto('creditTransactions')
-    .values(transactions.map((values) => ({ ...values, byUserId: actor?.userId, at: now })))
+    .values(transactions.map((values) => ({ ...values, byUserId: actor.userId, at: now })))
     .returning(['unitId', 'amount'])
     .execute();
   await addToCreditBalances(context, changes);

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../../http/pagination.js';
 import { adjustCreditSchema, creditTransactionSchema, transferCreditSchema } from '../schemas.js';
 import { adjustCredit, listCreditTransactions, transferCredit } from './creditService.js';
@@ -8,7 +8,7 @@ export const creditRoutes = [
     operationId: 'listCreditTransactions',
     method: 'get',
     path: '/units/{id}/credit-transactions',
-    roles: STAFF_ROLES,
+    permission: 'orders.manage',
     query: pageQuerySchema,
     response: createPageSchema(creditTransactionSchema),
     handler: (context, { params, query }) => listCreditTransactions(context, params.id, query),
@@ -17,7 +17,7 @@ export const creditRoutes = [
     operationId: 'adjustCredit',
     method: 'post',
     path: '/units/{id}/credit-transactions',
-    roles: ['franchisor'],
+    permission: 'credit.manage',
     body: adjustCreditSchema,
     response: creditTransactionSchema,
     status: 201,
@@ -27,7 +27,7 @@ export const creditRoutes = [
     operationId: 'transferCredit',
     method: 'post',
     path: '/units/{id}/credit-transfers',
-    roles: ['franchisor'],
+    permission: 'credit.manage',
     body: transferCreditSchema,
     response: creditTransactionSchema,
     status: 201,

@@ -1,4 +1,4 @@
-import { defineRoute, STAFF_ROLES } from '../../../http/defineRoute.js';
+import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../../http/pagination.js';
 import { atRiskStudentSchema } from './atRiskSchemas.js';
 import { listAtRiskStudents } from './atRiskService.js';
@@ -8,7 +8,7 @@ export const atRiskRoutes = [
     operationId: 'listAtRiskStudents',
     method: 'get',
     path: '/reports/at-risk',
-    roles: STAFF_ROLES,
+    permission: 'people.manage',
     query: pageQuerySchema,
     response: createPageSchema(atRiskStudentSchema),
     handler: (context, { query }) => listAtRiskStudents(context, query),

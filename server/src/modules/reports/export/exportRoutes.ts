@@ -1,10 +1,4 @@
-import {
-  defineRoute,
-  fileResponseSchema,
-  STAFF_ROLES,
-  TEACHING_ROLES,
-  type Route,
-} from '../../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema, type Route } from '../../../http/defineRoute.js';
 import { SerialQueue } from '../../../subprocess/SerialQueue.js';
 import { createReportContext } from '../reportContext.js';
 import { classReportQuerySchema, reportQuerySchema } from '../schemas.js';
@@ -25,7 +19,7 @@ function defineExportRoutes(name: ReportName, operationPrefix: string): Route[] 
       operationId: operationPrefix + operationSuffix,
       method: 'get',
       path: `/reports/${name}/${format}`,
-      roles: isClassReport ? TEACHING_ROLES : STAFF_ROLES,
+      permission: isClassReport ? 'exports.academic' : 'exports.management',
       query: isClassReport ? classReportQuerySchema : reportQuerySchema,
       response: fileResponseSchema,
       rateLimit: 'export',

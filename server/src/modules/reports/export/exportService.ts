@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { hasPermission } from '../../../access/roles.js';
 import type { RequestContext } from '../../../context.js';
 import type { FileResponse } from '../../../http/defineRoute.js';
 import { getTranslator } from '../../../i18n/translator.js';
@@ -49,7 +50,7 @@ async function describeFilters(
   ];
   if (query.classId)
     filters.push({ label: t('class'), value: (await getClass(context, query.classId)).name });
-  if (actor.role === 'teacher') filters.push({ label: t('teacher'), value: actor.displayName });
+  if (hasPermission(actor, 'classes.teach')) filters.push({ label: t('teacher'), value: actor.displayName });
   return [...filters, { label: t('createdOn'), value: formatDate(today, actor.language) }];
 }
 

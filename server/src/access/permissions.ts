@@ -1,0 +1,65 @@
+/** Everything that a role can be granted. `roles.ts` says who has each. */
+export const permissions = [
+  // Accounts and units
+  'account.manage', // The caller's own login.
+  'users.manage', // The accounts of students and guardians.
+  'staff.manage', // Staff accounts, and every colleague's tasks.
+  'network.manage', // Units and franchisor accounts.
+  'settings.manage',
+  'paymentDetails.manage',
+  // The office
+  'dashboard.read', // Includes revenue.
+  'requests.read',
+  'records.search',
+  'activity.read',
+  'tasks.manage',
+  // People
+  'people.manage',
+  'imports.manage',
+  'privacy.manage', // Exporting and anonymizing a person's data.
+  // Classes and enrolments
+  'classes.read',
+  'classes.manage',
+  'classes.teach', // A teacher's own schedule and gradebooks.
+  'lessons.read',
+  'enrolments.read',
+  'enrolments.manage',
+  'attendance.record',
+  'grades.record',
+  'progress.read', // One student's attendance, grades and transcript.
+  // Finance
+  'invoices.read',
+  'invoices.manage',
+  'debts.reduce', // Every way of lowering what is owed, other than paying it.
+  'payments.take',
+  'payments.refund',
+  'revenue.read',
+  'expenses.manage',
+  // Books and orders
+  'books.read',
+  'books.manage',
+  'books.writeOff',
+  'orders.manage',
+  'orders.supply', // Grouping, pricing, confirming and refunding the units' orders.
+  'catalogue.manage',
+  'credit.manage',
+  // Documents
+  'documents.read',
+  'documents.manage',
+  'templates.manage',
+  'templates.publish',
+  // Leads and messages
+  'leads.manage',
+  'messages.manage',
+  // Reports
+  'reports.academic',
+  'reports.finance',
+  'reports.teaching',
+  'exports.academic',
+  'exports.management',
+  // Portal
+  'portal.read',
+  'portal.pay',
+] as const;
+
+export type Permission = (typeof permissions)[number];
