@@ -1,4 +1,5 @@
 import { inspect } from 'node:util';
+import { getRolesWithPermission } from '../../src/access/roles.js';
 import { routes } from '../../src/routes.js';
 import { accessCases, sendRequest } from '../access/accessCases.js';
 import { createOwners } from '../access/accessFixture.js';
@@ -16,8 +17,9 @@ const validCases = { ...accessCases, ...publicCases };
 async function prepareBadRequests(server: TestServer, operation) {
   await server.database.deleteFrom('rateLimits').execute();
   const owners = await createOwners(server);
-  const { roles } = routes.find((route) => route.operationId === operation.operationId);
-  const client = roles === 'public' || roles.includes('admin') ? owners.admin : owners[roles[0]];
+  const { permission } = routes.find((route) => route.operationId === operation.operationId);
+  const roles = permission === 'public' ? ['admin'] : getRolesWithPermission(permission);
+  const client = roles.includes('admin') ? owners.admin : owners[roles[0]];
   const validRequest = await validCases[operation.operationId](owners);
   const mutations = listMutations(operation, validRequest);
   if (operation.method !== 'get' && !validRequest.file) mutations.push({ body: DEEP_JSON });
