@@ -15,6 +15,8 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   holiday: () => '/holidays',
   assessment: (id) => `/assessments/${id}`,
   invoice: (id) => `/invoices/${id}`,
+  receipt: (id) => `/receipts/${id}`,
+  payer: (id) => `/payers/${id}`,
   expense: (id) => `/expenses/${id}`,
   material: (id) => `/materials/${id}`,
   order: (id) => `/orders/${id}`,

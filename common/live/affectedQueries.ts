@@ -20,7 +20,16 @@ const schedule = [
   '/gradebooks',
   '/students',
 ] as const;
-const finance = ['/invoices', '/installments', '/payments', '/students', '/people'] as const;
+const finance = [
+  '/invoices',
+  '/installments',
+  '/payments',
+  '/payers',
+  '/receipts',
+  '/till-entries',
+  '/students',
+  '/people',
+] as const;
 const inventory = ['/materials', '/material-titles', '/students', '/classes/{id}/books'] as const;
 const grades = ['/assessments', '/gradebooks', '/classes', '/enrolments', '/students'] as const;
 const documents = ['/templates', '/documents'] as const;
@@ -29,13 +38,15 @@ const leads = ['/leads', '/messages'] as const;
 const pathPrefixesByEntity = {
   // Imports and settings can change any record of the unit.
   unit: ['/'],
-  user: ['/users', '/tasks/assignees'],
+  user: ['/users', '/tasks/assignees', '/payments/totals'],
   person: [...people, ...finance, ...schedule, ...documents, ...inventory, ...leads, '/tasks', '/units'],
   class: [...schedule, '/people'],
   lesson: schedule,
   holiday: schedule,
   assessment: grades,
   invoice: finance,
+  receipt: finance,
+  payer: finance,
   expense: ['/expenses'],
   material: inventory,
   order: [...inventory, '/orders', '/order-groups', '/units', '/catalogue-items'],

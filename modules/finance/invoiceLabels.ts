@@ -8,6 +8,7 @@ export type Debt = Schemas['PaymentPreview'] | Schemas['Checkout'];
 
 export const iconByPaymentMethod: Record<Schemas['PaymentMethod'], IconName> = {
   cash: 'cash-outline',
+  pix: 'qr-code-outline',
   transfer: 'swap-horizontal-outline',
   card: 'card-outline',
   online: 'globe-outline',

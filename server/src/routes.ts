@@ -10,10 +10,14 @@ import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templates/templateRoutes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
+import { adjustmentRoutes } from './modules/finance/adjustments/adjustmentRoutes.js';
 import { delinquencyRoutes } from './modules/finance/delinquency/delinquencyRoutes.js';
 import { expenseRoutes } from './modules/finance/expenses/expenseRoutes.js';
 import { invoiceRoutes } from './modules/finance/invoices/invoiceRoutes.js';
+import { payerRoutes } from './modules/finance/payers/payerRoutes.js';
 import { paymentRoutes } from './modules/finance/payments/paymentRoutes.js';
+import { receiptRoutes } from './modules/finance/receipts/receiptRoutes.js';
+import { tillRoutes } from './modules/finance/till/tillRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
@@ -54,6 +58,10 @@ export const routes: Route[] = [
   ...peopleRoutes,
   ...invoiceRoutes,
   ...paymentRoutes,
+  ...payerRoutes,
+  ...receiptRoutes,
+  ...adjustmentRoutes,
+  ...tillRoutes,
   ...delinquencyRoutes,
   ...expenseRoutes,
   ...classRoutes,

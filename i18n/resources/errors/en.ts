@@ -1,12 +1,18 @@
 export const errors = {
   account_disabled: 'This account is disabled. Ask your school to enable it.',
   account_exists: 'This person already has an account. Find it in Accounts.',
+  adjustment_exceeds_installment: 'You can take off up to {{amount}}, which is the whole installment.',
+  admin_required: 'Only an admin can do this. Ask one for help.',
   already_enrolled: 'This student is already enrolled in {{className}}.',
   amount_changed: 'The amount changed from {{expectedAmount}} to {{amount}}. Check it before you continue.',
   blank_scores_unresolved: 'Some scores are still blank. Choose zero or exempt for each.',
   capacity_below_enrolments: 'The capacity can’t be lower than the {{studentCount}} students enrolled.',
   catalogue_item_inactive: '{{title}} can no longer be ordered. Remove it from the order.',
   class_closed: 'This class is closed. Reopen it to make changes.',
+  receipt_fully_corrected: 'This receipt was already voided, refunded or reversed.',
+  receipt_partly_refunded:
+    'Part of this receipt was returned, so it can’t be voided. Refund the rest instead.',
+  refund_exceeds_receipt: 'Only {{amount}} of this receipt is left to refund.',
   teacher_replaced:
     'Another teacher has taken over, so you can’t change this lesson. Pass this on to the office.',
   class_full: 'This class is full. All {{capacity}} seats are taken.',

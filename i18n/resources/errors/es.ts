@@ -3,12 +3,18 @@ import type { errors as english } from './en';
 export const errors: typeof english = {
   account_disabled: 'Esta cuenta está desactivada. Pide a tu escuela que la active.',
   account_exists: 'Esta persona ya tiene una cuenta. Búscala en Cuentas.',
+  adjustment_exceeds_installment: 'Puedes descontar hasta {{amount}}, el total de la cuota.',
+  admin_required: 'Solo un administrador puede hacerlo. Pide ayuda a uno.',
   already_enrolled: 'Este alumno ya está matriculado en {{className}}.',
   amount_changed: 'El importe cambió de {{expectedAmount}} a {{amount}}. Revísalo antes de continuar.',
   blank_scores_unresolved: 'Aún hay notas en blanco. Elige cero o exento para cada una.',
   capacity_below_enrolments: 'Las plazas no pueden ser menos que los {{studentCount}} alumnos matriculados.',
   catalogue_item_inactive: '{{title}} ya no se puede pedir. Quítalo del pedido.',
   class_closed: 'Este grupo está cerrado. Reábrelo para hacer cambios.',
+  receipt_fully_corrected: 'Este recibo ya fue anulado, reembolsado o revertido.',
+  receipt_partly_refunded:
+    'Parte de este recibo se devolvió, así que no se puede anular. Reembolsa el resto.',
+  refund_exceeds_receipt: 'Solo queda {{amount}} de este recibo por reembolsar.',
   teacher_replaced:
     'Otro profesor se hizo cargo y ya no puedes cambiar esta clase. Comunica estos datos a la secretaría.',
   class_full: 'Este grupo está completo. Las {{capacity}} plazas están ocupadas.',

@@ -3,12 +3,18 @@ import type { errors as english } from './en';
 export const errors: typeof english = {
   account_disabled: 'Esta conta está desativada. Peça à escola para reativá-la.',
   account_exists: 'Esta pessoa já tem uma conta. Procure em Contas.',
+  adjustment_exceeds_installment: 'Você pode abater até {{amount}}, o valor total da parcela.',
+  admin_required: 'Só um administrador pode fazer isso. Peça ajuda a um deles.',
   already_enrolled: 'Este aluno já está matriculado em {{className}}.',
   amount_changed: 'O valor mudou de {{expectedAmount}} para {{amount}}. Confira antes de continuar.',
   blank_scores_unresolved: 'Ainda há notas em branco. Escolha zero ou dispensa para cada uma.',
   capacity_below_enrolments: 'As vagas não podem ser menos que os {{studentCount}} alunos matriculados.',
   catalogue_item_inactive: '{{title}} não pode mais ser pedido. Remova-o do pedido.',
   class_closed: 'Esta turma está encerrada. Reabra-a para fazer alterações.',
+  receipt_fully_corrected: 'Este recibo já foi anulado, reembolsado ou estornado.',
+  receipt_partly_refunded:
+    'Parte deste recibo foi devolvida, então ele não pode ser anulado. Reembolse o restante.',
+  refund_exceeds_receipt: 'Só resta {{amount}} deste recibo para reembolsar.',
   teacher_replaced:
     'Outro professor assumiu, então você não pode alterar esta aula. Informe estes dados à secretaria.',
   class_full: 'Esta turma está lotada. As {{capacity}} vagas estão ocupadas.',

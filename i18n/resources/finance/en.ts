@@ -26,6 +26,7 @@ export const finance = {
   },
   method: {
     cash: 'Cash',
+    pix: 'Pix',
     transfer: 'Transfer',
     card: 'Card',
     online: 'Online',

@@ -28,6 +28,7 @@ export const finance: typeof english = {
   },
   method: {
     cash: 'Efectivo',
+    pix: 'Pix',
     transfer: 'Transferencia',
     card: 'Tarjeta',
     online: 'En línea',

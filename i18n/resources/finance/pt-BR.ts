@@ -28,6 +28,7 @@ export const finance: typeof english = {
   },
   method: {
     cash: 'Dinheiro',
+    pix: 'Pix',
     transfer: 'Transferência',
     card: 'Cartão',
     online: 'Online',

@@ -19,6 +19,8 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
   holiday: { icon: 'sunny-outline', tone: 'warning' },
   assessment: { icon: 'ribbon-outline', tone: 'accent' },
   invoice: { icon: 'cash-outline', tone: 'success' },
+  receipt: { icon: 'receipt-outline', tone: 'success' },
+  payer: { icon: 'business-outline', tone: 'success' },
   expense: { icon: 'receipt-outline', tone: 'warning' },
   material: { icon: 'book-outline', tone: 'accent' },
   order: { icon: 'cube-outline', tone: 'info' },

@@ -23,6 +23,8 @@ const tableByPathPrefix = {
   invoices: 'invoices',
   installments: 'installments',
   payments: 'payments',
+  payers: 'payers',
+  receipts: 'receipts',
   'payment-notices': 'paymentNotices',
   expenses: 'expenses',
   leads: 'leads',

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { RequestContext, UnitContext } from '../context.js';
-import { getPermissions, getRowScope, type RowScope } from './roles.js';
+import { getPermissions, getRowScope, hasPermission, type RowScope } from './roles.js';
 
 type Condition = RawBuilder<SqlBool>;
 
@@ -27,6 +27,30 @@ export function matchStudentScope(context: UnitContext, studentIdColumn: string)
     own: sql`${studentId} = ${personId}`,
     linked: sql`${studentId} in (select id from people where guardian_id = ${guardianId})`,
   });
+}
+
+/** Limits a student or guardian to the payer that they are. */
+export function matchPayerScope(context: UnitContext, payerIdColumn: string): Condition {
+  const { personId, guardianId } = context.actor;
+  const payerId = sql.ref(payerIdColumn);
+  return matchRowScope(context, {
+    own: sql`${payerId} = ${personId}`,
+    linked: sql`${payerId} = ${guardianId}`,
+  });
+}
+
+/** Limits a student or guardian to what they pay, and to their students' invoices that no company pays. */
+export function matchInvoiceScope(context: UnitContext, table: 'invoices' | 'installments'): Condition {
+  const payerIdColumn = `${table}.payerId`;
+  const isFamilyPaid = sql`(select kind from payers where id = ${sql.ref(payerIdColumn)}) <> 'company'`;
+  const isVisible: Condition = sql`(${matchPayerScope(context, payerIdColumn)}
+    or ${matchStudentScope(context, `${table}.studentId`)} and ${isFamilyPaid})`;
+  return matchRowScope(context, { own: isVisible, linked: isVisible });
+}
+
+/** Limits staff who may not read the unit's revenue to their own till. */
+export function matchTillScope({ actor }: UnitContext, userIdColumn: string): Condition {
+  return hasPermission(actor, 'revenue.read') ? sql`true` : sql`${sql.ref(userIdColumn)} = ${actor.userId}`;
 }
 
 /** For a row of `classes`. Limits a teacher to their own, and a student or guardian to the enrolled ones. */

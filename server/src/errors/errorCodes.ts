@@ -43,6 +43,11 @@ export const errorCodes = [
   'installment_paid',
   'payment_exceeds_amount_due',
   'payment_not_reversible',
+  'refund_exceeds_receipt',
+  'receipt_partly_refunded',
+  'receipt_fully_corrected',
+  'admin_required',
+  'adjustment_exceeds_installment',
   // Inventory and orders
   'material_unavailable',
   'material_status_conflict',

@@ -27,8 +27,8 @@ export class UnauthenticatedError extends HttpError {
 }
 
 export class ForbiddenError extends HttpError {
-  constructor(message: string) {
-    super(403, 'forbidden', message);
+  constructor(message: string, code: ErrorCode = 'forbidden') {
+    super(403, code, message);
   }
 }
 

@@ -67,6 +67,10 @@ export function sumAmounts(amounts: (Big | string)[]): Big {
   return amounts.reduce<Big>((total, amount) => total.plus(amount), new Big(0));
 }
 
+export function capAmount(amount: Big, maximum: Big | string): Big {
+  return amount.lt(maximum) ? amount : new Big(maximum);
+}
+
 /** An amount as users read it in documents and messages, such as "R$ 1.234,56". */
 export function formatCurrency(amount: Big | string, currency: string, language: Language): string {
   const decimal = formatAmount(amount, currency) as Intl.StringNumericLiteral;

@@ -28,3 +28,11 @@ export function recordTestPayment(admin: TestUser, installmentId: string, amount
 export function createTestExpense(admin: TestUser, overrides = {}) {
   return readBody(admin.post('/expenses', { category: 'Rent', amount: '4500.00', ...overrides }));
 }
+
+export function recordTestReceipt(staff: TestUser, payerId: string, amount: string, overrides = {}) {
+  return readBody(staff.post('/receipts', { payerId, amount, method: 'cash', ...overrides }));
+}
+
+export function createTestCompany(admin: TestUser, overrides = {}) {
+  return readBody(admin.post('/payers', { name: 'Acme Ltda', ...overrides }));
+}

@@ -174,7 +174,7 @@ describe('reversePayment', () => {
         reversesPaymentId: payment.id,
         reversalReason: 'Wrong student',
       },
-      { ...payment, isReversed: true },
+      { ...payment, remainingAmount: '0.00', isReversed: true },
     ]);
   });
 

@@ -117,6 +117,7 @@ describe('deletePerson', () => {
     const invoice = {
       unitId,
       studentId: id,
+      payerId: id,
       number: 1,
       kind: 'other',
       total: '10.00',

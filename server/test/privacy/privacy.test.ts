@@ -99,6 +99,9 @@ describe('exportPersonalData', () => {
       'classes',
       'lessons',
       'replacedTeachers',
+      'adjustments',
+      'receipts',
+      'receiptCorrections',
       'paymentAttempts',
       'paymentNotices',
     ]);

@@ -16,6 +16,7 @@ const unexportedReferences = [
   'idempotency_keys -> users',
   'password_tokens -> users',
   'sessions -> users',
+  'till_closings -> users',
   // The user is the staff member who acted, and staff have no person record.
   'credit_transactions -> users',
   'order_events -> users',

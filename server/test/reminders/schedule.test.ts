@@ -144,8 +144,8 @@ test('queuing 10,000 reminders takes as many statements as queuing one', async (
   async function countRunStatements(installmentCount: number) {
     const { unit, student, invoice, createContextAt } = await createDebtor();
     await sql`
-      insert into installments (unit_id, invoice_id, student_id, number, due_date, amount)
-      select ${unit.id}, ${invoice.id}, ${student.id}, number, '2027-04-10', 100.00
+      insert into installments (unit_id, invoice_id, student_id, payer_id, number, due_date, amount)
+      select ${unit.id}, ${invoice.id}, ${student.id}, ${invoice.payerId}, number, '2027-04-10', 100.00
       from generate_series(2, ${installmentCount}) as number`.execute(server.database);
     const context = await createContextAt('2027-04-07T09:00');
     const queryIds = new Set();

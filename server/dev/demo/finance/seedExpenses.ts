@@ -20,11 +20,11 @@ const monthlyExpenses = [
 
 async function sumRevenue({ database, unit }: RequestContext, monthStart: string): Promise<string> {
   const { revenue } = await database
-    .selectFrom('payments')
+    .selectFrom('revenueEntries')
     .select(sql<string>`coalesce(sum(amount), 0)`.as('revenue'))
     .where('unitId', '=', unit.id)
-    .where('receivedOn', '>=', monthStart)
-    .where('receivedOn', '<', addCalendarMonths(monthStart, 1))
+    .where('date', '>=', monthStart)
+    .where('date', '<', addCalendarMonths(monthStart, 1))
     .executeTakeFirstOrThrow();
   return revenue;
 }

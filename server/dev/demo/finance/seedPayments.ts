@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { systemActor, type RequestContext } from '../../../src/context.js';
 import type { Installments, PaymentMethod } from '../../../src/database/schema.generated.js';
-import { updateInvoiceStatuses } from '../../../src/modules/finance/invoices/invoiceWriteQueries.js';
 import { recordPayment } from '../../../src/modules/finance/payments/paymentService.js';
+import { updateInstallments } from '../../../src/modules/finance/payments/paymentWriteQueries.js';
 import { reserveNumbers } from '../../../src/modules/units/queries.js';
 import { addCalendarDays, toInstant } from '../../../src/values/dates.js';
 import { formatAmount } from '../../../src/values/money.js';
@@ -72,26 +73,35 @@ async function insertHistory(context: RequestContext, payments: PlannedPayment[]
   const rows = payments.map(({ installment, receivedOn, method }, index) => {
     const feeRate = receivedOn > installment.dueDate ? '0.02' : '0';
     const lateFeeAmount = formatAmount(new Big(installment.amount).times(feeRate), unit.currency);
-    return {
-      unitId: unit.id,
-      installmentId: installment.id,
-      amount: formatAmount(new Big(installment.amount).plus(lateFeeAmount), unit.currency),
-      lateFeeAmount,
+    const amount = formatAmount(new Big(installment.amount).plus(lateFeeAmount), unit.currency);
+    const at = toInstant(receivedOn, '14:00', unit.timeZone);
+    const columns = { unitId: unit.id, amount, receivedOn, at };
+    const receipt = {
+      ...columns,
+      id: randomUUID(),
+      number: firstReceiptNumber + index,
+      payerId: installment.payerId,
       method,
-      receivedOn,
-      receiptNumber: firstReceiptNumber + index,
       recordedByUserId: method === 'online' ? null : actor.userId,
-      at: toInstant(receivedOn, '14:00', unit.timeZone),
+    };
+    return {
+      receipt,
+      payment: { ...columns, receiptId: receipt.id, installmentId: installment.id, lateFeeAmount },
+      change: { installmentId: installment.id, paidAmountChange: installment.amount, paidAt: at, method },
     };
   });
-  await database.insertInto('payments').values(rows).execute();
-  await sql`
-    update installments set paid_amount = installments.amount, paid_at = payments.at, method = payments.method
-    from payments where payments.installment_id = installments.id and payments.unit_id = ${unit.id}
-  `.execute(database);
-  await updateInvoiceStatuses(context, [
-    ...new Set(payments.map(({ installment }) => installment.invoiceId)),
-  ]);
+  await database
+    .insertInto('receipts')
+    .values(rows.map(({ receipt }) => receipt))
+    .execute();
+  await database
+    .insertInto('payments')
+    .values(rows.map(({ payment }) => payment))
+    .execute();
+  await updateInstallments(
+    context,
+    rows.map(({ change }) => change),
+  );
 }
 
 export async function seedPayments(school: DemoSchool): Promise<void> {

@@ -1,4 +1,5 @@
 export const finance = {
+  voidTask: '{{staffName}} voided receipt {{number}} of {{amount}}',
   invoiceItems: {
     openingBalance: 'Opening balance',
     renegotiation: 'Balance of invoice {{invoiceNumber}}',
@@ -11,6 +12,7 @@ export const finance = {
     method: 'Method',
     methods: {
       cash: 'Cash',
+      pix: 'Pix',
       transfer: 'Transfer',
       card: 'Card',
       online: 'Online',

@@ -1,6 +1,7 @@
 import type { finance as english } from '../en/finance.js';
 
 export const finance: typeof english = {
+  voidTask: '{{staffName}} anuló el recibo {{number}} de {{amount}}',
   invoiceItems: {
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo de la factura {{invoiceNumber}}',
@@ -13,6 +14,7 @@ export const finance: typeof english = {
     method: 'Forma de pago',
     methods: {
       cash: 'Efectivo',
+      pix: 'Pix',
       transfer: 'Transferencia',
       card: 'Tarjeta',
       online: 'En línea',

@@ -1,6 +1,7 @@
 import type { finance as english } from '../en/finance.js';
 
 export const finance: typeof english = {
+  voidTask: '{{staffName}} anulou o recibo {{number}} de {{amount}}',
   invoiceItems: {
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo da fatura {{invoiceNumber}}',
@@ -13,6 +14,7 @@ export const finance: typeof english = {
     method: 'Forma de pagamento',
     methods: {
       cash: 'Dinheiro',
+      pix: 'Pix',
       transfer: 'Transferência',
       card: 'Cartão',
       online: 'Online',

@@ -25,6 +25,8 @@ const tableByEntity: Record<Activity['entity'], keyof DB> = {
   holiday: 'holidays',
   assessment: 'assessments',
   invoice: 'invoices',
+  receipt: 'receipts',
+  payer: 'payers',
   expense: 'expenses',
   material: 'materials',
   order: 'orders',

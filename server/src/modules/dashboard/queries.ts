@@ -37,17 +37,17 @@ export async function findUnitMetrics(context: RequestContext) {
     from ${selectScopedUnits(context).as('units')},
     lateral (
       select coalesce(sum(amount), 0) as revenue,
-        coalesce(json_agg(json_build_object('day', extract(day from received_on), 'amount', amount::text)), '[]')
+        coalesce(json_agg(json_build_object('day', extract(day from date), 'amount', amount::text)), '[]')
           as daily_revenues
       from (
-        select received_on, sum(amount) as amount from payments
-        where unit_id = units.id and received_on between ${monthStart} and units.today
-        group by received_on
+        select date, sum(amount) as amount from revenue_entries
+        where unit_id = units.id and date between ${monthStart} and units.today
+        group by date
       ) as days
     ) as revenue,
     lateral (
-      select coalesce(sum(amount), 0) as previous_revenue from payments
-      where unit_id = units.id and received_on
+      select coalesce(sum(amount), 0) as previous_revenue from revenue_entries
+      where unit_id = units.id and date
         between (${monthStart} - interval '1 month')::date and (units.today - interval '1 month')::date
     ) as previous,
     lateral (

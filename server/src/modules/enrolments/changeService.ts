@@ -39,8 +39,8 @@ export async function transferEnrolment(
   { classId, startDate }: TransferEnrolmentInput,
 ): Promise<Enrolment> {
   const source = await getActiveEnrolment(context, id);
-  const { studentId, discountPct } = source;
-  const target = await enrolStudent(context, { classId, studentId, startDate, discountPct });
+  const { studentId, discountPct, payerId } = source;
+  const target = await enrolStudent(context, { classId, studentId, startDate, discountPct, payerId });
   await updateEnrolmentRow(context, id, {
     status: 'cancelled',
     endDate: addCalendarDays(startDate ?? context.today, -1),

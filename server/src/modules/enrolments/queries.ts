@@ -11,6 +11,7 @@ export interface NewEnrolment {
   studentId: string;
   startDate: string;
   discountPct?: number | null;
+  payerId?: string | null;
 }
 
 export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attendancePct' | 'result'> {
@@ -32,6 +33,7 @@ export function selectEnrolmentDetails(context: UnitContext) {
       'enrolments.id',
       'enrolments.classId',
       'enrolments.studentId',
+      'enrolments.payerId',
       'enrolments.status',
       'enrolments.startDate',
       'enrolments.endDate',
@@ -92,10 +94,10 @@ export function findActiveEnrolments({ database, unit }: UnitContext, classIds: 
 
 export async function insertEnrolments({ database, unit, now }: UnitContext, enrolments: NewEnrolment[]) {
   const { rows } = await sql<{ id: string; classId: string; studentId: string }>`
-    insert into enrolments (unit_id, created_at, class_id, student_id, start_date, discount_pct)
+    insert into enrolments (unit_id, created_at, class_id, student_id, start_date, discount_pct, payer_id)
     select ${unit.id}, ${now}, input.*
     from jsonb_to_recordset(${JSON.stringify(enrolments)})
-      as input("classId" uuid, "studentId" uuid, "startDate" date, "discountPct" numeric)
+      as input("classId" uuid, "studentId" uuid, "startDate" date, "discountPct" numeric, "payerId" uuid)
     returning id, class_id, student_id`.execute(database);
   return rows;
 }

@@ -25,6 +25,8 @@ export const enrolmentSchema = z
     endDate: z.string().nullable(),
     /** Null for teachers. */
     discountPct: z.number().nullable(),
+    /** The payer chosen for this enrolment. Null when it follows the student's, and for teachers. */
+    payerId: z.string().nullable(),
     /** Null for everyone but staff. */
     cancellationReason: z.string().nullable(),
     transferredToClassName: z.string().nullable(),

@@ -57,7 +57,7 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
   for (const { classId, studentId } of await findActiveEnrolments(context, classIds)) {
     rosterByClassId.get(classId)?.studentIds.add(studentId);
   }
-  const enrolments = requests.map(({ classId, studentId, startDate, discountPct }) => {
+  const enrolments = requests.map(({ classId, studentId, startDate, discountPct, payerId }) => {
     const roster = rosterByClassId.get(classId);
     if (!roster) throw new NotFoundError('class', classId);
     reserveSeat(roster.schoolClass, roster.studentIds, studentId);
@@ -65,6 +65,7 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
       classId,
       studentId,
       discountPct,
+      payerId,
       startDate: resolveStartDate(context, roster.schoolClass, startDate),
     };
   });

@@ -1,5 +1,5 @@
 import { sql, type Expression } from 'kysely';
-import { matchStudentScope } from '../../access/scope.js';
+import { matchInvoiceScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 
 // The one definition of what an installment owes. Each expression reads the row `installments` of the
@@ -44,5 +44,5 @@ export function selectVisibleInstallments(context: UnitContext) {
   return context.database
     .selectFrom('installments')
     .where('installments.unitId', '=', context.unit.id)
-    .where(matchStudentScope(context, 'installments.studentId'));
+    .where(matchInvoiceScope(context, 'installments'));
 }

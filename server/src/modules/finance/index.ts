@@ -19,6 +19,8 @@ export {
   previewTuitionInvoice,
 } from './invoices/tuitionService.js';
 export { recordInvoiceActivity } from './notifications.js';
-export { findDebts, findStudentDebts } from './payments/paymentQueries.js';
+export { getEligiblePayer } from './payers/payerService.js';
+export { moveOpenInvoices } from './payers/studentPayerService.js';
+export { findDebts, findStudentDebts } from './payments/debtQueries.js';
 export { additionalInstallmentIdsSchema, debtSchema } from './payments/paymentSchemas.js';
 export { previewPayment, recordPayment } from './payments/paymentService.js';

@@ -39,7 +39,7 @@ export function updateGuardianRow({ database, unit }: UnitContext, id: string, v
     .executeTakeFirst();
 }
 
-/** Deletes nothing while the guardian has a student or an account. */
+/** Deletes nothing while the guardian has a student, an account, an invoice or a receipt. */
 export async function deleteUnreferencedGuardian({ database, unit }: UnitContext, id: string) {
   await database
     .deleteFrom('guardians')
@@ -47,5 +47,8 @@ export async function deleteUnreferencedGuardian({ database, unit }: UnitContext
     .where('id', '=', id)
     .where(sql<boolean>`not exists (select from people where guardian_id = guardians.id)`)
     .where(sql<boolean>`not exists (select from users where guardian_id = guardians.id)`)
+    .where(sql<boolean>`not exists (select from invoices where payer_id = guardians.id)`)
+    .where(sql<boolean>`not exists (select from receipts where payer_id = guardians.id)`)
+    .where(sql<boolean>`not exists (select from enrolments where payer_id = guardians.id)`)
     .execute();
 }

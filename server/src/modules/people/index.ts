@@ -1,6 +1,6 @@
 export type { NewContact, NewGuardian, NewStudent } from './bulkQueries.js';
 export { createStudentsInBulk } from './bulkService.js';
-export { reactivateDepartedStudents, selectVisiblePeople } from './queries.js';
+export { reactivateDepartedStudents, selectVisiblePeople, setDefaultPayer } from './queries.js';
 export {
   createPersonSchema,
   deletePersonResultSchema,

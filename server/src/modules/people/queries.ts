@@ -3,7 +3,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { matchStudentScope, matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
-import type { People } from '../../database/schema.generated.js';
+import type { PayerKind, People } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor, getPageLimit, nameSortKeySchema } from '../../http/pagination.js';
 import type { PeopleQuery, PersonSummary } from './schemas.js';
@@ -137,4 +137,15 @@ export async function setWhatsAppOptOut({ database, unit }: UnitContext, phones:
   const hasPhone = sql<boolean>`unit_id = ${unit.id} and phone = any(${phones})`;
   await database.updateTable('people').set({ whatsappOptOut: true }).where(hasPhone).execute();
   await database.updateTable('guardians').set({ whatsappOptOut: true }).where(hasPhone).execute();
+}
+
+/** The caller has checked that `payer` is the student, one of their guardians or a company. */
+export function setDefaultPayer(
+  context: UnitContext,
+  studentId: string,
+  payer: { id: string; kind: PayerKind },
+) {
+  if (payer.kind === 'company') return updatePersonRow(context, studentId, { companyPayerId: payer.id });
+  const guardianId = payer.kind === 'guardian' ? payer.id : null;
+  return updatePersonRow(context, studentId, { companyPayerId: null, guardianId });
 }

@@ -45,6 +45,8 @@ export const personSchema = contactSchema
     birthDate: z.string().nullable(),
     address: z.string().nullable(),
     notes: z.string().nullable(),
+    /** The default payer of a student's invoices. Null for a teacher. */
+    payerId: z.string().nullable(),
     guardianId: z.string().nullable(),
     guardianName: z.string().nullable(),
     guardian: z.union([guardianSchema, z.null()]),

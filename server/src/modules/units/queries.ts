@@ -13,8 +13,14 @@ export function getUnitSettings({ database, unit }: UnitContext) {
 }
 
 /** Reserves `count` consecutive numbers of a per-unit sequence and returns the first. */
-export async function reserveNumbers({ database, unit }: UnitContext, name: string, count = 1) {
-  const { value } = await database
+export async function reserveNumbers(context: UnitContext, name: string, count = 1) {
+  const { value } = await buildNumberReservation(context, name, count).executeTakeFirstOrThrow();
+  return value - count + 1;
+}
+
+/** The statement of `reserveNumbers`, for use as a CTE. Its `value` is the last number reserved. */
+export function buildNumberReservation({ database, unit }: UnitContext, name: string, count = 1) {
+  return database
     .insertInto('unitCounters')
     .values({ unitId: unit.id, name, value: count })
     .onConflict((conflict) =>
@@ -22,9 +28,7 @@ export async function reserveNumbers({ database, unit }: UnitContext, name: stri
         .columns(['unitId', 'name'])
         .doUpdateSet((row) => ({ value: row('unitCounters.value', '+', count) })),
     )
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value - count + 1;
+    .returning('value');
 }
 
 export async function updateSettingsRow({ database, unit }: UnitContext, values: Updateable<Settings>) {

@@ -9,6 +9,8 @@ export const createEnrolmentSchema = z.object({
   studentId: idSchema,
   startDate: dateSchema.optional(),
   discountPct: z.number().min(0).max(100).multipleOf(0.01).nullish(),
+  /** Pays this enrolment's invoices. Defaults to the student's payer. */
+  payerId: idSchema.nullish(),
   /** Copies to hand over with the enrolment. */
   materialIds: z.array(idSchema).max(20).optional(),
   expectedMaterialAmounts: expectedMaterialAmountsSchema,

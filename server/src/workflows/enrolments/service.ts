@@ -2,7 +2,11 @@ import type { UnitContext } from '../../context.js';
 import { getClass } from '../../modules/classes/index.js';
 import { queueDefaultContracts } from '../../modules/documents/index.js';
 import { enrolStudent, recordEnrolmentActivity, resolveStartDate } from '../../modules/enrolments/index.js';
-import { createTuitionInvoice, previewTuitionInvoice } from '../../modules/finance/index.js';
+import {
+  createTuitionInvoice,
+  getEligiblePayer,
+  previewTuitionInvoice,
+} from '../../modules/finance/index.js';
 import { issueMaterials } from '../../modules/inventory/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import type {
@@ -27,6 +31,7 @@ export async function createEnrolment(
   context: UnitContext,
   input: CreateEnrolmentInput,
 ): Promise<CreatedEnrolment> {
+  if (input.payerId) await getEligiblePayer(context, input.studentId, input.payerId);
   const enrolment = await enrolStudent(context, input);
   const { id: enrolmentId, studentId, className, startDate, discountPct } = enrolment;
   await recordEnrolmentActivity(context, 'enrolment_created', enrolment);

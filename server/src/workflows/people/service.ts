@@ -4,6 +4,7 @@ import {
   endPendingTransfers,
   findActiveStudentEnrolments,
 } from '../../modules/enrolments/index.js';
+import { moveOpenInvoices } from '../../modules/finance/index.js';
 import {
   createPersonRecord,
   deletePersonRecord,
@@ -59,6 +60,10 @@ export async function updatePerson(
   if (input.status === 'left' && person.status !== 'left') await applyDeparture(context, person);
   const updatedPerson = await updatePersonRecord(context, id, input);
   await renameAccounts(context, updatedPerson, input);
+  const { payerId } = updatedPerson;
+  if (payerId && person.payerId && payerId !== person.payerId) {
+    await moveOpenInvoices(context, { studentId: id, previousPayerId: person.payerId, payerId });
+  }
   return updatedPerson;
 }
 

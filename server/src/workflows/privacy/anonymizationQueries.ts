@@ -24,7 +24,13 @@ export async function clearUsers({ database }: UnitContext, userIds: string[], p
     where id = any(${userIds})`.execute(database);
 }
 
-export async function deleteGuardian({ database }: UnitContext, guardianId: string) {
+/** The guardian's payer stays under the pseudonym, because invoices and receipts refer to it. */
+export async function deleteGuardian({ database }: UnitContext, guardianId: string, pseudonym: string) {
+  await database
+    .updateTable('payers')
+    .set({ guardianId: null, name: pseudonym })
+    .where('id', '=', guardianId)
+    .execute();
   await database.deleteFrom('guardians').where('id', '=', guardianId).execute();
 }
 

@@ -55,7 +55,7 @@ export async function anonymizePerson(
   await clearPerson(context, personId, pseudonym);
   await clearUsers(context, subject.userIds, pseudonym);
   for (const userId of subject.userIds) await revokeAccess(context, userId);
-  if (soleGuardianId) await deleteGuardian(context, soleGuardianId);
+  if (soleGuardianId) await deleteGuardian(context, soleGuardianId, pseudonym);
   await deleteStudentDocuments(context, personId);
   await deleteMessagesAndTasks(context, subject, pseudonym);
   await renameInActivities(context, subject, pseudonym);

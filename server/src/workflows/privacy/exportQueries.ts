@@ -37,7 +37,16 @@ function createSectionQueries({
     invoices: sql`select * from invoices where student_id = ${personId} order by number`,
     invoiceItems: sql`select * from invoice_items where invoice_id in ${invoiceIds} order by invoice_id, position`,
     installments: sql`select * from installments where student_id = ${personId} order by due_date`,
-    payments: sql`select * from payments where installment_id in ${installmentIds} order by at`,
+    payments: sql`
+      select payments.*, receipts.number as receipt_number, method
+      from payments join receipts on receipts.id = receipt_id
+      where installment_id in ${installmentIds} order by payments.sequence`,
+    adjustments: sql`select * from adjustments where installment_id in ${installmentIds} order by sequence`,
+    payers: sql`select id, kind from payers where id = ${personId}`,
+    receipts: sql`select * from receipts where payer_id = ${personId} order by number`,
+    receiptCorrections: sql`
+      select * from receipt_corrections
+      where receipt_id in (select id from receipts where payer_id = ${personId}) order by sequence`,
     paymentAttempts: sql`select * from payment_attempts where installment_id in ${installmentIds}`,
     paymentNotices: sql`select * from payment_notices where installment_id in ${installmentIds}`,
     materials: sql`select title, format, number, status from materials where holder_student_id = ${personId}`,

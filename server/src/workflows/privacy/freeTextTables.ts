@@ -10,6 +10,11 @@ interface FreeTextTable {
 
 /** Text that can mention a person without referring to them, such as the name of a private class. */
 export const freeTextTables: Record<string, FreeTextTable> = {
+  adjustments: {
+    source: 'invoice',
+    columns: ['reason'],
+    ownerIds: sql`(select student_id from installments where installments.id = installment_id)`,
+  },
   assessments: { source: 'assessment', columns: ['title'] },
   classes: { source: 'class', columns: ['name'] },
   credit_transactions: { source: 'credit', columns: ['note'] },
@@ -30,11 +35,15 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   order_events: { source: 'order', columns: ['note'] },
   orders: { source: 'order', columns: ['note'] },
   outbound_messages: { source: 'message', columns: ['text'], ownerIds: sql`student_id, lead_id` },
-  payments: {
-    source: 'payment',
-    columns: ['reversal_reason'],
-    ownerIds: sql`(select student_id from installments where installments.id = installment_id)`,
-  },
+  payers: { source: 'payment', columns: ['contact_name'] },
   people: { source: 'person', columns: ['address', 'notes'], ownerIds: sql`id` },
+  receipt_corrections: {
+    source: 'payment',
+    columns: ['reason'],
+    ownerIds: sql`(select payer_id from receipts where receipts.id = receipt_id), (
+      select student_id from payments join installments on installments.id = installment_id
+      where payments.receipt_id = receipt_corrections.receipt_id order by payments.sequence limit 1)`,
+  },
+  receipts: { source: 'payment', columns: ['external_ref'], ownerIds: sql`payer_id` },
   tasks: { source: 'task', columns: ['title', 'note'], ownerIds: sql`student_id, lead_id` },
 };

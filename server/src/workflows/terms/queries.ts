@@ -74,6 +74,7 @@ export function findLatestEnrolments(context: UnitContext, classId: string) {
     .distinctOn('enrolments.studentId')
     .select([
       'enrolments.studentId',
+      'enrolments.payerId',
       'people.fullName',
       'people.archivedAt',
       sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),

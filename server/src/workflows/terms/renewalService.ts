@@ -13,7 +13,7 @@ import { assertNotArchived } from '../../modules/people/index.js';
 import { findLatestEnrolments } from './queries.js';
 import type { RenewalResult, RenewClassInput } from './schemas.js';
 
-/** Each student must have had an enrolment in the class, whose discount carries over. */
+/** Each student must have had an enrolment in the class, whose discount and payer carry over. */
 async function getRenewingStudents(
   context: UnitContext,
   classId: string,

@@ -14,7 +14,7 @@ import {
 } from '../amountDueQueries.js';
 import type { DelinquencyFilter, DelinquencyQuery } from './delinquencySchemas.js';
 
-const sortKeySchema = z.tuple([dateSchema, idSchema]);
+const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
 /**
  * The overdue installments in the caller's scope, with no columns selected. `today` comes from
@@ -37,44 +37,56 @@ export function selectOverdueInstallments(
   return query;
 }
 
+function selectContact(column: 'phone' | 'email') {
+  return sql<string | null>`coalesce(
+    ${sql.ref(`payers.${column}`)}, case when payers.kind <> 'company' then ${sql.ref(`people.${column}`)} end)`;
+}
+
+/** One row per student and payer. */
 export function findDelinquentStudents(context: RequestContext, filter: DelinquencyQuery, today: AsOfDate) {
   // The page is cut first, so that late fees are calculated for its students only.
   let page = selectOverdueInstallments(context, filter, today)
     .select([
       'studentId',
+      'payerId',
       sql<string>`min(due_date)`.as('oldestDueDate'),
       sql<number>`max(${today}::date - due_date)`.as('daysOverdue'),
       sql<string>`sum(${selectUnpaidAmount()})`.as('overdueAmount'),
       sql<string[]>`array_agg(id order by due_date, id)`.as('installmentIds'),
     ])
-    .groupBy('studentId')
+    .groupBy(['studentId', 'payerId'])
     .orderBy('oldestDueDate')
     .orderBy('studentId')
+    .orderBy('payerId')
     .limit(getPageLimit(filter));
   if (filter.cursor) {
-    const [oldestDueDate, studentId] = decodeCursor(filter.cursor, sortKeySchema);
-    page = page.having(sql<boolean>`(min(due_date), student_id) > (${oldestDueDate}, ${studentId})`);
+    const sortKey = decodeCursor(filter.cursor, sortKeySchema);
+    page = page.having(sql<boolean>`(min(due_date), student_id, payer_id) > (${sql.join(sortKey)})`);
   }
   return context.database
     .selectFrom(page.as('page'))
     .innerJoin('people', 'people.id', 'page.studentId')
     .innerJoin('units', 'units.id', 'people.unitId')
+    .innerJoin('payerProfiles as payers', 'payers.id', 'page.payerId')
     .leftJoin('guardians', 'guardians.id', 'people.guardianId')
     .selectAll('page')
-    .select((row) => [
+    .select([
       'people.fullName as studentName',
       'people.unitId',
       'units.name as unitName',
       'units.currency',
       'guardians.fullName as guardianName',
-      row.fn.coalesce('guardians.phone', 'people.phone').as('contactPhone'),
-      row.fn.coalesce('guardians.email', 'people.email').as('contactEmail'),
+      'payers.name as payerName',
+      'payers.kind as payerKind',
+      selectContact('phone').as('contactPhone'),
+      selectContact('email').as('contactEmail'),
       sql<string>`(select sum(${selectLateFee(today)}) from installments where id = any(page.installment_ids))`.as(
         'lateFee',
       ),
     ])
     .orderBy('page.oldestDueDate')
     .orderBy('page.studentId')
+    .orderBy('page.payerId')
     .execute();
 }
 

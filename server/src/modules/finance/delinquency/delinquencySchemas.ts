@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../../http/pagination.js';
 import { dateSchema, idSchema } from '../../../http/schemas.js';
+import { payerKindSchema } from '../payers/payerSchemas.js';
 
 /** `from` and `to` limit the due dates. The amounts are always as of today. */
 const delinquencyFilterSchema = z.object({
@@ -26,6 +27,10 @@ const delinquentStudentSchema = overdueAmountsSchema
   .extend({
     studentId: z.string(),
     studentName: z.string(),
+    /** A student whose overdue invoices have several payers is listed once for each. */
+    payerId: z.string(),
+    payerName: z.string(),
+    payerKind: payerKindSchema,
     unitId: z.string(),
     unitName: z.string(),
     oldestDueDate: z.string(),
@@ -33,7 +38,7 @@ const delinquentStudentSchema = overdueAmountsSchema
     /** The overdue installments, oldest first. */
     installmentIds: z.array(z.string()),
     guardianName: z.string().nullable(),
-    /** The guardian's, or else the student's. */
+    /** The payer's. A guardian without one falls back to the student's. */
     contactPhone: z.string().nullable(),
     contactEmail: z.string().nullable(),
   })

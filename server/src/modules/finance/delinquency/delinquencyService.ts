@@ -49,7 +49,11 @@ export async function getDelinquencyReport(
   ]);
   const students = rows.map((row) => ({ ...row, ...formatOverdueAmounts(row) }));
   return {
-    ...toPage(students, query.limit, (student) => [student.oldestDueDate, student.studentId]),
+    ...toPage(students, query.limit, (student) => [
+      student.oldestDueDate,
+      student.studentId,
+      student.payerId,
+    ]),
     totals: totals.map((row) => ({ ...row, ...formatOverdueAmounts(row) })),
   };
 }

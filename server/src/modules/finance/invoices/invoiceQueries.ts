@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { matchStudentScope, matchUnitScope } from '../../../access/scope.js';
+import { matchInvoiceScope, matchUnitScope } from '../../../access/scope.js';
 import type { Context, RequestContext, UnitContext } from '../../../context.js';
+import type { PayerKind } from '../../../database/schema.generated.js';
 import { matchSearch } from '../../../database/search.js';
 import { decodeCursor } from '../../../http/pagination.js';
 import { idSchema, instantSchema } from '../../../http/schemas.js';
 import { matchOverdue, selectLateFee, selectUnpaidAmount, type AsOfDate } from '../amountDueQueries.js';
+import { selectRemainder } from '../payments/paymentQueries.js';
 import type { InvoiceFilter, InvoiceQuery } from './invoiceSchemas.js';
 
 const sortKeySchema = z.tuple([instantSchema, z.int32(), idSchema]);
@@ -17,6 +19,10 @@ function selectInvoiceRows({ database }: Context) {
     .innerJoin('units', 'units.id', 'invoices.unitId')
     .selectAll('invoices')
     .select(['people.fullName as studentName', 'units.currency', 'units.timeZone'])
+    .select([
+      sql<string>`(select name from payer_profiles where id = invoices.payer_id)`.as('payerName'),
+      sql<PayerKind>`(select kind from payers where id = invoices.payer_id)`.as('payerKind'),
+    ])
     .select(
       sql<string | null>`(
         select id from invoices as replacement where replacement.renegotiated_from_invoice_id = invoices.id
@@ -27,7 +33,7 @@ function selectInvoiceRows({ database }: Context) {
 export function findInvoice(context: UnitContext, id: string) {
   return selectInvoiceRows(context)
     .where('invoices.unitId', '=', context.unit.id)
-    .where(matchStudentScope(context, 'invoices.studentId'))
+    .where(matchInvoiceScope(context, 'invoices'))
     .where('invoices.id', '=', id)
     .executeTakeFirst();
 }
@@ -52,8 +58,9 @@ function matchOverdueInvoice(today: AsOfDate) {
 function matchVisibleInvoices(context: RequestContext, filter: InvoiceFilter, today: AsOfDate) {
   const conditions = [
     matchUnitScope(context, 'invoices.unitId'),
-    matchStudentScope(context, 'invoices.studentId'),
+    matchInvoiceScope(context, 'invoices'),
     filter.studentId && sql`invoices.student_id = ${filter.studentId}`,
+    filter.payerId && sql`invoices.payer_id = ${filter.payerId}`,
     filter.enrolmentId && sql`invoices.enrolment_id = ${filter.enrolmentId}`,
     filter.status && sql`invoices.status = ${filter.status}`,
     filter.overdue === true && matchOverdueInvoice(today),
@@ -136,8 +143,7 @@ export function findInstallments({ database }: Context, invoiceIds: string[], to
       ),
       sql<string | null>`(
         select id from payments
-        where installment_id = installments.id and reverses_payment_id is null
-          and not exists (select from payments as reversal where reversal.reverses_payment_id = payments.id)
+        where installment_id = installments.id and ${selectRemainder('amount')} > 0
         order by sequence desc limit 1
       )`.as('lastPaymentId'),
     ])

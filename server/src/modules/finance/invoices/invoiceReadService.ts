@@ -5,7 +5,10 @@ import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { getUnitDate } from '../../../values/dates.js';
 import { formatAmount, sumAmounts } from '../../../values/money.js';
+import { findInvoiceAdjustments } from '../adjustments/adjustmentQueries.js';
+import type { Adjustment } from '../adjustments/adjustmentSchemas.js';
 import type { AsOfDate } from '../amountDueQueries.js';
+import { isStaffActor } from '../financeAccess.js';
 import { listInvoicePayments } from '../payments/paymentReadService.js';
 import {
   countInvoices,
@@ -61,8 +64,18 @@ async function loadInvoices(context: UnitContext, rows: InvoiceRow[], today: AsO
     const formatSum = (amounts: string[]): string => formatAmount(sumAmounts(amounts), row.currency);
     const installments = installmentRows.filter(({ invoiceId }) => invoiceId === row.id);
     const overdueInstallments = installments.filter(({ daysOverdue }) => daysOverdue > 0);
+    const items = itemRows
+      .filter(({ invoiceId }) => invoiceId === row.id)
+      .map((item) => ({
+        ...item,
+        unitPrice: formatAmount(item.unitPrice, row.currency),
+        amount: formatAmount(new Big(item.unitPrice).times(item.quantity), row.currency),
+      }));
+    const issuedTotal = sumAmounts(items.map(({ amount }) => amount)).minus(row.discount);
     return {
       ...row,
+      items,
+      adjustedAmount: formatAmount(issuedTotal.minus(row.total), row.currency),
       issuedOn: getUnitDate(row.createdAt, row.timeZone),
       discount: formatAmount(row.discount, row.currency),
       paidAmount: formatSum(installments.map(({ paidAmount }) => paidAmount)),
@@ -70,15 +83,14 @@ async function loadInvoices(context: UnitContext, rows: InvoiceRow[], today: AsO
       lateFee: formatSum(installments.map(({ lateFee }) => lateFee)),
       amountDue: formatSum(installments.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee])),
       installments: installments.map((installment) => toInstallment(installment, row)),
-      items: itemRows
-        .filter(({ invoiceId }) => invoiceId === row.id)
-        .map((item) => ({
-          ...item,
-          unitPrice: formatAmount(item.unitPrice, row.currency),
-          amount: formatAmount(new Big(item.unitPrice).times(item.quantity), row.currency),
-        })),
     };
   });
+}
+
+async function listInvoiceAdjustments(context: UnitContext, invoiceId: string): Promise<Adjustment[]> {
+  const adjustments = await findInvoiceAdjustments(context, invoiceId);
+  if (isStaffActor(context)) return adjustments;
+  return adjustments.map((adjustment) => ({ ...adjustment, reason: null, recordedByName: null }));
 }
 
 /** Throws 404 when the invoice is outside the actor's scope. */
@@ -86,7 +98,11 @@ export async function getInvoice(context: UnitContext, id: string): Promise<Invo
   const row = await findInvoice(context, id);
   const [invoice] = row ? await loadInvoices(context, [row], context.today) : [];
   if (!invoice) throw new NotFoundError('invoice', id);
-  return { ...invoice, payments: await listInvoicePayments(context, id) };
+  return {
+    ...invoice,
+    payments: await listInvoicePayments(context, id),
+    adjustments: await listInvoiceAdjustments(context, id),
+  };
 }
 
 export async function listInvoices(context: RequestContext, query: InvoiceQuery): Promise<Page<Invoice>> {

@@ -15,14 +15,8 @@ import {
   uninvoicedEnrolmentSchema,
   updateInstallmentSchema,
 } from './invoiceSchemas.js';
-import {
-  cancelInvoice,
-  changeDueDate,
-  createInvoice,
-  previewInvoice,
-  previewRenegotiation,
-  renegotiateInvoice,
-} from './invoiceService.js';
+import { cancelInvoice, changeDueDate, createInvoice, previewInvoice } from './invoiceService.js';
+import { previewRenegotiation, renegotiateInvoice } from './renegotiationService.js';
 import { listUninvoicedEnrolments } from './tuitionService.js';
 
 export const invoiceRoutes = [
@@ -92,7 +86,7 @@ export const invoiceRoutes = [
     operationId: 'previewRenegotiation',
     method: 'post',
     path: '/invoices/{id}/renegotiation-preview',
-    permission: 'debts.reduce',
+    permission: 'invoices.manage',
     body: renegotiationSchema,
     response: invoicePlanSchema,
     transaction: false,
@@ -102,7 +96,7 @@ export const invoiceRoutes = [
     operationId: 'renegotiateInvoice',
     method: 'post',
     path: '/invoices/{id}/renegotiate',
-    permission: 'debts.reduce',
+    permission: 'invoices.manage',
     body: renegotiateInvoiceSchema,
     response: invoiceDetailSchema,
     status: 201,
@@ -112,7 +106,7 @@ export const invoiceRoutes = [
     operationId: 'changeDueDate',
     method: 'patch',
     path: '/installments/{id}',
-    permission: 'debts.reduce',
+    permission: 'invoices.manage',
     body: updateInstallmentSchema,
     response: invoiceDetailSchema,
     handler: (context, { params, body }) => changeDueDate(context, params.id, body.dueDate),

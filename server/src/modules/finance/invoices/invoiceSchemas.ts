@@ -9,6 +9,8 @@ import {
   idSchema,
   searchSchema,
 } from '../../../http/schemas.js';
+import { adjustmentSchema } from '../adjustments/adjustmentSchemas.js';
+import { payerKindSchema } from '../payers/payerSchemas.js';
 import { paymentMethodSchema, paymentSchema } from '../payments/paymentSchemas.js';
 
 const invoiceKindSchema = z.enum(['tuition', 'material', 'other']).meta({ id: 'InvoiceKind' });
@@ -55,11 +57,16 @@ export const invoiceSchema = z
     number: z.number(),
     studentId: z.string(),
     studentName: z.string(),
+    payerId: z.string(),
+    payerName: z.string(),
+    payerKind: payerKindSchema,
     enrolmentId: z.string().nullable(),
     kind: invoiceKindSchema,
     status: invoiceStatusSchema,
     currency: z.string(),
     discount: z.string(),
+    /** What adjustments and forgiving refunds have taken off the total. */
+    adjustedAmount: z.string(),
     total: z.string(),
     paidAmount: z.string(),
     /** The unpaid principal of the overdue installments. */
@@ -78,7 +85,11 @@ export const invoiceSchema = z
 export type Invoice = z.infer<typeof invoiceSchema>;
 
 export const invoiceDetailSchema = z
-  .object({ ...invoiceSchema.shape, payments: z.array(paymentSchema) })
+  .object({
+    ...invoiceSchema.shape,
+    payments: z.array(paymentSchema),
+    adjustments: z.array(adjustmentSchema),
+  })
   .meta({ id: 'InvoiceDetail' });
 export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
 
@@ -111,14 +122,15 @@ export type PreviewInvoiceInput = z.infer<typeof previewInvoiceSchema>;
 export const createInvoiceSchema = invoiceTermsSchema.extend({
   studentId: idSchema,
   enrolmentId: idSchema.nullish(),
+  /** Defaults to the enrolment's payer, else the student's. */
+  payerId: idSchema.nullish(),
   kind: invoiceKindSchema,
   items: z.array(invoiceItemInputSchema).min(1).max(50),
 });
 
-/** The links to materials and to a renegotiated invoice are set by services, never by a request. */
+/** An item's link to a material is set by services, never by a request. */
 export interface CreateInvoiceInput extends z.infer<typeof createInvoiceSchema> {
   items: InvoiceItemInput[];
-  renegotiatedFromInvoiceId?: string;
 }
 
 export const invoicePlanSchema = z
@@ -163,6 +175,7 @@ export const updateInstallmentSchema = z.object({ dueDate: dateSchema });
 
 export const invoiceFilterSchema = z.object({
   studentId: idSchema.optional(),
+  payerId: idSchema.optional(),
   enrolmentId: idSchema.optional(),
   status: invoiceStatusSchema.optional(),
   overdue: booleanQuerySchema.optional(),

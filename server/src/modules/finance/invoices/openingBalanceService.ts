@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { UnitContext } from '../../../context.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { buildInvoicePlan } from './invoicePlan.js';
-import { findOpeningBalances, insertInvoices, type NewInvoice } from './invoiceWriteQueries.js';
+import { issueInvoices } from './invoiceService.js';
+import { findOpeningBalances, type NewInvoice } from './invoiceWriteQueries.js';
 
 // An invoice takes several kilobytes of memory until it is inserted.
 const BATCH_SIZE = 1_000;
@@ -43,7 +44,7 @@ export async function createOpeningBalanceInvoices(
   const newBalances = await filterNewOpeningBalances(context, balances);
   for (let index = 0; index < newBalances.length; index += BATCH_SIZE) {
     const batch = newBalances.slice(index, index + BATCH_SIZE);
-    await insertInvoices(
+    await issueInvoices(
       context,
       batch.map((balance) => buildInvoice(context, balance)),
     );

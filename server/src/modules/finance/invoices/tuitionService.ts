@@ -6,8 +6,8 @@ import { getPerson } from '../../people/index.js';
 import { getUnitSettings } from '../../units/index.js';
 import { buildInvoicePlan, calculateDiscount, getNextDueDate } from './invoicePlan.js';
 import type { InvoiceDetail, TuitionPreview, UninvoicedEnrolment } from './invoiceSchemas.js';
-import { createInvoice } from './invoiceService.js';
-import { insertInvoices, type NewInvoice } from './invoiceWriteQueries.js';
+import { createInvoice, issueInvoices } from './invoiceService.js';
+import type { NewInvoice } from './invoiceWriteQueries.js';
 import { findUninvoicedEnrolments } from './tuitionQueries.js';
 
 export interface TuitionTerms {
@@ -91,7 +91,7 @@ export async function createTuitionInvoices(
     const items = [{ description: className, quantity: 1, unitPrice: plan.subtotal }];
     return [{ ...plan, id: randomUUID(), kind: 'tuition', enrolmentId, studentId, items }];
   });
-  if (invoices.length > 0) await insertInvoices(context, invoices);
+  if (invoices.length > 0) await issueInvoices(context, invoices);
   return invoices.length;
 }
 

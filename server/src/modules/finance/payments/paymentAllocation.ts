@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sumAmounts } from '../../../values/money.js';
+import { capAmount, sumAmounts } from '../../../values/money.js';
 
 interface Debt {
   unpaidAmount: string;
@@ -12,10 +12,6 @@ export interface Allocation<TDebt> {
   lateFee: Big;
   /** The part of the fee that is not received although the installment becomes paid. */
   waivedLateFee: Big;
-}
-
-function capAmount(amount: Big, maximum: Big | string): Big {
-  return amount.lt(maximum) ? amount : new Big(maximum);
 }
 
 /**

@@ -1,15 +1,13 @@
 import { defineRoute, fileResponseSchema } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
-import { getPaymentTotals, listPayments } from './paymentReadService.js';
+import { correctionReasonSchema } from '../receipts/receiptSchemas.js';
+import { listPayments } from './paymentReadService.js';
 import {
-  paymentFilterSchema,
   paymentPreviewSchema,
   paymentQuerySchema,
   paymentSchema,
-  paymentTotalsSchema,
   previewPaymentSchema,
   recordPaymentSchema,
-  reversePaymentSchema,
 } from './paymentSchemas.js';
 import { previewPayment, recordPayment, reversePayment } from './paymentService.js';
 import { renderReceipt } from './receiptService.js';
@@ -46,20 +44,11 @@ export const paymentRoutes = [
     handler: (context, { query }) => listPayments(context, query),
   }),
   defineRoute({
-    operationId: 'getPaymentTotals',
-    method: 'get',
-    path: '/payments/totals',
-    permission: 'revenue.read',
-    query: paymentFilterSchema,
-    response: paymentTotalsSchema,
-    handler: (context, { query }) => getPaymentTotals(context, query.date),
-  }),
-  defineRoute({
     operationId: 'reversePayment',
     method: 'post',
     path: '/payments/{id}/reverse',
     permission: 'payments.refund',
-    body: reversePaymentSchema,
+    body: correctionReasonSchema,
     response: paymentSchema,
     status: 201,
     handler: (context, { params, body }) => reversePayment(context, params.id, body.reason),

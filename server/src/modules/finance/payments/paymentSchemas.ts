@@ -1,34 +1,42 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../../http/pagination.js';
-import {
-  amountSchema,
-  createOptionalTextSchema,
-  createTextSchema,
-  dateSchema,
-  idSchema,
-} from '../../../http/schemas.js';
+import { amountSchema, createOptionalTextSchema, dateSchema, idSchema } from '../../../http/schemas.js';
 
 export const paymentMethodSchema = z
-  .enum(['cash', 'transfer', 'card', 'online'])
+  .enum(['cash', 'pix', 'transfer', 'card', 'online'])
   .meta({ id: 'PaymentMethod' });
+
+export const correctionKindSchema = z.enum(['void', 'refund', 'reversal']).meta({ id: 'CorrectionKind' });
 
 export const paymentSchema = z
   .object({
     id: z.string(),
+    receiptId: z.string(),
     installmentId: z.string(),
     installmentNumber: z.number(),
+    installmentCount: z.number(),
+    description: z.string(),
+    dueDate: z.string(),
     invoiceId: z.string(),
     invoiceNumber: z.number(),
     studentId: z.string(),
     studentName: z.string(),
     currency: z.string(),
-    /** All money received, lateFeeAmount included. Negative for a reversal. */
+    /** The receipt's money that went to this installment, lateFeeAmount included. Negative when taken back. */
     amount: z.string(),
     lateFeeAmount: z.string(),
+    /** `amount` less the negative payments that refer to this one. */
+    remainingAmount: z.string(),
+    /** Whether the installment was selected, took the receipt's excess, or took its credit later. */
+    source: z.enum(['selected', 'excess', 'credit']).meta({ id: 'PaymentSource' }),
+    /** What made a negative payment. Null when its amount returned to credit. */
+    correctionKind: z.union([correctionKindSchema, z.null()]),
     method: paymentMethodSchema,
     receivedOn: z.string(),
+    /** Null on a negative payment. */
     receiptNumber: z.number().nullable(),
     reversesPaymentId: z.string().nullable(),
+    /** True when remainingAmount is zero. */
     isReversed: z.boolean(),
     at: z.date(),
     // The fields below are null for students and guardians.
@@ -92,32 +100,8 @@ export const paymentPreviewSchema = z
   .meta({ id: 'PaymentPreview' });
 export type PaymentPreview = z.infer<typeof paymentPreviewSchema>;
 
-export const reversePaymentSchema = z.object({ reason: createTextSchema(300) });
-
 /** `date` is the payments' receivedOn, and defaults to today. */
 export const paymentFilterSchema = z.object({ date: dateSchema.optional() });
 
 export const paymentQuerySchema = pageQuerySchema.extend(paymentFilterSchema.shape);
 export type PaymentQuery = z.infer<typeof paymentQuerySchema>;
-
-/** Amounts are net of reversals, and paymentCount counts neither reversals nor reversed payments. */
-const paymentSubtotalSchema = z.object({ amount: z.string(), paymentCount: z.number() });
-const methodSubtotalSchema = paymentSubtotalSchema.extend({ method: paymentMethodSchema });
-
-export const paymentTotalsSchema = paymentSubtotalSchema
-  .extend({
-    date: z.string(),
-    today: z.string(),
-    currency: z.string(),
-    byMethod: z.array(methodSubtotalSchema),
-    /** A null userId groups the payments that no staff member took. */
-    byStaffMember: z.array(
-      paymentSubtotalSchema.extend({
-        userId: z.string().nullable(),
-        name: z.string().nullable(),
-        byMethod: z.array(methodSubtotalSchema),
-      }),
-    ),
-  })
-  .meta({ id: 'PaymentTotals' });
-export type PaymentTotals = z.infer<typeof paymentTotalsSchema>;

@@ -1,28 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
-import { toInstant } from '../../../values/dates.js';
-import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
-import { getUnitSettings, reserveNumbers } from '../../units/index.js';
-import { invoiceReversedPayment } from '../invoices/invoiceService.js';
-import { lockInstallmentInvoices, updateInvoiceStatuses } from '../invoices/invoiceWriteQueries.js';
-import { recordInvoiceActivity } from '../notifications.js';
-import { allocatePayment, type Allocation } from './paymentAllocation.js';
-import { findDebts, findStudentDebts, insertPayments, type DebtRow } from './paymentQueries.js';
-import { getPayment, isStaffActor, toPayment } from './paymentReadService.js';
+import { formatAmount } from '../../../values/money.js';
+import { getUnitSettings } from '../../units/index.js';
+import { lockInstallmentPayer } from '../payers/payerQueries.js';
+import { correctReceipt } from '../receipts/correctionService.js';
+import { buildReceiptPlan, resolveReceivedOn, type ReceiptPlan } from '../receipts/receiptPlan.js';
+import { writeReceipt } from '../receipts/receiptWriteService.js';
+import { findDebts, findStudentDebts, type DebtRow } from './debtQueries.js';
+import { findLatestNegative } from './paymentQueries.js';
+import { getPayment, toPayment } from './paymentReadService.js';
 import type { Payment, PaymentPreview, PreviewPaymentInput, RecordPaymentInput } from './paymentSchemas.js';
-
-interface PaymentPlan {
-  receivedOn: string;
-  /** The selected installments, oldest first. */
-  debts: DebtRow[];
-  oldestDebt: DebtRow;
-  amount: Big;
-  amountDue: Big;
-  allocations: Allocation<DebtRow>[];
-  waivedLateFee: Big;
-}
 
 function assertPayable({ installmentId, invoiceId, cancelled, outstanding }: DebtRow): void {
   if (cancelled) throw new ConflictError('invoice_cancelled', `invoice ${invoiceId} is cancelled`);
@@ -33,30 +20,25 @@ async function planPayment(
   context: UnitContext,
   installmentId: string,
   input: PreviewPaymentInput,
-): Promise<PaymentPlan> {
-  const receivedOn = input.receivedOn ?? context.today;
-  if (receivedOn > context.today) {
-    throw new InvalidFieldError('receivedOn', 'future_date', `receivedOn ${receivedOn} is after today`);
-  }
+): Promise<{ oldestDebt: DebtRow; plan: ReceiptPlan }> {
+  const receivedOn = resolveReceivedOn(context, input.receivedOn);
   const installmentIds = [...new Set([installmentId, ...(input.additionalInstallmentIds ?? [])])];
   const debts = await findDebts(context, installmentIds, receivedOn);
   const [oldestDebt] = debts;
   if (!oldestDebt || debts.length < installmentIds.length) {
     throw new NotFoundError('installment', installmentIds.join(' or '));
   }
-  if (debts.some(({ studentId }) => studentId !== oldestDebt.studentId)) {
+  if (debts.some((debt) => debt.studentId !== oldestDebt.studentId || debt.payerId !== oldestDebt.payerId)) {
     const field = 'additionalInstallmentIds';
-    throw new InvalidFieldError(field, 'invalid', `${field} must belong to the student of ${installmentId}`);
+    throw new InvalidFieldError(
+      field,
+      'invalid',
+      `${field} must have the student and payer of ${installmentId}`,
+    );
   }
   debts.forEach(assertPayable);
-
-  const amountDue = sumAmounts(debts.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee]));
-  const amount = input.amount
-    ? parsePositiveAmount(input.amount, context.unit.currency, 'amount')
-    : amountDue;
-  const allocations = allocatePayment(amount, debts);
-  const waivedLateFee = sumAmounts(allocations.map((allocation) => allocation.waivedLateFee));
-  return { receivedOn, debts, oldestDebt, amount, amountDue, allocations, waivedLateFee };
+  const terms = { receivedOn, amount: input.amount, selectedDebts: debts, otherDebts: [] };
+  return { oldestDebt, plan: buildReceiptPlan(terms, context.unit.currency) };
 }
 
 /** What the installments owe on `receivedOn`, and what paying `amount` would waive and leave. */
@@ -66,109 +48,60 @@ export async function previewPayment(
   input: PreviewPaymentInput = {},
 ): Promise<PaymentPreview> {
   const { currency } = context.unit;
-  const plan = await planPayment(context, installmentId, input);
+  const { oldestDebt, plan } = await planPayment(context, installmentId, input);
   const { lateFeePct } = await getUnitSettings(context);
-  const studentDebts = await findStudentDebts(context, plan.oldestDebt.studentId, plan.receivedOn);
-  const lateFee = sumAmounts(plan.debts.map((debt) => debt.lateFee));
-  const remainingAmount = plan.amountDue.minus(plan.amount).minus(plan.waivedLateFee);
+  const studentDebts = await findStudentDebts(context, oldestDebt.studentId, plan.receivedOn);
   return {
-    studentName: plan.oldestDebt.studentName,
+    studentName: oldestDebt.studentName,
     currency,
     today: context.today,
     lateFeePct: lateFeePct === null ? null : Number(lateFeePct),
-    installments: studentDebts.map((debt) => ({
-      ...debt,
-      id: debt.installmentId,
-      number: debt.installmentNumber,
-      isSelected: plan.debts.some((selectedDebt) => selectedDebt.installmentId === debt.installmentId),
-    })),
-    unpaidAmount: formatAmount(plan.amountDue.minus(lateFee), currency),
-    lateFee: formatAmount(lateFee, currency),
+    installments: studentDebts
+      .filter(({ payerId }) => payerId === oldestDebt.payerId)
+      .map((debt) => ({
+        ...debt,
+        id: debt.installmentId,
+        number: debt.installmentNumber,
+        isSelected: plan.selectedDebts.some((selected) => selected.installmentId === debt.installmentId),
+      })),
+    unpaidAmount: formatAmount(plan.amountDue.minus(plan.lateFee), currency),
+    lateFee: formatAmount(plan.lateFee, currency),
     amountDue: formatAmount(plan.amountDue, currency),
     waivedLateFee: formatAmount(plan.waivedLateFee, currency),
-    remainingAmount: formatAmount(remainingAmount.gt(0) ? remainingAmount : '0', currency),
+    remainingAmount: formatAmount(plan.remainingAmount, currency),
   };
 }
 
-async function recordPaymentActivity(context: UnitContext, plan: PaymentPlan, method: string): Promise<void> {
-  const { currency } = context.unit;
-  const amount = formatAmount(plan.amount, currency);
-  if (plan.waivedLateFee.gt(0)) {
-    const parameters = { amount: formatAmount(plan.waivedLateFee, currency) };
-    await recordInvoiceActivity(context, 'late_fee_waived', plan.oldestDebt, parameters);
-  }
-  const installments = plan.allocations.map(({ installment }) => installment);
-  await recordInvoiceActivity(context, 'payment_recorded', plan.oldestDebt, { amount, method }, installments);
-}
-
 /**
- * Records one payment per installment that `amount` reaches, under one receipt number, and returns the
- * oldest installment's. It must run in a transaction. The actor may be staff, a portal user or null.
+ * Records a receipt from the installments' payer that allows no excess, and returns the oldest installment's
+ * payment. It must run in a transaction.
  */
 export async function recordPayment(
   context: UnitContext,
   installmentId: string,
   input: RecordPaymentInput,
 ): Promise<Payment> {
-  const { currency, timeZone } = context.unit;
-  const installmentIds = [installmentId, ...(input.additionalInstallmentIds ?? [])];
-  // The amounts due are read after the lock, so a concurrent payment is either seen or waits.
-  const invoiceIds = (await lockInstallmentInvoices(context, installmentIds)).map(({ id }) => id);
-  const plan = await planPayment(context, installmentId, input);
+  // The amounts due are read after the lock, so a concurrent receipt is either seen or waits.
+  const payer = await lockInstallmentPayer(context, installmentId);
+  if (!payer) throw new NotFoundError('installment', installmentId);
+  const { plan } = await planPayment(context, installmentId, input);
   if (plan.amount.gt(plan.amountDue)) {
+    const { currency } = context.unit;
     const amountDue = formatAmount(plan.amountDue, currency);
     const message = `amount ${input.amount} exceeds amountDue ${amountDue}`;
     throw new ConflictError('payment_exceeds_amount_due', message, { amountDue, currency });
   }
-
-  const { receivedOn, oldestDebt } = plan;
-  const staffMember = isStaffActor(context) ? context.actor : null;
-  await recordPaymentActivity(context, plan, input.method);
-  // The unit's counter stays locked until the commit, so it is taken as late as possible.
-  const receiptNumber = await reserveNumbers(context, 'receipt');
-  const payments = await insertPayments(
-    context,
-    plan.allocations.map(({ installment, principal, lateFee }) => ({
-      installmentId: installment.installmentId,
-      amount: formatAmount(principal.plus(lateFee), currency),
-      lateFeeAmount: formatAmount(lateFee, currency),
-      method: input.method,
-      externalRef: input.externalRef,
-      recordedByUserId: staffMember?.userId,
-      receivedOn,
-      receiptNumber,
-    })),
-    receivedOn === context.today ? context.now : toInstant(receivedOn, '12:00', timeZone),
-  );
-  await updateInvoiceStatuses(context, invoiceIds);
-
-  const payment = payments.find((row) => row.installmentId === oldestDebt.installmentId);
-  if (!payment) throw new Error(`no payment was allocated to installment ${oldestDebt.installmentId}`);
-  const recordedByName = staffMember?.displayName ?? null;
-  return toPayment(context, { ...oldestDebt, ...payment, recordedByName, isReversed: false });
+  const [payment] = (await writeReceipt(context, payer, plan, input)).payments;
+  if (!payment) throw new Error(`no payment was allocated to installment ${installmentId}`);
+  return payment;
 }
 
-/** Records the payment's negative, dated today, and returns it. */
+/** Reverses the whole receipt of the payment, and returns this payment's negative. */
 export async function reversePayment(context: UnitContext, id: string, reason: string): Promise<Payment> {
-  const { currency } = context.unit;
   const payment = await getPayment(context, id);
   if (payment.isReversed || payment.reversesPaymentId) {
     throw new ConflictError('payment_not_reversible', `payment ${id} is reversed or is a reversal`);
   }
-  const reversal = {
-    id: randomUUID(),
-    installmentId: payment.installmentId,
-    amount: formatAmount(new Big(payment.amount).neg(), currency),
-    lateFeeAmount: formatAmount(new Big(payment.lateFeeAmount).neg(), currency),
-    method: payment.method,
-    receivedOn: context.today,
-    recordedByUserId: context.actor.userId,
-    reversesPaymentId: id,
-    reversalReason: reason,
-  };
-  await insertPayments(context, [reversal], null);
-  await updateInvoiceStatuses(context, [payment.invoiceId]);
-  await recordInvoiceActivity(context, 'payment_reversed', payment, { amount: payment.amount }, [payment]);
-  await invoiceReversedPayment(context, payment);
-  return getPayment(context, reversal.id);
+  await correctReceipt(context, payment.receiptId, { kind: 'reversal', reason });
+  return toPayment(context, await findLatestNegative(context, id));
 }

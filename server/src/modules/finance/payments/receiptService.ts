@@ -6,10 +6,11 @@ import type { PdfBlock, PdfTable } from '../../../pdf/definition.js';
 import { renderUnitPdf } from '../../../pdf/renderUnitPdf.js';
 import { formatDate } from '../../../values/dates.js';
 import { formatCurrency, sumAmounts } from '../../../values/money.js';
-import { findReceiptLines, type ReceiptLine } from './paymentQueries.js';
+import { isApplied } from './paymentDeduction.js';
+import { findReceiptPayments, type PaymentRow } from './paymentQueries.js';
 import { getPayment } from './paymentReadService.js';
 
-function createLinesTable({ unit }: UnitContext, lines: ReceiptLine[], total: string): PdfTable {
+function createLinesTable({ unit }: UnitContext, lines: PaymentRow[], total: string): PdfTable {
   const { currency, language } = unit;
   const t = getTranslator(language, 'finance', 'receipt');
   return {
@@ -23,7 +24,7 @@ function createLinesTable({ unit }: UnitContext, lines: ReceiptLine[], total: st
       { header: t('amount'), weight: 1.5, align: 'right' },
     ],
     rows: lines.map((line) => [
-      line.isReversed ? `${line.description} (${t('reversed')})` : line.description,
+      isApplied(line) ? line.description : `${line.description} (${t('reversed')})`,
       String(line.invoiceNumber),
       `${line.installmentNumber}/${line.installmentCount}`,
       formatDate(line.dueDate, language, 'short'),
@@ -38,11 +39,15 @@ function createLinesTable({ unit }: UnitContext, lines: ReceiptLine[], total: st
 export async function renderReceipt(context: UnitContext, paymentId: string): Promise<FileResponse> {
   const { currency, language } = context.unit;
   const t = getTranslator(language, 'finance', 'receipt');
-  const { receiptNumber, studentName, receivedOn, method } = await getPayment(context, paymentId);
+  const { receiptId, receiptNumber, studentName, receivedOn, method } = await getPayment(context, paymentId);
   if (receiptNumber === null) throw new NotFoundError('receipt', paymentId);
-  const lines = await findReceiptLines(context, receiptNumber);
-  const validLines = lines.filter((line) => !line.isReversed);
-  const total = formatCurrency(sumAmounts(validLines.map((line) => line.amount)), currency, language);
+  const lines = await findReceiptPayments(context, receiptId);
+  const validLines = lines.filter(isApplied);
+  const total = formatCurrency(
+    sumAmounts(validLines.map((line) => line.remainingAmount)),
+    currency,
+    language,
+  );
 
   const blocks: PdfBlock[] = [
     { type: 'paragraph', style: 'display', text: total },

@@ -12,16 +12,11 @@ const EXPECTED_MONTH_COUNT = 6;
 export function findCashFlows(context: RequestContext, period: Period) {
   const { database } = context;
   const revenues = database
-    .selectFrom('payments')
-    .select([
-      'unitId',
-      'receivedOn as date',
-      sql<string>`sum(amount)`.as('revenue'),
-      sql<string>`0`.as('expense'),
-    ])
+    .selectFrom('revenueEntries')
+    .select(['unitId', 'date', sql<string>`sum(amount)`.as('revenue'), sql<string>`0`.as('expense')])
     .where(matchUnitScope(context, 'unitId'))
-    .where(matchPeriod(sql.ref('receivedOn'), period))
-    .groupBy(['unitId', 'receivedOn']);
+    .where(matchPeriod(sql.ref('date'), period))
+    .groupBy(['unitId', 'date']);
   const expenses = database
     .selectFrom('expenses')
     .select(['unitId', 'date', sql<string>`0`.as('revenue'), 'amount as expense'])

@@ -1,0 +1,47 @@
+import { sql, type Insertable } from 'kysely';
+import type { UnitContext } from '../../../context.js';
+import type { Adjustments } from '../../../database/schema.generated.js';
+import { getStaffUser } from '../financeAccess.js';
+
+type NewAdjustment = Pick<
+  Insertable<Adjustments>,
+  'installmentId' | 'kind' | 'amount' | 'reason' | 'correctionId'
+>;
+
+export async function insertAdjustments(context: UnitContext, adjustments: NewAdjustment[]) {
+  if (adjustments.length === 0) return;
+  const { database, unit, now, today } = context;
+  const origin = {
+    unitId: unit.id,
+    at: now,
+    adjustedOn: today,
+    recordedByUserId: getStaffUser(context)?.userId,
+  };
+  await database
+    .insertInto('adjustments')
+    .values(adjustments.map((adjustment) => ({ ...adjustment, ...origin })))
+    .execute();
+}
+
+/** Newest first. The caller has checked that the actor may see the invoice. */
+export function findInvoiceAdjustments({ database }: UnitContext, invoiceId: string) {
+  return database
+    .selectFrom('adjustments')
+    .innerJoin('installments', 'installments.id', 'adjustments.installmentId')
+    .leftJoin('receiptCorrections as corrections', 'corrections.id', 'adjustments.correctionId')
+    .leftJoin('users', 'users.id', 'adjustments.recordedByUserId')
+    .select([
+      'adjustments.id',
+      'adjustments.installmentId',
+      'adjustments.kind',
+      'adjustments.amount',
+      'adjustments.adjustedOn',
+      'adjustments.at',
+      'installments.number as installmentNumber',
+      'users.displayName as recordedByName',
+      sql<string | null>`coalesce(adjustments.reason, corrections.reason)`.as('reason'),
+    ])
+    .where('installments.invoiceId', '=', invoiceId)
+    .orderBy('adjustments.sequence', 'desc')
+    .execute();
+}

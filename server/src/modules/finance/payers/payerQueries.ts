@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+import { matchPayerScope } from '../../../access/scope.js';
+import type { UnitContext } from '../../../context.js';
+import { matchSearch } from '../../../database/search.js';
+import { decodeCursor, getPageLimit, nameSortKeySchema } from '../../../http/pagination.js';
+import { selectPayerBalance } from './balanceQueries.js';
+import type { CreateCompanyInput, PayerQuery, PayerSummary, UpdateCompanyInput } from './payerSchemas.js';
+
+function selectVisiblePayers(context: UnitContext) {
+  return context.database
+    .selectFrom('payerProfiles')
+    .selectAll()
+    .where('unitId', '=', context.unit.id)
+    .where(matchPayerScope(context, 'payerProfiles.id'));
+}
+
+export function findPayer(context: UnitContext, id: string) {
+  return selectVisiblePayers(context).where('id', '=', id).executeTakeFirst();
+}
+
+/** The student's own payer, then those of their guardians. */
+export function findFamilyPayers(context: UnitContext, studentId: string) {
+  return selectVisiblePayers(context)
+    .where(
+      sql<boolean>`id in (select ${studentId}::uuid union all select guardian_id from people where id = ${studentId})`,
+    )
+    .orderBy('kind')
+    .orderBy('searchName')
+    .execute();
+}
+
+const payerStudents = sql<PayerSummary['students']>`(
+  select coalesce(json_agg(json_build_object('id', id, 'fullName', full_name) order by search_name, id), '[]')
+  from people where id = any(array(
+    select id from people where payer_id = payers.id and archived_at is null
+    union all select student_id from installments where payer_id = payers.id and outstanding
+    union all select student_id from enrolments where payer_id = payers.id and status = 'active')))`;
+
+function selectSummaries(context: UnitContext, payers: ReturnType<typeof selectVisiblePayers>) {
+  return context.database
+    .selectFrom(payers.as('payers'))
+    .crossJoinLateral(selectPayerBalance(context, sql.ref('payers.id')).as('balance'))
+    .selectAll(['payers', 'balance'])
+    .select(payerStudents.as('students'));
+}
+
+export function findPayerSummary(context: UnitContext, id: string) {
+  return selectSummaries(context, selectVisiblePayers(context).where('id', '=', id)).executeTakeFirst();
+}
+
+// Every student and guardian has a row in `payers`, also one who never pays.
+const isPaying = sql<boolean>`(
+  kind = 'company'
+  or exists (select from people where payer_id = payer_profiles.id and archived_at is null)
+  or exists (select from invoices where payer_id = payer_profiles.id)
+  or exists (select from receipts where payer_id = payer_profiles.id))`;
+
+export function findPayerSummaries(context: UnitContext, filter: PayerQuery) {
+  // The page is cut first, so that balances are calculated for its payers only.
+  let page = selectVisiblePayers(context).where(isPaying);
+  if (filter.kind) page = page.where('kind', '=', sql.lit(filter.kind));
+  if (filter.search) page = page.where(matchSearch('searchText', filter.search));
+  if (filter.cursor) {
+    const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
+    page = page.where(sql<boolean>`(search_name, id) > (${searchName}, ${id})`);
+  }
+  return selectSummaries(context, page.orderBy('searchName').orderBy('id').limit(getPageLimit(filter)))
+    .orderBy('searchName')
+    .orderBy('id')
+    .execute();
+}
+
+export function insertCompany({ database, unit }: UnitContext, values: CreateCompanyInput) {
+  return database
+    .insertInto('payers')
+    .values({ ...values, unitId: unit.id, kind: 'company' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export function updateCompanyRow({ database, unit }: UnitContext, id: string, values: UpdateCompanyInput) {
+  return database
+    .updateTable('payers')
+    .set({ ...values, id })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .where('kind', '=', 'company')
+    .returning('id')
+    .executeTakeFirst();
+}
+
+// Receipts share the unit's lock. The payer's row lock serializes those that can reach the same invoice.
+function selectPayersForUpdate({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('payers')
+    .select(['id', sql<string>`(select name from payer_profiles where id = payers.id)`.as('name')])
+    .where('unitId', '=', unit.id)
+    .forNoKeyUpdate();
+}
+
+export function lockPayer(context: UnitContext, id: string) {
+  return selectPayersForUpdate(context).where('id', '=', id).executeTakeFirst();
+}
+
+export function lockInstallmentPayer(context: UnitContext, installmentId: string) {
+  return selectPayersForUpdate(context)
+    .where(sql<boolean>`id = (select payer_id from installments where id = ${installmentId})`)
+    .executeTakeFirst();
+}

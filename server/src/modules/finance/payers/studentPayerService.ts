@@ -1,0 +1,73 @@
+import type { UnitContext } from '../../../context.js';
+import { formatAmount, sumAmounts } from '../../../values/money.js';
+import { recordActivity } from '../../activity/index.js';
+import { getPerson, setDefaultPayer } from '../../people/index.js';
+import { updateInvoicePayers } from '../invoices/invoiceWriteQueries.js';
+import { publishInstallmentEvents } from '../notifications.js';
+import { findStudentDebts, type DebtRow } from '../payments/debtQueries.js';
+import { applyCredit } from './creditService.js';
+import { findFamilyPayers } from './payerQueries.js';
+import type { ChangePayerInput, StudentPayer } from './payerSchemas.js';
+import { getEligiblePayer, getPayer } from './payerService.js';
+
+interface PayerChange {
+  studentId: string;
+  previousPayerId: string;
+  payerId: string;
+}
+
+async function findOpenDebts(context: UnitContext, studentId: string, payerId: string): Promise<DebtRow[]> {
+  const debts = await findStudentDebts(context, studentId, context.today);
+  return debts.filter((debt) => debt.payerId === payerId);
+}
+
+/** The student's default payer, the alternatives, and what a change could move. */
+export async function getStudentPayer(context: UnitContext, studentId: string): Promise<StudentPayer> {
+  const { currency } = context.unit;
+  const student = await getPerson(context, studentId, 'student');
+  const payer = await getPayer(context, student.payerId ?? studentId);
+  const debts = await findOpenDebts(context, studentId, payer.id);
+  return {
+    payer,
+    options: await findFamilyPayers(context, studentId),
+    openInvoiceCount: new Set(debts.map(({ invoiceId }) => invoiceId)).size,
+    currency,
+    unpaidAmount: formatAmount(sumAmounts(debts.map(({ unpaidAmount }) => unpaidAmount)), currency),
+  };
+}
+
+/** Moves the student's open invoices from `previousPayerId`. The new payer's credit then applies to them. */
+export async function moveOpenInvoices(
+  context: UnitContext,
+  { studentId, previousPayerId, payerId }: PayerChange,
+): Promise<void> {
+  const debts = await findOpenDebts(context, studentId, previousPayerId);
+  if (debts.length === 0) return;
+  const invoiceIds = debts.map(({ invoiceId }) => invoiceId);
+  await updateInvoicePayers(context, invoiceIds, payerId);
+  await applyCredit(context, [payerId]);
+  await publishInstallmentEvents(context, debts);
+}
+
+export async function changeStudentPayer(
+  context: UnitContext,
+  studentId: string,
+  input: ChangePayerInput,
+): Promise<StudentPayer> {
+  const student = await getPerson(context, studentId, 'student');
+  const payer = await getEligiblePayer(context, studentId, input.payerId);
+  const previousPayerId = student.payerId ?? studentId;
+  if (payer.id === previousPayerId) return getStudentPayer(context, studentId);
+
+  await setDefaultPayer(context, studentId, payer);
+  if (input.moveOpenInvoices)
+    await moveOpenInvoices(context, { studentId, previousPayerId, payerId: payer.id });
+  await recordActivity(context, {
+    type: 'payer_changed',
+    parameters: { name: student.fullName },
+    entity: 'person',
+    entityId: studentId,
+    personId: studentId,
+  });
+  return getStudentPayer(context, studentId);
+}

@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { matchInvoiceScope } from '../../../access/scope.js';
+import type { UnitContext } from '../../../context.js';
+import { toIdArray } from '../../../database/preparedStatements.js';
+import { selectLateFee, selectUnpaidAmount } from '../amountDueQueries.js';
+
+/** Names the row `installments` of the enclosing query, as in "Teens A2, 3 of 6". */
+export const installmentLabelColumns = [
+  sql<string>`(
+    select description from invoice_items where invoice_id = installments.invoice_id order by position limit 1
+  )`.as('description'),
+  sql<number>`(
+    select count(*)::int from installments as sibling where sibling.invoice_id = installments.invoice_id
+  )`.as('installmentCount'),
+] as const;
+
+/** The unit's installments with what they owe on the date `asOf`, oldest first. */
+function selectDebts({ database, unit }: UnitContext, asOf: string) {
+  return database
+    .selectFrom('installments')
+    .innerJoin('invoices', 'invoices.id', 'installments.invoiceId')
+    .innerJoin('people', 'people.id', 'installments.studentId')
+    .select([
+      'installments.id as installmentId',
+      'installments.number as installmentNumber',
+      'installments.invoiceId',
+      'installments.studentId',
+      'installments.payerId',
+      'installments.dueDate',
+      'installments.amount as installmentAmount',
+      'installments.cancelled',
+      'installments.outstanding',
+      'invoices.number as invoiceNumber',
+      'people.fullName as studentName',
+      selectUnpaidAmount().as('unpaidAmount'),
+      selectLateFee(asOf).as('lateFee'),
+      ...installmentLabelColumns,
+    ])
+    .where('installments.unitId', '=', unit.id)
+    .orderBy('installments.dueDate')
+    .orderBy('invoices.number')
+    .orderBy('installments.number');
+}
+
+function selectVisibleDebts(context: UnitContext, asOf: string) {
+  return selectDebts(context, asOf).where(matchInvoiceScope(context, 'installments'));
+}
+
+export function findDebts(context: UnitContext, installmentIds: string[], asOf: string) {
+  return selectVisibleDebts(context, asOf)
+    .where(sql<boolean>`installments.id = any(${toIdArray(installmentIds)})`)
+    .execute();
+}
+export type DebtRow = Awaited<ReturnType<typeof findDebts>>[number];
+
+export function findStudentDebts(context: UnitContext, studentId: string, asOf: string) {
+  return selectVisibleDebts(context, asOf)
+    .where('installments.studentId', '=', studentId)
+    .where(sql<boolean>`installments.outstanding`)
+    .execute();
+}
+
+/** The payer's outstanding installments that the actor may see. */
+export function findPayerDebts(context: UnitContext, payerId: string, asOf: string) {
+  return selectVisibleDebts(context, asOf)
+    .where('installments.payerId', '=', payerId)
+    .where(sql<boolean>`installments.outstanding`)
+    .execute();
+}
+
+/** Every outstanding installment of the payers. Where money goes does not depend on the actor's scope. */
+export function findAllPayerDebts(context: UnitContext, payerIds: string[], asOf: string) {
+  return selectDebts(context, asOf)
+    .where(sql<boolean>`installments.payer_id = any(${toIdArray(payerIds)})`)
+    .where(sql<boolean>`installments.outstanding`)
+    .execute();
+}

@@ -1,0 +1,88 @@
+import type Big from 'big.js';
+import type { UnitContext } from '../../../context.js';
+import { InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
+import { assertExpectedAmount, formatAmount } from '../../../values/money.js';
+import { canLowerDebt } from '../financeAccess.js';
+import { lockPayer } from '../payers/payerQueries.js';
+import { getPayer, toPayerInstallment } from '../payers/payerService.js';
+import { findAllPayerDebts, findDebts, type DebtRow } from '../payments/debtQueries.js';
+import { buildReceiptPlan, resolveReceivedOn, type ReceiptPlan } from './receiptPlan.js';
+import type { PreviewReceiptInput, Receipt, ReceiptPreview, RecordReceiptInput } from './receiptSchemas.js';
+import { writeReceipt } from './receiptWriteService.js';
+
+async function assertPayerInstallments(context: UnitContext, payerId: string, ids: string[]): Promise<void> {
+  const installments = await findDebts(context, ids, context.today);
+  if (installments.length < ids.length) throw new NotFoundError('installment', ids.join(' or '));
+  if (installments.some((installment) => installment.payerId !== payerId)) {
+    throw new InvalidFieldError(
+      'installmentIds',
+      'invalid',
+      `installmentIds must belong to payerId ${payerId}`,
+    );
+  }
+}
+
+/** A selected installment that is paid or cancelled owes nothing, so its money becomes excess. */
+async function planReceipt(
+  context: UnitContext,
+  { payerId, amount, installmentIds, ...input }: PreviewReceiptInput,
+): Promise<{ debts: DebtRow[]; plan: ReceiptPlan }> {
+  const receivedOn = resolveReceivedOn(context, input.receivedOn);
+  const debts = await findAllPayerDebts(context, [payerId], receivedOn);
+  const outstandingIds = new Set(debts.map(({ installmentId }) => installmentId));
+  const dueIds = debts.filter(({ dueDate }) => dueDate <= receivedOn).map((debt) => debt.installmentId);
+  const selectedIds = new Set(installmentIds ?? dueIds);
+  const unmatchedIds = [...selectedIds].filter((id) => !outstandingIds.has(id));
+  if (unmatchedIds.length > 0) await assertPayerInstallments(context, payerId, unmatchedIds);
+
+  const selectedDebts = debts.filter(({ installmentId }) => selectedIds.has(installmentId));
+  const otherDebts = debts.filter(({ installmentId }) => !selectedIds.has(installmentId));
+  const plan = buildReceiptPlan({ receivedOn, amount, selectedDebts, otherDebts }, context.unit.currency);
+  return { debts, plan };
+}
+
+/** What `recordReceipt` would do. Throws 404 unless the actor is staff or the payer. */
+export async function previewReceipt(
+  context: UnitContext,
+  input: PreviewReceiptInput,
+): Promise<ReceiptPreview> {
+  const { currency } = context.unit;
+  const format = (amount: Big | string): string => formatAmount(amount, currency);
+  const payer = await getPayer(context, input.payerId);
+  const { debts, plan } = await planReceipt(context, input);
+  const appliedAmountByDebt = new Map(
+    plan.allocations.map(({ installment, principal, lateFee }) => [installment, principal.plus(lateFee)]),
+  );
+  return {
+    payerName: payer.name,
+    currency,
+    today: context.today,
+    amount: format(plan.amount),
+    installments: debts.map((debt) => ({
+      ...toPayerInstallment(debt, plan.receivedOn, currency),
+      isSelected: plan.selectedDebts.includes(debt),
+      appliedAmount: format(appliedAmountByDebt.get(debt) ?? '0'),
+    })),
+    unpaidAmount: format(plan.amountDue.minus(plan.lateFee)),
+    lateFee: format(plan.lateFee),
+    amountDue: format(plan.amountDue),
+    remainingAmount: format(plan.remainingAmount),
+    waivedLateFee: format(plan.waivedLateFee),
+    excessAmount: format(plan.excessAmount),
+    creditAmount: format(plan.creditAmount),
+    requiresAdmin: plan.waivedLateFee.gt(0) && !canLowerDebt(context),
+  };
+}
+
+/**
+ * Records one amount from one payer. It must run in a transaction. The result is the whole receipt, whoever
+ * the actor is, so a caller shows it only to staff or the payer.
+ */
+export async function recordReceipt(context: UnitContext, input: RecordReceiptInput): Promise<Receipt> {
+  // The amounts due are read after the lock, so a concurrent receipt is either seen or waits.
+  const payer = await lockPayer(context, input.payerId);
+  if (!payer) throw new NotFoundError('payer', input.payerId);
+  const { plan } = await planReceipt(context, input);
+  assertExpectedAmount(plan.amountDue, input.expectedAmount, context.unit.currency);
+  return writeReceipt(context, payer, plan, input);
+}
