@@ -25,4 +25,18 @@ export default defineConfig(
     plugins: { local: { rules: { 'table-ownership': tableOwnershipRule } } },
     rules: { 'local/table-ownership': 'error' },
   },
+  {
+    files: ['src/**'],
+    ignores: ['src/access/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "BinaryExpression[right.type='Literal']:matches([left.property.name='role'], [left.name='role'])",
+          message: 'Do not compare roles. Ask src/access for a permission or a row scope.',
+        },
+      ],
+    },
+  },
 );

@@ -1,7 +1,10 @@
 import type { Schemas } from '../api/types';
 import { useSessionStore } from './sessionStore';
 
-/** Which set of screens the user has. A franchisor has `network`, or `staff` inside a unit. */
+/**
+ * The layout of the tabs and of Home. A franchisor has `network`, or `staff` inside a unit.
+ * What the user may open or do comes from `usePermissions`.
+ */
 export type Audience = 'network' | 'staff' | 'teacher' | 'portal';
 
 export interface ActiveSession {
@@ -10,20 +13,17 @@ export interface ActiveSession {
   audience: Audience;
 }
 
-const audienceByRole: Record<Schemas['Role'], Audience> = {
-  franchisor: 'network',
-  admin: 'staff',
-  secretary: 'staff',
-  teacher: 'teacher',
-  student: 'portal',
-  guardian: 'portal',
-};
+function getAudience({ permissions }: Schemas['CurrentUser'], hasSelectedUnit: boolean): Audience {
+  if (permissions.includes('network.manage') && !hasSelectedUnit) return 'network';
+  if (permissions.includes('classes.teach')) return 'teacher';
+  return permissions.includes('portal.read') ? 'portal' : 'staff';
+}
 
 export function useSession(): ActiveSession {
   const user = useSessionStore((state) => state.session?.user);
   const hasSelectedUnit = useSessionStore((state) => Boolean(state.session?.selectedUnitId));
   if (!user) throw new Error('useSession requires a signed-in user');
-  return { user, unit: user.unit, audience: hasSelectedUnit ? 'staff' : audienceByRole[user.role] };
+  return { user, unit: user.unit, audience: getAudience(user, hasSelectedUnit) };
 }
 
 export function useIsSignedIn(): boolean {

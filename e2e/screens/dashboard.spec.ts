@@ -8,6 +8,7 @@ defineScreens([
     path: '/',
     prepare: (page) => findText(page, 'Recent activity').scrollIntoViewIfNeeded(),
   },
+  { name: 'dashboard-front-desk', role: 'secretary', path: '/' },
   { name: 'dashboard-network', role: 'franchisor', path: '/' },
   {
     name: 'dashboard-network-overdue',

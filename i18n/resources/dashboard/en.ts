@@ -2,6 +2,10 @@ export const dashboard = {
   allUnits: 'All units',
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',
+  lessons: {
+    title: 'Today’s lessons',
+    none: 'No lessons today',
+  },
   revenue: {
     title: 'Revenue this month',
     above: '{{percent}}% above 1–{{day}} {{month}}',

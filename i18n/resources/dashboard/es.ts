@@ -4,6 +4,10 @@ export const dashboard: typeof english = {
   allUnits: 'Todas las sedes',
   studentCount_one: '{{count}} alumno',
   studentCount_other: '{{count}} alumnos',
+  lessons: {
+    title: 'Clases de hoy',
+    none: 'Hoy no hay clases',
+  },
   revenue: {
     title: 'Ingresos del mes',
     above: '{{percent}}% más que 1–{{day}} {{month}}',

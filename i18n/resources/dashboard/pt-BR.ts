@@ -4,6 +4,10 @@ export const dashboard: typeof english = {
   allUnits: 'Todas as unidades',
   studentCount_one: '{{count}} aluno',
   studentCount_other: '{{count}} alunos',
+  lessons: {
+    title: 'Aulas de hoje',
+    none: 'Nenhuma aula hoje',
+  },
   revenue: {
     title: 'Receita do mês',
     above: '{{percent}}% acima de 1–{{day}} {{month}}',

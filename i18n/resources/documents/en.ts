@@ -140,6 +140,8 @@ export const documents = {
     chooseEnrolment: 'For which class?',
     blockedTitle: 'Some details are missing',
     blockedHint: 'Tap each one to fill it in, then generate the contract again.',
+    askAdmin: 'Ask an admin to fix this.',
+    askForTemplate: 'Ask an admin to add the school’s contract template.',
     enrolFirst: 'Enrol in a class',
     unknownTag: 'Unknown tag. Correct it in the template.',
   },

@@ -143,6 +143,8 @@ export const documents: typeof english = {
     chooseEnrolment: '¿Para qué grupo?',
     blockedTitle: 'Faltan algunos datos',
     blockedHint: 'Toca cada uno para completarlo y vuelve a generar el contrato.',
+    askAdmin: 'Pide a un administrador que lo corrija.',
+    askForTemplate: 'Pide a un administrador que añada la plantilla de contrato de la escuela.',
     enrolFirst: 'Matricular en un grupo',
     unknownTag: 'Campo desconocido. Corrígelo en la plantilla.',
   },

@@ -143,6 +143,8 @@ export const documents: typeof english = {
     chooseEnrolment: 'Para qual turma?',
     blockedTitle: 'Faltam alguns dados',
     blockedHint: 'Toque em cada um para preenchê-lo e gere o contrato de novo.',
+    askAdmin: 'Peça a um administrador para corrigir.',
+    askForTemplate: 'Peça a um administrador para adicionar o modelo de contrato da escola.',
     enrolFirst: 'Matricular em uma turma',
     unknownTag: 'Campo desconhecido. Corrija-o no modelo.',
   },

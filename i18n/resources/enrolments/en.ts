@@ -46,6 +46,7 @@ export const enrolments = {
     zero_total: 'There is no tuition to pay, so no invoice is issued for it.',
   },
   cancel: {
+    endsToday: 'Their last day will be today. An admin can choose an earlier one.',
     title: 'Cancel enrolment',
     endDate: 'Last day',
     reason: 'Reason (optional)',

@@ -48,6 +48,7 @@ export const enrolments: typeof english = {
     zero_total: 'No hay nada que pagar por el curso y no se emite su factura.',
   },
   cancel: {
+    endsToday: 'Su último día será hoy. Un administrador puede elegir una fecha anterior.',
     title: 'Cancelar la matrícula',
     endDate: 'Último día',
     reason: 'Motivo (opcional)',

@@ -49,6 +49,7 @@ export const enrolments: typeof english = {
     zero_total: 'Não há valor de curso a pagar, então a fatura não é emitida.',
   },
   cancel: {
+    endsToday: 'O último dia será hoje. Um administrador pode escolher uma data anterior.',
     title: 'Cancelar matrícula',
     endDate: 'Último dia',
     reason: 'Motivo (opcional)',

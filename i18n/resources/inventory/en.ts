@@ -107,6 +107,7 @@ export const inventory = {
       effect: 'The copy becomes available to other students.',
       submit: 'Return this copy',
       done: 'Back in inventory',
+      staysOpen: 'Invoice {{number}} stays open. Ask an admin to cancel it.',
       cancelInvoice: 'Cancel invoice {{number}}',
       unpaid: 'Its {{amount}} has not been paid.',
       paid: 'Invoice {{number}} has a payment, so it stays. To refund it, reverse the payment on the invoice.',

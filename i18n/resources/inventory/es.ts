@@ -110,6 +110,7 @@ export const inventory: typeof english = {
       effect: 'El ejemplar queda disponible para otros alumnos.',
       submit: 'Devolver este ejemplar',
       done: 'De vuelta en el inventario',
+      staysOpen: 'La factura {{number}} sigue abierta. Pide a un administrador que la cancele.',
       cancelInvoice: 'Anular la factura {{number}}',
       unpaid: 'El importe de {{amount}} no se ha pagado.',
       paid: 'La factura {{number}} tiene un pago y se mantiene. Para reembolsarlo, revierte el pago en la factura.',

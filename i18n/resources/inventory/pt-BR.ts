@@ -109,6 +109,7 @@ export const inventory: typeof english = {
       effect: 'O exemplar fica disponível para outros alunos.',
       submit: 'Devolver este exemplar',
       done: 'De volta ao estoque',
+      staysOpen: 'A fatura {{number}} continua em aberto. Peça a um administrador para cancelá-la.',
       cancelInvoice: 'Cancelar a fatura {{number}}',
       unpaid: 'O valor de {{amount}} não foi pago.',
       paid: 'A fatura {{number}} tem um pagamento e será mantida. Para reembolsar, estorne o pagamento na fatura.',

@@ -10,7 +10,7 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { markAppearances } from '../marks';
 
 const PAGE_SIZE = 20;
@@ -25,7 +25,7 @@ interface StudentAttendanceProps {
 export function StudentAttendance({ studentId, classId }: StudentAttendanceProps): ReactElement {
   const { t } = useTranslation(['grades', 'attendance']);
   const { formatRelativeDate } = useFormatter();
-  const isStaff = useSession().audience === 'staff';
+  const canOpenRoster = usePermissions().hasPermission('attendance.record');
   const records = useApiList('/students/{id}/attendance', {
     path: { id: studentId },
     query: { classId, limit: PAGE_SIZE },
@@ -54,7 +54,7 @@ export function StudentAttendance({ studentId, classId }: StudentAttendanceProps
                       label={t(`attendance:marks.${mark ?? 'unmarked'}`)}
                     />
                   }
-                  onPress={isStaff ? () => router.push(`/lessons/${lessonId}`) : undefined}
+                  onPress={canOpenRoster ? () => router.push(`/lessons/${lessonId}`) : undefined}
                 />
               ))}
             </RowGroup>

@@ -9,7 +9,7 @@ import { Toolbar } from '@/common/components/layout/Screen';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { useSearch } from '@/common/hooks/useSearch';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { ClassRow } from './ClassRow';
 
 const staffFilters = ['open', 'upcoming', 'ended', 'closed'] as const;
@@ -17,8 +17,8 @@ const teacherFilters = ['open', 'closed'] as const;
 
 export function ClassList(): ReactElement {
   const { t } = useTranslation('classes');
-  const isStaff = useSession().audience === 'staff';
-  const filters = isStaff ? staffFilters : teacherFilters;
+  const canManage = usePermissions().hasPermission('classes.manage');
+  const filters = canManage ? staffFilters : teacherFilters;
   const [status, setStatus] = useState<(typeof staffFilters)[number]>('open');
   const search = useSearch();
   const classes = useApiList(
@@ -40,8 +40,8 @@ export function ClassList(): ReactElement {
       <EmptyState
         icon="calendar"
         title={t('empty.title')}
-        message={t(isStaff ? 'empty.message' : 'empty.teacher')}
-        action={isStaff ? { label: t('create'), onPress: openForm } : undefined}
+        message={t(canManage ? 'empty.message' : 'empty.teacher')}
+        action={canManage ? { label: t('create'), onPress: openForm } : undefined}
       />
     );
 
@@ -61,13 +61,13 @@ export function ClassList(): ReactElement {
         renderRow={(schoolClass) => (
           <ClassRow
             schoolClass={schoolClass}
-            hidesTeacher={!isStaff}
+            hidesTeacher={!canManage}
             onPress={() => router.push(`/classes/${schoolClass.id}`)}
           />
         )}
         empty={emptyState}
       />
-      {isStaff && classes.items.length > 0 && (
+      {canManage && classes.items.length > 0 && (
         <Fab label={t('singular')} accessibilityLabel={t('create')} onPress={openForm} />
       )}
     </>

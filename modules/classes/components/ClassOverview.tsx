@@ -13,7 +13,7 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { ClassStatusBadge } from './ClassStatusBadge';
 import { LevelTile } from './LevelTile';
 
@@ -31,7 +31,7 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
   const { t } = useTranslation('classes');
   const { formatDateRange, formatMoney, formatSlots } = useFormatter();
-  const isStaff = useSession().audience === 'staff';
+  const canManage = usePermissions().hasPermission('classes.manage');
   const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
 
   function describeSeats(): string {
@@ -59,7 +59,7 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
           value={`${schoolClass.heldLessonCount}/${schoolClass.lessonCount}`}
           caption={t('detail.held')}
         />
-        {isStaff && (
+        {canManage && (
           <StatTile
             label={t('form.price')}
             value={tuitionAmount ? formatMoney(tuitionAmount, { isCompact: true }) : undefined}
@@ -83,7 +83,7 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
           />
         </Column>
       </Card>
-      {isStaff && nextClass && (
+      {canManage && nextClass && (
         <RowGroup>
           <ListRow
             title={nextClass.name}

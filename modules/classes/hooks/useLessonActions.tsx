@@ -6,7 +6,7 @@ import { ActionSheet, type SheetAction } from '@/common/components/sheets/Action
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { CancelLessonSheet } from '../components/calendar/CancelLessonSheet';
 import { LessonFormSheet } from '../components/calendar/LessonFormSheet';
 
@@ -14,7 +14,7 @@ type Lesson = Schemas['Lesson'];
 type SheetName = 'menu' | 'move' | 'substitute' | 'cancel';
 
 interface LessonActions {
-  /** Undefined unless the user is staff. */
+  /** Undefined unless the user may change lessons. */
   openActions: ((lesson: Lesson) => void) | undefined;
   /** Render it once in the screen, outside any virtualized list. */
   sheet: ReactNode;
@@ -23,7 +23,7 @@ interface LessonActions {
 /** The menu that moves, cancels or restores a lesson, or gives it a substitute. */
 export function useLessonActions(): LessonActions {
   const { t } = useTranslation('classes');
-  const { audience } = useSession();
+  const { hasPermission } = usePermissions();
   const { formatRelativeDate } = useFormatter();
   const [openSheet, setOpenSheet] = useState<{ name: SheetName; lesson: Lesson } | null>(null);
   const updateLesson = useApiMutation('patch', '/lessons/{id}');
@@ -90,7 +90,9 @@ export function useLessonActions(): LessonActions {
   }
 
   return {
-    openActions: audience === 'staff' ? (lesson) => setOpenSheet({ name: 'menu', lesson }) : undefined,
+    openActions: hasPermission('classes.manage')
+      ? (lesson) => setOpenSheet({ name: 'menu', lesson })
+      : undefined,
     sheet: openSheet && renderSheet(openSheet.name, openSheet.lesson),
   };
 }

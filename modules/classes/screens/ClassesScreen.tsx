@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
 import { Screen } from '@/common/components/layout/Screen';
 import { HeaderButton } from '@/common/components/layout/ScreenHeader';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { Agenda } from '../components/calendar/Agenda';
 import { ClassList } from '../components/ClassList';
 
 /** The `view` parameter of the route selects the list or the agenda. */
 export function ClassesScreen(): ReactElement {
   const { t } = useTranslation('classes');
-  const isStaff = useSession().audience === 'staff';
+  const canManage = usePermissions().hasPermission('classes.manage');
   const { view = 'list' } = useLocalSearchParams<{ view?: string }>();
   const viewOptions = [
-    { value: 'list', label: t(isStaff ? 'views.all' : 'views.own') },
+    { value: 'list', label: t(canManage ? 'views.all' : 'views.own') },
     { value: 'agenda', label: t('calendar.agenda') },
   ];
 
@@ -22,7 +22,7 @@ export function ClassesScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        isStaff && (
+        canManage && (
           <HeaderButton
             label={t('calendar.holidays.title')}
             icon="sunny-outline"

@@ -1,1 +1,2 @@
 export { DashboardScreen } from './screens/DashboardScreen';
+export { FrontDeskScreen } from './screens/FrontDeskScreen';

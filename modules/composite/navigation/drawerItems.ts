@@ -1,28 +1,34 @@
 import type { IconName } from '@/common/components/content/Icon';
-import type { Audience } from '@/common/session/useSession';
+import type { ActiveSession } from '@/common/session/useSession';
 import type { navigation } from '@/i18n/resources/navigation/en';
-import { audiences } from './screenAccess';
+import { canOpenScreen, screenAccess } from './screenAccess';
+import type { ScreenName } from './screenNames.generated';
 
 interface DrawerItem {
   label: keyof typeof navigation;
   icon: IconName;
-  href: string;
-  audiences: Audience[];
+  screen: ScreenName;
   /** Hidden in a school that has no franchisor. */
   needsNetwork?: true;
 }
 
-const { STAFF, MANAGEMENT, PORTAL, EVERYONE } = audiences;
-
-export const drawerItems: DrawerItem[] = [
-  { label: 'inventory', icon: 'library-outline', href: '/inventory', audiences: STAFF },
-  { label: 'orders', icon: 'cube-outline', href: '/unit-orders', audiences: STAFF, needsNetwork: true },
-  { label: 'catalogue', icon: 'book-outline', href: '/catalogue', audiences: ['network'] },
-  { label: 'reports', icon: 'stats-chart-outline', href: '/unit-reports', audiences: ['staff', 'teacher'] },
-  { label: 'documents', icon: 'document-text-outline', href: '/templates', audiences: MANAGEMENT },
-  { label: 'documents', icon: 'document-text-outline', href: '/my-documents', audiences: PORTAL },
-  { label: 'tasks', icon: 'checkmark-done-outline', href: '/tasks', audiences: MANAGEMENT },
-  { label: 'messages', icon: 'logo-whatsapp', href: '/messages', audiences: STAFF },
-  { label: 'users', icon: 'key-outline', href: '/users', audiences: MANAGEMENT },
-  { label: 'settings', icon: 'settings-outline', href: '/settings', audiences: EVERYONE },
+const drawerItems: DrawerItem[] = [
+  { label: 'inventory', icon: 'library-outline', screen: 'inventory/index' },
+  { label: 'orders', icon: 'cube-outline', screen: 'unit-orders', needsNetwork: true },
+  { label: 'catalogue', icon: 'book-outline', screen: 'catalogue/index' },
+  { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
+  { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
+  { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
+  { label: 'tasks', icon: 'checkmark-done-outline', screen: 'tasks/index' },
+  { label: 'messages', icon: 'logo-whatsapp', screen: 'messages' },
+  { label: 'users', icon: 'key-outline', screen: 'users/index' },
+  { label: 'settings', icon: 'settings-outline', screen: 'settings/index' },
 ];
+
+/** The items whose screens the user can open. */
+export function getDrawerItems(session: ActiveSession): (DrawerItem & { href: string })[] {
+  return drawerItems
+    .filter(({ screen }) => canOpenScreen(session, screenAccess[screen]))
+    .filter(({ needsNetwork }) => !needsNetwork || session.unit.parentUnitId)
+    .map((item) => ({ ...item, href: `/${item.screen.replace(/\/index$/, '')}` }));
+}

@@ -1,2 +1,1 @@
 export { useSignOut } from './hooks/useSignOut';
-export { audiences } from './screenAccess';

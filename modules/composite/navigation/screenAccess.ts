@@ -1,103 +1,110 @@
-import type { Audience } from '@/common/session/useSession';
+import type { Permission } from '@/common/session/usePermissions';
+import type { ActiveSession } from '@/common/session/useSession';
 import type { ScreenName } from './screenNames.generated';
 
-const STAFF: Audience[] = ['staff'];
-const NETWORK: Audience[] = ['network'];
-const MANAGEMENT: Audience[] = ['network', 'staff'];
-const TEACHING: Audience[] = ['staff', 'teacher'];
-const PORTAL: Audience[] = ['portal'];
-const EVERYONE: Audience[] = ['network', 'staff', 'teacher', 'portal'];
+interface ScreenAccess {
+  permission: Permission;
+  /** A screen works in one unit by default. `network` is for a franchisor who has opened none. */
+  scope?: 'network' | 'any';
+  isModal?: true;
+}
 
-export const audiences = { STAFF, MANAGEMENT, TEACHING, PORTAL, EVERYONE };
+export function canOpenScreen(
+  { user, audience }: ActiveSession,
+  { permission, scope }: ScreenAccess,
+): boolean {
+  const isInScope = audience === 'network' ? scope !== undefined : scope !== 'network';
+  return isInScope && user.permissions.includes(permission);
+}
 
 /**
  * Every screen above the tabs, by its file under `app/(app)/`.
  * `npm run generate:screens` lists the files. A form opens as a modal.
  */
-export const screenAccess: Record<ScreenName, { audiences: Audience[]; isModal?: true }> = {
+export const screenAccess: Record<ScreenName, ScreenAccess> = {
   // People
-  'people/new': { audiences: STAFF, isModal: true },
-  'people/[id]/index': { audiences: STAFF },
-  'people/[id]/edit': { audiences: STAFF, isModal: true },
-  'people/[id]/anonymize': { audiences: STAFF, isModal: true },
+  'people/new': { permission: 'people.manage', isModal: true },
+  'people/[id]/index': { permission: 'people.manage' },
+  'people/[id]/edit': { permission: 'people.manage', isModal: true },
+  'people/[id]/anonymize': { permission: 'privacy.manage', isModal: true },
   // Users, units, tasks and settings
-  'users/index': { audiences: MANAGEMENT },
-  'users/invite': { audiences: MANAGEMENT, isModal: true },
-  'users/[id]/index': { audiences: MANAGEMENT },
-  'users/[id]/resend': { audiences: MANAGEMENT, isModal: true },
-  'units/new': { audiences: ['network'], isModal: true },
-  'units/[id]/index': { audiences: MANAGEMENT },
-  'units/[id]/edit': { audiences: MANAGEMENT, isModal: true },
-  'tasks/index': { audiences: MANAGEMENT },
-  'tasks/new': { audiences: MANAGEMENT, isModal: true },
-  'tasks/[id]': { audiences: MANAGEMENT },
-  'settings/index': { audiences: EVERYONE },
-  'settings/password': { audiences: EVERYONE, isModal: true },
+  'users/index': { permission: 'users.manage', scope: 'any' },
+  'users/invite': { permission: 'users.manage', scope: 'any', isModal: true },
+  'users/[id]/index': { permission: 'users.manage', scope: 'any' },
+  'users/[id]/resend': { permission: 'users.manage', scope: 'any', isModal: true },
+  'units/new': { permission: 'network.manage', scope: 'network', isModal: true },
+  'units/[id]/index': { permission: 'settings.manage', scope: 'any' },
+  'units/[id]/edit': { permission: 'settings.manage', scope: 'any', isModal: true },
+  'tasks/index': { permission: 'tasks.manage', scope: 'any' },
+  'tasks/new': { permission: 'tasks.manage', scope: 'any', isModal: true },
+  'tasks/[id]': { permission: 'tasks.manage', scope: 'any' },
+  'settings/index': { permission: 'account.manage', scope: 'any' },
+  'settings/password': { permission: 'account.manage', scope: 'any', isModal: true },
   // Classes and enrolments
-  'classes/new': { audiences: STAFF, isModal: true },
-  'classes/[id]/index': { audiences: TEACHING },
-  'classes/[id]/edit': { audiences: STAFF, isModal: true },
-  'classes/[id]/close': { audiences: STAFF, isModal: true },
-  'classes/[id]/renew': { audiences: STAFF, isModal: true },
-  'enrolments/new': { audiences: STAFF, isModal: true },
-  'people/[id]/agenda': { audiences: STAFF },
-  holidays: { audiences: STAFF },
-  'settings/passing': { audiences: STAFF, isModal: true },
+  'classes/new': { permission: 'classes.manage', isModal: true },
+  'classes/[id]/index': { permission: 'classes.read' },
+  'classes/[id]/edit': { permission: 'classes.manage', isModal: true },
+  'classes/[id]/close': { permission: 'classes.manage', isModal: true },
+  'classes/[id]/renew': { permission: 'classes.manage', isModal: true },
+  'enrolments/new': { permission: 'enrolments.manage', isModal: true },
+  'people/[id]/agenda': { permission: 'classes.manage' },
+  holidays: { permission: 'classes.manage' },
+  'settings/passing': { permission: 'settings.manage', isModal: true },
   // Attendance and grades
-  'lessons/[id]': { audiences: TEACHING },
-  'classes/[id]/gradebook': { audiences: TEACHING },
-  'assessments/new': { audiences: TEACHING, isModal: true },
-  'assessments/[id]/index': { audiences: TEACHING },
-  'assessments/[id]/edit': { audiences: TEACHING, isModal: true },
-  'at-risk': { audiences: MANAGEMENT },
+  'lessons/[id]': { permission: 'attendance.record' },
+  'classes/[id]/gradebook': { permission: 'grades.record' },
+  'assessments/new': { permission: 'grades.record', isModal: true },
+  'assessments/[id]/index': { permission: 'grades.record' },
+  'assessments/[id]/edit': { permission: 'grades.record', isModal: true },
+  'at-risk': { permission: 'people.manage', scope: 'any' },
   // Finance
-  'invoices/new': { audiences: STAFF, isModal: true },
-  'invoices/[id]/index': { audiences: [...STAFF, ...PORTAL] },
-  'invoices/[id]/renegotiate': { audiences: STAFF, isModal: true },
-  'expenses/new': { audiences: STAFF, isModal: true },
-  'expenses/[id]': { audiences: STAFF, isModal: true },
-  delinquency: { audiences: MANAGEMENT },
-  'settings/auto-collection': { audiences: STAFF, isModal: true },
+  'invoices/new': { permission: 'invoices.manage', isModal: true },
+  'invoices/[id]/index': { permission: 'invoices.read' },
+  'invoices/[id]/renegotiate': { permission: 'invoices.manage', isModal: true },
+  'expenses/new': { permission: 'expenses.manage', isModal: true },
+  'expenses/[id]': { permission: 'expenses.manage', isModal: true },
+  delinquency: { permission: 'reports.finance', scope: 'any' },
+  'settings/auto-collection': { permission: 'settings.manage', isModal: true },
   // Inventory and orders
-  'inventory/index': { audiences: STAFF },
-  'inventory/receive': { audiences: STAFF, isModal: true },
-  'inventory/[id]/index': { audiences: STAFF },
-  'inventory/[id]/edit': { audiences: STAFF, isModal: true },
-  'materials/[id]': { audiences: STAFF },
-  'unit-orders': { audiences: STAFF },
-  'orders/new': { audiences: STAFF, isModal: true },
-  'orders/[id]/index': { audiences: MANAGEMENT },
-  'orders/[id]/edit': { audiences: MANAGEMENT, isModal: true },
-  'orders/[id]/price': { audiences: MANAGEMENT, isModal: true },
-  'order-groups/new': { audiences: NETWORK, isModal: true },
-  'order-groups/[id]/index': { audiences: NETWORK },
-  'order-groups/[id]/price': { audiences: NETWORK, isModal: true },
-  'catalogue/index': { audiences: NETWORK },
-  'catalogue/new': { audiences: NETWORK, isModal: true },
-  'catalogue/[id]': { audiences: NETWORK, isModal: true },
-  'units/[id]/credit': { audiences: MANAGEMENT },
+  'inventory/index': { permission: 'books.manage' },
+  'inventory/receive': { permission: 'books.manage', isModal: true },
+  'inventory/[id]/index': { permission: 'books.manage' },
+  'inventory/[id]/edit': { permission: 'books.manage', isModal: true },
+  'materials/[id]': { permission: 'books.manage' },
+  'unit-orders': { permission: 'orders.manage' },
+  'orders/new': { permission: 'orders.manage', isModal: true },
+  'orders/[id]/index': { permission: 'orders.manage', scope: 'any' },
+  'orders/[id]/edit': { permission: 'orders.manage', scope: 'any', isModal: true },
+  'orders/[id]/price': { permission: 'orders.supply', scope: 'any', isModal: true },
+  'order-groups/new': { permission: 'orders.supply', scope: 'network', isModal: true },
+  'order-groups/[id]/index': { permission: 'orders.supply', scope: 'network' },
+  'order-groups/[id]/price': { permission: 'orders.supply', scope: 'network', isModal: true },
+  'catalogue/index': { permission: 'catalogue.manage', scope: 'network' },
+  'catalogue/new': { permission: 'catalogue.manage', scope: 'network', isModal: true },
+  'catalogue/[id]': { permission: 'catalogue.manage', scope: 'network', isModal: true },
+  'units/[id]/credit': { permission: 'orders.manage', scope: 'any' },
   // Documents and imports
-  'templates/index': { audiences: MANAGEMENT },
-  'templates/tags': { audiences: MANAGEMENT },
-  'templates/[id]': { audiences: MANAGEMENT },
-  'documents/[id]': { audiences: [...STAFF, ...PORTAL] },
-  'my-documents': { audiences: PORTAL },
-  import: { audiences: STAFF },
+  'templates/index': { permission: 'documents.manage', scope: 'any' },
+  'templates/tags': { permission: 'templates.manage', scope: 'any' },
+  'templates/[id]': { permission: 'templates.manage', scope: 'any' },
+  'documents/[id]': { permission: 'documents.read' },
+  'my-documents': { permission: 'portal.read' },
+  import: { permission: 'imports.manage' },
   // Messaging and leads
-  'leads/new': { audiences: STAFF, isModal: true },
-  'leads/[id]/index': { audiences: STAFF },
-  'leads/[id]/edit': { audiences: STAFF, isModal: true },
-  messages: { audiences: STAFF },
-  'settings/reminders': { audiences: STAFF },
-  'settings/reminder-template': { audiences: STAFF, isModal: true },
-  'settings/whatsapp': { audiences: STAFF },
-  'settings/assistant': { audiences: STAFF },
+  'leads/new': { permission: 'leads.manage', isModal: true },
+  'leads/[id]/index': { permission: 'leads.manage' },
+  'leads/[id]/edit': { permission: 'leads.manage', isModal: true },
+  messages: { permission: 'messages.manage' },
+  'settings/reminders': { permission: 'settings.manage' },
+  'settings/reminder-template': { permission: 'settings.manage', isModal: true },
+  'settings/whatsapp': { permission: 'settings.manage' },
+  'settings/assistant': { permission: 'settings.manage' },
   // Dashboard and reports
-  'unit-reports': { audiences: TEACHING },
-  search: { audiences: MANAGEMENT },
-  activity: { audiences: MANAGEMENT },
-  'pending-requests': { audiences: MANAGEMENT },
+  'unit-reports': { permission: 'reports.academic' },
+  search: { permission: 'records.search', scope: 'any' },
+  activity: { permission: 'activity.read', scope: 'any' },
+  'pending-requests': { permission: 'requests.read', scope: 'any' },
   // Portal
-  'pay/[ids]': { audiences: PORTAL, isModal: true },
-  'settings/payment-details': { audiences: STAFF, isModal: true },
+  'pay/[ids]': { permission: 'portal.pay', isModal: true },
+  'settings/payment-details': { permission: 'paymentDetails.manage', isModal: true },
 };

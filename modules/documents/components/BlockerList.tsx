@@ -4,6 +4,7 @@ import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/content/IconTile';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
+import { usePermissions } from '@/common/session/usePermissions';
 import { getFormHref, isEnrolmentTag, type ContractBlockers } from '../contractBlockers';
 import { formatTag, getGroupLabel, getTagGroup, getTagLabel } from '../mergeTags';
 
@@ -17,8 +18,11 @@ interface BlockerListProps {
 /** Each row opens the form that removes the blocker. Without an enrolment, its fields share one row. */
 export function BlockerList({ blockers, student, templateId, onOpen }: BlockerListProps): ReactElement {
   const { t } = useTranslation('documents');
+  const { hasPermission } = usePermissions();
   const unenrolledTags = blockers.enrolmentId ? [] : blockers.missingFields.filter(isEnrolmentTag);
   const [firstUnenrolledTag] = unenrolledTags;
+  const canFill = (tag: string): boolean => getTagGroup(tag) !== 'unit' || hasPermission('settings.manage');
+  const canEditTemplate = hasPermission('templates.manage');
   return (
     <>
       {blockers.missingFields
@@ -30,7 +34,8 @@ export function BlockerList({ blockers, student, templateId, onOpen }: BlockerLi
             subtitle={joinDetails(getGroupLabel(getTagGroup(tag)), formatTag(tag))}
             lineCount={2}
             leading={<IconTile icon="create-outline" tone="warning" />}
-            onPress={() => onOpen(getFormHref(tag, student, blockers))}
+            footnote={canFill(tag) ? undefined : t('contract.askAdmin')}
+            onPress={canFill(tag) ? () => onOpen(getFormHref(tag, student, blockers)) : undefined}
           />
         ))}
       {firstUnenrolledTag !== undefined && (
@@ -49,7 +54,8 @@ export function BlockerList({ blockers, student, templateId, onOpen }: BlockerLi
           subtitle={t('contract.unknownTag')}
           lineCount={2}
           leading={<IconTile icon="help-outline" tone="error" />}
-          onPress={() => onOpen(`/templates/${templateId}`)}
+          footnote={canEditTemplate ? undefined : t('contract.askAdmin')}
+          onPress={canEditTemplate ? () => onOpen(`/templates/${templateId}`) : undefined}
         />
       ))}
     </>

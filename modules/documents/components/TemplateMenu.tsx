@@ -6,7 +6,7 @@ import { IconButton } from '@/common/components/controls/IconButton';
 import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useUpdateTemplate } from '../hooks/useUpdateTemplate';
 import { RenameTemplateSheet } from './RenameTemplateSheet';
 
@@ -17,7 +17,7 @@ interface TemplateMenuProps {
 
 export function TemplateMenu({ template, onReplace }: TemplateMenuProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
-  const { user } = useSession();
+  const { hasPermission } = usePermissions();
   const confirm = useConfirm();
   const menu = useDisclosure();
   const renameSheet = useDisclosure();
@@ -56,7 +56,7 @@ export function TemplateMenu({ template, onReplace }: TemplateMenuProps): ReactE
       onPress: () => updateTemplate({ isDefault: false }),
     },
     isEditable &&
-      user.role === 'franchisor' && {
+      hasPermission('templates.publish') && {
         label: t(published ? 'actions.unpublish' : 'actions.publish'),
         icon: 'business-outline',
         onPress: () => (published ? confirmChange('unpublish') : updateTemplate({ published: true })),

@@ -14,7 +14,7 @@ import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { UploadStatus } from '@/common/feedback/UploadStatus';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { joinDetails } from '@/common/format/text';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { PageView } from '../components/PageView';
 import { useDocumentPage, useShareDocument } from '../hooks/useDocumentContent';
 import { SIGNED_COPY_MIME_TYPES } from '../mimeTypes';
@@ -49,7 +49,7 @@ function DeleteCopyButton({ id, onDeleted }: { id: string; onDeleted(): void }):
 
 function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
-  const isStaff = useSession().audience === 'staff';
+  const canManage = usePermissions().hasPermission('documents.manage');
   const [shownId, setShownId] = useState(original.id);
   const pageQuery = useDocumentPage(shownId);
   const shareDocument = useShareDocument();
@@ -77,7 +77,7 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
       title={original.kind === 'certificate' ? t('certificate') : original.name}
       subtitle={joinDetails(original.studentName, original.className)}
       actions={
-        isStaff && (
+        canManage && (
           <>
             {shownId !== original.id && (
               <DeleteCopyButton id={shownId} onDeleted={() => setShownId(original.id)} />
@@ -98,7 +98,7 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
         </>
       }
       footer={
-        isStaff ? (
+        canManage ? (
           <Button
             label={t('copies.attach')}
             icon="attach-outline"

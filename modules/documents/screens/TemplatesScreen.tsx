@@ -12,6 +12,7 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { UploadStatus } from '@/common/feedback/UploadStatus';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { languageOptions } from '@/i18n';
 import { DocumentList } from '../components/DocumentList';
@@ -24,7 +25,27 @@ function openTemplate({ id }: Schemas['Template']): void {
   router.push(`/templates/${id}`);
 }
 
-export function TemplatesScreen(): ReactElement {
+function GeneratedDocuments(): ReactElement {
+  const { t } = useTranslation('documents');
+  return (
+    <DocumentList
+      empty={
+        <EmptyState
+          icon="documents"
+          title={t('empty.documents.title')}
+          message={t('empty.documents.unitMessage')}
+          action={{
+            label: t('empty.documents.openPeople'),
+            icon: 'people-outline',
+            onPress: () => router.dismissTo('/people'),
+          }}
+        />
+      }
+    />
+  );
+}
+
+function TemplateManager(): ReactElement {
   const { t } = useTranslation('documents');
   const { audience } = useSession();
   const [segment, setSegment] = useState<Segment>('templates');
@@ -81,26 +102,25 @@ export function TemplatesScreen(): ReactElement {
       }
     >
       {segment === 'generated' ? (
-        <DocumentList
-          empty={
-            <EmptyState
-              icon="documents"
-              title={t('empty.documents.title')}
-              message={t('empty.documents.unitMessage')}
-              action={{
-                label: t('empty.documents.openPeople'),
-                icon: 'people-outline',
-                onPress: () => router.dismissTo('/people'),
-              }}
-            />
-          }
-        />
+        <GeneratedDocuments />
       ) : (
         <TemplateList isArchived={segment === 'archived'} onAdd={addSheet.open} />
       )}
       {addSheet.isOpen && (
         <ActionSheet title={t('add.title')} actions={addActions} onClose={addSheet.close} />
       )}
+    </Screen>
+  );
+}
+
+/** Without the permission for templates, it lists only the generated documents. */
+export function TemplatesScreen(): ReactElement {
+  const { t } = useTranslation('documents');
+  const { hasPermission } = usePermissions();
+  if (hasPermission('templates.manage')) return <TemplateManager />;
+  return (
+    <Screen title={t('title')}>
+      <GeneratedDocuments />
     </Screen>
   );
 }

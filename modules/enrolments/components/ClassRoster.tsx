@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useEnrolments } from '../hooks/useEnrolments';
 import { EnrolmentList } from './EnrolmentList';
 
@@ -14,7 +14,7 @@ export function ClassRoster({
   schoolClass: Schemas['Class'];
 }): ReactElement {
   const { t } = useTranslation(['classes', 'enrolments']);
-  const canEnrol = useSession().audience === 'staff' && status !== 'closed';
+  const canEnrol = usePermissions().hasPermission('enrolments.manage') && status !== 'closed';
   const { items, query } = useEnrolments({ classId: id });
   const currentStatus = status === 'closed' ? 'finished' : 'active';
   const enrolAction = {

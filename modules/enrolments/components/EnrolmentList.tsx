@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/common/api/types';
 import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useEnrolmentActions } from '../hooks/useEnrolmentActions';
 import { EnrolmentRow } from './EnrolmentRow';
 
@@ -25,14 +25,19 @@ export function EnrolmentList({
   pastTitle,
   past,
 }: EnrolmentListProps): ReactElement {
-  const isStaff = useSession().audience === 'staff';
+  const canManage = usePermissions().hasPermission('enrolments.manage');
   const { openActions, sheet } = useEnrolmentActions();
 
   function renderRow(enrolment: Enrolment): ReactElement {
     const href = subject === 'student' ? `/people/${enrolment.studentId}` : `/classes/${enrolment.classId}`;
     const staffProps = { onPress: () => router.push(href), onOpenActions: openActions };
     return (
-      <EnrolmentRow key={enrolment.id} enrolment={enrolment} subject={subject} {...(isStaff && staffProps)} />
+      <EnrolmentRow
+        key={enrolment.id}
+        enrolment={enrolment}
+        subject={subject}
+        {...(canManage && staffProps)}
+      />
     );
   }
 

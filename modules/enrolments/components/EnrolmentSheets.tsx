@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
+import { Text } from '@/common/components/content/Text';
 import { showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -12,6 +13,7 @@ import { FormSheet } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireDate, requireSelection, requireText } from '@/common/forms/validation';
+import { usePermissions } from '@/common/session/usePermissions';
 import { ClassField } from '@/modules/classes';
 
 interface EnrolmentSheetProps {
@@ -26,6 +28,7 @@ function describeEnrolment({ studentName, className }: Schemas['Enrolment']): st
 
 export function CancelEnrolmentSheet({ enrolment, onSaved, onClose }: EnrolmentSheetProps): ReactElement {
   const { t } = useTranslation('enrolments');
+  const canBackdate = usePermissions().hasPermission('debts.reduce');
   const cancelEnrolment = useApiMutation('post', '/enrolments/{id}/cancel');
   const form = useAppForm({
     schema: z.object({ endDate: requireDate(), reason: allowBlank(requireText(300)) }),
@@ -46,7 +49,11 @@ export function CancelEnrolmentSheet({ enrolment, onSaved, onClose }: EnrolmentS
       submitVariant="danger"
       onClose={onClose}
     >
-      <DateField control={form.control} name="endDate" label={t('cancel.endDate')} />
+      {canBackdate ? (
+        <DateField control={form.control} name="endDate" label={t('cancel.endDate')} />
+      ) : (
+        <Text>{t('cancel.endsToday')}</Text>
+      )}
       <TextField control={form.control} name="reason" label={t('cancel.reason')} />
       <Notice message={t('cancel.effect')} />
     </FormSheet>

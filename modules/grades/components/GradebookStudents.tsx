@@ -9,14 +9,14 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { ScoreBadge } from './ScoreBadge';
 
 export function GradebookStudents({ gradebook }: { gradebook: Schemas['Gradebook'] }): ReactElement {
   const { t } = useTranslation('grades');
   const { formatPercent } = useFormatter();
   const hasAvatars = !useIsNarrowScreen();
-  const isStaff = useSession().audience === 'staff';
+  const canOpenStudent = usePermissions().hasPermission('people.manage');
 
   if (gradebook.students.length === 0) {
     return <EmptyState icon="people" title={t('noStudentsTitle')} message={t('noStudentsMessage')} />;
@@ -38,7 +38,7 @@ export function GradebookStudents({ gradebook }: { gradebook: Schemas['Gradebook
           }
           lineCount={2}
           trailing={<ScoreBadge score={finalGrade} passingGrade={gradebook.passingGrade} />}
-          onPress={isStaff ? () => router.push(`/people/${studentId}?tab=grades`) : undefined}
+          onPress={canOpenStudent ? () => router.push(`/people/${studentId}?tab=grades`) : undefined}
         />
       ))}
     </RowGroup>

@@ -13,6 +13,7 @@ import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireSelection, requireText } from '@/common/forms/validation';
+import { usePermissions } from '@/common/session/usePermissions';
 import { PersonField, type PersonReference } from '@/modules/people';
 import { BookInvoiceNotice } from './BookInvoiceNotice';
 
@@ -28,12 +29,14 @@ export function MaterialOperationSheet({
   onClose,
 }: MaterialOperationSheetProps): ReactElement {
   const { t } = useTranslation('inventory');
+  const { hasPermission } = usePermissions();
   const { formatMoney } = useFormatter();
   const createTransaction = useApiMutation('post', '/materials/{id}/transactions');
   const { id, status, holderStudentId, holderName, invoice } = material;
   const needsStudent = operation === 'reserve' || operation === 'withdraw';
   const isAdjustment = operation === 'release' || operation === 'write_off';
   const returnedInvoice = operation === 'return' ? invoice : null;
+  const canCancelInvoice = hasPermission('debts.reduce');
   const isReserved = status === 'reserved' && holderStudentId && holderName;
 
   const form = useAppForm({
@@ -44,7 +47,7 @@ export function MaterialOperationSheet({
     }),
     defaultValues: {
       student: needsStudent && isReserved ? { id: holderStudentId, fullName: holderName } : null,
-      cancelInvoice: returnedInvoice?.status === 'open',
+      cancelInvoice: canCancelInvoice && returnedInvoice?.status === 'open',
       note: '',
     },
     async onSubmit({ student, ...fields }) {
@@ -75,7 +78,10 @@ export function MaterialOperationSheet({
         <Text>{t(`operations.${operation}.effect`)}</Text>
       )}
       {operation === 'withdraw' && status !== 'withdrawn' && <BookInvoiceNotice books={[material]} />}
-      {returnedInvoice?.status === 'open' && (
+      {returnedInvoice?.status === 'open' && !canCancelInvoice && (
+        <Notice message={t('operations.return.staysOpen', { number: returnedInvoice.number })} />
+      )}
+      {returnedInvoice?.status === 'open' && canCancelInvoice && (
         <SwitchField
           control={form.control}
           name="cancelInvoice"

@@ -14,6 +14,7 @@ import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { usePermissions } from '@/common/session/usePermissions';
 import { ConnectionNotice } from '../components/ConnectionNotice';
 import { MessageSheet } from '../components/MessageSheet';
 import { MessageStatusBadge } from '../components/MessageStatusBadge';
@@ -38,6 +39,7 @@ export function MessagesScreen(): ReactElement {
   const messages = useApiList('/messages', { query: { status } }, { keepsPreviousData: true });
   // A new status can take the open message out of the filtered list.
   const openMessage = messages.items.find(({ id }) => id === selectedMessage?.id) ?? selectedMessage;
+  const canOpenSettings = usePermissions().hasPermission('settings.manage');
   const openReminderSettings = (): void => router.push('/settings/reminders');
   const statusOptions = [
     { value: undefined, label: t('common:all') },
@@ -66,7 +68,11 @@ export function MessagesScreen(): ReactElement {
       icon="paper-plane"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{ label: t('empty.action'), icon: 'alarm-outline', onPress: openReminderSettings }}
+      action={
+        canOpenSettings
+          ? { label: t('empty.action'), icon: 'alarm-outline', onPress: openReminderSettings }
+          : undefined
+      }
     />
   );
 
@@ -74,11 +80,13 @@ export function MessagesScreen(): ReactElement {
     <Screen
       title={t('title')}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('reminders:settings.title')}
-          onPress={openReminderSettings}
-        />
+        canOpenSettings && (
+          <IconButton
+            icon="settings-outline"
+            label={t('reminders:settings.title')}
+            onPress={openReminderSettings}
+          />
+        )
       }
       toolbar={
         <>

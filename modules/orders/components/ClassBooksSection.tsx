@@ -17,6 +17,7 @@ import { showErrorToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { usePermissions } from '@/common/session/usePermissions';
 import { BookCover } from '@/modules/inventory';
 import { CataloguePickerSheet, type CatalogueBook } from './CataloguePickerSheet';
 
@@ -113,6 +114,7 @@ function ClassBookRow({ book }: { book: ClassBook }): ReactElement {
 /** A class's catalogue books and its suggested order, for the staff of a unit that has a franchisor. */
 export function ClassBooksSection({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation('orders');
+  const { hasPermission } = usePermissions();
   const path = { id: classId };
   const books = useApiList('/classes/{id}/books', { path });
   const picker = useDisclosure();
@@ -148,7 +150,7 @@ export function ClassBooksSection({ classId }: { classId: string }): ReactElemen
           )
         }
       </QueryView>
-      {suggestedCount > 0 && (
+      {suggestedCount > 0 && hasPermission('orders.manage') && (
         <Button
           label={t('classBooks.order', { count: suggestedCount })}
           icon="cube-outline"

@@ -10,7 +10,7 @@ import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { CreditBalanceCard } from '../components/CreditBalanceCard';
 import { CreditChangeSheet, type CreditChange } from '../components/CreditChangeSheet';
 import { CreditTransactionRow } from '../components/CreditTransactionRow';
@@ -21,7 +21,7 @@ export function CreditScreen(): ReactElement {
   const { t } = useTranslation('orders');
   const { formatDate } = useFormatter();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isFranchisor = useSession().user.role === 'franchisor';
+  const canManageCredit = usePermissions().hasPermission('credit.manage');
   const unit = useApiQuery('/units/{id}', { path: { id } }).data;
   const transactions = useApiList('/units/{id}/credit-transactions', { path: { id } });
   const [change, setChange] = useState<CreditChange | null>(null);
@@ -29,7 +29,7 @@ export function CreditScreen(): ReactElement {
   const header = (
     <>
       <CreditBalanceCard unit={unit} />
-      {isFranchisor && (
+      {canManageCredit && (
         <Row gap="sm" align="stretch" wraps>
           {(['add', 'remove', 'transfer'] as const).map((name) => (
             <Button
@@ -49,7 +49,7 @@ export function CreditScreen(): ReactElement {
   );
 
   return (
-    <Screen isReadOnlyOffline={isFranchisor} title={t('credit.title')} subtitle={unit?.name}>
+    <Screen isReadOnlyOffline={canManageCredit} title={t('credit.title')} subtitle={unit?.name}>
       <PagedList
         list={transactions}
         header={header}
@@ -66,9 +66,9 @@ export function CreditScreen(): ReactElement {
           <EmptyState
             icon="wallet"
             title={t('credit.emptyTitle')}
-            message={t(isFranchisor ? 'credit.emptyMessage' : 'credit.emptyMessageForUnit')}
+            message={t(canManageCredit ? 'credit.emptyMessage' : 'credit.emptyMessageForUnit')}
             action={
-              isFranchisor
+              canManageCredit
                 ? { label: t('credit.add.title'), needsConnection: true, onPress: () => setChange('add') }
                 : undefined
             }

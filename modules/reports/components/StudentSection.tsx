@@ -9,7 +9,7 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useOpenRecord } from '@/common/hooks/useOpenRecord';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 
 export const STUDENT_PAGE_SIZE = 20;
 
@@ -33,10 +33,10 @@ export function StudentSection<TRow extends StudentRow>({
 }: StudentSectionProps<TRow>): ReactElement {
   const { t } = useTranslation('reports');
   const openRecord = useOpenRecord();
-  const isTeacher = useSession().audience === 'teacher';
+  const canOpenStudent = usePermissions().hasPermission('people.manage');
 
   function openRow({ studentId, classId }: StudentRow): void {
-    if (isTeacher && classId) openRecord({ entity: 'class', entityId: classId });
+    if (!canOpenStudent && classId) openRecord({ entity: 'class', entityId: classId });
     else openRecord({ entity: 'person', entityId: studentId, unitId });
   }
 

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormatter } from '@/common/format/useFormatter';
+import { usePermissions, type Permission } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import {
   reportNames,
@@ -13,6 +14,15 @@ import {
 
 const classReportNames: ReportName[] = ['attendance', 'grades'];
 
+const permissionByReport: Record<ReportName, Permission> = {
+  finance: 'reports.finance',
+  delinquency: 'reports.finance',
+  attendance: 'reports.academic',
+  grades: 'reports.academic',
+  teaching: 'reports.teaching',
+  leads: 'leads.manage',
+};
+
 interface NamedRecord {
   id: string;
   name: string;
@@ -21,6 +31,7 @@ interface NamedRecord {
 export interface ReportFilters {
   availableReports: readonly ReportName[];
   report: ReportName;
+  canExport: boolean;
   period: PeriodName;
   query: ReportQuery;
   currency?: string;
@@ -39,10 +50,10 @@ export function useReportFilters(): ReportFilters {
   const params = reportParamsSchema.parse(useLocalSearchParams());
   const { audience } = useSession();
   const { getToday } = useFormatter();
-  const isTeacher = audience === 'teacher';
-  const availableReports = isTeacher ? classReportNames : reportNames;
+  const { hasPermission } = usePermissions();
+  const availableReports = reportNames.filter((name) => hasPermission(permissionByReport[name]));
   const report =
-    availableReports.find((name) => name === params.report) ?? (isTeacher ? 'attendance' : 'finance');
+    availableReports.find((name) => name === params.report) ?? availableReports[0] ?? 'attendance';
   const period = params.period ?? (report === 'delinquency' ? 'allDates' : 'last6Months');
   const unitId = audience === 'network' ? params.unitId : undefined;
   const classId = classReportNames.includes(report) ? params.classId : undefined;
@@ -50,6 +61,7 @@ export function useReportFilters(): ReportFilters {
   return {
     availableReports,
     report,
+    canExport: hasPermission(classReportNames.includes(report) ? 'exports.academic' : 'exports.management'),
     period,
     query: { ...resolvePeriod(period, getToday(), params), unitId, classId },
     currency: params.currency,

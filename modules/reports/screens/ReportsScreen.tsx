@@ -63,12 +63,14 @@ export function ReportsScreen(): ReactElement {
       title={t('title')}
       contentKey={contentKey}
       actions={
-        <HeaderButton
-          label={t('export.action')}
-          icon="share-outline"
-          isLoading={isSharing}
-          onPress={exportSheet.open}
-        />
+        filters.canExport && (
+          <HeaderButton
+            label={t('export.action')}
+            icon="share-outline"
+            isLoading={isSharing}
+            onPress={exportSheet.open}
+          />
+        )
       }
       toolbar={
         <>

@@ -14,6 +14,7 @@ import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { useFontScale } from '@/common/hooks/useFontScale';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import {
   createTaskFormValues,
@@ -55,6 +56,7 @@ function useAssigneeOptions(task?: Schemas['Task']): Option<string | null>[] {
 export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): ReactElement {
   const { t } = useTranslation('tasks');
   const { user } = useSession();
+  const { hasPermission } = usePermissions();
   const fontScale = useFontScale();
   const assigneeOptions = useAssigneeOptions(task);
   const defaultValues = task ? toTaskFormValues(task) : createTaskFormValues(user.id);
@@ -65,7 +67,7 @@ export function TaskForm({ task, actions, header, onSubmit }: TaskFormProps): Re
     <FormScreen
       form={form}
       title={t(task ? 'task' : 'newTitle')}
-      subtitle={user.role === 'franchisor' ? task?.unitName : undefined}
+      subtitle={hasPermission('network.manage') ? task?.unitName : undefined}
       actions={actions}
     >
       {header}

@@ -10,10 +10,12 @@ import { Section } from '@/common/components/layout/Section';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { usePermissions } from '@/common/session/usePermissions';
 import { describeResultMetrics, ResultBadge } from '@/modules/enrolments';
 
 export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview'] }): ReactElement {
   const { t } = useTranslation('terms');
+  const { hasPermission } = usePermissions();
   const { formatScore, formatNumber } = useFormatter();
   const hasAvatars = !useIsNarrowScreen();
   if (preview.results.length === 0) return <Notice message={t('closing.noStudents')} />;
@@ -31,7 +33,11 @@ export function ClosingResults({ preview }: { preview: Schemas['ClosingPreview']
   return (
     <Section
       title={t('closing.results')}
-      action={{ label: t('criteria.short'), onPress: () => router.push('/settings/passing') }}
+      action={
+        hasPermission('settings.manage')
+          ? { label: t('criteria.short'), onPress: () => router.push('/settings/passing') }
+          : undefined
+      }
     >
       <Text variant="secondary" color="secondaryText">
         {t('closing.criteria', {

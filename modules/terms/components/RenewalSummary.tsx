@@ -10,14 +10,14 @@ import { classFormSchema, type ClassFormControl } from '@/modules/classes';
 export function RenewalSummary({ control }: { control: ClassFormControl }): ReactElement {
   const { t } = useTranslation('terms');
   const { formatDateRange, formatMoney } = useFormatter();
-  const settings = useApiQuery('/settings', {}).data;
+  const billing = useApiQuery('/enrolments/billing', {}).data;
   const nextClass = classFormSchema.safeParse(useWatch({ control })).data;
   if (!nextClass) return <Notice icon="repeat-outline" message={t('renewal.incomplete')} />;
 
   const { name, startDate, endDate, tuitionAmount } = nextClass;
   const sentences = [
     t('renewal.summary', { name, period: formatDateRange(startDate, endDate) }),
-    settings?.autoCollect &&
+    billing?.autoCollect &&
       tuitionAmount &&
       t('renewal.invoiceNotice', { amount: formatMoney(tuitionAmount) }),
   ];

@@ -9,14 +9,17 @@ import { Screen } from '@/common/components/layout/Screen';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { useSearch } from '@/common/hooks/useSearch';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { InviteeSheets, type InviteeStep } from '../components/InviteeSheets';
 import { UserRow } from '../components/UserRow';
 
-const schoolRoles = ['admin', 'secretary', 'teacher', 'student', 'guardian'] as const;
+const staffRoles = ['admin', 'secretary', 'teacher'] as const;
+const familyRoles = ['student', 'guardian'] as const;
 
 export function UsersScreen(): ReactElement {
   const { t } = useTranslation(['users', 'common', 'navigation']);
+  const { hasPermission } = usePermissions();
   const isNetwork = useSession().audience === 'network';
   const search = useSearch();
   const [role, setRole] = useState<Schemas['Role']>();
@@ -24,6 +27,7 @@ export function UsersScreen(): ReactElement {
   const users = useApiList('/users', { query: { role, search: search.query } }, { keepsPreviousData: true });
 
   const startInvitation = (): void => setInviteeStep('role');
+  const schoolRoles = hasPermission('staff.manage') ? [...staffRoles, ...familyRoles] : familyRoles;
   const roles = isNetwork ? (['franchisor', ...schoolRoles] as const) : schoolRoles;
   const roleOptions = [
     { value: undefined, label: t('common:all') },

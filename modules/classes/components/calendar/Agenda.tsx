@@ -12,7 +12,7 @@ import { addCalendarDays, getWeekStart } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { PersonPickerSheet, type PersonReference } from '@/modules/people';
 import { useLessonActions } from '../../hooks/useLessonActions';
 import { LessonRow } from './LessonRow';
@@ -24,7 +24,7 @@ const spans = ['day', 'week'] as const;
 export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
   const { t } = useTranslation('classes');
   const { getToday, formatRelativeDate, formatDateRange } = useFormatter();
-  const canFilter = useSession().audience === 'staff' && !teacherId;
+  const canFilter = usePermissions().hasPermission('classes.manage') && !teacherId;
   const [date, setDate] = useState(getToday);
   const [span, setSpan] = useState<(typeof spans)[number]>(teacherId ? 'week' : 'day');
   const [teacher, setTeacher] = useState<PersonReference | null>(null);

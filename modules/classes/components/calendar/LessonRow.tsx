@@ -12,7 +12,7 @@ import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { createStyles, radii, spacing } from '@/common/theme';
 
 type Lesson = Schemas['Lesson'];
@@ -51,9 +51,9 @@ export function LessonRow({
 }: LessonRowProps): ReactElement {
   const { t } = useTranslation('classes');
   const styles = useStyles();
-  const { audience } = useSession();
+  const { hasPermission } = usePermissions();
   const { formatDate, formatWeekday } = useFormatter();
-  const status = getNotableStatus(lesson, audience !== 'portal');
+  const status = getNotableStatus(lesson, hasPermission('attendance.record'));
   // A held lesson shows a check, except where the check would wrap onto a line of its own.
   const hasCheck = !useIsNarrowScreen() && status === 'held';
   const textStatus = hasCheck ? undefined : status;

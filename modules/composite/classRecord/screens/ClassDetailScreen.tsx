@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/common/components/controls/SegmentedControl'
 import { Row } from '@/common/components/layout/Layout';
 import { ScrollScreen } from '@/common/components/layout/Screen';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { ClassLessons, ClassOverview } from '@/modules/classes';
 import { ClassRoster } from '@/modules/enrolments';
@@ -22,7 +23,8 @@ function ClassShortcuts({
   schoolClass: Schemas['Class'];
 }): ReactElement {
   const { t } = useTranslation(['classes', 'enrolments']);
-  const isStaff = useSession().audience === 'staff';
+  const { hasPermission } = usePermissions();
+  const canManage = hasPermission('classes.manage');
   const isOver = status === 'ended' || status === 'closed';
   const renderShortcut = (label: string, icon: IconName, href: string): ReactElement => (
     <Button label={label} icon={icon} variant="tonal" size="small" grows onPress={() => router.push(href)} />
@@ -30,7 +32,7 @@ function ClassShortcuts({
 
   return (
     <>
-      {isStaff && status === 'ended' && (
+      {canManage && status === 'ended' && (
         <Notice
           tone="warning"
           message={t('detail.endedNotice')}
@@ -38,14 +40,15 @@ function ClassShortcuts({
         />
       )}
       <Row gap="sm" align="stretch" wraps>
-        {isStaff &&
+        {hasPermission('enrolments.manage') &&
           !isOver &&
           renderShortcut(t('enrolments:enrol'), 'person-add-outline', `/enrolments/new?classId=${id}`)}
-        {isStaff &&
+        {canManage &&
           isOver &&
           !nextClass &&
           renderShortcut(t('detail.renew'), 'repeat-outline', `/classes/${id}/renew`)}
-        {renderShortcut(t('detail.grades'), 'ribbon-outline', `/classes/${id}/gradebook`)}
+        {hasPermission('grades.record') &&
+          renderShortcut(t('detail.grades'), 'ribbon-outline', `/classes/${id}/gradebook`)}
       </Row>
     </>
   );
@@ -54,9 +57,10 @@ function ClassShortcuts({
 /** The `tab` parameter of the route selects the students, the lessons or the books. */
 export function ClassDetailScreen(): ReactElement {
   const { t } = useTranslation('classes');
-  const { audience, unit } = useSession();
-  const isStaff = audience === 'staff';
-  const hasCatalogue = isStaff && unit.parentUnitId !== null;
+  const { unit } = useSession();
+  const { hasPermission } = usePermissions();
+  const canManage = hasPermission('classes.manage');
+  const hasCatalogue = hasPermission('books.manage') && unit.parentUnitId !== null;
   const { id, tab = 'students' } = useLocalSearchParams<{ id: string; tab?: string }>();
   const classQuery = useApiQuery('/classes/{id}', { path: { id } });
   const tabs = ['students', 'lessons', ...(hasCatalogue ? (['books'] as const) : [])] as const;
@@ -67,8 +71,8 @@ export function ClassDetailScreen(): ReactElement {
 
   return (
     <ScrollScreen
-      isReadOnlyOffline={isStaff}
-      actions={isStaff && hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
+      isReadOnlyOffline={canManage}
+      actions={canManage && hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
     >
       <QueryView query={classQuery} skeleton={['heading', 'tiles', 'card', 5]}>
         {(schoolClass) => (

@@ -5,11 +5,12 @@ import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/content/IconTile';
 import { Button } from '@/common/components/controls/Button';
 import { ListRow } from '@/common/components/lists/ListRow';
-import { showErrorToast, showUndoToast } from '@/common/feedback/toastStore';
+import { showErrorToast, showToast, showUndoToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useOpenRecord } from '@/common/hooks/useOpenRecord';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { ReportedPaymentRow } from './ReportedPaymentRow';
 
@@ -34,6 +35,7 @@ function OrderRow({ request }: { request: Request<'order'> }): ReactElement {
 
 function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactElement {
   const { t } = useTranslation('dashboard');
+  const { hasPermission } = usePermissions();
   const openRecord = useOpenRecord();
   const isNetwork = useSession().audience === 'network';
   const isNarrow = useIsNarrowScreen();
@@ -46,6 +48,8 @@ function WithdrawalRow({ request }: { request: Request<'withdrawal'> }): ReactEl
       const message = invoiceTotal
         ? t('requests.handedOverWithInvoice', { ...values, amount: formatMoney(invoiceTotal) })
         : t('requests.handedOver', values);
+      // Undoing would cancel the invoice.
+      if (invoiceTotal && !hasPermission('debts.reduce')) return showToast(message);
       showUndoToast(message, () => undoWithdrawal.mutateAsync({ path: { id: transactionId } }));
     },
     onError: showErrorToast,

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
-import { DashboardScreen } from '@/modules/composite/dashboard';
+import { DashboardScreen, FrontDeskScreen } from '@/modules/composite/dashboard';
 import { PortalHomeScreen } from '@/modules/composite/portal';
 import { TeacherHomeScreen } from './TeacherHomeScreen';
 
 export function HomeScreen(): ReactElement {
+  const { hasPermission } = usePermissions();
   switch (useSession().audience) {
     case 'network':
     case 'staff':
-      return <DashboardScreen />;
+      return hasPermission('dashboard.read') ? <DashboardScreen /> : <FrontDeskScreen />;
 
     case 'teacher':
       return <TeacherHomeScreen />;

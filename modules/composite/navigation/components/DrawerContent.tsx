@@ -12,9 +12,10 @@ import { Column, Row } from '@/common/components/layout/Layout';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { selectUnit } from '@/common/session/sessionActions';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { sizes, spacing, type ColorRole } from '@/common/theme';
-import { drawerItems } from '../drawerItems';
+import { getDrawerItems } from '../drawerItems';
 import { useSignOut } from '../hooks/useSignOut';
 
 interface DrawerRowProps {
@@ -46,11 +47,11 @@ export const DrawerContent = memo(function DrawerContent({
 }: DrawerContentProps): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
   const insets = useSafeAreaInsets();
-  const { user, unit, audience } = useSession();
+  const session = useSession();
+  const { user, unit, audience } = session;
+  const { hasPermission } = usePermissions();
   const signOut = useSignOut();
-  const items = drawerItems.filter(
-    (item) => item.audiences.includes(audience) && (!item.needsNetwork || unit.parentUnitId),
-  );
+  const items = getDrawerItems(session);
 
   function openScreen(href: string): void {
     navigation.closeDrawer();
@@ -81,7 +82,7 @@ export const DrawerContent = memo(function DrawerContent({
           </Text>
         </Column>
       </Row>
-      {user.role === 'franchisor' && audience === 'staff' && (
+      {hasPermission('network.manage') && audience !== 'network' && (
         <DrawerRow label={t('backToNetwork')} icon="arrow-back" color="primary" onPress={returnToNetwork} />
       )}
       {items.map(({ label, icon, href }) => (

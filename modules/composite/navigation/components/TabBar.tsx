@@ -7,7 +7,7 @@ import { Text } from '@/common/components/content/Text';
 import { Touchable } from '@/common/components/controls/Touchable';
 import { useSession } from '@/common/session/useSession';
 import { createStyles, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/common/theme';
-import { iconByTab, tabsByAudience, type TabName } from '../tabs';
+import { getVisibleTabs, iconByTab, type TabName } from '../tabs';
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: TabName;
@@ -46,11 +46,11 @@ const TabButton = memo(function TabButton({
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { audience } = useSession();
+  const visibleTabs = getVisibleTabs(useSession());
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabsByAudience[audience].map((name) => (
+        {visibleTabs.map((name) => (
           <TabButton
             key={name}
             name={name}

@@ -6,7 +6,7 @@ import { reloadUser } from '@/common/session/sessionActions';
 import { useIsSignedIn, useSession } from '@/common/session/useSession';
 import { useAttendanceSync } from '@/modules/attendance';
 import { useLanguageSync } from '@/modules/settings';
-import { screenAccess } from '../screenAccess';
+import { canOpenScreen, screenAccess } from '../screenAccess';
 
 /** Keeps the stored user and unit current. Offline, the stored ones remain in use. */
 function useUserReload(): void {
@@ -22,7 +22,7 @@ function useUserReload(): void {
 }
 
 function SignedInStack(): ReactElement {
-  const { audience } = useSession();
+  const session = useSession();
   useUserReload();
   useAttendanceSync();
   useLanguageSync();
@@ -31,9 +31,12 @@ function SignedInStack(): ReactElement {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(drawer)" />
-      {Object.entries(screenAccess).map(([name, { audiences, isModal }]) => (
-        <Stack.Protected key={name} guard={audiences.includes(audience)}>
-          <Stack.Screen name={name} options={isModal ? { presentation: 'fullScreenModal' } : undefined} />
+      {Object.entries(screenAccess).map(([name, access]) => (
+        <Stack.Protected key={name} guard={canOpenScreen(session, access)}>
+          <Stack.Screen
+            name={name}
+            options={access.isModal ? { presentation: 'fullScreenModal' } : undefined}
+          />
         </Stack.Protected>
       ))}
     </Stack>

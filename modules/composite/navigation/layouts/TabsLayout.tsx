@@ -2,11 +2,10 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSession } from '@/common/session/useSession';
 import { TabBar } from '../components/TabBar';
-import { iconByTab, tabsByAudience } from '../tabs';
+import { getVisibleTabs, iconByTab } from '../tabs';
 
 export function TabsLayout(): ReactElement {
-  const { audience } = useSession();
-  const visibleTabs: string[] = tabsByAudience[audience];
+  const visibleTabs: string[] = getVisibleTabs(useSession());
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {Object.keys(iconByTab).map((name) => (

@@ -6,18 +6,20 @@ import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { useSignOut } from '@/modules/composite/navigation';
 import { ChangeEmailSheet, RenameSheet } from '@/modules/users';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation(['settings', 'navigation', 'users']);
-  const { user, audience } = useSession();
+  const { hasPermission } = usePermissions();
+  const { user, unit } = useSession();
   const signOut = useSignOut();
   const renameSheet = useDisclosure();
   const emailSheet = useDisclosure();
   // Inside a unit, a franchisor's own account is out of scope.
-  const canEditAccount = user.role === 'admin' || audience === 'network';
+  const canEditAccount = hasPermission('staff.manage') && user.unitId === unit.id;
 
   return (
     <Section title={t('account')}>

@@ -8,8 +8,8 @@ import { Column, Row } from '@/common/components/layout/Layout';
 import { ScrollScreen } from '@/common/components/layout/Screen';
 import { joinDetails } from '@/common/format/text';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
-import { audiences } from '@/modules/composite/navigation';
 import { AccountSection } from '../components/AccountSection';
 import { IntegrationsSection } from '../components/IntegrationsSection';
 import { PreferencesSection } from '../components/PreferencesSection';
@@ -17,9 +17,9 @@ import { SchoolSection } from '../components/SchoolSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['common', 'navigation']);
-  const { user, audience } = useSession();
+  const { user } = useSession();
   const isNarrow = useIsNarrowScreen();
-  const isManager = audiences.MANAGEMENT.includes(audience);
+  const canManageSettings = usePermissions().hasPermission('settings.manage');
 
   return (
     <ScrollScreen title={t('navigation:settings')}>
@@ -37,9 +37,9 @@ export function SettingsScreen(): ReactElement {
           </Column>
         </Row>
       </Card>
-      {isManager && <SchoolSection />}
+      {canManageSettings && <SchoolSection />}
       <PreferencesSection />
-      {isManager && <IntegrationsSection />}
+      {canManageSettings && <IntegrationsSection />}
       <AccountSection />
       <Text variant="caption" color="secondaryText" align="center">
         {joinDetails('Cognate', Constants.expoConfig?.version)}

@@ -6,14 +6,14 @@ import { Badge } from '@/common/components/content/Badge';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { ScoreBadge } from '../ScoreBadge';
 
 /** For staff, the row opens the assessment. */
 export function StudentScoreRow({ item }: { item: Schemas['StudentScore'] }): ReactElement {
   const { t } = useTranslation('grades');
   const { formatDate, formatNumber } = useFormatter();
-  const isStaff = useSession().audience === 'staff';
+  const canOpenAssessment = usePermissions().hasPermission('grades.record');
   return (
     <ListRow
       title={item.title}
@@ -24,7 +24,7 @@ export function StudentScoreRow({ item }: { item: Schemas['StudentScore'] }): Re
       )}
       lineCount={2}
       trailing={item.score === null ? <Badge label={t('exempt')} /> : <ScoreBadge score={item.score} />}
-      onPress={isStaff ? () => router.push(`/assessments/${item.assessmentId}`) : undefined}
+      onPress={canOpenAssessment ? () => router.push(`/assessments/${item.assessmentId}`) : undefined}
     />
   );
 }

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { hasPermission } from '../../access/roles.js';
 import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import type { DB } from '../../database/schema.generated.js';
 import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
+import { permissionByEntity, permissionByType } from './activityPermissions.js';
 import type { Activity, ActivityQuery } from './schemas.js';
 
 type ActivityContent = Pick<Activity, 'type' | 'parameters' | 'entity' | 'entityId'>;
@@ -42,6 +44,16 @@ const recordIdCases = Object.entries(tableByEntity).map(
 );
 const isRecordDeleted = sql<boolean>`case activities.entity ${sql.join(recordIdCases, sql` `)} end is null`;
 
+function matchReadableActivities({ actor }: RequestContext) {
+  const entities = Object.entries(permissionByEntity)
+    .filter(([, permission]) => hasPermission(actor, permission))
+    .map(([entity]) => entity);
+  const hiddenTypes = Object.entries(permissionByType)
+    .filter(([, permission]) => !hasPermission(actor, permission))
+    .map(([type]) => type);
+  return sql<boolean>`activities.entity = any(${entities}) and activities.type <> all(${hiddenTypes})`;
+}
+
 export function findActivities(context: RequestContext, { limit, cursor, entityId }: ActivityQuery) {
   let query = context.database
     .selectFrom('activities')
@@ -50,7 +62,8 @@ export function findActivities(context: RequestContext, { limit, cursor, entityI
     .selectAll('activities')
     .select(['units.name as unitName', 'users.displayName as actorName'])
     .select(isRecordDeleted.as('isRecordDeleted'))
-    .where(matchUnitScope(context, 'activities.unitId'));
+    .where(matchUnitScope(context, 'activities.unitId'))
+    .where(matchReadableActivities(context));
   if (entityId) query = query.where('entityId', '=', entityId);
   if (cursor) {
     const [at, sequence] = decodeCursor(cursor, sortKeySchema);

@@ -1,8 +1,14 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
+import { permissionByEntity, permissionByType } from './activityPermissions.js';
 import { findActivities, insertActivities, type NewActivity, type NewUnitActivity } from './queries.js';
 import type { Activity, ActivityQuery } from './schemas.js';
+
+function toLiveEvent({ unitId, type, entity, entityId }: NewUnitActivity): LiveEvent {
+  const permission = permissionByType[type] ?? permissionByEntity[entity];
+  return { type: 'activity', unitId, entity, entityId, permission };
+}
 
 /** Logs a change and tells the unit's staff of it when the transaction commits. `otherEvents` cost no further statement. */
 export async function recordActivity(
@@ -10,20 +16,16 @@ export async function recordActivity(
   activity: NewActivity,
   otherEvents: LiveEvent[] = [],
 ): Promise<void> {
-  const { entity, entityId } = activity;
-  const event: LiveEvent = { type: 'activity', unitId: context.unit.id, entity, entityId };
-  await insertActivities(context, [{ ...activity, unitId: context.unit.id }]);
-  await publishEvents(context, [event, ...otherEvents]);
+  const unitActivity = { ...activity, unitId: context.unit.id };
+  await insertActivities(context, [unitActivity]);
+  await publishEvents(context, [toLiveEvent(unitActivity), ...otherEvents]);
 }
 
 /** `recordActivity` for many changes, in any units, in two statements. */
 export async function recordActivities(context: UnitContext, activities: NewUnitActivity[]): Promise<void> {
   if (activities.length === 0) return;
   await insertActivities(context, activities);
-  await publishEvents(
-    context,
-    activities.map(({ unitId, entity, entityId }) => ({ type: 'activity', unitId, entity, entityId })),
-  );
+  await publishEvents(context, activities.map(toLiveEvent));
 }
 
 function describeActivity({ type, parameters }: Pick<Activity, 'type' | 'parameters'>): string {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { hasPermission } from '../../access/roles.js';
 import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
 import { decodeCursor, getPageLimit, type PageQuery } from '../../http/pagination.js';
@@ -31,6 +32,7 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
       union all
       select 'order', ${sql.lit(context.isNetworkScope ? 0 : 3)}, id, unit_id, updated_at
       from orders where status in (${sql.join(orderStatuses.map((status) => sql.lit(status)))})
+        and ${sql.lit(hasPermission(context.actor, 'orders.manage'))}
       union all
       select 'withdrawal', 2, id, unit_id, updated_at from materials where status = 'reserved'
     ), page as (

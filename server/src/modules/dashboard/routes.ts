@@ -1,7 +1,13 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { dashboardSchema, pendingRequestSchema, searchQuerySchema, searchResultsSchema } from './schemas.js';
-import { getDashboard, listPendingRequests, searchRecords } from './service.js';
+import {
+  dashboardSchema,
+  frontDeskSchema,
+  pendingRequestSchema,
+  searchQuerySchema,
+  searchResultsSchema,
+} from './schemas.js';
+import { getDashboard, getFrontDesk, listPendingRequests, searchRecords } from './service.js';
 
 export const dashboardRoutes = [
   defineRoute({
@@ -11,6 +17,14 @@ export const dashboardRoutes = [
     permission: 'dashboard.read',
     response: dashboardSchema,
     handler: (context) => getDashboard(context),
+  }),
+  defineRoute({
+    operationId: 'getFrontDesk',
+    method: 'get',
+    path: '/dashboard/front-desk',
+    permission: 'requests.read',
+    response: frontDeskSchema,
+    handler: (context) => getFrontDesk(context),
   }),
   defineRoute({
     operationId: 'listPendingRequests',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.js';
 import { activitySchema } from '../activity/index.js';
+import { lessonSchema } from '../classes/index.js';
 import { invoiceStatusSchema } from '../finance/index.js';
 import { leadStageSchema } from '../leads/index.js';
 import { personKindSchema } from '../people/index.js';
@@ -73,6 +74,20 @@ const unitMetricsSchema = z
   })
   .meta({ id: 'UnitFigures' });
 
+const officeWorkSchema = z.object({
+  pendingRequests: z.array(pendingRequestSchema),
+  pendingRequestCount: z.number(),
+  tasks: z.array(taskSchema),
+  hasMoreTasks: z.boolean(),
+  activities: z.array(activitySchema),
+});
+export type OfficeWork = z.infer<typeof officeWorkSchema>;
+
+export const frontDeskSchema = z
+  .object({ lessons: z.array(lessonSchema), ...officeWorkSchema.shape })
+  .meta({ id: 'FrontDesk' });
+export type FrontDesk = z.infer<typeof frontDeskSchema>;
+
 export const dashboardSchema = z
   .object({
     today: z.string(),
@@ -93,11 +108,7 @@ export const dashboardSchema = z
         hasCatalogueItem: z.boolean(),
       })
       .nullable(),
-    pendingRequests: z.array(pendingRequestSchema),
-    pendingRequestCount: z.number(),
-    tasks: z.array(taskSchema),
-    hasMoreTasks: z.boolean(),
-    activities: z.array(activitySchema),
+    ...officeWorkSchema.shape,
   })
   .meta({ id: 'Dashboard' });
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -2,16 +2,25 @@ import type { RequestContext } from '../../context.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
 import { listActivities } from '../activity/index.js';
+import { listLessons } from '../classes/index.js';
 import { sortCurrencies } from '../reports/index.js';
 import { listTasks } from '../tasks/index.js';
 import { findPendingRequests } from './pendingRequestQueries.js';
 import { findRecentAttendance, findSetupProgress, findUnitMetrics, type UnitMetricsRow } from './queries.js';
-import type { CurrencyMetrics, Dashboard, PendingRequest, SearchResults } from './schemas.js';
+import type {
+  CurrencyMetrics,
+  Dashboard,
+  FrontDesk,
+  OfficeWork,
+  PendingRequest,
+  SearchResults,
+} from './schemas.js';
 import { searchClasses, searchInvoices, searchLeads, searchPeople } from './searchQueries.js';
 
 const ACTIVITY_COUNT = 20;
 const REQUEST_COUNT = 3;
 const TASK_COUNT = 5;
+const LESSON_COUNT = 200;
 
 function sumCounts(counts: number[]): number {
   return counts.reduce((sum, count) => sum + count, 0);
@@ -54,13 +63,35 @@ async function getFirstSteps(context: RequestContext): Promise<Dashboard['firstS
   return isInUse ? null : firstSteps;
 }
 
-export async function getDashboard(context: RequestContext): Promise<Dashboard> {
-  const [unitRows, attendanceRows, requestRows, tasks, activities] = await Promise.all([
-    findUnitMetrics(context),
-    findRecentAttendance(context),
+async function getOfficeWork(context: RequestContext): Promise<OfficeWork> {
+  const [requestRows, tasks, activities] = await Promise.all([
     findPendingRequests(context, { limit: REQUEST_COUNT }),
     listTasks(context, { done: false, due: 'today', limit: TASK_COUNT }),
     listActivities(context, { limit: ACTIVITY_COUNT }),
+  ]);
+  return {
+    pendingRequests: requestRows.slice(0, REQUEST_COUNT).map((row) => row.request),
+    pendingRequestCount: requestRows[0]?.totalCount ?? 0,
+    tasks: tasks.items,
+    hasMoreTasks: tasks.nextCursor !== null,
+    activities: activities.items,
+  };
+}
+
+/** The office's day, without any total. */
+export async function getFrontDesk(context: RequestContext): Promise<FrontDesk> {
+  const [lessons, officeWork] = await Promise.all([
+    listLessons(context, { from: context.today, to: context.today, order: 'asc', limit: LESSON_COUNT }),
+    getOfficeWork(context),
+  ]);
+  return { lessons: lessons.items, ...officeWork };
+}
+
+export async function getDashboard(context: RequestContext): Promise<Dashboard> {
+  const [unitRows, attendanceRows, officeWork] = await Promise.all([
+    findUnitMetrics(context),
+    findRecentAttendance(context),
+    getOfficeWork(context),
   ]);
   // A head office that teaches nobody is not one of the network's schools.
   const units = unitRows.filter(
@@ -86,11 +117,7 @@ export async function getDashboard(context: RequestContext): Promise<Dashboard> 
     })),
     // Attendance implies an enrolment, which spares a running school the statement.
     firstSteps: attendancePct === null ? await getFirstSteps(context) : null,
-    pendingRequests: requestRows.slice(0, REQUEST_COUNT).map((row) => row.request),
-    pendingRequestCount: requestRows[0]?.totalCount ?? 0,
-    tasks: tasks.items,
-    hasMoreTasks: tasks.nextCursor !== null,
-    activities: activities.items,
+    ...officeWork,
   };
 }
 

@@ -1,3 +1,4 @@
+import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError, InvalidFieldError } from '../../errors/httpErrors.js';
 import { addCalendarDays } from '../../values/dates.js';
@@ -26,6 +27,7 @@ export async function cancelEnrolment(
   if (endDate > context.today) {
     throw new InvalidFieldError('endDate', 'future_date', `endDate ${endDate} is after today`);
   }
+  if (endDate < context.today) assertPermission(context.actor, 'debts.reduce');
   await updateEnrolmentRow(context, id, { status: 'cancelled', endDate, cancellationReason: input.reason });
   await publishScheduleChanges(context, [enrolment.classId]);
   await recordEnrolmentActivity(context, 'enrolment_cancelled', enrolment);

@@ -1,3 +1,5 @@
+import { hasPermission } from '../../access/roles.js';
+import type { Context } from '../../context.js';
 import type { MaterialStatus } from '../../database/schema.generated.js';
 import type { Material, MaterialAction } from './schemas.js';
 
@@ -8,6 +10,9 @@ const actionsByStatus: Record<MaterialStatus, MaterialAction[]> = {
   written_off: [],
 };
 
-export function addAllowedActions(row: Omit<Material, 'allowedActions'>): Material {
-  return { ...row, allowedActions: actionsByStatus[row.status] };
+export function addAllowedActions({ actor }: Context, row: Omit<Material, 'allowedActions'>): Material {
+  const allowedActions = actionsByStatus[row.status].filter(
+    (action) => action !== 'write_off' || hasPermission(actor, 'books.writeOff'),
+  );
+  return { ...row, allowedActions };
 }

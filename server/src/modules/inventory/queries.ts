@@ -73,7 +73,7 @@ export async function findMaterialsByIds(context: UnitContext, ids: string[]) {
   const rows = await selectMaterialDetails(context)
     .where(sql<boolean>`materials.id = any(${ids})`)
     .execute();
-  return rows.map(addAllowedActions);
+  return rows.map((row) => addAllowedActions(context, row));
 }
 
 export async function findMaterials(context: UnitContext, filter: MaterialQuery & { studentId?: string }) {
@@ -88,7 +88,7 @@ export async function findMaterials(context: UnitContext, filter: MaterialQuery 
     const [number] = decodeCursor(filter.cursor, z.tuple([z.int32()]));
     query = query.where('materials.number', '>', number);
   }
-  return (await query.limit(filter.limit + 1).execute()).map(addAllowedActions);
+  return (await query.limit(filter.limit + 1).execute()).map((row) => addAllowedActions(context, row));
 }
 
 export type MaterialBatch = Pick<Insertable<Materials>, 'title' | 'format' | 'isbn' | 'textbookUrl'> & {

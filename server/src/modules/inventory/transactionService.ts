@@ -1,3 +1,4 @@
+import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import type { MaterialAdjustment } from '../../database/schema.generated.js';
 import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
@@ -17,6 +18,11 @@ import { findMaterialTransactions, findTransactionMaterialId } from './transacti
 function requireStudentId(studentId: string | null | undefined): string {
   if (!studentId) throw new InvalidFieldError('studentId', 'invalid_type', 'studentId is required');
   return studentId;
+}
+
+async function cancelBookInvoice(context: UnitContext, invoiceId: string): Promise<void> {
+  assertPermission(context.actor, 'debts.reduce');
+  await cancelUnpaidInvoice(context, invoiceId);
 }
 
 async function reserveMaterial(
@@ -55,7 +61,7 @@ async function returnMaterial(
 ): Promise<void> {
   if (!material.allowedActions.includes('return')) throw createStatusConflict(material, 'return');
   const { invoice } = material;
-  if (input.cancelInvoice && invoice) await cancelUnpaidInvoice(context, invoice.id);
+  if (input.cancelInvoice && invoice) await cancelBookInvoice(context, invoice.id);
   await applyStatusChange(context, [material], {
     status: 'available',
     activityType: 'material_returned',
@@ -72,6 +78,7 @@ async function adjustMaterial(
   const isReserved = material.status === 'reserved';
   const adjustment: MaterialAdjustment = input.adjustment ?? (isReserved ? 'release' : 'write_off');
   const isRelease = adjustment === 'release';
+  if (!isRelease) assertPermission(context.actor, 'books.writeOff');
   if (!material.allowedActions.includes(adjustment)) throw createStatusConflict(material, adjustment);
   await applyStatusChange(context, [material], {
     status: isRelease ? 'available' : 'written_off',
@@ -109,7 +116,7 @@ export async function undoWithdrawal(context: UnitContext, transactionId: string
     throw createStatusConflict(material, `undo transaction ${transactionId} of`);
   }
   const invoiceId = material.invoice?.id;
-  if (invoiceId) await cancelUnpaidInvoice(context, invoiceId);
+  if (invoiceId) await cancelBookInvoice(context, invoiceId);
   await applyStatusChange(context, [material], {
     status: 'reserved',
     activityType: 'material_reserved',

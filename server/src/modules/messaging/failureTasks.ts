@@ -23,7 +23,12 @@ export async function raiseFailureTasks(
   const t = getTranslator(context.unit.language, 'messaging', 'failureTasks');
   if (reason === 'account_fault' || reason === 'template_fault') {
     const note = errorCode === null ? null : t('errorCode', { errorCode });
-    await raiseTask(context, { title: t(reason), note, deduplicationKey: `whatsapp:${reason}` });
+    await raiseTask(context, {
+      title: t(reason),
+      note,
+      permission: 'settings.manage',
+      deduplicationKey: `whatsapp:${reason}`,
+    });
   }
   if (leadId && reason !== 'opted_out') {
     const title = t('unsentReply', { name: recipientName });

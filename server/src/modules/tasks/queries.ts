@@ -24,12 +24,14 @@ export interface NewTask {
   deduplicationKey?: string;
 }
 
+const taskPermission = sql<Permission | null>`tasks.permission`.as('permission');
+
 export function insertTasks({ database, unit, now }: UnitContext, tasks: NewTask[]) {
   return database
     .insertInto('tasks')
     .values(tasks.map((task) => ({ ...task, unitId: unit.id, dueAt: task.dueAt ?? now, createdAt: now })))
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+    .returning(['id', taskPermission])
     .execute();
 }
 
@@ -65,7 +67,10 @@ function selectVisibleTasks(context: RequestContext) {
 }
 
 export function findTask(context: RequestContext, id: string) {
-  return selectVisibleTasks(context).where('tasks.id', '=', id).executeTakeFirst();
+  return selectVisibleTasks(context)
+    .where('tasks.id', '=', id)
+    .$narrowType<{ permission: Permission | null }>()
+    .executeTakeFirst();
 }
 
 /** Open tasks come first, the earliest due first. A list of only done tasks starts with the latest. */
@@ -127,6 +132,6 @@ export function completeOpenTask({ database, unit }: UnitContext, deduplicationK
     .where('unitId', '=', unit.id)
     .where('deduplicationKey', '=', deduplicationKey)
     .where('done', '=', false)
-    .returning('id')
+    .returning(['id', taskPermission])
     .executeTakeFirst();
 }

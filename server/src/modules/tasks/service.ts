@@ -1,3 +1,4 @@
+import type { Permission } from '../../access/permissions.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { isForeignKeyViolation } from '../../database/constraintErrors.js';
 import { HttpError, NotFoundError } from '../../errors/httpErrors.js';
@@ -16,8 +17,21 @@ import {
 } from './queries.js';
 import type { CreateTaskInput, Task, TaskQuery, UpdateTaskInput } from './schemas.js';
 
-function publishTaskEvent(context: UnitContext, taskId: string): Promise<void> {
-  return publishEvents(context, [{ type: 'task', unitId: context.unit.id, taskId }]);
+interface TaskReference {
+  id: string;
+  permission: Permission | null;
+}
+
+function publishTaskEvents(context: UnitContext, tasks: TaskReference[]): Promise<void> {
+  return publishEvents(
+    context,
+    tasks.map(({ id, permission }) => ({
+      type: 'task',
+      unitId: context.unit.id,
+      taskId: id,
+      permission: permission ?? undefined,
+    })),
+  );
 }
 
 /**
@@ -32,25 +46,22 @@ export async function raiseTask(context: UnitContext, task: NewTask): Promise<st
 /** Like `raiseTask`, in one statement. Returns the ids of the tasks that were not duplicates. */
 export async function raiseTasks(context: UnitContext, tasks: NewTask[]): Promise<string[]> {
   if (tasks.length === 0) return [];
-  const taskIds = (await insertTasks(context, tasks)).map((task) => task.id);
-  await publishEvents(
-    context,
-    taskIds.map((taskId) => ({ type: 'task', unitId: context.unit.id, taskId })),
-  );
-  return taskIds;
+  const insertedTasks = await insertTasks(context, tasks);
+  await publishTaskEvents(context, insertedTasks);
+  return insertedTasks.map((task) => task.id);
 }
 
 /** Completes the open task with `deduplicationKey`, if there is one. */
 export async function resolveTask(context: UnitContext, deduplicationKey: string): Promise<void> {
   const task = await completeOpenTask(context, deduplicationKey);
-  if (task) await publishTaskEvent(context, task.id);
+  if (task) await publishTaskEvents(context, [task]);
 }
 
 export async function listTasks(context: RequestContext, query: TaskQuery): Promise<Page<Task>> {
   return toPage(await findTasks(context, query), query.limit, (task) => [task.done, task.dueAt, task.id]);
 }
 
-export async function getTask(context: RequestContext, id: string): Promise<Task> {
+export async function getTask(context: RequestContext, id: string): Promise<Task & TaskReference> {
   const task = await findTask(context, id);
   if (!task) throw new NotFoundError('task', id);
   return task;
@@ -92,12 +103,12 @@ export async function updateTask(context: RequestContext, id: string, input: Upd
   const deduplicationKey = task.done && input.done === false ? null : undefined;
   const columns = { ...toTaskColumns(context, input), assignedByUserId, deduplicationKey };
   await updateTaskRow(context, id, columns).catch(rethrowMissingReference);
-  await publishTaskEvent(context, id);
+  await publishTaskEvents(context, [task]);
   return getTask(context, id);
 }
 
 export async function deleteTask(context: RequestContext, id: string): Promise<void> {
-  await getTask(context, id);
+  const task = await getTask(context, id);
   await deleteTaskRow(context, id);
-  await publishTaskEvent(context, id);
+  await publishTaskEvents(context, [task]);
 }

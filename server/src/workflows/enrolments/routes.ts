@@ -1,7 +1,9 @@
 import { defineRoute } from '../../http/defineRoute.js';
+import { getUnitSettings } from '../../modules/units/index.js';
 import {
   createdEnrolmentSchema,
   createEnrolmentSchema,
+  enrolmentBillingSchema,
   enrolmentPreviewInputSchema,
   enrolmentPreviewSchema,
 } from './schemas.js';
@@ -27,5 +29,13 @@ export const enrolmentWorkflowRoutes = [
     response: enrolmentPreviewSchema,
     transaction: false,
     handler: (context, { body }) => previewEnrolment(context, body),
+  }),
+  defineRoute({
+    operationId: 'getEnrolmentBilling',
+    method: 'get',
+    path: '/enrolments/billing',
+    permission: 'enrolments.manage',
+    response: enrolmentBillingSchema,
+    handler: (context) => getUnitSettings(context),
   }),
 ];

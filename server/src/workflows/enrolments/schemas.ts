@@ -38,3 +38,6 @@ export type EnrolmentPreviewInput = z.infer<typeof enrolmentPreviewInputSchema>;
 
 export const enrolmentPreviewSchema = z.object({ startDate: z.string(), tuition: tuitionPreviewSchema });
 export type EnrolmentPreview = z.infer<typeof enrolmentPreviewSchema>;
+
+/** Whether enrolling and renewing raise invoices, for staff who may not read the settings. */
+export const enrolmentBillingSchema = z.object({ unitId: z.string(), autoCollect: z.boolean() });

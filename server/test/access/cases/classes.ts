@@ -62,6 +62,7 @@ export const accessCases: AccessCases = {
     body: { classId: (await createTestClass(owners.admin)).id },
   }),
   previewClosing: createRecordCase('classId', { body: {} }),
+  getEnrolmentBilling: ({ unit }) => ({ privateIds: [unit.id] }),
   closeClass: createRecordCase('classId', { body: {} }),
   reopenClass: async (owners) => {
     const { classId } = await createRecords(owners);

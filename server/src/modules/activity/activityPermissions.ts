@@ -1,0 +1,36 @@
+import type { Permission } from '../../access/permissions.js';
+import type { Activity } from './schemas.js';
+
+/** Reading an activity takes the permission of the record that it opens. */
+export const permissionByEntity: Record<Activity['entity'], Permission> = {
+  unit: 'settings.manage',
+  user: 'staff.manage',
+  person: 'people.manage',
+  class: 'classes.manage',
+  lesson: 'classes.manage',
+  holiday: 'classes.manage',
+  assessment: 'grades.record',
+  invoice: 'invoices.manage',
+  payer: 'invoices.manage',
+  receipt: 'payments.take',
+  expense: 'expenses.manage',
+  material: 'books.manage',
+  order: 'orders.manage',
+  template: 'templates.manage',
+  document: 'documents.manage',
+  lead: 'leads.manage',
+};
+
+/** The types that take a narrower permission than their record. */
+export const permissionByType: Partial<Record<Activity['type'], Permission>> = {
+  late_fee_waived: 'debts.reduce',
+  payment_reversed: 'payments.refund',
+  receipt_refunded: 'payments.refund',
+  receipt_reversed: 'payments.refund',
+  installment_discounted: 'debts.reduce',
+  installment_written_off: 'debts.reduce',
+  till_closed: 'revenue.read',
+  material_written_off: 'books.writeOff',
+  personal_data_exported: 'privacy.manage',
+  person_anonymized: 'privacy.manage',
+};
