@@ -4,7 +4,7 @@ export const tablesByOwner = {
   'rateLimits.ts': ['rate_limits'],
   'modules/activity': ['activities'],
   'modules/attendance': ['attendance'],
-  'modules/auth': ['password_tokens', 'sessions'],
+  'modules/auth': ['logins', 'password_tokens', 'sessions', 'users'],
   'modules/checkout': ['payment_attempts', 'payment_details', 'payment_notices'],
   'modules/classes': ['classes', 'holidays', 'lessons', 'replaced_teachers'],
   'modules/documents': ['default_templates', 'documents', 'templates'],
@@ -39,7 +39,6 @@ export const tablesByOwner = {
   'modules/people': ['guardians', 'people'],
   'modules/tasks': ['tasks'],
   'modules/units': ['settings', 'unit_counters', 'units'],
-  'modules/users': ['users'],
   'workflows/imports': ['imports'],
 };
 

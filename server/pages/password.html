@@ -220,10 +220,14 @@
           document.querySelector('#success').hidden = outcome !== 'saved';
         });
       </script>
-      {{/account}} {{^account}}
+      {{/account}} {{#invitation}}
+      <h1>{{title}}</h1>
+      <p>{{message}}</p>
+      <a href="cognate://invitation?token={{token}}">{{text.openApp}}</a>
+      {{/invitation}} {{#isExpired}}
       <h1>{{title}}</h1>
       <p>{{text.expiredMessage}}</p>
-      {{/account}}
+      {{/isExpired}}
     </main>
   </body>
 </html>

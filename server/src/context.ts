@@ -29,6 +29,7 @@ export interface Context extends Runtime {
 /** A signed-in user. */
 export interface Actor {
   userId: string;
+  loginId: string;
   sessionId: string;
   role: UserRole;
   unitId: string;

@@ -1,6 +1,7 @@
 import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
 import { attendanceRoutes } from './modules/attendance/routes.js';
+import { membershipRoutes } from './modules/auth/membershipRoutes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { checkoutRoutes } from './modules/checkout/routes.js';
 import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
@@ -52,6 +53,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...activityRoutes,
   ...authRoutes,
+  ...membershipRoutes,
   ...passwordRoutes,
   ...userRoutes,
   ...settingsRoutes,

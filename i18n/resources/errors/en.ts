@@ -87,6 +87,10 @@ export const errors = {
   internal_error: 'Something went wrong on our side. Try again in a moment.',
   invalid_credentials: 'The email or password is not right.',
   invalid_input: 'Some of the details are not valid. Check them and try again.',
+  invitation_for_other_login:
+    'This invitation is for another email address. Sign in with that one to accept it.',
+  login_managed_elsewhere:
+    'This person also uses their login in a role that you don’t manage. They can reset their own password with “Forgot password?”.',
   invitation_accepted: 'This invitation was already accepted. They can use “Forgot password?” to sign in.',
   invoice_cancelled: 'This invoice is cancelled.',
   invoice_has_payments: 'This invoice has a payment, so it can’t be cancelled here.',

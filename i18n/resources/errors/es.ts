@@ -93,6 +93,10 @@ export const errors: typeof english = {
   internal_error: 'Algo falló de nuestro lado. Reintenta en un momento.',
   invalid_credentials: 'El correo o la contraseña no son correctos.',
   invalid_input: 'Algunos datos no son válidos. Revísalos y reintenta.',
+  invitation_for_other_login:
+    'Esta invitación es para otro correo. Inicia sesión con ese correo para aceptarla.',
+  login_managed_elsewhere:
+    'Esta persona también usa su acceso en un rol que no administras. Puede restablecer su contraseña con «¿Olvidaste tu contraseña?».',
   invitation_accepted:
     'Esta invitación ya se aceptó. Puede restablecer su contraseña desde el inicio de sesión.',
   invoice_cancelled: 'Esta factura está anulada.',

@@ -93,6 +93,9 @@ export const errors: typeof english = {
   internal_error: 'Algo deu errado do nosso lado. Tente de novo em instantes.',
   invalid_credentials: 'O e-mail ou a senha não confere.',
   invalid_input: 'Alguns dados não são válidos. Confira e tente de novo.',
+  invitation_for_other_login: 'Este convite é para outro e-mail. Entre com esse e-mail para aceitá-lo.',
+  login_managed_elsewhere:
+    'Esta pessoa também usa o acesso em uma função que você não administra. Ela mesma pode redefinir a senha em “Esqueceu a senha?”.',
   invitation_accepted: 'Este convite já foi aceito. A pessoa pode usar “Esqueceu a senha?” para entrar.',
   invoice_cancelled: 'Esta fatura foi cancelada.',
   invoice_has_payments: 'Esta fatura tem um pagamento e não pode ser cancelada aqui.',

@@ -5,6 +5,7 @@ import { authenticateAccessToken } from '../../src/access/authentication.js';
 import { toUnitContext } from '../../src/access/unitContext.js';
 import type { Context, RequestContext } from '../../src/context.js';
 import type { Units, Users } from '../../src/database/schema.generated.js';
+import { findLoginByEmail, insertLogin } from '../../src/modules/auth/loginQueries.js';
 import { startSession } from '../../src/modules/auth/sessionService.js';
 import { insertUnit } from '../../src/modules/units/queries.js';
 import { DEMO_PASSWORD } from './logins.js';
@@ -13,11 +14,14 @@ const passwordHash = await hash(DEMO_PASSWORD);
 
 type DemoUser = Omit<Insertable<Users>, 'language'>;
 
-/** Creates a login with the demo password and returns a context that acts as it. */
+/** Adds a membership to the login of `user.email`, creating it with the demo password. The result acts as it. */
 export async function seedUser(context: Context, user: DemoUser): Promise<RequestContext> {
+  const login =
+    (await findLoginByEmail(context, user.email)) ??
+    (await insertLogin(context, { email: user.email, passwordHash, language: 'en', isEmailVerified: true }));
   const { id } = await context.database
     .insertInto('users')
-    .values({ ...user, passwordHash, language: 'en' })
+    .values({ ...user, loginId: login?.id, language: 'en' })
     .returning('id')
     .executeTakeFirstOrThrow();
   const { accessToken } = await startSession(context, id);

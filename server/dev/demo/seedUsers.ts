@@ -1,7 +1,7 @@
+import { findLoginByEmail } from '../../src/modules/auth/loginQueries.js';
 import { replacePasswordLink } from '../../src/modules/auth/passwordService.js';
-import { findCredentials } from '../../src/modules/auth/sessionQueries.js';
 import { getPerson } from '../../src/modules/people/service.js';
-import { insertUser, updateUserRow } from '../../src/modules/users/queries.js';
+import { insertUser, updateUserRow } from '../../src/modules/auth/userQueries.js';
 import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { seedUser } from './seedAccounts.js';
 
@@ -11,8 +11,8 @@ async function seedSchoolUsers({ context, teachers, students }: DemoSchool): Pro
   const personIds = [...teachers.slice(1), ...students.slice(10, 19)].map((person) => person.id);
   for (const [index, personId] of personIds.entries()) {
     const { kind: role, fullName: displayName, email } = await getPerson(context, personId);
-    // Namesakes share a demo email, which only one account can have.
-    if (!email || (await findCredentials(context, email))) continue;
+    // Namesakes share a demo email, which only one login can have.
+    if (!email || (await findLoginByEmail(context, email))) continue;
     const user = { unitId: context.unit.id, role, personId, displayName, email };
     const countFromEnd = personIds.length - index;
     if (countFromEnd <= INVITED_STUDENT_COUNT) {

@@ -16,13 +16,14 @@ async function findPrincipal({ database }: Context, sessionId: string): Promise<
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['userId', 'role', 'unitId', 'personId', 'guardianId', 'email', 'displayName', 'users.language'])
     .select(['name', 'parentUnitId', 'currency', 'timeZone', 'countryCode', 'units.language as unitLanguage'])
+    .select('loginId')
     .where('sessions.id', '=', sessionId)
     .where('users.active', '=', true)
     .executeTakeFirst();
-  if (!row) return undefined;
+  if (!row?.loginId) return undefined;
   const { name, parentUnitId, currency, timeZone, countryCode, unitLanguage, ...user } = row;
   return {
-    actor: { ...user, sessionId },
+    actor: { ...user, loginId: row.loginId, sessionId },
     unit: { id: user.unitId, name, parentUnitId, currency, timeZone, countryCode, language: unitLanguage },
   };
 }

@@ -19,6 +19,8 @@ export const errorCodes = [
   'email_taken',
   'account_exists',
   'invitation_accepted',
+  'invitation_for_other_login',
+  'login_managed_elsewhere',
   'last_admin',
   'currency_locked',
   'whatsapp_number_taken',

@@ -55,9 +55,13 @@ test('logIn does not reveal a disabled account to a wrong password', async () =>
 });
 
 test('logIn refuses a password that is replaced while it is being verified', async () => {
-  const { id, email } = await createAccount();
+  const { email } = await createAccount();
   const transaction = await server.database.startTransaction().execute();
-  await transaction.updateTable('users').set({ passwordHash: 'replaced' }).where('id', '=', id).execute();
+  await transaction
+    .updateTable('logins')
+    .set({ passwordHash: 'replaced' })
+    .where('email', '=', email)
+    .execute();
   const status = client.post('/auth/login', { email, password }).then((response) => response.status);
   await waitForBlockedBackend(server.database);
   await transaction.commit().execute();

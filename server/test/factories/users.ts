@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
 import { authenticateAccessToken } from '../../src/access/authentication.js';
 import { toUnitContext } from '../../src/access/unitContext.js';
+import { insertLogin } from '../../src/modules/auth/loginQueries.js';
 import { startSession } from '../../src/modules/auth/sessionService.js';
 import { insertUnit } from '../../src/modules/units/queries.js';
 import { createTestClient, readBody } from '../support/testClient.js';
@@ -20,18 +22,33 @@ export function createTestUnit(server: TestServer, overrides = {}) {
   });
 }
 
-/** Creates a user and returns an HTTP client signed in as that user. */
+// The hash of a random password that no test knows.
+const unknownPasswordHash = await hash(randomUUID());
+
+/** Creates a login with one membership, and returns an HTTP client signed in as it. */
 export async function loginAsRole(server: TestServer, unitId: string, role: string, overrides = {}) {
+  const {
+    email = `${randomUUID()}@example.com`,
+    passwordHash = unknownPasswordHash,
+    language = 'en',
+    isEmailVerified = false,
+    ...userOverrides
+  } = overrides;
+  const login = await insertLogin(server.createContext(), { email, passwordHash, language, isEmailVerified });
+  return addTestMembership(server, { loginId: login.id, email, language }, unitId, role, userOverrides);
+}
+
+/** Adds a membership to the login of an existing user row, and returns an HTTP client signed in as it. */
+export async function addTestMembership(
+  server: TestServer,
+  { loginId, email, language },
+  unitId: string,
+  role: string,
+  overrides = {},
+) {
   const user = await server.database
     .insertInto('users')
-    .values({
-      unitId,
-      role,
-      email: `${randomUUID()}@example.com`,
-      displayName: `Test ${role}`,
-      language: 'en',
-      ...overrides,
-    })
+    .values({ unitId, role, loginId, email, language, displayName: `Test ${role}`, ...overrides })
     .returningAll()
     .executeTakeFirstOrThrow();
   const session = await startSession({ ...server.createContext(), now: TOKEN_ISSUE_TIME }, user.id);

@@ -101,7 +101,7 @@ test.each(['en', 'pt-BR', 'es'])(
   'the %s example file imports with every column matched',
   async (language) => {
     const { admin } = await createTestSchool(server);
-    await server.database.updateTable('users').set({ language }).where('id', '=', admin.user.id).execute();
+    await admin.patch('/auth/me', { language });
     const content = await readBody(admin.get('/imports/example').responseType('blob'));
     const { columns, summary } = await previewTestImport(admin, { name: 'example.xlsx', content });
     expect([columns.filter(({ field }) => !field), summary.newCount]).toEqual([[], 2]);

@@ -23,7 +23,15 @@ const unexportedReferences = [
 ];
 
 /** Anonymization deletes or clears the person's rows in these tables. */
-const clearedTables = ['activities', 'documents', 'files', 'guardians', 'idempotency_keys', 'users'];
+const clearedTables = [
+  'activities',
+  'documents',
+  'files',
+  'guardians',
+  'idempotency_keys',
+  'logins',
+  'users',
+];
 
 /** No text in these tables is about a student, guardian or teacher. */
 const impersonalTables = [

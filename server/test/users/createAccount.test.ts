@@ -14,7 +14,7 @@ const unitOptions = { 'unit-name': 'Lisboa', currency: 'EUR', 'time-zone': 'Euro
 beforeEach(async () => {
   // The command uses the system clock.
   server.adapters.clock.setTime(new Date());
-  await sql`truncate units cascade`.execute(server.database);
+  await sql`truncate units, logins cascade`.execute(server.database);
 });
 
 function runCreateAccount(options) {

@@ -8,6 +8,13 @@ export const auth = {
       action: 'Choose a password',
       footer: 'This link works once, for 7 days.',
     },
+    membership: {
+      subject: '{{unitName}} invited you to Cognate',
+      introduction:
+        '{{unitName}} invites you to join with the Cognate login that you already have. Open this link on your phone and accept in the app. Your password stays the same.',
+      action: 'Open the invitation',
+      footer: 'This link works once, for 7 days. If you do not know this school, ignore this email.',
+    },
     reset: {
       subject: 'Reset your Cognate password',
       introduction: 'We received a request to reset the password of your account at {{unitName}}.',
@@ -15,7 +22,10 @@ export const auth = {
       footer: 'This link works once, for 1 hour. If you did not ask for it, ignore this email.',
     },
   },
+  membershipMessage:
+    '{{unitName}} invited {{email}}, which already has a Cognate login. Open this page on your phone, and accept while signed in with that email.',
   passwordPage: {
+    membershipTitle: 'Accept in the app',
     invitationTitle: 'Choose your password',
     resetTitle: 'Choose a new password',
     email: 'Email',

@@ -10,6 +10,13 @@ export const auth: typeof english = {
       action: 'Elegir una contraseña',
       footer: 'Este enlace funciona una vez, durante 7 días.',
     },
+    membership: {
+      subject: '{{unitName}} te invitó a Cognate',
+      introduction:
+        '{{unitName}} te invita a unirte con el acceso que ya tienes en Cognate. Abre este enlace en tu teléfono y acepta en la aplicación. Tu contraseña no cambia.',
+      action: 'Abrir la invitación',
+      footer: 'Este enlace funciona una vez, durante 7 días. Si no conoces esta escuela, ignora este correo.',
+    },
     reset: {
       subject: 'Restablece tu contraseña de Cognate',
       introduction: 'Recibimos una solicitud para restablecer la contraseña de tu cuenta en {{unitName}}.',
@@ -17,7 +24,10 @@ export const auth: typeof english = {
       footer: 'Este enlace funciona una vez, durante 1 hora. Si no lo pediste, ignora este correo.',
     },
   },
+  membershipMessage:
+    '{{unitName}} invitó a {{email}}, que ya tiene acceso a Cognate. Abre esta página en tu teléfono y acepta tras iniciar sesión con ese correo.',
   passwordPage: {
+    membershipTitle: 'Acepta en la aplicación',
     invitationTitle: 'Elige tu contraseña',
     resetTitle: 'Elige una contraseña nueva',
     email: 'Correo',

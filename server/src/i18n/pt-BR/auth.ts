@@ -10,6 +10,13 @@ export const auth: typeof english = {
       action: 'Escolher uma senha',
       footer: 'Este link funciona uma vez, por 7 dias.',
     },
+    membership: {
+      subject: '{{unitName}} convidou você para o Cognate',
+      introduction:
+        '{{unitName}} convida você a participar com o acesso que você já tem no Cognate. Abra este link no celular e aceite no aplicativo. Sua senha continua a mesma.',
+      action: 'Abrir o convite',
+      footer: 'Este link funciona uma vez, por 7 dias. Se você não conhece esta escola, ignore este e-mail.',
+    },
     reset: {
       subject: 'Redefina sua senha do Cognate',
       introduction: 'Recebemos um pedido para redefinir a senha da sua conta em {{unitName}}.',
@@ -17,7 +24,10 @@ export const auth: typeof english = {
       footer: 'Este link funciona uma vez, por 1 hora. Se você não fez o pedido, ignore este e-mail.',
     },
   },
+  membershipMessage:
+    '{{unitName}} convidou {{email}}, que já tem acesso ao Cognate. Abra esta página no celular e aceite depois de entrar com esse e-mail.',
   passwordPage: {
+    membershipTitle: 'Aceite no aplicativo',
     invitationTitle: 'Escolha sua senha',
     resetTitle: 'Escolha uma nova senha',
     email: 'E-mail',

@@ -1,21 +1,22 @@
 export { sendPasswordLinkJob } from './jobs.js';
-export { deleteExpiredPasswordTokens } from './passwordQueries.js';
+export { findLoginByEmail, lockLogin, updateLogin } from './loginQueries.js';
 export {
-  consumePasswordLink,
-  getPasswordLinkAccount,
-  replacePasswordLink,
+  changeLoginEmail,
+  createEmailTakenError,
+  lockActorLogin,
   revokeAccess,
-  verifyCurrentPassword,
-} from './passwordService.js';
+  revokeLoginAccess,
+} from './loginService.js';
+export { deleteExpiredPasswordTokens } from './passwordQueries.js';
+export { replacePasswordLink, verifyCurrentPassword } from './passwordService.js';
 export {
   changePasswordSchema,
   currentUserSchema,
   MAX_PASSWORD_LENGTH,
   roleSchema,
-  setPasswordSchema,
   type ChangePasswordInput,
   type CurrentUser,
-  type SetPasswordInput,
 } from './schemas.js';
-export { deleteExpiredSessions, findCredentials } from './sessionQueries.js';
-export { getLoginRateLimitKey, toCurrentUser } from './sessionService.js';
+export { deleteExpiredSessions } from './sessionQueries.js';
+export { toCurrentUser } from './sessionService.js';
+export { insertUser, updateDisplayName, updateUserRow } from './userQueries.js';

@@ -9,6 +9,7 @@ interface Recipient {
   displayName: string;
   unitName: string;
   language: Language;
+  invitesExistingLogin: boolean;
 }
 
 const htmlTemplate = `<div lang="{{language}}" style="max-width:480px;margin:0 auto;padding:24px;font:16px/1.5 system-ui,sans-serif;color:#101A33">
@@ -26,7 +27,8 @@ export function composePasswordMail(
 ): MailMessage {
   const { email, displayName, unitName, language } = recipient;
   const t = getTranslator(language, 'auth', 'mail');
-  const { subject, introduction, action, footer } = t(purpose, { unitName, returnObjects: true });
+  const textKey = recipient.invitesExistingLogin ? 'membership' : purpose;
+  const { subject, introduction, action, footer } = t(textKey, { unitName, returnObjects: true });
   const greeting = t('greeting', { name: displayName });
   return {
     to: email,

@@ -28,6 +28,10 @@ export async function renderPasswordPage(
   const language = account?.language ?? selectLanguage(browserLanguageTags);
   const t = getTranslator(language, 'auth');
   const text = t('passwordPage', { minLength: MIN_PASSWORD_LENGTH, returnObjects: true });
+  const invitation = account?.invitesExistingLogin && {
+    message: t('membershipMessage', { unitName: account.unitName, email: account.email }),
+    token,
+  };
   const nonce = generateToken();
   return {
     status: account ? 200 : 410,
@@ -36,8 +40,10 @@ export async function renderPasswordPage(
       language,
       nonce,
       text,
-      title: text[`${account?.purpose ?? 'expired'}Title`],
-      account: account && { email: account.email, unitName: account.unitName },
+      title: invitation ? text.membershipTitle : text[`${account?.purpose ?? 'expired'}Title`],
+      invitation,
+      isExpired: !account,
+      account: account && !invitation && { email: account.email, unitName: account.unitName },
       minLength: MIN_PASSWORD_LENGTH,
       maxLength: MAX_PASSWORD_LENGTH,
     }),

@@ -1,22 +1,26 @@
-import { verify } from '@node-rs/argon2';
+import { hash, verify } from '@node-rs/argon2';
 import { addHours } from 'date-fns';
 import { generateToken, hashToken } from '../../access/tokens.js';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type RequestContext } from '../../context.js';
-import type { PasswordTokenPurpose, UserRole } from '../../database/schema.generated.js';
-import { HttpError, InvalidFieldError } from '../../errors/httpErrors.js';
+import type { PasswordTokenPurpose } from '../../database/schema.generated.js';
+import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
-import { publishEvents } from '../../live/events.js';
+import { createExpiredLinkError, publishAccountChange } from './invitationService.js';
 import { sendPasswordLinkJob, type PasswordLinkRequest } from './jobs.js';
+import { findLoginByEmail, insertLogin, lockLogin, updateLogin } from './loginQueries.js';
+import { revokeLoginAccess } from './loginService.js';
+import { attachUserToLogin, updateInvitationMailResult } from './membershipQueries.js';
 import { composePasswordMail } from './passwordMail.js';
 import {
   deletePasswordTokens,
-  deleteUserSessions,
   findActiveAccountByEmail,
   findActiveAccountByToken,
   insertPasswordToken,
+  type LinkAccount,
 } from './passwordQueries.js';
-import type { ResetResult } from './schemas.js';
+import type { ResetResult, SetPasswordInput } from './schemas.js';
+import { getLoginRateLimitKey } from './sessionService.js';
 
 const linkLifetimeHours: Record<PasswordTokenPurpose, number> = { invitation: 7 * 24, reset: 1 };
 
@@ -24,10 +28,11 @@ async function createPasswordLink(
   context: Context,
   userId: string,
   purpose: PasswordTokenPurpose,
+  { isMailed }: { isMailed: boolean },
 ): Promise<string> {
   const token = generateToken();
   const expiresAt = addHours(context.now, linkLifetimeHours[purpose]);
-  await insertPasswordToken(context, { tokenHash: hashToken(token), userId, purpose, expiresAt });
+  await insertPasswordToken(context, { tokenHash: hashToken(token), userId, purpose, expiresAt, isMailed });
   return `${context.config.PUBLIC_URL}/auth/password?token=${token}`;
 }
 
@@ -38,18 +43,7 @@ export async function replacePasswordLink(
   purpose: PasswordTokenPurpose,
 ): Promise<string> {
   await deletePasswordTokens(context, userId);
-  return createPasswordLink(context, userId, purpose);
-}
-
-async function endSessions(context: Context, userId: string, keptSessionId?: string): Promise<void> {
-  await deleteUserSessions(context, userId, keptSessionId);
-  await publishEvents(context, [{ type: 'sessions_ended', userId }]);
-}
-
-/** Ends the user's links, sockets and sessions, except `keptSessionId`. */
-export async function revokeAccess(context: Context, userId: string, keptSessionId?: string): Promise<void> {
-  await deletePasswordTokens(context, userId);
-  await endSessions(context, userId, keptSessionId);
+  return createPasswordLink(context, userId, purpose, { isMailed: false });
 }
 
 /** The job looks the account up, so neither the response nor its duration reveals whether `email` has one. */
@@ -60,55 +54,92 @@ export async function requestPasswordReset(context: Context, email: string): Pro
   return { isMailConfigured };
 }
 
+async function recordInvitationMailResult(
+  context: Context,
+  account: LinkAccount,
+  { hasFailed }: { hasFailed: boolean },
+): Promise<void> {
+  if (await updateInvitationMailResult(context, account, hasFailed)) {
+    await publishAccountChange(context, { ...account, userId: account.id });
+  }
+}
+
 export async function sendPasswordLink(
   context: Context,
-  { email, purpose }: PasswordLinkRequest,
+  { email, purpose, userId }: PasswordLinkRequest,
 ): Promise<void> {
   const { mailSender } = context.adapters;
-  const account = await findActiveAccountByEmail(context, email);
+  const account = await findActiveAccountByEmail(context, email, userId);
   if (!mailSender || !account) return;
   const url = await runInTransaction(
     await createUnitContext(context, account.unitId),
     async (transaction) => {
       // A change of email ends the account's links, and must not miss one for the previous address.
-      const currentAccount = await findActiveAccountByEmail(transaction, email);
-      if (currentAccount?.id !== account.id) return null;
-      if (purpose === 'invitation' && currentAccount.passwordHash) return null;
-      return createPasswordLink(transaction, account.id, purpose);
+      if (account.loginId) await lockLogin(transaction, account.loginId);
+      const currentAccount = await findActiveAccountByEmail(transaction, email, account.id);
+      if (!currentAccount || (purpose === 'invitation' && currentAccount.loginId)) return null;
+      return createPasswordLink(transaction, account.id, purpose, { isMailed: true });
     },
   );
-  if (url) await mailSender.sendMail(composePasswordMail(account, purpose, url));
+  if (!url) return;
+  try {
+    await mailSender.sendMail(composePasswordMail(account, purpose, url));
+  } catch (error) {
+    await recordInvitationMailResult(context, account, { hasFailed: true });
+    throw error;
+  }
+  await recordInvitationMailResult(context, account, { hasFailed: false });
 }
 
-function createExpiredLinkError(): HttpError {
-  return new HttpError(400, 'link_expired', 'token is unknown, used or expired');
-}
-
-/** Throws 400 link_expired unless `token` is an unused link of an active account. */
-export async function getPasswordLinkAccount(
+/** Throws 400 link_expired unless `token` can set a password, which an invitation to an existing login never can. */
+async function getPasswordLinkAccount(
   context: Context,
   token: string,
-): Promise<{ id: string; unitId: string; role: UserRole; email: string }> {
+): Promise<LinkAccount & { isMailed: boolean }> {
   const account = await findActiveAccountByToken(context, hashToken(token));
-  if (!account) throw createExpiredLinkError();
+  if (!account || account.invitesExistingLogin) throw createExpiredLinkError();
   return account;
 }
 
-/** Ends the user's links and sessions. Of two concurrent requests with one `token`, only the first succeeds. */
-export async function consumePasswordLink(context: Context, userId: string, token: string): Promise<void> {
-  const tokenHash = hashToken(token);
-  const deletedTokens = await deletePasswordTokens(context, userId);
-  if (!deletedTokens.some((row) => row.tokenHash === tokenHash)) throw createExpiredLinkError();
-  await endSessions(context, userId);
+/** Returns the id of the login, which the first password of an invitation creates. */
+async function storeLinkPassword(context: Context, token: string, passwordHash: string): Promise<string> {
+  const { id, loginId, email, language, isMailed } = await getPasswordLinkAccount(context, token);
+  const credentials = { passwordHash, isEmailVerified: isMailed };
+  if (loginId) {
+    await updateLogin(context, loginId, credentials);
+    return loginId;
+  }
+  const login = await insertLogin(context, { ...credentials, email, language });
+  if (!login) throw createExpiredLinkError();
+  await attachUserToLogin(context, id, login);
+  return login.id;
+}
+
+/** Ends the login's links and sessions. Of two concurrent requests with one `token`, only the first succeeds. */
+export async function setPassword(
+  context: Context,
+  { token, password }: SetPasswordInput,
+  clientAddress: string,
+): Promise<void> {
+  const account = await getPasswordLinkAccount(context, token);
+  const passwordHash = await hash(password);
+  await runInTransaction(await createUnitContext(context, account.unitId), async (transaction) => {
+    if (account.loginId) await lockLogin(transaction, account.loginId);
+    const loginId = await storeLinkPassword(transaction, token, passwordHash);
+    await revokeLoginAccess(transaction, loginId);
+    await publishAccountChange(transaction, { ...account, userId: account.id });
+  });
+  // The wrong guesses that led to this reset must not block the new password.
+  await context.rateLimits.reset('password', getLoginRateLimitKey(clientAddress, account.email));
 }
 
 /** Throws 400 unless `currentPassword` is the actor's. Wrong attempts are rate limited. */
 export async function verifyCurrentPassword(context: RequestContext, currentPassword: string): Promise<void> {
-  const { userId, email } = context.actor;
-  await context.rateLimits.consume('password', userId);
-  const account = await findActiveAccountByEmail(context, email);
-  if (!account?.passwordHash || !(await verify(account.passwordHash, currentPassword))) {
+  const { loginId, email } = context.actor;
+  await context.rateLimits.consume('password', loginId);
+  const login = await findLoginByEmail(context, email);
+  if (!login || !(await verify(login.passwordHash, currentPassword))) {
     throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
   }
-  await context.rateLimits.reset('password', userId);
+  await context.rateLimits.reset('password', loginId);
 }

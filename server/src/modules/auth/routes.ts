@@ -1,7 +1,7 @@
 import { getClientAddress } from '../../http/clientAddress.js';
 import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { renderPasswordPage } from './passwordPage.js';
-import { requestPasswordReset } from './passwordService.js';
+import { requestPasswordReset, setPassword } from './passwordService.js';
 import {
   currentUserSchema,
   loginSchema,
@@ -10,6 +10,7 @@ import {
   resetRequestSchema,
   resetResultSchema,
   sessionSchema,
+  setPasswordSchema,
 } from './schemas.js';
 import { logIn, logOut, refreshSession, toCurrentUser } from './sessionService.js';
 
@@ -65,5 +66,13 @@ export const authRoutes = [
     response: fileResponseSchema,
     handler: (context, { query, request }) =>
       renderPasswordPage(context, query.token, request.acceptsLanguages()),
+  }),
+  definePublicRoute({
+    operationId: 'setPassword',
+    method: 'post',
+    path: '/auth/password',
+    rateLimit: 'auth',
+    body: setPasswordSchema,
+    handler: (context, { body, request }) => setPassword(context, body, getClientAddress(request)),
   }),
 ];

@@ -40,9 +40,13 @@ export const sessionSchema = z
   .meta({ id: 'Session' });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const linkTokenSchema = z.string().max(200);
+
 export const loginSchema = z.object({
   email: z.string().trim().toLowerCase().max(254),
   password: z.string().max(MAX_PASSWORD_LENGTH),
+  /** Accepts this invitation and opens its membership, so a login with no enabled membership can accept too. */
+  invitationToken: linkTokenSchema.optional(),
 });
 export type LoginInput = z.infer<typeof loginSchema>;
 
@@ -57,7 +61,7 @@ export type ResetResult = z.infer<typeof resetResultSchema>;
 
 export const passwordPageQuerySchema = z.object({ token: z.string().default('') });
 
-export const setPasswordSchema = z.object({ token: z.string().max(200), password: passwordSchema });
+export const setPasswordSchema = z.object({ token: linkTokenSchema, password: passwordSchema });
 export type SetPasswordInput = z.infer<typeof setPasswordSchema>;
 
 export const changePasswordSchema = z.object({

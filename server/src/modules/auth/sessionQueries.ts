@@ -1,24 +1,5 @@
 import type { Context } from '../../context.js';
 
-export function findCredentials({ database }: Context, email: string) {
-  return database
-    .selectFrom('users')
-    .select(['id', 'passwordHash', 'active'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-}
-
-/** Finds no row when the password has changed. Otherwise a change waits for the context's transaction. */
-export function lockCredentials({ database }: Context, userId: string, passwordHash: string | null) {
-  return database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('passwordHash', '=', passwordHash)
-    .forShare()
-    .executeTakeFirst();
-}
-
 export function insertSession(
   { database }: Context,
   userId: string,
@@ -28,6 +9,24 @@ export function insertSession(
   return database
     .insertInto('sessions')
     .values({ userId, refreshTokenHash, expiresAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+/** Inserts a session that has the device, and every other column outside `values`, of `sourceSessionId`. */
+export async function insertSessionCopy(
+  { database }: Context,
+  sourceSessionId: string,
+  values: { userId: string; refreshTokenHash: string; expiresAt: Date },
+) {
+  const source = await database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sourceSessionId)
+    .executeTakeFirstOrThrow();
+  return database
+    .insertInto('sessions')
+    .values({ ...source, ...values, id: undefined, previousRefreshTokenHash: null })
     .returning('id')
     .executeTakeFirstOrThrow();
 }
@@ -49,12 +48,31 @@ export function rotateRefreshToken(
     .executeTakeFirst();
 }
 
-export function deleteSession({ database }: Context, tokenHash: string) {
+export function findSessionByRefreshToken({ database }: Context, tokenHash: string) {
   return database
-    .deleteFrom('sessions')
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.deviceId', 'users.loginId'])
     .where((session) => session.or({ refreshTokenHash: tokenHash, previousRefreshTokenHash: tokenHash }))
-    .returning('userId')
     .executeTakeFirst();
+}
+
+export function deleteDeviceSessions({ database }: Context, deviceId: string) {
+  return database.deleteFrom('sessions').where('deviceId', '=', deviceId).returning('userId').execute();
+}
+
+export function deleteUserSessions({ database }: Context, userId: string) {
+  return database.deleteFrom('sessions').where('userId', '=', userId).returning('userId').execute();
+}
+
+export function deleteLoginSessions({ database }: Context, loginId: string, keptSessionId?: string) {
+  const userIds = database.selectFrom('users').select('id').where('loginId', '=', loginId);
+  let query = database.deleteFrom('sessions').where('userId', 'in', userIds);
+  if (keptSessionId) {
+    const keptDeviceIds = database.selectFrom('sessions').select('deviceId').where('id', '=', keptSessionId);
+    query = query.where('deviceId', 'not in', keptDeviceIds);
+  }
+  return query.returning('userId').execute();
 }
 
 export async function deleteExpiredSessions({ database, now }: Context) {

@@ -4,15 +4,20 @@ import { addDays } from 'date-fns';
 import { getPrincipal, type Principal } from '../../access/authentication.js';
 import { getPermissions } from '../../access/roles.js';
 import { deriveNextRefreshToken, generateToken, hashToken, signAccessToken } from '../../access/tokens.js';
+import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context } from '../../context.js';
 import { HttpError, UnauthenticatedError } from '../../errors/httpErrors.js';
-import { publishEvents } from '../../live/events.js';
+import { addMembership, getInvitationByToken } from './invitationService.js';
+import { findLoginByEmail, lockLogin, type Login } from './loginQueries.js';
+import { publishEndedSessions } from './loginService.js';
+import { findMemberships } from './membershipQueries.js';
+import type { Membership } from './membershipSchemas.js';
 import type { CurrentUser, LoginInput, Session } from './schemas.js';
 import {
-  deleteSession,
-  findCredentials,
+  deleteDeviceSessions,
+  findSessionByRefreshToken,
   insertSession,
-  lockCredentials,
+  insertSessionCopy,
   rotateRefreshToken,
 } from './sessionQueries.js';
 
@@ -43,6 +48,21 @@ export async function startSession(context: Context, userId: string): Promise<Se
   return toSession(context, id, refreshToken);
 }
 
+/** Starts a session of `userId` on the device of `sourceSessionId`. */
+export async function copySession(
+  context: Context,
+  sourceSessionId: string,
+  userId: string,
+): Promise<Session> {
+  const refreshToken = generateToken();
+  const { id } = await insertSessionCopy(context, sourceSessionId, {
+    userId,
+    refreshTokenHash: hashToken(refreshToken),
+    expiresAt: addDays(context.now, SESSION_IDLE_LIFETIME_DAYS),
+  });
+  return toSession(context, id, refreshToken);
+}
+
 function createInvalidCredentialsError(): HttpError {
   return new HttpError(401, 'invalid_credentials', 'email or password is incorrect');
 }
@@ -51,22 +71,38 @@ export function getLoginRateLimitKey(clientAddress: string, email: string): stri
   return `${clientAddress} ${email}`;
 }
 
-export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
+async function verifyCredentials(context: Context, input: LoginInput, clientAddress: string): Promise<Login> {
   const rateLimitKey = getLoginRateLimitKey(clientAddress, input.email);
   await context.rateLimits.consume('password', rateLimitKey);
-  const user = await findCredentials(context, input.email);
+  const login = await findLoginByEmail(context, input.email);
   const isPasswordCorrect = await verify(
-    user?.passwordHash ?? (await placeholderPasswordHash),
+    login?.passwordHash ?? (await placeholderPasswordHash),
     input.password,
   );
-  if (!user || !isPasswordCorrect) throw createInvalidCredentialsError();
+  if (!login || !isPasswordCorrect) throw createInvalidCredentialsError();
   await context.rateLimits.reset('password', rateLimitKey);
-  if (!user.active) throw new HttpError(403, 'account_disabled', 'the account is disabled');
-  return runInTransaction(context, async (transaction) => {
+  return login;
+}
+
+async function getOldestMembership(context: Context, loginId: string): Promise<Membership> {
+  const [membership] = await findMemberships(context, loginId);
+  if (!membership) throw new HttpError(403, 'account_disabled', 'every membership of the login is disabled');
+  return membership;
+}
+
+export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
+  const { id, email, passwordHash } = await verifyCredentials(context, input, clientAddress);
+  const token = input.invitationToken;
+  const invitation = token ? await getInvitationByToken(context, email, token) : null;
+  const writeContext = invitation ? await createUnitContext(context, invitation.unitId) : context;
+  return runInTransaction(writeContext, async (transaction) => {
     // A password change ends all sessions, and must not miss one that starts at the same time.
-    if (!(await lockCredentials(transaction, user.id, user.passwordHash)))
-      throw createInvalidCredentialsError();
-    return startSession(transaction, user.id);
+    const login = await lockLogin(transaction, id);
+    if (login?.passwordHash !== passwordHash) throw createInvalidCredentialsError();
+    const { userId } = token
+      ? await addMembership(transaction, login, { token })
+      : await getOldestMembership(transaction, id);
+    return startSession(transaction, userId);
   });
 }
 
@@ -78,7 +114,12 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   return toSession(context, session.id, nextToken);
 }
 
+/** Ends the sessions of every membership on the device that holds `refreshToken`. */
 export async function logOut(context: Context, refreshToken: string): Promise<void> {
-  const session = await deleteSession(context, hashToken(refreshToken));
-  if (session) await publishEvents(context, [{ type: 'sessions_ended', userId: session.userId }]);
+  const { loginId, deviceId } = (await findSessionByRefreshToken(context, hashToken(refreshToken))) ?? {};
+  if (!loginId || !deviceId) return;
+  await runInTransaction(context, async (transaction) => {
+    await lockLogin(transaction, loginId);
+    await publishEndedSessions(transaction, await deleteDeviceSessions(transaction, deviceId));
+  });
 }

@@ -1,1 +1,1 @@
-export { disablePersonAccount, renameHolderAccount } from './service.js';
+export { disablePersonAccount, renameHolderAccount, restorePersonAccount } from './service.js';

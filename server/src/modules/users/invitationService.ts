@@ -5,11 +5,17 @@ import { runInTransaction, type RequestContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
-import { findCredentials, replacePasswordLink, sendPasswordLinkJob } from '../auth/index.js';
+import {
+  createEmailTakenError,
+  insertUser,
+  replacePasswordLink,
+  sendPasswordLinkJob,
+  updateUserRow,
+} from '../auth/index.js';
 import { assertNotArchived, getPerson } from '../people/index.js';
-import { findGuardian, findPersonUnit, insertUser } from './queries.js';
+import { findGuardian, findPersonUnit } from './queries.js';
 import type { CreateUserInput, InvitedUser, ResendInvitationInput } from './schemas.js';
-import { createEmailTakenError, getUser, recordUserActivity, setUserEmail } from './service.js';
+import { getUser, recordUserActivity, setInvitationEmail } from './service.js';
 
 interface AccountHolder {
   personId?: string;
@@ -64,7 +70,7 @@ async function issueInvitation(context: RequestContext, userId: string): Promise
   const invitationUrl = await replacePasswordLink(context, userId, 'invitation');
   const isEmailQueued = context.adapters.mailSender !== null;
   if (isEmailQueued)
-    await enqueueJob(context, sendPasswordLinkJob, { email: user.email, purpose: 'invitation' });
+    await enqueueJob(context, sendPasswordLinkJob, { email: user.email, purpose: 'invitation', userId });
   await recordUserActivity(context, 'user_invited', user);
   return { ...user, invitationUrl, isEmailQueued };
 }
@@ -80,7 +86,7 @@ async function createUser(context: RequestContext, input: CreateUserInput): Prom
     language: input.language ?? context.unit.language,
   });
   if (insertedUser) return insertedUser.id;
-  if (await findCredentials(context, input.email)) throw createEmailTakenError();
+  if (!holder.personId && !holder.guardianId) throw createEmailTakenError();
   throw new ConflictError('account_exists', 'the person or guardian already has an account');
 }
 
@@ -103,8 +109,10 @@ export async function resendInvitation(
   { email }: ResendInvitationInput,
 ): Promise<InvitedUser> {
   const user = await getUser(context, id);
-  if (user.hasPassword) throw new ConflictError('invitation_accepted', `user ${id} has set a password`);
+  if (user.hasPassword)
+    throw new ConflictError('invitation_accepted', `user ${id} has accepted the invitation`);
   if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
-  if (email) await setUserEmail(context, id, email);
+  if (email) await setInvitationEmail(context, id, email);
+  await updateUserRow(context, id, { hasInvitationMailFailed: false });
   return issueInvitation(context, id);
 }

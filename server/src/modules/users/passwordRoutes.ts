@@ -1,18 +1,9 @@
-import { getClientAddress } from '../../http/clientAddress.js';
-import { definePublicRoute, defineRoute } from '../../http/defineRoute.js';
+import { defineRoute } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
-import { changePasswordSchema, setPasswordSchema } from '../auth/index.js';
-import { changePassword, setPassword } from './passwordService.js';
+import { changePasswordSchema } from '../auth/index.js';
+import { changePassword } from './passwordService.js';
 
 export const passwordRoutes = [
-  definePublicRoute({
-    operationId: 'setPassword',
-    method: 'post',
-    path: '/auth/password',
-    rateLimit: 'auth',
-    body: setPasswordSchema,
-    handler: (context, { body, request }) => setPassword(context, body, getClientAddress(request)),
-  }),
   defineRoute({
     operationId: 'changePassword',
     method: 'put',

@@ -1,18 +1,31 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
+import { sql } from 'kysely';
 import { getManagedRoles, getSubordinateRoles } from '../../access/accountRoles.js';
-import { getRolesWithPermission } from '../../access/roles.js';
+import { getRolesWithPermission, hasPermission } from '../../access/roles.js';
 import { matchUnitScope } from '../../access/scope.js';
 import type { Context, RequestContext } from '../../context.js';
-import type { UserRole, Users } from '../../database/schema.generated.js';
+import type { UserRole } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import type { UserQuery } from './schemas.js';
 
-const hasPassword = sql<boolean>`password_hash is not null`.as('hasPassword');
+const hasPassword = sql<boolean>`login_id is not null`.as('hasPassword');
 
 function selectInvitationExpired(now: Date) {
-  return sql<boolean>`password_hash is null and not exists (
+  return sql<boolean>`login_id is null and not exists (
     select from password_tokens where user_id = users.id and expires_at > ${now})`.as('isInvitationExpired');
+}
+
+/** Whether the login has a membership, enabled or not, that the actor does not manage. */
+function selectManagedElsewhere({ actor }: RequestContext) {
+  const isInOtherUnit = hasPermission(actor, 'network.manage')
+    ? sql`false`
+    : sql`memberships.unit_id <> ${actor.unitId}`;
+  return sql<boolean>`exists (
+    select from users as memberships
+    where memberships.login_id = users.login_id and memberships.id <> users.id
+      and (${isInOtherUnit} or memberships.role <> all(${getSubordinateRoles(actor)})))`.as(
+    'isManagedElsewhere',
+  );
 }
 
 function selectVisibleUsers(context: RequestContext) {
@@ -21,7 +34,8 @@ function selectVisibleUsers(context: RequestContext) {
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
-    .select([hasPassword, selectInvitationExpired(context.now)])
+    .select(['loginId', 'hasInvitationMailFailed', 'isDisabledByDeparture'])
+    .select([hasPassword, selectInvitationExpired(context.now), selectManagedElsewhere(context)])
     .select(sql<boolean>`role = any(${getSubordinateRoles(context.actor)})`.as('isLowerRank'))
     .where(matchUnitScope(context, 'users.unitId'))
     .where(sql<boolean>`role = any(${getManagedRoles(context.actor)})`);
@@ -30,6 +44,8 @@ function selectVisibleUsers(context: RequestContext) {
 export function findUser(context: RequestContext, id: string) {
   return selectVisibleUsers(context).where('users.id', '=', id).executeTakeFirst();
 }
+
+export type UserRow = NonNullable<Awaited<ReturnType<typeof findUser>>>;
 
 export function findUsers(context: RequestContext, filter: UserQuery) {
   let query = selectVisibleUsers(context);
@@ -70,34 +86,16 @@ export function findFranchisorUnit({ database }: Context) {
     .executeTakeFirst();
 }
 
-/** Returns undefined when the email, the person or the guardian already has an account. */
-export function insertUser({ database, now }: Context, values: Insertable<Users>) {
+/** The user that the operator restores for `email`: a membership before an invitation, and staff first. */
+export function findUserToRecover({ database }: Context, email: string) {
   return database
-    .insertInto('users')
-    .values({ ...values, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .orderBy(sql`login_id is null`)
+    .orderBy('role')
+    .orderBy('active', 'desc')
     .executeTakeFirst();
-}
-
-export async function updateUserRow({ database }: Context, id: string, values: Updateable<Users>) {
-  await database
-    .updateTable('users')
-    .set({ ...values, id })
-    .where('id', '=', id)
-    .execute();
-}
-
-export async function updateDisplayName(
-  { database }: Context,
-  holder: { personId: string } | { guardianId: string },
-  displayName: string,
-) {
-  await database
-    .updateTable('users')
-    .set({ displayName })
-    .where((user) => user.and(holder))
-    .execute();
 }
 
 export function findActiveUsers({ database }: Context, unitId: string, role: UserRole) {
@@ -106,8 +104,4 @@ export function findActiveUsers({ database }: Context, unitId: string, role: Use
     .select(['id', hasPassword])
     .where((user) => user.and({ unitId, role, active: true }))
     .execute();
-}
-
-export async function updatePasswordHash({ database }: Context, userId: string, passwordHash: string) {
-  await database.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
 }

@@ -1,29 +1,53 @@
 import { assertSessionActive } from '../../access/authentication.js';
 import { runInTransaction, type RequestContext } from '../../context.js';
-import { ConflictError, ForbiddenError } from '../../errors/httpErrors.js';
-import { replacePasswordLink, revokeAccess, verifyCurrentPassword } from '../auth/index.js';
-import type { ChangeEmailInput, ResetLink, User } from './schemas.js';
-import { getUser, recordUserActivity, setUserEmail } from './service.js';
+import { ConflictError, ForbiddenError, HttpError } from '../../errors/httpErrors.js';
+import {
+  changeLoginEmail,
+  findLoginByEmail,
+  lockLogin,
+  replacePasswordLink,
+  revokeAccess,
+  revokeLoginAccess,
+  verifyCurrentPassword,
+} from '../auth/index.js';
+import type { UserRow } from './queries.js';
+import type { ChangeEmailInput, ResetLink } from './schemas.js';
+import { getUser, recordUserActivity, setInvitationEmail } from './service.js';
 
-/** Whoever holds an account's reset link or chooses its email can sign in to it. */
-function assertLowerRank({ actor }: RequestContext, user: User): void {
+/** Reads the user under its login's lock, so that the login gains no membership until the transaction ends. */
+async function getLockedUser(context: RequestContext, id: string): Promise<UserRow> {
+  const { loginId } = await getUser(context, id);
+  if (loginId) await lockLogin(context, loginId);
+  return getUser(context, id);
+}
+
+/** Whoever holds a login's reset link or chooses its email can sign in to each of its memberships. */
+function assertManagesLogin({ actor }: RequestContext, user: UserRow): void {
   if (!user.isLowerRank) {
     throw new ForbiddenError(`role ${actor.role} cannot restore access to an account of role ${user.role}`);
   }
+  if (user.isManagedElsewhere) throw createManagedElsewhereError(user);
+}
+
+function createManagedElsewhereError({ id }: UserRow): HttpError {
+  const message = `the caller does not manage every membership of the login of user ${id}`;
+  return new HttpError(403, 'login_managed_elsewhere', message);
 }
 
 /** A link for staff to hand over when the user cannot get one by email. It ends the user's earlier links. */
 export function createResetLink(requestContext: RequestContext, id: string): Promise<ResetLink> {
   return runInTransaction(requestContext, async (context) => {
-    const user = await getUser(context, id);
-    assertLowerRank(context, user);
+    const user = await getLockedUser(context, id);
+    assertManagesLogin(context, user);
+    if (!user.loginId && (await findLoginByEmail(context, user.email)))
+      throw createManagedElsewhereError(user);
     if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
     await recordUserActivity(context, 'user_reset_link_created', user);
     return { url: await replacePasswordLink(context, id, 'reset') };
   });
 }
 
-/** Ends the links and sessions of the account, except the caller's session. */
+/** Ends the links and sessions of the login, except on the caller's device. An invitation is only readdressed. */
 export async function changeEmail(
   context: RequestContext,
   id: string,
@@ -33,12 +57,17 @@ export async function changeEmail(
   if (isOwnAccount) await verifyCurrentPassword(context, input.currentPassword);
 
   await runInTransaction(context, async (transaction) => {
+    const user = await getLockedUser(transaction, id);
     await assertSessionActive(transaction, context.actor.sessionId);
-    const user = await getUser(transaction, id);
-    if (!isOwnAccount) assertLowerRank(transaction, user);
+    if (!isOwnAccount) assertManagesLogin(transaction, user);
     if (input.email === user.email) return;
-    await setUserEmail(transaction, id, input.email);
-    await revokeAccess(transaction, id, context.actor.sessionId);
+    if (user.loginId) {
+      await changeLoginEmail(transaction, user.loginId, input.email);
+      await revokeLoginAccess(transaction, user.loginId, context.actor.sessionId);
+    } else {
+      await setInvitationEmail(transaction, id, input.email);
+      await revokeAccess(transaction, id);
+    }
     await recordUserActivity(transaction, 'user_email_changed', user);
   });
 }

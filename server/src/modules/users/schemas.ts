@@ -17,10 +17,14 @@ const userBaseSchema = z.object({
   active: z.boolean(),
   /** False until the invitation is accepted. */
   hasPassword: z.boolean(),
-  /** True when the account has no password and no link that could still set one. */
+  /** True when the mail server refused the latest attempt to send the invitation. */
+  hasInvitationMailFailed: z.boolean(),
+  /** True when the invitation is not accepted and has no link that still works. */
   isInvitationExpired: z.boolean(),
   /** True when the caller's role is above the account's, so that the caller may restore access to it. */
   isLowerRank: z.boolean(),
+  /** True when the login has another membership that the caller does not manage. Only its owner restores it. */
+  isManagedElsewhere: z.boolean(),
 });
 
 export const userSchema = userBaseSchema.extend({}).meta({ id: 'User' });

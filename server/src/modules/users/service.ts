@@ -6,15 +6,23 @@ import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import type { Language } from '../../values/language.js';
 import { recordActivity, type Activity } from '../activity/index.js';
-import { revokeAccess, toCurrentUser, type CurrentUser } from '../auth/index.js';
-import { findActiveUsers, findUser, findUsers, updateDisplayName, updateUserRow } from './queries.js';
+import {
+  createEmailTakenError,
+  revokeAccess,
+  toCurrentUser,
+  updateDisplayName,
+  updateLogin,
+  updateUserRow,
+  type CurrentUser,
+} from '../auth/index.js';
+import { findActiveUsers, findUser, findUsers, type UserRow } from './queries.js';
 import type { UpdateUserInput, User, UserQuery } from './schemas.js';
 
 export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
   return toPage(await findUsers(context, query), query.limit, (user) => [user.searchText, user.id]);
 }
 
-export async function getUser(context: RequestContext, id: string): Promise<User> {
+export async function getUser(context: RequestContext, id: string): Promise<UserRow> {
   const user = await findUser(context, id);
   if (!user) throw new NotFoundError('user', id);
   return user;
@@ -36,11 +44,7 @@ export async function recordUserActivity(
   });
 }
 
-export function createEmailTakenError(): ConflictError {
-  return new ConflictError('email_taken', 'email belongs to another account');
-}
-
-export async function setUserEmail(context: Context, id: string, email: string): Promise<void> {
+export async function setInvitationEmail(context: Context, id: string, email: string): Promise<void> {
   await updateUserRow(context, id, { email }).catch((error: unknown) => {
     throw isUniqueViolation(error) ? createEmailTakenError() : error;
   });
@@ -60,10 +64,12 @@ async function assertAnotherAdminIsActive(context: RequestContext, user: User): 
 export async function updateUser(context: RequestContext, id: string, input: UpdateUserInput): Promise<User> {
   const user = await getUser(context, id);
   const isDisabling = user.active && input.active === false;
-  if (isDisabling && hasPermission(user, 'staff.manage')) {
+  // A higher rank can still run the unit, and invite its next admin.
+  if (isDisabling && !user.isLowerRank && hasPermission(user, 'staff.manage')) {
     await assertAnotherAdminIsActive(context, user);
   }
-  await updateUserRow(context, id, input);
+  const isDisabledByDeparture = user.isDisabledByDeparture && input.active === undefined;
+  await updateUserRow(context, id, { ...input, isDisabledByDeparture });
   if (isDisabling) {
     await revokeAccess(context, id);
     await recordUserActivity(context, 'user_disabled', user);
@@ -72,10 +78,18 @@ export async function updateUser(context: RequestContext, id: string, input: Upd
   return getUser(context, id);
 }
 
-/** Disables the account of `personId`, if there is one. */
+/** Disables the account of a person who has left, if there is an enabled one. */
 export async function disablePersonAccount(context: RequestContext, personId: string): Promise<void> {
   const [user] = await findUsers(context, { personId, limit: 1 });
-  if (user) await updateUser(context, user.id, { active: false });
+  if (!user?.active) return;
+  await updateUser(context, user.id, { active: false });
+  await updateUserRow(context, user.id, { isDisabledByDeparture: true });
+}
+
+/** Undoes `disablePersonAccount`. An account that staff disabled themselves stays disabled. */
+export async function restorePersonAccount(context: RequestContext, personId: string): Promise<void> {
+  const [user] = await findUsers(context, { personId, limit: 1 });
+  if (user?.isDisabledByDeparture) await updateUser(context, user.id, { active: true });
 }
 
 /** Gives the account of `holder`, if there is one, the name on the holder's record. */
@@ -91,6 +105,6 @@ export async function setCurrentUserLanguage(
   context: RequestContext,
   language: Language,
 ): Promise<CurrentUser> {
-  await updateUserRow(context, context.actor.userId, { language });
+  await updateLogin(context, context.actor.loginId, { language });
   return toCurrentUser({ actor: { ...context.actor, language }, unit: context.unit }, context.now);
 }

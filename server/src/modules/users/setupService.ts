@@ -1,9 +1,9 @@
 import { createUnitContext } from '../../access/unitContext.js';
 import type { Context } from '../../context.js';
-import { findCredentials, replacePasswordLink } from '../auth/index.js';
+import { insertUser, replacePasswordLink, updateUserRow } from '../auth/index.js';
 import { registerFranchisorUnit, registerUnit, type CreateUnitInput } from '../units/index.js';
 import { getEmailLocalPart } from './invitationService.js';
-import { findFranchisorUnit, insertUser, updateUserRow } from './queries.js';
+import { findFranchisorUnit, findUserToRecover } from './queries.js';
 
 export interface AccountSetup {
   email: string;
@@ -14,9 +14,9 @@ export interface AccountSetup {
 
 /** Returns a new link for an existing account and enables it, or null when `email` has no account. */
 export async function recoverAccount(context: Context, email: string): Promise<string | null> {
-  const user = await findCredentials(context, email);
+  const user = await findUserToRecover(context, email);
   if (!user) return null;
-  await updateUserRow(context, user.id, { active: true });
+  await updateUserRow(context, user.id, { active: true, isDisabledByDeparture: false });
   return replacePasswordLink(context, user.id, 'invitation');
 }
 

@@ -15,7 +15,11 @@ import {
   type Person,
   type UpdatePersonInput,
 } from '../../modules/people/index.js';
-import { disablePersonAccount, renameHolderAccount } from '../../modules/users/index.js';
+import {
+  disablePersonAccount,
+  renameHolderAccount,
+  restorePersonAccount,
+} from '../../modules/users/index.js';
 
 /** An enrolment in a class that has ended stays, so that closing gives it a result. */
 async function cancelStudentEnrolments(context: UnitContext, studentId: string): Promise<void> {
@@ -59,6 +63,7 @@ export async function updatePerson(
   const person = await getPerson(context, id);
   if (input.status === 'left' && person.status !== 'left') await applyDeparture(context, person);
   const updatedPerson = await updatePersonRecord(context, id, input);
+  if (person.status === 'left' && updatedPerson.status !== 'left') await restorePersonAccount(context, id);
   await renameAccounts(context, updatedPerson, input);
   const { payerId } = updatedPerson;
   if (payerId && person.payerId && payerId !== person.payerId) {

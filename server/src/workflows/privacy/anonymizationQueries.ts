@@ -16,10 +16,10 @@ export async function clearPerson({ database, now }: UnitContext, personId: stri
     .execute();
 }
 
-/** The rows stay, because payments and activities refer to them. */
+/** The rows stay, because payments and activities refer to them. A login is deleted with its last membership. */
 export async function clearUsers({ database }: UnitContext, userIds: string[], pseudonym: string) {
   await sql`
-    update users set email = id || '@anonymized.invalid', display_name = ${pseudonym}, password_hash = null,
+    update users set email = id || '@anonymized.invalid', display_name = ${pseudonym}, login_id = null,
       active = false, guardian_id = null
     where id = any(${userIds})`.execute(database);
 }

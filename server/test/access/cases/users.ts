@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { createTestStudent } from '../../factories/people.js';
 import { createTestTask } from '../../factories/tasks.js';
+import { inviteTestUser } from '../../factories/users.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const password = 'correct horse battery';
@@ -29,7 +30,10 @@ export const accessCases: AccessCases = {
   }),
   getUser: ({ student }) => ({ params: { id: student.user.id } }),
   updateUser: ({ student }) => ({ params: { id: student.user.id }, body: { active: false } }),
-  resendInvitation: ({ student }) => ({ params: { id: student.user.id } }),
+  resendInvitation: async ({ admin }) => {
+    const personId = (await createTestStudent(admin)).id;
+    return { params: { id: (await inviteTestUser(admin, { role: 'student', personId })).id } };
+  },
   createResetLink: ({ student }) => ({ params: { id: student.user.id } }),
   changeEmail: ({ student }) => ({
     params: { id: student.user.id },
@@ -39,9 +43,9 @@ export const accessCases: AccessCases = {
   changePassword: async ({ server, guardian }) => {
     const passwordHash = await hash(password);
     await server.database
-      .updateTable('users')
+      .updateTable('logins')
       .set({ passwordHash })
-      .where('id', '=', guardian.user.id)
+      .where('id', '=', guardian.user.loginId)
       .execute();
     return {
       body: { currentPassword: password, password: 'another password' },
