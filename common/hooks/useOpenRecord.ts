@@ -10,6 +10,7 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   unit: (id) => `/units/${id}`,
   user: (id) => `/users/${id}`,
   person: (id) => `/people/${id}`,
+  guardian: (id) => `/guardians/${id}`,
   class: (id) => `/classes/${id}`,
   lesson: (id) => `/lessons/${id}`,
   holiday: () => '/holidays',

@@ -38,8 +38,9 @@ const leads = ['/leads', '/messages'] as const;
 const pathPrefixesByEntity = {
   // Imports and settings can change any record of the unit.
   unit: ['/'],
-  user: ['/users', '/tasks/assignees', '/payments/totals'],
+  user: ['/users', '/guardians', '/students/{id}/overview', '/tasks/assignees', '/payments/totals'],
   person: [...people, ...finance, ...schedule, ...documents, ...inventory, ...leads, '/tasks', '/units'],
+  guardian: [...people, ...finance],
   class: [...schedule, '/people'],
   lesson: schedule,
   holiday: schedule,
@@ -64,7 +65,8 @@ const pathPrefixesByType = {
   grade: grades,
   schedule,
   message: ['/messages'],
-  account: ['/users'],
+  account: ['/users', '/guardians', '/students/{id}/overview'],
+  guardian: [...people, ...finance, ...documents],
   student: [...finance, ...schedule, ...inventory, ...documents],
 } satisfies Record<LiveEvent['type'], readonly PathPrefix[]>;
 

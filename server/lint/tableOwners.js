@@ -36,7 +36,7 @@ export const tablesByOwner = {
     'order_lines',
     'orders',
   ],
-  'modules/people': ['guardians', 'people'],
+  'modules/people': ['guardians', 'people', 'student_guardians'],
   'modules/tasks': ['tasks'],
   'modules/units': ['settings', 'unit_counters', 'units'],
   'workflows/imports': ['imports'],

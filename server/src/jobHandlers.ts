@@ -19,6 +19,7 @@ import {
   sendLeadReplyJob,
   sendReminderJob,
 } from './modules/messaging/jobs.js';
+import { raiseAdultReviewTasks } from './modules/people/adultReviewService.js';
 import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
 import { deliverReminder } from './modules/reminders/service.js';
 import { deleteExpiredRows } from './workflows/retention/service.js';
@@ -45,6 +46,7 @@ const scheduledJobs: JobHandler[] = [
     `*/${OVERDUE_CHECK_INTERVAL_MINUTES} * * * *`,
     publishOverdueEvents,
   ),
+  defineScheduledJob('raise_adult_review_tasks', '41 */6 * * *', raiseAdultReviewTasks),
   // Every quarter of an hour reaches 09:00 in each time zone.
   defineScheduledJob('queue_reminders', '*/15 * * * *', queueScheduledReminders),
 ];

@@ -43,6 +43,7 @@ import { userRoutes } from './modules/users/routes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
+import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
 import { privacyRoutes } from './workflows/privacy/routes.js';
 import { termRoutes } from './workflows/terms/routes.js';
@@ -76,6 +77,7 @@ export const routes: Route[] = [
   ...enrolmentWorkflowRoutes,
   ...classWorkflowRoutes,
   ...peopleWorkflowRoutes,
+  ...guardianWorkflowRoutes,
   ...reminderRoutes,
   ...leadRoutes,
   ...assistantRoutes,

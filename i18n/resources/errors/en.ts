@@ -114,6 +114,10 @@ export const errors = {
   payment_exceeds_amount_due: 'Only {{amountDue}} is due now. Check the payments already recorded.',
   payment_not_reversible: 'This payment was already reversed.',
   person_anonymized: 'This person was anonymized and can’t be changed or restored.',
+  guardian_already_linked: '{{name}} is already a guardian of this student.',
+  guardian_has_records:
+    '{{name}} has invoices or receipts, so the record can’t be deleted. Once nothing is owed, you can anonymize it.',
+  photo_unsupported: 'This photo can’t be used. Choose a JPEG or PNG of up to 1 MB.',
   person_archived: '{{name}} is archived. Restore them in People first.',
   person_not_archived: 'Only an archived person can be anonymized.',
   mention_changed: 'Someone has just edited a text that you selected. Check the list and try again.',

@@ -120,6 +120,10 @@ export const errors: typeof english = {
   payment_exceeds_amount_due: 'Ahora solo falta pagar {{amountDue}}. Revisa los pagos ya registrados.',
   payment_not_reversible: 'Este pago ya fue revertido.',
   person_anonymized: 'Esta persona fue anonimizada y no se puede cambiar ni restaurar.',
+  guardian_already_linked: '{{name}} ya figura como tutor de este alumno.',
+  guardian_has_records:
+    '{{name}} tiene facturas o recibos, así que su ficha no se puede eliminar. Cuando no quede saldo, podrás anonimizarla.',
+  photo_unsupported: 'No se puede usar esta foto. Elige un JPEG o PNG de hasta 1 MB.',
   person_archived: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',
   mention_changed:

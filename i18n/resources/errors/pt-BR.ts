@@ -119,6 +119,10 @@ export const errors: typeof english = {
   payment_exceeds_amount_due: 'Agora só falta pagar {{amountDue}}. Confira os pagamentos já registrados.',
   payment_not_reversible: 'Este pagamento já foi estornado.',
   person_anonymized: 'Esta pessoa foi anonimizada e não pode ser alterada nem restaurada.',
+  guardian_already_linked: '{{name}} já é responsável por este aluno.',
+  guardian_has_records:
+    '{{name}} tem faturas ou recibos, por isso o cadastro não pode ser excluído. Quando não houver saldo, você poderá anonimizá-lo.',
+  photo_unsupported: 'Não é possível usar esta foto. Escolha um JPEG ou PNG de até 1 MB.',
   person_archived: 'O cadastro de {{name}} está arquivado. Restaure-o primeiro em Pessoas.',
   person_not_archived: 'Só uma pessoa arquivada pode ser anonimizada.',
   mention_changed: 'Alguém acabou de editar um texto que você selecionou. Confira a lista e tente de novo.',

@@ -14,6 +14,7 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
   unit: { icon: 'business-outline', tone: 'neutral' },
   user: { icon: 'key-outline', tone: 'neutral' },
   person: { icon: 'person-outline', tone: 'primary' },
+  guardian: { icon: 'people-outline', tone: 'primary' },
   class: { icon: 'calendar-outline', tone: 'primary' },
   lesson: { icon: 'checkmark-done-outline', tone: 'primary' },
   holiday: { icon: 'sunny-outline', tone: 'warning' },

@@ -4,7 +4,6 @@ import { useApiList } from '@/common/api/hooks/useApiList';
 import { Screen } from '@/common/components/layout/Screen';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
-import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { ActivityRow } from '../components/ActivityRow';
 
@@ -16,7 +15,7 @@ export function ActivityScreen(): ReactElement {
       <PagedList
         list={useApiList('/activities', {})}
         getKey={(activity) => activity.id}
-        getGroupTitle={(activity) => formatRelativeDate(toCalendarDate(new Date(activity.at)))}
+        getGroupTitle={(activity) => formatRelativeDate(activity.date)}
         renderRow={(activity) => <ActivityRow activity={activity} />}
         empty={
           <EmptyState icon="time" title={t('activity.emptyTitle')} message={t('activity.emptyMessage')} />

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../src/context.js';
+import { addStudentGuardian } from '../../src/modules/people/familyService.js';
 import type { CreatePersonInput, Person } from '../../src/modules/people/schemas.js';
 import { createPersonRecord } from '../../src/modules/people/service.js';
 import { addCalendarDays } from '../../src/values/dates.js';
@@ -52,11 +53,20 @@ export async function seedPeopleWithLogins({ context, teachers, students }: Demo
   const student = await registerPerson(context, generateStudent(today, 'Ana Ribeiro', 24));
   const child = await registerPerson(context, {
     ...generateStudent(today, 'Bruno Carvalho', 14),
-    guardian: generateContact('Paula Carvalho'),
+    guardian: { ...generateContact('Paula Carvalho'), relationship: 'mother' },
+    careNote: 'Peanut allergy.',
+  });
+  await addStudentGuardian(context, child.id, {
+    fullName: 'Rui Carvalho',
+    phone: '+5511977770002',
+    email: 'rui.carvalho@example.com',
+    relationship: 'father',
   });
   const sibling = await registerPerson(context, {
     ...generateStudent(today, 'Clara Carvalho', 11),
-    guardian: child.guardian,
+    guardian: undefined,
+    address: child.address,
+    siblingId: child.id,
   });
   teachers.push(teacher);
   students.push(student, child, sibling);

@@ -9,9 +9,14 @@ export interface Subject {
   permissions: Permission[];
   unitId: string;
   studentId?: string;
+  /** Among families, only this guardian is a recipient. */
+  guardianId?: string;
   classId?: string;
   lessonId?: string;
 }
+
+/** A subject that needs one of these reaches a guardian only for the students that they pay for. */
+const financePermissions: Permission[] = ['invoices.read', 'documents.read', 'portal.pay'];
 
 const rowScopeByRole = JSON.stringify(
   Object.fromEntries(userRoles.map((role) => [role, getRowScope({ role })])),
@@ -27,11 +32,15 @@ const isTaught = sql`
         select from lesson_enrolments where lesson_id = lessons.id and student_id = subject."studentId")))`;
 
 const familyStudentIds = sql`
-  select id from people where id = users.person_id or guardian_id = users.guardian_id`;
+  select users.person_id where users.person_id is not null
+  union all
+  select student_id from student_guardians where guardian_id = users.guardian_id and (pays or not subject."isFinance")`;
 
 const isAboutFamily = sql`
-  case when subject."studentId" is null
-    then exists (select from enrolments where class_id = subject."classId" and student_id in (${familyStudentIds}))
+  case
+    when subject."guardianId" is not null then subject."guardianId" = users.guardian_id
+    when subject."studentId" is null
+      then exists (select from enrolments where class_id = subject."classId" and student_id in (${familyStudentIds}))
     else subject."studentId" in (${familyStudentIds})
   end`;
 
@@ -41,6 +50,7 @@ export async function findRecipients(database: Database, subjects: Subject[], us
     ...ids,
     index,
     roles: permissions.flatMap(getRolesWithPermission),
+    isFinance: permissions.some((permission) => financePermissions.includes(permission)),
   }));
   const { rows } = await sql<{ userId: string; sessionIds: string[]; subjectIndexes: number[] }>`
     select users.id as user_id, array_agg(subject.index order by subject.index) as subject_indexes,
@@ -48,7 +58,8 @@ export async function findRecipients(database: Database, subjects: Subject[], us
     from users
     cross join lateral (select ${rowScopeByRole}::jsonb ->> users.role::text as name) as row_scope
     join jsonb_to_recordset(${JSON.stringify(subjectRows)}::jsonb)
-      as subject (index int, roles text[], "unitId" uuid, "studentId" uuid, "classId" uuid, "lessonId" uuid)
+      as subject (index int, roles text[], "isFinance" boolean,
+        "unitId" uuid, "studentId" uuid, "guardianId" uuid, "classId" uuid, "lessonId" uuid)
       on row_scope.name = 'network' or subject."unitId" = users.unit_id
     where users.id = any(${userIds}::uuid[]) and users.active and users.role::text = any(subject.roles)
       and case

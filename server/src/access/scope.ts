@@ -25,7 +25,17 @@ export function matchStudentScope(context: UnitContext, studentIdColumn: string)
     taught: sql`${studentId} in (
       select student_id from enrolments where class_id in (select id from classes where teacher_id = ${personId}))`,
     own: sql`${studentId} = ${personId}`,
-    linked: sql`${studentId} in (select id from people where guardian_id = ${guardianId})`,
+    linked: sql`${studentId} in (select student_id from student_guardians where guardian_id = ${guardianId})`,
+  });
+}
+
+/** For invoices, receipts and contracts. Limits a student to their own, and a guardian to those they pay for. */
+export function matchFinanceScope(context: UnitContext, studentIdColumn: string): Condition {
+  const { personId, guardianId } = context.actor;
+  const studentId = sql.ref(studentIdColumn);
+  return matchRowScope(context, {
+    own: sql`${studentId} = ${personId}`,
+    linked: sql`${studentId} in (select student_id from student_guardians where guardian_id = ${guardianId} and pays)`,
   });
 }
 
@@ -44,7 +54,7 @@ export function matchInvoiceScope(context: UnitContext, table: 'invoices' | 'ins
   const payerIdColumn = `${table}.payerId`;
   const isFamilyPaid = sql`(select kind from payers where id = ${sql.ref(payerIdColumn)}) <> 'company'`;
   const isVisible: Condition = sql`(${matchPayerScope(context, payerIdColumn)}
-    or ${matchStudentScope(context, `${table}.studentId`)} and ${isFamilyPaid})`;
+    or ${matchFinanceScope(context, `${table}.studentId`)} and ${isFamilyPaid})`;
   return matchRowScope(context, { own: isVisible, linked: isVisible });
 }
 

@@ -35,6 +35,9 @@ export const errorCodes = [
   'already_enrolled',
   'enrolment_not_active',
   'person_archived',
+  'guardian_already_linked',
+  'guardian_has_records',
+  'photo_unsupported',
   'lesson_overlap',
   'blank_scores_unresolved',
   // Attendance and grades

@@ -23,6 +23,7 @@ const permissionsByEventType: Record<UnitEvent['type'], Permission[]> = {
   attendance: ['attendance.record', 'progress.read'],
   grade: ['grades.record', 'progress.read'],
   schedule: ['lessons.read'],
+  guardian: ['people.manage', 'portal.read'],
   student: ['people.manage', 'portal.read'],
 };
 

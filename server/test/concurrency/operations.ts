@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createUnitContext } from '../../src/access/unitContext.js';
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
-import { createTestTemplate } from '../factories/documents.js';
+import { createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
-import { createTestStudent } from '../factories/people.js';
+import { createTestStudent, testPhoto } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { TERM, type FixtureName } from './raceFixture.js';
 
@@ -45,6 +45,25 @@ export const operations = {
   ),
   removePerson: defineOperation(['new', 'enrolled'], ({ admin, studentId }) =>
     admin.delete(`/people/${studentId}`),
+  ),
+  archivePerson: defineOperation(['new', 'enrolled'], ({ admin, studentId }) =>
+    admin.post(`/people/${studentId}/archive`),
+  ),
+  replaceGuardian: defineOperation(['new', 'enrolled', 'archived'], ({ admin, student }) =>
+    admin.post(`/people/${student.id}/guardians`, {
+      fullName: 'Olga Reis',
+      replacesGuardianId: student.guardianId,
+      moveOpenInvoices: true,
+    }),
+  ),
+  removeGuardian: defineOperation(['new', 'archived'], ({ admin, student }) =>
+    admin.delete(`/people/${student.id}/guardians/${student.guardianId}`),
+  ),
+  deleteGuardian: defineOperation(['new', 'archived'], ({ admin, student }) =>
+    admin.delete(`/guardians/${student.guardianId}`),
+  ),
+  setPhoto: defineOperation(['new', 'archived'], ({ admin, studentId }) =>
+    uploadTestFile(admin, `/people/${studentId}/photo`, testPhoto),
   ),
   restorePerson: defineOperation(['archived'], ({ admin, studentId }) =>
     admin.post(`/people/${studentId}/restore`),

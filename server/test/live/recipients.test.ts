@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { publishEvents } from '../../src/live/events.js';
 import { createAccessFixture } from '../access/accessFixture.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
-import { createTestTeacher } from '../factories/people.js';
+import { addTestGuardian, createTestTeacher } from '../factories/people.js';
 import { loginAsRole } from '../factories/users.js';
 import { openAuthenticatedSocket } from '../support/liveSocket.js';
 import { startTestServer } from '../support/testServer.js';
@@ -36,9 +36,9 @@ beforeAll(async () => {
 });
 
 /** Publishes `event`, and returns the labels of the users whose socket received it. */
-async function listRecipients(event) {
+async function listRecipients(event, otherUsers = {}) {
   const connections = await Promise.all(
-    Object.entries(users).map(async ([label, user]) => ({
+    Object.entries({ ...users, ...otherUsers }).map(async ([label, user]) => ({
       label,
       ...(await openAuthenticatedSocket(server.url, user)),
     })),
@@ -126,4 +126,29 @@ test.each([
   { type: 'account', userId: randomUUID() },
 ])("a $type event reaches only the unit's staff", async (event) => {
   expect(await listRecipients(event)).toEqual(staff);
+});
+
+async function createNonPayingGuardian() {
+  const { id } = await addTestGuardian(users.admin, ids.studentId);
+  return { nonPayingGuardian: await loginAsRole(server, ids.unitId, 'guardian', { guardianId: id }) };
+}
+
+test('an installment event does not reach a guardian who does not pay', async () => {
+  const event = {
+    type: 'installment',
+    studentId: ids.studentId,
+    invoiceId: randomUUID(),
+    installmentId: randomUUID(),
+  };
+  expect(await listRecipients(event, await createNonPayingGuardian())).not.toContain('nonPayingGuardian');
+});
+
+test('a grade event reaches a guardian who does not pay', async () => {
+  const event = { type: 'grade', studentId: ids.studentId, classId: ids.classId, assessmentId: randomUUID() };
+  expect(await listRecipients(event, await createNonPayingGuardian())).toContain('nonPayingGuardian');
+});
+
+test('a guardian event reaches that guardian and no other family member', async () => {
+  const event = { type: 'guardian', guardianId: users.guardian.user.guardianId };
+  expect(await listRecipients(event, await createNonPayingGuardian())).toEqual([...staff, 'guardian']);
 });

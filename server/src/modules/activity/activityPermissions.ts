@@ -6,6 +6,7 @@ export const permissionByEntity: Record<Activity['entity'], Permission> = {
   unit: 'settings.manage',
   user: 'staff.manage',
   person: 'people.manage',
+  guardian: 'people.manage',
   class: 'classes.manage',
   lesson: 'classes.manage',
   holiday: 'classes.manage',

@@ -12,7 +12,7 @@ import type { Activity, ActivityQuery } from './schemas.js';
 type ActivityContent = Pick<Activity, 'type' | 'parameters' | 'entity' | 'entityId'>;
 
 export interface NewActivity extends ActivityContent {
-  /** The person whom `parameters.name` names, so that anonymization can find the row. */
+  /** The person or guardian whom `parameters.name` names, so that anonymization can find the row. */
   personId?: string;
 }
 
@@ -22,6 +22,7 @@ const tableByEntity: Record<Activity['entity'], keyof DB> = {
   unit: 'units',
   user: 'users',
   person: 'people',
+  guardian: 'guardians',
   class: 'classes',
   lesson: 'lessons',
   holiday: 'holidays',
@@ -61,6 +62,7 @@ export function findActivities(context: RequestContext, { limit, cursor, entityI
     .leftJoin('users', 'users.id', 'activities.actorUserId')
     .selectAll('activities')
     .select(['units.name as unitName', 'users.displayName as actorName'])
+    .select(sql<string>`(activities.at at time zone ${context.unit.timeZone})::date`.as('date'))
     .select(isRecordDeleted.as('isRecordDeleted'))
     .where(matchUnitScope(context, 'activities.unitId'))
     .where(matchReadableActivities(context));

@@ -18,6 +18,8 @@ export const activitySchema = z
     isRecordDeleted: z.boolean(),
     actorName: z.string().nullable(),
     at: z.date(),
+    /** The date of `at` in the active unit's time zone. */
+    date: z.string(),
   })
   .meta({ id: 'Activity' });
 export type Activity = z.infer<typeof activitySchema>;

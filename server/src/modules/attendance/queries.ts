@@ -38,6 +38,7 @@ function selectRosterStudents(context: UnitContext) {
     select coalesce(json_agg(json_build_object(
       'studentId', people.id,
       'fullName', people.full_name,
+      'careNote', people.care_note,
       'mark', attendance.mark,
       'updatedAt', to_char(attendance.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
       'joinedOn', case when members.start_date > lessons.date then members.start_date end,

@@ -8,6 +8,7 @@ const rosterStudentSchema = z
   .object({
     studentId: z.string(),
     fullName: z.string(),
+    careNote: z.string().nullable(),
     mark: z.union([markSchema, z.null()]),
     updatedAt: z.string().nullable(),
     /** The enrolment's start date, when it is after the lesson. The lesson then counts only if marked. */

@@ -1,5 +1,5 @@
 import { sql, type Updateable } from 'kysely';
-import { matchStudentScope } from '../../access/scope.js';
+import { matchFinanceScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { PaymentAttempts } from '../../database/schema.generated.js';
 import type { InstallmentSelection, PaymentDetails } from './schemas.js';
@@ -50,7 +50,7 @@ export type AttemptRow = Awaited<ReturnType<typeof getAttempt>>;
 
 export function findUnresolvedAttempt(context: UnitContext, installmentIds: string[]) {
   return selectAttempts(context)
-    .where(matchStudentScope(context, 'installments.studentId'))
+    .where(matchFinanceScope(context, 'installments.studentId'))
     .where(matchAnyInstallment(installmentIds))
     .where('paymentAttempts.status', '=', 'unknown')
     .orderBy('installments.dueDate')

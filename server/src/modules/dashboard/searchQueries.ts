@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
 import { matchSearch } from '../../database/search.js';
+import { matchPersonSearch } from '../people/index.js';
 
 const PEOPLE_LIMIT = 10;
 const RECORD_LIMIT = 5;
@@ -16,7 +17,7 @@ export function searchPeople(context: RequestContext, search: string) {
     .innerJoin('people', 'people.unitId', 'units.id')
     .select([...unitColumns, 'people.id', 'fullName', 'kind'])
     .select(sql<boolean>`archived_at is not null`.as('isArchived'))
-    .where(matchSearch('searchText', search))
+    .where(matchPersonSearch(context, search))
     .orderBy('isArchived')
     .orderBy(sql`starts_with(people.search_name, to_search_text(${search}))`, 'desc')
     .orderBy('people.searchName')
@@ -44,7 +45,7 @@ export function searchInvoices(context: RequestContext, search: string) {
     .innerJoin('people', 'people.id', 'invoices.studentId')
     .select([...unitColumns, 'invoices.id', 'number', 'fullName as studentName'])
     .select(['total', 'currency', 'invoices.status'])
-    .where(number ? sql<boolean>`number = ${number}` : matchSearch('searchText', search))
+    .where(number ? sql<boolean>`number = ${number}` : matchPersonSearch(context, search))
     .orderBy('invoices.createdAt', 'desc')
     .limit(RECORD_LIMIT)
     .execute();

@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
-import { matchStudentScope } from '../../access/scope.js';
+import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { Context, UnitContext } from '../../context.js';
 import type { Documents } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
@@ -12,6 +12,10 @@ export type DocumentValues = Omit<Insertable<Documents>, 'unitId' | 'createdAt'>
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
+const isCertificate = sql`'certificate' = coalesce(
+  (select kind from documents as originals where originals.id = documents.original_id), documents.kind)`;
+
+/** A contract and its signed copies belong to finance, and a certificate and its copies to teaching. */
 function selectVisibleDocuments(context: UnitContext) {
   return context.database
     .selectFrom('documents')
@@ -37,7 +41,8 @@ function selectVisibleDocuments(context: UnitContext) {
       ).as('signedCopies'),
     )
     .where('documents.unitId', '=', context.unit.id)
-    .where(matchStudentScope(context, 'documents.studentId'));
+    .where(matchStudentScope(context, 'documents.studentId'))
+    .where(sql<boolean>`(${matchFinanceScope(context, 'documents.studentId')} or ${isCertificate})`);
 }
 
 export function findDocument(context: UnitContext, id: string) {
@@ -108,5 +113,23 @@ export function deleteCertificateRows({ database, unit }: UnitContext, enrolment
     .where('enrolmentId', 'in', enrolmentIds)
     .where((row) => row.or([row('kind', '=', 'certificate'), row('originalId', 'in', certificateIds)]))
     .returning(['studentId', 'fileKey'])
+    .execute();
+}
+
+/** The latest contract of each active enrolment, and the latest without one, unless it has a signed copy. */
+export function findUnacceptedContracts(context: UnitContext, studentId: string) {
+  return selectVisibleDocuments(context)
+    .where('documents.studentId', '=', studentId)
+    .where('documents.kind', '=', 'contract')
+    .where(sql<boolean>`coalesce(enrolments.status = 'active', true)`)
+    .where(sql<boolean>`not exists (select from documents as copies where copies.original_id = documents.id)`)
+    .where(
+      sql<boolean>`not exists (
+        select from documents as later
+        where later.student_id = documents.student_id and later.kind = 'contract'
+          and later.enrolment_id is not distinct from documents.enrolment_id
+          and later.created_at > documents.created_at)`,
+    )
+    .orderBy('documents.createdAt')
     .execute();
 }

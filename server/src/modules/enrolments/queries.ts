@@ -1,5 +1,5 @@
 import { sql, type Updateable } from 'kysely';
-import { matchStudentScope } from '../../access/scope.js';
+import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Enrolments } from '../../database/schema.generated.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
@@ -39,7 +39,8 @@ export function selectEnrolmentDetails(context: UnitContext) {
       'enrolments.endDate',
       'enrolments.cancellationReason',
       'enrolments.result',
-      sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
+      sql<number | null>`case when ${matchFinanceScope(context, 'enrolments.studentId')}
+        then enrolments.discount_pct::float8 end`.as('discountPct'),
       sql<number | null>`enrolments.final_grade::float8`.as('finalGrade'),
       sql<number | null>`enrolments.attendance_pct::float8`.as('attendancePct'),
       'classes.name as className',

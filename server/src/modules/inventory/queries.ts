@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { z } from 'zod';
-import { matchStudentScope } from '../../access/scope.js';
+import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Materials } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
@@ -32,8 +32,8 @@ export function matchSameTitle({ unit }: UnitContext, materialId: string) {
 }
 
 /** The withdrawal's invoice or, after renegotiations, its latest replacement. */
-const currentInvoiceExpression = sql<Material['invoice']>`
-  case when materials.status = 'withdrawn' then (
+const selectCurrentInvoice = (context: UnitContext) => sql<Material['invoice']>`
+  case when materials.status = 'withdrawn' and ${matchFinanceScope(context, 'materials.holderStudentId')} then (
     with recursive chain as (
       select id, number, total, status from invoices where id = (
         select invoice_id from material_transactions
@@ -63,7 +63,7 @@ function selectMaterialDetails(context: UnitContext) {
       'people.fullName as holderName',
       textbookUrlExpression.as('textbookUrl'),
       issueChargeExpression.as('issueCharge'),
-      currentInvoiceExpression.as('invoice'),
+      selectCurrentInvoice(context).as('invoice'),
       sql<string>`${context.unit.currency}::text`.as('currency'),
     ])
     .orderBy('materials.number');

@@ -13,7 +13,8 @@ export async function findKnownContact({ database, unit }: UnitContext, phones: 
   const { rows } = await sql<KnownContact>`
     select full_name, student_id from (
       select full_name, phone, 0 as rank,
-        (select id from people where guardian_id = guardians.id
+        (select id from people join student_guardians on student_id = people.id
+          where student_guardians.guardian_id = guardians.id
           order by archived_at is not null, search_name limit 1) as student_id
       from guardians where unit_id = ${unit.id} and phone = any(${phones})
       union all

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import type { GuardianLink } from './familyQueries.js';
 
 export interface NewContact {
   fullName: string;
@@ -34,5 +35,18 @@ export async function insertStudents({ database, unit, now }: UnitContext, stude
     select ${unit.id}, 'student', ${now}, input.*
     from jsonb_to_recordset(${JSON.stringify(students)}) as input(
       id uuid, "fullName" text, "docId" text, phone text, email text, "birthDate" date, address text, "guardianId" uuid)
+  `.execute(database);
+}
+
+/** An existing link gains a missing relationship and `pays`, and loses neither. */
+export async function insertGuardianLinks({ database, unit }: UnitContext, links: GuardianLink[]) {
+  await sql`
+    insert into student_guardians as link (unit_id, student_id, guardian_id, relationship, pays)
+    select ${unit.id}, "studentId", "guardianId", min(relationship), bool_or(pays)
+    from jsonb_to_recordset(${JSON.stringify(links)})
+      as input("studentId" uuid, "guardianId" uuid, relationship guardian_relationship, pays boolean)
+    group by "studentId", "guardianId"
+    on conflict (student_id, guardian_id) do update
+      set relationship = coalesce(link.relationship, excluded.relationship), pays = link.pays or excluded.pays
   `.execute(database);
 }

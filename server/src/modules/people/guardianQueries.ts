@@ -1,12 +1,26 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import { deleteUnlessReferenced } from '../../database/deleteUnlessReferenced.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
-import type { GuardianInput, GuardianQuery } from './schemas.js';
+import type { GuardianAccount, GuardianQuery, UpdateGuardianInput } from './guardianSchemas.js';
 
-export function findGuardians({ database, unit }: UnitContext, { search, cursor, limit }: GuardianQuery) {
-  let query = database.selectFrom('guardians').selectAll().where('unitId', '=', unit.id);
-  if (search) query = query.where(matchSearch('searchName', search));
+export const guardianAccountExpression = sql<GuardianAccount | null>`(
+  select json_build_object('id', id, 'status',
+    case when not active then 'disabled' when login_id is null then 'invited' else 'active' end)
+  from users where guardian_id = guardians.id)`;
+
+export function selectGuardians({ database, unit }: UnitContext) {
+  return database.selectFrom('guardians').selectAll('guardians').where('guardians.unitId', '=', unit.id);
+}
+
+export function findGuardians(context: UnitContext, { search, cursor, limit }: GuardianQuery) {
+  let query = selectGuardians(context).select(
+    sql<string[]>`array(
+      select people.full_name from student_guardians join people on people.id = student_id
+      where student_guardians.guardian_id = guardians.id order by people.search_name)`.as('studentNames'),
+  );
+  if (search) query = query.where(matchSearch('searchText', search));
   if (cursor) {
     const [searchName, id] = decodeCursor(cursor, nameSortKeySchema);
     query = query.where(sql<boolean>`(search_name, id) > (${searchName}, ${id})`);
@@ -18,9 +32,16 @@ export function findGuardians({ database, unit }: UnitContext, { search, cursor,
     .execute();
 }
 
+export function findGuardian(context: UnitContext, id: string) {
+  return selectGuardians(context)
+    .select(guardianAccountExpression.as('account'))
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
 export function insertGuardian(
   { database, unit }: UnitContext,
-  values: GuardianInput & { fullName: string },
+  values: UpdateGuardianInput & { fullName: string },
 ) {
   return database
     .insertInto('guardians')
@@ -29,26 +50,32 @@ export function insertGuardian(
     .executeTakeFirstOrThrow();
 }
 
-export function updateGuardianRow({ database, unit }: UnitContext, id: string, values: GuardianInput) {
-  return database
+export async function updateGuardianRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: UpdateGuardianInput,
+) {
+  await database
     .updateTable('guardians')
-    .set(values)
+    .set({ ...values, id })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
-    .returning(['id', 'fullName'])
-    .executeTakeFirst();
+    .execute();
 }
 
-/** Deletes nothing while the guardian has a student, an account, an invoice or a receipt. */
+/** Also deletes the guardian's account. Returns false, and deletes nothing, when a money record refers to either. */
+export function deleteGuardianRow({ database, unit }: UnitContext, id: string) {
+  const deletion = database.deleteFrom('guardians').where('unitId', '=', unit.id).where('id', '=', id);
+  return deleteUnlessReferenced(database, deletion);
+}
+
+/** Deletes nothing while the guardian has a student, an account or a money record. */
 export async function deleteUnreferencedGuardian({ database, unit }: UnitContext, id: string) {
-  await database
+  const deletion = database
     .deleteFrom('guardians')
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
-    .where(sql<boolean>`not exists (select from people where guardian_id = guardians.id)`)
-    .where(sql<boolean>`not exists (select from users where guardian_id = guardians.id)`)
-    .where(sql<boolean>`not exists (select from invoices where payer_id = guardians.id)`)
-    .where(sql<boolean>`not exists (select from receipts where payer_id = guardians.id)`)
-    .where(sql<boolean>`not exists (select from enrolments where payer_id = guardians.id)`)
-    .execute();
+    .where(sql<boolean>`not exists (select from student_guardians where guardian_id = guardians.id)`)
+    .where(sql<boolean>`not exists (select from users where guardian_id = guardians.id)`);
+  await deleteUnlessReferenced(database, deletion);
 }

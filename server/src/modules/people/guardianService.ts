@@ -2,26 +2,71 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
-import { findGuardians, insertGuardian, updateGuardianRow } from './guardianQueries.js';
-import type { Guardian, GuardianInput, GuardianQuery } from './schemas.js';
+import { recordActivity } from '../activity/index.js';
+import { findGuardianStudents } from './familyQueries.js';
+import { findGuardian, findGuardians, insertGuardian, updateGuardianRow } from './guardianQueries.js';
+import type {
+  GuardianQuery,
+  GuardianRecord,
+  GuardianSummary,
+  UpdateGuardianInput,
+} from './guardianSchemas.js';
 
-export async function listGuardians(context: UnitContext, query: GuardianQuery): Promise<Page<Guardian>> {
+export async function listGuardians(
+  context: UnitContext,
+  query: GuardianQuery,
+): Promise<Page<GuardianSummary>> {
   const guardians = await findGuardians(context, query);
   return toPage(guardians, query.limit, (guardian) => [guardian.searchName, guardian.id]);
 }
 
-async function createGuardian(context: UnitContext, { fullName, ...values }: GuardianInput): Promise<string> {
-  if (!fullName) {
-    throw new InvalidFieldError('guardian.fullName', 'required', 'guardian needs fullName when it has no id');
-  }
-  return (await insertGuardian(context, { ...values, fullName })).id;
+export async function getGuardian(context: UnitContext, id: string): Promise<GuardianRecord> {
+  const guardian = await findGuardian(context, id);
+  if (!guardian) throw new NotFoundError('guardian', id);
+  return { ...guardian, students: await findGuardianStudents(context, id) };
 }
 
-/** Creates or updates a guardian and returns its id. */
-export async function saveGuardian(context: UnitContext, input: GuardianInput): Promise<string> {
-  const values = { ...input, phone: parsePhone(input.phone, context.unit.countryCode, 'guardian.phone') };
-  if (!input.id) return createGuardian(context, values);
-  const guardian = await updateGuardianRow(context, input.id, values);
-  if (!guardian) throw new NotFoundError('guardian', input.id);
-  return guardian.id;
+/** `fieldPrefix` is the path of `input` in the request body, for field errors. */
+export function toGuardianColumns(
+  { unit }: UnitContext,
+  { fullName, docId, phone, email, whatsappOptOut }: UpdateGuardianInput,
+  fieldPrefix = '',
+): UpdateGuardianInput {
+  return {
+    fullName,
+    docId,
+    email,
+    whatsappOptOut,
+    phone: parsePhone(phone, unit.countryCode, `${fieldPrefix}phone`),
+  };
+}
+
+/** Returns the new guardian's id. */
+export async function createGuardian(
+  context: UnitContext,
+  input: UpdateGuardianInput,
+  fieldPrefix = '',
+): Promise<string> {
+  const { fullName, ...columns } = toGuardianColumns(context, input, fieldPrefix);
+  if (!fullName)
+    throw new InvalidFieldError(`${fieldPrefix}fullName`, 'required', 'a new guardian needs fullName');
+  return (await insertGuardian(context, { ...columns, fullName })).id;
+}
+
+/** Corrects the details of the same adult, who keeps the account and every student. */
+export async function updateGuardianRecord(
+  context: UnitContext,
+  id: string,
+  input: UpdateGuardianInput,
+): Promise<GuardianRecord> {
+  await updateGuardianRow(context, id, toGuardianColumns(context, input));
+  const guardian = await getGuardian(context, id);
+  await recordActivity(context, {
+    type: 'person_updated',
+    parameters: { name: guardian.fullName },
+    entity: 'guardian',
+    entityId: id,
+    personId: id,
+  });
+  return guardian;
 }

@@ -1,6 +1,30 @@
 export type { NewContact, NewGuardian, NewStudent } from './bulkQueries.js';
-export { createStudentsInBulk } from './bulkService.js';
-export { reactivateDepartedStudents, selectVisiblePeople, setDefaultPayer } from './queries.js';
+export { createGuardiansInBulk, createStudentsInBulk, linkGuardiansInBulk } from './bulkService.js';
+export { findStudentGuardians, type GuardianLink } from './familyQueries.js';
+export {
+  addStudentGuardian,
+  getFamily,
+  setDefaultPayer,
+  unlinkGuardian,
+  updateGuardianLink,
+} from './familyService.js';
+export { deleteGuardianRow } from './guardianQueries.js';
+export {
+  addGuardianSchema,
+  familySchema,
+  guardianRecordSchema,
+  removeGuardianQuerySchema,
+  studentGuardianSchema,
+  updateGuardianLinkSchema,
+  updateGuardianSchema,
+  type AddGuardianInput,
+  type GuardianRecord,
+  type StudentGuardian,
+  type UpdateGuardianInput,
+  type UpdateGuardianLinkInput,
+} from './guardianSchemas.js';
+export { getGuardian, updateGuardianRecord } from './guardianService.js';
+export { reactivateDepartedStudents, selectVisiblePeople } from './queries.js';
 export {
   createPersonSchema,
   deletePersonResultSchema,
@@ -12,10 +36,14 @@ export {
   type Person,
   type UpdatePersonInput,
 } from './schemas.js';
+export { matchPersonSearch } from './searchQueries.js';
 export {
+  archivePersonRecord,
+  assertFinanceAccess,
   assertNotArchived,
   createPersonRecord,
   deletePersonRecord,
+  getEditablePerson,
   getPerson,
   optOutOfWhatsApp,
   recordPersonActivity,

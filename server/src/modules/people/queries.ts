@@ -1,12 +1,12 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { matchStudentScope, matchUnitScope } from '../../access/scope.js';
+import { matchFinanceScope, matchStudentScope, matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
-import { isForeignKeyViolation } from '../../database/constraintErrors.js';
-import type { PayerKind, People } from '../../database/schema.generated.js';
-import { matchSearch } from '../../database/search.js';
+import { deleteUnlessReferenced } from '../../database/deleteUnlessReferenced.js';
+import type { People } from '../../database/schema.generated.js';
 import { decodeCursor, getPageLimit, nameSortKeySchema } from '../../http/pagination.js';
-import type { PeopleQuery, PersonSummary } from './schemas.js';
+import type { PeopleFilter, PeopleQuery, PersonSummary } from './schemas.js';
+import { matchPersonSearch, selectMatchedGuardianName } from './searchQueries.js';
 
 export function selectVisiblePeople(context: UnitContext) {
   return context.database
@@ -30,6 +30,15 @@ export function findPerson(context: UnitContext, id: string) {
     .executeTakeFirst();
 }
 
+export function findStudentInFinanceScope(context: UnitContext, id: string) {
+  return selectVisiblePeople(context)
+    .select('people.id')
+    .where('people.id', '=', id)
+    .where('kind', '=', 'student')
+    .where(matchFinanceScope(context, 'people.id'))
+    .executeTakeFirst();
+}
+
 /** With `kind` known, PostgreSQL plans only that branch. A search is planned at each request. */
 function selectCurrentClasses(today: string, kind: PeopleQuery['kind']) {
   const aggregate = sql`coalesce(json_agg(json_build_object('name', name, 'slots', slots) order by name), '[]')`;
@@ -44,9 +53,18 @@ function selectCurrentClasses(today: string, kind: PeopleQuery['kind']) {
     end`;
 }
 
-export function findPeople(context: RequestContext, filter: PeopleQuery) {
+function selectFilteredPeople(context: RequestContext, { archived, status, search }: PeopleFilter) {
   let query = context.database
     .selectFrom('people')
+    .where(matchUnitScope(context, 'people.unitId'))
+    .where('archivedAt', archived ? 'is not' : 'is', null);
+  if (status) query = query.where('status', '=', status);
+  if (search) query = query.where(matchPersonSearch(context, search));
+  return query;
+}
+
+export function findPeople(context: RequestContext, filter: PeopleQuery) {
+  let query = selectFilteredPeople(context, filter)
     .select([
       'id',
       'unitId',
@@ -65,11 +83,8 @@ export function findPeople(context: RequestContext, filter: PeopleQuery) {
         select min(due_date) < ${context.today} from installments where student_id = people.id and outstanding
       ), false)`.as('isDelinquent'),
     )
-    .where(matchUnitScope(context, 'unitId'))
-    .where('archivedAt', filter.archived ? 'is not' : 'is', null);
+    .select(selectMatchedGuardianName(filter.search).as('matchedGuardianName'));
   if (filter.kind) query = query.where('kind', '=', filter.kind);
-  if (filter.status) query = query.where('status', '=', filter.status);
-  if (filter.search) query = query.where(matchSearch('searchText', filter.search));
   if (filter.cursor) {
     const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
     query = query.where(sql<boolean>`(search_name, id) > (${searchName}, ${id})`);
@@ -77,15 +92,12 @@ export function findPeople(context: RequestContext, filter: PeopleQuery) {
   return query.orderBy('searchName').orderBy('id').limit(getPageLimit(filter)).execute();
 }
 
-export function countPeople(context: RequestContext) {
-  return context.database
-    .selectFrom('people')
+export function countPeople(context: RequestContext, filter: PeopleFilter) {
+  return selectFilteredPeople(context, filter)
     .select([
       sql<number>`(count(*) filter (where kind = 'student'))::int`.as('studentCount'),
       sql<number>`(count(*) filter (where kind = 'teacher'))::int`.as('teacherCount'),
     ])
-    .where(matchUnitScope(context, 'unitId'))
-    .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow();
 }
 
@@ -121,31 +133,13 @@ export async function reactivateDepartedStudents({ database, unit }: UnitContext
 }
 
 /** Returns false, and deletes nothing, when any record refers to the person. */
-export async function deleteUnreferencedPerson({ database, unit }: UnitContext, id: string) {
-  await sql`savepoint delete_person`.execute(database);
-  try {
-    await database.deleteFrom('people').where('unitId', '=', unit.id).where('id', '=', id).execute();
-    return true;
-  } catch (error) {
-    if (!isForeignKeyViolation(error)) throw error;
-    await sql`rollback to savepoint delete_person`.execute(database);
-    return false;
-  }
+export function deleteUnreferencedPerson({ database, unit }: UnitContext, id: string) {
+  const deletion = database.deleteFrom('people').where('unitId', '=', unit.id).where('id', '=', id);
+  return deleteUnlessReferenced(database, deletion);
 }
 
 export async function setWhatsAppOptOut({ database, unit }: UnitContext, phones: string[]) {
   const hasPhone = sql<boolean>`unit_id = ${unit.id} and phone = any(${phones})`;
   await database.updateTable('people').set({ whatsappOptOut: true }).where(hasPhone).execute();
   await database.updateTable('guardians').set({ whatsappOptOut: true }).where(hasPhone).execute();
-}
-
-/** The caller has checked that `payer` is the student, one of their guardians or a company. */
-export function setDefaultPayer(
-  context: UnitContext,
-  studentId: string,
-  payer: { id: string; kind: PayerKind },
-) {
-  if (payer.kind === 'company') return updatePersonRow(context, studentId, { companyPayerId: payer.id });
-  const guardianId = payer.kind === 'guardian' ? payer.id : null;
-  return updatePersonRow(context, studentId, { companyPayerId: null, guardianId });
 }

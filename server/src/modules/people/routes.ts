@@ -1,11 +1,13 @@
-import { defineRoute } from '../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { listGuardians } from './guardianService.js';
+import { getUploadedFile } from '../../http/requestInput.js';
+import { guardianQuerySchema, guardianRecordSchema, guardianSummarySchema } from './guardianSchemas.js';
+import { getGuardian, listGuardians } from './guardianService.js';
+import { openPersonPhoto, setPersonPhoto } from './photoService.js';
 import { countPeople } from './queries.js';
 import {
-  guardianQuerySchema,
-  guardianSchema,
   peopleCountsSchema,
+  peopleFilterSchema,
   peopleQuerySchema,
   personSchema,
   personSummarySchema,
@@ -27,8 +29,9 @@ export const peopleRoutes = [
     method: 'get',
     path: '/people/counts',
     permission: 'people.manage',
+    query: peopleFilterSchema,
     response: peopleCountsSchema,
-    handler: (context) => countPeople(context),
+    handler: (context, { query }) => countPeople(context, query),
   }),
   defineRoute({
     operationId: 'getPerson',
@@ -52,7 +55,43 @@ export const peopleRoutes = [
     path: '/guardians',
     permission: 'people.manage',
     query: guardianQuerySchema,
-    response: createPageSchema(guardianSchema),
+    response: createPageSchema(guardianSummarySchema),
     handler: (context, { query }) => listGuardians(context, query),
+  }),
+  defineRoute({
+    operationId: 'getGuardian',
+    method: 'get',
+    path: '/guardians/{id}',
+    permission: 'people.manage',
+    response: guardianRecordSchema,
+    handler: (context, { params }) => getGuardian(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getPersonPhoto',
+    method: 'get',
+    path: '/people/{id}/photo',
+    permission: 'people.manage',
+    rateLimit: 'export',
+    streamed: true,
+    response: fileResponseSchema,
+    handler: (context, { params }) => openPersonPhoto(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'setPersonPhoto',
+    method: 'post',
+    path: '/people/{id}/photo',
+    permission: 'people.manage',
+    upload: true,
+    rateLimit: 'upload',
+    response: personSchema,
+    handler: (context, { params, request }) => setPersonPhoto(context, params.id, getUploadedFile(request)),
+  }),
+  defineRoute({
+    operationId: 'deletePersonPhoto',
+    method: 'delete',
+    path: '/people/{id}/photo',
+    permission: 'people.manage',
+    response: personSchema,
+    handler: (context, { params }) => setPersonPhoto(context, params.id, null),
   }),
 ];

@@ -13,7 +13,11 @@ import {
 export const personKindSchema = z.enum(['student', 'teacher']).meta({ id: 'PersonKind' });
 const personStatusSchema = z.enum(['active', 'paused', 'left']).meta({ id: 'PersonStatus' });
 
-const contactInputSchema = z.object({
+export const relationshipSchema = z
+  .enum(['mother', 'father', 'step_parent', 'grandparent', 'relative', 'other'])
+  .meta({ id: 'GuardianRelationship' });
+
+export const contactInputSchema = z.object({
   fullName: createTextSchema(200),
   docId: createOptionalTextSchema(40),
   phone: createOptionalTextSchema(40),
@@ -33,8 +37,10 @@ const contactSchema = z.object({
 export const guardianSchema = contactSchema.extend({}).meta({ id: 'Guardian' });
 export type Guardian = z.infer<typeof guardianSchema>;
 
-/** With `id`, links that guardian and updates the given fields. Without, creates one and needs `fullName`. */
-const guardianInputSchema = contactInputSchema.extend({ id: idSchema }).partial();
+/** The default payer: with `id` an existing guardian, and otherwise the adult whom `fullName` names. */
+const guardianInputSchema = contactInputSchema
+  .extend({ id: idSchema, relationship: relationshipSchema.nullable() })
+  .partial();
 export type GuardianInput = z.infer<typeof guardianInputSchema>;
 
 export const personSchema = contactSchema
@@ -47,6 +53,10 @@ export const personSchema = contactSchema
     notes: z.string().nullable(),
     /** The default payer of a student's invoices. Null for a teacher. */
     payerId: z.string().nullable(),
+    careNote: z.string().nullable(),
+    /** Changes with each new photo. */
+    photoKey: z.string().nullable(),
+    /** This and the next two fields describe the guardian who is the default payer. */
     guardianId: z.string().nullable(),
     guardianName: z.string().nullable(),
     guardian: z.union([guardianSchema, z.null()]),
@@ -68,6 +78,8 @@ export const personSummarySchema = z
     status: personStatusSchema,
     archivedAt: z.date().nullable(),
     isDelinquent: z.boolean(),
+    /** The guardian through whom a search found the student. */
+    matchedGuardianName: z.string().nullable(),
     /** The classes that a student attends or a teacher teaches now. */
     classes: z.array(
       z.object({ name: z.string(), slots: z.array(z.object({ weekday: z.number(), start: z.string() })) }),
@@ -82,20 +94,29 @@ export const createPersonSchema = contactInputSchema.extend({
   birthDate: dateSchema.nullish(),
   address: createOptionalTextSchema(300),
   notes: createOptionalTextSchema(2000),
+  /** Shown to teachers on the roster. */
+  careNote: createOptionalTextSchema(300),
   guardian: guardianInputSchema.nullish(),
   /** Shorthand for a `guardian` that has only a name. */
   guardianName: createOptionalTextSchema(200),
+  /** Copies this student's guardians and, unless `address` is given, the address. */
+  siblingId: idSchema.optional(),
 });
 export type CreatePersonInput = z.infer<typeof createPersonSchema>;
 
-export const updatePersonSchema = createPersonSchema.omit({ kind: true }).partial();
+export const updatePersonSchema = createPersonSchema.omit({ kind: true, siblingId: true }).partial();
 export type UpdatePersonInput = z.infer<typeof updatePersonSchema>;
 
-export const peopleQuerySchema = pageQuerySchema.extend({
-  kind: personKindSchema.optional(),
+export const peopleFilterSchema = z.object({
   status: personStatusSchema.optional(),
   archived: booleanQuerySchema.optional(),
   search: searchSchema,
+});
+export type PeopleFilter = z.infer<typeof peopleFilterSchema>;
+
+export const peopleQuerySchema = pageQuerySchema.extend({
+  kind: personKindSchema.optional(),
+  ...peopleFilterSchema.shape,
 });
 export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
 
@@ -103,6 +124,3 @@ export const peopleCountsSchema = z.object({ studentCount: z.number(), teacherCo
 
 export const deletePersonResultSchema = z.object({ outcome: z.enum(['deleted', 'archived']) });
 export type DeletePersonResult = z.infer<typeof deletePersonResultSchema>;
-
-export const guardianQuerySchema = pageQuerySchema.extend({ search: searchSchema });
-export type GuardianQuery = z.infer<typeof guardianQuerySchema>;

@@ -4,12 +4,15 @@ import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/ht
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import { recordActivity, type Activity } from '../activity/index.js';
+import { findStudentGuardians } from './familyQueries.js';
+import { linkGuardian, publishGuardianEvents } from './familyService.js';
+import { applyGuardianFields } from './guardianFieldService.js';
 import { deleteUnreferencedGuardian } from './guardianQueries.js';
-import { saveGuardian } from './guardianService.js';
 import {
   deleteUnreferencedPerson,
   findPeople,
   findPerson,
+  findStudentInFinanceScope,
   insertPerson,
   setWhatsAppOptOut,
   updatePersonRow,
@@ -23,7 +26,7 @@ import type {
   UpdatePersonInput,
 } from './schemas.js';
 
-type PersonColumns = Omit<UpdatePersonInput, 'guardian' | 'guardianName'> & { guardianId?: string | null };
+type PersonColumns = Omit<UpdatePersonInput, 'guardian' | 'guardianName'>;
 
 export async function listPeople(context: RequestContext, query: PeopleQuery): Promise<Page<PersonSummary>> {
   return toPage(await findPeople(context, query), query.limit, (person) => [person.searchName, person.id]);
@@ -36,6 +39,11 @@ export async function getPerson(context: UnitContext, id: string, kind?: PersonK
   return { ...person, guardianName: person.guardian?.fullName ?? null };
 }
 
+/** Throws 404 unless the actor may see the student's finance. */
+export async function assertFinanceAccess(context: UnitContext, studentId: string): Promise<void> {
+  if (!(await findStudentInFinanceScope(context, studentId))) throw new NotFoundError('student', studentId);
+}
+
 export function assertNotArchived({
   id,
   fullName,
@@ -44,8 +52,12 @@ export function assertNotArchived({
   if (archivedAt) throw new ConflictError('person_archived', `person ${id} is archived`, { name: fullName });
 }
 
-async function getEditablePerson(context: UnitContext, id: string): Promise<Person> {
-  const person = await getPerson(context, id);
+export async function getEditablePerson(
+  context: UnitContext,
+  id: string,
+  kind?: PersonKind,
+): Promise<Person> {
+  const person = await getPerson(context, id, kind);
   if (person.anonymizedAt) throw new ConflictError('person_anonymized', `person ${id} is anonymized`);
   return person;
 }
@@ -65,36 +77,28 @@ export function recordPersonActivity(
   });
 }
 
-/** Returns the guardianId to store: undefined keeps the current guardian, and null unlinks it. */
-async function resolveGuardianId(
-  context: UnitContext,
-  { guardian, guardianName }: UpdatePersonInput,
-  currentGuardianId?: string,
-): Promise<string | null | undefined> {
-  if (guardian) return saveGuardian(context, guardian);
-  if (guardianName) return saveGuardian(context, { id: currentGuardianId, fullName: guardianName });
-  return guardian === null || guardianName === null ? null : undefined;
-}
-
-async function toPersonColumns(
-  context: UnitContext,
-  input: UpdatePersonInput,
-  currentGuardianId?: string,
-): Promise<PersonColumns> {
-  const { guardian, guardianName, ...columns } = input;
-  if (columns.birthDate && columns.birthDate > context.today) {
+function toPersonColumns({ today, unit }: UnitContext, columns: PersonColumns): PersonColumns {
+  if (columns.birthDate && columns.birthDate > today) {
     throw new InvalidFieldError('birthDate', 'future_date', `birthDate ${columns.birthDate} is after today`);
   }
-  return {
-    ...columns,
-    phone: parsePhone(columns.phone, context.unit.countryCode),
-    guardianId: await resolveGuardianId(context, { guardian, guardianName }, currentGuardianId),
-  };
+  return { ...columns, phone: parsePhone(columns.phone, unit.countryCode) };
+}
+
+async function copyGuardians(context: UnitContext, siblingId: string, studentId: string): Promise<void> {
+  for (const guardian of await findStudentGuardians(context, siblingId)) {
+    await linkGuardian(context, studentId, guardian.id, guardian);
+  }
 }
 
 export async function createPersonRecord(context: UnitContext, input: CreatePersonInput): Promise<Person> {
-  const columns = await toPersonColumns(context, input);
-  const { id } = await insertPerson(context, { ...columns, kind: input.kind, fullName: input.fullName });
+  const { kind, fullName, guardian, guardianName, siblingId, ...details } = input;
+  const sibling = siblingId ? await getPerson(context, siblingId, 'student') : null;
+  const columns = toPersonColumns(context, { address: sibling?.address, ...details });
+  const { id } = await insertPerson(context, { ...columns, kind, fullName });
+  if (kind === 'student') {
+    if (sibling) await copyGuardians(context, sibling.id, id);
+    await applyGuardianFields(context, id, { guardian, guardianName }, null);
+  }
   const person = await getPerson(context, id);
   await recordPersonActivity(context, `${person.kind}_created`, person);
   return person;
@@ -106,21 +110,35 @@ export async function updatePersonRecord(
   id: string,
   input: UpdatePersonInput,
 ): Promise<Person> {
-  const { guardianId } = await getEditablePerson(context, id);
-  await updatePersonRow(context, id, await toPersonColumns(context, input, guardianId ?? undefined));
+  const { guardian, guardianName, ...columns } = input;
+  const { kind, guardian: currentGuardian } = await getEditablePerson(context, id);
+  await updatePersonRow(context, id, toPersonColumns(context, columns));
+  if (kind === 'student') await applyGuardianFields(context, id, { guardian, guardianName }, currentGuardian);
   const person = await getPerson(context, id);
   await recordPersonActivity(context, 'person_updated', person);
   return person;
 }
 
+/** Writes only the person. `archivePerson` in workflows/people also applies the departure. */
+export async function archivePersonRecord(context: UnitContext, person: Person): Promise<Person> {
+  if (person.archivedAt) return person;
+  await updatePersonRow(context, person.id, { archivedAt: context.now });
+  await recordPersonActivity(context, 'person_archived', person);
+  return { ...person, archivedAt: context.now };
+}
+
 /** Deletes a person who has no records. One with an invoice, enrolment, class, document or book is archived. */
 export async function deletePersonRecord(context: UnitContext, id: string): Promise<DeletePersonResult> {
   const person = await getPerson(context, id);
-  const outcome = (await deleteUnreferencedPerson(context, id)) ? 'deleted' : 'archived';
-  if (outcome === 'archived') await updatePersonRow(context, id, { archivedAt: context.now });
-  else if (person.guardianId) await deleteUnreferencedGuardian(context, person.guardianId);
-  await recordPersonActivity(context, `person_${outcome}`, person);
-  return { outcome };
+  const guardianIds = (await findStudentGuardians(context, id)).map((guardian) => guardian.id);
+  if (!(await deleteUnreferencedPerson(context, id))) {
+    await archivePersonRecord(context, person);
+    return { outcome: 'archived' };
+  }
+  for (const guardianId of guardianIds) await deleteUnreferencedGuardian(context, guardianId);
+  await publishGuardianEvents(context, guardianIds);
+  await recordPersonActivity(context, 'person_deleted', person);
+  return { outcome: 'deleted' };
 }
 
 export async function restorePerson(context: UnitContext, id: string): Promise<Person> {

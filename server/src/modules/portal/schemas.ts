@@ -5,8 +5,8 @@ import { studentScoreSchema } from '../grades/index.js';
 
 export const portalSchema = z
   .object({
-    /** The student, or a guardian's children. */
-    students: z.array(z.object({ id: z.string(), fullName: z.string() })),
+    /** The student, or a guardian's children. `hasFinanceAccess` is false for a guardian who does not pay. */
+    students: z.array(z.object({ id: z.string(), fullName: z.string(), hasFinanceAccess: z.boolean() })),
     schoolPhone: z.string().nullable(),
   })
   .meta({ id: 'Portal' });

@@ -5,7 +5,10 @@ import {
   personSchema,
   updatePersonSchema,
 } from '../../modules/people/index.js';
-import { createPerson, deletePerson, updatePerson } from './service.js';
+import { previewPersonDeletion } from './deletionPreviewService.js';
+import { getStudentOverview } from './overviewService.js';
+import { deletionPreviewSchema, studentOverviewSchema } from './schemas.js';
+import { archivePerson, createPerson, deletePerson, updatePerson } from './service.js';
 
 export const peopleWorkflowRoutes = [
   defineRoute({
@@ -34,5 +37,29 @@ export const peopleWorkflowRoutes = [
     permission: 'people.manage',
     response: deletePersonResultSchema,
     handler: (context, { params }) => deletePerson(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewPersonDeletion',
+    method: 'get',
+    path: '/people/{id}/deletion-preview',
+    permission: 'people.manage',
+    response: deletionPreviewSchema,
+    handler: (context, { params }) => previewPersonDeletion(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'archivePerson',
+    method: 'post',
+    path: '/people/{id}/archive',
+    permission: 'people.manage',
+    response: personSchema,
+    handler: (context, { params }) => archivePerson(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getStudentOverview',
+    method: 'get',
+    path: '/students/{id}/overview',
+    permission: 'people.manage',
+    response: studentOverviewSchema,
+    handler: (context, { params }) => getStudentOverview(context, params.id),
   }),
 ];

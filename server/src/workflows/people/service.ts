@@ -4,8 +4,8 @@ import {
   endPendingTransfers,
   findActiveStudentEnrolments,
 } from '../../modules/enrolments/index.js';
-import { moveOpenInvoices } from '../../modules/finance/index.js';
 import {
+  archivePersonRecord,
   createPersonRecord,
   deletePersonRecord,
   getPerson,
@@ -20,6 +20,7 @@ import {
   renameHolderAccount,
   restorePersonAccount,
 } from '../../modules/users/index.js';
+import { applyPayerChange } from './guardianService.js';
 
 /** An enrolment in a class that has ended stays, so that closing gives it a result. */
 async function cancelStudentEnrolments(context: UnitContext, studentId: string): Promise<void> {
@@ -65,10 +66,7 @@ export async function updatePerson(
   const updatedPerson = await updatePersonRecord(context, id, input);
   if (person.status === 'left' && updatedPerson.status !== 'left') await restorePersonAccount(context, id);
   await renameAccounts(context, updatedPerson, input);
-  const { payerId } = updatedPerson;
-  if (payerId && person.payerId && payerId !== person.payerId) {
-    await moveOpenInvoices(context, { studentId: id, previousPayerId: person.payerId, payerId });
-  }
+  await applyPayerChange(context, person, updatedPerson);
   return updatedPerson;
 }
 
@@ -76,4 +74,11 @@ export async function updatePerson(
 export async function deletePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
   await applyDeparture(context, await getPerson(context, id));
   return deletePersonRecord(context, id);
+}
+
+/** Applies the departure, and keeps every record. */
+export async function archivePerson(context: RequestContext, id: string): Promise<Person> {
+  const person = await getPerson(context, id);
+  if (!person.archivedAt) await applyDeparture(context, person);
+  return archivePersonRecord(context, person);
 }

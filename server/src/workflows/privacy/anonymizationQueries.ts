@@ -6,9 +6,19 @@ export async function clearPerson({ database, now }: UnitContext, personId: stri
   const contact = { docId: null, birthDate: null, phone: null, email: null, address: null, guardianId: null };
   await database
     .updateTable('people')
-    .set({ ...contact, fullName: pseudonym, notes: null, status: 'left', anonymizedAt: now })
+    .set({
+      ...contact,
+      fullName: pseudonym,
+      notes: null,
+      careNote: null,
+      photoKey: null,
+      adultReviewOn: null,
+      status: 'left',
+      anonymizedAt: now,
+    })
     .where('id', '=', personId)
     .execute();
+  await database.deleteFrom('studentGuardians').where('studentId', '=', personId).execute();
   await database
     .updateTable('enrolments')
     .set({ cancellationReason: null })

@@ -14,6 +14,9 @@ function createSectionQueries({
   return {
     users: sql`
       select id, role, email, display_name, language, active, created_at from users where id = any(${userIds})`,
+    studentGuardians: sql`
+      select full_name, relationship, pays from student_guardians join guardians on guardians.id = guardian_id
+      where student_id = ${personId} order by search_name`,
     enrolments: sql`
       select enrolments.*, classes.name as class_name, classes.level
       from enrolments join classes on classes.id = class_id where student_id = ${personId} order by created_at`,

@@ -34,10 +34,10 @@ export async function findSoleGuardianUserIds(
   personId: string,
 ) {
   const sibling = await database
-    .selectFrom('people')
-    .select('id')
+    .selectFrom('studentGuardians')
+    .select('studentId')
     .where('guardianId', '=', guardianId)
-    .where('id', '<>', personId)
+    .where('studentId', '<>', personId)
     .executeTakeFirst();
   if (sibling) return null;
   const users = await database

@@ -5,7 +5,7 @@ import type { Context, RequestContext, UnitContext } from '../../../context.js';
 import { toPage } from '../../../http/pagination.js';
 import { getUnitDate } from '../../../values/dates.js';
 import { formatAmount, sumAmounts } from '../../../values/money.js';
-import { getPerson } from '../../people/index.js';
+import { assertFinanceAccess } from '../../people/index.js';
 import { publishInstallmentEvents } from '../notifications.js';
 import {
   findDelinquentStudents,
@@ -60,7 +60,7 @@ export async function getDelinquencyReport(
 
 export async function getStudentBalance(context: UnitContext, studentId: string): Promise<StudentBalance> {
   const { currency } = context.unit;
-  await getPerson(context, studentId, 'student');
+  await assertFinanceAccess(context, studentId);
   const { unpaidAmount, overdueAmount, lateFee } = await sumStudentBalance(context, studentId);
   return {
     currency,

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { matchInvoiceScope, matchUnitScope } from '../../../access/scope.js';
 import type { Context, RequestContext, UnitContext } from '../../../context.js';
 import type { PayerKind } from '../../../database/schema.generated.js';
-import { matchSearch } from '../../../database/search.js';
 import { decodeCursor } from '../../../http/pagination.js';
 import { idSchema, instantSchema } from '../../../http/schemas.js';
+import { matchPersonSearch } from '../../people/index.js';
 import { matchOverdue, selectLateFee, selectUnpaidAmount, type AsOfDate } from '../amountDueQueries.js';
 import { selectRemainder } from '../payments/paymentQueries.js';
 import type { InvoiceFilter, InvoiceQuery } from './invoiceSchemas.js';
@@ -39,8 +39,8 @@ export function findInvoice(context: UnitContext, id: string) {
 }
 export type InvoiceRow = NonNullable<Awaited<ReturnType<typeof findInvoice>>>;
 
-function matchInvoiceSearch(search: string) {
-  const studentMatch = sql`invoices.student_id in (select id from people where ${matchSearch('searchText', search)})`;
+function matchInvoiceSearch(context: RequestContext, search: string) {
+  const studentMatch = sql`invoices.student_id in (select id from people where ${matchPersonSearch(context, search)})`;
   const number = /^#?(\d{1,9})$/.exec(search)?.[1];
   if (!number) return studentMatch;
   // A short number is part of most phones and document ids, so it means only an invoice number.
@@ -65,7 +65,7 @@ function matchVisibleInvoices(context: RequestContext, filter: InvoiceFilter, to
     filter.status && sql`invoices.status = ${filter.status}`,
     filter.overdue === true && matchOverdueInvoice(today),
     filter.overdue === false && sql`not ${matchOverdueInvoice(today)}`,
-    filter.search && matchInvoiceSearch(filter.search),
+    filter.search && matchInvoiceSearch(context, filter.search),
   ];
   return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }

@@ -22,7 +22,8 @@ export function findPayer(context: UnitContext, id: string) {
 export function findFamilyPayers(context: UnitContext, studentId: string) {
   return selectVisiblePayers(context)
     .where(
-      sql<boolean>`id in (select ${studentId}::uuid union all select guardian_id from people where id = ${studentId})`,
+      sql<boolean>`id in (
+        select ${studentId}::uuid union all select guardian_id from student_guardians where student_id = ${studentId})`,
     )
     .orderBy('kind')
     .orderBy('searchName')

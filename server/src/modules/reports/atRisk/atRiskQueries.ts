@@ -54,9 +54,13 @@ export function selectAtRiskStudents(context: RequestContext) {
     .where('risk.reasons', 'is not', null);
 }
 
+/** The default payer, or else any guardian. */
+const contactGuardianId = sql<string>`coalesce(people.guardian_id, (
+  select guardian_id from student_guardians where student_id = people.id order by guardian_id limit 1))`;
+
 export function findAtRiskStudents(context: RequestContext, { limit, cursor }: PageQuery) {
   let query = selectAtRiskStudents(context)
-    .leftJoin('guardians', 'guardians.id', 'people.guardianId')
+    .leftJoin('guardians', (join) => join.on('guardians.id', '=', contactGuardianId))
     .select(['people.id as studentId', 'people.fullName', 'people.searchName', 'people.unitId'])
     .select(['units.name as unitName', 'guardians.fullName as guardianName', 'risk.reasons'])
     .select([

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { familySchema } from '../../modules/people/index.js';
+
+export const deletionPreviewSchema = z.object({ isDeletable: z.boolean() });
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
+
+export const studentOverviewSchema = familySchema
+  .extend({
+    /** What is overdue or due today, with late fees. `payerId` owes the oldest installment. */
+    amountDue: z.object({ amount: z.string(), oldestDueDate: z.string(), payerId: z.string() }).nullable(),
+    unacceptedContracts: z.array(
+      z.object({ id: z.string(), className: z.string().nullable(), createdAt: z.date() }),
+    ),
+  })
+  .meta({ id: 'StudentOverview' });
+export type StudentOverview = z.infer<typeof studentOverviewSchema>;
