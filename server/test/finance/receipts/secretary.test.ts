@@ -1,0 +1,82 @@
+import { describe, expect, test } from 'vitest';
+import { recordTestReceipt } from '../../factories/finance.js';
+import { loginAsRole } from '../../factories/users.js';
+import { readBody } from '../../support/testClient.js';
+import { startTestServer } from '../../support/testServer.js';
+import { YESTERDAY } from '../financeFixture.js';
+import { createFamilyFixture, reason } from './familyFixture.js';
+
+const server = await startTestServer();
+
+async function createDeskFixture() {
+  const fixture = await createFamilyFixture(server, { lateFeePct: 2 });
+  const secretary = await loginAsRole(server, fixture.unit.id, 'secretary');
+  return {
+    ...fixture,
+    secretary,
+    recordOwnReceipt: () => recordTestReceipt(secretary, fixture.payerId, '50'),
+    postVoid: ({ id }) => secretary.post(`/receipts/${id}/void`, { reason }),
+  };
+}
+
+describe("a secretary's void", () => {
+  test('of their own receipt gives each admin a task', async () => {
+    const { admin, recordOwnReceipt, postVoid } = await createDeskFixture();
+    await readBody(postVoid(await recordOwnReceipt()));
+    expect((await readBody(admin.get('/tasks'))).items).toMatchObject([
+      { title: 'Test secretary voided receipt 1 of R$50.00', note: reason },
+    ]);
+  });
+
+  test("of a colleague's receipt is refused", async () => {
+    const { recordReceipt, postVoid } = await createDeskFixture();
+    expect((await postVoid(await recordReceipt('50'))).status).toBe(403);
+  });
+
+  test('is refused once they close the till', async () => {
+    const { secretary, recordOwnReceipt, postVoid } = await createDeskFixture();
+    const receipt = await recordOwnReceipt();
+    await readBody(secretary.post('/till-closings', {}));
+    expect((await postVoid(receipt)).status).toBe(403);
+  });
+
+  test('is allowed after a colleague closes another till', async () => {
+    const { admin, recordOwnReceipt, postVoid } = await createDeskFixture();
+    await readBody(admin.post('/till-closings', {}));
+    expect((await postVoid(await recordOwnReceipt())).status).toBe(200);
+  });
+});
+
+test('closing a till again returns the first closing', async () => {
+  const { secretary } = await createDeskFixture();
+  const closing = await readBody(secretary.post('/till-closings', {}));
+  expect(await readBody(secretary.post('/till-closings', {}))).toEqual(closing);
+});
+
+test("a secretary's till totals omit colleagues' receipts", async () => {
+  const { secretary, recordReceipt, recordOwnReceipt } = await createDeskFixture();
+  await Promise.all([recordReceipt('700'), recordOwnReceipt()]);
+  expect((await readBody(secretary.get('/till-entries/totals'))).amount).toBe('50.00');
+});
+
+test.each(['/till-entries', '/payments'])("a secretary's %s omit colleagues' receipts", async (path) => {
+  const { secretary, createInvoice, recordReceipt, recordOwnReceipt } = await createDeskFixture();
+  await createInvoice();
+  await Promise.all([recordReceipt('20'), recordOwnReceipt()]);
+  expect((await readBody(secretary.get(path))).items).toMatchObject([{ amount: '50.00' }]);
+});
+
+test.each([
+  ['taking the amount due', 'post', '/installments/{installmentId}/payments', { amount: '102', method: 'cash' }, 201],
+  ['waiving the fee', 'post', '/installments/{installmentId}/payments', { amount: '100', method: 'cash' }, 403],
+  ['postponing it', 'patch', '/installments/{installmentId}', { dueDate: '2027-04-10' }, 403],
+  ['adjusting it', 'post', '/installments/{installmentId}/adjustments', { amount: '10', reason }, 403],
+  ['renegotiating all of it', 'post', '/invoices/{invoiceId}/renegotiate', { installmentCount: 2 }, 201],
+  ['renegotiating without the fee', 'post', '/invoices/{invoiceId}/renegotiate', { waiveLateFees: true }, 403],
+  ['renegotiating with a discount', 'post', '/invoices/{invoiceId}/renegotiate', { discountPct: 5 }, 403],
+])('on an overdue installment, a secretary %s', async (_label, method, template, body, expectedStatus) => {
+  const { secretary, createInvoice } = await createDeskFixture();
+  const { id, installments } = await createInvoice({ firstDueDate: YESTERDAY });
+  const path = template.replace('{invoiceId}', id).replace('{installmentId}', installments[0].id);
+  expect((await secretary[method](path, body)).status).toBe(expectedStatus);
+});
