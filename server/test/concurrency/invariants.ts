@@ -8,8 +8,9 @@ const violationQueries = {
     where enrolments.status = 'active' and (archived_at is not null or people.status = 'left')`,
   'an anonymized person is not archived': sql`
     select unit_id from people where anonymized_at is not null and archived_at is null`,
-  'a guardian has no student': sql`
-    select unit_id from guardians where not exists (select from people where guardian_id = guardians.id)`,
+  'a guardian has no student or receipt': sql`
+    select unit_id from guardians where not exists (select from people where guardian_id = guardians.id)
+      and not exists (select from receipts where payer_id = guardians.id)`,
   'a class exceeds its capacity': sql`
     select unit_id from classes
     where capacity < (select count(*) from enrolments where class_id = classes.id and status = 'active')`,
@@ -21,11 +22,15 @@ const violationQueries = {
     where status = 'scheduled' and date between start_date and end_date`,
   'an amount in JPY has decimals': sql`
     select unit_id from (select unit_id, amount from installments union select unit_id, amount from expenses
-      union select unit_id, tuition_amount from classes) as amounts
+      union select unit_id, amount from receipts union select unit_id, tuition_amount from classes) as amounts
     where amount <> round(amount) and unit_id in (select id from units where currency = 'JPY')`,
   'an installment is overpaid': sql`
     select unit_id from installments
     where amount < (select sum(amount - late_fee_amount) from payments where installment_id = installments.id)`,
+  'a receipt gives out more than it received': sql`
+    select unit_id from receipts join receipt_balances on receipt_id = id where credit_amount < 0`,
+  'a payer has both credit and an unpaid installment': sql`
+    select unit_id from installments join receipt_balances using (payer_id) where outstanding and credit_amount > 0`,
   'a copy is withdrawn twice': sql`
     select unit_id from material_transactions group by unit_id, material_id
     having count(*) filter (where type = 'withdraw') > count(*) filter (where type = 'return') + 1`,

@@ -54,7 +54,13 @@ describe('a pair in which one operation invalidates a check of the other', () =>
     ['enrolled', 'removePerson', 'renewClass'],
     ['enrolled', 'removePerson', 'reopenClass'],
     ['enrolled', 'recordPayment', 'settleInstallment'],
+    ['enrolled', 'recordPayment', 'recordReceipt'],
+    ['enrolled', 'recordReceipt', 'adjustInstallment'],
+    ['enrolled', 'recordReceipt', 'changePayer'],
+    ['enrolled', 'refundReceipt', 'voidReceipt'],
     ['new', 'changeCurrency', 'createInvoice'],
+    ['new', 'changeCurrency', 'recordReceipt'],
+    ['new', 'removePerson', 'recordReceipt'],
     ['new', 'createHoliday', 'createClass'],
     ['new', 'removePerson', 'enrolStudent'],
   ];

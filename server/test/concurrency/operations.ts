@@ -174,6 +174,21 @@ export const operations = {
   reversePayment: defineOperation(['enrolled'], ({ admin, paymentId }) =>
     admin.post(`/payments/${paymentId}/reverse`, { reason: 'Wrong student' }),
   ),
+  recordReceipt: defineOperation(['new', 'enrolled'], ({ admin, student }) =>
+    admin.post('/receipts', { payerId: student.payerId, amount: '120.50', method: 'pix' }),
+  ),
+  voidReceipt: defineOperation(['enrolled'], ({ admin, receiptId }) =>
+    admin.post(`/receipts/${receiptId}/void`, { reason: 'Entered twice' }),
+  ),
+  refundReceipt: defineOperation(['enrolled'], ({ admin, receiptId }) =>
+    admin.post(`/receipts/${receiptId}/refunds`, { amount: '6.00', reason: 'Lesson not given' }),
+  ),
+  adjustInstallment: defineOperation(['enrolled'], ({ admin, installmentId }) =>
+    admin.post(`/installments/${installmentId}/adjustments`, { amount: '93.00', reason: 'Scholarship' }),
+  ),
+  changePayer: defineOperation(['enrolled'], ({ admin, studentId }) =>
+    admin.put(`/students/${studentId}/payer`, { payerId: studentId, moveOpenInvoices: true }),
+  ),
   renegotiateInvoice: defineOperation(['enrolled'], ({ admin, invoiceId }) =>
     admin.post(`/invoices/${invoiceId}/renegotiate`, { installmentCount: 2, firstDueDate: '2027-05-10' }),
   ),

@@ -32,6 +32,7 @@ async function createEnrolledFixture(server: TestServer) {
   const enrolment = await createTestEnrolment(admin, { classId, studentId });
   const invoice = await createTestInvoice(admin, studentId);
   const installmentId = invoice.installments[0].id;
+  const { id: paymentId, receiptId } = await recordTestPayment(admin, installmentId, '10.00');
   return {
     ...fixture,
     classId,
@@ -39,7 +40,8 @@ async function createEnrolledFixture(server: TestServer) {
     lessonId: (await getTestLesson(admin, classId, '2027-03-10')).id,
     invoiceId: invoice.id,
     installmentId,
-    paymentId: (await recordTestPayment(admin, installmentId, '10.00')).id,
+    paymentId,
+    receiptId,
     materialIds: (await createTestMaterials(admin, { quantity: 2 })).map(({ id }) => id),
   };
 }

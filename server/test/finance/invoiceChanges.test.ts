@@ -85,6 +85,15 @@ describe('renegotiateInvoice', () => {
     });
   });
 
+  test.each([
+    ['2027-06-15', '2027-06-15'],
+    ['2027-02-15', '2027-04-10'],
+  ])('on the default due day, starts a debt due %s on %s', async (firstDueDate, expectedDueDate) => {
+    const { admin, invoice } = await createInvoiceFixture(server, { firstDueDate });
+    const { installments } = await readBody(admin.post(`/invoices/${invoice.id}/renegotiate`, {}));
+    expect(installments).toMatchObject([{ dueDate: expectedDueDate }]);
+  });
+
   test('cancels the original and links it to the new invoice', async () => {
     const { admin, invoice, getInvoice } = await createPartlyPaidFixture();
     const { id } = await readBody(admin.post(`/invoices/${invoice.id}/renegotiate`, terms));

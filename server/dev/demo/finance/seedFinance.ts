@@ -10,6 +10,7 @@ import { addCalendarDays, addCalendarMonths, countDaysBetween } from '../../../s
 import { backdateContext, type DemoNetwork, type DemoSchool } from '../demoNetwork.js';
 import { random } from '../random.js';
 import { seedExpenses } from './seedExpenses.js';
+import { seedCompany } from './seedPayers.js';
 import { seedPayments } from './seedPayments.js';
 
 // Days from today to a student's due date of this month, so that some fall due today on any date.
@@ -94,6 +95,7 @@ export async function seedFinance({ schools }: DemoNetwork): Promise<void> {
       .set({ lateFeePct: 2, autoCollect: true })
       .where('unitId', '=', context.unit.id)
       .execute();
+    await seedCompany(school);
     await seedTuitionInvoices(school);
     await seedExamInvoices(
       context,

@@ -9,7 +9,14 @@ import { idSchema } from '../../http/schemas.js';
 import type { UnitQuery } from './schemas.js';
 
 /** The tables whose rows hold amounts in their unit's currency. */
-const moneyTables: (keyof DB)[] = ['invoices', 'expenses', 'creditTransactions', 'orders', 'materials'];
+const moneyTables: (keyof DB)[] = [
+  'invoices',
+  'receipts',
+  'expenses',
+  'creditTransactions',
+  'orders',
+  'materials',
+];
 
 const hasMoneyRecord = sql<boolean>`(${sql.join(
   moneyTables.map((table) => sql`exists (select from ${sql.table(table)} where unit_id = units.id)`),

@@ -11,7 +11,8 @@ async function createPartlyPaidFixture() {
   const invoice = await fixture.createInvoice({ amount: '900' });
   const receipt = await fixture.payInvoices('200', [invoice]);
   const path = `/installments/${invoice.installments[0].id}`;
-  const postAdjustment = (amount: string, overrides = {}) => fixture.admin.post(`${path}/adjustments`, { amount, reason, ...overrides });
+  const postAdjustment = (amount: string, overrides = {}) =>
+    fixture.admin.post(`${path}/adjustments`, { amount, reason, ...overrides });
   return { ...fixture, invoice, receipt, path, postAdjustment };
 }
 

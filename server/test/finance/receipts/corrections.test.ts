@@ -62,7 +62,10 @@ describe('a forgiving refund', () => {
     expect(await getRevenues()).toEqual(['340.00', '-100.00']);
   });
 
-  test.each([['100', '240.00'], ['340', '0.00']])('of %s lowers amount and paidAmount to %s, and nothing is owed', async (amount, expectedAmount) => {
+  test.each([
+    ['100', '240.00'],
+    ['340', '0.00'],
+  ])('of %s lowers amount and paidAmount to %s, and nothing is owed', async (amount, expectedAmount) => {
     const { invoice, receipt, postCorrection, getInvoice } = await createPaidFixture();
     await readBody(postCorrection(receipt, 'refunds', { amount }));
     expect(await getInvoice(invoice)).toMatchObject({
@@ -76,7 +79,10 @@ describe('a forgiving refund', () => {
     const { createInvoice, recordReceipt, postCorrection, getInvoice } = await createFamilyFixture(server);
     const invoice = await createInvoice({ amount: '200', installmentCount: 2 });
     await readBody(postCorrection(await recordReceipt('220'), 'refunds', { amount: '50' }));
-    expect((await getInvoice(invoice)).installments).toMatchObject([{ amount: '100.00' }, { amount: '70.00' }]);
+    expect((await getInvoice(invoice)).installments).toMatchObject([
+      { amount: '100.00' },
+      { amount: '70.00' },
+    ]);
   });
 
   test('of the late fee leaves the installment whole', async () => {
@@ -102,7 +108,9 @@ describe('340 paid twice', () => {
 
   test('reopens the next month when the second is refunded as a mistake', async () => {
     const { invoice, payFirstInstallment, postCorrection, getInvoice } = await createPaidFixture(2);
-    await readBody(postCorrection(await payFirstInstallment(), 'refunds', { amount: '340', reopensDebt: true }));
+    await readBody(
+      postCorrection(await payFirstInstallment(), 'refunds', { amount: '340', reopensDebt: true }),
+    );
     expect((await getInvoice(invoice)).installments).toMatchObject([
       { outstanding: false },
       { outstanding: true, amount: '340.00', paidAmount: '0.00' },
@@ -119,7 +127,9 @@ describe('a reversal', () => {
   });
 
   test('of one payment takes its whole receipt of 285.60', async () => {
-    const { admin, createInvoice, recordReceipt, getRevenue } = await createFamilyFixture(server, { lateFeePct: 2 });
+    const { admin, createInvoice, recordReceipt, getRevenue } = await createFamilyFixture(server, {
+      lateFeePct: 2,
+    });
     for (const amount of ['200', '80']) await createInvoice({ amount, firstDueDate: LAST_MONTH });
     const { payments } = await recordReceipt('285.60');
     await readBody(admin.post(`/payments/${payments[0].id}/reverse`, { reason }));
@@ -130,7 +140,10 @@ describe('a reversal', () => {
 describe('previewCorrection', () => {
   test.each([
     [{ kind: 'void' }, { effectiveOn: LAST_MONTH, reopenedAmount: '340.00' }],
-    [{ kind: 'refund', amount: '100' }, { effectiveOn: TODAY, forgivenAmount: '100.00' }],
+    [
+      { kind: 'refund', amount: '100' },
+      { effectiveOn: TODAY, forgivenAmount: '100.00' },
+    ],
     [{ kind: 'refund', amount: '100', reopensDebt: true }, { balance: { unpaidAmount: '100.00' } }],
     [{ kind: 'reversal' }, { effectiveOn: TODAY, reopenedAmount: '340.00' }],
   ])('states the effect of %j', async (body, expectedEffect) => {

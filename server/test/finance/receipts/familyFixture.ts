@@ -11,7 +11,10 @@ export const reason = 'Agreed with the family';
 export async function createFamilyFixture(server: TestServer, settings: object = { lateFeePct: null }) {
   const { unit, admin } = await createTestSchool(server);
   await updateTestSettings(server, unit.id, settings);
-  const bruno = await createTestStudent(admin, { fullName: 'Bruno Carvalho', guardian: { fullName: 'Paula Carvalho' } });
+  const bruno = await createTestStudent(admin, {
+    fullName: 'Bruno Carvalho',
+    guardian: { fullName: 'Paula Carvalho' },
+  });
   const clara = await createTestStudent(admin, { fullName: 'Clara Carvalho', guardian: bruno.guardian });
   const { payerId } = bruno;
   return {
@@ -24,11 +27,15 @@ export async function createFamilyFixture(server: TestServer, settings: object =
     recordReceipt: (amount: string, overrides = {}) => recordTestReceipt(admin, payerId, amount, overrides),
     /** Records a receipt that selects the first installment of each invoice. */
     payInvoices: (amount: string, invoices, overrides = {}) =>
-      recordTestReceipt(admin, payerId, amount, { installmentIds: invoices.map(({ installments }) => installments[0].id), ...overrides }),
+      recordTestReceipt(admin, payerId, amount, {
+        installmentIds: invoices.map(({ installments }) => installments[0].id),
+        ...overrides,
+      }),
     postCorrection: (receipt, action: 'void' | 'refunds' | 'reverse', body = {}) =>
       admin.post(`/receipts/${receipt.id}/${action}`, { reason, ...body }),
     getInvoice: ({ id }) => readBody(admin.get(`/invoices/${id}`)),
     getBalance: (id = payerId) => readBody(admin.get(`/payers/${id}/balance`)),
-    getRevenue: async (date = TODAY) => (await readBody(admin.get('/payments/totals').query({ date }))).amount,
+    getRevenue: async (date = TODAY) =>
+      (await readBody(admin.get('/payments/totals').query({ date }))).amount,
   };
 }

@@ -35,7 +35,8 @@ function sumDebts(invoices) {
 }
 
 async function assertRevenue({ admin, entries, getRevenue }) {
-  const sumEntries = (dates: string[]) => sumBy(entries, ({ date, cents }) => (dates.includes(date) ? cents : 0));
+  const sumEntries = (dates: string[]) =>
+    sumBy(entries, ({ date, cents }) => (dates.includes(date) ? cents : 0));
   for (const date of RECEIVED_DATES) expect(toCents(await getRevenue(date))).toBe(sumEntries([date]));
   const report = await readBody(admin.get('/reports/finance').query({ from: '2027-01-01', to: TODAY }));
   expect(sumCents(report.currencies, 'revenue')).toBe(sumEntries(RECEIVED_DATES));
@@ -87,7 +88,7 @@ test('revenue and the invoice, payer, student and delinquency amounts agree afte
     const ledger = await createLedger();
     for (const operation of operations) await operationHandlers[operation.type](ledger, operation);
 
-    const invoices = await listInvoices(ledger);
+    const invoices = await Promise.all((await listInvoices(ledger)).map(ledger.getInvoice));
     invoices.forEach(assertInvoiceTotals);
     await assertRevenue(ledger);
     await assertPayerBalances(ledger, invoices);

@@ -31,14 +31,21 @@ function addReceipt(ledger, id: string, cents: number, date: string) {
 async function applyReceipt(ledger, operation) {
   const { cents, receivedOn, isAlternative } = operation;
   const { id, invoice } = await pickInstallment(ledger, operation);
-  const overrides = { payerId: invoice.payerId, receivedOn, installmentIds: isAlternative ? [id] : undefined };
+  const overrides = {
+    payerId: invoice.payerId,
+    receivedOn,
+    installmentIds: isAlternative ? [id] : undefined,
+  };
   addReceipt(ledger, (await ledger.recordReceipt(toAmount(cents), overrides)).id, cents, receivedOn);
 }
 
 async function applyPayment(ledger, operation) {
   const { id, outstanding, amountDue } = await pickInstallment(ledger, operation);
   const cents = calculateShare(toCents(amountDue), operation);
-  const request = ledger.admin.post(`/installments/${id}/payments`, { amount: toAmount(cents), method: 'pix' });
+  const request = ledger.admin.post(`/installments/${id}/payments`, {
+    amount: toAmount(cents),
+    method: 'pix',
+  });
   const { body } = await request.expect(outstanding ? 201 : 409);
   if (outstanding) addReceipt(ledger, body.receiptId, cents, TODAY);
 }
@@ -48,7 +55,8 @@ async function applyCorrection(ledger, operation) {
   if (!receipt) return;
   const { type: kind, isAlternative: reopensDebt } = operation;
   const action = { void: 'void', refund: 'refunds', reversal: 'reverse' }[kind];
-  const cents = kind === 'refund' ? calculateShare(receipt.remainingCents, operation) : receipt.remainingCents;
+  const cents =
+    kind === 'refund' ? calculateShare(receipt.remainingCents, operation) : receipt.remainingCents;
   const body = { kind, amount: toAmount(cents), reopensDebt };
   if (receipt.remainingCents < (kind === 'void' ? receipt.cents : 1)) {
     await ledger.postCorrection(receipt, action, body).expect(409);
@@ -82,7 +90,9 @@ async function applyCancellation(ledger, operation) {
 
 async function applyRenegotiation(ledger, operation) {
   const { id, amountDue } = pickItem(await listInvoices(ledger), operation);
-  const request = ledger.admin.post(`/invoices/${id}/renegotiate`, { waiveLateFees: operation.isAlternative });
+  const request = ledger.admin.post(`/invoices/${id}/renegotiate`, {
+    waiveLateFees: operation.isAlternative,
+  });
   await request.expect(toCents(amountDue) > 0 ? 201 : 409);
 }
 

@@ -26,7 +26,12 @@ describe("an invoice's payer", () => {
   test('cannot be another student', async () => {
     const { admin, bruno, clara } = await createFamilyFixture(server);
     const items = [{ description: 'Exam', quantity: 1, unitPrice: '100' }];
-    const response = await admin.post('/invoices', { studentId: bruno.id, payerId: clara.id, kind: 'other', items });
+    const response = await admin.post('/invoices', {
+      studentId: bruno.id,
+      payerId: clara.id,
+      kind: 'other',
+      items,
+    });
     expect(response.body.details.fields).toEqual([{ field: 'payerId', reason: 'invalid' }]);
   });
 });
@@ -46,8 +51,12 @@ test('an account totals what is due across students', async () => {
 test('the history continues from its cursor', async () => {
   const { admin, payerId, recordReceipt, postCorrection } = await createFamilyFixture(server);
   await readBody(postCorrection(await recordReceipt('50'), 'refunds', { amount: '20' }));
-  const getPage = (cursor?: string) => readBody(admin.get(`/payers/${payerId}/history`).query({ limit: 1, cursor }));
-  expect(await getPage((await getPage()).nextCursor)).toMatchObject({ items: [{ kind: 'receipt' }], nextCursor: null });
+  const getPage = (cursor?: string) =>
+    readBody(admin.get(`/payers/${payerId}/history`).query({ limit: 1, cursor }));
+  expect(await getPage((await getPage()).nextCursor)).toMatchObject({
+    items: [{ kind: 'receipt' }],
+    nextCursor: null,
+  });
 });
 
 test.each([
@@ -69,13 +78,19 @@ describe("changing a student's payer", () => {
     return payerId;
   }
 
-  test.each([[true, '40.00'], [false, '0.00']])('with moveOpenInvoices %s gives the new payer a debt of %s', async (moveOpenInvoices, expectedAmount) => {
-    const fixture = await createFamilyFixture(server);
-    await fixture.payInvoices('60', [await fixture.createInvoice()]);
-    await fixture.createInvoice({}, fixture.clara);
-    const companyId = await changeToCompany(fixture, moveOpenInvoices);
-    expect((await fixture.getBalance(companyId)).unpaidAmount).toBe(expectedAmount);
-  });
+  test.each([
+    [true, '40.00'],
+    [false, '0.00'],
+  ])(
+    'with moveOpenInvoices %s gives the new payer a debt of %s',
+    async (moveOpenInvoices, expectedAmount) => {
+      const fixture = await createFamilyFixture(server);
+      await fixture.payInvoices('60', [await fixture.createInvoice()]);
+      await fixture.createInvoice({}, fixture.clara);
+      const companyId = await changeToCompany(fixture, moveOpenInvoices);
+      expect((await fixture.getBalance(companyId)).unpaidAmount).toBe(expectedAmount);
+    },
+  );
 
   test('leaves credit with whoever paid', async () => {
     const fixture = await createFamilyFixture(server);
@@ -139,13 +154,19 @@ describe('visibility', () => {
 
   test("a student gets 404 for their guardian's receipt and account", async () => {
     const { student, receipt, payerId } = await createPortalFixture();
-    for (const path of [`/receipts/${receipt.id}`, `/payers/${payerId}/balance`, `/payers/${payerId}/history`]) {
+    for (const path of [
+      `/receipts/${receipt.id}`,
+      `/payers/${payerId}/balance`,
+      `/payers/${payerId}/history`,
+    ]) {
       expect((await student.get(path)).status, path).toBe(404);
     }
   });
 
   test('a student sees their own line of a receipt', async () => {
     const { student, invoice } = await createPortalFixture();
-    expect((await readBody(student.get(`/invoices/${invoice.id}`))).payments).toMatchObject([{ amount: '100.00' }]);
+    expect((await readBody(student.get(`/invoices/${invoice.id}`))).payments).toMatchObject([
+      { amount: '100.00' },
+    ]);
   });
 });

@@ -10,7 +10,10 @@ const server = await startTestServer();
 describe('recordReceipt', () => {
   test('settles the installments of siblings under one number', async () => {
     const { clara, createInvoice, payInvoices } = await createFamilyFixture(server, { lateFeePct: 2 });
-    const invoices = [await createInvoice({ amount: '330', firstDueDate: YESTERDAY }), await createInvoice({ amount: '270' }, clara)];
+    const invoices = [
+      await createInvoice({ amount: '330', firstDueDate: YESTERDAY }),
+      await createInvoice({ amount: '270' }, clara),
+    ];
     expect(await payInvoices('606.60', invoices, { method: 'pix' })).toMatchObject({
       number: 1,
       payerName: 'Paula Carvalho',
@@ -32,7 +35,9 @@ describe('recordReceipt', () => {
     const { createInvoice, payInvoices } = await createFamilyFixture(server);
     await createInvoice({ firstDueDate: YESTERDAY });
     const newerInvoice = await createInvoice();
-    expect((await payInvoices('100', [newerInvoice])).payments).toMatchObject([{ invoiceId: newerInvoice.id }]);
+    expect((await payInvoices('100', [newerInvoice])).payments).toMatchObject([
+      { invoiceId: newerInvoice.id },
+    ]);
   });
 
   test("returns 400 for another payer's installment", async () => {
@@ -89,7 +94,9 @@ describe('excess', () => {
 describe('credit from 200 on 198', () => {
   async function createCreditFixture() {
     const fixture = await createFamilyFixture(server);
-    await fixture.payInvoices('200', [await fixture.createInvoice({ amount: '198' })], { receivedOn: YESTERDAY });
+    await fixture.payInvoices('200', [await fixture.createInvoice({ amount: '198' })], {
+      receivedOn: YESTERDAY,
+    });
     return fixture;
   }
 
@@ -129,4 +136,10 @@ test('the till counts a receipt over two installments once', async () => {
   await createInvoice({ installmentCount: 2 });
   await recordReceipt('100');
   expect((await readBody(admin.get('/payments/totals'))).paymentCount).toBe(1);
+});
+
+test("a receipt that is all credit locks the unit's currency", async () => {
+  const { unit, admin, recordReceipt } = await createFamilyFixture(server);
+  await recordReceipt('10.50');
+  expect((await admin.patch(`/units/${unit.id}`, { currency: 'JPY' })).body.code).toBe('currency_locked');
 });

@@ -67,12 +67,30 @@ test.each(['/till-entries', '/payments'])("a secretary's %s omit colleagues' rec
 });
 
 test.each([
-  ['taking the amount due', 'post', '/installments/{installmentId}/payments', { amount: '102', method: 'cash' }, 201],
-  ['waiving the fee', 'post', '/installments/{installmentId}/payments', { amount: '100', method: 'cash' }, 403],
+  [
+    'taking the amount due',
+    'post',
+    '/installments/{installmentId}/payments',
+    { amount: '102', method: 'cash' },
+    201,
+  ],
+  [
+    'waiving the fee',
+    'post',
+    '/installments/{installmentId}/payments',
+    { amount: '100', method: 'cash' },
+    403,
+  ],
   ['postponing it', 'patch', '/installments/{installmentId}', { dueDate: '2027-04-10' }, 403],
   ['adjusting it', 'post', '/installments/{installmentId}/adjustments', { amount: '10', reason }, 403],
   ['renegotiating all of it', 'post', '/invoices/{invoiceId}/renegotiate', { installmentCount: 2 }, 201],
-  ['renegotiating without the fee', 'post', '/invoices/{invoiceId}/renegotiate', { waiveLateFees: true }, 403],
+  [
+    'renegotiating without the fee',
+    'post',
+    '/invoices/{invoiceId}/renegotiate',
+    { waiveLateFees: true },
+    403,
+  ],
   ['renegotiating with a discount', 'post', '/invoices/{invoiceId}/renegotiate', { discountPct: 5 }, 403],
 ])('on an overdue installment, a secretary %s', async (_label, method, template, body, expectedStatus) => {
   const { secretary, createInvoice } = await createDeskFixture();
