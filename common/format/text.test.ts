@@ -1,4 +1,4 @@
-import { formatEmail, joinDetails } from './text';
+import { deduplicateSpellings, formatEmail, joinDetails } from './text';
 
 test('joinDetails skips absent parts', () => {
   expect(joinDetails('Cash', null, '', false, undefined)).toBe('Cash');
@@ -18,4 +18,11 @@ test('joinDetails returns a single part unchanged', () => {
 
 test('formatEmail allows a line break before the @', () => {
   expect(formatEmail('ana@example.com')).toBe('ana\u200B@example.com');
+});
+
+test('deduplicateSpellings keeps the first spelling of each text', () => {
+  expect(deduplicateSpellings(['utilities', 'salarios', 'Utilities', 'Salários'])).toEqual([
+    'utilities',
+    'salarios',
+  ]);
 });

@@ -20,3 +20,17 @@ export function formatEmail(email: string): string {
 export function getFirstName(fullName: string): string {
   return fullName.trim().split(/\s+/)[0] ?? fullName;
 }
+
+/** The text without accents, in lower case. */
+export function toSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Keeps the first of the texts that differ only in accents or letter case. */
+export function deduplicateSpellings(texts: string[]): string[] {
+  const searchTexts = texts.map(toSearchText);
+  return texts.filter((text, index) => searchTexts.indexOf(toSearchText(text)) === index);
+}

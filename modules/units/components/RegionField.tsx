@@ -9,6 +9,7 @@ import { VirtualList } from '@/common/components/lists/VirtualList';
 import { Sheet } from '@/common/components/sheets/Sheet';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { QueryView, type QueryState } from '@/common/feedback/QueryView';
+import { toSearchText } from '@/common/format/text';
 import type { FieldProps } from '@/common/forms/Field';
 import { PickerField } from '@/common/forms/SelectField';
 import { spacing } from '@/common/theme';
@@ -18,13 +19,6 @@ interface RegionSheetProps extends SelectionProps<string> {
   title: string;
   query: QueryState<unknown>;
   onClose(): void;
-}
-
-function toSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 function RegionSheet({ title, query, options, value, onChange, onClose }: RegionSheetProps): ReactElement {

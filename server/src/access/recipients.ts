@@ -11,6 +11,7 @@ export interface Subject {
   studentId?: string;
   /** Among families, only this guardian is a recipient. */
   guardianId?: string;
+  invoiceId?: string;
   classId?: string;
   lessonId?: string;
 }
@@ -36,9 +37,15 @@ const familyStudentIds = sql`
   union all
   select student_id from student_guardians where guardian_id = users.guardian_id and (pays or not subject."isFinance")`;
 
+const isFamilyInvoice = sql`exists (
+  select from invoices join payers on payers.id = invoices.payer_id
+  where invoices.id = subject."invoiceId" and (payers.id in (users.person_id, users.guardian_id)
+    or payers.kind <> 'company' and invoices.student_id in (${familyStudentIds})))`;
+
 const isAboutFamily = sql`
   case
     when subject."guardianId" is not null then subject."guardianId" = users.guardian_id
+    when subject."invoiceId" is not null then ${isFamilyInvoice}
     when subject."studentId" is null
       then exists (select from enrolments where class_id = subject."classId" and student_id in (${familyStudentIds}))
     else subject."studentId" in (${familyStudentIds})
@@ -59,7 +66,7 @@ export async function findRecipients(database: Database, subjects: Subject[], us
     cross join lateral (select ${rowScopeByRole}::jsonb ->> users.role::text as name) as row_scope
     join jsonb_to_recordset(${JSON.stringify(subjectRows)}::jsonb)
       as subject (index int, roles text[], "isFinance" boolean,
-        "unitId" uuid, "studentId" uuid, "guardianId" uuid, "classId" uuid, "lessonId" uuid)
+        "unitId" uuid, "studentId" uuid, "guardianId" uuid, "invoiceId" uuid, "classId" uuid, "lessonId" uuid)
       on row_scope.name = 'network' or subject."unitId" = users.unit_id
     where users.id = any(${userIds}::uuid[]) and users.active and users.role::text = any(subject.roles)
       and case

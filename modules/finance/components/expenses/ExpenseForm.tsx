@@ -7,6 +7,7 @@ import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/controls/Button';
 import { Chip } from '@/common/components/controls/Chip';
 import { Column, Row } from '@/common/components/layout/Layout';
+import { deduplicateSpellings } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
 import type { FormChanges } from '@/common/forms/formChanges';
@@ -50,7 +51,7 @@ export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseF
   const { control } = form;
   const category = useWatch({ control, name: 'category' });
   const defaultCategories = usedCategories.length < commonCategories.length ? commonCategories : [];
-  const suggestions = new Set([
+  const suggestions = deduplicateSpellings([
     ...usedCategories,
     ...defaultCategories.map((key) => t(`expense.categories.${key}`)),
   ]);
@@ -65,7 +66,7 @@ export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseF
       <Column gap="sm">
         <TextField control={control} name="category" label={t('expense.category')} />
         <Row gap="sm" wraps>
-          {[...suggestions].map((name) => (
+          {suggestions.map((name) => (
             <Chip
               key={name}
               label={name}

@@ -5,24 +5,30 @@ import { findPayerDebts } from '../../../src/modules/finance/payments/debtQuerie
 import { correctReceipt } from '../../../src/modules/finance/receipts/correctionService.js';
 import { recordReceipt } from '../../../src/modules/finance/receipts/receiptService.js';
 import { setDefaultPayer } from '../../../src/modules/people/index.js';
-import { addCalendarDays } from '../../../src/values/dates.js';
 import { sumAmounts } from '../../../src/values/money.js';
-import { backdateContext, type DemoSchool } from '../demoNetwork.js';
+import { backdateByDays, type DemoSchool } from '../demoNetwork.js';
 
 // The students before this index have logins or exam invoices.
 const FIRST_STUDENT_INDEX = 26;
 const EMPLOYEE_COUNT = 3;
 
 /** Students who pay for themselves. The first few become the company's employees. */
-function listAdultStudentIds({ students }: DemoSchool): string[] {
+async function listAdultStudentIds({ context, students }: DemoSchool): Promise<string[]> {
+  const adults = await context.database
+    .selectFrom('people')
+    .select('id')
+    .where('unitId', '=', context.unit.id)
+    .where('guardianId', 'is', null)
+    .execute();
+  const adultIds = new Set(adults.map(({ id }) => id));
   return students
     .slice(FIRST_STUDENT_INDEX)
-    .filter(({ guardianId }) => !guardianId)
-    .map(({ id }) => id);
+    .map(({ id }) => id)
+    .filter((id) => adultIds.has(id));
 }
 
 export async function seedCompany(school: DemoSchool): Promise<void> {
-  const context = backdateContext(school.context, addCalendarDays(school.context.today, -150));
+  const context = backdateByDays(school.context, 150);
   const company = await createCompany(context, {
     name: 'Atlântica Logística Ltda.',
     taxId: '12.345.678/0001-95',
@@ -31,7 +37,7 @@ export async function seedCompany(school: DemoSchool): Promise<void> {
     phone: '+5511955550142',
     orderNumber: 'PO-2041',
   });
-  for (const studentId of listAdultStudentIds(school).slice(0, EMPLOYEE_COUNT)) {
+  for (const studentId of (await listAdultStudentIds(school)).slice(0, EMPLOYEE_COUNT)) {
     await setDefaultPayer(context, studentId, company);
   }
 }
@@ -57,8 +63,8 @@ async function seedVoidAndDiscount(context: RequestContext, payerId: string): Pr
 }
 
 export async function seedCorrections(school: DemoSchool): Promise<void> {
-  const context = backdateContext(school.context, addCalendarDays(school.context.today, -1), '17:10');
-  const [creditPayerId, voidPayerId] = listAdultStudentIds(school).slice(EMPLOYEE_COUNT);
+  const context = backdateByDays(school.context, 1, '17:10');
+  const [creditPayerId, voidPayerId] = (await listAdultStudentIds(school)).slice(EMPLOYEE_COUNT);
   if (creditPayerId) await seedCreditAndRefund(context, creditPayerId);
   if (voidPayerId) await seedVoidAndDiscount(context, voidPayerId);
 }

@@ -3,6 +3,7 @@ export {
   endPendingTransfers,
   findActiveStudentEnrolments,
   moveStartDates,
+  resetEnrolmentPayers,
   selectEnrolmentDetails,
   selectVisibleEnrolments,
 } from './queries.js';

@@ -175,3 +175,18 @@ export function updateReactivatedEnrolments({ database, today }: UnitContext, cl
     .returning(['id', 'studentId'])
     .execute();
 }
+
+/** Makes the student's enrolments that name `payerId` follow the student's default payer. */
+export async function resetEnrolmentPayers(
+  { database, unit }: UnitContext,
+  studentId: string,
+  payerId: string,
+) {
+  await database
+    .updateTable('enrolments')
+    .set({ payerId: null })
+    .where('unitId', '=', unit.id)
+    .where('studentId', '=', studentId)
+    .where('payerId', '=', payerId)
+    .execute();
+}

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { findRecipients } from '../../../src/access/recipients.js';
 import { createTestClass } from '../../factories/classes.js';
 import { createTestCompany } from '../../factories/finance.js';
 import { loginAsRole } from '../../factories/users.js';
@@ -21,6 +22,17 @@ describe("an invoice's payer", () => {
     const { id: classId } = await createTestClass(admin, { tuitionAmount: '600' });
     const enrolment = await readBody(admin.post('/enrolments', { classId, studentId: bruno.id, payerId }));
     expect((await getInvoice({ id: enrolment.tuitionInvoiceId })).payerId).toBe(payerId);
+  });
+
+  test("is not the enrolment's guardian once they are removed from the student", async () => {
+    const { admin, bruno, createInvoice } = await createFamilyFixture(server);
+    const father = await readBody(admin.post(`/people/${bruno.id}/guardians`, { fullName: 'Rui Carvalho' }));
+    const { id: classId } = await createTestClass(admin);
+    const enrolment = await readBody(
+      admin.post('/enrolments', { classId, studentId: bruno.id, payerId: father.id }),
+    );
+    await readBody(admin.delete(`/people/${bruno.id}/guardians/${father.id}`));
+    expect((await createInvoice({ enrolmentId: enrolment.id })).payerId).toBe(bruno.payerId);
   });
 
   test('cannot be another student', async () => {
@@ -127,6 +139,20 @@ describe('visibility', () => {
   test.each(['student', 'guardian'])('a %s gets 404 for an invoice that a company pays', async (role) => {
     const fixture = await createPortalFixture();
     expect((await fixture[role].get(`/invoices/${fixture.companyInvoice.id}`)).status).toBe(404);
+  });
+
+  test('the events of an invoice that a company pays reach no family', async () => {
+    const { unit, admin, student, guardian, bruno, companyInvoice } = await createPortalFixture();
+    const subject = {
+      permissions: ['invoices.read'],
+      unitId: unit.id,
+      studentId: bruno.id,
+      invoiceId: companyInvoice.id,
+    };
+    const userIds = [admin, student, guardian].map(({ user }) => user.id);
+    expect(await findRecipients(server.database, [subject], userIds)).toMatchObject([
+      { userId: admin.user.id },
+    ]);
   });
 
   test("a student's balance omits what a company owes", async () => {

@@ -14,6 +14,14 @@ export interface NewInvoice
   createdAt?: Date;
 }
 
+/** The invoice's payer, else its enrolment's unless that is a former guardian, else its student's. */
+const resolvedPayerId = sql`coalesce(
+  input."payerId",
+  (select payers.id from enrolments join payers on payers.id = enrolments.payer_id
+    where enrolments.id = input."enrolmentId" and (payers.kind <> 'guardian'
+      or payers.id in (select guardian_id from student_guardians where student_id = enrolments.student_id))),
+  (select payer_id from people where id = input."studentId"))`;
+
 /** Numbers and inserts invoices, with their items and installments, in two statements. Returns their payers' ids. */
 export async function insertInvoices(context: UnitContext, invoices: NewInvoice[]) {
   const firstNumber = await reserveNumbers(context, 'invoice', invoices.length);
@@ -26,10 +34,7 @@ export async function insertInvoices(context: UnitContext, invoices: NewInvoice[
   const unitId = sql`${context.unit.id}::uuid`;
   const result = await sql<{ payerId: string }>`
     with source as (
-      select input.*, coalesce(
-        "payerId",
-        (select payer_id from enrolments where id = "enrolmentId"),
-        (select payer_id from people where id = "studentId")) as payer_id
+      select input.*, ${resolvedPayerId} as payer_id
       from jsonb_to_recordset(${JSON.stringify(rows)}) as input(
         id uuid, number int, "studentId" uuid, "enrolmentId" uuid, "payerId" uuid, kind invoice_kind,
         discount numeric, total numeric, "renegotiatedFromInvoiceId" uuid, "openingBalanceDueDate" date,

@@ -1,6 +1,7 @@
 import type { UnitContext } from '../../../context.js';
 import { formatAmount, sumAmounts } from '../../../values/money.js';
 import { recordActivity } from '../../activity/index.js';
+import { resetEnrolmentPayers } from '../../enrolments/index.js';
 import { getPerson, setDefaultPayer } from '../../people/index.js';
 import { updateInvoicePayers } from '../invoices/invoiceWriteQueries.js';
 import { publishInstallmentEvents } from '../notifications.js';
@@ -36,11 +37,12 @@ export async function getStudentPayer(context: UnitContext, studentId: string): 
   };
 }
 
-/** Moves the student's open invoices from `previousPayerId`. The new payer's credit then applies to them. */
+/** Moves a student's open invoices and enrolments to their new default payer, whose credit then applies. */
 export async function moveOpenInvoices(
   context: UnitContext,
   { studentId, previousPayerId, payerId }: PayerChange,
 ): Promise<void> {
+  await resetEnrolmentPayers(context, studentId, previousPayerId);
   const debts = await findOpenDebts(context, studentId, previousPayerId);
   if (debts.length === 0) return;
   const invoiceIds = debts.map(({ invoiceId }) => invoiceId);
@@ -60,14 +62,19 @@ export async function changeStudentPayer(
   if (payer.id === previousPayerId) return getStudentPayer(context, studentId);
 
   await setDefaultPayer(context, studentId, payer);
-  if (input.moveOpenInvoices)
+  if (input.moveOpenInvoices) {
     await moveOpenInvoices(context, { studentId, previousPayerId, payerId: payer.id });
-  await recordActivity(context, {
-    type: 'payer_changed',
-    parameters: { name: student.fullName },
-    entity: 'person',
-    entityId: studentId,
-    personId: studentId,
-  });
+  }
+  await recordActivity(
+    context,
+    {
+      type: 'payer_changed',
+      parameters: { name: student.fullName },
+      entity: 'person',
+      entityId: studentId,
+      personId: studentId,
+    },
+    [{ type: 'student', unitId: context.unit.id, studentId }],
+  );
   return getStudentPayer(context, studentId);
 }
