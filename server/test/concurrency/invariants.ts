@@ -8,9 +8,9 @@ const violationQueries = {
     where enrolments.status = 'active' and (archived_at is not null or people.status = 'left')`,
   'an anonymized person is not archived': sql`
     select unit_id from people where anonymized_at is not null and archived_at is null`,
-  'a guardian has no student or receipt': sql`
-    select unit_id from guardians where not exists (select from people where guardian_id = guardians.id)
-      and not exists (select from receipts where payer_id = guardians.id)`,
+  'a guardian outlives the anonymization of every student': sql`
+    select unit_id from guardians
+    where (select bool_and(anonymized_at is not null) from people where unit_id = guardians.unit_id and kind = 'student')`,
   'a class exceeds its capacity': sql`
     select unit_id from classes
     where capacity < (select count(*) from enrolments where class_id = classes.id and status = 'active')`,

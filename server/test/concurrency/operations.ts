@@ -59,7 +59,7 @@ export const operations = {
   removeGuardian: defineOperation(['new', 'archived'], ({ admin, student }) =>
     admin.delete(`/people/${student.id}/guardians/${student.guardianId}`),
   ),
-  deleteGuardian: defineOperation(['new', 'archived'], ({ admin, student }) =>
+  deleteGuardian: defineOperation(['new'], ({ admin, student }) =>
     admin.delete(`/guardians/${student.guardianId}`),
   ),
   setPhoto: defineOperation(['new', 'archived'], ({ admin, studentId }) =>

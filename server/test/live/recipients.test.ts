@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { publishEvents } from '../../src/live/events.js';
 import { createAccessFixture } from '../access/accessFixture.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
+import { createTestInvoice } from '../factories/finance.js';
 import { addTestGuardian, createTestTeacher } from '../factories/people.js';
 import { loginAsRole } from '../factories/users.js';
 import { openAuthenticatedSocket } from '../support/liveSocket.js';
@@ -30,9 +31,11 @@ beforeAll(async () => {
     .execute();
   const substitute = await loginAsRole(server, unit.id, 'teacher', { personId: substituteId });
 
+  const { id: invoiceId } = await createTestInvoice(admin, studentPerson.id);
+
   // The classmate's guardian is "another guardian".
   users = { franchisor, admin, teacher, substitute, student, guardian, classmate, ...otherOutsiders };
-  ids = { unitId: unit.id, studentId: studentPerson.id, classId, lesson, substitutedLesson };
+  ids = { unitId: unit.id, studentId: studentPerson.id, invoiceId, classId, lesson, substitutedLesson };
 });
 
 /** Publishes `event`, and returns the labels of the users whose socket received it. */
@@ -74,7 +77,7 @@ test('an installment event reaches the student and the guardian, but no classmat
   const event = {
     type: 'installment',
     studentId: ids.studentId,
-    invoiceId: randomUUID(),
+    invoiceId: ids.invoiceId,
     installmentId: randomUUID(),
   };
   expect(await listRecipients(event)).toEqual([...staff, 'student', 'guardian']);
@@ -137,7 +140,7 @@ test('an installment event does not reach a guardian who does not pay', async ()
   const event = {
     type: 'installment',
     studentId: ids.studentId,
-    invoiceId: randomUUID(),
+    invoiceId: ids.invoiceId,
     installmentId: randomUUID(),
   };
   expect(await listRecipients(event, await createNonPayingGuardian())).not.toContain('nonPayingGuardian');

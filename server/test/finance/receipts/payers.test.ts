@@ -83,6 +83,16 @@ test.each([
   expect(items.map(({ name }) => name)).toEqual(expectedNames);
 });
 
+test('listPayers continues from its cursor into another kind', async () => {
+  const { admin } = await createFamilyFixture(server);
+  await createTestCompany(admin);
+  const getPage = (cursor?: string) => readBody(admin.get('/payers').query({ limit: 1, cursor }));
+  expect(await getPage((await getPage()).nextCursor)).toMatchObject({
+    items: [{ name: 'Paula Carvalho' }],
+    nextCursor: null,
+  });
+});
+
 describe("changing a student's payer", () => {
   async function changeToCompany({ admin, bruno }, moveOpenInvoices: boolean) {
     const { id: payerId } = await createTestCompany(admin);

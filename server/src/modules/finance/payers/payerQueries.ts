@@ -1,10 +1,17 @@
 import { sql } from 'kysely';
 import { matchPayerScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
+import type { PayerKind } from '../../../database/schema.generated.js';
 import { matchSearch } from '../../../database/search.js';
 import { decodeCursor, getPageLimit, nameSortKeySchema } from '../../../http/pagination.js';
 import { selectPayerBalance } from './balanceQueries.js';
-import type { CreateCompanyInput, PayerQuery, PayerSummary, UpdateCompanyInput } from './payerSchemas.js';
+import {
+  payerKindSchema,
+  type CreateCompanyInput,
+  type PayerQuery,
+  type PayerSummary,
+  type UpdateCompanyInput,
+} from './payerSchemas.js';
 
 function selectVisiblePayers(context: UnitContext) {
   return context.database
@@ -50,25 +57,41 @@ export function findPayerSummary(context: UnitContext, id: string) {
 }
 
 // Every student and guardian has a row in `payers`, also one who never pays.
-const isPaying = sql<boolean>`(
-  kind = 'company'
-  or exists (select from people where payer_id = payer_profiles.id and archived_at is null)
-  or exists (select from invoices where payer_id = payer_profiles.id)
-  or exists (select from receipts where payer_id = payer_profiles.id))`;
+const isPaying = sql<boolean>`exists (
+  select from people where payer_id = candidates.id and archived_at is null
+  union all select from invoices where payer_id = candidates.id
+  union all select from receipts where payer_id = candidates.id)`;
+
+/** Each kind is read from the table whose index has its names in order, which `payer_profiles` cannot use. */
+const candidateSources = {
+  student: { table: 'people', searchColumn: 'searchName', condition: sql`kind = 'student' and ${isPaying}` },
+  guardian: { table: 'guardians', searchColumn: 'searchName', condition: isPaying },
+  company: { table: 'payerProfiles', searchColumn: 'searchText', condition: sql`kind = 'company'` },
+};
+
+function selectPageCandidates({ unit }: UnitContext, kind: PayerKind, filter: PayerQuery) {
+  const { table, searchColumn, condition } = candidateSources[kind];
+  const conditions = [
+    sql`unit_id = ${unit.id}`,
+    condition,
+    filter.search && matchSearch(searchColumn, filter.search),
+    filter.cursor && sql`(search_name, id) > (${sql.join(decodeCursor(filter.cursor, nameSortKeySchema))})`,
+  ];
+  return sql`(
+    select id from ${sql.table(table)} as candidates where ${sql.join(conditions.filter(Boolean), sql` and `)}
+    order by search_name, id limit ${getPageLimit(filter)})`;
+}
 
 export function findPayerSummaries(context: UnitContext, filter: PayerQuery) {
+  const kinds = filter.kind ? [filter.kind] : payerKindSchema.options;
+  const candidates = kinds.map((kind) => selectPageCandidates(context, kind, filter));
   // The page is cut first, so that balances are calculated for its payers only.
-  let page = selectVisiblePayers(context).where(isPaying);
-  if (filter.kind) page = page.where('kind', '=', sql.lit(filter.kind));
-  if (filter.search) page = page.where(matchSearch('searchText', filter.search));
-  if (filter.cursor) {
-    const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
-    page = page.where(sql<boolean>`(search_name, id) > (${searchName}, ${id})`);
-  }
-  return selectSummaries(context, page.orderBy('searchName').orderBy('id').limit(getPageLimit(filter)))
+  const page = selectVisiblePayers(context)
+    .where(sql<boolean>`id = any(array(${sql.join(candidates, sql` union all `)}))`)
     .orderBy('searchName')
     .orderBy('id')
-    .execute();
+    .limit(getPageLimit(filter));
+  return selectSummaries(context, page).orderBy('searchName').orderBy('id').execute();
 }
 
 export function insertCompany({ database, unit }: UnitContext, values: CreateCompanyInput) {
