@@ -16,7 +16,7 @@ async function getInstallmentParams(owners) {
 }
 
 async function createPayment(owners) {
-  return recordTestPayment(owners.admin, (await getInstallmentParams(owners)).id, '61.37');
+  return recordTestPayment(owners.secretary, (await getInstallmentParams(owners)).id, '61.37');
 }
 
 async function getExpenseParams({ admin }) {

@@ -3,8 +3,8 @@ import type { AccessCases } from '../accessFixture.js';
 
 const reason = 'Entered twice';
 
-function createReceipt({ admin, studentPerson }) {
-  return recordTestReceipt(admin, studentPerson.payerId, '0.10');
+function createReceipt({ secretary, studentPerson }) {
+  return recordTestReceipt(secretary, studentPerson.payerId, '0.10');
 }
 
 function createReceiptCase(body?: object) {
@@ -52,5 +52,5 @@ export const accessCases: AccessCases = {
   adjustInstallment: createAdjustmentCase,
   listTillEntries: async (owners) => ({ privateIds: [(await createReceipt(owners)).id] }),
   getTillTotals: async (owners) => ({ privateIds: [(await createReceipt(owners)).amount] }),
-  closeTill: ({ admin }) => ({ body: {}, privateIds: [admin.user.id] }),
+  closeTill: ({ secretary }) => ({ body: {}, privateIds: [secretary.user.id] }),
 };
