@@ -39,3 +39,11 @@ export async function downloadFile<TPath extends ApiPath<'get'>>(
   const [mimeType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
   return { content: new Uint8Array(data as ArrayBuffer), mimeType };
 }
+
+export async function downloadDataUri<TPath extends ApiPath<'get'>>(
+  path: TPath,
+  input: ApiInput<'get', TPath>,
+): Promise<string> {
+  const { content, mimeType } = await downloadFile(path, input);
+  return `data:${mimeType};base64,${btoa(Array.from(content, (byte) => String.fromCharCode(byte)).join(''))}`;
+}

@@ -22,6 +22,8 @@ const schedule = [
 ] as const;
 const finance = [
   '/invoices',
+  '/payment-notices',
+  '/pending-payments',
   '/installments',
   '/payments',
   '/payers',

@@ -1,11 +1,37 @@
-import { findButton, findText, openTab } from '../support/app';
+import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
+import { findButton, findField, findText, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { API_URL } from '../support/environment';
 
 async function getPayPath(account) {
-  const { students } = await account.get('/portal');
-  const { balanceDue } = await account.get(`/students/${students[0].id}/home`);
+  const [balanceDue] = (await account.get('/portal/balance')).balancesDue;
   return `/pay/${[balanceDue.installmentId, ...balanceDue.additionalInstallmentIds].join(',')}`;
+}
+
+/** A school of its own, where a student has reported a transfer for the first of two installments. */
+async function createReportingStudent() {
+  const admin = await createEmptySchool('Pinheiros');
+  await admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
+  const { id: studentId } = await admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro' });
+  const { installments } = await admin.post('/invoices', {
+    studentId,
+    kind: 'tuition',
+    items: [{ description: 'English B1', quantity: 1, unitPrice: '600.00' }],
+    installmentCount: 2,
+    firstDueDate: getSchoolDate(-3),
+  });
+  const student = await createAccount(admin, { role: 'student', personId: studentId });
+  await student.post(`/installments/${installments[0].id}/payment-notices`);
+  return { admin, student };
+}
+
+async function getReportedPayPath(account) {
+  return `/pay/${(await account.get('/portal/balance')).notices[0].installmentIds.join(',')}`;
+}
+
+async function getReportedInvoicePath(account) {
+  const { pendingRequests } = await account.get('/dashboard');
+  return `/invoices/${pendingRequests.find(({ kind }) => kind === 'payment').invoiceId}`;
 }
 
 /** The outcome is simulated, so that the demo installment stays unpaid. */
@@ -58,5 +84,61 @@ defineScreens([
   defineOutcomeScreen('paid', 'Thank you'),
   defineOutcomeScreen('refused', 'Payment refused'),
   defineOutcomeScreen('unknown', 'Not confirmed yet'),
+  {
+    name: 'checkout-reported',
+    createAccount: async () => (await createReportingStudent()).student,
+    path: getReportedPayPath,
+  },
+  {
+    name: 'checkout-reported-home',
+    createAccount: async () => (await createReportingStudent()).student,
+    path: '/',
+  },
+  {
+    name: 'checkout-declined-home',
+    createAccount: async () => {
+      const { admin, student } = await createReportingStudent();
+      await admin.post(`/payment-notices/${(await admin.get('/payment-notices')).items[0].id}/decline`);
+      return student;
+    },
+    path: '/',
+  },
+  {
+    name: 'checkout-credit-home',
+    createAccount: async () => {
+      const { admin, student } = await createReportingStudent();
+      await admin.post(`/payment-notices/${(await admin.get('/payment-notices')).items[0].id}/confirm`, {
+        amount: '620',
+      });
+      return student;
+    },
+    path: '/',
+  },
+  { name: 'checkout-reported-invoice', path: getReportedInvoicePath },
+  {
+    name: 'checkout-review',
+    path: getReportedInvoicePath,
+    prepare: (page) => findButton(page, 'Review').click(),
+  },
+  {
+    name: 'checkout-review-corrected',
+    path: getReportedInvoicePath,
+    prepare: async (page) => {
+      await findButton(page, 'Review').click();
+      await findField(page, 'Amount at the bank').fill('100');
+      await findText(page, 'Still owed').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'checkout-transfer-settings-unconfirmed',
+    path: '/settings',
+    // Only an upgrade stores a key without a type.
+    prepare: async (page) => {
+      const json = { transferInstructions: null, pixKey: '11987650034', pixKeyType: null, pixCity: 'Santos' };
+      await page.route(`${API_URL}/settings/payment-details`, (route) => route.fulfill({ json }));
+      await findButton(page, /Transfer details/).click();
+      await findText(page, 'could be a CPF').waitFor();
+    },
+  },
   { name: 'checkout-transfer-settings', path: '/settings/payment-details', hasEmptyState: true },
 ]);

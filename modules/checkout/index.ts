@@ -1,1 +1,1 @@
-export { TransferNotice } from './components/TransferNotice';
+export { TransferNotices } from './components/TransferNotices';

@@ -1,10 +1,9 @@
 export { InvoiceCard } from './components/invoices/InvoiceCard';
 export { InvoiceStatusBadge } from './components/invoices/InvoiceStatusBadge';
+export { ReportedTransferSheet } from './components/notices/ReportedTransferSheet';
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
-export { PaymentBreakdown } from './components/payments/PaymentBreakdown';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
 export { StudentOverdueTile } from './components/StudentOverdueTile';
-export { useInstallmentSelection, type InstallmentSelection } from './hooks/useInstallmentSelection';
 export { useShareReceipt } from './hooks/useShareReceipt';
-export { getSelectionLabel, isInvoiceOutstanding } from './invoiceLabels';
+export { isInvoiceOutstanding, isPositiveAmount } from './invoiceLabels';

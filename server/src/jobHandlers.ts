@@ -2,7 +2,7 @@ import { defineJobHandler, defineScheduledJob, type JobHandler } from './jobs/de
 import type { JobName } from './jobs/jobNames.js';
 import { sendPasswordLinkJob } from './modules/auth/jobs.js';
 import { sendPasswordLink } from './modules/auth/passwordService.js';
-import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/chargeService.js';
+import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/charges/chargeService.js';
 import { issueContract, issueContractJob } from './modules/documents/contracts/defaultContractService.js';
 import {
   OVERDUE_CHECK_INTERVAL_MINUTES,

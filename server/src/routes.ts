@@ -3,6 +3,7 @@ import { activityRoutes } from './modules/activity/routes.js';
 import { attendanceRoutes } from './modules/attendance/routes.js';
 import { membershipRoutes } from './modules/auth/membershipRoutes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { noticeRoutes } from './modules/checkout/notices/noticeRoutes.js';
 import { checkoutRoutes } from './modules/checkout/routes.js';
 import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
@@ -90,6 +91,7 @@ export const routes: Route[] = [
   ...attendanceRoutes,
   ...gradeRoutes,
   ...checkoutRoutes,
+  ...noticeRoutes,
   ...atRiskRoutes,
   ...importRoutes,
   ...privacyRoutes,

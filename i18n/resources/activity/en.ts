@@ -58,6 +58,7 @@ export const activity = {
   order_submitted: 'Order {{number}} submitted',
   payer_changed: '{{name}} has a new payer',
   payment_details_updated: 'Transfer details changed',
+  payment_notice_closed: '{{name}}’s transfer of {{amount}} was already recorded',
   payment_notice_declined: '{{name}}’s transfer of {{amount}} was not found',
   payment_recorded: '{{name}} paid {{amount}}',
   payment_reported: '{{name}} reported paying {{amount}}',

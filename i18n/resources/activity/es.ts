@@ -60,6 +60,7 @@ export const activity: typeof english = {
   order_submitted: 'Pedido {{number}} enviado',
   payer_changed: '{{name}} tiene un nuevo pagador',
   payment_details_updated: 'Datos de transferencia modificados',
+  payment_notice_closed: 'La transferencia de {{amount}} de {{name}} ya estaba registrada',
   payment_notice_declined: 'Transferencia de {{amount}} de {{name}} no encontrada',
   payment_recorded: '{{name}} pagó {{amount}}',
   payment_reported: '{{name}} informó un pago de {{amount}}',

@@ -60,6 +60,7 @@ export const activity: typeof english = {
   order_submitted: 'Pedido {{number}} enviado',
   payer_changed: '{{name}} tem um novo pagador',
   payment_details_updated: 'Dados para transferência alterados',
+  payment_notice_closed: 'Transferência de {{amount}} de {{name}} já estava registrada',
   payment_notice_declined: 'Transferência de {{amount}} de {{name}} não localizada',
   payment_recorded: '{{name}} pagou {{amount}}',
   payment_reported: '{{name}} informou o pagamento de {{amount}}',

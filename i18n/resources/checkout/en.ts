@@ -30,10 +30,12 @@ export const checkout = {
       title: 'Not confirmed yet',
       message: 'We didn’t get an answer in time. Checking again never charges you twice.',
     },
-    unapplied: {
-      title: 'The school will contact you',
+    paidTwice:
+      'The school has your payment. {{amount}} of it was no longer due, so it goes towards your next installments. Ask the school if you prefer a refund.',
+    inProgress: {
+      title: 'A payment is being confirmed',
       message:
-        'You were charged {{amount}}, but what you owe had just changed. The school has been told to refund or reassign it.',
+        'Whoever pays for you has already started paying this installment. There is no need to pay it again.',
     },
     cancelled: {
       title: 'This invoice was cancelled',
@@ -42,9 +44,13 @@ export const checkout = {
   },
   transfer: {
     report: 'I’ve paid',
-    reported: 'The school will confirm your payment',
-    pending: 'You reported a payment. The school is confirming it.',
-    declined: 'The school didn’t find the payment you reported. Check with your bank or message the school.',
+    reported: 'Transfer reported',
+    reportedHint: 'You get your receipt once the school finds it at the bank. A photo of the proof helps.',
+    showDetails: 'Show payment details',
+    open: 'You reported {{amount}} on {{date}}. The school is confirming it.',
+    reportedByPayer: 'A transfer was reported. The school is confirming it.',
+    declined:
+      'The school didn’t find the payment of {{amount}} you reported. Check with your bank or message the school.',
     noDetails: 'Pay at the front desk, or ask the school for its bank details.',
     bankTransfer: 'Bank transfer',
     qrCode: 'Pix QR code',
@@ -59,9 +65,58 @@ export const checkout = {
     explanation:
       'Students see these when they tap Pay. When one reports a transfer, you confirm it from Home.',
     pixKey: 'Pix key',
-    pixKeyHint: 'CPF, CNPJ, mobile number, email or random key.',
+    keyType: 'Type of Pix key',
+    keyTypes: {
+      cnpj: 'CNPJ',
+      cpf: 'CPF',
+      phone: 'Mobile number',
+      email: 'Email',
+      random: 'Random key',
+    },
+    savedKey: 'Families pay to this key. {{type}}: {{key}}',
+    keySaved: 'Pix key saved as {{key}}',
+    unconfirmedKey:
+      '{{key}} could be a CPF or a mobile number. Choose its type and save. Until then, families get no Pix code.',
     pixCity: 'City of the account',
     instructionsHint: 'Bank, account number and holder.',
+  },
+  lines: {
+    count_one: '{{count}} installment',
+    count_other: '{{count}} installments',
+    dueOn: 'Due {{date}}',
+    lateFee: 'with {{amount}} late fee',
+    choose: 'Choose installments',
+  },
+  proof: {
+    add: 'Add proof',
+    replace: 'Replace proof',
+    sent: 'Proof sent to the school',
+    enlarge: 'Enlarge the proof',
+    reduce: 'Reduce the proof',
+  },
+  pending: {
+    transfer: 'A transfer of {{amount}}, reported on {{date}}, is waiting for an answer.',
+    charge:
+      'An online payment of {{amount}} from {{date}} is not confirmed. Check with the provider before taking it again.',
+    transferLabel: 'Transfer reported',
+    chargeLabel: 'Charge not confirmed',
+    review: 'Review',
+    loadFailed: 'Couldn’t check for reported transfers.',
+  },
+  review: {
+    title: 'Reported transfer',
+    amount: 'Amount at the bank',
+    receivedOn: 'Date at the bank',
+    creditAmount: 'Becomes credit',
+    waivedLateFee: 'Late fee waived',
+    remainingAmount: 'Still owed',
+    confirm: 'Confirm transfer',
+    confirmed: 'Transfer confirmed. Receipt {{number}}',
+  },
+  close: {
+    action: 'Already recorded',
+    title: 'Is this transfer already recorded?',
+    message: 'The report of {{amount}} from {{name}} is closed, and no money is added.',
   },
   decline: {
     action: 'Decline',

@@ -32,10 +32,11 @@ export const checkout: typeof english = {
       title: 'Aún sin confirmar',
       message: 'No recibimos respuesta a tiempo. Comprobar de nuevo nunca cobra dos veces.',
     },
-    unapplied: {
-      title: 'La escuela te contactará',
-      message:
-        'Se te cobraron {{amount}}, pero lo que debes acababa de cambiar. Avisamos a la escuela para que lo devuelva o lo reasigne.',
+    paidTwice:
+      'La escuela recibió tu pago. De ese importe, {{amount}} ya no se debían y se aplican a tus próximas cuotas. Escribe a la escuela si prefieres la devolución.',
+    inProgress: {
+      title: 'Hay un pago por confirmar',
+      message: 'Quien paga por ti ya inició el pago de esta cuota. No hace falta pagarla otra vez.',
     },
     cancelled: {
       title: 'Esta factura fue anulada',
@@ -44,9 +45,14 @@ export const checkout: typeof english = {
   },
   transfer: {
     report: 'Ya pagué',
-    reported: 'La escuela confirmará tu pago',
-    pending: 'Informaste un pago. La escuela lo está confirmando.',
-    declined: 'La escuela no encontró el pago que informaste. Consulta a tu banco o escribe a la escuela.',
+    reported: 'Transferencia informada',
+    reportedHint:
+      'Tendrás el recibo cuando la escuela la encuentre en el banco. Una foto del comprobante ayuda.',
+    showDetails: 'Ver datos de pago',
+    open: 'El {{date}} informaste {{amount}}. La escuela lo está confirmando.',
+    reportedByPayer: 'Se informó una transferencia. La escuela la está confirmando.',
+    declined:
+      'La escuela no encontró el pago de {{amount}} que informaste. Consulta a tu banco o escribe a la escuela.',
     noDetails: 'Paga en recepción o pide a la escuela sus datos bancarios.',
     bankTransfer: 'Transferencia bancaria',
     qrCode: 'Código QR de Pix',
@@ -61,9 +67,58 @@ export const checkout: typeof english = {
     explanation:
       'Los alumnos los ven al tocar Pagar. Cuando alguien informa una transferencia, la confirmas en Inicio.',
     pixKey: 'Clave Pix',
-    pixKeyHint: 'CPF, CNPJ, móvil, correo o clave aleatoria.',
+    keyType: 'Tipo de clave Pix',
+    keyTypes: {
+      cnpj: 'CNPJ',
+      cpf: 'CPF',
+      phone: 'Móvil',
+      email: 'Correo',
+      random: 'Clave aleatoria',
+    },
+    savedKey: 'Las familias pagan a esta clave. {{type}}: {{key}}',
+    keySaved: 'Clave Pix guardada como {{key}}',
+    unconfirmedKey:
+      '{{key}} puede ser un CPF o un móvil. Elige su tipo y guarda. Hasta entonces, las familias no reciben código Pix.',
     pixCity: 'Ciudad de la cuenta',
     instructionsHint: 'Banco, número de cuenta y titular.',
+  },
+  lines: {
+    count_one: '{{count}} cuota',
+    count_other: '{{count}} cuotas',
+    dueOn: 'Vence {{date}}',
+    lateFee: 'con {{amount}} de recargo',
+    choose: 'Elegir cuotas',
+  },
+  proof: {
+    add: 'Añadir foto',
+    replace: 'Cambiar foto',
+    sent: 'Comprobante enviado a la escuela',
+    enlarge: 'Ampliar el comprobante',
+    reduce: 'Reducir el comprobante',
+  },
+  pending: {
+    transfer: 'Una transferencia de {{amount}}, informada el {{date}}, espera respuesta.',
+    charge:
+      'Un pago en línea de {{amount}}, del {{date}}, no está confirmado. Consulta al proveedor antes de volver a cobrar.',
+    transferLabel: 'Transferencia informada',
+    chargeLabel: 'Cargo sin confirmar',
+    review: 'Revisar',
+    loadFailed: 'No se pudieron comprobar las transferencias informadas.',
+  },
+  review: {
+    title: 'Transferencia informada',
+    amount: 'Importe en el banco',
+    receivedOn: 'Fecha en el banco',
+    creditAmount: 'Queda a favor',
+    waivedLateFee: 'Recargo perdonado',
+    remainingAmount: 'Sigue pendiente',
+    confirm: 'Confirmar transferencia',
+    confirmed: 'Transferencia confirmada. Recibo {{number}}',
+  },
+  close: {
+    action: 'Ya registrada',
+    title: '¿Ya se registró esta transferencia?',
+    message: 'El aviso de {{amount}} de {{name}} se cierra sin registrar ningún importe.',
   },
   decline: {
     action: 'Rechazar',

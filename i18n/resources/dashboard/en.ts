@@ -113,7 +113,6 @@ export const dashboard = {
     emptyMessage:
       'Requests that need your answer, such as reserved books and reported payments, appear here.',
     reported: '{{amount}} to confirm',
-    confirmPayment: 'Confirm the payment',
   },
   activity: {
     title: 'Activity',

@@ -114,7 +114,6 @@ export const dashboard: typeof english = {
     emptyTitle: 'Nada pendiente',
     emptyMessage: 'Lo que espera tu respuesta, como libros reservados y pagos informados, aparece aquí.',
     reported: '{{amount}} por confirmar',
-    confirmPayment: 'Confirmar el pago',
   },
   activity: {
     title: 'Actividad',

@@ -114,7 +114,6 @@ export const dashboard: typeof english = {
     emptyTitle: 'Nada pendente',
     emptyMessage: 'O que depende de você, como livros reservados e pagamentos informados, aparece aqui.',
     reported: '{{amount}} a confirmar',
-    confirmPayment: 'Confirmar o pagamento',
   },
   activity: {
     title: 'Atividade',

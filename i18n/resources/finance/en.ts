@@ -233,8 +233,12 @@ export const finance = {
     dueDayHint: 'From 1 to 31. New invoices fall due on this day of the month.',
     lateFee: 'Late fee (%)',
     noLateFee: 'No late fee',
-    lateFeeHint:
-      'Charged once on what is unpaid after the due date. A change also applies to installments that are already overdue.',
+    lateFeeHint: 'Charged once on what is unpaid after the due date. In Brazil, 2% is usual.',
+    interest: 'Interest per month (%)',
+    noInterest: 'No interest',
+    interestHint: 'Added to the late fee for each day overdue. In Brazil, 1% is usual.',
+    rateChangeHint:
+      'A higher rate leaves what is already overdue as it is. A first rate, or a lower one, applies to everything.',
     summary: 'Invoices, due day and late fee',
   },
 };

@@ -236,7 +236,12 @@ export const finance: typeof english = {
     lateFee: 'Recargo por atraso (%)',
     noLateFee: 'Sin recargo',
     lateFeeHint:
-      'Se cobra una vez sobre lo que quede sin pagar tras el vencimiento. Un cambio también afecta a las cuotas ya vencidas.',
+      'Se cobra una vez sobre lo que quede sin pagar tras el vencimiento. En Brasil, lo habitual es el 2%.',
+    interest: 'Interés mensual (%)',
+    noInterest: 'Sin interés',
+    interestHint: 'Se suma al recargo por cada día de atraso. En Brasil, lo habitual es el 1%.',
+    rateChangeHint:
+      'Una tasa mayor no cambia lo que ya está vencido. La primera tasa, o una menor, se aplica a todo.',
     summary: 'Facturas, vencimiento y recargo',
   },
 };

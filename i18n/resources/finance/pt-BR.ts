@@ -235,8 +235,12 @@ export const finance: typeof english = {
     dueDayHint: 'De 1 a 31. As novas faturas vencem neste dia do mês.',
     lateFee: 'Multa por atraso (%)',
     noLateFee: 'Sem multa',
-    lateFeeHint:
-      'Cobrada uma vez sobre o que ficar sem pagar após o vencimento. Uma alteração também vale para as parcelas já em atraso.',
+    lateFeeHint: 'Cobrada uma vez sobre o que ficar sem pagar após o vencimento. No Brasil, o usual é 2%.',
+    interest: 'Juros ao mês (%)',
+    noInterest: 'Sem juros',
+    interestHint: 'Somados à multa a cada dia de atraso. No Brasil, o usual é 1%.',
+    rateChangeHint:
+      'Uma taxa maior não muda o que já está em atraso. A primeira taxa, ou uma menor, vale para tudo.',
     summary: 'Faturas, vencimento e multa',
   },
 };

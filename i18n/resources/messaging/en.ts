@@ -42,6 +42,10 @@ export const messaging = {
       title: 'Opted out',
       help: 'They asked not to get WhatsApp messages. Call or email instead.',
     },
+    payment_reported: {
+      title: 'Transfer reported',
+      help: 'The payer reported a transfer before the reminder went out.',
+    },
     nothing_due: {
       title: 'No longer due',
       help: 'It was paid, postponed or cancelled before the reminder went out.',

@@ -44,6 +44,10 @@ export const messaging: typeof english = {
       title: 'Se dio de baja',
       help: 'Pidió no recibir mensajes de WhatsApp. Llama o escribe un correo.',
     },
+    payment_reported: {
+      title: 'Transferencia informada',
+      help: 'El pagador informó una transferencia antes de enviar el recordatorio.',
+    },
     nothing_due: {
       title: 'Ya no hace falta',
       help: 'Se pagó, se aplazó o se canceló antes de enviar el recordatorio.',

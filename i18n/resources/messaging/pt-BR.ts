@@ -44,6 +44,10 @@ export const messaging: typeof english = {
       title: 'Pediu para não receber',
       help: 'A pessoa pediu para não receber mensagens no WhatsApp. Ligue ou envie um e-mail.',
     },
+    payment_reported: {
+      title: 'Transferência informada',
+      help: 'O pagador informou uma transferência antes do envio do lembrete.',
+    },
     nothing_due: {
       title: 'Não é mais necessário',
       help: 'Foi pago, adiado ou cancelado antes do envio do lembrete.',

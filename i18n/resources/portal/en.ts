@@ -15,6 +15,9 @@ export const portal = {
     dueIn_one: 'Due tomorrow',
     dueIn_other: 'Due in {{count}} days',
     overdueInstallments: '{{count}} installments overdue',
+    childCount: '{{count}} children',
+    partlyOverdue: '{{amount}} is overdue',
+    credit: 'You have {{amount}} of credit. It goes towards your next invoice.',
     attendance: 'Attendance',
     grade: 'Grade so far',
     latestGrades: 'Latest grades',
@@ -27,6 +30,12 @@ export const portal = {
   transcript: {
     title: 'Transcript',
     attendanceByLesson: 'Attendance by lesson',
+  },
+  account: {
+    title: 'Receipts and statement',
+    subtitle: 'Everything you have paid',
+    credit: '{{amount}} of credit',
+    open: 'Statement',
   },
   invoices: {
     title: 'Invoices',

@@ -17,6 +17,9 @@ export const portal: typeof english = {
     dueIn_one: 'Vence mañana',
     dueIn_other: 'Vence en {{count}} días',
     overdueInstallments: '{{count}} cuotas vencidas',
+    childCount: '{{count}} hijos',
+    partlyOverdue: '{{amount}} vencidos',
+    credit: 'Tienes {{amount}} a favor, que se aplicará a tu próxima factura.',
     attendance: 'Asistencia',
     grade: 'Nota actual',
     latestGrades: 'Últimas notas',
@@ -29,6 +32,12 @@ export const portal: typeof english = {
   transcript: {
     title: 'Historial',
     attendanceByLesson: 'Asistencia por clase',
+  },
+  account: {
+    title: 'Recibos y estado de cuenta',
+    subtitle: 'Todo lo que has pagado',
+    credit: '{{amount}} a favor',
+    open: 'Ver cuenta',
   },
   invoices: {
     title: 'Facturas',

@@ -17,6 +17,9 @@ export const portal: typeof english = {
     dueIn_one: 'Vence amanhã',
     dueIn_other: 'Vence em {{count}} dias',
     overdueInstallments: '{{count}} parcelas em atraso',
+    childCount: '{{count}} filhos',
+    partlyOverdue: '{{amount}} em atraso',
+    credit: 'Você tem {{amount}} de crédito, que será usado na próxima fatura.',
     attendance: 'Frequência',
     grade: 'Média atual',
     latestGrades: 'Últimas notas',
@@ -29,6 +32,12 @@ export const portal: typeof english = {
   transcript: {
     title: 'Histórico',
     attendanceByLesson: 'Frequência por aula',
+  },
+  account: {
+    title: 'Recibos e extrato',
+    subtitle: 'Tudo o que você pagou',
+    credit: '{{amount}} de crédito',
+    open: 'Extrato',
   },
   invoices: {
     title: 'Faturas',

@@ -16,7 +16,7 @@ const appearances = {
   cancelled: { icon: 'receipt-outline', tone: 'neutral' },
   refused: { icon: 'close', tone: 'error' },
   unknown: { icon: 'help-outline', tone: 'warning' },
-  unapplied: { icon: 'swap-horizontal', tone: 'warning' },
+  inProgress: { icon: 'hourglass-outline', tone: 'warning' },
 } as const;
 
 interface PaymentResultProps {
@@ -29,7 +29,10 @@ export function PaymentResult({ state, payment, studentName }: PaymentResultProp
   const { t } = useTranslation(['checkout', 'common', 'finance']);
   const { formatMoney } = useFormatter();
   const { shareReceipt, isSharing } = useShareReceipt();
-  const paymentId = payment.charge?.paymentId;
+  const { amount, paymentId, surplusAmount } = payment.charge ?? {};
+  const message = surplusAmount
+    ? t('pay.paidTwice', { amount: formatMoney(surplusAmount) })
+    : t(`pay.${state}.message`, { amount: amount && formatMoney(amount) });
 
   function renderFooter(): ReactElement {
     if (state === 'confirming')
@@ -45,7 +48,7 @@ export function PaymentResult({ state, payment, studentName }: PaymentResultProp
       <StateMessage
         illustration={<IconTile {...appearances[state]} size="large" />}
         title={t(`pay.${state}.title`)}
-        message={t(`pay.${state}.message`, { amount: payment.charge && formatMoney(payment.charge.amount) })}
+        message={message}
         action={
           paymentId ? (
             <Button

@@ -2,9 +2,9 @@ import { hasErrorCode, isOutcomeUnknown } from '@/common/api/ApiError';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
-import type { InstallmentSelection } from '@/modules/finance';
+import type { InstallmentSelection } from '../installmentSelection';
 
-type ClosedState = 'alreadyPaid' | 'cancelled';
+type ClosedState = 'alreadyPaid' | 'cancelled' | 'inProgress';
 export type PaymentOutcome = Schemas['ChargeOutcome']['outcome'] | ClosedState;
 
 export interface OnlinePayment {
@@ -23,6 +23,7 @@ export interface OnlinePayment {
 /** Why there is nothing to pay, when `error` says so. */
 export function toClosedState(error: Error | null): ClosedState | undefined {
   if (hasErrorCode(error, 'installment_paid')) return 'alreadyPaid';
+  if (hasErrorCode(error, 'payment_in_progress')) return 'inProgress';
   return hasErrorCode(error, 'invoice_cancelled') ? 'cancelled' : undefined;
 }
 

@@ -8,22 +8,18 @@ import { Notice } from '@/common/components/content/Notice';
 import { Button } from '@/common/components/controls/Button';
 import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
 import { ScrollScreen } from '@/common/components/layout/Screen';
-import { goBack } from '@/common/components/layout/ScreenHeader';
 import { QueryView } from '@/common/feedback/QueryView';
 import { SubmitErrorNotice } from '@/common/feedback/SubmitErrorNotice';
-import { showToast } from '@/common/feedback/toastStore';
+import { getFirstName } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import {
-  AmountCard,
-  getSelectionLabel,
-  PaymentBreakdown,
-  useInstallmentSelection,
-  type InstallmentSelection,
-} from '@/modules/finance';
+import { AmountCard } from '@/modules/finance';
+import { CheckoutLines } from '../components/CheckoutLines';
 import { PaymentResult } from '../components/PaymentResult';
 import { TransferDetails } from '../components/TransferDetails';
-import { TransferNotice } from '../components/TransferNotice';
+import { TransferNotices } from '../components/TransferNotices';
+import { TransferReported } from '../components/TransferReported';
 import { toClosedState, useOnlinePayment } from '../hooks/useOnlinePayment';
+import { toInstallmentSelection, type InstallmentSelection } from '../installmentSelection';
 
 const methods = ['online', 'transfer'] as const;
 
@@ -37,12 +33,7 @@ function ReportPaymentButton({
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation('checkout');
-  const reportPayment = useApiMutation('post', '/installments/{id}/payment-notices', {
-    onSuccess: () => {
-      showToast(t('transfer.reported'));
-      goBack();
-    },
-  });
+  const reportPayment = useApiMutation('post', '/installments/{id}/payment-notices');
   return (
     <>
       <SubmitErrorNotice error={reportPayment.error} />
@@ -57,12 +48,27 @@ function ReportPaymentButton({
   );
 }
 
+function CheckoutAmount({ checkout }: { checkout: Schemas['Checkout'] }): ReactElement {
+  const { t } = useTranslation('checkout');
+  const installments = checkout.installments.filter(({ isSelected }) => isSelected);
+  const studentNames = [...new Set(installments.map(({ studentName }) => studentName))];
+  return (
+    <AmountCard
+      label={studentNames.length > 1 ? studentNames.map(getFirstName).join(', ') : checkout.studentName}
+      amount={checkout.amountDue}
+      currency={checkout.currency}
+      caption={t('lines.count', { count: installments.length })}
+    />
+  );
+}
+
 /** The route's `ids` are the comma-separated installments that are selected from the start. */
 export function PayScreen(): ReactElement {
-  const { t } = useTranslation(['checkout', 'common']);
+  const { t } = useTranslation('checkout');
   const { formatMoney } = useFormatter();
   const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
-  const selection = useInstallmentSelection(ids.split(','));
+  const [installmentIds, setInstallmentIds] = useState(ids.split(','));
+  const selection = toInstallmentSelection(installmentIds);
   const { path, additionalInstallmentIds } = selection;
   const [preferredMethod, setPreferredMethod] = useState<(typeof methods)[number]>('online');
   const payment = useOnlinePayment(selection);
@@ -80,12 +86,14 @@ export function PayScreen(): ReactElement {
   if (resultState) {
     return <PaymentResult state={resultState} payment={payment} studentName={checkout?.studentName ?? ''} />;
   }
+  if (checkout?.noticeStatus === 'pending' && !checkout.unconfirmedAmount) {
+    return <TransferReported checkout={checkout} />;
+  }
 
-  function renderFooter({ amountDue, unconfirmedAmount, noticeStatus }: Schemas['Checkout']): ReactElement {
+  function renderFooter({ amountDue, unconfirmedAmount }: Schemas['Checkout']): ReactElement {
     // A cached amount may differ from the one that the server would charge or report.
     const isAmountStale = checkoutQuery.isFetching;
     if (!isOnlineMethod) {
-      if (noticeStatus === 'pending') return <Button label={t('common:done')} onPress={goBack} />;
       return (
         <ReportPaymentButton selection={selection} expectedAmount={amountDue} disabled={isAmountStale} />
       );
@@ -116,14 +124,9 @@ export function PayScreen(): ReactElement {
       <QueryView query={checkoutQuery} skeleton={['card', 'card']}>
         {(details) => (
           <>
-            <AmountCard
-              label={details.studentName}
-              amount={details.amountDue}
-              currency={details.currency}
-              caption={getSelectionLabel(details)}
-            />
-            <PaymentBreakdown debt={details} selection={selection} isCard />
-            <TransferNotice status={details.noticeStatus} />
+            <CheckoutAmount checkout={details} />
+            <CheckoutLines checkout={details} requestedIds={installmentIds} onChange={setInstallmentIds} />
+            <TransferNotices notices={details.notices} />
             {details.unconfirmedAmount ? (
               <Notice
                 tone="warning"

@@ -9,16 +9,35 @@ import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
+import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireText } from '@/common/forms/validation';
 import { useSession } from '@/common/session/useSession';
+import { formatPixKey } from '../formatPixKey';
 
-const paymentDetailsSchema = z.object({
-  transferInstructions: allowBlank(requireText(1000)),
-  pixKey: allowBlank(requireText(100)),
-  pixCity: allowBlank(requireText(60)),
-});
+const pixKeyTypes = ['cnpj', 'cpf', 'phone', 'email', 'random'] as const;
+
+const paymentDetailsSchema = z
+  .object({
+    transferInstructions: allowBlank(requireText(1000)),
+    pixKeyType: z.enum(pixKeyTypes).nullable(),
+    pixKey: allowBlank(requireText(100)),
+    pixCity: allowBlank(requireText(60)),
+  })
+  .refine(({ pixKey, pixKeyType }) => !pixKey || pixKeyType, { path: ['pixKeyType'], message: 'required' });
+
+function SavedPixKey({
+  details: { pixKey, pixKeyType },
+}: {
+  details: Schemas['PaymentDetails'];
+}): ReactElement | null {
+  const { t } = useTranslation('checkout');
+  if (!pixKey) return null;
+  if (!pixKeyType) return <Notice tone="warning" message={t('details.unconfirmedKey', { key: pixKey })} />;
+  const values = { type: t(`details.keyTypes.${pixKeyType}`), key: formatPixKey(pixKey, pixKeyType) };
+  return <Notice tone="success" icon="key-outline" message={t('details.savedKey', values)} />;
+}
 
 function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] }): ReactElement {
   const { t } = useTranslation(['checkout', 'common']);
@@ -28,12 +47,21 @@ function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] })
     schema: paymentDetailsSchema,
     defaultValues: {
       transferInstructions: details.transferInstructions ?? '',
+      pixKeyType: details.pixKeyType,
       pixKey: details.pixKey ?? '',
       pixCity: details.pixCity ?? '',
     },
-    async onSubmit(_input, changes) {
-      if (changes) await saveDetails.mutateAsync({ body: changes });
-      showToast(t('common:saved'));
+    async onSubmit({ pixKey, pixKeyType }, changes) {
+      // A key is read by its type, so the two are sent together.
+      const isKeyChanged = changes?.pixKey !== undefined || changes?.pixKeyType !== undefined;
+      const saved =
+        changes &&
+        (await saveDetails.mutateAsync({
+          body: isKeyChanged ? { ...changes, pixKey, pixKeyType } : changes,
+        }));
+      const savedKey =
+        isKeyChanged && saved?.pixKey && saved.pixKeyType && formatPixKey(saved.pixKey, saved.pixKeyType);
+      showToast(savedKey ? t('details.keySaved', { key: savedKey }) : t('common:saved'));
       goBack();
     },
   });
@@ -44,13 +72,14 @@ function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] })
       <Notice message={t('details.explanation')} />
       {supportsPix && (
         <>
-          <TextField
+          <SavedPixKey details={details} />
+          <SelectField
             control={control}
-            name="pixKey"
-            label={t('details.pixKey')}
-            hint={t('details.pixKeyHint')}
-            kind="code"
+            name="pixKeyType"
+            label={t('details.keyType')}
+            options={pixKeyTypes.map((value) => ({ value, label: t(`details.keyTypes.${value}`) }))}
           />
+          <TextField control={control} name="pixKey" label={t('details.pixKey')} kind="code" />
           <TextField control={control} name="pixCity" label={t('details.pixCity')} kind="name" />
         </>
       )}

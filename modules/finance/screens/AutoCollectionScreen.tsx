@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
+import { Notice } from '@/common/components/content/Notice';
 import { Card } from '@/common/components/layout/Card';
 import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
@@ -13,10 +14,13 @@ import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireNumber } from '@/common/forms/validation';
 import { useSaveSettings } from '@/modules/settings';
 
+const rateSchema = allowBlank(requireNumber({ min: 0, max: 100, maxDecimals: 2 }));
+
 const autoCollectionSchema = z.object({
   autoCollect: z.boolean(),
   defaultDueDay: requireNumber({ min: 1, max: 31 }),
-  lateFeePct: allowBlank(requireNumber({ min: 0, max: 100, maxDecimals: 2 })),
+  lateFeePct: rateSchema,
+  monthlyInterestPct: rateSchema,
 });
 
 function AutoCollectionForm({ settings }: { settings: Schemas['Settings'] }): ReactElement {
@@ -29,6 +33,7 @@ function AutoCollectionForm({ settings }: { settings: Schemas['Settings'] }): Re
       autoCollect: settings.autoCollect,
       defaultDueDay: String(settings.defaultDueDay),
       lateFeePct: formatDecimalInput(settings.lateFeePct),
+      monthlyInterestPct: formatDecimalInput(settings.monthlyInterestPct),
     },
     onSubmit: saveSettings,
   });
@@ -59,6 +64,15 @@ function AutoCollectionForm({ settings }: { settings: Schemas['Settings'] }): Re
         placeholder={t('autoCollection.noLateFee')}
         hint={t('autoCollection.lateFeeHint')}
       />
+      <TextField
+        control={control}
+        name="monthlyInterestPct"
+        kind="decimal"
+        label={t('autoCollection.interest')}
+        placeholder={t('autoCollection.noInterest')}
+        hint={t('autoCollection.interestHint')}
+      />
+      <Notice message={t('autoCollection.rateChangeHint')} />
     </FormScreen>
   );
 }

@@ -17,16 +17,23 @@ import { MessageBubble } from '@/modules/messaging';
 interface SendReminderSheetProps {
   studentId: string;
   studentName: string;
+  /** Defaults to the payer of the student's oldest overdue installment. */
+  payerId?: string;
   onClose(): void;
 }
 
 /** Shows the reminder for everything that a student has overdue, then sends it. */
-export function SendReminderSheet({ studentId, studentName, onClose }: SendReminderSheetProps): ReactElement {
+export function SendReminderSheet({
+  studentId,
+  studentName,
+  payerId,
+  onClose,
+}: SendReminderSheetProps): ReactElement {
   const { t } = useTranslation(['reminders', 'messaging']);
   const { formatPhone, formatDateTime } = useFormatter();
   const openUrl = useOpenUrl();
   const path = { id: studentId };
-  const previewQuery = useApiQuery('/students/{id}/reminders/preview', { path });
+  const previewQuery = useApiQuery('/students/{id}/reminders/preview', { path, query: { payerId } });
   const sendReminder = useApiMutation('post', '/students/{id}/reminders', {
     onSuccess({ whatsappUrl, reason, recipientName }) {
       onClose();
@@ -45,7 +52,7 @@ export function SendReminderSheet({ studentId, studentName, onClose }: SendRemin
         icon="logo-whatsapp"
         needsConnection
         isLoading={sendReminder.isPending}
-        onPress={() => sendReminder.mutate({ path })}
+        onPress={() => sendReminder.mutate({ path, body: { payerId } })}
       />
     </>
   );

@@ -43,6 +43,9 @@ export const errorCodes = [
   // Attendance and grades
   // Finance
   'online_payment_unavailable',
+  'payment_in_progress',
+  'notice_answered',
+  'proof_unsupported',
   'invoice_cancelled',
   'invoice_paid',
   'installment_paid',
@@ -93,6 +96,7 @@ export const errorCodes = [
   'mention_changed',
   // Messaging and leads
   'nothing_overdue',
+  'reminder_held',
   'reply_unavailable',
   'faq_full',
   // Reports

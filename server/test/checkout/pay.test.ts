@@ -60,7 +60,7 @@ test('the production adapters cannot settle an installment', async () => {
 
 describe('when the gateway does not answer', () => {
   async function createUnknownAttempt() {
-    const payer = await createTestPayer(server, { amount: LOST_ANSWER_AMOUNT });
+    const payer = await createTestPayer(server, { amount: LOST_ANSWER_AMOUNT, firstDueDate: '2027-03-01' });
     return { payer, outcome: (await payInstallment(payer)).body.outcome };
   }
 
@@ -68,10 +68,22 @@ describe('when the gateway does not answer', () => {
     expect((await createUnknownAttempt()).outcome).toBe('unknown');
   });
 
+  test('the charge shows on its invoice', async () => {
+    const { payer } = await createUnknownAttempt();
+    const { body } = await payer.admin.get('/pending-payments').query({ invoiceId: payer.invoice.id });
+    expect(body.unconfirmedCharges).toMatchObject([{ amount: LOST_ANSWER_AMOUNT }]);
+  });
+
+  test('the charge shows on the delinquency list', async () => {
+    const { payer } = await createUnknownAttempt();
+    const { items } = await readBody(payer.admin.get('/reports/delinquency'));
+    expect(items).toMatchObject([{ hasUnconfirmedCharge: true }]);
+  });
+
   test('one task tells staff', async () => {
     const { payer } = await createUnknownAttempt();
     await server.runJobs();
-    expect(await listTaskTitles(payer)).toEqual(['Check an online payment of R$100.52 for Ana Ribeiro']);
+    expect(await listTaskTitles(payer)).toEqual(['Check an online payment of R$100.52 from Ana Ribeiro']);
   });
 
   test("a retry that gets an answer completes staff's task", async () => {
@@ -87,16 +99,18 @@ describe('when the gateway does not answer', () => {
   });
 });
 
-test('a charge approved after staff took cash raises a task to refund it', async () => {
+test('a charge approved after staff took cash becomes credit with a task', async () => {
   const payer = await createTestPayer(server);
   server.adapters.paymentGateway.charge = async () => {
     await recordTestPayment(payer.admin, payer.installmentId, '100.00');
     return { status: 'approved', externalRef: 'charge-1' };
   };
   const { body } = await payInstallment(payer);
-  expect([body.outcome, await listTaskTitles(payer)]).toEqual([
-    'unapplied',
-    ['Refund or reassign R$100.00 paid online for Ana Ribeiro'],
+  const balance = await readBody(payer.admin.get(`/payers/${payer.studentId}/balance`));
+  expect([body, balance, await listTaskTitles(payer)]).toMatchObject([
+    { outcome: 'paid', surplusAmount: '100.00' },
+    { creditAmount: '100.00' },
+    ['Ana Ribeiro paid R$100.00 that was no longer due'],
   ]);
 });
 

@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createTestPayer } from '../factories/checkout.js';
+import {
+  createTestPayer,
+  payTestInstallments,
+  reportTestPayment,
+  requestCheckout,
+} from '../factories/checkout.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
 import { loginAsRole, updateTestSettings } from '../factories/users.js';
@@ -17,12 +22,6 @@ async function createOverduePayer(amount = '300') {
   return { ...payer, ids: payer.invoice.installments.map(({ id }) => id) };
 }
 
-const getCheckout = (student, [id, ...additionalInstallmentIds]: string[]) =>
-  readBody(student.get(`/installments/${id}/checkout`).query({ additionalInstallmentIds }));
-const payInstallments = (student, [id, ...additionalInstallmentIds]: string[]) =>
-  student.post(`/installments/${id}/pay`, { additionalInstallmentIds });
-const reportPayment = (student, [id, ...additionalInstallmentIds]: string[]) =>
-  readBody(student.post(`/installments/${id}/payment-notices`, { additionalInstallmentIds }));
 const listRequests = async (admin) => (await readBody(admin.get('/dashboard'))).pendingRequests;
 
 test.each([
@@ -30,13 +29,15 @@ test.each([
   [3, '306.00'],
 ])('the checkout of %i installments owes %s', async (selectedCount, expectedAmount) => {
   const { student, ids } = await createOverduePayer();
-  expect((await getCheckout(student, ids.slice(0, selectedCount))).amountDue).toBe(expectedAmount);
+  expect((await readBody(requestCheckout(student, ids.slice(0, selectedCount)))).amountDue).toBe(
+    expectedAmount,
+  );
 });
 
 describe('a charge', () => {
   test('settles every installment under one receipt', async () => {
     const { admin, student, ids, invoice } = await createOverduePayer();
-    await payInstallments(student, ids);
+    await payTestInstallments(student, ids);
     expect((await readBody(admin.get(`/invoices/${invoice.id}`))).payments).toMatchObject(
       Array(3).fill({ amount: '102.00', method: 'online', receiptNumber: 1 }),
     );
@@ -44,15 +45,15 @@ describe('a charge', () => {
 
   test('with an unknown outcome is resolved, not repeated, by paying one of its installments', async () => {
     const { student, ids } = await createOverduePayer(LOST_ANSWER_TOTAL);
-    await payInstallments(student, ids);
-    await payInstallments(student, [ids[2]]);
+    await payTestInstallments(student, ids);
+    await payTestInstallments(student, [ids[2]]);
     expect([...server.adapters.paymentGateway.chargedAmountByKey.values()]).toEqual(['306.52']);
   });
 
   test('is made once for concurrent selections that overlap', async () => {
     const { student, ids } = await createOverduePayer();
     await Promise.all(
-      [ids.slice(0, 2), ids.slice(1)].map((selection) => payInstallments(student, selection)),
+      [ids.slice(0, 2), ids.slice(1)].map((selection) => payTestInstallments(student, selection)),
     );
     expect(server.adapters.paymentGateway.chargedAmountByKey.size).toBe(1);
   });
@@ -61,15 +62,15 @@ describe('a charge', () => {
     const { unit, admin, student, ids } = await createOverduePayer();
     const { id: classmateId } = await createTestStudent(admin);
     const [{ id }] = (await createTestInvoice(admin, classmateId, { amount: '100.52' })).installments;
-    await payInstallments(await loginAsRole(server, unit.id, 'student', { personId: classmateId }), [id]);
-    expect((await payInstallments(student, [ids[0], id])).status).toBe(404);
+    await payTestInstallments(await loginAsRole(server, unit.id, 'student', { personId: classmateId }), [id]);
+    expect((await payTestInstallments(student, [ids[0], id])).status).toBe(404);
   });
 });
 
 describe('a reported transfer', () => {
   test('is one pending request for the total, on the oldest installment', async () => {
     const { admin, student, ids } = await createOverduePayer();
-    await reportPayment(student, [ids[1], ids[0]]);
+    await reportTestPayment(student, [ids[1], ids[0]]);
     expect(await listRequests(admin)).toMatchObject([
       { amount: '204.00', installmentId: ids[0], additionalInstallmentIds: [ids[1]] },
     ]);
@@ -77,13 +78,13 @@ describe('a reported transfer', () => {
 
   test('is pending for each of its installments', async () => {
     const { student, ids } = await createOverduePayer();
-    await reportPayment(student, ids);
-    expect((await getCheckout(student, [ids[2]])).noticeStatus).toBe('pending');
+    await reportTestPayment(student, ids);
+    expect((await readBody(requestCheckout(student, [ids[2]]))).noticeStatus).toBe('pending');
   });
 
   test('omits an installment that has been paid since', async () => {
     const { admin, student, ids } = await createOverduePayer();
-    await reportPayment(student, ids);
+    await reportTestPayment(student, ids);
     await recordTestPayment(admin, ids[1], '102');
     expect(await listRequests(admin)).toMatchObject([{ additionalInstallmentIds: [ids[2]] }]);
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createUnitContext } from '../../src/access/unitContext.js';
+import { reportPayment } from '../../src/modules/checkout/notices/noticeService.js';
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestTemplate, uploadTestFile } from '../factories/documents.js';
@@ -23,6 +24,12 @@ function defineOperation(
   prepare?: Operation['prepare'],
 ): Operation {
   return { fixtures, send, prepare };
+}
+
+async function preparePaymentNotice({ server, unitId, installmentId, admin }) {
+  const context = await createUnitContext(server.createContext(), unitId);
+  await reportPayment(context, { installmentIds: [installmentId] });
+  return (await readBody(admin.get('/payment-notices'))).items[0];
 }
 
 const prepareClassInput = ({ admin, teacherId }) =>
@@ -170,6 +177,11 @@ export const operations = {
   ),
   settleInstallment: defineOperation(['enrolled'], ({ admin, installmentId }) =>
     admin.post(`/installments/${installmentId}/payments`, { amount: '90.00', method: 'cash' }),
+  ),
+  confirmPaymentNotice: defineOperation(
+    ['enrolled'],
+    ({ admin }, notice) => admin.post(`/payment-notices/${notice.id}/confirm`),
+    preparePaymentNotice,
   ),
   reversePayment: defineOperation(['enrolled'], ({ admin, paymentId }) =>
     admin.post(`/payments/${paymentId}/reverse`, { reason: 'Wrong student' }),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTestNetwork, createTestSchool } from '../factories/users.js';
+import { createTestNetwork, createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -34,6 +34,18 @@ test.each([
 ])('updateSettings returns 400 for %s %s', async (field, value) => {
   const { admin } = await createTestSchool(server);
   expect((await admin.patch('/settings', { [field]: value })).body.details.fields).toMatchObject([{ field }]);
+});
+
+test.each([
+  ['lateFeePct', -1],
+  ['monthlyInterestPct', 101],
+  ['reminderDaysBefore', 31],
+  ['defaultDueDay', 0],
+  ['passingGrade', 11],
+  ['minimumAttendancePct', 101],
+])('the database refuses %s %s', async (column, value) => {
+  const { unit } = await createTestSchool(server);
+  await expect(updateTestSettings(server, unit.id, { [column]: value })).rejects.toThrow('check constraint');
 });
 
 test("a franchisor changes the selected unit's settings", async () => {

@@ -1,25 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createSiblingDatabase, dropSiblingDatabase } from '../../dev/databases.js';
+import { createHash } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { DEMO_PASSWORD, demoEmails } from '../../dev/demo/logins.js';
-import { connectClient } from '../../src/database/connection.js';
-import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 import { readLinkedFile } from '../factories/documents.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { releases } from './releases.js';
-
-/** Restores `dump` into a new database and migrates it. Returns the database's suffix. */
-async function createUpgradedDatabase(dump: string) {
-  const suffix = `test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = await createSiblingDatabase(suffix);
-  afterAll(() => dropSiblingDatabase(suffix));
-  const client = await connectClient(databaseUrl);
-  await client.query(dump);
-  await client.end();
-  await migrateDatabase(databaseUrl);
-  return suffix;
-}
+import { createUpgradedDatabase } from './upgradedDatabase.js';
 
 describe.each(releases)('the upgraded database of release $version', async (release) => {
   const { recordedAt, sessions, reads, sha256ByDocumentId } = release.readResponses();

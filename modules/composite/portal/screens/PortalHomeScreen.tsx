@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
@@ -23,7 +23,13 @@ import { usePortalStudent } from '../hooks/usePortalStudent';
 
 const homeSkeleton: SkeletonBlock[] = ['card', 'card', 'twoTiles', 3];
 
-function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement {
+function HomeSections({
+  home,
+  balanceCard,
+}: {
+  home: Schemas['StudentHome'];
+  balanceCard: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('portal');
   const { formatDate } = useFormatter();
   const { nextLesson, otherLessons } = home;
@@ -32,7 +38,7 @@ function HomeSections({ home }: { home: Schemas['StudentHome'] }): ReactElement 
   return (
     <>
       <NextLessonCard lesson={nextLesson} showsClassName={home.classNames.length > 1} />
-      <BalanceCard balance={home.balanceDue} />
+      {balanceCard}
       <ProgressCards home={home} />
       <Section title={t('home.latestGrades')} action={transcriptLink}>
         <RowGroup>
@@ -73,17 +79,26 @@ export function PortalHomeScreen(): ReactElement {
     { path: { id: student?.id ?? '' } },
     { enabled: student !== undefined },
   );
+  const balanceQuery = useApiQuery('/portal/balance', {});
+  const students = portalQuery.data?.students ?? [];
   const classNames = homeQuery.data?.classNames ?? [];
   const classLabel =
     classNames.length > 1 ? t('home.classCount', { count: classNames.length }) : classNames[0];
   // With several children, the switcher names the selected one.
-  const hasOneChild = user.role === 'guardian' && portalQuery.data?.students.length === 1;
+  const hasOneChild = user.role === 'guardian' && students.length === 1;
   const childName = hasOneChild && student && getFirstName(student.fullName);
+  const hasBalance =
+    students.some(({ hasFinanceAccess }) => hasFinanceAccess) || Boolean(balanceQuery.data?.account);
+  const balanceCard = hasBalance && (
+    <QueryView query={balanceQuery} skeleton={['card']}>
+      {(balance) => <BalanceCard balance={balance} hasSeveralStudents={students.length > 1} />}
+    </QueryView>
+  );
 
   return (
     <PortalScreen
       skeleton={homeSkeleton}
-      isReadOnlyOffline={Boolean(homeQuery.data?.balanceDue)}
+      isReadOnlyOffline={Boolean(balanceQuery.data?.balancesDue.length)}
       title={t('home.greeting', { name: getFirstName(user.displayName) })}
       subtitle={joinDetails(childName, classLabel, unit.name)}
       actions={
@@ -98,7 +113,7 @@ export function PortalHomeScreen(): ReactElement {
     >
       {() => (
         <QueryView query={homeQuery} skeleton={homeSkeleton}>
-          {(home) => <HomeSections home={home} />}
+          {(home) => <HomeSections home={home} balanceCard={balanceCard} />}
         </QueryView>
       )}
     </PortalScreen>

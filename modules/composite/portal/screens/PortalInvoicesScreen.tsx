@@ -11,6 +11,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useSession } from '@/common/session/useSession';
 import { InstallmentPayButton, InvoiceCard, isInvoiceOutstanding } from '@/modules/finance';
+import { AccountSummary } from '../components/AccountSummary';
 import { getShortName } from '../getShortName';
 
 type Invoice = Schemas['Invoice'];
@@ -53,6 +54,7 @@ export function PortalInvoicesScreen(): ReactElement {
 
   return (
     <ScrollScreen isReadOnlyOffline title={t('invoices.title')}>
+      <AccountSummary />
       <QueryView query={invoices.query} skeleton={[5, 1]}>
         {() =>
           groups.length > 0 ? (

@@ -1,4 +1,5 @@
-import { reportPayment, savePaymentDetails } from '../../../src/modules/checkout/service.js';
+import { savePaymentDetails } from '../../../src/modules/checkout/details/detailsService.js';
+import { reportPayment } from '../../../src/modules/checkout/notices/noticeService.js';
 import type { DemoNetwork } from '../demoNetwork.js';
 
 /** Gives each school its transfer details, and one overdue installment that its payer has reported as paid. */
@@ -19,7 +20,6 @@ export async function seedCheckout({ schools }: DemoNetwork): Promise<void> {
       .where('studentId', 'not in', studentIdsWithLogin)
       .orderBy('dueDate', 'desc')
       .executeTakeFirst();
-    if (installment)
-      await reportPayment(context, { installmentId: installment.id, additionalInstallmentIds: [] });
+    if (installment) await reportPayment(context, { installmentIds: [installment.id] });
   }
 }

@@ -1,14 +1,12 @@
 import type { checkout as english } from '../en/checkout.js';
 
 export const checkout: typeof english = {
-  chargeTasks: {
-    unknown: {
-      title: 'Comprobar un pago en línea de {{amount}} de {{studentName}}',
-      note: 'El proveedor de pagos no respondió. Consulta el cargo antes de volver a cobrar esta cuota. ({{reference}})',
-    },
-    unapplied: {
-      title: 'Devolver o reasignar {{amount}} pagados en línea por {{studentName}}',
-      note: 'El cargo se aprobó cuando la cuota ya estaba pagada o cancelada. ({{reference}})',
-    },
+  unknownChargeTask: {
+    title: 'Comprobar un pago en línea de {{amount}} de {{payerName}}',
+    note: 'El proveedor de pagos no respondió. Consulta el cargo antes de volver a cobrar esta cuota. ({{reference}})',
+  },
+  doublePaymentTask: {
+    title: '{{payerName}} pagó {{amount}} que ya no debía',
+    note: 'Está en el recibo {{receiptNumber}} y se aplicó a sus otras cuotas o quedó como saldo a favor. Devuélvelo si lo prefiere.',
   },
 };

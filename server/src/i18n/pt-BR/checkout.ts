@@ -1,14 +1,12 @@
 import type { checkout as english } from '../en/checkout.js';
 
 export const checkout: typeof english = {
-  chargeTasks: {
-    unknown: {
-      title: 'Conferir pagamento online de {{amount}} de {{studentName}}',
-      note: 'O provedor de pagamentos não respondeu. Consulte a cobrança antes de receber esta parcela de novo. ({{reference}})',
-    },
-    unapplied: {
-      title: 'Devolver ou realocar {{amount}} pagos online por {{studentName}}',
-      note: 'A cobrança foi aprovada depois que a parcela já estava paga ou cancelada. ({{reference}})',
-    },
+  unknownChargeTask: {
+    title: 'Conferir pagamento online de {{amount}} de {{payerName}}',
+    note: 'O provedor de pagamentos não respondeu. Consulte a cobrança antes de receber esta parcela de novo. ({{reference}})',
+  },
+  doublePaymentTask: {
+    title: '{{payerName}} pagou {{amount}} que já não eram devidos',
+    note: 'O valor está no recibo {{receiptNumber}} e foi para as outras parcelas ou virou crédito. Devolva-o se a pessoa preferir.',
   },
 };

@@ -50,6 +50,7 @@ export const activityTypes = [
   // Finance
   'payment_details_updated',
   'payment_reported',
+  'payment_notice_closed',
   'payment_notice_declined',
   'invoice_created',
   'invoice_cancelled',

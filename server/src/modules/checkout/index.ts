@@ -1,2 +1,4 @@
-export { findNoticeStatus } from './queries.js';
-export { noticeStatusSchema } from './schemas.js';
+export { findNoticeStates, selectHoldEndDate, selectReportedOn } from './notices/installmentNoticeQueries.js';
+export { findCurrentNotices } from './notices/noticeQueries.js';
+export { noticeStatusSchema, paymentNoticeSchema } from './notices/noticeSchemas.js';
+export { toSelection } from './selectionService.js';

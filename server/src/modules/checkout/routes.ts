@@ -1,22 +1,19 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
-import { payInstallments } from './chargeService.js';
-import { findPaymentDetails } from './queries.js';
+import { payInstallments } from './charges/chargeService.js';
+import { findPaymentDetails } from './details/detailsQueries.js';
+import { paymentDetailsInputSchema, paymentDetailsSchema } from './details/detailsSchemas.js';
+import { patchPaymentDetails, savePaymentDetails } from './details/detailsService.js';
 import {
   chargeOutcomeSchema,
   checkoutQuerySchema,
   checkoutSchema,
-  paymentDetailsInputSchema,
-  paymentDetailsSchema,
   paymentRequestSchema,
+  pendingPaymentFilterSchema,
+  pendingPaymentsSchema,
+  toPaymentRequest,
 } from './schemas.js';
-import {
-  declinePaymentNotice,
-  getCheckout,
-  patchPaymentDetails,
-  reportPayment,
-  savePaymentDetails,
-} from './service.js';
+import { getCheckout, getPendingPayments } from './service.js';
 
 export const checkoutRoutes = [
   defineRoute({
@@ -52,7 +49,8 @@ export const checkoutRoutes = [
     permission: 'portal.pay',
     query: checkoutQuerySchema,
     response: checkoutSchema,
-    handler: (context, { params, query }) => getCheckout(context, { ...query, installmentId: params.id }),
+    handler: (context, { params, query }) =>
+      getCheckout(context, [params.id, ...query.additionalInstallmentIds]),
   }),
   defineRoute({
     operationId: 'payInstallment',
@@ -65,23 +63,17 @@ export const checkoutRoutes = [
     handler: (context, { params, body, request }) =>
       payInstallments(
         context,
-        { ...body, installmentId: params.id },
+        toPaymentRequest(params.id, body),
         readIdempotencyKey(context, 'payInstallment', request),
       ),
   }),
   defineRoute({
-    operationId: 'reportPayment',
-    method: 'post',
-    path: '/installments/{id}/payment-notices',
-    permission: 'portal.pay',
-    body: paymentRequestSchema,
-    handler: (context, { params, body }) => reportPayment(context, { ...body, installmentId: params.id }),
-  }),
-  defineRoute({
-    operationId: 'declinePaymentNotice',
-    method: 'post',
-    path: '/payment-notices/{id}/decline',
-    permission: 'payments.take',
-    handler: (context, { params }) => declinePaymentNotice(context, params.id),
+    operationId: 'getPendingPayments',
+    method: 'get',
+    path: '/pending-payments',
+    permission: 'invoices.read',
+    query: pendingPaymentFilterSchema,
+    response: pendingPaymentsSchema,
+    handler: (context, { query }) => getPendingPayments(context, query),
   }),
 ];

@@ -1,112 +1,69 @@
 import type { UnitContext } from '../../context.js';
-import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
-import { assertExpectedAmount } from '../../values/money.js';
-import { recordActivity, type Activity } from '../activity/index.js';
-import { findDebts, previewPayment, recordInvoiceActivity } from '../finance/index.js';
-import { encodePixCode, normalizePixKey } from './pix.js';
-import {
-  findNoticeStatus,
-  findPaymentDetails,
-  findUnresolvedAttempt,
-  insertNotice,
-  markNoticeDeclined,
-  upsertPaymentDetails,
-} from './queries.js';
-import type {
-  Checkout,
-  InstallmentSelection,
-  PaymentDetails,
-  PaymentDetailsInput,
-  PaymentRequest,
-} from './schemas.js';
-import { getInstallmentIds, priceSelection } from './selectionService.js';
+import { formatAmount, sumAmounts } from '../../values/money.js';
+import { findPayerDebts, toPayerInstallment } from '../finance/index.js';
+import { getUnitSettings } from '../units/index.js';
+import { findUnconfirmedAttempts } from './charges/attemptQueries.js';
+import { findResumableAttempt } from './charges/chargeService.js';
+import { getTransferOptions } from './details/detailsService.js';
+import { findNoticeStates } from './notices/installmentNoticeQueries.js';
+import { findCurrentNotices } from './notices/noticeQueries.js';
+import type { Checkout, PendingPaymentFilter, PendingPayments } from './schemas.js';
+import { priceSelection } from './selectionService.js';
 
-const PIX_CURRENCY = 'BRL';
-
-/** Clears the fields that the input omits. */
-export function savePaymentDetails(
+async function listCheckoutInstallments(
   context: UnitContext,
-  { transferInstructions = null, pixKey = null, pixCity = null }: PaymentDetailsInput,
-): Promise<PaymentDetails> {
-  return patchPaymentDetails(context, { transferInstructions, pixKey, pixCity });
-}
-
-export async function patchPaymentDetails(
-  context: UnitContext,
-  input: PaymentDetailsInput,
-): Promise<PaymentDetails> {
-  const pixKey = input.pixKey && normalizePixKey(input.pixKey);
-  if (input.pixKey && !pixKey) {
-    throw new InvalidFieldError(
-      'pixKey',
-      'invalid_pix_key',
-      'pixKey must be a CPF, CNPJ, mobile number, email or UUID',
-    );
-  }
-  const details = await upsertPaymentDetails(context, { ...input, pixKey });
-  if (details.pixKey && !details.pixCity) {
-    throw new InvalidFieldError('pixCity', 'required', 'pixCity is required with pixKey');
-  }
-  const { id, name } = context.unit;
-  await recordActivity(context, {
-    type: 'payment_details_updated',
-    parameters: { name },
-    entity: 'unit',
-    entityId: id,
-  });
-  return details;
+  payerId: string,
+  selectedIds: string[],
+): Promise<Checkout['installments']> {
+  const debts = await findPayerDebts(context, payerId, context.today);
+  const installments = debts.map((debt) => toPayerInstallment(debt, context.today, context.unit.currency));
+  const noticeStates = await findNoticeStates(
+    context,
+    installments.map(({ id }) => id),
+  );
+  return installments.map((installment) => ({
+    ...installment,
+    isSelected: selectedIds.includes(installment.id),
+    isReported: noticeStates.get(installment.id) === 'open',
+  }));
 }
 
 /** What the installments owe today, and the ways to pay it. */
-export async function getCheckout(context: UnitContext, selection: InstallmentSelection): Promise<Checkout> {
-  const preview = await previewPayment(context, selection.installmentId, selection);
-  const installmentIds = getInstallmentIds(selection);
-  const [{ transferInstructions, pixKey, pixCity, legalName }, unresolvedAttempt, noticeStatus] =
-    await Promise.all([
-      findPaymentDetails(context),
-      findUnresolvedAttempt(context, installmentIds),
-      findNoticeStatus(context, installmentIds),
-    ]);
-  const recipientName = legalName ?? context.unit.name;
-  const pixCode =
-    pixKey && pixCity && preview.currency === PIX_CURRENCY
-      ? encodePixCode({ key: pixKey, recipientName, city: pixCity, amount: preview.amountDue })
-      : null;
+export async function getCheckout(context: UnitContext, requestedIds: string[]): Promise<Checkout> {
+  const { currency } = context.unit;
+  const selection = await priceSelection(context, requestedIds);
+  const { payerId, installmentIds, debts, amount } = selection;
+  const [installments, transferOptions, unresolvedAttempt, notices, { lateFeePct }] = await Promise.all([
+    listCheckoutInstallments(context, payerId, installmentIds),
+    getTransferOptions(context, amount),
+    findResumableAttempt(context, requestedIds),
+    findCurrentNotices(context, { payerId }),
+    getUnitSettings(context),
+  ]);
   return {
-    ...preview,
+    ...transferOptions,
+    payerId,
+    studentName: selection.oldestDebt.studentName,
+    currency,
+    installments,
+    lateFeePct: lateFeePct === null ? null : Number(lateFeePct),
+    unpaidAmount: formatAmount(sumAmounts(debts.map(({ unpaidAmount }) => unpaidAmount)), currency),
+    lateFee: formatAmount(sumAmounts(debts.map(({ lateFee }) => lateFee)), currency),
+    amountDue: amount,
     canPayOnline: context.adapters.paymentGateway !== null,
     unconfirmedAmount: unresolvedAttempt?.amount ?? null,
-    transferInstructions,
-    pixCode,
-    noticeStatus,
+    noticeStatus: selection.noticeStatus,
+    notices,
   };
 }
 
-async function recordNoticeActivity(
+export async function getPendingPayments(
   context: UnitContext,
-  type: Activity['type'],
-  installmentId: string,
-  amount: string,
-): Promise<void> {
-  for (const debt of await findDebts(context, [installmentId], context.today)) {
-    await recordInvoiceActivity(context, type, debt, { amount }, [debt]);
-  }
-}
-
-/** Asks staff to confirm one transfer of the amount due. A pending notice is not repeated. */
-export async function reportPayment(
-  context: UnitContext,
-  { expectedAmount, ...selection }: PaymentRequest,
-): Promise<void> {
-  const notice = await priceSelection(context, selection);
-  if ((await findNoticeStatus(context, getInstallmentIds(selection))) === 'pending') return;
-  assertExpectedAmount(notice.amount, expectedAmount, context.unit.currency);
-  await insertNotice(context, notice);
-  await recordNoticeActivity(context, 'payment_reported', notice.installmentId, notice.amount);
-}
-
-export async function declinePaymentNotice(context: UnitContext, id: string): Promise<void> {
-  const notice = await markNoticeDeclined(context, id);
-  if (!notice) throw new NotFoundError('paymentNotice', id);
-  await recordNoticeActivity(context, 'payment_notice_declined', notice.installmentId, notice.amount);
+  filter: PendingPaymentFilter,
+): Promise<PendingPayments> {
+  const [notices, unconfirmedCharges] = await Promise.all([
+    findCurrentNotices(context, filter),
+    findUnconfirmedAttempts(context, filter),
+  ]);
+  return { notices: notices.filter(({ status }) => status === 'open'), unconfirmedCharges };
 }

@@ -28,7 +28,7 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
   const { rows } = await sql<PendingRequestRow>`
     with requests as (
       select 'payment' as kind, 1 as priority, id, unit_id, created_at as at
-      from open_payment_notices where not declined
+      from payment_notices where status = 'open'
       union all
       select 'order', ${sql.lit(context.isNetworkScope ? 0 : 3)}, id, unit_id, updated_at
       from orders where status in (${sql.join(orderStatuses.map((status) => sql.lit(status)))})
@@ -47,11 +47,18 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
       ) || case kind
         when 'payment' then (
           select jsonb_build_object(
-            'installmentId', installment_id, 'invoiceId', invoice_id, 'studentName', full_name,
-            'amount', amount::text, 'currency', units.currency,
-            'additionalInstallmentIds',
-              array(select id from installments where id = any(additional_installment_ids) and outstanding))
-          from open_payment_notices as notice join people on people.id = student_id where notice.id = page.id)
+            'installmentId', installments.id, 'invoiceId', invoice_id, 'studentName', full_name,
+            'payerName', (select name from payer_profiles where id = notice.payer_id),
+            'amount', notice.amount::text, 'currency', units.currency,
+            'additionalInstallmentIds', array(
+              select other.id from payment_notice_installments join installments as other on other.id = installment_id
+              where notice_id = notice.id and other.id <> installments.id and other.outstanding
+              order by other.due_date))
+          from payment_notices as notice
+          join payment_notice_installments as line on line.notice_id = notice.id
+          join installments on installments.id = line.installment_id
+          join people on people.id = student_id
+          where notice.id = page.id order by due_date, installments.id limit 1)
         when 'order' then (
           select jsonb_build_object(
             'number', number, 'status', status,

@@ -19,6 +19,7 @@ export const pendingRequestSchema = z
       /** The transfer's other installments that are still outstanding. */
       additionalInstallmentIds: z.array(z.string()),
       invoiceId: z.string(),
+      payerName: z.string(),
       studentName: z.string(),
       amount: z.string(),
       currency: z.string(),

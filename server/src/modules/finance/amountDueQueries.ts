@@ -17,22 +17,40 @@ export function selectUnpaidAmount() {
   return sql<string>`(case when installments.outstanding then installments.amount - installments.paid_amount else 0 end)`;
 }
 
+const INTEREST_DAYS_PER_MONTH = 30;
+
 /**
- * The unit's lateFeePct of the principal that was unpaid when the due date ended, rounded half up, less
- * any fee already received. A reversal counts on the date of the payment that it reverses.
+ * The late fee and the interest, each rounded half up, less what was already received of them. The fee is a
+ * percentage of the principal that was unpaid when the due date ended. Interest is simple, on the principal
+ * that was unpaid on each day since. A negative payment counts on the date of the payment that it reverses.
  * Every payment includes principal, so an installment with no paid_amount needs no look at its payments.
  */
 export function selectLateFee(asOf: AsOfDate) {
+  const principal = sql`(payment.amount - payment.late_fee_amount)`;
+  const paidOn = sql`coalesce(original.received_on, payment.received_on)`;
   return sql<string>`(case when ${matchOverdue(asOf)} then (
-    select greatest(0, round(
-      (select coalesce(late_fee_pct, 0) * 0.01 from settings where unit_id = installments.unit_id)
-        * (installments.amount - coalesce(sum(payment.amount - payment.late_fee_amount) filter (
-            where coalesce(original.received_on, payment.received_on) <= installments.due_date), 0)),
-      scale(installments.amount)
-    ) - coalesce(sum(payment.late_fee_amount), 0))
-    from payments as payment
-    left join payments as original on original.id = payment.reverses_payment_id
-    where payment.installment_id = installments.id and installments.paid_amount > 0
+    select greatest(0,
+      round(
+        least(coalesce(late_fee_pct, 0), installments.max_late_fee_pct) * 0.01
+          * (installments.amount - paid.on_time_principal),
+        scale(installments.amount))
+      + round(
+        least(coalesce(monthly_interest_pct, 0), installments.max_monthly_interest_pct) * 0.01
+          * (installments.amount * (${asOf}::date - installments.due_date) - paid.principal_days)
+          / ${sql.lit(INTEREST_DAYS_PER_MONTH)},
+        scale(installments.amount))
+      - paid.late_fee_amount)
+    from settings, (
+      select
+        coalesce(sum(${principal}) filter (where ${paidOn} <= installments.due_date), 0) as on_time_principal,
+        coalesce(sum(${principal} * greatest(0, ${asOf}::date - greatest(${paidOn}, installments.due_date))), 0)
+          as principal_days,
+        coalesce(sum(payment.late_fee_amount), 0) as late_fee_amount
+      from payments as payment
+      left join payments as original on original.id = payment.reverses_payment_id
+      where payment.installment_id = installments.id and installments.paid_amount > 0
+    ) as paid
+    where settings.unit_id = installments.unit_id
   ) else 0 end)`;
 }
 

@@ -18,9 +18,21 @@ export {
   createTuitionInvoices,
   previewTuitionInvoice,
 } from './invoices/tuitionService.js';
-export { recordInvoiceActivity } from './notifications.js';
-export { getEligiblePayer } from './payers/payerService.js';
+export { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
+export { setCompanyOptOut } from './payers/payerQueries.js';
+export { payerInstallmentSchema } from './payers/payerSchemas.js';
+export { getEligiblePayer, getPayerSummary, toPayerInstallment } from './payers/payerService.js';
 export { moveOpenInvoices } from './payers/studentPayerService.js';
-export { findDebts, findStudentDebts } from './payments/debtQueries.js';
+export {
+  findDebts,
+  findPayerDebts,
+  findPortalDebts,
+  findStudentDebts,
+  type DebtRow,
+} from './payments/debtQueries.js';
 export { additionalInstallmentIdsSchema, debtSchema } from './payments/paymentSchemas.js';
-export { previewPayment, recordPayment } from './payments/paymentService.js';
+export { assertPayable } from './payments/paymentService.js';
+export { capOverdueRate } from './rateCapQueries.js';
+export { sumAmountsDue } from './receipts/receiptPlan.js';
+export { receiptSchema, type Receipt } from './receipts/receiptSchemas.js';
+export { recordReceipt } from './receipts/receiptService.js';

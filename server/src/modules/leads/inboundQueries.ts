@@ -20,6 +20,9 @@ export async function findKnownContact({ database, unit }: UnitContext, phones: 
       union all
       select full_name, phone, 1, case kind when 'student' then id end
       from people where unit_id = ${unit.id} and phone = any(${phones})
+      union all
+      select coalesce(contact_name, name), phone, 2, null
+      from payers where unit_id = ${unit.id} and kind = 'company' and phone = any(${phones})
     ) as contacts
     order by array_position(${phones}::text[], phone), rank, full_name
     limit 1`.execute(database);

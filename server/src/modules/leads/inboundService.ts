@@ -10,6 +10,7 @@ import {
   type UserIdChange,
   type WithUnitId,
 } from '../messaging/index.js';
+import { setCompanyOptOut } from '../finance/index.js';
 import { optOutOfWhatsApp } from '../people/index.js';
 import { raiseTask } from '../tasks/index.js';
 import { answerLeadJob, handOverLead } from './answerService.js';
@@ -76,7 +77,10 @@ async function routeMessage(context: UnitContext, message: InboundMessage): Prom
 
   if (isStop || contact) {
     if (existingLead) await logInboundMessage(context, existingLead, message);
-    if (isStop) await optOutOfWhatsApp(context, phones);
+    if (isStop) {
+      await optOutOfWhatsApp(context, phones);
+      await setCompanyOptOut(context, phones);
+    }
     if (contact) await raiseContactTask(context, contact, message);
     return;
   }

@@ -9,7 +9,7 @@ import type { MessageQuery } from './schemas.js';
 export type MessageRow = Selectable<OutboundMessages>;
 
 export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 'phone' | 'text'> &
-  Partial<Pick<MessageRow, 'reason' | 'studentId' | 'installmentId' | 'dueDate' | 'leadId'>>;
+  Partial<Pick<MessageRow, 'reason' | 'studentId' | 'payerId' | 'installmentId' | 'dueDate' | 'leadId'>>;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -53,6 +53,7 @@ export function insertMessages({ database, unit, now }: UnitContext, messages: N
       'phone',
       'text',
       'studentId',
+      'payerId',
       'installmentId',
       'dueDate',
       'leadId',
@@ -61,7 +62,7 @@ export function insertMessages({ database, unit, now }: UnitContext, messages: N
       sql`
         select ${unit.id}::uuid, ${now}::timestamptz, * from json_to_recordset(${JSON.stringify(messages)}) as (
           kind message_kind, status message_status, reason message_failure_reason, "recipientName" text,
-          phone text, text text, "studentId" uuid, "installmentId" uuid, "dueDate" date, "leadId" uuid
+          phone text, text text, "studentId" uuid, "payerId" uuid, "installmentId" uuid, "dueDate" date, "leadId" uuid
         )`,
     )
     .onConflict((conflict) => conflict.columns(['installmentId', 'kind', 'dueDate']).doNothing())

@@ -15,6 +15,7 @@ export const failureReasonSchema = z
     'invalid_phone',
     'opted_out',
     'nothing_due',
+    'payment_reported',
     'not_configured',
     'window_closed',
     'undeliverable',

@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { matchFinanceScope } from '../../access/scope.js';
+import { matchFinanceScope, matchPayerScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import { selectVisiblePeople } from '../people/index.js';
 
@@ -14,4 +15,18 @@ export function getPortal(context: UnitContext) {
     .select(['phone as schoolPhone', jsonArrayFrom(students).as('students')])
     .where('id', '=', context.unit.id)
     .executeTakeFirstOrThrow();
+}
+
+/** Finds nothing for a student or guardian who has neither an invoice to pay nor a receipt. */
+export function findOwnPayer(context: UnitContext) {
+  return context.database
+    .selectFrom('payers')
+    .select('id')
+    .where('unitId', '=', context.unit.id)
+    .where(matchPayerScope(context, 'payers.id'))
+    .where(
+      sql<boolean>`(exists (select from invoices where payer_id = payers.id)
+        or exists (select from receipts where payer_id = payers.id))`,
+    )
+    .executeTakeFirst();
 }

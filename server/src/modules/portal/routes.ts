@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/defineRoute.js';
+import { getPortalBalance } from './balanceService.js';
 import { getPortal } from './queries.js';
-import { portalSchema, studentHomeSchema } from './schemas.js';
+import { portalBalanceSchema, portalSchema, studentHomeSchema } from './schemas.js';
 import { getStudentHome } from './service.js';
 
 export const portalRoutes = [
@@ -11,6 +12,14 @@ export const portalRoutes = [
     permission: 'portal.read',
     response: portalSchema,
     handler: (context) => getPortal(context),
+  }),
+  defineRoute({
+    operationId: 'getPortalBalance',
+    method: 'get',
+    path: '/portal/balance',
+    permission: 'portal.pay',
+    response: portalBalanceSchema,
+    handler: (context) => getPortalBalance(context),
   }),
   defineRoute({
     operationId: 'getStudentHome',

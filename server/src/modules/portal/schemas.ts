@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { noticeStatusSchema } from '../checkout/index.js';
+import { noticeStatusSchema, paymentNoticeSchema } from '../checkout/index.js';
 import { lessonSchema } from '../classes/index.js';
 import { studentScoreSchema } from '../grades/index.js';
 
@@ -13,9 +13,13 @@ export const portalSchema = z
 
 const balanceDueSchema = z
   .object({
-    /** Everything overdue, with late fees, or else everything due on the next due date. */
+    payerId: z.string(),
+    studentNames: z.array(z.string()),
+    /** For each student, everything overdue with its late fees, or else everything due on the next due date. */
     amount: z.string(),
     isOverdue: z.boolean(),
+    /** The overdue part of `amount`. */
+    overdueAmount: z.string(),
     /** The oldest installment of `amount`, which the three fields below describe. */
     installmentId: z.string(),
     installmentNumber: z.number(),
@@ -26,6 +30,18 @@ const balanceDueSchema = z
   })
   .meta({ id: 'BalanceDue' });
 export type BalanceDue = z.infer<typeof balanceDueSchema>;
+
+export const portalBalanceSchema = z
+  .object({
+    /** The caller's own payer account. Null when someone else has always paid. */
+    account: z.union([z.object({ id: z.string(), creditAmount: z.string() }), z.null()]),
+    /** One for each payer of the installments that the caller can pay, across students. */
+    balancesDue: z.array(balanceDueSchema),
+    /** The open notices, and the declined ones whose installments are still owed. */
+    notices: z.array(paymentNoticeSchema),
+  })
+  .meta({ id: 'PortalBalance' });
+export type PortalBalance = z.infer<typeof portalBalanceSchema>;
 
 export const studentHomeSchema = z
   .object({

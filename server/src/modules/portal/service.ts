@@ -1,9 +1,8 @@
 import type { UnitContext } from '../../context.js';
-import { formatAmount, sumAmounts } from '../../values/money.js';
-import { findNoticeStatus } from '../checkout/index.js';
 import { listLessons } from '../classes/index.js';
 import { findStudentDebts } from '../finance/index.js';
 import { getTranscript, listStudentScores } from '../grades/index.js';
+import { listBalancesDue } from './balanceService.js';
 import type { BalanceDue, StudentHome } from './schemas.js';
 
 const OTHER_LESSON_COUNT = 4;
@@ -12,21 +11,11 @@ const LATEST_SCORE_COUNT = 3;
 const CANDIDATE_ROW_COUNT = 20;
 
 async function findBalanceDue(context: UnitContext, studentId: string): Promise<BalanceDue | null> {
-  const debts = await findStudentDebts(context, studentId, context.today);
-  const [oldestDebt] = debts;
-  if (!oldestDebt) return null;
-  const overdueDebts = debts.filter(({ dueDate }) => dueDate < context.today);
-  const nextDebts = debts.filter(({ dueDate }) => dueDate === oldestDebt.dueDate);
-  const dueDebts = overdueDebts.length > 0 ? overdueDebts : nextDebts;
-  const amount = sumAmounts(dueDebts.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee]));
-  const installmentIds = dueDebts.map(({ installmentId }) => installmentId);
-  return {
-    ...oldestDebt,
-    amount: formatAmount(amount, context.unit.currency),
-    additionalInstallmentIds: installmentIds.slice(1),
-    isOverdue: overdueDebts.length > 0,
-    noticeStatus: await findNoticeStatus(context, installmentIds),
-  };
+  const [balanceDue] = await listBalancesDue(
+    context,
+    await findStudentDebts(context, studentId, context.today),
+  );
+  return balanceDue ?? null;
 }
 
 export async function getStudentHome(context: UnitContext, studentId: string): Promise<StudentHome> {

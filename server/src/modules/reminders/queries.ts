@@ -1,55 +1,65 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import type { MessageKind } from '../../database/schema.generated.js';
+import { selectHoldEndDate, selectReportedOn } from '../checkout/index.js';
 import { matchOverdue, selectAmountDue, selectVisibleInstallments } from '../finance/index.js';
 
-/** What a reminder states, and who pays: the guardian if there is one, else the student. */
+/** What a reminder states, and to whom: the invoice's payer, or a company's billing contact. */
 export interface Debt {
   studentId: string;
   studentName: string;
+  payerId: string;
   payerName: string;
   payerPhone: string | null;
   payerOptOut: boolean;
   amountDue: string;
   dueDate: string;
+  /** True while a reported transfer holds the reminders of every installment in the debt. */
+  isHeld: boolean;
 }
 
-const payerColumns = [
-  'people.id as studentId',
-  'people.fullName as studentName',
-  sql<string>`coalesce(guardians.full_name, people.full_name)`.as('payerName'),
-  sql<string | null>`case when guardians.id is null then people.phone else guardians.phone end`.as(
-    'payerPhone',
-  ),
-  sql<boolean>`coalesce(guardians.whatsapp_opt_out, people.whatsapp_opt_out)`.as('payerOptOut'),
-] as const;
-
-function selectOutstandingInstallments(context: UnitContext) {
+/** A transfer that awaits an answer stops the fee at the date of its report. */
+function selectInstallmentDebts(context: UnitContext) {
+  const { today } = context;
   return selectVisibleInstallments(context)
     .innerJoin('people', 'people.id', 'installments.studentId')
-    .leftJoin('guardians', 'guardians.id', 'people.guardianId')
-    .select(payerColumns)
+    .innerJoin('payerProfiles as payers', 'payers.id', 'installments.payerId')
+    .select([
+      'installments.id as installmentId',
+      'installments.dueDate',
+      'installments.studentId',
+      'installments.payerId',
+      'people.fullName as studentName',
+      sql<string>`coalesce(payers.contact_name, payers.name)`.as('payerName'),
+      'payers.phone as payerPhone',
+      'payers.whatsappOptOut as payerOptOut',
+      selectAmountDue(sql`coalesce(${selectReportedOn()}, ${today})`).as('amountDue'),
+      sql<boolean>`coalesce(${selectHoldEndDate()} > ${today}, false)`.as('isHeld'),
+    ])
     .where('installments.outstanding', '=', true);
 }
 
-function selectInstallmentDebts(context: UnitContext) {
-  return selectOutstandingInstallments(context).select([
-    'installments.id as installmentId',
-    'installments.dueDate',
-    selectAmountDue(context.today).as('amountDue'),
-  ]);
+function selectUnremindedDebts(context: UnitContext, kind: MessageKind) {
+  return selectInstallmentDebts(context).where(
+    sql<boolean>`not exists (
+      select from outbound_messages
+      where installment_id = installments.id and kind = ${kind} and due_date = installments.due_date)`,
+  );
 }
 
 /** Outstanding installments due from `from` to `to` that have no reminder of `kind` for that date yet. */
 export function findUnremindedDebts(context: UnitContext, kind: MessageKind, from: string, to: string) {
-  return selectInstallmentDebts(context)
+  return selectUnremindedDebts(context, kind)
     .where('installments.dueDate', '>=', from)
     .where('installments.dueDate', '<=', to)
-    .where(
-      sql<boolean>`not exists (
-        select from outbound_messages
-        where installment_id = installments.id and kind = ${kind} and due_date = installments.due_date)`,
-    )
+    .execute();
+}
+
+/** Installments due before `dueBefore` with no overdue reminder, whose hold ends on or after `holdEndFrom`. */
+export function findPostponedDebts(context: UnitContext, dueBefore: string, holdEndFrom: string) {
+  return selectUnremindedDebts(context, 'overdue_reminder')
+    .where('installments.dueDate', '<', dueBefore)
+    .where(selectHoldEndDate(), '>=', holdEndFrom)
     .execute();
 }
 
@@ -61,17 +71,14 @@ export function findInstallmentDebt(context: UnitContext, installmentId: string,
     .executeTakeFirst();
 }
 
-/** The total of a student's overdue installments, with the oldest due date. */
-export function findOverdueDebt(context: UnitContext, studentId: string) {
-  return selectOutstandingInstallments(context)
-    .select([
-      sql<string>`min(installments.due_date)`.as('dueDate'),
-      sql<string>`sum(${selectAmountDue(context.today)})`.as('amountDue'),
-    ])
+/** The student's overdue installments, oldest first. */
+export function findOverdueDebts(context: UnitContext, studentId: string, payerId?: string | null) {
+  const query = selectInstallmentDebts(context)
     .where('installments.studentId', '=', studentId)
     .where(matchOverdue(context.today))
-    .groupBy(['people.id', 'guardians.id'])
-    .executeTakeFirst();
+    .orderBy('installments.dueDate')
+    .orderBy('installments.id');
+  return (payerId ? query.where('installments.payerId', '=', payerId) : query).execute();
 }
 
 export async function findLastReminderTime({ database, unit }: UnitContext, studentId: string) {

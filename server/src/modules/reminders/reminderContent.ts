@@ -48,5 +48,6 @@ export function buildReminder(
     phone: debt.payerPhone,
     text: renderReminder(unit, template, debt).text,
     studentId: debt.studentId,
+    payerId: debt.payerId,
   };
 }

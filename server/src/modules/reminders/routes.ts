@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import {
   manualReminderSchema,
+  reminderPayerSchema,
   reminderPreviewSchema,
   reminderTemplatesSchema,
   templatePreviewInputSchema,
@@ -33,16 +34,18 @@ export const reminderRoutes = [
     method: 'get',
     path: '/students/{id}/reminders/preview',
     permission: 'messages.manage',
+    query: reminderPayerSchema,
     response: reminderPreviewSchema,
-    handler: (context, { params }) => previewManualReminder(context, params.id),
+    handler: (context, { params, query }) => previewManualReminder(context, params.id, query.payerId),
   }),
   defineRoute({
     operationId: 'sendReminder',
     method: 'post',
     path: '/students/{id}/reminders',
     permission: 'messages.manage',
+    body: reminderPayerSchema,
     response: manualReminderSchema,
     status: 201,
-    handler: (context, { params }) => sendManualReminder(context, params.id),
+    handler: (context, { params, body }) => sendManualReminder(context, params.id, body.payerId),
   }),
 ];

@@ -3,7 +3,7 @@ import { runInTransaction, type Context, type UnitContext } from '../../context.
 import { addCalendarDays, toInstant } from '../../values/dates.js';
 import { canSendMessages, createMessages, type NewMessage } from '../messaging/index.js';
 import { getUnitSettings } from '../units/index.js';
-import { findUnremindedDebts } from './queries.js';
+import { findPostponedDebts, findUnremindedDebts } from './queries.js';
 import { buildReminder } from './reminderContent.js';
 import { getReminderTemplates } from './templateService.js';
 
@@ -20,30 +20,31 @@ function isWithinSendingHours({ now, today, unit }: UnitContext): boolean {
 async function buildScheduledReminders(context: UnitContext): Promise<NewMessage[]> {
   const { reminderDaysBefore } = await getUnitSettings(context);
   const { due, overdue } = await getReminderTemplates(context);
-  // The offsets are days from today to the due date.
-  const rules = [
-    {
-      kind: 'due_reminder',
-      template: due.template,
-      firstOffset: Math.max(0, reminderDaysBefore - CATCH_UP_DAYS),
-      lastOffset: reminderDaysBefore,
-    },
-    { kind: 'overdue_reminder', template: overdue.template, firstOffset: -1 - CATCH_UP_DAYS, lastOffset: -1 },
+  const getDate = (dayOffset: number): string => addCalendarDays(context.today, dayOffset);
+  const firstDueDate = getDate(Math.max(0, reminderDaysBefore - CATCH_UP_DAYS));
+  const firstOverdueDate = getDate(-1 - CATCH_UP_DAYS);
+  const dueDebts = await findUnremindedDebts(
+    context,
+    'due_reminder',
+    firstDueDate,
+    getDate(reminderDaysBefore),
+  );
+  const overdueDebts = await findUnremindedDebts(context, 'overdue_reminder', firstOverdueDate, getDate(-1));
+  const postponedDebts = await findPostponedDebts(context, firstOverdueDate, getDate(-CATCH_UP_DAYS));
+  const batches = [
+    { kind: 'due_reminder', template: due.template, debts: dueDebts },
+    { kind: 'overdue_reminder', template: overdue.template, debts: [...overdueDebts, ...postponedDebts] },
   ] as const;
 
-  const reminders: NewMessage[] = [];
-  for (const { kind, template, firstOffset, lastOffset } of rules) {
-    const from = addCalendarDays(context.today, firstOffset);
-    const to = addCalendarDays(context.today, lastOffset);
-    for (const debt of await findUnremindedDebts(context, kind, from, to)) {
-      reminders.push({
+  return batches.flatMap(({ kind, template, debts }) =>
+    debts
+      .filter(({ isHeld }) => !isHeld)
+      .map((debt) => ({
         ...buildReminder(context.unit, kind, template, debt),
         installmentId: debt.installmentId,
         dueDate: debt.dueDate,
-      });
-    }
-  }
-  return reminders;
+      })),
+  );
 }
 
 /** Safe to repeat and to run concurrently: an installment gets each reminder once per due date. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema } from '../../http/schemas.js';
 import { messageTags } from '../../values/messageTemplate.js';
 import { failureReasonSchema, outboundMessageSchema } from '../messaging/index.js';
 
@@ -22,6 +22,9 @@ export const templatePreviewInputSchema = z.object({ template: createTextSchema(
 
 export const templatePreviewSchema = z.object({ text: z.string(), registrationText: z.string() });
 export type TemplatePreview = z.infer<typeof templatePreviewSchema>;
+
+/** `payerId` defaults to the payer of the student's oldest overdue installment. */
+export const reminderPayerSchema = z.object({ payerId: idSchema.optional() });
 
 export const reminderPreviewSchema = z
   .object({

@@ -7,6 +7,8 @@ const templateNameSchema = z
   .trim()
   .regex(/^[a-z0-9_]{1,512}$/);
 
+const overdueRateSchema = z.number().min(0).max(100).multipleOf(0.01).nullable();
+
 export const settingsSchema = z
   .object({
     unitId: z.string(),
@@ -19,6 +21,8 @@ export const settingsSchema = z
     autoCollect: z.boolean(),
     defaultDueDay: z.number(),
     lateFeePct: z.number().nullable(),
+    /** Charged by the day, at one thirtieth of this rate. */
+    monthlyInterestPct: z.number().nullable(),
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
   })
@@ -34,7 +38,8 @@ export const updateSettingsSchema = z
     overdueMessageTemplateName: templateNameSchema,
     autoCollect: z.boolean(),
     defaultDueDay: z.int().min(1).max(31),
-    lateFeePct: z.number().min(0).max(100).multipleOf(0.01).nullable(),
+    lateFeePct: overdueRateSchema,
+    monthlyInterestPct: overdueRateSchema,
     passingGrade: z.number().min(0).max(10).multipleOf(0.01),
     minimumAttendancePct: z.number().min(0).max(100).multipleOf(0.1),
   })

@@ -59,6 +59,16 @@ export async function deleteMessagesAndTasks(
     where id = any(${leadIds})`.execute(database);
 }
 
+/** A proof of a transfer shows names and a bank account. Its notice stays. */
+export async function deletePaymentProofs({ database }: UnitContext, personId: string) {
+  await sql`
+    delete from files where key in (
+      select proof_key from payment_notices
+      join payment_notice_installments on notice_id = payment_notices.id
+      join installments on installments.id = installment_id
+      where student_id = ${personId})`.execute(database);
+}
+
 export async function renameInActivities(
   { database, unit }: UnitContext,
   subject: DataSubject,

@@ -10,6 +10,7 @@ import {
   clearUsers,
   deleteGuardian,
   deleteMessagesAndTasks,
+  deletePaymentProofs,
   deletePendingImports,
   renameInActivities,
 } from './anonymizationQueries.js';
@@ -58,6 +59,7 @@ export async function anonymizePerson(
   if (soleGuardianId) await deleteGuardian(context, soleGuardianId, pseudonym);
   await deleteStudentDocuments(context, personId);
   await deleteMessagesAndTasks(context, subject, pseudonym);
+  await deletePaymentProofs(context, subject.personId);
   await renameInActivities(context, subject, pseudonym);
   if (fullNames.length > 0) await replaceNames(context, plan.ownMatches, fullNames, pseudonym);
   await replaceNames(context, selectedMatches, names, pseudonym);

@@ -50,8 +50,12 @@ function createSectionQueries({
     receiptCorrections: sql`
       select * from receipt_corrections
       where receipt_id in (select id from receipts where payer_id = ${personId}) order by sequence`,
-    paymentAttempts: sql`select * from payment_attempts where installment_id in ${installmentIds}`,
-    paymentNotices: sql`select * from payment_notices where installment_id in ${installmentIds}`,
+    paymentAttempts: sql`
+      select * from payment_attempts
+      where id in (select attempt_id from payment_attempt_installments where installment_id in ${installmentIds})`,
+    paymentNotices: sql`
+      select * from payment_notices
+      where id in (select notice_id from payment_notice_installments where installment_id in ${installmentIds})`,
     materials: sql`select title, format, number, status from materials where holder_student_id = ${personId}`,
     materialTransactions: sql`
       select at, type, title, note from material_transactions join materials on materials.id = material_id

@@ -1,9 +1,20 @@
+import { proofFile, reportTestPayment } from '../../factories/checkout.js';
+import { uploadTestFile } from '../../factories/documents.js';
 import { createTestInvoice } from '../../factories/finance.js';
 import type { AccessCases } from '../accessFixture.js';
 
 async function createInstallmentRequest({ admin, studentPerson }) {
   const invoice = await createTestInvoice(admin, studentPerson.id);
   return { params: { id: invoice.installments[0].id } };
+}
+
+async function createNoticeRequest(owners) {
+  const { params } = await createInstallmentRequest(owners);
+  return { params: { id: (await reportTestPayment(owners.student, [params.id])).id } };
+}
+
+async function createNoticeListRequest(owners) {
+  return { privateIds: [(await createNoticeRequest(owners)).params.id] };
 }
 
 export const accessCases: AccessCases = {
@@ -18,10 +29,17 @@ export const accessCases: AccessCases = {
   getCheckout: createInstallmentRequest,
   payInstallment: createInstallmentRequest,
   reportPayment: createInstallmentRequest,
-  declinePaymentNotice: async (owners) => {
-    const { params } = await createInstallmentRequest(owners);
-    await owners.student.post(`/installments/${params.id}/payment-notices`);
-    const { body } = await owners.admin.get('/dashboard');
-    return { params: { id: body.pendingRequests[0].id } };
+  getPortalBalance: createNoticeListRequest,
+  getPendingPayments: createNoticeListRequest,
+  listPaymentNotices: createNoticeListRequest,
+  getPaymentNotice: createNoticeRequest,
+  attachPaymentProof: async (owners) => ({ ...(await createNoticeRequest(owners)), file: proofFile }),
+  getPaymentProof: async (owners) => {
+    const request = await createNoticeRequest(owners);
+    await uploadTestFile(owners.student, `/payment-notices/${request.params.id}/proof`, proofFile);
+    return request;
   },
+  confirmPaymentNotice: async (owners) => ({ ...(await createNoticeRequest(owners)), body: {} }),
+  closePaymentNotice: createNoticeRequest,
+  declinePaymentNotice: createNoticeRequest,
 };

@@ -42,6 +42,12 @@ function selectContact(column: 'phone' | 'email') {
     ${sql.ref(`payers.${column}`)}, case when payers.kind <> 'company' then ${sql.ref(`people.${column}`)} end)`;
 }
 
+const hasOpenNotice = sql<boolean>`exists (
+  select from payment_notices where payer_id = page.payer_id and status = 'open')`;
+const hasUnconfirmedCharge = sql<boolean>`exists (
+  select from payment_attempt_installments join payment_attempts on payment_attempts.id = attempt_id
+  where installment_id = any(page.installment_ids) and status = 'unknown')`;
+
 /** One row per student and payer. */
 export function findDelinquentStudents(context: RequestContext, filter: DelinquencyQuery, today: AsOfDate) {
   // The page is cut first, so that late fees are calculated for its students only.
@@ -78,6 +84,8 @@ export function findDelinquentStudents(context: RequestContext, filter: Delinque
       'guardians.fullName as guardianName',
       'payers.name as payerName',
       'payers.kind as payerKind',
+      hasOpenNotice.as('hasOpenNotice'),
+      hasUnconfirmedCharge.as('hasUnconfirmedCharge'),
       selectContact('phone').as('contactPhone'),
       selectContact('email').as('contactEmail'),
       sql<string>`(select sum(${selectLateFee(today)}) from installments where id = any(page.installment_ids))`.as(

@@ -37,6 +37,10 @@ const delinquentStudentSchema = overdueAmountsSchema
     daysOverdue: z.number(),
     /** The overdue installments, oldest first. */
     installmentIds: z.array(z.string()),
+    /** The payer has reported a transfer that staff have not answered. */
+    hasOpenNotice: z.boolean(),
+    /** An online charge of one of installmentIds has an unknown outcome. */
+    hasUnconfirmedCharge: z.boolean(),
     guardianName: z.string().nullable(),
     /** The payer's. A guardian without one falls back to the student's. */
     contactPhone: z.string().nullable(),

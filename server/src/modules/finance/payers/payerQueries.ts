@@ -113,6 +113,14 @@ export function updateCompanyRow({ database, unit }: UnitContext, id: string, va
     .executeTakeFirst();
 }
 
+export async function setCompanyOptOut({ database, unit }: UnitContext, phones: string[]) {
+  await database
+    .updateTable('payers')
+    .set({ whatsappOptOut: true })
+    .where(sql<boolean>`unit_id = ${unit.id} and kind = 'company' and phone = any(${phones})`)
+    .execute();
+}
+
 // Receipts share the unit's lock. The payer's row lock serializes those that can reach the same invoice.
 function selectPayersForUpdate({ database, unit }: UnitContext) {
   return database

@@ -26,6 +26,7 @@ export const payerSchema = z
     contactName: z.string().nullable(),
     /** A company's purchase order. */
     orderNumber: z.string().nullable(),
+    whatsappOptOut: z.boolean(),
   })
   .meta({ id: 'Payer' });
 export type Payer = z.infer<typeof payerSchema>;
@@ -37,6 +38,7 @@ export const createCompanySchema = z.object({
   email: emailSchema.nullish(),
   phone: createOptionalTextSchema(40),
   orderNumber: createOptionalTextSchema(60),
+  whatsappOptOut: z.boolean().optional(),
 });
 export type CreateCompanyInput = z.infer<typeof createCompanySchema>;
 

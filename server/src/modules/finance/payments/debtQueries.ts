@@ -75,3 +75,13 @@ export function findAllPayerDebts(context: UnitContext, payerIds: string[], asOf
     .where(sql<boolean>`installments.outstanding`)
     .execute();
 }
+
+/** The visible outstanding installments that are of one of `studentIds` or are paid by `payerId`. */
+export function findPortalDebts(context: UnitContext, studentIds: string[], payerId: string | null) {
+  return selectVisibleDebts(context, context.today)
+    .where(
+      sql<boolean>`(installments.student_id = any(${toIdArray(studentIds)}) or installments.payer_id = ${payerId})`,
+    )
+    .where(sql<boolean>`installments.outstanding`)
+    .execute();
+}

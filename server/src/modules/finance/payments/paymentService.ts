@@ -11,7 +11,7 @@ import { findLatestNegative } from './paymentQueries.js';
 import { getPayment, toPayment } from './paymentReadService.js';
 import type { Payment, PaymentPreview, PreviewPaymentInput, RecordPaymentInput } from './paymentSchemas.js';
 
-function assertPayable({ installmentId, invoiceId, cancelled, outstanding }: DebtRow): void {
+export function assertPayable({ installmentId, invoiceId, cancelled, outstanding }: DebtRow): void {
   if (cancelled) throw new ConflictError('invoice_cancelled', `invoice ${invoiceId} is cancelled`);
   if (!outstanding) throw new ConflictError('installment_paid', `installment ${installmentId} is paid`);
 }

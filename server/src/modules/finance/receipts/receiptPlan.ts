@@ -34,7 +34,7 @@ export function resolveReceivedOn({ today }: UnitContext, receivedOn = today): s
   throw new InvalidFieldError('receivedOn', 'future_date', `receivedOn ${receivedOn} is after today`);
 }
 
-function sumAmountsDue(debts: DebtRow[]): Big {
+export function sumAmountsDue(debts: DebtRow[]): Big {
   return sumAmounts(debts.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee]));
 }
 

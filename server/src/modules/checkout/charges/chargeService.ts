@@ -1,24 +1,25 @@
 import { addMinutes } from 'date-fns';
 import { z } from 'zod';
-import { createUnitContext } from '../../access/unitContext.js';
-import { runInTransaction, type Context, type UnitContext } from '../../context.js';
-import { ConflictError } from '../../errors/httpErrors.js';
-import { createRecordOnce, type IdempotencyKey } from '../../http/idempotency.js';
-import { getTranslator } from '../../i18n/translator.js';
-import type { ChargeResult, PaymentGateway } from '../../integrations/paymentGateway.js';
-import { enqueueJob, type Job } from '../../jobs/defineJob.js';
-import { assertExpectedAmount, formatCurrency } from '../../values/money.js';
-import { recordPayment } from '../finance/index.js';
-import { raiseTask, resolveTask } from '../tasks/index.js';
+import { createUnitContext } from '../../../access/unitContext.js';
+import { runInTransaction, type Context, type UnitContext } from '../../../context.js';
+import { ConflictError } from '../../../errors/httpErrors.js';
+import { createRecordOnce, type IdempotencyKey } from '../../../http/idempotency.js';
+import { getTranslator } from '../../../i18n/translator.js';
+import type { ChargeResult, PaymentGateway } from '../../../integrations/paymentGateway.js';
+import { enqueueJob, type Job } from '../../../jobs/defineJob.js';
+import { assertExpectedAmount, formatCurrency } from '../../../values/money.js';
+import { findDebts, recordReceipt } from '../../finance/index.js';
+import { raiseTask, resolveTask } from '../../tasks/index.js';
 import {
   findUnresolvedAttempt,
   getAttempt,
   insertAttempt,
   updateAttempt,
   type AttemptRow,
-} from './queries.js';
-import type { ChargeOutcome, PaymentRequest } from './schemas.js';
-import { getInstallmentIds, priceSelection } from './selectionService.js';
+} from './attemptQueries.js';
+import type { ChargeOutcome, PaymentRequest } from '../schemas.js';
+import { priceSelection } from '../selectionService.js';
+import { reportDoublePayment } from '../doublePaymentService.js';
 
 const CHARGE_TIMEOUT_MS = 10_000;
 const ATTEMPT_CHECK_DELAY_MINUTES = 2;
@@ -31,25 +32,19 @@ export const checkAttemptJob: Job<AttemptReference> = {
   payloadSchema: attemptReferenceSchema,
 };
 
-type ChargeTaskReason = 'unknown' | 'unapplied';
-
-function getTaskKey(attempt: AttemptRow, reason: ChargeTaskReason): string {
-  return `charge_${reason}:${attempt.id}`;
+function getTaskKey(attempt: AttemptRow): string {
+  return `charge_unknown:${attempt.id}`;
 }
 
-async function raiseChargeTask(
-  context: UnitContext,
-  attempt: AttemptRow,
-  reason: ChargeTaskReason,
-): Promise<void> {
+async function raiseUnknownChargeTask(context: UnitContext, attempt: AttemptRow): Promise<void> {
   const { currency, language } = context.unit;
-  const t = getTranslator(language, 'checkout', 'chargeTasks');
+  const t = getTranslator(language, 'checkout', 'unknownChargeTask');
   const amount = formatCurrency(attempt.amount, currency, language);
   await raiseTask(context, {
-    title: t(`${reason}.title`, { studentName: attempt.studentName, amount }),
-    note: t(`${reason}.note`, { reference: attempt.externalRef ?? attempt.id }),
-    studentId: attempt.studentId,
-    deduplicationKey: getTaskKey(attempt, reason),
+    title: t('title', { payerName: attempt.payerName, amount }),
+    note: t('note', { reference: attempt.id }),
+    studentId: attempt.oldestStudentId,
+    deduplicationKey: getTaskKey(attempt),
   });
 }
 
@@ -60,20 +55,40 @@ export async function reportUnfinishedAttempt(
 ): Promise<void> {
   await runInTransaction(await createUnitContext(context, unitId), async (transaction) => {
     const attempt = await getAttempt(transaction, attemptId);
-    if (attempt.status === 'unknown') await raiseChargeTask(transaction, attempt, 'unknown');
+    if (attempt.status === 'unknown') await raiseUnknownChargeTask(transaction, attempt);
   });
+}
+
+/** The unresolved attempt of any of the installments. Throws when it also pays one that the actor may not see. */
+export async function findResumableAttempt(
+  context: UnitContext,
+  installmentIds: string[],
+): Promise<{ id: string; amount: string } | undefined> {
+  const visibleDebts = await findDebts(context, installmentIds, context.today);
+  const attempt = await findUnresolvedAttempt(
+    context,
+    visibleDebts.map(({ installmentId }) => installmentId),
+  );
+  if (!attempt || attempt.isVisible) return attempt;
+  throw new ConflictError(
+    'payment_in_progress',
+    'a selected installment is part of an unresolved charge of its payer',
+  );
 }
 
 /** Returns the attempt's id. An unresolved attempt of any selected installment is reused, and charges once. */
 async function startAttempt(
   context: UnitContext,
-  { expectedAmount, ...selection }: PaymentRequest,
+  { installmentIds, expectedAmount }: PaymentRequest,
 ): Promise<string> {
-  const unresolvedAttempt = await findUnresolvedAttempt(context, getInstallmentIds(selection));
-  const charge = unresolvedAttempt ?? (await priceSelection(context, selection));
-  assertExpectedAmount(charge.amount, expectedAmount, context.unit.currency);
-  if (unresolvedAttempt) return unresolvedAttempt.id;
-  const { id } = await insertAttempt(context, charge);
+  const unresolvedAttempt = await findResumableAttempt(context, installmentIds);
+  if (unresolvedAttempt) {
+    assertExpectedAmount(unresolvedAttempt.amount, expectedAmount, context.unit.currency);
+    return unresolvedAttempt.id;
+  }
+  const selection = await priceSelection(context, installmentIds);
+  assertExpectedAmount(selection.amount, expectedAmount, context.unit.currency);
+  const { id } = await insertAttempt(context, selection);
   const runAt = addMinutes(context.now, ATTEMPT_CHECK_DELAY_MINUTES);
   await enqueueJob(context, checkAttemptJob, { unitId: context.unit.id, attemptId: id }, { runAt });
   return id;
@@ -85,7 +100,7 @@ async function requestCharge(
   gateway: PaymentGateway,
   attempt: AttemptRow,
 ): Promise<ChargeResult | null> {
-  const { id, amount, studentId } = attempt;
+  const { id, amount, oldestStudentId: studentId } = attempt;
   try {
     const signal = AbortSignal.timeout(CHARGE_TIMEOUT_MS);
     return await gateway.charge({
@@ -106,22 +121,11 @@ async function applyApprovedCharge(
   attempt: AttemptRow,
   externalRef: string,
 ): Promise<void> {
-  const input = {
-    amount: attempt.amount,
-    method: 'online',
-    externalRef,
-    receivedOn: attempt.startedOn,
-    additionalInstallmentIds: attempt.additionalInstallmentIds,
-  } as const;
-  try {
-    const payment = await recordPayment(context, attempt.installmentId, input);
-    await updateAttempt(context, attempt.id, { status: 'paid', externalRef, paymentId: payment.id });
-  } catch (error) {
-    // recordPayment refuses before it writes, so the transaction is still usable.
-    if (!(error instanceof ConflictError)) throw error;
-    await updateAttempt(context, attempt.id, { status: 'unapplied', externalRef });
-    await raiseChargeTask(context, { ...attempt, externalRef }, 'unapplied');
-  }
+  const { payerId, amount, installmentIds, startedOn: receivedOn } = attempt;
+  const input = { payerId, amount, installmentIds, receivedOn, externalRef };
+  const receipt = await recordReceipt(context, { ...input, method: 'online' });
+  await updateAttempt(context, attempt.id, { status: 'paid', externalRef, receiptId: receipt.id });
+  await reportDoublePayment(context, receipt, attempt.oldestStudentId);
 }
 
 async function finishAttempt(
@@ -134,17 +138,19 @@ async function finishAttempt(
   if (currentAttempt.status !== 'unknown') return currentAttempt;
 
   if (!result) {
-    await raiseChargeTask(context, currentAttempt, 'unknown');
+    await raiseUnknownChargeTask(context, currentAttempt);
     return currentAttempt;
   }
-  await resolveTask(context, getTaskKey(attempt, 'unknown'));
+  await resolveTask(context, getTaskKey(attempt));
   if (result.status === 'refused') await updateAttempt(context, attempt.id, { status: 'refused' });
   else await applyApprovedCharge(context, currentAttempt, result.externalRef);
   return getAttempt(context, attempt.id);
 }
 
-function toChargeOutcome({ status, amount, paymentId }: AttemptRow): ChargeOutcome {
-  return { outcome: status, amount, paymentId };
+function toChargeOutcome(attempt: AttemptRow): ChargeOutcome {
+  // `unapplied` marks an approved charge of release 0.1.0 that staff were asked to settle by hand.
+  const outcome = attempt.status === 'unapplied' ? 'paid' : attempt.status;
+  return { ...attempt, outcome, receiptId: attempt.isOwnReceipt ? attempt.receiptId : null };
 }
 
 /** Charges the amount due. The attempt is committed before the gateway is called. */

@@ -1,14 +1,9 @@
-import { z } from 'zod';
-import { toE164 } from '../../values/phone.js';
-
 interface PixCharge {
   key: string;
   recipientName: string;
   city: string;
   amount?: string;
 }
-
-const MAX_KEY_LENGTH = 77;
 
 function encodeField(id: string, value: string): string {
   return `${id}${String(value.length).padStart(2, '0')}${value}`;
@@ -49,25 +44,4 @@ export function encodePixCode({ key, recipientName, city, amount }: PixCharge): 
     '6304',
   ].join('');
   return payload + computeChecksum(payload);
-}
-
-/** Verifies the two modulo 11 check digits of a CPF (weights up to 11) or a CNPJ (weights up to 9). */
-function hasValidCheckDigits(taxId: string, maxWeight: number): boolean {
-  return [2, 1].every((offset) => {
-    const values = [...taxId.slice(0, -offset)].reverse().map((character) => character.charCodeAt(0) - 48);
-    const sum = values.reduce((total, value, index) => total + value * (2 + (index % (maxWeight - 1))), 0);
-    return String(((sum * 10) % 11) % 10) === taxId.at(-offset);
-  });
-}
-
-/** A Pix key as banks store it, from the form that people type. Returns null for anything else. */
-export function normalizePixKey(typedKey: string): string | null {
-  const key = typedKey.trim().toLowerCase();
-  if (z.union([z.email().max(MAX_KEY_LENGTH), z.guid()]).safeParse(key).success) return key;
-  // Parentheses or a plus sign mark a phone. They remain in taxId and fail both patterns.
-  const taxId = key.replace(/[./\s-]/g, '').toUpperCase();
-  if (/^\d{11}$/.test(taxId) && hasValidCheckDigits(taxId, 11)) return taxId;
-  if (/^[A-Z\d]{12}\d{2}$/.test(taxId) && hasValidCheckDigits(taxId, 9)) return taxId;
-  const phone = key.includes('.') ? null : toE164(key, 'BR');
-  return phone && /^\+55\d{2}9\d{8}$/.test(phone) ? phone : null;
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { Notice } from '@/common/components/content/Notice';
+import { Column } from '@/common/components/layout/Layout';
+import { DetailRow } from '@/common/components/lists/DetailRow';
+import { getFirstName, joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { createStyles, radii, spacing } from '@/common/theme';
+import { isPositiveAmount } from '../../invoiceLabels';
+
+const totalFields = ['creditAmount', 'waivedLateFee', 'remainingAmount'] as const;
+
+/** Where the money of a transfer goes when it is confirmed. */
+export function TransferEffect({ preview }: { preview: Schemas['ReceiptPreview'] }): ReactElement {
+  const { t } = useTranslation(['checkout', 'errors']);
+  const styles = useStyles();
+  const { formatMoney, formatDate } = useFormatter();
+  return (
+    <>
+      <Column gap="sm" style={styles.panel}>
+        {preview.installments
+          .filter(({ appliedAmount }) => isPositiveAmount(appliedAmount))
+          .map(({ id, studentName, dueDate, appliedAmount }) => (
+            <DetailRow
+              key={id}
+              label={joinDetails(
+                getFirstName(studentName),
+                t('lines.dueOn', { date: formatDate(dueDate, 'short') }),
+              )}
+              value={formatMoney(appliedAmount)}
+            />
+          ))}
+        {totalFields
+          .filter((field) => isPositiveAmount(preview[field]))
+          .map((field) => (
+            <DetailRow
+              key={field}
+              label={t(`review.${field}`)}
+              value={formatMoney(preview[field])}
+              valueColor="warning"
+            />
+          ))}
+      </Column>
+      {preview.requiresAdmin && <Notice tone="warning" message={t('errors:admin_required')} />}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: { padding: spacing.lg, borderRadius: radii.control, backgroundColor: colors.page },
+}));
