@@ -10,6 +10,7 @@ export const updatePathByCreatePath: Partial<Record<keyof paths, ApiPath<'patch'
   '/classes/{id}/assessments': '/assessments/{id}',
   '/expenses': '/expenses/{id}',
   '/leads': '/leads/{id}',
+  '/payers': '/payers/{id}',
   '/people': '/people/{id}',
   '/tasks': '/tasks/{id}',
   '/units': '/units/{id}',

@@ -40,7 +40,7 @@ const leads = ['/leads', '/messages'] as const;
 const pathPrefixesByEntity = {
   // Imports and settings can change any record of the unit.
   unit: ['/'],
-  user: ['/users', '/guardians', '/students/{id}/overview', '/tasks/assignees', '/payments/totals'],
+  user: ['/users', '/guardians', '/students/{id}/overview', '/tasks/assignees', '/till-entries', '/receipts'],
   person: [...people, ...finance, ...schedule, ...documents, ...inventory, ...leads, '/tasks', '/units'],
   guardian: [...people, ...finance],
   class: [...schedule, '/people'],

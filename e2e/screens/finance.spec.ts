@@ -17,11 +17,10 @@ async function openPaymentSheet(page: Page) {
   await findField(page, 'Amount received').waitFor();
 }
 
-const openPaymentDetail = (page: Page) => findButton(page, /Receipt \d/).click();
-
 defineScreens([
   { name: 'finance-invoices', path: '/finance', hasEmptyState: true },
   { name: 'finance-payments', path: '/finance?tab=payments', hasEmptyState: true },
+  { name: 'finance-secretary', role: 'secretary', path: '/finance' },
   { name: 'finance-expenses', path: '/finance?tab=expenses', hasEmptyState: true },
   { name: 'finance-delinquency', path: '/delinquency', hasEmptyState: true },
   { name: 'finance-delinquency-network', role: 'franchisor', path: '/delinquency' },
@@ -36,7 +35,7 @@ defineScreens([
     path: '/delinquency',
     prepare: async (page) => {
       await openPaymentSheet(page);
-      await findButton(page, 'Choose installments').click();
+      await findButton(page, /^Show \d+ more/).click();
       await page.getByRole('dialog').getByRole('checkbox').nth(1).click();
       await findField(page, 'Amount received').fill('500');
     },
@@ -46,14 +45,16 @@ defineScreens([
     path: '/delinquency',
     prepare: async (page) => {
       // The answer is simulated, so that the demo installment stays unpaid.
-      const payment = {
-        id: 'payment-1',
-        studentName: 'Bruno Carvalho',
+      const receipt = {
+        id: 'receipt-1',
+        payerName: 'Paula Carvalho',
+        amount: '340.00',
+        creditAmount: '3.40',
         currency: 'BRL',
         method: 'cash',
-        receiptNumber: 1042,
+        number: 1042,
       };
-      await page.route(`${API_URL}/installments/*/payments`, (route) => route.fulfill({ json: payment }));
+      await page.route(`${API_URL}/receipts`, (route) => route.fulfill({ json: receipt }));
       await openPaymentSheet(page);
       await findButton(page, /^Record R/).click();
     },
@@ -62,7 +63,7 @@ defineScreens([
     name: 'finance-payment-unconfirmed',
     path: '/delinquency',
     prepare: async (page) => {
-      await page.route(`${API_URL}/installments/*/payments`, (route) => route.abort());
+      await page.route(`${API_URL}/receipts`, (route) => route.abort());
       await openPaymentSheet(page);
       await findButton(page, /^Record R/).click();
       await page.getByText('Not confirmed yet').waitFor();
@@ -87,13 +88,13 @@ defineScreens([
       await findButton(page, 'Change due date').click();
     },
   },
-  { name: 'finance-payment-detail', path: getInvoicePath, prepare: openPaymentDetail },
   {
-    name: 'finance-reversal',
+    name: 'finance-adjustment',
     path: getInvoicePath,
     prepare: async (page) => {
-      await openPaymentDetail(page);
-      await findButton(page, 'Reverse payment').click();
+      await findButton(page, /days overdue/).click();
+      await findButton(page, /^Lower the amount/).click();
+      await findField(page, 'Amount to take off').fill('50');
     },
   },
   { name: 'finance-renegotiation', path: async (account) => `${await getInvoicePath(account)}/renegotiate` },

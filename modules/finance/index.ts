@@ -1,6 +1,8 @@
 export { InvoiceCard } from './components/invoices/InvoiceCard';
 export { InvoiceStatusBadge } from './components/invoices/InvoiceStatusBadge';
 export { ReportedTransferSheet } from './components/notices/ReportedTransferSheet';
+export { PayerAvatar } from './components/payers/PayerAvatar';
+export { PayerField, type PayerReference } from './components/payers/PayerField';
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
 export { StudentFinanceTab } from './components/StudentFinanceTab';

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { Schemas } from '@/common/api/types';
 import type { IconName } from '@/common/components/content/Icon';
-import { joinDetails } from '@/common/format/text';
+import { joinDetails, NO_BREAK_SPACE } from '@/common/format/text';
 
 /** What a selection of one student's installments owes, for staff or for the payer. */
 export type Debt = Schemas['PaymentPreview'] | Schemas['Checkout'];
@@ -28,6 +28,25 @@ export function getInvoiceTitle({ kind, items }: Schemas['Invoice']): string {
   return joinDetails(kind !== 'other' && t(`finance:kind.${kind}`), descriptions);
 }
 
+/** A renegotiated invoice is stored as cancelled, with a link to its replacement. */
+export function getDisplayStatus({
+  status,
+  renegotiatedToInvoiceId,
+}: Pick<Schemas['Invoice'], 'status' | 'renegotiatedToInvoiceId'>):
+  Schemas['InvoiceStatus'] | 'renegotiated' {
+  return renegotiatedToInvoiceId ? 'renegotiated' : status;
+}
+
+/** "English A2, 2 of 4", or the description alone for an invoice's only installment. */
+export function getInstallmentLabel({
+  description,
+  number,
+  installmentCount: total,
+}: Pick<Schemas['PayerInstallment'], 'description' | 'number' | 'installmentCount'>): string {
+  const position = t('finance:installment.position', { number, total }).replaceAll(' ', NO_BREAK_SPACE);
+  return total > 1 ? `${description}, ${position}` : description;
+}
+
 /** "English A2, 2 of 4" for one selected installment, else "3 installments". */
 export function getSelectionLabel({ installments }: Debt): string {
   const selectedInstallments = installments.filter(({ isSelected }) => isSelected);
@@ -35,8 +54,7 @@ export function getSelectionLabel({ installments }: Debt): string {
   if (!installment || selectedInstallments.length > 1) {
     return t('finance:installment.count', { count: selectedInstallments.length });
   }
-  const { description, number, installmentCount: total } = installment;
-  return total > 1 ? `${description}, ${t('finance:installment.position', { number, total })}` : description;
+  return getInstallmentLabel(installment);
 }
 
 /** The outstanding installment that falls due first. */

@@ -16,6 +16,7 @@ import { adjustmentRoutes } from './modules/finance/adjustments/adjustmentRoutes
 import { delinquencyRoutes } from './modules/finance/delinquency/delinquencyRoutes.js';
 import { expenseRoutes } from './modules/finance/expenses/expenseRoutes.js';
 import { invoiceRoutes } from './modules/finance/invoices/invoiceRoutes.js';
+import { financePdfRoutes } from './modules/finance/pdf/pdfRoutes.js';
 import { payerRoutes } from './modules/finance/payers/payerRoutes.js';
 import { paymentRoutes } from './modules/finance/payments/paymentRoutes.js';
 import { receiptRoutes } from './modules/finance/receipts/receiptRoutes.js';
@@ -63,6 +64,7 @@ export const routes: Route[] = [
   ...invoiceRoutes,
   ...paymentRoutes,
   ...payerRoutes,
+  ...financePdfRoutes,
   ...receiptRoutes,
   ...adjustmentRoutes,
   ...tillRoutes,

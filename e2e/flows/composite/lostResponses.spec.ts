@@ -13,7 +13,7 @@ import { createBilledStudent } from '../../support/createBilledStudent';
 async function recordPartialPayment(page: Page, lostResponseCount: number) {
   const { admin, invoicePath } = await createBilledStudent();
   await openApp(page, admin, invoicePath);
-  await dropResponses(page, '/installments/*/payments', lostResponseCount);
+  await dropResponses(page, '/receipts', lostResponseCount);
   await findButton(page, 'Record payment').click();
   await findField(page, 'Amount received').fill('60');
   await findButton(page, /^Record R\$\s60/).click();

@@ -126,6 +126,7 @@ export const dashboard = {
     promptMessage: 'Search people, classes, invoices and leads.',
     sections: {
       person: 'People',
+      payer: 'Payers',
       class: 'Classes',
       invoice: 'Invoices',
       lead: 'Leads',

@@ -127,6 +127,7 @@ export const dashboard: typeof english = {
     promptMessage: 'Busca personas, grupos, facturas y leads.',
     sections: {
       person: 'Personas',
+      payer: 'Pagadores',
       class: 'Grupos',
       invoice: 'Facturas',
       lead: 'Leads',

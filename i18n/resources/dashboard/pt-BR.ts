@@ -127,6 +127,7 @@ export const dashboard: typeof english = {
     promptMessage: 'Busque pessoas, turmas, faturas e leads.',
     sections: {
       person: 'Pessoas',
+      payer: 'Pagadores',
       class: 'Turmas',
       invoice: 'Faturas',
       lead: 'Leads',

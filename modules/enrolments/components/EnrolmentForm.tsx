@@ -15,6 +15,7 @@ import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireDate, requireNumber, requireSelection } from '@/common/forms/validation';
 import { ClassField } from '@/modules/classes';
+import { PayerField, type PayerReference } from '@/modules/finance';
 import { MaterialsField, type IssuableMaterial } from '@/modules/inventory';
 import { PersonField, type PersonReference } from '@/modules/people';
 import { TuitionPreview } from './TuitionPreview';
@@ -27,6 +28,7 @@ const termsSchema = z.object({
 const enrolmentFormSchema = termsSchema.extend({
   student: requireSelection<PersonReference>(),
   schoolClass: requireSelection<Schemas['ClassSummary']>(),
+  payer: z.custom<PayerReference | null>(),
   materials: z.custom<IssuableMaterial[]>(),
 });
 
@@ -36,7 +38,7 @@ interface EnrolmentFormProps {
 }
 
 export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
-  const { t } = useTranslation(['enrolments', 'classes']);
+  const { t } = useTranslation(['enrolments', 'classes', 'finance']);
   const { getToday, formatDate, formatSlots } = useFormatter();
   const createEnrolment = useApiMutation('post', '/enrolments');
   const form = useAppForm({
@@ -46,15 +48,17 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
       schoolClass: presets.schoolClass ?? null,
       startDate: getToday(),
       discountPct: '',
+      payer: null,
       materials: [],
     },
-    async onSubmit({ student, schoolClass, materials, ...terms }): Promise<void> {
+    async onSubmit({ student, schoolClass, payer, materials, ...terms }): Promise<void> {
       const materialIds = materials.map((material) => material.id);
       const enrolment = await createEnrolment.mutateAsync({
         body: {
           ...terms,
           studentId: student.id,
           classId: schoolClass.id,
+          payerId: payer?.id,
           materialIds,
           expectedAmount,
           expectedMaterialAmounts: materials.map(({ issueCharge }) => issueCharge ?? '0'),
@@ -114,6 +118,9 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         kind="decimal"
         placeholder="0"
       />
+      {student && (
+        <PayerField control={control} name="payer" label={t('finance:payer.label')} studentId={student.id} />
+      )}
       <MaterialsField
         control={control}
         name="materials"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
 import { Screen, type ScreenProps } from '@/common/components/layout/Screen';
+import { usePermissions } from '@/common/session/usePermissions';
 
 const financeTabs = ['invoices', 'payments', 'expenses'] as const;
 
@@ -14,6 +15,8 @@ interface FinanceFrameProps extends Pick<ScreenProps, 'actions' | 'toolbar' | 'c
 /** The header and tabs that the three views of the finance screen share. */
 export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFrameProps): ReactElement {
   const { t } = useTranslation('finance');
+  const { hasPermission } = usePermissions();
+  const tabs = financeTabs.filter((value) => value !== 'expenses' || hasPermission('expenses.manage'));
   return (
     <Screen
       title={t('title')}
@@ -22,16 +25,23 @@ export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFramePr
         <>
           {actions}
           <IconButton
-            icon="settings-outline"
-            label={t('autoCollection.title')}
-            onPress={() => router.push('/settings/auto-collection')}
+            icon="wallet-outline"
+            label={t('payer.listTitle')}
+            onPress={() => router.push('/payers')}
           />
+          {hasPermission('settings.manage') && (
+            <IconButton
+              icon="settings-outline"
+              label={t('autoCollection.title')}
+              onPress={() => router.push('/settings/auto-collection')}
+            />
+          )}
         </>
       }
       toolbar={
         <>
           <SegmentedControl
-            options={financeTabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+            options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
             value={tab}
             onChange={(selectedTab) => router.setParams({ tab: selectedTab })}
           />

@@ -9,6 +9,7 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { isInvoiceOutstanding } from '../invoiceLabels';
 import { StaffInvoiceCard } from './invoices/StaffInvoiceCard';
+import { StudentPayerCard } from './payers/StudentPayerCard';
 
 export function StudentFinanceTab({ student }: { student: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation('finance');
@@ -23,29 +24,32 @@ export function StudentFinanceTab({ student }: { student: Schemas['Person'] }): 
   };
 
   return (
-    <QueryView query={invoices.query} skeleton={[4]}>
-      {() =>
-        invoices.items.length === 0 ? (
-          <EmptyState
-            icon="receipt"
-            title={t('invoices.emptyTitle')}
-            message={t('invoices.emptyMessage')}
-            action={createAction}
-          />
-        ) : (
-          <>
-            {outstandingFirst.map((invoice) => (
-              <StaffInvoiceCard
-                key={invoice.id}
-                invoice={invoice}
-                onPress={() => router.push(`/invoices/${invoice.id}`)}
-              />
-            ))}
-            <LoadMoreButton list={invoices} />
-            <Button icon="add" variant="tonal" {...createAction} />
-          </>
-        )
-      }
-    </QueryView>
+    <>
+      <StudentPayerCard student={student} />
+      <QueryView query={invoices.query} skeleton={[4]}>
+        {() =>
+          invoices.items.length === 0 ? (
+            <EmptyState
+              icon="receipt"
+              title={t('invoices.emptyTitle')}
+              message={t('invoices.emptyMessage')}
+              action={createAction}
+            />
+          ) : (
+            <>
+              {outstandingFirst.map((invoice) => (
+                <StaffInvoiceCard
+                  key={invoice.id}
+                  invoice={invoice}
+                  onPress={() => router.push(`/invoices/${invoice.id}`)}
+                />
+              ))}
+              <LoadMoreButton list={invoices} />
+              <Button icon="add" variant="tonal" {...createAction} />
+            </>
+          )
+        }
+      </QueryView>
+    </>
   );
 }

@@ -8,6 +8,8 @@ import { Screen } from '@/common/components/layout/Screen';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
+import { openInUnit } from '@/common/hooks/useOpenRecord';
+import { useSession } from '@/common/session/useSession';
 import { SendReminderSheet } from '@/modules/reminders';
 import { DelinquentStudentMenu } from '../components/delinquency/DelinquentStudentMenu';
 import { DelinquentStudentRow } from '../components/delinquency/DelinquentStudentRow';
@@ -42,18 +44,25 @@ export function DelinquencyScreen(): ReactElement {
   const [payingStudent, setPayingStudent] = useState<Schemas['DelinquentStudent']>();
   const [menuStudent, setMenuStudent] = useState<Schemas['DelinquentStudent']>();
   const [studentToRemind, setStudentToRemind] = useState<Schemas['DelinquentStudent']>();
+  const { audience } = useSession();
+
+  /** Money is received in a unit, so the network view enters that unit at the payer's account. */
+  function takePayment(student: Schemas['DelinquentStudent']): void {
+    if (audience === 'network') void openInUnit(student.unitId, `/payers/${student.payerId}`);
+    else setPayingStudent(student);
+  }
 
   return (
     <Screen isReadOnlyOffline title={t('delinquency.title')}>
       <PagedList
         list={students}
-        getKey={(student) => student.studentId}
+        getKey={(student) => `${student.studentId}:${student.payerId}`}
         headerSkeleton={['twoTiles']}
         header={<DelinquencyTotals totals={students.firstPage?.totals ?? []} />}
         renderRow={(student) => (
           <DelinquentStudentRow
             student={student}
-            onPress={() => setPayingStudent(student)}
+            onPress={() => takePayment(student)}
             onMenuPress={() => setMenuStudent(student)}
           />
         )}
@@ -68,7 +77,7 @@ export function DelinquencyScreen(): ReactElement {
       {menuStudent && (
         <DelinquentStudentMenu
           student={menuStudent}
-          onRecordPayment={() => setPayingStudent(menuStudent)}
+          onRecordPayment={() => takePayment(menuStudent)}
           onSendReminder={() => setStudentToRemind(menuStudent)}
           onClose={() => setMenuStudent(undefined)}
         />
@@ -78,6 +87,7 @@ export function DelinquencyScreen(): ReactElement {
       )}
       {payingStudent && (
         <PaymentSheet
+          payerId={payingStudent.payerId}
           installmentIds={payingStudent.installmentIds}
           onClose={() => setPayingStudent(undefined)}
         />

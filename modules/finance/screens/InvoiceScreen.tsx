@@ -1,21 +1,21 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
-import { Avatar } from '@/common/components/content/Avatar';
-import { RowGroup } from '@/common/components/layout/Card';
+import { IconButton } from '@/common/components/controls/IconButton';
 import { ScrollScreen } from '@/common/components/layout/Screen';
-import { ListRow } from '@/common/components/lists/ListRow';
 import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { usePermissions } from '@/common/session/usePermissions';
 import { InvoiceCard } from '../components/invoices/InvoiceCard';
+import { InvoiceAdjustmentsSection, InvoicePaymentsSection } from '../components/invoices/InvoiceHistory';
 import { InvoiceMenu } from '../components/invoices/InvoiceMenu';
 import {
   InvoiceItemsSection,
-  InvoicePaymentsSection,
+  InvoiceParties,
   RenegotiationLinks,
 } from '../components/invoices/InvoiceSections';
 import { StaffInvoiceCard } from '../components/invoices/StaffInvoiceCard';
@@ -26,7 +26,7 @@ import { findNextInstallment, isPositiveAmount } from '../invoiceLabels';
 import { deskPaymentMethods } from '../validation/paymentForm';
 
 /** The route's comma-separated `installmentIds`, with an optional `method` and `receivedOn`, opens the payment sheet. */
-function useRequestedPayment(): PaymentTarget | undefined {
+function useRequestedPayment(): Omit<PaymentTarget, 'payerId'> | undefined {
   const { installmentIds, method, receivedOn } = useLocalSearchParams<{
     installmentIds?: string;
     method?: string;
@@ -64,34 +64,43 @@ function AmountDueCard({ invoice }: { invoice: Schemas['Invoice'] }): ReactEleme
 
 export function InvoiceScreen(): ReactElement {
   const { t } = useTranslation('finance');
-  const { formatDate } = useFormatter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const requestedPayment = useRequestedPayment();
-  const isStaff = useSession().audience === 'staff';
+  const isStaff = usePermissions().hasPermission('invoices.manage');
+  const { shareDownload, isSharing } = useShareDownload();
   const invoiceQuery = useApiQuery('/invoices/{id}', { path: { id } });
   const { data } = invoiceQuery;
+  const title = data ? t('invoice.title', { number: data.number }) : t('invoice.label');
 
   return (
     <ScrollScreen
       isReadOnlyOffline
-      title={data ? t('invoice.title', { number: data.number }) : t('invoice.label')}
-      actions={isStaff && data && data.status !== 'cancelled' && <InvoiceMenu invoice={data} />}
+      title={title}
+      actions={
+        data && (
+          <>
+            <IconButton
+              icon="share-outline"
+              label={t('invoice.share')}
+              disabled={isSharing}
+              onPress={() => shareDownload('/invoices/{id}/pdf', { path: { id } }, `${title}.pdf`)}
+            />
+            {data.allowedActions.length > 0 && <InvoiceMenu invoice={data} />}
+          </>
+        )
+      }
     >
       <QueryView query={invoiceQuery} skeleton={['card', 1, 4]}>
         {(invoice) => (
           <>
             <RenegotiationLinks invoice={invoice} />
             <AmountDueCard invoice={invoice} />
-            <RowGroup>
-              <ListRow
-                title={invoice.studentName}
-                subtitle={t('invoice.issuedOn', { date: formatDate(invoice.issuedOn, 'short') })}
-                leading={<Avatar name={invoice.studentName} />}
-                onPress={isStaff ? () => router.push(`/people/${invoice.studentId}?tab=finance`) : undefined}
-              />
-            </RowGroup>
+            <InvoiceParties invoice={invoice} />
             {isStaff ? (
-              <StaffInvoiceCard invoice={invoice} initialPaymentTarget={requestedPayment} />
+              <StaffInvoiceCard
+                invoice={invoice}
+                initialPaymentTarget={requestedPayment && { ...requestedPayment, payerId: invoice.payerId }}
+              />
             ) : (
               <InvoiceCard
                 invoice={invoice}
@@ -101,6 +110,7 @@ export function InvoiceScreen(): ReactElement {
               />
             )}
             <InvoicePaymentsSection invoice={invoice} />
+            <InvoiceAdjustmentsSection invoice={invoice} />
             <InvoiceItemsSection invoice={invoice} />
           </>
         )}

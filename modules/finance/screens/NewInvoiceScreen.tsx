@@ -16,7 +16,8 @@ import { PersonField, type PersonReference } from '@/modules/people';
 import { EnrolmentSuggestions } from '../components/invoices/EnrolmentSuggestions';
 import { InvoiceItemFields } from '../components/invoices/InvoiceItemFields';
 import { InvoicePlanPreview } from '../components/invoices/InvoicePlanPreview';
-import { InvoiceTermsFields } from '../components/invoices/InvoiceTermsFields';
+import { DiscountField, InstallmentPlanFields } from '../components/invoices/InvoiceTermsFields';
+import { PayerField } from '../components/payers/PayerField';
 import {
   blankInvoiceItem,
   defaultInvoiceTerms,
@@ -36,21 +37,22 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
   const { formatMoney } = useFormatter();
   const params = useLocalSearchParams<{ studentId?: string; enrolmentId?: string }>();
   // The link applies only while the form's student is the enrolment's.
-  const [link, setLink] = useState(params);
+  const [link, setLink] = useState({ ...params, payerName: initialEnrolment?.payerName });
   const createInvoice = useApiMutation('post', '/invoices');
   const form = useAppForm({
     schema: invoiceFormSchema,
     defaultValues: {
       ...defaultInvoiceTerms,
       student: initialStudent,
+      payer: null,
       kind: 'tuition',
       items: [blankInvoiceItem],
       ...(initialEnrolment && toTuitionValues(initialEnrolment)),
     },
-    async onSubmit({ student, ...input }) {
+    async onSubmit({ student, payer, ...input }) {
       const enrolmentId = student.id === link.studentId ? link.enrolmentId : undefined;
       const invoice = await createInvoice.mutateAsync({
-        body: { ...input, studentId: student.id, enrolmentId },
+        body: { ...input, studentId: student.id, payerId: payer?.id, enrolmentId },
       });
       showToast(t('invoice.created', { number: invoice.number }));
       router.replace(`/invoices/${invoice.id}`);
@@ -58,12 +60,13 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
   });
   const { control } = form;
   const studentId = useWatch({ control, name: 'student' })?.id;
+  const enrolmentPayerName = studentId === link.studentId ? link.payerName : null;
   const body = invoicePreviewSchema.safeParse(useWatch({ control })).data;
   const preview = useApiPreview('/invoices/preview', body ? { body } : null);
   const total = preview.isCurrent ? preview.query.data?.total : undefined;
 
   function selectEnrolment(enrolment: Schemas['UninvoicedEnrolment'] | undefined): void {
-    setLink({ studentId, enrolmentId: enrolment?.id });
+    setLink({ studentId, enrolmentId: enrolment?.id, payerName: enrolment?.payerName });
     if (enrolment)
       form.reset({ ...form.getValues(), ...toTuitionValues(enrolment) }, { keepDefaultValues: true });
   }
@@ -78,11 +81,20 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
       <FormProvider {...form}>
         <PersonField control={control} name="student" kind="student" label={t('student')} />
         {studentId ? (
-          <EnrolmentSuggestions
-            studentId={studentId}
-            selectedId={link.enrolmentId}
-            onSelect={selectEnrolment}
-          />
+          <>
+            <EnrolmentSuggestions
+              studentId={studentId}
+              selectedId={link.enrolmentId}
+              onSelect={selectEnrolment}
+            />
+            <PayerField
+              control={control}
+              name="payer"
+              label={t('payer.label')}
+              studentId={studentId}
+              placeholder={enrolmentPayerName ?? undefined}
+            />
+          </>
         ) : null}
         <ChoiceField
           control={control}
@@ -91,7 +103,8 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
           options={invoiceKinds.map((value) => ({ value, label: t(`kind.${value}`) }))}
         />
         <InvoiceItemFields />
-        <InvoiceTermsFields />
+        <DiscountField />
+        <InstallmentPlanFields />
         <InvoicePlanPreview preview={preview} hasInput={body !== undefined} />
       </FormProvider>
     </FormScreen>

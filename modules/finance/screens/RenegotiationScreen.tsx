@@ -1,4 +1,4 @@
-import { useLocalSearchParams, router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,14 +13,16 @@ import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
+import { usePermissions } from '@/common/session/usePermissions';
 import { InvoicePlanPreview } from '../components/invoices/InvoicePlanPreview';
-import { InvoiceTermsFields } from '../components/invoices/InvoiceTermsFields';
+import { DiscountField, InstallmentPlanFields } from '../components/invoices/InvoiceTermsFields';
 import { isPositiveAmount } from '../invoiceLabels';
 import { defaultInvoiceTerms, renegotiationFormSchema } from '../validation/invoiceForm';
 
 function RenegotiationForm({ invoice }: { invoice: Schemas['Invoice'] }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
+  const canReduceDebt = usePermissions().hasPermission('debts.reduce');
   const path = { id: invoice.id };
   const outstandingCount = invoice.installments.filter((installment) => installment.outstanding).length;
   const renegotiateInvoice = useApiMutation('post', '/invoices/{id}/renegotiate');
@@ -59,7 +61,7 @@ function RenegotiationForm({ invoice }: { invoice: Schemas['Invoice'] }): ReactE
           amount: formatMoney(invoice.amountDue),
         })}
       />
-      {isPositiveAmount(invoice.lateFee) && (
+      {canReduceDebt && isPositiveAmount(invoice.lateFee) && (
         <SwitchField
           control={form.control}
           name="waiveLateFees"
@@ -68,7 +70,8 @@ function RenegotiationForm({ invoice }: { invoice: Schemas['Invoice'] }): ReactE
         />
       )}
       <FormProvider {...form}>
-        <InvoiceTermsFields />
+        {canReduceDebt && <DiscountField />}
+        <InstallmentPlanFields />
       </FormProvider>
       <InvoicePlanPreview preview={preview} hasInput={terms !== undefined} />
     </FormScreen>

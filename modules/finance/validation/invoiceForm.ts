@@ -10,6 +10,7 @@ import {
   requireText,
 } from '@/common/forms/validation';
 import type { PersonReference } from '@/modules/people';
+import type { PayerReference } from '../components/payers/PayerField';
 
 export const MAX_ITEM_COUNT = 50;
 export const invoiceKinds = ['tuition', 'material', 'other'] as const;
@@ -46,6 +47,7 @@ export const invoicePreviewSchema = invoiceTermsSchema.extend({ items: z.array(i
 
 export const invoiceFormSchema = invoiceTermsSchema.extend({
   student: requireSelection<PersonReference>(),
+  payer: z.custom<PayerReference | null>(),
   kind: z.enum(invoiceKinds),
   items: z.array(itemPriceSchema.extend({ description: requireText(200) })),
 });
@@ -54,7 +56,7 @@ export type InvoiceFormValues = z.input<typeof invoiceFormSchema>;
 /** The fields that an enrolment fills in. */
 export function toTuitionValues(
   enrolment: Schemas['UninvoicedEnrolment'],
-): Omit<InvoiceFormValues, 'student' | 'firstDueDate'> {
+): Omit<InvoiceFormValues, 'student' | 'payer' | 'firstDueDate'> {
   const { formatDecimalInput } = getFormatter();
   return {
     kind: 'tuition',

@@ -52,3 +52,6 @@ export const errorSchema = z
     details: z.record(z.string(), z.unknown()),
   })
   .meta({ id: 'ErrorResponse' });
+
+/** YYYY-MM */
+export const monthSchema = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);

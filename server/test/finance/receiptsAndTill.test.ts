@@ -20,7 +20,7 @@ describe('getReceipt', () => {
     const additionalInstallmentIds = [invoice.installments[1].id];
     const { id } = await recordTestPayment(admin, installmentId, '202', { additionalInstallmentIds });
     expect(await readReceipt(admin, id)).toMatch(
-      /Receipt 1.*Łukasz Nguyễn.*1\/2 09\/03\/2027 R\$2\.00 R\$102\.00.*2\/2 .*R\$100\.00 Total received R\$202\.00/,
+      /Receipt 1.*Łukasz Nguyễn.*1\/2 1 09\/03\/2027 R\$2\.00 R\$102\.00.*2\/2 .*R\$100\.00 Total received R\$202\.00/,
     );
   });
 
@@ -36,7 +36,7 @@ describe('getReceipt', () => {
     const { admin, installmentId } = await createInvoiceFixture(server);
     const { id } = await recordTestPayment(admin, installmentId, '100');
     await readBody(admin.post(`/payments/${id}/reverse`, { reason: 'Refund' }));
-    expect(await readReceipt(admin, id)).toMatch(/\(Reversed\).*Total received R\$0\.00/);
+    expect(await readReceipt(admin, id)).toMatch(/Receipt 1 Reversed.*Total received R\$0\.00/);
   });
 
   test('numbers receipts without a gap after a refused payment', async () => {

@@ -11,7 +11,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useOpenRecord } from '@/common/hooks/useOpenRecord';
 import { useSession } from '@/common/session/useSession';
-import { InvoiceStatusBadge } from '@/modules/finance';
+import { InvoiceStatusBadge, PayerAvatar } from '@/modules/finance';
 
 interface Result {
   id: string;
@@ -24,7 +24,7 @@ interface Result {
 }
 
 interface ResultSectionProps {
-  entity: 'person' | 'class' | 'invoice' | 'lead';
+  entity: 'person' | 'class' | 'payer' | 'invoice' | 'lead';
   results: Result[];
 }
 
@@ -57,7 +57,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ results, onClear }: SearchResultsProps): ReactElement {
-  const { t } = useTranslation(['people', 'leads']);
+  const { t } = useTranslation(['people', 'leads', 'finance']);
   const { formatMoney } = useFormatter();
   if (Object.values(results).every((records) => records.length === 0))
     return <NoMatchState onClear={onClear} />;
@@ -74,12 +74,18 @@ export function SearchResults({ results, onClear }: SearchResultsProps): ReactEl
     detail: schoolClass.teacherName,
     leading: <IconTile icon="calendar-outline" />,
   }));
+  const payers = results.payers.map((payer) => ({
+    ...payer,
+    title: payer.name,
+    detail: t(`finance:payerKind.${payer.kind}`),
+    leading: <PayerAvatar kind={payer.kind} name={payer.name} />,
+  }));
   const invoices = results.invoices.map((invoice) => ({
     ...invoice,
     title: invoice.studentName,
     detail: joinDetails(`#${invoice.number}`, formatMoney(invoice.total, { currency: invoice.currency })),
     leading: <IconTile icon="receipt-outline" tone="success" />,
-    trailing: <InvoiceStatusBadge status={invoice.status} />,
+    trailing: <InvoiceStatusBadge invoice={invoice} />,
   }));
   const leads = results.leads.map((lead) => ({
     ...lead,
@@ -92,6 +98,7 @@ export function SearchResults({ results, onClear }: SearchResultsProps): ReactEl
     <>
       <ResultSection entity="person" results={people} />
       <ResultSection entity="class" results={classes} />
+      <ResultSection entity="payer" results={payers} />
       <ResultSection entity="invoice" results={invoices} />
       <ResultSection entity="lead" results={leads} />
     </>

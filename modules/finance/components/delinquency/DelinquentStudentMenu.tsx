@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { ActionSheet } from '@/common/components/sheets/ActionSheet';
-import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
-import { formatEmail, joinDetails } from '@/common/format/text';
+import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { openInUnit } from '@/common/hooks/useOpenRecord';
-import { useSession } from '@/common/session/useSession';
+import { useOpenUnitScreen } from '@/common/hooks/useOpenRecord';
+import { useContactActions } from '../../hooks/useContactActions';
 
 interface DelinquentStudentMenuProps {
   student: Schemas['DelinquentStudent'];
@@ -23,11 +21,10 @@ export function DelinquentStudentMenu({
   onClose,
 }: DelinquentStudentMenuProps): ReactElement {
   const { t } = useTranslation(['finance', 'reminders']);
-  const { formatMoney, formatPhone } = useFormatter();
-  const { audience } = useSession();
-  const openUrl = useOpenUrl();
-  const { contactPhone, contactEmail, guardianName, currency } = student;
-  const studentHref = `/people/${student.studentId}?tab=finance`;
+  const { formatMoney } = useFormatter();
+  const openUnitScreen = useOpenUnitScreen();
+  const { unitId, contactPhone: phone, contactEmail: email, guardianName, currency } = student;
+  const contactActions = useContactActions({ phone, email, contactName: guardianName });
 
   return (
     <ActionSheet
@@ -44,28 +41,17 @@ export function DelinquentStudentMenu({
           needsConnection: true,
           onPress: onSendReminder,
         },
-        contactPhone !== null && {
-          label: t('delinquency.call'),
-          description: joinDetails(formatPhone(contactPhone), guardianName),
-          icon: 'call-outline',
-          onPress: () => openUrl(`tel:${contactPhone}`),
-        },
-        contactPhone !== null && {
-          label: t('delinquency.openWhatsApp'),
-          icon: 'logo-whatsapp',
-          onPress: () => openUrl(createWhatsAppUrl(contactPhone)),
-        },
-        contactEmail !== null && {
-          label: t('delinquency.email'),
-          description: formatEmail(contactEmail),
-          icon: 'mail-outline',
-          onPress: () => openUrl(`mailto:${contactEmail}`),
+        ...contactActions,
+        {
+          label: t('payer.openAccount'),
+          description: student.payerName,
+          icon: 'wallet-outline',
+          onPress: () => openUnitScreen(unitId, `/payers/${student.payerId}`),
         },
         {
           label: t('delinquency.openStudent'),
           icon: 'person-outline',
-          onPress: () =>
-            audience === 'network' ? openInUnit(student.unitId, studentHref) : router.push(studentHref),
+          onPress: () => openUnitScreen(unitId, `/people/${student.studentId}?tab=finance`),
         },
       ]}
       onClose={onClose}

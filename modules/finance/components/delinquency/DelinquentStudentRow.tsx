@@ -26,7 +26,9 @@ export function DelinquentStudentRow({
   const { audience } = useSession();
   const isNarrow = useIsNarrowScreen();
   const { currency, lateFee, contactPhone, guardianName } = student;
+  const isCompanyDebt = student.payerKind === 'company';
   const status = joinDetails(
+    isCompanyDebt && student.studentName,
     t('daysOverdue', { count: student.daysOverdue }),
     audience === 'network' && student.unitName,
   );
@@ -41,7 +43,7 @@ export function DelinquentStudentRow({
   // A narrow row leaves the contact to its menu, and the fee to the payment sheet.
   return (
     <ListRow
-      title={student.studentName}
+      title={isCompanyDebt ? student.payerName : student.studentName}
       subtitle={isNarrow ? status : `${status}\n${contact}`}
       lineCount={3}
       trailing={

@@ -8,7 +8,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useShareReceipt } from '../../hooks/useShareReceipt';
-import { isPositiveAmount } from '../../invoiceLabels';
+import { getDisplayStatus, isPositiveAmount } from '../../invoiceLabels';
 
 const iconByState = {
   paid: { name: 'checkmark-circle', color: 'success' },
@@ -35,10 +35,12 @@ export function InstallmentRow({ invoice, installment, action, onPress }: Instal
   const state = outstanding || status === 'paid' ? status : 'cancelled';
 
   const labelByState = {
-    paid: t('installment.paidOn', { date: formatDate(installment.paidOn ?? dueDate, 'short') }),
+    paid: isPositiveAmount(installment.amount)
+      ? t('installment.paidOn', { date: formatDate(installment.paidOn ?? dueDate, 'short') })
+      : t('correction.forgiven'),
     overdue: t('daysOverdue', { count: installment.daysOverdue }),
     pending: t('installment.dueOn', { date: formatDate(dueDate, 'short') }),
-    cancelled: t('status.cancelled'),
+    cancelled: t(`status.${getDisplayStatus(invoice)}`),
   };
   const position = t('installment.position', {
     number: installment.number,

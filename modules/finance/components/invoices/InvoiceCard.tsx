@@ -20,7 +20,7 @@ export interface InvoiceCardProps {
   onPress?(): void;
   /** The control of an outstanding installment's row. */
   renderAction?(installment: Schemas['Installment']): ReactNode;
-  /** Makes the rows of outstanding installments pressable. */
+  /** Makes a row pressable when its installment has an allowed action. */
   onInstallmentPress?(installment: Schemas['Installment']): void;
 }
 
@@ -42,7 +42,7 @@ function InvoiceSummary({ invoice, onPress }: InvoiceCardProps): ReactElement {
             })}
           </Text>
         </Column>
-        <InvoiceStatusBadge status={invoice.status} />
+        <InvoiceStatusBadge invoice={invoice} />
         {onPress && <Icon name="chevron-forward" size="sm" />}
       </Row>
       {isInvoiceOutstanding(invoice) && <ProgressBar fraction={Number(paidAmount) / Number(total)} />}
@@ -74,7 +74,7 @@ export function InvoiceCard({
             installment={installment}
             action={installment.outstanding && renderAction?.(installment)}
             onPress={
-              installment.outstanding && onInstallmentPress
+              installment.allowedActions.length > 0 && onInstallmentPress
                 ? () => onInstallmentPress(installment)
                 : undefined
             }

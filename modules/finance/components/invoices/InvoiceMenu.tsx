@@ -9,7 +9,7 @@ import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { isInvoiceOutstanding, isPositiveAmount } from '../../invoiceLabels';
+import { isPositiveAmount } from '../../invoiceLabels';
 
 export function InvoiceMenu({ invoice }: { invoice: Schemas['Invoice'] }): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
@@ -20,7 +20,7 @@ export function InvoiceMenu({ invoice }: { invoice: Schemas['Invoice'] }): React
     onSuccess: () => showToast(t('cancellation.done')),
     onError: (error) => showErrorToast(error),
   });
-  const { id, number, amountDue, paidAmount } = invoice;
+  const { id, number, amountDue, paidAmount, allowedActions } = invoice;
 
   async function confirmCancellation(): Promise<void> {
     const sentences = [
@@ -46,14 +46,14 @@ export function InvoiceMenu({ invoice }: { invoice: Schemas['Invoice'] }): React
           title={t('invoice.title', { number })}
           subtitle={invoice.studentName}
           actions={[
-            isInvoiceOutstanding(invoice) && {
+            allowedActions.includes('renegotiate') && {
               label: t('renegotiation.title'),
               description: t('renegotiation.description'),
               icon: 'git-branch-outline',
               needsConnection: true,
               onPress: () => router.push(`/invoices/${id}/renegotiate`),
             },
-            {
+            allowedActions.includes('cancel') && {
               label: t('cancellation.action'),
               icon: 'close-circle-outline',
               isDestructive: true,

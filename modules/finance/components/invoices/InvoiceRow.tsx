@@ -6,7 +6,7 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { findNextInstallment } from '../../invoiceLabels';
+import { findNextInstallment, getDisplayStatus } from '../../invoiceLabels';
 import { RowAmount } from '../RowAmount';
 
 const amountColorByStatus = {
@@ -41,7 +41,7 @@ export function InvoiceRow({
         amount={nextInstallment ? invoice.amountDue : invoice.total}
         currency={currency}
         color={amountColorByStatus[status]}
-        caption={t(`status.${status}`)}
+        caption={t(`status.${getDisplayStatus(invoice)}`)}
       />
     );
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Badge } from '@/common/components/content/Badge';
 import type { Tone } from '@/common/theme';
+import { getDisplayStatus } from '../../invoiceLabels';
 
 const toneByStatus: Record<Schemas['InvoiceStatus'], Tone> = {
   open: 'primary',
@@ -11,7 +12,11 @@ const toneByStatus: Record<Schemas['InvoiceStatus'], Tone> = {
   cancelled: 'neutral',
 };
 
-export function InvoiceStatusBadge({ status }: { status: Schemas['InvoiceStatus'] }): ReactElement {
+export function InvoiceStatusBadge({
+  invoice,
+}: {
+  invoice: Pick<Schemas['Invoice'], 'status' | 'renegotiatedToInvoiceId'>;
+}): ReactElement {
   const { t } = useTranslation('finance');
-  return <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />;
+  return <Badge label={t(`status.${getDisplayStatus(invoice)}`)} tone={toneByStatus[invoice.status]} />;
 }

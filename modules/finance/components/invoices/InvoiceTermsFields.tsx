@@ -6,8 +6,8 @@ import { DateField } from '@/common/forms/DateField';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import type { InvoiceTermsValues } from '../../validation/invoiceForm';
 
-/** The discount and the installment plan, of the form in the enclosing FormProvider. */
-export function InvoiceTermsFields(): ReactElement {
+/** The discount, as an amount or a percentage, of the form in the enclosing FormProvider. */
+export function DiscountField(): ReactElement {
   const { t } = useTranslation('finance');
   const { control, setValue } = useFormContext<InvoiceTermsValues>();
   const [isPercentage, setIsPercentage] = useState(false);
@@ -29,18 +29,24 @@ export function InvoiceTermsFields(): ReactElement {
     },
   };
 
+  return isPercentage ? (
+    <TextField
+      {...discountProps}
+      name="discountPct"
+      kind="decimal"
+      leading={<Text color="secondaryText">%</Text>}
+    />
+  ) : (
+    <MoneyField {...discountProps} name="discount" />
+  );
+}
+
+/** The installment count and first due date of the form in the enclosing FormProvider. */
+export function InstallmentPlanFields(): ReactElement {
+  const { t } = useTranslation('finance');
+  const { control } = useFormContext<InvoiceTermsValues>();
   return (
     <>
-      {isPercentage ? (
-        <TextField
-          {...discountProps}
-          name="discountPct"
-          kind="decimal"
-          leading={<Text color="secondaryText">%</Text>}
-        />
-      ) : (
-        <MoneyField {...discountProps} name="discount" />
-      )}
       <TextField
         control={control}
         name="installmentCount"

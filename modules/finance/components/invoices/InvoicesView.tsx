@@ -16,6 +16,7 @@ import { hasContent } from '@/common/feedback/QueryView';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSearch } from '@/common/hooks/useSearch';
+import { usePermissions } from '@/common/session/usePermissions';
 import { isPositiveAmount } from '../../invoiceLabels';
 import { FinanceFrame } from '../FinanceFrame';
 import { InvoiceRow } from './InvoiceRow';
@@ -61,7 +62,11 @@ export function InvoicesView(): ReactElement {
   const searchField = useDisclosure();
   const input = { query: { search: search.query, ...toFilterQuery(filter) } };
   const invoices = useApiList('/invoices', input, { keepsPreviousData: true });
-  const totalsQuery = useApiQuery('/invoices/totals', input, { keepsPreviousData: true });
+  const showsTotals = usePermissions().hasPermission('revenue.read');
+  const totalsQuery = useApiQuery('/invoices/totals', input, {
+    enabled: showsTotals,
+    keepsPreviousData: true,
+  });
   const summary = hasContent(totalsQuery) ? totalsQuery.data : undefined;
   const hasInvoices = invoices.items.length > 0;
 
@@ -121,8 +126,8 @@ export function InvoicesView(): ReactElement {
       <PagedList
         list={invoices}
         getKey={(invoice) => invoice.id}
-        headerSkeleton={['twoTiles']}
-        header={hasInvoices && <InvoiceTotalTiles totals={summary?.totals[0]} />}
+        headerSkeleton={showsTotals ? ['twoTiles'] : []}
+        header={showsTotals && hasInvoices && <InvoiceTotalTiles totals={summary?.totals[0]} />}
         renderRow={(invoice) => (
           <InvoiceRow invoice={invoice} onPress={() => router.push(`/invoices/${invoice.id}`)} />
         )}

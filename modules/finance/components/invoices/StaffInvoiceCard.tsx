@@ -8,6 +8,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import type { PaymentTarget } from '../../hooks/usePaymentForm';
 import { findNextInstallment } from '../../invoiceLabels';
 import { PaymentSheet } from '../payments/PaymentSheet';
+import { AdjustmentSheet } from './AdjustmentSheet';
 import { DueDateSheet } from './DueDateSheet';
 import { InvoiceCard, type InvoiceCardProps } from './InvoiceCard';
 
@@ -16,7 +17,7 @@ interface StaffInvoiceCardProps extends Pick<InvoiceCardProps, 'invoice' | 'onPr
   initialPaymentTarget?: PaymentTarget;
 }
 
-/** An invoice whose installments can be paid and rescheduled. */
+/** An invoice whose installments can be paid, rescheduled and lowered. */
 export function StaffInvoiceCard({
   invoice,
   onPress,
@@ -27,6 +28,8 @@ export function StaffInvoiceCard({
   const [paymentTarget, setPaymentTarget] = useState(initialPaymentTarget);
   const [menuInstallment, setMenuInstallment] = useState<Schemas['Installment']>();
   const [rescheduledInstallment, setRescheduledInstallment] = useState<Schemas['Installment']>();
+  const [adjustedInstallment, setAdjustedInstallment] = useState<Schemas['Installment']>();
+  const { payerId } = invoice;
   const nextInstallmentId = findNextInstallment(invoice)?.id;
 
   function renderPaymentButton({ id, status }: Schemas['Installment']): ReactElement | null {
@@ -37,7 +40,7 @@ export function StaffInvoiceCard({
         variant={status === 'overdue' ? 'primary' : 'tonal'}
         size="small"
         needsConnection
-        onPress={() => setPaymentTarget({ installmentIds: [id] })}
+        onPress={() => setPaymentTarget({ payerId, installmentIds: [id] })}
       />
     );
   }
@@ -61,23 +64,36 @@ export function StaffInvoiceCard({
             t('installment.dueOn', { date: formatDate(menuInstallment.dueDate) }),
           )}
           actions={[
-            {
+            menuInstallment.allowedActions.includes('record_payment') && {
               label: t('payment.record'),
               icon: 'cash-outline',
               needsConnection: true,
-              onPress: () => setPaymentTarget({ installmentIds: [menuInstallment.id] }),
+              onPress: () => setPaymentTarget({ payerId, installmentIds: [menuInstallment.id] }),
             },
-            {
+            menuInstallment.allowedActions.includes('change_due_date') && {
               label: t('dueDate.change'),
               icon: 'calendar-outline',
               needsConnection: true,
               onPress: () => setRescheduledInstallment(menuInstallment),
+            },
+            menuInstallment.allowedActions.includes('adjust') && {
+              label: t('adjustment.title'),
+              description: t('adjustment.description'),
+              icon: 'pricetag-outline',
+              needsConnection: true,
+              onPress: () => setAdjustedInstallment(menuInstallment),
             },
           ]}
           onClose={() => setMenuInstallment(undefined)}
         />
       )}
       {paymentTarget && <PaymentSheet {...paymentTarget} onClose={() => setPaymentTarget(undefined)} />}
+      {adjustedInstallment && (
+        <AdjustmentSheet
+          installment={adjustedInstallment}
+          onClose={() => setAdjustedInstallment(undefined)}
+        />
+      )}
       {rescheduledInstallment && (
         <DueDateSheet
           installment={rescheduledInstallment}

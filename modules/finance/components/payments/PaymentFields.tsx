@@ -6,56 +6,60 @@ import { Text } from '@/common/components/content/Text';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { getFieldErrorMessage } from '@/common/feedback/getErrorMessage';
 import { useFormatter } from '@/common/format/useFormatter';
-import { ChoiceField } from '@/common/forms/ChoiceField';
 import { MoneyField } from '@/common/forms/TextField';
-import type { PaymentForm } from '../../hooks/usePaymentForm';
-import { iconByPaymentMethod, isPositiveAmount } from '../../invoiceLabels';
-import { deskPaymentMethods } from '../../validation/paymentForm';
+import { usePermissions } from '@/common/session/usePermissions';
+import type { PaymentForm, PaymentTarget } from '../../hooks/usePaymentForm';
+import { isPositiveAmount } from '../../invoiceLabels';
 import { DateButton } from '../DateButton';
-import { PaymentBreakdown } from './PaymentBreakdown';
+import { Panel } from '../Panel';
+import { InstallmentChecklist } from '../payers/InstallmentChecklist';
+import { PreviewView } from '../PreviewView';
+import { PaymentEffect } from './PaymentEffect';
+import { PaymentMethodField } from './PaymentMethodField';
 
-function PartialPaymentNotice({ effect }: { effect: Schemas['PaymentPreview'] }): ReactElement {
-  const { t } = useTranslation('finance');
-  const { formatMoney } = useFormatter();
-  const { currency, waivedLateFee, remainingAmount } = effect;
-  const waivesFee = isPositiveAmount(waivedLateFee);
-  const sentences = [
-    waivesFee && t('payment.feeWaived', { amount: formatMoney(waivedLateFee, { currency }) }),
-    isPositiveAmount(remainingAmount) &&
-      t('payment.remaining', { amount: formatMoney(remainingAmount, { currency }) }),
-  ];
-  return <Notice tone={waivesFee ? 'warning' : 'info'} message={sentences.filter(Boolean).join(' ')} />;
+interface PaymentFieldsProps {
+  target: PaymentTarget;
+  paymentForm: PaymentForm;
+  debt: Schemas['ReceiptPreview'];
 }
 
-export function PaymentFields({
-  paymentForm,
-  debt,
-}: {
-  paymentForm: PaymentForm;
-  debt: Schemas['PaymentPreview'];
-}): ReactElement {
+export function PaymentFields({ target, paymentForm, debt }: PaymentFieldsProps): ReactElement {
   const { t } = useTranslation('finance');
   const { formatDecimalInput } = useFormatter();
   const [isDateRefused, setIsDateRefused] = useState(false);
-  const { form, partialEffect } = paymentForm;
+  const { hasPermission } = usePermissions();
+  const { form, effect, installmentIds } = paymentForm;
+  const isSelectionStale = installmentIds.some((id) => !debt.installments.some((row) => row.id === id));
 
   function selectDate(date: string): void {
     setIsDateRefused(date > debt.today);
     if (date <= debt.today) paymentForm.setReceivedOn(date);
   }
 
-  const waiveAction = isPositiveAmount(debt.lateFee) && {
-    label: t('payment.waiveFee'),
-    onPress: () =>
-      form.setValue('amount', formatDecimalInput(debt.unpaidAmount), {
-        shouldDirty: true,
-        shouldValidate: true,
-      }),
-  };
+  const waiveAction = hasPermission('debts.reduce') &&
+    isPositiveAmount(debt.lateFee) && {
+      label: t('payment.waiveFee'),
+      onPress: () =>
+        form.setValue('amount', formatDecimalInput(debt.unpaidAmount), {
+          shouldDirty: true,
+          shouldValidate: true,
+        }),
+    };
 
   return (
     <>
-      <PaymentBreakdown debt={debt} selection={paymentForm.selection} />
+      {isSelectionStale && <Notice tone="warning" message={t('payment.staleSelection')} />}
+      {debt.installments.length > 0 && (
+        <Panel>
+          <InstallmentChecklist
+            payerId={target.payerId}
+            installments={debt.installments}
+            initialVisibleIds={target.installmentIds}
+            selectedIds={installmentIds}
+            onChange={paymentForm.setInstallmentIds}
+          />
+        </Panel>
+      )}
       <MoneyField
         control={form.control}
         name="amount"
@@ -65,18 +69,9 @@ export function PaymentFields({
         isLarge
         enterKeyHint="done"
       />
-      {partialEffect && <PartialPaymentNotice effect={partialEffect} />}
+      {effect && <PreviewView preview={effect}>{(data) => <PaymentEffect effect={data} />}</PreviewView>}
       <Column gap="xs">
-        <ChoiceField
-          control={form.control}
-          name="method"
-          label={t('payment.method')}
-          options={deskPaymentMethods.map((value) => ({
-            value,
-            label: t(`method.${value}`),
-            icon: iconByPaymentMethod[value],
-          }))}
-        />
+        <PaymentMethodField control={form.control} name="method" label={t('payment.method')} />
         <Row justify="space-between">
           <Text variant="detail" color="secondaryText">
             {t('payment.receivedOn')}

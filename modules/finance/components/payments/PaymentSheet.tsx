@@ -1,46 +1,44 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '@/common/api/ApiError';
 import type { Schemas } from '@/common/api/types';
 import { Figure } from '@/common/components/content/Figure';
 import { IconTile } from '@/common/components/content/IconTile';
-import { Notice } from '@/common/components/content/Notice';
 import { Text } from '@/common/components/content/Text';
 import { Button } from '@/common/components/controls/Button';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { Sheet } from '@/common/components/sheets/Sheet';
-import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { hasContent, QueryFallback } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { FormFooter } from '@/common/forms/FormScreen';
 import { useConfirmDiscard } from '@/common/forms/useDiscardGuard';
 import { usePaymentForm, type PaymentTarget } from '../../hooks/usePaymentForm';
-import { useShareReceipt } from '../../hooks/useShareReceipt';
-import { getSelectionLabel } from '../../invoiceLabels';
+import { useShareReceiptPdf } from '../../hooks/useShareReceiptPdf';
+import { isPositiveAmount } from '../../invoiceLabels';
 import { PaymentFields } from './PaymentFields';
 import { PaymentRetry } from './PaymentRetry';
 
 interface PaymentConfirmationProps {
-  payment: Schemas['Payment'];
-  amount: string;
+  receipt: Schemas['Receipt'];
   onClose(): void;
 }
 
-function PaymentConfirmation({ payment, amount, onClose }: PaymentConfirmationProps): ReactElement {
+function PaymentConfirmation({ receipt, onClose }: PaymentConfirmationProps): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
   const { formatMoney } = useFormatter();
-  const { shareReceipt } = useShareReceipt();
+  const { shareReceiptPdf } = useShareReceiptPdf();
   return (
     <>
       <Column align="center" gap="sm" role="alert">
         <IconTile icon="checkmark" tone="success" size="large" />
-        <Figure value={formatMoney(amount, { currency: payment.currency })} />
+        <Figure value={formatMoney(receipt.amount, { currency: receipt.currency })} />
         <Text variant="detail" color="secondaryText">
           {joinDetails(
-            t(`method.${payment.method}`),
-            t('receipt.numbered', { number: payment.receiptNumber }),
+            t(`method.${receipt.method}`),
+            t('receipt.numbered', { number: receipt.number }),
+            isPositiveAmount(receipt.creditAmount) &&
+              t('payer.creditAmount', { amount: formatMoney(receipt.creditAmount) }),
           )}
         </Text>
       </Column>
@@ -51,7 +49,7 @@ function PaymentConfirmation({ payment, amount, onClose }: PaymentConfirmationPr
           variant="tonal"
           grows
           needsConnection
-          onPress={() => closeSheetThen(onClose, () => shareReceipt(payment.id, payment.studentName))}
+          onPress={() => closeSheetThen(onClose, () => shareReceiptPdf(receipt))}
         />
         <Button label={t('common:done')} grows onPress={onClose} />
       </Row>
@@ -59,7 +57,7 @@ function PaymentConfirmation({ payment, amount, onClose }: PaymentConfirmationPr
   );
 }
 
-/** Records a payment, prefilled with the amount due, then offers its receipt. */
+/** Records one amount from one payer, prefilled with the amount due, then offers its receipt. */
 export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose(): void }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
@@ -68,44 +66,39 @@ export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose()
   const {
     form,
     amount,
-    result,
+    receipt,
     unconfirmed,
     debt: { query },
   } = paymentForm;
 
   // Every state returns a Sheet at the root, so the same modal stays presented throughout.
-  if (result) {
+  if (receipt) {
     return (
-      <Sheet title={t('payment.recorded')} subtitle={result.payment.studentName} onClose={onClose}>
-        <PaymentConfirmation {...result} onClose={onClose} />
+      <Sheet title={t('payment.recorded')} subtitle={receipt.payerName} onClose={onClose}>
+        <PaymentConfirmation receipt={receipt} onClose={onClose} />
       </Sheet>
     );
   }
   if (unconfirmed) {
     return (
-      <Sheet title={t('payment.unconfirmed')} subtitle={query.data?.studentName} onClose={onClose}>
+      <Sheet title={t('payment.unconfirmed')} subtitle={query.data?.payerName} onClose={onClose}>
         <PaymentRetry payment={unconfirmed} currency={query.data?.currency} />
       </Sheet>
     );
   }
   if (!hasContent(query)) {
-    const isRefused = query.error instanceof ApiError && query.error.status === 409;
     return (
       <Sheet title={t('payment.record')} onClose={onClose}>
-        {isRefused ? (
-          <Notice message={getErrorMessage(query.error)} />
-        ) : (
-          <QueryFallback query={query} skeleton={['card', 3]} />
-        )}
+        <QueryFallback query={query} skeleton={['card', 3]} />
       </Sheet>
     );
   }
 
-  const { studentName, currency } = query.data;
+  const { payerName, currency } = query.data;
   return (
     <Sheet
       title={t('payment.record')}
-      subtitle={joinDetails(studentName, getSelectionLabel(query.data))}
+      subtitle={payerName}
       onClose={onClose}
       confirmClose={form.hasUnsavedChanges ? confirmDiscard : undefined}
       footer={
@@ -119,7 +112,7 @@ export function PaymentSheet({ onClose, ...target }: PaymentTarget & { onClose()
         />
       }
     >
-      <PaymentFields paymentForm={paymentForm} debt={query.data} />
+      <PaymentFields target={target} paymentForm={paymentForm} debt={query.data} />
     </Sheet>
   );
 }

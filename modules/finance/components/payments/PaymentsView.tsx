@@ -8,23 +8,40 @@ import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { addCalendarDays } from '@/common/format/calendar';
+import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateButton } from '../DateButton';
+import { EntryRow } from '../EntryRow';
 import { FinanceFrame } from '../FinanceFrame';
 import { PeriodStepper } from '../PeriodStepper';
-import { PaymentDetailSheet } from './PaymentDetailSheet';
-import { PaymentRow } from './PaymentRow';
 import { TillSummary } from './TillSummary';
 
+function TillEntryRow({ entry }: { entry: Schemas['TillEntry'] }): ReactElement {
+  const { t } = useTranslation('finance');
+  const { kind, method } = entry;
+  return (
+    <EntryRow
+      kind={kind}
+      method={method}
+      title={entry.payerName}
+      subtitle={joinDetails(t(`method.${method}`), t('receipt.numbered', { number: entry.receiptNumber }))}
+      amount={entry.amount}
+      currency={entry.currency}
+      caption={kind === 'receipt' ? undefined : t(`entryKind.${kind}`)}
+      onPress={() => router.push(`/receipts/${entry.receiptId}`)}
+    />
+  );
+}
+
+/** A day's receipts and corrections, in the tills that the user may see. */
 export function PaymentsView(): ReactElement {
   const { t } = useTranslation('finance');
   const today = useFormatter().getToday();
   // Undefined follows today, also when the app stays open past midnight.
   const [selectedDate, setSelectedDate] = useState<string>();
-  const [selectedPayment, setSelectedPayment] = useState<Schemas['Payment']>();
   const date = selectedDate ?? today;
-  const payments = useApiList('/payments', { query: { date } });
-  const totalsQuery = useApiQuery('/payments/totals', { query: { date } });
+  const entries = useApiList('/till-entries', { query: { date } });
+  const totalsQuery = useApiQuery('/till-entries/totals', { query: { date } });
 
   const selectDate = (newDate: string): void => setSelectedDate(newDate < today ? newDate : undefined);
 
@@ -43,24 +60,18 @@ export function PaymentsView(): ReactElement {
       }
     >
       <PagedList
-        list={payments}
-        getKey={(payment) => payment.id}
-        getGroupTitle={() => t('tabs.payments')}
+        list={entries}
+        getKey={(entry) => entry.id}
+        getGroupTitle={() => t('till.entries')}
         headerSkeleton={['card', 'card']}
         header={
-          payments.items.length > 0 && (
+          entries.items.length > 0 && (
             <QueryView query={totalsQuery} skeleton={['card', 'card']}>
               {(totals) => <TillSummary totals={totals} />}
             </QueryView>
           )
         }
-        renderRow={(payment) => (
-          <PaymentRow
-            payment={payment}
-            title={payment.studentName}
-            onPress={() => setSelectedPayment(payment)}
-          />
-        )}
+        renderRow={(entry) => <TillEntryRow entry={entry} />}
         empty={
           <EmptyState
             icon="cash"
@@ -74,13 +85,6 @@ export function PaymentsView(): ReactElement {
           />
         }
       />
-      {selectedPayment && (
-        <PaymentDetailSheet
-          payment={selectedPayment}
-          linksToInvoice
-          onClose={() => setSelectedPayment(undefined)}
-        />
-      )}
     </FinanceFrame>
   );
 }

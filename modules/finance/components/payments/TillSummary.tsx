@@ -7,20 +7,24 @@ import { Column } from '@/common/components/layout/Layout';
 import { DetailRow } from '@/common/components/lists/DetailRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { usePermissions } from '@/common/session/usePermissions';
 import { AmountCard } from './AmountCard';
+import { TillClosing } from './TillClosing';
 
 /** A day's total by method and by staff member. */
 export function TillSummary({ totals }: { totals: Schemas['PaymentTotals'] }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney, formatNumber } = useFormatter();
+  const { hasPermission } = usePermissions();
   return (
     <>
       <AmountCard
         label={t('till.received')}
         amount={totals.amount}
         currency={totals.currency}
-        caption={t('till.paymentCount', { count: totals.paymentCount })}
+        caption={t('till.receiptCount', { count: totals.paymentCount })}
       />
+      <TillClosing totals={totals} />
       <Card>
         <Text variant="section" role="heading">
           {t('till.byMethod')}
@@ -35,23 +39,29 @@ export function TillSummary({ totals }: { totals: Schemas['PaymentTotals'] }): R
           ))}
         </Column>
       </Card>
-      <Card>
-        <Text variant="section" role="heading">
-          {t('till.byStaffMember')}
-        </Text>
-        {totals.byStaffMember.map(({ userId, name, amount, byMethod }) => (
-          <Column key={userId ?? 'portal'} gap="xxs">
-            <DetailRow label={name ?? t('till.portal')} value={formatMoney(amount)} isTotal />
-            {totals.byStaffMember.length > 1 && (
-              <Text variant="secondary" color="secondaryText">
-                {joinDetails(
-                  ...byMethod.map((row) => `${t(`method.${row.method}`)}\u00a0${formatMoney(row.amount)}`),
-                )}
-              </Text>
-            )}
-          </Column>
-        ))}
-      </Card>
+      {hasPermission('revenue.read') && (
+        <Card>
+          <Text variant="section" role="heading">
+            {t('till.byStaffMember')}
+          </Text>
+          {totals.byStaffMember.map(({ userId, name, amount, closedAt, byMethod }) => (
+            <Column key={userId ?? 'portal'} gap="xxs">
+              <DetailRow
+                label={joinDetails(name ?? t('till.portal'), closedAt && t('till.closed'))}
+                value={formatMoney(amount)}
+                isTotal
+              />
+              {totals.byStaffMember.length > 1 && (
+                <Text variant="secondary" color="secondaryText">
+                  {joinDetails(
+                    ...byMethod.map((row) => `${t(`method.${row.method}`)}\u00a0${formatMoney(row.amount)}`),
+                  )}
+                </Text>
+              )}
+            </Column>
+          ))}
+        </Card>
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.js';
 import { activitySchema } from '../activity/index.js';
 import { lessonSchema } from '../classes/index.js';
-import { invoiceStatusSchema } from '../finance/index.js';
+import { invoiceStatusSchema, payerKindSchema } from '../finance/index.js';
 import { leadStageSchema } from '../leads/index.js';
 import { personKindSchema } from '../people/index.js';
 import { taskSchema } from '../tasks/index.js';
@@ -127,6 +127,7 @@ export const searchResultsSchema = z
       }),
     ),
     classes: z.array(z.object({ ...unitShape, name: z.string(), teacherName: z.string() })),
+    payers: z.array(z.object({ ...unitShape, name: z.string(), kind: payerKindSchema })),
     invoices: z.array(
       z.object({
         ...unitShape,
@@ -135,6 +136,7 @@ export const searchResultsSchema = z
         total: z.string(),
         currency: z.string(),
         status: invoiceStatusSchema,
+        renegotiatedToInvoiceId: z.string().nullable(),
       }),
     ),
     leads: z.array(

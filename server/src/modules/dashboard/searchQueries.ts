@@ -45,8 +45,28 @@ export function searchInvoices(context: RequestContext, search: string) {
     .innerJoin('people', 'people.id', 'invoices.studentId')
     .select([...unitColumns, 'invoices.id', 'number', 'fullName as studentName'])
     .select(['total', 'currency', 'invoices.status'])
+    .select(
+      sql<string | null>`(
+        select id from invoices as replacement where replacement.renegotiated_from_invoice_id = invoices.id
+      )`.as('renegotiatedToInvoiceId'),
+    )
     .where(number ? sql<boolean>`number = ${number}` : matchPersonSearch(context, search))
     .orderBy('invoices.createdAt', 'desc')
+    .limit(RECORD_LIMIT)
+    .execute();
+}
+
+/** Companies, and guardians who have been invoiced. A student's own account opens from their record. */
+export function searchPayers(context: RequestContext, search: string) {
+  return selectUnits(context)
+    .innerJoin('payerProfiles as payers', 'payers.unitId', 'units.id')
+    .select([...unitColumns, 'payers.id', 'payers.name', 'payers.kind'])
+    .where(matchSearch('searchText', search))
+    .where('payers.kind', '<>', sql.lit('student'))
+    .where(
+      sql<boolean>`(payers.kind = 'company' or exists (select from invoices where payer_id = payers.id))`,
+    )
+    .orderBy('payers.searchName')
     .limit(RECORD_LIMIT)
     .execute();
 }

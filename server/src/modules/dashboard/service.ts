@@ -15,7 +15,7 @@ import type {
   PendingRequest,
   SearchResults,
 } from './schemas.js';
-import { searchClasses, searchInvoices, searchLeads, searchPeople } from './searchQueries.js';
+import { searchClasses, searchInvoices, searchLeads, searchPayers, searchPeople } from './searchQueries.js';
 
 const ACTIVITY_COUNT = 20;
 const REQUEST_COUNT = 3;
@@ -131,12 +131,13 @@ export async function listPendingRequests(
 }
 
 export async function searchRecords(context: RequestContext, search: string): Promise<SearchResults> {
-  const [people, classes, invoiceRows, leads] = await Promise.all([
+  const [people, classes, invoiceRows, leads, payers] = await Promise.all([
     searchPeople(context, search),
     searchClasses(context, search),
     searchInvoices(context, search),
     searchLeads(context, search),
+    searchPayers(context, search),
   ]);
   const invoices = invoiceRows.map((row) => ({ ...row, total: formatAmount(row.total, row.currency) }));
-  return { people, classes, invoices, leads };
+  return { people, classes, payers, invoices, leads };
 }

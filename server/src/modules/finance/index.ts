@@ -20,7 +20,7 @@ export {
 } from './invoices/tuitionService.js';
 export { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
 export { setCompanyOptOut } from './payers/payerQueries.js';
-export { payerInstallmentSchema } from './payers/payerSchemas.js';
+export { payerInstallmentSchema, payerKindSchema } from './payers/payerSchemas.js';
 export { getEligiblePayer, getPayerSummary, toPayerInstallment } from './payers/payerService.js';
 export { moveOpenInvoices } from './payers/studentPayerService.js';
 export {

@@ -39,6 +39,7 @@ export const accessCases: AccessCases = {
   previewInvoice: () => ({ body: { items }, sharedWith: 'network' }),
   createInvoice: ({ studentPerson }) => ({ body: { studentId: studentPerson.id, kind: 'tuition', items } }),
   getInvoice: async (owners) => ({ params: await getInvoiceParams(owners) }),
+  getInvoicePdf: async (owners) => ({ params: await getInvoiceParams(owners) }),
   cancelInvoice: async (owners) => ({ params: await getInvoiceParams(owners) }),
   previewRenegotiation: async (owners) => ({ params: await getInvoiceParams(owners), body: {} }),
   renegotiateInvoice: async (owners) => ({ params: await getInvoiceParams(owners), body: {} }),

@@ -33,6 +33,11 @@ export const accessCases: AccessCases = {
   getPayer: createPayerCase,
   getPayerBalance: createPayerCase,
   getPayerAccount: createPayerCase,
+  getPayerStatement: createPayerCase,
+  getCompanyMonthlyReport: async ({ admin }) => ({
+    params: { id: (await createTestCompany(admin)).id },
+    query: { month: '2027-03' },
+  }),
   listPayerHistory: createPayerCase,
   getStudentPayer: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
   changeStudentPayer: ({ studentPerson }) => ({
@@ -44,6 +49,7 @@ export const accessCases: AccessCases = {
     body: { payerId: studentPerson.payerId, amount: '0.10', method: 'pix' },
   }),
   getReceiptDetail: createReceiptCase(),
+  getReceiptPdf: createReceiptCase(),
   previewCorrection: createReceiptCase({ kind: 'void' }),
   voidReceipt: createReceiptCase({ reason }),
   refundReceipt: createReceiptCase({ amount: '0.05', reason }),

@@ -5,9 +5,9 @@ import {
   createOptionalTextSchema,
   createTextSchema,
   dateSchema,
+  monthSchema,
 } from '../../../http/schemas.js';
 
-const monthSchema = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
 const categorySchema = createTextSchema(60);
 
 export const expenseSchema = z

@@ -10,6 +10,7 @@ import type { Adjustment } from '../adjustments/adjustmentSchemas.js';
 import type { AsOfDate } from '../amountDueQueries.js';
 import { isStaffActor } from '../financeAccess.js';
 import { listInvoicePayments } from '../payments/paymentReadService.js';
+import { listInstallmentActions, listInvoiceActions } from './invoiceActions.js';
 import {
   countInvoices,
   findInstallments,
@@ -34,7 +35,8 @@ function getInstallmentStatus(row: InstallmentRow): Installment['status'] {
   return row.daysOverdue > 0 ? 'overdue' : 'pending';
 }
 
-function toInstallment(row: InstallmentRow, { currency, timeZone }: InvoiceRow): Installment {
+function toInstallment(context: UnitContext, row: InstallmentRow, invoice: InvoiceRow): Installment {
+  const { currency, timeZone } = invoice;
   // Spreading the row and adding fields is seven times slower on Node.js 20, and a page has hundreds of rows.
   return {
     id: row.id,
@@ -48,6 +50,7 @@ function toInstallment(row: InstallmentRow, { currency, timeZone }: InvoiceRow):
     method: row.method,
     lastPaymentId: row.lastPaymentId,
     status: getInstallmentStatus(row),
+    allowedActions: listInstallmentActions(context, row, invoice),
     paidAmount: formatAmount(row.paidAmount, currency),
     lateFee: formatAmount(row.lateFee, currency),
     amountDue: formatAmount(sumAmounts([row.unpaidAmount, row.lateFee]), currency),
@@ -82,7 +85,8 @@ async function loadInvoices(context: UnitContext, rows: InvoiceRow[], today: AsO
       overdueAmount: formatSum(overdueInstallments.map(({ unpaidAmount }) => unpaidAmount)),
       lateFee: formatSum(installments.map(({ lateFee }) => lateFee)),
       amountDue: formatSum(installments.flatMap(({ unpaidAmount, lateFee }) => [unpaidAmount, lateFee])),
-      installments: installments.map((installment) => toInstallment(installment, row)),
+      installments: installments.map((installment) => toInstallment(context, installment, row)),
+      allowedActions: listInvoiceActions(context, row),
     };
   });
 }

@@ -38,6 +38,10 @@ const installmentSchema = z
     method: z.union([paymentMethodSchema, z.null()]),
     /** The latest payment that has not been reversed, for its receipt. */
     lastPaymentId: z.string().nullable(),
+    /** What the caller may do to the installment now. */
+    allowedActions: z.array(
+      z.enum(['record_payment', 'change_due_date', 'adjust']).meta({ id: 'InstallmentAction' }),
+    ),
   })
   .meta({ id: 'Installment' });
 export type Installment = z.infer<typeof installmentSchema>;
@@ -78,6 +82,8 @@ export const invoiceSchema = z
     issuedOn: z.string(),
     renegotiatedFromInvoiceId: z.string().nullable(),
     renegotiatedToInvoiceId: z.string().nullable(),
+    /** What the caller may do to the invoice now. */
+    allowedActions: z.array(z.enum(['renegotiate', 'cancel']).meta({ id: 'InvoiceAction' })),
     items: z.array(invoiceItemSchema),
     installments: z.array(installmentSchema),
   })
@@ -160,6 +166,8 @@ export const uninvoicedEnrolmentSchema = z
     tuitionAmount: z.string().nullable(),
     installmentCount: z.number().nullable(),
     discountPct: z.number().nullable(),
+    /** Null unless the enrolment has a payer of its own. */
+    payerName: z.string().nullable(),
   })
   .meta({ id: 'UninvoicedEnrolment' });
 export type UninvoicedEnrolment = z.infer<typeof uninvoicedEnrolmentSchema>;

@@ -12,6 +12,7 @@ export function findUninvoicedEnrolments({ database, unit }: UnitContext, studen
       'classes.tuitionAmount',
       'classes.installmentCount',
       sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
+      sql<string | null>`(select name from payer_profiles where id = enrolments.payer_id)`.as('payerName'),
     ])
     .where('enrolments.unitId', '=', unit.id)
     .where('enrolments.studentId', '=', studentId)

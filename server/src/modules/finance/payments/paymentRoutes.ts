@@ -1,4 +1,4 @@
-import { defineRoute, fileResponseSchema } from '../../../http/defineRoute.js';
+import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import { correctionReasonSchema } from '../receipts/receiptSchemas.js';
 import { listPayments } from './paymentReadService.js';
@@ -10,7 +10,6 @@ import {
   recordPaymentSchema,
 } from './paymentSchemas.js';
 import { previewPayment, recordPayment, reversePayment } from './paymentService.js';
-import { renderReceipt } from './receiptService.js';
 
 export const paymentRoutes = [
   defineRoute({
@@ -52,14 +51,5 @@ export const paymentRoutes = [
     response: paymentSchema,
     status: 201,
     handler: (context, { params, body }) => reversePayment(context, params.id, body.reason),
-  }),
-  defineRoute({
-    operationId: 'getReceipt',
-    method: 'get',
-    path: '/payments/{id}/receipt',
-    permission: 'invoices.read',
-    response: fileResponseSchema,
-    rateLimit: 'export',
-    handler: (context, { params }) => renderReceipt(context, params.id),
   }),
 ];

@@ -1,0 +1,1 @@
+export { PayerScreen as default } from '@/modules/finance/screens/PayerScreen';

@@ -1,0 +1,1 @@
+export { PayersScreen as default } from '@/modules/finance/screens/PayersScreen';
