@@ -3,9 +3,6 @@ import type { Schemas } from '@/common/api/types';
 import type { IconName } from '@/common/components/content/Icon';
 import { joinDetails, NO_BREAK_SPACE } from '@/common/format/text';
 
-/** What a selection of one student's installments owes, for staff or for the payer. */
-export type Debt = Schemas['PaymentPreview'] | Schemas['Checkout'];
-
 export const iconByPaymentMethod: Record<Schemas['PaymentMethod'], IconName> = {
   cash: 'cash-outline',
   pix: 'qr-code-outline',
@@ -45,16 +42,6 @@ export function getInstallmentLabel({
 }: Pick<Schemas['PayerInstallment'], 'description' | 'number' | 'installmentCount'>): string {
   const position = t('finance:installment.position', { number, total }).replaceAll(' ', NO_BREAK_SPACE);
   return total > 1 ? `${description}, ${position}` : description;
-}
-
-/** "English A2, 2 of 4" for one selected installment, else "3 installments". */
-export function getSelectionLabel({ installments }: Debt): string {
-  const selectedInstallments = installments.filter(({ isSelected }) => isSelected);
-  const [installment] = selectedInstallments;
-  if (!installment || selectedInstallments.length > 1) {
-    return t('finance:installment.count', { count: selectedInstallments.length });
-  }
-  return getInstallmentLabel(installment);
 }
 
 /** The outstanding installment that falls due first. */

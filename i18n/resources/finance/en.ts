@@ -100,7 +100,6 @@ export const finance = {
     dueOn: 'Due {{date}}',
     paidOn: 'Paid {{date}}',
     partlyPaid: '{{amount}} paid',
-    label: 'Installment',
     recordPayment: 'Record payment',
     dueToday: 'Due today',
     feeAmount: '{{amount}} fee',
@@ -142,9 +141,6 @@ export const finance = {
     amount: 'Amount received',
     method: 'Method',
     receivedOn: 'Received on',
-    installmentLine: '{{name}}, due {{date}}',
-    lateFeeLine: 'Late fee, {{percent}}%',
-    chooseInstallments: 'Choose installments',
     waiveFee: 'Waive the fee',
     feeWaived: '{{amount}} of late fee is waived.',
     remaining: '{{amount}} will still be due.',
@@ -394,5 +390,6 @@ export const finance = {
     monthlyReportScope:
       'The PDF lists the installments and attendance that this company pays for, and nothing else.',
     shareReport: 'Share report',
+    whatsappOptOut: 'Don’t send WhatsApp messages',
   },
 };

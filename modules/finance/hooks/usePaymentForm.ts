@@ -9,16 +9,12 @@ import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm, type AppForm } from '@/common/forms/useAppForm';
 import { isPositiveAmount } from '../invoiceLabels';
-import { paymentSchema, type DeskPaymentMethod, type PaymentValues } from '../validation/paymentForm';
+import { paymentSchema, type PaymentValues } from '../validation/paymentForm';
 
 export interface PaymentTarget {
   payerId: string;
   /** The payer's installments that are selected from the start. */
   installmentIds: string[];
-  /** Defaults to cash. */
-  method?: DeskPaymentMethod;
-  /** Defaults to the unit's today. */
-  receivedOn?: string;
 }
 
 export interface UnconfirmedPayment {
@@ -52,7 +48,7 @@ export interface PaymentForm {
 export function usePaymentForm(target: PaymentTarget): PaymentForm {
   const { formatDecimalInput } = useFormatter();
   const [installmentIds, setInstallmentIds] = useState(target.installmentIds);
-  const [receivedOn, setReceivedOn] = useState(target.receivedOn);
+  const [receivedOn, setReceivedOn] = useState<string>();
   const debtInput = { payerId: target.payerId, installmentIds, receivedOn };
 
   const [isUnconfirmed, setIsUnconfirmed] = useState(false);
@@ -64,7 +60,7 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
   const amountDue = debt.query.data?.amountDue;
   const form = useAppForm({
     schema: paymentSchema,
-    defaultValues: { amount: '', method: target.method ?? 'cash' },
+    defaultValues: { amount: '', method: 'cash' },
     onSubmit: (values) =>
       recordReceipt.mutateAsync({ body: { ...debtInput, ...values, expectedAmount: amountDue } }),
   });

@@ -19,26 +19,10 @@ import {
   RenegotiationLinks,
 } from '../components/invoices/InvoiceSections';
 import { StaffInvoiceCard } from '../components/invoices/StaffInvoiceCard';
+import { PendingPayments } from '../components/notices/PendingPayments';
 import { AmountCard } from '../components/payments/AmountCard';
 import { InstallmentPayButton } from '../components/payments/PayButton';
-import type { PaymentTarget } from '../hooks/usePaymentForm';
 import { findNextInstallment, isPositiveAmount } from '../invoiceLabels';
-import { deskPaymentMethods } from '../validation/paymentForm';
-
-/** The route's comma-separated `installmentIds`, with an optional `method` and `receivedOn`, opens the payment sheet. */
-function useRequestedPayment(): Omit<PaymentTarget, 'payerId'> | undefined {
-  const { installmentIds, method, receivedOn } = useLocalSearchParams<{
-    installmentIds?: string;
-    method?: string;
-    receivedOn?: string;
-  }>();
-  if (!installmentIds) return undefined;
-  return {
-    installmentIds: installmentIds.split(','),
-    receivedOn,
-    method: deskPaymentMethods.find((value) => value === method),
-  };
-}
 
 function AmountDueCard({ invoice }: { invoice: Schemas['Invoice'] }): ReactElement | null {
   const { t } = useTranslation('finance');
@@ -65,7 +49,6 @@ function AmountDueCard({ invoice }: { invoice: Schemas['Invoice'] }): ReactEleme
 export function InvoiceScreen(): ReactElement {
   const { t } = useTranslation('finance');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const requestedPayment = useRequestedPayment();
   const isStaff = usePermissions().hasPermission('invoices.manage');
   const { shareDownload, isSharing } = useShareDownload();
   const invoiceQuery = useApiQuery('/invoices/{id}', { path: { id } });
@@ -95,12 +78,10 @@ export function InvoiceScreen(): ReactElement {
           <>
             <RenegotiationLinks invoice={invoice} />
             <AmountDueCard invoice={invoice} />
+            <PendingPayments invoiceId={id} />
             <InvoiceParties invoice={invoice} />
             {isStaff ? (
-              <StaffInvoiceCard
-                invoice={invoice}
-                initialPaymentTarget={requestedPayment && { ...requestedPayment, payerId: invoice.payerId }}
-              />
+              <StaffInvoiceCard invoice={invoice} />
             ) : (
               <InvoiceCard
                 invoice={invoice}

@@ -16,6 +16,7 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { useFormatter } from '@/common/format/useFormatter';
 import { usePermissions } from '@/common/session/usePermissions';
+import { PendingPayments } from '../components/notices/PendingPayments';
 import { InstallmentChecklist } from '../components/payers/InstallmentChecklist';
 import { PayerHistory } from '../components/payers/PayerHistory';
 import { PayerMenu } from '../components/payers/PayerMenu';
@@ -158,6 +159,7 @@ export function PayerScreen(): ReactElement {
         {(account) => (
           <>
             <DueNowCard account={account} />
+            <PendingPayments payerId={id} />
             <UnpaidSection account={account} selectedIds={selectedIds} onChange={setCheckedIds} />
             <Section
               title={t('payer.history')}

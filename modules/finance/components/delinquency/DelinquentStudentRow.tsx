@@ -21,7 +21,7 @@ export function DelinquentStudentRow({
   onPress,
   onMenuPress,
 }: DelinquentStudentRowProps): ReactElement {
-  const { t } = useTranslation('finance');
+  const { t } = useTranslation(['finance', 'checkout']);
   const { formatMoney, formatPhone } = useFormatter();
   const { audience } = useSession();
   const isNarrow = useIsNarrowScreen();
@@ -45,6 +45,10 @@ export function DelinquentStudentRow({
     <ListRow
       title={isCompanyDebt ? student.payerName : student.studentName}
       subtitle={isNarrow ? status : `${status}\n${contact}`}
+      footnote={joinDetails(
+        student.hasOpenNotice && t('checkout:pending.transferLabel'),
+        student.hasUnconfirmedCharge && t('checkout:pending.chargeLabel'),
+      )}
       lineCount={3}
       trailing={
         <RowAmount

@@ -12,20 +12,14 @@ import { AdjustmentSheet } from './AdjustmentSheet';
 import { DueDateSheet } from './DueDateSheet';
 import { InvoiceCard, type InvoiceCardProps } from './InvoiceCard';
 
-interface StaffInvoiceCardProps extends Pick<InvoiceCardProps, 'invoice' | 'onPress'> {
-  /** Opens the payment sheet at once. */
-  initialPaymentTarget?: PaymentTarget;
-}
-
 /** An invoice whose installments can be paid, rescheduled and lowered. */
 export function StaffInvoiceCard({
   invoice,
   onPress,
-  initialPaymentTarget,
-}: StaffInvoiceCardProps): ReactElement {
+}: Pick<InvoiceCardProps, 'invoice' | 'onPress'>): ReactElement {
   const { t } = useTranslation('finance');
   const { formatDate } = useFormatter();
-  const [paymentTarget, setPaymentTarget] = useState(initialPaymentTarget);
+  const [paymentTarget, setPaymentTarget] = useState<PaymentTarget>();
   const [menuInstallment, setMenuInstallment] = useState<Schemas['Installment']>();
   const [rescheduledInstallment, setRescheduledInstallment] = useState<Schemas['Installment']>();
   const [adjustedInstallment, setAdjustedInstallment] = useState<Schemas['Installment']>();

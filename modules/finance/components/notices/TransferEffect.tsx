@@ -2,23 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
-import { Column } from '@/common/components/layout/Layout';
 import { DetailRow } from '@/common/components/lists/DetailRow';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { createStyles, radii, spacing } from '@/common/theme';
 import { isPositiveAmount } from '../../invoiceLabels';
+import { Panel } from '../Panel';
 
 const totalFields = ['creditAmount', 'waivedLateFee', 'remainingAmount'] as const;
 
 /** Where the money of a transfer goes when it is confirmed. */
 export function TransferEffect({ preview }: { preview: Schemas['ReceiptPreview'] }): ReactElement {
   const { t } = useTranslation(['checkout', 'errors']);
-  const styles = useStyles();
   const { formatMoney, formatDate } = useFormatter();
   return (
     <>
-      <Column gap="sm" style={styles.panel}>
+      <Panel isPadded>
         {preview.installments
           .filter(({ appliedAmount }) => isPositiveAmount(appliedAmount))
           .map(({ id, studentName, dueDate, appliedAmount }) => (
@@ -41,12 +39,8 @@ export function TransferEffect({ preview }: { preview: Schemas['ReceiptPreview']
               valueColor="warning"
             />
           ))}
-      </Column>
+      </Panel>
       {preview.requiresAdmin && <Notice tone="warning" message={t('errors:admin_required')} />}
     </>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  panel: { padding: spacing.lg, borderRadius: radii.control, backgroundColor: colors.page },
-}));

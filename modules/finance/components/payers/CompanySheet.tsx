@@ -5,6 +5,7 @@ import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { showToast } from '@/common/feedback/toastStore';
 import { FormSheet } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireEmail, requireText } from '@/common/forms/validation';
@@ -16,6 +17,7 @@ const companySchema = z.object({
   contactName: allowBlank(requireText(200)),
   email: allowBlank(requireEmail()),
   phone: allowBlank(requireText(40)),
+  whatsappOptOut: z.boolean(),
 });
 
 interface CompanySheetProps {
@@ -39,6 +41,7 @@ export function CompanySheet({ company, onSaved, onClose }: CompanySheetProps): 
       contactName: company?.contactName ?? '',
       email: company?.email ?? '',
       phone: company?.phone ?? '',
+      whatsappOptOut: company?.whatsappOptOut ?? false,
     },
     async onSubmit(body, changes) {
       if (!changes) return onClose();
@@ -70,6 +73,7 @@ export function CompanySheet({ company, onSaved, onClose }: CompanySheetProps): 
       <TextField control={control} name="contactName" kind="name" label={t('company.contactName')} />
       <TextField control={control} name="email" kind="email" label={t('company.email')} />
       <TextField control={control} name="phone" kind="phone" label={t('company.phone')} enterKeyHint="done" />
+      <SwitchField control={control} name="whatsappOptOut" label={t('company.whatsappOptOut')} />
     </FormSheet>
   );
 }

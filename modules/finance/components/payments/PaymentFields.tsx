@@ -11,6 +11,7 @@ import { usePermissions } from '@/common/session/usePermissions';
 import type { PaymentForm, PaymentTarget } from '../../hooks/usePaymentForm';
 import { isPositiveAmount } from '../../invoiceLabels';
 import { DateButton } from '../DateButton';
+import { PendingPayments } from '../notices/PendingPayments';
 import { Panel } from '../Panel';
 import { InstallmentChecklist } from '../payers/InstallmentChecklist';
 import { PreviewView } from '../PreviewView';
@@ -48,6 +49,7 @@ export function PaymentFields({ target, paymentForm, debt }: PaymentFieldsProps)
 
   return (
     <>
+      <PendingPayments payerId={target.payerId} />
       {isSelectionStale && <Notice tone="warning" message={t('payment.staleSelection')} />}
       {debt.installments.length > 0 && (
         <Panel>

@@ -49,6 +49,7 @@ function createPreviewResponse({ body }) {
 
 async function openSheet({ createPaymentResponse = () => receipt, pickedDate = '2027-03-05' } = {}) {
   const requests = installFakeApi({
+    'GET /pending-payments': { notices: [], unconfirmedCharges: [] },
     'POST /receipts/preview': createPreviewResponse,
     [PAYMENT_ROUTE]: createPaymentResponse,
     'GET /receipts/receipt-1/pdf': new Response('%PDF', {
@@ -161,6 +162,7 @@ test('shares the receipt of the recorded payment', async () => {
 
 test('says so when the installment is already paid', async () => {
   installFakeApi({
+    'GET /pending-payments': { notices: [], unconfirmedCharges: [] },
     'POST /receipts/preview': (request) => ({
       ...createPreviewResponse(request),
       installments: [],
