@@ -18,6 +18,6 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
-  useSessionStore.setState({ session: null });
+  useSessionStore.setState({ session: null, inactiveSessions: [] });
   await AsyncStorage.clear();
 });

@@ -30,6 +30,16 @@ export function createTestSession(userOverrides = {}) {
   };
 }
 
+/** Adds the inactive session of a second membership, `user-2`. */
+export function addTestMembership() {
+  const session = {
+    ...createTestSession({ id: 'user-2' }),
+    accessToken: 'access-2',
+    refreshToken: 'refresh-2',
+  };
+  useSessionStore.setState({ inactiveSessions: [session] });
+}
+
 export function startTestSession(userOverrides = {}) {
   useSessionStore.setState({ session: createTestSession(userOverrides) });
 }

@@ -7,9 +7,10 @@ import Constants from 'expo-constants';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/deviceAdapters';
-import { useSessionStore } from '../session/sessionStore';
+import { findSession, listSessions, useSessionStore } from '../session/sessionStore';
 import { cachePersister } from './cachePersister';
 import { monitorConnectivity } from './connectivity';
+import { removeUserQueries } from './hooks/useApiQuery';
 import { CACHE_LIFETIME_MS, queryClient } from './queryClient';
 
 const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
@@ -23,7 +24,7 @@ const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
-/** Provides the cache, stores it for offline starts, and erases it and shared files when the session ends. */
+/** Provides the cache, stores it for offline starts, and erases a session's data and shared files when it ends. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const { deleteSharedFiles } = useDevice();
 
@@ -39,10 +40,12 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(
     () =>
       useSessionStore.subscribe(({ session }, previousState) => {
-        if (session || !previousState.session) return;
+        const endedSessions = listSessions(previousState).filter(({ user }) => !findSession(user.id));
+        if (endedSessions.length === 0) return;
+        deleteSharedFiles();
+        if (session) return endedSessions.forEach(({ user }) => removeUserQueries(user.id));
         queryClient.clear();
         void cachePersister.removeClient();
-        deleteSharedFiles();
       }),
     [deleteSharedFiles],
   );

@@ -1,48 +1,66 @@
-import { showErrorToast } from '../feedback/toastStore';
-import { getSession, saveSession, type StoredSession } from '../session/sessionStore';
+import { t } from 'i18next';
+import { showErrorToast, showToast } from '../feedback/toastStore';
+import {
+  findSession,
+  getSession,
+  removeSession,
+  updateSession,
+  type StoredSession,
+} from '../session/sessionStore';
 import { hasErrorCode } from './ApiError';
 import { sendRequest } from './transport';
 import type { Schemas } from './types';
 
-let pendingRefresh: Promise<void> | null = null;
+export interface RequestScope {
+  /** The membership to act as. Defaults to the active one. */
+  userId?: string;
+  /** Overrides a franchisor's selected unit; null selects none. */
+  unitId?: string | null;
+}
 
-async function exchangeRefreshToken(refreshToken: string): Promise<void> {
-  const isSessionUnchanged = (): boolean => getSession()?.refreshToken === refreshToken;
+const pendingRefreshByToken = new Map<string, Promise<void>>();
+
+async function removeRefusedSession({ user }: StoredSession, error: unknown): Promise<void> {
+  const wasActive = getSession()?.user.id === user.id;
+  await removeSession(user.id);
+  if (!getSession()) showErrorToast(error);
+  else if (wasActive) showToast(t('membershipEnded', { unitName: user.unit.name }), 'error');
+}
+
+async function exchangeRefreshToken(session: StoredSession): Promise<void> {
+  const isSessionUnchanged = (): boolean =>
+    findSession(session.user.id)?.refreshToken === session.refreshToken;
   try {
-    const { data } = await sendRequest('post', '/auth/refresh', { body: { refreshToken } });
-    const renewed = data as Schemas['Session'];
-    const session = getSession();
-    if (!session || !isSessionUnchanged()) return;
-    await saveSession({ ...session, accessToken: renewed.accessToken, refreshToken: renewed.refreshToken });
+    const { data } = await sendRequest('post', '/auth/refresh', {
+      body: { refreshToken: session.refreshToken },
+    });
+    const { accessToken, refreshToken } = data as Schemas['Session'];
+    if (isSessionUnchanged()) await updateSession(session.user.id, { accessToken, refreshToken });
   } catch (error) {
     // Only the server's refusal ends the session. A network failure never does.
-    if (hasErrorCode(error, 'unauthenticated') && isSessionUnchanged()) {
-      await saveSession(null);
-      showErrorToast(error);
-    }
+    if (hasErrorCode(error, 'unauthenticated') && isSessionUnchanged())
+      await removeRefusedSession(session, error);
     throw error;
   }
 }
 
-/** Renews the tokens. Concurrent callers share one request. */
-export function refreshTokens(): Promise<void> {
-  const session = getSession();
+/** Renews the session's tokens. Concurrent callers share one request. */
+export function refreshTokens(session = getSession()): Promise<void> {
   if (!session) return Promise.resolve();
-  pendingRefresh ??= exchangeRefreshToken(session.refreshToken).finally(() => {
-    pendingRefresh = null;
-  });
+  const { refreshToken } = session;
+  const pendingRefresh =
+    pendingRefreshByToken.get(refreshToken) ??
+    exchangeRefreshToken(session).finally(() => pendingRefreshByToken.delete(refreshToken));
+  pendingRefreshByToken.set(refreshToken, pendingRefresh);
   return pendingRefresh;
 }
 
-/**
- * Calls `send` with the session's headers, and once more with renewed tokens if they had expired.
- * `unitId` overrides the selected unit; null selects none.
- */
+/** Calls `send` with the session's headers, and once more with renewed tokens if they had expired. */
 export async function sendAuthorized<TResult>(
   send: (headers: Record<string, string>) => Promise<TResult>,
-  unitId?: string | null,
+  { userId = getSession()?.user.id, unitId }: RequestScope = {},
 ): Promise<TResult> {
-  const session = getSession();
+  const session = findSession(userId);
   if (!session) return send({});
   const selectedUnitId = unitId === undefined ? session.selectedUnitId : unitId;
   const createHeaders = ({ accessToken }: StoredSession): Record<string, string> => ({
@@ -54,9 +72,9 @@ export async function sendAuthorized<TResult>(
     return await send(createHeaders(session));
   } catch (error) {
     if (!hasErrorCode(error, 'unauthenticated')) throw error;
-    if (getSession()?.accessToken === session.accessToken) await refreshTokens();
-    const renewedSession = getSession();
-    if (!renewedSession || renewedSession.user.id !== session.user.id) throw error;
+    if (findSession(userId)?.accessToken === session.accessToken) await refreshTokens(session);
+    const renewedSession = findSession(userId);
+    if (!renewedSession) throw error;
     return send(createHeaders(renewedSession));
   }
 }

@@ -1,13 +1,11 @@
-import { sendAuthorized } from './authorization';
+import { sendAuthorized, type RequestScope } from './authorization';
 import { sendRequest } from './transport';
 import type { ApiInput, ApiOutput, ApiPath, Method } from './types';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-export interface RequestOptions {
+export interface RequestOptions extends RequestScope {
   idempotencyKey?: string;
-  /** Overrides a franchisor's selected unit. */
-  unitId?: string | null;
   timeoutMs?: number;
 }
 
@@ -16,7 +14,7 @@ export async function requestApi<TMethod extends Method, TPath extends ApiPath<T
   method: TMethod,
   path: TPath,
   input: ApiInput<TMethod, TPath>,
-  { idempotencyKey, unitId, timeoutMs }: RequestOptions = {},
+  { idempotencyKey, timeoutMs, ...scope }: RequestOptions = {},
 ): Promise<ApiOutput<TMethod, TPath>> {
   const { data } = await sendAuthorized(
     (headers) =>
@@ -24,7 +22,7 @@ export async function requestApi<TMethod extends Method, TPath extends ApiPath<T
         headers: { ...headers, ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) },
         timeoutMs,
       }),
-    unitId,
+    scope,
   );
   return data as ApiOutput<TMethod, TPath>;
 }

@@ -1,17 +1,22 @@
 import { requestApi } from '../api/requestApi';
+import { enqueueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 import { getSession, saveSession } from './sessionStore';
 
-export async function signIn(credentials: { email: string; password: string }): Promise<void> {
+export async function signIn(credentials: {
+  email: string;
+  password: string;
+  invitationToken?: string;
+}): Promise<void> {
   const session = await requestApi('post', '/auth/login', { body: credentials });
   await saveSession({ ...session, selectedUnitId: null });
 }
 
-/** Signs out at once. Offline, the server's session is left to expire. */
+/** Signs out of every membership at once. The server ends their sessions when it is next reachable. */
 export async function signOut(): Promise<void> {
   const session = getSession();
   if (!session) return;
-  await saveSession(null);
-  requestApi('post', '/auth/logout', { body: { refreshToken: session.refreshToken } }).catch(() => undefined);
+  await Promise.all([enqueueSignOut(session.refreshToken), saveSession(null)]);
+  void sendPendingSignOuts();
 }
 
 /** Moves a franchisor into a unit, or with null back to the network. */

@@ -1,5 +1,6 @@
+import { useShallow } from 'zustand/react/shallow';
 import type { Schemas } from '../api/types';
-import { useSessionStore } from './sessionStore';
+import { listSessions, useSessionStore } from './sessionStore';
 
 /**
  * The layout of the tabs and of Home. A franchisor has `network`, or `staff` inside a unit.
@@ -28,4 +29,9 @@ export function useSession(): ActiveSession {
 
 export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.session !== null);
+}
+
+/** The memberships that this phone holds a session for. */
+export function useSessionUserIds(): string[] {
+  return useSessionStore(useShallow((state) => listSessions(state).map(({ user }) => user.id)));
 }

@@ -40,11 +40,16 @@ export function logInAsDemo(role: DemoRole) {
   return logIn(demoEmails[role]);
 }
 
+/** Invites the email of `invitee`, and returns the token of the link. */
+export async function inviteLogin(inviter: Account, invitee: { email: string }, user: object, headers = {}) {
+  const { invitationUrl } = await inviter.post('/users', { email: invitee.email, ...user }, headers);
+  return new URL(invitationUrl).searchParams.get('token');
+}
+
 /** Invites a user, accepts the invitation and signs in. */
 export async function createAccount(inviter: Account, user: object, headers = {}) {
   const email = `${randomUUID()}@example.com`;
-  const { invitationUrl } = await inviter.post('/users', { email, ...user }, headers);
-  const token = new URL(invitationUrl).searchParams.get('token');
+  const token = await inviteLogin(inviter, { email }, user, headers);
   await sendRequest('POST', '/auth/password', { token, password: DEMO_PASSWORD });
   return logIn(email);
 }

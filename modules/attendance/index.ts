@@ -4,4 +4,10 @@ export { StudentAttendance } from './components/StudentAttendance';
 export { SyncBadge } from './components/SyncBadge';
 export { useAttendanceSync } from './hooks/useAttendanceSync';
 export { getSyncState, type SyncState } from './offline/applyOutbox';
-export { countUnsentLessons, restoreOutboxes, useOutbox, type Outbox } from './offline/outboxStore';
+export {
+  countUnsentLessons,
+  restoreOutboxes,
+  useOutbox,
+  useUnsentLessonCount,
+  type Outbox,
+} from './offline/outboxStore';

@@ -1,1 +1,2 @@
 export { AuthLayout } from './components/AuthLayout';
+export { MembershipSessions } from './components/MembershipSessions';

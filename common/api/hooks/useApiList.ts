@@ -5,11 +5,10 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getSession } from '../../session/sessionStore';
 import { requestApi } from '../requestApi';
 import type { RequestInput } from '../transport';
 import type { ApiInput, ApiOutput, ApiPath } from '../types';
-import { useCacheScope, useEnabledWhileFocused, type QueryOptions } from './useApiQuery';
+import { getRequestScope, useCacheScope, useEnabledWhileFocused, type QueryOptions } from './useApiQuery';
 
 interface Page<TItem> {
   items: TItem[];
@@ -39,11 +38,11 @@ export function useApiList<TPath extends ListPath>(
   { enabled, keepsPreviousData }: QueryOptions = {},
 ): ApiList<ListItem<TPath>, ApiOutput<'get', TPath>> {
   type ListPage = ApiOutput<'get', TPath> & Page<ListItem<TPath>>;
-  const unitId = getSession()?.selectedUnitId;
+  const requestScope = getRequestScope();
 
   async function requestPage(cursor: string | null): Promise<ListPage> {
     const pageInput = { ...input, query: Object.assign({ cursor }, (input as RequestInput).query) };
-    return (await requestApi('get', path, pageInput, { unitId })) as ListPage;
+    return (await requestApi('get', path, pageInput, requestScope)) as ListPage;
   }
 
   const query = useInfiniteQuery({

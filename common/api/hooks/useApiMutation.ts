@@ -1,4 +1,5 @@
 import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
+import { getSession } from '../../session/sessionStore';
 import { editCreatedRecord, updatePathByCreatePath } from '../editCreatedRecord';
 import { requestApi } from '../requestApi';
 import type { RequestInput } from '../transport';
@@ -14,12 +15,14 @@ export function useApiMutation<TMethod extends Method, TPath extends ApiPath<TMe
   } = {},
 ): UseMutationResult<ApiOutput<TMethod, TPath>, Error, ApiInput<TMethod, TPath>> {
   const updatePath = updatePathByCreatePath[path];
+  // A repeat after a switch must still act as the membership that submitted.
+  const userId = getSession()?.user.id;
   return useIdempotentMutation<ApiInput<TMethod, TPath>, ApiOutput<TMethod, TPath>>(
     {
       // An edited POST would add a second record. With other methods, the later body replaces the earlier.
       getSubmissionId: (input) => JSON.stringify(method === 'post' ? [(input as RequestInput).path] : input),
       sendInput: (input, idempotencyKey) =>
-        requestApi(method, path, input, { idempotencyKey, timeoutMs: options.timeoutMs }),
+        requestApi(method, path, input, { idempotencyKey, userId, timeoutMs: options.timeoutMs }),
       applyEdit: updatePath && ((saved, input) => editCreatedRecord(updatePath, saved, input)),
     },
     options,

@@ -2,7 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
 import { getSession, useSessionStore, type StoredSession } from '../../session/sessionStore';
-import { refetchStaleQueries } from '../queryClient';
+import type { RequestScope } from '../authorization';
+import { queryClient, refetchStaleQueries } from '../queryClient';
 import { requestApi } from '../requestApi';
 import type { ApiInput, ApiOutput, ApiPath } from '../types';
 
@@ -31,14 +32,25 @@ export function useEnabledWhileFocused(enabled = true): () => boolean {
   return () => enabled && (navigation?.isFocused() ?? true);
 }
 
-/** The key is `[path, input, scope]`. Use it to prefetch or edit what `useApiQuery` reads. */
+/** Binds a request to its cache scope, so that a retry after a switch does not run as another membership. */
+export function getRequestScope(session = getSession()): RequestScope {
+  return { userId: session?.user.id, unitId: session?.selectedUnitId };
+}
+
+/** The key is `[path, input, scope]`. Use it to prefetch or edit what `useApiQuery` reads in `session`. */
 export function createQueryOptions<TPath extends ApiPath<'get'>>(
   path: TPath,
   input: ApiInput<'get', TPath>,
-  scope = toCacheScope(getSession()),
+  session = getSession(),
 ): { queryKey: unknown[]; queryFn: () => Promise<ApiOutput<'get', TPath>> } {
-  const unitId = getSession()?.selectedUnitId;
-  return { queryKey: [path, input, scope], queryFn: () => requestApi('get', path, input, { unitId }) };
+  return {
+    queryKey: [path, input, toCacheScope(session)],
+    queryFn: () => requestApi('get', path, input, getRequestScope(session)),
+  };
+}
+
+export function removeUserQueries(userId: string): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => String(queryKey[2]).startsWith(`${userId}:`) });
 }
 
 /** Reads a GET route. A screen that is not focused waits until it is shown to refetch. */
@@ -48,7 +60,8 @@ export function useApiQuery<TPath extends ApiPath<'get'>>(
   { enabled, keepsPreviousData }: QueryOptions = {},
 ): UseQueryResult<ApiOutput<'get', TPath>> {
   return useQuery({
-    ...createQueryOptions(path, input, useCacheScope()),
+    ...createQueryOptions(path, input),
+    queryKey: [path, input, useCacheScope()],
     enabled: useEnabledWhileFocused(enabled),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

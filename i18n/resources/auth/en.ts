@@ -8,6 +8,40 @@ export const auth = {
     submit: 'Sign in',
     forgotPassword: 'Forgot password?',
   },
+  memberships: {
+    switchHint: 'Switches to this school and role',
+    switched: 'You’re now in {{unitName}}',
+    unsent_one: '{{count}} lesson not sent yet',
+    unsent_other: '{{count}} lessons not sent yet',
+  },
+  invitations: {
+    title: 'Invitations',
+    empty: {
+      title: 'No invitations',
+      message: 'When a school invites your email, the invitation shows here.',
+    },
+    needsLink: {
+      title: 'Open your invitation’s link',
+      message:
+        'The link shows that the invitation is meant for you. Look for it in {{email}}, or ask the school that invited you.',
+    },
+  },
+  invitation: {
+    title: 'Invitation',
+    effect: 'You keep one email and password, and switch between your schools and roles in the menu.',
+    accept: 'Accept invitation',
+    accepted: 'You joined {{unitName}}',
+    signIn: 'Sign in and accept',
+    signedOut:
+      'Sign in as {{email}} to accept. If someone else chose or knows your password, reset it first.',
+    otherLogin: 'This invitation is for {{email}}. Sign out, then open the link again.',
+    sharedPassword: 'If someone else chose or knows your password, change it before you accept.',
+    changePassword: 'Change it',
+    expired: {
+      title: 'This link no longer works',
+      message: 'The invitation has expired or was already accepted. Ask the school to send it again.',
+    },
+  },
   signOut: {
     title: 'Sign out?',
     message: 'Your school’s data will be removed from this phone.',

@@ -10,6 +10,40 @@ export const auth: typeof english = {
     submit: 'Iniciar sesión',
     forgotPassword: '¿La olvidaste?',
   },
+  memberships: {
+    switchHint: 'Cambia a esta escuela y rol',
+    switched: 'Ahora estás en {{unitName}}',
+    unsent_one: '{{count}} clase sin enviar',
+    unsent_other: '{{count}} clases sin enviar',
+  },
+  invitations: {
+    title: 'Invitaciones',
+    empty: {
+      title: 'No hay invitaciones',
+      message: 'Cuando una escuela invite a tu correo, la invitación aparecerá aquí.',
+    },
+    needsLink: {
+      title: 'Abre el enlace de tu invitación',
+      message:
+        'El enlace demuestra que la invitación es para ti. Búscalo en {{email}} o pídelo a la escuela que te invitó.',
+    },
+  },
+  invitation: {
+    title: 'Invitación',
+    effect: 'Conservas un solo correo y contraseña, y cambias de escuela o de rol desde el menú.',
+    accept: 'Aceptar invitación',
+    accepted: 'Te uniste a {{unitName}}',
+    signIn: 'Iniciar sesión y aceptar',
+    signedOut:
+      'Inicia sesión con {{email}} para aceptar. Si otra persona eligió o conoce tu contraseña, restablécela antes.',
+    otherLogin: 'Esta invitación es para {{email}}. Cierra sesión y abre el enlace de nuevo.',
+    sharedPassword: 'Si otra persona eligió o conoce tu contraseña, cámbiala antes de aceptar.',
+    changePassword: 'Cambiarla',
+    expired: {
+      title: 'Este enlace ya no funciona',
+      message: 'La invitación caducó o ya se aceptó. Pide a la escuela que la envíe de nuevo.',
+    },
+  },
   signOut: {
     title: '¿Cerrar sesión?',
     message: 'Los datos de la escuela se borrarán de este teléfono.',

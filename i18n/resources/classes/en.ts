@@ -133,6 +133,7 @@ export const classes = {
       teacher: 'Teacher',
     },
     clash: {
+      otherUnit: 'The teacher has a lesson at another school at this time.',
       teacher: 'The teacher has {{className}} at this time.',
       room: '{{className}} uses the room at this time.',
       both: '{{className}} has the same teacher and room at this time.',

@@ -135,6 +135,7 @@ export const classes: typeof english = {
       teacher: 'Profesor',
     },
     clash: {
+      otherUnit: 'El profesor tiene clase en otra escuela a esta hora.',
       teacher: 'El profesor tiene {{className}} a esta hora.',
       room: '{{className}} usa el aula a esta hora.',
       both: '{{className}} tiene el mismo profesor y aula a esta hora.',

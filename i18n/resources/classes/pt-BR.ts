@@ -135,6 +135,7 @@ export const classes: typeof english = {
       teacher: 'Professor',
     },
     clash: {
+      otherUnit: 'O professor tem aula em outra escola neste horário.',
       teacher: 'O professor tem {{className}} neste horário.',
       room: '{{className}} usa a sala neste horário.',
       both: '{{className}} tem o mesmo professor e sala neste horário.',

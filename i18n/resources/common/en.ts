@@ -30,6 +30,7 @@ export const common = {
   pickTime: 'Open the clock',
   datePlaceholder: 'DD/MM/YYYY',
   cannotOpenLink: 'No app on this phone can open that.',
+  membershipEnded: 'You were signed out of {{unitName}}.',
   refreshFailed: 'We couldn’t refresh this. It may be out of date.',
   noMatch: {
     title: 'Nothing found',

@@ -32,6 +32,7 @@ export const common: typeof english = {
   pickTime: 'Abrir el reloj',
   datePlaceholder: 'DD/MM/AAAA',
   cannotOpenLink: 'Ninguna app de este teléfono puede abrirlo.',
+  membershipEnded: 'Se cerró tu sesión en {{unitName}}.',
   refreshFailed: 'No se pudo actualizar. Puede estar desactualizado.',
   noMatch: {
     title: 'Sin resultados',

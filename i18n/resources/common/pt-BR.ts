@@ -32,6 +32,7 @@ export const common: typeof english = {
   pickTime: 'Abrir o relógio',
   datePlaceholder: 'DD/MM/AAAA',
   cannotOpenLink: 'Nenhum app deste celular abre isso.',
+  membershipEnded: 'Sua sessão em {{unitName}} foi encerrada.',
   refreshFailed: 'Não foi possível atualizar. Os dados podem estar antigos.',
   noMatch: {
     title: 'Nada encontrado',

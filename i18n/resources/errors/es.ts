@@ -96,7 +96,7 @@ export const errors: typeof english = {
   invitation_for_other_login:
     'Esta invitación es para otro correo. Inicia sesión con ese correo para aceptarla.',
   login_managed_elsewhere:
-    'Esta persona también usa su acceso en un rol que no administras. Puede restablecer su contraseña con «¿Olvidaste tu contraseña?».',
+    'Esta persona también usa su acceso en un rol que no administras. Puede restablecer su contraseña con «¿La olvidaste?».',
   invitation_accepted:
     'Esta invitación ya se aceptó. Puede restablecer su contraseña desde el inicio de sesión.',
   invoice_cancelled: 'Esta factura está anulada.',

@@ -19,9 +19,8 @@ export const users = {
   noAccount: 'No account yet',
   noAdmin: 'Nobody runs this unit yet. Invite its admin.',
   searchPlaceholder: 'Name or email',
-  emailHint: 'They sign in with it. Each account needs its own.',
-  shareText:
-    '{{unitName}} invited you to Cognate. Choose a password here, then sign in to the app as {{email}}: {{url}}',
+  emailHint: 'They sign in with it. If they already use Cognate, enter that same email.',
+  shareText: '{{unitName}} invited you to Cognate. Open this link to join as {{email}}: {{url}}',
   fields: {
     name: 'Name',
     email: 'Email',
@@ -32,12 +31,15 @@ export const users = {
     active: 'Active',
     invited: 'Invited',
     disabled: 'Disabled',
+    undelivered: 'Email failed',
     expired: 'Expired',
   },
   statusHint: {
-    invited: 'They haven’t chosen a password yet. An invitation lasts 7 days.',
+    invited: 'They haven’t accepted yet. An invitation lasts 7 days.',
+    undelivered:
+      'The invitation email couldn’t be sent. Share the link yourself, or check the address and resend it.',
     disabled: 'They can’t sign in. Their records are kept.',
-    expired: 'Their invitation ran out before they chose a password. Send it again.',
+    expired: 'Their invitation ran out before they accepted it. Send it again.',
   },
   filters: {
     franchisor: 'Franchisors',
@@ -82,8 +84,11 @@ export const users = {
   },
   result: {
     share: 'Share the link',
-    validity:
-      'The link works once, for 7 days. Whoever opens it sets the password, so send it only to {{name}}.',
+    validity: 'The link works once, for 7 days. It gives access to the account, so send it only to {{name}}.',
+    undelivered: {
+      title: 'The email couldn’t be sent',
+      message: 'We couldn’t email {{email}}. Send the link to {{name}} yourself.',
+    },
     emailed: {
       title: 'Invitation on its way',
       message: 'We’re emailing it to {{email}}. You can also share the link yourself.',

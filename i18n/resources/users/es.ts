@@ -21,9 +21,8 @@ export const users: typeof english = {
   noAccount: 'Aún sin cuenta',
   noAdmin: 'Nadie administra esta sede todavía. Envía una invitación.',
   searchPlaceholder: 'Nombre o correo',
-  emailHint: 'Se usa para iniciar sesión. Cada cuenta necesita el suyo.',
-  shareText:
-    '{{unitName}} te invitó a Cognate. Elige una contraseña aquí e inicia sesión en la aplicación con {{email}}: {{url}}',
+  emailHint: 'Se usa para iniciar sesión. Si ya usa Cognate, escribe ese mismo correo.',
+  shareText: '{{unitName}} te invitó a Cognate. Abre este enlace para unirte con {{email}}: {{url}}',
   fields: {
     name: 'Nombre',
     email: 'Correo',
@@ -34,12 +33,15 @@ export const users: typeof english = {
     active: 'Con acceso',
     invited: 'Pendiente',
     disabled: 'Sin acceso',
+    undelivered: 'Correo fallido',
     expired: 'Caducada',
   },
   statusHint: {
-    invited: 'Aún no ha elegido una contraseña. La invitación dura 7 días.',
+    invited: 'Aún no ha aceptado. La invitación dura 7 días.',
+    undelivered:
+      'No se pudo enviar el correo de invitación. Comparte el enlace, o revisa la dirección y reenvíala.',
     disabled: 'No puede iniciar sesión. Sus registros se conservan.',
-    expired: 'La invitación caducó antes de elegir la contraseña. Envíala de nuevo.',
+    expired: 'La invitación caducó antes de que la aceptara. Envíala de nuevo.',
   },
   filters: {
     franchisor: 'Franquiciadores',
@@ -85,7 +87,11 @@ export const users: typeof english = {
   result: {
     share: 'Compartir el enlace',
     validity:
-      'El enlace funciona una vez, durante 7 días. Quien lo abra elige la contraseña, así que envíalo solo a {{name}}.',
+      'El enlace funciona una vez, durante 7 días. Da acceso a la cuenta, así que envíalo solo a {{name}}.',
+    undelivered: {
+      title: 'No se pudo enviar el correo',
+      message: 'No pudimos escribir a {{email}}. Envía tú el enlace a {{name}}.',
+    },
     emailed: {
       title: 'Invitación en camino',
       message: 'La estamos enviando a {{email}}. También puedes compartir el enlace.',

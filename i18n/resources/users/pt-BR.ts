@@ -21,9 +21,9 @@ export const users: typeof english = {
   noAccount: 'Ainda sem conta',
   noAdmin: 'Ninguém administra esta unidade ainda. Envie um convite.',
   searchPlaceholder: 'Nome ou e-mail',
-  emailHint: 'É usado para entrar. Cada conta precisa do seu.',
+  emailHint: 'É usado para entrar. Se a pessoa já usa o Cognate, informe o mesmo e-mail.',
   shareText:
-    '{{unitName}} convidou você para o Cognate. Escolha uma senha aqui e entre no aplicativo com {{email}}: {{url}}',
+    '{{unitName}} convidou você para o Cognate. Abra este link para participar com {{email}}: {{url}}',
   fields: {
     name: 'Nome',
     email: 'E-mail',
@@ -34,12 +34,15 @@ export const users: typeof english = {
     active: 'Com acesso',
     invited: 'Pendente',
     disabled: 'Sem acesso',
+    undelivered: 'Falha no e-mail',
     expired: 'Expirado',
   },
   statusHint: {
-    invited: 'A senha ainda não foi escolhida. O convite vale por 7 dias.',
+    invited: 'O convite ainda não foi aceito. Ele vale por 7 dias.',
+    undelivered:
+      'Não foi possível enviar o e-mail do convite. Compartilhe o link, ou confira o endereço e reenvie.',
     disabled: 'Não é possível entrar com esta conta. Os registros são mantidos.',
-    expired: 'O convite expirou antes da escolha da senha. Envie de novo.',
+    expired: 'O convite expirou antes de ser aceito. Envie de novo.',
   },
   filters: {
     franchisor: 'Franqueadores',
@@ -84,8 +87,11 @@ export const users: typeof english = {
   },
   result: {
     share: 'Compartilhar o link',
-    validity:
-      'O link funciona uma vez, por 7 dias. Quem o abrir define a senha, então envie só para {{name}}.',
+    validity: 'O link funciona uma vez, por 7 dias. Ele dá acesso à conta, então envie só para {{name}}.',
+    undelivered: {
+      title: 'O e-mail não foi enviado',
+      message: 'Não conseguimos escrever para {{email}}. Envie você o link para {{name}}.',
+    },
     emailed: {
       title: 'Convite a caminho',
       message: 'Estamos enviando para {{email}}. Você também pode compartilhar o link.',

@@ -2,23 +2,31 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { queryClient } from '@/common/api/queryClient';
-import { usePermissions } from '@/common/session/usePermissions';
-import { useSession } from '@/common/session/useSession';
+import { listSessions } from '@/common/session/sessionStore';
+import { useSessionUserIds } from '@/common/session/useSession';
 import { syncOutbox } from '../offline/syncOutbox';
 
 const RETRY_INTERVAL_MS = 30_000;
 
-/** Sends queued attendance, and keeps a teacher's rosters cached, whichever screen is open. */
+async function prefetchSchedules(): Promise<void> {
+  const teacherSessions = listSessions().filter(({ user }) => user.permissions.includes('classes.teach'));
+  await Promise.all(
+    teacherSessions.map((session) =>
+      queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}, session)),
+    ),
+  );
+}
+
+/** Sends queued attendance, and keeps a teacher's rosters cached, whichever screen and membership is open. */
 export function useAttendanceSync(): void {
-  const { user } = useSession();
-  const hasSchedule = usePermissions().hasPermission('classes.teach');
+  const userIds = useSessionUserIds();
 
   useEffect(() => {
     async function syncAndPrefetch(): Promise<void> {
       if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
       // A schedule that is read during the sync could replace the synced rosters with older ones.
       await syncOutbox();
-      if (hasSchedule) await queryClient.prefetchQuery(createQueryOptions('/teacher-schedule', {}));
+      await prefetchSchedules();
     }
     const startSync = (): void => void syncAndPrefetch();
     startSync();
@@ -28,5 +36,5 @@ export function useAttendanceSync(): void {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       clearInterval(interval);
     };
-  }, [user.id, hasSchedule]);
+  }, [userIds]);
 }

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { recordServerTime, restoreClockOffset } from '@/common/api/serverClock';
-import { getSession } from '@/common/session/sessionStore';
+import { activateSession, getSession } from '@/common/session/sessionStore';
 import { createTestRoster } from '@/test/createTestRoster';
 import { createErrorResponse, failNetwork, installFakeApi } from '@/test/fakeApi';
-import { createTestSession, startTestSession } from '@/test/testSession';
+import { addTestMembership, createTestSession, startTestSession } from '@/test/testSession';
 import { applyOutbox } from './applyOutbox';
 import { enqueueAttendance, enqueueLessonNotes, retryBatch, saveDraftMark } from './outboxActions';
 import { getOutbox, restoreOutboxes, updateOutbox } from './outboxStore';
@@ -62,6 +62,15 @@ describe('storage', () => {
       batches: [{ lessonId: roster.id }],
       draftByLessonId: { [otherRoster.id]: { marks: [{ mark: 'late' }, { mark: 'absent' }] } },
     });
+  });
+
+  test('after a switch the batch is sent as the membership that queued it', async () => {
+    await submitOffline();
+    addTestMembership();
+    await activateSession('user-2');
+    const requests = installFakeApi({ [ROUTE]: roster });
+    await syncOutbox();
+    expect(requests.map(({ headers }) => headers.authorization)).toEqual(['Bearer access-1']);
   });
 
   test("another user's sync does not send the batch", async () => {

@@ -109,3 +109,9 @@ export function useOutbox(): Outbox {
 export function countUnsentLessons({ draftByLessonId, batches }: Outbox): number {
   return new Set([...Object.keys(draftByLessonId), ...batches.map((batch) => batch.lessonId)]).size;
 }
+
+export function useUnsentLessonCount(userIds: string[]): number {
+  return useOutboxStore((outboxes) =>
+    userIds.reduce((count, userId) => count + countUnsentLessons(outboxes[userId] ?? EMPTY_OUTBOX), 0),
+  );
+}

@@ -6,7 +6,7 @@ import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
 import { requestApi } from '@/common/api/requestApi';
 import type { ApiOutput } from '@/common/api/types';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
-import { getSession } from '@/common/session/sessionStore';
+import { findSession, listSessions, type StoredSession } from '@/common/session/sessionStore';
 import { getOutbox, updateOutbox, type Batch } from './outboxStore';
 
 type SavedRoster = ApiOutput<'put', '/lessons/{id}/attendance'>;
@@ -32,10 +32,10 @@ function renewKey(userId: string, batch: Batch): string {
 }
 
 /** Without this, the marks would vanish from the screens between leaving the queue and the refetch. */
-function cacheRoster(roster: SavedRoster): void {
-  const { queryKey } = createQueryOptions('/lessons/{id}/attendance', { path: { id: roster.id } });
+function cacheRoster(session: StoredSession, roster: SavedRoster): void {
+  const { queryKey } = createQueryOptions('/lessons/{id}/attendance', { path: { id: roster.id } }, session);
   queryClient.setQueryData(queryKey, roster);
-  const scheduleKey = createQueryOptions('/teacher-schedule', {}).queryKey;
+  const scheduleKey = createQueryOptions('/teacher-schedule', {}, session).queryKey;
   queryClient.setQueryData<TeacherSchedule>(
     scheduleKey,
     (schedule) =>
@@ -51,8 +51,13 @@ async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
   const marks = batch.marks?.map(({ studentId, mark, updatedAt }) => ({ studentId, mark, updatedAt }));
   const input = { path: { id: lessonId }, body: { marks, topic, note } };
   try {
-    const roster = await requestApi('put', '/lessons/{id}/attendance', input, { idempotencyKey, unitId });
-    if (getSession()?.user.id === userId) cacheRoster(roster);
+    const roster = await requestApi('put', '/lessons/{id}/attendance', input, {
+      idempotencyKey,
+      userId,
+      unitId,
+    });
+    const session = findSession(userId);
+    if (session) cacheRoster(session, roster);
     const refusedMarks = batch.marks?.filter((mark) => roster.refusedStudentIds.includes(mark.studentId));
     return refusedMarks?.length ? { ...batch, marks: refusedMarks, refusal: 'not_on_roster' } : null;
   } catch (error) {
@@ -63,11 +68,11 @@ async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
   }
 }
 
-async function sendWaitingBatches(): Promise<void> {
+async function sendWaitingBatches(userId: string): Promise<void> {
   // A failed batch delays only the later ones of its lesson, whose notes must arrive in order.
   const failedLessonIds = new Set<string>();
   const renewedKeys = new Set<string>();
-  for (let userId = getSession()?.user.id; userId; userId = getSession()?.user.id) {
+  while (findSession(userId)) {
     const batch = getOutbox(userId).batches.find(
       (item) => !item.refusal && !failedLessonIds.has(item.lessonId),
     );
@@ -85,14 +90,16 @@ async function sendWaitingBatches(): Promise<void> {
     }
     replaceBatch(userId, batch, refusedBatch).catch(showErrorToast);
     invalidateAllQueries();
-    if (refusedBatch && getSession()?.user.id === userId) {
+    if (refusedBatch && findSession(userId)) {
       showToast(t('attendance:refusal.title', { className: batch.className }), 'error');
     }
   }
 }
 
-/** Sends the signed-in user's waiting batches. A call during a sync starts another when that one ends. */
+/** Sends the waiting batches of every membership. A call during a sync starts another when that one ends. */
 export function syncOutbox(): Promise<void> {
-  latestSync = latestSync.then(sendWaitingBatches);
+  latestSync = latestSync.then(async () => {
+    for (const { user } of listSessions()) await sendWaitingBatches(user.id);
+  });
   return latestSync;
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,10 +14,11 @@ const signInSchema = z.object({ email: requireEmail(), password: z.string().min(
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
+  const { invitationToken } = useLocalSearchParams<{ invitationToken?: string }>();
   const form = useAppForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: signIn,
+    onSubmit: (credentials) => signIn({ ...credentials, invitationToken }),
   });
 
   return (
@@ -44,7 +45,7 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={form.submit}
         leading={<Icon name="lock-closed-outline" />}
       />
-      <FormFooter form={form} submitLabel={t('signIn.submit')} />
+      <FormFooter form={form} submitLabel={t(invitationToken ? 'invitation.signIn' : 'signIn.submit')} />
     </AuthLayout>
   );
 }

@@ -39,6 +39,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'tasks/new': { permission: 'tasks.manage', scope: 'any', isModal: true },
   'tasks/[id]': { permission: 'tasks.manage', scope: 'any' },
   'settings/index': { permission: 'account.manage', scope: 'any' },
+  invitations: { permission: 'account.manage', scope: 'any' },
   'settings/password': { permission: 'account.manage', scope: 'any', isModal: true },
   // Classes and enrolments
   'classes/new': { permission: 'classes.manage', isModal: true },

@@ -34,7 +34,7 @@ function moveCachedLead(
         },
     );
   }
-  const { queryKey } = createQueryOptions('/leads/counts', { query: { search } }, scope);
+  const { queryKey } = createQueryOptions('/leads/counts', { query: { search } });
   queryClient.setQueryData<Schemas['LeadCounts']>(queryKey, (counts) => {
     const changeByStage = { [lead.stage]: 1, [previousStage]: -1 };
     const stages = leadStages.map((stage) => ({

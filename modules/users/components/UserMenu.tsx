@@ -2,25 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/content/IconTile';
+import { Notice } from '@/common/components/content/Notice';
 import { RowGroup } from '@/common/components/layout/Card';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useOpenRecord } from '@/common/hooks/useOpenRecord';
-import { useSession } from '@/common/session/useSession';
 import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { RenameSheet } from './RenameSheet';
 import { ResetLinkSheet } from './ResetLinkSheet';
-import { getUserStatus } from './UserRow';
 
 /** The changes that the signed-in user may make to an account. */
 export function UserMenu({ user }: { user: Schemas['User'] }): ReactElement {
-  const { t } = useTranslation('users');
+  const { t } = useTranslation(['users', 'errors']);
   const openRecord = useOpenRecord();
-  const isOwnAccount = useSession().user.id === user.id;
   const renameSheet = useDisclosure();
   const emailSheet = useDisclosure();
   const resetLinkSheet = useDisclosure();
-  const { personId, guardianId, unitId, isLowerRank, hasPassword } = user;
+  const { personId, unitId, allowedActions } = user;
 
   return (
     <>
@@ -32,21 +30,21 @@ export function UserMenu({ user }: { user: Schemas['User'] }): ReactElement {
             onPress={() => openRecord({ entity: 'person', entityId: personId, unitId })}
           />
         ) : null}
-        {!personId && !guardianId && (
+        {allowedActions.includes('rename') && (
           <ListRow
             title={t('rename')}
             leading={<IconTile icon="create-outline" />}
             onPress={renameSheet.open}
           />
         )}
-        {hasPassword && (isLowerRank || isOwnAccount) && (
+        {allowedActions.includes('change_email') && (
           <ListRow
             title={t('email.title')}
             leading={<IconTile icon="mail-outline" />}
             onPress={emailSheet.open}
           />
         )}
-        {isLowerRank && getUserStatus(user) === 'active' && (
+        {allowedActions.includes('create_reset_link') && (
           <ListRow
             title={t('resetLink.title')}
             leading={<IconTile icon="key-outline" />}
@@ -54,6 +52,9 @@ export function UserMenu({ user }: { user: Schemas['User'] }): ReactElement {
           />
         )}
       </RowGroup>
+      {user.isLowerRank && user.isManagedElsewhere && (
+        <Notice icon="key-outline" message={t('errors:login_managed_elsewhere')} />
+      )}
       {renameSheet.isOpen && <RenameSheet user={user} onClose={renameSheet.close} />}
       {emailSheet.isOpen && <ChangeEmailSheet user={user} onClose={emailSheet.close} />}
       {resetLinkSheet.isOpen && <ResetLinkSheet user={user} onClose={resetLinkSheet.close} />}

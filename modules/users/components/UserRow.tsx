@@ -7,11 +7,18 @@ import { Badge } from '@/common/components/content/Badge';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 
-const toneByStatus = { active: 'success', invited: 'info', expired: 'warning', disabled: 'neutral' } as const;
+const toneByStatus = {
+  active: 'success',
+  invited: 'info',
+  undelivered: 'error',
+  expired: 'warning',
+  disabled: 'neutral',
+} as const;
 
 export function getUserStatus(user: Schemas['User']): keyof typeof toneByStatus {
   if (!user.active) return 'disabled';
   if (user.isInvitationExpired) return 'expired';
+  if (user.hasInvitationMailFailed) return 'undelivered';
   return user.hasPassword ? 'active' : 'invited';
 }
 

@@ -44,6 +44,17 @@ test("the shared text holds the link, in the invited user's language", async () 
   );
 });
 
+test('a refused mail is reported in place of the confirmation', async () => {
+  installFakeApi({
+    'GET /people/1': student,
+    'POST /users': { ...invitedUser, id: '3', isEmailQueued: true },
+    'GET /users/3': { hasInvitationMailFailed: true },
+  });
+  renderScreen(InviteScreen, { params });
+  fireEvent.press(await screen.findByRole('button', { name: 'Send invitation' }));
+  expect(await screen.findByText('The email couldn’t be sent')).toBeOnTheScreen();
+});
+
 test('a taken email is explained in the form', async () => {
   await sendInvitation(createErrorResponse(409, 'email_taken'));
   expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();

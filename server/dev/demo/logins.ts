@@ -8,3 +8,6 @@ export const demoEmails = {
   student: 'student@example.com',
   guardian: 'guardian@example.com',
 };
+
+/** Teaches in the first two schools, and has an invitation from the third. */
+export const MULTI_UNIT_TEACHER_EMAIL = 'two-schools@example.com';

@@ -12,7 +12,7 @@ import { DEMO_PASSWORD } from './logins.js';
 
 const passwordHash = await hash(DEMO_PASSWORD);
 
-type DemoUser = Omit<Insertable<Users>, 'language'>;
+export type DemoUser = Omit<Insertable<Users>, 'language'>;
 
 /** Adds a membership to the login of `user.email`, creating it with the demo password. The result acts as it. */
 export async function seedUser(context: Context, user: DemoUser): Promise<RequestContext> {

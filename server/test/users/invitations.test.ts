@@ -60,6 +60,22 @@ test('a failed mail is sent by a later attempt', async () => {
   expect(server.adapters.mailSender.getMessagesTo(email)).toHaveLength(1);
 });
 
+test.each([
+  { failingAttempts: [true], hasInvitationMailFailed: true },
+  { failingAttempts: [true, false], hasInvitationMailFailed: false },
+])(
+  'after failingAttempts $failingAttempts hasInvitationMailFailed is $hasInvitationMailFailed',
+  async ({ failingAttempts, hasInvitationMailFailed }) => {
+    const { admin } = await createTestSchool(server);
+    const { id } = await inviteTestUser(admin);
+    for (const isFailing of failingAttempts) {
+      server.adapters.mailSender.isFailing = isFailing;
+      await server.runJobs();
+    }
+    expect(await readBody(admin.get(`/users/${id}`))).toMatchObject({ hasInvitationMailFailed });
+  },
+);
+
 test('without mail configuration the returned link works', async () => {
   server.adapters.mailSender = null;
   const { admin } = await createTestSchool(server);

@@ -134,3 +134,19 @@ test('updateCurrentUser stores the language', async () => {
   await admin.patch('/auth/me', { language: 'es' });
   expect((await readBody(admin.get('/auth/me'))).language).toBe('es');
 });
+
+test("a franchisor disables a unit's only admin", async () => {
+  const { franchisor, admin } = await createTestNetwork(server);
+  await readBody(setActive(franchisor, admin.user, false));
+  expect((await admin.get('/auth/me')).status).toBe(401);
+});
+
+test.each([true, false])('a teacher who leaves and returns has active %s as before', async (active) => {
+  const { unit, admin } = await createTestSchool(server);
+  const { teacherId: personId } = await createTestClass(admin);
+  const { user } = await loginAsRole(server, unit.id, 'teacher', { personId });
+  await readBody(setActive(admin, user, active));
+  await readBody(admin.patch(`/people/${personId}`, { status: 'left' }));
+  await readBody(admin.patch(`/people/${personId}`, { status: 'active' }));
+  expect((await readBody(admin.get(`/users/${user.id}`))).active).toBe(active);
+});

@@ -3,11 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PAGE_SIZE, useAllPages } from '@/common/api/hooks/useAllPages';
 import { useApiList } from '@/common/api/hooks/useApiList';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { Chip, ChipRow } from '@/common/components/controls/Chip';
 import { Toolbar } from '@/common/components/layout/Screen';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
+import { RefreshFailureNotice } from '@/common/feedback/QueryView';
 import { addCalendarDays, getWeekStart } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -16,15 +19,24 @@ import { usePermissions } from '@/common/session/usePermissions';
 import { PersonPickerSheet, type PersonReference } from '@/modules/people';
 import { useLessonActions } from '../../hooks/useLessonActions';
 import { LessonRow } from './LessonRow';
+import { OtherUnitLessonRow } from './OtherUnitLessonRow';
 import { WeekStrip } from './WeekStrip';
 
 const spans = ['day', 'week'] as const;
+
+type AgendaLesson = Schemas['Lesson'] | Schemas['OtherUnitLesson'];
+
+function compareLessons(first: AgendaLesson, second: AgendaLesson): number {
+  return first.date.localeCompare(second.date) || first.startsAt.localeCompare(second.startsAt);
+}
 
 /** The body of a Screen. With `teacherId` it shows that teacher; without, staff can filter by any teacher. */
 export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
   const { t } = useTranslation('classes');
   const { getToday, formatRelativeDate, formatDateRange } = useFormatter();
-  const canFilter = usePermissions().hasPermission('classes.manage') && !teacherId;
+  const { hasPermission } = usePermissions();
+  const isOwnAgenda = hasPermission('classes.teach');
+  const canFilter = hasPermission('classes.manage') && !teacherId;
   const [date, setDate] = useState(getToday);
   const [span, setSpan] = useState<(typeof spans)[number]>(teacherId ? 'week' : 'day');
   const [teacher, setTeacher] = useState<PersonReference | null>(null);
@@ -35,11 +47,15 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
   const lessons = useAllPages(
     useApiList('/lessons', { query: { ...week, teacherId: teacherId ?? teacher?.id, limit: MAX_PAGE_SIZE } }),
   );
+  const otherUnitQuery = useApiQuery('/other-unit-lessons', { query: week }, { enabled: isOwnAgenda });
+  const weekLessons: AgendaLesson[] = [...lessons.items, ...(otherUnitQuery.data?.items ?? [])].sort(
+    compareLessons,
+  );
   const { from, to } = span === 'week' ? week : { from: date, to: date };
   const holidays = useApiList('/holidays', { query: week }).items.filter(
     (holiday) => holiday.startDate <= to && holiday.endDate >= from,
   );
-  const shownLessons = lessons.items.filter((lesson) => lesson.date >= from && lesson.date <= to);
+  const shownLessons = weekLessons.filter((lesson) => lesson.date >= from && lesson.date <= to);
 
   const createAction = { label: t('create'), onPress: () => router.push('/classes/new') };
   const holidayNotices = holidays.map(({ id, name, startDate, endDate }) => (
@@ -58,7 +74,7 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
           date={date}
           highlightsDate={span === 'day'}
           countLessons={(day) =>
-            lessons.items.filter((lesson) => lesson.date === day && lesson.status !== 'cancelled').length
+            weekLessons.filter((lesson) => lesson.date === day && lesson.status !== 'cancelled').length
           }
           onChange={setDate}
           onSelectDay={(day) => {
@@ -91,17 +107,28 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
       <PagedList
         key={`${from} ${to}`}
         list={{ ...lessons, items: shownLessons }}
-        header={holidays.length > 0 && holidayNotices}
+        header={
+          (holidays.length > 0 || otherUnitQuery.isError) && (
+            <>
+              {holidayNotices}
+              <RefreshFailureNotice query={otherUnitQuery} />
+            </>
+          )
+        }
         getKey={(lesson) => lesson.id}
         getGroupTitle={(lesson) => formatRelativeDate(lesson.date)}
-        renderRow={(lesson) => (
-          <LessonRow
-            lesson={lesson}
-            hidesTeacher={teacherId !== undefined}
-            onPress={() => router.push(`/lessons/${lesson.id}`)}
-            onOpenActions={openActions}
-          />
-        )}
+        renderRow={(lesson) =>
+          'unitName' in lesson ? (
+            <OtherUnitLessonRow lesson={lesson} />
+          ) : (
+            <LessonRow
+              lesson={lesson}
+              hidesTeacher={isOwnAgenda || teacherId !== undefined}
+              onPress={() => router.push(`/lessons/${lesson.id}`)}
+              onOpenActions={openActions}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon="calendar"

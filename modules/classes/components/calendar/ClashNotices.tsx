@@ -4,7 +4,12 @@ import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { useFormatter } from '@/common/format/useFormatter';
 
-function getClashKind({ sharesTeacher, sharesRoom }: Schemas['Clash']): 'both' | 'teacher' | 'room' {
+function getClashKind({
+  classId,
+  sharesTeacher,
+  sharesRoom,
+}: Schemas['Clash']): 'otherUnit' | 'both' | 'teacher' | 'room' {
+  if (classId === null) return 'otherUnit';
   if (sharesTeacher && sharesRoom) return 'both';
   return sharesTeacher ? 'teacher' : 'room';
 }
@@ -18,6 +23,6 @@ export function ClashNotices({ clashes }: { clashes: Schemas['Clash'][] }): Reac
       count: clash.lessonCount,
       date: formatDate(clash.firstDate),
     });
-    return <Notice key={clash.classId} tone="warning" message={`${conflict} ${extent}`} />;
+    return <Notice key={clash.classId ?? 'otherUnit'} tone="warning" message={`${conflict} ${extent}`} />;
   });
 }

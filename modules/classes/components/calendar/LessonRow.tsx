@@ -23,6 +23,8 @@ interface LessonRowProps {
   layout?: 'time' | 'date' | 'class';
   /** Leaves the teacher's name out of the `time` layout, for one teacher's agenda. */
   hidesTeacher?: boolean;
+  /** Names the unit in the `time` layout, for a lesson outside the active one. */
+  unitName?: string;
   onPress?(): void;
   /** Shows the button for `useLessonActions`, unless the class is closed. */
   onOpenActions?(lesson: Lesson): void;
@@ -46,6 +48,7 @@ export function LessonRow({
   lesson,
   layout = 'time',
   hidesTeacher,
+  unitName,
   onPress,
   onOpenActions,
 }: LessonRowProps): ReactElement {
@@ -64,7 +67,7 @@ export function LessonRow({
       ? [lesson.start, lesson.end]
       : [String(Number(lesson.date.slice(8))), formatDate(lesson.date, 'shortMonth')];
   const details = {
-    time: joinDetails(!hidesTeacher && lesson.teacherName, formatRoom(lesson.room)),
+    time: joinDetails(unitName, !hidesTeacher && lesson.teacherName, formatRoom(lesson.room)),
     date: joinDetails(weekdayAndTime, formatRoom(lesson.room)),
     class: lesson.topic ?? lesson.teacherName,
   };

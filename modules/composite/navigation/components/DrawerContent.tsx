@@ -17,6 +17,7 @@ import { useSession } from '@/common/session/useSession';
 import { sizes, spacing, type ColorRole } from '@/common/theme';
 import { getDrawerItems } from '../drawerItems';
 import { useSignOut } from '../hooks/useSignOut';
+import { MembershipSwitcher } from './MembershipSwitcher';
 
 interface DrawerRowProps {
   label: string;
@@ -82,6 +83,7 @@ export const DrawerContent = memo(function DrawerContent({
           </Text>
         </Column>
       </Row>
+      <MembershipSwitcher onCloseDrawer={() => navigation.closeDrawer()} />
       {hasPermission('network.manage') && audience !== 'network' && (
         <DrawerRow label={t('backToNetwork')} icon="arrow-back" color="primary" onPress={returnToNetwork} />
       )}

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { restoreClockOffset } from '@/common/api/serverClock';
 import { iconFont } from '@/common/components/content/Icon';
 import { useDevice } from '@/common/device/deviceAdapters';
+import { monitorPendingSignOuts, restorePendingSignOuts } from '@/common/session/pendingSignOuts';
 import { restorePreferences } from '@/common/session/preferences';
 import { restoreSession } from '@/common/session/sessionStore';
 import { fontAssets } from '@/common/theme';
@@ -20,11 +21,14 @@ export function useAppStartup(): boolean {
     // If the stored session cannot be read, the user signs in again.
     void Promise.allSettled([
       restoreSession(secureStorage),
+      restorePendingSignOuts(secureStorage),
       restorePreferences(),
       restoreClockOffset(),
       restoreOutboxes(),
     ]).then(() => setIsStateRestored(true));
   }, [secureStorage]);
+
+  useEffect(() => (isStateRestored ? monitorPendingSignOuts() : undefined), [isStateRestored]);
 
   useEffect(() => {
     if (isReady) void hideAsync();

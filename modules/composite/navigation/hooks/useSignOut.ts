@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { signOut } from '@/common/session/sessionActions';
-import { countUnsentLessons, useOutbox } from '@/modules/attendance';
+import { useSessionUserIds } from '@/common/session/useSession';
+import { useUnsentLessonCount } from '@/modules/attendance';
 
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation(['auth', 'attendance']);
   const confirm = useConfirm();
-  const count = countUnsentLessons(useOutbox());
+  const count = useUnsentLessonCount(useSessionUserIds());
   return async () => {
     const isConfirmed = await confirm({
       title: t('signOut.title'),

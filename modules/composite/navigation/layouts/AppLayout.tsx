@@ -3,8 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { startLiveUpdates } from '@/common/live/startLiveUpdates';
 import { reloadUser } from '@/common/session/sessionActions';
-import { useIsSignedIn, useSession } from '@/common/session/useSession';
+import { useSessionStore } from '@/common/session/sessionStore';
+import { useSession } from '@/common/session/useSession';
 import { useAttendanceSync } from '@/modules/attendance';
+import { MembershipSessions } from '@/modules/auth';
 import { useLanguageSync } from '@/modules/settings';
 import { canOpenScreen, screenAccess } from '../screenAccess';
 
@@ -43,7 +45,14 @@ function SignedInStack(): ReactElement {
   );
 }
 
-/** Unmounts every screen as soon as the session ends, so no screen renders without a user. */
+/** Unmounts every screen as soon as its session ends or is switched, so none outlives its user. */
 export function AppLayout(): ReactElement | null {
-  return useIsSignedIn() ? <SignedInStack /> : null;
+  const userId = useSessionStore(({ session }) => session?.user.id);
+  if (!userId) return null;
+  return (
+    <>
+      <MembershipSessions />
+      <SignedInStack key={userId} />
+    </>
+  );
 }

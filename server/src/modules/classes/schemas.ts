@@ -88,14 +88,16 @@ export type ClassQuery = z.infer<typeof classQuerySchema>;
 
 export const clashSchema = z
   .object({
-    classId: z.string(),
-    className: z.string(),
+    /** Null, like `className`, when the teacher is busy in another unit. */
+    classId: z.string().nullable(),
+    className: z.string().nullable(),
     sharesTeacher: z.boolean(),
     sharesRoom: z.boolean(),
     firstDate: z.string(),
     lessonCount: z.number(),
   })
   .meta({ id: 'Clash' });
+export type Clash = z.infer<typeof clashSchema>;
 
 export const schedulePreviewInputSchema = scheduleSchema.extend({
   /** The class that is being edited. */

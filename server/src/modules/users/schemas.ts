@@ -4,6 +4,11 @@ import { createTextSchema, emailSchema, idSchema, searchSchema } from '../../htt
 import { languageSchema } from '../../values/language.js';
 import { MAX_PASSWORD_LENGTH, roleSchema } from '../auth/index.js';
 
+export const userActionSchema = z
+  .enum(['rename', 'change_email', 'create_reset_link', 'resend_invitation'])
+  .meta({ id: 'UserAction' });
+export type UserAction = z.infer<typeof userActionSchema>;
+
 const userBaseSchema = z.object({
   id: z.string(),
   unitId: z.string(),
@@ -25,6 +30,7 @@ const userBaseSchema = z.object({
   isLowerRank: z.boolean(),
   /** True when the login has another membership that the caller does not manage. Only its owner restores it. */
   isManagedElsewhere: z.boolean(),
+  allowedActions: z.array(userActionSchema),
 });
 
 export const userSchema = userBaseSchema.extend({}).meta({ id: 'User' });

@@ -15,23 +15,25 @@ import {
   updateUserRow,
   type CurrentUser,
 } from '../auth/index.js';
+import { addAllowedActions } from './actions.js';
 import { findActiveUsers, findUser, findUsers, type UserRow } from './queries.js';
 import type { UpdateUserInput, User, UserQuery } from './schemas.js';
 
 export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
-  return toPage(await findUsers(context, query), query.limit, (user) => [user.searchText, user.id]);
+  const users = (await findUsers(context, query)).map((user) => addAllowedActions(context.actor, user));
+  return toPage(users, query.limit, (user) => [user.searchText, user.id]);
 }
 
-export async function getUser(context: RequestContext, id: string): Promise<UserRow> {
+export async function getUser(context: RequestContext, id: string): Promise<UserRow & User> {
   const user = await findUser(context, id);
   if (!user) throw new NotFoundError('user', id);
-  return user;
+  return addAllowedActions(context.actor, user);
 }
 
 export async function recordUserActivity(
   context: RequestContext,
   type: Activity['type'],
-  user: User,
+  user: UserRow,
 ): Promise<void> {
   // Admins read their unit's activities, and must not learn of a franchisor's account.
   if (isNetworkRole(user)) return;

@@ -5,6 +5,7 @@ import {
   listTestLessons,
 } from '../../factories/classes.js';
 import { readBody } from '../../support/testClient.js';
+import { addTestMembership, createTestSchool } from '../../factories/users.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const occurrence = { date: '2027-03-13', start: '09:00', minutes: 60 };
@@ -40,6 +41,12 @@ export const accessCases: AccessCases = {
     query: { studentId: owners.studentPerson.id },
     privateIds: [(await createRecords(owners)).classId],
   }),
+  listOtherUnitLessons: async ({ server, teacher }) => {
+    const { unit, admin } = await createTestSchool(server);
+    const { id, teacherId } = await createTestClass(admin);
+    await addTestMembership(server, teacher.user, unit.id, 'teacher', { personId: teacherId });
+    return { query: { from: '2027-03-08', to: '2027-03-14' }, privateIds: [id] };
+  },
   listClassLessons: createRecordCase('classId'),
   createLesson: createRecordCase('classId', { body: occurrence }),
   getLessonWarnings: createRecordCase('classId', { query: occurrence }),

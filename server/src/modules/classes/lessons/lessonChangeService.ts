@@ -7,7 +7,8 @@ import { findHolidaysInRange } from '../holidays/holidayQueries.js';
 import { updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
 import { listOccurrences, MAX_CLASS_DAY_COUNT, type Occurrence } from '../schedule/schedule.js';
-import { findClashes, selectOverlappingLessons } from '../schedule/scheduleQueries.js';
+import { listClashes } from '../schedule/clashService.js';
+import { selectOverlappingLessons } from '../schedule/scheduleQueries.js';
 import {
   getAssignableTeacher,
   getClass,
@@ -170,7 +171,7 @@ export async function getLessonWarnings(
     startDate: occurrence.date,
     endDate: occurrence.date,
   });
-  const clashes = await findClashes(context, {
+  const clashes = await listClashes(context, {
     occurrences: [occurrence],
     teacherId: teacherId ?? schoolClass.teacherId,
     room: schoolClass.room,

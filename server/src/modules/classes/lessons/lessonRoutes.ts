@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import {
@@ -18,9 +19,12 @@ import {
   lessonWarningQuerySchema,
   lessonWarningsSchema,
   occurrenceSchema,
+  otherUnitLessonQuerySchema,
+  otherUnitLessonSchema,
   updateLessonSchema,
 } from './lessonSchemas.js';
 import { listClassLessons, listLessons } from './lessonService.js';
+import { listOtherUnitLessons } from './otherUnitService.js';
 
 export const lessonRoutes = [
   defineRoute({
@@ -31,6 +35,15 @@ export const lessonRoutes = [
     query: lessonQuerySchema,
     response: createPageSchema(lessonSchema),
     handler: (context, { query }) => listLessons(context, query),
+  }),
+  defineRoute({
+    operationId: 'listOtherUnitLessons',
+    method: 'get',
+    path: '/other-unit-lessons',
+    permission: 'classes.teach',
+    query: otherUnitLessonQuerySchema,
+    response: z.object({ items: z.array(otherUnitLessonSchema) }),
+    handler: (context, { query }) => listOtherUnitLessons(context, query),
   }),
   defineRoute({
     operationId: 'listClassLessons',

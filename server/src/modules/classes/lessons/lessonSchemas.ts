@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../../http/schemas.js';
+import { countDaysBetween } from '../../../values/dates.js';
 import { clashSchema, minutesSchema } from '../schemas.js';
 
 const lessonStatusSchema = z.enum(['scheduled', 'held', 'cancelled']).meta({ id: 'LessonStatus' });
@@ -30,6 +31,26 @@ export const lessonSchema = z
   })
   .meta({ id: 'Lesson' });
 export type Lesson = z.infer<typeof lessonSchema>;
+
+export const otherUnitLessonSchema = z
+  .object({
+    ...lessonSchema.shape,
+    /** The caller's membership in the lesson's unit. */
+    userId: z.string(),
+    unitName: z.string(),
+  })
+  .meta({ id: 'OtherUnitLesson' });
+export type OtherUnitLesson = z.infer<typeof otherUnitLessonSchema>;
+
+const MAX_AGENDA_DAY_COUNT = 62;
+
+export const otherUnitLessonQuerySchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .refine(({ from, to }) => countDaysBetween(from, to) <= MAX_AGENDA_DAY_COUNT, {
+    path: ['to'],
+    message: `to must be at most ${MAX_AGENDA_DAY_COUNT} days after from`,
+  });
+export type OtherUnitLessonQuery = z.infer<typeof otherUnitLessonQuerySchema>;
 
 export const classLessonQuerySchema = pageQuerySchema.extend({
   from: dateSchema.optional(),

@@ -89,7 +89,7 @@ export async function deleteUnreferencedClass({ database, unit }: UnitContext, i
   }
 }
 
-interface ClashFilter {
+export interface ClashFilter {
   occurrences: Occurrence[];
   teacherId?: string;
   room?: string | null;

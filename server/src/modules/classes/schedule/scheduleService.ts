@@ -15,13 +15,13 @@ import {
   recordClassActivity,
   toSlotLesson,
 } from '../service.js';
+import { listClashes } from './clashService.js';
 import { planLessonChanges, type LessonPlan } from './lessonPlan.js';
 import { listOccurrences, sortSlots, validateSchedule } from './schedule.js';
 import {
   cancelLessonsOnClosing,
   deleteLessons,
   deleteUnreferencedClass,
-  findClashes,
   findStoredLessons,
   reassignRemainingLessons,
   restoreLessonsOnReopening,
@@ -59,7 +59,7 @@ export async function previewSchedule(
     lessonCount: lessons.length,
     totalMinutes: lessons.reduce((total, lesson) => total + lesson.minutes, 0),
     holidayLessonCount: listOccurrences(input, []).length - occurrences.length,
-    clashes: await findClashes(context, {
+    clashes: await listClashes(context, {
       occurrences: lessons.filter((lesson) => lesson.date >= context.today),
       teacherId: input.teacherId,
       room: input.room,

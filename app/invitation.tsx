@@ -1,0 +1,1 @@
+export { InvitationLinkScreen as default } from '@/modules/auth/screens/InvitationLinkScreen';
