@@ -37,6 +37,16 @@ export interface PickedFile {
   appendTo(form: FormData, partName: string): void;
 }
 
+export interface PhotoRequest {
+  source: 'camera' | 'library';
+  /** The limit of the longer side, in pixels. */
+  maxSize: number;
+  /** Lets the user crop the photo to a square. */
+  isSquare?: boolean;
+}
+
+export class CameraDeniedError extends Error {}
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -52,6 +62,10 @@ export interface DeviceAdapters {
   WebContent: ComponentType<WebContentProps>;
   /** Resolves to null when the user cancels. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** Resolves to a downscaled JPEG, or to null when the user cancels. May reject with CameraDeniedError. */
+  pickPhoto(request: PhotoRequest): Promise<PickedFile | null>;
+  /** Opens the app's page in the phone's settings, where a refused permission is granted. */
+  openAppSettings(): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
   shareHtmlAsPdf(html: string, fileName: string): Promise<void>;
   shareText(text: string): Promise<void>;

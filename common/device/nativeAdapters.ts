@@ -3,6 +3,7 @@ import { Alert, Appearance, Linking, Share } from 'react-native';
 import type { Confirmation, DeviceAdapters } from './deviceAdapters';
 import { NativeDatePicker } from './NativeDatePicker';
 import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf } from './nativeFiles';
+import { pickPhoto } from './nativePhotos';
 import { NativeWebContent } from './NativeWebContent';
 
 // The session stays out of backups, and a token refresh can save it after the screen has locked.
@@ -37,6 +38,8 @@ export const nativeAdapters: DeviceAdapters = {
   DatePicker: NativeDatePicker,
   WebContent: NativeWebContent,
   pickFile,
+  pickPhoto,
+  openAppSettings: () => Linking.openSettings(),
   shareFile,
   shareHtmlAsPdf,
   shareText: async (message) => {

@@ -13,8 +13,8 @@ declare global {
 
 const A4_POINTS = { width: 595, height: 842 };
 const SHARED_DIRECTORY = 'shared';
-// Where expo-document-picker copies a picked file.
-const PICKED_DIRECTORY = 'DocumentPicker';
+// Where Expo's modules put a picked file, a picked photo and its downscaled copy.
+const PICKED_DIRECTORIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
@@ -39,7 +39,7 @@ export async function shareHtmlAsPdf(html: string, fileName: string): Promise<vo
 }
 
 export function deleteSharedFiles(): void {
-  for (const name of [SHARED_DIRECTORY, PICKED_DIRECTORY]) {
+  for (const name of [SHARED_DIRECTORY, ...PICKED_DIRECTORIES]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
   }

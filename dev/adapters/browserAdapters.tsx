@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import type { DeviceAdapters, PickedFile, SharedFile, WebContentProps } from '@/common/device/deviceAdapters';
+import type { DeviceAdapters, SharedFile, WebContentProps } from '@/common/device/deviceAdapters';
 import { showToast } from '@/common/feedback/toastStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { pickFile, pickPhoto } from './browserPickers';
 import { showConfirmation } from './ConfirmationDialog';
 
 function BrowserWebContent({ title, source, onLoad, onError }: WebContentProps): ReactElement {
@@ -16,22 +17,6 @@ function BrowserWebContent({ title, source, onLoad, onError }: WebContentProps):
       {...sourceProps}
     />
   );
-}
-
-function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: mimeTypes.join() });
-    input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(
-        file
-          ? { name: file.name, size: file.size, appendTo: (form, partName) => form.append(partName, file) }
-          : null,
-      );
-    };
-    input.click();
-  });
 }
 
 async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
@@ -49,6 +34,8 @@ export const browserAdapters: DeviceAdapters = {
   DatePicker: BrowserDatePicker,
   WebContent: BrowserWebContent,
   pickFile,
+  pickPhoto,
+  openAppSettings: async () => showToast('A phone opens its settings here.'),
   shareFile: downloadFile,
   // A page cannot write a PDF, so the preview saves the HTML.
   shareHtmlAsPdf: (html, fileName) =>

@@ -152,9 +152,11 @@ test('archiving a student says that the seat is freed, and restoring brings the 
   await openApp(page, admin, `/classes/${classId}`);
   await findButton(page, /Ana Ribeiro Since/).click();
   await findButton(page, 'More actions').click();
-  await findButton(page, 'Delete or archive').click();
+  await findButton(page, /^Archive/).click();
   await expect(findText(page, /The enrolment in English B1 ends today/)).toBeVisible();
   await pressConfirmationButton(page, 'Archive');
+  await findButton(page, 'Restore').waitFor();
+  await findButton(page, 'Back').click();
   await expect(findText(page, '1/10')).toBeVisible();
 
   await findButton(page, /Ana Ribeiro Cancelled/).click();

@@ -1,8 +1,16 @@
 import { findButton, findField, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
-import { findPersonId } from '../support/demoRecords';
+import { createStudentPath, findPersonId } from '../support/demoRecords';
 
 const getStudentPath = async (account) => `/people/${await findPersonId(account, 'Bruno Carvalho')}`;
+
+const getGuardianPath = async (account) =>
+  `/guardians/${(await account.get('/guardians?search=Paula Carvalho')).items[0].id}`;
+
+async function openGuardianAction(page, guardianName, label) {
+  await findButton(page, new RegExp(`^${guardianName}`)).click();
+  await findButton(page, new RegExp(`^${label}`)).click();
+}
 
 defineScreens([
   { name: 'auth-sign-in', role: 'signedOut', path: '/sign-in' },
@@ -38,6 +46,63 @@ defineScreens([
     },
   },
   { name: 'people-student', path: async (account) => `${await getStudentPath(account)}?tab=profile` },
+  { name: 'people-overview', path: getStudentPath },
+  {
+    name: 'people-roster-care-note',
+    path: async (account) => {
+      const studentId = await findPersonId(account, 'Bruno Carvalho');
+      return `/lessons/${(await account.get(`/lessons?studentId=${studentId}`)).items[0].id}`;
+    },
+  },
+  { name: 'people-overview-adult', path: createStudentPath('overview') },
+  { name: 'people-photo', path: getStudentPath, prepare: (page) => findButton(page, 'Add a photo').click() },
+  {
+    name: 'people-family-add',
+    path: getStudentPath,
+    prepare: (page) => findButton(page, 'Add to the family').click(),
+  },
+  {
+    name: 'people-sibling',
+    path: async (account) => `/people/new?siblingId=${await findPersonId(account, 'Bruno Carvalho')}`,
+  },
+  {
+    name: 'people-guardians',
+    path: '/people',
+    prepare: (page) => openTab(page, 'Guardians'),
+    hasEmptyState: true,
+  },
+  { name: 'people-guardian-record', path: getGuardianPath },
+  {
+    name: 'people-guardian-actions',
+    path: getGuardianPath,
+    prepare: (page) => findButton(page, 'More actions').click(),
+  },
+  { name: 'people-guardian-edit', path: async (account) => `${await getGuardianPath(account)}/edit` },
+  { name: 'people-guardian-add', path: async (account) => `${await getStudentPath(account)}/add-guardian` },
+  {
+    name: 'people-guardian-menu',
+    path: getStudentPath,
+    prepare: (page) => findButton(page, /^Paula Carvalho/).click(),
+  },
+  {
+    name: 'people-guardian-replace',
+    path: getStudentPath,
+    prepare: (page) => openGuardianAction(page, 'Paula Carvalho', 'Replace'),
+  },
+  {
+    name: 'people-guardian-remove',
+    path: getStudentPath,
+    prepare: (page) => openGuardianAction(page, 'Paula Carvalho', 'Remove'),
+  },
+  {
+    name: 'people-guardian-link',
+    path: getStudentPath,
+    prepare: async (page) => {
+      await openGuardianAction(page, 'Rui Carvalho', 'Relationship');
+      await page.getByRole('switch', { name: 'Pays for this student' }).click();
+      await page.getByRole('switch', { name: 'New invoices go to this guardian' }).click();
+    },
+  },
   {
     name: 'people-actions',
     path: getStudentPath,

@@ -6,6 +6,5 @@ export { PayerField, type PayerReference } from './components/payers/PayerField'
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
-export { StudentOverdueTile } from './components/StudentOverdueTile';
 export { useShareReceipt } from './hooks/useShareReceipt';
 export { isInvoiceOutstanding, isPositiveAmount } from './invoiceLabels';

@@ -1,4 +1,5 @@
 export { ChangeEmailSheet } from './components/ChangeEmailSheet';
-export { PersonUsers } from './components/PersonUsers';
+export { HolderAccount } from './components/HolderAccount';
 export { RenameSheet } from './components/RenameSheet';
 export { UnitAdmins } from './components/UnitAdmins';
+export { openInvitation } from './openInvitation';

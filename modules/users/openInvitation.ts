@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { Schemas } from '@/common/api/types';
 
-/** The route parameters of the invitation form. For a guardian, `personId` is one of the linked students. */
+/** The route parameters of the invitation form. */
 export type InvitationParams = {
   role: Schemas['Role'];
   personId?: string;
+  guardianId?: string;
   unitId?: string;
   unitName?: string;
 };

@@ -18,6 +18,8 @@ interface FileUploadOptions<TOutput> {
 export interface FileUpload {
   /** Opens the picker and uploads the chosen file. */
   start(): void;
+  /** Uploads a file from another source, such as the camera. */
+  sendFile(file: PickedFile): void;
   /** Clears `error`. */
   reset(): void;
   isPending: boolean;
@@ -45,9 +47,11 @@ export function useFileUpload<TPath extends ApiPath<'post'>>(
     },
   });
 
+  const sendFile = (file: PickedFile): void => mutate(file, { onSuccess });
+
   function startUpload(): void {
-    pickFile(mimeTypes).then((file) => file && mutate(file, { onSuccess }), showErrorToast);
+    pickFile(mimeTypes).then((file) => file && sendFile(file), showErrorToast);
   }
 
-  return { start: startUpload, reset, isPending, fileName: variables?.name, fraction, error };
+  return { start: startUpload, sendFile, reset, isPending, fileName: variables?.name, fraction, error };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { radii, tones, useColors, type Tone } from '../../theme';
 import { Text } from './Text';
 
@@ -22,9 +22,12 @@ export function selectTone(name: string): Tone {
 export function Avatar({
   name,
   size = 'regular',
+  photoUri,
 }: {
   name: string;
   size?: 'regular' | 'large';
+  /** Covers the initials once it has loaded. */
+  photoUri?: string;
 }): ReactElement {
   const { foreground, background } = tones[selectTone(name)];
   return (
@@ -32,12 +35,13 @@ export function Avatar({
       <Text variant={size === 'large' ? 'title' : 'label'} color={foreground} allowFontScaling={false}>
         {getInitials(name)}
       </Text>
+      {photoUri ? <Image source={{ uri: photoUri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, overflow: 'hidden' },
   regular: { width: 38, height: 38 },
   large: { width: 60, height: 60 },
 });

@@ -79,12 +79,12 @@ async function createStudentWithGuardian() {
   const path = `/people/${id}`;
   const optOutGuardian = () =>
     admin.patch(path, { guardian: { id: guardianId, fullName: 'Rita Ribeiro', whatsappOptOut: true } });
-  return { admin, path, optOutGuardian };
+  return { admin, path, guardianId, optOutGuardian };
 }
 
 test("editing a guardian's email keeps a concurrent opt-out", async ({ page }) => {
-  const { admin, path, optOutGuardian } = await createStudentWithGuardian();
-  await openApp(page, admin, `${path}/edit`);
+  const { admin, path, guardianId, optOutGuardian } = await createStudentWithGuardian();
+  await openApp(page, admin, `/guardians/${guardianId}/edit`);
   await findField(page, 'Guardian’s email').fill('rita@example.com');
   await optOutGuardian();
 
@@ -96,12 +96,13 @@ test("editing a guardian's email keeps a concurrent opt-out", async ({ page }) =
 test("linking a sibling's guardian keeps a concurrent opt-out", async ({ page }) => {
   const { admin, optOutGuardian } = await createStudentWithGuardian();
   const sibling = await admin.post('/people', { kind: 'student', fullName: 'Davi Ribeiro' });
-  await openApp(page, admin, `/people/${sibling.id}/edit`);
+  await openApp(page, admin, `/people/${sibling.id}/add-guardian`);
   await findButton(page, 'Choose existing').click();
   await findButton(page, /Rita Ribeiro/).click();
   await optOutGuardian();
 
-  await saveForm(page);
+  await findButton(page, 'Save').click();
+  await findText(page, 'Rita Ribeiro was added to the family').waitFor();
 
   expect((await admin.get(`/people/${sibling.id}`)).guardian).toMatchObject({
     fullName: 'Rita Ribeiro',

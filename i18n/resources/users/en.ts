@@ -71,12 +71,7 @@ export const users = {
     unit: 'Admin of which unit?',
     teacher: 'Which teacher?',
     student: 'Which student?',
-    guardian: 'Whose guardian?',
-  },
-  noGuardian: {
-    title: 'No guardian on record',
-    message: 'Add a guardian to {{name}}’s record, then invite them.',
-    action: 'Add a guardian',
+    guardian: 'Which guardian?',
   },
   empty: {
     title: 'No accounts here yet',

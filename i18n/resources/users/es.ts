@@ -73,12 +73,7 @@ export const users: typeof english = {
     unit: '¿De qué sede?',
     teacher: '¿Qué profesor?',
     student: '¿Qué alumno?',
-    guardian: '¿Tutor de quién?',
-  },
-  noGuardian: {
-    title: 'Sin tutor registrado',
-    message: 'Añade un tutor a la ficha de {{name}} y luego envía la invitación.',
-    action: 'Añadir tutor',
+    guardian: '¿Qué tutor?',
   },
   empty: {
     title: 'Aún no hay cuentas aquí',

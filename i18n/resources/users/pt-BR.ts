@@ -74,12 +74,7 @@ export const users: typeof english = {
     unit: 'De qual unidade?',
     teacher: 'Qual professor?',
     student: 'Qual aluno?',
-    guardian: 'Responsável por quem?',
-  },
-  noGuardian: {
-    title: 'Sem responsável cadastrado',
-    message: 'Adicione um responsável ao cadastro de {{name}} e depois envie o convite.',
-    action: 'Adicionar responsável',
+    guardian: 'Qual responsável?',
   },
   empty: {
     title: 'Nenhuma conta aqui ainda',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
 import { Icon } from '@/common/components/content/Icon';
+import { Notice } from '@/common/components/content/Notice';
 import { Text } from '@/common/components/content/Text';
 import { Touchable } from '@/common/components/controls/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -31,7 +32,7 @@ export const RosterRow = memo(function RosterRow({
   const styles = useStyles();
   const colors = useColors();
   const hasAvatar = !useIsNarrowScreen();
-  const { fullName, joinedOn, previousAbsenceCount } = student;
+  const { fullName, careNote, joinedOn, previousAbsenceCount } = student;
   const streakLength = {
     absent: previousAbsenceCount + 1,
     unmarked: previousAbsenceCount,
@@ -40,42 +41,49 @@ export const RosterRow = memo(function RosterRow({
   }[student.mark ?? 'unmarked'];
 
   return (
-    <View style={styles.row}>
-      {hasAvatar && <Avatar name={fullName} />}
-      <View style={styles.text}>
-        <Text variant="row" numberOfLines={3}>
-          {fullName}
-        </Text>
-        {streakLength >= MIN_STREAK_LENGTH && (
-          <Text variant="secondary" color="error">
-            {t(student.mark ? 'roster.streak' : 'roster.previousStreak', { count: streakLength })}
+    <View>
+      <View style={styles.row}>
+        {hasAvatar && <Avatar name={fullName} />}
+        <View style={styles.text}>
+          <Text variant="row" numberOfLines={3}>
+            {fullName}
           </Text>
-        )}
-        {joinedOn ? (
-          <Text variant="secondary" color="secondaryText">
-            {t('roster.joinedOn', { date: formatDate(joinedOn, 'short') })}
-          </Text>
-        ) : null}
+          {streakLength >= MIN_STREAK_LENGTH && (
+            <Text variant="secondary" color="error">
+              {t(student.mark ? 'roster.streak' : 'roster.previousStreak', { count: streakLength })}
+            </Text>
+          )}
+          {joinedOn ? (
+            <Text variant="secondary" color="secondaryText">
+              {t('roster.joinedOn', { date: formatDate(joinedOn, 'short') })}
+            </Text>
+          ) : null}
+        </View>
+        <View role="radiogroup" aria-label={fullName} style={styles.toggles}>
+          {marks.map((mark) => {
+            const isSelected = mark === student.mark;
+            const { icon, tone } = markAppearances[mark];
+            return (
+              <Touchable
+                key={mark}
+                role="radio"
+                aria-label={`${fullName}: ${t(`marks.${mark}`)}`}
+                aria-checked={isSelected}
+                disabled={isReadOnly}
+                onPress={() => onSelect(student, mark)}
+                style={[styles.toggle, isSelected && { backgroundColor: colors[tone], opacity: 1 }]}
+              >
+                <Icon name={icon} color={isSelected ? 'card' : 'secondaryText'} />
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-      <View role="radiogroup" aria-label={fullName} style={styles.toggles}>
-        {marks.map((mark) => {
-          const isSelected = mark === student.mark;
-          const { icon, tone } = markAppearances[mark];
-          return (
-            <Touchable
-              key={mark}
-              role="radio"
-              aria-label={`${fullName}: ${t(`marks.${mark}`)}`}
-              aria-checked={isSelected}
-              disabled={isReadOnly}
-              onPress={() => onSelect(student, mark)}
-              style={[styles.toggle, isSelected && { backgroundColor: colors[tone], opacity: 1 }]}
-            >
-              <Icon name={icon} color={isSelected ? 'card' : 'secondaryText'} />
-            </Touchable>
-          );
-        })}
-      </View>
+      {careNote ? (
+        <View style={styles.careNote}>
+          <Notice icon="medkit-outline" message={careNote} />
+        </View>
+      ) : null}
     </View>
   );
 });
@@ -89,6 +97,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 6,
   },
   text: { flex: 1 },
+  careNote: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   toggles: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.tint },
   toggle: {
     width: sizes.touchTarget,

@@ -26,6 +26,9 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'people/new': { permission: 'people.manage', isModal: true },
   'people/[id]/index': { permission: 'people.manage' },
   'people/[id]/edit': { permission: 'people.manage', isModal: true },
+  'people/[id]/add-guardian': { permission: 'people.manage', isModal: true },
+  'guardians/[id]/index': { permission: 'people.manage' },
+  'guardians/[id]/edit': { permission: 'people.manage', isModal: true },
   'people/[id]/anonymize': { permission: 'privacy.manage', isModal: true },
   // Users, units, tasks and settings
   'users/index': { permission: 'users.manage', scope: 'any' },

@@ -1,1 +1,2 @@
+export { useHasPortalFinance, useLostAccessPurge } from './hooks/usePortalAccess';
 export { PortalHomeScreen } from './screens/PortalHomeScreen';

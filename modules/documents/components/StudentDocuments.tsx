@@ -16,14 +16,7 @@ export function ContractAction({ student }: { student: Schemas['Person'] }): Rea
   const sheet = useDisclosure();
   return (
     <>
-      <Button
-        label={t('contract.action')}
-        icon="document-text-outline"
-        variant="tonal"
-        size="small"
-        grows
-        onPress={sheet.open}
-      />
+      <Button label={t('contract.action')} variant="tonal" size="small" grows onPress={sheet.open} />
       {sheet.isOpen && <ContractSheet student={student} onClose={sheet.close} />}
     </>
   );

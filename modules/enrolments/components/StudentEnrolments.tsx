@@ -21,7 +21,6 @@ export function EnrolButton({ student }: StudentProps): ReactElement {
   return (
     <Button
       label={t('enrol')}
-      icon="school-outline"
       variant="tonal"
       size="small"
       grows

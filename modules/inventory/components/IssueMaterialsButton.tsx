@@ -76,7 +76,6 @@ export function IssueMaterialsButton({ student }: StudentProps): ReactElement {
     <>
       <Button
         label={t('issue.action')}
-        icon="book-outline"
         variant="tonal"
         size="small"
         grows

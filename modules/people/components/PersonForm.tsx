@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
@@ -14,20 +14,29 @@ import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { personStatuses } from '../personStatuses';
 import { personFormSchema, toPersonFormValues, type PersonInput } from '../validation/personForm';
-import { GuardianFields } from './GuardianFields';
+import { GuardianFields } from './guardians/GuardianFields';
 
 interface PersonFormProps {
   kind: Schemas['PersonKind'];
   /** The person being edited. */
   person?: Schemas['Person'];
+  /** The student whose guardians and address a new student takes. */
+  sibling?: Schemas['Person'];
   /** Shown while a student's status is being changed to `left`. */
   departureNotice?: ReactNode;
   onSubmit(input: PersonInput, changes: FormChanges<PersonInput>): Promise<void>;
 }
 
-export function PersonForm({ kind, person, departureNotice, onSubmit }: PersonFormProps): ReactElement {
+export function PersonForm({
+  kind,
+  person,
+  sibling,
+  departureNotice,
+  onSubmit,
+}: PersonFormProps): ReactElement {
   const { t } = useTranslation('people');
-  const form = useAppForm({ schema: personFormSchema, defaultValues: toPersonFormValues(person), onSubmit });
+  const defaultValues = { ...toPersonFormValues(person), address: (person ?? sibling)?.address ?? '' };
+  const form = useAppForm({ schema: personFormSchema, defaultValues, onSubmit });
   const { control } = form;
   const status = useWatch({ control, name: 'status' });
   const isLeaving = person !== undefined && person.status !== 'left' && status === 'left';
@@ -35,6 +44,9 @@ export function PersonForm({ kind, person, departureNotice, onSubmit }: PersonFo
 
   return (
     <FormScreen form={form} title={t(person ? `editTitle.${kind}` : `newTitle.${kind}`)}>
+      {sibling && (
+        <Notice icon="people-outline" message={t('family.siblingNotice', { name: sibling.fullName })} />
+      )}
       <TextField
         control={control}
         name="fullName"
@@ -47,7 +59,14 @@ export function PersonForm({ kind, person, departureNotice, onSubmit }: PersonFo
       <TextField control={control} name="phone" label={t('fields.phone')} kind="phone" />
       <TextField control={control} name="email" label={t('fields.email')} kind="email" />
       <TextField control={control} name="address" label={t('fields.address')} />
-      {kind === 'student' && <GuardianFields form={form} />}
+      {kind === 'student' && (
+        <TextField control={control} name="careNote" label={t('fields.careNote')} hint={t('careNoteHint')} />
+      )}
+      {kind === 'student' && !person && !sibling && (
+        <FormProvider {...form}>
+          <GuardianFields prefix="guardian." nameHint={t('guardian.hint')} />
+        </FormProvider>
+      )}
       <Section title={t('moreDetails')}>
         <Column gap="lg">
           <ChoiceField control={control} name="status" label={t('fields.status')} options={statusOptions} />

@@ -35,7 +35,11 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactElement {
   return (
     <ListRow
       title={person.fullName}
-      subtitle={describeClasses()}
+      subtitle={
+        person.matchedGuardianName
+          ? t('guardian.summary', { name: person.matchedGuardianName })
+          : describeClasses()
+      }
       leading={<Avatar name={person.fullName} />}
       trailing={renderBadge()}
       onPress={onPress}

@@ -33,3 +33,15 @@ test('shows the offline state instead of an empty list', async () => {
   renderScreen(PeopleScreen);
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
+
+test('opens on the count of active students, as the dashboard has it', async () => {
+  installFakeApi({
+    'GET /people': createPage([student]),
+    'GET /people/counts': ({ query }) => ({
+      studentCount: query.status === 'active' ? 210 : 211,
+      teacherCount: 9,
+    }),
+  });
+  renderScreen(PeopleScreen);
+  expect(await screen.findByText(/Students\s·\s210/)).toBeOnTheScreen();
+});

@@ -1,31 +1,24 @@
 import { z } from 'zod';
 import type { ApiInput, Schemas } from '@/common/api/types';
-import { getFormatter } from '@/common/format/useFormatter';
-import { getChangedFields } from '@/common/forms/formChanges';
-import { allowBlank, requireDate, requireEmail, requireText } from '@/common/forms/validation';
-
-const contactFields = {
-  docId: allowBlank(requireText(40)),
-  phone: allowBlank(requireText(40)),
-  email: allowBlank(requireEmail()),
-  whatsappOptOut: z.boolean(),
-};
+import { allowBlank, requireDate, requireText } from '@/common/forms/validation';
+import { contactFields, toContactValues } from './contactForm';
+import { relationshipSchema } from './guardianForm';
 
 const guardianSchema = z
   .object({
     ...contactFields,
     fullName: allowBlank(requireText()),
-    /** The existing guardian, as the form first showed it. Only the fields that differ from it are sent. */
+    relationship: relationshipSchema,
+    /** An existing guardian, who takes the place of the typed details. */
     linked: z.custom<Schemas['Guardian'] | null>(),
   })
-  .refine(({ fullName, phone, email, docId }) => fullName || !(phone || email || docId), {
+  .refine(({ linked, fullName, phone, email, docId }) => linked || fullName || !(phone || email || docId), {
     path: ['fullName'],
     message: 'required',
   })
   .transform(({ linked, fullName, ...contact }) => {
-    if (!fullName) return null;
-    const guardian = { ...contact, fullName };
-    return linked ? { id: linked.id, ...getChangedFields(linked, guardian) } : guardian;
+    if (linked) return { id: linked.id, relationship: contact.relationship };
+    return fullName ? { ...contact, fullName } : undefined;
   });
 
 export const personFormSchema = z.object({
@@ -34,29 +27,13 @@ export const personFormSchema = z.object({
   birthDate: allowBlank(requireDate()),
   address: allowBlank(requireText(300)),
   notes: allowBlank(requireText(2000)),
+  careNote: allowBlank(requireText(300)),
   status: z.enum(['active', 'paused', 'left']),
   guardian: guardianSchema,
 });
 
 export type PersonFormValues = z.input<typeof personFormSchema>;
 export type PersonInput = Omit<ApiInput<'post', '/people'>['body'], 'kind'>;
-
-type GuardianValues = PersonFormValues['guardian'];
-
-function toContactValues(contact?: Schemas['Guardian'] | null): Omit<GuardianValues, 'linked'> {
-  return {
-    fullName: contact?.fullName ?? '',
-    docId: contact?.docId ?? '',
-    phone: contact?.phone ? getFormatter().formatPhone(contact.phone) : '',
-    email: contact?.email ?? '',
-    whatsappOptOut: contact?.whatsappOptOut ?? false,
-  };
-}
-
-export function toGuardianValues(guardian?: Schemas['Guardian'] | null): GuardianValues {
-  const values = toContactValues(guardian);
-  return { ...values, linked: guardian ? { ...guardian, phone: values.phone || null } : null };
-}
 
 export function toPersonFormValues(person?: Schemas['Person']): PersonFormValues {
   return {
@@ -65,6 +42,7 @@ export function toPersonFormValues(person?: Schemas['Person']): PersonFormValues
     address: person?.address ?? '',
     notes: person?.notes ?? '',
     status: person?.status ?? 'active',
-    guardian: toGuardianValues(person?.guardian),
+    careNote: person?.careNote ?? '',
+    guardian: { ...toContactValues(), relationship: null, linked: null },
   };
 }

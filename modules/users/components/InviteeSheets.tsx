@@ -5,7 +5,7 @@ import type { IconName } from '@/common/components/content/Icon';
 import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
-import { PersonPickerSheet } from '@/modules/people';
+import { GuardianPickerSheet, PersonPickerSheet } from '@/modules/people';
 import { UnitPickerSheet } from '@/modules/units';
 import { openInvitation, type InvitationParams } from '../openInvitation';
 
@@ -51,10 +51,19 @@ export function InviteeSheets({ step, onStepChange }: InviteeSheetsProps): React
       />
     );
   }
+  if (step === 'guardian') {
+    return (
+      <GuardianPickerSheet
+        title={t('pick.guardian')}
+        onSelect={(guardian) => openForm({ role: 'guardian', guardianId: guardian.id })}
+        onClose={closeSheet}
+      />
+    );
+  }
   if (step !== 'role') {
     return (
       <PersonPickerSheet
-        kind={step === 'teacher' ? 'teacher' : 'student'}
+        kind={step}
         title={t(`pick.${step}`)}
         onSelect={(person) => openForm({ role: step, personId: person.id })}
         onClose={closeSheet}

@@ -1,11 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { ScrollScreen } from '@/common/components/layout/Screen';
-import { EmptyState } from '@/common/feedback/EmptyState';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { InvitationForm } from '../components/InvitationForm';
 import type { InvitationParams } from '../openInvitation';
@@ -29,20 +27,13 @@ function NewUserForm({
   );
 }
 
-function MissingGuardian({ student }: { student: Schemas['Person'] }): ReactElement {
+function GuardianInvitation({ guardianId }: { guardianId: string }): ReactElement {
   const { t } = useTranslation('users');
+  const guardianQuery = useApiQuery('/guardians/{id}', { path: { id: guardianId } });
   return (
-    <ScrollScreen title={t('inviteTitle.guardian')} isModal>
-      <EmptyState
-        icon="people"
-        title={t('noGuardian.title')}
-        message={t('noGuardian.message', { name: student.fullName })}
-        action={{
-          label: t('noGuardian.action'),
-          onPress: () => router.replace(`/people/${student.id}/edit`),
-        }}
-      />
-    </ScrollScreen>
+    <EditScreenLoader query={guardianQuery} title={t('inviteTitle.guardian')}>
+      {(guardian) => <NewUserForm role="guardian" guardianId={guardianId} holder={guardian} />}
+    </EditScreenLoader>
   );
 }
 
@@ -51,20 +42,20 @@ function PersonInvitation({ role, personId }: InvitationParams & { personId: str
   const personQuery = useApiQuery('/people/{id}', { path: { id: personId } });
   return (
     <EditScreenLoader query={personQuery} title={t(`inviteTitle.${role}`)}>
-      {(person) => {
-        const holder = role === 'guardian' ? person.guardian : person;
-        return holder ? (
-          <NewUserForm role={role} personId={personId} holder={holder} />
-        ) : (
-          <MissingGuardian student={person} />
-        );
-      }}
+      {(person) => <NewUserForm role={role} personId={personId} holder={person} />}
     </EditScreenLoader>
   );
 }
 
 export function InviteScreen(): ReactElement {
-  const { role = 'admin', personId, unitId, unitName } = useLocalSearchParams<Partial<InvitationParams>>();
+  const {
+    role = 'admin',
+    personId,
+    guardianId,
+    unitId,
+    unitName,
+  } = useLocalSearchParams<Partial<InvitationParams>>();
+  if (guardianId) return <GuardianInvitation guardianId={guardianId} />;
   return personId ? (
     <PersonInvitation role={role} personId={personId} />
   ) : (

@@ -84,3 +84,15 @@ test('getPortal says for which child a guardian has finance', async () => {
     { fullName: 'Davi Carvalho', hasFinanceAccess: true },
   ]);
 });
+
+test('getPortal has no finance for a guardian who pays for nobody', async () => {
+  const { father } = await createTestFamily(server);
+  expect((await readBody(father.get('/portal'))).hasFinanceAccess).toBe(false);
+});
+
+test('getPortal keeps finance for a former payer who still owes an invoice', async () => {
+  const { admin, student, mother, motherId } = await createTestFamily(server);
+  await createTestInvoice(admin, student.id);
+  await readBody(admin.delete(`/people/${student.id}/guardians/${motherId}?moveOpenInvoices=false`));
+  expect((await readBody(mother.get('/portal'))).hasFinanceAccess).toBe(true);
+});

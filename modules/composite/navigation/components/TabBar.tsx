@@ -46,7 +46,7 @@ const TabButton = memo(function TabButton({
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const visibleTabs = getVisibleTabs(useSession());
+  const visibleTabs = getVisibleTabs(useSession()).filter((name) => state.routeNames.includes(name));
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       <View role="tablist" style={styles.tabs}>

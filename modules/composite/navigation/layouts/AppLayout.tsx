@@ -7,6 +7,7 @@ import { useSessionStore } from '@/common/session/sessionStore';
 import { useSession } from '@/common/session/useSession';
 import { useAttendanceSync } from '@/modules/attendance';
 import { MembershipSessions } from '@/modules/auth';
+import { useLostAccessPurge } from '@/modules/composite/portal';
 import { useLanguageSync } from '@/modules/settings';
 import { canOpenScreen, screenAccess } from '../screenAccess';
 
@@ -28,6 +29,7 @@ function SignedInStack(): ReactElement {
   useUserReload();
   useAttendanceSync();
   useLanguageSync();
+  useLostAccessPurge();
   useEffect(startLiveUpdates, []);
 
   return (

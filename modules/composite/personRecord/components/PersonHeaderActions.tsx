@@ -8,7 +8,7 @@ import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePrivacyActions } from '@/modules/privacy';
-import { useRemovePerson } from '../hooks/useRemovePerson';
+import { useRemovalActions } from '../hooks/useRemovalActions';
 
 /** The guardian, then the person, leaving out whoever has no phone. */
 function listPhoneContacts(person: Schemas['Person']): { name: string; phone: string }[] {
@@ -20,10 +20,10 @@ function listPhoneContacts(person: Schemas['Person']): { name: string; phone: st
 export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { formatPhone } = useFormatter();
-  const removePerson = useRemovePerson(person);
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
   const privacyActions = usePrivacyActions(person);
+  const removalActions = useRemovalActions(person, menu.isOpen);
   const contacts = listPhoneContacts(person);
   const [mainContact] = contacts;
 
@@ -35,12 +35,7 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
       onPress: () => openUrl(`tel:${phone}`),
     })),
     ...privacyActions,
-    !person.archivedAt && {
-      label: t('deletion.action'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: removePerson,
-    },
+    ...removalActions,
   ];
 
   return (

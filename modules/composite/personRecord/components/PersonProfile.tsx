@@ -5,22 +5,9 @@ import { Text } from '@/common/components/content/Text';
 import { Card } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
 import { DetailRow } from '@/common/components/lists/DetailRow';
-import { formatEmail } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { PersonUsers } from '@/modules/users';
-
-function ContactRows({ contact }: { contact: Schemas['Guardian'] }): ReactElement {
-  const { t } = useTranslation('people');
-  const { formatPhone } = useFormatter();
-  return (
-    <>
-      <DetailRow label={t('fields.phone')} value={contact.phone ? formatPhone(contact.phone) : '–'} />
-      <DetailRow label={t('fields.email')} value={contact.email ? formatEmail(contact.email) : '–'} />
-      <DetailRow label={t('fields.docId')} value={contact.docId ?? '–'} />
-      {contact.whatsappOptOut && <DetailRow label="WhatsApp" value={t('optedOut')} valueColor="warning" />}
-    </>
-  );
-}
+import { HolderAccount } from '@/modules/users';
+import { ContactRows } from './ContactRows';
 
 export function PersonProfile({ person }: { person: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation('people');
@@ -35,15 +22,9 @@ export function PersonProfile({ person }: { person: Schemas['Person'] }): ReactE
         />
         <DetailRow label={t('fields.address')} value={person.address ?? '–'} />
       </Card>
-      {person.guardian && (
-        <Section title={t('guardian.title')}>
-          <Card>
-            <DetailRow label={t('fields.fullName')} value={person.guardian.fullName} />
-            <ContactRows contact={person.guardian} />
-          </Card>
-        </Section>
+      {!person.anonymizedAt && (
+        <HolderAccount name={person.fullName} role={person.kind} personId={person.id} />
       )}
-      <PersonUsers person={person} />
       {person.notes ? (
         <Section title={t('fields.notes')}>
           <Card>

@@ -5,6 +5,7 @@ import { ScrollScreen } from '@/common/components/layout/Screen';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { PersonHeaderActions } from '../components/PersonHeaderActions';
 import { PersonHeading } from '../components/PersonHeading';
+import { StudentActions } from '../components/StudentActions';
 import { StudentSections } from '../components/StudentSections';
 import { TeacherSections } from '../components/TeacherSections';
 
@@ -16,6 +17,11 @@ export function PersonDetailScreen(): ReactElement {
     <ScrollScreen
       isReadOnlyOffline
       actions={hasContent(personQuery) && <PersonHeaderActions person={personQuery.data} />}
+      footer={
+        hasContent(personQuery) &&
+        personQuery.data.kind === 'student' &&
+        !personQuery.data.archivedAt && <StudentActions student={personQuery.data} />
+      }
     >
       <QueryView query={personQuery} skeleton={['heading', 'tiles', 4]}>
         {(person) => (

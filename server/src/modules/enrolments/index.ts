@@ -1,5 +1,6 @@
 export { cancelEnrolment } from './changeService.js';
 export {
+  clearFormerGuardianPayers,
   endPendingTransfers,
   findActiveStudentEnrolments,
   moveStartDates,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { booleanQuerySchema, idSchema, searchSchema } from '../../http/schemas.js';
-import { contactInputSchema, guardianSchema, relationshipSchema } from './schemas.js';
+import { contactInputSchema, guardianSchema, nullableRelationshipSchema } from './schemas.js';
 
 const linkFields = {
-  relationship: z.union([relationshipSchema, z.null()]),
+  relationship: nullableRelationshipSchema,
   pays: z.boolean(),
   /** New invoices go to this guardian, unless a company pays. */
   isDefaultPayer: z.boolean(),
@@ -49,7 +49,7 @@ export const updateGuardianSchema = contactInputSchema.partial();
 export type UpdateGuardianInput = z.infer<typeof updateGuardianSchema>;
 
 export const updateGuardianLinkSchema = z.object({
-  relationship: relationshipSchema.nullish(),
+  relationship: nullableRelationshipSchema.optional(),
   pays: z.boolean().optional(),
   /** Implies `pays`. A student's first paying guardian becomes the default payer without it. */
   isDefaultPayer: z.literal(true).optional(),

@@ -13,9 +13,11 @@ import {
 export const personKindSchema = z.enum(['student', 'teacher']).meta({ id: 'PersonKind' });
 const personStatusSchema = z.enum(['active', 'paused', 'left']).meta({ id: 'PersonStatus' });
 
-export const relationshipSchema = z
+const relationshipSchema = z
   .enum(['mother', 'father', 'step_parent', 'grandparent', 'relative', 'other'])
   .meta({ id: 'GuardianRelationship' });
+
+export const nullableRelationshipSchema = z.union([relationshipSchema, z.null()]);
 
 export const contactInputSchema = z.object({
   fullName: createTextSchema(200),
@@ -39,7 +41,7 @@ export type Guardian = z.infer<typeof guardianSchema>;
 
 /** The default payer: with `id` an existing guardian, and otherwise the adult whom `fullName` names. */
 const guardianInputSchema = contactInputSchema
-  .extend({ id: idSchema, relationship: relationshipSchema.nullable() })
+  .extend({ id: idSchema, relationship: nullableRelationshipSchema })
   .partial();
 export type GuardianInput = z.infer<typeof guardianInputSchema>;
 

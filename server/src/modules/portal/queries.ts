@@ -13,6 +13,12 @@ export function getPortal(context: UnitContext) {
   return context.database
     .selectFrom('units')
     .select(['phone as schoolPhone', jsonArrayFrom(students).as('students')])
+    .select(
+      sql<boolean>`exists (select from people where ${matchFinanceScope(context, 'people.id')})
+        or exists (select from invoices where ${matchPayerScope(context, 'invoices.payerId')})`.as(
+        'hasFinanceAccess',
+      ),
+    )
     .where('id', '=', context.unit.id)
     .executeTakeFirstOrThrow();
 }

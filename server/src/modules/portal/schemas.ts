@@ -7,6 +7,8 @@ export const portalSchema = z
   .object({
     /** The student, or a guardian's children. `hasFinanceAccess` is false for a guardian who does not pay. */
     students: z.array(z.object({ id: z.string(), fullName: z.string(), hasFinanceAccess: z.boolean() })),
+    /** False for a guardian who pays for no student and has no invoice of their own. */
+    hasFinanceAccess: z.boolean(),
     schoolPhone: z.string().nullable(),
   })
   .meta({ id: 'Portal' });

@@ -19,11 +19,11 @@ async function findAmountDue(context: UnitContext, studentId: string): Promise<S
 }
 
 export async function getStudentOverview(context: UnitContext, studentId: string): Promise<StudentOverview> {
-  await getPerson(context, studentId, 'student');
+  const { fullName: studentName } = await getPerson(context, studentId, 'student');
   const [family, amountDue, unacceptedContracts] = await Promise.all([
     getFamily(context, studentId),
     findAmountDue(context, studentId),
     findUnacceptedContracts(context, studentId),
   ]);
-  return { ...family, amountDue, unacceptedContracts };
+  return { ...family, studentName, amountDue, unacceptedContracts };
 }

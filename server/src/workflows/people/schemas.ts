@@ -6,6 +6,7 @@ export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 
 export const studentOverviewSchema = familySchema
   .extend({
+    studentName: z.string(),
     /** What is overdue or due today, with late fees. `payerId` owes the oldest installment. */
     amountDue: z.object({ amount: z.string(), oldestDueDate: z.string(), payerId: z.string() }).nullable(),
     unacceptedContracts: z.array(

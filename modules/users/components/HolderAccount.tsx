@@ -37,41 +37,19 @@ function HolderRow({ name, user, ...invitation }: HolderRowProps): ReactElement 
   );
 }
 
-/** The accounts of a student or teacher, and of a student's guardian. */
-export function PersonUsers({ person }: { person: Schemas['Person'] }): ReactElement {
+/** The account of a student, teacher or guardian, or the way to invite them. */
+export function HolderAccount(holder: Omit<HolderRowProps, 'user'>): ReactElement {
   const { t } = useTranslation('users');
-  const { id: personId, guardian } = person;
-  const personUsers = useApiList('/users', { query: { personId } });
-  const guardianUsers = useApiList(
-    '/users',
-    { query: { guardianId: guardian?.id } },
-    { enabled: guardian !== null },
-  );
-  const pendingList = (guardian ? [personUsers, guardianUsers] : [personUsers]).find(
-    (list) => !hasContent(list.query),
-  );
-
+  const { personId, guardianId } = holder;
+  const users = useApiList('/users', { query: { personId, guardianId } });
   return (
     <Section title={t('appAccess')}>
-      {pendingList ? (
-        <QueryFallback query={pendingList.query} skeleton={[1]} />
-      ) : (
+      {hasContent(users.query) ? (
         <RowGroup>
-          <HolderRow
-            name={person.fullName}
-            user={personUsers.items[0]}
-            role={person.kind}
-            personId={personId}
-          />
-          {guardian && (
-            <HolderRow
-              name={guardian.fullName}
-              user={guardianUsers.items[0]}
-              role="guardian"
-              personId={personId}
-            />
-          )}
+          <HolderRow {...holder} user={users.items[0]} />
         </RowGroup>
+      ) : (
+        <QueryFallback query={users.query} skeleton={[1]} />
       )}
     </Section>
   );

@@ -1,0 +1,1 @@
+export { EditGuardianScreen as default } from '@/modules/people/screens/EditGuardianScreen';

@@ -1,0 +1,1 @@
+export { GuardianScreen as default } from '@/modules/composite/personRecord/screens/GuardianScreen';

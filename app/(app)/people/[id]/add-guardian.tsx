@@ -1,0 +1,1 @@
+export { AddGuardianScreen as default } from '@/modules/people/screens/AddGuardianScreen';

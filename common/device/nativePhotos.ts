@@ -1,0 +1,38 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { CameraDeniedError, type PhotoRequest, type PickedFile } from './deviceAdapters';
+
+const JPEG_QUALITY = 0.8;
+const FILE_NAME = 'photo.jpg';
+
+/** The system's photo picker needs no permission. */
+async function launchPicker({ source, isSquare }: PhotoRequest): Promise<ImagePickerResult> {
+  const options: ImagePickerOptions = { mediaTypes: 'images', allowsEditing: isSquare, aspect: [1, 1] };
+  if (source === 'library') return launchImageLibraryAsync(options);
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) throw new CameraDeniedError('the camera permission was refused');
+  return launchCameraAsync(options);
+}
+
+/** Returns the URI of a JPEG. Encoding also converts HEIC, and drops metadata such as the location. */
+async function downscalePhoto({ uri, width, height }: ImagePickerAsset, maxSize: number): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > maxSize)
+    context.resize(width >= height ? { width: maxSize } : { height: maxSize });
+  const image = await context.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+}
+
+export async function pickPhoto(request: PhotoRequest): Promise<PickedFile | null> {
+  const { assets } = await launchPicker(request);
+  if (!assets?.[0]) return null;
+  const file = { uri: await downscalePhoto(assets[0], request.maxSize), name: FILE_NAME, type: 'image/jpeg' };
+  return { name: FILE_NAME, size: undefined, appendTo: (form, partName) => form.append(partName, file) };
+}

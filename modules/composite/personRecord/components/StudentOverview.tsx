@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
+import { Notice } from '@/common/components/content/Notice';
+import { QueryView } from '@/common/feedback/QueryView';
+import { FamilySection } from './FamilySection';
+import { PendingActions } from './PendingActions';
+import { StudentRecordTiles } from './StudentRecordTiles';
+
+export function StudentOverview({ student }: { student: Schemas['Person'] }): ReactElement {
+  const { t } = useTranslation('people');
+  const overviewQuery = useApiQuery('/students/{id}/overview', { path: { id: student.id } });
+  return (
+    <QueryView query={overviewQuery} skeleton={[1, 'tiles', 3]}>
+      {(overview) => (
+        <>
+          <PendingActions student={student} overview={overview} />
+          <StudentRecordTiles student={student} />
+          {!student.anonymizedAt && <FamilySection student={student} overview={overview} />}
+          {student.careNote ? (
+            <Notice icon="medkit-outline" message={t('overview.careNote', { note: student.careNote })} />
+          ) : null}
+        </>
+      )}
+    </QueryView>
+  );
+}
