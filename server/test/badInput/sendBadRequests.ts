@@ -13,9 +13,15 @@ const DEEP_JSON = `${'{"name":['.repeat(10_000)}${']}'.repeat(10_000)}`;
 
 const validCases = { ...accessCases, ...publicCases };
 
+async function sendWithinRateLimit(server: TestServer, send) {
+  const response = await send();
+  if (response.status !== 429) return response;
+  await server.database.deleteFrom('rateLimits').execute();
+  return send();
+}
+
 /** Creates new records for the operation, and returns the bad requests for them, each as a function. */
 async function prepareBadRequests(server: TestServer, operation) {
-  await server.database.deleteFrom('rateLimits').execute();
   const owners = await createOwners(server);
   const { permission } = routes.find((route) => route.operationId === operation.operationId);
   const roles = permission === 'public' ? ['admin'] : getRolesWithPermission(permission);
@@ -25,7 +31,8 @@ async function prepareBadRequests(server: TestServer, operation) {
   if (operation.method !== 'get' && !validRequest.file) mutations.push({ body: DEEP_JSON });
   return mutations.map((mutation) => ({
     mutation,
-    send: () => sendRequest(client, operation, { ...validRequest, ...mutation }),
+    send: () =>
+      sendWithinRateLimit(server, () => sendRequest(client, operation, { ...validRequest, ...mutation })),
   }));
 }
 
@@ -40,8 +47,8 @@ export async function sendBadRequests(server: TestServer, operation): Promise<st
   let hasChangedRecords = false;
   for (const index of badRequests.keys()) {
     let response = await badRequests[index].send();
-    // An accepted write or a rate limit can make the server refuse the next request before it uses the value.
-    if (response.status === 429 || (hasChangedRecords && [404, 409].includes(response.status))) {
+    // An accepted write can make the server refuse the next request before it uses the value.
+    if (hasChangedRecords && [404, 409].includes(response.status)) {
       badRequests = await prepareBadRequests(server, operation);
       hasChangedRecords = false;
       response = await badRequests[index].send();

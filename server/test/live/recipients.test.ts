@@ -1,22 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { publishEvents } from '../../src/live/events.js';
-import { createAccessFixture } from '../access/accessFixture.js';
+import {
+  createOtherUnitUsers,
+  createOwners,
+  createPeers,
+  createSecondMembership,
+  createUnknownRoleUser,
+} from '../access/accessFixture.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { addTestGuardian, createTestTeacher } from '../factories/people.js';
 import { loginAsRole } from '../factories/users.js';
-import { openAuthenticatedSocket } from '../support/liveSocket.js';
+import { openAuthenticatedSocket, openLiveSocket } from '../support/liveSocket.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-const staff = ['franchisor', 'admin'];
+const staff = ['franchisor', 'admin', 'secretary'];
 let users;
 let ids;
 
 beforeAll(async () => {
-  const { owners, outsiders } = await createAccessFixture(server);
-  const { unit, franchisor, admin, teacher, student, guardian, studentPerson, teacherPerson } = owners;
+  const owners = await createOwners(server);
+  const outsiders = {
+    ...(await createOtherUnitUsers(owners)),
+    ...(await createPeers(owners)),
+    'role with no permissions': await createUnknownRoleUser(owners),
+    "admin's login in another unit": await createSecondMembership(owners, 'admin'),
+    "guardian's login in another unit": await createSecondMembership(owners, 'guardian'),
+  };
+  const { unit, franchisor, admin, secretary, teacher, student, guardian, studentPerson, teacherPerson } =
+    owners;
   const { id: classId } = await createTestClass(admin, { teacherId: teacherPerson.id });
   await createTestEnrolment(admin, { classId, studentId: studentPerson.id });
   const { 'another student': classmate, ...otherOutsiders } = outsiders;
@@ -34,7 +48,17 @@ beforeAll(async () => {
   const { id: invoiceId } = await createTestInvoice(admin, studentPerson.id);
 
   // The classmate's guardian is "another guardian".
-  users = { franchisor, admin, teacher, substitute, student, guardian, classmate, ...otherOutsiders };
+  users = {
+    franchisor,
+    admin,
+    secretary,
+    teacher,
+    substitute,
+    student,
+    guardian,
+    classmate,
+    ...otherOutsiders,
+  };
   ids = { unitId: unit.id, studentId: studentPerson.id, invoiceId, classId, lesson, substitutedLesson };
 });
 
@@ -46,6 +70,7 @@ async function listRecipients(event, otherUsers = {}) {
       ...(await openAuthenticatedSocket(server.url, user)),
     })),
   );
+  connections.push({ label: 'anonymous', ...(await openLiveSocket(server.url)) });
   await publishEvents(server.createContext(), [{ ...event, unitId: ids.unitId }]);
   // The franchisor receives every event. A pong then follows whatever the batch sent to each other socket.
   await expect
@@ -124,11 +149,12 @@ test('a student event reaches the student and the guardian, but no sibling', asy
   ]);
 });
 
-test.each([
-  { type: 'message', messageId: randomUUID() },
-  { type: 'account', userId: randomUUID() },
-])("a $type event reaches only the unit's staff", async (event) => {
-  expect(await listRecipients(event)).toEqual(staff);
+test("a message event reaches only the unit's staff", async () => {
+  expect(await listRecipients({ type: 'message', messageId: randomUUID() })).toEqual(staff);
+});
+
+test('an account event reaches only those who manage staff', async () => {
+  expect(await listRecipients({ type: 'account', userId: randomUUID() })).toEqual(['franchisor', 'admin']);
 });
 
 async function createNonPayingGuardian() {

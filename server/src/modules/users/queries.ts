@@ -65,6 +65,15 @@ export function findUsers(context: RequestContext, filter: UserQuery) {
     .execute();
 }
 
+/** Finds the account even when the actor does not manage its role. */
+export function findPersonAccount({ database, unit }: RequestContext, personId: string) {
+  return database
+    .selectFrom('users')
+    .select(['id', 'role', 'active', 'isDisabledByDeparture'])
+    .where((user) => user.and({ unitId: unit.id, personId }))
+    .executeTakeFirst();
+}
+
 export function findPersonUnit({ database }: Context, personId: string) {
   return database.selectFrom('people').select('unitId').where('id', '=', personId).executeTakeFirst();
 }

@@ -1,5 +1,5 @@
-import { isNetworkRole } from '../../access/accountRoles.js';
-import { hasPermission } from '../../access/roles.js';
+import { getManagingPermission, isNetworkRole } from '../../access/accountRoles.js';
+import { assertPermission, hasPermission } from '../../access/roles.js';
 import type { Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
@@ -16,7 +16,7 @@ import {
   type CurrentUser,
 } from '../auth/index.js';
 import { addAllowedActions } from './actions.js';
-import { findActiveUsers, findUser, findUsers, type UserRow } from './queries.js';
+import { findActiveUsers, findPersonAccount, findUser, findUsers, type UserRow } from './queries.js';
 import type { UpdateUserInput, User, UserQuery } from './schemas.js';
 
 export async function listUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
@@ -82,16 +82,19 @@ export async function updateUser(context: RequestContext, id: string, input: Upd
 
 /** Disables the account of a person who has left, if there is an enabled one. */
 export async function disablePersonAccount(context: RequestContext, personId: string): Promise<void> {
-  const [user] = await findUsers(context, { personId, limit: 1 });
+  const user = await findPersonAccount(context, personId);
   if (!user?.active) return;
+  assertPermission(context.actor, getManagingPermission(user.role));
   await updateUser(context, user.id, { active: false });
   await updateUserRow(context, user.id, { isDisabledByDeparture: true });
 }
 
 /** Undoes `disablePersonAccount`. An account that staff disabled themselves stays disabled. */
 export async function restorePersonAccount(context: RequestContext, personId: string): Promise<void> {
-  const [user] = await findUsers(context, { personId, limit: 1 });
-  if (user?.isDisabledByDeparture) await updateUser(context, user.id, { active: true });
+  const user = await findPersonAccount(context, personId);
+  if (!user?.isDisabledByDeparture) return;
+  assertPermission(context.actor, getManagingPermission(user.role));
+  await updateUser(context, user.id, { active: true });
 }
 
 /** Gives the account of `holder`, if there is one, the name on the holder's record. */

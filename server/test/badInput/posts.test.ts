@@ -5,8 +5,8 @@ import { operations } from './mutations.js';
 import { sendBadRequests } from './sendBadRequests.js';
 
 const server = await startTestServer({ environment: whatsAppEnvironment });
-const writes = operations.filter(({ method }) => method !== 'get');
+const posts = operations.filter(({ method }) => method === 'post');
 
-test.each(writes)('$operationId returns no 5xx and no internal detail for bad input', async (operation) => {
+test.each(posts)('$operationId returns no 5xx and no internal detail for bad input', async (operation) => {
   expect(await sendBadRequests(server, operation)).toEqual([]);
 });

@@ -1,0 +1,4 @@
+import { startTestServer } from '../support/testServer.js';
+import { describeRowScope } from './describeRowScope.js';
+
+describeRowScope(await startTestServer(), ({ method }) => method === 'get');
