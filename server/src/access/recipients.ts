@@ -19,6 +19,12 @@ export interface Subject {
 /** A subject that needs one of these reaches a guardian only for the students that they pay for. */
 const financePermissions: Permission[] = ['invoices.read', 'documents.read', 'portal.pay'];
 
+interface Recipient {
+  userId: string;
+  sessionIds: string[];
+  subjectIndexes: number[];
+}
+
 const rowScopeByRole = JSON.stringify(
   Object.fromEntries(userRoles.map((role) => [role, getRowScope({ role })])),
 );
@@ -52,14 +58,18 @@ const isAboutFamily = sql`
   end`;
 
 /** Those of `userIds` who are active and may read any of `subjects`, each with the indexes of those subjects. */
-export async function findRecipients(database: Database, subjects: Subject[], userIds: string[]) {
+export async function findRecipients(
+  database: Database,
+  subjects: Subject[],
+  userIds: string[],
+): Promise<Recipient[]> {
   const subjectRows = subjects.map(({ permissions, ...ids }, index) => ({
     ...ids,
     index,
     roles: permissions.flatMap(getRolesWithPermission),
     isFinance: permissions.some((permission) => financePermissions.includes(permission)),
   }));
-  const { rows } = await sql<{ userId: string; sessionIds: string[]; subjectIndexes: number[] }>`
+  const { rows } = await sql<Recipient>`
     select users.id as user_id, array_agg(subject.index order by subject.index) as subject_indexes,
       array(select id from sessions where user_id = users.id) as session_ids
     from users

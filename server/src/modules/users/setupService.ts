@@ -1,3 +1,4 @@
+import { isNetworkRole } from '../../access/accountRoles.js';
 import { createUnitContext } from '../../access/unitContext.js';
 import type { Context } from '../../context.js';
 import { insertUser, replacePasswordLink, updateUserRow } from '../auth/index.js';
@@ -23,7 +24,7 @@ export async function recoverAccount(context: Context, email: string): Promise<s
 /** A deployment is one network, so a second franchisor joins the first one's unit. */
 async function resolveUnitId(context: Context, { role, unit }: AccountSetup): Promise<string> {
   const franchisorUnitId = (await findFranchisorUnit(context))?.unitId ?? null;
-  if (role === 'admin') return registerUnit(context, unit, franchisorUnitId);
+  if (!isNetworkRole({ role })) return registerUnit(context, unit, franchisorUnitId);
   return franchisorUnitId ?? registerFranchisorUnit(context, unit);
 }
 
