@@ -22,6 +22,7 @@ export { privacy } from './privacy/en';
 export { reminders } from './reminders/en';
 export { reports } from './reports/en';
 export { settings } from './settings/en';
+export { spreadsheets } from './spreadsheets/en';
 export { tasks } from './tasks/en';
 export { terms } from './terms/en';
 export { units } from './units/en';

@@ -22,6 +22,7 @@ export { privacy } from './privacy/es';
 export { reminders } from './reminders/es';
 export { reports } from './reports/es';
 export { settings } from './settings/es';
+export { spreadsheets } from './spreadsheets/es';
 export { tasks } from './tasks/es';
 export { terms } from './terms/es';
 export { units } from './units/es';

@@ -22,6 +22,7 @@ export { privacy } from './privacy/pt-BR';
 export { reminders } from './reminders/pt-BR';
 export { reports } from './reports/pt-BR';
 export { settings } from './settings/pt-BR';
+export { spreadsheets } from './spreadsheets/pt-BR';
 export { tasks } from './tasks/pt-BR';
 export { terms } from './terms/pt-BR';
 export { units } from './units/pt-BR';

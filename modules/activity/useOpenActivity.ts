@@ -16,6 +16,8 @@ export function useOpenActivity(): (activity: Schemas['Activity']) => void {
       case 'payment_details_updated':
         return openUnitScreen(activity.unitId, '/settings/payment-details');
       case 'students_imported':
+      case 'teachers_imported':
+      case 'changes_imported':
         return openUnitScreen(activity.unitId, '/people');
       default:
         return openRecord(activity);

@@ -4,11 +4,11 @@ import { createQueryOptions, useApiQuery } from '@/common/api/hooks/useApiQuery'
 import type { ApiInput, Schemas } from '@/common/api/types';
 import { showErrorToast } from '@/common/feedback/toastStore';
 
-export type ImportChanges = ApiInput<'patch', '/imports/{id}'>['body'];
+export type ImportUpdate = ApiInput<'patch', '/imports/{id}'>['body'];
 
 interface ImportPreviewState {
   previewQuery: UseQueryResult<Schemas['ImportPreview']>;
-  updateImport(changes: ImportChanges): void;
+  updateImport(update: ImportUpdate): void;
   isUpdating: boolean;
 }
 

@@ -5,6 +5,8 @@ import { ListRow } from './ListRow';
 interface CheckRowProps {
   title: string;
   subtitle?: string;
+  /** Never truncated. */
+  footnote?: string;
   leading?: ReactNode;
   isChecked: boolean;
   onToggle(): void;

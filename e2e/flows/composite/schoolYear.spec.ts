@@ -78,7 +78,7 @@ test('imported students take a term, and the one who passes is certified and ren
   await findButton(page, 'Import from a spreadsheet').click();
   const csv = 'Nome;Turma\nAna Ribeiro;English B1\nBruno Carvalho;English B1';
   await pickFile(page, 'Choose a file', 'students.csv', csv);
-  await findButton(page, 'Review the students').click();
+  await findButton(page, 'Review the people').click();
   await findButton(page, 'Import 2 students').click();
   await findButton(page, 'Done').click();
 

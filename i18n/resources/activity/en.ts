@@ -84,6 +84,8 @@ export const activity = {
   signed_copy_attached: 'Signed copy attached for {{name}}',
   signed_copy_deleted: 'Signed copy deleted for {{name}}',
   student_created: '{{name}} was registered',
+  teachers_imported: 'Spreadsheet imported. New teachers: {{count}}',
+  changes_imported: 'Spreadsheet imported. Records updated: {{count}}',
   students_imported: 'Spreadsheet imported. New students: {{count}}',
   teacher_created: '{{name}} joined as a teacher',
   template_archived: 'Template “{{templateName}}” archived',

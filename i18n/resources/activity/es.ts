@@ -86,6 +86,8 @@ export const activity: typeof english = {
   signed_copy_attached: 'Copia firmada adjuntada para {{name}}',
   signed_copy_deleted: 'Copia firmada eliminada de {{name}}',
   student_created: 'Alta de {{name}}',
+  teachers_imported: 'Hoja importada. Profesores nuevos: {{count}}',
+  changes_imported: 'Hoja importada. Fichas actualizadas: {{count}}',
   students_imported: 'Hoja importada. Alumnos nuevos: {{count}}',
   teacher_created: '{{name}} se unió al profesorado',
   template_archived: 'Plantilla «{{templateName}}» archivada',

@@ -86,6 +86,8 @@ export const activity: typeof english = {
   signed_copy_attached: 'Via assinada anexada para {{name}}',
   signed_copy_deleted: 'Via assinada excluída de {{name}}',
   student_created: 'Cadastro de {{name}}',
+  teachers_imported: 'Planilha importada. Professores novos: {{count}}',
+  changes_imported: 'Planilha importada. Cadastros atualizados: {{count}}',
   students_imported: 'Planilha importada. Alunos novos: {{count}}',
   teacher_created: '{{name}} entrou para a equipe',
   template_archived: 'Modelo “{{templateName}}” arquivado',

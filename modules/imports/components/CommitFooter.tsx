@@ -28,15 +28,29 @@ export function CommitFooter({
     timeoutMs: COMMIT_TIMEOUT_MS,
     onSuccess: onCommitted,
   });
-  const { newCount, enrolmentCount, balanceCount } = summary;
-  const hasChanges = newCount + enrolmentCount + balanceCount > 0;
-  const label = newCount > 0 ? t('commit.students', { count: newCount }) : t('commit.action');
+  const { newCount, newTeacherCount, updatedCount, enrolmentCount, balanceCount } = summary;
+  const hasChanges = newCount + updatedCount + enrolmentCount + balanceCount > 0;
+  const label = getLabel();
+
+  function getLabel(): string {
+    if (newCount === 0) return t(updatedCount > 0 ? 'commit.update' : 'commit.action');
+    if (updatedCount > 0) return t('commit.importAndUpdate');
+    if (newTeacherCount === 0) return t('commit.students', { count: newCount });
+    return newTeacherCount === newCount ? t('commit.teachers', { count: newCount }) : t('commit.action');
+  }
 
   async function confirmCommit(): Promise<void> {
-    const skippedCount = summary.errorCount + summary.undecidedCount;
+    const { cancelledBalanceCount, departureCount, openChangeCount, skippedCount } = summary;
     const effects = [
+      cancelledBalanceCount > 0 &&
+        t('commit.cancelledInvoices', {
+          count: cancelledBalanceCount,
+          amount: formatMoney(summary.cancelledBalanceTotal),
+        }),
       balanceCount > 0 &&
         t('commit.invoices', { count: balanceCount, amount: formatMoney(summary.balanceTotal) }),
+      departureCount > 0 && t('commit.departures', { count: departureCount }),
+      openChangeCount > 0 && t('commit.openChanges', { count: openChangeCount }),
       skippedCount > 0 && t('commit.skipped', { count: skippedCount }),
     ].filter(Boolean);
     const confirmation = { title: label, message: effects.join(' '), confirmLabel: t('commit.action') };

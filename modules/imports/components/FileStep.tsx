@@ -9,21 +9,13 @@ import { ScrollScreen } from '@/common/components/layout/Screen';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { UploadStatus } from '@/common/feedback/UploadStatus';
-
-// Android reports a CSV under any of the first four types.
-const SPREADSHEET_MIME_TYPES = [
-  'text/csv',
-  'text/comma-separated-values',
-  'application/vnd.ms-excel',
-  'text/plain',
-  'text/tab-separated-values',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-];
+import { SPREADSHEET_MIME_TYPES } from '@/common/spreadsheets/mimeTypes';
 
 const tips = [
   { key: 'columns', icon: 'grid-outline' },
   { key: 'classes', icon: 'calendar-outline' },
   { key: 'preview', icon: 'shield-checkmark-outline' },
+  { key: 'update', icon: 'sync-outline' },
 ] as const;
 
 export function FileStep({ onUploaded }: { onUploaded(importId: string): void }): ReactElement {

@@ -9,6 +9,7 @@ import { Column, Row } from '@/common/components/layout/Layout';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { spacing, type Tone } from '@/common/theme';
+import { ChangeLines } from './ChangeLines';
 
 const toneByStatus: Record<Schemas['ImportRowStatus'], Tone> = {
   new: 'success',
@@ -24,17 +25,16 @@ export function ImportRowItem({
   row: Schemas['ImportRow'];
   onDecide(): void;
 }): ReactElement {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'people']);
   const { formatDate, formatMoney, formatPhone } = useFormatter();
-  const { status, problems, birthDate, phone, guardianName, balance } = row;
-  const identity = joinDetails(
-    status === 'undecided' && t('rows.sameName'),
-    row.docId,
-    birthDate && formatDate(birthDate, 'short'),
-  );
+  const { status, problems, birthDate, phone, balance, personStatus, changes } = row;
+  const guardianNames = [row.guardianName, ...row.otherGuardianNames].filter(Boolean);
+  const possibleMatch = status === 'undecided' && changes.length === 0 && row.candidates[0];
+  const identity = joinDetails(row.docId, birthDate && formatDate(birthDate, 'short'));
   const contact = joinDetails(
     phone && formatPhone(phone),
-    guardianName && `${t('fields.guardianName')}: ${guardianName}`,
+    guardianNames.length > 0 &&
+      t('rows.guardians', { count: guardianNames.length, names: guardianNames.join(', ') }),
   );
   const additions = joinDetails(
     row.className,
@@ -44,7 +44,8 @@ export function ImportRowItem({
   const problemLines = problems.map(({ code, field, value }) =>
     t(`problems.${code}`, { field: t(`fields.${field}`), value }),
   );
-  const lines = status === 'error' ? problemLines : [identity, contact, additions].filter(Boolean);
+  const details = status === 'new' || changes.length === 0 ? [identity, contact, additions] : [additions];
+  const lines = status === 'error' ? problemLines : details.filter(Boolean);
 
   const content = (
     <>
@@ -52,7 +53,11 @@ export function ImportRowItem({
         <Column gap="xxs" grows>
           <Text variant="row">{row.fullName || t('rows.noName')}</Text>
           <Text variant="secondary" color="secondaryText">
-            {t('rows.number', { number: row.rowNumber })}
+            {joinDetails(
+              t('rows.number', { number: row.rowNumber }),
+              row.kind === 'teacher' && t('rows.teacher'),
+              personStatus && personStatus !== 'active' && t(`people:status.${personStatus}`),
+            )}
           </Text>
         </Column>
         <Badge label={t(`status.${status}`)} tone={toneByStatus[status]} />
@@ -62,9 +67,17 @@ export function ImportRowItem({
           {line}
         </Text>
       ))}
+      {possibleMatch && (
+        <Text variant="secondary" color="warning">
+          {t(possibleMatch.fullName === row.fullName ? 'rows.sameName' : 'rows.possibleMatch', {
+            name: possibleMatch.fullName,
+          })}
+        </Text>
+      )}
+      {changes.length > 0 && <ChangeLines changes={changes} />}
     </>
   );
-  if (row.candidates.length === 0) return <View style={styles.row}>{content}</View>;
+  if (row.candidates.length + changes.length === 0) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable style={styles.row} onPress={onDecide}>
       {content}

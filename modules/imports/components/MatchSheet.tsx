@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/common/api/connectivity';
 import type { Schemas } from '@/common/api/types';
-import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { IconTile } from '@/common/components/content/IconTile';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { Sheet } from '@/common/components/sheets/Sheet';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+
+type Candidate = Schemas['ImportRow']['candidates'][number];
 
 interface MatchSheetProps {
   row: Schemas['ImportRow'];
@@ -13,36 +18,60 @@ interface MatchSheetProps {
 }
 
 export function MatchSheet({ row, onDecide, onClose }: MatchSheetProps): ReactElement {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'common']);
   const { formatDate, formatPhone } = useFormatter();
-  const candidateActions = row.candidates.map(
-    ({ key, docId, birthDate, phone, rowNumber }, index): SheetAction => {
-      const identity = joinDetails(
-        rowNumber !== null && t('rows.number', { number: rowNumber }),
-        docId,
-        birthDate && formatDate(birthDate, 'short'),
-      );
-      return {
-        label: t('match.same', { count: row.candidates.length, number: index + 1 }),
-        description:
-          [identity, phone && formatPhone(phone)].filter(Boolean).join('\n') || t('status.existing'),
-        icon: 'person-outline',
-        onPress: () => onDecide(key),
-      };
-    },
-  );
-  const newAction: SheetAction = {
-    label: t('match.different'),
-    description: t('match.differentHint'),
-    icon: 'person-add-outline',
-    onPress: () => onDecide('new'),
-  };
+  const isOnline = useIsOnline();
+
+  function describePerson({ docId, birthDate, phone, email, guardianName }: Omit<Candidate, 'key'>): string {
+    return joinDetails(
+      docId,
+      birthDate && formatDate(birthDate, 'short'),
+      phone && formatPhone(phone),
+      email,
+      guardianName && t('rows.guardians', { count: 1, names: guardianName }),
+    );
+  }
+
+  function saveDecision(decision: string): void {
+    onClose();
+    onDecide(decision);
+  }
+
+  const details = describePerson(row);
+  const hint = details ? t('match.details', { details }) : t('match.nameOnly');
   return (
-    <ActionSheet
-      title={row.fullName}
-      subtitle={t('match.hint')}
-      actions={[...candidateActions, newAction]}
+    <Sheet
+      layout="rows"
+      title={t('match.title', { name: row.fullName })}
+      subtitle={isOnline ? hint : t('common:offline.readOnly')}
       onClose={onClose}
-    />
+    >
+      {row.candidates.map((candidate) => (
+        <ListRow
+          key={candidate.key}
+          title={t('match.same', { name: candidate.fullName })}
+          subtitle={joinDetails(
+            candidate.rowNumber === null
+              ? t('status.existing')
+              : t('rows.number', { number: candidate.rowNumber }),
+            describePerson(candidate),
+          )}
+          lineCount={4}
+          leading={<IconTile icon="person-outline" />}
+          trailing={null}
+          disabled={!isOnline}
+          onPress={() => saveDecision(candidate.key)}
+        />
+      ))}
+      <ListRow
+        title={t('match.different')}
+        subtitle={t(`match.differentHint.${row.kind}`)}
+        lineCount={2}
+        leading={<IconTile icon="person-add-outline" />}
+        trailing={null}
+        disabled={!isOnline}
+        onPress={() => saveDecision('new')}
+      />
+    </Sheet>
   );
 }

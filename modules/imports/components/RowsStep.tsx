@@ -2,75 +2,83 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { Notice } from '@/common/components/content/Notice';
 import { FilterChips } from '@/common/components/controls/Chip';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { NoMatchState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
-import type { ImportChanges } from '../useImportPreview';
+import type { ImportUpdate } from '../useImportPreview';
+import { ChangesSheet } from './ChangesSheet';
+import { DecisionNotices } from './DecisionNotices';
 import { ImportRowItem } from './ImportRowItem';
 import { ImportTotals } from './ImportTotals';
 import { MatchSheet } from './MatchSheet';
 
-type Status = Schemas['ImportRowStatus'];
-const statuses: Status[] = ['error', 'undecided', 'new', 'existing'];
+const rowFilters = ['error', 'undecided', 'changed', 'new', 'existing'] as const;
 
 interface RowsStepProps {
   preview: Schemas['ImportPreview'];
-  onChange(changes: ImportChanges): void;
+  onChange(update: ImportUpdate): void;
 }
 
-export function RowsStep({ preview: { id, summary }, onChange }: RowsStepProps): ReactElement {
+export function RowsStep({ preview, onChange }: RowsStepProps): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
   const { formatNumber } = useFormatter();
-  const [chosenStatus, setChosenStatus] = useState<Status>();
-  const [decidedRow, setDecidedRow] = useState<Schemas['ImportRow']>();
-  const presentStatuses = statuses.filter((value) => summary[`${value}Count`] > 0);
-  const status = presentStatuses.find((value) => value === chosenStatus);
+  const [chosenFilter, setChosenFilter] = useState<(typeof rowFilters)[number]>();
+  const [matchRow, setMatchRow] = useState<Schemas['ImportRow']>();
+  const [changesRow, setChangesRow] = useState<Schemas['ImportRow']>();
+  const { id, summary } = preview;
+  const presentFilters = rowFilters.filter((value) => summary[`${value}Count`] > 0);
+  const filter = presentFilters.find((value) => value === chosenFilter);
   const rows = useApiList(
     '/imports/{id}/rows',
-    { path: { id }, query: { status } },
+    { path: { id }, query: filter === 'changed' ? { hasChanges: 'true' } : { status: filter } },
     { keepsPreviousData: true },
   );
 
-  const filters = [
+  const filterOptions = [
     { value: undefined, label: t('common:all') },
-    ...presentStatuses.map((value) => ({
+    ...presentFilters.map((value) => ({
       value,
       label: `${t(`filters.${value}`)} ${formatNumber(summary[`${value}Count`])}`,
     })),
   ];
-  const acceptAll = { label: t('match.acceptAll'), onPress: () => onChange({ acceptNameMatches: true }) };
   const header = (
     <>
       <ImportTotals summary={summary} />
-      {summary.undecidedCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('match.notice', { count: summary.undecidedCount })}
-          action={summary.undecidedCount > 1 ? acceptAll : undefined}
-        />
-      )}
-      {presentStatuses.length > 1 && (
-        <FilterChips options={filters} value={status} onChange={setChosenStatus} />
+      <DecisionNotices preview={preview} onChange={onChange} />
+      {presentFilters.length > 1 && (
+        <FilterChips options={filterOptions} value={filter} onChange={setChosenFilter} />
       )}
     </>
   );
+
+  function openDecisionSheet(row: Schemas['ImportRow']): void {
+    if (row.changes.length > 0) setChangesRow(row);
+    else setMatchRow(row);
+  }
 
   return (
     <>
       <PagedList
         list={rows}
         getKey={(row) => String(row.rowNumber)}
-        renderRow={(row) => <ImportRowItem row={row} onDecide={() => setDecidedRow(row)} />}
+        renderRow={(row) => <ImportRowItem row={row} onDecide={() => openDecisionSheet(row)} />}
         header={header}
-        empty={<NoMatchState onClear={() => setChosenStatus(undefined)} />}
+        empty={<NoMatchState onClear={() => setChosenFilter(undefined)} />}
       />
-      {decidedRow && (
+      {matchRow && (
         <MatchSheet
-          row={decidedRow}
-          onDecide={(decision) => onChange({ decisions: { [decidedRow.rowNumber]: decision } })}
-          onClose={() => setDecidedRow(undefined)}
+          row={matchRow}
+          onDecide={(decision) => onChange({ decisions: { [matchRow.rowNumber]: decision } })}
+          onClose={() => setMatchRow(undefined)}
+        />
+      )}
+      {changesRow && (
+        <ChangesSheet
+          row={changesRow}
+          onDecide={(decisions) => onChange({ changeDecisions: { [changesRow.rowNumber]: decisions } })}
+          onChangeMatch={() => setMatchRow(changesRow)}
+          onClose={() => setChangesRow(undefined)}
         />
       )}
     </>

@@ -26,7 +26,7 @@ export function ImportScreen(): ReactElement {
       <ReviewStep importId={importId} onChangeFile={() => setImportId(undefined)} onCommitted={setResult} />
     );
   }
-  const hasSkippedRows = result.errorCount + result.undecidedCount > 0;
+  const hasSkippedRows = result.skippedCount + result.openChangeCount > 0;
   return (
     <ScrollScreen
       title={t('title')}

@@ -24,7 +24,8 @@ export async function previewTestImport(admin: TestUser, file: TestFile) {
   return { ...preview, rows: await listImportRows(admin, preview.id) };
 }
 
-export async function commitTestImport(admin: TestUser, file: TestFile) {
+export async function commitTestImport(admin: TestUser, file: TestFile, options?) {
   const { id } = await readBody(uploadTestFile(admin, '/imports', file));
+  if (options) await readBody(admin.patch(`/imports/${id}`, options));
   return readBody(admin.post(`/imports/${id}/commit`));
 }

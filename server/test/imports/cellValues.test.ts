@@ -10,11 +10,15 @@ const server = await startTestServer();
 test.each([
   ['Birth date', '31/02/2011', 'nonexistent_date'],
   ['Birth date', '2011', 'invalid_date'],
+  ['Birth date', '12032', 'ambiguous_number'],
+  ['Birth date', '30412', 'ambiguous_number'],
+  ['Due date', '10227', 'ambiguous_number'],
   ['Birth date', '2031-01-01', 'future_date'],
   ['Phone', '5.51196E+12', 'scientific_notation'],
   ['Phone', '123', 'invalid_phone'],
   ['Document ID', '1,23457E+10', 'scientific_notation'],
   ['Balance', '-50', 'negative_amount'],
+  ['Balance', '(R$ 50,00)', 'negative_amount'],
   ['Balance', '#REF!', 'formula_error'],
   ['Balance', 'paid', 'invalid_amount'],
   ['Due date', '', 'due_date_required'],
@@ -24,6 +28,25 @@ test.each([
   const { admin } = await createTestSchool(server);
   const { rows } = await previewTestImport(admin, createCsvFile(replaceValue(column, value)));
   expect(rows).toMatchObject([{ rowNumber: 2, status: 'error', problems: [{ code, value }] }]);
+});
+
+test.each([
+  'Nome completo do aluno;;',
+  '(required);;',
+  'Text, max 50 characters;;',
+  'Obligatorio;Opcional;Opcional',
+  'Ex. Maria Silva;;',
+  'Como no documento;;dd/mm/aaaa',
+])('the row of format hints "%s" is no student', async (line) => {
+  const { admin } = await createTestSchool(server);
+  const { rows } = await previewTestImport(admin, createCsvFile('Name;Phone;Joined on', line));
+  expect(rows[0].problems).toMatchObject([{ code: 'not_a_student' }]);
+});
+
+test('a number that could be a typed date is a serial date in a column of serial dates', async () => {
+  const { admin } = await createTestSchool(server);
+  const { rows } = await previewTestImport(admin, createCsvFile('Name,Birth date', 'Ana,30412', 'Bia,39999'));
+  expect(rows[0].birthDate).toBe('1983-04-06');
 });
 
 test('an unquoted delimiter inside a value is a row error', async () => {

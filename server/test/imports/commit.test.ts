@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { commitImport } from '../../src/workflows/imports/service.js';
 import { createTestClass } from '../factories/classes.js';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { commitTestImport, createCsvFile, previewTestImport } from '../factories/imports.js';
@@ -126,6 +127,38 @@ test('20,000 rows import', async () => {
   const lines = Array.from({ length: 20_000 }, (_, index) => `Student ${index},${index + 1}`);
   await commitTestImport(admin, createCsvFile('Name,CPF', ...lines));
   expect((await readBody(admin.get('/people/counts'))).studentCount).toBe(20_000);
+});
+
+test('committing 100 corrected and 100 new rows takes as many statements as one of each', async () => {
+  async function countCommitStatements(rowCount: number) {
+    const { admin } = await createSchoolWithClass({ capacity: 200 });
+    const header = 'Name,CPF,Status,Mother,Mother email,Class,Balance,Due date';
+    const createLines = (firstNumber: number, status: string, amount: number) =>
+      Array.from({ length: rowCount }, (_, index) => firstNumber + index).map(
+        (number) =>
+          `Student ${number},${number},${status},Eva ${number},eva${amount}@example.com,English B1,${amount},2027-02-10`,
+      );
+    await commitTestImport(admin, createCsvFile(header, ...createLines(1, 'Active', 10)));
+    const { id } = await previewTestImport(
+      admin,
+      createCsvFile(header, ...createLines(1, 'Left', 20), ...createLines(1_001, 'Active', 10)),
+    );
+    await readBody(admin.patch(`/imports/${id}`, { acceptChanges: true }));
+    const context = await admin.createContext();
+    let statementCount = 0;
+    const database = context.database.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        statementCount++;
+        return result;
+      },
+    });
+    const summary = await commitImport({ ...context, database }, id);
+    expect(summary).toMatchObject({ updatedCount: rowCount, enrolmentCount: rowCount });
+    return statementCount;
+  }
+
+  expect(await countCommitStatements(100)).toBe(await countCommitStatements(1));
 });
 
 describe('matching', () => {

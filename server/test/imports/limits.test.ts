@@ -1,6 +1,6 @@
 import PizZip from 'pizzip';
 import { expect, test } from 'vitest';
-import { readSheets } from '../../src/workflows/imports/parsing/sheet.js';
+import { readPeopleSheets } from '../../src/workflows/imports/parsing/readPeopleSheets.js';
 import { createCsvFile, createXlsxFile } from '../factories/imports.js';
 
 /** A workbook with a header and one student, followed by `rowsXml`. Shared string 1 is `studentName`. */
@@ -18,7 +18,7 @@ function createRowXml(rowNumber: number, column = 'A') {
 
 test('ignores rows that are formatted but empty, down to the last row of a sheet', async () => {
   const file = await createWorkbook('<row r="3"/><row r="1048576"><c r="XFD1048576" s="0"/></row>');
-  expect((await readSheets(file))[0].rows).toEqual([{ number: 2, cells: ['Ana'] }]);
+  expect((await readPeopleSheets(file))[0].rows).toEqual([{ number: 2, cells: ['Ana'] }]);
 });
 
 test.each([
@@ -36,5 +36,5 @@ test.each([
   ['a CSV of over a million cells', () => createCsvFile(`Name${`\nAna${','.repeat(100)}`.repeat(10_000)}`)],
   ['a CSV of over 200 columns', () => createCsvFile(`Name${',Note'.repeat(200)}`, 'Ana')],
 ])('refuses %s', async (_description, createFile) => {
-  await expect(readSheets(await createFile())).rejects.toMatchObject({ code: 'import_too_many_rows' });
+  await expect(readPeopleSheets(await createFile())).rejects.toMatchObject({ code: 'import_too_many_rows' });
 });

@@ -98,6 +98,8 @@ export const activityTypes = [
   'signed_copy_attached',
   'signed_copy_deleted',
   'students_imported',
+  'teachers_imported',
+  'changes_imported',
   'personal_data_exported',
   'person_anonymized',
   // Messaging and leads

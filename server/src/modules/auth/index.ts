@@ -1,3 +1,4 @@
+export { renameHolderAccounts } from './bulkQueries.js';
 export { sendPasswordLinkJob } from './jobs.js';
 export { findLoginByEmail, lockLogin, updateLogin } from './loginQueries.js';
 export {

@@ -1,4 +1,5 @@
 export { cancelEnrolment } from './changeService.js';
+export { cancelEnrolmentsInBulk } from './departureService.js';
 export {
   clearFormerGuardianPayers,
   endPendingTransfers,

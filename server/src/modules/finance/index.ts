@@ -11,8 +11,11 @@ export { getDelinquencyReport } from './delinquency/delinquencyService.js';
 export { calculateDiscount } from './invoices/invoicePlan.js';
 export { invoiceStatusSchema, tuitionPreviewSchema } from './invoices/invoiceSchemas.js';
 export { cancelUnpaidInvoice, createInvoice } from './invoices/invoiceService.js';
-export { findOpeningBalances } from './invoices/invoiceWriteQueries.js';
-export { createOpeningBalanceInvoices, type OpeningBalance } from './invoices/openingBalanceService.js';
+export {
+  cancelOpeningBalanceInvoices,
+  createOpeningBalanceInvoices,
+  type OpeningBalance,
+} from './invoices/openingBalanceService.js';
 export {
   createTuitionInvoice,
   createTuitionInvoices,

@@ -4,7 +4,7 @@ import { getTranslator } from '../../i18n/translator.js';
 import { raiseTasks } from '../tasks/index.js';
 import { markNewAdults } from './familyQueries.js';
 
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 /** A birthday that an outage or a late birth date hid still raises its task this many days later. */
 const CATCH_UP_DAYS = 30;
 

@@ -1,26 +1,25 @@
 import type { UnitContext } from '../../context.js';
 import {
   insertGuardianLinks,
-  insertGuardians,
-  insertStudents,
+  upsertGuardians,
+  upsertPeople,
   type NewGuardian,
-  type NewStudent,
+  type PersonDetails,
 } from './bulkQueries.js';
 import type { GuardianLink } from './familyQueries.js';
 import { publishGuardianEvents } from './familyService.js';
 
-/** Creates any number of validated students, and the guardians new to them, in two statements with no activity. */
-export async function createStudentsInBulk(
+/**
+ * Creates or overwrites any number of validated people and guardians, in two statements with no activity.
+ * The caller applies departures and renames accounts.
+ */
+export async function savePeopleInBulk(
   context: UnitContext,
-  students: NewStudent[],
+  people: PersonDetails[],
   guardians: NewGuardian[],
 ): Promise<void> {
-  await insertGuardians(context, guardians);
-  await insertStudents(context, students);
-}
-
-export async function createGuardiansInBulk(context: UnitContext, guardians: NewGuardian[]): Promise<void> {
-  await insertGuardians(context, guardians);
+  await upsertGuardians(context, guardians);
+  await upsertPeople(context, people);
 }
 
 /** Adds any number of links in two statements with no activity. It changes no student's default payer. */

@@ -1,5 +1,6 @@
-export type { NewContact, NewGuardian, NewStudent } from './bulkQueries.js';
-export { createGuardiansInBulk, createStudentsInBulk, linkGuardiansInBulk } from './bulkService.js';
+export { ADULT_AGE } from './adultReviewService.js';
+export type { NewContact, NewGuardian, PersonDetails } from './bulkQueries.js';
+export { linkGuardiansInBulk, savePeopleInBulk } from './bulkService.js';
 export { findStudentGuardians, type GuardianLink } from './familyQueries.js';
 export {
   addStudentGuardian,
@@ -30,6 +31,7 @@ export {
   deletePersonResultSchema,
   personKindSchema,
   personSchema,
+  personStatusSchema,
   updatePersonSchema,
   type CreatePersonInput,
   type DeletePersonResult,

@@ -11,7 +11,7 @@ import {
 } from '../../http/schemas.js';
 
 export const personKindSchema = z.enum(['student', 'teacher']).meta({ id: 'PersonKind' });
-const personStatusSchema = z.enum(['active', 'paused', 'left']).meta({ id: 'PersonStatus' });
+export const personStatusSchema = z.enum(['active', 'paused', 'left']).meta({ id: 'PersonStatus' });
 
 const relationshipSchema = z
   .enum(['mother', 'father', 'step_parent', 'grandparent', 'relative', 'other'])

@@ -1,25 +1,19 @@
-import { setImmediate } from 'node:timers/promises';
-import type { UnitContext } from '../../context.js';
+import type { RequestContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
-import { formatAmount, sumAmounts } from '../../values/money.js';
-import { ImportPlan } from './matching/ImportPlan.js';
-import { findCandidateRecords } from './matching/matchQueries.js';
-import type { SheetRow } from './parsing/cells.js';
-import { resolveColumnFormats } from './parsing/columnFormats.js';
-import { parseRow, type ParsedRow } from './parsing/rowParser.js';
-import type { Sheet } from './parsing/sheet.js';
-import {
-  importFieldSchema,
-  type ImportOptions,
-  type ImportPreview,
-  type ImportRow,
-  type ImportSummary,
-} from './schemas.js';
+import type { SheetRow } from '../../fileFormats/sheets/cells.js';
+import type { Sheet } from '../../fileFormats/sheets/readSheets.js';
+import { importFieldSchema, repeatableFields } from './fields.js';
+import { mapWithYields } from './mapWithYields.js';
+import { matchRows } from './matching/matchRows.js';
+import { findStoredRecords } from './matching/storedRecords.js';
+import { createColumnReaders, listQuestions } from './parsing/columnFormats.js';
+import { parseRow } from './parsing/rowParser.js';
+import { ImportPlan, type PlannedRecords } from './planning/ImportPlan.js';
+import { summarizePlan } from './planning/summary.js';
+import type { ImportRow } from './rowSchemas.js';
+import type { ImportOptions, ImportPreview } from './schemas.js';
 
-const ROWS_PER_YIELD = 500;
 const MAX_EXAMPLE_LENGTH = 60;
-
-type PlannedRecords = Pick<ImportPlan, 'students' | 'guardians' | 'enrolments' | 'balances'>;
 
 export interface PendingImport {
   id: string;
@@ -51,50 +45,36 @@ function describeColumns(
   });
 }
 
-function summarizePlan({ rows, enrolments, balances }: ImportPlan, currency: string): ImportSummary {
-  const countRows = (status: ImportRow['status']): number =>
-    rows.filter((row) => row.status === status).length;
-  return {
-    newCount: countRows('new'),
-    existingCount: countRows('existing'),
-    undecidedCount: countRows('undecided'),
-    errorCount: countRows('error'),
-    enrolmentCount: enrolments.length,
-    balanceCount: balances.length,
-    balanceTotal: formatAmount(sumAmounts(balances.map((balance) => balance.amount)), currency),
-    currency,
-  };
-}
-
 /** Compares the sheet with the unit's current records. It writes nothing. */
 export async function planImport(
-  context: UnitContext,
+  context: RequestContext,
   { id, fileName, sheets, options }: PendingImport,
-): Promise<{ plan: PlannedRecords; rows: ImportRow[]; preview: ImportPreview }> {
-  const { sheetIndex, fields, hasHeader } = options;
+): Promise<{ records: PlannedRecords; rows: ImportRow[]; preview: ImportPreview }> {
+  const { sheetIndex, fields, hasHeader, defaultKind, acceptChanges } = options;
   const sheet = getSheet(sheets, sheetIndex);
-  const rows = hasHeader ? sheet.rows : [sheet.header, ...sheet.rows];
-  const { parsers, questions } = resolveColumnFormats(context, rows, options);
-  const parsedRows: ParsedRow[] = [];
-  for (const row of rows) {
-    parsedRows.push(parseRow(context, row, { fields, parsers }));
-    // Parsing is synchronous; yielding lets other requests run during a large import.
-    if (parsedRows.length % ROWS_PER_YIELD === 0) await setImmediate();
-  }
-  const plan = new ImportPlan(await findCandidateRecords(context, parsedRows), parsedRows, options);
+  const sheetRows = hasHeader ? sheet.rows : [sheet.header, ...sheet.rows];
+  const readers = createColumnReaders(context, sheetRows, options);
+  const parsedRows = await mapWithYields(sheetRows, (row) => parseRow(context, row, options, readers));
+  const storedRecords = await findStoredRecords(context, fields);
+  const matches = await matchRows(parsedRows, storedRecords.people, options);
+  const plan = new ImportPlan(storedRecords, matches, options);
+  const rows = await mapWithYields(matches, (match) => plan.planRow(match));
+  // Returning the lists alone frees the plan's indexes before the commit's writes.
+  const records = plan.getRecords();
   const preview = {
     id,
     fileName,
     sheetNames: sheets.flatMap(({ name }) => name ?? []),
     sheetIndex,
     hasHeader,
+    defaultKind,
+    acceptChanges,
     hasNameColumn: fields.includes('fullName') || fields.includes('firstName'),
-    columns: describeColumns(sheet, rows, options),
+    columns: describeColumns(sheet, sheetRows, options),
     availableFields: importFieldSchema.options,
-    questions,
-    summary: summarizePlan(plan, context.unit.currency),
+    repeatableFields,
+    questions: listQuestions(readers),
+    summary: summarizePlan(rows, matches, records, context.unit.currency),
   };
-  // Returning the lists alone frees the plan's indexes before the commit's writes.
-  const { students, guardians, enrolments, balances } = plan;
-  return { plan: { students, guardians, enrolments, balances }, rows: plan.rows, preview };
+  return { records, rows, preview };
 }

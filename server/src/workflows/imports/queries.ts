@@ -37,3 +37,14 @@ const IMPORT_RETENTION_DAYS = 1;
 export async function deleteExpiredImports({ database, now }: Context) {
   await database.deleteFrom('imports').where('createdAt', '<', subDays(now, IMPORT_RETENTION_DAYS)).execute();
 }
+
+export function findActiveAccountHolders({ database, unit }: UnitContext, personIds: string[]) {
+  return database
+    .selectFrom('users')
+    .select('personId')
+    .where('unitId', '=', unit.id)
+    .where('active', '=', true)
+    .where(sql<boolean>`person_id = any(${personIds}::uuid[])`)
+    .$narrowType<{ personId: string }>()
+    .execute();
+}

@@ -4,13 +4,8 @@ import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
 import { SerialQueue } from '../../subprocess/SerialQueue.js';
 import { createExampleFile } from './exampleFile.js';
-import {
-  importPreviewSchema,
-  importRowQuerySchema,
-  importRowSchema,
-  importSummarySchema,
-  updateImportSchema,
-} from './schemas.js';
+import { importRowQuerySchema, importRowSchema } from './rowSchemas.js';
+import { importPreviewSchema, importSummarySchema, updateImportSchema } from './schemas.js';
 import { commitImport, createImport, getImportPreview, listImportRows, updateImport } from './service.js';
 
 // Each request holds its whole sheet in memory, so an instance serves one at a time. A write starts its

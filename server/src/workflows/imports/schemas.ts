@@ -1,35 +1,13 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  dayOrderSchema,
+  decimalSeparatorSchema,
+  formatQuestionSchema,
+} from '../../fileFormats/sheets/columnFormat.js';
+import { personKindSchema } from '../../modules/people/index.js';
+import { importFieldSchema, repeatableFields } from './fields.js';
 
-export const importFieldSchema = z
-  .enum([
-    'fullName',
-    'firstName',
-    'lastName',
-    'docId',
-    'birthDate',
-    'phone',
-    'email',
-    'address',
-    'guardianName',
-    'guardianDocId',
-    'guardianPhone',
-    'guardianEmail',
-    'className',
-    'balance',
-    'dueDate',
-  ])
-  .meta({ id: 'ImportField' });
-export type ImportField = z.infer<typeof importFieldSchema>;
-
-const dayOrderSchema = z.enum(['dayFirst', 'monthFirst']);
-export type DayOrder = z.infer<typeof dayOrderSchema>;
-
-const decimalSeparatorSchema = z.enum(['comma', 'point']);
-export type DecimalSeparator = z.infer<typeof decimalSeparatorSchema>;
-
-const formatSchema = z.enum([...dayOrderSchema.options, ...decimalSeparatorSchema.options]);
-export type Format = z.infer<typeof formatSchema>;
+const rowNumberSchema = z.string().regex(/^\d{1,7}$/);
 
 /** How to read each column whose values can be read in two ways. */
 const formatsSchema = z.object({
@@ -37,119 +15,66 @@ const formatsSchema = z.object({
   dueDate: dayOrderSchema.optional(),
   balance: decimalSeparatorSchema.optional(),
 });
-export type Formats = z.infer<typeof formatsSchema>;
+export type FormatField = keyof z.infer<typeof formatsSchema>;
 
 export const importOptionsSchema = z.object({
   /** An index into the preview's sheetNames. Changing it resets the other options. */
   sheetIndex: z.int().min(0),
   /** The field of each column, by column index. Null ignores the column. */
   fields: z.array(z.union([importFieldSchema, z.null()])).refine((fields) => {
-    const assignedFields = fields.filter((field) => field !== null);
+    const assignedFields = fields.filter((field) => field !== null && !repeatableFields.includes(field));
     return new Set(assignedFields).size === assignedFields.length;
-  }, 'a field can be assigned to only one column'),
+  }, 'only repeatableFields can be assigned to several columns'),
   hasHeader: z.boolean(),
+  /** The kind of each row that has no value in a `kind` column. */
+  defaultKind: personKindSchema,
   formats: formatsSchema,
   /** By row number: the key of the matching candidate, or "new" for a different person. */
-  decisions: z.record(z.string().regex(/^\d{1,7}$/), z.string().max(40)),
-  /** Decides every row that has one candidate and no entry in `decisions`. */
+  decisions: z.record(rowNumberSchema, z.string().max(40)),
+  /** Decides every row that has no entry in `decisions`, and one namesake whom nothing contradicts. */
   acceptNameMatches: z.boolean(),
+  /** By row number, then by field: whether to apply that change. */
+  changeDecisions: z.record(rowNumberSchema, z.partialRecord(importFieldSchema, z.boolean())),
+  /** Accepts every change that has no entry in `changeDecisions`, except to share a guardian. */
+  acceptChanges: z.boolean(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
-/** `formats` and `decisions` are merged into the stored ones. */
+/** `formats`, `decisions` and `changeDecisions` are merged into the stored ones. */
 export const updateImportSchema = importOptionsSchema.partial();
 export type UpdateImportInput = z.infer<typeof updateImportSchema>;
 
-const problemCodeSchema = z
-  .enum([
-    'name_required',
-    'not_a_student',
-    'extra_cells',
-    'too_long',
-    'formula_error',
-    'scientific_notation',
-    'invalid_phone',
-    'invalid_email',
-    'invalid_date',
-    'nonexistent_date',
-    'future_date',
-    'format_required',
-    'invalid_amount',
-    'negative_amount',
-    'due_date_required',
-    'balance_conflict',
-    'guardian_name_required',
-    'doc_id_conflict',
-    'student_archived',
-    'class_not_found',
-    'class_ambiguous',
-    'class_full',
-  ])
-  .meta({ id: 'ImportProblemCode' });
-export type ProblemCode = z.infer<typeof problemCodeSchema>;
-
-/** `value` is the cell's text. For doc_id_conflict it is the other person's name. */
-const problemSchema = z.object({ code: problemCodeSchema, field: importFieldSchema, value: z.string() });
-export type Problem = z.infer<typeof problemSchema>;
-
-const candidateSchema = z.object({
-  key: z.string(),
-  fullName: z.string(),
-  docId: z.string().nullable(),
-  birthDate: z.string().nullable(),
-  phone: z.string().nullable(),
-  /** Set when the candidate is an earlier row of the same file. */
-  rowNumber: z.number().nullable(),
-});
-export type Candidate = z.infer<typeof candidateSchema>;
-
-const rowStatusSchema = z.enum(['new', 'existing', 'undecided', 'error']).meta({ id: 'ImportRowStatus' });
-
-export const importRowSchema = z
-  .object({
-    rowNumber: z.number(),
-    status: rowStatusSchema,
-    fullName: z.string(),
-    docId: z.string().nullable(),
-    birthDate: z.string().nullable(),
-    phone: z.string().nullable(),
-    email: z.string().nullable(),
-    guardianName: z.string().nullable(),
-    /** The class in which the commit enrols the student. */
-    className: z.string().nullable(),
-    /** The opening balance that the commit invoices. */
-    balance: z.object({ amount: z.string(), dueDate: z.string() }).nullable(),
-    problems: z.array(problemSchema),
-    /** The people who match on the name alone. */
-    candidates: z.array(candidateSchema),
-  })
-  .meta({ id: 'ImportRow' });
-export type ImportRow = z.infer<typeof importRowSchema>;
-
-export const importRowQuerySchema = pageQuerySchema.extend({ status: rowStatusSchema.optional() });
-export type ImportRowQuery = z.infer<typeof importRowQuerySchema>;
-
 export const importSummarySchema = z
   .object({
+    /** Students and teachers. */
     newCount: z.number(),
+    newTeacherCount: z.number(),
     existingCount: z.number(),
     undecidedCount: z.number(),
     errorCount: z.number(),
+    /** The rows that the commit leaves out: errors and open matches. */
+    skippedCount: z.number(),
+    openMatchCount: z.number(),
+    /** The open matches that `acceptNameMatches` would decide. */
+    nameMatchCount: z.number(),
+    /** The rows that have any change, an undecided one, and an accepted one. */
+    changedCount: z.number(),
+    openChangeCount: z.number(),
+    updatedCount: z.number(),
+    /** The registered people whose status becomes `left`. */
+    departureCount: z.number(),
     enrolmentCount: z.number(),
     balanceCount: z.number(),
     balanceTotal: z.string(),
+    /** The opening balances that a correction cancels. */
+    cancelledBalanceCount: z.number(),
+    cancelledBalanceTotal: z.string(),
     currency: z.string(),
   })
   .meta({ id: 'ImportSummary' });
 export type ImportSummary = z.infer<typeof importSummarySchema>;
 
-/** An ambiguous value, with what it means under each format. */
-const questionSchema = z.object({
-  field: formatsSchema.keyof(),
-  example: z.string(),
-  answer: formatSchema.nullable(),
-  choices: z.array(z.object({ format: formatSchema, value: z.string().nullable() })),
-});
+const questionSchema = formatQuestionSchema.extend({ field: formatsSchema.keyof() });
 export type Question = z.infer<typeof questionSchema>;
 
 export const importPreviewSchema = z
@@ -161,11 +86,15 @@ export const importPreviewSchema = z
     sheetIndex: z.number(),
     hasHeader: z.boolean(),
     hasNameColumn: z.boolean(),
+    defaultKind: personKindSchema,
+    acceptChanges: z.boolean(),
     columns: z.array(
       z.object({ header: z.string(), example: z.string(), field: z.union([importFieldSchema, z.null()]) }),
     ),
     /** Every field that a column can be given, in display order. */
     availableFields: z.array(importFieldSchema),
+    /** The fields that several columns can share. */
+    repeatableFields: z.array(importFieldSchema),
     questions: z.array(questionSchema),
     summary: importSummarySchema,
   })

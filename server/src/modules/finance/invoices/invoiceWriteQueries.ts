@@ -78,16 +78,6 @@ export async function updateInvoicePayers({ database }: UnitContext, invoiceIds:
     .execute();
 }
 
-export function findOpeningBalances({ database, unit }: UnitContext) {
-  return database
-    .selectFrom('invoices')
-    .select(['studentId', 'openingBalanceDueDate as dueDate'])
-    .where('unitId', '=', unit.id)
-    .where('openingBalanceDueDate', 'is not', null)
-    .$narrowType<{ dueDate: string }>()
-    .execute();
-}
-
 export function findStudentEnrolment({ database }: UnitContext, studentId: string, id: string) {
   return database
     .selectFrom('enrolments')

@@ -1,48 +1,52 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
-import { findOpeningBalances } from '../../../modules/finance/index.js';
-import type { ParsedRow } from '../parsing/rowParser.js';
 
-/** The ASCII letters and digits of `toComparisonKey`, less leading zeros. Texts that match have equal keys. */
-function toCoarseKey(text: RawBuilder<unknown>) {
-  return sql`ltrim(regexp_replace(lower(normalize(${text}, nfkd) collate "C"), '[^a-z0-9]+', '', 'g'), '0')`;
-}
-
-/** Narrows a query to the records that may match. The plan's indexes then compare them exactly. */
-function matchCoarseKey(column: string, texts: (string | null | undefined)[]) {
-  const distinctTexts = [...new Set(texts)].filter(Boolean);
-  if (distinctTexts.length === 0) return sql<boolean>`false`;
-  return sql<boolean>`${toCoarseKey(sql.ref(column))} in (
-    select ${toCoarseKey(sql.ref('value'))} from unnest(${distinctTexts}::text[]) as value)`;
-}
-
-function findStudents({ database, unit }: UnitContext, rows: ParsedRow[]) {
-  const names = rows.map(({ student }) => student.fullName);
-  const docIds = rows.map(({ student }) => student.docId);
+export function findPeople({ database, unit }: UnitContext) {
   return database
     .selectFrom('people')
-    .select(['id', 'fullName', 'docId', 'birthDate', 'phone'])
+    .select([
+      'id',
+      'kind',
+      'status',
+      'fullName',
+      'docId',
+      'birthDate',
+      'phone',
+      'email',
+      'address',
+      'guardianId',
+    ])
     .select(sql<boolean>`archived_at is not null`.as('isArchived'))
     .where('unitId', '=', unit.id)
-    .where('kind', '=', 'student')
-    .where(({ or }) => or([matchCoarseKey('fullName', names), matchCoarseKey('docId', docIds)]))
+    .where('anonymizedAt', 'is', null)
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
 }
 
-function findGuardians({ database, unit }: UnitContext, rows: ParsedRow[]) {
-  const names = rows.map(({ guardian }) => guardian?.fullName);
+export function findGuardians({ database, unit }: UnitContext) {
   return database
     .selectFrom('guardians')
     .select(['id', 'fullName', 'docId', 'phone', 'email'])
     .where('unitId', '=', unit.id)
-    .where(matchCoarseKey('fullName', names))
+    .orderBy('id')
     .execute();
 }
 
-function findClassRosters({ database, unit }: UnitContext, rows: ParsedRow[]) {
-  const names = rows.map(({ className }) => className);
+/** The paying links come first. */
+export function findGuardianLinks({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('studentGuardians')
+    .select(['studentId', 'guardianId'])
+    .where('unitId', '=', unit.id)
+    .orderBy('pays', 'desc')
+    .orderBy('guardianId')
+    .execute();
+}
+
+export function findClassRosters({ database, unit }: UnitContext) {
+  const selectStudentIds = (condition: string) =>
+    sql<string[]>`coalesce(array_agg(student_id::text) filter (where ${sql.raw(condition)}), '{}')`;
   return database
     .selectFrom('classes')
     .leftJoin('enrolments', 'enrolments.classId', 'classes.id')
@@ -51,25 +55,39 @@ function findClassRosters({ database, unit }: UnitContext, rows: ParsedRow[]) {
       'name',
       'capacity',
       'closedAt',
-      sql<number>`(count(*) filter (where enrolments.status = 'active'))::int`.as('activeCount'),
-      sql<string[]>`array_remove(array_agg(student_id::text), null)`.as('studentIds'),
+      selectStudentIds(`enrolments.status = 'active'`).as('activeStudentIds'),
+      selectStudentIds(`enrolments.status <> 'active'`).as('formerStudentIds'),
     ])
     .where('classes.unitId', '=', unit.id)
-    .where(matchCoarseKey('classes.name', names))
     .groupBy('classes.id')
     .execute();
 }
 
 export type ClassRoster = Awaited<ReturnType<typeof findClassRosters>>[number];
 
-/** The unit's records that `rows` may match. */
-export async function findCandidateRecords(context: UnitContext, rows: ParsedRow[]) {
-  return {
-    students: await findStudents(context, rows),
-    guardians: await findGuardians(context, rows),
-    classes: await findClassRosters(context, rows),
-    balances: await findOpeningBalances(context),
-  };
+/** `amount` and `dueDate` are as imported. An opening balance has one item and one installment. */
+export function findOpeningBalances({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('invoices')
+    .innerJoin('invoiceItems', 'invoiceItems.invoiceId', 'invoices.id')
+    .innerJoin('installments', 'installments.invoiceId', 'invoices.id')
+    .leftJoin('invoices as renegotiations', 'renegotiations.renegotiatedFromInvoiceId', 'invoices.id')
+    .select([
+      'invoices.id as invoiceId',
+      'invoices.studentId',
+      'invoices.payerId',
+      'invoiceItems.unitPrice as amount',
+      'invoices.openingBalanceDueDate as dueDate',
+      'installments.dueDate as currentDueDate',
+      sql<string>`case when outstanding then installments.amount - paid_amount else 0 end`.as('unpaidAmount'),
+      sql<boolean>`paid_amount > 0`.as('hasPayments'),
+      sql<boolean>`cancelled and renegotiations.id is null`.as('isCancelled'),
+    ])
+    .where('invoices.unitId', '=', unit.id)
+    .where('invoices.openingBalanceDueDate', 'is not', null)
+    .orderBy('invoices.number')
+    .$narrowType<{ dueDate: string }>()
+    .execute();
 }
 
-export type CandidateRecords = Awaited<ReturnType<typeof findCandidateRecords>>;
+export type StoredBalance = Awaited<ReturnType<typeof findOpeningBalances>>[number];

@@ -1,80 +1,40 @@
 import type { UnitContext } from '../../../context.js';
-import type { Format, Formats, ImportOptions, Question } from '../schemas.js';
-import { getSeparatorEvidence, parseAmountCell } from './amountCells.js';
-import type { Cell, SheetRow } from './cells.js';
-import { getDayOrderEvidence, parseDateCell, type CellResult } from './dateCells.js';
+import type { Cell, SheetRow } from '../../../fileFormats/sheets/cells.js';
+import {
+  createAmountReader,
+  createDateReader,
+  type ColumnReader,
+} from '../../../fileFormats/sheets/columnReaders.js';
+import type { FormatField, ImportOptions, Question } from '../schemas.js';
 
-// A due date can be some years ahead. A birth date cannot.
-const DUE_DATE_HORIZON_YEARS = 20;
+const MAX_LIKELY_AGE_YEARS = 80;
+const DUE_DATE_RANGE_YEARS = 20;
+const formatFields = ['birthDate', 'balance', 'dueDate'] as const;
 
-type FormatField = keyof Formats;
+export type ColumnReaders = Record<FormatField, ColumnReader>;
 
-interface ColumnReader<TFormat extends Format> {
-  field: FormatField;
-  formats: TFormat[];
-  answer: TFormat | undefined;
-  getEvidence: (cell: Cell) => TFormat | 'either' | null;
-  parse: (cell: Cell, format: TFormat | undefined) => CellResult;
-}
-
-export interface ColumnFormats {
-  parsers: Record<FormatField, (cell: Cell) => CellResult>;
-  questions: Question[];
-}
-
-/** The column's values decide its format when they agree on one. Otherwise an ambiguous value is a question. */
-function resolveColumn<TFormat extends Format>(
-  cells: Cell[],
-  { field, formats, answer, getEvidence, parse }: ColumnReader<TFormat>,
-): { parse: (cell: Cell) => CellResult; questions: Question[] } {
-  const evidence = cells.map(getEvidence);
-  const provenFormats = formats.filter((format) => evidence.includes(format));
-  const example = cells[evidence.indexOf('either')];
-  if (provenFormats.length === 1 || example === undefined) {
-    return { parse: (cell) => parse(cell, provenFormats[0]), questions: [] };
-  }
-  const choices = formats.map((format) => {
-    const result = parse(example, format);
-    return { format, value: 'value' in result ? result.value : null };
-  });
-  return {
-    parse: (cell) => parse(cell, answer),
-    questions: [{ field, example: String(example), answer: answer ?? null, choices }],
-  };
-}
-
-export function resolveColumnFormats(
+export function createColumnReaders(
   { unit, today }: UnitContext,
   rows: SheetRow[],
-  options: ImportOptions,
-): ColumnFormats {
+  { fields, formats }: ImportOptions,
+): ColumnReaders {
   const getCells = (field: FormatField): Cell[] => {
-    const columnIndex = options.fields.indexOf(field);
+    const columnIndex = fields.indexOf(field);
     return rows.map((row) => row.cells[columnIndex] ?? '');
   };
-  const resolveDates = (
-    field: 'birthDate' | 'dueDate',
-    yearsAhead: number,
-  ): ReturnType<typeof resolveColumn> =>
-    resolveColumn(getCells(field), {
-      field,
-      formats: ['dayFirst', 'monthFirst'],
-      answer: options.formats[field],
-      getEvidence: getDayOrderEvidence,
-      parse: (cell, dayOrder) => parseDateCell(cell, dayOrder, Number(today.slice(0, 4)) + yearsAhead),
-    });
-
-  const birthDate = resolveDates('birthDate', 0);
-  const dueDate = resolveDates('dueDate', DUE_DATE_HORIZON_YEARS);
-  const balance = resolveColumn(getCells('balance'), {
-    field: 'balance',
-    formats: ['comma', 'point'],
-    answer: options.formats.balance,
-    getEvidence: (cell) => getSeparatorEvidence(cell, unit.currency),
-    parse: (cell, separator) => parseAmountCell(cell, separator, unit.currency),
-  });
+  const year = Number(today.slice(0, 4));
+  const birthYears = { earliestYear: year - MAX_LIKELY_AGE_YEARS, latestYear: year };
+  const dueYears = { earliestYear: year - DUE_DATE_RANGE_YEARS, latestYear: year + DUE_DATE_RANGE_YEARS };
   return {
-    parsers: { birthDate: birthDate.parse, dueDate: dueDate.parse, balance: balance.parse },
-    questions: [...birthDate.questions, ...balance.questions, ...dueDate.questions],
+    birthDate: createDateReader(getCells('birthDate'), birthYears, formats.birthDate),
+    balance: createAmountReader(getCells('balance'), unit.currency, formats.balance),
+    dueDate: createDateReader(getCells('dueDate'), dueYears, formats.dueDate),
   };
+}
+
+export function listQuestions(readers: ColumnReaders): Question[] {
+  return formatFields.flatMap((field) => {
+    const { question } = readers[field];
+    return question ? { field, ...question } : [];
+  });
 }

@@ -1,88 +1,134 @@
+import type { Cell } from '../../../fileFormats/sheets/cells.js';
 import { toWords } from '../../../values/words.js';
-import type { ImportField } from '../schemas.js';
-import type { Cell, SheetRow } from './cells.js';
+import { repeatableFields, type Adult, type ImportField } from '../fields.js';
+import {
+  FILLER_WORD,
+  patternBySubject,
+  SECOND_GUARDIAN_WORD,
+  wordsByOwner,
+  type Owner,
+  type Subject,
+} from './headerVocabulary.js';
 
-const HEADER_SEARCH_ROW_COUNT = 30;
+const MAX_HEADER_LENGTH = 100;
+const owners = Object.keys(wordsByOwner) as Owner[];
+const subjects = Object.keys(patternBySubject) as Subject[];
+const ownerPatterns = owners.map((owner) => ({
+  owner,
+  pattern: new RegExp(`^(?:${wordsByOwner[owner].source})$`),
+}));
+const ANY_OWNER = owners.map((owner) => wordsByOwner[owner].source).join('|');
+const OWNER_THEN_SUBJECT = new RegExp(`^(${ANY_OWNER})(.{2,})$`);
+const SUBJECT_THEN_OWNER = new RegExp(`^(.{2,})(${ANY_OWNER})$`);
+// Filler words at the edge of a joined subject: "numerotelefono", "phonenumber", or "nomedo" from "nomedoaluno".
+const JOINED_FILLER = /^(?:numero|num|nro)(?:de)?|(?:number|num|no|d[aeo]|del)$/g;
 
-// Words that do not change what a header names: "Nome do aluno" is "nome".
-const fillerWords = /^(?:of|the|s|d[aeo]s?|del|la|el|a|o|n|no|nr|num|number|numero)$/;
-const studentWords = /^(?:student|pupil|learner|alun[oa]|alumn[oa]|estudante|estudiante)$/;
-const guardianWords =
-  /^(?:guardian|parent|mother|father|responsavel|resp|mae|pai|tutora?|responsable|apoderad[oa]|acudiente|madre|padre|legal|financeiro)$/;
-
-/** Headers in English, Portuguese and Spanish, without spaces, accents and the words above. */
-const patternByField: [ImportField, RegExp][] = [
-  ['fullName', /^(?:name|fullname|(?:nome|nombre)(?:completo)?|nombres?yapellidos?)$/],
-  [
-    'firstName',
-    /^(?:(?:first|given|fore)names?|first|primeironome|prenome|nombres|primernombre|nombrepila)$/,
-  ],
-  ['lastName', /^(?:(?:last|family|sur)names?|last|sobrenome|ultimonome|apellidos?)$/],
-  [
-    'docId',
-    /^(?:doc(?:umento?)?(?:id|identidade?)?|iddocument|nationalid|taxid|passport|cpf(?:cnpj|rg)?|rg|dni|nie|nif|curp|rut|cedula|identidade|identificacion|pas?saporte)$/,
-  ],
-  [
-    'birthDate',
-    /^(?:birth(?:date|day)?|datebirth|dob|born|(?:data|dt|fecha)?(?:nascimento|nasc|nacimiento|nac))$/,
-  ],
-  [
-    'phone',
-    /^(?:phone|telephone|mobile|cell?|tel|fone|telefon[eo]|celular|movil|whatsapp|contact(?=phone)){1,2}1?$/,
-  ],
-  ['email', /^(?:e?mail(?:address)?|correo(?:electronico)?|correioeletronico)$/],
-  ['address', /^(?:address|endereco|direccion|domicilio)$/],
-  ['className', /^(?:class(?:name)?|group|course|(?:nome)?turma|curso|clase|classe|grupo)$/],
-  [
-    'balance',
-    /^(?:(?:open|opening|outstanding)?balance(?:due)?|amount(?:due|owed)|debt|(?:saldo|valor)(?:emaberto|devedor|devido|pendiente|pendente|inicial)|saldo|emaberto|divida|deuda|debito)$/,
-  ],
-  ['dueDate', /^(?:(?:balance)?due(?:date|on)?|(?:data|fecha)?(?:vencimi?ento|venc)(?:saldo)?)$/],
-];
-
-const guardianFieldByField: Partial<Record<ImportField, ImportField>> = {
-  fullName: 'guardianName',
-  docId: 'guardianDocId',
-  phone: 'guardianPhone',
-  email: 'guardianEmail',
+const adultSuffixBySubject: Partial<Record<Subject, 'Name' | 'LastName' | 'DocId' | 'Phone' | 'Email'>> = {
+  fullName: 'Name',
+  firstName: 'Name',
+  lastName: 'LastName',
+  secondLastName: 'LastName',
+  familyName: 'LastName',
+  docId: 'DocId',
+  phone: 'Phone',
+  email: 'Email',
 };
 
-function matchHeader(header: Cell): ImportField | null {
-  // The replacements split camelCase and drop a remark such as "(dd/mm/yyyy)".
+interface Header {
+  owner: 'student' | 'teacher' | Adult;
+  subject: Subject;
+}
+
+function findOwner(word: string): Owner | undefined {
+  return ownerPatterns.find(({ pattern }) => pattern.test(word))?.owner;
+}
+
+/** Splits "parentEmail", "Parent2Email" and "TELEFONOACUDIENTE", and drops a remark such as "(dd/mm/yyyy)". */
+function splitHeader(header: Cell): string[] {
   const text = String(header)
-    .slice(0, 100)
-    .replace(/\(.*\)/, '');
-  const words = toWords(text.replace(/\b(student|guardian)(?=\p{Lu})/giu, '$1 '));
-  const isGuardian = words.some((word) => guardianWords.test(word));
-  const subject = words
-    .filter((word) => ![fillerWords, studentWords, guardianWords].some((list) => list.test(word)))
-    .join('');
-  const namesPerson = isGuardian || words.every((word) => studentWords.test(word) || word === 'a');
-  const field =
-    subject === '' && words.length > 0 && namesPerson
-      ? 'fullName'
-      : patternByField.find(([, pattern]) => pattern.test(subject))?.[0];
-  return (field && isGuardian ? guardianFieldByField[field] : field) ?? null;
+    .slice(0, MAX_HEADER_LENGTH)
+    .replace(/\(.*\)/, (remark) => (toWords(remark).some(findOwner) ? remark : ''))
+    .replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L}{3})/gu, ' ');
+  return toWords(text).flatMap((word) => {
+    if (findOwner(word)) return word;
+    return (OWNER_THEN_SUBJECT.exec(word) ?? SUBJECT_THEN_OWNER.exec(word))?.slice(1) ?? word;
+  });
 }
 
-/** The field of each column. When two headers name one field, the first wins. */
-export function matchHeaders(headers: Cell[]): (ImportField | null)[] {
-  const fields = headers.map(matchHeader);
-  return fields.map((field, index) => (fields.indexOf(field) === index ? field : null));
+function findSubject(words: string[]): Subject | undefined {
+  const text = words.filter((word) => word !== '1' && !FILLER_WORD.test(word)).join('');
+  // The last spelling is for "D.O.B.", whose "o" is no filler.
+  return [text, text.replace(JOINED_FILLER, ''), words.join('')]
+    .map((spelling) => subjects.find((subject) => patternBySubject[subject].test(spelling)))
+    .find(Boolean);
 }
 
-/** Known headers count first, then filled cells. */
-function scoreHeader({ cells }: SheetRow): number {
-  const fieldCount = matchHeaders(cells).filter(Boolean).length;
-  return fieldCount * 1000 + cells.filter((cell) => cell !== '').length;
+/** An adult outranks the student, as in "Mãe do aluno". "Father or guardian" is a guardian. */
+function resolveOwner(words: string[]): Header['owner'] {
+  const namedOwners = new Set(words.flatMap((word) => findOwner(word) ?? []));
+  namedOwners.delete('student');
+  const [firstOwner = 'student'] = namedOwners;
+  const owner = namedOwners.size > 1 ? 'guardian' : firstOwner;
+  if (namedOwners.has('teacher')) return 'teacher';
+  return owner === 'guardian' && words.some((word) => SECOND_GUARDIAN_WORD.test(word))
+    ? 'secondGuardian'
+    : owner;
 }
 
-/** The index and score of the row that looks most like a header. Rows above it are titles. */
-export function findHeaderRow(rows: SheetRow[]): { index: number; score: number } {
-  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(scoreHeader);
-  const score = Math.max(0, ...scores);
-  // Without a known header, a data row can be fuller than the header, so the first row of a table wins.
-  const index =
-    score >= 1000 ? scores.indexOf(score) : scores.findIndex((rowScore) => rowScore >= Math.min(2, score));
-  return { index, score };
+export function parseHeader(header: Cell): Header | null {
+  const words = splitHeader(header);
+  const owner = resolveOwner(words);
+  const subjectWords = words.filter(
+    (word) => !findOwner(word) && !(owner === 'secondGuardian' && SECOND_GUARDIAN_WORD.test(word)),
+  );
+  // "Responsável legal" holds a name. "Student number" and the data cell "Student 1" do not.
+  const isNameWord = (word: string): boolean =>
+    owner === 'student' || owner === 'teacher' ? word === 'a' : word === '1' || FILLER_WORD.test(word);
+  const subject =
+    words.some(findOwner) && subjectWords.every(isNameWord) ? 'fullName' : findSubject(subjectWords);
+  return subject ? { owner, subject } : null;
+}
+
+/** In a list of students, a "Teacher" column names someone else. */
+export function listsTeachers(headers: Cell[]): boolean {
+  const nameOwners = headers
+    .map(parseHeader)
+    .flatMap((header) =>
+      header?.subject === 'fullName' || header?.subject === 'firstName' ? header.owner : [],
+    );
+  return nameOwners.includes('teacher') && !nameOwners.includes('student');
+}
+
+function toField({ owner, subject }: Header): ImportField | null {
+  if (owner === 'student' || owner === 'teacher') {
+    if (subject === 'secondName') return 'firstName';
+    return subject === 'familyName' ? 'lastName' : subject;
+  }
+  const suffix = adultSuffixBySubject[subject];
+  return suffix ? `${owner}${suffix}` : null;
+}
+
+/** Beside "Segundo nombre", and with no other column of first names, "Nombre" is the first name. */
+function parseHeaders(cells: Cell[]): (Header | null)[] {
+  const headers = cells.map(parseHeader);
+  const presentSubjects = headers.map((header) => header?.subject);
+  if (!presentSubjects.includes('secondName') || presentSubjects.includes('firstName')) return headers;
+  return headers.map((header) =>
+    header?.subject === 'fullName' ? { ...header, subject: 'firstName' } : header,
+  );
+}
+
+/** The field of each column. When two headers mean the same, the first wins. */
+export function matchHeaders(cells: Cell[]): (ImportField | null)[] {
+  const isTeacherList = listsTeachers(cells);
+  const usedKeys = new Set<string>();
+  return parseHeaders(cells).map((header) => {
+    const field = header && toField(header);
+    if (!field || (header.owner === 'teacher' && !isTeacherList)) return null;
+    const isSecondPart = repeatableFields.includes(field) && header.subject.startsWith('second');
+    const key = isSecondPart ? `${field} 2` : field;
+    if (usedKeys.has(key)) return null;
+    usedKeys.add(key);
+    return field;
+  });
 }

@@ -1,148 +1,105 @@
 import Big from 'big.js';
+import { differenceInYears } from 'date-fns';
 import type { UnitContext } from '../../../context.js';
-import { emailSchema } from '../../../http/schemas.js';
-import type { NewContact, NewStudent } from '../../../modules/people/index.js';
-import { toE164 } from '../../../values/phone.js';
-import type { ImportField, ImportOptions, ImportRow, Problem, ProblemCode } from '../schemas.js';
-import { toComparisonKey, type Cell, type SheetRow } from './cells.js';
-import type { ColumnFormats } from './columnFormats.js';
-import type { CellResult } from './dateCells.js';
+import type { PersonKind, PersonStatus } from '../../../database/schema.generated.js';
+import type { SheetRow } from '../../../fileFormats/sheets/cells.js';
+import { ADULT_AGE, type NewContact } from '../../../modules/people/index.js';
+import type { Problem } from '../rowSchemas.js';
+import type { ImportOptions } from '../schemas.js';
+import {
+  createPhoneParser,
+  createTextParser,
+  MAX_NAME_LENGTH,
+  parseDigits,
+  parseEmail,
+  parseKind,
+  parseStatus,
+} from './cellParsers.js';
+import type { ColumnReaders } from './columnFormats.js';
+import { parseGuardians, type ParsedGuardian } from './guardianParser.js';
+import { appendLastName, describesPerson } from './names.js';
+import { RowReader } from './RowReader.js';
 
-const MAX_NAME_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 300;
-const MAX_CODE_LENGTH = 40;
-const MAX_QUOTED_LENGTH = 80;
-const SCIENTIFIC_NOTATION = /^\+?\d(?:[.,]\d+)?E[+-]?\d+$/i;
-const FORMULA_ERROR = /^(?:#[\p{Lu}¡¿/0]+[!?]?|NaN)$/u;
-// A totals line, a footnote or a comment in the name column.
-const NOT_A_NAME =
-  /^(?:(?:grand |sub ?)?tota(?:l|ls|is|les)|sum|soma|suma)(?: geral| general)?$|^[#*=]|:|^\P{L}*$/iu;
 
-// What lists write as the guardian of an adult who pays for their own course, as a comparison key.
-const SELF_REFERENCE = /^(?:self|same|[oa]?(?:propri|mesm)[oa](?:alun[oa])?|(?:el|ella|la)?mism[oa])$/;
+export interface Balance {
+  amount: string;
+  dueDate: string;
+}
 
-export interface RowFormat extends Pick<ImportOptions, 'fields'>, Pick<ColumnFormats, 'parsers'> {}
-
-export interface ParsedRow {
+/** A null value is an empty cell, which says nothing about the record. */
+export interface ParsedRow extends NewContact {
   rowNumber: number;
-  student: Omit<NewStudent, 'id' | 'guardianId'>;
-  guardian: NewContact | null;
+  kind: PersonKind;
+  status: PersonStatus | null;
+  birthDate: string | null;
+  address: string | null;
+  guardians: ParsedGuardian[];
   className: string | null;
-  balance: ImportRow['balance'];
+  /** "zero" when the cell says that nothing is owed. */
+  balance: Balance | 'zero' | null;
   problems: Problem[];
 }
 
-type CellParser = (cell: Cell) => CellResult;
-
-function createTextParser(maxLength: number): CellParser {
-  return (cell) => (String(cell).length > maxLength ? { problem: 'too_long' } : { value: String(cell) });
-}
-
-/** A phone or document id, which a spreadsheet may have treated as a number. */
-function parseDigits(cell: Cell): CellResult {
-  const text = String(cell).replace(/^(\d{5,})[.,]0{1,2}$/, '$1');
-  const hasLostDigits = typeof cell === 'number' && cell >= 1e15;
-  if (hasLostDigits || SCIENTIFIC_NOTATION.test(text)) return { problem: 'scientific_notation' };
-  return createTextParser(MAX_CODE_LENGTH)(text);
-}
-
-function parsePhoneCell(cell: Cell, countryCode: string): CellResult {
-  const digits = parseDigits(cell);
-  if ('problem' in digits) return digits;
-  const value = toE164(digits.value, countryCode);
-  return value ? { value } : { problem: 'invalid_phone' };
-}
-
-function parseEmailCell(cell: Cell): CellResult {
-  const value = emailSchema.safeParse(cell).data;
-  return value ? { value } : { problem: 'invalid_email' };
-}
-
 /** A name column beside a last name column, as in "Nombre" and "Apellidos", holds the first name. */
-function joinName(name: string, firstName: string, lastName: string): string {
-  const isWholeName = firstName
-    ? name.includes(' ')
-    : name.toLowerCase().endsWith(` ${lastName.toLowerCase()}`);
-  return isWholeName ? name : `${firstName || name} ${lastName}`.trim();
+function readFullName(reader: RowReader, { cells }: SheetRow): string {
+  const name = String(reader.getCell('fullName'));
+  const firstName = String(reader.getCell('firstName'));
+  const lastName = `${reader.getCell('lastName')} ${reader.getCell('secondLastName')}`.trim();
+  const joinedName = firstName ? `${firstName} ${lastName}`.trim() : appendLastName(name, lastName);
+  const fullName = firstName && name.includes(' ') ? name : joinedName;
+
+  if (fullName === '') reader.addProblem('name_required', 'fullName');
+  else if (fullName.length > MAX_NAME_LENGTH) reader.addProblem('too_long', 'fullName', fullName);
+  else if (!describesPerson(fullName, cells)) reader.addProblem('not_a_student', 'fullName', fullName);
+  return fullName.slice(0, MAX_NAME_LENGTH);
 }
 
-/** Without this, an adult listed as their own guardian would get a guardian with no phone, and no reminders. */
-function resolvePayer(
-  student: ParsedRow['student'],
-  guardian: NewContact,
-): Pick<ParsedRow, 'student' | 'guardian'> {
-  const { docId, phone, email } = guardian;
-  const name = toComparisonKey(guardian.fullName);
-  const repeatsName = name === toComparisonKey(student.fullName) && !docId && !phone && !email;
-  if (!repeatsName && !SELF_REFERENCE.test(name)) return { student, guardian };
-  const contact = {
-    docId: student.docId ?? docId,
-    phone: student.phone ?? phone,
-    email: student.email ?? email,
-  };
-  return { student: { ...student, ...contact }, guardian: null };
+function readBalance(reader: RowReader, readers: ColumnReaders, kind: PersonKind): ParsedRow['balance'] {
+  const amount = reader.readCell('balance', readers.balance.parseCell);
+  if (amount === null) return null;
+  if (new Big(amount).eq(0)) return 'zero';
+  if (new Big(amount).lt(0)) reader.addProblem('negative_amount', 'balance');
+  else if (kind === 'teacher') reader.addProblem('teacher_balance', 'balance');
+  else if (reader.getCell('dueDate') === '') reader.addProblem('due_date_required', 'dueDate');
+  const dueDate = reader.readCell('dueDate', readers.dueDate.parseCell);
+  return dueDate ? { amount, dueDate } : null;
 }
 
 export function parseRow(
   { unit, today }: UnitContext,
-  row: SheetRow,
-  { fields, parsers }: RowFormat,
+  sheetRow: SheetRow,
+  { fields, defaultKind }: ImportOptions,
+  readers: ColumnReaders,
 ): ParsedRow {
-  const problems: Problem[] = [];
-  const getCell = (field: ImportField): Cell => row.cells[fields.indexOf(field)] ?? '';
-  const addProblem = (code: ProblemCode, field: ImportField, value = getCell(field)): null => {
-    problems.push({ code, field, value: String(value).slice(0, MAX_QUOTED_LENGTH) });
-    return null;
-  };
-  const readCell = (field: ImportField, parse: CellParser): string | null => {
-    if (getCell(field) === '') return null;
-    if (FORMULA_ERROR.test(`${getCell(field)}`)) return addProblem('formula_error', field);
-    const result = parse(getCell(field));
-    return 'value' in result ? result.value : addProblem(result.problem, field);
-  };
-  const parsePhone: CellParser = (cell) => parsePhoneCell(cell, unit.countryCode);
+  const reader = new RowReader(sheetRow, fields);
+  const parsePhone = createPhoneParser(unit.countryCode);
 
   // An unquoted delimiter inside a value shifts every later cell.
-  const extraCell = row.cells.slice(fields.length).find((cell) => cell !== '');
-  if (extraCell !== undefined) addProblem('extra_cells', 'fullName', extraCell);
+  const extraCell = sheetRow.cells.slice(fields.length).find((cell) => cell !== '');
+  if (extraCell !== undefined) reader.addProblem('extra_cells', 'fullName', extraCell);
 
-  const fullName = joinName(`${getCell('fullName')}`, `${getCell('firstName')}`, `${getCell('lastName')}`);
-  if (fullName === '') addProblem('name_required', 'fullName');
-  else if (fullName.length > MAX_NAME_LENGTH) addProblem('too_long', 'fullName', fullName);
-  else if (NOT_A_NAME.test(fullName)) addProblem('not_a_student', 'fullName', fullName);
-
-  const student = {
-    fullName: fullName.slice(0, MAX_NAME_LENGTH),
-    docId: readCell('docId', parseDigits),
-    birthDate: readCell('birthDate', parsers.birthDate),
-    phone: readCell('phone', parsePhone),
-    email: readCell('email', parseEmailCell),
-    address: readCell('address', createTextParser(MAX_ADDRESS_LENGTH)),
+  const kind = reader.readCell('kind', parseKind) ?? defaultKind;
+  const row: ParsedRow = {
+    rowNumber: sheetRow.number,
+    kind,
+    fullName: readFullName(reader, sheetRow),
+    status: reader.readCell('status', parseStatus),
+    docId: reader.readCell('docId', parseDigits),
+    birthDate: reader.readCell('birthDate', readers.birthDate.parseCell),
+    phone: reader.readCell('phone', parsePhone),
+    email: reader.readCell('email', parseEmail),
+    address: reader.readCell('address', createTextParser(MAX_ADDRESS_LENGTH)),
+    guardians: [],
+    className: kind === 'student' ? reader.readCell('className', createTextParser(MAX_NAME_LENGTH)) : null,
+    balance: readBalance(reader, readers, kind),
+    problems: reader.problems,
   };
-  if (student.birthDate && student.birthDate > today) addProblem('future_date', 'birthDate');
+  if (row.birthDate && row.birthDate > today) reader.addProblem('future_date', 'birthDate');
+  const isAdult = row.birthDate !== null && differenceInYears(today, row.birthDate) >= ADULT_AGE;
+  if (kind === 'student') row.guardians = parseGuardians(reader, row, isAdult, parsePhone);
 
-  const guardianName = readCell('guardianName', createTextParser(MAX_NAME_LENGTH));
-  const guardianContact = {
-    docId: readCell('guardianDocId', parseDigits),
-    phone: readCell('guardianPhone', parsePhone),
-    email: readCell('guardianEmail', parseEmailCell),
-  };
-  if (getCell('guardianName') === '' && Object.values(guardianContact).some(Boolean)) {
-    addProblem('guardian_name_required', 'guardianName');
-  }
-
-  const amount = readCell('balance', parsers.balance);
-  const isOwing = amount !== null && new Big(amount).gt(0);
-  const dueDate = isOwing ? readCell('dueDate', parsers.dueDate) : null;
-  if (isOwing && getCell('dueDate') === '') addProblem('due_date_required', 'dueDate');
-
-  return {
-    rowNumber: row.number,
-    ...(guardianName
-      ? resolvePayer(student, { fullName: guardianName, ...guardianContact })
-      : { student, guardian: null }),
-    className: readCell('className', createTextParser(MAX_NAME_LENGTH)),
-    balance: isOwing && dueDate ? { amount, dueDate } : null,
-    problems,
-  };
+  // The other cells of a row that is no person need no correction.
+  const nonPersonProblem = row.problems.find(({ code }) => code === 'not_a_student');
+  return nonPersonProblem ? { ...row, problems: [nonPersonProblem] } : row;
 }

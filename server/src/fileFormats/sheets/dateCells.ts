@@ -1,11 +1,21 @@
 import { isExists } from 'date-fns';
-import { addCalendarDays } from '../../../values/dates.js';
-import { getLocale, languageSchema } from '../../../values/language.js';
-import { toWords } from '../../../values/words.js';
-import type { DayOrder, ProblemCode } from '../schemas.js';
-import type { Cell } from './cells.js';
+import { addCalendarDays } from '../../values/dates.js';
+import { getLocale, languageSchema } from '../../values/language.js';
+import { toWords } from '../../values/words.js';
+import type { Cell, CellResult } from './cells.js';
+import type { DayOrder } from './columnFormat.js';
 
-export type CellResult = { value: string } | { problem: ProblemCode };
+/** The years that a column's dates are expected in. They decide only what a cell leaves open. */
+export interface YearRange {
+  earliestYear: number;
+  latestYear: number;
+}
+
+interface DateColumn extends YearRange {
+  dayOrder: DayOrder | undefined;
+  /** Whether any cell of the column passes `isCertainSerialDate`. */
+  hasSerialDates: boolean;
+}
 
 const TIME_SUFFIX = /(?:T|,? )\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$|^(\d{4})(\d{2})(\d{2})$/;
@@ -56,10 +66,35 @@ export function getDayOrderEvidence(cell: Cell): DayOrder | 'either' | null {
   return second > 12 ? 'monthFirst' : 'either';
 }
 
-export function parseDateCell(cell: Cell, dayOrder: DayOrder | undefined, latestYear: number): CellResult {
+function isInRange(result: CellResult, { earliestYear, latestYear }: YearRange): boolean {
+  if ('problem' in result) return false;
+  const year = Number(result.value.slice(0, 4));
+  return year >= earliestYear && year <= latestYear;
+}
+
+function parseSerialNumber(digits: string): CellResult {
+  return { value: addCalendarDays(SERIAL_EPOCH, Number(digits)) };
+}
+
+/** Five digits can also be a date typed without separators: 30412 is 03/04/12 less its leading zero. */
+export function isCertainSerialDate(cell: Cell, range: YearRange): boolean {
+  const digits = SERIAL_NUMBER.exec(removeTime(cell))?.[1];
+  if (!digits || !isInRange(parseSerialNumber(digits), range)) return false;
+  const [first, second, year] = [digits.slice(0, 1), digits.slice(1, 3), digits.slice(3)];
+  // The range's last year is its unlikely edge, such as a student born this year.
+  const latestYear = range.latestYear - 1;
+  const typedDates = [toDate([year, second, first], latestYear), toDate([year, first, second], latestYear)];
+  return !typedDates.some((date) => isInRange(date, range));
+}
+
+export function parseDateCell(cell: Cell, column: DateColumn): CellResult {
+  const { dayOrder, latestYear, hasSerialDates } = column;
   const text = removeTime(cell);
   const serialNumber = SERIAL_NUMBER.exec(text)?.[1];
-  if (serialNumber) return { value: addCalendarDays(SERIAL_EPOCH, Number(serialNumber)) };
+  if (serialNumber) {
+    const date = parseSerialNumber(serialNumber);
+    return hasSerialDates && isInRange(date, column) ? date : { problem: 'ambiguous_number' };
+  }
 
   const yearFirstParts = YEAR_FIRST.exec(text)?.slice(1).filter(Boolean);
   if (yearFirstParts) return toDate(yearFirstParts, latestYear);

@@ -1,14 +1,14 @@
 import type PizZip from 'pizzip';
 import readExcelFile from 'read-excel-file/node';
-import { InvalidFileError } from '../../../fileFormats/errors.js';
-import { readZipArchive } from '../../../fileFormats/zipArchive.js';
+import { InvalidFileError } from '../errors.js';
+import { readZipArchive } from '../zipArchive.js';
 import {
   createTableSizeError,
   MAX_CELL_COUNT,
   MAX_COLUMN_COUNT,
   MAX_ROW_NUMBER,
   MAX_TEXT_LENGTH,
-} from '../limits.js';
+} from './limits.js';
 import { normalizeCellText, type Cell, type SheetRow } from './cells.js';
 
 const EMPTY_CELL = /<(?:\w+:)?c [^<>]*(?:\/>|><\/(?:\w+:)?c>)/g;

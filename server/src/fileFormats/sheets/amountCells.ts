@@ -1,11 +1,10 @@
 import Big from 'big.js';
-import { formatAmount, getCurrencyScale } from '../../../values/money.js';
-import type { DecimalSeparator } from '../schemas.js';
-import type { Cell } from './cells.js';
-import type { CellResult } from './dateCells.js';
+import { formatAmount, getCurrencyScale } from '../../values/money.js';
+import type { Cell, CellResult } from './cells.js';
+import type { DecimalSeparator } from './columnFormat.js';
 
 const MAX_AMOUNT = '1e12';
-const NEGATIVE = /^\(.*\d.*\)$|^[^\d]*[-−–].*\d|\d[-−–]$/;
+const NEGATIVE = /^\((.+)\)$|^[-−–](.+)$|^(.+)[-−–]$/;
 
 const patternBySeparator: Record<DecimalSeparator, RegExp> = {
   point: /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d+))?$/,
@@ -17,6 +16,10 @@ function removeSymbols(text: string, currency: string): string {
   return text.replace(currency, '').replace(/[A-Z]{0,2}\p{Sc}|[\s'’]/gu, '');
 }
 
+function removeSign(text: string): string {
+  return text.replace(NEGATIVE, '$1$2$3');
+}
+
 function readDecimal(text: string, separator: DecimalSeparator): Big | null {
   const [match, integerPart = '', fraction = '0'] = patternBySeparator[separator].exec(text) ?? [];
   return match ? new Big(`0${integerPart.replace(/\D/g, '')}.${fraction}`) : null;
@@ -24,7 +27,7 @@ function readDecimal(text: string, separator: DecimalSeparator): Big | null {
 
 /** The separator that a value proves, "either" when its two readings differ, or null when it has none. */
 export function getSeparatorEvidence(cell: Cell, currency: string): DecimalSeparator | 'either' | null {
-  const text = typeof cell === 'number' ? '' : removeSymbols(cell, currency);
+  const text = typeof cell === 'number' ? '' : removeSign(removeSymbols(cell, currency));
   if (!/[.,]/.test(text)) return null;
   const [isPoint, isComma] = [readDecimal(text, 'point'), readDecimal(text, 'comma')];
   if (!isPoint || !isComma) return isPoint ? 'point' : isComma && 'comma';
@@ -34,13 +37,13 @@ export function getSeparatorEvidence(cell: Cell, currency: string): DecimalSepar
 }
 
 function checkAmount(amount: Big | null, currency: string): CellResult {
-  if (amount?.lt(0)) return { problem: 'negative_amount' };
-  if (!amount || amount.gte(MAX_AMOUNT) || !amount.round(getCurrencyScale(currency)).eq(amount)) {
+  if (!amount || amount.abs().gte(MAX_AMOUNT) || !amount.round(getCurrencyScale(currency)).eq(amount)) {
     return { problem: 'invalid_amount' };
   }
   return { value: formatAmount(amount, currency) };
 }
 
+/** A minus sign on either side, or parentheses, make the amount negative. */
 export function parseAmountCell(
   cell: Cell,
   separator: DecimalSeparator | undefined,
@@ -51,9 +54,9 @@ export function parseAmountCell(
   const text = removeSymbols(cell, currency);
   // The accounting format writes zero as a dash.
   if (text === '-') return checkAmount(new Big(0), currency);
-  if (NEGATIVE.test(text)) return { problem: 'negative_amount' };
   const evidence = getSeparatorEvidence(cell, currency);
   const cellSeparator = evidence === 'either' ? separator : (evidence ?? 'point');
   if (!cellSeparator) return { problem: 'format_required' };
-  return checkAmount(readDecimal(text, cellSeparator), currency);
+  const amount = readDecimal(removeSign(text), cellSeparator);
+  return checkAmount(amount && NEGATIVE.test(text) ? amount.neg() : amount, currency);
 }

@@ -1,5 +1,3 @@
-import { toWords } from '../../../values/words.js';
-
 /** A number comes from a numeric XLSX cell. An XLSX date arrives as YYYY-MM-DD. */
 export type Cell = string | number;
 
@@ -8,6 +6,12 @@ export interface SheetRow {
   number: number;
   cells: Cell[];
 }
+
+type CellProblem =
+  'invalid_date' | 'nonexistent_date' | 'ambiguous_number' | 'invalid_amount' | 'format_required';
+
+/** A cell's value in the API's form, or why it has none. */
+export type CellResult<TProblem = CellProblem, TValue = string> = { value: TValue } | { problem: TProblem };
 
 // Longer than any field allows, so a truncated cell is still reported as too long.
 const MAX_CELL_LENGTH = 2000;
@@ -26,9 +30,4 @@ export function normalizeCellText(text: string): string {
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+])/, '');
   return PLACEHOLDER.test(cleanedText) ? '' : cleanedText;
-}
-
-/** Equal for two spellings of one name, header or document id. */
-export function toComparisonKey(text: string): string {
-  return toWords(text).join('');
 }

@@ -1,11 +1,10 @@
-import { InvalidFileError } from '../../../fileFormats/errors.js';
-import { getBinaryType } from '../../../fileFormats/fileTypes.js';
-import { decodeText } from '../../../fileFormats/text.js';
-import type { UploadedFile } from '../../../http/defineRoute.js';
-import { createTableSizeError, MAX_ROW_COUNT } from '../limits.js';
+import { InvalidFileError } from '../errors.js';
+import { getBinaryType } from '../fileTypes.js';
+import { decodeText } from '../text.js';
+import { createTableSizeError, MAX_ROW_COUNT } from './limits.js';
 import type { SheetRow } from './cells.js';
 import { readCsvRows } from './csvReader.js';
-import { findHeaderRow } from './headers.js';
+import { findHeaderRow, type HeaderCounter } from './headerRow.js';
 import { readXlsxSheets, type NamedSheet } from './xlsxReader.js';
 
 /** A table of an upload, without titles and empty rows. */
@@ -13,19 +12,22 @@ export interface Sheet extends NamedSheet {
   header: SheetRow;
 }
 
-async function readNamedSheets(content: Buffer): Promise<NamedSheet[]> {
+async function readNamedSheets(content: Buffer, countKnownHeaders: HeaderCounter): Promise<NamedSheet[]> {
   const binaryType = getBinaryType(content);
   if (binaryType === 'zip') return readXlsxSheets(content);
   if (binaryType)
     throw new InvalidFileError('import_type_unsupported', `file is ${binaryType}, not CSV or XLSX`);
-  return [{ name: null, rows: readCsvRows(decodeText(content)) }];
+  return [{ name: null, rows: readCsvRows(decodeText(content), countKnownHeaders) }];
 }
 
 /** The tables that have rows, with the best header first. A CSV has one. */
-export async function readSheets({ content }: UploadedFile): Promise<[Sheet, ...Sheet[]]> {
-  const tables = (await readNamedSheets(content)).flatMap(({ name, rows }) => {
+export async function readSheets(
+  content: Buffer,
+  countKnownHeaders: HeaderCounter,
+): Promise<[Sheet, ...Sheet[]]> {
+  const tables = (await readNamedSheets(content, countKnownHeaders)).flatMap(({ name, rows }) => {
     const filledRows = rows.filter((row) => row.cells.some((cell) => cell !== ''));
-    const { index, score } = findHeaderRow(filledRows);
+    const { index, score } = findHeaderRow(filledRows, countKnownHeaders);
     const header = filledRows[index];
     // A paginated report repeats its header on every page.
     const headerText = header?.cells.join('');

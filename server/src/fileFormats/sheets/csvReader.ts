@@ -1,8 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { InvalidFileError } from '../../../fileFormats/errors.js';
-import { createTableSizeError, MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_NUMBER } from '../limits.js';
+import { InvalidFileError } from '../errors.js';
+import { createTableSizeError, MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_NUMBER } from './limits.js';
 import { normalizeCellText, type SheetRow } from './cells.js';
-import { findHeaderRow } from './headers.js';
+import { findHeaderRow, type HeaderCounter } from './headerRow.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
@@ -33,10 +33,10 @@ function toRows(records: string[][]): SheetRow[] {
 }
 
 /** The delimiter that splits the start of the file into the best header. */
-function chooseDelimiter(text: string): string {
+function chooseDelimiter(text: string, countKnownHeaders: HeaderCounter): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map(
-    (delimiter) => findHeaderRow(toRows(parseRecords(sample, delimiter, true))).score,
+    (delimiter) => findHeaderRow(toRows(parseRecords(sample, delimiter, true)), countKnownHeaders).score,
   );
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
@@ -48,10 +48,10 @@ function trimEmptyRows(text: string): string {
   return text.slice(0, length);
 }
 
-export function readCsvRows(text: string): SheetRow[] {
+export function readCsvRows(text: string, countKnownHeaders: HeaderCounter): SheetRow[] {
   if (OVERSIZED_LINE.test(text)) throw createTableSizeError();
   try {
-    return toRows(parseRecords(trimEmptyRows(text), chooseDelimiter(text), false));
+    return toRows(parseRecords(trimEmptyRows(text), chooseDelimiter(text, countKnownHeaders), false));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + 1;

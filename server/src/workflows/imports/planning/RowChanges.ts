@@ -1,0 +1,39 @@
+import { toComparisonKey } from '../../../values/words.js';
+import type { ImportField } from '../fields.js';
+import { toDocIdKey } from '../matching/identity.js';
+import type { Change } from '../rowSchemas.js';
+import type { ImportOptions } from '../schemas.js';
+
+/** Another letter case, accent or punctuation is no change to a name, an address or a document id. */
+function toValueKey(field: ImportField, value: string): string {
+  if (/docId$/i.test(field)) return toDocIdKey(value);
+  return field === 'address' || field.endsWith('Name') ? toComparisonKey(value) : value;
+}
+
+/** Collects where one row differs from its records, and answers each difference with staff's decision. */
+export class RowChanges {
+  readonly changes: Change[] = [];
+
+  constructor(
+    private readonly rowNumber: number,
+    private readonly options: Pick<ImportOptions, 'changeDecisions' | 'acceptChanges'>,
+  ) {}
+
+  /** Returns whether to apply the change. Filling an empty value loses nothing, so it needs no decision. */
+  proposeChange(change: Omit<Change, 'isAccepted'>): boolean {
+    const { changeDecisions, acceptChanges } = this.options;
+    const fillsEmptyValue = change.kind === 'update' && change.currentValue === null;
+    const isAcceptedByDefault = fillsEmptyValue || (acceptChanges && change.kind !== 'share');
+    const isAccepted = changeDecisions[this.rowNumber]?.[change.field] ?? (isAcceptedByDefault ? true : null);
+    this.changes.push({ ...change, isAccepted });
+    return isAccepted === true;
+  }
+
+  /** Returns whether to store `newValue`. An empty cell never clears a value. */
+  proposeUpdate(field: ImportField, currentValue: string | null, newValue: string | null): boolean {
+    if (newValue === null || newValue === currentValue) return false;
+    if (currentValue !== null && toValueKey(field, currentValue) === toValueKey(field, newValue))
+      return false;
+    return this.proposeChange({ kind: 'update', field, currentValue, newValue });
+  }
+}
