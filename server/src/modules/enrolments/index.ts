@@ -1,7 +1,6 @@
 export { cancelEnrolment } from './changeService.js';
 export { cancelEnrolmentsInBulk } from './departureService.js';
 export {
-  clearFormerGuardianPayers,
   endPendingTransfers,
   findActiveStudentEnrolments,
   moveStartDates,

@@ -190,17 +190,3 @@ export async function resetEnrolmentPayers(
     .where('payerId', '=', payerId)
     .execute();
 }
-
-/** Returns to the default payer each of the student's enrolments whose chosen payer is no longer their guardian. */
-export async function clearFormerGuardianPayers({ database, unit }: UnitContext, studentId: string) {
-  await database
-    .updateTable('enrolments')
-    .set({ payerId: null })
-    .where('unitId', '=', unit.id)
-    .where('studentId', '=', studentId)
-    .where(sql<boolean>`exists (select from guardians where id = enrolments.payer_id)`)
-    .where(
-      sql<boolean>`payer_id not in (select guardian_id from student_guardians where student_id = ${studentId})`,
-    )
-    .execute();
-}

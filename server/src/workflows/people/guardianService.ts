@@ -2,7 +2,6 @@ import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
 import { recordActivity, type Activity } from '../../modules/activity/index.js';
 import { revokeAccess } from '../../modules/auth/index.js';
-import { clearFormerGuardianPayers } from '../../modules/enrolments/index.js';
 import { moveOpenInvoices } from '../../modules/finance/index.js';
 import {
   addStudentGuardian,
@@ -47,7 +46,6 @@ async function applyFamilyChange<TResult>(
 ): Promise<TResult> {
   const student = await getEditablePerson(context, change.studentId, 'student');
   const result = await changeLinks();
-  await clearFormerGuardianPayers(context, student.id);
   if (change.moveOpenInvoices !== false) {
     await applyPayerChange(context, student, await getPerson(context, student.id));
   }
