@@ -117,14 +117,29 @@ defineScreens([
   { name: 'checkout-reported-invoice', path: getReportedInvoicePath },
   {
     name: 'checkout-review',
-    path: getReportedInvoicePath,
-    prepare: (page) => findButton(page, 'Review').click(),
+    path: '/',
+    prepare: (page) => findButton(page, /^Review/).click(),
+  },
+  {
+    name: 'checkout-review-proof',
+    path: '/',
+    // A screenshot stands in for the proof, so that the demo notice stays unchanged.
+    prepare: async (page) => {
+      const body = await page.screenshot();
+      await page.route(`${API_URL}/payment-notices/*/proof`, (route) =>
+        route.fulfill({ body, contentType: 'image/png' }),
+      );
+      await page.route(`${API_URL}/payment-notices/*`, async (route) =>
+        route.fulfill({ json: { ...(await (await route.fetch()).json()), proofKey: 'proof-1' } }),
+      );
+      await findButton(page, /^Review/).click();
+    },
   },
   {
     name: 'checkout-review-corrected',
-    path: getReportedInvoicePath,
+    path: '/',
     prepare: async (page) => {
-      await findButton(page, 'Review').click();
+      await findButton(page, /^Review/).click();
       await findField(page, 'Amount at the bank').fill('100');
       await findText(page, 'Still owed').scrollIntoViewIfNeeded();
     },

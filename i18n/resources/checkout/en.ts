@@ -84,7 +84,7 @@ export const checkout = {
     count_one: '{{count}} installment',
     count_other: '{{count}} installments',
     dueOn: 'Due {{date}}',
-    lateFee: 'with {{amount}} late fee',
+    lateFee: 'incl. {{amount}} fee',
     choose: 'Choose installments',
   },
   proof: {
