@@ -3,18 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { useFileUpload } from '@/common/api/hooks/useFileUpload';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
+import { useDevice } from '@/common/device/deviceAdapters';
 import { showToast } from '@/common/feedback/toastStore';
 import { SubmitErrorNotice } from '@/common/feedback/SubmitErrorNotice';
 import { useFormatter } from '@/common/format/useFormatter';
 
+/** The longer side of a proof, in pixels. Its small print stays legible. */
+const PROOF_SIZE = 2000;
+
 function OpenTransferNotice({ notice }: { notice: Schemas['PaymentNotice'] }): ReactElement {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation(['checkout', 'errors']);
   const { formatMoney, formatDate } = useFormatter();
+  const { pickPhoto } = useDevice();
   const upload = useFileUpload('/payment-notices/{id}/proof', {
     mimeTypes: ['image/jpeg', 'image/png'],
     path: { id: notice.id },
     onSuccess: () => showToast(t('proof.sent')),
   });
+
+  function uploadProof(): void {
+    pickPhoto({ source: 'library', maxSize: PROOF_SIZE, isSquare: false }).then(
+      (file) => file && upload.sendFile(file),
+      () => showToast(t('errors:proof_unsupported'), 'error'),
+    );
+  }
+
   return (
     <>
       <Notice
@@ -27,7 +40,7 @@ function OpenTransferNotice({ notice }: { notice: Schemas['PaymentNotice'] }): R
           label: t(notice.proofKey ? 'proof.replace' : 'proof.add'),
           needsConnection: true,
           isLoading: upload.isPending,
-          onPress: upload.start,
+          onPress: uploadProof,
         }}
       />
       <SubmitErrorNotice error={upload.error} />
