@@ -310,6 +310,7 @@ export const finance = {
     credit: '{{amount}} already paid becomes credit, which goes to any other unpaid installment.',
     submit: 'Take off {{amount}}',
     done: 'Installment lowered',
+    amountDueWithFee: 'Left to pay, with late fee',
   },
   adjustmentHint: {
     discount: 'The school agrees to charge less.',

@@ -314,6 +314,7 @@ export const finance: typeof english = {
     credit: 'Lo ya pagado, {{amount}}, pasa a saldo a favor y se aplica a otras cuotas pendientes.',
     submit: 'Restar {{amount}}',
     done: 'Cuota reducida',
+    amountDueWithFee: 'Falta pagar, con recargo',
   },
   adjustmentHint: {
     discount: 'La escuela acepta cobrar menos.',

@@ -312,6 +312,7 @@ export const finance: typeof english = {
     credit: 'O valor já pago de {{amount}} vira crédito e abate outras parcelas em aberto.',
     submit: 'Reduzir {{amount}}',
     done: 'Parcela reduzida',
+    amountDueWithFee: 'Falta pagar, com multa',
   },
   adjustmentHint: {
     discount: 'A escola aceita cobrar menos.',

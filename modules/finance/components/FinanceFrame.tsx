@@ -25,7 +25,7 @@ export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFramePr
         <>
           {actions}
           <IconButton
-            icon="wallet-outline"
+            icon="people-circle-outline"
             label={t('payer.listTitle')}
             onPress={() => router.push('/payers')}
           />

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestClass } from '../factories/classes.js';
+import { createTestCompany } from '../factories/finance.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestDebt, insertTestLeads } from '../factories/reports.js';
 import { createTestSchool } from '../factories/users.js';
@@ -44,4 +45,10 @@ test('treats "%" as text', async () => {
   const { admin } = await createTestSchool(server);
   await createTestStudent(admin);
   expect((await searchRecords(admin, '%')).people).toEqual([]);
+});
+
+test('finds a company as a payer', async () => {
+  const { admin } = await createTestSchool(server);
+  const { id } = await createTestCompany(admin, { name: 'Atlântica Logística' });
+  expect((await searchRecords(admin, 'atlantica')).payers).toMatchObject([{ id, kind: 'company' }]);
 });

@@ -26,14 +26,23 @@ const adjustmentSchema = z.object({
   reason: requireText(300),
 });
 
-function AdjustmentEffect({ effect }: { effect: Schemas['AdjustmentPreview'] }): ReactElement {
+interface AdjustmentEffectProps {
+  effect: Schemas['AdjustmentPreview'];
+  hasLateFee: boolean;
+}
+
+function AdjustmentEffect({ effect, hasLateFee }: AdjustmentEffectProps): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
   return (
     <Panel isPadded>
       <DetailRow label={t('adjustment.invoiceTotal')} value={formatMoney(effect.invoiceTotal)} />
       <DetailRow label={t('adjustment.installmentAmount')} value={formatMoney(effect.installmentAmount)} />
-      <DetailRow label={t('adjustment.amountDue')} value={formatMoney(effect.installmentAmountDue)} isTotal />
+      <DetailRow
+        label={t(hasLateFee ? 'adjustment.amountDueWithFee' : 'adjustment.amountDue')}
+        value={formatMoney(effect.installmentAmountDue)}
+        isTotal
+      />
       {isPositiveAmount(effect.creditAmount) && (
         <Text variant="secondary" color="success">
           {t('adjustment.credit', { amount: formatMoney(effect.creditAmount) })}
@@ -96,7 +105,11 @@ export function AdjustmentSheet({ installment, onClose }: AdjustmentSheetProps):
       <MoneyField control={control} name="amount" label={t('adjustment.amount')} />
       <TextField control={control} name="reason" label={t('correction.reason')} enterKeyHint="done" />
       {amount !== undefined && (
-        <PreviewView preview={preview}>{(effect) => <AdjustmentEffect effect={effect} />}</PreviewView>
+        <PreviewView preview={preview}>
+          {(effect) => (
+            <AdjustmentEffect effect={effect} hasLateFee={isPositiveAmount(installment.lateFee)} />
+          )}
+        </PreviewView>
       )}
     </FormSheet>
   );

@@ -18,16 +18,14 @@ function HistoryRow({ entry }: { entry: Schemas['PayerHistoryEntry'] }): ReactEl
   const { formatDate } = useFormatter();
   const { kind, method, receiptId, receiptNumber, invoiceId } = entry;
   const receiptLabel = receiptNumber !== null && t('receipt.numbered', { number: receiptNumber });
+  const dateLine = joinDetails(formatDate(entry.date, 'short'), method && t(`method.${method}`));
+  const detailLine = entry.reason ?? formatStudentNames(entry.studentNames);
   return (
     <EntryRow
       kind={kind}
       method={method}
       title={joinDetails(kind !== 'receipt' && t(`entryKind.${kind}`), receiptLabel)}
-      subtitle={joinDetails(
-        formatDate(entry.date, 'short'),
-        kind === 'receipt' && method && t(`method.${method}`),
-        entry.reason ?? formatStudentNames(entry.studentNames),
-      )}
+      subtitle={[dateLine, detailLine].filter(Boolean).join('\n')}
       amount={entry.amount}
       currency={entry.currency}
       onPress={() => router.push(receiptId ? `/receipts/${receiptId}` : `/invoices/${invoiceId}`)}

@@ -56,8 +56,8 @@ function createHistoryBlock(context: UnitContext, entries: PayerHistoryEntry[]):
       formatDate(date, language, 'short'),
       studentNames.length > MAX_LISTED_NAME_COUNT
         ? t('statement.studentCount', { studentCount: studentNames.length })
-        : studentNames.join(', '),
-      method ? `${t(`entryKinds.${kind}`)}, ${t(`methods.${method}`)}` : t(`entryKinds.${kind}`),
+        : studentNames.join('\n'),
+      method ? `${t(`entryKinds.${kind}`)} · ${t(`methods.${method}`)}` : t(`entryKinds.${kind}`),
       String(receiptNumber ?? ''),
       formatMoney(amount),
     ]),
