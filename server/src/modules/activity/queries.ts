@@ -81,12 +81,12 @@ export function findActivities(context: RequestContext, { limit, cursor, entityI
 
 export type NewUnitActivity = NewActivity & { unitId: string };
 
+/** One JSON parameter, since a statement takes at most 65,535. */
 export async function insertActivities({ database, actor, now }: UnitContext, activities: NewUnitActivity[]) {
-  const rows = activities.map((activity) => ({
-    ...activity,
-    parameters: JSON.stringify(activity.parameters),
-    actorUserId: actor.userId,
-    at: now,
-  }));
-  await database.insertInto('activities').values(rows).execute();
+  await sql`
+    insert into activities (actor_user_id, at, unit_id, type, parameters, entity, entity_id, person_id)
+    select ${actor.userId}, ${now}, input.*
+    from jsonb_to_recordset(${JSON.stringify(activities)})
+      as input("unitId" uuid, type text, parameters jsonb, entity text, "entityId" uuid, "personId" uuid)
+  `.execute(database);
 }
