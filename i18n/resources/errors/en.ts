@@ -9,6 +9,8 @@ export const errors = {
   capacity_below_enrolments: 'The capacity can’t be lower than the {{studentCount}} students enrolled.',
   catalogue_item_inactive: '{{title}} can no longer be ordered. Remove it from the order.',
   class_closed: 'This class is closed. Reopen it to make changes.',
+  period_locked:
+    'This date is in a locked period. Use a later date, or have an admin unlock it under Month end.',
   receipt_fully_corrected: 'This receipt was already voided, refunded or reversed.',
   receipt_partly_refunded:
     'Part of this receipt was returned, so it can’t be voided. Refund the rest instead.',

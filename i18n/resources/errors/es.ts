@@ -11,6 +11,8 @@ export const errors: typeof english = {
   capacity_below_enrolments: 'Las plazas no pueden ser menos que los {{studentCount}} alumnos matriculados.',
   catalogue_item_inactive: '{{title}} ya no se puede pedir. Quítalo del pedido.',
   class_closed: 'Este grupo está cerrado. Reábrelo para hacer cambios.',
+  period_locked:
+    'Esta fecha está en un periodo cerrado. Usa una fecha posterior o pide a un administrador que lo reabra en Cierre de mes.',
   receipt_fully_corrected: 'Este recibo ya fue anulado, reembolsado o revertido.',
   receipt_partly_refunded:
     'Parte de este recibo se devolvió, así que no se puede anular. Reembolsa el resto.',

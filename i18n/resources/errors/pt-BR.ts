@@ -11,6 +11,8 @@ export const errors: typeof english = {
   capacity_below_enrolments: 'As vagas não podem ser menos que os {{studentCount}} alunos matriculados.',
   catalogue_item_inactive: '{{title}} não pode mais ser pedido. Remova-o do pedido.',
   class_closed: 'Esta turma está encerrada. Reabra-a para fazer alterações.',
+  period_locked:
+    'Esta data está em um período fechado. Use uma data posterior ou peça a um administrador para reabri-lo em Fechamento do mês.',
   receipt_fully_corrected: 'Este recibo já foi anulado, reembolsado ou estornado.',
   receipt_partly_refunded:
     'Parte deste recibo foi devolvida, então ele não pode ser anulado. Reembolse o restante.',

@@ -55,6 +55,7 @@ export const errorCodes = [
   'receipt_partly_refunded',
   'receipt_fully_corrected',
   'admin_required',
+  'period_locked',
   'adjustment_exceeds_installment',
   // Inventory and orders
   'material_unavailable',

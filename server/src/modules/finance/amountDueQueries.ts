@@ -22,12 +22,12 @@ const INTEREST_DAYS_PER_MONTH = 30;
 /**
  * The late fee and the interest, each rounded half up, less what was already received of them. The fee is a
  * percentage of the principal that was unpaid when the due date ended. Interest is simple, on the principal
- * that was unpaid on each day since. A negative payment counts on the date of the payment that it reverses.
+ * that was unpaid on each day since. A payment, even a negative one, counts on the day its receipt was paid.
  * Every payment includes principal, so an installment with no paid_amount needs no look at its payments.
  */
 export function selectLateFee(asOf: AsOfDate) {
   const principal = sql`(payment.amount - payment.late_fee_amount)`;
-  const paidOn = sql`coalesce(original.received_on, payment.received_on)`;
+  const paidOn = sql`coalesce(receipt.paid_on, receipt.received_on)`;
   return sql<string>`(case when ${matchOverdue(asOf)} then (
     select greatest(0,
       round(
@@ -47,7 +47,7 @@ export function selectLateFee(asOf: AsOfDate) {
           as principal_days,
         coalesce(sum(payment.late_fee_amount), 0) as late_fee_amount
       from payments as payment
-      left join payments as original on original.id = payment.reverses_payment_id
+      join receipts as receipt on receipt.id = payment.receipt_id
       where payment.installment_id = installments.id and installments.paid_amount > 0
     ) as paid
     where settings.unit_id = installments.unit_id

@@ -33,8 +33,13 @@ export {
   findStudentDebts,
   type DebtRow,
 } from './payments/debtQueries.js';
-export { additionalInstallmentIdsSchema, debtSchema } from './payments/paymentSchemas.js';
+export {
+  additionalInstallmentIdsSchema,
+  debtSchema,
+  deferIfLockedSchema,
+} from './payments/paymentSchemas.js';
 export { assertPayable } from './payments/paymentService.js';
+export { recordLockChange } from './periodLock.js';
 export { capOverdueRate } from './rateCapQueries.js';
 export { sumAmountsDue } from './receipts/receiptPlan.js';
 export { receiptSchema, type Receipt } from './receipts/receiptSchemas.js';

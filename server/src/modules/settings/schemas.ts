@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createOptionalTextSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, dateSchema } from '../../http/schemas.js';
 
 // Meta's rule for the name of a message template.
 const templateNameSchema = z
@@ -23,6 +23,8 @@ export const settingsSchema = z
     lateFeePct: z.number().nullable(),
     /** Charged by the day, at one thirtieth of this rate. */
     monthlyInterestPct: z.number().nullable(),
+    /** Receipts and expenses dated up to this day cannot be written. */
+    lockedThrough: z.string().nullable(),
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
   })
@@ -40,6 +42,7 @@ export const updateSettingsSchema = z
     defaultDueDay: z.int().min(1).max(31),
     lateFeePct: overdueRateSchema,
     monthlyInterestPct: overdueRateSchema,
+    lockedThrough: dateSchema.nullable(),
     passingGrade: z.number().min(0).max(10).multipleOf(0.01),
     minimumAttendancePct: z.number().min(0).max(100).multipleOf(0.1),
   })

@@ -1,7 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { validateMessageTemplate } from '../../values/messageTemplate.js';
 import { recordActivity } from '../activity/index.js';
-import { capOverdueRate } from '../finance/index.js';
+import { capOverdueRate, recordLockChange } from '../finance/index.js';
 import { getUnitSettings, updateSettingsRow } from '../units/index.js';
 import type { Settings, UpdateSettingsInput } from './schemas.js';
 
@@ -30,6 +30,7 @@ export async function updateSettings(context: UnitContext, input: UpdateSettings
   for (const field of ['messageTemplate', 'overdueMessageTemplate'] as const) {
     if (input[field]) validateMessageTemplate(input[field], field);
   }
+  if (input.lockedThrough !== undefined) await recordLockChange(context, input.lockedThrough);
   await capReplacedRates(context, input);
   await updateSettingsRow(context, input);
   await recordActivity(context, {

@@ -123,7 +123,7 @@ async function applyApprovedCharge(
 ): Promise<void> {
   const { payerId, amount, installmentIds, startedOn: receivedOn } = attempt;
   const input = { payerId, amount, installmentIds, receivedOn, externalRef };
-  const receipt = await recordReceipt(context, { ...input, method: 'online' });
+  const receipt = await recordReceipt(context, { ...input, method: 'online', deferIfLocked: true });
   await updateAttempt(context, attempt.id, { status: 'paid', externalRef, receiptId: receipt.id });
   await reportDoublePayment(context, receipt, attempt.oldestStudentId);
 }

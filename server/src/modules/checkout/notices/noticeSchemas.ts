@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../../http/pagination.js';
 import { amountSchema, dateSchema } from '../../../http/schemas.js';
+import { deferIfLockedSchema } from '../../finance/index.js';
 
 const paymentNoticeStatusSchema = z
   .enum(['open', 'confirmed', 'declined'])
@@ -35,6 +36,7 @@ export type NoticeQuery = z.infer<typeof noticeQuerySchema>;
 export const confirmNoticeSchema = z.object({
   amount: amountSchema.optional(),
   receivedOn: dateSchema.optional(),
+  deferIfLocked: deferIfLockedSchema,
   method: z.enum(['pix', 'transfer']).default('transfer'),
 });
 export type ConfirmNoticeInput = z.infer<typeof confirmNoticeSchema>;

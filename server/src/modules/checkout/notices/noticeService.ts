@@ -52,10 +52,10 @@ export async function confirmNotice(
 ): Promise<Receipt> {
   const notice = await getOpenNotice(context, id);
   const { payerId, installmentIds } = notice;
-  const { amount = notice.amount, receivedOn = notice.reportedOn, method } = input;
+  const { amount = notice.amount, receivedOn = notice.reportedOn } = input;
   const debts = await findDebts(context, installmentIds, context.today);
   const hasPaidInstallment = debts.some(({ outstanding, cancelled }) => !outstanding && !cancelled);
-  const receipt = await recordReceipt(context, { payerId, installmentIds, amount, receivedOn, method });
+  const receipt = await recordReceipt(context, { ...input, payerId, installmentIds, amount, receivedOn });
   await updateNotice(context, id, { status: 'confirmed', answeredOn: context.today, receiptId: receipt.id });
   if (hasPaidInstallment) await reportDoublePayment(context, receipt, notice.oldestStudentId);
   return receipt;

@@ -3,6 +3,7 @@ import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
+import { assertPeriodOpen } from '../periodLock.js';
 import {
   deleteExpenseRow,
   findCategorySpelling,
@@ -68,10 +69,12 @@ export async function getExpense(context: UnitContext, id: string): Promise<Expe
 }
 
 export async function createExpense(context: UnitContext, input: CreateExpenseInput): Promise<Expense> {
+  const date = input.date ?? context.today;
+  await assertPeriodOpen(context, date);
   const row = await insertExpense(context, {
     category: await resolveCategory(context, input.category),
     amount: parseExpenseAmount(context, input.amount),
-    date: input.date ?? context.today,
+    date,
     note: input.note,
   });
   await recordExpenseActivity(context, 'expense_created', row);
@@ -83,6 +86,8 @@ export async function updateExpense(
   id: string,
   input: UpdateExpenseInput,
 ): Promise<Expense> {
+  await assertPeriodOpen(context, (await getExpense(context, id)).date);
+  if (input.date) await assertPeriodOpen(context, input.date);
   const row = await updateExpenseRow(context, id, {
     ...input,
     category: input.category && (await resolveCategory(context, input.category, id)),
@@ -94,6 +99,7 @@ export async function updateExpense(
 }
 
 export async function deleteExpense(context: UnitContext, id: string): Promise<void> {
+  await assertPeriodOpen(context, (await getExpense(context, id)).date);
   const row = await deleteExpenseRow(context, id);
   if (!row) throw new NotFoundError('expense', id);
   await recordExpenseActivity(context, 'expense_deleted', row);

@@ -50,6 +50,9 @@ export type Payment = z.infer<typeof paymentSchema>;
 /** More installments of the same student that the amount settles. */
 export const additionalInstallmentIdsSchema = z.array(idSchema).max(200);
 
+/** When receivedOn is locked, dates the receipt today instead of refusing it. The late fee still uses receivedOn. */
+export const deferIfLockedSchema = z.boolean().optional();
+
 export const previewPaymentSchema = z.object({
   /** Defaults to the amount due. */
   amount: amountSchema.optional(),
@@ -63,6 +66,7 @@ export const recordPaymentSchema = previewPaymentSchema.extend({
   amount: amountSchema,
   method: paymentMethodSchema,
   externalRef: createOptionalTextSchema(200),
+  deferIfLocked: deferIfLockedSchema,
 });
 export type RecordPaymentInput = z.infer<typeof recordPaymentSchema>;
 

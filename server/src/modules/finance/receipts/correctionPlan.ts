@@ -4,6 +4,7 @@ import { ConflictError } from '../../../errors/httpErrors.js';
 import { capAmount, parsePositiveAmount } from '../../../values/money.js';
 import { deductAmount, isApplied, type Deduction } from '../payments/paymentDeduction.js';
 import { findReceiptPayments, type PaymentRow } from '../payments/paymentQueries.js';
+import { resolveOpenDate } from '../periodLock.js';
 import type { ReceiptRow } from './receiptQueries.js';
 import { findCorrectionRefusal, getReceiptRow } from './receiptReadService.js';
 import type { CorrectionInput } from './receiptSchemas.js';
@@ -56,7 +57,7 @@ export async function planCorrection(
     receipt,
     amount,
     reopensDebt,
-    effectiveOn: input.kind === 'void' ? receipt.receivedOn : context.today,
+    effectiveOn: await resolveOpenDate(context, input.kind === 'void' ? receipt.receivedOn : context.today),
     creditAmount,
     deductions: deductAmount(amount.minus(creditAmount), sortForDeduction(payments, reopensDebt)),
   };

@@ -8,7 +8,12 @@ import {
   idSchema,
 } from '../../../http/schemas.js';
 import { payerBalanceSchema, payerInstallmentSchema } from '../payers/payerSchemas.js';
-import { correctionKindSchema, paymentMethodSchema, paymentSchema } from '../payments/paymentSchemas.js';
+import {
+  correctionKindSchema,
+  deferIfLockedSchema,
+  paymentMethodSchema,
+  paymentSchema,
+} from '../payments/paymentSchemas.js';
 
 const correctionSchema = z
   .object({
@@ -17,7 +22,7 @@ const correctionSchema = z
     reopensDebt: z.boolean(),
     amount: z.string(),
     method: paymentMethodSchema,
-    /** The day whose revenue it lowers: a void's is the receipt's own. */
+    /** The day whose revenue it lowers: a void's is the receipt's own, unless that day is locked. */
     effectiveOn: z.string(),
     recordedOn: z.string(),
     // The fields below are null for students and guardians.
@@ -36,6 +41,8 @@ export const receiptSchema = z
     amount: z.string(),
     method: paymentMethodSchema,
     receivedOn: z.string(),
+    /** The day on which the money arrived, when that day was locked. */
+    paidOn: z.string().nullable(),
     at: z.date(),
     status: z
       .enum(['valid', 'voided', 'partly_refunded', 'refunded', 'partly_reversed', 'reversed'])
@@ -73,6 +80,7 @@ export const recordReceiptSchema = previewReceiptSchema.extend({
   amount: amountSchema,
   method: paymentMethodSchema,
   externalRef: createOptionalTextSchema(200),
+  deferIfLocked: deferIfLockedSchema,
   /** Compared with what the selected installments owe, which is the preview's amountDue. */
   expectedAmount: expectedAmountSchema,
 });

@@ -8,12 +8,13 @@ import { recordInvoiceActivity } from '../notifications.js';
 import type { Payer } from '../payers/payerSchemas.js';
 import { toPayment } from '../payments/paymentReadService.js';
 import { updateInstallments } from '../payments/paymentWriteQueries.js';
+import { assertPeriodOpen, resolveOpenDate } from '../periodLock.js';
 import type { ReceiptPlan } from './receiptPlan.js';
 import { insertReceipt } from './receiptQueries.js';
 import { toReceipt } from './receiptReadService.js';
 import type { Receipt, RecordReceiptInput } from './receiptSchemas.js';
 
-type ReceiptDetails = Pick<RecordReceiptInput, 'method' | 'externalRef'>;
+type ReceiptDetails = Pick<RecordReceiptInput, 'method' | 'externalRef' | 'deferIfLocked'>;
 
 async function recordReceiptActivity(
   context: UnitContext,
@@ -65,14 +66,16 @@ export async function writeReceipt(
   context: UnitContext,
   payer: Pick<Payer, 'id' | 'name'>,
   plan: ReceiptPlan,
-  { method, externalRef }: ReceiptDetails,
+  { method, externalRef, deferIfLocked }: ReceiptDetails,
 ): Promise<Receipt> {
   const staffUser = getStaffUser(context);
   // Money that arrives online is always recorded.
   if (staffUser && plan.waivedLateFee.gt(0)) assertCanLowerDebt(context, 'waiving a late fee');
 
+  if (!deferIfLocked) await assertPeriodOpen(context, plan.receivedOn);
+  const receivedOn = deferIfLocked ? await resolveOpenDate(context, plan.receivedOn) : plan.receivedOn;
+
   const { currency } = context.unit;
-  const { receivedOn } = plan;
   const receiptId = randomUUID();
   const amount = formatAmount(plan.amount, currency);
   const lines = plan.allocations.map(({ installment, principal, lateFee, source }) => ({
@@ -98,6 +101,7 @@ export async function writeReceipt(
       method,
       externalRef,
       receivedOn,
+      paidOn: receivedOn === plan.receivedOn ? null : plan.receivedOn,
       recordedByUserId: staffUser?.userId,
     },
     lines.map(({ payment }) => payment),

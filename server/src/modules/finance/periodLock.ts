@@ -1,0 +1,50 @@
+import type { UnitContext } from '../../context.js';
+import { ConflictError, InvalidFieldError } from '../../errors/httpErrors.js';
+import { addCalendarDays } from '../../values/dates.js';
+import { recordActivity } from '../activity/index.js';
+import { getUnitSettings } from '../units/index.js';
+
+interface PeriodLock {
+  lockedThrough: string;
+  /** Today, or the day after lockedThrough when today is locked too. */
+  openDate: string;
+}
+
+/** The lock that covers `date`, or null when `date` is open. */
+async function findPeriodLock(context: UnitContext, date: string): Promise<PeriodLock | null> {
+  const { lockedThrough } = await getUnitSettings(context);
+  if (lockedThrough === null || date > lockedThrough) return null;
+  const openDate = context.today > lockedThrough ? context.today : addCalendarDays(lockedThrough, 1);
+  return { lockedThrough, openDate };
+}
+
+/** Throws 409 `period_locked` when `date` is locked. */
+export async function assertPeriodOpen(context: UnitContext, date: string): Promise<void> {
+  const lock = await findPeriodLock(context, date);
+  if (!lock) return;
+  const message = `date ${date} is not after lockedThrough ${lock.lockedThrough}`;
+  throw new ConflictError('period_locked', message, { ...lock });
+}
+
+/** Returns `date`, or the lock's openDate when `date` is locked. */
+export async function resolveOpenDate(context: UnitContext, date: string): Promise<string> {
+  return (await findPeriodLock(context, date))?.openDate ?? date;
+}
+
+/** Validates and logs a new value of the setting. The caller stores it. */
+export async function recordLockChange(context: UnitContext, lockedThrough: string | null): Promise<void> {
+  if (lockedThrough !== null && lockedThrough > context.today) {
+    const message = `lockedThrough ${lockedThrough} is after today`;
+    throw new InvalidFieldError('lockedThrough', 'future_date', message);
+  }
+  const previousDate = (await getUnitSettings(context)).lockedThrough;
+  if (lockedThrough === previousDate) return;
+  const isUnlock = previousDate !== null && (lockedThrough === null || lockedThrough < previousDate);
+  const entity = { entity: 'unit', entityId: context.unit.id } as const;
+  if (lockedThrough === null) {
+    return recordActivity(context, { ...entity, type: 'period_lock_removed', parameters: {} });
+  }
+  const date = isUnlock ? addCalendarDays(lockedThrough, 1) : lockedThrough;
+  const type = isUnlock ? 'period_unlocked' : 'period_locked';
+  return recordActivity(context, { ...entity, type, parameters: { date } });
+}
