@@ -4,6 +4,7 @@ import {
   findSession,
   getSession,
   removeSession,
+  setNeedsTwoFactorSetup,
   updateSession,
   type StoredSession,
 } from '../session/sessionStore';
@@ -71,6 +72,7 @@ export async function sendAuthorized<TResult>(
   try {
     return await send(createHeaders(session));
   } catch (error) {
+    if (hasErrorCode(error, 'two_factor_setup_required')) await setNeedsTwoFactorSetup(session.user.id, true);
     if (!hasErrorCode(error, 'unauthenticated')) throw error;
     if (findSession(userId)?.accessToken === session.accessToken) await refreshTokens(session);
     const renewedSession = findSession(userId);

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { requestApi } from '../api/requestApi';
 import { enqueueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 import { getSession, saveSession } from './sessionStore';
@@ -6,8 +7,11 @@ export async function signIn(credentials: {
   email: string;
   password: string;
   invitationToken?: string;
+  code?: string;
 }): Promise<void> {
-  const session = await requestApi('post', '/auth/login', { body: credentials });
+  const session = await requestApi('post', '/auth/login', {
+    body: { ...credentials, deviceName: Constants.deviceName },
+  });
   await saveSession({ ...session, selectedUnitId: null });
 }
 

@@ -94,6 +94,11 @@ export function updateSession(userId: string, changes: Partial<StoredSession>): 
   );
 }
 
+export async function setNeedsTwoFactorSetup(userId: string, needsTwoFactorSetup: boolean): Promise<void> {
+  const session = findSession(userId);
+  if (session) await updateSession(userId, { user: { ...session.user, needsTwoFactorSetup } });
+}
+
 /** Removing the active session activates the next one, if there is one. */
 export function removeSession(userId: string): Promise<void> {
   return saveSessions(listOtherSessions(userId));

@@ -101,7 +101,11 @@ test('a student leaves an overdue installment out of a payment', async ({ page }
 
 test('staff confirm a reported transfer of two installments from Home', async ({ page, browser }) => {
   const { admin, account } = await createOverduePayer();
-  await admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
+  await admin.put('/settings/payment-details', {
+    pixKey: 'school@example.com',
+    pixCity: 'Santos',
+    currentPassword: admin.password,
+  });
   await openApp(page, account);
   await findButton(page, /^Pay$/).click();
   await openTab(page, 'Transfer');

@@ -11,7 +11,11 @@ async function getPayPath(account) {
 /** A school of its own, where a student has reported a transfer for the first of two installments. */
 async function createReportingStudent() {
   const admin = await createEmptySchool('Pinheiros');
-  await admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
+  await admin.put('/settings/payment-details', {
+    pixKey: 'school@example.com',
+    pixCity: 'Santos',
+    currentPassword: admin.password,
+  });
   const { id: studentId } = await admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro' });
   const { installments } = await admin.post('/invoices', {
     studentId,

@@ -21,6 +21,7 @@ export { portal } from './portal/es';
 export { privacy } from './privacy/es';
 export { reminders } from './reminders/es';
 export { reports } from './reports/es';
+export { security } from './security/es';
 export { settings } from './settings/es';
 export { spreadsheets } from './spreadsheets/es';
 export { tasks } from './tasks/es';

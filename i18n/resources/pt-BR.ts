@@ -21,6 +21,7 @@ export { portal } from './portal/pt-BR';
 export { privacy } from './privacy/pt-BR';
 export { reminders } from './reminders/pt-BR';
 export { reports } from './reports/pt-BR';
+export { security } from './security/pt-BR';
 export { settings } from './settings/pt-BR';
 export { spreadsheets } from './spreadsheets/pt-BR';
 export { tasks } from './tasks/pt-BR';

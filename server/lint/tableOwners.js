@@ -4,7 +4,7 @@ export const tablesByOwner = {
   'rateLimits.ts': ['rate_limits'],
   'modules/activity': ['activities'],
   'modules/attendance': ['attendance'],
-  'modules/auth': ['logins', 'password_tokens', 'sessions', 'users'],
+  'modules/auth': ['email_changes', 'logins', 'password_tokens', 'second_factors', 'sessions', 'users'],
   'modules/checkout': [
     'payment_attempt_installments',
     'payment_attempts',

@@ -38,6 +38,8 @@ export interface Actor {
   email: string;
   displayName: string;
   language: Language;
+  /** The membership must have a second factor, and its login has none. */
+  needsTwoFactorSetup: boolean;
 }
 
 interface NonUserActor {

@@ -1,5 +1,7 @@
 import { defineJobHandler, defineScheduledJob, type JobHandler } from './jobs/defineJob.js';
 import type { JobName } from './jobs/jobNames.js';
+import { sendSecurityNotice, sendSecurityNoticeJob } from './modules/auth/email/securityNotices.js';
+import { sendEmailConfirmation, sendEmailConfirmationJob } from './modules/auth/email/service.js';
 import { sendPasswordLinkJob } from './modules/auth/jobs.js';
 import { sendPasswordLink } from './modules/auth/passwordService.js';
 import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/charges/chargeService.js';
@@ -33,9 +35,11 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
   issue_contract: defineJobHandler(issueContractJob, issueContract),
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),
+  send_email_confirmation: defineJobHandler(sendEmailConfirmationJob, sendEmailConfirmation),
   send_lead_reply: defineJobHandler(sendLeadReplyJob, deliverLeadReply),
   send_password_link: defineJobHandler(sendPasswordLinkJob, sendPasswordLink),
   send_reminder: defineJobHandler(sendReminderJob, deliverReminder),
+  send_security_notice: defineJobHandler(sendSecurityNoticeJob, sendSecurityNotice),
 };
 
 const scheduledJobs: JobHandler[] = [

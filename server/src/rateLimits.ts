@@ -10,6 +10,10 @@ const policies = {
   auth: { points: 600, duration: 60 },
   /** Password attempts, per email and client address. */
   password: { points: 10, duration: 15 * 60 },
+  /** Two-factor codes, per login from any address. Only a caller who knows the password can use them up. */
+  secondFactor: { points: 5, duration: 15 * 60 },
+  /** Changes of one's own email, per login. */
+  emailChange: { points: 5, duration: 60 * 60 },
   /** Reset emails, per email. */
   resetEmail: { points: 5, duration: 60 * 60 },
   /** Per user. */

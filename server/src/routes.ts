@@ -1,8 +1,11 @@
 import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
 import { attendanceRoutes } from './modules/attendance/routes.js';
+import { deviceRoutes } from './modules/auth/devices/routes.js';
+import { emailRoutes } from './modules/auth/email/routes.js';
 import { membershipRoutes } from './modules/auth/membershipRoutes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { twoFactorRoutes } from './modules/auth/twoFactor/routes.js';
 import { noticeRoutes } from './modules/checkout/notices/noticeRoutes.js';
 import { checkoutRoutes } from './modules/checkout/routes.js';
 import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
@@ -42,6 +45,7 @@ import { taskRoutes } from './modules/tasks/routes.js';
 import { unitRoutes } from './modules/units/routes.js';
 import { passwordRoutes } from './modules/users/passwordRoutes.js';
 import { userRoutes } from './modules/users/routes.js';
+import { staffTwoFactorRoutes } from './modules/users/twoFactorRoutes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
@@ -56,6 +60,10 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...activityRoutes,
   ...authRoutes,
+  ...staffTwoFactorRoutes,
+  ...twoFactorRoutes,
+  ...emailRoutes,
+  ...deviceRoutes,
   ...membershipRoutes,
   ...passwordRoutes,
   ...userRoutes,

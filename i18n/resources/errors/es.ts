@@ -66,6 +66,8 @@ export const errors: typeof english = {
     too_precise: 'Usa menos decimales.',
     too_small: 'El valor es demasiado bajo.',
     unknown_tag: 'Usa solo los campos ofrecidos, con sus llaves dobles.',
+    wrong_code: 'Este código no es correcto. Revísalo e inténtalo de nuevo.',
+    code_used: 'Este código ya se usó. Espera el siguiente.',
     wrong_password: 'Esta no es tu contraseña actual.',
     zero_installment: 'El total es muy bajo para tantas cuotas.',
   },
@@ -135,6 +137,13 @@ export const errors: typeof english = {
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',
   mention_changed:
     'Alguien acaba de editar un texto que seleccionaste. Revisa la lista y vuelve a intentarlo.',
+  email_change_needs_staff: 'Pide a tu escuela que cambie tu correo.',
+  two_factor_code_required: 'Escribe el código de tu app de autenticación.',
+  two_factor_setup_required: 'Configura la verificación en 2 pasos para continuar.',
+  two_factor_setup_ended:
+    'Esta configuración ya terminó. Genera nuevos códigos de recuperación en los ajustes.',
+  two_factor_not_enabled: 'Primero configura la verificación en 2 pasos en tu cuenta.',
+  two_factor_required: 'Tu escuela exige la verificación en 2 pasos, así que no se puede desactivar.',
   rate_limited: 'Demasiados intentos. Espera unos minutos y reintenta.',
   service_unavailable: 'El servicio no está disponible ahora. Reintenta en un momento.',
   reply_unavailable: 'Ahora no puedes responder a este lead por WhatsApp.',

@@ -216,3 +216,19 @@ describe('sync', () => {
     expect(requests.map(({ body }) => body)).toEqual([{ topic: 'Past tense' }]);
   });
 });
+
+describe('a required two-factor set-up', () => {
+  beforeEach(async () => {
+    await submitOffline();
+    installFakeApi({ [ROUTE]: () => createErrorResponse(403, 'two_factor_setup_required') });
+    await syncOutbox();
+  });
+
+  test('leaves the batch waiting', () => {
+    expect(getOutbox(user.id).batches.filter(({ refusal }) => !refusal)).toHaveLength(1);
+  });
+
+  test('is recorded on the session', () => {
+    expect(getSession().user.needsTwoFactorSetup).toBe(true);
+  });
+});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { ApiError } from '@/common/api/ApiError';
+import { ApiError, type ApiErrorCode } from '@/common/api/ApiError';
 import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
 import { requestApi } from '@/common/api/requestApi';
@@ -14,6 +14,7 @@ type TeacherSchedule = ApiOutput<'get', '/teacher-schedule'>;
 
 // These answers concern the batch itself, so sending it again unchanged would not help.
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413];
+const TEMPORARY_ERROR_CODES: ApiErrorCode[] = ['network', 'two_factor_setup_required'];
 
 let latestSync = Promise.resolve();
 
@@ -62,7 +63,9 @@ async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
     return refusedMarks?.length ? { ...batch, marks: refusedMarks, refusal: 'not_on_roster' } : null;
   } catch (error) {
     const isRefusal =
-      error instanceof ApiError && error.code !== 'network' && REFUSAL_STATUSES.includes(error.status);
+      error instanceof ApiError &&
+      !TEMPORARY_ERROR_CODES.includes(error.code) &&
+      REFUSAL_STATUSES.includes(error.status);
     if (!isRefusal) throw error;
     return { ...batch, refusal: error.code };
   }

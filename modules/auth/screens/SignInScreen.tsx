@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { hasErrorCode } from '@/common/api/ApiError';
 import { Icon } from '@/common/components/content/Icon';
 import { FormFooter } from '@/common/forms/FormScreen';
 import { PasswordField, TextField } from '@/common/forms/TextField';
@@ -9,17 +10,35 @@ import { useAppForm } from '@/common/forms/useAppForm';
 import { requireEmail } from '@/common/forms/validation';
 import { signIn } from '@/common/session/sessionActions';
 import { AuthLayout } from '../components/AuthLayout';
+import { SignInCodeStep } from '../components/SignInCodeStep';
 
 const signInSchema = z.object({ email: requireEmail(), password: z.string().min(1, 'required') });
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { invitationToken } = useLocalSearchParams<{ invitationToken?: string }>();
+  const [verifiedCredentials, setVerifiedCredentials] = useState<z.output<typeof signInSchema>>();
   const form = useAppForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (credentials) => signIn({ ...credentials, invitationToken }),
+    async onSubmit(credentials) {
+      try {
+        await signIn({ ...credentials, invitationToken });
+      } catch (error) {
+        if (!hasErrorCode(error, 'two_factor_code_required')) throw error;
+        setVerifiedCredentials(credentials);
+      }
+    },
   });
+
+  if (verifiedCredentials) {
+    return (
+      <SignInCodeStep
+        onSubmit={({ code }) => signIn({ ...verifiedCredentials, invitationToken, code })}
+        onCancel={() => setVerifiedCredentials(undefined)}
+      />
+    );
+  }
 
   return (
     <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')}>

@@ -10,7 +10,7 @@ import { showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';
-import { TextField } from '@/common/forms/TextField';
+import { PasswordField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireText } from '@/common/forms/validation';
 import { useSession } from '@/common/session/useSession';
@@ -24,6 +24,7 @@ const paymentDetailsSchema = z
     pixKeyType: z.enum(pixKeyTypes).nullable(),
     pixKey: allowBlank(requireText(100)),
     pixCity: allowBlank(requireText(60)),
+    currentPassword: z.string().min(1, 'required'),
   })
   .refine(({ pixKey, pixKeyType }) => !pixKey || pixKeyType, { path: ['pixKeyType'], message: 'required' });
 
@@ -40,9 +41,9 @@ function SavedPixKey({
 }
 
 function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] }): ReactElement {
-  const { t } = useTranslation(['checkout', 'common']);
+  const { t } = useTranslation(['checkout', 'common', 'security']);
   const supportsPix = useSession().unit.currency === 'BRL';
-  const saveDetails = useApiMutation('patch', '/settings/payment-details');
+  const saveDetails = useApiMutation('patch', '/settings/payment-details', { gcTime: 0 });
   const form = useAppForm({
     schema: paymentDetailsSchema,
     defaultValues: {
@@ -50,14 +51,15 @@ function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] })
       pixKeyType: details.pixKeyType,
       pixKey: details.pixKey ?? '',
       pixCity: details.pixCity ?? '',
+      currentPassword: '',
     },
-    async onSubmit({ pixKey, pixKeyType }, changes) {
+    async onSubmit({ pixKey, pixKeyType, currentPassword }, changes) {
       // A key is read by its type, so the two are sent together.
       const isKeyChanged = changes?.pixKey !== undefined || changes?.pixKeyType !== undefined;
       const saved =
         changes &&
         (await saveDetails.mutateAsync({
-          body: isKeyChanged ? { ...changes, pixKey, pixKeyType } : changes,
+          body: { ...changes, ...(isKeyChanged && { pixKey, pixKeyType }), currentPassword },
         }));
       const savedKey =
         isKeyChanged && saved?.pixKey && saved.pixKeyType && formatPixKey(saved.pixKey, saved.pixKeyType);
@@ -89,6 +91,13 @@ function PaymentDetailsForm({ details }: { details: Schemas['PaymentDetails'] })
         label={t('transfer.bankTransfer')}
         hint={t('details.instructionsHint')}
         kind="paragraph"
+      />
+      <PasswordField
+        control={control}
+        name="currentPassword"
+        label={t('security:password')}
+        hint={t('security:paymentDetailsHint')}
+        autoComplete="current-password"
       />
     </FormScreen>
   );

@@ -43,6 +43,9 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'tasks/[id]': { permission: 'tasks.manage', scope: 'any' },
   'settings/index': { permission: 'account.manage', scope: 'any' },
   invitations: { permission: 'account.manage', scope: 'any' },
+  'settings/devices': { permission: 'account.manage', scope: 'any' },
+  'settings/two-factor': { permission: 'account.manage', scope: 'any' },
+  'settings/recovery-codes': { permission: 'account.manage', scope: 'any', isModal: true },
   'settings/password': { permission: 'account.manage', scope: 'any', isModal: true },
   // Classes and enrolments
   'classes/new': { permission: 'classes.manage', isModal: true },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { FormSheet } from '@/common/forms/FormScreen';
@@ -20,17 +21,28 @@ interface ChangeEmailSheetProps {
 }
 
 export function ChangeEmailSheet({ user, onClose }: ChangeEmailSheetProps): ReactElement {
-  const { t } = useTranslation('users');
+  const { t } = useTranslation(['users', 'security']);
   const isOwnAccount = useSession().user.id === user.id;
   // With gcTime 0, the query client drops the password when the sheet closes.
   const changeEmail = useApiMutation('put', '/users/{id}/email', { gcTime: 0 });
+  const changeOwnEmail = useApiMutation('put', '/auth/me/email', { gcTime: 0 });
+
+  async function requestChange(
+    body: z.output<typeof ownAccountSchema>,
+  ): Promise<{ pendingEmail: string | null }> {
+    if (isOwnAccount) return changeOwnEmail.mutateAsync({ body });
+    const path = { id: user.id };
+    await changeEmail.mutateAsync({ path, body });
+    return requestApi('get', '/users/{id}', { path });
+  }
+
   const form = useAppForm({
     schema: isOwnAccount ? ownAccountSchema : otherAccountSchema,
     defaultValues: { email: user.email, currentPassword: '' },
     async onSubmit(body) {
-      await changeEmail.mutateAsync({ path: { id: user.id }, body });
+      const { pendingEmail } = await requestChange(body);
       if (isOwnAccount) reloadUser().catch(showErrorToast);
-      showToast(t('email.changed'));
+      showToast(pendingEmail ? t('security:email.linkSent', { email: pendingEmail }) : t('email.changed'));
       onClose();
     },
   });

@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/common/components/layout/Screen';
 import { DetailRow } from '@/common/components/lists/DetailRow';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { formatEmail } from '@/common/format/text';
+import { PendingEmailNotice } from '../components/PendingEmailNotice';
 import { UserActions } from '../components/UserActions';
 import { UserMenu } from '../components/UserMenu';
 import { UserBadge, getUserStatus } from '../components/UserRow';
@@ -37,6 +38,7 @@ function UserSummary({ user }: { user: Schemas['User'] }): ReactElement {
         <DetailRow label={t('fields.role')} value={t(`common:roles.${user.role}`)} />
         <DetailRow label={t('fields.school')} value={user.unitName} />
       </Card>
+      <PendingEmailNotice user={user} />
       <UserMenu user={user} />
     </>
   );

@@ -2,6 +2,7 @@ import type { Actor, Context } from '../context.js';
 import type { ActiveUnit } from '../database/activeUnit.js';
 import { UnauthenticatedError } from '../errors/httpErrors.js';
 import { verifyAccessToken } from './tokens.js';
+import { needsTwoFactorSetup } from './twoFactorRequirement.js';
 
 export interface Principal {
   actor: Actor;
@@ -16,7 +17,7 @@ async function findPrincipal({ database }: Context, sessionId: string): Promise<
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['userId', 'role', 'unitId', 'personId', 'guardianId', 'email', 'displayName', 'users.language'])
     .select(['name', 'parentUnitId', 'currency', 'timeZone', 'countryCode', 'units.language as unitLanguage'])
-    .select('loginId')
+    .select(['loginId', needsTwoFactorSetup.as('needsTwoFactorSetup')])
     .where('sessions.id', '=', sessionId)
     .where('users.active', '=', true)
     .executeTakeFirst();

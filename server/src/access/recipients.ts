@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
 import type { Permission } from './permissions.js';
 import { getRolesWithPermission, getRowScope, userRoles } from './roles.js';
+import { needsTwoFactorSetup } from './twoFactorRequirement.js';
 
 /** What a live event or a notification is about. */
 export interface Subject {
@@ -79,6 +80,7 @@ export async function findRecipients(
         "unitId" uuid, "studentId" uuid, "guardianId" uuid, "invoiceId" uuid, "classId" uuid, "lessonId" uuid)
       on row_scope.name = 'network' or subject."unitId" = users.unit_id
     where users.id = any(${userIds}::uuid[]) and users.active and users.role::text = any(subject.roles)
+      and not ${needsTwoFactorSetup}
       and case
         when row_scope.name in ('network', 'unit') then true
         when row_scope.name = 'taught' then ${isTaught}

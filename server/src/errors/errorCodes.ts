@@ -22,6 +22,12 @@ export const errorCodes = [
   'invitation_for_other_login',
   'login_managed_elsewhere',
   'last_admin',
+  'email_change_needs_staff',
+  'two_factor_code_required',
+  'two_factor_setup_required',
+  'two_factor_setup_ended',
+  'two_factor_not_enabled',
+  'two_factor_required',
   'currency_locked',
   'whatsapp_number_taken',
   // People

@@ -5,7 +5,7 @@ import { findRecordUnitId } from '../access/recordUnit.js';
 import { assertPermission } from '../access/roles.js';
 import { createUnitContext, toUnitContext } from '../access/unitContext.js';
 import type { Context, RequestContext } from '../context.js';
-import { NotFoundError, UnauthenticatedError } from '../errors/httpErrors.js';
+import { ForbiddenError, NotFoundError, UnauthenticatedError } from '../errors/httpErrors.js';
 import type { ProtectedRoute } from './defineRoute.js';
 import { parsePathParameters } from './requestInput.js';
 import { idSchema } from './schemas.js';
@@ -38,6 +38,9 @@ export async function createRequestContext(
   if (!accessToken) throw new UnauthenticatedError('the Authorization header must hold a bearer token');
   const { actor, unit } = await authenticateAccessToken(context, accessToken);
   assertPermission(actor, route.permission);
+  if (actor.needsTwoFactorSetup && route.permission !== 'account.manage') {
+    throw new ForbiddenError('the login must set up a second factor first', 'two_factor_setup_required');
+  }
 
   const canSelectUnit = isNetworkRole(actor);
   const selectedUnitId = canSelectUnit

@@ -7,6 +7,8 @@ export type JobName =
   | 'issue_certificates'
   | 'issue_contract'
   | 'receive_message'
+  | 'send_email_confirmation'
   | 'send_lead_reply'
   | 'send_password_link'
-  | 'send_reminder';
+  | 'send_reminder'
+  | 'send_security_notice';

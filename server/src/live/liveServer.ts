@@ -33,6 +33,7 @@ function awaitAuthentication(runtime: Runtime, dispatcher: EventDispatcher, sock
         createContext(runtime, anonymousActor),
         readAccessToken(message),
       );
+      if (actor.needsTwoFactorSetup) throw new UnauthenticatedError('the login must set up a second factor');
       if (socket.readyState === socket.OPEN) dispatcher.addSocket(socket, actor);
     } catch (error) {
       if (error instanceof UnauthenticatedError)

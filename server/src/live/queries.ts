@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { needsTwoFactorSetup } from '../access/twoFactorRequirement.js';
 import type { Database } from '../database/connection.js';
 
 export function findValidSessions(database: Database, sessionIds: string[]) {
@@ -8,5 +9,6 @@ export function findValidSessions(database: Database, sessionIds: string[]) {
     .select('sessions.id')
     .where('sessions.id', '=', sql<string>`any(${sessionIds}::uuid[])`)
     .where('users.active', '=', true)
+    .where(sql<boolean>`not ${needsTwoFactorSetup}`)
     .execute();
 }

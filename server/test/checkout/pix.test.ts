@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { encodePixCode } from '../../src/modules/checkout/details/pixCode.js';
 import { parsePixKey } from '../../src/modules/checkout/details/pixKey.js';
 import { createTestPayer, requestCheckout } from '../factories/checkout.js';
+import { TEST_PASSWORD } from '../factories/security.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -36,7 +37,11 @@ test.each([
 
 test('the Pix code holds the exact amount due', async () => {
   const payer = await createTestPayer(server, { amount: '333.33' });
-  await payer.admin.put(DETAILS_PATH, { pixKey: 'school@example.com', pixCity: 'São Paulo' });
+  await payer.admin.put(DETAILS_PATH, {
+    currentPassword: TEST_PASSWORD,
+    pixKey: 'school@example.com',
+    pixCity: 'São Paulo',
+  });
   expect(await getPixCode(payer)).toContain('5406333.335802BR5909Pinheiros6009Sao Paulo');
 });
 
@@ -45,7 +50,12 @@ test.each([
   ['cpf', '11987650034'],
 ])('an ambiguous key with pixKeyType %s is stored as %s', async (pixKeyType, expectedKey) => {
   const { admin } = await createTestPayer(server);
-  const { body } = await admin.put(DETAILS_PATH, { pixKey: AMBIGUOUS_KEY, pixKeyType, pixCity: 'Santos' });
+  const { body } = await admin.put(DETAILS_PATH, {
+    currentPassword: TEST_PASSWORD,
+    pixKey: AMBIGUOUS_KEY,
+    pixKeyType,
+    pixCity: 'Santos',
+  });
   expect(body).toMatchObject({ pixKey: expectedKey, pixKeyType });
 });
 
@@ -58,7 +68,11 @@ test.each([
   [{ pixKey: AMBIGUOUS_KEY }, { field: 'pixKeyType', reason: 'required' }],
 ])('%j returns 400 with %j', async (input, expectedError) => {
   const { admin } = await createTestPayer(server);
-  const { body } = await admin.put(DETAILS_PATH, { ...input, pixCity: 'Santos' });
+  const { body } = await admin.put(DETAILS_PATH, {
+    currentPassword: TEST_PASSWORD,
+    ...input,
+    pixCity: 'Santos',
+  });
   expect(body.details.fields).toEqual([expectedError]);
 });
 
@@ -76,7 +90,7 @@ describe('a stored key without a type', () => {
 
   test('becomes a phone key when an admin confirms that type', async () => {
     const payer = await createUnconfirmedKey();
-    await readBody(payer.admin.patch(DETAILS_PATH, { pixKeyType: 'phone' }));
+    await readBody(payer.admin.patch(DETAILS_PATH, { currentPassword: TEST_PASSWORD, pixKeyType: 'phone' }));
     expect(await getPixCode(payer)).toContain('0114+5511987650034');
   });
 });

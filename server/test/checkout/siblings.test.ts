@@ -6,6 +6,7 @@ import {
   requestCheckout,
 } from '../factories/checkout.js';
 import { createTestInvoice } from '../factories/finance.js';
+import { TEST_PASSWORD } from '../factories/security.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -35,7 +36,11 @@ describe('a guardian of two children', () => {
 
   test('gets one Pix code for both', async () => {
     const { admin, guardian, installmentIds } = await createPayingGuardian(server);
-    await admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
+    await admin.put('/settings/payment-details', {
+      currentPassword: TEST_PASSWORD,
+      pixKey: 'school@example.com',
+      pixCity: 'Santos',
+    });
     expect((await readBody(requestCheckout(guardian, installmentIds))).pixCode).toContain('5406300.00');
   });
 

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createTestPayer, proofFile, reportTestPayment, requestCheckout } from '../factories/checkout.js';
 import { createPdfFile, uploadTestFile } from '../factories/documents.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
+import { TEST_PASSWORD } from '../factories/security.js';
 import { updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -83,7 +84,11 @@ describe('an open notice', () => {
 describe('after a report of 200, a book invoice of 85', () => {
   async function createBookDebt() {
     const payer = await createReportedPayment({ amount: '200.00' });
-    await payer.admin.put('/settings/payment-details', { pixKey: 'school@example.com', pixCity: 'Santos' });
+    await payer.admin.put('/settings/payment-details', {
+      currentPassword: TEST_PASSWORD,
+      pixKey: 'school@example.com',
+      pixCity: 'Santos',
+    });
     const { installments } = await createTestInvoice(payer.admin, payer.studentId, { amount: '85.00' });
     return { ...payer, installmentIds: [payer.installmentId, installments[0].id] };
   }

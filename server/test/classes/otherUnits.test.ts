@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { createClassInput, createTestClass } from '../factories/classes.js';
 import { createTestTeacher } from '../factories/people.js';
-import { addTestMembership, createTestSchool, inviteTestUser, loginAsRole } from '../factories/users.js';
+import {
+  addTestMembership,
+  createTestSchool,
+  inviteTestUser,
+  loginAsRole,
+  updateTestSettings,
+} from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -45,6 +51,12 @@ test("listOtherUnitLessons returns the teacher's lessons with their membership",
 test('listOtherUnitLessons omits a disabled membership', async () => {
   const { teacher, otherAdmin, otherUser } = await createSharedTeacher();
   await readBody(otherAdmin.patch(`/users/${otherUser.id}`, { active: false }));
+  expect(await listOtherUnitLessons(teacher)).toEqual([]);
+});
+
+test('listOtherUnitLessons omits a unit that requires a second factor which the login lacks', async () => {
+  const { teacher, otherUser } = await createSharedTeacher();
+  await updateTestSettings(server, otherUser.unitId, { requiresTwoFactor: true });
   expect(await listOtherUnitLessons(teacher)).toEqual([]);
 });
 

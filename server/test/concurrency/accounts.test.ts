@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { expect, test } from 'vitest';
 import { sendPasswordLink } from '../../src/modules/auth/passwordService.js';
-import { createTestNetwork, inviteTestUser, loginAsRole } from '../factories/users.js';
+import { createTestNetwork, inviteTestUser, loginAsRole, readLinkToken } from '../factories/users.js';
 import { installCommitBarrier, runInterleaved } from '../support/interleave.js';
 import { createTestClient } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -25,8 +25,12 @@ test.each([0, 1])('of two refreshes of one token, response %i holds a valid toke
 
 test('no reset link goes to an email that is being replaced', async () => {
   const { user } = await loginAsRole(server, unit.id, 'admin');
+  const email = `new-${user.email}`;
+  await franchisor.put(`/users/${user.id}/email`, { email });
+  await server.runJobs();
+  const token = readLinkToken(server.adapters.mailSender.getMessagesTo(email)[0].text);
   await runInterleaved(server, [
-    () => franchisor.put(`/users/${user.id}/email`, { email: `new-${user.email}` }),
+    () => createTestClient(server).post('/auth/email', { token }),
     () => sendPasswordLink(server.createContext(), { email: user.email, purpose: 'reset' }),
   ]);
   expect(

@@ -5,6 +5,7 @@ import { createTestHeldMaterial } from '../factories/inventory.js';
 import { createTestFranchise, createTestOrder } from '../factories/orders.js';
 import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import { createTestDebt, createTestRevenue } from '../factories/reports.js';
+import { TEST_PASSWORD } from '../factories/security.js';
 import { createTestTask } from '../factories/tasks.js';
 import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
@@ -129,7 +130,12 @@ describe('firstSteps', () => {
 
   test.each([
     ['hasAutoCollect', 'patch', '/settings', { autoCollect: true }],
-    ['hasTransferDetails', 'put', '/settings/payment-details', { transferInstructions: 'Bank 1, account 2' }],
+    [
+      'hasTransferDetails',
+      'put',
+      '/settings/payment-details',
+      { currentPassword: TEST_PASSWORD, transferInstructions: 'Bank 1, account 2' },
+    ],
   ])('%s becomes true after %s %s', async (field, method, path, body) => {
     const { admin } = await createTestSchool(server);
     const initialValue = (await getDashboard(admin)).firstSteps[field];

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { authenticateAccessToken } from '../../src/access/authentication.js';
 import { toUnitContext } from '../../src/access/unitContext.js';
 import { insertLogin } from '../../src/modules/auth/loginQueries.js';
@@ -7,6 +6,7 @@ import { startSession } from '../../src/modules/auth/sessionService.js';
 import { insertUnit } from '../../src/modules/units/queries.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
+import { testPasswordHash } from './security.js';
 
 // Tests move the clock freely, so their tokens are issued at a time after any they use.
 const TOKEN_ISSUE_TIME = new Date('2100-01-01T00:00:00Z');
@@ -22,14 +22,11 @@ export function createTestUnit(server: TestServer, overrides = {}) {
   });
 }
 
-// The hash of a random password that no test knows.
-const unknownPasswordHash = await hash(randomUUID());
-
 /** Creates a login with one membership, and returns an HTTP client signed in as it. */
 export async function loginAsRole(server: TestServer, unitId: string, role: string, overrides = {}) {
   const {
     email = `${randomUUID()}@example.com`,
-    passwordHash = unknownPasswordHash,
+    passwordHash = testPasswordHash,
     language = 'en',
     isEmailVerified = false,
     ...userOverrides

@@ -6,6 +6,7 @@ import { createTestMaterial } from '../factories/inventory.js';
 import { createTestFaqEntry, createTestLead } from '../factories/leads.js';
 import { createTestCatalogueItem, createTestFranchise } from '../factories/orders.js';
 import { createTestStudent } from '../factories/people.js';
+import { TEST_PASSWORD } from '../factories/security.js';
 import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -55,7 +56,7 @@ test.each([
   const path = pathTemplate.replace('{id}', (await createRecord?.(admin, unit))?.id);
   let record;
   for (const [field, value] of Object.entries(fields)) {
-    record = await readBody(admin.patch(path, { [field]: value }));
+    record = await readBody(admin.patch(path, { [field]: value, currentPassword: TEST_PASSWORD }));
   }
   expect(record).toMatchObject(fields);
 });

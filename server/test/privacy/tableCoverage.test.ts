@@ -13,6 +13,7 @@ const unexportedReferences = [
   // Exported inside `person`.
   'people -> guardians',
   // Credentials and stored responses.
+  'email_changes -> users',
   'idempotency_keys -> users',
   'password_tokens -> users',
   'sessions -> users',
@@ -26,6 +27,7 @@ const unexportedReferences = [
 const clearedTables = [
   'activities',
   'documents',
+  'email_changes',
   'files',
   'guardians',
   'idempotency_keys',
@@ -45,6 +47,7 @@ const impersonalTables = [
   'payment_attempts',
   'payment_details',
   'rate_limits',
+  'second_factors',
   'sessions',
   'settings',
   'templates',

@@ -1,28 +1,15 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { AppState } from 'react-native';
 import { startLiveUpdates } from '@/common/live/startLiveUpdates';
-import { reloadUser } from '@/common/session/sessionActions';
 import { useSessionStore } from '@/common/session/sessionStore';
 import { useSession } from '@/common/session/useSession';
 import { useAttendanceSync } from '@/modules/attendance';
 import { MembershipSessions } from '@/modules/auth';
 import { useLostAccessPurge } from '@/modules/composite/portal';
 import { useLanguageSync } from '@/modules/settings';
+import { useUserReload } from '../hooks/useUserReload';
 import { canOpenScreen, screenAccess } from '../screenAccess';
-
-/** Keeps the stored user and unit current. Offline, the stored ones remain in use. */
-function useUserReload(): void {
-  useEffect(() => {
-    const reloadUserIgnoringErrors = (): void => void reloadUser().catch(() => undefined);
-    reloadUserIgnoringErrors();
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && reloadUserIgnoringErrors(),
-    );
-    return () => subscription.remove();
-  }, []);
-}
+import { TwoFactorRequiredScreen } from '../screens/TwoFactorRequiredScreen';
 
 function SignedInStack(): ReactElement {
   const session = useSession();
@@ -50,11 +37,12 @@ function SignedInStack(): ReactElement {
 /** Unmounts every screen as soon as its session ends or is switched, so none outlives its user. */
 export function AppLayout(): ReactElement | null {
   const userId = useSessionStore(({ session }) => session?.user.id);
+  const needsTwoFactorSetup = useSessionStore(({ session }) => session?.user.needsTwoFactorSetup);
   if (!userId) return null;
   return (
     <>
       <MembershipSessions />
-      <SignedInStack key={userId} />
+      {needsTwoFactorSetup ? <TwoFactorRequiredScreen key={userId} /> : <SignedInStack key={userId} />}
     </>
   );
 }

@@ -12,36 +12,44 @@ import { useSignOut } from '@/modules/composite/navigation';
 import { ChangeEmailSheet, RenameSheet } from '@/modules/users';
 
 export function AccountSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'navigation', 'users']);
+  const { t } = useTranslation(['settings', 'navigation', 'users', 'security']);
   const { hasPermission } = usePermissions();
   const { user, unit } = useSession();
   const signOut = useSignOut();
   const renameSheet = useDisclosure();
   const emailSheet = useDisclosure();
   // Inside a unit, a franchisor's own account is out of scope.
-  const canEditAccount = hasPermission('staff.manage') && user.unitId === unit.id;
+  const canRename = hasPermission('staff.manage') && user.unitId === unit.id;
 
   return (
     <Section title={t('account')}>
       <RowGroup>
-        {canEditAccount && (
+        {canRename && (
           <ListRow
             title={t('users:rename')}
             leading={<IconTile icon="create-outline" />}
             onPress={renameSheet.open}
           />
         )}
-        {canEditAccount && (
-          <ListRow
-            title={t('users:email.title')}
-            leading={<IconTile icon="mail-outline" />}
-            onPress={emailSheet.open}
-          />
-        )}
+        <ListRow
+          title={t('users:email.title')}
+          leading={<IconTile icon="mail-outline" />}
+          onPress={emailSheet.open}
+        />
         <ListRow
           title={t('users:password.title')}
           leading={<IconTile icon="lock-closed-outline" />}
           onPress={() => router.push('/settings/password')}
+        />
+        <ListRow
+          title={t('security:twoFactor.title')}
+          leading={<IconTile icon="shield-checkmark-outline" />}
+          onPress={() => router.push('/settings/two-factor')}
+        />
+        <ListRow
+          title={t('security:devices.title')}
+          leading={<IconTile icon="phone-portrait-outline" />}
+          onPress={() => router.push('/settings/devices')}
         />
         <ListRow
           title={t('navigation:signOut')}

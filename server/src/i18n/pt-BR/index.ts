@@ -11,4 +11,5 @@ export { people } from './people.js';
 export { privacy } from './privacy.js';
 export { reminders } from './reminders.js';
 export { reports } from './reports.js';
+export { security } from './security.js';
 export { terms } from './terms.js';

@@ -9,6 +9,9 @@ export const activityTypes = [
   'user_enabled',
   'user_email_changed',
   'user_reset_link_created',
+  'user_two_factor_reset',
+  'two_factor_required',
+  'two_factor_made_optional',
   // People
   'student_created',
   'teacher_created',

@@ -1,10 +1,13 @@
 export { renameHolderAccounts } from './bulkQueries.js';
+export { deleteExpiredEmailChanges } from './email/queries.js';
+export { enqueueSecurityNotices } from './email/securityNotices.js';
+export { requestEmailChange } from './email/service.js';
 export { sendPasswordLinkJob } from './jobs.js';
 export { findLoginByEmail, lockLogin, updateLogin } from './loginQueries.js';
 export {
-  changeLoginEmail,
   createEmailTakenError,
   lockActorLogin,
+  publishEndedSessions,
   revokeAccess,
   revokeLoginAccess,
 } from './loginService.js';
@@ -12,12 +15,13 @@ export { deleteExpiredPasswordTokens } from './passwordQueries.js';
 export { replacePasswordLink, verifyCurrentPassword } from './passwordService.js';
 export {
   changePasswordSchema,
+  currentPasswordSchema,
   currentUserSchema,
-  MAX_PASSWORD_LENGTH,
   roleSchema,
   type ChangePasswordInput,
   type CurrentUser,
 } from './schemas.js';
 export { deleteExpiredSessions } from './sessionQueries.js';
 export { toCurrentUser } from './sessionService.js';
+export { assertTwoFactorEnabled, resetSecondFactor } from './twoFactor/service.js';
 export { insertUser, updateDisplayName, updateUserRow } from './userQueries.js';

@@ -50,9 +50,11 @@ export async function deletePasswordTokens({ database }: Context, userId: string
   await database.deleteFrom('passwordTokens').where('userId', '=', userId).execute();
 }
 
+/** Ends the login's password links and the link of a pending email change. */
 export async function deleteLoginTokens({ database }: Context, loginId: string) {
   const userIds = database.selectFrom('users').select('id').where('loginId', '=', loginId);
   await database.deleteFrom('passwordTokens').where('userId', 'in', userIds).execute();
+  await database.deleteFrom('emailChanges').where('loginId', '=', loginId).execute();
 }
 
 export async function deleteExpiredPasswordTokens({ database, now }: Context) {

@@ -5,7 +5,7 @@ import { requestPasswordReset, setPassword } from './passwordService.js';
 import {
   currentUserSchema,
   loginSchema,
-  passwordPageQuerySchema,
+  linkPageQuerySchema,
   refreshTokenSchema,
   resetRequestSchema,
   resetResultSchema,
@@ -62,7 +62,7 @@ export const authRoutes = [
     operationId: 'getPasswordPage',
     method: 'get',
     path: '/auth/password',
-    query: passwordPageQuerySchema,
+    query: linkPageQuerySchema,
     response: fileResponseSchema,
     handler: (context, { query, request }) =>
       renderPasswordPage(context, query.token, request.acceptsLanguages()),

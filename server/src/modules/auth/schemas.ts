@@ -19,6 +19,8 @@ export const currentUserSchema = z
     unitId: z.string(),
     personId: z.string().nullable(),
     language: languageSchema,
+    /** While true, every route outside /auth answers 403 two_factor_setup_required. */
+    needsTwoFactorSetup: z.boolean(),
     unit: z
       .object({
         id: z.string(),
@@ -42,11 +44,20 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const linkTokenSchema = z.string().max(200);
 
+export const currentPasswordSchema = z.string().max(MAX_PASSWORD_LENGTH);
+
+/** An authenticator's code or a recovery code. Spaces, hyphens and case are ignored. */
+export const twoFactorCodeSchema = z.string().max(40);
+
 export const loginSchema = z.object({
   email: z.string().trim().toLowerCase().max(254),
   password: z.string().max(MAX_PASSWORD_LENGTH),
   /** Accepts this invitation and opens its membership, so a login with no enabled membership can accept too. */
   invitationToken: linkTokenSchema.optional(),
+  /** Required when the login has a second factor. */
+  code: twoFactorCodeSchema.optional(),
+  /** Names this sign-in in GET /auth/devices. */
+  deviceName: z.string().trim().max(250).optional(),
 });
 export type LoginInput = z.infer<typeof loginSchema>;
 
@@ -59,13 +70,13 @@ export const resetRequestSchema = z.object({ email: emailSchema });
 export const resetResultSchema = z.object({ isMailConfigured: z.boolean() });
 export type ResetResult = z.infer<typeof resetResultSchema>;
 
-export const passwordPageQuerySchema = z.object({ token: z.string().default('') });
+export const linkPageQuerySchema = z.object({ token: z.string().default('') });
 
 export const setPasswordSchema = z.object({ token: linkTokenSchema, password: passwordSchema });
 export type SetPasswordInput = z.infer<typeof setPasswordSchema>;
 
 export const changePasswordSchema = z.object({
-  currentPassword: z.string().max(MAX_PASSWORD_LENGTH),
+  currentPassword: currentPasswordSchema,
   password: passwordSchema,
 });
 export type ChangePasswordInput = z.infer<typeof changePasswordSchema>;

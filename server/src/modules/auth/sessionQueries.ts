@@ -1,14 +1,11 @@
+import type { Insertable } from 'kysely';
 import type { Context } from '../../context.js';
+import type { Sessions } from '../../database/schema.generated.js';
 
-export function insertSession(
-  { database }: Context,
-  userId: string,
-  refreshTokenHash: string,
-  expiresAt: Date,
-) {
+export function insertSession({ database, now }: Context, values: Insertable<Sessions>) {
   return database
     .insertInto('sessions')
-    .values({ userId, refreshTokenHash, expiresAt })
+    .values({ ...values, signedInAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
 }

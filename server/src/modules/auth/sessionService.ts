@@ -20,8 +20,9 @@ import {
   insertSessionCopy,
   rotateRefreshToken,
 } from './sessionQueries.js';
+import { consumeCode, limitCodeAttempts } from './twoFactor/verificationService.js';
 
-const SESSION_IDLE_LIFETIME_DAYS = 90;
+export const SESSION_IDLE_LIFETIME_DAYS = 90;
 
 // Verified for an unknown email, so that the response time does not reveal which accounts exist.
 const placeholderPasswordHash = hash(generateToken());
@@ -41,10 +42,15 @@ async function toSession(context: Context, sessionId: string, refreshToken: stri
   return { accessToken, refreshToken, user: toCurrentUser(principal, context.now) };
 }
 
-export async function startSession(context: Context, userId: string): Promise<Session> {
+export async function startSession(context: Context, userId: string, deviceName?: string): Promise<Session> {
   const refreshToken = generateToken();
   const expiresAt = addDays(context.now, SESSION_IDLE_LIFETIME_DAYS);
-  const { id } = await insertSession(context, userId, hashToken(refreshToken), expiresAt);
+  const { id } = await insertSession(context, {
+    userId,
+    refreshTokenHash: hashToken(refreshToken),
+    expiresAt,
+    deviceName,
+  });
   return toSession(context, id, refreshToken);
 }
 
@@ -90,8 +96,11 @@ async function getOldestMembership(context: Context, loginId: string): Promise<M
   return membership;
 }
 
-export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
-  const { id, email, passwordHash } = await verifyCredentials(context, input, clientAddress);
+async function completeLogin(
+  context: Context,
+  { id, email, passwordHash }: Login,
+  input: LoginInput,
+): Promise<Session> {
   const token = input.invitationToken;
   const invitation = token ? await getInvitationByToken(context, email, token) : null;
   const writeContext = invitation ? await createUnitContext(context, invitation.unitId) : context;
@@ -99,11 +108,17 @@ export async function logIn(context: Context, input: LoginInput, clientAddress: 
     // A password change ends all sessions, and must not miss one that starts at the same time.
     const login = await lockLogin(transaction, id);
     if (login?.passwordHash !== passwordHash) throw createInvalidCredentialsError();
+    await consumeCode(transaction, id, input.code);
     const { userId } = token
       ? await addMembership(transaction, login, { token })
       : await getOldestMembership(transaction, id);
-    return startSession(transaction, userId);
+    return startSession(transaction, userId, input.deviceName);
   });
+}
+
+export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
+  const login = await verifyCredentials(context, input, clientAddress);
+  return limitCodeAttempts(context, login.id, input.code, () => completeLogin(context, login, input));
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {

@@ -1,8 +1,9 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { readIdempotencyKey } from '../../http/idempotency.js';
 import { payInstallments } from './charges/chargeService.js';
+import { changePaymentDetails } from './details/detailsChangeService.js';
 import { findPaymentDetails } from './details/detailsQueries.js';
-import { paymentDetailsInputSchema, paymentDetailsSchema } from './details/detailsSchemas.js';
+import { changePaymentDetailsSchema, paymentDetailsSchema } from './details/detailsSchemas.js';
 import { patchPaymentDetails, savePaymentDetails } from './details/detailsService.js';
 import {
   chargeOutcomeSchema,
@@ -29,18 +30,27 @@ export const checkoutRoutes = [
     method: 'put',
     path: '/settings/payment-details',
     permission: 'paymentDetails.manage',
-    body: paymentDetailsInputSchema,
+    body: changePaymentDetailsSchema,
     response: paymentDetailsSchema,
-    handler: (context, { body }) => savePaymentDetails(context, body),
+    // The body holds a password, so its hash must not be stored under an idempotency key.
+    transaction: false,
+    handler: (context, { body: { currentPassword, ...details } }) =>
+      changePaymentDetails(context, currentPassword, (transaction) =>
+        savePaymentDetails(transaction, details),
+      ),
   }),
   defineRoute({
     operationId: 'patchPaymentDetails',
     method: 'patch',
     path: '/settings/payment-details',
     permission: 'paymentDetails.manage',
-    body: paymentDetailsInputSchema,
+    body: changePaymentDetailsSchema,
     response: paymentDetailsSchema,
-    handler: (context, { body }) => patchPaymentDetails(context, body),
+    transaction: false,
+    handler: (context, { body: { currentPassword, ...details } }) =>
+      changePaymentDetails(context, currentPassword, (transaction) =>
+        patchPaymentDetails(transaction, details),
+      ),
   }),
   defineRoute({
     operationId: 'getCheckout',

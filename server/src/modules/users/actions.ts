@@ -10,6 +10,7 @@ export function addAllowedActions(actor: Actor, user: UserRow): UserRow & User {
     rename: !user.personId && !user.guardianId,
     change_email: managesLogin || user.id === actor.userId,
     create_reset_link: managesLogin && user.active,
+    reset_two_factor: managesLogin && user.hasTwoFactor,
     resend_invitation: !user.hasPassword && user.active,
   };
   return { ...user, allowedActions: userActionSchema.options.filter((action) => isAllowed[action]) };

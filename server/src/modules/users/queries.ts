@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { getManagedRoles, getSubordinateRoles } from '../../access/accountRoles.js';
 import { getRolesWithPermission, hasPermission } from '../../access/roles.js';
 import { matchUnitScope } from '../../access/scope.js';
+import { hasSecondFactor } from '../../access/twoFactorRequirement.js';
 import type { Context, RequestContext } from '../../context.js';
 import type { UserRole } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
@@ -13,6 +14,11 @@ const hasPassword = sql<boolean>`login_id is not null`.as('hasPassword');
 function selectInvitationExpired(now: Date) {
   return sql<boolean>`login_id is null and not exists (
     select from password_tokens where user_id = users.id and expires_at > ${now})`.as('isInvitationExpired');
+}
+
+function selectPendingEmail(now: Date) {
+  return sql<string | null>`(
+    select email from email_changes where user_id = users.id and expires_at > ${now})`.as('pendingEmail');
 }
 
 /** Whether the login has a membership, enabled or not, that the actor does not manage. */
@@ -35,6 +41,7 @@ function selectVisibleUsers(context: RequestContext) {
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
     .select(['loginId', 'hasInvitationMailFailed', 'isDisabledByDeparture'])
+    .select([hasSecondFactor.as('hasTwoFactor'), selectPendingEmail(context.now)])
     .select([hasPassword, selectInvitationExpired(context.now), selectManagedElsewhere(context)])
     .select(sql<boolean>`role = any(${getSubordinateRoles(context.actor)})`.as('isLowerRank'))
     .where(matchUnitScope(context, 'users.unitId'))

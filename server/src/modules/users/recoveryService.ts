@@ -2,12 +2,12 @@ import { assertSessionActive } from '../../access/authentication.js';
 import { runInTransaction, type RequestContext } from '../../context.js';
 import { ConflictError, ForbiddenError, HttpError } from '../../errors/httpErrors.js';
 import {
-  changeLoginEmail,
   findLoginByEmail,
   lockLogin,
   replacePasswordLink,
+  requestEmailChange,
+  resetSecondFactor,
   revokeAccess,
-  revokeLoginAccess,
   verifyCurrentPassword,
 } from '../auth/index.js';
 import type { UserRow } from './queries.js';
@@ -47,7 +47,7 @@ export function createResetLink(requestContext: RequestContext, id: string): Pro
   });
 }
 
-/** Ends the links and sessions of the login, except on the caller's device. An invitation is only readdressed. */
+/** A login's new email may need confirmation; see `requestEmailChange`. An invitation is readdressed at once. */
 export async function changeEmail(
   context: RequestContext,
   id: string,
@@ -60,14 +60,30 @@ export async function changeEmail(
     const user = await getLockedUser(transaction, id);
     await assertSessionActive(transaction, context.actor.sessionId);
     if (!isOwnAccount) assertManagesLogin(transaction, user);
-    if (input.email === user.email) return;
     if (user.loginId) {
-      await changeLoginEmail(transaction, user.loginId, input.email);
-      await revokeLoginAccess(transaction, user.loginId, context.actor.sessionId);
-    } else {
-      await setInvitationEmail(transaction, id, input.email);
-      await revokeAccess(transaction, id);
+      await requestEmailChange(transaction, { ...user, userId: id, loginId: user.loginId }, input.email);
+      return;
     }
+    if (input.email === user.email) return;
+    await setInvitationEmail(transaction, id, input.email);
+    await revokeAccess(transaction, id);
     await recordUserActivity(transaction, 'user_email_changed', user);
+  });
+}
+
+/** For a user who has lost both the authenticator and the recovery codes. */
+export async function resetTwoFactor(
+  context: RequestContext,
+  id: string,
+  currentPassword: string,
+): Promise<void> {
+  assertManagesLogin(context, await getUser(context, id));
+  await verifyCurrentPassword(context, currentPassword);
+  await runInTransaction(context, async (transaction) => {
+    const user = await getLockedUser(transaction, id);
+    assertManagesLogin(transaction, user);
+    if (user.loginId && (await resetSecondFactor(transaction, user.loginId))) {
+      await recordUserActivity(transaction, 'user_two_factor_reset', user);
+    }
   });
 }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createTextSchema, emailSchema, idSchema, searchSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../values/language.js';
-import { MAX_PASSWORD_LENGTH, roleSchema } from '../auth/index.js';
+import { currentPasswordSchema, roleSchema } from '../auth/index.js';
 
 export const userActionSchema = z
-  .enum(['rename', 'change_email', 'create_reset_link', 'resend_invitation'])
+  .enum(['rename', 'change_email', 'create_reset_link', 'reset_two_factor', 'resend_invitation'])
   .meta({ id: 'UserAction' });
 export type UserAction = z.infer<typeof userActionSchema>;
 
@@ -22,6 +22,9 @@ const userBaseSchema = z.object({
   active: z.boolean(),
   /** False until the invitation is accepted. */
   hasPassword: z.boolean(),
+  hasTwoFactor: z.boolean(),
+  /** A new email that its owner has not confirmed yet. */
+  pendingEmail: z.string().nullable(),
   /** True when the mail server refused the latest attempt to send the invitation. */
   hasInvitationMailFailed: z.boolean(),
   /** True when the invitation is not accepted and has no link that still works. */
@@ -77,7 +80,7 @@ export type ResetLink = z.infer<typeof resetLinkSchema>;
 export const changeEmailSchema = z.object({
   email: emailSchema,
   /** Required for the caller's own account. */
-  currentPassword: z.string().max(MAX_PASSWORD_LENGTH).default(''),
+  currentPassword: currentPasswordSchema.default(''),
 });
 export type ChangeEmailInput = z.infer<typeof changeEmailSchema>;
 
@@ -91,3 +94,18 @@ export const userQuerySchema = pageQuerySchema.extend({
 export type UserQuery = z.infer<typeof userQuerySchema>;
 
 export const updateCurrentUserSchema = z.object({ language: languageSchema });
+
+export const resetTwoFactorSchema = z.object({ currentPassword: currentPasswordSchema });
+
+export const twoFactorPolicySchema = z
+  .object({
+    isRequired: z.boolean(),
+    /** True when the network requires a second factor of this unit's staff, whatever `isRequired`. */
+    isInherited: z.boolean(),
+    /** The staff who have no second factor. */
+    unenrolledStaffCount: z.number(),
+  })
+  .meta({ id: 'TwoFactorPolicy' });
+export type TwoFactorPolicy = z.infer<typeof twoFactorPolicySchema>;
+
+export const setTwoFactorPolicySchema = z.object({ isRequired: z.boolean() });

@@ -1,6 +1,10 @@
 import type { Context } from '../../context.js';
 import { deleteExpiredIdempotencyKeys } from '../../http/idempotency.js';
-import { deleteExpiredPasswordTokens, deleteExpiredSessions } from '../../modules/auth/index.js';
+import {
+  deleteExpiredEmailChanges,
+  deleteExpiredPasswordTokens,
+  deleteExpiredSessions,
+} from '../../modules/auth/index.js';
 import { deleteExpiredInboundMessages } from '../../modules/messaging/index.js';
 import { deleteExpiredRateLimits } from '../../rateLimits.js';
 import { deleteExpiredImports } from '../imports/index.js';
@@ -8,6 +12,7 @@ import { deleteExpiredImports } from '../imports/index.js';
 export async function deleteExpiredRows(context: Context): Promise<void> {
   await deleteExpiredSessions(context);
   await deleteExpiredPasswordTokens(context);
+  await deleteExpiredEmailChanges(context);
   await deleteExpiredRateLimits(context.database, context.now);
   await deleteExpiredImports(context);
   await deleteExpiredIdempotencyKeys(context);

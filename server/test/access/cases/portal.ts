@@ -1,6 +1,7 @@
 import { proofFile, reportTestPayment } from '../../factories/checkout.js';
 import { uploadTestFile } from '../../factories/documents.js';
 import { createTestInvoice } from '../../factories/finance.js';
+import { TEST_PASSWORD } from '../../factories/security.js';
 import type { AccessCases } from '../accessFixture.js';
 
 async function createInstallmentRequest({ admin, studentPerson }) {
@@ -21,11 +22,14 @@ export const accessCases: AccessCases = {
   getPortal: ({ studentPerson }) => ({ privateIds: [studentPerson.id] }),
   getStudentHome: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
   getPaymentDetails: async ({ admin, unit }) => {
-    await admin.put('/settings/payment-details', { transferInstructions: unit.id });
+    await admin.put('/settings/payment-details', {
+      currentPassword: TEST_PASSWORD,
+      transferInstructions: unit.id,
+    });
     return { privateIds: [unit.id] };
   },
-  savePaymentDetails: () => ({ body: {}, sharedWith: 'network' }),
-  patchPaymentDetails: () => ({ body: {}, sharedWith: 'network' }),
+  savePaymentDetails: () => ({ body: { currentPassword: TEST_PASSWORD }, sharedWith: 'network' }),
+  patchPaymentDetails: () => ({ body: { currentPassword: TEST_PASSWORD }, sharedWith: 'network' }),
   getCheckout: createInstallmentRequest,
   payInstallment: createInstallmentRequest,
   reportPayment: createInstallmentRequest,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema } from '../../../http/schemas.js';
+import { currentPasswordSchema } from '../../auth/index.js';
 
 export const pixKeyTypeSchema = z
   .enum(['cpf', 'cnpj', 'phone', 'email', 'random'])
@@ -16,7 +17,7 @@ export const paymentDetailsSchema = z
   .meta({ id: 'PaymentDetails' });
 export type PaymentDetails = z.infer<typeof paymentDetailsSchema>;
 
-export const paymentDetailsInputSchema = z.object({
+const paymentDetailsInputSchema = z.object({
   transferInstructions: createOptionalTextSchema(1000),
   pixKey: createOptionalTextSchema(100),
   /** Required with a pixKey that is valid both as a CPF and as a phone. Alone, it applies to the stored key. */
@@ -24,3 +25,7 @@ export const paymentDetailsInputSchema = z.object({
   pixCity: createOptionalTextSchema(60),
 });
 export type PaymentDetailsInput = z.infer<typeof paymentDetailsInputSchema>;
+
+export const changePaymentDetailsSchema = paymentDetailsInputSchema.extend({
+  currentPassword: currentPasswordSchema,
+});

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { needsTwoFactorSetup } from '../../../access/twoFactorRequirement.js';
 import type { UnitContext } from '../../../context.js';
 
 /** The lessons that the login of the unit's teacher `teacherId` gives through its memberships in other units. */
@@ -19,6 +20,7 @@ export function findOtherUnitLessons(
       'users.displayName as teacherName',
       'units.name as unitName',
       'units.timeZone',
+      needsTwoFactorSetup.as('needsTwoFactorSetup'),
     ])
     .select([
       'classes.name as className',

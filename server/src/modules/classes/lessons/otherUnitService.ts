@@ -24,7 +24,10 @@ export async function listOtherUnitLessons(
 ): Promise<{ items: OtherUnitLesson[] }> {
   const { personId } = context.actor;
   const rows = personId ? await findOtherUnitLessons(context, personId, period) : [];
-  return { items: rows.map((row) => ({ ...row, ...toInterval(row, row.timeZone), end: getEndTime(row) })) };
+  const items = rows
+    .filter((row) => !row.needsTwoFactorSetup)
+    .map((row) => ({ ...row, ...toInterval(row, row.timeZone), end: getEndTime(row) }));
+  return { items };
 }
 
 /** At most one clash. It describes only `occurrences`, so it reveals no other unit, class or lesson. */

@@ -1,0 +1,1 @@
+export { DevicesScreen as default } from '@/modules/security/screens/DevicesScreen';

@@ -1,0 +1,1 @@
+export { RecoveryCodesScreen as default } from '@/modules/security/screens/RecoveryCodesScreen';

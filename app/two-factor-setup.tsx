@@ -1,0 +1,1 @@
+export { TwoFactorSetupScreen as default } from '@/modules/security/screens/TwoFactorSetupScreen';
