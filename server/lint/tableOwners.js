@@ -42,11 +42,11 @@ export const tablesByOwner = {
     'order_lines',
     'orders',
   ],
-  'modules/people': ['guardians', 'people', 'student_guardians'],
+  'modules/people': ['former_guardians', 'guardians', 'people', 'student_guardians'],
   'modules/tasks': ['tasks'],
   'modules/units': ['settings', 'unit_counters', 'units'],
   'workflows/imports': ['imports'],
 };
 
-/** Anonymization lists every column that it clears in one place, so that the list can be audited. */
-export const unrestrictedWriters = ['workflows/privacy'];
+/** Anonymization and merging reach every table that refers to a person, through one list that can be audited. */
+export const unrestrictedWriters = ['workflows/merge', 'workflows/privacy'];

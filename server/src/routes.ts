@@ -49,6 +49,7 @@ import { staffTwoFactorRoutes } from './modules/users/twoFactorRoutes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
+import { mergeRoutes } from './workflows/merge/routes.js';
 import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
 import { privacyRoutes } from './workflows/privacy/routes.js';
@@ -105,6 +106,7 @@ export const routes: Route[] = [
   ...atRiskRoutes,
   ...importRoutes,
   ...privacyRoutes,
+  ...mergeRoutes,
   ...reportRoutes,
   ...reportExportRoutes,
   ...dashboardRoutes,

@@ -125,6 +125,13 @@ export const errors = {
   guardian_already_linked: '{{name}} is already a guardian of this student.',
   guardian_has_records:
     '{{name}} has invoices or receipts, so the record can’t be deleted. Once nothing is owed, you can anonymize it.',
+  guardian_has_balance:
+    '{{name}} still has a debt, credit or a pending payment. Settle it, or move the invoices to another payer, and then try again.',
+  possible_duplicate: 'There is already a record with these details.',
+  merge_kinds_differ: 'A student and a teacher can’t be merged.',
+  merge_students_differ:
+    'These leads became two different students. If they are one person, merge the students first.',
+  lead_already_converted: 'This lead is already linked to another student.',
   photo_unsupported: 'This photo can’t be used. Choose a JPEG or PNG of up to 1 MB.',
   person_archived: '{{name}} is archived. Restore them in People first.',
   person_not_archived: 'Only an archived person can be anonymized.',

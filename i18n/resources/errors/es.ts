@@ -132,6 +132,13 @@ export const errors: typeof english = {
   guardian_already_linked: '{{name}} ya figura como tutor de este alumno.',
   guardian_has_records:
     '{{name}} tiene facturas o recibos, así que su ficha no se puede eliminar. Cuando no quede saldo, podrás anonimizarla.',
+  guardian_has_balance:
+    '{{name}} aún tiene una deuda, saldo a favor o un pago pendiente. Liquídalo o pasa las facturas a otro pagador y vuelve a intentarlo.',
+  possible_duplicate: 'Ya existe una ficha con estos datos.',
+  merge_kinds_differ: 'No se pueden unir un alumno y un profesor.',
+  merge_students_differ:
+    'Estos leads pasaron a ser dos alumnos distintos. Si son la misma persona, une primero a los alumnos.',
+  lead_already_converted: 'Este lead ya está vinculado a otro alumno.',
   photo_unsupported: 'No se puede usar esta foto. Elige un JPEG o PNG de hasta 1 MB.',
   person_archived: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',

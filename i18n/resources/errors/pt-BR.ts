@@ -130,6 +130,13 @@ export const errors: typeof english = {
   guardian_already_linked: '{{name}} já é responsável por este aluno.',
   guardian_has_records:
     '{{name}} tem faturas ou recibos, por isso o cadastro não pode ser excluído. Quando não houver saldo, você poderá anonimizá-lo.',
+  guardian_has_balance:
+    '{{name}} ainda tem dívida, crédito ou um pagamento pendente. Acerte o saldo ou passe as faturas para outro pagador e tente de novo.',
+  possible_duplicate: 'Já existe um cadastro com esses dados.',
+  merge_kinds_differ: 'Não é possível unir um aluno e um professor.',
+  merge_students_differ:
+    'Esses leads viraram dois alunos diferentes. Se forem a mesma pessoa, una os alunos primeiro.',
+  lead_already_converted: 'Este lead já está vinculado a outro aluno.',
   photo_unsupported: 'Não é possível usar esta foto. Escolha um JPEG ou PNG de até 1 MB.',
   person_archived: 'O cadastro de {{name}} está arquivado. Restaure-o primeiro em Pessoas.',
   person_not_archived: 'Só uma pessoa arquivada pode ser anonimizada.',

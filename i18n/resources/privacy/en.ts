@@ -1,4 +1,5 @@
 export const privacy = {
+  removedName: '(name removed)',
   export: {
     action: 'Export personal data',
     hint: 'Every record and document, in one ZIP file',

@@ -1,6 +1,7 @@
 import type { privacy as english } from './en';
 
 export const privacy: typeof english = {
+  removedName: '(nombre borrado)',
   export: {
     action: 'Exportar datos personales',
     hint: 'Todos los registros y documentos, en un archivo ZIP',

@@ -1,6 +1,7 @@
 import type { privacy as english } from './en';
 
 export const privacy: typeof english = {
+  removedName: '(nome removido)',
   export: {
     action: 'Exportar dados pessoais',
     hint: 'Todos os registros e documentos, em um arquivo ZIP',

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/content/IconTile';
 import { ListRow } from '@/common/components/lists/ListRow';
@@ -31,14 +32,17 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
 };
 
 export function ActivityRow({ activity }: { activity: Schemas['Activity'] }): ReactElement {
+  const { t } = useTranslation('privacy');
   const { formatTimeAgo } = useFormatter();
   const now = useNow();
   const openActivity = useOpenActivity();
   const isNarrow = useIsNarrowScreen();
   const isNetwork = useSession().audience === 'network';
+  // The activities of a deleted person or lead have no name.
+  const parameters = { name: t('removedName'), ...activity.parameters };
   return (
     <ListRow
-      title={translateMessage(`activity:${activity.type}`, activity.parameters, activity.text)}
+      title={translateMessage(`activity:${activity.type}`, parameters, activity.text)}
       subtitle={joinDetails(
         isNetwork ? activity.unitName : activity.actorName,
         formatTimeAgo(activity.at, now),

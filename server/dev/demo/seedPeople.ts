@@ -43,7 +43,10 @@ function registerPerson(
   input: CreatePersonInput,
   daysAgo = SEMESTER_START_DAYS_AGO,
 ): Promise<Person> {
-  return createPersonRecord(backdateContext(context, addCalendarDays(context.today, -daysAgo)), input);
+  return createPersonRecord(backdateContext(context, addCalendarDays(context.today, -daysAgo)), {
+    ...input,
+    allowDuplicate: true,
+  });
 }
 
 /** The teacher, student and guardian who have logins. */

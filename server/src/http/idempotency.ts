@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { subDays } from 'date-fns';
 import type { Request } from 'express';
-import { runInTransaction, type Context, type RequestContext } from '../context.js';
+import { sql } from 'kysely';
+import { getRolesWithPermission } from '../access/roles.js';
+import { runInTransaction, type Context, type RequestContext, type UnitContext } from '../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../errors/httpErrors.js';
 import { getRawBody } from './requestInput.js';
 
@@ -97,9 +99,22 @@ export async function createRecordOnce<TContext extends Context>(
   createRecord: (transaction: TContext) => Promise<string>,
 ): Promise<string> {
   const id = await runIdempotently(context, idempotencyKey, createRecord);
-  // Anonymization erases stored results.
+  // `clearStoredResponses` has erased it.
   if (id === null) throw new NotFoundError('record', 'of this Idempotency-Key');
   return id;
+}
+
+/** The keys stay, so a retried request is still not repeated. It gets an empty response. */
+export async function clearStoredResponses(
+  { database, unit }: UnitContext,
+  searchTexts: string[],
+): Promise<void> {
+  await sql`
+    update idempotency_keys set response_body = null
+    where user_id in (
+        select id from users where unit_id = ${unit.id} or role = any(${getRolesWithPermission('network.manage')}))
+      and exists (select from unnest(${searchTexts}::text[]) as search_text where strpos(response_body, search_text) > 0)
+  `.execute(database);
 }
 
 // An attendance batch can wait on an offline phone, with its key, for weeks.

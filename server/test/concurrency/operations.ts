@@ -69,6 +69,11 @@ export const operations = {
   deleteGuardian: defineOperation(['new'], ({ admin, student }) =>
     admin.delete(`/guardians/${student.guardianId}`),
   ),
+  mergeStudent: defineOperation(
+    ['new'],
+    ({ admin, studentId }, kept) => admin.post(`/people/${kept.id}/merge`, { duplicateId: studentId }),
+    ({ admin }) => createTestStudent(admin),
+  ),
   setPhoto: defineOperation(['new', 'archived'], ({ admin, studentId }) =>
     uploadTestFile(admin, `/people/${studentId}/photo`, testPhoto),
   ),

@@ -2,7 +2,7 @@ import { readBody } from '../support/testClient.js';
 import type { TestUser } from './users.js';
 
 export function createTestLead(admin: TestUser, overrides = {}) {
-  return readBody(admin.post('/leads', { name: 'Lucas Prado', ...overrides }));
+  return readBody(admin.post('/leads', { name: 'Lucas Prado', allowDuplicate: true, ...overrides }));
 }
 
 export function createTestFaqEntry(admin: TestUser, overrides = {}) {

@@ -3,11 +3,15 @@ import type { TestServer } from '../support/testServer.js';
 import { createTestSchool, loginAsRole, type TestUser } from './users.js';
 
 export function createTestStudent(admin: TestUser, overrides = {}) {
-  return readBody(admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro', ...overrides }));
+  return readBody(
+    admin.post('/people', { kind: 'student', fullName: 'Ana Ribeiro', allowDuplicate: true, ...overrides }),
+  );
 }
 
 export function createTestTeacher(admin: TestUser, overrides = {}) {
-  return readBody(admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes', ...overrides }));
+  return readBody(
+    admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes', allowDuplicate: true, ...overrides }),
+  );
 }
 
 /** Adds a guardian who does not pay, unless overridden. */
@@ -44,3 +48,11 @@ export const testPhoto = {
     'base64',
   ),
 };
+
+export function mergeTestPeople(staff: TestUser, keptId: string, duplicateId: string) {
+  return readBody(staff.post(`/people/${keptId}/merge`, { duplicateId }));
+}
+
+export function previewTestMerge(staff: TestUser, keptId: string, duplicateId: string) {
+  return readBody(staff.get(`/people/${keptId}/merge-preview`).query({ duplicateId }));
+}

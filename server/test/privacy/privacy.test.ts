@@ -95,15 +95,17 @@ describe('exportPersonalData', () => {
     const { admin, student } = await createStudentHistory();
     const data = await exportData(admin, student.id);
     const emptySections = Object.keys(data).filter((section) => data[section].length === 0);
-    expect(emptySections).toEqual([
-      'classes',
-      'lessons',
-      'replacedTeachers',
+    expect(emptySections.sort()).toEqual([
       'adjustments',
-      'receipts',
-      'receiptCorrections',
+      'classes',
+      'formerGuardians',
+      'formerNames',
+      'lessons',
       'paymentAttempts',
       'paymentNotices',
+      'receiptCorrections',
+      'receipts',
+      'replacedTeachers',
     ]);
   });
 

@@ -19,6 +19,7 @@ export const activityTypes = [
   'person_archived',
   'person_restored',
   'person_deleted',
+  'person_merged',
   'guardian_added',
   'guardian_replaced',
   'guardian_link_updated',
@@ -115,6 +116,7 @@ export const activityTypes = [
   'lead_handed_over',
   'lead_converted',
   'lead_deleted',
+  'lead_merged',
 ] as const;
 
 /** The kind of record that an activity opens. */

@@ -1,2 +1,3 @@
+export { eraseDeletedRecords } from './erasureService.js';
 export { activitySchema, type Activity } from './schemas.js';
 export { listActivities, recordActivities, recordActivity } from './service.js';

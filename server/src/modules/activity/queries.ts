@@ -90,3 +90,11 @@ export async function insertActivities({ database, actor, now }: UnitContext, ac
       as input("unitId" uuid, type text, parameters jsonb, entity text, "entityId" uuid, "personId" uuid)
   `.execute(database);
 }
+
+export async function removeActivityNames({ database, unit }: UnitContext, recordIds: string[]) {
+  await sql`
+    update activities set parameters = parameters - 'name'
+    where unit_id = ${unit.id} and (person_id = any(${recordIds}) or entity_id = any(${recordIds}))`.execute(
+    database,
+  );
+}

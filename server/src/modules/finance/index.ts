@@ -22,6 +22,7 @@ export {
   previewTuitionInvoice,
 } from './invoices/tuitionService.js';
 export { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
+export { applyCredit } from './payers/creditService.js';
 export { setCompanyOptOut } from './payers/payerQueries.js';
 export { payerInstallmentSchema, payerKindSchema } from './payers/payerSchemas.js';
 export { getEligiblePayer, getPayerSummary, toPayerInstallment } from './payers/payerService.js';

@@ -11,6 +11,8 @@ import type { LeadQuery } from './schemas.js';
 export type LeadRow = Selectable<Leads>;
 export type NewLead = Omit<Insertable<Leads>, 'unitId' | 'searchText'>;
 
+const MAX_CANDIDATE_COUNT = 5;
+
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 const needsReply = sql<boolean>`exists (
@@ -41,6 +43,15 @@ export function findLead(context: UnitContext, id: string) {
 
 export function findLeadRow(context: UnitContext, id: string) {
   return selectVisibleLeads(context).selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findLeadsByPhone(context: UnitContext, phones: string[]) {
+  return selectVisibleLeads(context)
+    .select(['id', 'name', 'phone', 'stage'])
+    .where('phone', 'in', phones)
+    .orderBy('lastActivityAt', 'desc')
+    .limit(MAX_CANDIDATE_COUNT)
+    .execute();
 }
 
 export function findLeads(context: UnitContext, { stage, search, cursor, limit }: LeadQuery) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { createOptionalTextSchema, createTextSchema, searchSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, createTextSchema, idSchema, searchSchema } from '../../http/schemas.js';
 import { failureReasonSchema, messageStatusSchema } from '../messaging/index.js';
 
 export const MAX_LEAD_NAME_LENGTH = 200;
@@ -70,19 +70,30 @@ export const leadSchema = z
   .meta({ id: 'Lead' });
 export type Lead = z.infer<typeof leadSchema>;
 
-export const createLeadSchema = z.object({
+const leadInputSchema = z.object({
   name: createTextSchema(MAX_LEAD_NAME_LENGTH),
   phone: createOptionalTextSchema(40),
   stage: leadStageSchema.optional(),
   source: createTextSchema(60).optional(),
   notes: createOptionalTextSchema(2000),
 });
+
+export const createLeadSchema = leadInputSchema.extend({
+  /** Creates the lead even when another has the same phone. */
+  allowDuplicate: z.boolean().optional(),
+});
 export type CreateLeadInput = z.infer<typeof createLeadSchema>;
 
-export const updateLeadSchema = createLeadSchema.extend({ aiPaused: z.boolean() }).partial();
+export const updateLeadSchema = leadInputSchema.extend({ aiPaused: z.boolean() }).partial();
 export type UpdateLeadInput = z.infer<typeof updateLeadSchema>;
 
-export const convertLeadSchema = z.object({ fullName: createTextSchema(MAX_LEAD_NAME_LENGTH).optional() });
+export const convertLeadSchema = z.object({
+  fullName: createTextSchema(MAX_LEAD_NAME_LENGTH).optional(),
+  /** Creates the student even when a likely match exists. */
+  allowDuplicate: z.boolean().optional(),
+  /** Links this student instead of creating one. */
+  studentId: idSchema.optional(),
+});
 export type ConvertLeadInput = z.infer<typeof convertLeadSchema>;
 
 export const leadQuerySchema = pageQuerySchema.extend({

@@ -1,18 +1,20 @@
 import type { UnitContext } from '../../context.js';
 import type { LeadStage } from '../../database/schema.generated.js';
-import { NotFoundError } from '../../errors/httpErrors.js';
+import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { getMonthStart, toInstant } from '../../values/dates.js';
 import { parsePhone, toE164 } from '../../values/phone.js';
-import { recordActivity, type Activity } from '../activity/index.js';
-import { createPersonRecord } from '../people/index.js';
+import { eraseDeletedRecords, recordActivity, type Activity } from '../activity/index.js';
+import { createPersonRecord, getEditablePerson, type Person } from '../people/index.js';
+import { getPhoneVariants } from './phoneVariants.js';
 import {
   countLeadsByStage,
   deleteLeadRow,
   findLead,
   findLeadRow,
   findLeads,
+  findLeadsByPhone,
   insertLead,
   updateLeadRow,
   type LeadRow,
@@ -85,8 +87,19 @@ export async function registerLead(context: UnitContext, values: NewLead): Promi
   return lead;
 }
 
-export async function createLead(context: UnitContext, input: CreateLeadInput): Promise<Lead> {
+async function assertNoDuplicateLead(context: UnitContext, phone: string): Promise<void> {
+  const candidates = await findLeadsByPhone(context, getPhoneVariants(phone));
+  if (candidates.length === 0) return;
+  const message = 'a lead has the same phone; allowDuplicate creates another';
+  throw new ConflictError('possible_duplicate', message, { candidates });
+}
+
+export async function createLead(
+  context: UnitContext,
+  { allowDuplicate, ...input }: CreateLeadInput,
+): Promise<Lead> {
   const phone = parsePhone(input.phone, context.unit.countryCode);
+  if (phone && !allowDuplicate) await assertNoDuplicateLead(context, phone);
   return getLead(context, (await registerLead(context, { ...input, phone })).id);
 }
 
@@ -116,18 +129,27 @@ export async function updateLead(context: UnitContext, id: string, input: Update
   return getLead(context, id);
 }
 
-/** Sets the stage to won. The student is created once, however often this is called. */
+function resolveStudent(context: UnitContext, lead: LeadRow, input: ConvertLeadInput): Promise<Person> {
+  if (input.studentId) return getEditablePerson(context, input.studentId, 'student');
+  return createPersonRecord(context, {
+    kind: 'student',
+    fullName: input.fullName ?? lead.name,
+    phone: lead.phone && toE164(lead.phone, context.unit.countryCode),
+    notes: lead.notes,
+    whatsappOptOut: lead.whatsappOptOut,
+    allowDuplicate: input.allowDuplicate,
+  });
+}
+
+/** Sets the stage to won. The student is created or linked once, however often this is called. */
 export async function convertLead(context: UnitContext, id: string, input: ConvertLeadInput): Promise<Lead> {
   const lead = await getLeadRow(context, id);
+  if (lead.studentId && input.studentId && lead.studentId !== input.studentId) {
+    throw new ConflictError('lead_already_converted', `lead ${id} already has studentId ${lead.studentId}`);
+  }
   await moveLead(context, lead, 'won');
   if (!lead.studentId) {
-    const student = await createPersonRecord(context, {
-      kind: 'student',
-      fullName: input.fullName ?? lead.name,
-      phone: lead.phone && toE164(lead.phone, context.unit.countryCode),
-      notes: lead.notes,
-      whatsappOptOut: lead.whatsappOptOut,
-    });
+    const student = await resolveStudent(context, lead, input);
     await updateLeadRow(context, id, { studentId: student.id, aiPaused: true });
     await recordLeadActivity(context, 'lead_converted', lead);
   }
@@ -140,5 +162,6 @@ export async function deleteLead(context: UnitContext, id: string): Promise<void
   const lead = await getLeadRow(context, id);
   await deleteLeadRow(context, id);
   await recordLeadActivity(context, 'lead_deleted', lead);
+  await eraseDeletedRecords(context, [lead.id]);
   await publishLeadChange(context, id);
 }

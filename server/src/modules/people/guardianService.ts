@@ -2,9 +2,15 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
-import { recordActivity } from '../activity/index.js';
+import { eraseDeletedRecords, recordActivity } from '../activity/index.js';
 import { findGuardianStudents } from './familyQueries.js';
-import { findGuardian, findGuardians, insertGuardian, updateGuardianRow } from './guardianQueries.js';
+import {
+  deleteUnreferencedGuardian,
+  findGuardian,
+  findGuardians,
+  insertGuardian,
+  updateGuardianRow,
+} from './guardianQueries.js';
 import type {
   GuardianQuery,
   GuardianRecord,
@@ -69,4 +75,10 @@ export async function updateGuardianRecord(
     personId: id,
   });
   return guardian;
+}
+
+/** Deletes nothing while the guardian has a student, an account or a money record. */
+export async function deleteUnusedGuardian(context: UnitContext, id: string): Promise<void> {
+  await deleteUnreferencedGuardian(context, id);
+  if (!(await findGuardian(context, id))) await eraseDeletedRecords(context, [id]);
 }

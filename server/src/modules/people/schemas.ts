@@ -103,10 +103,14 @@ export const createPersonSchema = contactInputSchema.extend({
   guardianName: createOptionalTextSchema(200),
   /** Copies this student's guardians and, unless `address` is given, the address. */
   siblingId: idSchema.optional(),
+  /** Creates the person even when a likely match exists. */
+  allowDuplicate: z.boolean().optional(),
 });
 export type CreatePersonInput = z.infer<typeof createPersonSchema>;
 
-export const updatePersonSchema = createPersonSchema.omit({ kind: true, siblingId: true }).partial();
+export const updatePersonSchema = createPersonSchema
+  .omit({ kind: true, siblingId: true, allowDuplicate: true })
+  .partial();
 export type UpdatePersonInput = z.infer<typeof updatePersonSchema>;
 
 export const peopleFilterSchema = z.object({

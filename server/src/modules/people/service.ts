@@ -4,10 +4,11 @@ import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/ht
 import { toPage, type Page } from '../../http/pagination.js';
 import { parsePhone } from '../../values/phone.js';
 import { recordActivity, type Activity } from '../activity/index.js';
+import { assertNoDuplicatePerson } from './duplicateService.js';
 import { findStudentGuardians } from './familyQueries.js';
 import { linkGuardian, publishGuardianEvents } from './familyService.js';
 import { applyGuardianFields } from './guardianFieldService.js';
-import { deleteUnreferencedGuardian } from './guardianQueries.js';
+import { deleteUnusedGuardian } from './guardianService.js';
 import {
   deleteUnreferencedPerson,
   findPeople,
@@ -91,9 +92,10 @@ async function copyGuardians(context: UnitContext, siblingId: string, studentId:
 }
 
 export async function createPersonRecord(context: UnitContext, input: CreatePersonInput): Promise<Person> {
-  const { kind, fullName, guardian, guardianName, siblingId, ...details } = input;
+  const { kind, fullName, guardian, guardianName, siblingId, allowDuplicate, ...details } = input;
   const sibling = siblingId ? await getPerson(context, siblingId, 'student') : null;
   const columns = toPersonColumns(context, { address: sibling?.address, ...details });
+  if (!allowDuplicate) await assertNoDuplicatePerson(context, input);
   const { id } = await insertPerson(context, { ...columns, kind, fullName });
   if (kind === 'student') {
     if (sibling) await copyGuardians(context, sibling.id, id);
@@ -135,7 +137,7 @@ export async function deletePersonRecord(context: UnitContext, id: string): Prom
     await archivePersonRecord(context, person);
     return { outcome: 'archived' };
   }
-  for (const guardianId of guardianIds) await deleteUnreferencedGuardian(context, guardianId);
+  for (const guardianId of guardianIds) await deleteUnusedGuardian(context, guardianId);
   await publishGuardianEvents(context, guardianIds);
   await recordPersonActivity(context, 'person_deleted', person);
   return { outcome: 'deleted' };

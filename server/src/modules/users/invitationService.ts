@@ -12,10 +12,10 @@ import {
   sendPasswordLinkJob,
   updateUserRow,
 } from '../auth/index.js';
-import { assertNotArchived, getPerson } from '../people/index.js';
+import { assertNotArchived, getEditablePerson, getPerson } from '../people/index.js';
 import { findGuardian, findPersonUnit } from './queries.js';
 import type { CreateUserInput, InvitedUser, ResendInvitationInput } from './schemas.js';
-import { getUser, recordUserActivity, setInvitationEmail } from './service.js';
+import { assertNotAnonymized, getUser, recordUserActivity, setInvitationEmail } from './service.js';
 
 interface AccountHolder {
   personId?: string;
@@ -55,7 +55,7 @@ async function getAccountHolder(context: RequestContext, input: CreateUserInput)
   if (!holderKind) return { displayName: getEmailLocalPart(email) };
   if (holderKind === 'guardian') return getGuardianHolder(context, input);
   if (!personId) throw new InvalidFieldError('personId', 'required', `role ${role} requires personId`);
-  const person = await getPerson(context, personId, holderKind);
+  const person = await getEditablePerson(context, personId, holderKind);
   // An archived student may still need an account, to pay.
   if (holderKind === 'teacher') assertNotArchived(person);
   return { personId, displayName: person.fullName };
@@ -109,6 +109,7 @@ export async function resendInvitation(
   { email }: ResendInvitationInput,
 ): Promise<InvitedUser> {
   const user = await getUser(context, id);
+  assertNotAnonymized(user);
   if (user.hasPassword)
     throw new ConflictError('invitation_accepted', `user ${id} has accepted the invitation`);
   if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);

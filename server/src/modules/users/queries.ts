@@ -40,7 +40,7 @@ function selectVisibleUsers(context: RequestContext) {
     .innerJoin('units', 'units.id', 'users.unitId')
     .select(['users.id', 'unitId', 'role', 'personId', 'guardianId', 'email', 'displayName', 'active'])
     .select(['users.language', 'users.searchText', 'units.name as unitName'])
-    .select(['loginId', 'hasInvitationMailFailed', 'isDisabledByDeparture'])
+    .select(['loginId', 'hasInvitationMailFailed', 'isDisabledByDeparture', 'isAnonymized'])
     .select([hasSecondFactor.as('hasTwoFactor'), selectPendingEmail(context.now)])
     .select([hasPassword, selectInvitationExpired(context.now), selectManagedElsewhere(context)])
     .select(sql<boolean>`role = any(${getSubordinateRoles(context.actor)})`.as('isLowerRank'))

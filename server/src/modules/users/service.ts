@@ -30,6 +30,10 @@ export async function getUser(context: RequestContext, id: string): Promise<User
   return addAllowedActions(context.actor, user);
 }
 
+export function assertNotAnonymized({ id, isAnonymized }: UserRow): void {
+  if (isAnonymized) throw new ConflictError('person_anonymized', `user ${id} is anonymized`);
+}
+
 export async function recordUserActivity(
   context: RequestContext,
   type: Activity['type'],
@@ -65,6 +69,7 @@ async function assertAnotherAdminIsActive(context: RequestContext, user: User): 
 
 export async function updateUser(context: RequestContext, id: string, input: UpdateUserInput): Promise<User> {
   const user = await getUser(context, id);
+  assertNotAnonymized(user);
   const isDisabling = user.active && input.active === false;
   // A higher rank can still run the unit, and invite its next admin.
   if (isDisabling && !user.isLowerRank && hasPermission(user, 'staff.manage')) {

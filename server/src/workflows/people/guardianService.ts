@@ -1,6 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
-import { recordActivity, type Activity } from '../../modules/activity/index.js';
+import { eraseDeletedRecords, recordActivity, type Activity } from '../../modules/activity/index.js';
 import { revokeAccess } from '../../modules/auth/index.js';
 import { moveOpenInvoices } from '../../modules/finance/index.js';
 import {
@@ -106,6 +106,7 @@ export async function deleteGuardian(context: UnitContext, id: string): Promise<
       name: fullName,
     });
   }
+  await eraseDeletedRecords(context, account ? [id, account.id] : [id]);
   await recordActivity(context, {
     type: 'guardian_deleted',
     parameters: {},

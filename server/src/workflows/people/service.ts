@@ -1,4 +1,5 @@
 import type { RequestContext, UnitContext } from '../../context.js';
+import { eraseDeletedRecords } from '../../modules/activity/index.js';
 import {
   cancelEnrolment,
   endPendingTransfers,
@@ -72,8 +73,11 @@ export async function updatePerson(
 
 /** Applies the departure, then deletes or archives the person. */
 export async function deletePerson(context: RequestContext, id: string): Promise<DeletePersonResult> {
-  await applyDeparture(context, await getPerson(context, id));
-  return deletePersonRecord(context, id);
+  const person = await getPerson(context, id);
+  await applyDeparture(context, person);
+  const result = await deletePersonRecord(context, id);
+  if (result.outcome === 'deleted') await eraseDeletedRecords(context, [person.id]);
+  return result;
 }
 
 /** Applies the departure, and keeps every record. */

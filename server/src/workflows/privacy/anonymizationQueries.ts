@@ -1,6 +1,21 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
-import type { DataSubject } from './queries.js';
+import { personalTables } from './personalTables.js';
+import { matchSubjectRows, type DataSubject } from './queries.js';
+
+/** Applies each table's `erase` rule that deletes rows or clears columns. */
+export async function eraseSubjectRows({ database }: UnitContext, subject: DataSubject) {
+  for (const [tableName, table] of Object.entries(personalTables)) {
+    const isSubjectRow = matchSubjectRows(table, subject);
+    if (!isSubjectRow) continue;
+    if (table.erase === 'delete') {
+      await sql`delete from ${sql.table(tableName)} where ${isSubjectRow}`.execute(database);
+    } else if (Array.isArray(table.erase)) {
+      const assignments = sql.join(table.erase.map((column) => sql`${sql.ref(column)} = null`));
+      await sql`update ${sql.table(tableName)} set ${assignments} where ${isSubjectRow}`.execute(database);
+    }
+  }
+}
 
 export async function clearPerson({ database, now }: UnitContext, personId: string, pseudonym: string) {
   const contact = { docId: null, birthDate: null, phone: null, email: null, address: null, guardianId: null };
@@ -9,6 +24,7 @@ export async function clearPerson({ database, now }: UnitContext, personId: stri
     .set({
       ...contact,
       fullName: pseudonym,
+      formerNames: [],
       notes: null,
       careNote: null,
       photoKey: null,
@@ -18,7 +34,6 @@ export async function clearPerson({ database, now }: UnitContext, personId: stri
     })
     .where('id', '=', personId)
     .execute();
-  await database.deleteFrom('studentGuardians').where('studentId', '=', personId).execute();
   await database
     .updateTable('enrolments')
     .set({ cancellationReason: null })
@@ -27,66 +42,69 @@ export async function clearPerson({ database, now }: UnitContext, personId: stri
 }
 
 /** The rows stay, because payments and activities refer to them. A login is deleted with its last membership. */
-export async function clearUsers({ database }: UnitContext, userIds: string[], pseudonym: string) {
+export async function clearUsers({ database }: UnitContext, { userIds }: DataSubject, pseudonym: string) {
   await sql`
     update users set email = id || '@anonymized.invalid', display_name = ${pseudonym}, login_id = null,
-      active = false, guardian_id = null
+      active = false, is_anonymized = true, guardian_id = null
     where id = any(${userIds})`.execute(database);
 }
 
-/** The guardian's payer stays under the pseudonym, because invoices and receipts refer to it. */
-export async function deleteGuardian({ database }: UnitContext, guardianId: string, pseudonym: string) {
-  await database
-    .updateTable('payers')
-    .set({ guardianId: null, name: pseudonym })
-    .where('id', '=', guardianId)
-    .execute();
-  await database.deleteFrom('guardians').where('id', '=', guardianId).execute();
-}
-
-/** A lead keeps its stage and source for the sales figures. Conversations and tasks are deleted. */
-export async function deleteMessagesAndTasks(
+/** A guardian's payer stays under the pseudonym, because invoices and receipts refer to it. */
+export async function deleteGuardians(
   { database }: UnitContext,
-  { personId, leadIds }: DataSubject,
+  { guardianIds }: DataSubject,
   pseudonym: string,
 ) {
-  const isLinked = sql`(student_id = ${personId} or lead_id = any(${leadIds}))`;
-  await sql`delete from interactions where lead_id = any(${leadIds})`.execute(database);
-  await sql`delete from outbound_messages where ${isLinked}`.execute(database);
-  await sql`delete from tasks where ${isLinked}`.execute(database);
+  await sql`update payers set guardian_id = null, name = ${pseudonym} where id = any(${guardianIds})`.execute(
+    database,
+  );
+  await sql`delete from guardians where id = any(${guardianIds})`.execute(database);
+}
+
+/** A lead keeps its stage and source for the sales figures. */
+export async function clearLeads({ database }: UnitContext, { leadIds }: DataSubject, pseudonym: string) {
   await sql`
     update leads set name = ${pseudonym}, phone = null, notes = null, whatsapp_phone = null, whatsapp_user_id = null
     where id = any(${leadIds})`.execute(database);
 }
 
+/** A reminder without payer_id identifies its recipient only by name. */
+export async function deleteRemindersByName(
+  { database }: UnitContext,
+  studentIds: string[],
+  names: string[],
+) {
+  await sql`
+    delete from outbound_messages
+    where student_id = any(${studentIds}) and payer_id is null and recipient_name = any(${names})`.execute(
+    database,
+  );
+}
+
 /** A proof of a transfer shows names and a bank account. Its notice stays. */
-export async function deletePaymentProofs({ database }: UnitContext, personId: string) {
+export async function deletePaymentProofs(
+  { database }: UnitContext,
+  { personIds, guardianIds }: DataSubject,
+) {
   await sql`
     delete from files where key in (
       select proof_key from payment_notices
       join payment_notice_installments on notice_id = payment_notices.id
       join installments on installments.id = installment_id
-      where student_id = ${personId})`.execute(database);
+      where student_id = any(${personIds}) or payment_notices.payer_id = any(${guardianIds}))`.execute(
+    database,
+  );
 }
 
 export async function renameInActivities(
   { database, unit }: UnitContext,
-  subject: DataSubject,
+  { personIds, guardianIds, leadIds, userIds }: DataSubject,
   pseudonym: string,
 ) {
   await sql`
     update activities set parameters = jsonb_set(parameters, '{name}', to_jsonb(${pseudonym}::text), false)
     where unit_id = ${unit.id}
-      and (person_id = ${subject.personId} or entity_id = any(${[...subject.leadIds, ...subject.userIds]}))
-  `.execute(database);
-}
-
-/** The keys stay, so a retried request is still not repeated. It gets an empty response. */
-export async function clearStoredResponses({ database, unit }: UnitContext, searchTexts: string[]) {
-  await sql`
-    update idempotency_keys set response_body = null
-    where user_id in (select id from users where unit_id = ${unit.id} or role = 'franchisor')
-      and exists (select from unnest(${searchTexts}::text[]) as search_text where strpos(response_body, search_text) > 0)
+      and (person_id = any(${[...personIds, ...guardianIds]}) or entity_id = any(${[...leadIds, ...userIds]}))
   `.execute(database);
 }
 

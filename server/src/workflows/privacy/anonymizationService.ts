@@ -1,32 +1,64 @@
-import type { UnitContext } from '../../context.js';
+import type { RequestContext, UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
+import { clearStoredResponses } from '../../http/idempotency.js';
+import { recordActivity } from '../../modules/activity/index.js';
 import { revokeAccess } from '../../modules/auth/index.js';
 import { deleteStudentDocuments } from '../../modules/documents/index.js';
-import { getPerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
-import { planAnonymization } from './anonymizationPlan.js';
 import {
+  getGuardian,
+  getPerson,
+  recordPersonActivity,
+  unlinkGuardian,
+  type Person,
+} from '../../modules/people/index.js';
+import {
+  planGuardianAnonymization,
+  planPersonAnonymization,
+  type AnonymizationPlan,
+} from './anonymizationPlan.js';
+import {
+  clearLeads,
   clearPerson,
-  clearStoredResponses,
   clearUsers,
-  deleteGuardian,
-  deleteMessagesAndTasks,
+  deleteGuardians,
   deletePaymentProofs,
   deletePendingImports,
+  deleteRemindersByName,
+  eraseSubjectRows,
   renameInActivities,
 } from './anonymizationQueries.js';
 import { replaceNames, type TextMatch } from './freeTextQueries.js';
 import { splitAtNames } from './namePattern.js';
+import { findLastErasure } from './queries.js';
 import type { AnonymizationPreview } from './schemas.js';
 
-/** Lists the other records that hold the person's name, for staff to decide which are about this person. */
+/** Lists the other records that hold one of the names, for staff to decide which are about this person. */
+function toPreview({
+  fullName,
+  pseudonym,
+  guardianNames,
+  subject,
+  otherMatches,
+}: AnonymizationPlan): AnonymizationPreview {
+  const mentions = otherMatches.map((match) => ({
+    ...match,
+    segments: splitAtNames(match.text, subject.names),
+  }));
+  return { fullName, pseudonym, guardianNames, mentions };
+}
+
 export async function previewAnonymization(
   context: UnitContext,
   personId: string,
 ): Promise<AnonymizationPreview> {
-  const person = await getPerson(context, personId);
-  const { pseudonym, names, otherMatches } = await planAnonymization(context, person);
-  const mentions = otherMatches.map((match) => ({ ...match, segments: splitAtNames(match.text, names) }));
-  return { fullName: person.fullName, pseudonym, mentions };
+  return toPreview(await planPersonAnonymization(context, await getPerson(context, personId)));
+}
+
+export async function previewGuardianAnonymization(
+  context: UnitContext,
+  guardianId: string,
+): Promise<AnonymizationPreview> {
+  return toPreview(await planGuardianAnonymization(context, guardianId));
 }
 
 function getMatch(matches: TextMatch[], mentionId: string): TextMatch {
@@ -36,10 +68,42 @@ function getMatch(matches: TextMatch[], mentionId: string): TextMatch {
   return match;
 }
 
-/**
- * Irreversibly removes what identifies an archived person. Amounts, marks and grades stay, under a pseudonym.
- * Of the records that do not belong to the person, only those of `mentionIds` change.
- */
+/** Of the records that do not belong to the subject, only those of `mentionIds` change. */
+async function eraseSubject(
+  context: UnitContext,
+  plan: AnonymizationPlan,
+  mentionIds: string[],
+): Promise<void> {
+  const { pseudonym, subject } = plan;
+  const { personIds, guardianIds, leadIds, userIds, names } = subject;
+  const selectedMatches = mentionIds.map((mentionId) => getMatch(plan.otherMatches, mentionId));
+  // Nobody reviews the subject's own records, where a single word such as "May" can have another meaning.
+  const fullNames = names.filter((name) => name.includes(' '));
+
+  for (const userId of userIds) await revokeAccess(context, userId);
+  await clearUsers(context, subject, pseudonym);
+  await eraseSubjectRows(context, subject);
+  await deleteGuardians(context, subject, pseudonym);
+  await clearLeads(context, subject, pseudonym);
+  await deleteRemindersByName(context, plan.studentIds, names);
+  await deletePaymentProofs(context, subject);
+  await renameInActivities(context, subject, pseudonym);
+  if (fullNames.length > 0) await replaceNames(context, plan.ownMatches, fullNames, pseudonym);
+  await replaceNames(context, selectedMatches, names, pseudonym);
+  // As JSON strings, these match whole values only, and not a longer name.
+  const erasedTexts = [...plan.ownMatches, ...selectedMatches].map(({ text }) => text);
+  const erasedValues = [...names, ...erasedTexts].map((text) => JSON.stringify(text));
+  await clearStoredResponses(context, [
+    ...personIds,
+    ...guardianIds,
+    ...leadIds,
+    ...userIds,
+    ...erasedValues,
+  ]);
+  await deletePendingImports(context);
+}
+
+/** Irreversibly removes what identifies an archived person. Amounts, marks and grades stay, under a pseudonym. */
 export async function anonymizePerson(
   context: UnitContext,
   personId: string,
@@ -47,30 +111,34 @@ export async function anonymizePerson(
 ): Promise<Person> {
   const person = await getPerson(context, personId);
   if (person.anonymizedAt) return person;
-  const plan = await planAnonymization(context, person);
-  const { pseudonym, subject, soleGuardianId, names } = plan;
-  const selectedMatches = mentionIds.map((mentionId) => getMatch(plan.otherMatches, mentionId));
-  // Nobody reviews the person's own records, where a single word such as "May" can have another meaning.
-  const fullNames = names.filter((name) => name.includes(' '));
-
-  await clearPerson(context, personId, pseudonym);
-  await clearUsers(context, subject.userIds, pseudonym);
-  for (const userId of subject.userIds) await revokeAccess(context, userId);
-  if (soleGuardianId) await deleteGuardian(context, soleGuardianId, pseudonym);
+  const plan = await planPersonAnonymization(context, person);
+  await clearPerson(context, personId, plan.pseudonym);
   await deleteStudentDocuments(context, personId);
-  await deleteMessagesAndTasks(context, subject, pseudonym);
-  await deletePaymentProofs(context, subject.personId);
-  await renameInActivities(context, subject, pseudonym);
-  if (fullNames.length > 0) await replaceNames(context, plan.ownMatches, fullNames, pseudonym);
-  await replaceNames(context, selectedMatches, names, pseudonym);
-  // As JSON strings, these match whole values only, and not a longer name.
-  const erasedValues = [...names, ...selectedMatches.map(({ text }) => text)].map((text) =>
-    JSON.stringify(text),
-  );
-  await clearStoredResponses(context, [personId, ...subject.leadIds, ...subject.userIds, ...erasedValues]);
-  await deletePendingImports(context);
+  await eraseSubject(context, plan, mentionIds);
 
   const anonymizedPerson = await getPerson(context, personId);
   await recordPersonActivity(context, 'person_anonymized', anonymizedPerson);
   return anonymizedPerson;
+}
+
+/** Irreversibly removes a guardian who has no balance. Invoices and receipts stay, under a pseudonym. */
+export async function anonymizeGuardian(
+  context: UnitContext,
+  guardianId: string,
+  mentionIds: string[] = [],
+): Promise<void> {
+  const plan = await planGuardianAnonymization(context, guardianId);
+  const { students } = await getGuardian(context, guardianId);
+  for (const student of students) await unlinkGuardian(context, student.id, guardianId);
+  await eraseSubject(context, plan, mentionIds);
+  await recordActivity(context, {
+    type: 'person_anonymized',
+    parameters: { name: plan.pseudonym },
+    entity: 'payer',
+    entityId: guardianId,
+  });
+}
+
+export async function getLastErasure(context: RequestContext): Promise<{ id: string | null }> {
+  return (await findLastErasure(context)) ?? { id: null };
 }

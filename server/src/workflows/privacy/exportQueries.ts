@@ -1,19 +1,34 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../context.js';
-import type { DataSubject } from './queries.js';
+import { personalTables } from './personalTables.js';
+import { findDataSubject, matchSubjectRows, type DataSubject } from './queries.js';
 
-/** By section of the export. A table that refers to a person needs a section here. */
-function createSectionQueries({
-  personId,
-  leadIds,
-  userIds,
-}: DataSubject): Record<string, RawBuilder<unknown>> {
+type QueryBySection = Record<string, RawBuilder<unknown>>;
+
+/** The subject's whole rows in each exported table, under the table's name in camel case. */
+function createDefaultQueries(subject: DataSubject): QueryBySection {
+  const queries: QueryBySection = {};
+  for (const [tableName, table] of Object.entries(personalTables)) {
+    const isSubjectRow = matchSubjectRows(table, subject);
+    if (!isSubjectRow || table.isExported === false) continue;
+    const section = tableName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+    queries[section] = sql`select * from ${sql.table(tableName)} where ${isSubjectRow}`;
+  }
+  return queries;
+}
+
+/** The sections that join other tables, leave columns out, or reach the person through another record. */
+function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject): QueryBySection {
   const invoiceIds = sql`(select id from invoices where student_id = ${personId})`;
   const installmentIds = sql`(select id from installments where student_id = ${personId})`;
   const isLinked = sql`(student_id = ${personId} or lead_id = any(${leadIds}))`;
   return {
     users: sql`
       select id, role, email, display_name, language, active, created_at from users where id = any(${userIds})`,
+    formerNames: sql`select unnest(former_names) as full_name from people where id = ${personId}`,
+    formerGuardians: sql`
+      select full_name from former_guardians join guardians on guardians.id = guardian_id
+      where student_id = ${personId} order by search_name`,
     studentGuardians: sql`
       select full_name, relationship, pays from student_guardians join guardians on guardians.id = guardian_id
       where student_id = ${personId} order by search_name`,
@@ -79,10 +94,12 @@ function createSectionQueries({
   };
 }
 
-export async function findSubjectRecords({ database }: UnitContext, subject: DataSubject) {
+export async function findSubjectRecords(context: UnitContext, personId: string) {
+  const subject = await findDataSubject(context, [personId]);
+  const queries = { ...createDefaultQueries(subject), ...createCustomQueries(personId, subject) };
   const rowsBySection: Record<string, unknown[]> = {};
-  for (const [section, query] of Object.entries(createSectionQueries(subject))) {
-    rowsBySection[section] = (await query.execute(database)).rows;
+  for (const [section, query] of Object.entries(queries)) {
+    rowsBySection[section] = (await query.execute(context.database)).rows;
   }
   return rowsBySection;
 }

@@ -6,7 +6,6 @@ import type { FileResponse } from '../../http/defineRoute.js';
 import { openFile } from '../../modules/files/index.js';
 import { getPerson, personSchema, recordPersonActivity } from '../../modules/people/index.js';
 import { findSubjectDocuments, findSubjectRecords } from './exportQueries.js';
-import { findDataSubject } from './queries.js';
 
 type SubjectDocuments = Awaited<ReturnType<typeof findSubjectDocuments>>;
 
@@ -32,7 +31,7 @@ function streamArchive(context: UnitContext, data: object, documents: SubjectDoc
 /** A ZIP archive with the person's records in `data.json` and the files of their documents. */
 export async function exportPersonalData(context: UnitContext, personId: string): Promise<FileResponse> {
   const person = await getPerson(context, personId);
-  const records = await findSubjectRecords(context, await findDataSubject(context, personId));
+  const records = await findSubjectRecords(context, personId);
   const { name, currency } = context.unit;
   const data = {
     exportedAt: context.now,

@@ -29,13 +29,13 @@ function selectFreeTexts(unitId: string): RawBuilder<unknown> {
   );
   const activityTexts = sql`
     select 'activity', 'activities', key, id, value #>> '{}',
-      array[person_id, case when entity in ('lead', 'user') then entity_id end]
+      array[person_id, case when entity in ('guardian', 'lead', 'payer', 'user') then entity_id end]
     from activities, jsonb_each(parameters) where unit_id = ${unitId} and jsonb_typeof(value) = 'string'`;
   return sql`(${sql.join([...columnTexts, activityTexts], sql` union all `)})
     as texts (source, table_name, field, record_id, text, owner_ids)`;
 }
 
-/** The unit's texts that hold any of `names`, in any letter case. Equal texts of one source and owner are one match. */
+/** The unit's texts that hold any of `names`, in any letter case and with any accents. Equal texts of one source and owner are one match. */
 export async function findTextMatches({ database, unit }: UnitContext, names: string[]) {
   const { rows } = await sql<TextMatch>`
     select md5(row(source, owner_ids, text)::text) as id, source, text,

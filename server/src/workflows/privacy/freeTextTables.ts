@@ -36,7 +36,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   orders: { source: 'order', columns: ['note'] },
   outbound_messages: { source: 'message', columns: ['text'], ownerIds: sql`student_id, lead_id` },
   payers: { source: 'payment', columns: ['contact_name'] },
-  people: { source: 'person', columns: ['address', 'notes'], ownerIds: sql`id` },
+  people: { source: 'person', columns: ['address', 'notes', 'care_note'], ownerIds: sql`id` },
   receipt_corrections: {
     source: 'payment',
     columns: ['reason'],

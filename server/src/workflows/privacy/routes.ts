@@ -1,8 +1,14 @@
 import { defineRoute, fileResponseSchema, KILOBYTE } from '../../http/defineRoute.js';
 import { personSchema } from '../../modules/people/index.js';
-import { anonymizePerson, previewAnonymization } from './anonymizationService.js';
+import {
+  anonymizeGuardian,
+  anonymizePerson,
+  getLastErasure,
+  previewAnonymization,
+  previewGuardianAnonymization,
+} from './anonymizationService.js';
 import { exportPersonalData } from './exportService.js';
-import { anonymizationPreviewSchema, anonymizePersonSchema } from './schemas.js';
+import { anonymizationPreviewSchema, anonymizePersonSchema, lastErasureSchema } from './schemas.js';
 
 export const privacyRoutes = [
   defineRoute({
@@ -31,5 +37,30 @@ export const privacyRoutes = [
     maxBodyBytes: 128 * KILOBYTE,
     response: personSchema,
     handler: (context, { params, body }) => anonymizePerson(context, params.id, body.mentionIds),
+  }),
+  defineRoute({
+    operationId: 'previewGuardianAnonymization',
+    method: 'get',
+    path: '/guardians/{id}/anonymization-preview',
+    permission: 'privacy.manage',
+    response: anonymizationPreviewSchema,
+    handler: (context, { params }) => previewGuardianAnonymization(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'anonymizeGuardian',
+    method: 'post',
+    path: '/guardians/{id}/anonymize',
+    permission: 'privacy.manage',
+    body: anonymizePersonSchema,
+    maxBodyBytes: 128 * KILOBYTE,
+    handler: (context, { params, body }) => anonymizeGuardian(context, params.id, body.mentionIds),
+  }),
+  defineRoute({
+    operationId: 'getLastErasure',
+    method: 'get',
+    path: '/last-erasure',
+    permission: 'account.manage',
+    response: lastErasureSchema,
+    handler: (context) => getLastErasure(context),
   }),
 ];

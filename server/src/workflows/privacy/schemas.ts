@@ -35,7 +35,13 @@ const mentionSchema = z
 export type Mention = z.infer<typeof mentionSchema>;
 
 export const anonymizationPreviewSchema = z
-  .object({ fullName: z.string(), pseudonym: z.string(), mentions: z.array(mentionSchema) })
+  .object({
+    fullName: z.string(),
+    pseudonym: z.string(),
+    /** The guardians who are erased with a student. */
+    guardianNames: z.array(z.string()),
+    mentions: z.array(mentionSchema),
+  })
   .meta({ id: 'AnonymizationPreview' });
 export type AnonymizationPreview = z.infer<typeof anonymizationPreviewSchema>;
 
@@ -43,3 +49,6 @@ export const anonymizePersonSchema = z.object({
   /** The preview's mentions in which the name is replaced too. */
   mentionIds: z.array(z.string().max(32)).max(1000).optional(),
 });
+
+/** `id` changes with each deletion, merge or anonymization. The app then drops its cached data. */
+export const lastErasureSchema = z.object({ id: z.string().nullable() });

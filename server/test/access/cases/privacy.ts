@@ -1,4 +1,5 @@
 import { createTestDocument } from '../../factories/documents.js';
+import { createTestLead } from '../../factories/leads.js';
 import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
@@ -10,6 +11,15 @@ async function archiveStudent({ admin, studentPerson }) {
 
 export const accessCases: AccessCases = {
   exportPersonalData: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
+  previewGuardianAnonymization: ({ studentPerson }) => ({ params: { id: studentPerson.guardianId } }),
+  anonymizeGuardian: ({ studentPerson }) => ({
+    params: { id: studentPerson.guardianId },
+    body: { mentionIds: [] },
+  }),
+  getLastErasure: async ({ admin }) => {
+    await readBody(admin.delete(`/leads/${(await createTestLead(admin)).id}`));
+    return { privateIds: [(await readBody(admin.get('/last-erasure'))).id], sharedWith: 'unit' };
+  },
   previewAnonymization: archiveStudent,
   anonymizePerson: async (fixture) => ({ ...(await archiveStudent(fixture)), body: { mentionIds: [] } }),
 };

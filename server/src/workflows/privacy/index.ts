@@ -1,0 +1,6 @@
+export {
+  getReferenceColumns,
+  personalTables,
+  type PersonalTable,
+  type ReferenceTarget,
+} from './personalTables.js';
