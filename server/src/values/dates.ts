@@ -1,5 +1,5 @@
 import { TZDate, tz } from '@date-fns/tz';
-import { addMonths } from 'date-fns';
+import { addMonths, differenceInCalendarMonths } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getLocale, type Language } from './language.js';
 
@@ -55,6 +55,27 @@ export function countDaysBetween(from: string, to: string): number {
 
 export function getMonthStart(date: string): string {
   return `${date.slice(0, 8)}01`;
+}
+
+export function getNextMonthStart(date: string): string {
+  return addCalendarMonths(getMonthStart(date), 1);
+}
+
+/** The number of calendar months that the inclusive range touches. */
+export function countCalendarMonths(from: string, to: string): number {
+  return differenceInCalendarMonths(to, from, inUtc) + 1;
+}
+
+export function getLaterDate(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
+/** The first date on or after `from` that falls on `dueDay`, or on the last day of a shorter month. */
+export function getNextDueDate(from: string, dueDay: number): string {
+  const januaryDueDate = `${from.slice(0, 4)}-01-${String(dueDay).padStart(2, '0')}`;
+  const month = Number(from.slice(5, 7));
+  const dueDate = addCalendarMonths(januaryDueDate, month - 1);
+  return dueDate >= from ? dueDate : addCalendarMonths(januaryDueDate, month);
 }
 
 /** 1 for Monday to 7 for Sunday. */

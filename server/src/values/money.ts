@@ -67,6 +67,11 @@ export function sumAmounts(amounts: (Big | string)[]): Big {
   return amounts.reduce<Big>((total, amount) => total.plus(amount), new Big(0));
 }
 
+/** `pct` percent of `amount`, rounded half up to the currency's scale. */
+export function calculatePercentage(amount: Big | string, pct: number, currency: string): Big {
+  return new Big(amount).times(pct).div(100).round(getCurrencyScale(currency), Big.roundHalfUp);
+}
+
 export function capAmount(amount: Big, maximum: Big | string): Big {
   return amount.lt(maximum) ? amount : new Big(maximum);
 }

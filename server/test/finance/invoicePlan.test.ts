@@ -1,11 +1,8 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  buildInvoicePlan,
-  getNextDueDate,
-  splitInstallments,
-} from '../../src/modules/finance/invoices/invoicePlan.js';
+import { buildInvoicePlan, splitInstallments } from '../../src/modules/finance/invoices/invoicePlan.js';
+import { getNextDueDate } from '../../src/values/dates.js';
 import { getCurrencyScale, sumAmounts } from '../../src/values/money.js';
 
 function buildPlan(unitPrice: string, terms = {}, currency = 'BRL') {

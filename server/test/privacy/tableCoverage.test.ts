@@ -43,6 +43,7 @@ const clearedTables = [
 /** No text in these tables is about a student, guardian or teacher. */
 const impersonalTables = [
   'catalogue_items',
+  'discounts',
   'inbound_messages',
   'materials',
   'migrations',

@@ -6,6 +6,7 @@ import type { Class } from '../../../src/modules/classes/schemas.js';
 import { createClass } from '../../../src/modules/classes/service.js';
 import { createEnrolmentsInBulk } from '../../../src/modules/enrolments/seatService.js';
 import { addCalendarDays } from '../../../src/values/dates.js';
+import { planTerms } from '../../../src/modules/enrolments/terms/agreedTerms.js';
 import { createEnrolment } from '../../../src/workflows/enrolments/service.js';
 import { backdateContext, type DemoNetwork, type DemoPerson, type DemoSchool } from '../demoNetwork.js';
 import { createSlots, demoCourses, type DemoCourse } from './demoCourses.js';
@@ -72,7 +73,15 @@ async function seedClass(
     group.students.map((student, index) => ({
       classId: schoolClass.id,
       studentId: student.id,
-      discountPct: index % 7 === 6 ? 10 : null,
+      terms: planTerms(
+        earlierContext,
+        { ...schoolClass, billingMode: 'course' },
+        {
+          startDate: schoolClass.startDate,
+          defaultDueDay: 10,
+          ...(index % 7 === 6 && { discountPct: 10, discountName: 'Sibling' }),
+        },
+      ),
     })),
   );
   return schoolClass;

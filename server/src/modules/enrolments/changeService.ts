@@ -7,6 +7,7 @@ import { updateEnrolmentRow } from './queries.js';
 import type { CancelEnrolmentInput, Enrolment, TransferEnrolmentInput } from './schemas.js';
 import { resolveStartDate } from './seatService.js';
 import { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
+import { getTransferTerms } from './terms/termsService.js';
 
 async function getActiveEnrolment(context: UnitContext, id: string): Promise<Enrolment> {
   const enrolment = await getEnrolment(context, id);
@@ -41,8 +42,8 @@ export async function transferEnrolment(
   { classId, startDate }: TransferEnrolmentInput,
 ): Promise<Enrolment> {
   const source = await getActiveEnrolment(context, id);
-  const { studentId, discountPct, payerId } = source;
-  const target = await enrolStudent(context, { classId, studentId, startDate, discountPct, payerId });
+  const terms = await getTransferTerms(context, id, startDate ?? context.today);
+  const target = await enrolStudent(context, { classId, studentId: source.studentId, startDate, terms });
   await updateEnrolmentRow(context, id, {
     status: 'cancelled',
     endDate: addCalendarDays(startDate ?? context.today, -1),

@@ -12,3 +12,6 @@ export { finishEnrolments, publishStudentChanges, reactivateEnrolments } from '.
 export { enrolmentResultSchema, enrolmentSchema, type Enrolment } from './schemas.js';
 export { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from './seatService.js';
 export { enrolStudent, recordEnrolmentActivity } from './service.js';
+export { planTerms, proratePrice, type AgreedTerms, type ClassPricing } from './terms/agreedTerms.js';
+export { agreedTermsColumns, markEnrolmentsBilled, priceUnpricedEnrolments } from './terms/termsQueries.js';
+export { applyFirstClassPrice, getTransferTerms } from './terms/termsService.js';

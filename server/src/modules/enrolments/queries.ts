@@ -5,13 +5,12 @@ import type { Enrolments } from '../../database/schema.generated.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import { selectVisibleClasses } from '../classes/index.js';
 import type { Enrolment, EnrolmentQuery } from './schemas.js';
+import type { AgreedTerms } from './terms/agreedTerms.js';
 
-export interface NewEnrolment {
+export interface NewEnrolment extends AgreedTerms {
   classId: string;
   studentId: string;
   startDate: string;
-  discountPct?: number | null;
-  payerId?: string | null;
 }
 
 export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attendancePct' | 'result'> {
@@ -95,10 +94,14 @@ export function findActiveEnrolments({ database, unit }: UnitContext, classIds: 
 
 export async function insertEnrolments({ database, unit, now }: UnitContext, enrolments: NewEnrolment[]) {
   const { rows } = await sql<{ id: string; classId: string; studentId: string }>`
-    insert into enrolments (unit_id, created_at, class_id, student_id, start_date, discount_pct, payer_id)
-    select ${unit.id}, ${now}, input.*
-    from jsonb_to_recordset(${JSON.stringify(enrolments)})
-      as input("classId" uuid, "studentId" uuid, "startDate" date, "discountPct" numeric, "payerId" uuid)
+    insert into enrolments (unit_id, created_at, is_fee_pending, class_id, student_id, start_date, billing_mode,
+      price, first_month_price, discount_pct, discount_amount, discount_name, installment_count, first_due_date,
+      payer_id, enrolment_fee, next_billing_month)
+    select ${unit.id}, ${now}, "enrolmentFee" is not null, input.*
+    from jsonb_to_recordset(${JSON.stringify(enrolments)}) as input(
+      "classId" uuid, "studentId" uuid, "startDate" date, "billingMode" billing_mode, price numeric,
+      "firstMonthPrice" numeric, "discountPct" numeric, "discountAmount" numeric, "discountName" text,
+      "installmentCount" int, "firstDueDate" date, "payerId" uuid, "enrolmentFee" numeric, "nextBillingMonth" date)
     returning id, class_id, student_id`.execute(database);
   return rows;
 }

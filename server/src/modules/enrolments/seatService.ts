@@ -1,10 +1,19 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
+import { getNextMonthStart } from '../../values/dates.js';
 import { assertClassOpen, findClassRows, publishScheduleChanges, type ClassRow } from '../classes/index.js';
 import { reactivateDepartedStudents } from '../people/index.js';
-import { findActiveEnrolments, insertEnrolments, type NewEnrolment } from './queries.js';
+import { getUnitSettings } from '../units/index.js';
+import { findActiveEnrolments, insertEnrolments } from './queries.js';
+import { planTerms, type AgreedTerms } from './terms/agreedTerms.js';
 
-export type SeatRequest = Omit<NewEnrolment, 'startDate'> & { startDate?: string };
+export interface SeatRequest {
+  classId: string;
+  studentId: string;
+  startDate?: string;
+  /** Defaults to the class's price, with no discount or fee. */
+  terms?: AgreedTerms;
+}
 
 export interface Seat {
   id: string;
@@ -44,6 +53,17 @@ function reserveSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: 
   studentIds.add(studentId);
 }
 
+/** Monthly billing starts after the current month, which an imported student's balance already covers. */
+function planDefaultTerms(
+  context: UnitContext,
+  schoolClass: ClassRow,
+  request: { startDate: string; defaultDueDay: number },
+): AgreedTerms {
+  const terms = planTerms(context, schoolClass, request);
+  const isCurrentMonth = terms.nextBillingMonth !== null && terms.nextBillingMonth <= context.today;
+  return isCurrentMonth ? { ...terms, nextBillingMonth: getNextMonthStart(context.today) } : terms;
+}
+
 /**
  * Enrols any number of students in a fixed number of statements, with no invoice, contract or activity. Throws
  * class_closed, already_enrolled or class_full. The caller has checked that each studentId is a student.
@@ -57,17 +77,15 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
   for (const { classId, studentId } of await findActiveEnrolments(context, classIds)) {
     rosterByClassId.get(classId)?.studentIds.add(studentId);
   }
-  const enrolments = requests.map(({ classId, studentId, startDate, discountPct, payerId }) => {
+  const { defaultDueDay } = await getUnitSettings(context);
+  const enrolments = requests.map(({ classId, studentId, ...request }) => {
     const roster = rosterByClassId.get(classId);
     if (!roster) throw new NotFoundError('class', classId);
     reserveSeat(roster.schoolClass, roster.studentIds, studentId);
-    return {
-      classId,
-      studentId,
-      discountPct,
-      payerId,
-      startDate: resolveStartDate(context, roster.schoolClass, startDate),
-    };
+    const startDate = resolveStartDate(context, roster.schoolClass, request.startDate);
+    const terms =
+      request.terms ?? planDefaultTerms(context, roster.schoolClass, { startDate, defaultDueDay });
+    return { ...terms, classId, studentId, startDate };
   });
   await reactivateDepartedStudents(
     context,

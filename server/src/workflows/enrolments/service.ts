@@ -1,13 +1,19 @@
 import type { UnitContext } from '../../context.js';
-import { getClass } from '../../modules/classes/index.js';
+import { getClass, getClassRow } from '../../modules/classes/index.js';
 import { queueDefaultContracts } from '../../modules/documents/index.js';
-import { enrolStudent, recordEnrolmentActivity, resolveStartDate } from '../../modules/enrolments/index.js';
+import {
+  enrolStudent,
+  planTerms,
+  recordEnrolmentActivity,
+  resolveStartDate,
+} from '../../modules/enrolments/index.js';
 import {
   createTuitionInvoice,
   getEligiblePayer,
   previewTuitionInvoice,
 } from '../../modules/finance/index.js';
 import { issueMaterials } from '../../modules/inventory/index.js';
+import { getUnitSettings } from '../../modules/units/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import type {
   CreatedEnrolment,
@@ -32,7 +38,17 @@ export async function createEnrolment(
   input: CreateEnrolmentInput,
 ): Promise<CreatedEnrolment> {
   if (input.payerId) await getEligiblePayer(context, input.studentId, input.payerId);
-  const enrolment = await enrolStudent(context, input);
+  const schoolClass = await getClassRow(context, input.classId);
+  const { defaultDueDay } = await getUnitSettings(context);
+  const request = {
+    ...input,
+    defaultDueDay,
+    startDate: resolveStartDate(context, schoolClass, input.startDate),
+  };
+  const enrolment = await enrolStudent(context, {
+    ...input,
+    terms: planTerms(context, schoolClass, request),
+  });
   const { id: enrolmentId, studentId, className, startDate, discountPct } = enrolment;
   await recordEnrolmentActivity(context, 'enrolment_created', enrolment);
   const { tuitionAmount, installmentCount } = await getClass(context, enrolment.classId);

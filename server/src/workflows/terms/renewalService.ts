@@ -4,12 +4,13 @@ import { createClass, getClass, recordClassActivity } from '../../modules/classe
 import { queueDefaultContracts } from '../../modules/documents/index.js';
 import {
   createEnrolmentsInBulk,
+  planTerms,
   publishStudentChanges,
   resolveStartDate,
-  type SeatRequest,
 } from '../../modules/enrolments/index.js';
 import { createTuitionInvoices } from '../../modules/finance/index.js';
 import { assertNotArchived } from '../../modules/people/index.js';
+import { getUnitSettings } from '../../modules/units/index.js';
 import { findLatestEnrolments } from './queries.js';
 import type { RenewalResult, RenewClassInput } from './schemas.js';
 
@@ -18,7 +19,7 @@ async function getRenewingStudents(
   context: UnitContext,
   classId: string,
   studentIds: string[],
-): Promise<Omit<SeatRequest, 'classId'>[]> {
+): ReturnType<typeof findLatestEnrolments> {
   const enrolments = await findLatestEnrolments(context, classId);
   return [...new Set(studentIds)].map((studentId) => {
     const enrolment = enrolments.find((candidate) => candidate.studentId === studentId);
@@ -37,9 +38,19 @@ export async function renewClass(
   await getClass(context, classId);
   const students = await getRenewingStudents(context, classId, studentIds);
   const nextClass = await createClass(context, { ...classInput, renewedFromClassId: classId });
+  const { defaultDueDay } = await getUnitSettings(context);
+  const startDate = resolveStartDate(context, nextClass);
   const seats = await createEnrolmentsInBulk(
     context,
-    students.map((student) => ({ ...student, classId: nextClass.id })),
+    students.map((student) => ({
+      studentId: student.studentId,
+      classId: nextClass.id,
+      terms: planTerms(
+        context,
+        { ...nextClass, billingMode: 'course' },
+        { ...student, startDate, defaultDueDay },
+      ),
+    })),
   );
   const { name: className, tuitionAmount, installmentCount } = nextClass;
   const terms = {

@@ -3,6 +3,7 @@ import { InvalidFieldError } from '../../../errors/httpErrors.js';
 import { addCalendarMonths } from '../../../values/dates.js';
 import {
   AMOUNT_LIMIT,
+  calculatePercentage,
   formatAmount,
   getCurrencyScale,
   parseAmount,
@@ -17,20 +18,12 @@ export function splitInstallments(total: Big, installmentCount: number, currency
   return [...Array.from({ length: installmentCount - 1 }, () => share), lastShare];
 }
 
-/** The first date on or after `from` that falls on `dueDay`, or on the last day of a shorter month. */
-export function getNextDueDate(from: string, dueDay: number): string {
-  const januaryDueDate = `${from.slice(0, 4)}-01-${String(dueDay).padStart(2, '0')}`;
-  const month = Number(from.slice(5, 7));
-  const dueDate = addCalendarMonths(januaryDueDate, month - 1);
-  return dueDate >= from ? dueDate : addCalendarMonths(januaryDueDate, month);
-}
-
 export function calculateDiscount(subtotal: Big, terms: InvoiceTerms, currency: string): Big {
   if (terms.discountPct === undefined) return parseAmount(terms.discount ?? '0', currency, 'discount');
   if (terms.discount !== undefined) {
     throw new InvalidFieldError('discount', 'invalid', 'discount and discountPct are mutually exclusive');
   }
-  return subtotal.times(terms.discountPct).div(100).round(getCurrencyScale(currency), Big.roundHalfUp);
+  return calculatePercentage(subtotal, terms.discountPct, currency);
 }
 
 function calculateSubtotal(items: PreviewInvoiceInput['items'], currency: string): Big {

@@ -65,6 +65,8 @@ export const invoiceSchema = z
     payerName: z.string(),
     payerKind: payerKindSchema,
     enrolmentId: z.string().nullable(),
+    /** The first day of the month that a monthly invoice covers. */
+    billedMonth: z.string().nullable(),
     kind: invoiceKindSchema,
     status: invoiceStatusSchema,
     currency: z.string(),

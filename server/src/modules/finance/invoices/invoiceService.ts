@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
+import { getNextDueDate } from '../../../values/dates.js';
 import type { Activity } from '../../activity/index.js';
 import { getPerson } from '../../people/index.js';
 import { getUnitSettings } from '../../units/index.js';
@@ -12,7 +13,7 @@ import { getEligiblePayer } from '../payers/payerService.js';
 import { findDebts } from '../payments/debtQueries.js';
 import { isApplied } from '../payments/paymentDeduction.js';
 import { findInvoicePayments, type PaymentRow } from '../payments/paymentQueries.js';
-import { buildInvoicePlan, getNextDueDate } from './invoicePlan.js';
+import { buildInvoicePlan } from './invoicePlan.js';
 import { getInvoice } from './invoiceReadService.js';
 import type {
   CreateInvoiceInput,

@@ -10,6 +10,7 @@ export interface NewInvoice
   id: string;
   renegotiatedFromInvoiceId?: string;
   openingBalanceDueDate?: string;
+  billedMonth?: string | null;
   /** Defaults to now. */
   createdAt?: Date;
 }
@@ -38,12 +39,12 @@ export async function insertInvoices(context: UnitContext, invoices: NewInvoice[
       from jsonb_to_recordset(${JSON.stringify(rows)}) as input(
         id uuid, number int, "studentId" uuid, "enrolmentId" uuid, "payerId" uuid, kind invoice_kind,
         discount numeric, total numeric, "renegotiatedFromInvoiceId" uuid, "openingBalanceDueDate" date,
-        "createdAt" timestamptz, items jsonb, installments jsonb)
+        "billedMonth" date, "createdAt" timestamptz, items jsonb, installments jsonb)
     ), inserted_invoices as (
       insert into invoices (unit_id, id, number, student_id, payer_id, enrolment_id, kind, discount, total,
-        renegotiated_from_invoice_id, opening_balance_due_date, created_at)
+        renegotiated_from_invoice_id, opening_balance_due_date, billed_month, created_at)
       select ${unitId}, id, number, "studentId", payer_id, "enrolmentId", kind, discount, total,
-        "renegotiatedFromInvoiceId", "openingBalanceDueDate", "createdAt"
+        "renegotiatedFromInvoiceId", "openingBalanceDueDate", "billedMonth", "createdAt"
       from source
     ), inserted_items as (
       insert into invoice_items (unit_id, invoice_id, position, description, quantity, unit_price, material_id)

@@ -2,12 +2,12 @@ import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { ConflictError } from '../../../errors/httpErrors.js';
 import { getTranslator } from '../../../i18n/translator.js';
-import { addCalendarDays } from '../../../values/dates.js';
+import { addCalendarDays, getNextDueDate } from '../../../values/dates.js';
 import { assertExpectedAmount, sumAmounts } from '../../../values/money.js';
 import { getUnitSettings } from '../../units/index.js';
 import { assertCanLowerDebt } from '../financeAccess.js';
 import type { Deduction } from '../payments/paymentDeduction.js';
-import { buildInvoicePlan, getNextDueDate } from './invoicePlan.js';
+import { buildInvoicePlan } from './invoicePlan.js';
 import { getInvoice } from './invoiceReadService.js';
 import type {
   Invoice,
@@ -64,7 +64,7 @@ export async function renegotiateInvoice(
   input: RenegotiateInvoiceInput,
 ): Promise<InvoiceDetail> {
   const invoice = await getInvoice(context, id);
-  const { studentId, payerId, kind, enrolmentId } = invoice;
+  const { studentId, payerId, kind, enrolmentId, billedMonth } = invoice;
   const plan = await planRenegotiation(context, invoice, input);
   assertExpectedAmount(plan.total, input.expectedAmount, plan.currency);
   await markInvoiceCancelled(context, id);
@@ -78,6 +78,7 @@ export async function renegotiateInvoice(
     payerId,
     kind,
     enrolmentId,
+    billedMonth,
     renegotiatedFromInvoiceId: id,
   });
 }

@@ -1,0 +1,33 @@
+import type { UnitContext } from '../../../context.js';
+import { addCalendarDays, getLaterDate, getNextMonthStart } from '../../../values/dates.js';
+import { getUnitSettings } from '../../units/index.js';
+import { planTerms, type AgreedTerms, type ClassPricing } from './agreedTerms.js';
+import { findUnpricedEnrolments, getAgreedTerms, priceUnpricedEnrolments } from './termsQueries.js';
+
+/** The terms that follow a student to another class. The source still bills the month of its last day. */
+export async function getTransferTerms(
+  context: UnitContext,
+  sourceId: string,
+  startDate: string,
+): Promise<AgreedTerms> {
+  const terms = await getAgreedTerms(context, sourceId);
+  const firstMonth = getNextMonthStart(addCalendarDays(startDate, -1));
+  const nextBillingMonth = terms.nextBillingMonth && getLaterDate(terms.nextBillingMonth, firstMonth);
+  return { ...terms, enrolmentFee: null, nextBillingMonth };
+}
+
+/** Gives a class's price to the active enrolments that were made while it had none. */
+export async function applyFirstClassPrice(
+  context: UnitContext,
+  schoolClass: ClassPricing & { id: string },
+): Promise<void> {
+  const { defaultDueDay } = await getUnitSettings(context);
+  const enrolments = await findUnpricedEnrolments(context, schoolClass.id);
+  await priceUnpricedEnrolments(
+    context,
+    enrolments.map(({ id, startDate, discountPct }) => ({
+      ...planTerms(context, schoolClass, { startDate, discountPct, defaultDueDay }),
+      id,
+    })),
+  );
+}
