@@ -4,6 +4,7 @@ export const errors: typeof english = {
   account_disabled: 'Esta cuenta está desactivada. Pide a tu escuela que la active.',
   account_exists: 'Esta persona ya tiene una cuenta. Búscala en Cuentas.',
   adjustment_exceeds_installment: 'Puedes descontar hasta {{amount}}, el total de la cuota.',
+  adjustment_not_undoable: 'Esta rebaja ya no se puede deshacer.',
   admin_required: 'Solo un administrador puede hacerlo. Pide ayuda a uno.',
   already_enrolled: 'Este alumno ya está matriculado en {{className}}.',
   amount_changed: 'El importe cambió de {{expectedAmount}} a {{amount}}. Revísalo antes de continuar.',
@@ -29,6 +30,9 @@ export const errors: typeof english = {
   document_link_invalid: 'Este enlace caducó. Abre el documento de nuevo.',
   email_taken: 'Este correo ya tiene una cuenta. Usa otro.',
   enrolment_not_active: 'Esta matrícula ya terminó.',
+  no_scheduled_change:
+    'No hay ningún cambio programado que deshacer. Ya entró en vigor, o alguien lo deshizo.',
+  transfer_in_effect: 'Este traslado ya entró en vigor. Traslada al alumno de vuelta.',
   enrolment_required: 'Este alumno está en varios grupos. Elige el del contrato.',
   export_too_large:
     'Este informe tiene demasiadas filas para un archivo. Elige una sede, un grupo o un periodo más corto.',

@@ -4,6 +4,7 @@ export const errors: typeof english = {
   account_disabled: 'Esta conta está desativada. Peça à escola para reativá-la.',
   account_exists: 'Esta pessoa já tem uma conta. Procure em Contas.',
   adjustment_exceeds_installment: 'Você pode abater até {{amount}}, o valor total da parcela.',
+  adjustment_not_undoable: 'Este abatimento não pode mais ser desfeito.',
   admin_required: 'Só um administrador pode fazer isso. Peça ajuda a um deles.',
   already_enrolled: 'Este aluno já está matriculado em {{className}}.',
   amount_changed: 'O valor mudou de {{expectedAmount}} para {{amount}}. Confira antes de continuar.',
@@ -29,6 +30,8 @@ export const errors: typeof english = {
   document_link_invalid: 'Este link expirou. Abra o documento de novo.',
   email_taken: 'Este e-mail já tem uma conta. Use outro.',
   enrolment_not_active: 'Esta matrícula já foi encerrada.',
+  no_scheduled_change: 'Não há mudança agendada para desfazer. Ela já entrou em vigor, ou alguém a desfez.',
+  transfer_in_effect: 'Esta transferência já entrou em vigor. Transfira o aluno de volta.',
   enrolment_required: 'Este aluno está em várias turmas. Escolha a do contrato.',
   export_too_large:
     'Este relatório tem linhas demais para um arquivo. Escolha uma unidade, uma turma ou um período menor.',

@@ -257,6 +257,8 @@ export const finance = {
     reversal: 'Reversal',
     discount: 'Discount',
     write_off: 'Write-off',
+    settlement: 'Tuition reduced',
+    undo: 'Reduction undone',
     credit: 'Returned as credit',
   },
   correction: {

@@ -261,6 +261,8 @@ export const finance: typeof english = {
     reversal: 'Reversión',
     discount: 'Descuento',
     write_off: 'Baja',
+    settlement: 'Cuota reducida',
+    undo: 'Rebaja deshecha',
     credit: 'Pasó a saldo a favor',
   },
   correction: {

@@ -259,6 +259,8 @@ export const finance: typeof english = {
     reversal: 'Estorno',
     discount: 'Desconto',
     write_off: 'Baixa',
+    settlement: 'Mensalidade reduzida',
+    undo: 'Abatimento desfeito',
     credit: 'Virou crédito',
   },
   correction: {

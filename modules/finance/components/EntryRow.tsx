@@ -12,6 +12,8 @@ const tileByKind = {
   reversal: { icon: 'arrow-undo-outline', tone: 'error' },
   discount: { icon: 'pricetag-outline', tone: 'info' },
   write_off: { icon: 'remove-circle-outline', tone: 'neutral' },
+  settlement: { icon: 'school-outline', tone: 'neutral' },
+  undo: { icon: 'arrow-undo-outline', tone: 'warning' },
   credit: { icon: 'wallet-outline', tone: 'info' },
 } as const;
 

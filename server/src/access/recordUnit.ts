@@ -22,6 +22,7 @@ const tableByPathPrefix = {
   assessments: 'assessments',
   invoices: 'invoices',
   installments: 'installments',
+  adjustments: 'adjustments',
   payments: 'payments',
   payers: 'payers',
   receipts: 'receipts',

@@ -40,6 +40,8 @@ export const errorCodes = [
   'capacity_below_enrolments',
   'already_enrolled',
   'enrolment_not_active',
+  'no_scheduled_change',
+  'transfer_in_effect',
   'person_archived',
   'guardian_already_linked',
   'guardian_has_records',
@@ -68,6 +70,7 @@ export const errorCodes = [
   'admin_required',
   'period_locked',
   'adjustment_exceeds_installment',
+  'adjustment_not_undoable',
   // Inventory and orders
   'material_unavailable',
   'material_status_conflict',

@@ -3,6 +3,7 @@ export const finance = {
   invoiceItems: {
     openingBalance: 'Opening balance',
     renegotiation: 'Balance of invoice {{invoiceNumber}}',
+    restoredCharge: 'Restored charge of invoice {{invoiceNumber}}',
     reversal: 'Reversed payment of invoice {{invoiceNumber}}',
   },
   methods: {
@@ -19,6 +20,8 @@ export const finance = {
     reversal: 'Reversal',
     discount: 'Discount',
     write_off: 'Write-off',
+    settlement: 'Tuition reduced',
+    undo: 'Reduction undone',
   },
   receiptStatuses: {
     voided: 'Voided',

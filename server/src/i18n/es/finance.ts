@@ -5,6 +5,7 @@ export const finance: typeof english = {
   invoiceItems: {
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo de la factura {{invoiceNumber}}',
+    restoredCharge: 'Cargo restablecido de la factura {{invoiceNumber}}',
     reversal: 'Pago revertido de la factura {{invoiceNumber}}',
   },
   methods: {
@@ -21,6 +22,8 @@ export const finance: typeof english = {
     reversal: 'Reversión',
     discount: 'Descuento',
     write_off: 'Baja',
+    settlement: 'Cuota reducida',
+    undo: 'Rebaja deshecha',
   },
   receiptStatuses: {
     voided: 'Anulado',

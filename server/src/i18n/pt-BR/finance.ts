@@ -5,6 +5,7 @@ export const finance: typeof english = {
   invoiceItems: {
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo da fatura {{invoiceNumber}}',
+    restoredCharge: 'Cobrança restabelecida da fatura {{invoiceNumber}}',
     reversal: 'Pagamento estornado da fatura {{invoiceNumber}}',
   },
   methods: {
@@ -21,6 +22,8 @@ export const finance: typeof english = {
     reversal: 'Estorno',
     discount: 'Desconto',
     write_off: 'Baixa',
+    settlement: 'Mensalidade reduzida',
+    undo: 'Abatimento desfeito',
   },
   receiptStatuses: {
     voided: 'Anulado',

@@ -30,6 +30,7 @@ export const permissionByType: Partial<Record<Activity['type'], Permission>> = {
   receipt_reversed: 'payments.refund',
   installment_discounted: 'debts.reduce',
   installment_written_off: 'debts.reduce',
+  adjustment_undone: 'debts.reduce',
   till_closed: 'revenue.read',
   material_written_off: 'books.writeOff',
   personal_data_exported: 'privacy.manage',

@@ -42,6 +42,9 @@ export const activityTypes = [
   'enrolment_created',
   'enrolment_cancelled',
   'enrolment_transferred',
+  'enrolment_leaving_scheduled',
+  'enrolment_change_undone',
+  'enrolment_voided',
   'enrolment_start_changed',
   // Attendance and grades
   'attendance_taken',
@@ -69,6 +72,7 @@ export const activityTypes = [
   'receipt_reversed',
   'installment_discounted',
   'installment_written_off',
+  'adjustment_undone',
   'till_closed',
   'period_locked',
   'period_unlocked',

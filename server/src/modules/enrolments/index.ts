@@ -1,3 +1,4 @@
+export { findBilledLessons, type BilledLesson } from './billedLessonQueries.js';
 export { cancelEnrolment } from './changeService.js';
 export { cancelEnrolmentsInBulk } from './departureService.js';
 export {

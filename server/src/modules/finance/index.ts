@@ -1,3 +1,4 @@
+export { reduceTuition, undoTuitionChange } from './adjustments/tuitionChangeService.js';
 export {
   matchOverdue,
   selectAmountDue,

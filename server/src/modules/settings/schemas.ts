@@ -7,7 +7,7 @@ const templateNameSchema = z
   .trim()
   .regex(/^[a-z0-9_]{1,512}$/);
 
-const overdueRateSchema = z.number().min(0).max(100).multipleOf(0.01).nullable();
+const rateSchema = z.number().min(0).max(100).multipleOf(0.01).nullable();
 
 export const settingsSchema = z
   .object({
@@ -25,6 +25,8 @@ export const settingsSchema = z
     monthlyInterestPct: z.number().nullable(),
     /** Receipts and expenses dated up to this day cannot be written. */
     lockedThrough: z.string().nullable(),
+    /** Charged on the price of the lessons after a student's last day. */
+    cancellationFeePct: z.number().nullable(),
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
   })
@@ -40,9 +42,10 @@ export const updateSettingsSchema = z
     overdueMessageTemplateName: templateNameSchema,
     autoCollect: z.boolean(),
     defaultDueDay: z.int().min(1).max(31),
-    lateFeePct: overdueRateSchema,
-    monthlyInterestPct: overdueRateSchema,
     lockedThrough: dateSchema.nullable(),
+    lateFeePct: rateSchema,
+    monthlyInterestPct: rateSchema,
+    cancellationFeePct: rateSchema,
     passingGrade: z.number().min(0).max(10).multipleOf(0.01),
     minimumAttendancePct: z.number().min(0).max(100).multipleOf(0.1),
   })

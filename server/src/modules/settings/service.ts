@@ -11,6 +11,7 @@ export async function getSettings(context: UnitContext): Promise<Settings> {
     ...settings,
     lateFeePct: settings.lateFeePct === null ? null : Number(settings.lateFeePct),
     monthlyInterestPct: settings.monthlyInterestPct === null ? null : Number(settings.monthlyInterestPct),
+    cancellationFeePct: settings.cancellationFeePct === null ? null : Number(settings.cancellationFeePct),
     passingGrade: Number(settings.passingGrade),
     minimumAttendancePct: Number(settings.minimumAttendancePct),
   };

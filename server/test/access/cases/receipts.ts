@@ -1,4 +1,5 @@
 import { createTestCompany, createTestInvoice, recordTestReceipt } from '../../factories/finance.js';
+import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const reason = 'Entered twice';
@@ -56,6 +57,11 @@ export const accessCases: AccessCases = {
   reverseReceipt: createReceiptCase({ reason }),
   previewAdjustment: createAdjustmentCase,
   adjustInstallment: createAdjustmentCase,
+  undoAdjustment: async (owners) => {
+    const { params, body } = await createAdjustmentCase(owners);
+    const { adjustments } = await readBody(owners.admin.post(`/installments/${params.id}/adjustments`, body));
+    return { params: { id: adjustments[0].id } };
+  },
   listTillEntries: async (owners) => ({ privateIds: [(await createReceipt(owners)).id] }),
   getTillTotals: async (owners) => ({ privateIds: [(await createReceipt(owners)).amount] }),
   closeTill: ({ secretary }) => ({ body: {}, privateIds: [secretary.user.id] }),

@@ -3,9 +3,9 @@ import type { UnitContext } from '../../../context.js';
 import type { Adjustments } from '../../../database/schema.generated.js';
 import { getStaffUser } from '../financeAccess.js';
 
-type NewAdjustment = Pick<
+export type NewAdjustment = Pick<
   Insertable<Adjustments>,
-  'installmentId' | 'kind' | 'amount' | 'reason' | 'correctionId'
+  'installmentId' | 'kind' | 'amount' | 'reason' | 'correctionId' | 'changeId' | 'reversesAdjustmentId'
 >;
 
 export async function insertAdjustments(context: UnitContext, adjustments: NewAdjustment[]) {
@@ -20,6 +20,30 @@ export async function insertAdjustments(context: UnitContext, adjustments: NewAd
   await database
     .insertInto('adjustments')
     .values(adjustments.map((adjustment) => ({ ...adjustment, ...origin })))
+    .execute();
+}
+
+const isUndone = sql<boolean>`exists (
+  select from adjustments as undo where undo.reverses_adjustment_id = adjustments.id)`;
+
+function selectAdjustments({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('adjustments')
+    .select(['id', 'installmentId', 'kind', 'amount', 'changeId', isUndone.as('isUndone')])
+    .where('unitId', '=', unit.id);
+}
+
+export function findAdjustment(context: UnitContext, id: string) {
+  return selectAdjustments(context).where('id', '=', id).executeTakeFirst();
+}
+export type AdjustmentRow = NonNullable<Awaited<ReturnType<typeof findAdjustment>>>;
+
+/** The change's adjustments that are still in effect. */
+export function findChangeAdjustments(context: UnitContext, changeId: string) {
+  return selectAdjustments(context)
+    .where('changeId', '=', changeId)
+    .where('kind', '=', 'settlement')
+    .where(({ not }) => not(isUndone))
     .execute();
 }
 
@@ -39,6 +63,7 @@ export function findInvoiceAdjustments({ database }: UnitContext, invoiceId: str
       'adjustments.at',
       'installments.number as installmentNumber',
       'users.displayName as recordedByName',
+      isUndone.as('isUndone'),
       sql<string | null>`coalesce(adjustments.reason, corrections.reason)`.as('reason'),
     ])
     .where('installments.invoiceId', '=', invoiceId)

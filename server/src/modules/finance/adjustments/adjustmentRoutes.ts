@@ -5,7 +5,7 @@ import {
   createAdjustmentSchema,
   previewAdjustmentSchema,
 } from './adjustmentSchemas.js';
-import { adjustInstallment, previewAdjustment } from './adjustmentService.js';
+import { adjustInstallment, previewAdjustment, undoAdjustment } from './adjustmentService.js';
 
 export const adjustmentRoutes = [
   defineRoute({
@@ -27,5 +27,13 @@ export const adjustmentRoutes = [
     response: invoiceDetailSchema,
     status: 201,
     handler: (context, { params, body }) => adjustInstallment(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'undoAdjustment',
+    method: 'post',
+    path: '/adjustments/{id}/undo',
+    permission: 'debts.reduce',
+    response: invoiceDetailSchema,
+    handler: (context, { params }) => undoAdjustment(context, params.id),
   }),
 ];

@@ -7,10 +7,11 @@ export const adjustmentSchema = z
     id: z.string(),
     installmentId: z.string(),
     installmentNumber: z.number(),
-    /** `refund` is the charge that a refund forgave. */
-    kind: z.enum(['discount', 'write_off', 'refund']).meta({ id: 'AdjustmentKind' }),
-    /** Taken off the installment. */
+    /** `refund` is the charge that a refund forgave. `settlement` comes from a leaving, a pause or a transfer. */
+    kind: z.enum(['discount', 'write_off', 'refund', 'settlement', 'undo']).meta({ id: 'AdjustmentKind' }),
+    /** Taken off the installment. Negative for an `undo`. */
     amount: z.string(),
+    allowedActions: z.array(z.enum(['undo'])),
     adjustedOn: z.string(),
     at: z.date(),
     // The fields below are null for students and guardians.

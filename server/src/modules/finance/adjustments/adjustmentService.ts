@@ -2,18 +2,16 @@ import Big from 'big.js';
 import { runInTransaction, type UnitContext } from '../../../context.js';
 import { runAndRollBack } from '../../../database/runAndRollBack.js';
 import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
-import { capAmount, formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
+import { formatAmount, parsePositiveAmount } from '../../../values/money.js';
+import { listAdjustmentActions } from '../invoices/invoiceActions.js';
 import { getInvoice } from '../invoices/invoiceReadService.js';
 import type { InvoiceDetail } from '../invoices/invoiceSchemas.js';
 import { recordInvoiceActivity } from '../notifications.js';
-import { applyCredit } from '../payers/creditService.js';
 import { getPayerSummary } from '../payers/payerService.js';
 import { findDebts, type DebtRow } from '../payments/debtQueries.js';
-import { deductPrincipal, isApplied, toNegativePayment } from '../payments/paymentDeduction.js';
-import { findInvoicePayments } from '../payments/paymentQueries.js';
-import { insertPayments, updateInstallments } from '../payments/paymentWriteQueries.js';
-import { insertAdjustments } from './adjustmentQueries.js';
+import { findAdjustment, insertAdjustments } from './adjustmentQueries.js';
 import type { AdjustmentInput, AdjustmentPreview, CreateAdjustmentInput } from './adjustmentSchemas.js';
+import { reduceInstallments, restoreInstallments, toUndoAdjustment } from './reductionService.js';
 
 async function getDebt(context: UnitContext, installmentId: string): Promise<DebtRow> {
   const [debt] = await findDebts(context, [installmentId], context.today);
@@ -35,37 +33,30 @@ function parseReduction(debt: DebtRow, amount: string, currency: string): Big {
 /** Returns what had been paid above the new amount, which has become credit. */
 async function applyAdjustment(context: UnitContext, debt: DebtRow, input: AdjustmentInput): Promise<Big> {
   const { currency } = context.unit;
-  const { installmentId } = debt;
   const { kind = 'discount', reason } = input;
-  const reduction = parseReduction(debt, input.amount, currency);
-  const amount = formatAmount(reduction, currency);
-  const overpaidAmount = reduction.minus(capAmount(reduction, debt.unpaidAmount));
-  const latestPayments = (await findInvoicePayments(context, debt.invoiceId)).filter(
-    (payment) => payment.installmentId === installmentId && isApplied(payment),
-  );
-  const deductions = deductPrincipal(overpaidAmount, latestPayments);
-
-  await insertAdjustments(context, [{ installmentId, kind, amount, reason }]);
-  await insertPayments(
-    context,
-    deductions.map((deduction) => toNegativePayment(deduction, currency)),
-  );
-  await updateInstallments(context, [
-    {
-      installmentId,
-      reduction: amount,
-      paidAmountChange: formatAmount(overpaidAmount.neg(), currency),
-      paidAt: context.now,
-      method: latestPayments[0]?.method,
-    },
-  ]);
-  await applyCredit(
-    context,
-    deductions.map(({ payment }) => payment.receiptPayerId),
-  );
+  const amount = parseReduction(debt, input.amount, currency);
+  const creditAmount = await reduceInstallments(context, [{ debt, amount }], { kind, reason });
   const activityType = kind === 'discount' ? 'installment_discounted' : 'installment_written_off';
-  await recordInvoiceActivity(context, activityType, debt, { amount }, [debt]);
-  return sumAmounts(deductions.flatMap(({ principal, lateFee }) => [principal, lateFee]));
+  await recordInvoiceActivity(context, activityType, debt, { amount: formatAmount(amount, currency) }, [
+    debt,
+  ]);
+  return creditAmount;
+}
+
+/** Puts a discount or a write-off back on its installment. */
+export async function undoAdjustment(context: UnitContext, id: string): Promise<InvoiceDetail> {
+  const adjustment = await findAdjustment(context, id);
+  if (!adjustment) throw new NotFoundError('adjustment', id);
+  const debt = await getDebt(context, adjustment.installmentId);
+  const invoice = await getInvoice(context, debt.invoiceId);
+  if (!listAdjustmentActions(context, adjustment, invoice).includes('undo')) {
+    const message = `adjustment ${id} has kind ${adjustment.kind} and isUndone ${adjustment.isUndone}, on an invoice with status ${invoice.status}`;
+    throw new ConflictError('adjustment_not_undoable', message);
+  }
+  await insertAdjustments(context, [toUndoAdjustment(adjustment)]);
+  await restoreInstallments(context, [adjustment], [debt]);
+  await recordInvoiceActivity(context, 'adjustment_undone', debt, { amount: adjustment.amount }, [debt]);
+  return getInvoice(context, debt.invoiceId);
 }
 
 /** Lowers one installment and its invoice's total. The caller decides whether the actor may lower a debt. */

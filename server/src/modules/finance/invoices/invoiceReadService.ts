@@ -10,7 +10,7 @@ import type { Adjustment } from '../adjustments/adjustmentSchemas.js';
 import type { AsOfDate } from '../amountDueQueries.js';
 import { isStaffActor } from '../financeAccess.js';
 import { listInvoicePayments } from '../payments/paymentReadService.js';
-import { listInstallmentActions, listInvoiceActions } from './invoiceActions.js';
+import { listAdjustmentActions, listInstallmentActions, listInvoiceActions } from './invoiceActions.js';
 import {
   countInvoices,
   findInstallments,
@@ -91,8 +91,11 @@ async function loadInvoices(context: UnitContext, rows: InvoiceRow[], today: AsO
   });
 }
 
-async function listInvoiceAdjustments(context: UnitContext, invoiceId: string): Promise<Adjustment[]> {
-  const adjustments = await findInvoiceAdjustments(context, invoiceId);
+async function listInvoiceAdjustments(context: UnitContext, invoice: Invoice): Promise<Adjustment[]> {
+  const adjustments = (await findInvoiceAdjustments(context, invoice.id)).map((adjustment) => ({
+    ...adjustment,
+    allowedActions: listAdjustmentActions(context, adjustment, invoice),
+  }));
   if (isStaffActor(context)) return adjustments;
   return adjustments.map((adjustment) => ({ ...adjustment, reason: null, recordedByName: null }));
 }
@@ -105,7 +108,7 @@ export async function getInvoice(context: UnitContext, id: string): Promise<Invo
   return {
     ...invoice,
     payments: await listInvoicePayments(context, id),
-    adjustments: await listInvoiceAdjustments(context, id),
+    adjustments: await listInvoiceAdjustments(context, invoice),
   };
 }
 

@@ -113,7 +113,7 @@ export const payerHistoryEntrySchema = z
   .object({
     id: z.string(),
     kind: z
-      .enum(['receipt', 'void', 'refund', 'reversal', 'discount', 'write_off'])
+      .enum(['receipt', 'void', 'refund', 'reversal', 'discount', 'write_off', 'settlement', 'undo'])
       .meta({ id: 'PayerHistoryKind' }),
     /** A receipt's receivedOn, or the day on which any other entry was made. */
     date: z.string(),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { matchInvoiceScope, matchPayerScope, matchTillScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
+import { toIdArray } from '../../../database/preparedStatements.js';
 import { decodeSequenceCursor, type PageQuery } from '../../../http/pagination.js';
 import { installmentLabelColumns } from './debtQueries.js';
 
@@ -64,6 +65,14 @@ export function findLatestNegative(context: UnitContext, paymentId: string) {
 export function findInvoicePayments(context: UnitContext, invoiceId: string) {
   return selectVisiblePayments(context)
     .where('installments.invoiceId', '=', invoiceId)
+    .orderBy('payments.sequence', 'desc')
+    .execute();
+}
+
+/** Newest first. */
+export function findInstallmentPayments(context: UnitContext, installmentIds: string[]) {
+  return selectVisiblePayments(context)
+    .where(sql<boolean>`payments.installment_id = any(${toIdArray(installmentIds)})`)
     .orderBy('payments.sequence', 'desc')
     .execute();
 }
