@@ -14,7 +14,7 @@ export const tablesByOwner = {
   ],
   'modules/classes': ['classes', 'holidays', 'lessons', 'replaced_teachers'],
   'modules/documents': ['default_templates', 'documents', 'templates'],
-  'modules/enrolments': ['discounts', 'enrolments'],
+  'modules/enrolments': ['discounts', 'enrolment_pauses', 'enrolments'],
   'modules/files': ['files'],
   'modules/finance': [
     'adjustments',

@@ -81,7 +81,7 @@ export function matchEnrolledLessons(enrolmentCondition: Condition): Condition {
     and exists (
     select from enrolments
     where enrolments.class_id = lessons.class_id and ${enrolmentCondition}
-      and lessons.date between enrolments.start_date and coalesce(enrolments.end_date, 'infinity'))`;
+      and is_in_class(enrolments, lessons.date))`;
 }
 
 /**

@@ -55,7 +55,7 @@ async function markPastLessonsHeld({ context }: DemoSchool, pendingTeacherId: st
     .limit(PENDING_LESSON_COUNT);
   await context.database
     .updateTable('lessons')
-    .set({ status: 'held' })
+    .set({ status: 'held', heldAt: sql`date + time '23:00'` })
     .where('id', 'in', pastLessons)
     .where('id', 'not in', pendingLessons)
     .execute();

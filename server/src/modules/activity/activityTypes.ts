@@ -40,6 +40,9 @@ export const activityTypes = [
   'holiday_created',
   'holiday_deleted',
   'enrolment_created',
+  'pause_created',
+  'pause_changed',
+  'pause_undone',
   'enrolment_cancelled',
   'enrolment_transferred',
   'enrolment_leaving_scheduled',
@@ -49,6 +52,7 @@ export const activityTypes = [
   // Attendance and grades
   'attendance_taken',
   'attendance_updated',
+  'attendance_undone',
   'assessment_created',
   'assessment_updated',
   'assessment_deleted',

@@ -17,12 +17,18 @@ export function calculateAttendancePct(attended: Expression<unknown>, held: Expr
 /** Aggregate over `selectCountedAttendance`: the pooled percentage of the group. */
 export const attendancePct = calculateAttendancePct(attendedCount, heldCount);
 
+/** A lesson that is not held yet counts only for the students marked in it. This is the predicate of an index. */
+function matchCounted(table: string) {
+  const row = sql.table(table);
+  return sql<boolean>`${row}.lesson_status <> 'cancelled' and not ${row}.is_excluded`;
+}
+
 /**
- * One row per student and held lesson that counts for that student. It applies no access scope: the caller
+ * One row per student and lesson that counts for that student. It applies no access scope: the caller
  * filters by `attendance.unitId`, `classId` or `studentId`, and groups as it needs.
  */
 export function selectCountedAttendance({ database }: Context, period?: Period) {
-  const query = database.selectFrom('attendance').where('attendance.lessonStatus', '=', sql.lit('held'));
+  const query = database.selectFrom('attendance').where(matchCounted('attendance'));
   return period ? query.where(matchPeriod(sql.ref('attendance.lessonDate'), period)) : query;
 }
 
@@ -47,7 +53,7 @@ export function countConsecutiveAbsences(
 ) {
   const earlierLessons = sql`attendance as earlier
     where earlier.student_id = ${sql.ref(studentIdColumn)} and earlier.class_id = ${sql.ref(classIdColumn)}
-      and earlier.lesson_status = 'held' and earlier.lesson_date < ${beforeDate}`;
+      and ${matchCounted('earlier')} and earlier.lesson_date < ${beforeDate}`;
   return sql<number>`(
     select count(*)::int from ${earlierLessons} and earlier.lesson_date > coalesce(
       (select max(earlier.lesson_date) from ${earlierLessons} and earlier.mark in ('present', 'late')),

@@ -11,14 +11,14 @@ import {
   selectVisibleLessons,
 } from '../classes/index.js';
 import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
-import type { MarkInput, RosterStudent } from './schemas.js';
+import type { RosterStudent } from './schemas.js';
 
 const MAX_OVERDUE_ROSTER_COUNT = 30;
 const historySortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
 
 /**
- * The students whom the row of `lessons` may mark: those enrolled on its date or later, and those already marked.
- * Those who joined later are hidden from a teacher who is not the class's.
+ * The students whom the row of `lessons` may mark: those in the class on its date, those who joined later, and those
+ * already marked. Those who joined later are hidden from a teacher who is not the class's.
  */
 function selectRosterMembers(context: UnitContext) {
   const seesWholeClass = matchClassScope(context);
@@ -26,8 +26,9 @@ function selectRosterMembers(context: UnitContext) {
     select student_id, min(start_date) as start_date from (
       select student_id, start_date from enrolments
       where class_id = lessons.class_id and coalesce(end_date, 'infinity') >= greatest(lessons.date, start_date)
+        and (start_date > lessons.date or is_in_class(enrolments, lessons.date))
       union all
-      select student_id, null from attendance where lesson_id = lessons.id and mark is not null
+      select student_id, null from attendance where lesson_id = lessons.id and mark is not null and not is_excluded
     ) as candidates
     group by student_id
     having ${seesWholeClass} or coalesce(min(start_date) <= lessons.date, true))`;
@@ -92,6 +93,7 @@ export function lockLessonForAttendance(context: UnitContext, lessonId: string) 
       'lessons.classId',
       'lessons.date',
       'lessons.status',
+      'lessons.heldAt',
       'classes.name',
       'classes.closedAt',
       selectReplacedAt(context).as('replacedAt'),
@@ -104,27 +106,6 @@ export function lockLessonForAttendance(context: UnitContext, lessonId: string) 
     .where('lessons.id', '=', lessonId)
     .forNoKeyUpdate(['classes', 'lessons'])
     .executeTakeFirst();
-}
-
-/** Keeps the greatest (updatedAt, mark) per student, in any order of arrival. Returns the changed students. */
-export async function upsertMarks({ database, now }: UnitContext, lessonId: string, marks: MarkInput[]) {
-  const { rows } = await sql<{ studentId: string }>`
-    insert into attendance (unit_id, lesson_id, class_id, lesson_date, lesson_status, student_id, mark, updated_at)
-    select distinct on (marks.student_id)
-      lessons.unit_id, lessons.id, lessons.class_id, lessons.date, lessons.status,
-      marks.student_id, marks.mark, least(marks.updated_at, ${now}) as clamped_updated_at
-    from lessons, unnest(
-      ${marks.map((item) => item.studentId)}::uuid[],
-      ${marks.map((item) => item.mark)}::attendance_mark[],
-      ${marks.map((item) => item.updatedAt)}::timestamptz[]
-    ) as marks (student_id, mark, updated_at)
-    where lessons.id = ${lessonId}
-    order by marks.student_id, clamped_updated_at desc, marks.mark desc
-    on conflict (lesson_id, student_id) do update set mark = excluded.mark, updated_at = excluded.updated_at
-    where attendance.mark is null
-      or (excluded.updated_at, excluded.mark) > (attendance.updated_at, attendance.mark)
-    returning student_id`.execute(database);
-  return rows.map((row) => row.studentId);
 }
 
 export function findAttendanceRecords(

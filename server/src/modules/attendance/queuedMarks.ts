@@ -5,6 +5,11 @@ import type { SaveAttendanceInput } from './schemas.js';
 // The client supplies updatedAt, so the period in which the server trusts it is limited.
 const QUEUED_MARK_DAY_COUNT = 30;
 
+/** When a mark was made. One that claims to be older than the trusted period is taken as made `now`. */
+export function getMarkTime(updatedAt: Date, now: Date): Date {
+  return now <= addDays(updatedAt, QUEUED_MARK_DAY_COUNT) ? updatedAt : now;
+}
+
 /** A replaced teacher may only deliver a batch of marks that were all made before `replacedAt`. */
 export function assertQueuedBeforeReplacement(
   { marks = [], topic, note }: SaveAttendanceInput,

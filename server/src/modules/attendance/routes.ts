@@ -1,6 +1,7 @@
 import { defineRoute, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
+import { saveAttendance, undoAttendance } from './markService.js';
 import {
   attendanceRecordSchema,
   rosterSchema,
@@ -8,7 +9,7 @@ import {
   savedRosterSchema,
   teacherScheduleSchema,
 } from './schemas.js';
-import { getRoster, getTeacherSchedule, listAttendanceRecords, saveAttendance } from './service.js';
+import { getRoster, getTeacherSchedule, listAttendanceRecords } from './service.js';
 
 export const attendanceRoutes = [
   defineRoute({
@@ -29,6 +30,14 @@ export const attendanceRoutes = [
     response: savedRosterSchema,
     unitLock: 'shared',
     handler: (context, { params, body }) => saveAttendance(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'undoAttendance',
+    method: 'delete',
+    path: '/lessons/{id}/attendance',
+    permission: 'attendance.record',
+    response: rosterSchema,
+    handler: (context, { params }) => undoAttendance(context, params.id),
   }),
   defineRoute({
     operationId: 'getTeacherSchedule',

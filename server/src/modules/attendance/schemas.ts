@@ -32,7 +32,12 @@ export type Roster = z.infer<typeof rosterSchema>;
 export const teacherScheduleSchema = z.object({ rosters: z.array(rosterSchema) });
 export type TeacherSchedule = z.infer<typeof teacherScheduleSchema>;
 
-const markInputSchema = z.object({ studentId: idSchema, mark: markSchema, updatedAt: instantSchema });
+const markInputSchema = z.object({
+  studentId: idSchema,
+  /** Null clears the student's mark. */
+  mark: z.union([markSchema, z.null()]),
+  updatedAt: instantSchema,
+});
 export type MarkInput = z.infer<typeof markInputSchema>;
 
 export const saveAttendanceSchema = z.object({

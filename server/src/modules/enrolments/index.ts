@@ -1,6 +1,7 @@
 export { findBilledLessons, type BilledLesson } from './billedLessonQueries.js';
 export { cancelEnrolment } from './changeService.js';
 export { cancelEnrolmentsInBulk } from './departureService.js';
+export { matchInClassOn } from './pauseQueries.js';
 export {
   endPendingTransfers,
   findActiveStudentEnrolments,

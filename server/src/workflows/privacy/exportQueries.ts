@@ -35,6 +35,10 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
     enrolments: sql`
       select enrolments.*, classes.name as class_name, classes.level
       from enrolments join classes on classes.id = class_id where student_id = ${personId} order by created_at`,
+    enrolmentPauses: sql`
+      select classes.name as class_name, pauses.start_date, pauses.end_date, pauses.billing
+      from enrolment_pauses as pauses join enrolments on enrolments.id = enrolment_id
+      join classes on classes.id = class_id where student_id = ${personId} order by pauses.start_date`,
     attendance: sql`
       select lesson_date, classes.name as class_name, mark, nullif(updated_at, 'epoch') as updated_at
       from attendance join classes on classes.id = class_id where student_id = ${personId} order by lesson_date`,

@@ -33,6 +33,7 @@ export const accessCases: AccessCases = {
   saveAttendance: defineRecordCase('lessonId', (studentId) => ({
     marks: [{ studentId, mark: 'present', updatedAt: EARLY_MARK_TIME }],
   })),
+  undoAttendance: defineRecordCase('lessonId'),
   getTeacherSchedule: defineListCase(['classId', 'lessonId', 'studentId']),
   listAttendanceRecords: defineRecordCase('studentId'),
   listGradebooks: defineListCase(['classId']),

@@ -107,7 +107,7 @@ export async function updateLessonRow(
 
 /** For a cancelled row of `lessons`: held when its attendance was submitted, else scheduled. */
 export const restoredLessonStatus = sql<LessonStatus>`(case
-  when exists (select from attendance where lesson_id = lessons.id) then 'held'
+  when lessons.held_at is not null then 'held'
   else 'scheduled' end)::lesson_status`;
 
 export async function restoreLessonRow({ database, unit }: UnitContext, id: string) {

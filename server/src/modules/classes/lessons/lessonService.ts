@@ -52,7 +52,12 @@ export async function listClassLessons(
 export function saveLessonRecord(
   context: UnitContext,
   id: string,
-  record: { status?: 'held'; topic?: string | null; note?: string | null },
+  record: {
+    status?: 'held' | 'scheduled';
+    heldAt?: Date | null;
+    topic?: string | null;
+    note?: string | null;
+  },
 ): Promise<void> {
   return updateLessonRow(context, id, record);
 }

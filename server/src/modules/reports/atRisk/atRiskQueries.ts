@@ -11,6 +11,7 @@ const MAX_DAYS_OVERDUE = 30;
 
 /** For a row of `people`, `units` and `settings`: the reasons as a JSON array, or NULL when there is none. */
 function selectRiskReasons(context: RequestContext) {
+  const today = sql`(${context.now}::timestamptz at time zone units.time_zone)::date`;
   const classAttendancePct = selectCountedAttendance(context)
     .select(attendancePct.as('value'))
     .where(sql<boolean>`attendance.student_id = people.id and attendance.class_id = classes.id`);
@@ -27,13 +28,14 @@ function selectRiskReasons(context: RequestContext) {
         (2, 'low_attendance', ${classAttendancePct}),
         (3, 'low_grade', ${classFinalGrade})
       ) as measures (position, type, value)
-      where enrolments.student_id = people.id and enrolments.status = 'active' and case measures.type
+      where enrolments.student_id = people.id and enrolments.status = 'active'
+        and not is_paused(enrolments.id, ${today}) and case measures.type
         when 'absence_streak' then measures.value >= ${MIN_ABSENCE_STREAK}
         when 'low_attendance' then measures.value < settings.minimum_attendance_pct
         else measures.value < settings.passing_grade end
       union all
       select 4, 'overdue', days_overdue, null from (
-        select (${context.now}::timestamptz at time zone units.time_zone)::date - min(due_date) as days_overdue
+        select ${today} - min(due_date) as days_overdue
         from installments where student_id = people.id and outstanding
       ) as debt
       where days_overdue > ${MAX_DAYS_OVERDUE}
