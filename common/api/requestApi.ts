@@ -38,10 +38,19 @@ export async function downloadFile<TPath extends ApiPath<'get'>>(
   return { content: new Uint8Array(data as ArrayBuffer), mimeType };
 }
 
+/** A Blob and a FileReader are native, so JavaScript never iterates over the file's bytes. */
 export async function downloadDataUri<TPath extends ApiPath<'get'>>(
   path: TPath,
   input: ApiInput<'get', TPath>,
 ): Promise<string> {
-  const { content, mimeType } = await downloadFile(path, input);
-  return `data:${mimeType};base64,${btoa(Array.from(content, (byte) => String.fromCharCode(byte)).join(''))}`;
+  const { data } = await sendAuthorized((headers) =>
+    sendRequest('get', path, input, { headers, parseAs: 'blob', timeoutMs: DOWNLOAD_TIMEOUT_MS }),
+  );
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () =>
+      reject(new Error(`the response of ${path} is unreadable`, { cause: reader.error }));
+    reader.readAsDataURL(data as Blob);
+  });
 }

@@ -17,7 +17,7 @@ export interface RequestInput {
 export interface TransportOptions {
   headers?: Record<string, string>;
   timeoutMs?: number;
-  parseAs?: 'json' | 'arrayBuffer';
+  parseAs?: 'json' | 'arrayBuffer' | 'blob';
 }
 
 interface UntypedOperation {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
 import { findButton, findText, openApp, openTab, pressConfirmationButton } from '../support/app';
+import { pickFile } from '../support/files';
 
 async function createBilledStudent(admin, fullName: string, unitPrice: string, overrides = {}) {
   const student = await admin.post('/people', { kind: 'student', fullName, ...overrides });
@@ -119,6 +120,21 @@ test('staff confirm a reported transfer of two installments from Home', async ({
   await findButton(staffPage, 'Confirm transfer').click();
 
   await expect(findText(page, 'The school is confirming it')).toBeHidden();
+});
+
+test('staff see the proof that a student adds to a reported transfer', async ({ page, browser }) => {
+  const { admin, student, account } = await createPayer('100.00');
+  await account.post(`/installments/${student.installmentId}/payment-notices`);
+  await openApp(page, account);
+  await pickFile(page, 'Add proof', 'proof.png', await page.screenshot({ scale: 'css' }));
+  await findButton(page, 'Replace proof').waitFor();
+
+  const staffPage = await browser.newPage();
+  await openApp(staffPage, admin);
+  await findButton(staffPage, 'Review').click();
+
+  const proof = findButton(staffPage, 'Enlarge the proof').locator('img');
+  await expect(proof).toHaveJSProperty('naturalWidth', page.viewportSize().width);
 });
 
 test('a student sees that staff declined a reported transfer', async ({ page, browser }) => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useApiImage } from '@/common/api/hooks/useApiImage';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
@@ -11,7 +12,6 @@ import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { createStyles, radii, shadows, spacing } from '@/common/theme';
 import type { PhotoUpload } from '../hooks/usePhotoUpload';
-import { usePhotoUri } from '../hooks/usePhotoUri';
 
 /** The record's avatar, which opens the photo's actions. */
 export function PersonPhoto({
@@ -24,7 +24,7 @@ export function PersonPhoto({
   const { t } = useTranslation('people');
   const styles = useStyles();
   const menu = useDisclosure();
-  const photoUri = usePhotoUri(person);
+  const photoUri = useApiImage('/people/{id}/photo', { path: { id: person.id } }, person.photoKey).data;
   const deletePhoto = useApiMutation('delete', '/people/{id}/photo', {
     onSuccess: () => showToast(t('photo.removed')),
     onError: showErrorToast,

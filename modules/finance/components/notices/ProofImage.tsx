@@ -1,27 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { useCacheScope } from '@/common/api/hooks/useApiQuery';
-import { downloadDataUri } from '@/common/api/requestApi';
+import { useApiImage } from '@/common/api/hooks/useApiImage';
 import { Touchable } from '@/common/components/controls/Touchable';
 import { QueryView } from '@/common/feedback/QueryView';
 import { createStyles, radii } from '@/common/theme';
-
-const PROOF_PATH = '/payment-notices/{id}/proof';
 
 /** The photo of a transfer's proof, held only in memory. A tap enlarges it to the width of the sheet. */
 export function ProofImage({ noticeId, proofKey }: { noticeId: string; proofKey: string }): ReactElement {
   const { t } = useTranslation('checkout');
   const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const query = useQuery({
-    queryKey: [PROOF_PATH, { noticeId, proofKey }, useCacheScope()],
-    queryFn: () => downloadDataUri(PROOF_PATH, { path: { id: noticeId } }),
-    staleTime: 'static',
-    gcTime: 0,
-    meta: { isTransient: true },
-  });
+  const query = useApiImage('/payment-notices/{id}/proof', { path: { id: noticeId } }, proofKey);
   return (
     <QueryView query={query} skeleton={['card']}>
       {(uri) => (
