@@ -3,14 +3,15 @@ import { sql } from 'kysely';
 import PizZip from 'pizzip';
 import { describe, expect, test } from 'vitest';
 import { saveTestMarks } from '../factories/attendance.js';
+import { createTestPayer, proofFile, reportTestPayment } from '../factories/checkout.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
-import { createTestDocument } from '../factories/documents.js';
+import { createTestDocument, uploadTestFile } from '../factories/documents.js';
 import { createTestExpense, createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createScoredAssessment } from '../factories/grades.js';
 import { createCsvFile, previewTestImport } from '../factories/imports.js';
 import { createTestHeldMaterial } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
-import { createTestStudent } from '../factories/people.js';
+import { createTestStudent, testPhoto } from '../factories/people.js';
 import { createTestTask } from '../factories/tasks.js';
 import { createTestSchool, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
@@ -113,6 +114,21 @@ describe('exportPersonalData', () => {
     const { admin, student } = await createStudentHistory();
     const files = (await exportArchive(admin, student.id)).file(/^documents\//);
     expect(files.map((file) => file.asText())).toEqual([expect.stringContaining(student.fullName)]);
+  });
+
+  test('includes the proof of a transfer', async () => {
+    const { admin, student, studentId, installmentId } = await createTestPayer(server);
+    const { id } = await reportTestPayment(student, [installmentId]);
+    await readBody(uploadTestFile(student, `/payment-notices/${id}/proof`, proofFile));
+    const archive = await exportArchive(admin, studentId);
+    expect(archive.file(`paymentNotices/${id}/proof.png`).asNodeBuffer()).toEqual(proofFile.content);
+  });
+
+  test('includes the photo', async () => {
+    const { admin } = await createTestSchool(server);
+    const { id } = await createTestStudent(admin);
+    await readBody(uploadTestFile(admin, `/people/${id}/photo`, testPhoto));
+    expect((await exportArchive(admin, id)).file(/^photo\//)).toHaveLength(1);
   });
 
   test("holds nothing of a sibling's", async () => {

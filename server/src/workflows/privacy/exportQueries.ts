@@ -108,11 +108,24 @@ export async function findSubjectRecords(context: UnitContext, personId: string)
   return rowsBySection;
 }
 
-export function findSubjectDocuments({ database }: UnitContext, personId: string) {
-  return database
-    .selectFrom('documents')
-    .innerJoin('files', 'files.key', 'documents.fileKey')
-    .select(['documents.id', 'fileKey', 'files.name as fileName'])
-    .where('studentId', '=', personId)
-    .execute();
+export interface SubjectFile {
+  fileKey: string;
+  archivePath: string;
+}
+
+/** The person's photo, their documents and the proofs of the transfers for their installments. */
+export async function findSubjectFiles({ database }: UnitContext, personId: string) {
+  const { rows } = await sql<SubjectFile>`
+    select file_key, directory || '/' || files.name as archive_path
+    from (
+      select photo_key as file_key, 'photo' as directory from people where id = ${personId}
+      union select file_key, 'documents/' || id from documents where student_id = ${personId}
+      union select proof_key, 'paymentNotices/' || payment_notices.id from payment_notices
+        join payment_notice_installments on notice_id = payment_notices.id
+        join installments on installments.id = installment_id
+        where student_id = ${personId}
+    ) as entries
+    join files on files.key = file_key
+    order by archive_path`.execute(database);
+  return rows;
 }

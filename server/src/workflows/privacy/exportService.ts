@@ -5,19 +5,17 @@ import { toFileName } from '../../fileFormats/fileTypes.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { openFile } from '../../modules/files/index.js';
 import { getPerson, personSchema, recordPersonActivity } from '../../modules/people/index.js';
-import { findSubjectDocuments, findSubjectRecords } from './exportQueries.js';
-
-type SubjectDocuments = Awaited<ReturnType<typeof findSubjectDocuments>>;
+import { findSubjectFiles, findSubjectRecords, type SubjectFile } from './exportQueries.js';
 
 /** Streams the files in sequence, so memory does not grow with their size or number. */
-function streamArchive(context: UnitContext, data: object, documents: SubjectDocuments): Readable {
+function streamArchive(context: UnitContext, data: object, files: SubjectFile[]): Readable {
   const archive = new ZipFile();
   const output = archive.outputStream.pipe(new PassThrough());
   const abortOutput = (error: Error): void => void output.destroy(error);
   archive.on('error', abortOutput);
   archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
-  for (const { id, fileKey, fileName } of documents) {
-    archive.addReadStreamLazy(`documents/${id}/${fileName}`, { compress: false }, (callback) => {
+  for (const { fileKey, archivePath } of files) {
+    archive.addReadStreamLazy(archivePath, { compress: false }, (callback) => {
       openFile(context, fileKey).then(
         ({ content }) => callback(null, content.on('error', abortOutput)),
         abortOutput,
@@ -28,7 +26,7 @@ function streamArchive(context: UnitContext, data: object, documents: SubjectDoc
   return output;
 }
 
-/** A ZIP archive with the person's records in `data.json` and the files of their documents. */
+/** A ZIP archive with the person's records in `data.json` and their files. */
 export async function exportPersonalData(context: UnitContext, personId: string): Promise<FileResponse> {
   const person = await getPerson(context, personId);
   const records = await findSubjectRecords(context, personId);
@@ -40,10 +38,10 @@ export async function exportPersonalData(context: UnitContext, personId: string)
     ...records,
   };
 
-  const documents = await findSubjectDocuments(context, personId);
+  const files = await findSubjectFiles(context, personId);
   await recordPersonActivity(context, 'personal_data_exported', person);
   return {
-    content: streamArchive(context, data, documents),
+    content: streamArchive(context, data, files),
     contentType: 'application/zip',
     fileName: toFileName(person.fullName, 'zip'),
   };
