@@ -13,7 +13,9 @@ describe('a change of lateFeePct', () => {
     [[10, 2], '102.00'],
     [[2, 1, 10], '101.00'],
     [[2, null], '100.00'],
-    [[2, null, 10], '102.00'],
+    [[2, null, 10], '100.00'],
+    [[2, 0, 10], '100.00'],
+    [[0, 10], '110.00'],
   ])('through %j leaves an overdue 100 owing %s', async (rates, expectedAmount) => {
     const { admin, getInstallment } = await createInvoiceFixture(server, { firstDueDate: YESTERDAY });
     for (const lateFeePct of rates) await readBody(admin.patch('/settings', { lateFeePct }));

@@ -17,13 +17,14 @@ export async function getSettings(context: UnitContext): Promise<Settings> {
   };
 }
 
-/** Keeps each replaced rate as the maximum of the installments that were shown a fee at that rate. */
+/** Limits the installments that were shown a fee to the lowest rate that they have had. A cleared rate is zero. */
 async function capReplacedRates(context: UnitContext, input: UpdateSettingsInput): Promise<void> {
   const settings = await getUnitSettings(context);
   for (const rate of ['lateFeePct', 'monthlyInterestPct'] as const) {
     const previousPct = Number(settings[rate]);
     const isReplaced = input[rate] !== undefined && input[rate] !== previousPct;
-    if (isReplaced && previousPct > 0) await capOverdueRate(context, rate, String(previousPct));
+    if (!isReplaced || previousPct === 0) continue;
+    await capOverdueRate(context, rate, String(Math.min(previousPct, input[rate] ?? 0)));
   }
 }
 
