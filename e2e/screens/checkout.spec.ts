@@ -29,6 +29,16 @@ async function createReportingStudent() {
   return { admin, student };
 }
 
+/** The student of `createReportingStudent`, whose transfer left 20.00 of credit. */
+async function createStudentWithCredit() {
+  const { admin, student } = await createReportingStudent();
+  const [notice] = (await admin.get('/payment-notices')).items;
+  await admin.post(`/payment-notices/${notice.id}/confirm`, { amount: '620' });
+  return student;
+}
+
+const createNotifiedAdmin = async () => (await createReportingStudent()).admin;
+
 async function getReportedPayPath(account) {
   return `/pay/${(await account.get('/portal/balance')).notices[0].installmentIds.join(',')}`;
 }
@@ -107,16 +117,13 @@ defineScreens([
     },
     path: '/',
   },
+  { name: 'checkout-credit-home', createAccount: createStudentWithCredit, path: '/' },
+  { name: 'checkout-credit-invoices', createAccount: createStudentWithCredit, path: '/invoices' },
+  { name: 'checkout-reported-delinquency', createAccount: createNotifiedAdmin, path: '/delinquency' },
   {
-    name: 'checkout-credit-home',
-    createAccount: async () => {
-      const { admin, student } = await createReportingStudent();
-      await admin.post(`/payment-notices/${(await admin.get('/payment-notices')).items[0].id}/confirm`, {
-        amount: '620',
-      });
-      return student;
-    },
-    path: '/',
+    name: 'checkout-reported-account',
+    createAccount: createNotifiedAdmin,
+    path: async (account) => `/payers/${(await account.get('/payers')).items[0].id}`,
   },
   { name: 'checkout-reported-invoice', path: getReportedInvoicePath },
   {

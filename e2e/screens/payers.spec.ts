@@ -4,8 +4,8 @@ import { findButton, findField } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
 
-/** A school whose company paid 700.00 for two employees who owed 330.00 each, and got 15.00 back. */
-async function createSchoolWithCompany() {
+/** A school whose company owes an overdue 330.00 for each of two employees. */
+async function createIndebtedCompany() {
   const admin = await createEmptySchool();
   const { id: payerId } = await admin.post('/payers', {
     name: 'Horizonte Logística Ltda',
@@ -18,8 +18,14 @@ async function createSchoolWithCompany() {
     const { id: studentId } = await admin.post('/people', { kind: 'student', fullName });
     await admin.put(`/students/${studentId}/payer`, { payerId, moveOpenInvoices: false });
     const items = [{ description: 'Business English', quantity: 1, unitPrice: '330.00' }];
-    await admin.post('/invoices', { studentId, kind: 'tuition', items, firstDueDate: getSchoolDate(0) });
+    await admin.post('/invoices', { studentId, kind: 'tuition', items, firstDueDate: getSchoolDate(-12) });
   }
+  return { admin, payerId };
+}
+
+/** A school whose company paid 700.00 on its debt of 660.00, and got 15.00 back. */
+async function createSchoolWithCompany() {
+  const { admin, payerId } = await createIndebtedCompany();
   const receipt = await admin.post('/receipts', { payerId, amount: '700.00', method: 'pix' });
   await admin.post(`/receipts/${receipt.id}/refunds`, { amount: '15.00', reason: 'Bank fee paid twice' });
   return admin;
@@ -65,6 +71,12 @@ defineScreens([
     },
   },
   { name: 'payer-company', ...company },
+  {
+    name: 'payer-company-overdue',
+    createAccount: async () => (await createIndebtedCompany()).admin,
+    path: '/delinquency',
+  },
+  { name: 'payer-company-actions', ...company, prepare: pressButtons('More actions') },
   { name: 'payer-company-form', ...company, prepare: pressButtons('More actions', 'Edit company') },
   { name: 'payer-monthly-report', ...company, prepare: pressButtons('More actions', /^Monthly report/) },
   { name: 'payer-change', path: getStudentPath, prepare: pressButtons('Change payer') },

@@ -12,6 +12,7 @@ export const activity = {
   class_reopened: 'Class {{className}} reopened',
   class_updated: 'Class {{className}} edited',
   company_created: 'Company {{name}} was added',
+  company_deleted: 'Company {{name}} was deleted',
   company_updated: 'Company {{name}} was updated',
   contract_generated: '{{documentName}} generated for {{name}}',
   credit_added: '{{amount}} of credit added to {{unit}}',

@@ -14,6 +14,7 @@ export const activity: typeof english = {
   class_reopened: 'Grupo {{className}} reabierto',
   class_updated: 'Grupo {{className}} editado',
   company_created: 'Empresa {{name}} añadida',
+  company_deleted: 'Empresa {{name}} eliminada',
   company_updated: 'Empresa {{name}} actualizada',
   contract_generated: '{{documentName}} generado para {{name}}',
   credit_added: '{{amount}} de crédito para {{unit}}',

@@ -14,6 +14,7 @@ export const activity: typeof english = {
   class_reopened: 'Turma {{className}} reaberta',
   class_updated: 'Turma {{className}} editada',
   company_created: 'Empresa {{name}} adicionada',
+  company_deleted: 'Empresa {{name}} excluída',
   company_updated: 'Empresa {{name}} atualizada',
   contract_generated: '{{documentName}} gerado para {{name}}',
   credit_added: '{{amount}} de crédito para {{unit}}',

@@ -104,6 +104,7 @@ export const checkout = {
     loadFailed: 'Couldn’t check for reported transfers.',
   },
   review: {
+    needsAdmin: 'This amount or date would lower the late fee, which only an admin can do.',
     title: 'Reported transfer',
     amount: 'Amount at the bank',
     receivedOn: 'Date at the bank',

@@ -106,6 +106,7 @@ export const checkout: typeof english = {
     loadFailed: 'No se pudieron comprobar las transferencias informadas.',
   },
   review: {
+    needsAdmin: 'Este importe o esta fecha reduciría el recargo, y eso solo puede hacerlo un administrador.',
     title: 'Transferencia informada',
     amount: 'Importe en el banco',
     receivedOn: 'Fecha en el banco',

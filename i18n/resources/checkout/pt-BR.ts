@@ -107,6 +107,7 @@ export const checkout: typeof english = {
     loadFailed: 'Não foi possível verificar as transferências informadas.',
   },
   review: {
+    needsAdmin: 'Este valor ou esta data reduziria a multa, o que só um administrador pode fazer.',
     title: 'Transferência informada',
     amount: 'Valor no banco',
     receivedOn: 'Data no banco',

@@ -21,6 +21,8 @@ export const errors = {
   class_full: 'This class is full. All {{capacity}} seats are taken.',
   class_full_one: 'This class is full. Its only seat is taken.',
   class_in_use: 'This class has students, attendance or grades. Close it instead.',
+  company_in_use:
+    'A company with invoices or receipts stays on record. If it only has students, change their payer first.',
   class_not_closed: 'This class is already open.',
   credit_currency_mismatch: 'These units use different currencies. Choose units with the same one.',
   currency_locked: 'The currency can’t change, because amounts are already recorded in {{currency}}.',

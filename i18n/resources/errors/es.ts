@@ -23,6 +23,8 @@ export const errors: typeof english = {
   class_full: 'Este grupo está completo. Las {{capacity}} plazas están ocupadas.',
   class_full_one: 'Este grupo está completo. Su única plaza está ocupada.',
   class_in_use: 'Este grupo tiene alumnos, asistencia o notas. Ciérralo en su lugar.',
+  company_in_use:
+    'Una empresa con facturas o recibos se conserva. Si solo tiene alumnos, cambia antes su pagador.',
   class_not_closed: 'Este grupo ya está abierto.',
   credit_currency_mismatch: 'Estas sedes usan monedas distintas. Elige sedes con la misma moneda.',
   currency_locked: 'La moneda no puede cambiar, porque ya hay importes registrados en {{currency}}.',

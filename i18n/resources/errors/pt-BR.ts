@@ -23,6 +23,8 @@ export const errors: typeof english = {
   class_full: 'Esta turma está lotada. As {{capacity}} vagas estão ocupadas.',
   class_full_one: 'Esta turma está lotada. A única vaga está ocupada.',
   class_in_use: 'Esta turma tem alunos, chamadas ou notas. Encerre-a em vez de excluir.',
+  company_in_use:
+    'Uma empresa com faturas ou recibos fica no histórico. Se ela só tem alunos, troque o pagador deles antes.',
   class_not_closed: 'Esta turma já está aberta.',
   credit_currency_mismatch: 'Estas unidades usam moedas diferentes. Escolha unidades com a mesma moeda.',
   currency_locked: 'A moeda não pode mudar, pois já há valores registrados em {{currency}}.',

@@ -45,6 +45,7 @@ export const finance: typeof english = {
       open: 'Pendientes',
       partial: 'Parciales',
       paid: 'Pagadas',
+      renegotiated: 'Renegociadas',
       cancelled: 'Anuladas',
     },
     unpaid: 'Por cobrar',
@@ -151,6 +152,7 @@ export const finance: typeof english = {
     excess_other:
       'El excedente de {{amount}} va a otras {{count}} cuotas, empezando por {{installment}} ({{name}}).',
     credit: 'Queda un saldo a favor de {{amount}} para la próxima factura.',
+    dateNeedsAdmin: 'Esta fecha reduciría el recargo, y eso solo puede hacerlo un administrador.',
     waiverNeedsAdmin:
       'Este importe condonaría {{amount}} de recargo, y eso solo puede hacerlo un administrador.',
     staleSelection: 'Una cuota que elegiste ya no se debe. Revisa el importe.',
@@ -241,7 +243,7 @@ export const finance: typeof english = {
     noInterest: 'Sin interés',
     interestHint: 'Se suma al recargo por cada día de atraso. En Brasil, lo habitual es el 1%.',
     rateChangeHint:
-      'Una tasa mayor no cambia lo que ya está vencido. La primera tasa, o una menor, se aplica a todo.',
+      'Una tasa mayor no cambia lo que ya está vencido. La primera tasa, o una menor, se aplica a todo. Quitar una tasa la condona definitivamente en todo lo vencido.',
     summary: 'Facturas, vencimiento y recargo',
   },
   paymentSource: {
@@ -368,10 +370,6 @@ export const finance: typeof english = {
     action: 'Cambiar',
     title: 'Cambiar de pagador',
     newPayer: 'Nuevo pagador',
-    moveInvoices_one: 'Pasar también la factura pendiente',
-    moveInvoices_other: 'Pasar también las {{count}} facturas pendientes',
-    keptEffect: '{{name}} sigue debiendo {{amount}}.',
-    movedEffect: 'El nuevo pagador pasa a deber {{amount}} en lugar de {{name}}.',
     effect: 'Las nuevas facturas van al nuevo pagador. Los recibos y el saldo a favor siguen con {{name}}.',
     done: 'Ahora paga {{name}}',
   },
@@ -380,6 +378,11 @@ export const finance: typeof english = {
     new: 'Nueva empresa',
     edit: 'Editar empresa',
     saved: 'Empresa guardada',
+    delete: 'Eliminar empresa',
+    deleteSummary: 'Si se añadió por error',
+    deleteQuestion: '¿Eliminar {{name}}?',
+    deleteEffect: 'Sus datos de facturación se eliminan definitivamente.',
+    deleted: 'Empresa eliminada',
     requiredFields: 'Solo el nombre es obligatorio',
     name: 'Nombre de la empresa',
     taxId: 'Identificación fiscal',

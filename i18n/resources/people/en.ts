@@ -173,7 +173,8 @@ export const people = {
     nextPayer: 'New invoices will go to another guardian who pays, or else to {{studentName}}.',
     moveInvoices_one: 'Move the open invoice to the new payer',
     moveInvoices_other: 'Move {{count}} open invoices to the new payer',
-    moveInvoicesHint: 'Otherwise {{name}} still owes the {{amount}}.',
+    keptEffect: '{{name}} still owes {{amount}}.',
+    movedEffect: 'The new payer owes {{amount}} instead of {{name}}.',
   },
   overview: {
     overdue_one: '{{count}} day overdue',

@@ -174,7 +174,8 @@ export const people: typeof english = {
     nextPayer: 'Las nuevas facturas irán a otro tutor que pague o, si no lo hay, a {{studentName}}.',
     moveInvoices_one: 'Pasar la factura pendiente al nuevo pagador',
     moveInvoices_other: 'Pasar {{count}} facturas pendientes al nuevo pagador',
-    moveInvoicesHint: 'Si no, {{name}} sigue debiendo {{amount}}.',
+    keptEffect: '{{name}} sigue debiendo {{amount}}.',
+    movedEffect: 'El nuevo pagador pasa a deber {{amount}} en lugar de {{name}}.',
   },
   overview: {
     overdue_one: '{{count}} día de retraso',

@@ -175,7 +175,8 @@ export const people: typeof english = {
       'As novas faturas irão para outro responsável que paga ou, se não houver, para {{studentName}}.',
     moveInvoices_one: 'Passar a fatura em aberto ao novo pagador',
     moveInvoices_other: 'Passar {{count}} faturas em aberto ao novo pagador',
-    moveInvoicesHint: 'Caso contrário, {{name}} continua devendo {{amount}}.',
+    keptEffect: '{{name}} continua devendo {{amount}}.',
+    movedEffect: 'O novo pagador passa a dever {{amount}} no lugar de {{name}}.',
   },
   overview: {
     overdue_one: '{{count}} dia de atraso',

@@ -37,6 +37,7 @@ export const errorCodes = [
   'teacher_replaced',
   'class_not_closed',
   'class_in_use',
+  'company_in_use',
   'capacity_below_enrolments',
   'already_enrolled',
   'enrolment_not_active',

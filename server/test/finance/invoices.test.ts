@@ -116,6 +116,30 @@ describe('listInvoices', () => {
     expect(items.map(({ number }) => number)).toEqual(expectedNumbers);
   });
 
+  describe('with invoice 1 renegotiated', () => {
+    async function createRenegotiation() {
+      const admin = await createInvoicesInEveryState();
+      const [{ id }] = (await readBody(admin.get('/invoices').query({ search: '#1' }))).items;
+      await readBody(admin.post(`/invoices/${id}/renegotiate`, {}));
+      return admin;
+    }
+
+    test.each([
+      [{ renegotiated: true }, [1]],
+      [{ status: 'cancelled', renegotiated: false }, [3]],
+    ])('filters by %j', async (query, expectedNumbers) => {
+      const admin = await createRenegotiation();
+      const { items } = await readBody(admin.get('/invoices').query(query));
+      expect(items.map(({ number }) => number)).toEqual(expectedNumbers);
+    });
+
+    test('getInvoiceTotals counts it among the cancelled invoices', async () => {
+      const admin = await createRenegotiation();
+      const { counts } = await readBody(admin.get('/invoices/totals').query({ renegotiated: false }));
+      expect(counts).toMatchObject({ cancelled: 2, renegotiated: 1 });
+    });
+  });
+
   test('continues from nextCursor', async () => {
     const admin = await createInvoicesInEveryState();
     const { nextCursor } = await readBody(admin.get('/invoices').query({ limit: 2 }));
@@ -126,7 +150,7 @@ describe('listInvoices', () => {
   test('getInvoiceTotals counts every status and sums the filtered invoices', async () => {
     const admin = await createInvoicesInEveryState();
     expect(await readBody(admin.get('/invoices/totals').query({ status: 'partial' }))).toEqual({
-      counts: { overdue: 1, open: 1, partial: 1, paid: 0, cancelled: 1 },
+      counts: { overdue: 1, open: 1, partial: 1, paid: 0, cancelled: 1, renegotiated: 0 },
       totals: [{ currency: 'BRL', paidAmount: '60.00', unpaidAmount: '40.00', overdueAmount: '0.00' }],
     });
   });

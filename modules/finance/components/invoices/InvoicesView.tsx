@@ -21,12 +21,22 @@ import { isPositiveAmount } from '../../invoiceLabels';
 import { FinanceFrame } from '../FinanceFrame';
 import { InvoiceRow } from './InvoiceRow';
 
-const filters = ['all', 'overdue', 'open', 'partial', 'paid', 'cancelled'] as const;
+const filters = ['all', 'overdue', 'open', 'partial', 'paid', 'renegotiated', 'cancelled'] as const;
 type Filter = (typeof filters)[number];
 
-function toFilterQuery(filter: Filter): { status?: Schemas['InvoiceStatus']; overdue?: 'true' } {
-  if (filter === 'all') return {};
-  return filter === 'overdue' ? { overdue: 'true' } : { status: filter };
+const queryByFilter = {
+  all: {},
+  overdue: { overdue: 'true' },
+  open: { status: 'open' },
+  partial: { status: 'partial' },
+  paid: { status: 'paid' },
+  renegotiated: { renegotiated: 'true' },
+  cancelled: { status: 'cancelled', renegotiated: 'false' },
+} as const;
+
+function getFilterCount(filter: Filter, { counts }: Schemas['InvoiceTotals']): number | undefined {
+  if (filter === 'all') return undefined;
+  return filter === 'cancelled' ? counts.cancelled - counts.renegotiated : counts[filter];
 }
 
 function InvoiceTotalTiles({
@@ -60,7 +70,7 @@ export function InvoicesView(): ReactElement {
   const [filter, setFilter] = useState<Filter>('all');
   const search = useSearch();
   const searchField = useDisclosure();
-  const input = { query: { search: search.query, ...toFilterQuery(filter) } };
+  const input = { query: { search: search.query, ...queryByFilter[filter] } };
   const invoices = useApiList('/invoices', input, { keepsPreviousData: true });
   const showsTotals = usePermissions().hasPermission('revenue.read');
   const totalsQuery = useApiQuery('/invoices/totals', input, {
@@ -72,7 +82,7 @@ export function InvoicesView(): ReactElement {
 
   const openForm = (): void => router.push('/invoices/new');
   const filterOptions = filters.map((value) => {
-    const count = value === 'all' ? 0 : summary?.counts[value];
+    const count = summary && getFilterCount(value, summary);
     const label = t(`invoices.filters.${value}`);
     return { value, label: count ? `${label} ${formatNumber(count)}` : label };
   });

@@ -12,7 +12,7 @@ const totalFields = ['creditAmount', 'waivedLateFee', 'remainingAmount'] as cons
 
 /** Where the money of a transfer goes when it is confirmed. */
 export function TransferEffect({ preview }: { preview: Schemas['ReceiptPreview'] }): ReactElement {
-  const { t } = useTranslation(['checkout', 'errors']);
+  const { t } = useTranslation('checkout');
   const { formatMoney, formatDate } = useFormatter();
   return (
     <>
@@ -40,7 +40,7 @@ export function TransferEffect({ preview }: { preview: Schemas['ReceiptPreview']
             />
           ))}
       </Panel>
-      {preview.requiresAdmin && <Notice tone="warning" message={t('errors:admin_required')} />}
+      {preview.requiresAdmin && <Notice tone="warning" message={t('review.needsAdmin')} />}
     </>
   );
 }

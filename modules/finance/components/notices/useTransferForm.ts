@@ -65,6 +65,7 @@ export function useTransferForm(
     values && {
       payerId: notice.payerId,
       installmentIds: notice.installmentIds,
+      reportedOn: notice.reportedOn,
       amount: values.amount,
       receivedOn: values.receivedOn,
     };

@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { IconButton } from '@/common/components/controls/IconButton';
+import { goBack } from '@/common/components/layout/ScreenHeader';
 import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { useConfirm } from '@/common/feedback/useConfirm';
 import { useContactActions } from '../../hooks/useContactActions';
 import { CompanySheet } from './CompanySheet';
 import { MonthlyReportSheet } from './MonthlyReportSheet';
@@ -12,6 +16,25 @@ export function PayerMenu({ payer }: { payer: Schemas['Payer'] }): ReactElement 
   const { t } = useTranslation(['finance', 'common']);
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'company' | 'monthlyReport'>();
   const closeSheet = (): void => setVisibleSheet(undefined);
+  const confirm = useConfirm();
+  const deleteCompany = useApiMutation('delete', '/payers/{id}', {
+    onSuccess() {
+      showToast(t('company.deleted'));
+      goBack();
+    },
+    onError: showErrorToast,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('company.deleteQuestion', { name: payer.name }),
+      message: t('company.deleteEffect'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteCompany.mutate({ path: { id: payer.id } });
+  }
+
   const isCompany = payer.kind === 'company';
   const actions: (SheetAction | false)[] = [
     isCompany && {
@@ -28,6 +51,14 @@ export function PayerMenu({ payer }: { payer: Schemas['Payer'] }): ReactElement 
       onPress: () => setVisibleSheet('company'),
     },
     ...useContactActions(payer),
+    isCompany && {
+      label: t('company.delete'),
+      description: t('company.deleteSummary'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      needsConnection: true,
+      onPress: confirmDeletion,
+    },
   ];
 
   if (!actions.some(Boolean)) return null;

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
@@ -12,12 +11,11 @@ import { RowGroup } from '@/common/components/layout/Card';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { Skeleton } from '@/common/feedback/Skeleton';
 import { showToast } from '@/common/feedback/toastStore';
-import { useFormatter } from '@/common/format/useFormatter';
 import { FormSheet } from '@/common/forms/FormScreen';
-import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireSelection } from '@/common/forms/validation';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { MoveInvoicesSwitch } from '@/modules/people';
 import { PayerAvatar } from './PayerAvatar';
 import { PayerField, type PayerReference } from './PayerField';
 
@@ -34,13 +32,11 @@ interface ChangePayerSheetProps {
 
 function ChangePayerSheet({ student, studentPayer, onClose }: ChangePayerSheetProps): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
-  const { formatMoney } = useFormatter();
-  const { openInvoiceCount, unpaidAmount } = studentPayer;
   const { name } = studentPayer.payer;
   const changePayer = useApiMutation('put', '/students/{id}/payer');
   const form = useAppForm({
     schema: payerChangeSchema,
-    defaultValues: { payer: null, moveOpenInvoices: false },
+    defaultValues: { payer: null, moveOpenInvoices: true },
     async onSubmit({ payer, moveOpenInvoices }) {
       await changePayer.mutateAsync({
         path: { id: student.id },
@@ -51,7 +47,6 @@ function ChangePayerSheet({ student, studentPayer, onClose }: ChangePayerSheetPr
     },
   });
   const { control } = form;
-  const movesInvoices = useWatch({ control, name: 'moveOpenInvoices' });
 
   return (
     <FormSheet
@@ -68,17 +63,7 @@ function ChangePayerSheet({ student, studentPayer, onClose }: ChangePayerSheetPr
         studentId={student.id}
         placeholder={t('common:choose')}
       />
-      {openInvoiceCount > 0 && (
-        <SwitchField
-          control={control}
-          name="moveOpenInvoices"
-          label={t('payerChange.moveInvoices', { count: openInvoiceCount })}
-          hint={t(movesInvoices ? 'payerChange.movedEffect' : 'payerChange.keptEffect', {
-            name,
-            amount: formatMoney(unpaidAmount),
-          })}
-        />
-      )}
+      <MoveInvoicesSwitch control={control} name="moveOpenInvoices" studentPayer={studentPayer} />
       <Notice message={t('payerChange.effect', { name })} />
     </FormSheet>
   );

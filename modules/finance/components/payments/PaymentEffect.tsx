@@ -5,18 +5,16 @@ import { Notice } from '@/common/components/content/Notice';
 import { useFormatter } from '@/common/format/useFormatter';
 import { getInstallmentLabel, isPositiveAmount } from '../../invoiceLabels';
 
-/** What an amount other than the amount due does: the fee it waives, and what it leaves unpaid or pays ahead. */
+/** What a receipt does besides paying the amount due: the fee it lowers, and what it leaves unpaid or pays ahead. */
 export function PaymentEffect({ effect }: { effect: Schemas['ReceiptPreview'] }): ReactElement | null {
   const { t } = useTranslation('finance');
   const { formatMoney } = useFormatter();
   const { waivedLateFee, remainingAmount, excessAmount, creditAmount } = effect;
   if (effect.requiresAdmin) {
-    return (
-      <Notice
-        tone="warning"
-        message={t('payment.waiverNeedsAdmin', { amount: formatMoney(waivedLateFee) })}
-      />
-    );
+    const message = isPositiveAmount(waivedLateFee)
+      ? t('payment.waiverNeedsAdmin', { amount: formatMoney(waivedLateFee) })
+      : t('payment.dateNeedsAdmin');
+    return <Notice tone="warning" message={message} />;
   }
 
   const excessInstallments = effect.installments.filter(

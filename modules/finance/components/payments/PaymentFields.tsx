@@ -71,7 +71,11 @@ export function PaymentFields({ target, paymentForm, debt }: PaymentFieldsProps)
         isLarge
         enterKeyHint="done"
       />
-      {effect && <PreviewView preview={effect}>{(data) => <PaymentEffect effect={data} />}</PreviewView>}
+      {effect ? (
+        <PreviewView preview={effect}>{(data) => <PaymentEffect effect={data} />}</PreviewView>
+      ) : (
+        <PaymentEffect effect={debt} />
+      )}
       <Column gap="xs">
         <PaymentMethodField control={form.control} name="method" label={t('payment.method')} />
         <Row justify="space-between">

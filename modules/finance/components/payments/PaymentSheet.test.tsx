@@ -47,10 +47,14 @@ function createPreviewResponse({ body }) {
   };
 }
 
-async function openSheet({ createPaymentResponse = () => receipt, pickedDate = '2027-03-05' } = {}) {
+async function openSheet({
+  createPaymentResponse = () => receipt,
+  pickedDate = '2027-03-05',
+  createPreview = createPreviewResponse,
+} = {}) {
   const requests = installFakeApi({
     'GET /pending-payments': { notices: [], unconfirmedCharges: [] },
-    'POST /receipts/preview': createPreviewResponse,
+    'POST /receipts/preview': createPreview,
     [PAYMENT_ROUTE]: createPaymentResponse,
     'GET /receipts/receipt-1/pdf': new Response('%PDF', {
       headers: { 'Content-Type': 'application/pdf' },
@@ -103,6 +107,17 @@ test('states the credit before it allows a payment above the amount due', async 
   typeAmount('342');
   expect(getSubmitButton()).toBeDisabled();
   expect(await screen.findByText(/2[.,]00 stays as credit/)).toBeOnTheScreen();
+});
+
+test('states that a received date which lowers the fee needs an admin', async () => {
+  await openSheet({
+    createPreview: ({ body }) => ({
+      ...createPreviewResponse({ body }),
+      requiresAdmin: 'receivedOn' in body,
+    }),
+  });
+  pickDate();
+  expect(await screen.findByText(/This date would lower the late fee/)).toBeOnTheScreen();
 });
 
 test('lowers the prefilled amount when the received date is on time', async () => {

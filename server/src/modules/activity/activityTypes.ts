@@ -83,6 +83,7 @@ export const activityTypes = [
   'period_lock_removed',
   'company_created',
   'company_updated',
+  'company_deleted',
   'payer_changed',
   'expense_created',
   'expense_updated',

@@ -31,6 +31,7 @@ export const accessCases: AccessCases = {
     params: { id: (await createTestCompany(admin)).id },
     body: { orderNumber: 'PO-7' },
   }),
+  deleteCompany: async ({ admin }) => ({ params: { id: (await createTestCompany(admin)).id } }),
   getPayer: createPayerCase,
   getPayerBalance: createPayerCase,
   getPayerAccount: createPayerCase,

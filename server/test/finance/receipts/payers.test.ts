@@ -122,11 +122,49 @@ describe("changing a student's payer", () => {
     expect((await fixture.getBalance()).creditAmount).toBe('30.00');
   });
 
+  test("bills the new payer for an enrolment's next invoice when the open invoices stay", async () => {
+    const fixture = await createFamilyFixture(server);
+    const { admin, bruno, payerId, createInvoice } = fixture;
+    const { id: classId } = await createTestClass(admin);
+    const enrolment = await readBody(admin.post('/enrolments', { classId, studentId: bruno.id, payerId }));
+    const companyId = await changeToCompany(fixture, false);
+    expect((await createInvoice({ enrolmentId: enrolment.id })).payerId).toBe(companyId);
+  });
+
   test('is preceded by the count of the invoices that can move', async () => {
     const { admin, bruno, createInvoice } = await createFamilyFixture(server);
     await createInvoice({ installmentCount: 2 });
     const studentPayer = await readBody(admin.get(`/students/${bruno.id}/payer`));
     expect(studentPayer).toMatchObject({ openInvoiceCount: 1, unpaidAmount: '100.00' });
+  });
+});
+
+describe('deleteCompany', () => {
+  test('removes an unused company', async () => {
+    const { admin } = await createFamilyFixture(server);
+    const { id } = await createTestCompany(admin);
+    await readBody(admin.delete(`/payers/${id}`));
+    expect((await admin.get(`/payers/${id}`)).status).toBe(404);
+  });
+
+  test.each([
+    ['an invoice', ({ createInvoice }, payerId) => createInvoice({ payerId })],
+    ['a receipt', ({ recordReceipt }, payerId) => recordReceipt('10', { payerId })],
+    [
+      'a student',
+      ({ admin, bruno }, payerId) =>
+        admin.put(`/students/${bruno.id}/payer`, { payerId, moveOpenInvoices: true }),
+    ],
+  ])('refuses a company with %s', async (_label, createReference) => {
+    const fixture = await createFamilyFixture(server);
+    const { id } = await createTestCompany(fixture.admin);
+    await createReference(fixture, id);
+    expect((await fixture.admin.delete(`/payers/${id}`)).body.code).toBe('company_in_use');
+  });
+
+  test("returns 404 for a student's payer", async () => {
+    const { admin, bruno } = await createFamilyFixture(server);
+    expect((await admin.delete(`/payers/${bruno.id}`)).status).toBe(404);
   });
 });
 

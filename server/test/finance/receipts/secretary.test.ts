@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { reportTestPayment } from '../../factories/checkout.js';
 import { recordTestReceipt } from '../../factories/finance.js';
 import { loginAsRole } from '../../factories/users.js';
 import { readBody } from '../../support/testClient.js';
 import { startTestServer } from '../../support/testServer.js';
-import { YESTERDAY } from '../financeFixture.js';
+import { TODAY, YESTERDAY } from '../financeFixture.js';
 import { createFamilyFixture, reason } from './familyFixture.js';
 
 const server = await startTestServer();
@@ -81,6 +82,13 @@ test.each([
     { amount: '100', method: 'cash' },
     403,
   ],
+  [
+    'dating it on time',
+    'post',
+    '/installments/{installmentId}/payments',
+    { amount: '100', method: 'cash', receivedOn: YESTERDAY },
+    403,
+  ],
   ['postponing it', 'patch', '/installments/{installmentId}', { dueDate: '2027-04-10' }, 403],
   ['adjusting it', 'post', '/installments/{installmentId}/adjustments', { amount: '10', reason }, 403],
   ['renegotiating all of it', 'post', '/invoices/{invoiceId}/renegotiate', { installmentCount: 2 }, 201],
@@ -97,4 +105,58 @@ test.each([
   const { id, installments } = await createInvoice({ firstDueDate: YESTERDAY });
   const path = template.replace('{invoiceId}', id).replace('{installmentId}', installments[0].id);
   expect((await secretary[method](path, body)).status).toBe(expectedStatus);
+});
+
+describe("a secretary's receipt dated yesterday", () => {
+  async function createBackdatingFixture(firstDueDate: string) {
+    const { secretary, payerId, createInvoice } = await createDeskFixture();
+    await createInvoice({ firstDueDate });
+    return { secretary, body: { payerId, amount: '60', method: 'cash', receivedOn: YESTERDAY } };
+  }
+
+  test('is refused when its date lowers the fee', async () => {
+    const { secretary, body } = await createBackdatingFixture(YESTERDAY);
+    expect((await secretary.post('/receipts', body)).body.code).toBe('admin_required');
+  });
+
+  test('is refused although the request claims a reportedOn', async () => {
+    const { secretary, body } = await createBackdatingFixture(YESTERDAY);
+    const response = await secretary.post('/receipts', { ...body, reportedOn: YESTERDAY });
+    expect(response.body.code).toBe('admin_required');
+  });
+
+  test('has requiresAdmin in its preview when its date lowers the fee', async () => {
+    const { secretary, body } = await createBackdatingFixture(YESTERDAY);
+    expect((await readBody(secretary.post('/receipts/preview', body))).requiresAdmin).toBe(true);
+  });
+
+  test.each([
+    ['was already overdue', '2027-03-01'],
+    ['is not overdue', TODAY],
+  ])('is recorded when the installment %s', async (_label, firstDueDate) => {
+    const { secretary, body } = await createBackdatingFixture(firstDueDate);
+    expect((await secretary.post('/receipts', body)).status).toBe(201);
+  });
+});
+
+describe("a secretary's confirmation of a transfer", () => {
+  /** Confirms on 12 March a transfer that was reported on 10 March. */
+  async function confirmTransfer(firstDueDate: string, body: object) {
+    const { unit, secretary, payerId, createInvoice } = await createDeskFixture();
+    const { installments } = await createInvoice({ firstDueDate });
+    const guardian = await loginAsRole(server, unit.id, 'guardian', { guardianId: payerId });
+    const { id } = await reportTestPayment(guardian, [installments[0].id]);
+    server.adapters.clock.setTime('2027-03-12T12:00:00Z');
+    return secretary.post(`/payment-notices/${id}/confirm`, body);
+  }
+
+  test('that was reported on time charges no fee', async () => {
+    const { payments } = await readBody(confirmTransfer(TODAY, {}));
+    expect(payments).toMatchObject([{ amount: '100.00', lateFeeAmount: '0.00' }]);
+  });
+
+  test('is refused when a date before the report lowers the fee', async () => {
+    const { body } = await confirmTransfer(YESTERDAY, { receivedOn: YESTERDAY });
+    expect(body.code).toBe('admin_required');
+  });
 });

@@ -51,11 +51,12 @@ export async function confirmNotice(
   input: ConfirmNoticeInput,
 ): Promise<Receipt> {
   const notice = await getOpenNotice(context, id);
-  const { payerId, installmentIds } = notice;
-  const { amount = notice.amount, receivedOn = notice.reportedOn } = input;
+  const { payerId, installmentIds, reportedOn } = notice;
+  const { amount = notice.amount, receivedOn = reportedOn } = input;
   const debts = await findDebts(context, installmentIds, context.today);
   const hasPaidInstallment = debts.some(({ outstanding, cancelled }) => !outstanding && !cancelled);
-  const receipt = await recordReceipt(context, { ...input, payerId, installmentIds, amount, receivedOn });
+  const transfer = { ...input, payerId, installmentIds, amount, receivedOn, reportedOn };
+  const receipt = await recordReceipt(context, transfer);
   await updateNotice(context, id, { status: 'confirmed', answeredOn: context.today, receiptId: receipt.id });
   if (hasPaidInstallment) await reportDoublePayment(context, receipt, notice.oldestStudentId);
   return receipt;

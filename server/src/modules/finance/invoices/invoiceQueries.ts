@@ -55,6 +55,9 @@ function matchOverdueInvoice(today: AsOfDate) {
   )`;
 }
 
+const isRenegotiated = sql<boolean>`exists (
+  select from invoices as replacement where replacement.renegotiated_from_invoice_id = invoices.id)`;
+
 function matchVisibleInvoices(context: RequestContext, filter: InvoiceFilter, today: AsOfDate) {
   const conditions = [
     matchUnitScope(context, 'invoices.unitId'),
@@ -63,6 +66,8 @@ function matchVisibleInvoices(context: RequestContext, filter: InvoiceFilter, to
     filter.payerId && sql`invoices.payer_id = ${filter.payerId}`,
     filter.enrolmentId && sql`invoices.enrolment_id = ${filter.enrolmentId}`,
     filter.status && sql`invoices.status = ${filter.status}`,
+    filter.renegotiated === true && sql`invoices.status = 'cancelled' and ${isRenegotiated}`,
+    filter.renegotiated === false && sql`not ${isRenegotiated}`,
     filter.overdue === true && matchOverdueInvoice(today),
     filter.overdue === false && sql`not ${matchOverdueInvoice(today)}`,
     filter.search && matchInvoiceSearch(context, filter.search),
@@ -88,15 +93,17 @@ export function findInvoices(context: RequestContext, filter: InvoiceQuery, toda
 
 export function countInvoices(context: RequestContext, filter: InvoiceFilter, today: AsOfDate) {
   const countStatus = (status: string) => sql<number>`(count(*) filter (where status = ${status}))::int`;
-  const overdueCondition = matchVisibleInvoices(context, { ...filter, overdue: true }, today);
+  const countMatches = (extraFilter: InvoiceFilter) => sql<number>`(
+    select count(*)::int from invoices where ${matchVisibleInvoices(context, { ...filter, ...extraFilter }, today)})`;
   return context.database
     .selectFrom('invoices')
     .select([
-      sql<number>`(select count(*)::int from invoices where ${overdueCondition})`.as('overdue'),
+      countMatches({ overdue: true }).as('overdue'),
       countStatus('open').as('open'),
       countStatus('partial').as('partial'),
       countStatus('paid').as('paid'),
       countStatus('cancelled').as('cancelled'),
+      countMatches({ renegotiated: true }).as('renegotiated'),
     ])
     .where(matchVisibleInvoices(context, filter, today))
     .executeTakeFirstOrThrow();

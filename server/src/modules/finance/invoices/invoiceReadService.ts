@@ -125,7 +125,11 @@ export async function getInvoiceTotals(
 ): Promise<InvoiceTotals> {
   const today = await createUnitDateExpression(context, 'installments.unitId');
   const [counts, totals] = await Promise.all([
-    countInvoices(context, { ...filter, status: undefined, overdue: undefined }, today),
+    countInvoices(
+      context,
+      { ...filter, status: undefined, overdue: undefined, renegotiated: undefined },
+      today,
+    ),
     sumInvoices(context, filter, today),
   ]);
   return {

@@ -189,6 +189,8 @@ export const invoiceFilterSchema = z.object({
   enrolmentId: idSchema.optional(),
   status: invoiceStatusSchema.optional(),
   overdue: booleanQuerySchema.optional(),
+  /** A renegotiated invoice has the status `cancelled`. */
+  renegotiated: booleanQuerySchema.optional(),
   /** A student's name, phone or document id, or an invoice number. */
   search: searchSchema,
 });
@@ -199,13 +201,15 @@ export type InvoiceQuery = z.infer<typeof invoiceQuerySchema>;
 
 export const invoiceTotalsSchema = z
   .object({
-    /** The counts ignore the `status` and `overdue` filters. */
+    /** The counts ignore the `status`, `overdue` and `renegotiated` filters. */
     counts: z.object({
       overdue: z.number(),
       open: z.number(),
       partial: z.number(),
       paid: z.number(),
       cancelled: z.number(),
+      /** The part of `cancelled` that another invoice replaces. */
+      renegotiated: z.number(),
     }),
     totals: z.array(
       z.object({

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { matchPayerScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
+import { deleteUnlessReferenced } from '../../../database/deleteUnlessReferenced.js';
 import type { PayerKind } from '../../../database/schema.generated.js';
 import { matchSearch } from '../../../database/search.js';
 import { decodeCursor, getPageLimit, nameSortKeySchema } from '../../../http/pagination.js';
@@ -111,6 +112,12 @@ export function updateCompanyRow({ database, unit }: UnitContext, id: string, va
     .where('kind', '=', 'company')
     .returning('id')
     .executeTakeFirst();
+}
+
+/** Returns false while a student, an enrolment or a money record refers to the company. */
+export function deleteCompanyRow({ database, unit }: UnitContext, id: string) {
+  const deletion = database.deleteFrom('payers').where('unitId', '=', unit.id).where('id', '=', id);
+  return deleteUnlessReferenced(database, deletion);
 }
 
 export async function setCompanyOptOut({ database, unit }: UnitContext, phones: string[]) {

@@ -14,6 +14,7 @@ import {
 } from './payerSchemas.js';
 import {
   createCompany,
+  deleteCompany,
   getPayer,
   getPayerAccount,
   getPayerSummary,
@@ -59,6 +60,13 @@ export const payerRoutes = [
     body: updateCompanySchema,
     response: payerSchema,
     handler: (context, { params, body }) => updateCompany(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteCompany',
+    method: 'delete',
+    path: '/payers/{id}',
+    permission: 'invoices.manage',
+    handler: (context, { params }) => deleteCompany(context, params.id),
   }),
   defineRoute({
     operationId: 'getPayerBalance',

@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../../context.js';
-import { InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../../http/pagination.js';
 import { countDaysBetween } from '../../../values/dates.js';
 import { formatAmount, sumAmounts } from '../../../values/money.js';
@@ -9,6 +9,7 @@ import { isStaffActor } from '../financeAccess.js';
 import { findPayerDebts, type DebtRow } from '../payments/debtQueries.js';
 import { findPayerHistory, type BalanceRow } from './balanceQueries.js';
 import {
+  deleteCompanyRow,
   findFamilyPayers,
   findPayer,
   findPayerSummaries,
@@ -132,4 +133,12 @@ export async function updateCompany(
   const phone = parsePhone(input.phone, context.unit.countryCode);
   if (!(await updateCompanyRow(context, id, { ...input, phone }))) throw new NotFoundError('company', id);
   return recordCompanyActivity(context, 'company_updated', id);
+}
+
+/** It must run in a transaction. */
+export async function deleteCompany(context: UnitContext, id: string): Promise<void> {
+  if ((await getPayer(context, id)).kind !== 'company') throw new NotFoundError('company', id);
+  await recordCompanyActivity(context, 'company_deleted', id);
+  if (await deleteCompanyRow(context, id)) return;
+  throw new ConflictError('company_in_use', `company ${id} has students, enrolments, invoices or receipts`);
 }

@@ -64,6 +64,8 @@ export async function changeStudentPayer(
   await setDefaultPayer(context, studentId, payer);
   if (input.moveOpenInvoices) {
     await moveOpenInvoices(context, { studentId, previousPayerId, payerId: payer.id });
+  } else {
+    await resetEnrolmentPayers(context, studentId, previousPayerId);
   }
   await recordActivity(
     context,

@@ -8,6 +8,7 @@ import { allocatePayment, type Allocation } from '../payments/paymentAllocation.
 
 interface ReceiptTerms {
   receivedOn: string;
+  reportedOn?: string;
   /** Defaults to what `selectedDebts` owe. */
   amount?: string;
   selectedDebts: DebtRow[];
@@ -17,6 +18,8 @@ interface ReceiptTerms {
 
 export interface ReceiptPlan {
   receivedOn: string;
+  /** The date of the payment notice that the receipt confirms. */
+  reportedOn?: string;
   selectedDebts: DebtRow[];
   amount: Big;
   allocations: (Allocation<DebtRow> & { source: PaymentSource })[];
@@ -44,7 +47,7 @@ function sumWaivedFees(allocations: Allocation<DebtRow>[]): Big {
 
 /** Spreads the amount over the selected installments, then over the others. The rest is credit. */
 export function buildReceiptPlan(terms: ReceiptTerms, currency: string): ReceiptPlan {
-  const { receivedOn, selectedDebts, otherDebts } = terms;
+  const { receivedOn, reportedOn, selectedDebts, otherDebts } = terms;
   const amountDue = sumAmountsDue(selectedDebts);
   const amount = terms.amount ? parsePositiveAmount(terms.amount, currency, 'amount') : amountDue;
   const selectedAmount = capAmount(amount, amountDue);
@@ -53,6 +56,7 @@ export function buildReceiptPlan(terms: ReceiptTerms, currency: string): Receipt
   const excessAllocations = allocatePayment(excessAmount, otherDebts);
   return {
     receivedOn,
+    reportedOn,
     selectedDebts,
     amount,
     allocations: [

@@ -71,12 +71,14 @@ export const previewReceiptSchema = z.object({
   amount: amountSchema.optional(),
   /** Defaults to today. */
   receivedOn: dateSchema.optional(),
+  /** The date of the payment notice that the receipt would confirm. */
+  reportedOn: dateSchema.optional(),
   /** The payer's installments that the amount settles first. Defaults to those due by receivedOn. */
   installmentIds: z.array(idSchema).max(1000).optional(),
 });
 export type PreviewReceiptInput = z.infer<typeof previewReceiptSchema>;
 
-export const recordReceiptSchema = previewReceiptSchema.extend({
+export const recordReceiptSchema = previewReceiptSchema.omit({ reportedOn: true }).extend({
   amount: amountSchema,
   method: paymentMethodSchema,
   externalRef: createOptionalTextSchema(200),
@@ -110,7 +112,7 @@ export const receiptPreviewSchema = z
     waivedLateFee: z.string(),
     excessAmount: z.string(),
     creditAmount: z.string(),
-    /** True when the amount waives a fee and the caller may not lower a debt. */
+    /** True when the amount or the date lowers a fee and the caller may not lower a debt. */
     requiresAdmin: z.boolean(),
   })
   .meta({ id: 'ReceiptPreview' });

@@ -2,10 +2,10 @@ import type Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
 import { assertExpectedAmount, formatAmount } from '../../../values/money.js';
-import { canLowerDebt } from '../financeAccess.js';
 import { lockPayer } from '../payers/payerQueries.js';
 import { getPayer, toPayerInstallment } from '../payers/payerService.js';
 import { findAllPayerDebts, findDebts, type DebtRow } from '../payments/debtQueries.js';
+import { isAdminRequired } from './receiptApproval.js';
 import { buildReceiptPlan, resolveReceivedOn, type ReceiptPlan } from './receiptPlan.js';
 import type { PreviewReceiptInput, Receipt, ReceiptPreview, RecordReceiptInput } from './receiptSchemas.js';
 import { writeReceipt } from './receiptWriteService.js';
@@ -25,7 +25,7 @@ async function assertPayerInstallments(context: UnitContext, payerId: string, id
 /** A selected installment that is paid or cancelled owes nothing, so its money becomes excess. */
 async function planReceipt(
   context: UnitContext,
-  { payerId, amount, installmentIds, ...input }: PreviewReceiptInput,
+  { payerId, amount, installmentIds, reportedOn, ...input }: PreviewReceiptInput,
 ): Promise<{ debts: DebtRow[]; plan: ReceiptPlan }> {
   const receivedOn = resolveReceivedOn(context, input.receivedOn);
   const debts = await findAllPayerDebts(context, [payerId], receivedOn);
@@ -37,8 +37,8 @@ async function planReceipt(
 
   const selectedDebts = debts.filter(({ installmentId }) => selectedIds.has(installmentId));
   const otherDebts = debts.filter(({ installmentId }) => !selectedIds.has(installmentId));
-  const plan = buildReceiptPlan({ receivedOn, amount, selectedDebts, otherDebts }, context.unit.currency);
-  return { debts, plan };
+  const terms = { receivedOn, reportedOn, amount, selectedDebts, otherDebts };
+  return { debts, plan: buildReceiptPlan(terms, context.unit.currency) };
 }
 
 /** What `recordReceipt` would do. Throws 404 unless the actor is staff or the payer. */
@@ -70,7 +70,7 @@ export async function previewReceipt(
     waivedLateFee: format(plan.waivedLateFee),
     excessAmount: format(plan.excessAmount),
     creditAmount: format(plan.creditAmount),
-    requiresAdmin: plan.waivedLateFee.gt(0) && !canLowerDebt(context),
+    requiresAdmin: await isAdminRequired(context, plan),
   };
 }
 
@@ -78,7 +78,10 @@ export async function previewReceipt(
  * Records one amount from one payer. It must run in a transaction. The result is the whole receipt, whoever
  * the actor is, so a caller shows it only to staff or the payer.
  */
-export async function recordReceipt(context: UnitContext, input: RecordReceiptInput): Promise<Receipt> {
+export async function recordReceipt(
+  context: UnitContext,
+  input: RecordReceiptInput & Pick<PreviewReceiptInput, 'reportedOn'>,
+): Promise<Receipt> {
   // The amounts due are read after the lock, so a concurrent receipt is either seen or waits.
   const payer = await lockPayer(context, input.payerId);
   if (!payer) throw new NotFoundError('payer', input.payerId);

@@ -9,6 +9,7 @@ import type { Payer } from '../payers/payerSchemas.js';
 import { toPayment } from '../payments/paymentReadService.js';
 import { updateInstallments } from '../payments/paymentWriteQueries.js';
 import { assertPeriodOpen, resolveOpenDate } from '../periodLock.js';
+import { isAdminRequired } from './receiptApproval.js';
 import type { ReceiptPlan } from './receiptPlan.js';
 import { insertReceipt } from './receiptQueries.js';
 import { toReceipt } from './receiptReadService.js';
@@ -70,7 +71,7 @@ export async function writeReceipt(
 ): Promise<Receipt> {
   const staffUser = getStaffUser(context);
   // Money that arrives online is always recorded.
-  if (staffUser && plan.waivedLateFee.gt(0)) assertCanLowerDebt(context, 'waiving a late fee');
+  if (staffUser && (await isAdminRequired(context, plan))) assertCanLowerDebt(context, 'lowering a late fee');
 
   if (!deferIfLocked) await assertPeriodOpen(context, plan.receivedOn);
   const receivedOn = deferIfLocked ? await resolveOpenDate(context, plan.receivedOn) : plan.receivedOn;
