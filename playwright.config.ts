@@ -22,6 +22,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
   projects: [
+    { name: 'hermes', testDir: 'e2e/hermes', fullyParallel: false, timeout: 900_000 },
     { name: 'flows', testDir: 'e2e/flows' },
     ...screenStates.map((state) => ({ name: `screens:${state}`, testDir: 'e2e/screens' })),
     { name: 'bench:timing', testDir: 'e2e/bench', fullyParallel: false, timeout: 900_000 },
