@@ -1,17 +1,18 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { API_URL } from './apiUrl';
+import { useServerStore } from '../server/serverStore';
 
-const HEALTH_URL = `${API_URL}/health`;
 const PROBE_TIMEOUT_MS = 5_000;
 const OFFLINE_PROBE_INTERVAL_MS = 3_000;
 
 /** Online means that the API answers, whatever the state of Wi-Fi. */
 export async function checkConnectivity(): Promise<void> {
+  const { url } = useServerStore.getState();
+  if (!url) return;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
-  const response = await fetch(HEALTH_URL, { signal: controller.signal }).catch(() => null);
+  const response = await fetch(`${url}/health`, { signal: controller.signal }).catch(() => null);
   clearTimeout(timer);
   onlineManager.setOnline(response?.ok ?? false);
 }
@@ -19,7 +20,7 @@ export async function checkConnectivity(): Promise<void> {
 /** Probes the API when the phone's network changes, and repeatedly while offline. Returns the cleanup. */
 export function monitorConnectivity(): () => void {
   // NetInfo's own probe would contact a third-party host.
-  NetInfo.configure({ reachabilityUrl: HEALTH_URL, reachabilityShouldRun: () => false });
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribe = NetInfo.addEventListener(() => void checkConnectivity());
   const interval = setInterval(() => {
     if (!onlineManager.isOnline()) void checkConnectivity();

@@ -27,6 +27,17 @@ export async function requestApi<TMethod extends Method, TPath extends ApiPath<T
   return data as ApiOutput<TMethod, TPath>;
 }
 
+/** The platform decodes the text. TextDecoder runs in JavaScript on Hermes, and takes seconds for a photo's page. */
+export async function downloadText<TPath extends ApiPath<'get'>>(
+  path: TPath,
+  input: ApiInput<'get', TPath>,
+): Promise<string> {
+  const { data } = await sendAuthorized((headers) =>
+    sendRequest('get', path, input, { headers, parseAs: 'text', timeoutMs: DOWNLOAD_TIMEOUT_MS }),
+  );
+  return data as string;
+}
+
 export async function downloadFile<TPath extends ApiPath<'get'>>(
   path: TPath,
   input: ApiInput<'get', TPath>,

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import createClient from 'openapi-fetch';
+import { getServerUrl, useServerStore } from '../server/serverStore';
 import { ApiError, toApiError } from './ApiError';
-import { API_URL } from './apiUrl';
 import { checkConnectivity } from './connectivity';
 import { recordServerTime } from './serverClock';
 import type { Method } from './types';
@@ -17,7 +17,9 @@ export interface RequestInput {
 export interface TransportOptions {
   headers?: Record<string, string>;
   timeoutMs?: number;
-  parseAs?: 'json' | 'arrayBuffer' | 'blob';
+  parseAs?: 'json' | 'arrayBuffer' | 'blob' | 'text';
+  /** Defaults to the selected server. */
+  serverUrl?: string;
 }
 
 interface UntypedOperation {
@@ -28,7 +30,6 @@ interface UntypedOperation {
 
 // requestApi applies the generated types. At this level every operation has the same shape.
 const client = createClient<Record<string, Record<Method, UntypedOperation>>>({
-  baseUrl: API_URL,
   fetch: (request) => fetch(request),
 });
 
@@ -37,25 +38,31 @@ export async function sendRequest(
   method: Method,
   path: string,
   { body, ...params }: RequestInput,
-  { headers, parseAs = 'json', timeoutMs = REQUEST_TIMEOUT_MS }: TransportOptions = {},
+  {
+    headers,
+    parseAs = 'json',
+    timeoutMs = REQUEST_TIMEOUT_MS,
+    serverUrl = getServerUrl(),
+  }: TransportOptions = {},
 ): Promise<{ data: unknown; response: Response }> {
+  const isSelectedServer = serverUrl === useServerStore.getState().url;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   const { data, error, response } = await client
-    .request(method, path, { params, body, headers, parseAs, signal: controller.signal })
+    .request(method, path, { baseUrl: serverUrl, params, body, headers, parseAs, signal: controller.signal })
     .catch(() => {
       if (controller.signal.aborted) {
         // A network that drops packets shows only as a timeout, as a slow route does.
         void checkConnectivity();
         throw new ApiError('timeout', `${path} exceeded ${timeoutMs} ms`);
       }
-      onlineManager.setOnline(false);
+      if (isSelectedServer) onlineManager.setOnline(false);
       throw new ApiError('network', `${path} is unreachable`);
     })
     .finally(() => clearTimeout(timer));
 
   const apiError = response.ok ? null : toApiError(response.status, error);
-  onlineManager.setOnline(apiError?.code !== 'network');
+  if (isSelectedServer) onlineManager.setOnline(apiError?.code !== 'network');
   if (apiError) throw apiError;
   recordServerTime(response.headers.get('Date'));
   return { data: data ?? null, response };

@@ -1,7 +1,7 @@
 import { defaultPathSerializer } from 'openapi-fetch';
 import type { PickedFile } from '../device/deviceAdapters';
+import { getServerUrl } from '../server/serverStore';
 import { ApiError, toApiError } from './ApiError';
-import { API_URL } from './apiUrl';
 import { sendAuthorized } from './authorization';
 import type { ApiOutput, ApiPath } from './types';
 
@@ -43,7 +43,7 @@ export async function uploadFile<TPath extends ApiPath<'post'>>(
   path: TPath,
   upload: Upload,
 ): Promise<ApiOutput<'post', TPath>> {
-  const url = API_URL + defaultPathSerializer(path, upload.path ?? {});
+  const url = getServerUrl() + defaultPathSerializer(path, upload.path ?? {});
   const output = await sendAuthorized((headers) => sendForm(url, upload, headers));
   return output as ApiOutput<'post', TPath>;
 }

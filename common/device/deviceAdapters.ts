@@ -43,6 +43,8 @@ export interface PhotoRequest {
   maxSize: number;
   /** Lets the user crop the photo to a square. */
   isSquare?: boolean;
+  /** Defaults to `jpeg`. `png` keeps transparency. */
+  format?: 'jpeg' | 'png';
 }
 
 export class CameraDeniedError extends Error {}
@@ -62,7 +64,7 @@ export interface DeviceAdapters {
   WebContent: ComponentType<WebContentProps>;
   /** Resolves to null when the user cancels. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
-  /** Resolves to a downscaled JPEG, or to null when the user cancels. May reject with CameraDeniedError. */
+  /** Resolves to a downscaled image, or to null when the user cancels. May reject with CameraDeniedError. */
   pickPhoto(request: PhotoRequest): Promise<PickedFile | null>;
   /** Opens the app's page in the phone's settings, where a refused permission is granted. */
   openAppSettings(): Promise<void>;

@@ -6,10 +6,12 @@ import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Alert, Appearance, Platform } from 'react-native';
+import { showErrorToast } from '../feedback/toastStore';
 import { nativeAdapters } from './nativeAdapters';
 
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('../feedback/toastStore');
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('@/test/fakeFileSystem'));
@@ -66,9 +68,26 @@ test('pickFile resolves to null when the user cancels', async () => {
   expect(await nativeAdapters.pickFile(['text/csv'])).toBeNull();
 });
 
+test('pickFile rejects when the platform refuses to open the picker', async () => {
+  getDocumentAsync.mockRejectedValueOnce(new Error('picker is unavailable'));
+  await expect(nativeAdapters.pickFile(['text/csv'])).rejects.toThrow('picker is unavailable');
+});
+
 test('shareFile shares a cached copy whose name has no path separator', async () => {
   await nativeAdapters.shareFile(receipt);
   expect(shareAsync.mock.calls[0][0]).toBe(`${Paths.cache}/shared/Receipt 1-2.pdf`);
+});
+
+test('shareFile resolves when a cancelled share sheet never reports back', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => undefined));
+  await expect(nativeAdapters.shareFile(receipt)).resolves.toBeUndefined();
+});
+
+test('shareFile shows an error when the platform refuses to share', async () => {
+  const error = new Error('sharing is unavailable');
+  shareAsync.mockRejectedValueOnce(error);
+  await nativeAdapters.shareFile(receipt);
+  expect(showErrorToast).toHaveBeenCalledWith(error);
 });
 
 test('deleteSharedFiles removes the cached copy', async () => {
@@ -77,10 +96,15 @@ test('deleteSharedFiles removes the cached copy', async () => {
   expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(false);
 });
 
-test('shareHtmlAsPdf prints on A4', async () => {
+test('shareHtmlAsPdf prints on A4 with margins', async () => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///print.pdf' });
   await nativeAdapters.shareHtmlAsPdf('<p>Contract</p>', 'Contract.pdf');
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>Contract</p>', width: 595, height: 842 });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>Contract</p>',
+    width: 595,
+    height: 842,
+    margins: { top: 51, right: 51, bottom: 51, left: 51 },
+  });
 });
 
 test("DatePicker reports the date chosen in the platform's picker", async () => {

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { showErrorToast } from '../feedback/toastStore';
 import type { PickedFile, SharedFile } from './deviceAdapters';
 
 declare global {
@@ -11,7 +12,8 @@ declare global {
   }
 }
 
-const A4_POINTS = { width: 595, height: 842 };
+// iOS ignores a page's @page margins and uses these, of 18 mm.
+const A4_POINTS = { width: 595, height: 842, margins: { top: 51, right: 51, bottom: 51, left: 51 } };
 const SHARED_DIRECTORY = 'shared';
 // Where Expo's modules put a picked file, a picked photo and its downscaled copy.
 const PICKED_DIRECTORIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
@@ -28,7 +30,8 @@ export async function shareFile({ fileName, mimeType, content }: SharedFile): Pr
   const file = new File(Paths.cache, SHARED_DIRECTORY, safeFileName);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  // Not awaited: on iOS the promise never settles when the user picks an action and then cancels it.
+  shareAsync(file.uri, { mimeType, dialogTitle: fileName }).catch(showErrorToast);
 }
 
 export async function shareHtmlAsPdf(html: string, fileName: string): Promise<void> {

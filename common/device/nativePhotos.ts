@@ -10,7 +10,10 @@ import {
 import { CameraDeniedError, type PhotoRequest, type PickedFile } from './deviceAdapters';
 
 const JPEG_QUALITY = 0.8;
-const FILE_NAME = 'photo.jpg';
+const fileByFormat = {
+  jpeg: { name: 'photo.jpg', type: 'image/jpeg' },
+  png: { name: 'photo.png', type: 'image/png' },
+};
 
 /** The system's photo picker needs no permission. */
 async function launchPicker({ source, isSquare }: PhotoRequest): Promise<ImagePickerResult> {
@@ -21,18 +24,22 @@ async function launchPicker({ source, isSquare }: PhotoRequest): Promise<ImagePi
   return launchCameraAsync(options);
 }
 
-/** Returns the URI of a JPEG. Encoding also converts HEIC, and drops metadata such as the location. */
-async function downscalePhoto({ uri, width, height }: ImagePickerAsset, maxSize: number): Promise<string> {
+/** Returns the new file's URI. Encoding also converts HEIC, and drops metadata such as the location. */
+async function downscalePhoto(
+  { uri, width, height }: ImagePickerAsset,
+  { maxSize, format }: PhotoRequest,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > maxSize)
     context.resize(width >= height ? { width: maxSize } : { height: maxSize });
   const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const saveFormat = format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  return (await image.saveAsync({ format: saveFormat, compress: JPEG_QUALITY })).uri;
 }
 
 export async function pickPhoto(request: PhotoRequest): Promise<PickedFile | null> {
   const { assets } = await launchPicker(request);
   if (!assets?.[0]) return null;
-  const file = { uri: await downscalePhoto(assets[0], request.maxSize), name: FILE_NAME, type: 'image/jpeg' };
-  return { name: FILE_NAME, size: undefined, appendTo: (form, partName) => form.append(partName, file) };
+  const file = { uri: await downscalePhoto(assets[0], request), ...fileByFormat[request.format ?? 'jpeg'] };
+  return { name: file.name, size: undefined, appendTo: (form, partName) => form.append(partName, file) };
 }

@@ -23,6 +23,10 @@ export function requireEmail(): z.ZodType<string, string> {
   return requireText(254).pipe(z.email('invalid_email'));
 }
 
+export function requireHttpsUrl(): z.ZodType<string, string> {
+  return requireText(2000).pipe(z.string().regex(/^https:\/\/[^\s/@]+(\/\S*)?$/i, 'https_required'));
+}
+
 /** For a DateField, whose value is YYYY-MM-DD once its text is a valid date. */
 export function requireDate(): z.ZodType<string, string> {
   return requireText().pipe(z.iso.date('invalid_date'));

@@ -1,10 +1,9 @@
-import { API_URL } from '../api/apiUrl';
 import { refreshTokens } from '../api/authorization';
 import { checkConnectivity } from '../api/connectivity';
 import type { Schemas } from '../api/types';
+import { getServerUrl } from '../server/serverStore';
 import { getSession } from '../session/sessionStore';
 
-const LIVE_URL = `${API_URL.replace(/^http/, 'ws')}/live`;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -29,7 +28,7 @@ export class LiveConnection {
   /** Does nothing while a socket is open or opening. */
   connect(): void {
     if (this.socket) return;
-    const socket = new WebSocket(LIVE_URL);
+    const socket = new WebSocket(`${getServerUrl().replace(/^http/, 'ws')}/live`);
     this.socket = socket;
     this.restartIdleTimeout();
     socket.onopen = () =>

@@ -80,13 +80,18 @@ type RegisteredPrefix =
 /** Why each remaining resource has no event of its own. A new resource fails to compile until it is listed above or here. */
 export const reasonByExemptResource: Record<Exclude<Resource, RegisteredPrefix>, string> = {
   '/auth': 'The session store holds the user.',
+  '/branding': 'A setting of the unit.',
   '/faq-entries': 'A setting of the unit.',
   '/health': 'The app does not query it.',
   '/imports': 'Only the importing user changes it.',
   '/last-erasure': 'startLiveUpdates reads it itself.',
+  '/join': 'The app does not query it.',
+  '/logo': 'Constant.',
   '/other-unit-lessons': 'A socket carries only the events of its own membership.',
+  '/privacy': 'The app does not query it.',
   '/region-options': 'Constant.',
   '/reminder-templates': 'A setting of the unit.',
+  '/server-info': 'The server store holds it.',
   '/settings': 'A setting of the unit.',
   '/webhooks': 'The app does not query it.',
   '/whatsapp-connection': 'A setting of the unit.',

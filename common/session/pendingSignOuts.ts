@@ -1,35 +1,41 @@
 import { onlineManager } from '@tanstack/react-query';
 import { sendRequest } from '../api/transport';
 import type { SecureStorage } from '../device/deviceAdapters';
+import { getServerUrl } from '../server/serverStore';
 
 const STORAGE_KEY = 'pending-sign-outs';
 const RETRY_INTERVAL_MS = 30_000;
 
-let secureStorage: SecureStorage | undefined;
-/** The refresh tokens of sessions that have ended on this phone, and not yet on the server. */
-let refreshTokens: string[] = [];
+/** A session that has ended on this phone, and not yet on its server. */
+interface SignOut {
+  serverUrl: string;
+  refreshToken: string;
+}
 
-async function saveRefreshTokens(tokens: string[]): Promise<void> {
-  refreshTokens = tokens;
-  if (tokens.length > 0) await secureStorage?.setItem(STORAGE_KEY, JSON.stringify(tokens));
+let secureStorage: SecureStorage | undefined;
+let pendingSignOuts: SignOut[] = [];
+
+async function saveSignOuts(signOuts: SignOut[]): Promise<void> {
+  pendingSignOuts = signOuts;
+  if (signOuts.length > 0) await secureStorage?.setItem(STORAGE_KEY, JSON.stringify(signOuts));
   else await secureStorage?.removeItem(STORAGE_KEY);
 }
 
 export async function restorePendingSignOuts(storage: SecureStorage): Promise<void> {
   secureStorage = storage;
-  refreshTokens = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]') as string[];
+  pendingSignOuts = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]') as SignOut[];
 }
 
 export function enqueueSignOut(refreshToken: string): Promise<void> {
-  return saveRefreshTokens([...refreshTokens, refreshToken]);
+  return saveSignOuts([...pendingSignOuts, { serverUrl: getServerUrl(), refreshToken }]);
 }
 
-/** A token stays queued until the server has confirmed its sign-out. */
+/** A token stays queued until its own server has confirmed the sign-out. */
 export async function sendPendingSignOuts(): Promise<void> {
   await Promise.allSettled(
-    refreshTokens.map(async (refreshToken) => {
-      await sendRequest('post', '/auth/logout', { body: { refreshToken } });
-      await saveRefreshTokens(refreshTokens.filter((token) => token !== refreshToken));
+    pendingSignOuts.map(async ({ serverUrl, refreshToken }) => {
+      await sendRequest('post', '/auth/logout', { body: { refreshToken } }, { serverUrl });
+      await saveSignOuts(pendingSignOuts.filter((signOut) => signOut.refreshToken !== refreshToken));
     }),
   );
 }

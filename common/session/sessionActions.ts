@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
+import { checkConnectivity } from '../api/connectivity';
 import { requestApi } from '../api/requestApi';
+import { saveServer, type Server } from '../server/serverStore';
 import { enqueueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 import { getSession, saveSession } from './sessionStore';
 
@@ -21,6 +23,13 @@ export async function signOut(): Promise<void> {
   if (!session) return;
   await Promise.all([enqueueSignOut(session.refreshToken), saveSession(null)]);
   void sendPendingSignOuts();
+}
+
+/** Signing out first erases the previous server's tokens and cache. */
+export async function selectServer(server: Server): Promise<void> {
+  await signOut();
+  await saveServer(server);
+  void checkConnectivity();
 }
 
 /** Moves a franchisor into a unit, or with null back to the network. */

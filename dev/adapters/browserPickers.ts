@@ -19,12 +19,12 @@ export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> 
 }
 
 /** The file dialog stands in for both the camera and the library. */
-export async function pickPhoto({ maxSize }: PhotoRequest): Promise<PickedFile | null> {
+export async function pickPhoto({ maxSize, format = 'jpeg' }: PhotoRequest): Promise<PickedFile | null> {
   const file = await openFileDialog(['image/*']);
   if (!file) return null;
   const image = await createImageBitmap(file);
   const scale = Math.min(1, maxSize / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(Math.ceil(image.width * scale), Math.ceil(image.height * scale));
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return toPickedFile(new File([await canvas.convertToBlob({ type: 'image/jpeg' })], 'photo.jpg'));
+  return toPickedFile(new File([await canvas.convertToBlob({ type: `image/${format}` })], `photo.${format}`));
 }

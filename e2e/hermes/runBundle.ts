@@ -35,7 +35,10 @@ function runOnce(bundle: string, runInput: object) {
   const inputScript = `globalThis.runInput = ${JSON.stringify(runInput)};`;
   writeFileSync(scriptPath, [inputScript, ...runtimeScripts, bundle, START_SCRIPT].join('\n'));
   const output = execFileSync(VM_PATH, ['-w', '-lazy', scriptPath], { encoding: 'utf8' });
-  const events = output.trim().split('\n').map((line) => JSON.parse(line));
+  const events = output
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
   const listValues = (eventType: string): string[] =>
     events.filter(({ type }) => type === eventType).flatMap(({ value }) => value);
   return { errors: listValues('error'), pendingUrls: listValues('request'), texts: listValues('texts') };
@@ -50,7 +53,11 @@ export async function runBundle(bundle: string, account?: Account) {
   const headers = account && { Authorization: `Bearer ${account.session.accessToken}` };
   const responseByUrl = {};
   for (let runCount = 0; runCount < MAX_RUN_COUNT; runCount++) {
-    const { pendingUrls, ...result } = runOnce(bundle, { storedSession, responseByUrl, appVersion: appConfig.expo.version });
+    const { pendingUrls, ...result } = runOnce(bundle, {
+      storedSession,
+      responseByUrl,
+      appVersion: appConfig.expo.version,
+    });
     if (pendingUrls.length === 0) return result;
     for (const url of pendingUrls) {
       const response = await fetch(API_URL + url.slice(new URL(url).origin.length), { headers });

@@ -5,6 +5,7 @@ export const tablesByOwner = {
   'modules/activity': ['activities'],
   'modules/attendance': ['attendance'],
   'modules/auth': ['email_changes', 'logins', 'password_tokens', 'second_factors', 'sessions', 'users'],
+  'modules/branding': ['branding'],
   'modules/checkout': [
     'payment_attempt_installments',
     'payment_attempts',

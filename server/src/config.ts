@@ -14,6 +14,8 @@ const environmentSchema = z.object({
     .default([]),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: optionalText,
   WHATSAPP_API_URL: z.url().default('https://graph.facebook.com/v26.0'),

@@ -7,6 +7,7 @@ import { membershipRoutes } from './modules/auth/membershipRoutes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { twoFactorRoutes } from './modules/auth/twoFactor/routes.js';
 import { noticeRoutes } from './modules/checkout/notices/noticeRoutes.js';
+import { brandingRoutes } from './modules/branding/routes.js';
 import { checkoutRoutes } from './modules/checkout/routes.js';
 import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
@@ -58,6 +59,7 @@ import { termRoutes } from './workflows/terms/routes.js';
 export const routes: Route[] = [
   ...healthRoutes,
   ...unitRoutes,
+  ...brandingRoutes,
   ...taskRoutes,
   ...activityRoutes,
   ...authRoutes,

@@ -15,6 +15,7 @@ export interface ScreenHeaderProps {
   title?: string;
   /** Defaults to the name of the unit that a franchisor has opened. */
   subtitle?: string;
+  logo?: ReactNode;
   /** IconButtons, or one HeaderButton. */
   actions?: ReactNode;
   /** Shows a close icon instead of the back arrow. */
@@ -36,7 +37,7 @@ export function HeaderButton(props: Omit<ButtonProps, 'size' | 'style'>): ReactE
   return <Button variant="tonal" size="small" style={styles.button} {...props} />;
 }
 
-export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, logo, actions, isModal }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTabScreen = useIsTabScreen();
@@ -60,6 +61,7 @@ export function ScreenHeader({ title, subtitle, actions, isModal }: ScreenHeader
           onPress={goBack}
         />
       )}
+      {logo}
       <View style={styles.titles}>
         {title ? (
           <Text variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} role="heading" numberOfLines={2}>

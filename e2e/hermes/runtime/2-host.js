@@ -32,7 +32,9 @@ globalThis.clearInterval = globalThis.cancelAnimationFrame = clearTimeout;
 
 globalThis.runTimers = (durationMs) => {
   while (timersById.size > 0) {
-    const [id, timer] = [...timersById].reduce((first, next) => (next[1].dueMs < first[1].dueMs ? next : first));
+    const [id, timer] = [...timersById].reduce((first, next) =>
+      next[1].dueMs < first[1].dueMs ? next : first,
+    );
     if (timer.dueMs > durationMs) return;
     timersById.delete(id);
     elapsedMs = timer.dueMs;
@@ -41,7 +43,10 @@ globalThis.runTimers = (durationMs) => {
 };
 
 let rootNodes = [];
-const cloneNode = (node, props, children) => ({ props: { ...node.props, ...props }, children: [...children] });
+const cloneNode = (node, props, children) => ({
+  props: { ...node.props, ...props },
+  children: [...children],
+});
 
 const screenFrame = { x: 0, y: 0, width: 390, height: 844 };
 const insets = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -2,24 +2,37 @@
 
 const { storedSession, responseByUrl } = globalThis.runInput;
 // Libraries look for these, and a release build has none.
-const ABSENT_MODULES = ['EXDevLauncher', 'ExpoGo', 'ExpoUpdates', 'PlatformLocalStorage', 'RNC_AsyncSQLiteDBStorage'];
+const ABSENT_MODULES = [
+  'EXDevLauncher',
+  'ExpoGo',
+  'ExpoUpdates',
+  'PlatformLocalStorage',
+  'RNC_AsyncSQLiteDBStorage',
+];
 const screenSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const defaultMembers = { getConstants: () => ({}), addListener: () => ({ remove: () => undefined }) };
 
 function stubModule(members = {}) {
-  return new Proxy({}, { get: (_target, name) => members[name] ?? defaultMembers[name] ?? (() => Promise.resolve(null)) });
+  return new Proxy(
+    {},
+    { get: (_target, name) => members[name] ?? defaultMembers[name] ?? (() => Promise.resolve(null)) },
+  );
 }
 
 function stubModules(membersByName) {
-  return new Proxy({}, { get: (_target, name) => (ABSENT_MODULES.includes(name) ? null : stubModule(membersByName[name])) });
+  return new Proxy(
+    {},
+    { get: (_target, name) => (ABSENT_MODULES.includes(name) ? null : stubModule(membersByName[name])) },
+  );
 }
 
 /** Answers from `responseByUrl`. Any other request stays pending, and runBundle.ts fetches it for the next run. */
 function sendRequest(_method, url, requestId) {
   const response = responseByUrl[url];
   if (!response) return globalThis.printEvent('request', url);
-  const emit = (eventName, ...values) => globalThis.__rctDeviceEventEmitter.emit(eventName, [requestId, ...values]);
+  const emit = (eventName, ...values) =>
+    globalThis.__rctDeviceEventEmitter.emit(eventName, [requestId, ...values]);
   setTimeout(() => {
     emit('didReceiveNetworkResponse', response.status, { 'Content-Type': 'application/json' }, url);
     emit('didReceiveNetworkData', { blobId: url, offset: 0, size: response.text.length });
@@ -39,7 +52,11 @@ globalThis.nativeModuleProxy = stubModules({
   Networking: { sendRequest },
   PlatformConstants: { getConstants: () => ({ Version: 36, reactNativeVersion: { major: 0, minor: 83 } }) },
   RNCAsyncStorage: {
-    multiGet: (keys, callback) => callback(null, keys.map((key) => [key, null])),
+    multiGet: (keys, callback) =>
+      callback(
+        null,
+        keys.map((key) => [key, null]),
+      ),
     multiSet: (_entries, callback) => callback(null),
     multiRemove: (_keys, callback) => callback(null),
   },
@@ -62,7 +79,9 @@ globalThis.expo = {
     ExpoFontLoader: { getLoadedFonts: () => [] },
     ExpoLinking: { getLinkingURL: () => null },
     ExpoLocalization: { getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }] },
-    ExpoSecureStore: { getValueWithKeyAsync: (key) => Promise.resolve(key === 'session' ? storedSession : null) },
+    ExpoSecureStore: {
+      getValueWithKeyAsync: (key) => Promise.resolve(key === 'session' ? storedSession : null),
+    },
     FileSystem: { FileSystemFile: NativeClass, FileSystemDirectory: NativeClass },
   }),
 };

@@ -42,6 +42,8 @@ export const errors = {
     discount_too_big: 'The discount must leave something to pay.',
     exceeds_amount_due: 'This is more than the amount due.',
     future_date: 'This date can’t be in the future.',
+    invalid_address: 'Enter an address such as app.school.com.',
+    school_not_found: 'No school answered at this address. Check it, and your connection.',
     https_required: 'Enter a link that starts with https://.',
     invalid: 'Check this value.',
     invalid_date: 'Enter a real date, with a four-digit year.',
@@ -107,6 +109,7 @@ export const errors = {
   last_admin:
     'This is the last account that can manage the school. Invite another one, and wait until it has a password.',
   lesson_overlap: 'This class already has a lesson at {{start}} that day.',
+  logo_unsupported: 'This image can’t be used. Choose a PNG or JPEG of up to 1 MB and 2,000 pixels a side.',
   link_expired: 'This link has expired or was already used.',
   material_status_conflict: 'The status of this copy of {{title}} has changed. Refresh and try again.',
   material_unavailable:

@@ -46,6 +46,8 @@ export const errors: typeof english = {
     discount_too_big: 'El descuento debe dejar algo por pagar.',
     exceeds_amount_due: 'Es más de lo que se debe.',
     future_date: 'La fecha no puede ser futura.',
+    invalid_address: 'Escribe una dirección como app.escuela.com.',
+    school_not_found: 'Ninguna escuela respondió en esta dirección. Revisa la dirección y tu conexión.',
     https_required: 'Escribe un enlace que empiece por https://.',
     invalid: 'Revisa este valor.',
     invalid_date: 'Escribe una fecha válida, con año de cuatro cifras.',
@@ -114,6 +116,8 @@ export const errors: typeof english = {
   invoice_paid: 'Esta factura ya está pagada.',
   last_admin: 'Es la última cuenta que administra la escuela. Invita a otra y espera a que tenga contraseña.',
   lesson_overlap: 'Este grupo ya tiene una clase a las {{start}} ese día.',
+  logo_unsupported:
+    'No se puede usar esta imagen. Elige un PNG o JPEG de hasta 1 MB y 2000 píxeles por lado.',
   link_expired: 'Este enlace caducó o ya se usó.',
   material_status_conflict:
     'El estado de este ejemplar de {{title}} ha cambiado. Actualiza e inténtalo de nuevo.',

@@ -45,6 +45,8 @@ export const errors: typeof english = {
     discount_too_big: 'O desconto precisa deixar algo a pagar.',
     exceeds_amount_due: 'O valor é maior que o devido.',
     future_date: 'A data não pode estar no futuro.',
+    invalid_address: 'Digite um endereço como app.escola.com.br.',
+    school_not_found: 'Nenhuma escola respondeu neste endereço. Confira o endereço e a conexão.',
     https_required: 'Informe um link que comece com https://.',
     invalid: 'Confira este valor.',
     invalid_date: 'Informe uma data válida, com ano de quatro dígitos.',
@@ -112,6 +114,8 @@ export const errors: typeof english = {
   last_admin:
     'Esta é a última conta que administra a escola. Convide outra e espere até que ela tenha senha.',
   lesson_overlap: 'Esta turma já tem uma aula às {{start}} nesse dia.',
+  logo_unsupported:
+    'Esta imagem não pode ser usada. Escolha um PNG ou JPEG de até 1 MB e 2.000 pixels por lado.',
   link_expired: 'Este link expirou ou já foi usado.',
   material_status_conflict: 'A situação deste exemplar de {{title}} mudou. Atualize e tente de novo.',
   material_unavailable:

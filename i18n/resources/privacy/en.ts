@@ -1,5 +1,20 @@
 export const privacy = {
   removedName: '(name removed)',
+  requests: {
+    title: 'Your data',
+    sent: 'Your school has your request and will contact you.',
+    export: {
+      title: 'Get a copy',
+      message: 'Your school will send you the data that it holds about you and any children in your care.',
+      action: 'Ask for a copy',
+    },
+    deletion: {
+      title: 'Delete my account and data',
+      message:
+        'Your school will contact you before it deletes anything. Payments and grades are kept without your name.',
+      action: 'Ask for deletion',
+    },
+  },
   export: {
     action: 'Export personal data',
     hint: 'Every record and document, in one ZIP file',

@@ -2,6 +2,21 @@ import type { privacy as english } from './en';
 
 export const privacy: typeof english = {
   removedName: '(nombre borrado)',
+  requests: {
+    title: 'Tus datos',
+    sent: 'Tu escuela recibió tu solicitud y te contactará.',
+    export: {
+      title: 'Recibir una copia',
+      message: 'Tu escuela te enviará los datos que tiene sobre ti y los menores a tu cargo.',
+      action: 'Pedir una copia',
+    },
+    deletion: {
+      title: 'Eliminar mi cuenta y mis datos',
+      message:
+        'Tu escuela te contactará antes de eliminar nada. Los pagos y las notas se conservan sin tu nombre.',
+      action: 'Pedir la eliminación',
+    },
+  },
   export: {
     action: 'Exportar datos personales',
     hint: 'Todos los registros y documentos, en un archivo ZIP',

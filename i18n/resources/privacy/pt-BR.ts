@@ -2,6 +2,21 @@ import type { privacy as english } from './en';
 
 export const privacy: typeof english = {
   removedName: '(nome removido)',
+  requests: {
+    title: 'Seus dados',
+    sent: 'Sua escola recebeu o pedido e entrará em contato.',
+    export: {
+      title: 'Receber uma cópia',
+      message: 'Sua escola enviará os dados que tem sobre você e as crianças sob sua responsabilidade.',
+      action: 'Pedir uma cópia',
+    },
+    deletion: {
+      title: 'Excluir minha conta e meus dados',
+      message:
+        'Sua escola falará com você antes de excluir qualquer coisa. Pagamentos e notas são mantidos sem o seu nome.',
+      action: 'Pedir a exclusão',
+    },
+  },
   export: {
     action: 'Exportar dados pessoais',
     hint: 'Todos os registros e documentos, em um arquivo ZIP',

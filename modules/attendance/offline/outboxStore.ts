@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { ApiErrorCode } from '@/common/api/ApiError';
+import { getServerStorageKey } from '@/common/server/serverStore';
 import { useSessionStore } from '@/common/session/sessionStore';
 import type { Mark } from '../marks';
 
@@ -73,7 +74,7 @@ function clearKeyConflict(batch: Batch): Batch {
 }
 
 async function loadStorage(): Promise<void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  const json = await AsyncStorage.getItem(getServerStorageKey(STORAGE_KEY));
   if (isStorageLoaded) return;
   isStorageLoaded = true;
   for (const [userId, outbox] of Object.entries(JSON.parse(json ?? '{}') as Record<string, Outbox>)) {
@@ -97,7 +98,7 @@ export async function updateOutbox(
   useOutboxStore.setState({ [userId]: { ...outbox, ...getChanges(outbox) } });
   // If the read at start-up failed, writing without reading again would erase the stored marks.
   if (!isStorageLoaded) await loadStorage();
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useOutboxStore.getState()));
+  await AsyncStorage.setItem(getServerStorageKey(STORAGE_KEY), JSON.stringify(useOutboxStore.getState()));
 }
 
 /** The signed-in user's outbox. */

@@ -46,6 +46,9 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'settings/devices': { permission: 'account.manage', scope: 'any' },
   'settings/two-factor': { permission: 'account.manage', scope: 'any' },
   'settings/recovery-codes': { permission: 'account.manage', scope: 'any', isModal: true },
+  'settings/branding': { permission: 'settings.manage', scope: 'any' },
+  'settings/app-code': { permission: 'users.manage', scope: 'any' },
+  'settings/your-data': { permission: 'account.manage', scope: 'any' },
   'settings/password': { permission: 'account.manage', scope: 'any', isModal: true },
   // Classes and enrolments
   'classes/new': { permission: 'classes.manage', isModal: true },

@@ -1,22 +1,28 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useCacheScope } from '@/common/api/hooks/useApiQuery';
-import { downloadFile, requestApi } from '@/common/api/requestApi';
-import { useDevice, type SharedFile } from '@/common/device/deviceAdapters';
+import { downloadFile, downloadText, requestApi } from '@/common/api/requestApi';
+import type { ApiInput } from '@/common/api/types';
+import { useDevice } from '@/common/device/deviceAdapters';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { HTML_MIME_TYPE } from '../mimeTypes';
 
 /** Each download takes a new signed link, so none is used after it expires. */
-async function downloadDocument(id: string, form: 'file' | 'view'): Promise<Omit<SharedFile, 'fileName'>> {
+async function requestSignedInput(
+  id: string,
+  form: 'file' | 'view',
+): Promise<ApiInput<'get', '/documents/{id}/file'>> {
   const link = await requestApi('get', '/documents/{id}/link', { path: { id } });
   const token = new URL(form === 'file' ? link.url : link.viewUrl).searchParams.get('token') ?? '';
-  return downloadFile(`/documents/{id}/${form}`, { path: { id }, query: { token } });
+  return { path: { id }, query: { token } };
 }
 
 /** A document as HTML. It never changes, and it is held in memory only while it is shown. */
 export function useDocumentPage(id: string): UseQueryResult<{ html: string }> {
   return useQuery({
     queryKey: ['/documents/{id}/view', id, useCacheScope()],
-    queryFn: async () => ({ html: new TextDecoder().decode((await downloadDocument(id, 'view')).content) }),
+    queryFn: async () => ({
+      html: await downloadText('/documents/{id}/view', await requestSignedInput(id, 'view')),
+    }),
     staleTime: 'static',
     gcTime: 0,
     meta: { isTransient: true },
@@ -28,10 +34,15 @@ export function useShareDocument(): UseMutationResult<void, Error, string> {
   const { shareFile, shareHtmlAsPdf } = useDevice();
   return useMutation({
     mutationFn: async (id: string) => {
-      const { fileName } = await requestApi('get', '/documents/{id}', { path: { id } });
-      const file = await downloadDocument(id, 'file');
-      if (file.mimeType !== HTML_MIME_TYPE) return shareFile({ ...file, fileName });
-      return shareHtmlAsPdf(new TextDecoder().decode(file.content), fileName.replace(/html$/, 'pdf'));
+      const { fileName, contentType } = await requestApi('get', '/documents/{id}', { path: { id } });
+      const input = await requestSignedInput(id, 'file');
+      if (contentType !== HTML_MIME_TYPE) {
+        return shareFile({ ...(await downloadFile('/documents/{id}/file', input)), fileName });
+      }
+      return shareHtmlAsPdf(
+        await downloadText('/documents/{id}/file', input),
+        fileName.replace(/html$/, 'pdf'),
+      );
     },
     onError: (error) => showErrorToast(error),
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
-import { allowBlank, requireNumber, requireText } from '@/common/forms/validation';
+import { allowBlank, requireNumber, requireHttpsUrl, requireText } from '@/common/forms/validation';
 import { materialFormats } from '../materialAppearance';
 
 /** The fields that a unit's title and a catalogue item share. */
@@ -8,9 +8,7 @@ export const bookFieldSchemas = {
   title: requireText(200),
   format: z.enum(materialFormats),
   isbn: allowBlank(requireText(20)),
-  textbookUrl: allowBlank(
-    requireText(2000).pipe(z.string().regex(/^https:\/\/[^\s/@]+(\/\S*)?$/i, 'https_required')),
-  ),
+  textbookUrl: allowBlank(requireHttpsUrl()),
 };
 
 export interface BookFieldValues {

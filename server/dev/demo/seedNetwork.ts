@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import type { Context } from '../../src/context.js';
+import { readLogoFile } from '../../src/modules/branding/logoFile.js';
+import { setLogo } from '../../src/modules/branding/service.js';
 import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
@@ -20,6 +23,8 @@ export async function seedNetwork(context: Context): Promise<DemoNetwork> {
     { name: 'Horizonte Idiomas', legalName: 'Horizonte Idiomas Franquias Ltda.' },
     { role: 'franchisor', email: demoEmails.franchisor, displayName: 'Helena Duarte' },
   );
+  const logo = await readFile(new URL('assets/logo.png', import.meta.url));
+  await setLogo(franchisorContext, readLogoFile(logo));
   const schools: DemoSchool[] = [];
   for (const { name, adminName, email, studentCount } of schoolProfiles) {
     const unit = {

@@ -16,6 +16,7 @@ export const errorCodes = [
   'invalid_credentials',
   'account_disabled',
   'link_expired',
+  'logo_unsupported',
   'email_taken',
   'account_exists',
   'invitation_accepted',

@@ -8,6 +8,7 @@ import {
 } from './bands.js';
 import { createBarChartBand } from './barChart.js';
 import type { PdfBlock, PdfDefinition, PdfTable } from './definition.js';
+import { createQrCodeBand } from './qrCode.js';
 import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, textStyles, type TextStyle } from './theme.js';
 
@@ -73,6 +74,8 @@ function createBlockBands(layout: Layout, block: PdfBlock): Iterable<Band> {
       return [createBarChartBand(layout, block)];
     case 'signatures':
       return [createSignaturesBand(layout, block.labels)];
+    case 'qrCode':
+      return [createQrCodeBand(layout, block.text, block.size)];
     case 'spacer':
       return [createSpacerBand(block.height)];
   }

@@ -8,6 +8,8 @@ export interface PdfSchool {
   taxId: string | null;
   address: string | null;
   phone: string | null;
+  /** A PNG or JPEG. */
+  logo: Buffer | null;
 }
 
 export interface PdfColumn {
@@ -48,6 +50,7 @@ export type PdfBlock =
   | { type: 'heading'; text: string }
   | { type: 'fields'; fields: { label: string; value: string }[] }
   | { type: 'signatures'; labels: string[] }
+  | { type: 'qrCode'; text: string; size: number }
   | { type: 'spacer'; height: number };
 
 /** A document as plain data. All text is already translated and formatted. */

@@ -15,10 +15,23 @@ import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, textStyles } from './theme.js';
 
 const footerHeight = 16;
+const logoSize = { width: 140, height: 36 };
 const frameLines = [
   { inset: 22, lineWidth: 4 },
   { inset: 29, lineWidth: 0.75 },
 ];
+
+function createLogoBand({ document, contentWidth }: Layout, logo: Buffer, isCentred = false): Band {
+  const { width, height } = logoSize;
+  const x = pageMargin + (isCentred ? (contentWidth - width) / 2 : 0);
+  // PDFKit embeds a string source once, and a Buffer again on every page.
+  const source = `data:image;base64,${logo.toString('base64')}`;
+  return {
+    height: height + 8,
+    drawAt: (y) =>
+      document.image(source, x, y, { fit: [width, height], align: isCentred ? 'center' : undefined }),
+  };
+}
 
 function createSchoolBands(layout: Layout, { school, isCertificate }: PdfDefinition): Band[] {
   const details = [school.legalName, school.taxId, school.address, school.phone].filter(Boolean).join(' · ');
@@ -26,6 +39,7 @@ function createSchoolBands(layout: Layout, { school, isCertificate }: PdfDefinit
   const rule: Band = { height: 16, drawAt: (y) => drawRule(layout, y, colors.primary, 1) };
   return [
     createSpacerBand(isCertificate ? 20 : 0),
+    ...(school.logo ? [createLogoBand(layout, school.logo, isCertificate)] : []),
     ...createTextBands(layout, school.name, textStyles.schoolName, align),
     ...(details ? createTextBands(layout, details.replace(/\s+/g, ' '), textStyles.note, align) : []),
     ...(isCertificate ? [] : [createSpacerBand(8), rule]),

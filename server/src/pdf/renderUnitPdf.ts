@@ -7,8 +7,10 @@ import { renderPdfTask } from './subprocessTasks.js';
 export async function getPdfSchool({ database, unit }: UnitContext): Promise<PdfSchool> {
   const school = await database
     .selectFrom('units')
-    .select(['name', 'legalName', 'taxId', 'address', 'phone'])
-    .where('id', '=', unit.id)
+    .innerJoin('unitBrands', 'unitBrands.unitId', 'units.id')
+    .leftJoin('files', 'files.key', 'unitBrands.logoKey')
+    .select(['units.name', 'legalName', 'taxId', 'address', 'phone', 'files.content as logo'])
+    .where('units.id', '=', unit.id)
     .executeTakeFirstOrThrow();
   return { ...school, phone: formatPhone(school.phone) };
 }

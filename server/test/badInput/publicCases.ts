@@ -1,4 +1,5 @@
 import type { AccessCases } from '../access/accessFixture.js';
+import { uploadTestLogo } from '../factories/branding.js';
 import { createTestDocument } from '../factories/documents.js';
 import { inviteTestUser } from '../factories/users.js';
 import { whatsAppEnvironment } from '../factories/whatsApp.js';
@@ -15,6 +16,12 @@ async function requestLinkedDocument({ admin, studentPerson }) {
 /** A request for each route that has no access case, because it needs no token. */
 export const publicCases: AccessCases = {
   getHealth: () => ({}),
+  getServerInfo: () => ({}),
+  getJoinPage: () => ({}),
+  getPrivacyPage: () => ({}),
+  getLogo: async ({ admin }) => ({
+    query: { key: new URL((await uploadTestLogo(admin)).logoUrl).searchParams.get('key') },
+  }),
   logIn: ({ admin }) => ({ body: { email: admin.user.email, password } }),
   refreshSession: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),
   logOut: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),

@@ -42,6 +42,7 @@ const clearedTables = [
 
 /** No text in these tables is about a student, guardian or teacher. */
 const impersonalTables = [
+  'branding',
   'catalogue_items',
   'discounts',
   'inbound_messages',

@@ -9,6 +9,7 @@ import { useGreeting } from '@/common/hooks/useGreeting';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { DraftNotices, OutboxStatus } from '@/modules/attendance';
+import { UnitLogo } from '@/modules/branding';
 import { SelectedUnitNotice } from './SelectedUnitNotice';
 
 export function OfficeHomeFrame({ children }: PropsWithChildren): ReactElement {
@@ -18,6 +19,7 @@ export function OfficeHomeFrame({ children }: PropsWithChildren): ReactElement {
   const isNarrow = useIsNarrowScreen();
   return (
     <ScrollScreen
+      logo={<UnitLogo />}
       isReadOnlyOffline
       title={useGreeting()}
       subtitle={joinDetails(

@@ -21,6 +21,7 @@ import {
   OutboxStatus,
   useOutbox,
 } from '@/modules/attendance';
+import { UnitLogo } from '@/modules/branding';
 import { FeaturedLessonCard } from '../components/FeaturedLessonCard';
 import { LessonSection } from '../components/LessonSection';
 import { groupLessons } from '../groupLessons';
@@ -71,7 +72,11 @@ export function TeacherHomeScreen(): ReactElement {
   const scheduleQuery = useApiQuery('/teacher-schedule', {});
 
   return (
-    <ScrollScreen title={useGreeting()} subtitle={joinDetails(formatDate(getToday(), 'weekday'), unit.name)}>
+    <ScrollScreen
+      logo={<UnitLogo />}
+      title={useGreeting()}
+      subtitle={joinDetails(formatDate(getToday(), 'weekday'), unit.name)}
+    >
       <OutboxStatus />
       <QueryView query={scheduleQuery} skeleton={['card', 2, 4]}>
         {({ rosters }) => <TeacherLessons rosters={rosters} />}

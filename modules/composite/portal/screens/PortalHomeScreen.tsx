@@ -13,6 +13,7 @@ import type { SkeletonBlock } from '@/common/feedback/Skeleton';
 import { getFirstName, joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { UnitLogo } from '@/modules/branding';
 import { LessonRow } from '@/modules/classes';
 import { ScoreBadge } from '@/modules/grades';
 import { BalanceCard } from '../components/BalanceCard';
@@ -97,6 +98,7 @@ export function PortalHomeScreen(): ReactElement {
 
   return (
     <PortalScreen
+      logo={<UnitLogo />}
       skeleton={homeSkeleton}
       isReadOnlyOffline={Boolean(balanceQuery.data?.balancesDue.length)}
       title={t('home.greeting', { name: getFirstName(user.displayName) })}

@@ -21,6 +21,11 @@ export function SchoolSection(): ReactElement {
           leading={<IconTile icon="business-outline" />}
           onPress={() => router.push(`/units/${unit.id}/edit`)}
         />
+        <ListRow
+          title={i18n.t('branding:title')}
+          leading={<IconTile icon="image-outline" />}
+          onPress={() => router.push('/settings/branding')}
+        />
         {scope === 'school' &&
           settingsLinks.map(({ title, subtitle, icon, href }) => (
             <ListRow

@@ -10,6 +10,7 @@ import { joinDetails } from '@/common/format/text';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
+import { AboutSection } from '../components/AboutSection';
 import { AccountSection } from '../components/AccountSection';
 import { IntegrationsSection } from '../components/IntegrationsSection';
 import { PreferencesSection } from '../components/PreferencesSection';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
       {canManageSettings && <SchoolSection />}
       <PreferencesSection />
       {canManageSettings && <IntegrationsSection />}
+      <AboutSection />
       <AccountSection />
       <Text variant="caption" color="secondaryText" align="center">
         {joinDetails('Cognate', Constants.expoConfig?.version)}

@@ -1,4 +1,5 @@
 export { auth } from './auth.js';
+export { branding } from './branding.js';
 export { checkout } from './checkout.js';
 export { common } from './common.js';
 export { documents } from './documents.js';

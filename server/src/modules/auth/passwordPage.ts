@@ -2,7 +2,8 @@ import { hashToken } from '../../access/tokens.js';
 import type { Context } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { renderLinkPage, selectLanguage } from './email/linkPage.js';
+import { selectLanguage } from '../../values/language.js';
+import { renderPage } from '../branding/index.js';
 import { findActiveAccountByToken } from './passwordQueries.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './schemas.js';
 
@@ -16,18 +17,31 @@ export async function renderPasswordPage(
   const language = account?.language ?? selectLanguage(browserLanguageTags);
   const t = getTranslator(language, 'auth');
   const text = t('passwordPage', { minLength: MIN_PASSWORD_LENGTH, returnObjects: true });
-  const invitation = account?.invitesExistingLogin && {
-    message: t('membershipMessage', { unitName: account.unitName, email: account.email }),
-    token,
-  };
-  return renderLinkPage({
+  if (!account) {
+    return renderPage(context, {
+      template: 'expired',
+      status: 410,
+      language,
+      title: text.expiredTitle,
+      view: { text },
+    });
+  }
+  const { email, unitId, unitName } = account;
+  if (account.invitesExistingLogin) {
+    return renderPage(context, {
+      template: 'membership',
+      language,
+      title: text.membershipTitle,
+      unitId,
+      invitationToken: token,
+      view: { message: t('membershipMessage', { unitName, email }) },
+    });
+  }
+  return renderPage(context, {
+    template: 'password',
     language,
-    text,
-    title: invitation ? text.membershipTitle : text[`${account?.purpose ?? 'expired'}Title`],
-    invitation,
-    isExpired: !account,
-    account: account && !invitation && { email: account.email, unitName: account.unitName },
-    minLength: MIN_PASSWORD_LENGTH,
-    maxLength: MAX_PASSWORD_LENGTH,
+    title: text[`${account.purpose}Title`],
+    unitId,
+    view: { text, email, unitName, minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH },
   });
 }

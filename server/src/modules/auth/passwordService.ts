@@ -83,7 +83,7 @@ export async function sendPasswordLink(
   );
   if (!url) return;
   try {
-    await mailSender.sendMail(composePasswordMail(account, purpose, url));
+    await mailSender.sendMail(await composePasswordMail(context, account, purpose, url));
   } catch (error) {
     await recordInvitationMailResult(context, account, { hasFailed: true });
     throw error;

@@ -9,8 +9,17 @@ import {
 } from './anonymizationService.js';
 import { exportPersonalData } from './exportService.js';
 import { anonymizationPreviewSchema, anonymizePersonSchema, lastErasureSchema } from './schemas.js';
+import { createPrivacyRequest, privacyRequestSchema } from './requestService.js';
 
 export const privacyRoutes = [
+  defineRoute({
+    operationId: 'createPrivacyRequest',
+    method: 'post',
+    path: '/privacy-requests',
+    permission: 'account.manage',
+    body: privacyRequestSchema,
+    handler: (context, { body }) => createPrivacyRequest(context, body),
+  }),
   defineRoute({
     operationId: 'exportPersonalData',
     method: 'get',

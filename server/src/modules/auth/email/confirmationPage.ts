@@ -2,7 +2,8 @@ import { hashToken } from '../../../access/tokens.js';
 import type { Context } from '../../../context.js';
 import type { FileResponse } from '../../../http/defineRoute.js';
 import { getTranslator } from '../../../i18n/translator.js';
-import { renderLinkPage, selectLanguage } from './linkPage.js';
+import { selectLanguage } from '../../../values/language.js';
+import { renderPage } from '../../branding/index.js';
 import { findEmailChangeByToken } from './queries.js';
 
 /** Only the page's button confirms the change, because mail scanners open links too. */
@@ -14,11 +15,19 @@ export async function renderConfirmationPage(
   const change = await findEmailChangeByToken(context, hashToken(token));
   const language = change?.language ?? selectLanguage(browserLanguageTags);
   const text = getTranslator(language, 'security')('confirmationPage', { returnObjects: true });
-  return renderLinkPage({
+  if (!change) {
+    return renderPage(context, {
+      template: 'expired',
+      status: 410,
+      language,
+      title: text.expiredTitle,
+      view: { text },
+    });
+  }
+  return renderPage(context, {
+    template: 'emailChange',
     language,
-    text,
-    title: change ? text.title : text.expiredTitle,
-    isExpired: !change,
-    emailChange: change && { email: change.email },
+    title: text.title,
+    view: { text, email: change.email },
   });
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../../context.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { enqueueJobs, type Job } from '../../../jobs/defineJob.js';
 import { languageSchema } from '../../../values/language.js';
-import { composeMail } from './composeMail.js';
+import { composeMail } from '../../branding/index.js';
 
 const payloadSchema = z.object({
   type: z.enum(['twoFactorEnabled', 'twoFactorDisabled', 'emailChanged', 'paymentDetailsChanged']),
@@ -37,5 +37,5 @@ export async function sendSecurityNotice(
 ): Promise<void> {
   const t = getTranslator(language, 'security', 'notices');
   const text = t(type, { replace: parameters, returnObjects: true });
-  await context.adapters.mailSender?.sendMail(composeMail(email, language, text));
+  await context.adapters.mailSender?.sendMail(await composeMail(context, { email, language }, text));
 }

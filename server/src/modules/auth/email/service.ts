@@ -9,6 +9,7 @@ import { ForbiddenError } from '../../../errors/httpErrors.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { enqueueJob, type Job } from '../../../jobs/defineJob.js';
 import { recordActivity } from '../../activity/index.js';
+import { composeMail } from '../../branding/index.js';
 import { createExpiredLinkError, publishAccountChange } from '../invitationService.js';
 import { findLoginByEmail, lockLogin } from '../loginQueries.js';
 import {
@@ -18,7 +19,6 @@ import {
   revokeLoginAccess,
 } from '../loginService.js';
 import { verifyCurrentPassword } from '../passwordService.js';
-import { composeMail } from './composeMail.js';
 import {
   deleteEmailChange,
   findEmailChange,
@@ -116,7 +116,9 @@ export async function sendEmailConfirmation(context: Context, { id }: { id: stri
   const { email, language, unitName } = change;
   const text = getTranslator(language, 'security')('confirmationMail', { unitName, returnObjects: true });
   const link = { label: text.action, url: `${context.config.PUBLIC_URL}/auth/email?token=${token}` };
-  await context.adapters.mailSender?.sendMail(composeMail(email, language, { ...text, link }));
+  await context.adapters.mailSender?.sendMail(
+    await composeMail(context, { email, language }, { ...text, link }),
+  );
 }
 
 async function getEmailChangeByToken(context: Context, token: string): Promise<EmailChange> {

@@ -1,0 +1,1 @@
+export { AppCodeScreen as default } from '@/modules/branding/screens/AppCodeScreen';

@@ -1,0 +1,69 @@
+import { expect, test, type Page } from '@playwright/test';
+import { DEMO_PASSWORD, demoEmails } from '../../server/dev/demo/logins';
+import { createEmptySchool, logInAsDemo } from '../support/api';
+import { findButton, findText, openApp, openTab, submitSignIn } from '../support/app';
+import { findSchool, publishServer, requireNewerApp, startSecondServer } from '../support/servers';
+
+async function signInAt(page: Page, host: string) {
+  await findSchool(page, host);
+  await findButton(page, 'Yes, continue').click();
+  await submitSignIn(page, { email: demoEmails.admin, password: DEMO_PASSWORD });
+  await openTab(page, 'People');
+}
+
+test.describe('with a second server', () => {
+  let secondServer;
+  test.beforeAll(async () => {
+    secondServer = await startSecondServer();
+  });
+  test.afterAll(() => secondServer.stop());
+
+  test('nothing of the first school reaches the second', async ({ page }) => {
+    const firstTokens = await publishServer(page, 'first.test');
+    const secondTokens = await publishServer(page, 'second.test', secondServer.url);
+    await page.goto('/?find-school');
+    await signInAt(page, 'first.test');
+    await expect(findText(page, 'Ana Ribeiro')).toBeAttached();
+
+    await page.goto('/connect?server=https://second.test');
+    await signInAt(page, 'second.test');
+
+    await expect(findText(page, 'No students yet')).toBeVisible();
+    expect([...secondTokens].filter((token) => firstTokens.has(token))).toEqual([]);
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .not.toMatch(/Pinheiros|Horizonte|Ribeiro/);
+  });
+});
+
+test('a link to another server changes nothing until the user confirms', async ({ page }) => {
+  await publishServer(page, 'first.test');
+  await page.goto('/?find-school');
+  await signInAt(page, 'first.test');
+  await page.goto('/connect?server=https://other.test');
+  await findButton(page, 'Cancel').click();
+  await expect(findText(page, 'Revenue this month')).toBeVisible();
+});
+
+test('a release build refuses an HTTP address', async ({ page }) => {
+  await page.goto('/?find-school');
+  await findSchool(page, 'http://school.test');
+  await expect(findText(page, 'starts with https://')).toBeVisible();
+});
+
+test('an app that is too old links to the store', async ({ page }) => {
+  await requireNewerApp(page);
+  await openApp(page, await logInAsDemo('teacher'));
+  await findButton(page, 'Update in the store').click();
+  await expect(findText(page, 'https://store.example.com/cognate')).toBeVisible();
+});
+
+test("a request for one's data becomes a task", async ({ page }) => {
+  const admin = await createEmptySchool();
+  await openApp(page, admin, '/settings/your-data');
+  await findButton(page, 'Ask for a copy').click();
+  await expect(findText(page, 'Your school has your request')).toBeVisible();
+  expect((await admin.get('/tasks')).items).toMatchObject([
+    { title: 'Send Alex Souza a copy of their data' },
+  ]);
+});

@@ -1,0 +1,2 @@
+export { PrivacyPolicyButton } from './components/PrivacyPolicyButton';
+export { SchoolLogo, UnitLogo } from './components/SchoolLogo';

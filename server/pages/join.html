@@ -1,0 +1,3 @@
+<h1>{{title}}</h1>
+<p>{{text.message}}</p>
+{{> appLinks}}

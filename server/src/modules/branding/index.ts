@@ -1,0 +1,2 @@
+export { composeMail } from './composeMail.js';
+export { renderPage } from './renderPage.js';

@@ -1,0 +1,7 @@
+import { defineTask } from '../../subprocess/defineTask.js';
+
+export const readLogoFileTask = defineTask(
+  import.meta.url,
+  'readLogoFile',
+  async () => (await import('./logoFile.js')).readLogoFile,
+);
