@@ -28,6 +28,10 @@ export function requireHttpsUrl(): z.ZodType<string, string> {
 }
 
 /** For a DateField, whose value is YYYY-MM-DD once its text is a valid date. */
+export function requireNewPassword(): z.ZodType<string, string> {
+  return z.string().min(8, 'password_too_short').max(200, 'too_long');
+}
+
 export function requireDate(): z.ZodType<string, string> {
   return requireText().pipe(z.iso.date('invalid_date'));
 }

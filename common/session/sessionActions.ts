@@ -5,12 +5,16 @@ import { saveServer, type Server } from '../server/serverStore';
 import { enqueueSignOut, sendPendingSignOuts } from './pendingSignOuts';
 import { getSession, saveSession } from './sessionStore';
 
-export async function signIn(credentials: {
+export interface Credentials {
   email: string;
   password: string;
   invitationToken?: string;
   code?: string;
-}): Promise<void> {
+  newPassword?: string;
+  removesSecondFactor?: boolean;
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
   const session = await requestApi('post', '/auth/login', {
     body: { ...credentials, deviceName: Constants.deviceName },
   });

@@ -3,6 +3,7 @@ import { createEmptySchool, inviteLogin } from '../support/api';
 import {
   disconnectApi,
   findButton,
+  findField,
   findText,
   openApp,
   pressConfirmationButton,
@@ -16,6 +17,11 @@ async function switchMembership(page: Page, unitName: string) {
   await findButton(page, unitName).click();
 }
 
+async function submitNewPassword(page: Page) {
+  await findField(page, 'New password').fill('a private password');
+  await findButton(page, 'Save and accept').click();
+}
+
 test('a teacher accepts a second role, switches offline, and their unsent attendance syncs', async ({
   page,
 }) => {
@@ -23,6 +29,8 @@ test('a teacher accepts a second role, switches offline, and their unsent attend
   const token = await inviteLogin(await createEmptySchool('Sorocaba'), teacher, { role: 'admin' });
   await openApp(page, teacher, `/invitation?token=${token}`);
   await findButton(page, 'Accept invitation').click();
+  await findField(page, 'Current password').fill(teacher.password);
+  await submitNewPassword(page);
   await expect(page.getByRole('tab', { name: 'Finance' })).toBeVisible();
   await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('/dashboard'));
 
@@ -61,6 +69,7 @@ test('a signed-out user accepts an invitation by signing in', async ({ page }) =
   await page.goto(`/invitation?token=${token}`);
   await findButton(page, 'Sign in and accept').click();
   await submitSignIn(page, account);
+  await submitNewPassword(page);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await expect(findText(page, /Sorocaba/)).toBeVisible();
 });

@@ -8,7 +8,7 @@ defineScreens([
     path: '/',
     prepare: (page) => findText(page, 'Recent activity').scrollIntoViewIfNeeded(),
   },
-  { name: 'dashboard-front-desk', role: 'secretary', path: '/' },
+  { name: 'dashboard-front-desk', role: 'secretary', path: '/', hasEmptyState: true },
   { name: 'dashboard-network', role: 'franchisor', path: '/' },
   {
     name: 'dashboard-network-overdue',

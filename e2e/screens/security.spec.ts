@@ -57,6 +57,16 @@ defineScreens([
     },
   },
   {
+    name: 'security-no-recovery-codes',
+    path: '/',
+    async createAccount() {
+      const admin = await createEnrolledAdmin();
+      const { email, password, recoveryCodes } = admin;
+      for (const code of recoveryCodes) await admin.post('/auth/login', { email, password, code });
+      return admin;
+    },
+  },
+  {
     name: 'security-reset',
     createAccount: createEmptySchool,
     async path(admin) {

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
-import { createEmptySchool, logInAsDemo, type Account, type DemoRole } from './api';
+import { createAccount, createEmptySchool, logInAsDemo, type Account, type DemoRole } from './api';
 import { disconnectApi, openApp } from './app';
 import { applyDisplayVariant, displayVariants, NARROW_VIEWPORT } from './displayVariants';
 import { lengthenApiValues } from './longValues';
@@ -46,13 +46,20 @@ async function interceptApi(page: Page, state: string) {
   if (state === 'long-values') await lengthenApiValues(page);
 }
 
-async function openScreen(page: Page, screen: ScreenDefinition, state: string) {
+async function getScreenAccount(screen: ScreenDefinition, state: string) {
   const { role = 'admin' } = screen;
-  const createAccount = state === 'empty' ? createEmptySchool : screen.createAccount;
-  const account = await (createAccount?.() ?? logInAsDemo(role === 'signedOut' ? 'admin' : role));
+  if (state !== 'empty')
+    return screen.createAccount?.() ?? logInAsDemo(role === 'signedOut' ? 'admin' : role);
+  const admin = await createEmptySchool();
+  return role === 'secretary' ? createAccount(admin, { role }) : admin;
+}
+
+async function openScreen(page: Page, screen: ScreenDefinition, state: string) {
+  const account = await getScreenAccount(screen, state);
   const path = typeof screen.path === 'string' ? screen.path : await screen.path(account);
   await interceptApi(page, state);
-  if (role === 'signedOut') await page.goto(path).then(() => page.getByRole('button').first().waitFor());
+  if (screen.role === 'signedOut')
+    await page.goto(path).then(() => page.getByRole('button').first().waitFor());
   else await openApp(page, account, path);
   if (state === 'requests') return;
   if (state === 'loading') return page.waitForTimeout(SETTLE_DELAY_MS);

@@ -110,6 +110,8 @@ export const activity = {
   unit_created: '{{name}} joined the network',
   unit_updated: '{{name}}’s profile changed',
   user_disabled: '{{name}}’s account was disabled',
+  user_disabled_by_email_owner:
+    '{{name}}’s account was disabled: the owner of its email removed its authenticator',
   user_two_factor_reset: '{{name}}’s two-factor sign-in was reset',
   two_factor_required: '{{name}} now requires two-factor sign-in',
   two_factor_made_optional: '{{name}} no longer requires two-factor sign-in',

@@ -112,6 +112,8 @@ export const activity: typeof english = {
   unit_created: '{{name}} se unió a la red',
   unit_updated: 'Cambió el perfil de {{name}}',
   user_disabled: 'Se desactivó la cuenta de {{name}}',
+  user_disabled_by_email_owner:
+    'Se desactivó la cuenta de {{name}}: el dueño del correo quitó su autenticador',
   user_two_factor_reset: 'Se restableció la verificación en 2 pasos de {{name}}',
   two_factor_required: '{{name}} ahora exige la verificación en 2 pasos',
   two_factor_made_optional: '{{name}} ya no exige la verificación en 2 pasos',

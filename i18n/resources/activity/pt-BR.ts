@@ -112,6 +112,7 @@ export const activity: typeof english = {
   unit_created: '{{name}} entrou na rede',
   unit_updated: 'O perfil de {{name}} foi alterado',
   user_disabled: 'A conta de {{name}} foi desativada',
+  user_disabled_by_email_owner: 'A conta de {{name}} foi desativada: o dono do e-mail removeu o autenticador',
   user_two_factor_reset: 'A verificação em 2 etapas de {{name}} foi redefinida',
   two_factor_required: '{{name}} passou a exigir a verificação em 2 etapas',
   two_factor_made_optional: '{{name}} deixou de exigir a verificação em 2 etapas',

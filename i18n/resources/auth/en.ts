@@ -28,19 +28,28 @@ export const auth = {
   },
   invitation: {
     title: 'Invitation',
-    effect: 'You keep one email and password, and switch between your schools and roles in the menu.',
+    effect:
+      'You keep one email and password, and switch between your schools and roles in the menu. Accepting signs your other devices out.',
     accept: 'Accept invitation',
     accepted: 'You joined {{unitName}}',
     signIn: 'Sign in and accept',
     signedOut:
-      'Sign in as {{email}} to accept. If someone else chose or knows your password, reset it first.',
+      'Sign in as {{email}} to accept. If you don’t know the password, reset it from the sign-in screen.',
     otherLogin: 'This invitation is for {{email}}. Sign out, then open the link again.',
-    sharedPassword: 'If someone else chose or knows your password, change it before you accept.',
-    changePassword: 'Change it',
+    decline: 'Decline',
+    declineTitle: 'Decline this invitation?',
+    declineMessage: 'The school will see that you declined, and can invite you again.',
+    declined: 'Invitation declined',
     expired: {
       title: 'This link no longer works',
       message: 'The invitation has expired or was already accepted. Ask the school to send it again.',
     },
+  },
+  newPassword: {
+    title: 'Choose a new password',
+    message:
+      'Someone at a school may have chosen your current password. Pick one that only you know, since it will open this school too.',
+    submit: 'Save and accept',
   },
   signOut: {
     title: 'Sign out?',

@@ -30,19 +30,28 @@ export const auth: typeof english = {
   },
   invitation: {
     title: 'Invitación',
-    effect: 'Conservas un solo correo y contraseña, y cambias de escuela o de rol desde el menú.',
+    effect:
+      'Conservas un solo correo y contraseña, y cambias de escuela o de rol desde el menú. Al aceptar se cierra la sesión en tus otros dispositivos.',
     accept: 'Aceptar invitación',
     accepted: 'Te uniste a {{unitName}}',
     signIn: 'Iniciar sesión y aceptar',
     signedOut:
-      'Inicia sesión con {{email}} para aceptar. Si otra persona eligió o conoce tu contraseña, restablécela antes.',
+      'Inicia sesión con {{email}} para aceptar. Si no sabes la contraseña, restablécela al iniciar sesión.',
     otherLogin: 'Esta invitación es para {{email}}. Cierra sesión y abre el enlace de nuevo.',
-    sharedPassword: 'Si otra persona eligió o conoce tu contraseña, cámbiala antes de aceptar.',
-    changePassword: 'Cambiarla',
+    decline: 'Rechazar',
+    declineTitle: '¿Rechazar esta invitación?',
+    declineMessage: 'La escuela verá que la rechazaste y podrá invitarte de nuevo.',
+    declined: 'Invitación rechazada',
     expired: {
       title: 'Este enlace ya no funciona',
       message: 'La invitación caducó o ya se aceptó. Pide a la escuela que la envíe de nuevo.',
     },
+  },
+  newPassword: {
+    title: 'Elige otra contraseña',
+    message:
+      'Alguien de una escuela pudo haber elegido tu contraseña actual. Elige una que solo tú conozcas, porque también dará acceso a esta escuela.',
+    submit: 'Guardar y aceptar',
   },
   signOut: {
     title: '¿Cerrar sesión?',

@@ -30,19 +30,27 @@ export const auth: typeof english = {
   },
   invitation: {
     title: 'Convite',
-    effect: 'Você mantém um só e-mail e senha, e troca de escola ou de função pelo menu.',
+    effect:
+      'Você mantém um só e-mail e senha, e troca de escola ou de função pelo menu. Aceitar desconecta seus outros aparelhos.',
     accept: 'Aceitar convite',
     accepted: 'Você entrou em {{unitName}}',
     signIn: 'Entrar e aceitar',
-    signedOut:
-      'Entre com {{email}} para aceitar. Se outra pessoa escolheu ou conhece sua senha, redefina-a antes.',
+    signedOut: 'Entre com {{email}} para aceitar. Se não souber a senha, redefina-a na tela de entrada.',
     otherLogin: 'Este convite é para {{email}}. Saia da conta e abra o link de novo.',
-    sharedPassword: 'Se outra pessoa escolheu ou conhece sua senha, altere-a antes de aceitar.',
-    changePassword: 'Alterar',
+    decline: 'Recusar',
+    declineTitle: 'Recusar este convite?',
+    declineMessage: 'A escola verá que você recusou e poderá convidar de novo.',
+    declined: 'Convite recusado',
     expired: {
       title: 'Este link não funciona mais',
       message: 'O convite expirou ou já foi aceito. Peça à escola para enviá-lo de novo.',
     },
+  },
+  newPassword: {
+    title: 'Escolha uma nova senha',
+    message:
+      'Alguém de uma escola pode ter escolhido sua senha atual. Escolha uma que só você conheça, pois ela também dará acesso a esta escola.',
+    submit: 'Salvar e aceitar',
   },
   signOut: {
     title: 'Sair da conta?',

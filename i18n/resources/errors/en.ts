@@ -71,6 +71,7 @@ export const errors = {
     too_small: 'This is too low.',
     unknown_tag: 'Use only the fields offered, with their double braces.',
     wrong_code: 'This code is not right. Check it and try again.',
+    password_unchanged: 'Choose a password other than your current one.',
     code_used: 'This code was already used. Wait for the next one.',
     wrong_password: 'This is not your current password.',
     zero_installment: 'The total is too small for this many installments.',
@@ -147,6 +148,11 @@ export const errors = {
   email_change_needs_staff: 'Ask your school to change your email.',
   two_factor_code_required: 'Enter the code from your authenticator app.',
   two_factor_setup_required: 'Set up two-factor sign-in to continue.',
+  new_password_required: 'Choose a new password to accept this invitation.',
+  email_not_verified:
+    'First show that this email is yours: cancel, reset your password by email, then sign in again.',
+  two_factor_not_removable:
+    'This authenticator can’t be removed here. Use a recovery code, or ask your school to reset it.',
   two_factor_setup_ended: 'This set-up has already finished. Get new recovery codes in Settings.',
   two_factor_not_enabled: 'Set up two-factor sign-in for yourself first.',
   two_factor_required: 'Your school requires two-factor sign-in, so it can’t be turned off.',

@@ -75,6 +75,7 @@ export const errors: typeof english = {
     too_small: 'El valor es demasiado bajo.',
     unknown_tag: 'Usa solo los campos ofrecidos, con sus llaves dobles.',
     wrong_code: 'Este código no es correcto. Revísalo e inténtalo de nuevo.',
+    password_unchanged: 'Elige una contraseña distinta de la actual.',
     code_used: 'Este código ya se usó. Espera el siguiente.',
     wrong_password: 'Esta no es tu contraseña actual.',
     zero_installment: 'El total es muy bajo para tantas cuotas.',
@@ -157,6 +158,11 @@ export const errors: typeof english = {
   email_change_needs_staff: 'Pide a tu escuela que cambie tu correo.',
   two_factor_code_required: 'Escribe el código de tu app de autenticación.',
   two_factor_setup_required: 'Configura la verificación en 2 pasos para continuar.',
+  new_password_required: 'Elige otra contraseña para aceptar esta invitación.',
+  email_not_verified:
+    'Primero demuestra que este correo es tuyo: cancela, restablece la contraseña por correo e inicia sesión de nuevo.',
+  two_factor_not_removable:
+    'Este autenticador no se puede quitar aquí. Usa un código de recuperación o pide a tu escuela que lo restablezca.',
   two_factor_setup_ended:
     'Esta configuración ya terminó. Genera nuevos códigos de recuperación en los ajustes.',
   two_factor_not_enabled: 'Primero configura la verificación en 2 pasos en tu cuenta.',

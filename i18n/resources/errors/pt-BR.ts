@@ -74,6 +74,7 @@ export const errors: typeof english = {
     too_small: 'O valor é baixo demais.',
     unknown_tag: 'Use apenas os campos oferecidos, com as chaves duplas.',
     wrong_code: 'Este código não está certo. Confira e tente de novo.',
+    password_unchanged: 'Escolha uma senha diferente da atual.',
     code_used: 'Este código já foi usado. Aguarde o próximo.',
     wrong_password: 'Esta não é a sua senha atual.',
     zero_installment: 'O total é baixo demais para tantas parcelas.',
@@ -153,6 +154,11 @@ export const errors: typeof english = {
   email_change_needs_staff: 'Peça à escola para alterar seu e-mail.',
   two_factor_code_required: 'Digite o código do seu app autenticador.',
   two_factor_setup_required: 'Configure a verificação em 2 etapas para continuar.',
+  new_password_required: 'Escolha uma nova senha para aceitar este convite.',
+  email_not_verified:
+    'Primeiro mostre que este e-mail é seu: cancele, redefina a senha por e-mail e entre de novo.',
+  two_factor_not_removable:
+    'Este autenticador não pode ser removido aqui. Use um código de recuperação ou peça à escola para redefini-lo.',
   two_factor_setup_ended:
     'Esta configuração já foi concluída. Gere novos códigos de recuperação nas configurações.',
   two_factor_not_enabled: 'Configure antes a verificação em 2 etapas na sua conta.',

@@ -90,6 +90,18 @@ export const security = {
     message:
       '{{unitName}} requires staff to sign in with a code from an authenticator app. Setting it up takes about two minutes.',
   },
+  noRecoveryCodes: {
+    title: 'No recovery codes left',
+    message:
+      'You used your last recovery code. Set up your authenticator app again to get new ones, so that you can still sign in next time.',
+  },
+  removal: {
+    action: 'I didn’t set this up',
+    title: 'Remove this authenticator?',
+    message:
+      'Do this only if someone else set it up. You join the school that invited you, and your other accounts are disabled until their schools enable them again.',
+    confirm: 'Remove',
+  },
   reset: {
     title: 'Reset two-factor sign-in',
     explanation:

@@ -93,6 +93,18 @@ export const security: typeof english = {
     message:
       '{{unitName}} exige que el personal entre con un código de una app de autenticación. Configurarla toma unos dos minutos.',
   },
+  noRecoveryCodes: {
+    title: 'Sin códigos de recuperación',
+    message:
+      'Usaste tu último código de recuperación. Configura de nuevo tu app de autenticación para recibir otros y poder entrar la próxima vez.',
+  },
+  removal: {
+    action: 'Yo no lo configuré',
+    title: '¿Quitar este autenticador?',
+    message:
+      'Hazlo solo si lo configuró otra persona. Te unes a la escuela que te invitó, y tus otras cuentas quedan desactivadas hasta que sus escuelas las reactiven.',
+    confirm: 'Quitar',
+  },
   reset: {
     title: 'Restablecer la verificación',
     explanation:

@@ -92,6 +92,18 @@ export const security: typeof english = {
     message:
       '{{unitName}} exige que a equipe entre com um código de um app autenticador. A configuração leva cerca de dois minutos.',
   },
+  noRecoveryCodes: {
+    title: 'Sem códigos de recuperação',
+    message:
+      'Você usou seu último código de recuperação. Configure o app autenticador de novo para receber outros e conseguir entrar da próxima vez.',
+  },
+  removal: {
+    action: 'Não configurei isso',
+    title: 'Remover este autenticador?',
+    message:
+      'Faça isso só se outra pessoa o configurou. Você entra na escola que enviou o convite, e suas outras contas ficam desativadas até que as escolas as reativem.',
+    confirm: 'Remover',
+  },
   reset: {
     title: 'Redefinir a verificação',
     explanation:

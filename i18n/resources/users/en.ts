@@ -33,8 +33,10 @@ export const users = {
     disabled: 'Disabled',
     undelivered: 'Email failed',
     expired: 'Expired',
+    declined: 'Declined',
   },
   statusHint: {
+    declined: 'They declined the invitation. Check the address before you send it again.',
     invited: 'They haven’t accepted yet. An invitation lasts 7 days.',
     undelivered:
       'The invitation email couldn’t be sent. Share the link yourself, or check the address and resend it.',

@@ -35,8 +35,10 @@ export const users: typeof english = {
     disabled: 'Sin acceso',
     undelivered: 'Correo fallido',
     expired: 'Caducada',
+    declined: 'Rechazada',
   },
   statusHint: {
+    declined: 'Rechazó la invitación. Revisa la dirección antes de enviarla de nuevo.',
     invited: 'Aún no ha aceptado. La invitación dura 7 días.',
     undelivered:
       'No se pudo enviar el correo de invitación. Comparte el enlace, o revisa la dirección y reenvíala.',

@@ -36,8 +36,10 @@ export const users: typeof english = {
     disabled: 'Sem acesso',
     undelivered: 'Falha no e-mail',
     expired: 'Expirado',
+    declined: 'Recusado',
   },
   statusHint: {
+    declined: 'O convite foi recusado. Confira o endereço antes de enviar de novo.',
     invited: 'O convite ainda não foi aceito. Ele vale por 7 dias.',
     undelivered:
       'Não foi possível enviar o e-mail do convite. Compartilhe o link, ou confira o endereço e reenvie.',

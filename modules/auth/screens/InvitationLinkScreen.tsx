@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/common/api/ApiError';
-import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { requestApi } from '@/common/api/requestApi';
 import { IconTile } from '@/common/components/content/IconTile';
 import { Notice } from '@/common/components/content/Notice';
@@ -12,22 +11,8 @@ import { ScrollScreen } from '@/common/components/layout/Screen';
 import { QueryView } from '@/common/feedback/QueryView';
 import { StateMessage } from '@/common/feedback/StateMessage';
 import { useSessionStore } from '@/common/session/sessionStore';
-import { AcceptInvitationButton } from '../components/AcceptInvitationButton';
+import { InvitationButtons } from '../components/InvitationButtons';
 import { InvitationCard } from '../components/InvitationCard';
-
-/** Staff may have chosen the password of a login whose email is not verified. */
-function SharedPasswordNotice(): ReactElement | null {
-  const { t } = useTranslation('auth');
-  if (useApiQuery('/auth/memberships', {}).data?.isEmailVerified !== false) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon="key-outline"
-      message={t('invitation.sharedPassword')}
-      action={{ label: t('invitation.changePassword'), onPress: () => router.push('/settings/password') }}
-    />
-  );
-}
 
 function InvitationActions({ token, email }: { token: string; email: string }): ReactElement {
   const { t } = useTranslation('auth');
@@ -45,12 +30,7 @@ function InvitationActions({ token, email }: { token: string; email: string }): 
   }
   if (signedInEmail !== email)
     return <Notice tone="warning" message={t('invitation.otherLogin', { email })} />;
-  return (
-    <>
-      <SharedPasswordNotice />
-      <AcceptInvitationButton token={token} />
-    </>
-  );
+  return <InvitationButtons token={token} />;
 }
 
 /** Opened by an invitation's link, with or without a session. */

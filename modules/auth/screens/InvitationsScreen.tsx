@@ -8,7 +8,7 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { StateMessage } from '@/common/feedback/StateMessage';
 import { useSession } from '@/common/session/useSession';
-import { AcceptInvitationButton } from '../components/AcceptInvitationButton';
+import { InvitationButtons } from '../components/InvitationButtons';
 import { InvitationCard } from '../components/InvitationCard';
 
 function InvitationList({ invitations, invitationCount }: Schemas['MembershipList']): ReactElement {
@@ -32,7 +32,7 @@ function InvitationList({ invitations, invitationCount }: Schemas['MembershipLis
     <>
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.userId} invitation={invitation}>
-          <AcceptInvitationButton userId={invitation.userId} />
+          <InvitationButtons userId={invitation.userId} />
         </InvitationCard>
       ))}
     </>

@@ -8,36 +8,52 @@ import { FormFooter } from '@/common/forms/FormScreen';
 import { PasswordField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireEmail } from '@/common/forms/validation';
-import { signIn } from '@/common/session/sessionActions';
+import { signIn, type Credentials } from '@/common/session/sessionActions';
 import { AuthLayout } from '../components/AuthLayout';
 import { SignInCodeStep } from '../components/SignInCodeStep';
+import { SignInNewPasswordStep } from '../components/SignInNewPasswordStep';
 
 const signInSchema = z.object({ email: requireEmail(), password: z.string().min(1, 'required') });
+
+/** A sign-in for which the server asked for one more value. */
+interface PendingSignIn {
+  credentials: Credentials;
+  missingField: 'newPassword' | 'code';
+}
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { invitationToken } = useLocalSearchParams<{ invitationToken?: string }>();
-  const [verifiedCredentials, setVerifiedCredentials] = useState<z.output<typeof signInSchema>>();
+  const [pendingSignIn, setPendingSignIn] = useState<PendingSignIn>();
+
+  async function submitCredentials(credentials: Credentials): Promise<void> {
+    try {
+      await signIn({ ...credentials, invitationToken });
+    } catch (error) {
+      if (hasErrorCode(error, 'new_password_required')) {
+        setPendingSignIn({ credentials, missingField: 'newPassword' });
+      } else if (hasErrorCode(error, 'two_factor_code_required')) {
+        setPendingSignIn({ credentials, missingField: 'code' });
+      } else {
+        throw error;
+      }
+    }
+  }
+
   const form = useAppForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    async onSubmit(credentials) {
-      try {
-        await signIn({ ...credentials, invitationToken });
-      } catch (error) {
-        if (!hasErrorCode(error, 'two_factor_code_required')) throw error;
-        setVerifiedCredentials(credentials);
-      }
-    },
+    onSubmit: submitCredentials,
   });
 
-  if (verifiedCredentials) {
-    return (
-      <SignInCodeStep
-        onSubmit={({ code }) => signIn({ ...verifiedCredentials, invitationToken, code })}
-        onCancel={() => setVerifiedCredentials(undefined)}
-      />
-    );
+  if (pendingSignIn) {
+    const stepProps = {
+      onSubmit: (values: Partial<Credentials>) =>
+        submitCredentials({ ...pendingSignIn.credentials, ...values }),
+      onCancel: () => setPendingSignIn(undefined),
+    };
+    if (pendingSignIn.missingField === 'newPassword') return <SignInNewPasswordStep {...stepProps} />;
+    return <SignInCodeStep {...stepProps} hasInvitation={invitationToken !== undefined} />;
   }
 
   return (

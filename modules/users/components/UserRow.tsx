@@ -12,11 +12,13 @@ const toneByStatus = {
   invited: 'info',
   undelivered: 'error',
   expired: 'warning',
+  declined: 'warning',
   disabled: 'neutral',
 } as const;
 
 export function getUserStatus(user: Schemas['User']): keyof typeof toneByStatus {
   if (!user.active) return 'disabled';
+  if (user.isInvitationDeclined) return 'declined';
   if (user.isInvitationExpired) return 'expired';
   if (user.hasInvitationMailFailed) return 'undelivered';
   return user.hasPassword ? 'active' : 'invited';

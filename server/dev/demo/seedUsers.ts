@@ -17,7 +17,7 @@ async function seedInvitation(context: RequestContext, user: DemoUser): Promise<
 }
 
 async function seedSchoolUsers({ context, teachers, students }: DemoSchool): Promise<void> {
-  const personIds = [...teachers.slice(2), ...students.slice(10, 19)].map((person) => person.id);
+  const personIds = [...teachers.slice(1), ...students.slice(10, 19)].map((person) => person.id);
   for (const [index, personId] of personIds.entries()) {
     const { kind: role, fullName: displayName, email } = await getPerson(context, personId);
     // Namesakes share a demo email, which only one login can have.
@@ -36,11 +36,12 @@ async function seedSchoolUsers({ context, teachers, students }: DemoSchool): Pro
   }
 }
 
-/** Makes `teachers[1]` of every school the same person. The last school's invitation is still open. */
+/** Makes one teacher of every school the same person. The last school's invitation is still open. */
 async function seedMultiUnitTeacher(schools: DemoSchool[]): Promise<void> {
   const displayName = schools[0]?.teachers[1]?.fullName;
   for (const [index, { context, teachers }] of schools.entries()) {
-    const personId = teachers[1]?.id;
+    // Every school has the same timetable, so the same index in two of them would clash.
+    const personId = teachers[index === 0 ? 1 : 2]?.id;
     if (!personId || !displayName) continue;
     const email = MULTI_UNIT_TEACHER_EMAIL;
     await updatePerson(context, personId, { fullName: displayName, email });
@@ -54,6 +55,6 @@ async function seedMultiUnitTeacher(schools: DemoSchool[]): Promise<void> {
 
 /** Adds active, disabled and invited accounts beside the documented logins. */
 export async function seedUsers({ schools }: DemoNetwork): Promise<void> {
-  for (const school of schools) await seedSchoolUsers(school);
   await seedMultiUnitTeacher(schools);
+  for (const school of schools) await seedSchoolUsers(school);
 }

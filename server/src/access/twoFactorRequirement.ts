@@ -17,5 +17,8 @@ export const isTwoFactorRequired = sql<boolean>`(${isStaffUser} and exists (
   where user_units.id = users.unit_id
     and (requires_network_two_factor or requires_two_factor and settings.unit_id = user_units.id)))`;
 
+const hasUsedLastRecoveryCode = sql<boolean>`exists (
+  select from second_factors where second_factors.login_id = users.login_id and recovery_code_hashes = '{}')`;
+
 /** While this holds, a session reaches only its own login's routes, and no live event. */
-export const needsTwoFactorSetup = sql<boolean>`(${isTwoFactorRequired} and not ${hasSecondFactor})`;
+export const needsTwoFactorSetup = sql<boolean>`(${isTwoFactorRequired} and not ${hasSecondFactor} or ${hasUsedLastRecoveryCode})`;

@@ -116,6 +116,30 @@ describe('acceptInvitation', () => {
   });
 });
 
+describe('declineInvitation', () => {
+  async function createDeclinedInvitation() {
+    const fixture = await createInvitedTeacher();
+    await readBody(fixture.teacher.post('/auth/invitations/decline', { token: fixture.token }));
+    return fixture;
+  }
+
+  test('shows on the account', async () => {
+    const { inviter, id } = await createDeclinedInvitation();
+    expect((await readBody(inviter.get(`/users/${id}`))).isInvitationDeclined).toBe(true);
+  });
+
+  test('leaves no open invitation, also after the queued mail job', async () => {
+    const { teacher } = await createDeclinedInvitation();
+    await server.runJobs();
+    expect((await listMemberships(teacher)).invitationCount).toBe(0);
+  });
+
+  test('is undone by sending the invitation again', async () => {
+    const { inviter, id } = await createDeclinedInvitation();
+    expect((await readBody(inviter.post(`/users/${id}/invitation`, {}))).isInvitationDeclined).toBe(false);
+  });
+});
+
 describe('an invited login whose only membership is disabled', () => {
   async function createDisabledTeacher() {
     const fixture = await createInvitedTeacher();
@@ -126,7 +150,8 @@ describe('an invited login whose only membership is disabled', () => {
 
   test('accepts by signing in with invitationToken', async () => {
     const { id, email, token } = await createDisabledTeacher();
-    const { user } = await readBody(client.post('/auth/login', { email, password, invitationToken: token }));
+    const input = { email, password, invitationToken: token, newPassword: 'another password' };
+    const { user } = await readBody(client.post('/auth/login', input));
     expect(user.id).toBe(id);
   });
 

@@ -135,7 +135,8 @@ describe('sign-in', () => {
     const { token } = await inviteTestUser((await createTestSchool(server)).admin, {
       email: secretary.user.email,
     });
-    expect((await logIn(secretary, { invitationToken: token })).body.code).toBe('two_factor_code_required');
+    const input = { invitationToken: token, newPassword: 'another password' };
+    expect((await logIn(secretary, input)).body.code).toBe('two_factor_code_required');
   });
 });
 
@@ -157,6 +158,29 @@ describe('changes', () => {
     const { secretary, code, recoveryCodes } = await createEnrolledSecretary();
     await secretary.post('/auth/two-factor/recovery-codes', { currentPassword, code });
     expect(getReason(await logIn(secretary, { code: recoveryCodes[0] }))).toBe('wrong_code');
+  });
+});
+
+describe('the last recovery code', () => {
+  async function useRecoveryCodes() {
+    const { secretary, recoveryCodes } = await createEnrolledSecretary();
+    for (const code of recoveryCodes) await readBody(logIn(secretary, { code }));
+    return secretary;
+  }
+
+  test('requires a new set-up', async () => {
+    const secretary = await useRecoveryCodes();
+    expect((await secretary.get('/people')).body.code).toBe('two_factor_setup_required');
+  });
+
+  test('lets a signed-in device set up a new authenticator with the password alone', async () => {
+    const secretary = await useRecoveryCodes();
+    await enableTestTwoFactor(server, secretary);
+    expect((await secretary.get('/people')).status).toBe(200);
+  });
+
+  test('does not let the password alone sign in', async () => {
+    expect((await logIn(await useRecoveryCodes())).body.code).toBe('two_factor_code_required');
   });
 });
 

@@ -27,6 +27,13 @@ describe.each(['put', 'patch'])('%s', (method) => {
     expect((await colleague.get('/tasks')).body.items).toMatchObject([{ assigneeId: colleague.user.id }]);
   });
 
+  test.each(['patch', 'delete'])("refuses the author's %s of that task", async (taskMethod) => {
+    const { admin, colleague } = await createTwoAdmins();
+    await admin[method](path, input);
+    const [task] = (await colleague.get('/tasks')).body.items;
+    expect((await admin[taskMethod](`/tasks/${task.id}`, { done: true })).status).toBe(404);
+  });
+
   test('mails the other admin', async () => {
     const { admin, colleague } = await createTwoAdmins();
     await admin[method](path, input);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestClass } from '../factories/classes.js';
-import { createTestStudent } from '../factories/people.js';
+import { createTestStudent, createTestTeacher } from '../factories/people.js';
 import { createTestNetwork, createTestSchool, inviteTestUser, loginAsRole } from '../factories/users.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -149,4 +149,13 @@ test.each([true, false])('a teacher who leaves and returns has active %s as befo
   await readBody(admin.patch(`/people/${personId}`, { status: 'left' }));
   await readBody(admin.patch(`/people/${personId}`, { status: 'active' }));
   expect((await readBody(admin.get(`/users/${user.id}`))).active).toBe(active);
+});
+
+test('a teacher who is archived and restored has an active account', async () => {
+  const { unit, admin } = await createTestSchool(server);
+  const { id: personId } = await createTestTeacher(admin);
+  const { user } = await loginAsRole(server, unit.id, 'teacher', { personId });
+  await readBody(admin.post(`/people/${personId}/archive`));
+  await readBody(admin.post(`/people/${personId}/restore`));
+  expect((await readBody(admin.get(`/users/${user.id}`))).active).toBe(true);
 });

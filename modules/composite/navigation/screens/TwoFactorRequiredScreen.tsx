@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { IconTile } from '@/common/components/content/IconTile';
 import { Button } from '@/common/components/controls/Button';
 import { ListRow } from '@/common/components/lists/ListRow';
@@ -11,16 +12,18 @@ import { AuthLayout } from '@/modules/auth';
 import { useSignOut } from '../hooks/useSignOut';
 import { useUserReload } from '../hooks/useUserReload';
 
-/** Replaces every screen of a membership until its login has the second factor that the unit requires. */
+/** Replaces every screen of a membership while its login lacks a required second factor, or has no recovery code left. */
 export function TwoFactorRequiredScreen(): ReactElement {
   const { t } = useTranslation(['security', 'common', 'navigation']);
   const { unit } = useSession();
   const inactiveSessions = useSessionStore((state) => state.inactiveSessions);
   const signOut = useSignOut();
+  const status = useApiQuery('/auth/two-factor', {}).data;
+  const reason = status?.isEnabled && status.recoveryCodeCount === 0 ? 'noRecoveryCodes' : 'required';
   useUserReload();
 
   return (
-    <AuthLayout title={t('required.title')} subtitle={t('required.message', { unitName: unit.name })}>
+    <AuthLayout title={t(`${reason}.title`)} subtitle={t(`${reason}.message`, { unitName: unit.name })}>
       <Button label={t('twoFactor.setUp')} needsConnection onPress={() => router.push('/two-factor-setup')} />
       {inactiveSessions.map(({ user }) => (
         <ListRow

@@ -86,7 +86,7 @@ export function PortalHomeScreen(): ReactElement {
   const classLabel =
     classNames.length > 1 ? t('home.classCount', { count: classNames.length }) : classNames[0];
   // With several children, the switcher names the selected one.
-  const hasOneChild = user.role === 'guardian' && students.length === 1;
+  const hasOneChild = students.length === 1 && student?.id !== user.personId;
   const childName = hasOneChild && student && getFirstName(student.fullName);
   const hasBalance =
     students.some(({ hasFinanceAccess }) => hasFinanceAccess) || Boolean(balanceQuery.data?.account);

@@ -29,12 +29,12 @@ function groupInvoices(invoices: Invoice[], getTitle: (invoice: Invoice) => stri
 
 export function PortalInvoicesScreen(): ReactElement {
   const { t } = useTranslation('portal');
-  const isGuardian = useSession().user.role === 'guardian';
+  const { personId } = useSession().user;
   const invoices = useApiList('/invoices', { query: { limit: 100 } });
   const studentNames = invoices.items.map(({ studentName }) => studentName);
   const groups = groupInvoices(invoices.items, (invoice) =>
     joinDetails(
-      isGuardian && getShortName(invoice.studentName, studentNames),
+      invoice.studentId !== personId && getShortName(invoice.studentName, studentNames),
       t(isInvoiceOutstanding(invoice) ? 'invoices.toPay' : 'invoices.settled'),
     ),
   );

@@ -11,7 +11,7 @@ export const auth = {
     membership: {
       subject: '{{unitName}} invited you to Cognate',
       introduction:
-        '{{unitName}} invites you to join with the Cognate login that you already have. Open this link on your phone and accept in the app. Your password stays the same.',
+        '{{unitName}} invites you to join with the Cognate login that you already have. Open this link on your phone and accept in the app.',
       action: 'Open the invitation',
       footer: 'This link works once, for 7 days. If you do not know this school, ignore this email.',
     },

@@ -13,7 +13,7 @@ export const auth: typeof english = {
     membership: {
       subject: '{{unitName}} te invitó a Cognate',
       introduction:
-        '{{unitName}} te invita a unirte con el acceso que ya tienes en Cognate. Abre este enlace en tu teléfono y acepta en la aplicación. Tu contraseña no cambia.',
+        '{{unitName}} te invita a unirte con el acceso que ya tienes en Cognate. Abre este enlace en tu teléfono y acepta en la aplicación.',
       action: 'Abrir la invitación',
       footer: 'Este enlace funciona una vez, durante 7 días. Si no conoces esta escuela, ignora este correo.',
     },

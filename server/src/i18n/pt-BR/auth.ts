@@ -13,7 +13,7 @@ export const auth: typeof english = {
     membership: {
       subject: '{{unitName}} convidou você para o Cognate',
       introduction:
-        '{{unitName}} convida você a participar com o acesso que você já tem no Cognate. Abra este link no celular e aceite no aplicativo. Sua senha continua a mesma.',
+        '{{unitName}} convida você a participar com o acesso que você já tem no Cognate. Abra este link no celular e aceite no aplicativo.',
       action: 'Abrir o convite',
       footer: 'Este link funciona uma vez, por 7 dias. Se você não conhece esta escola, ignore este e-mail.',
     },

@@ -6,6 +6,7 @@ export const activityTypes = [
   'settings_updated',
   'user_invited',
   'user_disabled',
+  'user_disabled_by_email_owner',
   'user_enabled',
   'user_email_changed',
   'user_reset_link_created',

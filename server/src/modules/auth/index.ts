@@ -10,9 +10,10 @@ export {
   publishEndedSessions,
   revokeAccess,
   revokeLoginAccess,
+  verifyCurrentPassword,
 } from './loginService.js';
 export { deleteExpiredPasswordTokens } from './passwordQueries.js';
-export { replacePasswordLink, verifyCurrentPassword } from './passwordService.js';
+export { replacePasswordLink } from './passwordService.js';
 export {
   changePasswordSchema,
   currentPasswordSchema,

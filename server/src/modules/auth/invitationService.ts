@@ -5,11 +5,17 @@ import { runInTransaction, type Context, type RequestContext } from '../../conte
 import type { UserRole } from '../../database/schema.generated.js';
 import { HttpError, NotFoundError } from '../../errors/httpErrors.js';
 import { publishEvents } from '../../live/events.js';
-import { findLoginByEmail, type Login } from './loginQueries.js';
-import { lockActorLogin } from './loginService.js';
+import { findLoginByEmail, updateLogin, type Login } from './loginQueries.js';
+import { hashNewPassword, lockActorLogin, revokeLoginAccess, verifyCurrentPassword } from './loginService.js';
 import { attachUserToLogin, findInvitations, type InvitationRow } from './membershipQueries.js';
-import type { AcceptInvitationInput, InvitationDetails, Membership } from './membershipSchemas.js';
-import { deleteLoginTokens, findActiveAccountByToken } from './passwordQueries.js';
+import type {
+  AcceptInvitationInput,
+  InvitationDetails,
+  InvitationReference,
+  Membership,
+} from './membershipSchemas.js';
+import { deletePasswordTokens, findActiveAccountByToken } from './passwordQueries.js';
+import { updateUserRow } from './userQueries.js';
 
 export function createExpiredLinkError(): HttpError {
   return new HttpError(400, 'link_expired', 'token is unknown, used or expired');
@@ -51,7 +57,7 @@ export async function getInvitationByToken(
 async function getAcceptableInvitation(
   context: Context,
   email: string,
-  { token, userId }: AcceptInvitationInput,
+  { token, userId }: InvitationReference,
 ): Promise<InvitationRow> {
   if (token !== undefined) return getInvitationByToken(context, email, token);
   const login = await findLoginByEmail(context, email);
@@ -61,27 +67,58 @@ async function getAcceptableInvitation(
   return invitation;
 }
 
-/** The transaction must hold the locks of the invitation's unit and of `login`. */
+interface Acceptance {
+  newPasswordHash: string | undefined;
+  /** Its device stays signed in. */
+  keptSessionId?: string;
+}
+
+/**
+ * Ends the login's links and other devices, since another unit's staff may hold one and would reach this
+ * membership too. The transaction must hold the locks of the invitation's unit and of `login`.
+ */
 export async function addMembership(
   context: Context,
   login: Login,
-  input: AcceptInvitationInput,
+  reference: InvitationReference,
+  { newPasswordHash, keptSessionId }: Acceptance,
 ): Promise<Membership> {
-  const invitation = await getAcceptableInvitation(context, login.email, input);
+  const invitation = await getAcceptableInvitation(context, login.email, reference);
   await attachUserToLogin(context, invitation.userId, login);
-  // A reset link that another unit's staff made earlier would now reach this membership too.
-  await deleteLoginTokens(context, login.id);
+  if (newPasswordHash) await updateLogin(context, login.id, { passwordHash: newPasswordHash });
+  await revokeLoginAccess(context, login.id, keptSessionId);
   await publishAccountChange(context, invitation);
   return invitation;
 }
 
 export async function acceptInvitation(
   context: RequestContext,
-  input: AcceptInvitationInput,
+  { newPassword, currentPassword = '', ...reference }: AcceptInvitationInput,
 ): Promise<Membership> {
   const { actor } = context;
-  const { unitId } = await getAcceptableInvitation(context, actor.email, input);
-  return runInTransaction(await createUnitContext(context, unitId), async (transaction) =>
-    addMembership(transaction, await lockActorLogin(transaction, actor), input),
-  );
+  const { unitId } = await getAcceptableInvitation(context, actor.email, reference);
+  if (newPassword) await verifyCurrentPassword(context, currentPassword);
+  const newPasswordHash = newPassword && (await hashNewPassword(newPassword, currentPassword));
+  return runInTransaction(await createUnitContext(context, unitId), async (transaction) => {
+    const login = await lockActorLogin(transaction, actor);
+    return addMembership(transaction, login, reference, { newPasswordHash, keptSessionId: actor.sessionId });
+  });
+}
+
+/** Ends the invitation's links. Its unit sees that it was declined, and can send it again. */
+export async function declineInvitation(
+  context: RequestContext,
+  reference: InvitationReference,
+): Promise<void> {
+  const { email } = context.actor;
+  const { unitId } = await getAcceptableInvitation(context, email, reference);
+  await runInTransaction(await createUnitContext(context, unitId), async (transaction) => {
+    const invitation = await getAcceptableInvitation(transaction, email, reference);
+    await deletePasswordTokens(transaction, invitation.userId);
+    await updateUserRow(transaction, invitation.userId, {
+      isInvitationDeclined: true,
+      hasInvitationMailFailed: false,
+    });
+    await publishAccountChange(transaction, invitation);
+  });
 }

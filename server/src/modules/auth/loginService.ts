@@ -1,9 +1,10 @@
+import { hash, verify } from '@node-rs/argon2';
 import { assertSessionActive } from '../../access/authentication.js';
-import type { Actor, Context } from '../../context.js';
+import type { Actor, Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
-import { ConflictError, UnauthenticatedError } from '../../errors/httpErrors.js';
+import { ConflictError, InvalidFieldError, UnauthenticatedError } from '../../errors/httpErrors.js';
 import { publishEvents } from '../../live/events.js';
-import { lockLogin, updateLogin, type Login } from './loginQueries.js';
+import { findLoginByEmail, lockLogin, updateLogin, type Login } from './loginQueries.js';
 import { deleteLoginTokens, deletePasswordTokens } from './passwordQueries.js';
 import { deleteLoginSessions, deleteUserSessions } from './sessionQueries.js';
 
@@ -52,4 +53,27 @@ export async function changeLoginEmail(context: Context, loginId: string, email:
   await updateLogin(context, loginId, { email, isEmailVerified: false }).catch((error: unknown) => {
     throw isUniqueViolation(error) ? createEmailTakenError() : error;
   });
+}
+
+/** Throws 400 unless `currentPassword` is the actor's. Wrong attempts are rate limited. */
+export async function verifyCurrentPassword(context: RequestContext, currentPassword: string): Promise<void> {
+  const { loginId, email } = context.actor;
+  await context.rateLimits.consume('password', loginId);
+  const login = await findLoginByEmail(context, email);
+  if (!login || !(await verify(login.passwordHash, currentPassword))) {
+    throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
+  }
+  await context.rateLimits.reset('password', loginId);
+}
+
+/** Throws 400 when `newPassword` equals `currentPassword`. */
+export function hashNewPassword(newPassword: string, currentPassword: string): Promise<string> {
+  if (newPassword === currentPassword) {
+    throw new InvalidFieldError(
+      'newPassword',
+      'password_unchanged',
+      'newPassword equals the current password',
+    );
+  }
+  return hash(newPassword);
 }

@@ -47,7 +47,12 @@ export async function attachUserToLogin(
 ) {
   await database
     .updateTable('users')
-    .set({ loginId: login.id, language: login.language, hasInvitationMailFailed: false })
+    .set({
+      loginId: login.id,
+      language: login.language,
+      hasInvitationMailFailed: false,
+      isInvitationDeclined: false,
+    })
     .where('id', '=', userId)
     .execute();
 }
@@ -67,4 +72,13 @@ export function updateInvitationMailResult(
     .where('hasInvitationMailFailed', '!=', hasInvitationMailFailed)
     .returning('id')
     .executeTakeFirst();
+}
+
+export function disableMemberships({ database }: Context, loginId: string) {
+  return database
+    .updateTable('users')
+    .set({ active: false, isDisabledByDeparture: false })
+    .where('loginId', '=', loginId)
+    .returning(['id', 'unitId', 'role', 'displayName', 'personId'])
+    .execute();
 }

@@ -1,9 +1,10 @@
 import { definePublicRoute, defineRoute } from '../../http/defineRoute.js';
-import { acceptInvitation, getInvitationDetails } from './invitationService.js';
+import { acceptInvitation, declineInvitation, getInvitationDetails } from './invitationService.js';
 import {
   acceptInvitationSchema,
   invitationDetailsSchema,
   invitationLinkSchema,
+  invitationReferenceSchema,
   membershipListSchema,
   membershipSchema,
   switchMembershipSchema,
@@ -50,5 +51,14 @@ export const membershipRoutes = [
     // The write locks the invitation's unit, not the caller's.
     transaction: false,
     handler: (context, { body }) => acceptInvitation(context, body),
+  }),
+  defineRoute({
+    operationId: 'declineInvitation',
+    method: 'post',
+    path: '/auth/invitations/decline',
+    permission: 'account.manage',
+    body: invitationReferenceSchema,
+    transaction: false,
+    handler: (context, { body }) => declineInvitation(context, body),
   }),
 ];

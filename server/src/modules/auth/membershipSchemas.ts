@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.js';
-import { linkTokenSchema, roleSchema } from './schemas.js';
+import { currentPasswordSchema, linkTokenSchema, passwordSchema, roleSchema } from './schemas.js';
 
 const membershipShape = {
   userId: z.string(),
@@ -35,7 +35,7 @@ export const invitationDetailsSchema = z
   .meta({ id: 'InvitationDetails' });
 export type InvitationDetails = z.infer<typeof invitationDetailsSchema>;
 
-export const acceptInvitationSchema = z
+export const invitationReferenceSchema = z
   .object({
     token: linkTokenSchema.optional(),
     /** One of the `invitations` of GET /auth/memberships, in place of `token`. */
@@ -45,4 +45,12 @@ export const acceptInvitationSchema = z
     path: ['token'],
     message: 'token or userId is required',
   });
+export type InvitationReference = z.infer<typeof invitationReferenceSchema>;
+
+export const acceptInvitationSchema = invitationReferenceSchema.safeExtend({
+  /** Replaces the password in the same transaction, so the previous one never opens the new membership. */
+  newPassword: passwordSchema.optional(),
+  /** Required with `newPassword`. */
+  currentPassword: currentPasswordSchema.optional(),
+});
 export type AcceptInvitationInput = z.infer<typeof acceptInvitationSchema>;

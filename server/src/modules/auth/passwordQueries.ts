@@ -10,7 +10,7 @@ function selectActiveAccounts({ database }: Context) {
     .innerJoin('units', 'units.id', 'users.unitId')
     .leftJoin('logins', 'logins.email', 'users.email')
     .select(['users.id', 'users.loginId', 'users.email', 'displayName', 'role'])
-    .select(['unitId', 'units.name as unitName'])
+    .select(['unitId', 'units.name as unitName', 'isInvitationDeclined'])
     .select(sql<Language>`coalesce(logins.language, users.language)`.as('language'))
     .select(sql<boolean>`users.login_id is null and logins.id is not null`.as('invitesExistingLogin'))
     .where(

@@ -1,14 +1,13 @@
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { addHours } from 'date-fns';
 import { generateToken, hashToken } from '../../access/tokens.js';
 import { createUnitContext } from '../../access/unitContext.js';
-import { runInTransaction, type Context, type RequestContext } from '../../context.js';
+import { runInTransaction, type Context } from '../../context.js';
 import type { PasswordTokenPurpose } from '../../database/schema.generated.js';
-import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { createExpiredLinkError, publishAccountChange } from './invitationService.js';
 import { sendPasswordLinkJob, type PasswordLinkRequest } from './jobs.js';
-import { findLoginByEmail, insertLogin, lockLogin, updateLogin } from './loginQueries.js';
+import { insertLogin, lockLogin, updateLogin } from './loginQueries.js';
 import { revokeLoginAccess } from './loginService.js';
 import { attachUserToLogin, updateInvitationMailResult } from './membershipQueries.js';
 import { composePasswordMail } from './passwordMail.js';
@@ -77,7 +76,8 @@ export async function sendPasswordLink(
       // A change of email ends the account's links, and must not miss one for the previous address.
       if (account.loginId) await lockLogin(transaction, account.loginId);
       const currentAccount = await findActiveAccountByEmail(transaction, email, account.id);
-      if (!currentAccount || (purpose === 'invitation' && currentAccount.loginId)) return null;
+      if (!currentAccount || currentAccount.isInvitationDeclined) return null;
+      if (purpose === 'invitation' && currentAccount.loginId) return null;
       return createPasswordLink(transaction, account.id, purpose, { isMailed: true });
     },
   );
@@ -131,15 +131,4 @@ export async function setPassword(
   });
   // The wrong guesses that led to this reset must not block the new password.
   await context.rateLimits.reset('password', getLoginRateLimitKey(clientAddress, account.email));
-}
-
-/** Throws 400 unless `currentPassword` is the actor's. Wrong attempts are rate limited. */
-export async function verifyCurrentPassword(context: RequestContext, currentPassword: string): Promise<void> {
-  const { loginId, email } = context.actor;
-  await context.rateLimits.consume('password', loginId);
-  const login = await findLoginByEmail(context, email);
-  if (!login || !(await verify(login.passwordHash, currentPassword))) {
-    throw new InvalidFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
-  }
-  await context.rateLimits.reset('password', loginId);
 }

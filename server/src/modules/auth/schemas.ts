@@ -44,6 +44,8 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const linkTokenSchema = z.string().max(200);
 
+export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
 export const currentPasswordSchema = z.string().max(MAX_PASSWORD_LENGTH);
 
 /** An authenticator's code or a recovery code. Spaces, hyphens and case are ignored. */
@@ -54,6 +56,10 @@ export const loginSchema = z.object({
   password: z.string().max(MAX_PASSWORD_LENGTH),
   /** Accepts this invitation and opens its membership, so a login with no enabled membership can accept too. */
   invitationToken: linkTokenSchema.optional(),
+  /** With `invitationToken`, replaces `password`. Required there unless the login's email is verified. */
+  newPassword: passwordSchema.optional(),
+  /** With `invitationToken`, in place of `code`: removes a second factor that someone else set up. */
+  removesSecondFactor: z.boolean().optional(),
   /** Required when the login has a second factor. */
   code: twoFactorCodeSchema.optional(),
   /** Names this sign-in in GET /auth/devices. */
@@ -62,8 +68,6 @@ export const loginSchema = z.object({
 export type LoginInput = z.infer<typeof loginSchema>;
 
 export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
-
-const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const resetRequestSchema = z.object({ email: emailSchema });
 

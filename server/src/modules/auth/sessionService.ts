@@ -6,10 +6,10 @@ import { getPermissions } from '../../access/roles.js';
 import { deriveNextRefreshToken, generateToken, hashToken, signAccessToken } from '../../access/tokens.js';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context } from '../../context.js';
-import { HttpError, UnauthenticatedError } from '../../errors/httpErrors.js';
+import { ConflictError, HttpError, UnauthenticatedError } from '../../errors/httpErrors.js';
 import { addMembership, getInvitationByToken } from './invitationService.js';
 import { findLoginByEmail, lockLogin, type Login } from './loginQueries.js';
-import { publishEndedSessions } from './loginService.js';
+import { hashNewPassword, publishEndedSessions } from './loginService.js';
 import { findMemberships } from './membershipQueries.js';
 import type { Membership } from './membershipSchemas.js';
 import type { CurrentUser, LoginInput, Session } from './schemas.js';
@@ -20,6 +20,7 @@ import {
   insertSessionCopy,
   rotateRefreshToken,
 } from './sessionQueries.js';
+import { removeUnverifiedSecondFactor } from './twoFactor/removalService.js';
 import { consumeCode, limitCodeAttempts } from './twoFactor/verificationService.js';
 
 export const SESSION_IDLE_LIFETIME_DAYS = 90;
@@ -96,29 +97,52 @@ async function getOldestMembership(context: Context, loginId: string): Promise<M
   return membership;
 }
 
-async function completeLogin(
+/** A password change ends all sessions, and must not miss one that starts at the same time. */
+async function lockUnchangedLogin(context: Context, { id, passwordHash }: Login): Promise<Login> {
+  const login = await lockLogin(context, id);
+  if (login?.passwordHash !== passwordHash) throw createInvalidCredentialsError();
+  return login;
+}
+
+function logInToOldestMembership(context: Context, login: Login, input: LoginInput): Promise<Session> {
+  return runInTransaction(context, async (transaction) => {
+    await lockUnchangedLogin(transaction, login);
+    await consumeCode(transaction, login.id, input.code);
+    const { userId } = await getOldestMembership(transaction, login.id);
+    return startSession(transaction, userId, input.deviceName);
+  });
+}
+
+async function logInToInvitation(
   context: Context,
-  { id, email, passwordHash }: Login,
+  login: Login,
   input: LoginInput,
+  token: string,
 ): Promise<Session> {
-  const token = input.invitationToken;
-  const invitation = token ? await getInvitationByToken(context, email, token) : null;
-  const writeContext = invitation ? await createUnitContext(context, invitation.unitId) : context;
-  return runInTransaction(writeContext, async (transaction) => {
-    // A password change ends all sessions, and must not miss one that starts at the same time.
-    const login = await lockLogin(transaction, id);
-    if (login?.passwordHash !== passwordHash) throw createInvalidCredentialsError();
-    await consumeCode(transaction, id, input.code);
-    const { userId } = token
-      ? await addMembership(transaction, login, { token })
-      : await getOldestMembership(transaction, id);
+  const { unitId } = await getInvitationByToken(context, login.email, token);
+  if (!login.isEmailVerified && !input.newPassword) {
+    throw new ConflictError(
+      'new_password_required',
+      'newPassword is required, since staff may know password',
+    );
+  }
+  const newPasswordHash = input.newPassword && (await hashNewPassword(input.newPassword, input.password));
+  return runInTransaction(await createUnitContext(context, unitId), async (transaction) => {
+    const lockedLogin = await lockUnchangedLogin(transaction, login);
+    if (input.removesSecondFactor) await removeUnverifiedSecondFactor(transaction, lockedLogin);
+    await consumeCode(transaction, login.id, input.code);
+    const { userId } = await addMembership(transaction, lockedLogin, { token }, { newPasswordHash });
     return startSession(transaction, userId, input.deviceName);
   });
 }
 
 export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<Session> {
   const login = await verifyCredentials(context, input, clientAddress);
-  return limitCodeAttempts(context, login.id, input.code, () => completeLogin(context, login, input));
+  return limitCodeAttempts(context, login.id, input.code, () =>
+    input.invitationToken
+      ? logInToInvitation(context, login, input, input.invitationToken)
+      : logInToOldestMembership(context, login, input),
+  );
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {

@@ -49,5 +49,6 @@ export {
   getPerson,
   optOutOfWhatsApp,
   recordPersonActivity,
+  restorePersonRecord,
   updatePersonRecord,
 } from './service.js';

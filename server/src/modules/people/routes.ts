@@ -12,7 +12,7 @@ import {
   personSchema,
   personSummarySchema,
 } from './schemas.js';
-import { getPerson, listPeople, restorePerson } from './service.js';
+import { getPerson, listPeople } from './service.js';
 
 export const peopleRoutes = [
   defineRoute({
@@ -40,14 +40,6 @@ export const peopleRoutes = [
     permission: 'people.manage',
     response: personSchema,
     handler: (context, { params }) => getPerson(context, params.id),
-  }),
-  defineRoute({
-    operationId: 'restorePerson',
-    method: 'post',
-    path: '/people/{id}/restore',
-    permission: 'people.manage',
-    response: personSchema,
-    handler: (context, { params }) => restorePerson(context, params.id),
   }),
   defineRoute({
     operationId: 'listGuardians',

@@ -143,7 +143,7 @@ export async function deletePersonRecord(context: UnitContext, id: string): Prom
   return { outcome: 'deleted' };
 }
 
-export async function restorePerson(context: UnitContext, id: string): Promise<Person> {
+export async function restorePersonRecord(context: UnitContext, id: string): Promise<Person> {
   await getEditablePerson(context, id);
   await updatePersonRow(context, id, { archivedAt: null });
   const person = await getPerson(context, id);

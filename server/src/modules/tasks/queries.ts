@@ -20,6 +20,8 @@ export interface NewTask {
   studentId?: string | null;
   /** Hides the task from staff who lack it. */
   permission?: Permission;
+  /** Hides the task from everyone but its assignee. */
+  isPrivate?: boolean;
   /** A unit has at most one open task per key. */
   deduplicationKey?: string;
 }
@@ -38,9 +40,11 @@ export function insertTasks({ database, unit, now }: UnitContext, tasks: NewTask
 const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
 const localDueAt = sql`(tasks.due_at at time zone units.time_zone)`;
 
-/** A task that is assigned to a colleague is private to them, to whoever assigned it and to those who manage staff. */
+/** A task that is assigned to a colleague is visible to them, to whoever assigned it and, unless private, to those who manage staff. */
 function matchTaskReader({ actor }: RequestContext) {
-  if (hasPermission(actor, 'staff.manage')) return sql<boolean>`true`;
+  if (hasPermission(actor, 'staff.manage')) {
+    return sql<boolean>`(not tasks.is_private or tasks.assignee_id = ${actor.userId})`;
+  }
   return sql<boolean>`(tasks.assignee_id is null or ${actor.userId} in (tasks.assignee_id, tasks.assigned_by_user_id))`;
 }
 

@@ -114,6 +114,6 @@ export async function resendInvitation(
     throw new ConflictError('invitation_accepted', `user ${id} has accepted the invitation`);
   if (!user.active) throw new ConflictError('account_disabled', `user ${id} is disabled`);
   if (email) await setInvitationEmail(context, id, email);
-  await updateUserRow(context, id, { hasInvitationMailFailed: false });
+  await updateUserRow(context, id, { hasInvitationMailFailed: false, isInvitationDeclined: false });
   return issueInvitation(context, id);
 }

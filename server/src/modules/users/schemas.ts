@@ -27,6 +27,7 @@ const userBaseSchema = z.object({
   pendingEmail: z.string().nullable(),
   /** True when the mail server refused the latest attempt to send the invitation. */
   hasInvitationMailFailed: z.boolean(),
+  isInvitationDeclined: z.boolean(),
   /** True when the invitation is not accepted and has no link that still works. */
   isInvitationExpired: z.boolean(),
   /** True when the caller's role is above the account's, so that the caller may restore access to it. */

@@ -51,7 +51,7 @@ export async function recordUserActivity(
 }
 
 export async function setInvitationEmail(context: Context, id: string, email: string): Promise<void> {
-  await updateUserRow(context, id, { email }).catch((error: unknown) => {
+  await updateUserRow(context, id, { email, isInvitationDeclined: false }).catch((error: unknown) => {
     throw isUniqueViolation(error) ? createEmailTakenError() : error;
   });
 }

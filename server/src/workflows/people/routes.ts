@@ -8,7 +8,7 @@ import {
 import { previewPersonDeletion } from './deletionPreviewService.js';
 import { getStudentOverview } from './overviewService.js';
 import { deletionPreviewSchema, studentOverviewSchema } from './schemas.js';
-import { archivePerson, createPerson, deletePerson, updatePerson } from './service.js';
+import { archivePerson, createPerson, deletePerson, restorePerson, updatePerson } from './service.js';
 
 export const peopleWorkflowRoutes = [
   defineRoute({
@@ -53,6 +53,14 @@ export const peopleWorkflowRoutes = [
     permission: 'people.manage',
     response: personSchema,
     handler: (context, { params }) => archivePerson(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'restorePerson',
+    method: 'post',
+    path: '/people/{id}/restore',
+    permission: 'people.manage',
+    response: personSchema,
+    handler: (context, { params }) => restorePerson(context, params.id),
   }),
   defineRoute({
     operationId: 'getStudentOverview',

@@ -10,6 +10,7 @@ import {
   createPersonRecord,
   deletePersonRecord,
   getPerson,
+  restorePersonRecord,
   updatePersonRecord,
   type CreatePersonInput,
   type DeletePersonResult,
@@ -85,4 +86,11 @@ export async function archivePerson(context: RequestContext, id: string): Promis
   const person = await getPerson(context, id);
   if (!person.archivedAt) await applyDeparture(context, person);
   return archivePersonRecord(context, person);
+}
+
+/** Undoes an archival. A teacher who has not left gets the account back. */
+export async function restorePerson(context: RequestContext, id: string): Promise<Person> {
+  const person = await restorePersonRecord(context, id);
+  if (person.status !== 'left') await restorePersonAccount(context, id);
+  return person;
 }

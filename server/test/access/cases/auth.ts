@@ -10,4 +10,7 @@ export const accessCases: AccessCases = {
   acceptInvitation: async ({ admin, guardian }) => ({
     body: { token: (await inviteTestUser(admin, { email: guardian.user.email })).token },
   }),
+  declineInvitation: async ({ admin, guardian }) => ({
+    body: { token: (await inviteTestUser(admin, { email: guardian.user.email, role: 'secretary' })).token },
+  }),
 };

@@ -17,8 +17,8 @@ import {
   createEmailTakenError,
   lockActorLogin,
   revokeLoginAccess,
+  verifyCurrentPassword,
 } from '../loginService.js';
-import { verifyCurrentPassword } from '../passwordService.js';
 import {
   deleteEmailChange,
   findEmailChange,

@@ -2,8 +2,12 @@ import { runInTransaction, type Context, type RequestContext } from '../../../co
 import { ConflictError } from '../../../errors/httpErrors.js';
 import { enqueueSecurityNotices } from '../email/securityNotices.js';
 import { lockLogin } from '../loginQueries.js';
-import { lockActorLogin, publishEndedSessions, revokeLoginAccess } from '../loginService.js';
-import { verifyCurrentPassword } from '../passwordService.js';
+import {
+  lockActorLogin,
+  publishEndedSessions,
+  revokeLoginAccess,
+  verifyCurrentPassword,
+} from '../loginService.js';
 import { deleteLoginSessions } from '../sessionQueries.js';
 import {
   createOtpauthUrl,
@@ -52,7 +56,9 @@ async function runReauthenticated<TResult>(
   return limitCodeAttempts(context, actor.loginId, code, () =>
     runInTransaction(context, async (transaction) => {
       await lockActorLogin(transaction, actor);
-      await consumeCode(transaction, actor.loginId, code);
+      const factor = await findSecondFactor(transaction, actor.loginId);
+      // Whoever has used the last recovery code has no code left to give.
+      if (factor?.recoveryCodeHashes.length) await consumeCode(transaction, actor.loginId, code);
       return operation(transaction);
     }),
   );
@@ -77,7 +83,7 @@ export function enableTwoFactor(requestContext: RequestContext, code: string): P
   const { actor } = requestContext;
   const { loginId, sessionId } = actor;
   return runInTransaction(requestContext, async (context) => {
-    await lockActorLogin(context, actor);
+    const { isEmailVerified: isOwnerVerified } = await lockActorLogin(context, actor);
     const secret = await findPendingSecret(context, sessionId);
     if (!secret) throw new ConflictError('two_factor_setup_ended', 'the session has no set-up in progress');
     const lastUsedStep = findCodeStep(secret, code, context.now);
@@ -85,7 +91,7 @@ export function enableTwoFactor(requestContext: RequestContext, code: string): P
 
     const recoveryCodes = generateRecoveryCodes();
     const recoveryCodeHashes = recoveryCodes.map(hashRecoveryCode);
-    await upsertSecondFactor(context, { loginId, secret, lastUsedStep, recoveryCodeHashes });
+    await upsertSecondFactor(context, { loginId, secret, lastUsedStep, recoveryCodeHashes, isOwnerVerified });
     await clearPendingSecrets(context, loginId);
     await revokeLoginAccess(context, loginId, sessionId);
     await enqueueSecurityNotices(context, 'twoFactorEnabled', [actor]);

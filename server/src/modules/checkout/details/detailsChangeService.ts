@@ -13,7 +13,7 @@ async function notifyOtherAdmins(context: RequestContext): Promise<void> {
   const title = getTranslator(unit.language, 'security')('paymentDetailsTask', parameters);
   await raiseTasks(
     context,
-    admins.map(({ id }) => ({ title, assigneeId: id, permission: 'paymentDetails.manage' })),
+    admins.map(({ id }) => ({ title, assigneeId: id, isPrivate: true, permission: 'paymentDetails.manage' })),
   );
   await enqueueSecurityNotices(context, 'paymentDetailsChanged', admins, parameters);
 }
