@@ -7,6 +7,7 @@ export { classes } from './classes/en';
 export { common } from './common/en';
 export { dashboard } from './dashboard/en';
 export { documents } from './documents/en';
+export { enrolmentChanges } from './enrolmentChanges/en';
 export { enrolments } from './enrolments/en';
 export { errors } from './errors/en';
 export { finance } from './finance/en';

@@ -7,6 +7,7 @@ export { classes } from './classes/es';
 export { common } from './common/es';
 export { dashboard } from './dashboard/es';
 export { documents } from './documents/es';
+export { enrolmentChanges } from './enrolmentChanges/es';
 export { enrolments } from './enrolments/es';
 export { errors } from './errors/es';
 export { finance } from './finance/es';

@@ -7,6 +7,7 @@ export { classes } from './classes/pt-BR';
 export { common } from './common/pt-BR';
 export { dashboard } from './dashboard/pt-BR';
 export { documents } from './documents/pt-BR';
+export { enrolmentChanges } from './enrolmentChanges/pt-BR';
 export { enrolments } from './enrolments/pt-BR';
 export { errors } from './errors/pt-BR';
 export { finance } from './finance/pt-BR';

@@ -1,6 +1,6 @@
 export { ClassRoster } from './components/ClassRoster';
 export { ResultBadge } from './components/ResultBadge';
 export { EnrolButton, StudentEnrolments } from './components/StudentEnrolments';
+export { describeDeparture } from './describeDeparture';
 export { describeResultMetrics } from './describeResultMetrics';
 export { useEnrolments } from './hooks/useEnrolments';
-export { listSeatClassNames } from './listSeatClassNames';

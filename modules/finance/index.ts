@@ -5,6 +5,7 @@ export { PayerAvatar } from './components/payers/PayerAvatar';
 export { PayerField, type PayerReference } from './components/payers/PayerField';
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
+export { PreviewView } from './components/PreviewView';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
 export { useShareReceipt } from './hooks/useShareReceipt';
 export { isInvoiceOutstanding, isPositiveAmount } from './invoiceLabels';

@@ -6,6 +6,7 @@ import { sendPasswordLinkJob } from './modules/auth/jobs.js';
 import { sendPasswordLink } from './modules/auth/passwordService.js';
 import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/charges/chargeService.js';
 import { issueContract, issueContractJob } from './modules/documents/contracts/defaultContractService.js';
+import { freeAllElapsedSeats } from './modules/enrolments/departureService.js';
 import {
   OVERDUE_CHECK_INTERVAL_MINUTES,
   publishOverdueEvents,
@@ -50,6 +51,7 @@ const scheduledJobs: JobHandler[] = [
     `*/${OVERDUE_CHECK_INTERVAL_MINUTES} * * * *`,
     publishOverdueEvents,
   ),
+  defineScheduledJob('free_elapsed_seats', '*/15 * * * *', freeAllElapsedSeats),
   defineScheduledJob('raise_adult_review_tasks', '41 */6 * * *', raiseAdultReviewTasks),
   // Every quarter of an hour reaches 09:00 in each time zone.
   defineScheduledJob('queue_reminders', '*/15 * * * *', queueScheduledReminders),

@@ -48,6 +48,7 @@ import { passwordRoutes } from './modules/users/passwordRoutes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { staffTwoFactorRoutes } from './modules/users/twoFactorRoutes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
+import { enrolmentChangeRoutes } from './workflows/enrolmentChanges/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
 import { mergeRoutes } from './workflows/merge/routes.js';
@@ -89,6 +90,7 @@ export const routes: Route[] = [
   ...messagingRoutes,
   ...enrolmentRoutes,
   ...enrolmentWorkflowRoutes,
+  ...enrolmentChangeRoutes,
   ...classWorkflowRoutes,
   ...peopleWorkflowRoutes,
   ...guardianWorkflowRoutes,

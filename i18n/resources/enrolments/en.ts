@@ -45,31 +45,9 @@ export const enrolments = {
     no_price: 'This class has no price, so no tuition invoice is issued.',
     zero_total: 'There is no tuition to pay, so no invoice is issued for it.',
   },
-  cancel: {
-    endsToday: 'Their last day will be today. An admin can choose an earlier one.',
-    title: 'Cancel enrolment',
-    endDate: 'Last day',
-    reason: 'Reason (optional)',
-    effect:
-      'The seat is freed. Attendance, grades and invoices are kept. You can then renegotiate what is unpaid.',
-    done: 'Enrolment cancelled',
-  },
-  transfer: {
-    title: 'Transfer to another class',
-    submit: 'Transfer',
-    newClass: 'New class',
-    effect: 'Attendance and grades so far stay with {{className}}. No new invoice is issued.',
-  },
   startDate: {
     title: 'Correct the start date',
     hint: 'Lessons from this day on count toward attendance.',
     done: 'The start date is now {{date}}',
-  },
-  unpaid: {
-    title: 'There is still a balance',
-    subtitle: 'The enrolment has ended, but its invoices stay due.',
-    renegotiate: 'Renegotiate invoice {{number}}',
-    amount: '{{amount}} unpaid',
-    keep: 'Keep as it is',
   },
 };

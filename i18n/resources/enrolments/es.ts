@@ -47,31 +47,9 @@ export const enrolments: typeof english = {
     no_price: 'Este grupo no tiene precio y no se emite la factura del curso.',
     zero_total: 'No hay nada que pagar por el curso y no se emite su factura.',
   },
-  cancel: {
-    endsToday: 'Su último día será hoy. Un administrador puede elegir una fecha anterior.',
-    title: 'Cancelar la matrícula',
-    endDate: 'Último día',
-    reason: 'Motivo (opcional)',
-    effect:
-      'Se libera la plaza. La asistencia, las notas y las facturas se conservan, y después puedes renegociar lo pendiente.',
-    done: 'Matrícula cancelada',
-  },
-  transfer: {
-    title: 'Cambiar de grupo',
-    submit: 'Cambiar de grupo',
-    newClass: 'Nuevo grupo',
-    effect: 'La asistencia y las notas hasta hoy quedan en {{className}}. No se emite otra factura.',
-  },
   startDate: {
     title: 'Corregir la fecha de inicio',
     hint: 'Las clases desde este día cuentan para la asistencia.',
     done: 'La fecha de inicio ahora es el {{date}}',
-  },
-  unpaid: {
-    title: 'Aún queda saldo pendiente',
-    subtitle: 'La matrícula terminó, pero sus facturas siguen vigentes.',
-    renegotiate: 'Renegociar la factura {{number}}',
-    amount: '{{amount}} pendiente',
-    keep: 'Dejarlo como está',
   },
 };

@@ -48,31 +48,9 @@ export const enrolments: typeof english = {
     no_price: 'Esta turma não tem preço, então a fatura do curso não é emitida.',
     zero_total: 'Não há valor de curso a pagar, então a fatura não é emitida.',
   },
-  cancel: {
-    endsToday: 'O último dia será hoje. Um administrador pode escolher uma data anterior.',
-    title: 'Cancelar matrícula',
-    endDate: 'Último dia',
-    reason: 'Motivo (opcional)',
-    effect:
-      'A vaga é liberada. Frequência, notas e faturas são mantidas, e em seguida você pode renegociar o que falta pagar.',
-    done: 'Matrícula cancelada',
-  },
-  transfer: {
-    title: 'Transferir de turma',
-    submit: 'Transferir',
-    newClass: 'Nova turma',
-    effect: 'A frequência e as notas até aqui ficam em {{className}}. Nenhuma fatura nova é emitida.',
-  },
   startDate: {
     title: 'Corrigir a data de início',
     hint: 'As aulas a partir deste dia contam na frequência.',
     done: 'A data de início agora é {{date}}',
-  },
-  unpaid: {
-    title: 'Ainda há saldo a pagar',
-    subtitle: 'A matrícula terminou, mas as faturas continuam valendo.',
-    renegotiate: 'Renegociar a fatura {{number}}',
-    amount: '{{amount}} em aberto',
-    keep: 'Manter como está',
   },
 };

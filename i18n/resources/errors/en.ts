@@ -37,6 +37,7 @@ export const errors = {
   faq_full: 'The FAQ holds up to {{limit}} questions. Delete or merge some first.',
   fields: {
     after_class_end: 'This is after the class’s last day.',
+    before_previous_transfer: 'This is before the student moved to this class.',
     before_class_start: 'This is before the class’s first day.',
     before_start: 'This can’t be before the first day.',
     discount_too_big: 'The discount must leave something to pay.',

@@ -41,6 +41,7 @@ export const errors: typeof english = {
   faq_full: 'Caben hasta {{limit}} preguntas. Elimina o une algunas primero.',
   fields: {
     after_class_end: 'Es después del último día del grupo.',
+    before_previous_transfer: 'Es antes de que el alumno pasara a este grupo.',
     before_class_start: 'Es antes del primer día del grupo.',
     before_start: 'No puede ser antes del primer día.',
     discount_too_big: 'El descuento debe dejar algo por pagar.',

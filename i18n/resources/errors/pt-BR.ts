@@ -40,6 +40,7 @@ export const errors: typeof english = {
   faq_full: 'O FAQ comporta até {{limit}} perguntas. Exclua ou junte algumas antes.',
   fields: {
     after_class_end: 'É depois do último dia da turma.',
+    before_previous_transfer: 'É antes de o aluno mudar para esta turma.',
     before_class_start: 'É antes do primeiro dia da turma.',
     before_start: 'Não pode ser antes do primeiro dia.',
     discount_too_big: 'O desconto precisa deixar algo a pagar.',

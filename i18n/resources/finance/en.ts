@@ -304,6 +304,9 @@ export const finance = {
     done: 'Payment reversed',
   },
   adjustment: {
+    undoTitle: 'Undo this reduction?',
+    undoMessage: '{{amount}} will be owed again on installment {{number}}.',
+    undo: 'Undo',
     title: 'Lower the amount',
     description: 'As a discount or a write-off',
     listTitle: 'Adjustments',

@@ -308,6 +308,9 @@ export const finance: typeof english = {
     done: 'Pago revertido',
   },
   adjustment: {
+    undoTitle: '¿Deshacer esta rebaja?',
+    undoMessage: 'La cuota {{number}} vuelve a incluir {{amount}}.',
+    undo: 'Deshacer',
     title: 'Reducir el importe',
     description: 'Como descuento o baja',
     listTitle: 'Ajustes',

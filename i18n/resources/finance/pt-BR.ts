@@ -306,6 +306,9 @@ export const finance: typeof english = {
     done: 'Pagamento estornado',
   },
   adjustment: {
+    undoTitle: 'Desfazer este abatimento?',
+    undoMessage: 'A parcela {{number}} volta a incluir {{amount}}.',
+    undo: 'Desfazer',
     title: 'Reduzir o valor',
     description: 'Como desconto ou baixa',
     listTitle: 'Ajustes',

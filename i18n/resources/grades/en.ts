@@ -72,6 +72,7 @@ export const grades = {
       active: 'In progress',
       finished: 'Finished',
       cancelled: 'Left',
+      transferred: 'Transferred',
       passed: 'Passed',
       failed: 'Not passed',
     },

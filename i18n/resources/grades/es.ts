@@ -74,6 +74,7 @@ export const grades: typeof english = {
       active: 'En curso',
       finished: 'Finalizado',
       cancelled: 'Baja',
+      transferred: 'Trasladado',
       passed: 'Aprobado',
       failed: 'No aprobado',
     },

@@ -74,6 +74,7 @@ export const grades: typeof english = {
       active: 'Em curso',
       finished: 'Concluída',
       cancelled: 'Saiu',
+      transferred: 'Transferido',
       passed: 'Aprovado',
       failed: 'Reprovado',
     },

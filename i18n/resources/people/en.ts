@@ -119,10 +119,6 @@ export const people = {
   departure: {
     title: 'Archive {{name}}?',
     confirm: 'Archive',
-    student_one:
-      'The enrolment in {{classNames}} ends today and the seat is freed. Attendance and grades are kept, and unpaid invoices stay due.',
-    student_other:
-      'The enrolments in {{classNames}} end today and the seats are freed. Attendance and grades are kept, and unpaid invoices stay due.',
     teacher_one: 'They will no longer be able to sign in, so {{classNames}} will need another teacher.',
     teacher_other:
       'They will no longer be able to sign in, so these classes will need another teacher: {{classNames}}.',

@@ -120,10 +120,6 @@ export const people: typeof english = {
   departure: {
     title: '¿Archivar a {{name}}?',
     confirm: 'Archivar',
-    student_one:
-      'La matrícula en {{classNames}} termina hoy y la plaza queda libre. La asistencia y las notas se conservan, y las facturas sin pagar siguen pendientes.',
-    student_other:
-      'Las matrículas en {{classNames}} terminan hoy y las plazas quedan libres. La asistencia y las notas se conservan, y las facturas sin pagar siguen pendientes.',
     teacher_one: 'Ya no podrá iniciar sesión, así que {{classNames}} necesitará otro profesor.',
     teacher_other:
       'Ya no podrá iniciar sesión, así que estos grupos necesitarán otro profesor: {{classNames}}.',

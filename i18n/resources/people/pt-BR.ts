@@ -121,10 +121,6 @@ export const people: typeof english = {
   departure: {
     title: 'Arquivar {{name}}?',
     confirm: 'Arquivar',
-    student_one:
-      'A matrícula em {{classNames}} termina hoje e a vaga é liberada. A frequência e as notas são mantidas, e as faturas em aberto continuam devidas.',
-    student_other:
-      'As matrículas em {{classNames}} terminam hoje e as vagas são liberadas. A frequência e as notas são mantidas, e as faturas em aberto continuam devidas.',
     teacher_one: 'O acesso ao app será desativado, então {{classNames}} precisará de outro professor.',
     teacher_other:
       'O acesso ao app será desativado, então estas turmas precisarão de outro professor: {{classNames}}.',

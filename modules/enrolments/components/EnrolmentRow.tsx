@@ -28,16 +28,22 @@ export function EnrolmentRow({
   onPress,
   onOpenActions,
 }: EnrolmentRowProps): ReactElement {
-  const { t } = useTranslation('enrolments');
+  const { t } = useTranslation(['enrolments', 'enrolmentChanges']);
   const { formatDate, formatDateRange, formatNumber, formatSlots, getToday } = useFormatter();
   const isNarrowScreen = useIsNarrowScreen();
-  const { status, startDate, discountPct, transferredToClassName } = enrolment;
+  const { status, startDate, discountPct, transferredToClassName, scheduledChange, leavingReason } =
+    enrolment;
   const endDate = enrolment.endDate ?? startDate;
   const title = subject === 'student' ? enrolment.studentName : enrolment.className;
   const period = endDate < startDate ? t('neverStarted') : formatDateRange(startDate, endDate);
 
   const terms = joinDetails(
-    t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
+    scheduledChange
+      ? t(`enrolmentChanges:scheduled.${scheduledChange === 'leaving' ? 'leaving' : 'nextClass'}`, {
+          date: formatDate(endDate, 'short'),
+          className: transferredToClassName,
+        })
+      : t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
     discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
   );
   const leading = subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />;
@@ -47,6 +53,7 @@ export function EnrolmentRow({
     cancelled: joinDetails(
       transferredToClassName ? t('movedTo', { className: transferredToClassName }) : t('cancelled'),
       period,
+      leavingReason && t(`enrolmentChanges:reasons.${leavingReason}`),
       enrolment.cancellationReason,
     ),
   };

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestApi } from '@/common/api/requestApi';
 import type { Schemas } from '@/common/api/types';
-import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
-import { showErrorToast } from '@/common/feedback/toastStore';
-import { useFormatter } from '@/common/format/useFormatter';
-import { CancelEnrolmentSheet, StartDateSheet, TransferSheet } from '../components/EnrolmentSheets';
+import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { StartDateSheet } from '../components/changes/StartDateSheet';
+import { TransferSheet } from '../components/changes/TransferSheet';
+import { UndoSheet } from '../components/changes/UndoSheet';
 
 type Enrolment = Schemas['Enrolment'];
-type Invoice = Schemas['Invoice'];
-type OpenSheet =
-  | { name: 'menu' | 'transfer' | 'startDate' | 'cancel'; enrolment: Enrolment }
-  | { name: 'unpaid'; invoices: Invoice[] };
+
+interface OpenSheet {
+  name: 'menu' | 'transfer' | 'startDate' | 'undoChange' | 'undoEnrolment';
+  enrolment: Enrolment;
+}
 
 interface EnrolmentActions {
   openActions(enrolment: Enrolment): void;
@@ -20,73 +20,62 @@ interface EnrolmentActions {
   sheet: ReactNode;
 }
 
-/** The menu that transfers or cancels an enrolment, or corrects its start date. */
+/** The menu of an active enrolment, and the sheets that it opens. */
 export function useEnrolmentActions(): EnrolmentActions {
-  const { t } = useTranslation('enrolments');
-  const { formatMoney } = useFormatter();
+  const { t } = useTranslation(['enrolments', 'enrolmentChanges']);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  async function offerRenegotiation({ id: enrolmentId }: Enrolment): Promise<void> {
-    try {
-      const { items } = await requestApi('get', '/invoices', { query: { enrolmentId } });
-      const invoices = items.filter(({ status }) => status === 'open' || status === 'partial');
-      closeSheetThen(closeSheet, () => invoices.length > 0 && setOpenSheet({ name: 'unpaid', invoices }));
-    } catch (error) {
-      // The enrolment has already ended, so this failure must not show as the form's.
-      closeSheet();
-      showErrorToast(error);
-    }
-  }
-
-  function renderUnpaidSheet(invoices: Invoice[]): ReactNode {
-    const actions = invoices.map(({ id, number, amountDue }): SheetAction => ({
-      label: t('unpaid.renegotiate', { number }),
-      description: t('unpaid.amount', { amount: formatMoney(amountDue) }),
-      icon: 'git-compare-outline',
-      onPress: () => router.push(`/invoices/${id}/renegotiate`),
-    }));
-    const keepAction: SheetAction = { label: t('unpaid.keep'), icon: 'checkmark', onPress: closeSheet };
-    return (
-      <ActionSheet
-        title={t('unpaid.title')}
-        subtitle={t('unpaid.subtitle')}
-        actions={[...actions, keepAction]}
-        onClose={closeSheet}
-      />
-    );
-  }
-
-  function renderSheet(sheet: OpenSheet): ReactNode {
-    if (sheet.name === 'unpaid') return renderUnpaidSheet(sheet.invoices);
-    const { name, enrolment } = sheet;
-    const endingProps = { enrolment, onSaved: () => offerRenegotiation(enrolment), onClose: closeSheet };
-    if (name === 'cancel') return <CancelEnrolmentSheet {...endingProps} />;
-    if (name === 'transfer') return <TransferSheet {...endingProps} />;
-    if (name === 'startDate') return <StartDateSheet enrolment={enrolment} onClose={closeSheet} />;
-    const actions: SheetAction[] = [
-      {
-        label: t('transfer.title'),
+  function listActions(enrolment: Enrolment): (SheetAction | false)[] {
+    const { id, scheduledChange, transferredFromClassName } = enrolment;
+    return [
+      scheduledChange !== null && {
+        label: t(`enrolmentChanges:undo.${scheduledChange}.title`),
+        icon: 'arrow-undo-outline',
+        onPress: () => setOpenSheet({ name: 'undoChange', enrolment }),
+      },
+      scheduledChange === null && {
+        label: t('enrolmentChanges:transfer.title'),
         icon: 'swap-horizontal-outline',
         onPress: () => setOpenSheet({ name: 'transfer', enrolment }),
       },
       {
+        label: t(
+          scheduledChange === 'leaving'
+            ? 'enrolmentChanges:leaving.change'
+            : 'enrolmentChanges:leaving.action',
+        ),
+        icon: 'exit-outline',
+        onPress: () => router.push(`/enrolments/${id}/leave`),
+      },
+      scheduledChange === null && {
         label: t('startDate.title'),
         icon: 'calendar-outline',
         onPress: () => setOpenSheet({ name: 'startDate', enrolment }),
       },
-      {
-        label: t('cancel.title'),
+      transferredFromClassName === null && {
+        label: t('enrolmentChanges:undo.enrolment.title'),
+        description: t('enrolmentChanges:undo.enrolment.description'),
         icon: 'close-circle-outline',
         isDestructive: true,
-        onPress: () => setOpenSheet({ name: 'cancel', enrolment }),
+        onPress: () => setOpenSheet({ name: 'undoEnrolment', enrolment }),
       },
     ];
+  }
+
+  function renderSheet({ name, enrolment }: OpenSheet): ReactNode {
+    const { studentName, className, scheduledChange } = enrolment;
+    const sheetProps = { enrolment, onClose: closeSheet };
+    if (name === 'transfer') return <TransferSheet {...sheetProps} />;
+    if (name === 'startDate') return <StartDateSheet {...sheetProps} />;
+    if (name === 'undoChange' && scheduledChange)
+      return <UndoSheet {...sheetProps} subject={scheduledChange} />;
+    if (name === 'undoEnrolment') return <UndoSheet {...sheetProps} subject="enrolment" />;
     return (
       <ActionSheet
-        title={enrolment.studentName}
-        subtitle={enrolment.className}
-        actions={actions}
+        title={studentName}
+        subtitle={className}
+        actions={listActions(enrolment)}
         onClose={closeSheet}
       />
     );

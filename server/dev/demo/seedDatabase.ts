@@ -15,6 +15,7 @@ import { seedUsers } from './seedUsers.js';
 import { seedAttendance } from './teaching/seedAttendance.js';
 import { seedClasses } from './teaching/seedClasses.js';
 import { seedClosings } from './teaching/seedClosings.js';
+import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedGrades } from './teaching/seedGrades.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
@@ -36,6 +37,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedCheckout(network);
   await seedInventory(network);
   await seedDocuments(network);
+  await seedEnrolmentChanges(network);
   await seedLeads(network);
   await seedReminders(network);
   await seedUsers(network);

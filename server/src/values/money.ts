@@ -72,6 +72,10 @@ export function calculatePercentage(amount: Big | string, pct: number, currency:
   return new Big(amount).times(pct).div(100).round(getCurrencyScale(currency), Big.roundHalfUp);
 }
 
+export function getGreaterAmount(first: Big, second: Big): Big {
+  return first.gt(second) ? first : second;
+}
+
 export function capAmount(amount: Big, maximum: Big | string): Big {
   return amount.lt(maximum) ? amount : new Big(maximum);
 }

@@ -130,6 +130,14 @@ export const operations = {
   cancelEnrolment: defineOperation(['enrolled'], ({ admin, enrolmentId }) =>
     admin.post(`/enrolments/${enrolmentId}/cancel`, {}),
   ),
+  voidEnrolment: defineOperation(['enrolled'], ({ admin, enrolmentId }) =>
+    admin.post(`/enrolments/${enrolmentId}/void`),
+  ),
+  undoEnrolmentChange: defineOperation(
+    ['enrolled'],
+    ({ admin, enrolmentId }) => admin.post(`/enrolments/${enrolmentId}/undo-change`),
+    ({ admin, enrolmentId }) => admin.post(`/enrolments/${enrolmentId}/cancel`, { endDate: '2027-03-31' }),
+  ),
   closeClass: defineOperation(['enrolled'], ({ admin, classId }) =>
     admin.post(`/classes/${classId}/close`, {}),
   ),

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useApiPreview } from '@/common/api/hooks/useApiPreview';
 import { Notice } from '@/common/components/content/Notice';
-import { listSeatClassNames, useEnrolments } from '@/modules/enrolments';
+import { describeDeparture } from '@/modules/enrolments';
+import { PreviewView } from '@/modules/finance';
 
-/** Names the enrolments that saving the status `left` will cancel. */
+/** States how saving the status `left` ends and settles each enrolment. */
 export function DepartureNotice({ studentId }: { studentId: string }): ReactElement | null {
-  const { t } = useTranslation('people');
-  const classNames = listSeatClassNames(useEnrolments({ studentId }).items);
-  if (classNames.length === 0) return null;
-  const message = t('departure.student', { count: classNames.length, classNames: classNames.join(', ') });
-  return <Notice tone="warning" message={message} />;
+  const preview = useApiPreview('/students/{id}/departure-preview', { path: { id: studentId } });
+  if (preview.query.data?.settlements.length === 0) return null;
+  return (
+    <PreviewView preview={preview}>
+      {({ settlements }) => <Notice tone="warning" message={describeDeparture(settlements)} />}
+    </PreviewView>
+  );
 }

@@ -7,16 +7,7 @@ import { goBack } from '@/common/components/layout/ScreenHeader';
 import type { SheetAction } from '@/common/components/sheets/ActionSheet';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
-import { listSeatClassNames } from '@/modules/enrolments';
-
-async function fetchCurrentClassNames({ id, kind }: Schemas['Person']): Promise<string[]> {
-  if (kind === 'teacher') {
-    const classes = await requestApi('get', '/classes', { query: { teacherId: id, status: 'open' } });
-    return classes.items.map((schoolClass) => schoolClass.name);
-  }
-  const enrolments = await requestApi('get', '/enrolments', { query: { studentId: id, status: 'active' } });
-  return listSeatClassNames(enrolments.items);
-}
+import { describeDeparture } from '@/modules/enrolments';
 
 /** Archive and, when the server would really delete the person, Delete. */
 export function useRemovalActions(person: Schemas['Person'], isMenuOpen: boolean): (SheetAction | false)[] {
@@ -28,12 +19,21 @@ export function useRemovalActions(person: Schemas['Person'], isMenuOpen: boolean
   const archival = useApiMutation('post', '/people/{id}/archive');
   const deletion = useApiMutation('delete', '/people/{id}');
 
+  async function fetchArchivalMessage(): Promise<string> {
+    if (person.kind === 'student') {
+      const { settlements } = await requestApi('post', '/students/{id}/departure-preview', input);
+      return describeDeparture(settlements) || t('archival.student');
+    }
+    const { items } = await requestApi('get', '/classes', {
+      query: { teacherId: person.id, status: 'open' },
+    });
+    if (items.length === 0) return t('archival.teacher');
+    const classNames = items.map((schoolClass) => schoolClass.name).join(', ');
+    return t('departure.teacher', { count: items.length, classNames });
+  }
+
   async function archivePerson(): Promise<void> {
-    const classNames = await fetchCurrentClassNames(person);
-    const message =
-      classNames.length > 0
-        ? t(`departure.${person.kind}`, { count: classNames.length, classNames: classNames.join(', ') })
-        : t(`archival.${person.kind}`);
+    const message = await fetchArchivalMessage();
     const title = t('departure.title', { name });
     if (!(await confirm({ title, message, confirmLabel: t('departure.confirm'), isDestructive: true })))
       return;

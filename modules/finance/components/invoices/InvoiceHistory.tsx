@@ -10,6 +10,7 @@ import { usePermissions } from '@/common/session/usePermissions';
 import { useShareReceipt } from '../../hooks/useShareReceipt';
 import { isPositiveAmount } from '../../invoiceLabels';
 import { EntryRow } from '../EntryRow';
+import { AdjustmentRow } from './AdjustmentRow';
 
 function PaymentRow({ payment, onPress }: { payment: Schemas['Payment']; onPress?(): void }): ReactElement {
   const { t } = useTranslation('finance');
@@ -82,24 +83,13 @@ export function InvoiceAdjustmentsSection({
   invoice: Schemas['InvoiceDetail'];
 }): ReactElement | null {
   const { t } = useTranslation('finance');
-  const { formatDate } = useFormatter();
   if (invoice.adjustments.length === 0) return null;
   return (
     <Section title={t('adjustment.listTitle')}>
       <RowGroup>
-        {invoice.adjustments.map(
-          ({ id, kind, amount, installmentNumber, adjustedOn, reason, recordedByName }) => (
-            <EntryRow
-              key={id}
-              kind={kind}
-              title={t(kind === 'refund' ? 'refund.forgiven' : `entryKind.${kind}`)}
-              subtitle={joinDetails(formatDate(adjustedOn, 'short'), reason, recordedByName)}
-              amount={`-${amount}`}
-              currency={invoice.currency}
-              caption={t('installment.numbered', { number: installmentNumber })}
-            />
-          ),
-        )}
+        {invoice.adjustments.map((adjustment) => (
+          <AdjustmentRow key={adjustment.id} adjustment={adjustment} currency={invoice.currency} />
+        ))}
       </RowGroup>
     </Section>
   );

@@ -15,6 +15,7 @@ const toneByOutcome = {
   active: 'info',
   finished: 'neutral',
   cancelled: 'neutral',
+  transferred: 'neutral',
   passed: 'success',
   failed: 'error',
 } as const;
@@ -53,7 +54,7 @@ export function TranscriptCard({ item, transcript, children }: TranscriptCardPro
   const { t } = useTranslation('grades');
   const { formatDateRange, formatPercent, formatScore } = useFormatter();
   const { passingGrade, minimumAttendancePct } = transcript;
-  const outcome = item.result ?? item.status;
+  const outcome = item.isTransferred ? 'transferred' : (item.result ?? item.status);
   const period = formatDateRange(item.startDate, item.endDate);
 
   return (

@@ -4,6 +4,7 @@ export const finance = {
     openingBalance: 'Opening balance',
     renegotiation: 'Balance of invoice {{invoiceNumber}}',
     restoredCharge: 'Restored charge of invoice {{invoiceNumber}}',
+    priceDifference: 'Price difference, {{className}}',
     reversal: 'Reversed payment of invoice {{invoiceNumber}}',
   },
   methods: {

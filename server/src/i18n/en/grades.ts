@@ -13,6 +13,7 @@ export const grades = {
     active: 'In progress',
     finished: 'Finished',
     cancelled: 'Left',
+    transferred: 'Transferred',
     passed: 'Passed',
     failed: 'Not passed',
     empty: 'This student has not been enrolled in a class.',

@@ -6,6 +6,7 @@ export const finance: typeof english = {
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo de la factura {{invoiceNumber}}',
     restoredCharge: 'Cargo restablecido de la factura {{invoiceNumber}}',
+    priceDifference: 'Diferencia de precio, {{className}}',
     reversal: 'Pago revertido de la factura {{invoiceNumber}}',
   },
   methods: {

@@ -6,6 +6,7 @@ export const finance: typeof english = {
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo da fatura {{invoiceNumber}}',
     restoredCharge: 'Cobrança restabelecida da fatura {{invoiceNumber}}',
+    priceDifference: 'Diferença de preço, {{className}}',
     reversal: 'Pagamento estornado da fatura {{invoiceNumber}}',
   },
   methods: {

@@ -15,6 +15,7 @@ export const grades: typeof english = {
     active: 'Em curso',
     finished: 'Concluída',
     cancelled: 'Saiu',
+    transferred: 'Transferido',
     passed: 'Aprovado(a)',
     failed: 'Reprovado(a)',
     empty: 'Não há matrículas neste histórico.',

@@ -2,6 +2,7 @@ import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context.js';
 import { matchPeriod } from '../../database/period.js';
 import type { Period } from '../../values/dates.js';
+import { resultClassIds } from '../enrolments/index.js';
 
 /** Aggregate over `selectCountedAttendance`: the lessons that count, summed over students. */
 export const heldCount = sql<number>`count(*)::int`;
@@ -58,4 +59,13 @@ export function countConsecutiveAbsences(
     select count(*)::int from ${earlierLessons} and earlier.lesson_date > coalesce(
       (select max(earlier.lesson_date) from ${earlierLessons} and earlier.mark in ('present', 'late')),
       '-infinity'))`;
+}
+
+/** For a row of `enrolments`: one row of counts over every class that its result counts. */
+export function selectResultAttendance(context: Context) {
+  return selectCountedAttendance(context)
+    .select([attendedCount.as('attendedCount'), heldCount.as('heldCount'), attendancePct.as('attendancePct')])
+    .where(
+      sql<boolean>`attendance.student_id = enrolments.student_id and attendance.class_id = any(${resultClassIds})`,
+    );
 }

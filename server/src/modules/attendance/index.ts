@@ -6,4 +6,6 @@ export {
   heldCount,
   selectAttendanceCounts,
   selectCountedAttendance,
+  selectResultAttendance,
 } from './countQueries.js';
+export { deleteUnenrolledMarks } from './unenrolledMarkQueries.js';

@@ -1,7 +1,14 @@
 export { selectLessonDetails, selectMarkableLessons, selectVisibleLessons } from './lessons/lessonQueries.js';
 export { lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
-export { findClass, findClassRows, isCurrentEnrolment, selectVisibleClasses } from './queries.js';
+export {
+  findClass,
+  findClassRows,
+  matchCurrentEnrolment,
+  matchElapsedEnrolment,
+  selectEnrolmentStatus,
+  selectVisibleClasses,
+} from './queries.js';
 export { selectReplacedAt } from './replacedTeacherQueries.js';
 export { markClassClosed, markClassOpen, updateClassAndLessons } from './schedule/scheduleService.js';
 export {

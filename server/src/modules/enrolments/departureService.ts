@@ -1,11 +1,32 @@
-import type { UnitContext } from '../../context.js';
+import { createAllUnitContexts } from '../../access/unitContext.js';
+import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { publishScheduleChanges } from '../classes/index.js';
-import { cancelCurrentEnrolments } from './departureQueries.js';
+import { cancelCurrentEnrolments, cancelElapsedEnrolments } from './departureQueries.js';
 import { publishStudentChanges } from './resultService.js';
 
-/** Frees the seats of any number of students today, in a fixed number of statements with no activity. */
+async function publishFreedSeats(
+  context: UnitContext,
+  seats: { classId: string; studentId: string }[],
+): Promise<void> {
+  if (seats.length === 0) return;
+  await publishScheduleChanges(context, [...new Set(seats.map(({ classId }) => classId))]);
+  await publishStudentChanges(context, seats);
+}
+
+/** Frees the seats of any number of students today, in a fixed number of statements with no settlement or activity. */
 export async function cancelEnrolmentsInBulk(context: UnitContext, studentIds: string[]): Promise<void> {
-  const enrolments = await cancelCurrentEnrolments(context, studentIds);
-  await publishScheduleChanges(context, [...new Set(enrolments.map(({ classId }) => classId))]);
-  await publishStudentChanges(context, enrolments);
+  await publishFreedSeats(context, await cancelCurrentEnrolments(context, studentIds));
+}
+
+/** Frees the unit's seats whose scheduled last day has passed. */
+export async function freeElapsedSeats(context: UnitContext): Promise<void> {
+  await publishFreedSeats(context, await cancelElapsedEnrolments(context));
+}
+
+export async function freeAllElapsedSeats(context: Context): Promise<void> {
+  for (const unitContext of await createAllUnitContexts(context)) {
+    await runInTransaction(unitContext, freeElapsedSeats).catch((error: unknown) => {
+      context.logger.error({ error, unitId: unitContext.unit.id }, 'freeElapsedSeats failed');
+    });
+  }
 }

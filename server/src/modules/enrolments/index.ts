@@ -1,19 +1,31 @@
 export { findBilledLessons, type BilledLesson } from './billedLessonQueries.js';
-export { cancelEnrolment } from './changeService.js';
-export { cancelEnrolmentsInBulk } from './departureService.js';
 export { matchInClassOn } from './pauseQueries.js';
 export {
-  endPendingTransfers,
+  clearEnrolmentEnd,
+  endEnrolment,
+  getActiveEnrolment,
+  linkTransferTarget,
+  markEnrolmentVoided,
+} from './changeService.js';
+export { cancelEnrolmentsInBulk, freeElapsedSeats } from './departureService.js';
+export {
   findActiveStudentEnrolments,
   moveStartDates,
   resetEnrolmentPayers,
   selectEnrolmentDetails,
   selectVisibleEnrolments,
 } from './queries.js';
+export { matchUnenrolledOn, resultClassIds, studentResultClassIds } from './resultQueries.js';
 export { finishEnrolments, publishStudentChanges, reactivateEnrolments } from './resultService.js';
-export { enrolmentResultSchema, enrolmentSchema, type Enrolment } from './schemas.js';
+export {
+  enrolmentResultSchema,
+  enrolmentSchema,
+  leavingReasonSchema,
+  settlementModeSchema,
+  type Enrolment,
+} from './schemas.js';
 export { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from './seatService.js';
-export { enrolStudent, recordEnrolmentActivity } from './service.js';
+export { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
 export { planTerms, proratePrice, type AgreedTerms, type ClassPricing } from './terms/agreedTerms.js';
 export { agreedTermsColumns, markEnrolmentsBilled, priceUnpricedEnrolments } from './terms/termsQueries.js';
 export { applyFirstClassPrice, getTransferTerms } from './terms/termsService.js';

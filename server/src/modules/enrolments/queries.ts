@@ -3,7 +3,7 @@ import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { Enrolments } from '../../database/schema.generated.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
-import { selectVisibleClasses } from '../classes/index.js';
+import { selectEnrolmentStatus, selectVisibleClasses } from '../classes/index.js';
 import type { Enrolment, EnrolmentQuery } from './schemas.js';
 import type { AgreedTerms } from './terms/agreedTerms.js';
 
@@ -20,6 +20,7 @@ export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attend
 export function selectVisibleEnrolments(context: UnitContext) {
   return selectVisibleClasses(context)
     .innerJoin('enrolments', 'enrolments.classId', 'classes.id')
+    .where('enrolments.voidedAt', 'is', null)
     .where(matchStudentScope(context, 'enrolments.studentId'));
 }
 
@@ -33,10 +34,21 @@ export function selectEnrolmentDetails(context: UnitContext) {
       'enrolments.classId',
       'enrolments.studentId',
       'enrolments.payerId',
-      'enrolments.status',
+      selectEnrolmentStatus(context.today).as('status'),
       'enrolments.startDate',
       'enrolments.endDate',
       'enrolments.cancellationReason',
+      'enrolments.leavingReason',
+      'enrolments.settlementMode',
+      sql<
+        Enrolment['scheduledChange']
+      >`case when enrolments.status = 'active' and enrolments.end_date >= ${context.today}
+        then case when target_classes.id is null then 'leaving' else 'transfer' end end`.as(
+        'scheduledChange',
+      ),
+      sql<string | null>`(
+        select source_class.name from enrolments as source join classes as source_class on source_class.id = source.class_id
+        where source.id = enrolments.transferred_from_enrolment_id)`.as('transferredFromClassName'),
       'enrolments.result',
       sql<number | null>`case when ${matchFinanceScope(context, 'enrolments.studentId')}
         then enrolments.discount_pct::float8 end`.as('discountPct'),
@@ -62,7 +74,7 @@ export function findEnrolments(context: UnitContext, filter: EnrolmentQuery) {
   let query = selectEnrolmentDetails(context);
   if (filter.classId) query = query.where('enrolments.classId', '=', filter.classId);
   if (filter.studentId) query = query.where('enrolments.studentId', '=', filter.studentId);
-  if (filter.status) query = query.where('enrolments.status', '=', filter.status);
+  if (filter.status) query = query.where(selectEnrolmentStatus(context.today), '=', filter.status);
   if (filter.cursor) {
     const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
     query = query.where(sql<boolean>`(students.search_name, enrolments.id) > (${searchName}, ${id})`);
@@ -77,7 +89,7 @@ export function findEnrolments(context: UnitContext, filter: EnrolmentQuery) {
 export function findActiveStudentEnrolments(context: UnitContext, studentId: string) {
   return selectEnrolmentDetails(context)
     .where('enrolments.studentId', '=', studentId)
-    .where('enrolments.status', '=', 'active')
+    .where(selectEnrolmentStatus(context.today), '=', 'active')
     .orderBy('enrolments.classId')
     .execute();
 }
@@ -119,18 +131,6 @@ export async function updateEnrolmentRow(
     .execute();
 }
 
-/** A transfer with a future date leaves the student on the previous class's rosters until then. This ends that today. */
-export function endPendingTransfers({ database, unit, today }: UnitContext, studentId: string) {
-  return database
-    .updateTable('enrolments')
-    .set({ endDate: today })
-    .where('unitId', '=', unit.id)
-    .where('studentId', '=', studentId)
-    .where('status', '=', 'cancelled')
-    .where('endDate', '>', today)
-    .execute();
-}
-
 /** Moves the active enrolments that start on the class's previous first day, or before its new one. */
 export async function moveStartDates(
   { database }: UnitContext,
@@ -154,7 +154,7 @@ export async function updateFinishedEnrolments(
 ) {
   const { rows } = await sql<{ studentId: string }>`
     update enrolments
-    set status = 'finished', end_date = ${endDate}, final_grade = outcomes."finalGrade",
+    set status = 'finished', end_date = coalesce(end_date, ${endDate}), final_grade = outcomes."finalGrade",
       attendance_pct = outcomes."attendancePct", result = outcomes.result
     from jsonb_to_recordset(${JSON.stringify(outcomes)})
       as outcomes("enrolmentId" uuid, "finalGrade" numeric, "attendancePct" numeric, result enrolment_result)
@@ -165,13 +165,15 @@ export async function updateFinishedEnrolments(
 
 /** Skips an archived student, and one who has left unless the class has ended, as a departure does. */
 export function updateReactivatedEnrolments({ database, today }: UnitContext, classId: string) {
+  const scheduledEndDate = sql<string | null>`case
+    when settlement_mode is not null or transferred_to_class_id is not null then end_date end`;
   const canReturn = sql<boolean>`exists (
     select from people, classes
     where people.id = enrolments.student_id and classes.id = enrolments.class_id
       and people.archived_at is null and (people.status <> 'left' or classes.end_date < ${today}))`;
   return database
     .updateTable('enrolments')
-    .set({ status: 'active', endDate: null, finalGrade: null, attendancePct: null, result: null })
+    .set({ status: 'active', endDate: scheduledEndDate, finalGrade: null, attendancePct: null, result: null })
     .where('classId', '=', classId)
     .where('status', '=', 'finished')
     .where(canReturn)

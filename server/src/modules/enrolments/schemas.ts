@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { createOptionalTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { dateSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../classes/index.js';
 
 const enrolmentStatusSchema = z.enum(['active', 'finished', 'cancelled']).meta({ id: 'EnrolmentStatus' });
 export const enrolmentResultSchema = z.enum(['passed', 'failed']).meta({ id: 'EnrolmentResult' });
+export const leavingReasonSchema = z
+  .enum(['moving_away', 'price', 'timetable', 'teaching', 'other'])
+  .meta({ id: 'LeavingReason' });
+export const settlementModeSchema = z
+  .enum(['prorated', 'due_to_date', 'full_amount'])
+  .meta({ id: 'SettlementMode' });
 
 export const enrolmentSchema = z
   .object({
@@ -22,13 +28,19 @@ export const enrolmentSchema = z
     hasClassEnded: z.boolean(),
     status: enrolmentStatusSchema,
     startDate: z.string(),
+    /** The last day. On an active enrolment, a leaving or a transfer has set it. */
     endDate: z.string().nullable(),
+    /** A change that has not taken effect, and can be undone. */
+    scheduledChange: z.enum(['leaving', 'transfer']).nullable(),
     /** Null for teachers. */
     discountPct: z.number().nullable(),
     /** The payer chosen for this enrolment. Null when it follows the student's, and for teachers. */
     payerId: z.string().nullable(),
-    /** Null for everyone but staff. */
+    /** Null for everyone but staff, like `leavingReason` and `settlementMode`. */
     cancellationReason: z.string().nullable(),
+    leavingReason: z.union([leavingReasonSchema, z.null()]),
+    settlementMode: z.union([settlementModeSchema, z.null()]),
+    transferredFromClassName: z.string().nullable(),
     transferredToClassName: z.string().nullable(),
     /** Fixed when the class closes, with `attendancePct` and `result`. */
     finalGrade: z.number().nullable(),
@@ -46,13 +58,3 @@ export const enrolmentQuerySchema = pageQuerySchema.extend({
 export type EnrolmentQuery = z.infer<typeof enrolmentQuerySchema>;
 
 export const updateEnrolmentSchema = z.object({ startDate: dateSchema });
-
-export const cancelEnrolmentSchema = z.object({
-  /** The student's last day. Defaults to today. */
-  endDate: dateSchema.optional(),
-  reason: createOptionalTextSchema(300),
-});
-export type CancelEnrolmentInput = z.infer<typeof cancelEnrolmentSchema>;
-
-export const transferEnrolmentSchema = z.object({ classId: idSchema, startDate: dateSchema.optional() });
-export type TransferEnrolmentInput = z.infer<typeof transferEnrolmentSchema>;

@@ -6,6 +6,7 @@ import { reactivateDepartedStudents } from '../people/index.js';
 import { getUnitSettings } from '../units/index.js';
 import { findActiveEnrolments, insertEnrolments } from './queries.js';
 import { planTerms, type AgreedTerms } from './terms/agreedTerms.js';
+import { freeElapsedSeats } from './departureService.js';
 
 export interface SeatRequest {
   classId: string;
@@ -69,6 +70,7 @@ function planDefaultTerms(
  * class_closed, already_enrolled or class_full. The caller has checked that each studentId is a student.
  */
 export async function createEnrolmentsInBulk(context: UnitContext, requests: SeatRequest[]): Promise<Seat[]> {
+  await freeElapsedSeats(context);
   const classIds = [...new Set(requests.map((request) => request.classId))];
   const classes = await findClassRows(context, classIds);
   const rosterByClassId = new Map(

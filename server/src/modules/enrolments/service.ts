@@ -15,6 +15,8 @@ function redactStaffFields<TRow extends Enrolment>({ actor }: UnitContext, row: 
     discountPct: hasPermission(actor, 'invoices.read') ? row.discountPct : null,
     payerId: hasPermission(actor, 'invoices.read') ? row.payerId : null,
     cancellationReason: hasPermission(actor, 'enrolments.manage') ? row.cancellationReason : null,
+    leavingReason: hasPermission(actor, 'enrolments.manage') ? row.leavingReason : null,
+    settlementMode: hasPermission(actor, 'enrolments.manage') ? row.settlementMode : null,
   };
 }
 

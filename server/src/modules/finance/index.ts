@@ -1,4 +1,15 @@
-export { reduceTuition, undoTuitionChange } from './adjustments/tuitionChangeService.js';
+export {
+  findTuitionInstallments,
+  moveTuitionInvoices,
+  sumStudentCharges,
+  type TuitionInstallmentRow,
+} from './adjustments/tuitionChangeQueries.js';
+export { reduceTuition, undoTuitionChange, waiveEnrolmentFee } from './adjustments/tuitionChangeService.js';
+export {
+  cancelEnrolmentInvoices,
+  raiseTuition,
+  undoTuitionRaise,
+} from './adjustments/tuitionRaiseService.js';
 export {
   matchOverdue,
   selectAmountDue,

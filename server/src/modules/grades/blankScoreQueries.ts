@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import { matchScoreExpected } from './finalGradeQueries.js';
 
 export interface BlankScoreResolution {
   studentId: string;
@@ -20,6 +21,7 @@ export function selectBlankScores({ database, unit }: UnitContext, classId: stri
     .where('assessments.unitId', '=', unit.id)
     .where('assessments.classId', '=', classId)
     .where('enrolments.status', '=', 'active')
+    .where(matchScoreExpected('assessments'))
     .where('grades.studentId', 'is', null);
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.js';
 import { matchPeriod } from '../../database/period.js';
 import type { Period } from '../../values/dates.js';
+import { matchInClassOn, resultClassIds } from '../enrolments/index.js';
 
 /** Aggregate over `selectScores`: the weighted mean, not rounded, for averages that must round only once. */
 export const exactFinalGrade = sql<string>`sum(grades.score * assessments.weight) / sum(assessments.weight)`;
@@ -33,11 +34,28 @@ export function selectFinalGrades(context: Context, period?: Period) {
     .groupBy(['grades.studentId', 'assessments.classId']);
 }
 
-/** The class's assessments in which the student has neither a score nor an exemption. */
+/** An assessment needs no score from before the student joined, from a pause, or from after their last day. */
+export function matchScoreExpected(assessmentTable: string, enrolmentTable = 'enrolments') {
+  return matchInClassOn(sql.ref(`${assessmentTable}.date`), enrolmentTable);
+}
+
+/** The class's assessments in which the student needs a score, and has neither one nor an exemption. */
 export function countBlankScores(studentIdColumn: string, classIdColumn: string) {
+  const studentId = sql.ref(studentIdColumn);
   return sql<number>`(
-    select count(*)::int from assessments as class_assessments
-    where class_assessments.class_id = ${sql.ref(classIdColumn)} and not exists (
-      select from grades
-      where grades.assessment_id = class_assessments.id and grades.student_id = ${sql.ref(studentIdColumn)}))`;
+    select count(distinct class_assessments.id)::int
+    from assessments as class_assessments
+    join enrolments as seats on seats.class_id = class_assessments.class_id and seats.student_id = ${studentId}
+    where class_assessments.class_id = ${sql.ref(classIdColumn)}
+      and not exists (select from grades where grades.assessment_id = class_assessments.id and grades.student_id = ${studentId})
+      and ${matchScoreExpected('class_assessments', 'seats')})`;
+}
+
+/** For a row of `enrolments`: the final grade over every class that its result counts. */
+export function selectResultGrade(context: Context) {
+  return selectScores(context)
+    .select(finalGrade.as('finalGrade'))
+    .where(
+      sql<boolean>`grades.student_id = enrolments.student_id and assessments.class_id = any(${resultClassIds})`,
+    );
 }

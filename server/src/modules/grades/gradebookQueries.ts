@@ -7,7 +7,13 @@ import { idSchema } from '../../http/schemas.js';
 import { attendancePct, selectCountedAttendance } from '../attendance/index.js';
 import { selectVisibleClasses } from '../classes/index.js';
 import { selectFinalGrades } from './finalGradeQueries.js';
-import { assessmentBlankCount, classStudentIds, selectAssessments, selectClassStudents } from './queries.js';
+import {
+  assessmentBlankCount,
+  selectAssessments,
+  selectClassStudentIds,
+  selectClassStudents,
+} from './queries.js';
+import { studentResultClassIds } from '../enrolments/index.js';
 
 const sortKeySchema = z.tuple([z.boolean(), z.string(), idSchema]);
 const isClassClosed = sql<boolean>`(classes.closed_at is not null)`;
@@ -50,9 +56,14 @@ export function findGradebook(context: UnitContext, classId: string) {
   const classAttendancePct = selectCountedAttendance(context)
     .select(attendancePct.as('attendancePct'))
     .where('attendance.classId', '=', classId);
+  const studentAttendancePct = selectCountedAttendance(context)
+    .select(attendancePct.as('attendancePct'))
+    .where(
+      sql<boolean>`attendance.student_id = people.id and attendance.class_id = any(${studentResultClassIds})`,
+    );
   const students = selectClassStudents(context)
-    .select(classAttendancePct.where(sql<boolean>`attendance.student_id = people.id`).as('attendancePct'))
-    .where(sql<boolean>`people.id in (${classStudentIds})`);
+    .select(studentAttendancePct.as('attendancePct'))
+    .where(sql<boolean>`people.id in (${selectClassStudentIds(context)})`);
   const assessments = selectAssessments(context)
     .where('assessments.classId', '=', classId)
     .orderBy('assessments.date', 'desc')

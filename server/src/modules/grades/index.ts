@@ -1,5 +1,6 @@
 export { selectBlankScores } from './blankScoreQueries.js';
 export { resolveBlankScores } from './blankScoreService.js';
-export { finalGrade, selectFinalGrades, selectScores } from './finalGradeQueries.js';
+export { finalGrade, selectFinalGrades, selectResultGrade, selectScores } from './finalGradeQueries.js';
 export { studentScoreSchema } from './schemas.js';
 export { getTranscript, listStudentScores } from './transcriptService.js';
+export { deleteUnenrolledScores } from './queries.js';

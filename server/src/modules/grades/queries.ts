@@ -2,19 +2,21 @@ import { sql, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { UnitContext } from '../../context.js';
 import type { Assessments } from '../../database/schema.generated.js';
-import { isCurrentEnrolment, selectVisibleClasses } from '../classes/index.js';
-import { countBlankScores, finalGrade, selectScores } from './finalGradeQueries.js';
+import { matchCurrentEnrolment, selectVisibleClasses } from '../classes/index.js';
+import { countBlankScores, finalGrade, matchScoreExpected, selectScores } from './finalGradeQueries.js';
 import type { CreateAssessmentInput, GradeInput } from './schemas.js';
+import { matchUnenrolledOn, studentResultClassIds } from '../enrolments/index.js';
 
 /** The assessments of the classes that the actor may see. The query is joined to `classes`. */
 export function selectVisibleAssessments(context: UnitContext) {
   return selectVisibleClasses(context).innerJoin('assessments', 'assessments.classId', 'classes.id');
 }
 
-/** For a row of `assessments`: the active students with neither a score nor an exemption. */
+/** For a row of `assessments`: the active students who need a score and have neither a score nor an exemption. */
 export const assessmentBlankCount = sql<number>`(
   select count(*)::int from enrolments
-  where enrolments.class_id = assessments.class_id and enrolments.status = 'active' and not exists (
+  where enrolments.class_id = assessments.class_id and enrolments.status = 'active'
+    and ${matchScoreExpected('assessments')} and not exists (
     select from grades where grades.assessment_id = assessments.id and grades.student_id = enrolments.student_id))`;
 
 export function selectAssessments(context: UnitContext) {
@@ -40,7 +42,9 @@ export function selectClassStudents(context: UnitContext) {
       'people.fullName',
       selectScores(context)
         .select(finalGrade.as('finalGrade'))
-        .where(sql<boolean>`grades.student_id = people.id and assessments.class_id = classes.id`)
+        .where(
+          sql<boolean>`grades.student_id = people.id and assessments.class_id = any(${studentResultClassIds})`,
+        )
         .as('finalGrade'),
       sql<boolean>`${countBlankScores('people.id', 'classes.id')} > 0`.as('isProvisional'),
     ])
@@ -48,15 +52,22 @@ export function selectClassStudents(context: UnitContext) {
     .orderBy('people.id');
 }
 
-export const classStudentIds = sql`
-  select student_id from enrolments where class_id = classes.id and ${isCurrentEnrolment}`;
+export function selectClassStudentIds({ today }: UnitContext) {
+  return sql`select student_id from enrolments where class_id = classes.id and ${matchCurrentEnrolment(today)}`;
+}
 
 export function findAssessment(context: UnitContext, id: string) {
   return selectAssessments(context).where('assessments.id', '=', id).executeTakeFirst();
 }
 
 export function findScoreSheet(context: UnitContext, assessmentId: string) {
-  // A student who left keeps a row only while they have a score here, so that it can be corrected.
+  // A student is listed until their last day, and after it while they have a score, so that it can be corrected.
+  const studentIds = sql`
+    select student_id from enrolments
+    where class_id = classes.id and (
+      (status <> 'finished' and assessments.date between start_date and coalesce(end_date, 'infinity'))
+      or (${matchCurrentEnrolment(context.today)} and (status = 'finished' or assessments.date < start_date)))
+    union select student_id from grades where assessment_id = ${assessmentId}`;
   const rows = selectClassStudents(context)
     .leftJoin('grades as sheetGrades', (join) =>
       join.onRef('sheetGrades.studentId', '=', 'people.id').on('sheetGrades.assessmentId', '=', assessmentId),
@@ -65,10 +76,7 @@ export function findScoreSheet(context: UnitContext, assessmentId: string) {
       sql<number | null>`sheet_grades.score::float8`.as('score'),
       sql<boolean>`sheet_grades.student_id is not null and sheet_grades.score is null`.as('isExempt'),
     ])
-    .where(
-      sql<boolean>`people.id in (
-        ${classStudentIds} union select student_id from grades where assessment_id = ${assessmentId})`,
-    );
+    .where(sql<boolean>`people.id in (${studentIds})`);
   return selectAssessments(context)
     .innerJoin('settings', 'settings.unitId', 'classes.unitId')
     .select([
@@ -86,6 +94,7 @@ export async function findEnrolledStudentIds({ database }: UnitContext, classId:
     .selectFrom('enrolments')
     .select('studentId')
     .where('classId', '=', classId)
+    .where('voidedAt', 'is', null)
     .execute();
   return rows.map((row) => row.studentId);
 }
@@ -151,4 +160,20 @@ export async function replaceGrades(
     .filter((grade) => grade.score !== null || grade.isExempt)
     .map(({ studentId, score }) => ({ unitId: unit.id, assessmentId, studentId, score }));
   if (rows.length > 0) await database.insertInto('grades').values(rows).execute();
+}
+
+/** Deletes the scores that only a voided enrolment explains, and returns their count. */
+export async function deleteUnenrolledScores(
+  { database }: UnitContext,
+  seat: { classId: string; studentId: string },
+) {
+  const { numDeletedRows } = await database
+    .deleteFrom('grades')
+    .using('assessments')
+    .whereRef('assessments.id', '=', 'grades.assessmentId')
+    .where('assessments.classId', '=', seat.classId)
+    .where('grades.studentId', '=', seat.studentId)
+    .where(matchUnenrolledOn(seat, sql.ref('assessments.date')))
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
 }

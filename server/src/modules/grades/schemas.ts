@@ -126,6 +126,8 @@ const transcriptItemSchema = z
     startDate: z.string(),
     endDate: z.string(),
     status: z.enum(['active', 'finished', 'cancelled']),
+    /** True when a transfer ended the enrolment. A later class's figures may include this one's. */
+    isTransferred: z.boolean(),
     result: z.enum(['passed', 'failed']).nullable(),
     finalGrade: z.number().nullable(),
     isProvisional: z.boolean(),

@@ -17,7 +17,7 @@ export function defineTranscriptPdf(
     item.className,
     item.level,
     `${formatDate(item.startDate, language, 'short')} – ${formatDate(item.endDate, language, 'short')}`,
-    t(item.result ?? item.status),
+    t(item.isTransferred ? 'transferred' : (item.result ?? item.status)),
     `${formatGrade(item.finalGrade)}${item.isProvisional ? '*' : ''}`,
     formatPct(item.attendancePct),
   ];

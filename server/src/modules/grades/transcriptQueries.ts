@@ -3,10 +3,15 @@ import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
-import { calculateAttendancePct, selectAttendanceCounts } from '../attendance/index.js';
+import {
+  calculateAttendancePct,
+  selectAttendanceCounts,
+  selectResultAttendance,
+} from '../attendance/index.js';
 import { selectVisiblePeople } from '../people/index.js';
-import { countBlankScores, selectFinalGrades } from './finalGradeQueries.js';
+import { countBlankScores, selectFinalGrades, selectResultGrade } from './finalGradeQueries.js';
 import type { Transcript } from './schemas.js';
+import { selectEnrolmentStatus } from '../classes/index.js';
 
 const scoreSortKeySchema = z.tuple([dateSchema, idSchema]);
 
@@ -17,26 +22,31 @@ const scoreSortKeySchema = z.tuple([dateSchema, idSchema]);
 function selectTranscriptRows(context: UnitContext, studentId: string) {
   const attendanceCounts = selectAttendanceCounts(context).where('attendance.studentId', '=', studentId);
   const finalGrades = selectFinalGrades(context).where('grades.studentId', '=', studentId);
+  const status = selectEnrolmentStatus(context.today);
   const hasStarted = sql`(enrolments.status <> 'cancelled' or enrolments.end_date >= enrolments.start_date)`;
 
   return sql`
     select distinct on (classes.id)
       classes.id as class_id, classes.name as class_name, classes.level, teachers.full_name as teacher_name,
       min(enrolments.start_date) over (partition by classes.id) as start_date,
-      greatest(enrolments.start_date, coalesce(enrolments.end_date, classes.end_date)) as end_date,
-      enrolments.status, enrolments.result,
-      coalesce(enrolments.final_grade, final_grades.final_grade) as final_grade,
+      greatest(enrolments.start_date, least(enrolments.end_date, classes.end_date)) as end_date,
+      ${status} as status, enrolments.result,
+      ${status} = 'cancelled' and enrolments.transferred_to_class_id is not null as is_transferred,
+      coalesce(enrolments.final_grade, result_grade.final_grade) as final_grade,
       final_grades.exact_final_grade,
-      enrolments.result is null and final_grades.final_grade is not null
+      enrolments.result is null and result_grade.final_grade is not null
         and ${countBlankScores('enrolments.studentId', 'classes.id')} > 0 as is_provisional,
-      coalesce(enrolments.attendance_pct, counts.attendance_pct) as attendance_pct,
-      coalesce(counts.attended_count, 0) as attended_count, coalesce(counts.held_count, 0) as held_count
+      coalesce(enrolments.attendance_pct, result_counts.attendance_pct) as attendance_pct,
+      result_counts.attended_count, result_counts.held_count,
+      counts.attended_count as class_attended_count, counts.held_count as class_held_count
     from enrolments
     join classes on classes.id = enrolments.class_id
     join people as teachers on teachers.id = classes.teacher_id
     left join ${attendanceCounts} as counts on counts.class_id = classes.id
     left join ${finalGrades} as final_grades on final_grades.class_id = classes.id
-    where enrolments.student_id = ${studentId}
+    cross join lateral ${selectResultAttendance(context)} as result_counts
+    cross join lateral ${selectResultGrade(context)} as result_grade
+    where enrolments.student_id = ${studentId} and enrolments.voided_at is null
       and (${hasStarted} or counts.class_id is not null or final_grades.class_id is not null)
     order by classes.id, enrolments.status, enrolments.start_date desc`;
 }
@@ -50,9 +60,9 @@ export function findTranscript(context: UnitContext, studentId: string) {
   const totals = sql<TranscriptTotals>`(
     select
       coalesce(json_agg(items order by status <> 'active', start_date desc, class_name), '[]') as items,
-      coalesce(sum(attended_count), 0)::int as attended_count,
-      coalesce(sum(held_count), 0)::int as held_count,
-      ${calculateAttendancePct(sql`sum(attended_count)`, sql`sum(held_count)`)} as attendance_pct,
+      coalesce(sum(class_attended_count), 0)::int as attended_count,
+      coalesce(sum(class_held_count), 0)::int as held_count,
+      ${calculateAttendancePct(sql`sum(class_attended_count)`, sql`sum(class_held_count)`)} as attendance_pct,
       round(avg(exact_final_grade), 1)::float8 as average_grade
     from (${selectTranscriptRows(context, studentId)}) as items)`;
   return selectVisiblePeople(context)

@@ -1,11 +1,6 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { eraseDeletedRecords } from '../../modules/activity/index.js';
 import {
-  cancelEnrolment,
-  endPendingTransfers,
-  findActiveStudentEnrolments,
-} from '../../modules/enrolments/index.js';
-import {
   archivePersonRecord,
   createPersonRecord,
   deletePersonRecord,
@@ -22,20 +17,13 @@ import {
   renameHolderAccount,
   restorePersonAccount,
 } from '../../modules/users/index.js';
+import { leaveAllClasses } from '../enrolmentChanges/index.js';
 import { applyPayerChange } from './guardianService.js';
 
-/** An enrolment in a class that has ended stays, so that closing gives it a result. */
-async function cancelStudentEnrolments(context: UnitContext, studentId: string): Promise<void> {
-  const enrolments = await findActiveStudentEnrolments(context, studentId);
-  for (const { id } of enrolments.filter((enrolment) => !enrolment.hasClassEnded)) {
-    await cancelEnrolment(context, id, { endDate: context.today });
-  }
-  await endPendingTransfers(context, studentId);
-}
-
 /** A student loses the seats and keeps the account, to pay. A teacher loses the account. */
-function applyDeparture(context: RequestContext, { id, kind }: Person): Promise<void> {
-  return kind === 'student' ? cancelStudentEnrolments(context, id) : disablePersonAccount(context, id);
+async function applyDeparture(context: RequestContext, { id, kind }: Person): Promise<void> {
+  if (kind === 'student') await leaveAllClasses(context, id);
+  else await disablePersonAccount(context, id);
 }
 
 /** Gives the accounts of a person and of their guardian the names on their records. */

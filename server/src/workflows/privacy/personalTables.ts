@@ -45,7 +45,10 @@ export const personalTables: Record<string, PersonalTable> = {
   credit_transactions: { columns: { by_user_id: 'author' }, erase: 'keep' },
   documents: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'custom' },
   email_changes: { ...credentials, columns: { user_id: 'user', requested_by: 'author' } },
-  enrolments: { columns: { student_id: 'person', payer_id: 'payer' }, erase: 'custom' },
+  enrolments: {
+    columns: { student_id: 'person', payer_id: 'payer', transferred_from_enrolment_id: 'enrolment' },
+    erase: 'custom',
+  },
   former_guardians: guardianLinks,
   grades: {
     columns: { student_id: 'person' },

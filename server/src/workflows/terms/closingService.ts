@@ -13,7 +13,7 @@ import {
   type Class,
 } from '../../modules/classes/index.js';
 import { deleteCertificates } from '../../modules/documents/index.js';
-import { finishEnrolments, reactivateEnrolments } from '../../modules/enrolments/index.js';
+import { finishEnrolments, freeElapsedSeats, reactivateEnrolments } from '../../modules/enrolments/index.js';
 import { resolveBlankScores } from '../../modules/grades/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { issueCertificatesJob } from './certificateService.js';
@@ -55,6 +55,7 @@ export function previewClosing(
   return runInTransaction(unitContext, (context) =>
     runAndRollBack(context.database, async () => {
       assertClassOpen(await getClass(context, classId));
+      await freeElapsedSeats(context);
       const blankScores = await findBlankScores(context, classId);
       const lessonTotals = await getLessonTotals(context, classId);
       await resolveBlankScores(context, classId, resolutions);
@@ -70,6 +71,7 @@ export async function storeClassResults(
   { resolutions }: CloseClassInput,
 ): Promise<StudentResult[]> {
   const schoolClass = await getOpenClassRow(context, classId);
+  await freeElapsedSeats(context);
   await resolveBlankScores(context, classId, resolutions);
   const blankScoreCount = (await findBlankScores(context, classId)).length;
   if (blankScoreCount > 0) {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
-import { selectAttendanceCounts } from '../../modules/attendance/index.js';
+import { selectResultAttendance } from '../../modules/attendance/index.js';
 import { selectEnrolmentDetails, selectVisibleEnrolments } from '../../modules/enrolments/index.js';
-import { selectBlankScores, selectFinalGrades } from '../../modules/grades/index.js';
+import { selectBlankScores, selectResultGrade } from '../../modules/grades/index.js';
 
 export function findBlankScores(context: UnitContext, classId: string) {
   return selectBlankScores(context, classId)
@@ -20,12 +20,10 @@ export function findBlankScores(context: UnitContext, classId: string) {
 
 /** The current grade and attendance of each active student. */
 export function findStudentMetrics(context: UnitContext, classId: string) {
-  const grades = selectFinalGrades(context).where('assessments.classId', '=', classId);
-  const attendanceCounts = selectAttendanceCounts(context).where('attendance.classId', '=', classId);
   return selectVisibleEnrolments(context)
     .innerJoin('people', 'people.id', 'enrolments.studentId')
-    .leftJoin(grades.as('finalGrades'), 'finalGrades.studentId', 'enrolments.studentId')
-    .leftJoin(attendanceCounts.as('attendanceCounts'), 'attendanceCounts.studentId', 'enrolments.studentId')
+    .crossJoinLateral(selectResultGrade(context).as('finalGrades'))
+    .crossJoinLateral(selectResultAttendance(context).as('attendanceCounts'))
     .select([
       'enrolments.id as enrolmentId',
       'enrolments.studentId',

@@ -26,6 +26,19 @@ function createHoliday({ admin }) {
   return readBody(admin.post('/holidays', { name: 'Easter', startDate: '2027-03-26' }));
 }
 
+async function createTransferCase(owners) {
+  return {
+    params: { id: (await createRecords(owners)).enrolmentId },
+    body: { classId: (await createTestClass(owners.admin)).id },
+  };
+}
+
+async function createScheduledLeavingCase(owners) {
+  const { enrolmentId } = await createRecords(owners);
+  await readBody(owners.admin.post(`/enrolments/${enrolmentId}/cancel`, { endDate: '2027-03-31' }));
+  return { params: { id: enrolmentId } };
+}
+
 export const accessCases: AccessCases = {
   listClasses: async (owners) => ({ privateIds: [(await createRecords(owners)).classId] }),
   createClass: async ({ admin }) => ({ body: await createClassInput(admin) }),
@@ -64,10 +77,15 @@ export const accessCases: AccessCases = {
   previewEnrolment: async ({ admin }) => ({ body: { classId: (await createTestClass(admin)).id } }),
   updateEnrolment: createRecordCase('enrolmentId', { body: { startDate: '2027-03-01' } }),
   cancelEnrolment: createRecordCase('enrolmentId', { body: {} }),
-  transferEnrolment: async (owners) => ({
-    params: { id: (await createRecords(owners)).enrolmentId },
-    body: { classId: (await createTestClass(owners.admin)).id },
-  }),
+  getEnrolment: createRecordCase('enrolmentId'),
+  previewLeaving: createRecordCase('enrolmentId', { body: {} }),
+  previewDeparture: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
+  previewEnrolmentChangeUndo: createScheduledLeavingCase,
+  undoEnrolmentChange: createScheduledLeavingCase,
+  previewEnrolmentVoid: createRecordCase('enrolmentId'),
+  voidEnrolment: createRecordCase('enrolmentId'),
+  previewTransfer: createTransferCase,
+  transferEnrolment: createTransferCase,
   previewClosing: createRecordCase('classId', { body: {} }),
   getEnrolmentBilling: ({ unit }) => ({ privateIds: [unit.id] }),
   closeClass: createRecordCase('classId', { body: {} }),

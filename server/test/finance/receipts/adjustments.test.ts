@@ -69,3 +69,17 @@ test('a cancelled invoice is refused', async () => {
   await readBody(admin.post(`/invoices/${invoice.id}/cancel`));
   expect((await postAdjustment('10')).body.code).toBe('invoice_cancelled');
 });
+
+test('undoing an adjustment restores the debt, and spends the credit that it had freed', async () => {
+  const { admin, postAdjustment, getBalance } = await createPartlyPaidFixture();
+  const { adjustments } = await readBody(postAdjustment('750'));
+  await readBody(admin.post(`/adjustments/${adjustments[0].id}/undo`));
+  expect(await getBalance()).toMatchObject({ unpaidAmount: '700.00', creditAmount: '0.00' });
+});
+
+test('an adjustment is undone once', async () => {
+  const { admin, postAdjustment } = await createPartlyPaidFixture();
+  const path = `/adjustments/${(await readBody(postAdjustment('100'))).adjustments[0].id}/undo`;
+  await readBody(admin.post(path));
+  expect((await admin.post(path)).body.code).toBe('adjustment_not_undoable');
+});

@@ -13,9 +13,13 @@ import {
   toUndoAdjustment,
   type Reduction,
 } from './reductionService.js';
-import { findTuitionInstallments, type TuitionInstallmentRow } from './tuitionChangeQueries.js';
+import {
+  findEnrolmentFeeInstallments,
+  findTuitionInstallments,
+  type TuitionInstallmentRow,
+} from './tuitionChangeQueries.js';
 
-interface TuitionChange {
+export interface TuitionChange {
   enrolmentId: string;
   /** The id of the enrolment or pause that makes the change. `undoTuitionChange` takes it. */
   changeId: string;
@@ -34,22 +38,45 @@ function allocateReduction(amount: Big, installments: TuitionInstallmentRow[]): 
   return reductions;
 }
 
-/**
- * Takes up to `amount` off the enrolment's tuition installments, from the last one back. `creditAmount` is what
- * had been paid above the new amounts. The caller decides whether the actor may lower a debt.
- */
-export async function reduceTuition(
+interface ReductionResult {
+  reducedAmount: Big;
+  /** What had been paid above the new amounts. */
+  creditAmount: Big;
+}
+
+async function applyReductions(
   context: UnitContext,
-  { enrolmentId, changeId, amount }: TuitionChange,
-): Promise<{ reducedAmount: Big; creditAmount: Big }> {
-  const reductions = allocateReduction(amount, await findTuitionInstallments(context, enrolmentId));
+  changeId: string,
+  reductions: Reduction[],
+): Promise<ReductionResult> {
   if (reductions.length === 0) return { reducedAmount: new Big(0), creditAmount: new Big(0) };
   const creditAmount = await reduceInstallments(context, reductions, { kind: 'settlement', changeId });
   await publishInstallmentEvents(
     context,
     reductions.map(({ debt }) => debt),
   );
-  return { reducedAmount: sumAmounts(reductions.map((reduction) => reduction.amount)), creditAmount };
+  return { reducedAmount: sumAmounts(reductions.map(({ amount }) => amount)), creditAmount };
+}
+
+/**
+ * Takes up to `amount` off the enrolment's tuition installments, from the last one back. The caller decides whether
+ * the actor may lower a debt.
+ */
+export async function reduceTuition(
+  context: UnitContext,
+  { enrolmentId, changeId, amount }: TuitionChange,
+): Promise<ReductionResult> {
+  const installments = await findTuitionInstallments(context, enrolmentId);
+  return applyReductions(context, changeId, allocateReduction(amount, installments));
+}
+
+export async function waiveEnrolmentFee(
+  context: UnitContext,
+  { enrolmentId, changeId }: Omit<TuitionChange, 'amount'>,
+): Promise<ReductionResult> {
+  const installments = await findEnrolmentFeeInstallments(context, enrolmentId);
+  const amount = sumAmounts(installments.map(({ chargedAmount }) => chargedAmount));
+  return applyReductions(context, changeId, allocateReduction(amount, installments));
 }
 
 function filterByDebts(adjustments: AdjustmentRow[], debts: DebtRow[]): AdjustmentRow[] {

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { matchUnitScope } from '../../../access/scope.js';
 import type { RequestContext } from '../../../context.js';
 import { decodeCursor, nameSortKeySchema, type PageQuery } from '../../../http/pagination.js';
-import { attendancePct, countConsecutiveAbsences, selectCountedAttendance } from '../../attendance/index.js';
-import { finalGrade, selectScores } from '../../grades/index.js';
+import { countConsecutiveAbsences, selectResultAttendance } from '../../attendance/index.js';
+import { selectResultGrade } from '../../grades/index.js';
 import type { RiskReason } from './atRiskSchemas.js';
 
 const MIN_ABSENCE_STREAK = 3;
@@ -12,12 +12,6 @@ const MAX_DAYS_OVERDUE = 30;
 /** For a row of `people`, `units` and `settings`: the reasons as a JSON array, or NULL when there is none. */
 function selectRiskReasons(context: RequestContext) {
   const today = sql`(${context.now}::timestamptz at time zone units.time_zone)::date`;
-  const classAttendancePct = selectCountedAttendance(context)
-    .select(attendancePct.as('value'))
-    .where(sql<boolean>`attendance.student_id = people.id and attendance.class_id = classes.id`);
-  const classFinalGrade = selectScores(context)
-    .select(finalGrade.as('value'))
-    .where(sql<boolean>`grades.student_id = people.id and assessments.class_id = classes.id`);
   return sql<{ reasons: RiskReason[] }>`(
     select json_agg(reasons order by position, class_name) as reasons from (
       select measures.position, measures.type, measures.value, classes.name as class_name
@@ -25,8 +19,8 @@ function selectRiskReasons(context: RequestContext) {
       join classes on classes.id = enrolments.class_id
       cross join lateral (values
         (1, 'absence_streak', ${countConsecutiveAbsences('people.id', 'classes.id')}),
-        (2, 'low_attendance', ${classAttendancePct}),
-        (3, 'low_grade', ${classFinalGrade})
+        (2, 'low_attendance', (select attendance_pct from ${selectResultAttendance(context)} as counts)),
+        (3, 'low_grade', ${selectResultGrade(context)})
       ) as measures (position, type, value)
       where enrolments.student_id = people.id and enrolments.status = 'active'
         and not is_paused(enrolments.id, ${today}) and case measures.type

@@ -1,0 +1,1 @@
+export { LeaveClassScreen as default } from '@/modules/enrolments/screens/LeaveClassScreen';
