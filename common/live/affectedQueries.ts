@@ -21,6 +21,7 @@ const schedule = [
   '/students',
 ] as const;
 const finance = [
+  '/bank-statements',
   '/invoices',
   '/payment-notices',
   '/pending-payments',
@@ -50,7 +51,7 @@ const pathPrefixesByEntity = {
   invoice: finance,
   receipt: finance,
   payer: finance,
-  expense: ['/expenses'],
+  expense: ['/bank-statements', '/expenses'],
   material: inventory,
   order: [...inventory, '/orders', '/order-groups', '/units', '/catalogue-items'],
   template: documents,

@@ -1,11 +1,15 @@
+export { ExpenseCategoryField } from './components/expenses/ExpenseCategoryField';
 export { InvoiceCard } from './components/invoices/InvoiceCard';
 export { InvoiceStatusBadge } from './components/invoices/InvoiceStatusBadge';
 export { ReportedTransferSheet } from './components/notices/ReportedTransferSheet';
+export { Panel } from './components/Panel';
 export { PayerAvatar } from './components/payers/PayerAvatar';
 export { PayerField, type PayerReference } from './components/payers/PayerField';
+export { PayerRow } from './components/payers/PayerRow';
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
 export { PreviewView } from './components/PreviewView';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
 export { useShareReceipt } from './hooks/useShareReceipt';
 export { isInvoiceOutstanding, isPositiveAmount } from './invoiceLabels';
+export { formatStudentNames } from './payerLabels';

@@ -46,6 +46,13 @@ export const tablesByOwner = {
   'modules/people': ['former_guardians', 'guardians', 'people', 'student_guardians'],
   'modules/tasks': ['tasks'],
   'modules/units': ['settings', 'unit_counters', 'units'],
+  'workflows/bankStatements': [
+    'bank_line_links',
+    'bank_lines',
+    'bank_payer_names',
+    'bank_statement_lines',
+    'bank_statements',
+  ],
   'workflows/imports': ['imports'],
 };
 

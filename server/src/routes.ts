@@ -47,6 +47,8 @@ import { unitRoutes } from './modules/units/routes.js';
 import { passwordRoutes } from './modules/users/passwordRoutes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { staffTwoFactorRoutes } from './modules/users/twoFactorRoutes.js';
+import { bankLineRoutes } from './workflows/bankStatements/lines/lineRoutes.js';
+import { bankStatementRoutes } from './workflows/bankStatements/routes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentChangeRoutes } from './workflows/enrolmentChanges/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
@@ -109,6 +111,8 @@ export const routes: Route[] = [
   ...noticeRoutes,
   ...atRiskRoutes,
   ...importRoutes,
+  ...bankStatementRoutes,
+  ...bankLineRoutes,
   ...privacyRoutes,
   ...mergeRoutes,
   ...reportRoutes,

@@ -25,6 +25,8 @@ interface PagedListProps<TItem> {
   headerSkeleton?: SkeletonBlock[];
   /** Consecutive rows with the same title share a card under it. */
   getGroupTitle?(item: TItem): string;
+  /** `renderRow` returns a Card, so rows share none. */
+  hasCardRows?: boolean;
 }
 
 /** A virtualized list whose rows share one card, with its loading, error, offline and empty states. */
@@ -36,6 +38,7 @@ export function PagedList<TItem>({
   header,
   headerSkeleton = [],
   getGroupTitle,
+  hasCardRows,
 }: PagedListProps<TItem>): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -61,6 +64,7 @@ export function PagedList<TItem>({
   }
 
   function renderItem({ item, index }: { item: TItem; index: number }): ReactElement {
+    if (hasCardRows) return <View style={styles.cardRow}>{renderRow(item)}</View>;
     const groupTitle = getGroupTitle?.(item);
     const isInGroup = (adjacentItem?: TItem): boolean =>
       adjacentItem !== undefined && getGroupTitle?.(adjacentItem) === groupTitle;
@@ -111,6 +115,7 @@ const useStyles = createStyles((colors) => ({
   header: { gap: spacing.md },
   filledHeader: { paddingBottom: spacing.md },
   groupTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  cardRow: { paddingBottom: spacing.md },
   row: { backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: {

@@ -86,9 +86,24 @@ export const errors = {
     'We can’t read the letters in this file. Save it as UTF-8: in Excel, choose “CSV UTF-8” or XLSX; in Word, choose DOCX.',
   forbidden: 'Your account is not allowed to do this.',
   idempotency_key_reused: 'This was already sent with other details. Reopen the screen to check.',
+  statement_type_unsupported:
+    'This is not a statement that we can read. Download it from your bank as OFX, CAMT.053, CSV or XLSX.',
+  statement_damaged:
+    'This file is incomplete or damaged, or is not of a bank account. Download the statement again.',
+  statement_charset_mismatch:
+    'This file says that its text is {{charset}}, but it is not. Download it again, or in another format.',
+  statement_currency_mismatch:
+    'This statement is in {{fileCurrency}}, and the school works in {{unitCurrency}}. Choose a statement of the school’s account.',
+  statement_row_invalid:
+    'We can’t read the date or amount in row {{rowNumber}}: “{{value}}”. Nothing was saved.',
+  statement_layout_fixed: 'A line of this statement is already recorded, so its columns can’t change.',
+  bank_line_changed: 'Someone has already dealt with this line. Pull down to refresh.',
+  split_total_mismatch: 'The parts must add up to {{amount}}, with something for each payer.',
+  split_payer_repeated: 'Choose a different payer for each part.',
   import_committed: 'This file was already imported.',
   import_incomplete: 'Choose the name column and answer the questions under Columns first.',
-  import_no_rows: 'This file has no students. It needs a row of column names, then one row per student.',
+  import_no_rows:
+    'This file has nothing to read. It needs a row of column names, with at least one row below it.',
   import_quote_unclosed:
     'Row {{rowNumber}} has a quotation mark that is never closed. Fix it, or save the file as XLSX.',
   import_too_many_rows:

@@ -92,10 +92,25 @@ export const errors: typeof english = {
     'No podemos leer las letras de este archivo. Guárdalo en UTF-8: en Excel, elige «CSV UTF-8» o XLSX; en Word, elige DOCX.',
   forbidden: 'Tu cuenta no tiene permiso para esto.',
   idempotency_key_reused: 'Esto ya se envió con otros datos. Vuelve a abrir la pantalla para comprobarlo.',
+  statement_type_unsupported:
+    'No podemos leer este archivo como extracto. Descárgalo de tu banco en OFX, CAMT.053, CSV o XLSX.',
+  statement_damaged:
+    'Este archivo está incompleto o dañado, o no es de una cuenta bancaria. Descarga el extracto de nuevo.',
+  statement_charset_mismatch:
+    'Este archivo dice que su texto está en {{charset}}, pero no es así. Descárgalo de nuevo, o en otro formato.',
+  statement_currency_mismatch:
+    'Este extracto está en {{fileCurrency}} y la escuela trabaja en {{unitCurrency}}. Elige un extracto de la cuenta de la escuela.',
+  statement_row_invalid:
+    'No podemos leer la fecha o el importe de la fila {{rowNumber}}: “{{value}}”. No se guardó nada.',
+  statement_layout_fixed:
+    'Ya se registró un movimiento de este extracto, así que sus columnas no pueden cambiar.',
+  bank_line_changed: 'Alguien ya resolvió este movimiento. Desliza hacia abajo para actualizar.',
+  split_total_mismatch: 'Las partes deben sumar {{amount}}, con un importe para cada pagador.',
+  split_payer_repeated: 'Elige un pagador distinto para cada parte.',
   import_committed: 'Este archivo ya se importó.',
   import_incomplete: 'Primero elige la columna del nombre y responde las preguntas en Columnas.',
   import_no_rows:
-    'Este archivo no tiene alumnos. Necesita una fila con los nombres de las columnas y una fila por alumno.',
+    'Este archivo no tiene datos. Necesita una fila con los nombres de las columnas y al menos otra debajo.',
   import_quote_unclosed:
     'La fila {{rowNumber}} tiene comillas sin cerrar. Corrígela o guarda el archivo como XLSX.',
   import_too_many_rows:

@@ -91,10 +91,24 @@ export const errors: typeof english = {
     'Não conseguimos ler as letras deste arquivo. Salve-o em UTF-8: no Excel, escolha “CSV UTF-8” ou XLSX; no Word, escolha DOCX.',
   forbidden: 'Sua conta não tem permissão para isso.',
   idempotency_key_reused: 'Isto já foi enviado com outros dados. Abra a tela de novo para conferir.',
+  statement_type_unsupported:
+    'Não conseguimos ler este arquivo como extrato. Baixe-o no seu banco em OFX, CAMT.053, CSV ou XLSX.',
+  statement_damaged:
+    'Este arquivo está incompleto ou danificado, ou não é de uma conta bancária. Baixe o extrato de novo.',
+  statement_charset_mismatch:
+    'Este arquivo diz que seu texto está em {{charset}}, mas não está. Baixe-o de novo, ou em outro formato.',
+  statement_currency_mismatch:
+    'Este extrato está em {{fileCurrency}}, e a escola trabalha em {{unitCurrency}}. Escolha um extrato da conta da escola.',
+  statement_row_invalid:
+    'Não conseguimos ler a data ou o valor da linha {{rowNumber}}: “{{value}}”. Nada foi salvo.',
+  statement_layout_fixed: 'Um lançamento deste extrato já foi registrado, então as colunas não podem mudar.',
+  bank_line_changed: 'Alguém já resolveu este lançamento. Puxe para atualizar.',
+  split_total_mismatch: 'As partes devem somar {{amount}}, com um valor para cada pagador.',
+  split_payer_repeated: 'Escolha um pagador diferente para cada parte.',
   import_committed: 'Este arquivo já foi importado.',
   import_incomplete: 'Escolha a coluna do nome e responda às perguntas em Colunas primeiro.',
   import_no_rows:
-    'Este arquivo não tem alunos. Ele precisa de uma linha com os nomes das colunas e uma linha por aluno.',
+    'Este arquivo não tem dados. Ele precisa de uma linha com os nomes das colunas e ao menos outra abaixo.',
   import_quote_unclosed:
     'A linha {{rowNumber}} tem aspas que não se fecham. Corrija-a ou salve o arquivo como XLSX.',
   import_too_many_rows:

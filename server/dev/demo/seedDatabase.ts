@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../src/context.js';
 import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
+import { seedBankStatements } from './finance/seedBankStatements.js';
 import { seedCheckout } from './finance/seedCheckout.js';
 import { seedFinance } from './finance/seedFinance.js';
 import { seedReminders } from './finance/seedReminders.js';
@@ -35,6 +36,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedClosings(network);
   await seedFinance(network);
   await seedCheckout(network);
+  await seedBankStatements(network);
   await seedInventory(network);
   await seedDocuments(network);
   await seedEnrolmentChanges(network);

@@ -35,6 +35,7 @@ export const permissions = [
   'payments.refund',
   'revenue.read',
   'expenses.manage',
+  'bankStatements.manage',
   // Books and orders
   'books.read',
   'books.manage',

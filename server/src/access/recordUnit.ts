@@ -28,6 +28,8 @@ const tableByPathPrefix = {
   receipts: 'receipts',
   'payment-notices': 'paymentNotices',
   expenses: 'expenses',
+  'bank-statements': 'bankStatements',
+  'bank-lines': 'bankLines',
   leads: 'leads',
   'faq-entries': 'faqEntries',
   materials: 'materials',

@@ -81,6 +81,7 @@ const adminPermissions: Permission[] = [
   'payments.refund',
   'revenue.read',
   'expenses.manage',
+  'bankStatements.manage',
   'books.writeOff',
   'orders.manage',
   'templates.manage',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createUnitContext } from '../../src/access/unitContext.js';
 import { reportPayment } from '../../src/modules/checkout/notices/noticeService.js';
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
+import { createOfxFile, createTestStatement } from '../factories/bankStatements.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
@@ -30,6 +31,12 @@ async function preparePaymentNotice({ server, unitId, installmentId, admin }) {
   const context = await createUnitContext(server.createContext(), unitId);
   await reportPayment(context, { installmentIds: [installmentId] });
   return (await readBody(admin.get('/payment-notices'))).items[0];
+}
+
+async function prepareBankStatement({ admin, invoiceId, student }) {
+  const [installment] = (await readBody(admin.get(`/invoices/${invoiceId}`))).installments;
+  const credit = { amount: installment.amountDue, memo: `PIX ${student.guardian.fullName}` };
+  return createTestStatement(admin, createOfxFile([credit]));
 }
 
 const prepareClassInput = ({ admin, teacherId }) =>
@@ -195,6 +202,17 @@ export const operations = {
     ['enrolled'],
     ({ admin }, notice) => admin.post(`/payment-notices/${notice.id}/confirm`),
     preparePaymentNotice,
+  ),
+  commitBankStatement: defineOperation(
+    ['enrolled'],
+    ({ admin }, statement) => admin.post(`/bank-statements/${statement.id}/commit`),
+    prepareBankStatement,
+  ),
+  matchBankLine: defineOperation(
+    ['enrolled'],
+    ({ admin, student }, { lines }) =>
+      admin.post(`/bank-lines/${lines[0].id}/match`, { parts: [{ payerId: student.payerId }] }),
+    prepareBankStatement,
   ),
   reversePayment: defineOperation(['enrolled'], ({ admin, paymentId }) =>
     admin.post(`/payments/${paymentId}/reverse`, { reason: 'Wrong student' }),

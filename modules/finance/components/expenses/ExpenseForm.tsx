@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/controls/Button';
-import { Chip } from '@/common/components/controls/Chip';
-import { Column, Row } from '@/common/components/layout/Layout';
-import { deduplicateSpellings } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
 import type { FormChanges } from '@/common/forms/formChanges';
@@ -15,8 +10,7 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireAmount, requireDate, requireText } from '@/common/forms/validation';
-
-const commonCategories = ['rent', 'salaries', 'utilities', 'marketing', 'supplies', 'taxes'] as const;
+import { ExpenseCategoryField } from './ExpenseCategoryField';
 
 const expenseSchema = z.object({
   amount: requireAmount(),
@@ -37,7 +31,6 @@ interface ExpenseFormProps {
 export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseFormProps): ReactElement {
   const { t } = useTranslation('finance');
   const { formatDecimalInput, getToday } = useFormatter();
-  const usedCategories = useApiQuery('/expenses/categories', {}).data?.categories ?? [];
   const form = useAppForm({
     schema: expenseSchema,
     defaultValues: {
@@ -49,12 +42,6 @@ export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseF
     onSubmit,
   });
   const { control } = form;
-  const category = useWatch({ control, name: 'category' });
-  const defaultCategories = usedCategories.length < commonCategories.length ? commonCategories : [];
-  const suggestions = deduplicateSpellings([
-    ...usedCategories,
-    ...defaultCategories.map((key) => t(`expense.categories.${key}`)),
-  ]);
 
   return (
     <FormScreen
@@ -63,19 +50,7 @@ export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseF
       needsConnection
     >
       <MoneyField control={control} name="amount" label={t('amount')} isLarge autoFocus={!expense} />
-      <Column gap="sm">
-        <TextField control={control} name="category" label={t('expense.category')} />
-        <Row gap="sm" wraps>
-          {suggestions.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              isSelected={name === category}
-              onPress={() => form.setValue('category', name, { shouldDirty: true, shouldValidate: true })}
-            />
-          ))}
-        </Row>
-      </Column>
+      <ExpenseCategoryField control={control} name="category" />
       <DateField control={control} name="date" label={t('date')} />
       <TextField control={control} name="note" label={t('expense.note')} enterKeyHint="done" />
       {onDelete && (

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
+import { IconButton } from '@/common/components/controls/IconButton';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { addCalendarDays } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { usePermissions } from '@/common/session/usePermissions';
 import { DateButton } from '../DateButton';
 import { EntryRow } from '../EntryRow';
 import { FinanceFrame } from '../FinanceFrame';
@@ -36,6 +38,7 @@ function TillEntryRow({ entry }: { entry: Schemas['TillEntry'] }): ReactElement 
 /** A day's receipts and corrections, in the tills that the user may see. */
 export function PaymentsView(): ReactElement {
   const { t } = useTranslation('finance');
+  const { hasPermission } = usePermissions();
   const today = useFormatter().getToday();
   // Undefined follows today, also when the app stays open past midnight.
   const [selectedDate, setSelectedDate] = useState<string>();
@@ -48,6 +51,15 @@ export function PaymentsView(): ReactElement {
   return (
     <FinanceFrame
       tab="payments"
+      actions={
+        hasPermission('bankStatements.manage') && (
+          <IconButton
+            icon="swap-horizontal"
+            label={t('list.title', { ns: 'bankStatements' })}
+            onPress={() => router.push('/bank-statements')}
+          />
+        )
+      }
       toolbar={
         <PeriodStepper
           previousLabel={t('till.previousDay')}

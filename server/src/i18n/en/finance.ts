@@ -1,4 +1,5 @@
 export const finance = {
+  bankMatchUndone: 'Bank statement match undone',
   voidTask: '{{staffName}} voided receipt {{number}} of {{amount}}',
   invoiceItems: {
     openingBalance: 'Opening balance',

@@ -1,6 +1,7 @@
 import type { finance as english } from '../en/finance.js';
 
 export const finance: typeof english = {
+  bankMatchUndone: 'Conciliación bancaria deshecha',
   voidTask: '{{staffName}} anuló el recibo {{number}} de {{amount}}',
   invoiceItems: {
     openingBalance: 'Saldo inicial',

@@ -1,6 +1,7 @@
 import type { finance as english } from '../en/finance.js';
 
 export const finance: typeof english = {
+  bankMatchUndone: 'Conciliação bancária desfeita',
   voidTask: '{{staffName}} anulou o recibo {{number}} de {{amount}}',
   invoiceItems: {
     openingBalance: 'Saldo inicial',

@@ -13,6 +13,7 @@ export {
 export {
   matchOverdue,
   selectAmountDue,
+  selectLateFee,
   selectUnpaidAmount,
   selectVisibleInstallments,
   type AsOfDate,
@@ -20,6 +21,7 @@ export {
 export { selectOverdueInstallments } from './delinquency/delinquencyQueries.js';
 export type { DelinquentStudent } from './delinquency/delinquencySchemas.js';
 export { getDelinquencyReport } from './delinquency/delinquencyService.js';
+export { createExpense, deleteExpense } from './expenses/expenseService.js';
 export { calculateDiscount } from './invoices/invoicePlan.js';
 export { invoiceStatusSchema, tuitionPreviewSchema } from './invoices/invoiceSchemas.js';
 export { cancelUnpaidInvoice, createInvoice } from './invoices/invoiceService.js';
@@ -52,8 +54,10 @@ export {
   deferIfLockedSchema,
 } from './payments/paymentSchemas.js';
 export { assertPayable } from './payments/paymentService.js';
-export { recordLockChange } from './periodLock.js';
+export { recordLockChange, resolveOpenDate } from './periodLock.js';
 export { capOverdueRate } from './rateCapQueries.js';
+export { correctReceipt } from './receipts/correctionService.js';
 export { sumAmountsDue } from './receipts/receiptPlan.js';
+export { getReceipt } from './receipts/receiptReadService.js';
 export { receiptSchema, type Receipt } from './receipts/receiptSchemas.js';
-export { recordReceipt } from './receipts/receiptService.js';
+export { previewReceipt, recordReceipt } from './receipts/receiptService.js';

@@ -13,6 +13,7 @@ const moneyTables: (keyof DB)[] = [
   'invoices',
   'receipts',
   'expenses',
+  'bankLines',
   'creditTransactions',
   'orders',
   'materials',

@@ -3,7 +3,7 @@ import { InvalidFieldError } from '../../errors/httpErrors.js';
 import type { SheetRow } from '../../fileFormats/sheets/cells.js';
 import type { Sheet } from '../../fileFormats/sheets/readSheets.js';
 import { importFieldSchema, repeatableFields } from './fields.js';
-import { mapWithYields } from './mapWithYields.js';
+import { mapWithYields } from '../../values/mapWithYields.js';
 import { matchRows } from './matching/matchRows.js';
 import { findStoredRecords } from './matching/storedRecords.js';
 import { createColumnReaders, listQuestions } from './parsing/columnFormats.js';

@@ -112,3 +112,19 @@ export async function renameInActivities(
 export async function deletePendingImports({ database, unit }: UnitContext) {
   await database.deleteFrom('imports').where('unitId', '=', unit.id).where('sheet', 'is not', null).execute();
 }
+
+/** A memo holds its sender's name in the bank's spelling, and their tax id. A statement's sheet can list anyone. */
+export async function clearBankStatements(
+  { database, unit }: UnitContext,
+  { personIds, guardianIds }: DataSubject,
+) {
+  const payerIds = [...personIds, ...guardianIds];
+  await sql`
+    update bank_lines set memo = ''
+    where id in (select line_id from bank_line_receipts where payer_id = any(${payerIds}))`.execute(database);
+  await database
+    .updateTable('bankStatements')
+    .set({ sheet: null, layout: null })
+    .where('unitId', '=', unit.id)
+    .execute();
+}

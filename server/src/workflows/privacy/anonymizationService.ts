@@ -17,6 +17,7 @@ import {
   type AnonymizationPlan,
 } from './anonymizationPlan.js';
 import {
+  clearBankStatements,
   clearLeads,
   clearPerson,
   clearUsers,
@@ -86,6 +87,7 @@ async function eraseSubject(
   await deleteGuardians(context, subject, pseudonym);
   await clearLeads(context, subject, pseudonym);
   await deleteRemindersByName(context, plan.studentIds, names);
+  await clearBankStatements(context, subject);
   await deletePaymentProofs(context, subject);
   await renameInActivities(context, subject, pseudonym);
   if (fullNames.length > 0) await replaceNames(context, plan.ownMatches, fullNames, pseudonym);

@@ -69,6 +69,9 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
     receiptCorrections: sql`
       select * from receipt_corrections
       where receipt_id in (select id from receipts where payer_id = ${personId}) order by sequence`,
+    bankLines: sql`
+      select date, amount, memo from bank_lines
+      where id in (select line_id from bank_line_receipts where payer_id = ${personId}) order by date, sequence`,
     paymentAttempts: sql`
       select * from payment_attempts
       where id in (select attempt_id from payment_attempt_installments where installment_id in ${installmentIds})`,

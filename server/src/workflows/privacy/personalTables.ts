@@ -41,6 +41,7 @@ export const personalTables: Record<string, PersonalTable> = {
     uniqueKey: ['lesson_id', 'student_id'],
     preference: 'mark nulls last',
   },
+  bank_payer_names: { columns: { payer_id: 'payer' }, erase: 'delete' },
   classes: { columns: { teacher_id: 'person' }, erase: 'keep' },
   credit_transactions: { columns: { by_user_id: 'author' }, erase: 'keep' },
   documents: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'custom' },

@@ -62,3 +62,13 @@ export async function updateNotice(
 ) {
   await database.updateTable('paymentNotices').set(values).where('id', '=', id).execute();
 }
+
+/** For a receipt that was recorded from the wrong credit. The reported transfer still needs an answer. */
+export async function reopenReceiptNotice({ database, unit }: UnitContext, receiptId: string) {
+  await database
+    .updateTable('paymentNotices')
+    .set({ status: 'open', answeredOn: null, receiptId: null })
+    .where('unitId', '=', unit.id)
+    .where('receiptId', '=', receiptId)
+    .execute();
+}

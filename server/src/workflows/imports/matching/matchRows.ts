@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mapWithYields } from '../mapWithYields.js';
+import { mapWithYields } from '../../../values/mapWithYields.js';
 import type { ParsedRow } from '../parsing/rowParser.js';
 import type { Candidate, Problem } from '../rowSchemas.js';
 import type { ImportOptions } from '../schemas.js';

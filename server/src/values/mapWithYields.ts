@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 const ITEMS_PER_YIELD = 500;
 
-/** Like `Array.map`, but yields to the event loop, so that other requests run during a large import. */
+/** Like `Array.map`, but yields to the event loop, so that other requests run while a large file is processed. */
 export async function mapWithYields<TItem, TResult>(
   items: TItem[],
   mapItem: (item: TItem) => TResult,

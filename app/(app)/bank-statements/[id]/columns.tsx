@@ -1,0 +1,1 @@
+export { StatementColumnsScreen as default } from '@/modules/bankStatements/screens/StatementColumnsScreen';

@@ -1,0 +1,1 @@
+export { BankStatementScreen as default } from '@/modules/bankStatements/screens/BankStatementScreen';

@@ -1,0 +1,1 @@
+export { MissingTransfersScreen as default } from '@/modules/bankStatements/screens/MissingTransfersScreen';

@@ -1,0 +1,1 @@
+export { BankStatementsScreen as default } from '@/modules/bankStatements/screens/BankStatementsScreen';

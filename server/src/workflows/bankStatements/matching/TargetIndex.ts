@@ -1,0 +1,148 @@
+import Big from 'big.js';
+import { countDaysBetween } from '../../../values/dates.js';
+import { sumAmounts } from '../../../values/money.js';
+import { groupBy } from '../../../values/groupBy.js';
+import type { MatchReason } from '../lines/lineSchemas.js';
+import { findDebtFit, type Debt } from './debtFit.js';
+
+// A transfer made before a long weekend is booked days later.
+const NEAR_DAY_COUNT = 5;
+// Staff can record a transfer weeks after it arrived. A whole month would reach the next installment's.
+const FAR_DAY_COUNT = 20;
+
+export interface Credit {
+  date: string;
+  amount: string;
+}
+
+/** A receipt that has no bank line, or an open payment notice. */
+export interface Transfer extends Credit {
+  id: string;
+  payerId: string;
+}
+
+/** What a credit is recorded against. With no receiptId or noticeId, it becomes a plain receipt. */
+export interface Target {
+  reasons: MatchReason[];
+  receiptId?: string;
+  noticeId?: string;
+  installmentIds?: string[];
+  waivedLateFee?: string;
+  /** True when the credit pays nothing that is due within FAR_DAY_COUNT days. */
+  isAdvance?: boolean;
+}
+
+export interface TargetRecords {
+  receipts: Transfer[];
+  notices: (Transfer & { installmentIds: string[] })[];
+  /** Oldest first. */
+  debts: Debt[];
+  lateFees: { installmentId: string; date: string; lateFee: string }[];
+}
+
+function countDaysApart(first: Credit, second: Credit): number {
+  return Math.abs(countDaysBetween(first.date, second.date));
+}
+
+function listTargetIds({ receiptId, noticeId, installmentIds = [] }: Target): string[] {
+  return [receiptId, noticeId, ...installmentIds].filter((id) => id !== undefined);
+}
+
+function toAmountKey(amount: Big | string): string {
+  return new Big(amount).toString();
+}
+
+/** Finds what a payer's credit pays: a recorded receipt, else a reported transfer, else installments. */
+export class TargetIndex {
+  private readonly receiptsByPayer: Map<string, TargetRecords['receipts']>;
+  private readonly noticesByPayer: Map<string, TargetRecords['notices']>;
+  private readonly debtsByPayer: Map<string, Debt[]>;
+  private readonly lateFeeByKey: Map<string, string>;
+  private readonly transfersByAmount: Map<string, Transfer[]>;
+  private readonly duePaymentsByAmount: Map<string, Transfer[]>;
+  private readonly reservedIds = new Set<string>();
+
+  constructor({ receipts, notices, debts, lateFees }: TargetRecords) {
+    this.receiptsByPayer = groupBy(receipts, ({ payerId }) => payerId);
+    this.noticesByPayer = groupBy(notices, ({ payerId }) => payerId);
+    this.debtsByPayer = groupBy(debts, ({ payerId }) => payerId);
+    this.lateFeeByKey = new Map(lateFees.map((fee) => [fee.installmentId + fee.date, fee.lateFee]));
+    this.transfersByAmount = groupBy([...receipts, ...notices], ({ amount }) => toAmountKey(amount));
+    const duePayments = [...groupBy(debts, (debt) => debt.payerId + debt.dueDate).values()].flatMap(
+      (group) => {
+        const amount = toAmountKey(sumAmounts(group.map(({ unpaidAmount }) => unpaidAmount)));
+        return group.slice(0, 1).map(({ id, payerId, dueDate }) => ({ id, payerId, date: dueDate, amount }));
+      },
+    );
+    this.duePaymentsByAmount = groupBy(duePayments, ({ amount }) => amount);
+  }
+
+  /** Whether the credit fits the payer, even if another credit has reserved what it fits. */
+  hasTarget(payerId: string, credit: Credit): boolean {
+    return this.searchTarget(payerId, credit, new Set()) !== undefined;
+  }
+
+  findTarget(payerId: string, credit: Credit): Target | undefined {
+    return this.searchTarget(payerId, credit, this.reservedIds);
+  }
+
+  /** Keeps later credits from paying the same thing. */
+  reserveTarget(target: Target): void {
+    for (const id of listTargetIds(target)) this.reservedIds.add(id);
+  }
+
+  releaseTarget(target: Target): void {
+    for (const id of listTargetIds(target)) this.reservedIds.delete(id);
+  }
+
+  /** The payers from whom this amount is expected around this date. Empty when more than `maxCount` are. */
+  findPayerIdsByAmount(credit: Credit, maxCount: number): string[] {
+    const sources = [
+      { transfersByAmount: this.transfersByAmount, dayCount: NEAR_DAY_COUNT },
+      { transfersByAmount: this.duePaymentsByAmount, dayCount: FAR_DAY_COUNT },
+    ];
+    for (const { transfersByAmount, dayCount } of sources) {
+      const payerIds = new Set<string>();
+      for (const transfer of transfersByAmount.get(toAmountKey(credit.amount)) ?? []) {
+        if (this.reservedIds.has(transfer.id) || countDaysApart(credit, transfer) > dayCount) continue;
+        if (payerIds.add(transfer.payerId).size > maxCount) return [];
+      }
+      if (payerIds.size > 0) return [...payerIds];
+    }
+    return [];
+  }
+
+  private searchTarget(payerId: string, credit: Credit, excludedIds: Set<string>): Target | undefined {
+    function findNearest<TTransfer extends Transfer>(transfers: TTransfer[] = []): TTransfer | undefined {
+      return transfers
+        .filter(({ id, amount }) => !excludedIds.has(id) && new Big(amount).eq(credit.amount))
+        .filter((transfer) => countDaysApart(credit, transfer) <= FAR_DAY_COUNT)
+        .sort((first, second) => countDaysApart(credit, first) - countDaysApart(credit, second))[0];
+    }
+
+    const receipt = findNearest(this.receiptsByPayer.get(payerId));
+    if (receipt) {
+      const isNear = countDaysApart(credit, receipt) <= NEAR_DAY_COUNT;
+      return { receiptId: receipt.id, reasons: ['recorded_receipt', isNear ? 'same_amount' : 'other_date'] };
+    }
+
+    const notice = findNearest(this.noticesByPayer.get(payerId));
+    const debts = (this.debtsByPayer.get(payerId) ?? [])
+      .filter(({ id }) => !excludedIds.has(id) && (!notice || notice.installmentIds.includes(id)))
+      .map((debt) => ({ ...debt, lateFee: this.lateFeeByKey.get(debt.id + credit.date) ?? '0' }));
+    const fit = findDebtFit(debts, credit.amount);
+    const amountReason = fit?.waivedLateFee.gt(0) ? 'without_late_fee' : 'same_amount';
+    const waivedLateFee = fit?.waivedLateFee.toFixed();
+    if (notice) {
+      const { id: noticeId, installmentIds } = notice;
+      return { noticeId, installmentIds, waivedLateFee, reasons: ['reported_transfer', amountReason] };
+    }
+    if (!fit) return undefined;
+    return {
+      installmentIds: fit.debts.map(({ id }) => id),
+      waivedLateFee,
+      isAdvance: fit.debts.every(({ dueDate }) => countDaysBetween(credit.date, dueDate) > FAR_DAY_COUNT),
+      reasons: [amountReason],
+    };
+  }
+}
