@@ -8,6 +8,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/deviceAdapters';
 import { findSession, listSessions, useSessionStore } from '../session/sessionStore';
+import { hasErrorCode } from './ApiError';
 import { cachePersister } from './cachePersister';
 import { monitorConnectivity } from './connectivity';
 import { removeUserQueries } from './hooks/useApiQuery';
@@ -19,8 +20,10 @@ const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   // A new version of the app may expect other response shapes.
   buster: Constants.expoConfig?.version,
   // A query with `meta.isTransient`, such as a document's content, is never written to storage.
+  // Nor is the last data of a record that no longer exists.
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && !meta?.isTransient && !hasErrorCode(state.error, 'not_found'),
   },
 };
 

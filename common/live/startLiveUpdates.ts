@@ -5,8 +5,17 @@ import { reloadUser } from '../session/sessionActions';
 import { getSession } from '../session/sessionStore';
 import { isQueryAffected, type LiveEvent } from './affectedQueries';
 import { LiveConnection } from './LiveConnection';
+import { purgeErasedRecords } from './purgeErasedRecords';
 
 export const COALESCING_DELAY_MS = 300;
+
+const erasableEntities = ['person', 'guardian', 'payer', 'lead'];
+
+/** After a failure, the next connection checks again. */
+function checkForErasure(): void {
+  const userId = getSession()?.user.id;
+  if (userId) purgeErasedRecords(userId).catch(() => undefined);
+}
 
 /** Invalidates once per burst of events. A burst waits for the refetches of the previous one to finish. */
 function createEventQueue(): (event: LiveEvent) => void {
@@ -36,7 +45,11 @@ export function startLiveUpdates(): () => void {
   const enqueueEvent = createEventQueue();
   const connection = new LiveConnection((message) => {
     // The server replays nothing, so any query may have missed an event.
-    if (message.type === 'ready' || message.type === 'resync') invalidateAllQueries();
+    if (message.type === 'ready' || message.type === 'resync') {
+      invalidateAllQueries();
+      checkForErasure();
+    }
+    if (message.type === 'activity' && erasableEntities.includes(message.entity)) checkForErasure();
     if (!('unitId' in message)) return;
     const session = getSession();
     if (!session?.selectedUnitId || session.selectedUnitId === message.unitId) enqueueEvent(message);

@@ -1,3 +1,4 @@
+import { getSchoolDate } from '../support/api';
 import { createClassroom } from '../support/createClassroom';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
@@ -6,6 +7,7 @@ const createAccount = async () => (await createClassroom()).admin;
 
 async function getAnonymizationPath(admin) {
   const id = await findPersonId(admin, 'Ana Ribeiro');
+  await admin.post(`/people/${id}/guardians`, { fullName: 'Paula Ribeiro' });
   await admin.delete(`/people/${id}`);
   return `/people/${id}/anonymize`;
 }
@@ -19,7 +21,30 @@ async function getPathWithMentions(admin) {
   return getAnonymizationPath(admin);
 }
 
+async function createChild(admin) {
+  return admin.post('/people', { kind: 'student', fullName: 'Lia Prado', guardianName: 'Rita Prado' });
+}
+
+async function getIndebtedGuardianPath(admin) {
+  const { id: studentId, guardianId } = await createChild(admin);
+  const items = [{ description: 'Tuition', quantity: 1, unitPrice: '100.00' }];
+  await admin.post('/invoices', {
+    studentId,
+    kind: 'tuition',
+    items,
+    installmentCount: 1,
+    firstDueDate: getSchoolDate(),
+  });
+  return `/guardians/${guardianId}/anonymize`;
+}
+
 defineScreens([
+  {
+    name: 'privacy-anonymize-guardian',
+    createAccount,
+    path: async (admin) => `/guardians/${(await createChild(admin)).guardianId}/anonymize`,
+  },
+  { name: 'privacy-anonymize-guardian-balance', createAccount, path: getIndebtedGuardianPath },
   { name: 'privacy-anonymize', createAccount, path: getPathWithMentions },
   {
     name: 'privacy-anonymize-selected',

@@ -16,6 +16,7 @@ export { grades } from './grades/en';
 export { imports } from './imports/en';
 export { inventory } from './inventory/en';
 export { leads } from './leads/en';
+export { merge } from './merge/en';
 export { messaging } from './messaging/en';
 export { navigation } from './navigation/en';
 export { orders } from './orders/en';

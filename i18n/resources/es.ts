@@ -16,6 +16,7 @@ export { grades } from './grades/es';
 export { imports } from './imports/es';
 export { inventory } from './inventory/es';
 export { leads } from './leads/es';
+export { merge } from './merge/es';
 export { messaging } from './messaging/es';
 export { navigation } from './navigation/es';
 export { orders } from './orders/es';

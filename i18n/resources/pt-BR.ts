@@ -16,6 +16,7 @@ export { grades } from './grades/pt-BR';
 export { imports } from './imports/pt-BR';
 export { inventory } from './inventory/pt-BR';
 export { leads } from './leads/pt-BR';
+export { merge } from './merge/pt-BR';
 export { messaging } from './messaging/pt-BR';
 export { navigation } from './navigation/pt-BR';
 export { orders } from './orders/pt-BR';

@@ -1,1 +1,1 @@
-export { usePrivacyActions } from './usePrivacyActions';
+export { useAnonymizeAction, usePrivacyActions } from './usePrivacyActions';

@@ -115,7 +115,9 @@ export const leads = {
     pausedNotice: 'The assistant is paused',
     waitingNotice: 'Waiting for you',
   },
+  noOtherLeads: 'No other leads',
   convert: {
+    link: 'Link an existing student',
     action: 'Convert to student',
     effect: 'This marks the lead as won and creates their student record. You choose a class next.',
     fullName: 'Student’s full name',
@@ -127,6 +129,7 @@ export const leads = {
     message: 'The conversation and the tasks are deleted too. This can’t be undone.',
   },
   toasts: {
+    linked: '{{name}} is now linked to this lead',
     created: '{{name}} was added',
     moved: '{{name}} moved to {{stage}}',
     notMoved: '{{name}} was not moved.',

@@ -117,7 +117,9 @@ export const leads: typeof english = {
     pausedNotice: 'Asistente en pausa',
     waitingNotice: 'Te está esperando',
   },
+  noOtherLeads: 'No hay más leads',
   convert: {
+    link: 'Vincular a un alumno existente',
     action: 'Pasar a alumno',
     effect: 'El lead queda como ganado y se crea su ficha de alumno. Después eliges el grupo.',
     fullName: 'Nombre completo del alumno',
@@ -129,6 +131,7 @@ export const leads: typeof english = {
     message: 'También se eliminan la conversación y las tareas. No se puede deshacer.',
   },
   toasts: {
+    linked: 'Ficha de {{name}} vinculada a este lead',
     created: 'Se añadió a {{name}}',
     moved: '{{name}} pasó a {{stage}}',
     notMoved: 'No se pudo mover a {{name}}.',

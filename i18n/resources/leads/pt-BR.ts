@@ -117,7 +117,9 @@ export const leads: typeof english = {
     pausedNotice: 'Assistente pausado',
     waitingNotice: 'Aguardando você',
   },
+  noOtherLeads: 'Não há outros leads',
   convert: {
+    link: 'Vincular a um aluno existente',
     action: 'Converter em aluno',
     effect: 'O lead fica como ganho e o cadastro de aluno é criado. Em seguida, você escolhe a turma.',
     fullName: 'Nome completo do aluno',
@@ -129,6 +131,7 @@ export const leads: typeof english = {
     message: 'A conversa e as tarefas também serão excluídas. Não é possível desfazer.',
   },
   toasts: {
+    linked: 'Cadastro de {{name}} vinculado a este lead',
     created: '{{name}} foi adicionado(a)',
     moved: '{{name}} foi para {{stage}}',
     notMoved: 'Não foi possível mover {{name}}.',

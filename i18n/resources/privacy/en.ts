@@ -26,13 +26,19 @@ export const privacy = {
     message: 'This can’t be undone.',
     messageWithKept_one: 'This can’t be undone. The name stays in {{count}} text that you didn’t select.',
     messageWithKept_other: 'This can’t be undone. The name stays in {{count}} texts that you didn’t select.',
+    balanceTitle: 'Settle the account first',
+    openAccount: 'Open their account',
     submit: 'Erase personal data',
     done: 'Personal data erased',
   },
   summary: {
     erasedTitle: 'Erased for good',
     erased:
-      'The name, contacts, login, contracts, messages and tasks, and a guardian with no other student. Export first if you must keep the contracts.',
+      'The name, contacts, login, contracts, messages and tasks. Export first if you must keep the contracts.',
+    guardianErased:
+      'The name, contacts, login, messages and payment proofs. Their students stay, and so do those students’ contracts.',
+    guardianKept: 'Their invoices and receipts.',
+    guardiansTitle: 'Guardians erased too',
     keptTitle: 'Kept as {{pseudonym}}',
     kept: 'Invoices, payments, any debt, attendance and grades.',
   },

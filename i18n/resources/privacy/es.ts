@@ -28,13 +28,19 @@ export const privacy: typeof english = {
     message: 'No se puede deshacer.',
     messageWithKept_one: 'No se puede deshacer. El nombre queda en {{count}} texto que no seleccionaste.',
     messageWithKept_other: 'No se puede deshacer. El nombre queda en {{count}} textos que no seleccionaste.',
+    balanceTitle: 'Liquida antes la cuenta',
+    openAccount: 'Abrir su cuenta',
     submit: 'Borrar datos personales',
     done: 'Datos personales borrados',
   },
   summary: {
     erasedTitle: 'Se borra para siempre',
     erased:
-      'El nombre, los contactos, el acceso, los contratos, los mensajes y las tareas, y un tutor sin otro alumno. Exporta antes si debes conservar los contratos.',
+      'El nombre, los contactos, el acceso, los contratos, los mensajes y las tareas. Exporta antes si debes conservar los contratos.',
+    guardianErased:
+      'El nombre, los contactos, el acceso, los mensajes y los comprobantes. Sus alumnos se conservan, con sus contratos.',
+    guardianKept: 'Sus facturas y recibos.',
+    guardiansTitle: 'Tutores que también se borran',
     keptTitle: 'Se conserva como {{pseudonym}}',
     kept: 'Facturas, pagos, deudas, asistencia y notas.',
   },

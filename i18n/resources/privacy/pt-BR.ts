@@ -30,13 +30,19 @@ export const privacy: typeof english = {
       'Isso não pode ser desfeito. O nome permanece em {{count}} texto que você não selecionou.',
     messageWithKept_other:
       'Isso não pode ser desfeito. O nome permanece em {{count}} textos que você não selecionou.',
+    balanceTitle: 'Acerte a conta primeiro',
+    openAccount: 'Abrir a conta',
     submit: 'Apagar dados pessoais',
     done: 'Dados pessoais apagados',
   },
   summary: {
     erasedTitle: 'Apagados de vez',
     erased:
-      'Nome, contatos, acesso, contratos, mensagens e tarefas, além de um responsável sem outro aluno. Exporte antes se precisar guardar os contratos.',
+      'Nome, contatos, acesso, contratos, mensagens e tarefas. Exporte antes se precisar guardar os contratos.',
+    guardianErased:
+      'Nome, contatos, acesso, mensagens e comprovantes. Os alunos ficam, assim como os contratos deles.',
+    guardianKept: 'As faturas e os recibos.',
+    guardiansTitle: 'Responsáveis também apagados',
     keptTitle: 'Mantidos como {{pseudonym}}',
     kept: 'Faturas, pagamentos, dívidas, frequência e notas.',
   },

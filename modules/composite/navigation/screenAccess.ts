@@ -29,6 +29,8 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'people/[id]/add-guardian': { permission: 'people.manage', isModal: true },
   'guardians/[id]/index': { permission: 'people.manage' },
   'guardians/[id]/edit': { permission: 'people.manage', isModal: true },
+  'guardians/[id]/anonymize': { permission: 'privacy.manage', isModal: true },
+  'people/[id]/merge': { permission: 'people.manage', isModal: true },
   'people/[id]/anonymize': { permission: 'privacy.manage', isModal: true },
   // Users, units, tasks and settings
   'users/index': { permission: 'users.manage', scope: 'any' },
@@ -111,6 +113,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   // Messaging and leads
   'leads/new': { permission: 'leads.manage', isModal: true },
   'leads/[id]/index': { permission: 'leads.manage' },
+  'leads/[id]/merge': { permission: 'leads.manage', isModal: true },
   'leads/[id]/edit': { permission: 'leads.manage', isModal: true },
   messages: { permission: 'messages.manage' },
   'settings/reminders': { permission: 'settings.manage' },

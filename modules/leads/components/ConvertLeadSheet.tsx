@@ -3,36 +3,56 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
-import type { Schemas } from '@/common/api/types';
+import type { ApiInput, Schemas } from '@/common/api/types';
+import { Button } from '@/common/components/controls/Button';
 import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
-import { showToast } from '@/common/feedback/toastStore';
+import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { FormSheet } from '@/common/forms/FormScreen';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireText } from '@/common/forms/validation';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { DuplicateSheet, useDuplicateCheck } from '@/modules/merge';
+import { PersonPickerSheet } from '@/modules/people';
 
 const conversionSchema = z.object({ fullName: requireText() });
 
-/** Confirms the name, because a WhatsApp profile name is often a nickname, then continues into enrolment. */
-export function ConvertLeadSheet({
-  lead,
-  onClose,
-}: {
-  lead: Schemas['Lead'];
+interface ConvertLeadSheetProps {
+  lead: Pick<Schemas['Lead'], 'id' | 'name'>;
   onClose(): void;
-}): ReactElement {
+}
+
+/** Confirms the name, because a WhatsApp profile name is often a nickname, then continues into enrolment. */
+export function ConvertLeadSheet({ lead, onClose }: ConvertLeadSheetProps): ReactElement {
   const { t } = useTranslation('leads');
   const convertLead = useApiMutation('post', '/leads/{id}/convert');
+  const duplicateCheck = useDuplicateCheck();
+  const studentPicker = useDisclosure();
+
+  async function submitConversion(
+    body: ApiInput<'post', '/leads/{id}/convert'>['body'],
+    message: string,
+  ): Promise<void> {
+    const { studentId } = await convertLead.mutateAsync({ path: { id: lead.id }, body });
+    playSuccessHaptic();
+    showToast(message);
+    closeSheetThen(onClose, () => router.push(`/enrolments/new?studentId=${studentId}`));
+  }
+
+  function linkStudent(studentId: string, name: string): Promise<void> {
+    return submitConversion({ studentId }, t('toasts.linked', { name }));
+  }
+
   const form = useAppForm({
     schema: conversionSchema,
     defaultValues: { fullName: lead.name },
-    async onSubmit(body) {
-      const { studentId } = await convertLead.mutateAsync({ path: { id: lead.id }, body });
-      playSuccessHaptic();
-      showToast(t('toasts.converted', { name: body.fullName }));
-      closeSheetThen(onClose, () => router.push(`/enrolments/new?studentId=${studentId}`));
-    },
+    onSubmit: ({ fullName }) =>
+      duplicateCheck.submitRecord({
+        createRecord: (allowDuplicate) =>
+          submitConversion({ fullName, allowDuplicate }, t('toasts.converted', { name: fullName })),
+        selectExisting: ({ id, name }) => linkStudent(id, name),
+      }),
   });
 
   return (
@@ -44,6 +64,24 @@ export function ConvertLeadSheet({
       onClose={onClose}
     >
       <TextField control={form.control} name="fullName" label={t('convert.fullName')} kind="name" />
+      <Button
+        label={t('convert.link')}
+        icon="link-outline"
+        variant="text"
+        isLoading={convertLead.isPending && !form.isSubmitting}
+        onPress={studentPicker.open}
+      />
+      <DuplicateSheet check={duplicateCheck} form={form} usableKind="student" />
+      {studentPicker.isOpen && (
+        <PersonPickerSheet
+          kind="student"
+          title={t('convert.link')}
+          onSelect={({ id, fullName }) =>
+            closeSheetThen(studentPicker.close, () => linkStudent(id, fullName).catch(showErrorToast))
+          }
+          onClose={studentPicker.close}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,10 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { sizes, spacing } from '@/common/theme';
 import { useLeadDrag } from '../hooks/useLeadDrag';
 import { useMoveLead } from '../hooks/useMoveLead';
 import { leadStages, type BoardLead, type LeadStage } from '../leadStages';
+import { ConvertLeadSheet } from './ConvertLeadSheet';
 import { FloatingLeadCard } from './LeadCard';
 import { LeadColumn } from './LeadColumn';
 import { StageGrid } from './StageGrid';
@@ -19,11 +21,18 @@ interface LeadBoardProps {
 }
 
 export function LeadBoard({ counts, search }: LeadBoardProps): ReactElement {
-  const moveLead = useMoveLead(search);
-  const drag = useLeadDrag(moveLead);
   const scrollView = useRef<ScrollView>(null);
   const [visibleStage, setVisibleStage] = useState<LeadStage>('new');
   const [leadToMove, setLeadToMove] = useState<BoardLead | null>(null);
+  const [leadToConvert, setLeadToConvert] = useState<BoardLead | null>(null);
+  const moveLead = useMoveLead(search, (lead) => {
+    if (lead.stage !== 'won' || lead.studentId) return;
+    closeSheetThen(
+      () => setLeadToMove(null),
+      () => setLeadToConvert(lead),
+    );
+  });
+  const drag = useLeadDrag(moveLead);
   const boardWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, Math.round(boardWidth * COLUMN_WIDTH_FRACTION));
   const columnInterval = columnWidth + spacing.md;
@@ -67,6 +76,7 @@ export function LeadBoard({ counts, search }: LeadBoardProps): ReactElement {
         </ScrollView>
         {drag.card && <FloatingLeadCard card={drag.card} translation={drag.translation} />}
       </View>
+      {leadToConvert && <ConvertLeadSheet lead={leadToConvert} onClose={() => setLeadToConvert(null)} />}
       {leadToMove && (
         <StageSheet
           lead={leadToMove}

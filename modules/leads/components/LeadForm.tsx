@@ -6,16 +6,18 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SelectField } from '@/common/forms/SelectField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
+import { DuplicateSheet, type DuplicateCheck } from '@/modules/merge';
 import { getSourceLabel, leadSources } from '../leadSources';
 import { leadFormSchema, toLeadFormValues, type LeadInput } from '../validation/leadForm';
 
 interface LeadFormProps {
   /** The lead being edited. */
   lead?: Schemas['Lead'];
+  duplicateCheck?: DuplicateCheck;
   onSubmit(input: LeadInput, changes: FormChanges<LeadInput>): Promise<void>;
 }
 
-export function LeadForm({ lead, onSubmit }: LeadFormProps): ReactElement {
+export function LeadForm({ lead, duplicateCheck, onSubmit }: LeadFormProps): ReactElement {
   const { t } = useTranslation('leads');
   const defaultValues = toLeadFormValues(lead);
   const form = useAppForm({ schema: leadFormSchema, defaultValues, onSubmit });
@@ -45,6 +47,7 @@ export function LeadForm({ lead, onSubmit }: LeadFormProps): ReactElement {
         placeholder={t('fields.notesPlaceholder')}
         kind="paragraph"
       />
+      {duplicateCheck && <DuplicateSheet check={duplicateCheck} form={form} />}
     </FormScreen>
   );
 }

@@ -5,17 +5,19 @@ import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { goBack } from '@/common/components/layout/ScreenHeader';
-import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { useOpenUrl } from '@/common/device/useOpenUrl';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { LeadPickerSheet } from './LeadPickerSheet';
 
 export function LeadHeaderActions({ lead }: { lead: Schemas['Lead'] }): ReactElement {
-  const { t } = useTranslation(['leads', 'common']);
+  const { t } = useTranslation(['leads', 'common', 'merge']);
   const confirm = useConfirm();
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
+  const duplicatePicker = useDisclosure();
   const { id, name, phone, aiPaused } = lead;
   const updateLead = useApiMutation('patch', '/leads/{id}', {
     onSuccess: (savedLead) => showToast(t(savedLead.aiPaused ? 'toasts.aiPaused' : 'toasts.aiResumed')),
@@ -38,6 +40,13 @@ export function LeadHeaderActions({ lead }: { lead: Schemas['Lead'] }): ReactEle
       icon: aiPaused ? 'play-outline' : 'pause-outline',
       onPress: () => updateLead.mutate({ path: { id }, body: { aiPaused: !aiPaused } }),
     },
+    {
+      label: t('merge:action'),
+      description: t('merge:hint'),
+      icon: 'git-merge-outline',
+      needsConnection: true,
+      onPress: duplicatePicker.open,
+    },
     { label: t('deletion.action'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
   ];
 
@@ -48,6 +57,18 @@ export function LeadHeaderActions({ lead }: { lead: Schemas['Lead'] }): ReactEle
       ) : null}
       <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
       {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
+      {duplicatePicker.isOpen && (
+        <LeadPickerSheet
+          title={t('merge:pickerTitle')}
+          excludedId={id}
+          onSelect={(duplicateId) =>
+            closeSheetThen(duplicatePicker.close, () =>
+              router.push(`/leads/${id}/merge?duplicateId=${duplicateId}`),
+            )
+          }
+          onClose={duplicatePicker.close}
+        />
+      )}
     </>
   );
 }

@@ -8,9 +8,10 @@ import { Notice } from '@/common/components/content/Notice';
 import { Button } from '@/common/components/controls/Button';
 import { Chip } from '@/common/components/controls/Chip';
 import { Row } from '@/common/components/layout/Layout';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { iconByStage } from '../leadStages';
+import { iconByStage, type LeadStage } from '../leadStages';
 import { StageSheet } from './StageSheet';
 
 /** The lead's stage, and the step that follows it. */
@@ -19,6 +20,11 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
   const stageSheet = useDisclosure();
   const updateLead = useApiMutation('patch', '/leads/{id}', { onError: showErrorToast });
   const path = { id: lead.id };
+
+  function changeStage(stage: LeadStage): void {
+    updateLead.mutate({ path, body: { stage } });
+    if (stage === 'won' && !lead.studentId) closeSheetThen(stageSheet.close, onConvert);
+  }
 
   return (
     <>
@@ -54,13 +60,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
           }}
         />
       )}
-      {stageSheet.isOpen && (
-        <StageSheet
-          lead={lead}
-          onChange={(stage) => updateLead.mutate({ path, body: { stage } })}
-          onClose={stageSheet.close}
-        />
-      )}
+      {stageSheet.isOpen && <StageSheet lead={lead} onChange={changeStage} onClose={stageSheet.close} />}
     </>
   );
 }

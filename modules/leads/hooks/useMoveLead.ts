@@ -48,6 +48,7 @@ function moveCachedLead(
 /** Moves a card at once, and moves it back when the server does not save the stage. */
 export function useMoveLead(
   search: string | undefined,
+  onMoved: (lead: BoardLead) => void,
 ): (lead: BoardLead, stage: LeadStage) => Promise<void> {
   const { t } = useTranslation('leads');
   const scope = useCacheScope();
@@ -66,6 +67,7 @@ export function useMoveLead(
       showUndoToast(t('toasts.moved', { name: lead.name, stage: t(`stages.${stage}`) }), () =>
         updateLead.mutateAsync({ path: { id: lead.id }, body: { stage: lead.stage } }),
       );
+      onMoved({ ...lead, stage });
     } catch (error) {
       moveCachedLead(lead, stage, search, scope);
       showToast(`${t('toasts.notMoved', { name: lead.name })} ${getErrorMessage(error)}`, 'error');

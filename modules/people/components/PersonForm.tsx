@@ -12,6 +12,7 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
+import { DuplicateSheet, type DuplicateCheck } from '@/modules/merge';
 import { personStatuses } from '../personStatuses';
 import { personFormSchema, toPersonFormValues, type PersonInput } from '../validation/personForm';
 import { GuardianFields } from './guardians/GuardianFields';
@@ -24,6 +25,7 @@ interface PersonFormProps {
   sibling?: Schemas['Person'];
   /** Shown while a student's status is being changed to `left`. */
   departureNotice?: ReactNode;
+  duplicateCheck?: DuplicateCheck;
   onSubmit(input: PersonInput, changes: FormChanges<PersonInput>): Promise<void>;
 }
 
@@ -32,6 +34,7 @@ export function PersonForm({
   person,
   sibling,
   departureNotice,
+  duplicateCheck,
   onSubmit,
 }: PersonFormProps): ReactElement {
   const { t } = useTranslation('people');
@@ -84,6 +87,7 @@ export function PersonForm({
           )}
         </Column>
       </Section>
+      {duplicateCheck && <DuplicateSheet check={duplicateCheck} form={form} />}
     </FormScreen>
   );
 }

@@ -21,6 +21,7 @@ export interface PersonReference {
 interface PersonPickerSheetProps {
   kind: Schemas['PersonKind'];
   title: string;
+  excludedId?: string;
   onSelect(person: PersonReference): void;
   /** Shows a button that adds a person. It receives the search text. */
   onAdd?(searchText: string): void;
@@ -30,6 +31,7 @@ interface PersonPickerSheetProps {
 export function PersonPickerSheet({
   kind,
   title,
+  excludedId,
   onSelect,
   onAdd,
   onClose,
@@ -47,7 +49,7 @@ export function PersonPickerSheet({
       onClose={onClose}
       search={search}
       placeholder={t('searchPlaceholder')}
-      list={people}
+      list={{ ...people, items: people.items.filter(({ id }) => id !== excludedId) }}
       getKey={(person) => person.id}
       renderRow={(person) => (
         <PersonRow person={person} onPress={() => onSelect({ id: person.id, fullName: person.fullName })} />
@@ -81,7 +83,7 @@ function PickOrAddPersonSheet(props: Omit<PersonPickerSheetProps, 'onAdd'>): Rea
   if (isPicking) return <PersonPickerSheet {...props} onAdd={openForm} />;
   if (newName === null) return null;
   return (
-    <NewPersonSheet kind={props.kind} fullName={newName} onCreated={props.onSelect} onClose={props.onClose} />
+    <NewPersonSheet kind={props.kind} fullName={newName} onSelect={props.onSelect} onClose={props.onClose} />
   );
 }
 

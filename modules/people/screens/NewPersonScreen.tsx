@@ -5,6 +5,7 @@ import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { showToast } from '@/common/feedback/toastStore';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
+import { useDuplicateCheck } from '@/modules/merge';
 import { PersonForm } from '../components/PersonForm';
 import type { PersonInput } from '../validation/personForm';
 
@@ -18,17 +19,27 @@ export function NewPersonScreen(): ReactElement {
     { enabled: Boolean(siblingId) },
   );
   const createPerson = useApiMutation('post', '/people');
+  const duplicateCheck = useDuplicateCheck();
 
-  async function savePerson(input: PersonInput): Promise<void> {
-    const person = await createPerson.mutateAsync({ body: { ...input, kind, siblingId } });
-    showToast(t('toasts.created', { name: person.fullName }));
-    router.replace(`/people/${person.id}`);
+  function savePerson(input: PersonInput): Promise<void> {
+    return duplicateCheck.submitRecord({
+      async createRecord(allowDuplicate) {
+        const person = await createPerson.mutateAsync({
+          body: { ...input, kind, siblingId, allowDuplicate },
+        });
+        showToast(t('toasts.created', { name: person.fullName }));
+        router.replace(`/people/${person.id}`);
+      },
+      selectExisting: ({ id }) => router.replace(`/people/${id}`),
+    });
   }
 
-  if (!siblingId) return <PersonForm kind={kind} onSubmit={savePerson} />;
+  if (!siblingId) return <PersonForm kind={kind} duplicateCheck={duplicateCheck} onSubmit={savePerson} />;
   return (
     <EditScreenLoader query={siblingQuery} title={t('newTitle.student')}>
-      {(sibling) => <PersonForm kind={kind} sibling={sibling} onSubmit={savePerson} />}
+      {(sibling) => (
+        <PersonForm kind={kind} sibling={sibling} duplicateCheck={duplicateCheck} onSubmit={savePerson} />
+      )}
     </EditScreenLoader>
   );
 }

@@ -3,7 +3,7 @@ import { installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
 import { settleRequests } from '@/test/settleRequests';
 import { startTestSession } from '@/test/testSession';
-import { AnonymizeScreen } from './AnonymizeScreen';
+import { AnonymizePersonScreen } from './AnonymizeScreen';
 
 jest.mock('@/common/feedback/toastStore');
 
@@ -22,11 +22,12 @@ async function selectNote() {
     'GET /people/maria/anonymization-preview': {
       fullName: 'Maria Silva',
       pseudonym: 'Anonymous 1',
+      guardianNames: [],
       mentions,
     },
     'POST /people/maria/anonymize': {},
   });
-  const { device } = renderScreen(AnonymizeScreen, { params: { id: 'maria' } });
+  const { device } = renderScreen(AnonymizePersonScreen, { params: { id: 'maria' } });
   fireEvent.press(await screen.findByText('Cousin of Maria Silva'));
   return { requests, device };
 }

@@ -1,6 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/common/api/ApiError';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
@@ -11,18 +12,22 @@ import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { AnonymizationSummary } from '../components/AnonymizationSummary';
+import { BalanceRefusal } from '../components/BalanceRefusal';
 import { MentionChecklist } from '../components/MentionChecklist';
 
-export function AnonymizeScreen(): ReactElement {
+function AnonymizeScreen({ resource }: { resource: 'people' | 'guardians' }): ReactElement {
   const { t } = useTranslation('privacy');
   const { id } = useLocalSearchParams<{ id: string }>();
   const confirm = useConfirm();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const query = useApiQuery('/people/{id}/anonymization-preview', { path: { id } });
-  const anonymizePerson = useApiMutation('post', '/people/{id}/anonymize', {
+  const query = useApiQuery(`/${resource}/{id}/anonymization-preview`, { path: { id } });
+  const isGuardian = resource === 'guardians';
+  const anonymizePerson = useApiMutation('post', `/${resource}/{id}/anonymize`, {
     onSuccess: () => {
       showToast(t('anonymize.done'));
-      goBack();
+      // An anonymized guardian has no record to return to.
+      if (isGuardian) router.dismissTo('/people');
+      else goBack();
     },
     onError: (error) => {
       showErrorToast(error);
@@ -47,6 +52,14 @@ export function AnonymizeScreen(): ReactElement {
     if (isConfirmed) anonymizePerson.mutate({ path: { id }, body: { mentionIds } });
   }
 
+  if (hasErrorCode(query.error, 'guardian_has_balance')) {
+    return (
+      <ScrollScreen isModal title={t('anonymize.action')}>
+        <BalanceRefusal error={query.error} payerId={id} />
+      </ScrollScreen>
+    );
+  }
+
   return (
     <ScrollScreen
       isModal
@@ -66,12 +79,12 @@ export function AnonymizeScreen(): ReactElement {
       }
     >
       <QueryView query={query} skeleton={[2, 3]}>
-        {({ pseudonym, mentions }) => (
+        {(preview) => (
           <>
-            <AnonymizationSummary pseudonym={pseudonym} />
+            <AnonymizationSummary preview={preview} isGuardian={isGuardian} />
             <MentionChecklist
-              mentions={mentions}
-              pseudonym={pseudonym}
+              mentions={preview.mentions}
+              pseudonym={preview.pseudonym}
               selectedIds={selectedIds}
               onChange={setSelectedIds}
             />
@@ -80,4 +93,12 @@ export function AnonymizeScreen(): ReactElement {
       </QueryView>
     </ScrollScreen>
   );
+}
+
+export function AnonymizePersonScreen(): ReactElement {
+  return <AnonymizeScreen resource="people" />;
+}
+
+export function AnonymizeGuardianScreen(): ReactElement {
+  return <AnonymizeScreen resource="guardians" />;
 }

@@ -17,6 +17,7 @@ export const permissions = [
   'people.manage',
   'imports.manage',
   'privacy.manage', // Exporting and anonymizing a person's data.
+  'erasures.read', // That some record was erased, so that the app drops its cache.
   // Classes and enrolments
   'classes.read',
   'classes.manage',

@@ -20,7 +20,12 @@ export interface RoleHolder {
   role: UserRole | 'system' | 'anonymous';
 }
 
-const memberPermissions: Permission[] = ['account.manage', 'lessons.read', 'enrolments.read'];
+const memberPermissions: Permission[] = [
+  'account.manage',
+  'erasures.read',
+  'lessons.read',
+  'enrolments.read',
+];
 
 const studentRecordPermissions: Permission[] = [
   'progress.read',

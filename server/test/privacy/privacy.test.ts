@@ -99,6 +99,7 @@ describe('exportPersonalData', () => {
     expect(emptySections.sort()).toEqual([
       'adjustments',
       'classes',
+      'enrolmentPauses',
       'formerGuardians',
       'formerNames',
       'lessons',

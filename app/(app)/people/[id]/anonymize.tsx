@@ -1,1 +1,1 @@
-export { AnonymizeScreen as default } from '@/modules/privacy/screens/AnonymizeScreen';
+export { AnonymizePersonScreen as default } from '@/modules/privacy/screens/AnonymizeScreen';

@@ -12,6 +12,7 @@ import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useAnonymizeAction } from '@/modules/privacy';
 
 export function GuardianHeaderActions({ guardian }: { guardian: Schemas['GuardianRecord'] }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
@@ -20,6 +21,7 @@ export function GuardianHeaderActions({ guardian }: { guardian: Schemas['Guardia
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
   const { id, fullName: name, phone } = guardian;
+  const anonymizeAction = useAnonymizeAction('guardians', id);
   const preview = useApiQuery(
     '/guardians/{id}/deletion-preview',
     { path: { id } },
@@ -50,6 +52,7 @@ export function GuardianHeaderActions({ guardian }: { guardian: Schemas['Guardia
       icon: 'call-outline',
       onPress: () => openUrl(`tel:${phone}`),
     },
+    preview?.isDeletable === false && anonymizeAction,
     preview?.isDeletable === true && {
       label: t('common:delete'),
       icon: 'trash-outline',

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { IconButton } from '@/common/components/controls/IconButton';
-import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { PersonPickerSheet } from '@/modules/people';
 import { usePrivacyActions } from '@/modules/privacy';
 import { useRemovalActions } from '../hooks/useRemovalActions';
 
@@ -18,10 +19,11 @@ function listPhoneContacts(person: Schemas['Person']): { name: string; phone: st
 }
 
 export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation(['people', 'common', 'merge']);
   const { formatPhone } = useFormatter();
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
+  const duplicatePicker = useDisclosure();
   const privacyActions = usePrivacyActions(person);
   const removalActions = useRemovalActions(person, menu.isOpen);
   const contacts = listPhoneContacts(person);
@@ -34,6 +36,13 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
       icon: 'call-outline',
       onPress: () => openUrl(`tel:${phone}`),
     })),
+    !person.anonymizedAt && {
+      label: t('merge:action'),
+      description: t('merge:hint'),
+      icon: 'git-merge-outline',
+      needsConnection: true,
+      onPress: duplicatePicker.open,
+    },
     ...privacyActions,
     ...removalActions,
   ];
@@ -56,6 +65,19 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
       )}
       <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />
       {menu.isOpen && <ActionSheet title={person.fullName} actions={actions} onClose={menu.close} />}
+      {duplicatePicker.isOpen && (
+        <PersonPickerSheet
+          kind={person.kind}
+          title={t('merge:pickerTitle')}
+          excludedId={person.id}
+          onSelect={({ id }) =>
+            closeSheetThen(duplicatePicker.close, () =>
+              router.push(`/people/${person.id}/merge?duplicateId=${id}`),
+            )
+          }
+          onClose={duplicatePicker.close}
+        />
+      )}
     </>
   );
 }

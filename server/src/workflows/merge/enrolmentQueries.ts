@@ -10,7 +10,7 @@ interface OverlappingEnrolments extends MergePair {
 
 /**
  * Two enrolments, one of each student, that share a class and a date. The one to keep is active, or else
- * has the better result, or else ends later.
+ * has the better result, or else ends later, or else has a price and is billed further.
  */
 export async function findOverlappingEnrolments(
   { database }: UnitContext,
@@ -23,7 +23,10 @@ export async function findOverlappingEnrolments(
         exists (
           select from invoices where enrolment_id = enrolments.id and kind = 'tuition' and status <> 'cancelled' and total > 0
         ) as is_billed,
-        row_number() over (order by status, result, end_date desc, student_id = ${duplicateId}) as rank
+        row_number() over (
+          order by status, result, end_date desc, price is null, next_billing_month desc nulls last,
+            student_id = ${duplicateId}
+        ) as rank
       from enrolments where student_id in (${keptId}, ${duplicateId}))
     select kept.id as kept_id, duplicate.id as duplicate_id, classes.name as class_name,
       kept.is_billed and duplicate.is_billed as is_billed_twice

@@ -42,7 +42,6 @@ export type Collision = z.infer<typeof collisionSchema>;
 const mergedRecordSchema = z.object({
   id: z.string(),
   name: z.string(),
-  phone: z.string().nullable(),
   createdAt: z.date(),
 });
 

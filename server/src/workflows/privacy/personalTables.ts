@@ -46,6 +46,7 @@ export const personalTables: Record<string, PersonalTable> = {
   credit_transactions: { columns: { by_user_id: 'author' }, erase: 'keep' },
   documents: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'custom' },
   email_changes: { ...credentials, columns: { user_id: 'user', requested_by: 'author' } },
+  enrolment_pauses: { columns: { enrolment_id: 'enrolment' }, erase: 'keep' },
   enrolments: {
     columns: { student_id: 'person', payer_id: 'payer', transferred_from_enrolment_id: 'enrolment' },
     erase: 'custom',

@@ -68,7 +68,7 @@ export const privacyRoutes = [
     operationId: 'getLastErasure',
     method: 'get',
     path: '/last-erasure',
-    permission: 'account.manage',
+    permission: 'erasures.read',
     response: lastErasureSchema,
     handler: (context) => getLastErasure(context),
   }),

@@ -1,0 +1,1 @@
+export { AnonymizeGuardianScreen as default } from '@/modules/privacy/screens/AnonymizeScreen';

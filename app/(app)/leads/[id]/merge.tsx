@@ -1,0 +1,1 @@
+export { MergeLeadsScreen as default } from '@/modules/merge/screens/MergeScreen';

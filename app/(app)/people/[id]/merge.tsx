@@ -1,0 +1,1 @@
+export { MergePeopleScreen as default } from '@/modules/merge/screens/MergeScreen';

@@ -1,0 +1,2 @@
+export { DuplicateSheet } from './components/DuplicateSheet';
+export { useDuplicateCheck, type DuplicateCheck } from './hooks/useDuplicateCheck';
