@@ -21,6 +21,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'd
   footnote?: string | null;
   titleColor?: ColorRole;
   subtitleColor?: ColorRole;
+  footnoteColor?: ColorRole;
   /** The line limit of the title and of the subtitle. A narrow screen allows one more. */
   lineCount?: number;
   /** An Avatar, IconTile or Icon. */
@@ -42,6 +43,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     footnote,
     titleColor,
     subtitleColor,
+    footnoteColor,
     lineCount = 1,
     leading,
     trailing,
@@ -67,7 +69,11 @@ export function ListRow(props: ListRowProps): ReactElement {
               {subtitle}
             </Text>
           ) : null}
-          {footnote ? <Text variant="secondary">{footnote}</Text> : null}
+          {footnote ? (
+            <Text variant="secondary" color={footnoteColor}>
+              {footnote}
+            </Text>
+          ) : null}
         </View>
         {trailing}
       </View>

@@ -28,7 +28,6 @@ export function DelinquentStudentRow({
   const { currency, lateFee, contactPhone, guardianName } = student;
   const isCompanyDebt = student.payerKind === 'company';
   const status = joinDetails(
-    isCompanyDebt && student.studentName,
     t('daysOverdue', { count: student.daysOverdue }),
     audience === 'network' && student.unitName,
   );
@@ -41,15 +40,17 @@ export function DelinquentStudentRow({
     : undefined;
 
   // A narrow row leaves the contact to its menu, and the fee to the payment sheet.
+  const subtitleLines = [isCompanyDebt && student.studentName, status, !isNarrow && contact];
   return (
     <ListRow
       title={isCompanyDebt ? student.payerName : student.studentName}
-      subtitle={isNarrow ? status : `${status}\n${contact}`}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       footnote={joinDetails(
         student.hasOpenNotice && t('checkout:pending.transferLabel'),
         student.hasUnconfirmedCharge && t('checkout:pending.chargeLabel'),
       )}
-      lineCount={3}
+      footnoteColor="warning"
+      lineCount={4}
       trailing={
         <RowAmount
           amount={student.overdueAmount}
