@@ -160,3 +160,17 @@ describe("a secretary's confirmation of a transfer", () => {
     expect(body.code).toBe('admin_required');
   });
 });
+
+test.each([
+  ['50', 200],
+  ['100', 403],
+])(
+  'a secretary who moves an overdue 100 to a payer with %s of credit gets %i',
+  async (amount, expectedStatus) => {
+    const { secretary, bruno, createInvoice } = await createDeskFixture();
+    await createInvoice({ firstDueDate: YESTERDAY });
+    await recordTestReceipt(secretary, bruno.id, amount);
+    const body = { payerId: bruno.id, moveOpenInvoices: true };
+    expect((await secretary.put(`/students/${bruno.id}/payer`, body)).status).toBe(expectedStatus);
+  },
+);

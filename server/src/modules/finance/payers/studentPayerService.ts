@@ -3,9 +3,10 @@ import { formatAmount, sumAmounts } from '../../../values/money.js';
 import { recordActivity } from '../../activity/index.js';
 import { resetEnrolmentPayers } from '../../enrolments/index.js';
 import { getPerson, setDefaultPayer } from '../../people/index.js';
+import { assertCanLowerDebt } from '../financeAccess.js';
 import { updateInvoicePayers } from '../invoices/invoiceWriteQueries.js';
 import { publishInstallmentEvents } from '../notifications.js';
-import { findStudentDebts, type DebtRow } from '../payments/debtQueries.js';
+import { findDebts, findStudentDebts, type DebtRow } from '../payments/debtQueries.js';
 import { applyCredit } from './creditService.js';
 import { findFamilyPayers } from './payerQueries.js';
 import type { ChangePayerInput, StudentPayer } from './payerSchemas.js';
@@ -37,6 +38,16 @@ export async function getStudentPayer(context: UnitContext, studentId: string): 
   };
 }
 
+/** Credit pays no late fee, so it waives the fee of an installment that it settles. */
+async function assertCanWaiveSettledFees(context: UnitContext, previousDebts: DebtRow[]): Promise<void> {
+  const installmentIds = previousDebts.map(({ installmentId }) => installmentId);
+  const debts = await findDebts(context, installmentIds, context.today);
+  const previousFee = sumAmounts(previousDebts.map(({ lateFee }) => lateFee));
+  if (sumAmounts(debts.map(({ lateFee }) => lateFee)).lt(previousFee)) {
+    assertCanLowerDebt(context, 'settling an installment that has a late fee from credit');
+  }
+}
+
 /** Moves a student's open invoices and enrolments to their new default payer, whose credit then applies. */
 export async function moveOpenInvoices(
   context: UnitContext,
@@ -48,6 +59,7 @@ export async function moveOpenInvoices(
   const invoiceIds = debts.map(({ invoiceId }) => invoiceId);
   await updateInvoicePayers(context, invoiceIds, payerId);
   await applyCredit(context, [payerId]);
+  await assertCanWaiveSettledFees(context, debts);
   await publishInstallmentEvents(context, debts);
 }
 
