@@ -14,7 +14,7 @@ ALTER TABLE settings
   ADD CHECK (passing_grade BETWEEN 0 AND 10),
   ADD CHECK (minimum_attendance_pct BETWEEN 0 AND 100);
 
--- The lowest rates above zero that were replaced while the installment was overdue.
+-- The lowest rates since the installment first had a fee. Null until such a rate is replaced.
 ALTER TABLE installments
   ADD COLUMN max_late_fee_pct numeric(5, 2) CHECK (max_late_fee_pct BETWEEN 0 AND 100),
   ADD COLUMN max_monthly_interest_pct numeric(5, 2) CHECK (max_monthly_interest_pct BETWEEN 0 AND 100);

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createTestSchool, updateTestSettings } from '../../factories/users.js';
 import { startTestServer } from '../../support/testServer.js';
 import { createFamilyFixture } from './familyFixture.js';
 
@@ -22,4 +23,16 @@ test("the database refuses an installment whose student is not its invoice's", a
     .set({ studentId: clara.id })
     .where('invoiceId', '=', id);
   await expect(update.execute()).rejects.toThrow('installments_invoice_id_student_id_payer_id_fkey');
+});
+
+test.each([
+  { reminderDaysBefore: 31 },
+  { defaultDueDay: 0 },
+  { lateFeePct: '101' },
+  { monthlyInterestPct: '-1' },
+  { passingGrade: '11' },
+  { minimumAttendancePct: '101' },
+])('the database refuses the setting %j', async (values) => {
+  const { unit } = await createTestSchool(server);
+  await expect(updateTestSettings(server, unit.id, values)).rejects.toThrow('violates check constraint');
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createTestCompany } from '../../factories/finance.js';
+import { loginAsRole } from '../../factories/users.js';
 import { readBody } from '../../support/testClient.js';
 import { startTestServer } from '../../support/testServer.js';
 import { TODAY } from '../financeFixture.js';
@@ -79,7 +80,8 @@ async function createLedger() {
   const terms = { amount: '333.34', installmentCount: 3, firstDueDate: '2027-02-05' };
   for (const student of students) await fixture.createInvoice(terms, student);
   const payerIds = [fixture.payerId, (await createTestCompany(fixture.admin)).id];
-  return { ...fixture, students, payerIds, receipts: [], entries: [] };
+  const guardian = await loginAsRole(server, fixture.unit.id, 'guardian', { guardianId: fixture.payerId });
+  return { ...fixture, guardian, students, payerIds, receipts: [], entries: [] };
 }
 
 test('revenue and the invoice, payer, student and delinquency amounts agree after any operations', async () => {

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { payTestInstallments, reportTestPayment } from '../../factories/checkout.js';
 import { readBody } from '../../support/testClient.js';
 import { TODAY } from '../financeFixture.js';
 import { toAmount, toCents } from '../ledgerModel.js';
@@ -101,6 +102,30 @@ async function applyPayerChange(ledger, operation) {
   await ledger.admin.put(`/students/${ledger.bruno.id}/payer`, body).expect(200);
 }
 
+async function applyRateChange({ admin }, { sharePct, isAlternative }) {
+  const rate = isAlternative ? 'monthlyInterestPct' : 'lateFeePct';
+  await admin.patch('/settings', { [rate]: sharePct / 10 }).expect(200);
+}
+
+async function applyTransfer(ledger, operation) {
+  const { cents, receivedOn } = operation;
+  const { id, outstanding, invoice } = await pickInstallment(ledger, operation);
+  if (!outstanding || invoice.payerId !== ledger.payerId) return;
+  const notice = await reportTestPayment(ledger.guardian, [id]);
+  const body = { amount: toAmount(cents), receivedOn };
+  const receipt = await readBody(ledger.admin.post(`/payment-notices/${notice.id}/confirm`, body));
+  addReceipt(ledger, receipt.id, cents, receivedOn);
+}
+
+async function applyOnlinePayment(ledger, operation) {
+  const { id, outstanding, amountDue, invoice } = await pickInstallment(ledger, operation);
+  if (!outstanding || invoice.payerId !== ledger.payerId) return;
+  // FakePaymentGateway does not approve these amounts.
+  if (/\.5[12]$/.test(amountDue)) return;
+  const { receiptId } = await readBody(payTestInstallments(ledger.guardian, [id]));
+  addReceipt(ledger, receiptId, toCents(amountDue), TODAY);
+}
+
 export const operationHandlers = {
   receipt: applyReceipt,
   payment: applyPayment,
@@ -112,4 +137,7 @@ export const operationHandlers = {
   cancellation: applyCancellation,
   renegotiation: applyRenegotiation,
   payerChange: applyPayerChange,
+  rateChange: applyRateChange,
+  transfer: applyTransfer,
+  onlinePayment: applyOnlinePayment,
 };
