@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { API_URL, findChromium, PREVIEW_URL, usesRunningServers } from './e2e/support/environment';
 
 // `empty` is last, since the schools that it creates would show in the franchisor's screens.
-const screenStates = ['loaded', 'long-values', 'loading', 'error', 'offline', 'empty'];
+const screenStates = ['loaded', 'long-values', 'unknown-values', 'loading', 'error', 'offline', 'empty'];
 
 export default defineConfig({
   outputDir: 'output/playwright',

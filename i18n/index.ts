@@ -48,6 +48,8 @@ void addPlugin(initReactI18next).init({
   lng: getPhoneLanguage(getLocales()),
   fallbackLng: 'en',
   defaultNS: 'common',
+  // Keys are typed, so only a newer server's enum value can be missing.
+  parseMissingKeyHandler: (_key, defaultValue) => defaultValue ?? '–',
   initAsync: false,
   // React Native renders text, not HTML.
   interpolation: { escapeValue: false },

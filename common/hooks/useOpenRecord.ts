@@ -49,6 +49,8 @@ export function useOpenUnitScreen(): (unitId: string, href: string) => void {
 export function useOpenRecord(): (record: { entity: Entity; entityId: string; unitId?: string }) => void {
   const { audience, user } = useSession();
   return ({ entity, entityId, unitId }) => {
+    // A newer server can name an entity that this version has no screen for.
+    if (!(entity in hrefByEntity)) return;
     const href = hrefByEntity[entity](entityId);
     const isNetworkRecord =
       networkEntities.includes(entity) || (entity === 'template' && unitId === user.unitId);

@@ -3,6 +3,7 @@ import { DEMO_PASSWORD, demoEmails } from '../../server/dev/demo/logins';
 import { createEmptySchool, logInAsDemo } from '../support/api';
 import { findButton, findText, openApp, openTab, submitSignIn } from '../support/app';
 import { findSchool, publishServer, requireNewerApp, startSecondServer } from '../support/servers';
+import { sendUnknownEnumValues } from '../support/unknownValues';
 
 async function signInAt(page: Page, host: string) {
   await findSchool(page, host);
@@ -56,6 +57,14 @@ test('an app that is too old links to the store', async ({ page }) => {
   await openApp(page, await logInAsDemo('teacher'));
   await findButton(page, 'Update in the store').click();
   await expect(findText(page, 'https://store.example.com/cognate')).toBeVisible();
+});
+
+test("a newer server's enum values break none of the admin's tabs", async ({ page }) => {
+  const errors = await sendUnknownEnumValues(page);
+  await openApp(page, await logInAsDemo('admin'));
+  for (const tab of ['People', 'Classes', 'Finance', 'Leads', 'Home']) await openTab(page, tab);
+  await expect(findText(page, 'Revenue this month')).toBeVisible();
+  expect(errors).toEqual([]);
 });
 
 test("a request for one's data becomes a task", async ({ page }) => {

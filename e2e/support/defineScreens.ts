@@ -5,6 +5,7 @@ import { disconnectApi, openApp } from './app';
 import { applyDisplayVariant, displayVariants, NARROW_VIEWPORT } from './displayVariants';
 import { lengthenApiValues } from './longValues';
 import { holdApiRequests, isDataRequest } from './requestRounds';
+import { sendUnknownEnumValues } from './unknownValues';
 
 interface ScreenDefinition {
   name: string;
@@ -27,7 +28,7 @@ const FAILURE_STATES = ['loading', 'error', 'offline'];
 
 function isApplicable(screen: ScreenDefinition, state: string) {
   if (state === 'empty') return screen.hasEmptyState === true;
-  if (state === 'requests') return screen.prepare === undefined;
+  if (state === 'requests' || state === 'unknown-values') return screen.prepare === undefined;
   const isStatic = screen.prepare !== undefined || screen.role === 'signedOut';
   if (FAILURE_STATES.includes(state)) return !isStatic;
   return state === 'loaded' || screen.role !== 'signedOut';
@@ -127,7 +128,7 @@ export function defineScreens(screens: ScreenDefinition[]) {
       test(screen.name, async ({ page }) => {
         const state = getState();
         if (state === 'requests') return checkSequentialRequests(page, screen);
-        const pageErrors = [];
+        const pageErrors = state === 'unknown-values' ? await sendUnknownEnumValues(page) : [];
         page.on('pageerror', (error) => pageErrors.push(error.message));
         await openScreen(page, screen, state);
         if (state === 'long-values') await page.setViewportSize(NARROW_VIEWPORT);

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { isDataRequest } from './requestRounds';
+import { rewriteApiValues } from './rewriteApiValues';
 
 const NAME_KEY = /^(name|title|(full|display|student|guardian|teacher|class|unit|holder|lead)Name)$/;
 const AMOUNT = /^-?[1-9]\d*\.\d\d$/;
@@ -14,10 +14,5 @@ function lengthenValue(key: string, value: unknown) {
 
 /** Makes the names and amounts in the API's JSON responses much longer than those of the demo data. */
 export function lengthenApiValues(page: Page) {
-  return page.route(isDataRequest, async (route) => {
-    if (route.request().method() !== 'GET') return route.continue();
-    const response = await route.fetch();
-    if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
-    return route.fulfill({ response, json: JSON.parse(await response.text(), lengthenValue) });
-  });
+  return rewriteApiValues(page, lengthenValue);
 }

@@ -13,6 +13,11 @@ interface IconProps {
 export const iconFont = Ionicons.font;
 
 /** Decorative. The control that contains it carries the label. */
-export function Icon({ name, size = 'md', color = 'secondaryText' }: IconProps): ReactElement {
+/** `name` is undefined when a lookup by a newer server's enum value finds nothing. */
+export function Icon({
+  name = 'ellipse-outline',
+  size = 'md',
+  color = 'secondaryText',
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={iconSizes[size]} color={useColors()[color]} />;
 }

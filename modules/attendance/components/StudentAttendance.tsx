@@ -50,7 +50,7 @@ export function StudentAttendance({ studentId, classId }: StudentAttendanceProps
                   subtitle={joinDetails(!classId && className, topic)}
                   trailing={
                     <Badge
-                      tone={mark ? markAppearances[mark].tone : 'neutral'}
+                      tone={mark ? markAppearances[mark]?.tone : 'neutral'}
                       label={t(`attendance:marks.${mark ?? 'unmarked'}`)}
                     />
                   }

@@ -14,7 +14,7 @@ import { appearanceByOrderStatus } from '../orderAppearance';
 
 export function OrderStatusBadge({ status }: { status: Schemas['OrderStatus'] }): ReactElement {
   const { t } = useTranslation('orders');
-  return <Badge label={t(`status.${status}`)} tone={appearanceByOrderStatus[status].tone} />;
+  return <Badge label={t(`status.${status}`)} tone={appearanceByOrderStatus[status]?.tone} />;
 }
 
 /** A franchisor's list names each order's unit. */

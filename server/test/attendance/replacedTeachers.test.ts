@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { findRecipients } from '../../src/live/queries.js';
+import { findRecipients } from '../../src/access/recipients.js';
+import { toSubject } from '../../src/live/events.js';
 import { createTestClassroom, enrolTestStudent } from '../factories/attendance.js';
 import { createScoredAssessment } from '../factories/grades.js';
 import { createTestTeacher } from '../factories/people.js';
@@ -122,16 +123,15 @@ describe('a replaced teacher', () => {
   test('gets no live event about a student who joined later', async () => {
     const { unit, admin, classId, teacherId, ana, lessons } = await createReplacedTeacher();
     const camila = await enrolTestStudent(admin, classId, 'Camila Duarte', '2027-03-10');
-    const session = await server.database
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select('sessions.id')
-      .where('users.personId', '=', teacherId)
+    const user = await server.database
+      .selectFrom('users')
+      .select('id')
+      .where('personId', '=', teacherId)
       .executeTakeFirstOrThrow();
     const event = { type: 'attendance', unitId: unit.id, classId, lessonId: lessons[0].id };
     const events = [ana, camila].map(({ id }) => ({ ...event, studentId: id }));
-    expect(await findRecipients(server.database, events, [session.id])).toMatchObject([
-      { eventIndexes: [0] },
+    expect(await findRecipients(server.database, events.map(toSubject), [user.id])).toMatchObject([
+      { subjectIndexes: [0] },
     ]);
   });
 

@@ -26,6 +26,7 @@ export const publicCases: AccessCases = {
   refreshSession: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),
   logOut: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),
   requestPasswordReset: ({ admin }) => ({ body: { email: admin.user.email } }),
+  previewInvitation: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token } }),
   getPasswordPage: async ({ admin }) => ({ query: { token: (await inviteTestUser(admin)).token } }),
   setPassword: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token, password } }),
   downloadDocument: requestLinkedDocument,

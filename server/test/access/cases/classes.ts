@@ -58,7 +58,7 @@ export const accessCases: AccessCases = {
     const { unit, admin } = await createTestSchool(server);
     const { id, teacherId } = await createTestClass(admin);
     await addTestMembership(server, teacher.user, unit.id, 'teacher', { personId: teacherId });
-    return { query: { from: '2027-03-08', to: '2027-03-14' }, privateIds: [id] };
+    return { query: { from: '2027-03-08', to: '2027-03-14' }, privateIds: [id], sharedWith: 'login' };
   },
   listClassLessons: createRecordCase('classId'),
   createLesson: createRecordCase('classId', { body: occurrence }),
