@@ -1,6 +1,16 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 
+/** A pause from before a transfer has already taken the lesson's price off what the transfer brought. */
+const isWaivedBeforeTransfer = sql<boolean>`exists (
+  with recursive sources (id) as (
+    select enrolments.transferred_from_enrolment_id
+    union all
+    select source.transferred_from_enrolment_id from sources join enrolments as source using (id))
+  select from sources join enrolment_pauses as pauses on pauses.enrolment_id = sources.id
+  where pauses.billing = 'waive' and lessons.date between pauses.start_date and pauses.end_date
+    and is_paused(enrolments.id, lessons.date))`;
+
 /** The uncancelled lessons from the enrolment's first day to the end of its class, whatever its last day. */
 export function findBilledLessons({ database, unit }: UnitContext, enrolmentId: string) {
   return database
@@ -17,6 +27,7 @@ export function findBilledLessons({ database, unit }: UnitContext, enrolmentId: 
     .where('enrolments.id', '=', enrolmentId)
     .whereRef('lessons.date', '>=', 'enrolments.startDate')
     .where('lessons.status', '<>', 'cancelled')
+    .where(({ not }) => not(isWaivedBeforeTransfer))
     .execute();
 }
 export type BilledLesson = Awaited<ReturnType<typeof findBilledLessons>>[number];

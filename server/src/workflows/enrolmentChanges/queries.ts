@@ -50,3 +50,27 @@ export function countClassLessons({ database, unit }: UnitContext, classId: stri
     .where('status', '<>', 'cancelled')
     .executeTakeFirstOrThrow();
 }
+
+/** The class's lessons from the date `from` on, less those that a pause of the student's chain of transfers waived. */
+export async function countUnwaivedLessons(
+  context: UnitContext,
+  enrolmentId: string,
+  classId: string,
+  from: string,
+) {
+  const enrolmentIds = (await findTransferChain(context, enrolmentId)).map(({ id }) => id);
+  const { lessonCount } = await context.database
+    .selectFrom('lessons')
+    .select(sql<number>`count(*)::int`.as('lessonCount'))
+    .where('classId', '=', classId)
+    .where('status', '<>', 'cancelled')
+    .where('date', '>=', from)
+    .where(
+      sql<boolean>`not exists (
+        select from enrolment_pauses as pauses
+        where pauses.enrolment_id = any(${enrolmentIds}::uuid[]) and pauses.billing = 'waive'
+          and lessons.date between pauses.start_date and pauses.end_date and is_paused(${enrolmentId}, lessons.date))`,
+    )
+    .executeTakeFirstOrThrow();
+  return lessonCount;
+}

@@ -25,7 +25,12 @@ import {
 } from '../../modules/finance/index.js';
 import { addCalendarDays } from '../../values/dates.js';
 import { calculatePercentage, formatAmount } from '../../values/money.js';
-import { countClassLessons, getEnrolmentRecord, type EnrolmentRecord } from './queries.js';
+import {
+  countClassLessons,
+  countUnwaivedLessons,
+  getEnrolmentRecord,
+  type EnrolmentRecord,
+} from './queries.js';
 import type { TransferInput, TransferPreview } from './schemas.js';
 import { getTuitionValue, priceRemainingLessons } from './tuitionValue.js';
 import { revertChange } from './undoService.js';
@@ -56,9 +61,7 @@ async function calculatePriceDifference(
   const share = await countClassLessons(context, classId, startDate);
   if (share.lessonCount === 0) return null;
   const value = await getTuitionValue(context, source.id);
-  // The lessons that a pause waived are not charged in the new class either.
-  const waivedCount = value.lessons.filter(({ date, isWaived }) => date >= startDate && isWaived).length;
-  const remainingLessonCount = Math.max(share.remainingLessonCount - waivedCount, 0);
+  const remainingLessonCount = await countUnwaivedLessons(context, source.id, classId, startDate);
   const remainingPrice = proratePrice(price.toFixed(), { ...share, remainingLessonCount }, currency);
   return new Big(remainingPrice).minus(priceRemainingLessons(value, startDate));
 }
