@@ -37,6 +37,11 @@ export interface PickedFile {
   appendTo(form: FormData, partName: string): void;
 }
 
+export interface RemoteFile extends Omit<SharedFile, 'content'> {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface PhotoRequest {
   source: 'camera' | 'library';
   /** The limit of the longer side, in pixels. */
@@ -69,6 +74,8 @@ export interface DeviceAdapters {
   /** Opens the app's page in the phone's settings, where a refused permission is granted. */
   openAppSettings(): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Downloads to disk, with no timeout, and shares the result. */
+  shareRemoteFile(file: RemoteFile): Promise<void>;
   shareHtmlAsPdf(html: string, fileName: string): Promise<void>;
   shareText(text: string): Promise<void>;
   deleteSharedFiles(): void;

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Alert, Appearance, Linking, Share } from 'react-native';
 import type { Confirmation, DeviceAdapters } from './deviceAdapters';
 import { NativeDatePicker } from './NativeDatePicker';
-import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf } from './nativeFiles';
+import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf, shareRemoteFile } from './nativeFiles';
 import { pickPhoto } from './nativePhotos';
 import { NativeWebContent } from './NativeWebContent';
 
@@ -41,6 +41,7 @@ export const nativeAdapters: DeviceAdapters = {
   pickPhoto,
   openAppSettings: () => Linking.openSettings(),
   shareFile,
+  shareRemoteFile,
   shareHtmlAsPdf,
   shareText: async (message) => {
     await Share.share({ message });

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { showErrorToast } from '../feedback/toastStore';
-import type { PickedFile, SharedFile } from './deviceAdapters';
+import type { PickedFile, RemoteFile, SharedFile } from './deviceAdapters';
 
 declare global {
   interface FormData {
@@ -25,13 +25,28 @@ export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> 
   return { name, size, appendTo: (form, partName) => form.append(partName, { uri, name, type: mimeType }) };
 }
 
-export async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+function createSharedFile(fileName: string): File {
   const safeFileName = fileName.replace(/[\\/:*?"<>|#%[\]{}^`]/g, '-');
   const file = new File(Paths.cache, SHARED_DIRECTORY, safeFileName);
   file.create({ intermediates: true, overwrite: true });
-  file.write(content);
+  return file;
+}
+
+function openShareSheet(file: File, fileName: string, mimeType: string): void {
   // Not awaited: on iOS the promise never settles when the user picks an action and then cancels it.
   shareAsync(file.uri, { mimeType, dialogTitle: fileName }).catch(showErrorToast);
+}
+
+export async function shareRemoteFile({ url, headers, fileName, mimeType }: RemoteFile): Promise<void> {
+  const file = createSharedFile(fileName);
+  await File.downloadFileAsync(url, file, { headers, idempotent: true });
+  openShareSheet(file, fileName, mimeType);
+}
+
+export async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const file = createSharedFile(fileName);
+  file.write(content);
+  openShareSheet(file, fileName, mimeType);
 }
 
 export async function shareHtmlAsPdf(html: string, fileName: string): Promise<void> {

@@ -37,6 +37,11 @@ export const browserAdapters: DeviceAdapters = {
   pickPhoto,
   openAppSettings: async () => showToast('A phone opens its settings here.'),
   shareFile: downloadFile,
+  shareRemoteFile: async ({ url, headers, ...file }) => {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`${url} answered ${response.status}`);
+    await downloadFile({ ...file, content: new Uint8Array(await response.arrayBuffer()) });
+  },
   // A page cannot write a PDF, so the preview saves the HTML.
   shareHtmlAsPdf: (html, fileName) =>
     downloadFile({

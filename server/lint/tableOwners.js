@@ -53,6 +53,7 @@ export const tablesByOwner = {
     'bank_statement_lines',
     'bank_statements',
   ],
+  'workflows/dataExport': ['data_export_chunks', 'data_exports'],
   'workflows/imports': ['imports'],
 };
 

@@ -11,6 +11,7 @@ import {
   OVERDUE_CHECK_INTERVAL_MINUTES,
   publishOverdueEvents,
 } from './modules/finance/delinquency/delinquencyService.js';
+import { repeatExpenses } from './modules/finance/expenses/repeatService.js';
 import { answerLead, answerLeadJob } from './modules/leads/answerService.js';
 import { changeUserId, receiveMessage } from './modules/leads/inboundService.js';
 import { deliverLeadReply } from './modules/leads/interactionService.js';
@@ -25,12 +26,14 @@ import {
 import { raiseAdultReviewTasks } from './modules/people/adultReviewService.js';
 import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
 import { deliverReminder } from './modules/reminders/service.js';
+import { buildDataExport, buildDataExportJob } from './workflows/dataExport/service.js';
 import { deleteExpiredRows } from './workflows/retention/service.js';
 import { issueCertificates, issueCertificatesJob } from './workflows/terms/certificateService.js';
 
 const handlerByJobName: Record<JobName, JobHandler> = {
   answer_lead: defineJobHandler(answerLeadJob, answerLead),
   apply_delivery_status: defineJobHandler(applyDeliveryStatusJob, applyDeliveryStatus),
+  build_data_export: defineJobHandler(buildDataExportJob, buildDataExport),
   change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
   check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
   issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
@@ -52,6 +55,7 @@ const scheduledJobs: JobHandler[] = [
     publishOverdueEvents,
   ),
   defineScheduledJob('free_elapsed_seats', '*/15 * * * *', freeAllElapsedSeats),
+  defineScheduledJob('repeat_expenses', '23 * * * *', repeatExpenses),
   defineScheduledJob('raise_adult_review_tasks', '41 */6 * * *', raiseAdultReviewTasks),
   // Every quarter of an hour reaches 09:00 in each time zone.
   defineScheduledJob('queue_reminders', '*/15 * * * *', queueScheduledReminders),

@@ -52,6 +52,7 @@ import { bankStatementRoutes } from './workflows/bankStatements/routes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentChangeRoutes } from './workflows/enrolmentChanges/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
+import { dataExportRoutes } from './workflows/dataExport/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
 import { mergeRoutes } from './workflows/merge/routes.js';
 import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
@@ -117,6 +118,7 @@ export const routes: Route[] = [
   ...mergeRoutes,
   ...reportRoutes,
   ...reportExportRoutes,
+  ...dataExportRoutes,
   ...dashboardRoutes,
   ...portalRoutes,
 ];

@@ -12,6 +12,7 @@ export const errors = {
   class_closed: 'This class is closed. Reopen it to make changes.',
   period_locked:
     'This date is in a locked period. Use a later date, or have an admin unlock it under Month end.',
+  till_already_closed: 'This till is already closed. An admin can reopen it.',
   receipt_fully_corrected: 'This receipt was already voided, refunded or reversed.',
   receipt_partly_refunded:
     'Part of this receipt was returned, so it can’t be voided. Refund the rest instead.',

@@ -14,6 +14,7 @@ export const errors: typeof english = {
   class_closed: 'Este grupo está cerrado. Reábrelo para hacer cambios.',
   period_locked:
     'Esta fecha está en un periodo cerrado. Usa una fecha posterior o pide a un administrador que lo reabra en Cierre de mes.',
+  till_already_closed: 'Esta caja ya está cerrada. Un administrador puede reabrirla.',
   receipt_fully_corrected: 'Este recibo ya fue anulado, reembolsado o revertido.',
   receipt_partly_refunded:
     'Parte de este recibo se devolvió, así que no se puede anular. Reembolsa el resto.',

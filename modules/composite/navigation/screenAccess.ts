@@ -81,6 +81,8 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'bank-statements/[id]/index': { permission: 'bankStatements.manage' },
   'bank-statements/[id]/columns': { permission: 'bankStatements.manage' },
   'bank-statements/[id]/missing': { permission: 'bankStatements.manage' },
+  'month-end': { permission: 'exports.management' },
+  'settings/export': { permission: 'exports.everything' },
   'expenses/new': { permission: 'expenses.manage', isModal: true },
   'expenses/[id]': { permission: 'expenses.manage', isModal: true },
   delinquency: { permission: 'reports.finance', scope: 'any' },

@@ -53,4 +53,16 @@ export const settingsLinks: SettingsLink[] = [
     icon: 'sparkles-outline',
     href: '/settings/assistant',
   },
+  {
+    title: 'monthEnd:title',
+    subtitle: 'monthEnd:summary',
+    icon: 'calculator-outline',
+    href: '/month-end',
+  },
+  {
+    title: 'dataExport:title',
+    subtitle: 'dataExport:summary',
+    icon: 'download-outline',
+    href: '/settings/export',
+  },
 ];

@@ -10,6 +10,23 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { sizes, spacing } from '@/common/theme';
 
+interface DropdownButtonProps {
+  label: string;
+  value: string;
+  onPress(): void;
+}
+
+export function DropdownButton({ label, value, onPress }: DropdownButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.button}>
+      <Text variant="row" color="primary" shrinks>
+        {value}
+      </Text>
+      <Icon name="chevron-down" size="sm" color="primary" />
+    </Touchable>
+  );
+}
+
 interface DateButtonProps {
   label: string;
   date: string;
@@ -29,12 +46,7 @@ export function DateButton({ label, date, onChange }: DateButtonProps): ReactEle
 
   return (
     <>
-      <Touchable aria-label={`${label}: ${dateLabel}`} onPress={openPicker} style={styles.button}>
-        <Text variant="row" color="primary" shrinks>
-          {dateLabel}
-        </Text>
-        <Icon name="chevron-down" size="sm" color="primary" />
-      </Touchable>
+      <DropdownButton label={label} value={dateLabel} onPress={openPicker} />
       {picker.isOpen && (
         <DatePicker
           mode="date"

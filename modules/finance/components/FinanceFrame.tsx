@@ -14,7 +14,7 @@ interface FinanceFrameProps extends Pick<ScreenProps, 'actions' | 'toolbar' | 'c
 
 /** The header and tabs that the three views of the finance screen share. */
 export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFrameProps): ReactElement {
-  const { t } = useTranslation('finance');
+  const { t } = useTranslation(['finance', 'monthEnd']);
   const { hasPermission } = usePermissions();
   const tabs = financeTabs.filter((value) => value !== 'expenses' || hasPermission('expenses.manage'));
   return (
@@ -24,12 +24,19 @@ export function FinanceFrame({ tab, actions, toolbar, children }: FinanceFramePr
       actions={
         <>
           {actions}
+          {tab !== 'invoices' && hasPermission('exports.management') && (
+            <IconButton
+              icon="calculator-outline"
+              label={t('monthEnd:title')}
+              onPress={() => router.push('/month-end')}
+            />
+          )}
           <IconButton
             icon="people-circle-outline"
             label={t('payer.listTitle')}
             onPress={() => router.push('/payers')}
           />
-          {hasPermission('settings.manage') && (
+          {tab === 'invoices' && hasPermission('settings.manage') && (
             <IconButton
               icon="settings-outline"
               label={t('autoCollection.title')}

@@ -10,6 +10,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm, type AppForm } from '@/common/forms/useAppForm';
 import { isPositiveAmount } from '../invoiceLabels';
 import { paymentSchema, type PaymentValues } from '../validation/paymentForm';
+import { useLockedPeriodOffer } from './useLockedPeriodOffer';
 
 export interface PaymentTarget {
   payerId: string;
@@ -58,11 +59,17 @@ export function usePaymentForm(target: PaymentTarget): PaymentForm {
   });
   const debt = useApiPreview('/receipts/preview', recordReceipt.isSuccess ? null : { body: debtInput });
   const amountDue = debt.query.data?.amountDue;
+  const offerOpenDate = useLockedPeriodOffer('receipt');
   const form = useAppForm({
     schema: paymentSchema,
     defaultValues: { amount: '', method: 'cash' },
-    onSubmit: (values) =>
-      recordReceipt.mutateAsync({ body: { ...debtInput, ...values, expectedAmount: amountDue } }),
+    onSubmit(values) {
+      const body = { ...debtInput, ...values, expectedAmount: amountDue };
+      return recordReceipt.mutateAsync({ body }).catch(async (error: unknown) => {
+        await offerOpenDate(error);
+        return recordReceipt.mutateAsync({ body: { ...body, deferIfLocked: true } });
+      });
+    },
   });
 
   // The field follows the amount due until the user edits it.

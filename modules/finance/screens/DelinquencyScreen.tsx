@@ -11,6 +11,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { openInUnit } from '@/common/hooks/useOpenRecord';
 import { useSession } from '@/common/session/useSession';
 import { SendReminderSheet } from '@/modules/reminders';
+import { DelinquencyExportButton } from '../components/delinquency/DelinquencyExportButton';
 import { DelinquentStudentMenu } from '../components/delinquency/DelinquentStudentMenu';
 import { DelinquentStudentRow } from '../components/delinquency/DelinquentStudentRow';
 import { PaymentSheet } from '../components/payments/PaymentSheet';
@@ -53,7 +54,11 @@ export function DelinquencyScreen(): ReactElement {
   }
 
   return (
-    <Screen isReadOnlyOffline title={t('delinquency.title')}>
+    <Screen
+      isReadOnlyOffline
+      title={t('delinquency.title')}
+      actions={students.items.length > 0 && <DelinquencyExportButton />}
+    >
       <PagedList
         list={students}
         getKey={(student) => `${student.studentId}:${student.payerId}`}

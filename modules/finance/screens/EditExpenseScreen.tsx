@@ -11,6 +11,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { EditScreenLoader } from '@/common/forms/EditScreenLoader';
 import type { FormChanges } from '@/common/forms/formChanges';
 import { ExpenseForm, type ExpenseInput } from '../components/expenses/ExpenseForm';
+import { ExpensePhoto } from '../components/expenses/ExpensePhoto';
 
 export function EditExpenseScreen(): ReactElement {
   const { t } = useTranslation(['finance', 'common']);
@@ -36,10 +37,13 @@ export function EditExpenseScreen(): ReactElement {
     goBack();
   }
 
-  async function confirmDeletion({ amount, category }: Schemas['Expense']): Promise<void> {
+  async function confirmDeletion({ amount, category, repeatsOn }: Schemas['Expense']): Promise<void> {
     const isConfirmed = await confirm({
       title: t('expense.deleteQuestion'),
-      message: t('expense.deleteEffect', { amount: formatMoney(amount), category }),
+      message: t(repeatsOn ? 'expense.deleteRepeatingEffect' : 'expense.deleteEffect', {
+        amount: formatMoney(amount),
+        category,
+      }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
@@ -54,7 +58,9 @@ export function EditExpenseScreen(): ReactElement {
           isDeleted={isDeleted}
           onSubmit={saveExpense}
           onDelete={() => confirmDeletion(expense)}
-        />
+        >
+          <ExpensePhoto expense={expenseQuery.data ?? expense} />
+        </ExpenseForm>
       )}
     </EditScreenLoader>
   );

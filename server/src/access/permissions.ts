@@ -59,6 +59,7 @@ export const permissions = [
   'reports.teaching',
   'exports.academic',
   'exports.management',
+  'exports.everything',
   // Portal
   'portal.read',
   'portal.pay',

@@ -30,6 +30,8 @@ const tableByPathPrefix = {
   expenses: 'expenses',
   'bank-statements': 'bankStatements',
   'bank-lines': 'bankLines',
+  'till-closings': 'tillClosings',
+  'data-exports': 'dataExports',
   leads: 'leads',
   'faq-entries': 'faqEntries',
   materials: 'materials',

@@ -94,6 +94,7 @@ const adminPermissions: Permission[] = [
   'reports.teaching',
   'exports.academic',
   'exports.management',
+  'exports.everything',
 ];
 
 const franchisorPermissions: Permission[] = [

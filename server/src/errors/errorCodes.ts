@@ -74,6 +74,7 @@ export const errorCodes = [
   'receipt_fully_corrected',
   'admin_required',
   'period_locked',
+  'till_already_closed',
   'adjustment_exceeds_installment',
   'adjustment_not_undoable',
   // Inventory and orders

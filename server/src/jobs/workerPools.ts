@@ -5,7 +5,7 @@ interface WorkerPool {
   unitConcurrency?: number;
 }
 
-export const workerPoolNames = ['default', 'mail', 'leads', 'rendering'] as const;
+export const workerPoolNames = ['default', 'mail', 'leads', 'rendering', 'exports'] as const;
 export type WorkerPoolName = (typeof workerPoolNames)[number];
 
 /** Each pool has workers of its own, so a backlog in one delays no other. */
@@ -14,4 +14,5 @@ export const workerPools: Record<WorkerPoolName, WorkerPool> = {
   mail: { concurrency: 3 },
   leads: { concurrency: 12, unitConcurrency: 4 },
   rendering: { concurrency: 6, unitConcurrency: 2 },
+  exports: { concurrency: 1 },
 };

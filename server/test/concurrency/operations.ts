@@ -220,6 +220,12 @@ export const operations = {
   recordReceipt: defineOperation(['new', 'enrolled'], ({ admin, student }) =>
     admin.post('/receipts', { payerId: student.payerId, amount: '120.50', method: 'pix' }),
   ),
+  closeTill: defineOperation(['enrolled'], ({ admin }) =>
+    admin.post('/till-closings', { countedAmount: '10.00' }),
+  ),
+  lockPeriod: defineOperation(['enrolled'], ({ admin }) =>
+    admin.patch('/settings', { lockedThrough: '2027-03-10' }),
+  ),
   voidReceipt: defineOperation(['enrolled'], ({ admin, receiptId }) =>
     admin.post(`/receipts/${receiptId}/void`, { reason: 'Entered twice' }),
   ),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { goBack } from '@/common/components/layout/ScreenHeader';
@@ -9,10 +10,13 @@ import { ActionSheet, type SheetAction } from '@/common/components/sheets/Action
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { usePermissions } from '@/common/session/usePermissions';
 
 export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
-  const { t } = useTranslation(['classes', 'common']);
+  const { t } = useTranslation(['classes', 'common', 'dataExport']);
   const confirm = useConfirm();
+  const { hasPermission } = usePermissions();
+  const { shareDownload } = useShareDownload();
   const menu = useDisclosure();
   const { id, name } = schoolClass;
   const isClosed = schoolClass.status === 'closed';
@@ -55,6 +59,11 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
       label: t('reopen.action'),
       icon: 'lock-open-outline',
       onPress: () => confirmAction('reopen'),
+    },
+    hasPermission('exports.management') && {
+      label: t('dataExport:lists.exportClassList'),
+      icon: 'share-outline',
+      onPress: () => shareDownload('/reports/class-lists/xlsx', { query: { classId: id } }, `${name}.xlsx`),
     },
     {
       label: t('delete.action'),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
@@ -7,6 +7,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
 import type { FormChanges } from '@/common/forms/formChanges';
 import { FormScreen } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank, requireAmount, requireDate, requireText } from '@/common/forms/validation';
@@ -17,10 +18,11 @@ const expenseSchema = z.object({
   category: requireText(60),
   date: requireDate(),
   note: allowBlank(requireText(500)),
+  repeatsMonthly: z.boolean(),
 });
 export type ExpenseInput = z.output<typeof expenseSchema>;
 
-interface ExpenseFormProps {
+interface ExpenseFormProps extends PropsWithChildren {
   expense?: Schemas['Expense'];
   onSubmit(input: ExpenseInput, changes: FormChanges<ExpenseInput>): Promise<void>;
   onDelete?(): Promise<void>;
@@ -28,9 +30,15 @@ interface ExpenseFormProps {
   isDeleted?: boolean;
 }
 
-export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseFormProps): ReactElement {
+export function ExpenseForm({
+  expense,
+  onSubmit,
+  onDelete,
+  isDeleted,
+  children,
+}: ExpenseFormProps): ReactElement {
   const { t } = useTranslation('finance');
-  const { formatDecimalInput, getToday } = useFormatter();
+  const { formatDate, formatDecimalInput, getToday } = useFormatter();
   const form = useAppForm({
     schema: expenseSchema,
     defaultValues: {
@@ -38,6 +46,7 @@ export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseF
       category: expense?.category ?? '',
       date: expense?.date ?? getToday(),
       note: expense?.note ?? '',
+      repeatsMonthly: Boolean(expense?.repeatsOn),
     },
     onSubmit,
   });
@@ -53,6 +62,17 @@ export function ExpenseForm({ expense, onSubmit, onDelete, isDeleted }: ExpenseF
       <ExpenseCategoryField control={control} name="category" />
       <DateField control={control} name="date" label={t('date')} />
       <TextField control={control} name="note" label={t('expense.note')} enterKeyHint="done" />
+      <SwitchField
+        control={control}
+        name="repeatsMonthly"
+        label={t('expense.repeats')}
+        hint={
+          expense?.repeatsOn
+            ? t('expense.repeatsOn', { date: formatDate(expense.repeatsOn) })
+            : t('expense.repeatsHint')
+        }
+      />
+      {children}
       {onDelete && (
         <Button
           label={t('expense.delete')}

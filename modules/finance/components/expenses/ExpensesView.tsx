@@ -97,7 +97,13 @@ export function ExpensesView(): ReactElement {
             title={expense.note ?? expense.category}
             subtitle={joinDetails(formatDate(expense.date), expense.note !== null && expense.category)}
             lineCount={2}
-            trailing={<RowAmount amount={expense.amount} currency={expense.currency} />}
+            trailing={
+              <RowAmount
+                amount={expense.amount}
+                currency={expense.currency}
+                caption={expense.repeatsOn ? t('expense.monthly') : undefined}
+              />
+            }
             onPress={() => router.push(`/expenses/${expense.id}`)}
           />
         )}

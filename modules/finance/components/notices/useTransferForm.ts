@@ -11,6 +11,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm, type AppForm } from '@/common/forms/useAppForm';
 import { requireAmount, requireDate } from '@/common/forms/validation';
 import { useSession } from '@/common/session/useSession';
+import { useLockedPeriodOffer } from '../../hooks/useLockedPeriodOffer';
 
 type TransferMethod = 'pix' | 'transfer';
 
@@ -37,6 +38,7 @@ export function useTransferForm(
   const { currency } = useSession().unit;
   const methods: TransferMethod[] = currency === 'BRL' ? ['pix', 'transfer'] : ['transfer'];
   const confirmNotice = useApiMutation('post', '/payment-notices/{id}/confirm');
+  const offerOpenDate = useLockedPeriodOffer('receipt');
   const schema = z.object({
     amount: requireAmount({ currency }),
     receivedOn: requireDate().refine((date) => date <= getToday(), 'future_date'),
@@ -46,7 +48,11 @@ export function useTransferForm(
     schema,
     defaultValues: { amount: '', receivedOn: '', method: methods[0] },
     async onSubmit(body) {
-      const receipt = await confirmNotice.mutateAsync({ path: { id: notice?.id ?? '' }, body });
+      const path = { id: notice?.id ?? '' };
+      const receipt = await confirmNotice.mutateAsync({ path, body }).catch(async (error: unknown) => {
+        await offerOpenDate(error);
+        return confirmNotice.mutateAsync({ path, body: { ...body, deferIfLocked: true } });
+      });
       playSuccessHaptic();
       showToast(t('review.confirmed', { number: receipt.number }));
       onConfirmed();

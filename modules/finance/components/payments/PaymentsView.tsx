@@ -8,14 +8,17 @@ import { IconButton } from '@/common/components/controls/IconButton';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
-import { addCalendarDays } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { addCalendarDays } from '@/common/format/calendar';
 import { usePermissions } from '@/common/session/usePermissions';
+import type { Period } from '../../period';
 import { DateButton } from '../DateButton';
 import { EntryRow } from '../EntryRow';
 import { FinanceFrame } from '../FinanceFrame';
+import { PeriodPicker } from '../PeriodPicker';
 import { PeriodStepper } from '../PeriodStepper';
+import { TillClosings } from '../till/TillClosings';
 import { TillSummary } from './TillSummary';
 
 function TillEntryRow({ entry }: { entry: Schemas['TillEntry'] }): ReactElement {
@@ -35,18 +38,40 @@ function TillEntryRow({ entry }: { entry: Schemas['TillEntry'] }): ReactElement 
   );
 }
 
-/** A day's receipts and corrections, in the tills that the user may see. */
+function DayPicker({ date, onChange }: { date: string; onChange(date: string): void }): ReactElement {
+  const { t } = useTranslation(['monthEnd', 'finance']);
+  const today = useFormatter().getToday();
+  return (
+    <PeriodStepper
+      previousLabel={t('period.previousDay')}
+      nextLabel={t('period.nextDay')}
+      isLast={date >= today}
+      onStep={(dayCount) => onChange(addCalendarDays(date, dayCount))}
+    >
+      <DateButton label={t('finance:date')} date={date} onChange={onChange} />
+    </PeriodStepper>
+  );
+}
+
+/** The receipts and corrections in the tills that the user may see. Several days need `revenue.read`. */
 export function PaymentsView(): ReactElement {
   const { t } = useTranslation('finance');
+  const { formatRelativeDate, getToday } = useFormatter();
   const { hasPermission } = usePermissions();
-  const today = useFormatter().getToday();
+  const today = getToday();
   // Undefined follows today, also when the app stays open past midnight.
-  const [selectedDate, setSelectedDate] = useState<string>();
-  const date = selectedDate ?? today;
-  const entries = useApiList('/till-entries', { query: { date } });
-  const totalsQuery = useApiQuery('/till-entries/totals', { query: { date } });
+  const [selectedPeriod, setSelectedPeriod] = useState<Period>();
+  const period = selectedPeriod ?? { from: today, to: today };
+  const isOneDay = period.from === period.to;
+  const entries = useApiList('/till-entries', { query: period });
+  const totalsQuery = useApiQuery('/till-entries/totals', { query: period });
+  const closings = isOneDay && period.to <= today && totalsQuery.data && (
+    <TillClosings totals={totalsQuery.data} />
+  );
 
-  const selectDate = (newDate: string): void => setSelectedDate(newDate < today ? newDate : undefined);
+  function selectPeriod({ from, to }: Period): void {
+    setSelectedPeriod(from === today && to === today ? undefined : { from, to });
+  }
 
   return (
     <FinanceFrame
@@ -61,25 +86,24 @@ export function PaymentsView(): ReactElement {
         )
       }
       toolbar={
-        <PeriodStepper
-          previousLabel={t('till.previousDay')}
-          nextLabel={t('till.nextDay')}
-          isLast={date === today}
-          onStep={(dayCount) => selectDate(addCalendarDays(date, dayCount))}
-        >
-          <DateButton label={t('date')} date={date} onChange={selectDate} />
-        </PeriodStepper>
+        hasPermission('revenue.read') ? (
+          <PeriodPicker period={period} onChange={selectPeriod} />
+        ) : (
+          <DayPicker date={period.to} onChange={(date) => selectPeriod({ from: date, to: date })} />
+        )
       }
     >
       <PagedList
         list={entries}
         getKey={(entry) => entry.id}
-        getGroupTitle={() => t('till.entries')}
+        getGroupTitle={({ date }) => (isOneDay ? t('till.entries') : formatRelativeDate(date))}
         headerSkeleton={['card', 'card']}
         header={
-          entries.items.length > 0 && (
+          entries.items.length === 0 ? (
+            closings
+          ) : (
             <QueryView query={totalsQuery} skeleton={['card', 'card']}>
-              {(totals) => <TillSummary totals={totals} />}
+              {(totals) => <TillSummary totals={totals}>{closings}</TillSummary>}
             </QueryView>
           )
         }
@@ -87,7 +111,7 @@ export function PaymentsView(): ReactElement {
         empty={
           <EmptyState
             icon="cash"
-            title={t('till.emptyTitle')}
+            title={t(isOneDay ? 'till.emptyTitle' : 'till.emptyPeriodTitle')}
             message={t('till.emptyMessage')}
             action={{
               label: t('till.findInvoice'),

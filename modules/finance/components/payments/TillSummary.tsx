@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Text } from '@/common/components/content/Text';
@@ -9,10 +9,12 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { usePermissions } from '@/common/session/usePermissions';
 import { AmountCard } from './AmountCard';
-import { TillClosing } from './TillClosing';
 
-/** A day's total by method and by staff member. */
-export function TillSummary({ totals }: { totals: Schemas['PaymentTotals'] }): ReactElement {
+/** A period's total, then `children`, then the totals by method and by staff member. */
+export function TillSummary({
+  totals,
+  children,
+}: PropsWithChildren<{ totals: Schemas['PaymentTotals'] }>): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney, formatNumber } = useFormatter();
   const { hasPermission } = usePermissions();
@@ -24,7 +26,7 @@ export function TillSummary({ totals }: { totals: Schemas['PaymentTotals'] }): R
         currency={totals.currency}
         caption={t('till.receiptCount', { count: totals.paymentCount })}
       />
-      <TillClosing totals={totals} />
+      {children}
       <Card>
         <Text variant="section" role="heading">
           {t('till.byMethod')}
@@ -44,13 +46,9 @@ export function TillSummary({ totals }: { totals: Schemas['PaymentTotals'] }): R
           <Text variant="section" role="heading">
             {t('till.byStaffMember')}
           </Text>
-          {totals.byStaffMember.map(({ userId, name, amount, closedAt, byMethod }) => (
+          {totals.byStaffMember.map(({ userId, name, amount, byMethod }) => (
             <Column key={userId ?? 'portal'} gap="xxs">
-              <DetailRow
-                label={joinDetails(name ?? t('till.portal'), closedAt && t('till.closed'))}
-                value={formatMoney(amount)}
-                isTotal
-              />
+              <DetailRow label={name ?? t('till.portal')} value={formatMoney(amount)} isTotal />
               {totals.byStaffMember.length > 1 && (
                 <Text variant="secondary" color="secondaryText">
                   {joinDetails(

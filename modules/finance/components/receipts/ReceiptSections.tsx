@@ -30,6 +30,7 @@ export function ReceiptSummary({ receipt }: ReceiptSectionProps): ReactElement {
         currency={receipt.currency}
         caption={joinDetails(
           formatDate(receipt.receivedOn),
+          receipt.paidOn && t('receipt.paidOn', { date: formatDate(receipt.paidOn) }),
           t(`method.${receipt.method}`),
           recordedByName && t('receipt.takenBy', { name: recordedByName }),
         )}

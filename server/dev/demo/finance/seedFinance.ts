@@ -10,6 +10,7 @@ import { addCalendarDays, addCalendarMonths, countDaysBetween } from '../../../s
 import { backdateContext, type DemoNetwork, type DemoSchool } from '../demoNetwork.js';
 import { random } from '../random.js';
 import { seedExpenses } from './seedExpenses.js';
+import { seedMonthEnd } from './seedMonthEnd.js';
 import { seedCompany } from './seedPayers.js';
 import { seedPayments } from './seedPayments.js';
 
@@ -103,5 +104,6 @@ export async function seedFinance({ schools }: DemoNetwork): Promise<void> {
     );
     await seedPayments(school);
     await seedExpenses(context);
+    await seedMonthEnd(context);
   }
 }

@@ -79,6 +79,8 @@ export const activityTypes = [
   'installment_written_off',
   'adjustment_undone',
   'till_closed',
+  'till_closed_with_difference',
+  'till_reopened',
   'period_locked',
   'period_unlocked',
   'period_lock_removed',
@@ -118,6 +120,8 @@ export const activityTypes = [
   'teachers_imported',
   'changes_imported',
   'personal_data_exported',
+  'data_export_started',
+  'data_export_downloaded',
   'person_anonymized',
   // Messaging and leads
   'reminder_sent',

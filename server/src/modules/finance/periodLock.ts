@@ -10,25 +10,25 @@ interface PeriodLock {
   openDate: string;
 }
 
-/** The lock that covers `date`, or null when `date` is open. */
-async function findPeriodLock(context: UnitContext, date: string): Promise<PeriodLock | null> {
+export async function findPeriodLock(context: UnitContext): Promise<PeriodLock | null> {
   const { lockedThrough } = await getUnitSettings(context);
-  if (lockedThrough === null || date > lockedThrough) return null;
+  if (lockedThrough === null) return null;
   const openDate = context.today > lockedThrough ? context.today : addCalendarDays(lockedThrough, 1);
   return { lockedThrough, openDate };
 }
 
 /** Throws 409 `period_locked` when `date` is locked. */
 export async function assertPeriodOpen(context: UnitContext, date: string): Promise<void> {
-  const lock = await findPeriodLock(context, date);
-  if (!lock) return;
+  const lock = await findPeriodLock(context);
+  if (!lock || date > lock.lockedThrough) return;
   const message = `date ${date} is not after lockedThrough ${lock.lockedThrough}`;
   throw new ConflictError('period_locked', message, { ...lock });
 }
 
 /** Returns `date`, or the lock's openDate when `date` is locked. */
 export async function resolveOpenDate(context: UnitContext, date: string): Promise<string> {
-  return (await findPeriodLock(context, date))?.openDate ?? date;
+  const lock = await findPeriodLock(context);
+  return lock && date <= lock.lockedThrough ? lock.openDate : date;
 }
 
 /** Validates and logs a new value of the setting. The caller stores it. */

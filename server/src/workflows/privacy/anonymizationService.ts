@@ -11,6 +11,7 @@ import {
   unlinkGuardian,
   type Person,
 } from '../../modules/people/index.js';
+import { deleteUnitDataExport } from '../dataExport/index.js';
 import {
   planGuardianAnonymization,
   planPersonAnonymization,
@@ -103,6 +104,7 @@ async function eraseSubject(
     ...erasedValues,
   ]);
   await deletePendingImports(context);
+  await deleteUnitDataExport(context);
 }
 
 /** Irreversibly removes what identifies an archived person. Amounts, marks and grades stay, under a pseudonym. */

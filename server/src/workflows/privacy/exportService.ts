@@ -1,29 +1,22 @@
-import { PassThrough, type Readable } from 'node:stream';
-import { ZipFile } from 'yazl';
+import { Readable } from 'node:stream';
 import type { UnitContext } from '../../context.js';
 import { toFileName } from '../../fileFormats/fileTypes.js';
+import { streamZip } from '../../fileFormats/streamZip.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { openFile } from '../../modules/files/index.js';
 import { getPerson, personSchema, recordPersonActivity } from '../../modules/people/index.js';
 import { findSubjectFiles, findSubjectRecords, type SubjectFile } from './exportQueries.js';
 
-/** Streams the files in sequence, so memory does not grow with their size or number. */
 function streamArchive(context: UnitContext, data: object, files: SubjectFile[]): Readable {
-  const archive = new ZipFile();
-  const output = archive.outputStream.pipe(new PassThrough());
-  const abortOutput = (error: Error): void => void output.destroy(error);
-  archive.on('error', abortOutput);
-  archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
-  for (const { fileKey, archivePath } of files) {
-    archive.addReadStreamLazy(archivePath, { compress: false }, (callback) => {
-      openFile(context, fileKey).then(
-        ({ content }) => callback(null, content.on('error', abortOutput)),
-        abortOutput,
-      );
-    });
-  }
-  archive.end();
-  return output;
+  const json = Buffer.from(JSON.stringify(data, null, 2));
+  return streamZip([
+    { path: 'data.json', compress: true, openContent: async () => Readable.from(json) },
+    ...files.map(({ fileKey, archivePath }) => ({
+      path: archivePath,
+      compress: false,
+      openContent: async () => (await openFile(context, fileKey)).content,
+    })),
+  ]);
 }
 
 /** A ZIP archive with the person's records in `data.json` and their files. */

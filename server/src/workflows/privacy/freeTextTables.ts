@@ -49,4 +49,5 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   },
   receipts: { source: 'payment', columns: ['external_ref'], ownerIds: sql`payer_id` },
   tasks: { source: 'task', columns: ['title', 'note'], ownerIds: sql`student_id, lead_id` },
+  till_closings: { source: 'payment', columns: ['note'] },
 };

@@ -7,6 +7,7 @@ import {
 } from '../../modules/auth/index.js';
 import { deleteExpiredInboundMessages } from '../../modules/messaging/index.js';
 import { deleteExpiredRateLimits } from '../../rateLimits.js';
+import { deleteExpiredDataExports } from '../dataExport/index.js';
 import { deleteExpiredImports } from '../imports/index.js';
 
 export async function deleteExpiredRows(context: Context): Promise<void> {
@@ -15,6 +16,7 @@ export async function deleteExpiredRows(context: Context): Promise<void> {
   await deleteExpiredEmailChanges(context);
   await deleteExpiredRateLimits(context.database, context.now);
   await deleteExpiredImports(context);
+  await deleteExpiredDataExports(context);
   await deleteExpiredIdempotencyKeys(context);
   await deleteExpiredInboundMessages(context);
 }

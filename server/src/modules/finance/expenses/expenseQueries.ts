@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
+import { sql, type Insertable, type NotNull, type Updateable } from 'kysely';
 import { z } from 'zod';
 import type { UnitContext } from '../../../context.js';
 import type { Expenses } from '../../../database/schema.generated.js';
@@ -74,6 +74,34 @@ export function insertExpense({ database, unit }: UnitContext, values: Omit<Inse
     .values({ ...values, unitId: unit.id })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function insertExpenses(
+  { database, unit }: UnitContext,
+  rows: Omit<Insertable<Expenses>, 'unitId'>[],
+) {
+  return database
+    .insertInto('expenses')
+    .values(rows.map((row) => ({ ...row, unitId: unit.id })))
+    .returningAll()
+    .execute();
+}
+
+export function findDueRepeats(context: UnitContext) {
+  return selectVisibleExpenses(context)
+    .select(['category', 'amount', 'note', 'repeatsOn', 'repeatDay'])
+    .where('repeatsOn', '<=', context.today)
+    .$narrowType<{ repeatsOn: NotNull; repeatDay: NotNull }>()
+    .execute();
+}
+
+export async function clearDueRepeats({ database, unit, today }: UnitContext) {
+  await database
+    .updateTable('expenses')
+    .set({ repeatsOn: null, repeatDay: null })
+    .where('unitId', '=', unit.id)
+    .where('repeatsOn', '<=', today)
+    .execute();
 }
 
 export function updateExpenseRow({ database, unit }: UnitContext, id: string, values: Updateable<Expenses>) {

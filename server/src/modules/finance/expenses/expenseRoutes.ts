@@ -1,5 +1,6 @@
-import { defineRoute } from '../../../http/defineRoute.js';
+import { defineRoute, fileResponseSchema } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
+import { getUploadedFile } from '../../../http/requestInput.js';
 import {
   createExpenseSchema,
   expenseCategoriesSchema,
@@ -18,6 +19,7 @@ import {
   listExpenses,
   updateExpense,
 } from './expenseService.js';
+import { attachExpensePhoto, deleteExpensePhoto, openExpensePhoto } from './photoService.js';
 
 export const expenseRoutes = [
   defineRoute({
@@ -79,5 +81,33 @@ export const expenseRoutes = [
     path: '/expenses/{id}',
     permission: 'expenses.manage',
     handler: (context, { params }) => deleteExpense(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'attachExpensePhoto',
+    method: 'post',
+    path: '/expenses/{id}/photo',
+    permission: 'expenses.manage',
+    upload: true,
+    rateLimit: 'upload',
+    response: expenseSchema,
+    handler: (context, { params, request }) =>
+      attachExpensePhoto(context, params.id, getUploadedFile(request)),
+  }),
+  defineRoute({
+    operationId: 'getExpensePhoto',
+    method: 'get',
+    path: '/expenses/{id}/photo',
+    permission: 'expenses.manage',
+    rateLimit: 'export',
+    streamed: true,
+    response: fileResponseSchema,
+    handler: (context, { params }) => openExpensePhoto(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'deleteExpensePhoto',
+    method: 'delete',
+    path: '/expenses/{id}/photo',
+    permission: 'expenses.manage',
+    handler: (context, { params }) => deleteExpensePhoto(context, params.id),
   }),
 ];

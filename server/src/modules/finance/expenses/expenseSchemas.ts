@@ -19,6 +19,10 @@ export const expenseSchema = z
     currency: z.string(),
     date: z.string(),
     note: z.string().nullable(),
+    /** The day on which this expense is copied. The copy then takes the series over. */
+    repeatsOn: z.string().nullable(),
+    /** Changes when the photo is replaced. */
+    photoKey: z.string().nullable(),
   })
   .meta({ id: 'Expense' });
 export type Expense = z.infer<typeof expenseSchema>;
@@ -29,6 +33,7 @@ export const createExpenseSchema = z.object({
   /** Defaults to today. */
   date: dateSchema.optional(),
   note: createOptionalTextSchema(500),
+  repeatsMonthly: z.boolean().optional(),
 });
 export type CreateExpenseInput = z.infer<typeof createExpenseSchema>;
 

@@ -3,6 +3,7 @@ import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
+import { deleteFiles } from '../../files/index.js';
 import { assertPeriodOpen } from '../periodLock.js';
 import {
   deleteExpenseRow,
@@ -21,6 +22,7 @@ import type {
   ExpenseTotals,
   UpdateExpenseInput,
 } from './expenseSchemas.js';
+import { createRepeatSchedule, noRepeat } from './repeatService.js';
 
 type ExpenseRow = Omit<Expense, 'currency'>;
 
@@ -37,7 +39,7 @@ async function resolveCategory(context: UnitContext, category: string, expenseId
   return (await findCategorySpelling(context, category, expenseId))?.category ?? category;
 }
 
-function recordExpenseActivity(
+export function recordExpenseActivity(
   context: UnitContext,
   type: Activity['type'],
   { id, category, amount }: ExpenseRow,
@@ -76,20 +78,28 @@ export async function createExpense(context: UnitContext, input: CreateExpenseIn
     amount: parseExpenseAmount(context, input.amount),
     date,
     note: input.note,
+    ...(input.repeatsMonthly && createRepeatSchedule(context, date)),
   });
   await recordExpenseActivity(context, 'expense_created', row);
   return toExpense(context, row);
 }
 
+/** A change of repeatsMonthly alone affects only later months, so a period lock allows it. */
 export async function updateExpense(
   context: UnitContext,
   id: string,
-  input: UpdateExpenseInput,
+  { repeatsMonthly, ...input }: UpdateExpenseInput,
 ): Promise<Expense> {
-  await assertPeriodOpen(context, (await getExpense(context, id)).date);
+  const expense = await getExpense(context, id);
+  if (Object.keys(input).length > 0) await assertPeriodOpen(context, expense.date);
   if (input.date) await assertPeriodOpen(context, input.date);
+  const { date = expense.date } = input;
+  const wasRepeating = expense.repeatsOn !== null;
+  const isRepeating = repeatsMonthly ?? wasRepeating;
+  const schedule = isRepeating ? createRepeatSchedule(context, date) : noRepeat;
   const row = await updateExpenseRow(context, id, {
     ...input,
+    ...((isRepeating !== wasRepeating || date !== expense.date) && schedule),
     category: input.category && (await resolveCategory(context, input.category, id)),
     amount: input.amount && parseExpenseAmount(context, input.amount),
   });
@@ -102,5 +112,6 @@ export async function deleteExpense(context: UnitContext, id: string): Promise<v
   await assertPeriodOpen(context, (await getExpense(context, id)).date);
   const row = await deleteExpenseRow(context, id);
   if (!row) throw new NotFoundError('expense', id);
+  if (row.photoKey) await deleteFiles(context, [row.photoKey]);
   await recordExpenseActivity(context, 'expense_deleted', row);
 }

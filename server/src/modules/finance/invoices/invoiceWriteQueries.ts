@@ -61,8 +61,12 @@ export async function insertInvoices(context: UnitContext, invoices: NewInvoice[
   return result.rows.map(({ payerId }) => payerId);
 }
 
-export async function markInvoiceCancelled({ database }: UnitContext, id: string) {
-  await database.updateTable('invoices').set({ status: 'cancelled' }).where('id', '=', id).execute();
+export async function markInvoiceCancelled({ database, now }: UnitContext, id: string) {
+  await database
+    .updateTable('invoices')
+    .set({ status: 'cancelled', cancelledAt: now })
+    .where('id', '=', id)
+    .execute();
   await database.updateTable('installments').set({ cancelled: true }).where('invoiceId', '=', id).execute();
 }
 

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
 
-export async function markInvoicesCancelled({ database, unit }: UnitContext, invoiceIds: string[]) {
+export async function markInvoicesCancelled({ database, unit, now }: UnitContext, invoiceIds: string[]) {
   await database
     .updateTable('invoices')
-    .set({ status: 'cancelled' })
+    .set({ status: 'cancelled', cancelledAt: now })
     .where('unitId', '=', unit.id)
     .where(sql<boolean>`id = any(${invoiceIds}::uuid[])`)
     .execute();

@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { matchInvoiceScope, matchPayerScope, matchTillScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
 import { toIdArray } from '../../../database/preparedStatements.js';
+import { matchPeriod } from '../../../database/period.js';
 import { decodeSequenceCursor, type PageQuery } from '../../../http/pagination.js';
+import type { Period } from '../../../values/dates.js';
 import { installmentLabelColumns } from './debtQueries.js';
 
 /** What the row `payments` of the enclosing query still holds of `column`, after its negatives. */
@@ -86,9 +88,9 @@ export function findReceiptPayments(context: UnitContext, receiptId: string) {
     .execute();
 }
 
-export function findPaymentsByDate(context: UnitContext, date: string, { limit, cursor }: PageQuery) {
+export function findPeriodPayments(context: UnitContext, period: Period, { limit, cursor }: PageQuery) {
   let query = selectVisiblePayments(context)
-    .where('payments.receivedOn', '=', date)
+    .where(matchPeriod(sql.ref('payments.receivedOn'), period))
     .where(matchTillScope(context, 'receipts.recordedByUserId'));
   if (cursor) query = query.where('payments.sequence', '<', decodeSequenceCursor(cursor));
   return query

@@ -4,7 +4,8 @@ import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { formatAmount } from '../../../values/money.js';
 import { isStaffActor } from '../financeAccess.js';
-import { findInvoicePayments, findPayment, findPaymentsByDate } from './paymentQueries.js';
+import { resolvePaymentPeriod } from './paymentPeriod.js';
+import { findInvoicePayments, findPayment, findPeriodPayments } from './paymentQueries.js';
 import type { Payment, PaymentQuery } from './paymentSchemas.js';
 
 export function toPayment(context: UnitContext, row: Omit<Payment, 'currency' | 'isReversed'>): Payment {
@@ -30,7 +31,7 @@ export async function listInvoicePayments(context: UnitContext, invoiceId: strin
 }
 
 export async function listPayments(context: UnitContext, query: PaymentQuery): Promise<Page<Payment>> {
-  const rows = await findPaymentsByDate(context, query.date ?? context.today, query);
+  const rows = await findPeriodPayments(context, resolvePaymentPeriod(context, query), query);
   const { items, nextCursor } = toPage(rows, query.limit, (row) => [row.sequence]);
   return { items: items.map((row) => toPayment(context, row)), nextCursor };
 }

@@ -104,8 +104,9 @@ export const paymentPreviewSchema = z
   .meta({ id: 'PaymentPreview' });
 export type PaymentPreview = z.infer<typeof paymentPreviewSchema>;
 
-/** `date` is the payments' receivedOn, and defaults to today. */
-export const paymentFilterSchema = z.object({ date: dateSchema.optional() });
+/** The days of receivedOn: `from` to `to`, or the one day `date`. The default is today. */
+export const paymentFilterSchema = z.object({ date: dateSchema, from: dateSchema, to: dateSchema }).partial();
+export type PaymentFilter = z.infer<typeof paymentFilterSchema>;
 
 export const paymentQuerySchema = pageQuerySchema.extend(paymentFilterSchema.shape);
 export type PaymentQuery = z.infer<typeof paymentQuerySchema>;

@@ -5,6 +5,7 @@ import { renderCompanyMonth } from './companyMonthPdf.js';
 import { renderInvoice } from './invoicePdf.js';
 import { renderPaymentReceipt, renderReceipt } from './receiptPdf.js';
 import { renderStatement } from './statementPdf.js';
+import { renderTillClosing } from './tillClosingPdf.js';
 
 const fileRoute = { method: 'get', response: fileResponseSchema, rateLimit: 'export' } as const;
 
@@ -44,5 +45,12 @@ export const financePdfRoutes = [
     permission: 'invoices.manage',
     query: z.object({ month: monthSchema }),
     handler: (context, { params, query }) => renderCompanyMonth(context, params.id, query.month),
+  }),
+  defineRoute({
+    ...fileRoute,
+    operationId: 'getTillClosingPdf',
+    path: '/till-closings/{id}/pdf',
+    permission: 'payments.take',
+    handler: (context, { params }) => renderTillClosing(context, params.id),
   }),
 ];

@@ -93,6 +93,7 @@ export async function renderReceipt(context: UnitContext, id: string): Promise<F
       createFieldsBlock([
         ...listPayerFields(context, await getPayer(context, receipt.payerId)),
         [t('receipt.receivedOn'), formatDate(receipt.receivedOn, language)],
+        [t('receipt.paidOn'), receipt.paidOn && formatDate(receipt.paidOn, language)],
         [t('pdf.method'), t(`methods.${receipt.method}`)],
       ]),
       createLinesTable(context, await findReceiptPayments(context, id), receipt.creditAmount),

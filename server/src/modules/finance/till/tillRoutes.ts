@@ -1,8 +1,15 @@
 import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import { paymentFilterSchema, paymentQuerySchema } from '../payments/paymentSchemas.js';
-import { closeTillSchema, paymentTotalsSchema, tillClosingSchema, tillEntrySchema } from './tillSchemas.js';
-import { closeTill, getPaymentTotals, listTillEntries } from './tillService.js';
+import {
+  cashCountSchema,
+  closeTillSchema,
+  previewClosingSchema,
+  tillClosingSchema,
+} from './closingSchemas.js';
+import { closeTill, previewClosing, reopenTill } from './closingService.js';
+import { paymentTotalsSchema, tillEntrySchema } from './tillSchemas.js';
+import { getPaymentTotals, listTillEntries } from './tillService.js';
 
 export const tillRoutes = [
   defineRoute({
@@ -12,7 +19,7 @@ export const tillRoutes = [
     permission: 'revenue.read',
     query: paymentFilterSchema,
     response: paymentTotalsSchema,
-    handler: (context, { query }) => getPaymentTotals(context, query.date),
+    handler: (context, { query }) => getPaymentTotals(context, query),
   }),
   defineRoute({
     operationId: 'listTillEntries',
@@ -30,7 +37,7 @@ export const tillRoutes = [
     permission: 'payments.take',
     query: paymentFilterSchema,
     response: paymentTotalsSchema,
-    handler: (context, { query }) => getPaymentTotals(context, query.date),
+    handler: (context, { query }) => getPaymentTotals(context, query),
   }),
   defineRoute({
     operationId: 'closeTill',
@@ -40,6 +47,23 @@ export const tillRoutes = [
     body: closeTillSchema,
     response: tillClosingSchema,
     status: 201,
-    handler: (context, { body }) => closeTill(context, body.date),
+    handler: (context, { body }) => closeTill(context, body),
+  }),
+  defineRoute({
+    operationId: 'previewTillClosing',
+    method: 'post',
+    path: '/till-closings/preview',
+    permission: 'payments.take',
+    body: previewClosingSchema,
+    response: cashCountSchema,
+    transaction: false,
+    handler: (context, { body }) => previewClosing(context, body),
+  }),
+  defineRoute({
+    operationId: 'reopenTill',
+    method: 'delete',
+    path: '/till-closings/{id}',
+    permission: 'payments.refund',
+    handler: (context, { params }) => reopenTill(context, params.id),
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { dateSchema } from '../../../http/schemas.js';
 import { paymentMethodSchema } from '../payments/paymentSchemas.js';
+import { tillClosingSchema } from './closingSchemas.js';
 
 /** Amounts are net of corrections. paymentCount counts receipts, except voided and reversed ones. */
 const subtotalSchema = z.object({ amount: z.string(), paymentCount: z.number() });
@@ -8,18 +8,18 @@ const methodSubtotalSchema = subtotalSchema.extend({ method: paymentMethodSchema
 
 export const paymentTotalsSchema = subtotalSchema
   .extend({
+    /** The last day of the period. */
     date: z.string(),
     today: z.string(),
     currency: z.string(),
-    /** When the caller closed their own till of this date. */
-    closedAt: z.date().nullable(),
+    /** The closed tills that the caller may see. Empty for a period of several days. */
+    closings: z.array(tillClosingSchema),
     byMethod: z.array(methodSubtotalSchema),
     /** A null userId groups the money that no staff member took. */
     byStaffMember: z.array(
       subtotalSchema.extend({
         userId: z.string().nullable(),
         name: z.string().nullable(),
-        closedAt: z.date().nullable(),
         byMethod: z.array(methodSubtotalSchema),
       }),
     ),
@@ -31,6 +31,7 @@ export const tillEntrySchema = z
   .object({
     id: z.string(),
     kind: z.enum(['receipt', 'void', 'refund', 'reversal']).meta({ id: 'TillEntryKind' }),
+    date: z.string(),
     receiptId: z.string(),
     receiptNumber: z.number(),
     payerId: z.string(),
@@ -44,13 +45,3 @@ export const tillEntrySchema = z
   })
   .meta({ id: 'TillEntry' });
 export type TillEntry = z.infer<typeof tillEntrySchema>;
-
-export const closeTillSchema = z.object({
-  /** Defaults to today. */
-  date: dateSchema.optional(),
-});
-
-export const tillClosingSchema = z
-  .object({ id: z.string(), userId: z.string(), date: z.string(), closedAt: z.date() })
-  .meta({ id: 'TillClosing' });
-export type TillClosing = z.infer<typeof tillClosingSchema>;

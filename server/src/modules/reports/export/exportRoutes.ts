@@ -1,8 +1,9 @@
-import { defineRoute, fileResponseSchema, type Route } from '../../../http/defineRoute.js';
+import type { RequestContext } from '../../../context.js';
+import { defineRoute, fileResponseSchema, type FileResponse, type Route } from '../../../http/defineRoute.js';
 import { SerialQueue } from '../../../subprocess/SerialQueue.js';
 import { createReportContext } from '../reportContext.js';
-import { classReportQuerySchema, reportQuerySchema } from '../schemas.js';
-import { exportReport, type ReportName } from './exportService.js';
+import { classReportQuerySchema, reportQuerySchema, type ClassReportQuery } from '../schemas.js';
+import { exportReport, exportWorkbook, type ReportName, type WorkbookName } from './exportService.js';
 
 // An instance builds one report file at a time, which bounds its memory.
 const exportQueue = new SerialQueue({ maxWaitingPerUnit: 10 });
@@ -31,7 +32,44 @@ function defineExportRoutes(name: ReportName, operationPrefix: string): Route[] 
   );
 }
 
+async function queueWorkbook(
+  context: RequestContext,
+  name: WorkbookName,
+  query: ClassReportQuery,
+): Promise<FileResponse> {
+  const reportContext = await createReportContext(context, query);
+  return exportQueue.runOperation(context, () => exportWorkbook(reportContext, name, query));
+}
+
+const workbookRoute = {
+  method: 'get',
+  permission: 'exports.management',
+  response: fileResponseSchema,
+  rateLimit: 'export',
+} as const;
+
 export const reportExportRoutes = [
+  defineRoute({
+    ...workbookRoute,
+    operationId: 'exportLedgerXlsx',
+    path: '/reports/ledger/xlsx',
+    query: reportQuerySchema,
+    handler: (context, { query }) => queueWorkbook(context, 'ledger', query),
+  }),
+  defineRoute({
+    ...workbookRoute,
+    operationId: 'exportPeopleXlsx',
+    path: '/reports/people/xlsx',
+    query: reportQuerySchema.pick({ unitId: true }),
+    handler: (context, { query }) => queueWorkbook(context, 'people', query),
+  }),
+  defineRoute({
+    ...workbookRoute,
+    operationId: 'exportClassListsXlsx',
+    path: '/reports/class-lists/xlsx',
+    query: classReportQuerySchema.pick({ unitId: true, classId: true }),
+    handler: (context, { query }) => queueWorkbook(context, 'classLists', query),
+  }),
   ...defineExportRoutes('attendance', 'exportAttendanceReport'),
   ...defineExportRoutes('grades', 'exportGradeReport'),
   ...defineExportRoutes('finance', 'exportFinanceReport'),

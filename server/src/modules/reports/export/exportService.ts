@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { hasPermission } from '../../../access/roles.js';
 import type { RequestContext } from '../../../context.js';
+import { ConflictError } from '../../../errors/httpErrors.js';
 import type { FileResponse } from '../../../http/defineRoute.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { renderPdfTask } from '../../../pdf/subprocessTasks.js';
@@ -9,13 +10,15 @@ import { formatDate, type Period } from '../../../values/dates.js';
 import type { Language } from '../../../values/language.js';
 import { getClass } from '../../classes/index.js';
 import { getFinancePeriod } from '../finance/financeService.js';
+import { createLedgerTables } from '../ledger/ledgerTables.js';
+import { createClassListTables, createPeopleTables } from '../lists/listTables.js';
 import type { ClassReportQuery } from '../schemas.js';
 import { renderReportXlsxTask } from '../subprocessTasks.js';
 import { createAttendanceTables, createGradeTables, createTeachingTables } from './academicTables.js';
 import { createDelinquencyTables, createFinanceTables } from './financeTables.js';
 import { createLeadTables } from './leadTables.js';
 import { createReportPdfDefinition } from './reportPdf.js';
-import type { ReportDocument, ReportTable } from './reportTable.js';
+import { MAX_WORKBOOK_ROW_COUNT, type ReportDocument, type ReportTable } from './reportTable.js';
 
 /** Above it, a file is built in a subprocess of its own. */
 export const LARGE_REPORT_ROW_COUNT = 3_000;
@@ -29,6 +32,13 @@ const tableFactories = {
   teaching: createTeachingTables,
 };
 
+const workbookFactories = {
+  ledger: createLedgerTables,
+  people: createPeopleTables,
+  classLists: createClassListTables,
+};
+
+export type WorkbookName = keyof typeof workbookFactories;
 export type ReportName = keyof typeof tableFactories;
 export type ExportFormat = 'pdf' | 'xlsx';
 
@@ -71,6 +81,10 @@ async function renderReport(
   t: TFunction<'reports'>,
 ): Promise<Buffer> {
   const rowCount = document.tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  if (rowCount > MAX_WORKBOOK_ROW_COUNT) {
+    const details = { maxRowCount: MAX_WORKBOOK_ROW_COUNT };
+    throw new ConflictError('export_too_large', `the file has over ${MAX_WORKBOOK_ROW_COUNT} rows`, details);
+  }
   const isLarge = rowCount > LARGE_REPORT_ROW_COUNT;
   if (format === 'xlsx')
     return runTask(context, renderReportXlsxTask, [document, context.actor.language], { isLarge });
@@ -98,4 +112,21 @@ export async function exportReport(
     contentType: format,
     fileName: `${document.title} ${context.today}.${format}`,
   };
+}
+
+/** Lists one unit's records. Unlike a report, it keeps its empty sheets, so that its layout never changes. */
+export async function exportWorkbook(
+  context: RequestContext,
+  name: WorkbookName,
+  requestedQuery: ClassReportQuery,
+): Promise<FileResponse> {
+  const t = getTranslator(context.actor.language, 'reports');
+  const query = name === 'ledger' ? getFinancePeriod(context, requestedQuery) : requestedQuery;
+  const document = {
+    title: t(name),
+    filters: await describeFilters({ ...context, isNetworkScope: false }, query, t),
+    tables: await workbookFactories[name](context, query),
+  };
+  const content = await renderReport(context, document, 'xlsx', t);
+  return { content, contentType: 'xlsx', fileName: `${document.title} ${query.to ?? context.today}.xlsx` };
 }

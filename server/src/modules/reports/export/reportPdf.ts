@@ -14,6 +14,7 @@ const columnWeights: Record<ValueType, number> = {
   money: 1.5,
   date: 1.2,
   percent: 1.1,
+  serial: 1,
   count: 1.1,
   decimal: 1.1,
   hours: 1.1,
@@ -29,6 +30,7 @@ function createCellFormatter(language: Language, currency: string): CellFormatte
   const monthFormat = new Intl.DateTimeFormat(locale, { month: 'short', year: 'numeric', timeZone: 'UTC' });
   const formatters: Record<ValueType, (value: string | number) => string> = {
     text: String,
+    serial: String,
     count: (value) => numberFormat.format(Number(value)),
     hours: (value) => decimalFormat.format(Number(value)),
     decimal: (value) => decimalFormat.format(Number(value)),

@@ -4,7 +4,12 @@ import type { Page, PageQuery } from '../../../http/pagination.js';
 /** A file is built in memory, so this bounds what one export can hold. */
 export const MAX_EXPORT_ROW_COUNT = 10_000;
 
-export type ValueType = 'text' | 'count' | 'decimal' | 'hours' | 'percent' | 'money' | 'date' | 'month';
+/** The limit of a workbook of records, over all its sheets. */
+export const MAX_WORKBOOK_ROW_COUNT = 50_000;
+export const WORKBOOK_QUERY_LIMIT = MAX_WORKBOOK_ROW_COUNT + 1;
+
+export type ValueType =
+  'text' | 'serial' | 'count' | 'decimal' | 'hours' | 'percent' | 'money' | 'date' | 'month';
 
 /** As in the API: amounts are decimal strings, and dates are YYYY-MM-DD. */
 export type CellValue = string | number | null;

@@ -5,7 +5,7 @@ import type { Language } from '../../../values/language.js';
 import { getCurrencyScale } from '../../../values/money.js';
 import type { CellValue, ReportDocument, ReportTable, ValueType } from './reportTable.js';
 
-const numberFormats = { count: '#,##0', decimal: '0.0', hours: '#,##0.00' };
+const numberFormats = { serial: '0', count: '#,##0', decimal: '0.0', hours: '#,##0.00' };
 
 function getMoneyFormat(currency = ''): string {
   const scale = currency ? getCurrencyScale(currency) : 0;

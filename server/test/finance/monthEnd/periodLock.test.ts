@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { createTestExpense, recordTestPayment, recordTestReceipt } from '../factories/finance.js';
-import { loginAsRole } from '../factories/users.js';
-import { readBody } from '../support/testClient.js';
-import { startTestServer } from '../support/testServer.js';
-import { createInvoiceFixture, TODAY } from './financeFixture.js';
+import { createTestExpense, recordTestPayment, recordTestReceipt } from '../../factories/finance.js';
+import { loginAsRole } from '../../factories/users.js';
+import { readBody } from '../../support/testClient.js';
+import { startTestServer } from '../../support/testServer.js';
+import { createInvoiceFixture, TODAY } from '../financeFixture.js';
 
 const server = await startTestServer();
 

@@ -1,0 +1,1 @@
+export { MonthEndScreen as default } from '@/modules/finance/screens/MonthEndScreen';

@@ -1,0 +1,83 @@
+import type { monthEnd as english } from './en';
+
+export const monthEnd: typeof english = {
+  title: 'Cierre de mes',
+  summary: 'Libro para el contador y cierre de periodo',
+  net: 'Resultado neto',
+  netParts: 'Ingresos de {{revenue}}, menos gastos de {{expenses}}',
+  period: {
+    title: 'Periodo',
+    from: 'Desde',
+    to: 'Hasta',
+    apply: 'Usar estas fechas',
+    today: 'Hoy',
+    thisWeek: 'Esta semana',
+    thisMonth: 'Este mes',
+    lastMonth: 'El mes pasado',
+    thisYear: 'Este año',
+    previousDay: 'Día anterior',
+    nextDay: 'Día siguiente',
+    previous: 'Periodo anterior',
+    next: 'Periodo siguiente',
+  },
+  workbook: {
+    title: 'Libro para el contador',
+    message:
+      'Recibos, correcciones, facturas, gastos y lo que quedaba por cobrar al final, en un archivo de Excel.',
+    share: 'Compartir el libro',
+  },
+  lock: {
+    title: 'Cierre de periodo',
+    openTitle: 'Periodo abierto',
+    lockedTitle: 'Periodo cerrado',
+    lockedThrough: 'Cerrado hasta el {{date}}',
+    openMessage: 'Ciérralo cuando lo tenga tu contador, para que sus cifras no cambien.',
+    lockedMessage:
+      'Los recibos y gastos de este periodo ya no cambian. Las correcciones posteriores van a un periodo abierto.',
+    lock: 'Cerrar este periodo',
+    unlock: 'Reabrir este periodo',
+    field: 'Cerrado hasta',
+    fieldHint: 'Déjalo en blanco para reabrirlo todo.',
+    lockEffect:
+      'No se podrá añadir ni cambiar ningún recibo o gasto del {{date}} o anterior. Solo un administrador puede reabrirlos.',
+    unlockEffect:
+      'Los recibos y gastos desde el {{date}} podrán volver a cambiar. La reapertura queda registrada a tu nombre.',
+    removeEffect:
+      'Los recibos y gastos de cualquier fecha podrán cambiar. La reapertura queda registrada a tu nombre.',
+  },
+  offer: {
+    receipt:
+      'La fecha de este pago está en un periodo cerrado. ¿Registrarlo el {{date}}? El recargo, si lo hay, se calcula según el día en que se pagó.',
+    expense: 'La fecha de este gasto está en un periodo cerrado. ¿Registrarlo el {{date}}?',
+    recordToday: 'Registrar hoy',
+    recordTomorrow: 'Fecharlo mañana',
+  },
+  till: {
+    close: 'Cerrar mi caja',
+    countAgain: 'Volver a contar mi caja',
+    submit: 'Cerrar caja',
+    closeEffect: 'Tras el cierre, solo un administrador puede anular estos recibos o reabrir la caja.',
+    closed: 'Caja cerrada',
+    closedAt: 'Caja cerrada el {{time}}',
+    openingFloat: 'Fondo inicial',
+    cashIn: 'Efectivo recibido',
+    cashRefunded: 'Efectivo devuelto',
+    cashRemoved: 'Retiros',
+    expectedAmount: 'Esperado',
+    countedAmount: 'Efectivo contado',
+    countHint: 'Todo lo que hay en el cajón, incluido el fondo.',
+    note: 'Nota (opcional)',
+    balanced: 'Sin diferencia',
+    over: 'Sobrante',
+    short: 'Faltante',
+    overBy: 'Sobrante de {{amount}}',
+    shortBy: 'Faltante de {{amount}}',
+    outdated: 'Hubo movimientos de efectivo después del arqueo.',
+    sharePdf: 'Compartir PDF',
+    fileName: 'Cierre de caja',
+    reopen: 'Reabrir caja',
+    reopenQuestion: '¿Reabrir esta caja?',
+    reopenEffect: 'El arqueo se descarta y {{name}} puede volver a cerrar la caja. Queda registrado.',
+    reopened: 'Caja reabierta',
+  },
+};

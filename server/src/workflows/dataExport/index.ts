@@ -1,0 +1,1 @@
+export { deleteExpiredDataExports, deleteUnitDataExport } from './queries.js';
