@@ -31,6 +31,13 @@ async function createReplacedTeacher() {
   return teacher;
 }
 
+async function createCancelledLesson() {
+  const { admin, teacher, lessons } = await createClassroom();
+  await admin.post(`/lessons/${lessons[0].id}/cancel`, {});
+  return teacher;
+}
+
+const getFirstRosterPath = async (teacher) => `/lessons/${(await teacher.get('/lessons')).items[0].id}`;
 const getPendingRosterPath = (account) => findRosterPath(account, 'scheduled');
 
 async function tapMarks(page: Page) {
@@ -64,6 +71,10 @@ const teacherScreens = [
     path: getPendingRosterPath,
     prepare: (page) => tapMarks(page).then(() => findButton(page, 'Back').click()),
   },
+  {
+    name: 'attendance-roster-future',
+    path: async (account) => `/lessons/${(await account.get('/teacher-schedule')).rosters.at(-1).id}`,
+  },
   { name: 'attendance-roster', path: getPendingRosterPath },
   { name: 'attendance-roster-marking', path: getPendingRosterPath, prepare: tapMarks },
   { name: 'attendance-roster-held', path: (account) => findRosterPath(account, 'held') },
@@ -80,7 +91,13 @@ defineScreens([
   {
     name: 'attendance-roster-replaced',
     createAccount: createReplacedTeacher,
-    path: async (teacher) => `/lessons/${(await teacher.get('/lessons')).items[0].id}`,
+    path: getFirstRosterPath,
+  },
+  {
+    name: 'attendance-home-cancelled',
+    createAccount: createCancelledLesson,
+    path: getFirstRosterPath,
+    prepare: (page) => findButton(page, /present and save/).click(),
   },
   { name: 'attendance-student', path: createStudentPath('attendance') },
 ]);

@@ -22,6 +22,7 @@ export { messaging } from './messaging/en';
 export { monthEnd } from './monthEnd/en';
 export { navigation } from './navigation/en';
 export { orders } from './orders/en';
+export { pauses } from './pauses/en';
 export { people } from './people/en';
 export { portal } from './portal/en';
 export { privacy } from './privacy/en';

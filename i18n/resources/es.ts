@@ -22,6 +22,7 @@ export { messaging } from './messaging/es';
 export { monthEnd } from './monthEnd/es';
 export { navigation } from './navigation/es';
 export { orders } from './orders/es';
+export { pauses } from './pauses/es';
 export { people } from './people/es';
 export { portal } from './portal/es';
 export { privacy } from './privacy/es';

@@ -22,6 +22,7 @@ export { messaging } from './messaging/pt-BR';
 export { monthEnd } from './monthEnd/pt-BR';
 export { navigation } from './navigation/pt-BR';
 export { orders } from './orders/pt-BR';
+export { pauses } from './pauses/pt-BR';
 export { people } from './people/pt-BR';
 export { portal } from './portal/pt-BR';
 export { privacy } from './privacy/pt-BR';

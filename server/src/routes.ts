@@ -55,6 +55,7 @@ import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { dataExportRoutes } from './workflows/dataExport/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
 import { mergeRoutes } from './workflows/merge/routes.js';
+import { pauseRoutes } from './workflows/pauses/routes.js';
 import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
 import { privacyRoutes } from './workflows/privacy/routes.js';
@@ -106,6 +107,7 @@ export const routes: Route[] = [
   ...creditRoutes,
   ...holidayRoutes,
   ...termRoutes,
+  ...pauseRoutes,
   ...attendanceRoutes,
   ...gradeRoutes,
   ...checkoutRoutes,

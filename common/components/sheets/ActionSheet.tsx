@@ -40,7 +40,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
         .filter((action) => action !== false)
         .map(({ label, icon, description, isDestructive, needsConnection, onPress }) => (
           <ListRow
-            key={label}
+            key={`${label} ${description}`}
             title={label}
             titleColor={isDestructive ? 'error' : 'text'}
             subtitle={needsConnection && !isOnline ? t('offline.readOnly') : description}

@@ -5,6 +5,7 @@ export const activity = {
   attendance_taken: 'Attendance taken in {{className}}, {{date}}',
   attendance_undone: 'Attendance undone in {{className}}, {{date}}',
   attendance_updated: 'Attendance changed in {{className}}, {{date}}',
+  certificate_reissued: '{{documentName}} reissued for {{name}}',
   class_closed: 'Class {{className}} closed',
   class_created: 'Class {{className}} created',
   class_deleted: 'Class {{className}} deleted',

@@ -7,6 +7,7 @@ export const activity: typeof english = {
   attendance_taken: 'Asistencia tomada en {{className}}, {{date}}',
   attendance_undone: 'Asistencia deshecha en {{className}}, {{date}}',
   attendance_updated: 'Asistencia modificada en {{className}}, {{date}}',
+  certificate_reissued: '{{documentName}} emitido de nuevo para {{name}}',
   class_closed: 'Grupo {{className}} cerrado',
   class_created: 'Grupo {{className}} creado',
   class_deleted: 'Grupo {{className}} eliminado',

@@ -7,6 +7,7 @@ export const activity: typeof english = {
   attendance_taken: 'Chamada feita em {{className}}, {{date}}',
   attendance_undone: 'Chamada desfeita em {{className}}, {{date}}',
   attendance_updated: 'Chamada alterada em {{className}}, {{date}}',
+  certificate_reissued: '{{documentName}} reemitido para {{name}}',
   class_closed: 'Turma {{className}} encerrada',
   class_created: 'Turma {{className}} criada',
   class_deleted: 'Turma {{className}} excluída',

@@ -36,6 +36,8 @@ export const attendance = {
     closed: 'This class is closed, so its attendance can’t change.',
     replaced:
       'Another teacher has taken over this class. You can view this lesson, and the office can correct it.',
+    future: 'This lesson hasn’t happened yet. A mark counts only for that student.',
+    clearHint: 'Tap a mark again to clear it.',
     sendDraft: 'Send the marks you had taken',
     cancelled: 'This lesson is cancelled. Its marks are kept but don’t count.',
     teacher: 'Teacher',
@@ -50,9 +52,11 @@ export const attendance = {
     noTopic: 'No topic yet',
     addNote: 'Add a note',
   },
-  future: {
-    title: 'This lesson hasn’t happened yet',
-    message: 'It is on {{date}}. Saving counts it as held, for every student.',
+  undo: {
+    label: 'Undo the attendance',
+    confirmTitle: 'Undo this lesson’s attendance?',
+    effect: 'Every mark is cleared, and the lesson counts for nobody until attendance is taken again.',
+    done: 'Attendance undone',
   },
   unmarked: {
     save: 'Save with {{count}} unmarked',
@@ -88,6 +92,9 @@ export const attendance = {
     notOnRoster_other: 'These students are no longer in the class. Any other marks were saved.',
     discardTitle: 'Discard what wasn’t saved?',
     discardMessage: 'It exists only on this phone and can’t be recovered.',
+    cancelledTitle: 'Not counted in {{className}}',
+    lessonCancelled: 'This lesson was cancelled. The marks are kept, and count if the office restores it.',
+    acknowledge: 'Got it',
     classClosed: 'This class is closed. Try again once the office has reopened it.',
     lessonGone: 'The lesson was removed or given to another teacher. Pass this on to the office.',
   },

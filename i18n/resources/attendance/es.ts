@@ -38,6 +38,8 @@ export const attendance: typeof english = {
     closed: 'Este grupo está cerrado y su asistencia no se puede cambiar.',
     replaced:
       'Otro profesor se hizo cargo de este grupo. Puedes consultar esta clase, y la secretaría puede corregirla.',
+    future: 'Esta clase aún no se ha impartido. Cada marca cuenta solo para ese alumno.',
+    clearHint: 'Toca una marca otra vez para borrarla.',
     sendDraft: 'Enviar la asistencia ya tomada',
     cancelled: 'Esta clase está cancelada. Sus marcas se conservan, pero no cuentan.',
     teacher: 'Profesor',
@@ -52,9 +54,11 @@ export const attendance: typeof english = {
     noTopic: 'Aún sin tema',
     addNote: 'Añadir una observación',
   },
-  future: {
-    title: 'Esta clase aún no se ha dado',
-    message: 'Es el {{date}}. Al guardar, cuenta como dada para todos los alumnos.',
+  undo: {
+    label: 'Deshacer la asistencia',
+    confirmTitle: '¿Deshacer la asistencia de esta clase?',
+    effect: 'Se borran todas las marcas, y la clase no cuenta para nadie hasta que se pase lista de nuevo.',
+    done: 'Asistencia deshecha',
   },
   unmarked: {
     save: 'Guardar con {{count}} sin marcar',
@@ -90,6 +94,10 @@ export const attendance: typeof english = {
     notOnRoster_other: 'Estos alumnos ya no están en el grupo. Las demás marcas se guardaron.',
     discardTitle: '¿Descartar lo que no se guardó?',
     discardMessage: 'Solo existe en este teléfono y no se puede recuperar.',
+    cancelledTitle: 'No contó en {{className}}',
+    lessonCancelled:
+      'Esta clase se canceló. Las marcas quedan guardadas y cuentan si la secretaría la restaura.',
+    acknowledge: 'Entendido',
     classClosed: 'Este grupo está cerrado. Reintenta cuando la secretaría lo haya reabierto.',
     lessonGone: 'La clase se eliminó o pasó a otro profesor. Comunica estos datos a la secretaría.',
   },

@@ -38,6 +38,8 @@ export const attendance: typeof english = {
     closed: 'Esta turma está encerrada, então a chamada não pode mudar.',
     replaced:
       'Outro professor assumiu esta turma. Você pode consultar esta aula, e a secretaria pode corrigi-la.',
+    future: 'Esta aula ainda não aconteceu. Cada marcação conta só para aquele aluno.',
+    clearHint: 'Toque de novo em uma marcação para apagá-la.',
     sendDraft: 'Enviar a chamada já feita',
     cancelled: 'Esta aula foi cancelada. As marcações ficam guardadas, mas não contam.',
     teacher: 'Professor(a)',
@@ -52,9 +54,11 @@ export const attendance: typeof english = {
     noTopic: 'Conteúdo não informado',
     addNote: 'Adicionar observação',
   },
-  future: {
-    title: 'Esta aula ainda não aconteceu',
-    message: 'Ela é em {{date}}. Ao salvar, conta como dada para todos os alunos.',
+  undo: {
+    label: 'Desfazer a chamada',
+    confirmTitle: 'Desfazer a chamada desta aula?',
+    effect: 'Todas as marcações são apagadas, e a aula não conta para ninguém até a chamada ser refeita.',
+    done: 'Chamada desfeita',
   },
   unmarked: {
     save: 'Salvar com {{count}} sem marcação',
@@ -90,6 +94,10 @@ export const attendance: typeof english = {
     notOnRoster_other: 'Estes alunos não estão mais na turma. As outras marcações foram salvas.',
     discardTitle: 'Descartar o que não foi salvo?',
     discardMessage: 'Isso existe só neste celular e não pode ser recuperado.',
+    cancelledTitle: 'Não contou em {{className}}',
+    lessonCancelled:
+      'Esta aula foi cancelada. As marcações ficam guardadas e contam se a secretaria a restaurar.',
+    acknowledge: 'Entendi',
     classClosed: 'Esta turma está encerrada. Tente de novo depois que a secretaria a reabrir.',
     lessonGone: 'A aula foi removida ou passada a outro professor. Informe estes dados à secretaria.',
   },

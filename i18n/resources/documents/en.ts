@@ -145,6 +145,13 @@ export const documents = {
     enrolFirst: 'Enrol in a class',
     unknownTag: 'Unknown tag. Correct it in the template.',
   },
+  reissue: {
+    label: 'Reissue',
+    confirmTitle: 'Reissue this certificate?',
+    effect:
+      'The new one has the current names and the same result. It replaces this one and its signed copies.',
+    done: 'Certificate reissued',
+  },
   copies: {
     original: 'Original',
     label_one: 'Signed copy',

@@ -148,6 +148,13 @@ export const documents: typeof english = {
     enrolFirst: 'Matricular en un grupo',
     unknownTag: 'Campo desconocido. Corrígelo en la plantilla.',
   },
+  reissue: {
+    label: 'Volver a emitir',
+    confirmTitle: '¿Volver a emitir este certificado?',
+    effect:
+      'El nuevo lleva los nombres actuales y el mismo resultado. Sustituye a este y a sus copias firmadas.',
+    done: 'Certificado emitido de nuevo',
+  },
   copies: {
     original: 'Original',
     label_one: 'Copia firmada',

@@ -148,6 +148,12 @@ export const documents: typeof english = {
     enrolFirst: 'Matricular em uma turma',
     unknownTag: 'Campo desconhecido. Corrija-o no modelo.',
   },
+  reissue: {
+    label: 'Reemitir',
+    confirmTitle: 'Reemitir este certificado?',
+    effect: 'O novo terá os nomes atuais e o mesmo resultado. Ele substitui este e suas cópias assinadas.',
+    done: 'Certificado reemitido',
+  },
   copies: {
     original: 'Original',
     label_one: 'Via assinada',

@@ -30,6 +30,7 @@ export const errors = {
   document_is_final: 'A generated document can’t be deleted.',
   document_link_invalid: 'This link has expired. Open the document again.',
   email_taken: 'This email already has an account. Use another one.',
+  pause_overlaps: 'These dates overlap another pause. Change that one instead.',
   enrolment_not_active: 'This enrolment has already ended.',
   no_scheduled_change: 'There is no upcoming change to undo. It has taken effect, or someone has undone it.',
   transfer_in_effect: 'This transfer has taken effect. Transfer the student back instead.',

@@ -32,6 +32,7 @@ export const errors: typeof english = {
   document_is_final: 'Un documento generado no se puede eliminar.',
   document_link_invalid: 'Este enlace caducó. Abre el documento de nuevo.',
   email_taken: 'Este correo ya tiene una cuenta. Usa otro.',
+  pause_overlaps: 'Estas fechas coinciden con otra pausa. Cambia esa pausa.',
   enrolment_not_active: 'Esta matrícula ya terminó.',
   no_scheduled_change:
     'No hay ningún cambio programado que deshacer. Ya entró en vigor, o alguien lo deshizo.',

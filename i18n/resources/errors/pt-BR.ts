@@ -32,6 +32,7 @@ export const errors: typeof english = {
   document_is_final: 'Um documento gerado não pode ser excluído.',
   document_link_invalid: 'Este link expirou. Abra o documento de novo.',
   email_taken: 'Este e-mail já tem uma conta. Use outro.',
+  pause_overlaps: 'Estas datas coincidem com outra pausa. Altere aquela pausa.',
   enrolment_not_active: 'Esta matrícula já foi encerrada.',
   no_scheduled_change: 'Não há mudança agendada para desfazer. Ela já entrou em vigor, ou alguém a desfez.',
   transfer_in_effect: 'Esta transferência já entrou em vigor. Transfira o aluno de volta.',

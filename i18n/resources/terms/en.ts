@@ -54,6 +54,12 @@ export const terms = {
     summary: 'Creates {{name}}, {{period}}, which you can change below.',
     incomplete: 'Complete the next class’s details below.',
   },
+  passMarks: {
+    kept: 'This class keeps the pass marks under which it closed. The school’s have changed since.',
+    useCurrent: 'Use today’s',
+    current: 'Today’s pass marks replace those under which this class closed.',
+    useKept: 'Keep the earlier ones',
+  },
   criteria: {
     title: 'Pass marks',
     subtitle: 'Minimum grade and attendance',

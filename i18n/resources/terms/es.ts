@@ -56,6 +56,12 @@ export const terms: typeof english = {
     summary: 'Crea {{name}}, {{period}}. Puedes cambiarlo abajo.',
     incomplete: 'Completa abajo los datos del siguiente grupo.',
   },
+  passMarks: {
+    kept: 'Este grupo conserva los criterios con los que se cerró. Los de la escuela han cambiado.',
+    useCurrent: 'Usar los actuales',
+    current: 'Los criterios actuales sustituyen a aquellos con los que se cerró el grupo.',
+    useKept: 'Conservar los anteriores',
+  },
   criteria: {
     title: 'Criterios para aprobar',
     subtitle: 'Nota y asistencia mínimas',

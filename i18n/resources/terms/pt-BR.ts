@@ -56,6 +56,12 @@ export const terms: typeof english = {
     summary: 'Cria {{name}}, {{period}}. Você pode alterar abaixo.',
     incomplete: 'Preencha abaixo os dados da próxima turma.',
   },
+  passMarks: {
+    kept: 'Esta turma mantém os critérios com que foi encerrada. Os da escola mudaram desde então.',
+    useCurrent: 'Usar os atuais',
+    current: 'Os critérios atuais substituem aqueles com que a turma foi encerrada.',
+    useKept: 'Manter os anteriores',
+  },
   criteria: {
     title: 'Critérios de aprovação',
     subtitle: 'Nota e frequência mínimas',

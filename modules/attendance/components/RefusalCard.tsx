@@ -10,7 +10,7 @@ import { useConfirm } from '@/common/feedback/useConfirm';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
-import { describeMarks } from '../describeMarks';
+import { describeMarks, getRefusalTitle } from '../describeMarks';
 import { discardBatch, retryBatch } from '../offline/outboxActions';
 import type { Batch } from '../offline/outboxStore';
 
@@ -20,8 +20,11 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
   const { formatRelativeDate } = useFormatter();
   const { user } = useSession();
   const confirm = useConfirm();
+  // The server has a cancelled lesson's marks, so there is nothing to retry or to lose.
+  const isStored = batch.refusal === 'lesson_cancelled';
 
   function describeRefusal(): string {
+    if (isStored) return t('refusal.lessonCancelled');
     if (batch.refusal === 'not_on_roster') return t('refusal.notOnRoster', { count: batch.marks?.length });
     if (batch.refusal === 'class_closed') return t('refusal.classClosed');
     if (batch.refusal === 'not_found') return t('refusal.lessonGone');
@@ -43,7 +46,7 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
       <Row role="alert">
         <IconTile icon="alert-circle-outline" tone="error" />
         <Column gap="xxs" grows>
-          <Text variant="row">{t('refusal.title', { className: batch.className })}</Text>
+          <Text variant="row">{getRefusalTitle(batch)}</Text>
           <Text variant="secondary" color="secondaryText">
             {formatRelativeDate(batch.date)}
           </Text>
@@ -55,23 +58,32 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
       <Text variant="secondary" color="secondaryText">
         {[...describeMarks(batch.marks ?? []), batch.topic, batch.note].filter(Boolean).join('\n')}
       </Text>
-      <Row gap="sm" wraps>
+      {isStored ? (
         <Button
-          label={t('common:discard.confirm')}
-          variant="danger"
-          size="small"
-          grows
-          onPress={confirmDiscard}
-        />
-        <Button
-          label={t('common:retry')}
+          label={t('refusal.acknowledge')}
           variant="tonal"
           size="small"
-          grows
-          needsConnection
-          onPress={() => retryBatch(user, batch).catch(showErrorToast)}
+          onPress={() => discardBatch(user, batch).catch(showErrorToast)}
         />
-      </Row>
+      ) : (
+        <Row gap="sm" wraps>
+          <Button
+            label={t('common:discard.confirm')}
+            variant="danger"
+            size="small"
+            grows
+            onPress={confirmDiscard}
+          />
+          <Button
+            label={t('common:retry')}
+            variant="tonal"
+            size="small"
+            grows
+            needsConnection
+            onPress={() => retryBatch(user, batch).catch(showErrorToast)}
+          />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -24,6 +24,7 @@ import { LessonNotesSheet } from './LessonNotesSheet';
 import { MarkCounts } from './MarkCounts';
 import { OutboxStatus } from './OutboxStatus';
 import { RosterStudents } from './RosterStudents';
+import { UndoAttendanceButton } from './UndoAttendanceButton';
 
 interface RosterEditorProps {
   storedRoster: Schemas['Roster'];
@@ -95,6 +96,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
         />
       )}
       {roster.status === 'cancelled' && <Notice tone="warning" message={t('roster.cancelled')} />}
+      {actions.isFuture && roster.status === 'scheduled' && <Notice message={t('roster.future')} />}
       <OutboxStatus lessonId={roster.id} />
       <RosterStudents roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
       {roster.status === 'held' && unmarkedCount > 0 && (
@@ -129,6 +131,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
           )}
         </Row>
       )}
+      {isOpen && syncState === 'synced' && <UndoAttendanceButton lessonId={roster.id} />}
       {notesSheet.isOpen && <LessonNotesSheet roster={roster} onClose={notesSheet.close} />}
       {lessonSheet}
     </ScrollScreen>

@@ -18,7 +18,7 @@ type RosterStudent = Schemas['RosterStudent'];
 
 interface RosterRowProps extends RosterStudent {
   isReadOnly: boolean;
-  onSelect(student: RosterStudent, mark: Mark): void;
+  onSelect(student: RosterStudent, mark: Mark | null): void;
 }
 
 /** The student's fields are separate props, so that `memo` skips every row whose values did not change. */
@@ -70,7 +70,7 @@ export const RosterRow = memo(function RosterRow({
                 aria-label={`${fullName}: ${t(`marks.${mark}`)}`}
                 aria-checked={isSelected}
                 disabled={isReadOnly}
-                onPress={() => onSelect(student, mark)}
+                onPress={() => onSelect(student, isSelected ? null : mark)}
                 style={[styles.toggle, isSelected && { backgroundColor: colors[tone], opacity: 1 }]}
               >
                 <Icon name={icon} color={isSelected ? 'card' : 'secondaryText'} />

@@ -28,6 +28,11 @@ export function RosterStudents({ roster, isReadOnly, onSelect }: RosterStudentsP
   return (
     <>
       {enrolledStudents.length > 0 && <RowGroup>{enrolledStudents.map(renderRow)}</RowGroup>}
+      {!isReadOnly && roster.students.some((student) => student.mark) && (
+        <Text variant="secondary" color="secondaryText">
+          {t('roster.clearHint')}
+        </Text>
+      )}
       {laterStudents.length > 0 && (
         <Section title={t('roster.joinedLater')}>
           <Text variant="secondary" color="secondaryText">

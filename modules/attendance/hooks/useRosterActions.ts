@@ -17,40 +17,36 @@ type RosterStudent = Schemas['RosterStudent'];
 export interface RosterActions {
   /** The students for whom the lesson counts and who have no mark. */
   unmarkedStudents: RosterStudent[];
+  /** True before the lesson's day, when it counts only for the students who are marked. */
+  isFuture: boolean;
   isSubmitting: boolean;
   /** Keeps its identity between renders. */
-  selectMark(student: RosterStudent, mark: Mark): void;
+  selectMark(student: RosterStudent, mark: Mark | null): void;
   submitRestAsPresent(): void;
   submitWithUnmarked(): Promise<void>;
 }
 
 export function useRosterActions(roster: Schemas['Roster']): RosterActions {
   const { t } = useTranslation(['attendance', 'common']);
-  const { getToday, formatDate } = useFormatter();
+  const { getToday } = useFormatter();
   const { user } = useSession();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const { id, className, date } = roster;
-  const unmarkedStudents = roster.students.filter((student) => !student.mark && !student.joinedOn);
+  const isFuture = date > getToday() && roster.status !== 'held';
+  const unmarkedStudents = isFuture ? [] : roster.students.filter(({ mark, joinedOn }) => !mark && !joinedOn);
   const reportStorageFailure = useCallback(() => showToast(t('storageFailed'), 'error'), [t]);
 
   const selectMark = useCallback(
-    (student: RosterStudent, mark: Mark) => {
+    (student: RosterStudent, mark: Mark | null) => {
       playSelectionHaptic();
       saveDraftMark(user, { id, className, date }, student, mark).catch(reportStorageFailure);
     },
     [user, id, className, date, reportStorageFailure],
   );
 
-  async function confirmLessonDate(): Promise<boolean> {
-    if (date <= getToday()) return true;
-    const message = t('future.message', { date: formatDate(date, 'weekday') });
-    return confirm({ title: t('future.title'), message, confirmLabel: t('common:save') });
-  }
-
   const submission = useMutation({
     async mutationFn(presentStudents: RosterStudent[]) {
-      if (!(await confirmLessonDate())) return;
       await enqueueAttendance(user, roster, presentStudents);
       playSuccessHaptic();
       showToast(t(isOnline ? 'saved' : 'savedOffline'));
@@ -70,6 +66,7 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
 
   return {
     unmarkedStudents,
+    isFuture,
     isSubmitting: submission.isPending,
     selectMark,
     submitRestAsPresent: () => submission.mutate(unmarkedStudents),

@@ -7,13 +7,15 @@ type RosterStudent = Schemas['RosterStudent'];
 
 export type SyncState = 'refused' | 'draft' | 'waiting' | 'synced' | 'notTaken';
 
-/** The server's rule: the latest `updatedAt` wins, and on a tie absent beats late beats present. */
+const tieBreakOrder = [null, ...marks];
+
+/** The server's rule: the latest `updatedAt` wins, and on a tie absent beats late, present and a cleared mark. */
 function applyMark(student: RosterStudent, { studentId, mark, updatedAt }: LocalMark): RosterStudent {
   if (studentId !== student.studentId) return student;
-  if (student.mark === null || student.updatedAt === null) return { ...student, mark, updatedAt };
+  if (student.updatedAt === null) return { ...student, mark, updatedAt };
   const order =
     Date.parse(updatedAt) - Date.parse(student.updatedAt) ||
-    marks.indexOf(mark) - marks.indexOf(student.mark);
+    tieBreakOrder.indexOf(mark) - tieBreakOrder.indexOf(student.mark);
   return order > 0 ? { ...student, mark, updatedAt } : student;
 }
 
@@ -39,5 +41,7 @@ export function getSyncState(roster: Roster, { batches, draftByLessonId }: Outbo
   if (draftByLessonId[roster.id]) return 'draft';
   if (markBatches.some((batch) => !batch.refusal)) return 'waiting';
   if (markBatches.length > 0) return 'refused';
+  // Marks from before the lesson's day leave it scheduled, with its attendance still to take.
+  if (roster.status === 'scheduled') return 'notTaken';
   return roster.status === 'held' || roster.students.some((student) => student.mark) ? 'synced' : 'notTaken';
 }

@@ -167,6 +167,13 @@ describe('sync', () => {
     ]);
   });
 
+  test('keeps a batch visible when its lesson was cancelled meanwhile', async () => {
+    await submitOffline();
+    installFakeApi({ [ROUTE]: { ...roster, status: 'cancelled', refusedStudentIds: [] } });
+    await syncOutbox();
+    expect(getOutbox(user.id).batches).toMatchObject([{ refusal: 'lesson_cancelled' }]);
+  });
+
   test('keeps only the refused marks of a partly stored batch', async () => {
     await submitOffline();
     installFakeApi({ [ROUTE]: { ...roster, refusedStudentIds: ['Bruno'] } });

@@ -20,16 +20,20 @@ function createBatch(user: User, { id, className, date }: Roster, content: Parti
   return { idempotencyKey: randomUUID(), unitId: user.unit.id, lessonId: id, className, date, ...content };
 }
 
+/** A tap must outrank the mark that the user is looking at, even if that one came from a faster clock. */
+function getTapTime({ updatedAt }: RosterStudent): string {
+  const earliestTimeMs = updatedAt ? Date.parse(updatedAt) + 1 : 0;
+  return new Date(Math.max(getServerTime().getTime(), earliestTimeMs)).toISOString();
+}
+
 export function saveDraftMark(
   user: User,
   { id: lessonId, className, date }: Pick<Roster, 'id' | 'className' | 'date'>,
   student: RosterStudent,
-  mark: Mark,
+  mark: Mark | null,
 ): Promise<void> {
   const { studentId, fullName } = student;
-  // The tap must outrank the mark that the user is looking at, even if that one came from a faster clock.
-  const earliestTimeMs = student.updatedAt ? Date.parse(student.updatedAt) + 1 : 0;
-  const updatedAt = new Date(Math.max(getServerTime().getTime(), earliestTimeMs)).toISOString();
+  const updatedAt = getTapTime(student);
   return updateOutbox(user.id, ({ draftByLessonId }) => {
     const otherMarks = draftByLessonId[lessonId]?.marks.filter((item) => item.studentId !== studentId) ?? [];
     const marks = [...otherMarks, { studentId, fullName, mark, updatedAt }];
@@ -57,11 +61,12 @@ export function enqueueAttendance(
   roster: Roster,
   presentStudents: RosterStudent[],
 ): Promise<void> {
-  const presentMarks = presentStudents.map(({ studentId, fullName }): LocalMark => ({
-    studentId,
-    fullName,
+  const presentMarks = presentStudents.map((student): LocalMark => ({
+    studentId: student.studentId,
+    fullName: student.fullName,
     mark: 'present',
-    updatedAt: BULK_MARK_TIME,
+    // An unmarked student has an updatedAt when their mark was cleared.
+    updatedAt: student.updatedAt ? getTapTime(student) : BULK_MARK_TIME,
   }));
   return enqueueChanges(user, (outbox) => {
     const marks = [...(outbox.draftByLessonId[roster.id]?.marks ?? []), ...presentMarks];

@@ -11,7 +11,8 @@ export interface LocalMark {
   studentId: string;
   /** Names the student in a refusal, when the roster no longer lists them. */
   fullName: string;
-  mark: Mark;
+  /** Null clears the student's mark. */
+  mark: Mark | null;
   updatedAt: string;
 }
 
@@ -30,7 +31,7 @@ export interface Batch extends LessonNotes {
   /** Undefined when the batch holds only notes. */
   marks?: LocalMark[];
   /** Why the server refused the batch. A refused batch is not sent again until the user retries it. */
-  refusal?: ApiErrorCode | 'not_on_roster';
+  refusal?: ApiErrorCode | 'not_on_roster' | 'lesson_cancelled';
 }
 
 /** Marks that were tapped and not submitted. It names its lesson, which may be deleted meanwhile. */

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { t } from 'i18next';
 import { ApiError, type ApiErrorCode } from '@/common/api/ApiError';
 import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
@@ -7,6 +6,7 @@ import { requestApi } from '@/common/api/requestApi';
 import type { ApiOutput } from '@/common/api/types';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { findSession, listSessions, type StoredSession } from '@/common/session/sessionStore';
+import { getRefusalTitle } from '../describeMarks';
 import { getOutbox, updateOutbox, type Batch } from './outboxStore';
 
 type SavedRoster = ApiOutput<'put', '/lessons/{id}/attendance'>;
@@ -59,6 +59,9 @@ async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
     });
     const session = findSession(userId);
     if (session) cacheRoster(session, roster);
+    if (roster.status === 'cancelled' && batch.marks?.some(({ mark }) => mark)) {
+      return { ...batch, refusal: 'lesson_cancelled' };
+    }
     const refusedMarks = batch.marks?.filter((mark) => roster.refusedStudentIds.includes(mark.studentId));
     return refusedMarks?.length ? { ...batch, marks: refusedMarks, refusal: 'not_on_roster' } : null;
   } catch (error) {
@@ -94,7 +97,7 @@ async function sendWaitingBatches(userId: string): Promise<void> {
     replaceBatch(userId, batch, refusedBatch).catch(showErrorToast);
     invalidateAllQueries();
     if (refusedBatch && findSession(userId)) {
-      showToast(t('attendance:refusal.title', { className: batch.className }), 'error');
+      showToast(getRefusalTitle(refusedBatch), 'error');
     }
   }
 }

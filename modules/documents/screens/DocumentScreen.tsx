@@ -16,6 +16,7 @@ import { useConfirm } from '@/common/feedback/useConfirm';
 import { joinDetails } from '@/common/format/text';
 import { usePermissions } from '@/common/session/usePermissions';
 import { PageView } from '../components/PageView';
+import { ReissueButton } from '../components/ReissueButton';
 import { useDocumentPage, useShareDocument } from '../hooks/useDocumentContent';
 import { SIGNED_COPY_MIME_TYPES } from '../mimeTypes';
 
@@ -99,14 +100,17 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
       }
       footer={
         canManage ? (
-          <Button
-            label={t('copies.attach')}
-            icon="attach-outline"
-            variant="tonal"
-            needsConnection
-            isLoading={upload.isPending}
-            onPress={upload.start}
-          />
+          <>
+            <Button
+              label={t('copies.attach')}
+              icon="attach-outline"
+              variant="tonal"
+              needsConnection
+              isLoading={upload.isPending}
+              onPress={upload.start}
+            />
+            {original.kind === 'certificate' && <ReissueButton id={original.id} />}
+          </>
         ) : (
           <Button
             label={t('common:share')}

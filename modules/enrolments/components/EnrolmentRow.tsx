@@ -9,6 +9,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { LevelTile } from '@/modules/classes';
 import { describeResultMetrics } from '../describeResultMetrics';
+import { useDescribePause } from '../pauses/useDescribePause';
 import { ResultBadge } from './ResultBadge';
 
 type Enrolment = Schemas['Enrolment'];
@@ -30,6 +31,7 @@ export function EnrolmentRow({
 }: EnrolmentRowProps): ReactElement {
   const { t } = useTranslation(['enrolments', 'enrolmentChanges']);
   const { formatDate, formatDateRange, formatNumber, formatSlots, getToday } = useFormatter();
+  const describePause = useDescribePause();
   const isNarrowScreen = useIsNarrowScreen();
   const { status, startDate, discountPct, transferredToClassName, scheduledChange, leavingReason } =
     enrolment;
@@ -46,9 +48,11 @@ export function EnrolmentRow({
       : t(startDate > getToday() ? 'starts' : 'since', { date: formatDate(startDate, 'short') }),
     discountPct ? t('discountOf', { percent: formatNumber(discountPct) }) : null,
   );
+  const pause = enrolment.pauses.find((item) => !item.endDate || item.endDate >= getToday());
+  const lines = [subject === 'class' && formatSlots(enrolment.slots), terms, pause && describePause(pause)];
   const leading = subject === 'student' ? <Avatar name={title} /> : <LevelTile level={enrolment.level} />;
   const subtitles = {
-    active: subject === 'class' ? `${formatSlots(enrolment.slots)}\n${terms}` : terms,
+    active: lines.filter(Boolean).join('\n'),
     finished: describeResultMetrics(enrolment) || period,
     cancelled: joinDetails(
       transferredToClassName ? t('movedTo', { className: transferredToClassName }) : t('cancelled'),
@@ -62,7 +66,7 @@ export function EnrolmentRow({
     <ListRow
       title={title}
       subtitle={subtitles[status]}
-      lineCount={2}
+      lineCount={pause ? 4 : 2}
       leading={!isNarrowScreen && leading}
       trailing={status === 'finished' ? <ResultBadge result={enrolment.result} /> : undefined}
       action={

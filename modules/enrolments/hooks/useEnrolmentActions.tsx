@@ -6,12 +6,15 @@ import { ActionSheet, type SheetAction } from '@/common/components/sheets/Action
 import { StartDateSheet } from '../components/changes/StartDateSheet';
 import { TransferSheet } from '../components/changes/TransferSheet';
 import { UndoSheet } from '../components/changes/UndoSheet';
+import { PauseSheet } from '../pauses/PauseSheet';
+import { useDescribePause } from '../pauses/useDescribePause';
 
 type Enrolment = Schemas['Enrolment'];
 
 interface OpenSheet {
-  name: 'menu' | 'transfer' | 'startDate' | 'undoChange' | 'undoEnrolment';
+  name: 'menu' | 'transfer' | 'startDate' | 'undoChange' | 'undoEnrolment' | 'pause';
   enrolment: Enrolment;
+  pause?: Schemas['Pause'];
 }
 
 interface EnrolmentActions {
@@ -22,17 +25,29 @@ interface EnrolmentActions {
 
 /** The menu of an active enrolment, and the sheets that it opens. */
 export function useEnrolmentActions(): EnrolmentActions {
-  const { t } = useTranslation(['enrolments', 'enrolmentChanges']);
+  const { t } = useTranslation(['enrolments', 'enrolmentChanges', 'pauses']);
+  const describePause = useDescribePause();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function listActions(enrolment: Enrolment): (SheetAction | false)[] {
-    const { id, scheduledChange, transferredFromClassName } = enrolment;
+    const { id, pauses, scheduledChange, transferredFromClassName } = enrolment;
     return [
       scheduledChange !== null && {
         label: t(`enrolmentChanges:undo.${scheduledChange}.title`),
         icon: 'arrow-undo-outline',
         onPress: () => setOpenSheet({ name: 'undoChange', enrolment }),
+      },
+      ...pauses.map((pause): SheetAction => ({
+        label: t(pause.endDate ? 'pauses:change' : 'pauses:end'),
+        description: describePause(pause),
+        icon: pause.endDate ? 'create-outline' : 'play-outline',
+        onPress: () => setOpenSheet({ name: 'pause', enrolment, pause }),
+      })),
+      pauses.every((pause) => pause.endDate) && {
+        label: t('pauses:title'),
+        icon: 'pause-outline',
+        onPress: () => setOpenSheet({ name: 'pause', enrolment }),
       },
       scheduledChange === null && {
         label: t('enrolmentChanges:transfer.title'),
@@ -63,9 +78,10 @@ export function useEnrolmentActions(): EnrolmentActions {
     ];
   }
 
-  function renderSheet({ name, enrolment }: OpenSheet): ReactNode {
+  function renderSheet({ name, enrolment, pause }: OpenSheet): ReactNode {
     const { studentName, className, scheduledChange } = enrolment;
     const sheetProps = { enrolment, onClose: closeSheet };
+    if (name === 'pause') return <PauseSheet {...sheetProps} pause={pause} />;
     if (name === 'transfer') return <TransferSheet {...sheetProps} />;
     if (name === 'startDate') return <StartDateSheet {...sheetProps} />;
     if (name === 'undoChange' && scheduledChange)

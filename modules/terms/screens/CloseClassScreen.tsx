@@ -31,7 +31,8 @@ export function CloseClassScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const className = useApiQuery('/classes/{id}', { path: { id } }).data?.name;
   const [resolutions, setResolutions] = useState<Resolution[]>([]);
-  const request = { path: { id }, body: { resolutions } };
+  const [usesCurrentPassMarks, setUsesCurrentPassMarks] = useState(false);
+  const request = { path: { id }, body: { resolutions, usesCurrentPassMarks } };
   const closeClass = useApiMutation('post', '/classes/{id}/close', {
     onSuccess({ results }) {
       const count = countResults(results, 'passed');
@@ -107,6 +108,15 @@ export function CloseClassScreen(): ReactElement {
               <Notice
                 tone="warning"
                 message={t('closing.unmarkedLessons', { count: preview.unmarkedLessonCount })}
+              />
+            )}
+            {preview.hasEarlierPassMarks && (
+              <Notice
+                message={t(usesCurrentPassMarks ? 'passMarks.current' : 'passMarks.kept')}
+                action={{
+                  label: t(usesCurrentPassMarks ? 'passMarks.useKept' : 'passMarks.useCurrent'),
+                  onPress: () => setUsesCurrentPassMarks(!usesCurrentPassMarks),
+                }}
               />
             )}
             {preview.blankScores.length > 0 && (

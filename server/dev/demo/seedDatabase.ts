@@ -18,6 +18,7 @@ import { seedClasses } from './teaching/seedClasses.js';
 import { seedClosings } from './teaching/seedClosings.js';
 import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedGrades } from './teaching/seedGrades.js';
+import { seedPauses } from './teaching/seedPauses.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
   await seedUnit(
@@ -37,6 +38,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedFinance(network);
   await seedCheckout(network);
   await seedBankStatements(network);
+  await seedPauses(network);
   await seedInventory(network);
   await seedDocuments(network);
   await seedEnrolmentChanges(network);

@@ -19,6 +19,7 @@ const tableByPathPrefix = {
   lessons: 'lessons',
   holidays: 'holidays',
   enrolments: 'enrolments',
+  pauses: 'enrolmentPauses',
   assessments: 'assessments',
   invoices: 'invoices',
   installments: 'installments',

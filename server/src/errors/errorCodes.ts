@@ -44,6 +44,7 @@ export const errorCodes = [
   'company_in_use',
   'capacity_below_enrolments',
   'already_enrolled',
+  'pause_overlaps',
   'enrolment_not_active',
   'no_scheduled_change',
   'transfer_in_effect',

@@ -167,6 +167,16 @@ export const operations = {
       marks: [{ studentId, mark: 'absent', updatedAt: '2027-03-10T12:00:00Z' }],
     }),
   ),
+  undoAttendance: defineOperation(['enrolled'], ({ admin, lessonId }) =>
+    admin.delete(`/lessons/${lessonId}/attendance`),
+  ),
+  createPause: defineOperation(['enrolled'], ({ admin, enrolmentId }) =>
+    admin.post(`/enrolments/${enrolmentId}/pauses`, {
+      startDate: '2027-03-10',
+      endDate: '2027-03-31',
+      billing: 'waive',
+    }),
+  ),
   saveGrades: defineOperation(
     ['enrolled'],
     ({ admin, studentId }, { id }) =>

@@ -6,10 +6,12 @@ import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiPreview } from '@/common/api/hooks/useApiPreview';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
+import { Button } from '@/common/components/controls/Button';
 import { Chip } from '@/common/components/controls/Chip';
 import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
 import { Row } from '@/common/components/layout/Layout';
 import { goBack } from '@/common/components/layout/ScreenHeader';
+import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { showToast } from '@/common/feedback/toastStore';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
@@ -18,8 +20,10 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireDate } from '@/common/forms/validation';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 import { isPositiveAmount, PreviewView } from '@/modules/finance';
+import { PauseSheet } from '../../pauses/PauseSheet';
 import { SettlementSummary } from './SettlementSummary';
 
 const leavingReasons = ['moving_away', 'price', 'timetable', 'teaching', 'other'] as const;
@@ -38,7 +42,8 @@ const leavingSchema = settlementInputSchema.extend({
 });
 
 export function LeavingForm({ enrolment }: { enrolment: Schemas['Enrolment'] }): ReactElement {
-  const { t } = useTranslation('enrolmentChanges');
+  const { t } = useTranslation(['enrolmentChanges', 'pauses']);
+  const pauseSheet = useDisclosure();
   const { formatDate, formatMoney, getToday } = useFormatter();
   const canLowerDebt = usePermissions().hasPermission('debts.reduce');
   const { studentName: name, className } = enrolment;
@@ -119,6 +124,19 @@ export function LeavingForm({ enrolment }: { enrolment: Schemas['Enrolment'] }):
           name="issuesInvoice"
           label={t('leaving.issueInvoice', { amount: formatMoney(settlement.uninvoicedAmount) })}
           hint={t('leaving.issueInvoiceHint')}
+        />
+      )}
+      {enrolment.scheduledChange === null && enrolment.pauses.every((pause) => pause.endDate) && (
+        <Button label={t('pauses:instead')} variant="text" size="small" onPress={pauseSheet.open} />
+      )}
+      {pauseSheet.isOpen && (
+        <PauseSheet
+          enrolment={enrolment}
+          onSaved={() => {
+            form.reset();
+            closeSheetThen(pauseSheet.close, goBack);
+          }}
+          onClose={pauseSheet.close}
         />
       )}
     </FormScreen>

@@ -114,6 +114,7 @@ export const activityTypes = [
   'template_updated',
   'template_archived',
   'contract_generated',
+  'certificate_reissued',
   'signed_copy_attached',
   'signed_copy_deleted',
   'students_imported',

@@ -4,7 +4,10 @@ import type { MarkInput } from './schemas.js';
 
 export type StoredMark = Omit<MarkInput, 'updatedAt'> & { updatedAt: Date };
 
-/** Keeps the greatest (updatedAt, mark) per student, in any order of arrival. Returns the marks that it stored. */
+/**
+ * Keeps the greatest (updatedAt, mark) per student, in any order of arrival. A mark dated at the epoch is the
+ * app's "mark the rest present", which also fills a cleared mark. Returns the marks that it stored.
+ */
 export async function upsertMarks({ database, now }: UnitContext, lessonId: string, marks: MarkInput[]) {
   const { rows } = await sql<StoredMark>`
     insert into attendance (unit_id, lesson_id, class_id, lesson_date, lesson_status, student_id, mark, updated_at)
@@ -21,6 +24,7 @@ export async function upsertMarks({ database, now }: UnitContext, lessonId: stri
     on conflict (lesson_id, student_id) do update
     set mark = excluded.mark, updated_at = excluded.updated_at, is_excluded = false
     where attendance.updated_at is null
+      or (attendance.mark is null and excluded.mark is not null and excluded.updated_at = 'epoch')
       or (excluded.updated_at, excluded.mark is not null, excluded.mark)
         > (attendance.updated_at, attendance.mark is not null, attendance.mark)
     returning student_id, mark, updated_at`.execute(database);

@@ -1,3 +1,12 @@
 export { queueDefaultContracts } from './contracts/defaultContractService.js';
 export { findUnacceptedContracts } from './queries.js';
-export { attachDocuments, deleteCertificates, deleteStudentDocuments, type NewDocument } from './service.js';
+export { documentSchema, type Document } from './schemas.js';
+export {
+  attachDocument,
+  attachDocuments,
+  deleteCertificates,
+  deleteStudentDocuments,
+  getDocument,
+  recordDocumentActivity,
+  type NewDocument,
+} from './service.js';

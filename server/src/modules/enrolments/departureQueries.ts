@@ -54,5 +54,7 @@ export async function copyRemainingPauses({ database, now }: UnitContext, target
     from enrolments as target
     join enrolment_pauses as pauses on pauses.enrolment_id = target.transferred_from_enrolment_id
     where target.id = ${targetId} and coalesce(pauses.end_date, 'infinity') >= target.start_date
+      -- The status 'paused' has already given the target its open pause.
+      and not (pauses.end_date is null and pauses.billing = 'keep' and is_paused(target.id, 'infinity'))
   `.execute(database);
 }

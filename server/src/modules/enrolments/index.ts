@@ -1,5 +1,4 @@
 export { findBilledLessons, type BilledLesson } from './billedLessonQueries.js';
-export { matchInClassOn } from './pauseQueries.js';
 export {
   clearEnrolmentEnd,
   endEnrolment,
@@ -8,6 +7,15 @@ export {
   markEnrolmentVoided,
 } from './changeService.js';
 export { cancelEnrolmentsInBulk, freeElapsedSeats } from './departureService.js';
+export {
+  deletePauseRow,
+  findPause,
+  matchInClassOn,
+  upsertPause,
+  type PauseRow,
+} from './pauses/pauseQueries.js';
+export { pauseBillingSchema, pauseSchema, type Pause } from './pauses/pauseSchemas.js';
+export { applyPausedStatus, resumeStudents } from './pauses/statusPauseService.js';
 export {
   findActiveStudentEnrolments,
   moveStartDates,

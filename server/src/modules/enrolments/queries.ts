@@ -4,6 +4,7 @@ import type { UnitContext } from '../../context.js';
 import type { Enrolments } from '../../database/schema.generated.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import { selectEnrolmentStatus, selectVisibleClasses } from '../classes/index.js';
+import { selectPauses } from './pauses/pauseQueries.js';
 import type { Enrolment, EnrolmentQuery } from './schemas.js';
 import type { AgreedTerms } from './terms/agreedTerms.js';
 
@@ -57,6 +58,7 @@ export function selectEnrolmentDetails(context: UnitContext) {
       'classes.name as className',
       'classes.level',
       'classes.slots',
+      selectPauses(context).as('pauses'),
       'teachers.fullName as teacherName',
       'students.fullName as studentName',
       'students.searchName',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../classes/index.js';
+import { pauseSchema } from './pauses/pauseSchemas.js';
 
 const enrolmentStatusSchema = z.enum(['active', 'finished', 'cancelled']).meta({ id: 'EnrolmentStatus' });
 export const enrolmentResultSchema = z.enum(['passed', 'failed']).meta({ id: 'EnrolmentResult' });
@@ -27,6 +28,7 @@ export const enrolmentSchema = z
     /** True after the class's last day. An active enrolment then only waits for its result. */
     hasClassEnded: z.boolean(),
     status: enrolmentStatusSchema,
+    pauses: z.array(pauseSchema),
     startDate: z.string(),
     /** The last day. On an active enrolment, a leaving or a transfer has set it. */
     endDate: z.string().nullable(),

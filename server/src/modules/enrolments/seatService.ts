@@ -4,6 +4,7 @@ import { getNextMonthStart } from '../../values/dates.js';
 import { assertClassOpen, findClassRows, publishScheduleChanges, type ClassRow } from '../classes/index.js';
 import { reactivateDepartedStudents } from '../people/index.js';
 import { getUnitSettings } from '../units/index.js';
+import { applyPausedStatus } from './pauses/statusPauseService.js';
 import { findActiveEnrolments, insertEnrolments } from './queries.js';
 import { planTerms, type AgreedTerms } from './terms/agreedTerms.js';
 import { freeElapsedSeats } from './departureService.js';
@@ -94,5 +95,10 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
     requests.map((request) => request.studentId),
   );
   await publishScheduleChanges(context, classIds);
-  return insertEnrolments(context, enrolments);
+  const seats = await insertEnrolments(context, enrolments);
+  await applyPausedStatus(
+    context,
+    seats.map((seat) => seat.studentId),
+  );
+  return seats;
 }

@@ -22,6 +22,7 @@ export { selectOverdueInstallments } from './delinquency/delinquencyQueries.js';
 export type { DelinquentStudent } from './delinquency/delinquencySchemas.js';
 export { getDelinquencyReport } from './delinquency/delinquencyService.js';
 export { createExpense, deleteExpense } from './expenses/expenseService.js';
+export { assertCanLowerDebt } from './financeAccess.js';
 export { calculateDiscount } from './invoices/invoicePlan.js';
 export { invoiceStatusSchema, tuitionPreviewSchema } from './invoices/invoiceSchemas.js';
 export { cancelUnpaidInvoice, createInvoice } from './invoices/invoiceService.js';
@@ -35,6 +36,7 @@ export {
   createTuitionInvoices,
   previewTuitionInvoice,
 } from './invoices/tuitionService.js';
+export { postponeInstallments } from './invoices/postponementService.js';
 export { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
 export { applyCredit } from './payers/creditService.js';
 export { setCompanyOptOut } from './payers/payerQueries.js';

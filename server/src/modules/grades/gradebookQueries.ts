@@ -71,8 +71,10 @@ export function findGradebook(context: UnitContext, classId: string) {
   return selectGradebookSummaries(context)
     .innerJoin('settings', 'settings.unitId', 'classes.unitId')
     .select([
-      sql<number>`settings.passing_grade::float8`.as('passingGrade'),
-      sql<number>`settings.minimum_attendance_pct::float8`.as('minimumAttendancePct'),
+      sql<number>`coalesce(classes.passing_grade, settings.passing_grade)::float8`.as('passingGrade'),
+      sql<number>`coalesce(classes.minimum_attendance_pct, settings.minimum_attendance_pct)::float8`.as(
+        'minimumAttendancePct',
+      ),
       // The condition on lesson_id lets the primary key find the class's rows.
       classAttendancePct
         .where(sql<boolean>`attendance.lesson_id in (select id from lessons where class_id = ${classId})`)

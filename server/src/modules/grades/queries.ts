@@ -82,7 +82,7 @@ export function findScoreSheet(context: UnitContext, assessmentId: string) {
     .select([
       'classes.name as className',
       sql<boolean>`classes.closed_at is not null`.as('isClassClosed'),
-      sql<number>`settings.passing_grade::float8`.as('passingGrade'),
+      sql<number>`coalesce(classes.passing_grade, settings.passing_grade)::float8`.as('passingGrade'),
       jsonArrayFrom(rows).as('grades'),
     ])
     .where('assessments.id', '=', assessmentId)

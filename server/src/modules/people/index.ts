@@ -25,7 +25,7 @@ export {
   type UpdateGuardianLinkInput,
 } from './guardianSchemas.js';
 export { getGuardian, updateGuardianRecord } from './guardianService.js';
-export { reactivateDepartedStudents, selectVisiblePeople } from './queries.js';
+export { reactivateDepartedStudents, reactivatePausedStudent, selectVisiblePeople } from './queries.js';
 export {
   createPersonSchema,
   deletePersonResultSchema,

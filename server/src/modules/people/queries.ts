@@ -132,6 +132,14 @@ export async function reactivateDepartedStudents({ database, unit }: UnitContext
     .execute();
 }
 
+export async function reactivatePausedStudent({ database, unit }: UnitContext, id: string) {
+  await database
+    .updateTable('people')
+    .set({ status: 'active' })
+    .where((row) => row.and({ unitId: unit.id, id, status: 'paused' }))
+    .execute();
+}
+
 /** Returns false, and deletes nothing, when any record refers to the person. */
 export function deleteUnreferencedPerson({ database, unit }: UnitContext, id: string) {
   const deletion = database.deleteFrom('people').where('unitId', '=', unit.id).where('id', '=', id);

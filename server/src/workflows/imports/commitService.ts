@@ -1,7 +1,12 @@
 import type { RequestContext } from '../../context.js';
 import { recordActivity } from '../../modules/activity/index.js';
 import { renameHolderAccounts } from '../../modules/auth/index.js';
-import { cancelEnrolmentsInBulk, createEnrolmentsInBulk } from '../../modules/enrolments/index.js';
+import {
+  applyPausedStatus,
+  cancelEnrolmentsInBulk,
+  createEnrolmentsInBulk,
+  resumeStudents,
+} from '../../modules/enrolments/index.js';
 import { cancelOpeningBalanceInvoices, createOpeningBalanceInvoices } from '../../modules/finance/index.js';
 import { linkGuardiansInBulk, savePeopleInBulk, type PersonDetails } from '../../modules/people/index.js';
 import { disablePersonAccount } from '../../modules/users/index.js';
@@ -63,6 +68,8 @@ export async function writePlannedRecords(
   await linkGuardiansInBulk(context, records.guardianLinks);
   await renameHolderAccounts(context, [...records.updatedPeople, ...records.updatedGuardians]);
   await applyDepartures(context, records.departedPeople);
+  await applyPausedStatus(context, getIds(records.updatedPeople));
+  await resumeStudents(context, getIds(records.resumedPeople));
   if (records.enrolments.length > 0) await createEnrolmentsInBulk(context, records.enrolments);
   await cancelOpeningBalanceInvoices(
     context,

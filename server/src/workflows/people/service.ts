@@ -1,4 +1,5 @@
 import type { RequestContext, UnitContext } from '../../context.js';
+import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { eraseDeletedRecords } from '../../modules/activity/index.js';
 import {
   archivePersonRecord,
@@ -55,6 +56,8 @@ export async function updatePerson(
   if (input.status === 'left' && person.status !== 'left') await applyDeparture(context, person);
   const updatedPerson = await updatePersonRecord(context, id, input);
   if (person.status === 'left' && updatedPerson.status !== 'left') await restorePersonAccount(context, id);
+  if (input.status === 'paused') await applyPausedStatus(context, [id]);
+  if (person.status === 'paused' && input.status === 'active') await resumeStudents(context, [id]);
   await renameAccounts(context, updatedPerson, input);
   await applyPayerChange(context, person, updatedPerson);
   return updatedPerson;

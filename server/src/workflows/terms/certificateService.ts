@@ -11,7 +11,8 @@ import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
 import { renderPdfTask } from '../../pdf/subprocessTasks.js';
 import { runTask } from '../../subprocess/runTask.js';
 import { createCertificateDefinition } from './certificate.js';
-import { findUncertifiedEnrolments, getLessonTotals } from './queries.js';
+import { findStudyPeriods } from './certificateQueries.js';
+import { findUncertifiedEnrolments } from './queries.js';
 
 export const issueCertificatesJob: Job<{ unitId: string; classId: string }> = {
   name: 'issue_certificates',
@@ -26,11 +27,19 @@ export async function renderCertificates(
   renderPdf: (definition: PdfDefinition) => Promise<Buffer>,
 ): Promise<NewDocument[]> {
   const school = await getPdfSchool(context);
-  const { taughtMinutes: minutes } = await getLessonTotals(context, schoolClass.id);
+  const studyPeriods = await findStudyPeriods(context, schoolClass.id);
   const documents: NewDocument[] = [];
   for (const enrolment of enrolments) {
     const { id: enrolmentId, studentId, studentName, className } = enrolment;
-    const course = { ...schoolClass, className, minutes, endDate: enrolment.endDate ?? schoolClass.endDate };
+    const studyPeriod = studyPeriods.find((period) => period.enrolmentId === enrolmentId);
+    // The class was reopened after `enrolments` was read.
+    if (!studyPeriod) continue;
+    const course = {
+      ...schoolClass,
+      ...studyPeriod,
+      className,
+      endDate: enrolment.endDate ?? schoolClass.endDate,
+    };
     const definition = createCertificateDefinition(course, enrolment, context.unit.language);
     const file = {
       name: toFileName(`${definition.title} - ${studentName}`, 'pdf'),

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { runInTransaction, type UnitContext } from '../../context.js';
 import { runAndRollBack } from '../../database/runAndRollBack.js';
 import { ConflictError } from '../../errors/httpErrors.js';
@@ -23,6 +24,10 @@ import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.j
 type PassCriteria = Pick<ClosingPreview, 'passingGrade' | 'minimumAttendancePct'>;
 type StudentMetrics = Omit<StudentResult, 'result' | 'isGradeBelowMinimum' | 'isAttendanceBelowMinimum'>;
 
+function toPassCriteria(row: Record<keyof PassCriteria, string | null>): PassCriteria {
+  return { passingGrade: Number(row.passingGrade), minimumAttendancePct: Number(row.minimumAttendancePct) };
+}
+
 /** Compares the rounded figures that users see. A criterion without a figure is skipped. */
 function calculateResult(metrics: StudentMetrics, criteria: PassCriteria): StudentResult {
   const { finalGrade, attendancePct } = metrics;
@@ -36,21 +41,26 @@ function calculateResult(metrics: StudentMetrics, criteria: PassCriteria): Stude
 async function calculateResults(
   context: UnitContext,
   classId: string,
-): Promise<PassCriteria & { results: StudentResult[] }> {
+  usesCurrentPassMarks = false,
+): Promise<PassCriteria & Pick<ClosingPreview, 'hasEarlierPassMarks' | 'results'>> {
   const settings = await getUnitSettings(context);
-  const criteria = {
-    passingGrade: Number(settings.passingGrade),
-    minimumAttendancePct: Number(settings.minimumAttendancePct),
-  };
+  const schoolClass = await getClassRow(context, classId);
+  const unitCriteria = toPassCriteria(settings);
+  const classCriteria = schoolClass.passingGrade === null ? unitCriteria : toPassCriteria(schoolClass);
+  const criteria = usesCurrentPassMarks ? unitCriteria : classCriteria;
   const studentMetrics = await findStudentMetrics(context, classId);
-  return { ...criteria, results: studentMetrics.map((metrics) => calculateResult(metrics, criteria)) };
+  return {
+    ...criteria,
+    hasEarlierPassMarks: !isDeepStrictEqual(classCriteria, unitCriteria),
+    results: studentMetrics.map((metrics) => calculateResult(metrics, criteria)),
+  };
 }
 
 /** Applies `resolutions` and rolls them back, so the preview uses the SQL of `closeClass`. */
 export function previewClosing(
   unitContext: UnitContext,
   classId: string,
-  { resolutions }: CloseClassInput,
+  { resolutions, usesCurrentPassMarks }: CloseClassInput,
 ): Promise<ClosingPreview> {
   return runInTransaction(unitContext, (context) =>
     runAndRollBack(context.database, async () => {
@@ -59,7 +69,11 @@ export function previewClosing(
       const blankScores = await findBlankScores(context, classId);
       const lessonTotals = await getLessonTotals(context, classId);
       await resolveBlankScores(context, classId, resolutions);
-      return { ...lessonTotals, blankScores, ...(await calculateResults(context, classId)) };
+      return {
+        ...lessonTotals,
+        blankScores,
+        ...(await calculateResults(context, classId, usesCurrentPassMarks)),
+      };
     }),
   );
 }
@@ -68,7 +82,7 @@ export function previewClosing(
 export async function storeClassResults(
   context: UnitContext,
   classId: string,
-  { resolutions }: CloseClassInput,
+  { resolutions, usesCurrentPassMarks }: CloseClassInput,
 ): Promise<StudentResult[]> {
   const schoolClass = await getOpenClassRow(context, classId);
   await freeElapsedSeats(context);
@@ -78,10 +92,14 @@ export async function storeClassResults(
     const message = `classId ${classId} has ${blankScoreCount} blank scores that resolutions omits`;
     throw new ConflictError('blank_scores_unresolved', message, { count: blankScoreCount });
   }
-  const { results } = await calculateResults(context, classId);
+  const { results, passingGrade, minimumAttendancePct } = await calculateResults(
+    context,
+    classId,
+    usesCurrentPassMarks,
+  );
   const { lastTaughtDate } = await getLessonTotals(context, classId);
   await finishEnrolments(context, results, lastTaughtDate ?? context.today);
-  await markClassClosed(context, classId);
+  await markClassClosed(context, classId, { passingGrade, minimumAttendancePct });
   await recordClassActivity(context, 'class_closed', schoolClass);
   return results;
 }

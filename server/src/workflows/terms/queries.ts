@@ -58,7 +58,6 @@ export function getLessonTotals({ database, today }: UnitContext, classId: strin
     .select([
       countScheduled(sql`date <= ${today}`).as('unmarkedLessonCount'),
       countScheduled(sql`date > ${today}`).as('remainingLessonCount'),
-      sql<number>`coalesce(sum(minutes) filter (where ${isTaught}), 0)::int`.as('taughtMinutes'),
       sql<string | null>`max(date) filter (where ${isTaught})`.as('lastTaughtDate'),
     ])
     .where('classId', '=', classId)

@@ -1,6 +1,8 @@
 import { defineRoute, MEGABYTE } from '../../http/defineRoute.js';
 import { classSchema } from '../../modules/classes/index.js';
+import { documentSchema } from '../../modules/documents/index.js';
 import { closeClass, previewClosing, reopenClass } from './closingService.js';
+import { renderReplacementCertificate, replaceCertificate } from './reissueService.js';
 import { renewClass } from './renewalService.js';
 import {
   closeClassSchema,
@@ -31,6 +33,16 @@ export const termRoutes = [
     maxBodyBytes: 2 * MEGABYTE,
     response: closingResultSchema,
     handler: (context, { params, body }) => closeClass(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'reissueCertificate',
+    method: 'post',
+    path: '/documents/{id}/reissue',
+    permission: 'documents.manage',
+    response: documentSchema,
+    status: 201,
+    prepare: (context, { params }) => renderReplacementCertificate(context, params.id),
+    handler: (context, { params, prepared }) => replaceCertificate(context, params.id, prepared),
   }),
   defineRoute({
     operationId: 'reopenClass',

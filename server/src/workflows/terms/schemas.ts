@@ -8,6 +8,8 @@ export const closeClassSchema = z.object({
     .array(z.object({ studentId: idSchema, assessmentId: idSchema, resolution: z.enum(['zero', 'exempt']) }))
     .max(10_000)
     .default([]),
+  /** Replaces the pass marks under which a reopened class closed with the unit's. */
+  usesCurrentPassMarks: z.boolean().optional(),
 });
 export type CloseClassInput = z.infer<typeof closeClassSchema>;
 
@@ -30,6 +32,8 @@ export const closingPreviewSchema = z
   .object({
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
+    /** True when the class closed before, under pass marks that differ from the unit's. */
+    hasEarlierPassMarks: z.boolean(),
     /** Scheduled lessons up to today. They count for nobody. */
     unmarkedLessonCount: z.number(),
     /** Scheduled lessons after today. Closing cancels them. */

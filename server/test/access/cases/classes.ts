@@ -3,12 +3,14 @@ import {
   createTestClass,
   createTestEnrolment,
   listTestLessons,
+  markTestLesson,
 } from '../../factories/classes.js';
 import { readBody } from '../../support/testClient.js';
 import { addTestMembership, createTestSchool } from '../../factories/users.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const occurrence = { date: '2027-03-13', start: '09:00', minutes: 60 };
+const pause = { startDate: '2027-04-01', endDate: '2027-04-30', billing: 'keep' };
 
 async function createRecords({ admin, teacherPerson, studentPerson }) {
   const { id: classId } = await createTestClass(admin, { teacherId: teacherPerson.id });
@@ -20,6 +22,12 @@ async function createRecords({ admin, teacherPerson, studentPerson }) {
 /** A case whose path holds the id of one of the records. */
 function createRecordCase(idName: 'classId' | 'enrolmentId' | 'lessonId', request = {}) {
   return async (owners) => ({ params: { id: (await createRecords(owners))[idName] }, ...request });
+}
+
+async function createPauseParams(owners) {
+  const { enrolmentId } = await createRecords(owners);
+  const { id } = await readBody(owners.admin.post(`/enrolments/${enrolmentId}/pauses`, pause));
+  return { id };
 }
 
 function createHoliday({ admin }) {
@@ -86,6 +94,27 @@ export const accessCases: AccessCases = {
   voidEnrolment: createRecordCase('enrolmentId'),
   previewTransfer: createTransferCase,
   transferEnrolment: createTransferCase,
+  previewPause: createRecordCase('enrolmentId', { body: pause }),
+  createPause: createRecordCase('enrolmentId', { body: pause }),
+  updatePause: async (owners) => ({
+    params: await createPauseParams(owners),
+    body: { endDate: '2027-04-15' },
+  }),
+  undoPause: async (owners) => ({ params: await createPauseParams(owners) }),
+  reissueCertificate: async (owners) => {
+    const { admin, server, studentPerson } = owners;
+    const { classId, enrolmentId } = await createRecords(owners);
+    await markTestLesson(admin, { classId, studentId: studentPerson.id }, '2027-03-10');
+    await readBody(admin.post(`/classes/${classId}/close`, {}));
+    await server.runJobs();
+    const { items } = await readBody(admin.get('/documents').query({ studentId: studentPerson.id }));
+    return {
+      params: {
+        id: items.find((document) => document.enrolmentId === enrolmentId && document.kind === 'certificate')
+          .id,
+      },
+    };
+  },
   previewClosing: createRecordCase('classId', { body: {} }),
   getEnrolmentBilling: ({ unit }) => ({ privateIds: [unit.id] }),
   closeClass: createRecordCase('classId', { body: {} }),

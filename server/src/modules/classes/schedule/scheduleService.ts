@@ -133,8 +133,12 @@ export async function deleteClass(context: UnitContext, id: string): Promise<voi
 }
 
 /** Also cancels the scheduled lessons after today. */
-export async function markClassClosed(context: UnitContext, id: string): Promise<void> {
-  await updateClassRow(context, id, { closedAt: context.now });
+export async function markClassClosed(
+  context: UnitContext,
+  id: string,
+  passMarks: { passingGrade: number; minimumAttendancePct: number },
+): Promise<void> {
+  await updateClassRow(context, id, { ...passMarks, closedAt: context.now });
   await cancelLessonsOnClosing(context, id);
 }
 

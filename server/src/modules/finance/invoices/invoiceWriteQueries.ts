@@ -74,6 +74,16 @@ export async function updateDueDate({ database }: UnitContext, installmentId: st
   await database.updateTable('installments').set({ dueDate }).where('id', '=', installmentId).execute();
 }
 
+export function shiftDueDates({ database }: UnitContext, installmentIds: string[], dayCount: number) {
+  return database
+    .updateTable('installments')
+    .set({ dueDate: sql`due_date + ${dayCount}::int` })
+    .where(sql<boolean>`id = any(${installmentIds}::uuid[])`)
+    .where('outstanding', '=', true)
+    .returning(['id as installmentId', 'invoiceId', 'studentId'])
+    .execute();
+}
+
 /** The foreign key gives the invoices' installments the same payer. */
 export async function updateInvoicePayers({ database }: UnitContext, invoiceIds: string[], payerId: string) {
   await database

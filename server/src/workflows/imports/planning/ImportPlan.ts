@@ -23,6 +23,8 @@ export interface PlannedRecords {
   newPeople: PersonDetails[];
   updatedPeople: PersonDetails[];
   departedPeople: PersonDetails[];
+  /** Those whose status goes from `paused` to `active`. */
+  resumedPeople: PersonDetails[];
   newGuardians: NewGuardian[];
   updatedGuardians: NewGuardian[];
   guardianLinks: GuardianLink[];
@@ -49,6 +51,7 @@ export class ImportPlan {
   private readonly newPeople = new Set<KnownPerson>();
   private readonly updatedPeople = new Set<KnownPerson>();
   private readonly departedPeople: KnownPerson[] = [];
+  private readonly resumedPeople: KnownPerson[] = [];
   private readonly statusByPerson: Map<KnownPerson, PersonStatus>;
   private readonly guardianPlan: GuardianPlan;
   private readonly seatPlan: SeatPlan;
@@ -96,6 +99,7 @@ export class ImportPlan {
       newPeople: [...this.newPeople],
       updatedPeople: [...this.updatedPeople],
       departedPeople: this.departedPeople,
+      resumedPeople: this.resumedPeople,
       newGuardians: [...this.guardianPlan.created],
       updatedGuardians: [...this.guardianPlan.updated],
       guardianLinks: this.guardianPlan.links,
@@ -141,6 +145,7 @@ export class ImportPlan {
 
     const status = this.statusByPerson.get(person);
     const takesStatus = status === row.status && rowChanges.proposeUpdate('status', person.status, status);
+    if (takesStatus && status === 'active' && person.status === 'paused') this.resumedPeople.push(person);
     if (takesStatus) person.status = status;
     if (takesStatus && status === 'left') this.departedPeople.push(person);
   }

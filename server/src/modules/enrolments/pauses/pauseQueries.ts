@@ -1,0 +1,83 @@
+import { sql, type Expression, type Insertable, type Selectable } from 'kysely';
+import { hasPermission } from '../../../access/roles.js';
+import type { UnitContext } from '../../../context.js';
+import type { EnrolmentPauses } from '../../../database/schema.generated.js';
+import type { Pause } from './pauseSchemas.js';
+
+export type PauseRow = Selectable<EnrolmentPauses>;
+
+/** For a row of `table`: `date` lies between its first and last days, and in none of its pauses. */
+export function matchInClassOn(date: Expression<unknown> | string, table = 'enrolments') {
+  return sql<boolean>`is_in_class(${sql.table(table)}, ${date})`;
+}
+
+/** For a row of `enrolments`: its pauses, earliest first. */
+export function selectPauses({ actor }: UnitContext) {
+  const billing = hasPermission(actor, 'enrolments.manage') ? sql`billing` : sql`null`;
+  return sql<Pause[]>`(
+    select coalesce(json_agg(json_build_object(
+      'id', id, 'startDate', start_date, 'endDate', end_date, 'billing', ${billing}) order by start_date), '[]')
+    from enrolment_pauses where enrolment_id = enrolments.id)`;
+}
+
+export function findPause({ database, unit }: UnitContext, id: string) {
+  return database
+    .selectFrom('enrolmentPauses')
+    .selectAll()
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+export function upsertPause(
+  { database, unit, now }: UnitContext,
+  values: Omit<Insertable<EnrolmentPauses>, 'unitId' | 'createdAt'>,
+) {
+  return database
+    .insertInto('enrolmentPauses')
+    .values({ ...values, unitId: unit.id, createdAt: now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deletePauseRow({ database, unit }: UnitContext, id: string) {
+  await database.deleteFrom('enrolmentPauses').where('unitId', '=', unit.id).where('id', '=', id).execute();
+}
+
+/** Gives each active enrolment of those of `studentIds` whose status is `paused` an open pause, unless one runs. */
+export async function insertStatusPauses({ database, unit, now, today }: UnitContext, studentIds: string[]) {
+  const startDate = sql`greatest(${today}::date, enrolments.start_date)`;
+  const { rows } = await sql<{ classId: string; studentId: string }>`
+    with inserted as (
+      insert into enrolment_pauses (unit_id, enrolment_id, start_date, billing, created_at)
+      select enrolments.unit_id, enrolments.id, ${startDate}, 'keep', ${now}
+      from enrolments join people on people.id = enrolments.student_id and people.status = 'paused'
+      where enrolments.unit_id = ${unit.id} and student_id = any(${studentIds}::uuid[])
+        and enrolments.status = 'active' and not exists (
+          select from enrolment_pauses as pauses
+          where enrolment_id = enrolments.id and pauses.end_date is null and pauses.start_date <= ${startDate})
+      returning enrolment_id)
+    select class_id, student_id from inserted join enrolments on enrolments.id = enrolment_id`.execute(
+    database,
+  );
+  return rows;
+}
+
+/** Ends the students' open pauses that keep billing yesterday, and deletes those that had not begun by then. */
+export async function endStatusPauses({ database, unit, today }: UnitContext, studentIds: string[]) {
+  const { rows } = await sql<{ classId: string; studentId: string }>`
+    with open_pauses as (
+      select pauses.id, pauses.start_date < ${today} as has_begun, class_id, student_id
+      from enrolment_pauses as pauses join enrolments on enrolments.id = enrolment_id
+      where enrolments.unit_id = ${unit.id} and student_id = any(${studentIds}::uuid[])
+        and status = 'active' and billing = 'keep' and pauses.end_date is null
+        and pauses.start_date <= greatest(${today}::date, enrolments.start_date)
+    ), ended as (
+      update enrolment_pauses set end_date = ${today}::date - 1 where id in (select id from open_pauses where has_begun)
+    ), deleted as (
+      delete from enrolment_pauses where id in (select id from open_pauses where not has_begun)
+    )
+    select class_id, student_id from open_pauses`.execute(database);
+  return rows;
+}

@@ -1,0 +1,83 @@
+import { describe, expect, test } from 'vitest';
+import { createTestClass, createTestEnrolment } from '../factories/classes.js';
+import { readLinkedFile } from '../factories/documents.js';
+import { createTestAssessment, saveTestScores } from '../factories/grades.js';
+import { createTestSchool, updateTestSettings } from '../factories/users.js';
+import { readPdfText } from '../support/readPdf.js';
+import { readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+/** A student with a 7, in a class of eight lessons of 90 minutes that ended on 24 February. */
+async function createFinishedCourse(startDate = '2027-02-01') {
+  const { unit, admin } = await createTestSchool(server);
+  const { id: classId } = await createTestClass(admin, { endDate: '2027-02-24' });
+  const { id: enrolmentId, studentId } = await createTestEnrolment(admin, { classId, startDate });
+  const assessment = await createTestAssessment(admin, classId, { date: '2027-02-24' });
+  await saveTestScores(admin, assessment.id, { [studentId]: 7 });
+  const closeClass = (body = {}) => readBody(admin.post(`/classes/${classId}/close`, body));
+  const listDocuments = async () => (await readBody(admin.get('/documents').query({ studentId }))).items;
+  const readText = async ({ id }) => readPdfText(await readLinkedFile(server, admin, id));
+
+  async function issueCertificate() {
+    await closeClass();
+    await server.runJobs();
+    return (await listDocuments())[0];
+  }
+  return {
+    unit,
+    admin,
+    classId,
+    enrolmentId,
+    studentId,
+    closeClass,
+    issueCertificate,
+    listDocuments,
+    readText,
+  };
+}
+
+describe('a certificate', () => {
+  test('of a student who joined on the last day has that day and its hours', async () => {
+    const { issueCertificate, readText } = await createFinishedCourse('2027-02-24');
+    expect(await readText(await issueCertificate())).toContain(
+      '1.5 hours held from 24 February 2027 to 24 February 2027',
+    );
+  });
+
+  test('leaves out the hours of a pause', async () => {
+    const { admin, enrolmentId, issueCertificate, readText } = await createFinishedCourse();
+    const pause = { startDate: '2027-02-08', endDate: '2027-02-14', billing: 'keep' };
+    await readBody(admin.post(`/enrolments/${enrolmentId}/pauses`, pause));
+    expect(await readText(await issueCertificate())).toContain('9 hours');
+  });
+});
+
+describe('reissueCertificate', () => {
+  test('prints the corrected name', async () => {
+    const { admin, studentId, issueCertificate, readText } = await createFinishedCourse();
+    const { id } = await issueCertificate();
+    await readBody(admin.patch(`/people/${studentId}`, { fullName: 'Anna Ribeiro' }));
+    expect(await readText(await readBody(admin.post(`/documents/${id}/reissue`)))).toContain('Anna Ribeiro');
+  });
+
+  test('withdraws the previous certificate', async () => {
+    const { admin, issueCertificate, listDocuments } = await createFinishedCourse();
+    const { id } = await readBody(admin.post(`/documents/${(await issueCertificate()).id}/reissue`));
+    expect(await listDocuments()).toMatchObject([{ id }]);
+  });
+});
+
+describe('a class that closes again after the passing grade was raised', () => {
+  test.each([
+    [undefined, 'passed'],
+    [true, 'failed'],
+  ])('with usesCurrentPassMarks %s gives %s', async (usesCurrentPassMarks, expectedResult) => {
+    const { unit, admin, classId, closeClass } = await createFinishedCourse();
+    await closeClass();
+    await updateTestSettings(server, unit.id, { passingGrade: 8 });
+    await readBody(admin.post(`/classes/${classId}/reopen`));
+    expect((await closeClass({ usesCurrentPassMarks })).results).toMatchObject([{ result: expectedResult }]);
+  });
+});
