@@ -25,6 +25,8 @@ const finance = [
   '/invoices',
   '/payment-notices',
   '/pending-payments',
+  '/pending-charges',
+  '/unsettled-invoices',
   '/installments',
   '/payments',
   '/payers',
@@ -82,6 +84,7 @@ type RegisteredPrefix =
 export const reasonByExemptResource: Record<Exclude<Resource, RegisteredPrefix>, string> = {
   '/auth': 'The session store holds the user.',
   '/branding': 'A setting of the unit.',
+  '/discounts': 'A setting of the unit.',
   '/faq-entries': 'A setting of the unit.',
   '/health': 'The app does not query it.',
   '/data-exports': 'Its screen polls while the job runs.',

@@ -2,6 +2,7 @@ export { activity } from './activity/en';
 export { attendance } from './attendance/en';
 export { auth } from './auth/en';
 export { bankStatements } from './bankStatements/en';
+export { billing } from './billing/en';
 export { branding } from './branding/en';
 export { checkout } from './checkout/en';
 export { classes } from './classes/en';

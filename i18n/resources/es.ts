@@ -2,6 +2,7 @@ export { activity } from './activity/es';
 export { attendance } from './attendance/es';
 export { auth } from './auth/es';
 export { bankStatements } from './bankStatements/es';
+export { billing } from './billing/es';
 export { branding } from './branding/es';
 export { checkout } from './checkout/es';
 export { classes } from './classes/es';

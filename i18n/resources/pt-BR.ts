@@ -2,6 +2,7 @@ export { activity } from './activity/pt-BR';
 export { attendance } from './attendance/pt-BR';
 export { auth } from './auth/pt-BR';
 export { bankStatements } from './bankStatements/pt-BR';
+export { billing } from './billing/pt-BR';
 export { branding } from './branding/pt-BR';
 export { checkout } from './checkout/pt-BR';
 export { classes } from './classes/pt-BR';

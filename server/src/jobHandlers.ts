@@ -7,6 +7,7 @@ import { sendPasswordLink } from './modules/auth/passwordService.js';
 import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/charges/chargeService.js';
 import { issueContract, issueContractJob } from './modules/documents/contracts/defaultContractService.js';
 import { freeAllElapsedSeats } from './modules/enrolments/departureService.js';
+import { collectPendingCharges } from './modules/finance/billing/pendingChargeService.js';
 import {
   OVERDUE_CHECK_INTERVAL_MINUTES,
   publishOverdueEvents,
@@ -47,6 +48,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
 };
 
 const scheduledJobs: JobHandler[] = [
+  defineScheduledJob('collect_pending_charges', '7 * * * *', collectPendingCharges),
   // Deletes expired sessions, links, rate limit counters and idempotency keys.
   defineScheduledJob('delete_expired_rows', '17 * * * *', deleteExpiredRows),
   defineScheduledJob(

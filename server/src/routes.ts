@@ -15,8 +15,11 @@ import { classRoutes } from './modules/classes/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templates/templateRoutes.js';
+import { discountRoutes } from './modules/enrolments/discounts/discountRoutes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
+import { unsettledRoutes } from './modules/enrolments/terms/unsettledRoutes.js';
 import { adjustmentRoutes } from './modules/finance/adjustments/adjustmentRoutes.js';
+import { pendingChargeRoutes } from './modules/finance/billing/pendingChargeRoutes.js';
 import { delinquencyRoutes } from './modules/finance/delinquency/delinquencyRoutes.js';
 import { expenseRoutes } from './modules/finance/expenses/expenseRoutes.js';
 import { invoiceRoutes } from './modules/finance/invoices/invoiceRoutes.js';
@@ -84,6 +87,7 @@ export const routes: Route[] = [
   ...receiptRoutes,
   ...adjustmentRoutes,
   ...tillRoutes,
+  ...pendingChargeRoutes,
   ...delinquencyRoutes,
   ...expenseRoutes,
   ...classRoutes,
@@ -92,6 +96,8 @@ export const routes: Route[] = [
   ...templateRoutes,
   ...documentRoutes,
   ...messagingRoutes,
+  ...discountRoutes,
+  ...unsettledRoutes,
   ...enrolmentRoutes,
   ...enrolmentWorkflowRoutes,
   ...enrolmentChangeRoutes,

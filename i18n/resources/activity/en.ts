@@ -38,6 +38,8 @@ export const activity = {
   installment_written_off: '{{amount}} owed by {{name}} was written off',
   adjustment_undone: '{{name}} owes {{amount}} again: a reduction was undone',
   invoice_cancelled: '{{name}}’s invoice {{number}} was cancelled',
+  charges_issued: '{{amount}} of monthly tuition and fees was invoiced',
+  charges_skipped: '{{name}} was not charged {{amount}} for {{className}}',
   invoice_created: '{{name}} was invoiced {{amount}}',
   invoice_renegotiated: '{{name}} renegotiated {{amount}}',
   late_fee_waived: '{{name}}’s late fee of {{amount}} was waived',

@@ -40,6 +40,8 @@ export const activity: typeof english = {
   installment_written_off: 'Deuda de {{amount}} de {{name}} dada de baja',
   adjustment_undone: '{{name}} vuelve a deber {{amount}}: se deshizo una rebaja',
   invoice_cancelled: 'Factura {{number}} de {{name}} anulada',
+  charges_issued: '{{amount}} facturados en mensualidades y cuotas',
+  charges_skipped: '{{amount}} de {{className}} no cobrados a {{name}}',
   invoice_created: 'Factura de {{amount}} para {{name}}',
   invoice_renegotiated: '{{name}} renegoció {{amount}}',
   late_fee_waived: 'Recargo de {{amount}} de {{name}} condonado',

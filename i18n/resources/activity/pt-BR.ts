@@ -40,6 +40,8 @@ export const activity: typeof english = {
   installment_written_off: 'Dívida de {{amount}} de {{name}} baixada',
   adjustment_undone: '{{name}} volta a dever {{amount}}: um abatimento foi desfeito',
   invoice_cancelled: 'Fatura {{number}} de {{name}} cancelada',
+  charges_issued: '{{amount}} faturados em mensalidades e taxas',
+  charges_skipped: '{{amount}} de {{className}} não cobrados de {{name}}',
   invoice_created: 'Fatura de {{amount}} para {{name}}',
   invoice_renegotiated: '{{name}} renegociou {{amount}}',
   late_fee_waived: 'Multa de {{amount}} de {{name}} dispensada',

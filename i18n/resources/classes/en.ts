@@ -40,9 +40,16 @@ export const classes = {
     endDate: 'Last day',
     editHint: 'New weekly times change only future lessons. Lessons with attendance always stay.',
     price: 'Price',
+    billingMode: 'Billing',
+    billingModes: {
+      course: 'By course',
+      monthly: 'Monthly',
+    },
+    monthlyAmount: 'Each month',
     tuitionAmount: 'Whole course',
     installmentCount: 'Installments',
-    priceHint: 'Optional. With auto-collection on, enrolling issues the invoice.',
+    priceHint:
+      'Optional. With auto-collection on, enrolling issues the invoice. Enrolled students keep the price that they agreed.',
     lessons_one: '{{count}} lesson',
     lessons_other: '{{count}} lessons',
     hours: '{{hours}} h',
@@ -63,6 +70,7 @@ export const classes = {
     held: 'Held',
     installments_one: '{{count}} installment',
     installments_other: '{{count}} installments',
+    perMonth: 'a month',
     noPrice: 'Not set',
     grades: 'Grades',
     close: 'Close class',
@@ -139,6 +147,7 @@ export const classes = {
       both: '{{className}} has the same teacher and room at this time.',
       extent_one: 'It clashes on {{date}}.',
       extent_other: '{{count}} lessons clash, from {{date}}.',
+      afterLastDay: 'That is after the class’s last day, {{date}}. The class stays open until this lesson.',
       holiday: 'The school is closed that day: {{name}}.',
     },
     add: {

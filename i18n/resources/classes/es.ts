@@ -42,9 +42,16 @@ export const classes: typeof english = {
     endDate: 'Último día',
     editHint: 'El nuevo horario solo cambia las clases futuras. Las que tienen asistencia se conservan.',
     price: 'Precio',
+    billingMode: 'Cobro',
+    billingModes: {
+      course: 'Por curso',
+      monthly: 'Mensual',
+    },
+    monthlyAmount: 'Cada mes',
     tuitionAmount: 'Curso completo',
     installmentCount: 'Cuotas',
-    priceHint: 'Opcional. Con el cobro automático activo, la matrícula emite la factura.',
+    priceHint:
+      'Opcional. Con el cobro automático activo, la matrícula emite la factura. Los alumnos matriculados conservan el precio acordado.',
     lessons_one: '{{count}} clase',
     lessons_other: '{{count}} clases',
     hours: '{{hours}} h',
@@ -65,6 +72,7 @@ export const classes: typeof english = {
     held: 'Impartidas',
     installments_one: '{{count}} cuota',
     installments_other: '{{count}} cuotas',
+    perMonth: 'al mes',
     noPrice: 'Sin definir',
     grades: 'Notas',
     close: 'Cerrar el grupo',
@@ -141,6 +149,7 @@ export const classes: typeof english = {
       both: '{{className}} tiene el mismo profesor y aula a esta hora.',
       extent_one: 'Coincide el {{date}}.',
       extent_other: 'Coinciden {{count}} clases, desde el {{date}}.',
+      afterLastDay: 'Es después del último día del grupo, {{date}}. El grupo sigue abierto hasta esta clase.',
       holiday: 'La escuela cierra ese día: {{name}}.',
     },
     add: {

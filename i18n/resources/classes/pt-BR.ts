@@ -42,9 +42,16 @@ export const classes: typeof english = {
     endDate: 'Último dia',
     editHint: 'Novos horários mudam só as aulas futuras. Aulas com chamada são sempre mantidas.',
     price: 'Preço',
+    billingMode: 'Cobrança',
+    billingModes: {
+      course: 'Por curso',
+      monthly: 'Mensal',
+    },
+    monthlyAmount: 'Por mês',
     tuitionAmount: 'Curso completo',
     installmentCount: 'Parcelas',
-    priceHint: 'Opcional. Com a cobrança automática ativa, a matrícula gera a fatura.',
+    priceHint:
+      'Opcional. Com a cobrança automática ativa, a matrícula gera a fatura. Quem já está matriculado mantém o preço combinado.',
     lessons_one: '{{count}} aula',
     lessons_other: '{{count}} aulas',
     hours: '{{hours}} h',
@@ -65,6 +72,7 @@ export const classes: typeof english = {
     held: 'Realizadas',
     installments_one: '{{count}} parcela',
     installments_other: '{{count}} parcelas',
+    perMonth: 'por mês',
     noPrice: 'Não definido',
     grades: 'Notas',
     close: 'Encerrar turma',
@@ -141,6 +149,7 @@ export const classes: typeof english = {
       both: '{{className}} tem o mesmo professor e sala neste horário.',
       extent_one: 'O conflito é em {{date}}.',
       extent_other: 'São {{count}} aulas em conflito, a partir de {{date}}.',
+      afterLastDay: 'Isso é depois do último dia da turma, {{date}}. A turma fica aberta até esta aula.',
       holiday: 'A escola está fechada nesse dia: {{name}}.',
     },
     add: {

@@ -169,6 +169,9 @@ export const errors: typeof english = {
     'Estos leads pasaron a ser dos alumnos distintos. Si son la misma persona, une primero a los alumnos.',
   lead_already_converted: 'Este lead ya está vinculado a otro alumno.',
   photo_unsupported: 'No se puede usar esta foto. Elige un JPEG o PNG de hasta 1 MB.',
+  teacher_left: '{{name}} ya no está en la escuela. Elige otro profesor.',
+  discount_name_taken: 'Ya hay un descuento llamado {{name}}.',
+  too_many_discounts: 'Hay demasiados descuentos. Elimina uno primero.',
   person_archived: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',
   mention_changed:

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/common/components/content/Text';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { Section } from '@/common/components/layout/Section';
+import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import { PersonField } from '@/modules/people';
+import { billingModes } from '../validation/classForm';
 import { SchedulePreview } from './SchedulePreview';
 import { SlotFields, type ClassFormControl } from './SlotFields';
 
@@ -18,6 +21,7 @@ interface ClassFieldsProps {
 
 export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): ReactElement {
   const { t } = useTranslation('classes');
+  const isMonthly = useWatch({ control, name: 'billingMode' }) === 'monthly';
   return (
     <>
       <TextField
@@ -55,16 +59,29 @@ export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): 
         </Column>
       </Section>
       <Section title={t('form.price')}>
+        <ChoiceField
+          control={control}
+          name="billingMode"
+          label={t('form.billingMode')}
+          options={billingModes.map((value) => ({ value, label: t(`form.billingModes.${value}`) }))}
+        />
         <Row align="flex-start">
-          <MoneyField control={control} name="tuitionAmount" label={t('form.tuitionAmount')} grows />
-          <TextField
+          <MoneyField
             control={control}
-            name="installmentCount"
-            label={t('form.installmentCount')}
-            kind="integer"
-            placeholder="1"
+            name="tuitionAmount"
+            label={t(isMonthly ? 'form.monthlyAmount' : 'form.tuitionAmount')}
             grows
           />
+          {!isMonthly && (
+            <TextField
+              control={control}
+              name="installmentCount"
+              label={t('form.installmentCount')}
+              kind="integer"
+              placeholder="1"
+              grows
+            />
+          )}
         </Row>
         <Text variant="secondary" color="secondaryText">
           {t('form.priceHint')}

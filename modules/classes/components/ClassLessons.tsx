@@ -55,7 +55,7 @@ export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] })
             onPress={() => setPeriod(value)}
           />
         ))}
-        {openActions && status !== 'closed' && (
+        {schoolClass.allowedActions.includes('edit') && (
           <Chip label={t('calendar.add.chip')} icon="add" onPress={addSheet.open} />
         )}
       </ChipRow>

@@ -40,6 +40,12 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
     return studentCount < capacity ? t('detail.seatsLeft', { count: capacity - studentCount }) : t('full');
   }
 
+  function describePrice(): string {
+    if (!tuitionAmount) return t('detail.noPrice');
+    if (schoolClass.billingMode === 'monthly') return t('detail.perMonth');
+    return t('detail.installments', { count: schoolClass.installmentCount ?? 1 });
+  }
+
   return (
     <>
       <RecordHeading
@@ -63,11 +69,7 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
           <StatTile
             label={t('form.price')}
             value={tuitionAmount ? formatMoney(tuitionAmount, { isCompact: true }) : undefined}
-            caption={
-              tuitionAmount
-                ? t('detail.installments', { count: schoolClass.installmentCount ?? 1 })
-                : t('detail.noPrice')
-            }
+            caption={describePrice()}
           />
         )}
       </Row>

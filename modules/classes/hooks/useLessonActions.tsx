@@ -34,26 +34,28 @@ export function useLessonActions(): LessonActions {
   const closeSheet = (): void => setOpenSheet(null);
 
   function listActions(lesson: Lesson): SheetAction[] {
-    if (lesson.status === 'cancelled') {
-      const onPress = (): void => restoreLesson.mutate({ path: { id: lesson.id } });
-      return [{ label: t('calendar.restore.title'), icon: 'arrow-undo-outline', onPress }];
-    }
     const createOpener = (name: SheetName) => () => setOpenSheet({ name, lesson });
-    return [
-      { label: t('calendar.move.title'), icon: 'calendar-outline', onPress: createOpener('move') },
-      {
+    const actionByName: Record<Schemas['LessonAction'], SheetAction> = {
+      move: { label: t('calendar.move.title'), icon: 'calendar-outline', onPress: createOpener('move') },
+      substitute: {
         label: t('calendar.substitute.title'),
         description: t('calendar.substitute.description', { name: lesson.teacherName }),
         icon: 'swap-horizontal-outline',
         onPress: createOpener('substitute'),
       },
-      {
+      cancel: {
         label: t('calendar.cancel.title'),
         icon: 'close-circle-outline',
         isDestructive: true,
         onPress: createOpener('cancel'),
       },
-    ];
+      restore: {
+        label: t('calendar.restore.title'),
+        icon: 'arrow-undo-outline',
+        onPress: () => restoreLesson.mutate({ path: { id: lesson.id } }),
+      },
+    };
+    return lesson.allowedActions.flatMap((name) => actionByName[name] ?? []);
   }
 
   function renderSheet(name: SheetName, lesson: Lesson): ReactNode {

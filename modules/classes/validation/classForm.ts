@@ -36,6 +36,8 @@ export const scheduleFields = {
     ),
 };
 
+export const billingModes = ['course', 'monthly'] as const;
+
 export const classFormSchema = z
   .object({
     ...scheduleFields,
@@ -44,6 +46,7 @@ export const classFormSchema = z
     teacher: requireSelection<PersonReference>(),
     room: allowBlank(requireText(60)),
     capacity: requireNumber({ min: 1, max: 1000 }),
+    billingMode: z.enum(billingModes),
     tuitionAmount: allowBlank(requireAmount({ allowsZero: true })),
     installmentCount: allowBlank(requireNumber({ min: 1, max: 60 })),
   })
@@ -73,6 +76,7 @@ export function toClassFormValues(schoolClass?: Schemas['ClassSummary']): ClassF
     startDate: schoolClass?.startDate ?? getToday(),
     endDate: schoolClass?.endDate ?? '',
     slots: schoolClass ? groupSlots(schoolClass.slots) : [emptySlotGroup],
+    billingMode: schoolClass?.billingMode ?? 'course',
     tuitionAmount: formatDecimalInput(schoolClass?.tuitionAmount),
     installmentCount: formatDecimalInput(schoolClass?.installmentCount),
   };

@@ -86,6 +86,9 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'expenses/new': { permission: 'expenses.manage', isModal: true },
   'expenses/[id]': { permission: 'expenses.manage', isModal: true },
   delinquency: { permission: 'reports.finance', scope: 'any' },
+  'pending-charges': { permission: 'invoices.manage' },
+  'unsettled-invoices': { permission: 'debts.reduce' },
+  'settings/fees': { permission: 'settings.manage', isModal: true },
   'settings/auto-collection': { permission: 'settings.manage', isModal: true },
   // Inventory and orders
   'inventory/index': { permission: 'books.manage' },

@@ -30,6 +30,12 @@ export const settingsLinks: SettingsLink[] = [
     href: '/settings/auto-collection',
   },
   {
+    title: 'billing:fees.title',
+    subtitle: 'billing:fees.summary',
+    icon: 'pricetags-outline',
+    href: '/settings/fees',
+  },
+  {
     title: 'checkout:details.title',
     subtitle: 'checkout:details.subtitle',
     icon: 'qr-code-outline',

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiPreview } from '@/common/api/hooks/useApiPreview';
 import type { Schemas } from '@/common/api/types';
@@ -11,26 +10,15 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
 import { FormScreen } from '@/common/forms/FormScreen';
-import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { allowBlank, requireDate, requireNumber, requireSelection } from '@/common/forms/validation';
 import { ClassField } from '@/modules/classes';
-import { PayerField, type PayerReference } from '@/modules/finance';
-import { MaterialsField, type IssuableMaterial } from '@/modules/inventory';
+import { PayerField } from '@/modules/finance';
+import { MaterialsField } from '@/modules/inventory';
 import { PersonField, type PersonReference } from '@/modules/people';
+import { enrolmentFormSchema, termsSchema } from '../validation/enrolmentForm';
+import { EnrolmentWarnings } from './EnrolmentWarnings';
+import { TermsFields } from './TermsFields';
 import { TuitionPreview } from './TuitionPreview';
-
-const termsSchema = z.object({
-  startDate: requireDate(),
-  discountPct: allowBlank(requireNumber({ min: 0, max: 100, maxDecimals: 2 })),
-});
-
-const enrolmentFormSchema = termsSchema.extend({
-  student: requireSelection<PersonReference>(),
-  schoolClass: requireSelection<Schemas['ClassSummary']>(),
-  payer: z.custom<PayerReference | null>(),
-  materials: z.custom<IssuableMaterial[]>(),
-});
 
 interface EnrolmentFormProps {
   student?: PersonReference;
@@ -48,6 +36,9 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
       schoolClass: presets.schoolClass ?? null,
       startDate: getToday(),
       discountPct: '',
+      discountId: null,
+      prorate: true,
+      waiveEnrolmentFee: false,
       payer: null,
       materials: [],
     },
@@ -60,7 +51,7 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
           classId: schoolClass.id,
           payerId: payer?.id,
           materialIds,
-          expectedAmount,
+          ...expectedAmounts,
           expectedMaterialAmounts: materials.map(({ issueCharge }) => issueCharge ?? '0'),
         },
       });
@@ -74,14 +65,18 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     },
   });
   const { control } = form;
-  const [student, schoolClass, startDate, discountPct] = useWatch({
-    control,
-    name: ['student', 'schoolClass', 'startDate', 'discountPct'],
-  });
-  const terms = termsSchema.safeParse({ startDate, discountPct }).data;
-  const previewInput = schoolClass && terms ? { body: { ...terms, classId: schoolClass.id } } : null;
+  const [student, schoolClass] = useWatch({ control, name: ['student', 'schoolClass'] });
+  const terms = termsSchema.safeParse(useWatch({ control })).data;
+  const previewInput =
+    schoolClass && terms ? { body: { ...terms, classId: schoolClass.id, studentId: student?.id } } : null;
   const preview = useApiPreview('/enrolments/preview', previewInput);
-  const expectedAmount = preview.isCurrent ? (preview.query.data?.tuition.plan?.total ?? '0') : undefined;
+  const offer = preview.query.data;
+  const expectedAmounts = preview.isCurrent &&
+    offer && {
+      expectedAmount: offer.tuition.plan?.total ?? '0',
+      expectedAgreedTotal: offer.agreedPlan?.total ?? '0',
+      expectedEnrolmentFee: offer.terms.enrolmentFee ?? '0',
+    };
   const isBeforeClass = schoolClass && terms && terms.startDate < schoolClass.startDate;
   const classHint =
     schoolClass &&
@@ -105,19 +100,14 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         label={t('classes:singular')}
         hint={classHint ?? undefined}
       />
+      {offer && <EnrolmentWarnings offer={offer} />}
       <DateField
         control={control}
         name="startDate"
         label={t('fields.startDate')}
         hint={isBeforeClass ? t('startsWithClass', { date: formatDate(schoolClass.startDate) }) : undefined}
       />
-      <TextField
-        control={control}
-        name="discountPct"
-        label={t('fields.discountPct')}
-        kind="decimal"
-        placeholder="0"
-      />
+      <TermsFields control={control} offer={offer} />
       {student && (
         <PayerField control={control} name="payer" label={t('finance:payer.label')} studentId={student.id} />
       )}

@@ -56,7 +56,7 @@ export type InvoiceFormValues = z.input<typeof invoiceFormSchema>;
 /** The fields that an enrolment fills in. */
 export function toTuitionValues(
   enrolment: Schemas['UninvoicedEnrolment'],
-): Omit<InvoiceFormValues, 'student' | 'payer' | 'firstDueDate'> {
+): Omit<InvoiceFormValues, 'student' | 'payer'> {
   const { formatDecimalInput } = getFormatter();
   return {
     kind: 'tuition',
@@ -70,6 +70,7 @@ export function toTuitionValues(
     discount: '',
     discountPct: formatDecimalInput(enrolment.discountPct),
     installmentCount: String(enrolment.installmentCount ?? 1),
+    firstDueDate: enrolment.firstDueDate ?? '',
   };
 }
 

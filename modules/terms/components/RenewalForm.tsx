@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { useApiPreview } from '@/common/api/hooks/useApiPreview';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
 import { Notice } from '@/common/components/content/Notice';
@@ -15,29 +17,29 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassFields, classFormSchema, toClassFormValues, type ClassInput } from '@/modules/classes';
+import { describeResultMetrics } from '@/modules/enrolments';
 import { suggestNextTerm } from '../nextTerm';
 import { RenewalSummary } from './RenewalSummary';
 
 interface RenewalFormProps {
   schoolClass: Schemas['Class'];
-  /** The class's active or finished enrolments, without those of students who have left the school. */
-  enrolments: Schemas['Enrolment'][];
+  candidates: Schemas['RenewalCandidate'][];
 }
 
-export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): ReactElement {
+export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): ReactElement {
   const { t } = useTranslation(['terms', 'enrolments']);
   const { getToday, formatNumber } = useFormatter();
   const renewClass = useApiMutation('post', '/classes/{id}/renew');
   const [studentIds, setStudentIds] = useState(() =>
-    enrolments.filter(({ result }) => result !== 'failed').map(({ studentId }) => studentId),
+    candidates.filter(({ isPreselected }) => isPreselected).map(({ studentId }) => studentId),
   );
   const count = studentIds.length;
-  const isEveryoneSelected = count === enrolments.length;
+  const isEveryoneSelected = count === candidates.length;
 
   async function submitRenewal(input: ClassInput): Promise<void> {
     const renewal = await renewClass.mutateAsync({
       path: { id: schoolClass.id },
-      body: { ...input, studentIds },
+      body: { ...input, studentIds, expectedAmount },
     });
     showToast(
       joinDetails(
@@ -56,19 +58,24 @@ export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): Reac
     onSubmit: submitRenewal,
   });
 
-  function renderStudent({
-    studentId,
-    studentName,
-    result,
-    discountPct,
-  }: Schemas['Enrolment']): ReactElement {
+  const nextClass = classFormSchema.safeParse(useWatch({ control: form.control })).data;
+  const preview = useApiPreview(
+    '/classes/{id}/renewal-preview',
+    nextClass ? { path: { id: schoolClass.id }, body: { ...nextClass, studentIds } } : null,
+  );
+  const expectedAmount = preview.isCurrent ? preview.query.data?.total : undefined;
+
+  function renderStudent(candidate: Schemas['RenewalCandidate']): ReactElement {
+    const { studentId, studentName, result, discountPct, isLeaving } = candidate;
     const isChecked = studentIds.includes(studentId);
     return (
       <CheckRow
         key={studentId}
         title={studentName}
-        subtitle={joinDetails(
-          result && t(`enrolments:result.${result}`),
+        subtitle={describeResultMetrics(candidate) || t('closing.noMetrics')}
+        footnote={joinDetails(
+          result === 'failed' && t('renewal.failing'),
+          isLeaving && t('renewal.leaving'),
           discountPct ? t('enrolments:discountOf', { percent: formatNumber(discountPct) }) : null,
         )}
         leading={<Avatar name={studentName} />}
@@ -86,22 +93,23 @@ export function RenewalForm({ schoolClass, enrolments }: RenewalFormProps): Reac
       title={t('renewal.title')}
       subtitle={schoolClass.name}
       submitLabel={count === 0 ? t('renewal.submitEmpty') : t('renewal.submit', { count })}
+      isSubmitDisabled={preview.isLoading}
       needsConnection
     >
       {schoolClass.nextClass && (
         <Notice tone="warning" message={t('renewal.alreadyRenewed', { name: schoolClass.nextClass.name })} />
       )}
-      <RenewalSummary control={form.control} />
-      {enrolments.length > 0 && (
+      <RenewalSummary nextClass={nextClass} effect={preview.query.data} />
+      {candidates.length > 0 && (
         <Section
           title={t('renewal.students')}
           action={{
             label: t(isEveryoneSelected ? 'renewal.selectNone' : 'renewal.selectAll'),
             onPress: () =>
-              setStudentIds(isEveryoneSelected ? [] : enrolments.map(({ studentId }) => studentId)),
+              setStudentIds(isEveryoneSelected ? [] : candidates.map(({ studentId }) => studentId)),
           }}
         >
-          <RowGroup>{enrolments.map(renderStudent)}</RowGroup>
+          <RowGroup>{candidates.map(renderStudent)}</RowGroup>
         </Section>
       )}
       <Section title={t('renewal.nextClass')}>

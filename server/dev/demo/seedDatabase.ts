@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { runInTransaction, type Context } from '../../src/context.js';
 import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import { seedBankStatements } from './finance/seedBankStatements.js';
+import { seedBilling } from './finance/seedBilling.js';
 import { seedCheckout } from './finance/seedCheckout.js';
 import { seedFinance } from './finance/seedFinance.js';
 import { seedReminders } from './finance/seedReminders.js';
@@ -36,6 +37,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedGrades(network);
   await seedClosings(network);
   await seedFinance(network);
+  await seedBilling(network);
   await seedCheckout(network);
   await seedBankStatements(network);
   await seedPauses(network);

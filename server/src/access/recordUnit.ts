@@ -20,6 +20,7 @@ const tableByPathPrefix = {
   holidays: 'holidays',
   enrolments: 'enrolments',
   pauses: 'enrolmentPauses',
+  discounts: 'discounts',
   assessments: 'assessments',
   invoices: 'invoices',
   installments: 'installments',

@@ -87,3 +87,14 @@ export function getIsoWeekday(date: string): number {
 export function formatDate(date: string, language: Language, dateStyle: 'short' | 'long' = 'long'): string {
   return getDateFormat(getLocale(language), dateStyle, 'UTC').format(new Date(date));
 }
+
+const monthFormats = new Map<Language, Intl.DateTimeFormat>();
+
+/** The month of `date` as users read it, such as "March 2027". */
+export function formatMonth(date: string, language: Language): string {
+  const monthFormat =
+    monthFormats.get(language) ??
+    new Intl.DateTimeFormat(getLocale(language), { month: 'long', year: 'numeric', timeZone: 'UTC' });
+  monthFormats.set(language, monthFormat);
+  return monthFormat.format(new Date(date));
+}

@@ -122,6 +122,7 @@ export const operations = {
   createHoliday: defineOperation(['new', 'enrolled'], ({ admin }) =>
     admin.post('/holidays', { name: 'Easter', startDate: '2027-03-29', endDate: '2027-04-05' }),
   ),
+  issuePendingCharges: defineOperation(['enrolled'], ({ admin }) => admin.post('/pending-charges/issue', {})),
   enrolStudent: defineOperation(['new', 'enrolled'], ({ admin, studentId, emptyClassId, materialIds }) =>
     admin.post('/enrolments', { classId: emptyClassId, studentId, materialIds }),
   ),

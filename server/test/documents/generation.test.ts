@@ -62,16 +62,16 @@ describe('generateDocument', () => {
     expect((await generate()).body.details.missingFields).toEqual(['payer.docId']);
   });
 
-  test('the installment table is missing until the enrolment has a tuition invoice', async () => {
+  test('the installment table is missing until the enrolment has a price', async () => {
     const { admin, student, generate } = await createScenario(installmentTable);
     await createTestEnrolment(admin, { studentId: student.id });
     expect((await generate()).body.details.missingFields).toEqual(['installments']);
   });
 
-  test("a tuition invoice made by hand fills the table of the student's only enrolment", async () => {
+  test('the first tuition invoice of an enrolment with no price fills the table', async () => {
     const { admin, student, generate } = await createScenario(installmentTable);
-    await createTestEnrolment(admin, { studentId: student.id });
-    await createTestInvoice(admin, student.id, { amount: '450.00' });
+    const { id: enrolmentId } = await createTestEnrolment(admin, { studentId: student.id });
+    await createTestInvoice(admin, student.id, { amount: '450.00', enrolmentId });
     expect(String(await readLinkedFile(server, admin, (await readBody(generate())).id))).toContain('450.00');
   });
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createOpeningBalanceInvoices } from '../../src/modules/finance/invoices/openingBalanceService.js';
-import { previewTuitionInvoice } from '../../src/modules/finance/invoices/tuitionService.js';
+import { createTestClass } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
@@ -8,12 +8,16 @@ import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-describe('previewTuitionInvoice', () => {
-  async function previewTuition(settings: object, overrides = {}) {
+describe('the tuition invoice of an enrolment preview', () => {
+  async function previewTuition(settings: object, { tuitionAmount = '1800.00', ...terms } = {}) {
     const { unit, admin } = await createTestSchool(server);
     await updateTestSettings(server, unit.id, { defaultDueDay: 5, ...settings });
-    const terms = { tuitionAmount: '1800.00', installmentCount: 6, startDate: '2027-03-10', ...overrides };
-    return previewTuitionInvoice(await admin.createContext(), terms);
+    const { id: classId } = await createTestClass(admin, {
+      tuitionAmount,
+      installmentCount: 6,
+      endDate: '2027-12-15',
+    });
+    return (await readBody(admin.post('/enrolments/preview', { classId, ...terms }))).tuition;
   }
 
   test('plans 1800 less 10% in 6 as 6 × 270', async () => {

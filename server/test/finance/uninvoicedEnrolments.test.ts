@@ -20,9 +20,9 @@ async function createEnrolmentFixture() {
   };
 }
 
-test("an enrolment is listed with its class's price and installments, and its own discount", async () => {
+test('an enrolment is listed with its agreed terms', async () => {
   const { enrolmentId, listEnrolments } = await createEnrolmentFixture();
-  expect(await listEnrolments()).toEqual([
+  expect(await listEnrolments()).toMatchObject([
     {
       id: enrolmentId,
       className: 'English B1',
@@ -48,8 +48,16 @@ test('an enrolment is listed again once its tuition invoice is cancelled', async
   expect(await listEnrolments()).toHaveLength(1);
 });
 
-test('an enrolment that came from a transfer is omitted', async () => {
+test('an enrolment that came from a transfer is listed with the terms that followed the student', async () => {
   const { admin, enrolmentId, listEnrolments } = await createEnrolmentFixture();
+  const { id: classId } = await createTestClass(admin, { name: 'English B2' });
+  await readBody(admin.post(`/enrolments/${enrolmentId}/transfer`, { classId }));
+  expect(await listEnrolments()).toMatchObject([{ className: 'English B2', tuitionAmount: '1800.00' }]);
+});
+
+test('an enrolment whose invoice followed it through a transfer is omitted', async () => {
+  const { admin, enrolmentId, createInvoice, listEnrolments } = await createEnrolmentFixture();
+  await createInvoice('tuition');
   const { id: classId } = await createTestClass(admin, { name: 'English B2' });
   await readBody(admin.post(`/enrolments/${enrolmentId}/transfer`, { classId }));
   expect(await listEnrolments()).toEqual([]);

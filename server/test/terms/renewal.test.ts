@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createClassInput, createTestEnrolment } from '../factories/classes.js';
+import { createClassInput, createTestEnrolment, markTestLesson } from '../factories/classes.js';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestSchool, updateTestSettings } from '../factories/users.js';
@@ -27,6 +27,7 @@ async function createRenewalFixture() {
     admin,
     classId,
     studentId,
+    previewRenewal: () => readBody(admin.post(`/classes/${classId}/renewal-preview`, input)),
     postRenewal: (overrides = {}) => admin.post(`/classes/${classId}/renew`, { ...input, ...overrides }),
   };
 }
@@ -76,4 +77,38 @@ test('returns 409 class_full and creates no class when the students exceed its c
 test('returns 404 for a student who was never in the class', async () => {
   const { admin, postRenewal } = await createRenewalFixture();
   expect((await postRenewal({ studentIds: [(await createTestStudent(admin)).id] })).status).toBe(404);
+});
+
+test('the preview says that auto-collect is off', async () => {
+  const { previewRenewal } = await createRenewalFixture();
+  expect(await previewRenewal()).toEqual({ outcome: 'auto_collect_off', invoiceCount: 0, total: '0.00' });
+});
+
+test("the preview sums the invoices, less each student's discount", async () => {
+  const { unit, previewRenewal } = await createRenewalFixture();
+  await updateTestSettings(server, unit.id, { autoCollect: true });
+  expect(await previewRenewal()).toEqual({ outcome: 'invoice', invoiceCount: 2, total: '3420.00' });
+});
+
+test('returns 409 amount_changed when auto-collect was turned on after the preview', async () => {
+  const { unit, postRenewal } = await createRenewalFixture();
+  await updateTestSettings(server, unit.id, { autoCollect: true });
+  expect((await postRenewal({ expectedAmount: '0.00' })).body.code).toBe('amount_changed');
+});
+
+test('charges no enrolment fee', async () => {
+  const { unit, postRenewal } = await createRenewalFixture();
+  await updateTestSettings(server, unit.id, { autoCollect: true, enrolmentFee: '80.00' });
+  expect((await readBody(postRenewal())).invoiceCount).toBe(2);
+});
+
+test.each([
+  ['absent', { attendancePct: 0, result: 'failed', isPreselected: false }],
+  ['present', { attendancePct: 100, result: 'passed', isPreselected: true }],
+])('a student of an open class who was %s is the candidate %j', async (mark, expectedCandidate) => {
+  const { admin } = await createTestSchool(server);
+  const enrolment = await createTestEnrolment(admin, { startDate: '2027-02-01' });
+  await markTestLesson(admin, enrolment, '2027-03-08', mark);
+  const { items } = await readBody(admin.get(`/classes/${enrolment.classId}/renewal-candidates`));
+  expect(items).toMatchObject([expectedCandidate]);
 });

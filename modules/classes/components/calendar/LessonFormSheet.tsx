@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { ApiInput, Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
+import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
 import type { FormChanges } from '@/common/forms/formChanges';
 import { FormSheet } from '@/common/forms/FormScreen';
@@ -38,12 +39,19 @@ interface LessonFormSheetProps {
 
 function LessonWarnings({ classId, input }: { classId: string; input: LessonInput }): ReactElement | null {
   const { t } = useTranslation('classes');
+  const { formatDate } = useFormatter();
   const warnings = useApiQuery('/classes/{id}/lesson-warnings', { path: { id: classId }, query: input }).data;
   if (!warnings) return null;
   return (
     <>
       {warnings.holidayName ? (
         <Notice tone="warning" message={t('calendar.clash.holiday', { name: warnings.holidayName })} />
+      ) : null}
+      {warnings.exceededEndDate ? (
+        <Notice
+          tone="warning"
+          message={t('calendar.clash.afterLastDay', { date: formatDate(warnings.exceededEndDate) })}
+        />
       ) : null}
       <ClashNotices clashes={warnings.clashes} />
     </>

@@ -72,7 +72,7 @@ export function LessonRow({
     class: lesson.topic ?? lesson.teacherName,
   };
 
-  const actionsButton = onOpenActions && !lesson.isClassClosed && (
+  const actionsButton = onOpenActions && lesson.allowedActions.length > 0 && (
     <RowMenuButton
       label={t('calendar.lesson.actionsLabel', {
         className: lesson.className,

@@ -18,8 +18,7 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
   const { hasPermission } = usePermissions();
   const { shareDownload } = useShareDownload();
   const menu = useDisclosure();
-  const { id, name } = schoolClass;
-  const isClosed = schoolClass.status === 'closed';
+  const { id, name, allowedActions } = schoolClass;
   const reopenClass = useApiMutation('post', '/classes/{id}/reopen', {
     onSuccess: () => showToast(t('reopen.done')),
     onError: showErrorToast,
@@ -43,19 +42,19 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
   }
 
   const actions: (SheetAction | false)[] = [
-    {
+    allowedActions.includes('renew') && {
       label: t('detail.renew'),
       description: t('detail.renewDescription'),
       icon: 'repeat-outline',
       onPress: () => router.push(`/classes/${id}/renew`),
     },
-    !isClosed && {
+    allowedActions.includes('close') && {
       label: t('detail.close'),
       description: t('detail.closeDescription'),
       icon: 'ribbon-outline',
       onPress: () => router.push(`/classes/${id}/close`),
     },
-    isClosed && {
+    allowedActions.includes('reopen') && {
       label: t('reopen.action'),
       icon: 'lock-open-outline',
       onPress: () => confirmAction('reopen'),
@@ -65,7 +64,7 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
       icon: 'share-outline',
       onPress: () => shareDownload('/reports/class-lists/xlsx', { query: { classId: id } }, `${name}.xlsx`),
     },
-    {
+    allowedActions.includes('delete') && {
       label: t('delete.action'),
       icon: 'trash-outline',
       isDestructive: true,
@@ -75,7 +74,7 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
 
   return (
     <>
-      {!isClosed && (
+      {allowedActions.includes('edit') && (
         <IconButton
           icon="create-outline"
           label={t('common:edit')}

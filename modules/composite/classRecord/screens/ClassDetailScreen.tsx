@@ -18,13 +18,12 @@ import { ClassBooksSection } from '@/modules/orders';
 import { ClassHeaderActions } from '../components/ClassHeaderActions';
 
 function ClassShortcuts({
-  schoolClass: { id, status, nextClass },
+  schoolClass: { id, status, nextClass, allowedActions },
 }: {
   schoolClass: Schemas['Class'];
 }): ReactElement {
   const { t } = useTranslation(['classes', 'enrolments']);
   const { hasPermission } = usePermissions();
-  const canManage = hasPermission('classes.manage');
   const isOver = status === 'ended' || status === 'closed';
   const renderShortcut = (label: string, icon: IconName, href: string): ReactElement => (
     <Button label={label} icon={icon} variant="tonal" size="small" grows onPress={() => router.push(href)} />
@@ -32,7 +31,7 @@ function ClassShortcuts({
 
   return (
     <>
-      {canManage && status === 'ended' && (
+      {allowedActions.includes('close') && status === 'ended' && (
         <Notice
           tone="warning"
           message={t('detail.endedNotice')}
@@ -40,10 +39,9 @@ function ClassShortcuts({
         />
       )}
       <Row gap="sm" align="stretch" wraps>
-        {hasPermission('enrolments.manage') &&
-          !isOver &&
+        {allowedActions.includes('enrol') &&
           renderShortcut(t('enrolments:enrol'), 'person-add-outline', `/enrolments/new?classId=${id}`)}
-        {canManage &&
+        {allowedActions.includes('renew') &&
           isOver &&
           !nextClass &&
           renderShortcut(t('detail.renew'), 'repeat-outline', `/classes/${id}/renew`)}

@@ -11,9 +11,11 @@ export function DiscountField(): ReactElement {
   const { t } = useTranslation('finance');
   const { control, setValue } = useFormContext<InvoiceTermsValues>();
   const [isPercentage, setIsPercentage] = useState(false);
-  // An enrolment can fill in a percentage while the amount field shows.
+  // An enrolment can fill in either field while the other one shows.
   const hasPercentage = useWatch({ control, name: 'discountPct' }) !== '';
   if (hasPercentage && !isPercentage) setIsPercentage(true);
+  const hasAmount = useWatch({ control, name: 'discount' }) !== '';
+  if (hasAmount && !hasPercentage && isPercentage) setIsPercentage(false);
 
   function switchDiscountField(): void {
     setValue(isPercentage ? 'discountPct' : 'discount', '', { shouldDirty: true, shouldValidate: true });

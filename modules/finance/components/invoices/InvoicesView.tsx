@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
+import { Notice } from '@/common/components/content/Notice';
 import { StatTile } from '@/common/components/content/StatTile';
 import { FilterChips } from '@/common/components/controls/Chip';
 import { Fab } from '@/common/components/controls/Fab';
@@ -18,6 +19,7 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSearch } from '@/common/hooks/useSearch';
 import { usePermissions } from '@/common/session/usePermissions';
 import { isPositiveAmount } from '../../invoiceLabels';
+import { useBillingNotices } from '../billing/useBillingNotices';
 import { FinanceFrame } from '../FinanceFrame';
 import { InvoiceRow } from './InvoiceRow';
 
@@ -79,6 +81,8 @@ export function InvoicesView(): ReactElement {
   });
   const summary = hasContent(totalsQuery) ? totalsQuery.data : undefined;
   const hasInvoices = invoices.items.length > 0;
+  const showsTiles = showsTotals && hasInvoices;
+  const notices = useBillingNotices();
 
   const openForm = (): void => router.push('/invoices/new');
   const filterOptions = filters.map((value) => {
@@ -137,7 +141,16 @@ export function InvoicesView(): ReactElement {
         list={invoices}
         getKey={(invoice) => invoice.id}
         headerSkeleton={showsTotals ? ['twoTiles'] : []}
-        header={showsTotals && hasInvoices && <InvoiceTotalTiles totals={summary?.totals[0]} />}
+        header={
+          (showsTiles || notices.length > 0) && (
+            <>
+              {notices.map((notice) => (
+                <Notice key={notice.message} {...notice} />
+              ))}
+              {showsTiles && <InvoiceTotalTiles totals={summary?.totals[0]} />}
+            </>
+          )
+        }
         renderRow={(invoice) => (
           <InvoiceRow invoice={invoice} onPress={() => router.push(`/invoices/${invoice.id}`)} />
         )}

@@ -73,15 +73,11 @@ async function seedClass(
     group.students.map((student, index) => ({
       classId: schoolClass.id,
       studentId: student.id,
-      terms: planTerms(
-        earlierContext,
-        { ...schoolClass, billingMode: 'course' },
-        {
-          startDate: schoolClass.startDate,
-          defaultDueDay: 10,
-          ...(index % 7 === 6 && { discountPct: 10, discountName: 'Sibling' }),
-        },
-      ),
+      terms: planTerms(earlierContext, schoolClass, {
+        startDate: schoolClass.startDate,
+        defaultDueDay: 10,
+        ...(index % 7 === 6 && { discountPct: 10, discountName: 'Sibling' }),
+      }),
     })),
   );
   return schoolClass;

@@ -1,7 +1,12 @@
 export const finance = {
   bankMatchUndone: 'Bank statement match undone',
   voidTask: '{{staffName}} voided receipt {{number}} of {{amount}}',
+  pendingChargesTask: {
+    title: 'Confirm the invoices that are waiting',
+    note: 'Auto-collect is off, so monthly tuition and enrolment fees wait for you. Open Finance, then Waiting to be invoiced.',
+  },
   invoiceItems: {
+    enrolmentFee: 'Enrolment fee · {{className}}',
     openingBalance: 'Opening balance',
     renegotiation: 'Balance of invoice {{invoiceNumber}}',
     restoredCharge: 'Restored charge of invoice {{invoiceNumber}}',

@@ -1,4 +1,9 @@
 export const terms = {
+  reassignmentTask: {
+    title: 'Reassign the lessons of {{teacherName}}',
+    lessons: '{{className}}: {{dates}}',
+    manyLessons: '{{className}}: {{dates}} and {{otherCount}} more',
+  },
   certificate: {
     title: 'Certificate of completion',
     introduction: 'This certifies that',

@@ -3,7 +3,12 @@ import type { finance as english } from '../en/finance.js';
 export const finance: typeof english = {
   bankMatchUndone: 'Conciliación bancaria deshecha',
   voidTask: '{{staffName}} anuló el recibo {{number}} de {{amount}}',
+  pendingChargesTask: {
+    title: 'Confirmar las facturas en espera',
+    note: 'El cobro automático está desactivado, así que las mensualidades y cuotas de matrícula te esperan. Abre Finanzas y luego Por facturar.',
+  },
   invoiceItems: {
+    enrolmentFee: 'Cuota de matrícula · {{className}}',
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo de la factura {{invoiceNumber}}',
     restoredCharge: 'Cargo restablecido de la factura {{invoiceNumber}}',

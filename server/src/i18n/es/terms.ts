@@ -1,6 +1,11 @@
 import type { terms as english } from '../en/terms.js';
 
 export const terms: typeof english = {
+  reassignmentTask: {
+    title: 'Reasignar las clases de {{teacherName}}',
+    lessons: '{{className}}: {{dates}}',
+    manyLessons: '{{className}}: {{dates}} y {{otherCount}} más',
+  },
   certificate: {
     title: 'Certificado de finalización',
     introduction: 'Se certifica que',

@@ -3,7 +3,12 @@ import type { finance as english } from '../en/finance.js';
 export const finance: typeof english = {
   bankMatchUndone: 'Conciliação bancária desfeita',
   voidTask: '{{staffName}} anulou o recibo {{number}} de {{amount}}',
+  pendingChargesTask: {
+    title: 'Confirmar as faturas em espera',
+    note: 'A cobrança automática está desligada, então as mensalidades e taxas de matrícula aguardam você. Abra Financeiro e depois A faturar.',
+  },
   invoiceItems: {
+    enrolmentFee: 'Taxa de matrícula · {{className}}',
     openingBalance: 'Saldo inicial',
     renegotiation: 'Saldo da fatura {{invoiceNumber}}',
     restoredCharge: 'Cobrança restabelecida da fatura {{invoiceNumber}}',

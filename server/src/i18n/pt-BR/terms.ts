@@ -1,6 +1,11 @@
 import type { terms as english } from '../en/terms.js';
 
 export const terms: typeof english = {
+  reassignmentTask: {
+    title: 'Reatribuir as aulas de {{teacherName}}',
+    lessons: '{{className}}: {{dates}}',
+    manyLessons: '{{className}}: {{dates}} e mais {{otherCount}}',
+  },
   certificate: {
     title: 'Certificado de conclusão',
     introduction: 'Certificamos que',

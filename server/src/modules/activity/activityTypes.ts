@@ -65,6 +65,8 @@ export const activityTypes = [
   'payment_notice_closed',
   'payment_notice_declined',
   'invoice_created',
+  'charges_issued',
+  'charges_skipped',
   'invoice_cancelled',
   'invoice_renegotiated',
   'due_date_changed',

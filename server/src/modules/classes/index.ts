@@ -1,6 +1,13 @@
-export { selectLessonDetails, selectMarkableLessons, selectVisibleLessons } from './lessons/lessonQueries.js';
+export {
+  matchOverlap,
+  matchUpcomingLesson,
+  selectLessonDetails,
+  selectMarkableLessons,
+  selectVisibleLessons,
+} from './lessons/lessonQueries.js';
 export { lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
+export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export {
   findClass,
   findClassRows,
@@ -25,6 +32,7 @@ export {
   getClass,
   getClassRow,
   getOpenClassRow,
+  parseTuitionAmount,
   publishScheduleChanges,
   recordClassActivity,
   type ClassRow,

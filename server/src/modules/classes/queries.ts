@@ -119,3 +119,16 @@ export async function updateClassRow(
     .where('id', '=', id)
     .execute();
 }
+
+/** Makes the class end on its planned last day, or with its last uncancelled lesson when that is later. */
+export async function fitEndDateToLessons({ database, unit }: UnitContext, id: string) {
+  const plannedEndDate = sql`greatest(start_date, coalesce(planned_end_date, end_date))`;
+  const endDate = sql<string>`greatest(
+    ${plannedEndDate}, (select max(date) from lessons where class_id = classes.id and status <> 'cancelled'))`;
+  await database
+    .updateTable('classes')
+    .set({ endDate, plannedEndDate: sql`nullif(${plannedEndDate}, ${endDate})` })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
+}

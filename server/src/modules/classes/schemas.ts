@@ -21,6 +21,9 @@ export type Slot = z.infer<typeof slotSchema>;
 const classStatusSchema = z.enum(['upcoming', 'running', 'ended', 'closed']).meta({ id: 'ClassStatus' });
 export type ClassStatus = z.infer<typeof classStatusSchema>;
 
+/** `monthly` makes `tuitionAmount` the price of one month, and ignores `installmentCount`. */
+const billingModeSchema = z.enum(['course', 'monthly']).meta({ id: 'BillingMode' });
+
 export const classSummarySchema = z
   .object({
     id: z.string(),
@@ -37,6 +40,7 @@ export const classSummarySchema = z
     status: classStatusSchema,
     /** Active and finished enrolments. An open class has no finished ones. */
     studentCount: z.number(),
+    billingMode: billingModeSchema,
     /** Null for anyone but staff. */
     tuitionAmount: z.string().nullable(),
     installmentCount: z.number().nullable(),
@@ -48,6 +52,12 @@ export const classSchema = z
   .object({
     ...classSummarySchema.shape,
     closedAt: z.date().nullable(),
+    /** The last day of the slots. Null unless a moved or added lesson has made `endDate` later. */
+    plannedEndDate: z.string().nullable(),
+    /** What the caller may do to the class now. */
+    allowedActions: z.array(
+      z.enum(['edit', 'enrol', 'renew', 'close', 'reopen', 'delete']).meta({ id: 'ClassAction' }),
+    ),
     /** Lessons that are not cancelled. */
     lessonCount: z.number(),
     heldLessonCount: z.number(),
@@ -70,6 +80,7 @@ export const createClassSchema = scheduleSchema.extend({
   teacherId: idSchema,
   room: createOptionalTextSchema(60),
   capacity: z.number().int().min(1).max(1000),
+  billingMode: billingModeSchema.optional(),
   tuitionAmount: amountSchema.nullish(),
   installmentCount: z.number().int().min(1).max(60).nullish(),
 });

@@ -8,6 +8,7 @@ import { publishEvents } from '../../live/events.js';
 import { formatAmount, parseAmount } from '../../values/money.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { assertNotArchived, getPerson, type Person } from '../people/index.js';
+import { listClassActions } from './actions.js';
 import { findHolidaysInRange } from './holidays/holidayQueries.js';
 import { insertLessons, type NewLesson } from './lessons/lessonQueries.js';
 import { findClass, findClasses, findClassRows, insertClass } from './queries.js';
@@ -31,7 +32,7 @@ export async function listClasses(context: UnitContext, query: ClassQuery): Prom
 export async function getClass(context: UnitContext, id: string): Promise<Class> {
   const row = await findClass(context, id);
   if (!row) throw new NotFoundError('class', id);
-  return redactPriceFields(context, row);
+  return { ...redactPriceFields(context, row), allowedActions: listClassActions(context.actor, row) };
 }
 
 export async function getClassRow(context: UnitContext, id: string): Promise<ClassRow> {
@@ -53,6 +54,11 @@ export async function getOpenClassRow(context: UnitContext, id: string): Promise
 export async function getAssignableTeacher(context: UnitContext, teacherId: string): Promise<Person> {
   const teacher = await getPerson(context, teacherId, 'teacher');
   assertNotArchived(teacher);
+  if (teacher.status === 'left') {
+    throw new ConflictError('teacher_left', `teacherId ${teacherId} has status left`, {
+      name: teacher.fullName,
+    });
+  }
   return teacher;
 }
 

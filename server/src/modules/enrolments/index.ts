@@ -34,6 +34,7 @@ export {
 } from './schemas.js';
 export { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from './seatService.js';
 export { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
-export { planTerms, proratePrice, type AgreedTerms, type ClassPricing } from './terms/agreedTerms.js';
+export { planTerms, proratePrice, type AgreedTerms } from './terms/agreedTerms.js';
 export { agreedTermsColumns, markEnrolmentsBilled, priceUnpricedEnrolments } from './terms/termsQueries.js';
 export { applyFirstClassPrice, getTransferTerms } from './terms/termsService.js';
+export { getDiscount } from './discounts/discountService.js';

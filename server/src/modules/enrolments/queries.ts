@@ -18,6 +18,13 @@ export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attend
   enrolmentId: string;
 }
 
+const termsSummary = sql<Enrolment['terms']>`case when enrolments.price is not null then json_build_object(
+  'billingMode', enrolments.billing_mode,
+  'amount', (enrolments.price - enrolments.discount_amount
+    + case when enrolments.billing_mode = 'course' then enrolments.price_difference else 0 end)::text,
+  'discountName', enrolments.discount_name,
+  'installmentCount', enrolments.installment_count) end`;
+
 export function selectVisibleEnrolments(context: UnitContext) {
   return selectVisibleClasses(context)
     .innerJoin('enrolments', 'enrolments.classId', 'classes.id')
@@ -55,6 +62,7 @@ export function selectEnrolmentDetails(context: UnitContext) {
         then enrolments.discount_pct::float8 end`.as('discountPct'),
       sql<number | null>`enrolments.final_grade::float8`.as('finalGrade'),
       sql<number | null>`enrolments.attendance_pct::float8`.as('attendancePct'),
+      termsSummary.as('terms'),
       'classes.name as className',
       'classes.level',
       'classes.slots',

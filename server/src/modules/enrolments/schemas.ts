@@ -36,6 +36,16 @@ export const enrolmentSchema = z
     scheduledChange: z.enum(['leaving', 'transfer']).nullable(),
     /** Null for teachers. */
     discountPct: z.number().nullable(),
+    /** Null when no price was agreed, and for everyone but staff. */
+    terms: z
+      .object({
+        billingMode: classSummarySchema.shape.billingMode,
+        /** After the discount: of the course, or of one month. */
+        amount: z.string(),
+        discountName: z.string().nullable(),
+        installmentCount: z.number(),
+      })
+      .nullable(),
     /** The payer chosen for this enrolment. Null when it follows the student's, and for teachers. */
     payerId: z.string().nullable(),
     /** Null for everyone but staff, like `leavingReason` and `settlementMode`. */

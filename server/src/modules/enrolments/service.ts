@@ -13,6 +13,7 @@ function redactStaffFields<TRow extends Enrolment>({ actor }: UnitContext, row: 
   return {
     ...row,
     discountPct: hasPermission(actor, 'invoices.read') ? row.discountPct : null,
+    terms: hasPermission(actor, 'enrolments.manage') ? row.terms : null,
     payerId: hasPermission(actor, 'invoices.read') ? row.payerId : null,
     cancellationReason: hasPermission(actor, 'enrolments.manage') ? row.cancellationReason : null,
     leavingReason: hasPermission(actor, 'enrolments.manage') ? row.leavingReason : null,

@@ -18,24 +18,21 @@ export {
   selectVisibleInstallments,
   type AsOfDate,
 } from './amountDueQueries.js';
+export { buildAgreedPlan } from './billing/agreedPlan.js';
+export { billNewEnrolment, billNewEnrolments, planFirstInvoice } from './billing/tuitionService.js';
 export { selectOverdueInstallments } from './delinquency/delinquencyQueries.js';
 export type { DelinquentStudent } from './delinquency/delinquencySchemas.js';
 export { getDelinquencyReport } from './delinquency/delinquencyService.js';
 export { createExpense, deleteExpense } from './expenses/expenseService.js';
 export { assertCanLowerDebt } from './financeAccess.js';
-export { calculateDiscount } from './invoices/invoicePlan.js';
-export { invoiceStatusSchema, tuitionPreviewSchema } from './invoices/invoiceSchemas.js';
+export { invoicePlanSchema, invoiceStatusSchema, tuitionPreviewSchema } from './invoices/invoiceSchemas.js';
 export { cancelUnpaidInvoice, createInvoice } from './invoices/invoiceService.js';
+export { enrolmentPayerId } from './invoices/invoiceWriteQueries.js';
 export {
   cancelOpeningBalanceInvoices,
   createOpeningBalanceInvoices,
   type OpeningBalance,
 } from './invoices/openingBalanceService.js';
-export {
-  createTuitionInvoice,
-  createTuitionInvoices,
-  previewTuitionInvoice,
-} from './invoices/tuitionService.js';
 export { postponeInstallments } from './invoices/postponementService.js';
 export { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
 export { applyCredit } from './payers/creditService.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, dateSchema } from '../../http/schemas.js';
+import { amountSchema, createOptionalTextSchema, dateSchema } from '../../http/schemas.js';
 
 // Meta's rule for the name of a message template.
 const templateNameSchema = z
@@ -20,6 +20,8 @@ export const settingsSchema = z
     overdueMessageTemplateName: z.string(),
     autoCollect: z.boolean(),
     defaultDueDay: z.number(),
+    /** Charged with each new enrolment, but not on a renewal or a transfer. */
+    enrolmentFee: z.string().nullable(),
     lateFeePct: z.number().nullable(),
     /** Charged by the day, at one thirtieth of this rate. */
     monthlyInterestPct: z.number().nullable(),
@@ -42,6 +44,7 @@ export const updateSettingsSchema = z
     overdueMessageTemplateName: templateNameSchema,
     autoCollect: z.boolean(),
     defaultDueDay: z.int().min(1).max(31),
+    enrolmentFee: amountSchema.nullable(),
     lockedThrough: dateSchema.nullable(),
     lateFeePct: rateSchema,
     monthlyInterestPct: rateSchema,

@@ -1,5 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { validateMessageTemplate } from '../../values/messageTemplate.js';
+import { normalizeAmount } from '../../values/money.js';
 import { recordActivity } from '../activity/index.js';
 import { capOverdueRate, recordLockChange } from '../finance/index.js';
 import { getUnitSettings, updateSettingsRow } from '../units/index.js';
@@ -34,7 +35,9 @@ export async function updateSettings(context: UnitContext, input: UpdateSettings
   }
   if (input.lockedThrough !== undefined) await recordLockChange(context, input.lockedThrough);
   await capReplacedRates(context, input);
-  await updateSettingsRow(context, input);
+  const enrolmentFee =
+    input.enrolmentFee && normalizeAmount(input.enrolmentFee, context.unit.currency, 'enrolmentFee');
+  await updateSettingsRow(context, { ...input, enrolmentFee });
   await recordActivity(context, {
     type: 'settings_updated',
     parameters: { name: context.unit.name },

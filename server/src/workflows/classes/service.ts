@@ -5,7 +5,7 @@ import {
   type Class,
   type UpdateClassInput,
 } from '../../modules/classes/index.js';
-import { moveStartDates } from '../../modules/enrolments/index.js';
+import { applyFirstClassPrice, moveStartDates } from '../../modules/enrolments/index.js';
 
 /** Edits a class. Enrolments that start on its first day follow that day when it moves. */
 export async function updateClass(context: UnitContext, id: string, input: UpdateClassInput): Promise<Class> {
@@ -13,6 +13,9 @@ export async function updateClass(context: UnitContext, id: string, input: Updat
   const schoolClass = await getClass(context, id);
   if (schoolClass.startDate !== previous.startDate) {
     await moveStartDates(context, id, previous.startDate, schoolClass.startDate);
+  }
+  if (previous.tuitionAmount === null && schoolClass.tuitionAmount !== null) {
+    await applyFirstClassPrice(context, schoolClass);
   }
   return schoolClass;
 }

@@ -1,13 +1,12 @@
 import { defineRoute } from '../../http/defineRoute.js';
-import { getUnitSettings } from '../../modules/units/index.js';
+import { previewEnrolment } from './offerService.js';
 import {
   createdEnrolmentSchema,
   createEnrolmentSchema,
-  enrolmentBillingSchema,
   enrolmentPreviewInputSchema,
   enrolmentPreviewSchema,
 } from './schemas.js';
-import { createEnrolment, previewEnrolment } from './service.js';
+import { createEnrolment } from './service.js';
 
 export const enrolmentWorkflowRoutes = [
   defineRoute({
@@ -29,13 +28,5 @@ export const enrolmentWorkflowRoutes = [
     response: enrolmentPreviewSchema,
     transaction: false,
     handler: (context, { body }) => previewEnrolment(context, body),
-  }),
-  defineRoute({
-    operationId: 'getEnrolmentBilling',
-    method: 'get',
-    path: '/enrolments/billing',
-    permission: 'enrolments.manage',
-    response: enrolmentBillingSchema,
-    handler: (context) => getUnitSettings(context),
   }),
 ];

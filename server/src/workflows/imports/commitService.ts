@@ -1,6 +1,7 @@
 import type { RequestContext } from '../../context.js';
 import { recordActivity } from '../../modules/activity/index.js';
 import { renameHolderAccounts } from '../../modules/auth/index.js';
+import { raiseReassignmentTasks } from '../../modules/classes/index.js';
 import {
   applyPausedStatus,
   cancelEnrolmentsInBulk,
@@ -22,8 +23,9 @@ function getIds(records: { id: string }[]): string[] {
 async function applyDepartures(context: RequestContext, people: PersonDetails[]): Promise<void> {
   if (people.length === 0) return;
   await cancelEnrolmentsInBulk(context, getIds(people.filter(({ kind }) => kind === 'student')));
-  const teacherIds = getIds(people.filter(({ kind }) => kind === 'teacher'));
-  for (const { personId } of await findActiveAccountHolders(context, teacherIds)) {
+  const teachers = people.filter(({ kind }) => kind === 'teacher');
+  await raiseReassignmentTasks(context, teachers);
+  for (const { personId } of await findActiveAccountHolders(context, getIds(teachers))) {
     await disablePersonAccount(context, personId);
   }
 }

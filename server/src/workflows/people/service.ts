@@ -1,6 +1,7 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { eraseDeletedRecords } from '../../modules/activity/index.js';
+import { raiseReassignmentTasks } from '../../modules/classes/index.js';
 import {
   archivePersonRecord,
   createPersonRecord,
@@ -22,9 +23,13 @@ import { leaveAllClasses } from '../enrolmentChanges/index.js';
 import { applyPayerChange } from './guardianService.js';
 
 /** A student loses the seats and keeps the account, to pay. A teacher loses the account. */
-async function applyDeparture(context: RequestContext, { id, kind }: Person): Promise<void> {
-  if (kind === 'student') await leaveAllClasses(context, id);
-  else await disablePersonAccount(context, id);
+async function applyDeparture(context: RequestContext, person: Person): Promise<void> {
+  if (person.kind === 'student') {
+    await leaveAllClasses(context, person.id);
+  } else {
+    await disablePersonAccount(context, person.id);
+    await raiseReassignmentTasks(context, [person]);
+  }
 }
 
 /** Gives the accounts of a person and of their guardian the names on their records. */

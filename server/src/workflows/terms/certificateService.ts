@@ -22,7 +22,7 @@ export const issueCertificatesJob: Job<{ unitId: string; classId: string }> = {
 
 export async function renderCertificates(
   context: UnitContext,
-  schoolClass: Class,
+  schoolClass: Omit<Class, 'allowedActions'>,
   enrolments: Enrolment[],
   renderPdf: (definition: PdfDefinition) => Promise<Buffer>,
 ): Promise<NewDocument[]> {

@@ -38,7 +38,7 @@ function calculateResult(metrics: StudentMetrics, criteria: PassCriteria): Stude
   return { ...metrics, isGradeBelowMinimum, isAttendanceBelowMinimum, result: hasMetrics ? result : null };
 }
 
-async function calculateResults(
+export async function calculateResults(
   context: UnitContext,
   classId: string,
   usesCurrentPassMarks = false,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { selectResultAttendance } from '../../modules/attendance/index.js';
+import { matchUpcomingLesson } from '../../modules/classes/index.js';
 import { selectEnrolmentDetails, selectVisibleEnrolments } from '../../modules/enrolments/index.js';
 import { selectBlankScores, selectResultGrade } from '../../modules/grades/index.js';
 
@@ -49,19 +50,31 @@ export function findUncertifiedEnrolments(context: UnitContext, classId: string)
     .execute();
 }
 
-export function getLessonTotals({ database, today }: UnitContext, classId: string) {
-  const isTaught = sql`(status = 'held' or (status = 'scheduled' and date <= ${today}))`;
+export function getLessonTotals(context: UnitContext, classId: string) {
+  const isUpcoming = matchUpcomingLesson(context);
+  const isTaught = sql`(status = 'held' or (status = 'scheduled' and not ${isUpcoming}))`;
   const countScheduled = (condition: ReturnType<typeof sql>) =>
     sql<number>`(count(*) filter (where status = 'scheduled' and ${condition}))::int`;
-  return database
+  return context.database
     .selectFrom('lessons')
     .select([
-      countScheduled(sql`date <= ${today}`).as('unmarkedLessonCount'),
-      countScheduled(sql`date > ${today}`).as('remainingLessonCount'),
+      countScheduled(sql`not ${isUpcoming}`).as('unmarkedLessonCount'),
+      countScheduled(isUpcoming).as('remainingLessonCount'),
       sql<string | null>`max(date) filter (where ${isTaught})`.as('lastTaughtDate'),
     ])
     .where('classId', '=', classId)
     .executeTakeFirstOrThrow();
+}
+
+/** The class's active and finished enrolments, without those of students who have left the school. */
+export function findRenewableEnrolments(context: UnitContext, classId: string) {
+  return selectEnrolmentDetails(context)
+    .where('enrolments.classId', '=', classId)
+    .where('enrolments.status', '<>', 'cancelled')
+    .where('students.status', '<>', 'left')
+    .where('students.archivedAt', 'is', null)
+    .orderBy('students.searchName')
+    .execute();
 }
 
 /** Each student's latest enrolment in the class. */
@@ -72,6 +85,7 @@ export function findLatestEnrolments(context: UnitContext, classId: string) {
     .select([
       'enrolments.studentId',
       'enrolments.payerId',
+      'enrolments.discountName',
       'people.fullName',
       'people.archivedAt',
       sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),

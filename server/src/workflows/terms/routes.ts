@@ -1,13 +1,17 @@
+import { z } from 'zod';
 import { defineRoute, MEGABYTE } from '../../http/defineRoute.js';
 import { classSchema } from '../../modules/classes/index.js';
 import { documentSchema } from '../../modules/documents/index.js';
 import { closeClass, previewClosing, reopenClass } from './closingService.js';
 import { renderReplacementCertificate, replaceCertificate } from './reissueService.js';
-import { renewClass } from './renewalService.js';
+import { listRenewalCandidates, previewRenewal, renewClass } from './renewalService.js';
 import {
   closeClassSchema,
   closingPreviewSchema,
   closingResultSchema,
+  renewalCandidateSchema,
+  renewalPreviewInputSchema,
+  renewalPreviewSchema,
   renewalResultSchema,
   renewClassSchema,
 } from './schemas.js';
@@ -51,6 +55,24 @@ export const termRoutes = [
     permission: 'classes.manage',
     response: classSchema,
     handler: (context, { params }) => reopenClass(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'listRenewalCandidates',
+    method: 'get',
+    path: '/classes/{id}/renewal-candidates',
+    permission: 'classes.manage',
+    response: z.object({ items: z.array(renewalCandidateSchema) }),
+    handler: (context, { params }) => listRenewalCandidates(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewRenewal',
+    method: 'post',
+    path: '/classes/{id}/renewal-preview',
+    permission: 'classes.manage',
+    body: renewalPreviewInputSchema,
+    response: renewalPreviewSchema,
+    transaction: false,
+    handler: (context, { params, body }) => previewRenewal(context, params.id, body),
   }),
   defineRoute({
     operationId: 'renewClass',

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
+import { expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { classSchema, createClassSchema } from '../../modules/classes/index.js';
-import { enrolmentResultSchema } from '../../modules/enrolments/index.js';
+import { enrolmentResultSchema, enrolmentSchema } from '../../modules/enrolments/index.js';
+import { tuitionPreviewSchema } from '../../modules/finance/index.js';
 
 export const closeClassSchema = z.object({
   resolutions: z
@@ -34,9 +35,9 @@ export const closingPreviewSchema = z
     minimumAttendancePct: z.number(),
     /** True when the class closed before, under pass marks that differ from the unit's. */
     hasEarlierPassMarks: z.boolean(),
-    /** Scheduled lessons up to today. They count for nobody. */
+    /** Scheduled lessons that have started. They count for nobody. */
     unmarkedLessonCount: z.number(),
-    /** Scheduled lessons after today. Closing cancels them. */
+    /** Scheduled lessons that have not started. Closing cancels them. */
     remainingLessonCount: z.number(),
     /** Every stored blank, whether or not the request resolves it. */
     blankScores: z.array(
@@ -56,8 +57,38 @@ export type ClosingPreview = z.infer<typeof closingPreviewSchema>;
 
 export const closingResultSchema = z.object({ results: z.array(studentResultSchema) });
 
-export const renewClassSchema = createClassSchema.extend({ studentIds: z.array(idSchema).max(1000) });
+export const renewalCandidateSchema = z
+  .object({
+    ...enrolmentSchema.pick({ studentId: true, studentName: true, discountPct: true }).shape,
+    ...studentResultSchema.pick({ finalGrade: true, attendancePct: true, result: true }).shape,
+    /** True when a leaving or a transfer is scheduled. */
+    isLeaving: z.boolean(),
+    isPreselected: z.boolean(),
+  })
+  .meta({ id: 'RenewalCandidate' });
+export type RenewalCandidate = z.infer<typeof renewalCandidateSchema>;
+
+export const renewClassSchema = createClassSchema.extend({
+  studentIds: z.array(idSchema).max(1000),
+  /** Compared with the sum of the invoices. */
+  expectedAmount: expectedAmountSchema,
+});
 export type RenewClassInput = z.infer<typeof renewClassSchema>;
+
+export const renewalPreviewInputSchema = renewClassSchema.pick({
+  startDate: true,
+  endDate: true,
+  billingMode: true,
+  tuitionAmount: true,
+  installmentCount: true,
+  studentIds: true,
+});
+export type RenewalPreviewInput = z.infer<typeof renewalPreviewInputSchema>;
+
+export const renewalPreviewSchema = z
+  .object({ outcome: tuitionPreviewSchema.shape.outcome, invoiceCount: z.number(), total: z.string() })
+  .meta({ id: 'RenewalPreview' });
+export type RenewalPreview = z.infer<typeof renewalPreviewSchema>;
 
 export const renewalResultSchema = z.object({
   class: classSchema,

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import {
   createClassInput,
   createTestClass,
   createTestEnrolment,
+  createUnsettledEnrolment,
   listTestLessons,
   markTestLesson,
 } from '../../factories/classes.js';
@@ -28,6 +30,15 @@ async function createPauseParams(owners) {
   const { enrolmentId } = await createRecords(owners);
   const { id } = await readBody(owners.admin.post(`/enrolments/${enrolmentId}/pauses`, pause));
   return { id };
+}
+
+function createDiscount({ admin }) {
+  return readBody(admin.post('/discounts', { name: randomUUID(), discountPct: 10 }));
+}
+
+async function createMonthlyEnrolment({ admin, studentPerson }) {
+  const { id: classId } = await createTestClass(admin, { billingMode: 'monthly', tuitionAmount: '300' });
+  return createTestEnrolment(admin, { classId, studentId: studentPerson.id });
 }
 
 function createHoliday({ admin }) {
@@ -116,7 +127,28 @@ export const accessCases: AccessCases = {
     };
   },
   previewClosing: createRecordCase('classId', { body: {} }),
-  getEnrolmentBilling: ({ unit }) => ({ privateIds: [unit.id] }),
+  listDiscounts: async (owners) => ({ privateIds: [(await createDiscount(owners)).id] }),
+  createDiscount: () => ({ body: { name: randomUUID(), discountPct: 10 }, sharedWith: 'network' }),
+  updateDiscount: async (owners) => ({
+    params: { id: (await createDiscount(owners)).id },
+    body: { discountPct: 15 },
+  }),
+  deleteDiscount: async (owners) => ({ params: { id: (await createDiscount(owners)).id } }),
+  listPendingCharges: async (owners) => ({ privateIds: [(await createMonthlyEnrolment(owners)).id] }),
+  issuePendingCharges: async (owners) => ({
+    body: { enrolmentId: (await createMonthlyEnrolment(owners)).id },
+  }),
+  skipPendingCharges: async (owners) => ({
+    body: { enrolmentId: (await createMonthlyEnrolment(owners)).id },
+  }),
+  listUnsettledInvoices: async ({ admin, studentPerson }) => ({
+    privateIds: [(await createUnsettledEnrolment(admin, studentPerson.id)).id],
+  }),
+  keepUnsettledBalance: createRecordCase('enrolmentId'),
+  listRenewalCandidates: createRecordCase('classId'),
+  previewRenewal: createRecordCase('classId', {
+    body: { startDate: '2027-08-02', endDate: '2027-12-15', tuitionAmount: '600', studentIds: [] },
+  }),
   closeClass: createRecordCase('classId', { body: {} }),
   reopenClass: async (owners) => {
     const { classId } = await createRecords(owners);

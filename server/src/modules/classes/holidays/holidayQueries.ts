@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { UnitContext } from '../../../context.js';
 import { decodeCursor } from '../../../http/pagination.js';
 import { dateSchema, idSchema } from '../../../http/schemas.js';
-import { restoredLessonStatus } from '../lessons/lessonQueries.js';
+import { isLessonTimeFree, restoredLessonStatus } from '../lessons/lessonQueries.js';
 import type { DateRange } from '../schedule/schedule.js';
 import type { HolidayQuery } from './holidaySchemas.js';
 
@@ -89,8 +89,8 @@ export function selectCoveringHolidayId(excludedId: string | null = null) {
 }
 
 /**
- * Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date.
- * Those of any other class, which is closed, are restored when it is reopened.
+ * Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date or
+ * another lesson has their time. Those of any other class, which is closed, are restored when it is reopened.
  */
 export async function deleteHolidayRow({ database, unit }: UnitContext, id: string, classIds: string[]) {
   const otherHolidayId = selectCoveringHolidayId(id);
@@ -99,7 +99,8 @@ export async function deleteHolidayRow({ database, unit }: UnitContext, id: stri
     .updateTable('lessons')
     .set({
       holidayId: otherHolidayId,
-      status: sql`case when ${otherHolidayId} is null and ${isClassOpen} then ${restoredLessonStatus} else status end`,
+      status: sql`case when ${otherHolidayId} is null and ${isClassOpen} and ${isLessonTimeFree}
+        then ${restoredLessonStatus} else status end`,
       cancelledByClosing: sql`not ${isClassOpen}`,
     })
     .where('holidayId', '=', id)

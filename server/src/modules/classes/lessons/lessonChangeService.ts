@@ -4,11 +4,17 @@ import { ConflictError, InvalidFieldError } from '../../../errors/httpErrors.js'
 import { addCalendarDays } from '../../../values/dates.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
 import { findHolidaysInRange } from '../holidays/holidayQueries.js';
-import { updateClassRow } from '../queries.js';
+import { fitEndDateToLessons, updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
-import { listOccurrences, MAX_CLASS_DAY_COUNT, type Occurrence } from '../schedule/schedule.js';
+import { isOccupied } from '../schedule/lessonPlan.js';
+import {
+  getPlannedSchedule,
+  listOccurrences,
+  MAX_CLASS_DAY_COUNT,
+  type Occurrence,
+} from '../schedule/schedule.js';
 import { listClashes } from '../schedule/clashService.js';
-import { selectOverlappingLessons } from '../schedule/scheduleQueries.js';
+import { findStoredLessons, selectOverlappingLessons } from '../schedule/scheduleQueries.js';
 import {
   getAssignableTeacher,
   getClass,
@@ -27,15 +33,18 @@ import type {
   UpdateLessonInput,
 } from './lessonSchemas.js';
 import { getLesson } from './lessonService.js';
+import { resolveReassignmentTask } from './reassignmentService.js';
 
 const REPLACEMENT_SEARCH_DAY_COUNT = 400;
 
-async function recordLessonActivity(
+/** Fits the class's last day to the changed lesson, and records the activity. */
+async function completeLessonChange(
   context: UnitContext,
   type: Activity['type'],
   id: string,
 ): Promise<Lesson> {
   const lesson = await getLesson(context, id);
+  await fitEndDateToLessons(context, lesson.classId);
   const parameters = { className: lesson.className, date: lesson.date };
   await recordActivity(context, { type, parameters, entity: 'class', entityId: lesson.classId });
   await publishScheduleChanges(context, [lesson.classId]);
@@ -50,10 +59,10 @@ async function getEditableLesson(
   return { lesson, schoolClass: await getOpenClassRow(context, lesson.classId) };
 }
 
-/** Refuses a time that another lesson of the class occupies, and extends the class to a later date. */
-async function reserveLessonTime(
+/** Refuses a time that another lesson of the class occupies. */
+async function validateLessonTime(
   context: UnitContext,
-  { id: classId, startDate, endDate }: ClassRow,
+  { id: classId, startDate }: ClassRow,
   lesson: Occurrence & { id: string },
 ): Promise<void> {
   if (lesson.date < startDate) {
@@ -81,14 +90,13 @@ async function reserveLessonTime(
       start,
     });
   }
-  if (lesson.date > endDate) await updateClassRow(context, classId, { endDate: lesson.date });
 }
 
 async function addLesson(context: UnitContext, schoolClass: ClassRow, values: NewLesson): Promise<Lesson> {
   const lesson = { ...values, id: randomUUID() };
-  await reserveLessonTime(context, schoolClass, lesson);
+  await validateLessonTime(context, schoolClass, lesson);
   await insertLessons(context, [lesson]);
-  return recordLessonActivity(context, 'lesson_added', lesson.id);
+  return completeLessonChange(context, 'lesson_added', lesson.id);
 }
 
 export async function createLesson(
@@ -112,22 +120,26 @@ export async function updateLesson(
   const isMoved = next.date !== lesson.date || next.start !== lesson.start || next.minutes !== lesson.minutes;
   const isReassigned = next.teacherId !== lesson.teacherId;
   if (!isMoved && !isReassigned) return lesson;
-  if (isMoved) await reserveLessonTime(context, schoolClass, next);
+  if (isMoved) await validateLessonTime(context, schoolClass, next);
   if (isReassigned) await getAssignableTeacher(context, next.teacherId);
   await updateLessonRow(context, id, input);
   if (isReassigned) {
     const change = { previousTeacherId: lesson.teacherId, teacherId: next.teacherId };
     await recordTeacherChange(context, { lessonId: id }, change);
+    await resolveReassignmentTask(context, lesson.teacherId);
   }
-  return recordLessonActivity(context, isMoved ? 'lesson_moved' : 'lesson_teacher_changed', id);
+  return completeLessonChange(context, isMoved ? 'lesson_moved' : 'lesson_teacher_changed', id);
 }
 
-/** The first slot occurrence after the class's last day, and after today, that is not a holiday. */
+/** The first slot occurrence after the class's planned last day, and after today, that is free and not a holiday. */
 export async function getReplacementOccurrence(context: UnitContext, classId: string): Promise<Occurrence> {
-  const { slots, endDate } = await getClass(context, classId);
+  const { slots, endDate } = getPlannedSchedule(await getClass(context, classId));
+  const lessons = await findStoredLessons(context, [classId]);
   const startDate = addCalendarDays(endDate > context.today ? endDate : context.today, 1);
   const range = { startDate, endDate: addCalendarDays(startDate, REPLACEMENT_SEARCH_DAY_COUNT) };
-  const [occurrence] = listOccurrences({ ...range, slots }, await findHolidaysInRange(context, range));
+  const occurrence = listOccurrences({ ...range, slots }, await findHolidaysInRange(context, range)).find(
+    (candidate) => !isOccupied(candidate, lessons),
+  );
   if (!occurrence)
     throw new InvalidFieldError('slots', 'no_lessons', `every slot after ${endDate} is a holiday`);
   return occurrence;
@@ -142,9 +154,11 @@ export async function cancelLesson(
   const { lesson, schoolClass } = await getEditableLesson(context, id);
   if (lesson.status === 'cancelled') return { lesson, replacement: null };
   await updateLessonRow(context, id, { status: 'cancelled' });
-  const cancelledLesson = await recordLessonActivity(context, 'lesson_cancelled', id);
+  const cancelledLesson = await completeLessonChange(context, 'lesson_cancelled', id);
   if (!addReplacement) return { lesson: cancelledLesson, replacement: null };
   const occurrence = await getReplacementOccurrence(context, schoolClass.id);
+  // A replacement continues the slots, so it moves the planned last day.
+  await updateClassRow(context, schoolClass.id, { plannedEndDate: occurrence.date });
   const replacement = await addLesson(context, schoolClass, {
     ...toSlotLesson(schoolClass, occurrence),
     isReplacement: true,
@@ -155,9 +169,9 @@ export async function cancelLesson(
 export async function restoreLesson(context: UnitContext, id: string): Promise<Lesson> {
   const { lesson, schoolClass } = await getEditableLesson(context, id);
   if (lesson.status !== 'cancelled') return lesson;
-  await reserveLessonTime(context, schoolClass, lesson);
+  await validateLessonTime(context, schoolClass, lesson);
   await restoreLessonRow(context, id);
-  return recordLessonActivity(context, 'lesson_restored', id);
+  return completeLessonChange(context, 'lesson_restored', id);
 }
 
 /** What staff should know before placing a lesson of the class at the given time. None of it blocks. */
@@ -177,5 +191,10 @@ export async function getLessonWarnings(
     room: schoolClass.room,
     excludedClassId: classId,
   });
-  return { clashes, holidayName: holiday?.name ?? null };
+  const { endDate } = getPlannedSchedule(schoolClass);
+  return {
+    clashes,
+    holidayName: holiday?.name ?? null,
+    exceededEndDate: occurrence.date > endDate ? endDate : null,
+  };
 }

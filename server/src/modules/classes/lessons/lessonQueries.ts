@@ -118,3 +118,39 @@ export async function restoreLessonRow({ database, unit }: UnitContext, id: stri
     .where('id', '=', id)
     .execute();
 }
+
+/** True for a row of `lessons` that has not started. */
+export function matchUpcomingLesson({ now, unit }: UnitContext) {
+  return sql<boolean>`(lessons.date + lessons.start::time > ${now}::timestamptz at time zone ${unit.timeZone})`;
+}
+
+/** True when two rows with `date`, `start` and `minutes` overlap. A lesson can run past midnight. */
+export function matchOverlap(firstAlias: string, secondAlias: string) {
+  const [first, second] = [sql.table(firstAlias), sql.table(secondAlias)];
+  return sql<boolean>`(${first}.date between ${second}.date - 1 and ${second}.date + 1
+    and (${first}.date + ${first}.start::time, make_interval(mins => ${first}.minutes))
+      overlaps (${second}.date + ${second}.start::time, make_interval(mins => ${second}.minutes)))`;
+}
+
+/** For a cancelled row of `lessons`: no lesson of its class has its time, nor is restored to it by the same change. */
+export const isLessonTimeFree = sql<boolean>`not exists (
+  select from lessons as others
+  where others.class_id = lessons.class_id and ${matchOverlap('others', 'lessons')}
+    and (others.status <> 'cancelled' or (others.id < lessons.id
+      and (others.holiday_id = lessons.holiday_id or (others.cancelled_by_closing and lessons.cancelled_by_closing)))))`;
+
+/** The dates of the teachers' scheduled lessons that have not started, by teacher and class. */
+export function findRemainingTeacherLessons(context: UnitContext, teacherIds: string[]) {
+  return selectUnitLessons(context)
+    .select([
+      'lessons.teacherId',
+      'classes.name as className',
+      sql<string[]>`json_agg(lessons.date order by lessons.date)`.as('dates'),
+    ])
+    .where(sql<boolean>`lessons.teacher_id = any(${teacherIds}::uuid[])`)
+    .where('lessons.status', '=', 'scheduled')
+    .where(matchUpcomingLesson(context))
+    .groupBy(['lessons.teacherId', 'classes.id'])
+    .orderBy(sql`min(lessons.date)`)
+    .execute();
+}

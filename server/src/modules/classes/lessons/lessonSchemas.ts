@@ -25,6 +25,8 @@ export const lessonSchema = z
     /** True when `teacherId` is not the class's teacher. */
     hasSubstitute: z.boolean(),
     isClassClosed: z.boolean(),
+    /** The changes to the schedule that the caller may make to the lesson now. */
+    allowedActions: z.array(z.enum(['move', 'substitute', 'cancel', 'restore']).meta({ id: 'LessonAction' })),
     topic: z.string().nullable(),
     /** Null for students and guardians. */
     note: z.string().nullable(),
@@ -93,5 +95,7 @@ export type LessonWarningQuery = z.infer<typeof lessonWarningQuerySchema>;
 export const lessonWarningsSchema = z.object({
   clashes: z.array(clashSchema),
   holidayName: z.string().nullable(),
+  /** The class's planned last day, when the lesson is after it. */
+  exceededEndDate: z.string().nullable(),
 });
 export type LessonWarnings = z.infer<typeof lessonWarningsSchema>;

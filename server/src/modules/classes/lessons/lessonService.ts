@@ -4,12 +4,13 @@ import type { UnitContext } from '../../../context.js';
 import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { toInstant } from '../../../values/dates.js';
+import { listLessonActions } from '../actions.js';
 import { getEndTime } from '../schedule/schedule.js';
 import { getClass } from '../service.js';
 import { findLesson, findLessons, updateLessonRow } from './lessonQueries.js';
 import type { Lesson, LessonQuery } from './lessonSchemas.js';
 
-type LessonRow = Omit<Lesson, 'end' | 'startsAt' | 'endsAt'>;
+type LessonRow = Omit<Lesson, 'allowedActions' | 'end' | 'startsAt' | 'endsAt'>;
 
 /** Completes a row of `selectLessonDetails`. */
 export function toLesson({ unit, actor }: UnitContext, row: LessonRow): Lesson {
@@ -17,6 +18,7 @@ export function toLesson({ unit, actor }: UnitContext, row: LessonRow): Lesson {
   const readsStaffFields = hasPermission(actor, 'classes.read');
   return {
     ...row,
+    allowedActions: listLessonActions(actor, row),
     end: getEndTime(row),
     startsAt,
     endsAt: addMinutes(startsAt, row.minutes),

@@ -26,7 +26,7 @@ export async function listOtherUnitLessons(
   const rows = personId ? await findOtherUnitLessons(context, personId, period) : [];
   const items = rows
     .filter((row) => !row.needsTwoFactorSetup)
-    .map((row) => ({ ...row, ...toInterval(row, row.timeZone), end: getEndTime(row) }));
+    .map((row) => ({ ...row, ...toInterval(row, row.timeZone), end: getEndTime(row), allowedActions: [] }));
   return { items };
 }
 

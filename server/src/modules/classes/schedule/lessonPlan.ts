@@ -67,7 +67,7 @@ function isNewOccurrence(change: ScheduleChange, occurrence: Occurrence): boolea
   return isSlotChanged(change, occurrence) && change.isFuture(occurrence);
 }
 
-function isOccupied(occurrence: Occurrence, lessons: StoredLesson[]): boolean {
+export function isOccupied(occurrence: Occurrence, lessons: StoredLesson[]): boolean {
   return lessons.some((lesson) => lesson.status !== 'cancelled' && areOverlapping(lesson, occurrence));
 }
 

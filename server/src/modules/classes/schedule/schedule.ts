@@ -32,9 +32,19 @@ export function isWithinRange(date: string, { startDate, endDate }: DateRange): 
 }
 
 export function areOverlapping(first: Occurrence, second: Occurrence): boolean {
-  const startsBeforeEnd = (one: Occurrence, other: Occurrence): boolean =>
-    toMinuteOfDay(one.start) < toMinuteOfDay(other.start) + other.minutes;
-  return first.date === second.date && startsBeforeEnd(first, second) && startsBeforeEnd(second, first);
+  const minutesApart =
+    countDaysBetween(first.date, second.date) * MINUTES_PER_DAY +
+    toMinuteOfDay(second.start) -
+    toMinuteOfDay(first.start);
+  return minutesApart < first.minutes && -minutesApart < second.minutes;
+}
+
+/** The schedule that generates a class's lessons. It omits the days added by a lesson after the last day. */
+export function getPlannedSchedule({
+  plannedEndDate,
+  ...schedule
+}: Schedule & { plannedEndDate: string | null }): Schedule {
+  return { ...schedule, endDate: plannedEndDate ?? schedule.endDate };
 }
 
 export function sortSlots(slots: Slot[]): Slot[] {
@@ -43,11 +53,12 @@ export function sortSlots(slots: Slot[]): Slot[] {
   );
 }
 
-function hasOverlappingSlots(slots: Slot[]): boolean {
-  return sortSlots(slots).some((slot, index, sortedSlots) => {
-    const nextSlot = sortedSlots[index + 1];
-    if (nextSlot?.weekday !== slot.weekday) return false;
-    return toMinuteOfDay(slot.start) + slot.minutes > toMinuteOfDay(nextSlot.start);
+/** Eight days of occurrences include each pair of consecutive slots, also across the end of the week. */
+function hasOverlappingSlots({ startDate, slots }: Schedule): boolean {
+  const occurrences = listOccurrences({ startDate, endDate: addCalendarDays(startDate, 7), slots }, []);
+  return occurrences.some((occurrence, index) => {
+    const nextOccurrence = occurrences[index + 1];
+    return nextOccurrence !== undefined && areOverlapping(occurrence, nextOccurrence);
   });
 }
 
@@ -67,8 +78,8 @@ export function validateDateRange({ startDate, endDate }: DateRange, maxDayCount
 
 export function validateSchedule(schedule: Schedule): void {
   validateDateRange(schedule, MAX_CLASS_DAY_COUNT);
-  if (hasOverlappingSlots(schedule.slots)) {
-    throw new InvalidFieldError('slots', 'overlapping_slots', 'two slots overlap on the same weekday');
+  if (hasOverlappingSlots(schedule)) {
+    throw new InvalidFieldError('slots', 'overlapping_slots', 'two slots overlap');
   }
 }
 

@@ -2,7 +2,12 @@ import { sql, type SqlBool } from 'kysely';
 import type { UnitContext } from '../../../context.js';
 import { isForeignKeyViolation } from '../../../database/constraintErrors.js';
 import { selectCoveringHolidayId } from '../holidays/holidayQueries.js';
-import { restoredLessonStatus } from '../lessons/lessonQueries.js';
+import {
+  isLessonTimeFree,
+  matchOverlap,
+  matchUpcomingLesson,
+  restoredLessonStatus,
+} from '../lessons/lessonQueries.js';
 import type { StoredLesson } from './lessonPlan.js';
 import type { Occurrence } from './schedule.js';
 
@@ -60,17 +65,17 @@ export async function cancelLessonsOnClosing(context: UnitContext, classId: stri
   await updateClassLessons(context, classId)
     .set({ status: 'cancelled', cancelledByClosing: true })
     .where('status', '=', 'scheduled')
-    .where('date', '>', context.today)
+    .where(matchUpcomingLesson(context))
     .execute();
 }
 
-/** A lesson stays cancelled when a holiday was added on its date while the class was closed. */
+/** A lesson stays cancelled when its time is taken, or a holiday was added on its date while the class was closed. */
 export async function restoreLessonsOnReopening(context: UnitContext, classId: string) {
   const holidayId = selectCoveringHolidayId();
   await updateClassLessons(context, classId)
     .set({
       holidayId,
-      status: sql`case when ${holidayId} is null then ${restoredLessonStatus} else status end`,
+      status: sql`case when ${holidayId} is null and ${isLessonTimeFree} then ${restoredLessonStatus} else status end`,
       cancelledByClosing: false,
     })
     .where('cancelledByClosing', '=', true)
@@ -102,15 +107,11 @@ export function selectOverlappingLessons({ database, unit }: UnitContext, occurr
     select * from jsonb_to_recordset(${JSON.stringify(occurrences)}) as input(date date, start text, minutes int))`;
   return database
     .selectFrom(proposals.as('proposals'))
-    .innerJoin('lessons', 'lessons.date', 'proposals.date')
+    .innerJoin('lessons', (join) => join.on(matchOverlap('lessons', 'proposals')))
     .innerJoin('classes', 'classes.id', 'lessons.classId')
     .where('lessons.unitId', '=', unit.id)
     .where('lessons.status', '<>', 'cancelled')
-    .where('classes.closedAt', 'is', null)
-    .where(
-      sql<SqlBool>`(lessons.date + lessons.start::time, make_interval(mins => lessons.minutes))
-        overlaps (proposals.date + proposals.start::time, make_interval(mins => proposals.minutes))`,
-    );
+    .where('classes.closedAt', 'is', null);
 }
 
 /** One row per other class that uses the teacher or the room at the same time. */

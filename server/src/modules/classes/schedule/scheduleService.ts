@@ -3,6 +3,7 @@ import { ConflictError, InvalidFieldError } from '../../../errors/httpErrors.js'
 import { toInstant } from '../../../values/dates.js';
 import { findHolidaysInRange } from '../holidays/holidayQueries.js';
 import { insertLessons } from '../lessons/lessonQueries.js';
+import { resolveReassignmentTask } from '../lessons/reassignmentService.js';
 import { updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
 import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from '../schemas.js';
@@ -17,7 +18,7 @@ import {
 } from '../service.js';
 import { listClashes } from './clashService.js';
 import { planLessonChanges, type LessonPlan } from './lessonPlan.js';
-import { listOccurrences, sortSlots, validateSchedule } from './schedule.js';
+import { getPlannedSchedule, listOccurrences, sortSlots, validateSchedule } from './schedule.js';
 import {
   cancelLessonsOnClosing,
   deleteLessons,
@@ -33,9 +34,11 @@ async function planScheduleChange(
   previous: Class,
   next: Schedule,
 ): Promise<LessonPlan> {
+  const planned = getPlannedSchedule(previous);
   return planLessonChanges({
-    previous,
-    next,
+    // An earlier last day also removes the lessons that were placed after the planned one.
+    previous: next.endDate < previous.endDate ? previous : planned,
+    next: next.endDate === previous.endDate ? { ...next, endDate: planned.endDate } : next,
     lessons: await findStoredLessons(context, [previous.id]),
     holidays: await findHolidaysInRange(context, next),
     isFuture: ({ date, start }) =>
@@ -93,6 +96,7 @@ async function replaceClassTeacher(context: UnitContext, previous: Class, teache
   await updateClassRow(context, classId, { teacherId });
   await reassignRemainingLessons(context, classId, previousTeacherId, teacherId);
   await recordTeacherChange(context, { classId }, { previousTeacherId, teacherId });
+  await resolveReassignmentTask(context, previousTeacherId);
 }
 
 /** Returns the class as it was before the change. */
@@ -116,6 +120,7 @@ export async function updateClassAndLessons(
   }
   await updateClassRow(context, id, {
     ...input,
+    plannedEndDate: next.endDate === previous.endDate ? previous.plannedEndDate : null,
     slots: JSON.stringify(sortSlots(next.slots)),
     tuitionAmount: parseTuitionAmount(context, input.tuitionAmount),
   });
@@ -132,7 +137,7 @@ export async function deleteClass(context: UnitContext, id: string): Promise<voi
   await recordClassActivity(context, 'class_deleted', schoolClass);
 }
 
-/** Also cancels the scheduled lessons after today. */
+/** Also cancels the scheduled lessons that have not started. */
 export async function markClassClosed(
   context: UnitContext,
   id: string,

@@ -2,22 +2,26 @@ import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { formatDate } from '../../../values/dates.js';
 import { getLocale, type Language } from '../../../values/language.js';
-import { formatCurrency, sumAmounts } from '../../../values/money.js';
+import { capAmount, formatCurrency, sumAmounts } from '../../../values/money.js';
 import { formatPhone } from '../../../values/phone.js';
-import { calculateDiscount } from '../../finance/index.js';
+import { buildAgreedPlan } from '../../finance/index.js';
 import type { MergeData } from '../templates/mergeTags.js';
 import type { MergeEnrolment, MergeStudent, UnitProfile } from './mergeDataQueries.js';
 
 type ContactField = 'fullName' | 'docId' | 'birthDate' | 'phone' | 'email' | 'address';
-type GuardianField = 'guardianName' | 'guardianDocId' | 'guardianPhone' | 'guardianEmail';
 
 export interface MergeRecords {
   unitProfile: UnitProfile;
-  student: Pick<MergeStudent, ContactField | GuardianField>;
+  student: Pick<MergeStudent, ContactField | 'guardianName' | 'payer'>;
   enrolment?: Omit<MergeEnrolment, 'id' | 'studentId' | 'classId'>;
 }
 
 type Enrolment = NonNullable<MergeRecords['enrolment']>;
+
+interface Installment {
+  dueDate: string;
+  amount: Big | string;
+}
 
 /** Such as "Monday 18:00 and Wednesday 18:00". */
 function formatSchedule(slots: Enrolment['slots'], language: Language): string {
@@ -30,21 +34,29 @@ function formatSchedule(slots: Enrolment['slots'], language: Language): string {
   return new Intl.ListFormat(locale).format(labels);
 }
 
-/** What is invoiced or, before there is an invoice, the class's price less the discount. */
-function getTuitionTotal(
-  { installments, tuitionAmount, discountPct }: Enrolment,
-  currency: string,
-): Big | null {
-  if (installments.length > 0) return sumAmounts(installments.map((installment) => installment.amount));
-  if (tuitionAmount === null) return null;
-  const price = new Big(tuitionAmount);
-  return price.minus(calculateDiscount(price, { discountPct: Number(discountPct ?? 0) }, currency));
+/** The agreed installments. A dearer class adds one, and a cheaper class lowers them from the last one back. */
+function listAgreedInstallments(enrolment: Enrolment, currency: string): Installment[] {
+  const plan = buildAgreedPlan(enrolment, enrolment.defaultDueDay, currency);
+  if (!plan) return [];
+  const { priceDifference, startDate } = enrolment;
+  if (new Big(priceDifference).gt(0)) {
+    return [...plan.installments, { dueDate: startDate, amount: priceDifference }];
+  }
+  let remainder = new Big(plan.total).plus(priceDifference);
+  return plan.installments.map(({ dueDate, amount: agreedAmount }) => {
+    const amount = capAmount(remainder, agreedAmount);
+    remainder = remainder.minus(amount);
+    return { dueDate, amount };
+  });
 }
 
-function getEnrolmentValues({ unit }: UnitContext, enrolment: Enrolment): MergeData['values'] {
+function getEnrolmentValues(
+  { unit }: UnitContext,
+  enrolment: Enrolment,
+  installments: Installment[],
+): MergeData['values'] {
   const { language, currency } = unit;
-  const total = getTuitionTotal(enrolment, currency);
-  const installmentCount = enrolment.installments.length || enrolment.installmentCount;
+  const total = installments.length > 0 ? sumAmounts(installments.map(({ amount }) => amount)) : null;
   return {
     'class.name': enrolment.className,
     'class.level': enrolment.level,
@@ -57,7 +69,7 @@ function getEnrolmentValues({ unit }: UnitContext, enrolment: Enrolment): MergeD
     'enrolment.endDate': formatDate(enrolment.endDate ?? enrolment.classEndDate, language),
     'enrolment.discountPct': `${Number(enrolment.discountPct ?? 0).toLocaleString(getLocale(language))}%`,
     'enrolment.total': total && formatCurrency(total, currency, language),
-    'enrolment.installmentCount': installmentCount?.toString(),
+    'enrolment.installmentCount': total && String(installments.length),
   };
 }
 
@@ -65,7 +77,8 @@ function getEnrolmentValues({ unit }: UnitContext, enrolment: Enrolment): MergeD
 export function createMergeData(context: UnitContext, records: MergeRecords): MergeData {
   const { language, currency } = context.unit;
   const { unitProfile, student, enrolment } = records;
-  const hasGuardian = student.guardianName !== null;
+  const payer = enrolment?.payer ?? student.payer;
+  const installments = enrolment ? listAgreedInstallments(enrolment, currency) : [];
   return {
     values: {
       'student.fullName': student.fullName,
@@ -75,19 +88,19 @@ export function createMergeData(context: UnitContext, records: MergeRecords): Me
       'student.email': student.email,
       'student.address': student.address,
       'student.guardianName': student.guardianName,
-      'payer.fullName': student.guardianName ?? student.fullName,
-      'payer.docId': hasGuardian ? student.guardianDocId : student.docId,
-      'payer.phone': formatPhone(hasGuardian ? student.guardianPhone : student.phone),
-      'payer.email': hasGuardian ? student.guardianEmail : student.email,
+      'payer.fullName': payer?.name,
+      'payer.docId': payer?.taxId,
+      'payer.phone': formatPhone(payer?.phone ?? null),
+      'payer.email': payer?.email,
       'unit.name': unitProfile.name,
       'unit.legalName': unitProfile.legalName,
       'unit.taxId': unitProfile.taxId,
       'unit.address': unitProfile.address,
       'unit.phone': formatPhone(unitProfile.phone),
-      ...(enrolment && getEnrolmentValues(context, enrolment)),
+      ...(enrolment && getEnrolmentValues(context, enrolment, installments)),
       today: formatDate(context.today, language),
     },
-    installments: (enrolment?.installments ?? []).map(({ dueDate, amount }, index) => ({
+    installments: installments.map(({ dueDate, amount }, index) => ({
       number: String(index + 1),
       dueDate: formatDate(dueDate, language),
       amount: formatCurrency(amount, currency, language),

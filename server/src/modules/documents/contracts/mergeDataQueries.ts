@@ -1,5 +1,14 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../../context.js';
+import { agreedTermsColumns } from '../../enrolments/index.js';
+import { enrolmentPayerId } from '../../finance/index.js';
+
+interface MergePayer {
+  name: string;
+  taxId: string | null;
+  phone: string | null;
+  email: string | null;
+}
 
 export function getUnitProfile({ database, unit }: UnitContext) {
   return database
@@ -14,57 +23,43 @@ export function findMergeStudents({ database, unit }: UnitContext, studentIds: s
     .selectFrom('people')
     .leftJoin('guardians', 'guardians.id', 'people.guardianId')
     .selectAll('people')
-    .select([
-      'guardians.fullName as guardianName',
-      'guardians.docId as guardianDocId',
-      'guardians.phone as guardianPhone',
-      'guardians.email as guardianEmail',
-    ])
+    .select(['guardians.fullName as guardianName', selectPayer(sql`people.payer_id`).as('payer')])
     .where('people.unitId', '=', unit.id)
     .where('people.kind', '=', 'student')
     .where('people.id', 'in', studentIds)
     .execute();
 }
 
-// An invoice made by hand names no enrolment. It belongs to the student's only active one, if issued after it.
-const isEnrolmentInvoice = sql`(
-  invoices.enrolment_id = enrolments.id or (
-    invoices.enrolment_id is null and invoices.renegotiated_from_invoice_id is null
-    and enrolments.status = 'active' and invoices.created_at >= enrolments.created_at
-    and not exists (
-      select from enrolments as others
-      where others.student_id = enrolments.student_id and others.id <> enrolments.id and others.status = 'active')))`;
-
-const tuitionInstallments = sql<{ dueDate: string; amount: string }[]>`(
-  select coalesce(
-    json_agg(json_build_object('dueDate', due_date, 'amount', amount::text) order by due_date, installments.number),
-    '[]')
-  from invoices join installments on installments.invoice_id = invoices.id
-  where invoices.student_id = enrolments.student_id and ${isEnrolmentInvoice}
-    and invoices.kind = 'tuition' and invoices.status <> 'cancelled')`;
+/** The contact of the payer with `payerId`, or NULL. */
+function selectPayer(payerId: RawBuilder<unknown>) {
+  return sql<MergePayer | null>`(
+    select json_build_object('name', name, 'taxId', tax_id, 'phone', phone, 'email', email)
+    from payer_profiles where id = ${payerId})`;
+}
 
 function selectMergeEnrolments({ database, unit }: UnitContext) {
   return database
     .selectFrom('enrolments')
     .innerJoin('classes', 'classes.id', 'enrolments.classId')
     .innerJoin('people as teachers', 'teachers.id', 'classes.teacherId')
+    .innerJoin('settings', 'settings.unitId', 'enrolments.unitId')
     .select([
       'enrolments.id',
       'enrolments.studentId',
       'enrolments.classId',
       'enrolments.startDate',
       'enrolments.endDate',
-      'enrolments.discountPct',
+      ...agreedTermsColumns,
+      'enrolments.priceDifference',
+      'settings.defaultDueDay',
       'classes.name as className',
       'classes.level',
       'classes.room',
       'classes.startDate as classStartDate',
       'classes.endDate as classEndDate',
-      'classes.tuitionAmount',
-      'classes.installmentCount',
       'teachers.fullName as teacherName',
       sql<{ weekday: number; start: string }[]>`classes.slots`.as('slots'),
-      tuitionInstallments.as('installments'),
+      selectPayer(enrolmentPayerId).as('payer'),
     ])
     .where('enrolments.unitId', '=', unit.id);
 }

@@ -18,7 +18,7 @@ export function splitInstallments(total: Big, installmentCount: number, currency
   return [...Array.from({ length: installmentCount - 1 }, () => share), lastShare];
 }
 
-export function calculateDiscount(subtotal: Big, terms: InvoiceTerms, currency: string): Big {
+function calculateDiscount(subtotal: Big, terms: InvoiceTerms, currency: string): Big {
   if (terms.discountPct === undefined) return parseAmount(terms.discount ?? '0', currency, 'discount');
   if (terms.discount !== undefined) {
     throw new InvalidFieldError('discount', 'invalid', 'discount and discountPct are mutually exclusive');

@@ -17,7 +17,7 @@ import {
 } from './invoiceSchemas.js';
 import { cancelInvoice, changeDueDate, createInvoice, previewInvoice } from './invoiceService.js';
 import { previewRenegotiation, renegotiateInvoice } from './renegotiationService.js';
-import { listUninvoicedEnrolments } from './tuitionService.js';
+import { listUninvoicedEnrolments } from '../billing/tuitionService.js';
 
 export const invoiceRoutes = [
   defineRoute({

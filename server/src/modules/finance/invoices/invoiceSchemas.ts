@@ -167,6 +167,8 @@ export const uninvoicedEnrolmentSchema = z
     className: z.string(),
     tuitionAmount: z.string().nullable(),
     installmentCount: z.number().nullable(),
+    /** Null once the agreed date has passed. */
+    firstDueDate: z.string().nullable(),
     discountPct: z.number().nullable(),
     /** Null unless the enrolment has a payer of its own. */
     payerName: z.string().nullable(),

@@ -4,6 +4,7 @@ import type { UnitContext } from '../../../context.js';
 import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
 import { getNextDueDate } from '../../../values/dates.js';
 import type { Activity } from '../../activity/index.js';
+import { priceUnpricedEnrolments } from '../../enrolments/index.js';
 import { getPerson } from '../../people/index.js';
 import { getUnitSettings } from '../../units/index.js';
 import { assertCanLowerDebt } from '../financeAccess.js';
@@ -72,6 +73,27 @@ export async function issueInvoice(
   return invoice;
 }
 
+/** The first tuition invoice of an enrolment that has no price becomes its agreed terms. */
+function adoptInvoiceTerms(
+  context: UnitContext,
+  id: string,
+  plan: InvoicePlan,
+  discountPct?: number,
+): Promise<void> {
+  return priceUnpricedEnrolments(context, [
+    {
+      id,
+      billingMode: 'course',
+      price: plan.subtotal,
+      discountPct: discountPct ?? null,
+      discountAmount: plan.discount,
+      installmentCount: plan.installments.length,
+      firstDueDate: plan.installments[0]?.dueDate ?? context.today,
+      nextBillingMonth: null,
+    },
+  ]);
+}
+
 /** Refuses a zero price or total with a field error, so a caller skips free items first. */
 export async function createInvoice(context: UnitContext, input: CreateInvoiceInput): Promise<InvoiceDetail> {
   await getPerson(context, input.studentId, 'student');
@@ -79,7 +101,11 @@ export async function createInvoice(context: UnitContext, input: CreateInvoiceIn
     throw new NotFoundError('enrolment', input.enrolmentId);
   }
   if (input.payerId) await getEligiblePayer(context, input.studentId, input.payerId);
-  return issueInvoice(context, { ...input, ...(await previewInvoice(context, input)) });
+  const plan = await previewInvoice(context, input);
+  if (input.kind === 'tuition' && input.enrolmentId) {
+    await adoptInvoiceTerms(context, input.enrolmentId, plan, input.discountPct);
+  }
+  return issueInvoice(context, { ...input, ...plan });
 }
 
 /**

@@ -15,12 +15,16 @@ export interface NewInvoice
   createdAt?: Date;
 }
 
-/** The invoice's payer, else its enrolment's unless that is a former guardian, else its student's. */
+/** For a row of `enrolments`: its own payer, unless that is a former guardian. */
+export const enrolmentPayerId = sql`(
+  select id from payers
+  where id = enrolments.payer_id and (kind <> 'guardian'
+    or id in (select guardian_id from student_guardians where student_id = enrolments.student_id)))`;
+
+/** The invoice's payer, else its enrolment's, else its student's. */
 const resolvedPayerId = sql`coalesce(
   input."payerId",
-  (select payers.id from enrolments join payers on payers.id = enrolments.payer_id
-    where enrolments.id = input."enrolmentId" and (payers.kind <> 'guardian'
-      or payers.id in (select guardian_id from student_guardians where student_id = enrolments.student_id))),
+  (select ${enrolmentPayerId} from enrolments where enrolments.id = input."enrolmentId"),
   (select payer_id from people where id = input."studentId"))`;
 
 /** Numbers and inserts invoices, with their items and installments, in two statements. Returns their payers' ids. */

@@ -1,22 +1,25 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
 
-/** Omits an enrolment that came from a transfer, whose tuition stays on the earlier enrolment's invoice. */
-export function findUninvoicedEnrolments({ database, unit }: UnitContext, studentId: string) {
+/** Omits an enrolment from an unlinked transfer, which left the tuition on the earlier enrolment's invoice. */
+export function findUninvoicedEnrolments({ database, unit, today }: UnitContext, studentId: string) {
   return database
     .selectFrom('enrolments')
     .innerJoin('classes', 'classes.id', 'enrolments.classId')
     .select([
       'enrolments.id',
       'classes.name as className',
-      'classes.tuitionAmount',
-      'classes.installmentCount',
+      'enrolments.price as tuitionAmount',
+      'enrolments.installmentCount',
+      sql<string | null>`case when first_due_date >= ${today} then first_due_date end`.as('firstDueDate'),
       sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
       sql<string | null>`(select name from payer_profiles where id = enrolments.payer_id)`.as('payerName'),
     ])
     .where('enrolments.unitId', '=', unit.id)
     .where('enrolments.studentId', '=', studentId)
     .where('enrolments.status', '=', 'active')
+    .where('enrolments.billingMode', '=', 'course')
+    .where('enrolments.transferredToClassId', 'is', null)
     .where(
       sql<boolean>`not exists (
         select from invoices where enrolment_id = enrolments.id and kind = 'tuition' and status <> 'cancelled')`,
@@ -24,7 +27,8 @@ export function findUninvoicedEnrolments({ database, unit }: UnitContext, studen
     .where(
       sql<boolean>`not exists (
         select from enrolments as earlier
-        where earlier.student_id = enrolments.student_id and earlier.transferred_to_class_id = classes.id)`,
+        where earlier.student_id = enrolments.student_id and earlier.transferred_to_class_id = classes.id
+          and enrolments.transferred_from_enrolment_id is null)`,
     )
     .orderBy('classes.name')
     .execute();

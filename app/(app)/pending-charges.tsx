@@ -1,0 +1,1 @@
+export { PendingChargesScreen as default } from '@/modules/finance/screens/PendingChargesScreen';

@@ -1,0 +1,1 @@
+export { UnsettledInvoicesScreen as default } from '@/modules/finance/screens/UnsettledInvoicesScreen';
