@@ -11,6 +11,7 @@ import {
 } from '@/common/forms/validation';
 import type { PersonReference } from '@/modules/people';
 import type { PayerReference } from '../components/payers/PayerField';
+import { isPositiveAmount } from '../invoiceLabels';
 
 export const MAX_ITEM_COUNT = 50;
 export const invoiceKinds = ['tuition', 'material', 'other'] as const;
@@ -58,6 +59,7 @@ export function toTuitionValues(
   enrolment: Schemas['UninvoicedEnrolment'],
 ): Omit<InvoiceFormValues, 'student' | 'payer'> {
   const { formatDecimalInput } = getFormatter();
+  const hasFixedDiscount = enrolment.discountPct === null && isPositiveAmount(enrolment.discountAmount);
   return {
     kind: 'tuition',
     items: [
@@ -67,7 +69,7 @@ export function toTuitionValues(
         unitPrice: formatDecimalInput(enrolment.tuitionAmount),
       },
     ],
-    discount: '',
+    discount: hasFixedDiscount ? formatDecimalInput(enrolment.discountAmount) : '',
     discountPct: formatDecimalInput(enrolment.discountPct),
     installmentCount: String(enrolment.installmentCount ?? 1),
     firstDueDate: enrolment.firstDueDate ?? '',

@@ -62,3 +62,14 @@ test('an enrolment whose invoice followed it through a transfer is omitted', asy
   await readBody(admin.post(`/enrolments/${enrolmentId}/transfer`, { classId }));
   expect(await listEnrolments()).toEqual([]);
 });
+
+test("a transfer's price difference is part of the listed price", async () => {
+  const { admin, enrolmentId, listEnrolments } = await createEnrolmentFixture();
+  const { id: classId } = await createTestClass(admin, { startDate: '2027-03-10', tuitionAmount: '1000' });
+  await readBody(
+    admin.post(`/enrolments/${enrolmentId}/transfer`, { classId, appliesPriceDifference: true }),
+  );
+  expect(await listEnrolments()).toMatchObject([
+    { tuitionAmount: '1080.00', discountPct: null, discountAmount: '180.00' },
+  ]);
+});

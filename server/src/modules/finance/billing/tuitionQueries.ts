@@ -9,10 +9,12 @@ export function findUninvoicedEnrolments({ database, unit, today }: UnitContext,
     .select([
       'enrolments.id',
       'classes.name as className',
-      'enrolments.price as tuitionAmount',
+      sql<string | null>`price + price_difference`.as('tuitionAmount'),
       'enrolments.installmentCount',
       sql<string | null>`case when first_due_date >= ${today} then first_due_date end`.as('firstDueDate'),
-      sql<number | null>`enrolments.discount_pct::float8`.as('discountPct'),
+      // A transfer's price difference is already discounted, so the percentage must not apply to it.
+      sql<number | null>`case when price_difference = 0 then discount_pct::float8 end`.as('discountPct'),
+      'enrolments.discountAmount',
       sql<string | null>`(select name from payer_profiles where id = enrolments.payer_id)`.as('payerName'),
     ])
     .where('enrolments.unitId', '=', unit.id)

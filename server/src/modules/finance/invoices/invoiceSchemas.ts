@@ -169,7 +169,9 @@ export const uninvoicedEnrolmentSchema = z
     installmentCount: z.number().nullable(),
     /** Null once the agreed date has passed. */
     firstDueDate: z.string().nullable(),
+    /** Null when only `discountAmount` describes the discount. */
     discountPct: z.number().nullable(),
+    discountAmount: z.string(),
     /** Null unless the enrolment has a payer of its own. */
     payerName: z.string().nullable(),
   })
