@@ -1,5 +1,5 @@
 import { createEmptySchool } from '../support/api';
-import { findButton, openTab, pressConfirmationButton } from '../support/app';
+import { disconnectApi, findButton, openTab, pressConfirmationButton } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { pickFile } from '../support/files';
 
@@ -54,10 +54,31 @@ async function acceptCorrection(page) {
   await findButton(page, 'Undo').waitFor();
 }
 
+async function uploadEmptyFile(page) {
+  await pickFile(page, 'Choose a file', 'Alunos.csv', '\n');
+  await page.getByRole('alert').waitFor();
+}
+
+async function failRowsRequest(page) {
+  const failure = { status: 500, json: { code: 'internal_error', message: 'simulated', details: {} } };
+  await page.route(/\/imports\/.*\/rows/, (route) => route.fulfill(failure));
+  await openRows(page);
+}
+
+async function acceptCorrectionOffline(page) {
+  await openCorrection(page);
+  await findButton(page, /^Laura Pires/).waitFor();
+  await disconnectApi(page);
+  await findButton(page, 'Accept all').click();
+}
+
 const correction = { path: '/import', createAccount: createEmptySchool };
 
 defineScreens([
   { name: 'imports-file', path: '/import' },
+  { name: 'imports-file-refused', path: '/import', prepare: uploadEmptyFile },
+  { name: 'imports-rows-error', path: '/import', prepare: failRowsRequest },
+  { name: 'imports-rows-offline', ...correction, prepare: acceptCorrectionOffline },
   { name: 'imports-columns', path: '/import', prepare: uploadCsv },
   { name: 'imports-rows', path: '/import', prepare: openRows },
   {

@@ -1,3 +1,4 @@
+import { createEmptySchool } from '../support/api';
 import { findButton, findField, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { createStudentPath, findPersonId } from '../support/demoRecords';
@@ -6,6 +7,13 @@ const getStudentPath = async (account) => `/people/${await findPersonId(account,
 
 const getGuardianPath = async (account) =>
   `/guardians/${(await account.get('/guardians?search=Paula Carvalho')).items[0].id}`;
+
+const defineNewStudentTab = (tab: string) => ({
+  name: `people-new-student-${tab}`,
+  createAccount: createEmptySchool,
+  path: async (admin) =>
+    `/people/${(await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' })).id}?tab=${tab}`,
+});
 
 async function openGuardianAction(page, guardianName, label) {
   await findButton(page, new RegExp(`^${guardianName}`)).click();
@@ -55,6 +63,7 @@ defineScreens([
     },
   },
   { name: 'people-overview-adult', path: createStudentPath('overview') },
+  ...['overview', 'enrolment', 'finance'].map(defineNewStudentTab),
   { name: 'people-photo', path: getStudentPath, prepare: (page) => findButton(page, 'Add a photo').click() },
   {
     name: 'people-family-add',
