@@ -7,7 +7,7 @@ import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
 import { random } from './random.js';
 import { seedUnit, seedUser } from './seedAccounts.js';
-import { seedPeople, seedPeopleWithLogins } from './seedPeople.js';
+import { seedDuplicateStudent, seedPeople, seedPeopleWithLogins } from './seedPeople.js';
 
 const schoolProfiles = [
   { name: 'Pinheiros', adminName: 'Sofia Martins', email: demoEmails.admin, studentCount: 140 },
@@ -43,6 +43,7 @@ export async function seedNetwork(context: Context): Promise<DemoNetwork> {
       await seedPeopleWithLogins(school);
     }
     await seedPeople(school, studentCount);
+    await seedDuplicateStudent(school);
     schools.push(school);
   }
   return { context, franchisorContext, schools };

@@ -1,7 +1,7 @@
 import type { RequestContext } from '../../src/context.js';
 import { addStudentGuardian } from '../../src/modules/people/familyService.js';
 import type { CreatePersonInput, Person } from '../../src/modules/people/schemas.js';
-import { createPersonRecord } from '../../src/modules/people/service.js';
+import { createPersonRecord, getPerson } from '../../src/modules/people/service.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
@@ -103,4 +103,13 @@ export async function seedPeople(
   for (const status of ['paused', 'paused', 'left'] as const) {
     await registerPerson(context, { ...generateAnyStudent(), status });
   }
+}
+
+/** Registers the school's newest student a second time, with the same birth date and another phone. */
+export async function seedDuplicateStudent({ context, students }: DemoSchool): Promise<void> {
+  const student = students.at(-1);
+  if (!student) return;
+  const { fullName, birthDate } = await getPerson(context, student.id);
+  const notes = 'Registered again by phone. Merge with the earlier record.';
+  await registerPerson(context, { kind: 'student', fullName, birthDate, phone: '+5511977770009', notes }, 1);
 }
