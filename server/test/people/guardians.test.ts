@@ -101,6 +101,14 @@ describe.each([
   });
 });
 
+test("updatePerson with a longer name, another phone and another docId ends the former guardian's access", async () => {
+  const { admin, student, mother, motherId } = await createTestFamily(server);
+  await readBody(admin.patch(`/guardians/${motherId}`, { docId: '111' }));
+  const guardian = { id: motherId, fullName: 'Paula Carvalho Reis', phone: '11955550003', docId: '222' };
+  await readBody(admin.patch(`/people/${student.id}`, { guardian }));
+  expect(await listChildNames(mother)).toEqual([]);
+});
+
 describe('editing a guardian', () => {
   test.each([
     ['guardianName adds a surname', () => ({ guardianName: 'Paula Lima Carvalho' })],

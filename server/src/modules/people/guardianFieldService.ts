@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { toWords } from '../../values/words.js';
+import { toComparisonKey, toWords } from '../../values/words.js';
 import { linkGuardian, unlinkGuardian } from './familyService.js';
 import { updateGuardianRow } from './guardianQueries.js';
 import type { UpdateGuardianInput } from './guardianSchemas.js';
@@ -19,14 +19,17 @@ function countChangedWords(name: string, otherName: string): number {
   );
 }
 
-/** The same adult can exchange one surname, but not along with the phone, email or document id. */
+/**
+ * The more of the phone, email and document id are overwritten, the less of the name may change: with none, one
+ * surname may be exchanged; with one, surnames may be added or dropped; with more, no word may change.
+ */
 function describesAnotherAdult(guardian: Guardian, details: UpdateGuardianInput): boolean {
-  const overwritesContact = (['phone', 'email', 'docId'] as const).some(
+  const { fullName = guardian.fullName } = details;
+  const overwrittenCount = (['phone', 'email', 'docId'] as const).filter(
     (field) => details[field] && guardian[field] && details[field] !== guardian[field],
-  );
-  return (
-    countChangedWords(guardian.fullName, details.fullName ?? guardian.fullName) > (overwritesContact ? 0 : 1)
-  );
+  ).length;
+  if (overwrittenCount > 1) return toComparisonKey(fullName) !== toComparisonKey(guardian.fullName);
+  return countChangedWords(guardian.fullName, fullName) + overwrittenCount > 1;
 }
 
 /** The `guardian` that the two fields stand for, with the id of `current` when they name that adult. */
