@@ -100,6 +100,10 @@ export const imports = {
     different: 'It’s someone else',
     notice_one: '{{count}} row may be someone you already have. Tap it to decide.',
     notice_other: '{{count}} rows may be people you already have. Tap each to decide.',
+    guardianNotice_one:
+      '{{count}} row may have the same guardian as another student. Tap it to decide, or it is left out.',
+    guardianNotice_other:
+      '{{count}} rows may have the same guardian as another student. Tap each to decide, or they are left out.',
     acceptAll: 'Match {{count}} by name',
     title: 'Who is {{name}}?',
     details: 'In the file: {{details}}',
@@ -128,6 +132,7 @@ export const imports = {
     action: 'Import',
     students_one: 'Import {{count}} student',
     students_other: 'Import {{count}} students',
+    undecided: 'Decide the rows to check',
     nothing: 'Nothing new to import',
     invoices_one: 'This creates {{count}} invoice for {{amount}}.',
     invoices_other: 'This creates {{count}} invoices, {{amount}} in total.',

@@ -102,6 +102,10 @@ export const imports: typeof english = {
     different: 'Es otra persona',
     notice_one: '{{count}} fila puede ser alguien que ya tienes. Tócala para decidir.',
     notice_other: '{{count}} filas pueden ser personas que ya tienes. Toca cada una para decidir.',
+    guardianNotice_one:
+      '{{count}} fila puede tener el mismo tutor que otro alumno. Tócala para decidir, o quedará fuera.',
+    guardianNotice_other:
+      '{{count}} filas pueden tener el mismo tutor que otro alumno. Toca cada una para decidir, o quedarán fuera.',
     acceptAll: 'Unir {{count}} por nombre',
     title: '¿Quién es {{name}}?',
     details: 'En el archivo: {{details}}',
@@ -130,6 +134,7 @@ export const imports: typeof english = {
     action: 'Importar',
     students_one: 'Importar {{count}} alumno',
     students_other: 'Importar {{count}} alumnos',
+    undecided: 'Decide las filas por revisar',
     nothing: 'Nada nuevo que importar',
     invoices_one: 'Esto crea {{count}} factura por {{amount}}.',
     invoices_other: 'Esto crea {{count}} facturas, {{amount}} en total.',

@@ -102,6 +102,10 @@ export const imports: typeof english = {
     different: 'É outra pessoa',
     notice_one: '{{count}} linha pode ser alguém que você já tem. Toque nela para decidir.',
     notice_other: '{{count}} linhas podem ser pessoas que você já tem. Toque em cada uma para decidir.',
+    guardianNotice_one:
+      '{{count}} linha pode ter o mesmo responsável de outro aluno. Toque nela para decidir, ou ela fica de fora.',
+    guardianNotice_other:
+      '{{count}} linhas podem ter o mesmo responsável de outro aluno. Toque em cada uma para decidir, ou elas ficam de fora.',
     acceptAll: 'Unir {{count}} pelo nome',
     title: 'Quem é {{name}}?',
     details: 'No arquivo: {{details}}',
@@ -130,6 +134,7 @@ export const imports: typeof english = {
     action: 'Importar',
     students_one: 'Importar {{count}} aluno',
     students_other: 'Importar {{count}} alunos',
+    undecided: 'Decida as linhas a conferir',
     nothing: 'Nada novo para importar',
     invoices_one: 'Isso cria {{count}} fatura de {{amount}}.',
     invoices_other: 'Isso cria {{count}} faturas, no total de {{amount}}.',

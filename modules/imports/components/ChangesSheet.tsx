@@ -16,7 +16,7 @@ interface ChangesSheetProps {
   onClose(): void;
 }
 
-/** Sharing a guardian shows the student to that guardian's login, so it is never preselected. */
+/** Sharing a guardian shows the student to that guardian's login, so an undecided one is not preselected. */
 function getInitialDecisions({ changes }: Schemas['ImportRow']): Decisions {
   return Object.fromEntries(
     changes.map(({ field, kind, isAccepted }) => [field, isAccepted ?? kind !== 'share']),

@@ -33,6 +33,7 @@ export function CommitFooter({
   const label = getLabel();
 
   function getLabel(): string {
+    if (!hasChanges) return t(summary.undecidedCount > 0 ? 'commit.undecided' : 'commit.nothing');
     if (newCount === 0) return t(updatedCount > 0 ? 'commit.update' : 'commit.action');
     if (updatedCount > 0) return t('commit.importAndUpdate');
     if (newTeacherCount === 0) return t('commit.students', { count: newCount });
@@ -61,7 +62,7 @@ export function CommitFooter({
     <>
       {commit.error && <Notice tone="error" message={getErrorMessage(commit.error)} />}
       <Button
-        label={hasChanges ? label : t('commit.nothing')}
+        label={label}
         disabled={disabled || !hasChanges}
         isLoading={commit.isPending}
         needsConnection

@@ -33,6 +33,9 @@ export function DecisionNotices({
           action={summary.nameMatchCount > 1 ? matchAll : undefined}
         />
       )}
+      {summary.openGuardianCount > 0 && (
+        <Notice tone="warning" message={t('match.guardianNotice', { count: summary.openGuardianCount })} />
+      )}
       {summary.openChangeCount > 0 && (
         <Notice
           icon="swap-horizontal-outline"

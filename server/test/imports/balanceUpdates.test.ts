@@ -35,6 +35,11 @@ describe.each([
     expect(await listBalances(admin)).toEqual(['Ana 300.00 2027-12-10']);
   });
 
+  test('is counted in the result of a commit that did not decide it', async () => {
+    const { admin } = await importBalance();
+    expect((await commitTestImport(admin, createBalanceFile(balance))).openChangeCount).toBe(1);
+  });
+
   test('replaces the invoice when accepted', async () => {
     const { admin } = await importBalance();
     await commitTestImport(admin, createBalanceFile(balance), { acceptChanges: true });

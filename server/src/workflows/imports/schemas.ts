@@ -52,9 +52,11 @@ export const importSummarySchema = z
     existingCount: z.number(),
     undecidedCount: z.number(),
     errorCount: z.number(),
-    /** The rows that the commit leaves out: errors and open matches. */
+    /** The rows that the commit leaves out: errors, and open matches of a person or a guardian. */
     skippedCount: z.number(),
     openMatchCount: z.number(),
+    /** The rows whose guardian may be another student's. */
+    openGuardianCount: z.number(),
     /** The open matches that `acceptNameMatches` would decide. */
     nameMatchCount: z.number(),
     /** The rows that have any change, an undecided one, and an accepted one. */

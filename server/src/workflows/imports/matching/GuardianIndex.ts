@@ -43,7 +43,15 @@ function contradictsGuardian(first: NewContact, second: NewContact): boolean {
   );
 }
 
-/** A guardian's login shows every linked student, so a name alone never joins two families. */
+/** True when the two guardians have only their name, and their students have no different addresses. */
+export function isNameOnlyMatch(guardian: NewContact, student: Student, family: Family): boolean {
+  const ownDetails = [guardian, family.guardian].flatMap(listOwnDetails);
+  const addresses = [student.address, family.student?.address].flatMap((address) =>
+    address ? toComparisonKey(address) : [],
+  );
+  return ownDetails.every((value) => value === '') && new Set(addresses).size <= 1;
+}
+
 export class GuardianIndex {
   private readonly familiesByName = new Map<string, Family[]>();
 

@@ -33,6 +33,16 @@ export function findGuardians({ database, unit }: UnitContext) {
     .execute();
 }
 
+export function findGuardianAccounts({ database, unit }: UnitContext) {
+  return database
+    .selectFrom('users')
+    .select('guardianId')
+    .where('unitId', '=', unit.id)
+    .where('guardianId', 'is not', null)
+    .$narrowType<{ guardianId: string }>()
+    .execute();
+}
+
 /** The paying links come first. */
 export function findGuardianLinks({ database, unit }: UnitContext) {
   return database

@@ -3,6 +3,7 @@ import type { NewGuardian, PersonDetails } from '../../../modules/people/index.j
 import type { ImportField } from '../fields.js';
 import {
   findClassRosters,
+  findGuardianAccounts,
   findGuardianLinks,
   findGuardians,
   findOpeningBalances,
@@ -22,6 +23,7 @@ export interface KnownPerson extends PersonDetails {
 export interface StoredRecords {
   people: KnownPerson[];
   guardians: NewGuardian[];
+  guardianIdsWithAccount: Set<string>;
   classes: ClassRoster[];
   balances: StoredBalance[];
 }
@@ -46,6 +48,9 @@ export async function findStoredRecords(
   return {
     people,
     guardians,
+    guardianIdsWithAccount: new Set(
+      (await findGuardianAccounts(context)).map(({ guardianId }) => guardianId),
+    ),
     classes: fields.includes('className') ? await findClassRosters(context) : [],
     balances: fields.includes('balance') ? await findOpeningBalances(context) : [],
   };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { GuardianLink, NewContact, NewGuardian } from '../../../modules/people/index.js';
 import { toComparisonKey } from '../../../values/words.js';
-import { GuardianIndex } from '../matching/GuardianIndex.js';
+import { GuardianIndex, isNameOnlyMatch } from '../matching/GuardianIndex.js';
 import { toDocIdKey } from '../matching/identity.js';
 import { areNamesSimilar, toNameWords } from '../matching/nameSimilarity.js';
 import type { KnownPerson, StoredRecords } from '../matching/storedRecords.js';
@@ -33,8 +33,11 @@ export class GuardianPlan {
   readonly updated = new Set<NewGuardian>();
   readonly links: GuardianLink[] = [];
   private readonly index = new GuardianIndex();
+  private readonly sharedGuardians = new Map<ParsedGuardian, NewGuardian>();
+  private readonly guardianIdsWithAccount: Set<string>;
 
-  constructor({ people, guardians }: StoredRecords) {
+  constructor({ people, guardians, guardianIdsWithAccount }: StoredRecords) {
+    this.guardianIdsWithAccount = guardianIdsWithAccount;
     const unlinkedGuardians = new Set(guardians);
     for (const student of people) {
       for (const guardian of student.guardians) {
@@ -43,6 +46,28 @@ export class GuardianPlan {
       }
     }
     for (const guardian of unlinkedGuardians) this.index.addFamily({ guardian });
+  }
+
+  /** Proposes to share each guardian of a new student who may be a sibling's. Call it before `planRow`. */
+  checkRow(row: ParsedRow, student: KnownPerson, changes: RowChanges): void {
+    if (student.rowNumber === null) return;
+    for (const listed of row.guardians) {
+      const isLinked = student.guardians.some((guardian) => hasSameName(listed, guardian));
+      if (isLinked || this.index.findGuardian(listed, row)) continue;
+      const family = this.index.findPossibleFamily(listed, row);
+      if (!family?.student) continue;
+      // An account or a contact would show the student to a namesake, so staff must decide.
+      const isAcceptedByDefault =
+        isNameOnlyMatch(listed, row, family) && !this.guardianIdsWithAccount.has(family.guardian.id);
+      const change = {
+        kind: 'share',
+        field: `${listed.adult}Name`,
+        currentValue: family.student.fullName,
+        newValue: listed.fullName,
+      } as const;
+      if (changes.recordChange(change, isAcceptedByDefault))
+        this.sharedGuardians.set(listed, family.guardian);
+    }
   }
 
   planRow(row: ParsedRow, student: KnownPerson, changes: RowChanges): void {
@@ -75,15 +100,8 @@ export class GuardianPlan {
     const isStored = student.rowNumber === null;
     if (isStored && !changes.proposeChange({ ...change, kind: 'add', currentValue: null })) return undefined;
 
-    const knownGuardian = this.index.findGuardian(listed, row);
+    const knownGuardian = this.sharedGuardians.get(listed) ?? this.index.findGuardian(listed, row);
     if (knownGuardian) return knownGuardian;
-    const family = isStored ? undefined : this.index.findPossibleFamily(listed, row);
-    if (
-      family?.student &&
-      changes.proposeChange({ ...change, kind: 'share', currentValue: family.student.fullName })
-    ) {
-      return family.guardian;
-    }
     const { fullName, docId, phone, email } = listed;
     const guardian = { id: randomUUID(), fullName, docId, phone, email };
     this.created.add(guardian);

@@ -11,7 +11,7 @@ import type { ImportRow } from '../rowSchemas.js';
 import type { ImportOptions } from '../schemas.js';
 import { BalancePlan } from './BalancePlan.js';
 import { GuardianPlan } from './GuardianPlan.js';
-import { RowChanges } from './RowChanges.js';
+import { hasOpenGuardianMatch, RowChanges } from './RowChanges.js';
 import { SeatPlan } from './SeatPlan.js';
 
 const personFields = ['fullName', 'docId', 'birthDate', 'phone', 'email', 'address'] as const;
@@ -109,7 +109,7 @@ export class ImportPlan {
     };
   }
 
-  /** Checks the class and the balance first, so that a row with a problem changes nothing. */
+  /** Checks the class, the balance and the guardians first, so that a row that is left out changes nothing. */
   private planRecords(row: ParsedRow, person: KnownPerson): RowOutcome {
     const isNew = person.rowNumber !== null && !this.newPeople.has(person);
     if (isNew) person.status = this.statusByPerson.get(person) ?? 'active';
@@ -119,6 +119,8 @@ export class ImportPlan {
     const balance = this.balancePlan.checkRow(row, person.id, rowChanges);
     const problem = seat.problem ?? balance.problem;
     if (problem) return { status: 'error', problems: [problem], changes };
+    this.guardianPlan.checkRow(row, person, rowChanges);
+    if (hasOpenGuardianMatch(rowChanges)) return { status: 'undecided', changes };
 
     if (isNew) this.newPeople.add(person);
     this.updatePerson(row, person, rowChanges);

@@ -10,6 +10,11 @@ function toValueKey(field: ImportField, value: string): string {
   return field === 'address' || field.endsWith('Name') ? toComparisonKey(value) : value;
 }
 
+/** True while staff have not said whether a row's guardian is also another student's. */
+export function hasOpenGuardianMatch({ changes }: { changes: Change[] }): boolean {
+  return changes.some(({ kind, isAccepted }) => kind === 'share' && isAccepted === null);
+}
+
 /** Collects where one row differs from its records, and answers each difference with staff's decision. */
 export class RowChanges {
   readonly changes: Change[] = [];
@@ -21,10 +26,14 @@ export class RowChanges {
 
   /** Returns whether to apply the change. Filling an empty value loses nothing, so it needs no decision. */
   proposeChange(change: Omit<Change, 'isAccepted'>): boolean {
-    const { changeDecisions, acceptChanges } = this.options;
     const fillsEmptyValue = change.kind === 'update' && change.currentValue === null;
-    const isAcceptedByDefault = fillsEmptyValue || (acceptChanges && change.kind !== 'share');
-    const isAccepted = changeDecisions[this.rowNumber]?.[change.field] ?? (isAcceptedByDefault ? true : null);
+    return this.recordChange(change, fillsEmptyValue || this.options.acceptChanges);
+  }
+
+  /** Returns whether to apply the change. Staff's decision on its field overrides `isAcceptedByDefault`. */
+  recordChange(change: Omit<Change, 'isAccepted'>, isAcceptedByDefault: boolean): boolean {
+    const decision = this.options.changeDecisions[this.rowNumber]?.[change.field];
+    const isAccepted = decision ?? (isAcceptedByDefault ? true : null);
     this.changes.push({ ...change, isAccepted });
     return isAccepted === true;
   }

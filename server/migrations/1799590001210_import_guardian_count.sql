@@ -1,0 +1,2 @@
+-- Up Migration
+UPDATE imports SET result = result || '{"openGuardianCount": 0}';
