@@ -21,8 +21,12 @@ export const merge = {
   collisions: {
     enrolment: 'The two enrolments become one, from the earlier start.',
     tuition: 'Tuition was billed twice, and both invoices stay. Cancel one afterwards if it was a mistake.',
-    marks_one: 'Attendance differs in {{count}} lesson. The better mark counts.',
-    marks_other: 'Attendance differs in {{count}} lessons. The better mark counts.',
+    settlement:
+      'One enrolment was left or transferred. It stays in the history with its invoices, and the other keeps the seat.',
+    pauses_one: '{{count}} pause applies after merging. Check its dates.',
+    pauses_other: '{{count}} pauses apply after merging. Check their dates.',
+    marks_one: 'Attendance differs in {{count}} lesson. The latest mark counts.',
+    marks_other: 'Attendance differs in {{count}} lessons. The latest mark counts.',
     scores_one: 'The score differs in {{count}} assessment. The higher one counts.',
     scores_other: 'The score differs in {{count}} assessments. The higher one counts.',
     guardian: 'This guardian was entered twice, and becomes one record too.',

@@ -24,8 +24,12 @@ export const merge: typeof english = {
     enrolment: 'Las dos matrículas pasan a ser una, desde el inicio más antiguo.',
     tuition:
       'El curso se facturó dos veces y se conservan las dos facturas. Anula una después si fue un error.',
-    marks_one: 'La asistencia difiere en {{count}} clase. Cuenta la mejor.',
-    marks_other: 'La asistencia difiere en {{count}} clases. Cuenta la mejor.',
+    settlement:
+      'Una matrícula tuvo una baja o un traslado. Queda en el historial con sus facturas, y la otra conserva la plaza.',
+    pauses_one: '{{count}} pausa sigue vigente. Revisa sus fechas.',
+    pauses_other: '{{count}} pausas siguen vigentes. Revisa sus fechas.',
+    marks_one: 'La asistencia difiere en {{count}} clase. Cuenta la más reciente.',
+    marks_other: 'La asistencia difiere en {{count}} clases. Cuenta la más reciente.',
     scores_one: 'La nota difiere en {{count}} evaluación. Cuenta la más alta.',
     scores_other: 'La nota difiere en {{count}} evaluaciones. Cuenta la más alta.',
     guardian: 'Este tutor se registró dos veces y también pasa a ser una ficha.',

@@ -23,8 +23,12 @@ export const merge: typeof english = {
   collisions: {
     enrolment: 'As duas matrículas viram uma, desde o início mais antigo.',
     tuition: 'O curso foi cobrado duas vezes, e as duas faturas ficam. Cancele uma depois, se foi engano.',
-    marks_one: 'A presença difere em {{count}} aula. Vale a melhor marcação.',
-    marks_other: 'A presença difere em {{count}} aulas. Vale a melhor marcação.',
+    settlement:
+      'Uma matrícula teve saída ou transferência. Ela fica no histórico com as faturas, e a outra mantém a vaga.',
+    pauses_one: '{{count}} pausa continua valendo. Confira as datas.',
+    pauses_other: '{{count}} pausas continuam valendo. Confira as datas.',
+    marks_one: 'A presença difere em {{count}} aula. Vale a marcação mais recente.',
+    marks_other: 'A presença difere em {{count}} aulas. Vale a marcação mais recente.',
     scores_one: 'A nota difere em {{count}} avaliação. Vale a maior.',
     scores_other: 'A nota difere em {{count}} avaliações. Vale a maior.',
     guardian: 'Este responsável foi cadastrado duas vezes e também vira um só.',

@@ -14,6 +14,8 @@ type Preview = Schemas['MergePreview'];
 const tileByCollision: Record<Preview['collisions'][number]['kind'], ComponentProps<typeof IconTile>> = {
   enrolment: { icon: 'calendar-outline' },
   tuition: { icon: 'cash-outline', tone: 'warning' },
+  settlement: { icon: 'exit-outline' },
+  pauses: { icon: 'pause-outline', tone: 'warning' },
   marks: { icon: 'checkmark-done-outline' },
   scores: { icon: 'ribbon-outline', tone: 'accent' },
   guardian: { icon: 'people-outline' },

@@ -8,12 +8,19 @@ import {
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { createScoredAssessment } from '../factories/grades.js';
-import { createTestTeacher, mergeTestPeople, previewTestMerge } from '../factories/people.js';
+import {
+  createTestStudent,
+  createTestTeacher,
+  mergeTestPeople,
+  previewTestMerge,
+} from '../factories/people.js';
 import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
+
+const LATER_MARK_TIME = '2027-03-01T00:00:00.000Z';
 
 async function createClassmates() {
   const { students, ...classroom } = await createTestClassroom(server, ['Ana Ribeiro', 'Ana Ribeiro']);
@@ -46,7 +53,38 @@ test('an active enrolment replaces a cancelled one of the same dates', async () 
   expect(await listEnrolments(keptId)).toMatchObject([{ id: students[1].enrolmentId, status: 'active' }]);
 });
 
-test('a lesson that either record attended counts as attended', async () => {
+test.each([
+  ['kept record', 'keptId', 'duplicateId'],
+  ['duplicate', 'duplicateId', 'keptId'],
+])('of two marks in one lesson, the later one of the %s is kept', async (_label, laterKey, earlierKey) => {
+  const classroom = await createClassmates();
+  const { admin, lessons, keptId, duplicateId } = classroom;
+  await saveTestMarks(admin, lessons[0].id, { [classroom[earlierKey]]: 'present' });
+  await saveTestMarks(admin, lessons[0].id, { [classroom[laterKey]]: 'absent' }, LATER_MARK_TIME);
+  await mergeTestPeople(admin, keptId, duplicateId);
+  expect((await getTranscriptItem(admin, keptId)).attendancePct).toBe(0);
+});
+
+test("a mark that was cleared later does not erase the other record's", async () => {
+  const { admin, lessons, keptId, duplicateId } = await createClassmates();
+  await saveTestMarks(admin, lessons[0].id, { [keptId]: 'present', [duplicateId]: 'present' });
+  await saveTestMarks(admin, lessons[0].id, { [duplicateId]: null }, LATER_MARK_TIME);
+  await mergeTestPeople(admin, keptId, duplicateId);
+  expect((await getTranscriptItem(admin, keptId)).attendancePct).toBe(100);
+});
+
+test('a mark that was queued offline follows its student through two merges', async () => {
+  const { admin, teacher, lessons, keptId, duplicateId } = await createClassmates();
+  const { id: finalId } = await createTestStudent(admin);
+  await mergeTestPeople(admin, keptId, duplicateId);
+  await mergeTestPeople(admin, finalId, keptId);
+  expect(await saveTestMarks(teacher, lessons[0].id, { [duplicateId]: 'late' })).toMatchObject({
+    students: [{ studentId: finalId, mark: 'late' }],
+    refusedStudentIds: [],
+  });
+});
+
+test('of two marks that were made at the same time, the better one is kept', async () => {
   const { admin, lessons, keptId, duplicateId } = await createClassmates();
   await saveTestMarks(admin, lessons[0].id, { [keptId]: 'absent', [duplicateId]: 'present' });
   await saveTestMarks(admin, lessons[1].id, { [keptId]: 'late', [duplicateId]: 'absent' });

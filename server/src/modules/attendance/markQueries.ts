@@ -52,3 +52,12 @@ export async function syncClearedMarks({ database }: UnitContext, lessonId: stri
     .executeTakeFirstOrThrow();
   return markCount;
 }
+
+/** Each id of a record that was merged into one of `studentIds`. */
+export function findMergedIds({ database }: UnitContext, studentIds: string[]) {
+  return database
+    .selectFrom('people')
+    .select(['id as studentId', sql<string>`unnest(merged_ids)`.as('mergedId')])
+    .where(sql<boolean>`id = any(${studentIds}::uuid[])`)
+    .execute();
+}

@@ -6,7 +6,7 @@ import { recordActivity, type Activity } from '../activity/index.js';
 import { assertClassOpen, saveLessonRecord } from '../classes/index.js';
 import { clearLessonMarks, syncClearedMarks, upsertMarks, type StoredMark } from './markQueries.js';
 import { lockLessonForAttendance } from './queries.js';
-import { assertQueuedBeforeReplacement, getMarkTime } from './queuedMarks.js';
+import { assertQueuedBeforeReplacement, getMarkTime, resolveMergedStudents } from './queuedMarks.js';
 import type { Roster, SaveAttendanceInput, SavedRoster } from './schemas.js';
 import { getRoster, getSavedRoster } from './service.js';
 
@@ -89,8 +89,9 @@ export async function saveAttendance(
   const lesson = await lockOpenLesson(context, lessonId);
   if (lesson.replacedAt) assertQueuedBeforeReplacement(input, lesson.replacedAt, context.now);
 
-  const { marks = [], topic, note } = input;
+  const { topic, note } = input;
   const rosterStudentIds = new Set(lesson.studentIds);
+  const marks = await resolveMergedStudents(context, input.marks ?? [], rosterStudentIds);
   const requestedStudentIds = [...new Set(marks.map((mark) => mark.studentId))];
   const refusedStudentIds = requestedStudentIds.filter((studentId) => !rosterStudentIds.has(studentId));
   const acceptedMarks = marks.filter((mark) => rosterStudentIds.has(mark.studentId));

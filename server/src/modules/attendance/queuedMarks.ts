@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns';
+import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
-import type { SaveAttendanceInput } from './schemas.js';
+import { findMergedIds } from './markQueries.js';
+import type { MarkInput, SaveAttendanceInput } from './schemas.js';
 
 // The client supplies updatedAt, so the period in which the server trusts it is limited.
 const QUEUED_MARK_DAY_COUNT = 30;
@@ -23,4 +25,19 @@ export function assertQueuedBeforeReplacement(
     'teacher_replaced',
     `only marks with updatedAt before ${replacedAt.toISOString()} are accepted, for ${QUEUED_MARK_DAY_COUNT} days`,
   );
+}
+
+/** Gives each mark of a record that has since been merged the id of the kept student. */
+export async function resolveMergedStudents(
+  context: UnitContext,
+  marks: MarkInput[],
+  rosterStudentIds: Set<string>,
+): Promise<MarkInput[]> {
+  if (marks.every(({ studentId }) => rosterStudentIds.has(studentId))) return marks;
+  const merges = await findMergedIds(context, [...rosterStudentIds]);
+  const studentIdByMergedId = new Map(merges.map(({ mergedId, studentId }) => [mergedId, studentId]));
+  return marks.map((mark) => ({
+    ...mark,
+    studentId: studentIdByMergedId.get(mark.studentId) ?? mark.studentId,
+  }));
 }

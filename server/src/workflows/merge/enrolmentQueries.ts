@@ -3,14 +3,16 @@ import type { UnitContext } from '../../context.js';
 import type { MergePair } from './referenceQueries.js';
 import type { Collision } from './schemas.js';
 
-interface OverlappingEnrolments extends MergePair {
+export interface OverlappingEnrolments extends MergePair {
   className: string;
   isBilledTwice: boolean;
+  /** A leaving has settled its invoices, or a transfer has taken them to another class. */
+  isDuplicateSettled: boolean;
 }
 
 /**
  * Two enrolments, one of each student, that share a class and a date. The one to keep is active, or else
- * has the better result, or else ends later, or else has a price and is billed further.
+ * has the better result, or else ends later, or else continues a transfer, or else has a price and is billed further.
  */
 export async function findOverlappingEnrolments(
   { database }: UnitContext,
@@ -23,13 +25,17 @@ export async function findOverlappingEnrolments(
         exists (
           select from invoices where enrolment_id = enrolments.id and kind = 'tuition' and status <> 'cancelled' and total > 0
         ) as is_billed,
+        transferred_to_class_id is not null or (
+          settlement_mode is not null and exists (select from invoices where enrolment_id = enrolments.id)
+        ) as is_settled,
         row_number() over (
-          order by status, result, end_date desc, price is null, next_billing_month desc nulls last,
-            student_id = ${duplicateId}
+          order by status, result, end_date desc, transferred_from_enrolment_id is null, price is null,
+            next_billing_month desc nulls last, student_id = ${duplicateId}
         ) as rank
-      from enrolments where student_id in (${keptId}, ${duplicateId}))
+      from enrolments
+      where student_id in (${keptId}, ${duplicateId}) and (status = 'active' or end_date >= start_date))
     select kept.id as kept_id, duplicate.id as duplicate_id, classes.name as class_name,
-      kept.is_billed and duplicate.is_billed as is_billed_twice
+      kept.is_billed and duplicate.is_billed as is_billed_twice, duplicate.is_settled as is_duplicate_settled
     from ranked as kept
     join ranked as duplicate using (class_id)
     join classes on classes.id = class_id
@@ -52,6 +58,42 @@ export async function combineEnrolmentRows({ database }: UnitContext, { keptId, 
     .where('id', '=', keptId)
     .where('startDate', '>', startDate)
     .execute();
+}
+
+/** Ends the duplicate enrolment before the kept one starts. It has no day left unless it started earlier. */
+export async function endDuplicateEnrolment({ database }: UnitContext, { keptId, duplicateId }: MergePair) {
+  await sql`
+    update enrolments as duplicate
+    set status = 'cancelled', end_date = greatest(duplicate.start_date, kept.start_date) - 1
+    from enrolments as kept where kept.id = ${keptId} and duplicate.id = ${duplicateId}`.execute(database);
+}
+
+/** Of two pauses that share a date, the kept enrolment's stays, and takes over the other's waived tuition. */
+export async function deleteOverlappingPauses({ database }: UnitContext, { keptId, duplicateId }: MergePair) {
+  await sql`
+    with deleted as (
+      delete from enrolment_pauses as duplicate using enrolment_pauses as kept
+      where kept.enrolment_id = ${keptId} and duplicate.enrolment_id = ${duplicateId}
+        and daterange(kept.start_date, kept.end_date, '[]') && daterange(duplicate.start_date, duplicate.end_date, '[]')
+      returning duplicate.id as duplicate_id, kept.id as kept_id)
+    update adjustments set change_id = kept_id from deleted where change_id = duplicate_id`.execute(database);
+}
+
+export async function countPauses({ database }: UnitContext, enrolmentId: string) {
+  const { pauseCount } = await database
+    .selectFrom('enrolmentPauses')
+    .select(sql<number>`count(*)::int`.as('pauseCount'))
+    .where('enrolmentId', '=', enrolmentId)
+    .executeTakeFirstOrThrow();
+  return pauseCount;
+}
+
+/** Decides again which lessons count for the student. No trigger does so when a mark changes its student_id. */
+export async function syncStudentAttendance({ database }: UnitContext, studentId: string) {
+  await sql`
+    select sync_attendance_of_enrolment(enrolments) from enrolments where student_id = ${studentId}`.execute(
+    database,
+  );
 }
 
 /** By class, the number of lessons and assessments in which the two students have different marks or scores. */

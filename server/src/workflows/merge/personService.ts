@@ -12,7 +12,8 @@ import { applyCredit } from '../../modules/finance/index.js';
 import { getEditablePerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
 import { renameHolderAccount, restorePersonAccount } from '../../modules/users/index.js';
 import { formatAmount } from '../../values/money.js';
-import { combineEnrolmentRows, findDifferingResults, findOverlappingEnrolments } from './enrolmentQueries.js';
+import { findDifferingResults, syncStudentAttendance } from './enrolmentQueries.js';
+import { mergeEnrolments } from './enrolmentService.js';
 import {
   alignGuardianLinks,
   combineGuardianRows,
@@ -57,21 +58,6 @@ async function mergeAccounts(context: UnitContext, people: MergePair): Promise<D
   return listDiscardedValues(['login'], { login: kept.email }, { login: duplicate.email });
 }
 
-async function mergeEnrolments(context: UnitContext, students: MergePair): Promise<Collision[]> {
-  const collisions: Collision[] = [];
-  let enrolments = await findOverlappingEnrolments(context, students);
-  while (enrolments) {
-    await moveReferences(context, ['enrolment'], enrolments);
-    await moveTaskKeys(context, enrolments);
-    await combineEnrolmentRows(context, enrolments);
-    collisions.push({ kind: 'enrolment', name: enrolments.className, count: 1 });
-    if (enrolments.isBilledTwice) collisions.push({ kind: 'tuition', name: enrolments.className, count: 1 });
-    // An earlier start date can make the kept enrolment overlap another.
-    enrolments = await findOverlappingEnrolments(context, students);
-  }
-  return collisions;
-}
-
 async function mergeGuardians(context: UnitContext, students: MergePair): Promise<Collision[]> {
   const repeatedGuardians = await findRepeatedGuardians(context, students);
   for (const guardians of repeatedGuardians) {
@@ -109,6 +95,7 @@ function combineFields(kept: PersonRow, duplicate: PersonRow): Updateable<People
     careNote: joinNotes(kept.careNote, duplicate.careNote),
     whatsappOptOut: kept.whatsappOptOut || duplicate.whatsappOptOut,
     formerNames: [...names].filter((name) => name !== kept.fullName),
+    mergedIds: [...kept.mergedIds, ...duplicate.mergedIds, duplicate.id],
     createdAt: min([kept.createdAt, duplicate.createdAt]),
   };
 }
@@ -138,6 +125,7 @@ export async function mergePeople(
   await moveTaskKeys(context, people);
   await combinePersonRows(context, people, fields);
 
+  await syncStudentAttendance(context, id);
   await deleteOwnReplacements(context, id);
   await applyCredit(context, [id]);
   await renameHolderAccount(context, { personId: id }, person.fullName);

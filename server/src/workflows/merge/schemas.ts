@@ -32,7 +32,7 @@ const discardedValueSchema = z.object({
 export type DiscardedValue = z.infer<typeof discardedValueSchema>;
 
 const collisionSchema = z.object({
-  kind: z.enum(['enrolment', 'tuition', 'marks', 'scores', 'guardian']),
+  kind: z.enum(['enrolment', 'settlement', 'tuition', 'pauses', 'marks', 'scores', 'guardian']),
   /** The class or the guardian. */
   name: z.string(),
   count: z.number(),

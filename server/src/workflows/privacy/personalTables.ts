@@ -39,7 +39,7 @@ export const personalTables: Record<string, PersonalTable> = {
     columns: { student_id: 'person' },
     erase: 'keep',
     uniqueKey: ['lesson_id', 'student_id'],
-    preference: 'mark nulls last',
+    preference: 'mark is null, updated_at desc nulls last, mark',
   },
   bank_payer_names: { columns: { payer_id: 'payer' }, erase: 'delete' },
   classes: { columns: { teacher_id: 'person' }, erase: 'keep' },
