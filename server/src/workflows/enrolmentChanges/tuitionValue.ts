@@ -25,6 +25,7 @@ export interface TuitionValue {
 function getCourseAmount(
   { billingMode, price, discountAmount }: EnrolmentRecord,
   installments: TuitionInstallmentRow[],
+  priceDifference: string,
 ): Big {
   const courseInstallments = installments.filter(({ billedMonth, changeId }) => !billedMonth && !changeId);
   const invoicedAmount = sumAmounts(
@@ -32,7 +33,13 @@ function getCourseAmount(
   );
   if (billingMode === 'monthly' || price === null) return invoicedAmount;
   const discounts = [discountAmount, ...courseInstallments.map((row) => row.discountedAmount)];
-  return getGreaterAmount(new Big(price).minus(sumAmounts(discounts)), invoicedAmount);
+  // A price increase with no invoice of its own is part of the course's invoice, and its transfer adds it later.
+  const hasChangeInvoice = installments.some(({ changeId }) => changeId);
+  const includedIncrease = !hasChangeInvoice && new Big(priceDifference).gt(0) ? priceDifference : 0;
+  return getGreaterAmount(
+    new Big(price).minus(sumAmounts(discounts)),
+    invoicedAmount.minus(includedIncrease),
+  );
 }
 
 function getMonthAmount(terms: EnrolmentRecord, month: string, currency: string): Big {
@@ -69,7 +76,7 @@ export async function getTuitionValue(context: UnitContext, enrolmentId: string)
       ? priceRemainingLessons(value, enrolment.startDate)
           .plus(enrolment.priceDifference)
           .minus(source.priceDifference)
-      : getCourseAmount(enrolment, installments);
+      : getCourseAmount(enrolment, installments, chain.at(-1)?.priceDifference ?? '0');
     const lessons = await findBilledLessons(context, enrolment.id);
     value.lessons = [
       ...value.lessons.filter(({ date }) => date < enrolment.startDate),

@@ -158,3 +158,20 @@ describe('listUnsettledInvoices', () => {
     expect(await listUnsettled(admin)).toEqual([]);
   });
 });
+
+test('leaving counts a price increase once when it was invoiced with the course', async () => {
+  const fourLessons = { startDate: '2027-03-15', endDate: '2027-03-24' };
+  const { admin, studentId, enrol, listInvoices } = await createTermsFixture(
+    server,
+    { ...fourLessons, tuitionAmount: '400' },
+    { autoCollect: false },
+  );
+  const { id: classId } = await createTestClass(admin, { ...fourLessons, tuitionAmount: '600' });
+  const { id: sourceId } = await enrol();
+  const { id } = await readBody(
+    admin.post(`/enrolments/${sourceId}/transfer`, { classId, appliesPriceDifference: true }),
+  );
+  await createTestInvoice(admin, studentId, { enrolmentId: id, amount: '600.00' });
+  await readBody(admin.post(`/enrolments/${id}/cancel`, { endDate: '2027-03-17' }));
+  expect(await listInvoices()).toMatchObject([{ amountDue: '300.00' }]);
+});
