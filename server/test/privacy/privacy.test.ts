@@ -98,6 +98,8 @@ describe('exportPersonalData', () => {
     const emptySections = Object.keys(data).filter((section) => data[section].length === 0);
     expect(emptySections.sort()).toEqual([
       'adjustments',
+      'bankLines',
+      'bankPayerNames',
       'classes',
       'enrolmentPauses',
       'formerGuardians',
