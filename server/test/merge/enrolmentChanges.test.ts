@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { getTranscriptItem, saveTestMarks } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
-import { mergeTestPeople, previewTestMerge } from '../factories/people.js';
+import { createTestStudent, mergeTestPeople, previewTestMerge } from '../factories/people.js';
 import { courseInput, createTuitionFixture, isOnRoster } from '../enrolmentChanges/tuitionFixture.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -22,9 +22,8 @@ async function createDuplicateEnrolments() {
   };
 }
 
-function insertPause({ id: unitId }, { id: enrolmentId }, startDate, endDate) {
-  const pause = { unitId, enrolmentId, startDate, endDate, billing: 'keep', createdAt: new Date() } as const;
-  return server.database.insertInto('enrolmentPauses').values(pause).execute();
+function createPause(admin, { id }, startDate, endDate, billing = 'keep') {
+  return readBody(admin.post(`/enrolments/${id}/pauses`, { startDate, endDate, billing }));
 }
 
 describe('a duplicate whose leaving was settled', () => {
@@ -71,22 +70,34 @@ test('leaving the kept enrolment does not settle the class that the duplicate tr
 
 describe('a pause', () => {
   test("of the duplicate's enrolment applies to the merged one", async () => {
-    const { admin, unit, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
-    await insertPause(unit, duplicate, '2027-03-15', '2027-03-31');
+    const { admin, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
+    await createPause(admin, duplicate, '2027-03-15', '2027-03-31');
     await mergeRecords();
     expect(await isOnRoster(admin, kept, '2027-03-22')).toBe(false);
   });
 
   test('that both enrolments have is counted once in the preview', async () => {
-    const { unit, kept, duplicate, previewMerge } = await createDuplicateEnrolments();
-    await insertPause(unit, kept, '2027-03-15', '2027-03-31');
-    await insertPause(unit, duplicate, '2027-03-20', null);
+    const { admin, kept, duplicate, previewMerge } = await createDuplicateEnrolments();
+    await createPause(admin, kept, '2027-03-15', '2027-03-31');
+    await createPause(admin, duplicate, '2027-03-20', null);
     expect((await previewMerge()).collisions.at(-1)).toMatchObject({ kind: 'pauses', count: 1 });
   });
 
+  test('that waived tuition on both enrolments restores both invoices when it is deleted', async () => {
+    const { admin, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
+    const { id } = await createPause(admin, kept, '2027-04-01', '2027-04-30', 'waive');
+    await createPause(admin, duplicate, '2027-04-01', '2027-04-30', 'waive');
+    await mergeRecords();
+    await readBody(admin.delete(`/pauses/${id}`));
+    expect((await readBody(admin.get('/invoices'))).items).toMatchObject([
+      { total: '1980.00' },
+      { total: '1980.00' },
+    ]);
+  });
+
   test("of the kept enrolment excludes the duplicate's absence from the percentage", async () => {
-    const { admin, unit, classId, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
-    await insertPause(unit, kept, '2027-02-03', '2027-02-03');
+    const { admin, classId, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
+    await createPause(admin, kept, '2027-02-03', '2027-02-03');
     for (const [date, mark] of [
       ['2027-02-01', 'present'],
       ['2027-02-03', 'absent'],
@@ -99,3 +110,17 @@ describe('a pause', () => {
     expect((await getTranscriptItem(admin, kept.studentId)).attendancePct).toBe(100);
   });
 });
+
+test.each([
+  ['active', 'paused', true],
+  ['paused', 'active', false],
+])(
+  'the kept status %s decides the roster of a class of a duplicate who is %s',
+  async (keptStatus, duplicateStatus, expected) => {
+    const { admin, enrolment, studentId: duplicateId } = await createTuitionFixture(server);
+    const { id: studentId } = await createTestStudent(admin, { status: keptStatus });
+    await readBody(admin.patch(`/people/${duplicateId}`, { status: duplicateStatus }));
+    await mergeTestPeople(admin, studentId, duplicateId);
+    expect(await isOnRoster(admin, { ...enrolment, studentId }, '2027-03-22')).toBe(expected);
+  },
+);

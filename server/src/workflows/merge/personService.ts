@@ -8,6 +8,7 @@ import { ConflictError, InvalidFieldError } from '../../errors/httpErrors.js';
 import { clearStoredResponses } from '../../http/idempotency.js';
 import { publishEvents } from '../../live/events.js';
 import { revokeAccess } from '../../modules/auth/index.js';
+import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { applyCredit } from '../../modules/finance/index.js';
 import { getEditablePerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
 import { renameHolderAccount, restorePersonAccount } from '../../modules/users/index.js';
@@ -112,6 +113,8 @@ export async function mergePeople(
   const people = { keptId: person.id, duplicateId: duplicatePerson.id };
 
   const discardedLogins = await mergeAccounts(context, people);
+  const staysActive = person.status === 'active' && !person.archivedAt;
+  if (staysActive && duplicatePerson.status === 'paused') await resumeStudents(context, [duplicateId]);
   const collisions = [
     ...(await mergeEnrolments(context, people)),
     ...(await findDifferingResults(context, people)),
@@ -125,6 +128,7 @@ export async function mergePeople(
   await moveTaskKeys(context, people);
   await combinePersonRows(context, people, fields);
 
+  await applyPausedStatus(context, [id]);
   await syncStudentAttendance(context, id);
   await deleteOwnReplacements(context, id);
   await applyCredit(context, [id]);
