@@ -31,7 +31,7 @@ test('an admin splits a credit between two payers, and undoes it', async ({ page
   await openApp(page, admin, `/bank-statements/${id}`);
   await findButton(page, 'Match to Mauro Silva').click();
   await findButton(page, 'Add a payer').click();
-  await findButton(page, 'Payer 2').click();
+  await findButton(page, /^Payer 2/).click();
   await findButton(page, /Márcia Silva/).click();
   await findField(page, 'Amount for payer 2').fill('330');
   await findButton(page, /^Match R\$/).click();

@@ -18,7 +18,7 @@ function defineUpload(csv: string, subpath = '') {
 
 function pressButtons(...names: (string | RegExp)[]) {
   return async (page: Page) => {
-    for (const name of names) await findButton(page, name).first().click();
+    for (const name of names) await findButton(page, name).click();
   };
 }
 
@@ -50,7 +50,7 @@ defineScreens([
     name: 'bank-split',
     ...doubleCredit,
     prepare: async (page) => {
-      await pressButtons(/^Match to/, 'Add a payer', 'Payer 2', /Márcia Silva/)(page);
+      await pressButtons(/^Match to/, 'Add a payer', /^Payer 2/, /Márcia Silva/)(page);
       await findField(page, 'Amount for payer 2').fill('330');
       await findText(page, 'Lia, 1 of 1').waitFor();
     },

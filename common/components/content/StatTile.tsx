@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 // A third of the screen holds about one character of the value per this many points of its width.
 const SCREEN_WIDTH_PER_CHARACTER = 47;
+const SCREEN_WIDTH_PER_CAPTION_CHARACTER = 26;
 const MIN_WIDTH = 88;
 
 interface StatTileProps {
@@ -15,6 +16,8 @@ interface StatTileProps {
   /** Undefined while it loads. */
   value: string | undefined;
   caption?: string;
+  /** An amount cannot wrap, so the tile also widens to fit it. */
+  isCaptionAmount?: boolean;
   valueColor?: ColorRole;
   onPress?(): void;
 }
@@ -24,11 +27,15 @@ export function StatTile({
   label,
   value = '–',
   caption = ' ',
+  isCaptionAmount,
   valueColor,
   onPress,
 }: StatTileProps): ReactElement {
   const fontScale = useFontScale();
-  const isLong = value.length * fontScale > useWindowDimensions().width / SCREEN_WIDTH_PER_CHARACTER;
+  const { width } = useWindowDimensions();
+  const isLong =
+    value.length * fontScale > width / SCREEN_WIDTH_PER_CHARACTER ||
+    (isCaptionAmount && caption.length * fontScale > width / SCREEN_WIDTH_PER_CAPTION_CHARACTER);
   return (
     <Card
       onPress={onPress}

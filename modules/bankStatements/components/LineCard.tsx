@@ -9,6 +9,7 @@ import { Column, Row } from '@/common/components/layout/Layout';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useFontScale } from '@/common/hooks/useFontScale';
 import { spacing } from '@/common/theme';
 import { Panel } from '@/modules/finance';
 import { formatMemo } from '../labels';
@@ -49,13 +50,14 @@ export function LineCard(props: LineProps): ReactElement {
   const { line, onOpenSheet } = props;
   const { t } = useTranslation('bankStatements');
   const { formatDate, formatMoney } = useFormatter();
+  const fontScale = useFontScale();
   const { status, candidates, receipts } = line;
   const isOpenCredit = status === 'matched' || status === 'to_check' || status === 'unknown';
   return (
     <Card>
       <Row gap="none" style={styles.heading}>
         <Row gap="xs" justify="space-between" grows wraps>
-          <Column gap="xxs" style={styles.memo}>
+          <Column gap="xxs" style={[styles.memo, { flexBasis: MIN_MEMO_WIDTH * fontScale }]}>
             <Text variant="row">{formatMemo(line)}</Text>
             <Text variant="secondary" color="secondaryText">
               {joinDetails(
@@ -85,5 +87,5 @@ export function LineCard(props: LineProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { marginRight: -spacing.md },
-  memo: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MEMO_WIDTH },
+  memo: { flexGrow: 1, flexShrink: 1 },
 });

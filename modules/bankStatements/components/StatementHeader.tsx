@@ -84,6 +84,7 @@ export function StatementHeader({
                 label={t(`statuses.${status}`)}
                 value={formatNumber(count)}
                 valueColor={color}
+                isCaptionAmount
                 caption={formatMoney(amount, { isCompact: true })}
               />
             );

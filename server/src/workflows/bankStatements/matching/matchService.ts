@@ -47,9 +47,25 @@ function toCandidate(
   return { ...target, payerId: payer.payerId, reasons: [...target.reasons, ...payer.reasons] };
 }
 
+/** Stops at `maxCount`, because a common first name can fit hundreds of payers. */
+function findFirstItems<TItem>(
+  items: TItem[],
+  maxCount: number,
+  predicate: (item: TItem) => boolean,
+): TItem[] {
+  const foundItems: TItem[] = [];
+  for (const item of items) {
+    if (foundItems.length === maxCount) break;
+    if (predicate(item)) foundItems.push(item);
+  }
+  return foundItems;
+}
+
 /** The payer, when the credit's sender and amount fit exactly one. */
 function findOnlyPayer({ line, payers }: IdentifiedCredit, targets: TargetIndex): PayerEvidence | undefined {
-  const fittingPayers = payers.filter(
+  const fittingPayers = findFirstItems(
+    payers,
+    2,
     ({ payerId, strength }) => strength > evidenceStrengths.weak && targets.hasTarget(payerId, line),
   );
   return fittingPayers.length === 1 ? fittingPayers[0] : undefined;
@@ -86,15 +102,18 @@ async function preselectMatches(
 
 /** The named payers whom the amount fits, else all named payers, else those from whom the amount is expected. */
 function listCandidates({ line, payers }: IdentifiedCredit, targets: TargetIndex): Candidate[] {
-  const possiblePayers =
+  const possiblePayers: Omit<PayerEvidence, 'strength'>[] =
     payers.length > 0
       ? payers
       : targets.findPayerIdsByAmount(line, MAX_CANDIDATE_COUNT).map((payerId) => ({ payerId, reasons: [] }));
-  const candidates = possiblePayers.map((payer) =>
-    toCandidate(payer, targets.findTarget(payer.payerId, line)),
+  const fittingPayers = findFirstItems(
+    possiblePayers,
+    MAX_CANDIDATE_COUNT,
+    ({ payerId }) => targets.findTarget(payerId, line) !== undefined,
   );
-  const fittingCandidates = candidates.filter(({ reasons }) => !reasons.includes('other_amount'));
-  return (fittingCandidates.length > 0 ? fittingCandidates : candidates).slice(0, MAX_CANDIDATE_COUNT);
+  const listedPayers =
+    fittingPayers.length > 0 ? fittingPayers : possiblePayers.slice(0, MAX_CANDIDATE_COUNT);
+  return listedPayers.map((payer) => toCandidate(payer, targets.findTarget(payer.payerId, line)));
 }
 
 /** `lines` are credits, oldest first. No two preselected matches pay the same thing. */
