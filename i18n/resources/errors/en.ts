@@ -96,6 +96,8 @@ export const errors = {
     'This file says that its text is {{charset}}, but it is not. Download it again, or in another format.',
   statement_currency_mismatch:
     'This statement is in {{fileCurrency}}, and the school works in {{unitCurrency}}. Choose a statement of the school’s account.',
+  statement_direction_unknown:
+    'Row {{rowNumber}} doesn’t say whether the money came in or went out. Change its type to Credit or Debit, or upload the bank’s OFX file. Nothing was saved.',
   statement_row_invalid:
     'We can’t read the date or amount in row {{rowNumber}}: “{{value}}”. Nothing was saved.',
   statement_layout_fixed: 'A line of this statement is already recorded, so its columns can’t change.',

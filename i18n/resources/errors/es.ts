@@ -102,6 +102,8 @@ export const errors: typeof english = {
     'Este archivo dice que su texto está en {{charset}}, pero no es así. Descárgalo de nuevo, o en otro formato.',
   statement_currency_mismatch:
     'Este extracto está en {{fileCurrency}} y la escuela trabaja en {{unitCurrency}}. Elige un extracto de la cuenta de la escuela.',
+  statement_direction_unknown:
+    'La fila {{rowNumber}} no indica si el dinero entró o salió. Cambia su tipo a Crédito o Débito, o sube el archivo OFX del banco. No se guardó nada.',
   statement_row_invalid:
     'No podemos leer la fecha o el importe de la fila {{rowNumber}}: “{{value}}”. No se guardó nada.',
   statement_layout_fixed:

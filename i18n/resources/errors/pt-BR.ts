@@ -101,6 +101,8 @@ export const errors: typeof english = {
     'Este arquivo diz que seu texto está em {{charset}}, mas não está. Baixe-o de novo, ou em outro formato.',
   statement_currency_mismatch:
     'Este extrato está em {{fileCurrency}}, e a escola trabalha em {{unitCurrency}}. Escolha um extrato da conta da escola.',
+  statement_direction_unknown:
+    'A linha {{rowNumber}} não diz se o dinheiro entrou ou saiu. Mude o tipo para Crédito ou Débito, ou envie o arquivo OFX do banco. Nada foi salvo.',
   statement_row_invalid:
     'Não conseguimos ler a data ou o valor da linha {{rowNumber}}: “{{value}}”. Nada foi salvo.',
   statement_layout_fixed: 'Um lançamento deste extrato já foi registrado, então as colunas não podem mudar.',

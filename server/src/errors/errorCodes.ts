@@ -121,6 +121,7 @@ export const errorCodes = [
   'statement_damaged',
   'statement_charset_mismatch',
   'statement_currency_mismatch',
+  'statement_direction_unknown',
   'statement_row_invalid',
   'statement_layout_fixed',
   'bank_line_changed',

@@ -129,6 +129,45 @@ describe('sheets', () => {
       '05.03.2027;Ana Lima;1330,50 C',
       '25.03.2027;Total Gym;20,00 D',
     ],
+    [
+      'a column of signs',
+      'Data;Histórico;Sinal;Valor',
+      '05/03/2027;Ana Lima;+;1330,50',
+      '25/03/2027;Total Gym;-;20,00',
+    ],
+    [
+      'a mark on debits only',
+      'Date,Memo,Mark,Amount',
+      '2027-03-05,Ana Lima,,1330.50',
+      '2027-03-25,Total Gym,DR,20',
+    ],
+    [
+      'signed amounts of other types',
+      'Date,Memo,Type,Amount',
+      '2027-03-05,Ana Lima,ACH,1330.50',
+      '2027-03-25,Total Gym,DEBIT,-20',
+    ],
+    [
+      'a balance among the directions',
+      'Data;Histórico;Tipo;Valor',
+      '01/03/2027;;Saldo;900,00',
+      '05/03/2027;Ana Lima;Crédito;1330,50',
+      '25/03/2027;Total Gym;Débito;20,00',
+    ],
+    [
+      'a dated total',
+      'Data;Histórico;Valor',
+      '05/03/2027;Ana Lima;1330,50',
+      '25/03/2027;Total Gym;-20,00',
+      '31/03/2027;Total do mês;1310,50',
+    ],
+    [
+      'a failed transfer',
+      'Date,Memo,Amount,Status',
+      '2027-03-05,Ana Lima,1330.50,Completed',
+      '2027-03-06,Rui Lima,100,Failed',
+      '2027-03-25,Total Gym,-20,Completed',
+    ],
     ['no header', '05/03/2027;Ana Lima;1330,50', '25/03/2027;Total Gym;-20,00'],
     [
       'unknown headers',
@@ -188,10 +227,19 @@ describe('sheets', () => {
   test.each([
     ['symbol', 'Date,Amount', '2027-03-05,$10.00'],
     ['column', 'Date,Amount,Currency', '2027-03-05,10.00,EUR'],
+    ['title', 'Currency: USD', 'Date,Amount', '2027-03-05,10.00'],
     ['header', 'Date,Amount (USD)', '2027-03-05,10.00'],
   ])('refuses another currency in a %s', async (_, ...rows) => {
     await expect(readLines(createCsvFile(...rows))).rejects.toMatchObject({
       code: 'statement_currency_mismatch',
+    });
+  });
+
+  test('refuses an unsigned amount whose type is neither credit nor debit', async () => {
+    const file = createCsvFile('Date,Memo,Type,Amount', '2027-03-05,Rent,DEBIT,50', '2027-03-06,Ana,ACH,10');
+    await expect(readLines(file)).rejects.toMatchObject({
+      code: 'statement_direction_unknown',
+      details: { rowNumber: 3 },
     });
   });
 

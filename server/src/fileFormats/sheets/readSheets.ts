@@ -12,6 +12,11 @@ export interface Sheet extends NamedSheet {
   header: SheetRow;
 }
 
+interface TitledSheet extends Sheet {
+  /** The text of each row above the header. */
+  titles: string[];
+}
+
 async function readNamedSheets(content: Buffer, countKnownHeaders: HeaderCounter): Promise<NamedSheet[]> {
   const binaryType = getBinaryType(content);
   if (binaryType === 'zip') return readXlsxSheets(content);
@@ -24,7 +29,7 @@ async function readNamedSheets(content: Buffer, countKnownHeaders: HeaderCounter
 export async function readSheets(
   content: Buffer,
   countKnownHeaders: HeaderCounter,
-): Promise<[Sheet, ...Sheet[]]> {
+): Promise<[TitledSheet, ...TitledSheet[]]> {
   const tables = (await readNamedSheets(content, countKnownHeaders)).flatMap(({ name, rows }) => {
     const filledRows = rows.filter((row) => row.cells.some((cell) => cell !== ''));
     const { index, score } = findHeaderRow(filledRows, countKnownHeaders);
@@ -33,7 +38,8 @@ export async function readSheets(
     const headerText = header?.cells.join('');
     const dataRows = filledRows.slice(index + 1).filter((row) => row.cells.join('') !== headerText);
     if (dataRows.length > MAX_ROW_COUNT) throw createTableSizeError();
-    return header && dataRows.length > 0 ? { score, sheet: { name, header, rows: dataRows } } : [];
+    const titles = filledRows.slice(0, index).map((row) => row.cells.join(' '));
+    return header && dataRows.length > 0 ? { score, sheet: { name, titles, header, rows: dataRows } } : [];
   });
   const [bestSheet, ...otherSheets] = tables
     .sort((first, second) => second.score - first.score)

@@ -51,6 +51,11 @@ export function createRowError(rowNumber: number, cell: Cell): InvalidFileError 
   return new InvalidFileError('statement_row_invalid', message, { rowNumber, value });
 }
 
+export function createDirectionError(rowNumber: number): InvalidFileError {
+  const message = `row ${rowNumber} has an unsigned amount, and a direction that is neither credit nor debit`;
+  return new InvalidFileError('statement_direction_unknown', message, { rowNumber });
+}
+
 export function getCellValue(result: CellResult, rowNumber: number, cell: Cell): string {
   if ('problem' in result) throw createRowError(rowNumber, cell);
   return result.value;

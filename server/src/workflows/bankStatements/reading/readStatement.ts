@@ -6,6 +6,7 @@ import type { UploadedFile } from '../../../http/defineRoute.js';
 import { readCamtStatement } from './camtReader.js';
 import { readOfxStatement } from './ofxReader.js';
 import type { ParsedStatement } from './parsedStatement.js';
+import { assertTitleCurrency } from './sheetCells.js';
 import { countKnownHeaders, findDefaultOptions } from './sheetColumns.js';
 import { readStatementSheet } from './sheetReader.js';
 
@@ -36,7 +37,8 @@ function createUnsupportedError(reason: string): InvalidFileError {
 
 async function readSpreadsheet(content: Buffer, unit: ActiveUnit): Promise<ParsedStatement> {
   const sheets = await readSheets(content, countKnownHeaders);
-  const [{ name, header }] = sheets;
+  const [{ name, titles, header }] = sheets;
+  assertTitleCurrency(titles, unit);
   // A workbook can continue its table on further sheets.
   const rows = sheets.flatMap((sheet) =>
     sheet.header.cells.join() === header.cells.join() ? sheet.rows : [],

@@ -10,11 +10,12 @@ export const STATEMENT_YEARS: YearRange = { earliestYear: 2000, latestYear: 2069
 const CREDIT_WORD = /^(?:c|cr|crdt|credit|credito|deposit|entrada|in|abono|ingreso|haber)$/;
 const DEBIT_WORD = /^(?:d|dr|db|dbit|debit|debito|withdrawal|saida|out|cargo|egreso|debe)$/;
 const CURRENCY_MARK = /[A-Z]{0,2}\p{Sc}|(?<![A-Z])[A-Z]{3}(?![A-Z])/gu;
+const CURRENCY_TITLE = /\b(?:currency|moeda|moneda|divisa)\b[\s:]*(\S+)/i;
 const currencyCodes = new Set(Intl.supportedValuesOf('currency'));
 
 export function findDirection(cell: Cell): 'credit' | 'debit' | undefined {
   const word = toComparisonKey(String(cell));
-  if (CREDIT_WORD.test(word)) return 'credit';
+  if (cell === '+' || CREDIT_WORD.test(word)) return 'credit';
   return DEBIT_WORD.test(word) ? 'debit' : undefined;
 }
 
@@ -22,6 +23,10 @@ export function findDirection(cell: Cell): 'credit' | 'debit' | undefined {
 export function normalizeSign(cell: Cell): Cell {
   if (typeof cell === 'number') return cell;
   return cell.replace(/^\+|(?<=\d) ?CR?$/i, '').replace(/^-?(.*\d) ?D[RB]?$/i, '-$1');
+}
+
+export function isNegativeCell(cell: Cell): boolean {
+  return /[-−–(]/.test(String(normalizeSign(cell)));
 }
 
 function getCountryLocale(countryCode: string): string {
@@ -53,4 +58,10 @@ export function assertCellCurrency(cells: Cell[], unit: ActiveUnit): void {
     .flatMap((cell) => String(cell).match(CURRENCY_MARK) ?? [])
     .find((mark) => !unitMarks.includes(mark) && (currencyCodes.has(mark) || /\p{Sc}/u.test(mark)));
   if (foreignMark) throw createCurrencyError(foreignMark, unit.currency);
+}
+
+/** Throws when a title such as "Currency: USD" names another currency than the unit's. */
+export function assertTitleCurrency(titles: string[], unit: ActiveUnit): void {
+  const marks = titles.flatMap((title) => CURRENCY_TITLE.exec(title)?.[1] ?? []);
+  assertCellCurrency(marks, unit);
 }

@@ -4,7 +4,7 @@ import { parseDateCell } from '../../../fileFormats/sheets/dateCells.js';
 import type { Sheet } from '../../../fileFormats/sheets/readSheets.js';
 import { toWords } from '../../../values/words.js';
 import type { SheetOptions, StatementField } from '../schemas.js';
-import { findDirection, normalizeSign, STATEMENT_YEARS } from './sheetCells.js';
+import { findDirection, isNegativeCell, normalizeSign, STATEMENT_YEARS } from './sheetCells.js';
 
 const SAMPLE_CELL_COUNT = 200;
 
@@ -46,12 +46,15 @@ export function countKnownHeaders(cells: Cell[]): number {
   return cells.some(isDateCell) ? 0 : cells.filter((cell) => matchHeader(cell) !== undefined).length;
 }
 
-/** What most of a column's filled cells look like. */
-function inferField({ rows }: Sheet, columnIndex: number, currency: string): StatementField | null {
-  const cells = rows
+function getSampleCells({ rows }: Sheet, columnIndex: number): Cell[] {
+  return rows
     .map((row) => row.cells[columnIndex] ?? '')
     .filter((cell) => cell !== '')
     .slice(0, SAMPLE_CELL_COUNT);
+}
+
+/** What most of a column's filled cells look like. */
+function inferField(cells: Cell[], currency: string): StatementField | null {
   if (cells.length === 0) return null;
   const isMajority = (predicate: (cell: Cell) => unknown): boolean =>
     cells.filter(predicate).length >= cells.length / 2;
@@ -61,14 +64,23 @@ function inferField({ rows }: Sheet, columnIndex: number, currency: string): Sta
   return isAmount ? 'amount' : 'description';
 }
 
+/** The column of only directions, else a second text column that marks debits among other types. -1 for none. */
+function findDirectionIndex(samples: Cell[][], inferredFields: (StatementField | null)[]): number {
+  if (inferredFields.includes('direction')) return inferredFields.indexOf('direction');
+  const amountCells = samples.filter((_, index) => inferredFields[index] === 'amount').flat();
+  const textColumnCount = inferredFields.filter((field) => field === 'description').length;
+  if (textColumnCount < 2 || amountCells.some(isNegativeCell)) return -1;
+  return samples.findIndex((cells) => cells.some((cell) => findDirection(cell) === 'debit'));
+}
+
 /** Maps columns by their headers, then by their values. Returns null for a sheet that cannot be a statement. */
 export function findDefaultOptions(sheet: Sheet, currency: string): SheetOptions | null {
   const hasHeader = !sheet.header.cells.some(isDateCell);
-  const inferredFields = sheet.header.cells.map((_, index) => inferField(sheet, index, currency));
-  const namedFields = sheet.header.cells.map((cell, index) => {
-    if (inferredFields[index] === 'direction') return 'direction';
-    return hasHeader ? matchHeader(cell) : undefined;
-  });
+  const samples = sheet.header.cells.map((_, index) => getSampleCells(sheet, index));
+  const inferredFields = samples.map((cells) => inferField(cells, currency));
+  const headerFields = sheet.header.cells.map((cell) => (hasHeader ? matchHeader(cell) : undefined));
+  const directionIndex = headerFields.includes('debit') ? -1 : findDirectionIndex(samples, inferredFields);
+  const namedFields = headerFields.map((field, index) => (index === directionIndex ? 'direction' : field));
   const allFields = [...namedFields, ...inferredFields];
   if (!allFields.includes('date') || !amountFields.some((field) => allFields.includes(field))) return null;
 

@@ -12,6 +12,7 @@ import { formatAmount, getCurrencyScale } from '../../../values/money.js';
 import type { SheetOptions, StatementField } from '../schemas.js';
 import { isBalanceLabel, isTotalLabel } from './balanceRows.js';
 import {
+  createDirectionError,
   createRowError,
   getCellValue,
   joinMemo,
@@ -22,12 +23,14 @@ import {
   assertCellCurrency,
   findDirection,
   getCountryDayOrder,
+  isNegativeCell,
   normalizeSign,
   STATEMENT_YEARS,
 } from './sheetCells.js';
 import { amountFields, isDateCell } from './sheetColumns.js';
 
-const PENDING_STATUS = /^(?:pending|pendente|pendiente)$/i;
+const UNBOOKED_STATUS =
+  /^(?:pending|pendi?ente|scheduled|failed|declined|rejected|cancell?ed|(?:agend|program|cancel|recus|rejeit|rechaz)ad[oa])$/i;
 
 type Fields = SheetOptions['fields'];
 
@@ -44,7 +47,9 @@ function getMemo(row: SheetRow, fields: Fields): string {
 /** False for a balance, a total, a footnote and a transaction that the bank has not booked. */
 function isTransactionRow(row: SheetRow, fields: Fields): boolean {
   const texts = row.cells.map(String);
-  if (isBalanceLabel(getMemo(row, fields)) || texts.some((text) => PENDING_STATUS.test(text))) return false;
+  const memo = getMemo(row, fields);
+  const isBalance = memo ? isBalanceLabel(memo) : texts.some(isBalanceLabel);
+  if (isBalance || texts.some((text) => UNBOOKED_STATUS.test(text))) return false;
   if (getCells(row, fields, ['date']).some(isDateCell)) return texts.filter(Boolean).length > 1;
   const isSummary = texts.some((text) => isBalanceLabel(text) || isTotalLabel(text));
   return !isSummary && getCells(row, fields, amountFields).length > 0;
@@ -62,7 +67,29 @@ function createStatementAmountReader(
   return createAmountReader(cells, currency, isPointDecimal ? 'point' : 'comma');
 }
 
-function readAmount(row: SheetRow, fields: Fields, reader: ColumnReader): Big {
+/** Where no amount has a sign, the direction column decides, and the predicate throws for a row that it leaves open. */
+function createDebitPredicate(rows: SheetRow[], fields: Fields): (row: SheetRow) => boolean {
+  const marks = rows.flatMap((row) => getCells(row, fields, ['direction']));
+  const hasSignedAmounts = rows.some((row) => getCells(row, fields, ['amount']).some(isNegativeCell));
+  const hasCreditMarks = marks.some((mark) => findDirection(mark) === 'credit');
+  const hasPlusMarks = marks.includes('+');
+  return (row) => {
+    const [mark = ''] = getCells(row, fields, ['direction']);
+    const direction = findDirection(mark);
+    if (direction || hasSignedAmounts) return direction === 'debit';
+    // normalizeCellText empties a cell that holds only "-".
+    if (mark === '' && hasPlusMarks) return true;
+    if (mark === '' && !hasCreditMarks) return false;
+    throw createDirectionError(row.number);
+  };
+}
+
+function readAmount(
+  row: SheetRow,
+  fields: Fields,
+  reader: ColumnReader,
+  isDebit: (row: SheetRow) => boolean,
+): Big {
   const [amount, credit, debit] = amountFields.map((field) => {
     const [cell] = getCells(row, fields, [field]);
     if (cell === undefined) return undefined;
@@ -70,8 +97,7 @@ function readAmount(row: SheetRow, fields: Fields, reader: ColumnReader): Big {
   });
   if (credit || debit) return new Big(credit ?? 0).minus(debit?.abs() ?? 0);
   if (!amount) throw createRowError(row.number, row.cells.join(' '));
-  const isDebit = getCells(row, fields, ['direction']).some((cell) => findDirection(cell) === 'debit');
-  return isDebit ? amount.abs().neg() : amount;
+  return isDebit(row) ? amount.abs().neg() : amount;
 }
 
 /** Gives no lines until `options` maps a date and an amount. Throws for a row that it cannot read. */
@@ -88,6 +114,7 @@ export function readStatementSheet(sheet: Sheet, options: SheetOptions, unit: Ac
   const amountCells = rows.flatMap((row) => getCells(row, fields, amountFields)).map(normalizeSign);
   const dateReader = createDateReader(dateCells, STATEMENT_YEARS, dayOrder);
   const amountReader = createStatementAmountReader(amountCells, unit.currency, options.decimalSeparator);
+  const isDebit = createDebitPredicate(rows, fields);
 
   function readLine(row: SheetRow): ParsedLine {
     const [dateCell] = getCells(row, fields, ['date']);
@@ -96,7 +123,7 @@ export function readStatementSheet(sheet: Sheet, options: SheetOptions, unit: Ac
     if (dateCell === undefined || isShifted) throw createRowError(row.number, row.cells.join(' '));
     return {
       date: getCellValue(dateReader.parseCell(dateCell), row.number, dateCell),
-      amount: formatAmount(readAmount(row, fields, amountReader), unit.currency),
+      amount: formatAmount(readAmount(row, fields, amountReader, isDebit), unit.currency),
       memo: getMemo(row, fields),
       account: null,
       reference: null,
