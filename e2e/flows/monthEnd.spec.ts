@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { getSchoolDate } from '../support/api';
+import { getSchoolDate, logInAsDemo } from '../support/api';
 import { findButton, findField, findText, openApp, pressConfirmationButton } from '../support/app';
 import { createTillSchool } from '../support/createTillSchool';
+import { findClassId } from '../support/demoRecords';
 import { shareFile } from '../support/files';
 
 test('a till is counted, closed and shared as a PDF', async ({ page }) => {
@@ -46,4 +47,24 @@ test('an admin exports everything and downloads the ZIP file', async ({ page }) 
   await findButton(page, 'Export everything').click();
 
   expect((await shareFile(page, /^Download/)).suggestedFilename()).toMatch(/\.zip$/);
+});
+
+test("an admin shares the accountant's workbook", async ({ page }) => {
+  await openApp(page, await logInAsDemo('admin'), '/month-end');
+
+  expect((await shareFile(page, 'Share workbook')).suggestedFilename()).toMatch(/^Accountant.*\.xlsx$/);
+});
+
+test('a class list is exported from its class', async ({ page }) => {
+  const admin = await logInAsDemo('admin');
+  await openApp(page, admin, `/classes/${await findClassId(admin, 'English B1')}`);
+  await findButton(page, 'More actions').click();
+
+  expect((await shareFile(page, 'Export class list')).suggestedFilename()).toBe('English B1.xlsx');
+});
+
+test('the overdue payments are exported from their list', async ({ page }) => {
+  await openApp(page, await logInAsDemo('admin'), '/delinquency');
+
+  expect((await shareFile(page, /^Export/)).suggestedFilename()).toMatch(/^Overdue payments.*\.xlsx$/);
 });

@@ -21,8 +21,10 @@ export function describeLine(line: Schemas['BankLine']): string {
 }
 
 /** "Receipt 595", or "Bruno and Clara, 3 of 6 · due 5 Jan". */
-export function describeCandidate({ receiptNumber, installments }: Schemas['MatchCandidate']): string {
-  if (receiptNumber !== null) return t('finance:receipt.numbered', { number: receiptNumber });
+export function describeCandidate({ receiptNumbers, installments }: Schemas['MatchCandidate']): string {
+  if (receiptNumbers.length > 0) {
+    return joinDetails(...receiptNumbers.map((number) => t('finance:receipt.numbered', { number })));
+  }
   const [first] = installments;
   if (!first) return '';
   const names = formatStudentNames([...new Set(installments.map(({ studentName }) => studentName))]);

@@ -42,6 +42,7 @@ export const bankStatements = {
     same_amount: 'Same amount',
     without_late_fee: 'Late, without the fee',
     other_amount: 'Another amount',
+    other_receipt: 'May already have a receipt',
     other_date: 'Dates far apart',
     tax_id: 'Same tax ID',
     payer_name: 'Payer’s name',
@@ -62,8 +63,10 @@ export const bankStatements = {
     submit: 'Match {{amount}}',
     credit: 'Kept as credit',
     receipt: 'New receipt',
-    linksReceipt:
+    linksReceipt_one:
       'Receipt {{number}} of {{date}} already records this amount. It is linked, and nothing is paid twice.',
+    linksReceipt_other:
+      'Receipts {{number}} of {{date}} already record this amount. They are linked, and nothing is paid twice.',
     isNewPayment: 'This is another payment',
     locked:
       'The bank’s date is in a locked period, so the receipt is dated {{date}}. Late fees follow the bank’s date.',

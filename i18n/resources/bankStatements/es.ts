@@ -43,6 +43,7 @@ export const bankStatements: typeof english = {
     same_amount: 'Mismo importe',
     without_late_fee: 'Tarde, sin el recargo',
     other_amount: 'Otro importe',
+    other_receipt: 'Quizá ya tenga recibo',
     other_date: 'Fechas distantes',
     tax_id: 'Mismo documento',
     payer_name: 'Nombre del pagador',
@@ -63,8 +64,10 @@ export const bankStatements: typeof english = {
     submit: 'Conciliar {{amount}}',
     credit: 'Queda a favor',
     receipt: 'Nuevo recibo',
-    linksReceipt:
+    linksReceipt_one:
       'El recibo {{number}}, del {{date}}, ya registra este importe. Se vincula y nada se paga dos veces.',
+    linksReceipt_other:
+      'Los recibos {{number}} del {{date}} ya registran este importe. Se vinculan, y nada se paga dos veces.',
     isNewPayment: 'Este es otro pago',
     locked:
       'La fecha del banco está en un periodo cerrado, así que el recibo lleva fecha del {{date}}. El recargo sigue la fecha del banco.',

@@ -44,6 +44,7 @@ export const bankStatements: typeof english = {
     same_amount: 'Mesmo valor',
     without_late_fee: 'Em atraso, sem a multa',
     other_amount: 'Outro valor',
+    other_receipt: 'Talvez já tenha recibo',
     other_date: 'Datas distantes',
     tax_id: 'Mesmo CPF ou CNPJ',
     payer_name: 'Nome do pagador',
@@ -64,8 +65,10 @@ export const bankStatements: typeof english = {
     submit: 'Conciliar {{amount}}',
     credit: 'Fica como crédito',
     receipt: 'Novo recibo',
-    linksReceipt:
+    linksReceipt_one:
       'O recibo {{number}}, de {{date}}, já registra este valor. Ele será vinculado, e nada é pago duas vezes.',
+    linksReceipt_other:
+      'Os recibos {{number}}, de {{date}}, já registram este valor. Eles são vinculados, e nada é pago duas vezes.',
     isNewPayment: 'Este é outro pagamento',
     locked:
       'A data do banco está em um período fechado, então o recibo fica com a data de {{date}}. A multa segue a data do banco.',

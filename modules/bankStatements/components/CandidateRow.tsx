@@ -14,6 +14,7 @@ const warningReasons: Schemas['MatchReason'][] = [
   'without_late_fee',
   'other_amount',
   'other_date',
+  'other_receipt',
   'similar_name',
 ];
 

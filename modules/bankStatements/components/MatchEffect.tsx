@@ -17,11 +17,16 @@ interface MatchEffectProps {
 export function MatchEffect({ part, onRecordNewPayment }: MatchEffectProps): ReactElement {
   const { t } = useTranslation('bankStatements');
   const { formatDate, formatMoney } = useFormatter();
-  if (part.receipt) {
+  const [firstReceipt] = part.receipts;
+  if (firstReceipt) {
     return (
       <Panel isPadded>
         <Text variant="detail">
-          {t('match.linksReceipt', { number: part.receipt.number, date: formatDate(part.receipt.date) })}
+          {t('match.linksReceipt', {
+            count: part.receipts.length,
+            number: part.receipts.map(({ number }) => number).join(', '),
+            date: formatDate(firstReceipt.date),
+          })}
         </Text>
         <Button label={t('match.isNewPayment')} variant="text" size="small" onPress={onRecordNewPayment} />
       </Panel>

@@ -116,7 +116,7 @@ export function MatchSheet({ line, actions, payer, startsSplit, onClose }: Match
                   onRecordNewPayment={() => form.setValue(`parts.${index}.isNewPayment`, true)}
                 />
               ))}
-              {receivedOn !== line.date && parts.some(({ receipt }) => !receipt) && (
+              {receivedOn !== line.date && parts.some(({ receipts }) => receipts.length === 0) && (
                 <Notice
                   icon="lock-closed-outline"
                   message={t('match.locked', { date: formatDate(receivedOn) })}

@@ -91,11 +91,20 @@ describe('a credit is left to check', () => {
     expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
   });
 
+  test('when a receipt of another amount can be the same money', async () => {
+    await school.createInvoice({ amount: '200', installmentCount: 2, firstDueDate: '2027-04-05' });
+    await school.recordReceipt('200', { method: 'pix', receivedOn: BANK_DATE });
+    expect(await school.uploadLine()).toMatchObject({
+      status: 'to_check',
+      candidates: [{ reasons: ['other_receipt', 'same_amount', 'payer_name'] }],
+    });
+  });
+
   test('when its receipt can be one that was recorded weeks later', async () => {
     await school.recordReceipt('100', { method: 'pix' });
     expect(await school.uploadLine({ date: '2027-02-25' })).toMatchObject({
       status: 'to_check',
-      candidates: [{ receiptNumber: 1 }],
+      candidates: [{ receiptNumbers: [1] }],
     });
   });
 });

@@ -42,6 +42,17 @@ describe('commitBankStatement', () => {
     expect(await getUnpaidAmount()).toBe('100.00');
   });
 
+  test('links a transfer that was recorded as two receipts', async () => {
+    await school.createInvoice({ amount: '200', firstDueDate: '2027-05-05' });
+    await school.recordReceipt('100', { method: 'pix', receivedOn: BANK_DATE });
+    await school.recordReceipt('100', { method: 'pix', receivedOn: BANK_DATE });
+    expect(await commitLine({ amount: '200.00' })).toMatchObject({
+      status: 'recorded',
+      receipts: [{ isCreated: false }, { isCreated: false }],
+    });
+    expect(await getUnpaidAmount()).toBe('200.00');
+  });
+
   test('links a receipt that a colleague recorded after the upload', async () => {
     const statement = await school.uploadStatement({});
     await school.recordReceipt('100', { method: 'pix', receivedOn: BANK_DATE });
@@ -191,6 +202,19 @@ test('voiding a receipt opens its line again', async () => {
   const { receipts } = await commitLine();
   await school.postCorrection(receipts[0], 'void').expect(200);
   expect(await listItems('/bank-statements')).toMatchObject([{ openCreditCount: 1 }]);
+});
+
+test('a line whose receipt was voided is not preselected again', async () => {
+  const { receipts } = await commitLine();
+  await school.postCorrection(receipts[0], 'void').expect(200);
+  expect((await school.uploadLine()).status).toBe('to_check');
+});
+
+test("voiding a receipt forgets its sender's name", async () => {
+  const memo = 'PIX OLGA NUNES';
+  const { receipts } = await matchToPayer(await school.uploadLine({ memo }));
+  await school.postCorrection(receipts[0], 'void').expect(200);
+  expect((await school.uploadLine({ memo, date: '2027-03-04' })).payerId).toBeNull();
 });
 
 test("anonymizing a payer clears their lines' memos", async () => {

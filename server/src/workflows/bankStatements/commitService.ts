@@ -20,11 +20,11 @@ async function commitBatch(
   for (const { line, candidates, isPreselected } of await matchCredits(context, lines)) {
     const [match] = candidates;
     if (!isPreselected || !match || match.payerId !== payerIdByLineId.get(line.id)) continue;
-    links.push(await recordPart(context, line, { ...match, amount: line.amount }));
+    links.push(...(await recordPart(context, line, { ...match, amount: line.amount })));
   }
   await insertLinks(context, links);
   if (links.length > 0) await clearSheets(context, [statementId]);
-  return links.length;
+  return new Set(links.map(({ lineId }) => lineId)).size;
 }
 
 /** Records the preselected matches. A repeat records only those that are still open. */

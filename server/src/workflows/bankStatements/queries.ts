@@ -25,7 +25,7 @@ const commitEffect = sql<Statement['commitEffect']>`(
     'deferredCount', count(*) filter (
       where not has_receipt and date <= (select locked_through from settings where unit_id = bank_statements.unit_id)))
   from (
-    select date, open_amount, candidates -> 0 ->> 'receiptId' is not null as has_receipt,
+    select date, open_amount, candidates -> 0 ->> 'receiptIds' is not null as has_receipt,
       (candidates -> 0 ->> 'waivedLateFee')::numeric as waived_late_fee
     from ${statementLines} and status = 'matched') as matched)`;
 
@@ -84,7 +84,7 @@ function selectMissingTransfers({ database, unit }: UnitContext, { startDate, en
     .where(
       sql<boolean>`not exists (select from receipt_corrections where receipt_id = receipts.id and kind = 'reversal')`,
     ).where(sql<boolean>`id::text not in (
-      select jsonb_array_elements_text(jsonb_path_query_array(jsonb_agg(candidates), '$[*][*].receiptId'))
+      select jsonb_array_elements_text(jsonb_path_query_array(jsonb_agg(candidates), '$[*][*].receiptIds[*]'))
       from bank_lines where unit_id = ${unit.id} and date between ${startDate} and ${endDate})`);
 }
 

@@ -19,19 +19,19 @@ import { insertPayerNames, type Link } from './lineWriteQueries.js';
 
 type PlannedPart = Omit<Candidate, 'reasons'> & { amount: string };
 
-/** Links the part's receipt, or records one on the bank's date. */
+/** Links the part's receipts, or records one on the bank's date. */
 export async function recordPart(
   context: UnitContext,
   { id: lineId, date, memo }: Pick<Line, 'id' | 'date' | 'memo'>,
-  { payerId, amount, receiptId, noticeId, installmentIds }: PlannedPart,
-): Promise<Link> {
-  if (receiptId) return { lineId, receiptId, isCreated: false };
+  { payerId, amount, receiptIds, noticeId, installmentIds }: PlannedPart,
+): Promise<Link[]> {
+  if (receiptIds) return receiptIds.map((receiptId) => ({ lineId, receiptId, isCreated: false }));
   const method = /\bpix\b/i.test(memo) ? 'pix' : 'transfer';
   const details = { amount, method, receivedOn: date, deferIfLocked: true } as const;
   const receipt = noticeId
     ? await confirmNotice(context, noticeId, details)
     : await recordReceipt(context, { ...details, payerId, installmentIds });
-  return { lineId, receiptId: receipt.id, isCreated: true };
+  return [{ lineId, receiptId: receipt.id, isCreated: true }];
 }
 
 function resolveAmounts(
@@ -67,15 +67,16 @@ async function planParts(context: UnitContext, line: Line, parts: MatchPart[]): 
 async function previewPart(
   context: UnitContext,
   receivedOn: string,
-  { payerId, amount, receiptId, installmentIds }: PlannedPart,
+  { payerId, amount, receiptIds, installmentIds }: PlannedPart,
 ): Promise<MatchPreview['parts'][number]> {
-  if (receiptId) {
-    const { number, receivedOn: date } = await getReceipt(context, receiptId);
+  if (receiptIds) {
+    const receipts = [];
+    for (const receiptId of receiptIds) receipts.push(await getReceipt(context, receiptId));
     const zero = formatAmount('0', context.unit.currency);
     return {
       payerId,
       amount,
-      receipt: { number, date },
+      receipts: receipts.map(({ number, receivedOn: date }) => ({ number, date })),
       installments: [],
       waivedLateFee: zero,
       creditAmount: zero,
@@ -83,7 +84,7 @@ async function previewPart(
   }
   const preview = await previewReceipt(context, { payerId, amount, receivedOn, installmentIds });
   const installments = preview.installments.filter(({ appliedAmount }) => new Big(appliedAmount).gt(0));
-  return { ...preview, payerId, receipt: null, installments };
+  return { ...preview, payerId, receipts: [], installments };
 }
 
 /** What `matchLine` would do. */
@@ -103,7 +104,8 @@ export async function previewMatch(
 export async function matchLine(context: UnitContext, id: string, parts: MatchPart[]): Promise<Line> {
   const line = await getOpenLine(context, id, 'credit');
   const links: Link[] = [];
-  for (const part of await planParts(context, line, parts)) links.push(await recordPart(context, line, part));
+  for (const part of await planParts(context, line, parts))
+    links.push(...(await recordPart(context, line, part)));
   const senderName = findSenderName(parseMemo(line.memo));
   const payerIds = parts.map(({ payerId }) => payerId);
   if (senderName) await insertPayerNames(context, id, senderName, payerIds);

@@ -24,7 +24,9 @@ const candidates = sql<Line['candidates']>`(
     'payerId', payer.id,
     'payerName', payer.name,
     'reasons', candidate -> 'reasons',
-    'receiptNumber', (select number from receipts where id = (candidate ->> 'receiptId')::uuid),
+    'receiptNumbers', array(
+      select number from receipts
+      where id = any(array(select jsonb_array_elements_text(candidate -> 'receiptIds')::uuid)) order by number),
     'installments', ${candidateInstallments}) order by position), '[]')
   from jsonb_array_elements(line.candidates) with ordinality as item (candidate, position),
     lateral (select id, name from payer_profiles where id = (candidate ->> 'payerId')::uuid limit 1) as payer)`;

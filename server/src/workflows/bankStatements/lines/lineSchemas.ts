@@ -17,6 +17,7 @@ const matchReasonSchema = z
     'without_late_fee',
     'other_amount',
     'other_date',
+    'other_receipt',
     'tax_id',
     'payer_name',
     'guardian_name',
@@ -42,7 +43,7 @@ const candidateSchema = z
     payerId: z.string(),
     payerName: z.string(),
     reasons: z.array(matchReasonSchema),
-    receiptNumber: z.number().nullable(),
+    receiptNumbers: z.array(z.number()),
     installments: z.array(installmentSchema),
   })
   .meta({ id: 'MatchCandidate' });
@@ -99,8 +100,8 @@ export const matchPreviewSchema = z
       z.object({
         payerId: z.string(),
         amount: z.string(),
-        /** The recorded receipt that the part is linked to. It then changes no debt. */
-        receipt: z.object({ number: z.number(), date: z.string() }).nullable(),
+        /** The recorded receipts, all of one day, that the part is linked to. It then changes no debt. */
+        receipts: z.array(z.object({ number: z.number(), date: z.string() })),
         installments: z.array(installmentSchema.extend({ id: z.string(), appliedAmount: z.string() })),
         waivedLateFee: z.string(),
         creditAmount: z.string(),

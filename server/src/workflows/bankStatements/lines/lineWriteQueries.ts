@@ -7,13 +7,15 @@ import type { Line } from './lineSchemas.js';
 export interface OpenLine extends Pick<Line, 'id' | 'date' | 'memo' | 'status' | 'payerId'> {
   /** The line's openAmount. */
   amount: string;
+  /** True once a match of the line was undone, or its receipt voided. */
   requiresReview: boolean;
 }
 
 /** The statements' lines that are neither recorded nor ignored, oldest first. */
 export async function findOpenLines({ database, unit }: UnitContext, statementIds: string[]) {
   const { rows } = await sql<OpenLine>`
-    select id, date, memo, status, open_amount as amount, requires_review, ${preselectedPayerId} as payer_id
+    select id, date, memo, status, open_amount as amount, ${preselectedPayerId} as payer_id,
+      requires_review or exists (select from bank_line_links where line_id = bank_lines.id) as requires_review
     from bank_lines join bank_line_states on line_id = id
     where unit_id = ${unit.id} and status not in ('recorded', 'ignored')
       and id in (select line_id from bank_statement_lines where statement_id = any(${statementIds}::uuid[]))

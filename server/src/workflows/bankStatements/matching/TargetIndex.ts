@@ -21,10 +21,12 @@ export interface Transfer extends Credit {
   payerId: string;
 }
 
-/** What a credit is recorded against. With no receiptId or noticeId, it becomes a plain receipt. */
+type ReceiptGroup = Transfer & { ids: string[] };
+
+/** What a credit is recorded against. With no receiptIds or noticeId, it becomes a plain receipt. */
 export interface Target {
   reasons: MatchReason[];
-  receiptId?: string;
+  receiptIds?: string[];
   noticeId?: string;
   installmentIds?: string[];
   waivedLateFee?: string;
@@ -44,17 +46,28 @@ function countDaysApart(first: Credit, second: Credit): number {
   return Math.abs(countDaysBetween(first.date, second.date));
 }
 
-function listTargetIds({ receiptId, noticeId, installmentIds = [] }: Target): string[] {
-  return [receiptId, noticeId, ...installmentIds].filter((id) => id !== undefined);
+function listTargetIds({ receiptIds = [], noticeId, installmentIds = [] }: Target): string[] {
+  return [...receiptIds, noticeId, ...installmentIds].filter((id) => id !== undefined);
 }
 
 function toAmountKey(amount: Big | string): string {
   return new Big(amount).toString();
 }
 
+/** Each receipt, then a payer's receipts of one day together: staff can record one transfer in several parts. */
+function listReceiptGroups(receipts: Transfer[]): ReceiptGroup[] {
+  const dayGroups = [...groupBy(receipts, ({ payerId, date }) => payerId + date).values()];
+  const groups = [...receipts.map((receipt) => [receipt]), ...dayGroups.filter(({ length }) => length > 1)];
+  return groups.flatMap((group) => {
+    const ids = group.map(({ id }) => id);
+    const amount = toAmountKey(sumAmounts(group.map((receipt) => receipt.amount)));
+    return group.slice(0, 1).map((receipt) => ({ ...receipt, ids, amount }));
+  });
+}
+
 /** Finds what a payer's credit pays: a recorded receipt, else a reported transfer, else installments. */
 export class TargetIndex {
-  private readonly receiptsByPayer: Map<string, TargetRecords['receipts']>;
+  private readonly receiptGroupsByPayer: Map<string, ReceiptGroup[]>;
   private readonly noticesByPayer: Map<string, TargetRecords['notices']>;
   private readonly debtsByPayer: Map<string, Debt[]>;
   private readonly lateFeeByKey: Map<string, string>;
@@ -63,7 +76,7 @@ export class TargetIndex {
   private readonly reservedIds = new Set<string>();
 
   constructor({ receipts, notices, debts, lateFees }: TargetRecords) {
-    this.receiptsByPayer = groupBy(receipts, ({ payerId }) => payerId);
+    this.receiptGroupsByPayer = groupBy(listReceiptGroups(receipts), ({ payerId }) => payerId);
     this.noticesByPayer = groupBy(notices, ({ payerId }) => payerId);
     this.debtsByPayer = groupBy(debts, ({ payerId }) => payerId);
     this.lateFeeByKey = new Map(lateFees.map((fee) => [fee.installmentId + fee.date, fee.lateFee]));
@@ -84,6 +97,12 @@ export class TargetIndex {
 
   findTarget(payerId: string, credit: Credit): Target | undefined {
     return this.searchTarget(payerId, credit, this.reservedIds);
+  }
+
+  /** Whether an unreserved receipt near the credit's date can be the same money under another amount. */
+  hasUnmatchedReceipt(payerId: string, credit: Credit): boolean {
+    const groups = this.findReceiptGroups(payerId, this.reservedIds);
+    return groups.some((group) => countDaysApart(credit, group) <= NEAR_DAY_COUNT);
   }
 
   /** Keeps later credits from paying the same thing. */
@@ -112,6 +131,11 @@ export class TargetIndex {
     return [];
   }
 
+  private findReceiptGroups(payerId: string, excludedIds: Set<string>): ReceiptGroup[] {
+    const groups = this.receiptGroupsByPayer.get(payerId) ?? [];
+    return groups.filter(({ ids }) => !ids.some((id) => excludedIds.has(id)));
+  }
+
   private searchTarget(payerId: string, credit: Credit, excludedIds: Set<string>): Target | undefined {
     function findNearest<TTransfer extends Transfer>(transfers: TTransfer[] = []): TTransfer | undefined {
       return transfers
@@ -120,10 +144,13 @@ export class TargetIndex {
         .sort((first, second) => countDaysApart(credit, first) - countDaysApart(credit, second))[0];
     }
 
-    const receipt = findNearest(this.receiptsByPayer.get(payerId));
-    if (receipt) {
-      const isNear = countDaysApart(credit, receipt) <= NEAR_DAY_COUNT;
-      return { receiptId: receipt.id, reasons: ['recorded_receipt', isNear ? 'same_amount' : 'other_date'] };
+    const receiptGroup = findNearest(this.findReceiptGroups(payerId, excludedIds));
+    if (receiptGroup) {
+      const isNear = countDaysApart(credit, receiptGroup) <= NEAR_DAY_COUNT;
+      return {
+        receiptIds: receiptGroup.ids,
+        reasons: ['recorded_receipt', isNear ? 'same_amount' : 'other_date'],
+      };
     }
 
     const notice = findNearest(this.noticesByPayer.get(payerId));

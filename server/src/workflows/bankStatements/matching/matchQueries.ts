@@ -35,7 +35,9 @@ export async function findSenders({ database, unit }: UnitContext): Promise<Send
     -- An employee's own transfer does not pay their company's invoice.
     where payers.kind <> 'company' or sender_id = payer_id
     union all
-    select payer_id, name, null, 'remembered_name', 4 from bank_payer_names where unit_id = ${unit.id}
+    select payer_id, name, null, 'remembered_name', 4 from bank_payer_names as names
+    where unit_id = ${unit.id}
+      and exists (select from bank_line_receipts where line_id = names.line_id and payer_id = names.payer_id)
     order by rank, payer_id`.execute(database);
   return rows;
 }

@@ -80,7 +80,7 @@ async function preselectMatches(
     const payer = findOnlyPayer(credit, targets);
     const target = payer && targets.findTarget(payer.payerId, credit.line);
     if (target) targets.reserveTarget(target);
-    return { lineId: credit.line.id, senderName: credit.senderName, payer, target };
+    return { line: credit.line, senderName: credit.senderName, payer, target };
   });
   const matchByLineId = new Map<string, Candidate>();
   for (const payerClaims of groupBy(claims, ({ payer }) => payer?.payerId).values()) {
@@ -88,13 +88,14 @@ async function preselectMatches(
     const exceedsDebt =
       payerClaims.length > 1 && payerClaims.some(({ target }) => !target || target.isAdvance);
     const isContested = exceedsDebt || new Set(payerClaims.map(({ senderName }) => senderName)).size > 1;
-    for (const { lineId, payer, target } of payerClaims) {
+    for (const { line, payer, target } of payerClaims) {
       if (!payer || !target) continue;
       const isShortened =
         payer.strength === evidenceStrengths.name && payer.reasons.includes('shortened_name');
-      if ((isContested && isShortened) || target.reasons.includes('other_date'))
+      const canBeDuplicate = !target.receiptIds && targets.hasUnmatchedReceipt(payer.payerId, line);
+      if ((isContested && isShortened) || canBeDuplicate || target.reasons.includes('other_date'))
         targets.releaseTarget(target);
-      else matchByLineId.set(lineId, toCandidate(payer, target));
+      else matchByLineId.set(line.id, toCandidate(payer, target));
     }
   }
   return matchByLineId;
@@ -113,7 +114,11 @@ function listCandidates({ line, payers }: IdentifiedCredit, targets: TargetIndex
   );
   const listedPayers =
     fittingPayers.length > 0 ? fittingPayers : possiblePayers.slice(0, MAX_CANDIDATE_COUNT);
-  return listedPayers.map((payer) => toCandidate(payer, targets.findTarget(payer.payerId, line)));
+  return listedPayers.map((payer): Candidate => {
+    const candidate = toCandidate(payer, targets.findTarget(payer.payerId, line));
+    if (candidate.receiptIds || !targets.hasUnmatchedReceipt(payer.payerId, line)) return candidate;
+    return { ...candidate, reasons: ['other_receipt', ...candidate.reasons] };
+  });
 }
 
 /** `lines` are credits, oldest first. No two preselected matches pay the same thing. */
