@@ -3,7 +3,7 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSessionStore } from '../../session/sessionStore';
+import { useSelectedUnitName } from '../../session/useSelectedUnitName';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
@@ -41,9 +41,7 @@ export function ScreenHeader({ title, subtitle, logo, actions, isModal }: Screen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTabScreen = useIsTabScreen();
-  const selectedUnitName = useSessionStore(({ session }) =>
-    session?.selectedUnitId ? session.user.unit.name : null,
-  );
+  const selectedUnitName = useSelectedUnitName();
   const shownSubtitle = subtitle ?? selectedUnitName;
 
   return (

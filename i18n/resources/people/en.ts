@@ -23,6 +23,7 @@ export const people = {
   },
   searchPlaceholder: 'Name, phone or document',
   filter: 'Filter by status',
+  activeOnly: 'Active only',
   status: {
     all: 'Everyone',
     active: 'Active',

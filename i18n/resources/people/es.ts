@@ -25,6 +25,7 @@ export const people: typeof english = {
   },
   searchPlaceholder: 'Nombre, teléfono o doc.',
   filter: 'Filtrar por estado',
+  activeOnly: 'Solo activos',
   status: {
     all: 'Todos',
     active: 'Activo',

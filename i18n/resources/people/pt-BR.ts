@@ -25,6 +25,7 @@ export const people: typeof english = {
   },
   searchPlaceholder: 'Nome, telefone ou documento',
   filter: 'Filtrar por situação',
+  activeOnly: 'Somente ativos',
   status: {
     all: 'Todos',
     active: 'Ativo',

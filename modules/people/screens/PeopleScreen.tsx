@@ -13,6 +13,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSearch } from '@/common/hooks/useSearch';
+import { useSelectedUnitName } from '@/common/session/useSelectedUnitName';
 import { usePermissions } from '@/common/session/usePermissions';
 import { GuardianList } from '../components/guardians/GuardianList';
 import { PersonList } from '../components/PersonList';
@@ -31,6 +32,7 @@ export function PeopleScreen(): ReactElement {
   const { t } = useTranslation('people');
   const { formatNumber } = useFormatter();
   const { hasPermission } = usePermissions();
+  const selectedUnitName = useSelectedUnitName();
   const [tab, setTab] = useState<(typeof tabs)[number]>('student');
   const [selectedFilter, setFilter] = useState<Filter>();
   const search = useSearch();
@@ -40,6 +42,7 @@ export function PeopleScreen(): ReactElement {
   const query = { search: search.query, ...toFilterQuery(filter) };
   const counts = useApiQuery('/people/counts', { query }, { keepsPreviousData: true }).data;
   const isPersonTab = tab !== 'guardian';
+  const hasFilter = isPersonTab && filter !== 'all';
   const isListEmpty = isPersonTab && counts?.[`${tab}Count`] === 0;
   const unfilteredCounts = useApiQuery('/people/counts', {}, { enabled: isListEmpty }).data;
 
@@ -60,6 +63,7 @@ export function PeopleScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
+      subtitle={hasFilter && !selectedFilter ? joinDetails(selectedUnitName, t('activeOnly')) : undefined}
       actions={
         <>
           {openImport && (
@@ -74,7 +78,7 @@ export function PeopleScreen(): ReactElement {
         <>
           <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
           <SearchField value={search.text} onChange={search.setText} placeholder={t('searchPlaceholder')} />
-          {isPersonTab && filter !== 'all' && (
+          {hasFilter && selectedFilter && (
             <ChipRow>
               <Chip label={t(`status.${filter}`)} icon="close" isSelected onPress={() => setFilter('all')} />
             </ChipRow>
