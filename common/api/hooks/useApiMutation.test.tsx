@@ -76,6 +76,18 @@ test('an edited retry is the only write when the first attempt never arrived', a
   expect(route.getCommittedBodies()).toEqual([{ ...person, fullName: 'Ana Lima' }]);
 });
 
+test('an update that repeats an unconfirmed one is saved again after a different update', async () => {
+  const route = createLossyRoute(2);
+  installFakeApi({ 'PATCH /leads/1': route.handleRequest });
+  const { result } = renderAppHook(() => useApiMutation('patch', '/leads/{id}'));
+  const bodies = [{ stage: 'contacted' }, { stage: 'new' }, { stage: 'contacted' }];
+  for (const body of bodies) {
+    await act(() => result.current.mutateAsync({ path: { id: '1' }, body }).catch(() => undefined));
+    await settleRequests();
+  }
+  expect(route.getCommittedBodies()).toEqual(bodies);
+});
+
 describe('an edited retry of a saved attempt', () => {
   test.each([
     ['a changed field', { fullName: 'Ana Lima' }, { fullName: 'Ana Lima' }],

@@ -19,8 +19,9 @@ export function useApiMutation<TMethod extends Method, TPath extends ApiPath<TMe
   const userId = getSession()?.user.id;
   return useIdempotentMutation<ApiInput<TMethod, TPath>, ApiOutput<TMethod, TPath>>(
     {
+      getSubmissionId: (input) => JSON.stringify([(input as RequestInput).path]),
       // An edited POST would add a second record. With other methods, the later body replaces the earlier.
-      getSubmissionId: (input) => JSON.stringify(method === 'post' ? [(input as RequestInput).path] : input),
+      replacesEarlierInput: method !== 'post',
       sendInput: (input, idempotencyKey) =>
         requestApi(method, path, input, { idempotencyKey, userId, timeoutMs: options.timeoutMs }),
       applyEdit: updatePath && ((saved, input) => editCreatedRecord(updatePath, saved, input)),

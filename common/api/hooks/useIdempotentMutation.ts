@@ -11,6 +11,8 @@ const RETRY_DELAY_MS = 500;
 interface Write<TInput, TOutput> {
   /** Inputs with the same id are attempts at one submission, until one of them succeeds. */
   getSubmissionId(input: TInput): string;
+  /** When true, a different input with the same id ends the earlier submission and starts its own. */
+  replacesEarlierInput?: boolean;
   sendInput(input: TInput, idempotencyKey: string): Promise<TOutput>;
   /** Brings the record that `saved` created up to date with `input`. Without it, the user is asked. */
   applyEdit?(saved: SavedAttempt<TInput, TOutput>, input: TInput): Promise<TOutput>;
@@ -23,6 +25,7 @@ export interface SavedAttempt<TInput, TOutput> {
 
 interface Submission<TInput> {
   idempotencyKey: string;
+  firstInput: TInput;
   /** The attempts that the server may have committed. They share the key, so it committed at most one. */
   unconfirmedInputs: Set<TInput>;
 }
@@ -32,7 +35,7 @@ interface Submission<TInput> {
  * repeated once, which returns the stored response if it had committed. A second loss throws `unconfirmed`.
  */
 export function useIdempotentMutation<TInput, TOutput>(
-  { getSubmissionId, sendInput, applyEdit }: Write<TInput, TOutput>,
+  { getSubmissionId, replacesEarlierInput, sendInput, applyEdit }: Write<TInput, TOutput>,
   options: UseMutationOptions<TOutput, Error, TInput> = {},
 ): UseMutationResult<TOutput, Error, TInput> {
   const { t } = useTranslation();
@@ -40,9 +43,20 @@ export function useIdempotentMutation<TInput, TOutput>(
   const [submissionById] = useState(() => new Map<string, Submission<TInput>>());
 
   function startSubmission(input: TInput): Submission<TInput> {
-    const submission = { idempotencyKey: randomUUID(), unconfirmedInputs: new Set<TInput>() };
+    const submission = {
+      idempotencyKey: randomUUID(),
+      firstInput: input,
+      unconfirmedInputs: new Set<TInput>(),
+    };
     submissionById.set(getSubmissionId(input), submission);
     return submission;
+  }
+
+  function getSubmission(input: TInput): Submission<TInput> {
+    const submission = submissionById.get(getSubmissionId(input));
+    const isReplaced =
+      replacesEarlierInput && JSON.stringify(submission?.firstInput) !== JSON.stringify(input);
+    return submission && !isReplaced ? submission : startSubmission(input);
   }
 
   /** The key is already used, so these repeats change nothing. Only the committed one gets a response. */
@@ -86,10 +100,9 @@ export function useIdempotentMutation<TInput, TOutput>(
   }
 
   async function submitInput(input: TInput): Promise<TOutput> {
-    const submissionId = getSubmissionId(input);
     try {
-      const output = await sendAttempt(submissionById.get(submissionId) ?? startSubmission(input), input);
-      submissionById.delete(submissionId);
+      const output = await sendAttempt(getSubmission(input), input);
+      submissionById.delete(getSubmissionId(input));
       invalidateAllQueries();
       return output;
     } catch (error) {
