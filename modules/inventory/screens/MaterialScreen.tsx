@@ -23,9 +23,10 @@ import { MaterialOperationSheet } from '../components/MaterialOperationSheet';
 import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
 
 const HISTORY_PAGE_SIZE = 20;
+const FOOTER_ACTIONS: Schemas['MaterialAction'][] = ['reserve', 'release', 'withdraw', 'return'];
 
 function listFooterOperations({ status, allowedActions }: Schemas['Material']): Schemas['MaterialAction'][] {
-  const operations = allowedActions.filter((action) => action !== 'write_off');
+  const operations = allowedActions.filter((action) => FOOTER_ACTIONS.includes(action));
   // Withdraw is also offered for a withdrawn copy, so that the server's refusal names its holder.
   return status === 'withdrawn' ? ['withdraw', ...operations] : operations;
 }

@@ -38,8 +38,10 @@ export function OrderScreen(): ReactElement {
   const menu = useDisclosure();
   const cancelSheet = useDisclosure();
   const order = orderQuery.data;
-  const nextAction = order?.nextAction;
-  const menuActions = order?.allowedActions.filter((action) => action !== nextAction) ?? [];
+  // A newer server can allow an action that this version cannot perform.
+  const knownActions = order?.allowedActions.filter((action) => action in iconByAction) ?? [];
+  const nextAction = knownActions.find((action) => action === order?.nextAction);
+  const menuActions = knownActions.filter((action) => action !== nextAction);
   const title = order && t('order', { number: order.number });
 
   function runAction(action: OrderAction): void {
