@@ -33,3 +33,10 @@ test("the iOS privacy manifest declares the API categories of the libraries' man
     findInPackages(manifestPaths, /NSPrivacyAccessedAPICategory\w+/g),
   );
 });
+
+test.each(['en', 'pt-BR', 'es'])('iOS gives the reason for each permission in %s', (language) => {
+  expect(JSON.parse(readFileSync(appConfig.locales[language], 'utf8')).ios).toEqual({
+    NSCameraUsageDescription: expect.stringContaining('Cognate'),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('Cognate'),
+  });
+});
