@@ -56,3 +56,15 @@ test('a request is not repeated as another user who signed in during its refresh
   installApiWithRefresh(() => saveSession(otherSession).then(() => renewedTokens));
   await expect(requestTasks()).rejects.toMatchObject({ code: 'unauthenticated' });
 });
+
+test('a request of an ended session is not sent', async () => {
+  const requests = installFakeApi({});
+  const request = requestApi(
+    'post',
+    '/tasks',
+    { body: { title: 'Call Ana' } },
+    { userId: 'signed-out-user' },
+  );
+  await expect(request).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(requests).toEqual([]);
+});

@@ -8,7 +8,7 @@ import {
   updateSession,
   type StoredSession,
 } from '../session/sessionStore';
-import { hasErrorCode } from './ApiError';
+import { ApiError, hasErrorCode } from './ApiError';
 import { sendRequest } from './transport';
 import type { Schemas } from './types';
 
@@ -61,8 +61,10 @@ export async function sendAuthorized<TResult>(
   send: (headers: Record<string, string>) => Promise<TResult>,
   { userId = getSession()?.user.id, unitId }: RequestScope = {},
 ): Promise<TResult> {
+  if (!userId) return send({});
   const session = findSession(userId);
-  if (!session) return send({});
+  // Another server may be selected by now, and must not receive this request's body.
+  if (!session) throw new ApiError('unauthenticated', `userId ${userId} has no session`, 401);
   const selectedUnitId = unitId === undefined ? session.selectedUnitId : unitId;
   const createHeaders = ({ accessToken }: StoredSession): Record<string, string> => ({
     Authorization: `Bearer ${accessToken}`,

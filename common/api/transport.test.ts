@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createErrorResponse, installFakeApi } from '@/test/fakeApi';
+import { getServerTime } from './serverClock';
 import { REQUEST_TIMEOUT_MS, sendRequest } from './transport';
 
 afterEach(() => jest.useRealTimers());
@@ -38,4 +39,11 @@ test("a proxy's error page sets the app offline", async () => {
   installFakeApi({ 'GET /people': new Response('Bad Gateway', { status: 502 }) });
   await sendRequest('get', '/people', {}).catch(() => undefined);
   expect(onlineManager.isOnline()).toBe(false);
+});
+
+test("another server's clock does not date this server's marks", async () => {
+  const headers = { Date: 'Sat, 01 Jan 2000 00:00:00 GMT' };
+  installFakeApi({ 'GET /server-info': Response.json({}, { headers }) });
+  await sendRequest('get', '/server-info', {}, { serverUrl: 'https://other.test' });
+  expect(getServerTime().getUTCFullYear()).toBe(new Date().getUTCFullYear());
 });

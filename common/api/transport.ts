@@ -45,7 +45,7 @@ export async function sendRequest(
     serverUrl = getServerUrl(),
   }: TransportOptions = {},
 ): Promise<{ data: unknown; response: Response }> {
-  const isSelectedServer = serverUrl === useServerStore.getState().url;
+  const isSelectedServer = (): boolean => serverUrl === useServerStore.getState().url;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   const { data, error, response } = await client
@@ -56,14 +56,14 @@ export async function sendRequest(
         void checkConnectivity();
         throw new ApiError('timeout', `${path} exceeded ${timeoutMs} ms`);
       }
-      if (isSelectedServer) onlineManager.setOnline(false);
+      if (isSelectedServer()) onlineManager.setOnline(false);
       throw new ApiError('network', `${path} is unreachable`);
     })
     .finally(() => clearTimeout(timer));
 
   const apiError = response.ok ? null : toApiError(response.status, error);
-  if (isSelectedServer) onlineManager.setOnline(apiError?.code !== 'network');
+  if (isSelectedServer()) onlineManager.setOnline(apiError?.code !== 'network');
   if (apiError) throw apiError;
-  recordServerTime(response.headers.get('Date'));
+  if (isSelectedServer()) recordServerTime(response.headers.get('Date'));
   return { data: data ?? null, response };
 }

@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { DEMO_PASSWORD, demoEmails } from '../../server/dev/demo/logins';
 import { createEmptySchool, logInAsDemo } from '../support/api';
 import { findButton, findText, openApp, openTab, submitSignIn } from '../support/app';
+import { rewriteApiValues } from '../support/rewriteApiValues';
 import { findSchool, publishServer, requireNewerApp, startSecondServer } from '../support/servers';
 import { sendUnknownEnumValues } from '../support/unknownValues';
 
@@ -46,6 +47,22 @@ test('a link to another server changes nothing until the user confirms', async (
   await expect(findText(page, 'Revenue this month')).toBeVisible();
 });
 
+test("changing school discards the previous school's sign-in form", async ({ page }) => {
+  await publishServer(page, 'first.test');
+  await publishServer(page, 'second.test');
+  await page.goto('/?find-school');
+  await findSchool(page, 'first.test');
+  await findButton(page, 'Yes, continue').click();
+  await page.getByLabel('Password', { exact: true }).fill(DEMO_PASSWORD);
+
+  await findButton(page, 'Change school').click();
+  await findSchool(page, 'second.test');
+  await findButton(page, 'Yes, continue').click();
+
+  await expect(findButton(page, 'Change school')).toBeVisible();
+  await expect(page.locator('input[type=password]')).toHaveValue('');
+});
+
 test('a release build refuses an HTTP address', async ({ page }) => {
   await page.goto('/?find-school');
   await findSchool(page, 'http://school.test');
@@ -65,6 +82,15 @@ test("a newer server's enum values break none of the admin's tabs", async ({ pag
   for (const tab of ['People', 'Classes', 'Finance', 'Leads', 'Home']) await openTab(page, tab);
   await expect(findText(page, 'Revenue this month')).toBeVisible();
   expect(errors).toEqual([]);
+});
+
+test('a copy offers no button for an action of a newer server', async ({ page }) => {
+  const admin = await logInAsDemo('admin');
+  const [material] = (await admin.get('/materials')).items;
+  await rewriteApiValues(page, (field, value) => (field === 'allowedActions' ? ['reserve', 'lend'] : value));
+  await openApp(page, admin, `/materials/${material.id}`);
+  const footerButtons = findButton(page, 'Reserve').locator('..').getByRole('button');
+  await expect(footerButtons.last()).toHaveText('Reserve');
 });
 
 test("a request for one's data becomes a task", async ({ page }) => {

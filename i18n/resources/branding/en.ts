@@ -32,6 +32,9 @@ export const branding = {
       'Your password will be sent to {{address}}. Continue only if your school gave you this address.',
     confirm: 'Yes, continue',
     otherAddress: 'Use another address',
+    otherSchoolTitle: 'This link is for another school',
+    otherSchoolMessage:
+      'This app works only with your school. Ask the school that sent the link which app to use.',
     signsOut:
       'You will be signed out of {{name}}. Unsent attendance stays on this phone until you sign in there again.',
     change: 'Change school',

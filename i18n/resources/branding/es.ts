@@ -35,6 +35,9 @@ export const branding: typeof english = {
       'Tu contraseña se enviará a {{address}}. Continúa solo si tu escuela te dio esta dirección.',
     confirm: 'Sí, continuar',
     otherAddress: 'Usar otra dirección',
+    otherSchoolTitle: 'Este enlace es de otra escuela',
+    otherSchoolMessage:
+      'Esta aplicación solo funciona con tu escuela. Pregunta a la escuela que envió el enlace cuál usar.',
     signsOut:
       'Se cerrará tu sesión en {{name}}. La asistencia sin enviar queda en este teléfono hasta que vuelvas a entrar allí.',
     change: 'Cambiar de escuela',

@@ -34,6 +34,9 @@ export const branding: typeof english = {
       'Sua senha será enviada para {{address}}. Continue apenas se a sua escola informou este endereço.',
     confirm: 'Sim, continuar',
     otherAddress: 'Usar outro endereço',
+    otherSchoolTitle: 'Este link é de outra escola',
+    otherSchoolMessage:
+      'Este app funciona só com a sua escola. Pergunte à escola que enviou o link qual app usar.',
     signsOut:
       'Você sairá de {{name}}. As chamadas não enviadas ficam neste celular até você entrar lá de novo.',
     change: 'Trocar de escola',

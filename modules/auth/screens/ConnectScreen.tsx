@@ -1,4 +1,5 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { CommonActions } from '@react-navigation/native';
+import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -68,7 +69,17 @@ function ServerConfirmation({ server, onBack }: ConfirmationProps): ReactElement
   const { t } = useTranslation('branding');
   const isSignedIn = useIsSignedIn();
   const currentName = useServerStore(({ info }) => info?.name);
+  const navigation = useNavigation();
   const isOutdated = isAppOutdated(server.info);
+
+  function confirmServer(): void {
+    // The screens below this one can hold the previous server's invitation token or a typed password.
+    navigation.dispatch((state) =>
+      CommonActions.reset({ ...state, routes: state.routes.slice(-1), index: 0 }),
+    );
+    selectServer(server).catch(showErrorToast);
+  }
+
   return (
     <AuthLayout
       title={t(isOutdated ? 'update.title' : 'connect.confirmTitle')}
@@ -84,10 +95,20 @@ function ServerConfirmation({ server, onBack }: ConfirmationProps): ReactElement
       ) : (
         <>
           {isSignedIn && <Notice tone="warning" message={t('connect.signsOut', { name: currentName })} />}
-          <Button label={t('connect.confirm')} onPress={() => selectServer(server).catch(showErrorToast)} />
+          <Button label={t('connect.confirm')} onPress={confirmServer} />
         </>
       )}
       <Button variant="text" label={t('connect.otherAddress')} onPress={onBack} />
+    </AuthLayout>
+  );
+}
+
+/** A build with a compiled address cannot follow a link to another server. */
+function OtherSchoolMessage(): ReactElement {
+  const { t } = useTranslation(['branding', 'common']);
+  return (
+    <AuthLayout title={t('connect.otherSchoolTitle')} subtitle={t('connect.otherSchoolMessage')}>
+      <Button label={t('common:close')} onPress={goBack} />
     </AuthLayout>
   );
 }
@@ -98,16 +119,20 @@ export function ConnectScreen(): ReactElement {
     server?: string;
     invitationToken?: string;
   }>();
-  const { isFixed, url: currentUrl } = useServerStore();
+  const { isFixed, url: currentUrl, info } = useServerStore();
   const isSignedIn = useIsSignedIn();
   const [candidate, setCandidate] = useState<Server>();
-  const isLinkedServer = isFixed || (currentUrl !== null && parseServerAddress(linkAddress) === currentUrl);
+  const linkUrl = parseServerAddress(linkAddress);
+  const isLinkedServer = linkUrl !== null && linkUrl === parseServerAddress(currentUrl ?? '');
 
-  // The token goes only to the server that the link names.
-  if (isLinkedServer && invitationToken)
-    return <Redirect href={{ pathname: '/invitation', params: { token: invitationToken } }} />;
-  if (isLinkedServer || candidate?.url === currentUrl)
+  if (isFixed && linkAddress && !isLinkedServer) return <OtherSchoolMessage />;
+  if (isFixed || isLinkedServer || candidate?.url === currentUrl) {
+    if (isAppOutdated(info)) return <Redirect href="/update" />;
+    // The token goes only to the server that the link names.
+    if (isLinkedServer && invitationToken)
+      return <Redirect href={{ pathname: '/invitation', params: { token: invitationToken } }} />;
     return <Redirect href={isSignedIn ? '/' : '/sign-in'} />;
+  }
   if (candidate) return <ServerConfirmation server={candidate} onBack={() => setCandidate(undefined)} />;
   return <AddressForm key={linkAddress} address={formatServerAddress(linkAddress)} onFound={setCandidate} />;
 }

@@ -47,7 +47,7 @@ describe('an open invitation to an existing login', () => {
   test('has a page that opens the app and holds no form', async () => {
     const { token } = await createInvitedTeacher();
     const { text } = await client.get('/auth/password').query({ token });
-    expect(text).toContain(`cognate://invitation?token=${token}`);
+    expect(text).toMatch(new RegExp(`href="cognate:[^"]+connect[^"]+invitationToken[^"]+${token}"`));
     expect(text).not.toContain('<form');
   });
 
