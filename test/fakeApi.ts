@@ -14,10 +14,10 @@ export function failNetwork(): never {
 }
 
 /**
- * Answers `fetch` by "METHOD /path", and returns the requests as they are made. An answer is JSON, a
+ * Answers `fetch` by "METHOD /path", and returns the requests as they are made. A stub is JSON, a
  * Response, or a function of the request that returns either.
  */
-export function installFakeApi(answers: Record<string, unknown>) {
+export function installFakeApi(routeStubs: Record<string, unknown>) {
   const requests: RecordedRequest[] = [];
   globalThis.fetch = async (input) => {
     const request = typeof input === 'string' ? new Request(input) : input;
@@ -31,7 +31,7 @@ export function installFakeApi(answers: Record<string, unknown>) {
     };
     if (pathname !== '/health') requests.push(recordedRequest);
     const routeStub =
-      { 'GET /health': {}, ...answers }[recordedRequest.route] ?? createErrorResponse(404, 'not_found');
+      { 'GET /health': {}, ...routeStubs }[recordedRequest.route] ?? createErrorResponse(404, 'not_found');
     const result =
       typeof routeStub === 'function' ? await routeStub(recordedRequest, request.signal) : routeStub;
     return result instanceof Response ? result.clone() : Response.json(result);

@@ -7,13 +7,13 @@ const renewedTokens = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 const requestTasks = () => requestApi('get', '/tasks', {});
 
 /** An API that refuses the test session's access token as expired. */
-function installApiWithRefresh(refreshAnswer) {
+function installApiWithRefresh(refreshResponse) {
   return installFakeApi({
     'GET /tasks': ({ headers }) =>
       headers.authorization === 'Bearer access-1'
         ? createErrorResponse(401, 'unauthenticated')
         : { items: [] },
-    'POST /auth/refresh': refreshAnswer,
+    'POST /auth/refresh': refreshResponse,
   });
 }
 
@@ -35,8 +35,8 @@ test.each([
   ['gets 500', () => createErrorResponse(500, 'internal_error')],
   ['gets 429', () => createErrorResponse(429, 'rate_limited')],
   ["gets a proxy's 401 page", () => new Response('<html></html>', { status: 401 })],
-])('a refresh that %s keeps the user signed in', async (_label, refreshAnswer) => {
-  installApiWithRefresh(refreshAnswer);
+])('a refresh that %s keeps the user signed in', async (_label, refreshResponse) => {
+  installApiWithRefresh(refreshResponse);
   await expect(requestTasks()).rejects.toThrow();
   expect(getSession()).toEqual(createTestSession());
 });

@@ -37,12 +37,12 @@ test('secureStorage writes to the keychain of this device only', async () => {
 test.each([
   ['Delete', true],
   ['Cancel', false],
-])('confirm resolves the button %s to %s', async (buttonText, expectedAnswer) => {
+])('confirm resolves the button %s to %s', async (buttonText, expectedResult) => {
   jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => {
     buttons.find((button) => button.text === buttonText).onPress();
   });
   const confirmation = { title: 'Delete?', message: '', confirmLabel: 'Delete', cancelLabel: 'Cancel' };
-  expect(await nativeAdapters.confirm(confirmation)).toBe(expectedAnswer);
+  expect(await nativeAdapters.confirm(confirmation)).toBe(expectedResult);
 });
 
 test.each([
@@ -128,7 +128,7 @@ test('WebContent runs no script in an HTML document', () => {
 test.each([
   ['https://books.example.com/2', true],
   ['http://books.example.com/2', false],
-])('WebContent answers a navigation to %s with %s', (url, expectedAnswer) => {
+])('WebContent answers a navigation to %s with %s', (url, expectedResult) => {
   render(<WebContent title="Book" source={{ uri: 'https://books.example.com' }} />);
-  expect(screen.getByLabelText('Book').props.onShouldStartLoadWithRequest({ url })).toBe(expectedAnswer);
+  expect(screen.getByLabelText('Book').props.onShouldStartLoadWithRequest({ url })).toBe(expectedResult);
 });

@@ -2,9 +2,9 @@ import { expect, test, type Page } from '@playwright/test';
 import { DEMO_PASSWORD, demoEmails } from '../../server/dev/demo/logins';
 import { createEmptySchool, logInAsDemo } from '../support/api';
 import { findButton, findText, openApp, openTab, submitSignIn } from '../support/app';
-import { rewriteApiValues } from '../support/rewriteApiValues';
+import { rewriteApiValues } from '../support/variants/rewriteApiValues';
 import { findSchool, publishServer, requireNewerApp, startSecondServer } from '../support/servers';
-import { sendUnknownEnumValues } from '../support/unknownValues';
+import { sendUnknownEnumValues } from '../support/variants/unknownValues';
 
 async function signInAt(page: Page, host: string) {
   await findSchool(page, host);

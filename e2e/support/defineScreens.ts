@@ -2,10 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createAccount, createEmptySchool, logInAsDemo, type Account, type DemoRole } from './api';
 import { disconnectApi, openApp } from './app';
-import { applyDisplayVariant, displayVariants, NARROW_VIEWPORT } from './displayVariants';
-import { lengthenApiValues } from './longValues';
+import { applyDisplayVariant, displayVariants, NARROW_VIEWPORT } from './variants/displayVariants';
+import { lengthenApiValues } from './variants/longValues';
 import { holdApiRequests, isDataRequest } from './requestRounds';
-import { sendUnknownEnumValues } from './unknownValues';
+import { sendUnknownEnumValues } from './variants/unknownValues';
 
 interface ScreenDefinition {
   name: string;

@@ -4,7 +4,7 @@ import { renderScreen } from '@/test/renderScreen';
 import { startTestSession } from '@/test/testSession';
 import { ReportsScreen } from './ReportsScreen';
 
-const attendanceAnswers = {
+const attendanceStubs = {
   'GET /reports/attendance': {
     attendedCount: 10,
     heldCount: 12,
@@ -16,8 +16,8 @@ const attendanceAnswers = {
   'GET /reports/attendance/students': { items: [], nextCursor: null },
 };
 
-function renderAttendanceReport(answers = {}) {
-  installFakeApi({ ...attendanceAnswers, ...answers });
+function renderAttendanceReport(routeStubs = {}) {
+  installFakeApi({ ...attendanceStubs, ...routeStubs });
   return renderScreen(ReportsScreen, { params: { report: 'attendance' } });
 }
 
@@ -34,7 +34,7 @@ test("touching a bar shows that month's figure", async () => {
 
 test('a teacher is offered only attendance and grades', async () => {
   startTestSession({ role: 'teacher' });
-  installFakeApi(attendanceAnswers);
+  installFakeApi(attendanceStubs);
   renderScreen(ReportsScreen, { params: { report: 'finance' } });
   await screen.findByText('83.3%');
   expect(screen.getAllByRole('tab')).toHaveLength(2);

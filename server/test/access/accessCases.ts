@@ -1,7 +1,7 @@
 import { routes } from '../../src/routes.js';
 import type { AccessCases, AccessRequest } from './accessFixture.js';
 
-const caseModules = import.meta.glob('./cases/*.ts', { eager: true, import: 'accessCases' });
+const caseModules = import.meta.glob('./cases/**/*.ts', { eager: true, import: 'accessCases' });
 export const accessCases: AccessCases = Object.assign({}, ...Object.values(caseModules));
 
 export const protectedRoutes = routes.filter((route) => route.permission !== 'public');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { createEmptySchool, logInAsDemo } from '../support/api';
+import { createEmptySchool, logInAsDemo } from '../../support/api';
 import {
   disconnectApi,
   findButton,
@@ -8,8 +8,8 @@ import {
   findText,
   openApp,
   pressConfirmationButton,
-} from '../support/app';
-import { createClassroom } from '../support/createClassroom';
+} from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
 
 function createBook(franchisor) {
   return franchisor.post('/catalogue-items', {

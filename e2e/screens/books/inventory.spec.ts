@@ -1,7 +1,7 @@
-import { findButton, openTab } from '../support/app';
-import { defineScreens } from '../support/defineScreens';
-import { findPersonId } from '../support/demoRecords';
-import { chooseFirstBooks, serveTextbooks } from '../support/textbooks';
+import { findButton, openTab } from '../../support/app';
+import { defineScreens } from '../../support/defineScreens';
+import { findPersonId } from '../../support/demoRecords';
+import { chooseFirstBooks, serveTextbooks } from '../../support/textbooks';
 
 const createMaterialPath = (query: string) => async (account) =>
   `/materials/${(await account.get(`/materials?${query}`)).items.at(-1).id}`;

@@ -8,8 +8,8 @@ import {
   pressConfirmationButton,
   reconnectApi,
   submitSignIn,
-} from '../support/app';
-import { createClassroom } from '../support/createClassroom';
+} from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
 
 function findToggle(page: Page, name: string) {
   return page.getByRole('radio', { name });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { createEmptySchool, getSchoolDate, logInAsDemo } from '../support/api';
-import { findButton, findField, findText, openApp, openTab } from '../support/app';
+import { createEmptySchool, getSchoolDate, logInAsDemo } from '../../support/api';
+import { findButton, findField, findText, openApp, openTab } from '../../support/app';
 
 async function createInvoice(admin, fullName = 'Ana Ribeiro') {
   const student = await admin.post('/people', { kind: 'student', fullName });

@@ -1,8 +1,8 @@
-import { proofFile, reportTestPayment } from '../../factories/checkout.js';
-import { uploadTestFile } from '../../factories/documents.js';
-import { createTestInvoice } from '../../factories/finance.js';
-import { TEST_PASSWORD } from '../../factories/security.js';
-import type { AccessCases } from '../accessFixture.js';
+import { proofFile, reportTestPayment } from '../../../factories/checkout.js';
+import { uploadTestFile } from '../../../factories/documents.js';
+import { createTestInvoice } from '../../../factories/finance.js';
+import { TEST_PASSWORD } from '../../../factories/security.js';
+import type { AccessCases } from '../../accessFixture.js';
 
 async function createInstallmentRequest({ admin, studentPerson }) {
   const invoice = await createTestInvoice(admin, studentPerson.id);

@@ -2,9 +2,9 @@ import {
   createTestHeldMaterial,
   createTestMaterial,
   postMaterialTransaction,
-} from '../../factories/inventory.js';
-import { readBody } from '../../support/testClient.js';
-import type { AccessCases } from '../accessFixture.js';
+} from '../../../factories/inventory.js';
+import { readBody } from '../../../support/testClient.js';
+import type { AccessCases } from '../../accessFixture.js';
 
 const listOwnMaterial = async ({ admin }) => ({ privateIds: [(await createTestMaterial(admin)).id] });
 const readOwnMaterial = async ({ admin }) => ({ params: { id: (await createTestMaterial(admin)).id } });

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { createAccount, createEmptySchool } from '../support/api';
-import { findButton, findField, findText, openApp } from '../support/app';
-import { serveTextbooks } from '../support/textbooks';
+import { createAccount, createEmptySchool } from '../../support/api';
+import { findButton, findField, findText, openApp } from '../../support/app';
+import { serveTextbooks } from '../../support/textbooks';
 
 async function setUpSchool(materialOverrides = {}) {
   const admin = await createEmptySchool();

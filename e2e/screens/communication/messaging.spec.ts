@@ -1,4 +1,4 @@
-import { defineScreens } from '../support/defineScreens';
+import { defineScreens } from '../../support/defineScreens';
 
 defineScreens([
   { name: 'messaging-list', path: '/messages', hasEmptyState: true },

@@ -1,5 +1,5 @@
-import { createTestHeldMaterial } from '../../factories/inventory.js';
-import type { AccessCases } from '../accessFixture.js';
+import { createTestHeldMaterial } from '../../../factories/inventory.js';
+import type { AccessCases } from '../../accessFixture.js';
 
 export const accessCases: AccessCases = {
   getDashboard: ({ unit, studentPerson }) => ({ privateIds: [unit.id, studentPerson.id] }),

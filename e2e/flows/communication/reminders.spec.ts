@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createEmptySchool, getSchoolDate, type Account } from '../support/api';
-import { findButton, findField, findText, openApp } from '../support/app';
-import { createWhatsAppSchool } from '../support/leads';
+import { createEmptySchool, getSchoolDate, type Account } from '../../support/api';
+import { findButton, findField, findText, openApp } from '../../support/app';
+import { createWhatsAppSchool } from '../../support/leads';
 
 async function createDebtor(admin: Account) {
   const student = await admin.post('/people', {

@@ -1,8 +1,8 @@
-import { createAccount } from '../support/api';
-import { findButton } from '../support/app';
-import { createClassroom } from '../support/createClassroom';
-import { defineScreens } from '../support/defineScreens';
-import { findPersonId } from '../support/demoRecords';
+import { createAccount } from '../../support/api';
+import { findButton } from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
+import { defineScreens } from '../../support/defineScreens';
+import { findPersonId } from '../../support/demoRecords';
 
 async function createNonPayingGuardian() {
   const { admin } = await createClassroom();

@@ -1,5 +1,5 @@
-import { createTestClass } from '../../factories/classes.js';
-import type { AccessCases } from '../accessFixture.js';
+import { createTestClass } from '../../../factories/classes.js';
+import type { AccessCases } from '../../accessFixture.js';
 
 const createUnitRequest: AccessCases[string] = ({ unit }) => ({ query: { unitId: unit.id } });
 

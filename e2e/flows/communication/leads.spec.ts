@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createEmptySchool } from '../support/api';
-import { findButton, findField, findText, openApp } from '../support/app';
-import { API_URL } from '../support/environment';
-import { createWhatsAppSchool, dragCard, findLeadCard, dropCardByTouch } from '../support/leads';
+import { createEmptySchool } from '../../support/api';
+import { findButton, findField, findText, openApp } from '../../support/app';
+import { API_URL } from '../../support/environment';
+import { createWhatsAppSchool, dragCard, findLeadCard, dropCardByTouch } from '../../support/leads';
 
 async function openBoardWithLead(page: Page) {
   const admin = await createEmptySchool();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { isDataRequest } from './requestRounds';
+import { isDataRequest } from '../requestRounds';
 
 /** Passes each value of the API's JSON responses to GET requests through `reviver`. */
 export function rewriteApiValues(page: Page, reviver) {

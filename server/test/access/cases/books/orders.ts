@@ -1,13 +1,13 @@
-import { createTestClass, createTestEnrolment } from '../../factories/classes.js';
+import { createTestClass, createTestEnrolment } from '../../../factories/classes.js';
 import {
   addTestCredit,
   createTestCatalogueItem,
   createTestOrder,
   createTestOrderGroup,
-} from '../../factories/orders.js';
-import { createTestSchool } from '../../factories/users.js';
-import { readBody } from '../../support/testClient.js';
-import type { AccessCases } from '../accessFixture.js';
+} from '../../../factories/orders.js';
+import { createTestSchool } from '../../../factories/users.js';
+import { readBody } from '../../../support/testClient.js';
+import type { AccessCases } from '../../accessFixture.js';
 
 function createOrderCase(status: Parameters<typeof createTestOrder>[1], createBody?: (order) => object) {
   return async (owners) => {

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
-import { findButton, findText, openApp, openTab, pressConfirmationButton } from '../support/app';
-import { pickFile } from '../support/files';
+import { createAccount, createEmptySchool, getSchoolDate } from '../../support/api';
+import { findButton, findText, openApp, openTab, pressConfirmationButton } from '../../support/app';
+import { pickFile } from '../../support/files';
 
 async function createBilledStudent(admin, fullName: string, unitPrice: string, overrides = {}) {
   const student = await admin.post('/people', { kind: 'student', fullName, ...overrides });

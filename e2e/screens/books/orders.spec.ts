@@ -1,6 +1,6 @@
-import { findButton, findText, openTab, pressConfirmationButton } from '../support/app';
-import { defineScreens } from '../support/defineScreens';
-import { chooseFirstBooks } from '../support/textbooks';
+import { findButton, findText, openTab, pressConfirmationButton } from '../../support/app';
+import { defineScreens } from '../../support/defineScreens';
+import { chooseFirstBooks } from '../../support/textbooks';
 
 const createOrderPath =
   (status: string, suffix = '') =>

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { getSchoolDate } from '../support/api';
-import { findButton, openApp } from '../support/app';
-import { createClassroom } from '../support/createClassroom';
+import { getSchoolDate } from '../../support/api';
+import { findButton, openApp } from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
 
 test('one tap on a student at risk creates a task with the reason', async ({ page }) => {
   const { admin, classId, students } = await createClassroom();

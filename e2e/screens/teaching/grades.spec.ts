@@ -1,6 +1,6 @@
-import { findButton, openTab } from '../support/app';
-import { defineScreens } from '../support/defineScreens';
-import { createStudentPath } from '../support/demoRecords';
+import { findButton, openTab } from '../../support/app';
+import { defineScreens } from '../../support/defineScreens';
+import { createStudentPath } from '../../support/demoRecords';
 
 async function findGradebook(account) {
   const { items } = await account.get('/gradebooks');

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { disconnectApi, findButton } from '../support/app';
-import { createClassroom } from '../support/createClassroom';
-import { defineScreens } from '../support/defineScreens';
-import { createStudentPath, findClassId } from '../support/demoRecords';
-import { API_URL } from '../support/environment';
+import { disconnectApi, findButton } from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
+import { defineScreens } from '../../support/defineScreens';
+import { createStudentPath, findClassId } from '../../support/demoRecords';
+import { API_URL } from '../../support/environment';
 
 async function findRosterPath(account, status: string) {
   const { rosters } = await account.get('/teacher-schedule');

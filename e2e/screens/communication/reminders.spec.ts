@@ -1,5 +1,5 @@
-import { findButton } from '../support/app';
-import { defineScreens } from '../support/defineScreens';
+import { findButton } from '../../support/app';
+import { defineScreens } from '../../support/defineScreens';
 
 defineScreens([
   {

@@ -1,5 +1,5 @@
-import { findButton, findText, openTab } from '../support/app';
-import { defineScreens } from '../support/defineScreens';
+import { findButton, findText, openTab } from '../../support/app';
+import { defineScreens } from '../../support/defineScreens';
 
 defineScreens([
   { name: 'dashboard-unit', path: '/', hasEmptyState: true },

@@ -1,6 +1,6 @@
-import { findButton, findField, findText, openTab } from '../support/app';
-import { defineScreens } from '../support/defineScreens';
-import { dragCard, findLeadCard } from '../support/leads';
+import { findButton, findField, findText, openTab } from '../../support/app';
+import { defineScreens } from '../../support/defineScreens';
+import { dragCard, findLeadCard } from '../../support/leads';
 
 const createLeadPath = (name: string) => async (account) =>
   `/leads/${(await account.get(`/leads?search=${encodeURIComponent(name)}`)).items[0].id}`;

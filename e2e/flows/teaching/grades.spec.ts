@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getSchoolDate } from '../support/api';
+import { getSchoolDate } from '../../support/api';
 import {
   disconnectApi,
   findButton,
@@ -10,8 +10,8 @@ import {
   openTab,
   pressConfirmationButton,
   reconnectApi,
-} from '../support/app';
-import { createClassroom } from '../support/createClassroom';
+} from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
 
 test('scores entered down the roster appear on another open device', async ({ page, browser }) => {
   const { admin, teacher, students } = await createClassroom();
