@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { DEMO_PASSWORD, demoEmails } from '../../server/dev/demo/logins';
 import { createEmptySchool, logInAsDemo } from '../support/api';
 import { findButton, findText, openApp, openTab, submitSignIn } from '../support/app';
+import { API_URL } from '../support/environment';
 import { rewriteApiValues } from '../support/variants/rewriteApiValues';
 import { findSchool, publishServer, requireNewerApp, startSecondServer } from '../support/servers';
 import { sendUnknownEnumValues } from '../support/variants/unknownValues';
@@ -63,6 +64,17 @@ test("changing school discards the previous school's sign-in form", async ({ pag
   await expect(page.locator('input[type=password]')).toHaveValue('');
 });
 
+test("a build with a compiled address leads Home from another server's link", async ({ page }) => {
+  await openApp(
+    page,
+    await logInAsDemo('admin'),
+    '/connect?server=https://other.test&invitationToken=token-1',
+  );
+  await expect(findText(page, 'This link is for another school')).toBeVisible();
+  await findButton(page, 'Close').click();
+  await expect(findText(page, 'Revenue this month')).toBeVisible();
+});
+
 test('a release build refuses an HTTP address', async ({ page }) => {
   await page.goto('/?find-school');
   await findSchool(page, 'http://school.test');
@@ -74,6 +86,14 @@ test('an app that is too old links to the store', async ({ page }) => {
   await openApp(page, await logInAsDemo('teacher'));
   await findButton(page, 'Update in the store').click();
   await expect(findText(page, 'https://store.example.com/cognate')).toBeVisible();
+});
+
+test("the school's link leads an app that is too old to the update screen", async ({ page }) => {
+  await requireNewerApp(page);
+  await page.goto('/');
+  await expect(findButton(page, 'Update in the store')).toBeVisible();
+  await page.goto(`/connect?server=${API_URL}`);
+  await expect(findButton(page, 'Update in the store')).toBeVisible();
 });
 
 test("a newer server's enum values break none of the admin's tabs", async ({ page }) => {
