@@ -74,3 +74,8 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
 export function toIdArray(ids: string[]): RawBuilder<string[]> {
   return sql`array[${sql.join(ids)}]::uuid[]`;
 }
+
+/** An array of constants in the statement's text, so that PostgreSQL reuses its plan. Never pass user input. */
+export function toLiteralArray(constants: string[]): RawBuilder<string[]> {
+  return sql`array[${sql.join(constants.map((constant) => sql.lit(constant)))}]::text[]`;
+}

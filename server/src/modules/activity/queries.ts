@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { hasPermission } from '../../access/roles.js';
 import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
+import { toLiteralArray } from '../../database/preparedStatements.js';
 import type { DB } from '../../database/schema.generated.js';
 import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
@@ -52,7 +53,8 @@ function matchReadableActivities({ actor }: RequestContext) {
   const hiddenTypes = Object.entries(permissionByType)
     .filter(([, permission]) => !hasPermission(actor, permission))
     .map(([type]) => type);
-  return sql<boolean>`activities.entity = any(${entities}) and activities.type <> all(${hiddenTypes})`;
+  return sql<boolean>`activities.entity = any(${toLiteralArray(entities)})
+    and activities.type <> all(${toLiteralArray(hiddenTypes)})`;
 }
 
 export function findActivities(context: RequestContext, { limit, cursor, entityId }: ActivityQuery) {
