@@ -8,7 +8,7 @@ import { resultClassIds } from '../enrolments/index.js';
 export const heldCount = sql<number>`count(*)::int`;
 
 /** Aggregate over `selectCountedAttendance`: present and late marks. An unmarked student did not attend. */
-export const attendedCount = sql<number>`(count(*) filter (where attendance.mark in ('present', 'late')))::int`;
+export const attendedCount = sql<number>`(count(*) filter (where attendance.mark <> 'absent'))::int`;
 
 /** A percentage with one decimal, rounded half up. NULL when no lesson was held. */
 export function calculateAttendancePct(attended: Expression<unknown>, held: Expression<unknown>) {
