@@ -19,16 +19,25 @@ export function selectUnpaidAmount() {
 
 const INTEREST_DAYS_PER_MONTH = 30;
 
-/**
- * The late fee and the interest, each rounded half up, less what was already received of them. The fee is a
- * percentage of the principal that was unpaid when the due date ended. Interest is simple, on the principal
- * that was unpaid on each day since. A payment, even a negative one, counts on the day its receipt was paid.
- * Every payment includes principal, so an installment with no paid_amount needs no look at its payments.
- */
-export function selectLateFee(asOf: AsOfDate) {
+/** One row of what the installment's payments take off its late fee and interest. */
+function selectPaidTotals(asOf: AsOfDate) {
   const principal = sql`(payment.amount - payment.late_fee_amount)`;
   const paidOn = sql`coalesce(receipt.paid_on, receipt.received_on)`;
-  return sql<string>`(case when ${matchOverdue(asOf)} then (
+  return sql`
+    select
+      coalesce(sum(${principal}) filter (where ${paidOn} <= installments.due_date), 0) as on_time_principal,
+      coalesce(sum(${principal} * greatest(0, ${asOf}::date - greatest(${paidOn}, installments.due_date))), 0)
+        as principal_days,
+      coalesce(sum(payment.late_fee_amount), 0) as late_fee_amount
+    from payments as payment
+    join receipts as receipt on receipt.id = payment.receipt_id
+    where payment.installment_id = installments.id`;
+}
+
+const zeroPaidTotals = sql`select 0 as on_time_principal, 0 as principal_days, 0 as late_fee_amount`;
+
+function calculateLateFee(asOf: AsOfDate, paidTotals: Expression<unknown>) {
+  return sql<string>`(
     select greatest(0,
       round(
         least(coalesce(late_fee_pct, 0), installments.max_late_fee_pct) * 0.01
@@ -40,18 +49,21 @@ export function selectLateFee(asOf: AsOfDate) {
           / ${sql.lit(INTEREST_DAYS_PER_MONTH)},
         scale(installments.amount))
       - paid.late_fee_amount)
-    from settings, (
-      select
-        coalesce(sum(${principal}) filter (where ${paidOn} <= installments.due_date), 0) as on_time_principal,
-        coalesce(sum(${principal} * greatest(0, ${asOf}::date - greatest(${paidOn}, installments.due_date))), 0)
-          as principal_days,
-        coalesce(sum(payment.late_fee_amount), 0) as late_fee_amount
-      from payments as payment
-      join receipts as receipt on receipt.id = payment.receipt_id
-      where payment.installment_id = installments.id and installments.paid_amount > 0
-    ) as paid
-    where settings.unit_id = installments.unit_id
-  ) else 0 end)`;
+    from settings, (${paidTotals}) as paid
+    where settings.unit_id = installments.unit_id)`;
+}
+
+/**
+ * The late fee and the interest, each rounded half up, less what was already received of them. The fee is a
+ * percentage of the principal that was unpaid when the due date ended. Interest is simple, on the principal
+ * that was unpaid on each day since. A payment, even a negative one, counts on the day its receipt was paid.
+ * Every payment includes principal, so an installment with no paid_amount needs no look at its payments.
+ */
+export function selectLateFee(asOf: AsOfDate) {
+  return sql<string>`(case when ${matchOverdue(asOf)} then
+    case when installments.paid_amount > 0 then ${calculateLateFee(asOf, selectPaidTotals(asOf))}
+      else ${calculateLateFee(asOf, zeroPaidTotals)} end
+    else 0 end)`;
 }
 
 export function selectAmountDue(asOf: AsOfDate) {

@@ -46,20 +46,13 @@ const hasOpenNotice = sql<boolean>`exists (
   select from payment_notices where payer_id = page.payer_id and status = 'open')`;
 const hasUnconfirmedCharge = sql<boolean>`exists (
   select from payment_attempt_installments join payment_attempts on payment_attempts.id = attempt_id
-  where installment_id = any(page.installment_ids) and status = 'unknown')`;
+  where installment_id = any(debt.installment_ids) and status = 'unknown')`;
 
 /** One row per student and payer. */
 export function findDelinquentStudents(context: RequestContext, filter: DelinquencyQuery, today: AsOfDate) {
-  // The page is cut first, so that late fees are calculated for its students only.
+  // The page is cut first, so that amounts and late fees are calculated for its students only.
   let page = selectOverdueInstallments(context, filter, today)
-    .select([
-      'studentId',
-      'payerId',
-      sql<string>`min(due_date)`.as('oldestDueDate'),
-      sql<number>`max(${today}::date - due_date)`.as('daysOverdue'),
-      sql<string>`sum(${selectUnpaidAmount()})`.as('overdueAmount'),
-      sql<string[]>`array_agg(id order by due_date, id)`.as('installmentIds'),
-    ])
+    .select(['studentId', 'payerId', sql<string>`min(due_date)`.as('oldestDueDate')])
     .groupBy(['studentId', 'payerId'])
     .orderBy('oldestDueDate')
     .orderBy('studentId')
@@ -69,13 +62,23 @@ export function findDelinquentStudents(context: RequestContext, filter: Delinque
     const sortKey = decodeCursor(filter.cursor, sortKeySchema);
     page = page.having(sql<boolean>`(min(due_date), student_id, payer_id) > (${sql.join(sortKey)})`);
   }
+  const debt = selectOverdueInstallments(context, filter, today)
+    .select([
+      sql<number>`max(${today}::date - due_date)`.as('daysOverdue'),
+      sql<string>`sum(${selectUnpaidAmount()})`.as('overdueAmount'),
+      sql<string>`sum(${selectLateFee(today)})`.as('lateFee'),
+      sql<string[]>`array_agg(id order by due_date, id)`.as('installmentIds'),
+    ])
+    // With `=`, PostgreSQL can choose the index on payer_id, and read a company's whole debt for each student.
+    .where(sql<boolean>`student_id = page.student_id and payer_id is not distinct from page.payer_id`);
   return context.database
     .selectFrom(page.as('page'))
+    .crossJoinLateral(debt.as('debt'))
     .innerJoin('people', 'people.id', 'page.studentId')
     .innerJoin('units', 'units.id', 'people.unitId')
     .innerJoin('payerProfiles as payers', 'payers.id', 'page.payerId')
     .leftJoin('guardians', 'guardians.id', 'people.guardianId')
-    .selectAll('page')
+    .selectAll(['page', 'debt'])
     .select([
       'people.fullName as studentName',
       'people.unitId',
@@ -88,9 +91,6 @@ export function findDelinquentStudents(context: RequestContext, filter: Delinque
       hasUnconfirmedCharge.as('hasUnconfirmedCharge'),
       selectContact('phone').as('contactPhone'),
       selectContact('email').as('contactEmail'),
-      sql<string>`(select sum(${selectLateFee(today)}) from installments where id = any(page.installment_ids))`.as(
-        'lateFee',
-      ),
     ])
     .orderBy('page.oldestDueDate')
     .orderBy('page.studentId')
