@@ -6,6 +6,7 @@ export const permissions = [
   'staff.manage', // Staff accounts, and every colleague's tasks.
   'network.manage', // Units and franchisor accounts.
   'settings.manage',
+  'branding.read',
   'paymentDetails.manage',
   // The office
   'dashboard.read', // Includes revenue.
@@ -16,6 +17,7 @@ export const permissions = [
   // People
   'people.manage',
   'imports.manage',
+  'privacy.request', // Asking for one's own data, or for its deletion.
   'privacy.manage', // Exporting and anonymizing a person's data.
   'erasures.read', // That some record was erased, so that the app drops its cache.
   // Classes and enrolments

@@ -22,6 +22,8 @@ export interface RoleHolder {
 
 const memberPermissions: Permission[] = [
   'account.manage',
+  'branding.read',
+  'privacy.request',
   'erasures.read',
   'lessons.read',
   'enrolments.read',

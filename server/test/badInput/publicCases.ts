@@ -27,6 +27,8 @@ export const publicCases: AccessCases = {
   logOut: ({ admin }) => ({ body: { refreshToken: admin.refreshToken } }),
   requestPasswordReset: ({ admin }) => ({ body: { email: admin.user.email } }),
   previewInvitation: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token } }),
+  getEmailConfirmationPage: () => ({ query: { token: 'unknown' } }),
+  confirmEmailChange: () => ({ body: { token: 'unknown' } }),
   getPasswordPage: async ({ admin }) => ({ query: { token: (await inviteTestUser(admin)).token } }),
   setPassword: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token, password } }),
   downloadDocument: requestLinkedDocument,

@@ -48,7 +48,7 @@ export const brandingRoutes = [
     operationId: 'getBranding',
     method: 'get',
     path: '/branding',
-    permission: 'account.manage',
+    permission: 'branding.read',
     response: brandingSchema,
     handler: getBranding,
   }),

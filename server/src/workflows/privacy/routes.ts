@@ -16,7 +16,7 @@ export const privacyRoutes = [
     operationId: 'createPrivacyRequest',
     method: 'post',
     path: '/privacy-requests',
-    permission: 'account.manage',
+    permission: 'privacy.request',
     body: privacyRequestSchema,
     handler: (context, { body }) => createPrivacyRequest(context, body),
   }),
