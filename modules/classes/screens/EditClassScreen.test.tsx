@@ -72,3 +72,14 @@ test("shows the server's refusal of a capacity", async () => {
   await pressControl('button', { name: 'Save' });
   expect(screen.getByText(/lower than the 9 students enrolled/)).toBeOnTheScreen();
 });
+
+test('offers no teacher who has left', async () => {
+  const items = [
+    { id: '3', kind: 'teacher', fullName: 'Tom Reed', status: 'active', classes: [] },
+    { id: '4', kind: 'teacher', fullName: 'Rita Sousa', status: 'left', classes: [] },
+  ];
+  await renderForm({ 'GET /people': { items, nextCursor: null } });
+  await pressControl('button', { name: /^Teacher/ });
+  await screen.findByText('Tom Reed');
+  expect(screen.queryByText('Rita Sousa')).toBeNull();
+});

@@ -22,6 +22,7 @@ interface PersonPickerSheetProps {
   kind: Schemas['PersonKind'];
   title: string;
   excludedId?: string;
+  excludedStatus?: Schemas['Person']['status'];
   onSelect(person: PersonReference): void;
   /** Shows a button that adds a person. It receives the search text. */
   onAdd?(searchText: string): void;
@@ -32,6 +33,7 @@ export function PersonPickerSheet({
   kind,
   title,
   excludedId,
+  excludedStatus,
   onSelect,
   onAdd,
   onClose,
@@ -49,7 +51,10 @@ export function PersonPickerSheet({
       onClose={onClose}
       search={search}
       placeholder={t('searchPlaceholder')}
-      list={{ ...people, items: people.items.filter(({ id }) => id !== excludedId) }}
+      list={{
+        ...people,
+        items: people.items.filter(({ id, status }) => id !== excludedId && status !== excludedStatus),
+      }}
       getKey={(person) => person.id}
       renderRow={(person) => (
         <PersonRow person={person} onPress={() => onSelect({ id: person.id, fullName: person.fullName })} />
@@ -87,7 +92,7 @@ function PickOrAddPersonSheet(props: Omit<PersonPickerSheetProps, 'onAdd'>): Rea
   );
 }
 
-/** Its value is a PersonReference or null. Validate it with `requireSelection`. */
+/** Its value is a PersonReference or null. Validate it with `requireSelection`. It offers no teacher who has left. */
 export function PersonField<TValues extends FieldValues>({
   kind,
   ...props
@@ -97,7 +102,13 @@ export function PersonField<TValues extends FieldValues>({
       {...props}
       getValueLabel={(person) => person?.fullName}
       renderSheet={({ onSelect, onClose }) => (
-        <PickOrAddPersonSheet kind={kind} title={props.label} onSelect={onSelect} onClose={onClose} />
+        <PickOrAddPersonSheet
+          kind={kind}
+          title={props.label}
+          excludedStatus={kind === 'teacher' ? 'left' : undefined}
+          onSelect={onSelect}
+          onClose={onClose}
+        />
       )}
     />
   );
