@@ -19,6 +19,18 @@ test("pausing for two months takes 5 taps from the student's record", async ({ p
   expect(Math.round(dayCount / 30)).toBe(2);
 });
 
+test('staff pause a student from the leaving form', async ({ page }) => {
+  const { admin, students } = await createClassroom();
+  await openApp(page, admin, `/people/${students[0].id}?tab=enrolment`);
+
+  await findButton(page, /^Change enrolment/).click();
+  await findButton(page, /^Leave/).click();
+  await findButton(page, /^Pause instead/).click();
+  await findButton(page, 'Pause and keep the seat').click();
+
+  await expect(findButton(page, /Paused/)).toBeVisible();
+});
+
 test("a teacher clears a saved mark, then undoes the lesson's attendance", async ({ page }) => {
   const { teacher } = await createClassroom();
   await openApp(page, teacher);

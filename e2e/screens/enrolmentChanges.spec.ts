@@ -77,6 +77,12 @@ defineScreens([
     },
   },
   {
+    name: 'enrolments-agreed-terms',
+    createAccount: createSchool,
+    path: getRecordPath,
+    prepare: (page) => openAction(page, 'Agreed terms'),
+  },
+  {
     name: 'enrolments-undo',
     createAccount: createSchool,
     path: getRecordPath,

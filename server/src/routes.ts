@@ -58,6 +58,7 @@ import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { dataExportRoutes } from './workflows/dataExport/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
 import { mergeRoutes } from './workflows/merge/routes.js';
+import { invoicingRoutes } from './workflows/invoicing/routes.js';
 import { pauseRoutes } from './workflows/pauses/routes.js';
 import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
@@ -81,6 +82,7 @@ export const routes: Route[] = [
   ...settingsRoutes,
   ...peopleRoutes,
   ...invoiceRoutes,
+  ...invoicingRoutes,
   ...paymentRoutes,
   ...payerRoutes,
   ...financePdfRoutes,

@@ -107,5 +107,8 @@ test('imported students take a term, and the one who passes is certified and ren
   await expect(page.getByRole('heading', { name: 'English B2' })).toBeVisible();
   await findButton(page, /Ana Ribeiro Starts/).click();
   await openTab(page, 'Documents');
-  await expect(findButton(page, /Certificate.*English B1/)).toBeVisible();
+  await findButton(page, /Certificate.*English B1/).click();
+  await findButton(page, 'Reissue').click();
+  await pressConfirmationButton(page, 'Reissue');
+  await expect(findText(page, 'Certificate reissued')).toBeVisible();
 });

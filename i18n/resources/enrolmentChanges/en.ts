@@ -9,6 +9,8 @@ export const enrolmentChanges = {
     submit: 'Confirm',
     needsAdmin: 'Only an admin can choose a last day before today.',
     replacesTransfer: 'This replaces the move to {{className}}.',
+    uninvoicedMonths:
+      'These figures cover the months already invoiced. Any other month up to the last day gets its own invoice.',
     issueInvoice: 'Issue an invoice for {{amount}}',
     issueInvoiceHint: 'This part was never invoiced. Without an invoice it is not charged.',
     done: '{{name}} has left {{className}}',

@@ -11,6 +11,8 @@ export const enrolmentChanges: typeof english = {
     submit: 'Confirmar',
     needsAdmin: 'Solo un administrador puede elegir un último día anterior a hoy.',
     replacesTransfer: 'Esto sustituye el traslado a {{className}}.',
+    uninvoicedMonths:
+      'Estos importes cubren los meses ya facturados. Los demás meses hasta el último día tendrán su propia factura.',
     issueInvoice: 'Emitir una factura de {{amount}}',
     issueInvoiceHint: 'Esta parte nunca se facturó. Sin factura no se cobra.',
     done: '{{name}} dejó {{className}}',

@@ -11,6 +11,8 @@ export const enrolmentChanges: typeof english = {
     submit: 'Confirmar',
     needsAdmin: 'Só um administrador pode escolher um último dia anterior a hoje.',
     replacesTransfer: 'Isto substitui a mudança para {{className}}.',
+    uninvoicedMonths:
+      'Estes valores cobrem os meses já faturados. Os demais meses até o último dia terão sua própria fatura.',
     issueInvoice: 'Emitir uma fatura de {{amount}}',
     issueInvoiceHint: 'Esta parte nunca foi faturada. Sem fatura, ela não é cobrada.',
     done: '{{name}} saiu de {{className}}',

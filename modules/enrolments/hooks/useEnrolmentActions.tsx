@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { AgreedTermsSheet } from '../components/AgreedTermsSheet';
 import { StartDateSheet } from '../components/changes/StartDateSheet';
 import { TransferSheet } from '../components/changes/TransferSheet';
 import { UndoSheet } from '../components/changes/UndoSheet';
@@ -12,7 +13,7 @@ import { useDescribePause } from '../pauses/useDescribePause';
 type Enrolment = Schemas['Enrolment'];
 
 interface OpenSheet {
-  name: 'menu' | 'transfer' | 'startDate' | 'undoChange' | 'undoEnrolment' | 'pause';
+  name: 'menu' | 'terms' | 'transfer' | 'startDate' | 'undoChange' | 'undoEnrolment' | 'pause';
   enrolment: Enrolment;
   pause?: Schemas['Pause'];
 }
@@ -25,7 +26,7 @@ interface EnrolmentActions {
 
 /** The menu of an active enrolment, and the sheets that it opens. */
 export function useEnrolmentActions(): EnrolmentActions {
-  const { t } = useTranslation(['enrolments', 'enrolmentChanges', 'pauses']);
+  const { t } = useTranslation(['enrolments', 'enrolmentChanges', 'pauses', 'billing']);
   const describePause = useDescribePause();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -33,6 +34,11 @@ export function useEnrolmentActions(): EnrolmentActions {
   function listActions(enrolment: Enrolment): (SheetAction | false)[] {
     const { id, pauses, scheduledChange, transferredFromClassName } = enrolment;
     return [
+      enrolment.terms !== null && {
+        label: t('billing:terms.title'),
+        icon: 'document-text-outline',
+        onPress: () => setOpenSheet({ name: 'terms', enrolment }),
+      },
       scheduledChange !== null && {
         label: t(`enrolmentChanges:undo.${scheduledChange}.title`),
         icon: 'arrow-undo-outline',
@@ -79,8 +85,9 @@ export function useEnrolmentActions(): EnrolmentActions {
   }
 
   function renderSheet({ name, enrolment, pause }: OpenSheet): ReactNode {
-    const { studentName, className, scheduledChange } = enrolment;
+    const { studentName, className, scheduledChange, terms } = enrolment;
     const sheetProps = { enrolment, onClose: closeSheet };
+    if (name === 'terms' && terms) return <AgreedTermsSheet {...sheetProps} terms={terms} />;
     if (name === 'pause') return <PauseSheet {...sheetProps} pause={pause} />;
     if (name === 'transfer') return <TransferSheet {...sheetProps} />;
     if (name === 'startDate') return <StartDateSheet {...sheetProps} />;

@@ -118,6 +118,7 @@ export function LeavingForm({ enrolment }: { enrolment: Schemas['Enrolment'] }):
       {input && !needsAdmin && (
         <PreviewView preview={preview}>{(data) => <SettlementSummary settlement={data} />}</PreviewView>
       )}
+      {enrolment.terms?.billingMode === 'monthly' && <Notice message={t('leaving.uninvoicedMonths')} />}
       {settlement && isPositiveAmount(settlement.uninvoicedAmount) && (
         <SwitchField
           control={control}

@@ -1,4 +1,9 @@
-export { findBilledLessons, type BilledLesson } from './billedLessonQueries.js';
+export {
+  findBilledLessons,
+  transferChainIds,
+  waivingPauseId,
+  type BilledLesson,
+} from './billedLessonQueries.js';
 export {
   clearEnrolmentEnd,
   endEnrolment,
@@ -8,7 +13,10 @@ export {
 } from './changeService.js';
 export { cancelEnrolmentsInBulk, freeElapsedSeats } from './departureService.js';
 export {
+  addPostponedInstallments,
   deletePauseRow,
+  findBillingPauses,
+  findEnrolmentPauses,
   findPause,
   matchInClassOn,
   upsertPause,
@@ -35,6 +43,11 @@ export {
 export { createEnrolmentsInBulk, resolveStartDate, type SeatRequest } from './seatService.js';
 export { enrolStudent, getEnrolment, recordEnrolmentActivity } from './service.js';
 export { planTerms, proratePrice, type AgreedTerms } from './terms/agreedTerms.js';
-export { agreedTermsColumns, markEnrolmentsBilled, priceUnpricedEnrolments } from './terms/termsQueries.js';
+export {
+  agreedTermsColumns,
+  enrolmentPayerId,
+  markEnrolmentsBilled,
+  priceUnpricedEnrolments,
+} from './terms/termsQueries.js';
 export { applyFirstClassPrice, getTransferTerms } from './terms/termsService.js';
 export { getDiscount } from './discounts/discountService.js';

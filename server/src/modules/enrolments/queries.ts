@@ -7,6 +7,7 @@ import { selectEnrolmentStatus, selectVisibleClasses } from '../classes/index.js
 import { selectPauses } from './pauses/pauseQueries.js';
 import type { Enrolment, EnrolmentQuery } from './schemas.js';
 import type { AgreedTerms } from './terms/agreedTerms.js';
+import { termsSummary } from './terms/termsQueries.js';
 
 export interface NewEnrolment extends AgreedTerms {
   classId: string;
@@ -17,13 +18,6 @@ export interface NewEnrolment extends AgreedTerms {
 export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attendancePct' | 'result'> {
   enrolmentId: string;
 }
-
-const termsSummary = sql<Enrolment['terms']>`case when enrolments.price is not null then json_build_object(
-  'billingMode', enrolments.billing_mode,
-  'amount', (enrolments.price - enrolments.discount_amount
-    + case when enrolments.billing_mode = 'course' then enrolments.price_difference else 0 end)::text,
-  'discountName', enrolments.discount_name,
-  'installmentCount', enrolments.installment_count) end`;
 
 export function selectVisibleEnrolments(context: UnitContext) {
   return selectVisibleClasses(context)

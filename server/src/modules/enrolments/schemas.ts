@@ -40,10 +40,17 @@ export const enrolmentSchema = z
     terms: z
       .object({
         billingMode: classSummarySchema.shape.billingMode,
-        /** After the discount: of the course, or of one month. */
+        price: z.string(),
+        discountAmount: z.string(),
+        /** What transfers added, or gave back when it is negative. */
+        priceDifference: z.string().nullable(),
+        /** After the discount and the difference: of the course, or of one month. */
         amount: z.string(),
         discountName: z.string().nullable(),
         installmentCount: z.number(),
+        firstDueDate: z.string(),
+        enrolmentFee: z.string().nullable(),
+        payerName: z.string(),
       })
       .nullable(),
     /** The payer chosen for this enrolment. Null when it follows the student's, and for teachers. */

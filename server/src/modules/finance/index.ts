@@ -25,9 +25,17 @@ export type { DelinquentStudent } from './delinquency/delinquencySchemas.js';
 export { getDelinquencyReport } from './delinquency/delinquencyService.js';
 export { createExpense, deleteExpense } from './expenses/expenseService.js';
 export { assertCanLowerDebt } from './financeAccess.js';
-export { invoicePlanSchema, invoiceStatusSchema, tuitionPreviewSchema } from './invoices/invoiceSchemas.js';
+export { getInvoice } from './invoices/invoiceReadService.js';
+export {
+  createInvoiceSchema,
+  invoiceDetailSchema,
+  invoicePlanSchema,
+  invoiceStatusSchema,
+  tuitionPreviewSchema,
+  type CreateInvoiceInput,
+  type InvoiceDetail,
+} from './invoices/invoiceSchemas.js';
 export { cancelUnpaidInvoice, createInvoice } from './invoices/invoiceService.js';
-export { enrolmentPayerId } from './invoices/invoiceWriteQueries.js';
 export {
   cancelOpeningBalanceInvoices,
   createOpeningBalanceInvoices,

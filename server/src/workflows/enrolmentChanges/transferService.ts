@@ -115,7 +115,7 @@ export async function transferEnrolment(
   const appliedDifference = (input.appliesPriceDifference && priceDifference) || new Big(0);
   if (appliedDifference.lt(0)) assertPermission(context.actor, 'debts.reduce');
   const courseDifference = isMonthly ? new Big(0) : appliedDifference;
-  let terms = await getTransferTerms(context, id, startDate);
+  let terms = await getTransferTerms(context, source, startDate);
   if (isMonthly && !appliedDifference.eq(0))
     terms = replaceMonthlyPrice(terms, targetClass.tuitionAmount, currency);
 

@@ -5,6 +5,7 @@ import { ConflictError } from '../../errors/httpErrors.js';
 import { deleteUnenrolledMarks } from '../../modules/attendance/index.js';
 import {
   clearEnrolmentEnd,
+  findEnrolmentPauses,
   getActiveEnrolment,
   getEnrolment,
   markEnrolmentVoided,
@@ -20,6 +21,7 @@ import {
 } from '../../modules/finance/index.js';
 import { deleteUnenrolledScores } from '../../modules/grades/index.js';
 import { formatAmount } from '../../values/money.js';
+import { revertPauseBilling } from './pauseBillingService.js';
 import { findTransferTarget, getEnrolmentRecord } from './queries.js';
 import type { UndoEffect } from './schemas.js';
 import { getTuitionValue, priceLessons } from './tuitionValue.js';
@@ -40,6 +42,8 @@ export async function revertChange(context: UnitContext, enrolment: Enrolment): 
   const target = targetId ? await getEnrolment(context, targetId) : null;
   if (target) {
     await revertChange(context, target);
+    for (const pause of await findEnrolmentPauses(context, target.id))
+      await revertPauseBilling(context, pause);
     await moveTuitionInvoices(context, target.id, enrolment.id);
   }
   await undoTuitionChange(context, enrolment.id);

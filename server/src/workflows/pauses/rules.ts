@@ -1,7 +1,7 @@
 import { ConflictError, InvalidFieldError } from '../../errors/httpErrors.js';
 import type { Enrolment } from '../../modules/enrolments/index.js';
 import { countDaysBetween } from '../../values/dates.js';
-import { isInPause, type PauseTerms } from './billingService.js';
+import { isInPause, type PauseTerms } from '../enrolmentChanges/index.js';
 
 const MAX_PAUSE_DAY_COUNT = 3 * 366;
 

@@ -19,16 +19,17 @@ import {
 import { assertCanLowerDebt, findTuitionInstallments } from '../../modules/finance/index.js';
 import { reactivatePausedStudent } from '../../modules/people/index.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
-import { runWithResettlement } from '../enrolmentChanges/index.js';
 import {
   applyPauseBilling,
   isInPause,
   revertPauseBilling,
+  runWithResettlement,
   type BillingEffect,
   type PauseTerms,
-} from './billingService.js';
+} from '../enrolmentChanges/index.js';
 import { assertNoOverlap, assertPauseDates, extendsWaiver } from './rules.js';
 import type { PauseInput, PausePreview, PreviewPauseInput } from './schemas.js';
+import { replaceTargetPause, shortenSourcePauses } from './transferredPauseService.js';
 
 async function getPause(context: UnitContext, id: string): Promise<PauseRow> {
   const pause = await findPause(context, id);
@@ -71,9 +72,13 @@ async function savePause(
 
   const previousLateFee = await sumLateFees(context, enrolment.id);
   const effect = await runWithResettlement(context, enrolment.id, async () => {
-    if (previous) await revertPauseBilling(context, previous);
+    if (previous) {
+      await revertPauseBilling(context, previous);
+      await shortenSourcePauses(context, previous, pause);
+    }
     const billingEffect = await applyPauseBilling(context, pause);
     await upsertPause(context, { ...pause, postponedInstallmentIds: billingEffect.postponedInstallmentIds });
+    await replaceTargetPause(context, enrolment.id, previous ?? null, pause);
     return billingEffect;
   });
   if ((await sumLateFees(context, enrolment.id)).lt(previousLateFee)) {
@@ -113,7 +118,9 @@ export async function undoPause(context: UnitContext, id: string): Promise<void>
   const enrolment = await getActiveEnrolment(context, pause.enrolmentId);
   await runWithResettlement(context, enrolment.id, async () => {
     await revertPauseBilling(context, pause);
+    await shortenSourcePauses(context, pause, null);
     await deletePauseRow(context, id);
+    await replaceTargetPause(context, enrolment.id, pause, null);
   });
   if (pause.endDate === null) await reactivatePausedStudent(context, enrolment.studentId);
   await recordPauseActivity(context, 'pause_undone', enrolment, pause);

@@ -175,3 +175,15 @@ test('leaving counts a price increase once when it was invoiced with the course'
   await readBody(admin.post(`/enrolments/${id}/cancel`, { endDate: '2027-03-17' }));
   expect(await listInvoices()).toMatchObject([{ amountDue: '300.00' }]);
 });
+
+test('an enrolment returns its agreed terms with the payer', async () => {
+  const { enrol } = await createTermsFixture(server, { tuitionAmount: '600', installmentCount: 3 });
+  const { terms, studentName } = await enrol({ discountPct: 10 });
+  expect(terms).toMatchObject({
+    price: '600.00',
+    discountAmount: '60.00',
+    amount: '540.00',
+    installmentCount: 3,
+    payerName: studentName,
+  });
+});

@@ -1,7 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../../context.js';
-import { agreedTermsColumns } from '../../enrolments/index.js';
-import { enrolmentPayerId } from '../../finance/index.js';
+import { agreedTermsColumns, enrolmentPayerId } from '../../enrolments/index.js';
 
 interface MergePayer {
   name: string;

@@ -20,13 +20,27 @@ export function selectPauses({ actor }: UnitContext) {
     from enrolment_pauses where enrolment_id = enrolments.id)`;
 }
 
-export function findPause({ database, unit }: UnitContext, id: string) {
-  return database
-    .selectFrom('enrolmentPauses')
-    .selectAll()
-    .where('unitId', '=', unit.id)
-    .where('id', '=', id)
-    .executeTakeFirst();
+function selectPauseRows({ database, unit }: UnitContext) {
+  return database.selectFrom('enrolmentPauses').selectAll().where('unitId', '=', unit.id);
+}
+
+export function findPause(context: UnitContext, id: string) {
+  return selectPauseRows(context).where('id', '=', id).executeTakeFirst();
+}
+
+export function findEnrolmentPauses(context: UnitContext, enrolmentId: string) {
+  return selectPauseRows(context).where('enrolmentId', '=', enrolmentId).execute();
+}
+
+/** The enrolments' pauses that waive or postpone billing on `date`. */
+export function findBillingPauses(context: UnitContext, enrolmentIds: string[], date: string) {
+  return selectPauseRows(context)
+    .where(sql<boolean>`enrolment_id = any(${enrolmentIds}::uuid[])`)
+    .where('billing', '<>', 'keep')
+    .where('startDate', '<=', date)
+    .where('endDate', '>=', date)
+    .$narrowType<{ endDate: string }>()
+    .execute();
 }
 
 export function upsertPause(
@@ -39,6 +53,20 @@ export function upsertPause(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Records installments that were issued with a pause's delay, so that changing the pause moves them back. */
+export async function addPostponedInstallments(
+  { database }: UnitContext,
+  postponements: { pauseId: string; installmentId: string }[],
+) {
+  await sql`
+    update enrolment_pauses set postponed_installment_ids = postponed_installment_ids || added.installment_ids
+    from (
+      select "pauseId", array_agg("installmentId") as installment_ids
+      from jsonb_to_recordset(${JSON.stringify(postponements)}) as input("pauseId" uuid, "installmentId" uuid)
+      group by "pauseId") as added
+    where id = added."pauseId"`.execute(database);
 }
 
 export async function deletePauseRow({ database, unit }: UnitContext, id: string) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
+import type { Enrolment } from '../schemas.js';
 import type { AgreedTerms } from './agreedTerms.js';
 
 /** Selects `AgreedTerms` from a row of `enrolments`. */
@@ -16,6 +17,27 @@ export const agreedTermsColumns = [
   'enrolments.enrolmentFee',
   'enrolments.nextBillingMonth',
 ] as const;
+
+/** For a row of `enrolments`: its own payer, unless that is a former guardian. */
+export const enrolmentPayerId = sql`(
+  select id from payers
+  where id = enrolments.payer_id and (kind <> 'guardian'
+    or id in (select guardian_id from student_guardians where student_id = enrolments.student_id)))`;
+
+/** For rows of `enrolments` and `students`. */
+export const termsSummary = sql<
+  Enrolment['terms']
+>`case when enrolments.price is not null then json_build_object(
+  'billingMode', enrolments.billing_mode,
+  'price', enrolments.price::text,
+  'discountAmount', enrolments.discount_amount::text,
+  'discountName', enrolments.discount_name,
+  'priceDifference', nullif(enrolments.price_difference, 0)::text,
+  'amount', (enrolments.price - enrolments.discount_amount + enrolments.price_difference)::text,
+  'installmentCount', enrolments.installment_count,
+  'firstDueDate', enrolments.first_due_date,
+  'enrolmentFee', enrolments.enrolment_fee::text,
+  'payerName', (select name from payer_profiles where id = coalesce(${enrolmentPayerId}, students.payer_id))) end`;
 
 function selectAgreedTerms({ database, unit }: UnitContext) {
   return database.selectFrom('enrolments').select(agreedTermsColumns).where('unitId', '=', unit.id);

@@ -1,17 +1,20 @@
 import type { UnitContext } from '../../../context.js';
-import { addCalendarDays, getLaterDate, getNextMonthStart } from '../../../values/dates.js';
+import { addCalendarDays, getLaterDate, getMonthStart, getNextMonthStart } from '../../../values/dates.js';
+import { getClassRow } from '../../classes/index.js';
 import { getUnitSettings } from '../../units/index.js';
 import { planTerms, type AgreedTerms, type ClassPricing } from './agreedTerms.js';
 import { findUnpricedEnrolments, getAgreedTerms, priceUnpricedEnrolments } from './termsQueries.js';
 
-/** The terms that follow a student to another class. The source still bills the month of its last day. */
+/** The terms that follow a student to another class. The source still bills the month of its last day in class. */
 export async function getTransferTerms(
   context: UnitContext,
-  sourceId: string,
+  source: { id: string; classId: string },
   startDate: string,
 ): Promise<AgreedTerms> {
-  const terms = await getAgreedTerms(context, sourceId);
-  const firstMonth = getNextMonthStart(addCalendarDays(startDate, -1));
+  const terms = await getAgreedTerms(context, source.id);
+  const startMonth = getMonthStart(startDate);
+  const hasSourceEnded = (await getClassRow(context, source.classId)).endDate < startMonth;
+  const firstMonth = hasSourceEnded ? startMonth : getNextMonthStart(addCalendarDays(startDate, -1));
   const nextBillingMonth = terms.nextBillingMonth && getLaterDate(terms.nextBillingMonth, firstMonth);
   return { ...terms, enrolmentFee: null, nextBillingMonth };
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
-import { agreedTermsColumns } from '../../enrolments/index.js';
+import { agreedTermsColumns, transferChainIds, waivingPauseId } from '../../enrolments/index.js';
 
 function selectBillableEnrolments({ database, unit }: UnitContext) {
   return database
@@ -17,36 +17,32 @@ function selectBillableEnrolments({ database, unit }: UnitContext) {
     .where('enrolments.voidedAt', 'is', null);
 }
 
-/** Omits a student who left before their first day. */
+/** Omits a student who left before their first lesson. */
 export function findPendingFees(context: UnitContext) {
   return selectBillableEnrolments(context)
     .select(['enrolments.enrolmentFee', 'enrolments.firstDueDate'])
     .where('enrolments.isFeePending', '=', true)
     .where(
-      sql<boolean>`(enrolments.transferred_to_class_id is not null
-        or coalesce(enrolments.end_date >= enrolments.start_date, true))`,
+      sql<boolean>`(enrolments.transferred_to_class_id is not null or enrolments.end_date is null or exists (
+        select from lessons
+        where class_id = classes.id and status <> 'cancelled'
+          and date between enrolments.start_date and enrolments.end_date))`,
     )
     .$narrowType<{ enrolmentFee: string }>()
     .execute();
 }
 
-const countMonthLessons = sql`
-  select count(*)::int from lessons
+const monthLessons = sql<{ date: string; waivingPauseId: string | null }[]>`(
+  select coalesce(json_agg(json_build_object('date', date, 'waivingPauseId', ${waivingPauseId})), '[]')
+  from lessons
   where class_id = classes.id and status <> 'cancelled'
-    and date >= greatest(months.month, enrolments.start_date) and date < months.next_month`;
+    and date >= greatest(months.month, enrolments.start_date) and date < months.next_month)`;
 
-// A transfer, and a leaving that is not prorated, charge the whole of their last month.
-const isLessonCharged = sql`
-  (coalesce(lessons.date <= enrolments.end_date, true)
-    or enrolments.transferred_to_class_id is not null or enrolments.settlement_mode <> 'prorated')
-  and not exists (
-    select from enrolment_pauses as pauses
-    where enrolment_id = enrolments.id and billing = 'waive'
-      and lessons.date between pauses.start_date and pauses.end_date)`;
-
-const postponedDayCount = sql<number>`(
-  select coalesce(sum(pauses.end_date - pauses.start_date + 1), 0)::int from enrolment_pauses as pauses
-  where enrolment_id = enrolments.id and billing = 'postpone' and pauses.start_date < months.next_month)`;
+const postponingPauses = sql<{ id: string; startDate: string; dayCount: number }[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', id, 'startDate', start_date, 'dayCount', end_date - start_date + 1) order by start_date), '[]')
+  from enrolment_pauses
+  where enrolment_id = any(${transferChainIds}) and billing = 'postpone' and end_date is not null)`;
 
 /** One row per enrolment and month, up to the current one, that was neither invoiced nor skipped. */
 export function findPendingMonths(context: UnitContext) {
@@ -63,14 +59,27 @@ export function findPendingMonths(context: UnitContext) {
     .select([
       'months.month',
       'settings.defaultDueDay',
-      sql<number>`(${countMonthLessons})`.as('lessonCount'),
-      sql<number>`(${countMonthLessons} and ${isLessonCharged})`.as('chargedLessonCount'),
-      postponedDayCount.as('postponedDayCount'),
+      'settings.cancellationFeePct',
+      'enrolments.settlementMode',
+      // A transfer charges the whole of its last month.
+      sql<string | null>`case when transferred_to_class_id is null then enrolments.end_date end`.as(
+        'leavingDate',
+      ),
+      monthLessons.as('lessons'),
+      postponingPauses.as('postponingPauses'),
     ])
     .where('enrolments.nextBillingMonth', '<=', context.today)
     .where('enrolments.price', 'is not', null)
     .$narrowType<{ price: string }>()
     .orderBy('months.month')
+    .execute();
+}
+
+export function findInvoiceInstallmentIds({ database }: UnitContext, invoiceIds: string[]) {
+  return database
+    .selectFrom('installments')
+    .select(['id as installmentId', 'invoiceId'])
+    .where(sql<boolean>`invoice_id = any(${invoiceIds}::uuid[])`)
     .execute();
 }
 

@@ -12,11 +12,11 @@ import {
 } from '../../enrolments/index.js';
 import { raiseTask, resolveTask } from '../../tasks/index.js';
 import { getUnitSettings } from '../../units/index.js';
-import { issueInvoices } from '../invoices/invoiceService.js';
-import type { NewInvoice } from '../invoices/invoiceWriteQueries.js';
-import { buildFeeInvoice, buildMonthInvoice } from './chargeInvoices.js';
+import { buildFeeInvoice } from './chargeInvoices.js';
+import { buildMonthInvoice, getReducedTotal, type PendingInvoice } from './monthInvoice.js';
 import { findPendingFees, findPendingMonths } from './pendingChargeQueries.js';
 import type { ChargeSelection, PendingCharges } from './pendingChargeSchemas.js';
+import { issuePendingInvoices } from './pendingInvoiceService.js';
 
 const TASK_KEY = 'pending_charges';
 
@@ -24,7 +24,7 @@ interface EnrolmentCharges {
   enrolmentId: string;
   studentId: string;
   studentName: string;
-  invoices: NewInvoice[];
+  invoices: PendingInvoice[];
 }
 
 /** The monthly and enrolment fee invoices that are waiting to be issued, by enrolment. */
@@ -47,8 +47,8 @@ async function planCharges(context: UnitContext): Promise<EnrolmentCharges[]> {
 }
 
 function summarizeCharges({ unit }: UnitContext, charges: EnrolmentCharges[]): PendingCharges {
-  const sumTotals = (invoices: NewInvoice[]): string =>
-    formatAmount(sumAmounts(invoices.map(({ total }) => total)), unit.currency);
+  const sumTotals = (invoices: PendingInvoice[]): string =>
+    formatAmount(sumAmounts(invoices.map(getReducedTotal)), unit.currency);
   const allInvoices = charges.flatMap(({ invoices }) => invoices);
   return {
     items: charges.map(({ invoices, ...enrolment }) => ({
@@ -101,7 +101,7 @@ export async function issuePendingCharges(
   const charges = await claimCharges(context, selection);
   const summary = summarizeCharges(context, charges);
   if (charges.length === 0) return summary;
-  await issueInvoices(
+  await issuePendingInvoices(
     context,
     charges.flatMap(({ invoices }) => invoices),
   );

@@ -2,7 +2,6 @@ import { defineRoute } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import { getInvoice, getInvoiceTotals, listInvoices } from './invoiceReadService.js';
 import {
-  createInvoiceSchema,
   invoiceDetailSchema,
   invoiceFilterSchema,
   invoicePlanSchema,
@@ -15,7 +14,7 @@ import {
   uninvoicedEnrolmentSchema,
   updateInstallmentSchema,
 } from './invoiceSchemas.js';
-import { cancelInvoice, changeDueDate, createInvoice, previewInvoice } from './invoiceService.js';
+import { cancelInvoice, changeDueDate, previewInvoice } from './invoiceService.js';
 import { previewRenegotiation, renegotiateInvoice } from './renegotiationService.js';
 import { listUninvoicedEnrolments } from '../billing/tuitionService.js';
 
@@ -55,16 +54,6 @@ export const invoiceRoutes = [
     response: invoicePlanSchema,
     transaction: false,
     handler: (context, { body }) => previewInvoice(context, body),
-  }),
-  defineRoute({
-    operationId: 'createInvoice',
-    method: 'post',
-    path: '/invoices',
-    permission: 'invoices.manage',
-    body: createInvoiceSchema,
-    response: invoiceDetailSchema,
-    status: 201,
-    handler: (context, { body }) => createInvoice(context, body),
   }),
   defineRoute({
     operationId: 'getInvoice',

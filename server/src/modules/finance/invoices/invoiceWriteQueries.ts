@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
+import { enrolmentPayerId } from '../../enrolments/index.js';
 import { reserveNumbers } from '../../units/index.js';
 import type { CreateInvoiceInput, InvoicePlan } from './invoiceSchemas.js';
 
@@ -14,12 +15,6 @@ export interface NewInvoice
   /** Defaults to now. */
   createdAt?: Date;
 }
-
-/** For a row of `enrolments`: its own payer, unless that is a former guardian. */
-export const enrolmentPayerId = sql`(
-  select id from payers
-  where id = enrolments.payer_id and (kind <> 'guardian'
-    or id in (select guardian_id from student_guardians where student_id = enrolments.student_id)))`;
 
 /** The invoice's payer, else its enrolment's, else its student's. */
 const resolvedPayerId = sql`coalesce(

@@ -8,7 +8,7 @@ import {
   undoTuitionChange,
 } from '../../modules/finance/index.js';
 import { countDaysBetween } from '../../values/dates.js';
-import { getTuitionValue, priceLessons } from '../enrolmentChanges/index.js';
+import { getTuitionValue, priceLessons } from './tuitionValue.js';
 
 export type PauseTerms = Pick<PauseRow, 'id' | 'enrolmentId' | 'startDate' | 'endDate' | 'billing'>;
 
