@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 // A third of the screen holds about one character of the value per this many points of its width.
 const SCREEN_WIDTH_PER_CHARACTER = 47;
-const SCREEN_WIDTH_PER_CAPTION_CHARACTER = 26;
+const SCREEN_WIDTH_PER_CAPTION_CHARACTER = 28;
 const MIN_WIDTH = 88;
 
 interface StatTileProps {
