@@ -6,7 +6,7 @@ import { createCsvFile, createXlsxFile } from '../factories/imports.js';
 const brazilianUnit = { currency: 'BRL', countryCode: 'BR' };
 
 async function readLines(file, unit = brazilianUnit) {
-  const { lines } = await readStatement(file, unit as never);
+  const { lines } = await readStatement(file, unit);
   return lines.map(({ date, amount, memo }) => [date, amount, memo]);
 }
 

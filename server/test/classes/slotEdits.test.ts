@@ -47,7 +47,8 @@ test.each([
 
 test('the afternoon lesson moves when the morning lesson has marks and stays', async () => {
   const { admin, lessons, listLessons, updateClass } = await createClass();
-  await saveTestMarks(admin, lessons[0].id, {});
+  const { studentId } = await createTestEnrolment(admin, { classId: lessons[0].classId });
+  await saveTestMarks(admin, lessons[0].id, { [studentId]: 'absent' });
   await updateClass({ slots: createSlots(MONDAY, '09:30', '14:30') });
   expect((await listLessons()).map(({ start }) => start)).toEqual(['09:00', '14:30', '09:30', '14:30']);
 });

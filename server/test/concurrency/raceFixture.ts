@@ -46,13 +46,13 @@ async function createEnrolledFixture(server: TestServer) {
   };
 }
 
-/** The student and a sibling are archived. Each has an invoice that fell due yesterday. */
+/** The student and a sibling are archived. Each owes an invoice due yesterday; their guardian owes nothing. */
 async function createArchivedFixture(server: TestServer) {
   const fixture = await createNewFixture(server);
   const { admin, student } = fixture;
   const sibling = await createTestStudent(admin, { guardian: student.guardian });
   for (const { id } of [student, sibling]) {
-    await createTestInvoice(admin, id, { firstDueDate: '2027-03-09' });
+    await createTestInvoice(admin, id, { payerId: id, firstDueDate: '2027-03-09' });
     await readBody(admin.delete(`/people/${id}`));
   }
   return { ...fixture, siblingId: sibling.id };
