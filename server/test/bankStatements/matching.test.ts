@@ -4,6 +4,8 @@ import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { BANK_DATE, createStatementFixture } from './statementFixture.js';
 
+const TRUNCATED_MEMO = 'PIX TRANSF PAULA CAR05/03';
+
 const server = await startTestServer();
 let school;
 beforeEach(async () => {
@@ -41,6 +43,34 @@ describe('a credit is preselected', () => {
     });
   });
 
+  test.each([
+    ['ANA DA SI', 'Ana da Silva Reis'],
+    ['SAMUEL NO', 'Samuel Nogueira'],
+  ])('by "%s", the first nine characters of %s', async (truncatedName, fullName) => {
+    const payerId = await school.createDebtor(fullName);
+    expect((await school.uploadLine({ memo: `PIX TRANSF ${truncatedName}05/03` })).payerId).toBe(payerId);
+  });
+
+  test("by a truncated name that another payer's fits only without a middle name", async () => {
+    await school.createDebtor('Paula Nunes Cardoso');
+    expect((await school.uploadLine({ memo: TRUNCATED_MEMO })).payerId).toBe(school.payerId);
+  });
+
+  test('when another credit pays the debt of the other payer whom its truncated name fits', async () => {
+    const otherPayerId = await school.createDebtor('Paula Cardoso');
+    const { lines } = await school.uploadStatement({ memo: TRUNCATED_MEMO }, { memo: 'TED PAULA CARDOSO' });
+    expect(lines.map(({ payerId }) => payerId)).toEqual([school.payerId, otherPayerId]);
+  });
+
+  test('when a truncated name pays for two children in two credits', async () => {
+    await school.createInvoice({ amount: '70', firstDueDate: BANK_DATE }, school.clara);
+    const { lines } = await school.uploadStatement(
+      { memo: TRUNCATED_MEMO },
+      { memo: TRUNCATED_MEMO, amount: '70.00' },
+    );
+    expect(lines.map(({ status }) => status)).toEqual(['matched', 'matched']);
+  });
+
   test("with the late fee of the bank's date", async () => {
     expect((await school.uploadLine({ date: '2027-03-08', amount: '102.00' })).status).toBe('matched');
   });
@@ -71,7 +101,7 @@ describe('a credit is left to check', () => {
 
   test('when two payers fit', async () => {
     await school.createDebtor('Paula Cardoso');
-    const line = await school.uploadLine({ memo: 'PIX TRANSF PAULA CAR05/03' });
+    const line = await school.uploadLine({ memo: TRUNCATED_MEMO });
     expect([line.payerId, line.candidates.length]).toEqual([null, 2]);
   });
 
@@ -86,7 +116,7 @@ describe('a credit is left to check', () => {
   });
 
   test('when a shortened name is on more credits than the payer has due', async () => {
-    const transaction = { memo: 'PIX TRANSF PAULA CAR05/03' };
+    const transaction = { memo: TRUNCATED_MEMO };
     const { lines } = await school.uploadStatement(transaction, transaction);
     expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
   });
@@ -98,6 +128,27 @@ describe('a credit is left to check', () => {
       status: 'to_check',
       candidates: [{ reasons: ['other_receipt', 'same_amount', 'payer_name'] }],
     });
+  });
+
+  test('when a truncated name pays for only one of two children', async () => {
+    await school.createInvoice({ amount: '70', firstDueDate: BANK_DATE }, school.clara);
+    expect((await school.uploadLine({ memo: TRUNCATED_MEMO })).status).toBe('to_check');
+  });
+
+  test('when a truncated name fits only an installment of a later month', async () => {
+    await school.createInvoice({ amount: '70', firstDueDate: '2027-04-05' }, school.clara);
+    expect((await school.uploadLine({ memo: TRUNCATED_MEMO, amount: '70.00' })).status).toBe('to_check');
+  });
+
+  test('when the family of its truncated name can have sent an ambiguous credit instead', async () => {
+    await addTestGuardian(school.admin, school.bruno.id);
+    await school.createDebtor('Rui Carvajal');
+    await school.createDebtor('Rui Carvalhal');
+    const { lines } = await school.uploadStatement(
+      { memo: TRUNCATED_MEMO },
+      { memo: 'PIX TRANSF RUI CARVA05/03' },
+    );
+    expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
   });
 
   test('when its receipt can be one that was recorded weeks later', async () => {

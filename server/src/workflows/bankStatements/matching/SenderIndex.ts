@@ -1,6 +1,6 @@
 import { groupBy } from '../../../values/groupBy.js';
 import type { MatchReason } from '../lines/lineSchemas.js';
-import { findSenderName, toNameWords, toTaxIdKey, type ParsedMemo } from './memo.js';
+import { findSenderName, toNameWords, toTaxIdKey, type MemoName, type ParsedMemo } from './memo.js';
 import { findNameFit, type NameFit } from './nameFit.js';
 
 const CPF_LENGTH = 11;
@@ -22,24 +22,34 @@ export interface PayerEvidence {
   reasons: MatchReason[];
 }
 
-type IndexedSender = Sender & { words: string[] };
+type IndexedSender = Sender & { words: string[]; cpf: string | undefined };
 
-/** Undefined when either side has no CPF to compare. */
-function compareCpf({ taxId }: Sender, memo: ParsedMemo): boolean | undefined {
+function toIndexedSender({ payerId, name, taxId, reason }: Sender): IndexedSender {
+  const words = toNameWords(name.replace(/\d/g, ' '));
   const digits = taxId?.replace(/\D/g, '');
-  if (digits?.length !== CPF_LENGTH) return undefined;
-  if (memo.maskedCpf) return digits.slice(3, 9) === memo.maskedCpf;
-  return memo.hasWholeTaxId ? memo.taxIdKeys.some((key) => key === toTaxIdKey(digits)) : undefined;
+  return { payerId, name, taxId, reason, words, cpf: digits?.length === CPF_LENGTH ? digits : undefined };
 }
 
-function createNameEvidence(sender: Sender, fit: NameFit, memo: ParsedMemo): PayerEvidence {
+/** The first word with the initial of each later one: "ana paula lima" gives "ana p" and "ana l". */
+function listInitialKeys([firstWord, ...laterWords]: string[]): string[] {
+  return [...new Set(laterWords.map((word) => `${firstWord} ${word[0]}`))];
+}
+
+/** Undefined when either side has no CPF to compare. */
+function compareCpf({ cpf }: IndexedSender, memo: ParsedMemo): boolean | undefined {
+  if (!cpf) return undefined;
+  if (memo.maskedCpf) return cpf.slice(3, 9) === memo.maskedCpf;
+  return memo.hasWholeTaxId ? memo.taxIdKeys.some((key) => key === toTaxIdKey(cpf)) : undefined;
+}
+
+function listNameReasons({ reason }: Sender, fit: NameFit): MatchReason[] {
+  if (fit === 'similar') return ['similar_name'];
+  return fit === 'full' ? [reason] : [reason, 'shortened_name'];
+}
+
+function createNameEvidence(sender: IndexedSender, fit: NameFit, memo: ParsedMemo): PayerEvidence {
   const { payerId, reason } = sender;
-  const reasonsByFit: Record<NameFit, MatchReason[]> = {
-    full: [reason],
-    shortened: [reason, 'shortened_name'],
-    similar: ['similar_name'],
-  };
-  const reasons = reasonsByFit[fit];
+  const reasons = listNameReasons(sender, fit);
   const hasSameCpf = compareCpf(sender, memo);
   if (hasSameCpf) return { payerId, strength: evidenceStrengths.taxId, reasons: [...reasons, 'tax_id'] };
   // A student for whom someone else pays seldom sends the money, so only their full name counts.
@@ -53,32 +63,42 @@ export class SenderIndex {
   private readonly sendersByTaxId: Map<string, Sender[]>;
   private readonly sendersByRememberedName: Map<string, Sender[]>;
   private readonly sendersByPrefix: Map<string, IndexedSender[]>;
-  private readonly sendersByLastWord: Map<string, IndexedSender[]>;
+  private readonly sendersByFirstWordAndInitial: Map<string, { sender: IndexedSender }[]>;
+  private readonly sendersByLastAndFirstWord: Map<string, Map<string, IndexedSender[]>>;
 
   constructor(senders: Sender[]) {
-    const recordedSenders = senders
-      .filter(({ reason }) => reason !== 'remembered_name')
-      .map((sender) => ({ ...sender, words: toNameWords(sender.name.replace(/\d/g, ' ')) }));
+    const recordedSenders = senders.filter(({ reason }) => reason !== 'remembered_name').map(toIndexedSender);
     this.sendersByTaxId = groupBy(senders, ({ taxId }) => toTaxIdKey(taxId ?? ''));
     this.sendersByRememberedName = groupBy(senders, ({ name, reason }) =>
       reason === 'remembered_name' ? name : undefined,
     );
     this.sendersByPrefix = groupBy(recordedSenders, ({ words }) => words[0]?.slice(0, PREFIX_LENGTH));
-    this.sendersByLastWord = groupBy(recordedSenders, ({ words }) => words.at(-1));
+    this.sendersByFirstWordAndInitial = groupBy(
+      recordedSenders.flatMap((sender) => listInitialKeys(sender.words).map((key) => ({ key, sender }))),
+      ({ key }) => key,
+    );
+    const sendersByLastWord = groupBy(recordedSenders, ({ words }) => words.at(-1));
+    this.sendersByLastAndFirstWord = new Map(
+      [...sendersByLastWord].map(([lastWord, group]) => [lastWord, groupBy(group, ({ words }) => words[0])]),
+    );
   }
 
   /** The payers with the strongest kind of evidence that the memo has for anyone. */
   findPayers(memo: ParsedMemo, trustsRememberedName: boolean): PayerEvidence[] {
-    const evidence = [
-      ...this.findTaxIdEvidence(memo),
-      ...memo.names.flatMap((words, index) => this.findNameEvidence(words, index, memo)),
-      ...this.findRememberedEvidence(memo, trustsRememberedName),
-    ];
-    const highestStrength = evidence.reduce((highest, { strength }) => Math.max(highest, strength), 0);
-    const strongestEvidence = evidence.filter(({ strength }) => strength === highestStrength);
-    return [...groupBy(strongestEvidence, ({ payerId }) => payerId).values()].flatMap((items) =>
-      items.slice(0, 1),
+    const taxIdEvidence = this.findTaxIdEvidence(memo);
+    // Only a name with its masked CPF is as strong as a whole tax id.
+    const names = taxIdEvidence.length > 0 && !memo.maskedCpf ? [] : memo.names;
+    const evidence = taxIdEvidence.concat(
+      ...names.map((name, index) => this.findNameEvidence(name, index, memo)),
+      this.findRememberedEvidence(memo, trustsRememberedName),
     );
+    const highestStrength = evidence.reduce((highest, { strength }) => Math.max(highest, strength), 0);
+    const evidenceByPayer = new Map<string, PayerEvidence>();
+    for (const item of evidence) {
+      if (item.strength === highestStrength && !evidenceByPayer.has(item.payerId))
+        evidenceByPayer.set(item.payerId, item);
+    }
+    return [...evidenceByPayer.values()];
   }
 
   private findTaxIdEvidence({ taxIdKeys }: ParsedMemo): PayerEvidence[] {
@@ -87,21 +107,33 @@ export class SenderIndex {
       .map(({ payerId }) => ({ payerId, strength: evidenceStrengths.taxId, reasons: ['tax_id'] }));
   }
 
-  private findNameEvidence(words: string[], nameIndex: number, memo: ParsedMemo): PayerEvidence[] {
+  private findNameEvidence(name: MemoName, nameIndex: number, memo: ParsedMemo): PayerEvidence[] {
     // A single word after the sender's name is their bank or a purpose.
-    if (nameIndex > 0 && words.length === 1) return [];
-    const senders = [
-      this.sendersByPrefix.get(words[0]?.slice(0, PREFIX_LENGTH) ?? ''),
-      ...words.map((word) => this.sendersByLastWord.get(word)),
-    ];
+    if (nameIndex > 0 && name.words.length === 1) return [];
     const evidence: PayerEvidence[] = [];
-    for (const group of senders) {
-      for (const sender of group ?? []) {
-        const fit = findNameFit(words, sender.words);
+    for (const senders of this.findPossibleSenders(name.words)) {
+      for (const sender of senders) {
+        const fit = findNameFit(name, sender.words);
         if (fit) evidence.push(createNameEvidence(sender, fit, memo));
       }
     }
     return evidence;
+  }
+
+  /** Narrows the senders for `findNameFit`, because hundreds can share a first name or a surname. */
+  private findPossibleSenders(memoWords: string[]): IndexedSender[][] {
+    const [firstWord = ''] = memoWords;
+    const [initialKey] = listInitialKeys(memoWords);
+    const sendersWithFirstName = initialKey
+      ? this.sendersByFirstWordAndInitial.get(initialKey)?.map(({ sender }) => sender)
+      : this.sendersByPrefix.get(firstWord.slice(0, PREFIX_LENGTH));
+    const groups = [sendersWithFirstName ?? []];
+    for (const word of memoWords) {
+      this.sendersByLastAndFirstWord.get(word)?.forEach((senders, firstName) => {
+        if (firstName.startsWith(firstWord) || memoWords.includes(firstName)) groups.push(senders);
+      });
+    }
+    return groups;
   }
 
   private findRememberedEvidence(memo: ParsedMemo, isTrusted: boolean): PayerEvidence[] {

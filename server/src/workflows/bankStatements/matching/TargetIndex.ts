@@ -30,7 +30,7 @@ export interface Target {
   noticeId?: string;
   installmentIds?: string[];
   waivedLateFee?: string;
-  /** True when the credit pays nothing that is due within FAR_DAY_COUNT days. */
+  /** True when the credit pays an installment that is due over FAR_DAY_COUNT days later. */
   isAdvance?: boolean;
 }
 
@@ -44,6 +44,17 @@ export interface TargetRecords {
 
 function countDaysApart(first: Credit, second: Credit): number {
   return Math.abs(countDaysBetween(first.date, second.date));
+}
+
+function findNearestTransfer<TTransfer extends Transfer>(
+  transfers: TTransfer[] | undefined,
+  credit: Credit,
+  isAvailable: (transfer: TTransfer) => boolean,
+): TTransfer | undefined {
+  return transfers
+    ?.filter(isAvailable)
+    .filter((transfer) => countDaysApart(credit, transfer) <= FAR_DAY_COUNT)
+    .sort((first, second) => countDaysApart(credit, first) - countDaysApart(credit, second))[0];
 }
 
 function listTargetIds({ receiptIds = [], noticeId, installmentIds = [] }: Target): string[] {
@@ -65,21 +76,27 @@ function listReceiptGroups(receipts: Transfer[]): ReceiptGroup[] {
   });
 }
 
+function toPayerAmountKey({ payerId, amount }: { payerId: string; amount: Big | string }): string {
+  return `${payerId} ${toAmountKey(amount)}`;
+}
+
 /** Finds what a payer's credit pays: a recorded receipt, else a reported transfer, else installments. */
 export class TargetIndex {
-  private readonly receiptGroupsByPayer: Map<string, ReceiptGroup[]>;
-  private readonly noticesByPayer: Map<string, TargetRecords['notices']>;
+  private readonly receiptsByPayer: Map<string, Transfer[]>;
+  private readonly receiptGroupsByPayerAmount: Map<string, ReceiptGroup[]>;
+  private readonly noticesByPayerAmount: Map<string, TargetRecords['notices']>;
   private readonly debtsByPayer: Map<string, Debt[]>;
-  private readonly lateFeeByKey: Map<string, string>;
+  private readonly lateFeesByInstallment: Map<string, TargetRecords['lateFees']>;
   private readonly transfersByAmount: Map<string, Transfer[]>;
   private readonly duePaymentsByAmount: Map<string, Transfer[]>;
   private readonly reservedIds = new Set<string>();
 
   constructor({ receipts, notices, debts, lateFees }: TargetRecords) {
-    this.receiptGroupsByPayer = groupBy(listReceiptGroups(receipts), ({ payerId }) => payerId);
-    this.noticesByPayer = groupBy(notices, ({ payerId }) => payerId);
+    this.receiptsByPayer = groupBy(receipts, ({ payerId }) => payerId);
+    this.receiptGroupsByPayerAmount = groupBy(listReceiptGroups(receipts), toPayerAmountKey);
+    this.noticesByPayerAmount = groupBy(notices, toPayerAmountKey);
     this.debtsByPayer = groupBy(debts, ({ payerId }) => payerId);
-    this.lateFeeByKey = new Map(lateFees.map((fee) => [fee.installmentId + fee.date, fee.lateFee]));
+    this.lateFeesByInstallment = groupBy(lateFees, ({ installmentId }) => installmentId);
     this.transfersByAmount = groupBy([...receipts, ...notices], ({ amount }) => toAmountKey(amount));
     const duePayments = [...groupBy(debts, (debt) => debt.payerId + debt.dueDate).values()].flatMap(
       (group) => {
@@ -101,8 +118,19 @@ export class TargetIndex {
 
   /** Whether an unreserved receipt near the credit's date can be the same money under another amount. */
   hasUnmatchedReceipt(payerId: string, credit: Credit): boolean {
-    const groups = this.findReceiptGroups(payerId, this.reservedIds);
-    return groups.some((group) => countDaysApart(credit, group) <= NEAR_DAY_COUNT);
+    const receipts = this.receiptsByPayer.get(payerId) ?? [];
+    return receipts.some(
+      (receipt) => !this.reservedIds.has(receipt.id) && countDaysApart(credit, receipt) <= NEAR_DAY_COUNT,
+    );
+  }
+
+  /** Whether no credit pays another installment of the payer that is due on the same day as one of `target`. */
+  isPartial(payerId: string, { installmentIds = [], noticeId }: Target): boolean {
+    // A payment notice states which installments the payer meant.
+    if (noticeId) return false;
+    const debts = this.debtsByPayer.get(payerId) ?? [];
+    const dueDates = debts.filter(({ id }) => installmentIds.includes(id)).map(({ dueDate }) => dueDate);
+    return debts.some(({ id, dueDate }) => dueDates.includes(dueDate) && !this.reservedIds.has(id));
   }
 
   /** Keeps later credits from paying the same thing. */
@@ -131,20 +159,16 @@ export class TargetIndex {
     return [];
   }
 
-  private findReceiptGroups(payerId: string, excludedIds: Set<string>): ReceiptGroup[] {
-    const groups = this.receiptGroupsByPayer.get(payerId) ?? [];
-    return groups.filter(({ ids }) => !ids.some((id) => excludedIds.has(id)));
+  private findLateFee(installmentId: string, date: string): string {
+    return this.lateFeesByInstallment.get(installmentId)?.find((fee) => fee.date === date)?.lateFee ?? '0';
   }
 
   private searchTarget(payerId: string, credit: Credit, excludedIds: Set<string>): Target | undefined {
-    function findNearest<TTransfer extends Transfer>(transfers: TTransfer[] = []): TTransfer | undefined {
-      return transfers
-        .filter(({ id, amount }) => !excludedIds.has(id) && new Big(amount).eq(credit.amount))
-        .filter((transfer) => countDaysApart(credit, transfer) <= FAR_DAY_COUNT)
-        .sort((first, second) => countDaysApart(credit, first) - countDaysApart(credit, second))[0];
-    }
-
-    const receiptGroup = findNearest(this.findReceiptGroups(payerId, excludedIds));
+    const amount = new Big(credit.amount);
+    const key = toPayerAmountKey({ payerId, amount });
+    const receiptGroup = findNearestTransfer(this.receiptGroupsByPayerAmount.get(key), credit, ({ ids }) =>
+      ids.every((id) => !excludedIds.has(id)),
+    );
     if (receiptGroup) {
       const isNear = countDaysApart(credit, receiptGroup) <= NEAR_DAY_COUNT;
       return {
@@ -153,11 +177,15 @@ export class TargetIndex {
       };
     }
 
-    const notice = findNearest(this.noticesByPayer.get(payerId));
-    const debts = (this.debtsByPayer.get(payerId) ?? [])
-      .filter(({ id }) => !excludedIds.has(id) && (!notice || notice.installmentIds.includes(id)))
-      .map((debt) => ({ ...debt, lateFee: this.lateFeeByKey.get(debt.id + credit.date) ?? '0' }));
-    const fit = findDebtFit(debts, credit.amount);
+    const notice = findNearestTransfer(
+      this.noticesByPayerAmount.get(key),
+      credit,
+      ({ id }) => !excludedIds.has(id),
+    );
+    const debts = (this.debtsByPayer.get(payerId) ?? []).filter(
+      ({ id }) => !excludedIds.has(id) && (!notice || notice.installmentIds.includes(id)),
+    );
+    const fit = findDebtFit(debts, amount, ({ id }) => this.findLateFee(id, credit.date));
     const amountReason = fit?.waivedLateFee.gt(0) ? 'without_late_fee' : 'same_amount';
     const waivedLateFee = fit?.waivedLateFee.toFixed();
     if (notice) {
@@ -168,7 +196,7 @@ export class TargetIndex {
     return {
       installmentIds: fit.debts.map(({ id }) => id),
       waivedLateFee,
-      isAdvance: fit.debts.every(({ dueDate }) => countDaysBetween(credit.date, dueDate) > FAR_DAY_COUNT),
+      isAdvance: fit.debts.some(({ dueDate }) => countDaysBetween(credit.date, dueDate) > FAR_DAY_COUNT),
       reasons: [amountReason],
     };
   }

@@ -11,6 +11,9 @@ const spanishWords = `spei bizum abono ingreso recibido recibida traspaso efecti
 /** What banks write around a sender's name, as `toWords` gives it. */
 export const bankWords = new Set(`${portugueseWords} ${englishWords} ${spanishWords}`.split(/\s+/));
 
+/** Bank words that also begin a surname, such as Nascimento or Nogueira. */
+export const surnamePrefixes = new Set(['na', 'no']);
+
 /** Banks and schools include or omit these freely. */
 export const nameParticles = new Set(['da', 'das', 'de', 'del', 'do', 'dos', 'e', 'y']);
 

@@ -9,29 +9,28 @@ export interface Debt {
   unpaidAmount: string;
 }
 
-type PricedDebt = Debt & { lateFee: string };
-
 /** What a payer plausibly pays at once: the oldest installments, those of one due date, or any one. */
-function listSelections(debts: PricedDebt[], amount: string): PricedDebt[][] {
-  const selections: PricedDebt[][] = [];
+function* listSelections(debts: Debt[], amount: Big): Generator<Debt[]> {
   let principal = sumAmounts([]);
   for (const [index, debt] of debts.entries()) {
     principal = principal.plus(debt.unpaidAmount);
     if (principal.gt(amount)) break;
-    selections.push(debts.slice(0, index + 1));
+    yield debts.slice(0, index + 1);
   }
   const dueDateGroups = [...groupBy(debts, ({ dueDate }) => dueDate).values()];
-  return [...selections, ...dueDateGroups.filter(({ length }) => length > 1), ...debts.map((debt) => [debt])];
+  yield* dueDateGroups.filter(({ length }) => length > 1);
+  yield* debts.map((debt) => [debt]);
 }
 
 /** The installments that `amount` settles exactly, with or without their late fees. `debts` are oldest first. */
 export function findDebtFit(
-  debts: PricedDebt[],
-  amount: string,
+  debts: Debt[],
+  amount: Big,
+  getLateFee: (debt: Debt) => string,
 ): { debts: Debt[]; waivedLateFee: Big } | undefined {
   for (const selection of listSelections(debts, amount)) {
     const principal = sumAmounts(selection.map(({ unpaidAmount }) => unpaidAmount));
-    const amountDue = principal.plus(sumAmounts(selection.map(({ lateFee }) => lateFee)));
+    const amountDue = principal.plus(sumAmounts(selection.map(getLateFee)));
     if (amountDue.eq(amount) || principal.eq(amount)) {
       return { debts: selection, waivedLateFee: amountDue.minus(amount) };
     }

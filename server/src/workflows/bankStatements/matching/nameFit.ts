@@ -1,4 +1,5 @@
 import { nameParticles } from './bankWords.js';
+import type { MemoName } from './memo.js';
 
 /** `shortened` is cut short or abbreviated. `similar` is too loose to preselect. */
 export type NameFit = 'full' | 'shortened' | 'similar';
@@ -19,16 +20,23 @@ function isAbbreviation(words: string[], fullWords: string[]): boolean {
   return matchedCount === words.length;
 }
 
-export function findNameFit(memoWords: string[], nameWords: string[]): NameFit | undefined {
-  if (isAbbreviation(memoWords, nameWords)) {
-    const memoName = memoWords.join(' ');
-    const fullName = nameWords.filter((word) => !nameParticles.has(word)).join(' ');
-    if (nameWords.length > 1 && memoName === fullName) return 'full';
-    const hasFirstName = memoWords[0]?.length !== 1;
-    return hasFirstName && memoName.length >= MIN_SHORTENED_LENGTH ? 'shortened' : 'similar';
-  }
+function classifyAbbreviation({ words, text }: MemoName, nameWords: string[]): NameFit {
+  const fullWords = nameWords.filter((word) => !nameParticles.has(word));
+  const isFull = words.length === fullWords.length && words.every((word, index) => word === fullWords[index]);
+  if (nameWords.length > 1 && isFull) return 'full';
+  if (words[0]?.length === 1 || text.length < MIN_SHORTENED_LENGTH) return 'similar';
+  // A bank truncates a name or omits its middle words. A memo that needs both is more likely someone else's.
+  const isShortened =
+    words.every((word, index) => fullWords[index]?.startsWith(word)) ||
+    nameWords.join(' ').startsWith(text) ||
+    fullWords.includes(words.at(-1) ?? '');
+  return isShortened ? 'shortened' : 'similar';
+}
+
+export function findNameFit(memoName: MemoName, nameWords: string[]): NameFit | undefined {
+  if (isAbbreviation(memoName.words, nameWords)) return classifyAbbreviation(memoName, nameWords);
   // The bank can know more surnames than the school, or put them first. It can also be someone else.
-  return nameWords.every((word) => memoWords.includes(word) || nameParticles.has(word))
+  return nameWords.every((word) => memoName.words.includes(word) || nameParticles.has(word))
     ? 'similar'
     : undefined;
 }
