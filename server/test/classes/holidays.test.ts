@@ -50,8 +50,11 @@ test('deleteHoliday holds a lesson whose marks arrived while it was cancelled', 
   const { admin } = await createTestSchool(server);
   const enrolment = await createTestEnrolment(admin);
   const holiday = await createHoliday(admin);
-  server.adapters.clock.setTime(`${HOLIDAY_DATE}T22:00:00Z`);
-  await markTestLesson(admin, enrolment, HOLIDAY_DATE);
+  const updatedAt = `${HOLIDAY_DATE}T22:00:00Z`;
+  server.adapters.clock.setTime(updatedAt);
+  const lesson = await getTestLesson(admin, enrolment.classId, HOLIDAY_DATE);
+  const marks = [{ studentId: enrolment.studentId, mark: 'present', updatedAt }];
+  await readBody(admin.put(`/lessons/${lesson.id}/attendance`, { marks }));
   await readBody(admin.delete(`/holidays/${holiday.id}`));
   expect((await getTestLesson(admin, enrolment.classId, HOLIDAY_DATE)).status).toBe('held');
 });
