@@ -27,7 +27,9 @@ function startApp(storedSession: object | null) {
     'GET /auth/me': session.user,
     'GET /teacher-schedule': { rosters: [] },
   });
-  SecureStore.getItemAsync.mockResolvedValue(storedSession && JSON.stringify(storedSession));
+  SecureStore.getItemAsync.mockImplementation(async (key) =>
+    key === 'session' && storedSession ? JSON.stringify(storedSession) : null,
+  );
   render(<AppRoot adapters={nativeAdapters} />);
 }
 

@@ -10,7 +10,14 @@ function renderDocument({
   deviceOverrides = {},
 } = {}) {
   const requests = installFakeApi({
-    'GET /documents/1': { id: '1', name: 'Terms', studentName: 'Ana', fileName, signedCopies: [] },
+    'GET /documents/1': {
+      id: '1',
+      name: 'Terms',
+      studentName: 'Ana',
+      fileName,
+      contentType,
+      signedCopies: [],
+    },
     'GET /documents/1/link': {
       url: 'https://school.example.com/documents/1/file?token=signed',
       viewUrl: 'https://school.example.com/documents/1/view?token=signed',

@@ -45,7 +45,7 @@ test("the shared text holds the link, in the invited user's language", async () 
 
 test('a refused mail is reported in place of the confirmation', async () => {
   installFakeApi({
-    'GET /people/1': student,
+    'GET /guardians/2': guardian,
     'POST /users': { ...invitedUser, id: '3', isEmailQueued: true },
     'GET /users/3': { hasInvitationMailFailed: true },
   });
