@@ -9,7 +9,7 @@ import { API_URL } from '../support/environment';
 const BUNDLED_API_URL = 'https://api.example.com';
 const OUTPUT_DIRECTORY = 'output/hermes';
 const VM_DIRECTORY = { darwin: 'osx-bin', win32: 'win64-bin' }[process.platform] ?? 'linux64-bin';
-const VM_PATH = `node_modules/hermes-engine-cli/${VM_DIRECTORY}/hermes`;
+const VM_PATH = path.join(require.resolve('hermes-engine-cli/package.json'), '..', VM_DIRECTORY, 'hermes');
 const MAX_RUN_COUNT = 5;
 const START_SCRIPT = `
   RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });

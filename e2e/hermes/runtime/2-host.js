@@ -10,7 +10,7 @@ globalThis.RN$Bridgeless = true;
 globalThis.RN$registerCallableModule = () => undefined;
 globalThis.RN$handleException = (error) => printError(error) ?? true;
 globalThis.RN$LegacyInterop_UIManager_getConstants = () => ({});
-globalThis.RN$LegacyInterop_UIManager_getConstantsForViewManager = () => null;
+globalThis.RN$LegacyInterop_UIManager_getConstantsForViewManager = () => undefined;
 globalThis.__nativeComponentRegistry__hasComponent = () => true;
 globalThis.nativeLoggingHook = (message, level) => level >= ERROR_LOG_LEVEL && printError(message);
 
