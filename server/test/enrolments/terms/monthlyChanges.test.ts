@@ -68,11 +68,26 @@ test('leaving between the first day and the first lesson leaves no fee waiting',
 });
 
 describe('a waived pause', () => {
-  test('over a whole month issues no invoice for it', async () => {
+  test('over a whole month issues no invoice in that month', async () => {
+    const { createPause, runJobOn, listMonthTotals } = await createChangeFixture();
+    await createPause({ endDate: '2027-04-30', billing: 'waive' });
+    await runJobOn('2027-04-01');
+    expect(await listMonthTotals()).toEqual(['2027-03 300.00']);
+  });
+
+  test('over a whole month records it at zero with the next invoice', async () => {
     const { createPause, runJobOn, listMonthTotals } = await createChangeFixture();
     await createPause({ endDate: '2027-04-30', billing: 'waive' });
     await runJobOn('2027-05-01');
-    expect(await listMonthTotals()).toEqual(['2027-03 300.00', '2027-05 300.00']);
+    expect(await listMonthTotals()).toEqual(['2027-03 300.00', '2027-04 0.00', '2027-05 300.00']);
+  });
+
+  test('over a whole month charges it when undone after a later invoice', async () => {
+    const { admin, createPause, runJobOn, listMonthTotals } = await createChangeFixture();
+    const { id } = await createPause({ endDate: '2027-04-30', billing: 'waive' });
+    await runJobOn('2027-05-01');
+    await admin.delete(`/pauses/${id}`);
+    expect(await listMonthTotals()).toEqual(['2027-03 300.00', '2027-04 300.00', '2027-05 300.00']);
   });
 
   test('that is shortened after the invoice charges the other lessons again', async () => {

@@ -63,7 +63,10 @@ function calculateDueDate(pending: PendingMonth): { dueDate: string; postponingP
   return { dueDate, postponingPauseIds };
 }
 
-/** Null when the month has nothing to charge. An invoice is never issued overdue. */
+/**
+ * Null when the month has nothing to charge, unless a pause waived it: undoing that pause needs an invoice to restore.
+ * An invoice is never issued overdue.
+ */
 export function buildMonthInvoice(context: UnitContext, pending: PendingMonth): PendingInvoice | null {
   const { enrolmentId, studentId, className, month, lessons, leavingDate, settlementMode } = pending;
   const { currency } = context.unit;
@@ -92,5 +95,6 @@ export function buildMonthInvoice(context: UnitContext, pending: PendingMonth): 
     ),
     postponingPauseIds,
   };
-  return getReducedTotal(invoice).gt(0) ? invoice : null;
+  const hasWaiver = lessons.some(({ waivingPauseId }) => waivingPauseId !== null);
+  return hasWaiver || getReducedTotal(invoice).gt(0) ? invoice : null;
 }

@@ -27,7 +27,10 @@ interface EnrolmentCharges {
   invoices: PendingInvoice[];
 }
 
-/** The monthly and enrolment fee invoices that are waiting to be issued, by enrolment. */
+/**
+ * The monthly and enrolment fee invoices that are waiting to be issued, by enrolment. A wholly waived month stays
+ * pending until its enrolment has an amount to charge.
+ */
 async function planCharges(context: UnitContext): Promise<EnrolmentCharges[]> {
   const months = await findPendingMonths(context);
   const fees = await findPendingFees(context);
@@ -41,9 +44,9 @@ async function planCharges(context: UnitContext): Promise<EnrolmentCharges[]> {
     const invoices = [...(chargesByEnrolmentId.get(enrolmentId)?.invoices ?? []), invoice];
     chargesByEnrolmentId.set(enrolmentId, { enrolmentId, studentId, studentName, invoices });
   }
-  return [...chargesByEnrolmentId.values()].sort((first, second) =>
-    first.studentName.localeCompare(second.studentName),
-  );
+  return [...chargesByEnrolmentId.values()]
+    .filter(({ invoices }) => invoices.some((invoice) => getReducedTotal(invoice).gt(0)))
+    .sort((first, second) => first.studentName.localeCompare(second.studentName));
 }
 
 function summarizeCharges({ unit }: UnitContext, charges: EnrolmentCharges[]): PendingCharges {
