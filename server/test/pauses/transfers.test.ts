@@ -12,11 +12,41 @@ async function createTransferredPause(billing, transferDate = '2027-03-10') {
   const { admin, path } = fixture;
   await readBody(admin.post(`${path}/pauses`, { startDate: '2027-04-01', endDate: '2027-04-14', billing }));
   const { id: classId } = await createTestClass(admin, courseInput);
-  const { pauses } = await readBody(admin.post(`${path}/transfer`, { classId, startDate: transferDate }));
-  return { ...fixture, pausePath: `/pauses/${pauses[0].id}` };
+  const { id, pauses } = await readBody(admin.post(`${path}/transfer`, { classId, startDate: transferDate }));
+  return {
+    ...fixture,
+    pausePath: `/pauses/${pauses[0].id}`,
+    getBilling: async () => (await readBody(admin.get(`/enrolments/${id}`))).pauses[0].billing,
+  };
 }
 
 describe('after a transfer', () => {
+  test.each(['keep', 'postpone', 'waive'])('the pause shows its billing %s', async (billing) => {
+    const { getBilling } = await createTransferredPause(billing, '2027-04-08');
+    expect(await getBilling()).toBe(billing);
+  });
+
+  test('changing a waived pause to keep charges its lessons again', async () => {
+    const { admin, pausePath, getInvoice } = await createTransferredPause('waive');
+    await readBody(admin.patch(pausePath, { billing: 'keep' }));
+    expect((await getInvoice()).total).toBe('1980.00');
+  });
+
+  test('lengthening a waived pause waives the added lessons', async () => {
+    const { admin, pausePath, getInvoice } = await createTransferredPause('waive');
+    await readBody(admin.patch(pausePath, { endDate: '2027-04-21' }));
+    expect((await getInvoice()).total).toBe('1650.00');
+  });
+
+  test.each([
+    ['2027-04-07', 200],
+    ['2027-04-21', 403],
+  ])('a secretary who moves the end of a waived pause to %s gets %i', async (endDate, expectedStatus) => {
+    const { loginAs, pausePath } = await createTransferredPause('waive');
+    const secretary = await loginAs('secretary');
+    expect((await secretary.patch(pausePath, { endDate, billing: 'waive' })).status).toBe(expectedStatus);
+  });
+
   test('shortening a waived pause charges the other lessons again', async () => {
     const { admin, pausePath, getInvoice } = await createTransferredPause('waive');
     await readBody(admin.patch(pausePath, { endDate: '2027-04-07' }));

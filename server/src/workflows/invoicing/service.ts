@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
-import { getEnrolment } from '../../modules/enrolments/index.js';
+import { findEnrolmentPauses, getEnrolment } from '../../modules/enrolments/index.js';
 import {
   createInvoice,
   findTuitionInstallments,
@@ -27,9 +27,8 @@ async function isWholeCourseInvoice(
 
 async function applyWaivedPauses(context: UnitContext, enrolmentId: string): Promise<void> {
   for (const { id } of await findTransferChain(context, enrolmentId)) {
-    for (const pause of (await getEnrolment(context, id)).pauses) {
-      if (pause.billing === 'waive')
-        await applyPauseBilling(context, { ...pause, enrolmentId: id, billing: 'waive' });
+    for (const pause of await findEnrolmentPauses(context, id)) {
+      if (pause.billing === 'waive') await applyPauseBilling(context, pause);
     }
   }
 }

@@ -34,9 +34,8 @@ export function assertNoOverlap(pause: PauseTerms, { pauses }: Enrolment): void 
   }
 }
 
-/** False when `pause` waives nothing, or only days that `previous` had already waived. */
-export function extendsWaiver(pause: PauseTerms, previous?: PauseTerms): boolean {
-  if (pause.billing !== 'waive') return false;
-  if (previous?.billing !== 'waive' || previous.endDate === null || pause.endDate === null) return true;
-  return pause.startDate < previous.startDate || pause.endDate > previous.endDate;
+/** True when `pause` has the billing of `previous` and no day outside it. Both need an endDate. */
+export function isCoveredBy(pause: PauseTerms, previous: PauseTerms): boolean {
+  if (pause.billing !== previous.billing || previous.endDate === null || pause.endDate === null) return false;
+  return pause.startDate >= previous.startDate && pause.endDate <= previous.endDate;
 }

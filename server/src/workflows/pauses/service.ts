@@ -10,6 +10,7 @@ import {
   findBilledLessons,
   findPause,
   getActiveEnrolment,
+  getEnrolment,
   recordEnrolmentActivity,
   upsertPause,
   type Enrolment,
@@ -27,14 +28,21 @@ import {
   type BillingEffect,
   type PauseTerms,
 } from '../enrolmentChanges/index.js';
-import { assertNoOverlap, assertPauseDates, extendsWaiver } from './rules.js';
+import { assertNoOverlap, assertPauseDates, isCoveredBy } from './rules.js';
 import type { PauseInput, PausePreview, PreviewPauseInput } from './schemas.js';
 import { replaceTargetPause, shortenSourcePauses } from './transferredPauseService.js';
 
-async function getPause(context: UnitContext, id: string): Promise<PauseRow> {
+interface SavedPause extends PauseRow {
+  /** True for a transfer's copy, whose `billing` is that of its source pause. */
+  inheritsBilling: boolean;
+}
+
+async function getPause(context: UnitContext, id: string): Promise<SavedPause> {
   const pause = await findPause(context, id);
   if (!pause) throw new NotFoundError('pause', id);
-  return pause;
+  const { pauses } = await getEnrolment(context, pause.enrolmentId);
+  const billing = pauses.find((other) => other.id === id)?.billing ?? pause.billing;
+  return { ...pause, billing, inheritsBilling: billing !== pause.billing };
 }
 
 function toPauseTerms(
@@ -63,22 +71,28 @@ async function recordPauseActivity(
 async function savePause(
   context: UnitContext,
   pause: PauseTerms,
-  previous?: PauseRow,
+  previous?: SavedPause,
 ): Promise<BillingEffect> {
   const enrolment = await getActiveEnrolment(context, pause.enrolmentId);
   assertPauseDates(pause, enrolment.endDate ?? (await getClassRow(context, enrolment.classId)).endDate);
   assertNoOverlap(pause, enrolment);
-  if (extendsWaiver(pause, previous)) assertCanLowerDebt(context, 'waiving a pause');
+  const isCovered = previous !== undefined && isCoveredBy(pause, previous);
+  if (pause.billing === 'waive' && !isCovered) assertCanLowerDebt(context, 'waiving a pause');
+  const inheritsBilling = isCovered && previous.inheritsBilling;
+  const storedPause: PauseTerms = inheritsBilling ? { ...pause, billing: 'keep' } : pause;
 
   const previousLateFee = await sumLateFees(context, enrolment.id);
   const effect = await runWithResettlement(context, enrolment.id, async () => {
     if (previous) {
       await revertPauseBilling(context, previous);
-      await shortenSourcePauses(context, previous, pause);
+      await shortenSourcePauses(context, previous, inheritsBilling ? storedPause : null);
     }
-    const billingEffect = await applyPauseBilling(context, pause);
-    await upsertPause(context, { ...pause, postponedInstallmentIds: billingEffect.postponedInstallmentIds });
-    await replaceTargetPause(context, enrolment.id, previous ?? null, pause);
+    const billingEffect = await applyPauseBilling(context, storedPause);
+    await upsertPause(context, {
+      ...storedPause,
+      postponedInstallmentIds: billingEffect.postponedInstallmentIds,
+    });
+    await replaceTargetPause(context, enrolment.id, previous ?? null, storedPause);
     return billingEffect;
   });
   if ((await sumLateFees(context, enrolment.id)).lt(previousLateFee)) {

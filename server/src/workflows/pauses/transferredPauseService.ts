@@ -3,7 +3,7 @@ import type { UnitContext } from '../../context.js';
 import {
   deletePauseRow,
   findBillingPauses,
-  getEnrolment,
+  findEnrolmentPauses,
   upsertPause,
 } from '../../modules/enrolments/index.js';
 import { addCalendarDays, getLaterDate } from '../../values/dates.js';
@@ -67,7 +67,7 @@ export async function replaceTargetPause(
   if (!target) return;
   if (previous) {
     const copyStartDate = getLaterDate(previous.startDate, target.startDate);
-    const { pauses } = await getEnrolment(context, target.id);
+    const pauses = await findEnrolmentPauses(context, target.id);
     const copy = pauses.find(
       ({ startDate, endDate }) => startDate === copyStartDate && endDate === previous.endDate,
     );

@@ -2,6 +2,7 @@ import { sql, type Expression, type Insertable, type Selectable } from 'kysely';
 import { hasPermission } from '../../../access/roles.js';
 import type { UnitContext } from '../../../context.js';
 import type { EnrolmentPauses } from '../../../database/schema.generated.js';
+import { transferChainIds } from '../billedLessonQueries.js';
 import type { Pause } from './pauseSchemas.js';
 
 export type PauseRow = Selectable<EnrolmentPauses>;
@@ -11,13 +12,23 @@ export function matchInClassOn(date: Expression<unknown> | string, table = 'enro
   return sql<boolean>`is_in_class(${sql.table(table)}, ${date})`;
 }
 
+/** A transfer's copy of a pause is stored as `keep`, and has the billing of the source pause that covers it. */
+const effectiveBilling = sql`case
+  when pauses.billing <> 'keep' or enrolments.transferred_from_enrolment_id is null then pauses.billing
+  else coalesce((
+    select source_pauses.billing from enrolment_pauses as source_pauses
+    where source_pauses.enrolment_id = any(${transferChainIds}) and source_pauses.enrolment_id <> enrolments.id
+      and source_pauses.billing <> 'keep'
+      and source_pauses.start_date <= pauses.start_date and source_pauses.end_date >= pauses.end_date
+    limit 1), 'keep') end`;
+
 /** For a row of `enrolments`: its pauses, earliest first. */
 export function selectPauses({ actor }: UnitContext) {
-  const billing = hasPermission(actor, 'enrolments.manage') ? sql`billing` : sql`null`;
+  const billing = hasPermission(actor, 'enrolments.manage') ? effectiveBilling : sql`null`;
   return sql<Pause[]>`(
     select coalesce(json_agg(json_build_object(
       'id', id, 'startDate', start_date, 'endDate', end_date, 'billing', ${billing}) order by start_date), '[]')
-    from enrolment_pauses where enrolment_id = enrolments.id)`;
+    from enrolment_pauses as pauses where enrolment_id = enrolments.id)`;
 }
 
 function selectPauseRows({ database, unit }: UnitContext) {
