@@ -31,6 +31,19 @@ test('staff pause a student from the leaving form', async ({ page }) => {
   await expect(findButton(page, /Paused/)).toBeVisible();
 });
 
+test("the invoice form's total subtracts a pause that was waived before it", async ({ page }) => {
+  const { admin, classId, lessons } = await createClassroom();
+  await admin.patch(`/classes/${classId}`, { tuitionAmount: '1200' });
+  const { id: studentId } = await admin.post('/people', { kind: 'student', fullName: 'Camila Duarte' });
+  const { id } = await admin.post('/enrolments', { classId, studentId, startDate: lessons[0].date });
+  const pauseDates = { startDate: lessons[4].date, endDate: lessons[6].date };
+  await admin.post(`/enrolments/${id}/pauses`, { ...pauseDates, billing: 'waive' });
+
+  await openApp(page, admin, `/invoices/new?studentId=${studentId}&enrolmentId=${id}`);
+
+  await expect(findButton(page, /^Issue invoice for R\$\s900/)).toBeVisible();
+});
+
 test("a teacher clears a saved mark, then undoes the lesson's attendance", async ({ page }) => {
   const { teacher } = await createClassroom();
   await openApp(page, teacher);

@@ -90,6 +90,7 @@ export const finance = {
   plan: {
     title: 'Payment plan',
     discounted: '{{subtotal}} less a discount of {{discount}}',
+    settled: '{{amount}} comes off for a waived pause or for leaving early',
     incomplete: 'Fill in the amounts above to see each installment and its due date.',
   },
   installment: {

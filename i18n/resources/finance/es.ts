@@ -92,6 +92,7 @@ export const finance: typeof english = {
   plan: {
     title: 'Plan de pago',
     discounted: '{{subtotal}} menos {{discount}} de descuento',
+    settled: 'Se restan {{amount}} por una pausa eximida o una baja anticipada',
     incomplete: 'Completa los importes de arriba para ver cada cuota y su vencimiento.',
   },
   installment: {

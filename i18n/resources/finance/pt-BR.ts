@@ -92,6 +92,7 @@ export const finance: typeof english = {
   plan: {
     title: 'Plano de pagamento',
     discounted: '{{subtotal}} menos {{discount}} de desconto',
+    settled: 'Abatimento de {{amount}} por pausa isenta ou saída antecipada',
     incomplete: 'Preencha os valores acima para ver cada parcela e seu vencimento.',
   },
   installment: {

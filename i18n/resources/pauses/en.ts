@@ -35,6 +35,7 @@ export const pauses = {
     postponed: 'Installments moved',
     nextDueDate: 'Next installment',
     unpaid: 'Left to pay',
+    invoicePending: 'The course isn’t invoiced yet. These figures are for an invoice at the agreed terms.',
     credit: '{{amount}} already paid becomes credit.',
   },
   undo: {

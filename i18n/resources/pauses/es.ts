@@ -37,6 +37,8 @@ export const pauses: typeof english = {
     postponed: 'Cuotas aplazadas',
     nextDueDate: 'Próxima cuota',
     unpaid: 'Queda por pagar',
+    invoicePending:
+      'El curso aún no está facturado. Estas cifras son las de una factura con las condiciones acordadas.',
     credit: '{{amount}} ya pagados pasan a saldo a favor.',
   },
   undo: {

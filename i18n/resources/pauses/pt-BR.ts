@@ -37,6 +37,8 @@ export const pauses: typeof english = {
     postponed: 'Parcelas adiadas',
     nextDueDate: 'Próxima parcela',
     unpaid: 'Falta pagar',
+    invoicePending:
+      'O curso ainda não foi faturado. Estes valores são os de uma fatura nas condições combinadas.',
     credit: '{{amount}} já pagos viram crédito.',
   },
   undo: {

@@ -27,6 +27,11 @@ export function PauseEffect({ effect }: { effect: Schemas['PausePreview'] }): Re
           {t('effect.credit', { amount: formatMoney(creditAmount) })}
         </Text>
       )}
+      {effect.isInvoicePending && (
+        <Text variant="secondary" color="secondaryText">
+          {t('effect.invoicePending')}
+        </Text>
+      )}
     </Panel>
   );
 }

@@ -61,8 +61,12 @@ function InvoiceForm({ initialStudent, initialEnrolment }: InvoiceFormProps): Re
   const { control } = form;
   const studentId = useWatch({ control, name: 'student' })?.id;
   const enrolmentPayerName = studentId === link.studentId ? link.payerName : null;
+  const linkedEnrolmentId = studentId === link.studentId ? link.enrolmentId : undefined;
   const body = invoicePreviewSchema.safeParse(useWatch({ control })).data;
-  const preview = useApiPreview('/invoices/preview', body ? { body } : null);
+  const preview = useApiPreview(
+    '/invoices/preview',
+    body ? { body: { ...body, enrolmentId: linkedEnrolmentId } } : null,
+  );
   const total = preview.isCurrent ? preview.query.data?.total : undefined;
 
   function selectEnrolment(enrolment: Schemas['UninvoicedEnrolment'] | undefined): void {

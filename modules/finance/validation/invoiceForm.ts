@@ -44,7 +44,10 @@ const itemPriceSchema = z.object({
 export const blankInvoiceItem = { description: '', quantity: '1', unitPrice: '' };
 
 /** The fields that the plan depends on, so that it shows before the rest of the form is valid. */
-export const invoicePreviewSchema = invoiceTermsSchema.extend({ items: z.array(itemPriceSchema) });
+export const invoicePreviewSchema = invoiceTermsSchema.extend({
+  kind: z.enum(invoiceKinds),
+  items: z.array(itemPriceSchema),
+});
 
 export const invoiceFormSchema = invoiceTermsSchema.extend({
   student: requireSelection<PersonReference>(),

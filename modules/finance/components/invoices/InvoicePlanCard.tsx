@@ -13,7 +13,7 @@ import { isPositiveAmount } from '../../invoiceLabels';
 export function InvoicePlanCard({ plan }: { plan: Schemas['InvoicePlan'] }): ReactElement {
   const { t } = useTranslation('finance');
   const { formatMoney, formatDate } = useFormatter();
-  const { currency, installments } = plan;
+  const { currency, installments, settledAmount = '0' } = plan;
   return (
     <Card>
       <Text variant="section" role="heading">
@@ -39,6 +39,11 @@ export function InvoicePlanCard({ plan }: { plan: Schemas['InvoicePlan'] }): Rea
               subtotal: formatMoney(plan.subtotal, { currency }),
               discount: formatMoney(plan.discount, { currency }),
             })}
+          </Text>
+        )}
+        {isPositiveAmount(settledAmount) && (
+          <Text variant="secondary" color="secondaryText">
+            {t('plan.settled', { amount: formatMoney(settledAmount, { currency }) })}
           </Text>
         )}
       </Column>

@@ -19,6 +19,7 @@ export {
   type AsOfDate,
 } from './amountDueQueries.js';
 export { buildAgreedPlan } from './billing/agreedPlan.js';
+export { findUninvoicedEnrolments } from './billing/tuitionQueries.js';
 export { billNewEnrolment, billNewEnrolments, planFirstInvoice } from './billing/tuitionService.js';
 export { selectOverdueInstallments } from './delinquency/delinquencyQueries.js';
 export type { DelinquentStudent } from './delinquency/delinquencySchemas.js';
@@ -31,11 +32,13 @@ export {
   invoiceDetailSchema,
   invoicePlanSchema,
   invoiceStatusSchema,
+  previewInvoiceSchema,
   tuitionPreviewSchema,
   type CreateInvoiceInput,
   type InvoiceDetail,
+  type InvoicePlan,
 } from './invoices/invoiceSchemas.js';
-export { cancelUnpaidInvoice, createInvoice } from './invoices/invoiceService.js';
+export { cancelUnpaidInvoice, createInvoice, previewInvoice } from './invoices/invoiceService.js';
 export {
   cancelOpeningBalanceInvoices,
   createOpeningBalanceInvoices,

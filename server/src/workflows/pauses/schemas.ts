@@ -26,7 +26,8 @@ export const pausePreviewSchema = z
     pausedLessonCount: z.number(),
     /** The first lesson after the pause. */
     returnDate: z.string().nullable(),
-    /** Taken off the invoices that exist. */
+    /** True when the course has no invoice yet. The figures are then those of an invoice at the agreed terms. */
+    isInvoicePending: z.boolean(),
     waivedAmount: z.string(),
     /** The part of `waivedAmount` that had been paid. */
     creditAmount: z.string(),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type Big from 'big.js';
+import Big from 'big.js';
 import { runInTransaction, type UnitContext } from '../../context.js';
 import { runAndRollBack } from '../../database/runAndRollBack.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
@@ -28,6 +28,7 @@ import {
   type BillingEffect,
   type PauseTerms,
 } from '../enrolmentChanges/index.js';
+import { invoiceAgreedCourse } from '../invoicing/index.js';
 import { assertNoOverlap, assertPauseDates, isCoveredBy } from './rules.js';
 import type { PauseInput, PausePreview, PreviewPauseInput } from './schemas.js';
 import { replaceTargetPause, shortenSourcePauses } from './transferredPauseService.js';
@@ -145,6 +146,7 @@ async function measurePause(
   enrolmentId: string,
   { pauseId, ...input }: PreviewPauseInput,
 ): Promise<PausePreview> {
+  const isInvoicePending = await invoiceAgreedCourse(context, enrolmentId);
   const previous = pauseId ? await getPause(context, pauseId) : undefined;
   if (previous && previous.enrolmentId !== enrolmentId) throw new NotFoundError('pause', previous.id);
   const pause = toPauseTerms(enrolmentId, input, pauseId);
@@ -161,15 +163,16 @@ async function measurePause(
     lessonCount: lessonDates.length,
     pausedLessonCount: lessonDates.filter((date) => isInPause(date, pause)).length,
     returnDate: lessonDates.find((date) => date > pause.startDate && !isInPause(date, pause)) ?? null,
+    isInvoicePending,
     waivedAmount: formatAmount(effect.reducedAmount, currency),
-    creditAmount: formatAmount(effect.creditAmount, currency),
+    creditAmount: formatAmount(isInvoicePending ? new Big(0) : effect.creditAmount, currency),
     postponedInstallmentCount: effect.postponedInstallmentIds.length,
     nextDueDate: dueDates.sort().find((date) => date >= pause.startDate) ?? null,
     unpaidAmount: formatAmount(sumAmounts(installments.map(({ unpaidAmount }) => unpaidAmount)), currency),
   };
 }
 
-/** Saves the pause and rolls it back. */
+/** Saves the pause, after the course's invoice when it has none, and rolls both back. */
 export function previewPause(
   context: UnitContext,
   enrolmentId: string,

@@ -8,13 +8,12 @@ import {
   invoiceQuerySchema,
   invoiceSchema,
   invoiceTotalsSchema,
-  previewInvoiceSchema,
   renegotiateInvoiceSchema,
   renegotiationSchema,
   uninvoicedEnrolmentSchema,
   updateInstallmentSchema,
 } from './invoiceSchemas.js';
-import { cancelInvoice, changeDueDate, previewInvoice } from './invoiceService.js';
+import { cancelInvoice, changeDueDate } from './invoiceService.js';
 import { previewRenegotiation, renegotiateInvoice } from './renegotiationService.js';
 import { listUninvoicedEnrolments } from '../billing/tuitionService.js';
 
@@ -44,16 +43,6 @@ export const invoiceRoutes = [
     permission: 'invoices.manage',
     response: createPageSchema(uninvoicedEnrolmentSchema),
     handler: (context, { params }) => listUninvoicedEnrolments(context, params.id),
-  }),
-  defineRoute({
-    operationId: 'previewInvoice',
-    method: 'post',
-    path: '/invoices/preview',
-    permission: 'invoices.manage',
-    body: previewInvoiceSchema,
-    response: invoicePlanSchema,
-    transaction: false,
-    handler: (context, { body }) => previewInvoice(context, body),
   }),
   defineRoute({
     operationId: 'getInvoice',

@@ -146,6 +146,8 @@ export const invoicePlanSchema = z
     currency: z.string(),
     subtotal: z.string(),
     discount: z.string(),
+    /** What an enrolment's waived pauses and leaving take off. `total` and `installments` are net of it. */
+    settledAmount: z.string().optional(),
     total: z.string(),
     installments: z.array(z.object({ number: z.number(), dueDate: z.string(), amount: z.string() })),
   })

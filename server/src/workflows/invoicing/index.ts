@@ -1,0 +1,1 @@
+export { invoiceAgreedCourse } from './service.js';
