@@ -29,7 +29,7 @@ for (const [role, expectedText] of Object.entries(homeTextByRole)) {
   test(`the ${role}'s Home renders its data`, async () => {
     const { errors, texts } = await runBundle(bundle, await logInAsDemo(role as DemoRole));
     expect(errors).toEqual([]);
-    expect(texts.join(' ')).toContain(expectedText);
+    expect(texts.join(' ').replaceAll('\u00a0', ' ')).toContain(expectedText);
   });
 }
 
