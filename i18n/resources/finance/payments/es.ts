@@ -1,0 +1,60 @@
+import type { paymentTexts as english } from './en';
+
+export const paymentTexts: typeof english = {
+  payment: {
+    record: 'Registrar pago',
+    recorded: 'Pago registrado',
+    confirming: 'Comprobando si este pago se registró…',
+    unconfirmed: 'Aún sin confirmar',
+    submit: 'Registrar {{amount}}',
+    amount: 'Importe recibido',
+    method: 'Forma de pago',
+    receivedOn: 'Recibido el',
+    waiveFee: 'Sin recargo',
+    feeWaived: 'Se condonan {{amount}} de recargo.',
+    remaining: 'Aún faltará pagar {{amount}}.',
+    includesFee: '{{amount}} de recargo',
+    excess_one: 'El excedente de {{amount}} va a {{installment}} ({{name}}).',
+    excess_other:
+      'El excedente de {{amount}} va a otras {{count}} cuotas, empezando por {{installment}} ({{name}}).',
+    credit: 'Queda un saldo a favor de {{amount}} para la próxima factura.',
+    dateNeedsAdmin: 'Esta fecha reduciría el recargo, y eso solo puede hacerlo un administrador.',
+    waiverNeedsAdmin:
+      'Este importe condonaría {{amount}} de recargo, y eso solo puede hacerlo un administrador.',
+    staleSelection: 'Una cuota que elegiste ya no se debe. Revisa el importe.',
+  },
+  receipt: {
+    label: 'Recibo',
+    numbered: 'Recibo {{number}}',
+    share: 'Enviar recibo',
+    paidOn: 'pagado el {{date}}',
+    takenBy: 'por {{name}}',
+    payments: 'Qué paga',
+    corrections: 'Correcciones',
+    originalAmount: 'era {{amount}}',
+  },
+  till: {
+    received: 'Recibido, menos correcciones',
+    byMethod: 'Por forma de pago',
+    byStaffMember: 'Por persona',
+    portal: 'Portal del alumno',
+    emptyTitle: 'No hay pagos este día',
+    emptyMessage: 'Los pagos registrados en las facturas se suman aquí, para cerrar la caja.',
+    emptyPeriodTitle: 'No hay pagos en este periodo',
+    findInvoice: 'Buscar una factura',
+    receiptCount_one: '{{count}} recibo',
+    receiptCount_other: '{{count}} recibos',
+    entries: 'Recibos',
+  },
+  paymentSource: {
+    excess: 'con el excedente',
+    credit: 'con saldo a favor',
+  },
+  receiptStatus: {
+    voided: 'Este recibo se anuló y no sirve como comprobante.',
+    partly_refunded: 'Devuelto en parte. La escuela conserva {{amount}}.',
+    refunded: 'Este recibo se devolvió por completo.',
+    partly_reversed: 'Revertido en parte. La escuela conserva {{amount}}.',
+    reversed: 'Este recibo se revirtió y no sirve como comprobante.',
+  },
+};
