@@ -42,6 +42,9 @@ export interface RemoteFile extends Omit<SharedFile, 'content'> {
   headers: Record<string, string>;
 }
 
+/** The longer side of an attached photo, in pixels. The small print of a page stays legible. */
+export const ATTACHED_PHOTO_SIZE = 2000;
+
 export interface PhotoRequest {
   source: 'camera' | 'library';
   /** The limit of the longer side, in pixels. */
@@ -67,7 +70,7 @@ export interface DeviceAdapters {
   /** Open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   WebContent: ComponentType<WebContentProps>;
-  /** Resolves to null when the user cancels. */
+  /** Resolves to null when the user cancels. A HEIC image is converted to JPEG. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
   /** Resolves to a downscaled image, or to null when the user cancels. May reject with CameraDeniedError. */
   pickPhoto(request: PhotoRequest): Promise<PickedFile | null>;

@@ -3,7 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { showErrorToast } from '../feedback/toastStore';
-import type { PickedFile, RemoteFile, SharedFile } from './deviceAdapters';
+import { ATTACHED_PHOTO_SIZE, type PickedFile, type RemoteFile, type SharedFile } from './deviceAdapters';
+import { convertToJpeg } from './nativePhotos';
 
 declare global {
   interface FormData {
@@ -17,11 +18,19 @@ const A4_POINTS = { width: 595, height: 842, margins: { top: 51, right: 51, bott
 const SHARED_DIRECTORY = 'shared';
 // Where Expo's modules put a picked file, a picked photo and its downscaled copy.
 const PICKED_DIRECTORIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const HEIC_MIME_TYPES = ['image/heic', 'image/heif'];
+
+async function convertHeicFile(heicUri: string, heicName: string): Promise<PickedFile> {
+  const name = `${heicName.replace(/\.hei[cf]$/i, '')}.jpg`;
+  const file = { uri: await convertToJpeg(heicUri, ATTACHED_PHOTO_SIZE), name, type: 'image/jpeg' };
+  return { name, size: undefined, appendTo: (form, partName) => form.append(partName, file) };
+}
 
 export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
   if (!assets?.[0]) return null;
   const { uri, name, size, mimeType = 'application/octet-stream' } = assets[0];
+  if (HEIC_MIME_TYPES.includes(mimeType)) return convertHeicFile(uri, name);
   return { name, size, appendTo: (form, partName) => form.append(partName, { uri, name, type: mimeType }) };
 }
 

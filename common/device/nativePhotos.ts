@@ -26,8 +26,8 @@ async function launchPicker({ source, isSquare }: PhotoRequest): Promise<ImagePi
 
 /** Returns the new file's URI. Encoding also converts HEIC, and drops metadata such as the location. */
 async function downscalePhoto(
-  { uri, width, height }: ImagePickerAsset,
-  { maxSize, format }: PhotoRequest,
+  { uri, width, height }: Pick<ImagePickerAsset, 'uri' | 'width' | 'height'>,
+  { maxSize, format }: Pick<PhotoRequest, 'maxSize' | 'format'>,
 ): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > maxSize)
@@ -35,6 +35,12 @@ async function downscalePhoto(
   const image = await context.renderAsync();
   const saveFormat = format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
   return (await image.saveAsync({ format: saveFormat, compress: JPEG_QUALITY })).uri;
+}
+
+/** Returns the URI of a downscaled JPEG copy of an image file. */
+export async function convertToJpeg(uri: string, maxSize: number): Promise<string> {
+  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  return downscalePhoto({ uri, width, height }, { maxSize });
 }
 
 export async function pickPhoto(request: PhotoRequest): Promise<PickedFile | null> {

@@ -3,13 +3,14 @@ import { useDevice, type PickedFile } from '../../device/deviceAdapters';
 import { showErrorToast } from '../../feedback/toastStore';
 import { ApiError } from '../ApiError';
 import type { ApiOutput, ApiPath } from '../types';
-import { uploadFile } from '../uploadFile';
+import { uploadFile, type Upload } from '../uploadFile';
 import { useIdempotentMutation } from './useIdempotentMutation';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
 interface FileUploadOptions<TOutput> {
-  mimeTypes: string[];
+  /** What `start` lets the user pick. */
+  mimeTypes?: string[];
   /** The route's path parameters. */
   path?: Record<string, string>;
   onSuccess(output: TOutput): void;
@@ -18,8 +19,8 @@ interface FileUploadOptions<TOutput> {
 export interface FileUpload {
   /** Opens the picker and uploads the chosen file. */
   start(): void;
-  /** Uploads a file from another source, such as the camera. */
-  sendFile(file: PickedFile): void;
+  /** Uploads a file from another source, such as an `AttachmentSheet`, with the form's other `fields`. */
+  sendFile(file: PickedFile, fields?: Record<string, string>): void;
   /** Clears `error`. */
   reset(): void;
   isPending: boolean;
@@ -32,26 +33,26 @@ export interface FileUpload {
 /** Picks a file and posts it to an upload route. `UploadStatus` shows its progress and failure. */
 export function useFileUpload<TPath extends ApiPath<'post'>>(
   route: TPath,
-  { mimeTypes, path, onSuccess }: FileUploadOptions<ApiOutput<'post', TPath>>,
+  { mimeTypes = ['*/*'], path, onSuccess }: FileUploadOptions<ApiOutput<'post', TPath>>,
 ): FileUpload {
   const { pickFile } = useDevice();
   const [fraction, setFraction] = useState(0);
   const { mutate, reset, isPending, variables, error } = useIdempotentMutation({
     getSubmissionId: () => JSON.stringify([path]),
-    sendInput: async (file: PickedFile, idempotencyKey) => {
+    sendInput: async ({ file, fields }: Pick<Upload, 'file' | 'fields'>, idempotencyKey) => {
       if ((file.size ?? 0) > MAX_UPLOAD_BYTES) {
         throw new ApiError('payload_too_large', `file exceeds ${MAX_UPLOAD_BYTES} bytes`);
       }
       setFraction(0);
-      return uploadFile(route, { file, path, idempotencyKey, onProgress: setFraction });
+      return uploadFile(route, { file, fields, path, idempotencyKey, onProgress: setFraction });
     },
   });
 
-  const sendFile = (file: PickedFile): void => mutate(file, { onSuccess });
+  const sendFile: FileUpload['sendFile'] = (file, fields) => mutate({ file, fields }, { onSuccess });
 
   function startUpload(): void {
     pickFile(mimeTypes).then((file) => file && sendFile(file), showErrorToast);
   }
 
-  return { start: startUpload, sendFile, reset, isPending, fileName: variables?.name, fraction, error };
+  return { start: startUpload, sendFile, reset, isPending, fileName: variables?.file.name, fraction, error };
 }

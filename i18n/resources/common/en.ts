@@ -83,6 +83,11 @@ export const common = {
     student: 'Student',
     guardian: 'Guardian',
   },
+  attachment: {
+    camera: 'Take a photo',
+    library: 'Choose from the library',
+    file: 'Choose a file',
+  },
   upload: {
     sending: 'Sending {{percent}}%',
     checking: 'Checking…',

@@ -85,6 +85,11 @@ export const common: typeof english = {
     student: 'Alumno',
     guardian: 'Tutor',
   },
+  attachment: {
+    camera: 'Tomar una foto',
+    library: 'Elegir de la galería',
+    file: 'Elegir un archivo',
+  },
   upload: {
     sending: 'Enviando {{percent}}%',
     checking: 'Revisando…',

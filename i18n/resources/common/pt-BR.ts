@@ -85,6 +85,11 @@ export const common: typeof english = {
     student: 'Aluno',
     guardian: 'Responsável',
   },
+  attachment: {
+    camera: 'Tirar foto',
+    library: 'Escolher da galeria',
+    file: 'Escolher um arquivo',
+  },
   upload: {
     sending: 'Enviando {{percent}}%',
     checking: 'Verificando…',

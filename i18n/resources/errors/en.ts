@@ -79,6 +79,8 @@ export const errors = {
     wrong_password: 'This is not your current password.',
     zero_installment: 'The total is too small for this many installments.',
   },
+  attachment_type_unsupported:
+    'This type of file can’t be attached here. Try a photo (JPEG or PNG) or a PDF.',
   file_damaged: 'This file is damaged or locked with a password. Open it, save a new copy and try that one.',
   file_too_complex: 'This file is too complex to open here. Save a smaller or simpler copy and try that one.',
   file_empty: 'This file is empty. Choose another one.',

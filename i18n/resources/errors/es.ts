@@ -83,6 +83,8 @@ export const errors: typeof english = {
     wrong_password: 'Esta no es tu contraseña actual.',
     zero_installment: 'El total es muy bajo para tantas cuotas.',
   },
+  attachment_type_unsupported:
+    'Este tipo de archivo no se puede adjuntar aquí. Prueba con una foto (JPEG o PNG) o un PDF.',
   file_damaged:
     'Este archivo está dañado o tiene contraseña. Ábrelo, guarda una copia nueva y prueba con ella.',
   file_too_complex:

@@ -82,6 +82,8 @@ export const errors: typeof english = {
     wrong_password: 'Esta não é a sua senha atual.',
     zero_installment: 'O total é baixo demais para tantas parcelas.',
   },
+  attachment_type_unsupported:
+    'Este tipo de arquivo não pode ser anexado aqui. Tente uma foto (JPEG ou PNG) ou um PDF.',
   file_damaged:
     'Este arquivo está danificado ou protegido por senha. Abra-o, salve uma nova cópia e tente com ela.',
   file_too_complex:

@@ -93,6 +93,7 @@ export const errorCodes = [
   // Documents and imports
   'file_empty',
   'file_damaged',
+  'attachment_type_unsupported',
   'file_not_utf8',
   'file_too_complex',
   'file_inflates_too_large',

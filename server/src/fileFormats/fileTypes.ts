@@ -4,6 +4,12 @@ export const contentTypes = {
   pdf: 'application/pdf',
   jpg: 'image/jpeg',
   png: 'image/png',
+  aac: 'audio/aac',
+  amr: 'audio/amr',
+  m4a: 'audio/mp4',
+  mp3: 'audio/mpeg',
+  ogg: 'audio/ogg',
+  wav: 'audio/wav',
 } as const;
 
 // compound is the container of .doc, .xls and password-protected Office files.
@@ -21,6 +27,21 @@ export type BinaryType = (typeof signatures)[number][0];
 export function getBinaryType(content: Buffer): BinaryType | undefined {
   const prefix = content.toString('hex', 0, 4);
   return signatures.find(([, signature]) => prefix.startsWith(signature))?.[0];
+}
+
+// Matched against the first 12 bytes, read as Latin-1. An MP4 brand other than M4A can also hold video.
+const audioSignatures = [
+  ['aac', /^\xff[\xf1\xf9]/],
+  ['amr', /^#!AMR/],
+  ['m4a', /^.{4}ftyp(M4A |mp42|isom)/s],
+  ['mp3', /^(ID3|\xff[\xe3\xf2\xf3\xfa\xfb])/],
+  ['ogg', /^OggS/],
+  ['wav', /^RIFF.{4}WAVE/s],
+] as const;
+
+export function getAudioType(content: Buffer): (typeof audioSignatures)[number][0] | undefined {
+  const prefix = content.toString('latin1', 0, 12);
+  return audioSignatures.find(([, signature]) => signature.test(prefix))?.[0];
 }
 
 /** A name that every phone's file system accepts. */

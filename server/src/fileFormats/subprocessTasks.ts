@@ -5,3 +5,9 @@ export const assertReadablePdfTask = defineTask(
   'assertReadablePdf',
   async () => (await import('./pdfPages.js')).assertReadablePdf,
 );
+
+export const assertReadableImageTask = defineTask(
+  import.meta.url,
+  'assertReadableImage',
+  async () => (await import('./images.js')).assertReadableImage,
+);

@@ -1,4 +1,5 @@
 import { Document, Packer, Paragraph } from 'docx';
+import jpeg from 'jpeg-js';
 import PDFDocument from 'pdfkit';
 import PizZip from 'pizzip';
 import { buffer } from 'node:stream/consumers';
@@ -68,4 +69,10 @@ export function readDocxText(content: Buffer, part = 'document') {
     ?.asText()
     .replace(/<[^>]+>/g, '')
     .trim();
+}
+
+export function createJpegFile(): TestFile {
+  const size = 64;
+  const data = Buffer.alloc(size * size * 4, 'a pattern of pixels');
+  return { name: 'photo.jpg', content: jpeg.encode({ width: size, height: size, data }).data };
 }

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/common/components/controls/Button';
-import { ActionSheet } from '@/common/components/sheets/ActionSheet';
-import type { PhotoRequest, PickedFile } from '@/common/device/deviceAdapters';
-import { usePickPhoto } from '@/common/device/usePickPhoto';
+import { AttachmentSheet } from '@/common/components/sheets/AttachmentSheet';
+import type { PickedFile } from '@/common/device/deviceAdapters';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-
-/** The longer side, in pixels. A bill's small print stays legible. */
-const PHOTO_SIZE = 2000;
 
 interface ExpensePhotoButtonProps {
   hasPhoto: boolean;
@@ -22,15 +18,9 @@ export function ExpensePhotoButton({
   onPick,
   onRemove,
 }: ExpensePhotoButtonProps): ReactElement {
-  const { t } = useTranslation(['finance', 'people']);
-  const pickPhoto = usePickPhoto();
+  const { t } = useTranslation('finance');
   const menu = useDisclosure();
   const label = t(hasPhoto ? 'expense.changePhoto' : 'expense.addPhoto');
-
-  async function pickFrom(source: PhotoRequest['source']): Promise<void> {
-    const file = await pickPhoto({ source, maxSize: PHOTO_SIZE });
-    if (file) onPick(file);
-  }
 
   return (
     <>
@@ -43,11 +33,11 @@ export function ExpensePhotoButton({
         onPress={menu.open}
       />
       {menu.isOpen && (
-        <ActionSheet
+        <AttachmentSheet
           title={label}
-          actions={[
-            { label: t('people:photo.take'), icon: 'camera-outline', onPress: () => pickFrom('camera') },
-            { label: t('people:photo.choose'), icon: 'images-outline', onPress: () => pickFrom('library') },
+          kinds={['image']}
+          onPick={onPick}
+          otherActions={[
             hasPhoto && {
               label: t('expense.removePhoto'),
               icon: 'trash-outline',

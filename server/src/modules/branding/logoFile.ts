@@ -2,18 +2,16 @@ import jpeg from 'jpeg-js';
 import { PNG } from 'pngjs';
 import { InvalidFileError } from '../../fileFormats/errors.js';
 import { contentTypes, getBinaryType } from '../../fileFormats/fileTypes.js';
+import { decodePng } from '../../fileFormats/images.js';
 import type { StoredFile } from '../files/index.js';
 
 // The logo is embedded in every PDF.
 const MAX_LOGO_BYTES = 1024 * 1024;
 const MAX_LOGO_MEGAPIXELS = 4;
-const PNG_WIDTH_OFFSET = 16;
-const PNG_HEIGHT_OFFSET = 20;
 
 function readPng(content: Buffer): StoredFile {
-  const pixelCount = content.readUInt32BE(PNG_WIDTH_OFFSET) * content.readUInt32BE(PNG_HEIGHT_OFFSET);
-  if (pixelCount > MAX_LOGO_MEGAPIXELS * 1e6) throw new RangeError(`pixelCount is ${pixelCount}`);
-  return { name: 'logo.png', contentType: contentTypes.png, content: PNG.sync.write(PNG.sync.read(content)) };
+  const image = decodePng(content, MAX_LOGO_MEGAPIXELS);
+  return { name: 'logo.png', contentType: contentTypes.png, content: PNG.sync.write(image) };
 }
 
 function readJpeg(content: Buffer): StoredFile {
