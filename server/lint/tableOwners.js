@@ -31,7 +31,7 @@ export const tablesByOwner = {
   ],
   'modules/grades': ['assessments', 'grades'],
   'modules/inventory': ['material_transactions', 'materials'],
-  'modules/leads': ['faq_entries', 'interactions', 'leads'],
+  'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads'],
   'modules/messaging': ['inbound_messages', 'outbound_messages'],
   'modules/orders': [
     'catalogue_items',

@@ -32,6 +32,7 @@ import { gradeRoutes } from './modules/grades/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { assistantRoutes } from './modules/leads/assistantRoutes.js';
+import { learnerRoutes } from './modules/leads/learners/learnerRoutes.js';
 import { leadRoutes } from './modules/leads/routes.js';
 import { messagingRoutes } from './modules/messaging/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogue/catalogueRoutes.js';
@@ -108,6 +109,7 @@ export const routes: Route[] = [
   ...guardianWorkflowRoutes,
   ...reminderRoutes,
   ...leadRoutes,
+  ...learnerRoutes,
   ...assistantRoutes,
   ...catalogueRoutes,
   ...orderRoutes,

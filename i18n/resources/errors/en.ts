@@ -162,6 +162,7 @@ export const errors = {
   merge_kinds_differ: 'A student and a teacher can’t be merged.',
   merge_students_differ:
     'These leads became two different students. If they are one person, merge the students first.',
+  learner_limit_reached: 'A lead can have up to 10 learners.',
   lead_already_converted: 'This lead is already linked to another student.',
   photo_unsupported: 'This photo can’t be used. Choose a JPEG or PNG of up to 1 MB.',
   teacher_left: '{{name}} has left the school. Choose another teacher.',

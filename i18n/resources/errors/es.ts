@@ -171,6 +171,7 @@ export const errors: typeof english = {
   merge_kinds_differ: 'No se pueden unir un alumno y un profesor.',
   merge_students_differ:
     'Estos leads pasaron a ser dos alumnos distintos. Si son la misma persona, une primero a los alumnos.',
+  learner_limit_reached: 'Un lead puede tener hasta 10 interesados.',
   lead_already_converted: 'Este lead ya está vinculado a otro alumno.',
   photo_unsupported: 'No se puede usar esta foto. Elige un JPEG o PNG de hasta 1 MB.',
   teacher_left: '{{name}} ya no está en la escuela. Elige otro profesor.',

@@ -167,6 +167,7 @@ export const errors: typeof english = {
   merge_kinds_differ: 'Não é possível unir um aluno e um professor.',
   merge_students_differ:
     'Esses leads viraram dois alunos diferentes. Se forem a mesma pessoa, una os alunos primeiro.',
+  learner_limit_reached: 'Um lead pode ter até 10 interessados.',
   lead_already_converted: 'Este lead já está vinculado a outro aluno.',
   photo_unsupported: 'Não é possível usar esta foto. Escolha um JPEG ou PNG de até 1 MB.',
   teacher_left: '{{name}} saiu da escola. Escolha outro professor.',

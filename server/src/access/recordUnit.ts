@@ -35,6 +35,7 @@ const tableByPathPrefix = {
   'till-closings': 'tillClosings',
   'data-exports': 'dataExports',
   leads: 'leads',
+  'lead-learners': 'leadLearners',
   'faq-entries': 'faqEntries',
   materials: 'materials',
   'material-titles': 'materials',

@@ -59,6 +59,7 @@ export const errorCodes = [
   'merge_kinds_differ',
   'merge_students_differ',
   'lead_already_converted',
+  'learner_limit_reached',
   'photo_unsupported',
   'lesson_overlap',
   'blank_scores_unresolved',

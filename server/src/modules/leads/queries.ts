@@ -6,6 +6,7 @@ import { matchSearch } from '../../database/search.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import { getHandoverTaskKey } from '../messaging/index.js';
+import { leadLearners } from './learners/learnerQueries.js';
 import type { LeadQuery } from './schemas.js';
 
 export type LeadRow = Selectable<Leads>;
@@ -38,7 +39,11 @@ export function selectVisibleLeads({ database, unit }: UnitContext) {
 }
 
 export function findLead(context: UnitContext, id: string) {
-  return selectVisibleLeads(context).selectAll().select(needsReply).where('id', '=', id).executeTakeFirst();
+  return selectVisibleLeads(context)
+    .selectAll()
+    .select([needsReply, leadLearners.as('learners')])
+    .where('id', '=', id)
+    .executeTakeFirst();
 }
 
 export function findLeadRow(context: UnitContext, id: string) {

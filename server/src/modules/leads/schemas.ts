@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createOptionalTextSchema, createTextSchema, idSchema, searchSchema } from '../../http/schemas.js';
 import { failureReasonSchema, messageStatusSchema } from '../messaging/index.js';
+import { learnerInputSchema, learnerSchema, MAX_LEARNER_COUNT } from './learners/learnerSchemas.js';
 
 export const MAX_LEAD_NAME_LENGTH = 200;
 
@@ -66,6 +67,7 @@ export const leadSchema = z
     /** Whether a reply can be sent now, and otherwise why not. */
     replyState: z.enum(['open', 'no_conversation', 'window_closed', 'opted_out', 'not_configured']),
     replyWindowEndsAt: z.date().nullable(),
+    learners: z.array(learnerSchema),
   })
   .meta({ id: 'Lead' });
 export type Lead = z.infer<typeof leadSchema>;
@@ -79,6 +81,7 @@ const leadInputSchema = z.object({
 });
 
 export const createLeadSchema = leadInputSchema.extend({
+  learners: z.array(learnerInputSchema).max(MAX_LEARNER_COUNT).optional(),
   /** Creates the lead even when another has the same phone. */
   allowDuplicate: z.boolean().optional(),
 });

@@ -7,6 +7,8 @@ import { getMonthStart, toInstant } from '../../values/dates.js';
 import { parsePhone, toE164 } from '../../values/phone.js';
 import { eraseDeletedRecords, recordActivity, type Activity } from '../activity/index.js';
 import { createPersonRecord, getEditablePerson, type Person } from '../people/index.js';
+import { findLearners, insertLearners, linkLearners } from './learners/learnerQueries.js';
+import type { LearnerInput } from './learners/learnerSchemas.js';
 import { getPhoneVariants } from './phoneVariants.js';
 import {
   countLeadsByStage,
@@ -80,8 +82,13 @@ export function recordLeadActivity(
 }
 
 /** Stores `values` as they are, so a WhatsApp sender's number is never refused. */
-export async function registerLead(context: UnitContext, values: NewLead): Promise<LeadRow> {
+export async function registerLead(
+  context: UnitContext,
+  values: NewLead,
+  learners: LearnerInput[] = [],
+): Promise<LeadRow> {
   const lead = await insertLead(context, values);
+  if (learners.length > 0) await insertLearners(context, lead.id, learners);
   await recordLeadActivity(context, 'lead_created', lead);
   await publishLeadChange(context, lead.id);
   return lead;
@@ -96,14 +103,14 @@ async function assertNoDuplicateLead(context: UnitContext, phone: string): Promi
 
 export async function createLead(
   context: UnitContext,
-  { allowDuplicate, ...input }: CreateLeadInput,
+  { allowDuplicate, learners, ...input }: CreateLeadInput,
 ): Promise<Lead> {
   const phone = parsePhone(input.phone, context.unit.countryCode);
   if (phone && !allowDuplicate) await assertNoDuplicateLead(context, phone);
-  return getLead(context, (await registerLead(context, { ...input, phone })).id);
+  return getLead(context, (await registerLead(context, { ...input, phone }, learners)).id);
 }
 
-async function moveLead(context: UnitContext, lead: LeadRow, stage: LeadStage): Promise<void> {
+export async function moveLead(context: UnitContext, lead: LeadRow, stage: LeadStage): Promise<void> {
   if (stage === lead.stage) return;
   await updateLeadRow(context, lead.id, { stage, stageChangedAt: context.now, lastActivityAt: context.now });
   await recordLeadActivity(context, 'lead_stage_changed', lead, { stage, previousStage: lead.stage });
@@ -149,7 +156,14 @@ export async function convertLead(context: UnitContext, id: string, input: Conve
   }
   await moveLead(context, lead, 'won');
   if (!lead.studentId) {
-    const student = await resolveStudent(context, lead, input);
+    const learners = await findLearners(context, id);
+    const soleLearner = learners.length === 1 ? learners[0] : undefined;
+    const student = await resolveStudent(context, lead, {
+      ...input,
+      fullName: input.fullName ?? soleLearner?.name,
+    });
+    const learner = soleLearner ?? learners.find(({ name }) => name === student.fullName);
+    if (learner) await linkLearners(context, id, [{ learnerId: learner.id, studentId: student.id }]);
     await updateLeadRow(context, id, { studentId: student.id, aiPaused: true });
     await recordLeadActivity(context, 'lead_converted', lead);
   }

@@ -49,6 +49,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   interactions: 'unit',
   invoice_items: 'unit',
   invoices: 'unit',
+  lead_learners: 'unit',
   leads: 'unit',
   lessons: 'unit',
   logins: 'credentials',

@@ -61,11 +61,20 @@ export async function deleteGuardians(
   await sql`delete from guardians where id = any(${guardianIds})`.execute(database);
 }
 
-/** A lead keeps its stage and source for the sales figures. */
-export async function clearLeads({ database }: UnitContext, { leadIds }: DataSubject, pseudonym: string) {
+/** A lead keeps its stage, source and trials for the sales figures. A learner who became another student stays. */
+export async function clearLeads(
+  { database }: UnitContext,
+  { leadIds, personIds }: DataSubject,
+  pseudonym: string,
+) {
   await sql`
     update leads set name = ${pseudonym}, phone = null, notes = null, whatsapp_phone = null, whatsapp_user_id = null
     where id = any(${leadIds})`.execute(database);
+  await sql`
+    update lead_learners set name = ${pseudonym}, age = null
+    where student_id = any(${personIds}) or (student_id is null and lead_id = any(${leadIds}))`.execute(
+    database,
+  );
 }
 
 /** A reminder without payer_id identifies its recipient only by name. */

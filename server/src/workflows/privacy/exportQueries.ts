@@ -85,6 +85,7 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
     documents: sql`
       select id, kind, name, enrolment_id, original_id, created_at from documents
       where student_id = ${personId} order by created_at`,
+    leadLearners: sql`select name, age, level from lead_learners where student_id = ${personId} order by sequence`,
     leads: sql`
       select id, name, phone, stage, source, notes, whatsapp_phone, whatsapp_user_id, whatsapp_opt_out, created_at
       from leads where id = any(${leadIds})`,

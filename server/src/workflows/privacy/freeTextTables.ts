@@ -32,6 +32,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
     columns: ['description'],
     ownerIds: sql`(select student_id from invoices where invoices.id = invoice_id)`,
   },
+  lead_learners: { source: 'lead', columns: ['name', 'level'], ownerIds: sql`coalesce(student_id, lead_id)` },
   leads: { source: 'lead', columns: ['source', 'notes'], ownerIds: sql`id` },
   lessons: { source: 'lesson', columns: ['topic', 'note'] },
   material_transactions: { source: 'material', columns: ['note'], ownerIds: sql`student_id` },

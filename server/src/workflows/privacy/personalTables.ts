@@ -65,6 +65,7 @@ export const personalTables: Record<string, PersonalTable> = {
     columns: { student_id: 'person', payer_id: 'payer', enrolment_id: 'enrolment' },
     erase: 'keep',
   },
+  lead_learners: { columns: { lead_id: 'lead', student_id: 'person' }, erase: 'custom' },
   leads: { columns: { student_id: 'person' }, erase: 'custom' },
   lessons: { columns: { teacher_id: 'person' }, erase: 'keep' },
   material_transactions: { columns: { student_id: 'person', by_user_id: 'author' }, erase: 'keep' },

@@ -1,4 +1,4 @@
-import { createTestFaqEntry, createTestLead } from '../../factories/leads.js';
+import { createTestFaqEntry, createTestLead, createTestLearner } from '../../factories/leads.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const faqEntryBody = { question: 'Is there parking?', answer: 'Yes.' };
@@ -18,6 +18,15 @@ export const accessCases: AccessCases = {
   updateLead: async ({ admin }) => ({ params: await createLeadParams(admin), body: { stage: 'trial' } }),
   deleteLead: async ({ admin }) => ({ params: await createLeadParams(admin) }),
   convertLead: async ({ admin }) => ({ params: await createLeadParams(admin) }),
+  addLeadLearner: async ({ admin }) => ({
+    params: await createLeadParams(admin),
+    body: { name: 'Yuki Mori', age: 9, level: 'A1' },
+  }),
+  updateLeadLearner: async ({ admin }) => ({
+    params: { id: (await createTestLearner(admin)).id },
+    body: { level: 'A2' },
+  }),
+  deleteLeadLearner: async ({ admin }) => ({ params: { id: (await createTestLearner(admin)).id } }),
   listInteractions: async ({ admin }) => ({ params: await createLeadParams(admin) }),
   logInteraction: async ({ admin }) => ({
     params: await createLeadParams(admin),
