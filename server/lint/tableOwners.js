@@ -15,7 +15,7 @@ export const tablesByOwner = {
   ],
   'modules/classes': ['classes', 'holidays', 'lessons', 'replaced_teachers'],
   'modules/documents': ['default_templates', 'documents', 'templates'],
-  'modules/enrolments': ['discounts', 'enrolment_pauses', 'enrolments'],
+  'modules/enrolments': ['discounts', 'enrolment_pauses', 'enrolments', 'seat_holds'],
   'modules/files': ['files'],
   'modules/finance': [
     'adjustments',

@@ -8,14 +8,15 @@ export {
 export { lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
+export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
+export { findClass, selectVisibleClasses } from './queries.js';
 export {
-  findClass,
-  findClassRows,
-  matchCurrentEnrolment,
-  matchElapsedEnrolment,
-  selectEnrolmentStatus,
-  selectVisibleClasses,
-} from './queries.js';
+  countFreeSeats,
+  matchCurrentHold,
+  selectFreeSeatCount,
+  selectHeldSeatCount,
+  selectVacantSeatCount,
+} from './seatQueries.js';
 export { selectReplacedAt } from './replacedTeacherQueries.js';
 export { markClassClosed, markClassOpen, updateClassAndLessons } from './schedule/scheduleService.js';
 export {

@@ -2,28 +2,12 @@ import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { matchClassScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
-import type { Classes, EnrolmentStatus } from '../../database/schema.generated.js';
+import type { Classes } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
+import { matchCurrentEnrolment } from './enrolmentStatus.js';
 import type { ClassQuery, ClassStatus } from './schemas.js';
-
-// The three functions below read the rows `enrolments` and `classes` of the enclosing query.
-
-/** The scheduled last day has passed. A student who stayed to the class's end still waits for a result. */
-export function matchElapsedEnrolment(today: string) {
-  return sql<boolean>`(enrolments.status = 'active' and enrolments.end_date < least(${today}, classes.end_date))`;
-}
-
-/** The status on `today`, whether or not the job that stores it has run. */
-export function selectEnrolmentStatus(today: string) {
-  return sql<EnrolmentStatus>`(case when ${matchElapsedEnrolment(today)} then 'cancelled' else enrolments.status end)`;
-}
-
-/** An enrolment that stayed finished in a reopened class is not current. */
-export function matchCurrentEnrolment(today: string) {
-  return sql<boolean>`(${selectEnrolmentStatus(today)} = 'active'
-    or (enrolments.status = 'finished' and classes.closed_at is not null))`;
-}
+import { selectFreeSeatCount, selectHeldSeatCount, waitingCount } from './seatQueries.js';
 
 export function selectVisibleClasses(context: UnitContext) {
   return context.database
@@ -50,6 +34,9 @@ function selectClassSummaries(context: UnitContext) {
       sql<number>`(
         select count(*)::int from enrolments where class_id = classes.id and ${matchCurrentEnrolment(context.today)}
       )`.as('studentCount'),
+      selectFreeSeatCount(context).as('freeSeatCount'),
+      selectHeldSeatCount(context).as('heldSeatCount'),
+      waitingCount.as('waitingCount'),
     ]);
 }
 

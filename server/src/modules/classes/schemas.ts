@@ -40,6 +40,12 @@ export const classSummarySchema = z
     status: classStatusSchema,
     /** Active and finished enrolments. An open class has no finished ones. */
     studentCount: z.number(),
+    /** Seats that are not taken, held, or due to a waiting student. */
+    freeSeatCount: z.number(),
+    /** Seats held for a waiting student or a renewal offer. */
+    heldSeatCount: z.number(),
+    /** Students on the waiting list who hold no seat yet. */
+    waitingCount: z.number(),
     billingMode: billingModeSchema,
     /** Null for anyone but staff. */
     tuitionAmount: z.string().nullable(),

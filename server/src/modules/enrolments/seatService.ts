@@ -1,11 +1,18 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { getNextMonthStart } from '../../values/dates.js';
-import { assertClassOpen, findClassRows, publishScheduleChanges, type ClassRow } from '../classes/index.js';
+import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/index.js';
 import { reactivateDepartedStudents } from '../people/index.js';
 import { getUnitSettings } from '../units/index.js';
+import {
+  findClaimedClasses,
+  markHoldsAccepted,
+  requeueDisplacedHolds,
+  type ClaimedClass,
+} from './holds/claimQueries.js';
 import { applyPausedStatus } from './pauses/statusPauseService.js';
 import { findActiveEnrolments, insertEnrolments } from './queries.js';
+import { publishStudentChanges } from './resultService.js';
 import { planTerms, type AgreedTerms } from './terms/agreedTerms.js';
 import { freeElapsedSeats } from './departureService.js';
 
@@ -15,6 +22,14 @@ export interface SeatRequest {
   startDate?: string;
   /** Defaults to the class's price, with no discount or fee. */
   terms?: AgreedTerms;
+  /** Takes a seat that is held for the waiting list, or due to it. Its holder waits again, first in line. */
+  overridesWaitingList?: boolean;
+}
+
+interface Roster {
+  schoolClass: ClaimedClass;
+  studentIds: Set<string>;
+  reservedSeatCount: number;
 }
 
 export interface Seat {
@@ -37,15 +52,16 @@ export function resolveStartDate(
   return date < startDate ? startDate : date;
 }
 
-function reserveSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: string): void {
-  const { id, name: className, capacity } = schoolClass;
+function reserveSeat(roster: Roster, { studentId, overridesWaitingList }: SeatRequest): void {
+  const { schoolClass, studentIds, reservedSeatCount } = roster;
+  const { id, name: className, capacity, freeSeatCount, overridableSeatCount } = schoolClass;
   assertClassOpen(schoolClass);
   if (studentIds.has(studentId)) {
     throw new ConflictError('already_enrolled', `studentId ${studentId} is active in classId ${id}`, {
       className,
     });
   }
-  if (studentIds.size >= capacity) {
+  if (reservedSeatCount >= (overridesWaitingList ? overridableSeatCount : freeSeatCount)) {
     throw new ConflictError('class_full', `classId ${id} is at capacity ${capacity}`, {
       capacity,
       count: capacity,
@@ -53,6 +69,13 @@ function reserveSeat(schoolClass: ClassRow, studentIds: Set<string>, studentId: 
     });
   }
   studentIds.add(studentId);
+  roster.reservedSeatCount += 1;
+}
+
+/** The new students' own holds end, and a holder whose seat was taken waits again. */
+async function settleHolds(context: UnitContext, seats: Seat[], classIds: string[]): Promise<void> {
+  await markHoldsAccepted(context, seats);
+  await publishStudentChanges(context, await requeueDisplacedHolds(context, classIds));
 }
 
 /** Monthly billing starts after the current month, which an imported student's balance already covers. */
@@ -73,18 +96,22 @@ function planDefaultTerms(
 export async function createEnrolmentsInBulk(context: UnitContext, requests: SeatRequest[]): Promise<Seat[]> {
   await freeElapsedSeats(context);
   const classIds = [...new Set(requests.map((request) => request.classId))];
-  const classes = await findClassRows(context, classIds);
-  const rosterByClassId = new Map(
-    classes.map((schoolClass) => [schoolClass.id, { schoolClass, studentIds: new Set<string>() }]),
+  const classes = await findClaimedClasses(context, requests);
+  const rosterByClassId = new Map<string, Roster>(
+    classes.map((schoolClass) => [
+      schoolClass.id,
+      { schoolClass, studentIds: new Set(), reservedSeatCount: 0 },
+    ]),
   );
   for (const { classId, studentId } of await findActiveEnrolments(context, classIds)) {
     rosterByClassId.get(classId)?.studentIds.add(studentId);
   }
   const { defaultDueDay } = await getUnitSettings(context);
-  const enrolments = requests.map(({ classId, studentId, ...request }) => {
+  const enrolments = requests.map((request) => {
+    const { classId, studentId } = request;
     const roster = rosterByClassId.get(classId);
     if (!roster) throw new NotFoundError('class', classId);
-    reserveSeat(roster.schoolClass, roster.studentIds, studentId);
+    reserveSeat(roster, request);
     const startDate = resolveStartDate(context, roster.schoolClass, request.startDate);
     const terms =
       request.terms ?? planDefaultTerms(context, roster.schoolClass, { startDate, defaultDueDay });
@@ -96,6 +123,7 @@ export async function createEnrolmentsInBulk(context: UnitContext, requests: Sea
   );
   await publishScheduleChanges(context, classIds);
   const seats = await insertEnrolments(context, enrolments);
+  if (classes.some(({ hasHolds }) => hasHolds)) await settleHolds(context, seats, classIds);
   await applyPausedStatus(
     context,
     seats.map((seat) => seat.studentId),

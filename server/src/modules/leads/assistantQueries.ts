@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import { selectFreeSeatCount } from '../classes/index.js';
 import type { FaqEntryInput } from './schemas.js';
 
 const MAX_PROFILE_CLASS_COUNT = 60;
@@ -13,9 +13,9 @@ export function findUnitContact({ database, unit }: UnitContext) {
     .executeTakeFirstOrThrow();
 }
 
-export function findClassesWithSeats({ database, unit, today }: UnitContext) {
-  const availableSeatCount = sql<number>`
-    capacity - (select count(*)::int from enrolments where class_id = classes.id and status = 'active')`;
+export function findClassesWithSeats(context: UnitContext) {
+  const { database, unit, today } = context;
+  const availableSeatCount = selectFreeSeatCount(context);
   return database
     .selectFrom('classes')
     .select(['name', 'level', 'slots', 'startDate', 'endDate', 'tuitionAmount', 'installmentCount'])

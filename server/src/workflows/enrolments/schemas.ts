@@ -15,6 +15,8 @@ export const createEnrolmentSchema = z.object({
   /** Charges only the lessons from `startDate` on, in installments that end with the class. */
   prorate: z.boolean().optional(),
   waiveEnrolmentFee: z.boolean().optional(),
+  /** Takes a seat that is held for the waiting list. Its holder waits again, first in line. */
+  overridesWaitingList: z.boolean().optional(),
   /** Pays this enrolment's invoices. Defaults to the student's payer. */
   payerId: idSchema.nullish(),
   /** Copies to hand over with the enrolment. */

@@ -12,12 +12,19 @@ export async function createEnrolment(
   context: UnitContext,
   input: CreateEnrolmentInput,
 ): Promise<CreatedEnrolment> {
-  const { classId, studentId, payerId = null, materialIds = [], expectedMaterialAmounts } = input;
+  const { classId, studentId, startDate, overridesWaitingList } = input;
+  const { payerId = null, materialIds = [], expectedMaterialAmounts } = input;
   const { currency } = context.unit;
   if (payerId) await getEligiblePayer(context, studentId, payerId);
   const offer = await calculateOffer(context, input);
   const terms = { ...offer.terms, payerId };
-  const enrolment = await enrolStudent(context, { classId, studentId, startDate: input.startDate, terms });
+  const enrolment = await enrolStudent(context, {
+    classId,
+    studentId,
+    startDate,
+    terms,
+    overridesWaitingList,
+  });
   assertExpectedAmount(offer.tuition.plan?.total ?? '0', input.expectedAmount, currency);
   assertExpectedAmount(offer.agreedPlan?.total ?? '0', input.expectedAgreedTotal, currency);
   assertExpectedAmount(terms.enrolmentFee ?? '0', input.expectedEnrolmentFee, currency);

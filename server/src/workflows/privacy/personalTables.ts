@@ -91,6 +91,12 @@ export const personalTables: Record<string, PersonalTable> = {
     erase: 'keep',
     uniqueKey: ['lesson_id', 'teacher_id'],
   },
+  seat_holds: {
+    columns: { student_id: 'person', payer_id: 'payer' },
+    erase: 'delete',
+    uniqueKey: ['class_id', 'student_id'],
+    preference: `status <> 'held', status <> 'waiting', sequence`,
+  },
   sessions: credentials,
   student_guardians: guardianLinks,
   tasks: {

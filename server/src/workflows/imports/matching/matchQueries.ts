@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../../context.js';
+import { matchCurrentHold, selectFreeSeatCount } from '../../../modules/classes/index.js';
 
 export function findPeople({ database, unit }: UnitContext) {
   return database
@@ -54,7 +55,8 @@ export function findGuardianLinks({ database, unit }: UnitContext) {
     .execute();
 }
 
-export function findClassRosters({ database, unit }: UnitContext) {
+export function findClassRosters(context: UnitContext) {
+  const { database, unit } = context;
   const selectStudentIds = (condition: string) =>
     sql<string[]>`coalesce(array_agg(student_id::text) filter (where ${sql.raw(condition)}), '{}')`;
   return database
@@ -63,8 +65,12 @@ export function findClassRosters({ database, unit }: UnitContext) {
     .select([
       'classes.id',
       'name',
-      'capacity',
       'closedAt',
+      selectFreeSeatCount(context).as('freeSeatCount'),
+      sql<string[]>`array(
+        select student_id::text from seat_holds where class_id = classes.id and ${matchCurrentHold(context)})`.as(
+        'holdingStudentIds',
+      ),
       selectStudentIds(`enrolments.status = 'active'`).as('activeStudentIds'),
       selectStudentIds(`enrolments.status <> 'active'`).as('formerStudentIds'),
     ])

@@ -6,7 +6,10 @@ import type { ParsedRow } from '../parsing/rowParser.js';
 import type { Problem, ProblemCode } from '../rowSchemas.js';
 import type { RowChanges } from './RowChanges.js';
 
-interface TargetClass extends Pick<ClassRoster, 'id' | 'name' | 'capacity' | 'closedAt'> {
+interface TargetClass extends Pick<
+  ClassRoster,
+  'id' | 'name' | 'closedAt' | 'freeSeatCount' | 'holdingStudentIds'
+> {
   activeStudentIds: Set<string>;
   formerStudentIds: Set<string>;
 }
@@ -62,11 +65,13 @@ export class SeatPlan {
     } as const;
     if (isReturning && !changes.proposeChange(change)) return {};
     if (student.isArchived) return rejectClass('student_archived');
-    return target.activeStudentIds.size < target.capacity ? { target } : rejectClass('class_full');
+    const hasSeat = target.freeSeatCount > 0 || target.holdingStudentIds.includes(student.id);
+    return hasSeat ? { target } : rejectClass('class_full');
   }
 
   takeSeat(target: TargetClass, studentId: string): void {
     target.activeStudentIds.add(studentId);
+    if (!target.holdingStudentIds.includes(studentId)) target.freeSeatCount -= 1;
     this.enrolments.push({ classId: target.id, studentId });
   }
 
