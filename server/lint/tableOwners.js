@@ -2,6 +2,7 @@
 export const tablesByOwner = {
   http: ['idempotency_keys'],
   'rateLimits.ts': ['rate_limits'],
+  'modules/absences': ['absence_reports'],
   'modules/activity': ['activities'],
   'modules/attendance': ['attendance'],
   'modules/auth': ['email_changes', 'logins', 'password_tokens', 'second_factors', 'sessions', 'users'],

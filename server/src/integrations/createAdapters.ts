@@ -2,7 +2,7 @@ import type { Config } from '../config.js';
 import type { Adapters } from './adapters.js';
 import { createChatCompletionsModel } from './chatCompletionsModel.js';
 import { systemClock } from './clock.js';
-import { createCloudApiSender } from './cloudApiSender.js';
+import { createCloudApiSender } from './cloudApi/cloudApiSender.js';
 import { createSmtpMailSender } from './mailSender.js';
 
 /** The production adapters. */

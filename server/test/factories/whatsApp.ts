@@ -52,14 +52,44 @@ export async function createWhatsAppSchool(server: TestServer, unitOverrides = {
     return receiveChange({ contacts: [contact], messages: [message] });
   }
 
+  /** Posts an image, audio or document message, whose file the fake sender then serves. */
+  function receiveMedia(
+    type: string,
+    content: Buffer,
+    contentType: string,
+    mediaFields = {},
+    overrides = {},
+  ) {
+    const id = randomUUID();
+    server.adapters.whatsAppSender.mediaById.set(id, { content, contentType });
+    const media = { id, mime_type: contentType, ...mediaFields };
+    return receiveMessage('', { type, text: undefined, [type]: media, ...overrides });
+  }
+
+  /** Posts the selection of a button or list row. */
+  function receiveSelection({ id, title }, overrides = {}) {
+    const interactive = { type: 'button_reply', button_reply: { id, title } };
+    return receiveMessage('', { type: 'interactive', text: undefined, interactive, ...overrides });
+  }
+
   /** Reports a status for a message that the fake sender accepted. */
   function receiveStatus({ id, providerMessageId }, status: string, errorCode?: number) {
-    const errors = errorCode && [{ code: errorCode }];
+    const errors = errorCode === undefined ? undefined : [{ code: errorCode }];
     return receiveChange({
       statuses: [{ id: providerMessageId, biz_opaque_callback_data: id, status, errors }],
     });
   }
 
   const listItems = async (path: string) => (await readBody(admin.get(path))).items;
-  return { unit, admin, phoneNumberId, receiveChange, receiveMessage, receiveStatus, listItems };
+  return {
+    unit,
+    admin,
+    phoneNumberId,
+    receiveChange,
+    receiveMessage,
+    receiveMedia,
+    receiveSelection,
+    receiveStatus,
+    listItems,
+  };
 }

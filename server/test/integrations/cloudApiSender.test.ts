@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCloudApiSender } from '../../src/integrations/cloudApiSender.js';
+import { createCloudApiSender } from '../../src/integrations/cloudApi/cloudApiSender.js';
 import { dropConnection, respondWith, stallBody, startLoopbackServer } from '../support/loopbackServer.js';
 
 const accept = respondWith(200, { messages: [{ id: 'wamid.1' }] });

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Clock } from '../../src/integrations/clock.js';
 import {
   classifyWhatsAppError,
+  type RegisteredTemplate,
+  type WhatsAppMediaFailureReason,
+  type WhatsAppMediaResult,
   type WhatsAppMessage,
+  type WhatsAppTemplatesResult,
   type WhatsAppSender,
   type WhatsAppSendResult,
 } from '../../src/integrations/whatsAppSender.js';
@@ -16,6 +20,10 @@ export class FakeWhatsAppSender implements WhatsAppSender {
   readonly acceptedMessages: (WhatsAppMessage & { providerMessageId: string })[] = [];
   /** While set, every attempt fails with this Cloud API error code. */
   errorCode: number | null = null;
+  readonly mediaById = new Map<string, { content: Buffer; contentType: string }>();
+  /** While set, every download fails with this reason. */
+  mediaFailureReason: WhatsAppMediaFailureReason | null = null;
+  templates: RegisteredTemplate[] = [];
   private readonly lastInboundTimeByAddress = new Map<string, number>();
 
   constructor(private readonly clock: Clock) {}
@@ -28,10 +36,23 @@ export class FakeWhatsAppSender implements WhatsAppSender {
   async send(message: WhatsAppMessage): Promise<WhatsAppSendResult> {
     this.attempts.push(message);
     const errorCode = this.errorCode ?? (this.isDeliverable(message) ? null : WINDOW_CLOSED_ERROR_CODE);
-    if (errorCode) return { accepted: false, ...classifyWhatsAppError(errorCode) };
+    if (errorCode !== null) return { accepted: false, ...classifyWhatsAppError(errorCode) };
     const providerMessageId = `wamid.${randomUUID()}`;
     this.acceptedMessages.push({ ...message, providerMessageId });
     return { accepted: true, providerMessageId };
+  }
+
+  async downloadMedia(mediaId: string, maxBytes: number): Promise<WhatsAppMediaResult> {
+    if (this.mediaFailureReason) return { downloaded: false, reason: this.mediaFailureReason };
+    const media = this.mediaById.get(mediaId);
+    if (!media) return { downloaded: false, reason: 'not_found' };
+    if (media.content.length > maxBytes) return { downloaded: false, reason: 'too_large' };
+    return { downloaded: true, ...media };
+  }
+
+  async listTemplates(): Promise<WhatsAppTemplatesResult> {
+    if (this.errorCode !== null) return { listed: false, ...classifyWhatsAppError(this.errorCode) };
+    return { listed: true, templates: this.templates };
   }
 
   private isDeliverable({ recipient, content }: WhatsAppMessage) {

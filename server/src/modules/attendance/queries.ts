@@ -4,6 +4,7 @@ import { matchClassScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
+import { selectReportedAbsence } from '../absences/index.js';
 import {
   selectLessonDetails,
   selectMarkableLessons,
@@ -43,6 +44,7 @@ function selectRosterStudents(context: UnitContext) {
       'mark', attendance.mark,
       'updatedAt', to_char(attendance.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
       'joinedOn', case when members.start_date > lessons.date then members.start_date end,
+      'reportedAbsence', ${selectReportedAbsence('lessons.id', 'people.id')},
       'previousAbsenceCount', ${countConsecutiveAbsences('people.id', 'lessons.classId', sql`lessons.date`)}
     ) order by people.search_name, people.id), '[]')
     from ${selectRosterMembers(context)} as members

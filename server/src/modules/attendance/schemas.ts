@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { reportedAbsenceSchema } from '../absences/index.js';
 import { lessonSchema } from '../classes/index.js';
 
 const markSchema = z.enum(['present', 'late', 'absent']).meta({ id: 'AttendanceMark' });
@@ -15,6 +16,8 @@ const rosterStudentSchema = z
     joinedOn: z.string().nullable(),
     /** Consecutive lessons of the class that the student missed just before this one. */
     previousAbsenceCount: z.number(),
+    /** The family's notice that the student will miss this lesson. */
+    reportedAbsence: z.union([reportedAbsenceSchema, z.null()]),
   })
   .meta({ id: 'RosterStudent' });
 export type RosterStudent = z.infer<typeof rosterStudentSchema>;

@@ -15,6 +15,15 @@ const inboundMessageSchema = z.object({
   text: z.string(),
   /** WhatsApp's type for a message that is not text. `text` is then its caption. */
   mediaType: z.string().nullable(),
+  /** The file of a media message, for `WhatsAppSender.downloadMedia`. The defaults read jobs of earlier releases. */
+  media: z
+    .object({ id: z.string(), contentType: z.string(), fileName: z.string().nullable() })
+    .nullable()
+    .default(null),
+  /** The id of the selected button or list row. `text` is then its title. */
+  replyId: z.string().nullable().default(null),
+  /** The providerMessageId of the message that this one quotes. */
+  quotedProviderMessageId: z.string().nullable().default(null),
   isFromAd: z.boolean(),
 });
 export type InboundMessage = z.infer<typeof inboundMessageSchema>;

@@ -22,8 +22,15 @@ function createLenientArraySchema<TElement>(elementSchema: z.ZodType<TElement>):
 // PostgreSQL stores neither NUL nor a lone surrogate.
 const textSchema = z.string().overwrite((text) => text.replace(/[\0\p{Surrogate}]/gu, '').trim());
 const identifierSchema = textSchema.min(1).max(500);
-const titleSchema = z.object({ title: textSchema }).optional();
-const captionSchema = z.object({ caption: textSchema.optional() }).optional();
+const optionSchema = z.object({ id: textSchema.optional(), title: textSchema }).optional();
+const mediaSchema = z
+  .object({
+    id: textSchema.optional(),
+    mime_type: textSchema.default('application/octet-stream'),
+    filename: textSchema.optional(),
+    caption: textSchema.optional(),
+  })
+  .optional();
 
 const messageSchema = z.object({
   id: identifierSchema,
@@ -33,11 +40,13 @@ const messageSchema = z.object({
   timestamp: z.coerce.number().min(0).max(1e11),
   type: identifierSchema,
   text: z.object({ body: textSchema }).optional(),
-  button: z.object({ text: textSchema }).optional(),
-  interactive: z.object({ button_reply: titleSchema, list_reply: titleSchema }).optional(),
-  image: captionSchema,
-  video: captionSchema,
-  document: captionSchema,
+  button: z.object({ text: textSchema, payload: textSchema.optional() }).optional(),
+  interactive: z.object({ button_reply: optionSchema, list_reply: optionSchema }).optional(),
+  image: mediaSchema,
+  video: mediaSchema,
+  audio: mediaSchema,
+  document: mediaSchema,
+  context: z.object({ id: textSchema.optional() }).optional(),
   referral: z.object({}).optional(),
   system: z.object({ user_id: textSchema.optional(), previous_user_id: textSchema.optional() }).optional(),
 });
@@ -84,12 +93,9 @@ function findContact(message: WebhookMessage, contacts: WebhookContact[]): Webho
 }
 
 function toInboundMessage(message: WebhookMessage, contact?: WebhookContact): InboundMessage {
-  const { interactive } = message;
-  const text =
-    message.text?.body ??
-    message.button?.text ??
-    (interactive?.button_reply ?? interactive?.list_reply)?.title;
-  const caption = (message.image ?? message.video ?? message.document)?.caption;
+  const option = message.interactive?.button_reply ?? message.interactive?.list_reply;
+  const text = message.text?.body ?? message.button?.text ?? option?.title;
+  const media = message.image ?? message.video ?? message.audio ?? message.document;
   const phoneDigits = message.from?.replace(/\D/g, '');
   return {
     providerMessageId: message.id,
@@ -97,8 +103,13 @@ function toInboundMessage(message: WebhookMessage, contact?: WebhookContact): In
     userId: message.from_user_id ?? (contact?.user_id || null),
     profileName: contact?.profile?.name || null,
     sentAtMs: message.timestamp * 1000,
-    text: text ?? caption ?? '',
+    text: text ?? media?.caption ?? '',
     mediaType: text ? null : message.type,
+    media: media?.id
+      ? { id: media.id, contentType: media.mime_type, fileName: media.filename || null }
+      : null,
+    replyId: option?.id ?? message.button?.payload ?? null,
+    quotedProviderMessageId: message.context?.id || null,
     isFromAd: message.referral !== undefined,
   };
 }

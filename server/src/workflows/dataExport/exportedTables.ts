@@ -13,6 +13,7 @@ export const OMITTED_COLUMN_PATTERN = /password|token|secret|hash|recovery|^sear
 /** Every table of the database. test/dataExport fails until a new one is listed. */
 export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = {
   activities: 'unit',
+  absence_reports: 'unit',
   adjustments: 'unit',
   assessments: 'unit',
   attendance: 'unit',

@@ -33,6 +33,12 @@ const guardianLinks: PersonalTable = {
 
 /** Every table that refers to a person. Export, anonymization and merging all read this list. */
 export const personalTables: Record<string, PersonalTable> = {
+  absence_reports: {
+    columns: { student_id: 'person' },
+    erase: 'delete',
+    uniqueKey: ['lesson_id', 'student_id'],
+    preference: 'reported_at desc',
+  },
   activities: { columns: { actor_user_id: 'author' }, erase: 'custom' },
   adjustments: { columns: { recorded_by_user_id: 'author' }, erase: 'keep' },
   attendance: {
