@@ -70,6 +70,8 @@ const pathPrefixesByType = {
   grade: grades,
   schedule,
   message: ['/messages'],
+  notification: [],
+  announcement: [],
   account: ['/users', '/guardians', '/students/{id}/overview'],
   guardian: [...people, ...finance, ...documents],
   student: [...finance, ...schedule, ...inventory, ...documents],

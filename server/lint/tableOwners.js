@@ -4,6 +4,7 @@ export const tablesByOwner = {
   'rateLimits.ts': ['rate_limits'],
   'modules/absences': ['absence_reports'],
   'modules/activity': ['activities'],
+  'modules/announcements': ['announcements'],
   'modules/attendance': ['attendance'],
   'modules/auth': ['email_changes', 'logins', 'password_tokens', 'second_factors', 'sessions', 'users'],
   'modules/branding': ['branding'],
@@ -34,6 +35,12 @@ export const tablesByOwner = {
   'modules/inventory': ['material_transactions', 'materials'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads'],
   'modules/messaging': ['inbound_messages', 'outbound_messages'],
+  'modules/notifications': [
+    'notification_channels',
+    'notification_opt_outs',
+    'notification_students',
+    'notifications',
+  ],
   'modules/orders': [
     'catalogue_items',
     'catalogue_prices',

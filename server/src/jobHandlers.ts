@@ -24,6 +24,8 @@ import {
   sendLeadReplyJob,
   sendReminderJob,
 } from './modules/messaging/jobs.js';
+import { dispatchCopies } from './modules/notifications/copyService.js';
+import { dispatchCopiesJob } from './modules/notifications/jobs.js';
 import { raiseAdultReviewTasks } from './modules/people/adultReviewService.js';
 import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
 import { deliverReminder } from './modules/reminders/service.js';
@@ -37,6 +39,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   build_data_export: defineJobHandler(buildDataExportJob, buildDataExport),
   change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
   check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
+  dispatch_notification_copies: defineJobHandler(dispatchCopiesJob, dispatchCopies),
   issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
   issue_contract: defineJobHandler(issueContractJob, issueContract),
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),

@@ -53,6 +53,9 @@ export const permissions = [
   'templates.manage',
   'templates.publish',
   // Leads and messages
+  'notifications.read', // The caller's own.
+  'announcements.send',
+  'announcements.sendToUnit',
   'leads.manage',
   'messages.manage',
   // Reports

@@ -12,6 +12,8 @@ export interface Subject {
   studentId?: string;
   /** Among families, only this guardian is a recipient. */
   guardianId?: string;
+  /** Only the user of this person or guardian is a recipient. */
+  recipientId?: string;
   invoiceId?: string;
   classId?: string;
   lessonId?: string;
@@ -76,12 +78,13 @@ export async function findRecipients(
     from users
     cross join lateral (select ${rowScopeByRole}::jsonb ->> users.role::text as name) as row_scope
     join jsonb_to_recordset(${JSON.stringify(subjectRows)}::jsonb)
-      as subject (index int, roles text[], "isFinance" boolean,
+      as subject (index int, roles text[], "isFinance" boolean, "recipientId" uuid,
         "unitId" uuid, "studentId" uuid, "guardianId" uuid, "invoiceId" uuid, "classId" uuid, "lessonId" uuid)
       on row_scope.name = 'network' or subject."unitId" = users.unit_id
     where users.id = any(${userIds}::uuid[]) and users.active and users.role::text = any(subject.roles)
       and not ${needsTwoFactorSetup}
       and case
+        when subject."recipientId" is not null then subject."recipientId" in (users.person_id, users.guardian_id)
         when row_scope.name in ('network', 'unit') then true
         when row_scope.name = 'taught' then ${isTaught}
         when row_scope.name in ('own', 'linked') then ${isAboutFamily}

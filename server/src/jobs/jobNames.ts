@@ -5,6 +5,7 @@ export type JobName =
   | 'build_data_export'
   | 'change_whatsapp_user_id'
   | 'check_payment_attempt'
+  | 'dispatch_notification_copies'
   | 'issue_certificates'
   | 'issue_contract'
   | 'receive_message'

@@ -23,6 +23,8 @@ const permissionsByEventType: Record<UnitEvent['type'], Permission[]> = {
   attendance: ['attendance.record', 'progress.read'],
   grade: ['grades.record', 'progress.read'],
   schedule: ['lessons.read'],
+  notification: ['notifications.read'],
+  announcement: ['announcements.send'],
   guardian: ['people.manage', 'portal.read'],
   student: ['people.manage', 'portal.read'],
 };

@@ -8,6 +8,7 @@ export { grades } from './grades.js';
 export { imports } from './imports.js';
 export { leads } from './leads.js';
 export { messaging } from './messaging.js';
+export { notifications } from './notifications.js';
 export { people } from './people.js';
 export { privacy } from './privacy.js';
 export { reminders } from './reminders.js';

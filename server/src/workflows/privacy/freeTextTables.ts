@@ -15,6 +15,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
     columns: ['reason'],
     ownerIds: sql`(select student_id from installments where installments.id = installment_id)`,
   },
+  announcements: { source: 'message', columns: ['title', 'text'] },
   assessments: { source: 'assessment', columns: ['title'] },
   bank_lines: { source: 'payment', columns: ['memo'] },
   bank_payer_names: { source: 'payment', columns: ['name'], ownerIds: sql`payer_id` },

@@ -41,6 +41,7 @@ export const personalTables: Record<string, PersonalTable> = {
   },
   activities: { columns: { actor_user_id: 'author' }, erase: 'custom' },
   adjustments: { columns: { recorded_by_user_id: 'author' }, erase: 'keep' },
+  announcements: { columns: { author_user_id: 'author' }, erase: 'keep' },
   attendance: {
     columns: { student_id: 'person' },
     erase: 'keep',
@@ -76,6 +77,21 @@ export const personalTables: Record<string, PersonalTable> = {
   lessons: { columns: { teacher_id: 'person' }, erase: 'keep' },
   material_transactions: { columns: { student_id: 'person', by_user_id: 'author' }, erase: 'keep' },
   materials: { columns: { holder_student_id: 'person' }, erase: 'keep' },
+  notification_opt_outs: {
+    columns: { person_id: 'person', guardian_id: 'guardian' },
+    erase: 'delete',
+    uniqueKey: ['person_id', 'guardian_id', 'topic'],
+  },
+  notification_students: {
+    columns: { student_id: 'person' },
+    erase: 'delete',
+    uniqueKey: ['notification_id', 'student_id'],
+  },
+  notifications: {
+    columns: { payer_id: 'payer', teacher_id: 'person', lead_id: 'lead' },
+    erase: 'delete',
+    uniqueKey: ['payer_id', 'teacher_id', 'lead_id', 'event_key'],
+  },
   order_events: { columns: { by_user_id: 'author' }, erase: 'keep' },
   outbound_messages: {
     columns: { student_id: 'person', payer_id: 'payer', lead_id: 'lead' },

@@ -1,0 +1,79 @@
+export const notifications = {
+  topics: {
+    schedule: 'Cancelled and moved lessons',
+    substitute: 'Substitute teachers',
+    absence: 'Absences',
+    announcement: 'Announcements',
+  },
+  kinds: {
+    absence: {
+      title: 'Absence: {{students}}',
+      body: 'We missed {{students}} in the {{className}} lesson on {{date}} at {{start}}.',
+    },
+    announcement: {
+      title: '{{title}}',
+      body: '{{text}}',
+    },
+    class_teacher_changed: {
+      title: 'New teacher for {{className}}',
+      body: '{{teacherName}} now teaches {{className}}.',
+    },
+    grade: {
+      title: 'New grade for {{students}}',
+      body: '{{title}} · {{className}}',
+    },
+    holiday: {
+      title: 'No lessons: {{holidayName}}',
+      body: 'There are no lessons on {{period}} because of {{holidayName}}.',
+    },
+    holiday_removed: {
+      title: 'Lessons are back on',
+      body: 'Lessons will take place as usual on {{period}} after all.',
+    },
+    lesson_added: {
+      title: 'Extra lesson for {{className}}',
+      body: 'There is an extra {{className}} lesson on {{date}} at {{start}}.',
+    },
+    lesson_assigned: {
+      title: 'You are covering {{className}}',
+      body: 'You are teaching the {{className}} lesson on {{date}} at {{start}}.',
+    },
+    lesson_cancelled: {
+      title: 'Lesson cancelled',
+      body: 'The {{className}} lesson on {{date}} at {{start}} is cancelled.',
+    },
+    lesson_moved: {
+      title: 'Lesson moved',
+      body: 'The {{className}} lesson of {{previousDate}} is now on {{date}} from {{start}} to {{end}}.',
+    },
+    lesson_replaced: {
+      title: 'Lesson cancelled',
+      body: 'The {{className}} lesson on {{date}} at {{start}} is cancelled. The make-up is on {{replacementDate}} at {{replacementStart}}.',
+    },
+    lesson_restored: {
+      title: 'Lesson is back on',
+      body: 'The {{className}} lesson on {{date}} at {{start}} will take place after all.',
+    },
+    receipt: {
+      title: 'Payment received',
+      body: 'We received {{amount}}. Your receipt is no. {{number}}.',
+    },
+    schedule_changed: {
+      title: 'New timetable for {{className}}',
+      body: 'The days or times of {{className}} have changed. The next lesson is on {{date}} at {{start}}.',
+    },
+    substitute: {
+      title: 'Change of teacher',
+      body: '{{teacherName}} will teach the {{className}} lesson on {{date}} at {{start}}.',
+    },
+  },
+  scoreTitle: '{{students}} scored {{score}}',
+  copy: {
+    greeting: 'Hello {{recipientName}},',
+    // Meta refuses a template that starts or ends with a parameter, or has too few words for its parameters.
+    whatsAppIntroduction: 'Hello {{recipientName}}, this is an update from your school, {{unitName}}.',
+    whatsAppFooter: 'If you have a question, just reply here. To stop these messages, reply STOP.',
+    attachment: 'The attachment is in the app.',
+    mailFooter: 'To stop these emails, open Notifications in the app’s settings, or tell the school.',
+  },
+};

@@ -1,0 +1,80 @@
+export const notifications = {
+  topics: {
+    schedule: 'Clases canceladas y reprogramadas',
+    substitute: 'Profesores suplentes',
+    absence: 'Ausencias',
+    announcement: 'Comunicados',
+  },
+  kinds: {
+    absence: {
+      title: 'Ausencia: {{students}}',
+      body: 'Echamos de menos a {{students}} en la clase de {{className}} del {{date}} a las {{start}}.',
+    },
+    announcement: {
+      title: '{{title}}',
+      body: '{{text}}',
+    },
+    class_teacher_changed: {
+      title: 'Cambio de profesor en {{className}}',
+      body: '{{teacherName}} ahora da las clases de {{className}}.',
+    },
+    grade: {
+      title: 'Nueva nota de {{students}}',
+      body: '{{title}} · {{className}}',
+    },
+    holiday: {
+      title: 'Sin clases: {{holidayName}}',
+      body: 'No habrá clases en estas fechas: {{period}}. Motivo: {{holidayName}}.',
+    },
+    holiday_removed: {
+      title: 'Las clases se mantienen',
+      body: 'Al final sí habrá clases en estas fechas: {{period}}.',
+    },
+    lesson_added: {
+      title: 'Clase extra de {{className}}',
+      body: 'Habrá una clase extra de {{className}} el {{date}} a las {{start}}.',
+    },
+    lesson_assigned: {
+      title: 'Tienes una suplencia en {{className}}',
+      body: 'Darás la clase de {{className}} del {{date}} a las {{start}}.',
+    },
+    lesson_cancelled: {
+      title: 'Clase cancelada',
+      body: 'La clase de {{className}} del {{date}} a las {{start}} está cancelada.',
+    },
+    lesson_moved: {
+      title: 'Clase reprogramada',
+      body: 'La clase de {{className}} del {{previousDate}} pasa al {{date}}, de {{start}} a {{end}}.',
+    },
+    lesson_replaced: {
+      title: 'Clase cancelada',
+      body: 'La clase de {{className}} del {{date}} a las {{start}} está cancelada. Se recupera el {{replacementDate}} a las {{replacementStart}}.',
+    },
+    lesson_restored: {
+      title: 'La clase se mantiene',
+      body: 'Al final sí habrá clase de {{className}} el {{date}} a las {{start}}.',
+    },
+    receipt: {
+      title: 'Pago recibido',
+      body: 'Recibimos {{amount}}. Tu recibo es el n.º {{number}}.',
+    },
+    schedule_changed: {
+      title: 'Nuevo horario de {{className}}',
+      body: 'Cambiaron los días u horarios de {{className}}. La próxima clase es el {{date}} a las {{start}}.',
+    },
+    substitute: {
+      title: 'Cambio de profesor',
+      body: '{{teacherName}} dará la clase de {{className}} del {{date}} a las {{start}}.',
+    },
+  },
+  scoreTitle: '{{students}} sacó {{score}}',
+  copy: {
+    greeting: 'Hola, {{recipientName}}:',
+    whatsAppIntroduction: 'Hola, {{recipientName}}, este es un aviso de tu escuela, {{unitName}}.',
+    whatsAppFooter:
+      'Si tienes alguna duda, responde aquí mismo. Para dejar de recibir estos mensajes, responde BAJA.',
+    attachment: 'El archivo adjunto está en la aplicación.',
+    mailFooter:
+      'Para dejar de recibir estos correos, abre Notificaciones en los ajustes de la aplicación o avisa a la escuela.',
+  },
+};

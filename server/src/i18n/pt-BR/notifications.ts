@@ -1,0 +1,80 @@
+export const notifications = {
+  topics: {
+    schedule: 'Aulas canceladas e remarcadas',
+    substitute: 'Professores substitutos',
+    absence: 'Faltas',
+    announcement: 'Comunicados',
+  },
+  kinds: {
+    absence: {
+      title: 'Falta: {{students}}',
+      body: 'Sentimos a falta de {{students}} na aula de {{className}} de {{date}}, às {{start}}.',
+    },
+    announcement: {
+      title: '{{title}}',
+      body: '{{text}}',
+    },
+    class_teacher_changed: {
+      title: 'Troca de professor em {{className}}',
+      body: '{{teacherName}} agora dá as aulas de {{className}}.',
+    },
+    grade: {
+      title: 'Nova nota de {{students}}',
+      body: '{{title}} · {{className}}',
+    },
+    holiday: {
+      title: 'Sem aulas: {{holidayName}}',
+      body: 'Não haverá aulas em {{period}}. Motivo: {{holidayName}}.',
+    },
+    holiday_removed: {
+      title: 'As aulas estão mantidas',
+      body: 'As aulas de {{period}} vão acontecer normalmente.',
+    },
+    lesson_added: {
+      title: 'Aula extra de {{className}}',
+      body: 'Haverá uma aula extra de {{className}} em {{date}}, às {{start}}.',
+    },
+    lesson_assigned: {
+      title: 'Você vai substituir em {{className}}',
+      body: 'Você dará a aula de {{className}} de {{date}}, às {{start}}.',
+    },
+    lesson_cancelled: {
+      title: 'Aula cancelada',
+      body: 'A aula de {{className}} de {{date}}, às {{start}}, foi cancelada.',
+    },
+    lesson_moved: {
+      title: 'Aula remarcada',
+      body: 'A aula de {{className}} de {{previousDate}} passou para {{date}}, das {{start}} às {{end}}.',
+    },
+    lesson_replaced: {
+      title: 'Aula cancelada',
+      body: 'A aula de {{className}} de {{date}}, às {{start}}, foi cancelada. A reposição será em {{replacementDate}}, às {{replacementStart}}.',
+    },
+    lesson_restored: {
+      title: 'A aula está mantida',
+      body: 'A aula de {{className}} de {{date}}, às {{start}}, vai acontecer normalmente.',
+    },
+    receipt: {
+      title: 'Pagamento recebido',
+      body: 'Recebemos {{amount}}. Seu recibo é o nº {{number}}.',
+    },
+    schedule_changed: {
+      title: 'Novo horário de {{className}}',
+      body: 'Os dias ou horários de {{className}} mudaram. A próxima aula será em {{date}}, às {{start}}.',
+    },
+    substitute: {
+      title: 'Troca de professor',
+      body: '{{teacherName}} dará a aula de {{className}} de {{date}}, às {{start}}.',
+    },
+  },
+  scoreTitle: '{{students}} tirou {{score}}',
+  copy: {
+    greeting: 'Olá, {{recipientName}},',
+    whatsAppIntroduction: 'Olá, {{recipientName}}, este é um aviso da sua escola, {{unitName}}.',
+    whatsAppFooter:
+      'Se tiver alguma dúvida, é só responder aqui. Para não receber mais estas mensagens, responda PARAR.',
+    attachment: 'O anexo está no aplicativo.',
+    mailFooter:
+      'Para não receber mais estes e-mails, abra Notificações nas configurações do aplicativo ou avise a escola.',
+  },
+};

@@ -1,0 +1,5 @@
+import type { Context } from '../../context.js';
+
+export function dispatchCopies(_context: Context): Promise<void> {
+  return Promise.resolve();
+}

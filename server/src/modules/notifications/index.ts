@@ -1,0 +1,2 @@
+export type { Audience, NotificationEvent } from './events.js';
+export { createNotifications, withdrawNotifications } from './service.js';

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+export const channelSchema = z.enum(['whatsapp', 'email', 'app']).meta({ id: 'NotificationChannel' });
+/** `whatsapp` falls back to email, and `app` sends no copy. */
+export type Channel = z.infer<typeof channelSchema>;
+
+/** What a unit and a recipient turn on or off. Its name is `topics.<topic>` in i18n/<language>/notifications.ts. */
+export const topicSchema = z
+  .enum(['schedule', 'substitute', 'absence', 'announcement'])
+  .meta({ id: 'NotificationTopic' });
+export type Topic = z.infer<typeof topicSchema>;
+
+interface TopicDefinition {
+  defaultChannel: Channel;
+  recipients: ('family' | 'teacher' | 'lead')[];
+}
+
+export const definitionByTopic: Record<Topic, TopicDefinition> = {
+  schedule: { defaultChannel: 'whatsapp', recipients: ['family', 'teacher'] },
+  substitute: { defaultChannel: 'email', recipients: ['family', 'teacher'] },
+  absence: { defaultChannel: 'whatsapp', recipients: ['family'] },
+  announcement: { defaultChannel: 'email', recipients: ['family'] },
+};
+
+/** Its texts are `kinds.<kind>` in i18n/<language>/notifications.ts. */
+export const kindSchema = z
+  .enum([
+    'absence',
+    'announcement',
+    'class_teacher_changed',
+    'grade',
+    'holiday',
+    'holiday_removed',
+    'lesson_added',
+    'lesson_assigned',
+    'lesson_cancelled',
+    'lesson_moved',
+    'lesson_replaced',
+    'lesson_restored',
+    'receipt',
+    'schedule_changed',
+    'substitute',
+  ])
+  .meta({ id: 'NotificationKind' });
+export type NotificationKind = z.infer<typeof kindSchema>;
+
+/** A kind with a topic is urgent: it also has a WhatsApp or email copy. The others appear only in the app. */
+export const topicByKind: Record<NotificationKind, Topic | null> = {
+  absence: 'absence',
+  announcement: 'announcement',
+  class_teacher_changed: null,
+  grade: null,
+  holiday: 'schedule',
+  holiday_removed: 'schedule',
+  lesson_added: 'schedule',
+  lesson_assigned: 'substitute',
+  lesson_cancelled: 'schedule',
+  lesson_moved: 'schedule',
+  lesson_replaced: 'schedule',
+  lesson_restored: 'schedule',
+  receipt: null,
+  schedule_changed: 'schedule',
+  substitute: 'substitute',
+};
+
+/** What a notification opens. */
+export const recordTypeSchema = z
+  .enum(['announcement', 'assessment', 'attendance', 'class', 'holiday', 'lesson', 'receipt'])
+  .meta({ id: 'NotificationRecordType' });
+export type RecordType = z.infer<typeof recordTypeSchema>;
