@@ -1,9 +1,12 @@
 import type { messaging as english } from '../en/messaging.js';
 
 export const messaging: typeof english = {
+  optOutInstruction: 'Para não receber mais estas mensagens, responda PARAR.',
+  replyOpener:
+    'Olá, {{contactName}}! Aqui é da escola {{unitName}}, dando continuidade à sua conversa com a secretaria: “{{text}}” Você pode responder por aqui.',
   failureTasks: {
     account_fault: 'O WhatsApp está recusando nossas mensagens: verifique a conta comercial',
-    template_fault: 'O WhatsApp recusou um modelo de lembrete: verifique o nome e a aprovação',
+    template_fault: 'O WhatsApp recusou um modelo de mensagem: verifique o nome e a aprovação',
     errorCode: 'Para o suporte da Meta, o código do erro é {{errorCode}}.',
     unsentReply: 'Falar com {{name}}: nossa resposta não foi enviada',
   },

@@ -4,5 +4,14 @@ export type { DeliveryPayload, InboundMessage, UserIdChange, WithUnitId } from '
 export type { MessageRow, NewMessage } from './queries.js';
 export { failureReasonSchema, messageStatusSchema, outboundMessageSchema } from './schemas.js';
 export { canSendMessages, createMessage, createMessages } from './service.js';
+export {
+  defineTemplate,
+  getReplyOpenerTemplate,
+  MAX_REPLY_OPENER_TEXT_LENGTH,
+  renderReplyOpener,
+  renderTemplate,
+  toTemplateLanguageCode,
+  type TemplateDefinition,
+} from './templates.js';
 export { deleteExpiredInboundMessages } from './webhookQueries.js';
 export { claimInboundMessage } from './webhookService.js';

@@ -1,6 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { messageTags, toRegistrationText, validateMessageTemplate } from '../../values/messageTemplate.js';
+import { toTemplateLanguageCode } from '../messaging/index.js';
 import { getUnitSettings } from '../units/index.js';
 import { renderReminder } from './reminderContent.js';
 import type { ReminderTemplates, TemplatePreview } from './schemas.js';
@@ -22,7 +23,7 @@ export async function getReminderTemplates(context: UnitContext): Promise<Remind
       template: settings.overdueMessageTemplate ?? overdue,
       defaultTemplate: overdue,
     },
-    languageCode: context.unit.language.replace('-', '_'),
+    languageCode: toTemplateLanguageCode(context.unit.language),
     tags: [...messageTags],
   };
 }
