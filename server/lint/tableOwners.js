@@ -34,13 +34,13 @@ export const tablesByOwner = {
   'modules/grades': ['assessments', 'grades'],
   'modules/inventory': ['material_transactions', 'materials'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads'],
-  'modules/messaging': ['inbound_messages', 'outbound_messages'],
   'modules/notifications': [
     'notification_channels',
     'notification_opt_outs',
     'notification_students',
     'notifications',
   ],
+  'modules/messaging': ['conversation_messages', 'conversations', 'inbound_messages', 'outbound_messages'],
   'modules/orders': [
     'catalogue_items',
     'catalogue_prices',

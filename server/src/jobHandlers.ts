@@ -14,15 +14,15 @@ import {
 } from './modules/finance/delinquency/delinquencyService.js';
 import { repeatExpenses } from './modules/finance/expenses/repeatService.js';
 import { answerLead, answerLeadJob } from './modules/leads/answerService.js';
-import { changeUserId, receiveMessage } from './modules/leads/inboundService.js';
-import { deliverLeadReply } from './modules/leads/interactionService.js';
+import { deliverContactMessage } from './modules/messaging/contactDelivery.js';
 import { applyDeliveryStatus } from './modules/messaging/deliveryService.js';
 import {
   applyDeliveryStatusJob,
   changeUserIdJob,
   receiveMessageJob,
-  sendLeadReplyJob,
+  sendNotificationJob,
   sendReminderJob,
+  sendReplyJob,
 } from './modules/messaging/jobs.js';
 import { dispatchCopies } from './modules/notifications/copyService.js';
 import { dispatchCopiesJob } from './modules/notifications/jobs.js';
@@ -30,6 +30,7 @@ import { raiseAdultReviewTasks } from './modules/people/adultReviewService.js';
 import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
 import { deliverReminder } from './modules/reminders/service.js';
 import { buildDataExport, buildDataExportJob } from './workflows/dataExport/service.js';
+import { changeUserId, receiveMessage } from './workflows/inbox/inboundService.js';
 import { deleteExpiredRows } from './workflows/retention/service.js';
 import { issueCertificates, issueCertificatesJob } from './workflows/terms/certificateService.js';
 
@@ -44,7 +45,8 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   issue_contract: defineJobHandler(issueContractJob, issueContract),
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),
   send_email_confirmation: defineJobHandler(sendEmailConfirmationJob, sendEmailConfirmation),
-  send_lead_reply: defineJobHandler(sendLeadReplyJob, deliverLeadReply),
+  send_lead_reply: defineJobHandler(sendReplyJob, deliverContactMessage),
+  send_whatsapp_notification: defineJobHandler(sendNotificationJob, deliverContactMessage),
   send_password_link: defineJobHandler(sendPasswordLinkJob, sendPasswordLink),
   send_reminder: defineJobHandler(sendReminderJob, deliverReminder),
   send_security_notice: defineJobHandler(sendSecurityNoticeJob, sendSecurityNotice),

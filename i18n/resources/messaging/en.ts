@@ -19,6 +19,8 @@ export const messaging = {
     overdue_reminder: 'Overdue reminder',
     manual_reminder: 'Manual reminder',
     ai_reply: 'AI reply',
+    auto_reply: 'Automatic reply',
+    notification: 'Notification',
     staff_reply: 'Staff reply',
   },
   statuses: {
@@ -73,6 +75,10 @@ export const messaging = {
     account_fault: {
       title: 'Account problem',
       help: 'The WhatsApp business account needs attention. Tell whoever runs your server.',
+    },
+    superseded: {
+      title: 'No longer needed',
+      help: 'Someone from the school answered before the assistant’s reply went out.',
     },
     service_unavailable: {
       title: 'WhatsApp unavailable',

@@ -21,6 +21,8 @@ export const messaging: typeof english = {
     overdue_reminder: 'Aviso de atraso',
     manual_reminder: 'Aviso manual',
     ai_reply: 'Respuesta de la IA',
+    auto_reply: 'Respuesta automática',
+    notification: 'Notificación',
     staff_reply: 'Respuesta del equipo',
   },
   statuses: {
@@ -75,6 +77,10 @@ export const messaging: typeof english = {
     account_fault: {
       title: 'Problema de cuenta',
       help: 'La cuenta de empresa de WhatsApp necesita atención. Avisa a quien administra el servidor.',
+    },
+    superseded: {
+      title: 'Ya no hace falta',
+      help: 'Alguien de la escuela respondió antes de que saliera la respuesta del asistente.',
     },
     service_unavailable: {
       title: 'WhatsApp no disponible',

@@ -21,6 +21,8 @@ export const messaging: typeof english = {
     overdue_reminder: 'Lembrete de atraso',
     manual_reminder: 'Lembrete manual',
     ai_reply: 'Resposta da IA',
+    auto_reply: 'Resposta automática',
+    notification: 'Notificação',
     staff_reply: 'Resposta da equipe',
   },
   statuses: {
@@ -75,6 +77,10 @@ export const messaging: typeof english = {
     account_fault: {
       title: 'Problema na conta',
       help: 'A conta comercial do WhatsApp precisa de atenção. Avise quem administra o servidor.',
+    },
+    superseded: {
+      title: 'Não é mais necessária',
+      help: 'Alguém da escola respondeu antes de a resposta do assistente sair.',
     },
     service_unavailable: {
       title: 'WhatsApp indisponível',

@@ -3,14 +3,10 @@ import { sql } from 'kysely';
 import { systemActor, type RequestContext } from '../../src/context.js';
 import { handOverLead } from '../../src/modules/leads/answerService.js';
 import { createFaqEntry } from '../../src/modules/leads/assistantService.js';
-import {
-  addInteraction,
-  logInteraction,
-  queueReply,
-  sendStaffReply,
-} from '../../src/modules/leads/interactionService.js';
+import { logInteraction, sendStaffReply } from '../../src/modules/leads/interactionService.js';
 import { updateLeadRow, type LeadRow } from '../../src/modules/leads/queries.js';
 import { registerLead } from '../../src/modules/leads/service.js';
+import { addInboundMessage, getContact, markMessageAnswered, queueReply } from '../../src/modules/messaging/index.js';
 import { raiseTask } from '../../src/modules/tasks/service.js';
 import { addCalendarDays, toInstant } from '../../src/values/dates.js';
 import type { DemoNetwork, DemoPerson, DemoSchool } from './demoNetwork.js';
@@ -22,6 +18,7 @@ import {
   type DemoEvent,
   type DemoLead,
 } from './leadContent.js';
+import { createInboundMessage } from './inboundMessage.js';
 import { random } from './random.js';
 
 const HISTORY_DAYS = 180;
@@ -40,16 +37,12 @@ async function seedEvent(context: RequestContext, lead: LeadRow, event: DemoEven
     return;
   }
   const jobContext = { ...context, actor: systemActor };
-  await updateLeadRow(jobContext, lead.id, { lastInboundAt: context.now });
-  const question = await addInteraction(jobContext, {
-    leadId: lead.id,
-    channel: 'whatsapp',
-    direction: 'inbound',
-    text,
-  });
+  const contact = await getContact(jobContext, lead.id);
+  const messageId = await addInboundMessage(jobContext, contact, createInboundMessage(contact, text, context.now));
   const reply = event.type === 'answered' ? demoFaq[event.faqKey].answer : HANDOVER_REPLY;
-  await queueReply(jobContext, lead, reply, question.id);
+  await queueReply(jobContext, contact, { kind: 'ai_reply', text: reply });
   if (type === 'handover') await handOverLead(jobContext, lead, 'person_needed', text);
+  else await markMessageAnswered(jobContext, messageId);
 }
 
 async function seedLead(context: RequestContext, demoLead: DemoLead, studentId?: string): Promise<void> {
@@ -58,11 +51,12 @@ async function seedLead(context: RequestContext, demoLead: DemoLead, studentId?:
   const phone = random.helpers.replaceSymbols('+551199#######');
   const lead = await registerLead(
     { ...context, now: createdAt },
-    { name, stage, source, phone, whatsappPhone: phone, studentId },
+    { name, stage, source, phone, studentId },
   );
   for (const [index, event] of events.entries()) {
     await seedEvent({ ...context, now: addMinutes(createdAt, index * 4) }, lead, event);
   }
+  await updateLeadRow(context, lead.id, { lastActivityAt: addMinutes(createdAt, (events.length - 1) * 4) });
   if (task) await raiseTask(context, { title: task, leadId: lead.id, dueAt: addHours(context.now, 2) });
 }
 

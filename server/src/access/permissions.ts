@@ -58,6 +58,7 @@ export const permissions = [
   'announcements.sendToUnit',
   'leads.manage',
   'messages.manage',
+  'conversations.use', // Reading and writing in a conversation: any for the office, otherwise one's own.
   // Reports
   'reports.academic',
   'reports.finance',

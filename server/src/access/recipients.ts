@@ -14,6 +14,8 @@ export interface Subject {
   guardianId?: string;
   /** Only the user of this person or guardian is a recipient. */
   recipientId?: string;
+  /** Outside the office, only this teacher, student or guardian is a recipient. */
+  contactId?: string;
   invoiceId?: string;
   classId?: string;
   lessonId?: string;
@@ -78,7 +80,7 @@ export async function findRecipients(
     from users
     cross join lateral (select ${rowScopeByRole}::jsonb ->> users.role::text as name) as row_scope
     join jsonb_to_recordset(${JSON.stringify(subjectRows)}::jsonb)
-      as subject (index int, roles text[], "isFinance" boolean, "recipientId" uuid,
+      as subject (index int, roles text[], "isFinance" boolean, "recipientId" uuid, "contactId" uuid,
         "unitId" uuid, "studentId" uuid, "guardianId" uuid, "invoiceId" uuid, "classId" uuid, "lessonId" uuid)
       on row_scope.name = 'network' or subject."unitId" = users.unit_id
     where users.id = any(${userIds}::uuid[]) and users.active and users.role::text = any(subject.roles)
@@ -86,6 +88,7 @@ export async function findRecipients(
       and case
         when subject."recipientId" is not null then subject."recipientId" in (users.person_id, users.guardian_id)
         when row_scope.name in ('network', 'unit') then true
+        when subject."contactId" is not null then subject."contactId" in (users.person_id, users.guardian_id)
         when row_scope.name = 'taught' then ${isTaught}
         when row_scope.name in ('own', 'linked') then ${isAboutFamily}
       end

@@ -24,6 +24,7 @@ const memberPermissions: Permission[] = [
   'account.manage',
   'branding.read',
   'privacy.request',
+  'conversations.use',
   'erasures.read',
   'notifications.read',
   'lessons.read',

@@ -58,6 +58,13 @@ export function matchInvoiceScope(context: UnitContext, table: 'invoices' | 'ins
   return matchRowScope(context, { own: isVisible, linked: isVisible });
 }
 
+/** Limits a teacher, student or guardian to the contact that they are. */
+export function matchContactScope(context: UnitContext, contactIdColumn: string): Condition {
+  const { personId, guardianId } = context.actor;
+  const isOwn: Condition = sql`${sql.ref(contactIdColumn)} = ${guardianId ?? personId}`;
+  return matchRowScope(context, { taught: isOwn, own: isOwn, linked: isOwn });
+}
+
 /** Limits staff who may not read the unit's revenue to their own till. */
 export function matchTillScope({ actor }: UnitContext, userIdColumn: string): Condition {
   return hasPermission(actor, 'revenue.read') ? sql`true` : sql`${sql.ref(userIdColumn)} = ${actor.userId}`;

@@ -11,6 +11,7 @@ export type JobName =
   | 'receive_message'
   | 'send_email_confirmation'
   | 'send_lead_reply'
+  | 'send_whatsapp_notification'
   | 'send_password_link'
   | 'send_reminder'
   | 'send_security_notice';

@@ -17,6 +17,7 @@ const permissionsByEventType: Record<UnitEvent['type'], Permission[]> = {
   activity: ['activity.read'],
   task: ['tasks.manage'],
   lead: ['leads.manage'],
+  conversation: ['conversations.use'],
   message: ['messages.manage'],
   account: ['staff.manage'],
   installment: ['invoices.read'],

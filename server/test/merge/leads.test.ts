@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { getHandoverTaskKey } from '../../src/modules/messaging/index.js';
 import { raiseTask } from '../../src/modules/tasks/index.js';
+import { openTestReplyWindow } from '../factories/conversations.js';
 import { createTestLead } from '../factories/leads.js';
 import { createTestSchool } from '../factories/users.js';
 import { findTablesContaining } from '../support/findTablesContaining.js';
@@ -47,12 +48,8 @@ test('the lead takes the further stage', async () => {
 });
 
 test('the lead takes the number that wrote last', async () => {
-  const { duplicate, requestMerge } = await createPair({ phone: '11988880001' }, { phone: '11977770002' });
-  await server.database
-    .updateTable('leads')
-    .set({ lastInboundAt: new Date() })
-    .where('id', '=', duplicate.id)
-    .execute();
+  const { admin, duplicate, requestMerge } = await createPair({ phone: '11988880001' }, { phone: '11977770002' });
+  await openTestReplyWindow(admin, duplicate.id);
   expect((await readBody(requestMerge())).phone).toBe(duplicate.phone);
 });
 

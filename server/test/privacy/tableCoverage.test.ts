@@ -31,6 +31,7 @@ const resolvedUniqueKeys = [
 /** Anonymization deletes or clears the person's rows in these tables. */
 const clearedTables = [
   'activities',
+  'conversations',
   'documents',
   'email_changes',
   'files',

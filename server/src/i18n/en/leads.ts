@@ -1,7 +1,5 @@
 export const leads = {
   replyTask: 'Reply to {{name}}',
-  messageTask: '{{name}} wrote on WhatsApp',
-  mediaNote: 'The message is not text, so Cognate cannot show it.',
   handoverNotes: {
     model_failed: 'The assistant was not available, so nothing was sent.',
     person_needed: 'This message needs a person.',

@@ -2,8 +2,6 @@ import type { leads as english } from '../en/leads.js';
 
 export const leads: typeof english = {
   replyTask: 'Responder a {{name}}',
-  messageTask: '{{name}} escribió por WhatsApp',
-  mediaNote: 'El mensaje no es de texto, así que Cognate no puede mostrarlo.',
   handoverNotes: {
     model_failed: 'El asistente no estaba disponible, así que no se envió nada.',
     person_needed: 'Este mensaje necesita a una persona.',

@@ -2,8 +2,6 @@ import type { leads as english } from '../en/leads.js';
 
 export const leads: typeof english = {
   replyTask: 'Responder a {{name}}',
-  messageTask: '{{name}} escreveu no WhatsApp',
-  mediaNote: 'A mensagem não é de texto, por isso o Cognate não consegue mostrá-la.',
   handoverNotes: {
     model_failed: 'O assistente não estava disponível, então nada foi enviado.',
     person_needed: 'Esta mensagem precisa de uma pessoa.',

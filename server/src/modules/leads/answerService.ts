@@ -4,13 +4,12 @@ import { runInTransaction, type Context, type UnitContext } from '../../context.
 import { getTranslator } from '../../i18n/translator.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { toInstant } from '../../values/dates.js';
-import { getHandoverTaskKey } from '../messaging/index.js';
+import { findConversationMessage, getContact, getHandoverTaskKey, markMessageAnswered, queueReply } from '../messaging/index.js';
 import { raiseTask } from '../tasks/index.js';
 import { askAssistant } from './assistantService.js';
-import { countAiReplies, findInteraction, findReplyTo } from './interactionQueries.js';
-import { queueReply } from './interactionService.js';
+import { countAiReplies } from './interactionQueries.js';
 import { isPersonRequest } from './messageIntent.js';
-import { findLead, findLeadRow, updateLeadRow, type LeadRow } from './queries.js';
+import { findLeadRow, updateLeadRow, type LeadRow } from './queries.js';
 import { getReplyState } from './replyWindow.js';
 import { publishLeadChange, recordLeadActivity } from './service.js';
 
@@ -20,6 +19,7 @@ type HandoverReason =
 export const MAX_AI_REPLIES_PER_DAY = 20;
 const MAX_EXCERPT_LENGTH = 500;
 
+// interactionId is the id of the lead's message.
 const answerPayloadSchema = z.object({ unitId: z.string(), interactionId: z.string() });
 type AnswerPayload = z.infer<typeof answerPayloadSchema>;
 
@@ -54,7 +54,7 @@ export async function handOverLead(
 /** Why the AI must not answer the lead now, or null when it may. */
 async function findBlockingReason(context: UnitContext, lead: LeadRow): Promise<HandoverReason | null> {
   if (lead.aiPaused) return 'ai_paused';
-  if ((await getReplyState(context, lead)) !== 'open') return 'reply_unavailable';
+  if ((await getReplyState(context, await getContact(context, lead.id))) !== 'open') return 'reply_unavailable';
   const dayStartsAt = toInstant(context.today, '00:00', context.unit.timeZone);
   return (await countAiReplies(context, lead.id, dayStartsAt)) >= MAX_AI_REPLIES_PER_DAY
     ? 'daily_limit'
@@ -67,21 +67,23 @@ export async function answerLead(
   { unitId, interactionId }: AnswerPayload,
 ): Promise<void> {
   const unitContext = await createUnitContext(baseContext, unitId);
-  const question = await findInteraction(unitContext, interactionId);
-  const unlockedLead = question && (await findLead(unitContext, question.leadId));
-  if (!question || !unlockedLead || (await findReplyTo(unitContext, interactionId))) return;
+  const question = await findConversationMessage(unitContext, interactionId);
+  const unlockedLead = question?.isUnanswered && (await findLeadRow(unitContext, question.conversationId));
+  if (!question || !unlockedLead) return;
   const initialBlockingReason = await findBlockingReason(unitContext, unlockedLead);
   const result = initialBlockingReason ? null : await askAssistant(unitContext, question.text);
 
   await runInTransaction(unitContext, async (context) => {
     // Staff may have replied, or the lead opted out or was anonymized, while the model was running.
-    const lead = await findLeadRow(context, question.leadId);
-    if (!lead || lead.whatsappOptOut || !(await findInteraction(context, interactionId))) return;
+    const currentQuestion = await findConversationMessage(context, question.id);
+    const lead = currentQuestion?.isUnanswered && (await findLeadRow(context, currentQuestion.conversationId));
+    if (!lead || lead.whatsappOptOut) return;
     const blockingReason = initialBlockingReason ?? (await findBlockingReason(context, lead));
     if (blockingReason || !result?.reply) {
       return handOverLead(context, lead, blockingReason ?? 'model_failed', question.text);
     }
-    await queueReply(context, lead, result.reply, interactionId);
+    await queueReply(context, await getContact(context, lead.id), { kind: 'ai_reply', text: result.reply });
     if (result.outcome === 'handover') await handOverLead(context, lead, 'person_needed', question.text);
+    else await markMessageAnswered(context, question.id);
   });
 }

@@ -11,3 +11,6 @@ export {
   recordLeadActivity,
   registerLead,
 } from './service.js';
+export { isStopCommand } from './messageIntent.js';
+export { recordLeadMessage, recordStaffReply, registerSender, routeLeadMessage } from './messageService.js';
+export { getPhoneVariants } from './phoneVariants.js';

@@ -1,36 +1,52 @@
-import { sql, type Insertable } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
-import type { Interactions } from '../../database/schema.generated.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
+import type { Interaction, LogInteractionInput } from './schemas.js';
 
-export type NewInteraction = Omit<Insertable<Interactions>, 'unitId' | 'sequence' | 'at'> & { at?: Date };
+type TimelineRow = Omit<Interaction, 'authorName' | 'messageStatus' | 'failureReason'> & {
+  unitId: string;
+  sequence: string;
+  authorUserId: string | null;
+  outboundMessageId: string | null;
+};
 
 const sortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
 
-function selectVisibleInteractions({ database, unit }: UnitContext) {
-  return database.selectFrom('interactions').where('interactions.unitId', '=', unit.id);
-}
+/** The contacts that staff logged, and the messages of the leads' conversations. */
+export const leadTimeline = sql<TimelineRow>`(
+  select id, sequence, unit_id, lead_id, channel, null as direction, text, null as media_type, false as by_ai,
+    author_user_id, null::uuid as outbound_message_id, at
+  from interactions
+  union all
+  select id, sequence, unit_id, conversation_id,
+    case sender when 'assistant' then 'ai' else 'whatsapp' end::interaction_channel,
+    case sender when 'contact' then 'inbound' else 'outbound' end, text, media_type, sender = 'assistant',
+    author_user_id, outbound_message_id, at
+  from conversation_messages
+)`;
 
-function selectInteractionDetails(context: UnitContext) {
-  return selectVisibleInteractions(context)
-    .leftJoin('users', 'users.id', 'interactions.authorUserId')
-    .leftJoin('outboundMessages', 'outboundMessages.id', 'interactions.outboundMessageId')
-    .selectAll('interactions')
+function selectTimeline({ database, unit }: UnitContext) {
+  return database
+    .selectFrom(leadTimeline.as('timeline'))
+    .leftJoin('users', 'users.id', 'timeline.authorUserId')
+    .leftJoin('outboundMessages', 'outboundMessages.id', 'timeline.outboundMessageId')
+    .selectAll('timeline')
     .select([
       'users.displayName as authorName',
       'outboundMessages.status as messageStatus',
       'outboundMessages.reason as failureReason',
-    ]);
+    ])
+    .where('timeline.unitId', '=', unit.id);
 }
 
-export function findInteraction(context: UnitContext, id: string) {
-  return selectInteractionDetails(context).where('interactions.id', '=', id).executeTakeFirst();
+export function getInteraction(context: UnitContext, id: string) {
+  return selectTimeline(context).where('timeline.id', '=', id).executeTakeFirstOrThrow();
 }
 
 export function findInteractions(context: UnitContext, leadId: string, { cursor, limit }: PageQuery) {
-  let query = selectInteractionDetails(context).where('interactions.leadId', '=', leadId);
+  let query = selectTimeline(context).where('timeline.leadId', '=', leadId);
   if (cursor) {
     const [at, sequence] = decodeCursor(cursor, sortKeySchema);
     query = query.where(sql<boolean>`(at, sequence) < (${at}, ${sequence})`);
@@ -42,27 +58,26 @@ export function findInteractions(context: UnitContext, leadId: string, { cursor,
     .execute();
 }
 
-export function findReplyTo(context: UnitContext, interactionId: string) {
-  return selectVisibleInteractions(context)
-    .select('id')
-    .where('replyToId', '=', interactionId)
-    .executeTakeFirst();
-}
-
-export async function countAiReplies(context: UnitContext, leadId: string, since: Date) {
-  const { replyCount } = await selectVisibleInteractions(context)
+export async function countAiReplies({ database, unit }: UnitContext, leadId: string, since: Date) {
+  const { replyCount } = await database
+    .selectFrom('conversationMessages')
     .select(sql<number>`count(*)::int`.as('replyCount'))
-    .where('leadId', '=', leadId)
-    .where('byAi', '=', true)
+    .where('unitId', '=', unit.id)
+    .where('conversationId', '=', leadId)
+    .where('sender', '=', 'assistant')
     .where('at', '>=', since)
     .executeTakeFirstOrThrow();
   return replyCount;
 }
 
-export function insertInteraction({ database, unit, now, actor }: UnitContext, values: NewInteraction) {
+export function insertInteraction(
+  { database, unit, now, actor }: UnitContext,
+  leadId: string,
+  input: LogInteractionInput,
+) {
   return database
     .insertInto('interactions')
-    .values({ ...values, unitId: unit.id, authorUserId: actor.userId, at: values.at ?? now })
+    .values({ ...input, leadId, unitId: unit.id, authorUserId: actor.userId, at: now })
     .returning('id')
     .executeTakeFirstOrThrow();
 }

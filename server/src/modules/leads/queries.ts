@@ -7,6 +7,7 @@ import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import { getHandoverTaskKey } from '../messaging/index.js';
 import { leadLearners } from './learners/learnerQueries.js';
+import { leadTimeline } from './interactionQueries.js';
 import type { LeadQuery } from './schemas.js';
 
 export type LeadRow = Selectable<Leads>;
@@ -22,12 +23,12 @@ const needsReply = sql<boolean>`exists (
 )`.as('needsReply');
 
 const excerpt = sql<string | null>`(
-  select nullif(left(text, 200), '') from interactions
+  select nullif(left(text, 200), '') from ${leadTimeline} as timeline
   where lead_id = leads.id and direction is distinct from 'outbound' order by at desc, sequence desc limit 1
 )`.as('excerpt');
 
 const lastChannel = sql<InteractionChannel | null>`(
-  select channel from interactions where lead_id = leads.id order by at desc, sequence desc limit 1
+  select channel from ${leadTimeline} as timeline where lead_id = leads.id order by at desc, sequence desc limit 1
 )`.as('lastChannel');
 
 const nextTaskDueAt = sql<Date | null>`(

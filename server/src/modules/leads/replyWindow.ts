@@ -1,20 +1,11 @@
-import { addHours } from 'date-fns';
 import type { UnitContext } from '../../context.js';
-import { canSendMessages } from '../messaging/index.js';
-import type { LeadRow } from './queries.js';
+import { canSendMessages, isReplyWindowOpen, type Contact } from '../messaging/index.js';
 import type { Lead } from './schemas.js';
 
-const REPLY_WINDOW_HOURS = 24;
-
-export function getReplyWindowEnd({ lastInboundAt }: LeadRow): Date | null {
-  return lastInboundAt && addHours(lastInboundAt, REPLY_WINDOW_HOURS);
-}
-
-/** WhatsApp delivers free text only within 24 hours of the lead's last message. */
-export async function getReplyState(context: UnitContext, lead: LeadRow): Promise<Lead['replyState']> {
-  const windowEnd = getReplyWindowEnd(lead);
+/** Whether free text can be sent to the lead now, and otherwise why not. */
+export async function getReplyState(context: UnitContext, lead: Contact): Promise<Lead['replyState']> {
   if (lead.whatsappOptOut) return 'opted_out';
   if (!(await canSendMessages(context))) return 'not_configured';
-  if (!windowEnd) return 'no_conversation';
-  return windowEnd > context.now ? 'open' : 'window_closed';
+  if (!lead.lastInboundAt) return 'no_conversation';
+  return isReplyWindowOpen(context, lead) ? 'open' : 'window_closed';
 }

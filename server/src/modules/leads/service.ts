@@ -6,6 +6,7 @@ import { publishEvents } from '../../live/events.js';
 import { getMonthStart, toInstant } from '../../values/dates.js';
 import { parsePhone, toE164 } from '../../values/phone.js';
 import { eraseDeletedRecords, recordActivity, type Activity } from '../activity/index.js';
+import { getContact, getReplyWindowEnd, resolveConversation } from '../messaging/index.js';
 import { createPersonRecord, getEditablePerson, type Person } from '../people/index.js';
 import { findLearners, insertLearners, linkLearners } from './learners/learnerQueries.js';
 import type { LearnerInput } from './learners/learnerSchemas.js';
@@ -22,7 +23,7 @@ import {
   type LeadRow,
   type NewLead,
 } from './queries.js';
-import { getReplyState, getReplyWindowEnd } from './replyWindow.js';
+import { getReplyState } from './replyWindow.js';
 import type {
   ConvertLeadInput,
   CreateLeadInput,
@@ -50,10 +51,11 @@ export async function countLeads(context: UnitContext, search?: string): Promise
 export async function getLead(context: UnitContext, id: string): Promise<Lead> {
   const lead = await findLead(context, id);
   if (!lead) throw new NotFoundError('lead', id);
+  const contact = await getContact(context, id);
   return {
     ...lead,
-    replyState: await getReplyState(context, lead),
-    replyWindowEndsAt: getReplyWindowEnd(lead),
+    replyState: await getReplyState(context, contact),
+    replyWindowEndsAt: getReplyWindowEnd(contact),
   };
 }
 
@@ -120,10 +122,7 @@ async function changePhone(context: UnitContext, lead: LeadRow, typedPhone: stri
   // An unchanged number is not validated: WhatsApp may have supplied one that the library does not know.
   if (typedPhone === lead.phone) return;
   const phone = parsePhone(typedPhone, context.unit.countryCode);
-  if (phone === lead.phone) return;
-  // The conversation and its window belong to the previous number.
-  const conversationReset = lead.phone && { whatsappPhone: null, whatsappUserId: null, lastInboundAt: null };
-  await updateLeadRow(context, lead.id, { phone, ...conversationReset });
+  await updateLeadRow(context, lead.id, { phone });
 }
 
 export async function updateLead(context: UnitContext, id: string, input: UpdateLeadInput): Promise<Lead> {
@@ -165,6 +164,7 @@ export async function convertLead(context: UnitContext, id: string, input: Conve
     const learner = soleLearner ?? learners.find(({ name }) => name === student.fullName);
     if (learner) await linkLearners(context, id, [{ learnerId: learner.id, studentId: student.id }]);
     await updateLeadRow(context, id, { studentId: student.id, aiPaused: true });
+    await resolveConversation(context, id);
     await recordLeadActivity(context, 'lead_converted', lead);
   }
   await publishLeadChange(context, id);

@@ -10,6 +10,7 @@ import {
   type WhatsAppRecipient,
 } from '../../integrations/whatsAppSender.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
+import { updateDeliveredMessage } from './conversations/messageQueries.js';
 import { raiseFailureTasks, type MessageFailure } from './failureTasks.js';
 import { getDeliveryJob, type DeliveryPayload, type DeliveryStatus, type WithUnitId } from './jobs.js';
 import {
@@ -74,6 +75,10 @@ async function recordProgress(
   if (statusOrder.indexOf(status) <= statusOrder.indexOf(message.status)) return;
   if (status === 'sent' && message.failedProviderMessageIds.includes(providerMessageId)) return;
   await updateMessage(context, message.id, { status, providerMessageId, reason: null, errorCode: null });
+  // A retried message takes the position at which its recipient got it.
+  if (message.status === 'queued' && message.attemptCount > 1) {
+    await updateDeliveredMessage(context, message.id, { at: context.now });
+  }
   await publishMessageChanges(context, [message]);
 }
 
@@ -96,6 +101,7 @@ async function runAttempt(
     phone,
     text,
   });
+  if (text !== message.text) await updateDeliveredMessage(context, message.id, { text });
   return sender.send({ id: message.id, phoneNumberId, recipient, content });
 }
 

@@ -9,15 +9,15 @@ export interface MessageFailure {
   errorCode: number | null;
 }
 
-/** The deduplicationKey of the one open task that asks staff to answer a lead. */
-export function getHandoverTaskKey(leadId: string): string {
-  return `handover:${leadId}`;
+/** The deduplicationKey of the one open task that asks staff to answer a contact. */
+export function getHandoverTaskKey(contactId: string): string {
+  return `handover:${contactId}`;
 }
 
 /** Tells staff of a final failure that needs a person: a fault in the setup, or a lead left without a reply. */
 export async function raiseFailureTasks(
   context: UnitContext,
-  { leadId, recipientName }: MessageRow,
+  { kind, leadId, recipientName }: MessageRow,
   { reason, errorCode }: MessageFailure,
 ): Promise<void> {
   const t = getTranslator(context.unit.language, 'messaging', 'failureTasks');
@@ -30,7 +30,7 @@ export async function raiseFailureTasks(
       deduplicationKey: `whatsapp:${reason}`,
     });
   }
-  if (leadId && reason !== 'opted_out') {
+  if (leadId && kind !== 'notification' && reason !== 'opted_out' && reason !== 'superseded') {
     const title = t('unsentReply', { name: recipientName });
     await raiseTask(context, { title, leadId, deduplicationKey: getHandoverTaskKey(leadId) });
   }

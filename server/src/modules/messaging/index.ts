@@ -1,9 +1,25 @@
+export {
+  findContact,
+  findSenderContacts,
+  mergeConversations,
+  replaceUserId,
+  type Contact,
+} from './conversations/conversationQueries.js';
+export {
+  addInboundMessage,
+  getContact,
+  getSentTime,
+  markMessageAnswered,
+  openReplyWindow,
+  resolveConversation,
+} from './conversations/conversationService.js';
+export { findConversationMessage } from './conversations/messageQueries.js';
+export { getReplyWindowEnd, isReplyWindowOpen } from './conversations/replyWindow.js';
 export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
 export { getHandoverTaskKey } from './failureTasks.js';
 export type { DeliveryPayload, InboundMessage, UserIdChange, WithUnitId } from './jobs.js';
 export type { MessageRow, NewMessage } from './queries.js';
 export { failureReasonSchema, messageStatusSchema, outboundMessageSchema } from './schemas.js';
-export { canSendMessages, createMessage, createMessages } from './service.js';
 export {
   defineTemplate,
   getReplyOpenerTemplate,
@@ -13,5 +29,6 @@ export {
   toTemplateLanguageCode,
   type TemplateDefinition,
 } from './templates.js';
+export { canSendMessages, createMessage, createMessages, queueReply } from './service.js';
 export { deleteExpiredInboundMessages } from './webhookQueries.js';
 export { claimInboundMessage } from './webhookService.js';

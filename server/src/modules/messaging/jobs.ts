@@ -52,20 +52,26 @@ export const sendReminderJob: Job<DeliveryPayload> = {
   priority: BULK_PRIORITY,
 };
 
-/** Handled by the leads feature. */
-export const sendLeadReplyJob: Job<DeliveryPayload> = {
+export const sendNotificationJob: Job<DeliveryPayload> = {
+  name: 'send_whatsapp_notification',
+  payloadSchema: deliveryPayloadSchema,
+  priority: BULK_PRIORITY,
+};
+
+/** For every kind of contact. It keeps the name under which earlier releases queued it. */
+export const sendReplyJob: Job<DeliveryPayload> = {
   name: 'send_lead_reply',
   payloadSchema: deliveryPayloadSchema,
   pool: 'leads',
 };
 
-/** Handled by the leads feature. */
+/** Handled by the inbox workflow. */
 export const receiveMessageJob: Job<WithUnitId<InboundMessage>> = {
   name: 'receive_message',
   payloadSchema: inboundMessageSchema.extend(unitIdShape),
 };
 
-/** Handled by the leads feature. */
+/** Handled by the inbox workflow. */
 export const changeUserIdJob: Job<WithUnitId<UserIdChange>> = {
   name: 'change_whatsapp_user_id',
   payloadSchema: userIdChangeSchema.extend(unitIdShape),
@@ -77,6 +83,18 @@ export const applyDeliveryStatusJob: Job<WithUnitId<DeliveryStatus>> = {
   priority: BULK_PRIORITY,
 };
 
+const deliveryJobByKind: Record<MessageKind, Job<DeliveryPayload>> = {
+  due_reminder: sendReminderJob,
+  overdue_reminder: sendReminderJob,
+  manual_reminder: sendReminderJob,
+  ai_reply: sendReplyJob,
+  staff_reply: sendReplyJob,
+  auto_reply: sendReplyJob,
+  notification: sendNotificationJob,
+};
+
+export const deliveryJobs = [...new Set(Object.values(deliveryJobByKind))];
+
 export function getDeliveryJob(kind: MessageKind): Job<DeliveryPayload> {
-  return kind === 'ai_reply' || kind === 'staff_reply' ? sendLeadReplyJob : sendReminderJob;
+  return deliveryJobByKind[kind];
 }

@@ -6,15 +6,26 @@ import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import type { MessageQuery } from './schemas.js';
 
-export type MessageRow = Selectable<OutboundMessages>;
+/** A WhatsApp delivery, with its message's conversation and position. */
+export type MessageRow = Selectable<OutboundMessages> & { conversationId: string | null; sequence: string | null };
 
 export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 'phone' | 'text'> &
-  Partial<Pick<MessageRow, 'reason' | 'studentId' | 'payerId' | 'installmentId' | 'dueDate' | 'leadId'>>;
+  Partial<
+    Pick<MessageRow, 'reason' | 'content' | 'studentId' | 'payerId' | 'installmentId' | 'dueDate' | 'leadId'>
+  > & {
+    /** The conversation that shows the message. Defaults to payerId, then leadId. */
+    contactId?: string;
+  };
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function selectVisibleMessages({ database, unit }: UnitContext) {
-  return database.selectFrom('outboundMessages').selectAll().where('unitId', '=', unit.id);
+  return database
+    .selectFrom('outboundMessages')
+    .leftJoin('conversationMessages', 'outboundMessageId', 'outboundMessages.id')
+    .selectAll('outboundMessages')
+    .select(['conversationId', 'sequence'])
+    .where('outboundMessages.unitId', '=', unit.id);
 }
 
 export function findMessages(context: UnitContext, { status, cursor, limit }: MessageQuery) {
@@ -22,30 +33,32 @@ export function findMessages(context: UnitContext, { status, cursor, limit }: Me
   if (status) query = query.where('status', '=', status);
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
+    query = query.where(sql<boolean>`(created_at, outbound_messages.id) < (${createdAt}, ${id})`);
   }
   return query
     .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('outboundMessages.id', 'desc')
     .limit(limit + 1)
     .execute();
 }
 
 export function findMessage(context: UnitContext, id: string) {
-  return selectVisibleMessages(context).where('id', '=', id).executeTakeFirst();
+  return selectVisibleMessages(context).where('outboundMessages.id', '=', id).executeTakeFirst();
 }
 
 export function findMessageByProviderId(context: UnitContext, providerMessageId: string) {
-  return selectVisibleMessages(context).where('providerMessageId', '=', providerMessageId).executeTakeFirst();
+  return selectVisibleMessages(context).where('outboundMessages.providerMessageId', '=', providerMessageId).executeTakeFirst();
 }
 
 /** One statement for any number of rows. Skips a reminder that its installment already has for that dueDate. */
-export function insertMessages({ database, unit, now }: UnitContext, messages: NewMessage[]) {
+export function insertMessages({ database, unit, now }: UnitContext, messages: (NewMessage & { id: string })[]) {
   return database
     .insertInto('outboundMessages')
     .columns([
       'unitId',
       'createdAt',
+      'id',
+      'content',
       'kind',
       'status',
       'reason',
@@ -61,7 +74,7 @@ export function insertMessages({ database, unit, now }: UnitContext, messages: N
     .expression(
       sql`
         select ${unit.id}::uuid, ${now}::timestamptz, * from json_to_recordset(${JSON.stringify(messages)}) as (
-          kind message_kind, status message_status, reason message_failure_reason, "recipientName" text,
+          id uuid, content jsonb, kind message_kind, status message_status, reason message_failure_reason, "recipientName" text,
           phone text, text text, "studentId" uuid, "payerId" uuid, "installmentId" uuid, "dueDate" date, "leadId" uuid
         )`,
     )

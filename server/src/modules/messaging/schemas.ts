@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 
 const messageKindSchema = z
-  .enum(['due_reminder', 'overdue_reminder', 'manual_reminder', 'ai_reply', 'staff_reply'])
+  .enum(['due_reminder', 'overdue_reminder', 'manual_reminder', 'ai_reply', 'staff_reply', 'auto_reply', 'notification'])
   .meta({ id: 'MessageKind' });
 
 export const messageStatusSchema = z
@@ -23,6 +23,7 @@ export const failureReasonSchema = z
     'template_fault',
     'account_fault',
     'service_unavailable',
+    'superseded',
   ])
   .meta({ id: 'MessageFailureReason' });
 
@@ -40,6 +41,7 @@ export const outboundMessageSchema = z
     text: z.string(),
     studentId: z.string().nullable(),
     leadId: z.string().nullable(),
+    conversationId: z.string().nullable(),
     createdAt: z.date(),
   })
   .meta({ id: 'OutboundMessage' });

@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import type { MessageKind, MessageSender } from '../../database/schema.generated.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
-import { publishEvents } from '../../live/events.js';
+import { publishEvents, type LiveEvent } from '../../live/events.js';
 import { canEditWhatsAppNumber } from '../units/index.js';
-import { getDeliveryJob, sendLeadReplyJob, sendReminderJob } from './jobs.js';
+import type { Contact } from './conversations/conversationQueries.js';
+import { addMessages } from './conversations/conversationService.js';
+import { deliveryJobs, getDeliveryJob } from './jobs.js';
 import {
   findMessages,
   findPhoneNumberId,
@@ -12,6 +16,16 @@ import {
   type NewMessage,
 } from './queries.js';
 import type { MessageQuery, OutboundMessage, WhatsAppConnection } from './schemas.js';
+
+const senderByKind: Record<MessageKind, MessageSender> = {
+  due_reminder: 'reminder',
+  overdue_reminder: 'reminder',
+  manual_reminder: 'reminder',
+  ai_reply: 'assistant',
+  staff_reply: 'staff',
+  auto_reply: 'automatic',
+  notification: 'notification',
+};
 
 export async function listMessages(
   context: UnitContext,
@@ -39,28 +53,56 @@ export async function getWhatsAppConnection(context: RequestContext): Promise<Wh
   };
 }
 
-/** A reply's status also shows in its lead's conversation. */
-export function publishMessageChanges(context: UnitContext, messages: MessageRow[]): Promise<void> {
-  const events = messages.map(({ id, unitId, leadId }) =>
-    leadId
-      ? ({ type: 'lead', unitId, leadId } as const)
-      : ({ type: 'message', unitId, messageId: id } as const),
+/** A lead's timeline also shows a message's status. */
+export function publishMessageChanges(
+  context: UnitContext,
+  messages: Pick<MessageRow, 'id' | 'unitId' | 'leadId'>[],
+): Promise<void> {
+  const events = messages.map(({ id, unitId, leadId }): LiveEvent =>
+    leadId ? { type: 'lead', unitId, leadId } : { type: 'message', unitId, messageId: id },
   );
   return publishEvents(context, events);
 }
 
-/** Logs the messages and enqueues a delivery for each queued one, in a constant number of statements. */
+/** Enqueues a delivery for each queued message, in a constant number of statements. */
+export async function enqueueDeliveries(
+  context: UnitContext,
+  messages: Pick<MessageRow, 'id' | 'kind' | 'status'>[],
+): Promise<void> {
+  for (const job of deliveryJobs) {
+    const payloads = messages
+      .filter(({ status, kind }) => status === 'queued' && getDeliveryJob(kind) === job)
+      .map(({ id }) => ({ unitId: context.unit.id, messageId: id }));
+    await enqueueJobs(context, job, payloads);
+  }
+}
+
+/**
+ * Adds the messages to their contacts' conversations and sends the queued ones by WhatsApp, in a constant number
+ * of statements. A message has the same id in its conversation as in the log.
+ */
 export async function createMessages(
   context: UnitContext,
   messages: NewMessage[],
 ): Promise<OutboundMessage[]> {
-  const rows = await insertMessages(context, messages);
-  for (const job of [sendReminderJob, sendLeadReplyJob]) {
-    const payloads = rows
-      .filter((row) => row.status === 'queued' && getDeliveryJob(row.kind) === job)
-      .map((row) => ({ unitId: row.unitId, messageId: row.id }));
-    await enqueueJobs(context, job, payloads);
-  }
+  const messageById = new Map<string, NewMessage>(messages.map((message) => [randomUUID(), message]));
+  const insertedRows = await insertMessages(
+    context,
+    [...messageById].map(([id, message]) => ({ ...message, id })),
+  );
+  const rows = insertedRows.map((row) => ({
+    ...row,
+    conversationId: messageById.get(row.id)?.contactId ?? row.payerId ?? row.leadId,
+  }));
+  await addMessages(
+    context,
+    rows.flatMap(({ id, conversationId, kind, text, studentId }) =>
+      conversationId
+        ? { id, conversationId, channel: 'whatsapp', sender: senderByKind[kind], text, studentId, outboundMessageId: id }
+        : [],
+    ),
+  );
+  await enqueueDeliveries(context, rows);
   await publishMessageChanges(context, rows);
   return rows;
 }
@@ -70,4 +112,21 @@ export async function createMessage(context: UnitContext, message: NewMessage): 
   if (!createdMessage)
     throw new Error(`installmentId ${message.installmentId} already has a ${message.kind}`);
   return createdMessage;
+}
+
+/** Queues a WhatsApp message to `contact`, and returns its id. Without `content`, `text` is sent as plain text. */
+export async function queueReply(
+  context: UnitContext,
+  contact: Contact,
+  reply: Pick<NewMessage, 'kind' | 'text' | 'content' | 'studentId'>,
+): Promise<string> {
+  const message = await createMessage(context, {
+    ...reply,
+    status: 'queued',
+    recipientName: contact.name,
+    phone: contact.whatsappPhone ?? contact.phone,
+    contactId: contact.id,
+    leadId: contact.kind === 'lead' ? contact.id : null,
+  });
+  return message.id;
 }

@@ -28,6 +28,8 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   catalogue_prices: 'franchisor',
   class_books: 'unit',
   classes: 'unit',
+  conversation_messages: 'unit',
+  conversations: 'unit',
   credit_transactions: 'unit',
   data_export_chunks: 'internal',
   data_exports: 'internal',

@@ -10,6 +10,7 @@ import {
   recordLeadActivity,
   type LeadRow,
 } from '../../modules/leads/index.js';
+import { getContact, mergeConversations, type Contact } from '../../modules/messaging/index.js';
 import { joinNotes } from './joinNotes.js';
 import { combineLeadRows } from './queries.js';
 import { moveActivities, moveReferences, moveTaskKeys } from './referenceQueries.js';
@@ -36,22 +37,18 @@ function assertMergeable(kept: LeadRow, duplicate: LeadRow): void {
 }
 
 /** The lead whose number the merged lead takes: replies must go to the one that wrote last. */
-function selectContact(kept: LeadRow, duplicate: LeadRow): LeadRow {
+function selectContact(kept: Contact, duplicate: Contact): Contact {
   if (!kept.lastInboundAt && !duplicate.lastInboundAt) return kept.phone ? kept : duplicate;
   return Number(duplicate.lastInboundAt) > Number(kept.lastInboundAt) ? duplicate : kept;
 }
 
-function combineFields(kept: LeadRow, duplicate: LeadRow): Updateable<Leads> {
+function combineFields(kept: LeadRow, duplicate: LeadRow, { phone }: Contact): Updateable<Leads> {
   const { stage, stageChangedAt } =
     progressByStage[duplicate.stage] > progressByStage[kept.stage] ? duplicate : kept;
-  const { phone, whatsappPhone, whatsappUserId, lastInboundAt } = selectContact(kept, duplicate);
   return {
     stage,
     stageChangedAt,
     phone: phone ?? kept.phone ?? duplicate.phone,
-    whatsappPhone,
-    whatsappUserId,
-    lastInboundAt,
     source: kept.source === 'other' ? duplicate.source : kept.source,
     notes: joinNotes(kept.notes, duplicate.notes),
     studentId: kept.studentId ?? duplicate.studentId,
@@ -72,8 +69,10 @@ export async function mergeLeads(
   const duplicate = await getLeadRow(context, duplicateId);
   assertMergeable(kept, duplicate);
   const leads = { keptId: kept.id, duplicateId: duplicate.id };
-  const fields = combineFields(kept, duplicate);
+  const contact = selectContact(await getContact(context, id), await getContact(context, duplicateId));
+  const fields = combineFields(kept, duplicate, contact);
 
+  const messageCount = await mergeConversations(context, leads);
   const rowCountByTable = await moveReferences(context, ['lead'], leads);
   await moveActivities(context, leads);
   await moveTaskKeys(context, leads);
@@ -85,7 +84,7 @@ export async function mergeLeads(
   return {
     kept,
     duplicate,
-    moved: listMovedRecords(rowCountByTable),
+    moved: listMovedRecords({ ...rowCountByTable, conversations: messageCount }),
     discardedValues: [kept, duplicate].flatMap((lead) =>
       listDiscardedValues(['name', 'phone'], { name: kept.name, phone: fields.phone }, lead),
     ),

@@ -10,6 +10,7 @@ import { publishEvents } from '../../live/events.js';
 import { revokeAccess } from '../../modules/auth/index.js';
 import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { applyCredit } from '../../modules/finance/index.js';
+import { mergeConversations } from '../../modules/messaging/index.js';
 import { getEditablePerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
 import { renameHolderAccount, restorePersonAccount } from '../../modules/users/index.js';
 import { formatAmount } from '../../values/money.js';
@@ -64,6 +65,7 @@ async function mergeGuardians(context: UnitContext, students: MergePair): Promis
   for (const guardians of repeatedGuardians) {
     await moveDefaultGuardian(context, guardians);
     await alignGuardianLinks(context, 'guardian_id', guardians);
+    await mergeConversations(context, guardians);
     await moveReferences(context, ['guardian', 'payer'], guardians);
     await moveActivities(context, guardians);
     await combineGuardianRows(context, guardians);
@@ -123,6 +125,7 @@ export async function mergePeople(
   const kept = { ...(await getPersonRow(context, id)), name: person.fullName };
   const duplicate = { ...(await getPersonRow(context, duplicateId)), name: duplicatePerson.fullName };
   const fields = combineFields(kept, duplicate);
+  const messageCount = await mergeConversations(context, people);
   const rowCountByTable = await moveReferences(context, ['person', 'payer'], people);
   await moveActivities(context, people);
   await moveTaskKeys(context, people);
@@ -146,7 +149,7 @@ export async function mergePeople(
   return {
     kept,
     duplicate,
-    moved: listMovedRecords(rowCountByTable),
+    moved: listMovedRecords({ ...rowCountByTable, conversations: messageCount }),
     discardedValues: [...fieldValues, ...discardedLogins],
     collisions,
     unpaidAmount:

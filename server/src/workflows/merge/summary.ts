@@ -13,7 +13,7 @@ const tablesByMovedKind: Record<MovedKind, string[]> = {
   guardians: ['student_guardians'],
   logins: ['users'],
   leads: ['leads'],
-  messages: ['interactions', 'outbound_messages'],
+  messages: ['conversations', 'interactions', 'outbound_messages'],
   tasks: ['tasks'],
 };
 
@@ -21,7 +21,7 @@ export function listMovedRecords(rowCountByTable: Record<string, number>): Merge
   return movedKindSchema.options
     .map((kind) => ({
       kind,
-      // A reply to a lead has a row in both of its tables.
+      // A sent message is both in a conversation and in the log.
       count: Math.max(...tablesByMovedKind[kind].map((table) => rowCountByTable[table] ?? 0)),
     }))
     .filter(({ count }) => count > 0);

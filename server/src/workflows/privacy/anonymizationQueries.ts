@@ -68,7 +68,7 @@ export async function clearLeads(
   pseudonym: string,
 ) {
   await sql`
-    update leads set name = ${pseudonym}, phone = null, notes = null, whatsapp_phone = null, whatsapp_user_id = null
+    update leads set name = ${pseudonym}, phone = null, notes = null
     where id = any(${leadIds})`.execute(database);
   await sql`
     update lead_learners set name = ${pseudonym}, age = null

@@ -87,11 +87,13 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
       where student_id = ${personId} order by created_at`,
     leadLearners: sql`select name, age, level from lead_learners where student_id = ${personId} order by sequence`,
     leads: sql`
-      select id, name, phone, stage, source, notes, whatsapp_phone, whatsapp_user_id, whatsapp_opt_out, created_at
+      select id, name, phone, stage, source, notes, whatsapp_opt_out, created_at
       from leads where id = any(${leadIds})`,
     interactions: sql`
-      select at, channel, direction, text, media_type, by_ai from interactions
-      where lead_id = any(${leadIds}) order by at, sequence`,
+      select at, channel, text from interactions where lead_id = any(${leadIds}) order by at, sequence`,
+    conversationMessages: sql`
+      select at, channel, sender, text, media_type from conversation_messages
+      where conversation_id = any(${[personId, ...leadIds]}) order by at, sequence`,
     outboundMessages: sql`
       select created_at, kind, status, reason, recipient_name, phone, text from outbound_messages
       where ${isLinked} order by created_at`,
@@ -124,6 +126,8 @@ export async function findSubjectFiles({ database }: UnitContext, personId: stri
     from (
       select photo_key as file_key, 'photo' as directory from people where id = ${personId}
       union select file_key, 'documents/' || id from documents where student_id = ${personId}
+      union select file_key, 'messages/' || id from conversation_messages
+        where conversation_id in (select ${personId}::uuid union select id from leads where student_id = ${personId})
       union select proof_key, 'paymentNotices/' || payment_notices.id from payment_notices
         join payment_notice_installments on notice_id = payment_notices.id
         join installments on installments.id = installment_id

@@ -21,6 +21,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   bank_payer_names: { source: 'payment', columns: ['name'], ownerIds: sql`payer_id` },
   bank_statements: { source: 'import', columns: ['file_name'] },
   classes: { source: 'class', columns: ['name'] },
+  conversation_messages: { source: 'message', columns: ['text'], ownerIds: sql`conversation_id, student_id` },
   credit_transactions: { source: 'credit', columns: ['note'] },
   enrolments: { source: 'enrolment', columns: ['cancellation_reason'], ownerIds: sql`student_id` },
   expenses: { source: 'expense', columns: ['category', 'note'] },

@@ -50,6 +50,13 @@ export const personalTables: Record<string, PersonalTable> = {
   },
   bank_payer_names: { columns: { payer_id: 'payer' }, erase: 'delete' },
   classes: { columns: { teacher_id: 'person' }, erase: 'keep' },
+  conversation_messages: { columns: { student_id: 'person', author_user_id: 'author' }, erase: 'delete' },
+  // A conversation has its contact's id, so a merge moves its messages with mergeConversations.
+  conversations: {
+    columns: { lead_id: 'lead', guardian_id: 'guardian', person_id: 'person', company_id: 'payer' },
+    erase: 'delete',
+    isMoved: false,
+  },
   credit_transactions: { columns: { by_user_id: 'author' }, erase: 'keep' },
   documents: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'custom' },
   email_changes: { ...credentials, columns: { user_id: 'user', requested_by: 'author' } },

@@ -1,4 +1,5 @@
 import { createTestFaqEntry, createTestLead, createTestLearner } from '../../factories/leads.js';
+import { openTestReplyWindow } from '../../factories/conversations.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const faqEntryBody = { question: 'Is there parking?', answer: 'Yes.' };
@@ -33,18 +34,14 @@ export const accessCases: AccessCases = {
     body: { channel: 'call', text: 'No answer' },
   }),
   async sendLeadReply({ server, unit, admin }) {
-    const { database, adapters } = server;
+    const { database } = server;
     const params = await createLeadParams(admin);
     await database
       .updateTable('units')
       .set({ whatsappPhoneNumberId: unit.id })
       .where('id', '=', unit.id)
       .execute();
-    await database
-      .updateTable('leads')
-      .set({ lastInboundAt: adapters.clock.getTime() })
-      .where('id', '=', params.id)
-      .execute();
+    await openTestReplyWindow(admin, params.id);
     return { params, body: { text: 'Hello!' } };
   },
   listFaqEntries: async ({ admin }) => ({ privateIds: [(await createTestFaqEntry(admin)).id] }),
