@@ -207,3 +207,4 @@ ALTER TABLE interactions
   DROP direction, DROP media_type, DROP by_ai, DROP provider_message_id, DROP outbound_message_id, DROP reply_to_id;
 DROP TYPE interaction_direction;
 ALTER TABLE leads DROP whatsapp_phone, DROP whatsapp_user_id, DROP last_inbound_at;
+

@@ -6,7 +6,12 @@ import { createFaqEntry } from '../../src/modules/leads/assistantService.js';
 import { logInteraction, sendStaffReply } from '../../src/modules/leads/interactionService.js';
 import { updateLeadRow, type LeadRow } from '../../src/modules/leads/queries.js';
 import { registerLead } from '../../src/modules/leads/service.js';
-import { addInboundMessage, getContact, markMessageAnswered, queueReply } from '../../src/modules/messaging/index.js';
+import {
+  addInboundMessage,
+  getContact,
+  markMessageAnswered,
+  queueReply,
+} from '../../src/modules/messaging/index.js';
 import { raiseTask } from '../../src/modules/tasks/service.js';
 import { addCalendarDays, toInstant } from '../../src/values/dates.js';
 import type { DemoNetwork, DemoPerson, DemoSchool } from './demoNetwork.js';
@@ -38,7 +43,11 @@ async function seedEvent(context: RequestContext, lead: LeadRow, event: DemoEven
   }
   const jobContext = { ...context, actor: systemActor };
   const contact = await getContact(jobContext, lead.id);
-  const messageId = await addInboundMessage(jobContext, contact, createInboundMessage(contact, text, context.now));
+  const messageId = await addInboundMessage(
+    jobContext,
+    contact,
+    createInboundMessage(contact, text, context.now),
+  );
   const reply = event.type === 'answered' ? demoFaq[event.faqKey].answer : HANDOVER_REPLY;
   await queueReply(jobContext, contact, { kind: 'ai_reply', text: reply });
   if (type === 'handover') await handOverLead(jobContext, lead, 'person_needed', text);
@@ -49,10 +58,7 @@ async function seedLead(context: RequestContext, demoLead: DemoLead, studentId?:
   const { name, stage, source, hoursAgo, events, task } = demoLead;
   const createdAt = subMinutes(context.now, hoursAgo * 60);
   const phone = random.helpers.replaceSymbols('+551199#######');
-  const lead = await registerLead(
-    { ...context, now: createdAt },
-    { name, stage, source, phone, studentId },
-  );
+  const lead = await registerLead({ ...context, now: createdAt }, { name, stage, source, phone, studentId });
   for (const [index, event] of events.entries()) {
     await seedEvent({ ...context, now: addMinutes(createdAt, index * 4) }, lead, event);
   }

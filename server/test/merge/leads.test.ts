@@ -48,7 +48,10 @@ test('the lead takes the further stage', async () => {
 });
 
 test('the lead takes the number that wrote last', async () => {
-  const { admin, duplicate, requestMerge } = await createPair({ phone: '11988880001' }, { phone: '11977770002' });
+  const { admin, duplicate, requestMerge } = await createPair(
+    { phone: '11988880001' },
+    { phone: '11977770002' },
+  );
   await openTestReplyWindow(admin, duplicate.id);
   expect((await readBody(requestMerge())).phone).toBe(duplicate.phone);
 });

@@ -4,7 +4,13 @@ import { runInTransaction, type Context, type UnitContext } from '../../context.
 import { getTranslator } from '../../i18n/translator.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { toInstant } from '../../values/dates.js';
-import { findConversationMessage, getContact, getHandoverTaskKey, markMessageAnswered, queueReply } from '../messaging/index.js';
+import {
+  findConversationMessage,
+  getContact,
+  getHandoverTaskKey,
+  markMessageAnswered,
+  queueReply,
+} from '../messaging/index.js';
 import { raiseTask } from '../tasks/index.js';
 import { askAssistant } from './assistantService.js';
 import { countAiReplies } from './interactionQueries.js';
@@ -54,7 +60,8 @@ export async function handOverLead(
 /** Why the AI must not answer the lead now, or null when it may. */
 async function findBlockingReason(context: UnitContext, lead: LeadRow): Promise<HandoverReason | null> {
   if (lead.aiPaused) return 'ai_paused';
-  if ((await getReplyState(context, await getContact(context, lead.id))) !== 'open') return 'reply_unavailable';
+  if ((await getReplyState(context, await getContact(context, lead.id))) !== 'open')
+    return 'reply_unavailable';
   const dayStartsAt = toInstant(context.today, '00:00', context.unit.timeZone);
   return (await countAiReplies(context, lead.id, dayStartsAt)) >= MAX_AI_REPLIES_PER_DAY
     ? 'daily_limit'
@@ -76,7 +83,8 @@ export async function answerLead(
   await runInTransaction(unitContext, async (context) => {
     // Staff may have replied, or the lead opted out or was anonymized, while the model was running.
     const currentQuestion = await findConversationMessage(context, question.id);
-    const lead = currentQuestion?.isUnanswered && (await findLeadRow(context, currentQuestion.conversationId));
+    const lead =
+      currentQuestion?.isUnanswered && (await findLeadRow(context, currentQuestion.conversationId));
     if (!lead || lead.whatsappOptOut) return;
     const blockingReason = initialBlockingReason ?? (await findBlockingReason(context, lead));
     if (blockingReason || !result?.reply) {

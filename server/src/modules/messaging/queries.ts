@@ -7,7 +7,10 @@ import { idSchema, instantSchema } from '../../http/schemas.js';
 import type { MessageQuery } from './schemas.js';
 
 /** A WhatsApp delivery, with its message's conversation and position. */
-export type MessageRow = Selectable<OutboundMessages> & { conversationId: string | null; sequence: string | null };
+export type MessageRow = Selectable<OutboundMessages> & {
+  conversationId: string | null;
+  sequence: string | null;
+};
 
 export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 'phone' | 'text'> &
   Partial<
@@ -47,11 +50,16 @@ export function findMessage(context: UnitContext, id: string) {
 }
 
 export function findMessageByProviderId(context: UnitContext, providerMessageId: string) {
-  return selectVisibleMessages(context).where('outboundMessages.providerMessageId', '=', providerMessageId).executeTakeFirst();
+  return selectVisibleMessages(context)
+    .where('outboundMessages.providerMessageId', '=', providerMessageId)
+    .executeTakeFirst();
 }
 
 /** One statement for any number of rows. Skips a reminder that its installment already has for that dueDate. */
-export function insertMessages({ database, unit, now }: UnitContext, messages: (NewMessage & { id: string })[]) {
+export function insertMessages(
+  { database, unit, now }: UnitContext,
+  messages: (NewMessage & { id: string })[],
+) {
   return database
     .insertInto('outboundMessages')
     .columns([

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 
 const messageKindSchema = z
-  .enum(['due_reminder', 'overdue_reminder', 'manual_reminder', 'ai_reply', 'staff_reply', 'auto_reply', 'notification'])
+  .enum([
+    'due_reminder',
+    'overdue_reminder',
+    'manual_reminder',
+    'ai_reply',
+    'staff_reply',
+    'auto_reply',
+    'notification',
+  ])
   .meta({ id: 'MessageKind' });
 
 export const messageStatusSchema = z

@@ -98,7 +98,15 @@ export async function createMessages(
     context,
     rows.flatMap(({ id, conversationId, kind, text, studentId }) =>
       conversationId
-        ? { id, conversationId, channel: 'whatsapp', sender: senderByKind[kind], text, studentId, outboundMessageId: id }
+        ? {
+            id,
+            conversationId,
+            channel: 'whatsapp',
+            sender: senderByKind[kind],
+            text,
+            studentId,
+            outboundMessageId: id,
+          }
         : [],
     ),
   );

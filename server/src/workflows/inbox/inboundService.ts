@@ -23,8 +23,15 @@ import {
 import { optOutOfWhatsApp } from '../../modules/people/index.js';
 
 /** Every contact who may have sent `message`, the most likely first. An unknown sender becomes a lead. */
-async function resolveSenders(context: UnitContext, message: InboundMessage): Promise<[Contact, ...Contact[]]> {
-  const [sender, ...others] = await findSenderContacts(context, getPhoneVariants(message.phone), message.userId);
+async function resolveSenders(
+  context: UnitContext,
+  message: InboundMessage,
+): Promise<[Contact, ...Contact[]]> {
+  const [sender, ...others] = await findSenderContacts(
+    context,
+    getPhoneVariants(message.phone),
+    message.userId,
+  );
   if (!sender) return [await getContact(context, (await registerSender(context, message)).id)];
   if (message.phone || !sender.phone) return [sender, ...others];
   // A sender who hides the number may be known as a lead, whose phone is also a guardian's or a student's.

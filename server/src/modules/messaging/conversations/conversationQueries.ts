@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { matchContactScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
-import type { ContactKind } from '../../../database/schema.generated.js';
+import type { Contacts } from '../../../database/schema.generated.js';
 import type { UserIdChange } from '../jobs.js';
 
 /** A contact, with the address and the time of their last WhatsApp message. `id` is also the conversation's. */
 export interface Contact {
   id: string;
-  kind: ContactKind;
+  kind: Contacts['kind'];
   name: string;
   phone: string | null;
   whatsappOptOut: boolean;
@@ -63,7 +63,9 @@ export async function upsertConversations({ database, unit, now }: UnitContext, 
         from contacts where unit_id = ${unit.id} and id = any(${contactIds}) order by id`,
     )
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({ lastMessageAt: sql`greatest(conversations.last_message_at, ${now})` }),
+      conflict
+        .column('id')
+        .doUpdateSet({ lastMessageAt: sql`greatest(conversations.last_message_at, ${now})` }),
     )
     .execute();
 }

@@ -51,7 +51,11 @@ export function getSentTime({ now }: UnitContext, { sentAtMs }: InboundMessage):
 }
 
 /** Starts the 24 hours of a contact who has a conversation, at the address from which `message` came. */
-export function openReplyWindow(context: UnitContext, contact: Contact, message: InboundMessage): Promise<void> {
+export function openReplyWindow(
+  context: UnitContext,
+  contact: Contact,
+  message: InboundMessage,
+): Promise<void> {
   const sentAt = getSentTime(context, message);
   return updateReplyWindow(context, {
     ...contact,
