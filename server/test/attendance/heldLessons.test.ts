@@ -44,6 +44,14 @@ describe("a student who enrols after the day's lesson", () => {
     expect(await getPercentage(camila)).toBeNull();
   });
 
+  test('is not at risk when it was held at 08:00, unlike a classmate who missed it', async () => {
+    const { admin, classId, ana, bruno, path, saveMark } = await createLesson('2027-03-10');
+    await readBody(admin.patch(path, { start: '08:00' }));
+    await saveMark(ana, 'present');
+    await enrolTestStudent(admin, classId, 'Camila', '2027-03-10');
+    expect((await readBody(admin.get('/reports/at-risk'))).items).toMatchObject([{ studentId: bruno.id }]);
+  });
+
   test('counts it once marked', async () => {
     const { admin, classId, ana, saveMark, getPercentage } = await createLesson('2027-03-10');
     await saveMark(ana, 'present');

@@ -5,7 +5,7 @@ import {
   listTestLessons,
   markTestLesson,
 } from '../factories/classes.js';
-import { createScoredAssessment, createTestAssessment } from '../factories/grades.js';
+import { createScoredAssessment, createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { readPdfText } from '../support/readPdf.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -147,6 +147,14 @@ test('the score sheet of a test from before the transfer still lists the student
   const { id } = await createTestAssessment(admin, classId);
   await transferStudent();
   expect((await readBody(admin.get(`/assessments/${id}/grades`))).grades).toMatchObject([{ studentId }]);
+});
+
+test('a test from before the transfer can be scored after it', async () => {
+  const { admin, classId, targetClassId, studentId, transferStudent, listResults } = await createTransferFixture();
+  const { id } = await createTestAssessment(admin, classId);
+  await transferStudent();
+  await saveTestScores(admin, id, { [studentId]: 8 });
+  expect(await listResults(targetClassId)).toMatchObject([{ studentId, finalGrade: 8 }]);
 });
 
 test('a test from before the student joined does not make the grade provisional', async () => {

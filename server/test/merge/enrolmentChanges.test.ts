@@ -95,6 +95,31 @@ describe('a pause', () => {
     ]);
   });
 
+  describe("that postponed the duplicate's invoice by 20 days", () => {
+    async function mergePostponedDuplicate(keptBilling) {
+      const { admin, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
+      const { id } = await createPause(admin, kept, '2027-04-01', '2027-04-10', keptBilling);
+      await createPause(admin, duplicate, '2027-04-01', '2027-04-20', 'postpone');
+      await mergeRecords();
+      return {
+        undoPause: () => readBody(admin.delete(`/pauses/${id}`)),
+        getAprilDueDate: async () =>
+          (await readBody(admin.get(`/invoices/${duplicate.tuitionInvoiceId}`))).installments[1].dueDate,
+      };
+    }
+
+    test("gives way to the kept pause's 10 days", async () => {
+      const { getAprilDueDate } = await mergePostponedDuplicate('postpone');
+      expect(await getAprilDueDate()).toBe('2027-04-20');
+    });
+
+    test.each(['postpone', 'keep'])('is reversed by undoing a kept pause with billing %s', async (billing) => {
+      const { undoPause, getAprilDueDate } = await mergePostponedDuplicate(billing);
+      await undoPause();
+      expect(await getAprilDueDate()).toBe('2027-04-10');
+    });
+  });
+
   test("of the kept enrolment excludes the duplicate's absence from the percentage", async () => {
     const { admin, classId, kept, duplicate, mergeRecords } = await createDuplicateEnrolments();
     await createPause(admin, kept, '2027-02-03', '2027-02-03');

@@ -9,15 +9,15 @@ import { usePermissions } from '@/common/session/usePermissions';
 export function useBillingNotices(): ComponentProps<typeof Notice>[] {
   const { t } = useTranslation('billing');
   const { hasPermission } = usePermissions();
-  const pendingCharges = useApiQuery('/pending-charges', {}).data;
+  const pendingCharges = useApiQuery('/pending-charges', { query: { limit: 1 } }).data;
   const unsettledInvoices = useApiQuery(
     '/unsettled-invoices',
-    {},
+    { query: { limit: 1 } },
     { enabled: hasPermission('debts.reduce') },
   ).data;
   const lists = [
     { name: 'pending', href: '/pending-charges', count: pendingCharges?.invoiceCount ?? 0 },
-    { name: 'unsettled', href: '/unsettled-invoices', count: unsettledInvoices?.items.length ?? 0 },
+    { name: 'unsettled', href: '/unsettled-invoices', count: unsettledInvoices?.invoiceCount ?? 0 },
   ] as const;
   return lists
     .filter(({ count }) => count > 0)

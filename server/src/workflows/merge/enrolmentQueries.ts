@@ -68,15 +68,32 @@ export async function endDuplicateEnrolment({ database }: UnitContext, { keptId,
     from enrolments as kept where kept.id = ${keptId} and duplicate.id = ${duplicateId}`.execute(database);
 }
 
+export interface DeletedPause {
+  keptPauseId: string;
+  postponedInstallmentIds: string[];
+  /** The days by which the deleted pause postponed billing, and those by which the kept one does. */
+  dayCount: number;
+  keptDayCount: number;
+}
+
+function selectPostponedDayCount(table: string) {
+  const pause = sql.table(table);
+  return sql`case when ${pause}.billing = 'postpone' then coalesce(${pause}.end_date - ${pause}.start_date + 1, 0) else 0 end`;
+}
+
 /** Of two pauses that share a date, the kept enrolment's stays, and takes over the other's waived tuition. */
 export async function deleteOverlappingPauses({ database }: UnitContext, { keptId, duplicateId }: MergePair) {
-  await sql`
+  const { rows } = await sql<DeletedPause>`
     with deleted as (
       delete from enrolment_pauses as duplicate using enrolment_pauses as kept
       where kept.enrolment_id = ${keptId} and duplicate.enrolment_id = ${duplicateId}
         and daterange(kept.start_date, kept.end_date, '[]') && daterange(duplicate.start_date, duplicate.end_date, '[]')
-      returning duplicate.id as duplicate_id, kept.id as kept_id)
-    update adjustments set change_id = kept_id from deleted where change_id = duplicate_id`.execute(database);
+      returning duplicate.id as duplicate_id, kept.id as kept_pause_id, duplicate.postponed_installment_ids::text[],
+        ${selectPostponedDayCount('duplicate')} as day_count, ${selectPostponedDayCount('kept')} as kept_day_count
+    ), moved as (
+      update adjustments set change_id = kept_pause_id from deleted where change_id = duplicate_id)
+    select kept_pause_id, postponed_installment_ids, day_count, kept_day_count from deleted`.execute(database);
+  return rows;
 }
 
 export async function countPauses({ database }: UnitContext, enrolmentId: string) {

@@ -1,17 +1,28 @@
 import type { UnitContext } from '../../context.js';
+import { addPostponedInstallments } from '../../modules/enrolments/index.js';
+import { postponeInstallments } from '../../modules/finance/index.js';
 import {
   combineEnrolmentRows,
   countPauses,
   deleteOverlappingPauses,
   endDuplicateEnrolment,
   findOverlappingEnrolments,
+  type DeletedPause,
   type OverlappingEnrolments,
 } from './enrolmentQueries.js';
 import { moveReferences, moveTaskKeys, type MergePair } from './referenceQueries.js';
 import type { Collision } from './schemas.js';
 
+/** Gives the deleted pause's installments the kept pause's delay, which changing that pause then reverses. */
+async function movePostponement(context: UnitContext, pause: DeletedPause): Promise<void> {
+  const { keptPauseId: pauseId, postponedInstallmentIds, dayCount, keptDayCount } = pause;
+  const installmentIds = await postponeInstallments(context, postponedInstallmentIds, keptDayCount - dayCount);
+  if (keptDayCount === 0) return;
+  await addPostponedInstallments(context, installmentIds.map((installmentId) => ({ pauseId, installmentId })));
+}
+
 async function combineEnrolments(context: UnitContext, enrolments: MergePair): Promise<void> {
-  await deleteOverlappingPauses(context, enrolments);
+  for (const pause of await deleteOverlappingPauses(context, enrolments)) await movePostponement(context, pause);
   await moveReferences(context, ['enrolment'], enrolments);
   await moveTaskKeys(context, enrolments);
   await combineEnrolmentRows(context, enrolments);

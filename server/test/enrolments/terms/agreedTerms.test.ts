@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { enrolTestStudent } from '../../factories/attendance.js';
 import { createTestClass, createUnsettledEnrolment } from '../../factories/classes.js';
 import { createTestCompany, createTestInvoice, recordTestPayment } from '../../factories/finance.js';
 import { readBody } from '../../support/testClient.js';
@@ -143,6 +144,21 @@ describe('the enrolment fee', () => {
   });
 });
 
+async function readTwoPages(admin, path: string) {
+  const firstPage = await readBody(admin.get(path).query({ limit: 1 }));
+  return [firstPage, await readBody(admin.get(path).query({ limit: 1, cursor: firstPage.nextCursor }))];
+}
+
+test('listPendingCharges continues on the next page, and totals every page', async () => {
+  const { admin, classId } = await createTermsFixture(server, {}, { autoCollect: false, enrolmentFee: '80' });
+  await enrolTestStudent(admin, classId, 'Bruno Carvalho');
+  await enrolTestStudent(admin, classId, 'Ana Ribeiro');
+  expect(await readTwoPages(admin, '/pending-charges')).toMatchObject([
+    { items: [{ studentName: 'Ana Ribeiro' }], total: '160.00' },
+    { items: [{ studentName: 'Bruno Carvalho' }], total: '160.00', nextCursor: null },
+  ]);
+});
+
 describe('listUnsettledInvoices', () => {
   const listUnsettled = async (admin) => (await readBody(admin.get('/unsettled-invoices'))).items;
 
@@ -150,6 +166,16 @@ describe('listUnsettledInvoices', () => {
     const { admin } = await createTermsFixture(server);
     await createUnsettledEnrolment(admin);
     expect(await listUnsettled(admin)).toMatchObject([{ installmentCount: 2, unpaidAmount: '400.00' }]);
+  });
+
+  test('continues on the next page, and counts every page', async () => {
+    const { admin } = await createTermsFixture(server);
+    const earlier = await createUnsettledEnrolment(admin);
+    const later = await createUnsettledEnrolment(admin);
+    expect(await readTwoPages(admin, '/unsettled-invoices')).toMatchObject([
+      { items: [{ enrolmentId: later.id }], invoiceCount: 2 },
+      { items: [{ enrolmentId: earlier.id }], invoiceCount: 2, nextCursor: null },
+    ]);
   });
 
   test('omits a balance that staff chose to keep', async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { skipPendingCharges } from '../../../src/modules/finance/billing/pendingChargeService.js';
 import { createTestClass } from '../../factories/classes.js';
 import { readBody } from '../../support/testClient.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -104,6 +105,31 @@ describe('a waived pause', () => {
     await transferStudent('2027-03-10');
     await runJobOn('2027-04-01');
     expect(await listMonthTotals()).toEqual(['2027-03 300.00', '2027-04 150.00']);
+  });
+});
+
+describe('skipping the charges of March to May', () => {
+  async function skipWaivedApril(endDate) {
+    const fixture = await createChangeFixture({ settings: { autoCollect: false } });
+    const { admin, enrolmentId, createPause } = fixture;
+    const { id } = await createPause({ endDate, billing: 'waive' });
+    const context = { ...(await admin.createContext()), today: '2027-05-01' };
+    await skipPendingCharges(context, { enrolmentId });
+    return { ...fixture, undoPause: () => readBody(admin.delete(`/pauses/${id}`)) };
+  }
+
+  test('records a month that a pause lowered at zero', async () => {
+    const { listMonthTotals } = await skipWaivedApril('2027-04-14');
+    expect(await listMonthTotals()).toEqual(['2027-04 0.00']);
+  });
+
+  test.each([
+    ['2027-04-30', '2027-04 300.00'],
+    ['2027-04-14', '2027-04 150.00'],
+  ])('still charges what a pause until %s waived when it is undone', async (endDate, expectedTotal) => {
+    const { undoPause, listMonthTotals } = await skipWaivedApril(endDate);
+    await undoPause();
+    expect(await listMonthTotals()).toEqual([expectedTotal]);
   });
 });
 

@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { UnitContext } from '../../../context.js';
+import { decodeCursor, type PageQuery } from '../../../http/pagination.js';
+import { dateSchema, idSchema } from '../../../http/schemas.js';
+
+const sortKeySchema = z.tuple([dateSchema, z.int32(), idSchema]);
 
 // A transfer could leave the invoice on the earlier enrolment, and an invoice made by hand may name none.
 const isEnrolmentTuition = sql<boolean>`invoices.kind = 'tuition' and (
@@ -13,7 +18,7 @@ const isEnrolmentTuition = sql<boolean>`invoices.kind = 'tuition' and (
       and (later.status = 'active' or (later.end_date, later.id) > (enrolments.end_date, enrolments.id)))))`;
 
 /** The tuition invoices that still have installments due after a last day that no settlement covered. */
-export function findUnsettledInvoices({ database, unit }: UnitContext) {
+function selectUnsettledInvoices({ database, unit }: UnitContext) {
   return database
     .selectFrom('enrolments')
     .innerJoin('classes', 'classes.id', 'enrolments.classId')
@@ -38,8 +43,33 @@ export function findUnsettledInvoices({ database, unit }: UnitContext) {
     .where(isEnrolmentTuition)
     .where('installments.outstanding', '=', true)
     .whereRef('installments.dueDate', '>', 'enrolments.endDate')
-    .groupBy(['enrolments.id', 'classes.id', 'people.id', 'invoices.id'])
+    .groupBy(['enrolments.id', 'classes.id', 'people.id', 'invoices.id']);
+}
+
+export function findUnsettledInvoices(context: UnitContext, { limit, cursor }: PageQuery) {
+  let query = selectUnsettledInvoices(context);
+  if (cursor) {
+    const [endDate, invoiceNumber, enrolmentId] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(
+      sql<boolean>`(enrolments.end_date, invoices.number, enrolments.id) < (${endDate}, ${invoiceNumber}, ${enrolmentId})`,
+    );
+  }
+  return query
     .orderBy('enrolments.endDate', 'desc')
-    .orderBy('invoices.number')
+    .orderBy('invoices.number', 'desc')
+    .orderBy('enrolments.id', 'desc')
+    .limit(limit + 1)
     .execute();
+}
+
+export async function countUnsettledInvoices(context: UnitContext) {
+  const { invoiceCount } = await context.database
+    .selectFrom(selectUnsettledInvoices(context).as('unsettled'))
+    .select(sql<number>`count(*)::int`.as('invoiceCount'))
+    .executeTakeFirstOrThrow();
+  return invoiceCount;
+}
+
+export function findUnsettledInvoice(context: UnitContext, enrolmentId: string) {
+  return selectUnsettledInvoices(context).where('enrolments.id', '=', enrolmentId).executeTakeFirst();
 }

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../../http/defineRoute.js';
-import { createPageSchema } from '../../../http/pagination.js';
-import { unsettledInvoiceSchema } from './unsettledSchemas.js';
+import { pageQuerySchema } from '../../../http/pagination.js';
+import { unsettledInvoicesSchema } from './unsettledSchemas.js';
 import { keepUnsettledBalance, listUnsettledInvoices } from './unsettledService.js';
 
 export const unsettledRoutes = [
@@ -9,8 +9,9 @@ export const unsettledRoutes = [
     method: 'get',
     path: '/unsettled-invoices',
     permission: 'debts.reduce',
-    response: createPageSchema(unsettledInvoiceSchema),
-    handler: (context) => listUnsettledInvoices(context),
+    query: pageQuerySchema,
+    response: unsettledInvoicesSchema,
+    handler: (context, { query }) => listUnsettledInvoices(context, query),
   }),
   defineRoute({
     operationId: 'keepUnsettledBalance',

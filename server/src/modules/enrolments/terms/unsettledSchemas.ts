@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { createPageSchema } from '../../../http/pagination.js';
 
-export const unsettledInvoiceSchema = z
+const unsettledInvoiceSchema = z
   .object({
     enrolmentId: z.string(),
     studentName: z.string(),
@@ -13,4 +14,9 @@ export const unsettledInvoiceSchema = z
     unpaidAmount: z.string(),
   })
   .meta({ id: 'UnsettledInvoice' });
-export type UnsettledInvoice = z.infer<typeof unsettledInvoiceSchema>;
+
+export const unsettledInvoicesSchema = createPageSchema(unsettledInvoiceSchema).extend({
+  /** Of every page. */
+  invoiceCount: z.number(),
+});
+export type UnsettledInvoices = z.infer<typeof unsettledInvoicesSchema>;

@@ -26,6 +26,18 @@ export function getReducedTotal({ total, reductions = [] }: PendingInvoice): Big
   return new Big(total).minus(sumAmounts(reductions.map(({ amount }) => amount)));
 }
 
+/** Discounts what the invoice would charge. Its reductions stay, so that undoing one of them charges that share. */
+export function discountReducedTotal(invoice: PendingInvoice, currency: string): PendingInvoice {
+  const reducedTotal = getReducedTotal(invoice);
+  const total = formatAmount(new Big(invoice.total).minus(reducedTotal), currency);
+  return {
+    ...invoice,
+    total,
+    discount: formatAmount(reducedTotal.plus(invoice.discount), currency),
+    installments: invoice.installments.map((installment) => ({ ...installment, amount: total })),
+  };
+}
+
 function calculateReductions(pending: PendingMonth, total: string, currency: string): ChangeReduction[] {
   const { enrolmentId, lessons, leavingDate, settlementMode, cancellationFeePct } = pending;
   const priceShare = (share: PendingMonth['lessons']): string =>

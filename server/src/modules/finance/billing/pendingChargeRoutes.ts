@@ -1,4 +1,5 @@
 import { defineRoute } from '../../../http/defineRoute.js';
+import { pageQuerySchema } from '../../../http/pagination.js';
 import { chargeSelectionSchema, pendingChargesSchema, skipChargesSchema } from './pendingChargeSchemas.js';
 import { issuePendingCharges, listPendingCharges, skipPendingCharges } from './pendingChargeService.js';
 
@@ -8,8 +9,9 @@ export const pendingChargeRoutes = [
     method: 'get',
     path: '/pending-charges',
     permission: 'invoices.manage',
+    query: pageQuerySchema,
     response: pendingChargesSchema,
-    handler: (context) => listPendingCharges(context),
+    handler: (context, { query }) => listPendingCharges(context, query),
   }),
   defineRoute({
     operationId: 'issuePendingCharges',

@@ -1,5 +1,6 @@
 import { createAllUnitContexts } from '../../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../../context.js';
+import { decodeCursor, nameSortKeySchema, toPage, type PageQuery } from '../../../http/pagination.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { getNextMonthStart } from '../../../values/dates.js';
 import { assertExpectedAmount, formatAmount, sumAmounts } from '../../../values/money.js';
@@ -13,7 +14,7 @@ import {
 import { raiseTask, resolveTask } from '../../tasks/index.js';
 import { getUnitSettings } from '../../units/index.js';
 import { buildFeeInvoice } from './chargeInvoices.js';
-import { buildMonthInvoice, getReducedTotal, type PendingInvoice } from './monthInvoice.js';
+import { buildMonthInvoice, discountReducedTotal, getReducedTotal, type PendingInvoice } from './monthInvoice.js';
 import { findPendingFees, findPendingMonths } from './pendingChargeQueries.js';
 import type { ChargeSelection, PendingCharges } from './pendingChargeSchemas.js';
 import { issuePendingInvoices } from './pendingInvoiceService.js';
@@ -25,6 +26,16 @@ interface EnrolmentCharges {
   studentId: string;
   studentName: string;
   invoices: PendingInvoice[];
+}
+
+type SortKey = [studentName: string, enrolmentId: string];
+
+function getSortKey({ studentName, enrolmentId }: Pick<EnrolmentCharges, 'studentName' | 'enrolmentId'>): SortKey {
+  return [studentName, enrolmentId];
+}
+
+function compareSortKeys([firstName, firstId]: SortKey, [secondName, secondId]: SortKey): number {
+  return firstName.localeCompare(secondName) || firstId.localeCompare(secondId);
 }
 
 /**
@@ -46,7 +57,7 @@ async function planCharges(context: UnitContext): Promise<EnrolmentCharges[]> {
   }
   return [...chargesByEnrolmentId.values()]
     .filter(({ invoices }) => invoices.some((invoice) => getReducedTotal(invoice).gt(0)))
-    .sort((first, second) => first.studentName.localeCompare(second.studentName));
+    .sort((first, second) => compareSortKeys(getSortKey(first), getSortKey(second)));
 }
 
 function summarizeCharges({ unit }: UnitContext, charges: EnrolmentCharges[]): PendingCharges {
@@ -91,8 +102,12 @@ async function claimCharges(
   return charges;
 }
 
-export async function listPendingCharges(context: UnitContext): Promise<PendingCharges> {
-  return summarizeCharges(context, await planCharges(context));
+/** `total` and `invoiceCount` cover every page, so all charges are planned before the page is cut. */
+export async function listPendingCharges(context: UnitContext, { limit, cursor }: PageQuery): Promise<PendingCharges> {
+  const cursorKey = cursor ? decodeCursor(cursor, nameSortKeySchema) : undefined;
+  const { items, ...totals } = summarizeCharges(context, await planCharges(context));
+  const remainingItems = items.filter((item) => !cursorKey || compareSortKeys(getSortKey(item), cursorKey) > 0);
+  return { ...totals, ...toPage(remainingItems, limit, getSortKey) };
 }
 
 /** Returns the charges that it issued. */
@@ -117,13 +132,19 @@ export async function issuePendingCharges(
   return summary;
 }
 
-/** The skipped months and fee are never invoiced. Later months are. */
+/** The skipped amounts are never charged. A month that a pause or a leaving lowered is invoiced at zero. */
 export async function skipPendingCharges(
   context: UnitContext,
   selection: ChargeSelection & { enrolmentId: string },
 ): Promise<PendingCharges> {
   const enrolment = await getEnrolment(context, selection.enrolmentId);
-  const summary = summarizeCharges(context, await claimCharges(context, selection));
+  const charges = await claimCharges(context, selection);
+  const summary = summarizeCharges(context, charges);
+  const reducedInvoices = charges
+    .flatMap(({ invoices }) => invoices)
+    .filter(({ reductions = [] }) => reductions.length > 0)
+    .map((invoice) => discountReducedTotal(invoice, context.unit.currency));
+  if (reducedInvoices.length > 0) await issuePendingInvoices(context, reducedInvoices);
   if (summary.invoiceCount > 0) {
     const parameters = { amount: summary.total, currency: context.unit.currency };
     await recordEnrolmentActivity(context, 'charges_skipped', enrolment, parameters);
