@@ -20,40 +20,40 @@ function generatePerson() {
   };
 }
 
-function generateFamily() {
-  const { arrayElement, multiple, weightedArrayElement } = faker.helpers;
-  const [payer, otherGuardian] = [generatePerson(), generatePerson()];
-  const childCount = faker.datatype.boolean(0.25) ? 2 : 1;
-  const children = multiple(() => ({ ...generatePerson(), tuition: arrayElement(TUITIONS) }), {
-    count: childCount,
-  });
-  const dueDay = arrayElement([5, 10, 15]);
+function generateCredit({ payer, otherGuardian, children, dueDay }, month: string) {
   const day =
     dueDay + (faker.datatype.boolean(0.2) ? faker.number.int({ min: 1, max: 12 }) : -faker.number.int(4));
   const principal = children.reduce((total, { tuition }) => total + tuition, 0);
   const lateFee = day > dueDay && faker.datatype.boolean() ? principal * 0.02 : 0;
-  const sender = weightedArrayElement([
+  const sender = faker.helpers.weightedArrayElement([
     { weight: 88, value: payer },
     { weight: 10, value: otherGuardian },
     { weight: 2, value: generatePerson() },
   ]);
   const amount = (faker.datatype.boolean(0.01) ? principal / 2 : principal + lateFee).toFixed(2);
-  const credit = {
-    name: sender.name,
-    cpf: sender.cpf,
-    amount,
-    date: `2027-02-${String(day).padStart(2, '0')}`,
-  };
-  return { payer, otherGuardian, children, dueDay, credit };
+  return { name: sender.name, cpf: sender.cpf, amount, date: `${month}-${String(day).padStart(2, '0')}` };
+}
+
+function generateFamily() {
+  const { arrayElement, multiple } = faker.helpers;
+  const [payer, otherGuardian] = [generatePerson(), generatePerson()];
+  const childCount = faker.datatype.boolean(0.25) ? 2 : 1;
+  const children = multiple(() => ({ ...generatePerson(), tuition: arrayElement(TUITIONS) }), {
+    count: childCount,
+  });
+  const family = { payer, otherGuardian, children, dueDay: arrayElement([5, 10, 15]) };
+  return { ...family, credit: generateCredit(family, '2027-02') };
 }
 
 /**
- * Families that each send one Pix in February 2027. A fifth pay late, half of those with the fee of 2%. 10% of the
- * credits come from the other guardian, 2% from someone whom the school does not know, and 1% pay half.
+ * Families that each send one Pix in February 2027, and `nextCredit` in March. A fifth pay late, half of those with
+ * the fee of 2%. 10% of the credits come from the other guardian, 2% from someone whom the school does not know, and
+ * 1% pay half.
  */
-export function generateFamilies(familyCount: number) {
-  faker.seed(1);
-  return faker.helpers.multiple(generateFamily, { count: familyCount });
+export function generateFamilies(familyCount: number, seed = 1) {
+  faker.seed(seed);
+  const families = faker.helpers.multiple(generateFamily, { count: familyCount });
+  return families.map((family) => ({ ...family, nextCredit: generateCredit(family, '2027-03') }));
 }
 
 /** Each child owes three installments from February on. The school knows the CPF of payers only. */

@@ -7,8 +7,10 @@ function sumPrices(lessons) {
   return lessons.reduce((total, { price }) => total + price, 0);
 }
 
-function calculateCharge({ lessons, lastIndex }) {
+function calculateCharge({ lessons, lastIndex, settlement }) {
   const billedLessons = lessons.filter(({ pauseBilling }) => pauseBilling !== 'waive');
+  if (settlement?.mode === 'full_amount') return sumPrices(billedLessons);
+  if (settlement?.mode === 'due_to_date') return settlement.dueAmount;
   const takenAmount = sumPrices(billedLessons.filter(({ index }) => index <= lastIndex));
   if (takenAmount === 0) return 0;
   return takenAmount + ((sumPrices(billedLessons) - takenAmount) * CANCELLATION_FEE_PCT) / 100;
@@ -45,7 +47,7 @@ export class EnrolmentModel {
     for (const { index, classIndex, price } of this.current.transfer?.previousLessons ?? []) {
       Object.assign(this.listLessons(index)[0], { classIndex, price });
     }
-    Object.assign(this.current, { lastIndex: Infinity, transfer: null });
+    Object.assign(this.current, { lastIndex: Infinity, settlement: null, transfer: null });
   }
 
   /** Returns the index of the new class. */
@@ -61,9 +63,10 @@ export class EnrolmentModel {
     return classIndex;
   }
 
-  leaveClass(lastIndex) {
+  /** `settlement.dueAmount` is the sum of the installments due by the last day, before the leaving. */
+  leaveClass(lastIndex, settlement) {
     this.undoChange();
-    this.current.lastIndex = lastIndex;
+    Object.assign(this.current, { lastIndex, settlement });
     this.applyDueChange();
   }
 

@@ -26,6 +26,7 @@ export const operationArbitrary = fc.record({
   offset: fc.nat(3),
   extraLessonCount: fc.nat(2),
   billing: fc.constantFrom('keep', 'postpone', 'waive'),
+  settlementMode: fc.constantFrom('prorated', 'due_to_date', 'full_amount'),
   amount: fc.integer({ min: 1, max: 3000 }),
   appliesPriceDifference: fc.boolean(),
   isPresent: fc.boolean(),
@@ -37,6 +38,16 @@ function getLessonIndex({ model }, offset) {
 
 function postChange({ admin, enrolmentId }, action, body?) {
   return readBody(admin.post(`/enrolments/${enrolmentId}/${action}`, body));
+}
+
+/** In cents. The model has checked the sum of all these installments, but does not know their dates. */
+async function sumInstallmentsDue({ admin, studentId, enrolmentId }, lastDay) {
+  const { items } = await readBody(admin.get('/invoices').query({ studentId }));
+  return items
+    .filter((invoice) => invoice.enrolmentId === enrolmentId && invoice.status !== 'cancelled')
+    .flatMap(({ installments }) => installments)
+    .filter(({ dueDate }) => dueDate <= lastDay)
+    .reduce((total, { amount }) => total + Math.round(amount * 100), 0);
 }
 
 /** Between operations, the clock stands on the day before the next lesson. */
@@ -66,6 +77,8 @@ export const operationHandlers = {
     const endsInClass =
       lastIndex <= model.current.lastIndex && lastIndex < (model.current.transfer?.firstIndex ?? Infinity);
     if (!endsInClass || lessons.some(({ pauseBilling }) => pauseBilling)) return;
+    // Such a pause changes the installments under the leaving, whose dates the model does not know.
+    if (billing !== 'keep' && model.current.settlement?.mode === 'due_to_date') return;
     await postChange(school, 'pauses', { startDate: dates[firstIndex], endDate: dates[lastIndex], billing });
     for (const lesson of lessons) lesson.pauseBilling = billing;
   },
@@ -82,10 +95,14 @@ export const operationHandlers = {
     school.targetId = (await postChange(school, 'transfer', input)).id;
   },
 
-  async leave(school, { offset }) {
+  async leave(school, { offset, settlementMode }) {
+    const { model, dates } = school;
     const lastIndex = getLessonIndex(school, offset - 1);
-    await postChange(school, 'cancel', offset === 0 ? {} : { endDate: school.dates[lastIndex] });
-    school.model.leaveClass(lastIndex);
+    const endDate = offset === 0 ? addCalendarDays(dates[model.nextIndex], -1) : dates[lastIndex];
+    if (settlementMode === 'due_to_date') await operationHandlers.undo(school);
+    const dueAmount = await sumInstallmentsDue(school, endDate);
+    await postChange(school, 'cancel', { endDate, settlementMode });
+    model.leaveClass(lastIndex, { mode: settlementMode, dueAmount });
   },
 
   async undo(school) {

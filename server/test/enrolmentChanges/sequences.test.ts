@@ -31,7 +31,9 @@ async function createClassWithClassmate(admin, price) {
 async function createSchool() {
   server.adapters.clock.setTime(DEFAULT_TEST_TIME);
   const { admin, unit } = await createTestSchool(server);
-  await readBody(admin.patch('/settings', { autoCollect: true, cancellationFeePct: CANCELLATION_FEE_PCT }));
+  // An installment falls due in the middle of the class, so the charge of `due_to_date` depends on the last day.
+  const settings = { autoCollect: true, defaultDueDay: 20, cancellationFeePct: CANCELLATION_FEE_PCT };
+  await readBody(admin.patch('/settings', settings));
   const classes = await Promise.all(classPrices.map((price) => createClassWithClassmate(admin, price)));
   return {
     admin,

@@ -32,6 +32,8 @@ export interface Target {
   waivedLateFee?: string;
   /** True when the credit pays an installment that is due over FAR_DAY_COUNT days later. */
   isAdvance?: boolean;
+  /** True when the credit pays an installment of a later calendar month than its own. */
+  paysLaterMonth?: boolean;
 }
 
 export interface TargetRecords {
@@ -197,6 +199,7 @@ export class TargetIndex {
       installmentIds: fit.debts.map(({ id }) => id),
       waivedLateFee,
       isAdvance: fit.debts.some(({ dueDate }) => countDaysBetween(credit.date, dueDate) > FAR_DAY_COUNT),
+      paysLaterMonth: fit.debts.some(({ dueDate }) => dueDate.slice(0, 7) > credit.date.slice(0, 7)),
       reasons: [amountReason],
     };
   }

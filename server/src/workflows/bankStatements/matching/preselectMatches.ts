@@ -81,12 +81,23 @@ function isContestable({ fittingPayers }: Claim): boolean {
   );
 }
 
+function hasSeveralSenders(claims: Claim[]): boolean {
+  return new Set(claims.map(({ credit }) => credit.senderName)).size > 1;
+}
+
+/** Whether a payer has more credits in one month than are due, so that any without a tax id can be a namesake's. */
+function hasSurplusCredit(monthClaims: Claim[]): boolean {
+  if (monthClaims.length === 1) return false;
+  if (monthClaims.every(({ payer }) => payer?.strength === evidenceStrengths.taxId)) return false;
+  return monthClaims.some(({ target }) => (target ? target.paysLaterMonth : hasSeveralSenders(monthClaims)));
+}
+
 /** Whether one payer's credits differ from what is due, or have several senders. */
 function hasConflict(payerClaims: Claim[], targets: TargetIndex): boolean {
   const differsFromDebt = payerClaims.some(
     ({ payer, target }) => !payer || !target || target.isAdvance || targets.isPartial(payer.payerId, target),
   );
-  return differsFromDebt || new Set(payerClaims.map(({ credit }) => credit.senderName)).size > 1;
+  return differsFromDebt || hasSeveralSenders(payerClaims);
 }
 
 /** The claims whose payer can instead have sent a credit that stays open, so that theirs can be a stranger's. */
@@ -95,7 +106,17 @@ function findContestedClaims(claims: Claim[], targets: TargetIndex): Set<Claim> 
   const conflictingClaims = [...claimsByPayer.values()]
     .filter((payerClaims) => hasConflict(payerClaims, targets))
     .flat();
+  const claimsByPayerMonth = groupBy(
+    claims,
+    ({ payer, credit }) => payer && `${payer.payerId} ${credit.line.date.slice(0, 7)}`,
+  );
+  // A claim that was resolved by elimination depends on the claims of each payer whom it fits.
+  const claimsByFittingPayer = groupBy(
+    claims.flatMap((claim) => claim.fittingPayers.map(({ payerId }) => ({ payerId, claim }))),
+    ({ payerId }) => payerId,
+  );
   const contestedClaims = new Set([
+    ...[...claimsByPayerMonth.values()].filter(hasSurplusCredit).flat(),
     ...claims.filter(({ payer }) => !payer),
     ...conflictingClaims.filter(isContestable),
   ]);
@@ -103,9 +124,10 @@ function findContestedClaims(claims: Claim[], targets: TargetIndex): Set<Claim> 
   for (const { credit, fittingPayers } of contestedClaims) {
     const isComplete = fittingPayers.length > 0 && fittingPayers.length < MAX_FITTING_PAYER_COUNT;
     for (const { payerId } of isComplete ? fittingPayers : credit.payers) {
-      for (const claim of claimsByPayer.get(payerId) ?? []) {
+      for (const { claim } of claimsByFittingPayer.get(payerId) ?? []) {
         if (isContestable(claim)) contestedClaims.add(claim);
       }
+      claimsByFittingPayer.delete(payerId);
     }
   }
   return contestedClaims;
