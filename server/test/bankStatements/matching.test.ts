@@ -121,6 +121,18 @@ describe('a credit is left to check', () => {
     expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
   });
 
+  test("when a namesake's credit would move the family's own to next month", async () => {
+    await school.createInvoice({ firstDueDate: '2027-04-05' });
+    const { lines } = await school.uploadStatement({}, {});
+    expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
+  });
+
+  test('when two senders of one family pay its only installment', async () => {
+    await addTestGuardian(school.admin, school.bruno.id);
+    const { lines } = await school.uploadStatement({ memo: 'PIX RUI CARVALHO' }, {});
+    expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
+  });
+
   test('when a receipt of another amount can be the same money', async () => {
     await school.createInvoice({ amount: '200', installmentCount: 2, firstDueDate: '2027-04-05' });
     await school.recordReceipt('200', { method: 'pix', receivedOn: BANK_DATE });
@@ -158,6 +170,19 @@ describe('a credit is left to check', () => {
       candidates: [{ receiptNumbers: [1] }],
     });
   });
+});
+
+test.each(['Rui Carvajal', 'Rui Carvalhal'])('%s is suggested first once confirmed for a name that fits both', async (name) => {
+  const payerIdByName = {
+    'Rui Carvajal': await school.createDebtor('Rui Carvajal'),
+    'Rui Carvalhal': await school.createDebtor('Rui Carvalhal'),
+  };
+  const payerId = payerIdByName[name];
+  const memo = 'PIX TRANSF RUI CARVA05/03';
+  const earlierLine = await school.uploadLine({ memo, amount: '50.00' });
+  await readBody(school.postLineAction(earlierLine, 'match', { parts: [{ payerId }] }));
+  const line = await school.uploadLine({ memo, amount: '20.00' });
+  expect(line.candidates).toMatchObject([{ payerId }, {}]);
 });
 
 test('a credit that fits nobody is unknown', async () => {

@@ -36,6 +36,24 @@ describe('commitBankStatement', () => {
     expect(await school.getBalance()).toMatchObject({ unpaidAmount: '100.00', lateFee: '0.00' });
   });
 
+  test("records several payers' credits, each with the late fee of its own date", async () => {
+    const payerId = await school.createDebtor('Rui Lima');
+    const statement = await school.uploadStatement({}, { memo: 'PIX RUI LIMA', date: '2027-03-08', amount: '102.00' });
+    await school.commitStatement(statement);
+    const lines = await school.listLines(statement);
+    expect(await Promise.all(lines.map(({ receipts }) => school.getReceipt(receipts[0])))).toMatchObject([
+      { number: 1, payerId: school.payerId, payments: [{ amount: '100.00', lateFeeAmount: '0.00' }] },
+      { number: 2, payerId, payments: [{ amount: '102.00', lateFeeAmount: '2.00' }] },
+    ]);
+  });
+
+  test("records one payer's two credits as two receipts", async () => {
+    await school.createInvoice({ amount: '70', firstDueDate: BANK_DATE }, school.clara);
+    const statement = await school.uploadStatement({}, { amount: '70.00' });
+    await school.commitStatement(statement);
+    expect(await school.listLines(statement)).toMatchObject([{ receipts: [{ number: 1 }] }, { receipts: [{ number: 2 }] }]);
+  });
+
   test('links a recorded receipt, and does not pay the next installment', async () => {
     const { id } = await school.recordReceipt('100', { method: 'transfer', receivedOn: '2027-03-04' });
     expect((await commitLine()).receipts).toMatchObject([{ id, isCreated: false }]);

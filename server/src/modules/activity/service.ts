@@ -16,16 +16,14 @@ export async function recordActivity(
   activity: NewActivity,
   otherEvents: LiveEvent[] = [],
 ): Promise<void> {
-  const unitActivity = { ...activity, unitId: context.unit.id };
-  await insertActivities(context, [unitActivity]);
-  await publishEvents(context, [toLiveEvent(unitActivity), ...otherEvents]);
+  await recordActivities(context, [{ ...activity, unitId: context.unit.id }], otherEvents);
 }
 
 /** `recordActivity` for many changes, in any units, in two statements. */
-export async function recordActivities(context: UnitContext, activities: NewUnitActivity[]): Promise<void> {
+export async function recordActivities(context: UnitContext, activities: NewUnitActivity[], otherEvents: LiveEvent[] = []): Promise<void> {
   if (activities.length === 0) return;
   await insertActivities(context, activities);
-  await publishEvents(context, activities.map(toLiveEvent));
+  await publishEvents(context, [...activities.map(toLiveEvent), ...otherEvents]);
 }
 
 function describeActivity({ type, parameters }: Pick<Activity, 'type' | 'parameters'>): string {

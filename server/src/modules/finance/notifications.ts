@@ -1,6 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
-import { recordActivity, type Activity } from '../activity/index.js';
+import { recordActivity, type Activity, type NewActivity } from '../activity/index.js';
 
 interface InvoiceReference {
   invoiceId: string;
@@ -15,7 +15,7 @@ interface InstallmentReference {
   studentId: string;
 }
 
-function toInstallmentEvents({ unit }: UnitContext, installments: InstallmentReference[]): LiveEvent[] {
+export function toInstallmentEvents({ unit }: UnitContext, installments: InstallmentReference[]): LiveEvent[] {
   return installments.map(({ installmentId, invoiceId, studentId }) => ({
     type: 'installment',
     unitId: unit.id,
@@ -25,24 +25,31 @@ function toInstallmentEvents({ unit }: UnitContext, installments: InstallmentRef
   }));
 }
 
-/**
- * The activity's parameters are `name`, `number` and `currency`, with `parameters` added.
- * Each of `changedInstallments` gets a live event.
- */
-export function recordInvoiceActivity(
-  context: UnitContext,
+/** The activity's parameters are `name`, `number` and `currency`, with `parameters` added. */
+export function toInvoiceActivity(
+  { unit }: UnitContext,
   type: Activity['type'],
   { invoiceId, invoiceNumber, studentId, studentName }: InvoiceReference,
   parameters: Activity['parameters'],
-  changedInstallments: InstallmentReference[] = [],
-): Promise<void> {
-  const activity = {
+): NewActivity {
+  return {
     type,
-    parameters: { name: studentName, number: invoiceNumber, currency: context.unit.currency, ...parameters },
-    entity: 'invoice' as const,
+    parameters: { name: studentName, number: invoiceNumber, currency: unit.currency, ...parameters },
+    entity: 'invoice',
     entityId: invoiceId,
     personId: studentId,
   };
+}
+
+/** Each of `changedInstallments` gets a live event. */
+export function recordInvoiceActivity(
+  context: UnitContext,
+  type: Activity['type'],
+  invoice: InvoiceReference,
+  parameters: Activity['parameters'],
+  changedInstallments: InstallmentReference[] = [],
+): Promise<void> {
+  const activity = toInvoiceActivity(context, type, invoice, parameters);
   return recordActivity(context, activity, toInstallmentEvents(context, changedInstallments));
 }
 

@@ -17,18 +17,22 @@ export async function findPeriodLock(context: UnitContext): Promise<PeriodLock |
   return { lockedThrough, openDate };
 }
 
-/** Throws 409 `period_locked` when `date` is locked. */
-export async function assertPeriodOpen(context: UnitContext, date: string): Promise<void> {
-  const lock = await findPeriodLock(context);
-  if (!lock || date > lock.lockedThrough) return;
+/** Returns `date` when it is open. A locked one gives openDate with `deferIfLocked`, and otherwise throws 409. */
+export function applyPeriodLock(lock: PeriodLock | null, date: string, deferIfLocked = false): string {
+  if (!lock || date > lock.lockedThrough) return date;
+  if (deferIfLocked) return lock.openDate;
   const message = `date ${date} is not after lockedThrough ${lock.lockedThrough}`;
   throw new ConflictError('period_locked', message, { ...lock });
 }
 
+/** Throws 409 `period_locked` when `date` is locked. */
+export async function assertPeriodOpen(context: UnitContext, date: string): Promise<void> {
+  applyPeriodLock(await findPeriodLock(context), date);
+}
+
 /** Returns `date`, or the lock's openDate when `date` is locked. */
 export async function resolveOpenDate(context: UnitContext, date: string): Promise<string> {
-  const lock = await findPeriodLock(context);
-  return lock && date <= lock.lockedThrough ? lock.openDate : date;
+  return applyPeriodLock(await findPeriodLock(context), date, true);
 }
 
 /** Validates and logs a new value of the setting. The caller stores it. */

@@ -1,13 +1,13 @@
 import { runInTransaction, type UnitContext } from '../../context.js';
-import { recordPart } from './lines/creditService.js';
-import { findOpenLines, insertLinks, type Link } from './lines/lineWriteQueries.js';
+import { recordParts } from './lines/creditService.js';
+import { findOpenLines, insertLinks } from './lines/lineWriteQueries.js';
 import { matchCredits, refreshSuggestions } from './matching/matchService.js';
 import { clearSheets } from './queries.js';
 import type { CommitResult } from './schemas.js';
 import { getStatementRow } from './service.js';
 
 // Each batch is one transaction, so the unit's other writes wait for one batch at most.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
 
 /** Matches the lines again, and records those that still have the payer that staff saw. Returns their count. */
 async function commitBatch(
@@ -16,12 +16,11 @@ async function commitBatch(
   payerIdByLineId: Map<string, string | null>,
 ): Promise<number> {
   const lines = (await findOpenLines(context, [statementId])).filter(({ id }) => payerIdByLineId.has(id));
-  const links: Link[] = [];
-  for (const { line, candidates, isPreselected } of await matchCredits(context, lines)) {
-    const [match] = candidates;
-    if (!isPreselected || !match || match.payerId !== payerIdByLineId.get(line.id)) continue;
-    links.push(...(await recordPart(context, line, { ...match, amount: line.amount })));
-  }
+  const lineParts = (await matchCredits(context, lines)).flatMap(({ line, candidates: [match], isPreselected }) => {
+    if (!isPreselected || !match || match.payerId !== payerIdByLineId.get(line.id)) return [];
+    return { line, part: { ...match, amount: line.amount } };
+  });
+  const links = await recordParts(context, lineParts);
   await insertLinks(context, links);
   if (links.length > 0) await clearSheets(context, [statementId]);
   return new Set(links.map(({ lineId }) => lineId)).size;

@@ -141,6 +141,13 @@ export function lockPayer(context: UnitContext, id: string) {
   return selectPayersForUpdate(context).where('id', '=', id).executeTakeFirst();
 }
 
+export function lockPayers(context: UnitContext, ids: string[]) {
+  return selectPayersForUpdate(context)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .orderBy('id')
+    .execute();
+}
+
 export function lockInstallmentPayer(context: UnitContext, installmentId: string) {
   return selectPayersForUpdate(context)
     .where(sql<boolean>`id = (select payer_id from installments where id = ${installmentId})`)

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { matchInvoiceScope } from '../../../access/scope.js';
 import type { UnitContext } from '../../../context.js';
 import { toIdArray } from '../../../database/preparedStatements.js';
-import { selectLateFee, selectUnpaidAmount } from '../amountDueQueries.js';
+import { selectLateFee, selectUnpaidAmount, type AsOfDate } from '../amountDueQueries.js';
 
 /** Names the row `installments` of the enclosing query, as in "Teens A2, 3 of 6". */
 export const installmentLabelColumns = [
@@ -15,7 +15,7 @@ export const installmentLabelColumns = [
 ] as const;
 
 /** The unit's installments with what they owe on the date `asOf`, oldest first. */
-function selectDebts({ database, unit }: UnitContext, asOf: string) {
+function selectDebts({ database, unit }: UnitContext, asOf: AsOfDate) {
   return database
     .selectFrom('installments')
     .innerJoin('invoices', 'invoices.id', 'installments.invoiceId')
@@ -72,6 +72,17 @@ export function findPayerDebts(context: UnitContext, payerId: string, asOf: stri
 export function findAllPayerDebts(context: UnitContext, payerIds: string[], asOf: string) {
   return selectDebts(context, asOf)
     .where(sql<boolean>`installments.payer_id = any(${toIdArray(payerIds)})`)
+    .where(sql<boolean>`installments.outstanding`)
+    .execute();
+}
+
+/** `findAllPayerDebts` with each payer's own date. */
+export function findDebtsWhenReceived(context: UnitContext, receipts: { payerId: string; receivedOn: string }[]) {
+  const payerDates = sql<{ payerId: string }>`(select * from unnest(
+    ${receipts.map(({ payerId }) => payerId)}::uuid[], ${receipts.map(({ receivedOn }) => receivedOn)}::date[]
+  ) as input (payer_id, date))`;
+  return selectDebts(context, sql.ref('payerDates.date'))
+    .innerJoin(payerDates.as('payerDates'), 'payerDates.payerId', 'installments.payerId')
     .where(sql<boolean>`installments.outstanding`)
     .execute();
 }

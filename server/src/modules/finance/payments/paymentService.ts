@@ -91,7 +91,7 @@ export async function recordPayment(
     const message = `amount ${input.amount} exceeds amountDue ${amountDue}`;
     throw new ConflictError('payment_exceeds_amount_due', message, { amountDue, currency });
   }
-  const [payment] = (await writeReceipt(context, payer, plan, input)).payments;
+  const [payment] = (await writeReceipt(context, { payer, plan, details: input })).payments;
   if (!payment) throw new Error(`no payment was allocated to installment ${installmentId}`);
   return payment;
 }

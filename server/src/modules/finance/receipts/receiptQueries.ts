@@ -42,18 +42,26 @@ export function findCorrections({ database }: UnitContext, receiptId: string) {
 }
 export type CorrectionRow = Awaited<ReturnType<typeof findCorrections>>[number];
 
+export type NewReceipt = Omit<Insertable<Receipts>, 'unitId' | 'number' | 'at'>;
+
 /**
- * Takes the unit's next receipt number and inserts the receipt with its payments, in one statement. The
+ * Takes the unit's next receipt numbers and inserts the receipts with their payments, in one statement. The
  * counter stays locked until the commit, so this belongs at the end of a transaction.
  */
-export function insertReceipt(
+export function insertReceipts(
   context: UnitContext,
-  receipt: Omit<Insertable<Receipts>, 'unitId' | 'number' | 'at'>,
+  receipts: NewReceipt[],
   payments: NewPayment[],
 ) {
   const { database, unit, now } = context;
-  const withNumber = database.with('counter', () => buildNumberReservation(context, 'receipt'));
+  const withNumber = database.with('counter', () => buildNumberReservation(context, 'receipt', receipts.length));
   const paymentRows = payments.map((payment) => ({ ...payment, unitId: unit.id, at: now }));
+  const receiptRows = receipts.map((receipt, index) => ({
+    ...receipt,
+    unitId: unit.id,
+    at: now,
+    number: sql<number>`(select value from counter) - ${sql.lit(receipts.length - 1 - index)}`,
+  }));
   const statement =
     payments.length === 0
       ? withNumber.insertInto('receipts')
@@ -61,11 +69,12 @@ export function insertReceipt(
           .with('lines', () => database.insertInto('payments').values(paymentRows))
           .insertInto('receipts');
   return statement
-    .values({ ...receipt, unitId: unit.id, at: now, number: sql`(select value from counter)` })
+    .values(receiptRows)
     .returningAll()
     .returning(isTillClosed.as('isTillClosed'))
-    .executeTakeFirstOrThrow();
+    .execute();
 }
+export type InsertedReceiptRow = Awaited<ReturnType<typeof insertReceipts>>[number];
 
 export function insertCorrection(
   { database, unit, now }: UnitContext,

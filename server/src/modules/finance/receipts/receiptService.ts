@@ -1,14 +1,15 @@
 import type Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
+import { groupBy } from '../../../values/groupBy.js';
 import { assertExpectedAmount, formatAmount } from '../../../values/money.js';
-import { lockPayer } from '../payers/payerQueries.js';
+import { lockPayer, lockPayers } from '../payers/payerQueries.js';
 import { getPayer, toPayerInstallment } from '../payers/payerService.js';
-import { findAllPayerDebts, findDebts, type DebtRow } from '../payments/debtQueries.js';
+import { findAllPayerDebts, findDebts, findDebtsWhenReceived, type DebtRow } from '../payments/debtQueries.js';
 import { isAdminRequired } from './receiptApproval.js';
 import { buildReceiptPlan, resolveReceivedOn, type ReceiptPlan } from './receiptPlan.js';
 import type { PreviewReceiptInput, Receipt, ReceiptPreview, RecordReceiptInput } from './receiptSchemas.js';
-import { writeReceipt } from './receiptWriteService.js';
+import { writeReceipt, writeReceipts, type PlannedReceipt } from './receiptWriteService.js';
 
 async function assertPayerInstallments(context: UnitContext, payerId: string, ids: string[]): Promise<void> {
   const installments = await findDebts(context, ids, context.today);
@@ -23,12 +24,12 @@ async function assertPayerInstallments(context: UnitContext, payerId: string, id
 }
 
 /** A selected installment that is paid or cancelled owes nothing, so its money becomes excess. */
-async function planReceipt(
+async function planFromDebts(
   context: UnitContext,
   { payerId, amount, installmentIds, reportedOn, ...input }: PreviewReceiptInput,
-): Promise<{ debts: DebtRow[]; plan: ReceiptPlan }> {
+  debts: DebtRow[],
+): Promise<ReceiptPlan> {
   const receivedOn = resolveReceivedOn(context, input.receivedOn);
-  const debts = await findAllPayerDebts(context, [payerId], receivedOn);
   const outstandingIds = new Set(debts.map(({ installmentId }) => installmentId));
   const dueIds = debts.filter(({ dueDate }) => dueDate <= receivedOn).map((debt) => debt.installmentId);
   const selectedIds = new Set(installmentIds ?? dueIds);
@@ -38,7 +39,15 @@ async function planReceipt(
   const selectedDebts = debts.filter(({ installmentId }) => selectedIds.has(installmentId));
   const otherDebts = debts.filter(({ installmentId }) => !selectedIds.has(installmentId));
   const terms = { receivedOn, reportedOn, amount, selectedDebts, otherDebts };
-  return { debts, plan: buildReceiptPlan(terms, context.unit.currency) };
+  return buildReceiptPlan(terms, context.unit.currency);
+}
+
+async function planReceipt(
+  context: UnitContext,
+  input: PreviewReceiptInput,
+): Promise<{ debts: DebtRow[]; plan: ReceiptPlan }> {
+  const debts = await findAllPayerDebts(context, [input.payerId], resolveReceivedOn(context, input.receivedOn));
+  return { debts, plan: await planFromDebts(context, input, debts) };
 }
 
 /** What `recordReceipt` would do. Throws 404 unless the actor is staff or the payer. */
@@ -87,5 +96,43 @@ export async function recordReceipt(
   if (!payer) throw new NotFoundError('payer', input.payerId);
   const { plan } = await planReceipt(context, input);
   assertExpectedAmount(plan.amountDue, input.expectedAmount, context.unit.currency);
-  return writeReceipt(context, payer, plan, input);
+  return writeReceipt(context, { payer, plan, details: input });
+}
+
+export type BatchReceiptInput = Omit<RecordReceiptInput, 'expectedAmount'> & { receivedOn: string };
+
+/** `inputs` have distinct payers, so no plan depends on another. */
+async function recordReceiptRound(context: UnitContext, inputs: BatchReceiptInput[]): Promise<Receipt[]> {
+  const payers = await lockPayers(context, inputs.map(({ payerId }) => payerId));
+  const payerById = new Map(payers.map((payer) => [payer.id, payer]));
+  const debtsByPayerId = groupBy(await findDebtsWhenReceived(context, inputs), ({ payerId }) => payerId);
+  const plannedReceipts: PlannedReceipt[] = [];
+  for (const input of inputs) {
+    const payer = payerById.get(input.payerId);
+    if (!payer) throw new NotFoundError('payer', input.payerId);
+    const plan = await planFromDebts(context, input, debtsByPayerId.get(payer.id) ?? []);
+    plannedReceipts.push({ payer, plan, details: input });
+  }
+  return writeReceipts(context, plannedReceipts);
+}
+
+/**
+ * `recordReceipt` for many inputs, with the receipt's id by input. Each round records the next input of every
+ * payer, in a fixed number of statements.
+ */
+export async function recordReceipts<TInput extends BatchReceiptInput>(
+  context: UnitContext,
+  inputs: TInput[],
+): Promise<{ input: TInput; receiptId: string }[]> {
+  if (inputs.length === 0) return [];
+  const payerInputs = [...groupBy(inputs, ({ payerId }) => payerId).values()];
+  const roundInputs = payerInputs.flatMap((group) => group.slice(0, 1));
+  const receipts = await recordReceiptRound(context, roundInputs);
+  const inputByPayerId = new Map(roundInputs.map((input) => [input.payerId, input]));
+  const results = receipts.flatMap(({ id: receiptId, payerId }) => {
+    const input = inputByPayerId.get(payerId);
+    return input ? { input, receiptId } : [];
+  });
+  const laterInputs = payerInputs.flatMap((group) => group.slice(1));
+  return [...results, ...(await recordReceipts(context, laterInputs))];
 }

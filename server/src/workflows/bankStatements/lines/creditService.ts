@@ -5,8 +5,9 @@ import { confirmNotice } from '../../../modules/checkout/index.js';
 import {
   getReceipt,
   previewReceipt,
-  recordReceipt,
+  recordReceipts,
   resolveOpenDate,
+  type BatchReceiptInput,
 } from '../../../modules/finance/index.js';
 import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
 import { findTargetRecords } from '../matching/matchQueries.js';
@@ -19,19 +20,32 @@ import { insertPayerNames, type Link } from './lineWriteQueries.js';
 
 type PlannedPart = Omit<Candidate, 'reasons'> & { amount: string };
 
-/** Links the part's receipts, or records one on the bank's date. */
-export async function recordPart(
-  context: UnitContext,
-  { id: lineId, date, memo }: Pick<Line, 'id' | 'date' | 'memo'>,
-  { payerId, amount, receiptIds, noticeId, installmentIds }: PlannedPart,
-): Promise<Link[]> {
-  if (receiptIds) return receiptIds.map((receiptId) => ({ lineId, receiptId, isCreated: false }));
-  const method = /\bpix\b/i.test(memo) ? 'pix' : 'transfer';
-  const details = { amount, method, receivedOn: date, deferIfLocked: true } as const;
-  const receipt = noticeId
-    ? await confirmNotice(context, noticeId, details)
-    : await recordReceipt(context, { ...details, payerId, installmentIds });
-  return [{ lineId, receiptId: receipt.id, isCreated: true }];
+interface LinePart {
+  line: Pick<Line, 'id' | 'date' | 'memo'>;
+  part: PlannedPart;
+}
+
+/** Links each part's receipts, or records one on the bank's date. */
+export async function recordParts(context: UnitContext, lineParts: LinePart[]): Promise<Link[]> {
+  const links: Link[] = [];
+  const receiptInputs: (BatchReceiptInput & { lineId: string })[] = [];
+  for (const { line, part } of lineParts) {
+    const { id: lineId, date, memo } = line;
+    const { payerId, amount, receiptIds, noticeId, installmentIds } = part;
+    const method = /\bpix\b/i.test(memo) ? 'pix' : 'transfer';
+    const details = { amount, method, receivedOn: date, deferIfLocked: true } as const;
+    if (receiptIds) {
+      links.push(...receiptIds.map((receiptId) => ({ lineId, receiptId, isCreated: false })));
+    } else if (noticeId) {
+      const receipt = await confirmNotice(context, noticeId, details);
+      links.push({ lineId, receiptId: receipt.id, isCreated: true });
+    } else {
+      receiptInputs.push({ ...details, lineId, payerId, installmentIds });
+    }
+  }
+  for (const { input, receiptId } of await recordReceipts(context, receiptInputs))
+    links.push({ lineId: input.lineId, receiptId, isCreated: true });
+  return links;
 }
 
 function resolveAmounts(
@@ -103,9 +117,8 @@ export async function previewMatch(
 /** Gives a credit to the payers that staff chose, and remembers its sender's name for them. */
 export async function matchLine(context: UnitContext, id: string, parts: MatchPart[]): Promise<Line> {
   const line = await getOpenLine(context, id, 'credit');
-  const links: Link[] = [];
-  for (const part of await planParts(context, line, parts))
-    links.push(...(await recordPart(context, line, part)));
+  const plannedParts = await planParts(context, line, parts);
+  const links = await recordParts(context, plannedParts.map((part) => ({ line, part })));
   const senderName = findSenderName(parseMemo(line.memo));
   const payerIds = parts.map(({ payerId }) => payerId);
   if (senderName) await insertPayerNames(context, id, senderName, payerIds);

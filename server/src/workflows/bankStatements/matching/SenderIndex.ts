@@ -83,14 +83,15 @@ export class SenderIndex {
     );
   }
 
-  /** The payers with the strongest kind of evidence that the memo has for anyone. */
+  /** The payers with the strongest kind of evidence that the memo has for anyone, remembered ones first. */
   findPayers(memo: ParsedMemo, trustsRememberedName: boolean): PayerEvidence[] {
     const taxIdEvidence = this.findTaxIdEvidence(memo);
     // Only a name with its masked CPF is as strong as a whole tax id.
     const names = taxIdEvidence.length > 0 && !memo.maskedCpf ? [] : memo.names;
+    const rememberedEvidence = this.findRememberedEvidence(memo, trustsRememberedName);
     const evidence = taxIdEvidence.concat(
       ...names.map((name, index) => this.findNameEvidence(name, index, memo)),
-      this.findRememberedEvidence(memo, trustsRememberedName),
+      rememberedEvidence,
     );
     const highestStrength = evidence.reduce((highest, { strength }) => Math.max(highest, strength), 0);
     const evidenceByPayer = new Map<string, PayerEvidence>();
@@ -98,7 +99,9 @@ export class SenderIndex {
       if (item.strength === highestStrength && !evidenceByPayer.has(item.payerId))
         evidenceByPayer.set(item.payerId, item);
     }
-    return [...evidenceByPayer.values()];
+    const rememberedIds = new Set(rememberedEvidence.map(({ payerId }) => payerId));
+    const getRank = ({ payerId }: PayerEvidence): number => (rememberedIds.has(payerId) ? 0 : 1);
+    return [...evidenceByPayer.values()].sort((first, second) => getRank(first) - getRank(second));
   }
 
   private findTaxIdEvidence({ taxIdKeys }: ParsedMemo): PayerEvidence[] {
