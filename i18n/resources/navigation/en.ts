@@ -7,6 +7,7 @@ export const navigation = {
   leads: 'Leads',
   units: 'Units',
   orders: 'Orders',
+  bankStatements: 'Bank statements',
   reports: 'Reports',
   transcript: 'Transcript',
   invoices: 'Invoices',

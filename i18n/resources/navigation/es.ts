@@ -9,6 +9,7 @@ export const navigation: typeof english = {
   leads: 'Leads',
   units: 'Sedes',
   orders: 'Pedidos',
+  bankStatements: 'Extractos bancarios',
   reports: 'Informes',
   transcript: 'Historial',
   invoices: 'Facturas',

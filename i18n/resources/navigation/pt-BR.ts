@@ -9,6 +9,7 @@ export const navigation: typeof english = {
   leads: 'Leads',
   units: 'Unidades',
   orders: 'Pedidos',
+  bankStatements: 'Extratos bancários',
   reports: 'Relatórios',
   transcript: 'Histórico',
   invoices: 'Faturas',

@@ -31,12 +31,15 @@ export function BankStatementScreen(): ReactElement {
 
   const statement = query.data;
   const hasMatches = getStatusTotal(statement, 'matched').count > 0;
+  // Two dates with their years fill the subtitle on a narrow phone.
+  const isOneYear = statement.startDate?.slice(0, 4) === statement.endDate?.slice(0, 4);
+  const showsCreditCount = !statement.needsMapping && isOneYear;
   return (
     <Screen
       title={t('title')}
       subtitle={joinDetails(
         formatPeriod(statement),
-        !statement.needsMapping && t('creditCount', { count: statement.creditCount }),
+        showsCreditCount && t('creditCount', { count: statement.creditCount }),
       )}
       isReadOnlyOffline
       actions={

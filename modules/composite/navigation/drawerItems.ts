@@ -16,6 +16,7 @@ const drawerItems: DrawerItem[] = [
   { label: 'inventory', icon: 'library-outline', screen: 'inventory/index' },
   { label: 'orders', icon: 'cube-outline', screen: 'unit-orders', needsNetwork: true },
   { label: 'catalogue', icon: 'book-outline', screen: 'catalogue/index' },
+  { label: 'bankStatements', icon: 'swap-horizontal-outline', screen: 'bank-statements/index' },
   { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
   { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
   { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
