@@ -42,6 +42,10 @@ defineScreens([
   { name: 'bank-line-menu', path: getDemoPath, prepare: pressButtons(/^Actions for/) },
   { name: 'bank-payers', path: getDemoPath, prepare: pressButtons('Someone else') },
   { name: 'bank-missing', path: async (account) => `${await getDemoPath(account)}/missing` },
+  {
+    name: 'bank-two-years',
+    ...defineUpload('Date,Description,Amount\n2025-12-28,TED M SILVA,330.00\n2026-01-28,TED M SILVA,330.00'),
+  },
   { name: 'bank-two-payers', ...defineUpload(ambiguousCsv) },
   { name: 'bank-columns', ...defineUpload(ambiguousCsv, '/columns') },
   { name: 'bank-unmapped', ...defineUpload('2026-03-02;TED;330,00;930,00\n2026-03-03;TED;70,00;1000,00') },

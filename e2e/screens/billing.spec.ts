@@ -22,7 +22,7 @@ async function showUnsettledInvoice(page) {
   };
   await page.route(
     (url) => isDataRequest(url) && url.pathname.endsWith('/unsettled-invoices'),
-    (route) => route.fulfill({ json: { items: [invoice], nextCursor: null } }),
+    (route) => route.fulfill({ json: { items: [invoice], nextCursor: null, invoiceCount: 1 } }),
   );
   await page.reload();
   await findText(page, 'Camila Duarte').waitFor();

@@ -1,5 +1,5 @@
 import { createEmptySchool, getSchoolDate } from '../support/api';
-import { findButton, findField } from '../support/app';
+import { disconnectApi, findButton, findField, findText } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
 import { pickRecord } from '../support/schoolForms';
@@ -45,7 +45,44 @@ async function openAction(page, name) {
   await findButton(page, name).click();
 }
 
+function failPreviews(page) {
+  const failure = { status: 500, json: { code: 'internal_error', message: 'simulated', details: {} } };
+  return page.route(/preview$/, (route) => route.fulfill(failure));
+}
+
+const sheetOpeners = {
+  pause: (page) => findButton(page, /^Pause$/).click(),
+  undo: (page) => findButton(page, /^Undo the enrolment/).click(),
+  async transfer(page) {
+    await findButton(page, 'Transfer to another class').click();
+    await pickRecord(page, 'New class', 'Teens A2 Evening');
+  },
+};
+
+const failedSheetScreens = Object.entries(sheetOpeners).flatMap(([name, openSheet]) => {
+  const screen = { createAccount: createSchool, path: getRecordPath };
+  async function openFailingSheet(page) {
+    await failPreviews(page);
+    await findButton(page, /^Change enrolment/).click();
+    await openSheet(page);
+    await findButton(page, 'Try again').scrollIntoViewIfNeeded();
+  }
+  async function retryOffline(page) {
+    await openFailingSheet(page);
+    await disconnectApi(page);
+    await findButton(page, 'Try again').click();
+    await findText(page, /offline|connection/i)
+      .first()
+      .waitFor();
+  }
+  return [
+    { ...screen, name: `enrolments-${name}-failed`, prepare: openFailingSheet },
+    { ...screen, name: `enrolments-${name}-offline`, prepare: retryOffline },
+  ];
+});
+
 defineScreens([
+  ...failedSheetScreens,
   { name: 'leaving-today', path: getLeavingPath },
   {
     name: 'leaving-later',

@@ -103,6 +103,10 @@ test('imported students take a term, and the one who passes is certified and ren
   await expect(findText(page, 'Class closed · Preparing 1 certificate')).toBeVisible();
 
   await findButton(page, 'Renew').click();
+  await expect(
+    page.getByRole('checkbox', { name: /Bruno Carvalho.*Grade\s0\.0.*Below the pass marks/ }),
+  ).not.toBeChecked();
+  await expect(findText(page, /Auto-collect is off, so it issues no invoices/)).toBeVisible();
   await findButton(page, 'Create and enrol 1 student').click();
   await expect(page.getByRole('heading', { name: 'English B2' })).toBeVisible();
   await findButton(page, /Ana Ribeiro Starts/).click();

@@ -23,11 +23,18 @@ async function createSchool(seed: number) {
   /** Each line of the result has the `expectedPayerId` of the family that sent it. */
   async function uploadMonth(account: string, formatMemo, creditField = 'credit') {
     const transactions = families
-      .map((family) => ({ ...family[creditField], memo: formatMemo(family[creditField]), payerId: family.payer.id }))
+      .map((family) => ({
+        ...family[creditField],
+        memo: formatMemo(family[creditField]),
+        payerId: family.payer.id,
+      }))
       .sort((first, second) => first.date.localeCompare(second.date));
     const { id, lines } = await createTestStatement(admin, createOfxFile(transactions, { account }));
     expect(lines).toHaveLength(PAYER_COUNT);
-    return { id, lines: lines.map((line, index) => ({ ...line, expectedPayerId: transactions[index].payerId })) };
+    return {
+      id,
+      lines: lines.map((line, index) => ({ ...line, expectedPayerId: transactions[index].payerId })),
+    };
   }
   return { admin, uploadMonth };
 }
@@ -49,13 +56,19 @@ describe.for(seeds)('the month of seed %i', (seed) => {
     },
   );
 
-  test('leaves remembered names that make no credit of the next month wrong at Itaú', async ({ annotate }) => {
+  test('leaves remembered names that make no credit of the next month wrong at Itaú', async ({
+    annotate,
+  }) => {
     const { admin, uploadMonth } = await createSchool(seed);
     const { id, lines } = await uploadMonth('Itaú', memoFormatters.Itaú);
     await readBody(admin.post(`/bank-statements/${id}/commit`));
-    const openLineIds = (await listTestLines(admin, id)).filter(({ status }) => status !== 'recorded').map((line) => line.id);
+    const openLineIds = (await listTestLines(admin, id))
+      .filter(({ status }) => status !== 'recorded')
+      .map((line) => line.id);
     for (const line of lines.filter((line) => openLineIds.includes(line.id))) {
-      await readBody(admin.post(`/bank-lines/${line.id}/match`, { parts: [{ payerId: line.expectedPayerId }] }));
+      await readBody(
+        admin.post(`/bank-lines/${line.id}/match`, { parts: [{ payerId: line.expectedPayerId }] }),
+      );
     }
     await assertPreselections(await uploadMonth('Itaú', memoFormatters.Itaú, 'nextCredit'), 'Itaú', annotate);
   }, 120_000);

@@ -172,18 +172,21 @@ describe('a credit is left to check', () => {
   });
 });
 
-test.each(['Rui Carvajal', 'Rui Carvalhal'])('%s is suggested first once confirmed for a name that fits both', async (name) => {
-  const payerIdByName = {
-    'Rui Carvajal': await school.createDebtor('Rui Carvajal'),
-    'Rui Carvalhal': await school.createDebtor('Rui Carvalhal'),
-  };
-  const payerId = payerIdByName[name];
-  const memo = 'PIX TRANSF RUI CARVA05/03';
-  const earlierLine = await school.uploadLine({ memo, amount: '50.00' });
-  await readBody(school.postLineAction(earlierLine, 'match', { parts: [{ payerId }] }));
-  const line = await school.uploadLine({ memo, amount: '20.00' });
-  expect(line.candidates).toMatchObject([{ payerId }, {}]);
-});
+test.each(['Rui Carvajal', 'Rui Carvalhal'])(
+  '%s is suggested first once confirmed for a name that fits both',
+  async (name) => {
+    const payerIdByName = {
+      'Rui Carvajal': await school.createDebtor('Rui Carvajal'),
+      'Rui Carvalhal': await school.createDebtor('Rui Carvalhal'),
+    };
+    const payerId = payerIdByName[name];
+    const memo = 'PIX TRANSF RUI CARVA05/03';
+    const earlierLine = await school.uploadLine({ memo, amount: '50.00' });
+    await readBody(school.postLineAction(earlierLine, 'match', { parts: [{ payerId }] }));
+    const line = await school.uploadLine({ memo, amount: '20.00' });
+    expect(line.candidates).toMatchObject([{ payerId }, {}]);
+  },
+);
 
 test('a credit that fits nobody is unknown', async () => {
   expect((await school.uploadLine({ memo: 'PIX IVO NUNES', amount: '7.00' })).status).toBe('unknown');

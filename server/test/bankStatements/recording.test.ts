@@ -38,7 +38,10 @@ describe('commitBankStatement', () => {
 
   test("records several payers' credits, each with the late fee of its own date", async () => {
     const payerId = await school.createDebtor('Rui Lima');
-    const statement = await school.uploadStatement({}, { memo: 'PIX RUI LIMA', date: '2027-03-08', amount: '102.00' });
+    const statement = await school.uploadStatement(
+      {},
+      { memo: 'PIX RUI LIMA', date: '2027-03-08', amount: '102.00' },
+    );
     await school.commitStatement(statement);
     const lines = await school.listLines(statement);
     expect(await Promise.all(lines.map(({ receipts }) => school.getReceipt(receipts[0])))).toMatchObject([
@@ -51,7 +54,10 @@ describe('commitBankStatement', () => {
     await school.createInvoice({ amount: '70', firstDueDate: BANK_DATE }, school.clara);
     const statement = await school.uploadStatement({}, { amount: '70.00' });
     await school.commitStatement(statement);
-    expect(await school.listLines(statement)).toMatchObject([{ receipts: [{ number: 1 }] }, { receipts: [{ number: 2 }] }]);
+    expect(await school.listLines(statement)).toMatchObject([
+      { receipts: [{ number: 1 }] },
+      { receipts: [{ number: 2 }] },
+    ]);
   });
 
   test('links a recorded receipt, and does not pay the next installment', async () => {

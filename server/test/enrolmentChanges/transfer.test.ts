@@ -150,7 +150,8 @@ test('the score sheet of a test from before the transfer still lists the student
 });
 
 test('a test from before the transfer can be scored after it', async () => {
-  const { admin, classId, targetClassId, studentId, transferStudent, listResults } = await createTransferFixture();
+  const { admin, classId, targetClassId, studentId, transferStudent, listResults } =
+    await createTransferFixture();
   const { id } = await createTestAssessment(admin, classId);
   await transferStudent();
   await saveTestScores(admin, id, { [studentId]: 8 });

@@ -113,11 +113,14 @@ describe('a pause', () => {
       expect(await getAprilDueDate()).toBe('2027-04-20');
     });
 
-    test.each(['postpone', 'keep'])('is reversed by undoing a kept pause with billing %s', async (billing) => {
-      const { undoPause, getAprilDueDate } = await mergePostponedDuplicate(billing);
-      await undoPause();
-      expect(await getAprilDueDate()).toBe('2027-04-10');
-    });
+    test.each(['postpone', 'keep'])(
+      'is reversed by undoing a kept pause with billing %s',
+      async (billing) => {
+        const { undoPause, getAprilDueDate } = await mergePostponedDuplicate(billing);
+        await undoPause();
+        expect(await getAprilDueDate()).toBe('2027-04-10');
+      },
+    );
   });
 
   test("of the kept enrolment excludes the duplicate's absence from the percentage", async () => {

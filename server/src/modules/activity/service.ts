@@ -20,7 +20,11 @@ export async function recordActivity(
 }
 
 /** `recordActivity` for many changes, in any units, in two statements. */
-export async function recordActivities(context: UnitContext, activities: NewUnitActivity[], otherEvents: LiveEvent[] = []): Promise<void> {
+export async function recordActivities(
+  context: UnitContext,
+  activities: NewUnitActivity[],
+  otherEvents: LiveEvent[] = [],
+): Promise<void> {
   if (activities.length === 0) return;
   await insertActivities(context, activities);
   await publishEvents(context, [...activities.map(toLiveEvent), ...otherEvents]);

@@ -70,4 +70,9 @@ export { correctReceipt } from './receipts/correctionService.js';
 export { sumAmountsDue } from './receipts/receiptPlan.js';
 export { getReceipt } from './receipts/receiptReadService.js';
 export { receiptSchema, type Receipt } from './receipts/receiptSchemas.js';
-export { previewReceipt, recordReceipt, recordReceipts, type BatchReceiptInput } from './receipts/receiptService.js';
+export {
+  previewReceipt,
+  recordReceipt,
+  recordReceipts,
+  type BatchReceiptInput,
+} from './receipts/receiptService.js';

@@ -15,7 +15,10 @@ interface InstallmentReference {
   studentId: string;
 }
 
-export function toInstallmentEvents({ unit }: UnitContext, installments: InstallmentReference[]): LiveEvent[] {
+export function toInstallmentEvents(
+  { unit }: UnitContext,
+  installments: InstallmentReference[],
+): LiveEvent[] {
   return installments.map(({ installmentId, invoiceId, studentId }) => ({
     type: 'installment',
     unitId: unit.id,

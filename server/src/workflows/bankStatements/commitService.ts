@@ -16,10 +16,12 @@ async function commitBatch(
   payerIdByLineId: Map<string, string | null>,
 ): Promise<number> {
   const lines = (await findOpenLines(context, [statementId])).filter(({ id }) => payerIdByLineId.has(id));
-  const lineParts = (await matchCredits(context, lines)).flatMap(({ line, candidates: [match], isPreselected }) => {
-    if (!isPreselected || !match || match.payerId !== payerIdByLineId.get(line.id)) return [];
-    return { line, part: { ...match, amount: line.amount } };
-  });
+  const lineParts = (await matchCredits(context, lines)).flatMap(
+    ({ line, candidates: [match], isPreselected }) => {
+      if (!isPreselected || !match || match.payerId !== payerIdByLineId.get(line.id)) return [];
+      return { line, part: { ...match, amount: line.amount } };
+    },
+  );
   const links = await recordParts(context, lineParts);
   await insertLinks(context, links);
   if (links.length > 0) await clearSheets(context, [statementId]);

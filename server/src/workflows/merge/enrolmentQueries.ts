@@ -92,7 +92,9 @@ export async function deleteOverlappingPauses({ database }: UnitContext, { keptI
         ${selectPostponedDayCount('duplicate')} as day_count, ${selectPostponedDayCount('kept')} as kept_day_count
     ), moved as (
       update adjustments set change_id = kept_pause_id from deleted where change_id = duplicate_id)
-    select kept_pause_id, postponed_installment_ids, day_count, kept_day_count from deleted`.execute(database);
+    select kept_pause_id, postponed_installment_ids, day_count, kept_day_count from deleted`.execute(
+    database,
+  );
   return rows;
 }
 

@@ -16,13 +16,21 @@ import type { Collision } from './schemas.js';
 /** Gives the deleted pause's installments the kept pause's delay, which changing that pause then reverses. */
 async function movePostponement(context: UnitContext, pause: DeletedPause): Promise<void> {
   const { keptPauseId: pauseId, postponedInstallmentIds, dayCount, keptDayCount } = pause;
-  const installmentIds = await postponeInstallments(context, postponedInstallmentIds, keptDayCount - dayCount);
+  const installmentIds = await postponeInstallments(
+    context,
+    postponedInstallmentIds,
+    keptDayCount - dayCount,
+  );
   if (keptDayCount === 0) return;
-  await addPostponedInstallments(context, installmentIds.map((installmentId) => ({ pauseId, installmentId })));
+  await addPostponedInstallments(
+    context,
+    installmentIds.map((installmentId) => ({ pauseId, installmentId })),
+  );
 }
 
 async function combineEnrolments(context: UnitContext, enrolments: MergePair): Promise<void> {
-  for (const pause of await deleteOverlappingPauses(context, enrolments)) await movePostponement(context, pause);
+  for (const pause of await deleteOverlappingPauses(context, enrolments))
+    await movePostponement(context, pause);
   await moveReferences(context, ['enrolment'], enrolments);
   await moveTaskKeys(context, enrolments);
   await combineEnrolmentRows(context, enrolments);

@@ -7,12 +7,19 @@ import { getEnrolment } from '../service.js';
 import { countUnsettledInvoices, findUnsettledInvoice, findUnsettledInvoices } from './unsettledQueries.js';
 import type { UnsettledInvoices } from './unsettledSchemas.js';
 
-export async function listUnsettledInvoices(context: UnitContext, query: PageQuery): Promise<UnsettledInvoices> {
+export async function listUnsettledInvoices(
+  context: UnitContext,
+  query: PageQuery,
+): Promise<UnsettledInvoices> {
   const { currency } = context.unit;
   const rows = await findUnsettledInvoices(context, query);
   const invoices = rows.map((row) => ({ ...row, unpaidAmount: formatAmount(row.unpaidAmount, currency) }));
   return {
-    ...toPage(invoices, query.limit, (invoice) => [invoice.endDate, invoice.invoiceNumber, invoice.enrolmentId]),
+    ...toPage(invoices, query.limit, (invoice) => [
+      invoice.endDate,
+      invoice.invoiceNumber,
+      invoice.enrolmentId,
+    ]),
     invoiceCount: await countUnsettledInvoices(context),
   };
 }

@@ -14,7 +14,12 @@ import {
 import { raiseTask, resolveTask } from '../../tasks/index.js';
 import { getUnitSettings } from '../../units/index.js';
 import { buildFeeInvoice } from './chargeInvoices.js';
-import { buildMonthInvoice, discountReducedTotal, getReducedTotal, type PendingInvoice } from './monthInvoice.js';
+import {
+  buildMonthInvoice,
+  discountReducedTotal,
+  getReducedTotal,
+  type PendingInvoice,
+} from './monthInvoice.js';
 import { findPendingFees, findPendingMonths } from './pendingChargeQueries.js';
 import type { ChargeSelection, PendingCharges } from './pendingChargeSchemas.js';
 import { issuePendingInvoices } from './pendingInvoiceService.js';
@@ -30,7 +35,10 @@ interface EnrolmentCharges {
 
 type SortKey = [studentName: string, enrolmentId: string];
 
-function getSortKey({ studentName, enrolmentId }: Pick<EnrolmentCharges, 'studentName' | 'enrolmentId'>): SortKey {
+function getSortKey({
+  studentName,
+  enrolmentId,
+}: Pick<EnrolmentCharges, 'studentName' | 'enrolmentId'>): SortKey {
   return [studentName, enrolmentId];
 }
 
@@ -103,10 +111,15 @@ async function claimCharges(
 }
 
 /** `total` and `invoiceCount` cover every page, so all charges are planned before the page is cut. */
-export async function listPendingCharges(context: UnitContext, { limit, cursor }: PageQuery): Promise<PendingCharges> {
+export async function listPendingCharges(
+  context: UnitContext,
+  { limit, cursor }: PageQuery,
+): Promise<PendingCharges> {
   const cursorKey = cursor ? decodeCursor(cursor, nameSortKeySchema) : undefined;
   const { items, ...totals } = summarizeCharges(context, await planCharges(context));
-  const remainingItems = items.filter((item) => !cursorKey || compareSortKeys(getSortKey(item), cursorKey) > 0);
+  const remainingItems = items.filter(
+    (item) => !cursorKey || compareSortKeys(getSortKey(item), cursorKey) > 0,
+  );
   return { ...totals, ...toPage(remainingItems, limit, getSortKey) };
 }
 

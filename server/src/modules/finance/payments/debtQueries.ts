@@ -77,7 +77,10 @@ export function findAllPayerDebts(context: UnitContext, payerIds: string[], asOf
 }
 
 /** `findAllPayerDebts` with each payer's own date. */
-export function findDebtsWhenReceived(context: UnitContext, receipts: { payerId: string; receivedOn: string }[]) {
+export function findDebtsWhenReceived(
+  context: UnitContext,
+  receipts: { payerId: string; receivedOn: string }[],
+) {
   const payerDates = sql<{ payerId: string }>`(select * from unnest(
     ${receipts.map(({ payerId }) => payerId)}::uuid[], ${receipts.map(({ receivedOn }) => receivedOn)}::date[]
   ) as input (payer_id, date))`;

@@ -48,13 +48,11 @@ export type NewReceipt = Omit<Insertable<Receipts>, 'unitId' | 'number' | 'at'>;
  * Takes the unit's next receipt numbers and inserts the receipts with their payments, in one statement. The
  * counter stays locked until the commit, so this belongs at the end of a transaction.
  */
-export function insertReceipts(
-  context: UnitContext,
-  receipts: NewReceipt[],
-  payments: NewPayment[],
-) {
+export function insertReceipts(context: UnitContext, receipts: NewReceipt[], payments: NewPayment[]) {
   const { database, unit, now } = context;
-  const withNumber = database.with('counter', () => buildNumberReservation(context, 'receipt', receipts.length));
+  const withNumber = database.with('counter', () =>
+    buildNumberReservation(context, 'receipt', receipts.length),
+  );
   const paymentRows = payments.map((payment) => ({ ...payment, unitId: unit.id, at: now }));
   const receiptRows = receipts.map((receipt, index) => ({
     ...receipt,
@@ -68,11 +66,7 @@ export function insertReceipts(
       : withNumber
           .with('lines', () => database.insertInto('payments').values(paymentRows))
           .insertInto('receipts');
-  return statement
-    .values(receiptRows)
-    .returningAll()
-    .returning(isTillClosed.as('isTillClosed'))
-    .execute();
+  return statement.values(receiptRows).returningAll().returning(isTillClosed.as('isTillClosed')).execute();
 }
 export type InsertedReceiptRow = Awaited<ReturnType<typeof insertReceipts>>[number];
 

@@ -5,7 +5,12 @@ import { groupBy } from '../../../values/groupBy.js';
 import { assertExpectedAmount, formatAmount } from '../../../values/money.js';
 import { lockPayer, lockPayers } from '../payers/payerQueries.js';
 import { getPayer, toPayerInstallment } from '../payers/payerService.js';
-import { findAllPayerDebts, findDebts, findDebtsWhenReceived, type DebtRow } from '../payments/debtQueries.js';
+import {
+  findAllPayerDebts,
+  findDebts,
+  findDebtsWhenReceived,
+  type DebtRow,
+} from '../payments/debtQueries.js';
 import { isAdminRequired } from './receiptApproval.js';
 import { buildReceiptPlan, resolveReceivedOn, type ReceiptPlan } from './receiptPlan.js';
 import type { PreviewReceiptInput, Receipt, ReceiptPreview, RecordReceiptInput } from './receiptSchemas.js';
@@ -46,7 +51,11 @@ async function planReceipt(
   context: UnitContext,
   input: PreviewReceiptInput,
 ): Promise<{ debts: DebtRow[]; plan: ReceiptPlan }> {
-  const debts = await findAllPayerDebts(context, [input.payerId], resolveReceivedOn(context, input.receivedOn));
+  const debts = await findAllPayerDebts(
+    context,
+    [input.payerId],
+    resolveReceivedOn(context, input.receivedOn),
+  );
   return { debts, plan: await planFromDebts(context, input, debts) };
 }
 
@@ -103,7 +112,10 @@ export type BatchReceiptInput = Omit<RecordReceiptInput, 'expectedAmount'> & { r
 
 /** `inputs` have distinct payers, so no plan depends on another. */
 async function recordReceiptRound(context: UnitContext, inputs: BatchReceiptInput[]): Promise<Receipt[]> {
-  const payers = await lockPayers(context, inputs.map(({ payerId }) => payerId));
+  const payers = await lockPayers(
+    context,
+    inputs.map(({ payerId }) => payerId),
+  );
   const payerById = new Map(payers.map((payer) => [payer.id, payer]));
   const debtsByPayerId = groupBy(await findDebtsWhenReceived(context, inputs), ({ payerId }) => payerId);
   const plannedReceipts: PlannedReceipt[] = [];

@@ -8,7 +8,11 @@ import { toInstallmentEvents, toInvoiceActivity } from '../notifications.js';
 import type { Payer } from '../payers/payerSchemas.js';
 import type { DebtRow } from '../payments/debtQueries.js';
 import { toPayment } from '../payments/paymentReadService.js';
-import { updateInstallments, type InstallmentChange, type NewPayment } from '../payments/paymentWriteQueries.js';
+import {
+  updateInstallments,
+  type InstallmentChange,
+  type NewPayment,
+} from '../payments/paymentWriteQueries.js';
 import { applyPeriodLock, findPeriodLock } from '../periodLock.js';
 import { isAdminRequired } from './receiptApproval.js';
 import type { ReceiptPlan } from './receiptPlan.js';
@@ -64,8 +68,14 @@ function listActivities(context: UnitContext, { plan, details, values }: Receipt
   const { currency } = context.unit;
   const parameters = { amount: formatAmount(plan.amount, currency), currency, method: details.method };
   const [firstAllocation] = plan.allocations;
-  if (!firstAllocation) return [{ type: 'credit_received', parameters, entity: 'receipt', entityId: values.id }];
-  const paymentActivity = toInvoiceActivity(context, 'payment_recorded', firstAllocation.installment, parameters);
+  if (!firstAllocation)
+    return [{ type: 'credit_received', parameters, entity: 'receipt', entityId: values.id }];
+  const paymentActivity = toInvoiceActivity(
+    context,
+    'payment_recorded',
+    firstAllocation.installment,
+    parameters,
+  );
   const waiver = plan.allocations.find(({ waivedLateFee }) => waivedLateFee.gt(0));
   if (!waiver) return [paymentActivity];
   const amount = formatAmount(plan.waivedLateFee, currency);
@@ -84,7 +94,11 @@ function listInstallmentChanges(context: UnitContext, { plan, details }: Receipt
   }));
 }
 
-function buildReceipt(context: UnitContext, { payer, plan, lines }: ReceiptDraft, row: InsertedReceiptRow): Receipt {
+function buildReceipt(
+  context: UnitContext,
+  { payer, plan, lines }: ReceiptDraft,
+  row: InsertedReceiptRow,
+): Receipt {
   const recordedByName = getStaffUser(context)?.displayName ?? null;
   const payments = lines.map(({ installment, payment }) =>
     toPayment(context, {
@@ -100,12 +114,21 @@ function buildReceipt(context: UnitContext, { payer, plan, lines }: ReceiptDraft
     }),
   );
   const creditAmount = formatAmount(plan.creditAmount, context.unit.currency);
-  const receipt = { ...row, payerName: payer.name, recordedByName, remainingAmount: row.amount, creditAmount };
+  const receipt = {
+    ...row,
+    payerName: payer.name,
+    recordedByName,
+    remainingAmount: row.amount,
+    creditAmount,
+  };
   return toReceipt(context, receipt, payments, []);
 }
 
 /** Stores receipts of distinct payers in a fixed number of statements. They are built without reading them back. */
-export async function writeReceipts(context: UnitContext, plannedReceipts: PlannedReceipt[]): Promise<Receipt[]> {
+export async function writeReceipts(
+  context: UnitContext,
+  plannedReceipts: PlannedReceipt[],
+): Promise<Receipt[]> {
   for (const { plan } of plannedReceipts) {
     // Money that arrives online is always recorded.
     if (getStaffUser(context) && (await isAdminRequired(context, plan)))
@@ -113,7 +136,11 @@ export async function writeReceipts(context: UnitContext, plannedReceipts: Plann
   }
   const lock = await findPeriodLock(context);
   const drafts = plannedReceipts.map((receipt) =>
-    buildDraft(context, receipt, applyPeriodLock(lock, receipt.plan.receivedOn, receipt.details.deferIfLocked)),
+    buildDraft(
+      context,
+      receipt,
+      applyPeriodLock(lock, receipt.plan.receivedOn, receipt.details.deferIfLocked),
+    ),
   );
   const lines = drafts.flatMap((draft) => draft.lines);
   const activities = drafts.flatMap((draft) => listActivities(context, draft));
@@ -121,10 +148,20 @@ export async function writeReceipts(context: UnitContext, plannedReceipts: Plann
   await recordActivities(
     context,
     activities.map((activity) => ({ ...activity, unitId: context.unit.id })),
-    toInstallmentEvents(context, lines.map(({ installment }) => installment)),
+    toInstallmentEvents(
+      context,
+      lines.map(({ installment }) => installment),
+    ),
   );
-  await updateInstallments(context, drafts.flatMap((draft) => listInstallmentChanges(context, draft)));
-  const rows = await insertReceipts(context, drafts.map(({ values }) => values), lines.map(({ payment }) => payment));
+  await updateInstallments(
+    context,
+    drafts.flatMap((draft) => listInstallmentChanges(context, draft)),
+  );
+  const rows = await insertReceipts(
+    context,
+    drafts.map(({ values }) => values),
+    lines.map(({ payment }) => payment),
+  );
   const rowById = new Map(rows.map((row) => [row.id, row]));
   return drafts.flatMap((draft) => {
     const row = rowById.get(draft.values.id);

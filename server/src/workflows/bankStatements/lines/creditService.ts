@@ -118,7 +118,10 @@ export async function previewMatch(
 export async function matchLine(context: UnitContext, id: string, parts: MatchPart[]): Promise<Line> {
   const line = await getOpenLine(context, id, 'credit');
   const plannedParts = await planParts(context, line, parts);
-  const links = await recordParts(context, plannedParts.map((part) => ({ line, part })));
+  const links = await recordParts(
+    context,
+    plannedParts.map((part) => ({ line, part })),
+  );
   const senderName = findSenderName(parseMemo(line.memo));
   const payerIds = parts.map(({ payerId }) => payerId);
   if (senderName) await insertPayerNames(context, id, senderName, payerIds);
