@@ -14,6 +14,8 @@ const people = ['/people', '/guardians', '/students', '/users'] as const;
 const schedule = [
   '/classes',
   '/lessons',
+  '/guest-lessons',
+  '/leads/{id}/trials',
   '/enrolments',
   '/holidays',
   '/teacher-schedule',

@@ -32,6 +32,7 @@ export const tablesByOwner = {
     'till_closings',
   ],
   'modules/grades': ['assessments', 'grades'],
+  'modules/guests': ['lesson_guests'],
   'modules/inventory': ['material_transactions', 'materials'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads'],
   'modules/notifications': [

@@ -33,6 +33,7 @@ import { buildDataExport, buildDataExportJob } from './workflows/dataExport/serv
 import { changeUserId, receiveMessage } from './workflows/inbox/inboundService.js';
 import { deleteExpiredRows } from './workflows/retention/service.js';
 import { issueCertificates, issueCertificatesJob } from './workflows/terms/certificateService.js';
+import { processTrials } from './workflows/trials/scheduleService.js';
 
 const handlerByJobName: Record<JobName, JobHandler> = {
   answer_lead: defineJobHandler(answerLeadJob, answerLead),
@@ -62,6 +63,7 @@ const scheduledJobs: JobHandler[] = [
     publishOverdueEvents,
   ),
   defineScheduledJob('free_elapsed_seats', '*/15 * * * *', freeAllElapsedSeats),
+  defineScheduledJob('process_trials', '*/5 * * * *', processTrials),
   defineScheduledJob('repeat_expenses', '23 * * * *', repeatExpenses),
   defineScheduledJob('raise_adult_review_tasks', '41 */6 * * *', raiseAdultReviewTasks),
   // Every quarter of an hour reaches 09:00 in each time zone.

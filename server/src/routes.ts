@@ -29,6 +29,7 @@ import { paymentRoutes } from './modules/finance/payments/paymentRoutes.js';
 import { receiptRoutes } from './modules/finance/receipts/receiptRoutes.js';
 import { tillRoutes } from './modules/finance/till/tillRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
+import { guestRoutes } from './modules/guests/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { assistantRoutes } from './modules/leads/assistantRoutes.js';
@@ -65,6 +66,7 @@ import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
 import { privacyRoutes } from './workflows/privacy/routes.js';
 import { termRoutes } from './workflows/terms/routes.js';
+import { trialRoutes } from './workflows/trials/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -110,6 +112,8 @@ export const routes: Route[] = [
   ...reminderRoutes,
   ...leadRoutes,
   ...learnerRoutes,
+  ...guestRoutes,
+  ...trialRoutes,
   ...assistantRoutes,
   ...catalogueRoutes,
   ...orderRoutes,

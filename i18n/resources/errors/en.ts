@@ -163,6 +163,9 @@ export const errors = {
   merge_students_differ:
     'These leads became two different students. If they are one person, merge the students first.',
   learner_limit_reached: 'A lead can have up to 10 learners.',
+  guest_already_booked: 'This learner is already on that lesson’s roster.',
+  guest_already_marked: 'The teacher has already marked this guest. Book a new trial instead.',
+  lesson_not_bookable: 'That lesson is cancelled or over. Choose another.',
   lead_already_converted: 'This lead is already linked to another student.',
   photo_unsupported: 'This photo can’t be used. Choose a JPEG or PNG of up to 1 MB.',
   teacher_left: '{{name}} has left the school. Choose another teacher.',

@@ -172,6 +172,10 @@ export const errors: typeof english = {
   merge_students_differ:
     'Estos leads pasaron a ser dos alumnos distintos. Si son la misma persona, une primero a los alumnos.',
   learner_limit_reached: 'Un lead puede tener hasta 10 interesados.',
+  guest_already_booked: 'Esta persona ya está en la lista de esa clase.',
+  guest_already_marked:
+    'El profesor ya marcó la asistencia de este invitado. Reserva una nueva clase de prueba.',
+  lesson_not_bookable: 'Esa clase se canceló o ya pasó. Elige otra.',
   lead_already_converted: 'Este lead ya está vinculado a otro alumno.',
   photo_unsupported: 'No se puede usar esta foto. Elige un JPEG o PNG de hasta 1 MB.',
   teacher_left: '{{name}} ya no está en la escuela. Elige otro profesor.',

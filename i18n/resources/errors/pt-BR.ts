@@ -168,6 +168,10 @@ export const errors: typeof english = {
   merge_students_differ:
     'Esses leads viraram dois alunos diferentes. Se forem a mesma pessoa, una os alunos primeiro.',
   learner_limit_reached: 'Um lead pode ter até 10 interessados.',
+  guest_already_booked: 'Essa pessoa já está na chamada dessa aula.',
+  guest_already_marked:
+    'O professor já marcou a presença deste convidado. Agende uma nova aula experimental.',
+  lesson_not_bookable: 'Essa aula foi cancelada ou já passou. Escolha outra.',
   lead_already_converted: 'Este lead já está vinculado a outro aluno.',
   photo_unsupported: 'Não é possível usar esta foto. Escolha um JPEG ou PNG de até 1 MB.',
   teacher_left: '{{name}} saiu da escola. Escolha outro professor.',

@@ -17,6 +17,16 @@ export const leads = {
     won: 'Won',
     lost: 'Lost',
   },
+  lostReasons: {
+    price: 'Price',
+    schedule: 'No suitable time',
+    location: 'Too far',
+    other_school: 'Chose another school',
+    not_now: 'Not now',
+    no_response: 'Stopped answering',
+    other: 'Other reason',
+    none: 'No reason given',
+  },
   sources: {
     walk_in: 'Walk-in',
     phone: 'Phone call',

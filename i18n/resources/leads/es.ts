@@ -19,6 +19,16 @@ export const leads: typeof english = {
     won: 'Ganado',
     lost: 'Perdido',
   },
+  lostReasons: {
+    price: 'Precio',
+    schedule: 'Sin horario compatible',
+    location: 'Demasiado lejos',
+    other_school: 'Eligió otra escuela',
+    not_now: 'Ahora no',
+    no_response: 'Dejó de responder',
+    other: 'Otro motivo',
+    none: 'Sin motivo indicado',
+  },
   sources: {
     walk_in: 'Visita a la escuela',
     phone: 'Teléfono',

@@ -19,6 +19,16 @@ export const leads: typeof english = {
     won: 'Ganho',
     lost: 'Perdido',
   },
+  lostReasons: {
+    price: 'Preço',
+    schedule: 'Sem horário compatível',
+    location: 'Muito longe',
+    other_school: 'Escolheu outra escola',
+    not_now: 'Agora não',
+    no_response: 'Parou de responder',
+    other: 'Outro motivo',
+    none: 'Sem motivo informado',
+  },
   sources: {
     walk_in: 'Visita à escola',
     phone: 'Telefone',

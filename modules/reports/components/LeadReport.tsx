@@ -10,6 +10,7 @@ import type { ReportFilters } from '../hooks/useReportFilters';
 import { BarSection } from './BarSection';
 import { ChartCard } from './ChartCard';
 import { EmptyReport } from './EmptyReport';
+import { TrialSections } from './TrialSections';
 
 type Report = Schemas['LeadReport'];
 
@@ -20,7 +21,7 @@ function LeadContent({ report }: { report: Report }): ReactElement {
   const [stage, setStage] = useState<LeadStage | null>(null);
   if (report.leadCount === 0) return <EmptyReport />;
 
-  const countLeads = (row: Omit<Report, 'sources'>): number =>
+  const countLeads = (row: Pick<Report, 'stageCounts' | 'leadCount'>): number =>
     stage ? row.stageCounts[stage] : row.leadCount;
   const describeConversion = ({ conversionPct }: Pick<Report, 'conversionPct'>): string =>
     t('leads.conversion', { percent: formatPercent(conversionPct) });
@@ -40,6 +41,13 @@ function LeadContent({ report }: { report: Report }): ReactElement {
     value: countLeads(row),
     valueText: formatNumber(countLeads(row)),
   }));
+  const lostItems = report.lostReasons.map(({ reason, leadCount }) => ({
+    key: reason ?? 'none',
+    label: t(`leads:lostReasons.${reason ?? 'none'}`),
+    value: leadCount,
+    valueText: formatNumber(leadCount),
+  }));
+  const showsLostReasons = (!stage || stage === 'lost') && report.lostReasons.some(({ reason }) => reason);
 
   return (
     <>
@@ -55,6 +63,10 @@ function LeadContent({ report }: { report: Report }): ReactElement {
         items={items.filter((item) => item.value > 0)}
         color={stage ? colorByStage[stage] : 'primary'}
       />
+      {!stage && report.trialBookedCount > 0 && <TrialSections report={report} />}
+      {showsLostReasons && (
+        <BarSection title={t('leads.lostReasons')} items={lostItems} color={colorByStage.lost} />
+      )}
     </>
   );
 }

@@ -39,6 +39,7 @@ const tableByPathPrefix = {
   conversations: 'contacts',
   'conversation-messages': 'conversationMessages',
   messages: 'outboundMessages',
+  guests: 'lessonGuests',
   'faq-entries': 'faqEntries',
   materials: 'materials',
   'material-titles': 'materials',

@@ -1,5 +1,5 @@
 import { TZDate, tz } from '@date-fns/tz';
-import { addMonths, differenceInCalendarMonths } from 'date-fns';
+import { addMonths, differenceInCalendarMonths, format } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getLocale, type Language } from './language.js';
 
@@ -32,6 +32,11 @@ function getDateFormat(locale: string, dateStyle: 'short' | 'long', timeZone: st
 export function getUnitDate(instant: Date, timeZone: string): string {
   // The Swedish locale writes dates as YYYY-MM-DD.
   return getDateFormat('sv-SE', 'short', timeZone).format(instant);
+}
+
+/** The time (HH:MM) that clocks in `timeZone` show at `instant`. */
+export function getUnitTime(instant: Date, timeZone: string): string {
+  return format(instant, 'HH:mm', { in: tz(timeZone) });
 }
 
 /** The instant at which clocks in `timeZone` show `date` and `time` (HH:MM). */

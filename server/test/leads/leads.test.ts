@@ -115,3 +115,16 @@ test("deleteLead also deletes the lead's tasks", async () => {
   await readBody(admin.delete(path));
   expect([await listItems('/leads'), await listItems('/tasks')]).toEqual([[], []]);
 });
+
+describe('lostReason', () => {
+  test('is cleared when the lead leaves lost', async () => {
+    const { admin, path } = await createLeadFixture();
+    await readBody(admin.patch(path, { stage: 'lost', lostReason: 'price' }));
+    expect((await readBody(admin.patch(path, { stage: 'contacted' }))).lostReason).toBeNull();
+  });
+
+  test('returns 400 for a lead that is not lost', async () => {
+    const { admin, path } = await createLeadFixture();
+    expect((await admin.patch(path, { lostReason: 'price' })).status).toBe(400);
+  });
+});

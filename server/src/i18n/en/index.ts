@@ -15,3 +15,4 @@ export { reminders } from './reminders.js';
 export { reports } from './reports.js';
 export { security } from './security.js';
 export { terms } from './terms.js';
+export { trials } from './trials.js';

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Cancelled and moved lessons',
     substitute: 'Substitute teachers',
     absence: 'Absences',
+    trial: 'Trial lessons',
     announcement: 'Announcements',
   },
   kinds: {
@@ -61,6 +62,18 @@ export const notifications = {
     schedule_changed: {
       title: 'New timetable for {{className}}',
       body: 'The days or times of {{className}} have changed. The next lesson is on {{date}} at {{start}}.',
+    },
+    trial_cancelled: {
+      title: 'Trial lesson cancelled',
+      body: 'The lesson on {{date}} at {{start}}, booked as a trial for {{name}}, is cancelled. We will be in touch to find another day.',
+    },
+    trial_moved: {
+      title: 'Trial lesson updated',
+      body: 'The trial lesson for {{name}} is now on {{date}} at {{start}}.',
+    },
+    trial_reminder: {
+      title: 'Your trial lesson',
+      body: 'We look forward to seeing {{name}} at the trial lesson on {{date}} at {{start}}.',
     },
     substitute: {
       title: 'Change of teacher',

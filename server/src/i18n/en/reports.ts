@@ -85,6 +85,26 @@ export const reports = {
     won: 'Won',
     lost: 'Lost',
   },
+  trials: {
+    title: 'Trial lessons',
+    booked: 'Booked',
+    attended: 'Came',
+    missed: 'No-shows',
+  },
+  lost: {
+    title: 'Why leads were lost',
+    reason: 'Reason',
+    reasons: {
+      price: 'Price',
+      schedule: 'No suitable time',
+      location: 'Too far',
+      other_school: 'Chose another school',
+      not_now: 'Not now',
+      no_response: 'Stopped answering',
+      other: 'Other reason',
+      none: 'No reason given',
+    },
+  },
   sources: {
     whatsapp: 'WhatsApp',
     ad: 'Ad',

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Clases canceladas y reprogramadas',
     substitute: 'Profesores suplentes',
     absence: 'Ausencias',
+    trial: 'Clases de prueba',
     announcement: 'Comunicados',
   },
   kinds: {
@@ -61,6 +62,18 @@ export const notifications = {
     schedule_changed: {
       title: 'Nuevo horario de {{className}}',
       body: 'Cambiaron los días u horarios de {{className}}. La próxima clase es el {{date}} a las {{start}}.',
+    },
+    trial_cancelled: {
+      title: 'Clase de prueba cancelada',
+      body: 'La clase de prueba de {{name}} del {{date}} a las {{start}} se canceló. Nos pondremos en contacto para buscar otro día.',
+    },
+    trial_moved: {
+      title: 'Clase de prueba actualizada',
+      body: 'La clase de prueba de {{name}} ahora es el {{date}} a las {{start}}.',
+    },
+    trial_reminder: {
+      title: 'Tu clase de prueba',
+      body: 'Esperamos a {{name}} en la clase de prueba del {{date}} a las {{start}}.',
     },
     substitute: {
       title: 'Cambio de profesor',

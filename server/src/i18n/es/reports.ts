@@ -87,6 +87,26 @@ export const reports: typeof english = {
     won: 'Ganado',
     lost: 'Perdido',
   },
+  trials: {
+    title: 'Clases de prueba',
+    booked: 'Reservaron',
+    attended: 'Vinieron',
+    missed: 'Faltaron',
+  },
+  lost: {
+    title: 'Motivos de pérdida',
+    reason: 'Motivo',
+    reasons: {
+      price: 'Precio',
+      schedule: 'Sin horario compatible',
+      location: 'Demasiado lejos',
+      other_school: 'Eligió otra escuela',
+      not_now: 'Ahora no',
+      no_response: 'Dejó de responder',
+      other: 'Otro motivo',
+      none: 'Sin motivo indicado',
+    },
+  },
   sources: {
     whatsapp: 'WhatsApp',
     ad: 'Anuncio',

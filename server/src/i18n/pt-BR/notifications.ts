@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Aulas canceladas e remarcadas',
     substitute: 'Professores substitutos',
     absence: 'Faltas',
+    trial: 'Aulas experimentais',
     announcement: 'Comunicados',
   },
   kinds: {
@@ -61,6 +62,18 @@ export const notifications = {
     schedule_changed: {
       title: 'Novo horário de {{className}}',
       body: 'Os dias ou horários de {{className}} mudaram. A próxima aula será em {{date}}, às {{start}}.',
+    },
+    trial_cancelled: {
+      title: 'Aula experimental cancelada',
+      body: 'A aula experimental de {{name}} em {{date}}, às {{start}}, foi cancelada. Vamos entrar em contato para combinar outro dia.',
+    },
+    trial_moved: {
+      title: 'Aula experimental atualizada',
+      body: 'A aula experimental de {{name}} agora é em {{date}}, às {{start}}.',
+    },
+    trial_reminder: {
+      title: 'Sua aula experimental',
+      body: 'Esperamos {{name}} na aula experimental de {{date}}, às {{start}}.',
     },
     substitute: {
       title: 'Troca de professor',

@@ -87,6 +87,26 @@ export const reports: typeof english = {
     won: 'Ganho',
     lost: 'Perdido',
   },
+  trials: {
+    title: 'Aulas experimentais',
+    booked: 'Agendaram',
+    attended: 'Vieram',
+    missed: 'Faltaram',
+  },
+  lost: {
+    title: 'Motivos de perda',
+    reason: 'Motivo',
+    reasons: {
+      price: 'Preço',
+      schedule: 'Sem horário compatível',
+      location: 'Muito longe',
+      other_school: 'Escolheu outra escola',
+      not_now: 'Agora não',
+      no_response: 'Parou de responder',
+      other: 'Outro motivo',
+      none: 'Sem motivo informado',
+    },
+  },
   sources: {
     whatsapp: 'WhatsApp',
     ad: 'Anúncio',

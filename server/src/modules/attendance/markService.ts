@@ -4,6 +4,7 @@ import { publishEvents, type LiveEvent } from '../../live/events.js';
 import { getUnitDate } from '../../values/dates.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { assertClassOpen, saveLessonRecord } from '../classes/index.js';
+import { clearGuestMarks, saveGuestRecords } from '../guests/index.js';
 import { clearLessonMarks, syncClearedMarks, upsertMarks, type StoredMark } from './markQueries.js';
 import { lockLessonForAttendance } from './queries.js';
 import { assertQueuedBeforeReplacement, getMarkTime, resolveMergedStudents } from './queuedMarks.js';
@@ -115,7 +116,8 @@ export async function saveAttendance(
   } else {
     await publishEvents(context, events);
   }
-  return { ...(await getSavedRoster(context, lessonId)), refusedStudentIds };
+  const refusedGuestIds = await saveGuestRecords(context, lessonId, input);
+  return { ...(await getSavedRoster(context, lessonId)), refusedStudentIds, refusedGuestIds };
 }
 
 /** Clears every mark and makes the lesson scheduled again. Its topic and note stay. */
@@ -125,6 +127,7 @@ export async function undoAttendance(context: UnitContext, lessonId: string): Pr
     throw new ConflictError('teacher_replaced', `a replaced teacher cannot undo lessonId ${lessonId}`);
   }
   const studentIds = await clearLessonMarks(context, lessonId);
+  await clearGuestMarks(context, lessonId);
   await saveLessonRecord(context, lessonId, toLessonRecord(lesson, null));
   const events = createEvents(context, lesson, studentIds, true);
   await recordActivity(context, toActivity('attendance_undone', lesson), events);

@@ -11,6 +11,7 @@ import {
   selectReplacedAt,
   selectVisibleLessons,
 } from '../classes/index.js';
+import { rosterGuests } from '../guests/index.js';
 import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
 import type { RosterStudent } from './schemas.js';
 
@@ -55,6 +56,7 @@ function selectRosterStudents(context: UnitContext) {
 function selectRosters(context: UnitContext) {
   return selectLessonDetails(context).select([
     selectRosterStudents(context).as('students'),
+    rosterGuests.as('guests'),
     sql<boolean>`${selectReplacedAt(context)} is not null`.as('isTeacherReplaced'),
   ]);
 }

@@ -1,16 +1,15 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { reportedAbsenceSchema } from '../absences/index.js';
-import { lessonSchema } from '../classes/index.js';
-
-const markSchema = z.enum(['present', 'late', 'absent']).meta({ id: 'AttendanceMark' });
+import { attendanceMarkSchema, lessonSchema } from '../classes/index.js';
+import { guestRecordsSchema, rosterGuestSchema } from '../guests/index.js';
 
 const rosterStudentSchema = z
   .object({
     studentId: z.string(),
     fullName: z.string(),
     careNote: z.string().nullable(),
-    mark: z.union([markSchema, z.null()]),
+    mark: z.union([attendanceMarkSchema, z.null()]),
     updatedAt: z.string().nullable(),
     /** The enrolment's start date, when it is after the lesson. The lesson then counts only if marked. */
     joinedOn: z.string().nullable(),
@@ -26,6 +25,9 @@ export const rosterSchema = z
   .object({
     ...lessonSchema.shape,
     students: z.array(rosterStudentSchema),
+    guests: z.array(rosterGuestSchema),
+    /** True when the caller may book a guest into the lesson now, given a free seat. */
+    acceptsGuests: z.boolean(),
     /** True when the caller is a teacher who was replaced, and so can only read the roster. */
     isTeacherReplaced: z.boolean(),
   })
@@ -38,13 +40,14 @@ export type TeacherSchedule = z.infer<typeof teacherScheduleSchema>;
 const markInputSchema = z.object({
   studentId: idSchema,
   /** Null clears the student's mark. */
-  mark: z.union([markSchema, z.null()]),
+  mark: z.union([attendanceMarkSchema, z.null()]),
   updatedAt: instantSchema,
 });
 export type MarkInput = z.infer<typeof markInputSchema>;
 
 export const saveAttendanceSchema = z.object({
-  /** Omitted saves only the topic and note, and leaves the lesson's status as it is. */
+  ...guestRecordsSchema.shape,
+  /** Omitted saves only the other fields, and leaves the lesson's status as it is. */
   marks: z.array(markInputSchema).max(1000).optional(),
   topic: createOptionalTextSchema(200),
   note: createOptionalTextSchema(2000),
@@ -55,6 +58,8 @@ export const savedRosterSchema = z.object({
   ...rosterSchema.shape,
   /** Students in the request who are not on the roster. Their marks were not stored. */
   refusedStudentIds: z.array(z.string()),
+  /** Guests in the request whose booking was moved or cancelled. */
+  refusedGuestIds: z.array(z.string()),
 });
 export type SavedRoster = z.infer<typeof savedRosterSchema>;
 
@@ -67,7 +72,7 @@ export const attendanceRecordSchema = z
     start: z.string(),
     topic: z.string().nullable(),
     /** Null when the student was left unmarked, which counts as not attending. */
-    mark: z.union([markSchema, z.null()]),
+    mark: z.union([attendanceMarkSchema, z.null()]),
   })
   .meta({ id: 'AttendanceRecord' });
 export type AttendanceRecord = z.infer<typeof attendanceRecordSchema>;

@@ -1,8 +1,10 @@
+import { hasPermission } from '../../access/roles.js';
 import { systemActor, type RequestContext, type UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { addCalendarDays } from '../../values/dates.js';
 import { getLesson, toLesson } from '../classes/index.js';
+import { isLessonBookable, toRosterGuest } from '../guests/index.js';
 import { getPerson } from '../people/index.js';
 import { findAttendanceRecords, findRoster, findTeacherRosters } from './queries.js';
 import type { AttendanceRecord, Roster, TeacherSchedule } from './schemas.js';
@@ -12,7 +14,13 @@ const SCHEDULE_RADIUS_DAYS = 14;
 type RosterRow = NonNullable<Awaited<ReturnType<typeof findRoster>>>;
 
 function toRoster(context: UnitContext, row: RosterRow): Roster {
-  return { ...toLesson(context, row), students: row.students, isTeacherReplaced: row.isTeacherReplaced };
+  return {
+    ...toLesson(context, row),
+    students: row.students,
+    guests: row.guests.map((guest) => toRosterGuest(context, guest)),
+    acceptsGuests: hasPermission(context.actor, 'leads.manage') && isLessonBookable(context, row),
+    isTeacherReplaced: row.isTeacherReplaced,
+  };
 }
 
 /** A replaced teacher who delivers marks for a lesson that is now a colleague's gets none of its content. */
@@ -20,7 +28,15 @@ export async function getSavedRoster(context: UnitContext, lessonId: string): Pr
   const row = await findRoster(context, lessonId);
   if (row) return toRoster(context, row);
   const lesson = await getLesson({ ...context, actor: systemActor }, lessonId);
-  return { ...lesson, topic: null, note: null, students: [], isTeacherReplaced: true };
+  return {
+    ...lesson,
+    topic: null,
+    note: null,
+    students: [],
+    guests: [],
+    acceptsGuests: false,
+    isTeacherReplaced: true,
+  };
 }
 
 export async function getRoster(context: UnitContext, lessonId: string): Promise<Roster> {

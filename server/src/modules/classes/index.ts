@@ -5,7 +5,7 @@ export {
   selectMarkableLessons,
   selectVisibleLessons,
 } from './lessons/lessonQueries.js';
-export { lessonSchema } from './lessons/lessonSchemas.js';
+export { attendanceMarkSchema, lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';

@@ -2,7 +2,7 @@ export { findLearners, linkLearners } from './learners/learnerQueries.js';
 export { learnerInputSchema, MAX_LEARNER_COUNT, type Learner } from './learners/learnerSchemas.js';
 export { addLearner, getLearner, updateLearner } from './learners/learnerService.js';
 export type { LeadRow } from './queries.js';
-export { leadSchema, leadStageSchema } from './schemas.js';
+export { leadSchema, leadStageSchema, lostReasonSchema } from './schemas.js';
 export {
   getLead,
   getLeadRow,

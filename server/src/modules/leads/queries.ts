@@ -35,6 +35,15 @@ const nextTaskDueAt = sql<Date | null>`(
   select min(due_at) from tasks where lead_id = leads.id and not done
 )`.as('nextTaskDueAt');
 
+function selectNextTrialDate(today: string) {
+  return sql<string | null>`(
+    select min(lessons.date) from lead_learners
+    join lesson_guests on learner_id = lead_learners.id and mark is null
+    join lessons on lessons.id = lesson_id and status <> 'cancelled' and date >= ${today}
+    where lead_id = leads.id
+  )`.as('nextTrialDate');
+}
+
 export function selectVisibleLeads({ database, unit }: UnitContext) {
   return database.selectFrom('leads').where('leads.unitId', '=', unit.id);
 }
@@ -63,7 +72,7 @@ export function findLeadsByPhone(context: UnitContext, phones: string[]) {
 export function findLeads(context: UnitContext, { stage, search, cursor, limit }: LeadQuery) {
   let query = selectVisibleLeads(context)
     .selectAll()
-    .select([needsReply, excerpt, lastChannel, nextTaskDueAt]);
+    .select([needsReply, excerpt, lastChannel, nextTaskDueAt, selectNextTrialDate(context.today)]);
   if (stage) query = query.where('stage', '=', stage);
   if (search) query = query.where(matchSearch('searchText', search));
   if (cursor) {

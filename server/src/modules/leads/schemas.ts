@@ -9,6 +9,9 @@ export const MAX_LEAD_NAME_LENGTH = 200;
 export const leadStageSchema = z
   .enum(['new', 'contacted', 'trial', 'proposal', 'won', 'lost'])
   .meta({ id: 'LeadStage' });
+export const lostReasonSchema = z
+  .enum(['price', 'schedule', 'location', 'other_school', 'not_now', 'no_response', 'other'])
+  .meta({ id: 'LostReason' });
 const channelSchema = z.enum(['whatsapp', 'call', 'visit', 'ai']).meta({ id: 'InteractionChannel' });
 
 const interactionContentShape = {
@@ -40,6 +43,8 @@ const leadShape = {
   name: z.string(),
   phone: z.string().nullable(),
   stage: leadStageSchema,
+  /** Null unless the stage is lost and staff gave a reason. */
+  lostReason: z.union([lostReasonSchema, z.null()]),
   source: z.string(),
   notes: z.string().nullable(),
   studentId: z.string().nullable(),
@@ -57,6 +62,8 @@ export const leadSummarySchema = z
     excerpt: z.string().nullable(),
     lastChannel: z.union([channelSchema, z.null()]),
     nextTaskDueAt: z.date().nullable(),
+    /** The date of the lead's next trial lesson, from today on. */
+    nextTrialDate: z.string().nullable(),
   })
   .meta({ id: 'LeadSummary' });
 export type LeadSummary = z.infer<typeof leadSummarySchema>;
@@ -87,7 +94,9 @@ export const createLeadSchema = leadInputSchema.extend({
 });
 export type CreateLeadInput = z.infer<typeof createLeadSchema>;
 
-export const updateLeadSchema = leadInputSchema.extend({ aiPaused: z.boolean() }).partial();
+export const updateLeadSchema = leadInputSchema
+  .extend({ aiPaused: z.boolean(), lostReason: z.union([lostReasonSchema, z.null()]) })
+  .partial();
 export type UpdateLeadInput = z.infer<typeof updateLeadSchema>;
 
 export const convertLeadSchema = z.object({

@@ -1,6 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import type { LeadStage } from '../../database/schema.generated.js';
-import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { getMonthStart, toInstant } from '../../values/dates.js';
@@ -114,7 +114,12 @@ export async function createLead(
 
 export async function moveLead(context: UnitContext, lead: LeadRow, stage: LeadStage): Promise<void> {
   if (stage === lead.stage) return;
-  await updateLeadRow(context, lead.id, { stage, stageChangedAt: context.now, lastActivityAt: context.now });
+  await updateLeadRow(context, lead.id, {
+    stage,
+    lostReason: null,
+    stageChangedAt: context.now,
+    lastActivityAt: context.now,
+  });
   await recordLeadActivity(context, 'lead_stage_changed', lead, { stage, previousStage: lead.stage });
 }
 
@@ -126,11 +131,15 @@ async function changePhone(context: UnitContext, lead: LeadRow, typedPhone: stri
 }
 
 export async function updateLead(context: UnitContext, id: string, input: UpdateLeadInput): Promise<Lead> {
-  const { stage, phone, ...columns } = input;
+  const { stage, phone, lostReason, ...columns } = input;
   const lead = await getLeadRow(context, id);
+  if (lostReason && (stage ?? lead.stage) !== 'lost') {
+    throw new InvalidFieldError('lostReason', 'invalid', 'lostReason requires stage lost');
+  }
   await updateLeadRow(context, id, columns);
   if (phone !== undefined) await changePhone(context, lead, phone);
   if (stage) await moveLead(context, { ...lead, name: columns.name ?? lead.name }, stage);
+  if (lostReason !== undefined) await updateLeadRow(context, id, { lostReason });
   await publishLeadChange(context, id);
   return getLead(context, id);
 }

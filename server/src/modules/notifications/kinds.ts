@@ -6,7 +6,7 @@ export type Channel = z.infer<typeof channelSchema>;
 
 /** What a unit and a recipient turn on or off. Its name is `topics.<topic>` in i18n/<language>/notifications.ts. */
 export const topicSchema = z
-  .enum(['schedule', 'substitute', 'absence', 'announcement'])
+  .enum(['schedule', 'substitute', 'absence', 'trial', 'announcement'])
   .meta({ id: 'NotificationTopic' });
 export type Topic = z.infer<typeof topicSchema>;
 
@@ -19,6 +19,7 @@ export const definitionByTopic: Record<Topic, TopicDefinition> = {
   schedule: { defaultChannel: 'whatsapp', recipients: ['family', 'teacher'] },
   substitute: { defaultChannel: 'email', recipients: ['family', 'teacher'] },
   absence: { defaultChannel: 'whatsapp', recipients: ['family'] },
+  trial: { defaultChannel: 'whatsapp', recipients: ['lead'] },
   announcement: { defaultChannel: 'email', recipients: ['family'] },
 };
 
@@ -40,6 +41,9 @@ export const kindSchema = z
     'receipt',
     'schedule_changed',
     'substitute',
+    'trial_cancelled',
+    'trial_moved',
+    'trial_reminder',
   ])
   .meta({ id: 'NotificationKind' });
 export type NotificationKind = z.infer<typeof kindSchema>;
@@ -61,6 +65,9 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
   receipt: null,
   schedule_changed: 'schedule',
   substitute: 'substitute',
+  trial_cancelled: 'trial',
+  trial_moved: 'trial',
+  trial_reminder: 'trial',
 };
 
 /** What a notification opens. */

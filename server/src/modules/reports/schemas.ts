@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
-import { leadStageSchema } from '../leads/index.js';
+import { leadStageSchema, lostReasonSchema } from '../leads/index.js';
 
 export const reportQuerySchema = z.object({
   from: dateSchema.optional(),
@@ -116,11 +116,23 @@ const leadMetricsSchema = z.object({
     lost: z.number(),
   }),
   conversionPct: z.number().nullable(),
+  /** Leads with a trial in a lesson that was not cancelled. */
+  trialBookedCount: z.number(),
+  trialAttendedCount: z.number(),
+  /** Leads that missed a trial and attended none. */
+  trialMissedCount: z.number(),
+  /** Leads that attended a trial and are won. */
+  trialWonCount: z.number(),
+  /** `trialWonCount` of `trialAttendedCount`. */
+  trialConversionPct: z.number().nullable(),
 });
 export type LeadMetrics = z.infer<typeof leadMetricsSchema>;
 
 export const leadReportSchema = leadMetricsSchema
-  .extend({ sources: z.array(leadMetricsSchema.extend({ source: z.string() })) })
+  .extend({
+    sources: z.array(leadMetricsSchema.extend({ source: z.string() })),
+    lostReasons: z.array(z.object({ reason: z.union([lostReasonSchema, z.null()]), leadCount: z.number() })),
+  })
   .meta({ id: 'LeadReport' });
 
 const teachingMetricsSchema = z.object({ lessonCount: z.number(), hours: z.number() });

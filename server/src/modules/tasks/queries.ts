@@ -129,6 +129,15 @@ export async function deleteTaskRow({ database, unit }: UnitContext, id: string)
   await database.deleteFrom('tasks').where('unitId', '=', unit.id).where('id', '=', id).execute();
 }
 
+export async function updateOpenTaskTexts({ database, unit }: UnitContext, tasks: NewTask[]) {
+  const { rows } = await sql<{ id: string; permission: Permission | null }>`
+    update tasks set title = input.title, note = input.note
+    from jsonb_to_recordset(${JSON.stringify(tasks)}) as input (title text, note text, "deduplicationKey" text)
+    where unit_id = ${unit.id} and deduplication_key = input."deduplicationKey" and not done
+    returning id, permission`.execute(database);
+  return rows;
+}
+
 export function completeOpenTask({ database, unit }: UnitContext, deduplicationKey: string) {
   return database
     .updateTable('tasks')

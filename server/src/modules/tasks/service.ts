@@ -12,6 +12,7 @@ import {
   findTask,
   findTasks,
   insertTasks,
+  updateOpenTaskTexts,
   updateTaskRow,
   type NewTask,
 } from './queries.js';
@@ -49,6 +50,11 @@ export async function raiseTasks(context: UnitContext, tasks: NewTask[]): Promis
   const insertedTasks = await insertTasks(context, tasks);
   await publishTaskEvents(context, insertedTasks);
   return insertedTasks.map((task) => task.id);
+}
+
+/** Gives each open task the title and note of the entry of `tasks` with its `deduplicationKey`. */
+export async function reviseTasks(context: UnitContext, tasks: NewTask[]): Promise<void> {
+  if (tasks.length > 0) await publishTaskEvents(context, await updateOpenTaskTexts(context, tasks));
 }
 
 /** Completes the open task with `deduplicationKey`, if there is one. */

@@ -55,6 +55,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   invoices: 'unit',
   lead_learners: 'unit',
   leads: 'unit',
+  lesson_guests: 'unit',
   lessons: 'unit',
   logins: 'credentials',
   material_transactions: 'unit',

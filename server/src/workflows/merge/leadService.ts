@@ -48,6 +48,7 @@ function combineFields(kept: LeadRow, duplicate: LeadRow, { phone }: Contact): U
   return {
     stage,
     stageChangedAt,
+    lostReason: stage === 'lost' ? (kept.lostReason ?? duplicate.lostReason) : null,
     phone: phone ?? kept.phone ?? duplicate.phone,
     source: kept.source === 'other' ? duplicate.source : kept.source,
     notes: joinNotes(kept.notes, duplicate.notes),

@@ -86,6 +86,9 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
       select id, kind, name, enrolment_id, original_id, created_at from documents
       where student_id = ${personId} order by created_at`,
     leadLearners: sql`select name, age, level from lead_learners where student_id = ${personId} order by sequence`,
+    trials: sql`
+      select known_starts_at as starts_at, mark, suggested_level from lesson_guests
+      where learner_id in (select id from lead_learners where student_id = ${personId}) order by known_starts_at`,
     leads: sql`
       select id, name, phone, stage, source, notes, whatsapp_opt_out, created_at
       from leads where id = any(${leadIds})`,

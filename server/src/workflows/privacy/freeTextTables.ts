@@ -36,6 +36,11 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   },
   lead_learners: { source: 'lead', columns: ['name', 'level'], ownerIds: sql`coalesce(student_id, lead_id)` },
   leads: { source: 'lead', columns: ['source', 'notes'], ownerIds: sql`id` },
+  lesson_guests: {
+    source: 'lead',
+    columns: ['suggested_level'],
+    ownerIds: sql`(select coalesce(student_id, lead_id) from lead_learners where lead_learners.id = learner_id)`,
+  },
   lessons: { source: 'lesson', columns: ['topic', 'note'] },
   material_transactions: { source: 'material', columns: ['note'], ownerIds: sql`student_id` },
   order_events: { source: 'order', columns: ['note'] },

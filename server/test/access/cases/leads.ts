@@ -1,5 +1,6 @@
 import { createTestFaqEntry, createTestLead, createTestLearner } from '../../factories/leads.js';
 import { openTestReplyWindow } from '../../factories/conversations.js';
+import { createTestGuest, getUpcomingTestLesson } from '../../factories/trials.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const faqEntryBody = { question: 'Is there parking?', answer: 'Yes.' };
@@ -28,6 +29,17 @@ export const accessCases: AccessCases = {
     body: { level: 'A2' },
   }),
   deleteLeadLearner: async ({ admin }) => ({ params: { id: (await createTestLearner(admin)).id } }),
+  listLeadTrials: async ({ admin }) => ({ params: { id: (await createTestGuest(admin)).leadId } }),
+  listGuestLessons: async ({ admin }) => ({ privateIds: [(await getUpcomingTestLesson(admin)).id] }),
+  bookGuest: async ({ admin }) => ({
+    params: { id: (await getUpcomingTestLesson(admin)).id },
+    body: { leadId: (await createTestLead(admin)).id },
+  }),
+  moveGuest: async ({ admin }) => ({
+    params: { id: (await createTestGuest(admin)).id },
+    body: { lessonId: (await getUpcomingTestLesson(admin)).id },
+  }),
+  cancelGuest: async ({ admin }) => ({ params: { id: (await createTestGuest(admin)).id } }),
   listInteractions: async ({ admin }) => ({ params: await createLeadParams(admin) }),
   logInteraction: async ({ admin }) => ({
     params: await createLeadParams(admin),

@@ -6,6 +6,8 @@ import { clashSchema, minutesSchema } from '../schemas.js';
 
 const lessonStatusSchema = z.enum(['scheduled', 'held', 'cancelled']).meta({ id: 'LessonStatus' });
 
+export const attendanceMarkSchema = z.enum(['present', 'late', 'absent']).meta({ id: 'AttendanceMark' });
+
 export const lessonSchema = z
   .object({
     id: z.string(),

@@ -1,0 +1,17 @@
+import type { UnitContext } from '../../context.js';
+import { publishEvents, type LiveEvent } from '../../live/events.js';
+import type { GuestRow } from './queries.js';
+
+/** Refreshes each guest's lead and roster. */
+export function publishGuestChanges(
+  context: UnitContext,
+  guests: Pick<GuestRow, 'leadId' | 'classId'>[],
+): Promise<void> {
+  const unitId = context.unit.id;
+  const events = guests.flatMap(({ leadId, classId }): LiveEvent[] => {
+    const leadEvent: LiveEvent = { type: 'lead', unitId, leadId };
+    if (!classId) return [leadEvent];
+    return [leadEvent, { type: 'schedule', unitId, classId, permission: 'attendance.record' }];
+  });
+  return publishEvents(context, events);
+}

@@ -1,0 +1,1 @@
+export { bookTrial } from './bookingService.js';
