@@ -65,6 +65,7 @@ import { pauseRoutes } from './workflows/pauses/routes.js';
 import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
 import { privacyRoutes } from './workflows/privacy/routes.js';
+import { seatHoldRoutes } from './workflows/seatHolds/routes.js';
 import { termRoutes } from './workflows/terms/routes.js';
 import { trialRoutes } from './workflows/trials/routes.js';
 
@@ -121,6 +122,7 @@ export const routes: Route[] = [
   ...creditRoutes,
   ...holidayRoutes,
   ...termRoutes,
+  ...seatHoldRoutes,
   ...pauseRoutes,
   ...attendanceRoutes,
   ...gradeRoutes,

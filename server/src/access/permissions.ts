@@ -27,6 +27,7 @@ export const permissions = [
   'lessons.read',
   'enrolments.read',
   'enrolments.manage',
+  'seatHolds.answer', // Reading, accepting and declining a held seat.
   'attendance.record',
   'grades.record',
   'progress.read', // One student's attendance, grades and transcript.

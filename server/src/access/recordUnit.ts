@@ -20,6 +20,7 @@ const tableByPathPrefix = {
   holidays: 'holidays',
   enrolments: 'enrolments',
   pauses: 'enrolmentPauses',
+  'seat-holds': 'seatHolds',
   discounts: 'discounts',
   assessments: 'assessments',
   invoices: 'invoices',

@@ -33,6 +33,7 @@ const memberPermissions: Permission[] = [
 
 const studentRecordPermissions: Permission[] = [
   'progress.read',
+  'seatHolds.answer',
   'invoices.read',
   'books.read',
   'documents.read',

@@ -55,6 +55,7 @@ const impersonalTables = [
   'payment_attempts',
   'payment_details',
   'rate_limits',
+  'seat_holds',
   'second_factors',
   'sessions',
   'settings',

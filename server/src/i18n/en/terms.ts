@@ -4,6 +4,10 @@ export const terms = {
     lessons: '{{className}}: {{dates}}',
     manyLessons: '{{className}}: {{dates}} and {{otherCount}} more',
   },
+  invoiceTask: {
+    title: 'Invoice the tuition of {{name}}',
+    note: 'The seat in {{className}} was accepted. Auto-collect is off, so no invoice was issued.',
+  },
   certificate: {
     title: 'Certificate of completion',
     introduction: 'This certifies that',

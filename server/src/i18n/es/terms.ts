@@ -6,6 +6,10 @@ export const terms: typeof english = {
     lessons: '{{className}}: {{dates}}',
     manyLessons: '{{className}}: {{dates}} y {{otherCount}} más',
   },
+  invoiceTask: {
+    title: 'Facturar el curso de {{name}}',
+    note: 'Se aceptó la plaza en {{className}}. El cobro automático está desactivado y no se emitió la factura.',
+  },
   certificate: {
     title: 'Certificado de finalización',
     introduction: 'Se certifica que',

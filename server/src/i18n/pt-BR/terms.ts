@@ -6,6 +6,10 @@ export const terms: typeof english = {
     lessons: '{{className}}: {{dates}}',
     manyLessons: '{{className}}: {{dates}} e mais {{otherCount}}',
   },
+  invoiceTask: {
+    title: 'Faturar o curso de {{name}}',
+    note: 'A vaga em {{className}} foi aceita. A cobrança automática está desativada, então a fatura não foi emitida.',
+  },
   certificate: {
     title: 'Certificado de conclusão',
     introduction: 'Certificamos que',

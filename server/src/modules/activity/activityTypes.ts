@@ -50,6 +50,12 @@ export const activityTypes = [
   'enrolment_change_undone',
   'enrolment_voided',
   'enrolment_start_changed',
+  'waiting_list_joined',
+  'waiting_list_prioritized',
+  'seat_accepted',
+  'seat_declined',
+  'seat_withdrawn',
+  'seat_hold_extended',
   // Attendance and grades
   'attendance_taken',
   'attendance_updated',

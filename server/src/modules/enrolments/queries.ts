@@ -185,17 +185,19 @@ export function updateReactivatedEnrolments({ database, today }: UnitContext, cl
     .execute();
 }
 
-/** Makes the student's enrolments that name `payerId` follow the student's default payer. */
+/** Makes the student's enrolments and offers that name `payerId` follow the student's default payer. */
 export async function resetEnrolmentPayers(
   { database, unit }: UnitContext,
   studentId: string,
   payerId: string,
 ) {
+  for (const table of ['enrolments', 'seatHolds'] as const) {
   await database
-    .updateTable('enrolments')
+    .updateTable(table)
     .set({ payerId: null })
     .where('unitId', '=', unit.id)
     .where('studentId', '=', studentId)
     .where('payerId', '=', payerId)
     .execute();
+  }
 }

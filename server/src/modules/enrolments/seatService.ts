@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
+import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { getNextMonthStart } from '../../values/dates.js';
 import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/index.js';
 import { reactivateDepartedStudents } from '../people/index.js';
@@ -10,9 +10,10 @@ import {
   requeueDisplacedHolds,
   type ClaimedClass,
 } from './holds/claimQueries.js';
+import { retractHolds, revokeHolds } from './holds/holdEvents.js';
 import { applyPausedStatus } from './pauses/statusPauseService.js';
 import { findActiveEnrolments, insertEnrolments } from './queries.js';
-import { publishStudentChanges } from './resultService.js';
+import { createAlreadyEnrolledError, createClassFullError } from './seatErrors.js';
 import { planTerms, type AgreedTerms } from './terms/agreedTerms.js';
 import { freeElapsedSeats } from './departureService.js';
 
@@ -54,28 +55,18 @@ export function resolveStartDate(
 
 function reserveSeat(roster: Roster, { studentId, overridesWaitingList }: SeatRequest): void {
   const { schoolClass, studentIds, reservedSeatCount } = roster;
-  const { id, name: className, capacity, freeSeatCount, overridableSeatCount } = schoolClass;
+  const seatCount = overridesWaitingList ? schoolClass.overridableSeatCount : schoolClass.freeSeatCount;
   assertClassOpen(schoolClass);
-  if (studentIds.has(studentId)) {
-    throw new ConflictError('already_enrolled', `studentId ${studentId} is active in classId ${id}`, {
-      className,
-    });
-  }
-  if (reservedSeatCount >= (overridesWaitingList ? overridableSeatCount : freeSeatCount)) {
-    throw new ConflictError('class_full', `classId ${id} is at capacity ${capacity}`, {
-      capacity,
-      count: capacity,
-      className,
-    });
-  }
+  if (studentIds.has(studentId)) throw createAlreadyEnrolledError(schoolClass, studentId);
+  if (reservedSeatCount >= seatCount) throw createClassFullError(schoolClass);
   studentIds.add(studentId);
   roster.reservedSeatCount += 1;
 }
 
 /** The new students' own holds end, and a holder whose seat was taken waits again. */
 async function settleHolds(context: UnitContext, seats: Seat[], classIds: string[]): Promise<void> {
-  await markHoldsAccepted(context, seats);
-  await publishStudentChanges(context, await requeueDisplacedHolds(context, classIds));
+  await retractHolds(context, await markHoldsAccepted(context, seats));
+  await revokeHolds(context, await requeueDisplacedHolds(context, classIds));
 }
 
 /** Monthly billing starts after the current month, which an imported student's balance already covers. */

@@ -5,9 +5,9 @@ import {
   type Class,
   type UpdateClassInput,
 } from '../../modules/classes/index.js';
-import { applyFirstClassPrice, moveStartDates } from '../../modules/enrolments/index.js';
+import { advanceWaitingLists, applyFirstClassPrice, moveStartDates } from '../../modules/enrolments/index.js';
 
-/** Edits a class. Enrolments that start on its first day follow that day when it moves. */
+/** Edits a class. Enrolments that start on its first day follow that day when it moves, and new seats go to the waiting list. */
 export async function updateClass(context: UnitContext, id: string, input: UpdateClassInput): Promise<Class> {
   const previous = await updateClassAndLessons(context, id, input);
   const schoolClass = await getClass(context, id);
@@ -17,5 +17,7 @@ export async function updateClass(context: UnitContext, id: string, input: Updat
   if (previous.tuitionAmount === null && schoolClass.tuitionAmount !== null) {
     await applyFirstClassPrice(context, schoolClass);
   }
-  return schoolClass;
+  if (schoolClass.waitingCount === 0) return schoolClass;
+  await advanceWaitingLists(context);
+  return getClass(context, id);
 }

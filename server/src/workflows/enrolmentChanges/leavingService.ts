@@ -1,14 +1,6 @@
 import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
-import {
-  cancelEnrolmentsInBulk,
-  endEnrolment,
-  findActiveStudentEnrolments,
-  getActiveEnrolment,
-  getEnrolment,
-  recordEnrolmentActivity,
-  type Enrolment,
-} from '../../modules/enrolments/index.js';
+import { advanceWaitingLists, cancelEnrolmentsInBulk, endEnrolment, findActiveStudentEnrolments, getActiveEnrolment, getEnrolment, recordEnrolmentActivity, type Enrolment } from '../../modules/enrolments/index.js';
 import { getPerson } from '../../modules/people/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import type { DeparturePreview, LeavingInput, Settlement } from './schemas.js';
@@ -41,7 +33,9 @@ export async function leaveClass(context: UnitContext, id: string, input: Leavin
   const enrolment = await getActiveEnrolment(context, id);
   const isBackdated = input.endDate !== undefined && input.endDate < context.today;
   if (isBackdated || input.settlementMode === 'due_to_date') assertPermission(context.actor, 'debts.reduce');
-  return applyLeaving(context, enrolment, input);
+  const settlement = await applyLeaving(context, enrolment, input);
+  await advanceWaitingLists(context);
+  return settlement;
 }
 
 export async function cancelEnrolment(

@@ -4,19 +4,7 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { getClassRow, type ClassRow } from '../../modules/classes/index.js';
-import {
-  endEnrolment,
-  enrolStudent,
-  getActiveEnrolment,
-  getEnrolment,
-  getTransferTerms,
-  linkTransferTarget,
-  proratePrice,
-  recordEnrolmentActivity,
-  resolveStartDate,
-  type AgreedTerms,
-  type Enrolment,
-} from '../../modules/enrolments/index.js';
+import { advanceWaitingLists, endEnrolment, enrolStudent, getActiveEnrolment, getEnrolment, getTransferTerms, linkTransferTarget, proratePrice, recordEnrolmentActivity, resolveStartDate, type AgreedTerms, type Enrolment } from '../../modules/enrolments/index.js';
 import {
   findTuitionInstallments,
   moveTuitionInvoices,
@@ -141,6 +129,7 @@ export async function transferEnrolment(
   await recordEnrolmentActivity(context, 'enrolment_transferred', target, {
     previousClassName: enrolment.className,
   });
+  await advanceWaitingLists(context);
   return {
     currency,
     startDate,

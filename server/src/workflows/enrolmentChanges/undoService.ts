@@ -3,15 +3,7 @@ import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
 import { deleteUnenrolledMarks } from '../../modules/attendance/index.js';
-import {
-  clearEnrolmentEnd,
-  findEnrolmentPauses,
-  getActiveEnrolment,
-  getEnrolment,
-  markEnrolmentVoided,
-  recordEnrolmentActivity,
-  type Enrolment,
-} from '../../modules/enrolments/index.js';
+import { advanceWaitingLists, clearEnrolmentEnd, findEnrolmentPauses, getActiveEnrolment, getEnrolment, markEnrolmentVoided, recordEnrolmentActivity, type Enrolment } from '../../modules/enrolments/index.js';
 import {
   cancelEnrolmentInvoices,
   moveTuitionInvoices,
@@ -52,7 +44,8 @@ export async function revertChange(context: UnitContext, enrolment: Enrolment): 
   return target ? removeFromClass(context, target) : { deletedMarkCount: 0, deletedScoreCount: 0 };
 }
 
-async function measureEffect(
+/** Runs `operation`, passes on any seat that it frees, and measures what it did to the student's charges. */
+async function applyUndo(
   context: UnitContext,
   studentId: string,
   operation: () => Promise<DeletedCounts>,
@@ -60,6 +53,7 @@ async function measureEffect(
   const { currency } = context.unit;
   const previousAmount = await sumStudentCharges(context, studentId);
   const deletedCounts = await operation();
+  await advanceWaitingLists(context);
   const chargeChange = new Big(await sumStudentCharges(context, studentId)).minus(previousAmount);
   return { ...deletedCounts, currency, chargeChange: formatAmount(chargeChange, currency) };
 }
@@ -72,7 +66,7 @@ export async function undoScheduledChange(context: UnitContext, id: string): Pro
     throw new ConflictError('no_scheduled_change', message);
   }
   await recordEnrolmentActivity(context, 'enrolment_change_undone', enrolment);
-  return measureEffect(context, enrolment.studentId, () => revertChange(context, enrolment));
+  return applyUndo(context, enrolment.studentId, () => revertChange(context, enrolment));
 }
 
 async function undoTransfer(context: UnitContext, sourceId: string): Promise<UndoEffect> {
@@ -92,7 +86,7 @@ export async function voidEnrolment(context: UnitContext, id: string): Promise<U
   );
   if (takenLessonsAmount.gt(0)) assertPermission(context.actor, 'debts.reduce');
   await recordEnrolmentActivity(context, 'enrolment_voided', enrolment);
-  return measureEffect(context, enrolment.studentId, async () => {
+  return applyUndo(context, enrolment.studentId, async () => {
     if (enrolment.scheduledChange) await revertChange(context, enrolment);
     await cancelEnrolmentInvoices(context, id);
     return removeFromClass(context, enrolment);

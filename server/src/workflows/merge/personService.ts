@@ -8,7 +8,7 @@ import { ConflictError, InvalidFieldError } from '../../errors/httpErrors.js';
 import { clearStoredResponses } from '../../http/idempotency.js';
 import { publishEvents } from '../../live/events.js';
 import { revokeAccess } from '../../modules/auth/index.js';
-import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
+import { advanceWaitingLists, applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { applyCredit } from '../../modules/finance/index.js';
 import { mergeConversations } from '../../modules/messaging/index.js';
 import { getEditablePerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
@@ -132,6 +132,7 @@ export async function mergePeople(
   await combinePersonRows(context, people, fields);
 
   await applyPausedStatus(context, [id]);
+  await advanceWaitingLists(context);
   await syncStudentAttendance(context, id);
   await deleteOwnReplacements(context, id);
   await applyCredit(context, [id]);

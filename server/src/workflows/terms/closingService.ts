@@ -14,7 +14,7 @@ import {
   type Class,
 } from '../../modules/classes/index.js';
 import { deleteCertificates } from '../../modules/documents/index.js';
-import { finishEnrolments, freeElapsedSeats, reactivateEnrolments } from '../../modules/enrolments/index.js';
+import { advanceWaitingLists, finishEnrolments, freeElapsedSeats, reactivateEnrolments } from '../../modules/enrolments/index.js';
 import { resolveBlankScores } from '../../modules/grades/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { issueCertificatesJob } from './certificateService.js';
@@ -100,6 +100,7 @@ export async function storeClassResults(
   const { lastTaughtDate } = await getLessonTotals(context, classId);
   await finishEnrolments(context, results, lastTaughtDate ?? context.today);
   await markClassClosed(context, classId, { passingGrade, minimumAttendancePct });
+  await advanceWaitingLists(context);
   await recordClassActivity(context, 'class_closed', schoolClass);
   return results;
 }

@@ -1,19 +1,9 @@
+import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
-import {
-  createClass,
-  getClass,
-  parseTuitionAmount,
-  recordClassActivity,
-} from '../../modules/classes/index.js';
+import { createClass, getClass, parseTuitionAmount, recordClassActivity, type Class } from '../../modules/classes/index.js';
 import { queueDefaultContracts } from '../../modules/documents/index.js';
-import {
-  createEnrolmentsInBulk,
-  planTerms,
-  publishStudentChanges,
-  resolveStartDate,
-  type AgreedTerms,
-} from '../../modules/enrolments/index.js';
+import { createEnrolmentsInBulk, createRenewalOffers, planTerms, publishStudentChanges, resolveStartDate, type AgreedTerms } from '../../modules/enrolments/index.js';
 import { billNewEnrolments, planFirstInvoice } from '../../modules/finance/index.js';
 import { assertNotArchived } from '../../modules/people/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
@@ -27,6 +17,11 @@ import type {
   RenewalResult,
   RenewClassInput,
 } from './schemas.js';
+
+interface Renewal {
+  studentId: string;
+  terms: AgreedTerms;
+}
 
 /** The class's students with their results: the stored ones, or what closing would store now. */
 export async function listRenewalCandidates(
@@ -49,7 +44,7 @@ async function planRenewals(
   context: UnitContext,
   classId: string,
   { studentIds, ...nextClass }: RenewalPreviewInput,
-): Promise<{ studentId: string; terms: AgreedTerms }[]> {
+): Promise<Renewal[]> {
   await getClass(context, classId);
   const enrolments = await findLatestEnrolments(context, classId);
   const { defaultDueDay } = await getUnitSettings(context);
@@ -81,17 +76,18 @@ export async function previewRenewal(
     outcome: totals.length > 0 ? 'invoice' : (previews[0]?.outcome ?? 'zero_total'),
     invoiceCount: totals.length,
     total: formatAmount(sumAmounts(totals), context.unit.currency),
+    prices: renewals.flatMap(({ studentId, terms: { price, discountAmount } }) =>
+      price === null ? [] : { studentId, amount: formatAmount(new Big(price).minus(discountAmount), context.unit.currency) },
+    ),
   };
 }
 
-/** Creates the next class and enrols the students, all or none, with their invoices and contracts. */
-export async function renewClass(
+async function enrolRenewals(
   context: UnitContext,
-  classId: string,
-  { studentIds, expectedAmount, ...classInput }: RenewClassInput,
-): Promise<RenewalResult> {
-  const renewals = await planRenewals(context, classId, { ...classInput, studentIds });
-  const nextClass = await createClass(context, { ...classInput, renewedFromClassId: classId });
+  nextClass: Class,
+  renewals: Renewal[],
+  expectedAmount: RenewClassInput['expectedAmount'],
+): Promise<Omit<RenewalResult, 'class'>> {
   const seats = await createEnrolmentsInBulk(
     context,
     renewals.map((renewal) => ({ ...renewal, classId: nextClass.id })),
@@ -110,10 +106,26 @@ export async function renewClass(
     context,
     seats.map((seat) => seat.id),
   );
-  await recordClassActivity(context, 'class_renewed', nextClass);
   return {
-    class: await getClass(context, nextClass.id),
     invoiceCount: invoices.length,
     blockedContractCount: [...contractOutcomes.values()].filter((outcome) => outcome === 'blocked').length,
   };
+}
+
+/**
+ * Creates the next class, all or none. It enrols the students, with their invoices and contracts, or with
+ * `offerEndDate` holds a seat for each.
+ */
+export async function renewClass(
+  context: UnitContext,
+  classId: string,
+  { studentIds, expectedAmount, offerEndDate, ...classInput }: RenewClassInput,
+): Promise<RenewalResult> {
+  const renewals = await planRenewals(context, classId, { ...classInput, studentIds });
+  const nextClass = await createClass(context, { ...classInput, renewedFromClassId: classId });
+  let counts = { invoiceCount: 0, blockedContractCount: 0 };
+  if (offerEndDate) await createRenewalOffers(context, nextClass.id, renewals, offerEndDate);
+  else counts = await enrolRenewals(context, nextClass, renewals, expectedAmount);
+  await recordClassActivity(context, 'class_renewed', nextClass);
+  return { ...counts, class: await getClass(context, nextClass.id) };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { expectedAmountSchema, idSchema } from '../../http/schemas.js';
+import { dateSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { classSchema, createClassSchema } from '../../modules/classes/index.js';
 import { enrolmentResultSchema, enrolmentSchema } from '../../modules/enrolments/index.js';
 import { tuitionPreviewSchema } from '../../modules/finance/index.js';
@@ -70,6 +70,8 @@ export type RenewalCandidate = z.infer<typeof renewalCandidateSchema>;
 
 export const renewClassSchema = createClassSchema.extend({
   studentIds: z.array(idSchema).max(1000),
+  /** Offers the seats through this day, instead of enrolling the students. */
+  offerEndDate: dateSchema.optional(),
   /** Compared with the sum of the invoices. */
   expectedAmount: expectedAmountSchema,
 });
@@ -86,7 +88,9 @@ export const renewalPreviewInputSchema = renewClassSchema.pick({
 export type RenewalPreviewInput = z.infer<typeof renewalPreviewInputSchema>;
 
 export const renewalPreviewSchema = z
-  .object({ outcome: tuitionPreviewSchema.shape.outcome, invoiceCount: z.number(), total: z.string() })
+  .object({ outcome: tuitionPreviewSchema.shape.outcome, invoiceCount: z.number(), total: z.string(),
+ /** Each student's price after their discount, for the course or one month. Empty when the class has no price. */
+ prices: z.array(z.object({ studentId: z.string(), amount: z.string() })) })
   .meta({ id: 'RenewalPreview' });
 export type RenewalPreview = z.infer<typeof renewalPreviewSchema>;
 

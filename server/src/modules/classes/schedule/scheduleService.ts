@@ -113,6 +113,11 @@ export async function updateClassAndLessons(
     const message = `capacity ${next.capacity} is below the ${previous.studentCount} active enrolments`;
     throw new ConflictError('capacity_below_enrolments', message, { studentCount: previous.studentCount });
   }
+  const occupiedSeatCount = previous.studentCount + previous.heldSeatCount;
+  if (next.capacity < occupiedSeatCount) {
+    const message = `capacity ${next.capacity} is below the ${occupiedSeatCount} taken and held seats`;
+    throw new ConflictError('capacity_below_holds', message, { occupiedSeatCount });
+  }
   await rescheduleLessons(context, previous, next);
   if (next.teacherId !== previous.teacherId) {
     await getAssignableTeacher(context, next.teacherId);

@@ -8,9 +8,13 @@ import {
   selectVisibleClasses,
 } from '../../classes/index.js';
 
-export interface SeatClaim {
+interface SeatClaim {
   classId: string;
   studentId: string;
+}
+
+export interface HoldReference extends SeatClaim {
+  id: string;
 }
 
 function selectClaims(claims: SeatClaim[]) {
@@ -40,14 +44,16 @@ export function findClaimedClasses(context: UnitContext, claims: SeatClaim[]) {
 export type ClaimedClass = Awaited<ReturnType<typeof findClaimedClasses>>[number];
 
 export async function markHoldsAccepted({ database, unit }: UnitContext, claims: SeatClaim[]) {
-  await sql`
+  const { rows } = await sql<HoldReference>`
     update seat_holds set status = 'accepted'
-    where unit_id = ${unit.id} and (class_id, student_id) in (${selectClaims(claims)})`.execute(database);
+    where unit_id = ${unit.id} and (class_id, student_id) in (${selectClaims(claims)})
+    returning id, class_id, student_id`.execute(database);
+  return rows;
 }
 
 /** Where a class has more holds than vacant seats, the last of its waiting list wait again, in the same order. */
-export async function requeueDisplacedHolds(context: UnitContext, classIds: string[]): Promise<SeatClaim[]> {
-  const { rows } = await sql<SeatClaim>`
+export async function requeueDisplacedHolds(context: UnitContext, classIds: string[]): Promise<HoldReference[]> {
+  const { rows } = await sql<HoldReference>`
     update seat_holds set status = 'waiting', expires_at = null
     where id in (
       select displaced.id from classes, lateral (
@@ -56,6 +62,6 @@ export async function requeueDisplacedHolds(context: UnitContext, classIds: stri
         order by holds.sequence desc
         limit greatest(0, ${selectHeldSeatCount(context)} - ${selectVacantSeatCount(context)})) as displaced
       where classes.unit_id = ${context.unit.id} and classes.id = any(${classIds}::uuid[]))
-    returning class_id, student_id`.execute(context.database);
+    returning id, class_id, student_id`.execute(context.database);
   return rows;
 }

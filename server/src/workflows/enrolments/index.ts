@@ -1,0 +1,1 @@
+export { calculateOffer } from './offerService.js';
