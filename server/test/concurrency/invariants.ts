@@ -13,7 +13,8 @@ const violationQueries = {
     where (select bool_and(anonymized_at is not null) from people where unit_id = guardians.unit_id and kind = 'student')`,
   'a class exceeds its capacity': sql`
     select unit_id from classes
-    where capacity < (select count(*) from enrolments where class_id = classes.id and status = 'active')`,
+    where capacity < (select count(*) from enrolments where class_id = classes.id and status = 'active')
+      + (select count(*) from seat_holds where class_id = classes.id and status = 'held')`,
   'a closed class has an active enrolment': sql`
     select classes.unit_id from classes join enrolments on class_id = classes.id
     where closed_at is not null and status = 'active'`,

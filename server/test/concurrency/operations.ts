@@ -8,6 +8,7 @@ import { createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
+import { createFullClass, createTestRenewalOffer } from '../factories/seatHolds.js';
 import { readBody } from '../support/testClient.js';
 import { TERM, type FixtureName } from './raceFixture.js';
 
@@ -131,6 +132,16 @@ export const operations = {
     ({ admin, emptyClassId }, student) =>
       admin.post('/enrolments', { classId: emptyClassId, studentId: student.id }),
     ({ admin }) => createTestStudent(admin),
+  ),
+  acceptSeatOffer: defineOperation(
+    ['new'],
+    ({ admin }, offer) => admin.post(`/seat-holds/${offer.id}/accept`, {}),
+    ({ admin, studentId }) => createTestRenewalOffer(admin, studentId),
+  ),
+  addToWaitingList: defineOperation(
+    ['new', 'enrolled'],
+    ({ admin, studentId }, { classId }) => admin.post(`/classes/${classId}/waiting-list`, { studentId }),
+    ({ admin }) => createFullClass(admin),
   ),
   transferEnrolment: defineOperation(['enrolled'], ({ admin, enrolmentId, emptyClassId }) =>
     admin.post(`/enrolments/${enrolmentId}/transfer`, { classId: emptyClassId }),

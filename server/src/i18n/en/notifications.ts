@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Cancelled and moved lessons',
     substitute: 'Substitute teachers',
     absence: 'Absences',
+    seats: 'Free seats and renewals',
     trial: 'Trial lessons',
     announcement: 'Announcements',
   },
@@ -59,9 +60,21 @@ export const notifications = {
       title: 'Payment received',
       body: 'We received {{amount}}. Your receipt is no. {{number}}.',
     },
+    renewal_offered: {
+      title: 'Next term for {{students}}',
+      body: 'We are holding a seat for {{students}} in {{className}} until {{date}}. See the price and answer in the app, or tell the school.',
+    },
     schedule_changed: {
       title: 'New timetable for {{className}}',
       body: 'The days or times of {{className}} have changed. The next lesson is on {{date}} at {{start}}.',
+    },
+    seat_held: {
+      title: 'A seat is free in {{className}}',
+      body: 'We are holding a seat for {{students}} in {{className}} until {{date}} at {{time}}. Answer in the app, or tell the school.',
+    },
+    seat_withdrawn: {
+      title: 'Seat no longer held',
+      body: 'The seat that we were holding in {{className}} is no longer available. We are sorry for the change.',
     },
     trial_cancelled: {
       title: 'Trial lesson cancelled',

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Clases canceladas y reprogramadas',
     substitute: 'Profesores suplentes',
     absence: 'Ausencias',
+    seats: 'Plazas libres y renovaciones',
     trial: 'Clases de prueba',
     announcement: 'Comunicados',
   },
@@ -59,9 +60,21 @@ export const notifications = {
       title: 'Pago recibido',
       body: 'Recibimos {{amount}}. Tu recibo es el n.º {{number}}.',
     },
+    renewal_offered: {
+      title: 'Renovación de {{students}}',
+      body: 'Reservamos una plaza para {{students}} en {{className}} hasta el {{date}}. Mira el precio y responde en la app, o avisa a la escuela.',
+    },
     schedule_changed: {
       title: 'Nuevo horario de {{className}}',
       body: 'Cambiaron los días u horarios de {{className}}. La próxima clase es el {{date}} a las {{start}}.',
+    },
+    seat_held: {
+      title: 'Hay una plaza libre en {{className}}',
+      body: 'Reservamos una plaza para {{students}} en {{className}} hasta el {{date}} a las {{time}}. Responde en la app o avisa a la escuela.',
+    },
+    seat_withdrawn: {
+      title: 'Reserva de plaza cancelada',
+      body: 'La plaza que estaba reservada en {{className}} ya no está disponible. Lamentamos el cambio.',
     },
     trial_cancelled: {
       title: 'Clase de prueba cancelada',

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Aulas canceladas e remarcadas',
     substitute: 'Professores substitutos',
     absence: 'Faltas',
+    seats: 'Vagas e rematrículas',
     trial: 'Aulas experimentais',
     announcement: 'Comunicados',
   },
@@ -59,9 +60,21 @@ export const notifications = {
       title: 'Pagamento recebido',
       body: 'Recebemos {{amount}}. Seu recibo é o nº {{number}}.',
     },
+    renewal_offered: {
+      title: 'Rematrícula de {{students}}',
+      body: 'Reservamos uma vaga para {{students}} em {{className}} até {{date}}. Veja o valor e responda no app, ou avise a escola.',
+    },
     schedule_changed: {
       title: 'Novo horário de {{className}}',
       body: 'Os dias ou horários de {{className}} mudaram. A próxima aula será em {{date}}, às {{start}}.',
+    },
+    seat_held: {
+      title: 'Abriu uma vaga em {{className}}',
+      body: 'Reservamos uma vaga para {{students}} em {{className}} até {{date}} às {{time}}. Responda no app ou avise a escola.',
+    },
+    seat_withdrawn: {
+      title: 'Reserva de vaga cancelada',
+      body: 'A vaga que estava reservada em {{className}} não está mais disponível. Pedimos desculpas pela mudança.',
     },
     trial_cancelled: {
       title: 'Aula experimental cancelada',

@@ -19,6 +19,7 @@ export {
   type AsOfDate,
 } from './amountDueQueries.js';
 export { buildAgreedPlan } from './billing/agreedPlan.js';
+export { raiseInvoiceTask, resolveInvoiceTask } from './billing/invoiceTaskService.js';
 export { findUninvoicedEnrolments } from './billing/tuitionQueries.js';
 export { billNewEnrolment, billNewEnrolments, planFirstInvoice } from './billing/tuitionService.js';
 export { selectOverdueInstallments } from './delinquency/delinquencyQueries.js';

@@ -6,7 +6,7 @@ export type Channel = z.infer<typeof channelSchema>;
 
 /** What a unit and a recipient turn on or off. Its name is `topics.<topic>` in i18n/<language>/notifications.ts. */
 export const topicSchema = z
-  .enum(['schedule', 'substitute', 'absence', 'trial', 'announcement'])
+  .enum(['schedule', 'substitute', 'absence', 'trial', 'seats', 'announcement'])
   .meta({ id: 'NotificationTopic' });
 export type Topic = z.infer<typeof topicSchema>;
 
@@ -20,6 +20,7 @@ export const definitionByTopic: Record<Topic, TopicDefinition> = {
   substitute: { defaultChannel: 'email', recipients: ['family', 'teacher'] },
   absence: { defaultChannel: 'whatsapp', recipients: ['family'] },
   trial: { defaultChannel: 'whatsapp', recipients: ['lead'] },
+  seats: { defaultChannel: 'whatsapp', recipients: ['family'] },
   announcement: { defaultChannel: 'email', recipients: ['family'] },
 };
 
@@ -39,7 +40,10 @@ export const kindSchema = z
     'lesson_replaced',
     'lesson_restored',
     'receipt',
+    'renewal_offered',
     'schedule_changed',
+    'seat_held',
+    'seat_withdrawn',
     'substitute',
     'trial_cancelled',
     'trial_moved',
@@ -63,7 +67,10 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
   lesson_replaced: 'schedule',
   lesson_restored: 'schedule',
   receipt: null,
+  renewal_offered: 'seats',
   schedule_changed: 'schedule',
+  seat_held: 'seats',
+  seat_withdrawn: 'seats',
   substitute: 'substitute',
   trial_cancelled: 'trial',
   trial_moved: 'trial',
@@ -72,6 +79,6 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
 
 /** What a notification opens. */
 export const recordTypeSchema = z
-  .enum(['announcement', 'assessment', 'attendance', 'class', 'holiday', 'lesson', 'receipt'])
+  .enum(['announcement', 'assessment', 'attendance', 'class', 'holiday', 'lesson', 'receipt', 'seat_hold'])
   .meta({ id: 'NotificationRecordType' });
 export type RecordType = z.infer<typeof recordTypeSchema>;

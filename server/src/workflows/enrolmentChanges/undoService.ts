@@ -4,13 +4,7 @@ import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
 import { deleteUnenrolledMarks } from '../../modules/attendance/index.js';
 import { advanceWaitingLists, clearEnrolmentEnd, findEnrolmentPauses, getActiveEnrolment, getEnrolment, markEnrolmentVoided, recordEnrolmentActivity, type Enrolment } from '../../modules/enrolments/index.js';
-import {
-  cancelEnrolmentInvoices,
-  moveTuitionInvoices,
-  sumStudentCharges,
-  undoTuitionChange,
-  undoTuitionRaise,
-} from '../../modules/finance/index.js';
+import { cancelEnrolmentInvoices, moveTuitionInvoices, resolveInvoiceTask, sumStudentCharges, undoTuitionChange, undoTuitionRaise } from '../../modules/finance/index.js';
 import { deleteUnenrolledScores } from '../../modules/grades/index.js';
 import { formatAmount } from '../../values/money.js';
 import { revertPauseBilling } from './pauseBillingService.js';
@@ -89,6 +83,7 @@ export async function voidEnrolment(context: UnitContext, id: string): Promise<U
   return applyUndo(context, enrolment.studentId, async () => {
     if (enrolment.scheduledChange) await revertChange(context, enrolment);
     await cancelEnrolmentInvoices(context, id);
+    await resolveInvoiceTask(context, id);
     return removeFromClass(context, enrolment);
   });
 }

@@ -7,16 +7,7 @@ import {
   getEnrolment,
   type PauseRow,
 } from '../../modules/enrolments/index.js';
-import {
-  createInvoice,
-  findTuitionInstallments,
-  findUninvoicedEnrolments,
-  getInvoice,
-  previewInvoice,
-  type CreateInvoiceInput,
-  type InvoiceDetail,
-  type InvoicePlan,
-} from '../../modules/finance/index.js';
+import { createInvoice, findTuitionInstallments, findUninvoicedEnrolments, getInvoice, previewInvoice, resolveInvoiceTask, type CreateInvoiceInput, type InvoiceDetail, type InvoicePlan } from '../../modules/finance/index.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
 import {
   applyPauseBilling,
@@ -68,6 +59,7 @@ export async function createSettledInvoice(
   const invoice = await createInvoice(context, input);
   const { id, kind, enrolmentId, total } = invoice;
   if (kind !== 'tuition' || !enrolmentId) return invoice;
+  await resolveInvoiceTask(context, enrolmentId);
   const { status, terms } = await getEnrolment(context, enrolmentId);
   if (status !== 'active' || terms?.billingMode !== 'course') return invoice;
   if (!(await isOnlyTuitionInvoice(context, enrolmentId, id))) return invoice;

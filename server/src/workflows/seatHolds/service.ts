@@ -1,5 +1,4 @@
 import { systemActor, type UnitContext } from '../../context.js';
-import { getTranslator } from '../../i18n/translator.js';
 import { getClass, getClassRow } from '../../modules/classes/index.js';
 import { queueDefaultContracts } from '../../modules/documents/index.js';
 import {
@@ -12,8 +11,7 @@ import {
   type AgreedTerms,
   type SeatHoldRecord,
 } from '../../modules/enrolments/index.js';
-import { billNewEnrolment, buildAgreedPlan, getInvoiceTaskKey, planFirstInvoice } from '../../modules/finance/index.js';
-import { raiseTask } from '../../modules/tasks/index.js';
+import { billNewEnrolment, buildAgreedPlan, planFirstInvoice, raiseInvoiceTask } from '../../modules/finance/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import { calculateOffer } from '../enrolments/index.js';
@@ -56,23 +54,6 @@ export async function getSeatOffer(context: UnitContext, id: string): Promise<Se
   return { ...hold, teacherName, classStartDate: startDate, classEndDate: endDate, offer };
 }
 
-/** Monthly tuition needs no task of its own: it joins the pending charges, which have one. */
-async function raiseInvoiceTask(
-  context: UnitContext,
-  { studentId, studentName: name, className }: SeatHoldRecord,
-  enrolmentId: string,
-  terms: AgreedTerms,
-): Promise<void> {
-  if (terms.billingMode === 'monthly' || !planFirstInvoice(context, true, terms).plan) return;
-  const t = getTranslator(context.unit.language, 'terms', 'invoiceTask');
-  await raiseTask(context, {
-    title: t('title', { name }),
-    note: t('note', { className }),
-    studentId,
-    deduplicationKey: getInvoiceTaskKey(enrolmentId),
-  });
-}
-
 /** Enrols the student on the offer's terms, with the invoice and the contract, all or none. */
 export async function acceptSeatOffer(context: UnitContext, id: string, input: AcceptOfferInput): Promise<SeatOffer> {
   const hold = await getHoldForAction(context, id, 'accept');
@@ -85,7 +66,7 @@ export async function acceptSeatOffer(context: UnitContext, id: string, input: A
   const { id: enrolmentId } = await enrolStudent(systemContext, { classId, studentId, terms });
   await recordHoldActivity(context, 'seat_accepted', hold);
   await billNewEnrolment(systemContext, { enrolmentId, studentId, className, terms });
-  if (tuition.outcome === 'auto_collect_off') await raiseInvoiceTask(systemContext, hold, enrolmentId, terms);
+  if (tuition.outcome === 'auto_collect_off') await raiseInvoiceTask(systemContext, { ...hold, enrolmentId }, terms);
   await queueDefaultContracts(systemContext, [enrolmentId]);
   return getSeatOffer(context, id);
 }
