@@ -17,6 +17,7 @@ const schedule = [
   '/guest-lessons',
   '/leads/{id}/trials',
   '/enrolments',
+  '/seat-holds',
   '/holidays',
   '/teacher-schedule',
   '/gradebooks',

@@ -29,6 +29,7 @@ export { portal } from './portal/en';
 export { privacy } from './privacy/en';
 export { reminders } from './reminders/en';
 export { reports } from './reports/en';
+export { seatHolds } from './seatHolds/en';
 export { security } from './security/en';
 export { settings } from './settings/en';
 export { spreadsheets } from './spreadsheets/en';

@@ -29,6 +29,7 @@ export { portal } from './portal/es';
 export { privacy } from './privacy/es';
 export { reminders } from './reminders/es';
 export { reports } from './reports/es';
+export { seatHolds } from './seatHolds/es';
 export { security } from './security/es';
 export { settings } from './settings/es';
 export { spreadsheets } from './spreadsheets/es';

@@ -37,7 +37,13 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
   function describeSeats(): string {
     if (status === 'ended') return t('detail.enrolled');
     if (status === 'closed') return t('detail.finished');
-    return studentCount < capacity ? t('detail.seatsLeft', { count: capacity - studentCount }) : t('full');
+    const { freeSeatCount, heldSeatCount, waitingCount } = schoolClass;
+    const details = joinDetails(
+      freeSeatCount > 0 && t('detail.seatsLeft', { count: freeSeatCount }),
+      heldSeatCount > 0 && t('detail.seatsHeld', { count: heldSeatCount }),
+      waitingCount > 0 && t('detail.waiting', { count: waitingCount }),
+    );
+    return details || t('full');
   }
 
   function describePrice(): string {

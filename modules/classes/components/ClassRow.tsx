@@ -35,7 +35,7 @@ export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps):
 
   function renderTrailing(): ReactElement {
     if (status === 'ended' || status === 'closed') return <ClassStatusBadge status={status} />;
-    if (studentCount >= capacity) return <Badge label={t('full')} tone="accent" />;
+    if (schoolClass.freeSeatCount === 0) return <Badge label={t('full')} tone="accent" />;
     return (
       <Text
         variant="secondary"

@@ -59,6 +59,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'classes/[id]/close': { permission: 'classes.manage', isModal: true },
   'classes/[id]/renew': { permission: 'classes.manage', isModal: true },
   'enrolments/[id]/leave': { permission: 'enrolments.manage', isModal: true },
+  'seat-holds/[id]': { permission: 'seatHolds.answer' },
   'enrolments/new': { permission: 'enrolments.manage', isModal: true },
   'people/[id]/agenda': { permission: 'classes.manage' },
   holidays: { permission: 'classes.manage' },

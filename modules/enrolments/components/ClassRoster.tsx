@@ -5,6 +5,8 @@ import type { Schemas } from '@/common/api/types';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { usePermissions } from '@/common/session/usePermissions';
+import { SeatHoldSections } from '../holds/SeatHoldSections';
+import { useSeatHolds } from '../holds/useSeatHolds';
 import { useEnrolments } from '../hooks/useEnrolments';
 import { EnrolmentList } from './EnrolmentList';
 
@@ -16,6 +18,7 @@ export function ClassRoster({
   const { t } = useTranslation(['classes', 'enrolments']);
   const canEnrol = usePermissions().hasPermission('enrolments.manage') && status !== 'closed';
   const { items, query } = useEnrolments({ classId: id });
+  const holds = useSeatHolds({ classId: id });
   const currentStatus = status === 'closed' ? 'finished' : 'active';
   const enrolAction = {
     label: t('enrolments:title'),
@@ -30,7 +33,8 @@ export function ClassRoster({
           current={items.filter((enrolment) => enrolment.status === currentStatus)}
           pastTitle={t('detail.formerStudents')}
           past={items.filter((enrolment) => enrolment.status !== currentStatus)}
-          empty={
+          seatHolds={<SeatHoldSections holds={holds} subject="student" />}
+          empty={ holds.items.length === 0 &&
             <EmptyState
               icon="people"
               title={t('detail.noStudentsTitle')}

@@ -10,11 +10,14 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
 import { FormScreen } from '@/common/forms/FormScreen';
+import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassField } from '@/modules/classes';
 import { PayerField } from '@/modules/finance';
 import { MaterialsField } from '@/modules/inventory';
 import { PersonField, type PersonReference } from '@/modules/people';
+import { SeatAvailability } from '../holds/SeatAvailability';
+import { useJoinWaitingList } from '../holds/useJoinWaitingList';
 import { enrolmentFormSchema, termsSchema } from '../validation/enrolmentForm';
 import { EnrolmentWarnings } from './EnrolmentWarnings';
 import { TermsFields } from './TermsFields';
@@ -26,9 +29,10 @@ interface EnrolmentFormProps {
 }
 
 export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
-  const { t } = useTranslation(['enrolments', 'classes', 'finance']);
+  const { t } = useTranslation(['enrolments', 'classes', 'finance', 'seatHolds']);
   const { getToday, formatDate, formatSlots } = useFormatter();
   const createEnrolment = useApiMutation('post', '/enrolments');
+  const joining = useJoinWaitingList(goBack);
   const form = useAppForm({
     schema: enrolmentFormSchema,
     defaultValues: {
@@ -39,6 +43,7 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
       discountId: null,
       prorate: true,
       waiveEnrolmentFee: false,
+      overridesWaitingList: false,
       payer: null,
       materials: [],
     },
@@ -87,7 +92,7 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !joining.isPending }}
       title={t('title')}
       submitLabel={t('enrol')}
       isSubmitDisabled={preview.isLoading}
@@ -100,6 +105,16 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         label={t('classes:singular')}
         hint={classHint ?? undefined}
       />
+      {schoolClass && (
+        <SeatAvailability
+          schoolClass={schoolClass}
+          studentId={student?.id}
+          renderOverride={(name) => (
+            <SwitchField control={control} name="overridesWaitingList" label={t('seatHolds:form.override')} hint={t('seatHolds:form.overrideHint', { name })} />
+          )}
+          joining={joining}
+        />
+      )}
       {offer && <EnrolmentWarnings offer={offer} />}
       <DateField
         control={control}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Schemas } from '@/common/api/types';
 import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
@@ -13,7 +13,9 @@ interface EnrolmentListProps {
   subject: 'student' | 'class';
   current: Enrolment[];
   /** Shown in place of `current` when it is empty. */
-  empty: ReactElement;
+  empty: ReactNode;
+  /** Shown between the current and the past enrolments. */
+  seatHolds: ReactNode;
   pastTitle: string;
   past: Enrolment[];
 }
@@ -22,6 +24,7 @@ export function EnrolmentList({
   subject,
   current,
   empty,
+  seatHolds,
   pastTitle,
   past,
 }: EnrolmentListProps): ReactElement {
@@ -44,6 +47,7 @@ export function EnrolmentList({
   return (
     <>
       {current.length > 0 ? <RowGroup>{current.map(renderRow)}</RowGroup> : empty}
+      {seatHolds}
       {past.length > 0 && (
         <Section title={pastTitle}>
           <RowGroup>{past.map(renderRow)}</RowGroup>

@@ -5,6 +5,8 @@ import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/controls/Button';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
+import { SeatHoldSections } from '../holds/SeatHoldSections';
+import { useSeatHolds } from '../holds/useSeatHolds';
 import { useEnrolments } from '../hooks/useEnrolments';
 import { EnrolmentList } from './EnrolmentList';
 
@@ -32,6 +34,7 @@ export function EnrolButton({ student }: StudentProps): ReactElement {
 export function StudentEnrolments({ student }: StudentProps): ReactElement {
   const { t } = useTranslation('enrolments');
   const { items, query } = useEnrolments({ studentId: student.id });
+  const holds = useSeatHolds({ studentId: student.id });
   const enrolments = [...items].sort((first, second) => second.startDate.localeCompare(first.startDate));
   const enrolAction = { label: t('empty.action'), onPress: () => openEnrolmentForm(student.id) };
 
@@ -43,7 +46,8 @@ export function StudentEnrolments({ student }: StudentProps): ReactElement {
           current={enrolments.filter((enrolment) => enrolment.status === 'active')}
           pastTitle={t('history')}
           past={enrolments.filter((enrolment) => enrolment.status !== 'active')}
-          empty={
+          seatHolds={<SeatHoldSections holds={holds} subject="class" />}
+          empty={ holds.items.length === 0 &&
             <EmptyState
               icon="school"
               title={t('empty.title')}

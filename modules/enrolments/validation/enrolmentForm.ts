@@ -18,6 +18,7 @@ export const termsSchema = z.object({
 export const enrolmentFormSchema = termsSchema.extend({
   student: requireSelection<PersonReference>(),
   schoolClass: requireSelection<Schemas['ClassSummary']>(),
+  overridesWaitingList: z.boolean(),
   payer: z.custom<PayerReference | null>(),
   materials: z.custom<IssuableMaterial[]>(),
 });

@@ -14,11 +14,14 @@ import { CheckRow } from '@/common/components/lists/CheckRow';
 import { showToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { ChoiceField } from '@/common/forms/ChoiceField';
+import { DateField } from '@/common/forms/DateField';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassFields, classFormSchema, toClassFormValues, type ClassInput } from '@/modules/classes';
 import { describeResultMetrics } from '@/modules/enrolments';
 import { suggestNextTerm } from '../nextTerm';
+import { renewalModes, useRenewalMode } from '../useRenewalMode';
 import { RenewalSummary } from './RenewalSummary';
 
 interface RenewalFormProps {
@@ -28,7 +31,7 @@ interface RenewalFormProps {
 
 export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): ReactElement {
   const { t } = useTranslation(['terms', 'enrolments']);
-  const { getToday, formatNumber } = useFormatter();
+  const { getToday, formatMoney, formatNumber } = useFormatter();
   const renewClass = useApiMutation('post', '/classes/{id}/renew');
   const [studentIds, setStudentIds] = useState(() =>
     candidates.filter(({ isPreselected }) => isPreselected).map(({ studentId }) => studentId),
@@ -39,11 +42,11 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
   async function submitRenewal(input: ClassInput): Promise<void> {
     const renewal = await renewClass.mutateAsync({
       path: { id: schoolClass.id },
-      body: { ...input, studentIds, expectedAmount },
+      body: { ...input, studentIds, expectedAmount, offerEndDate },
     });
     showToast(
       joinDetails(
-        t('renewal.done', { count, name: input.name }),
+        t(isOffer ? 'renewal.offered' : 'renewal.done', { count, name: input.name }),
         renewal.invoiceCount > 0 && t('renewal.invoices', { count: renewal.invoiceCount }),
         renewal.blockedContractCount > 0 &&
           t('renewal.blockedContracts', { count: renewal.blockedContractCount }),
@@ -63,17 +66,20 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
     '/classes/{id}/renewal-preview',
     nextClass ? { path: { id: schoolClass.id }, body: { ...nextClass, studentIds } } : null,
   );
-  const expectedAmount = preview.isCurrent ? preview.query.data?.total : undefined;
+  const { control: modeControl, isOffer, offerEndDate } = useRenewalMode(nextClass?.endDate);
+  const expectedAmount = preview.isCurrent && !isOffer ? preview.query.data?.total : undefined;
 
   function renderStudent(candidate: Schemas['RenewalCandidate']): ReactElement {
     const { studentId, studentName, result, discountPct, isLeaving } = candidate;
     const isChecked = studentIds.includes(studentId);
+    const price = preview.query.data?.prices.find((item) => item.studentId === studentId);
     return (
       <CheckRow
         key={studentId}
         title={studentName}
         subtitle={describeResultMetrics(candidate) || t('closing.noMetrics')}
         footnote={joinDetails(
+          isOffer && price && t(`renewal.offerPrice.${nextClass?.billingMode ?? 'course'}`, { amount: formatMoney(price.amount) }),
           result === 'failed' && t('renewal.failing'),
           isLeaving && t('renewal.leaving'),
           discountPct ? t('enrolments:discountOf', { percent: formatNumber(discountPct) }) : null,
@@ -92,14 +98,16 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
       form={form}
       title={t('renewal.title')}
       subtitle={schoolClass.name}
-      submitLabel={count === 0 ? t('renewal.submitEmpty') : t('renewal.submit', { count })}
-      isSubmitDisabled={preview.isLoading}
+      submitLabel={count === 0 ? t('renewal.submitEmpty') : t(isOffer ? 'renewal.submitOffers' : 'renewal.submit', { count })}
+      isSubmitDisabled={preview.isLoading || (isOffer && !offerEndDate)}
       needsConnection
     >
       {schoolClass.nextClass && (
         <Notice tone="warning" message={t('renewal.alreadyRenewed', { name: schoolClass.nextClass.name })} />
       )}
-      <RenewalSummary nextClass={nextClass} effect={preview.query.data} />
+      <ChoiceField control={modeControl} name="mode" label={t('renewal.mode')} options={renewalModes.map((value) => ({ value, label: t(`renewal.modes.${value}`) }))} />
+      {isOffer && <DateField control={modeControl} name="offerEndDate" label={t('renewal.offerEndDate')} />}
+      <RenewalSummary nextClass={nextClass} effect={preview.query.data} isOffer={isOffer} />
       {candidates.length > 0 && (
         <Section
           title={t('renewal.students')}

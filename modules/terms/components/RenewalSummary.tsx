@@ -9,10 +9,11 @@ interface RenewalSummaryProps {
   /** Undefined while the form is incomplete. */
   nextClass: ClassInput | undefined;
   effect: Schemas['RenewalPreview'] | undefined;
+  isOffer: boolean;
 }
 
 /** What renewing creates and invoices. The fields that decide it are further down, under the students. */
-export function RenewalSummary({ nextClass, effect }: RenewalSummaryProps): ReactElement {
+export function RenewalSummary({ nextClass, effect, isOffer }: RenewalSummaryProps): ReactElement {
   const { t } = useTranslation('terms');
   const { formatDateRange, formatMoney } = useFormatter();
   if (!nextClass) return <Notice icon="repeat-outline" message={t('renewal.incomplete')} />;
@@ -20,7 +21,8 @@ export function RenewalSummary({ nextClass, effect }: RenewalSummaryProps): Reac
   const { name, startDate, endDate } = nextClass;
   const sentences = [
     t('renewal.summary', { name, period: formatDateRange(startDate, endDate) }),
-    effect &&
+    isOffer && t('renewal.offerEffect'),
+    !isOffer && effect &&
       t(`renewal.effect.${effect.outcome}`, {
         count: effect.invoiceCount,
         amount: formatMoney(effect.total),

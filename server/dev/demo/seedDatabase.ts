@@ -20,6 +20,7 @@ import { seedClosings } from './teaching/seedClosings.js';
 import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedGrades } from './teaching/seedGrades.js';
 import { seedPauses } from './teaching/seedPauses.js';
+import { seedSeatHolds } from './teaching/seedSeatHolds.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
   await seedUnit(
@@ -44,6 +45,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedInventory(network);
   await seedDocuments(network);
   await seedEnrolmentChanges(network);
+  await seedSeatHolds(network);
   await seedLeads(network);
   await seedReminders(network);
   await seedUsers(network);

@@ -1,6 +1,5 @@
 import { routes } from '../../src/routes.js';
 import type { AccessCases, AccessRequest } from './accessFixture.js';
-import { seatHoldCases } from './cases/seatHolds.js';
 
 const caseModules = import.meta.glob('./cases/**/*.ts', { eager: true, import: 'accessCases' });
 export const accessCases: AccessCases = Object.assign({}, ...Object.values(caseModules));

@@ -4,6 +4,7 @@ import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { QueryView } from '@/common/feedback/QueryView';
+import { StudentSeatHolds } from '@/modules/enrolments';
 import { FamilySection } from './FamilySection';
 import { PendingActions } from './PendingActions';
 import { StudentRecordTiles } from './StudentRecordTiles';
@@ -17,6 +18,7 @@ export function StudentOverview({ student }: { student: Schemas['Person'] }): Re
         <>
           <PendingActions student={student} overview={overview} />
           <StudentRecordTiles student={student} />
+          <StudentSeatHolds studentId={student.id} />
           {!student.anonymizedAt && <FamilySection student={student} overview={overview} />}
           {student.careNote ? (
             <Notice icon="medkit-outline" message={t('overview.careNote', { note: student.careNote })} />

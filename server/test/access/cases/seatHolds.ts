@@ -8,7 +8,7 @@ function createOfferCase(request = {}) {
   });
 }
 
-export const seatHoldCases: AccessCases = {
+export const accessCases: AccessCases = {
   addToWaitingList: async ({ admin, studentPerson }) => ({
     params: { id: (await createFullClass(admin)).classId },
     body: { studentId: studentPerson.id },

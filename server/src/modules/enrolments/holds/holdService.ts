@@ -67,7 +67,7 @@ export function recordHoldActivity(
 /** The last instant of `endDate` in the unit's time zone. `field` names it in an error. */
 function resolveExpiry(context: UnitContext, schoolClass: ClassRow, endDate: string, field: string): Date {
   if (endDate < context.today) {
-    throw new InvalidFieldError(field, 'in_past', `${field} ${endDate} is before today, ${context.today}`);
+    throw new InvalidFieldError(field, 'past_date', `${field} ${endDate} is before today, ${context.today}`);
   }
   if (endDate > schoolClass.endDate) {
     const message = `${field} ${endDate} is after the class's endDate ${schoolClass.endDate}`;

@@ -1,0 +1,1 @@
+export { SeatOfferScreen as default } from '@/modules/enrolments/screens/SeatOfferScreen';

@@ -1,0 +1,93 @@
+import type { seatHolds as english } from './en';
+
+export const seatHolds: typeof english = {
+kinds: {
+waiting_list: 'Lista de espera',
+renewal: 'Ofertas de renovación',
+},
+status: {
+waiting: 'N.º {{position}} de la lista',
+held: 'Reservada hasta el {{deadline}}',
+accepted: 'Matrícula hecha',
+declined: 'Rechazada',
+expired: 'Sin respuesta al {{deadline}}',
+withdrawn: 'Ya no está disponible',
+},
+since: 'Desde el {{date}}',
+endDate: 'Reservar la plaza hasta',
+extendHint: 'Se avisa a la familia, que puede responder hasta el final de ese día.',
+actions: {
+enrol: 'Matricular ahora',
+answer: 'Responder por la familia',
+extend: 'Ampliar la reserva',
+reopen: 'Volver a ofrecer',
+prioritize: 'Pasar al primer puesto',
+rejoin: 'Volver a poner en la lista',
+withdraw: 'Retirar la oferta',
+remove: 'Quitar de la lista',
+},
+removal: {
+title: '¿Quitar a {{name}}?',
+waiting: 'Pierde su puesto en la lista.',
+held: 'La plaza se libera y pasa al siguiente de la lista, si lo hay.',
+confirm: 'Quitar',
+},
+done: {
+joined: '{{name}} es n.º {{position}} de la lista de espera',
+prioritized: '{{name}} pasa al primer puesto',
+extended: 'Plaza reservada hasta el {{date}}',
+removed: 'Se quitó de la lista',
+accepted: 'Matrícula de {{name}} hecha en {{className}}',
+},
+form: {
+full: 'No hay plazas libres. Este alumno sería el n.º {{position}} de la lista de espera.',
+waiting: 'No hay plazas libres. Este alumno ya es el n.º {{position}} de la lista de espera.',
+join: 'Añadir a la lista de espera',
+waiting_list: 'Este alumno tiene una plaza de la lista de espera.',
+renewal: 'Este alumno tiene una oferta de renovación, que se sustituye por estas condiciones.',
+override: 'Usar la plaza reservada',
+overrideHint: '{{name}} la pierde y vuelve al primer puesto de la lista.',
+},
+family: {
+renewal: 'Renovación de {{name}}',
+waiting_list: 'Hay una plaza para {{name}}',
+waiting: '{{name}} está en lista de espera',
+},
+offer: {
+titles: {
+loading: 'Plaza',
+waiting_list: 'Lista de espera',
+renewal: 'Renovación',
+},
+dates: 'Fechas',
+lessons: 'Clases',
+teacher: 'Profesor',
+tuition: 'Precio del curso',
+accept: 'Aceptar y matricular',
+fee: 'Hay además una cuota de matrícula de {{amount}}.',
+effect: {
+invoice: 'Al aceptar se confirma la matrícula a este precio y se emite la factura.',
+auto_collect_off: 'Al aceptar se confirma la matrícula a este precio. Después, la escuela emite la factura.',
+no_price: 'Al aceptar se confirma la matrícula. La escuela aún no ha fijado el precio.',
+zero_total: 'Al aceptar se confirma la matrícula, sin coste por el curso.',
+},
+notes: {
+waiting: 'Cuando haya una plaza, la reservamos 48 horas para el primero de la lista y le avisamos.',
+held: 'Puede responder el adulto que paga, o la escuela puede hacerlo por ti.',
+accepted: 'La plaza está confirmada. ¡Nos vemos en clase!',
+declined: '¿Cambiaste de idea? Pregunta a la escuela si hay plaza.',
+expired: 'El plazo para responder terminó. Pregunta a la escuela si aún hay plaza.',
+withdrawn: 'Pregunta a la escuela por otros grupos.',
+},
+},
+decline: {
+action: 'Rechazar',
+title: '¿Rechazar esta plaza?',
+message: 'Podrá pasar a otro alumno.',
+},
+leave: {
+action: 'Salir de la lista',
+title: '¿Salir de la lista de espera?',
+message: 'Se pierde el puesto en la lista.',
+},
+};

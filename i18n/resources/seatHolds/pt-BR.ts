@@ -1,0 +1,93 @@
+import type { seatHolds as english } from './en';
+
+export const seatHolds: typeof english = {
+kinds: {
+waiting_list: 'Lista de espera',
+renewal: 'Ofertas de rematrícula',
+},
+status: {
+waiting: '{{position}}º da fila',
+held: 'Reservada até {{deadline}}',
+accepted: 'Matrícula feita',
+declined: 'Recusada',
+expired: 'Sem resposta até {{deadline}}',
+withdrawn: 'Não está mais disponível',
+},
+since: 'Desde {{date}}',
+endDate: 'Reservar a vaga até',
+extendHint: 'A família é avisada e pode responder até o fim desse dia.',
+actions: {
+enrol: 'Matricular agora',
+answer: 'Responder pela família',
+extend: 'Prorrogar a reserva',
+reopen: 'Oferecer de novo',
+prioritize: 'Passar para o início da fila',
+rejoin: 'Recolocar na lista',
+withdraw: 'Retirar a oferta',
+remove: 'Tirar da lista',
+},
+removal: {
+title: 'Tirar {{name}}?',
+waiting: 'O lugar na fila é perdido.',
+held: 'A vaga é liberada e passa para o próximo da fila, se houver.',
+confirm: 'Tirar',
+},
+done: {
+joined: '{{name}} está em {{position}}º na lista de espera',
+prioritized: '{{name}} está no início da fila',
+extended: 'Vaga reservada até {{date}}',
+removed: 'Fora da lista',
+accepted: 'Matrícula de {{name}} feita em {{className}}',
+},
+form: {
+full: 'Não há vaga livre. Este aluno ficaria em {{position}}º na lista de espera.',
+waiting: 'Não há vaga livre. Este aluno já está em {{position}}º na lista de espera.',
+join: 'Pôr na lista de espera',
+waiting_list: 'Este aluno tem uma vaga da lista de espera.',
+renewal: 'Este aluno tem uma oferta de rematrícula, que as condições abaixo substituem.',
+override: 'Usar a vaga reservada',
+overrideHint: '{{name}} perde a vaga e volta para o início da fila.',
+},
+family: {
+renewal: 'Rematrícula de {{name}}',
+waiting_list: 'Abriu uma vaga para {{name}}',
+waiting: '{{name}} está na lista de espera',
+},
+offer: {
+titles: {
+loading: 'Vaga',
+waiting_list: 'Lista de espera',
+renewal: 'Rematrícula',
+},
+dates: 'Período',
+lessons: 'Aulas',
+teacher: 'Professor',
+tuition: 'Valor do curso',
+accept: 'Aceitar e matricular',
+fee: 'Há também uma taxa de matrícula de {{amount}}.',
+effect: {
+invoice: 'Aceitar confirma a matrícula por este valor e emite a fatura.',
+auto_collect_off: 'Aceitar confirma a matrícula por este valor. Depois, a escola emite a fatura.',
+no_price: 'Aceitar confirma a matrícula. A escola ainda não definiu o valor.',
+zero_total: 'Aceitar confirma a matrícula, sem custo pelo curso.',
+},
+notes: {
+waiting: 'Quando abrir uma vaga, nós a reservamos por 48 horas para o primeiro da fila e avisamos.',
+held: 'O adulto que paga pode responder a esta oferta, ou a escola pode fazer isso por você.',
+accepted: 'A vaga está confirmada. Até a aula!',
+declined: 'Mudou de ideia? Pergunte à escola se há vaga.',
+expired: 'O prazo para responder acabou. Pergunte à escola se ainda há vaga.',
+withdrawn: 'Pergunte à escola sobre outras turmas.',
+},
+},
+decline: {
+action: 'Recusar',
+title: 'Recusar esta vaga?',
+message: 'Ela poderá ir para outro aluno.',
+},
+leave: {
+action: 'Sair da lista',
+title: 'Sair da lista de espera?',
+message: 'O lugar na fila é perdido.',
+},
+};
