@@ -32,7 +32,7 @@ interface SeatHoldSectionsProps {
 
 /** Staff's view of the renewal offers and the waiting list. It shows nothing when there are none. */
 export function SeatHoldSections({ holds: { items, query }, subject }: SeatHoldSectionsProps): ReactElement {
-  const { t } = useTranslation(['seatHolds', 'enrolments']);
+  const { t } = useTranslation('seatHolds');
   const { formatDateTime } = useFormatter();
   const describeHold = useDescribeHold();
   const isNarrowScreen = useIsNarrowScreen();
@@ -58,7 +58,7 @@ export function SeatHoldSections({ holds: { items, query }, subject }: SeatHoldS
         leading={!isNarrowScreen && leading}
         action={
           <RowMenuButton
-            label={t('enrolments:actionsLabel', { name: title })}
+            label={t('menuLabel', { name: title })}
             onPress={() => setOpenSheet({ name: 'menu', hold })}
           />
         }
