@@ -3,7 +3,10 @@ import { findButton, findText, openApp, openOtherDevice } from '../../support/ap
 import { createFullClass, createHeldSeat } from '../../support/createFullClass';
 import { pickRecord } from '../../support/schoolForms';
 
-test('a student waits for a full class, and the family accepts the freed seat in 2 taps', async ({ page, browser }) => {
+test('a student waits for a full class, and the family accepts the freed seat in 2 taps', async ({
+  page,
+  browser,
+}) => {
   const { admin, classId, guardian } = await createFullClass();
   await openApp(page, admin, `/classes/${classId}`);
   await findButton(page, /^Enrol$/).click();

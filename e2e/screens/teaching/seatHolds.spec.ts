@@ -4,7 +4,10 @@ import { createHeldSeat } from '../../support/createFullClass';
 import { defineScreens } from '../../support/defineScreens';
 import { findClassId, findPersonId } from '../../support/demoRecords';
 
-const createClassPath = (name: string, suffix = '') => async (account) => `/classes/${await findClassId(account, name)}${suffix}`;
+const createClassPath =
+  (name: string, suffix = '') =>
+  async (account) =>
+    `/classes/${await findClassId(account, name)}${suffix}`;
 const getOfferPath = async (account) => `/seat-holds/${(await account.get('/seat-holds')).items[0].id}`;
 const createAdmin = async () => (await createHeldSeat()).admin;
 
@@ -25,7 +28,12 @@ defineScreens([
     path: createClassPath('English B1'),
     prepare: (page) => findText(page, 'Hugo Batista').scrollIntoViewIfNeeded(),
   },
-  { name: 'seats-menu', createAccount: createAdmin, path: createClassPath('English B1'), prepare: openHoldMenu },
+  {
+    name: 'seats-menu',
+    createAccount: createAdmin,
+    path: createClassPath('English B1'),
+    prepare: openHoldMenu,
+  },
   {
     name: 'seats-extend',
     createAccount: createAdmin,
@@ -41,7 +49,11 @@ defineScreens([
     path: async (account) => `/people/${await findPersonId(account, 'Lia Souza')}?tab=enrolment`,
   },
   { name: 'seats-full-class', path: createEnrolmentPath('Teens A2', 'Ana Ribeiro') },
-  { name: 'seats-override', createAccount: createAdmin, path: createEnrolmentPath('English B1', 'Hugo Batista') },
+  {
+    name: 'seats-override',
+    createAccount: createAdmin,
+    path: createEnrolmentPath('English B1', 'Hugo Batista'),
+  },
   {
     name: 'seats-renew',
     path: createClassPath('Intensive', '/renew'),

@@ -31,24 +31,26 @@ export function AgreedPlanCard({ title, plan, terms }: AgreedPlanCardProps): Rea
   const isMonthly = terms.billingMode === 'monthly';
   const [firstInstallment] = plan.installments;
   return (
-        <Card>
-          <Text variant="row" role="heading">
-            {isMonthly ? t('billing:terms.monthly') : title}
-          </Text>
-          <DetailRow label={t('tuition.price')} value={formatMoney(plan.subtotal)} />
-          {plan.subtotal !== plan.total && (
-            <DetailRow
-              label={terms.discountName ?? t('tuition.discount')}
-              value={`− ${formatMoney(plan.discount)}`}
-              valueColor="success"
-            />
-          )}
-          <DetailRow
-            label={t(isMonthly ? 'billing:terms.months' : 'tuition.installments')}
-            value={describeInstallments(plan)}
-          />
-          {firstInstallment && <DetailRow label={t('tuition.firstDueDate')} value={formatDate(firstInstallment.dueDate)} />}
-          <DetailRow label={t('tuition.total')} value={formatMoney(plan.total)} isTotal />
-        </Card>
+    <Card>
+      <Text variant="row" role="heading">
+        {isMonthly ? t('billing:terms.monthly') : title}
+      </Text>
+      <DetailRow label={t('tuition.price')} value={formatMoney(plan.subtotal)} />
+      {plan.subtotal !== plan.total && (
+        <DetailRow
+          label={terms.discountName ?? t('tuition.discount')}
+          value={`− ${formatMoney(plan.discount)}`}
+          valueColor="success"
+        />
+      )}
+      <DetailRow
+        label={t(isMonthly ? 'billing:terms.months' : 'tuition.installments')}
+        value={describeInstallments(plan)}
+      />
+      {firstInstallment && (
+        <DetailRow label={t('tuition.firstDueDate')} value={formatDate(firstInstallment.dueDate)} />
+      )}
+      <DetailRow label={t('tuition.total')} value={formatMoney(plan.total)} isTotal />
+    </Card>
   );
 }

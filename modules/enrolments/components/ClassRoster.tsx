@@ -34,13 +34,15 @@ export function ClassRoster({
           pastTitle={t('detail.formerStudents')}
           past={items.filter((enrolment) => enrolment.status !== currentStatus)}
           seatHolds={<SeatHoldSections holds={holds} subject="student" />}
-          empty={ holds.items.length === 0 &&
-            <EmptyState
-              icon="people"
-              title={t('detail.noStudentsTitle')}
-              message={t('detail.noStudentsMessage')}
-              action={canEnrol ? enrolAction : undefined}
-            />
+          empty={
+            holds.items.length === 0 && (
+              <EmptyState
+                icon="people"
+                title={t('detail.noStudentsTitle')}
+                message={t('detail.noStudentsMessage')}
+                action={canEnrol ? enrolAction : undefined}
+              />
+            )
           }
         />
       )}

@@ -110,7 +110,12 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
           schoolClass={schoolClass}
           studentId={student?.id}
           renderOverride={(name) => (
-            <SwitchField control={control} name="overridesWaitingList" label={t('seatHolds:form.override')} hint={t('seatHolds:form.overrideHint', { name })} />
+            <SwitchField
+              control={control}
+              name="overridesWaitingList"
+              label={t('seatHolds:form.override')}
+              hint={t('seatHolds:form.overrideHint', { name })}
+            />
           )}
           joining={joining}
         />

@@ -47,13 +47,15 @@ export function StudentEnrolments({ student }: StudentProps): ReactElement {
           pastTitle={t('history')}
           past={enrolments.filter((enrolment) => enrolment.status !== 'active')}
           seatHolds={<SeatHoldSections holds={holds} subject="class" />}
-          empty={ holds.items.length === 0 &&
-            <EmptyState
-              icon="school"
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={student.archivedAt ? undefined : enrolAction}
-            />
+          empty={
+            holds.items.length === 0 && (
+              <EmptyState
+                icon="school"
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={student.archivedAt ? undefined : enrolAction}
+              />
+            )
           }
         />
       )}

@@ -19,7 +19,11 @@ export function FamilySeatOffers(): ReactElement | null {
 
   function renderRow(hold: Schemas['SeatHold']): ReactElement {
     const isHeld = hold.status === 'held';
-    const leading = isHeld ? <IconTile icon="ticket-outline" tone="success" /> : <IconTile icon="hourglass-outline" />;
+    const leading = isHeld ? (
+      <IconTile icon="ticket-outline" tone="success" />
+    ) : (
+      <IconTile icon="hourglass-outline" />
+    );
     return (
       <ListRow
         key={hold.id}

@@ -55,5 +55,7 @@ export function HoldActionSheet({ hold, mutations, onExtend, onClose }: HoldActi
       onPress: () => mutations.withdrawHold(hold),
     },
   ];
-  return <ActionSheet title={hold.studentName} subtitle={hold.className} actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet title={hold.studentName} subtitle={hold.className} actions={actions} onClose={onClose} />
+  );
 }

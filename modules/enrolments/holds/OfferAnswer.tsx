@@ -42,7 +42,10 @@ export function OfferAnswer({ hold, onRefused }: OfferAnswerProps): ReactElement
   }
 
   function acceptOffer({ agreedPlan, terms }: NonNullable<typeof offer>): void {
-    const body = { expectedAmount: agreedPlan?.total ?? '0', expectedEnrolmentFee: terms.enrolmentFee ?? '0' };
+    const body = {
+      expectedAmount: agreedPlan?.total ?? '0',
+      expectedEnrolmentFee: terms.enrolmentFee ?? '0',
+    };
     acceptance.mutate({ path: { id }, body });
   }
 

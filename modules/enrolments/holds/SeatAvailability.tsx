@@ -43,7 +43,11 @@ export function SeatAvailability(props: SeatAvailabilityProps): ReactElement | n
   return (
     <>
       {ownHold?.status === 'waiting' ? (
-        <Notice tone="warning" icon="hourglass-outline" message={t('form.waiting', { position: ownHold.position })} />
+        <Notice
+          tone="warning"
+          icon="hourglass-outline"
+          message={t('form.waiting', { position: ownHold.position })}
+        />
       ) : (
         <Notice
           tone="warning"

@@ -17,5 +17,8 @@ export function useJoinWaitingList(onJoined?: () => void): WaitingListJoining {
     },
     onError: showErrorToast,
   });
-  return { isPending, joinList: ({ classId, studentId }) => mutate({ path: { id: classId }, body: { studentId } }) };
+  return {
+    isPending,
+    joinList: ({ classId, studentId }) => mutate({ path: { id: classId }, body: { studentId } }),
+  };
 }

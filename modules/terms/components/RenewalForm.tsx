@@ -79,7 +79,11 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
         title={studentName}
         subtitle={describeResultMetrics(candidate) || t('closing.noMetrics')}
         footnote={joinDetails(
-          isOffer && price && t(`renewal.offerPrice.${nextClass?.billingMode ?? 'course'}`, { amount: formatMoney(price.amount) }),
+          isOffer &&
+            price &&
+            t(`renewal.offerPrice.${nextClass?.billingMode ?? 'course'}`, {
+              amount: formatMoney(price.amount),
+            }),
           result === 'failed' && t('renewal.failing'),
           isLeaving && t('renewal.leaving'),
           discountPct ? t('enrolments:discountOf', { percent: formatNumber(discountPct) }) : null,
@@ -98,14 +102,23 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
       form={form}
       title={t('renewal.title')}
       subtitle={schoolClass.name}
-      submitLabel={count === 0 ? t('renewal.submitEmpty') : t(isOffer ? 'renewal.submitOffers' : 'renewal.submit', { count })}
+      submitLabel={
+        count === 0
+          ? t('renewal.submitEmpty')
+          : t(isOffer ? 'renewal.submitOffers' : 'renewal.submit', { count })
+      }
       isSubmitDisabled={preview.isLoading || (isOffer && !offerEndDate)}
       needsConnection
     >
       {schoolClass.nextClass && (
         <Notice tone="warning" message={t('renewal.alreadyRenewed', { name: schoolClass.nextClass.name })} />
       )}
-      <ChoiceField control={modeControl} name="mode" label={t('renewal.mode')} options={renewalModes.map((value) => ({ value, label: t(`renewal.modes.${value}`) }))} />
+      <ChoiceField
+        control={modeControl}
+        name="mode"
+        label={t('renewal.mode')}
+        options={renewalModes.map((value) => ({ value, label: t(`renewal.modes.${value}`) }))}
+      />
       {isOffer && <DateField control={modeControl} name="offerEndDate" label={t('renewal.offerEndDate')} />}
       <RenewalSummary nextClass={nextClass} effect={preview.query.data} isOffer={isOffer} />
       {candidates.length > 0 && (

@@ -22,7 +22,8 @@ export function RenewalSummary({ nextClass, effect, isOffer }: RenewalSummaryPro
   const sentences = [
     t('renewal.summary', { name, period: formatDateRange(startDate, endDate) }),
     isOffer && t('renewal.offerEffect'),
-    !isOffer && effect &&
+    !isOffer &&
+      effect &&
       t(`renewal.effect.${effect.outcome}`, {
         count: effect.invoiceCount,
         amount: formatMoney(effect.total),

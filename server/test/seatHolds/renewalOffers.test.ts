@@ -2,7 +2,13 @@ import { expect, test } from 'vitest';
 import { createDefaultTemplate } from '../factories/documents.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestFamily, createTestStudent } from '../factories/people.js';
-import { addTestWaitingStudent, createTestRenewalOffer, getHoldStatus, listNotificationKinds, runSeatJob } from '../factories/seatHolds.js';
+import {
+  addTestWaitingStudent,
+  createTestRenewalOffer,
+  getHoldStatus,
+  listNotificationKinds,
+  runSeatJob,
+} from '../factories/seatHolds.js';
 import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -60,11 +66,15 @@ test('acceptance raises a task instead of an invoice with auto-collect off', asy
   const { postAcceptance, listItems } = await createOfferFixture({ autoCollect: false });
   await readBody(postAcceptance());
   expect(await listItems('/invoices')).toEqual([]);
-  expect(await listItems('/tasks')).toMatchObject([{ title: expect.stringContaining('Bruno Carvalho'), done: false }]);
+  expect(await listItems('/tasks')).toMatchObject([
+    { title: expect.stringContaining('Bruno Carvalho'), done: false },
+  ]);
 });
 
 test('issuing the invoice completes the task', async () => {
-  const { admin, student, offer, postAcceptance, listItems } = await createOfferFixture({ autoCollect: false });
+  const { admin, student, offer, postAcceptance, listItems } = await createOfferFixture({
+    autoCollect: false,
+  });
   await readBody(postAcceptance());
   const [{ id: enrolmentId }] = await listItems('/enrolments', { classId: offer.classId });
   await createTestInvoice(admin, student.id, { enrolmentId, kind: 'tuition', amount: '1620.00' });
@@ -81,12 +91,17 @@ test('acceptance generates the default contract', async () => {
 
 test('acceptance returns 409 amount_changed for another expectedAmount', async () => {
   const { mother, postAcceptance } = await createOfferFixture();
-  expect((await postAcceptance(mother, { expectedAmount: '1500.00' })).body).toMatchObject({ code: 'amount_changed' });
+  expect((await postAcceptance(mother, { expectedAmount: '1500.00' })).body).toMatchObject({
+    code: 'amount_changed',
+  });
 });
 
 test('a guardian who does not pay gets no price and no action', async () => {
   const { father, offer } = await createOfferFixture();
-  expect(await readBody(father.get(`/seat-holds/${offer.id}`))).toMatchObject({ offer: null, allowedActions: [] });
+  expect(await readBody(father.get(`/seat-holds/${offer.id}`))).toMatchObject({
+    offer: null,
+    allowedActions: [],
+  });
 });
 
 test('a guardian who does not pay cannot accept', async () => {
@@ -118,7 +133,11 @@ test.each([
 test('an override of the waiting list does not take an offered seat', async () => {
   const { admin, offer } = await createOfferFixture({ capacity: 1 });
   const { id: studentId } = await createTestStudent(admin);
-  const response = await admin.post('/enrolments', { classId: offer.classId, studentId, overridesWaitingList: true });
+  const response = await admin.post('/enrolments', {
+    classId: offer.classId,
+    studentId,
+    overridesWaitingList: true,
+  });
   expect(response.body).toMatchObject({ code: 'class_full' });
 });
 

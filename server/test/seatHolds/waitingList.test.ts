@@ -1,7 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestStudent, mergeTestPeople } from '../factories/people.js';
-import { addTestWaitingStudent, createFullClass, getHoldStatus, listNotificationKinds, runSeatJob } from '../factories/seatHolds.js';
+import {
+  addTestWaitingStudent,
+  createFullClass,
+  getHoldStatus,
+  listNotificationKinds,
+  runSeatJob,
+} from '../factories/seatHolds.js';
 import { createTestSchool, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -24,7 +30,8 @@ async function createQueue() {
     first,
     second,
     getStatuses: async () => [await getHoldStatus(admin, first), await getHoldStatus(admin, second)],
-    postEnrolment: (studentId: string, fields = {}) => admin.post('/enrolments', { classId, studentId, ...fields }),
+    postEnrolment: (studentId: string, fields = {}) =>
+      admin.post('/enrolments', { classId, studentId, ...fields }),
   };
 }
 
@@ -129,12 +136,19 @@ describe('a freed seat', () => {
 describe('a held seat', () => {
   test('is not free in the class’s figures', async () => {
     const { admin, classId } = await createHeldSeat();
-    expect(await readBody(admin.get(`/classes/${classId}`))).toMatchObject({ studentCount: 0, freeSeatCount: 0, heldSeatCount: 1, waitingCount: 1 });
+    expect(await readBody(admin.get(`/classes/${classId}`))).toMatchObject({
+      studentCount: 0,
+      freeSeatCount: 0,
+      heldSeatCount: 1,
+      waitingCount: 1,
+    });
   });
 
   test('gives one enrolment to five concurrent acceptances', async () => {
     const { admin, first } = await createHeldSeat();
-    const responses = await Promise.all(Array.from({ length: 5 }, () => admin.post(`/seat-holds/${first.id}/accept`, {})));
+    const responses = await Promise.all(
+      Array.from({ length: 5 }, () => admin.post(`/seat-holds/${first.id}/accept`, {})),
+    );
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
   });
 
@@ -173,7 +187,10 @@ describe('a held seat', () => {
   test.each([
     ['declined', ({ admin, first }) => admin.post(`/seat-holds/${first.id}/decline`)],
     ['withdrawn', ({ admin, first }) => admin.delete(`/seat-holds/${first.id}`)],
-    ['held by a student who is archived', ({ admin, first }) => admin.post(`/people/${first.studentId}/archive`)],
+    [
+      'held by a student who is archived',
+      ({ admin, first }) => admin.post(`/people/${first.studentId}/archive`),
+    ],
   ])('passes on when it is %s', async (_, endHold) => {
     const queue = await createHeldSeat();
     await readBody(endHold(queue));
@@ -205,7 +222,10 @@ describe('an override', () => {
   test('returns the holder to the front of the line', async () => {
     const { admin, first, postEnrolment } = await createHeldSeat();
     await readBody(postEnrolment((await createTestStudent(admin)).id, { overridesWaitingList: true }));
-    expect(await readBody(admin.get(`/seat-holds/${first.id}`))).toMatchObject({ status: 'waiting', position: 1 });
+    expect(await readBody(admin.get(`/seat-holds/${first.id}`))).toMatchObject({
+      status: 'waiting',
+      position: 1,
+    });
   });
 
   test('tells a holder who had read the offer', async () => {

@@ -15,6 +15,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { UnitLogo } from '@/modules/branding';
 import { LessonRow } from '@/modules/classes';
+import { FamilySeatOffers } from '@/modules/enrolments';
 import { ScoreBadge } from '@/modules/grades';
 import { BalanceCard } from '../components/BalanceCard';
 import { NextLessonCard } from '../components/NextLessonCard';
@@ -114,9 +115,12 @@ export function PortalHomeScreen(): ReactElement {
       }
     >
       {() => (
-        <QueryView query={homeQuery} skeleton={homeSkeleton}>
-          {(home) => <HomeSections home={home} balanceCard={balanceCard} />}
-        </QueryView>
+        <>
+          <FamilySeatOffers />
+          <QueryView query={homeQuery} skeleton={homeSkeleton}>
+            {(home) => <HomeSections home={home} balanceCard={balanceCard} />}
+          </QueryView>
+        </>
       )}
     </PortalScreen>
   );

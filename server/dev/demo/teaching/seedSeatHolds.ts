@@ -1,6 +1,10 @@
 import type { RequestContext } from '../../../src/context.js';
 import { listClasses } from '../../../src/modules/classes/service.js';
-import { addToWaitingList, declineHold, listHolds } from '../../../src/modules/enrolments/holds/holdService.js';
+import {
+  addToWaitingList,
+  declineHold,
+  listHolds,
+} from '../../../src/modules/enrolments/holds/holdService.js';
 import { listEnrolments } from '../../../src/modules/enrolments/service.js';
 import { addCalendarDays } from '../../../src/values/dates.js';
 import { renewClass } from '../../../src/workflows/terms/renewalService.js';

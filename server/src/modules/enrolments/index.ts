@@ -13,7 +13,19 @@ export {
 } from './changeService.js';
 export { cancelEnrolmentsInBulk, freeElapsedSeats } from './departureService.js';
 export { seatHoldQuerySchema, seatHoldSchema } from './holds/holdSchemas.js';
-export { addToWaitingList, createRenewalOffers, declineHold, extendHold, getHold, getHoldForAction, listHolds, prioritizeHold, recordHoldActivity, withdrawHold, type SeatHoldRecord } from './holds/holdService.js';
+export {
+  addToWaitingList,
+  createRenewalOffers,
+  declineHold,
+  extendHold,
+  getHold,
+  getHoldForAction,
+  listHolds,
+  prioritizeHold,
+  recordHoldActivity,
+  withdrawHold,
+  type SeatHoldRecord,
+} from './holds/holdService.js';
 export { advanceWaitingLists } from './holds/queueService.js';
 export {
   addPostponedInstallments,

@@ -192,12 +192,12 @@ export async function resetEnrolmentPayers(
   payerId: string,
 ) {
   for (const table of ['enrolments', 'seatHolds'] as const) {
-  await database
-    .updateTable(table)
-    .set({ payerId: null })
-    .where('unitId', '=', unit.id)
-    .where('studentId', '=', studentId)
-    .where('payerId', '=', payerId)
-    .execute();
+    await database
+      .updateTable(table)
+      .set({ payerId: null })
+      .where('unitId', '=', unit.id)
+      .where('studentId', '=', studentId)
+      .where('payerId', '=', payerId)
+      .execute();
   }
 }

@@ -1,8 +1,13 @@
 import { ConflictError } from '../../errors/httpErrors.js';
 import type { ClassRow } from '../classes/index.js';
 
-export function createAlreadyEnrolledError({ id, name: className }: ClassRow, studentId: string): ConflictError {
-  return new ConflictError('already_enrolled', `studentId ${studentId} is active in classId ${id}`, { className });
+export function createAlreadyEnrolledError(
+  { id, name: className }: ClassRow,
+  studentId: string,
+): ConflictError {
+  return new ConflictError('already_enrolled', `studentId ${studentId} is active in classId ${id}`, {
+    className,
+  });
 }
 
 export function createClassFullError({ id, name: className, capacity }: ClassRow): ConflictError {

@@ -1,6 +1,15 @@
 import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
-import { advanceWaitingLists, cancelEnrolmentsInBulk, endEnrolment, findActiveStudentEnrolments, getActiveEnrolment, getEnrolment, recordEnrolmentActivity, type Enrolment } from '../../modules/enrolments/index.js';
+import {
+  advanceWaitingLists,
+  cancelEnrolmentsInBulk,
+  endEnrolment,
+  findActiveStudentEnrolments,
+  getActiveEnrolment,
+  getEnrolment,
+  recordEnrolmentActivity,
+  type Enrolment,
+} from '../../modules/enrolments/index.js';
 import { getPerson } from '../../modules/people/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import type { DeparturePreview, LeavingInput, Settlement } from './schemas.js';

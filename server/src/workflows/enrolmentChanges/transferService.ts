@@ -4,7 +4,20 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { getClassRow, type ClassRow } from '../../modules/classes/index.js';
-import { advanceWaitingLists, endEnrolment, enrolStudent, getActiveEnrolment, getEnrolment, getTransferTerms, linkTransferTarget, proratePrice, recordEnrolmentActivity, resolveStartDate, type AgreedTerms, type Enrolment } from '../../modules/enrolments/index.js';
+import {
+  advanceWaitingLists,
+  endEnrolment,
+  enrolStudent,
+  getActiveEnrolment,
+  getEnrolment,
+  getTransferTerms,
+  linkTransferTarget,
+  proratePrice,
+  recordEnrolmentActivity,
+  resolveStartDate,
+  type AgreedTerms,
+  type Enrolment,
+} from '../../modules/enrolments/index.js';
 import {
   findTuitionInstallments,
   moveTuitionInvoices,

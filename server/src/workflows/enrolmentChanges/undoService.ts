@@ -3,8 +3,24 @@ import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
 import { deleteUnenrolledMarks } from '../../modules/attendance/index.js';
-import { advanceWaitingLists, clearEnrolmentEnd, findEnrolmentPauses, getActiveEnrolment, getEnrolment, markEnrolmentVoided, recordEnrolmentActivity, type Enrolment } from '../../modules/enrolments/index.js';
-import { cancelEnrolmentInvoices, moveTuitionInvoices, resolveInvoiceTask, sumStudentCharges, undoTuitionChange, undoTuitionRaise } from '../../modules/finance/index.js';
+import {
+  advanceWaitingLists,
+  clearEnrolmentEnd,
+  findEnrolmentPauses,
+  getActiveEnrolment,
+  getEnrolment,
+  markEnrolmentVoided,
+  recordEnrolmentActivity,
+  type Enrolment,
+} from '../../modules/enrolments/index.js';
+import {
+  cancelEnrolmentInvoices,
+  moveTuitionInvoices,
+  resolveInvoiceTask,
+  sumStudentCharges,
+  undoTuitionChange,
+  undoTuitionRaise,
+} from '../../modules/finance/index.js';
 import { deleteUnenrolledScores } from '../../modules/grades/index.js';
 import { formatAmount } from '../../values/money.js';
 import { revertPauseBilling } from './pauseBillingService.js';

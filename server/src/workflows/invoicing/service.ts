@@ -7,7 +7,17 @@ import {
   getEnrolment,
   type PauseRow,
 } from '../../modules/enrolments/index.js';
-import { createInvoice, findTuitionInstallments, findUninvoicedEnrolments, getInvoice, previewInvoice, resolveInvoiceTask, type CreateInvoiceInput, type InvoiceDetail, type InvoicePlan } from '../../modules/finance/index.js';
+import {
+  createInvoice,
+  findTuitionInstallments,
+  findUninvoicedEnrolments,
+  getInvoice,
+  previewInvoice,
+  resolveInvoiceTask,
+  type CreateInvoiceInput,
+  type InvoiceDetail,
+  type InvoicePlan,
+} from '../../modules/finance/index.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
 import {
   applyPauseBilling,

@@ -11,7 +11,12 @@ import {
   type AgreedTerms,
   type SeatHoldRecord,
 } from '../../modules/enrolments/index.js';
-import { billNewEnrolment, buildAgreedPlan, planFirstInvoice, raiseInvoiceTask } from '../../modules/finance/index.js';
+import {
+  billNewEnrolment,
+  buildAgreedPlan,
+  planFirstInvoice,
+  raiseInvoiceTask,
+} from '../../modules/finance/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import { calculateOffer } from '../enrolments/index.js';
@@ -30,7 +35,9 @@ async function planRenewalOffer(context: UnitContext, hold: SeatHoldRecord): Pro
   const { autoCollect, defaultDueDay } = await getUnitSettings(context);
   const { price: tuitionAmount, billingMode, installmentCount } = hold;
   const pricing =
-    tuitionAmount && billingMode ? { ...schoolClass, tuitionAmount, billingMode, installmentCount } : schoolClass;
+    tuitionAmount && billingMode
+      ? { ...schoolClass, tuitionAmount, billingMode, installmentCount }
+      : schoolClass;
   const startDate = resolveStartDate(context, schoolClass);
   const terms = planTerms(context, pricing, { ...hold, startDate, defaultDueDay });
   return {
@@ -55,7 +62,11 @@ export async function getSeatOffer(context: UnitContext, id: string): Promise<Se
 }
 
 /** Enrols the student on the offer's terms, with the invoice and the contract, all or none. */
-export async function acceptSeatOffer(context: UnitContext, id: string, input: AcceptOfferInput): Promise<SeatOffer> {
+export async function acceptSeatOffer(
+  context: UnitContext,
+  id: string,
+  input: AcceptOfferInput,
+): Promise<SeatOffer> {
   const hold = await getHoldForAction(context, id, 'accept');
   const { classId, studentId, className } = hold;
   const systemContext = toSystemContext(context);
@@ -66,7 +77,8 @@ export async function acceptSeatOffer(context: UnitContext, id: string, input: A
   const { id: enrolmentId } = await enrolStudent(systemContext, { classId, studentId, terms });
   await recordHoldActivity(context, 'seat_accepted', hold);
   await billNewEnrolment(systemContext, { enrolmentId, studentId, className, terms });
-  if (tuition.outcome === 'auto_collect_off') await raiseInvoiceTask(systemContext, { ...hold, enrolmentId }, terms);
+  if (tuition.outcome === 'auto_collect_off')
+    await raiseInvoiceTask(systemContext, { ...hold, enrolmentId }, terms);
   await queueDefaultContracts(systemContext, [enrolmentId]);
   return getSeatOffer(context, id);
 }

@@ -14,7 +14,12 @@ import {
   type Class,
 } from '../../modules/classes/index.js';
 import { deleteCertificates } from '../../modules/documents/index.js';
-import { advanceWaitingLists, finishEnrolments, freeElapsedSeats, reactivateEnrolments } from '../../modules/enrolments/index.js';
+import {
+  advanceWaitingLists,
+  finishEnrolments,
+  freeElapsedSeats,
+  reactivateEnrolments,
+} from '../../modules/enrolments/index.js';
 import { resolveBlankScores } from '../../modules/grades/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { issueCertificatesJob } from './certificateService.js';

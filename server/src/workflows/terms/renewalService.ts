@@ -1,9 +1,22 @@
 import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
-import { createClass, getClass, parseTuitionAmount, recordClassActivity, type Class } from '../../modules/classes/index.js';
+import {
+  createClass,
+  getClass,
+  parseTuitionAmount,
+  recordClassActivity,
+  type Class,
+} from '../../modules/classes/index.js';
 import { queueDefaultContracts } from '../../modules/documents/index.js';
-import { createEnrolmentsInBulk, createRenewalOffers, planTerms, publishStudentChanges, resolveStartDate, type AgreedTerms } from '../../modules/enrolments/index.js';
+import {
+  createEnrolmentsInBulk,
+  createRenewalOffers,
+  planTerms,
+  publishStudentChanges,
+  resolveStartDate,
+  type AgreedTerms,
+} from '../../modules/enrolments/index.js';
 import { billNewEnrolments, planFirstInvoice } from '../../modules/finance/index.js';
 import { assertNotArchived } from '../../modules/people/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
@@ -77,7 +90,9 @@ export async function previewRenewal(
     invoiceCount: totals.length,
     total: formatAmount(sumAmounts(totals), context.unit.currency),
     prices: renewals.flatMap(({ studentId, terms: { price, discountAmount } }) =>
-      price === null ? [] : { studentId, amount: formatAmount(new Big(price).minus(discountAmount), context.unit.currency) },
+      price === null
+        ? []
+        : { studentId, amount: formatAmount(new Big(price).minus(discountAmount), context.unit.currency) },
     ),
   };
 }

@@ -88,9 +88,13 @@ export const renewalPreviewInputSchema = renewClassSchema.pick({
 export type RenewalPreviewInput = z.infer<typeof renewalPreviewInputSchema>;
 
 export const renewalPreviewSchema = z
-  .object({ outcome: tuitionPreviewSchema.shape.outcome, invoiceCount: z.number(), total: z.string(),
- /** Each student's price after their discount, for the course or one month. Empty when the class has no price. */
- prices: z.array(z.object({ studentId: z.string(), amount: z.string() })) })
+  .object({
+    outcome: tuitionPreviewSchema.shape.outcome,
+    invoiceCount: z.number(),
+    total: z.string(),
+    /** Each student's price after their discount, for the course or one month. Empty when the class has no price. */
+    prices: z.array(z.object({ studentId: z.string(), amount: z.string() })),
+  })
   .meta({ id: 'RenewalPreview' });
 export type RenewalPreview = z.infer<typeof renewalPreviewSchema>;
 

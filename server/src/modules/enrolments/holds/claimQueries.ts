@@ -52,7 +52,10 @@ export async function markHoldsAccepted({ database, unit }: UnitContext, claims:
 }
 
 /** Where a class has more holds than vacant seats, the last of its waiting list wait again, in the same order. */
-export async function requeueDisplacedHolds(context: UnitContext, classIds: string[]): Promise<HoldReference[]> {
+export async function requeueDisplacedHolds(
+  context: UnitContext,
+  classIds: string[],
+): Promise<HoldReference[]> {
   const { rows } = await sql<HoldReference>`
     update seat_holds set status = 'waiting', expires_at = null
     where id in (

@@ -10,14 +10,20 @@ function getEventKey({ id }: Pick<HoldReference, 'id'>): string {
 }
 
 export async function publishHoldChanges(context: UnitContext, holds: HoldReference[]): Promise<void> {
-  await publishScheduleChanges(context, holds.map(({ classId }) => classId));
+  await publishScheduleChanges(
+    context,
+    holds.map(({ classId }) => classId),
+  );
   await publishStudentChanges(context, holds);
 }
 
 /** Tells each family that a seat is held, and until when. It replaces an earlier notification of the same hold. */
 export async function announceHolds(context: UnitContext, holds: HoldReference[]): Promise<void> {
   if (holds.length === 0) return;
-  const facts = await findHoldFacts(context, holds.map(({ id }) => id));
+  const facts = await findHoldFacts(
+    context,
+    holds.map(({ id }) => id),
+  );
   await withdrawNotifications(context, holds.map(getEventKey));
   await createNotifications(
     context,
@@ -42,7 +48,10 @@ export async function retractHolds(context: UnitContext, holds: HoldReference[])
 /** Like `retractHolds`, for a seat that staff took back. Whoever has seen the offer is told. */
 export async function revokeHolds(context: UnitContext, holds: HoldReference[]): Promise<void> {
   if (holds.length === 0) return;
-  const facts = await findHoldFacts(context, holds.map(({ id }) => id));
+  const facts = await findHoldFacts(
+    context,
+    holds.map(({ id }) => id),
+  );
   for (const { id, className } of facts) {
     const audience = await withdrawNotifications(context, [getEventKey({ id })]);
     await createNotifications(context, [

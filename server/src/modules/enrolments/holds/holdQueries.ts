@@ -36,7 +36,9 @@ function selectHolds(context: UnitContext) {
     .selectFrom('seatHolds')
     .innerJoin('classes', 'classes.id', 'seatHolds.classId')
     .innerJoin('people as students', 'students.id', 'seatHolds.studentId')
-    .innerJoin('payers', (join) => join.on('payers.id', '=', sql`coalesce(seat_holds.payer_id, students.payer_id)`))
+    .innerJoin('payers', (join) =>
+      join.on('payers.id', '=', sql`coalesce(seat_holds.payer_id, students.payer_id)`),
+    )
     .select([
       'seatHolds.id',
       'seatHolds.sequence',
@@ -54,7 +56,9 @@ function selectHolds(context: UnitContext) {
       selectHoldStatus(context).as('status'),
       sql<number | null>`case when seat_holds.status = 'waiting' then (
         select count(*)::int from seat_holds as other
-        where other.class_id = classes.id and other.status = 'waiting' and other.sequence <= seat_holds.sequence) end`.as('position'),
+        where other.class_id = classes.id and other.status = 'waiting' and other.sequence <= seat_holds.sequence) end`.as(
+        'position',
+      ),
       matchCanAnswer(context).as('canAnswer'),
       'students.fullName as studentName',
       'classes.name as className',
@@ -78,7 +82,8 @@ export function findHolds(context: UnitContext, filter: SeatHoldQuery) {
   let query = selectHolds(context).where(selectHoldStatus(context), 'in', statuses);
   if (filter.classId) query = query.where('seatHolds.classId', '=', filter.classId);
   if (filter.studentId) query = query.where('seatHolds.studentId', '=', filter.studentId);
-  if (filter.cursor) query = query.where('seatHolds.sequence', '>', decodeCursor(filter.cursor, sortKeySchema)[0]);
+  if (filter.cursor)
+    query = query.where('seatHolds.sequence', '>', decodeCursor(filter.cursor, sortKeySchema)[0]);
   return query
     .orderBy('seatHolds.sequence')
     .limit(filter.limit + 1)
@@ -105,8 +110,17 @@ export async function deleteEndedHold({ database, unit }: UnitContext, classId: 
     .execute();
 }
 
-export async function updateHoldRow({ database, unit }: UnitContext, id: string, values: Updateable<SeatHolds>) {
-  await database.updateTable('seatHolds').set(values).where('unitId', '=', unit.id).where('id', '=', id).execute();
+export async function updateHoldRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: Updateable<SeatHolds>,
+) {
+  await database
+    .updateTable('seatHolds')
+    .set(values)
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function moveHoldToFront({ database, unit }: UnitContext, id: string) {

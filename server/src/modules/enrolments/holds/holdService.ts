@@ -1,6 +1,11 @@
 import { subMilliseconds } from 'date-fns';
 import type { UnitContext } from '../../../context.js';
-import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../../errors/httpErrors.js';
+import {
+  ConflictError,
+  ForbiddenError,
+  InvalidFieldError,
+  NotFoundError,
+} from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { addCalendarDays, getUnitDate, toInstant } from '../../../values/dates.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
@@ -50,7 +55,10 @@ export async function getHoldForAction(
   const hold = await getHold(context, id);
   if (!hold.canAnswer) throw new ForbiddenError(`only the payer or staff can ${action} seat hold ${id}`);
   if (!hold.allowedActions.includes(action)) {
-    throw new ConflictError('seat_hold_changed', `cannot ${action} seat hold ${id} with status ${hold.status}`);
+    throw new ConflictError(
+      'seat_hold_changed',
+      `cannot ${action} seat hold ${id} with status ${hold.status}`,
+    );
   }
   return hold;
 }
@@ -61,7 +69,13 @@ export function recordHoldActivity(
   { studentId, studentName, className }: SeatHold,
 ): Promise<void> {
   const parameters = { name: studentName, className };
-  return recordActivity(context, { type, parameters, entity: 'person', entityId: studentId, personId: studentId });
+  return recordActivity(context, {
+    type,
+    parameters,
+    entity: 'person',
+    entityId: studentId,
+    personId: studentId,
+  });
 }
 
 /** The last instant of `endDate` in the unit's time zone. `field` names it in an error. */
@@ -89,7 +103,11 @@ async function assertCanWait(context: UnitContext, schoolClass: ClassRow, studen
 }
 
 /** Puts the student last in the line of a full class. */
-export async function addToWaitingList(context: UnitContext, classId: string, studentId: string): Promise<SeatHold> {
+export async function addToWaitingList(
+  context: UnitContext,
+  classId: string,
+  studentId: string,
+): Promise<SeatHold> {
   const schoolClass = await getOpenClassRow(context, classId);
   const student = await getPerson(context, studentId, 'student');
   assertNotArchived(student);
