@@ -107,6 +107,7 @@ export const reasonByExemptResource: Record<Exclude<Resource, RegisteredPrefix>,
   '/settings': 'A setting of the unit.',
   '/webhooks': 'The app does not query it.',
   '/whatsapp-connection': 'A setting of the unit.',
+  '/whatsapp-templates': 'Meta holds the statuses.',
 };
 
 /** The event's field that holds the `{id}` of each resource. */

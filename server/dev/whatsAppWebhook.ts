@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 export const DEV_WHATSAPP_APP_SECRET = 'development-only-whatsapp-app-secret';
 /** The first demo school's, and the empty data set's. */
 export const DEV_PHONE_NUMBER_ID = '100000000000001';
+export const DEV_BUSINESS_ACCOUNT_ID = '200000000000001';
 
 interface TextMessageOptions {
   /** The sender's number, in digits with the country code. */

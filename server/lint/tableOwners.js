@@ -34,7 +34,7 @@ export const tablesByOwner = {
   'modules/grades': ['assessments', 'grades'],
   'modules/guests': ['lesson_guests'],
   'modules/inventory': ['material_transactions', 'materials'],
-  'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads'],
+  'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads', 'model_call_counts'],
   'modules/notifications': [
     'notification_channels',
     'notification_opt_outs',

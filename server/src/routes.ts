@@ -53,6 +53,7 @@ import { passwordRoutes } from './modules/users/passwordRoutes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { staffTwoFactorRoutes } from './modules/users/twoFactorRoutes.js';
 import { bankLineRoutes } from './workflows/bankStatements/lines/lineRoutes.js';
+import { whatsAppTemplateRoutes } from './modules/whatsAppTemplates/routes.js';
 import { bankStatementRoutes } from './workflows/bankStatements/routes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentChangeRoutes } from './workflows/enrolmentChanges/routes.js';
@@ -111,6 +112,7 @@ export const routes: Route[] = [
   ...peopleWorkflowRoutes,
   ...guardianWorkflowRoutes,
   ...reminderRoutes,
+  ...whatsAppTemplateRoutes,
   ...leadRoutes,
   ...learnerRoutes,
   ...guestRoutes,

@@ -28,6 +28,12 @@ export const attendance = {
     save: 'Save attendance',
     streak: '{{count}} in a row',
     previousStreak: 'Missed the last {{count}}',
+reportedAbsence: {
+sick: "Excused: sick",
+travel: "Excused: travelling",
+school: "Excused: school or work",
+other: "Excused",
+},
     joinedOn: 'From {{date}}',
     joinedLater: 'Joined later',
     joinedLaterHint: 'This lesson counts for them only if you mark them.',

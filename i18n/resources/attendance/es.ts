@@ -30,6 +30,12 @@ export const attendance: typeof english = {
     save: 'Guardar asistencia',
     streak: '{{count}} seguidas',
     previousStreak: 'Faltó a las últimas {{count}}',
+reportedAbsence: {
+sick: "Avisó: enfermedad",
+travel: "Avisó: viaje",
+school: "Avisó: escuela o trabajo",
+other: "Avisó que falta",
+},
     joinedOn: 'Desde el {{date}}',
     joinedLater: 'Se unieron después',
     joinedLaterHint: 'Esta clase solo cuenta para ellos si los marcas.',

@@ -30,6 +30,12 @@ export const attendance: typeof english = {
     save: 'Salvar chamada',
     streak: '{{count}} seguidas',
     previousStreak: 'Faltou às últimas {{count}}',
+reportedAbsence: {
+sick: "Avisou: doença",
+travel: "Avisou: viagem",
+school: "Avisou: escola ou trabalho",
+other: "Avisou que falta",
+},
     joinedOn: 'Desde {{date}}',
     joinedLater: 'Entraram depois',
     joinedLaterHint: 'Esta aula só conta para eles se você marcar.',

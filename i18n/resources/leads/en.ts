@@ -168,6 +168,16 @@ export const leads = {
       title: 'Delete this question?',
       message: 'The assistant will no longer give this answer.',
     },
+limit: {
+title: "Daily limit",
+perDay_one: "{{count}} answer a day",
+perDay_other: "{{count}} answers a day",
+off: "No answers",
+unlimited: "No limit",
+usage: "Used today: {{count}}",
+reached: "Today’s limit is reached. Leads’ messages go to staff until midnight.",
+offNotice: "Every message from a lead goes to staff.",
+},
     tester: {
       label: 'Try a question',
       placeholder: 'Ask as a lead would',
@@ -176,6 +186,7 @@ export const leads = {
       outcomes: {
         handover: 'This would go to a person.',
         failed: 'The assistant didn’t answer. A lead would get no reply, and you would get a task.',
+limit_reached: "Today’s limit is reached, so this would go to a person.",
         not_configured: 'The assistant is off on this server, so every message from a lead becomes a task.',
       },
     },

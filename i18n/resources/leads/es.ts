@@ -170,6 +170,16 @@ export const leads: typeof english = {
       title: '¿Eliminar esta pregunta?',
       message: 'El asistente dejará de dar esta respuesta.',
     },
+limit: {
+title: "Límite diario",
+perDay_one: "{{count}} respuesta al día",
+perDay_other: "{{count}} respuestas al día",
+off: "Ninguna respuesta",
+unlimited: "Sin límite",
+usage: "Usadas hoy: {{count}}",
+reached: "Se alcanzó el límite de hoy. Los mensajes de los leads van al equipo hasta la medianoche.",
+offNotice: "Todos los mensajes de los leads van al equipo.",
+},
     tester: {
       label: 'Prueba una pregunta',
       placeholder: 'Pregunta como un lead',
@@ -178,6 +188,7 @@ export const leads: typeof english = {
       outcomes: {
         handover: 'Esto pasaría a una persona.',
         failed: 'El asistente no respondió. El lead no tendría respuesta y tú recibirías una tarea.',
+limit_reached: "Se alcanzó el límite de hoy, así que esto pasaría a una persona.",
         not_configured:
           'El asistente está desactivado en este servidor, así que cada mensaje pasa a ser una tarea.',
       },

@@ -170,6 +170,16 @@ export const leads: typeof english = {
       title: 'Excluir esta pergunta?',
       message: 'O assistente deixará de dar esta resposta.',
     },
+limit: {
+title: "Limite diário",
+perDay_one: "{{count}} resposta por dia",
+perDay_other: "{{count}} respostas por dia",
+off: "Nenhuma resposta",
+unlimited: "Sem limite",
+usage: "Usadas hoje: {{count}}",
+reached: "O limite de hoje foi atingido. As mensagens dos leads vão para a equipe até a meia-noite.",
+offNotice: "Toda mensagem de lead vai para a equipe.",
+},
     tester: {
       label: 'Teste uma pergunta',
       placeholder: 'Pergunte como um lead',
@@ -178,6 +188,7 @@ export const leads: typeof english = {
       outcomes: {
         handover: 'Isto iria para uma pessoa.',
         failed: 'O assistente não respondeu. O lead ficaria sem resposta, e você receberia uma tarefa.',
+limit_reached: "O limite de hoje foi atingido, então isto iria para uma pessoa.",
         not_configured:
           'O assistente está desligado neste servidor, então toda mensagem de lead vira uma tarefa.',
       },

@@ -32,7 +32,7 @@ export const RosterRow = memo(function RosterRow({
   const styles = useStyles();
   const colors = useColors();
   const hasAvatar = !useIsNarrowScreen();
-  const { fullName, careNote, joinedOn, previousAbsenceCount } = student;
+  const { fullName, careNote, joinedOn, previousAbsenceCount, reportedAbsence } = student;
   const streakLength = {
     absent: previousAbsenceCount + 1,
     unmarked: previousAbsenceCount,
@@ -48,6 +48,11 @@ export const RosterRow = memo(function RosterRow({
           <Text variant="row" numberOfLines={3}>
             {fullName}
           </Text>
+          {reportedAbsence && (
+            <Text variant="secondary" color="info">
+              {t(`roster.reportedAbsence.${reportedAbsence.reason ?? 'other'}`)}
+            </Text>
+          )}
           {streakLength >= MIN_STREAK_LENGTH && (
             <Text variant="secondary" color="error">
               {t(student.mark ? 'roster.streak' : 'roster.previousStreak', { count: streakLength })}

@@ -9,6 +9,7 @@ import { Section } from '@/common/components/layout/Section';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
+import { DailyLimitSection } from '../components/assistant/DailyLimitSection';
 import { FaqEntrySheet, type FaqDraft } from '../components/assistant/FaqEntrySheet';
 import { QuestionTester } from '../components/assistant/QuestionTester';
 
@@ -54,6 +55,7 @@ export function AssistantScreen(): ReactElement {
       <Text variant="detail" color="secondaryText">
         {t('assistant.introduction')}
       </Text>
+      <DailyLimitSection />
       <QuestionTester onAddQuestion={(question) => setDraft({ question })} />
       <QueryView query={faqQuery} skeleton={[4]}>
         {({ items }) => renderEntries(items)}

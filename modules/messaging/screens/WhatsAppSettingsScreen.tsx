@@ -19,12 +19,12 @@ import { useAppForm } from '@/common/forms/useAppForm';
 import { allowBlank } from '@/common/forms/validation';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { CopyableText } from '../components/CopyableText';
+import { TemplateStatusList } from '../components/TemplateStatusList';
 
 type Connection = Schemas['WhatsAppConnection'];
 
-const numberSchema = z.object({
-  whatsappPhoneNumberId: allowBlank(z.string().regex(/^\d{1,64}$/, 'invalid_phone_number_id')),
-});
+const metaIdSchema = allowBlank(z.string().regex(/^\d{1,64}$/, 'invalid_phone_number_id'));
+const numberSchema = z.object({ whatsappPhoneNumberId: metaIdSchema, whatsappBusinessAccountId: metaIdSchema });
 
 function PhoneNumberIdSheet({
   connection,
@@ -37,7 +37,7 @@ function PhoneNumberIdSheet({
   const updateUnit = useApiMutation('patch', '/units/{id}');
   const form = useAppForm({
     schema: numberSchema,
-    defaultValues: { whatsappPhoneNumberId: connection.phoneNumberId ?? '' },
+    defaultValues: { whatsappPhoneNumberId: connection.phoneNumberId ?? '', whatsappBusinessAccountId: connection.businessAccountId ?? '' },
     async onSubmit(_input, changes) {
       if (changes) await updateUnit.mutateAsync({ path: { id: connection.unitId }, body: changes });
       onClose();
@@ -52,6 +52,13 @@ function PhoneNumberIdSheet({
         hint={t('connection.phoneNumberIdHint')}
         kind="integer"
         autoFocus
+      />
+      <TextField
+        control={form.control}
+        name="whatsappBusinessAccountId"
+        label={t('connection.businessAccountId')}
+        hint={t('connection.businessAccountIdHint')}
+        kind="integer"
       />
     </FormSheet>
   );
@@ -78,6 +85,12 @@ function ConnectionStatus({ connection }: { connection: Connection }): ReactElem
             title={t('connection.phoneNumberId')}
             subtitle={phoneNumberId ?? t('connection.notSet')}
             leading={<IconTile icon="logo-whatsapp" tone="success" />}
+            onPress={canEditPhoneNumberId ? sheet.open : undefined}
+          />
+          <ListRow
+            title={t('connection.businessAccountId')}
+            subtitle={connection.businessAccountId ?? t('connection.notSet')}
+            leading={<IconTile icon="business-outline" />}
             onPress={canEditPhoneNumberId ? sheet.open : undefined}
           />
         </RowGroup>
@@ -123,6 +136,7 @@ export function WhatsAppSettingsScreen(): ReactElement {
       <QueryView query={useApiQuery('/whatsapp-connection', {})} skeleton={[1, 2, 'card']}>
         {(connection) => <ConnectionStatus connection={connection} />}
       </QueryView>
+      <TemplateStatusList />
     </ScrollScreen>
   );
 }

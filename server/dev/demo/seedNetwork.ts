@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Context } from '../../src/context.js';
 import { readLogoFile } from '../../src/modules/branding/logoFile.js';
 import { setLogo } from '../../src/modules/branding/service.js';
-import { DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
+import { DEV_BUSINESS_ACCOUNT_ID, DEV_PHONE_NUMBER_ID } from '../whatsAppWebhook.js';
 import type { DemoNetwork, DemoSchool } from './demoNetwork.js';
 import { demoEmails } from './logins.js';
 import { random } from './random.js';
@@ -33,6 +33,7 @@ export async function seedNetwork(context: Context): Promise<DemoNetwork> {
       legalName: `Horizonte Idiomas ${name} Ltda.`,
       taxId: random.helpers.replaceSymbols('##.###.###/0001-##'),
       address: `${random.location.street()}, ${random.number.int({ min: 100, max: 900 })}, ${name}`,
+      whatsappBusinessAccountId: DEV_BUSINESS_ACCOUNT_ID,
       whatsappPhoneNumberId: String(Number(DEV_PHONE_NUMBER_ID) + schools.length),
       phone: random.helpers.replaceSymbols('+551197#######'),
     };

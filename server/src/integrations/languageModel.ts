@@ -11,6 +11,14 @@ export interface OpenClass {
   installmentCount: number | null;
 }
 
+/** An upcoming lesson with a seat for a guest. */
+export interface TrialLesson {
+  className: string;
+  level: string;
+  /** Such as "Monday 2027-03-15 18:00, 90 minutes". */
+  time: string;
+}
+
 /** Public facts only: any of them may be repeated to any sender. */
 export interface SchoolProfile {
   name: string;
@@ -19,11 +27,18 @@ export interface SchoolProfile {
   language: string;
   today: string;
   classesWithSeats: OpenClass[];
+  trialLessons: TrialLesson[];
 }
 
 export interface FaqItem {
   question: string;
   answer: string;
+}
+
+/** An earlier message of the same chat. `school` is the assistant or a staff member. */
+export interface ChatTurn {
+  author: 'lead' | 'school';
+  text: string;
 }
 
 export interface ModelAnswer {
@@ -33,6 +48,6 @@ export interface ModelAnswer {
 }
 
 export interface LanguageModel {
-  /** Rejects on any failure, a timeout included. */
-  answer(profile: SchoolProfile, faq: FaqItem[], message: string): Promise<ModelAnswer>;
+  /** `history` is oldest first. Rejects on any failure, a timeout included. */
+  answer(profile: SchoolProfile, faq: FaqItem[], message: string, history?: ChatTurn[]): Promise<ModelAnswer>;
 }

@@ -4,10 +4,11 @@ import {
   askAssistant,
   createFaqEntry,
   deleteFaqEntry,
+  getAssistantUsage,
   listFaqEntries,
   updateFaqEntry,
 } from './assistantService.js';
-import { assistantResultSchema, faqEntryInputSchema, faqEntrySchema, questionSchema } from './schemas.js';
+import { assistantResultSchema, assistantUsageSchema, faqEntryInputSchema, faqEntrySchema, questionSchema } from './schemas.js';
 
 export const assistantRoutes = [
   defineRoute({
@@ -52,6 +53,14 @@ export const assistantRoutes = [
     path: '/faq-entries/{id}',
     permission: 'settings.manage',
     handler: (context, { params }) => deleteFaqEntry(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getAssistantUsage',
+    method: 'get',
+    path: '/assistant/usage',
+    permission: 'settings.manage',
+    response: assistantUsageSchema,
+    handler: (context) => getAssistantUsage(context),
   }),
   defineRoute({
     operationId: 'previewAssistantAnswer',

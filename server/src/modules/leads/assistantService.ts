@@ -1,8 +1,9 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import type { Page } from '../../http/pagination.js';
-import type { SchoolProfile } from '../../integrations/languageModel.js';
+import type { ChatTurn, SchoolProfile } from '../../integrations/languageModel.js';
 import { formatCurrency } from '../../values/money.js';
+import { getUnitSettings } from '../units/index.js';
 import {
   deleteFaqEntryRow,
   findClassesWithSeats,
@@ -12,7 +13,8 @@ import {
   updateFaqEntryRow,
 } from './assistantQueries.js';
 import { isPersonRequest } from './messageIntent.js';
-import type { AssistantResult, FaqEntry, FaqEntryInput } from './schemas.js';
+import { countModelCallsToday, reserveModelCall } from './modelCallQueries.js';
+import type { AssistantResult, AssistantUsage, FaqEntry, FaqEntryInput } from './schemas.js';
 
 // The whole FAQ goes into every prompt.
 export const MAX_FAQ_ENTRY_COUNT = 50;
@@ -28,22 +30,29 @@ async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
     ),
     tuition: tuitionAmount && formatCurrency(tuitionAmount, currency, language),
   }));
-  return { name, language, ...(await findUnitContact(context)), today: context.today, classesWithSeats };
+  return { name, language, ...(await findUnitContact(context)), today: context.today, classesWithSeats, trialLessons: [] };
 }
 
-/** Asks the model, which sees only the profile, the FAQ and `message`. Stores and sends nothing. */
-export async function askAssistant(context: UnitContext, message: string): Promise<AssistantResult> {
+/** Asks the model, which sees only the profile, the FAQ and the chat. It counts against the unit's daily limit. */
+export async function askAssistant(context: UnitContext, message: string, history: ChatTurn[] = []): Promise<AssistantResult> {
   const { languageModel } = context.adapters;
   if (!languageModel) return { outcome: 'not_configured', reply: null };
+  const { dailyModelCallLimit } = await getUnitSettings(context);
+  if (!(await reserveModelCall(context, dailyModelCallLimit))) return { outcome: 'limit_reached', reply: null };
   const profile = await getSchoolProfile(context);
   const faq = (await findFaqEntries(context)).map(({ question, answer }) => ({ question, answer }));
   try {
-    const { reply, handover } = await languageModel.answer(profile, faq, message);
+    const { reply, handover } = await languageModel.answer(profile, faq, message, history);
     return { outcome: handover || isPersonRequest(message) ? 'handover' : 'answered', reply };
   } catch (error) {
     context.logger.warn({ error, unitId: context.unit.id }, 'languageModel.answer failed');
     return { outcome: 'failed', reply: null };
   }
+}
+
+export async function getAssistantUsage(context: UnitContext): Promise<AssistantUsage> {
+  const { dailyModelCallLimit } = await getUnitSettings(context);
+  return { dailyModelCallLimit, todayCallCount: await countModelCallsToday(context) };
 }
 
 export async function listFaqEntries(context: UnitContext): Promise<Page<FaqEntry>> {

@@ -146,9 +146,14 @@ export type FaqEntry = z.infer<typeof faqEntrySchema>;
 
 export const questionSchema = z.object({ question: createTextSchema(1000) });
 
+export const assistantUsageSchema = z
+  .object({ dailyModelCallLimit: z.number().nullable(), todayCallCount: z.number() })
+  .meta({ id: 'AssistantUsage' });
+export type AssistantUsage = z.infer<typeof assistantUsageSchema>;
+
 export const assistantResultSchema = z
   .object({
-    outcome: z.enum(['answered', 'handover', 'failed', 'not_configured']),
+    outcome: z.enum(['answered', 'handover', 'failed', 'not_configured', 'limit_reached']),
     reply: z.string().nullable(),
   })
   .meta({ id: 'AssistantResult' });

@@ -74,6 +74,7 @@ export const whatsAppConnectionSchema = z
     webhookUrl: z.string(),
     unitId: z.string(),
     phoneNumberId: z.string().nullable(),
+    businessAccountId: z.string().nullable(),
     canEditPhoneNumberId: z.boolean(),
   })
   .meta({ id: 'WhatsAppConnection' });

@@ -4,7 +4,7 @@ import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { enqueueJobs } from '../../jobs/defineJob.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
-import { canEditWhatsAppNumber } from '../units/index.js';
+import { canEditWhatsAppNumber, getUnit } from '../units/index.js';
 import type { Contact } from './conversations/conversationQueries.js';
 import { addMessages } from './conversations/conversationService.js';
 import { deliveryJobs, getDeliveryJob } from './jobs.js';
@@ -42,13 +42,15 @@ export async function canSendMessages(context: UnitContext): Promise<boolean> {
 
 export async function getWhatsAppConnection(context: RequestContext): Promise<WhatsAppConnection> {
   const { adapters, config, unit } = context;
+  const { whatsappPhoneNumberId, whatsappBusinessAccountId } = await getUnit(context, unit.id);
   return {
     canSend: await canSendMessages(context),
     isSenderConfigured: adapters.whatsAppSender !== null,
     isWebhookConfigured: Boolean(config.WHATSAPP_APP_SECRET && config.WHATSAPP_VERIFY_TOKEN),
     webhookUrl: `${config.PUBLIC_URL}/webhooks/whatsapp`,
     unitId: unit.id,
-    phoneNumberId: await findPhoneNumberId(context),
+    phoneNumberId: whatsappPhoneNumberId,
+    businessAccountId: whatsappBusinessAccountId,
     canEditPhoneNumberId: canEditWhatsAppNumber(context),
   };
 }

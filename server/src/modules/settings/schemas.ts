@@ -18,6 +18,8 @@ export const settingsSchema = z
     messageTemplateName: z.string(),
     overdueMessageTemplate: z.string().nullable(),
     overdueMessageTemplateName: z.string(),
+    /** Past it, leads' messages go to staff. Null is no limit. */
+    dailyModelCallLimit: z.number().nullable(),
     autoCollect: z.boolean(),
     defaultDueDay: z.number(),
     /** Charged with each new enrolment, but not on a renewal or a transfer. */
@@ -42,6 +44,7 @@ export const updateSettingsSchema = z
     messageTemplateName: templateNameSchema,
     overdueMessageTemplate: createOptionalTextSchema(1024),
     overdueMessageTemplateName: templateNameSchema,
+    dailyModelCallLimit: z.int().min(0).max(100_000).nullable(),
     autoCollect: z.boolean(),
     defaultDueDay: z.int().min(1).max(31),
     enrolmentFee: amountSchema.nullable(),

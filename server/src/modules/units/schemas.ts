@@ -30,6 +30,7 @@ export const unitSchema = unitBaseSchema
     address: z.string().nullable(),
     phone: z.string().nullable(),
     whatsappPhoneNumberId: z.string().nullable(),
+    whatsappBusinessAccountId: z.string().nullable(),
     isCurrencyLocked: z.boolean(),
   })
   .meta({ id: 'Unit' });
@@ -59,6 +60,7 @@ export const createUnitSchema = z.object({
   address: createOptionalTextSchema(300),
   phone: createOptionalTextSchema(40),
   whatsappPhoneNumberId: createOptionalTextSchema(64),
+  whatsappBusinessAccountId: z.string().regex(/^\d{1,64}$/).nullish(),
 });
 export type CreateUnitInput = z.infer<typeof createUnitSchema>;
 

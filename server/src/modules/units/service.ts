@@ -97,11 +97,12 @@ export function canEditWhatsAppNumber({ actor, unit }: RequestContext): boolean 
 
 export async function updateUnit(context: RequestContext, id: string, input: UpdateUnitInput): Promise<Unit> {
   await lockUnitRow(context);
-  const { currency, countryCode, isCurrencyLocked, whatsappPhoneNumberId } = await getUnit(context, id);
-  const isNumberChanged =
-    input.whatsappPhoneNumberId !== undefined && input.whatsappPhoneNumberId !== whatsappPhoneNumberId;
+  const { currency, countryCode, isCurrencyLocked, ...previousUnit } = await getUnit(context, id);
+  const isNumberChanged = (['whatsappPhoneNumberId', 'whatsappBusinessAccountId'] as const).some(
+    (field) => input[field] !== undefined && input[field] !== previousUnit[field],
+  );
   if (isNumberChanged && !canEditWhatsAppNumber(context)) {
-    throw new ForbiddenError('only the franchisor sets whatsappPhoneNumberId of a unit in a network');
+    throw new ForbiddenError('only the franchisor sets the WhatsApp ids of a unit in a network');
   }
   if (isCurrencyLocked && input.currency && input.currency !== currency) {
     throw new ConflictError('currency_locked', `unit ${id} has money records in ${currency}`, { currency });

@@ -65,6 +65,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   notification_opt_outs: 'unit',
   notification_students: 'unit',
   notifications: 'unit',
+  model_call_counts: 'internal',
   order_events: 'unit',
   order_groups: 'franchisor',
   order_lines: 'unit',

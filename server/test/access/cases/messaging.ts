@@ -18,6 +18,10 @@ export const accessCases: AccessCases = {
     await readBody(admin.patch('/settings', { messageTemplate: unit.id }));
     return { privateIds: [unit.id] };
   },
+  async listWhatsAppTemplates({ admin, unit }) {
+    await readBody(admin.patch('/settings', { messageTemplate: unit.id }));
+    return { privateIds: [unit.id] };
+  },
   async previewReminderTemplate({ franchisor, unit }) {
     await readBody(franchisor.patch(`/units/${unit.id}`, { name: unit.id }));
     return { body: { template: 'Hello from {{unit.name}}!' }, privateIds: [unit.id] };

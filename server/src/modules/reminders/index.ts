@@ -1,0 +1,1 @@
+export { getReminderTemplates } from './templateService.js';
