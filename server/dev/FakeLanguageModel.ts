@@ -6,6 +6,7 @@ import type {
 } from '../src/integrations/languageModel.js';
 
 const FAILURE_KEYWORD = '#fail';
+const TRIAL_PATTERN = /trial|experimental|prueba/i;
 
 function extractKeywords(text: string): string[] {
   return text.toLowerCase().match(/\p{L}{5,}/gu) ?? [];
@@ -15,7 +16,7 @@ function countSharedKeywords({ question }: FaqItem, message: string): number {
   return extractKeywords(question).filter((keyword) => extractKeywords(message).includes(keyword)).length;
 }
 
-/** Answers with the FAQ entry that shares the most keywords with the message, and otherwise hands over. */
+/** Answers with the FAQ entry that shares the most keywords with the message, or offers trial lessons, and otherwise hands over. */
 export class FakeLanguageModel implements LanguageModel {
   isUnreachable = false;
 
@@ -29,6 +30,10 @@ export class FakeLanguageModel implements LanguageModel {
         (first, second) => countSharedKeywords(second, message) - countSharedKeywords(first, message),
       );
     if (closestEntry) return { reply: closestEntry.answer, handover: false };
+    const offeredTimes = profile.trialLessons.slice(0, 3).map(({ className, time }) => `${className}, ${time}`);
+    if (TRIAL_PATTERN.test(message) && offeredTimes.length > 0) {
+      return { reply: `We have a seat in: ${offeredTimes.join('; ')}. Which one suits you?`, handover: false };
+    }
     return {
       reply: `Thanks for writing! Someone from ${profile.name} will answer you soon.`,
       handover: true,

@@ -21,7 +21,7 @@ export interface Runtime {
 /** One request or job. Inside a transaction, `database` is that transaction. */
 export interface Context extends Runtime {
   now: Date;
-  actor: Actor | NonUserActor;
+  actor: Actor | NonUserActor | ContactActor;
   /** Aborts when the client disconnects before the response is complete. A job has none. */
   signal?: AbortSignal;
 }
@@ -47,6 +47,15 @@ interface NonUserActor {
   userId: null;
   personId: null;
   guardianId: null;
+  displayName: null;
+}
+
+/** A guardian or student who writes on WhatsApp, with or without an account. */
+interface ContactActor {
+  role: 'guardian' | 'student';
+  userId: null;
+  personId: string | null;
+  guardianId: string | null;
   displayName: null;
 }
 

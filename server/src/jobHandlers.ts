@@ -18,6 +18,7 @@ import { deliverContactMessage } from './modules/messaging/contactDelivery.js';
 import { applyDeliveryStatus } from './modules/messaging/deliveryService.js';
 import {
   applyDeliveryStatusJob,
+  applySenderEventJob,
   changeUserIdJob,
   receiveMessageJob,
   sendNotificationJob,
@@ -31,6 +32,7 @@ import { queueScheduledReminders } from './modules/reminders/scheduleService.js'
 import { deliverReminder } from './modules/reminders/service.js';
 import { buildDataExport, buildDataExportJob } from './workflows/dataExport/service.js';
 import { changeUserId, receiveMessage } from './workflows/inbox/inboundService.js';
+import { applySenderEvent } from './workflows/inbox/senderEventService.js';
 import { deleteExpiredRows } from './workflows/retention/service.js';
 import { issueCertificates, issueCertificatesJob } from './workflows/terms/certificateService.js';
 import { processTrials } from './workflows/trials/scheduleService.js';
@@ -39,6 +41,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   answer_lead: defineJobHandler(answerLeadJob, answerLead),
   apply_delivery_status: defineJobHandler(applyDeliveryStatusJob, applyDeliveryStatus),
   build_data_export: defineJobHandler(buildDataExportJob, buildDataExport),
+  apply_sender_event: defineJobHandler(applySenderEventJob, applySenderEvent),
   change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
   check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
   dispatch_notification_copies: defineJobHandler(dispatchCopiesJob, dispatchCopies),

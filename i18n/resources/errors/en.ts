@@ -73,7 +73,7 @@ export const errors = {
     password_too_short: 'Use at least 8 characters.',
     period_too_long: 'This is too far from the first day.',
     required: 'Fill this in.',
-too_many_tags: "WhatsApp refuses a message that is mostly fields. Add more words.",
+    too_many_tags: 'WhatsApp refuses a message that is mostly fields. Add more words.',
     tag_at_edge: 'WhatsApp doesn’t allow a field at the very start or end. Add a word.',
     too_big: 'This is too high.',
     too_long: 'This is too long.',

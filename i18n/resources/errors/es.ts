@@ -77,7 +77,7 @@ export const errors: typeof english = {
     password_too_short: 'Usa al menos 8 caracteres.',
     period_too_long: 'Está demasiado lejos del primer día.',
     required: 'Completa este campo.',
-too_many_tags: "WhatsApp rechaza un mensaje que es casi solo campos. Añade más palabras.",
+    too_many_tags: 'WhatsApp rechaza un mensaje que es casi solo campos. Añade más palabras.',
     tag_at_edge: 'WhatsApp no permite un campo al principio ni al final. Añade una palabra.',
     too_big: 'El valor es demasiado alto.',
     too_long: 'El texto es demasiado largo.',

@@ -76,7 +76,7 @@ export const errors: typeof english = {
     password_too_short: 'Use pelo menos 8 caracteres.',
     period_too_long: 'Está longe demais do primeiro dia.',
     required: 'Preencha este campo.',
-too_many_tags: "O WhatsApp recusa uma mensagem que é quase só campos. Acrescente mais palavras.",
+    too_many_tags: 'O WhatsApp recusa uma mensagem que é quase só campos. Acrescente mais palavras.',
     tag_at_edge: 'O WhatsApp não permite um campo no início nem no fim. Acrescente uma palavra.',
     too_big: 'O valor é alto demais.',
     too_long: 'O texto é longo demais.',

@@ -85,60 +85,61 @@ export const messaging = {
       help: 'WhatsApp didn’t take the message after four attempts. Send it again later.',
     },
   },
-templates: {
-title: "Message templates",
-allApproved: "Meta has approved every template.",
-unapproved_one: "{{count}} template is not approved, so its messages cannot be sent.",
-unapproved_other: "{{count}} templates are not approved, so their messages cannot be sent.",
-name: "Name",
-nameHint: "Category: Utility. Language: {{languageCode}}.",
-text: "Text to register",
-textHint: "Cognate fills in the numbered fields.",
-marketing: "Classed as marketing",
-marketingHelp: "Meta classed it as marketing, which costs more. Ask for a review in WhatsApp Manager.",
-purposes: {
-due_reminder: "Due date reminder",
-overdue_reminder: "Overdue reminder",
-staff_reply: "Reply after 24 hours",
-notification: "Notification",
-},
-statuses: {
-approved: {
-title: "Approved",
-help: "Its messages can be sent.",
-},
-pending: {
-title: "In review",
-help: "Meta usually decides within a day.",
-},
-rejected: {
-title: "Rejected",
-help: "See Meta’s reason in WhatsApp Manager, then edit it or ask for a review.",
-},
-paused: {
-title: "Paused",
-help: "Meta paused it after recipients complained. Check it in WhatsApp Manager.",
-},
-disabled: {
-title: "Disabled",
-help: "Meta no longer sends it. Check it in WhatsApp Manager.",
-},
-missing: {
-title: "Not registered",
-help: "Create it in WhatsApp Manager, with this name and text.",
-},
-unknown: {
-title: "Not checked",
-help: "WhatsApp Manager needs a template with this name and text.",
-},
-},
-failures: {
-not_configured: "Approvals show here once sending is on.",
-missing_account_id: "Approvals show here once the business account ID is set.",
-account_fault: "Meta refused to list the templates. Check the business account ID, or tell whoever runs your server.",
-service_unavailable: "Meta didn’t answer. Try again in a few minutes.",
-},
-},
+  templates: {
+    title: 'Message templates',
+    allApproved: 'Meta has approved every template.',
+    unapproved_one: '{{count}} template is not approved, so its messages cannot be sent.',
+    unapproved_other: '{{count}} templates are not approved, so their messages cannot be sent.',
+    name: 'Name',
+    nameHint: 'Category: Utility. Language: {{languageCode}}.',
+    text: 'Text to register',
+    textHint: 'Cognate fills in the numbered fields.',
+    marketing: 'Classed as marketing',
+    marketingHelp: 'Meta classed it as marketing, which costs more. Ask for a review in WhatsApp Manager.',
+    purposes: {
+      due_reminder: 'Due date reminder',
+      overdue_reminder: 'Overdue reminder',
+      staff_reply: 'Reply after 24 hours',
+      notification: 'Notification',
+    },
+    statuses: {
+      approved: {
+        title: 'Approved',
+        help: 'Its messages can be sent.',
+      },
+      pending: {
+        title: 'In review',
+        help: 'Meta usually decides within a day.',
+      },
+      rejected: {
+        title: 'Rejected',
+        help: 'See Meta’s reason in WhatsApp Manager, then edit it or ask for a review.',
+      },
+      paused: {
+        title: 'Paused',
+        help: 'Meta paused it after recipients complained. Check it in WhatsApp Manager.',
+      },
+      disabled: {
+        title: 'Disabled',
+        help: 'Meta no longer sends it. Check it in WhatsApp Manager.',
+      },
+      missing: {
+        title: 'Not registered',
+        help: 'Create it in WhatsApp Manager, with this name and text.',
+      },
+      unknown: {
+        title: 'Not checked',
+        help: 'WhatsApp Manager needs a template with this name and text.',
+      },
+    },
+    failures: {
+      not_configured: 'Approvals show here once sending is on.',
+      missing_account_id: 'Approvals show here once the business account ID is set.',
+      account_fault:
+        'Meta refused to list the templates. Check the business account ID, or tell whoever runs your server.',
+      service_unavailable: 'Meta didn’t answer. Try again in a few minutes.',
+    },
+  },
   connection: {
     title: 'WhatsApp',
     on: 'On',
@@ -152,8 +153,9 @@ service_unavailable: "Meta didn’t answer. Try again in a few minutes.",
     phoneNumberId: 'Phone number ID',
     phoneNumberIdHint:
       'The ID that Meta shows for the number, not the number itself. Leave it blank to disconnect.',
-businessAccountId: "Business account ID",
-businessAccountIdHint: "Meta shows it beside the phone number ID. Cognate uses it to check your templates.",
+    businessAccountId: 'Business account ID',
+    businessAccountIdHint:
+      'Meta shows it beside the phone number ID. Cognate uses it to check your templates.',
     notSet: 'Not set',
     setByFranchisor: 'Your franchisor sets this.',
     serverTitle: 'Server',

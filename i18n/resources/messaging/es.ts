@@ -87,60 +87,62 @@ export const messaging: typeof english = {
       help: 'WhatsApp no aceptó el mensaje tras cuatro intentos. Envíalo de nuevo más tarde.',
     },
   },
-templates: {
-title: "Plantillas de mensaje",
-allApproved: "Meta aprobó todas las plantillas.",
-unapproved_one: "{{count}} plantilla no está aprobada, así que sus mensajes no se envían.",
-unapproved_other: "{{count}} plantillas no están aprobadas, así que sus mensajes no se envían.",
-name: "Nombre",
-nameHint: "Categoría: Utilidad. Idioma: {{languageCode}}.",
-text: "Texto para registrar",
-textHint: "Cognate completa los campos numerados.",
-marketing: "Clasificada como marketing",
-marketingHelp: "Meta la clasificó como marketing, que cuesta más. Pide una revisión en el Administrador de WhatsApp.",
-purposes: {
-due_reminder: "Recordatorio de vencimiento",
-overdue_reminder: "Recordatorio de atraso",
-staff_reply: "Respuesta tras 24 horas",
-notification: "Notificación",
-},
-statuses: {
-approved: {
-title: "Aprobada",
-help: "Sus mensajes se pueden enviar.",
-},
-pending: {
-title: "En revisión",
-help: "Meta suele decidir en un día.",
-},
-rejected: {
-title: "Rechazada",
-help: "Mira el motivo en el Administrador de WhatsApp y edítala o pide una revisión.",
-},
-paused: {
-title: "En pausa",
-help: "Meta la pausó tras recibir quejas. Revísala en el Administrador de WhatsApp.",
-},
-disabled: {
-title: "Desactivada",
-help: "Meta ya no la envía. Revísala en el Administrador de WhatsApp.",
-},
-missing: {
-title: "Sin registrar",
-help: "Créala en el Administrador de WhatsApp, con este nombre y este texto.",
-},
-unknown: {
-title: "Sin comprobar",
-help: "El Administrador de WhatsApp necesita una plantilla con este nombre y este texto.",
-},
-},
-failures: {
-not_configured: "Las aprobaciones aparecen aquí cuando el envío esté activado.",
-missing_account_id: "Las aprobaciones aparecen aquí cuando se indique el ID de la cuenta de empresa.",
-account_fault: "Meta no quiso listar las plantillas. Revisa el ID de la cuenta de empresa o avisa a quien administra el servidor.",
-service_unavailable: "Meta no respondió. Inténtalo de nuevo en unos minutos.",
-},
-},
+  templates: {
+    title: 'Plantillas de mensaje',
+    allApproved: 'Meta aprobó todas las plantillas.',
+    unapproved_one: '{{count}} plantilla no está aprobada, así que sus mensajes no se envían.',
+    unapproved_other: '{{count}} plantillas no están aprobadas, así que sus mensajes no se envían.',
+    name: 'Nombre',
+    nameHint: 'Categoría: Utilidad. Idioma: {{languageCode}}.',
+    text: 'Texto para registrar',
+    textHint: 'Cognate completa los campos numerados.',
+    marketing: 'Clasificada como marketing',
+    marketingHelp:
+      'Meta la clasificó como marketing, que cuesta más. Pide una revisión en el Administrador de WhatsApp.',
+    purposes: {
+      due_reminder: 'Recordatorio de vencimiento',
+      overdue_reminder: 'Recordatorio de atraso',
+      staff_reply: 'Respuesta tras 24 horas',
+      notification: 'Notificación',
+    },
+    statuses: {
+      approved: {
+        title: 'Aprobada',
+        help: 'Sus mensajes se pueden enviar.',
+      },
+      pending: {
+        title: 'En revisión',
+        help: 'Meta suele decidir en un día.',
+      },
+      rejected: {
+        title: 'Rechazada',
+        help: 'Mira el motivo en el Administrador de WhatsApp y edítala o pide una revisión.',
+      },
+      paused: {
+        title: 'En pausa',
+        help: 'Meta la pausó tras recibir quejas. Revísala en el Administrador de WhatsApp.',
+      },
+      disabled: {
+        title: 'Desactivada',
+        help: 'Meta ya no la envía. Revísala en el Administrador de WhatsApp.',
+      },
+      missing: {
+        title: 'Sin registrar',
+        help: 'Créala en el Administrador de WhatsApp, con este nombre y este texto.',
+      },
+      unknown: {
+        title: 'Sin comprobar',
+        help: 'El Administrador de WhatsApp necesita una plantilla con este nombre y este texto.',
+      },
+    },
+    failures: {
+      not_configured: 'Las aprobaciones aparecen aquí cuando el envío esté activado.',
+      missing_account_id: 'Las aprobaciones aparecen aquí cuando se indique el ID de la cuenta de empresa.',
+      account_fault:
+        'Meta no quiso listar las plantillas. Revisa el ID de la cuenta de empresa o avisa a quien administra el servidor.',
+      service_unavailable: 'Meta no respondió. Inténtalo de nuevo en unos minutos.',
+    },
+  },
   connection: {
     title: 'WhatsApp',
     on: 'Activo',
@@ -154,8 +156,9 @@ service_unavailable: "Meta no respondió. Inténtalo de nuevo en unos minutos.",
     phoneNumberId: 'ID del número de teléfono',
     phoneNumberIdHint:
       'El ID que Meta muestra para el número, no el número en sí. Déjalo vacío para desconectar.',
-businessAccountId: "ID de la cuenta de empresa",
-businessAccountIdHint: "Meta lo muestra junto al ID del número. Cognate lo usa para comprobar tus plantillas.",
+    businessAccountId: 'ID de la cuenta de empresa',
+    businessAccountIdHint:
+      'Meta lo muestra junto al ID del número. Cognate lo usa para comprobar tus plantillas.',
     notSet: 'Sin definir',
     setByFranchisor: 'Esto lo define el franquiciador.',
     serverTitle: 'Servidor',

@@ -87,60 +87,62 @@ export const messaging: typeof english = {
       help: 'O WhatsApp não aceitou a mensagem após quatro tentativas. Envie de novo mais tarde.',
     },
   },
-templates: {
-title: "Modelos de mensagem",
-allApproved: "A Meta aprovou todos os modelos.",
-unapproved_one: "{{count}} modelo não está aprovado, então suas mensagens não são enviadas.",
-unapproved_other: "{{count}} modelos não estão aprovados, então suas mensagens não são enviadas.",
-name: "Nome",
-nameHint: "Categoria: Utilidade. Idioma: {{languageCode}}.",
-text: "Texto para cadastrar",
-textHint: "O Cognate preenche os campos numerados.",
-marketing: "Classificado como marketing",
-marketingHelp: "A Meta o classificou como marketing, que custa mais. Peça uma revisão no Gerenciador do WhatsApp.",
-purposes: {
-due_reminder: "Lembrete de vencimento",
-overdue_reminder: "Lembrete de atraso",
-staff_reply: "Resposta após 24 horas",
-notification: "Notificação",
-},
-statuses: {
-approved: {
-title: "Aprovado",
-help: "As mensagens deste modelo podem ser enviadas.",
-},
-pending: {
-title: "Em análise",
-help: "A Meta costuma decidir em até um dia.",
-},
-rejected: {
-title: "Recusado",
-help: "Veja o motivo no Gerenciador do WhatsApp e edite o modelo ou peça uma revisão.",
-},
-paused: {
-title: "Pausado",
-help: "A Meta o pausou após reclamações. Confira no Gerenciador do WhatsApp.",
-},
-disabled: {
-title: "Desativado",
-help: "A Meta não o envia mais. Confira no Gerenciador do WhatsApp.",
-},
-missing: {
-title: "Sem cadastro",
-help: "Crie-o no Gerenciador do WhatsApp, com este nome e este texto.",
-},
-unknown: {
-title: "Não verificado",
-help: "O Gerenciador do WhatsApp precisa de um modelo com este nome e este texto.",
-},
-},
-failures: {
-not_configured: "As aprovações aparecem aqui quando o envio estiver ativado.",
-missing_account_id: "As aprovações aparecem aqui quando o ID da conta comercial for informado.",
-account_fault: "A Meta se recusou a listar os modelos. Confira o ID da conta comercial ou avise quem cuida do servidor.",
-service_unavailable: "A Meta não respondeu. Tente de novo em alguns minutos.",
-},
-},
+  templates: {
+    title: 'Modelos de mensagem',
+    allApproved: 'A Meta aprovou todos os modelos.',
+    unapproved_one: '{{count}} modelo não está aprovado, então suas mensagens não são enviadas.',
+    unapproved_other: '{{count}} modelos não estão aprovados, então suas mensagens não são enviadas.',
+    name: 'Nome',
+    nameHint: 'Categoria: Utilidade. Idioma: {{languageCode}}.',
+    text: 'Texto para cadastrar',
+    textHint: 'O Cognate preenche os campos numerados.',
+    marketing: 'Classificado como marketing',
+    marketingHelp:
+      'A Meta o classificou como marketing, que custa mais. Peça uma revisão no Gerenciador do WhatsApp.',
+    purposes: {
+      due_reminder: 'Lembrete de vencimento',
+      overdue_reminder: 'Lembrete de atraso',
+      staff_reply: 'Resposta após 24 horas',
+      notification: 'Notificação',
+    },
+    statuses: {
+      approved: {
+        title: 'Aprovado',
+        help: 'As mensagens deste modelo podem ser enviadas.',
+      },
+      pending: {
+        title: 'Em análise',
+        help: 'A Meta costuma decidir em até um dia.',
+      },
+      rejected: {
+        title: 'Recusado',
+        help: 'Veja o motivo no Gerenciador do WhatsApp e edite o modelo ou peça uma revisão.',
+      },
+      paused: {
+        title: 'Pausado',
+        help: 'A Meta o pausou após reclamações. Confira no Gerenciador do WhatsApp.',
+      },
+      disabled: {
+        title: 'Desativado',
+        help: 'A Meta não o envia mais. Confira no Gerenciador do WhatsApp.',
+      },
+      missing: {
+        title: 'Sem cadastro',
+        help: 'Crie-o no Gerenciador do WhatsApp, com este nome e este texto.',
+      },
+      unknown: {
+        title: 'Não verificado',
+        help: 'O Gerenciador do WhatsApp precisa de um modelo com este nome e este texto.',
+      },
+    },
+    failures: {
+      not_configured: 'As aprovações aparecem aqui quando o envio estiver ativado.',
+      missing_account_id: 'As aprovações aparecem aqui quando o ID da conta comercial for informado.',
+      account_fault:
+        'A Meta se recusou a listar os modelos. Confira o ID da conta comercial ou avise quem cuida do servidor.',
+      service_unavailable: 'A Meta não respondeu. Tente de novo em alguns minutos.',
+    },
+  },
   connection: {
     title: 'WhatsApp',
     on: 'Ativo',
@@ -154,8 +156,9 @@ service_unavailable: "A Meta não respondeu. Tente de novo em alguns minutos.",
     phoneNumberId: 'ID do número de telefone',
     phoneNumberIdHint:
       'O ID que a Meta mostra para o número, não o número em si. Deixe em branco para desconectar.',
-businessAccountId: "ID da conta comercial",
-businessAccountIdHint: "A Meta o mostra ao lado do ID do número. O Cognate o usa para verificar seus modelos.",
+    businessAccountId: 'ID da conta comercial',
+    businessAccountIdHint:
+      'A Meta o mostra ao lado do ID do número. O Cognate o usa para verificar seus modelos.',
     notSet: 'Não definido',
     setByFranchisor: 'Quem define isto é a franqueadora.',
     serverTitle: 'Servidor',

@@ -42,6 +42,8 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   const actions = useRosterActions(roster);
   const confirmDiscard = useDiscardDraft(roster.id);
   const unmarkedCount = actions.unmarkedStudents.length;
+  const excusedCount = actions.unmarkedStudents.filter(({ reportedAbsence }) => reportedAbsence).length;
+  const presentCount = unmarkedCount - excusedCount;
   const hasDraft = syncState === 'draft';
   const isOpen = !roster.isClassClosed && !roster.isTeacherReplaced;
   const hasRelativeName = Math.abs(countDaysBetween(getToday(), roster.date)) <= 1;
@@ -61,7 +63,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   );
   const submitButton = isOpen && (unmarkedCount > 0 || hasDraft) && (
     <Button
-      label={unmarkedCount > 0 ? t('roster.markRestPresent', { count: unmarkedCount }) : t('roster.save')}
+      label={presentCount > 0 ? t('roster.markRestPresent', { count: presentCount }) : t('roster.save')}
       isLoading={actions.isSubmitting}
       onPress={actions.submitRestAsPresent}
     />
@@ -99,6 +101,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       {actions.isFuture && roster.status === 'scheduled' && <Notice message={t('roster.future')} />}
       <OutboxStatus lessonId={roster.id} />
       <RosterStudents roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
+      {isOpen && excusedCount > 0 && <Notice message={t('roster.excusedNotice', { count: excusedCount })} />}
       {roster.status === 'held' && unmarkedCount > 0 && (
         <Notice tone="warning" message={t('unmarked.notice', { count: unmarkedCount })} />
       )}

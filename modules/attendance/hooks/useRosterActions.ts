@@ -22,6 +22,7 @@ export interface RosterActions {
   isSubmitting: boolean;
   /** Keeps its identity between renders. */
   selectMark(student: RosterStudent, mark: Mark | null): void;
+  /** A student with a reported absence is marked absent instead. */
   submitRestAsPresent(): void;
   submitWithUnmarked(): Promise<void>;
 }
@@ -46,8 +47,8 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
   );
 
   const submission = useMutation({
-    async mutationFn(presentStudents: RosterStudent[]) {
-      await enqueueAttendance(user, roster, presentStudents);
+    async mutationFn(remainingStudents: RosterStudent[]) {
+      await enqueueAttendance(user, roster, remainingStudents);
       playSuccessHaptic();
       showToast(t(isOnline ? 'saved' : 'savedOffline'));
       goBack();

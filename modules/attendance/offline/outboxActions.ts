@@ -59,17 +59,17 @@ async function enqueueChanges(user: User, getChanges: (outbox: Outbox) => Partia
 export function enqueueAttendance(
   user: User,
   roster: Roster,
-  presentStudents: RosterStudent[],
+  remainingStudents: RosterStudent[],
 ): Promise<void> {
-  const presentMarks = presentStudents.map((student): LocalMark => ({
+  const defaultMarks = remainingStudents.map((student): LocalMark => ({
     studentId: student.studentId,
     fullName: student.fullName,
-    mark: 'present',
+    mark: student.reportedAbsence ? 'absent' : 'present',
     // An unmarked student has an updatedAt when their mark was cleared.
     updatedAt: student.updatedAt ? getTapTime(student) : BULK_MARK_TIME,
   }));
   return enqueueChanges(user, (outbox) => {
-    const marks = [...(outbox.draftByLessonId[roster.id]?.marks ?? []), ...presentMarks];
+    const marks = [...(outbox.draftByLessonId[roster.id]?.marks ?? []), ...defaultMarks];
     return {
       draftByLessonId: omitDraft(outbox, roster.id),
       batches: [...outbox.batches, createBatch(user, roster, { marks })],

@@ -37,7 +37,11 @@ function TemplateSheet({ template, onClose }: { template: Template; onClose(): v
     <Sheet title={getTitle(template)} subtitle={t(`templates.statuses.${status}.title`)} onClose={onClose}>
       <Notice tone={toneByStatus[status]} message={t(`templates.statuses.${status}.help`)} />
       {isMarketing && <Notice tone="warning" message={t('templates.marketingHelp')} />}
-      <CopyableText title={t('templates.name')} hint={t('templates.nameHint', { languageCode })} text={name} />
+      <CopyableText
+        title={t('templates.name')}
+        hint={t('templates.nameHint', { languageCode })}
+        text={name}
+      />
       <CopyableText title={t('templates.text')} hint={t('templates.textHint')} text={registrationText} />
     </Sheet>
   );

@@ -24,7 +24,10 @@ import { TemplateStatusList } from '../components/TemplateStatusList';
 type Connection = Schemas['WhatsAppConnection'];
 
 const metaIdSchema = allowBlank(z.string().regex(/^\d{1,64}$/, 'invalid_phone_number_id'));
-const numberSchema = z.object({ whatsappPhoneNumberId: metaIdSchema, whatsappBusinessAccountId: metaIdSchema });
+const numberSchema = z.object({
+  whatsappPhoneNumberId: metaIdSchema,
+  whatsappBusinessAccountId: metaIdSchema,
+});
 
 function PhoneNumberIdSheet({
   connection,
@@ -37,7 +40,10 @@ function PhoneNumberIdSheet({
   const updateUnit = useApiMutation('patch', '/units/{id}');
   const form = useAppForm({
     schema: numberSchema,
-    defaultValues: { whatsappPhoneNumberId: connection.phoneNumberId ?? '', whatsappBusinessAccountId: connection.businessAccountId ?? '' },
+    defaultValues: {
+      whatsappPhoneNumberId: connection.phoneNumberId ?? '',
+      whatsappBusinessAccountId: connection.businessAccountId ?? '',
+    },
     async onSubmit(_input, changes) {
       if (changes) await updateUnit.mutateAsync({ path: { id: connection.unitId }, body: changes });
       onClose();

@@ -15,7 +15,7 @@ export interface OpenClass {
 export interface TrialLesson {
   className: string;
   level: string;
-  /** Such as "Monday 2027-03-15 18:00, 90 minutes". */
+  /** Such as "Monday 2027-03-15 18:00". */
   time: string;
 }
 

@@ -38,7 +38,11 @@ function toPromptMessage({ author, text }: ChatTurn): PromptMessage {
     : { role: 'assistant', content: JSON.stringify({ reply: text, handover: false }) };
 }
 
-export function createPromptMessages(profile: SchoolProfile, faq: FaqItem[], turns: ChatTurn[]): PromptMessage[] {
+export function createPromptMessages(
+  profile: SchoolProfile,
+  faq: FaqItem[],
+  turns: ChatTurn[],
+): PromptMessage[] {
   const systemMessage: PromptMessage = { role: 'system', content: createSystemPrompt(profile, faq) };
   return [systemMessage, ...toAlternatingTurns(turns).map(toPromptMessage)];
 }

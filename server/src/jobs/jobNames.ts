@@ -2,6 +2,7 @@
 export type JobName =
   | 'answer_lead'
   | 'apply_delivery_status'
+  | 'apply_sender_event'
   | 'build_data_export'
   | 'change_whatsapp_user_id'
   | 'check_payment_attempt'

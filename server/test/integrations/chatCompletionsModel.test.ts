@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
 import { createChatCompletionsModel } from '../../src/integrations/chatCompletionsModel.js';
-import { dropConnection, respondWith, stallBody, startLoopbackServer } from '../support/loopbackServer.js';
+import {
+  dropConnection,
+  neverRespond,
+  respondInSequence,
+  respondWith,
+  stallBody,
+  startLoopbackServer,
+} from '../support/loopbackServer.js';
 
 const profile = { name: 'Pinheiros', classesWithSeats: [] };
 const faq = [{ question: 'Is there parking?', answer: 'Behind the bakery.' }];
@@ -15,7 +22,7 @@ function respondWithChoice(answer: unknown, overrides = {}) {
 async function createModel(respond, options = {}) {
   const { url, requests } = await startLoopbackServer(respond);
   const model = createChatCompletionsModel({ apiUrl: `${url}/v1`, model: 'school-model', ...options });
-  return { requestAnswer: () => model.answer(profile, faq, 'Onde estaciono?'), requests };
+  return { requestAnswer: (history?) => model.answer(profile, faq, 'Onde estaciono?', history), requests };
 }
 
 const validAnswer = { reply: 'Atrás da padaria.', handover: false };
@@ -69,4 +76,80 @@ test.each([
 test('rejects at timeoutMs when the body stalls', async () => {
   const { requestAnswer } = await createModel(stallBody, { timeoutMs: 500 });
   await expect(requestAnswer()).rejects.toThrow(/timeout/);
+});
+
+test('rejects at timeoutMs when the server never responds', async () => {
+  const { requestAnswer } = await createModel(neverRespond, { timeoutMs: 200 });
+  await expect(requestAnswer()).rejects.toThrow(/timeout/);
+});
+
+test.each(['eos', 'end_turn', null])('accepts finish_reason %s', async (finishReason) => {
+  const { requestAnswer } = await createModel(
+    respondWithChoice(validAnswer, { finish_reason: finishReason }),
+  );
+  expect(await requestAnswer()).toEqual(validAnswer);
+});
+
+test.each([
+  ['a code fence', '```json\n', '\n```'],
+  ['a reasoning block', '<think>The format is {reply}.</think>\n', ''],
+  ['an introduction', 'Here is my answer: ', ''],
+])('reads the JSON object from content with %s', async (_label, prefix, suffix) => {
+  const { requestAnswer } = await createModel(
+    respondWithChoice(prefix + JSON.stringify(validAnswer) + suffix),
+  );
+  expect(await requestAnswer()).toEqual(validAnswer);
+});
+
+const refuseFormat = respondWith(400, { error: { message: 'This type is unavailable' } });
+const listFormatTypes = (requests) => requests.map(({ body }) => body.response_format?.type);
+
+test('falls back to json_object, then to no response_format', async () => {
+  const { requestAnswer, requests } = await createModel(
+    respondInSequence(refuseFormat, refuseFormat, respondWithChoice(validAnswer)),
+  );
+  expect(await requestAnswer()).toEqual(validAnswer);
+  expect(listFormatTypes(requests)).toEqual(['json_schema', 'json_object', undefined]);
+});
+
+test('falls back after a 500 that names response_format', async () => {
+  const { requestAnswer } = await createModel(
+    respondInSequence(respondWith(500, 'invalid response_format'), respondWithChoice(validAnswer)),
+  );
+  expect(await requestAnswer()).toEqual(validAnswer);
+});
+
+test('a later call starts from the accepted response_format', async () => {
+  const { requestAnswer, requests } = await createModel(
+    respondInSequence(refuseFormat, respondWithChoice(validAnswer)),
+  );
+  await requestAnswer();
+  await requestAnswer();
+  expect(listFormatTypes(requests)).toEqual(['json_schema', 'json_object', 'json_object']);
+});
+
+test('rejects when every response_format is refused', async () => {
+  const { requestAnswer, requests } = await createModel(refuseFormat);
+  await expect(requestAnswer()).rejects.toThrow('status 400');
+  expect(requests).toHaveLength(3);
+});
+
+test('the error quotes the response body without apiKey', async () => {
+  const { requestAnswer } = await createModel(respondWith(401, 'Key sk-1 is revoked'), { apiKey: 'sk-1' });
+  await expect(requestAnswer()).rejects.toThrow('status 401: Key [apiKey] is revoked');
+});
+
+test('posts the history as alternating roles that start with the user', async () => {
+  const { requestAnswer, requests } = await createModel(respondWithChoice(validAnswer));
+  await requestAnswer([
+    { author: 'school', text: 'Bem-vindo!' },
+    { author: 'lead', text: 'Oi' },
+    { author: 'school', text: 'Olá!' },
+    { author: 'lead', text: 'Vou de carro.' },
+  ]);
+  expect(requests[0].body.messages.slice(1)).toEqual([
+    { role: 'user', content: 'Oi' },
+    { role: 'assistant', content: '{"reply":"Olá!","handover":false}' },
+    { role: 'user', content: 'Vou de carro.\nOnde estaciono?' },
+  ]);
 });

@@ -1,16 +1,22 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 
-export type Responder = (response: ServerResponse) => void;
+export type Responder = (response: ServerResponse, baseUrl: string) => void;
 
-/** Serves on 127.0.0.1 until the test ends, and records each request with its JSON body. */
+/** Serves on 127.0.0.1 until the test ends, and records each request. A JSON body is parsed. */
 export async function startLoopbackServer(respond: Responder) {
   const requests = [];
   const server = createServer(async (request, response) => {
-    requests.push({ url: request.url, headers: request.headers, body: await json(request) });
-    respond(response);
+    const { url, headers } = request;
+    const body = await text(request);
+    requests.push({
+      url,
+      headers,
+      body: headers['content-type'] === 'application/json' ? JSON.parse(body) : body,
+    });
+    respond(response, `http://${headers.host}`);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => {
@@ -28,3 +34,11 @@ export function respondWith(status: number, body: unknown): Responder {
 export const stallBody: Responder = (response) => response.writeHead(200).write('{');
 
 export const dropConnection: Responder = (response) => response.destroy();
+
+export const neverRespond: Responder = () => undefined;
+
+/** Uses one responder per request, and the last one for all further requests. */
+export function respondInSequence(...responders: Responder[]): Responder {
+  let requestCount = 0;
+  return (...parameters) => responders[Math.min(requestCount++, responders.length - 1)](...parameters);
+}

@@ -6,6 +6,7 @@ export const leads = {
     media: 'The assistant only reads text.',
     ai_paused: 'The assistant is paused for this lead.',
     daily_limit: 'The assistant reached today’s limit of replies to this lead.',
+    unit_limit: 'The assistant reached the school’s daily limit.',
     reply_unavailable: 'A reply could not be sent on WhatsApp.',
   },
 };

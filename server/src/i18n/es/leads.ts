@@ -8,6 +8,7 @@ export const leads: typeof english = {
     media: 'El asistente solo lee texto.',
     ai_paused: 'El asistente está en pausa para este lead.',
     daily_limit: 'El asistente llegó al límite de respuestas de hoy para este lead.',
+    unit_limit: 'El asistente llegó al límite diario de la escuela.',
     reply_unavailable: 'No se pudo responder por WhatsApp.',
   },
 };

@@ -14,5 +14,6 @@ export { privacy } from './privacy.js';
 export { reminders } from './reminders.js';
 export { reports } from './reports.js';
 export { security } from './security.js';
+export { selfService } from './selfService.js';
 export { terms } from './terms.js';
 export { trials } from './trials.js';

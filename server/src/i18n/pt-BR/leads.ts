@@ -8,6 +8,7 @@ export const leads: typeof english = {
     media: 'O assistente só lê texto.',
     ai_paused: 'O assistente está pausado para este lead.',
     daily_limit: 'O assistente atingiu o limite de respostas de hoje para este lead.',
+    unit_limit: 'O assistente atingiu o limite diário da escola.',
     reply_unavailable: 'Não foi possível responder pelo WhatsApp.',
   },
 };

@@ -3,3 +3,4 @@ export { findCurrentNotices, reopenReceiptNotice } from './notices/noticeQueries
 export { noticeStatusSchema, paymentNoticeSchema } from './notices/noticeSchemas.js';
 export { confirmNotice } from './notices/noticeService.js';
 export { toSelection } from './selectionService.js';
+export { getTransferOptions } from './details/detailsService.js';

@@ -48,7 +48,7 @@ export {
 export { postponeInstallments } from './invoices/postponementService.js';
 export { publishInstallmentEvents, recordInvoiceActivity } from './notifications.js';
 export { applyCredit } from './payers/creditService.js';
-export { setCompanyOptOut } from './payers/payerQueries.js';
+export { setCompanyOptOut, setCompanyPhone } from './payers/payerQueries.js';
 export { payerInstallmentSchema, payerKindSchema } from './payers/payerSchemas.js';
 export { getEligiblePayer, getPayerSummary, toPayerInstallment } from './payers/payerService.js';
 export { moveOpenInvoices } from './payers/studentPayerService.js';
@@ -64,6 +64,7 @@ export {
   debtSchema,
   deferIfLockedSchema,
 } from './payments/paymentSchemas.js';
+export { findReceiptPayments } from './payments/paymentQueries.js';
 export { assertPayable } from './payments/paymentService.js';
 export { recordLockChange, resolveOpenDate } from './periodLock.js';
 export { capOverdueRate } from './rateCapQueries.js';

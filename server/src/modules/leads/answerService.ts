@@ -3,8 +3,8 @@ import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import type { Job } from '../../jobs/defineJob.js';
-import { toInstant } from '../../values/dates.js';
 import {
+  countMessagesToday,
   findConversationMessage,
   getContact,
   getHandoverTaskKey,
@@ -13,14 +13,14 @@ import {
 } from '../messaging/index.js';
 import { raiseTask } from '../tasks/index.js';
 import { askAssistant } from './assistantService.js';
-import { countAiReplies } from './interactionQueries.js';
+import { findChatHistory } from './historyQueries.js';
 import { isPersonRequest } from './messageIntent.js';
 import { findLeadRow, updateLeadRow, type LeadRow } from './queries.js';
 import { getReplyState } from './replyWindow.js';
 import { publishLeadChange, recordLeadActivity } from './service.js';
 
 type HandoverReason =
-  'model_failed' | 'person_needed' | 'media' | 'ai_paused' | 'daily_limit' | 'reply_unavailable';
+  'model_failed' | 'person_needed' | 'media' | 'ai_paused' | 'daily_limit' | 'unit_limit' | 'reply_unavailable';
 
 export const MAX_AI_REPLIES_PER_DAY = 20;
 const MAX_EXCERPT_LENGTH = 500;
@@ -62,8 +62,7 @@ async function findBlockingReason(context: UnitContext, lead: LeadRow): Promise<
   if (lead.aiPaused) return 'ai_paused';
   if ((await getReplyState(context, await getContact(context, lead.id))) !== 'open')
     return 'reply_unavailable';
-  const dayStartsAt = toInstant(context.today, '00:00', context.unit.timeZone);
-  return (await countAiReplies(context, lead.id, dayStartsAt)) >= MAX_AI_REPLIES_PER_DAY
+  return (await countMessagesToday(context, lead.id, 'assistant')) >= MAX_AI_REPLIES_PER_DAY
     ? 'daily_limit'
     : null;
 }
@@ -78,7 +77,7 @@ export async function answerLead(
   const unlockedLead = question?.isUnanswered && (await findLeadRow(unitContext, question.conversationId));
   if (!question || !unlockedLead) return;
   const initialBlockingReason = await findBlockingReason(unitContext, unlockedLead);
-  const result = initialBlockingReason ? null : await askAssistant(unitContext, question.text);
+  const result = initialBlockingReason ? null : await askAssistant(unitContext, question.text, await findChatHistory(unitContext, question));
 
   await runInTransaction(unitContext, async (context) => {
     // Staff may have replied, or the lead opted out or was anonymized, while the model was running.
@@ -88,7 +87,8 @@ export async function answerLead(
     if (!lead || lead.whatsappOptOut) return;
     const blockingReason = initialBlockingReason ?? (await findBlockingReason(context, lead));
     if (blockingReason || !result?.reply) {
-      return handOverLead(context, lead, blockingReason ?? 'model_failed', question.text);
+      const modelFailure = result?.outcome === 'limit_reached' ? 'unit_limit' : 'model_failed';
+      return handOverLead(context, lead, blockingReason ?? modelFailure, question.text);
     }
     await queueReply(context, await getContact(context, lead.id), { kind: 'ai_reply', text: result.reply });
     if (result.outcome === 'handover') await handOverLead(context, lead, 'person_needed', question.text);

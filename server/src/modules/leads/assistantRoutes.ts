@@ -8,7 +8,13 @@ import {
   listFaqEntries,
   updateFaqEntry,
 } from './assistantService.js';
-import { assistantResultSchema, assistantUsageSchema, faqEntryInputSchema, faqEntrySchema, questionSchema } from './schemas.js';
+import {
+  assistantResultSchema,
+  assistantUsageSchema,
+  faqEntryInputSchema,
+  faqEntrySchema,
+  questionSchema,
+} from './schemas.js';
 
 export const assistantRoutes = [
   defineRoute({

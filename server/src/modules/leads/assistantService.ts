@@ -1,8 +1,10 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import type { Page } from '../../http/pagination.js';
-import type { ChatTurn, SchoolProfile } from '../../integrations/languageModel.js';
+import type { ChatTurn, SchoolProfile, TrialLesson } from '../../integrations/languageModel.js';
+import { getIsoWeekday } from '../../values/dates.js';
 import { formatCurrency } from '../../values/money.js';
+import { listGuestLessons } from '../guests/index.js';
 import { getUnitSettings } from '../units/index.js';
 import {
   deleteFaqEntryRow,
@@ -18,7 +20,17 @@ import type { AssistantResult, AssistantUsage, FaqEntry, FaqEntryInput } from '.
 
 // The whole FAQ goes into every prompt.
 export const MAX_FAQ_ENTRY_COUNT = 50;
+const MAX_TRIAL_LESSON_COUNT = 40;
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+async function listTrialLessons(context: UnitContext): Promise<TrialLesson[]> {
+  const { items } = await listGuestLessons(context, { limit: MAX_TRIAL_LESSON_COUNT });
+  return items.map(({ className, level, date, start }) => ({
+    className,
+    level,
+    time: `${WEEKDAY_NAMES[getIsoWeekday(date) - 1]} ${date} ${start}`,
+  }));
+}
 
 async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
   const { name, language, currency } = context.unit;
@@ -30,15 +42,27 @@ async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
     ),
     tuition: tuitionAmount && formatCurrency(tuitionAmount, currency, language),
   }));
-  return { name, language, ...(await findUnitContact(context)), today: context.today, classesWithSeats, trialLessons: [] };
+  return {
+    name,
+    language,
+    ...(await findUnitContact(context)),
+    today: context.today,
+    classesWithSeats,
+    trialLessons: [],
+  };
 }
 
 /** Asks the model, which sees only the profile, the FAQ and the chat. It counts against the unit's daily limit. */
-export async function askAssistant(context: UnitContext, message: string, history: ChatTurn[] = []): Promise<AssistantResult> {
+export async function askAssistant(
+  context: UnitContext,
+  message: string,
+  history: ChatTurn[] = [],
+): Promise<AssistantResult> {
   const { languageModel } = context.adapters;
   if (!languageModel) return { outcome: 'not_configured', reply: null };
   const { dailyModelCallLimit } = await getUnitSettings(context);
-  if (!(await reserveModelCall(context, dailyModelCallLimit))) return { outcome: 'limit_reached', reply: null };
+  if (!(await reserveModelCall(context, dailyModelCallLimit)))
+    return { outcome: 'limit_reached', reply: null };
   const profile = await getSchoolProfile(context);
   const faq = (await findFaqEntries(context)).map(({ question, answer }) => ({ question, answer }));
   try {

@@ -11,6 +11,5 @@ export {
   recordLeadActivity,
   registerLead,
 } from './service.js';
-export { isStopCommand } from './messageIntent.js';
-export { recordLeadMessage, recordStaffReply, registerSender, routeLeadMessage } from './messageService.js';
+export { getCanonicalPhone, recordLeadMessage, recordStaffReply, registerSender, routeLeadMessage, setLeadOptOut, setLeadPhone } from './messageService.js';
 export { getPhoneVariants } from './phoneVariants.js';

@@ -58,18 +58,6 @@ export function findInteractions(context: UnitContext, leadId: string, { cursor,
     .execute();
 }
 
-export async function countAiReplies({ database, unit }: UnitContext, leadId: string, since: Date) {
-  const { replyCount } = await database
-    .selectFrom('conversationMessages')
-    .select(sql<number>`count(*)::int`.as('replyCount'))
-    .where('unitId', '=', unit.id)
-    .where('conversationId', '=', leadId)
-    .where('sender', '=', 'assistant')
-    .where('at', '>=', since)
-    .executeTakeFirstOrThrow();
-  return replyCount;
-}
-
 export function insertInteraction(
   { database, unit, now, actor }: UnitContext,
   leadId: string,

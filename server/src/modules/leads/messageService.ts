@@ -3,14 +3,13 @@ import { enqueueJob } from '../../jobs/defineJob.js';
 import { toE164 } from '../../values/phone.js';
 import { getSentTime, resolveConversation, type Contact, type InboundMessage } from '../messaging/index.js';
 import { answerLeadJob, handOverLead } from './answerService.js';
-import { isStopCommand } from './messageIntent.js';
 import { getPhoneVariants } from './phoneVariants.js';
 import { updateLeadRow, type LeadRow } from './queries.js';
 import { MAX_LEAD_NAME_LENGTH } from './schemas.js';
 import { getLeadRow, moveLead, publishLeadChange, registerLead } from './service.js';
 
 /** The valid form of the sender's number, or the number as received when no form is valid. */
-function getCanonicalPhone(context: UnitContext, phone: string | null): string | null {
+export function getCanonicalPhone(context: UnitContext, phone: string | null): string | null {
   const validPhones = getPhoneVariants(phone).map((variant) => toE164(variant, context.unit.countryCode));
   return validPhones.find((validPhone) => validPhone !== null) ?? phone;
 }
@@ -30,10 +29,20 @@ export async function recordLeadMessage(
   const isLatest = !lead.lastInboundAt || getSentTime(context, message) > lead.lastInboundAt;
   await updateLeadRow(context, lead.id, {
     phone: lead.phone ?? getCanonicalPhone(context, message.phone),
-    whatsappOptOut: isStopCommand(message.text) || (lead.whatsappOptOut && !isLatest),
+    whatsappOptOut: lead.whatsappOptOut && !isLatest,
     lastActivityAt: context.now,
   });
   await publishLeadChange(context, lead.id);
+}
+
+export async function setLeadOptOut(context: UnitContext, leadId: string, whatsappOptOut: boolean): Promise<void> {
+  await updateLeadRow(context, leadId, { whatsappOptOut });
+  await publishLeadChange(context, leadId);
+}
+
+export async function setLeadPhone(context: UnitContext, leadId: string, phone: string): Promise<void> {
+  await updateLeadRow(context, leadId, { phone });
+  await publishLeadChange(context, leadId);
 }
 
 /** Passes a lead's message to the assistant, or to staff. A lost lead returns to the first column. */

@@ -15,7 +15,9 @@ async function prepareContactAttempt(context: UnitContext, message: MessageRow):
   if (message.kind === 'ai_reply' && (await hasLaterStaffMessage(context, { conversationId, sequence }))) {
     return { reason: 'superseded' };
   }
-  const recipient = resolveContactRecipient(context, contact);
+  // An automatic reply answers the contact's own request, and an opt-out's confirmation is one.
+  const whatsappOptOut = contact.whatsappOptOut && message.kind !== 'auto_reply';
+  const recipient = resolveContactRecipient(context, { ...contact, whatsappOptOut });
   if ('reason' in recipient) return recipient;
   const content: WhatsAppContent = message.content ?? { type: 'text', body: text };
   if (content.type !== 'template' && !isReplyWindowOpen(context, contact)) return { reason: 'window_closed' };

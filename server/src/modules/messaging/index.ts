@@ -13,11 +13,13 @@ export {
   openReplyWindow,
   resolveConversation,
 } from './conversations/conversationService.js';
-export { findConversationMessage } from './conversations/messageQueries.js';
+export { countMessagesToday, findConversationMessage } from './conversations/messageQueries.js';
 export { getReplyWindowEnd, isReplyWindowOpen } from './conversations/replyWindow.js';
+export { applyMessageRevision } from './conversations/revisionService.js';
+export { isStartCommand, isStopCommand } from './consentCommands.js';
 export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
 export { getHandoverTaskKey } from './failureTasks.js';
-export type { DeliveryPayload, InboundMessage, UserIdChange, WithUnitId } from './jobs.js';
+export type { DeliveryPayload, InboundMessage, NumberChange, SenderEvent, UserIdChange, WithUnitId } from './jobs.js';
 export type { MessageRow, NewMessage } from './queries.js';
 export { failureReasonSchema, messageStatusSchema, outboundMessageSchema } from './schemas.js';
 export {

@@ -39,6 +39,23 @@ export type DeliveryStatus = z.infer<typeof deliveryStatusSchema>;
 const userIdChangeSchema = z.object({ previousUserId: z.string(), userId: z.string() });
 export type UserIdChange = z.infer<typeof userIdChangeSchema>;
 
+const originalMessageShape = { originalProviderMessageId: z.string() };
+const messageRevisionSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('edit'), ...originalMessageShape, text: z.string() }),
+  z.object({ type: z.literal('deletion'), ...originalMessageShape }),
+]);
+export type MessageRevision = z.infer<typeof messageRevisionSchema>;
+
+const numberChangeSchema = z.object({ type: z.literal('number_change'), previousPhone: z.string(), phone: z.string() });
+export type NumberChange = z.infer<typeof numberChangeSchema>;
+
+/** What the webhook delivers as a message, but that changes an earlier message or the sender's number. */
+const senderEventSchema = z.object({
+  providerMessageId: z.string(),
+  change: z.union([messageRevisionSchema, numberChangeSchema]),
+});
+export type SenderEvent = z.infer<typeof senderEventSchema>;
+
 export type WithUnitId<TPayload> = TPayload & { unitId: string };
 const unitIdShape = { unitId: z.string() };
 
@@ -75,6 +92,11 @@ export const receiveMessageJob: Job<WithUnitId<InboundMessage>> = {
 export const changeUserIdJob: Job<WithUnitId<UserIdChange>> = {
   name: 'change_whatsapp_user_id',
   payloadSchema: userIdChangeSchema.extend(unitIdShape),
+};
+
+export const applySenderEventJob: Job<WithUnitId<SenderEvent>> = {
+  name: 'apply_sender_event',
+  payloadSchema: senderEventSchema.extend(unitIdShape),
 };
 
 export const applyDeliveryStatusJob: Job<WithUnitId<DeliveryStatus>> = {

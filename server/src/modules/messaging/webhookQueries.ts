@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context, UnitContext } from '../../context.js';
-import type { InboundMessage, WithUnitId } from './jobs.js';
+import type { WithUnitId } from './jobs.js';
 
 export function findUnitsByPhoneNumberIds({ database }: Context, phoneNumberIds: string[]) {
   return database
@@ -12,7 +12,7 @@ export function findUnitsByPhoneNumberIds({ database }: Context, phoneNumberIds:
 }
 
 /** Returns only the ids that were not stored yet. */
-export function insertInboundMessageIds({ database, now }: Context, messages: WithUnitId<InboundMessage>[]) {
+export function insertInboundMessageIds({ database, now }: Context, messages: WithUnitId<{ providerMessageId: string }>[]) {
   const unitIds = messages.map((message) => message.unitId);
   const providerMessageIds = messages.map((message) => message.providerMessageId);
   return database
@@ -35,6 +35,16 @@ export function markInboundMessageProcessed({ database, unit }: UnitContext, pro
     .where('processed', '=', false)
     .returning('providerMessageId')
     .executeTakeFirst();
+}
+
+export async function isInboundMessagePending({ database, unit }: UnitContext, providerMessageId: string) {
+  const message = await database
+    .selectFrom('inboundMessages')
+    .select('processed')
+    .where('unitId', '=', unit.id)
+    .where('providerMessageId', '=', providerMessageId)
+    .executeTakeFirst();
+  return message?.processed === false;
 }
 
 // WhatsApp repeats a delivery for up to seven days.

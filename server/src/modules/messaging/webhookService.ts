@@ -2,12 +2,12 @@ import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { ForbiddenError, UnauthenticatedError } from '../../errors/httpErrors.js';
 import type { FileResponse } from '../../http/defineRoute.js';
-import { enqueueJobs } from '../../jobs/defineJob.js';
+import { enqueueJobs, type Job } from '../../jobs/defineJob.js';
 import {
   applyDeliveryStatusJob,
+  applySenderEventJob,
   changeUserIdJob,
   receiveMessageJob,
-  type InboundMessage,
   type WithUnitId,
 } from './jobs.js';
 import type { SubscriptionQuery } from './schemas.js';
@@ -55,12 +55,12 @@ async function assignUnits(context: Context, changes: WebhookChange[]): Promise<
   });
 }
 
-async function enqueueNewMessages(context: Context, messages: WithUnitId<InboundMessage>[]): Promise<void> {
+async function enqueueNewMessages<TMessage extends WithUnitId<{ providerMessageId: string }>>(context: Context, job: Job<TMessage>, messages: TMessage[]): Promise<void> {
   if (messages.length === 0) return;
   const insertedRows = await insertInboundMessageIds(context, messages);
   const newIds = new Set(insertedRows.map((row) => row.providerMessageId));
   const newMessages = messages.filter((message) => newIds.has(message.providerMessageId));
-  await enqueueJobs(context, receiveMessageJob, newMessages);
+  await enqueueJobs(context, job, newMessages);
 }
 
 /** Stores a verified body's events as jobs, so that the response does not wait for their processing. */
@@ -69,11 +69,13 @@ export async function storeWebhookEvents(context: Context, body: unknown): Promi
   const collectEvents = <TEvent>(getEvents: (change: WebhookChange) => TEvent[]): WithUnitId<TEvent>[] =>
     changes.flatMap((change) => getEvents(change).map((event) => ({ ...event, unitId: change.unitId })));
   const messages = collectEvents((change) => change.messages);
+  const senderEvents = collectEvents((change) => change.senderEvents);
   const statuses = collectEvents((change) => change.statuses);
   const userIdChanges = collectEvents((change) => change.userIdChanges);
 
   await runInTransaction(context, async (transactionContext) => {
-    await enqueueNewMessages(transactionContext, messages);
+    await enqueueNewMessages(transactionContext, receiveMessageJob, messages);
+    await enqueueNewMessages(transactionContext, applySenderEventJob, senderEvents);
     await enqueueJobs(transactionContext, applyDeliveryStatusJob, statuses);
     await enqueueJobs(transactionContext, changeUserIdJob, userIdChanges);
   });

@@ -25,7 +25,7 @@ export {
   type UpdateGuardianLinkInput,
 } from './guardianSchemas.js';
 export { getGuardian, updateGuardianRecord } from './guardianService.js';
-export { reactivateDepartedStudents, reactivatePausedStudent, selectVisiblePeople } from './queries.js';
+export { reactivateDepartedStudents, reactivatePausedStudent, replacePhone, selectVisiblePeople, setWhatsAppOptOut } from './queries.js';
 export {
   createPersonSchema,
   deletePersonResultSchema,
@@ -47,7 +47,6 @@ export {
   deletePersonRecord,
   getEditablePerson,
   getPerson,
-  optOutOfWhatsApp,
   recordPersonActivity,
   restorePersonRecord,
   updatePersonRecord,

@@ -146,8 +146,21 @@ export function deleteUnreferencedPerson({ database, unit }: UnitContext, id: st
   return deleteUnlessReferenced(database, deletion);
 }
 
-export async function setWhatsAppOptOut({ database, unit }: UnitContext, phones: string[]) {
+async function updatePhoneOwners(
+  { database, unit }: UnitContext,
+  phones: string[],
+  values: { whatsappOptOut: boolean } | { phone: string },
+) {
   const hasPhone = sql<boolean>`unit_id = ${unit.id} and phone = any(${phones})`;
-  await database.updateTable('people').set({ whatsappOptOut: true }).where(hasPhone).execute();
-  await database.updateTable('guardians').set({ whatsappOptOut: true }).where(hasPhone).execute();
+  await database.updateTable('people').set(values).where(hasPhone).execute();
+  await database.updateTable('guardians').set(values).where(hasPhone).execute();
+}
+
+/** For every person and guardian with one of `phones`. */
+export function setWhatsAppOptOut(context: UnitContext, phones: string[], whatsappOptOut: boolean) {
+  return updatePhoneOwners(context, phones, { whatsappOptOut });
+}
+
+export function replacePhone(context: UnitContext, previousPhones: string[], phone: string) {
+  return updatePhoneOwners(context, previousPhones, { phone });
 }

@@ -15,7 +15,6 @@ import {
   findPerson,
   findStudentInFinanceScope,
   insertPerson,
-  setWhatsAppOptOut,
   updatePersonRow,
 } from './queries.js';
 import type {
@@ -149,9 +148,4 @@ export async function restorePersonRecord(context: UnitContext, id: string): Pro
   const person = await getPerson(context, id);
   await recordPersonActivity(context, 'person_restored', person);
   return person;
-}
-
-/** Opts out every person and guardian of the unit who has one of `phones`. */
-export async function optOutOfWhatsApp(context: UnitContext, phones: string[]): Promise<void> {
-  await setWhatsAppOptOut(context, phones);
 }

@@ -60,7 +60,10 @@ export const createUnitSchema = z.object({
   address: createOptionalTextSchema(300),
   phone: createOptionalTextSchema(40),
   whatsappPhoneNumberId: createOptionalTextSchema(64),
-  whatsappBusinessAccountId: z.string().regex(/^\d{1,64}$/).nullish(),
+  whatsappBusinessAccountId: z
+    .string()
+    .regex(/^\d{1,64}$/)
+    .nullish(),
 });
 export type CreateUnitInput = z.infer<typeof createUnitSchema>;
 

@@ -1,9 +1,7 @@
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
-import { setCompanyOptOut } from '../../modules/finance/index.js';
 import {
   getPhoneVariants,
-  isStopCommand,
   recordLeadMessage,
   registerSender,
   routeLeadMessage,
@@ -20,7 +18,8 @@ import {
   type UserIdChange,
   type WithUnitId,
 } from '../../modules/messaging/index.js';
-import { optOutOfWhatsApp } from '../../modules/people/index.js';
+import { answerSelfServiceRequest } from '../selfService/index.js';
+import { applyOptOutRequest, parseOptOutRequest } from './consentService.js';
 
 /** Every contact who may have sent `message`, the most likely first. An unknown sender becomes a lead. */
 async function resolveSenders(
@@ -51,13 +50,10 @@ async function routeMessage(context: UnitContext, message: InboundMessage): Prom
   const messageId = await addInboundMessage(context, contact, message);
   for (const otherContact of otherContacts) await openReplyWindow(context, otherContact, message);
 
-  if (isStopCommand(message.text)) {
-    const phones = getPhoneVariants(message.phone ?? contact.phone);
-    await optOutOfWhatsApp(context, phones);
-    await setCompanyOptOut(context, phones);
-    return;
-  }
-  if (contact.kind === 'lead') await routeLeadMessage(context, contact.id, messageId, message);
+  const isOptedOut = parseOptOutRequest(senders, message.text);
+  if (isOptedOut !== null) await applyOptOutRequest(context, senders, { messageId, phone: message.phone }, isOptedOut);
+  else if (contact.kind === 'lead') await routeLeadMessage(context, contact.id, messageId, message);
+  else await answerSelfServiceRequest(context, senders, messageId, message);
 }
 
 /** Adds a WhatsApp message to its sender's conversation, where it waits for staff unless something answers it. */

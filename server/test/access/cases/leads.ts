@@ -1,6 +1,7 @@
 import { createTestFaqEntry, createTestLead, createTestLearner } from '../../factories/leads.js';
 import { openTestReplyWindow } from '../../factories/conversations.js';
 import { createTestGuest, getUpcomingTestLesson } from '../../factories/trials.js';
+import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const faqEntryBody = { question: 'Is there parking?', answer: 'Yes.' };
@@ -67,6 +68,10 @@ export const accessCases: AccessCases = {
     body: faqEntryBody,
   }),
   deleteFaqEntry: async ({ admin }) => ({ params: { id: (await createTestFaqEntry(admin)).id } }),
+  async getAssistantUsage({ admin }) {
+    await readBody(admin.patch('/settings', { dailyModelCallLimit: 98_765 }));
+    return { privateIds: ['98765'] };
+  },
   async previewAssistantAnswer({ admin }) {
     const { question, answer } = await createTestFaqEntry(admin);
     return { body: { question }, privateIds: [answer] };

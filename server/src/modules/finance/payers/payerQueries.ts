@@ -120,12 +120,16 @@ export function deleteCompanyRow({ database, unit }: UnitContext, id: string) {
   return deleteUnlessReferenced(database, deletion);
 }
 
-export async function setCompanyOptOut({ database, unit }: UnitContext, phones: string[]) {
+export async function setCompanyOptOut({ database, unit }: UnitContext, phones: string[], whatsappOptOut: boolean) {
   await database
     .updateTable('payers')
-    .set({ whatsappOptOut: true })
+    .set({ whatsappOptOut })
     .where(sql<boolean>`unit_id = ${unit.id} and kind = 'company' and phone = any(${phones})`)
     .execute();
+}
+
+export async function setCompanyPhone({ database, unit }: UnitContext, id: string, phone: string) {
+  await database.updateTable('payers').set({ phone }).where('unitId', '=', unit.id).where('id', '=', id).execute();
 }
 
 // Receipts share the unit's lock. The payer's row lock serializes those that can reach the same invoice.

@@ -87,8 +87,8 @@ export async function addInboundMessage(
 }
 
 /** For a message that got an automatic answer, so that it does not wait for staff. */
-export function markMessageAnswered(context: UnitContext, messageId: string): Promise<void> {
-  return updateConversationMessages(context, [messageId], { isUnread: false, isUnanswered: false });
+export function markMessageAnswered(context: UnitContext, messageId: string, { isUnread = false } = {}): Promise<void> {
+  return updateConversationMessages(context, [messageId], { isUnread, isUnanswered: false });
 }
 
 /** Staff dealt with everything that the contact wrote, here or in some other way. */

@@ -1,7 +1,8 @@
 import { subDays } from 'date-fns';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { UnitContext } from '../../../context.js';
-import type { ConversationMessages } from '../../../database/schema.generated.js';
+import type { ConversationMessages, MessageSender } from '../../../database/schema.generated.js';
+import { toInstant } from '../../../values/dates.js';
 
 export type ConversationMessageRow = Selectable<ConversationMessages>;
 
@@ -54,6 +55,24 @@ function updateUnitMessages({ database, unit }: UnitContext) {
 
 export function findConversationMessage(context: UnitContext, id: string) {
   return selectUnitMessages(context).selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findReceivedMessage(context: UnitContext, providerMessageId: string) {
+  return selectUnitMessages(context)
+    .selectAll()
+    .where('providerMessageId', '=', providerMessageId)
+    .where('sender', '=', 'contact')
+    .executeTakeFirst();
+}
+
+export async function countMessagesToday(context: UnitContext, conversationId: string, sender: MessageSender) {
+  const { messageCount } = await selectUnitMessages(context)
+    .select(sql<number>`count(*)::int`.as('messageCount'))
+    .where('conversationId', '=', conversationId)
+    .where('sender', '=', sender)
+    .where('at', '>=', toInstant(context.today, '00:00', context.unit.timeZone))
+    .executeTakeFirstOrThrow();
+  return messageCount;
 }
 
 export async function updateConversationMessages(

@@ -1,0 +1,2 @@
+export { listBalancesDue } from './balanceService.js';
+export type { BalanceDue } from './schemas.js';

@@ -1,0 +1,1 @@
+export { answerSelfServiceRequest } from './service.js';
