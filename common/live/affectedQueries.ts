@@ -88,6 +88,7 @@ type RegisteredPrefix =
 
 /** Why each remaining resource has no event of its own. A new resource fails to compile until it is listed above or here. */
 export const reasonByExemptResource: Record<Exclude<Resource, RegisteredPrefix>, string> = {
+  '/assistant': 'A setting of the unit, with a count that is read when its screen opens.',
   '/auth': 'The session store holds the user.',
   '/branding': 'A setting of the unit.',
   '/discounts': 'A setting of the unit.',

@@ -30,9 +30,14 @@ export class FakeLanguageModel implements LanguageModel {
         (first, second) => countSharedKeywords(second, message) - countSharedKeywords(first, message),
       );
     if (closestEntry) return { reply: closestEntry.answer, handover: false };
-    const offeredTimes = profile.trialLessons.slice(0, 3).map(({ className, time }) => `${className}, ${time}`);
+    const offeredTimes = profile.trialLessons
+      .slice(0, 3)
+      .map(({ className, time }) => `${className}, ${time}`);
     if (TRIAL_PATTERN.test(message) && offeredTimes.length > 0) {
-      return { reply: `We have a seat in: ${offeredTimes.join('; ')}. Which one suits you?`, handover: false };
+      return {
+        reply: `We have a seat in: ${offeredTimes.join('; ')}. Which one suits you?`,
+        handover: false,
+      };
     }
     return {
       reply: `Thanks for writing! Someone from ${profile.name} will answer you soon.`,

@@ -20,7 +20,13 @@ import { getReplyState } from './replyWindow.js';
 import { publishLeadChange, recordLeadActivity } from './service.js';
 
 type HandoverReason =
-  'model_failed' | 'person_needed' | 'media' | 'ai_paused' | 'daily_limit' | 'unit_limit' | 'reply_unavailable';
+  | 'model_failed'
+  | 'person_needed'
+  | 'media'
+  | 'ai_paused'
+  | 'daily_limit'
+  | 'unit_limit'
+  | 'reply_unavailable';
 
 export const MAX_AI_REPLIES_PER_DAY = 20;
 const MAX_EXCERPT_LENGTH = 500;
@@ -77,7 +83,9 @@ export async function answerLead(
   const unlockedLead = question?.isUnanswered && (await findLeadRow(unitContext, question.conversationId));
   if (!question || !unlockedLead) return;
   const initialBlockingReason = await findBlockingReason(unitContext, unlockedLead);
-  const result = initialBlockingReason ? null : await askAssistant(unitContext, question.text, await findChatHistory(unitContext, question));
+  const result = initialBlockingReason
+    ? null
+    : await askAssistant(unitContext, question.text, await findChatHistory(unitContext, question));
 
   await runInTransaction(unitContext, async (context) => {
     // Staff may have replied, or the lead opted out or was anonymized, while the model was running.

@@ -26,5 +26,7 @@ export async function findChatHistory(
     .orderBy('messages.sequence', 'desc')
     .limit(HISTORY_LENGTH)
     .execute();
-  return rows.toReversed().map(({ sender, text }) => ({ author: sender === 'contact' ? 'lead' : 'school', text }));
+  return rows
+    .toReversed()
+    .map(({ sender, text }) => ({ author: sender === 'contact' ? 'lead' : 'school', text }));
 }

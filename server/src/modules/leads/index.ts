@@ -11,5 +11,13 @@ export {
   recordLeadActivity,
   registerLead,
 } from './service.js';
-export { getCanonicalPhone, recordLeadMessage, recordStaffReply, registerSender, routeLeadMessage, setLeadOptOut, setLeadPhone } from './messageService.js';
+export {
+  getCanonicalPhone,
+  recordLeadMessage,
+  recordStaffReply,
+  registerSender,
+  routeLeadMessage,
+  setLeadOptOut,
+  setLeadPhone,
+} from './messageService.js';
 export { getPhoneVariants } from './phoneVariants.js';

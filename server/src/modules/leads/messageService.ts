@@ -35,7 +35,11 @@ export async function recordLeadMessage(
   await publishLeadChange(context, lead.id);
 }
 
-export async function setLeadOptOut(context: UnitContext, leadId: string, whatsappOptOut: boolean): Promise<void> {
+export async function setLeadOptOut(
+  context: UnitContext,
+  leadId: string,
+  whatsappOptOut: boolean,
+): Promise<void> {
   await updateLeadRow(context, leadId, { whatsappOptOut });
   await publishLeadChange(context, leadId);
 }

@@ -2,13 +2,24 @@ import { toWords } from '../../values/words.js';
 
 const COURTESY_PATTERN = /\b(please|por favor|thanks|thank you|obrigad[oa]|gracias)\b/g;
 
-const STOP_WORDS = ['stop', 'stop all', 'unsubscribe', 'parar', 'pare', 'sair', 'descadastrar', 'baja', 'detener'];
+const STOP_WORDS = [
+  'stop',
+  'stop all',
+  'unsubscribe',
+  'parar',
+  'pare',
+  'sair',
+  'descadastrar',
+  'baja',
+  'detener',
+];
 const START_WORDS = ['start', 'unstop', 'voltar', 'retomar', 'iniciar', 'alta'];
 
 // "Alto" also means "high", which is how a lead may describe a level or a price.
 const AMBIGUOUS_STOP_WORDS = ['alto'];
 
-const STOP_VERBS = 'stop|cancel|no more|parar?|pare|parem|cancelar|detener|dej[ae]n?|nao quero|nao|no quiero|no mas';
+const STOP_VERBS =
+  'stop|cancel|no more|parar?|pare|parem|cancelar|detener|dej[ae]n?|nao quero|nao|no quiero|no mas';
 const FILLER_WORDS =
   'all|the|these|me|sending|de|com|as|os|las|los|estas|essas|estos|mais|mas|enviar|enviarme|envie|mandar|mandarme|mande|receber|recibir';
 const MESSAGE_NOUNS =

@@ -19,7 +19,14 @@ export { applyMessageRevision } from './conversations/revisionService.js';
 export { isStartCommand, isStopCommand } from './consentCommands.js';
 export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
 export { getHandoverTaskKey } from './failureTasks.js';
-export type { DeliveryPayload, InboundMessage, NumberChange, SenderEvent, UserIdChange, WithUnitId } from './jobs.js';
+export type {
+  DeliveryPayload,
+  InboundMessage,
+  NumberChange,
+  SenderEvent,
+  UserIdChange,
+  WithUnitId,
+} from './jobs.js';
 export type { MessageRow, NewMessage } from './queries.js';
 export { failureReasonSchema, messageStatusSchema, outboundMessageSchema } from './schemas.js';
 export {

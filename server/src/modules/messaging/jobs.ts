@@ -46,7 +46,11 @@ const messageRevisionSchema = z.discriminatedUnion('type', [
 ]);
 export type MessageRevision = z.infer<typeof messageRevisionSchema>;
 
-const numberChangeSchema = z.object({ type: z.literal('number_change'), previousPhone: z.string(), phone: z.string() });
+const numberChangeSchema = z.object({
+  type: z.literal('number_change'),
+  previousPhone: z.string(),
+  phone: z.string(),
+});
 export type NumberChange = z.infer<typeof numberChangeSchema>;
 
 /** What the webhook delivers as a message, but that changes an earlier message or the sender's number. */

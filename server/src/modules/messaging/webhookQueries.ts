@@ -12,7 +12,10 @@ export function findUnitsByPhoneNumberIds({ database }: Context, phoneNumberIds:
 }
 
 /** Returns only the ids that were not stored yet. */
-export function insertInboundMessageIds({ database, now }: Context, messages: WithUnitId<{ providerMessageId: string }>[]) {
+export function insertInboundMessageIds(
+  { database, now }: Context,
+  messages: WithUnitId<{ providerMessageId: string }>[],
+) {
   const unitIds = messages.map((message) => message.unitId);
   const providerMessageIds = messages.map((message) => message.providerMessageId);
   return database

@@ -55,7 +55,11 @@ async function assignUnits(context: Context, changes: WebhookChange[]): Promise<
   });
 }
 
-async function enqueueNewMessages<TMessage extends WithUnitId<{ providerMessageId: string }>>(context: Context, job: Job<TMessage>, messages: TMessage[]): Promise<void> {
+async function enqueueNewMessages<TMessage extends WithUnitId<{ providerMessageId: string }>>(
+  context: Context,
+  job: Job<TMessage>,
+  messages: TMessage[],
+): Promise<void> {
   if (messages.length === 0) return;
   const insertedRows = await insertInboundMessageIds(context, messages);
   const newIds = new Set(insertedRows.map((row) => row.providerMessageId));

@@ -25,7 +25,13 @@ export {
   type UpdateGuardianLinkInput,
 } from './guardianSchemas.js';
 export { getGuardian, updateGuardianRecord } from './guardianService.js';
-export { reactivateDepartedStudents, reactivatePausedStudent, replacePhone, selectVisiblePeople, setWhatsAppOptOut } from './queries.js';
+export {
+  reactivateDepartedStudents,
+  reactivatePausedStudent,
+  replacePhone,
+  selectVisiblePeople,
+  setWhatsAppOptOut,
+} from './queries.js';
 export {
   createPersonSchema,
   deletePersonResultSchema,

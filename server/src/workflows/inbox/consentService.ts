@@ -30,7 +30,8 @@ export async function applyOptOutRequest(
   const phones = [...getPhoneVariants(phone), ...getPhoneVariants(contact.phone)];
   await setWhatsAppOptOut(context, phones, isOptedOut);
   await setCompanyOptOut(context, phones, isOptedOut);
-  for (const lead of senders.filter(({ kind }) => kind === 'lead')) await setLeadOptOut(context, lead.id, isOptedOut);
+  for (const lead of senders.filter(({ kind }) => kind === 'lead'))
+    await setLeadOptOut(context, lead.id, isOptedOut);
   await markMessageAnswered(context, messageId, { isUnread: true });
 
   const isChanged = senders.some(({ whatsappOptOut }) => whatsappOptOut !== isOptedOut);

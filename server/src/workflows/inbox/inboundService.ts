@@ -51,7 +51,8 @@ async function routeMessage(context: UnitContext, message: InboundMessage): Prom
   for (const otherContact of otherContacts) await openReplyWindow(context, otherContact, message);
 
   const isOptedOut = parseOptOutRequest(senders, message.text);
-  if (isOptedOut !== null) await applyOptOutRequest(context, senders, { messageId, phone: message.phone }, isOptedOut);
+  if (isOptedOut !== null)
+    await applyOptOutRequest(context, senders, { messageId, phone: message.phone }, isOptedOut);
   else if (contact.kind === 'lead') await routeLeadMessage(context, contact.id, messageId, message);
   else await answerSelfServiceRequest(context, senders, messageId, message);
 }

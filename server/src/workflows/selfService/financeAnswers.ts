@@ -29,7 +29,11 @@ function findFamilyDebts(family: Family): Promise<DebtRow[]> {
 }
 
 /** The Pix code is a message of its own, because WhatsApp copies only whole messages. */
-async function describeBalance(context: UnitContext, balance: BalanceDue, language: Language): Promise<Answer[]> {
+async function describeBalance(
+  context: UnitContext,
+  balance: BalanceDue,
+  language: Language,
+): Promise<Answer[]> {
   const t = getTranslator(language, 'selfService', 'balance');
   const summary = t(balance.isOverdue ? 'overdue' : 'due', {
     names: formatNames(balance.studentNames, language),
@@ -37,7 +41,8 @@ async function describeBalance(context: UnitContext, balance: BalanceDue, langua
     overdueAmount: formatCurrency(balance.overdueAmount, context.unit.currency, language),
     date: formatDate(balance.dueDate, language),
   });
-  if (balance.noticeStatus === 'pending') return [createMenuAnswer(`${summary}\n\n${t('reported')}`, language)];
+  if (balance.noticeStatus === 'pending')
+    return [createMenuAnswer(`${summary}\n\n${t('reported')}`, language)];
 
   const { pixCode, transferInstructions } = await getTransferOptions(context, balance.amount);
   const instructions = pixCode ? t('pix') : (transferInstructions ?? t('payAtSchool'));
@@ -46,10 +51,16 @@ async function describeBalance(context: UnitContext, balance: BalanceDue, langua
 }
 
 /** The same amounts as the family's Home in the app. */
-export async function answerBalance(context: UnitContext, family: Family, language: Language): Promise<Answer[] | null> {
+export async function answerBalance(
+  context: UnitContext,
+  family: Family,
+  language: Language,
+): Promise<Answer[] | null> {
   const names = await listPaidForNames(family);
   if (!names) return null;
-  const debts = (await findFamilyDebts(family)).toSorted((first, second) => first.dueDate.localeCompare(second.dueDate));
+  const debts = (await findFamilyDebts(family)).toSorted((first, second) =>
+    first.dueDate.localeCompare(second.dueDate),
+  );
   if (debts.length === 0) {
     const t = getTranslator(language, 'selfService', 'balance');
     return [createMenuAnswer(t('nothingDue', { names: formatNames(names, language) }), language)];
@@ -58,21 +69,37 @@ export async function answerBalance(context: UnitContext, family: Family, langua
   return (await Promise.all(balances.map((balance) => describeBalance(context, balance, language)))).flat();
 }
 
-export async function answerReceipt(context: UnitContext, family: Family, language: Language): Promise<Answer[] | null> {
+export async function answerReceipt(
+  context: UnitContext,
+  family: Family,
+  language: Language,
+): Promise<Answer[] | null> {
   if (!(await listPaidForNames(family))) return null;
   const t = getTranslator(language, 'selfService', 'receipt');
-  const receipts = await findSharedRows(family, (holder) => findRecentReceipts(holder, family.students), ({ id }) => id);
+  const receipts = await findSharedRows(
+    family,
+    (holder) => findRecentReceipts(holder, family.students),
+    ({ id }) => id,
+  );
   const [receipt] = receipts.toSorted(
     (first, second) => second.receivedOn.localeCompare(first.receivedOn) || second.number - first.number,
   );
   if (!receipt) return [createMenuAnswer(t('none'), language)];
 
-  const payments = await findSharedRows(family, (holder) => findReceiptPayments(holder, receipt.id), ({ id }) => id);
+  const payments = await findSharedRows(
+    family,
+    (holder) => findReceiptPayments(holder, receipt.id),
+    ({ id }) => id,
+  );
   const lines = payments.filter(({ remainingAmount }) => new Big(remainingAmount).gt(0));
   // Only its payer may see the rest of a receipt: other students' lines, and credit.
-  const isWholeReceipt = receipt.isOwn && family.guardianContexts.length + family.studentContexts.length === 1;
-  const total = isWholeReceipt ? receipt.remainingAmount : sumAmounts(lines.map((line) => line.remainingAmount));
-  const formatMoney = (amount: Big | string): string => formatCurrency(amount, context.unit.currency, language);
+  const isWholeReceipt =
+    receipt.isOwn && family.guardianContexts.length + family.studentContexts.length === 1;
+  const total = isWholeReceipt
+    ? receipt.remainingAmount
+    : sumAmounts(lines.map((line) => line.remainingAmount));
+  const formatMoney = (amount: Big | string): string =>
+    formatCurrency(amount, context.unit.currency, language);
   const summary = t('summary', {
     number: receipt.number,
     amount: formatMoney(total),

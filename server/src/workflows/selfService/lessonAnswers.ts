@@ -4,7 +4,12 @@ import { absenceReasonSchema, reportAbsence, withdrawAbsenceReport } from '../..
 import { getLocale, type Language } from '../../values/language.js';
 import { createListAnswer, createMenuAnswer, type Answer } from './answers.js';
 import type { Family } from './family.js';
-import { findScheduledLessons, findUpcomingLesson, findUpcomingLessons, type UpcomingLesson } from './queries.js';
+import {
+  findScheduledLessons,
+  findUpcomingLesson,
+  findUpcomingLessons,
+  type UpcomingLesson,
+} from './queries.js';
 import { toOptionId, type SelfServiceRequest } from './requests.js';
 
 const LISTED_LESSON_COUNT = 6;
@@ -13,17 +18,27 @@ type AbsenceRequest = Extract<SelfServiceRequest, { lessonId: string }>;
 
 /** Such as "Mon 15 Mar, 18:00", which fits the 24 characters of a row's title. */
 function formatLessonTime({ date, start }: UpcomingLesson, language: Language): string {
-  const format = new Intl.DateTimeFormat(getLocale(language), { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
+  const format = new Intl.DateTimeFormat(getLocale(language), {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
   return `${format.format(new Date(date))}, ${start}`;
 }
 
 function describeLesson(lesson: UpcomingLesson, language: Language): string {
   const t = getTranslator(language, 'selfService', 'lessons');
-  const note = lesson.status === 'cancelled' ? t('cancelled') : lesson.isAbsenceReported && t('absenceReported');
+  const note =
+    lesson.status === 'cancelled' ? t('cancelled') : lesson.isAbsenceReported && t('absenceReported');
   return [lesson.studentName, lesson.className, note].filter(Boolean).join(' · ');
 }
 
-export async function answerLessons(context: UnitContext, family: Family, language: Language): Promise<Answer[]> {
+export async function answerLessons(
+  context: UnitContext,
+  family: Family,
+  language: Language,
+): Promise<Answer[]> {
   const t = getTranslator(language, 'selfService', 'lessons');
   const lessons = await findUpcomingLessons(context, family.students);
   const lines = lessons
@@ -32,12 +47,21 @@ export async function answerLessons(context: UnitContext, family: Family, langua
   return [createMenuAnswer(lines.length > 0 ? [t('title'), ...lines].join('\n') : t('none'), language)];
 }
 
-export async function answerAbsence(context: UnitContext, family: Family, language: Language): Promise<Answer[]> {
+export async function answerAbsence(
+  context: UnitContext,
+  family: Family,
+  language: Language,
+): Promise<Answer[]> {
   const t = getTranslator(language, 'selfService');
   const lessons = await findScheduledLessons(context, family.students);
   if (lessons.length === 0) return [createMenuAnswer(t('lessons.none'), language)];
   const rows = lessons.map((lesson) => ({
-    id: toOptionId({ type: 'report_absence', language, lessonId: lesson.lessonId, studentId: lesson.studentId }),
+    id: toOptionId({
+      type: 'report_absence',
+      language,
+      lessonId: lesson.lessonId,
+      studentId: lesson.studentId,
+    }),
     title: formatLessonTime(lesson, language),
     description: describeLesson(lesson, language),
   }));
@@ -63,7 +87,11 @@ function createConfirmation(request: AbsenceRequest, lesson: UpcomingLesson): An
 }
 
 /** Null when the student is not the family's, or the lesson has ended, been held or been cancelled. */
-export async function changeAbsence(context: UnitContext, family: Family, request: AbsenceRequest): Promise<Answer[] | null> {
+export async function changeAbsence(
+  context: UnitContext,
+  family: Family,
+  request: AbsenceRequest,
+): Promise<Answer[] | null> {
   const student = family.students.find(({ id }) => id === request.studentId);
   const lesson = student && (await findUpcomingLesson(context, student, request.lessonId));
   if (!lesson) return null;

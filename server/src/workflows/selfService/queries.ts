@@ -48,7 +48,9 @@ function selectUpcomingLessons({ database, unit, today, now }: UnitContext, stud
     .select(['classes.name as className', 'people.id as studentId', 'people.fullName as studentName'])
     .select(
       sql<boolean>`exists (
-        select from reported_absences where lesson_id = lessons.id and student_id = people.id)`.as('isAbsenceReported'),
+        select from reported_absences where lesson_id = lessons.id and student_id = people.id)`.as(
+        'isAbsenceReported',
+      ),
     )
     .where('lessons.unitId', '=', unit.id)
     .where(sql<boolean>`people.id = any(${students.map(({ id }) => id)})`)

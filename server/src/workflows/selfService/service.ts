@@ -20,7 +20,11 @@ import { parseRequest, type SelfServiceRequest } from './requests.js';
 export const MAX_AUTO_REPLIES_PER_DAY = 40;
 
 /** Null when the request needs a person. */
-async function createAnswers(context: UnitContext, family: Family, request: SelfServiceRequest): Promise<Answer[] | null> {
+async function createAnswers(
+  context: UnitContext,
+  family: Family,
+  request: SelfServiceRequest,
+): Promise<Answer[] | null> {
   const { language } = request;
   switch (request.type) {
     case 'menu': {
@@ -68,6 +72,7 @@ export async function answerSelfServiceRequest(
 
   const answers = await createAnswers(context, family, request);
   const referral = { text: getTranslator(request.language, 'selfService')('referredToStaff') };
-  for (const answer of answers ?? [referral]) await queueReply(context, contact, { kind: 'auto_reply', ...answer });
+  for (const answer of answers ?? [referral])
+    await queueReply(context, contact, { kind: 'auto_reply', ...answer });
   if (answers) await markMessageAnswered(context, messageId);
 }

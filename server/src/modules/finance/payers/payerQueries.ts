@@ -120,7 +120,11 @@ export function deleteCompanyRow({ database, unit }: UnitContext, id: string) {
   return deleteUnlessReferenced(database, deletion);
 }
 
-export async function setCompanyOptOut({ database, unit }: UnitContext, phones: string[], whatsappOptOut: boolean) {
+export async function setCompanyOptOut(
+  { database, unit }: UnitContext,
+  phones: string[],
+  whatsappOptOut: boolean,
+) {
   await database
     .updateTable('payers')
     .set({ whatsappOptOut })
@@ -129,7 +133,12 @@ export async function setCompanyOptOut({ database, unit }: UnitContext, phones: 
 }
 
 export async function setCompanyPhone({ database, unit }: UnitContext, id: string, phone: string) {
-  await database.updateTable('payers').set({ phone }).where('unitId', '=', unit.id).where('id', '=', id).execute();
+  await database
+    .updateTable('payers')
+    .set({ phone })
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
 }
 
 // Receipts share the unit's lock. The payer's row lock serializes those that can reach the same invoice.

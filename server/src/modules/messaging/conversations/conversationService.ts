@@ -87,7 +87,11 @@ export async function addInboundMessage(
 }
 
 /** For a message that got an automatic answer, so that it does not wait for staff. */
-export function markMessageAnswered(context: UnitContext, messageId: string, { isUnread = false } = {}): Promise<void> {
+export function markMessageAnswered(
+  context: UnitContext,
+  messageId: string,
+  { isUnread = false } = {},
+): Promise<void> {
   return updateConversationMessages(context, [messageId], { isUnread, isUnanswered: false });
 }
 

@@ -65,7 +65,11 @@ export function findReceivedMessage(context: UnitContext, providerMessageId: str
     .executeTakeFirst();
 }
 
-export async function countMessagesToday(context: UnitContext, conversationId: string, sender: MessageSender) {
+export async function countMessagesToday(
+  context: UnitContext,
+  conversationId: string,
+  sender: MessageSender,
+) {
   const { messageCount } = await selectUnitMessages(context)
     .select(sql<number>`count(*)::int`.as('messageCount'))
     .where('conversationId', '=', conversationId)
