@@ -69,7 +69,7 @@ export function PauseSheet({ enrolment, pause, onClose, onSaved = onClose }: Pau
       title={t(pause ? 'change' : 'title')}
       subtitle={joinDetails(enrolment.studentName, enrolment.className)}
       submitLabel={pause ? undefined : t('submit')}
-      isSubmitDisabled={preview.isLoading}
+      isSubmitDisabled={body !== undefined && !preview.isCurrent}
       needsConnection
       onClose={onClose}
     >
