@@ -127,6 +127,11 @@ describe('a credit is left to check', () => {
     expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
   });
 
+  test('when two credits of one name pay the only installment, with and without its late fee', async () => {
+    const { lines } = await school.uploadStatement({}, { date: '2027-03-08', amount: '102.00' });
+    expect(lines.map(({ status }) => status)).toEqual(['to_check', 'to_check']);
+  });
+
   test('when two senders of one family pay its only installment', async () => {
     await addTestGuardian(school.admin, school.bruno.id);
     const { lines } = await school.uploadStatement({ memo: 'PIX RUI CARVALHO' }, {});

@@ -89,7 +89,9 @@ function hasSeveralSenders(claims: Claim[]): boolean {
 function hasSurplusCredit(monthClaims: Claim[]): boolean {
   if (monthClaims.length === 1) return false;
   if (monthClaims.every(({ payer }) => payer?.strength === evidenceStrengths.taxId)) return false;
-  return monthClaims.some(({ target }) => (target ? target.paysLaterMonth : hasSeveralSenders(monthClaims)));
+  // A repeat of one sender's amount is a double payment, whose first credit stays certain.
+  const isRepeat = !hasSeveralSenders(monthClaims) && new Set(monthClaims.map(({ credit }) => credit.line.amount)).size === 1;
+  return monthClaims.some(({ target }) => (target ? target.paysLaterMonth : !isRepeat));
 }
 
 /** Whether one payer's credits differ from what is due, or have several senders. */
