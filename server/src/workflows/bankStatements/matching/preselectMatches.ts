@@ -90,7 +90,9 @@ function hasSurplusCredit(monthClaims: Claim[]): boolean {
   if (monthClaims.length === 1) return false;
   if (monthClaims.every(({ payer }) => payer?.strength === evidenceStrengths.taxId)) return false;
   // A repeat of one sender's amount is a double payment, whose first credit stays certain.
-  const isRepeat = !hasSeveralSenders(monthClaims) && new Set(monthClaims.map(({ credit }) => credit.line.amount)).size === 1;
+  const isRepeat =
+    !hasSeveralSenders(monthClaims) &&
+    new Set(monthClaims.map(({ credit }) => credit.line.amount)).size === 1;
   return monthClaims.some(({ target }) => (target ? target.paysLaterMonth : !isRepeat));
 }
 
