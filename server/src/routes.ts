@@ -58,6 +58,7 @@ import { bankStatementRoutes } from './workflows/bankStatements/routes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentChangeRoutes } from './workflows/enrolmentChanges/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
+import { familyEnrolmentRoutes } from './workflows/familyEnrolments/routes.js';
 import { dataExportRoutes } from './workflows/dataExport/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
 import { mergeRoutes } from './workflows/merge/routes.js';
@@ -108,6 +109,7 @@ export const routes: Route[] = [
   ...enrolmentRoutes,
   ...enrolmentWorkflowRoutes,
   ...enrolmentChangeRoutes,
+  ...familyEnrolmentRoutes,
   ...classWorkflowRoutes,
   ...peopleWorkflowRoutes,
   ...guardianWorkflowRoutes,

@@ -63,6 +63,7 @@ export {
   additionalInstallmentIdsSchema,
   debtSchema,
   deferIfLockedSchema,
+  paymentMethodSchema,
 } from './payments/paymentSchemas.js';
 export { findReceiptPayments } from './payments/paymentQueries.js';
 export { assertPayable } from './payments/paymentService.js';

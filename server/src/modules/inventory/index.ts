@@ -1,4 +1,4 @@
-export { issueMaterials } from './issueService.js';
+export { issueMaterials, selectCopies } from './issueService.js';
 export { issueChargeExpression } from './queries.js';
 export {
   expectedMaterialAmountsSchema,

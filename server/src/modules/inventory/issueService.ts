@@ -10,6 +10,9 @@ import {
   getRecipient,
   type StatusChange,
 } from './statusService.js';
+import { findIssuableMaterials } from './titleQueries.js';
+
+const MAX_TITLE_MATCH_COUNT = 100;
 
 export interface IssueMaterialsInput {
   studentId: string;
@@ -75,4 +78,27 @@ export async function issueMaterials(context: UnitContext, input: IssueMaterials
     transactions,
   });
   return findMaterialsByIds(context, materialIds);
+}
+
+/**
+ * The copies to issue for `materialIds`. One that was taken since it was chosen, by a sibling for example, is
+ * replaced by the next of its title. When none is left it stays, and `issueMaterials` refuses it.
+ */
+export async function selectCopies(
+  context: UnitContext,
+  studentId: string,
+  materialIds: string[],
+): Promise<Pick<Material, 'id' | 'title' | 'issueCharge'>[]> {
+  const materials = materialIds.length > 0 ? await findMaterialsByIds(context, materialIds) : [];
+  const copies = [];
+  for (const id of new Set(materialIds)) {
+    const material = materials.find((candidate) => candidate.id === id);
+    if (!material) throw new NotFoundError('material', id);
+    const { title, format, status, holderStudentId } = material;
+    const isTaken = status !== 'available' && holderStudentId !== studentId;
+    const filter = { studentId, search: title, limit: MAX_TITLE_MATCH_COUNT };
+    const alternatives = isTaken ? await findIssuableMaterials(context, filter) : [];
+    copies.push(alternatives.find((copy) => copy.title === title && copy.format === format) ?? material);
+  }
+  return copies;
 }

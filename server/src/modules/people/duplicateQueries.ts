@@ -34,3 +34,18 @@ export function findDuplicateCandidates(
     .limit(MAX_CANDIDATE_COUNT)
     .execute();
 }
+
+/** The guardians with the same phone, email or document id. */
+export function findDuplicateGuardians(
+  { database, unit }: UnitContext,
+  { phone, email, docId }: Record<'phone' | 'email' | 'docId', string | null>,
+) {
+  return database
+    .selectFrom('guardians')
+    .select(['id', 'fullName', 'docId', 'phone'])
+    .where('unitId', '=', unit.id)
+    .where(sql<boolean>`(phone = ${phone} or email = ${email} or to_document_key(doc_id) = to_document_key(${docId}))`)
+    .orderBy('searchName')
+    .limit(MAX_CANDIDATE_COUNT)
+    .execute();
+}

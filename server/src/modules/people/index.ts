@@ -1,6 +1,7 @@
 export { ADULT_AGE } from './adultReviewService.js';
 export type { NewContact, NewGuardian, PersonDetails } from './bulkQueries.js';
 export { linkGuardiansInBulk, savePeopleInBulk } from './bulkService.js';
+export { assertNoDuplicateGuardian, assertNoDuplicatePerson } from './duplicateService.js';
 export { findStudentGuardians, type GuardianLink } from './familyQueries.js';
 export {
   addStudentGuardian,
@@ -24,7 +25,7 @@ export {
   type UpdateGuardianInput,
   type UpdateGuardianLinkInput,
 } from './guardianSchemas.js';
-export { getGuardian, updateGuardianRecord } from './guardianService.js';
+export { createGuardian, getGuardian, updateGuardianRecord } from './guardianService.js';
 export {
   reactivateDepartedStudents,
   reactivatePausedStudent,
@@ -33,8 +34,10 @@ export {
   setWhatsAppOptOut,
 } from './queries.js';
 export {
+  contactInputSchema,
   createPersonSchema,
   deletePersonResultSchema,
+  nullableRelationshipSchema,
   personKindSchema,
   personSchema,
   personStatusSchema,

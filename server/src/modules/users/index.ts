@@ -1,1 +1,2 @@
+export { inviteUser } from './invitationService.js';
 export { disablePersonAccount, renameHolderAccount, restorePersonAccount } from './service.js';

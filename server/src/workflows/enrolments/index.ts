@@ -1,1 +1,6 @@
+export { firstPaymentInputSchema, firstPaymentSchema } from './firstPaymentSchemas.js';
+export { settleFirstPayment } from './firstPaymentService.js';
 export { calculateOffer } from './offerService.js';
+export { previewEnrolment } from './offerService.js';
+export { createEnrolmentSchema, enrolmentPreviewSchema } from './schemas.js';
+export { createEnrolment } from './service.js';

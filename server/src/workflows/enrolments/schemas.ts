@@ -36,8 +36,7 @@ export const createdEnrolmentSchema = z
     tuitionOutcome: tuitionPreviewSchema.shape.outcome,
     tuitionInvoiceId: z.string().nullable(),
     contractOutcome: z.enum(['generated', 'blocked', 'no_template']),
-  })
-  .meta({ id: 'CreatedEnrolment' });
+  });
 export type CreatedEnrolment = z.infer<typeof createdEnrolmentSchema>;
 
 export const enrolmentPreviewInputSchema = createEnrolmentSchema

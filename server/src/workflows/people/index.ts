@@ -1,0 +1,1 @@
+export { addGuardian, updateStudentGuardian } from './guardianService.js';
