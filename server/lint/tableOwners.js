@@ -8,6 +8,7 @@ export const tablesByOwner = {
   'modules/attendance': ['attendance'],
   'modules/auth': ['email_changes', 'logins', 'password_tokens', 'second_factors', 'sessions', 'users'],
   'modules/branding': ['branding'],
+  'modules/enrolmentPage': ['lead_consents'],
   'modules/checkout': [
     'payment_attempt_installments',
     'payment_attempts',

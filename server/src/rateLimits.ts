@@ -16,6 +16,10 @@ const policies = {
   emailChange: { points: 5, duration: 60 * 60 },
   /** Reset emails, per email. */
   resetEmail: { points: 5, duration: 60 * 60 },
+  /** Requests for a public page, per client address. */
+  page: { points: 300, duration: 60 },
+  /** Accepted submissions of the enrolment page, per unit and client address. */
+  enrolmentRequest: { points: 10, duration: 60 * 60 },
   /** Per user. */
   upload: { points: 60, duration: 60 },
   /** Per user. */

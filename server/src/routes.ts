@@ -17,6 +17,7 @@ import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templates/templateRoutes.js';
 import { discountRoutes } from './modules/enrolments/discounts/discountRoutes.js';
 import { enrolmentRoutes } from './modules/enrolments/routes.js';
+import { enrolmentPageRoutes } from './modules/enrolmentPage/routes.js';
 import { unsettledRoutes } from './modules/enrolments/terms/unsettledRoutes.js';
 import { adjustmentRoutes } from './modules/finance/adjustments/adjustmentRoutes.js';
 import { pendingChargeRoutes } from './modules/finance/billing/pendingChargeRoutes.js';
@@ -110,6 +111,7 @@ export const routes: Route[] = [
   ...enrolmentWorkflowRoutes,
   ...enrolmentChangeRoutes,
   ...familyEnrolmentRoutes,
+  ...enrolmentPageRoutes,
   ...classWorkflowRoutes,
   ...peopleWorkflowRoutes,
   ...guardianWorkflowRoutes,

@@ -62,8 +62,10 @@ interface RouteOptions {
   status?: 201 | 202;
   /** The body is multipart, with a part named `file`. Read it with `getUploadedFile`. */
   upload?: true;
+  /** The body may also be URL-encoded, as an HTML form sends it. A repeated field becomes an array. */
+  formBody?: true;
   /** `export` is for a large response. It also limits how many a unit has in flight. */
-  rateLimit?: 'auth' | 'upload' | 'export';
+  rateLimit?: 'auth' | 'page' | 'upload' | 'export';
   /** The export is a stream from `openFile`. It holds little memory, so more can be in flight. */
   streamed?: true;
   /**

@@ -104,6 +104,7 @@ async function readJsonBody(
   rawBodyByRequest.set(request, rawBody);
   route.verifyBody?.(context, rawBody, request);
   if (rawBody.length === 0) return {};
+  if (route.formBody && request.is('urlencoded')) return querystring.parse(rawBody.toString());
   if (!request.is('json')) throw new HttpError(400, 'invalid_input', 'Content-Type must be application/json');
   try {
     return JSON.parse(new TextDecoder().decode(rawBody));

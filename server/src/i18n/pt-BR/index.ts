@@ -3,6 +3,7 @@ export { branding } from './branding.js';
 export { checkout } from './checkout.js';
 export { common } from './common.js';
 export { documents } from './documents.js';
+export { enrolmentPage } from './enrolmentPage.js';
 export { finance } from './finance.js';
 export { grades } from './grades.js';
 export { imports } from './imports.js';

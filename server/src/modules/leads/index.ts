@@ -4,6 +4,8 @@ export { addLearner, getLearner, updateLearner } from './learners/learnerService
 export type { LeadRow } from './queries.js';
 export { leadSchema, leadStageSchema, lostReasonSchema } from './schemas.js';
 export {
+  convertLead,
+  findOpenLead,
   getLead,
   getLeadRow,
   moveLead,

@@ -96,6 +96,15 @@ export async function registerLead(
   return lead;
 }
 
+/** The latest lead with `phone` that is neither won nor lost. */
+export async function findOpenLead(
+  context: UnitContext,
+  phone: string,
+): Promise<Pick<LeadRow, 'id' | 'name'> | undefined> {
+  const leads = await findLeadsByPhone(context, getPhoneVariants(phone));
+  return leads.find(({ stage }) => stage !== 'won' && stage !== 'lost');
+}
+
 async function assertNoDuplicateLead(context: UnitContext, phone: string): Promise<void> {
   const candidates = await findLeadsByPhone(context, getPhoneVariants(phone));
   if (candidates.length === 0) return;

@@ -53,6 +53,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   interactions: 'unit',
   invoice_items: 'unit',
   invoices: 'unit',
+  lead_consents: 'unit',
   lead_learners: 'unit',
   leads: 'unit',
   lesson_guests: 'unit',

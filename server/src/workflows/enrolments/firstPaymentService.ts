@@ -26,7 +26,7 @@ function sumFirstPayment(installments: FirstInstallment[], currency: string): Fi
   const creditAmount = sumAmounts(installments.map(({ paidAmount }) => paidAmount));
   return {
     tuitionAmount: sumKind('tuition'),
-    feeAmount: sumKind('enrolment_fee'),
+    feeAmount: sumKind('other'),
     materialAmount: sumKind('material'),
     creditAmount: formatAmount(creditAmount, currency),
     amountDue: formatAmount(total.minus(creditAmount), currency),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.js';
 import { classSummarySchema } from '../../modules/classes/index.js';
 import { checkMembers } from './memberService.js';
-import { findSuggestedClasses } from './queries.js';
+import { findJoinableLevels, findSuggestedClasses } from './queries.js';
 import {
   classSuggestionQuerySchema,
   enrolFamilySchema,
@@ -29,8 +29,8 @@ export const familyEnrolmentRoutes = [
     path: '/classes/suggestions',
     permission: 'enrolments.manage',
     query: classSuggestionQuerySchema,
-    response: z.object({ items: z.array(classSummarySchema) }),
-    handler: async (context, { query }) => ({ items: await findSuggestedClasses(context, query) }),
+    response: z.object({ items: z.array(classSummarySchema), levels: z.array(z.string()) }),
+    handler: async (context, { query }) => ({ items: await findSuggestedClasses(context, query), levels: await findJoinableLevels(context) }),
   }),
   defineRoute({
     operationId: 'previewFamilyEnrolment',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { classSummarySchema } from '../../modules/classes/index.js';
+import { MAX_LEARNER_COUNT } from '../../modules/leads/index.js';
 import { contactInputSchema, nullableRelationshipSchema } from '../../modules/people/index.js';
 import {
   createEnrolmentSchema,
@@ -10,7 +11,6 @@ import {
 } from '../enrolments/index.js';
 
 const MAX_ADULT_COUNT = 4;
-const MAX_LEARNER_COUNT = 8;
 
 const memberSchema = contactInputSchema
   .omit({ whatsappOptOut: true })

@@ -34,6 +34,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
     columns: ['description'],
     ownerIds: sql`(select student_id from invoices where invoices.id = invoice_id)`,
   },
+  lead_consents: { source: 'lead', columns: ['given_by_name'], ownerIds: sql`lead_id` },
   lead_learners: { source: 'lead', columns: ['name', 'level'], ownerIds: sql`coalesce(student_id, lead_id)` },
   leads: { source: 'lead', columns: ['source', 'notes'], ownerIds: sql`id` },
   lesson_guests: {

@@ -79,6 +79,7 @@ export const personalTables: Record<string, PersonalTable> = {
     columns: { student_id: 'person', payer_id: 'payer', enrolment_id: 'enrolment' },
     erase: 'keep',
   },
+  lead_consents: { columns: { lead_id: 'lead' }, erase: 'delete' },
   lead_learners: { columns: { lead_id: 'lead', student_id: 'person' }, erase: 'custom' },
   leads: { columns: { student_id: 'person' }, erase: 'custom' },
   lessons: { columns: { teacher_id: 'person' }, erase: 'keep' },

@@ -1,0 +1,1 @@
+id="{{id}}" value="{{value}}" maxlength="{{maxLength}}" {{#error}}aria-invalid="true" aria-describedby="{{id}}Error"{{/error}}

@@ -1,0 +1,3 @@
+{{#error}}
+<p class="error" id="{{id}}Error">{{.}}</p>
+{{/error}}

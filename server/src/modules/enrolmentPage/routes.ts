@@ -1,0 +1,54 @@
+import { getClientAddress } from '../../http/clientAddress.js';
+import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
+import { selectLanguage } from '../../values/language.js';
+import { showPage, submitForm } from './pageService.js';
+import { enrolmentPageSchema, formValuesSchema, pageQuerySchema, updateEnrolmentPageSchema } from './schemas.js';
+import { getEnrolmentPage, setPageEnabled } from './settingsService.js';
+
+export const enrolmentPageRoutes = [
+  defineRoute({
+    operationId: 'getEnrolmentPage',
+    method: 'get',
+    path: '/enrolment-page',
+    permission: 'leads.manage',
+    response: enrolmentPageSchema,
+    handler: getEnrolmentPage,
+  }),
+  defineRoute({
+    operationId: 'updateEnrolmentPage',
+    method: 'patch',
+    path: '/enrolment-page',
+    permission: 'settings.manage',
+    body: updateEnrolmentPageSchema,
+    response: enrolmentPageSchema,
+    handler: (context, { body }) => setPageEnabled(context, body.isEnabled),
+  }),
+  definePublicRoute({
+    operationId: 'showEnrolmentForm',
+    method: 'get',
+    path: '/enrol/{unitId}',
+    query: pageQuerySchema,
+    rateLimit: 'page',
+    response: fileResponseSchema,
+    handler: (context, { params, query, request }) =>
+      showPage(context, params.unitId, {
+        language: query.language ?? selectLanguage(request.acceptsLanguages()),
+        isSent: query.sent !== undefined,
+      }),
+  }),
+  definePublicRoute({
+    operationId: 'submitEnrolmentForm',
+    method: 'post',
+    path: '/enrol/{unitId}',
+    query: pageQuerySchema.pick({ language: true }),
+    formBody: true,
+    body: formValuesSchema,
+    rateLimit: 'page',
+    response: fileResponseSchema,
+    handler: (context, { params, query, body, request }) =>
+      submitForm(context, params.unitId, body, {
+        language: query.language ?? selectLanguage(request.acceptsLanguages()),
+        clientAddress: getClientAddress(request),
+      }),
+  }),
+];
