@@ -14,18 +14,18 @@ function describeAccess({ permission }: Route): string {
   return `Roles: ${getRolesWithPermission(permission).join(', ')}.`;
 }
 
-function describeRequest({ path, query, body, upload }: Route): RouteConfig['request'] {
+function describeRequest({ path, query, body, upload, formBody }: Route): RouteConfig['request'] {
   const parameterNames = [...path.matchAll(/{(\w+)}/g)].map((match) => match[1]);
   const params = z.object(Object.fromEntries(parameterNames.map((name) => [name, z.guid()])));
   if (upload) {
     const schema = z.object({ ...(body instanceof z.ZodObject ? body.shape : {}), file: binarySchema });
     return { params, query, body: { required: true, content: { 'multipart/form-data': { schema } } } };
   }
-  return {
-    params,
-    query,
-    body: body && { required: true, content: { 'application/json': { schema: body } } },
+  const content = body && {
+    'application/json': { schema: body },
+    ...(formBody && { 'application/x-www-form-urlencoded': { schema: body } }),
   };
+  return { params, query, body: content && { required: true, content } };
 }
 
 function describeSuccess({ response, status }: Route): RouteConfig['responses'] {

@@ -119,10 +119,10 @@
   <p class="error" role="alert">{{.}}</p>
   {{/failure}} {{#nameField}}
   <label for="{{id}}">{{text.name}}</label>
-  <input class="field" name="name" autocomplete="name" required {{> fieldAttributes}} />
+  <input class="field" name="name" autocomplete="name" required {{> enrolmentInput}} />
   {{> fieldError}} {{/nameField}} {{#phoneField}}
   <label for="{{id}}">{{text.phone}}</label>
-  <input class="field" name="phone" type="tel" autocomplete="tel" required {{> fieldAttributes}} />
+  <input class="field" name="phone" type="tel" autocomplete="tel" required {{> enrolmentInput}} />
   {{> fieldError}} {{/phoneField}}
   <h2>{{text.learnersTitle}}</h2>
   <p>{{text.learnersHint}}</p>

@@ -2,12 +2,12 @@
   {{#nameField}}
   <div>
     <label for="{{id}}">{{text.learnerName}}</label>
-    <input class="field" name="learnerName" autocomplete="off" autocapitalize="words" {{> fieldAttributes}} />
+    <input class="field" name="learnerName" autocomplete="off" autocapitalize="words" {{> enrolmentInput}} />
   </div>
   {{/nameField}} {{#ageField}}
   <div>
     <label for="{{id}}">{{text.age}}</label>
-    <input class="field" name="learnerAge" inputmode="numeric" autocomplete="off" {{> fieldAttributes}} />
+    <input class="field" name="learnerAge" inputmode="numeric" autocomplete="off" {{> enrolmentInput}} />
   </div>
   {{/ageField}}
 </div>

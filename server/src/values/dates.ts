@@ -103,3 +103,14 @@ export function formatMonth(date: string, language: Language): string {
   monthFormats.set(language, monthFormat);
   return monthFormat.format(new Date(date));
 }
+
+/** Such as "Monday 18:00 and Wednesday 18:00". */
+export function formatSchedule(slots: { weekday: number; start: string }[], language: Language): string {
+  const locale = getLocale(language);
+  const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: 'long', timeZone: 'UTC' });
+  // 1 January 2024 was a Monday, ISO weekday 1.
+  const labels = slots.map(
+    ({ weekday, start }) => `${weekdayFormat.format(Date.UTC(2024, 0, weekday))} ${start}`,
+  );
+  return new Intl.ListFormat(locale).format(labels);
+}

@@ -19,6 +19,15 @@ export const publicCases: AccessCases = {
   getServerInfo: () => ({}),
   getJoinPage: () => ({}),
   getPrivacyPage: () => ({}),
+  showEnrolmentForm: async ({ admin, unit }) => {
+    await readBody(admin.patch('/enrolment-page', { isEnabled: true }));
+    return { params: { unitId: unit.id } };
+  },
+  submitEnrolmentForm: async ({ admin, unit }) => {
+    await readBody(admin.patch('/enrolment-page', { isEnabled: true }));
+    const body = { name: 'Rita Alves', phone: '11 95555-4444', consent: 'yes', learnerName: ['Inês Alves'] };
+    return { params: { unitId: unit.id }, body };
+  },
   getLogo: async ({ admin }) => ({
     query: { key: new URL((await uploadTestLogo(admin)).logoUrl).searchParams.get('key') },
   }),

@@ -127,6 +127,13 @@ export const operations = {
   enrolStudent: defineOperation(['new', 'enrolled'], ({ admin, studentId, emptyClassId, materialIds }) =>
     admin.post('/enrolments', { classId: emptyClassId, studentId, materialIds }),
   ),
+  enrolFamily: defineOperation(['new', 'enrolled'], ({ admin, studentId, emptyClassId, materialIds }) =>
+    admin.post('/family-enrolments', {
+      adults: [{ fullName: 'Rita Alves' }],
+      learners: [{ studentId, classId: emptyClassId, materialIds }],
+      firstPayment: { method: 'cash' },
+    }),
+  ),
   enrolOtherStudent: defineOperation(
     ['enrolled'],
     ({ admin, emptyClassId }, student) =>

@@ -9,7 +9,7 @@ export { attendanceMarkSchema, lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
-export { findClass, selectVisibleClasses } from './queries.js';
+export { findClass, selectJoinableClasses, selectVisibleClasses } from './queries.js';
 export {
   countFreeSeats,
   matchCurrentHold,

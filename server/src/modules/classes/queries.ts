@@ -40,6 +40,14 @@ function selectClassSummaries(context: UnitContext) {
     ]);
 }
 
+/** The classes that have not ended and have a seat for `studentIds`, or by default for anyone. */
+export function selectJoinableClasses(context: UnitContext, studentIds: string[] = []) {
+  return selectClassSummaries(context)
+    .where('classes.closedAt', 'is', null)
+    .where('classes.endDate', '>=', context.today)
+    .where(selectFreeSeatCount(context, studentIds), '>', 0);
+}
+
 export function findClasses(context: UnitContext, filter: ClassQuery) {
   let query = selectClassSummaries(context);
   if (filter.status === 'open') query = query.where('classes.closedAt', 'is', null);

@@ -1,7 +1,7 @@
 import type { Context, UnitContext } from '../../context.js';
 import type { FileResponse } from '../../http/defineRoute.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { formatDate, formatSlots } from '../../values/dates.js';
+import { formatDate, formatSchedule } from '../../values/dates.js';
 import { languageSchema, type Language } from '../../values/language.js';
 import { renderPage } from '../branding/index.js';
 import { findListedClasses, type ListedClass } from './queries.js';
@@ -26,7 +26,7 @@ function describeClass({ today }: UnitContext, schoolClass: ListedClass, languag
     id,
     name,
     level,
-    schedule: formatSlots(slots, language, 'short'),
+    schedule: formatSchedule(slots, language),
     start: startDate > today && t('startsOn', { date: formatDate(startDate, language) }),
     seats: t('seats', { count: freeSeatCount }),
   };

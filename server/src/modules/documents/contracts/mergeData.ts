@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
-import { formatDate } from '../../../values/dates.js';
+import { formatDate, formatSchedule } from '../../../values/dates.js';
 import { getLocale, type Language } from '../../../values/language.js';
 import { capAmount, formatCurrency, sumAmounts } from '../../../values/money.js';
 import { formatPhone } from '../../../values/phone.js';
@@ -21,17 +21,6 @@ type Enrolment = NonNullable<MergeRecords['enrolment']>;
 interface Installment {
   dueDate: string;
   amount: Big | string;
-}
-
-/** Such as "Monday 18:00 and Wednesday 18:00". */
-function formatSchedule(slots: Enrolment['slots'], language: Language): string {
-  const locale = getLocale(language);
-  const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: 'long', timeZone: 'UTC' });
-  // 1 January 2024 was a Monday, ISO weekday 1.
-  const labels = slots.map(
-    ({ weekday, start }) => `${weekdayFormat.format(Date.UTC(2024, 0, weekday))} ${start}`,
-  );
-  return new Intl.ListFormat(locale).format(labels);
 }
 
 /** The agreed installments. A dearer class adds one, and a cheaper class lowers them from the last one back. */
