@@ -1,0 +1,1 @@
+export { EnrolFamilyScreen as default } from '@/modules/familyEnrolments/screens/EnrolFamilyScreen';

@@ -1,0 +1,1 @@
+export { EnrolmentPageScreen as default } from '@/modules/enrolmentPage/screens/EnrolmentPageScreen';
