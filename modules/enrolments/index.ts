@@ -1,8 +1,14 @@
 export { ClassRoster } from './components/ClassRoster';
+export { DiscountChips } from './components/DiscountChips';
+export { EnrolmentWarnings } from './components/EnrolmentWarnings';
+export { FirstPaymentCard, PaymentChoiceField, type PaymentChoice } from './components/FirstPayment';
 export { ResultBadge } from './components/ResultBadge';
 export { EnrolButton, StudentEnrolments } from './components/StudentEnrolments';
+export { TermsSheet } from './components/TermsSheet';
+export { describeInstallments } from './components/AgreedPlanCard';
 export { describeDeparture } from './describeDeparture';
 export { describeResultMetrics } from './describeResultMetrics';
 export { FamilySeatOffers } from './holds/FamilySeatOffers';
 export { StudentSeatHolds } from './holds/SeatHoldSections';
 export { useEnrolments } from './hooks/useEnrolments';
+export { createDefaultTerms, type Terms } from './validation/enrolmentForm';

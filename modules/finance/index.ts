@@ -10,6 +10,7 @@ export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
 export { PreviewView } from './components/PreviewView';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
+export { useDeskPaymentMethods } from './hooks/useDeskPaymentMethods';
 export { useShareReceipt } from './hooks/useShareReceipt';
 export { isInvoiceOutstanding, isPositiveAmount } from './invoiceLabels';
 export { formatStudentNames } from './payerLabels';

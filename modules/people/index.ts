@@ -1,9 +1,12 @@
 export { GuardianLinkSheet } from './components/guardians/GuardianLinkSheet';
 export { GuardianPickerSheet } from './components/guardians/GuardianPickerSheet';
+export { RelationshipField } from './components/guardians/RelationshipField';
 export { RemoveGuardianSheet } from './components/guardians/RemoveGuardianSheet';
 export { MoveInvoicesSwitch } from './components/MoveInvoicesSwitch';
 export { PersonForm } from './components/PersonForm';
 export { PersonPhoto } from './components/PersonPhoto';
 export { PersonField, PersonPickerSheet, type PersonReference } from './components/PersonPicker';
 export { usePhotoUpload } from './hooks/usePhotoUpload';
+export { contactFields } from './validation/contactForm';
+export { relationshipSchema } from './validation/guardianForm';
 export type { PersonInput } from './validation/personForm';

@@ -34,6 +34,17 @@ export const enrolments = {
     generated: 'The contract will be ready in a moment.',
     blocked: 'The contract needs more details: see Tasks.',
   },
+  firstPayment: {
+    title: 'First payment',
+    tuitionAmount: 'First installments',
+    feeAmount: 'Enrolment fees',
+    materialAmount: 'Books',
+    creditAmount: 'Paid from credit',
+    method: 'Take the first payment by',
+    later: 'Later',
+    submit: 'Enrol and take {{amount}}',
+    taken: 'Payment recorded.',
+  },
   tuition: {
     title: 'Enrolling issues this invoice',
     price: 'Course price',

@@ -36,6 +36,17 @@ export const enrolments: typeof english = {
     generated: 'El contrato estará listo en un momento.',
     blocked: 'Faltan datos para el contrato: míralo en Tareas.',
   },
+  firstPayment: {
+    title: 'Primer pago',
+    tuitionAmount: 'Primeras cuotas',
+    feeAmount: 'Tasas de matrícula',
+    materialAmount: 'Libros',
+    creditAmount: 'Pagado con saldo',
+    method: 'Cobrar el primer pago con',
+    later: 'Después',
+    submit: 'Matricular y cobrar {{amount}}',
+    taken: 'Pago registrado.',
+  },
   tuition: {
     title: 'La matrícula emite esta factura',
     price: 'Precio del curso',

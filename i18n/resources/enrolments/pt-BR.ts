@@ -36,6 +36,17 @@ export const enrolments: typeof english = {
     generated: 'O contrato fica pronto em instantes.',
     blocked: 'Faltam dados para o contrato: veja em Tarefas.',
   },
+  firstPayment: {
+    title: 'Primeiro pagamento',
+    tuitionAmount: 'Primeiras parcelas',
+    feeAmount: 'Taxas de matrícula',
+    materialAmount: 'Livros',
+    creditAmount: 'Pago com crédito',
+    method: 'Receber o primeiro pagamento em',
+    later: 'Depois',
+    submit: 'Matricular e receber {{amount}}',
+    taken: 'Pagamento registrado.',
+  },
   tuition: {
     title: 'A matrícula emite esta fatura',
     price: 'Preço do curso',

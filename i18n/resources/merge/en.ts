@@ -73,6 +73,7 @@ export const merge = {
     archived: 'Archived',
     kinds: {
       student: 'Student',
+      guardian: 'Guardian',
       teacher: 'Teacher',
     },
   },

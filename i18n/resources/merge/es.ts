@@ -76,6 +76,7 @@ export const merge: typeof english = {
     archived: 'Archivado',
     kinds: {
       student: 'Alumno',
+      guardian: 'Tutor',
       teacher: 'Profesor',
     },
   },

@@ -75,6 +75,7 @@ export const merge: typeof english = {
     archived: 'Arquivado',
     kinds: {
       student: 'Aluno',
+      guardian: 'Responsável',
       teacher: 'Professor',
     },
   },

@@ -18,7 +18,7 @@ interface ClassPickerSheetProps {
   onClose(): void;
 }
 
-function ClassPickerSheet({ title, onSelect, onClose }: ClassPickerSheetProps): ReactElement {
+export function ClassPickerSheet({ title, onSelect, onClose }: ClassPickerSheetProps): ReactElement {
   const { t } = useTranslation('classes');
   const search = useSearch();
   const classes = useApiList(

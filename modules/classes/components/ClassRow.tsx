@@ -15,10 +15,12 @@ interface ClassRowProps {
   schoolClass: Schemas['ClassSummary'];
   /** In one teacher's list, the room takes the place of the teacher's name. */
   hidesTeacher?: boolean;
+  /** Replaces the count of seats. */
+  trailing?: ReactElement;
   onPress(): void;
 }
 
-export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps): ReactElement {
+export function ClassRow({ schoolClass, hidesTeacher, trailing, onPress }: ClassRowProps): ReactElement {
   const { t } = useTranslation('classes');
   const { formatSlots, formatDate } = useFormatter();
   const isNarrowScreen = useIsNarrowScreen();
@@ -56,7 +58,7 @@ export function ClassRow({ schoolClass, hidesTeacher, onPress }: ClassRowProps):
         hidesTeacher ? formatRoom(schoolClass.room) : getFirstName(schoolClass.teacherName),
       )}
       leading={!isNarrowScreen && <LevelTile level={level} />}
-      trailing={renderTrailing()}
+      trailing={trailing ?? renderTrailing()}
       onPress={onPress}
     />
   );

@@ -60,6 +60,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'classes/[id]/renew': { permission: 'classes.manage', isModal: true },
   'enrolments/[id]/leave': { permission: 'enrolments.manage', isModal: true },
   'seat-holds/[id]': { permission: 'seatHolds.answer' },
+  'enrolments/family': { permission: 'enrolments.manage', isModal: true },
   'enrolments/new': { permission: 'enrolments.manage', isModal: true },
   'people/[id]/agenda': { permission: 'classes.manage' },
   holidays: { permission: 'classes.manage' },
@@ -125,6 +126,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'settings/reminders': { permission: 'settings.manage' },
   'settings/reminder-template': { permission: 'settings.manage', isModal: true },
   'settings/whatsapp': { permission: 'settings.manage' },
+  'settings/enrolment-page': { permission: 'leads.manage' },
   'settings/assistant': { permission: 'settings.manage' },
   // Dashboard and reports
   'unit-reports': { permission: 'reports.academic' },

@@ -54,6 +54,12 @@ export const settingsLinks: SettingsLink[] = [
     href: '/settings/whatsapp',
   },
   {
+    title: 'enrolmentPage:title',
+    subtitle: 'enrolmentPage:summary',
+    icon: 'globe-outline',
+    href: '/settings/enrolment-page',
+  },
+  {
     title: 'leads:assistant.title',
     subtitle: 'leads:assistant.summary',
     icon: 'sparkles-outline',

@@ -28,7 +28,11 @@ function PageLink({ page: { url, classCount } }: { page: Schemas['EnrolmentPage'
     <>
       <QrCodeCard url={url} label={t('qrCode')} message={t('classCount', { count: classCount })} />
       {classCount === 0 && <Notice tone="warning" message={t('noClasses')} />}
-      <Button icon="share-outline" label={t('share')} onPress={() => void shareText(url).catch(showErrorToast)} />
+      <Button
+        icon="share-outline"
+        label={t('share')}
+        onPress={() => void shareText(url).catch(showErrorToast)}
+      />
       <Button
         variant="tonal"
         icon="print-outline"

@@ -14,7 +14,7 @@ interface AgreedPlanCardProps {
 }
 
 /** "2 × R$333.33 + R$333.34" */
-function describeInstallments({ installments }: Schemas['InvoicePlan']): string {
+export function describeInstallments({ installments }: Schemas['InvoicePlan']): string {
   const { formatMoney } = getFormatter();
   const amounts = installments.map(({ amount }) => amount);
   return [...new Set(amounts)]

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiPreview } from '@/common/api/hooks/useApiPreview';
@@ -13,13 +13,15 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassField } from '@/modules/classes';
-import { PayerField } from '@/modules/finance';
+import { PayerField, PreviewView } from '@/modules/finance';
 import { MaterialsField } from '@/modules/inventory';
 import { PersonField, type PersonReference } from '@/modules/people';
 import { SeatAvailability } from '../holds/SeatAvailability';
 import { useJoinWaitingList } from '../holds/useJoinWaitingList';
-import { enrolmentFormSchema, termsSchema } from '../validation/enrolmentForm';
+import { useFirstPayment } from '../hooks/useFirstPayment';
+import { createDefaultTerms, enrolmentFormSchema, termsSchema } from '../validation/enrolmentForm';
 import { EnrolmentWarnings } from './EnrolmentWarnings';
+import { FirstPaymentCard, PaymentChoiceField } from './FirstPayment';
 import { TermsFields } from './TermsFields';
 import { TuitionPreview } from './TuitionPreview';
 
@@ -30,7 +32,7 @@ interface EnrolmentFormProps {
 
 export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
   const { t } = useTranslation(['enrolments', 'classes', 'finance', 'seatHolds']);
-  const { getToday, formatDate, formatSlots } = useFormatter();
+  const { formatDate, formatMoney, formatSlots } = useFormatter();
   const createEnrolment = useApiMutation('post', '/enrolments');
   const joining = useJoinWaitingList(goBack);
   const form = useAppForm({
@@ -38,11 +40,8 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     defaultValues: {
       student: presets.student ?? null,
       schoolClass: presets.schoolClass ?? null,
-      startDate: getToday(),
+      ...createDefaultTerms(),
       discountPct: '',
-      discountId: null,
-      prorate: true,
-      waiveEnrolmentFee: false,
       overridesWaitingList: false,
       payer: null,
       materials: [],
@@ -57,12 +56,14 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
           payerId: payer?.id,
           materialIds,
           ...expectedAmounts,
+          firstPayment: firstPayment.input,
           expectedMaterialAmounts: materials.map(({ issueCharge }) => issueCharge ?? '0'),
         },
       });
       const messages = [
         t('created.enrolled', { name: student.fullName, className: schoolClass.name }),
         enrolment.tuitionInvoiceId && t('created.invoice'),
+        enrolment.receiptId && t('firstPayment.taken'),
         enrolment.contractOutcome !== 'no_template' && t(`created.${enrolment.contractOutcome}`),
       ];
       showToast(messages.filter(Boolean).join(' '));
@@ -82,6 +83,25 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
       expectedAgreedTotal: offer.agreedPlan?.total ?? '0',
       expectedEnrolmentFee: offer.terms.enrolmentFee ?? '0',
     };
+  const [payer, materials, overridesWaitingList] = useWatch({
+    control,
+    name: ['payer', 'materials', 'overridesWaitingList'],
+  });
+  const hasCharge =
+    offer?.tuition.outcome === 'invoice' ||
+    Boolean(offer?.terms.enrolmentFee) ||
+    materials.some(({ issueCharge }) => issueCharge !== null);
+  const chargedEnrolment =
+    hasCharge && student && previewInput
+      ? {
+          ...previewInput.body,
+          studentId: student.id,
+          payerId: payer?.id,
+          overridesWaitingList,
+          materialIds: materials.map(({ id }) => id),
+        }
+      : null;
+  const firstPayment = useFirstPayment(chargedEnrolment);
   const isBeforeClass = schoolClass && terms && terms.startDate < schoolClass.startDate;
   const classHint =
     schoolClass &&
@@ -94,8 +114,12 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     <FormScreen
       form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !joining.isPending }}
       title={t('title')}
-      submitLabel={t('enrol')}
-      isSubmitDisabled={preview.isLoading}
+      submitLabel={
+        firstPayment.input
+          ? t('firstPayment.submit', { amount: formatMoney(firstPayment.input.expectedAmount) })
+          : t('enrol')
+      }
+      isSubmitDisabled={preview.isLoading || firstPayment.isPending}
       needsConnection
     >
       <PersonField control={control} name="student" label={t('fields.student')} kind="student" />
@@ -127,7 +151,9 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         label={t('fields.startDate')}
         hint={isBeforeClass ? t('startsWithClass', { date: formatDate(schoolClass.startDate) }) : undefined}
       />
-      <TermsFields control={control} offer={offer} />
+      <FormProvider {...form}>
+        <TermsFields offer={offer} />
+      </FormProvider>
       {student && (
         <PayerField control={control} name="payer" label={t('finance:payer.label')} studentId={student.id} />
       )}
@@ -139,6 +165,14 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
         classId={schoolClass?.id}
       />
       {schoolClass && terms && <TuitionPreview preview={preview} />}
+      {chargedEnrolment && (
+        <PaymentChoiceField value={firstPayment.choice} onChange={firstPayment.setChoice} />
+      )}
+      {firstPayment.preview && (
+        <PreviewView preview={firstPayment.preview}>
+          {(payment) => <FirstPaymentCard payment={payment} />}
+        </PreviewView>
+      )}
     </FormScreen>
   );
 }

@@ -52,7 +52,10 @@ interface PaymentChoiceFieldProps {
 
 export function PaymentChoiceField(props: PaymentChoiceFieldProps): ReactElement {
   const { t } = useTranslation(['enrolments', 'finance']);
-  const methodOptions = useDeskPaymentMethods().map((value) => ({ value, label: t(`finance:method.${value}`) }));
+  const methodOptions = useDeskPaymentMethods().map((value) => ({
+    value,
+    label: t(`finance:method.${value}`),
+  }));
   return (
     <Field label={t('firstPayment.method')}>
       <SegmentedControl<PaymentChoice>

@@ -1,52 +1,34 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { Chip } from '@/common/components/controls/Chip';
 import { Card } from '@/common/components/layout/Card';
-import { Row } from '@/common/components/layout/Layout';
-import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { Field } from '@/common/forms/Field';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { TextField } from '@/common/forms/TextField';
-import type { EnrolmentFormControl } from '../validation/enrolmentForm';
+import type { TermsValues } from '../validation/enrolmentForm';
+import { DiscountChips } from './DiscountChips';
 
 /** One of the unit's named discounts, or else a typed percentage. */
-function DiscountFields({ control }: { control: EnrolmentFormControl }): ReactElement {
-  const { t } = useTranslation(['billing', 'enrolments']);
-  const { formatNumber } = useFormatter();
-  const discounts = useApiQuery('/discounts', {}).data?.items ?? [];
+function DiscountFields(): ReactElement {
+  const { t } = useTranslation('enrolments');
+  const { control } = useFormContext<TermsValues>();
   const idField = useController({ control, name: 'discountId' }).field;
   const pctField = useController({ control, name: 'discountPct' }).field;
 
-  function toggleDiscount(id: string): void {
-    idField.onChange(id === idField.value ? null : id);
+  function selectDiscount(id: string | null): void {
+    idField.onChange(id);
     pctField.onChange('');
   }
 
   return (
     <>
-      {discounts.length > 0 && (
-        <Field label={t('terms.discount')}>
-          <Row gap="sm" wraps>
-            {discounts.map(({ id, name, discountPct }) => (
-              <Chip
-                key={id}
-                label={joinDetails(name, `${formatNumber(discountPct)}%`)}
-                isSelected={id === idField.value}
-                onPress={() => toggleDiscount(id)}
-              />
-            ))}
-          </Row>
-        </Field>
-      )}
+      <DiscountChips discountId={idField.value} onChange={selectDiscount} />
       {idField.value === null && (
         <TextField
           control={control}
           name="discountPct"
-          label={t('enrolments:fields.discountPct')}
+          label={t('fields.discountPct')}
           kind="decimal"
           placeholder="0"
         />
@@ -56,12 +38,15 @@ function DiscountFields({ control }: { control: EnrolmentFormControl }): ReactEl
 }
 
 interface TermsFieldsProps {
-  control: EnrolmentFormControl;
   offer: Schemas['EnrolmentPreview'] | undefined;
 }
 
-/** The choices that change the price. Each switch appears only when the offer has its amount. */
-export function TermsFields({ control, offer }: TermsFieldsProps): ReactElement {
+/**
+ * The choices that change the price. Each switch appears only when the offer has its amount. Needs a
+ * FormProvider whose values have the fields of `TermsValues`.
+ */
+export function TermsFields({ offer }: TermsFieldsProps): ReactElement {
+  const { control } = useFormContext<TermsValues>();
   const { t } = useTranslation('billing');
   const { formatMoney } = useFormatter();
   return (
@@ -80,7 +65,7 @@ export function TermsFields({ control, offer }: TermsFieldsProps): ReactElement 
           />
         </Card>
       )}
-      <DiscountFields control={control} />
+      <DiscountFields />
       {offer?.unitEnrolmentFee ? (
         <Card>
           <SwitchField

@@ -32,7 +32,10 @@ export function TermsSheet({ classId, terms, onChange, ...sheetProps }: TermsShe
     },
   });
   const typedTerms = termsSchema.safeParse(useWatch({ control: form.control })).data;
-  const preview = useApiPreview('/enrolments/preview', typedTerms ? { body: { ...typedTerms, classId } } : null);
+  const preview = useApiPreview(
+    '/enrolments/preview',
+    typedTerms ? { body: { ...typedTerms, classId } } : null,
+  );
 
   return (
     <FormSheet {...sheetProps} form={form} submitLabel={t('common:done')}>

@@ -1,6 +1,6 @@
-import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
+import { getFormatter } from '@/common/format/useFormatter';
 import { allowBlank, requireDate, requireNumber, requireSelection } from '@/common/forms/validation';
 import type { PayerReference } from '@/modules/finance';
 import type { IssuableMaterial } from '@/modules/inventory';
@@ -15,6 +15,14 @@ export const termsSchema = z.object({
   waiveEnrolmentFee: z.boolean(),
 });
 
+export type TermsValues = z.input<typeof termsSchema>;
+export type Terms = z.output<typeof termsSchema>;
+
+export function createDefaultTerms(): Terms {
+  const startDate = getFormatter().getToday();
+  return { startDate, discountId: null, discountPct: null, prorate: true, waiveEnrolmentFee: false };
+}
+
 export const enrolmentFormSchema = termsSchema.extend({
   student: requireSelection<PersonReference>(),
   schoolClass: requireSelection<Schemas['ClassSummary']>(),
@@ -22,9 +30,3 @@ export const enrolmentFormSchema = termsSchema.extend({
   payer: z.custom<PayerReference | null>(),
   materials: z.custom<IssuableMaterial[]>(),
 });
-
-export type EnrolmentFormControl = Control<
-  z.input<typeof enrolmentFormSchema>,
-  unknown,
-  z.output<typeof enrolmentFormSchema>
->;

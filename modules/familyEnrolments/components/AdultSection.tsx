@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
@@ -14,15 +14,15 @@ import { ContactFields, MemberCard } from './MemberCard';
 
 export function AdultSection({ form }: { form: FamilyForm }): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'people']);
-  const { control, getValues } = form;
+  const { control } = form;
   const { fields, append, update, insert, remove } = useFieldArray({ control, name: 'adults' });
-  const removeAdult = useUndoableRemoval({ getRows: () => getValues('adults'), insert, remove });
+  const adults = useWatch({ control, name: 'adults' });
+  const removeAdult = useUndoableRemoval({ rows: adults, insert, remove });
   const picker = useDisclosure();
   const hasRoom = fields.length < MAX_ADULT_COUNT;
 
   function addExisting({ id, fullName }: Schemas['Guardian']): void {
     picker.close();
-    const adults = getValues('adults');
     if (adults.some(({ recordId }) => recordId === id)) return;
     const adult = createAdultValues({ recordId: id, fullName });
     const blankIndex = adults.findIndex((other) => other.fullName === '');
@@ -35,7 +35,11 @@ export function AdultSection({ form }: { form: FamilyForm }): ReactElement {
       title={t('adults.title')}
       action={
         hasRoom
-          ? { label: t('people:guardian.choose'), accessibilityLabel: t('adults.choose'), onPress: picker.open }
+          ? {
+              label: t('people:guardian.choose'),
+              accessibilityLabel: t('adults.choose'),
+              onPress: picker.open,
+            }
           : undefined
       }
     >

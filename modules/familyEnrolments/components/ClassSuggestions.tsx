@@ -67,9 +67,15 @@ export function ClassSuggestions({ learner, onChangeLevel, onSelect }: ClassSugg
                 onPress={() => onSelect(schoolClass)}
               />
             ))}
-            <ListRow title={t('classes.all')} leading={<IconTile icon="search-outline" />} onPress={picker.open} />
+            <ListRow
+              title={t('classes.all')}
+              leading={<IconTile icon="search-outline" />}
+              onPress={picker.open}
+            />
           </RowGroup>
-          {picker.isOpen && <ClassPickerSheet title={t('classes.all')} onSelect={onSelect} onClose={picker.close} />}
+          {picker.isOpen && (
+            <ClassPickerSheet title={t('classes.all')} onSelect={onSelect} onClose={picker.close} />
+          )}
         </>
       )}
     </QueryView>

@@ -58,7 +58,9 @@ export function EnrolledFamilyResult({ family }: { family: Schemas['EnrolledFami
               subtitle={contact.email}
               lineCount={2}
               leading={<IconTile icon="paper-plane-outline" />}
-              onPress={() => router.push(`/users/${invitation.userId}${invitation.isEmailQueued ? '' : '/resend'}`)}
+              onPress={() =>
+                router.push(`/users/${invitation.userId}${invitation.isEmailQueued ? '' : '/resend'}`)
+              }
             />
           )}
         </RowGroup>

@@ -50,7 +50,13 @@ export function FamilyWizard({ lead }: { lead?: Schemas['Lead'] }): ReactElement
   }
   if (step === 'classes') {
     return (
-      <StepScreen key={step} step={step} form={stepForm} isSubmitDisabled={!body} onBack={() => setStep('members')}>
+      <StepScreen
+        key={step}
+        step={step}
+        form={stepForm}
+        isSubmitDisabled={!body}
+        onBack={() => setStep('members')}
+      >
         {learners.map((_, index) => (
           <LearnerClassSection key={index} form={form} path={`learners.${index}`} />
         ))}

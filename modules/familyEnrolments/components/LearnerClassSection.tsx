@@ -30,7 +30,12 @@ interface ChosenClassProps extends LearnerClassSectionProps {
 }
 
 /** Starts with the class's books that are in stock and that the learner does not hold. */
-function BooksField({ form: { control, setValue }, path, learner, schoolClass }: ChosenClassProps): ReactElement {
+function BooksField({
+  form: { control, setValue },
+  path,
+  learner,
+  schoolClass,
+}: ChosenClassProps): ReactElement {
   const { t } = useTranslation('enrolments');
   const scope = { classId: schoolClass.id, studentId: learner.recordId ?? undefined };
   const isUnset = learner.materials === null;
@@ -45,7 +50,13 @@ function BooksField({ form: { control, setValue }, path, learner, schoolClass }:
 
   if (isUnset) return <QueryFallback query={stock} skeleton={[1]} />;
   return (
-    <MaterialsField {...scope} control={control} name={`${path}.materials`} label={t('fields.materials')} hidesCharge />
+    <MaterialsField
+      {...scope}
+      control={control}
+      name={`${path}.materials`}
+      label={t('fields.materials')}
+      hidesCharge
+    />
   );
 }
 
@@ -74,13 +85,16 @@ function ChosenClass(props: ChosenClassProps): ReactElement {
           title={t('classes.terms')}
           subtitle={joinDetails(
             t('enrolments:starts', { date: formatDate(startDate, 'short') }),
-            terms.discountPct !== null && t('enrolments:discountOf', { percent: formatNumber(terms.discountPct) }),
+            terms.discountPct !== null &&
+              t('enrolments:discountOf', { percent: formatNumber(terms.discountPct) }),
           )}
           leading={<IconTile icon="pricetags-outline" />}
           onPress={termsSheet.open}
         />
       </RowGroup>
-      {schoolClass.freeSeatCount === 0 && !learner.recordId && <Notice tone="warning" message={t('classes.full')} />}
+      {schoolClass.freeSeatCount === 0 && !learner.recordId && (
+        <Notice tone="warning" message={t('classes.full')} />
+      )}
       <BooksField {...props} />
       <DiscountChips
         discountId={terms.discountId}

@@ -12,16 +12,16 @@ import { ContactFields, MemberCard } from './MemberCard';
 
 export function LearnerSection({ form }: { form: FamilyForm }): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'people']);
-  const { control, getValues } = form;
+  const { control } = form;
   const { fields, append, update, insert, remove } = useFieldArray({ control, name: 'learners' });
-  const removeLearner = useUndoableRemoval({ getRows: () => getValues('learners'), insert, remove });
+  const learners = useWatch({ control, name: 'learners' });
+  const removeLearner = useUndoableRemoval({ rows: learners, insert, remove });
   const hasAdult = useWatch({ control, name: 'adults' }).length > 0;
   const picker = useDisclosure();
   const hasRoom = fields.length < MAX_LEARNER_COUNT;
 
   function addExisting({ id, fullName }: PersonReference): void {
     picker.close();
-    const learners = getValues('learners');
     if (learners.some(({ recordId }) => recordId === id)) return;
     const learner = createLearnerValues({ recordId: id, fullName });
     const blankIndex = learners.findIndex((other) => other.fullName === '');
@@ -34,7 +34,11 @@ export function LearnerSection({ form }: { form: FamilyForm }): ReactElement {
       title={t('learners.title')}
       action={
         hasRoom
-          ? { label: t('people:guardian.choose'), accessibilityLabel: t('learners.choose'), onPress: picker.open }
+          ? {
+              label: t('people:guardian.choose'),
+              accessibilityLabel: t('learners.choose'),
+              onPress: picker.open,
+            }
           : undefined
       }
     >
@@ -67,7 +71,12 @@ export function LearnerSection({ form }: { form: FamilyForm }): ReactElement {
         />
       )}
       {picker.isOpen && (
-        <PersonPickerSheet kind="student" title={t('learners.choose')} onSelect={addExisting} onClose={picker.close} />
+        <PersonPickerSheet
+          kind="student"
+          title={t('learners.choose')}
+          onSelect={addExisting}
+          onClose={picker.close}
+        />
       )}
     </Section>
   );

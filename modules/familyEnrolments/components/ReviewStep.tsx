@@ -12,7 +12,12 @@ import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { EnrolmentWarnings, FirstPaymentCard, PaymentChoiceField, type PaymentChoice } from '@/modules/enrolments';
+import {
+  EnrolmentWarnings,
+  FirstPaymentCard,
+  PaymentChoiceField,
+  type PaymentChoice,
+} from '@/modules/enrolments';
 import { isPositiveAmount, PreviewView } from '@/modules/finance';
 import type { FamilyBody } from '../familyRequests';
 import { getMemberPath, type MemberPath } from '../getMemberPath';
@@ -59,7 +64,12 @@ export function ReviewStep({ body, getMemberName, onChangeStep, onEnrolled }: Re
     },
   });
 
-  function renderReview({ learners, contact, firstPayment, laterTuition }: Schemas['FamilyEnrolmentPreview']): ReactElement {
+  function renderReview({
+    learners,
+    contact,
+    firstPayment,
+    laterTuition,
+  }: Schemas['FamilyEnrolmentPreview']): ReactElement {
     const laterNote =
       laterTuition &&
       t('review.later', {
@@ -76,7 +86,12 @@ export function ReviewStep({ body, getMemberName, onChangeStep, onEnrolled }: Re
         {learners.map(({ offer }, index) => (
           <EnrolmentWarnings key={index} offer={offer} />
         ))}
-        <ContactCard contact={contact} choices={choices} onChange={setChoices} onEdit={() => onChangeStep('members')} />
+        <ContactCard
+          contact={contact}
+          choices={choices}
+          onChange={setChoices}
+          onEdit={() => onChangeStep('members')}
+        />
         <FirstPaymentCard payment={firstPayment} footnote={laterNote} />
         {learners.some(({ offer }) => offer.tuition.outcome === 'auto_collect_off') && (
           <Notice message={t('review.autoCollectOff')} />

@@ -43,7 +43,10 @@ export function LearnerRow({ learner, onEdit }: LearnerRowProps): ReactElement {
   ];
   const discount =
     plan && isPositiveAmount(plan.discount)
-      ? joinDetails(offer.terms.discountName ?? t('enrolments:tuition.discount'), `− ${formatMoney(plan.discount)}`)
+      ? joinDetails(
+          offer.terms.discountName ?? t('enrolments:tuition.discount'),
+          `− ${formatMoney(plan.discount)}`,
+        )
       : null;
   return (
     <ListRow

@@ -42,7 +42,10 @@ export function StepScreen({ step, submitLabel, onBack, ...screenProps }: StepSc
     <FormScreen
       {...screenProps}
       title={t('title')}
-      subtitle={joinDetails(t('step', { number: stepIndex + 1, stepCount: steps.length }), t(`steps.${step}`))}
+      subtitle={joinDetails(
+        t('step', { number: stepIndex + 1, stepCount: steps.length }),
+        t(`steps.${step}`),
+      )}
       actions={onBack && <HeaderButton label={t('common:back')} onPress={onBack} />}
       toolbar={
         <Row gap="xs">

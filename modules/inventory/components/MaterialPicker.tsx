@@ -133,8 +133,9 @@ export function MaterialPickerSheet({
 export function MaterialsField<TValues extends FieldValues>({
   studentId,
   classId,
+  hidesCharge,
   ...fieldProps
-}: FieldProps<TValues> & MaterialScope): ReactElement {
+}: FieldProps<TValues> & MaterialScope & { hidesCharge?: boolean }): ReactElement {
   const { t } = useTranslation('inventory');
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
   const selection: IssuableMaterial[] = field.value;
@@ -162,7 +163,7 @@ export function MaterialsField<TValues extends FieldValues>({
           />
         )}
       />
-      <BookInvoiceNotice books={selection} />
+      {!hidesCharge && <BookInvoiceNotice books={selection} />}
     </>
   );
 }

@@ -25,7 +25,7 @@ interface ConvertLeadSheetProps {
 
 /** Confirms the name, because a WhatsApp profile name is often a nickname, then continues into enrolment. */
 export function ConvertLeadSheet({ lead, onClose }: ConvertLeadSheetProps): ReactElement {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation(['leads', 'familyEnrolments']);
   const convertLead = useApiMutation('post', '/leads/{id}/convert');
   const duplicateCheck = useDuplicateCheck();
   const studentPicker = useDisclosure();
@@ -70,6 +70,12 @@ export function ConvertLeadSheet({ lead, onClose }: ConvertLeadSheetProps): Reac
         variant="text"
         isLoading={convertLead.isPending && !form.isSubmitting}
         onPress={studentPicker.open}
+      />
+      <Button
+        label={t('familyEnrolments:title')}
+        icon="people-outline"
+        variant="text"
+        onPress={() => closeSheetThen(onClose, () => router.push(`/enrolments/family?leadId=${lead.id}`))}
       />
       <DuplicateSheet check={duplicateCheck} form={form} usableKind="student" />
       {studentPicker.isOpen && (

@@ -16,14 +16,18 @@ import { StageSheet } from './StageSheet';
 
 /** The lead's stage, and the step that follows it. */
 export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConvert(): void }): ReactElement {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation(['leads', 'enrolments']);
   const stageSheet = useDisclosure();
   const updateLead = useApiMutation('patch', '/leads/{id}', { onError: showErrorToast });
   const path = { id: lead.id };
+  const hasNewLearner = lead.learners.some(({ studentId }) => !studentId);
+  const startEnrolment = hasNewLearner
+    ? (): void => router.push(`/enrolments/family?leadId=${lead.id}`)
+    : onConvert;
 
   function changeStage(stage: LeadStage): void {
     updateLead.mutate({ path, body: { stage } });
-    if (stage === 'won' && !lead.studentId) closeSheetThen(stageSheet.close, onConvert);
+    if (stage === 'won' && !lead.studentId) closeSheetThen(stageSheet.close, startEnrolment);
   }
 
   return (
@@ -35,7 +39,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
           hasMenu
           onPress={stageSheet.open}
         />
-        {lead.studentId ? (
+        {lead.studentId && !hasNewLearner ? (
           <Button
             label={t('openStudent')}
             variant="tonal"
@@ -44,7 +48,12 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
             onPress={() => router.push(`/people/${lead.studentId}`)}
           />
         ) : (
-          <Button label={t('convert.action')} size="small" style={styles.nextStep} onPress={onConvert} />
+          <Button
+            label={t(hasNewLearner ? 'enrolments:enrol' : 'convert.action')}
+            size="small"
+            style={styles.nextStep}
+            onPress={startEnrolment}
+          />
         )}
       </Row>
       {lead.aiPaused && !lead.studentId && lead.replyState === 'open' && (

@@ -22,7 +22,7 @@ function sumLeadCounts(counts: Schemas['LeadCounts'] | undefined, stages: LeadSt
 }
 
 export function LeadsScreen(): ReactElement {
-  const { t } = useTranslation(['leads', 'common']);
+  const { t } = useTranslation(['leads', 'common', 'enrolmentPage']);
   const search = useSearch();
   const searchBar = useDisclosure();
   const countsQuery = useApiQuery(
@@ -63,7 +63,14 @@ export function LeadsScreen(): ReactElement {
         searchBar.isOpen ? (
           <IconButton icon="close" label={t('board.closeSearch')} onPress={closeSearch} />
         ) : (
-          <IconButton icon="search-outline" label={t('common:search')} onPress={searchBar.open} />
+          <>
+            <IconButton
+              icon="qr-code-outline"
+              label={t('enrolmentPage:title')}
+              onPress={() => router.push('/settings/enrolment-page')}
+            />
+            <IconButton icon="search-outline" label={t('common:search')} onPress={searchBar.open} />
+          </>
         )
       }
       toolbar={

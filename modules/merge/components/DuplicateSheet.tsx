@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
 import { Button } from '@/common/components/controls/Button';
 import { ListRow } from '@/common/components/lists/ListRow';
@@ -16,7 +15,7 @@ interface DuplicateSheetProps {
   /** Submitted again with the user's decision. */
   form: FormStatus;
   /** The form continues with a match of this kind. Without it, a match is opened. */
-  usableKind?: Schemas['PersonKind'];
+  usableKind?: Candidate['kind'];
 }
 
 export function DuplicateSheet({ check, form, usableKind }: DuplicateSheetProps): ReactElement | null {

@@ -6,7 +6,7 @@ import type { Schemas } from '@/common/api/types';
 const personCandidateSchema = z
   .object({
     id: z.string(),
-    kind: z.enum(['student', 'teacher']),
+    kind: z.enum(['student', 'teacher', 'guardian']),
     fullName: z.string(),
     docId: z.string().nullable(),
     birthDate: z.string().nullable(),

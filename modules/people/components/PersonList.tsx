@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import type { ApiInput, Schemas } from '@/common/api/types';
+import { Button } from '@/common/components/controls/Button';
 import { Fab } from '@/common/components/controls/Fab';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
@@ -24,7 +25,7 @@ export function PersonList({
   onClearFilter,
   onImport,
 }: PersonListProps): ReactElement {
-  const { t } = useTranslation('people');
+  const { t } = useTranslation(['people', 'familyEnrolments']);
   const people = useApiList('/people', { query: { kind, ...filter } }, { keepsPreviousData: true });
   const openForm = (): void => router.push({ pathname: '/people/new', params: { kind } });
   const addAction = { label: t(`add.${kind}`), onPress: openForm };
@@ -44,6 +45,18 @@ export function PersonList({
     <>
       <PagedList
         list={people}
+        header={
+          kind === 'student' &&
+          !filter?.search && (
+            <Button
+              label={t('familyEnrolments:title')}
+              icon="people-outline"
+              variant="tonal"
+              size="small"
+              onPress={() => router.push('/enrolments/family')}
+            />
+          )
+        }
         getKey={(person) => person.id}
         renderRow={(person) => (
           <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />

@@ -13,6 +13,7 @@ import {
   queueReply,
 } from '../../src/modules/messaging/index.js';
 import { raiseTask } from '../../src/modules/tasks/service.js';
+import { updateSettingsRow } from '../../src/modules/units/index.js';
 import { addCalendarDays, toInstant } from '../../src/values/dates.js';
 import type { DemoNetwork, DemoPerson, DemoSchool } from './demoNetwork.js';
 import {
@@ -103,6 +104,7 @@ export async function seedLeads({ context, schools }: DemoNetwork): Promise<void
     for (const entry of Object.values(demoFaq)) await createFaqEntry(school.context, entry);
     await seedLeadHistory(school);
     if (school !== schools[0]) continue;
+    await updateSettingsRow(school.context, { isEnrolmentPageEnabled: true });
     for (const lead of featuredLeads) await seedLead(school.context, lead);
   }
   // The replies are history, so their delivery jobs find nothing to send.

@@ -23,7 +23,11 @@ async function createPageFixture() {
     unit,
     admin,
     path,
-    submitForm: (overrides = {}) => visitor.post(path).type('form').send({ ...form, ...overrides }),
+    submitForm: (overrides = {}) =>
+      visitor
+        .post(path)
+        .type('form')
+        .send({ ...form, ...overrides }),
     async listLeads() {
       const { items } = await readBody(admin.get('/leads'));
       return Promise.all(items.map(({ id }) => readBody(admin.get(`/leads/${id}`))));
@@ -89,8 +93,14 @@ describe('the form', () => {
   test('stores the consent in the words that were shown', async () => {
     const { unit, path } = await createPageFixture();
     await visitor.post(`${path}?language=es`).type('form').send(form);
-    const consents = await server.database.selectFrom('leadConsents').selectAll().where('unitId', '=', unit.id).execute();
-    expect(consents).toMatchObject([{ givenByName: 'Rita Alves', wording: expect.stringContaining('Acepto que') }]);
+    const consents = await server.database
+      .selectFrom('leadConsents')
+      .selectAll()
+      .where('unitId', '=', unit.id)
+      .execute();
+    expect(consents).toMatchObject([
+      { givenByName: 'Rita Alves', wording: expect.stringContaining('Acepto que') },
+    ]);
   });
 
   test('raises a task that names the chosen class', async () => {
@@ -112,7 +122,9 @@ describe('the form', () => {
     const { admin, submitForm, listLeads } = await createPageFixture();
     await createTestLead(admin, { name: 'Rita', phone: form.phone, learners: [{ name: 'Tomas' }] });
     await submitForm();
-    expect(await listLeads()).toMatchObject([{ name: 'Rita', learners: [{ name: 'Tomas' }, { name: 'Inês' }] }]);
+    expect(await listLeads()).toMatchObject([
+      { name: 'Rita', learners: [{ name: 'Tomas' }, { name: 'Inês' }] },
+    ]);
   });
 
   test.each([{ consent: '' }, { phone: '12' }, { name: ' ' }, { learnerName: '' }, { learnerAge: 'nine' }])(

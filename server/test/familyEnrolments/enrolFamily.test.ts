@@ -52,7 +52,9 @@ describe('the first payment', () => {
 
   test('records no receipt when nothing is due', async () => {
     const { postFamily, tomas } = await createFamilyFixture(server, { autoCollect: false });
-    const { receipt } = await readBody(postFamily({ learners: [{ ...tomas, materialIds: [] }], firstPayment }));
+    const { receipt } = await readBody(
+      postFamily({ learners: [{ ...tomas, materialIds: [] }], firstPayment }),
+    );
     expect(receipt).toBeNull();
   });
 
@@ -94,7 +96,7 @@ describe('a single enrolment', () => {
 });
 
 describe('seats and books', () => {
-  test("a full class for the second learner stores nothing of the family", async () => {
+  test('a full class for the second learner stores nothing of the family', async () => {
     const { admin, postFamily, listItems, tomas, ines } = await createFamilyFixture(server);
     const { id: classId } = await createTestClass(admin, { capacity: 1 });
     const learners = [tomas, ines].map((learner) => ({ ...learner, classId }));
@@ -121,7 +123,9 @@ describe('seats and books', () => {
 describe('members', () => {
   test('links both adults to each learner, and the first one pays', async () => {
     const { admin, postFamily } = await createFamilyFixture(server);
-    const { learners } = await readBody(postFamily({ adults: [rita, { fullName: 'Nuno Alves', phone: rita.phone }] }));
+    const { learners } = await readBody(
+      postFamily({ adults: [rita, { fullName: 'Nuno Alves', phone: rita.phone }] }),
+    );
     const { guardians } = await readBody(admin.get(`/students/${learners[1].studentId}/overview`));
     expect(guardians).toMatchObject([
       { fullName: 'Rita Alves', isDefaultPayer: true },
@@ -132,7 +136,9 @@ describe('members', () => {
   test('an existing student with another payer shares the receipt and keeps that payer', async () => {
     const { admin, postFamily, tomas, ines } = await createFamilyFixture(server);
     const { id: studentId, payerId } = await createTestStudent(admin, { guardianName: 'Nuno Alves' });
-    const { receipt } = await readBody(postFamily({ learners: [{ ...tomas, studentId }, ines], firstPayment }));
+    const { receipt } = await readBody(
+      postFamily({ learners: [{ ...tomas, studentId }, ines], firstPayment }),
+    );
     expect(receipt.amount).toBe('740.00');
     expect((await readBody(admin.get(`/people/${studentId}`))).payerId).toBe(payerId);
   });
@@ -146,7 +152,9 @@ describe('members', () => {
 
   test('several learners need an adult', async () => {
     const { postFamily } = await createFamilyFixture(server);
-    expect((await postFamily({ adults: [] })).body.details.fields).toEqual([{ field: 'adults', reason: 'required' }]);
+    expect((await postFamily({ adults: [] })).body.details.fields).toEqual([
+      { field: 'adults', reason: 'required' },
+    ]);
   });
 
   test('invites the paying adult', async () => {
@@ -173,7 +181,13 @@ describe('members', () => {
 
 describe('POST /family-enrolments/check', () => {
   async function checkMembers(admin, members) {
-    return (await admin.post('/family-enrolments/check', { adults: [], learners: [{ fullName: 'Rui' }], ...members })).body;
+    return (
+      await admin.post('/family-enrolments/check', {
+        adults: [],
+        learners: [{ fullName: 'Rui' }],
+        ...members,
+      })
+    ).body;
   }
 
   test('names the adult whose phone is known', async () => {

@@ -9,7 +9,11 @@ export const rita = { fullName: 'Rita Alves', phone: '11 95555-4444', email: 'ri
 export async function createFamilyFixture(server, settings = {}) {
   const { unit, admin } = await createTestSchool(server);
   await readBody(admin.patch('/settings', { autoCollect: true, ...settings }));
-  const teens = await createTestClass(admin, { name: 'Teens A2', tuitionAmount: '1650', installmentCount: 5 });
+  const teens = await createTestClass(admin, {
+    name: 'Teens A2',
+    tuitionAmount: '1650',
+    installmentCount: 5,
+  });
   const kids = await createTestClass(admin, { name: 'Kids A1', tuitionAmount: '1500', installmentCount: 5 });
   const [teensBook] = await createTestMaterials(admin, { title: 'Pathways A2', price: '80', quantity: 2 });
   const [kidsBook] = await createTestMaterials(admin, { title: 'Little Steps', price: '60' });
@@ -22,7 +26,8 @@ export async function createFamilyFixture(server, settings = {}) {
     tomas,
     ines,
     postFamily: (overrides = {}) => admin.post('/family-enrolments', { ...family, ...overrides }),
-    previewFamily: (overrides = {}) => readBody(admin.post('/family-enrolments/preview', { ...family, ...overrides })),
+    previewFamily: (overrides = {}) =>
+      readBody(admin.post('/family-enrolments/preview', { ...family, ...overrides })),
     listItems: async (path: string) => (await readBody(admin.get(path))).items,
   };
 }

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { ChoiceField } from '@/common/forms/ChoiceField';
 import type { FieldProps } from '@/common/forms/Field';
-import { useSession } from '@/common/session/useSession';
-import { deskPaymentMethods } from '../../validation/paymentForm';
+import { useDeskPaymentMethods } from '../../hooks/useDeskPaymentMethods';
 
-/** The desk's methods, and the field's initial method when that is another. Pix exists only in reais. */
+/** The desk's methods, and the field's initial method when that is another. */
 export function PaymentMethodField<TValues extends FieldValues>(props: FieldProps<TValues>): ReactElement {
   const { t } = useTranslation('finance');
-  const { currency } = useSession().user.unit;
   const [initialMethod] = useState<Schemas['PaymentMethod']>(useController(props).field.value);
-  const unitMethods = deskPaymentMethods.filter((method) => method !== 'pix' || currency === 'BRL');
+  const unitMethods = useDeskPaymentMethods();
   const methods = [...new Set([...unitMethods, initialMethod])];
   return (
     <ChoiceField {...props} options={methods.map((value) => ({ value, label: t(`method.${value}`) }))} />

@@ -6,24 +6,40 @@ import type { PdfBlock } from '../../pdf/definition.js';
 import { renderUnitPdf } from '../../pdf/renderUnitPdf.js';
 import { getJoinUrl } from './service.js';
 
-/** A page for the front desk, whose QR code leads families to the app. */
-export async function renderPoster(context: UnitContext): Promise<FileResponse> {
+interface Poster {
+  title: string;
+  instruction: string;
+  url: string;
+  footer?: PdfBlock[];
+}
+
+/** A page to print, with a QR code of `url`. */
+export async function renderQrPoster(context: UnitContext, poster: Poster): Promise<FileResponse> {
+  const { title, instruction, url, footer = [] } = poster;
   const { language } = context.unit;
-  const t = getTranslator(language, 'branding', 'poster');
   const blocks: PdfBlock[] = [
     { type: 'spacer', height: 48 },
-    { type: 'paragraph', text: t('scan'), style: 'large', align: 'center' },
+    { type: 'paragraph', text: instruction, style: 'large', align: 'center' },
     { type: 'spacer', height: 16 },
-    { type: 'qrCode', text: getJoinUrl(context), size: 300 },
+    { type: 'qrCode', text: url, size: 300 },
     { type: 'spacer', height: 16 },
-    { type: 'paragraph', text: t('address'), style: 'large', align: 'center' },
-    {
-      type: 'paragraph',
-      text: context.config.PUBLIC_URL.replace('https://', ''),
-      style: 'display',
-      align: 'center',
-    },
+    ...footer,
   ];
-  const content = await renderUnitPdf(context, { language, title: t('title'), blocks });
-  return { content, contentType: contentTypes.pdf, fileName: toFileName(t('title'), 'pdf') };
+  const content = await renderUnitPdf(context, { language, title, blocks });
+  return { content, contentType: contentTypes.pdf, fileName: toFileName(title, 'pdf') };
+}
+
+/** A page for the front desk, whose QR code leads families to the app. */
+export function renderPoster(context: UnitContext): Promise<FileResponse> {
+  const t = getTranslator(context.unit.language, 'branding', 'poster');
+  const address = context.config.PUBLIC_URL.replace('https://', '');
+  return renderQrPoster(context, {
+    title: t('title'),
+    instruction: t('scan'),
+    url: getJoinUrl(context),
+    footer: [
+      { type: 'paragraph', text: t('address'), style: 'large', align: 'center' },
+      { type: 'paragraph', text: address, style: 'display', align: 'center' },
+    ],
+  });
 }

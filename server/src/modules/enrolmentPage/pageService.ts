@@ -22,7 +22,9 @@ export async function showPage(
 ): Promise<FileResponse> {
   const unitContext = await createPageContext(context, unitId);
   if (!unitContext) return renderUnavailablePage(context, language);
-  return isSent ? renderConfirmation(unitContext, language) : renderForm(unitContext, language, { values: {} });
+  return isSent
+    ? renderConfirmation(unitContext, language)
+    : renderForm(unitContext, language, { values: {} });
 }
 
 /** Redirects to the confirmation, so that a reload sends nothing again. A refused form keeps its values. */

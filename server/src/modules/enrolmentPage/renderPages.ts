@@ -86,5 +86,11 @@ export function renderConfirmation(context: UnitContext, language: Language): Pr
 /** It is the same for a page that is off and for an unknown unit. */
 export function renderUnavailablePage(context: Context, language: Language): Promise<FileResponse> {
   const text = getTranslator(language, 'enrolmentPage')('unavailable', { returnObjects: true });
-  return renderPage(context, { template: 'notice', language, title: text.title, status: 404, view: { text } });
+  return renderPage(context, {
+    template: 'notice',
+    language,
+    title: text.title,
+    status: 404,
+    view: { text },
+  });
 }

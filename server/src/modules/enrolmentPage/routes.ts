@@ -2,8 +2,13 @@ import { getClientAddress } from '../../http/clientAddress.js';
 import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { selectLanguage } from '../../values/language.js';
 import { showPage, submitForm } from './pageService.js';
-import { enrolmentPageSchema, formValuesSchema, pageQuerySchema, updateEnrolmentPageSchema } from './schemas.js';
-import { getEnrolmentPage, setPageEnabled } from './settingsService.js';
+import {
+  enrolmentPageSchema,
+  formValuesSchema,
+  pageQuerySchema,
+  updateEnrolmentPageSchema,
+} from './schemas.js';
+import { getEnrolmentPage, renderEnrolmentPoster, setPageEnabled } from './settingsService.js';
 
 export const enrolmentPageRoutes = [
   defineRoute({
@@ -22,6 +27,15 @@ export const enrolmentPageRoutes = [
     body: updateEnrolmentPageSchema,
     response: enrolmentPageSchema,
     handler: (context, { body }) => setPageEnabled(context, body.isEnabled),
+  }),
+  defineRoute({
+    operationId: 'downloadEnrolmentPoster',
+    method: 'get',
+    path: '/enrolment-page/poster',
+    permission: 'leads.manage',
+    rateLimit: 'export',
+    response: fileResponseSchema,
+    handler: renderEnrolmentPoster,
   }),
   definePublicRoute({
     operationId: 'showEnrolmentForm',

@@ -25,7 +25,9 @@ export const pageQuerySchema = z.object({
 });
 
 const fieldSchema = createOptionalTextSchema(MAX_FIELD_LENGTH);
-const repeatedFieldSchema = z.union([z.array(fieldSchema).max(LEARNER_FIELDSET_COUNT), fieldSchema.transform((value) => [value])]).optional();
+const repeatedFieldSchema = z
+  .union([z.array(fieldSchema).max(LEARNER_FIELDSET_COUNT), fieldSchema.transform((value) => [value])])
+  .optional();
 
 /** The form as it was typed. `validateForm` checks it, so that a mistake is shown beside its field. */
 export const formValuesSchema = z.object({

@@ -44,7 +44,9 @@ export function findDuplicateGuardians(
     .selectFrom('guardians')
     .select(['id', 'fullName', 'docId', 'phone'])
     .where('unitId', '=', unit.id)
-    .where(sql<boolean>`(phone = ${phone} or email = ${email} or to_document_key(doc_id) = to_document_key(${docId}))`)
+    .where(
+      sql<boolean>`(phone = ${phone} or email = ${email} or to_document_key(doc_id) = to_document_key(${docId}))`,
+    )
     .orderBy('searchName')
     .limit(MAX_CANDIDATE_COUNT)
     .execute();

@@ -25,14 +25,22 @@ export async function assertNoDuplicatePerson(context: UnitContext, input: Creat
 }
 
 /** Throws 409 `possible_duplicate` with the guardians of the unit whom `input` probably describes. */
-export async function assertNoDuplicateGuardian(context: UnitContext, input: UpdateGuardianInput): Promise<void> {
+export async function assertNoDuplicateGuardian(
+  context: UnitContext,
+  input: UpdateGuardianInput,
+): Promise<void> {
   const guardians = await findDuplicateGuardians(context, {
     phone: input.phone ? toE164(input.phone, context.unit.countryCode) : null,
     email: input.email ?? null,
     docId: input.docId ?? null,
   });
   if (guardians.length === 0) return;
-  const candidates = guardians.map((guardian) => ({ ...guardian, kind: 'guardian', birthDate: null, archivedAt: null }));
+  const candidates = guardians.map((guardian) => ({
+    ...guardian,
+    kind: 'guardian',
+    birthDate: null,
+    archivedAt: null,
+  }));
   const message = 'a guardian has the same phone, email or docId; allowDuplicate creates another';
   throw new ConflictError('possible_duplicate', message, { candidates });
 }

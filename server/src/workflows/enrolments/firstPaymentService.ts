@@ -68,7 +68,10 @@ export async function createPaidEnrolment(
 }
 
 /** Enrols and rolls back, so the figures are those of the invoices that enrolling issues. */
-export function previewFirstPayment(context: UnitContext, input: CreateEnrolmentInput): Promise<FirstPayment> {
+export function previewFirstPayment(
+  context: UnitContext,
+  input: CreateEnrolmentInput,
+): Promise<FirstPayment> {
   return runInTransaction(context, (transaction) =>
     runAndRollBack(transaction.database, async () => {
       const { id } = await createEnrolment(transaction, input);

@@ -1,6 +1,5 @@
 export { firstPaymentInputSchema, firstPaymentSchema } from './firstPaymentSchemas.js';
 export { settleFirstPayment } from './firstPaymentService.js';
-export { calculateOffer } from './offerService.js';
-export { previewEnrolment } from './offerService.js';
+export { calculateOffer, previewEnrolment } from './offerService.js';
 export { createEnrolmentSchema, enrolmentPreviewSchema } from './schemas.js';
 export { createEnrolment } from './service.js';

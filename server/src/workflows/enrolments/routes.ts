@@ -2,11 +2,7 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { firstPaymentSchema, paidEnrolmentInputSchema, paidEnrolmentSchema } from './firstPaymentSchemas.js';
 import { createPaidEnrolment, previewFirstPayment } from './firstPaymentService.js';
 import { previewEnrolment } from './offerService.js';
-import {
-  createEnrolmentSchema,
-  enrolmentPreviewInputSchema,
-  enrolmentPreviewSchema,
-} from './schemas.js';
+import { createEnrolmentSchema, enrolmentPreviewInputSchema, enrolmentPreviewSchema } from './schemas.js';
 
 export const enrolmentWorkflowRoutes = [
   defineRoute({

@@ -30,13 +30,12 @@ export const createEnrolmentSchema = z.object({
 });
 export type CreateEnrolmentInput = z.infer<typeof createEnrolmentSchema>;
 
-export const createdEnrolmentSchema = z
-  .object({
-    ...enrolmentSchema.shape,
-    tuitionOutcome: tuitionPreviewSchema.shape.outcome,
-    tuitionInvoiceId: z.string().nullable(),
-    contractOutcome: z.enum(['generated', 'blocked', 'no_template']),
-  });
+export const createdEnrolmentSchema = z.object({
+  ...enrolmentSchema.shape,
+  tuitionOutcome: tuitionPreviewSchema.shape.outcome,
+  tuitionInvoiceId: z.string().nullable(),
+  contractOutcome: z.enum(['generated', 'blocked', 'no_template']),
+});
 export type CreatedEnrolment = z.infer<typeof createdEnrolmentSchema>;
 
 export const enrolmentPreviewInputSchema = createEnrolmentSchema

@@ -1,5 +1,10 @@
 import type { RequestContext, UnitContext } from '../../context.js';
-import { getGuardian, getPerson, updateGuardianRecord, updatePersonRecord } from '../../modules/people/index.js';
+import {
+  getGuardian,
+  getPerson,
+  updateGuardianRecord,
+  updatePersonRecord,
+} from '../../modules/people/index.js';
 import { inviteUser } from '../../modules/users/index.js';
 import { hasAccount } from './queries.js';
 import type { EnrolledFamily, FamilyContact } from './schemas.js';
@@ -10,7 +15,10 @@ export interface ContactReference {
   id: string;
 }
 
-export async function getContact(context: UnitContext, { role, id }: ContactReference): Promise<FamilyContact> {
+export async function getContact(
+  context: UnitContext,
+  { role, id }: ContactReference,
+): Promise<FamilyContact> {
   const record = role === 'guardian' ? await getGuardian(context, id) : await getPerson(context, id);
   if (await hasAccount(context, id)) return { ...record, invitationState: 'has_account' };
   return { ...record, invitationState: record.email ? 'available' : 'no_email' };

@@ -18,7 +18,10 @@ export async function convertFamilyLead(
     const learner = leadLearners.find(({ id }) => id === learnerId);
     if (!learner) throw new NotFoundError('learner', learnerId);
     if (learner.studentId && learner.studentId !== studentId) {
-      throw new ConflictError('lead_already_converted', `learner ${learnerId} has studentId ${learner.studentId}`);
+      throw new ConflictError(
+        'lead_already_converted',
+        `learner ${learnerId} has studentId ${learner.studentId}`,
+      );
     }
   }
   await convertLead(context, lead.id, { studentId: lead.studentId ?? learners[0]?.student.id });

@@ -34,7 +34,10 @@ function toStudentInput({ fullName, birthDate, docId, phone, email }: LearnerInp
 }
 
 /** Precedes every write, so that members of one request who share a phone do not match each other. */
-async function assertNoDuplicates(context: UnitContext, { adults, learners }: FamilyMembersInput): Promise<void> {
+async function assertNoDuplicates(
+  context: UnitContext,
+  { adults, learners }: FamilyMembersInput,
+): Promise<void> {
   for (const [index, adult] of adults.entries()) {
     if (adult.guardianId || adult.allowDuplicate) continue;
     await runForMember(`adults.${index}`, () => assertNoDuplicateGuardian(context, adult));

@@ -30,7 +30,10 @@ export const familyEnrolmentRoutes = [
     permission: 'enrolments.manage',
     query: classSuggestionQuerySchema,
     response: z.object({ items: z.array(classSummarySchema), levels: z.array(z.string()) }),
-    handler: async (context, { query }) => ({ items: await findSuggestedClasses(context, query), levels: await findJoinableLevels(context) }),
+    handler: async (context, { query }) => ({
+      items: await findSuggestedClasses(context, query),
+      levels: await findJoinableLevels(context),
+    }),
   }),
   defineRoute({
     operationId: 'previewFamilyEnrolment',

@@ -12,13 +12,10 @@ import {
 
 const MAX_ADULT_COUNT = 4;
 
-const memberSchema = contactInputSchema
-  .omit({ whatsappOptOut: true })
-  .partial()
-  .extend({
-    /** Creates the record even when a likely match exists. */
-    allowDuplicate: z.boolean().optional(),
-  });
+const memberSchema = contactInputSchema.omit({ whatsappOptOut: true }).partial().extend({
+  /** Creates the record even when a likely match exists. */
+  allowDuplicate: z.boolean().optional(),
+});
 
 const adultSchema = memberSchema.extend({
   /** An existing guardian, whose details stay. Without it, `fullName` is required. */

@@ -65,7 +65,9 @@ export async function enrolFamily(context: RequestContext, input: EnrolFamilyInp
 
   const learners: EnrolledLearner[] = [];
   for (const [index, learner] of family.learners.entries()) {
-    learners.push(await runForMember(`learners.${index}`, () => enrolLearner(context, learner, family.guardianId)));
+    learners.push(
+      await runForMember(`learners.${index}`, () => enrolLearner(context, learner, family.guardianId)),
+    );
   }
   const enrolmentIds = learners.map(({ enrolmentId }) => enrolmentId);
   const { firstPayment, receipt } = await settleFirstPayment(context, enrolmentIds, input.firstPayment);

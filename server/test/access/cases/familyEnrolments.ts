@@ -18,5 +18,6 @@ export const accessCases: AccessCases = {
     body: { classId: (await createTestClass(admin)).id, studentId: studentPerson.id },
   }),
   getEnrolmentPage: ({ unit }) => ({ privateIds: [unit.id] }),
+  downloadEnrolmentPoster: () => ({ sharedWith: 'network' }),
   updateEnrolmentPage: ({ unit }) => ({ body: { isEnabled: true }, privateIds: [unit.id] }),
 };
