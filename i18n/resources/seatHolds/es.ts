@@ -63,7 +63,7 @@ export const seatHolds: typeof english = {
     dates: 'Fechas',
     lessons: 'Clases',
     teacher: 'Profesor',
-    tuition: 'Precio del curso',
+    tuition: 'Importe',
     accept: 'Aceptar y matricular',
     fee: 'Hay además una cuota de matrícula de {{amount}}.',
     effect: {

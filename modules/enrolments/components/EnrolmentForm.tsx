@@ -107,7 +107,10 @@ export function EnrolmentForm(presets: EnrolmentFormProps): ReactElement {
     schoolClass &&
     joinDetails(
       formatSlots(schoolClass.slots),
-      t('classes:seatsTaken', { studentCount: schoolClass.studentCount, capacity: schoolClass.capacity }),
+      t('classes:seatsTaken', {
+        studentCount: schoolClass.studentCount + schoolClass.heldSeatCount,
+        capacity: schoolClass.capacity,
+      }),
     );
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
+import { Card } from '@/common/components/layout/Card';
 import { useDescribeHold } from './useDescribeHold';
 import type { WaitingListJoining } from './useJoinWaitingList';
 import { useSeatHolds } from './useSeatHolds';
@@ -56,7 +57,7 @@ export function SeatAvailability(props: SeatAvailabilityProps): ReactElement | n
           action={joinAction}
         />
       )}
-      {lastHolder && renderOverride(lastHolder.studentName)}
+      {lastHolder && <Card>{renderOverride(lastHolder.studentName)}</Card>}
     </>
   );
 }

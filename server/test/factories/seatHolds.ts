@@ -46,7 +46,7 @@ export async function runSeatJob(server: TestServer, instant: string) {
 
 export async function listNotificationKinds(server: TestServer, payerId: string) {
   const { rows } = await server.pool.query(
-    `SELECT kind FROM notifications WHERE payer_id = $1 AND record_type = 'seat_hold'`,
+    `SELECT kind FROM notifications WHERE payer_id = $1 AND kind ~ '^(seat|renewal)_'`,
     [payerId],
   );
   return rows.map(({ kind }) => kind);

@@ -167,3 +167,10 @@ test.each(['2027-03-09', '2027-12-16'])('an offer cannot end on %s', async (endD
   const { admin, offer } = await createOfferFixture();
   expect((await admin.post(`/seat-holds/${offer.id}/extend`, { endDate })).status).toBe(400);
 });
+
+test('deleting the class tells a payer who had read the offer', async () => {
+  const { admin, offer, motherId } = await createOfferFixture();
+  await server.pool.query('UPDATE notifications SET read_at = now() WHERE record_id = $1', [offer.id]);
+  await readBody(admin.delete(`/classes/${offer.classId}`));
+  expect(await listNotificationKinds(server, motherId)).toEqual(['seat_withdrawn']);
+});

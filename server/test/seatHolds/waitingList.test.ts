@@ -106,6 +106,16 @@ describe('a freed seat', () => {
     expect(await getHoldStatus(admin, entry)).toBe('held');
   });
 
+  test('does not arise when a scheduled transfer gets another date', async () => {
+    const { admin } = await createTestSchool(server);
+    const { id: classId } = await createTestClass(admin, { capacity: 1 });
+    const { id } = await createTestEnrolment(admin);
+    await readBody(admin.post(`/enrolments/${id}/transfer`, { classId, startDate: '2027-04-01' }));
+    const entry = await addTestWaitingStudent(admin, classId);
+    await readBody(admin.post(`/enrolments/${id}/transfer`, { classId, startDate: '2027-04-15' }));
+    expect(await getHoldStatus(admin, entry)).toBe('waiting');
+  });
+
   test('is held after two students of the class are merged', async () => {
     const { admin } = await createTestSchool(server);
     const { id: classId } = await createTestClass(admin, { capacity: 2 });

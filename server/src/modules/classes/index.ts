@@ -18,7 +18,12 @@ export {
   selectVacantSeatCount,
 } from './seatQueries.js';
 export { selectReplacedAt } from './replacedTeacherQueries.js';
-export { markClassClosed, markClassOpen, updateClassAndLessons } from './schedule/scheduleService.js';
+export {
+  deleteClassAndLessons,
+  markClassClosed,
+  markClassOpen,
+  updateClassAndLessons,
+} from './schedule/scheduleService.js';
 export {
   classSchema,
   classSummarySchema,

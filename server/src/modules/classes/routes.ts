@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { deleteClass, previewSchedule } from './schedule/scheduleService.js';
+import { previewSchedule } from './schedule/scheduleService.js';
 import {
   classQuerySchema,
   classSchema,
@@ -48,12 +48,5 @@ export const classRoutes = [
     response: schedulePreviewSchema,
     transaction: false,
     handler: (context, { body }) => previewSchedule(context, body),
-  }),
-  defineRoute({
-    operationId: 'deleteClass',
-    method: 'delete',
-    path: '/classes/{id}',
-    permission: 'classes.manage',
-    handler: (context, { params }) => deleteClass(context, params.id),
   }),
 ];

@@ -26,7 +26,7 @@ export {
   withdrawHold,
   type SeatHoldRecord,
 } from './holds/holdService.js';
-export { advanceWaitingLists } from './holds/queueService.js';
+export { advanceWaitingLists, revokeClassHolds } from './holds/queueService.js';
 export {
   addPostponedInstallments,
   deletePauseRow,

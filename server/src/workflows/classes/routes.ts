@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { classSchema, updateClassSchema } from '../../modules/classes/index.js';
-import { updateClass } from './service.js';
+import { deleteClass, updateClass } from './service.js';
 
 export const classWorkflowRoutes = [
   defineRoute({
@@ -11,5 +11,12 @@ export const classWorkflowRoutes = [
     body: updateClassSchema,
     response: classSchema,
     handler: (context, { params, body }) => updateClass(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteClass',
+    method: 'delete',
+    path: '/classes/{id}',
+    permission: 'classes.manage',
+    handler: (context, { params }) => deleteClass(context, params.id),
   }),
 ];

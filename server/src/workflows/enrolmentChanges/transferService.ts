@@ -29,6 +29,7 @@ import { calculatePercentage, formatAmount } from '../../values/money.js';
 import {
   countClassLessons,
   countUnwaivedLessons,
+  findTransferTarget,
   getEnrolmentRecord,
   type EnrolmentRecord,
 } from './queries.js';
@@ -103,6 +104,7 @@ export async function transferEnrolment(
 ): Promise<TransferPreview & { target: Enrolment }> {
   const { currency } = context.unit;
   const enrolment = await getActiveEnrolment(context, id);
+  const replacedTarget = enrolment.scheduledChange && (await findTransferTarget(context, id));
   if (enrolment.scheduledChange) await revertChange(context, enrolment);
   const source = await getEnrolmentRecord(context, id);
   const targetClass = await getClassRow(context, input.classId);
@@ -125,6 +127,8 @@ export async function transferEnrolment(
     studentId: enrolment.studentId,
     startDate,
     terms,
+    // A new date for a scheduled transfer keeps the seat that the student already had.
+    overridesWaitingList: replacedTarget?.classId === targetClass.id,
   });
   await linkTransferTarget(context, target.id, {
     transferredFromEnrolmentId: id,

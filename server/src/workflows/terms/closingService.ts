@@ -15,10 +15,10 @@ import {
 } from '../../modules/classes/index.js';
 import { deleteCertificates } from '../../modules/documents/index.js';
 import {
-  advanceWaitingLists,
   finishEnrolments,
   freeElapsedSeats,
   reactivateEnrolments,
+  revokeClassHolds,
 } from '../../modules/enrolments/index.js';
 import { resolveBlankScores } from '../../modules/grades/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
@@ -105,7 +105,7 @@ export async function storeClassResults(
   const { lastTaughtDate } = await getLessonTotals(context, classId);
   await finishEnrolments(context, results, lastTaughtDate ?? context.today);
   await markClassClosed(context, classId, { passingGrade, minimumAttendancePct });
-  await advanceWaitingLists(context);
+  await revokeClassHolds(context, classId);
   await recordClassActivity(context, 'class_closed', schoolClass);
   return results;
 }

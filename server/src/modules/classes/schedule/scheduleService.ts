@@ -134,7 +134,7 @@ export async function updateClassAndLessons(
 }
 
 /** Deletes a class that has no enrolment, attendance, assessment or renewal. */
-export async function deleteClass(context: UnitContext, id: string): Promise<void> {
+export async function deleteClassAndLessons(context: UnitContext, id: string): Promise<void> {
   const schoolClass = await getClassRow(context, id);
   if (!(await deleteUnreferencedClass(context, id))) {
     throw new ConflictError('class_in_use', `classId ${id} has enrolments, attendance or assessments`);

@@ -1,5 +1,6 @@
 import type { UnitContext } from '../../../context.js';
-import { publishScheduleChanges } from '../../classes/index.js';
+import { groupBy } from '../../../values/groupBy.js';
+import { getClassRow, publishScheduleChanges } from '../../classes/index.js';
 import { createNotifications, withdrawNotifications } from '../../notifications/index.js';
 import { publishStudentChanges } from '../resultService.js';
 import type { HoldReference } from './claimQueries.js';
@@ -45,22 +46,17 @@ export async function retractHolds(context: UnitContext, holds: HoldReference[])
   await publishHoldChanges(context, holds);
 }
 
-/** Like `retractHolds`, for a seat that staff took back. Whoever has seen the offer is told. */
+/** Like `retractHolds`, for seats that staff took back. Whoever has seen an offer is told, once per class. */
 export async function revokeHolds(context: UnitContext, holds: HoldReference[]): Promise<void> {
-  if (holds.length === 0) return;
-  const facts = await findHoldFacts(
-    context,
-    holds.map(({ id }) => id),
-  );
-  for (const { id, className } of facts) {
-    const audience = await withdrawNotifications(context, [getEventKey({ id })]);
+  for (const [classId, classHolds] of groupBy(holds, (hold) => hold.classId)) {
+    const { name: className } = await getClassRow(context, classId);
     await createNotifications(context, [
       {
         kind: 'seat_withdrawn',
-        eventKey: getEventKey({ id }),
-        audience,
+        eventKey: `seat_withdrawn:${classId}:${context.now.toISOString()}`,
+        audience: await withdrawNotifications(context, classHolds.map(getEventKey)),
         parameters: { className },
-        record: { type: 'seat_hold', id },
+        record: { type: 'class', id: classId },
       },
     ]);
   }

@@ -46,6 +46,17 @@ export function withdrawStudentHolds({ database, unit }: UnitContext, studentIds
     .execute();
 }
 
+export function withdrawClassHolds({ database, unit }: UnitContext, classId: string) {
+  return database
+    .updateTable('seatHolds')
+    .set({ status: 'withdrawn' })
+    .where('unitId', '=', unit.id)
+    .where('classId', '=', classId)
+    .where('status', 'in', ['waiting', 'held'])
+    .returning(['id', 'classId', 'studentId'])
+    .execute();
+}
+
 /** What the notifications of the holds `ids` say. */
 export function findHoldFacts({ database, unit }: UnitContext, ids: string[]) {
   const localExpiry = sql`(seat_holds.expires_at at time zone ${unit.timeZone})`;
