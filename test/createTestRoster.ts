@@ -23,7 +23,10 @@ export function createTestRoster(studentNames: string[], overrides = {}) {
       joinedOn: null,
       previousAbsenceCount: 0,
     })),
+    guests: [],
+    acceptsGuests: false,
     refusedStudentIds: [],
+    refusedGuestIds: [],
     ...overrides,
   };
 }

@@ -32,6 +32,9 @@ export async function createWhatsAppSchool() {
   return { admin, receiveMessage };
 }
 
+export const createLeadPath = (name: string) => async (account) =>
+  `/leads/${(await account.get(`/leads?search=${encodeURIComponent(name)}`)).items[0].id}`;
+
 export function findLeadCard(page: Page, stage: string, name: string) {
   return page
     .getByRole('group', { name: stage, exact: true })

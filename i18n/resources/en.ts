@@ -37,5 +37,6 @@ export { settings } from './settings/en';
 export { spreadsheets } from './spreadsheets/en';
 export { tasks } from './tasks/en';
 export { terms } from './terms/en';
+export { trials } from './trials/en';
 export { units } from './units/en';
 export { users } from './users/en';

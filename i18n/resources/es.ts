@@ -37,5 +37,6 @@ export { settings } from './settings/es';
 export { spreadsheets } from './spreadsheets/es';
 export { tasks } from './tasks/es';
 export { terms } from './terms/es';
+export { trials } from './trials/es';
 export { units } from './units/es';
 export { users } from './users/es';

@@ -37,5 +37,6 @@ export { settings } from './settings/pt-BR';
 export { spreadsheets } from './spreadsheets/pt-BR';
 export { tasks } from './tasks/pt-BR';
 export { terms } from './terms/pt-BR';
+export { trials } from './trials/pt-BR';
 export { units } from './units/pt-BR';
 export { users } from './users/pt-BR';

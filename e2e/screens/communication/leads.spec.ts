@@ -1,9 +1,7 @@
 import { findButton, findField, findText, openTab } from '../../support/app';
 import { defineScreens } from '../../support/defineScreens';
-import { dragCard, findLeadCard } from '../../support/leads';
+import { createLeadPath, dragCard, findLeadCard } from '../../support/leads';
 
-const createLeadPath = (name: string) => async (account) =>
-  `/leads/${(await account.get(`/leads?search=${encodeURIComponent(name)}`)).items[0].id}`;
 const getHandoverPath = createLeadPath('Lucas Prado');
 const getWalkInPath = createLeadPath('Rafael Souza');
 

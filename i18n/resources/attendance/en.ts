@@ -98,6 +98,7 @@ export const attendance = {
     title: 'Not saved in {{className}}',
     notOnRoster_one: 'This student is no longer in the class. Any other marks were saved.',
     notOnRoster_other: 'These students are no longer in the class. Any other marks were saved.',
+    guestRemoved: 'This guest’s trial was moved or cancelled. Any other marks were saved.',
     discardTitle: 'Discard what wasn’t saved?',
     discardMessage: 'It exists only on this phone and can’t be recovered.',
     cancelledTitle: 'Not counted in {{className}}',
@@ -115,6 +116,8 @@ export const attendance = {
     nextLesson: 'Next lesson',
     studentCount_one: '{{count}} student',
     studentCount_other: '{{count}} students',
+    guestCount_one: '{{count}} guest',
+    guestCount_other: '{{count}} guests',
     openLesson: 'Open the lesson',
     actions: {
       notTaken: 'Take attendance',

@@ -100,6 +100,7 @@ export const attendance: typeof english = {
     title: 'No se guardó en {{className}}',
     notOnRoster_one: 'Este alumno ya no está en el grupo. Las demás marcas se guardaron.',
     notOnRoster_other: 'Estos alumnos ya no están en el grupo. Las demás marcas se guardaron.',
+    guestRemoved: 'La prueba de este invitado se reprogramó o se canceló. Las demás marcas se guardaron.',
     discardTitle: '¿Descartar lo que no se guardó?',
     discardMessage: 'Solo existe en este teléfono y no se puede recuperar.',
     cancelledTitle: 'No contó en {{className}}',
@@ -118,6 +119,8 @@ export const attendance: typeof english = {
     nextLesson: 'Próxima clase',
     studentCount_one: '{{count}} alumno',
     studentCount_other: '{{count}} alumnos',
+    guestCount_one: '{{count}} invitado',
+    guestCount_other: '{{count}} invitados',
     openLesson: 'Abrir la clase',
     actions: {
       notTaken: 'Pasar lista',

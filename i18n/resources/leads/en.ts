@@ -17,6 +17,7 @@ export const leads = {
     won: 'Won',
     lost: 'Lost',
   },
+  lostQuestion: 'Why was it lost?',
   lostReasons: {
     price: 'Price',
     schedule: 'No suitable time',
@@ -76,9 +77,11 @@ export const leads = {
     source: 'Source',
     notes: 'Notes',
     notesPlaceholder: 'Language, level, preferred times',
+    lostReason: 'Why it was lost',
     createdAt: 'First contact',
   },
   tabs: {
+    learners: 'Learners',
     conversation: 'Chat',
     tasks: 'Tasks',
     details: 'Details',

@@ -19,6 +19,7 @@ export const leads: typeof english = {
     won: 'Ganado',
     lost: 'Perdido',
   },
+  lostQuestion: '¿Por qué se perdió?',
   lostReasons: {
     price: 'Precio',
     schedule: 'Sin horario compatible',
@@ -78,9 +79,11 @@ export const leads: typeof english = {
     source: 'Origen',
     notes: 'Notas',
     notesPlaceholder: 'Idioma, nivel, horarios preferidos',
+    lostReason: 'Motivo de la pérdida',
     createdAt: 'Primer contacto',
   },
   tabs: {
+    learners: 'Alumnos',
     conversation: 'Chat',
     tasks: 'Tareas',
     details: 'Datos',

@@ -19,6 +19,7 @@ export const leads: typeof english = {
     won: 'Ganho',
     lost: 'Perdido',
   },
+  lostQuestion: 'Por que foi perdido?',
   lostReasons: {
     price: 'Preço',
     schedule: 'Sem horário compatível',
@@ -78,9 +79,11 @@ export const leads: typeof english = {
     source: 'Origem',
     notes: 'Observações',
     notesPlaceholder: 'Idioma, nível, horários preferidos',
+    lostReason: 'Motivo da perda',
     createdAt: 'Primeiro contato',
   },
   tabs: {
+    learners: 'Alunos',
     conversation: 'Conversa',
     tasks: 'Tarefas',
     details: 'Detalhes',

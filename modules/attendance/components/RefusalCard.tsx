@@ -7,6 +7,7 @@ import { Card } from '@/common/components/layout/Card';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
+import { joinDetails } from '@/common/format/text';
 import { translateMessage } from '@/common/format/translateMessage';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
@@ -22,10 +23,12 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
   const confirm = useConfirm();
   // The server has a cancelled lesson's marks, so there is nothing to retry or to lose.
   const isStored = batch.refusal === 'lesson_cancelled';
+  const suggestions = (batch.suggestedLevels ?? []).map(({ fullName, level }) => joinDetails(fullName, level));
 
   function describeRefusal(): string {
     if (isStored) return t('refusal.lessonCancelled');
     if (batch.refusal === 'not_on_roster') return t('refusal.notOnRoster', { count: batch.marks?.length });
+    if (batch.refusal === 'guest_removed') return t('refusal.guestRemoved');
     if (batch.refusal === 'class_closed') return t('refusal.classClosed');
     if (batch.refusal === 'not_found') return t('refusal.lessonGone');
     return translateMessage(`errors:${batch.refusal}`, {}, t('errors:internal_error'));
@@ -56,7 +59,7 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
         {describeRefusal()}
       </Text>
       <Text variant="secondary" color="secondaryText">
-        {[...describeMarks(batch.marks ?? []), batch.topic, batch.note].filter(Boolean).join('\n')}
+        {[...describeMarks(batch.marks ?? []), ...suggestions, batch.topic, batch.note].filter(Boolean).join('\n')}
       </Text>
       {isStored ? (
         <Button

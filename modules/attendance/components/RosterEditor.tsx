@@ -16,10 +16,12 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useLessonActions } from '@/modules/classes';
+import { BookTrialRow } from '@/modules/leads';
 import { useDiscardDraft } from '../hooks/useDiscardDraft';
 import { useRosterActions } from '../hooks/useRosterActions';
 import { applyOutbox, getSyncState } from '../offline/applyOutbox';
 import { useOutbox } from '../offline/outboxStore';
+import { RosterGuests } from './guests/RosterGuests';
 import { LessonNotesSheet } from './LessonNotesSheet';
 import { MarkCounts } from './MarkCounts';
 import { OutboxStatus } from './OutboxStatus';
@@ -41,7 +43,8 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
   const syncState = getSyncState(storedRoster, outbox);
   const actions = useRosterActions(roster);
   const confirmDiscard = useDiscardDraft(roster.id);
-  const unmarkedCount = actions.unmarkedStudents.length;
+  const unmarkedStudentCount = actions.unmarkedStudents.length;
+  const unmarkedCount = actions.unmarkedAttendees.length;
   const excusedCount = actions.unmarkedStudents.filter(({ reportedAbsence }) => reportedAbsence).length;
   const presentCount = unmarkedCount - excusedCount;
   const hasDraft = syncState === 'draft';
@@ -85,7 +88,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       offlineMessage={isOpen ? t('roster.offline') : undefined}
       toolbar={
         roster.students.length > 0 && (
-          <MarkCounts students={roster.students} unmarkedCount={unmarkedCount} syncState={syncState} />
+          <MarkCounts students={roster.students} unmarkedCount={unmarkedStudentCount} syncState={syncState} />
         )
       }
       footer={roster.isTeacherReplaced ? sendDraftButton : submitButton}
@@ -102,9 +105,10 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       <OutboxStatus lessonId={roster.id} />
       <RosterStudents roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
       {isOpen && excusedCount > 0 && <Notice message={t('roster.excusedNotice', { count: excusedCount })} />}
-      {roster.status === 'held' && unmarkedCount > 0 && (
-        <Notice tone="warning" message={t('unmarked.notice', { count: unmarkedCount })} />
+      {roster.status === 'held' && unmarkedStudentCount > 0 && (
+        <Notice tone="warning" message={t('unmarked.notice', { count: unmarkedStudentCount })} />
       )}
+      {roster.guests.length > 0 && <RosterGuests roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />}
       <RowGroup>
         <ListRow
           leading={<IconTile icon="reader-outline" />}
@@ -120,6 +124,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
             roster.hasSubstitute && !roster.isTeacherReplaced ? 'roster.substitute' : 'roster.teacher',
           )}
         />
+        {roster.acceptsGuests && <BookTrialRow lessonId={roster.id} />}
       </RowGroup>
       {hasDraft && (
         <Row justify="space-around" wraps>

@@ -1,16 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
-import { Icon } from '@/common/components/content/Icon';
 import { Notice } from '@/common/components/content/Notice';
 import { Text } from '@/common/components/content/Text';
-import { Touchable } from '@/common/components/controls/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { createStyles, radii, sizes, spacing, useColors } from '@/common/theme';
-import { markAppearances, marks, type Mark } from '../marks';
+import { spacing } from '@/common/theme';
+import type { Mark } from '../marks';
+import { MarkToggles } from './MarkToggles';
 
 const MIN_STREAK_LENGTH = 2;
 
@@ -29,8 +28,6 @@ export const RosterRow = memo(function RosterRow({
 }: RosterRowProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatDate } = useFormatter();
-  const styles = useStyles();
-  const colors = useColors();
   const hasAvatar = !useIsNarrowScreen();
   const { fullName, careNote, joinedOn, previousAbsenceCount, reportedAbsence } = student;
   const streakLength = {
@@ -64,25 +61,7 @@ export const RosterRow = memo(function RosterRow({
             </Text>
           ) : null}
         </View>
-        <View role="radiogroup" aria-label={fullName} style={styles.toggles}>
-          {marks.map((mark) => {
-            const isSelected = mark === student.mark;
-            const { icon, tone } = markAppearances[mark];
-            return (
-              <Touchable
-                key={mark}
-                role="radio"
-                aria-label={`${fullName}: ${t(`marks.${mark}`)}`}
-                aria-checked={isSelected}
-                disabled={isReadOnly}
-                onPress={() => onSelect(student, isSelected ? null : mark)}
-                style={[styles.toggle, isSelected && { backgroundColor: colors[tone], opacity: 1 }]}
-              >
-                <Icon name={icon} color={isSelected ? 'card' : 'secondaryText'} />
-              </Touchable>
-            );
-          })}
-        </View>
+        <MarkToggles fullName={fullName} value={student.mark} isReadOnly={isReadOnly} onChange={(mark) => onSelect(student, mark)} />
       </View>
       {careNote ? (
         <View style={styles.careNote}>
@@ -93,7 +72,7 @@ export const RosterRow = memo(function RosterRow({
   );
 });
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -103,12 +82,4 @@ const useStyles = createStyles((colors) => ({
   },
   text: { flex: 1 },
   careNote: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  toggles: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.tint },
-  toggle: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
-}));
+});

@@ -22,7 +22,7 @@ export function RosterStudents({ roster, isReadOnly, onSelect }: RosterStudentsP
     <RosterRow key={student.studentId} {...student} isReadOnly={isReadOnly} onSelect={onSelect} />
   );
 
-  if (roster.students.length === 0) {
+  if (roster.students.length === 0 && roster.guests.length === 0) {
     return <EmptyState icon="people" title={t('roster.emptyTitle')} message={t('roster.emptyMessage')} />;
   }
   return (

@@ -9,6 +9,7 @@ import { showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import type { Attendee } from '../attendees';
 import type { Mark } from '../marks';
 import { enqueueAttendance, saveDraftMark } from '../offline/outboxActions';
 
@@ -17,11 +18,13 @@ type RosterStudent = Schemas['RosterStudent'];
 export interface RosterActions {
   /** The students for whom the lesson counts and who have no mark. */
   unmarkedStudents: RosterStudent[];
+  /** `unmarkedStudents` and the guests without a mark, whom `submitRestAsPresent` marks. */
+  unmarkedAttendees: Attendee[];
   /** True before the lesson's day, when it counts only for the students who are marked. */
   isFuture: boolean;
   isSubmitting: boolean;
   /** Keeps its identity between renders. */
-  selectMark(student: RosterStudent, mark: Mark | null): void;
+  selectMark(attendee: Attendee, mark: Mark | null): void;
   /** A student with a reported absence is marked absent instead. */
   submitRestAsPresent(): void;
   submitWithUnmarked(): Promise<void>;
@@ -36,19 +39,21 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
   const { id, className, date } = roster;
   const isFuture = date > getToday() && roster.status !== 'held';
   const unmarkedStudents = isFuture ? [] : roster.students.filter(({ mark, joinedOn }) => !mark && !joinedOn);
+  const unmarkedGuests = isFuture ? [] : roster.guests.filter(({ mark }) => !mark);
+  const unmarkedAttendees = [...unmarkedStudents, ...unmarkedGuests];
   const reportStorageFailure = useCallback(() => showToast(t('storageFailed'), 'error'), [t]);
 
   const selectMark = useCallback(
-    (student: RosterStudent, mark: Mark | null) => {
+    (attendee: Attendee, mark: Mark | null) => {
       playSelectionHaptic();
-      saveDraftMark(user, { id, className, date }, student, mark).catch(reportStorageFailure);
+      saveDraftMark(user, { id, className, date }, attendee, mark).catch(reportStorageFailure);
     },
     [user, id, className, date, reportStorageFailure],
   );
 
   const submission = useMutation({
-    async mutationFn(remainingStudents: RosterStudent[]) {
-      await enqueueAttendance(user, roster, remainingStudents);
+    async mutationFn(remainingAttendees: Attendee[]) {
+      await enqueueAttendance(user, roster, remainingAttendees);
       playSuccessHaptic();
       showToast(t(isOnline ? 'saved' : 'savedOffline'));
       goBack();
@@ -57,7 +62,8 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
   });
 
   async function submitWithUnmarked(): Promise<void> {
-    const isConfirmed = await confirm({
+    // An unmarked guest counts in no figure, so only unmarked students need the question.
+    const isConfirmed = unmarkedStudents.length === 0 || await confirm({
       title: t('unmarked.title', { count: unmarkedStudents.length }),
       message: t('unmarked.notice', { count: unmarkedStudents.length }),
       confirmLabel: t('common:save'),
@@ -67,10 +73,11 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
 
   return {
     unmarkedStudents,
+    unmarkedAttendees,
     isFuture,
     isSubmitting: submission.isPending,
     selectMark,
-    submitRestAsPresent: () => submission.mutate(unmarkedStudents),
+    submitRestAsPresent: () => submission.mutate(unmarkedAttendees),
     submitWithUnmarked,
   };
 }

@@ -1,22 +1,23 @@
 import type { Schemas } from '@/common/api/types';
+import { getAttendeeId, type Attendee } from '../attendees';
 import { marks } from '../marks';
 import type { LocalMark, Outbox } from './outboxStore';
 
 type Roster = Schemas['Roster'];
-type RosterStudent = Schemas['RosterStudent'];
 
 export type SyncState = 'refused' | 'draft' | 'waiting' | 'synced' | 'notTaken';
 
 const tieBreakOrder = [null, ...marks];
 
 /** The server's rule: the latest `updatedAt` wins, and on a tie absent beats late, present and a cleared mark. */
-function applyMark(student: RosterStudent, { studentId, mark, updatedAt }: LocalMark): RosterStudent {
-  if (studentId !== student.studentId) return student;
-  if (student.updatedAt === null) return { ...student, mark, updatedAt };
+function applyMark<TAttendee extends Attendee>(attendee: TAttendee, localMark: LocalMark): TAttendee {
+  const { mark, updatedAt } = localMark;
+  if (getAttendeeId(localMark) !== getAttendeeId(attendee)) return attendee;
+  if (attendee.updatedAt === null) return { ...attendee, mark, updatedAt };
   const order =
-    Date.parse(updatedAt) - Date.parse(student.updatedAt) ||
-    tieBreakOrder.indexOf(mark) - tieBreakOrder.indexOf(student.mark);
-  return order > 0 ? { ...student, mark, updatedAt } : student;
+    Date.parse(updatedAt) - Date.parse(attendee.updatedAt) ||
+    tieBreakOrder.indexOf(mark) - tieBreakOrder.indexOf(attendee.mark);
+  return order > 0 ? { ...attendee, mark, updatedAt } : attendee;
 }
 
 /** The roster as it will be once the lesson's waiting batches and its draft reach the server. */
@@ -30,8 +31,16 @@ export function applyOutbox(roster: Roster, { batches, draftByLessonId }: Outbox
     (current, { topic = current.topic, note = current.note }) => ({ ...current, topic, note }),
     roster,
   );
+  const levelByGuestId = new Map(
+    waitingBatches.flatMap((batch) => batch.suggestedLevels ?? []).map(({ guestId, level }) => [guestId, level]),
+  );
+  const guests = roster.guests.map((guest) => {
+    const suggestedLevel = levelByGuestId.get(guest.guestId);
+    return suggestedLevel === undefined ? guest : { ...guest, suggestedLevel };
+  });
   return {
     ...rosterWithNotes,
+    guests: guests.map((guest) => localMarks.reduce(applyMark, guest)),
     students: roster.students.map((student) => localMarks.reduce(applyMark, student)),
   };
 }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { getServerTime } from '@/common/api/serverClock';
 import type { Schemas } from '@/common/api/types';
+import { getAttendeeId, toAttendeeReference, type Attendee } from '../attendees';
 import type { Mark } from '../marks';
 import { updateOutbox, type Batch, type LessonNotes, type LocalMark, type Outbox } from './outboxStore';
 import { replaceBatch, syncOutbox } from './syncOutbox';
 
 type User = Schemas['CurrentUser'];
 type Roster = Schemas['Roster'];
-type RosterStudent = Schemas['RosterStudent'];
 
 // Older than any tap, so that a bulk mark never replaces one, even one made before the lesson started.
 const BULK_MARK_TIME = new Date(0).toISOString();
@@ -21,22 +21,26 @@ function createBatch(user: User, { id, className, date }: Roster, content: Parti
 }
 
 /** A tap must outrank the mark that the user is looking at, even if that one came from a faster clock. */
-function getTapTime({ updatedAt }: RosterStudent): string {
+function getTapTime({ updatedAt }: Attendee): string {
   const earliestTimeMs = updatedAt ? Date.parse(updatedAt) + 1 : 0;
   return new Date(Math.max(getServerTime().getTime(), earliestTimeMs)).toISOString();
+}
+
+function createLocalMark(attendee: Attendee, mark: Mark | null, updatedAt: string): LocalMark {
+  return { ...toAttendeeReference(attendee), fullName: attendee.fullName, mark, updatedAt };
 }
 
 export function saveDraftMark(
   user: User,
   { id: lessonId, className, date }: Pick<Roster, 'id' | 'className' | 'date'>,
-  student: RosterStudent,
+  attendee: Attendee,
   mark: Mark | null,
 ): Promise<void> {
-  const { studentId, fullName } = student;
-  const updatedAt = getTapTime(student);
+  const attendeeId = getAttendeeId(attendee);
+  const localMark = createLocalMark(attendee, mark, getTapTime(attendee));
   return updateOutbox(user.id, ({ draftByLessonId }) => {
-    const otherMarks = draftByLessonId[lessonId]?.marks.filter((item) => item.studentId !== studentId) ?? [];
-    const marks = [...otherMarks, { studentId, fullName, mark, updatedAt }];
+    const otherMarks = draftByLessonId[lessonId]?.marks.filter((item) => getAttendeeId(item) !== attendeeId) ?? [];
+    const marks = [...otherMarks, localMark];
     const draft = { unitId: user.unit.id, className, date, marks };
     return { draftByLessonId: { ...draftByLessonId, [lessonId]: draft } };
   });
@@ -55,19 +59,18 @@ async function enqueueChanges(user: User, getChanges: (outbox: Outbox) => Partia
   }
 }
 
-/** Moves the lesson's draft to the queue, with a present mark for each of `presentStudents`. */
+/** Moves the lesson's draft to the queue, with a present mark for each of `remainingAttendees`. */
 export function enqueueAttendance(
   user: User,
   roster: Roster,
-  remainingStudents: RosterStudent[],
+  remainingAttendees: Attendee[],
 ): Promise<void> {
-  const defaultMarks = remainingStudents.map((student): LocalMark => ({
-    studentId: student.studentId,
-    fullName: student.fullName,
-    mark: student.reportedAbsence ? 'absent' : 'present',
-    // An unmarked student has an updatedAt when their mark was cleared.
-    updatedAt: student.updatedAt ? getTapTime(student) : BULK_MARK_TIME,
-  }));
+  const defaultMarks = remainingAttendees.map((attendee) => {
+    const isExcused = 'reportedAbsence' in attendee && attendee.reportedAbsence;
+    // An unmarked attendee has an updatedAt when their mark was cleared.
+    const updatedAt = attendee.updatedAt ? getTapTime(attendee) : BULK_MARK_TIME;
+    return createLocalMark(attendee, isExcused ? 'absent' : 'present', updatedAt);
+  });
   return enqueueChanges(user, (outbox) => {
     const marks = [...(outbox.draftByLessonId[roster.id]?.marks ?? []), ...defaultMarks];
     return {

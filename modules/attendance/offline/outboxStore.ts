@@ -3,23 +3,24 @@ import { create } from 'zustand';
 import type { ApiErrorCode } from '@/common/api/ApiError';
 import { getServerStorageKey } from '@/common/server/serverStore';
 import { useSessionStore } from '@/common/session/sessionStore';
+import type { AttendeeReference } from '../attendees';
 import type { Mark } from '../marks';
 
 const STORAGE_KEY = 'attendance-outbox';
 
-export interface LocalMark {
-  studentId: string;
-  /** Names the student in a refusal, when the roster no longer lists them. */
+export type LocalMark = AttendeeReference & {
+  /** Names the attendee in a refusal, when the roster no longer lists them. */
   fullName: string;
-  /** Null clears the student's mark. */
+  /** Null clears the mark. */
   mark: Mark | null;
   updatedAt: string;
-}
+};
 
 /** An undefined field keeps the lesson's value. */
 export interface LessonNotes {
   topic?: string | null;
   note?: string | null;
+  suggestedLevels?: { guestId: string; fullName: string; level: string | null }[];
 }
 
 export interface Batch extends LessonNotes {
@@ -31,7 +32,7 @@ export interface Batch extends LessonNotes {
   /** Undefined when the batch holds only notes. */
   marks?: LocalMark[];
   /** Why the server refused the batch. A refused batch is not sent again until the user retries it. */
-  refusal?: ApiErrorCode | 'not_on_roster' | 'lesson_cancelled';
+  refusal?: ApiErrorCode | 'not_on_roster' | 'guest_removed' | 'lesson_cancelled';
 }
 
 /** Marks that were tapped and not submitted. It names its lesson, which may be deleted meanwhile. */

@@ -7,6 +7,7 @@ import type { ApiOutput } from '@/common/api/types';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { findSession, listSessions, type StoredSession } from '@/common/session/sessionStore';
 import { getRefusalTitle } from '../describeMarks';
+import { findRefusedPart, toRequestBody } from './batchRequest';
 import { getOutbox, updateOutbox, type Batch } from './outboxStore';
 
 type SavedRoster = ApiOutput<'put', '/lessons/{id}/attendance'>;
@@ -48,9 +49,8 @@ function cacheRoster(session: StoredSession, roster: SavedRoster): void {
 
 /** Returns the refused part of the batch, or null when the server stored all of it. Throws when it should be retried. */
 async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
-  const { idempotencyKey, unitId, lessonId, topic, note } = batch;
-  const marks = batch.marks?.map(({ studentId, mark, updatedAt }) => ({ studentId, mark, updatedAt }));
-  const input = { path: { id: lessonId }, body: { marks, topic, note } };
+  const { idempotencyKey, unitId, lessonId } = batch;
+  const input = { path: { id: lessonId }, body: toRequestBody(batch) };
   try {
     const roster = await requestApi('put', '/lessons/{id}/attendance', input, {
       idempotencyKey,
@@ -62,8 +62,7 @@ async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
     if (roster.status === 'cancelled' && batch.marks?.some(({ mark }) => mark)) {
       return { ...batch, refusal: 'lesson_cancelled' };
     }
-    const refusedMarks = batch.marks?.filter((mark) => roster.refusedStudentIds.includes(mark.studentId));
-    return refusedMarks?.length ? { ...batch, marks: refusedMarks, refusal: 'not_on_roster' } : null;
+    return findRefusedPart(batch, roster);
   } catch (error) {
     const isRefusal =
       error instanceof ApiError &&

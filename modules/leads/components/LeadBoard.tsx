@@ -9,6 +9,7 @@ import { leadStages, type BoardLead, type LeadStage } from '../leadStages';
 import { ConvertLeadSheet } from './ConvertLeadSheet';
 import { FloatingLeadCard } from './LeadCard';
 import { LeadColumn } from './LeadColumn';
+import { LostReasonSheet } from './LostReasonSheet';
 import { StageGrid } from './StageGrid';
 import { StageSheet } from './StageSheet';
 
@@ -25,7 +26,9 @@ export function LeadBoard({ counts, search }: LeadBoardProps): ReactElement {
   const [visibleStage, setVisibleStage] = useState<LeadStage>('new');
   const [leadToMove, setLeadToMove] = useState<BoardLead | null>(null);
   const [leadToConvert, setLeadToConvert] = useState<BoardLead | null>(null);
+  const [lostLead, setLostLead] = useState<BoardLead | null>(null);
   const moveLead = useMoveLead(search, (lead) => {
+    if (lead.stage === 'lost') closeSheetThen(() => setLeadToMove(null), () => setLostLead(lead));
     if (lead.stage !== 'won' || lead.studentId) return;
     closeSheetThen(
       () => setLeadToMove(null),
@@ -77,6 +80,7 @@ export function LeadBoard({ counts, search }: LeadBoardProps): ReactElement {
         {drag.card && <FloatingLeadCard card={drag.card} translation={drag.translation} />}
       </View>
       {leadToConvert && <ConvertLeadSheet lead={leadToConvert} onClose={() => setLeadToConvert(null)} />}
+      {lostLead && <LostReasonSheet lead={lostLead} onClose={() => setLostLead(null)} />}
       {leadToMove && (
         <StageSheet
           lead={leadToMove}

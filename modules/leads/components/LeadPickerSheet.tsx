@@ -11,7 +11,7 @@ import { useSearch } from '@/common/hooks/useSearch';
 
 interface LeadPickerSheetProps {
   title: string;
-  excludedId: string;
+  excludedId?: string;
   onSelect(leadId: string): void;
   onClose(): void;
 }
@@ -42,7 +42,7 @@ export function LeadPickerSheet({
           onPress={() => onSelect(id)}
         />
       )}
-      empty={<EmptyState icon="chatbubbles" title={t('noOtherLeads')} message={t('empty.message')} />}
+      empty={<EmptyState icon="chatbubbles" title={t(excludedId ? 'noOtherLeads' : 'empty.title')} message={t('empty.message')} />}
     />
   );
 }

@@ -12,12 +12,14 @@ import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { iconByStage, type LeadStage } from '../leadStages';
+import { LostReasonSheet } from './LostReasonSheet';
 import { StageSheet } from './StageSheet';
 
 /** The lead's stage, and the step that follows it. */
 export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConvert(): void }): ReactElement {
   const { t } = useTranslation(['leads', 'enrolments']);
   const stageSheet = useDisclosure();
+  const lostReasonSheet = useDisclosure();
   const updateLead = useApiMutation('patch', '/leads/{id}', { onError: showErrorToast });
   const path = { id: lead.id };
   const hasNewLearner = lead.learners.some(({ studentId }) => !studentId);
@@ -27,6 +29,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
 
   function changeStage(stage: LeadStage): void {
     updateLead.mutate({ path, body: { stage } });
+    if (stage === 'lost') closeSheetThen(stageSheet.close, lostReasonSheet.open);
     if (stage === 'won' && !lead.studentId) closeSheetThen(stageSheet.close, startEnrolment);
   }
 
@@ -69,6 +72,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
           }}
         />
       )}
+      {lostReasonSheet.isOpen && <LostReasonSheet lead={lead} onClose={lostReasonSheet.close} />}
       {stageSheet.isOpen && <StageSheet lead={lead} onChange={changeStage} onClose={stageSheet.close} />}
     </>
   );

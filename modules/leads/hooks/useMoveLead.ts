@@ -61,11 +61,11 @@ export function useMoveLead(
     await Promise.all(
       ['/leads', '/leads/counts'].map((path) => queryClient.cancelQueries({ queryKey: [path] })),
     );
-    moveCachedLead({ ...lead, stage }, lead.stage, search, scope);
+    moveCachedLead({ ...lead, stage, lostReason: null }, lead.stage, search, scope);
     try {
       await updateLead.mutateAsync({ path: { id: lead.id }, body: { stage } });
       showUndoToast(t('toasts.moved', { name: lead.name, stage: t(`stages.${stage}`) }), () =>
-        updateLead.mutateAsync({ path: { id: lead.id }, body: { stage: lead.stage } }),
+        updateLead.mutateAsync({ path: { id: lead.id }, body: { stage: lead.stage, lostReason: lead.lostReason } }),
       );
       onMoved({ ...lead, stage });
     } catch (error) {

@@ -22,9 +22,11 @@ import { LeadTimeline } from '../components/LeadTimeline';
 import { LeadToolbar } from '../components/LeadToolbar';
 import { LogContactSheet } from '../components/LogContactSheet';
 import { ReplyBox } from '../components/ReplyBox';
+import { LearnerSection } from '../components/trials/LearnerSection';
+import { TrialSection } from '../components/trials/TrialSection';
 import { getSourceLabel } from '../leadSources';
 
-type Tab = 'conversation' | 'tasks' | 'details';
+type Tab = 'conversation' | 'learners' | 'tasks' | 'details';
 
 function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: ReactElement }): ReactElement {
   const { t } = useTranslation('leads');
@@ -41,6 +43,7 @@ function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: Rea
 
   const tabOptions: Option<Tab>[] = [
     { value: 'conversation', label: t('tabs.conversation') },
+    { value: 'learners', label: t('tabs.learners') },
     { value: 'tasks', label: joinDetails(t('tabs.tasks'), openTaskCount > 0 && String(openTaskCount)) },
     { value: 'details', label: t('tabs.details') },
   ];
@@ -75,7 +78,10 @@ function LoadedLeadScreen({ lead, notice }: { lead: Schemas['Lead']; notice: Rea
         <LeadTimeline leadId={lead.id} onLogContact={logSheet.open} />
       ) : (
         <ScrollView contentContainerStyle={styles.details}>
-          {tab === 'tasks' ? <LeadTaskSection leadId={lead.id} /> : <LeadDetails lead={lead} />}
+          {tab === 'learners' && <LearnerSection lead={lead} />}
+          {tab === 'learners' && <TrialSection lead={lead} />}
+          {tab === 'tasks' && <LeadTaskSection leadId={lead.id} />}
+          {tab === 'details' && <LeadDetails lead={lead} />}
         </ScrollView>
       )}
       {convertSheet.isOpen && <ConvertLeadSheet lead={lead} onClose={convertSheet.close} />}

@@ -13,6 +13,7 @@ import { seedInventory } from './seedInventory.js';
 import { seedLeads } from './seedLeads.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
+import { seedTrials } from './seedTrials.js';
 import { seedUsers } from './seedUsers.js';
 import { seedAttendance } from './teaching/seedAttendance.js';
 import { seedClasses } from './teaching/seedClasses.js';
@@ -47,6 +48,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedEnrolmentChanges(network);
   await seedSeatHolds(network);
   await seedLeads(network);
+  await seedTrials(network);
   await seedReminders(network);
   await seedUsers(network);
   await seedTasks(network);

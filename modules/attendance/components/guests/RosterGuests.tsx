@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/common/api/types';
+import { RowGroup } from '@/common/components/layout/Card';
+import { Section } from '@/common/components/layout/Section';
+import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { useTrialActions } from '@/modules/leads';
+import type { RosterActions } from '../../hooks/useRosterActions';
+import { GuestRow } from './GuestRow';
+import { LevelSuggestionSheet } from './LevelSuggestionSheet';
+
+type Guest = Schemas['RosterGuest'];
+
+interface RosterGuestsProps {
+  roster: Schemas['Roster'];
+  isReadOnly: boolean;
+  onSelect: RosterActions['selectMark'];
+}
+
+export function RosterGuests({ roster, isReadOnly, onSelect }: RosterGuestsProps): ReactElement {
+  const { t } = useTranslation('trials');
+  const trialActions = useTrialActions();
+  const [menuGuest, setMenuGuest] = useState<Guest | null>(null);
+  const [assessedGuest, setAssessedGuest] = useState<Guest | null>(null);
+
+  /** Staff get a menu. A teacher's only action is the suggestion. */
+  function getPressHandler(guest: Guest): (() => void) | undefined {
+    if (guest.leadId) return () => setMenuGuest(guest);
+    return isReadOnly ? undefined : () => setAssessedGuest(guest);
+  }
+
+  function listActions(guest: Guest): (SheetAction | false)[] {
+    return [
+      !isReadOnly && {
+        label: t('suggestion.action'),
+        icon: 'ribbon-outline',
+        onPress: () => setAssessedGuest(guest),
+      },
+      { label: t('openLead'), icon: 'chatbubbles-outline', onPress: () => router.push(`/leads/${guest.leadId}`) },
+      ...trialActions.listActions({ ...guest, id: guest.guestId, name: guest.fullName, lessonId: roster.id }),
+    ];
+  }
+
+  return (
+    <Section title={t('guests')}>
+      <RowGroup>
+        {roster.guests.map((guest) => (
+          <GuestRow
+            key={guest.guestId}
+            guest={guest}
+            isReadOnly={isReadOnly}
+            onSelectMark={(mark) => onSelect(guest, mark)}
+            onPress={getPressHandler(guest)}
+          />
+        ))}
+      </RowGroup>
+      {menuGuest && (
+        <ActionSheet
+          title={menuGuest.fullName}
+          subtitle={t('trialLesson')}
+          actions={listActions(menuGuest)}
+          onClose={() => setMenuGuest(null)}
+        />
+      )}
+      {assessedGuest && (
+        <LevelSuggestionSheet roster={roster} guest={assessedGuest} onClose={() => setAssessedGuest(null)} />
+      )}
+      {trialActions.sheet}
+    </Section>
+  );
+}
