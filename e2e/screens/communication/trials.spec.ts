@@ -41,7 +41,7 @@ defineScreens([
     async prepare(page) {
       await pressInLearnersTab('Book a trial lesson')(page);
       await findText(page, 'Who is coming?').waitFor();
- await findButton(page, /Kenji/).click();
+      await findButton(page, /Kenji/).click();
       await findText(page, 'All levels').waitFor();
     },
   },
@@ -53,7 +53,12 @@ defineScreens([
   },
   { name: 'trials-roster', createAccount: createTeacher, path: getRosterPath },
   { name: 'trials-level', createAccount: createTeacher, path: getRosterPath, prepare: pressButtons(/^Yuki/) },
-  { name: 'trials-guest-menu', createAccount: createAdmin, path: getRosterPath, prepare: pressButtons(/^Yuki/) },
+  {
+    name: 'trials-guest-menu',
+    createAccount: createAdmin,
+    path: getRosterPath,
+    prepare: pressButtons(/^Options for/),
+  },
   {
     name: 'trials-lost-reason',
     createAccount: createAdmin,

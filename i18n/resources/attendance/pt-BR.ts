@@ -100,7 +100,8 @@ export const attendance: typeof english = {
     title: 'Não foi salvo em {{className}}',
     notOnRoster_one: 'Este aluno não está mais na turma. As outras marcações foram salvas.',
     notOnRoster_other: 'Estes alunos não estão mais na turma. As outras marcações foram salvas.',
-    guestRemoved: 'A aula experimental deste convidado foi remarcada ou cancelada. As outras marcações foram salvas.',
+    guestRemoved:
+      'A aula experimental deste convidado foi remarcada ou cancelada. As outras marcações foram salvas.',
     discardTitle: 'Descartar o que não foi salvo?',
     discardMessage: 'Isso existe só neste celular e não pode ser recuperado.',
     cancelledTitle: 'Não contou em {{className}}',

@@ -23,7 +23,9 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
   const confirm = useConfirm();
   // The server has a cancelled lesson's marks, so there is nothing to retry or to lose.
   const isStored = batch.refusal === 'lesson_cancelled';
-  const suggestions = (batch.suggestedLevels ?? []).map(({ fullName, level }) => joinDetails(fullName, level));
+  const suggestions = (batch.suggestedLevels ?? []).map(({ fullName, level }) =>
+    joinDetails(fullName, level),
+  );
 
   function describeRefusal(): string {
     if (isStored) return t('refusal.lessonCancelled');
@@ -59,7 +61,9 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
         {describeRefusal()}
       </Text>
       <Text variant="secondary" color="secondaryText">
-        {[...describeMarks(batch.marks ?? []), ...suggestions, batch.topic, batch.note].filter(Boolean).join('\n')}
+        {[...describeMarks(batch.marks ?? []), ...suggestions, batch.topic, batch.note]
+          .filter(Boolean)
+          .join('\n')}
       </Text>
       {isStored ? (
         <Button

@@ -108,7 +108,9 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       {roster.status === 'held' && unmarkedStudentCount > 0 && (
         <Notice tone="warning" message={t('unmarked.notice', { count: unmarkedStudentCount })} />
       )}
-      {roster.guests.length > 0 && <RosterGuests roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />}
+      {roster.guests.length > 0 && (
+        <RosterGuests roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
+      )}
       <RowGroup>
         <ListRow
           leading={<IconTile icon="reader-outline" />}

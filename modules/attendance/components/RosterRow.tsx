@@ -61,7 +61,12 @@ export const RosterRow = memo(function RosterRow({
             </Text>
           ) : null}
         </View>
-        <MarkToggles fullName={fullName} value={student.mark} isReadOnly={isReadOnly} onChange={(mark) => onSelect(student, mark)} />
+        <MarkToggles
+          fullName={fullName}
+          value={student.mark}
+          isReadOnly={isReadOnly}
+          onChange={(mark) => onSelect(student, mark)}
+        />
       </View>
       {careNote ? (
         <View style={styles.careNote}>

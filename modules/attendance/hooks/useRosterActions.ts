@@ -63,11 +63,13 @@ export function useRosterActions(roster: Schemas['Roster']): RosterActions {
 
   async function submitWithUnmarked(): Promise<void> {
     // An unmarked guest counts in no figure, so only unmarked students need the question.
-    const isConfirmed = unmarkedStudents.length === 0 || await confirm({
-      title: t('unmarked.title', { count: unmarkedStudents.length }),
-      message: t('unmarked.notice', { count: unmarkedStudents.length }),
-      confirmLabel: t('common:save'),
-    });
+    const isConfirmed =
+      unmarkedStudents.length === 0 ||
+      (await confirm({
+        title: t('unmarked.title', { count: unmarkedStudents.length }),
+        message: t('unmarked.notice', { count: unmarkedStudents.length }),
+        confirmLabel: t('common:save'),
+      }));
     if (isConfirmed) submission.mutate([]);
   }
 

@@ -32,7 +32,9 @@ export function applyOutbox(roster: Roster, { batches, draftByLessonId }: Outbox
     roster,
   );
   const levelByGuestId = new Map(
-    waitingBatches.flatMap((batch) => batch.suggestedLevels ?? []).map(({ guestId, level }) => [guestId, level]),
+    waitingBatches
+      .flatMap((batch) => batch.suggestedLevels ?? [])
+      .map(({ guestId, level }) => [guestId, level]),
   );
   const guests = roster.guests.map((guest) => {
     const suggestedLevel = levelByGuestId.get(guest.guestId);

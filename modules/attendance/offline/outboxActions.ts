@@ -39,7 +39,8 @@ export function saveDraftMark(
   const attendeeId = getAttendeeId(attendee);
   const localMark = createLocalMark(attendee, mark, getTapTime(attendee));
   return updateOutbox(user.id, ({ draftByLessonId }) => {
-    const otherMarks = draftByLessonId[lessonId]?.marks.filter((item) => getAttendeeId(item) !== attendeeId) ?? [];
+    const otherMarks =
+      draftByLessonId[lessonId]?.marks.filter((item) => getAttendeeId(item) !== attendeeId) ?? [];
     const marks = [...otherMarks, localMark];
     const draft = { unitId: user.unit.id, className, date, marks };
     return { draftByLessonId: { ...draftByLessonId, [lessonId]: draft } };
@@ -59,12 +60,8 @@ async function enqueueChanges(user: User, getChanges: (outbox: Outbox) => Partia
   }
 }
 
-/** Moves the lesson's draft to the queue, with a present mark for each of `remainingAttendees`. */
-export function enqueueAttendance(
-  user: User,
-  roster: Roster,
-  remainingAttendees: Attendee[],
-): Promise<void> {
+/** Moves the lesson's draft to the queue, and marks each of `remainingAttendees` present, or absent if they reported it. */
+export function enqueueAttendance(user: User, roster: Roster, remainingAttendees: Attendee[]): Promise<void> {
   const defaultMarks = remainingAttendees.map((attendee) => {
     const isExcused = 'reportedAbsence' in attendee && attendee.reportedAbsence;
     // An unmarked attendee has an updatedAt when their mark was cleared.

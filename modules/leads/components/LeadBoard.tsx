@@ -28,7 +28,11 @@ export function LeadBoard({ counts, search }: LeadBoardProps): ReactElement {
   const [leadToConvert, setLeadToConvert] = useState<BoardLead | null>(null);
   const [lostLead, setLostLead] = useState<BoardLead | null>(null);
   const moveLead = useMoveLead(search, (lead) => {
-    if (lead.stage === 'lost') closeSheetThen(() => setLeadToMove(null), () => setLostLead(lead));
+    if (lead.stage === 'lost')
+      closeSheetThen(
+        () => setLeadToMove(null),
+        () => setLostLead(lead),
+      );
     if (lead.stage !== 'won' || lead.studentId) return;
     closeSheetThen(
       () => setLeadToMove(null),

@@ -22,7 +22,9 @@ export function LeadDetails({ lead }: { lead: Schemas['Lead'] }): ReactElement {
           <DetailRow label={t('fields.name')} value={lead.name} />
           <DetailRow label={t('fields.phone')} value={lead.phone ? formatPhone(lead.phone) : t('noPhone')} />
           <DetailRow label={t('fields.source')} value={getSourceLabel(lead.source)} />
-          {lead.stage === 'lost' && <DetailRow label={t('fields.lostReason')} value={t(`lostReasons.${lead.lostReason ?? 'none'}`)} />}
+          {lead.stage === 'lost' && (
+            <DetailRow label={t('fields.lostReason')} value={t(`lostReasons.${lead.lostReason ?? 'none'}`)} />
+          )}
           <DetailRow label={t('fields.createdAt')} value={formatDateTime(lead.createdAt)} />
           <DetailRow label={t('assistantName')} value={t(lead.aiPaused ? 'ai.paused' : 'ai.active')} />
         </Card>

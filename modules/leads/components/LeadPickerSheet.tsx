@@ -42,7 +42,13 @@ export function LeadPickerSheet({
           onPress={() => onSelect(id)}
         />
       )}
-      empty={<EmptyState icon="chatbubbles" title={t(excludedId ? 'noOtherLeads' : 'empty.title')} message={t('empty.message')} />}
+      empty={
+        <EmptyState
+          icon="chatbubbles"
+          title={t(excludedId ? 'noOtherLeads' : 'empty.title')}
+          message={t('empty.message')}
+        />
+      }
     />
   );
 }

@@ -65,7 +65,10 @@ export function useMoveLead(
     try {
       await updateLead.mutateAsync({ path: { id: lead.id }, body: { stage } });
       showUndoToast(t('toasts.moved', { name: lead.name, stage: t(`stages.${stage}`) }), () =>
-        updateLead.mutateAsync({ path: { id: lead.id }, body: { stage: lead.stage, lostReason: lead.lostReason } }),
+        updateLead.mutateAsync({
+          path: { id: lead.id },
+          body: { stage: lead.stage, lostReason: lead.lostReason },
+        }),
       );
       onMoved({ ...lead, stage });
     } catch (error) {

@@ -29,7 +29,8 @@ export function useTrialActions(): TrialActions {
   const confirm = useConfirm();
   const [guestToMove, setGuestToMove] = useState<BookedGuest | null>(null);
   const moveGuest = useApiMutation('patch', '/guests/{id}', {
-    onSuccess: ({ date, start }) => showToast(t('toasts.moved', { date: formatDate(date, 'weekday'), start })),
+    onSuccess: ({ date, start }) =>
+      showToast(t('toasts.moved', { date: formatDate(date, 'weekday'), start })),
     onError: showErrorToast,
   });
   const cancelGuest = useApiMutation('delete', '/guests/{id}', {

@@ -7,6 +7,7 @@ import { createClassInput, createTestClass, createTestEnrolment } from '../facto
 import { createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
+import { createTestLead } from '../factories/leads.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
 import { createFullClass, createTestRenewalOffer } from '../factories/seatHolds.js';
 import { readBody } from '../support/testClient.js';
@@ -276,6 +277,11 @@ export const operations = {
   ),
   issueCopies: defineOperation(['enrolled'], ({ admin, studentId, materialIds }) =>
     admin.post(`/students/${studentId}/materials`, { materialIds }),
+  ),
+  bookTrial: defineOperation(
+    ['enrolled'],
+    ({ admin, lessonId }, lead) => admin.post(`/lessons/${lessonId}/guests`, { leadId: lead.id }),
+    ({ admin }) => createTestLead(admin),
   ),
   writeOffCopy: defineOperation(['enrolled'], ({ admin, materialIds }) =>
     postMaterialTransaction(admin, materialIds[0], 'adjust'),

@@ -12,6 +12,7 @@ import {
   createTestRevenue,
   insertTestLeads,
 } from '../factories/reports.js';
+import { createTestGuest, saveTestGuestMark } from '../factories/trials.js';
 import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readPdfText } from '../support/readPdf.js';
 import { readBody } from '../support/testClient.js';
@@ -133,4 +134,24 @@ test('an export returns 409 export_too_large above MAX_EXPORT_ROW_COUNT rows', a
   const admin = await createGradedStudents(MAX_EXPORT_ROW_COUNT + 1);
   const response = await admin.get('/reports/grades/pdf');
   expect([response.status, response.body.code]).toEqual([409, 'export_too_large']);
+});
+
+describe('the leads workbook', () => {
+  async function createLostTrial() {
+    const { admin } = await createTestSchool(server);
+    const guest = await createTestGuest(admin, undefined, { source: 'referral' });
+    await saveTestGuestMark(admin, guest, 'present');
+    await readBody(admin.patch(`/leads/${guest.leadId}`, { stage: 'lost', lostReason: 'price' }));
+    return admin;
+  }
+
+  test('has the trials by source', async () => {
+    const rows = await getSheetRows('leads', 'Trial lessons', await createLostTrial());
+    expect(rows).toContainEqual(['Referral', 1, 1, 0, 0, 0]);
+  });
+
+  test('has the reasons for lost', async () => {
+    const rows = await getSheetRows('leads', 'Why leads were lost', await createLostTrial());
+    expect(rows).toContainEqual(['Price', 1]);
+  });
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
 import { Text } from '@/common/components/content/Text';
-import { Touchable } from '@/common/components/controls/Touchable';
-import { joinDetails } from '@/common/format/text';
+import { Button } from '@/common/components/controls/Button';
+import { IconButton } from '@/common/components/controls/IconButton';
+import { Column, Row } from '@/common/components/layout/Layout';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { sizes, spacing } from '@/common/theme';
+import { spacing } from '@/common/theme';
 import { describeLearner } from '@/modules/leads';
 import type { Mark } from '../../marks';
 import { MarkToggles } from '../MarkToggles';
@@ -16,46 +17,64 @@ interface GuestRowProps {
   guest: Schemas['RosterGuest'];
   isReadOnly: boolean;
   onSelectMark(mark: Mark | null): void;
-  onPress?(): void;
+  onSuggestLevel(): void;
+  /** Undefined hides the menu's button. */
+  onOpenMenu?(): void;
 }
 
-export function GuestRow({ guest, isReadOnly, onSelectMark, onPress }: GuestRowProps): ReactElement {
+export function GuestRow(props: GuestRowProps): ReactElement {
+  const { guest, isReadOnly, onSelectMark, onSuggestLevel, onOpenMenu } = props;
   const { t } = useTranslation('trials');
   const hasAvatar = !useIsNarrowScreen();
   const { fullName, mark, suggestedLevel } = guest;
-  const suggestion = suggestedLevel
+  const suggestionLabel = suggestedLevel
     ? t('suggestion.current', { level: suggestedLevel })
-    : !isReadOnly && mark !== 'absent' && t('suggestion.action');
+    : t('suggestion.action');
 
   return (
-    <View style={styles.row}>
-      {hasAvatar && <Avatar name={fullName} />}
-      <Touchable disabled={!onPress} onPress={onPress} style={[styles.text, !onPress && styles.opaque]}>
-        <Text variant="row" numberOfLines={3}>
-          {fullName}
-        </Text>
-        <Text variant="secondary" color="secondaryText">
-          {joinDetails(t('trialLesson'), describeLearner(guest))}
-        </Text>
-        {suggestion ? (
-          <Text variant="secondary" color="primary">
-            {suggestion}
+    <Column gap="xxs" style={styles.guest}>
+      <Row gap="sm">
+        {hasAvatar && <Avatar name={fullName} />}
+        <Column gap="xxs" grows>
+          <Text variant="row" numberOfLines={3}>
+            {fullName}
           </Text>
-        ) : null}
-      </Touchable>
-      <MarkToggles fullName={fullName} value={mark} isReadOnly={isReadOnly} onChange={onSelectMark} />
-    </View>
+          <Text variant="secondary" color="secondaryText">
+            {t('trialLesson')}
+          </Text>
+        </Column>
+        <MarkToggles fullName={fullName} value={mark} isReadOnly={isReadOnly} onChange={onSelectMark} />
+      </Row>
+      <Row gap="xs" justify="space-between" wraps>
+        <Text variant="secondary" color="secondaryText" shrinks>
+          {describeLearner(guest)}
+        </Text>
+        <Row gap="xs" style={styles.shrinking}>
+          <Button
+            label={suggestionLabel}
+            accessibilityLabel={`${fullName}: ${suggestionLabel}`}
+            variant="text"
+            size="small"
+            disabled={isReadOnly}
+            style={styles.shrinking}
+            onPress={onSuggestLevel}
+          />
+          {onOpenMenu && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              size="md"
+              color="secondaryText"
+              label={t('guestMenu', { name: fullName })}
+              onPress={onOpenMenu}
+            />
+          )}
+        </Row>
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
-  opaque: { opacity: 1 },
+  guest: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  shrinking: { flexShrink: 1 },
 });

@@ -46,7 +46,9 @@ export function LevelSuggestionSheet({ roster, guest, onClose }: LevelSuggestion
             key={level}
             label={level}
             isSelected={level === selectedLevel}
-            onPress={() => form.setValue('level', level === selectedLevel ? '' : level, { shouldDirty: true })}
+            onPress={() =>
+              form.setValue('level', level === selectedLevel ? '' : level, { shouldDirty: true })
+            }
           />
         ))}
       </Row>

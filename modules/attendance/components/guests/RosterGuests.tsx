@@ -24,20 +24,13 @@ export function RosterGuests({ roster, isReadOnly, onSelect }: RosterGuestsProps
   const [menuGuest, setMenuGuest] = useState<Guest | null>(null);
   const [assessedGuest, setAssessedGuest] = useState<Guest | null>(null);
 
-  /** Staff get a menu. A teacher's only action is the suggestion. */
-  function getPressHandler(guest: Guest): (() => void) | undefined {
-    if (guest.leadId) return () => setMenuGuest(guest);
-    return isReadOnly ? undefined : () => setAssessedGuest(guest);
-  }
-
   function listActions(guest: Guest): (SheetAction | false)[] {
     return [
-      !isReadOnly && {
-        label: t('suggestion.action'),
-        icon: 'ribbon-outline',
-        onPress: () => setAssessedGuest(guest),
+      {
+        label: t('openLead'),
+        icon: 'chatbubbles-outline',
+        onPress: () => router.push(`/leads/${guest.leadId}`),
       },
-      { label: t('openLead'), icon: 'chatbubbles-outline', onPress: () => router.push(`/leads/${guest.leadId}`) },
       ...trialActions.listActions({ ...guest, id: guest.guestId, name: guest.fullName, lessonId: roster.id }),
     ];
   }
@@ -51,7 +44,8 @@ export function RosterGuests({ roster, isReadOnly, onSelect }: RosterGuestsProps
             guest={guest}
             isReadOnly={isReadOnly}
             onSelectMark={(mark) => onSelect(guest, mark)}
-            onPress={getPressHandler(guest)}
+            onSuggestLevel={() => setAssessedGuest(guest)}
+            onOpenMenu={guest.leadId ? () => setMenuGuest(guest) : undefined}
           />
         ))}
       </RowGroup>

@@ -39,7 +39,12 @@ export function FeaturedLessonCard({ roster, syncState, hasStarted }: FeaturedLe
         {roster.className}
       </Text>
       <Text variant="detail" color="onBrandSecondary" numberOfLines={2}>
-        {joinDetails(formatRoom(roster.room), t('home.studentCount', { count: studentCount }), roster.guests.length > 0 && t('home.guestCount', { count: roster.guests.length }), roster.topic)}
+        {joinDetails(
+          formatRoom(roster.room),
+          t('home.studentCount', { count: studentCount }),
+          roster.guests.length > 0 && t('home.guestCount', { count: roster.guests.length }),
+          roster.topic,
+        )}
       </Text>
       <Row justify="space-between" style={styles.action}>
         <Text variant="button" color="onBrand" shrinks>

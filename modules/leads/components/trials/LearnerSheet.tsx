@@ -29,7 +29,11 @@ export function LearnerSheet({ lead, learner, onClose }: LearnerSheetProps): Rea
   });
   const form = useAppForm({
     schema: learnerFormSchema,
-    defaultValues: { name: learner?.name ?? '', age: String(learner?.age ?? ''), level: learner?.level ?? '' },
+    defaultValues: {
+      name: learner?.name ?? '',
+      age: String(learner?.age ?? ''),
+      level: learner?.level ?? '',
+    },
     async onSubmit(input, changes) {
       if (!learner) await addLearner.mutateAsync({ path: { id: lead.id }, body: input });
       else if (changes) await updateLearner.mutateAsync({ path: { id: learner.id }, body: changes });
@@ -55,7 +59,13 @@ export function LearnerSheet({ lead, learner, onClose }: LearnerSheetProps): Rea
       subtitle={lead.name}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label={t('leads:fields.name')} kind="name" autoFocus={!learner} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('leads:fields.name')}
+        kind="name"
+        autoFocus={!learner}
+      />
       <FieldRow>
         <TextField control={control} name="age" label={t('learners.ageLabel')} kind="integer" grows />
         <TextField

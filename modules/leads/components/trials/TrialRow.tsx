@@ -8,7 +8,9 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import type { ColorRole, Tone } from '@/common/theme';
 
-const appearanceByStatus: Partial<Record<Schemas['TrialStatus'], { icon: IconName; tone: Tone & ColorRole }>> = {
+const appearanceByStatus: Partial<
+  Record<Schemas['TrialStatus'], { icon: IconName; tone: Tone & ColorRole }>
+> = {
   booked: { icon: 'calendar-outline', tone: 'primary' },
   attended: { icon: 'checkmark', tone: 'success' },
   missed: { icon: 'close', tone: 'error' },

@@ -74,7 +74,13 @@ export function TrialSection({ lead }: { lead: Schemas['Lead'] }): ReactElement 
           )
         }
       </QueryView>
-      <Button label={t('book')} icon="calendar-outline" variant="tonal" needsConnection onPress={startBooking} />
+      <Button
+        label={t('book')}
+        icon="calendar-outline"
+        variant="tonal"
+        needsConnection
+        onPress={startBooking}
+      />
       {learnerPicker.isOpen && (
         <LearnerPickerSheet
           leadId={lead.id}
