@@ -17,7 +17,7 @@ export const tablesByOwner = {
     'payment_notices',
   ],
   'modules/classes': ['classes', 'holidays', 'lessons', 'replaced_teachers'],
-  'modules/documents': ['default_templates', 'documents', 'templates'],
+  'modules/documents': ['contracts', 'default_templates', 'documents', 'templates'],
   'modules/enrolments': ['discounts', 'enrolment_pauses', 'enrolments', 'seat_holds'],
   'modules/files': ['files'],
   'modules/finance': [

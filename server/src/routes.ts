@@ -13,6 +13,8 @@ import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
+import { acceptancePageRoutes } from './modules/documents/acceptance/pageRoutes.js';
+import { acceptanceRoutes } from './modules/documents/acceptance/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { templateRoutes } from './modules/documents/templates/templateRoutes.js';
 import { discountRoutes } from './modules/enrolments/discounts/discountRoutes.js';
@@ -104,6 +106,8 @@ export const routes: Route[] = [
   ...inventoryRoutes,
   ...templateRoutes,
   ...documentRoutes,
+  ...acceptanceRoutes,
+  ...acceptancePageRoutes,
   ...messagingRoutes,
   ...discountRoutes,
   ...unsettledRoutes,

@@ -1,10 +1,10 @@
 import type { RequestContext } from '../../src/context.js';
-import { findBlockers, toContract } from '../../src/modules/documents/contracts/contractService.js';
+import { recordAcceptance } from '../../src/modules/documents/acceptance/acceptanceService.js';
+import { findBlockers, storeContract, toContract } from '../../src/modules/documents/contracts/contractService.js';
 import {
   createEnrolmentDrafts,
   queueDefaultContracts,
 } from '../../src/modules/documents/contracts/defaultContractService.js';
-import { attachDocuments } from '../../src/modules/documents/service.js';
 import { createStarterFile } from '../../src/modules/documents/templates/starterTemplate.js';
 import {
   fillTemplate,
@@ -18,6 +18,7 @@ import { backdateContext, type DemoNetwork, type DemoSchool } from './demoNetwor
 
 const TEMPLATE_AGE_DAYS = 190;
 const CONTRACT_STUDENT_COUNT = 12;
+const UNACCEPTED_STUDENT_INDEXES = [1, 2, 5, 8];
 
 const proofOfEnrolment = `<h1>Proof of enrolment</h1>
 <p>{{unit.legalName}}, tax ID {{unit.taxId}}, confirms that <b>{{student.fullName}}</b>, ID {{student.docId}},
@@ -53,11 +54,16 @@ async function seedContracts(
     const enrolmentContext = backdateContext(context, startDate);
     const [draft] = await createEnrolmentDrafts(enrolmentContext, template, [id]);
     // A job would date the contract today, so it is filled here. A blocked one only raises its task.
-    if (!draft || findBlockers(draft)) await queueDefaultContracts(enrolmentContext, [id]);
-    else
-      await attachDocuments(enrolmentContext, [
-        toContract(draft, fillTemplate(format, file.content, draft.data)),
-      ]);
+    if (!draft || findBlockers(draft)) {
+      await queueDefaultContracts(enrolmentContext, [id]);
+      continue;
+    }
+    const content = fillTemplate(format, file.content, draft.data);
+    const contract = await storeContract(enrolmentContext, toContract(draft, content));
+    const studentIndex = students.findIndex((student) => student.id === draft.student.id);
+    if (UNACCEPTED_STUDENT_INDEXES.includes(studentIndex)) continue;
+    const fullName = draft.payer?.name ?? null;
+    await recordAcceptance(enrolmentContext, contract, { method: 'desk', fullName, ipAddress: '192.0.2.10' });
   }
 }
 

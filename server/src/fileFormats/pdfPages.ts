@@ -1,12 +1,20 @@
-import { PDFiumLibrary, type PDFiumDocument, type PDFiumPage } from '@hyzyla/pdfium';
+import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import jpeg from 'jpeg-js';
 import { InvalidFileError } from './errors.js';
 
-const MAX_RENDERED_PAGE_COUNT = 20;
 const LONG_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 80;
 
+export interface PageRange {
+  /** Pages are numbered from 1. */
+  firstNumber: number;
+  maxCount: number;
+}
+
 export interface RenderedPage {
+  number: number;
+  /** Width divided by height. */
+  aspectRatio: number;
   jpegContent: Buffer;
   text: string;
 }
@@ -26,24 +34,26 @@ async function readPdf<TResult>(
   }
 }
 
-async function renderPage(page: PDFiumPage): Promise<RenderedPage> {
+async function renderPage(document: PDFiumDocument, number: number): Promise<RenderedPage> {
+  const page = document.getPage(number - 1);
   const text = page.getText();
   const { originalWidth, originalHeight } = page.getOriginalSize();
   const bitmap = await page.render({ scale: LONG_SIDE_PIXELS / Math.max(originalWidth, originalHeight) });
-  return { text, jpegContent: jpeg.encode(bitmap, JPEG_QUALITY).data };
+  return { number, aspectRatio: bitmap.width / bitmap.height, text, jpegContent: jpeg.encode(bitmap, JPEG_QUALITY).data };
 }
 
 export async function assertReadablePdf(content: Buffer): Promise<void> {
   await readPdf(content, async (document) => document.getPage(0).getOriginalSize());
 }
 
-/** Renders the first pages as images. `pageCount` counts all pages. */
-export function renderPdfPages(content: Buffer): Promise<{ pages: RenderedPage[]; pageCount: number }> {
+/** Renders a range of pages as images. `pageCount` counts all pages. */
+export function renderPdfPages(content: Buffer, { firstNumber, maxCount }: PageRange): Promise<{ pages: RenderedPage[]; pageCount: number }> {
   return readPdf(content, async (document) => {
     const pageCount = document.getPageCount();
     const pages: RenderedPage[] = [];
-    while (pages.length < Math.min(pageCount, MAX_RENDERED_PAGE_COUNT)) {
-      pages.push(await renderPage(document.getPage(pages.length)));
+    const lastNumber = Math.min(pageCount, firstNumber + maxCount - 1);
+    for (let number = firstNumber; number <= lastNumber; number += 1) {
+      pages.push(await renderPage(document, number));
     }
     return { pages, pageCount };
   });

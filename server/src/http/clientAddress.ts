@@ -7,3 +7,8 @@ export function getClientAddress({ ip = '' }: Request): string {
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
+
+/** The client's whole address, for a record. */
+export function getIpAddress({ ip = '' }: Request): string | null {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toString() : null;
+}

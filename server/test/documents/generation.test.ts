@@ -149,7 +149,7 @@ describe('enrolment with a default template', () => {
     const { status, studentId } = await createTestEnrolment(admin);
     expect(status).toBe('active');
     expect(await listItems(admin, '/tasks')).toMatchObject([
-      { studentId, note: expect.stringContaining('student.docId') },
+      { studentId, note: "Missing: student's ID" },
     ]);
   });
 

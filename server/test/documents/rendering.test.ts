@@ -110,6 +110,6 @@ describe("an enrolment's contract", () => {
     await createTestEnrolment(admin, { studentId });
     await readBody(admin.patch(`/people/${studentId}`, { docId: null }));
     await server.runJobs();
-    expect(await listItems('/tasks')).toMatchObject([{ note: expect.stringContaining('student.docId') }]);
+    expect(await listItems('/tasks')).toMatchObject([{ note: "Missing: student's ID" }]);
   });
 });

@@ -54,6 +54,7 @@ const impersonalTables = [
   'password_tokens',
   'payment_attempts',
   'payment_details',
+  'private_links',
   'rate_limits',
   'seat_holds',
   'second_factors',

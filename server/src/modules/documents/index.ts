@@ -1,5 +1,6 @@
+export { withdrawContractRequests } from './acceptance/notificationService.js';
 export { queueDefaultContracts } from './contracts/defaultContractService.js';
-export { findUnacceptedContracts } from './queries.js';
+export { isDefaultContractUnaccepted } from './contracts/enrolmentChangeService.js';
 export { documentSchema, type Document } from './schemas.js';
 export {
   attachDocument,
@@ -7,6 +8,7 @@ export {
   deleteCertificates,
   deleteStudentDocuments,
   getDocument,
+  listUnacceptedContracts,
   recordDocumentActivity,
   type NewDocument,
 } from './service.js';

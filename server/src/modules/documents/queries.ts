@@ -1,29 +1,66 @@
 import { sql, type Insertable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
+import { hasPermission } from '../../access/roles.js';
 import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { Context, UnitContext } from '../../context.js';
-import type { Documents } from '../../database/schema.generated.js';
+import type { Documents, PayerKind } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
-import type { DocumentQuery } from './schemas.js';
+import { contractStatus, currentPayerId, isUnacceptedContract } from './acceptance/contractStatus.js';
+import type { ContractTerms } from './acceptance/schemas.js';
+import type { DocumentQuery, UpdateAttachmentInput } from './schemas.js';
 
 export type DocumentValues = Omit<Insertable<Documents>, 'unitId' | 'createdAt'>;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
-const isCertificate = sql`'certificate' = coalesce(
+interface ContractPayer {
+  id: string;
+  name: string;
+  kind: PayerKind;
+  email: string | null;
+  whatsAppPhone: string | null;
+  hasLogin: boolean;
+}
+
+/** A legacy contract recorded no payer, so it takes the current one. */
+const contractPayer = sql<ContractPayer | null>`(
+  select json_build_object('id', payer.id, 'name', payer.name, 'kind', payer.kind, 'email', payer.email,
+    'whatsAppPhone', case when not payer.whatsapp_opt_out then payer.phone end,
+    'hasLogin', exists (select from users where active and (person_id = payer.id or guardian_id = payer.id)))
+  from payer_profiles as payer
+  where payer.id = case when contracts.is_legacy then ${currentPayerId} else contracts.payer_id end)`;
+
+const isContractOrCopy = sql`'contract' = coalesce(
   (select kind from documents as originals where originals.id = documents.original_id), documents.kind)`;
 
-/** A contract and its signed copies belong to finance, and a certificate and its copies to teaching. */
-function selectVisibleDocuments(context: UnitContext) {
-  return context.database
+/** Checks no access. */
+function selectDocuments({ database, unit, now }: UnitContext) {
+  return database
     .selectFrom('documents')
     .innerJoin('files', 'files.key', 'documents.fileKey')
     .innerJoin('people', 'people.id', 'documents.studentId')
     .leftJoin('enrolments', 'enrolments.id', 'documents.enrolmentId')
     .leftJoin('classes', 'classes.id', 'enrolments.classId')
+    .leftJoin('contracts', 'contracts.id', 'documents.id')
     .selectAll('documents')
+    .select([
+      'contracts.isLegacy',
+      'contracts.remindedAt',
+      'contracts.acceptedAt',
+      'contracts.acceptanceMethod',
+      'contracts.acceptedName',
+      'contracts.ipAddress',
+      'contracts.fileSha256',
+      'contracts.voidReason',
+      'people.birthDate as studentBirthDate',
+      contractStatus.as('status'),
+      currentPayerId.as('currentPayerId'),
+      contractPayer.as('payer'),
+      sql<ContractTerms | null>`contracts.terms`.as('terms'),
+      sql<boolean>`exists (select from private_links where subject_id = contracts.id and expires_at > ${now})`.as('hasLinks'),
+    ])
     .select([
       'files.name as fileName',
       'contentType',
@@ -40,9 +77,27 @@ function selectVisibleDocuments(context: UnitContext) {
           .orderBy('copies.createdAt'),
       ).as('signedCopies'),
     )
-    .where('documents.unitId', '=', context.unit.id)
-    .where(matchStudentScope(context, 'documents.studentId'))
-    .where(sql<boolean>`(${matchFinanceScope(context, 'documents.studentId')} or ${isCertificate})`);
+    .where('documents.unitId', '=', unit.id);
+}
+
+export type DocumentRow = NonNullable<Awaited<ReturnType<typeof findDocument>>>;
+
+/**
+ * A contract and its signed copies belong to finance, and other documents to the whole family. The family sees
+ * neither an attachment for staff, nor a contract that became void before it was accepted.
+ */
+function selectVisibleDocuments(context: UnitContext) {
+  const query = selectDocuments(context).where(matchStudentScope(context, 'documents.studentId'));
+  if (hasPermission(context.actor, 'documents.manage')) return query;
+  return query
+    .where('documents.isShared', '=', true)
+    .where(sql<boolean>`(${matchFinanceScope(context, 'documents.studentId')} or not ${isContractOrCopy})`)
+    .where(sql<boolean>`(contracts.accepted_at is not null or ${contractStatus} is distinct from 'void')`);
+}
+
+/** Checks no access: the caller has verified a link to `id`. */
+export function findLinkedDocument(context: UnitContext, id: string) {
+  return selectDocuments(context).where('documents.id', '=', id).executeTakeFirst();
 }
 
 export function findDocument(context: UnitContext, id: string) {
@@ -50,9 +105,10 @@ export function findDocument(context: UnitContext, id: string) {
 }
 
 /** Signed copies are listed inside their originals. */
-export function findDocuments(context: UnitContext, { studentId, cursor, limit }: DocumentQuery) {
+export function findDocuments(context: UnitContext, { studentId, unaccepted, cursor, limit }: DocumentQuery) {
   let query = selectVisibleDocuments(context).where('documents.originalId', 'is', null);
   if (studentId) query = query.where('documents.studentId', '=', studentId);
+  if (unaccepted) query = query.where(isUnacceptedContract);
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
     query = query.where(sql<boolean>`(documents.created_at, documents.id) < (${createdAt}, ${id})`);
@@ -116,20 +172,15 @@ export function deleteCertificateRows({ database, unit }: UnitContext, enrolment
     .execute();
 }
 
-/** The latest contract of each active enrolment, and the latest without one, unless it has a signed copy. */
-export function findUnacceptedContracts(context: UnitContext, studentId: string) {
+export function findUnacceptedContractRows(context: UnitContext, studentId: string) {
   return selectVisibleDocuments(context)
     .where('documents.studentId', '=', studentId)
-    .where('documents.kind', '=', 'contract')
-    .where(sql<boolean>`coalesce(enrolments.status = 'active', true)`)
-    .where(sql<boolean>`not exists (select from documents as copies where copies.original_id = documents.id)`)
-    .where(
-      sql<boolean>`not exists (
-        select from documents as later
-        where later.student_id = documents.student_id and later.kind = 'contract'
-          and later.enrolment_id is not distinct from documents.enrolment_id
-          and later.created_at > documents.created_at)`,
-    )
-    .orderBy('documents.createdAt')
+    .where(isUnacceptedContract)
+    .orderBy('contracts.sequence')
     .execute();
+}
+
+export async function updateDocumentRow({ database, unit }: UnitContext, id: string, values: UpdateAttachmentInput) {
+  if (Object.keys(values).length === 0) return;
+  await database.updateTable('documents').set(values).where('unitId', '=', unit.id).where('id', '=', id).execute();
 }

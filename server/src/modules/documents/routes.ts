@@ -3,17 +3,24 @@ import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/d
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
 import { openFile } from '../files/index.js';
-import { attachContract, renderRequestedContract } from './contracts/contractService.js';
+import { attachContract, previewContract, renderRequestedContract } from './contracts/contractService.js';
 import { createDocumentLink, getLinkedDocument, renderLinkedView } from './linkService.js';
 import {
+  contractPreviewSchema,
+  createAttachmentSchema,
   documentLinkSchema,
   documentQuerySchema,
   documentSchema,
   generateDocumentSchema,
   linkQuerySchema,
+  pdfPagesQuerySchema,
+  pdfPagesSchema,
+  updateAttachmentSchema,
 } from './schemas.js';
-import { attachSignedCopy, deleteSignedCopy, getDocument, listDocuments, readSignedCopy } from './service.js';
+import { getDocument, listDocuments } from './service.js';
+import { attachSignedCopy, createAttachment, deleteUpload, readSignedCopy, readStudentAttachment, updateAttachment } from './uploadService.js';
 import { sandboxHeaders } from './views/htmlPage.js';
+import { renderDocumentPages } from './views/pdfPagesService.js';
 
 export const documentRoutes = [
   defineRoute({
@@ -35,6 +42,48 @@ export const documentRoutes = [
     status: 201,
     prepare: (context, { body }) => renderRequestedContract(context, body),
     handler: (context, { prepared }) => attachContract(context, prepared),
+  }),
+  defineRoute({
+    operationId: 'previewContract',
+    method: 'post',
+    path: '/documents/preview',
+    permission: 'documents.manage',
+    transaction: false,
+    body: generateDocumentSchema,
+    response: contractPreviewSchema,
+    handler: (context, { body }) => previewContract(context, body),
+  }),
+  defineRoute({
+    operationId: 'createAttachment',
+    method: 'post',
+    path: '/people/{id}/documents',
+    permission: 'documents.manage',
+    upload: true,
+    rateLimit: 'upload',
+    body: createAttachmentSchema,
+    response: documentSchema,
+    status: 201,
+    prepare: (context, { params, body, request }) => readStudentAttachment(context, params.id, getUploadedFile(request), body),
+    handler: (context, { prepared }) => createAttachment(context, prepared),
+  }),
+  defineRoute({
+    operationId: 'updateAttachment',
+    method: 'patch',
+    path: '/documents/{id}',
+    permission: 'documents.manage',
+    body: updateAttachmentSchema,
+    response: documentSchema,
+    handler: (context, { params, body }) => updateAttachment(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'listDocumentPages',
+    method: 'get',
+    path: '/documents/{id}/pages',
+    permission: 'documents.read',
+    rateLimit: 'export',
+    query: pdfPagesQuerySchema,
+    response: pdfPagesSchema,
+    handler: (context, { params, query }) => renderDocumentPages(context, params.id, query.from),
   }),
   defineRoute({
     operationId: 'getDocument',
@@ -61,7 +110,7 @@ export const documentRoutes = [
     method: 'delete',
     path: '/documents/{id}',
     permission: 'documents.manage',
-    handler: (context, { params }) => deleteSignedCopy(context, params.id),
+    handler: (context, { params }) => deleteUpload(context, params.id),
   }),
   defineRoute({
     operationId: 'getDocumentLink',

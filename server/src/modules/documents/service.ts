@@ -1,12 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
-import { InvalidFileError } from '../../fileFormats/errors.js';
-import { contentTypes, getBinaryType, toFileName } from '../../fileFormats/fileTypes.js';
-import { assertReadablePdfTask } from '../../fileFormats/subprocessTasks.js';
-import type { UploadedFile } from '../../http/defineRoute.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
-import { runTask } from '../../subprocess/runTask.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { deleteFiles, storeFiles, type StoredFile } from '../files/index.js';
 import {
@@ -15,32 +10,42 @@ import {
   findDocument,
   findDocuments,
   findIdentifiedStudents,
+  findUnacceptedContractRows,
   insertDocuments,
+  type DocumentRow,
   type DocumentValues,
 } from './queries.js';
 import type { Document, DocumentQuery } from './schemas.js';
+import { toDocument } from './toDocument.js';
 
 /** `name` is the title that users see, in the unit's language. */
 export interface NewDocument extends Omit<DocumentValues, 'fileKey'> {
   file: StoredFile;
 }
 
-type NewSignedCopy = NewDocument & { originalId: string };
-
 export async function listDocuments(context: UnitContext, query: DocumentQuery): Promise<Page<Document>> {
-  return toPage(await findDocuments(context, query), query.limit, ({ createdAt, id }) => [createdAt, id]);
+  const documents = (await findDocuments(context, query)).map((row) => toDocument(context, row));
+  return toPage(documents, query.limit, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export async function listUnacceptedContracts(context: UnitContext, studentId: string): Promise<Document[]> {
+  return (await findUnacceptedContractRows(context, studentId)).map((row) => toDocument(context, row));
+}
+
+export async function getDocumentRow(context: UnitContext, id: string): Promise<DocumentRow> {
+  const row = await findDocument(context, id);
+  if (!row) throw new NotFoundError('document', id);
+  return row;
 }
 
 export async function getDocument(context: UnitContext, id: string): Promise<Document> {
-  const document = await findDocument(context, id);
-  if (!document) throw new NotFoundError('document', id);
-  return document;
+  return toDocument(context, await getDocumentRow(context, id));
 }
 
 export function recordDocumentActivity(
   context: UnitContext,
   type: Activity['type'],
-  document: Document,
+  document: Pick<Document, 'id' | 'name' | 'studentId' | 'studentName'>,
 ): Promise<void> {
   return recordActivity(context, {
     type,
@@ -51,7 +56,7 @@ export function recordDocumentActivity(
   });
 }
 
-function publishStudentEvents(context: UnitContext, documents: { studentId: string }[]): Promise<void> {
+export function publishStudentEvents(context: UnitContext, documents: { studentId: string }[]): Promise<void> {
   const unitId = context.unit.id;
   return publishEvents(
     context,
@@ -83,35 +88,6 @@ export async function attachDocument(context: UnitContext, document: NewDocument
   return getDocument(context, id);
 }
 
-/** An original can have several copies, such as a photo of each page. */
-export async function readSignedCopy(
-  context: UnitContext,
-  originalId: string,
-  { content }: UploadedFile,
-): Promise<NewSignedCopy> {
-  const original = await getDocument(context, originalId);
-  if (original.kind === 'signed_copy') throw new NotFoundError('original document', originalId);
-  const type = getBinaryType(content);
-  if (type !== 'pdf' && type !== 'jpg' && type !== 'png') {
-    throw new InvalidFileError('signed_copy_type_unsupported', 'file must be a PDF, JPEG or PNG');
-  }
-  if (type === 'pdf') await runTask(context, assertReadablePdfTask, [content], { isLarge: true });
-  const { studentId, studentName, enrolmentId, name } = original;
-  const file = {
-    name: toFileName(`${name} - ${studentName}`, type),
-    contentType: contentTypes[type],
-    content,
-  };
-  return { kind: 'signed_copy', originalId, studentId, enrolmentId, name, file };
-}
-
-export async function attachSignedCopy(context: UnitContext, newCopy: NewSignedCopy): Promise<Document> {
-  const original = await getDocument(context, newCopy.originalId);
-  const copy = await attachDocument(context, newCopy);
-  await recordDocumentActivity(context, 'signed_copy_attached', original);
-  return copy;
-}
-
 async function releaseFiles(
   context: UnitContext,
   deletedDocuments: { studentId: string; fileKey: string }[],
@@ -129,12 +105,8 @@ export async function deleteCertificates(context: UnitContext, enrolmentIds: str
     await releaseFiles(context, await deleteCertificateRows(context, enrolmentIds));
 }
 
-export async function deleteSignedCopy(context: UnitContext, id: string): Promise<void> {
-  const { kind, originalId } = await getDocument(context, id);
-  if (!originalId)
-    throw new ConflictError('document_is_final', `document ${id} is a ${kind}, not a signed copy`);
+export async function deleteDocumentWithFile(context: UnitContext, id: string): Promise<void> {
   await releaseFiles(context, await deleteDocumentRows(context, 'id', id));
-  await recordDocumentActivity(context, 'signed_copy_deleted', await getDocument(context, originalId));
 }
 
 /** For anonymization: a document's content names its student. */

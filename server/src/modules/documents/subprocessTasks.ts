@@ -36,6 +36,12 @@ export const renderPdfViewTask = defineTask(
   async () => (await import('./views/imageView.js')).renderPdfView,
 );
 
+export const renderPdfImagesTask = defineTask(
+  import.meta.url,
+  'renderPdfImages',
+  async () => (await import('./views/imageView.js')).renderPdfImages,
+);
+
 export const renderWordViewTask = defineTask(
   import.meta.url,
   'renderWordView',

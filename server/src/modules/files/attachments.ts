@@ -23,6 +23,12 @@ function detectType(content: Buffer): Pick<Attachment, 'kind' | 'extension'> | u
   return audioType && { kind: 'audio', extension: audioType };
 }
 
+/** Decodes a JPEG or PNG in a subprocess, so call it before the transaction. Any other content passes. */
+export async function assertImageNotDamaged(context: QueueContext, content: Buffer): Promise<void> {
+  if (detectType(content)?.kind !== 'image') return;
+  await runTask(context, assertReadableImageTask, [content], { isLarge: await isLargeFile(content) });
+}
+
 /**
  * Checks an uploaded file by its content, and gives it the matching extension. Images and PDFs are opened in a
  * subprocess, so call it before the transaction. Audio is checked by its signature.
@@ -38,9 +44,7 @@ export async function readAttachment(
     throw new InvalidFileError('attachment_type_unsupported', message, { allowedKinds });
   }
   if (type.kind === 'pdf') await runTask(context, assertReadablePdfTask, [content], { isLarge: true });
-  if (type.kind === 'image') {
-    await runTask(context, assertReadableImageTask, [content], { isLarge: await isLargeFile(content) });
-  }
+  await assertImageNotDamaged(context, content);
   const fileName = toFileName(parse(name).name || type.kind, type.extension);
   return { ...type, name: fileName, contentType: contentTypes[type.extension], content };
 }

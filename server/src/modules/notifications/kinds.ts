@@ -6,7 +6,7 @@ export type Channel = z.infer<typeof channelSchema>;
 
 /** What a unit and a recipient turn on or off. Its name is `topics.<topic>` in i18n/<language>/notifications.ts. */
 export const topicSchema = z
-  .enum(['schedule', 'substitute', 'absence', 'trial', 'seats', 'announcement'])
+  .enum(['schedule', 'substitute', 'absence', 'trial', 'seats', 'contract', 'announcement'])
   .meta({ id: 'NotificationTopic' });
 export type Topic = z.infer<typeof topicSchema>;
 
@@ -21,6 +21,7 @@ export const definitionByTopic: Record<Topic, TopicDefinition> = {
   absence: { defaultChannel: 'whatsapp', recipients: ['family'] },
   trial: { defaultChannel: 'whatsapp', recipients: ['lead'] },
   seats: { defaultChannel: 'whatsapp', recipients: ['family'] },
+  contract: { defaultChannel: 'whatsapp', recipients: ['family'] },
   announcement: { defaultChannel: 'email', recipients: ['family'] },
 };
 
@@ -30,6 +31,8 @@ export const kindSchema = z
     'absence',
     'announcement',
     'class_teacher_changed',
+    'contract_reminder',
+    'contract_to_accept',
     'grade',
     'holiday',
     'holiday_removed',
@@ -57,6 +60,8 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
   absence: 'absence',
   announcement: 'announcement',
   class_teacher_changed: null,
+  contract_reminder: 'contract',
+  contract_to_accept: null,
   grade: null,
   holiday: 'schedule',
   holiday_removed: 'schedule',
@@ -79,6 +84,6 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
 
 /** What a notification opens. */
 export const recordTypeSchema = z
-  .enum(['announcement', 'assessment', 'attendance', 'class', 'holiday', 'lesson', 'receipt', 'seat_hold'])
+  .enum(['announcement', 'assessment', 'attendance', 'class', 'document', 'holiday', 'lesson', 'receipt', 'seat_hold'])
   .meta({ id: 'NotificationRecordType' });
 export type RecordType = z.infer<typeof recordTypeSchema>;

@@ -1,6 +1,7 @@
 import { defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
+import { assertImageNotDamaged } from '../files/index.js';
 import { guardianQuerySchema, guardianRecordSchema, guardianSummarySchema } from './guardianSchemas.js';
 import { getGuardian, listGuardians } from './guardianService.js';
 import { openPersonPhoto, setPersonPhoto } from './photoService.js';
@@ -76,6 +77,7 @@ export const peopleRoutes = [
     upload: true,
     rateLimit: 'upload',
     response: personSchema,
+    prepare: (context, { request }) => assertImageNotDamaged(context, getUploadedFile(request).content),
     handler: (context, { params, request }) => setPersonPhoto(context, params.id, getUploadedFile(request)),
   }),
   defineRoute({

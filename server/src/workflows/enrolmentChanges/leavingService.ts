@@ -1,5 +1,6 @@
 import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
+import { withdrawContractRequests } from '../../modules/documents/index.js';
 import {
   advanceWaitingLists,
   cancelEnrolmentsInBulk,
@@ -32,6 +33,7 @@ async function applyLeaving(
     leavingReason,
     cancellationReason: input.reason,
   });
+  await withdrawContractRequests(context, enrolment.studentId);
   const activityType = endDate > context.today ? 'enrolment_leaving_scheduled' : 'enrolment_cancelled';
   await recordEnrolmentActivity(context, activityType, enrolment, { date: endDate });
   return settlement;

@@ -4,6 +4,7 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { getClassRow, type ClassRow } from '../../modules/classes/index.js';
+import { isDefaultContractUnaccepted, queueDefaultContracts, withdrawContractRequests } from '../../modules/documents/index.js';
 import {
   advanceWaitingLists,
   endEnrolment,
@@ -122,6 +123,7 @@ export async function transferEnrolment(
   if (isMonthly && !appliedDifference.eq(0))
     terms = replaceMonthlyPrice(terms, targetClass.tuitionAmount, currency);
 
+  const needsContract = await isDefaultContractUnaccepted(context, enrolment);
   const target = await enrolStudent(context, {
     classId: targetClass.id,
     studentId: enrolment.studentId,
@@ -143,6 +145,8 @@ export async function transferEnrolment(
   });
   await moveTuitionInvoices(context, id, target.id);
   await invoicePriceDifference(context, id, target, courseDifference);
+  await withdrawContractRequests(context, enrolment.studentId);
+  if (needsContract) await queueDefaultContracts(context, [target.id]);
   await recordEnrolmentActivity(context, 'enrolment_transferred', target, {
     previousClassName: enrolment.className,
   });

@@ -3,6 +3,7 @@ import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
 import { deleteUnenrolledMarks } from '../../modules/attendance/index.js';
+import { withdrawContractRequests } from '../../modules/documents/index.js';
 import {
   advanceWaitingLists,
   clearEnrolmentEnd,
@@ -32,6 +33,7 @@ type DeletedCounts = Pick<UndoEffect, 'deletedMarkCount' | 'deletedScoreCount'>;
 
 async function removeFromClass(context: UnitContext, enrolment: Enrolment): Promise<DeletedCounts> {
   await markEnrolmentVoided(context, enrolment);
+  await withdrawContractRequests(context, enrolment.studentId);
   return {
     deletedMarkCount: await deleteUnenrolledMarks(context, enrolment),
     deletedScoreCount: await deleteUnenrolledScores(context, enrolment),

@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../context.js';
-import { findUnacceptedContracts } from '../../modules/documents/index.js';
+import { listUnacceptedContracts } from '../../modules/documents/index.js';
 import { findStudentDebts } from '../../modules/finance/index.js';
 import { getFamily, getPerson } from '../../modules/people/index.js';
 import { formatAmount, sumAmounts } from '../../values/money.js';
@@ -23,7 +23,7 @@ export async function getStudentOverview(context: UnitContext, studentId: string
   const [family, amountDue, unacceptedContracts] = await Promise.all([
     getFamily(context, studentId),
     findAmountDue(context, studentId),
-    findUnacceptedContracts(context, studentId),
+    listUnacceptedContracts(context, studentId),
   ]);
   return { ...family, studentName, amountDue, unacceptedContracts };
 }

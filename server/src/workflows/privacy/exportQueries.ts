@@ -82,6 +82,7 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
     materialTransactions: sql`
       select at, type, title, note from material_transactions join materials on materials.id = material_id
       where student_id = ${personId} order by at`,
+    contracts: sql`select * from contracts where id in (select id from documents where student_id = ${personId})`,
     documents: sql`
       select id, kind, name, enrolment_id, original_id, created_at from documents
       where student_id = ${personId} order by created_at`,

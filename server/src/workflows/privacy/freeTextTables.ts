@@ -22,6 +22,8 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   bank_statements: { source: 'import', columns: ['file_name'] },
   classes: { source: 'class', columns: ['name'] },
   conversation_messages: { source: 'message', columns: ['text'], ownerIds: sql`conversation_id, student_id` },
+  contracts: {
+ source: 'enrolment', columns: ['accepted_name', 'void_reason'], ownerIds: sql`payer_id, (select student_id from documents where documents.id = contracts.id)` },
   credit_transactions: { source: 'credit', columns: ['note'] },
   enrolments: { source: 'enrolment', columns: ['cancellation_reason'], ownerIds: sql`student_id` },
   expenses: { source: 'expense', columns: ['category', 'note'] },

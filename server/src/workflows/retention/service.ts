@@ -5,6 +5,7 @@ import {
   deleteExpiredPasswordTokens,
   deleteExpiredSessions,
 } from '../../modules/auth/index.js';
+import { deleteExpiredPrivateLinks } from '../../modules/links/index.js';
 import { deleteExpiredInboundMessages } from '../../modules/messaging/index.js';
 import { deleteExpiredRateLimits } from '../../rateLimits.js';
 import { deleteExpiredDataExports } from '../dataExport/index.js';
@@ -14,6 +15,7 @@ export async function deleteExpiredRows(context: Context): Promise<void> {
   await deleteExpiredSessions(context);
   await deleteExpiredPasswordTokens(context);
   await deleteExpiredEmailChanges(context);
+  await deleteExpiredPrivateLinks(context);
   await deleteExpiredRateLimits(context.database, context.now);
   await deleteExpiredImports(context);
   await deleteExpiredDataExports(context);

@@ -3,6 +3,7 @@ import { createPageSchema } from '../../../http/pagination.js';
 import { getUploadedFile } from '../../../http/requestInput.js';
 import { receiptSchema } from '../../finance/index.js';
 import { paymentRequestSchema, toPaymentRequest } from '../schemas.js';
+import { assertImageNotDamaged } from '../../files/index.js';
 import { confirmNoticeSchema, noticeQuerySchema, paymentNoticeSchema } from './noticeSchemas.js';
 import {
   closeNotice,
@@ -48,6 +49,7 @@ export const noticeRoutes = [
     upload: true,
     rateLimit: 'upload',
     response: paymentNoticeSchema,
+    prepare: (context, { request }) => assertImageNotDamaged(context, getUploadedFile(request).content),
     handler: (context, { params, request }) => attachProof(context, params.id, getUploadedFile(request)),
   }),
   defineRoute({

@@ -20,11 +20,10 @@ export function describeBlockedContract(
   language: Language,
 ): { title: string; note: string } {
   const t = getTranslator(language, 'documents', 'blockedContract');
-  const labels = missingFields.map((tag) => `${t(`fields.${tag}`, tag)} {{${tag}}}`);
-  const tags = unknownTags.map((tag) => `{{${tag}}}`);
+  const labels = new Set(missingFields.map((tag) => t(`fields.${tag}`, t('otherField'))));
   const lines = [
-    labels.length > 0 && `${t('missingFields')}: ${labels.join(', ')}`,
-    tags.length > 0 && `${t('unknownTags')}: ${tags.join(', ')}`,
+    labels.size > 0 && `${t('missingFields')}: ${[...labels].join(', ')}`,
+    unknownTags.length > 0 && t('unknownTags'),
   ];
   return { title: t('title', { studentName }), note: lines.filter(Boolean).join('\n') };
 }

@@ -5,14 +5,17 @@ import { contentTypes, toFileName } from '../../../fileFormats/fileTypes.js';
 import { runTask } from '../../../subprocess/runTask.js';
 import { getFile } from '../../files/index.js';
 import { resolveTask } from '../../tasks/index.js';
-import type { Document, GenerateDocumentInput } from '../schemas.js';
-import { attachDocument, recordDocumentActivity, type NewDocument } from '../service.js';
-import { fillTemplateTask } from '../subprocessTasks.js';
+import { notifyPayer, withdrawContractRequests } from '../acceptance/notificationService.js';
+import { insertContract, type ContractValues } from '../acceptance/queries.js';
+import type { ContractPreview, Document, GenerateDocumentInput } from '../schemas.js';
+import { attachDocument, getDocumentRow, recordDocumentActivity, type NewDocument } from '../service.js';
+import { fillTemplateTask, renderTemplateViewTask } from '../subprocessTasks.js';
 import { findMissingFields, requiresEnrolment, type MergeData } from '../templates/mergeTags.js';
 import { findDefaultTemplate, type TemplateRow } from '../templates/templateQueries.js';
 import { assertNotArchived, getTemplateRow } from '../templates/templateService.js';
+import { findAcceptanceBlocker, toDocument } from '../toDocument.js';
 import type { Blockers } from './blockedContractTask.js';
-import { createMergeData } from './mergeData.js';
+import { createMergeData, summarizeTerms } from './mergeData.js';
 import {
   findActiveMergeEnrolments,
   findMergeEnrolments,
@@ -20,6 +23,7 @@ import {
   getUnitProfile,
   type MergeEnrolment,
   type MergeStudent,
+  type UnitProfile,
 } from './mergeDataQueries.js';
 
 /** A contract before it is rendered. */
@@ -27,7 +31,27 @@ export interface ContractDraft {
   template: TemplateRow;
   student: MergeStudent;
   enrolmentId: string | null;
+  payer: MergeStudent['payer'];
+  terms: ContractValues['terms'];
   data: MergeData;
+}
+
+export type NewContract = NewDocument & ContractValues;
+
+export function createDraft(
+  context: UnitContext,
+  template: TemplateRow,
+  records: { unitProfile: UnitProfile; student: MergeStudent; enrolment?: MergeEnrolment },
+): ContractDraft {
+  const { student, enrolment } = records;
+  return {
+    template,
+    student,
+    enrolmentId: enrolment?.id ?? null,
+    payer: enrolment?.payer ?? student.payer,
+    terms: enrolment ? summarizeTerms(enrolment, context.unit.currency) : null,
+    data: createMergeData(context, records),
+  };
 }
 
 export function getContractTaskKey(enrolmentId: string): string {
@@ -40,17 +64,18 @@ export function findBlockers({ template, data }: ContractDraft): Blockers | null
   return missingFields.length + unknownTags.length > 0 ? { missingFields, unknownTags } : null;
 }
 
-export function toContract({ template, student, enrolmentId }: ContractDraft, content: Buffer): NewDocument {
+export function toContract(draft: ContractDraft, content: Buffer): NewContract {
+  const { template, student, enrolmentId, payer, terms } = draft;
   const { id: templateId, name, format } = template;
   const file = {
     name: toFileName(`${name} - ${student.fullName}`, format),
     contentType: contentTypes[format],
     content,
   };
-  return { kind: 'contract', templateId, studentId: student.id, enrolmentId, name, file };
+  return { kind: 'contract', templateId, studentId: student.id, enrolmentId, name, file, payerId: payer?.id ?? null, terms };
 }
 
-export async function renderContract(context: UnitContext, draft: ContractDraft): Promise<NewDocument> {
+export async function renderContract(context: UnitContext, draft: ContractDraft): Promise<NewContract> {
   const { format, fileKey } = draft.template;
   const { content } = await getFile(context, fileKey);
   const isLarge = await isLargeFile(content);
@@ -80,37 +105,60 @@ async function resolveEnrolment(
   });
 }
 
-export async function renderRequestedContract(
+/** Throws 409 `missing_fields` when the draft cannot be rendered. */
+async function createRequestedDraft(
   context: UnitContext,
   input: GenerateDocumentInput,
-): Promise<NewDocument> {
+): Promise<ContractDraft> {
   const { studentId } = input;
   const template = await getTemplateRow(context, input.templateId);
   const [student] = await findMergeStudents(context, [studentId]);
   if (!student) throw new NotFoundError('student', studentId);
   assertNotArchived(template);
   const enrolment = await resolveEnrolment(context, template, input);
-  const enrolmentId = enrolment?.id ?? null;
-
-  const data = createMergeData(context, { unitProfile: await getUnitProfile(context), student, enrolment });
-  const draft = { template, student, enrolmentId, data };
+  const draft = createDraft(context, template, { unitProfile: await getUnitProfile(context), student, enrolment });
   const blockers = findBlockers(draft);
   if (blockers) {
     const message = `missingFields: [${blockers.missingFields.join(', ')}], unknownTags: [${blockers.unknownTags.join(', ')}]`;
     throw new ConflictError('missing_fields', message, {
       ...blockers,
-      enrolmentId,
+      enrolmentId: draft.enrolmentId,
       classId: enrolment?.classId ?? null,
+      payer: draft.payer && { id: draft.payer.id, kind: draft.payer.kind },
     });
   }
+  return draft;
+}
 
-  return renderContract(context, draft);
+export async function renderRequestedContract(context: UnitContext, input: GenerateDocumentInput): Promise<NewContract> {
+  return renderContract(context, await createRequestedDraft(context, input));
+}
+
+/** What `renderRequestedContract` would produce. It stores nothing. */
+export async function previewContract(context: UnitContext, input: GenerateDocumentInput): Promise<ContractPreview> {
+  const { template, payer, terms, data } = await createRequestedDraft(context, input);
+  const { content } = await getFile(context, template.fileKey);
+  const isLarge = await isLargeFile(content);
+  const view = await runTask(context, renderTemplateViewTask, [template.format, content, data], { isLarge });
+  return { html: String(view), payerName: payer?.name ?? '', terms };
+}
+
+/** Stores the contract and asks its payer to accept it. It records no activity. */
+export async function storeContract(context: UnitContext, { payerId, terms, ...newDocument }: NewContract): Promise<Document> {
+  const { id, studentId } = await attachDocument(context, newDocument);
+  await insertContract(context, id, { payerId, terms });
+  await withdrawContractRequests(context, studentId);
+  const row = await getDocumentRow(context, id);
+  if (row.status === 'awaiting' && !findAcceptanceBlocker(context, row)) {
+    await notifyPayer(context, 'contract_to_accept', row);
+  }
+  return toDocument(context, row);
 }
 
 /** A contract from the default template completes its enrolment's task. */
-export async function attachContract(context: UnitContext, newContract: NewDocument): Promise<Document> {
+export async function attachContract(context: UnitContext, newContract: NewContract): Promise<Document> {
   const { enrolmentId, templateId } = newContract;
-  const contract = await attachDocument(context, newContract);
+  const contract = await storeContract(context, newContract);
   await recordDocumentActivity(context, 'contract_generated', contract);
   if (enrolmentId && templateId === (await findDefaultTemplate(context))?.id) {
     await resolveTask(context, getContractTaskKey(enrolmentId));

@@ -6,11 +6,9 @@ import { HttpError } from '../../../errors/httpErrors.js';
 import { enqueueJobs, type Job } from '../../../jobs/defineJob.js';
 import { raiseTasks, type NewTask } from '../../tasks/index.js';
 import { findDocument } from '../queries.js';
-import { attachDocuments, type NewDocument } from '../service.js';
 import { findDefaultTemplate, type TemplateRow } from '../templates/templateQueries.js';
 import { describeBlockedContract, describeFailedContract } from './blockedContractTask.js';
-import { findBlockers, getContractTaskKey, renderContract, type ContractDraft } from './contractService.js';
-import { createMergeData } from './mergeData.js';
+import { createDraft, findBlockers, getContractTaskKey, renderContract, storeContract, type ContractDraft, type NewContract } from './contractService.js';
 import { findMergeEnrolments, findMergeStudents, getUnitProfile } from './mergeDataQueries.js';
 
 const payloadSchema = z.object({ unitId: z.string(), enrolmentId: z.string(), documentId: z.string() });
@@ -42,10 +40,8 @@ export async function createEnrolmentDrafts(
     enrolments
       .filter(({ studentId }) => studentId === student.id)
       .map((enrolment) => ({
-        template,
-        student,
+        ...createDraft(context, template, { unitProfile, student, enrolment }),
         enrolmentId: enrolment.id,
-        data: createMergeData(context, { unitProfile, student, enrolment }),
       })),
   );
 }
@@ -93,7 +89,7 @@ async function findPendingDraft(
 }
 
 /** Null when a retry cannot help: a field is blank, or the template's file is refused. */
-async function tryRenderContract(context: UnitContext, draft: EnrolmentDraft): Promise<NewDocument | null> {
+async function tryRenderContract(context: UnitContext, draft: EnrolmentDraft): Promise<NewContract | null> {
   if (findBlockers(draft)) return null;
   return renderContract(context, draft).catch((error: unknown) => {
     if (error instanceof HttpError && error.status === 400) return null;
@@ -111,7 +107,7 @@ export async function issueContract(baseContext: Context, payload: ContractPaylo
   await runInTransaction(unitContext, async (context) => {
     // The student may have been anonymized during the rendering.
     if (!(await findPendingDraft(context, payload))) return;
-    if (contract) await attachDocuments(context, [{ ...contract, id: payload.documentId }]);
+    if (contract) await storeContract(context, { ...contract, id: payload.documentId });
     else await raiseTasks(context, [createContractTask(context, draft)]);
   });
 }

@@ -2,9 +2,10 @@ import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { formatDate, formatSchedule } from '../../../values/dates.js';
 import { getLocale, type Language } from '../../../values/language.js';
-import { capAmount, formatCurrency, sumAmounts } from '../../../values/money.js';
+import { capAmount, formatAmount, formatCurrency, sumAmounts } from '../../../values/money.js';
 import { formatPhone } from '../../../values/phone.js';
 import { buildAgreedPlan } from '../../finance/index.js';
+import type { ContractTerms } from '../acceptance/schemas.js';
 import type { MergeData } from '../templates/mergeTags.js';
 import type { MergeEnrolment, MergeStudent, UnitProfile } from './mergeDataQueries.js';
 
@@ -37,6 +38,22 @@ function listAgreedInstallments(enrolment: Enrolment, currency: string): Install
     remainder = remainder.minus(amount);
     return { dueDate, amount };
   });
+}
+
+/** The same figures as the tags get. */
+export function summarizeTerms(enrolment: Enrolment, currency: string): ContractTerms {
+  const { className, startDate, slots } = enrolment;
+  const amounts = listAgreedInstallments(enrolment, currency).map(({ amount }) => formatAmount(amount, currency));
+  const [firstAmount = null] = amounts;
+  return {
+    className,
+    startDate,
+    endDate: enrolment.endDate ?? enrolment.classEndDate,
+    slots,
+    total: firstAmount && formatAmount(sumAmounts(amounts), currency),
+    installmentCount: amounts.length,
+    installmentAmount: amounts.every((amount) => amount === firstAmount) ? firstAmount : null,
+  };
 }
 
 function getEnrolmentValues(

@@ -1,8 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../../context.js';
+import type { PayerKind } from '../../../database/schema.generated.js';
 import { agreedTermsColumns, enrolmentPayerId } from '../../enrolments/index.js';
 
 interface MergePayer {
+  id: string;
+  kind: PayerKind;
   name: string;
   taxId: string | null;
   phone: string | null;
@@ -32,7 +35,7 @@ export function findMergeStudents({ database, unit }: UnitContext, studentIds: s
 /** The contact of the payer with `payerId`, or NULL. */
 function selectPayer(payerId: RawBuilder<unknown>) {
   return sql<MergePayer | null>`(
-    select json_build_object('name', name, 'taxId', tax_id, 'phone', phone, 'email', email)
+    select json_build_object('id', id, 'kind', kind, 'name', name, 'taxId', tax_id, 'phone', phone, 'email', email)
     from payer_profiles where id = ${payerId})`;
 }
 

@@ -34,6 +34,8 @@ async function createSampleData(context: UnitContext): Promise<MergeData> {
       address: 'Av. Aurora, 250',
       guardianName: 'Daniel Silva',
       payer: {
+        id: 'sample',
+ kind: 'guardian',
         name: 'Daniel Silva',
         taxId: '987.654.321-00',
         phone: '+5511988880002',

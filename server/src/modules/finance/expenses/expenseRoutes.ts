@@ -1,6 +1,7 @@
 import { defineRoute, fileResponseSchema } from '../../../http/defineRoute.js';
 import { createPageSchema } from '../../../http/pagination.js';
 import { getUploadedFile } from '../../../http/requestInput.js';
+import { assertImageNotDamaged } from '../../files/index.js';
 import {
   createExpenseSchema,
   expenseCategoriesSchema,
@@ -90,6 +91,7 @@ export const expenseRoutes = [
     upload: true,
     rateLimit: 'upload',
     response: expenseSchema,
+    prepare: (context, { request }) => assertImageNotDamaged(context, getUploadedFile(request).content),
     handler: (context, { params, request }) =>
       attachExpensePhoto(context, params.id, getUploadedFile(request)),
   }),

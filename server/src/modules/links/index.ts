@@ -1,0 +1,1 @@
+export { createPrivateLink, deleteExpiredPrivateLinks, findPrivateLink, revokePrivateLinks } from './queries.js';
