@@ -8,6 +8,7 @@ const blockersSchema = z.object({
   unknownTags: z.array(z.string()),
   enrolmentId: z.string().nullable(),
   classId: z.string().nullable(),
+  payer: z.object({ id: z.string(), kind: z.string() }).nullish(),
 });
 export type ContractBlockers = z.infer<typeof blockersSchema>;
 
@@ -31,9 +32,12 @@ export function isEnrolmentTag(tag: string): boolean {
 export function getFormHref(
   tag: string,
   student: Pick<Schemas['Person'], 'id' | 'unitId'>,
-  { enrolmentId, classId }: ContractBlockers,
+  { enrolmentId, classId, payer }: ContractBlockers,
 ): string {
   if (getTagGroup(tag) === 'unit') return `/units/${student.unitId}/edit`;
+  if (getTagGroup(tag) === 'payer' && payer?.kind === 'guardian') return `/guardians/${payer.id}/edit`;
+  if (getTagGroup(tag) === 'payer' && payer?.kind === 'company') return `/payers/${payer.id}`;
+  if (tag === 'student.guardianName') return `/people/${student.id}/add-guardian`;
   if (!isEnrolmentTag(tag)) return `/people/${student.id}/edit`;
   if (!enrolmentId) return `/enrolments/new?studentId=${student.id}`;
   if (tag === SECTION_TAG) return `/invoices/new?studentId=${student.id}&enrolmentId=${enrolmentId}`;

@@ -179,9 +179,6 @@ export const people = {
     dueToday: 'Due today',
     takePayment: 'Take payment',
     contractNotAccepted: 'Contract not accepted',
-    remind: 'Remind',
-    contractReminder:
-      'Hello, {{name}}! The contract for {{studentName}} at {{unitName}} is still waiting for your signature. Could you sign it and send it back to us?',
     level: 'Level',
     careNote: '{{note}}\nTeachers see this.',
   },

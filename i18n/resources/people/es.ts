@@ -180,9 +180,6 @@ export const people: typeof english = {
     dueToday: 'Vence hoy',
     takePayment: 'Cobrar',
     contractNotAccepted: 'Contrato sin aceptar',
-    remind: 'Recordar',
-    contractReminder:
-      '¡Hola, {{name}}! El contrato de {{studentName}} en {{unitName}} sigue pendiente de tu firma. ¿Puedes firmarlo y enviárnoslo?',
     level: 'Nivel',
     careNote: '{{note}}\nLos profesores ven esta nota.',
   },

@@ -181,9 +181,6 @@ export const people: typeof english = {
     dueToday: 'Vence hoje',
     takePayment: 'Receber',
     contractNotAccepted: 'Contrato não aceito',
-    remind: 'Lembrar',
-    contractReminder:
-      'Olá, {{name}}! O contrato de {{studentName}} em {{unitName}} ainda aguarda sua assinatura. Pode assinar e nos enviar?',
     level: 'Nível',
     careNote: '{{note}}\nOs professores veem esta nota.',
   },

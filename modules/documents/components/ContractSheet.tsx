@@ -13,6 +13,7 @@ import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { QueryView } from '@/common/feedback/QueryView';
 import { readBlockers, readEnrolmentChoices, type EnrolmentChoices } from '../contractBlockers';
 import { BlockerList } from './BlockerList';
+import { ContractPreviewSheet } from './ContractPreviewSheet';
 import { FirstTemplatePrompt } from './FirstTemplatePrompt';
 
 interface ContractSheetProps {
@@ -28,9 +29,11 @@ export function ContractSheet({ student, onClose }: ContractSheetProps): ReactEl
   const [enrolments, setEnrolments] = useState<EnrolmentChoices>();
   const [chosenEnrolmentId, setChosenEnrolmentId] = useState<string>();
   const openScreen = (href: string): void => closeSheetThen(onClose, () => router.push(href));
+  const askForEnrolment = (error: Error): void => setEnrolments(readEnrolmentChoices(error) ?? enrolments);
+  const preview = useApiMutation('post', '/documents/preview', { onError: askForEnrolment });
   const generation = useApiMutation('post', '/documents', {
     onSuccess: ({ id }) => openScreen(`/documents/${id}`),
-    onError: (error) => setEnrolments(readEnrolmentChoices(error) ?? enrolments),
+    onError: askForEnrolment,
   });
 
   const templates = templatesQuery.data?.items ?? [];
@@ -38,8 +41,13 @@ export function ContractSheet({ student, onClose }: ContractSheetProps): ReactEl
   const suggestedTemplate = templates.find(({ isDefault }) => isDefault) ?? ownTemplate ?? templates[0];
   const templateId = chosenTemplateId ?? suggestedTemplate?.id;
   const enrolmentId = chosenEnrolmentId ?? enrolments?.[0]?.id;
-  const { error } = generation;
+  const error = generation.error ?? preview.error;
   const blockers = readBlockers(error);
+
+  function resetRequests(): void {
+    generation.reset();
+    preview.reset();
+  }
 
   if (blockers && templateId) {
     return (
@@ -48,24 +56,38 @@ export function ContractSheet({ student, onClose }: ContractSheetProps): ReactEl
         title={t('contract.blockedTitle')}
         subtitle={t('contract.blockedHint')}
         onClose={onClose}
-        footer={<Button label={t('common:back')} variant="tonal" onPress={generation.reset} />}
+        footer={<Button label={t('common:back')} variant="tonal" onPress={resetRequests} />}
       >
         <BlockerList blockers={blockers} student={student} templateId={templateId} onOpen={openScreen} />
       </Sheet>
     );
   }
 
-  const footer = templateId ? (
+  const body = templateId && { templateId, studentId: student.id, enrolmentId };
+  const footer = body ? (
     <>
       {error && !readEnrolmentChoices(error) && <Notice tone="error" message={getErrorMessage(error)} />}
+      {!preview.data && (
+        <Button
+          label={t('contract.preview')}
+          variant="tonal"
+          isLoading={preview.isPending}
+          needsConnection
+          onPress={() => preview.mutate({ body })}
+        />
+      )}
       <Button
         label={t('contract.generate')}
         isLoading={generation.isPending}
         needsConnection
-        onPress={() => generation.mutate({ body: { templateId, studentId: student.id, enrolmentId } })}
+        onPress={() => generation.mutate({ body })}
       />
     </>
   ) : undefined;
+
+  if (preview.data && footer) {
+    return <ContractPreviewSheet preview={preview.data} footer={footer} onClose={resetRequests} />;
+  }
 
   const templateOptions = templates.map(({ id, name, isDefault, format }) => ({
     value: id,

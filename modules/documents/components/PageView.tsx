@@ -10,19 +10,26 @@ interface PageViewProps {
   query: UseQueryResult<{ html: string }>;
 }
 
-/** Fills the screen's body with a page that the server rendered. */
-export function PageView({ title, query }: PageViewProps): ReactElement {
+/** Fills the rest of a screen or sheet with a page. */
+export function PageFrame({ title, html }: { title: string; html: string }): ReactElement {
   const styles = useStyles();
   const { WebContent } = useDevice();
   return (
     <View style={styles.container}>
-      {hasContent(query) ? (
-        <View style={styles.page}>
-          <WebContent title={title} source={{ html: query.data.html }} />
-        </View>
-      ) : (
-        <QueryFallback query={query} skeleton={['page']} />
-      )}
+      <View style={styles.page}>
+        <WebContent title={title} source={{ html }} />
+      </View>
+    </View>
+  );
+}
+
+/** A page that the server renders, with its loading and error states. */
+export function PageView({ title, query }: PageViewProps): ReactElement {
+  const styles = useStyles();
+  if (hasContent(query)) return <PageFrame title={title} html={query.data.html} />;
+  return (
+    <View style={styles.container}>
+      <QueryFallback query={query} skeleton={['page']} />
     </View>
   );
 }

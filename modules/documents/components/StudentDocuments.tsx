@@ -8,6 +8,7 @@ import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { AttachDocumentButton } from './attachments/AttachDocumentButton';
 import { ContractSheet } from './ContractSheet';
 import { DocumentRow } from './DocumentRow';
 
@@ -47,6 +48,7 @@ export function StudentDocumentsTab({ student }: { student: Schemas['Person'] })
         }
       </QueryView>
       <LoadMoreButton list={documents} />
+      {!student.anonymizedAt && <AttachDocumentButton student={student} />}
       {sheet.isOpen && <ContractSheet student={student} onClose={sheet.close} />}
     </>
   );

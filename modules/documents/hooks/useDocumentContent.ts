@@ -1,10 +1,12 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, type InfiniteData, type UseInfiniteQueryResult, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useCacheScope } from '@/common/api/hooks/useApiQuery';
 import { downloadFile, downloadText, requestApi } from '@/common/api/requestApi';
-import type { ApiInput } from '@/common/api/types';
+import type { ApiInput, ApiOutput } from '@/common/api/types';
 import { useDevice } from '@/common/device/deviceAdapters';
 import { showErrorToast } from '@/common/feedback/toastStore';
 import { HTML_MIME_TYPE } from '../mimeTypes';
+
+const RENDER_TIMEOUT_MS = 60_000;
 
 /** Each download takes a new signed link, so none is used after it expires. */
 async function requestSignedInput(
@@ -23,6 +25,25 @@ export function useDocumentPage(id: string): UseQueryResult<{ html: string }> {
     queryFn: async () => ({
       html: await downloadText('/documents/{id}/view', await requestSignedInput(id, 'view')),
     }),
+    staleTime: 'static',
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+}
+
+type PdfPages = ApiOutput<'get', '/documents/{id}/pages'>;
+
+/** A PDF's pages as images. The server renders each batch when it is requested. */
+export function usePdfPages(id: string): UseInfiniteQueryResult<InfiniteData<PdfPages>> {
+  return useInfiniteQuery({
+    queryKey: ['/documents/{id}/pages', id, useCacheScope()],
+    queryFn: ({ pageParam: from }) =>
+      requestApi('get', '/documents/{id}/pages', { path: { id }, query: { from } }, { timeoutMs: RENDER_TIMEOUT_MS }),
+    initialPageParam: 1,
+    getNextPageParam: ({ pages, pageCount }, _batches, from) => {
+      const nextNumber = from + pages.length;
+      return nextNumber <= pageCount ? nextNumber : null;
+    },
     staleTime: 'static',
     gcTime: 0,
     meta: { isTransient: true },

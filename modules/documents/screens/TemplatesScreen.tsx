@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useFileUpload } from '@/common/api/hooks/useFileUpload';
 import type { Schemas } from '@/common/api/types';
+import { FilterChips } from '@/common/components/controls/Chip';
 import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
-import { Screen } from '@/common/components/layout/Screen';
+import { Screen, Toolbar } from '@/common/components/layout/Screen';
 import { HeaderButton } from '@/common/components/layout/ScreenHeader';
 import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { EmptyState } from '@/common/feedback/EmptyState';
@@ -15,17 +16,20 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { languageOptions } from '@/i18n';
+import { UnacceptedContractList } from '../components/acceptance/UnacceptedContractList';
 import { DocumentList } from '../components/DocumentList';
 import { TemplateList } from '../components/TemplateList';
 import { TEMPLATE_MIME_TYPES } from '../mimeTypes';
 
 type Segment = 'templates' | 'generated' | 'archived';
 
+const filters = ['all', 'unaccepted'] as const;
+
 function openTemplate({ id }: Schemas['Template']): void {
   router.push(`/templates/${id}`);
 }
 
-function GeneratedDocuments(): ReactElement {
+function AllDocuments(): ReactElement {
   const { t } = useTranslation('documents');
   return (
     <DocumentList
@@ -42,6 +46,19 @@ function GeneratedDocuments(): ReactElement {
         />
       }
     />
+  );
+}
+
+function GeneratedDocuments(): ReactElement {
+  const { t } = useTranslation('documents');
+  const [filter, setFilter] = useState<(typeof filters)[number]>('all');
+  return (
+    <>
+      <Toolbar>
+        <FilterChips options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))} value={filter} onChange={setFilter} />
+      </Toolbar>
+      {filter === 'all' ? <AllDocuments /> : <UnacceptedContractList />}
+    </>
   );
 }
 

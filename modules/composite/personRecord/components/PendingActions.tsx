@@ -6,13 +6,10 @@ import { IconTile } from '@/common/components/content/IconTile';
 import { Button } from '@/common/components/controls/Button';
 import { RowGroup } from '@/common/components/layout/Card';
 import { ListRow } from '@/common/components/lists/ListRow';
-import { useDevice } from '@/common/device/deviceAdapters';
-import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
-import { showErrorToast } from '@/common/feedback/toastStore';
 import { countDaysBetween, toCalendarDate } from '@/common/format/calendar';
-import { getFirstName, joinDetails } from '@/common/format/text';
+import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useSession } from '@/common/session/useSession';
+import { RemindButton } from '@/modules/documents';
 
 type Overview = Schemas['StudentOverview'];
 
@@ -41,29 +38,9 @@ function AmountDueRow({ amount, oldestDueDate, payerId }: NonNullable<Overview['
   );
 }
 
-interface ContractRowProps {
-  student: Schemas['Person'];
-  contract: Overview['unacceptedContracts'][number];
-}
-
-function ContractRow({ student, contract }: ContractRowProps): ReactElement {
+function ContractRow({ contract }: { contract: Schemas['Document'] }): ReactElement {
   const { t } = useTranslation('people');
   const { formatDate } = useFormatter();
-  const { unit } = useSession();
-  const { shareText } = useDevice();
-  const openUrl = useOpenUrl();
-
-  function remindSigner(): void {
-    const { fullName, phone, whatsappOptOut } = student.guardian ?? student;
-    const text = t('overview.contractReminder', {
-      name: getFirstName(fullName),
-      studentName: student.fullName,
-      unitName: unit.name,
-    });
-    if (phone && !whatsappOptOut) openUrl(createWhatsAppUrl(phone, text));
-    else shareText(text).catch(showErrorToast);
-  }
-
   return (
     <ListRow
       title={t('overview.contractNotAccepted')}
@@ -73,18 +50,14 @@ function ContractRow({ student, contract }: ContractRowProps): ReactElement {
       )}
       lineCount={2}
       leading={<IconTile icon="document-text-outline" tone="warning" />}
-      action={<Button label={t('overview.remind')} variant="tonal" size="small" onPress={remindSigner} />}
+      action={<RemindButton document={contract} />}
       onPress={() => router.push(`/documents/${contract.id}`)}
     />
   );
 }
 
 /** What needs doing for the student, each with its action. */
-export function PendingActions({
-  student,
-  overview,
-}: {
-  student: Schemas['Person'];
+export function PendingActions({ overview }: {
   overview: Overview;
 }): ReactElement | null {
   const { amountDue, unacceptedContracts } = overview;
@@ -93,7 +66,7 @@ export function PendingActions({
     <RowGroup>
       {amountDue && <AmountDueRow {...amountDue} />}
       {unacceptedContracts.map((contract) => (
-        <ContractRow key={contract.id} student={student} contract={contract} />
+        <ContractRow key={contract.id} contract={contract} />
       ))}
     </RowGroup>
   );

@@ -16,7 +16,7 @@ export function StudentOverview({ student }: { student: Schemas['Person'] }): Re
     <QueryView query={overviewQuery} skeleton={[1, 'tiles', 3]}>
       {(overview) => (
         <>
-          <PendingActions student={student} overview={overview} />
+          <PendingActions overview={overview} />
           <StudentRecordTiles student={student} />
           <StudentSeatHolds studentId={student.id} />
           {!student.anonymizedAt && <FamilySection student={student} overview={overview} />}
