@@ -13,6 +13,13 @@ async function requestLinkedDocument({ admin, studentPerson }) {
   return { params: { id }, query: { token: new URL(url).searchParams.get('token') } };
 }
 
+async function requestLinkedContract({ admin, studentPerson }, { isAccepted = false } = {}) {
+  const { id } = await createTestDocument(admin, studentPerson.id);
+  const { url } = await readBody(admin.post(`/documents/${id}/acceptance-links`));
+  if (isAccepted) await readBody(admin.post(`/documents/${id}/accept`, { fullName: 'Paula Carvalho' }));
+  return { query: { token: new URL(url).searchParams.get('token') } };
+}
+
 /** A request for each route that has no access case, because it needs no token. */
 export const publicCases: AccessCases = {
   getHealth: () => ({}),
@@ -40,6 +47,11 @@ export const publicCases: AccessCases = {
   confirmEmailChange: () => ({ body: { token: 'unknown' } }),
   getPasswordPage: async ({ admin }) => ({ query: { token: (await inviteTestUser(admin)).token } }),
   setPassword: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token, password } }),
+  getContractPage: requestLinkedContract,
+  submitContractPage: async (owners) => ({ ...(await requestLinkedContract(owners)), body: { fullName: 'Paula Carvalho', agreement: 'on' } }),
+  viewLinkedContract: requestLinkedContract,
+  downloadLinkedContract: requestLinkedContract,
+  downloadLinkedAcceptanceRecord: (owners) => requestLinkedContract(owners, { isAccepted: true }),
   downloadDocument: requestLinkedDocument,
   viewDocument: requestLinkedDocument,
   confirmWhatsAppSubscription: () => ({

@@ -4,7 +4,7 @@ import { reportPayment } from '../../src/modules/checkout/notices/noticeService.
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
 import { createOfxFile, createTestStatement } from '../factories/bankStatements.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
-import { createTestTemplate, uploadTestFile } from '../factories/documents.js';
+import { createTestDocument, createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
@@ -102,6 +102,11 @@ export const operations = {
     ['archived'],
     ({ admin, studentId }, template) => admin.post('/documents', { templateId: template.id, studentId }),
     ({ admin }) => createTestTemplate(admin),
+  ),
+  acceptContract: defineOperation(
+    ['archived'],
+    ({ admin }, contract) => admin.post(`/documents/${contract.id}/accept`, { fullName: 'Paula Carvalho' }),
+    ({ admin, studentId }) => createTestDocument(admin, studentId),
   ),
   sendReminder: defineOperation(['archived'], ({ admin, studentId }) =>
     admin.post(`/students/${studentId}/reminders`),

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
   createHtmlFile,
+  createJpegFile,
   createPdfFile,
   createTestDocument,
   openLink,
@@ -77,7 +78,7 @@ describe('a signed copy', () => {
 
   test('that is a photo of several storage chunks downloads unchanged', async () => {
     const { admin, attachCopy } = await createLinkedDocument();
-    const content = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), randomBytes(600_000)]);
+    const content = Buffer.concat([createJpegFile().content, randomBytes(600_000)]);
     const copy = await readBody(attachCopy({ name: 'photo.jpg', content }));
     expect(content.equals(await readLinkedFile(server, admin, copy.id))).toBe(true);
   });

@@ -5,6 +5,8 @@ import PizZip from 'pizzip';
 import { buffer } from 'node:stream/consumers';
 import { createTestClient, readBody } from '../support/testClient.js';
 import type { TestServer } from '../support/testServer.js';
+import { createTestClass, createTestEnrolment } from './classes.js';
+import { createTestFamily } from './people.js';
 import type { TestUser } from './users.js';
 
 export interface TestFile {
@@ -75,4 +77,32 @@ export function createJpegFile(): TestFile {
   const size = 64;
   const data = Buffer.alloc(size * size * 4, 'a pattern of pixels');
   return { name: 'photo.jpg', content: jpeg.encode({ width: size, height: size, data }).data };
+}
+
+export function attachTestDocument(admin: TestUser, studentId: string, file = createJpegFile(), fields = {}) {
+  return uploadTestFile(admin, `/people/${studentId}/documents`, file).field(fields);
+}
+
+/** A family with an enrolment and its awaiting contract, which names the mother. */
+export async function createTestContract(server: TestServer) {
+  const family = await createTestFamily(server);
+  const { admin, student } = family;
+  const { id: classId } = await createTestClass(admin, { tuitionAmount: '1350.00' });
+  const enrolment = await createTestEnrolment(admin, { classId, studentId: student.id, installmentCount: 5 });
+  const template = await createTestTemplate(admin, createHtmlFile('<p>{{payer.fullName}}: {{enrolment.total}}</p>'));
+  const input = { templateId: template.id, studentId: student.id };
+  const generateContract = () => readBody(admin.post('/documents', input));
+  const contract = await generateContract();
+  const path = `/documents/${contract.id}`;
+  return {
+    ...family,
+    enrolment,
+    input,
+    contract,
+    path,
+    generateContract,
+    acceptAs: (user: TestUser, id = contract.id) => user.post(`/documents/${id}/accept`, { fullName: 'Paula Carvalho' }),
+    getContract: () => readBody(admin.get(path)),
+    listUnaccepted: async () => (await readBody(admin.get('/documents?unaccepted=true'))).items,
+  };
 }

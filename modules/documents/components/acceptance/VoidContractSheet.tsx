@@ -34,7 +34,7 @@ export function VoidContractSheet({ document, onClose }: VoidContractSheetProps)
       subtitle={joinDetails(document.studentName, document.className)}
       form={form}
       submitLabel={t('voiding.action')}
-      submitVariant="destructive"
+      submitVariant="danger"
       needsConnection
       onClose={onClose}
     >

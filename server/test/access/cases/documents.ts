@@ -1,5 +1,7 @@
 import {
+  attachTestDocument,
   createHtmlFile,
+  createJpegFile,
   createPdfFile,
   createTestDocument,
   createTestTemplate,
@@ -9,6 +11,7 @@ import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const file = createHtmlFile('<p>{{today}}</p>');
+const signer = { fullName: 'Paula Carvalho' };
 
 async function requestTemplate({ admin }) {
   return { params: { id: (await createTestTemplate(admin)).id } };
@@ -16,6 +19,11 @@ async function requestTemplate({ admin }) {
 
 async function requestDocument({ admin, studentPerson }) {
   return { params: { id: (await createTestDocument(admin, studentPerson.id)).id } };
+}
+
+async function requestAttachment({ admin, studentPerson }, attachedFile = createJpegFile()) {
+  const { id } = await readBody(attachTestDocument(admin, studentPerson.id, attachedFile, { isShared: 'true' }));
+  return { params: { id } };
 }
 
 export const accessCases: AccessCases = {
@@ -35,6 +43,26 @@ export const accessCases: AccessCases = {
   generateDocument: async ({ admin, studentPerson }) => ({
     body: { templateId: (await createTestTemplate(admin)).id, studentId: studentPerson.id },
   }),
+  previewContract: async ({ admin, studentPerson }) => ({
+    body: { templateId: (await createTestTemplate(admin)).id, studentId: studentPerson.id },
+  }),
+  createAttachment: ({ studentPerson }) => ({
+    params: { id: studentPerson.id },
+    file: createJpegFile(),
+    body: { name: 'ID card', isShared: 'true' },
+  }),
+  updateAttachment: async (owners) => ({ ...(await requestAttachment(owners)), body: { name: 'ID card' } }),
+  listDocumentPages: async (owners) => requestAttachment(owners, await createPdfFile()),
+  acceptContract: async (owners) => ({ ...(await requestDocument(owners)), body: signer }),
+  voidContract: async (owners) => ({ ...(await requestDocument(owners)), body: { reason: 'Wrong price' } }),
+  remindContractPayer: requestDocument,
+  createAcceptanceLink: requestDocument,
+  revokeAcceptanceLinks: requestDocument,
+  downloadAcceptanceRecord: async (owners) => {
+    const request = await requestDocument(owners);
+    await readBody(owners.admin.post(`/documents/${request.params.id}/accept`, signer));
+    return request;
+  },
   getDocument: requestDocument,
   getDocumentLink: requestDocument,
   attachSignedCopy: async (owners) => ({ ...(await requestDocument(owners)), file: await createPdfFile() }),
