@@ -1,8 +1,11 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { CameraDeniedError } from './deviceAdapters';
+import { pickFile } from './nativeFiles';
 import { pickPhoto } from './nativePhotos';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -65,4 +68,11 @@ test('pickPhoto rejects with CameraDeniedError when the camera permission is ref
 test('pickPhoto opens the library without asking for the camera', async () => {
   await pickPhoto({ source: 'library', maxSize: 512 });
   expect(requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('pickFile uploads a HEIC file as a JPEG', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///1', name: 'IMG_1.HEIC', mimeType: 'image/heic' }] });
+  const form = { append: jest.fn() };
+  (await pickFile(['image/heic'])).appendTo(form, 'file');
+  expect(form.append).toHaveBeenCalledWith('file', { uri: 'file:///downscaled.jpeg', name: 'IMG_1.jpg', type: 'image/jpeg' });
 });

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createAccount, createEmptySchool, getSchoolDate } from '../support/api';
 import { findButton, findField, findText, openApp, openTab } from '../support/app';
-import { pickFile, shareFile, uploadHtmlTemplate } from '../support/files';
+import { createBlankPdf, pickFile, shareFile, uploadHtmlTemplate } from '../support/files';
 
 const ONE_PIXEL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
@@ -82,7 +82,8 @@ test("a script in a template's preview does not run", async ({ page }) => {
 test('a photo is attached as the signed copy and shown', async ({ page }) => {
   const { admin, generateDocument } = await createSchoolWithTemplate('{{today}}');
   await openApp(page, admin, `/documents/${(await generateDocument()).id}`);
-  await pickFile(page, 'Add signed copy', 'photo.png', ONE_PIXEL_PNG);
+  await findButton(page, 'Add signed copy').click();
+  await pickFile(page, 'Take a photo', 'photo.png', ONE_PIXEL_PNG);
   await expect(findDocumentBody(page).getByRole('img')).toBeVisible();
 });
 
@@ -127,4 +128,52 @@ test('a missing installment table opens the invoice form for the chosen enrolmen
   await findButton(page, 'Back').click();
   await generateSpanishContract();
   await expect(findDocumentBody(page)).toHaveText('R$450.00');
+});
+
+test('a previewed contract is generated and accepted at the desk', async ({ page }) => {
+  const { admin, student } = await createSchoolWithTemplate('{{student.fullName}}');
+  await openApp(page, admin, `/people/${student.id}`);
+  await page.getByRole('button', { name: 'Contract', exact: true }).click();
+  await findButton(page, 'Preview').click();
+  await expect(findDocumentBody(page)).toHaveText("Lia D'Ávila");
+  await findButton(page, /^Generate$/).click();
+  await findButton(page, 'Accept on this phone').click();
+  await page.getByRole('checkbox').click();
+  await findButton(page, /^Accept$/).click();
+  expect((await shareFile(page, 'PDF record')).suggestedFilename()).toContain("Lia D'Ávila.pdf");
+});
+
+test('a payer accepts from their home in three taps', async ({ page }) => {
+  const { admin, student, generateDocument } = await createSchoolWithTemplate('{{student.fullName}}');
+  await generateDocument();
+  await openApp(page, await createAccount(admin, { role: 'student', personId: student.id }), '/');
+  await findButton(page, /A contract to accept/).first().click();
+  await page.getByRole('checkbox').click();
+  await findButton(page, /^Accept$/).click();
+  await expect(findText(page, /Accepted in the app/)).toBeVisible();
+});
+
+test('a payer without an account accepts through a private link', async ({ page }) => {
+  const { admin, generateDocument } = await createSchoolWithTemplate('Terms for {{student.fullName}}');
+  const { url } = await admin.post(`/documents/${(await generateDocument()).id}/acceptance-links`, {});
+  await page.goto(url);
+  await expect(findDocumentBody(page)).toHaveText("Terms for Lia D'Ávila");
+  await page.getByLabel('Your full name').fill("Lia D'Ávila");
+  await page.getByRole('checkbox').check();
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await expect(page.getByRole('heading', { name: 'Contract accepted' })).toBeVisible();
+});
+
+test('an attached PDF of 25 pages scrolls to its last page', async ({ page }) => {
+  const { admin, student } = await createSchoolWithTemplate('{{today}}');
+  await openApp(page, admin, `/people/${student.id}?tab=documents`);
+  await findButton(page, 'Attach a document').click();
+  await pickFile(page, 'Choose a file', 'School report.pdf', createBlankPdf(25));
+  await findButton(page, 'Save').click();
+  await findButton(page, /School report/).click();
+  await findText(page, 'Page 1 of 25').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(findText(page, 'Page 25 of 25')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
 });

@@ -1,7 +1,7 @@
-import { findButton, openTab } from '../support/app';
+import { findButton, findText, openTab } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 import { findPersonId } from '../support/demoRecords';
-import { pickFile } from '../support/files';
+import { createBlankPdf, pickFile } from '../support/files';
 
 const getStudentPath = async (account) =>
   `/people/${await findPersonId(account, 'Bruno Carvalho')}?tab=documents`;
@@ -14,6 +14,11 @@ async function getTemplatePath(account) {
 async function findDocumentPath(account, kind: string) {
   const { items } = await account.get('/documents?limit=200');
   return `/documents/${items.find((document) => document.kind === kind).id}`;
+}
+
+async function findContractPath(account, status = 'awaiting') {
+  const { items } = await account.get('/documents?limit=200');
+  return `/documents/${items.find((document) => document.status === status).id}`;
 }
 
 async function uploadTemplate(page, html: string) {
@@ -97,7 +102,51 @@ defineScreens([
       await findButton(page, /^Generate$/).click();
     },
   },
-  { name: 'documents-viewer', path: (account) => findDocumentPath(account, 'contract') },
+  {
+    name: 'documents-contract-preview',
+    path: getStudentPath,
+    prepare: async (page) => {
+      await page.route('**/documents/preview', async (route) => {
+        const response = await route.fetch();
+        if (response.ok()) return route.fulfill({ response });
+        const enrolmentId = (await response.json()).details.enrolments[0].id;
+        const postData = { ...route.request().postDataJSON(), enrolmentId };
+        return route.fulfill({ response: await route.fetch({ postData }) });
+      });
+      await openContractSheet(page);
+      await findButton(page, 'Preview').click();
+      await page.locator('iframe').waitFor();
+    },
+  },
+  { name: 'documents-viewer', path: findContractPath },
+  { name: 'documents-accept', role: 'guardian', path: findContractPath },
+  { name: 'documents-accepted', role: 'guardian', path: (account) => findContractPath(account, 'accepted') },
+  { name: 'documents-accept-at-desk', path: findContractPath, prepare: (page) => findButton(page, 'Accept on this phone').click() },
+  { name: 'documents-send', path: findContractPath, prepare: (page) => findButton(page, 'Send to the payer').click() },
+  {
+    name: 'documents-void',
+    path: findContractPath,
+    prepare: async (page) => {
+      await findButton(page, 'More actions').click();
+      await findButton(page, /Void the contract/).click();
+      await page.getByRole('textbox').waitFor();
+    },
+  },
+  {
+    name: 'documents-unaccepted',
+    role: 'secretary',
+    path: '/templates',
+    prepare: (page) => findText(page, 'Not accepted').click(),
+  },
+  {
+    name: 'documents-attach',
+    path: getStudentPath,
+    prepare: async (page) => {
+      await findButton(page, 'Attach a document').click();
+      await pickFile(page, 'Choose a file', 'School report.pdf', createBlankPdf(1));
+      await page.getByRole('textbox').waitFor();
+    },
+  },
   {
     name: 'documents-certificate',
     role: 'student',

@@ -35,3 +35,15 @@ export async function uploadFile(account: Account, path: string, fileName: strin
 export function uploadHtmlTemplate(account: Account, name: string, html: string) {
   return uploadFile(account, '/templates', `${name}.html`, html);
 }
+
+/** It has no cross-reference table, which a PDF reader rebuilds. Each page is short, so it renders quickly. */
+export function createBlankPdf(pageCount: number) {
+  const objectNumbers = Array.from({ length: pageCount }, (_value, index) => index + 3);
+  return [
+    '%PDF-1.4',
+    '1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj',
+    `2 0 obj <</Type /Pages /Count ${pageCount} /Kids [${objectNumbers.map((number) => `${number} 0 R`).join(' ')}]>> endobj`,
+    ...objectNumbers.map((number) => `${number} 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 600 200]>> endobj`),
+    'trailer <</Root 1 0 R>>',
+  ].join('\n');
+}

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { installFakeApi } from '@/test/fakeApi';
 import { renderScreen } from '@/test/renderScreen';
-import { startTestSession } from '@/test/testSession';
 import { DocumentScreen } from './DocumentScreen';
 
 function renderDocument({
   fileName = 'Terms.docx',
   contentType = 'application/msword',
   deviceOverrides = {},
+  allowedActions = [],
 } = {}) {
   const requests = installFakeApi({
     'GET /documents/1': {
@@ -17,6 +17,8 @@ function renderDocument({
       fileName,
       contentType,
       signedCopies: [],
+      isShared: true,
+      allowedActions,
     },
     'GET /documents/1/link': {
       url: 'https://school.example.com/documents/1/file?token=signed',
@@ -48,13 +50,13 @@ test('shares an HTML document as a PDF', async () => {
 });
 
 test('refuses a signed copy over 10 MB without uploading it', async () => {
-  renderDocument({ deviceOverrides: { pickFile: async () => ({ name: 'scan.pdf', size: 11_000_000 }) } });
+  renderDocument({ allowedActions: ['addSignedCopy'], deviceOverrides: { pickFile: async () => ({ name: 'scan.pdf', size: 11_000_000 }) } });
   fireEvent.press(await screen.findByRole('button', { name: 'Add signed copy' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
   expect(await screen.findByText(/up to 10 MB/)).toBeOnTheScreen();
 });
 
-test('does not offer a student to attach a signed copy', async () => {
-  startTestSession({ role: 'student' });
+test('offers no signed copy unless the server allows it', async () => {
   renderDocument();
   await screen.findByRole('button', { name: 'Share' });
   expect(screen.queryByRole('button', { name: 'Add signed copy' })).toBeNull();
