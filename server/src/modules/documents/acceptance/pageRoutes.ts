@@ -27,7 +27,7 @@ export const acceptancePageRoutes = [
     operationId: 'getContractPage',
     method: 'get',
     path: '/contract',
-    rateLimit: 'auth',
+    rateLimit: 'page',
     handler: (context, { query: { token }, request }) =>
       renderAcceptancePage(context, { token, language: selectLanguage(request.acceptsLanguages()) }),
   }),
@@ -36,7 +36,7 @@ export const acceptancePageRoutes = [
     operationId: 'submitContractPage',
     method: 'post',
     path: '/contract',
-    rateLimit: 'auth',
+    rateLimit: 'page',
     formBody: true,
     body: acceptanceFormSchema,
     handler: (context, { query: { token }, body, request }) => {
