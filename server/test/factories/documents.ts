@@ -87,8 +87,8 @@ export function attachTestDocument(admin: TestUser, studentId: string, file = cr
 export async function createTestContract(server: TestServer) {
   const family = await createTestFamily(server);
   const { admin, student } = family;
-  const { id: classId } = await createTestClass(admin, { tuitionAmount: '1350.00' });
-  const enrolment = await createTestEnrolment(admin, { classId, studentId: student.id, installmentCount: 5 });
+  const { id: classId } = await createTestClass(admin, { tuitionAmount: '1350.00', installmentCount: 5 });
+  const enrolment = await createTestEnrolment(admin, { classId, studentId: student.id });
   const template = await createTestTemplate(admin, createHtmlFile('<p>{{payer.fullName}}: {{enrolment.total}}</p>'));
   const input = { templateId: template.id, studentId: student.id };
   const generateContract = () => readBody(admin.post('/documents', input));

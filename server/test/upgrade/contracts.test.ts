@@ -7,6 +7,13 @@ import { createUpgradedDatabase } from './upgradedDatabase.js';
 
 const RELEASED_STATES = `
   SET search_path = public;
+  WITH file AS (
+    INSERT INTO files (unit_id, name, content_type, content)
+    SELECT unit_id, 'signed.pdf', 'application/pdf', '%PDF' FROM documents WHERE kind = 'contract' LIMIT 1
+    RETURNING unit_id, key)
+  INSERT INTO documents (unit_id, student_id, kind, original_id, name, file_key, created_at)
+  SELECT unit_id, student_id, 'signed_copy', id, name, file.key, created_at
+  FROM documents JOIN file USING (unit_id) WHERE kind = 'contract' LIMIT 1;
   UPDATE tasks SET done = false, deduplication_key = 'contract:1',
     note = 'Missing: room {{class.room}}, tuition invoice {{installments}}'
   WHERE id = (SELECT id FROM tasks LIMIT 1);`;

@@ -1,10 +1,9 @@
 import { defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
-import { assertImageNotDamaged } from '../files/index.js';
 import { guardianQuerySchema, guardianRecordSchema, guardianSummarySchema } from './guardianSchemas.js';
 import { getGuardian, listGuardians } from './guardianService.js';
-import { openPersonPhoto, setPersonPhoto } from './photoService.js';
+import { openPersonPhoto, readPersonPhoto, setPersonPhoto } from './photoService.js';
 import { countPeople } from './queries.js';
 import {
   peopleCountsSchema,
@@ -77,8 +76,8 @@ export const peopleRoutes = [
     upload: true,
     rateLimit: 'upload',
     response: personSchema,
-    prepare: (context, { request }) => assertImageNotDamaged(context, getUploadedFile(request).content),
-    handler: (context, { params, request }) => setPersonPhoto(context, params.id, getUploadedFile(request)),
+    prepare: (context, { request }) => readPersonPhoto(context, getUploadedFile(request)),
+    handler: (context, { params, prepared }) => setPersonPhoto(context, params.id, prepared),
   }),
   defineRoute({
     operationId: 'deletePersonPhoto',
