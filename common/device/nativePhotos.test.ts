@@ -71,8 +71,14 @@ test('pickPhoto opens the library without asking for the camera', async () => {
 });
 
 test('pickFile uploads a HEIC file as a JPEG', async () => {
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///1', name: 'IMG_1.HEIC', mimeType: 'image/heic' }] });
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///1', name: 'IMG_1.HEIC', mimeType: 'image/heic' }],
+  });
   const form = { append: jest.fn() };
   (await pickFile(['image/heic'])).appendTo(form, 'file');
-  expect(form.append).toHaveBeenCalledWith('file', { uri: 'file:///downscaled.jpeg', name: 'IMG_1.jpg', type: 'image/jpeg' });
+  expect(form.append).toHaveBeenCalledWith('file', {
+    uri: 'file:///downscaled.jpeg',
+    name: 'IMG_1.jpg',
+    type: 'image/jpeg',
+  });
 });

@@ -147,7 +147,9 @@ test('a payer accepts from their home in three taps', async ({ page }) => {
   const { admin, student, generateDocument } = await createSchoolWithTemplate('{{student.fullName}}');
   await generateDocument();
   await openApp(page, await createAccount(admin, { role: 'student', personId: student.id }), '/');
-  await findButton(page, /A contract to accept/).first().click();
+  await findButton(page, /A contract to accept/)
+    .first()
+    .click();
   await page.getByRole('checkbox').click();
   await findButton(page, /^Accept$/).click();
   await expect(findText(page, /Accepted in the app/)).toBeVisible();

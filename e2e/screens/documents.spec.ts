@@ -121,8 +121,16 @@ defineScreens([
   { name: 'documents-viewer', path: findContractPath },
   { name: 'documents-accept', role: 'guardian', path: findContractPath },
   { name: 'documents-accepted', role: 'guardian', path: (account) => findContractPath(account, 'accepted') },
-  { name: 'documents-accept-at-desk', path: findContractPath, prepare: (page) => findButton(page, 'Accept on this phone').click() },
-  { name: 'documents-send', path: findContractPath, prepare: (page) => findButton(page, 'Send to the payer').click() },
+  {
+    name: 'documents-accept-at-desk',
+    path: findContractPath,
+    prepare: (page) => findButton(page, 'Accept on this phone').click(),
+  },
+  {
+    name: 'documents-send',
+    path: findContractPath,
+    prepare: (page) => findButton(page, 'Send to the payer').click(),
+  },
   {
     name: 'documents-void',
     path: findContractPath,

@@ -43,7 +43,9 @@ export function createBlankPdf(pageCount: number) {
     '%PDF-1.4',
     '1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj',
     `2 0 obj <</Type /Pages /Count ${pageCount} /Kids [${objectNumbers.map((number) => `${number} 0 R`).join(' ')}]>> endobj`,
-    ...objectNumbers.map((number) => `${number} 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 600 200]>> endobj`),
+    ...objectNumbers.map(
+      (number) => `${number} 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 600 200]>> endobj`,
+    ),
     'trailer <</Root 1 0 R>>',
   ].join('\n');
 }

@@ -36,6 +36,7 @@ export const tablesByOwner = {
   'modules/guests': ['lesson_guests'],
   'modules/inventory': ['material_transactions', 'materials'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads', 'model_call_counts'],
+  'modules/links': ['private_links'],
   'modules/notifications': [
     'notification_channels',
     'notification_opt_outs',

@@ -15,7 +15,13 @@ interface ContractPreviewSheetProps {
 export function ContractPreviewSheet({ preview, footer, onClose }: ContractPreviewSheetProps): ReactElement {
   const { t } = useTranslation('documents');
   return (
-    <Sheet layout="list" title={t('contract.preview')} subtitle={t('contract.previewHint')} footer={footer} onClose={onClose}>
+    <Sheet
+      layout="list"
+      title={t('contract.preview')}
+      subtitle={t('contract.previewHint')}
+      footer={footer}
+      onClose={onClose}
+    >
       <ContractSummary terms={preview.terms} payerName={preview.payerName} />
       <PageFrame title={t('contract.preview')} html={preview.html} />
     </Sheet>

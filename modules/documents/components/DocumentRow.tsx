@@ -10,7 +10,12 @@ import { toCalendarDate } from '@/common/format/calendar';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 
-const toneByStatus = { awaiting: 'warning', accepted: 'success', superseded: 'neutral', void: 'error' } as const;
+const toneByStatus = {
+  awaiting: 'warning',
+  accepted: 'success',
+  superseded: 'neutral',
+  void: 'error',
+} as const;
 
 function getTileProps({ kind, contentType }: Schemas['Document']): ComponentProps<typeof IconTile> {
   if (kind === 'certificate') return { icon: 'ribbon-outline', tone: 'accent' };

@@ -1,4 +1,12 @@
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData, type UseInfiniteQueryResult, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCacheScope } from '@/common/api/hooks/useApiQuery';
 import { downloadFile, downloadText, requestApi } from '@/common/api/requestApi';
 import type { ApiInput, ApiOutput } from '@/common/api/types';
@@ -38,7 +46,12 @@ export function usePdfPages(id: string): UseInfiniteQueryResult<InfiniteData<Pdf
   return useInfiniteQuery({
     queryKey: ['/documents/{id}/pages', id, useCacheScope()],
     queryFn: ({ pageParam: from }) =>
-      requestApi('get', '/documents/{id}/pages', { path: { id }, query: { from } }, { timeoutMs: RENDER_TIMEOUT_MS }),
+      requestApi(
+        'get',
+        '/documents/{id}/pages',
+        { path: { id }, query: { from } },
+        { timeoutMs: RENDER_TIMEOUT_MS },
+      ),
     initialPageParam: 1,
     getNextPageParam: ({ pages, pageCount }, _batches, from) => {
       const nextNumber = from + pages.length;

@@ -50,7 +50,10 @@ test('shares an HTML document as a PDF', async () => {
 });
 
 test('refuses a signed copy over 10 MB without uploading it', async () => {
-  renderDocument({ allowedActions: ['addSignedCopy'], deviceOverrides: { pickFile: async () => ({ name: 'scan.pdf', size: 11_000_000 }) } });
+  renderDocument({
+    allowedActions: ['addSignedCopy'],
+    deviceOverrides: { pickFile: async () => ({ name: 'scan.pdf', size: 11_000_000 }) },
+  });
   fireEvent.press(await screen.findByRole('button', { name: 'Add signed copy' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
   expect(await screen.findByText(/up to 10 MB/)).toBeOnTheScreen();

@@ -49,32 +49,49 @@ function DocumentViewer({ original }: { original: Schemas['Document'] }): ReactE
   ];
 
   function renderFooter(): ReactElement | undefined {
-    if (contract && allowedActions.includes('accept')) return <AcceptanceControls id={id} payerName={contract.payerName} />;
-    if (allowedActions.includes('addSignedCopy')) return <SigningActions document={original} copyUpload={copyUpload} />;
+    if (contract && allowedActions.includes('accept'))
+      return <AcceptanceControls id={id} payerName={contract.payerName} />;
+    if (allowedActions.includes('addSignedCopy'))
+      return <SigningActions document={original} copyUpload={copyUpload} />;
     return undefined;
   }
 
   return (
     <Screen
       title={kind === 'certificate' ? t('certificate') : name}
-      subtitle={joinDetails(original.studentName, original.className, original.isShared ? null : t('attachment.staffOnly'))}
+      subtitle={joinDetails(
+        original.studentName,
+        original.className,
+        original.isShared ? null : t('attachment.staffOnly'),
+      )}
       actions={
         <>
-          <IconButton icon="share-outline" label={t('common:share')} disabled={shareDocument.isPending} onPress={() => shareDocument.mutate(shownFile.id)} />
+          <IconButton
+            icon="share-outline"
+            label={t('common:share')}
+            disabled={shareDocument.isPending}
+            onPress={() => shareDocument.mutate(shownFile.id)}
+          />
           <DocumentMenu document={original} copyId={shownCopy?.id} onCopyDeleted={() => setSelectedId(id)} />
         </>
       }
       toolbar={
         <>
           {contract && <ContractStatusNotice document={original} contract={contract} />}
-          {versions.length > 1 && <FilterChips options={versions} value={shownFile.id} onChange={setSelectedId} />}
+          {versions.length > 1 && (
+            <FilterChips options={versions} value={shownFile.id} onChange={setSelectedId} />
+          )}
           <UploadStatus upload={copyUpload} />
         </>
       }
       footer={renderFooter()}
     >
       {contract && !shownCopy && <ContractSummary terms={contract.terms} payerName={contract.payerName} />}
-      {shownFile.contentType === PDF_MIME_TYPE ? <PdfView key={shownFile.id} id={shownFile.id} /> : <HtmlView id={shownFile.id} title={name} />}
+      {shownFile.contentType === PDF_MIME_TYPE ? (
+        <PdfView key={shownFile.id} id={shownFile.id} />
+      ) : (
+        <HtmlView id={shownFile.id} title={name} />
+      )}
     </Screen>
   );
 }

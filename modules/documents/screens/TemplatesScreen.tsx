@@ -55,7 +55,11 @@ function GeneratedDocuments(): ReactElement {
   return (
     <>
       <Toolbar>
-        <FilterChips options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))} value={filter} onChange={setFilter} />
+        <FilterChips
+          options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
       </Toolbar>
       {filter === 'all' ? <AllDocuments /> : <UnacceptedContractList />}
     </>

@@ -1,6 +1,10 @@
 import type { RequestContext } from '../../src/context.js';
 import { recordAcceptance } from '../../src/modules/documents/acceptance/acceptanceService.js';
-import { findBlockers, storeContract, toContract } from '../../src/modules/documents/contracts/contractService.js';
+import {
+  findBlockers,
+  storeContract,
+  toContract,
+} from '../../src/modules/documents/contracts/contractService.js';
 import {
   createEnrolmentDrafts,
   queueDefaultContracts,

@@ -39,7 +39,12 @@ async function renderPage(document: PDFiumDocument, number: number): Promise<Ren
   const text = page.getText();
   const { originalWidth, originalHeight } = page.getOriginalSize();
   const bitmap = await page.render({ scale: LONG_SIDE_PIXELS / Math.max(originalWidth, originalHeight) });
-  return { number, aspectRatio: bitmap.width / bitmap.height, text, jpegContent: jpeg.encode(bitmap, JPEG_QUALITY).data };
+  return {
+    number,
+    aspectRatio: bitmap.width / bitmap.height,
+    text,
+    jpegContent: jpeg.encode(bitmap, JPEG_QUALITY).data,
+  };
 }
 
 export async function assertReadablePdf(content: Buffer): Promise<void> {
@@ -47,7 +52,10 @@ export async function assertReadablePdf(content: Buffer): Promise<void> {
 }
 
 /** Renders a range of pages as images. `pageCount` counts all pages. */
-export function renderPdfPages(content: Buffer, { firstNumber, maxCount }: PageRange): Promise<{ pages: RenderedPage[]; pageCount: number }> {
+export function renderPdfPages(
+  content: Buffer,
+  { firstNumber, maxCount }: PageRange,
+): Promise<{ pages: RenderedPage[]; pageCount: number }> {
   return readPdf(content, async (document) => {
     const pageCount = document.getPageCount();
     const pages: RenderedPage[] = [];

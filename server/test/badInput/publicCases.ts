@@ -48,7 +48,10 @@ export const publicCases: AccessCases = {
   getPasswordPage: async ({ admin }) => ({ query: { token: (await inviteTestUser(admin)).token } }),
   setPassword: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token, password } }),
   getContractPage: requestLinkedContract,
-  submitContractPage: async (owners) => ({ ...(await requestLinkedContract(owners)), body: { fullName: 'Paula Carvalho', agreement: 'on' } }),
+  submitContractPage: async (owners) => ({
+    ...(await requestLinkedContract(owners)),
+    body: { fullName: 'Paula Carvalho', agreement: 'on' },
+  }),
   viewLinkedContract: requestLinkedContract,
   downloadLinkedContract: requestLinkedContract,
   downloadLinkedAcceptanceRecord: (owners) => requestLinkedContract(owners, { isAccepted: true }),

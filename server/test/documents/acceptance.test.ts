@@ -1,6 +1,12 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createPdfFile, createTestContract, createTestDocument, readLinkedFile, uploadTestFile } from '../factories/documents.js';
+import {
+  createPdfFile,
+  createTestContract,
+  createTestDocument,
+  readLinkedFile,
+  uploadTestFile,
+} from '../factories/documents.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestSchool, loginAsRole } from '../factories/users.js';
 import { readPdfText } from '../support/readPdf.js';
@@ -9,8 +15,11 @@ import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-async function listNotificationKinds(user) {
-  return (await readBody(user.get('/notifications'))).items.map(({ kind }) => kind);
+async function listNotificationKinds({ user }) {
+  const { rows } = await server.pool.query('SELECT kind FROM notifications WHERE payer_id = $1', [
+    user.guardianId,
+  ]);
+  return rows.map(({ kind }) => kind);
 }
 
 async function createSelfPayingStudent(birthDate: string) {
@@ -41,7 +50,9 @@ describe('a generated contract', () => {
 describe('a preview', () => {
   test('has the real values', async () => {
     const { admin, input } = await createTestContract(server);
-    expect((await readBody(admin.post('/documents/preview', input))).html).toContain('Paula Carvalho: R$1,350.00');
+    expect((await readBody(admin.post('/documents/preview', input))).html).toContain(
+      'Paula Carvalho: R$1,350.00',
+    );
   });
 
   test('stores nothing', async () => {
@@ -123,13 +134,17 @@ describe('acceptance', () => {
 describe('a signed copy', () => {
   async function createSignedContract() {
     const scenario = await createTestContract(server);
-    const attachCopy = async () => readBody(uploadTestFile(scenario.admin, `${scenario.path}/signed-copies`, await createPdfFile()));
+    const attachCopy = async () =>
+      readBody(uploadTestFile(scenario.admin, `${scenario.path}/signed-copies`, await createPdfFile()));
     return { ...scenario, attachCopy, copy: await attachCopy() };
   }
 
   test('accepts the contract on paper', async () => {
     const { getContract } = await createSignedContract();
-    expect(await getContract()).toMatchObject({ status: 'accepted', contract: { acceptance: { method: 'paper' } } });
+    expect(await getContract()).toMatchObject({
+      status: 'accepted',
+      contract: { acceptance: { method: 'paper' } },
+    });
   });
 
   test('that is deleted leaves the contract awaiting', async () => {
@@ -151,7 +166,10 @@ describe('a void contract', () => {
 
   test('cannot be accepted', async () => {
     const { admin, path, acceptAs } = await createTestContract(server);
-    expect(await readBody(admin.post(`${path}/void`, { reason }))).toMatchObject({ status: 'void', contract: { voidReason: reason } });
+    expect(await readBody(admin.post(`${path}/void`, { reason }))).toMatchObject({
+      status: 'void',
+      contract: { voidReason: reason },
+    });
     expect((await acceptAs(admin)).body.code).toBe('contract_void');
   });
 

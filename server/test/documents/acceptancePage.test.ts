@@ -13,13 +13,18 @@ async function createLinkedContract() {
     ...scenario,
     openPage: (subpath = '') => browser.get(`/contract${subpath}${search}`),
     submitForm: (fields = {}) =>
-      browser.post(`/contract${search}`).type('form').send({ fullName: 'Paula Carvalho', agreement: 'on', ...fields }),
+      browser
+        .post(`/contract${search}`)
+        .type('form')
+        .send({ fullName: 'Paula Carvalho', agreement: 'on', ...fields }),
   };
 }
 
 test("the page shows the terms in the browser's language", async () => {
   const { openPage } = await createLinkedContract();
-  expect((await openPage().set('Accept-Language', 'pt-BR')).text).toMatch(/Valor<\/dt>\s*<dd>5 × R\$\s270,00/);
+  expect((await openPage().set('Accept-Language', 'pt-BR')).text).toMatch(
+    /Valor<\/dt>\s*<dd>5 × R\$\s270,00/,
+  );
 });
 
 test("the page's frame holds the contract", async () => {
@@ -30,7 +35,10 @@ test("the page's frame holds the contract", async () => {
 test('the form accepts the contract', async () => {
   const { submitForm, getContract } = await createLinkedContract();
   expect((await submitForm()).text).toContain('Contract accepted');
-  expect((await getContract()).contract.acceptance).toMatchObject({ method: 'link', fullName: 'Paula Carvalho' });
+  expect((await getContract()).contract.acceptance).toMatchObject({
+    method: 'link',
+    fullName: 'Paula Carvalho',
+  });
 });
 
 test('a second submission keeps the first acceptance', async () => {
@@ -40,11 +48,14 @@ test('a second submission keeps the first acceptance', async () => {
   expect((await getContract()).contract.acceptance.fullName).toBe('Paula Carvalho');
 });
 
-test.each([{ fullName: ' ' }, { agreement: '' }])('the form with %j is shown again and accepts nothing', async (fields) => {
-  const { submitForm, getContract } = await createLinkedContract();
-  expect((await submitForm(fields)).text).toContain('Type your full name and tick the box.');
-  expect((await getContract()).status).toBe('awaiting');
-});
+test.each([{ fullName: ' ' }, { agreement: '' }])(
+  'the form with %j is shown again and accepts nothing',
+  async (fields) => {
+    const { submitForm, getContract } = await createLinkedContract();
+    expect((await submitForm(fields)).text).toContain('Type your full name and tick the box.');
+    expect((await getContract()).status).toBe('awaiting');
+  },
+);
 
 test('the typed name stays text', async () => {
   const { submitForm } = await createLinkedContract();

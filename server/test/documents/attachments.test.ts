@@ -2,7 +2,12 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { describe, expect, test } from 'vitest';
 import { readAttachment } from '../../src/modules/files/index.js';
-import { attachTestDocument, createHtmlFile, createJpegFile, uploadTestFile } from '../factories/documents.js';
+import {
+  attachTestDocument,
+  createHtmlFile,
+  createJpegFile,
+  uploadTestFile,
+} from '../factories/documents.js';
 import { createTestFamily, testPhoto } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

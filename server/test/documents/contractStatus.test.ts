@@ -49,7 +49,9 @@ describe('an awaiting contract', () => {
   test('cannot be accepted after the payer has changed, and stays on the list', async () => {
     const { admin, student, acceptAs, listUnaccepted } = await createTestContract(server);
     const company = await readBody(admin.post('/payers', { name: 'Acme Ltda.' }));
-    await readBody(admin.put(`/students/${student.id}/payer`, { payerId: company.id, moveOpenInvoices: true }));
+    await readBody(
+      admin.put(`/students/${student.id}/payer`, { payerId: company.id, moveOpenInvoices: true }),
+    );
     expect((await acceptAs(admin)).body.code).toBe('contract_payer_changed');
     expect(await listUnaccepted()).toMatchObject([{ contract: { blocker: 'payer_changed' } }]);
   });

@@ -148,9 +148,7 @@ describe('enrolment with a default template', () => {
     await createDefaultTemplate(admin, createHtmlFile('{{student.docId}}'));
     const { status, studentId } = await createTestEnrolment(admin);
     expect(status).toBe('active');
-    expect(await listItems(admin, '/tasks')).toMatchObject([
-      { studentId, note: "Missing: student's ID" },
-    ]);
+    expect(await listItems(admin, '/tasks')).toMatchObject([{ studentId, note: "Missing: student's ID" }]);
   });
 
   test('generating the blocked contract later completes its task', async () => {

@@ -89,7 +89,10 @@ export async function createTestContract(server: TestServer) {
   const { admin, student } = family;
   const { id: classId } = await createTestClass(admin, { tuitionAmount: '1350.00', installmentCount: 5 });
   const enrolment = await createTestEnrolment(admin, { classId, studentId: student.id });
-  const template = await createTestTemplate(admin, createHtmlFile('<p>{{payer.fullName}}: {{enrolment.total}}</p>'));
+  const template = await createTestTemplate(
+    admin,
+    createHtmlFile('<p>{{payer.fullName}}: {{enrolment.total}}</p>'),
+  );
   const input = { templateId: template.id, studentId: student.id };
   const generateContract = () => readBody(admin.post('/documents', input));
   const contract = await generateContract();
@@ -101,7 +104,8 @@ export async function createTestContract(server: TestServer) {
     contract,
     path,
     generateContract,
-    acceptAs: (user: TestUser, id = contract.id) => user.post(`/documents/${id}/accept`, { fullName: 'Paula Carvalho' }),
+    acceptAs: (user: TestUser, id = contract.id) =>
+      user.post(`/documents/${id}/accept`, { fullName: 'Paula Carvalho' }),
     getContract: () => readBody(admin.get(path)),
     listUnaccepted: async () => (await readBody(admin.get('/documents?unaccepted=true'))).items,
   };

@@ -31,7 +31,9 @@ async function listContracts(query = '') {
 }
 
 test('a contract is accepted if it has a signed copy, and otherwise awaiting', async () => {
-  const states = (await listContracts()).map(({ signedCopies, status }) => `${signedCopies.length > 0} ${status}`);
+  const states = (await listContracts()).map(
+    ({ signedCopies, status }) => `${signedCopies.length > 0} ${status}`,
+  );
   expect(new Set(states)).toEqual(new Set(['true accepted', 'false awaiting']));
 });
 

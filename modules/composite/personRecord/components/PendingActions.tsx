@@ -57,9 +57,7 @@ function ContractRow({ contract }: { contract: Schemas['Document'] }): ReactElem
 }
 
 /** What needs doing for the student, each with its action. */
-export function PendingActions({ overview }: {
-  overview: Overview;
-}): ReactElement | null {
+export function PendingActions({ overview }: { overview: Overview }): ReactElement | null {
   const { amountDue, unacceptedContracts } = overview;
   if (!amountDue && unacceptedContracts.length === 0) return null;
   return (

@@ -16,6 +16,7 @@ import { useSession } from '@/common/session/useSession';
 import { UnitLogo } from '@/modules/branding';
 import { LessonRow } from '@/modules/classes';
 import { FamilySeatOffers } from '@/modules/enrolments';
+import { ContractsToAccept } from '@/modules/documents';
 import { ScoreBadge } from '@/modules/grades';
 import { BalanceCard } from '../components/BalanceCard';
 import { NextLessonCard } from '../components/NextLessonCard';
@@ -40,6 +41,7 @@ function HomeSections({
   return (
     <>
       <NextLessonCard lesson={nextLesson} showsClassName={home.classNames.length > 1} />
+      <ContractsToAccept />
       {balanceCard}
       <ProgressCards home={home} />
       <Section title={t('home.latestGrades')} action={transcriptLink}>

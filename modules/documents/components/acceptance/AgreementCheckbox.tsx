@@ -16,8 +16,18 @@ export function AgreementCheckbox({ fullName, isChecked, onChange }: AgreementCh
   const { t } = useTranslation('documents');
   const label = fullName ? t('acceptance.agreement', { fullName }) : t('acceptance.unnamedAgreement');
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={isChecked} style={styles.row} onPress={() => onChange(!isChecked)}>
-      <Icon name={isChecked ? 'checkbox' : 'square-outline'} size="lg" color={isChecked ? 'primary' : 'outline'} />
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      style={styles.row}
+      onPress={() => onChange(!isChecked)}
+    >
+      <Icon
+        name={isChecked ? 'checkbox' : 'square-outline'}
+        size="lg"
+        color={isChecked ? 'primary' : 'outline'}
+      />
       <Text variant="detail" shrinks>
         {label}
       </Text>

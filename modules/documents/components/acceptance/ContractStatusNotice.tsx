@@ -26,17 +26,23 @@ function AcceptedNotice({ document, contract: { acceptance } }: ContractNoticePr
         label: t('acceptance.record'),
         needsConnection: true,
         isLoading: isSharing,
-        onPress: () => shareDownload('/documents/{id}/acceptance-record', { path: { id: document.id } }, fileName),
+        onPress: () =>
+          shareDownload('/documents/{id}/acceptance-record', { path: { id: document.id } }, fileName),
       }}
     />
   );
 }
 
-function UnacceptedNotice({ document: { status, allowedActions }, contract }: ContractNoticeProps): ReactElement | null {
+function UnacceptedNotice({
+  document: { status, allowedActions },
+  contract,
+}: ContractNoticeProps): ReactElement | null {
   const { t } = useTranslation(['documents', 'errors']);
   const { voidReason: reason, blocker, isLegacy, payerName: name } = contract;
   if (status === 'void') {
-    return <Notice tone="error" message={reason ? t('notices.void', { reason }) : t('notices.enrolmentEnded')} />;
+    return (
+      <Notice tone="error" message={reason ? t('notices.void', { reason }) : t('notices.enrolmentEnded')} />
+    );
   }
   if (status === 'superseded') return <Notice message={t('notices.superseded')} />;
   if (status !== 'awaiting' || isLegacy || allowedActions.includes('accept')) return null;

@@ -11,7 +11,10 @@ import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 const MIN_WINDOW_HEIGHT = 700;
 
 /** The main terms, above the contract's text. A small screen or large text leaves the space to the text. */
-export function ContractSummary({ terms, payerName }: Pick<Schemas['Contract'], 'terms' | 'payerName'>): ReactElement | null {
+export function ContractSummary({
+  terms,
+  payerName,
+}: Pick<Schemas['Contract'], 'terms' | 'payerName'>): ReactElement | null {
   const { t } = useTranslation('documents');
   const { formatDateRange, formatSlots, formatMoney } = useFormatter();
   const isNarrow = useIsNarrowScreen();

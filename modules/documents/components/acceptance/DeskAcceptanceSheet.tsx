@@ -44,7 +44,12 @@ export function DeskAcceptanceSheet({ id, contract, onClose }: DeskAcceptanceShe
       needsConnection
       onClose={onClose}
     >
-      <TextField control={form.control} name="fullName" label={t('tagFields.fullName')} autoCapitalize="words" />
+      <TextField
+        control={form.control}
+        name="fullName"
+        label={t('tagFields.fullName')}
+        autoCapitalize="words"
+      />
       <AgreementCheckbox fullName={fullName.trim()} isChecked={hasAgreed} onChange={setHasAgreed} />
     </FormSheet>
   );

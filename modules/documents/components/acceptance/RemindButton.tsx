@@ -33,12 +33,15 @@ export function RemindButton({ document, label, grows }: RemindButtonProps): Rea
   if (!contract || !allowedActions.includes('sendLink')) return null;
 
   function sendLink(channel: 'whatsApp' | 'shareSheet'): void {
-    link.mutate({ path: { id } }, {
-      onSuccess({ message, whatsAppPhone }) {
-        if (channel === 'whatsApp' && whatsAppPhone) openUrl(createWhatsAppUrl(whatsAppPhone, message));
-        else shareText(message).catch(showErrorToast);
+    link.mutate(
+      { path: { id } },
+      {
+        onSuccess({ message, whatsAppPhone }) {
+          if (channel === 'whatsApp' && whatsAppPhone) openUrl(createWhatsAppUrl(whatsAppPhone, message));
+          else shareText(message).catch(showErrorToast);
+        },
       },
-    });
+    );
   }
 
   const actions: (SheetAction | false)[] = [
@@ -79,7 +82,11 @@ export function RemindButton({ document, label, grows }: RemindButtonProps): Rea
       {sheet.isOpen && (
         <ActionSheet
           title={t('request.title', { name: payerName })}
-          subtitle={remindedAt ? t('request.lastReminder', { time: formatDateTime(remindedAt) }) : document.studentName}
+          subtitle={
+            remindedAt
+              ? t('request.lastReminder', { time: formatDateTime(remindedAt) })
+              : document.studentName
+          }
           actions={actions}
           onClose={sheet.close}
         />

@@ -42,7 +42,13 @@ export function UnacceptedContractList(): ReactElement {
       list={useApiList('/documents', { query: { unaccepted: 'true' } })}
       getKey={(document) => document.id}
       renderRow={(document) => <UnacceptedContractRow key={document.id} document={document} />}
-      empty={<EmptyState icon="documents" title={t('unaccepted.emptyTitle')} message={t('unaccepted.emptyMessage')} />}
+      empty={
+        <EmptyState
+          icon="documents"
+          title={t('unaccepted.emptyTitle')}
+          message={t('unaccepted.emptyMessage')}
+        />
+      }
     />
   );
 }

@@ -38,7 +38,10 @@ export function VoidContractSheet({ document, onClose }: VoidContractSheetProps)
       needsConnection
       onClose={onClose}
     >
-      <Notice tone="warning" message={t(document.contract?.acceptance ? 'voiding.acceptedEffect' : 'voiding.effect')} />
+      <Notice
+        tone="warning"
+        message={t(document.contract?.acceptance ? 'voiding.acceptedEffect' : 'voiding.effect')}
+      />
       <TextField control={form.control} name="reason" label={t('voiding.reason')} autoFocus />
     </FormSheet>
   );

@@ -34,9 +34,22 @@ export function AttachDocumentButton({ student }: { student: Schemas['Person'] }
   return (
     <>
       <UploadStatus upload={upload} />
-      <Button label={t('attachment.attach')} icon="attach-outline" variant="tonal" needsConnection isLoading={upload.isPending} onPress={sourceSheet.open} />
+      <Button
+        label={t('attachment.attach')}
+        icon="attach-outline"
+        variant="tonal"
+        needsConnection
+        isLoading={upload.isPending}
+        onPress={sourceSheet.open}
+      />
       {sourceSheet.isOpen && (
-        <AttachmentSheet title={t('attachment.attach')} subtitle={t('attachment.typesHint')} kinds={['image', 'pdf']} onPick={openForm} onClose={sourceSheet.close} />
+        <AttachmentSheet
+          title={t('attachment.attach')}
+          subtitle={t('attachment.typesHint')}
+          kinds={['image', 'pdf']}
+          onPick={openForm}
+          onClose={sourceSheet.close}
+        />
       )}
       {formSheet.isOpen && file && (
         <AttachmentFormSheet

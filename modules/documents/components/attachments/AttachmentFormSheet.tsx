@@ -19,7 +19,11 @@ interface AttachmentFormSheetProps {
 }
 
 /** An attachment's name, and who sees it. */
-export function AttachmentFormSheet({ defaultValues, onSave, ...sheetProps }: AttachmentFormSheetProps): ReactElement {
+export function AttachmentFormSheet({
+  defaultValues,
+  onSave,
+  ...sheetProps
+}: AttachmentFormSheetProps): ReactElement {
   const { t } = useTranslation('documents');
   const form = useAppForm({
     schema,
@@ -31,8 +35,19 @@ export function AttachmentFormSheet({ defaultValues, onSave, ...sheetProps }: At
   });
   return (
     <FormSheet {...sheetProps} form={form} needsConnection>
-      <TextField control={form.control} name="name" label={t('template.name')} hint={t('attachment.nameHint')} autoFocus={!defaultValues.name} />
-      <SwitchField control={form.control} name="isShared" label={t('attachment.share')} hint={t('attachment.shareHint')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('template.name')}
+        hint={t('attachment.nameHint')}
+        autoFocus={!defaultValues.name}
+      />
+      <SwitchField
+        control={form.control}
+        name="isShared"
+        label={t('attachment.share')}
+        hint={t('attachment.shareHint')}
+      />
     </FormSheet>
   );
 }

@@ -38,18 +38,28 @@ export function DocumentMenu({ document, copyId, onCopyDeleted }: DocumentMenuPr
   const isOnlyProof = contract?.acceptance?.method === 'paper' && signedCopies.length === 1;
 
   async function confirmDeletion(documentId: string, title: string, message: string): Promise<void> {
-    const isConfirmed = await confirm({ title, message, confirmLabel: t('common:delete'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title,
+      message,
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
     if (isConfirmed) deletion.mutate({ path: { id: documentId } });
   }
 
   const actions: (SheetAction | false)[] = [
-    allowedActions.includes('edit') && { label: t('attachment.edit'), icon: 'create-outline', onPress: () => setVisibleSheet('edit') },
+    allowedActions.includes('edit') && {
+      label: t('attachment.edit'),
+      icon: 'create-outline',
+      onPress: () => setVisibleSheet('edit'),
+    },
     allowedActions.includes('edit') && {
       label: t('common:delete'),
       icon: 'trash-outline',
       isDestructive: true,
       needsConnection: true,
-      onPress: () => confirmDeletion(id, t('attachment.deleteTitle', { name }), t('attachment.deleteMessage')),
+      onPress: () =>
+        confirmDeletion(id, t('attachment.deleteTitle', { name }), t('attachment.deleteMessage')),
     },
     allowedActions.includes('revokeLinks') && {
       label: t('request.revoke'),
@@ -58,13 +68,19 @@ export function DocumentMenu({ document, copyId, onCopyDeleted }: DocumentMenuPr
       needsConnection: true,
       onPress: () => revocation.mutate({ path: { id } }),
     },
-    canManage && copyId !== undefined && {
-      label: t('copies.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      needsConnection: true,
-      onPress: () => confirmDeletion(copyId, t('copies.deleteTitle'), t(isOnlyProof ? 'copies.deleteLastMessage' : 'copies.deleteMessage')),
-    },
+    canManage &&
+      copyId !== undefined && {
+        label: t('copies.delete'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        needsConnection: true,
+        onPress: () =>
+          confirmDeletion(
+            copyId,
+            t('copies.deleteTitle'),
+            t(isOnlyProof ? 'copies.deleteLastMessage' : 'copies.deleteMessage'),
+          ),
+      },
     allowedActions.includes('void') && {
       label: t('voiding.action'),
       description: t('voiding.hint'),
@@ -77,8 +93,14 @@ export function DocumentMenu({ document, copyId, onCopyDeleted }: DocumentMenuPr
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={() => setVisibleSheet('menu')} />
-      {visibleSheet === 'menu' && <ActionSheet title={name} subtitle={document.studentName} actions={actions} onClose={closeSheet} />}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common:moreActions')}
+        onPress={() => setVisibleSheet('menu')}
+      />
+      {visibleSheet === 'menu' && (
+        <ActionSheet title={name} subtitle={document.studentName} actions={actions} onClose={closeSheet} />
+      )}
       {visibleSheet === 'void' && <VoidContractSheet document={document} onClose={closeSheet} />}
       {visibleSheet === 'edit' && (
         <AttachmentFormSheet

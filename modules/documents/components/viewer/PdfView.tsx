@@ -41,7 +41,11 @@ export function PdfView({ id }: { id: string }): ReactElement {
   const getLabel = ({ number }: PdfPage): string => t('pdf.page', { number, pageCount });
   const footer =
     error && !isFetching ? (
-      <Notice tone="error" message={getErrorMessage(error)} action={{ label: t('common:retry'), onPress: () => fetchNextPage() }} />
+      <Notice
+        tone="error"
+        message={getErrorMessage(error)}
+        action={{ label: t('common:retry'), onPress: () => fetchNextPage() }}
+      />
     ) : (
       <ActivityIndicator aria-label={t('pdf.loading')} color={colors.primary} />
     );
@@ -56,8 +60,16 @@ export function PdfView({ id }: { id: string }): ReactElement {
         onEndReachedThreshold={2}
         ListFooterComponent={hasNextPage ? footer : null}
         renderItem={({ item: page }) => (
-          <Touchable role="button" aria-label={`${getLabel(page)} ${page.text}`} style={styles.page} onPress={() => setZoomedPage(page)}>
-            <Image source={{ uri: page.imageUri }} style={[styles.image, { aspectRatio: page.aspectRatio }]} />
+          <Touchable
+            role="button"
+            aria-label={`${getLabel(page)} ${page.text}`}
+            style={styles.page}
+            onPress={() => setZoomedPage(page)}
+          >
+            <Image
+              source={{ uri: page.imageUri }}
+              style={[styles.image, { aspectRatio: page.aspectRatio }]}
+            />
             <Text variant="secondary" color="secondaryText" align="center" isTabular>
               {getLabel(page)}
             </Text>
@@ -65,7 +77,12 @@ export function PdfView({ id }: { id: string }): ReactElement {
         )}
       />
       {zoomedPage && (
-        <Sheet layout="list" title={getLabel(zoomedPage)} subtitle={t('pdf.zoomHint')} onClose={() => setZoomedPage(undefined)}>
+        <Sheet
+          layout="list"
+          title={getLabel(zoomedPage)}
+          subtitle={t('pdf.zoomHint')}
+          onClose={() => setZoomedPage(undefined)}
+        >
           <PageFrame title={getLabel(zoomedPage)} html={createZoomableHtml(zoomedPage)} />
         </Sheet>
       )}

@@ -39,7 +39,9 @@ export function SigningActions({ document, copyUpload }: SigningActionsProps): R
         />
       </Row>
       {kind === 'certificate' && <ReissueButton id={id} />}
-      {deskSheet.isOpen && contract && <DeskAcceptanceSheet id={id} contract={contract} onClose={deskSheet.close} />}
+      {deskSheet.isOpen && contract && (
+        <DeskAcceptanceSheet id={id} contract={contract} onClose={deskSheet.close} />
+      )}
       {sourceSheet.isOpen && (
         <AttachmentSheet
           title={t('copies.attach')}

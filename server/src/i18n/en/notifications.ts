@@ -21,15 +21,16 @@ export const notifications = {
       title: 'New teacher for {{className}}',
       body: '{{teacherName}} now teaches {{className}}.',
     },
-contract_reminder: {
-title: 'Your contract is waiting',
-body: 'The contract for {{studentName}} has not been accepted yet.',
-copyBody: 'The contract for {{studentName}} has not been accepted yet. You can read and accept it at {{url}} during the next week.',
-},
-contract_to_accept: {
-title: 'A contract to accept',
-body: '{{documentName}} · {{studentName}}',
-},
+    contract_reminder: {
+      title: 'Your contract is waiting',
+      body: 'The contract for {{studentName}} has not been accepted yet.',
+      copyBody:
+        'The contract for {{studentName}} has not been accepted yet. You can read and accept it at {{url}} during the next week.',
+    },
+    contract_to_accept: {
+      title: 'A contract to accept',
+      body: '{{documentName}} · {{studentName}}',
+    },
     grade: {
       title: 'New grade for {{students}}',
       body: '{{title}} · {{className}}',

@@ -21,15 +21,16 @@ export const notifications = {
       title: 'Cambio de profesor en {{className}}',
       body: '{{teacherName}} ahora da las clases de {{className}}.',
     },
-contract_reminder: {
-title: 'Tu contrato está pendiente',
-body: 'El contrato de {{studentName}} aún no ha sido aceptado.',
-copyBody: 'El contrato de {{studentName}} aún no ha sido aceptado. Puedes leerlo y aceptarlo en {{url}} durante la próxima semana.',
-},
-contract_to_accept: {
-title: 'Un contrato por aceptar',
-body: '{{documentName}} · {{studentName}}',
-},
+    contract_reminder: {
+      title: 'Tu contrato está pendiente',
+      body: 'El contrato de {{studentName}} aún no ha sido aceptado.',
+      copyBody:
+        'El contrato de {{studentName}} aún no ha sido aceptado. Puedes leerlo y aceptarlo en {{url}} durante la próxima semana.',
+    },
+    contract_to_accept: {
+      title: 'Un contrato por aceptar',
+      body: '{{documentName}} · {{studentName}}',
+    },
     grade: {
       title: 'Nueva nota de {{students}}',
       body: '{{title}} · {{className}}',

@@ -21,15 +21,16 @@ export const notifications = {
       title: 'Troca de professor em {{className}}',
       body: '{{teacherName}} agora dá as aulas de {{className}}.',
     },
-contract_reminder: {
-title: 'Seu contrato está aguardando',
-body: 'O contrato de {{studentName}} ainda não foi aceito.',
-copyBody: 'O contrato de {{studentName}} ainda não foi aceito. Você pode ler e aceitar em {{url}} durante a próxima semana.',
-},
-contract_to_accept: {
-title: 'Contrato para aceitar',
-body: '{{documentName}} · {{studentName}}',
-},
+    contract_reminder: {
+      title: 'Seu contrato está aguardando',
+      body: 'O contrato de {{studentName}} ainda não foi aceito.',
+      copyBody:
+        'O contrato de {{studentName}} ainda não foi aceito. Você pode ler e aceitar em {{url}} durante a próxima semana.',
+    },
+    contract_to_accept: {
+      title: 'Contrato para aceitar',
+      body: '{{documentName}} · {{studentName}}',
+    },
     grade: {
       title: 'Nova nota de {{students}}',
       body: '{{title}} · {{className}}',

@@ -50,7 +50,7 @@ export async function renderPage(context: Context, options: PageOptions): Promis
     contentType: 'text/html',
     content: Mustache.render('{{> layout}}', pageView, getTemplate),
     headers: {
-      'Content-Security-Policy': `default-src 'none'; img-src 'self'; style-src 'nonce-${nonce}'; script-src 'nonce-${nonce}'; connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'`,
+      'Content-Security-Policy': `default-src 'none'; img-src 'self'; frame-src 'self'; style-src 'nonce-${nonce}'; script-src 'nonce-${nonce}'; connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'`,
     },
   };
 }

@@ -59,7 +59,9 @@ function selectDocuments({ database, unit, now }: UnitContext) {
       currentPayerId.as('currentPayerId'),
       contractPayer.as('payer'),
       sql<ContractTerms | null>`contracts.terms`.as('terms'),
-      sql<boolean>`exists (select from private_links where subject_id = contracts.id and expires_at > ${now})`.as('hasLinks'),
+      sql<boolean>`exists (select from private_links where subject_id = contracts.id and expires_at > ${now})`.as(
+        'hasLinks',
+      ),
     ])
     .select([
       'files.name as fileName',
@@ -180,7 +182,16 @@ export function findUnacceptedContractRows(context: UnitContext, studentId: stri
     .execute();
 }
 
-export async function updateDocumentRow({ database, unit }: UnitContext, id: string, values: UpdateAttachmentInput) {
+export async function updateDocumentRow(
+  { database, unit }: UnitContext,
+  id: string,
+  values: UpdateAttachmentInput,
+) {
   if (Object.keys(values).length === 0) return;
-  await database.updateTable('documents').set(values).where('unitId', '=', unit.id).where('id', '=', id).execute();
+  await database
+    .updateTable('documents')
+    .set(values)
+    .where('unitId', '=', unit.id)
+    .where('id', '=', id)
+    .execute();
 }

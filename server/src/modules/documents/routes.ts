@@ -18,7 +18,14 @@ import {
   updateAttachmentSchema,
 } from './schemas.js';
 import { getDocument, listDocuments } from './service.js';
-import { attachSignedCopy, createAttachment, deleteUpload, readSignedCopy, readStudentAttachment, updateAttachment } from './uploadService.js';
+import {
+  attachSignedCopy,
+  createAttachment,
+  deleteUpload,
+  readSignedCopy,
+  readStudentAttachment,
+  updateAttachment,
+} from './uploadService.js';
 import { sandboxHeaders } from './views/htmlPage.js';
 import { renderDocumentPages } from './views/pdfPagesService.js';
 
@@ -63,7 +70,8 @@ export const documentRoutes = [
     body: createAttachmentSchema,
     response: documentSchema,
     status: 201,
-    prepare: (context, { params, body, request }) => readStudentAttachment(context, params.id, getUploadedFile(request), body),
+    prepare: (context, { params, body, request }) =>
+      readStudentAttachment(context, params.id, getUploadedFile(request), body),
     handler: (context, { prepared }) => createAttachment(context, prepared),
   }),
   defineRoute({

@@ -82,9 +82,10 @@ export const documentSchema = z
 export type Document = z.infer<typeof documentSchema>;
 
 export const documentQuerySchema = pageQuerySchema.extend({
- studentId: idSchema.optional(),
- /** Only the contracts that the school is waiting for. */
- unaccepted: booleanQuerySchema.optional() });
+  studentId: idSchema.optional(),
+  /** Only the contracts that the school is waiting for. */
+  unaccepted: booleanQuerySchema.optional(),
+});
 export type DocumentQuery = z.infer<typeof documentQuerySchema>;
 
 export const generateDocumentSchema = z.object({

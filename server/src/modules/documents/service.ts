@@ -56,7 +56,10 @@ export function recordDocumentActivity(
   });
 }
 
-export function publishStudentEvents(context: UnitContext, documents: { studentId: string }[]): Promise<void> {
+export function publishStudentEvents(
+  context: UnitContext,
+  documents: { studentId: string }[],
+): Promise<void> {
   const unitId = context.unit.id;
   return publishEvents(
     context,

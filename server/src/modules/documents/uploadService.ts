@@ -29,7 +29,11 @@ async function getSignableDocument(context: UnitContext, id: string): Promise<Do
 }
 
 /** An original can have several copies, such as a photo of each page. */
-export async function readSignedCopy(context: UnitContext, originalId: string, upload: UploadedFile): Promise<NewSignedCopy> {
+export async function readSignedCopy(
+  context: UnitContext,
+  originalId: string,
+  upload: UploadedFile,
+): Promise<NewSignedCopy> {
   const { studentId, studentName, enrolmentId, name } = await getSignableDocument(context, originalId);
   const type = getBinaryType(upload.content);
   if (type !== 'pdf' && type !== 'jpg' && type !== 'png') {
@@ -74,7 +78,11 @@ function createFinalDocumentError({ id, kind }: Document): ConflictError {
   return new ConflictError('document_is_final', `document ${id} is a ${kind}, which never changes`);
 }
 
-export async function updateAttachment(context: UnitContext, id: string, input: UpdateAttachmentInput): Promise<Document> {
+export async function updateAttachment(
+  context: UnitContext,
+  id: string,
+  input: UpdateAttachmentInput,
+): Promise<Document> {
   const document = await getDocument(context, id);
   if (document.kind !== 'attachment') throw createFinalDocumentError(document);
   await updateDocumentRow(context, id, input);

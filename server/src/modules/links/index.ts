@@ -1,1 +1,6 @@
-export { createPrivateLink, deleteExpiredPrivateLinks, findPrivateLink, revokePrivateLinks } from './queries.js';
+export {
+  createPrivateLink,
+  deleteExpiredPrivateLinks,
+  findPrivateLink,
+  revokePrivateLinks,
+} from './queries.js';

@@ -33,7 +33,10 @@ export function findPrivateLink({ database, now }: Context, purpose: LinkPurpose
     .executeTakeFirst();
 }
 
-export async function revokePrivateLinks({ database, unit }: UnitContext, { purpose, subjectId }: LinkSubject) {
+export async function revokePrivateLinks(
+  { database, unit }: UnitContext,
+  { purpose, subjectId }: LinkSubject,
+) {
   await database
     .deleteFrom('privateLinks')
     .where('unitId', '=', unit.id)

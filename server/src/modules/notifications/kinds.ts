@@ -84,6 +84,16 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
 
 /** What a notification opens. */
 export const recordTypeSchema = z
-  .enum(['announcement', 'assessment', 'attendance', 'class', 'document', 'holiday', 'lesson', 'receipt', 'seat_hold'])
+  .enum([
+    'announcement',
+    'assessment',
+    'attendance',
+    'class',
+    'document',
+    'holiday',
+    'lesson',
+    'receipt',
+    'seat_hold',
+  ])
   .meta({ id: 'NotificationRecordType' });
 export type RecordType = z.infer<typeof recordTypeSchema>;

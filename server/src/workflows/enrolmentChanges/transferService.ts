@@ -4,7 +4,11 @@ import type { UnitContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { getClassRow, type ClassRow } from '../../modules/classes/index.js';
-import { isDefaultContractUnaccepted, queueDefaultContracts, withdrawContractRequests } from '../../modules/documents/index.js';
+import {
+  isDefaultContractUnaccepted,
+  queueDefaultContracts,
+  withdrawContractRequests,
+} from '../../modules/documents/index.js';
 import {
   advanceWaitingLists,
   endEnrolment,

@@ -23,7 +23,10 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   classes: { source: 'class', columns: ['name'] },
   conversation_messages: { source: 'message', columns: ['text'], ownerIds: sql`conversation_id, student_id` },
   contracts: {
- source: 'enrolment', columns: ['accepted_name', 'void_reason'], ownerIds: sql`payer_id, (select student_id from documents where documents.id = contracts.id)` },
+    source: 'enrolment',
+    columns: ['accepted_name', 'void_reason'],
+    ownerIds: sql`payer_id, (select student_id from documents where documents.id = contracts.id)`,
+  },
   credit_transactions: { source: 'credit', columns: ['note'] },
   enrolments: { source: 'enrolment', columns: ['cancellation_reason'], ownerIds: sql`student_id` },
   expenses: { source: 'expense', columns: ['category', 'note'] },

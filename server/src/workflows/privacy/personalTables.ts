@@ -58,8 +58,9 @@ export const personalTables: Record<string, PersonalTable> = {
     isMoved: false,
   },
   contracts: {
- columns: { payer_id: 'payer', accepted_by_user_id: 'author' },
- erase: ['accepted_name', 'ip_address'] },
+    columns: { payer_id: 'payer', accepted_by_user_id: 'author' },
+    erase: ['accepted_name', 'ip_address'],
+  },
   credit_transactions: { columns: { by_user_id: 'author' }, erase: 'keep' },
   documents: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'custom' },
   email_changes: { ...credentials, columns: { user_id: 'user', requested_by: 'author' } },

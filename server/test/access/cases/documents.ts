@@ -22,7 +22,9 @@ async function requestDocument({ admin, studentPerson }) {
 }
 
 async function requestAttachment({ admin, studentPerson }, attachedFile = createJpegFile()) {
-  const { id } = await readBody(attachTestDocument(admin, studentPerson.id, attachedFile, { isShared: 'true' }));
+  const { id } = await readBody(
+    attachTestDocument(admin, studentPerson.id, attachedFile, { isShared: 'true' }),
+  );
   return { params: { id } };
 }
 

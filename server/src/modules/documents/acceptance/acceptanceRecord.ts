@@ -28,7 +28,10 @@ export async function renderAcceptanceRecord(context: UnitContext, row: Document
   ].flatMap(({ label, value }) => (value ? [{ label, value }] : []));
 
   const blocks: PdfBlock[] = [
-    { type: 'fields', fields: [{ label: t('student'), value: row.studentName }, ...describeTerms(context, row, language)] },
+    {
+      type: 'fields',
+      fields: [{ label: t('student'), value: row.studentName }, ...describeTerms(context, row, language)],
+    },
     { type: 'heading', text: t('acceptance') },
     { type: 'fields', fields: acceptanceFields },
     { type: 'heading', text: t('file') },

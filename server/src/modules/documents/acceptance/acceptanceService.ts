@@ -16,7 +16,8 @@ export async function getContractRow(context: UnitContext, id: string): Promise<
 
 export function assertAcceptable(context: UnitContext, row: DocumentRow): void {
   const { id, status } = row;
-  if (status && status !== 'awaiting') throw new ConflictError(`contract_${status}`, `contract ${id} has status ${status}`);
+  if (status && status !== 'awaiting')
+    throw new ConflictError(`contract_${status}`, `contract ${id} has status ${status}`);
   const blocker = findAcceptanceBlocker(context, row);
   if (blocker) throw new ConflictError(`contract_${blocker}`, `contract ${id} is blocked by ${blocker}`);
 }
@@ -40,7 +41,11 @@ export async function recordAcceptance(
 }
 
 /** The caller has checked who is accepting. */
-export async function acceptElectronically(context: UnitContext, row: DocumentRow, acceptance: AcceptanceValues): Promise<void> {
+export async function acceptElectronically(
+  context: UnitContext,
+  row: DocumentRow,
+  acceptance: AcceptanceValues,
+): Promise<void> {
   assertAcceptable(context, row);
   await recordAcceptance(context, row, acceptance);
   await recordDocumentActivity(context, 'contract_accepted', row);

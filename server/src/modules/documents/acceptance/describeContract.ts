@@ -1,14 +1,17 @@
 import type { UnitContext } from '../../../context.js';
 import { getTranslator } from '../../../i18n/translator.js';
-import { formatDate } from '../../../values/dates.js';
+import { formatDate, formatSchedule } from '../../../values/dates.js';
 import { getLocale, type Language } from '../../../values/language.js';
 import { formatCurrency } from '../../../values/money.js';
-import { formatSchedule } from '../contracts/mergeData.js';
 import type { DocumentRow } from '../queries.js';
 
 /** With seconds and the unit's time zone. */
 export function formatInstant({ unit }: UnitContext, instant: Date, language: Language): string {
-  return instant.toLocaleString(getLocale(language), { dateStyle: 'long', timeStyle: 'long', timeZone: unit.timeZone });
+  return instant.toLocaleString(getLocale(language), {
+    dateStyle: 'long',
+    timeStyle: 'long',
+    timeZone: unit.timeZone,
+  });
 }
 
 /** The contract's main terms, for the private page and the acceptance record. */

@@ -48,7 +48,13 @@ export async function renderAcceptancePage(
   const text = t('page', { returnObjects: true });
   const contract = await findLinkedContract(context, token);
   if (!contract) {
-    return renderPage(context, { template: 'expired', status: 410, language, title: text.expiredTitle, view: { text } });
+    return renderPage(context, {
+      template: 'expired',
+      status: 410,
+      language,
+      title: text.expiredTitle,
+      view: { text },
+    });
   }
   const { unitContext, row } = contract;
   return renderPage(context, {

@@ -11,7 +11,11 @@ export interface ContractValues {
 
 export type AcceptanceValues = Pick<Acceptance, 'method' | 'fullName' | 'ipAddress'>;
 
-export async function insertContract({ database, unit }: UnitContext, id: string, { payerId, terms }: ContractValues) {
+export async function insertContract(
+  { database, unit }: UnitContext,
+  id: string,
+  { payerId, terms }: ContractValues,
+) {
   await database.insertInto('contracts').values({ id, unitId: unit.id, payerId, terms }).execute();
 }
 
@@ -23,7 +27,11 @@ export async function updateContractRow(context: UnitContext, id: string, values
   await updateContract(context, id).set(values).execute();
 }
 
-export async function storeAcceptance(context: UnitContext, id: string, { method, fullName, ipAddress }: AcceptanceValues) {
+export async function storeAcceptance(
+  context: UnitContext,
+  id: string,
+  { method, fullName, ipAddress }: AcceptanceValues,
+) {
   await updateContract(context, id)
     .set({
       acceptedAt: context.now,

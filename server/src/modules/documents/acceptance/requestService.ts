@@ -54,7 +54,10 @@ export async function remindPayer(context: UnitContext, id: string): Promise<Doc
     throw new ConflictError('contract_reminded_today', `contract ${id} has a reminder on ${context.today}`);
   }
   if (!canReachPayer(row, await canSendMessages(context))) {
-    throw new ConflictError('contract_payer_unreachable', `the payer of contract ${id} has no login, email or WhatsApp`);
+    throw new ConflictError(
+      'contract_payer_unreachable',
+      `the payer of contract ${id} has no login, email or WhatsApp`,
+    );
   }
   const { url } = await issueLink(context, row);
   await withdrawNotifications(context, [getEventKey('contract_reminder', id)]);

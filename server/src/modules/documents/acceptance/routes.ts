@@ -43,7 +43,8 @@ export const acceptanceRoutes = [
     transaction: false,
     response: acceptanceLinkSchema,
     status: 201,
-    handler: (context, { params }) => runInTransaction(context, (transaction) => createAcceptanceLink(transaction, params.id)),
+    handler: (context, { params }) =>
+      runInTransaction(context, (transaction) => createAcceptanceLink(transaction, params.id)),
   }),
   defineRoute({
     operationId: 'revokeAcceptanceLinks',
@@ -59,6 +60,7 @@ export const acceptanceRoutes = [
     permission: 'documents.read',
     rateLimit: 'export',
     response: fileResponseSchema,
-    handler: async (context, { params }) => renderAcceptanceRecord(context, await getContractRow(context, params.id)),
+    handler: async (context, { params }) =>
+      renderAcceptanceRecord(context, await getContractRow(context, params.id)),
   }),
 ];

@@ -72,7 +72,16 @@ export function toContract(draft: ContractDraft, content: Buffer): NewContract {
     contentType: contentTypes[format],
     content,
   };
-  return { kind: 'contract', templateId, studentId: student.id, enrolmentId, name, file, payerId: payer?.id ?? null, terms };
+  return {
+    kind: 'contract',
+    templateId,
+    studentId: student.id,
+    enrolmentId,
+    name,
+    file,
+    payerId: payer?.id ?? null,
+    terms,
+  };
 }
 
 export async function renderContract(context: UnitContext, draft: ContractDraft): Promise<NewContract> {
@@ -116,7 +125,11 @@ async function createRequestedDraft(
   if (!student) throw new NotFoundError('student', studentId);
   assertNotArchived(template);
   const enrolment = await resolveEnrolment(context, template, input);
-  const draft = createDraft(context, template, { unitProfile: await getUnitProfile(context), student, enrolment });
+  const draft = createDraft(context, template, {
+    unitProfile: await getUnitProfile(context),
+    student,
+    enrolment,
+  });
   const blockers = findBlockers(draft);
   if (blockers) {
     const message = `missingFields: [${blockers.missingFields.join(', ')}], unknownTags: [${blockers.unknownTags.join(', ')}]`;
@@ -130,12 +143,18 @@ async function createRequestedDraft(
   return draft;
 }
 
-export async function renderRequestedContract(context: UnitContext, input: GenerateDocumentInput): Promise<NewContract> {
+export async function renderRequestedContract(
+  context: UnitContext,
+  input: GenerateDocumentInput,
+): Promise<NewContract> {
   return renderContract(context, await createRequestedDraft(context, input));
 }
 
 /** What `renderRequestedContract` would produce. It stores nothing. */
-export async function previewContract(context: UnitContext, input: GenerateDocumentInput): Promise<ContractPreview> {
+export async function previewContract(
+  context: UnitContext,
+  input: GenerateDocumentInput,
+): Promise<ContractPreview> {
   const { template, payer, terms, data } = await createRequestedDraft(context, input);
   const { content } = await getFile(context, template.fileKey);
   const isLarge = await isLargeFile(content);
@@ -144,7 +163,10 @@ export async function previewContract(context: UnitContext, input: GenerateDocum
 }
 
 /** Stores the contract and asks its payer to accept it. It records no activity. */
-export async function storeContract(context: UnitContext, { payerId, terms, ...newDocument }: NewContract): Promise<Document> {
+export async function storeContract(
+  context: UnitContext,
+  { payerId, terms, ...newDocument }: NewContract,
+): Promise<Document> {
   const { id, studentId } = await attachDocument(context, newDocument);
   await insertContract(context, id, { payerId, terms });
   await withdrawContractRequests(context, studentId);

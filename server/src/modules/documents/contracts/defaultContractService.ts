@@ -8,7 +8,15 @@ import { raiseTasks, type NewTask } from '../../tasks/index.js';
 import { findDocument } from '../queries.js';
 import { findDefaultTemplate, type TemplateRow } from '../templates/templateQueries.js';
 import { describeBlockedContract, describeFailedContract } from './blockedContractTask.js';
-import { createDraft, findBlockers, getContractTaskKey, renderContract, storeContract, type ContractDraft, type NewContract } from './contractService.js';
+import {
+  createDraft,
+  findBlockers,
+  getContractTaskKey,
+  renderContract,
+  storeContract,
+  type ContractDraft,
+  type NewContract,
+} from './contractService.js';
 import { findMergeEnrolments, findMergeStudents, getUnitProfile } from './mergeDataQueries.js';
 
 const payloadSchema = z.object({ unitId: z.string(), enrolmentId: z.string(), documentId: z.string() });

@@ -10,5 +10,7 @@ export async function isDefaultContractUnaccepted(
   const template = await findDefaultTemplate(context);
   if (!template) return false;
   const contracts = await findUnacceptedContractRows(context, enrolment.studentId);
-  return contracts.some(({ enrolmentId, templateId }) => enrolmentId === enrolment.id && templateId === template.id);
+  return contracts.some(
+    ({ enrolmentId, templateId }) => enrolmentId === enrolment.id && templateId === template.id,
+  );
 }

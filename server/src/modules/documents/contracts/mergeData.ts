@@ -43,7 +43,9 @@ function listAgreedInstallments(enrolment: Enrolment, currency: string): Install
 /** The same figures as the tags get. */
 export function summarizeTerms(enrolment: Enrolment, currency: string): ContractTerms {
   const { className, startDate, slots } = enrolment;
-  const amounts = listAgreedInstallments(enrolment, currency).map(({ amount }) => formatAmount(amount, currency));
+  const amounts = listAgreedInstallments(enrolment, currency).map(({ amount }) =>
+    formatAmount(amount, currency),
+  );
   const [firstAmount = null] = amounts;
   return {
     className,

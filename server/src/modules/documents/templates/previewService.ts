@@ -35,7 +35,7 @@ async function createSampleData(context: UnitContext): Promise<MergeData> {
       guardianName: 'Daniel Silva',
       payer: {
         id: 'sample',
- kind: 'guardian',
+        kind: 'guardian',
         name: 'Daniel Silva',
         taxId: '987.654.321-00',
         phone: '+5511988880002',

@@ -31,13 +31,19 @@ export async function renderPdfImages(content: Buffer, range: PageRange): Promis
   const { pages, pageCount } = await renderPdfPages(content, range);
   return {
     pageCount,
-    pages: pages.map(({ jpegContent, ...page }) => ({ ...page, imageUri: toDataUri(contentTypes.jpg, jpegContent) })),
+    pages: pages.map(({ jpegContent, ...page }) => ({
+      ...page,
+      imageUri: toDataUri(contentTypes.jpg, jpegContent),
+    })),
   };
 }
 
 /** For a link's `viewUrl`. The app reads a PDF through `renderPdfImages` instead, which has no page limit. */
 export async function renderPdfView(content: Buffer): Promise<Buffer> {
-  const { pages, pageCount } = await renderPdfImages(content, { firstNumber: 1, maxCount: MAX_VIEW_PAGE_COUNT });
+  const { pages, pageCount } = await renderPdfImages(content, {
+    firstNumber: 1,
+    maxCount: MAX_VIEW_PAGE_COUNT,
+  });
   const images = pages.map(({ imageUri, text, number }) =>
     renderImage(imageUri, text, pageCount > 1 ? `${number} / ${pageCount}` : ''),
   );

@@ -11,7 +11,11 @@ import { renderPdfImagesTask } from '../subprocessTasks.js';
 const FIRST_BATCH_SIZE = 1;
 const BATCH_SIZE = 3;
 
-export async function renderDocumentPages(context: UnitContext, id: string, firstNumber: number): Promise<PdfPages> {
+export async function renderDocumentPages(
+  context: UnitContext,
+  id: string,
+  firstNumber: number,
+): Promise<PdfPages> {
   const { contentType, fileKey } = await getDocumentRow(context, id);
   if (contentType !== contentTypes.pdf) throw new NotFoundError('PDF document', id);
   const { content } = await getFile(context, fileKey);
