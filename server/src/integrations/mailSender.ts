@@ -36,15 +36,15 @@ function applyTlsDefault(smtpUrl: string): string {
 export function createSmtpMailSender({
   SMTP_URL,
   MAIL_FROM,
-}: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): MailSender | null {
+}: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>, timeoutMs = SMTP_TIMEOUT_MS): MailSender | null {
   if (!SMTP_URL) return null;
   if (!MAIL_FROM)
     throw new StartupError('Set MAIL_FROM in the environment or in server/.env: SMTP_URL requires it.');
   const transport = nodemailer.createTransport({
     url: applyTlsDefault(SMTP_URL),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async sendMail(message) {

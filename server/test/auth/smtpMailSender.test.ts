@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import nodemailer from 'nodemailer';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { StartupError } from '../../src/config.js';
 import { createSmtpMailSender } from '../../src/integrations/mailSender.js';
+import { startLoopbackSmtpServer } from '../support/loopbackSmtpServer.js';
 
 const MAIL_FROM = 'School <no-reply@school.example>';
 const message = {
@@ -14,30 +12,10 @@ const message = {
   html: '<p>HTML body</p>',
 };
 
-/** A loopback SMTP server that accepts only the password "p@ss". */
 async function startSmtpServer() {
-  const deliveries = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _session, callback) =>
-      password === 'p@ss' ? callback(null, { user: username }) : callback(new Error('invalid password')),
-    onRcptTo: ({ address }, _session, callback) =>
-      callback(address.startsWith('unknown') ? new Error(`<${address}> has no mailbox`) : undefined),
-    async onData(stream, { envelope }, callback) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      deliveries.push({ sender: envelope.mailFrom.address, recipients, content: await text(stream) });
-      callback();
-    },
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
-  const createSender = (password = 'p%40ss', query = '') =>
-    createSmtpMailSender({
-      SMTP_URL: `smtp://school:${password}@127.0.0.1:${listener.address().port}${query}`,
-      MAIL_FROM,
-    });
+  const { deliveries, createUrl } = await startLoopbackSmtpServer();
+  const createSender = (password?: string, query = '') =>
+    createSmtpMailSender({ SMTP_URL: `${createUrl(password)}${query}`, MAIL_FROM });
   return { deliveries, createSender };
 }
 

@@ -64,9 +64,11 @@ describe('answers', () => {
         language: 'en',
         today: '2027-03-10',
         classesWithSeats: [openClass],
+        trialLessons: expect.any(Array),
       },
       [{ question: faqEntry.question, answer: faqEntry.answer }],
       FAQ_QUESTION,
+      [],
     );
   });
 

@@ -48,7 +48,7 @@ async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
     ...(await findUnitContact(context)),
     today: context.today,
     classesWithSeats,
-    trialLessons: [],
+    trialLessons: await listTrialLessons(context),
   };
 }
 
