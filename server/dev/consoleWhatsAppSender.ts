@@ -12,7 +12,7 @@ function formatContent(content: WhatsAppContent): string {
     case 'buttons':
     case 'list': {
       const options = content.type === 'buttons' ? content.buttons : content.rows;
-      return [content.body, ...options.map(({ id, title }) => `  [${title}] --reply-id ${id}`)].join('\n');
+      return [content.body, ...options.map(({ id, title }) => `  [${title}] --reply-id '${id}'`)].join('\n');
     }
   }
 }

@@ -15,17 +15,20 @@ await runCommand(async () => {
     options: {
       from: { type: 'string', default: '5511976543210' },
       name: { type: 'string', default: 'Joana Prado' },
+      'reply-id': { type: 'string' },
       'phone-number-id': { type: 'string', default: DEV_PHONE_NUMBER_ID },
     },
   });
   const text = positionals.join(' ');
-  if (!text) throw new StartupError('Usage: npm run dev:message -- [--from digits] [--name name] "text"');
+  if (!text) throw new StartupError('Usage: npm run dev:message -- [--from digits] [--name name] [--reply-id id] "text"');
 
   const from = options.from.replace(/\D/g, '');
+  const replyId = options['reply-id'];
+  const selectionFields = replyId && { type: 'interactive', interactive: { list_reply: { id: replyId, title: text } } };
   const body = JSON.stringify(
     createWebhookBody(options['phone-number-id'], {
       contacts: [{ wa_id: from, profile: { name: options.name } }],
-      messages: [createTextMessage({ from, text, sentAt: new Date() })],
+      messages: [{ ...createTextMessage({ from, text, sentAt: new Date() }), ...selectionFields }],
     }),
   );
   const url = `http://127.0.0.1:${process.env.PORT || 3000}/webhooks/whatsapp`;

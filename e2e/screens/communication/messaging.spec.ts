@@ -14,4 +14,14 @@ defineScreens([
     },
   },
   { name: 'messaging-whatsapp', path: '/settings/whatsapp', hasEmptyState: true },
+  {
+    name: 'messaging-templates',
+    path: '/settings/whatsapp',
+    prepare: (page) => page.getByRole('button', { name: /Reply after 24 hours/ }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'messaging-template',
+    path: '/settings/whatsapp',
+    prepare: (page) => page.getByRole('button', { name: /Reply after 24 hours/ }).click(),
+  },
 ]);

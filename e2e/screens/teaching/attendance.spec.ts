@@ -13,6 +13,11 @@ async function findRosterPath(account, status: string) {
   return `/lessons/${roster.id}`;
 }
 
+async function getExcusedRosterPath(account) {
+  const { rosters } = await account.get('/teacher-schedule');
+  return `/lessons/${rosters.find(({ students }) => students.some((student) => student.reportedAbsence)).id}`;
+}
+
 async function getClosedRosterPath(account) {
   const { items } = await account.get(`/classes/${await findClassId(account, 'Teens A1', 'closed')}/lessons`);
   return `/lessons/${items[0].id}`;
@@ -52,6 +57,7 @@ async function tapMarks(page: Page) {
 
 const teacherScreens = [
   { name: 'attendance-home', path: '/' },
+  { name: 'attendance-roster-excused', path: getExcusedRosterPath },
   {
     name: 'attendance-home-waiting',
     path: getPendingRosterPath,

@@ -155,7 +155,7 @@ export const leads = {
     summary: 'What the AI tells leads',
     name: 'AI assistant',
     introduction:
-      'The assistant answers leads from your school profile, your classes with free seats and these questions. Anything else goes to a person.',
+      'The assistant answers leads from your school profile, your classes with free seats and these questions. It remembers the last ten messages and can offer trial lessons for you to confirm. Anything else goes to a person.',
     faq: 'Questions',
     add: 'Add a question',
     editTitle: 'Edit question',

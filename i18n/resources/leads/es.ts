@@ -157,7 +157,7 @@ export const leads: typeof english = {
     summary: 'Lo que la IA dice a los leads',
     name: 'Asistente de IA',
     introduction:
-      'El asistente responde con el perfil de la escuela, los grupos con plazas y estas preguntas. Lo demás pasa a una persona.',
+      'El asistente responde con el perfil de la escuela, los grupos con plazas y estas preguntas. Recuerda los últimos diez mensajes y puede ofrecer clases de prueba para que las confirmes. Lo demás pasa a una persona.',
     faq: 'Preguntas',
     add: 'Añadir una pregunta',
     editTitle: 'Editar pregunta',

@@ -157,7 +157,7 @@ export const leads: typeof english = {
     summary: 'O que a IA diz aos leads',
     name: 'Assistente de IA',
     introduction:
-      'O assistente responde aos leads com base no perfil da escola, nas turmas com vagas e nestas perguntas. O resto vai para uma pessoa.',
+      'O assistente responde aos leads com base no perfil da escola, nas turmas com vagas e nestas perguntas. Ele lembra as últimas dez mensagens e pode oferecer aulas experimentais para você confirmar. O resto vai para uma pessoa.',
     faq: 'Perguntas',
     add: 'Adicionar pergunta',
     editTitle: 'Editar pergunta',

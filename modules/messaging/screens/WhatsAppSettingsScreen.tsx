@@ -106,6 +106,13 @@ function ConnectionStatus({ connection }: { connection: Connection }): ReactElem
           </Text>
         )}
       </Section>
+      {canSend && (
+        <CopyableText
+          title={t('selfService.title')}
+          hint={t('selfService.hint')}
+          text={t('selfService.invitation')}
+        />
+      )}
       <Section title={t('connection.serverTitle')}>
         <RowGroup>
           <ListRow

@@ -15,6 +15,7 @@ import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
 import { seedTrials } from './seedTrials.js';
 import { seedUsers } from './seedUsers.js';
+import { seedAbsenceReports } from './teaching/seedAbsenceReports.js';
 import { seedAttendance } from './teaching/seedAttendance.js';
 import { seedClasses } from './teaching/seedClasses.js';
 import { seedClosings } from './teaching/seedClosings.js';
@@ -47,6 +48,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedDocuments(network);
   await seedEnrolmentChanges(network);
   await seedSeatHolds(network);
+  await seedAbsenceReports(network);
   await seedLeads(network);
   await seedTrials(network);
   await seedReminders(network);

@@ -12,7 +12,7 @@ const MIN_WORDS_PER_TAG = 2;
 const messageTagSchema = z.enum(messageTags);
 
 /** Meta requires about 3n + 1 words for n parameters, each of which counts as one word. */
-export function hasEnoughFixedWords(template: string): boolean {
+function hasEnoughFixedWords(template: string): boolean {
   const tagCount = template.match(TAG_PATTERN)?.length ?? 0;
   return toWords(template.replace(TAG_PATTERN, ' ')).length > tagCount * MIN_WORDS_PER_TAG;
 }
@@ -29,13 +29,13 @@ export function validateMessageTemplate(template: string, field: string): void {
   if (template.startsWith('{{') || template.endsWith('}}')) {
     throw new InvalidFieldError(field, 'tag_at_edge', `${field} must neither start nor end with a tag`);
   }
-  if (!hasEnoughFixedWords(template)) {
-    const message = `${field} needs more than ${MIN_WORDS_PER_TAG} words of fixed text per tag`;
-    throw new InvalidFieldError(field, 'too_many_tags', message);
-  }
   if (fixedText.length + tags.length * MAX_PARAMETER_LENGTH > MAX_BODY_LENGTH) {
     const message = `${field} can exceed ${MAX_BODY_LENGTH} characters once its tags are filled`;
     throw new InvalidFieldError(field, 'too_long', message);
+  }
+  if (!hasEnoughFixedWords(template)) {
+    const message = `${field} needs more than ${MIN_WORDS_PER_TAG} words of fixed text per tag`;
+    throw new InvalidFieldError(field, 'too_many_tags', message);
   }
 }
 

@@ -30,6 +30,7 @@ const resolvedUniqueKeys = [
 
 /** Anonymization deletes or clears the person's rows in these tables. */
 const clearedTables = [
+  'absence_reports',
   'activities',
   'conversations',
   'documents',

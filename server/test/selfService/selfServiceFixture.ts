@@ -14,7 +14,7 @@ export async function createSenderFamily(server: TestServer, unitOverrides = {})
   await createTestEnrolment(school.admin, { classId, studentId: student.id });
 
   const createSibling = (overrides = {}) =>
-    createTestStudent(school.admin, { fullName: 'Clara Carvalho', guardianId: student.guardianId, ...overrides });
+    createTestStudent(school.admin, { fullName: 'Clara Carvalho', siblingId: student.id, ...overrides });
   const listSentContents = () => server.adapters.whatsAppSender.acceptedMessages.map(({ content }) => content);
 
   async function countUnansweredMessages() {
