@@ -20,11 +20,17 @@ await runCommand(async () => {
     },
   });
   const text = positionals.join(' ');
-  if (!text) throw new StartupError('Usage: npm run dev:message -- [--from digits] [--name name] [--reply-id id] "text"');
+  if (!text)
+    throw new StartupError(
+      'Usage: npm run dev:message -- [--from digits] [--name name] [--reply-id id] "text"',
+    );
 
   const from = options.from.replace(/\D/g, '');
   const replyId = options['reply-id'];
-  const selectionFields = replyId && { type: 'interactive', interactive: { list_reply: { id: replyId, title: text } } };
+  const selectionFields = replyId && {
+    type: 'interactive',
+    interactive: { list_reply: { id: replyId, title: text } },
+  };
   const body = JSON.stringify(
     createWebhookBody(options['phone-number-id'], {
       contacts: [{ wa_id: from, profile: { name: options.name } }],

@@ -31,7 +31,11 @@ defineScreens([
   },
   { name: 'leads-menu', path: getHandoverPath, prepare: (page) => findButton(page, 'More actions').click() },
   { name: 'leads-assistant-faq', path: '/settings/assistant', hasEmptyState: true },
-  { name: 'leads-assistant-limit', path: '/settings/assistant', prepare: (page) => findButton(page, /Daily limit/).click() },
+  {
+    name: 'leads-assistant-limit',
+    path: '/settings/assistant',
+    prepare: (page) => findButton(page, /Daily limit/).click(),
+  },
   {
     name: 'leads-assistant-answer',
     path: '/settings/assistant',

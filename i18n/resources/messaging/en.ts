@@ -140,7 +140,12 @@ export const messaging = {
       service_unavailable: 'Meta didn’t answer. Try again in a few minutes.',
     },
   },
-  selfService: { title: 'Self-service', hint: 'Share this with families. Any other message goes to your inbox.', invitation: 'Send MENU to our WhatsApp to see what you have to pay, the next lessons and your last receipt, or to report an absence.' },
+  selfService: {
+    title: 'Self-service',
+    hint: 'Share this with families. Any other message goes to your inbox.',
+    invitation:
+      'Send MENU to our WhatsApp to see what you have to pay, the next lessons and your last receipt, or to report an absence.',
+  },
   connection: {
     title: 'WhatsApp',
     on: 'On',

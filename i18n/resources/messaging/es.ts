@@ -143,7 +143,12 @@ export const messaging: typeof english = {
       service_unavailable: 'Meta no respondió. Inténtalo de nuevo en unos minutos.',
     },
   },
-  selfService: { title: 'Autoservicio', hint: 'Compártelo con las familias. Cualquier otro mensaje va a tu bandeja de entrada.', invitation: 'Envía MENÚ a nuestro WhatsApp para ver lo que debes pagar, las próximas clases y tu último recibo, o para avisar una ausencia.' },
+  selfService: {
+    title: 'Autoservicio',
+    hint: 'Compártelo con las familias. Cualquier otro mensaje va a tu bandeja de entrada.',
+    invitation:
+      'Envía MENÚ a nuestro WhatsApp para ver lo que debes pagar, las próximas clases y tu último recibo, o para avisar una ausencia.',
+  },
   connection: {
     title: 'WhatsApp',
     on: 'Activo',

@@ -143,7 +143,12 @@ export const messaging: typeof english = {
       service_unavailable: 'A Meta não respondeu. Tente de novo em alguns minutos.',
     },
   },
-  selfService: { title: 'Autoatendimento', hint: 'Divulgue para as famílias. Qualquer outra mensagem vai para a sua caixa de entrada.', invitation: 'Mande MENU para o nosso WhatsApp para ver o que tem a pagar, as próximas aulas e o último recibo, ou para avisar uma falta.' },
+  selfService: {
+    title: 'Autoatendimento',
+    hint: 'Divulgue para as famílias. Qualquer outra mensagem vai para a sua caixa de entrada.',
+    invitation:
+      'Mande MENU para o nosso WhatsApp para ver o que tem a pagar, as próximas aulas e o último recibo, ou para avisar uma falta.',
+  },
   connection: {
     title: 'WhatsApp',
     on: 'Ativo',

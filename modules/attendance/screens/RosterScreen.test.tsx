@@ -61,6 +61,20 @@ test('the main button marks the rest present, except stored marks and students w
   );
 });
 
+test('the main button marks an excused student absent', async () => {
+  const roster = createTestRoster(['Ana', 'Bruno']);
+  roster.students[0].reportedAbsence = { reason: 'sick', reportedAt: roster.startsAt };
+  const { findSubmission } = renderRoster(roster);
+  await screen.findByText('Excused: sick');
+  await pressAndSettle('Mark 1 present and save');
+  await waitFor(() =>
+    expect(findSubmission()?.marks).toMatchObject([
+      { studentId: 'Ana', mark: 'absent' },
+      { studentId: 'Bruno', mark: 'present' },
+    ]),
+  );
+});
+
 test('a future lesson submits only the marks that were tapped', async () => {
   const { findSubmission } = renderRoster(createTestRoster(['Ana', 'Bruno'], { date: '2199-01-01' }));
   fireEvent.press(await screen.findByLabelText('Ana: Absent'));

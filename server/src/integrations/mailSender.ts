@@ -33,10 +33,10 @@ function applyTlsDefault(smtpUrl: string): string {
 }
 
 /** Returns null when SMTP_URL is unset. */
-export function createSmtpMailSender({
-  SMTP_URL,
-  MAIL_FROM,
-}: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>, timeoutMs = SMTP_TIMEOUT_MS): MailSender | null {
+export function createSmtpMailSender(
+  { SMTP_URL, MAIL_FROM }: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>,
+  timeoutMs = SMTP_TIMEOUT_MS,
+): MailSender | null {
   if (!SMTP_URL) return null;
   if (!MAIL_FROM)
     throw new StartupError('Set MAIL_FROM in the environment or in server/.env: SMTP_URL requires it.');

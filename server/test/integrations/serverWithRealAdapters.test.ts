@@ -21,7 +21,9 @@ const timeoutMs = 1000;
 
 const acceptMessage = respondWith(200, { messages: [{ id: 'wamid.reply' }] });
 const completeAnswer = respondWith(200, {
-  choices: [{ finish_reason: 'eos', message: { content: '```json\n{"reply":"Olá!","handover":false}\n```' } }],
+  choices: [
+    { finish_reason: 'eos', message: { content: '```json\n{"reply":"Olá!","handover":false}\n```' } },
+  ],
 });
 
 async function runJobRounds(roundCount: number) {
@@ -47,7 +49,10 @@ describe('WhatsApp', () => {
   test('a repeated webhook makes one model call and one reply', async () => {
     const { whatsApp, model, repeatWebhook } = await startLeadChat({});
     await repeatWebhook();
-    expect([model.requests.length, whatsApp.requests.map(({ body }) => body.text.body)]).toEqual([1, ['Olá!']]);
+    expect([model.requests.length, whatsApp.requests.map(({ body }) => body.text.body)]).toEqual([
+      1,
+      ['Olá!'],
+    ]);
   });
 
   test.each([
@@ -55,16 +60,22 @@ describe('WhatsApp', () => {
     ['a stalled body', stallBody],
     ['a dropped connection', dropConnection],
   ])('a reply is sent by the retry after %s', async (_label, failure) => {
-    const { listItems } = await startLeadChat({ whatsAppResponder: respondInSequence(failure, acceptMessage) });
+    const { listItems } = await startLeadChat({
+      whatsAppResponder: respondInSequence(failure, acceptMessage),
+    });
     await runJobRounds(2);
     expect(await listItems('/messages')).toMatchObject([{ status: 'sent', attemptCount: 2 }]);
   });
 
   test('a lasting outage ends after four attempts', async () => {
-    const { whatsApp, listItems } = await startLeadChat({ whatsAppResponder: respondWith(503, 'Unavailable') });
+    const { whatsApp, listItems } = await startLeadChat({
+      whatsAppResponder: respondWith(503, 'Unavailable'),
+    });
     await runJobRounds(5);
     expect(whatsApp.requests).toHaveLength(4);
-    expect(await listItems('/messages')).toMatchObject([{ status: 'not_sent', reason: 'service_unavailable' }]);
+    expect(await listItems('/messages')).toMatchObject([
+      { status: 'not_sent', reason: 'service_unavailable' },
+    ]);
   });
 
   test('a stalled attempt that is reported as delivered is not repeated', async () => {
@@ -99,21 +110,27 @@ describe('language model', () => {
   });
 
   test('a server without json_schema answers the lead', async () => {
-    const modelResponder = respondInSequence(respondWith(400, 'json_schema is not supported'), completeAnswer);
+    const modelResponder = respondInSequence(
+      respondWith(400, 'json_schema is not supported'),
+      completeAnswer,
+    );
     const { whatsApp } = await startLeadChat({ modelResponder });
     expect(whatsApp.requests).toHaveLength(1);
   });
 });
 
 describe('SMTP', () => {
-  test.each(['refuse', 'stall'] as const)('an invitation is delivered once after a first %s', async (failure) => {
-    const smtp = await startLoopbackSmtpServer([failure]);
-    const config = { SMTP_URL: smtp.createUrl(), MAIL_FROM: 'no-reply@school.example' };
-    server.adapters.mailSender = createSmtpMailSender(config, timeoutMs);
-    const { admin } = await createWhatsAppSchool(server);
-    const email = `${failure}@example.com`;
-    await readBody(admin.post('/users', { role: 'secretary', email, displayName: 'Clara' }));
-    await runJobRounds(3);
-    expect(smtp.deliveries.map(({ recipients }) => recipients)).toEqual([[email]]);
-  });
+  test.each(['refuse', 'stall'] as const)(
+    'an invitation is delivered once after a first %s',
+    async (failure) => {
+      const smtp = await startLoopbackSmtpServer([failure]);
+      const config = { SMTP_URL: smtp.createUrl(), MAIL_FROM: 'no-reply@school.example' };
+      server.adapters.mailSender = createSmtpMailSender(config, timeoutMs);
+      const { admin } = await createWhatsAppSchool(server);
+      const email = `${failure}@example.com`;
+      await readBody(admin.post('/users', { role: 'secretary', email, displayName: 'Clara' }));
+      await runJobRounds(3);
+      expect(smtp.deliveries.map(({ recipients }) => recipients)).toEqual([[email]]);
+    },
+  );
 });

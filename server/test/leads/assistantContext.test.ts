@@ -30,7 +30,9 @@ describe('history', () => {
 
   test('omits the contacts that staff logged', async () => {
     const { admin, lead, receiveMessage, getHistory } = await createChat();
-    await readBody(admin.post(`/leads/${lead.id}/interactions`, { channel: 'call', text: 'May accept 20% off' }));
+    await readBody(
+      admin.post(`/leads/${lead.id}/interactions`, { channel: 'call', text: 'May accept 20% off' }),
+    );
     await receiveMessage(FAQ_QUESTION);
     expect(getHistory()).toEqual([]);
   });
@@ -54,7 +56,9 @@ describe('history', () => {
 test('the profile offers only the lessons that have a seat', async () => {
   const { admin, receiveMessage, answer } = await createChat();
   await createTestClass(admin, { endDate: '2027-03-15' });
-  await createTestEnrolment(admin, { classId: (await createTestClass(admin, { name: 'Full', capacity: 1 })).id });
+  await createTestEnrolment(admin, {
+    classId: (await createTestClass(admin, { name: 'Full', capacity: 1 })).id,
+  });
   await receiveMessage('Can I book a trial?');
   expect(answer.mock.lastCall[0].trialLessons).toEqual([
     { className: 'English B1', level: 'B1', time: 'Wednesday 2027-03-10 18:00' },
@@ -66,7 +70,10 @@ describe('dailyModelCallLimit', () => {
   test('is 200 by default', async () => {
     const { admin, receiveMessage } = await createChat();
     await receiveMessage(FAQ_QUESTION);
-    expect(await readBody(admin.get('/assistant/usage'))).toEqual({ dailyModelCallLimit: 200, todayCallCount: 1 });
+    expect(await readBody(admin.get('/assistant/usage'))).toEqual({
+      dailyModelCallLimit: 200,
+      todayCallCount: 1,
+    });
   });
 
   test("sends any lead's further messages to staff", async () => {
@@ -74,7 +81,9 @@ describe('dailyModelCallLimit', () => {
     await receiveMessage(FAQ_QUESTION);
     await receiveMessage(FAQ_QUESTION, { from: '5511966665555' });
     expect(answer).toHaveBeenCalledOnce();
-    expect(await listItems('/tasks')).toMatchObject([{ note: expect.stringContaining('the school’s daily limit') }]);
+    expect(await listItems('/tasks')).toMatchObject([
+      { note: expect.stringContaining('the school’s daily limit') },
+    ]);
   });
 
   test("restarts at the unit's midnight", async () => {
@@ -88,7 +97,9 @@ describe('dailyModelCallLimit', () => {
 
   test('holds for concurrent calls', async () => {
     const { admin, answer } = await createChat({ dailyModelCallLimit: 2 });
-    await Promise.all([1, 2, 3, 4].map(() => readBody(admin.post('/assistant/preview', { question: FAQ_QUESTION }))));
+    await Promise.all(
+      [1, 2, 3, 4].map(() => readBody(admin.post('/assistant/preview', { question: FAQ_QUESTION }))),
+    );
     expect(answer).toHaveBeenCalledTimes(2);
   });
 

@@ -106,7 +106,9 @@ describe('opt-out', () => {
     const { admin, receiveMessage } = await createWhatsAppSchool(server);
     const lead = await createTestLead(admin, { phone: SENDER_PHONE });
     await receiveMessage('STOP');
-    expect(server.adapters.whatsAppSender.attempts).toMatchObject([{ content: { body: expect.stringContaining('no more WhatsApp messages') } }]);
+    expect(server.adapters.whatsAppSender.attempts).toMatchObject([
+      { content: { body: expect.stringContaining('no more WhatsApp messages') } },
+    ]);
     expect((await readBody(admin.get(`/leads/${lead.id}`))).replyState).toBe('opted_out');
   });
 
@@ -116,6 +118,8 @@ describe('opt-out', () => {
     await receiveMessage('STOP');
     server.adapters.clock.setTime('2027-03-12T15:00:00Z');
     await receiveMessage('Olá');
-    expect(server.adapters.whatsAppSender.acceptedMessages.at(-1).content.body).toContain('Thanks for writing!');
+    expect(server.adapters.whatsAppSender.acceptedMessages.at(-1).content.body).toContain(
+      'Thanks for writing!',
+    );
   });
 });

@@ -23,17 +23,22 @@ describe('isStopCommand', () => {
     expect(isStopCommand(text, { isFromLead: false })).toBe(true);
   });
 
-  test.each(['Vou parar o curso', 'Cancelar', 'Não recebi as mensagens', 'Can I stop by?', 'Não, mensagem errada', ''])(
-    'refuses "%s"',
-    (text) => {
-      expect(isStopCommand(text, { isFromLead: false })).toBe(false);
-    },
-  );
+  test.each([
+    'Vou parar o curso',
+    'Cancelar',
+    'Não recebi as mensagens',
+    'Can I stop by?',
+    'Não, mensagem errada',
+    '',
+  ])('refuses "%s"', (text) => {
+    expect(isStopCommand(text, { isFromLead: false })).toBe(false);
+  });
 });
 
 async function createGuardianChat() {
   const family = await createSenderFamily(server);
-  const getOptOut = async () => (await readBody(family.admin.get(`/people/${family.student.id}`))).guardian.whatsappOptOut;
+  const getOptOut = async () =>
+    (await readBody(family.admin.get(`/people/${family.student.id}`))).guardian.whatsappOptOut;
   return { ...family, getOptOut };
 }
 

@@ -2,7 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestLead } from '../factories/leads.js';
 import { testPhoto } from '../factories/people.js';
-import { createWhatsAppSchool, SENDER_DIGITS, SENDER_PHONE, whatsAppEnvironment } from '../factories/whatsApp.js';
+import {
+  createWhatsAppSchool,
+  SENDER_DIGITS,
+  SENDER_PHONE,
+  whatsAppEnvironment,
+} from '../factories/whatsApp.js';
 import { createSenderFamily } from '../selfService/selfServiceFixture.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -10,7 +15,9 @@ import { startTestServer } from '../support/testServer.js';
 const server = await startTestServer({ environment: whatsAppEnvironment });
 
 function createEventChange(type: string, fields: object) {
-  return { messages: [{ id: `wamid.${type}`, from: SENDER_DIGITS, timestamp: '1804690800', type, [type]: fields }] };
+  return {
+    messages: [{ id: `wamid.${type}`, from: SENDER_DIGITS, timestamp: '1804690800', type, [type]: fields }],
+  };
 }
 
 describe('user_changed_number', () => {
@@ -22,14 +29,19 @@ describe('user_changed_number', () => {
     await receiveChange(numberChange);
     await readBody(admin.post(`/students/${student.id}/reminders`));
     await server.runJobs();
-    expect(server.adapters.whatsAppSender.attempts).toMatchObject([{ recipient: { phone: '+5511966665555' } }]);
+    expect(server.adapters.whatsAppSender.attempts).toMatchObject([
+      { recipient: { phone: '+5511966665555' } },
+    ]);
   });
 
   test('raises one task that names both numbers', async () => {
     const { receiveChange, listItems } = await createSenderFamily(server);
     await receiveChange(numberChange);
     expect(await listItems('/tasks')).toMatchObject([
-      { title: 'Paula Carvalho has a new WhatsApp number', note: expect.stringMatching(/88887777.*66665555/) },
+      {
+        title: 'Paula Carvalho has a new WhatsApp number',
+        note: expect.stringMatching(/88887777.*66665555/),
+      },
     ]);
   });
 
@@ -59,7 +71,11 @@ describe('edits and deletions', () => {
   const deletion = createEventChange('revoke', { original_message_id: original.id });
 
   function listMessages(unitId: string) {
-    return server.database.selectFrom('conversationMessages').selectAll().where('unitId', '=', unitId).execute();
+    return server.database
+      .selectFrom('conversationMessages')
+      .selectAll()
+      .where('unitId', '=', unitId)
+      .execute();
   }
 
   test("an edit replaces the original's text", async () => {
@@ -73,7 +89,9 @@ describe('edits and deletions', () => {
     const { unit, receiveMessage, receiveChange } = await createSenderFamily(server);
     await receiveMessage('On Monday', original);
     await receiveChange(deletion);
-    expect(await listMessages(unit.id)).toMatchObject([{ text: 'This message was deleted.', isUnanswered: false }]);
+    expect(await listMessages(unit.id)).toMatchObject([
+      { text: 'This message was deleted.', isUnanswered: false },
+    ]);
   });
 
   test("a deletion removes the message's file", async () => {
@@ -81,7 +99,11 @@ describe('edits and deletions', () => {
     await receiveMedia('image', testPhoto.content, 'image/png', {}, original);
     const [{ fileKey }] = await listMessages(unit.id);
     await receiveChange(deletion);
-    const files = await server.database.selectFrom('files').select('key').where('key', '=', fileKey).execute();
+    const files = await server.database
+      .selectFrom('files')
+      .select('key')
+      .where('key', '=', fileKey)
+      .execute();
     expect([fileKey, files]).toEqual([expect.any(String), []]);
   });
 

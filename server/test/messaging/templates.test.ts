@@ -8,7 +8,10 @@ const server = await startTestServer({ environment: whatsAppEnvironment });
 const dueTemplate = { name: 'installment_due', languageCode: 'en', status: 'APPROVED', category: 'UTILITY' };
 
 async function listTemplates(unitOverrides = {}) {
-  const { admin } = await createWhatsAppSchool(server, { whatsappBusinessAccountId: '2002', ...unitOverrides });
+  const { admin } = await createWhatsAppSchool(server, {
+    whatsappBusinessAccountId: '2002',
+    ...unitOverrides,
+  });
   return readBody(admin.get('/whatsapp-templates'));
 }
 
@@ -50,7 +53,9 @@ describe('GET /whatsapp-templates', () => {
 
   test.each(['en', 'pt-BR', 'es'])("every text in %s meets Meta's rules for parameters", async (language) => {
     for (const { name, registrationText } of (await listTemplates({ language })).items) {
-      expect(() => validateMessageTemplate(registrationText.replace(/{{\d+}}/g, '{{amount}}'), name)).not.toThrow();
+      expect(() =>
+        validateMessageTemplate(registrationText.replace(/{{\d+}}/g, '{{amount}}'), name),
+      ).not.toThrow();
     }
   });
 });

@@ -43,7 +43,9 @@ describe('balance', () => {
     const { unit, receiveMessage, listSentTexts } = await createDebtorFamily();
     await setPixKey(unit.id);
     await receiveMessage('balance');
-    expect(listSentTexts()).toContainEqual(expect.stringMatching(/^000201.*school@example.com.*5406300\.00.*6304\w{4}$/));
+    expect(listSentTexts()).toContainEqual(
+      expect.stringMatching(/^000201.*school@example.com.*5406300\.00.*6304\w{4}$/),
+    );
   });
 
   test('says so when nothing is owed', async () => {
@@ -52,7 +54,7 @@ describe('balance', () => {
     expect(listSentTexts()).toEqual(['You have nothing to pay for Bruno Carvalho.']);
   });
 
-  test("omits what a company pays", async () => {
+  test('omits what a company pays', async () => {
     const { admin, student, receiveMessage, listSentTexts } = await createSenderFamily(server);
     await createTestInvoice(admin, student.id, { payerId: (await createTestCompany(admin)).id });
     await receiveMessage('balance');
@@ -91,12 +93,16 @@ describe('receipt', () => {
 });
 
 describe('a shared number', () => {
-  test.each(['balance', 'receipt'])('refers "%s" to staff when a guardian who does not pay has it', async (keyword) => {
-    const { admin, student, receiveMessage, listSentTexts, countUnansweredMessages } = await createDebtorFamily();
-    await addTestGuardian(admin, student.id, { phone: SENDER_PHONE });
-    await receiveMessage(keyword);
-    expect([listSentTexts(), await countUnansweredMessages()]).toEqual([[REFERRAL_TEXT], 1]);
-  });
+  test.each(['balance', 'receipt'])(
+    'refers "%s" to staff when a guardian who does not pay has it',
+    async (keyword) => {
+      const { admin, student, receiveMessage, listSentTexts, countUnansweredMessages } =
+        await createDebtorFamily();
+      await addTestGuardian(admin, student.id, { phone: SENDER_PHONE });
+      await receiveMessage(keyword);
+      expect([listSentTexts(), await countUnansweredMessages()]).toEqual([[REFERRAL_TEXT], 1]);
+    },
+  );
 
   test("omits a sibling's debt when one child has it", async () => {
     const { admin, createSibling, receiveMessage, listSentTexts } = await createDebtorFamily();
@@ -124,7 +130,10 @@ describe('a shared number', () => {
   });
 
   test.each([
-    ["another family's guardian", (admin) => createTestStudent(admin, { guardian: { fullName: 'Rita Lima', phone: SENDER_PHONE } })],
+    [
+      "another family's guardian",
+      (admin) => createTestStudent(admin, { guardian: { fullName: 'Rita Lima', phone: SENDER_PHONE } }),
+    ],
     ['an unrelated student', (admin) => createTestStudent(admin, { phone: SENDER_PHONE })],
     ['a teacher', (admin) => createTestTeacher(admin, { phone: SENDER_PHONE })],
     ['a company', (admin) => createTestCompany(admin, { phone: SENDER_PHONE })],

@@ -61,7 +61,11 @@ describe('next lessons', () => {
   test("start with today's, and flag a cancelled one", async () => {
     const { admin, classId, receiveMessage, listSentTexts } = await createSenderFamily(server);
     const lesson = await getTestLesson(admin, classId, '2027-03-15');
-    await server.database.updateTable('lessons').set({ status: 'cancelled' }).where('id', '=', lesson.id).execute();
+    await server.database
+      .updateTable('lessons')
+      .set({ status: 'cancelled' })
+      .where('id', '=', lesson.id)
+      .execute();
     await receiveMessage('lessons');
     expect(listSentTexts()[0].split('\n').slice(1, 3)).toEqual([
       '• Wed 10 Mar, 18:00 · Bruno Carvalho · English B1',

@@ -15,7 +15,8 @@ export async function createSenderFamily(server: TestServer, unitOverrides = {})
 
   const createSibling = (overrides = {}) =>
     createTestStudent(school.admin, { fullName: 'Clara Carvalho', siblingId: student.id, ...overrides });
-  const listSentContents = () => server.adapters.whatsAppSender.acceptedMessages.map(({ content }) => content);
+  const listSentContents = () =>
+    server.adapters.whatsAppSender.acceptedMessages.map(({ content }) => content);
 
   async function countUnansweredMessages() {
     const { rowCount } = await server.pool.query(
@@ -34,6 +35,11 @@ export async function createSenderFamily(server: TestServer, unitOverrides = {})
     listSentTexts: () => listSentContents().map(({ body }) => body),
     /** Selects a row of the latest list that the school sent. */
     selectRow: (title: string, overrides = {}) =>
-      school.receiveSelection(listSentContents().at(-1).rows.find((row) => row.title === title), overrides),
+      school.receiveSelection(
+        listSentContents()
+          .at(-1)
+          .rows.find((row) => row.title === title),
+        overrides,
+      ),
   };
 }

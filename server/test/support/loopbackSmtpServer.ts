@@ -22,7 +22,8 @@ export async function startLoopbackSmtpServer(failures: ('refuse' | 'stall')[] =
       const content = await text(stream);
       const failure = failures[messageCount++];
       if (failure === 'stall') return;
-      if (failure === 'refuse') return callback(Object.assign(new Error('try again later'), { responseCode: 451 }));
+      if (failure === 'refuse')
+        return callback(Object.assign(new Error('try again later'), { responseCode: 451 }));
       const recipients = envelope.rcptTo.map(({ address }) => address);
       deliveries.push({ sender: envelope.mailFrom.address, recipients, content });
       callback();

@@ -14,7 +14,9 @@ export async function seedAbsenceReports({ schools: [school] }: DemoNetwork): Pr
     .select(['lessons.id as lessonId', 'people.id as studentId'])
     .where('lessons.unitId', '=', context.unit.id)
     .where('lessons.status', '=', 'scheduled')
-    .where((row) => row.between('lessons.date', addCalendarDays(context.today, 1), addCalendarDays(context.today, 7)))
+    .where((row) =>
+      row.between('lessons.date', addCalendarDays(context.today, 1), addCalendarDays(context.today, 7)),
+    )
     .orderBy('lessons.classId')
     .orderBy('lessons.date')
     .orderBy('people.searchName')
