@@ -62,17 +62,17 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
   });
 
   const nextClass = classFormSchema.safeParse(useWatch({ control: form.control })).data;
+  const { control: modeControl, isOffer, offerEndDate } = useRenewalMode(nextClass?.endDate);
   const preview = useApiPreview(
     '/classes/{id}/renewal-preview',
-    nextClass ? { path: { id: schoolClass.id }, body: { ...nextClass, studentIds } } : null,
+    nextClass ? { path: { id: schoolClass.id }, body: { ...nextClass, studentIds, offerEndDate } } : null,
   );
-  const { control: modeControl, isOffer, offerEndDate } = useRenewalMode(nextClass?.endDate);
   const expectedAmount = preview.isCurrent && !isOffer ? preview.query.data?.total : undefined;
 
   function renderStudent(candidate: Schemas['RenewalCandidate']): ReactElement {
     const { studentId, studentName, result, discountPct, isLeaving } = candidate;
     const isChecked = studentIds.includes(studentId);
-    const price = preview.query.data?.prices.find((item) => item.studentId === studentId);
+    const price = preview.query.data?.prices?.find((item) => item.studentId === studentId);
     return (
       <CheckRow
         key={studentId}

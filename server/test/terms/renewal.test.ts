@@ -27,7 +27,8 @@ async function createRenewalFixture() {
     admin,
     classId,
     studentId,
-    previewRenewal: () => readBody(admin.post(`/classes/${classId}/renewal-preview`, input)),
+    previewRenewal: (overrides = {}) =>
+      readBody(admin.post(`/classes/${classId}/renewal-preview`, { ...input, ...overrides })),
     postRenewal: (overrides = {}) => admin.post(`/classes/${classId}/renew`, { ...input, ...overrides }),
   };
 }
@@ -111,4 +112,10 @@ test.each([
   await markTestLesson(admin, enrolment, '2027-03-08', mark);
   const { items } = await readBody(admin.get(`/classes/${enrolment.classId}/renewal-candidates`));
   expect(items).toMatchObject([expectedCandidate]);
+});
+
+test("the preview of offers gives each student's price", async () => {
+  const { previewRenewal } = await createRenewalFixture();
+  const { prices } = await previewRenewal({ offerEndDate: '2027-03-20' });
+  expect(prices.map(({ amount }) => amount)).toEqual(['1620.00', '1800.00']);
 });

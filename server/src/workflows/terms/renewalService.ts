@@ -76,6 +76,14 @@ async function planRenewals(
   });
 }
 
+function listOfferedPrices({ unit }: UnitContext, renewals: Renewal[]): RenewalPreview['prices'] {
+  return renewals.flatMap(({ studentId, terms: { price, discountAmount } }) =>
+    price === null
+      ? []
+      : { studentId, amount: formatAmount(new Big(price).minus(discountAmount), unit.currency) },
+  );
+}
+
 export async function previewRenewal(
   context: UnitContext,
   classId: string,
@@ -89,11 +97,7 @@ export async function previewRenewal(
     outcome: totals.length > 0 ? 'invoice' : (previews[0]?.outcome ?? 'zero_total'),
     invoiceCount: totals.length,
     total: formatAmount(sumAmounts(totals), context.unit.currency),
-    prices: renewals.flatMap(({ studentId, terms: { price, discountAmount } }) =>
-      price === null
-        ? []
-        : { studentId, amount: formatAmount(new Big(price).minus(discountAmount), context.unit.currency) },
-    ),
+    prices: input.offerEndDate ? listOfferedPrices(context, renewals) : undefined,
   };
 }
 

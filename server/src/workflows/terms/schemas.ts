@@ -84,6 +84,7 @@ export const renewalPreviewInputSchema = renewClassSchema.pick({
   tuitionAmount: true,
   installmentCount: true,
   studentIds: true,
+  offerEndDate: true,
 });
 export type RenewalPreviewInput = z.infer<typeof renewalPreviewInputSchema>;
 
@@ -92,8 +93,8 @@ export const renewalPreviewSchema = z
     outcome: tuitionPreviewSchema.shape.outcome,
     invoiceCount: z.number(),
     total: z.string(),
-    /** Each student's price after their discount, for the course or one month. Empty when the class has no price. */
-    prices: z.array(z.object({ studentId: z.string(), amount: z.string() })),
+    /** With `offerEndDate`: each offered price after its discount, for the course or one month. */
+    prices: z.array(z.object({ studentId: z.string(), amount: z.string() })).optional(),
   })
   .meta({ id: 'RenewalPreview' });
 export type RenewalPreview = z.infer<typeof renewalPreviewSchema>;
