@@ -41,7 +41,7 @@ const finance = [
 const inventory = ['/materials', '/material-titles', '/students', '/classes/{id}/books'] as const;
 const grades = ['/assessments', '/gradebooks', '/classes', '/enrolments', '/students'] as const;
 const documents = ['/templates', '/documents'] as const;
-const leads = ['/leads', '/messages'] as const;
+const leads = ['/leads', '/messages', '/conversations'] as const;
 
 const pathPrefixesByEntity = {
   // Imports and settings can change any record of the unit.
@@ -66,7 +66,7 @@ const pathPrefixesByEntity = {
 
 const pathPrefixesByType = {
   activity: ['/activities'],
-  task: ['/tasks', '/leads'],
+  task: ['/tasks', '/leads', '/conversations'],
   lead: leads,
   installment: finance,
   attendance: schedule,
@@ -74,8 +74,8 @@ const pathPrefixesByType = {
   schedule,
   notification: [],
   announcement: [],
-  message: ['/messages'],
-  conversation: [],
+  message: ['/messages', '/conversations'],
+  conversation: ['/conversations'],
   account: ['/users', '/guardians', '/students/{id}/overview'],
   guardian: [...people, ...finance, ...documents],
   student: [...finance, ...schedule, ...inventory, ...documents],
@@ -92,6 +92,7 @@ export const reasonByExemptResource: Record<Exclude<Resource, RegisteredPrefix>,
   '/auth': 'The session store holds the user.',
   '/branding': 'A setting of the unit.',
   '/contract': 'A page for browsers.',
+  '/conversation-messages': 'An attachment never changes.',
   '/discounts': 'A setting of the unit.',
   '/enrol': 'The app does not query it.',
   '/enrolment-page': 'A setting of the unit.',
@@ -123,6 +124,7 @@ const idFieldByResource: Record<string, string> = {
   lessons: 'lessonId',
   assessments: 'assessmentId',
   leads: 'leadId',
+  conversations: 'contactId',
   tasks: 'taskId',
 };
 

@@ -90,6 +90,7 @@ CREATE INDEX ON conversation_messages (unit_id, conversation_id) WHERE is_unansw
 CREATE INDEX ON conversation_messages (outbound_message_id) WHERE outbound_message_id IS NOT NULL;
 CREATE INDEX ON conversation_messages (provider_message_id) WHERE provider_message_id IS NOT NULL;
 CREATE INDEX ON conversation_messages (student_id) WHERE student_id IS NOT NULL;
+CREATE INDEX ON conversation_messages USING gin (to_search_text(text) gin_trgm_ops) WHERE sender IN ('contact', 'staff');
 CREATE INDEX ON conversation_messages (file_key) WHERE file_key IS NOT NULL;
 
 -- No attachment outlives its message.
@@ -207,4 +208,3 @@ ALTER TABLE interactions
   DROP direction, DROP media_type, DROP by_ai, DROP provider_message_id, DROP outbound_message_id, DROP reply_to_id;
 DROP TYPE interaction_direction;
 ALTER TABLE leads DROP whatsapp_phone, DROP whatsapp_user_id, DROP last_inbound_at;
-

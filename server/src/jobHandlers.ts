@@ -15,11 +15,13 @@ import {
 import { repeatExpenses } from './modules/finance/expenses/repeatService.js';
 import { answerLead, answerLeadJob } from './modules/leads/answerService.js';
 import { deliverContactMessage } from './modules/messaging/contactDelivery.js';
+import { downloadMessageMedia } from './modules/messaging/conversations/mediaService.js';
 import { applyDeliveryStatus } from './modules/messaging/deliveryService.js';
 import {
   applyDeliveryStatusJob,
   applySenderEventJob,
   changeUserIdJob,
+  downloadMediaJob,
   receiveMessageJob,
   sendNotificationJob,
   sendReminderJob,
@@ -45,6 +47,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
   check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
   dispatch_notification_copies: defineJobHandler(dispatchCopiesJob, dispatchCopies),
+  download_message_media: defineJobHandler(downloadMediaJob, downloadMessageMedia),
   issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
   issue_contract: defineJobHandler(issueContractJob, issueContract),
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),

@@ -64,6 +64,7 @@ import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
 import { familyEnrolmentRoutes } from './workflows/familyEnrolments/routes.js';
 import { dataExportRoutes } from './workflows/dataExport/routes.js';
 import { importRoutes } from './workflows/imports/routes.js';
+import { inboxRoutes } from './workflows/inbox/routes.js';
 import { mergeRoutes } from './workflows/merge/routes.js';
 import { invoicingRoutes } from './workflows/invoicing/routes.js';
 import { pauseRoutes } from './workflows/pauses/routes.js';
@@ -109,6 +110,7 @@ export const routes: Route[] = [
   ...acceptanceRoutes,
   ...acceptancePageRoutes,
   ...messagingRoutes,
+  ...inboxRoutes,
   ...discountRoutes,
   ...unsettledRoutes,
   ...enrolmentRoutes,

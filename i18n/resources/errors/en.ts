@@ -194,7 +194,6 @@ export const errors = {
   two_factor_required: 'Your school requires two-factor sign-in, so it can’t be turned off.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   service_unavailable: 'The service is unavailable right now. Try again in a moment.',
-  reply_unavailable: 'You can’t reply to this lead on WhatsApp right now.',
   contract_accepted: 'This contract has already been accepted.',
   contract_superseded: 'This contract has been replaced. Open the newer one in Documents.',
   contract_void: 'This contract is void.',
@@ -206,6 +205,9 @@ export const errors = {
   contract_reminded_today: 'The payer has already been reminded today.',
   minor_cannot_accept: 'A contract must be accepted by the adult who pays.',
   only_payer_accepts: 'Only the payer named in this contract can accept it.',
+  message_not_failed: 'This message has already been sent again.',
+  reply_unavailable: 'You can’t write to them on this channel right now.',
+  reply_window_closed: 'WhatsApp only takes files within 24 hours of their last message. Send a short text first.',
   signed_copy_type_unsupported: 'A signed copy is a PDF, or a JPEG or PNG photo.',
   template_archived: 'This template is archived. Restore it or choose another.',
   template_is_legacy_word:

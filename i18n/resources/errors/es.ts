@@ -206,7 +206,6 @@ export const errors: typeof english = {
   two_factor_required: 'Tu escuela exige la verificación en 2 pasos, así que no se puede desactivar.',
   rate_limited: 'Demasiados intentos. Espera unos minutos y reintenta.',
   service_unavailable: 'El servicio no está disponible ahora. Reintenta en un momento.',
-  reply_unavailable: 'Ahora no puedes responder a este lead por WhatsApp.',
   contract_accepted: 'Este contrato ya fue aceptado.',
   contract_superseded: 'Este contrato fue reemplazado. Abre el más reciente en Documentos.',
   contract_void: 'Este contrato está anulado.',
@@ -218,6 +217,9 @@ export const errors: typeof english = {
   contract_reminded_today: 'El pagador ya recibió un recordatorio hoy.',
   minor_cannot_accept: 'El contrato debe aceptarlo el adulto que paga.',
   only_payer_accepts: 'Solo el pagador indicado en este contrato puede aceptarlo.',
+  message_not_failed: 'Este mensaje ya se reenvió.',
+  reply_unavailable: 'Ahora no puedes escribir a esta persona por este canal.',
+  reply_window_closed: 'WhatsApp solo acepta archivos hasta 24 horas después de su último mensaje. Envía antes un texto corto.',
   signed_copy_type_unsupported: 'La copia firmada debe ser un PDF o una foto JPEG o PNG.',
   template_archived: 'Esta plantilla está archivada. Restáurala o elige otra.',
   template_is_legacy_word:

@@ -201,7 +201,6 @@ export const errors: typeof english = {
   two_factor_required: 'Sua escola exige a verificação em 2 etapas, então ela não pode ser desativada.',
   rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
   service_unavailable: 'O serviço está indisponível agora. Tente de novo em instantes.',
-  reply_unavailable: 'Não é possível responder a este lead pelo WhatsApp agora.',
   contract_accepted: 'Este contrato já foi aceito.',
   contract_superseded: 'Este contrato foi substituído. Abra o mais recente em Documentos.',
   contract_void: 'Este contrato foi anulado.',
@@ -213,6 +212,9 @@ export const errors: typeof english = {
   contract_reminded_today: 'O pagador já recebeu um lembrete hoje.',
   minor_cannot_accept: 'O contrato deve ser aceito pelo adulto que paga.',
   only_payer_accepts: 'Só o pagador indicado neste contrato pode aceitá-lo.',
+  message_not_failed: 'Esta mensagem já foi reenviada.',
+  reply_unavailable: 'Não é possível escrever para esta pessoa por este canal agora.',
+  reply_window_closed: 'O WhatsApp só aceita arquivos até 24 horas após a última mensagem do contato. Envie antes um texto curto.',
   signed_copy_type_unsupported: 'A via assinada deve ser um PDF ou uma foto JPEG ou PNG.',
   template_archived: 'Este modelo está arquivado. Restaure-o ou escolha outro.',
   template_is_legacy_word:

@@ -152,7 +152,9 @@ export const errorCodes = [
   // Messaging and leads
   'nothing_overdue',
   'reminder_held',
+  'message_not_failed',
   'reply_unavailable',
+  'reply_window_closed',
   'faq_full',
   // Reports
   'export_too_large',

@@ -7,6 +7,7 @@ export type JobName =
   | 'change_whatsapp_user_id'
   | 'check_payment_attempt'
   | 'dispatch_notification_copies'
+  | 'download_message_media'
   | 'issue_certificates'
   | 'issue_contract'
   | 'receive_message'

@@ -42,7 +42,7 @@ test.each([
   ['2027-04-07T08:59', []],
   ['2027-04-07T21:00', []],
   ['2027-04-09T09:00', ['due_reminder']],
-  ['2027-04-10T09:00', []],
+  ['2027-04-10T09:00', ['due_reminder']],
   ['2027-04-13T09:00', ['overdue_reminder']],
   ['2027-04-14T09:00', []],
 ])('a first run at %s sends %j', async (localTime, expectedKinds) => {
@@ -54,6 +54,29 @@ test('a due reminder is not caught up after the due date', async () => {
   const { unit, runScheduleAt } = await createDebtor();
   await updateTestSettings(server, unit.id, { reminderDaysBefore: 0 });
   expect(await runScheduleAt('2027-04-11T09:00')).toMatchObject([{ kind: 'overdue_reminder' }]);
+});
+
+test('a reminder that an expired token stopped is sent an hour later', async () => {
+  const { runScheduleAt } = await createDebtor();
+  server.adapters.whatsAppSender.errorCode = 190;
+  await runScheduleAt('2027-04-07T09:00');
+  server.adapters.whatsAppSender.errorCode = null;
+  expect(await runScheduleAt('2027-04-07T10:00')).toMatchObject([{ kind: 'due_reminder', status: 'sent' }]);
+});
+
+test('a reminder without a phone is sent once the phone is added', async () => {
+  const { admin, student, runScheduleAt } = await createDebtor({ phone: null });
+  await runScheduleAt('2027-04-07T09:00');
+  await readBody(admin.patch(`/people/${student.id}`, { phone: SENDER_PHONE }));
+  expect(await runScheduleAt('2027-04-07T09:15')).toMatchObject([{ status: 'sent' }]);
+});
+
+test('an undeliverable reminder is not attempted again at the same number', async () => {
+  const { runScheduleAt } = await createDebtor();
+  server.adapters.whatsAppSender.errorCode = 131026;
+  await runScheduleAt('2027-04-07T09:00');
+  await runScheduleAt('2027-04-08T09:00');
+  expect(server.adapters.whatsAppSender.attempts).toHaveLength(1);
 });
 
 async function postponeInvoice({ admin, invoice }, dueDate: string) {

@@ -11,7 +11,7 @@ import {
 } from '../../integrations/whatsAppSender.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import { updateDeliveredMessage } from './conversations/messageQueries.js';
-import { raiseFailureTasks, type MessageFailure } from './failureTasks.js';
+import { raiseFailureTasks, resolveFailureTask, type MessageFailure } from './failureTasks.js';
 import { getDeliveryJob, type DeliveryPayload, type DeliveryStatus, type WithUnitId } from './jobs.js';
 import {
   findMessage,
@@ -76,8 +76,9 @@ async function recordProgress(
   if (status === 'sent' && message.failedProviderMessageIds.includes(providerMessageId)) return;
   await updateMessage(context, message.id, { status, providerMessageId, reason: null, errorCode: null });
   // A retried message takes the position at which its recipient got it.
-  if (message.status === 'queued' && message.attemptCount > 1) {
+  if (message.status === 'queued' && (message.attemptCount > 1 || message.requeuedAt)) {
     await updateDeliveredMessage(context, message.id, { at: context.now });
+    await resolveFailureTask(context, message);
   }
   await publishMessageChanges(context, [message]);
 }

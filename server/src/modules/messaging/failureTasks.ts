@@ -1,7 +1,8 @@
 import type { UnitContext } from '../../context.js';
 import type { MessageFailureReason } from '../../database/schema.generated.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { raiseTask } from '../tasks/index.js';
+import { raiseTask, resolveTask } from '../tasks/index.js';
+import { hasUnansweredMessage } from './conversations/messageQueries.js';
 import type { MessageRow } from './queries.js';
 
 export interface MessageFailure {
@@ -34,4 +35,10 @@ export async function raiseFailureTasks(
     const title = t('unsentReply', { name: recipientName });
     await raiseTask(context, { title, leadId, deduplicationKey: getHandoverTaskKey(leadId) });
   }
+}
+
+/** Completes the task for a lead's unsent reply once that reply goes out, unless the lead waits for another. */
+export async function resolveFailureTask(context: UnitContext, { leadId, requeuedAt }: MessageRow): Promise<void> {
+  if (!leadId || !requeuedAt || (await hasUnansweredMessage(context, leadId))) return;
+  await resolveTask(context, getHandoverTaskKey(leadId));
 }

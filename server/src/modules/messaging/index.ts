@@ -1,5 +1,4 @@
 export {
-  findContact,
   findSenderContacts,
   mergeConversations,
   replaceUserId,
@@ -7,17 +6,22 @@ export {
 } from './conversations/conversationQueries.js';
 export {
   addInboundMessage,
+  addMessage,
   getContact,
   getSentTime,
   markMessageAnswered,
   openReplyWindow,
+  publishConversationChanges,
   resolveConversation,
 } from './conversations/conversationService.js';
-export { countMessagesToday, findConversationMessage } from './conversations/messageQueries.js';
-export { getReplyWindowEnd, isReplyWindowOpen } from './conversations/replyWindow.js';
 export { applyMessageRevision } from './conversations/revisionService.js';
 export { isStartCommand, isStopCommand } from './consentCommands.js';
+export { mediaTypeByAttachmentKind } from './conversations/mediaService.js';
+export { countMessagesToday, findConversationMessage, markMessagesRead, updateConversationMessages } from './conversations/messageQueries.js';
+export { getReplyWindowEnd, isReplyWindowOpen, resolveContactRecipient } from './conversations/replyWindow.js';
 export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
+export { matchOpenFailure } from './failureQueries.js';
+export { requeueMessages } from './failureService.js';
 export { getHandoverTaskKey } from './failureTasks.js';
 export type {
   DeliveryPayload,

@@ -103,6 +103,17 @@ export const applySenderEventJob: Job<WithUnitId<SenderEvent>> = {
   payloadSchema: senderEventSchema.extend(unitIdShape),
 };
 
+const mediaDownloadSchema = deliveryPayloadSchema.extend({ fileName: z.string().nullable() });
+export type MediaDownload = z.infer<typeof mediaDownloadSchema>;
+
+export const downloadMediaJob: Job<MediaDownload> = {
+  name: 'download_message_media',
+  payloadSchema: mediaDownloadSchema,
+  // With exponential backoff, these span more than the days for which the handler retries.
+  maxAttempts: 25,
+  pool: 'leads',
+};
+
 export const applyDeliveryStatusJob: Job<WithUnitId<DeliveryStatus>> = {
   name: 'apply_delivery_status',
   payloadSchema: deliveryStatusSchema.extend(unitIdShape),

@@ -4,12 +4,14 @@ import type { UnitContext } from '../../context.js';
 import type { OutboundMessages } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
+import { matchOpenFailure } from './failureQueries.js';
 import type { MessageQuery } from './schemas.js';
 
-/** A WhatsApp delivery, with its message's conversation and position. */
+/** A WhatsApp delivery, with its message's conversation, position and attachment. */
 export type MessageRow = Selectable<OutboundMessages> & {
   conversationId: string | null;
   sequence: string | null;
+  fileKey: string | null;
 };
 
 export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 'phone' | 'text'> &
@@ -27,13 +29,14 @@ function selectVisibleMessages({ database, unit }: UnitContext) {
     .selectFrom('outboundMessages')
     .leftJoin('conversationMessages', 'outboundMessageId', 'outboundMessages.id')
     .selectAll('outboundMessages')
-    .select(['conversationId', 'sequence'])
+    .select(['conversationId', 'sequence', 'fileKey'])
     .where('outboundMessages.unitId', '=', unit.id);
 }
 
-export function findMessages(context: UnitContext, { status, cursor, limit }: MessageQuery) {
+export function findMessages(context: UnitContext, { status, isFailed, cursor, limit }: MessageQuery) {
   let query = selectVisibleMessages(context);
   if (status) query = query.where('status', '=', status);
+  if (isFailed) query = query.where(matchOpenFailure(context));
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
     query = query.where(sql<boolean>`(created_at, outbound_messages.id) < (${createdAt}, ${id})`);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { definePublicRoute, defineRoute, fileResponseSchema, MEGABYTE } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
+import { resendFailedMessages, resendMessage, setMessageDismissed } from './failureService.js';
 import {
   messageQuerySchema,
   outboundMessageSchema,
@@ -19,6 +20,31 @@ export const messagingRoutes = [
     query: messageQuerySchema,
     response: createPageSchema(outboundMessageSchema),
     handler: (context, { query }) => listMessages(context, query),
+  }),
+  defineRoute({
+    operationId: 'resendFailedMessages',
+    method: 'post',
+    path: '/messages/resend',
+    permission: 'messages.manage',
+    response: z.object({ messageCount: z.number() }),
+    handler: (context) => resendFailedMessages(context),
+  }),
+  defineRoute({
+    operationId: 'resendMessage',
+    method: 'post',
+    path: '/messages/{id}/resend',
+    permission: 'messages.manage',
+    response: outboundMessageSchema,
+    handler: (context, { params }) => resendMessage(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateMessage',
+    method: 'patch',
+    path: '/messages/{id}',
+    permission: 'messages.manage',
+    body: z.object({ isDismissed: z.boolean() }),
+    response: outboundMessageSchema,
+    handler: (context, { params, body }) => setMessageDismissed(context, params.id, body.isDismissed),
   }),
   defineRoute({
     operationId: 'getWhatsAppConnection',

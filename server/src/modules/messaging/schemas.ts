@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { booleanQuerySchema } from '../../http/schemas.js';
 
 const messageKindSchema = z
   .enum([
@@ -49,13 +50,18 @@ export const outboundMessageSchema = z
     text: z.string(),
     studentId: z.string().nullable(),
     leadId: z.string().nullable(),
+    isDismissed: z.boolean(),
     conversationId: z.string().nullable(),
     createdAt: z.date(),
   })
   .meta({ id: 'OutboundMessage' });
 export type OutboundMessage = z.infer<typeof outboundMessageSchema>;
 
-export const messageQuerySchema = pageQuerySchema.extend({ status: messageStatusSchema.optional() });
+export const messageQuerySchema = pageQuerySchema.extend({
+  status: messageStatusSchema.optional(),
+  /** Only the messages that were not sent, that still matter and that staff have not dismissed. */
+  isFailed: booleanQuerySchema.optional(),
+});
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const subscriptionQuerySchema = z.object({

@@ -39,12 +39,30 @@ function selectInstallmentDebts(context: UnitContext) {
     .where('installments.outstanding', '=', true);
 }
 
+/** A reminder that failed does not count, unless staff dismissed it or have since sent one themselves. */
 function selectUnremindedDebts(context: UnitContext, kind: MessageKind) {
-  return selectInstallmentDebts(context).where(
-    sql<boolean>`not exists (
-      select from outbound_messages
-      where installment_id = installments.id and kind = ${kind} and due_date = installments.due_date)`,
-  );
+  const hasLaterManualReminder = sql`exists (
+    select from outbound_messages
+    where student_id = installments.student_id and payer_id = installments.payer_id and kind = 'manual_reminder'
+      and status <> 'not_sent' and created_at >= reminder.created_at)`;
+  return selectInstallmentDebts(context)
+    .leftJoin('outboundMessages as reminder', (join) =>
+      join
+        .onRef('reminder.installmentId', '=', 'installments.id')
+        .onRef('reminder.dueDate', '=', 'installments.dueDate')
+        .on('reminder.kind', '=', kind),
+    )
+    .select([
+      'reminder.id as failedMessageId',
+      'reminder.reason as failureReason',
+      'reminder.errorCode as failureCode',
+      'reminder.phone as failedPhone',
+      sql<Date | null>`coalesce(reminder.requeued_at, reminder.created_at)`.as('failedAt'),
+    ])
+    .where(
+      sql<boolean>`(reminder.id is null
+        or reminder.status = 'not_sent' and not reminder.is_dismissed and not ${hasLaterManualReminder})`,
+    );
 }
 
 /** Outstanding installments due from `from` to `to` that have no reminder of `kind` for that date yet. */
@@ -84,9 +102,10 @@ export function findOverdueDebts(context: UnitContext, studentId: string, payerI
 export async function findLastReminderTime({ database, unit }: UnitContext, studentId: string) {
   const { lastRemindedAt } = await database
     .selectFrom('outboundMessages')
-    .select(sql<Date | null>`max(created_at)`.as('lastRemindedAt'))
+    .select(sql<Date | null>`max(coalesce(requeued_at, created_at))`.as('lastRemindedAt'))
     .where('unitId', '=', unit.id)
     .where('studentId', '=', studentId)
+    .where('kind', 'in', ['due_reminder', 'overdue_reminder', 'manual_reminder'])
     .where('status', '!=', 'not_sent')
     .executeTakeFirstOrThrow();
   return lastRemindedAt;

@@ -98,7 +98,8 @@ async function prepareReminderAttempt(context: UnitContext, message: MessageRow)
   const recipient = resolveRecipient(context.unit, debt);
   if ('reason' in recipient) return recipient;
   const { due, overdue, languageCode } = await getReminderTemplates(context);
-  const { name, template } = message.kind === 'due_reminder' ? due : overdue;
+  // A due reminder that is sent again after the due date takes the overdue wording.
+  const { name, template } = message.kind === 'due_reminder' && debt.dueDate >= context.today ? due : overdue;
   const { text, parameters } = renderReminder(context.unit, template, debt);
   return {
     recipientName: debt.payerName,

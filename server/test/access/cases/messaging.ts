@@ -7,7 +7,19 @@ async function createDebtorRequest({ admin, studentPerson }) {
   return { params: { id: studentPerson.id } };
 }
 
+/** The student's guardian has no phone, so the reminder is not sent. */
+async function createFailedMessageParams(owners) {
+  const { params } = await createDebtorRequest(owners);
+  return { id: (await readBody(owners.admin.post(`/students/${params.id}/reminders`))).id };
+}
+
 export const accessCases: AccessCases = {
+  resendMessage: async (owners) => ({ params: await createFailedMessageParams(owners) }),
+  updateMessage: async (owners) => ({ params: await createFailedMessageParams(owners), body: { isDismissed: true } }),
+  async resendFailedMessages(owners) {
+    await createFailedMessageParams(owners);
+    return { privateIds: ['"messageCount":1'] };
+  },
   async listMessages(owners) {
     const { params } = await createDebtorRequest(owners);
     const message = await readBody(owners.admin.post(`/students/${params.id}/reminders`));

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { max, min } from 'date-fns';
 import type { UnitContext } from '../../../context.js';
 import { NotFoundError } from '../../../errors/httpErrors.js';
+import { enqueueJob } from '../../../jobs/defineJob.js';
 import { publishEvents } from '../../../live/events.js';
 import { resolveTask } from '../../tasks/index.js';
 import { getHandoverTaskKey } from '../failureTasks.js';
-import type { InboundMessage } from '../jobs.js';
+import { downloadMediaJob, type InboundMessage } from '../jobs.js';
 import { findContact, updateReplyWindow, upsertConversations, type Contact } from './conversationQueries.js';
 import {
   findReferencedStudentId,
@@ -14,6 +15,8 @@ import {
   updateConversationMessages,
   type NewConversationMessage,
 } from './messageQueries.js';
+
+const DOWNLOADED_MEDIA_TYPES = ['image', 'document', 'audio'];
 
 /** Throws 404 unless the actor is staff or that contact. */
 export async function getContact(context: UnitContext, id: string): Promise<Contact> {
@@ -65,13 +68,14 @@ export function openReplyWindow(
   });
 }
 
-/** Adds a WhatsApp message as unread and unanswered, and returns its id. */
+/** Adds a WhatsApp message as unread and unanswered, queues its file's download, and returns its id. */
 export async function addInboundMessage(
   context: UnitContext,
   contact: Contact,
   message: InboundMessage,
 ): Promise<string> {
   const { text, mediaType, providerMessageId } = message;
+  const media = mediaType && DOWNLOADED_MEDIA_TYPES.includes(mediaType) ? message.media : null;
   const messageId = await addMessage(context, {
     conversationId: contact.id,
     channel: 'whatsapp',
@@ -79,10 +83,14 @@ export async function addInboundMessage(
     text,
     mediaType,
     providerMessageId,
+    providerMediaId: media?.id,
     studentId: await findReferencedStudentId(context, contact.id, message.quotedProviderMessageId),
     at: getSentTime(context, message),
   });
   await openReplyWindow(context, contact, message);
+  if (media) {
+    await enqueueJob(context, downloadMediaJob, { unitId: context.unit.id, messageId, fileName: media.fileName });
+  }
   return messageId;
 }
 

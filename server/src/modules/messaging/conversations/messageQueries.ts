@@ -17,7 +17,6 @@ export type NewConversationMessage = Pick<
       | 'at'
       | 'studentId'
       | 'mediaType'
-      | 'fileKey'
       | 'providerMediaId'
       | 'providerMessageId'
       | 'outboundMessageId'
@@ -34,14 +33,14 @@ export function insertConversationMessages(
 ) {
   return sql<{ id: string }>`
     insert into conversation_messages (id, unit_id, conversation_id, channel, sender, author_user_id, text, student_id,
-      media_type, file_key, provider_media_id, provider_message_id, outbound_message_id, is_unread, is_unanswered, at)
+      media_type, provider_media_id, provider_message_id, outbound_message_id, is_unread, is_unanswered, at)
     select coalesce(id, gen_random_uuid()), ${unit.id}::uuid, "conversationId", channel, sender,
       case when sender in ('staff', 'reminder') then ${actor.userId}::uuid end, text, "studentId",
-      "mediaType", "fileKey", "providerMediaId", "providerMessageId", "outboundMessageId",
+      "mediaType", "providerMediaId", "providerMessageId", "outboundMessageId",
       sender = 'contact' or channel = 'app', sender = 'contact', coalesce(at, ${now})
     from json_to_recordset(${JSON.stringify(messages)}) as (
       id uuid, "conversationId" uuid, channel conversation_channel, sender message_sender, text text,
-      "studentId" uuid, "mediaType" text, "fileKey" uuid, "providerMediaId" text, "providerMessageId" text,
+      "studentId" uuid, "mediaType" text, "providerMediaId" text, "providerMessageId" text,
       "outboundMessageId" uuid, at timestamptz)`.execute(database);
 }
 
@@ -120,6 +119,16 @@ export async function markMessagesAnswered(context: UnitContext, conversationId:
     .where('conversationId', '=', conversationId)
     .where('isUnanswered', '=', true)
     .execute();
+}
+
+export async function hasUnansweredMessage(context: UnitContext, conversationId: string): Promise<boolean> {
+  const message = await selectUnitMessages(context)
+    .select('id')
+    .where('conversationId', '=', conversationId)
+    .where('isUnanswered', '=', true)
+    .limit(1)
+    .executeTakeFirst();
+  return message !== undefined;
 }
 
 export async function hasLaterStaffMessage(
