@@ -18,6 +18,7 @@ export { familyEnrolments } from './familyEnrolments/en';
 export { finance } from './finance/en';
 export { grades } from './grades/en';
 export { imports } from './imports/en';
+export { inbox } from './inbox/en';
 export { inventory } from './inventory/en';
 export { leads } from './leads/en';
 export { merge } from './merge/en';

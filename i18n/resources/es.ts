@@ -18,6 +18,7 @@ export { familyEnrolments } from './familyEnrolments/es';
 export { finance } from './finance/es';
 export { grades } from './grades/es';
 export { imports } from './imports/es';
+export { inbox } from './inbox/es';
 export { inventory } from './inventory/es';
 export { leads } from './leads/es';
 export { merge } from './merge/es';

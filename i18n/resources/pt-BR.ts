@@ -18,6 +18,7 @@ export { familyEnrolments } from './familyEnrolments/pt-BR';
 export { finance } from './finance/pt-BR';
 export { grades } from './grades/pt-BR';
 export { imports } from './imports/pt-BR';
+export { inbox } from './inbox/pt-BR';
 export { inventory } from './inventory/pt-BR';
 export { leads } from './leads/pt-BR';
 export { merge } from './merge/pt-BR';

@@ -8,9 +8,10 @@ export { PayerField, type PayerReference } from './components/payers/PayerField'
 export { PayerRow } from './components/payers/PayerRow';
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
+export { PaymentSheet } from './components/payments/PaymentSheet';
 export { PreviewView } from './components/PreviewView';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
 export { useDeskPaymentMethods } from './hooks/useDeskPaymentMethods';
 export { useShareReceipt } from './hooks/useShareReceipt';
 export { isInvoiceOutstanding, isPositiveAmount } from './invoiceLabels';
-export { formatStudentNames } from './payerLabels';
+export { formatStudentNames, getShortName } from './payerLabels';

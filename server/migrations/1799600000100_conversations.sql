@@ -189,7 +189,7 @@ SELECT contacts.id, contacts.unit_id, leads.id,
   CASE WHEN kind IN ('student', 'teacher') THEN contacts.id END,
   CASE WHEN kind = 'company' THEN contacts.id END,
   whatsapp_phone, whatsapp_user_id, coalesce(last_inbound_at, last_received_at), contacts.phone,
-  coalesce(last_message_at, last_inbound_at, leads.created_at)
+  coalesce(last_message_at, last_inbound_at)
 FROM contacts
 LEFT JOIN leads ON leads.id = contacts.id
 LEFT JOIN (
@@ -197,7 +197,7 @@ LEFT JOIN (
     max(at) FILTER (WHERE sender = 'contact' AND provider_message_id IS NULL) AS last_received_at
   FROM released_messages GROUP BY conversation_id
 ) AS history ON conversation_id = contacts.id
-WHERE num_nonnulls(last_message_at, last_inbound_at, whatsapp_phone, whatsapp_user_id) > 0;
+WHERE last_message_at IS NOT NULL OR last_inbound_at IS NOT NULL;
 
 INSERT INTO conversation_messages
 SELECT * FROM released_messages WHERE conversation_id IN (SELECT id FROM conversations);

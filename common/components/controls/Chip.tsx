@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing, type ColorRole } from '../../theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import type { SelectionProps } from './SegmentedControl';
@@ -12,13 +12,15 @@ interface ChipProps {
   /** Given for a chip that toggles. */
   isSelected?: boolean;
   icon?: IconName;
+  /** Of the icon and the label, while the chip is not selected. */
+  color?: ColorRole;
   /** Shows that the chip opens a list of choices. */
   hasMenu?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, hasMenu }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected, icon, color = 'secondaryText', hasMenu }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'onPrimary' : 'secondaryText';
+  const contentColor = isSelected ? 'onPrimary' : color;
   const isToggle = isSelected !== undefined && !hasMenu;
   return (
     <Touchable
@@ -28,11 +30,11 @@ export function Chip({ label, onPress, isSelected, icon, hasMenu }: ChipProps): 
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
-      {icon && <Icon name={icon} size="sm" color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} shrinks>
+      {icon && <Icon name={icon} size="sm" color={contentColor} />}
+      <Text variant="label" color={contentColor} numberOfLines={1} shrinks>
         {label}
       </Text>
-      {hasMenu && <Icon name="chevron-down" size="sm" color={color} />}
+      {hasMenu && <Icon name="chevron-down" size="sm" color={contentColor} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type ColorRole } from '../../theme';
+import { CountBadge } from '../content/CountBadge';
 import { Icon, type IconName } from '../content/Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -12,6 +13,8 @@ interface IconButtonProps extends Pick<TouchableProps, 'ignoresDoubleTap'> {
   color?: ColorRole;
   size?: 'md' | 'lg';
   disabled?: boolean;
+  /** A number of unread items, shown when it is positive. */
+  badgeCount?: number;
 }
 
 export function IconButton({
@@ -19,11 +22,17 @@ export function IconButton({
   label,
   color = 'text',
   size = 'lg',
+  badgeCount = 0,
   ...pressProps
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} style={styles.button} {...pressProps}>
+    <Touchable aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label} style={styles.button} {...pressProps}>
       <Icon name={icon} size={size} color={color} />
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <CountBadge count={badgeCount} tone="error" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -38,6 +47,7 @@ export function RowMenuButton(props: Pick<IconButtonProps, 'label' | 'onPress'>)
 }
 
 const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: 2, right: 2 },
   rowMenu: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   button: {
     width: sizes.touchTarget,

@@ -90,32 +90,10 @@ export const leads = {
     emptyTitle: 'No contact yet',
     emptyMessage: 'Calls, visits and WhatsApp messages appear here.',
   },
-  media: {
-    image: '[A photo, which can’t be shown here]',
-    audio: '[A voice message, which can’t be played here]',
-    video: '[A video, which can’t be played here]',
-    document: '[A file, which can’t be opened here]',
-    sticker: '[A sticker]',
-    location: '[A location, which can’t be shown here]',
-    other: '[A message that can’t be shown here]',
-  },
   log: {
     action: 'Log a contact',
     channel: 'How',
     text: 'What happened',
-  },
-  reply: {
-    label: 'Reply on WhatsApp',
-    send: 'Send',
-    openWhatsApp: 'My WhatsApp',
-    windowEnds: 'You can reply here until {{time}}',
-    unavailable: {
-      no_conversation: 'You can reply here once this lead writes to the school’s WhatsApp.',
-      window_closed:
-        'WhatsApp allows replies for 24 hours after their last message, and that time has passed.',
-      opted_out: 'This lead asked not to get WhatsApp messages.',
-      not_configured: 'The school’s WhatsApp is not connected, so you can’t reply from here.',
-    },
   },
   ai: {
     active: 'On',

@@ -92,32 +92,10 @@ export const leads: typeof english = {
     emptyTitle: 'Aún no hay conversación',
     emptyMessage: 'Las llamadas, las visitas y los mensajes de WhatsApp aparecen aquí.',
   },
-  media: {
-    image: '[Una foto, que no se puede mostrar aquí]',
-    audio: '[Un audio, que no se puede reproducir aquí]',
-    video: '[Un vídeo, que no se puede reproducir aquí]',
-    document: '[Un archivo, que no se puede abrir aquí]',
-    sticker: '[Un sticker]',
-    location: '[Una ubicación, que no se puede mostrar aquí]',
-    other: '[Un mensaje que no se puede mostrar aquí]',
-  },
   log: {
     action: 'Anotar contacto',
     channel: 'Cómo',
     text: 'Qué pasó',
-  },
-  reply: {
-    label: 'Responder',
-    send: 'Enviar',
-    openWhatsApp: 'Mi WhatsApp',
-    windowEnds: 'Puedes responder aquí hasta el {{time}}',
-    unavailable: {
-      no_conversation: 'Podrás responder aquí cuando escriba al WhatsApp de la escuela.',
-      window_closed:
-        'WhatsApp permite responder durante 24 horas tras su último mensaje, y ese plazo ya pasó.',
-      opted_out: 'Pidió no recibir mensajes de WhatsApp.',
-      not_configured: 'El WhatsApp de la escuela no está conectado, así que no puedes responder desde aquí.',
-    },
   },
   ai: {
     active: 'Activo',

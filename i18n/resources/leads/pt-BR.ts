@@ -92,32 +92,10 @@ export const leads: typeof english = {
     emptyTitle: 'Nenhum contato ainda',
     emptyMessage: 'Ligações, visitas e mensagens de WhatsApp aparecem aqui.',
   },
-  media: {
-    image: '[Uma foto, que não pode ser exibida aqui]',
-    audio: '[Um áudio, que não pode ser ouvido aqui]',
-    video: '[Um vídeo, que não pode ser exibido aqui]',
-    document: '[Um arquivo, que não pode ser aberto aqui]',
-    sticker: '[Uma figurinha]',
-    location: '[Uma localização, que não pode ser exibida aqui]',
-    other: '[Uma mensagem que não pode ser exibida aqui]',
-  },
   log: {
     action: 'Registrar contato',
     channel: 'Como',
     text: 'O que aconteceu',
-  },
-  reply: {
-    label: 'Responder no WhatsApp',
-    send: 'Enviar',
-    openWhatsApp: 'Meu WhatsApp',
-    windowEnds: 'Você pode responder aqui até {{time}}',
-    unavailable: {
-      no_conversation: 'Você poderá responder aqui quando este lead escrever para o WhatsApp da escola.',
-      window_closed:
-        'O WhatsApp permite responder por 24 horas após a última mensagem, e esse prazo já passou.',
-      opted_out: 'Este lead pediu para não receber mensagens no WhatsApp.',
-      not_configured: 'O WhatsApp da escola não está conectado, então não é possível responder por aqui.',
-    },
   },
   ai: {
     active: 'Ativo',

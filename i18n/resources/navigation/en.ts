@@ -17,7 +17,7 @@ export const navigation = {
   catalogue: 'Catalogue',
   documents: 'Documents',
   tasks: 'Tasks',
-  messages: 'Messages',
+  inbox: 'Inbox',
   users: 'Accounts',
   settings: 'Settings',
   backToNetwork: 'Back to all units',

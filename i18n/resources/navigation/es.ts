@@ -19,7 +19,7 @@ export const navigation: typeof english = {
   catalogue: 'Catálogo',
   documents: 'Documentos',
   tasks: 'Tareas',
-  messages: 'Mensajes',
+  inbox: 'Bandeja de entrada',
   users: 'Cuentas',
   settings: 'Ajustes',
   backToNetwork: 'Volver a la red',

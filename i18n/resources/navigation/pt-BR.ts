@@ -19,7 +19,7 @@ export const navigation: typeof english = {
   catalogue: 'Catálogo',
   documents: 'Documentos',
   tasks: 'Tarefas',
-  messages: 'Mensagens',
+  inbox: 'Caixa de entrada',
   users: 'Contas',
   settings: 'Configurações',
   backToNetwork: 'Voltar para a rede',

@@ -21,7 +21,7 @@ const drawerItems: DrawerItem[] = [
   { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
   { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
   { label: 'tasks', icon: 'checkmark-done-outline', screen: 'tasks/index' },
-  { label: 'messages', icon: 'logo-whatsapp', screen: 'messages' },
+  { label: 'inbox', icon: 'chatbubbles-outline', screen: 'conversations/index' },
   { label: 'users', icon: 'key-outline', screen: 'users/index' },
   { label: 'settings', icon: 'settings-outline', screen: 'settings/index' },
 ];

@@ -122,6 +122,8 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'leads/[id]/index': { permission: 'leads.manage' },
   'leads/[id]/merge': { permission: 'leads.manage', isModal: true },
   'leads/[id]/edit': { permission: 'leads.manage', isModal: true },
+  'conversations/index': { permission: 'messages.manage' },
+  'conversations/[id]': { permission: 'conversations.use' },
   messages: { permission: 'messages.manage' },
   'settings/reminders': { permission: 'settings.manage' },
   'settings/reminder-template': { permission: 'settings.manage', isModal: true },

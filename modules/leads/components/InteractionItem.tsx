@@ -8,6 +8,7 @@ import { Card } from '@/common/components/layout/Card';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { MessageAttachment } from '@/modules/inbox';
 import { MessageBubble } from '@/modules/messaging';
 
 const iconByChannel: Record<Schemas['InteractionChannel'], IconName> = {
@@ -16,8 +17,6 @@ const iconByChannel: Record<Schemas['InteractionChannel'], IconName> = {
   whatsapp: 'logo-whatsapp',
   ai: 'sparkles-outline',
 };
-
-const namedMediaTypes = ['image', 'audio', 'video', 'document', 'sticker', 'location'] as const;
 
 interface InteractionProps {
   interaction: Schemas['Interaction'];
@@ -47,14 +46,14 @@ function LogEntry({ interaction }: InteractionProps): ReactElement {
 function ChatMessage({ interaction }: InteractionProps): ReactElement {
   const { t } = useTranslation(['leads', 'messaging']);
   const { formatTime } = useFormatter();
-  const { direction, byAi, authorName, mediaType, messageStatus, failureReason, text, at } = interaction;
-  const mediaKey = namedMediaTypes.find((type) => type === mediaType) ?? 'other';
+  const { direction, byAi, authorName, messageStatus, failureReason, text, at } = interaction;
   const staffOrAi = byAi ? 'assistant' : 'school';
   return (
     <MessageBubble
       sender={direction === 'inbound' ? 'contact' : staffOrAi}
       label={byAi ? t('assistantName') : authorName}
-      text={[mediaType && t(`media.${mediaKey}`), text].filter(Boolean).join('\n')}
+      attachment={<MessageAttachment message={interaction} />}
+      text={text}
       caption={joinDetails(
         formatTime(at),
         messageStatus && t(`messaging:statuses.${messageStatus}`),

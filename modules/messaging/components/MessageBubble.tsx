@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/common/components/content/Icon';
+import { Icon, type IconName } from '@/common/components/content/Icon';
 import { Text } from '@/common/components/content/Text';
 import { Row } from '@/common/components/layout/Layout';
 import { spacing, useColors, type ColorRole } from '@/common/theme';
@@ -16,7 +16,12 @@ interface MessageBubbleProps {
   text: string;
   /** Names the author, above the text. */
   label?: string | null;
+  labelIcon?: IconName;
+  /** Above the text. */
+  attachment?: ReactNode;
   caption?: string;
+  /** Under the caption. */
+  action?: ReactNode;
   hasFailed?: boolean;
   /** For a preview, which is not one side of a conversation. */
   isFullWidth?: boolean;
@@ -26,7 +31,10 @@ export function MessageBubble({
   sender,
   text,
   label,
+  labelIcon = sender === 'assistant' ? 'sparkles' : undefined,
+  attachment,
   caption,
+  action,
   hasFailed,
   isFullWidth,
 }: MessageBubbleProps): ReactElement {
@@ -37,20 +45,24 @@ export function MessageBubble({
     <View style={[styles.bubble, side, isFullWidth && styles.fullWidth, { backgroundColor }]}>
       {label ? (
         <Row gap="xs">
-          {sender === 'assistant' && <Icon name="sparkles" size="sm" color={labelColor} />}
+          {labelIcon && <Icon name={labelIcon} size="sm" color={labelColor} />}
           <Text variant="badge" color={labelColor} shrinks>
             {label}
           </Text>
         </Row>
       ) : null}
-      <Text variant="detail" selectable>
-        {text}
-      </Text>
+      {attachment}
+      {text ? (
+        <Text variant="detail" selectable>
+          {text}
+        </Text>
+      ) : null}
       {caption ? (
         <Text variant="caption" color={hasFailed ? 'error' : 'secondaryText'} align="right">
           {caption}
         </Text>
       ) : null}
+      {action}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { Button } from '@/common/components/controls/Button';
@@ -8,9 +9,11 @@ import { Column } from '@/common/components/layout/Layout';
 import { DetailRow } from '@/common/components/lists/DetailRow';
 import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { Sheet } from '@/common/components/sheets/Sheet';
+import { showErrorToast, showUndoToast } from '@/common/feedback/toastStore';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { MessageBubble } from './MessageBubble';
+import { ResendButton } from './ResendButton';
 
 export function MessageSheet({
   message,
@@ -21,8 +24,17 @@ export function MessageSheet({
 }): ReactElement {
   const { t } = useTranslation('messaging');
   const { formatDateTime, formatPhone } = useFormatter();
-  const { leadId, studentId, reason, phone, status, errorCode } = message;
-  const openRecord = (): void => router.push(leadId ? `/leads/${leadId}` : `/people/${studentId}`);
+  const { id, conversationId, isDismissed, reason, phone, status, errorCode } = message;
+  const updateMessage = useApiMutation('patch', '/messages/{id}', { onError: showErrorToast });
+  const restoreMessage = (): Promise<unknown> => updateMessage.mutateAsync({ path: { id }, body: { isDismissed: false } });
+  const canResend = status === 'not_sent' && reason !== 'nothing_due' && reason !== 'superseded';
+
+  function dismissMessage(): void {
+    updateMessage.mutate(
+      { path: { id }, body: { isDismissed: true } },
+      { onSuccess: () => closeSheetThen(onClose, () => showUndoToast(t('failed.dismissed'), restoreMessage)) },
+    );
+  }
 
   return (
     <Sheet
@@ -30,11 +42,19 @@ export function MessageSheet({
       subtitle={joinDetails(t(`kinds.${message.kind}`), formatDateTime(message.createdAt))}
       onClose={onClose}
       footer={
-        <Button
-          label={t(leadId ? 'openLead' : 'openStudent')}
-          variant="tonal"
-          onPress={() => closeSheetThen(onClose, openRecord)}
-        />
+        <>
+          {canResend && <ResendButton messageId={id} onQueued={onClose} />}
+          {conversationId && (
+            <Button
+              label={t('openConversation')}
+              variant="tonal"
+              onPress={() => closeSheetThen(onClose, () => router.push(`/conversations/${conversationId}`))}
+            />
+          )}
+          {canResend && !isDismissed && (
+            <Button label={t('failed.dismiss')} variant="text" needsConnection isLoading={updateMessage.isPending} onPress={dismissMessage} />
+          )}
+        </>
       }
     >
       {reason && (

@@ -10,6 +10,7 @@ import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
 import { seedDocuments } from './seedDocuments.js';
 import { seedInventory } from './seedInventory.js';
+import { seedInbox } from './seedInbox.js';
 import { seedLeads } from './seedLeads.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedTasks } from './seedTasks.js';
@@ -52,6 +53,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedLeads(network);
   await seedTrials(network);
   await seedReminders(network);
+  await seedInbox(network);
   await seedUsers(network);
   await seedTasks(network);
 }

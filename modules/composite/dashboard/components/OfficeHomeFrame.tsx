@@ -10,6 +10,7 @@ import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
 import { DraftNotices, OutboxStatus } from '@/modules/attendance';
 import { UnitLogo } from '@/modules/branding';
+import { InboxButton } from '@/modules/inbox';
 import { SelectedUnitNotice } from './SelectedUnitNotice';
 
 export function OfficeHomeFrame({ children }: PropsWithChildren): ReactElement {
@@ -27,7 +28,10 @@ export function OfficeHomeFrame({ children }: PropsWithChildren): ReactElement {
         !isNarrow && formatDate(getToday(), 'weekday'),
       )}
       actions={
-        <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />
+        <>
+          <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />
+          {audience !== 'network' && <InboxButton />}
+        </>
       }
     >
       <SelectedUnitNotice />

@@ -1,7 +1,10 @@
 import { addMinutes, subDays, subMinutes } from 'date-fns';
+import type { Insertable } from 'kysely';
 import type { RequestContext } from '../../../src/context.js';
+import type { OutboundMessages } from '../../../src/database/schema.generated.js';
 import { enqueueJob } from '../../../src/jobs/defineJob.js';
 import { getDelinquencyReport } from '../../../src/modules/finance/delinquency/delinquencyService.js';
+import { addMessages } from '../../../src/modules/messaging/conversations/conversationService.js';
 import { sendReminderJob } from '../../../src/modules/messaging/jobs.js';
 import type { MessageRow } from '../../../src/modules/messaging/queries.js';
 import { findUnremindedDebts } from '../../../src/modules/reminders/queries.js';
@@ -32,6 +35,21 @@ const outcomes: Outcome[] = [
   { status: 'read', attemptCount: 1 },
 ];
 
+/** Adds past reminders to the log and to their payers' conversations, and returns their ids. */
+async function insertReminders(context: RequestContext, reminders: Insertable<OutboundMessages>[]): Promise<string[]> {
+  if (reminders.length === 0) return [];
+  const rows = await context.database.insertInto('outboundMessages').values(reminders).returningAll().execute();
+  await addMessages(
+    context,
+    rows.flatMap(({ id, payerId, studentId, text, createdAt }) =>
+      payerId
+        ? { id, conversationId: payerId, channel: 'whatsapp', sender: 'reminder', text, studentId, outboundMessageId: id, at: createdAt }
+        : [],
+    ),
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** The reminders that the outstanding installments got before today. */
 async function seedReminderHistory(
   context: RequestContext,
@@ -56,12 +74,12 @@ async function seedReminderHistory(
       createdAt: toInstant(addCalendarDays(debt.dueDate, daysAfterDueDate), '09:00', unit.timeZone),
     };
   });
-  if (rows.length > 0) await context.database.insertInto('outboundMessages').values(rows).execute();
+  await insertReminders(context, rows);
 }
 
 /** One reminder that staff sent from their own phone, and one that waits for a retry. */
 async function seedManualReminders(context: RequestContext): Promise<void> {
-  const { database, unit, now } = context;
+  const { unit, now } = context;
   const { template } = (await getReminderTemplates(context)).overdue;
   const [firstDebtor, secondDebtor] = (await getDelinquencyReport(context, { limit: 2 })).items;
   const rows = [
@@ -77,17 +95,10 @@ async function seedManualReminders(context: RequestContext): Promise<void> {
   for (const { debtor, ...columns } of rows) {
     const debt = debtor && (await findOverdueDebt(context, debtor.studentId));
     if (!debt) continue;
-    const { id } = await database
-      .insertInto('outboundMessages')
-      .values({ ...buildReminder(unit, 'manual_reminder', template, debt), ...columns, unitId: unit.id })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await enqueueJob(
-      context,
-      sendReminderJob,
-      { unitId: unit.id, messageId: id },
-      { runAt: addMinutes(now, 30) },
-    );
+    const reminder = { ...buildReminder(unit, 'manual_reminder', template, debt), ...columns, unitId: unit.id };
+    for (const messageId of await insertReminders(context, [reminder])) {
+      await enqueueJob(context, sendReminderJob, { unitId: unit.id, messageId }, { runAt: addMinutes(now, 30) });
+    }
   }
 }
 

@@ -5,7 +5,7 @@ import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
 import type { Interaction, LogInteractionInput } from './schemas.js';
 
-type TimelineRow = Omit<Interaction, 'authorName' | 'messageStatus' | 'failureReason'> & {
+type TimelineRow = Omit<Interaction, 'authorName' | 'fileName' | 'messageStatus' | 'failureReason'> & {
   unitId: string;
   sequence: string;
   authorUserId: string | null;
@@ -17,13 +17,13 @@ const sortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
 /** The contacts that staff logged, and the messages of the leads' conversations. */
 export const leadTimeline = sql<TimelineRow>`(
   select id, sequence, unit_id, lead_id, channel, null as direction, text, null as media_type, false as by_ai,
-    author_user_id, null::uuid as outbound_message_id, at
+    author_user_id, null::uuid as outbound_message_id, null::uuid as file_key, false as is_downloading, at
   from interactions
   union all
   select id, sequence, unit_id, conversation_id,
     case sender when 'assistant' then 'ai' else 'whatsapp' end::interaction_channel,
     case sender when 'contact' then 'inbound' else 'outbound' end, text, media_type, sender = 'assistant',
-    author_user_id, outbound_message_id, at
+    author_user_id, outbound_message_id, file_key, provider_media_id is not null, at
   from conversation_messages
 )`;
 
@@ -32,8 +32,10 @@ function selectTimeline({ database, unit }: UnitContext) {
     .selectFrom(leadTimeline.as('timeline'))
     .leftJoin('users', 'users.id', 'timeline.authorUserId')
     .leftJoin('outboundMessages', 'outboundMessages.id', 'timeline.outboundMessageId')
+    .leftJoin('files', 'files.key', 'timeline.fileKey')
     .selectAll('timeline')
     .select([
+      'files.name as fileName',
       'users.displayName as authorName',
       'outboundMessages.status as messageStatus',
       'outboundMessages.reason as failureReason',

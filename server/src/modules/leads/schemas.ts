@@ -30,6 +30,10 @@ export const interactionSchema = z
     /** Null for an entry that staff logged. */
     direction: z.enum(['inbound', 'outbound']).nullable(),
     authorName: z.string().nullable(),
+    /** The file is at `/conversation-messages/{id}/file`. */
+    fileKey: z.string().nullable(),
+    fileName: z.string().nullable(),
+    isDownloading: z.boolean(),
     messageStatus: z.union([messageStatusSchema, z.null()]),
     failureReason: z.union([failureReasonSchema, z.null()]),
     at: z.date(),

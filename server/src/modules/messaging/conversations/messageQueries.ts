@@ -26,7 +26,10 @@ export type NewConversationMessage = Pick<
 /** A message within this many days of a reminder is taken to be about that reminder's student. */
 const REMINDER_CONTEXT_DAYS = 3;
 
-/** One statement for any number of rows. WhatsApp tracks the reading of what the school sends through it. */
+/**
+ * One statement for any number of rows. Skips a message to an anonymized payer, who has no conversation.
+ * What the school sends by WhatsApp is never `is_unread`, because its delivery tracks the reading.
+ */
 export function insertConversationMessages(
   { database, unit, now, actor }: UnitContext,
   messages: NewConversationMessage[],
@@ -41,7 +44,8 @@ export function insertConversationMessages(
     from json_to_recordset(${JSON.stringify(messages)}) as (
       id uuid, "conversationId" uuid, channel conversation_channel, sender message_sender, text text,
       "studentId" uuid, "mediaType" text, "providerMediaId" text, "providerMessageId" text,
-      "outboundMessageId" uuid, at timestamptz)`.execute(database);
+      "outboundMessageId" uuid, at timestamptz)
+    where exists (select from conversations where conversations.id = "conversationId")`.execute(database);
 }
 
 function selectUnitMessages({ database, unit }: UnitContext) {
