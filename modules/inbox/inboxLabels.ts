@@ -29,7 +29,10 @@ export function describeMedia(mediaType: string): { label: string; icon: IconNam
 }
 
 /** "Guardian · Bruno and Clara", or "Lead · Trial". */
-export function describeContact(contact: Schemas['Contact'], leadStage?: Schemas['LeadStage'] | null): string {
+export function describeContact(
+  contact: Schemas['Contact'],
+  leadStage?: Schemas['LeadStage'] | null,
+): string {
   return joinDetails(
     t(`inbox:kinds.${contact.kind}`),
     leadStage && t(`leads:stages.${leadStage}`),

@@ -15,7 +15,11 @@ interface CountBadgeProps {
 /** A number of unread items, in a filled circle. */
 export function CountBadge({ count, tone, label }: CountBadgeProps): ReactElement {
   return (
-    <View role={label ? 'img' : undefined} aria-label={label} style={[styles.badge, { backgroundColor: useColors()[tone] }]}>
+    <View
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      style={[styles.badge, { backgroundColor: useColors()[tone] }]}
+    >
       <Text variant="tab" color="card" allowFontScaling={false}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>

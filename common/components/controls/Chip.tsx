@@ -18,7 +18,14 @@ interface ChipProps {
   hasMenu?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, color = 'secondaryText', hasMenu }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  color = 'secondaryText',
+  hasMenu,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const contentColor = isSelected ? 'onPrimary' : color;
   const isToggle = isSelected !== undefined && !hasMenu;

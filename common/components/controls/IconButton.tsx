@@ -26,7 +26,11 @@ export function IconButton({
   ...pressProps
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label} style={styles.button} {...pressProps}>
+    <Touchable
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+      style={styles.button}
+      {...pressProps}
+    >
       <Icon name={icon} size={size} color={color} />
       {badgeCount > 0 && (
         <View style={styles.badge}>

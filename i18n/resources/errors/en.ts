@@ -207,7 +207,8 @@ export const errors = {
   only_payer_accepts: 'Only the payer named in this contract can accept it.',
   message_not_failed: 'This message has already been sent again.',
   reply_unavailable: 'You can’t write to them on this channel right now.',
-  reply_window_closed: 'WhatsApp only takes files within 24 hours of their last message. Send a short text first.',
+  reply_window_closed:
+    'WhatsApp only takes files within 24 hours of their last message. Send a short text first.',
   signed_copy_type_unsupported: 'A signed copy is a PDF, or a JPEG or PNG photo.',
   template_archived: 'This template is archived. Restore it or choose another.',
   template_is_legacy_word:

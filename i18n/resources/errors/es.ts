@@ -219,7 +219,8 @@ export const errors: typeof english = {
   only_payer_accepts: 'Solo el pagador indicado en este contrato puede aceptarlo.',
   message_not_failed: 'Este mensaje ya se reenvió.',
   reply_unavailable: 'Ahora no puedes escribir a esta persona por este canal.',
-  reply_window_closed: 'WhatsApp solo acepta archivos hasta 24 horas después de su último mensaje. Envía antes un texto corto.',
+  reply_window_closed:
+    'WhatsApp solo acepta archivos hasta 24 horas después de su último mensaje. Envía antes un texto corto.',
   signed_copy_type_unsupported: 'La copia firmada debe ser un PDF o una foto JPEG o PNG.',
   template_archived: 'Esta plantilla está archivada. Restáurala o elige otra.',
   template_is_legacy_word:

@@ -214,7 +214,8 @@ export const errors: typeof english = {
   only_payer_accepts: 'Só o pagador indicado neste contrato pode aceitá-lo.',
   message_not_failed: 'Esta mensagem já foi reenviada.',
   reply_unavailable: 'Não é possível escrever para esta pessoa por este canal agora.',
-  reply_window_closed: 'O WhatsApp só aceita arquivos até 24 horas após a última mensagem do contato. Envie antes um texto curto.',
+  reply_window_closed:
+    'O WhatsApp só aceita arquivos até 24 horas após a última mensagem do contato. Envie antes um texto curto.',
   signed_copy_type_unsupported: 'A via assinada deve ser um PDF ou uma foto JPEG ou PNG.',
   template_archived: 'Este modelo está arquivado. Restaure-o ou escolha outro.',
   template_is_legacy_word:

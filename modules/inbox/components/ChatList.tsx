@@ -30,7 +30,12 @@ function getDate(entry: ChatEntry): string {
 }
 
 /** Entries under their dates, with the latest at the bottom. */
-export function ChatList<TEntry extends ChatEntry>({ list, renderEntry, footer, empty }: ChatListProps<TEntry>): ReactElement {
+export function ChatList<TEntry extends ChatEntry>({
+  list,
+  renderEntry,
+  footer,
+  empty,
+}: ChatListProps<TEntry>): ReactElement {
   const { formatRelativeDate } = useFormatter();
   const { items, query } = list;
   const bottomInset = useSafeAreaInsets().bottom;

@@ -18,7 +18,9 @@ function BalanceChip({ account }: { account: Schemas['PayerAccount'] }): ReactEl
     const label = t('balance.overdue', { amount: formatMoney(overdueAmountDue) });
     return <Chip label={label} icon="alert-circle-outline" color="error" onPress={openAccount} />;
   }
-  const label = isPositiveAmount(unpaidAmount) ? t('balance.unpaid', { amount: formatMoney(unpaidAmount) }) : t('balance.settled');
+  const label = isPositiveAmount(unpaidAmount)
+    ? t('balance.unpaid', { amount: formatMoney(unpaidAmount) })
+    : t('balance.settled');
   return <Chip label={label} icon="wallet-outline" onPress={openAccount} />;
 }
 
@@ -38,7 +40,12 @@ export function ContactChips({ conversation, account }: ContactChipsProps): Reac
     <ChipRow>
       {isPayer && <BalanceChip account={account} />}
       {students.slice(0, MAX_STUDENT_CHIP_COUNT).map(({ id, fullName }) => (
-        <Chip key={id} label={getShortName(fullName, fullNames)} icon="person-outline" onPress={() => router.push(`/people/${id}`)} />
+        <Chip
+          key={id}
+          label={getShortName(fullName, fullNames)}
+          icon="person-outline"
+          onPress={() => router.push(`/people/${id}`)}
+        />
       ))}
       {students.length === 0 && (
         <Chip

@@ -13,7 +13,11 @@ import { describeContact } from '../inboxLabels';
 export function ContactPickerSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('inbox');
   const search = useSearch();
-  const contacts = useApiList('/conversations/contacts', { query: { search: search.query } }, { keepsPreviousData: true });
+  const contacts = useApiList(
+    '/conversations/contacts',
+    { query: { search: search.query } },
+    { keepsPreviousData: true },
+  );
   return (
     <SearchSheet
       title={t('newMessage')}

@@ -16,7 +16,12 @@ interface ConversationBubbleProps {
   onRecordPayment?(): void;
 }
 
-export function ConversationBubble({ message, isOffice, namesStudent, onRecordPayment }: ConversationBubbleProps): ReactElement {
+export function ConversationBubble({
+  message,
+  isOffice,
+  namesStudent,
+  onRecordPayment,
+}: ConversationBubbleProps): ReactElement {
   const { t } = useTranslation(['inbox', 'messaging']);
   const { formatTime } = useFormatter();
   const { sender, authorName, studentName, channel, status, failureReason, outboundMessageId } = message;
@@ -30,17 +35,25 @@ export function ConversationBubble({ message, isOffice, namesStudent, onRecordPa
       sender={isOwn ? ownSender : 'contact'}
       label={label}
       labelIcon={iconBySender[sender]}
-      attachment={<MessageAttachment message={message} onRecordPayment={isFromContact ? onRecordPayment : undefined} />}
+      attachment={
+        <MessageAttachment message={message} onRecordPayment={isFromContact ? onRecordPayment : undefined} />
+      }
       text={message.text}
       caption={joinDetails(
-        namesStudent && isFromContact && studentName && t('aboutStudent', { name: getFirstName(studentName) }),
+        namesStudent &&
+          isFromContact &&
+          studentName &&
+          t('aboutStudent', { name: getFirstName(studentName) }),
         formatTime(message.at),
         isOtherChannel && t(`channels.${channel}`),
         isOwn && status && t(`messaging:statuses.${status}`),
         failureReason && t(`messaging:reasons.${failureReason}.title`),
       )}
       hasFailed={status === 'not_sent'}
-      action={message.isFailed && outboundMessageId && <ResendButton messageId={outboundMessageId} variant="text" size="small" />}
+      action={
+        message.isFailed &&
+        outboundMessageId && <ResendButton messageId={outboundMessageId} variant="text" size="small" />
+      }
     />
   );
 }

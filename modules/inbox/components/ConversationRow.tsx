@@ -66,7 +66,9 @@ export function ConversationRow({ conversation }: ConversationProps): ReactEleme
         </Row>
         <Row gap="sm">
           <MessagePreview conversation={conversation} />
-          {unreadCount > 0 && <CountBadge count={unreadCount} tone="primary" label={t('unreadCount', { count: unreadCount })} />}
+          {unreadCount > 0 && (
+            <CountBadge count={unreadCount} tone="primary" label={t('unreadCount', { count: unreadCount })} />
+          )}
           {unreadCount === 0 && needsReply && <Badge label={t('replyBadge')} tone="warning" />}
         </Row>
         <Text variant="secondary" color="secondaryText" numberOfLines={1}>

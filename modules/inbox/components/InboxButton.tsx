@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { usePermissions } from '@/common/session/usePermissions';
-import { useSession } from '@/common/session/useSession';
 
 /** Opens the inbox for the office, and anyone else's own conversation with it. */
 export function InboxButton(): ReactElement {
   const { t } = useTranslation('inbox');
-  const { user } = useSession();
   const isOffice = usePermissions().hasPermission('messages.manage');
   const badgeCount = useApiQuery('/conversations/counts', {}).data?.badgeCount;
   return (
@@ -17,7 +15,7 @@ export function InboxButton(): ReactElement {
       icon="chatbubble-outline"
       label={t(isOffice ? 'title' : 'own.action')}
       badgeCount={badgeCount}
-      onPress={() => router.push(isOffice ? '/conversations' : `/conversations/${user.guardianId ?? user.personId}`)}
+      onPress={() => router.push(isOffice ? '/conversations' : '/my-conversation')}
     />
   );
 }

@@ -21,7 +21,10 @@ const FILE_PATH = '/conversation-messages/{id}/file';
 const ENLARGED_HEIGHT_FRACTION = 0.55;
 
 interface MessageAttachmentProps {
-  message: Pick<Schemas['ConversationMessage'], 'id' | 'mediaType' | 'fileKey' | 'fileName' | 'isDownloading'>;
+  message: Pick<
+    Schemas['ConversationMessage'],
+    'id' | 'mediaType' | 'fileKey' | 'fileName' | 'isDownloading'
+  >;
   /** Offered with an enlarged photo. */
   onRecordPayment?(): void;
 }

@@ -39,7 +39,8 @@ function UnavailableComposer({ conversation, draft, extraAction }: MessageCompos
   const { t } = useTranslation('inbox');
   const openUrl = useOpenUrl();
   const { phone, whatsappState } = conversation;
-  const reason = whatsappState === 'opted_out' || whatsappState === 'no_phone' ? whatsappState : 'not_configured';
+  const reason =
+    whatsappState === 'opted_out' || whatsappState === 'no_phone' ? whatsappState : 'not_configured';
   return (
     <>
       <Text variant="secondary" color="secondaryText">
@@ -71,7 +72,10 @@ export function MessageComposer(props: MessageComposerProps): ReactElement {
   const isOffice = usePermissions().hasPermission('messages.manage');
   const [selectedChannel, setSelectedChannel] = useState<Schemas['ConversationChannel']>();
   const attachmentSheet = useDisclosure();
-  const upload = useFileUpload('/conversations/{id}/attachments', { path: { id }, onSuccess: () => upload.reset() });
+  const upload = useFileUpload('/conversations/{id}/attachments', {
+    path: { id },
+    onSuccess: () => upload.reset(),
+  });
   const sendMessage = useApiMutation('post', '/conversations/{id}/messages', {
     // Keeps whatever was typed while the request ran.
     onSuccess: (_message, { body }) => onChangeDraft((text) => text.replace(body.text, '').trimStart()),
@@ -123,7 +127,9 @@ export function MessageComposer(props: MessageComposerProps): ReactElement {
           style={styles.input}
         />
       </Row>
-      {isOffice && <ChannelHint conversation={conversation} channel={channel} onChange={setSelectedChannel} />}
+      {isOffice && (
+        <ChannelHint conversation={conversation} channel={channel} onChange={setSelectedChannel} />
+      )}
       {attachmentSheet.isOpen && (
         <AttachmentSheet
           title={t('composer.attach')}

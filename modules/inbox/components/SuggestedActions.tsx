@@ -25,7 +25,12 @@ function hasRecentProof(messages: Schemas['ConversationMessage'][]): boolean {
 }
 
 /** Under a message that needs a reply: what staff may do instead of writing. */
-export function SuggestedActions({ conversation, messages, account, onRecordPayment }: SuggestedActionsProps): ReactElement {
+export function SuggestedActions({
+  conversation,
+  messages,
+  account,
+  onRecordPayment,
+}: SuggestedActionsProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { formatMoney } = useFormatter();
   const markHandled = useApiMutation('post', '/conversations/{id}/handled', { onError: showErrorToast });

@@ -13,8 +13,6 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDiscardGuard } from '@/common/forms/useDiscardGuard';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { usePermissions } from '@/common/session/usePermissions';
-import { useSession } from '@/common/session/useSession';
 import { PaymentSheet } from '@/modules/finance';
 import { ChatList } from '../components/ChatList';
 import { ContactChips } from '../components/ContactChips';
@@ -25,11 +23,10 @@ import { useMarkRead } from '../hooks/useMarkRead';
 import { usePayerAccount } from '../hooks/usePayerAccount';
 import { getRecordHref } from '../inboxLabels';
 
-interface ConversationViewProps {
+interface LoadedConversationProps {
   conversation: Schemas['Conversation'];
   messages: ApiList<Schemas['ConversationMessage']>;
   notice: ReactElement;
-  composer: ReactElement;
 }
 
 /** What is due, or else the next installment. */
@@ -38,13 +35,17 @@ function listPayableIds({ installments }: Schemas['PayerAccount']): string[] {
   return (dueInstallments.length > 0 ? dueInstallments : installments.slice(0, 1)).map(({ id }) => id);
 }
 
-function OfficeConversation({ conversation, messages, notice, composer }: ConversationViewProps): ReactElement {
+function LoadedConversationScreen({ conversation, messages, notice }: LoadedConversationProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { formatPhone } = useFormatter();
   const openUrl = useOpenUrl();
   const account = usePayerAccount(conversation);
   const paymentSheet = useDisclosure();
-  const { id, name, kind, phone, students, needsReply } = conversation;
+  const [draft, setDraft] = useState('');
+  useDiscardGuard(draft.trim() !== '');
+  const { id, name, kind, phone, students, needsReply, lastMessage } = conversation;
+  // The keyboard would cover an attachment, which staff open before they reply.
+  const startsReply = needsReply && !lastMessage?.mediaType;
   const onRecordPayment = account?.installments.length ? paymentSheet.open : undefined;
 
   return (
@@ -53,8 +54,14 @@ function OfficeConversation({ conversation, messages, notice, composer }: Conver
       subtitle={joinDetails(t(`kinds.${kind}`), phone && formatPhone(phone))}
       actions={
         <>
-          {phone ? <IconButton icon="call-outline" label={t('call')} onPress={() => openUrl(`tel:${phone}`)} /> : null}
-          <IconButton icon="person-circle-outline" label={t('openRecord')} onPress={() => router.push(getRecordHref(conversation))} />
+          {phone ? (
+            <IconButton icon="call-outline" label={t('call')} onPress={() => openUrl(`tel:${phone}`)} />
+          ) : null}
+          <IconButton
+            icon="person-circle-outline"
+            label={t('openRecord')}
+            onPress={() => router.push(getRecordHref(conversation))}
+          />
         </>
       }
       toolbar={
@@ -63,19 +70,42 @@ function OfficeConversation({ conversation, messages, notice, composer }: Conver
           <ContactChips conversation={conversation} account={account} />
         </>
       }
-      footer={composer}
+      footer={
+        <MessageComposer
+          conversation={conversation}
+          draft={draft}
+          onChangeDraft={setDraft}
+          autoFocus={startsReply}
+        />
+      }
     >
       <ChatList
         list={messages}
         renderEntry={(message) => (
-          <ConversationBubble message={message} isOffice namesStudent={students.length > 1} onRecordPayment={onRecordPayment} />
+          <ConversationBubble
+            message={message}
+            isOffice
+            namesStudent={students.length > 1}
+            onRecordPayment={onRecordPayment}
+          />
         )}
         footer={
           needsReply ? (
-            <SuggestedActions conversation={conversation} messages={messages.items} account={account} onRecordPayment={onRecordPayment} />
+            <SuggestedActions
+              conversation={conversation}
+              messages={messages.items}
+              account={account}
+              onRecordPayment={onRecordPayment}
+            />
           ) : undefined
         }
-        empty={<EmptyState icon="chatbubble-ellipses" title={t('noMessages.title')} message={t('noMessages.message')} />}
+        empty={
+          <EmptyState
+            icon="chatbubble-ellipses"
+            title={t('noMessages.title')}
+            message={t('noMessages.message')}
+          />
+        }
       />
       {paymentSheet.isOpen && account && (
         <PaymentSheet payerId={id} installmentIds={listPayableIds(account)} onClose={paymentSheet.close} />
@@ -84,48 +114,21 @@ function OfficeConversation({ conversation, messages, notice, composer }: Conver
   );
 }
 
-/** A teacher's, student's or guardian's side of their conversation with the office. */
-function OwnConversation({ messages, notice, composer }: ConversationViewProps): ReactElement {
-  const { t } = useTranslation('inbox');
-  const { unit } = useSession();
-  return (
-    <Screen title={t('own.title')} subtitle={unit.name} toolbar={notice} footer={composer}>
-      <ChatList
-        list={messages}
-        renderEntry={(message) => <ConversationBubble message={message} isOffice={false} namesStudent={false} />}
-        empty={<EmptyState icon="chatbubble-ellipses" title={t('own.action')} message={t('own.emptyMessage')} />}
-      />
-    </Screen>
-  );
-}
-
 export function ConversationScreen(): ReactElement {
   const { t } = useTranslation('inbox');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isOffice = usePermissions().hasPermission('messages.manage');
   const conversationQuery = useApiQuery('/conversations/{id}', { path: { id } });
   const messages = useApiList('/conversations/{id}/messages', { path: { id } });
-  const [draft, setDraft] = useState('');
-  useDiscardGuard(draft.trim() !== '');
   useMarkRead(conversationQuery.data);
-
-  if (!hasContent(conversationQuery)) {
+  if (hasContent(conversationQuery)) {
+    const notice = <RefreshFailureNotice query={conversationQuery} />;
     return (
-      <ScrollScreen title={t('conversation')}>
-        <QueryFallback query={conversationQuery} skeleton={[1, 'card', 'card']} />
-      </ScrollScreen>
+      <LoadedConversationScreen conversation={conversationQuery.data} messages={messages} notice={notice} />
     );
   }
-  const conversation = conversationQuery.data;
-  const ConversationView = isOffice ? OfficeConversation : OwnConversation;
-  // The keyboard would cover an attachment, which staff open before they reply.
-  const startsReply = conversation.needsReply && !conversation.lastMessage?.mediaType;
   return (
-    <ConversationView
-      conversation={conversation}
-      messages={messages}
-      notice={<RefreshFailureNotice query={conversationQuery} />}
-      composer={<MessageComposer conversation={conversation} draft={draft} onChangeDraft={setDraft} autoFocus={startsReply} />}
-    />
+    <ScrollScreen title={t('conversation')}>
+      <QueryFallback query={conversationQuery} skeleton={[1, 'card', 'card']} />
+    </ScrollScreen>
   );
 }

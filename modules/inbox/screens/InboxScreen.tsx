@@ -23,7 +23,11 @@ export function InboxScreen(): ReactElement {
   const search = useSearch();
   const [filter, setFilter] = useState<Filter>();
   const contactPicker = useDisclosure();
-  const conversations = useApiList('/conversations', { query: { filter, search: search.query } }, { keepsPreviousData: true });
+  const conversations = useApiList(
+    '/conversations',
+    { query: { filter, search: search.query } },
+    { keepsPreviousData: true },
+  );
   const { needsReplyCount = 0, failedMessageCount = 0 } = useApiQuery('/conversations/counts', {}).data ?? {};
   const filterOptions = [
     { value: undefined, label: t('common:all') },
@@ -56,7 +60,11 @@ export function InboxScreen(): ReactElement {
       subtitle={needsReplyCount > 0 ? t('needsReplyCount', { count: needsReplyCount }) : undefined}
       actions={
         <>
-          <IconButton icon="paper-plane-outline" label={t('sentMessages')} onPress={() => router.push('/messages')} />
+          <IconButton
+            icon="paper-plane-outline"
+            label={t('sentMessages')}
+            onPress={() => router.push('/messages')}
+          />
           <IconButton icon="create-outline" label={t('newMessage')} onPress={contactPicker.open} />
         </>
       }

@@ -6,7 +6,13 @@ import { ChatList } from '@/modules/inbox';
 import { InteractionItem } from './InteractionItem';
 
 /** The lead's conversation and the contacts that staff logged, in one list. */
-export function LeadTimeline({ leadId, onLogContact }: { leadId: string; onLogContact(): void }): ReactElement {
+export function LeadTimeline({
+  leadId,
+  onLogContact,
+}: {
+  leadId: string;
+  onLogContact(): void;
+}): ReactElement {
   const { t } = useTranslation('leads');
   const interactions = useApiList('/leads/{id}/interactions', { path: { id: leadId } });
   return (

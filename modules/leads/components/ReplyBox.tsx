@@ -5,7 +5,10 @@ import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/controls/Button';
 import { MessageComposer, useMarkRead } from '@/modules/inbox';
 
-interface ReplyBoxProps extends Pick<ComponentProps<typeof MessageComposer>, 'draft' | 'onChangeDraft' | 'onChangeFocus'> {
+interface ReplyBoxProps extends Pick<
+  ComponentProps<typeof MessageComposer>,
+  'draft' | 'onChangeDraft' | 'onChangeFocus'
+> {
   lead: Schemas['Lead'];
   onLogContact(): void;
 }

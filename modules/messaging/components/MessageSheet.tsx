@@ -26,13 +26,16 @@ export function MessageSheet({
   const { formatDateTime, formatPhone } = useFormatter();
   const { id, conversationId, isDismissed, reason, phone, status, errorCode } = message;
   const updateMessage = useApiMutation('patch', '/messages/{id}', { onError: showErrorToast });
-  const restoreMessage = (): Promise<unknown> => updateMessage.mutateAsync({ path: { id }, body: { isDismissed: false } });
+  const restoreMessage = (): Promise<unknown> =>
+    updateMessage.mutateAsync({ path: { id }, body: { isDismissed: false } });
   const canResend = status === 'not_sent' && reason !== 'nothing_due' && reason !== 'superseded';
 
   function dismissMessage(): void {
     updateMessage.mutate(
       { path: { id }, body: { isDismissed: true } },
-      { onSuccess: () => closeSheetThen(onClose, () => showUndoToast(t('failed.dismissed'), restoreMessage)) },
+      {
+        onSuccess: () => closeSheetThen(onClose, () => showUndoToast(t('failed.dismissed'), restoreMessage)),
+      },
     );
   }
 
@@ -52,7 +55,13 @@ export function MessageSheet({
             />
           )}
           {canResend && !isDismissed && (
-            <Button label={t('failed.dismiss')} variant="text" needsConnection isLoading={updateMessage.isPending} onPress={dismissMessage} />
+            <Button
+              label={t('failed.dismiss')}
+              variant="text"
+              needsConnection
+              isLoading={updateMessage.isPending}
+              onPress={dismissMessage}
+            />
           )}
         </>
       }

@@ -19,5 +19,13 @@ export function ResendAllButton(): ReactElement {
     if (await confirm({ ...question, confirmLabel: t('failed.resend') })) resendAll.mutate({});
   }
 
-  return <Button label={t('failed.resendAll')} icon="refresh" needsConnection isLoading={resendAll.isPending} onPress={confirmResend} />;
+  return (
+    <Button
+      label={t('failed.resendAll')}
+      icon="refresh"
+      needsConnection
+      isLoading={resendAll.isPending}
+      onPress={confirmResend}
+    />
+  );
 }

@@ -40,7 +40,9 @@ export function MessagesScreen(): ReactElement {
   const { formatRelativeDate, formatTime } = useFormatter();
   const isNarrow = useIsNarrowScreen();
   const parameters = useLocalSearchParams<{ filter?: string }>();
-  const [filter, setFilter] = useState<Filter | undefined>(parameters.filter === 'failed' ? 'failed' : undefined);
+  const [filter, setFilter] = useState<Filter | undefined>(
+    parameters.filter === 'failed' ? 'failed' : undefined,
+  );
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const query = filter === 'failed' ? ({ isFailed: 'true' } as const) : { status: filter };
   const messages = useApiList('/messages', { query }, { keepsPreviousData: true });
@@ -71,12 +73,23 @@ export function MessagesScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (filter === 'failed') {
-      return <EmptyState icon="checkmark-done" title={t('failed.emptyTitle')} message={t('failed.emptyMessage')} />;
+      return (
+        <EmptyState icon="checkmark-done" title={t('failed.emptyTitle')} message={t('failed.emptyMessage')} />
+      );
     }
     if (filter) return <NoMatchState onClear={() => setFilter(undefined)} />;
-    const setUpAction = { label: t('empty.action'), icon: 'alarm-outline', onPress: openReminderSettings } as const;
+    const setUpAction = {
+      label: t('empty.action'),
+      icon: 'alarm-outline',
+      onPress: openReminderSettings,
+    } as const;
     return (
-      <EmptyState icon="paper-plane" title={t('empty.title')} message={t('empty.message')} action={canOpenSettings ? setUpAction : undefined} />
+      <EmptyState
+        icon="paper-plane"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={canOpenSettings ? setUpAction : undefined}
+      />
     );
   }
 

@@ -42,7 +42,11 @@ function drawPaymentProof(): Buffer {
   return jpeg.encode({ width: PROOF_WIDTH, height: PROOF_HEIGHT, data }, 90).data;
 }
 
-async function seedMessage(schoolContext: RequestContext, contactId: string, message: DemoMessage): Promise<void> {
+async function seedMessage(
+  schoolContext: RequestContext,
+  contactId: string,
+  message: DemoMessage,
+): Promise<void> {
   const { sender, text, isInApp, hasPhoto } = message;
   const now = subMinutes(schoolContext.now, message.minutesAgo);
   const context = { ...schoolContext, now, actor: sender === 'staff' ? schoolContext.actor : systemActor };
@@ -55,14 +59,25 @@ async function seedMessage(schoolContext: RequestContext, contactId: string, mes
   } else {
     const messageId = await addInboundMessage(context, contact, createInboundMessage(contact, text, now));
     if (!hasPhoto) return;
-    const fileKey = await storeFile(context, { name: 'image.jpg', contentType: 'image/jpeg', content: drawPaymentProof() });
+    const fileKey = await storeFile(context, {
+      name: 'image.jpg',
+      contentType: 'image/jpeg',
+      content: drawPaymentProof(),
+    });
     await updateConversationMessages(context, [messageId], { fileKey, mediaType: 'image' });
   }
 }
 
-async function findGuardianId({ database }: RequestContext, student?: DemoPerson): Promise<string | undefined> {
+async function findGuardianId(
+  { database }: RequestContext,
+  student?: DemoPerson,
+): Promise<string | undefined> {
   if (!student) return undefined;
-  const { guardianId } = await database.selectFrom('people').select('guardianId').where('id', '=', student.id).executeTakeFirstOrThrow();
+  const { guardianId } = await database
+    .selectFrom('people')
+    .select('guardianId')
+    .where('id', '=', student.id)
+    .executeTakeFirstOrThrow();
   return guardianId ?? undefined;
 }
 
@@ -88,8 +103,18 @@ export async function seedInbox({ schools: [school] }: DemoNetwork): Promise<voi
     [
       teachers[0]?.id,
       [
-        { minutesAgo: 14, sender: 'contact', text: 'Hi! The projector in my room has no signal.', isInApp: true },
-        { minutesAgo: 12, sender: 'contact', text: 'Could someone look at it before my lesson?', isInApp: true },
+        {
+          minutesAgo: 14,
+          sender: 'contact',
+          text: 'Hi! The projector in my room has no signal.',
+          isInApp: true,
+        },
+        {
+          minutesAgo: 12,
+          sender: 'contact',
+          text: 'Could someone look at it before my lesson?',
+          isInApp: true,
+        },
       ],
     ],
   ];
@@ -97,9 +122,13 @@ export async function seedInbox({ schools: [school] }: DemoNetwork): Promise<voi
     for (const message of messages) if (contactId) await seedMessage(context, contactId, message);
   }
   // The replies are history, so their delivery jobs find nothing to send.
-  await sql`update outbound_messages set status = 'read', attempt_count = 1 where kind = 'staff_reply'`.execute(context.database);
+  await sql`update outbound_messages set status = 'read', attempt_count = 1 where kind = 'staff_reply'`.execute(
+    context.database,
+  );
   // The reminders' history was added at the time of seeding.
   await sql`
     update conversations set last_message_at = (select max(at) from conversation_messages where conversation_id = conversations.id)
-    where id in (select conversation_id from conversation_messages where sender = 'reminder')`.execute(context.database);
+    where id in (select conversation_id from conversation_messages where sender = 'reminder')`.execute(
+    context.database,
+  );
 }

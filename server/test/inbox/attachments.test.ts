@@ -10,7 +10,12 @@ import { createFamily } from './familyFixture.js';
 
 const server = await startTestServer({ environment: whatsAppEnvironment });
 const photo = createJpegFile().content;
-const voiceNote = Buffer.concat([Buffer.from('OggS\0\x02'), Buffer.alloc(22), Buffer.from('OpusHead'), Buffer.alloc(64)]);
+const voiceNote = Buffer.concat([
+  Buffer.from('OggS\0\x02'),
+  Buffer.alloc(22),
+  Buffer.from('OpusHead'),
+  Buffer.alloc(64),
+]);
 
 function requestFile(user, messageId: string) {
   return user.get(`/conversation-messages/${messageId}/file`).responseType('blob');
@@ -30,12 +35,17 @@ test.each([
 test('a file whose content is not its declared type is not kept', async () => {
   const { receiveMedia, listMessages } = await createFamily(server);
   await receiveMedia('document', Buffer.from('<html></html>'), 'application/pdf');
-  expect(await listMessages()).toMatchObject([{ mediaType: 'document', fileKey: null, isDownloading: false }]);
+  expect(await listMessages()).toMatchObject([
+    { mediaType: 'document', fileKey: null, isDownloading: false },
+  ]);
 });
 
 test('a file that WhatsApp no longer has stops downloading', async () => {
   const { receiveMedia, listMessages } = await createFamily(server);
-  vi.spyOn(server.adapters.whatsAppSender, 'downloadMedia').mockResolvedValueOnce({ downloaded: false, reason: 'not_found' });
+  vi.spyOn(server.adapters.whatsAppSender, 'downloadMedia').mockResolvedValueOnce({
+    downloaded: false,
+    reason: 'not_found',
+  });
   await receiveMedia('image', photo, 'image/jpeg');
   expect(await listMessages()).toMatchObject([{ fileKey: null, isDownloading: false }]);
 });
@@ -68,5 +78,7 @@ test('anonymizing a guardian deletes their attachments', async () => {
   const { admin, unit, guardian, guardianId } = await createFamily(server);
   await createTestAttachment(guardian, guardianId);
   await readBody(admin.post(`/guardians/${guardianId}/anonymize`, {}));
-  expect(await server.database.selectFrom('files').select('key').where('unitId', '=', unit.id).execute()).toEqual([]);
+  expect(
+    await server.database.selectFrom('files').select('key').where('unitId', '=', unit.id).execute(),
+  ).toEqual([]);
 });

@@ -42,12 +42,15 @@ describe('receiving', () => {
     expect(await listMessages()).toMatchObject([{ sender: 'reminder', status: 'read' }]);
   });
 
-  test.each(['paula', '98888-7777', 'clara', 'fever'])('a search for "%s" finds the conversation', async (search) => {
-    const { receiveMessage, listItems, guardianId } = await createFamily(server);
-    await receiveMessage(SICK_NOTE);
-    await receiveMessage('Olá', { from: '5511900001111' });
-    expect(await listItems(`/conversations?search=${search}`)).toMatchObject([{ id: guardianId }]);
-  });
+  test.each(['paula', '98888-7777', 'clara', 'fever'])(
+    'a search for "%s" finds the conversation',
+    async (search) => {
+      const { receiveMessage, listItems, guardianId } = await createFamily(server);
+      await receiveMessage(SICK_NOTE);
+      await receiveMessage('Olá', { from: '5511900001111' });
+      expect(await listItems(`/conversations?search=${search}`)).toMatchObject([{ id: guardianId }]);
+    },
+  );
 });
 
 describe('state', () => {
@@ -133,14 +136,18 @@ describe('channels', () => {
 
   test('a guardian cannot send on WhatsApp', async () => {
     const { guardian, path } = await createFamily(server);
-    expect((await guardian.post(`${path}/messages`, { text: 'Hello', channel: 'whatsapp' })).status).toBe(409);
+    expect((await guardian.post(`${path}/messages`, { text: 'Hello', channel: 'whatsapp' })).status).toBe(
+      409,
+    );
   });
 });
 
 describe('teachers and families', () => {
   test('a teacher starts the one conversation that their list holds', async () => {
     const { admin, unit, listItems } = await createFamily(server);
-    const teacher = await loginAsRole(server, unit.id, 'teacher', { personId: (await createTestTeacher(admin)).id });
+    const teacher = await loginAsRole(server, unit.id, 'teacher', {
+      personId: (await createTestTeacher(admin)).id,
+    });
     const [{ id }] = (await readBody(teacher.get('/conversations'))).items;
     await readBody(teacher.post(`/conversations/${id}/messages`, { text: 'Running late' }));
     expect(await listItems('/conversations')).toMatchObject([{ kind: 'teacher', needsReply: true }]);
@@ -166,5 +173,7 @@ test('merging two students combines their conversations', async () => {
   const duplicate = await createTestStudent(admin, { fullName: 'Hugo B.', phone: '+5511900001111' });
   await receiveMessage(SICK_NOTE, { from: '5511900001111' });
   await readBody(admin.post(`/people/${kept.id}/merge`, { duplicateId: duplicate.id }));
-  expect(await listItems('/conversations')).toMatchObject([{ id: kept.id, lastMessage: { text: SICK_NOTE } }]);
+  expect(await listItems('/conversations')).toMatchObject([
+    { id: kept.id, lastMessage: { text: SICK_NOTE } },
+  ]);
 });

@@ -41,7 +41,9 @@ test("the assistant's reply is not retried after staff have answered", async () 
   await receiveMessage(FAQ_QUESTION);
   await sendReply('Sofia here');
   await server.runJobs();
-  expect(server.adapters.whatsAppSender.acceptedMessages).toMatchObject([{ content: { body: 'Sofia here' } }]);
+  expect(server.adapters.whatsAppSender.acceptedMessages).toMatchObject([
+    { content: { body: 'Sofia here' } },
+  ]);
 });
 
 test('a retried reply is listed at the time when it went out', async () => {
@@ -50,7 +52,10 @@ test('a retried reply is listed at the time when it went out', async () => {
   await receiveMessage(FAQ_QUESTION);
   server.adapters.clock.setTime('2027-03-10T15:05:00Z');
   await server.runJobs();
-  expect((await listItems(`/leads/${id}/interactions`))[0]).toMatchObject({ byAi: true, at: '2027-03-10T15:05:00.000Z' });
+  expect((await listItems(`/leads/${id}/interactions`))[0]).toMatchObject({
+    byAi: true,
+    at: '2027-03-10T15:05:00.000Z',
+  });
 });
 
 test('a lost lead who writes returns to new', async () => {

@@ -33,7 +33,9 @@ test("every entry of a lead's timeline is kept", async () => {
 
 test("a lead's reply window is kept", async () => {
   expect(
-    await queryRows('SELECT id, whatsapp_phone, last_inbound_at FROM conversations WHERE lead_id IS NOT NULL ORDER BY id'),
+    await queryRows(
+      'SELECT id, whatsapp_phone, last_inbound_at FROM conversations WHERE lead_id IS NOT NULL ORDER BY id',
+    ),
   ).toEqual(await queryRows('SELECT * FROM released_leads ORDER BY id'));
 });
 
@@ -56,5 +58,7 @@ test("message tasks become the guardian's unanswered messages", async () => {
 });
 
 test("only a sender's latest message task stays open", async () => {
-  expect(await queryRows(`SELECT note FROM tasks WHERE note LIKE '% note' AND NOT done`)).toEqual([['Second note']]);
+  expect(await queryRows(`SELECT note FROM tasks WHERE note LIKE '% note' AND NOT done`)).toEqual([
+    ['Second note'],
+  ]);
 });

@@ -29,7 +29,11 @@ export function OfficeHomeFrame({ children }: PropsWithChildren): ReactElement {
       )}
       actions={
         <>
-          <IconButton icon="search-outline" label={t('common:search')} onPress={() => router.push('/search')} />
+          <IconButton
+            icon="search-outline"
+            label={t('common:search')}
+            onPress={() => router.push('/search')}
+          />
           {audience !== 'network' && <InboxButton />}
         </>
       }

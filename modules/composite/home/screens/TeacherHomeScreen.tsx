@@ -22,6 +22,7 @@ import {
   useOutbox,
 } from '@/modules/attendance';
 import { UnitLogo } from '@/modules/branding';
+import { InboxButton } from '@/modules/inbox';
 import { FeaturedLessonCard } from '../components/FeaturedLessonCard';
 import { LessonSection } from '../components/LessonSection';
 import { groupLessons } from '../groupLessons';
@@ -76,6 +77,7 @@ export function TeacherHomeScreen(): ReactElement {
       logo={<UnitLogo />}
       title={useGreeting()}
       subtitle={joinDetails(formatDate(getToday(), 'weekday'), unit.name)}
+      actions={<InboxButton />}
     >
       <OutboxStatus />
       <QueryView query={scheduleQuery} skeleton={['card', 2, 4]}>

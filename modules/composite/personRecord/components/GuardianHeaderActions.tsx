@@ -15,7 +15,7 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useAnonymizeAction } from '@/modules/privacy';
 
 export function GuardianHeaderActions({ guardian }: { guardian: Schemas['GuardianRecord'] }): ReactElement {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation(['people', 'common', 'inbox']);
   const { formatPhone } = useFormatter();
   const confirm = useConfirm();
   const openUrl = useOpenUrl();
@@ -46,6 +46,11 @@ export function GuardianHeaderActions({ guardian }: { guardian: Schemas['Guardia
   }
 
   const actions: (SheetAction | false)[] = [
+    {
+      label: t('inbox:conversation'),
+      icon: 'chatbubble-outline',
+      onPress: () => router.push(`/conversations/${id}`),
+    },
     phone !== null && {
       label: t('call', { name }),
       description: formatPhone(phone),

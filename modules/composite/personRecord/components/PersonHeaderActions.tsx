@@ -19,7 +19,7 @@ function listPhoneContacts(person: Schemas['Person']): { name: string; phone: st
 }
 
 export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
-  const { t } = useTranslation(['people', 'common', 'merge']);
+  const { t } = useTranslation(['people', 'common', 'merge', 'inbox']);
   const { formatPhone } = useFormatter();
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
@@ -30,6 +30,11 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
   const [mainContact] = contacts;
 
   const actions: (SheetAction | false)[] = [
+    !person.anonymizedAt && {
+      label: t('inbox:conversation'),
+      icon: 'chatbubble-outline',
+      onPress: () => router.push(`/conversations/${person.id}`),
+    },
     ...contacts.map(({ name, phone }): SheetAction => ({
       label: t('call', { name }),
       description: formatPhone(phone),

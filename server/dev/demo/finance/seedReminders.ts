@@ -36,14 +36,30 @@ const outcomes: Outcome[] = [
 ];
 
 /** Adds past reminders to the log and to their payers' conversations, and returns their ids. */
-async function insertReminders(context: RequestContext, reminders: Insertable<OutboundMessages>[]): Promise<string[]> {
+async function insertReminders(
+  context: RequestContext,
+  reminders: Insertable<OutboundMessages>[],
+): Promise<string[]> {
   if (reminders.length === 0) return [];
-  const rows = await context.database.insertInto('outboundMessages').values(reminders).returningAll().execute();
+  const rows = await context.database
+    .insertInto('outboundMessages')
+    .values(reminders)
+    .returningAll()
+    .execute();
   await addMessages(
     context,
     rows.flatMap(({ id, payerId, studentId, text, createdAt }) =>
       payerId
-        ? { id, conversationId: payerId, channel: 'whatsapp', sender: 'reminder', text, studentId, outboundMessageId: id, at: createdAt }
+        ? {
+            id,
+            conversationId: payerId,
+            channel: 'whatsapp',
+            sender: 'reminder',
+            text,
+            studentId,
+            outboundMessageId: id,
+            at: createdAt,
+          }
         : [],
     ),
   );
@@ -95,9 +111,18 @@ async function seedManualReminders(context: RequestContext): Promise<void> {
   for (const { debtor, ...columns } of rows) {
     const debt = debtor && (await findOverdueDebt(context, debtor.studentId));
     if (!debt) continue;
-    const reminder = { ...buildReminder(unit, 'manual_reminder', template, debt), ...columns, unitId: unit.id };
+    const reminder = {
+      ...buildReminder(unit, 'manual_reminder', template, debt),
+      ...columns,
+      unitId: unit.id,
+    };
     for (const messageId of await insertReminders(context, [reminder])) {
-      await enqueueJob(context, sendReminderJob, { unitId: unit.id, messageId }, { runAt: addMinutes(now, 30) });
+      await enqueueJob(
+        context,
+        sendReminderJob,
+        { unitId: unit.id, messageId },
+        { runAt: addMinutes(now, 30) },
+      );
     }
   }
 }

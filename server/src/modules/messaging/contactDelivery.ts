@@ -10,12 +10,19 @@ import type { MessageRow } from './queries.js';
 import { MAX_REPLY_OPENER_TEXT_LENGTH, renderReplyOpener } from './templates.js';
 
 /** Once the 24 hours have passed, a staff reply that fits goes inside a template. */
-async function buildContent(context: UnitContext, contact: Contact, message: MessageRow): Promise<WhatsAppContent> {
+async function buildContent(
+  context: UnitContext,
+  contact: Contact,
+  message: MessageRow,
+): Promise<WhatsAppContent> {
   const { kind, text, content, fileKey } = message;
   if (content) return content;
   if (fileKey) {
     const file = await getFile(context, fileKey);
-    return { type: 'file', file: { content: file.content, contentType: file.contentType, fileName: file.name } };
+    return {
+      type: 'file',
+      file: { content: file.content, contentType: file.contentType, fileName: file.name },
+    };
   }
   const fitsTemplate = kind === 'staff_reply' && text.length <= MAX_REPLY_OPENER_TEXT_LENGTH;
   return fitsTemplate && !isReplyWindowOpen(context, contact)

@@ -52,7 +52,14 @@ export async function findResendableIds(context: UnitContext): Promise<string[]>
 export function requeueMessageRows({ database, unit, now }: UnitContext, ids: string[]) {
   return database
     .updateTable('outboundMessages')
-    .set({ status: 'queued', reason: null, errorCode: null, attemptCount: 0, isDismissed: false, requeuedAt: now })
+    .set({
+      status: 'queued',
+      reason: null,
+      errorCode: null,
+      attemptCount: 0,
+      isDismissed: false,
+      requeuedAt: now,
+    })
     .where('unitId', '=', unit.id)
     .where('status', '=', 'not_sent')
     .where(sql<boolean>`id = any(${ids})`)

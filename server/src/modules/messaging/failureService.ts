@@ -22,7 +22,8 @@ async function getMessage(context: UnitContext, id: string): Promise<OutboundMes
 
 export async function resendMessage(context: UnitContext, id: string): Promise<OutboundMessage> {
   const { status } = await getMessage(context, id);
-  if (status !== 'not_sent') throw new ConflictError('message_not_failed', `message ${id} has status ${status}`);
+  if (status !== 'not_sent')
+    throw new ConflictError('message_not_failed', `message ${id} has status ${status}`);
   await requeueMessages(context, [id]);
   return getMessage(context, id);
 }

@@ -38,7 +38,10 @@ export async function raiseFailureTasks(
 }
 
 /** Completes the task for a lead's unsent reply once that reply goes out, unless the lead waits for another. */
-export async function resolveFailureTask(context: UnitContext, { leadId, requeuedAt }: MessageRow): Promise<void> {
+export async function resolveFailureTask(
+  context: UnitContext,
+  { leadId, requeuedAt }: MessageRow,
+): Promise<void> {
   if (!leadId || !requeuedAt || (await hasUnansweredMessage(context, leadId))) return;
   await resolveTask(context, getHandoverTaskKey(leadId));
 }

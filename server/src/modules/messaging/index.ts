@@ -17,8 +17,17 @@ export {
 export { applyMessageRevision } from './conversations/revisionService.js';
 export { isStartCommand, isStopCommand } from './consentCommands.js';
 export { mediaTypeByAttachmentKind } from './conversations/mediaService.js';
-export { countMessagesToday, findConversationMessage, markMessagesRead, updateConversationMessages } from './conversations/messageQueries.js';
-export { getReplyWindowEnd, isReplyWindowOpen, resolveContactRecipient } from './conversations/replyWindow.js';
+export {
+  countMessagesToday,
+  findConversationMessage,
+  markMessagesRead,
+  updateConversationMessages,
+} from './conversations/messageQueries.js';
+export {
+  getReplyWindowEnd,
+  isReplyWindowOpen,
+  resolveContactRecipient,
+} from './conversations/replyWindow.js';
 export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
 export { matchOpenFailure } from './failureQueries.js';
 export { requeueMessages } from './failureService.js';

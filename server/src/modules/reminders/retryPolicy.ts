@@ -27,6 +27,7 @@ export function canRetryReminder({ unit, now }: UnitContext, reminder: Debt & Fa
   const delayHours = retryDelayHoursByReason[failureReason];
   if (delayHours) return addHours(failedAt, delayHours) <= now;
   // WhatsApp would refuse the same number again. Every other obstacle was in the unit's records, and is gone.
-  const wasRefused = failureCode !== null || failureReason === 'rejected' || failureReason === 'undeliverable';
+  const wasRefused =
+    failureCode !== null || failureReason === 'rejected' || failureReason === 'undeliverable';
   return !wasRefused || recipient.phone !== failedPhone;
 }

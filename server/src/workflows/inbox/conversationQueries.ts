@@ -13,7 +13,6 @@ import type {
   ContactSummary,
   ConversationQuery,
   ConversationSummary,
-  InboxCounts,
 } from './schemas.js';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -50,7 +49,10 @@ function matchContactSearch({ unit }: UnitContext, search: string): RawBuilder<S
 }
 
 /** `page` selects the `id` and `last_message_at` of the conversations. */
-async function findSummaries(context: UnitContext, page: RawBuilder<unknown>): Promise<ConversationSummary[]> {
+async function findSummaries(
+  context: UnitContext,
+  page: RawBuilder<unknown>,
+): Promise<ConversationSummary[]> {
   const isOffice = isOfficeActor(context);
   // The LIMIT keeps the lookup in the contacts view to one row of each page row.
   const { rows } = await sql<ConversationSummary>`
@@ -79,7 +81,10 @@ export async function findConversation(context: UnitContext, id: string) {
   return (await findSummaries(context, page))[0];
 }
 
-function matchFilter(context: UnitContext, filter: NonNullable<ConversationQuery['filter']>): RawBuilder<SqlBool> {
+function matchFilter(
+  context: UnitContext,
+  filter: NonNullable<ConversationQuery['filter']>,
+): RawBuilder<SqlBool> {
   const conditionByFilter: Record<typeof filter, RawBuilder<SqlBool>> = {
     needs_reply: sql`id in (${selectNeedsReplyIds(context)})`,
     unread: sql`id in (${selectUnreadIds(context)})`,
@@ -128,17 +133,25 @@ export function findContacts(context: UnitContext, query: ContactQuery) {
   }
   return context.database
     .selectFrom(page.orderBy('name').orderBy('id').limit(getPageLimit(query)).as('contacts'))
-    .select(['id', 'kind', 'name', 'phone', contactStudents.$castTo<ContactSummary['students']>().as('students')])
+    .select([
+      'id',
+      'kind',
+      'name',
+      'phone',
+      contactStudents.$castTo<ContactSummary['students']>().as('students'),
+    ])
     .orderBy('name')
     .orderBy('id')
     .execute();
 }
 
-export function countOfficeInbox(context: UnitContext): Promise<InboxCounts> {
+export function countOfficeInbox(context: UnitContext) {
   const needsReplyIds = selectNeedsReplyIds(context);
   return context.database
     .selectNoFrom([
-      sql<number>`(select count(*)::int from (${needsReplyIds} union ${selectUnreadIds(context)}) as ids)`.as('badgeCount'),
+      sql<number>`(select count(*)::int from (${needsReplyIds} union ${selectUnreadIds(context)}) as ids)`.as(
+        'badgeCount',
+      ),
       sql<number>`(select count(*)::int from (${needsReplyIds}) as ids)`.as('needsReplyCount'),
       sql<number>`(
         select count(*)::int from outbound_messages where unit_id = ${context.unit.id} and ${matchOpenFailure(context)}

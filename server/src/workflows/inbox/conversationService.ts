@@ -55,19 +55,26 @@ export async function listContacts(context: UnitContext, query: ContactQuery): P
 }
 
 export async function getInboxCounts(context: UnitContext): Promise<InboxCounts> {
-  if (isOfficeActor(context)) return countOfficeInbox(context);
-  const badgeCount = (await findOwnConversation(context))?.unreadCount ?? 0;
-  return { badgeCount, needsReplyCount: 0, failedMessageCount: 0 };
+  if (isOfficeActor(context)) return { ...(await countOfficeInbox(context)), ownConversationId: null };
+  const { id = null, unreadCount = 0 } = (await findOwnConversation(context)) ?? {};
+  return { badgeCount: unreadCount, needsReplyCount: 0, failedMessageCount: 0, ownConversationId: id };
 }
 
-async function getWhatsAppState(context: UnitContext, contact: Contact): Promise<ReplyOptions['whatsappState']> {
+async function getWhatsAppState(
+  context: UnitContext,
+  contact: Contact,
+): Promise<ReplyOptions['whatsappState']> {
   if (!(await canSendMessages(context))) return 'not_configured';
   const recipient = resolveContactRecipient(context, contact);
   if ('reason' in recipient) return recipient.reason === 'opted_out' ? 'opted_out' : 'no_phone';
   return isReplyWindowOpen(context, contact) ? 'open' : 'template';
 }
 
-async function listOfficeChannels(context: UnitContext, contactId: string, canUseWhatsApp: boolean): Promise<Channel[]> {
+async function listOfficeChannels(
+  context: UnitContext,
+  contactId: string,
+  canUseWhatsApp: boolean,
+): Promise<Channel[]> {
   const { lastChannel, hasAccount } = await findChannelFacts(context, contactId);
   const isAvailableByChannel = { whatsapp: canUseWhatsApp, app: hasAccount };
   const channels: Channel[] = lastChannel === 'app' ? ['app', 'whatsapp'] : ['whatsapp', 'app'];
@@ -78,7 +85,9 @@ export async function getReplyOptions(context: UnitContext, contact: Contact): P
   const whatsappState = await getWhatsAppState(context, contact);
   const canUseWhatsApp = whatsappState === 'open' || whatsappState === 'template';
   return {
-    channels: isOfficeActor(context) ? await listOfficeChannels(context, contact.id, canUseWhatsApp) : ['app'],
+    channels: isOfficeActor(context)
+      ? await listOfficeChannels(context, contact.id, canUseWhatsApp)
+      : ['app'],
     whatsappState,
     replyWindowEndsAt: getReplyWindowEnd(contact),
     maxTemplateTextLength: MAX_REPLY_OPENER_TEXT_LENGTH,

@@ -9,5 +9,7 @@ export function isOfficeActor({ actor }: UnitContext): boolean {
 
 /** For a message joined to its `outbound_messages` row. A contact does not see what was never sent to them. */
 export function matchVisibleMessage(context: UnitContext): RawBuilder<SqlBool> {
-  return isOfficeActor(context) ? sql`true` : sql`(outbound_messages.status in ('queued', 'not_sent')) is not true`;
+  return isOfficeActor(context)
+    ? sql`true`
+    : sql`(outbound_messages.status in ('queued', 'not_sent')) is not true`;
 }

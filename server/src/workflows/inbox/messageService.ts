@@ -49,7 +49,8 @@ function resolveChannel(options: ReplyOptions, { text, attachment, ...input }: M
     throw new ConflictError('reply_unavailable', message, { whatsappState });
   }
   if (channel === 'app' || whatsappState === 'open') return channel;
-  if (attachment) throw new ConflictError('reply_window_closed', 'a file needs whatsappState open, found template');
+  if (attachment)
+    throw new ConflictError('reply_window_closed', 'a file needs whatsappState open, found template');
   if (text.length > maxTemplateTextLength) {
     const message = `text must have at most ${maxTemplateTextLength} characters in a template, received ${text.length}`;
     throw new InvalidFieldError('text', 'too_long', message);
@@ -57,7 +58,12 @@ function resolveChannel(options: ReplyOptions, { text, attachment, ...input }: M
   return channel;
 }
 
-async function addStaffMessage(context: UnitContext, contact: Contact, channel: Channel, text: string): Promise<string> {
+async function addStaffMessage(
+  context: UnitContext,
+  contact: Contact,
+  channel: Channel,
+  text: string,
+): Promise<string> {
   if (contact.kind === 'lead') await recordStaffReply(context, contact.id);
   else await resolveConversation(context, contact.id);
   return channel === 'whatsapp'

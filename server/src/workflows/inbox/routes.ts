@@ -101,7 +101,8 @@ export const inboxRoutes = [
     body: sendAttachmentSchema,
     response: conversationMessageSchema,
     status: 201,
-    prepare: (context, { request }) => readAttachment(context, getUploadedFile(request), ['image', 'pdf', 'audio']),
+    prepare: (context, { request }) =>
+      readAttachment(context, getUploadedFile(request), ['image', 'pdf', 'audio']),
     handler: (context, { params, body, prepared }) =>
       sendMessage(context, params.id, { ...body, text: '', attachment: prepared }),
   }),

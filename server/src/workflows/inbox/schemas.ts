@@ -9,7 +9,9 @@ const MAX_MESSAGE_LENGTH = 4096;
 const channelSchema = z.enum(['whatsapp', 'app']).meta({ id: 'ConversationChannel' });
 export type Channel = z.infer<typeof channelSchema>;
 
-const contactKindSchema = z.enum(['lead', 'guardian', 'student', 'teacher', 'company']).meta({ id: 'ContactKind' });
+const contactKindSchema = z
+  .enum(['lead', 'guardian', 'student', 'teacher', 'company'])
+  .meta({ id: 'ContactKind' });
 
 const messageSenderSchema = z
   .enum(['contact', 'staff', 'assistant', 'automatic', 'reminder', 'notification'])
@@ -82,6 +84,8 @@ export const inboxCountsSchema = z
     badgeCount: z.number(),
     needsReplyCount: z.number(),
     failedMessageCount: z.number(),
+    /** The conversation of a teacher, student or guardian with the office. Null for the office. */
+    ownConversationId: z.string().nullable(),
   })
   .meta({ id: 'InboxCounts' });
 export type InboxCounts = z.infer<typeof inboxCountsSchema>;

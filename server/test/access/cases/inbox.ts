@@ -9,7 +9,9 @@ async function createConversationRequest({ admin, studentPerson }) {
 }
 
 export const accessCases: AccessCases = {
-  listConversations: async (owners) => ({ privateIds: [(await createConversationRequest(owners)).params.id] }),
+  listConversations: async (owners) => ({
+    privateIds: [(await createConversationRequest(owners)).params.id],
+  }),
   async getInboxCounts({ admin, studentPerson }) {
     await readBody(admin.post(`/conversations/${studentPerson.guardianId}/messages`, { text: 'Hello' }));
     return { privateIds: ['"badgeCount":1'] };
@@ -19,7 +21,10 @@ export const accessCases: AccessCases = {
   markConversationRead: createConversationRequest,
   markConversationHandled: createConversationRequest,
   listConversationMessages: createConversationRequest,
-  sendConversationMessage: async (owners) => ({ ...(await createConversationRequest(owners)), body: { text: 'Hello' } }),
+  sendConversationMessage: async (owners) => ({
+    ...(await createConversationRequest(owners)),
+    body: { text: 'Hello' },
+  }),
   sendConversationAttachment: async (owners) => ({
     ...(await createConversationRequest(owners)),
     file: createJpegFile(),

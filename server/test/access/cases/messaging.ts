@@ -15,7 +15,10 @@ async function createFailedMessageParams(owners) {
 
 export const accessCases: AccessCases = {
   resendMessage: async (owners) => ({ params: await createFailedMessageParams(owners) }),
-  updateMessage: async (owners) => ({ params: await createFailedMessageParams(owners), body: { isDismissed: true } }),
+  updateMessage: async (owners) => ({
+    params: await createFailedMessageParams(owners),
+    body: { isDismissed: true },
+  }),
   async resendFailedMessages(owners) {
     await createFailedMessageParams(owners);
     return { privateIds: ['"messageCount":1'] };

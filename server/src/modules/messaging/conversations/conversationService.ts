@@ -89,7 +89,11 @@ export async function addInboundMessage(
   });
   await openReplyWindow(context, contact, message);
   if (media) {
-    await enqueueJob(context, downloadMediaJob, { unitId: context.unit.id, messageId, fileName: media.fileName });
+    await enqueueJob(context, downloadMediaJob, {
+      unitId: context.unit.id,
+      messageId,
+      fileName: media.fileName,
+    });
   }
   return messageId;
 }

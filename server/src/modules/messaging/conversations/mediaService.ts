@@ -50,7 +50,12 @@ export async function downloadMessageMedia(
   const pendingMessage = await findConversationMessage(unitContext, messageId);
   if (!pendingMessage?.providerMediaId) return;
   const canRetry = pendingMessage.at > subDays(unitContext.now, RETRY_DAYS);
-  const attachment = await downloadAttachment(unitContext, pendingMessage.providerMediaId, fileName ?? '', canRetry);
+  const attachment = await downloadAttachment(
+    unitContext,
+    pendingMessage.providerMediaId,
+    fileName ?? '',
+    canRetry,
+  );
 
   await runInTransaction(unitContext, async (context) => {
     // The message may have been deleted during the download.

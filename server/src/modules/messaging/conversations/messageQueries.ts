@@ -13,13 +13,7 @@ export type NewConversationMessage = Pick<
   Partial<
     Pick<
       ConversationMessageRow,
-      | 'id'
-      | 'at'
-      | 'studentId'
-      | 'mediaType'
-      | 'providerMediaId'
-      | 'providerMessageId'
-      | 'outboundMessageId'
+      'id' | 'at' | 'studentId' | 'mediaType' | 'providerMediaId' | 'providerMessageId' | 'outboundMessageId'
     >
   >;
 

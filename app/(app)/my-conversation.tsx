@@ -1,0 +1,1 @@
+export { OwnConversationScreen as default } from '@/modules/inbox/screens/OwnConversationScreen';
