@@ -1,24 +1,29 @@
 import { basename } from 'node:path/win32';
-import { pipeline, type Readable } from 'node:stream';
-import { stringify } from 'csv-stringify';
+import { Readable } from 'node:stream';
+import { stringify, type Options } from 'csv-stringify/sync';
 import type { UnitContext } from '../../context.js';
 import { streamZip, type ZipEntry } from '../../fileFormats/streamZip.js';
 import { openFile } from '../../modules/files/index.js';
 import { exportedTables, type ExportedTable } from './exportedTables.js';
-import { findColumns, findFileNames, readRows } from './tableQueries.js';
+import { findColumns, findFileNames, readRowBatches } from './tableQueries.js';
 
-/** Text that a spreadsheet would run as a formula gets a leading apostrophe. A negative number stays a number. */
-async function openCsv(context: UnitContext, table: ExportedTable): Promise<Readable> {
+/**
+ * Yields one chunk per batch, because each chunk costs a round trip to zlib's thread. Text that a spreadsheet would run
+ * as a formula gets a leading apostrophe. A negative number stays a number.
+ */
+async function* generateCsv(context: UnitContext, table: ExportedTable): AsyncGenerator<string> {
   const columns = await findColumns(context, table.name);
-  const csv = stringify({
-    bom: true,
-    header: true,
-    columns: columns.map(({ name }) => name),
+  const options: Options = {
     quoted_match: /[\r\t;]/,
-    cast: { string: (value, { index }) => ({ value, escape_formulas: !columns[index]?.isNumeric }) },
-  });
-  // A failure destroys `csv`, whose reader gets the error.
-  return pipeline(readRows(context, table, columns), csv, () => undefined);
+    escape_formulas: true,
+    // Returning options is slow, so only the cells that need them do.
+    cast: {
+      string: (value, { index }) =>
+        columns[index]?.isNumeric && value.startsWith('-') ? { value, escape_formulas: false } : value,
+    },
+  };
+  yield stringify([columns.map(({ name }) => name)], { bom: true });
+  for await (const rows of readRowBatches(context, table, columns)) yield stringify(rows, options);
 }
 
 async function listEntries(context: UnitContext): Promise<ZipEntry[]> {
@@ -27,7 +32,7 @@ async function listEntries(context: UnitContext): Promise<ZipEntry[]> {
     ...exportedTables.map((table) => ({
       path: `tables/${table.name}.csv`,
       compress: true,
-      openContent: () => openCsv(context, table),
+      openContent: async () => Readable.from(generateCsv(context, table), { objectMode: false }),
     })),
     ...files.map(({ key, name }) => ({
       path: `files/${key} ${basename(name)}`,

@@ -31,23 +31,24 @@ function matchExportedRows({ unit }: UnitContext, { scope }: ExportedTable) {
   }
 }
 
-/** Yields the unit's rows as text, reading BATCH_ROW_COUNT at a time. The cursor needs a transaction. */
-export async function* readRows(
+/** Yields the unit's rows as text, BATCH_ROW_COUNT at a time. The cursor needs a transaction. */
+export async function* readRowBatches(
   context: UnitContext,
   table: ExportedTable,
   columns: TableColumn[],
-): AsyncGenerator<(string | null)[]> {
+): AsyncGenerator<(string | null)[][]> {
   const { database } = context;
   const cells = columns.map(({ name }) => sql`${sql.id(name)}::text`);
   await requireCustomPlan(sql`
     declare exported_rows no scroll cursor for
-    select array[${sql.join(cells)}] as cells from ${sql.table(table.name)} where ${matchExportedRows(context, table)}
+    select to_json(array[${sql.join(cells)}]) as cells
+    from ${sql.table(table.name)} where ${matchExportedRows(context, table)}
   `).execute(database);
   const fetchBatch = sql<{ cells: (string | null)[] }>`fetch ${sql.lit(BATCH_ROW_COUNT)} from exported_rows`;
   let rowCount: number;
   do {
     const { rows } = await requireCustomPlan(fetchBatch).execute(database);
-    yield* rows.map((row) => row.cells);
+    yield rows.map((row) => row.cells);
     rowCount = rows.length;
   } while (rowCount === BATCH_ROW_COUNT);
   await sql`close exported_rows`.execute(database);
