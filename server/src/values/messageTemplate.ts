@@ -12,7 +12,7 @@ const MIN_WORDS_PER_TAG = 2;
 const messageTagSchema = z.enum(messageTags);
 
 /** Meta requires about 3n + 1 words for n parameters, each of which counts as one word. */
-function hasEnoughFixedWords(template: string): boolean {
+export function hasEnoughFixedWords(template: string): boolean {
   const tagCount = template.match(TAG_PATTERN)?.length ?? 0;
   return toWords(template.replace(TAG_PATTERN, ' ')).length > tagCount * MIN_WORDS_PER_TAG;
 }
