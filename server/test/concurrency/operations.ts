@@ -149,7 +149,7 @@ export const operations = {
   acceptSeatOffer: defineOperation(
     ['new'],
     ({ admin }, offer) => admin.post(`/seat-holds/${offer.id}/accept`, {}),
-    ({ admin, studentId }) => createTestRenewalOffer(admin, studentId),
+    ({ admin, studentId }) => createTestRenewalOffer(admin, studentId, { tuitionAmount: null }),
   ),
   addToWaitingList: defineOperation(
     ['new', 'enrolled'],

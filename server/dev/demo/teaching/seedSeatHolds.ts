@@ -1,4 +1,5 @@
 import type { RequestContext } from '../../../src/context.js';
+import type { ClassSummary } from '../../../src/modules/classes/schemas.js';
 import { listClasses } from '../../../src/modules/classes/service.js';
 import {
   addToWaitingList,
@@ -12,7 +13,7 @@ import { backdateByDays, type DemoNetwork, type DemoSchool } from '../demoNetwor
 
 const FIRST_WAITING_STUDENT_INDEX = 40;
 
-async function findRunningClass(context: RequestContext, search: string) {
+async function findRunningClass(context: RequestContext, search: string): Promise<ClassSummary | undefined> {
   return (await listClasses(context, { status: 'running', search, limit: 1 })).items[0];
 }
 

@@ -191,13 +191,18 @@ export async function resetEnrolmentPayers(
   studentId: string,
   payerId: string,
 ) {
-  for (const table of ['enrolments', 'seatHolds'] as const) {
-    await database
-      .updateTable(table)
-      .set({ payerId: null })
-      .where('unitId', '=', unit.id)
-      .where('studentId', '=', studentId)
-      .where('payerId', '=', payerId)
-      .execute();
-  }
+  await database
+    .updateTable('enrolments')
+    .set({ payerId: null })
+    .where('unitId', '=', unit.id)
+    .where('studentId', '=', studentId)
+    .where('payerId', '=', payerId)
+    .execute();
+  await database
+    .updateTable('seatHolds')
+    .set({ payerId: null })
+    .where('unitId', '=', unit.id)
+    .where('studentId', '=', studentId)
+    .where('payerId', '=', payerId)
+    .execute();
 }
