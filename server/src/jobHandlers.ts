@@ -1,5 +1,7 @@
 import { defineJobHandler, defineScheduledJob, type JobHandler } from './jobs/defineJob.js';
 import type { JobName } from './jobs/jobNames.js';
+import { deliverAnnouncement, deliverAnnouncementJob } from './modules/announcements/deliveryService.js';
+import { notifyAbsences, notifyAbsencesJob } from './modules/attendance/absenceNotifications.js';
 import { sendSecurityNotice, sendSecurityNoticeJob } from './modules/auth/email/securityNotices.js';
 import { sendEmailConfirmation, sendEmailConfirmationJob } from './modules/auth/email/service.js';
 import { sendPasswordLinkJob } from './modules/auth/jobs.js';
@@ -27,8 +29,8 @@ import {
   sendReminderJob,
   sendReplyJob,
 } from './modules/messaging/jobs.js';
-import { dispatchCopies } from './modules/notifications/copyService.js';
-import { dispatchCopiesJob } from './modules/notifications/jobs.js';
+import { checkWhatsAppCopies, dispatchCopies, sendMailCopy } from './modules/notifications/copyService.js';
+import { checkWhatsAppCopiesJob, dispatchCopiesJob, sendMailCopyJob } from './modules/notifications/jobs.js';
 import { raiseAdultReviewTasks } from './modules/people/adultReviewService.js';
 import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
 import { deliverReminder } from './modules/reminders/service.js';
@@ -46,14 +48,18 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   apply_sender_event: defineJobHandler(applySenderEventJob, applySenderEvent),
   change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
   check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
+  check_whatsapp_copies: defineJobHandler(checkWhatsAppCopiesJob, checkWhatsAppCopies),
+  deliver_announcement: defineJobHandler(deliverAnnouncementJob, deliverAnnouncement),
   dispatch_notification_copies: defineJobHandler(dispatchCopiesJob, dispatchCopies),
   download_message_media: defineJobHandler(downloadMediaJob, downloadMessageMedia),
   issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
   issue_contract: defineJobHandler(issueContractJob, issueContract),
+  notify_absences: defineJobHandler(notifyAbsencesJob, notifyAbsences),
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),
   send_email_confirmation: defineJobHandler(sendEmailConfirmationJob, sendEmailConfirmation),
   send_lead_reply: defineJobHandler(sendReplyJob, deliverContactMessage),
   send_whatsapp_notification: defineJobHandler(sendNotificationJob, deliverContactMessage),
+  send_notification_mail: defineJobHandler(sendMailCopyJob, sendMailCopy),
   send_password_link: defineJobHandler(sendPasswordLinkJob, sendPasswordLink),
   send_reminder: defineJobHandler(sendReminderJob, deliverReminder),
   send_security_notice: defineJobHandler(sendSecurityNoticeJob, sendSecurityNotice),

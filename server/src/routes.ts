@@ -1,5 +1,6 @@
 import type { Route } from './http/defineRoute.js';
 import { activityRoutes } from './modules/activity/routes.js';
+import { announcementRoutes } from './modules/announcements/routes.js';
 import { attendanceRoutes } from './modules/attendance/routes.js';
 import { deviceRoutes } from './modules/auth/devices/routes.js';
 import { emailRoutes } from './modules/auth/email/routes.js';
@@ -39,6 +40,7 @@ import { assistantRoutes } from './modules/leads/assistantRoutes.js';
 import { learnerRoutes } from './modules/leads/learners/learnerRoutes.js';
 import { leadRoutes } from './modules/leads/routes.js';
 import { messagingRoutes } from './modules/messaging/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogue/catalogueRoutes.js';
 import { creditRoutes } from './modules/orders/credit/creditRoutes.js';
 import { orderGroupRoutes } from './modules/orders/groups/groupRoutes.js';
@@ -111,6 +113,8 @@ export const routes: Route[] = [
   ...acceptancePageRoutes,
   ...messagingRoutes,
   ...inboxRoutes,
+  ...notificationRoutes,
+  ...announcementRoutes,
   ...discountRoutes,
   ...unsettledRoutes,
   ...enrolmentRoutes,

@@ -9,6 +9,7 @@ export const errors = {
   blank_scores_unresolved: 'Some scores are still blank. Choose zero or exempt for each.',
   capacity_below_enrolments: 'The capacity can’t be lower than the {{studentCount}} students enrolled.',
   catalogue_item_inactive: '{{title}} can no longer be ordered. Remove it from the order.',
+  audience_empty: 'There are no students to send this to yet.',
   class_closed: 'This class is closed. Reopen it to make changes.',
   period_locked:
     'This date is in a locked period. Use a later date, or have an admin unlock it under Month end.',

@@ -11,6 +11,7 @@ export const errors: typeof english = {
   blank_scores_unresolved: 'Aún hay notas en blanco. Elige cero o exento para cada una.',
   capacity_below_enrolments: 'Las plazas no pueden ser menos que los {{studentCount}} alumnos matriculados.',
   catalogue_item_inactive: '{{title}} ya no se puede pedir. Quítalo del pedido.',
+  audience_empty: 'Todavía no hay alumnos a quienes enviarlo.',
   class_closed: 'Este grupo está cerrado. Reábrelo para hacer cambios.',
   period_locked:
     'Esta fecha está en un periodo cerrado. Usa una fecha posterior o pide a un administrador que lo reabra en Cierre de mes.',

@@ -11,6 +11,7 @@ export const errors: typeof english = {
   blank_scores_unresolved: 'Ainda há notas em branco. Escolha zero ou dispensa para cada uma.',
   capacity_below_enrolments: 'As vagas não podem ser menos que os {{studentCount}} alunos matriculados.',
   catalogue_item_inactive: '{{title}} não pode mais ser pedido. Remova-o do pedido.',
+  audience_empty: 'Ainda não há alunos para receber este comunicado.',
   class_closed: 'Esta turma está encerrada. Reabra-a para fazer alterações.',
   period_locked:
     'Esta data está em um período fechado. Use uma data posterior ou peça a um administrador para reabri-lo em Fechamento do mês.',

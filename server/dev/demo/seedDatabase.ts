@@ -13,6 +13,7 @@ import { seedInventory } from './seedInventory.js';
 import { seedInbox } from './seedInbox.js';
 import { seedLeads } from './seedLeads.js';
 import { seedNetwork } from './seedNetwork.js';
+import { seedNotifications } from './seedNotifications.js';
 import { seedTasks } from './seedTasks.js';
 import { seedTrials } from './seedTrials.js';
 import { seedUsers } from './seedUsers.js';
@@ -56,6 +57,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedInbox(network);
   await seedUsers(network);
   await seedTasks(network);
+  await seedNotifications(network);
 }
 
 /** Seeds a database that has no unit yet, all or nothing. */

@@ -8,6 +8,7 @@ import type { DB } from '../database/schema.generated.js';
  */
 const tableByPathPrefix = {
   users: 'users',
+  announcements: 'announcements',
   tasks: 'tasks',
   people: 'people',
   students: 'people',

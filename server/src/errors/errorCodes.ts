@@ -38,6 +38,7 @@ export const errorCodes = [
   // Classes and enrolments
   'class_full',
   'class_closed',
+  'audience_empty',
   'teacher_replaced',
   'class_not_closed',
   'class_in_use',

@@ -64,6 +64,8 @@ interface RouteOptions {
   upload?: true;
   /** The body may also be URL-encoded, as an HTML form sends it. A repeated field becomes an array. */
   formBody?: true;
+  /** The limit of each text field of an upload. Defaults to 2 KB. */
+  maxFieldBytes?: number;
   /** `export` is for a large response. It also limits how many a unit has in flight. */
   rateLimit?: 'auth' | 'page' | 'upload' | 'export';
   /** The export is a stream from `openFile`. It holds little memory, so more can be in flight. */

@@ -21,18 +21,20 @@ const MAX_REPORTED_ISSUES = 20;
 
 const rawBodyByRequest = new WeakMap<Request, Buffer>();
 
-const readMultipartBody = promisify(
-  multer({
-    limits: {
-      fileSize: MAX_UPLOAD_BYTES,
-      files: 1,
-      fields: 20,
-      fieldSize: 2 * KILOBYTE,
-      fieldNestingDepth: 0,
-    },
-    defParamCharset: 'utf8',
-  }).single('file'),
-);
+function readMultipartBody(
+  { maxFieldBytes = 2 * KILOBYTE }: Route,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const limits = {
+    fileSize: MAX_UPLOAD_BYTES,
+    files: 1,
+    fields: 20,
+    fieldSize: maxFieldBytes,
+    fieldNestingDepth: 0,
+  };
+  return promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
+}
 
 /** The JSON body's bytes as they were received. */
 export function getRawBody(request: Request): Buffer {
@@ -70,12 +72,12 @@ export function parseUrlInput(route: Route, request: Request): UrlInput {
 }
 
 /** Returns the text fields. */
-async function readUpload(request: Request, response: Response): Promise<unknown> {
+async function readUpload(route: Route, request: Request, response: Response): Promise<unknown> {
   // multer would wait forever for the events of a destroyed stream.
   if (request.destroyed) throw new ConnectionClosedError();
   if (!request.is('multipart')) throw new InvalidFieldError('file', 'required', 'the body must be multipart');
   try {
-    await readMultipartBody(request, response);
+    await readMultipartBody(route, request, response);
     return request.body;
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
@@ -129,7 +131,7 @@ export async function readInput(
   response: Response,
 ): Promise<RouteInput> {
   let body: unknown;
-  if (route.upload) body = await readUpload(request, response);
+  if (route.upload) body = await readUpload(route, request, response);
   else if (route.method !== 'get') body = await readJsonBody(context, route, request, response);
   return { ...parseUrlInput(route, request), body: parseBody(route, request, body), request };
 }

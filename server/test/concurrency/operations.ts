@@ -187,6 +187,9 @@ export const operations = {
   cancelLesson: defineOperation(['enrolled'], ({ admin, lessonId }) =>
     admin.post(`/lessons/${lessonId}/cancel`, {}),
   ),
+  createAnnouncement: defineOperation(['enrolled'], ({ admin, classId }) =>
+    admin.post('/announcements', { classId, text: 'Bring a dictionary.' }),
+  ),
   saveAttendance: defineOperation(['enrolled'], ({ admin, lessonId, studentId }) =>
     admin.put(`/lessons/${lessonId}/attendance`, {
       marks: [{ studentId, mark: 'absent', updatedAt: '2027-03-10T12:00:00Z' }],

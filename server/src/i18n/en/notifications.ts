@@ -16,6 +16,7 @@ export const notifications = {
     announcement: {
       title: '{{title}}',
       body: '{{text}}',
+      copyBody: 'We have a new announcement, “{{title}}”, which says:\n\n{{text}}',
     },
     class_teacher_changed: {
       title: 'New teacher for {{className}}',
@@ -109,7 +110,7 @@ export const notifications = {
     greeting: 'Hello {{recipientName}},',
     // Meta refuses a template that starts or ends with a parameter, or has too few words for its parameters.
     whatsAppIntroduction: 'Hello {{recipientName}}, this is an update from your school, {{unitName}}.',
-    whatsAppFooter: 'If you have a question, just reply here. To stop these messages, reply STOP.',
+    whatsAppFooter: 'If you have a question, just reply here.',
     attachment: 'The attachment is in the app.',
     mailFooter: 'To stop these emails, open Notifications in the app’s settings, or tell the school.',
   },

@@ -16,6 +16,7 @@ export const notifications = {
     announcement: {
       title: '{{title}}',
       body: '{{text}}',
+      copyBody: 'Tenemos un nuevo comunicado, “{{title}}”, que dice:\n\n{{text}}',
     },
     class_teacher_changed: {
       title: 'Cambio de profesor en {{className}}',
@@ -108,8 +109,7 @@ export const notifications = {
   copy: {
     greeting: 'Hola, {{recipientName}}:',
     whatsAppIntroduction: 'Hola, {{recipientName}}, este es un aviso de tu escuela, {{unitName}}.',
-    whatsAppFooter:
-      'Si tienes alguna duda, responde aquí mismo. Para dejar de recibir estos mensajes, responde BAJA.',
+    whatsAppFooter: 'Si tienes alguna duda, responde aquí mismo.',
     attachment: 'El archivo adjunto está en la aplicación.',
     mailFooter:
       'Para dejar de recibir estos correos, abre Notificaciones en los ajustes de la aplicación o avisa a la escuela.',

@@ -16,6 +16,7 @@ export const notifications = {
     announcement: {
       title: '{{title}}',
       body: '{{text}}',
+      copyBody: 'Temos um novo comunicado, “{{title}}”, que diz:\n\n{{text}}',
     },
     class_teacher_changed: {
       title: 'Troca de professor em {{className}}',
@@ -108,8 +109,7 @@ export const notifications = {
   copy: {
     greeting: 'Olá, {{recipientName}},',
     whatsAppIntroduction: 'Olá, {{recipientName}}, este é um aviso da sua escola, {{unitName}}.',
-    whatsAppFooter:
-      'Se tiver alguma dúvida, é só responder aqui. Para não receber mais estas mensagens, responda PARAR.',
+    whatsAppFooter: 'Se tiver alguma dúvida, é só responder aqui.',
     attachment: 'O anexo está no aplicativo.',
     mailFooter:
       'Para não receber mais estes e-mails, abra Notificações nas configurações do aplicativo ou avise a escola.',

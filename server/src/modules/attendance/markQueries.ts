@@ -61,3 +61,27 @@ export function findMergedIds({ database }: UnitContext, studentIds: string[]) {
     .where(sql<boolean>`id = any(${studentIds}::uuid[])`)
     .execute();
 }
+
+/** Those of `studentIds` who have been marked absent since `markedBy` at the latest, and whose family gave no notice. */
+export function findUnreportedAbsences(
+  { database }: UnitContext,
+  lessonId: string,
+  studentIds: string[],
+  markedBy: Date,
+) {
+  return database
+    .selectFrom('attendance')
+    .innerJoin('lessons', 'lessons.id', 'attendance.lessonId')
+    .innerJoin('classes', 'classes.id', 'lessons.classId')
+    .select(['attendance.studentId', 'classes.name as className', 'lessons.date', 'lessons.start'])
+    .where('attendance.lessonId', '=', lessonId)
+    .where(sql<boolean>`attendance.student_id = any(${studentIds}::uuid[])`)
+    .where('attendance.mark', '=', 'absent')
+    .where('attendance.updatedAt', '<=', markedBy)
+    .where('lessons.status', '<>', 'cancelled')
+    .where(
+      sql<boolean>`not exists (
+        select from reported_absences where lesson_id = lessons.id and student_id = attendance.student_id)`,
+    )
+    .execute();
+}

@@ -5,6 +5,7 @@ import { getUnitDate } from '../../values/dates.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { assertClassOpen, saveLessonRecord } from '../classes/index.js';
 import { clearGuestMarks, saveGuestRecords } from '../guests/index.js';
+import { queueAbsenceNotifications } from './absenceNotifications.js';
 import { clearLessonMarks, syncClearedMarks, upsertMarks, type StoredMark } from './markQueries.js';
 import { lockLessonForAttendance } from './queries.js';
 import { assertQueuedBeforeReplacement, getMarkTime, resolveMergedStudents } from './queuedMarks.js';
@@ -98,6 +99,7 @@ export async function saveAttendance(
   const acceptedMarks = marks.filter((mark) => rosterStudentIds.has(mark.studentId));
 
   const storedMarks = await upsertMarks(context, lessonId, acceptedMarks);
+  await queueAbsenceNotifications(context, lessonId, storedMarks);
   const isLastMarkCleared = await applyClearedMarks(context, lessonId, storedMarks);
   const heldAt = isLastMarkCleared ? null : findHeldTime(context, lesson, input, storedMarks);
   const changesLesson = [heldAt, topic, note].some((value) => value !== undefined);

@@ -23,7 +23,7 @@ const htmlTemplate = `<div lang="{{language}}" style="max-width:480px;margin:0 a
   {{#brand.logoUrl}}<img src="{{.}}" alt="" height="48">{{/brand.logoUrl}}
   <p style="font-size:21px;font-weight:700;color:#4145CF">{{brand.name}}</p>
   {{#greeting}}<p>{{greeting}}</p>{{/greeting}}
-  <p>{{introduction}}</p>
+  <p style="white-space:pre-line">{{introduction}}</p>
   {{#link}}<p><a href="{{url}}" style="display:inline-block;padding:14px 20px;border-radius:14px;background:#4145CF;color:#FFFFFF;font-weight:600;text-decoration:none">{{label}}</a></p>{{/link}}
   <p style="font-size:13px;color:#535A73">{{footer}}</p>
 </div>`;

@@ -56,6 +56,10 @@ export function recordInvoiceActivity(
   return recordActivity(context, activity, toInstallmentEvents(context, changedInstallments));
 }
 
+export function getReceiptEventKey(receiptId: string): string {
+  return `receipt:${receiptId}`;
+}
+
 export function publishInstallmentEvents(
   context: UnitContext,
   installments: InstallmentReference[],

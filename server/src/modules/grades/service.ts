@@ -4,6 +4,7 @@ import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { getOpenClassRow } from '../classes/index.js';
+import { createNotifications } from '../notifications/index.js';
 import { findGradebook, findGradebookSummaries } from './gradebookQueries.js';
 import {
   deleteAssessmentRow,
@@ -138,6 +139,24 @@ async function assertStudentsEnrolled(
   }
 }
 
+/** A notification shows the current score, so a correction needs no second one. */
+async function notifyNewScores(
+  context: UnitContext,
+  { id, title, className }: ClassAssessment,
+  studentIds: string[],
+): Promise<void> {
+  if (studentIds.length === 0) return;
+  await createNotifications(context, [
+    {
+      kind: 'grade',
+      eventKey: `grade:${id}`,
+      audience: { studentIds },
+      parameters: { title, className },
+      record: { type: 'assessment', id },
+    },
+  ]);
+}
+
 /** Changes only the students in `grades`. */
 export async function saveGrades(
   context: UnitContext,
@@ -159,6 +178,14 @@ export async function saveGrades(
   const hasFirstScore = storedScores.size === 0 && grades.some(({ score }) => score !== null);
   if (hasFirstScore) await recordAssessmentActivity(context, 'scores_entered', assessment);
   if (hasCorrection) await recordAssessmentActivity(context, 'scores_corrected', assessment);
+  const newGrades = grades.filter(
+    ({ studentId, score }) => score !== null && (storedScores.get(studentId) ?? null) === null,
+  );
+  await notifyNewScores(
+    context,
+    assessment,
+    newGrades.map(({ studentId }) => studentId),
+  );
   const studentIds = grades.map((grade) => grade.studentId);
   await publishGradeChanges(context, assessment, studentIds);
   return getScoreSheet(context, id);

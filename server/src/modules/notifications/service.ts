@@ -13,10 +13,15 @@ export async function createNotifications(context: UnitContext, events: Notifica
 
 /**
  * Deletes the notifications of events that no longer hold, with their unsent copies. Returns the recipients who had
- * already read one or been sent its copy, and so need a correction.
+ * already read one or been sent its copy, and so need a correction. Returns null when there was no notification.
  */
-export async function withdrawNotifications(context: UnitContext, eventKeys: string[]): Promise<Audience> {
-  const seenRows = (await deleteEventNotifications(context, eventKeys)).filter(({ wasSeen }) => wasSeen);
+export async function withdrawNotifications(
+  context: UnitContext,
+  eventKeys: string[],
+): Promise<Audience | null> {
+  const rows = await deleteEventNotifications(context, eventKeys);
+  if (rows.length === 0) return null;
+  const seenRows = rows.filter(({ wasSeen }) => wasSeen);
   return {
     payerIds: seenRows.flatMap(({ payerId }) => payerId ?? []),
     teacherIds: seenRows.flatMap(({ teacherId }) => teacherId ?? []),

@@ -21,6 +21,10 @@ export function selectFamilyMembers(studentId: Expression<unknown>, today: strin
       and (independence.is_independent or exists (select from users where person_id = student.id and active))`;
 }
 
+/** For a row of `notifications`: publishes its live event. */
+const notifyRecipient = sql`pg_notify(${LIVE_CHANNEL},
+  json_build_object('type', 'notification', 'unitId', unit_id, 'recipientId', recipient_id)::text)`;
+
 function toEventRow({ audience, record, sendsCopies = true, ...event }: NotificationEvent, index: number) {
   const isUrgent = sendsCopies && topicByKind[event.kind] !== null;
   return { ...event, ...audience, index, isUrgent, recordType: record.type, recordId: record.id };
@@ -61,7 +65,7 @@ export async function insertNotifications(
       from members join events using (index)
       order by event_key, recipient_id, index
       on conflict (event_key, recipient_id) do update set parameters = notifications.parameters
-      returning id, event_key, recipient_id, copy_status
+      returning id, unit_id, event_key, recipient_id, copy_status
     ), linked as (
       insert into notification_students (unit_id, notification_id, student_id)
       select ${unit.id}::uuid, stored.id, members.student_id
@@ -70,17 +74,12 @@ export async function insertNotifications(
       on conflict do nothing
     )
     select count(*) filter (where copy_status = 'pending')::int as pending_copy_count,
-      count(${notifyRecipient(unit.id)})
+      count(${notifyRecipient})
     from stored`.execute(database);
   return rows[0]?.pendingCopyCount ?? 0;
 }
 
-function notifyRecipient(unitId: string): RawBuilder<unknown> {
-  return sql`pg_notify(${LIVE_CHANNEL},
-    json_build_object('type', 'notification', 'unitId', ${unitId}::text, 'recipientId', recipient_id)::text)`;
-}
-
-export interface DeletedNotification {
+interface DeletedNotification {
   payerId: string | null;
   teacherId: string | null;
   leadId: string | null;
@@ -88,13 +87,14 @@ export interface DeletedNotification {
   wasSeen: boolean;
 }
 
+/** A key holds a record's id, so it is unique across units. That of a network's announcement spans them. */
 export async function deleteEventNotifications(
-  { database, unit }: UnitContext,
+  { database }: UnitContext,
   eventKeys: string[],
 ): Promise<DeletedNotification[]> {
   const { rows } = await sql<DeletedNotification>`
-    delete from notifications where unit_id = ${unit.id} and event_key = any(${eventKeys}::text[])
+    delete from notifications where event_key = any(${eventKeys}::text[])
     returning payer_id, teacher_id, lead_id, read_at is not null or copy_status in ('whatsapp', 'email') as was_seen,
-      ${notifyRecipient(unit.id)}`.execute(database);
+      ${notifyRecipient}`.execute(database);
   return rows;
 }

@@ -1,7 +1,16 @@
 import { defineRoute } from '../../http/defineRoute.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { getPortalBalance } from './balanceService.js';
+import { getFamilyHome, listFamilyLessons } from './homeService.js';
 import { getPortal } from './queries.js';
-import { portalBalanceSchema, portalSchema, studentHomeSchema } from './schemas.js';
+import {
+  familyHomeSchema,
+  familyLessonQuerySchema,
+  familyLessonSchema,
+  portalBalanceSchema,
+  portalSchema,
+  studentHomeSchema,
+} from './schemas.js';
 import { getStudentHome } from './service.js';
 
 export const portalRoutes = [
@@ -12,6 +21,23 @@ export const portalRoutes = [
     permission: 'portal.read',
     response: portalSchema,
     handler: (context) => getPortal(context),
+  }),
+  defineRoute({
+    operationId: 'getFamilyHome',
+    method: 'get',
+    path: '/portal/home',
+    permission: 'portal.read',
+    response: familyHomeSchema,
+    handler: (context) => getFamilyHome(context),
+  }),
+  defineRoute({
+    operationId: 'listFamilyLessons',
+    method: 'get',
+    path: '/portal/lessons',
+    permission: 'portal.read',
+    query: familyLessonQuerySchema,
+    response: createPageSchema(familyLessonSchema),
+    handler: (context, { query }) => listFamilyLessons(context, query),
   }),
   defineRoute({
     operationId: 'getPortalBalance',

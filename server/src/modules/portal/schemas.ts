@@ -1,7 +1,10 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
+import { idSchema } from '../../http/schemas.js';
 import { noticeStatusSchema, paymentNoticeSchema } from '../checkout/index.js';
 import { lessonSchema } from '../classes/index.js';
 import { studentScoreSchema } from '../grades/index.js';
+import { notificationSchema } from '../notifications/index.js';
 
 export const portalSchema = z
   .object({
@@ -58,3 +61,51 @@ export const studentHomeSchema = z
   })
   .meta({ id: 'StudentHome' });
 export type StudentHome = z.infer<typeof studentHomeSchema>;
+
+export const familyLessonSchema = z
+  .object({
+    ...lessonSchema.shape,
+    /** The caller's students who attend it. */
+    studentIds: z.array(z.string()),
+  })
+  .meta({ id: 'FamilyLesson' });
+export type FamilyLesson = z.infer<typeof familyLessonSchema>;
+
+export const familyLessonQuerySchema = pageQuerySchema.extend({
+  /** Only this lesson, which may be a past one. */
+  lessonId: idSchema.optional(),
+});
+export type FamilyLessonQuery = z.infer<typeof familyLessonQuerySchema>;
+
+export const familyHomeSchema = z
+  .object({
+    /** The urgent notifications about what is still ahead. */
+    changes: z.array(notificationSchema),
+    nextLesson: z.union([familyLessonSchema, z.null()]),
+    /** The coming lessons besides `nextLesson`, cancelled ones included. */
+    otherLessons: z.array(familyLessonSchema),
+    /** One for each active enrolment. */
+    classes: z.array(
+      z.object({
+        studentId: z.string(),
+        classId: z.string(),
+        className: z.string(),
+        attendancePct: z.number().nullable(),
+        grade: z.number().nullable(),
+      }),
+    ),
+    latestScores: z.array(
+      z.object({
+        studentId: z.string(),
+        assessmentId: z.string(),
+        title: z.string(),
+        date: z.string(),
+        className: z.string(),
+        score: z.number(),
+      }),
+    ),
+    /** Those that neither `changes` nor `latestScores` show. */
+    latestNotifications: z.array(notificationSchema),
+  })
+  .meta({ id: 'FamilyHome' });
+export type FamilyHome = z.infer<typeof familyHomeSchema>;

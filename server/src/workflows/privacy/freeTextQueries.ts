@@ -6,7 +6,7 @@ import type { Mention } from './schemas.js';
 
 interface TextLocation {
   table: string;
-  /** A column, or a key of `activities.parameters`. */
+  /** A column, or a key of `parameters` in one of `parameterTables`. */
   field: string;
   id: string;
 }
@@ -16,6 +16,8 @@ export interface TextMatch extends Pick<Mention, 'id' | 'source' | 'ownerName' |
   ownerIds: string[];
   locations: TextLocation[];
 }
+
+const parameterTables = ['activities', 'notifications'];
 
 function selectFreeTexts(unitId: string): RawBuilder<unknown> {
   const columnTexts = Object.entries(freeTextTables).flatMap(
@@ -31,7 +33,10 @@ function selectFreeTexts(unitId: string): RawBuilder<unknown> {
     select 'activity', 'activities', key, id, value #>> '{}',
       array[person_id, case when entity in ('guardian', 'lead', 'payer', 'user') then entity_id end]
     from activities, jsonb_each(parameters) where unit_id = ${unitId} and jsonb_typeof(value) = 'string'`;
-  return sql`(${sql.join([...columnTexts, activityTexts], sql` union all `)})
+  const notificationTexts = sql`
+    select 'message', 'notifications', key, id, value #>> '{}', array[]::uuid[]
+    from notifications, jsonb_each(parameters) where unit_id = ${unitId} and jsonb_typeof(value) = 'string'`;
+  return sql`(${sql.join([...columnTexts, activityTexts, notificationTexts], sql` union all `)})
     as texts (source, table_name, field, record_id, text, owner_ids)`;
 }
 
@@ -66,11 +71,10 @@ export async function replaceNames(
     const tableLocations = locations.filter((location) => location.table === table);
     for (const field of new Set(tableLocations.map((location) => location.field))) {
       const ids = tableLocations.filter((location) => location.field === field).map(({ id }) => id);
-      const assignment =
-        table === 'activities'
-          ? sql`parameters = parameters || jsonb_build_object(
+      const assignment = parameterTables.includes(table)
+        ? sql`parameters = parameters || jsonb_build_object(
               ${field}::text, ${replaceName(sql`parameters ->> ${field}::text`)})`
-          : sql`${sql.ref(field)} = ${replaceName(sql.ref(field))}`;
+        : sql`${sql.ref(field)} = ${replaceName(sql.ref(field))}`;
       await sql`update ${sql.table(table)} set ${assignment} where id = any(${ids})`.execute(database);
     }
   }

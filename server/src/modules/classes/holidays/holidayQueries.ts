@@ -75,7 +75,7 @@ export function cancelHolidayLessons(
     .where('status', '=', 'scheduled')
     .where('date', '>=', holiday.startDate)
     .where('date', '<=', holiday.endDate)
-    .returning('id')
+    .returning(['id', 'date', 'start'])
     .execute();
 }
 

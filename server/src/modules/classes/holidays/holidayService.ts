@@ -3,6 +3,7 @@ import { NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
 import { insertLessons } from '../lessons/lessonQueries.js';
+import { notifyHolidayCreated, notifyHolidayDeleted } from '../notificationService.js';
 import { isWithinRange, listOccurrences, validateDateRange, type DateRange } from '../schedule/schedule.js';
 import { findStoredLessons } from '../schedule/scheduleQueries.js';
 import { publishScheduleChanges, toSlotLesson, type ClassRow } from '../service.js';
@@ -45,6 +46,7 @@ export async function createHoliday(context: UnitContext, input: CreateHolidayIn
   const holiday = await insertHoliday(context, values);
   const cancelledLessons = await cancelHolidayLessons(context, holiday, classIds);
   await recordHolidayActivity(context, 'holiday_created', holiday, classIds);
+  await notifyHolidayCreated(context, holiday, cancelledLessons);
   return { ...holiday, cancelledLessonCount: cancelledLessons.length };
 }
 
@@ -83,4 +85,5 @@ export async function deleteHoliday(context: UnitContext, id: string): Promise<v
   await deleteHolidayRow(context, id, classIds);
   await generateSkippedLessons(context, classes, holiday);
   await recordHolidayActivity(context, 'holiday_deleted', holiday, classIds);
+  await notifyHolidayDeleted(context, holiday);
 }

@@ -4,6 +4,12 @@ import { ConflictError, InvalidFieldError } from '../../../errors/httpErrors.js'
 import { addCalendarDays } from '../../../values/dates.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
 import { findHolidaysInRange } from '../holidays/holidayQueries.js';
+import {
+  notifyLessonAdded,
+  notifyLessonCancelled,
+  notifyLessonEdited,
+  notifyLessonRestored,
+} from '../notificationService.js';
 import { fitEndDateToLessons, updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
 import { isOccupied } from '../schedule/lessonPlan.js';
@@ -106,7 +112,9 @@ export async function createLesson(
 ): Promise<Lesson> {
   const schoolClass = await getOpenClassRow(context, classId);
   const teacher = await getAssignableTeacher(context, input.teacherId ?? schoolClass.teacherId);
-  return addLesson(context, schoolClass, { ...input, classId, teacherId: teacher.id });
+  const lesson = await addLesson(context, schoolClass, { ...input, classId, teacherId: teacher.id });
+  await notifyLessonAdded(context, lesson);
+  return lesson;
 }
 
 /** Moves the lesson or changes its teacher. Its marks move with it. */
@@ -128,7 +136,13 @@ export async function updateLesson(
     await recordTeacherChange(context, { lessonId: id }, change);
     await resolveReassignmentTask(context, lesson.teacherId);
   }
-  return completeLessonChange(context, isMoved ? 'lesson_moved' : 'lesson_teacher_changed', id);
+  const editedLesson = await completeLessonChange(
+    context,
+    isMoved ? 'lesson_moved' : 'lesson_teacher_changed',
+    id,
+  );
+  await notifyLessonEdited(context, lesson, editedLesson, isMoved);
+  return editedLesson;
 }
 
 /** The first slot occurrence after the class's planned last day, and after today, that is free and not a holiday. */
@@ -145,6 +159,13 @@ export async function getReplacementOccurrence(context: UnitContext, classId: st
   return occurrence;
 }
 
+async function addReplacementLesson(context: UnitContext, schoolClass: ClassRow): Promise<Lesson> {
+  const occurrence = await getReplacementOccurrence(context, schoolClass.id);
+  // A replacement continues the slots, so it moves the planned last day.
+  await updateClassRow(context, schoolClass.id, { plannedEndDate: occurrence.date });
+  return addLesson(context, schoolClass, { ...toSlotLesson(schoolClass, occurrence), isReplacement: true });
+}
+
 /** Marks stay stored but stop counting. Cancelling a cancelled lesson changes nothing. */
 export async function cancelLesson(
   context: UnitContext,
@@ -155,14 +176,8 @@ export async function cancelLesson(
   if (lesson.status === 'cancelled') return { lesson, replacement: null };
   await updateLessonRow(context, id, { status: 'cancelled' });
   const cancelledLesson = await completeLessonChange(context, 'lesson_cancelled', id);
-  if (!addReplacement) return { lesson: cancelledLesson, replacement: null };
-  const occurrence = await getReplacementOccurrence(context, schoolClass.id);
-  // A replacement continues the slots, so it moves the planned last day.
-  await updateClassRow(context, schoolClass.id, { plannedEndDate: occurrence.date });
-  const replacement = await addLesson(context, schoolClass, {
-    ...toSlotLesson(schoolClass, occurrence),
-    isReplacement: true,
-  });
+  const replacement = addReplacement ? await addReplacementLesson(context, schoolClass) : null;
+  await notifyLessonCancelled(context, cancelledLesson, replacement);
   return { lesson: cancelledLesson, replacement };
 }
 
@@ -171,7 +186,9 @@ export async function restoreLesson(context: UnitContext, id: string): Promise<L
   if (lesson.status !== 'cancelled') return lesson;
   await validateLessonTime(context, schoolClass, lesson);
   await restoreLessonRow(context, id);
-  return completeLessonChange(context, 'lesson_restored', id);
+  const restoredLesson = await completeLessonChange(context, 'lesson_restored', id);
+  await notifyLessonRestored(context, restoredLesson);
+  return restoredLesson;
 }
 
 /** What staff should know before placing a lesson of the class at the given time. None of it blocks. */

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { UnitContext } from '../../../context.js';
 import { ConflictError, InvalidFieldError } from '../../../errors/httpErrors.js';
 import { toInstant } from '../../../values/dates.js';
 import { findHolidaysInRange } from '../holidays/holidayQueries.js';
 import { insertLessons } from '../lessons/lessonQueries.js';
 import { resolveReassignmentTask } from '../lessons/reassignmentService.js';
+import { notifyClassChanged } from '../notificationService.js';
 import { updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
 import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from '../schemas.js';
@@ -123,13 +125,16 @@ export async function updateClassAndLessons(
     await getAssignableTeacher(context, next.teacherId);
     await replaceClassTeacher(context, previous, next.teacherId);
   }
+  const slots = sortSlots(next.slots);
   await updateClassRow(context, id, {
     ...input,
     plannedEndDate: next.endDate === previous.endDate ? previous.plannedEndDate : null,
-    slots: JSON.stringify(sortSlots(next.slots)),
+    slots: JSON.stringify(slots),
     tuitionAmount: parseTuitionAmount(context, input.tuitionAmount),
   });
   await recordClassActivity(context, 'class_updated', next);
+  if (!isDeepStrictEqual(slots, previous.slots)) await notifyClassChanged(context, id, 'schedule_changed');
+  if (next.teacherId !== previous.teacherId) await notifyClassChanged(context, id, 'class_teacher_changed');
   return previous;
 }
 

@@ -54,7 +54,7 @@ export async function revokeHolds(context: UnitContext, holds: HoldReference[]):
       {
         kind: 'seat_withdrawn',
         eventKey: `seat_withdrawn:${classId}:${context.now.toISOString()}`,
-        audience: await withdrawNotifications(context, classHolds.map(getEventKey)),
+        audience: (await withdrawNotifications(context, classHolds.map(getEventKey))) ?? {},
         parameters: { className },
         record: { type: 'class', id: classId },
       },

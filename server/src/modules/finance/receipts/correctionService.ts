@@ -4,11 +4,12 @@ import { runAndRollBack } from '../../../database/runAndRollBack.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { formatAmount, formatCurrency, sumAmounts } from '../../../values/money.js';
 import { recordActivity } from '../../activity/index.js';
+import { withdrawNotifications } from '../../notifications/index.js';
 import { raiseTasks } from '../../tasks/index.js';
 import { insertAdjustments } from '../adjustments/adjustmentQueries.js';
 import { canCorrectAnyReceipt, getStaffUser } from '../financeAccess.js';
 import { invoiceRenegotiatedDeductions } from '../invoices/renegotiationService.js';
-import { publishInstallmentEvents } from '../notifications.js';
+import { getReceiptEventKey, publishInstallmentEvents } from '../notifications.js';
 import { applyCredit } from '../payers/creditService.js';
 import { getPayerSummary } from '../payers/payerService.js';
 import { toNegativePayment } from '../payments/paymentDeduction.js';
@@ -159,5 +160,6 @@ export async function correctReceipt(
   input: CorrectionInput & { reason: string },
 ): Promise<Receipt> {
   await applyCorrection(context, receiptId, input);
+  if (input.kind === 'void') await withdrawNotifications(context, [getReceiptEventKey(receiptId)]);
   return getReceipt(context, receiptId);
 }

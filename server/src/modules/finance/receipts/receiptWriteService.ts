@@ -3,8 +3,9 @@ import type { UnitContext } from '../../../context.js';
 import { toInstant } from '../../../values/dates.js';
 import { formatAmount } from '../../../values/money.js';
 import { recordActivities, type NewActivity } from '../../activity/index.js';
+import { createNotifications, type NotificationEvent } from '../../notifications/index.js';
 import { assertCanLowerDebt, getStaffUser } from '../financeAccess.js';
-import { toInstallmentEvents, toInvoiceActivity } from '../notifications.js';
+import { getReceiptEventKey, toInstallmentEvents, toInvoiceActivity } from '../notifications.js';
 import type { Payer } from '../payers/payerSchemas.js';
 import type { DebtRow } from '../payments/debtQueries.js';
 import { toPayment } from '../payments/paymentReadService.js';
@@ -124,6 +125,16 @@ function buildReceipt(
   return toReceipt(context, receipt, payments, []);
 }
 
+function toNotificationEvent({ id, payerId, amount, number }: Receipt): NotificationEvent {
+  return {
+    kind: 'receipt',
+    eventKey: getReceiptEventKey(id),
+    audience: { payerIds: [payerId] },
+    parameters: { amount, number },
+    record: { type: 'receipt', id },
+  };
+}
+
 /** Stores receipts of distinct payers in a fixed number of statements. They are built without reading them back. */
 export async function writeReceipts(
   context: UnitContext,
@@ -163,10 +174,12 @@ export async function writeReceipts(
     lines.map(({ payment }) => payment),
   );
   const rowById = new Map(rows.map((row) => [row.id, row]));
-  return drafts.flatMap((draft) => {
+  const receipts = drafts.flatMap((draft) => {
     const row = rowById.get(draft.values.id);
     return row ? buildReceipt(context, draft, row) : [];
   });
+  await createNotifications(context, receipts.map(toNotificationEvent));
+  return receipts;
 }
 
 export async function writeReceipt(context: UnitContext, plannedReceipt: PlannedReceipt): Promise<Receipt> {

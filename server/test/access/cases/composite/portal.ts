@@ -1,4 +1,5 @@
 import { proofFile, reportTestPayment } from '../../../factories/checkout.js';
+import { createTestEnrolment } from '../../../factories/classes.js';
 import { uploadTestFile } from '../../../factories/documents.js';
 import { createTestInvoice } from '../../../factories/finance.js';
 import { TEST_PASSWORD } from '../../../factories/security.js';
@@ -18,8 +19,15 @@ async function createNoticeListRequest(owners) {
   return { privateIds: [(await createNoticeRequest(owners)).params.id] };
 }
 
+async function createEnrolledRequest({ admin, studentPerson }) {
+  const { classId } = await createTestEnrolment(admin, { studentId: studentPerson.id });
+  return { privateIds: [classId, studentPerson.id] };
+}
+
 export const accessCases: AccessCases = {
   getPortal: ({ studentPerson }) => ({ privateIds: [studentPerson.id] }),
+  getFamilyHome: createEnrolledRequest,
+  listFamilyLessons: createEnrolledRequest,
   getStudentHome: ({ studentPerson }) => ({ params: { id: studentPerson.id } }),
   getPaymentDetails: async ({ admin, unit }) => {
     await admin.put('/settings/payment-details', {

@@ -1,0 +1,13 @@
+import type { UnitContext } from '../../context.js';
+import { addCalendarDays, toInstant } from '../../values/dates.js';
+
+const QUIET_START = '21:00';
+const QUIET_END = '08:00';
+
+/** When the unit's current quiet hours end, or null outside them. */
+export function getQuietHoursEnd({ now, today, unit: { timeZone } }: UnitContext): Date | null {
+  const morning = toInstant(today, QUIET_END, timeZone);
+  if (now < morning) return morning;
+  if (now < toInstant(today, QUIET_START, timeZone)) return null;
+  return toInstant(addCalendarDays(today, 1), QUIET_END, timeZone);
+}

@@ -1,0 +1,45 @@
+import type { RequestContext, UnitContext } from '../../context.js';
+import { toPage, type Page } from '../../http/pagination.js';
+import { toLesson } from '../classes/index.js';
+import { listNotifications, listOpenChanges } from '../notifications/index.js';
+import { findFamilyClasses, findFamilyLessons, findLatestScores } from './homeQueries.js';
+import type { FamilyHome, FamilyLesson, FamilyLessonQuery } from './schemas.js';
+
+const OTHER_LESSON_COUNT = 4;
+const LATEST_COUNT = 3;
+// Leaves room for finished and cancelled lessons before the next one.
+const CANDIDATE_LESSON_COUNT = 20;
+// Leaves room for the notifications that other sections show.
+const CANDIDATE_NOTIFICATION_COUNT = 10;
+
+/** The lessons of the actor's students from today on, cancelled ones included. */
+export async function listFamilyLessons(
+  context: UnitContext,
+  query: FamilyLessonQuery,
+): Promise<Page<FamilyLesson>> {
+  const rows = await findFamilyLessons(context, query);
+  const lessons = rows.map((row) => ({ ...toLesson(context, row), studentIds: row.studentIds }));
+  return toPage(lessons, query.limit, ({ date, start, id }) => [date, start, id]);
+}
+
+export async function getFamilyHome(context: RequestContext): Promise<FamilyHome> {
+  const [classes, lessons, latestScores, changes, notifications] = await Promise.all([
+    findFamilyClasses(context),
+    listFamilyLessons(context, { limit: CANDIDATE_LESSON_COUNT }),
+    findLatestScores(context, LATEST_COUNT),
+    listOpenChanges(context),
+    listNotifications(context, { limit: CANDIDATE_NOTIFICATION_COUNT }),
+  ]);
+  const upcomingLessons = lessons.items.filter(({ endsAt }) => endsAt > context.now);
+  const nextLesson = upcomingLessons.find(({ status }) => status !== 'cancelled') ?? null;
+  return {
+    changes,
+    nextLesson,
+    otherLessons: upcomingLessons.filter((lesson) => lesson !== nextLesson).slice(0, OTHER_LESSON_COUNT),
+    classes,
+    latestScores,
+    latestNotifications: notifications.items
+      .filter(({ id, kind }) => kind !== 'grade' && !changes.some((change) => change.id === id))
+      .slice(0, LATEST_COUNT),
+  };
+}

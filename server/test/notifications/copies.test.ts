@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { createUnitContext } from '../../src/access/unitContext.js';
+import { dispatchCopies, sendMailCopy } from '../../src/modules/notifications/copyService.js';
+import { createNotifications, listNotificationTemplates } from '../../src/modules/notifications/index.js';
+import { hasEnoughFixedWords } from '../../src/values/messageTemplate.js';
+import { createTestLead } from '../factories/leads.js';
+import {
+  cancelTestLesson,
+  createNotifiedClass,
+  GUARDIAN_PHONE,
+  listTestNotifications,
+} from '../factories/notifications.js';
+import { readBody } from '../support/testClient.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+const SUNDAY_22_00 = '2027-03-15T01:00:00Z';
+const MONDAY_08_00 = '2027-03-15T11:00:00Z';
+const TEMPLATE_MISSING_ERROR_CODE = 132001;
+
+async function createWhatsAppClass(guardianOverrides = {}) {
+  const school = await createNotifiedClass(
+    server,
+    { whatsappPhoneNumberId: randomUUID() },
+    guardianOverrides,
+  );
+  const countCopies = () => ({
+    whatsApp: server.adapters.whatsAppSender.acceptedMessages.filter(
+      ({ phoneNumberId, recipient }) =>
+        recipient.phone === GUARDIAN_PHONE && phoneNumberId === school.unit.whatsappPhoneNumberId,
+    ).length,
+    email: server.adapters.mailSender.getMessagesTo(school.guardian.user.email).length,
+  });
+  async function cancelLessonAndRunJobs() {
+    await cancelTestLesson(school.admin, school.lesson.id);
+    await server.runJobs();
+  }
+  return { ...school, countCopies, cancelLessonAndRunJobs };
+}
+
+describe('channel', () => {
+  test("a guardian who agreed gets one WhatsApp message, with the kind's template", async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    await cancelLessonAndRunJobs();
+    await server.runJobs();
+    expect(countCopies()).toEqual({ whatsApp: 1, email: 0 });
+    expect(server.adapters.whatsAppSender.acceptedMessages[0].content).toEqual({
+      type: 'template',
+      name: 'notice_lesson_cancelled',
+      languageCode: 'en',
+      parameters: ['Paula', 'Pinheiros', 'English B1', 'Monday 15 March', '18:00'],
+    });
+  });
+
+  test('a guardian who opted out of WhatsApp gets an email', async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass({ whatsappOptOut: true });
+    await cancelLessonAndRunJobs();
+    expect(countCopies()).toEqual({ whatsApp: 0, email: 1 });
+  });
+
+  test('a copy that WhatsApp refuses goes by email', async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    server.adapters.whatsAppSender.errorCode = TEMPLATE_MISSING_ERROR_CODE;
+    await cancelLessonAndRunJobs();
+    await server.runJobs();
+    expect(countCopies()).toEqual({ whatsApp: 0, email: 1 });
+  });
+
+  test.each([
+    ['email', { whatsApp: 0, email: 1 }],
+    ['app', { whatsApp: 0, email: 0 }],
+  ])("the unit's channel %s gives %j", async (channel, expectedCounts) => {
+    const { admin, countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    await readBody(admin.patch('/notification-settings', { topic: 'schedule', channel }));
+    await cancelLessonAndRunJobs();
+    expect(countCopies()).toEqual(expectedCounts);
+  });
+
+  test('a recipient who turned the topic off gets it only in the app', async () => {
+    const { guardian, countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    await readBody(guardian.patch('/notification-preferences', { topic: 'schedule', isEnabled: false }));
+    await cancelLessonAndRunJobs();
+    expect(countCopies()).toEqual({ whatsApp: 0, email: 0 });
+    expect(await listTestNotifications(guardian)).toHaveLength(1);
+  });
+
+  test('a lead gets an urgent kind by WhatsApp', async () => {
+    const { unit, admin, lesson } = await createWhatsAppClass();
+    const lead = await createTestLead(admin, { phone: '+5511977770009' });
+    await createNotifications(await createUnitContext(server.createContext(), unit.id), [
+      {
+        kind: 'lesson_cancelled',
+        eventKey: randomUUID(),
+        audience: { leadIds: [lead.id] },
+        parameters: { className: 'English B1', date: lesson.date, start: lesson.start },
+        record: { type: 'lesson', id: lesson.id },
+      },
+    ]);
+    await server.runJobs();
+    expect(server.adapters.whatsAppSender.acceptedMessages).toMatchObject([
+      { recipient: { phone: lead.phone } },
+    ]);
+  });
+});
+
+describe('quiet hours', () => {
+  test('a copy waits from 22:00 until 08:00', async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    server.adapters.clock.setTime(SUNDAY_22_00);
+    await cancelLessonAndRunJobs();
+    expect(countCopies().whatsApp).toBe(0);
+    server.adapters.clock.setTime(MONDAY_08_00);
+    await server.runJobs();
+    expect(countCopies().whatsApp).toBe(1);
+  });
+
+  test('a copy about a lesson at 07:30 does not wait', async () => {
+    const { admin, lesson, countCopies } = await createWhatsAppClass();
+    server.adapters.clock.setTime(SUNDAY_22_00);
+    await readBody(admin.patch(`/lessons/${lesson.id}`, { start: '07:30' }));
+    await server.runJobs();
+    expect(countCopies().whatsApp).toBe(1);
+  });
+
+  test('a cancellation that is undone during the night sends nothing', async () => {
+    const { admin, lesson, countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    server.adapters.clock.setTime(SUNDAY_22_00);
+    await cancelLessonAndRunJobs();
+    await readBody(admin.post(`/lessons/${lesson.id}/restore`));
+    server.adapters.clock.setTime(MONDAY_08_00);
+    await server.runJobs();
+    expect(countCopies()).toEqual({ whatsApp: 0, email: 0 });
+  });
+});
+
+describe('delivery once', () => {
+  test('two concurrent dispatches and a repeat queue one WhatsApp message', async () => {
+    const { unit, admin, lesson, countCopies } = await createWhatsAppClass();
+    await cancelTestLesson(admin, lesson.id);
+    await Promise.all([1, 2].map(() => dispatchCopies(server.createContext(), { unitId: unit.id })));
+    await server.runJobs();
+    expect(countCopies().whatsApp).toBe(1);
+  });
+
+  test('two concurrent mail jobs and a repeat send one email', async () => {
+    const { unit, admin, guardian, lesson, countCopies } = await createWhatsAppClass({
+      whatsappOptOut: true,
+    });
+    await cancelTestLesson(admin, lesson.id);
+    await dispatchCopies(server.createContext(), { unitId: unit.id });
+    const [{ id: notificationId }] = await listTestNotifications(guardian);
+    await Promise.all(
+      [1, 2].map(() => sendMailCopy(server.createContext(), { unitId: unit.id, notificationId })),
+    );
+    await server.runJobs();
+    expect(countCopies().email).toBe(1);
+  });
+
+  test('an email that the mail server refused is sent by the retry', async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass({ whatsappOptOut: true });
+    server.adapters.mailSender.isFailing = true;
+    await cancelLessonAndRunJobs();
+    server.adapters.mailSender.isFailing = false;
+    await server.runJobs();
+    expect(countCopies().email).toBe(1);
+  });
+});
+
+test.each(['en', 'pt-BR', 'es'] as const)('each %s template has enough fixed words for Meta', (language) => {
+  expect(listNotificationTemplates(language).filter(({ wording }) => !hasEnoughFixedWords(wording))).toEqual(
+    [],
+  );
+});
