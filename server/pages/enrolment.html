@@ -53,9 +53,10 @@
   .columns {
     display: grid;
     grid-template-columns: minmax(0, 1fr) 76px;
+    align-items: end;
     gap: 12px;
   }
-  select.field {
+  select.field:read-only {
     background: var(--card);
     border-color: var(--outline);
     text-overflow: ellipsis;

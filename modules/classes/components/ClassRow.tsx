@@ -57,6 +57,7 @@ export function ClassRow({ schoolClass, hidesTeacher, trailing, onPress }: Class
         timing[status],
         hidesTeacher ? formatRoom(schoolClass.room) : getFirstName(schoolClass.teacherName),
       )}
+      lineCount={trailing ? 2 : 1}
       leading={!isNarrowScreen && <LevelTile level={level} />}
       trailing={trailing ?? renderTrailing()}
       onPress={onPress}

@@ -54,8 +54,9 @@ export function AdultSection({ form }: { form: FamilyForm }): ReactElement {
           autoFocus={fullName === ''}
           onRemove={() => removeAdult(index)}
         >
-          <ContactFields control={control} path={`adults.${index}`} />
-          <RelationshipField control={control} name={`adults.${index}.relationship`} />
+          <ContactFields control={control} path={`adults.${index}`}>
+            <RelationshipField control={control} name={`adults.${index}.relationship`} />
+          </ContactFields>
         </MemberCard>
       ))}
       {hasRoom && (

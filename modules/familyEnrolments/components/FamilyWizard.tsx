@@ -13,6 +13,7 @@ import { EnrolledFamilyResult } from './EnrolledFamilyResult';
 import { LearnerClassSection } from './LearnerClassSection';
 import { LearnerSection } from './LearnerSection';
 import { ReviewStep } from './ReviewStep';
+import type { ReviewChoices } from './ReviewSummary';
 import { StepScreen, type Step } from './StepScreen';
 
 /** One form holds the members and their classes, so going back a step loses nothing. */
@@ -20,6 +21,11 @@ export function FamilyWizard({ lead }: { lead?: Schemas['Lead'] }): ReactElement
   const { t } = useTranslation('familyEnrolments');
   const [step, setStep] = useState<Step>('members');
   const [hasLeftFirstStep, setHasLeftFirstStep] = useState(false);
+  const [choices, setChoices] = useState<ReviewChoices>({
+    method: 'cash',
+    invite: true,
+    whatsappOptOut: undefined,
+  });
   const [enrolledFamily, setEnrolledFamily] = useState<Schemas['EnrolledFamily']>();
   const memberCheck = useMemberCheck();
   const form: FamilyForm = useAppForm({
@@ -42,6 +48,8 @@ export function FamilyWizard({ lead }: { lead?: Schemas['Lead'] }): ReactElement
     return (
       <ReviewStep
         body={body}
+        choices={choices}
+        onChangeChoices={setChoices}
         getMemberName={(path) => form.getValues(`${path}.fullName`)}
         onChangeStep={setStep}
         onEnrolled={setEnrolledFamily}

@@ -7,8 +7,17 @@ import { DateField } from '@/common/forms/DateField';
 import { useUndoableRemoval } from '@/common/forms/useUndoableRemoval';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { PersonPickerSheet, type PersonReference } from '@/modules/people';
-import { createLearnerValues, MAX_LEARNER_COUNT, type FamilyForm } from '../validation/familyForm';
+import {
+  createLearnerValues,
+  MAX_LEARNER_COUNT,
+  type FamilyForm,
+  type LearnerValues,
+} from '../validation/familyForm';
 import { ContactFields, MemberCard } from './MemberCard';
+
+function hasContactDetails(learner: LearnerValues | undefined): boolean {
+  return Boolean(learner?.phone || learner?.email || learner?.docId);
+}
 
 export function LearnerSection({ form }: { form: FamilyForm }): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'people']);
@@ -58,7 +67,9 @@ export function LearnerSection({ form }: { form: FamilyForm }): ReactElement {
             label={t('people:fields.birthDate')}
             hint={leadLearner?.age ? t('learners.statedAge', { age: leadLearner.age }) : undefined}
           />
-          {!hasAdult && <ContactFields control={control} path={`learners.${index}`} />}
+          {(!hasAdult || hasContactDetails(learners[index])) && (
+            <ContactFields control={control} path={`learners.${index}`} />
+          )}
         </MemberCard>
       ))}
       {hasRoom && (

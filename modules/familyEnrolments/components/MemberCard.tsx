@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/common/components/content/Avatar';
@@ -57,16 +57,26 @@ export function MemberCard(props: MemberCardProps): ReactElement {
   );
 }
 
-/** The phone, document id and email of whoever the school contacts. */
-export function ContactFields({ control, path }: Pick<MemberCardProps, 'control' | 'path'>): ReactElement {
+type ContactFieldsProps = PropsWithChildren<Pick<MemberCardProps, 'control' | 'path'>>;
+
+/** The details of whoever the school contacts. `children` is a field beside the document id. */
+export function ContactFields({ control, path, children }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation('people');
+  const docIdField = (
+    <TextField control={control} name={`${path}.docId`} label={t('fields.docId')} kind="code" />
+  );
   return (
     <>
-      <FieldRow>
-        <TextField control={control} name={`${path}.phone`} label={t('fields.phone')} kind="phone" />
-        <TextField control={control} name={`${path}.docId`} label={t('fields.docId')} kind="code" />
-      </FieldRow>
+      <TextField control={control} name={`${path}.phone`} label={t('fields.phone')} kind="phone" />
       <TextField control={control} name={`${path}.email`} label={t('fields.email')} kind="email" />
+      {children ? (
+        <FieldRow>
+          {docIdField}
+          {children}
+        </FieldRow>
+      ) : (
+        docIdField
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { isOutcomeUnknown } from '@/common/api/ApiError';
@@ -12,30 +12,33 @@ import { getErrorMessage } from '@/common/feedback/getErrorMessage';
 import { playSuccessHaptic } from '@/common/feedback/haptics';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useAppForm } from '@/common/forms/useAppForm';
-import {
-  EnrolmentWarnings,
-  FirstPaymentCard,
-  PaymentChoiceField,
-  type PaymentChoice,
-} from '@/modules/enrolments';
+import { EnrolmentWarnings, FirstPaymentCard, PaymentChoiceField } from '@/modules/enrolments';
 import { isPositiveAmount, PreviewView } from '@/modules/finance';
 import type { FamilyBody } from '../familyRequests';
 import { getMemberPath, type MemberPath } from '../getMemberPath';
-import { ContactCard, LearnerRow, type ContactChoices } from './ReviewSummary';
+import { ContactCard, LearnerRow, type ReviewChoices } from './ReviewSummary';
 import { StepScreen, type Step } from './StepScreen';
 
 interface ReviewStepProps {
   body: FamilyBody;
+  choices: ReviewChoices;
+  onChangeChoices(choices: ReviewChoices): void;
   getMemberName(path: MemberPath): string;
   onChangeStep(step: Step): void;
   onEnrolled(family: Schemas['EnrolledFamily']): void;
 }
 
-export function ReviewStep({ body, getMemberName, onChangeStep, onEnrolled }: ReviewStepProps): ReactElement {
+export function ReviewStep({
+  body,
+  choices,
+  onChangeChoices,
+  getMemberName,
+  onChangeStep,
+  onEnrolled,
+}: ReviewStepProps): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'enrolments', 'common']);
   const { formatMoney, formatDateRange } = useFormatter();
-  const [choices, setChoices] = useState<ContactChoices>({ invite: true, whatsappOptOut: undefined });
-  const [method, setMethod] = useState<PaymentChoice>('cash');
+  const { method, ...contactChoices } = choices;
   const preview = useApiPreview('/family-enrolments/preview', { body });
   const enrolFamily = useApiMutation('post', '/family-enrolments', {
     // A refusal can follow a change of price or seats, which the review must then show.
@@ -57,7 +60,7 @@ export function ReviewStep({ body, getMemberName, onChangeStep, onEnrolled }: Re
       }));
       const firstPayment = isPaying ? { method } : undefined;
       const enrolledFamily = await enrolFamily.mutateAsync({
-        body: { ...body, ...choices, learners, firstPayment, expectedAmount: amountDue },
+        body: { ...body, ...contactChoices, learners, firstPayment, expectedAmount: amountDue },
       });
       playSuccessHaptic();
       onEnrolled(enrolledFamily);
@@ -89,14 +92,19 @@ export function ReviewStep({ body, getMemberName, onChangeStep, onEnrolled }: Re
         <ContactCard
           contact={contact}
           choices={choices}
-          onChange={setChoices}
+          onChange={onChangeChoices}
           onEdit={() => onChangeStep('members')}
         />
         <FirstPaymentCard payment={firstPayment} footnote={laterNote} />
         {learners.some(({ offer }) => offer.tuition.outcome === 'auto_collect_off') && (
           <Notice message={t('review.autoCollectOff')} />
         )}
-        {isPositiveAmount(amountDue) && <PaymentChoiceField value={method} onChange={setMethod} />}
+        {isPositiveAmount(amountDue) && (
+          <PaymentChoiceField
+            value={method}
+            onChange={(choice) => onChangeChoices({ ...choices, method: choice })}
+          />
+        )}
       </Column>
     );
   }

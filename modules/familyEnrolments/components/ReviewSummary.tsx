@@ -8,7 +8,8 @@ import { CheckRow } from '@/common/components/lists/CheckRow';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { describeInstallments } from '@/modules/enrolments';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { describeInstallments, type PaymentChoice } from '@/modules/enrolments';
 import { isPositiveAmount } from '@/modules/finance';
 
 type FamilyPreview = Schemas['FamilyEnrolmentPreview'];
@@ -34,6 +35,7 @@ interface LearnerRowProps {
 export function LearnerRow({ learner, onEdit }: LearnerRowProps): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'enrolments']);
   const { formatMoney, formatSlots } = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const { fullName, className, slots, offer, materials } = learner;
   const plan = offer.agreedPlan;
   const lines = [
@@ -43,10 +45,7 @@ export function LearnerRow({ learner, onEdit }: LearnerRowProps): ReactElement {
   ];
   const discount =
     plan && isPositiveAmount(plan.discount)
-      ? joinDetails(
-          offer.terms.discountName ?? t('enrolments:tuition.discount'),
-          `− ${formatMoney(plan.discount)}`,
-        )
+      ? `${offer.terms.discountName ?? t('enrolments:tuition.discount')}: −${formatMoney(plan.discount)}`
       : null;
   return (
     <ListRow
@@ -55,13 +54,14 @@ export function LearnerRow({ learner, onEdit }: LearnerRowProps): ReactElement {
       footnote={discount}
       footnoteColor="success"
       lineCount={2 * lines.length}
-      leading={<Avatar name={fullName} />}
+      leading={!isNarrowScreen && <Avatar name={fullName} />}
       action={<EditButton name={fullName} onPress={onEdit} />}
     />
   );
 }
 
-export interface ContactChoices {
+export interface ReviewChoices {
+  method: PaymentChoice;
   invite: boolean;
   /** Undefined keeps what the contact's record says. */
   whatsappOptOut: boolean | undefined;
@@ -69,14 +69,15 @@ export interface ContactChoices {
 
 interface ContactCardProps {
   contact: FamilyPreview['contact'];
-  choices: ContactChoices;
-  onChange(choices: ContactChoices): void;
+  choices: ReviewChoices;
+  onChange(choices: ReviewChoices): void;
   onEdit(): void;
 }
 
 export function ContactCard({ contact, choices, onChange, onEdit }: ContactCardProps): ReactElement {
   const { t } = useTranslation('familyEnrolments');
   const { formatPhone } = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const { fullName, phone, email, invitationState } = contact;
   const isOptedOut = choices.whatsappOptOut ?? contact.whatsappOptOut;
   return (
@@ -87,7 +88,7 @@ export function ContactCard({ contact, choices, onChange, onEdit }: ContactCardP
         footnote={invitationState === 'available' ? null : t(`review.${invitationState}`)}
         footnoteColor="secondaryText"
         lineCount={2}
-        leading={<Avatar name={fullName} />}
+        leading={!isNarrowScreen && <Avatar name={fullName} />}
         action={<EditButton name={fullName} onPress={onEdit} />}
       />
       {invitationState === 'available' && (

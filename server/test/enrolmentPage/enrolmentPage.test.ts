@@ -110,6 +110,15 @@ describe('the form', () => {
     expect(items).toMatchObject([{ note: expect.stringContaining('Tomás: English B1') }]);
   });
 
+  test('its task is completed when the family is enrolled', async () => {
+    const { admin, submitForm, listLeads } = await createPageFixture();
+    await submitForm();
+    const [{ id: leadId }] = await listLeads();
+    const learners = [{ fullName: 'Tomás', classId: (await createTestClass(admin)).id }];
+    await readBody(admin.post('/family-enrolments', { leadId, adults: [], learners }));
+    expect((await readBody(admin.get('/tasks?done=false'))).items).toEqual([]);
+  });
+
   test('answers the same for a known phone', async () => {
     const { submitForm } = await createPageFixture();
     const responses = [await submitForm(), await submitForm()];

@@ -13,6 +13,10 @@ export interface Visitor {
   clientAddress: string;
 }
 
+export function getRequestTaskKey(leadId: string): string {
+  return `enrolment-request:${leadId}`;
+}
+
 export function getConsentWording({ unit }: UnitContext, language: Language): string {
   return getTranslator(language, 'enrolmentPage')('consent', { name: unit.name });
 }
@@ -62,6 +66,6 @@ export async function recordRequest(
     title: getTranslator(context.unit.language, 'enrolmentPage')('staff.task', { name: lead.name }),
     note: notes,
     leadId: lead.id,
-    deduplicationKey: `enrolment-request:${lead.id}`,
+    deduplicationKey: getRequestTaskKey(lead.id),
   });
 }

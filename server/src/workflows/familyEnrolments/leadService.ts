@@ -1,6 +1,8 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
+import { getRequestTaskKey } from '../../modules/enrolmentPage/index.js';
 import { convertLead, findLearners, linkLearners, type LeadRow } from '../../modules/leads/index.js';
+import { resolveTask } from '../../modules/tasks/index.js';
 import type { SavedFamily } from './memberService.js';
 import type { EnrolledLearnerInput } from './schemas.js';
 
@@ -26,4 +28,5 @@ export async function convertFamilyLead(
   }
   await convertLead(context, lead.id, { studentId: lead.studentId ?? learners[0]?.student.id });
   await linkLearners(context, lead.id, links);
+  await resolveTask(context, getRequestTaskKey(lead.id));
 }

@@ -1,0 +1,1 @@
+export { getRequestTaskKey } from './requestService.js';
