@@ -37,6 +37,19 @@ defineScreens([
     ...fromLead,
     prepare: (page) => openClasses(page).then(() => findButton(page, /^Start and price/).click()),
   },
+  {
+    name: 'family-waiting',
+    ...fromLead,
+    async prepare(page, account) {
+      const [{ id: classId }] = (await account.get('/classes?search=Kids')).items;
+      const { id: studentId } = await account.post('/people', { kind: 'student', fullName: 'Yuki Mori' });
+      await account.post('/enrolments', { classId, studentId });
+      await account.patch(`/classes/${classId}`, { capacity: 1 });
+      await openClasses(page);
+      await findButton(page, 'All classes').click();
+      await findButton(page, /Kids A1/).click();
+    },
+  },
   { name: 'family-review', ...fromLead, prepare: openReview },
   {
     name: 'family-enrolled',

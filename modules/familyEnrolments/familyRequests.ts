@@ -22,13 +22,16 @@ export function toMembersBody({ adults, learners }: Family): MembersBody {
 export function toFamilyBody(family: Family, leadId: string | undefined): FamilyBody | null {
   const learners: FamilyBody['learners'] = [];
   for (const learner of family.learners) {
-    if (!learner.schoolClass || !learner.materials) return null;
+    const { schoolClass, joinsWaitingList } = learner;
+    const materials = joinsWaitingList ? [] : learner.materials;
+    if (!schoolClass || !materials) return null;
     learners.push({
       ...toLearnerBody(learner),
       ...learner.terms,
       leadLearnerId: learner.leadLearner?.id,
-      classId: learner.schoolClass.id,
-      materialIds: learner.materials.map(({ id }) => id),
+      classId: schoolClass.id,
+      joinsWaitingList,
+      materialIds: materials.map(({ id }) => id),
     });
   }
   return { adults: toMembersBody(family).adults, learners, leadId };

@@ -32,9 +32,11 @@ export const familyEnrolments = {
     terms: 'Start and price',
     none: 'No class has a free seat.',
     noneAtLevel: 'No {{level}} class has a free seat. These are of other levels.',
-    full: 'This class has no free seat. Choose another, or use the class’s waiting list.',
+    wait: 'Add to waiting list',
+    waitHint: 'The class is full. Nothing is charged.',
   },
   review: {
+    waiting: 'Waiting for {{className}}',
     edit: 'Edit {{name}}',
     noPrice: 'The class has no price',
     contact: 'Contact',
@@ -46,6 +48,7 @@ export const familyEnrolments = {
     autoCollectOff: 'Auto-collect is off, so tuition is not invoiced now. Create the invoices in Finance.',
   },
   result: {
+    waitingTitle: 'On the waiting list',
     title_one: '{{count}} learner enrolled',
     title_other: '{{count}} learners enrolled',
     contract: {

@@ -34,9 +34,11 @@ export const familyEnrolments: typeof english = {
     terms: 'Inicio y precio',
     none: 'Ningún grupo tiene plazas libres.',
     noneAtLevel: 'Ningún grupo {{level}} tiene plazas. Estos son de otros niveles.',
-    full: 'Este grupo no tiene plazas. Elige otro o usa la lista de espera del grupo.',
+    wait: 'Añadir a la lista de espera',
+    waitHint: 'El grupo está lleno. No se cobra nada.',
   },
   review: {
+    waiting: 'En espera para {{className}}',
     edit: 'Editar a {{name}}',
     noPrice: 'El grupo no tiene precio',
     contact: 'Contacto',
@@ -49,6 +51,7 @@ export const familyEnrolments: typeof english = {
       'El cobro automático está desactivado, así que el curso no se factura ahora. Crea las facturas en Finanzas.',
   },
   result: {
+    waitingTitle: 'En la lista de espera',
     title_one: '{{count}} alumno matriculado',
     title_other: '{{count}} alumnos matriculados',
     contract: {

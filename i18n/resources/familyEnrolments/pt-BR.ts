@@ -34,9 +34,11 @@ export const familyEnrolments: typeof english = {
     terms: 'Início e preço',
     none: 'Nenhuma turma tem vaga.',
     noneAtLevel: 'Nenhuma turma {{level}} tem vaga. Estas são de outros níveis.',
-    full: 'Esta turma não tem vaga. Escolha outra ou use a lista de espera da turma.',
+    wait: 'Pôr na lista de espera',
+    waitHint: 'A turma está cheia. Nada é cobrado.',
   },
   review: {
+    waiting: 'Na espera por {{className}}',
     edit: 'Editar {{name}}',
     noPrice: 'A turma não tem preço',
     contact: 'Contato',
@@ -49,6 +51,7 @@ export const familyEnrolments: typeof english = {
       'A cobrança automática está desligada, então o curso não é faturado agora. Crie as faturas no Financeiro.',
   },
   result: {
+    waitingTitle: 'Na lista de espera',
     title_one: '{{count}} aluno matriculado',
     title_other: '{{count}} alunos matriculados',
     contract: {

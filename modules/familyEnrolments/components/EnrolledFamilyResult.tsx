@@ -13,18 +13,19 @@ import { goBack } from '@/common/components/layout/ScreenHeader';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { WaitingLearnerRow } from './ReviewSummary';
 
 /** What was stored, with the way to each record. */
 export function EnrolledFamilyResult({ family }: { family: Schemas['EnrolledFamily'] }): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'enrolments', 'common']);
   const { formatMoney, formatSlots } = useFormatter();
-  const { learners, receipt, invitation, contact } = family;
+  const { learners, waitingLearners, receipt, invitation, contact } = family;
   return (
     <ScrollScreen isModal footer={<Button label={t('common:done')} onPress={goBack} />}>
       <Column align="center">
         <IconTile icon="checkmark" tone="success" size="large" />
         <Text variant="title" role="heading" align="center">
-          {t('result.title', { count: learners.length })}
+          {learners.length > 0 ? t('result.title', { count: learners.length }) : t('result.waitingTitle')}
         </Text>
       </Column>
       <RowGroup>
@@ -38,6 +39,13 @@ export function EnrolledFamilyResult({ family }: { family: Schemas['EnrolledFami
             lineCount={2}
             leading={<Avatar name={fullName} />}
             onPress={() => router.push(`/people/${studentId}`)}
+          />
+        ))}
+        {waitingLearners.map((learner) => (
+          <WaitingLearnerRow
+            key={learner.studentId}
+            learner={learner}
+            onPress={() => router.push(`/people/${learner.studentId}`)}
           />
         ))}
       </RowGroup>

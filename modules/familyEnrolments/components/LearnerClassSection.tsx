@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/content/IconTile';
-import { Notice } from '@/common/components/content/Notice';
 import { Text } from '@/common/components/content/Text';
 import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
+import { CheckRow } from '@/common/components/lists/CheckRow';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { QueryFallback } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
@@ -65,7 +65,7 @@ function ChosenClass(props: ChosenClassProps): ReactElement {
   const { t } = useTranslation(['familyEnrolments', 'enrolments']);
   const { formatDate, formatNumber } = useFormatter();
   const termsSheet = useDisclosure();
-  const { terms } = learner;
+  const { terms, joinsWaitingList } = learner;
   const setTerms = (value: Terms): void => form.setValue(`${path}.terms`, value);
   const startDate = terms.startDate > schoolClass.startDate ? terms.startDate : schoolClass.startDate;
 
@@ -81,25 +81,36 @@ function ChosenClass(props: ChosenClassProps): ReactElement {
           }
           onPress={() => form.setValue(`${path}.schoolClass`, null)}
         />
-        <ListRow
-          title={t('classes.terms')}
-          subtitle={joinDetails(
-            t('enrolments:starts', { date: formatDate(startDate, 'short') }),
-            terms.discountPct !== null &&
-              t('enrolments:discountOf', { percent: formatNumber(terms.discountPct) }),
-          )}
-          leading={<IconTile icon="pricetags-outline" />}
-          onPress={termsSheet.open}
-        />
+        {schoolClass.freeSeatCount === 0 && (
+          <CheckRow
+            title={t('classes.wait')}
+            subtitle={t('classes.waitHint')}
+            isChecked={joinsWaitingList}
+            onToggle={() => form.setValue(`${path}.joinsWaitingList`, !joinsWaitingList)}
+          />
+        )}
+        {!joinsWaitingList && (
+          <ListRow
+            title={t('classes.terms')}
+            subtitle={joinDetails(
+              t('enrolments:starts', { date: formatDate(startDate, 'short') }),
+              terms.discountPct !== null &&
+                t('enrolments:discountOf', { percent: formatNumber(terms.discountPct) }),
+            )}
+            leading={<IconTile icon="pricetags-outline" />}
+            onPress={termsSheet.open}
+          />
+        )}
       </RowGroup>
-      {schoolClass.freeSeatCount === 0 && !learner.recordId && (
-        <Notice tone="warning" message={t('classes.full')} />
+      {!joinsWaitingList && (
+        <>
+          <BooksField {...props} />
+          <DiscountChips
+            discountId={terms.discountId}
+            onChange={(discountId) => setTerms({ ...terms, discountId, discountPct: null })}
+          />
+        </>
       )}
-      <BooksField {...props} />
-      <DiscountChips
-        discountId={terms.discountId}
-        onChange={(discountId) => setTerms({ ...terms, discountId, discountPct: null })}
-      />
       {termsSheet.isOpen && (
         <TermsSheet
           title={t('classes.terms')}
@@ -118,6 +129,8 @@ export function LearnerClassSection({ form, path }: LearnerClassSectionProps): R
   const learner = useWatch({ control: form.control, name: path });
 
   function selectClass(schoolClass: Schemas['ClassSummary']): void {
+    // A seat may be held for an existing student, so only a new learner waits by default.
+    form.setValue(`${path}.joinsWaitingList`, schoolClass.freeSeatCount === 0 && !learner.recordId);
     form.setValue(`${path}.materials`, null);
     form.setValue(`${path}.schoolClass`, schoolClass);
   }

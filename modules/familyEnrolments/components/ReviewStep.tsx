@@ -16,7 +16,7 @@ import { EnrolmentWarnings, FirstPaymentCard, PaymentChoiceField } from '@/modul
 import { isPositiveAmount, PreviewView } from '@/modules/finance';
 import type { FamilyBody } from '../familyRequests';
 import { getMemberPath, type MemberPath } from '../getMemberPath';
-import { ContactCard, LearnerRow, type ReviewChoices } from './ReviewSummary';
+import { ContactCard, LearnerRow, WaitingLearnerRow, type ReviewChoices } from './ReviewSummary';
 import { StepScreen, type Step } from './StepScreen';
 
 interface ReviewStepProps {
@@ -48,15 +48,18 @@ export function ReviewStep({
   const amountDue = family?.firstPayment.amountDue ?? '0';
   const isPaying = method !== 'later' && isPositiveAmount(amountDue);
   const refusedPath = getMemberPath(error);
+  const isOnlyWaiting = body.learners.every(({ joinsWaitingList }) => joinsWaitingList);
   const openClasses = (): void => onChangeStep('classes');
 
   const form = useAppForm({
     schema: z.object({}),
     defaultValues: {},
     async onSubmit(): Promise<void> {
-      const learners = body.learners.map((learner, index) => ({
+      const enrolledLearners = body.learners.filter(({ joinsWaitingList }) => !joinsWaitingList);
+      const learners = body.learners.map((learner) => ({
         ...learner,
-        expectedAgreedTotal: family?.learners[index]?.offer.agreedPlan?.total ?? '0',
+        expectedAgreedTotal:
+          family?.learners[enrolledLearners.indexOf(learner)]?.offer.agreedPlan?.total ?? '0',
       }));
       const firstPayment = isPaying ? { method } : undefined;
       const enrolledFamily = await enrolFamily.mutateAsync({
@@ -72,6 +75,7 @@ export function ReviewStep({
     contact,
     firstPayment,
     laterTuition,
+    waitingLearners,
   }: Schemas['FamilyEnrolmentPreview']): ReactElement {
     const laterNote =
       laterTuition &&
@@ -85,6 +89,9 @@ export function ReviewStep({
           {learners.map((learner, index) => (
             <LearnerRow key={index} learner={learner} onEdit={openClasses} />
           ))}
+          {waitingLearners.map((learner) => (
+            <WaitingLearnerRow key={learner.studentId} learner={learner} onPress={openClasses} />
+          ))}
         </RowGroup>
         {learners.map(({ offer }, index) => (
           <EnrolmentWarnings key={index} offer={offer} />
@@ -95,7 +102,7 @@ export function ReviewStep({
           onChange={onChangeChoices}
           onEdit={() => onChangeStep('members')}
         />
-        <FirstPaymentCard payment={firstPayment} footnote={laterNote} />
+        {learners.length > 0 && <FirstPaymentCard payment={firstPayment} footnote={laterNote} />}
         {learners.some(({ offer }) => offer.tuition.outcome === 'auto_collect_off') && (
           <Notice message={t('review.autoCollectOff')} />
         )}
@@ -116,7 +123,7 @@ export function ReviewStep({
       submitLabel={
         isPaying && !error
           ? t('enrolments:firstPayment.submit', { amount: formatMoney(amountDue) })
-          : t('enrolments:enrol')
+          : t(isOnlyWaiting ? 'classes.wait' : 'enrolments:enrol')
       }
       isSubmitDisabled={!preview.isCurrent}
       onBack={openClasses}

@@ -60,6 +60,28 @@ export function LearnerRow({ learner, onEdit }: LearnerRowProps): ReactElement {
   );
 }
 
+interface WaitingLearnerRowProps {
+  learner: FamilyPreview['waitingLearners'][number];
+  onPress(): void;
+}
+
+export function WaitingLearnerRow({
+  learner: { fullName, className },
+  onPress,
+}: WaitingLearnerRowProps): ReactElement {
+  const { t } = useTranslation('familyEnrolments');
+  return (
+    <ListRow
+      title={fullName}
+      subtitle={t('review.waiting', { className })}
+      subtitleColor="warning"
+      lineCount={2}
+      leading={<Avatar name={fullName} />}
+      onPress={onPress}
+    />
+  );
+}
+
 export interface ReviewChoices {
   method: PaymentChoice;
   invite: boolean;

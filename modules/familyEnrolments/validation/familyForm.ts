@@ -33,6 +33,7 @@ const learnerSchema = memberSchema.extend({
   /** Null until the class's books have loaded. */
   materials: z.custom<IssuableMaterial[] | null>(),
   terms: z.custom<Terms>(),
+  joinsWaitingList: z.boolean(),
 });
 
 export const familyFormSchema = z.object({ adults: z.array(adultSchema), learners: z.array(learnerSchema) });
@@ -52,7 +53,7 @@ export function createAdultValues(values: Partial<AdultValues> = {}): AdultValue
 
 export function createLearnerValues(values: Partial<LearnerValues> = {}): LearnerValues {
   const choices = { level: null, schoolClass: null, materials: null, terms: createDefaultTerms() };
-  return { ...blankMember, birthDate: '', leadLearner: null, ...choices, ...values };
+  return { ...blankMember, birthDate: '', leadLearner: null, joinsWaitingList: false, ...choices, ...values };
 }
 
 /** A lead gives its contact and the learners who are not students yet, or all of them when each is one. */

@@ -22,8 +22,9 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
   const lostReasonSheet = useDisclosure();
   const updateLead = useApiMutation('patch', '/leads/{id}', { onError: showErrorToast });
   const path = { id: lead.id };
-  const hasNewLearner = lead.learners.some(({ studentId }) => !studentId);
-  const startEnrolment = hasNewLearner
+  // Until the lead has a student, a learner who is one only waits for a seat.
+  const hasUnenrolledLearner = lead.learners.some(({ studentId }) => !studentId || !lead.studentId);
+  const startEnrolment = hasUnenrolledLearner
     ? (): void => router.push(`/enrolments/family?leadId=${lead.id}`)
     : onConvert;
 
@@ -42,7 +43,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
           hasMenu
           onPress={stageSheet.open}
         />
-        {lead.studentId && !hasNewLearner ? (
+        {lead.studentId && !hasUnenrolledLearner ? (
           <Button
             label={t('openStudent')}
             variant="tonal"
@@ -52,7 +53,7 @@ export function LeadToolbar({ lead, onConvert }: { lead: Schemas['Lead']; onConv
           />
         ) : (
           <Button
-            label={t(hasNewLearner ? 'enrolments:enrol' : 'convert.action')}
+            label={t(hasUnenrolledLearner ? 'enrolments:enrol' : 'convert.action')}
             size="small"
             style={styles.nextStep}
             onPress={startEnrolment}

@@ -11,6 +11,12 @@ import { createFamilyFixture, rita } from './familyFixture.js';
 const server = await startTestServer();
 const firstPayment = { method: 'pix' };
 
+async function createFullClass(admin) {
+  const { id: classId } = await createTestClass(admin, { capacity: 1, tuitionAmount: '900' });
+  await createTestEnrolment(admin, { classId });
+  return classId;
+}
+
 describe('the first payment', () => {
   test('the preview totals the first installments and the books', async () => {
     const { previewFamily } = await createFamilyFixture(server);
@@ -105,6 +111,15 @@ describe('seats and books', () => {
     for (const path of ['/people?kind=student', '/guardians', '/invoices']) {
       expect(await listItems(path)).toEqual([]);
     }
+  });
+
+  test('a sibling on a waiting list is not charged', async () => {
+    const { admin, postFamily, tomas, ines } = await createFamilyFixture(server);
+    const waitingLearner = { ...ines, classId: await createFullClass(admin), joinsWaitingList: true };
+    expect(await readBody(postFamily({ learners: [tomas, waitingLearner], firstPayment }))).toMatchObject({
+      receipt: { amount: '410.00' },
+      waitingLearners: [{ fullName: 'Inês Alves' }],
+    });
   });
 
   test('siblings who choose the same copy get one each', async () => {
@@ -231,6 +246,13 @@ describe('from a lead', () => {
       stage: 'won',
       learners: family.learners.map(({ studentId }) => ({ studentId })),
     });
+  });
+
+  test('leaves the lead open when every learner waits', async () => {
+    const { admin, postFamily, leadId, learners } = await createLeadFixture();
+    const waitingLearner = { ...learners[0], classId: await createFullClass(admin), joinsWaitingList: true };
+    await readBody(postFamily({ leadId, learners: [waitingLearner] }));
+    expect((await readBody(admin.get(`/leads/${leadId}`))).stage).toBe('new');
   });
 
   test('returns 409 lead_already_converted when a colleague enrolled the learner first', async () => {

@@ -1,12 +1,18 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { getRequestTaskKey } from '../../modules/enrolmentPage/index.js';
-import { convertLead, findLearners, linkLearners, type LeadRow } from '../../modules/leads/index.js';
+import {
+  convertLead,
+  findLearners,
+  linkLearners,
+  publishLeadChange,
+  type LeadRow,
+} from '../../modules/leads/index.js';
 import { resolveTask } from '../../modules/tasks/index.js';
 import type { SavedFamily } from './memberService.js';
 import type { EnrolledLearnerInput } from './schemas.js';
 
-/** Marks the lead as won, and records the student that each of its learners became. */
+/** Records the student that each of the lead's learners became. The lead is won unless all of them wait. */
 export async function convertFamilyLead(
   context: UnitContext,
   lead: LeadRow,
@@ -26,7 +32,10 @@ export async function convertFamilyLead(
       );
     }
   }
-  await convertLead(context, lead.id, { studentId: lead.studentId ?? learners[0]?.student.id });
+  const enrolledLearner = learners.find(({ input }) => !input.joinsWaitingList);
+  if (enrolledLearner)
+    await convertLead(context, lead.id, { studentId: lead.studentId ?? enrolledLearner.student.id });
   await linkLearners(context, lead.id, links);
+  await publishLeadChange(context, lead.id);
   await resolveTask(context, getRequestTaskKey(lead.id));
 }

@@ -49,6 +49,8 @@ const enrolledLearnerSchema = learnerSchema.extend({
     materialIds: true,
     expectedAgreedTotal: true,
   }).shape,
+  /** Adds the learner to the full class's waiting list, with no terms or books. */
+  joinsWaitingList: z.boolean().optional(),
   /** The learner of `leadId` who becomes this student. */
   leadLearnerId: idSchema.optional(),
 });
@@ -92,8 +94,11 @@ const learnerPreviewSchema = z.object({
 export const familyPreviewSchema = z
   .object({
     contact: contactSchema,
-    /** In the order of the request. */
+    /** Those who are enrolled, in the order of the request. */
     learners: z.array(learnerPreviewSchema),
+    waitingLearners: z.array(
+      z.object({ studentId: z.string(), fullName: z.string(), className: z.string() }),
+    ),
     firstPayment: firstPaymentSchema,
     /** The tuition that is agreed beyond the first payment. Null when there is none. */
     laterTuition: z

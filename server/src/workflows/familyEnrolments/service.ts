@@ -1,8 +1,9 @@
 import { runInTransaction, type RequestContext, type UnitContext } from '../../context.js';
 import { runAndRollBack } from '../../database/runAndRollBack.js';
+import { getClassRow } from '../../modules/classes/index.js';
+import { addToWaitingList } from '../../modules/enrolments/index.js';
 import { selectCopies } from '../../modules/inventory/index.js';
 import { getLeadRow } from '../../modules/leads/index.js';
-import type { Person } from '../../modules/people/index.js';
 import { assertExpectedAmount, formatAmount, sumAmounts } from '../../values/money.js';
 import { createEnrolment, previewEnrolment, settleFirstPayment } from '../enrolments/index.js';
 import { getContact, inviteContact, setContactOptOut, type ContactReference } from './contactService.js';
@@ -12,10 +13,20 @@ import { saveMembers, type SavedFamily } from './memberService.js';
 import type { EnrolFamilyInput, EnrolledFamily, EnrolledLearnerInput, FamilyPreview } from './schemas.js';
 
 type EnrolledLearner = EnrolledFamily['learners'][number];
+type SavedLearner = SavedFamily<EnrolledLearnerInput>['learners'][number];
+
+async function addWaitingLearner(
+  context: UnitContext,
+  { input, student }: SavedLearner,
+): Promise<FamilyPreview['waitingLearners'][number]> {
+  await addToWaitingList(context, input.classId, student.id);
+  const { name: className } = await getClassRow(context, input.classId);
+  return { studentId: student.id, fullName: student.fullName, className };
+}
 
 async function enrolLearner(
   context: UnitContext,
-  { input, student }: { input: EnrolledLearnerInput; student: Person },
+  { input, student }: SavedLearner,
   guardianId: string | undefined,
 ): Promise<EnrolledLearner> {
   const request = { ...input, studentId: student.id };
@@ -64,10 +75,12 @@ export async function enrolFamily(context: RequestContext, input: EnrolFamilyInp
   if (lead) await convertFamilyLead(context, lead, family);
 
   const learners: EnrolledLearner[] = [];
+  const waitingLearners: FamilyPreview['waitingLearners'] = [];
   for (const [index, learner] of family.learners.entries()) {
-    learners.push(
-      await runForMember(`learners.${index}`, () => enrolLearner(context, learner, family.guardianId)),
-    );
+    await runForMember(`learners.${index}`, async () => {
+      if (learner.input.joinsWaitingList) waitingLearners.push(await addWaitingLearner(context, learner));
+      else learners.push(await enrolLearner(context, learner, family.guardianId));
+    });
   }
   const enrolmentIds = learners.map(({ enrolmentId }) => enrolmentId);
   const { firstPayment, receipt } = await settleFirstPayment(context, enrolmentIds, input.firstPayment);
@@ -75,6 +88,7 @@ export async function enrolFamily(context: RequestContext, input: EnrolFamilyInp
   return {
     contact: await getContact(context, contact),
     learners,
+    waitingLearners,
     firstPayment,
     laterTuition: sumLaterTuition(learners, currency),
     receipt,
