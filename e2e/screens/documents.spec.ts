@@ -120,7 +120,7 @@ defineScreens([
   },
   { name: 'documents-viewer', path: findContractPath },
   { name: 'documents-accept', role: 'guardian', path: findContractPath },
-  { name: 'documents-accepted', role: 'guardian', path: (account) => findContractPath(account, 'accepted') },
+  { name: 'documents-accepted', role: 'student', path: (account) => findContractPath(account, 'accepted') },
   {
     name: 'documents-accept-at-desk',
     path: findContractPath,

@@ -158,7 +158,7 @@ export const documents = {
     unaccepted: 'Not accepted',
   },
   terms: {
-    course: 'Course',
+    dates: 'Dates',
     lessons: 'Lessons',
     tuition: 'Tuition',
     payer: 'Payer',

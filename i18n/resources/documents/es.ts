@@ -161,7 +161,7 @@ export const documents: typeof english = {
     unaccepted: 'Sin aceptar',
   },
   terms: {
-    course: 'Curso',
+    dates: 'Fechas',
     lessons: 'Clases',
     tuition: 'Precio',
     payer: 'Pagador',

@@ -161,7 +161,7 @@ export const documents: typeof english = {
     unaccepted: 'Não aceitos',
   },
   terms: {
-    course: 'Curso',
+    dates: 'Período',
     lessons: 'Aulas',
     tuition: 'Valor',
     payer: 'Pagador',

@@ -20,14 +20,14 @@ export function ContractSummary({
   const isNarrow = useIsNarrowScreen();
   const { height } = useWindowDimensions();
   if (!terms || isNarrow || height < MIN_WINDOW_HEIGHT) return null;
-  const { className, startDate, endDate, slots, total, installmentCount, installmentAmount } = terms;
+  const { startDate, endDate, slots, total, installmentCount, installmentAmount } = terms;
   const tuition = installmentAmount
     ? `${installmentCount} × ${formatMoney(installmentAmount)}`
     : total && t('terms.total', { total: formatMoney(total), count: installmentCount });
   return (
     <Toolbar>
       <Card>
-        <DetailRow label={t('terms.course')} value={`${className}, ${formatDateRange(startDate, endDate)}`} />
+        <DetailRow label={t('terms.dates')} value={formatDateRange(startDate, endDate)} />
         {slots.length > 0 && <DetailRow label={t('terms.lessons')} value={formatSlots(slots)} />}
         {tuition ? <DetailRow label={t('terms.tuition')} value={tuition} /> : null}
         <DetailRow label={t('terms.payer')} value={payerName} />

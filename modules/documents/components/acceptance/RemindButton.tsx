@@ -7,6 +7,7 @@ import { ActionSheet, type SheetAction } from '@/common/components/sheets/Action
 import { useDevice } from '@/common/device/deviceAdapters';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
+import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 
@@ -85,7 +86,7 @@ export function RemindButton({ document, label, grows }: RemindButtonProps): Rea
           subtitle={
             remindedAt
               ? t('request.lastReminder', { time: formatDateTime(remindedAt) })
-              : document.studentName
+              : joinDetails(document.studentName, document.className)
           }
           actions={actions}
           onClose={sheet.close}

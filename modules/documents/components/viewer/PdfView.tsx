@@ -70,9 +70,9 @@ export function PdfView({ id }: { id: string }): ReactElement {
               source={{ uri: page.imageUri }}
               style={[styles.image, { aspectRatio: page.aspectRatio }]}
             />
-            <Text variant="secondary" color="secondaryText" align="center" isTabular>
+            {pageCount !== 1 && (<Text variant="secondary" color="secondaryText" align="center" isTabular>
               {getLabel(page)}
-            </Text>
+            </Text>)}
           </Touchable>
         )}
       />
