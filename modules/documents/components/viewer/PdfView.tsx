@@ -70,9 +70,11 @@ export function PdfView({ id }: { id: string }): ReactElement {
               source={{ uri: page.imageUri }}
               style={[styles.image, { aspectRatio: page.aspectRatio }]}
             />
-            {pageCount !== 1 && (<Text variant="secondary" color="secondaryText" align="center" isTabular>
-              {getLabel(page)}
-            </Text>)}
+            {pageCount !== 1 && (
+              <Text variant="secondary" color="secondaryText" align="center" isTabular>
+                {getLabel(page)}
+              </Text>
+            )}
           </Touchable>
         )}
       />

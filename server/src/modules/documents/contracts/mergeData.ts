@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { UnitContext } from '../../../context.js';
 import { formatDate, formatSchedule } from '../../../values/dates.js';
-import { getLocale, type Language } from '../../../values/language.js';
+import { getLocale } from '../../../values/language.js';
 import { capAmount, formatAmount, formatCurrency, sumAmounts } from '../../../values/money.js';
 import { formatPhone } from '../../../values/phone.js';
 import { buildAgreedPlan } from '../../finance/index.js';
