@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { RequestContext } from '../../src/context.js';
 import { listGuestLessons } from '../../src/modules/guests/index.js';
 import { createLead } from '../../src/modules/leads/service.js';
-import { bookTrial } from '../../src/workflows/trials/index.js';
+import { bookTrial } from '../../src/workflows/trials/bookingService.js';
 import type { DemoNetwork } from './demoNetwork.js';
 
 const family = {

@@ -5,7 +5,7 @@ import { runInTransaction } from '../../src/context.js';
 import { processUnitTrials } from '../../src/workflows/trials/scheduleService.js';
 import { getTestLesson } from '../factories/classes.js';
 import { createTestGuest, getUpcomingTestLesson } from '../factories/trials.js';
-import { createTestSchool } from '../factories/users.js';
+import { createWhatsAppSchool } from '../factories/whatsApp.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -13,7 +13,7 @@ const server = await startTestServer();
 
 /** A trial on Monday 15 March, 18:00 to 19:30. */
 async function createTrialFixture() {
-  const { unit, admin } = await createTestSchool(server);
+  const { unit, admin } = await createWhatsAppSchool(server);
   const lesson = await getUpcomingTestLesson(admin);
   const guest = await createTestGuest(admin, lesson.id, { name: 'Yuki', phone: '(11) 98888-7777' });
 
@@ -45,6 +45,16 @@ describe('the reminder', () => {
     await runJobAt('2027-03-14T09:00');
     await runJobAt('2027-03-14T09:05');
     expect(await listNotices()).toEqual(['trial_reminder 2027-03-15']);
+  });
+
+  test("reaches the lead's phone by WhatsApp", async () => {
+    const { runJobAt } = await createTrialFixture();
+    await runJobAt('2027-03-14T09:00');
+    server.adapters.clock.setTime('2027-03-14T09:01:00-03:00');
+    await server.runJobs();
+    expect(JSON.stringify(server.adapters.whatsAppSender.acceptedMessages)).toMatch(
+      /5511988887777.*Yuki.*18:00/,
+    );
   });
 
   test.each(['2027-03-13T12:00', '2027-03-14T08:55'])('is not sent at %s', async (localTime) => {

@@ -1,1 +1,0 @@
-export { bookTrial } from './bookingService.js';
