@@ -1,4 +1,5 @@
-import { differenceInYears, parseISO } from 'date-fns';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';

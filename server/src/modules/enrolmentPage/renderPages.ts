@@ -17,9 +17,21 @@ interface FormState {
   failure?: 'invalid' | 'rateLimited';
 }
 
+interface ClassView extends Pick<ListedClass, 'id' | 'name' | 'level'> {
+  schedule: string;
+  start: string | false;
+  seats: string;
+}
+
+interface FieldView {
+  id: string;
+  value: string;
+  error: string | false;
+}
+
 const statusByFailure = { invalid: 400, rateLimited: 429 };
 
-function describeClass({ today }: UnitContext, schoolClass: ListedClass, language: Language) {
+function describeClass({ today }: UnitContext, schoolClass: ListedClass, language: Language): ClassView {
   const t = getTranslator(language, 'enrolmentPage');
   const { id, name, level, slots, startDate, freeSeatCount } = schoolClass;
   return {
@@ -40,7 +52,7 @@ export async function renderForm(
   const t = getTranslator(language, 'enrolmentPage');
   const text = t('form', { name: context.unit.name, returnObjects: true });
   const classes = (await findListedClasses(context)).map((row) => describeClass(context, row, language));
-  const createField = (id: string, value: string | null | undefined) => {
+  const createField = (id: string, value: string | null | undefined): FieldView => {
     const errorKey = errors[id];
     return { id, value: value ?? '', error: errorKey ? t(`errors.${errorKey}`) : false };
   };

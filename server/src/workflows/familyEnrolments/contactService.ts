@@ -11,15 +11,15 @@ import type { EnrolledFamily, FamilyContact } from './schemas.js';
 
 /** The record of the family's contact. */
 export interface ContactReference {
-  role: 'guardian' | 'student';
+  kind: 'guardian' | 'student';
   id: string;
 }
 
 export async function getContact(
   context: UnitContext,
-  { role, id }: ContactReference,
+  { kind, id }: ContactReference,
 ): Promise<FamilyContact> {
-  const record = role === 'guardian' ? await getGuardian(context, id) : await getPerson(context, id);
+  const record = kind === 'guardian' ? await getGuardian(context, id) : await getPerson(context, id);
   if (await hasAccount(context, id)) return { ...record, invitationState: 'has_account' };
   return { ...record, invitationState: record.email ? 'available' : 'no_email' };
 }
@@ -30,7 +30,7 @@ export async function setContactOptOut(
   whatsappOptOut: boolean,
 ): Promise<void> {
   if ((await getContact(context, reference)).whatsappOptOut === whatsappOptOut) return;
-  const updateRecord = reference.role === 'guardian' ? updateGuardianRecord : updatePersonRecord;
+  const updateRecord = reference.kind === 'guardian' ? updateGuardianRecord : updatePersonRecord;
   await updateRecord(context, reference.id, { whatsappOptOut });
 }
 
@@ -39,10 +39,14 @@ export async function inviteContact(
   context: RequestContext,
   reference: ContactReference,
 ): Promise<EnrolledFamily['invitation']> {
-  const { role, id } = reference;
+  const { kind, id } = reference;
   const { email, invitationState } = await getContact(context, reference);
   if (!email || invitationState !== 'available') return null;
-  const holder = role === 'guardian' ? { guardianId: id } : { personId: id };
-  const user = await inviteUser(context, { ...holder, role, email, unitId: context.unit.id }, undefined);
+  const holder = kind === 'guardian' ? { guardianId: id } : { personId: id };
+  const user = await inviteUser(
+    context,
+    { ...holder, role: kind, email, unitId: context.unit.id },
+    undefined,
+  );
   return { userId: user.id, isEmailQueued: user.isEmailQueued };
 }

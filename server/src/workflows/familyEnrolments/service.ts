@@ -59,9 +59,9 @@ function sumLaterTuition(learners: EnrolledLearner[], currency: string): FamilyP
 }
 
 function selectContact({ guardianId, learners }: SavedFamily<unknown>): ContactReference {
-  if (guardianId) return { role: 'guardian', id: guardianId };
+  if (guardianId) return { kind: 'guardian', id: guardianId };
   if (!learners[0]) throw new Error('learners must have at least one element');
-  return { role: 'student', id: learners[0].student.id };
+  return { kind: 'student', id: learners[0].student.id };
 }
 
 /** Saves the people, enrols each learner, takes one receipt and invites the contact, all or none. */
