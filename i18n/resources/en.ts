@@ -1,4 +1,5 @@
 export { activity } from './activity/en';
+export { announcements } from './announcements/en';
 export { attendance } from './attendance/en';
 export { auth } from './auth/en';
 export { bankStatements } from './bankStatements/en';
@@ -25,6 +26,7 @@ export { merge } from './merge/en';
 export { messaging } from './messaging/en';
 export { monthEnd } from './monthEnd/en';
 export { navigation } from './navigation/en';
+export { notifications } from './notifications/en';
 export { orders } from './orders/en';
 export { pauses } from './pauses/en';
 export { people } from './people/en';

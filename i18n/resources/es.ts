@@ -1,4 +1,5 @@
 export { activity } from './activity/es';
+export { announcements } from './announcements/es';
 export { attendance } from './attendance/es';
 export { auth } from './auth/es';
 export { bankStatements } from './bankStatements/es';
@@ -25,6 +26,7 @@ export { merge } from './merge/es';
 export { messaging } from './messaging/es';
 export { monthEnd } from './monthEnd/es';
 export { navigation } from './navigation/es';
+export { notifications } from './notifications/es';
 export { orders } from './orders/es';
 export { pauses } from './pauses/es';
 export { people } from './people/es';

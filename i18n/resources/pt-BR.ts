@@ -1,4 +1,5 @@
 export { activity } from './activity/pt-BR';
+export { announcements } from './announcements/pt-BR';
 export { attendance } from './attendance/pt-BR';
 export { auth } from './auth/pt-BR';
 export { bankStatements } from './bankStatements/pt-BR';
@@ -25,6 +26,7 @@ export { merge } from './merge/pt-BR';
 export { messaging } from './messaging/pt-BR';
 export { monthEnd } from './monthEnd/pt-BR';
 export { navigation } from './navigation/pt-BR';
+export { notifications } from './notifications/pt-BR';
 export { orders } from './orders/pt-BR';
 export { pauses } from './pauses/pt-BR';
 export { people } from './people/pt-BR';

@@ -13,14 +13,16 @@ interface FileUploadOptions<TOutput> {
   mimeTypes?: string[];
   /** The route's path parameters. */
   path?: Record<string, string>;
-  onSuccess(output: TOutput): void;
+  onSuccess?(output: TOutput): void;
 }
 
-export interface FileUpload {
+export interface FileUpload<TOutput = unknown> {
   /** Opens the picker and uploads the chosen file. */
   start(): void;
   /** Uploads a file from another source, such as an `AttachmentSheet`, with the form's other `fields`. */
   sendFile(file: PickedFile, fields?: Record<string, string>): void;
+  /** Like `sendFile`, for a form's `onSubmit`, which shows the rejection. */
+  submitFile(file: PickedFile, fields: Record<string, string>): Promise<TOutput>;
   /** Clears `error`. */
   reset(): void;
   isPending: boolean;
@@ -34,10 +36,10 @@ export interface FileUpload {
 export function useFileUpload<TPath extends ApiPath<'post'>>(
   route: TPath,
   { mimeTypes = ['*/*'], path, onSuccess }: FileUploadOptions<ApiOutput<'post', TPath>>,
-): FileUpload {
+): FileUpload<ApiOutput<'post', TPath>> {
   const { pickFile } = useDevice();
   const [fraction, setFraction] = useState(0);
-  const { mutate, reset, isPending, variables, error } = useIdempotentMutation({
+  const { mutate, mutateAsync, reset, isPending, variables, error } = useIdempotentMutation({
     getSubmissionId: () => JSON.stringify([path]),
     sendInput: async ({ file, fields }: Pick<Upload, 'file' | 'fields'>, idempotencyKey) => {
       if ((file.size ?? 0) > MAX_UPLOAD_BYTES) {
@@ -54,5 +56,14 @@ export function useFileUpload<TPath extends ApiPath<'post'>>(
     pickFile(mimeTypes).then((file) => file && sendFile(file), showErrorToast);
   }
 
-  return { start: startUpload, sendFile, reset, isPending, fileName: variables?.file.name, fraction, error };
+  return {
+    start: startUpload,
+    sendFile,
+    submitFile: (file, fields) => mutateAsync({ file, fields }, { onSuccess }),
+    reset,
+    isPending,
+    fileName: variables?.file.name,
+    fraction,
+    error,
+  };
 }

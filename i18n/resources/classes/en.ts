@@ -175,6 +175,7 @@ export const classes = {
       effect: 'The lesson won’t count toward attendance. You can restore it later.',
       heldEffect:
         'Attendance was already taken. The marks are kept, but won’t count unless you restore the lesson.',
+      notifies: 'The class’s families and its teacher will be told.',
       addReplacement: 'Add a replacement',
       replacementHint: 'At the end of the course: {{date}}, {{start}}',
       done: 'Lesson cancelled',

@@ -176,6 +176,7 @@ export const classes: typeof english = {
       title: 'Cancelar la clase',
       effect: 'La clase no contará para la asistencia. Puedes restaurarla después.',
       heldEffect: 'Ya se tomó la asistencia. Las marcas se guardan, pero solo cuentan si restauras la clase.',
+      notifies: 'Se avisará a las familias del grupo y a su profesor.',
       addReplacement: 'Añadir una recuperación',
       replacementHint: 'Al final del curso: {{date}}, {{start}}',
       done: 'Clase cancelada',

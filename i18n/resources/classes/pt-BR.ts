@@ -177,6 +177,7 @@ export const classes: typeof english = {
       effect: 'A aula não contará na frequência. Você pode restaurá-la depois.',
       heldEffect:
         'A chamada já foi feita. As marcações ficam guardadas, mas só contam se a aula for restaurada.',
+      notifies: 'As famílias da turma e o professor serão avisados.',
       addReplacement: 'Adicionar reposição',
       replacementHint: 'No fim do curso: {{date}}, {{start}}',
       done: 'Aula cancelada',

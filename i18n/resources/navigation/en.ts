@@ -16,6 +16,7 @@ export const navigation = {
   inventory: 'Inventory',
   catalogue: 'Catalogue',
   documents: 'Documents',
+  announcements: 'Announcements',
   tasks: 'Tasks',
   inbox: 'Inbox',
   users: 'Accounts',

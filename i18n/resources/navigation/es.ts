@@ -18,6 +18,7 @@ export const navigation: typeof english = {
   inventory: 'Inventario',
   catalogue: 'Catálogo',
   documents: 'Documentos',
+  announcements: 'Comunicados',
   tasks: 'Tareas',
   inbox: 'Bandeja de entrada',
   users: 'Cuentas',

@@ -18,6 +18,7 @@ export const navigation: typeof english = {
   inventory: 'Estoque',
   catalogue: 'Catálogo',
   documents: 'Documentos',
+  announcements: 'Comunicados',
   tasks: 'Tarefas',
   inbox: 'Caixa de entrada',
   users: 'Contas',

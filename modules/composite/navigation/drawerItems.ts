@@ -22,6 +22,7 @@ const drawerItems: DrawerItem[] = [
   { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
   { label: 'tasks', icon: 'checkmark-done-outline', screen: 'tasks/index' },
   { label: 'inbox', icon: 'chatbubbles-outline', screen: 'conversations/index' },
+  { label: 'announcements', icon: 'megaphone-outline', screen: 'announcements/index' },
   { label: 'users', icon: 'key-outline', screen: 'users/index' },
   { label: 'settings', icon: 'settings-outline', screen: 'settings/index' },
 ];

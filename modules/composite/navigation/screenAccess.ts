@@ -126,6 +126,12 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'conversations/[id]': { permission: 'messages.manage' },
   'my-conversation': { permission: 'conversations.use' },
   messages: { permission: 'messages.manage' },
+  notifications: { permission: 'notifications.read' },
+  'settings/my-notifications': { permission: 'notifications.read' },
+  'settings/notifications': { permission: 'settings.manage' },
+  'announcements/index': { permission: 'announcements.send', scope: 'any' },
+  'announcements/new': { permission: 'announcements.send', scope: 'any', isModal: true },
+  'announcements/[id]': { permission: 'notifications.read', scope: 'any' },
   'settings/reminders': { permission: 'settings.manage' },
   'settings/reminder-template': { permission: 'settings.manage', isModal: true },
   'settings/whatsapp': { permission: 'settings.manage' },
@@ -137,6 +143,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   activity: { permission: 'activity.read', scope: 'any' },
   'pending-requests': { permission: 'requests.read', scope: 'any' },
   // Portal
+  agenda: { permission: 'portal.read' },
   'pay/[ids]': { permission: 'portal.pay', isModal: true },
   'settings/payment-details': { permission: 'paymentDetails.manage', isModal: true },
 };

@@ -42,6 +42,12 @@ export const settingsLinks: SettingsLink[] = [
     href: '/settings/payment-details',
   },
   {
+    title: 'notifications:title',
+    subtitle: 'notifications:settings.summary',
+    icon: 'notifications-outline',
+    href: '/settings/notifications',
+  },
+  {
     title: 'reminders:settings.title',
     subtitle: 'reminders:settings.summary',
     icon: 'alarm-outline',

@@ -12,6 +12,7 @@ import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useSearch } from '@/common/hooks/useSearch';
+import { AnnouncementsButton } from '@/modules/announcements';
 import { ContactPickerSheet } from '../components/ContactPickerSheet';
 import { ConversationRow } from '../components/ConversationRow';
 
@@ -60,6 +61,7 @@ export function InboxScreen(): ReactElement {
       subtitle={needsReplyCount > 0 ? t('needsReplyCount', { count: needsReplyCount }) : undefined}
       actions={
         <>
+          <AnnouncementsButton />
           <IconButton
             icon="paper-plane-outline"
             label={t('sentMessages')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { getServerTime } from '@/common/api/serverClock';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { showToast } from '@/common/feedback/toastStore';
@@ -48,6 +49,9 @@ export function CancelLessonSheet({ lesson, subtitle, onClose }: CancelLessonShe
       <Notice
         message={t(lesson.status === 'held' ? 'calendar.cancel.heldEffect' : 'calendar.cancel.effect')}
       />
+      {new Date(lesson.endsAt) > getServerTime() && (
+        <Notice tone="primary" icon="notifications-outline" message={t('calendar.cancel.notifies')} />
+      )}
       <SwitchField
         control={form.control}
         name="addReplacement"

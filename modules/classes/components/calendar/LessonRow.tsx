@@ -19,6 +19,8 @@ type Lesson = Schemas['Lesson'];
 
 interface LessonRowProps {
   lesson: Lesson;
+  /** Replaces the class's name. */
+  title?: string;
   /** `time` suits a list grouped by day, `date` one that spans days, and `class` the lessons of one class. */
   layout?: 'time' | 'date' | 'class';
   /** Leaves the teacher's name out of the `time` layout, for one teacher's agenda. */
@@ -46,6 +48,7 @@ function getNotableStatus(lesson: Lesson, takesAttendance: boolean): keyof typeo
 
 export function LessonRow({
   lesson,
+  title = lesson.className,
   layout = 'time',
   hidesTeacher,
   unitName,
@@ -84,7 +87,7 @@ export function LessonRow({
 
   return (
     <ListRow
-      title={layout === 'class' ? weekdayAndTime : lesson.className}
+      title={layout === 'class' ? weekdayAndTime : title}
       titleColor={isCancelled ? 'secondaryText' : 'text'}
       subtitle={joinDetails(textStatus && t(`calendar.lesson.${textStatus}`), details[layout])}
       subtitleColor={textStatus && statusColors[textStatus]}

@@ -13,7 +13,7 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 
 export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
-  const { t } = useTranslation(['classes', 'common', 'dataExport']);
+  const { t } = useTranslation(['classes', 'common', 'dataExport', 'announcements']);
   const confirm = useConfirm();
   const { hasPermission } = usePermissions();
   const { shareDownload } = useShareDownload();
@@ -42,6 +42,12 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
   }
 
   const actions: (SheetAction | false)[] = [
+    hasPermission('announcements.send') && {
+      label: t('announcements:writeToClass'),
+      icon: 'megaphone-outline',
+      onPress: () =>
+        router.push({ pathname: '/announcements/new', params: { classId: id, className: name } }),
+    },
     allowedActions.includes('renew') && {
       label: t('detail.renew'),
       description: t('detail.renewDescription'),

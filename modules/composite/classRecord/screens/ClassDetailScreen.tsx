@@ -70,7 +70,7 @@ export function ClassDetailScreen(): ReactElement {
   return (
     <ScrollScreen
       isReadOnlyOffline={canManage}
-      actions={canManage && hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
+      actions={hasContent(classQuery) && <ClassHeaderActions schoolClass={classQuery.data} />}
     >
       <QueryView query={classQuery} skeleton={['heading', 'tiles', 'card', 5]}>
         {(schoolClass) => (

@@ -22,6 +22,7 @@ import {
   useOutbox,
 } from '@/modules/attendance';
 import { UnitLogo } from '@/modules/branding';
+import { NotificationsButton } from '@/modules/notifications';
 import { InboxButton } from '@/modules/inbox';
 import { FeaturedLessonCard } from '../components/FeaturedLessonCard';
 import { LessonSection } from '../components/LessonSection';
@@ -77,7 +78,12 @@ export function TeacherHomeScreen(): ReactElement {
       logo={<UnitLogo />}
       title={useGreeting()}
       subtitle={joinDetails(formatDate(getToday(), 'weekday'), unit.name)}
-      actions={<InboxButton />}
+      actions={
+        <>
+          <InboxButton />
+          <NotificationsButton />
+        </>
+      }
     >
       <OutboxStatus />
       <QueryView query={scheduleQuery} skeleton={['card', 2, 4]}>

@@ -8,6 +8,7 @@ import { Row } from '@/common/components/layout/Layout';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { spacing } from '@/common/theme';
+import { useChildNames } from '../hooks/useChildNames';
 
 function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -20,19 +21,14 @@ function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElem
   );
 }
 
-interface NextLessonCardProps {
-  lesson: Schemas['Lesson'] | null;
-  /** Names the class beside the topic, for a student who has several. */
-  showsClassName: boolean;
-}
-
-export function NextLessonCard({ lesson, showsClassName }: NextLessonCardProps): ReactElement {
+export function NextLessonCard({ lesson }: { lesson: Schemas['FamilyLesson'] | null }): ReactElement {
   const { t } = useTranslation('portal');
   const { formatRelativeDate } = useFormatter();
+  const childNames = useChildNames()(lesson?.studentIds ?? []);
   return (
     <BrandCard style={{ padding: spacing.xl }}>
       <Text variant="secondary" color="onBrandSecondary">
-        {joinDetails(t('home.nextLesson'), lesson && formatRelativeDate(lesson.date))}
+        {joinDetails(t('home.nextLesson'), childNames, lesson && formatRelativeDate(lesson.date))}
       </Text>
       {lesson && (
         <Text variant="figure" color="onBrand">
@@ -44,9 +40,7 @@ export function NextLessonCard({ lesson, showsClassName }: NextLessonCardProps):
       </Text>
       {lesson && (
         <Row wraps style={{ marginTop: spacing.sm, rowGap: spacing.xs }}>
-          {showsClassName && lesson.topic ? (
-            <LessonFact icon="school-outline" text={lesson.className} />
-          ) : null}
+          {lesson.topic ? <LessonFact icon="school-outline" text={lesson.className} /> : null}
           {lesson.room ? <LessonFact icon="location-outline" text={lesson.room} /> : null}
           <LessonFact icon="person-outline" text={lesson.teacherName} />
           <LessonFact icon="time-outline" text={t('home.minutes', { minutes: lesson.minutes })} />

@@ -60,15 +60,19 @@ function ProgressCard({
   );
 }
 
-export function ProgressCards({ home }: { home: Schemas['StudentHome'] }): ReactElement {
+export function ProgressCards({
+  progress,
+}: {
+  progress: Schemas['FamilyHome']['classes'][number];
+}): ReactElement {
   const { t } = useTranslation('portal');
   const { formatPercent, formatScore } = useFormatter();
   return (
     <Row gap="sm" wraps>
-      <ProgressCard label={t('home.attendance')} value={formatPercent(home.attendancePct)}>
-        <ProgressRing percent={home.attendancePct ?? 0} />
+      <ProgressCard label={t('home.attendance')} value={formatPercent(progress.attendancePct)}>
+        <ProgressRing percent={progress.attendancePct ?? 0} />
       </ProgressCard>
-      <ProgressCard label={t('home.grade')} value={formatScore(home.averageGrade)}>
+      <ProgressCard label={t('home.grade')} value={formatScore(progress.grade)}>
         <IconTile icon="ribbon-outline" tone="accent" />
       </ProgressCard>
     </Row>

@@ -14,6 +14,10 @@ interface PortalStudentState {
 
 const useSelectionStore = create<{ studentId?: string }>(() => ({}));
 
+export function selectPortalStudent(studentId: string): void {
+  useSelectionStore.setState({ studentId });
+}
+
 export function usePortalStudent(): PortalStudentState {
   const query = useApiQuery('/portal', {});
   const selectedId = useSelectionStore((selection) => selection.studentId);
@@ -21,6 +25,6 @@ export function usePortalStudent(): PortalStudentState {
   return {
     query,
     student: students.find(({ id }) => id === selectedId) ?? students[0],
-    selectStudent: (studentId) => useSelectionStore.setState({ studentId }),
+    selectStudent: selectPortalStudent,
   };
 }

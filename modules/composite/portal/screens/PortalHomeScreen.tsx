@@ -1,96 +1,37 @@
-import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
-import type { Schemas } from '@/common/api/types';
-import { IconButton } from '@/common/components/controls/IconButton';
-import { RowGroup } from '@/common/components/layout/Card';
-import { Section } from '@/common/components/layout/Section';
-import { ListRow } from '@/common/components/lists/ListRow';
+import { Button } from '@/common/components/controls/Button';
+import { ScrollScreen } from '@/common/components/layout/Screen';
 import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
+import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import type { SkeletonBlock } from '@/common/feedback/Skeleton';
 import { getFirstName, joinDetails } from '@/common/format/text';
-import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { UnitLogo } from '@/modules/branding';
-import { LessonRow } from '@/modules/classes';
-import { FamilySeatOffers } from '@/modules/enrolments';
 import { ContractsToAccept } from '@/modules/documents';
-import { ScoreBadge } from '@/modules/grades';
+import { FamilySeatOffers } from '@/modules/enrolments';
+import { InboxButton } from '@/modules/inbox';
+import { NotificationsButton } from '@/modules/notifications';
 import { BalanceCard } from '../components/BalanceCard';
-import { NextLessonCard } from '../components/NextLessonCard';
-import { PortalScreen } from '../components/PortalScreen';
-import { ProgressCards } from '../components/ProgressCards';
+import { HomeSections } from '../components/HomeSections';
+import { useChildNames } from '../hooks/useChildNames';
 import { usePortalStudent } from '../hooks/usePortalStudent';
 
 const homeSkeleton: SkeletonBlock[] = ['card', 'card', 'twoTiles', 3];
 
-function HomeSections({
-  home,
-  balanceCard,
-}: {
-  home: Schemas['StudentHome'];
-  balanceCard: ReactNode;
-}): ReactElement {
-  const { t } = useTranslation('portal');
-  const { formatDate } = useFormatter();
-  const { nextLesson, otherLessons } = home;
-  const transcriptLink = { label: t('transcript.title'), onPress: () => router.navigate('/transcript') };
-
-  return (
-    <>
-      <NextLessonCard lesson={nextLesson} showsClassName={home.classNames.length > 1} />
-      <ContractsToAccept />
-      {balanceCard}
-      <ProgressCards home={home} />
-      <Section title={t('home.latestGrades')} action={transcriptLink}>
-        <RowGroup>
-          {home.latestScores.length === 0 && (
-            <ListRow title={t('home.noGrades')} subtitle={t('home.noGradesHint')} lineCount={2} />
-          )}
-          {home.latestScores.map(({ assessmentId, title, date, className, score }) => (
-            <ListRow
-              key={assessmentId}
-              title={title}
-              subtitle={joinDetails(formatDate(date), home.classNames.length !== 1 && className)}
-              trailing={<ScoreBadge score={score} />}
-            />
-          ))}
-        </RowGroup>
-      </Section>
-      {otherLessons.length > 0 && (
-        <Section title={t('home.comingLessons')}>
-          <RowGroup>
-            {otherLessons.map((lesson) => (
-              <LessonRow key={lesson.id} lesson={lesson} layout="date" />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-    </>
-  );
-}
-
+/** Every child at once. The other tabs show one child at a time. */
 export function PortalHomeScreen(): ReactElement {
   const { t } = useTranslation('portal');
   const { user, unit } = useSession();
   const openUrl = useOpenUrl();
-  const { student, query: portalQuery } = usePortalStudent();
-  const schoolPhone = portalQuery.data?.schoolPhone;
-  const homeQuery = useApiQuery(
-    '/students/{id}/home',
-    { path: { id: student?.id ?? '' } },
-    { enabled: student !== undefined },
-  );
+  const { query: portalQuery } = usePortalStudent();
+  const homeQuery = useApiQuery('/portal/home', {});
   const balanceQuery = useApiQuery('/portal/balance', {});
+  const schoolPhone = portalQuery.data?.schoolPhone;
   const students = portalQuery.data?.students ?? [];
-  const classNames = homeQuery.data?.classNames ?? [];
-  const classLabel =
-    classNames.length > 1 ? t('home.classCount', { count: classNames.length }) : classNames[0];
-  // With several children, the switcher names the selected one.
-  const hasOneChild = students.length === 1 && student?.id !== user.personId;
-  const childName = hasOneChild && student && getFirstName(student.fullName);
+  const childNames = useChildNames()(students.map(({ id }) => id));
   const hasBalance =
     students.some(({ hasFinanceAccess }) => hasFinanceAccess) || Boolean(balanceQuery.data?.account);
   const balanceCard = hasBalance && (
@@ -100,30 +41,41 @@ export function PortalHomeScreen(): ReactElement {
   );
 
   return (
-    <PortalScreen
+    <ScrollScreen
       logo={<UnitLogo />}
-      skeleton={homeSkeleton}
       isReadOnlyOffline={Boolean(balanceQuery.data?.balancesDue.length)}
       title={t('home.greeting', { name: getFirstName(user.displayName) })}
-      subtitle={joinDetails(childName, classLabel, unit.name)}
+      subtitle={joinDetails(students.length === 1 && childNames, unit.name)}
       actions={
-        schoolPhone ? (
-          <IconButton
-            icon="logo-whatsapp"
-            label={t('messageSchool')}
-            onPress={() => openUrl(createWhatsAppUrl(schoolPhone))}
-          />
-        ) : null
+        <>
+          <InboxButton />
+          <NotificationsButton />
+        </>
       }
     >
-      {() => (
-        <>
-          <FamilySeatOffers />
-          <QueryView query={homeQuery} skeleton={homeSkeleton}>
-            {(home) => <HomeSections home={home} balanceCard={balanceCard} />}
-          </QueryView>
-        </>
-      )}
-    </PortalScreen>
+      <QueryView query={portalQuery} skeleton={homeSkeleton}>
+        {() =>
+          students.length === 0 ? (
+            <EmptyState icon="people" title={t('noStudents.title')} message={t('noStudents.message')} />
+          ) : (
+            <>
+              <ContractsToAccept />
+              <FamilySeatOffers />
+              <QueryView query={homeQuery} skeleton={homeSkeleton}>
+                {(home) => <HomeSections home={home} students={students} balanceCard={balanceCard} />}
+              </QueryView>
+            </>
+          )
+        }
+      </QueryView>
+      {schoolPhone ? (
+        <Button
+          variant="text"
+          icon="logo-whatsapp"
+          label={t('messageSchool')}
+          onPress={() => openUrl(createWhatsAppUrl(schoolPhone))}
+        />
+      ) : null}
+    </ScrollScreen>
   );
 }

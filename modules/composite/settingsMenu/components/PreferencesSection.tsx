@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/common/components/content/Icon';
@@ -9,6 +10,7 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { OptionSheet } from '@/common/components/sheets/OptionSheet';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePreferences } from '@/common/session/preferences';
+import { useSession } from '@/common/session/useSession';
 import { languageOptions, useLanguage } from '@/i18n';
 
 const appearances = [
@@ -37,7 +39,8 @@ function PreferenceRow<TValue>({
 }
 
 export function PreferencesSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'notifications']);
+  const { audience } = useSession();
   return (
     <Section title={t('preferences')}>
       <RowGroup>
@@ -55,6 +58,15 @@ export function PreferencesSection(): ReactElement {
           value={usePreferences((preferences) => preferences.appearance)}
           onChange={(appearance) => usePreferences.setState({ appearance })}
         />
+        {(audience === 'portal' || audience === 'teacher') && (
+          <ListRow
+            title={t('notifications:title')}
+            subtitle={t('notifications:preferences.summary')}
+            lineCount={2}
+            leading={<IconTile icon="notifications-outline" tone="accent" />}
+            onPress={() => router.push('/settings/my-notifications')}
+          />
+        )}
       </RowGroup>
     </Section>
   );

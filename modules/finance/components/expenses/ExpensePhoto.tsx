@@ -7,7 +7,7 @@ import type { Schemas } from '@/common/api/types';
 import { SubmitErrorNotice } from '@/common/feedback/SubmitErrorNotice';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
 import { useConfirm } from '@/common/feedback/useConfirm';
-import { EnlargeableImage } from '../EnlargeableImage';
+import { EnlargeableImage } from '@/common/components/content/EnlargeableImage';
 import { ExpensePhotoButton } from './ExpensePhotoButton';
 
 /** The photo of a saved expense. A change is stored at once. */

@@ -107,8 +107,8 @@ export function countUnread(context: UnitContext) {
     .executeTakeFirstOrThrow();
 }
 
-/** Returns the number of notifications that were unread. */
-export async function markOwnRead(context: UnitContext, { ids, recordId }: MarkReadInput) {
+/** Returns the notifications that were unread. */
+export function markOwnRead(context: UnitContext, { ids, recordId }: MarkReadInput) {
   let query = context.database
     .updateTable('notifications')
     .set({ readAt: context.now })
@@ -117,5 +117,6 @@ export async function markOwnRead(context: UnitContext, { ids, recordId }: MarkR
     .where('readAt', 'is', null);
   if (ids) query = query.where(sql<SqlBool>`id = any(${ids}::uuid[])`);
   if (recordId) query = query.where('recordId', '=', recordId);
-  return Number((await query.executeTakeFirstOrThrow()).numUpdatedRows);
+  const announcementClassId = sql<string | null>`(select class_id from announcements where id = record_id)`;
+  return query.returning(['kind', announcementClassId.as('announcementClassId')]).execute();
 }

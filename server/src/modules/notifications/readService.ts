@@ -18,7 +18,7 @@ const CHANGE_COUNT = 3;
 const CHANGE_DAY_COUNT = 7;
 
 const changeKinds = kindSchema.options.filter(
-  (kind) => topicByKind[kind] !== null && kind !== 'absence' && kind !== 'announcement',
+  (kind) => topicByKind[kind] === 'schedule' || topicByKind[kind] === 'substitute',
 );
 
 function toNotification({ actor, unit }: RequestContext, row: NotificationRow): Notification {
@@ -34,7 +34,7 @@ export async function listNotifications(
   return { ...page, items: page.items.map((row) => toNotification(context, row)) };
 }
 
-/** The urgent notifications about what is still ahead. */
+/** The notifications of changes to lessons that are still ahead. */
 export async function listOpenChanges(context: RequestContext): Promise<Notification[]> {
   const rows = await findOpenChanges(
     context,
@@ -47,6 +47,17 @@ export async function listOpenChanges(context: RequestContext): Promise<Notifica
 
 export async function markNotificationsRead(context: RequestContext, input: MarkReadInput): Promise<void> {
   const recipientId = getRecipientId(context);
-  if (!recipientId || (await markOwnRead(context, input)) === 0) return;
-  await publishEvents(context, [{ type: 'notification', unitId: context.unit.id, recipientId }]);
+  const rows = await markOwnRead(context, input);
+  if (!recipientId || rows.length === 0) return;
+  const unitId = context.unit.id;
+  // The senders' read counts change too.
+  const classIds = new Set(
+    rows.filter(({ kind }) => kind === 'announcement').map((row) => row.announcementClassId),
+  );
+  await publishEvents(context, [
+    { type: 'notification', unitId, recipientId },
+    ...[...classIds].map(
+      (classId) => ({ type: 'announcement', unitId, classId: classId ?? undefined }) as const,
+    ),
+  ]);
 }

@@ -79,7 +79,7 @@ export type FamilyLessonQuery = z.infer<typeof familyLessonQuerySchema>;
 
 export const familyHomeSchema = z
   .object({
-    /** The urgent notifications about what is still ahead. */
+    /** The notifications of changes to lessons that are still ahead. */
     changes: z.array(notificationSchema),
     nextLesson: z.union([familyLessonSchema, z.null()]),
     /** The coming lessons besides `nextLesson`, cancelled ones included. */

@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { Touchable } from '@/common/components/controls/Touchable';
-import { QueryView } from '@/common/feedback/QueryView';
-import { createStyles, radii } from '@/common/theme';
+import { Touchable } from '../controls/Touchable';
+import { QueryView } from '../../feedback/QueryView';
+import { createStyles, radii } from '../../theme';
 
-/** The photo of a bill or a proof, from `useApiImage`. A tap enlarges it to the full width. */
+/** A photo from `useApiImage`. A tap enlarges it to the full width. */
 export function EnlargeableImage({ query }: { query: UseQueryResult<string> }): ReactElement {
   const { t } = useTranslation('checkout');
   const styles = useStyles();

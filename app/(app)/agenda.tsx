@@ -1,0 +1,1 @@
+export { FamilyAgendaScreen as default } from '@/modules/composite/portal/screens/FamilyAgendaScreen';

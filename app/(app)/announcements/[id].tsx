@@ -1,0 +1,1 @@
+export { AnnouncementScreen as default } from '@/modules/announcements/screens/AnnouncementScreen';

@@ -1,0 +1,1 @@
+export { NewAnnouncementScreen as default } from '@/modules/announcements/screens/NewAnnouncementScreen';

@@ -1,0 +1,1 @@
+export { NotificationSettingsScreen as default } from '@/modules/notifications/screens/NotificationSettingsScreen';

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import type { Schemas } from '@/common/api/types';
+import { joinDetails } from '@/common/format/text';
+import { LessonRow } from '@/modules/classes';
+import { useChildNames } from '../hooks/useChildNames';
+
+export function FamilyLessonRow({
+  lesson,
+  layout,
+}: {
+  lesson: Schemas['FamilyLesson'];
+  layout: 'date' | 'time';
+}): ReactElement {
+  const childNames = useChildNames()(lesson.studentIds);
+  return <LessonRow lesson={lesson} title={joinDetails(childNames, lesson.className)} layout={layout} />;
+}
