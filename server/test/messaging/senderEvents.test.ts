@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { createJpegFile } from '../factories/documents.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createTestLead } from '../factories/leads.js';
-import { testPhoto } from '../factories/people.js';
 import {
   createWhatsAppSchool,
   SENDER_DIGITS,
@@ -96,7 +96,7 @@ describe('edits and deletions', () => {
 
   test("a deletion removes the message's file", async () => {
     const { unit, receiveMedia, receiveChange } = await createSenderFamily(server);
-    await receiveMedia('image', testPhoto.content, 'image/png', {}, original);
+    await receiveMedia('image', createJpegFile().content, 'image/jpeg', {}, original);
     const [{ fileKey }] = await listMessages(unit.id);
     await receiveChange(deletion);
     const files = await server.database
