@@ -28,6 +28,11 @@ describe('GET /whatsapp-templates', () => {
     expect((await listTemplates()).items[0]).toMatchObject({ name: 'installment_due', ...expectedFields });
   });
 
+  test('lists the reminders, the reply opener and the notifications', async () => {
+    const purposes = new Set((await listTemplates()).items.map(({ purpose }) => purpose));
+    expect([...purposes]).toEqual(['due_reminder', 'overdue_reminder', 'staff_reply', 'notification']);
+  });
+
   test('has unknown statuses without a business account id', async () => {
     const { items, failureReason } = await listTemplates({ whatsappBusinessAccountId: null });
     expect([failureReason, items[0].status]).toEqual(['missing_account_id', 'unknown']);

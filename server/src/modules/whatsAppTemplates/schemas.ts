@@ -9,7 +9,7 @@ export type TemplateStatus = z.infer<typeof templateStatusSchema>;
 const whatsAppTemplateSchema = z
   .object({
     purpose: z.enum(['due_reminder', 'overdue_reminder', 'staff_reply', 'notification']),
-    /** A notification's kind, in the caller's language. */
+    /** A notification's topic, in the unit's language. */
     title: z.string().nullable(),
     name: z.string(),
     languageCode: z.string(),

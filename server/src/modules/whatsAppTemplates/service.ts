@@ -2,11 +2,12 @@ import type { RequestContext, UnitContext } from '../../context.js';
 import type { RegisteredTemplate } from '../../integrations/whatsAppSender.js';
 import { toRegistrationText } from '../../values/messageTemplate.js';
 import { getReplyOpenerTemplate, type TemplateDefinition } from '../messaging/index.js';
+import { listNotificationTemplates } from '../notifications/index.js';
 import { getReminderTemplates } from '../reminders/index.js';
 import { getUnit } from '../units/index.js';
 import type { TemplateStatus, WhatsAppTemplate, WhatsAppTemplates } from './schemas.js';
 
-type RequiredTemplate = TemplateDefinition & Pick<WhatsAppTemplate, 'purpose'>;
+type RequiredTemplate = TemplateDefinition & Pick<WhatsAppTemplate, 'purpose'> & { title?: string };
 
 type Registrations =
   | { templates: RegisteredTemplate[]; failureReason: null }
@@ -29,6 +30,7 @@ async function listRequiredTemplates(context: UnitContext): Promise<RequiredTemp
     { purpose: 'due_reminder', name: due.name, wording: due.template, languageCode },
     { purpose: 'overdue_reminder', name: overdue.name, wording: overdue.template, languageCode },
     { purpose: 'staff_reply', ...getReplyOpenerTemplate(language) },
+    ...listNotificationTemplates(language).map((template) => ({ ...template, purpose: 'notification' as const })),
   ];
 }
 
@@ -59,7 +61,7 @@ export async function listWhatsAppTemplates(context: RequestContext): Promise<Wh
     );
     return {
       ...template,
-      title: null,
+      title: template.title ?? null,
       registrationText: toRegistrationText(wording),
       status: templates ? getStatus(registration) : ('unknown' as const),
       isMarketing: registration?.category === 'MARKETING',
