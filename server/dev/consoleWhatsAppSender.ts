@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { RegisteredTemplate, WhatsAppContent, WhatsAppSender } from '../src/integrations/whatsAppSender.js';
+import type {
+  RegisteredTemplate,
+  WhatsAppContent,
+  WhatsAppSender,
+} from '../src/integrations/whatsAppSender.js';
 import { toTemplateLanguageCode } from '../src/modules/messaging/index.js';
 import { listNotificationTemplates } from '../src/modules/notifications/index.js';
 import { languageSchema } from '../src/values/language.js';
@@ -10,12 +14,14 @@ const PENDING_TEMPLATE_NAME = 'staff_reply';
 function listRegisteredTemplates(): RegisteredTemplate[] {
   return languageSchema.options.flatMap((language) => {
     const notificationNames = listNotificationTemplates(language).map(({ name }) => name);
-    return ['installment_due', 'installment_overdue', PENDING_TEMPLATE_NAME, ...notificationNames].map((name) => ({
-      name,
-      languageCode: toTemplateLanguageCode(language),
-      status: name === PENDING_TEMPLATE_NAME ? 'PENDING' : 'APPROVED',
-      category: 'UTILITY',
-    }));
+    return ['installment_due', 'installment_overdue', PENDING_TEMPLATE_NAME, ...notificationNames].map(
+      (name) => ({
+        name,
+        languageCode: toTemplateLanguageCode(language),
+        status: name === PENDING_TEMPLATE_NAME ? 'PENDING' : 'APPROVED',
+        category: 'UTILITY',
+      }),
+    );
   });
 }
 

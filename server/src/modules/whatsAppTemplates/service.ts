@@ -30,7 +30,10 @@ async function listRequiredTemplates(context: UnitContext): Promise<RequiredTemp
     { purpose: 'due_reminder', name: due.name, wording: due.template, languageCode },
     { purpose: 'overdue_reminder', name: overdue.name, wording: overdue.template, languageCode },
     { purpose: 'staff_reply', ...getReplyOpenerTemplate(language) },
-    ...listNotificationTemplates(language).map((template) => ({ ...template, purpose: 'notification' as const })),
+    ...listNotificationTemplates(language).map((template) => ({
+      ...template,
+      purpose: 'notification' as const,
+    })),
   ];
 }
 
