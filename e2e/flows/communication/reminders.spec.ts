@@ -55,10 +55,10 @@ test('without a WhatsApp number, a reminder opens on the phone with its text', a
 test('a template with an inserted field is saved and previewed', async ({ page }) => {
   await openApp(page, await createEmptySchool(), '/settings/reminders');
   await findButton(page, 'Edit the overdue message').click();
-  await findField(page, 'Message').fill('Still open: .');
+  await findField(page, 'Message').fill('This is still open: .');
   await findField(page, 'Message').press('ArrowLeft');
   await findButton(page, /^Amount$/).click();
   await findButton(page, 'Save').click();
   await expect(findButton(page, 'Edit the overdue message')).toBeVisible();
-  await expect(findText(page, 'Still open: R$300.00.')).toBeVisible();
+  await expect(findText(page, 'This is still open: R$300.00.')).toBeVisible();
 });
