@@ -34,7 +34,7 @@ export const tablesByOwner = {
   ],
   'modules/grades': ['assessments', 'grades'],
   'modules/guests': ['lesson_guests'],
-  'modules/inventory': ['material_transactions', 'materials'],
+  'modules/inventory': ['material_transactions', 'materials', 'titles'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads', 'model_call_counts'],
   'modules/links': ['private_links'],
   'modules/notifications': [

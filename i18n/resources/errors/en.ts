@@ -143,6 +143,7 @@ export const errors = {
   logo_unsupported: 'This image can’t be used. Choose a PNG or JPEG of up to 1 MB and 2,000 pixels a side.',
   link_expired: 'This link has expired or was already used.',
   material_status_conflict: 'The status of this copy of {{title}} has changed. Refresh and try again.',
+  title_exists: '“{{title}}” already exists in this format. Choose another name.',
   material_unavailable:
     'This copy of {{title}} is already taken by {{holderName}}. Return or release it first, or choose another copy.',
   missing_fields: 'The contract needs details that are not filled in yet.',

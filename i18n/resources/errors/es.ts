@@ -152,6 +152,7 @@ export const errors: typeof english = {
   link_expired: 'Este enlace caducó o ya se usó.',
   material_status_conflict:
     'El estado de este ejemplar de {{title}} ha cambiado. Actualiza e inténtalo de nuevo.',
+  title_exists: '«{{title}}» ya existe en este formato. Elige otro nombre.',
   material_unavailable:
     'Este ejemplar de {{title}} ya lo tiene {{holderName}}. Devuélvelo o libéralo antes, o elige otro ejemplar.',
   missing_fields: 'El contrato necesita datos que aún faltan.',

@@ -148,6 +148,7 @@ export const errors: typeof english = {
     'Esta imagem não pode ser usada. Escolha um PNG ou JPEG de até 1 MB e 2.000 pixels por lado.',
   link_expired: 'Este link expirou ou já foi usado.',
   material_status_conflict: 'A situação deste exemplar de {{title}} mudou. Atualize e tente de novo.',
+  title_exists: '“{{title}}” já existe neste formato. Escolha outro nome.',
   material_unavailable:
     'Este exemplar de {{title}} já está com {{holderName}}. Devolva ou libere antes, ou escolha outro exemplar.',
   missing_fields: 'O contrato precisa de dados que ainda não foram preenchidos.',

@@ -20,13 +20,12 @@ export function ReceiveCopiesSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation('inventory');
-  const receiveMaterials = useApiMutation('post', '/materials');
-  const { title, format, price, isbn, textbookUrl } = book;
+  const receiveMaterials = useApiMutation('post', '/material-titles/{id}/copies');
   const form = useAppForm({
     schema,
     defaultValues: { quantity: '1' },
     async onSubmit({ quantity }) {
-      await receiveMaterials.mutateAsync({ body: { title, format, price, isbn, textbookUrl, quantity } });
+      await receiveMaterials.mutateAsync({ path: { id: book.id }, body: { quantity } });
       onClose();
       showToast(t('receive.done', { count: quantity }));
     },
@@ -34,7 +33,7 @@ export function ReceiveCopiesSheet({
   return (
     <FormSheet
       title={t('receive.title')}
-      subtitle={title}
+      subtitle={book.title}
       form={form}
       submitLabel={t('receive.submit')}
       needsConnection

@@ -23,8 +23,9 @@ async function seedClassBooks(
   const { database, unit } = context;
   const copies = await database
     .selectFrom('materials')
-    .select(['id', 'catalogueItemId'])
-    .where('unitId', '=', unit.id)
+    .innerJoin('titles', 'titles.id', 'materials.titleId')
+    .select(['materials.id', 'catalogueItemId'])
+    .where('materials.unitId', '=', unit.id)
     .orderBy('number')
     .execute();
   const stockByBookId = new Map(

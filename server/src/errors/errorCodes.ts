@@ -94,6 +94,7 @@ export const errorCodes = [
   // Inventory and orders
   'material_unavailable',
   'material_status_conflict',
+  'title_exists',
   'invoice_has_payments',
   'catalogue_item_inactive',
   'order_status_conflict',

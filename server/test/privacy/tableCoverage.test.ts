@@ -48,7 +48,7 @@ const impersonalTables = [
   'catalogue_items',
   'discounts',
   'inbound_messages',
-  'materials',
+  'titles',
   'migrations',
   'order_groups',
   'order_lines',

@@ -68,7 +68,8 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
           select jsonb_build_object(
             'studentId', people.id, 'studentName', full_name, 'title', title,
             'issueCharge', ${issueChargeExpression}, 'currency', units.currency)
-          from materials join people on people.id = holder_student_id where materials.id = page.id)
+          from materials join titles on titles.id = title_id join people on people.id = holder_student_id
+          where materials.id = page.id)
       end as request
     from page join units on units.id = page.unit_id
     order by priority, at, page.id

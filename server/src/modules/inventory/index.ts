@@ -8,5 +8,5 @@ export {
   textbookUrlSchema,
   type MaterialTransaction,
 } from './schemas.js';
-export { addCopies, listMaterialTransactions } from './service.js';
+export { addOrderedCopies, listMaterialTransactions } from './service.js';
 export { matchCatalogueItem } from './titleQueries.js';

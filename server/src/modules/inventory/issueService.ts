@@ -12,8 +12,6 @@ import {
 } from './statusService.js';
 import { findIssuableMaterials } from './titleQueries.js';
 
-const MAX_TITLE_MATCH_COUNT = 100;
-
 export interface IssueMaterialsInput {
   studentId: string;
   materialIds: string[];
@@ -94,11 +92,12 @@ export async function selectCopies(
   for (const id of new Set(materialIds)) {
     const material = materials.find((candidate) => candidate.id === id);
     if (!material) throw new NotFoundError('material', id);
-    const { title, format, status, holderStudentId } = material;
+    const { titleId, status, holderStudentId } = material;
     const isTaken = status !== 'available' && holderStudentId !== studentId;
-    const filter = { studentId, search: title, limit: MAX_TITLE_MATCH_COUNT };
-    const alternatives = isTaken ? await findIssuableMaterials(context, filter) : [];
-    copies.push(alternatives.find((copy) => copy.title === title && copy.format === format) ?? material);
+    const [alternative] = isTaken
+      ? await findIssuableMaterials(context, { studentId, titleId, limit: 1 })
+      : [];
+    copies.push(alternative ?? material);
   }
   return copies;
 }

@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { z } from 'zod';
 import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
@@ -7,28 +7,28 @@ import { decodeCursor } from '../../http/pagination.js';
 import { addAllowedActions } from './actions.js';
 import type { Material, MaterialQuery } from './schemas.js';
 
-export function selectVisibleMaterials(context: UnitContext) {
+function selectVisibleMaterials(context: UnitContext) {
   return context.database
     .selectFrom('materials')
-    .leftJoin('catalogueItems', 'catalogueItems.id', 'materials.catalogueItemId')
+    .innerJoin('titles', 'titles.id', 'materials.titleId')
+    .leftJoin('catalogueItems', 'catalogueItems.id', 'titles.catalogueItemId')
     .where('materials.unitId', '=', context.unit.id)
     .where(matchStudentScope(context, 'materials.holderStudentId'));
 }
 
 export const textbookUrlExpression = sql<
   string | null
->`coalesce(materials.textbook_url, catalogue_items.textbook_url)`;
+>`coalesce(titles.textbook_url, catalogue_items.textbook_url)`;
 
-/** The amount that issuing a copy invoices: the price of a physical copy, with auto-collect on. */
+/** The amount that issuing a copy of a row of `titles` invoices: a physical title's price, with auto-collect on. */
 export const issueChargeExpression = sql<string | null>`(
-  select materials.price::text from settings
-  where settings.unit_id = materials.unit_id and settings.auto_collect
-    and materials.format = 'physical' and materials.price > 0)`;
+  select titles.price::text from settings
+  where settings.unit_id = titles.unit_id and settings.auto_collect
+    and titles.format = 'physical' and titles.price > 0)`;
 
-/** Matches the copies that have the same title and format as the copy `materialId`. */
-export function matchSameTitle({ unit }: UnitContext, materialId: string) {
-  return sql<boolean>`(materials.search_title, materials.format) = (
-    select search_title, format from materials where id = ${materialId} and unit_id = ${unit.id})`;
+/** A title's id is that of its first copy, so `materialId` may also be a title's id. */
+export function matchTitleOfCopy(materialId: string) {
+  return sql<boolean>`titles.id = (select title_id from materials where id = ${materialId})`;
 }
 
 /** The withdrawal's invoice or, after renegotiations, its latest replacement. */
@@ -53,10 +53,11 @@ function selectMaterialDetails(context: UnitContext) {
       'materials.id',
       'materials.unitId',
       'materials.number',
-      'materials.title',
-      'materials.format',
-      'materials.isbn',
-      'materials.price',
+      'materials.titleId',
+      'titles.title',
+      'titles.format',
+      'titles.isbn',
+      'titles.price',
       'materials.status',
       'materials.updatedAt',
       'materials.holderStudentId',
@@ -81,8 +82,8 @@ export async function findMaterials(context: UnitContext, filter: MaterialQuery 
   query = filter.status
     ? query.where('materials.status', '=', filter.status)
     : query.where('materials.status', '<>', 'written_off');
-  if (filter.format) query = query.where('materials.format', '=', filter.format);
-  if (filter.titleId) query = query.where(matchSameTitle(context, filter.titleId));
+  if (filter.format) query = query.where('titles.format', '=', filter.format);
+  if (filter.titleId) query = query.where(matchTitleOfCopy(filter.titleId));
   if (filter.studentId) query = query.where('materials.holderStudentId', '=', filter.studentId);
   if (filter.cursor) {
     const [number] = decodeCursor(filter.cursor, z.tuple([z.int32()]));
@@ -91,13 +92,15 @@ export async function findMaterials(context: UnitContext, filter: MaterialQuery 
   return (await query.limit(filter.limit + 1).execute()).map((row) => addAllowedActions(context, row));
 }
 
-export type MaterialBatch = Pick<Insertable<Materials>, 'title' | 'format' | 'isbn' | 'textbookUrl'> & {
-  catalogueItemId?: string;
-  price: string;
+export interface MaterialBatch {
+  titleId: string;
   quantity: number;
-};
+}
 
-/** Inserts `quantity` copies of each batch, numbered from `firstNumber`, with their receive entries. */
+/**
+ * Inserts `quantity` copies of each batch, numbered from `firstNumber`, with their receive entries. A title's first
+ * copy takes the title's id.
+ */
 export async function insertMaterialBatches(
   { database, unit, now, actor }: UnitContext,
   batches: MaterialBatch[],
@@ -106,14 +109,15 @@ export async function insertMaterialBatches(
 ) {
   const { rows } = await sql<{ materialId: string }>`
     with copies as (
-      insert into materials
-        (unit_id, number, updated_at, catalogue_item_id, title, format, isbn, price, textbook_url)
-      select ${unit.id}, ${firstNumber} - 1 + row_number() over (order by batch.title, batch.format), ${now},
-        batch."catalogueItemId", batch.title, batch.format, batch.isbn, batch.price, batch."textbookUrl"
-      from jsonb_to_recordset(${JSON.stringify(batches)}) as batch (
-        "catalogueItemId" uuid, title text, format material_format, isbn text, price numeric,
-        "textbookUrl" text, quantity integer)
-      cross join generate_series(1, batch.quantity)
+      insert into materials (id, unit_id, number, updated_at, title_id)
+      select
+        case when copy_index = 1 and not exists (select from materials where title_id = titles.id)
+          then titles.id else gen_random_uuid() end,
+        ${unit.id}, ${firstNumber} - 1 + row_number() over (order by titles.title, titles.id, copy_index),
+        ${now}, titles.id
+      from jsonb_to_recordset(${JSON.stringify(batches)}) as batch ("titleId" uuid, quantity integer)
+      join titles on titles.id = batch."titleId"
+      cross join generate_series(1, batch.quantity) as copy_index
       returning id, number
     )
     insert into material_transactions (unit_id, material_id, type, order_id, by_user_id, at)

@@ -12,20 +12,24 @@ import {
   materialTitleSchema,
   materialTransactionSchema,
   receiveMaterialsSchema,
+  receiveTitleCopiesSchema,
   updateMaterialTitleSchema,
 } from './schemas.js';
 import {
   getMaterial,
-  getMaterialTitle,
-  listIssuableMaterials,
   listMaterialHistory,
   listMaterials,
-  listMaterialTitles,
   listStudentMaterialHistory,
   listStudentMaterials,
   receiveMaterials,
-  updateMaterialTitle,
+  receiveTitleCopies,
 } from './service.js';
+import {
+  getMaterialTitle,
+  listIssuableMaterials,
+  listMaterialTitles,
+  updateMaterialTitle,
+} from './titleService.js';
 import { createMaterialTransaction, undoWithdrawal } from './transactionService.js';
 
 export const inventoryRoutes = [
@@ -117,6 +121,16 @@ export const inventoryRoutes = [
     body: updateMaterialTitleSchema,
     response: materialTitleSchema,
     handler: (context, { params, body }) => updateMaterialTitle(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'receiveTitleCopies',
+    method: 'post',
+    path: '/material-titles/{id}/copies',
+    permission: 'books.manage',
+    body: receiveTitleCopiesSchema,
+    response: createPageSchema(materialSchema),
+    status: 201,
+    handler: (context, { params, body }) => receiveTitleCopies(context, params.id, body.quantity),
   }),
   defineRoute({
     operationId: 'listStudentMaterials',

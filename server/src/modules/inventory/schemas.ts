@@ -50,6 +50,7 @@ export const materialSchema = z
     id: z.string(),
     unitId: z.string(),
     number: z.number(),
+    titleId: z.string(),
     ...bookFields,
     isbn: z.string().nullable(),
     textbookUrl: z.string().nullable(),
@@ -76,11 +77,16 @@ export type Material = z.infer<typeof materialSchema>;
 
 export const materialTitleSchema = z
   .object({
-    /** The id of the title's first copy. The id of any other copy also identifies the title. */
+    /** Also the id of the title's first copy. The id of any other copy also identifies the title. */
     id: z.string(),
     ...bookFields,
     isbn: z.string().nullable(),
     textbookUrl: z.string().nullable(),
+    /** The catalogue item that the title was ordered as, and its name there. */
+    catalogueItemId: z.string().nullable(),
+    catalogueTitle: z.string().nullable(),
+    /** The amount that issuing a copy invoices. Null when it creates no invoice. */
+    issueCharge: z.string().nullable(),
     availableCount: z.number(),
     reservedCount: z.number(),
     withdrawnCount: z.number(),
@@ -93,6 +99,7 @@ export const issuableMaterialSchema = z
   .object({
     /** The copy reserved for the student, else the first available one. */
     id: z.string(),
+    titleId: z.string(),
     ...bookFields,
     availableCount: z.number(),
     /** The amount that issuing the copy invoices. Null when it creates no invoice. */
@@ -154,6 +161,8 @@ export const receiveMaterialsSchema = z.object({
   textbookUrl: textbookUrlSchema,
 });
 export type ReceiveMaterialsInput = z.infer<typeof receiveMaterialsSchema>;
+
+export const receiveTitleCopiesSchema = receiveMaterialsSchema.pick({ quantity: true });
 
 export const updateMaterialTitleSchema = receiveMaterialsSchema
   .pick({ title: true, price: true, isbn: true, textbookUrl: true })

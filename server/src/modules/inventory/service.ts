@@ -1,34 +1,14 @@
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
-import { normalizeAmount } from '../../values/money.js';
 import { recordActivity } from '../activity/index.js';
 import { getPerson } from '../people/index.js';
 import { reserveNumbers } from '../units/index.js';
 import { findMaterials, findMaterialsByIds, insertMaterialBatches, type MaterialBatch } from './queries.js';
-import type {
-  IssuableMaterial,
-  IssuableMaterialQuery,
-  Material,
-  MaterialQuery,
-  MaterialTitle,
-  MaterialTitleQuery,
-  MaterialTransaction,
-  ReceiveMaterialsInput,
-  UpdateMaterialTitleInput,
-} from './schemas.js';
-import {
-  findIssuableMaterials,
-  findMaterialTitle,
-  findMaterialTitles,
-  getIssuableSortKey,
-  updateTitleCopies,
-} from './titleQueries.js';
+import type { Material, MaterialQuery, MaterialTransaction, ReceiveMaterialsInput } from './schemas.js';
+import { upsertCatalogueTitles } from './titleQueries.js';
+import { getMaterialTitle, saveTitleByName } from './titleService.js';
 import { findMaterialTransactions, type MaterialTransactionFilter } from './transactionQueries.js';
-
-function normalizePrice({ unit }: UnitContext, price: string): string {
-  return normalizeAmount(price, unit.currency, 'price');
-}
 
 export async function getMaterial(context: UnitContext, id: string): Promise<Material> {
   const [material] = await findMaterialsByIds(context, [id]);
@@ -56,45 +36,6 @@ export async function listStudentMaterials(
     return isTextbook ? material : { ...material, textbookUrl: null };
   });
   return { ...page, items };
-}
-
-export async function listMaterialTitles(
-  context: UnitContext,
-  query: MaterialTitleQuery,
-): Promise<Page<MaterialTitle>> {
-  const titles = await findMaterialTitles(context, query);
-  return toPage(titles, query.limit, (title) => [title.searchTitle, title.format]);
-}
-
-export async function listIssuableMaterials(
-  context: UnitContext,
-  query: IssuableMaterialQuery,
-): Promise<Page<IssuableMaterial>> {
-  return toPage(await findIssuableMaterials(context, query), query.limit, getIssuableSortKey);
-}
-
-export async function getMaterialTitle(context: UnitContext, materialId: string): Promise<MaterialTitle> {
-  const title = await findMaterialTitle(context, materialId);
-  if (!title) throw new NotFoundError('material', materialId);
-  return title;
-}
-
-/** Changes every copy of the title. Existing invoices keep their amounts. */
-export async function updateMaterialTitle(
-  context: UnitContext,
-  materialId: string,
-  input: UpdateMaterialTitleInput,
-): Promise<MaterialTitle> {
-  const price = input.price && normalizePrice(context, input.price);
-  await updateTitleCopies(context, materialId, { ...input, price });
-  const title = await getMaterialTitle(context, materialId);
-  await recordActivity(context, {
-    type: 'material_title_updated',
-    parameters: { title: title.title },
-    entity: 'material',
-    entityId: title.id,
-  });
-  return title;
 }
 
 export async function listMaterialTransactions(
@@ -125,7 +66,7 @@ export async function listStudentMaterialHistory(
 }
 
 /** Adds available copies, each with a receive entry, and returns their ids. */
-export async function addCopies(
+async function addCopies(
   context: UnitContext,
   batches: MaterialBatch[],
   orderId: string | null = null,
@@ -135,20 +76,47 @@ export async function addCopies(
   return insertMaterialBatches(context, batches, firstNumber, orderId);
 }
 
-export async function receiveMaterials(
+/** Adds the copies of an order's delivery to the unit's titles. */
+export async function addOrderedCopies(
   context: UnitContext,
-  input: ReceiveMaterialsInput,
-): Promise<Page<Material>> {
-  const ids = await addCopies(context, [{ ...input, price: normalizePrice(context, input.price) }]);
-  const items = await findMaterialsByIds(context, ids);
+  orderId: string,
+  lines: { catalogueItemId: string; qty: number }[],
+): Promise<void> {
+  const qtyByItemId = new Map(lines.map((line) => [line.catalogueItemId, line.qty]));
+  const titles = await upsertCatalogueTitles(context, [...qtyByItemId.keys()]);
+  const batches = titles.map((title) => ({
+    titleId: title.id,
+    quantity: qtyByItemId.get(title.catalogueItemId) ?? 0,
+  }));
+  await addCopies(context, batches, orderId);
+}
+
+async function receiveBatch(context: UnitContext, batch: MaterialBatch): Promise<Page<Material>> {
+  const items = await findMaterialsByIds(context, await addCopies(context, [batch]));
   const [firstCopy] = items;
   if (firstCopy) {
     await recordActivity(context, {
       type: 'materials_received',
-      parameters: { title: input.title, count: input.quantity },
+      parameters: { title: firstCopy.title, count: batch.quantity },
       entity: 'material',
       entityId: firstCopy.id,
     });
   }
   return { items, nextCursor: null };
+}
+
+export async function receiveMaterials(
+  context: UnitContext,
+  input: ReceiveMaterialsInput,
+): Promise<Page<Material>> {
+  return receiveBatch(context, { titleId: await saveTitleByName(context, input), quantity: input.quantity });
+}
+
+export async function receiveTitleCopies(
+  context: UnitContext,
+  id: string,
+  quantity: number,
+): Promise<Page<Material>> {
+  const title = await getMaterialTitle(context, id);
+  return receiveBatch(context, { titleId: title.id, quantity });
 }

@@ -26,13 +26,14 @@ export function findMaterialTransactions(
   let query = database
     .selectFrom('materialTransactions as entries')
     .innerJoin('materials', 'materials.id', 'entries.materialId')
+    .innerJoin('titles', 'titles.id', 'materials.titleId')
     .leftJoin('people', 'people.id', 'entries.studentId')
     .leftJoin('orders', 'orders.id', 'entries.orderId')
     .leftJoin('invoices', 'invoices.id', 'entries.invoiceId')
     .leftJoin('users', 'users.id', 'entries.byUserId')
     .selectAll('entries')
     .select([
-      'materials.title',
+      'titles.title',
       'materials.number as materialNumber',
       'people.fullName as studentName',
       'orders.number as orderNumber',

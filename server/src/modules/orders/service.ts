@@ -3,7 +3,7 @@ import type { RequestContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { AMOUNT_LIMIT, formatAmount, normalizeAmount } from '../../values/money.js';
-import { addCopies, listMaterialTransactions, type MaterialTransaction } from '../inventory/index.js';
+import { addOrderedCopies, listMaterialTransactions, type MaterialTransaction } from '../inventory/index.js';
 import { reserveNumbers } from '../units/index.js';
 import { getOrderActions } from './actions.js';
 import { getCatalogueItems } from './catalogue/catalogueService.js';
@@ -187,15 +187,7 @@ export async function markPriced(context: RequestContext, ids: string[]): Promis
 export async function receiveOrder(context: RequestContext, id: string): Promise<Order> {
   const order = await lockOrderFor(context, id, 'received');
   const lines = await findOrderLines(context, order);
-  const batches = lines.map(({ catalogueItemId, title, format, isbn, qty, studentPrice }) => ({
-    catalogueItemId,
-    title,
-    format,
-    isbn,
-    quantity: qty,
-    price: formatAmount(studentPrice ?? '0', order.currency),
-  }));
-  await addCopies(context, batches, id);
+  await addOrderedCopies(context, id, lines);
   await setOrderStatus(context, [order], 'received');
   return getOrder(context, id);
 }

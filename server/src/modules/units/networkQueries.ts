@@ -16,7 +16,7 @@ const moneyTables: (keyof DB)[] = [
   'bankLines',
   'creditTransactions',
   'orders',
-  'materials',
+  'titles',
 ];
 
 const hasMoneyRecord = sql<boolean>`(${sql.join(

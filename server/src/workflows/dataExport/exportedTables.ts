@@ -62,6 +62,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   logins: 'credentials',
   material_transactions: 'unit',
   materials: 'unit',
+  titles: 'unit',
   migrations: 'internal',
   notification_channels: 'unit',
   notification_opt_outs: 'unit',

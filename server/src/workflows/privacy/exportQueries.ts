@@ -78,9 +78,12 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
     paymentNotices: sql`
       select * from payment_notices
       where id in (select notice_id from payment_notice_installments where installment_id in ${installmentIds})`,
-    materials: sql`select title, format, number, status from materials where holder_student_id = ${personId}`,
+    materials: sql`
+      select title, format, number, status from materials join titles on titles.id = title_id
+      where holder_student_id = ${personId}`,
     materialTransactions: sql`
-      select at, type, title, note from material_transactions join materials on materials.id = material_id
+      select at, type, title, note from material_transactions
+      join materials on materials.id = material_id join titles on titles.id = title_id
       where student_id = ${personId} order by at`,
     contracts: sql`select * from contracts where id in (select id from documents where student_id = ${personId})`,
     documents: sql`

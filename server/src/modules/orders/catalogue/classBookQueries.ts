@@ -3,7 +3,8 @@ import type { UnitContext } from '../../../context.js';
 import { matchCatalogueItem } from '../../inventory/index.js';
 
 export function findClassBooks({ database, unit }: UnitContext, classId: string) {
-  const isCopyOfBook = sql`materials.unit_id = ${unit.id} and ${matchCatalogueItem('book')}`;
+  const isCopyOfBook = sql`materials.title_id in (
+    select titles.id from titles where titles.unit_id = ${unit.id} and ${matchCatalogueItem('book')})`;
   const demand = sql<{ classCount: number; unitCount: number }>`lateral (
     select count(distinct student_id) filter (where class_id = ${classId})::int as class_count,
       count(distinct student_id)::int as unit_count

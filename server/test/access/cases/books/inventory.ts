@@ -26,6 +26,7 @@ export const accessCases: AccessCases = {
   getMaterialTitle: readOwnMaterial,
   listMaterialHistory: readOwnMaterial,
   updateMaterialTitle: async (owners) => ({ ...(await readOwnMaterial(owners)), body: { price: '90' } }),
+  receiveTitleCopies: async (owners) => ({ ...(await readOwnMaterial(owners)), body: { quantity: 2 } }),
   createMaterialTransaction: async (owners) => ({
     ...(await readOwnMaterial(owners)),
     body: { type: 'withdraw', studentId: owners.studentPerson.id },
