@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createEmptySchool, getSchoolDate, type Account } from '../../support/api';
+import { createEmptySchool, type Account } from '../../support/api';
 import { findButton, findField, findText, openApp } from '../../support/app';
+import { createOverdueInvoice } from '../../support/createOverdueInvoice';
 import { createWhatsAppSchool } from '../../support/leads';
 
 async function createDebtor(admin: Account) {
@@ -9,13 +10,7 @@ async function createDebtor(admin: Account) {
     fullName: 'Ana Ribeiro',
     phone: '11988887777',
   });
-  await admin.post('/invoices', {
-    studentId: student.id,
-    kind: 'tuition',
-    items: [{ description: 'English B1', quantity: 1, unitPrice: '100.00' }],
-    installmentCount: 1,
-    firstDueDate: getSchoolDate(-10),
-  });
+  await createOverdueInvoice(admin, student.id);
   return student;
 }
 

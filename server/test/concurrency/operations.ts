@@ -111,6 +111,10 @@ export const operations = {
   sendReminder: defineOperation(['archived'], ({ admin, studentId }) =>
     admin.post(`/students/${studentId}/reminders`),
   ),
+  resendFailedMessages: defineOperation(['archived'], ({ admin }) => admin.post('/messages/resend')),
+  sendMessage: defineOperation(['archived'], ({ admin, studentId }) =>
+    admin.post(`/conversations/${studentId}/messages`, { text: 'Hello' }),
+  ),
   queueReminders: defineOperation(['archived'], async ({ server, unitId }) =>
     queueUnitReminders(await createUnitContext(server.createContext(), unitId)),
   ),
