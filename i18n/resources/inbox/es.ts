@@ -1,7 +1,7 @@
 import type { inbox as english } from './en';
 
 export const inbox: typeof english = {
-  title: 'Bandeja de entrada',
+  title: 'Mensajes',
   conversation: 'Conversación',
   search: 'Nombre, teléfono, alumno o texto',
   searchContacts: 'Nombre, teléfono o alumno',

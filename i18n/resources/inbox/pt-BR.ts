@@ -1,7 +1,7 @@
 import type { inbox as english } from './en';
 
 export const inbox: typeof english = {
-  title: 'Caixa de entrada',
+  title: 'Conversas',
   conversation: 'Conversa',
   search: 'Nome, telefone, aluno ou texto',
   searchContacts: 'Nome, telefone ou aluno',

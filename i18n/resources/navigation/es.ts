@@ -20,7 +20,7 @@ export const navigation: typeof english = {
   documents: 'Documentos',
   announcements: 'Comunicados',
   tasks: 'Tareas',
-  inbox: 'Bandeja de entrada',
+  inbox: 'Mensajes',
   users: 'Cuentas',
   settings: 'Ajustes',
   backToNetwork: 'Volver a la red',

@@ -20,7 +20,7 @@ export const navigation: typeof english = {
   documents: 'Documentos',
   announcements: 'Comunicados',
   tasks: 'Tarefas',
-  inbox: 'Caixa de entrada',
+  inbox: 'Conversas',
   users: 'Contas',
   settings: 'Configurações',
   backToNetwork: 'Voltar para a rede',

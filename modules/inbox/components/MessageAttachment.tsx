@@ -120,6 +120,8 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     marginBottom: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.control,
     backgroundColor: colors.page,
   },

@@ -54,6 +54,17 @@ describe('receiving', () => {
 });
 
 describe('state', () => {
+  test('a conversation that needs a reply is listed before a later one, across pages', async () => {
+    const { admin, guardianId, receiveMessage } = await createFamily(server);
+    const student = await createTestStudent(admin, { fullName: 'Hugo Batista', phone: '+5511900001111' });
+    await receiveMessage(SICK_NOTE);
+    server.adapters.clock.setTime(NEXT_DAY);
+    await readBody(admin.post(`/conversations/${student.id}/messages`, { text: 'Hello' }));
+    const firstPage = await readBody(admin.get('/conversations?limit=1'));
+    const secondPage = await readBody(admin.get(`/conversations?limit=1&cursor=${firstPage.nextCursor}`));
+    expect([...firstPage.items, ...secondPage.items]).toMatchObject([{ id: guardianId }, { id: student.id }]);
+  });
+
   test('reading clears unreadCount and keeps needsReply', async () => {
     const { admin, path, receiveMessage, getConversation } = await createFamily(server);
     await receiveMessage(SICK_NOTE);

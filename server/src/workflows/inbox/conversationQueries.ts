@@ -15,7 +15,7 @@ import type {
   ConversationSummary,
 } from './schemas.js';
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
+const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
 
 /** A lead waits for staff while its handover task is open, and for the assistant otherwise. */
 function selectNeedsReplyIds({ unit }: UnitContext): RawBuilder<unknown> {
@@ -67,11 +67,11 @@ async function findSummaries(
           'mediaType', media_type, 'isFailed', ${matchOpenFailure(context)} is true)
         from conversation_messages left join outbound_messages on outbound_messages.id = outbound_message_id
         where conversation_id = contacts.id and ${matchVisibleMessage(context)}
-        order by at desc, sequence desc limit 1) as last_message
+        order by ${isOffice} and is_unread and sender = 'contact' desc, at desc, sequence desc limit 1) as last_message
     from (${page}) as page
     cross join lateral (select * from contacts where id = page.id and unit_id = ${context.unit.id} limit 1) as contacts
     where ${matchContactScope(context, 'contacts.id')}
-    order by page.last_message_at desc, page.id desc`.execute(context.database);
+    order by needs_reply desc, page.last_message_at desc, page.id desc`.execute(context.database);
   return rows;
 }
 
@@ -105,9 +105,10 @@ function matchConversationSearch(context: UnitContext, search: string): RawBuild
     where ${matchSearch('messages.searchText', search)})`;
 }
 
-/** The unit's conversations, the latest first. */
+/** Those that need a reply come first, so that a morning's reminders do not bury them. Then the latest. */
 export function findConversations(context: UnitContext, query: ConversationQuery) {
   const { filter, search, cursor } = query;
+  const needsReply = sql`(id in (${selectNeedsReplyIds(context)}))`;
   let page = context.database
     .selectFrom('conversations')
     .select(['id', 'lastMessageAt'])
@@ -115,10 +116,10 @@ export function findConversations(context: UnitContext, query: ConversationQuery
   if (filter) page = page.where(matchFilter(context, filter));
   if (search) page = page.where(matchConversationSearch(context, search));
   if (cursor) {
-    const [lastMessageAt, id] = decodeCursor(cursor, sortKeySchema);
-    page = page.where(sql<boolean>`(last_message_at, id) < (${lastMessageAt}, ${id})`);
+    const sortKey = decodeCursor(cursor, sortKeySchema);
+    page = page.where(sql<boolean>`(${needsReply}, last_message_at, id) < (${sql.join(sortKey)})`);
   }
-  page = page.orderBy('lastMessageAt', 'desc').orderBy('id', 'desc').limit(getPageLimit(query));
+  page = page.orderBy(needsReply, 'desc').orderBy('lastMessageAt', 'desc').orderBy('id', 'desc').limit(getPageLimit(query));
   return findSummaries(context, sql`${page}`);
 }
 

@@ -38,11 +38,11 @@ const lastMessageSchema = z.object({
   /** It was not sent, and is in the list of failed messages. */
   isFailed: z.boolean(),
 });
-export type LastMessage = z.infer<typeof lastMessageSchema>;
 
 const conversationShape = {
   ...contactSchema.shape,
   leadStage: z.union([leadStageSchema, z.null()]),
+  /** For staff, the contact's last unread message when there is one. */
   lastMessage: lastMessageSchema.nullable(),
   lastMessageAt: z.date().nullable(),
   /** The messages that the caller's side has not read. Staff share one count. */
