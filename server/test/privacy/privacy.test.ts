@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { saveTestMarks } from '../factories/attendance.js';
 import { createTestPayer, proofFile, reportTestPayment } from '../factories/checkout.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
+import { openTestReplyWindow } from '../factories/conversations.js';
 import { createTestDocument, uploadTestFile } from '../factories/documents.js';
 import { createTestExpense, createTestInvoice, recordTestPayment } from '../factories/finance.js';
 import { createScoredAssessment } from '../factories/grades.js';
@@ -26,6 +27,7 @@ async function createStudentHistory() {
   const { unit, admin } = await createTestSchool(server);
   const lead = await createTestLead(admin, { name: fullName, notes: marker });
   await readBody(admin.post(`/leads/${lead.id}/interactions`, { channel: 'call', text: marker }));
+  await openTestReplyWindow(admin, lead.id);
   const { studentId } = await readBody(admin.post(`/leads/${lead.id}/convert`, {}));
   const contact = { docId: marker, email: `${marker}@example.com`, phone: '11 98888-7777' };
   const changes = {
