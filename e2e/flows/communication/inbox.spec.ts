@@ -26,7 +26,9 @@ test("two taps from Home start the reply to a parent's message", async ({ page }
   await expect(findField(page, 'Reply on WhatsApp')).toBeFocused();
   await page.keyboard.type('Get well soon');
   await findButton(page, 'Send').click();
-  await expect.poll(async () => (await admin.get('/messages')).items).toMatchObject([{ text: 'Get well soon' }]);
+  await expect
+    .poll(async () => (await admin.get('/messages')).items)
+    .toMatchObject([{ text: 'Get well soon' }]);
 });
 
 test("the office's reply reaches a teacher's open conversation", async ({ page }) => {

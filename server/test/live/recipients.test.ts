@@ -153,6 +153,11 @@ test("a message event reaches only the unit's staff", async () => {
   expect(await listRecipients({ type: 'message', messageId: randomUUID() })).toEqual(staff);
 });
 
+test("a conversation event reaches only its contact and the unit's staff", async () => {
+  const event = { type: 'conversation', contactId: users.guardian.user.guardianId };
+  expect(await listRecipients(event)).toEqual([...staff, 'guardian']);
+});
+
 test('an account event reaches only those who manage staff', async () => {
   expect(await listRecipients({ type: 'account', userId: randomUUID() })).toEqual(['franchisor', 'admin']);
 });

@@ -119,7 +119,11 @@ export function findConversations(context: UnitContext, query: ConversationQuery
     const sortKey = decodeCursor(cursor, sortKeySchema);
     page = page.where(sql<boolean>`(${needsReply}, last_message_at, id) < (${sql.join(sortKey)})`);
   }
-  page = page.orderBy(needsReply, 'desc').orderBy('lastMessageAt', 'desc').orderBy('id', 'desc').limit(getPageLimit(query));
+  page = page
+    .orderBy(needsReply, 'desc')
+    .orderBy('lastMessageAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(getPageLimit(query));
   return findSummaries(context, sql`${page}`);
 }
 

@@ -44,7 +44,11 @@ export async function listConversations(
   query: ConversationQuery,
 ): Promise<Page<ConversationSummary>> {
   if (isOfficeActor(context)) {
-    return toPage(await findConversations(context, query), query.limit, (row) => [row.needsReply, row.lastMessageAt, row.id]);
+    return toPage(await findConversations(context, query), query.limit, (row) => [
+      row.needsReply,
+      row.lastMessageAt,
+      row.id,
+    ]);
   }
   const conversation = await findOwnConversation(context);
   return { items: conversation ? [conversation] : [], nextCursor: null };
