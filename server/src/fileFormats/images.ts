@@ -6,6 +6,7 @@ import { getBinaryType } from './fileTypes.js';
 const MAX_MEGAPIXELS = 26;
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
+const PNG_END_CHUNK = Buffer.from('0000000049454e44ae426082', 'hex');
 const SIZE_LIMIT_MESSAGE = /maxResolutionInMP|maxMemoryUsageInMB/;
 
 /** pngjs has no size limit of its own, so the header is checked first. */
@@ -14,7 +15,10 @@ export function decodePng(content: Buffer, maxResolutionInMP: number): PNG {
   if (pixelCount > maxResolutionInMP * 1e6) {
     throw new RangeError(`pixelCount ${pixelCount} exceeds maxResolutionInMP ${maxResolutionInMP}`);
   }
-  return PNG.sync.read(content);
+  // Some phones append metadata after the IEND chunk, which pngjs would refuse.
+  const endIndex = content.indexOf(PNG_END_CHUNK);
+  if (endIndex < 0) throw new RangeError('content has no IEND chunk');
+  return PNG.sync.read(content.subarray(0, endIndex + PNG_END_CHUNK.length));
 }
 
 /** Decodes the whole JPEG or PNG, as a truncated file has a valid header. Call it in a subprocess. */
