@@ -11,6 +11,7 @@ export function createTestRoster(studentNames: string[], overrides = {}) {
     endsAt: '2024-01-08T22:30:00.000Z',
     status: 'scheduled',
     isClassClosed: false,
+    isPrivate: false,
     allowedActions: [],
     isTeacherReplaced: false,
     topic: null,

@@ -7,6 +7,7 @@ export {
 } from './lessons/lessonQueries.js';
 export { attendanceMarkSchema, lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
+export { isChargedAbsence, lessonUsesHours } from './lessons/privateLessonQueries.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
 export { findClass, selectJoinableClasses, selectVisibleClasses } from './queries.js';

@@ -40,6 +40,7 @@ export function selectLessonDetails(context: UnitContext) {
     .select([
       'classes.name as className',
       'classes.level',
+      'classes.isPrivate',
       'classes.room',
       'teachers.fullName as teacherName',
       sql<boolean>`lessons.teacher_id <> classes.teacher_id`.as('hasSubstitute'),

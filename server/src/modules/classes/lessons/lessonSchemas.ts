@@ -27,6 +27,8 @@ export const lessonSchema = z
     /** True when `teacherId` is not the class's teacher. */
     hasSubstitute: z.boolean(),
     isClassClosed: z.boolean(),
+    /** True for a lesson of an hour package. `classId` is then also the package's id. */
+    isPrivate: z.boolean(),
     /** The changes to the schedule that the caller may make to the lesson now. */
     allowedActions: z.array(z.enum(['move', 'substitute', 'cancel', 'restore']).meta({ id: 'LessonAction' })),
     topic: z.string().nullable(),

@@ -25,6 +25,7 @@ export function findOtherUnitLessons(
     .select([
       'classes.name as className',
       'classes.level',
+      'classes.isPrivate',
       'classes.room',
       sql<boolean>`lessons.teacher_id <> classes.teacher_id`.as('hasSubstitute'),
       sql<boolean>`classes.closed_at is not null`.as('isClassClosed'),
