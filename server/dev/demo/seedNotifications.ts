@@ -47,7 +47,8 @@ async function settleHistory({ context }: DemoNetwork): Promise<void> {
     update notifications set copy_status = case copy_status when 'pending' then 'email' else copy_status end,
       read_at = case
         when created_at < ${context.now}::timestamptz - interval '7 days' then created_at
-        when kind = 'announcement' and sequence % 3 > 0 then created_at
+        when kind = 'announcement' and sequence % 3 > 0
+          and exists (select from users where recipient_id in (person_id, guardian_id)) then created_at
       end`.execute(context.database);
 }
 

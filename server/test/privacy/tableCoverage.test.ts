@@ -39,6 +39,8 @@ const clearedTables = [
   'guardians',
   'idempotency_keys',
   'logins',
+  'notification_opt_outs',
+  'notifications',
   'users',
 ];
 
@@ -50,6 +52,7 @@ const impersonalTables = [
   'inbound_messages',
   'titles',
   'migrations',
+  'notification_channels',
   'order_groups',
   'order_lines',
   'password_tokens',

@@ -83,12 +83,15 @@ export function findNotifications(context: UnitContext, query: PageQuery) {
   return (query.cursor ? rows.where('sequence', '<', decodeSequenceCursor(query.cursor)) : rows).execute();
 }
 
-/** Those of `kinds` that are unread and not past, or whose lesson starts from now until `until`. The soonest first. */
+/**
+ * Those of `kinds` whose lesson starts from now until `until`, the soonest first. A later one counts while it is
+ * unread, unless it is a holiday, since a school enters those months ahead.
+ */
 export function findOpenChanges(context: UnitContext, kinds: NotificationKind[], until: Date, limit: number) {
   return selectOwnDetails(context)
     .where(sql<SqlBool>`kind = any(${kinds}::text[])`)
     .where(
-      sql<SqlBool>`coalesce(starts_at > ${context.now}, true) and (read_at is null or starts_at < ${until})`,
+      sql<SqlBool>`coalesce(starts_at > ${context.now}, true) and (read_at is null and kind <> 'holiday' or starts_at < ${until})`,
     )
     .orderBy('startsAt')
     .orderBy('sequence', 'desc')

@@ -13,7 +13,7 @@ import {
 import type { MarkReadInput, Notification } from './schemas.js';
 import { renderNotification } from './texts.js';
 
-const CHANGE_COUNT = 3;
+const CHANGE_COUNT = 2;
 /** A change that was read stays on the Home while its lesson is this near. */
 const CHANGE_DAY_COUNT = 7;
 
