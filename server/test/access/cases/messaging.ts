@@ -39,7 +39,7 @@ export const accessCases: AccessCases = {
   },
   async previewReminderTemplate({ franchisor, unit }) {
     await readBody(franchisor.patch(`/units/${unit.id}`, { name: unit.id }));
-    return { body: { template: 'Hello from {{unit.name}}!' }, privateIds: [unit.id] };
+    return { body: { template: 'Hello from all of us at {{unit.name}}!' }, privateIds: [unit.id] };
   },
   previewReminder: createDebtorRequest,
   sendReminder: createDebtorRequest,
