@@ -13,6 +13,7 @@ export const errors = {
   class_closed: 'This class is closed. Reopen it to make changes.',
   period_locked:
     'This date is in a locked period. Use a later date, or have an admin unlock it under Month end.',
+  statement_exists: 'This month already has a statement. Pull down to refresh.',
   till_already_closed: 'This till is already closed. An admin can reopen it.',
   receipt_fully_corrected: 'This receipt was already voided, refunded or reversed.',
   receipt_partly_refunded:

@@ -15,6 +15,7 @@ export const errors: typeof english = {
   class_closed: 'Este grupo está cerrado. Reábrelo para hacer cambios.',
   period_locked:
     'Esta fecha está en un periodo cerrado. Usa una fecha posterior o pide a un administrador que lo reabra en Cierre de mes.',
+  statement_exists: 'Este mes ya tiene una liquidación. Desliza hacia abajo para actualizar.',
   till_already_closed: 'Esta caja ya está cerrada. Un administrador puede reabrirla.',
   receipt_fully_corrected: 'Este recibo ya fue anulado, reembolsado o revertido.',
   receipt_partly_refunded:

@@ -15,6 +15,7 @@ export const errors: typeof english = {
   class_closed: 'Esta turma está encerrada. Reabra-a para fazer alterações.',
   period_locked:
     'Esta data está em um período fechado. Use uma data posterior ou peça a um administrador para reabri-lo em Fechamento do mês.',
+  statement_exists: 'Este mês já tem um demonstrativo. Puxe para atualizar.',
   till_already_closed: 'Este caixa já está fechado. Um administrador pode reabri-lo.',
   receipt_fully_corrected: 'Este recibo já foi anulado, reembolsado ou estornado.',
   receipt_partly_refunded:

@@ -88,6 +88,7 @@ export const errorCodes = [
   'receipt_fully_corrected',
   'admin_required',
   'period_locked',
+  'statement_exists',
   'till_already_closed',
   'adjustment_exceeds_installment',
   'adjustment_not_undoable',

@@ -16,5 +16,6 @@ export { reminders } from './reminders.js';
 export { reports } from './reports.js';
 export { security } from './security.js';
 export { selfService } from './selfService.js';
+export { statements } from './statements.js';
 export { terms } from './terms.js';
 export { trials } from './trials.js';

@@ -52,6 +52,8 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   order_events: { source: 'order', columns: ['note'] },
   orders: { source: 'order', columns: ['note'] },
   outbound_messages: { source: 'message', columns: ['text'], ownerIds: sql`student_id, lead_id` },
+  pay_extras: { source: 'expense', columns: ['description'], ownerIds: sql`teacher_id` },
+  pay_queries: { source: 'expense', columns: ['line_description', 'question', 'answer'], ownerIds: sql`teacher_id` },
   payers: { source: 'payment', columns: ['contact_name'] },
   people: { source: 'person', columns: ['address', 'notes', 'care_note'], ownerIds: sql`id` },
   receipt_corrections: {
@@ -62,6 +64,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
       where payments.receipt_id = receipt_corrections.receipt_id order by payments.sequence limit 1)`,
   },
   receipts: { source: 'payment', columns: ['external_ref'], ownerIds: sql`payer_id` },
+  statement_lines: { source: 'expense', columns: ['description'] },
   tasks: { source: 'task', columns: ['title', 'note'], ownerIds: sql`student_id, lead_id` },
   till_closings: { source: 'payment', columns: ['note'] },
 };

@@ -110,6 +110,9 @@ export const personalTables: Record<string, PersonalTable> = {
     erase: 'delete',
   },
   password_tokens: credentials,
+  pay_extras: { columns: { teacher_id: 'person' }, erase: 'keep' },
+  pay_queries: { columns: { teacher_id: 'person' }, erase: 'delete' },
+  pay_rates: { columns: { teacher_id: 'person' }, erase: 'keep', uniqueKey: ['teacher_id', 'start_date', 'class_id', 'is_private'] },
   payers: { columns: { student_id: 'person', guardian_id: 'guardian' }, erase: 'custom', isMoved: false },
   payment_attempts: { columns: { payer_id: 'payer' }, erase: 'keep' },
   payment_notices: { columns: { payer_id: 'payer' }, erase: 'custom' },
@@ -132,6 +135,7 @@ export const personalTables: Record<string, PersonalTable> = {
     preference: `status <> 'held', status <> 'waiting', sequence`,
   },
   sessions: credentials,
+  statements: { columns: { teacher_id: 'person' }, erase: 'keep' },
   student_guardians: guardianLinks,
   tasks: {
     columns: { student_id: 'person', lead_id: 'lead', assignee_id: 'author', assigned_by_user_id: 'author' },

@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import type { UnitContext } from '../../context.js';
+import type { StatementLine } from './lines.js';
+
+export type StatementKind = 'pay' | 'royalty';
+
+export interface StatementFilter {
+  kind: StatementKind;
+  id?: string;
+  teacherId?: string;
+  month?: string;
+}
+
+export interface NewStatement {
+  kind: StatementKind;
+  teacherId?: string;
+  /** YYYY-MM */
+  month: string;
+  lines: StatementLine[];
+}
+
+function selectStatements({ database, unit }: UnitContext, { kind, id, teacherId, month }: StatementFilter) {
+  let query = database
+    .selectFrom('statements')
+    .where('statements.unitId', '=', unit.id)
+    .where('statements.kind', '=', kind);
+  if (id) query = query.where('statements.id', '=', id);
+  if (teacherId) query = query.where('statements.teacherId', '=', teacherId);
+  if (month) query = query.where('statements.month', '=', month);
+  return query;
+}
+
+/** In the order of issue. The caller checks that the actor may read them. */
+export function findStatements(context: UnitContext, filter: StatementFilter) {
+  return selectStatements(context, filter)
+    .select(['id', 'unitId', 'teacherId', 'month', 'total', 'issuedAt'])
+    .orderBy('sequence')
+    .execute();
+}
+export type Statement = Awaited<ReturnType<typeof findStatements>>[number];
+
+/** The lines of the statements that match `filter`, in the order of issue. */
+export function findStatementLines(context: UnitContext, filter: StatementFilter) {
+  return selectStatements(context, filter)
+    .innerJoin('statementLines', 'statementLines.statementId', 'statements.id')
+    .select(['statementId', 'type', 'sourceId', 'date', 'description', 'quantity', 'rate', 'amount'])
+    .orderBy('sequence')
+    .orderBy('position')
+    .execute();
+}
+
+/** Returns undefined when the month already has a statement. */
+export function insertStatement(
+  { database, unit, now }: UnitContext,
+  values: Omit<NewStatement, 'lines'> & { total: string },
+) {
+  return database
+    .insertInto('statements')
+    .values({ ...values, unitId: unit.id, issuedAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', 'unitId', 'teacherId', 'month', 'total', 'issuedAt'])
+    .executeTakeFirst();
+}
+
+export async function insertStatementLines(
+  { database, unit }: UnitContext,
+  statementId: string,
+  lines: StatementLine[],
+) {
+  const rows = lines.map((line, position) => ({ ...line, position }));
+  await sql`
+    insert into statement_lines
+      (unit_id, statement_id, position, type, source_id, date, description, quantity, rate, amount)
+    select ${unit.id}, ${statementId}, line.*
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as line (
+      position integer, type text, "sourceId" uuid, date date, description text,
+      quantity numeric, rate numeric, amount numeric)`.execute(database);
+}
+
+export async function deleteStatement({ database, unit }: UnitContext, id: string) {
+  await database.deleteFrom('statements').where('unitId', '=', unit.id).where('id', '=', id).execute();
+}

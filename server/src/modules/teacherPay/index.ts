@@ -1,0 +1,1 @@
+export { lessonPay } from './lessonPayQueries.js';
