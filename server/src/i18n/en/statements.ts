@@ -1,2 +1,7 @@
 export const statements = {
-issuedOn: 'Issued on {{date}}', item: 'Item', calculation: 'Calculation', amount: 'Amount', total: 'Total' };
+  issuedOn: 'Issued on {{date}}',
+  item: 'Item',
+  calculation: 'Calculation',
+  amount: 'Amount',
+  total: 'Total',
+};

@@ -1,4 +1,9 @@
 import type { statements as english } from '../en/statements.js';
 
 export const statements: typeof english = {
-issuedOn: 'Emitida el {{date}}', item: 'Concepto', calculation: 'Cálculo', amount: 'Importe', total: 'Total' };
+  issuedOn: 'Emitida el {{date}}',
+  item: 'Concepto',
+  calculation: 'Cálculo',
+  amount: 'Importe',
+  total: 'Total',
+};

@@ -1,4 +1,9 @@
 import type { statements as english } from '../en/statements.js';
 
 export const statements: typeof english = {
-issuedOn: 'Emitido em {{date}}', item: 'Item', calculation: 'Cálculo', amount: 'Valor', total: 'Total' };
+  issuedOn: 'Emitido em {{date}}',
+  item: 'Item',
+  calculation: 'Cálculo',
+  amount: 'Valor',
+  total: 'Total',
+};

@@ -17,7 +17,11 @@ export interface StatementLine {
 }
 
 /** Lines with the same key state the same fact. */
-export function getLineKey({ type, sourceId, date }: Pick<StatementLine, 'type' | 'sourceId' | 'date'>): string {
+export function getLineKey({
+  type,
+  sourceId,
+  date,
+}: Pick<StatementLine, 'type' | 'sourceId' | 'date'>): string {
   return `${type} ${sourceId} ${date}`;
 }
 
@@ -39,7 +43,9 @@ export function subtractStatedLines<TLine extends StatementLine>(
   const lineByKey = new Map([...statedLines, ...currentLines].map((line) => [getLineKey(line), line]));
   return [...lineByKey].flatMap(([key, line]) => {
     const getDifference = (field: 'quantity' | 'amount') =>
-      sumField(currentLinesByKey.get(key) ?? [], field).minus(sumField(statedLinesByKey.get(key) ?? [], field));
+      sumField(currentLinesByKey.get(key) ?? [], field).minus(
+        sumField(statedLinesByKey.get(key) ?? [], field),
+      );
     if (getDifference(comparedField).eq(0)) return [];
     const quantity = line.quantity === null ? null : getDifference('quantity').toFixed();
     return [{ ...line, quantity, amount: getDifference('amount').toFixed() }];

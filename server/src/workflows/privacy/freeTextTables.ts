@@ -53,7 +53,11 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   orders: { source: 'order', columns: ['note'] },
   outbound_messages: { source: 'message', columns: ['text'], ownerIds: sql`student_id, lead_id` },
   pay_extras: { source: 'expense', columns: ['description'], ownerIds: sql`teacher_id` },
-  pay_queries: { source: 'expense', columns: ['line_description', 'question', 'answer'], ownerIds: sql`teacher_id` },
+  pay_queries: {
+    source: 'expense',
+    columns: ['line_description', 'question', 'answer'],
+    ownerIds: sql`teacher_id`,
+  },
   payers: { source: 'payment', columns: ['contact_name'] },
   people: { source: 'person', columns: ['address', 'notes', 'care_note'], ownerIds: sql`id` },
   receipt_corrections: {

@@ -112,7 +112,11 @@ export const personalTables: Record<string, PersonalTable> = {
   password_tokens: credentials,
   pay_extras: { columns: { teacher_id: 'person' }, erase: 'keep' },
   pay_queries: { columns: { teacher_id: 'person' }, erase: 'delete' },
-  pay_rates: { columns: { teacher_id: 'person' }, erase: 'keep', uniqueKey: ['teacher_id', 'start_date', 'class_id', 'is_private'] },
+  pay_rates: {
+    columns: { teacher_id: 'person' },
+    erase: 'keep',
+    uniqueKey: ['teacher_id', 'start_date', 'class_id', 'is_private'],
+  },
   payers: { columns: { student_id: 'person', guardian_id: 'guardian' }, erase: 'custom', isMoved: false },
   payment_attempts: { columns: { payer_id: 'payer' }, erase: 'keep' },
   payment_notices: { columns: { payer_id: 'payer' }, erase: 'custom' },
