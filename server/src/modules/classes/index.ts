@@ -18,6 +18,7 @@ export {
   selectHeldSeatCount,
   selectVacantSeatCount,
 } from './seatQueries.js';
+export { haveSameCourse, matchSameCourse } from './sameCourseQueries.js';
 export { selectReplacedAt } from './replacedTeacherQueries.js';
 export {
   deleteClassAndLessons,

@@ -3,7 +3,7 @@ import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { getClassRow, type ClassRow } from '../../modules/classes/index.js';
+import { getClassRow, haveSameCourse, type ClassRow } from '../../modules/classes/index.js';
 import {
   isDefaultContractUnaccepted,
   queueDefaultContracts,
@@ -41,16 +41,6 @@ import {
 import type { TransferInput, TransferPreview } from './schemas.js';
 import { getTuitionValue, priceRemainingLessons } from './tuitionValue.js';
 import { revertChange } from './undoService.js';
-
-/** The level and the first other word of the name, so "French A1 Mon" and "A1 French" match, and "Kids A1" does not. */
-function getCourseKey({ name, level }: Pick<ClassRow, 'name' | 'level'>): string {
-  const levelWord = level.toLowerCase();
-  const subject = name
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu)
-    ?.find((word) => word !== levelWord);
-  return `${levelWord} ${subject}`;
-}
 
 /** The new class's price at the student's discount, less the agreed price, for a month or for the remaining lessons. */
 async function calculatePriceDifference(
@@ -116,8 +106,7 @@ export async function transferEnrolment(
   const startDate = resolveStartDate(context, targetClass, input.startDate);
   assertAfterPreviousTransfer(source, startDate);
   const isMonthly = source.billingMode === 'monthly';
-  const isSameCourse =
-    getCourseKey(targetClass) === getCourseKey({ ...enrolment, name: enrolment.className });
+  const isSameCourse = await haveSameCourse(context, enrolment.classId, targetClass.id);
 
   const priceDifference = await calculatePriceDifference(context, source, targetClass, startDate);
   const appliedDifference = (input.appliesPriceDifference && priceDifference) || new Big(0);
