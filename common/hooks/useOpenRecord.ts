@@ -14,6 +14,7 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   class: (id) => `/classes/${id}`,
   lesson: (id) => `/lessons/${id}`,
   holiday: () => '/holidays',
+  room: () => '/rooms',
   assessment: (id) => `/assessments/${id}`,
   invoice: (id) => `/invoices/${id}`,
   receipt: (id) => `/receipts/${id}`,

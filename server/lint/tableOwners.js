@@ -17,7 +17,7 @@ export const tablesByOwner = {
     'payment_notices',
   ],
   'modules/courses': ['course_books', 'course_prices', 'courses'],
-  'modules/classes': ['class_topics', 'classes', 'holidays', 'lessons', 'replaced_teachers'],
+  'modules/classes': ['class_topics', 'classes', 'holidays', 'lessons', 'replaced_teachers', 'rooms'],
   'modules/documents': ['contracts', 'default_templates', 'documents', 'templates'],
   'modules/enrolments': ['discounts', 'enrolment_pauses', 'enrolments', 'seat_holds'],
   'modules/files': ['files'],

@@ -12,6 +12,7 @@ import { brandingRoutes } from './modules/branding/routes.js';
 import { checkoutRoutes } from './modules/checkout/routes.js';
 import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
+import { roomRoutes } from './modules/classes/rooms/roomRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { acceptancePageRoutes } from './modules/documents/acceptance/pageRoutes.js';
@@ -137,6 +138,7 @@ export const routes: Route[] = [
   ...orderGroupRoutes,
   ...creditRoutes,
   ...holidayRoutes,
+  ...roomRoutes,
   ...termRoutes,
   ...seatHoldRoutes,
   ...pauseRoutes,

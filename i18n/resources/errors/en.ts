@@ -28,6 +28,8 @@ export const errors = {
   already_waiting: 'This student is already waiting for {{className}}, or has a seat held.',
   seat_hold_changed: 'This offer was already answered, or has ended.',
   capacity_below_holds: 'The capacity can’t be lower than the {{occupiedSeatCount}} seats taken or held.',
+  room_in_use: 'This room has lessons ahead. Move them, or merge it into another room.',
+  room_name_taken: 'There is already a room called {{name}}.',
   class_in_use: 'This class has students, attendance or grades. Close it instead.',
   company_in_use:
     'A company with invoices or receipts stays on record. If it only has students, change their payer first.',

@@ -30,6 +30,8 @@ export const errors: typeof english = {
   already_waiting: 'Este alumno ya espera por {{className}} o tiene una plaza reservada.',
   seat_hold_changed: 'Esta oferta ya se respondió o ha terminado.',
   capacity_below_holds: 'Las plazas no pueden ser menos que las {{occupiedSeatCount}} ocupadas o reservadas.',
+  room_in_use: 'Esta aula tiene clases pendientes. Muévelas o fusiónala con otra.',
+  room_name_taken: 'Ya existe un aula llamada {{name}}.',
   class_in_use: 'Este grupo tiene alumnos, asistencia o notas. Ciérralo en su lugar.',
   company_in_use:
     'Una empresa con facturas o recibos se conserva. Si solo tiene alumnos, cambia antes su pagador.',

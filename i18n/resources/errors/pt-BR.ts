@@ -30,6 +30,8 @@ export const errors: typeof english = {
   already_waiting: 'Este aluno já espera por {{className}} ou tem uma vaga reservada.',
   seat_hold_changed: 'Esta oferta já foi respondida ou terminou.',
   capacity_below_holds: 'As vagas não podem ser menos que as {{occupiedSeatCount}} ocupadas ou reservadas.',
+  room_in_use: 'Esta sala tem aulas marcadas. Mude-as de sala ou una esta sala a outra.',
+  room_name_taken: 'Já existe uma sala chamada {{name}}.',
   class_in_use: 'Esta turma tem alunos, chamadas ou notas. Encerre-a em vez de excluir.',
   company_in_use:
     'Uma empresa com faturas ou recibos fica no histórico. Se ela só tem alunos, troque o pagador deles antes.',

@@ -19,6 +19,7 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
   class: { icon: 'calendar-outline', tone: 'primary' },
   lesson: { icon: 'checkmark-done-outline', tone: 'primary' },
   holiday: { icon: 'sunny-outline', tone: 'warning' },
+  room: { icon: 'location-outline', tone: 'info' },
   assessment: { icon: 'ribbon-outline', tone: 'accent' },
   invoice: { icon: 'cash-outline', tone: 'success' },
   receipt: { icon: 'receipt-outline', tone: 'success' },

@@ -19,6 +19,7 @@ const tableByPathPrefix = {
   classes: 'classes',
   lessons: 'lessons',
   holidays: 'holidays',
+  rooms: 'rooms',
   enrolments: 'enrolments',
   pauses: 'enrolmentPauses',
   'seat-holds': 'seatHolds',

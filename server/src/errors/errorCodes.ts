@@ -42,6 +42,8 @@ export const errorCodes = [
   'teacher_replaced',
   'class_not_closed',
   'class_in_use',
+  'room_in_use',
+  'room_name_taken',
   'company_in_use',
   'capacity_below_enrolments',
   'capacity_below_holds',

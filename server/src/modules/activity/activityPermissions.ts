@@ -10,6 +10,7 @@ export const permissionByEntity: Record<Activity['entity'], Permission> = {
   class: 'classes.manage',
   lesson: 'classes.manage',
   holiday: 'classes.manage',
+  room: 'classes.manage',
   assessment: 'grades.record',
   invoice: 'invoices.manage',
   payer: 'invoices.manage',

@@ -27,6 +27,7 @@ const tableByEntity: Record<Activity['entity'], keyof DB> = {
   class: 'classes',
   lesson: 'lessons',
   holiday: 'holidays',
+  room: 'rooms',
   assessment: 'assessments',
   invoice: 'invoices',
   receipt: 'receipts',

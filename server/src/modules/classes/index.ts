@@ -10,6 +10,7 @@ export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/le
 export { isChargedAbsence, lessonUsesHours } from './lessons/privateLessonQueries.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
+export { classRoomName } from './rooms/roomQueries.js';
 export { findClass, selectJoinableClasses, selectVisibleClasses } from './queries.js';
 export {
   countFreeSeats,

@@ -6,6 +6,7 @@ import type { Classes } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import { matchCurrentEnrolment } from './enrolmentStatus.js';
+import { classRoomName } from './rooms/roomQueries.js';
 import type { ClassQuery, ClassStatus } from './schemas.js';
 import { selectFreeSeatCount, selectHeldSeatCount, waitingCount } from './seatQueries.js';
 
@@ -30,6 +31,7 @@ function selectClassSummaries(context: UnitContext) {
     .selectAll('classes')
     .select([
       'teachers.fullName as teacherName',
+      classRoomName.as('room'),
       selectClassStatus(context.today).as('status'),
       sql<number>`(
         select count(*)::int from enrolments where class_id = classes.id and ${matchCurrentEnrolment(context.today)}

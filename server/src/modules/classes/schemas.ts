@@ -2,13 +2,18 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountSchema,
-  createOptionalTextSchema,
   createTextSchema,
   dateSchema,
   idSchema,
   searchSchema,
   timeSchema,
 } from '../../http/schemas.js';
+import { roomNameSchema } from './rooms/roomSchemas.js';
+
+const meetingUrlSchema = z
+  .url({ protocol: /^https$/, normalize: true })
+  .max(1000)
+  .nullish();
 
 export const minutesSchema = z.number().int().min(5).max(720);
 
@@ -32,7 +37,10 @@ export const classSummarySchema = z
     level: z.string(),
     teacherId: z.string(),
     teacherName: z.string(),
+    roomId: z.string().nullable(),
     room: z.string().nullable(),
+    /** The address of an online class's video call. */
+    meetingUrl: z.string().nullable(),
     capacity: z.number(),
     startDate: z.string(),
     endDate: z.string(),
@@ -84,7 +92,8 @@ export const createClassSchema = scheduleSchema.extend({
   name: createTextSchema(120),
   level: createTextSchema(60),
   teacherId: idSchema,
-  room: createOptionalTextSchema(60),
+  room: roomNameSchema,
+  meetingUrl: meetingUrlSchema,
   capacity: z.number().int().min(1).max(1000),
   billingMode: billingModeSchema.optional(),
   tuitionAmount: amountSchema.nullish(),
@@ -120,7 +129,7 @@ export const schedulePreviewInputSchema = scheduleSchema.extend({
   /** The class that is being edited. */
   classId: idSchema.optional(),
   teacherId: idSchema.optional(),
-  room: createOptionalTextSchema(60),
+  room: roomNameSchema,
 });
 export type SchedulePreviewInput = z.infer<typeof schedulePreviewInputSchema>;
 

@@ -12,6 +12,7 @@ import { listClassActions } from './actions.js';
 import { findHolidaysInRange } from './holidays/holidayQueries.js';
 import { insertLessons, type NewLesson } from './lessons/lessonQueries.js';
 import { findClass, findClasses, findClassRows, insertClass } from './queries.js';
+import { resolveRoomId } from './rooms/roomService.js';
 import { listOccurrences, sortSlots, validateSchedule, type Occurrence } from './schedule/schedule.js';
 import type { Class, ClassQuery, ClassSummary, CreateClassInput } from './schemas.js';
 
@@ -97,7 +98,7 @@ export function toSlotLesson(
 /** Creates the class and one lesson for each occurrence of its slots outside the unit's holidays. */
 export async function createClass(
   context: UnitContext,
-  input: CreateClassInput & { renewedFromClassId?: string },
+  { room, ...input }: CreateClassInput & { renewedFromClassId?: string },
 ): Promise<Class> {
   validateSchedule(input);
   const { id: teacherId } = await getAssignableTeacher(context, input.teacherId);
@@ -107,6 +108,7 @@ export async function createClass(
   }
   const { id } = await insertClass(context, {
     ...input,
+    roomId: await resolveRoomId(context, room),
     slots: JSON.stringify(sortSlots(input.slots)),
     tuitionAmount: parseTuitionAmount(context, input.tuitionAmount),
   });

@@ -95,6 +95,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   receipt_corrections: 'unit',
   receipts: 'unit',
   replaced_teachers: 'unit',
+  rooms: 'unit',
   seat_holds: 'unit',
   second_factors: 'credentials',
   sessions: 'credentials',

@@ -47,7 +47,7 @@ function createCustomQueries(personId: string, { leadIds, userIds }: DataSubject
       from grades join assessments on assessments.id = assessment_id join classes on classes.id = class_id
       where student_id = ${personId} order by date`,
     classes: sql`
-      select name, level, room, start_date, end_date, slots from classes
+      select name, level, (select name from rooms where id = room_id) as room, start_date, end_date, slots from classes
       where teacher_id = ${personId} order by start_date`,
     lessons: sql`
       select date, start, minutes, classes.name as class_name, status, topic

@@ -32,6 +32,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   expenses: { source: 'expense', columns: ['category', 'note'] },
   faq_entries: { source: 'faq', columns: ['question', 'answer'] },
   holidays: { source: 'holiday', columns: ['name'] },
+  rooms: { source: 'class', columns: ['name'] },
   imports: { source: 'import', columns: ['file_name'] },
   interactions: { source: 'message', columns: ['text'], ownerIds: sql`lead_id` },
   invoice_items: {

@@ -45,6 +45,10 @@ function createHoliday({ admin }) {
   return readBody(admin.post('/holidays', { name: 'Easter', startDate: '2027-03-26' }));
 }
 
+function createRoom({ admin }) {
+  return readBody(admin.post('/rooms', { name: randomUUID() }));
+}
+
 async function createTransferCase(owners) {
   return {
     params: { id: (await createRecords(owners)).enrolmentId },
@@ -89,6 +93,16 @@ export const accessCases: AccessCases = {
   listHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id], sharedWith: 'unit' }),
   createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, sharedWith: 'network' }),
   deleteHoliday: async (owners) => ({ params: { id: (await createHoliday(owners)).id } }),
+  listRooms: async (owners) => ({ privateIds: [(await createRoom(owners)).id] }),
+  createRoom: () => ({ body: { name: randomUUID() }, sharedWith: 'network' }),
+  updateRoom: async (owners) => ({
+    params: { id: (await createRoom(owners)).id },
+    body: { isArchived: true },
+  }),
+  mergeRooms: async (owners) => ({
+    params: { id: (await createRoom(owners)).id },
+    body: { duplicateId: (await createRoom(owners)).id },
+  }),
   listEnrolments: async (owners) => ({ privateIds: [(await createRecords(owners)).enrolmentId] }),
   createEnrolment: async ({ admin, studentPerson }) => ({
     body: { classId: (await createTestClass(admin)).id, studentId: studentPerson.id },

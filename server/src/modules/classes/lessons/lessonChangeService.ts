@@ -12,6 +12,7 @@ import {
 } from '../notificationService.js';
 import { fitEndDateToLessons, updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
+import { resolveRoomId } from '../rooms/roomService.js';
 import { isOccupied } from '../schedule/lessonPlan.js';
 import {
   getPlannedSchedule,
@@ -105,43 +106,55 @@ async function addLesson(context: UnitContext, schoolClass: ClassRow, values: Ne
   return completeLessonChange(context, 'lesson_added', lesson.id);
 }
 
+/** null when `room` is the class's own, so that the lesson follows a later change of the class's room. */
+async function resolveLessonRoomId(
+  context: UnitContext,
+  schoolClass: ClassRow,
+  room: string | null | undefined,
+): Promise<string | null | undefined> {
+  const roomId = await resolveRoomId(context, room);
+  return roomId === schoolClass.roomId ? null : roomId;
+}
+
 export async function createLesson(
   context: UnitContext,
   classId: string,
-  input: CreateLessonInput,
+  { room, ...input }: CreateLessonInput,
 ): Promise<Lesson> {
   const schoolClass = await getOpenClassRow(context, classId);
   const teacher = await getAssignableTeacher(context, input.teacherId ?? schoolClass.teacherId);
-  const lesson = await addLesson(context, schoolClass, { ...input, classId, teacherId: teacher.id });
+  const roomId = await resolveLessonRoomId(context, schoolClass, room);
+  const lesson = await addLesson(context, schoolClass, { ...input, classId, roomId, teacherId: teacher.id });
   await notifyLessonAdded(context, lesson);
   return lesson;
 }
 
-/** Moves the lesson or changes its teacher. Its marks move with it. */
+/** Moves the lesson or changes its teacher or room. Its marks move with it. */
 export async function updateLesson(
   context: UnitContext,
   id: string,
-  input: UpdateLessonInput,
+  { room, ...input }: UpdateLessonInput,
 ): Promise<Lesson> {
   const { lesson, schoolClass } = await getEditableLesson(context, id);
   const next = { ...lesson, ...input };
   const isMoved = next.date !== lesson.date || next.start !== lesson.start || next.minutes !== lesson.minutes;
   const isReassigned = next.teacherId !== lesson.teacherId;
-  if (!isMoved && !isReassigned) return lesson;
+  const isRoomChanged = room !== undefined && room !== lesson.room;
+  if (!isMoved && !isReassigned && !isRoomChanged) return lesson;
   if (isMoved) await validateLessonTime(context, schoolClass, next);
   if (isReassigned) await getAssignableTeacher(context, next.teacherId);
-  await updateLessonRow(context, id, input);
+  await updateLessonRow(context, id, {
+    ...input,
+    roomId: await resolveLessonRoomId(context, schoolClass, room),
+  });
   if (isReassigned) {
     const change = { previousTeacherId: lesson.teacherId, teacherId: next.teacherId };
     await recordTeacherChange(context, { lessonId: id }, change);
     await resolveReassignmentTask(context, lesson.teacherId);
   }
-  const editedLesson = await completeLessonChange(
-    context,
-    isMoved ? 'lesson_moved' : 'lesson_teacher_changed',
-    id,
-  );
-  await notifyLessonEdited(context, lesson, editedLesson, isMoved);
+  const inPlaceActivity = isReassigned ? 'lesson_teacher_changed' : 'lesson_room_changed';
+  const editedLesson = await completeLessonChange(context, isMoved ? 'lesson_moved' : inPlaceActivity, id);
+  if (isMoved || isReassigned) await notifyLessonEdited(context, lesson, editedLesson, isMoved);
   return editedLesson;
 }
 
@@ -195,7 +208,7 @@ export async function restoreLesson(context: UnitContext, id: string): Promise<L
 export async function getLessonWarnings(
   context: UnitContext,
   classId: string,
-  { teacherId, ...occurrence }: LessonWarningQuery,
+  { teacherId, room, ...occurrence }: LessonWarningQuery,
 ): Promise<LessonWarnings> {
   const schoolClass = await getClass(context, classId);
   const [holiday] = await findHolidaysInRange(context, {
@@ -205,7 +218,7 @@ export async function getLessonWarnings(
   const clashes = await listClashes(context, {
     occurrences: [occurrence],
     teacherId: teacherId ?? schoolClass.teacherId,
-    room: schoolClass.room,
+    room: room ?? schoolClass.room,
     excludedClassId: classId,
   });
   const { endDate } = getPlannedSchedule(schoolClass);

@@ -6,6 +6,7 @@ import type { Lessons, LessonStatus } from '../../../database/schema.generated.j
 import { decodeCursor } from '../../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../../http/schemas.js';
 import { selectReplacedAt } from '../replacedTeacherQueries.js';
+import { lessonRoomName } from '../rooms/roomQueries.js';
 import type { LessonQuery } from './lessonSchemas.js';
 
 const sortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
@@ -41,7 +42,8 @@ export function selectLessonDetails(context: UnitContext) {
       'classes.name as className',
       'classes.level',
       'classes.isPrivate',
-      'classes.room',
+      'classes.meetingUrl',
+      lessonRoomName.as('room'),
       'teachers.fullName as teacherName',
       sql<boolean>`lessons.teacher_id <> classes.teacher_id`.as('hasSubstitute'),
       sql<boolean>`classes.closed_at is not null`.as('isClassClosed'),

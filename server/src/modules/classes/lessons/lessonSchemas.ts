@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../../http/schemas.js';
 import { countDaysBetween } from '../../../values/dates.js';
+import { roomNameSchema } from '../rooms/roomSchemas.js';
 import { clashSchema, minutesSchema } from '../schemas.js';
 
 const lessonStatusSchema = z.enum(['scheduled', 'held', 'cancelled']).meta({ id: 'LessonStatus' });
@@ -14,7 +15,9 @@ export const lessonSchema = z
     classId: z.string(),
     className: z.string(),
     level: z.string(),
+    /** The lesson's own room, or else its class's. */
     room: z.string().nullable(),
+    meetingUrl: z.string().nullable(),
     date: z.string(),
     start: z.string(),
     end: z.string(),
@@ -77,6 +80,8 @@ export const occurrenceSchema = z.object({ date: dateSchema, start: timeSchema, 
 export const createLessonSchema = occurrenceSchema.extend({
   /** Defaults to the class's teacher. */
   teacherId: idSchema.optional(),
+  /** null puts the lesson in its class's room, which is the default. */
+  room: roomNameSchema,
 });
 export type CreateLessonInput = z.infer<typeof createLessonSchema>;
 

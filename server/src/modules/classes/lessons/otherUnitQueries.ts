@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { needsTwoFactorSetup } from '../../../access/twoFactorRequirement.js';
 import type { UnitContext } from '../../../context.js';
+import { lessonRoomName } from '../rooms/roomQueries.js';
 
 /** The lessons that the login of the unit's teacher `teacherId` gives through its memberships in other units. */
 export function findOtherUnitLessons(
@@ -26,7 +27,8 @@ export function findOtherUnitLessons(
       'classes.name as className',
       'classes.level',
       'classes.isPrivate',
-      'classes.room',
+      'classes.meetingUrl',
+      lessonRoomName.as('room'),
       sql<boolean>`lessons.teacher_id <> classes.teacher_id`.as('hasSubstitute'),
       sql<boolean>`classes.closed_at is not null`.as('isClassClosed'),
     ])

@@ -8,6 +8,7 @@ import {
   matchUpcomingLesson,
   restoredLessonStatus,
 } from '../lessons/lessonQueries.js';
+import { lessonRoomId, selectRoomIdByName } from '../rooms/roomQueries.js';
 import type { StoredLesson } from './lessonPlan.js';
 import type { Occurrence } from './schedule.js';
 
@@ -120,7 +121,7 @@ export function findClashes(
   { occurrences, teacherId, room, excludedClassId }: ClashFilter,
 ) {
   const sharesTeacher = sql<boolean>`coalesce(lessons.teacher_id = ${teacherId ?? null}, false)`;
-  const sharesRoom = sql<boolean>`coalesce(to_search_text(classes.room) = (select to_search_text(${room ?? null})), false)`;
+  const sharesRoom = sql<boolean>`coalesce(${lessonRoomId} = ${selectRoomIdByName(context, room ?? null)}, false)`;
   return selectOverlappingLessons(context, occurrences)
     .select([
       'classes.id as classId',

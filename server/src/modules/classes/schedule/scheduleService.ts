@@ -8,6 +8,7 @@ import { resolveReassignmentTask } from '../lessons/reassignmentService.js';
 import { notifyClassChanged } from '../notificationService.js';
 import { updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
+import { resolveRoomId } from '../rooms/roomService.js';
 import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from '../schemas.js';
 import {
   assertClassOpen,
@@ -105,7 +106,7 @@ async function replaceClassTeacher(context: UnitContext, previous: Class, teache
 export async function updateClassAndLessons(
   context: UnitContext,
   id: string,
-  input: UpdateClassInput,
+  { room, ...input }: UpdateClassInput,
 ): Promise<Class> {
   const previous = await getClass(context, id);
   assertClassOpen(previous);
@@ -129,6 +130,7 @@ export async function updateClassAndLessons(
   await updateClassRow(context, id, {
     ...input,
     plannedEndDate: next.endDate === previous.endDate ? previous.plannedEndDate : null,
+    roomId: await resolveRoomId(context, room),
     slots: JSON.stringify(slots),
     tuitionAmount: parseTuitionAmount(context, input.tuitionAmount),
   });

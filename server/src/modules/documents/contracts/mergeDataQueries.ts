@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../../context.js';
 import type { PayerKind } from '../../../database/schema.generated.js';
+import { classRoomName } from '../../classes/index.js';
 import { agreedTermsColumns, enrolmentPayerId } from '../../enrolments/index.js';
 
 interface MergePayer {
@@ -56,7 +57,7 @@ function selectMergeEnrolments({ database, unit }: UnitContext) {
       'settings.defaultDueDay',
       'classes.name as className',
       'classes.level',
-      'classes.room',
+      classRoomName.as('room'),
       'classes.startDate as classStartDate',
       'classes.endDate as classEndDate',
       'teachers.fullName as teacherName',
