@@ -45,6 +45,7 @@ import { notificationRoutes } from './modules/notifications/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogue/catalogueRoutes.js';
 import { creditRoutes } from './modules/orders/credit/creditRoutes.js';
 import { orderGroupRoutes } from './modules/orders/groups/groupRoutes.js';
+import { deliveryRoutes } from './modules/orders/deliveries/deliveryRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { peopleRoutes } from './modules/people/routes.js';
 import { portalRoutes } from './modules/portal/routes.js';
@@ -135,6 +136,7 @@ export const routes: Route[] = [
   ...assistantRoutes,
   ...catalogueRoutes,
   ...orderRoutes,
+  ...deliveryRoutes,
   ...orderGroupRoutes,
   ...creditRoutes,
   ...holidayRoutes,

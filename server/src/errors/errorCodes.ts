@@ -101,6 +101,7 @@ export const errorCodes = [
   'invoice_has_payments',
   'catalogue_item_inactive',
   'order_status_conflict',
+  'delivery_exceeds_order',
   'credit_currency_mismatch',
   'insufficient_credit',
   'nothing_to_order',

@@ -6,6 +6,7 @@ import type { RequestContext } from '../../context.js';
 import { decodeCursor, getPageLimit, type PageQuery } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import { issueChargeExpression } from '../inventory/index.js';
+import { matchAwaitingFranchisor } from '../orders/index.js';
 import type { PendingRequest } from './schemas.js';
 
 export interface PendingRequestRow {
@@ -19,8 +20,10 @@ const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
 
 /** Reported payments, reserved copies, then orders, each from the oldest. Across the network, orders lead. */
 export async function findPendingRequests(context: RequestContext, { limit, cursor }: PageQuery) {
-  // A confirmed order waits for its unit to receive it, and no longer for the franchisor.
-  const orderStatuses = ['submitted', 'grouped', 'priced', ...(context.isNetworkScope ? [] : ['confirmed'])];
+  // An order is listed for whoever takes its next step.
+  const isOwnOrderStep = context.isNetworkScope
+    ? matchAwaitingFranchisor
+    : sql`status = 'confirmed' and not is_shortfall_reported`;
   const isAfterCursor = cursor
     ? sql`(priority, at, id) > (${sql.join(decodeCursor(cursor, sortKeySchema))})`
     : sql`true`;
@@ -31,7 +34,7 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
       from payment_notices where status = 'open'
       union all
       select 'order', ${sql.lit(context.isNetworkScope ? 0 : 3)}, id, unit_id, updated_at
-      from orders where status in (${sql.join(orderStatuses.map((status) => sql.lit(status)))})
+      from orders where ${isOwnOrderStep}
         and ${sql.lit(hasPermission(context.actor, 'orders.manage'))}
       union all
       select 'withdrawal', 2, id, unit_id, updated_at from materials where status = 'reserved'
@@ -61,8 +64,8 @@ export async function findPendingRequests(context: RequestContext, { limit, curs
           where notice.id = page.id order by due_date, installments.id limit 1)
         when 'order' then (
           select jsonb_build_object(
-            'number', number, 'status', status,
-            'bookCount', (select coalesce(sum(qty), 0) from order_lines where order_id = orders.id))
+            'number', number, 'status', status, 'isShortfallReported', is_shortfall_reported,
+            'bookCount', (select coalesce(sum(qty - received_qty), 0) from order_lines where order_id = orders.id))
           from orders where orders.id = page.id)
         else (
           select jsonb_build_object(

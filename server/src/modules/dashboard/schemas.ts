@@ -30,6 +30,8 @@ export const pendingRequestSchema = z
       date: z.string(),
       number: z.number(),
       status: z.enum(['submitted', 'grouped', 'priced', 'confirmed']),
+      isShortfallReported: z.boolean(),
+      /** The copies that have not arrived. */
       bookCount: z.number(),
     }),
     z.object({

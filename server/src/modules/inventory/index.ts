@@ -9,4 +9,5 @@ export {
   type MaterialTransaction,
 } from './schemas.js';
 export { addOrderedCopies, listMaterialTransactions } from './service.js';
+export { releaseReservations } from './statusService.js';
 export { matchCatalogueItem } from './titleQueries.js';

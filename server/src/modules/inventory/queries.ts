@@ -77,6 +77,14 @@ export async function findMaterialsByIds(context: UnitContext, ids: string[]) {
   return rows.map((row) => addAllowedActions(context, row));
 }
 
+export async function findReservedMaterials(context: UnitContext, studentIds: string[]) {
+  const rows = await selectMaterialDetails(context)
+    .where('materials.status', '=', 'reserved')
+    .where(sql<boolean>`materials.holder_student_id = any(${studentIds})`)
+    .execute();
+  return rows.map((row) => addAllowedActions(context, row));
+}
+
 export async function findMaterials(context: UnitContext, filter: MaterialQuery & { studentId?: string }) {
   let query = selectMaterialDetails(context);
   query = filter.status

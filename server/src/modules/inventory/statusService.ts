@@ -1,17 +1,16 @@
 import type { UnitContext } from '../../context.js';
 import type { MaterialStatus } from '../../database/schema.generated.js';
 import { ConflictError } from '../../errors/httpErrors.js';
-import { publishEvents } from '../../live/events.js';
 import { recordActivities, type Activity } from '../activity/index.js';
 import { getPerson, type Person } from '../people/index.js';
-import { updateMaterialStatus } from './queries.js';
+import { findReservedMaterials, updateMaterialStatus } from './queries.js';
 import type { Material } from './schemas.js';
 import { insertMaterialTransactions, type NewMaterialTransaction } from './transactionQueries.js';
 
 export interface StatusChange {
   status: MaterialStatus;
   activityType: Activity['type'];
-  /** The student who takes the copies or gives them up. */
+  /** The student who takes the copies. The default is each copy's holder, who gives it up. */
   student?: Pick<Person, 'id' | 'fullName'>;
   transactions: Omit<NewMaterialTransaction, 'studentId'>[];
 }
@@ -26,22 +25,35 @@ export async function applyStatusChange(
   const holderStudentId = student && (status === 'reserved' || status === 'withdrawn') ? student.id : null;
   const materialIds = materials.map((material) => material.id);
   await updateMaterialStatus(context, materialIds, { status, holderStudentId });
+  const studentByMaterialId = new Map(materials.map((material) => [material.id, student ?? getHolder(material)]));
   await insertMaterialTransactions(
     context,
-    transactions.map((transaction) => ({ ...transaction, studentId: student?.id })),
+    transactions.map((entry) => ({ ...entry, studentId: studentByMaterialId.get(entry.materialId)?.id })),
   );
-  await recordActivities(
-    context,
-    materials.map(({ id, title }) => ({
+  const activities = materials.map(({ id, title }) => {
+    const copyStudent = studentByMaterialId.get(id);
+    return {
       type: activityType,
-      parameters: { title, ...(student && { name: student.fullName }) },
+      parameters: { title, ...(copyStudent && { name: copyStudent.fullName }) },
       unitId,
-      entity: 'material',
+      entity: 'material' as const,
       entityId: id,
-      personId: student?.id,
-    })),
-  );
-  if (student) await publishEvents(context, [{ type: 'student', unitId, studentId: student.id }]);
+      personId: copyStudent?.id,
+    };
+  });
+  const studentIds = [...new Set(activities.flatMap(({ personId }) => personId ?? []))];
+  await recordActivities(context, activities, studentIds.map((studentId) => ({ type: 'student', unitId, studentId })));
+}
+
+/** Makes the copies that are reserved for the students available, in a fixed number of statements. */
+export async function releaseReservations(context: UnitContext, studentIds: string[]): Promise<void> {
+  const materials = await findReservedMaterials(context, studentIds);
+  if (materials.length === 0) return;
+  await applyStatusChange(context, materials, {
+    status: 'available',
+    activityType: 'material_released',
+    transactions: materials.map(({ id }) => ({ materialId: id, type: 'adjust', adjustment: 'release' })),
+  });
 }
 
 export function getHolder({ holderStudentId, holderName }: Material): StatusChange['student'] {

@@ -3,6 +3,7 @@ import type { UnitContext } from '../../context.js';
 import type { MaterialAdjustment } from '../../database/schema.generated.js';
 import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { cancelUnpaidInvoice } from '../finance/index.js';
+import { getPerson } from '../people/index.js';
 import { issueMaterials } from './issueService.js';
 import type { CreateMaterialTransactionInput, Material, MaterialTransaction } from './schemas.js';
 import { getMaterial } from './service.js';
@@ -12,6 +13,7 @@ import {
   createUnavailableConflict,
   getHolder,
   getRecipient,
+  releaseReservations,
 } from './statusService.js';
 import { findMaterialTransactions, findTransactionMaterialId } from './transactionQueries.js';
 
@@ -65,7 +67,6 @@ async function returnMaterial(
   await applyStatusChange(context, [material], {
     status: 'available',
     activityType: 'material_returned',
-    student: getHolder(material),
     transactions: [{ materialId: material.id, type: 'return', invoiceId: invoice?.id, note: input.note }],
   });
 }
@@ -83,7 +84,6 @@ async function adjustMaterial(
   await applyStatusChange(context, [material], {
     status: isRelease ? 'available' : 'written_off',
     activityType: isRelease ? 'material_released' : 'material_written_off',
-    student: getHolder(material),
     transactions: [{ materialId: material.id, type: 'adjust', adjustment, note: input.note }],
   });
 }
@@ -106,7 +106,7 @@ export async function createMaterialTransaction(
   return transaction;
 }
 
-/** Cancels the invoice of a withdrawal that is the copy's latest entry, and reserves the copy for its student. */
+/** Cancels the invoice of a withdrawal that is the copy's latest entry, and reserves the copy for its student unless they are archived. */
 export async function undoWithdrawal(context: UnitContext, transactionId: string): Promise<Material> {
   const { materialId } = (await findTransactionMaterialId(context, transactionId)) ?? {};
   if (!materialId) throw new NotFoundError('materialTransaction', transactionId);
@@ -126,5 +126,7 @@ export async function undoWithdrawal(context: UnitContext, transactionId: string
       { materialId, type: 'reserve' },
     ],
   });
+  const holder = material.holderStudentId && (await getPerson(context, material.holderStudentId));
+  if (holder && holder.archivedAt) await releaseReservations(context, [holder.id]);
   return getMaterial(context, materialId);
 }

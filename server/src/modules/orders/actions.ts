@@ -6,9 +6,14 @@ import { orderActionSchema, type Order, type OrderAction } from './schemas.js';
 import { canTransition } from './statusService.js';
 
 const ADVANCING_ACTIONS: OrderAction[] = ['submit', 'price', 'confirm', 'receive'];
+const SHORTFALL_ADVANCING_ACTIONS: OrderAction[] = ['credit_shortfall'];
+
+export function getOutstandingCount(order: OrderRow): number {
+  return order.copyCount - order.receivedCount;
+}
 
 export function isRefundable(order: OrderRow): boolean {
-  return order.status === 'confirmed';
+  return order.status === 'confirmed' && order.receivedCount === 0;
 }
 
 /** A refund changes the unit's credit, so only the franchisor may cause one. */
@@ -23,23 +28,29 @@ export function canUngroup(order: OrderRow): boolean {
 export function getOrderActions(
   context: RequestContext,
   order: OrderRow,
-): Pick<Order, 'allowedActions' | 'nextAction' | 'cancellationRefund'> {
+): Pick<Order, 'allowedActions' | 'nextAction' | 'cancellationRefund' | 'shortfallRefund'> {
   const isSupplier = hasPermission(context.actor, 'orders.supply');
   const canSetPrices = isSupplier && canTransition(order, 'priced');
+  const isInDelivery = canTransition(order, 'received');
   const isAllowedByAction: Record<OrderAction, boolean> = {
     submit: canTransition(order, 'submitted'),
     price: canSetPrices && order.status !== 'priced',
     confirm: isSupplier && canTransition(order, 'confirmed'),
-    receive: canTransition(order, 'received'),
+    receive: isInDelivery,
     edit: canTransition(order, 'draft'),
     reprice: canSetPrices && order.status === 'priced',
     ungroup: isSupplier && canUngroup(order),
+    report_shortfall: isInDelivery && !isSupplier && !order.isShortfallReported,
+    dismiss_shortfall: order.isShortfallReported,
+    credit_shortfall: isInDelivery && isSupplier && (order.isShortfallReported || order.receivedCount > 0),
     cancel: canTransition(order, 'cancelled') && hasCancelPermission(context, order),
   };
   const allowedActions = orderActionSchema.options.filter((action) => isAllowedByAction[action]);
+  const advancingActions = order.isShortfallReported ? SHORTFALL_ADVANCING_ACTIONS : ADVANCING_ACTIONS;
   return {
     allowedActions,
-    nextAction: allowedActions.find((action) => ADVANCING_ACTIONS.includes(action)) ?? null,
+    nextAction: allowedActions.find((action) => advancingActions.includes(action)) ?? null,
     cancellationRefund: isRefundable(order) ? formatAmount(order.total, order.currency) : null,
+    shortfallRefund: isInDelivery ? formatAmount(order.undeliveredAmount, order.currency) : null,
   };
 }

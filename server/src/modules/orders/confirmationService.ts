@@ -80,6 +80,18 @@ export async function confirmOrder(
   return getOrder(context, id);
 }
 
+/** Returns `amount` of a locked order's debit to its unit. An order has at most one refund. */
+export async function refundOrder(
+  context: RequestContext,
+  { id: orderId, unitId }: OrderRow,
+  amount: string,
+  note?: string | null,
+): Promise<void> {
+  if (new Big(amount).eq(0)) return;
+  await lockCreditAccounts(context, [unitId]);
+  await insertCreditTransactions(context, [{ kind: 'refund', unitId, orderId, amount, note }]);
+}
+
 /** Cancelling a confirmed order refunds its credit. */
 export async function cancelOrder(
   context: RequestContext,
@@ -90,12 +102,7 @@ export async function cancelOrder(
   if (!hasCancelPermission(context, order)) {
     throw new ForbiddenError(`role ${context.actor.role} cannot cancel a confirmed order`);
   }
-  if (isRefundable(order) && hasCost(order)) {
-    await lockCreditAccounts(context, [order.unitId]);
-    await insertCreditTransactions(context, [
-      { kind: 'refund', unitId: order.unitId, orderId: id, amount: order.total, note: reason },
-    ]);
-  }
+  if (isRefundable(order)) await refundOrder(context, order, order.total, reason);
   await setOrderStatus(context, [order], 'cancelled', reason);
   return getOrder(context, id);
 }

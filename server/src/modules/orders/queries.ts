@@ -14,21 +14,24 @@ function selectVisibleOrders(context: RequestContext) {
   return context.database.selectFrom('orders').where(matchUnitScope(context, 'orders.unitId'));
 }
 
+const lineTotals = sql<{ copyCount: number; receivedCount: number; undeliveredAmount: string; isPriced: boolean }>`lateral (
+  select sum(qty)::int as copy_count, sum(received_qty)::int as received_count,
+    coalesce(sum((qty - received_qty) * unit_price), 0) as undelivered_amount,
+    bool_and(unit_price is not null) as is_priced
+  from order_lines where order_id = orders.id)`;
+
+/** Matches the rows of `orders` whose next step is the franchisor's. */
+export const matchAwaitingFranchisor = sql<boolean>`(
+  orders.status in (${sql.join([...WAITING_STATUSES, 'confirmed'].map((status) => sql.lit(status)))})
+  and (orders.status <> 'confirmed' or orders.is_shortfall_reported))`;
+
 function selectOrderSummaries(context: RequestContext) {
   return selectVisibleOrders(context)
     .innerJoin('units', 'units.id', 'orders.unitId')
     .leftJoin('orderGroups', 'orderGroups.id', 'orders.groupId')
-    .selectAll('orders')
-    .select([
-      'units.name as unitName',
-      'units.currency',
-      'units.creditBalance',
-      'orderGroups.name as groupName',
-      sql<number>`(select sum(qty)::int from order_lines where order_id = orders.id)`.as('copyCount'),
-      sql<boolean>`(select bool_and(unit_price is not null) from order_lines where order_id = orders.id)`.as(
-        'isPriced',
-      ),
-    ]);
+    .crossJoin(lineTotals.as('lineTotals'))
+    .selectAll(['orders', 'lineTotals'])
+    .select(['units.name as unitName', 'units.currency', 'units.creditBalance', 'orderGroups.name as groupName']);
 }
 
 function matchOrders(filter: OrderFilter) {
@@ -58,7 +61,7 @@ export async function lockOrderRows(context: RequestContext, filter: OrderFilter
 export function findOrders(context: RequestContext, { status, waiting, cursor, limit }: OrderQuery) {
   let query = selectOrderSummaries(context);
   if (status) query = query.where('orders.status', '=', status);
-  if (waiting) query = query.where('orders.status', 'in', WAITING_STATUSES);
+  if (waiting) query = query.where(matchAwaitingFranchisor);
   if (cursor) query = query.where('orders.sequence', '<', decodeSequenceCursor(cursor));
   return query
     .orderBy('orders.sequence', 'desc')
@@ -82,9 +85,7 @@ export function findOrderLines(context: UnitContext, { id, currency }: OrderRow)
     .selectAll('orderLines')
     .select([
       'catalogueItems.format',
-      'catalogueItems.isbn',
       'cataloguePrices.unitPrice as suggestedUnitPrice',
-      'cataloguePrices.studentPrice',
     ])
     .where('orderLines.orderId', '=', id)
     .orderBy('orderLines.position')

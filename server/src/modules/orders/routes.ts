@@ -19,7 +19,6 @@ import {
   listOrders,
   patchOrder,
   priceOrder,
-  receiveOrder,
   submitOrder,
   updateOrder,
 } from './service.js';
@@ -95,14 +94,6 @@ export const orderRoutes = [
     body: confirmOrderSchema,
     response: orderSchema,
     handler: (context, { params, body }) => confirmOrder(context, params.id, body),
-  }),
-  defineRoute({
-    operationId: 'receiveOrder',
-    method: 'post',
-    path: '/orders/{id}/receive',
-    permission: 'orders.manage',
-    response: orderSchema,
-    handler: (context, { params }) => receiveOrder(context, params.id),
   }),
   defineRoute({
     operationId: 'cancelOrder',

@@ -22,9 +22,12 @@ const orderStatusSchema = z
   .meta({ id: 'OrderStatus' });
 
 export const orderActionSchema = z
-  .enum(['submit', 'price', 'confirm', 'receive', 'edit', 'reprice', 'ungroup', 'cancel'])
+  .enum(['submit', 'price', 'confirm', 'receive', 'edit', 'reprice', 'ungroup', 'report_shortfall', 'dismiss_shortfall', 'credit_shortfall', 'cancel'])
   .meta({ id: 'OrderAction' });
 export type OrderAction = z.infer<typeof orderActionSchema>;
+
+const deliveryEventKindSchema = z.enum(['delivery', 'shortfall_reported', 'shortfall_dismissed', 'shortfall_credited']);
+export type DeliveryEventKind = z.infer<typeof deliveryEventKindSchema>;
 
 const orderFields = {
   id: z.string(),
@@ -41,6 +44,10 @@ const orderFields = {
   creditBalance: z.string(),
   isPriced: z.boolean(),
   copyCount: z.number(),
+  /** In a received order, the other copies were credited back. */
+  receivedCount: z.number(),
+  /** The unit has asked the franchisor to credit the copies that have not arrived. */
+  isShortfallReported: z.boolean(),
   updatedAt: z.date(),
 };
 
@@ -78,12 +85,15 @@ export const orderSchema = z
   .object({
     ...orderFields,
     note: z.string().nullable(),
-    lines: z.array(z.object({ ...priceLineFields, id: z.string() })),
+    lines: z.array(z.object({ ...priceLineFields, id: z.string(), receivedQty: z.number() })),
     /** Oldest first. */
     timeline: z.array(
       z.object({
         id: z.string(),
         status: orderStatusSchema,
+        /** Null for a change of status. */
+        kind: deliveryEventKindSchema.nullable(),
+        copyCount: z.number().nullable(),
         note: z.string().nullable(),
         byUserName: z.string().nullable(),
         at: z.date(),
@@ -94,15 +104,17 @@ export const orderSchema = z
     allowedActions: z.array(orderActionSchema),
     /** The allowed action that advances the order. Null while it waits for someone else. */
     nextAction: orderActionSchema.nullable(),
-    /** The credit that cancelling returns to the unit. Null unless the order is confirmed. */
+    /** The credit that cancelling returns to the unit. Null unless the order is confirmed and has no delivery. */
     cancellationRefund: z.string().nullable(),
+    /** The price of the copies that have not arrived. Null unless the order is confirmed. */
+    shortfallRefund: z.string().nullable(),
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof orderSchema>;
 
 export const orderQuerySchema = pageQuerySchema.extend({
   status: orderStatusSchema.optional(),
-  /** Submitted, grouped and priced orders, which wait for the franchisor. */
+  /** Submitted, grouped and priced orders and reported shortfalls, which wait for the franchisor. */
   waiting: booleanQuerySchema.optional(),
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;
@@ -144,6 +156,24 @@ export type ConfirmOrderInput = z.infer<typeof confirmOrderSchema>;
 export const confirmOrderGroupSchema = z.object({ expectedAmount: expectedAmountSchema });
 
 export const cancelOrderSchema = z.object({ reason: createOptionalTextSchema(500) });
+
+const deliveryLineSchema = z.object({ id: idSchema, qty: z.number().int().min(0).max(MAX_COPY_COUNT) });
+export type DeliveryLine = z.infer<typeof deliveryLineSchema>;
+
+export const receiveOrderSchema = z.object({
+  /** The copies of this delivery. The default is all that is outstanding. */
+  lines: z
+    .array(deliveryLineSchema)
+    .max(MAX_LINE_COUNT)
+    .refine((lines) => hasUniqueValues(lines.map((line) => line.id)), 'id must be unique')
+    .optional(),
+});
+
+export const shortfallNoteSchema = z.object({ note: createOptionalTextSchema(500) });
+
+/** `expectedAmount` is compared with the order's `shortfallRefund`. */
+export const creditShortfallSchema = shortfallNoteSchema.extend({ expectedAmount: expectedAmountSchema });
+export type CreditShortfallInput = z.infer<typeof creditShortfallSchema>;
 
 const orderGroupFields = { id: z.string(), name: z.string(), currency: z.string(), createdAt: z.date() };
 

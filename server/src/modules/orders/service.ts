@@ -3,7 +3,7 @@ import type { RequestContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { AMOUNT_LIMIT, formatAmount, normalizeAmount } from '../../values/money.js';
-import { addOrderedCopies, listMaterialTransactions, type MaterialTransaction } from '../inventory/index.js';
+import { listMaterialTransactions, type MaterialTransaction } from '../inventory/index.js';
 import { reserveNumbers } from '../units/index.js';
 import { getOrderActions } from './actions.js';
 import { getCatalogueItems } from './catalogue/catalogueService.js';
@@ -181,13 +181,4 @@ export async function markPriced(context: RequestContext, ids: string[]): Promis
     );
   }
   await setOrderStatus(context, orders, 'priced');
-}
-
-/** The copies take the catalogue's price for students, or 0 when it has none in the unit's currency. */
-export async function receiveOrder(context: RequestContext, id: string): Promise<Order> {
-  const order = await lockOrderFor(context, id, 'received');
-  const lines = await findOrderLines(context, order);
-  await addOrderedCopies(context, id, lines);
-  await setOrderStatus(context, [order], 'received');
-  return getOrder(context, id);
 }

@@ -28,6 +28,7 @@ export function createStatusConflict({ id, number, status }: OrderRow, target: O
 }
 
 export function canTransition(order: OrderRow, target: OrderStatus): boolean {
+  if (target === 'cancelled' && order.receivedCount > 0) return false;
   return sourceStatusesByTarget[target].includes(order.status);
 }
 
@@ -61,7 +62,7 @@ export async function setOrderStatus(
 ): Promise<void> {
   if (orders.length === 0) return;
   const orderIds = orders.map((order) => order.id);
-  await updateOrderRows(context, orderIds, { status });
+  await updateOrderRows(context, orderIds, { status, isShortfallReported: false });
   await insertOrderEvents(context, orders, status, note);
   await recordActivities(
     context,

@@ -8,6 +8,7 @@ import {
   createEnrolmentsInBulk,
   resumeStudents,
 } from '../../modules/enrolments/index.js';
+import { releaseReservations } from '../../modules/inventory/index.js';
 import { cancelOpeningBalanceInvoices, createOpeningBalanceInvoices } from '../../modules/finance/index.js';
 import { linkGuardiansInBulk, savePeopleInBulk, type PersonDetails } from '../../modules/people/index.js';
 import { disablePersonAccount } from '../../modules/users/index.js';
@@ -22,7 +23,9 @@ function getIds(records: { id: string }[]): string[] {
 /** As when staff set the status by hand: a student loses the seats, and a teacher the account. */
 async function applyDepartures(context: RequestContext, people: PersonDetails[]): Promise<void> {
   if (people.length === 0) return;
-  await cancelEnrolmentsInBulk(context, getIds(people.filter(({ kind }) => kind === 'student')));
+  const studentIds = getIds(people.filter(({ kind }) => kind === 'student'));
+  await cancelEnrolmentsInBulk(context, studentIds);
+  await releaseReservations(context, studentIds);
   const teachers = people.filter(({ kind }) => kind === 'teacher');
   await raiseReassignmentTasks(context, teachers);
   for (const { personId } of await findActiveAccountHolders(context, getIds(teachers))) {

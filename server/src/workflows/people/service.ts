@@ -2,6 +2,7 @@ import type { RequestContext, UnitContext } from '../../context.js';
 import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { eraseDeletedRecords } from '../../modules/activity/index.js';
 import { raiseReassignmentTasks } from '../../modules/classes/index.js';
+import { releaseReservations } from '../../modules/inventory/index.js';
 import {
   archivePersonRecord,
   createPersonRecord,
@@ -22,10 +23,11 @@ import {
 import { leaveAllClasses } from '../enrolmentChanges/index.js';
 import { applyPayerChange } from './guardianService.js';
 
-/** A student loses the seats and keeps the account, to pay. A teacher loses the account. */
+/** A student loses the seats and reserved books, and keeps the account, to pay. A teacher loses the account. */
 async function applyDeparture(context: RequestContext, person: Person): Promise<void> {
   if (person.kind === 'student') {
     await leaveAllClasses(context, person.id);
+    await releaseReservations(context, [person.id]);
   } else {
     await disablePersonAccount(context, person.id);
     await raiseReassignmentTasks(context, [person]);

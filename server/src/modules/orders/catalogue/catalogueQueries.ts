@@ -2,7 +2,7 @@ import { sql, type Insertable, type Updateable } from 'kysely';
 import { z } from 'zod';
 import { hasPermission } from '../../../access/roles.js';
 import type { Context, UnitContext } from '../../../context.js';
-import type { CatalogueItems, CataloguePrices } from '../../../database/schema.generated.js';
+import type { CatalogueItems, CataloguePrices, MaterialFormat } from '../../../database/schema.generated.js';
 import { matchSearch } from '../../../database/search.js';
 import { decodeCursor } from '../../../http/pagination.js';
 import { idSchema } from '../../../http/schemas.js';
@@ -83,4 +83,16 @@ export async function replaceCataloguePrices(
     .insertInto('cataloguePrices')
     .values(prices.map((price) => ({ ...price, catalogueItemId })))
     .execute();
+}
+
+/** The catalogue belongs to no unit, so this takes its own lock, which reads and foreign keys do not wait for. */
+export async function lockAndFindItemByName({ database }: Context, name: string, format: MaterialFormat, ignoredId?: string) {
+  await sql`lock table catalogue_items in share row exclusive mode`.execute(database);
+  return database
+    .selectFrom('catalogueItems')
+    .select(['id', 'title'])
+    .where('searchTitle', '=', sql<string>`to_search_text(${name})`)
+    .where('format', '=', format)
+    .where('id', 'is distinct from', ignoredId ?? null)
+    .executeTakeFirst();
 }

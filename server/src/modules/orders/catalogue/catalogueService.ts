@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../../context.js';
-import { NotFoundError } from '../../../errors/httpErrors.js';
+import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { normalizeAmount } from '../../../values/money.js';
 import {
@@ -7,6 +7,7 @@ import {
   findCatalogueItemsByIds,
   findUnitCurrencies,
   insertCatalogueItem,
+  lockAndFindItemByName,
   replaceCataloguePrices,
   updateCatalogueItemRow,
 } from './catalogueQueries.js';
@@ -52,10 +53,23 @@ function normalizePrices(prices: CataloguePriceInput[], field = 'prices'): Catal
   }));
 }
 
+async function assertNameAvailable(
+  context: UnitContext,
+  { id, title, format }: Pick<CatalogueItem, 'title' | 'format'> & { id?: string },
+): Promise<void> {
+  const existingItem = await lockAndFindItemByName(context, title, format, id);
+  if (existingItem) {
+    throw new ConflictError('title_exists', `catalogueItem ${existingItem.id} is already named ${title}`, {
+      title: existingItem.title,
+    });
+  }
+}
+
 export async function createCatalogueItem(
   context: UnitContext,
   { prices, ...columns }: CreateCatalogueItemInput,
 ): Promise<CatalogueItem> {
+  await assertNameAvailable(context, columns);
   const { id } = await insertCatalogueItem(context, columns);
   if (prices) await replaceCataloguePrices(context, id, normalizePrices(prices));
   return getCatalogueItem(context, id);
@@ -77,7 +91,10 @@ export async function updateCatalogueItem(
   id: string,
   { prices, priceChanges, ...columns }: UpdateCatalogueItemInput,
 ): Promise<CatalogueItem> {
-  if (!(await updateCatalogueItemRow(context, id, columns))) throw new NotFoundError('catalogueItem', id);
+  const item = await getCatalogueItem(context, id);
+  const { title = item.title } = columns;
+  if (title !== item.title) await assertNameAvailable(context, { ...item, title });
+  await updateCatalogueItemRow(context, id, columns);
   if (prices) await replaceCataloguePrices(context, id, normalizePrices(prices));
   if (priceChanges) await mergePrices(context, id, normalizePrices(priceChanges, 'priceChanges'));
   return getCatalogueItem(context, id);

@@ -28,7 +28,7 @@ export function findClassBooks({ database, unit }: UnitContext, classId: string)
         'availableCount',
       ),
       sql<number>`(
-        select coalesce(sum(qty), 0)::int from order_lines join orders on orders.id = order_lines.order_id
+        select coalesce(sum(qty - received_qty), 0)::int from order_lines join orders on orders.id = order_lines.order_id
         where order_lines.unit_id = ${unit.id} and order_lines.catalogue_item_id = book.id
           and orders.status not in ('received', 'cancelled'))`.as('onOrderCount'),
     ])

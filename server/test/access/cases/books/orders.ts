@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTestClass, createTestEnrolment } from '../../../factories/classes.js';
 import {
   addTestCredit,
@@ -38,7 +39,7 @@ async function createCatalogueItemRequest({ franchisor }) {
 export const accessCases: AccessCases = {
   listCatalogueItems: () => ({ sharedWith: 'network' }),
   listCatalogueCurrencies: () => ({}),
-  createCatalogueItem: () => ({ body: { title: 'Pathways A1', format: 'physical' } }),
+  createCatalogueItem: () => ({ body: { title: `Pathways ${randomUUID()}`, format: 'physical' } }),
   getCatalogueItem: createCatalogueItemRequest,
   updateCatalogueItem: createCatalogueItemRequest,
   listClassBooks: createClassBookRequest,
@@ -59,7 +60,14 @@ export const accessCases: AccessCases = {
   submitOrder: createOrderCase('draft'),
   priceOrder: createOrderCase('priced', ({ lines }) => ({ lines })),
   confirmOrder: createOrderCase('priced', () => ({ overrideReason: 'Payment on its way' })),
-  receiveOrder: createOrderCase('confirmed'),
+  receiveOrder: createOrderCase('confirmed', ({ lines }) => ({ lines: [{ id: lines[0].id, qty: 1 }] })),
+  reportShortfall: createOrderCase('confirmed', () => ({ note: 'The box was lost' })),
+  async dismissShortfall(owners) {
+    const { id } = await createTestOrder(owners, 'confirmed');
+    await readBody(owners.admin.post(`/orders/${id}/shortfall/report`));
+    return { params: { id }, body: { note: 'Sent again' } };
+  },
+  creditShortfall: createOrderCase('confirmed', () => ({ note: 'Out of print' })),
   cancelOrder: createOrderCase('submitted'),
   listOrderMaterialHistory: createOrderCase('received'),
   listOrderGroups: () => ({}),

@@ -1,0 +1,1 @@
+export { matchAwaitingFranchisor } from './queries.js';
