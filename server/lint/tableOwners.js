@@ -33,7 +33,7 @@ export const tablesByOwner = {
     'receipts',
     'till_closings',
   ],
-  'modules/grades': ['assessments', 'grades'],
+  'modules/grades': ['assessments', 'carried_results', 'grades'],
   'modules/guests': ['lesson_guests'],
   'modules/inventory': ['material_transactions', 'materials', 'titles'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads', 'model_call_counts'],
@@ -69,6 +69,7 @@ export const tablesByOwner = {
   ],
   'workflows/dataExport': ['data_export_chunks', 'data_exports'],
   'workflows/imports': ['imports'],
+  'workflows/studentMoves': ['student_moves'],
 };
 
 /** Anonymization and merging reach every table that refers to a person, through one list that can be audited. */

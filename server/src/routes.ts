@@ -76,6 +76,7 @@ import { guardianWorkflowRoutes } from './workflows/people/guardianRoutes.js';
 import { peopleWorkflowRoutes } from './workflows/people/routes.js';
 import { privacyRoutes } from './workflows/privacy/routes.js';
 import { seatHoldRoutes } from './workflows/seatHolds/routes.js';
+import { studentMoveRoutes } from './workflows/studentMoves/routes.js';
 import { termRoutes } from './workflows/terms/routes.js';
 import { trialRoutes } from './workflows/trials/routes.js';
 
@@ -142,6 +143,7 @@ export const routes: Route[] = [
   ...holidayRoutes,
   ...roomRoutes,
   ...termRoutes,
+  ...studentMoveRoutes,
   ...seatHoldRoutes,
   ...pauseRoutes,
   ...attendanceRoutes,

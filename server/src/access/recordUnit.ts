@@ -48,6 +48,7 @@ const tableByPathPrefix = {
   'material-titles': 'materials',
   'material-transactions': 'materialTransactions',
   orders: 'orders',
+  'student-moves': null,
   'catalogue-items': null,
   'order-groups': null,
   units: null,

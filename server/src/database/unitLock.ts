@@ -15,7 +15,8 @@ function getLimiter(unitId: string): LimitFunction {
   return limiter;
 }
 
-function lockUnit(transaction: Database, unitId: string, mode: UnitLockMode): Promise<ActiveUnit> {
+/** A transaction that locks two units takes them in id order. */
+export function lockUnit(transaction: Database, unitId: string, mode: UnitLockMode): Promise<ActiveUnit> {
   return transaction
     .selectFrom(sql<ActiveUnit>`lock_unit(${unitId}, ${mode === 'shared'})`.as('units'))
     .select(activeUnitColumns)

@@ -57,6 +57,8 @@ export const errorCodes = [
   'no_scheduled_change',
   'transfer_in_effect',
   'person_archived',
+  'move_exists',
+  'move_decided',
   'teacher_left',
   'discount_name_taken',
   'too_many_discounts',

@@ -12,7 +12,7 @@ export {
   revokeLoginAccess,
   verifyCurrentPassword,
 } from './loginService.js';
-export { deleteExpiredPasswordTokens } from './passwordQueries.js';
+export { deleteExpiredPasswordTokens, deleteLoginTokens } from './passwordQueries.js';
 export { replacePasswordLink } from './passwordService.js';
 export {
   changePasswordSchema,

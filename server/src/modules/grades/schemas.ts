@@ -122,6 +122,8 @@ const transcriptItemSchema = z
     classId: z.string(),
     className: z.string(),
     level: z.string(),
+    /** The unit that a move carried the row from. Its `classId` then opens nothing, and `teacherName` is empty. */
+    unitName: z.string().nullable(),
     teacherName: z.string(),
     startDate: z.string(),
     endDate: z.string(),

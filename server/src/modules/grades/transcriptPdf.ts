@@ -14,7 +14,7 @@ export function defineTranscriptPdf(
   const formatGrade = (grade: number | null): string => (grade === null ? '–' : numberFormat.format(grade));
   const formatPct = (pct: number | null): string => (pct === null ? '–' : `${numberFormat.format(pct)}%`);
   const toRow = (item: TranscriptItem): string[] => [
-    item.className,
+    item.unitName ? `${item.className} (${item.unitName})` : item.className,
     item.level,
     `${formatDate(item.startDate, language, 'short')} – ${formatDate(item.endDate, language, 'short')}`,
     t(item.isTransferred ? 'transferred' : (item.result ?? item.status)),

@@ -19,7 +19,7 @@ const scoreSortKeySchema = z.tuple([dateSchema, idSchema]);
  * One row per class. A student who enrolled in it again is described by the latest enrolment. An enrolment
  * that was cancelled before its start has a row only when it has a mark or a score.
  */
-function selectTranscriptRows(context: UnitContext, studentId: string) {
+function selectEnrolledRows(context: UnitContext, studentId: string) {
   const attendanceCounts = selectAttendanceCounts(context).where('attendance.studentId', '=', studentId);
   const finalGrades = selectFinalGrades(context).where('grades.studentId', '=', studentId);
   const status = selectEnrolmentStatus(context.today);
@@ -49,6 +49,38 @@ function selectTranscriptRows(context: UnitContext, studentId: string) {
     where enrolments.student_id = ${studentId} and enrolments.voided_at is null
       and (${hasStarted} or counts.class_id is not null or final_grades.class_id is not null)
     order by classes.id, enrolments.status, enrolments.start_date desc`;
+}
+
+const carriedColumns = [
+  'class_name', 'level', 'start_date', 'end_date', 'is_transferred', 'final_grade', 'exact_final_grade', 'is_provisional',
+  'attendance_pct', 'attended_count', 'held_count', 'class_attended_count', 'class_held_count',
+].map((column) => sql.id(column));
+
+/** The unit's own rows, then those carried from other units. A student who has returned keeps the unit's own. */
+function selectTranscriptRows(context: UnitContext, studentId: string) {
+  return sql`
+    select class_id, null as unit_name, teacher_name, status::text, result::text, ${sql.join(carriedColumns)}
+    from (${selectEnrolledRows(context, studentId)}) as enrolled_rows
+    union all
+    select class_id, unit_name, '', status, result, ${sql.join(carriedColumns)}
+    from carried_results where student_id = ${studentId} and not exists (
+      select from enrolments where class_id = carried_results.class_id and student_id = ${studentId})`;
+}
+
+/** Copies the student's transcript, as it is now, to their record in another unit. */
+export async function carryTranscript(
+  context: UnitContext,
+  studentId: string,
+  target: { unitId: string; studentId: string },
+) {
+  const updatedColumns = [sql.id('status'), sql.id('result'), ...carriedColumns];
+  await sql`
+    insert into carried_results (unit_id, student_id, class_id, unit_name, ${sql.join(updatedColumns)})
+    select ${target.unitId}, ${target.studentId}, class_id, coalesce(unit_name, ${context.unit.name}),
+      case status when 'active' then 'finished' else status end, result, ${sql.join(carriedColumns)}
+    from (${selectTranscriptRows(context, studentId)}) as items
+    on conflict (student_id, class_id) do update
+      set ${sql.join(updatedColumns.map((column) => sql`${column} = excluded.${column}`))}`.execute(context.database);
 }
 
 type TranscriptTotals = Pick<

@@ -26,6 +26,7 @@ export {
   type UpdateGuardianLinkInput,
 } from './guardianSchemas.js';
 export { createGuardian, getGuardian, updateGuardianRecord } from './guardianService.js';
+export { setPersonPhoto } from './photoService.js';
 export {
   reactivateDepartedStudents,
   reactivatePausedStudent,

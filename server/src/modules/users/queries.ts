@@ -122,3 +122,13 @@ export function findActiveUsers({ database }: Context, unitId: string, role: Use
     .where((user) => user.and({ unitId, role, active: true }))
     .execute();
 }
+
+/** In any unit. */
+export function findActiveHolderAccount({ database }: Context, holder: { personId: string } | { guardianId: string }) {
+  return database
+    .selectFrom('users')
+    .select(['loginId', 'role', 'displayName', 'email', 'language'])
+    .where((row) => row.and(holder))
+    .where('active', '=', true)
+    .executeTakeFirst();
+}

@@ -20,6 +20,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   bank_lines: { source: 'payment', columns: ['memo'] },
   bank_payer_names: { source: 'payment', columns: ['name'], ownerIds: sql`payer_id` },
   bank_statements: { source: 'import', columns: ['file_name'] },
+  carried_results: { source: 'enrolment', columns: ['class_name'], ownerIds: sql`student_id` },
   classes: { source: 'class', columns: ['name'] },
   conversation_messages: { source: 'message', columns: ['text'], ownerIds: sql`conversation_id, student_id` },
   contracts: {
@@ -70,6 +71,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   },
   receipts: { source: 'payment', columns: ['external_ref'], ownerIds: sql`payer_id` },
   statement_lines: { source: 'expense', columns: ['description'] },
+  student_moves: { source: 'person', columns: ['note', 'decline_reason'], ownerIds: sql`student_id` },
   tasks: { source: 'task', columns: ['title', 'note'], ownerIds: sql`student_id, lead_id` },
   till_closings: { source: 'payment', columns: ['note'] },
 };

@@ -49,6 +49,7 @@ export const personalTables: Record<string, PersonalTable> = {
     preference: 'mark is null, updated_at desc nulls last, mark',
   },
   bank_payer_names: { columns: { payer_id: 'payer' }, erase: 'delete' },
+  carried_results: { columns: { student_id: 'person' }, erase: 'delete', uniqueKey: ['student_id', 'class_id'] },
   classes: { columns: { teacher_id: 'person' }, erase: 'keep' },
   conversation_messages: { columns: { student_id: 'person', author_user_id: 'author' }, erase: 'delete' },
   // A conversation has its contact's id, so a merge moves its messages with mergeConversations.
@@ -141,6 +142,7 @@ export const personalTables: Record<string, PersonalTable> = {
   sessions: credentials,
   statements: { columns: { teacher_id: 'person' }, erase: 'keep' },
   student_guardians: guardianLinks,
+  student_moves: { columns: { student_id: 'person', to_student_id: 'person' }, erase: 'delete' },
   tasks: {
     columns: { student_id: 'person', lead_id: 'lead', assignee_id: 'author', assigned_by_user_id: 'author' },
     erase: 'delete',

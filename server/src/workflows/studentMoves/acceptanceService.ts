@@ -1,0 +1,116 @@
+import { createUnitContext } from '../../access/unitContext.js';
+import { runInTransaction, type RequestContext, type UnitContext } from '../../context.js';
+import { lockUnit } from '../../database/unitLock.js';
+import { recordActivity } from '../../modules/activity/index.js';
+import { getFile } from '../../modules/files/index.js';
+import { carryTranscript } from '../../modules/grades/index.js';
+import { releaseReservations } from '../../modules/inventory/index.js';
+import {
+  addStudentGuardian,
+  createGuardian,
+  createPersonRecord,
+  findStudentGuardians,
+  getEditablePerson,
+  restorePersonRecord,
+  setPersonPhoto,
+  updatePersonRecord,
+  type Person,
+  type StudentGuardian,
+} from '../../modules/people/index.js';
+import { copyAccount } from '../../modules/users/index.js';
+import { leaveAllClasses } from '../enrolmentChanges/index.js';
+import { findMatchingGuardian } from './matchQueries.js';
+import { updateMove } from './queries.js';
+import type { StudentMoveDetail } from './schemas.js';
+import { createSenderContext, getMove, getMoveRow, lockMoveFor, recordMoveActivity } from './service.js';
+
+/** The student leaves as of today. Invoices, payments and accounts stay. */
+async function applyDeparture(senderContext: UnitContext, studentId: string): Promise<void> {
+  await leaveAllClasses(senderContext, studentId, 'moving_away');
+  await releaseReservations(senderContext, [studentId]);
+  await updatePersonRecord(senderContext, studentId, { status: 'left' });
+}
+
+/** Staff notes and a paying company belong to the sending unit, and are not copied. */
+async function copyStudent(context: RequestContext, student: Person): Promise<Person> {
+  const { fullName, docId, phone, email, whatsappOptOut, birthDate, address, careNote, photoKey } = student;
+  const profile = { fullName, docId, phone, email, whatsappOptOut, birthDate, address, careNote };
+  const copy = await createPersonRecord(context, { ...profile, kind: 'student', allowDuplicate: true });
+  if (photoKey) await setPersonPhoto(context, copy.id, await getFile(context, photoKey));
+  await copyAccount(context, { personId: student.id }, { personId: copy.id });
+  return copy;
+}
+
+/** The record keeps its own details and account. */
+async function reactivateStudent(context: RequestContext, id: string): Promise<Person> {
+  const student = await getEditablePerson(context, id, 'student');
+  if (student.archivedAt) await restorePersonRecord(context, id);
+  return student.status === 'left' ? updatePersonRecord(context, id, { status: 'active' }) : student;
+}
+
+/** Only a new record gets the login: an existing one can have other children, whom the sender must not reach. */
+async function findOrCopyGuardian(context: RequestContext, guardian: StudentGuardian): Promise<string> {
+  const existingGuardian = await findMatchingGuardian(context, guardian);
+  if (existingGuardian) return existingGuardian.id;
+  const guardianId = await createGuardian(context, guardian);
+  await copyAccount(context, { guardianId: guardian.id }, { guardianId });
+  return guardianId;
+}
+
+async function copyGuardians(
+  context: RequestContext,
+  guardians: StudentGuardian[],
+  studentId: string,
+): Promise<void> {
+  const linkedIds = new Set((await findStudentGuardians(context, studentId)).map(({ id }) => id));
+  for (const guardian of guardians) {
+    const guardianId = await findOrCopyGuardian(context, guardian);
+    if (linkedIds.has(guardianId)) continue;
+    const { relationship, pays } = guardian;
+    await addStudentGuardian(context, studentId, { guardianId, relationship, pays });
+    linkedIds.add(guardianId);
+  }
+}
+
+async function applyMove(context: RequestContext, id: string, existingStudentId?: string): Promise<void> {
+  const move = await lockMoveFor(context, id, 'accept');
+  const senderContext = await createSenderContext(context, move);
+  const receiverContext = {
+    ...(await createUnitContext(context, move.toUnitId)),
+    actor: context.actor,
+    isNetworkScope: false,
+  };
+  const student = await getEditablePerson(senderContext, move.studentId, 'student');
+  await applyDeparture(senderContext, student.id);
+
+  const { id: toStudentId, fullName } = existingStudentId
+    ? await reactivateStudent(receiverContext, existingStudentId)
+    : await copyStudent(receiverContext, student);
+  await copyGuardians(receiverContext, await findStudentGuardians(senderContext, student.id), toStudentId);
+  await carryTranscript(senderContext, student.id, { unitId: move.toUnitId, studentId: toStudentId });
+
+  await updateMove(context, id, { status: 'accepted', toStudentId });
+  await recordMoveActivity(senderContext, 'student_moved_out', move);
+  await recordActivity(receiverContext, {
+    type: 'student_moved_in',
+    parameters: { name: fullName, unit: move.unitName },
+    entity: 'person',
+    entityId: toStudentId,
+    personId: toStudentId,
+  });
+}
+
+/** Writes in both units. It takes their locks in id order, so that opposite moves cannot deadlock. */
+export async function acceptMove(
+  context: RequestContext,
+  id: string,
+  existingStudentId?: string,
+): Promise<StudentMoveDetail> {
+  const { unitId, toUnitId } = await getMoveRow(context, id);
+  const [firstUnitId, secondUnitId] = unitId < toUnitId ? [unitId, toUnitId] : [toUnitId, unitId];
+  await runInTransaction(await createUnitContext(context, firstUnitId), async ({ database }) => {
+    await lockUnit(database, secondUnitId, 'exclusive');
+    await applyMove({ ...context, database }, id, existingStudentId);
+  });
+  return getMove(context, id);
+}

@@ -1,0 +1,96 @@
+import { defineRoute } from '../../http/defineRoute.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { acceptMove } from './acceptanceService.js';
+import {
+  acceptMoveSchema,
+  declineMoveSchema,
+  destinationQuerySchema,
+  destinationSchema,
+  moveStateSchema,
+  requestMoveSchema,
+  studentMoveDetailSchema,
+  studentMoveSchema,
+} from './schemas.js';
+import {
+  declineMove,
+  getMove,
+  getMoveState,
+  listDestinations,
+  listIncomingMoves,
+  requestMove,
+  withdrawMove,
+} from './service.js';
+
+export const studentMoveRoutes = [
+  defineRoute({
+    operationId: 'getStudentMoveState',
+    method: 'get',
+    path: '/students/{id}/move',
+    permission: 'people.manage',
+    response: moveStateSchema,
+    handler: (context, { params }) => getMoveState(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'requestStudentMove',
+    method: 'post',
+    path: '/students/{id}/move',
+    permission: 'people.manage',
+    body: requestMoveSchema,
+    response: studentMoveSchema,
+    status: 201,
+    handler: (context, { params, body }) => requestMove(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'listIncomingStudentMoves',
+    method: 'get',
+    path: '/student-moves/incoming',
+    permission: 'people.manage',
+    query: pageQuerySchema,
+    response: createPageSchema(studentMoveSchema),
+    handler: (context, { query }) => listIncomingMoves(context, query),
+  }),
+  defineRoute({
+    operationId: 'listMoveDestinations',
+    method: 'get',
+    path: '/student-moves/destinations',
+    permission: 'people.manage',
+    query: destinationQuerySchema,
+    response: createPageSchema(destinationSchema),
+    handler: (context, { query }) => listDestinations(context, query),
+  }),
+  defineRoute({
+    operationId: 'getStudentMove',
+    method: 'get',
+    path: '/student-moves/{id}',
+    permission: 'people.manage',
+    response: studentMoveDetailSchema,
+    handler: (context, { params }) => getMove(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'acceptStudentMove',
+    method: 'post',
+    path: '/student-moves/{id}/accept',
+    permission: 'people.manage',
+    body: acceptMoveSchema,
+    response: studentMoveDetailSchema,
+    transaction: false,
+    handler: (context, { params, body }) => acceptMove(context, params.id, body.existingStudentId),
+  }),
+  defineRoute({
+    operationId: 'declineStudentMove',
+    method: 'post',
+    path: '/student-moves/{id}/decline',
+    permission: 'people.manage',
+    body: declineMoveSchema,
+    response: studentMoveDetailSchema,
+    handler: (context, { params, body }) => declineMove(context, params.id, body.reason),
+  }),
+  defineRoute({
+    operationId: 'withdrawStudentMove',
+    method: 'post',
+    path: '/student-moves/{id}/withdraw',
+    permission: 'people.manage',
+    response: studentMoveDetailSchema,
+    handler: (context, { params }) => withdrawMove(context, params.id),
+  }),
+];
