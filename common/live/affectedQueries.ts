@@ -80,7 +80,7 @@ const pathPrefixesByType = {
   announcement: ['/announcements'],
   account: ['/users', '/guardians', '/students/{id}/overview'],
   guardian: [...people, ...finance, ...documents],
-  student: [...finance, ...schedule, ...inventory, ...documents],
+  student: ['/student-moves', ...finance, ...schedule, ...inventory, ...documents],
 } satisfies Record<LiveEvent['type'], readonly PathPrefix[]>;
 
 type RegisteredPrefix =

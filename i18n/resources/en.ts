@@ -38,6 +38,7 @@ export { seatHolds } from './seatHolds/en';
 export { security } from './security/en';
 export { settings } from './settings/en';
 export { spreadsheets } from './spreadsheets/en';
+export { studentMoves } from './studentMoves/en';
 export { tasks } from './tasks/en';
 export { terms } from './terms/en';
 export { trials } from './trials/en';

@@ -38,6 +38,7 @@ export { seatHolds } from './seatHolds/es';
 export { security } from './security/es';
 export { settings } from './settings/es';
 export { spreadsheets } from './spreadsheets/es';
+export { studentMoves } from './studentMoves/es';
 export { tasks } from './tasks/es';
 export { terms } from './terms/es';
 export { trials } from './trials/es';

@@ -38,6 +38,7 @@ export { seatHolds } from './seatHolds/pt-BR';
 export { security } from './security/pt-BR';
 export { settings } from './settings/pt-BR';
 export { spreadsheets } from './spreadsheets/pt-BR';
+export { studentMoves } from './studentMoves/pt-BR';
 export { tasks } from './tasks/pt-BR';
 export { terms } from './terms/pt-BR';
 export { trials } from './trials/pt-BR';

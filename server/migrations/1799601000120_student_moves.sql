@@ -22,6 +22,7 @@ CREATE INDEX ON student_moves (to_unit_id, sequence) WHERE status = 'pending';
 
 -- A transcript row from another unit, as it was on the day of the move. It refers to nothing in that unit.
 CREATE TABLE carried_results (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   unit_id uuid NOT NULL,
   student_id uuid NOT NULL,
   class_id uuid NOT NULL,
@@ -41,6 +42,6 @@ CREATE TABLE carried_results (
   held_count integer NOT NULL,
   class_attended_count integer,
   class_held_count integer,
-  PRIMARY KEY (student_id, class_id),
+  UNIQUE (student_id, class_id),
   FOREIGN KEY (unit_id, student_id) REFERENCES people (unit_id, id)
 );

@@ -85,6 +85,30 @@ test('acceptance check 7: an order is refused at credit 50, confirmed at 200 and
   await expect(findButton(page, new RegExp(`${book.title}.*5 available`))).toBeVisible();
 });
 
+test('an order arrives short, and the franchisor credits the missing copies', async ({ page, browser }) => {
+  const { franchisor, admin, book } = await setUpFranchise('200');
+  const { id, lines } = await submitOrder(admin, book);
+  await franchisor.post(`/orders/${id}/price`, { lines: [{ id: lines[0].id, unitPrice: '20' }] });
+  await franchisor.post(`/orders/${id}/confirm`);
+
+  await openApp(page, admin, `/orders/${id}`);
+  await findButton(page, 'Only part arrived').click();
+  await findField(page, 'Copies in this delivery').fill('3');
+  await findButton(page, 'Receive 3 books').click();
+  await expect(findText(page, 'Partly received')).toBeVisible();
+  await findButton(page, 'More actions').click();
+  await findButton(page, 'Report missing books').click();
+  await findButton(page, 'Send to the franchisor').click();
+  await expect(findText(page, 'Books missing')).toBeVisible();
+
+  const franchisorPage = await browser.newPage();
+  await openApp(franchisorPage, franchisor, `/orders/${id}`);
+  await findButton(franchisorPage, 'Credit missing books').click();
+  await findButton(franchisorPage, /^Credit R\$\s?40/).click();
+  await expect(findText(franchisorPage, 'Credited back: 2 books')).toBeVisible();
+  expect((await admin.get(`/units/${admin.unitId}`)).creditBalance).toBe('140.00');
+});
+
 test('a group is priced once, and its refused order is confirmed with an override', async ({ page }) => {
   const { franchisor, admin, book } = await setUpFranchise('100');
   const otherAdmin = await createEmptySchool();

@@ -21,6 +21,11 @@ async function getUnaffordableOrderPath(account) {
   return `/orders/${items.findLast((order) => order.unitName === 'Santos').id}`;
 }
 
+async function getShortOrderPath(account) {
+  const { items } = await account.get('/orders?waiting=true&limit=200');
+  return `/orders/${items.findLast((order) => order.isShortfallReported).id}`;
+}
+
 async function getCreditPath(account) {
   return `/units/${(await account.get('/units?search=Pinheiros')).items[0].id}/credit`;
 }
@@ -58,6 +63,14 @@ defineScreens([
     },
   },
   { name: 'orders-confirmed', path: createOrderPath('confirmed') },
+  { name: 'orders-delivery', path: createOrderPath('confirmed', '/delivery') },
+  { name: 'orders-shortfall', role: 'franchisor', path: getShortOrderPath },
+  {
+    name: 'orders-shortfall-credit',
+    role: 'franchisor',
+    path: getShortOrderPath,
+    prepare: (page) => findButton(page, 'Credit missing books').click(),
+  },
   {
     name: 'orders-received',
     path: createOrderPath('received'),

@@ -17,6 +17,8 @@ export const orders = {
   timeline: 'Timeline',
   receivedCopies: 'Copies received',
   status: {
+partlyReceived: "Partly received",
+shortfallReported: "Books missing",
     all: 'All',
     waiting: 'Waiting',
     draft: 'Draft',
@@ -28,6 +30,8 @@ export const orders = {
     cancelled: 'Cancelled',
   },
   guidance: {
+partlyReceived: "Receive the rest when it arrives. What never comes can be credited back.",
+shortfallReported: "The rest was reported missing. It is credited back once the franchisor confirms it.",
     waiting: 'Waiting for the franchisor to price and confirm it.',
     draft: 'Not sent yet. Submit it when the list is complete.',
     submitted: 'Set its prices, or group it with other orders.',
@@ -80,6 +84,24 @@ export const orders = {
       answer: 'Receive',
       done: 'Books added to the inventory',
     },
+report_shortfall: {
+label: "Report missing books",
+effect: "Missing: {{books}}. Once the franchisor confirms it, {{amount}} goes back to your credit.",
+answer: "Send to the franchisor",
+done: "Missing books reported",
+},
+dismiss_shortfall: {
+label: "The rest is still coming",
+effect: "The order stays open for {{books}}, and nothing is credited.",
+answer: "Keep the order open",
+done: "The order stays open",
+},
+credit_shortfall: {
+label: "Credit missing books",
+effect: "{{amount}} for {{books}} goes back to the credit of {{unit}}. The order closes, and nothing more can be received on it.",
+answer: "Credit {{amount}}",
+done: "Missing books credited back",
+},
     ungroup: {
       label: 'Remove from group',
       question: 'Remove order {{number}} from its group?',
@@ -96,6 +118,23 @@ export const orders = {
       done: 'Order cancelled',
     },
   },
+delivery: {
+action: "Only part arrived",
+title: "What arrived?",
+hint: "Count the books in this delivery. The order stays open for the rest.",
+field: "Copies in this delivery",
+outstanding_one: "{{count}} still to come",
+outstanding_other: "{{count}} still to come",
+submit_one: "Receive {{count}} book",
+submit_other: "Receive {{count}} books",
+progress: "{{received}} of {{total}} arrived",
+events: {
+delivery: "Delivery of {{books}}",
+shortfall_reported: "Reported missing: {{books}}",
+shortfall_dismissed: "Still expected: {{books}}",
+shortfall_credited: "Credited back: {{books}}",
+},
+},
   totalChanged: {
     title: 'The total changed',
     message:

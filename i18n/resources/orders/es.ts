@@ -19,6 +19,8 @@ export const orders: typeof english = {
   timeline: 'Seguimiento',
   receivedCopies: 'Ejemplares recibidos',
   status: {
+partlyReceived: "Recibido en parte",
+shortfallReported: "Faltan libros",
     all: 'Todos',
     waiting: 'En espera',
     draft: 'Borrador',
@@ -30,6 +32,8 @@ export const orders: typeof english = {
     cancelled: 'Cancelado',
   },
   guidance: {
+partlyReceived: "Recibe el resto cuando llegue. Lo que no llegue se puede abonar.",
+shortfallReported: "El resto se notificó como faltante. Se abona cuando el franquiciador lo confirme.",
     waiting: 'A la espera de que el franquiciador lo cotice y confirme.',
     draft: 'Aún no se ha enviado. Envíalo cuando la lista esté completa.',
     submitted: 'Fija sus precios o agrúpalo con otros pedidos.',
@@ -82,6 +86,24 @@ export const orders: typeof english = {
       answer: 'Recibir',
       done: 'Libros añadidos al inventario',
     },
+report_shortfall: {
+label: "Notificar libros faltantes",
+effect: "Faltantes: {{books}}. Cuando el franquiciador lo confirme, {{amount}} vuelve a tu crédito.",
+answer: "Enviar al franquiciador",
+done: "Faltantes notificados",
+},
+dismiss_shortfall: {
+label: "El resto aún llegará",
+effect: "El pedido sigue abierto por {{books}} y no se abona nada.",
+answer: "Mantener el pedido abierto",
+done: "El pedido sigue abierto",
+},
+credit_shortfall: {
+label: "Abonar libros faltantes",
+effect: "{{amount}} por {{books}} vuelve al crédito de {{unit}}. El pedido se cierra y ya no se puede recibir nada más.",
+answer: "Abonar {{amount}}",
+done: "Libros faltantes abonados",
+},
     ungroup: {
       label: 'Sacar del lote',
       question: '¿Sacar el pedido {{number}} de su lote?',
@@ -98,6 +120,23 @@ export const orders: typeof english = {
       done: 'Pedido cancelado',
     },
   },
+delivery: {
+action: "Solo llegó una parte",
+title: "¿Qué llegó?",
+hint: "Cuenta los libros de esta entrega. El pedido sigue abierto para el resto.",
+field: "Ejemplares en esta entrega",
+outstanding_one: "{{count}} por llegar",
+outstanding_other: "{{count}} por llegar",
+submit_one: "Recibir {{count}} libro",
+submit_other: "Recibir {{count}} libros",
+progress: "Llegaron {{received}} de {{total}}",
+events: {
+delivery: "Entrega de {{books}}",
+shortfall_reported: "Faltantes notificados: {{books}}",
+shortfall_dismissed: "Aún por llegar: {{books}}",
+shortfall_credited: "Crédito devuelto: {{books}}",
+},
+},
   totalChanged: {
     title: 'El total cambió',
     message:

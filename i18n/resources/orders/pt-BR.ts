@@ -19,6 +19,8 @@ export const orders: typeof english = {
   timeline: 'Andamento',
   receivedCopies: 'Exemplares recebidos',
   status: {
+partlyReceived: "Recebido em parte",
+shortfallReported: "Livros em falta",
     all: 'Todos',
     waiting: 'Aguardando',
     draft: 'Rascunho',
@@ -30,6 +32,8 @@ export const orders: typeof english = {
     cancelled: 'Cancelado',
   },
   guidance: {
+partlyReceived: "Receba o restante quando chegar. O que não vier pode ser creditado.",
+shortfallReported: "O restante foi informado como em falta. O crédito volta quando a franqueadora confirmar.",
     waiting: 'Aguardando a franqueadora cotar e confirmar.',
     draft: 'Ainda não foi enviado. Envie quando a lista estiver completa.',
     submitted: 'Defina os preços ou agrupe com outros pedidos.',
@@ -82,6 +86,24 @@ export const orders: typeof english = {
       answer: 'Receber',
       done: 'Livros adicionados ao estoque',
     },
+report_shortfall: {
+label: "Informar livros em falta",
+effect: "Em falta: {{books}}. Quando a franqueadora confirmar, {{amount}} volta para o seu crédito.",
+answer: "Enviar à franqueadora",
+done: "Falta informada",
+},
+dismiss_shortfall: {
+label: "O restante ainda vem",
+effect: "O pedido continua aberto para {{books}}, e nada é creditado.",
+answer: "Manter o pedido aberto",
+done: "O pedido continua aberto",
+},
+credit_shortfall: {
+label: "Creditar livros em falta",
+effect: "{{amount}} por {{books}} volta para o crédito de {{unit}}. O pedido é encerrado e nada mais pode ser recebido nele.",
+answer: "Creditar {{amount}}",
+done: "Livros em falta creditados",
+},
     ungroup: {
       label: 'Tirar do lote',
       question: 'Tirar o pedido {{number}} do lote?',
@@ -98,6 +120,23 @@ export const orders: typeof english = {
       done: 'Pedido cancelado',
     },
   },
+delivery: {
+action: "Só chegou uma parte",
+title: "O que chegou?",
+hint: "Conte os livros desta entrega. O pedido continua aberto para o restante.",
+field: "Exemplares nesta entrega",
+outstanding_one: "{{count}} a receber",
+outstanding_other: "{{count}} a receber",
+submit_one: "Receber {{count}} livro",
+submit_other: "Receber {{count}} livros",
+progress: "Chegaram {{received}} de {{total}}",
+events: {
+delivery: "Entrega de {{books}}",
+shortfall_reported: "Falta informada: {{books}}",
+shortfall_dismissed: "Ainda a receber: {{books}}",
+shortfall_credited: "Crédito devolvido: {{books}}",
+},
+},
   totalChanged: {
     title: 'O total mudou',
     message:

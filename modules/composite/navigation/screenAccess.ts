@@ -25,6 +25,8 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   // People
   'people/new': { permission: 'people.manage', isModal: true },
   'people/[id]/index': { permission: 'people.manage' },
+  'people/[id]/move': { permission: 'people.manage', isModal: true },
+  'student-moves/[id]': { permission: 'people.manage' },
   'people/[id]/edit': { permission: 'people.manage', isModal: true },
   'people/[id]/add-guardian': { permission: 'people.manage', isModal: true },
   'guardians/[id]/index': { permission: 'people.manage' },
@@ -102,6 +104,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'orders/new': { permission: 'orders.manage', isModal: true },
   'orders/[id]/index': { permission: 'orders.manage', scope: 'any' },
   'orders/[id]/edit': { permission: 'orders.manage', scope: 'any', isModal: true },
+  'orders/[id]/delivery': { permission: 'orders.manage', scope: 'any', isModal: true },
   'orders/[id]/price': { permission: 'orders.supply', scope: 'any', isModal: true },
   'order-groups/new': { permission: 'orders.supply', scope: 'network', isModal: true },
   'order-groups/[id]/index': { permission: 'orders.supply', scope: 'network' },

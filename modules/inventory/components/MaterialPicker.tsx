@@ -12,8 +12,8 @@ import { useFormatter } from '@/common/format/useFormatter';
 import type { FieldProps } from '@/common/forms/Field';
 import { PickerField } from '@/common/forms/SelectField';
 import { useSearch } from '@/common/hooks/useSearch';
-import { BookCover, type Book } from './BookCover';
-import { BookInvoiceNotice } from './BookInvoiceNotice';
+import { BookCover } from './BookCover';
+import { BookInvoiceNotice, NoInvoiceNotice } from './BookInvoiceNotice';
 
 export type IssuableMaterial = Schemas['IssuableMaterial'];
 
@@ -36,8 +36,8 @@ interface MaterialPickerSheetProps extends MaterialScope {
 }
 
 // The copy that a title offers can change between requests, so a selection is matched by title.
-function isSameTitle(first: Book, second: Book): boolean {
-  return first.title === second.title && first.format === second.format;
+function isSameTitle(first: IssuableMaterial, second: IssuableMaterial): boolean {
+  return first.titleId === second.titleId;
 }
 
 /** When a colleague takes or reprices a selected copy, the selection moves to what its title now offers. */
@@ -163,7 +163,7 @@ export function MaterialsField<TValues extends FieldValues>({
           />
         )}
       />
-      {!hidesCharge && <BookInvoiceNotice books={selection} />}
+      {hidesCharge ? <NoInvoiceNotice books={selection} /> : <BookInvoiceNotice books={selection} />}
     </>
   );
 }

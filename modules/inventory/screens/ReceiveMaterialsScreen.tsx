@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
+import { Notice } from '@/common/components/content/Notice';
 import { showToast } from '@/common/feedback/toastStore';
 import { FieldRow } from '@/common/forms/FieldRow';
 import { FormScreen } from '@/common/forms/FormScreen';
@@ -27,7 +28,7 @@ export function ReceiveMaterialsScreen(): ReactElement {
     async onSubmit(body) {
       const { items } = await receiveMaterials.mutateAsync({ body });
       showToast(t('receive.done', { count: items.length }));
-      router.replace(`/inventory/${items[0]?.id}`);
+      router.replace(`/inventory/${items[0]?.titleId}`);
     },
   });
   return (
@@ -37,6 +38,7 @@ export function ReceiveMaterialsScreen(): ReactElement {
         <TextField control={form.control} name="quantity" kind="integer" label={t('fields.quantity')} />
         <MoneyField control={form.control} name="price" label={t('fields.price')} />
       </FieldRow>
+      <Notice message={t('existingTitleHint')} />
     </FormScreen>
   );
 }

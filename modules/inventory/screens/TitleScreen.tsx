@@ -21,6 +21,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { BookCover } from '../components/BookCover';
+import { NoInvoiceNotice } from '../components/BookInvoiceNotice';
 import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
 import { ReceiveCopiesSheet } from '../components/ReceiveCopiesSheet';
 import { StatusFilter, type MaterialStatusFilter } from '../components/StatusFilter';
@@ -38,6 +39,7 @@ function TitleSummary({ book }: { book: Schemas['MaterialTitle'] }): ReactElemen
           t(`format.${book.format}`),
           formatMoney(book.price),
           book.isbn && `ISBN ${book.isbn}`,
+          book.catalogueItemId && t('fromCatalogue'),
         )}
       />
       <Card>
@@ -52,6 +54,7 @@ function TitleSummary({ book }: { book: Schemas['MaterialTitle'] }): ReactElemen
           ))}
         </Row>
       </Card>
+      {book.format === 'digital' && <NoInvoiceNotice books={[book]} />}
     </>
   );
 }

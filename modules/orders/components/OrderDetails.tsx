@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { IconTile } from '@/common/components/content/IconTile';
 import { Notice } from '@/common/components/content/Notice';
+import { ProgressBar } from '@/common/components/content/ProgressBar';
 import { Text } from '@/common/components/content/Text';
 import { Card, RowGroup } from '@/common/components/layout/Card';
 import { Row } from '@/common/components/layout/Layout';
@@ -14,7 +15,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
-import { appearanceByOrderStatus } from '../orderAppearance';
+import { appearanceByDeliveryEvent, appearanceByOrderStage, getOrderStage } from '../orderAppearance';
 import { CreditTransactionRow } from './CreditTransactionRow';
 import { OrderLines } from './OrderLines';
 import { OrderStatusBadge } from './OrderRow';
@@ -25,12 +26,13 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
   const { formatMoney, formatDateTime } = useFormatter();
   const { audience } = useSession();
   const isNarrow = useIsNarrowScreen();
-  const { status, currency, groupName } = order;
-  const hasNextAction = order.nextAction !== null;
+  const { status, currency, groupName, receivedCount, copyCount } = order;
+  const isIncomplete = receivedCount > 0 && receivedCount < copyCount;
+  const isAwaitingPrices = order.nextAction === null && ['submitted', 'grouped', 'priced'].includes(status);
   const timeline = order.timeline.map((event) => ({
-    ...appearanceByOrderStatus[event.status],
+    ...(event.kind ? appearanceByDeliveryEvent[event.kind] : appearanceByOrderStage[event.status]),
     id: event.id,
-    title: t(`status.${event.status}`),
+    title: event.kind ? t(`delivery.events.${event.kind}`, { books: t('bookCount', { count: event.copyCount ?? 0 }) }) : t(`status.${event.status}`),
     subtitle: joinDetails(formatDateTime(event.at), event.byUserName),
     note: event.note,
   }));
@@ -42,18 +44,22 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
           <Text variant="section" shrinks>
             {order.unitName}
           </Text>
-          <OrderStatusBadge status={status} />
+          <OrderStatusBadge order={order} />
         </Row>
         <Text variant="detail" color="secondaryText">
-          {t(
-            hasNextAction || status === 'received' || status === 'cancelled'
-              ? `guidance.${status}`
-              : 'guidance.waiting',
-          )}
+          {t(isAwaitingPrices ? 'guidance.waiting' : `guidance.${getOrderStage(order)}`)}
         </Text>
+        {isIncomplete && (
+          <>
+            <ProgressBar fraction={receivedCount / copyCount} />
+            <Text variant="secondary" color="secondaryText">
+              {t('delivery.progress', { received: receivedCount, total: copyCount })}
+            </Text>
+          </>
+        )}
         {order.note ? <Notice icon="chatbox-outline" tone="neutral" message={order.note} /> : null}
       </Card>
-      <OrderLines lines={order.lines} currency={currency} total={order.isPriced ? order.total : null} />
+      <OrderLines lines={order.lines} currency={currency} total={order.isPriced ? order.total : null} showsProgress={isIncomplete} />
       {groupName && audience === 'network' ? (
         <RowGroup>
           <ListRow
@@ -81,7 +87,7 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
       <Section title={t('timeline')}>
         <Timeline entries={timeline} />
       </Section>
-      {status === 'received' && <ReceivedCopies order={order} />}
+      {receivedCount > 0 && <ReceivedCopies order={order} />}
     </>
   );
 }

@@ -10,17 +10,19 @@ import { BookCover } from '@/modules/inventory';
 type Line = Pick<
   Schemas['Order']['lines'][number],
   'catalogueItemId' | 'title' | 'format' | 'qty' | 'unitPrice'
->;
+> & { receivedQty?: number };
 
 interface OrderLinesProps {
   lines: Line[];
   currency: string;
   /** Null until the lines are priced. */
   total: string | null;
+  /** Says how many copies of each line have arrived. */
+  showsProgress?: boolean;
 }
 
 /** The titles of an order or of a group, with their quantities and the total. */
-export function OrderLines({ lines, currency, total }: OrderLinesProps): ReactElement {
+export function OrderLines({ lines, currency, total, showsProgress }: OrderLinesProps): ReactElement {
   const { t } = useTranslation('orders');
   const { formatMoney, formatNumber } = useFormatter();
   const copyCount = lines.reduce((count, line) => count + line.qty, 0);
@@ -35,6 +37,7 @@ export function OrderLines({ lines, currency, total }: OrderLinesProps): ReactEl
               ? t('priceEach', { amount: formatMoney(line.unitPrice, { currency }) })
               : t(`format.${line.format}`, { ns: 'inventory' })
           }
+          footnote={showsProgress ? t('delivery.progress', { received: line.receivedQty, total: line.qty }) : undefined}
           lineCount={2}
           leading={<BookCover book={line} />}
           trailing={<Text variant="row" isTabular>{`× ${formatNumber(line.qty)}`}</Text>}

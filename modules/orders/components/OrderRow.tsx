@@ -10,11 +10,12 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSession } from '@/common/session/useSession';
-import { appearanceByOrderStatus } from '../orderAppearance';
+import { appearanceByOrderStage, getOrderStage } from '../orderAppearance';
 
-export function OrderStatusBadge({ status }: { status: Schemas['OrderStatus'] }): ReactElement {
+export function OrderStatusBadge({ order }: { order: Schemas['OrderSummary'] }): ReactElement {
   const { t } = useTranslation('orders');
-  return <Badge label={t(`status.${status}`)} tone={appearanceByOrderStatus[status]?.tone} />;
+  const stage = getOrderStage(order);
+  return <Badge label={t(`status.${stage}`)} tone={appearanceByOrderStage[stage]?.tone} />;
 }
 
 /** A franchisor's list names each order's unit. */
@@ -39,8 +40,8 @@ export function OrderRow({ order }: { order: Schemas['OrderSummary'] }): ReactEl
     <ListRow
       {...useOrderLabels(order)}
       lineCount={2}
-      leading={!isNarrow && <IconTile {...appearanceByOrderStatus[order.status]} />}
-      trailing={<OrderStatusBadge status={order.status} />}
+      leading={!isNarrow && <IconTile {...appearanceByOrderStage[getOrderStage(order)]} />}
+      trailing={<OrderStatusBadge order={order} />}
       onPress={() => router.push(`/orders/${order.id}`)}
     />
   );

@@ -36,7 +36,7 @@ export function useOrderTransitions(onCreditRefusal: (refusal: CreditRefusal) =>
       message: t(`actions.${transition}.effect`, {
         unit: order.unitName,
         amount: formatMoney(order.total, { currency: order.currency }),
-        books: t('bookCount', { count: order.copyCount }),
+        books: t('bookCount', { count: order.copyCount - order.receivedCount }),
       }),
       confirmLabel: t(`actions.${transition}.answer`),
     });
@@ -61,6 +61,7 @@ export function useOrderTransitions(onCreditRefusal: (refusal: CreditRefusal) =>
     try {
       if (transition === 'confirm')
         await confirmOrder.mutateAsync({ path, body: { expectedAmount: order.total } });
+      else if (transition === 'receive') await receiveOrder.mutateAsync({ path, body: {} });
       else await mutations[transition].mutateAsync({ path });
       showToast(t(`actions.${transition}.done`));
     } catch (error) {

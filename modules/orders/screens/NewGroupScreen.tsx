@@ -21,7 +21,7 @@ import { TextField } from '@/common/forms/TextField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { requireText } from '@/common/forms/validation';
 import { useOrderLabels } from '../components/OrderRow';
-import { appearanceByOrderStatus } from '../orderAppearance';
+import { appearanceByOrderStage } from '../orderAppearance';
 
 const schema = z.object({
   name: requireText(100),
@@ -40,7 +40,7 @@ function OrderCheckRow({
     <CheckRow
       {...useOrderLabels(order)}
       {...props}
-      leading={<IconTile {...appearanceByOrderStatus[order.status]} />}
+      leading={<IconTile {...appearanceByOrderStage[order.status]} />}
     />
   );
 }

@@ -6,6 +6,7 @@ import type { Schemas } from '@/common/api/types';
 import type { IconName } from '@/common/components/content/Icon';
 import { Button } from '@/common/components/controls/Button';
 import { IconButton } from '@/common/components/controls/IconButton';
+import { Column } from '@/common/components/layout/Layout';
 import { ScrollScreen } from '@/common/components/layout/Screen';
 import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
 import { QueryView } from '@/common/feedback/QueryView';
@@ -13,6 +14,7 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { CancelOrderSheet } from '../components/CancelOrderSheet';
 import { CreditRefusalSheet } from '../components/CreditRefusalSheet';
 import { OrderDetails } from '../components/OrderDetails';
+import { isShortfallAction, ShortfallSheet, type ShortfallAction } from '../components/ShortfallSheet';
 import type { CreditRefusal } from '../creditRefusal';
 import { useOrderTransitions } from '../hooks/useOrderTransitions';
 
@@ -26,6 +28,9 @@ const iconByAction: Record<OrderAction, IconName> = {
   edit: 'create-outline',
   reprice: 'pricetag-outline',
   ungroup: 'layers-outline',
+  report_shortfall: 'alert-circle-outline',
+  dismiss_shortfall: 'time-outline',
+  credit_shortfall: 'wallet-outline',
   cancel: 'close-outline',
 };
 
@@ -37,6 +42,7 @@ export function OrderScreen(): ReactElement {
   const { requestTransition, isPending } = useOrderTransitions(setRefusal);
   const menu = useDisclosure();
   const cancelSheet = useDisclosure();
+  const [shortfallAction, setShortfallAction] = useState<ShortfallAction | null>(null);
   const order = orderQuery.data;
   // A newer server can allow an action that this version cannot perform.
   const knownActions = order?.allowedActions.filter((action) => action in iconByAction) ?? [];
@@ -48,6 +54,7 @@ export function OrderScreen(): ReactElement {
     if (action === 'edit') router.push(`/orders/${id}/edit`);
     else if (action === 'price' || action === 'reprice') router.push(`/orders/${id}/price`);
     else if (action === 'cancel') cancelSheet.open();
+    else if (isShortfallAction(action)) setShortfallAction(action);
     else if (order) void requestTransition(order, action);
   }
 
@@ -57,6 +64,13 @@ export function OrderScreen(): ReactElement {
     needsConnection: true,
     onPress: () => runAction(action),
   });
+
+  const partialDeliveryAction: SheetAction = {
+    label: t('delivery.action'),
+    icon: 'cube-outline',
+    needsConnection: true,
+    onPress: () => router.push(`/orders/${id}/delivery`),
+  };
 
   return (
     <ScrollScreen
@@ -71,7 +85,14 @@ export function OrderScreen(): ReactElement {
           />
         )
       }
-      footer={nextAction && <Button {...toControlProps(nextAction)} isLoading={isPending} />}
+      footer={
+        nextAction && (
+          <Column gap="xs">
+            <Button {...toControlProps(nextAction)} isLoading={isPending} />
+            {nextAction === 'receive' && <Button {...partialDeliveryAction} variant="text" />}
+          </Column>
+        )
+      }
     >
       <QueryView query={orderQuery} skeleton={['card', 3, 2]}>
         {(loadedOrder) => <OrderDetails order={loadedOrder} />}
@@ -79,14 +100,15 @@ export function OrderScreen(): ReactElement {
       {title && menu.isOpen ? (
         <ActionSheet
           title={title}
-          actions={menuActions.map((action) => ({
-            ...toControlProps(action),
-            isDestructive: action === 'cancel',
-          }))}
+          actions={[
+            menuActions.includes('receive') && partialDeliveryAction,
+            ...menuActions.map((action) => ({ ...toControlProps(action), isDestructive: action === 'cancel' })),
+          ]}
           onClose={menu.close}
         />
       ) : null}
       {order && cancelSheet.isOpen && <CancelOrderSheet order={order} onClose={cancelSheet.close} />}
+      {order && shortfallAction && <ShortfallSheet order={order} action={shortfallAction} onClose={() => setShortfallAction(null)} />}
       {refusal && <CreditRefusalSheet refusal={refusal} onClose={() => setRefusal(null)} />}
     </ScrollScreen>
   );

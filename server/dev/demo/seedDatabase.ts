@@ -12,6 +12,7 @@ import { seedDocuments } from './seedDocuments.js';
 import { seedInventory } from './seedInventory.js';
 import { seedInbox } from './seedInbox.js';
 import { seedLeads } from './seedLeads.js';
+import { seedStudentMoves } from './seedStudentMoves.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedNotifications } from './seedNotifications.js';
 import { seedTasks } from './seedTasks.js';
@@ -50,6 +51,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedDocuments(network);
   await seedEnrolmentChanges(network);
   await seedSeatHolds(network);
+  await seedStudentMoves(network);
   await seedAbsenceReports(network);
   await seedLeads(network);
   await seedTrials(network);

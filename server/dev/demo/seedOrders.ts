@@ -1,13 +1,14 @@
 import type { RequestContext } from '../../src/context.js';
 import { cancelOrder, confirmOrder } from '../../src/modules/orders/confirmationService.js';
 import { adjustCredit, transferCredit } from '../../src/modules/orders/credit/creditService.js';
+import { receiveOrder, setShortfallReported } from '../../src/modules/orders/deliveries/deliveryService.js';
 import {
   confirmOrderGroup,
   createOrderGroup,
   priceOrderGroup,
 } from '../../src/modules/orders/groups/groupService.js';
 import type { Order, OrderInput } from '../../src/modules/orders/schemas.js';
-import { createOrder, priceOrder, receiveOrder, submitOrder } from '../../src/modules/orders/service.js';
+import { createOrder, priceOrder, submitOrder } from '../../src/modules/orders/service.js';
 import { backdateByDays, type DemoNetwork } from './demoNetwork.js';
 import type { DemoBook } from './seedCatalogue.js';
 
@@ -62,6 +63,16 @@ async function seedTermOrders({ franchisorContext, schools }: DemoNetwork, books
   }
 }
 
+/** An order that arrived short, and waits for the franchisor to credit the rest. */
+async function seedShortDelivery(context: RequestContext, franchisorContext: RequestContext, books: DemoBook[]): Promise<void> {
+  const order = await placeOrder(context, 21, { lines: createLines(books.slice(6, 8), 4) });
+  await priceAsSuggested(franchisorContext, 20, order);
+  await confirmOrder(backdateByDays(franchisorContext, 19), order.id);
+  const lines = order.lines.map(({ id, qty }, index) => ({ id, qty: qty - 3 * index }));
+  await receiveOrder(backdateByDays(context, 12), order.id, lines);
+  await setShortfallReported(backdateByDays(context, 2), order.id, true, 'The carrier lost the second box');
+}
+
 /** Leaves the first school with an order in every status. The third school cannot afford its priced one. */
 export async function seedOrders(network: DemoNetwork, books: DemoBook[]): Promise<void> {
   await seedTermOrders(network, books);
@@ -78,6 +89,8 @@ export async function seedOrders(network: DemoNetwork, books: DemoBook[]): Promi
     amount: '1200',
     note: 'Shared stand at the education fair',
   });
+
+  await seedShortDelivery(second, franchisorContext, books);
 
   const confirmedOrder = await placeOrder(first, 9, { lines: createLines(books.slice(3, 5), 4) });
   await priceAsSuggested(franchisorContext, 8, confirmedOrder);

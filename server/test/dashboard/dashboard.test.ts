@@ -178,9 +178,15 @@ describe('pending requests', () => {
     ]);
   });
 
+  test.each(['submitted', 'priced'] as const)('leave out, for a unit, a %s order', async (status) => {
+    const parties = await createTestFranchise(server);
+    await createTestOrder(parties, status);
+    expect(await getDashboard(parties.admin)).toMatchObject({ pendingRequestCount: 0 });
+  });
+
   test('continue from a cursor', async () => {
     const parties = await createTestFranchise(server);
-    await createTestOrder(parties, 'submitted');
+    await createTestOrder(parties, 'confirmed');
     await createTestHeldMaterial(parties.admin, (await createTestStudent(parties.admin)).id, 'reserve');
     const { nextCursor } = await readBody(parties.admin.get('/pending-requests?limit=1'));
     const page = await readBody(parties.admin.get('/pending-requests').query({ cursor: nextCursor }));

@@ -27,7 +27,7 @@ test.each([
 test.each([
   ['draft', 'admin', ['submit', 'edit', 'cancel']],
   ['priced', 'admin', ['cancel']],
-  ['confirmed', 'admin', ['receive']],
+  ['confirmed', 'admin', ['receive', 'report_shortfall']],
   ['priced', 'franchisor', ['confirm', 'reprice', 'cancel']],
   ['confirmed', 'franchisor', ['receive', 'cancel']],
   ['received', 'franchisor', []],

@@ -40,3 +40,23 @@ test('createCatalogueItem returns 400 for more decimals than the currency has', 
     { field: 'prices.0.unitPrice', reason: 'too_precise' },
   ]);
 });
+
+test('createCatalogueItem returns 409 for a title that exists in another letter case', async () => {
+  const { franchisor } = await createTestFranchise(server);
+  const { title, format } = await createTestCatalogueItem(franchisor);
+  const response = await franchisor.post('/catalogue-items', { title: title.toUpperCase(), format });
+  expect(response.body.code).toBe('title_exists');
+});
+
+test('createCatalogueItem accepts an existing title in the other format', async () => {
+  const { franchisor } = await createTestFranchise(server);
+  const { title } = await createTestCatalogueItem(franchisor);
+  expect((await franchisor.post('/catalogue-items', { title, format: 'digital' })).status).toBe(201);
+});
+
+test("updateCatalogueItem returns 409 for another item's title", async () => {
+  const { franchisor } = await createTestFranchise(server);
+  const { title } = await createTestCatalogueItem(franchisor);
+  const { id } = await createTestCatalogueItem(franchisor);
+  expect((await franchisor.patch(`/catalogue-items/${id}`, { title })).body.code).toBe('title_exists');
+});

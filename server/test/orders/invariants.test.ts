@@ -33,7 +33,7 @@ async function sendBatches<TCommand>(
 }
 
 const creditCommandArbitrary = fc.record({
-  type: fc.constantFrom('add', 'remove', 'transfer', 'confirm', 'override', 'receive', 'cancel'),
+  type: fc.constantFrom('add', 'remove', 'transfer', 'confirm', 'override', 'receive', 'deliver', 'creditShortfall', 'cancel'),
   unitIndex: indexArbitrary,
   orderIndex: indexArbitrary,
   amount: fc
@@ -57,6 +57,8 @@ test("each unit's creditBalance equals the sum of its transactions", { timeout: 
       const toUnitId = schools[1 - unitIndex].unit.id;
       const requests = {
         add: [`${unitPath}/credit-transactions`, { amount }],
+        deliver: [`${orderPath}/receive`, { lines: [{ id: orders[unitIndex][orderIndex].lines[0].id, qty: 2 }] }],
+        creditShortfall: [`${orderPath}/shortfall/credit`, {}],
         remove: [`${unitPath}/credit-transactions`, { amount: `-${amount}` }],
         transfer: [`${unitPath}/credit-transfers`, { amount, toUnitId }],
         confirm: [`${orderPath}/confirm`, {}],

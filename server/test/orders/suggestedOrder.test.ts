@@ -40,6 +40,23 @@ test('a received order counts once, as stock', async () => {
   expect((await readBody(setup.requestOrder())).lines).toMatchObject([{ qty: 2 }]);
 });
 
+test('a partly received order counts each copy once', async () => {
+  const setup = await setUpClass(4);
+  const { id, lines } = await createTestOrder(setup, 'confirmed', { catalogueItemId: setup.book.id, qty: 3 });
+  await readBody(setup.admin.post(`/orders/${id}/receive`, { lines: [{ id: lines[0].id, qty: 2 }] }));
+  expect((await readBody(setup.requestOrder())).lines).toMatchObject([{ qty: 1 }]);
+});
+
+test('a copy added by hand to a renamed ordered title counts as stock', async () => {
+  const setup = await setUpClass(3);
+  const { admin, book } = setup;
+  await createTestOrder(setup, 'received', { catalogueItemId: book.id, qty: 1 });
+  const [{ id }] = (await readBody(admin.get('/material-titles'))).items;
+  await readBody(admin.patch(`/material-titles/${id}`, { title: 'Our workbook' }));
+  await readBody(admin.post(`/material-titles/${id}/copies`, { quantity: 1 }));
+  expect((await readBody(setup.requestOrder())).lines).toMatchObject([{ qty: 1 }]);
+});
+
 test("one class's open order does not cover another class", async () => {
   const { admin, book, requestOrder } = await setUpClass(3);
   const otherClass = await createClassWithBook(admin, book.id, 2);

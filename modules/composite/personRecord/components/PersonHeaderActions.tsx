@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { ActionSheet, closeSheetThen, type SheetAction } from '@/common/components/sheets/ActionSheet';
@@ -19,13 +20,14 @@ function listPhoneContacts(person: Schemas['Person']): { name: string; phone: st
 }
 
 export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): ReactElement {
-  const { t } = useTranslation(['people', 'common', 'merge', 'inbox']);
+  const { t } = useTranslation(['people', 'common', 'merge', 'inbox', 'studentMoves']);
   const { formatPhone } = useFormatter();
   const openUrl = useOpenUrl();
   const menu = useDisclosure();
   const duplicatePicker = useDisclosure();
   const privacyActions = usePrivacyActions(person);
   const removalActions = useRemovalActions(person, menu.isOpen);
+  const moveQuery = useApiQuery('/students/{id}/move', { path: { id: person.id } }, { enabled: person.kind === 'student' });
   const contacts = listPhoneContacts(person);
   const [mainContact] = contacts;
 
@@ -47,6 +49,13 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
       icon: 'git-merge-outline',
       needsConnection: true,
       onPress: duplicatePicker.open,
+    },
+    moveQuery.data?.canRequest === true && {
+      label: t('studentMoves:request.title'),
+      description: t('studentMoves:request.hint'),
+      icon: 'swap-horizontal-outline',
+      needsConnection: true,
+      onPress: () => router.push(`/people/${person.id}/move`),
     },
     ...privacyActions,
     ...removalActions,

@@ -5,6 +5,7 @@ import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { QueryView } from '@/common/feedback/QueryView';
 import { StudentSeatHolds } from '@/modules/enrolments';
+import { LatestMove } from '@/modules/studentMoves';
 import { FamilySection } from './FamilySection';
 import { PendingActions } from './PendingActions';
 import { StudentRecordTiles } from './StudentRecordTiles';
@@ -16,6 +17,7 @@ export function StudentOverview({ student }: { student: Schemas['Person'] }): Re
     <QueryView query={overviewQuery} skeleton={[1, 'tiles', 3]}>
       {(overview) => (
         <>
+          <LatestMove student={student} />
           <PendingActions overview={overview} />
           <StudentRecordTiles student={student} />
           <StudentSeatHolds studentId={student.id} />

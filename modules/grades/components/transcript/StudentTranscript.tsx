@@ -10,7 +10,7 @@ import { TranscriptCard } from './TranscriptCard';
 
 interface StudentTranscriptProps {
   studentId: string;
-  /** More content at the end of each class's card. */
+  /** More content at the end of each class's card, except for a class of another unit. */
   renderDetails?(item: Schemas['TranscriptItem']): ReactNode;
 }
 
@@ -34,7 +34,7 @@ export function StudentTranscript({ studentId, renderDetails }: StudentTranscrip
           <>
             {transcript.items.map((item) => (
               <TranscriptCard key={item.classId} item={item} transcript={transcript}>
-                {renderDetails?.(item)}
+                {item.unitName ? null : renderDetails?.(item)}
               </TranscriptCard>
             ))}
             <Button

@@ -67,7 +67,7 @@ export function TranscriptCard({ item, transcript, children }: TranscriptCardPro
           <Badge tone={toneByOutcome[outcome]} label={t(`transcript.outcomes.${outcome}`)} />
         </Row>
         <Text variant="secondary" color="secondaryText">
-          {joinDetails(period, item.teacherName)}
+          {joinDetails(period, item.unitName ?? item.teacherName)}
         </Text>
       </Column>
       <Row gap="xl" align="flex-start">

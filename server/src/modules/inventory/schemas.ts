@@ -82,9 +82,8 @@ export const materialTitleSchema = z
     ...bookFields,
     isbn: z.string().nullable(),
     textbookUrl: z.string().nullable(),
-    /** The catalogue item that the title was ordered as, and its name there. */
+    /** The catalogue item that the title was ordered as. */
     catalogueItemId: z.string().nullable(),
-    catalogueTitle: z.string().nullable(),
     /** The amount that issuing a copy invoices. Null when it creates no invoice. */
     issueCharge: z.string().nullable(),
     availableCount: z.number(),

@@ -48,7 +48,6 @@ function selectTitles(context: UnitContext, search?: string) {
     'titles.id',
     'titles.isbn',
     'titles.catalogueItemId',
-    'catalogueItems.title as catalogueTitle',
     'catalogueItems.textbookUrl as catalogueTextbookUrl',
     textbookUrlExpression.as('textbookUrl'),
     countByStatus('reserved').as('reservedCount'),

@@ -11,6 +11,7 @@ import { revokeAccess } from '../../modules/auth/index.js';
 import { advanceWaitingLists, applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
 import { applyCredit } from '../../modules/finance/index.js';
 import { mergeConversations } from '../../modules/messaging/index.js';
+import { releaseReservations } from '../../modules/inventory/index.js';
 import { getEditablePerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
 import { renameHolderAccount, restorePersonAccount } from '../../modules/users/index.js';
 import { formatAmount } from '../../values/money.js';
@@ -137,6 +138,7 @@ export async function mergePeople(
   await deleteOwnReplacements(context, id);
   await applyCredit(context, [id]);
   await renameHolderAccount(context, { personId: id }, person.fullName);
+  if (fields.archivedAt) await releaseReservations(context, [id]);
   if (!fields.archivedAt && fields.status !== 'left') await restorePersonAccount(context, id);
   await clearStoredResponses(context, [people.duplicateId]);
   await publishEvents(context, [{ type: 'student', unitId: context.unit.id, studentId: person.id }]);

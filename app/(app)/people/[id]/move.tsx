@@ -1,0 +1,1 @@
+export { MoveStudentScreen as default } from '@/modules/composite/personRecord/screens/MoveStudentScreen';

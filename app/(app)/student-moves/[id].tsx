@@ -1,0 +1,1 @@
+export { StudentMoveScreen as default } from '@/modules/studentMoves/screens/StudentMoveScreen';

@@ -1,0 +1,3 @@
+export { IncomingMoves } from './components/IncomingMoves';
+export { LatestMove } from './components/LatestMove';
+export { MoveRequestForm } from './components/MoveRequestForm';
