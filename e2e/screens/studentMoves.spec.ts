@@ -11,8 +11,16 @@ async function getRequestPath(account) {
 
 defineScreens([
   { name: 'move-request', path: getRequestPath },
-  { name: 'move-destinations', path: getRequestPath, prepare: (page) => findButton(page, /New unit/).click() },
-  { name: 'move-incoming', path: '/', prepare: (page) => findText(page, 'Students moving here').scrollIntoViewIfNeeded() },
+  {
+    name: 'move-destinations',
+    path: getRequestPath,
+    prepare: (page) => findButton(page, /New unit/).click(),
+  },
+  {
+    name: 'move-incoming',
+    path: '/',
+    prepare: (page) => findText(page, 'Students moving here').scrollIntoViewIfNeeded(),
+  },
   { name: 'move-review', path: getIncomingMovePath },
   { name: 'move-decline', path: getIncomingMovePath, prepare: (page) => findButton(page, 'Decline').click() },
 ]);

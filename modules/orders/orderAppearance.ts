@@ -10,12 +10,19 @@ interface Appearance {
 type OrderStage = Schemas['OrderStatus'] | 'partlyReceived' | 'shortfallReported';
 
 /** The status, or the progress of a confirmed order's deliveries. */
-export function getOrderStage({ status, receivedCount, isShortfallReported }: Schemas['OrderSummary']): OrderStage {
+export function getOrderStage({
+  status,
+  receivedCount,
+  isShortfallReported,
+}: Schemas['OrderSummary']): OrderStage {
   if (isShortfallReported) return 'shortfallReported';
   return status === 'confirmed' && receivedCount > 0 ? 'partlyReceived' : status;
 }
 
-export const appearanceByDeliveryEvent: Record<NonNullable<Schemas['Order']['timeline'][number]['kind']>, Appearance> = {
+export const appearanceByDeliveryEvent: Record<
+  NonNullable<Schemas['Order']['timeline'][number]['kind']>,
+  Appearance
+> = {
   delivery: { icon: 'download-outline', tone: 'info' },
   shortfall_reported: { icon: 'alert-circle-outline', tone: 'warning' },
   shortfall_dismissed: { icon: 'time-outline', tone: 'neutral' },

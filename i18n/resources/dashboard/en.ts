@@ -98,7 +98,7 @@ export const dashboard = {
     },
     order_one: 'Order {{number}} · {{count}} book',
     order_other: 'Order {{number}} · {{count}} books',
-shortfallReported: "Missing books reported {{date}}",
+    shortfallReported: 'Missing books reported {{date}}',
     orderStatus: {
       submitted: 'Submitted {{date}}',
       grouped: 'Grouped {{date}}',

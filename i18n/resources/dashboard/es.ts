@@ -100,7 +100,7 @@ export const dashboard: typeof english = {
     },
     order_one: 'Pedido {{number}} · {{count}} libro',
     order_other: 'Pedido {{number}} · {{count}} libros',
-shortfallReported: "Faltantes notificados el {{date}}",
+    shortfallReported: 'Faltantes notificados el {{date}}',
     orderStatus: {
       submitted: 'Enviado el {{date}}',
       grouped: 'Agrupado el {{date}}',

@@ -100,7 +100,7 @@ export const dashboard: typeof english = {
     },
     order_one: 'Pedido {{number}} · {{count}} livro',
     order_other: 'Pedido {{number}} · {{count}} livros',
-shortfallReported: "Falta informada em {{date}}",
+    shortfallReported: 'Falta informada em {{date}}',
     orderStatus: {
       submitted: 'Enviado em {{date}}',
       grouped: 'Agrupado em {{date}}',

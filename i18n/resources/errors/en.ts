@@ -146,7 +146,8 @@ export const errors = {
   logo_unsupported: 'This image can’t be used. Choose a PNG or JPEG of up to 1 MB and 2,000 pixels a side.',
   link_expired: 'This link has expired or was already used.',
   material_status_conflict: 'The status of this copy of {{title}} has changed. Refresh and try again.',
-delivery_exceeds_order: "That is more of “{{title}}” than the order still expects ({{count}}). Reopen the order and check.",
+  delivery_exceeds_order:
+    'That is more of “{{title}}” than the order still expects ({{count}}). Reopen the order and check.',
   title_exists: '“{{title}}” already exists in this format. Choose another name.',
   material_unavailable:
     'This copy of {{title}} is already taken by {{holderName}}. Return or release it first, or choose another copy.',
@@ -184,8 +185,8 @@ delivery_exceeds_order: "That is more of “{{title}}” than the order still ex
   teacher_left: '{{name}} has left the school. Choose another teacher.',
   discount_name_taken: 'There is already a discount called {{name}}.',
   too_many_discounts: 'There are too many discounts. Delete one first.',
-move_exists: "{{name}} already has a move to {{unit}}. Open it from their record.",
-move_decided: "This move has already been answered or withdrawn.",
+  move_exists: '{{name}} already has a move to {{unit}}. Open it from their record.',
+  move_decided: 'This move has already been answered or withdrawn.',
   person_archived: '{{name}} is archived. Restore them in People first.',
   person_not_archived: 'Only an archived person can be anonymized.',
   mention_changed: 'Someone has just edited a text that you selected. Check the list and try again.',

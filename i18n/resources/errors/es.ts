@@ -155,7 +155,8 @@ export const errors: typeof english = {
   link_expired: 'Este enlace caducó o ya se usó.',
   material_status_conflict:
     'El estado de este ejemplar de {{title}} ha cambiado. Actualiza e inténtalo de nuevo.',
-delivery_exceeds_order: "Es más de «{{title}}» de lo que el pedido aún espera ({{count}}). Vuelve a abrirlo y revísalo.",
+  delivery_exceeds_order:
+    'Es más de «{{title}}» de lo que el pedido aún espera ({{count}}). Vuelve a abrirlo y revísalo.',
   title_exists: '«{{title}}» ya existe en este formato. Elige otro nombre.',
   material_unavailable:
     'Este ejemplar de {{title}} ya lo tiene {{holderName}}. Devuélvelo o libéralo antes, o elige otro ejemplar.',
@@ -194,8 +195,8 @@ delivery_exceeds_order: "Es más de «{{title}}» de lo que el pedido aún esper
   teacher_left: '{{name}} ya no está en la escuela. Elige otro profesor.',
   discount_name_taken: 'Ya hay un descuento llamado {{name}}.',
   too_many_discounts: 'Hay demasiados descuentos. Elimina uno primero.',
-move_exists: "{{name}} ya tiene un traslado a {{unit}}. Ábrelo desde su ficha.",
-move_decided: "Este traslado ya se respondió o se retiró.",
+  move_exists: '{{name}} ya tiene un traslado a {{unit}}. Ábrelo desde su ficha.',
+  move_decided: 'Este traslado ya se respondió o se retiró.',
   person_archived: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
   person_not_archived: 'Solo se puede anonimizar a una persona archivada.',
   mention_changed:

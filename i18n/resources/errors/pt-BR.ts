@@ -151,7 +151,8 @@ export const errors: typeof english = {
     'Esta imagem não pode ser usada. Escolha um PNG ou JPEG de até 1 MB e 2.000 pixels por lado.',
   link_expired: 'Este link expirou ou já foi usado.',
   material_status_conflict: 'A situação deste exemplar de {{title}} mudou. Atualize e tente de novo.',
-delivery_exceeds_order: "É mais de “{{title}}” do que o pedido ainda espera ({{count}}). Reabra o pedido e confira.",
+  delivery_exceeds_order:
+    'É mais de “{{title}}” do que o pedido ainda espera ({{count}}). Reabra o pedido e confira.',
   title_exists: '“{{title}}” já existe neste formato. Escolha outro nome.',
   material_unavailable:
     'Este exemplar de {{title}} já está com {{holderName}}. Devolva ou libere antes, ou escolha outro exemplar.',
@@ -190,8 +191,8 @@ delivery_exceeds_order: "É mais de “{{title}}” do que o pedido ainda espera
   teacher_left: '{{name}} saiu da escola. Escolha outro professor.',
   discount_name_taken: 'Já existe um desconto chamado {{name}}.',
   too_many_discounts: 'Há descontos demais. Exclua um primeiro.',
-move_exists: "{{name}} já tem uma mudança para {{unit}}. Abra-a no cadastro.",
-move_decided: "Esta mudança já foi respondida ou cancelada.",
+  move_exists: '{{name}} já tem uma mudança para {{unit}}. Abra-a no cadastro.',
+  move_decided: 'Esta mudança já foi respondida ou cancelada.',
   person_archived: 'O cadastro de {{name}} está arquivado. Restaure-o primeiro em Pessoas.',
   person_not_archived: 'Só uma pessoa arquivada pode ser anonimizada.',
   mention_changed: 'Alguém acabou de editar um texto que você selecionou. Confira a lista e tente de novo.',

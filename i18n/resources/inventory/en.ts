@@ -9,8 +9,8 @@ export const inventory = {
   invoice: 'Invoice {{number}}',
   since: 'since {{date}}',
   allCopies: 'All copies of this title',
-fromCatalogue: "From the catalogue",
-existingTitleHint: "A title with this name already in stock takes this price for all its copies.",
+  fromCatalogue: 'From the catalogue',
+  existingTitleHint: 'A title with this name already in stock takes this price for all its copies.',
   editTitle: 'Edit title',
   editTitleEffect: 'This changes every copy of the title. Invoices already issued keep their amounts.',
   format: {
@@ -73,10 +73,10 @@ existingTitleHint: "A title with this name already in stock takes this price for
     submit_other: 'Issue {{count}} books',
     done_one: '{{count}} book issued to {{name}}',
     done_other: '{{count}} books issued to {{name}}',
-noInvoice: {
-digital: "No invoice is created for {{titles}}: digital books are not billed automatically.",
-autoCollectOff: "No invoice is created for {{titles}}: automatic billing is off in Settings.",
-},
+    noInvoice: {
+      digital: 'No invoice is created for {{titles}}: digital books are not billed automatically.',
+      autoCollectOff: 'No invoice is created for {{titles}}: automatic billing is off in Settings.',
+    },
     invoiceNotice_one: 'This creates an invoice for {{amounts}}.',
     invoiceNotice_other: 'This creates {{count}} invoices: {{amounts}}.',
   },

@@ -11,8 +11,8 @@ export const inventory: typeof english = {
   invoice: 'Factura {{number}}',
   since: 'desde el {{date}}',
   allCopies: 'Todos los ejemplares',
-fromCatalogue: "Del catálogo",
-existingTitleHint: "Si ya hay un título con este nombre, todos sus ejemplares pasan a tener este precio.",
+  fromCatalogue: 'Del catálogo',
+  existingTitleHint: 'Si ya hay un título con este nombre, todos sus ejemplares pasan a tener este precio.',
   editTitle: 'Editar título',
   editTitleEffect:
     'Esto cambia todos los ejemplares del título. Las facturas ya emitidas conservan sus importes.',
@@ -76,10 +76,10 @@ existingTitleHint: "Si ya hay un título con este nombre, todos sus ejemplares p
     submit_other: 'Entregar {{count}} libros',
     done_one: '{{count}} libro entregado a {{name}}',
     done_other: '{{count}} libros entregados a {{name}}',
-noInvoice: {
-digital: "No se crea factura por {{titles}}: los libros digitales no se cobran automáticamente.",
-autoCollectOff: "No se crea factura por {{titles}}: el cobro automático está desactivado.",
-},
+    noInvoice: {
+      digital: 'No se crea factura por {{titles}}: los libros digitales no se cobran automáticamente.',
+      autoCollectOff: 'No se crea factura por {{titles}}: el cobro automático está desactivado.',
+    },
     invoiceNotice_one: 'Esto crea una factura de {{amounts}}.',
     invoiceNotice_other: 'Esto crea {{count}} facturas: {{amounts}}.',
   },

@@ -11,8 +11,9 @@ export const inventory: typeof english = {
   invoice: 'Fatura {{number}}',
   since: 'desde {{date}}',
   allCopies: 'Todos os exemplares',
-fromCatalogue: "Do catálogo",
-existingTitleHint: "Se já houver um título com este nome, todos os seus exemplares passam a ter este preço.",
+  fromCatalogue: 'Do catálogo',
+  existingTitleHint:
+    'Se já houver um título com este nome, todos os seus exemplares passam a ter este preço.',
   editTitle: 'Editar título',
   editTitleEffect: 'Isto altera todos os exemplares do título. As faturas já emitidas mantêm seus valores.',
   format: {
@@ -75,10 +76,10 @@ existingTitleHint: "Se já houver um título com este nome, todos os seus exempl
     submit_other: 'Entregar {{count}} livros',
     done_one: '{{count}} livro entregue a {{name}}',
     done_other: '{{count}} livros entregues a {{name}}',
-noInvoice: {
-digital: "Nenhuma fatura é criada para {{titles}}: livros digitais não são cobrados automaticamente.",
-autoCollectOff: "Nenhuma fatura é criada para {{titles}}: a cobrança automática está desligada.",
-},
+    noInvoice: {
+      digital: 'Nenhuma fatura é criada para {{titles}}: livros digitais não são cobrados automaticamente.',
+      autoCollectOff: 'Nenhuma fatura é criada para {{titles}}: a cobrança automática está desligada.',
+    },
     invoiceNotice_one: 'Isto cria uma fatura de {{amounts}}.',
     invoiceNotice_other: 'Isto cria {{count}} faturas: {{amounts}}.',
   },

@@ -13,7 +13,9 @@ export function NoInvoiceNotice({ books }: { books: PricedBook[] }): ReactElemen
   if (unbilledBooks.length === 0) return null;
   const reason = unbilledBooks.every(({ format }) => format === 'digital') ? 'digital' : 'autoCollectOff';
   const titles = unbilledBooks.map(({ title }) => title).join(', ');
-  return <Notice icon="receipt-outline" tone="neutral" message={t(`issue.noInvoice.${reason}`, { titles })} />;
+  return (
+    <Notice icon="receipt-outline" tone="neutral" message={t(`issue.noInvoice.${reason}`, { titles })} />
+  );
 }
 
 /** States what issuing `books` will charge, and what it will not. */

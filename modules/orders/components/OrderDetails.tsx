@@ -32,7 +32,9 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
   const timeline = order.timeline.map((event) => ({
     ...(event.kind ? appearanceByDeliveryEvent[event.kind] : appearanceByOrderStage[event.status]),
     id: event.id,
-    title: event.kind ? t(`delivery.events.${event.kind}`, { books: t('bookCount', { count: event.copyCount ?? 0 }) }) : t(`status.${event.status}`),
+    title: event.kind
+      ? t(`delivery.events.${event.kind}`, { books: t('bookCount', { count: event.copyCount ?? 0 }) })
+      : t(`status.${event.status}`),
     subtitle: joinDetails(formatDateTime(event.at), event.byUserName),
     note: event.note,
   }));
@@ -59,7 +61,12 @@ export function OrderDetails({ order }: { order: Schemas['Order'] }): ReactEleme
         )}
         {order.note ? <Notice icon="chatbox-outline" tone="neutral" message={order.note} /> : null}
       </Card>
-      <OrderLines lines={order.lines} currency={currency} total={order.isPriced ? order.total : null} showsProgress={isIncomplete} />
+      <OrderLines
+        lines={order.lines}
+        currency={currency}
+        total={order.isPriced ? order.total : null}
+        showsProgress={isIncomplete}
+      />
       {groupName && audience === 'network' ? (
         <RowGroup>
           <ListRow

@@ -37,7 +37,11 @@ export function OrderLines({ lines, currency, total, showsProgress }: OrderLines
               ? t('priceEach', { amount: formatMoney(line.unitPrice, { currency }) })
               : t(`format.${line.format}`, { ns: 'inventory' })
           }
-          footnote={showsProgress ? t('delivery.progress', { received: line.receivedQty, total: line.qty }) : undefined}
+          footnote={
+            showsProgress
+              ? t('delivery.progress', { received: line.receivedQty, total: line.qty })
+              : undefined
+          }
           lineCount={2}
           leading={<BookCover book={line} />}
           trailing={<Text variant="row" isTabular>{`× ${formatNumber(line.qty)}`}</Text>}

@@ -17,7 +17,9 @@ import { requireNumber } from '@/common/forms/validation';
 import { BookLineCard } from '../components/BookLineCard';
 
 function listOutstandingLines(order: Schemas['Order']): Schemas['Order']['lines'] {
-  return order.lines.map((line) => ({ ...line, qty: line.qty - line.receivedQty })).filter(({ qty }) => qty > 0);
+  return order.lines
+    .map((line) => ({ ...line, qty: line.qty - line.receivedQty }))
+    .filter(({ qty }) => qty > 0);
 }
 
 function DeliveryForm({ order }: { order: Schemas['Order'] }): ReactElement {

@@ -102,13 +102,18 @@ export function OrderScreen(): ReactElement {
           title={title}
           actions={[
             menuActions.includes('receive') && partialDeliveryAction,
-            ...menuActions.map((action) => ({ ...toControlProps(action), isDestructive: action === 'cancel' })),
+            ...menuActions.map((action) => ({
+              ...toControlProps(action),
+              isDestructive: action === 'cancel',
+            })),
           ]}
           onClose={menu.close}
         />
       ) : null}
       {order && cancelSheet.isOpen && <CancelOrderSheet order={order} onClose={cancelSheet.close} />}
-      {order && shortfallAction && <ShortfallSheet order={order} action={shortfallAction} onClose={() => setShortfallAction(null)} />}
+      {order && shortfallAction && (
+        <ShortfallSheet order={order} action={shortfallAction} onClose={() => setShortfallAction(null)} />
+      )}
       {refusal && <CreditRefusalSheet refusal={refusal} onClose={() => setRefusal(null)} />}
     </ScrollScreen>
   );

@@ -12,7 +12,13 @@ import { allowBlank, requireText } from '@/common/forms/validation';
 
 const schema = z.object({ reason: allowBlank(requireText(500)) });
 
-export function DeclineMoveSheet({ move, onClose }: { move: Schemas['StudentMove']; onClose(): void }): ReactElement {
+export function DeclineMoveSheet({
+  move,
+  onClose,
+}: {
+  move: Schemas['StudentMove'];
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation('studentMoves');
   const declineMove = useApiMutation('post', '/student-moves/{id}/decline');
   const form = useAppForm({

@@ -16,7 +16,11 @@ interface DestinationSheetProps {
 export function DestinationSheet({ onSelect, onClose }: DestinationSheetProps): ReactElement {
   const { t } = useTranslation('studentMoves');
   const search = useSearch();
-  const units = useApiList('/student-moves/destinations', { query: { search: search.query } }, { keepsPreviousData: true });
+  const units = useApiList(
+    '/student-moves/destinations',
+    { query: { search: search.query } },
+    { keepsPreviousData: true },
+  );
   return (
     <SearchSheet
       title={t('toUnit')}
@@ -26,9 +30,15 @@ export function DestinationSheet({ onSelect, onClose }: DestinationSheetProps): 
       list={units}
       getKey={(unit) => unit.id}
       renderRow={(unit) => (
-        <ListRow title={unit.name} leading={<IconTile icon="business-outline" />} onPress={() => onSelect(unit)} />
+        <ListRow
+          title={unit.name}
+          leading={<IconTile icon="business-outline" />}
+          onPress={() => onSelect(unit)}
+        />
       )}
-      empty={<EmptyState icon="business" title={t('request.noUnitsTitle')} message={t('request.noUnitsMessage')} />}
+      empty={
+        <EmptyState icon="business" title={t('request.noUnitsTitle')} message={t('request.noUnitsMessage')} />
+      }
     />
   );
 }

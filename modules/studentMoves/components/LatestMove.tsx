@@ -25,7 +25,10 @@ export function LatestMove({ student }: { student: Schemas['Person'] }): ReactEl
     <RowGroup>
       <ListRow
         title={title}
-        subtitle={joinDetails(formatDate(toCalendarDate(new Date(move.updatedAt)), 'short'), move.declineReason)}
+        subtitle={joinDetails(
+          formatDate(toCalendarDate(new Date(move.updatedAt)), 'short'),
+          move.declineReason,
+        )}
         lineCount={2}
         leading={<IconTile icon="swap-horizontal-outline" tone={toneByMoveStatus[move.status]} />}
         onPress={() => router.push(`/student-moves/${move.id}`)}

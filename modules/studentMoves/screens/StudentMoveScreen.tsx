@@ -36,10 +36,14 @@ function MoveSummary({ move }: { move: Schemas['StudentMoveDetail'] }): ReactEle
         <DetailRow label={t('details.to')} value={move.toUnitName} />
         {birthDate ? <DetailRow label={t('details.birthDate')} value={formatDate(birthDate)} /> : null}
         {latestLevel ? <DetailRow label={t('details.level')} value={latestLevel} /> : null}
-        {guardianNames.length > 0 && <DetailRow label={t('details.guardians')} value={guardianNames.join(', ')} />}
+        {guardianNames.length > 0 && (
+          <DetailRow label={t('details.guardians')} value={guardianNames.join(', ')} />
+        )}
         {move.note ? <Notice icon="chatbox-outline" tone="neutral" message={move.note} /> : null}
       </Card>
-      {move.declineReason ? <Notice icon="close-circle-outline" tone="warning" message={move.declineReason} /> : null}
+      {move.declineReason ? (
+        <Notice icon="close-circle-outline" tone="warning" message={move.declineReason} />
+      ) : null}
     </>
   );
 }

@@ -64,7 +64,11 @@ async function seedTermOrders({ franchisorContext, schools }: DemoNetwork, books
 }
 
 /** An order that arrived short, and waits for the franchisor to credit the rest. */
-async function seedShortDelivery(context: RequestContext, franchisorContext: RequestContext, books: DemoBook[]): Promise<void> {
+async function seedShortDelivery(
+  context: RequestContext,
+  franchisorContext: RequestContext,
+  books: DemoBook[],
+): Promise<void> {
   const order = await placeOrder(context, 21, { lines: createLines(books.slice(6, 8), 4) });
   await priceAsSuggested(franchisorContext, 20, order);
   await confirmOrder(backdateByDays(franchisorContext, 19), order.id);

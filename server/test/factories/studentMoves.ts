@@ -17,7 +17,10 @@ export async function moveTestStudent(sender: TestUser, receiver: TestUser, stud
 /** The admins of Pinheiros and Santos, and a student of Pinheiros who has a guardian. */
 export async function createMoveParties(server: TestServer) {
   const { franchisor, admin: sender, unit } = await createTestNetwork(server);
-  const { admin: receiver } = await createTestSchool(server, { name: 'Santos', parentUnitId: unit.parentUnitId });
+  const { admin: receiver } = await createTestSchool(server, {
+    name: 'Santos',
+    parentUnitId: unit.parentUnitId,
+  });
   const student = await createTestStudent(sender, {
     birthDate: '2015-05-04',
     careNote: 'Peanut allergy',

@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { createTestHeldMaterial, createTestMaterial, postMaterialTransaction } from '../factories/inventory.js';
+import {
+  createTestHeldMaterial,
+  createTestMaterial,
+  postMaterialTransaction,
+} from '../factories/inventory.js';
 import { createTestCatalogueItem, createTestFranchise, createTestOrder } from '../factories/orders.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestSchool, updateTestSettings } from '../factories/users.js';
@@ -23,7 +27,10 @@ describe('a title', () => {
     const { admin } = await setUpSchool();
     await createTestMaterial(admin, { title: 'English File A1', price: '80' });
     const { titleId } = await createTestMaterial(admin, { title: 'English File A2', price: '95' });
-    const response = await admin.patch(`/material-titles/${titleId}`, { title: 'english file a1', price: '95' });
+    const response = await admin.patch(`/material-titles/${titleId}`, {
+      title: 'english file a1',
+      price: '95',
+    });
     expect(response.body.code).toBe('title_exists');
     expect(await listTitles(admin)).toMatchObject([{ price: '80.00' }, { price: '95.00' }]);
   });
@@ -32,7 +39,9 @@ describe('a title', () => {
     const { admin, student } = await setUpSchool();
     const { id } = await createTestMaterial(admin, { price: '89.90' });
     await createTestMaterial(admin, { price: '120' });
-    const withdrawal = await readBody(postMaterialTransaction(admin, id, 'withdraw', { studentId: student.id }));
+    const withdrawal = await readBody(
+      postMaterialTransaction(admin, id, 'withdraw', { studentId: student.id }),
+    );
     expect(await listTitles(admin)).toMatchObject([{ price: '120.00' }]);
     expect(withdrawal.invoiceTotal).toBe('120.00');
   });
@@ -116,8 +125,12 @@ describe('archiving a student', () => {
   test('makes a copy available when its handover is then undone', async () => {
     const { admin, student } = await setUpSchool();
     const { id } = await createTestMaterial(admin);
-    const withdrawal = await readBody(postMaterialTransaction(admin, id, 'withdraw', { studentId: student.id }));
+    const withdrawal = await readBody(
+      postMaterialTransaction(admin, id, 'withdraw', { studentId: student.id }),
+    );
     await readBody(admin.post(`/people/${student.id}/archive`));
-    expect((await readBody(admin.post(`/material-transactions/${withdrawal.id}/undo`))).status).toBe('available');
+    expect((await readBody(admin.post(`/material-transactions/${withdrawal.id}/undo`))).status).toBe(
+      'available',
+    );
   });
 });

@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { addTestCredit, createTestFranchise, createTestOrder, getCreditBalance } from '../factories/orders.js';
+import {
+  addTestCredit,
+  createTestFranchise,
+  createTestOrder,
+  getCreditBalance,
+} from '../factories/orders.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -44,7 +49,10 @@ describe('receiveOrder', () => {
 
   test('returns 409 for more than is outstanding', async () => {
     const { receiveCopies } = await setUpOrder();
-    expect((await receiveCopies(3)).body).toMatchObject({ code: 'delivery_exceeds_order', details: { count: 2 } });
+    expect((await receiveCopies(3)).body).toMatchObject({
+      code: 'delivery_exceeds_order',
+      details: { count: 2 },
+    });
   });
 
   test('returns 400 for a delivery of no copies', async () => {

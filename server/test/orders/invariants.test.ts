@@ -33,7 +33,17 @@ async function sendBatches<TCommand>(
 }
 
 const creditCommandArbitrary = fc.record({
-  type: fc.constantFrom('add', 'remove', 'transfer', 'confirm', 'override', 'receive', 'deliver', 'creditShortfall', 'cancel'),
+  type: fc.constantFrom(
+    'add',
+    'remove',
+    'transfer',
+    'confirm',
+    'override',
+    'receive',
+    'deliver',
+    'creditShortfall',
+    'cancel',
+  ),
   unitIndex: indexArbitrary,
   orderIndex: indexArbitrary,
   amount: fc
@@ -57,7 +67,10 @@ test("each unit's creditBalance equals the sum of its transactions", { timeout: 
       const toUnitId = schools[1 - unitIndex].unit.id;
       const requests = {
         add: [`${unitPath}/credit-transactions`, { amount }],
-        deliver: [`${orderPath}/receive`, { lines: [{ id: orders[unitIndex][orderIndex].lines[0].id, qty: 2 }] }],
+        deliver: [
+          `${orderPath}/receive`,
+          { lines: [{ id: orders[unitIndex][orderIndex].lines[0].id, qty: 2 }] },
+        ],
         creditShortfall: [`${orderPath}/shortfall/credit`, {}],
         remove: [`${unitPath}/credit-transactions`, { amount: `-${amount}` }],
         transfer: [`${unitPath}/credit-transfers`, { amount, toUnitId }],

@@ -18,7 +18,12 @@ async function setUpRequest() {
 test('a request is listed for the receiving unit, without the id of the sender’s record', async () => {
   const { receiver } = await setUpRequest();
   expect((await readBody(receiver.get('/student-moves/incoming'))).items).toMatchObject([
-    { studentName: 'Ana Ribeiro', unitName: 'Pinheiros', studentId: null, allowedActions: ['accept', 'decline'] },
+    {
+      studentName: 'Ana Ribeiro',
+      unitName: 'Pinheiros',
+      studentId: null,
+      allowedActions: ['accept', 'decline'],
+    },
   ]);
 });
 

@@ -22,7 +22,8 @@ const release = releases.find(({ version }) => version === '0.1.0');
 const server = await startTestServer({
   templateSuffix: await createUpgradedDatabase(release.readDump() + RELEASED_STATES),
 });
-const queryRows = async (statement: string) => (await server.pool.query({ text: statement, rowMode: 'array' })).rows;
+const queryRows = async (statement: string) =>
+  (await server.pool.query({ text: statement, rowMode: 'array' })).rows;
 
 test('an ordered and a hand-added copy share a title with the newest price and the catalogue’s link', async () => {
   const rows = await queryRows(`

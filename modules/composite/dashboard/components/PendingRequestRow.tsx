@@ -22,7 +22,10 @@ function OrderRow({ request }: { request: Request<'order'> }): ReactElement {
   const openRecord = useOpenRecord();
   const isNetwork = useSession().audience === 'network';
   const isNarrow = useIsNarrowScreen();
-  const statusText = t(request.isShortfallReported ? 'requests.shortfallReported' : `requests.orderStatus.${request.status}`, { date: formatDate(request.date) });
+  const statusText = t(
+    request.isShortfallReported ? 'requests.shortfallReported' : `requests.orderStatus.${request.status}`,
+    { date: formatDate(request.date) },
+  );
   return (
     <ListRow
       title={t('requests.order', { number: request.number, count: request.bookCount })}

@@ -27,7 +27,11 @@ export function PersonHeaderActions({ person }: { person: Schemas['Person'] }): 
   const duplicatePicker = useDisclosure();
   const privacyActions = usePrivacyActions(person);
   const removalActions = useRemovalActions(person, menu.isOpen);
-  const moveQuery = useApiQuery('/students/{id}/move', { path: { id: person.id } }, { enabled: person.kind === 'student' });
+  const moveQuery = useApiQuery(
+    '/students/{id}/move',
+    { path: { id: person.id } },
+    { enabled: person.kind === 'student' },
+  );
   const contacts = listPhoneContacts(person);
   const [mainContact] = contacts;
 

@@ -12,7 +12,9 @@ export function MoveStudentScreen(): ReactElement {
   const personQuery = useApiQuery('/people/{id}', { path: { id } });
   return (
     <EditScreenLoader query={personQuery} title={t('request.title')}>
-      {(student) => <MoveRequestForm student={student} departureNotice={<DepartureNotice studentId={id} />} />}
+      {(student) => (
+        <MoveRequestForm student={student} departureNotice={<DepartureNotice studentId={id} />} />
+      )}
     </EditScreenLoader>
   );
 }

@@ -52,8 +52,19 @@ function selectEnrolledRows(context: UnitContext, studentId: string) {
 }
 
 const carriedColumns = [
-  'class_name', 'level', 'start_date', 'end_date', 'is_transferred', 'final_grade', 'exact_final_grade', 'is_provisional',
-  'attendance_pct', 'attended_count', 'held_count', 'class_attended_count', 'class_held_count',
+  'class_name',
+  'level',
+  'start_date',
+  'end_date',
+  'is_transferred',
+  'final_grade',
+  'exact_final_grade',
+  'is_provisional',
+  'attendance_pct',
+  'attended_count',
+  'held_count',
+  'class_attended_count',
+  'class_held_count',
 ].map((column) => sql.id(column));
 
 /** The unit's own rows, then those carried from other units. A student who has returned keeps the unit's own. */
@@ -80,7 +91,9 @@ export async function carryTranscript(
       case status when 'active' then 'finished' else status end, result, ${sql.join(carriedColumns)}
     from (${selectTranscriptRows(context, studentId)}) as items
     on conflict (student_id, class_id) do update
-      set ${sql.join(updatedColumns.map((column) => sql`${column} = excluded.${column}`))}`.execute(context.database);
+      set ${sql.join(updatedColumns.map((column) => sql`${column} = excluded.${column}`))}`.execute(
+    context.database,
+  );
 }
 
 type TranscriptTotals = Pick<

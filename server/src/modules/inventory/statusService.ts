@@ -25,7 +25,9 @@ export async function applyStatusChange(
   const holderStudentId = student && (status === 'reserved' || status === 'withdrawn') ? student.id : null;
   const materialIds = materials.map((material) => material.id);
   await updateMaterialStatus(context, materialIds, { status, holderStudentId });
-  const studentByMaterialId = new Map(materials.map((material) => [material.id, student ?? getHolder(material)]));
+  const studentByMaterialId = new Map(
+    materials.map((material) => [material.id, student ?? getHolder(material)]),
+  );
   await insertMaterialTransactions(
     context,
     transactions.map((entry) => ({ ...entry, studentId: studentByMaterialId.get(entry.materialId)?.id })),
@@ -42,7 +44,11 @@ export async function applyStatusChange(
     };
   });
   const studentIds = [...new Set(activities.flatMap(({ personId }) => personId ?? []))];
-  await recordActivities(context, activities, studentIds.map((studentId) => ({ type: 'student', unitId, studentId })));
+  await recordActivities(
+    context,
+    activities,
+    studentIds.map((studentId) => ({ type: 'student', unitId, studentId })),
+  );
 }
 
 /** Makes the copies that are reserved for the students available, in a fixed number of statements. */

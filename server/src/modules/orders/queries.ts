@@ -14,7 +14,12 @@ function selectVisibleOrders(context: RequestContext) {
   return context.database.selectFrom('orders').where(matchUnitScope(context, 'orders.unitId'));
 }
 
-const lineTotals = sql<{ copyCount: number; receivedCount: number; undeliveredAmount: string; isPriced: boolean }>`lateral (
+const lineTotals = sql<{
+  copyCount: number;
+  receivedCount: number;
+  undeliveredAmount: string;
+  isPriced: boolean;
+}>`lateral (
   select sum(qty)::int as copy_count, sum(received_qty)::int as received_count,
     coalesce(sum((qty - received_qty) * unit_price), 0) as undelivered_amount,
     bool_and(unit_price is not null) as is_priced
@@ -31,7 +36,12 @@ function selectOrderSummaries(context: RequestContext) {
     .leftJoin('orderGroups', 'orderGroups.id', 'orders.groupId')
     .crossJoin(lineTotals.as('lineTotals'))
     .selectAll(['orders', 'lineTotals'])
-    .select(['units.name as unitName', 'units.currency', 'units.creditBalance', 'orderGroups.name as groupName']);
+    .select([
+      'units.name as unitName',
+      'units.currency',
+      'units.creditBalance',
+      'orderGroups.name as groupName',
+    ]);
 }
 
 function matchOrders(filter: OrderFilter) {
@@ -83,10 +93,7 @@ export function selectOrderLines({ database }: UnitContext, currency: string) {
 export function findOrderLines(context: UnitContext, { id, currency }: OrderRow) {
   return selectOrderLines(context, currency)
     .selectAll('orderLines')
-    .select([
-      'catalogueItems.format',
-      'cataloguePrices.unitPrice as suggestedUnitPrice',
-    ])
+    .select(['catalogueItems.format', 'cataloguePrices.unitPrice as suggestedUnitPrice'])
     .where('orderLines.orderId', '=', id)
     .orderBy('orderLines.position')
     .execute();

@@ -22,11 +22,28 @@ const orderStatusSchema = z
   .meta({ id: 'OrderStatus' });
 
 export const orderActionSchema = z
-  .enum(['submit', 'price', 'confirm', 'receive', 'edit', 'reprice', 'ungroup', 'report_shortfall', 'dismiss_shortfall', 'credit_shortfall', 'cancel'])
+  .enum([
+    'submit',
+    'price',
+    'confirm',
+    'receive',
+    'edit',
+    'reprice',
+    'ungroup',
+    'report_shortfall',
+    'dismiss_shortfall',
+    'credit_shortfall',
+    'cancel',
+  ])
   .meta({ id: 'OrderAction' });
 export type OrderAction = z.infer<typeof orderActionSchema>;
 
-const deliveryEventKindSchema = z.enum(['delivery', 'shortfall_reported', 'shortfall_dismissed', 'shortfall_credited']);
+const deliveryEventKindSchema = z.enum([
+  'delivery',
+  'shortfall_reported',
+  'shortfall_dismissed',
+  'shortfall_credited',
+]);
 export type DeliveryEventKind = z.infer<typeof deliveryEventKindSchema>;
 
 const orderFields = {

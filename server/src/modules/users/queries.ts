@@ -124,7 +124,10 @@ export function findActiveUsers({ database }: Context, unitId: string, role: Use
 }
 
 /** In any unit. */
-export function findActiveHolderAccount({ database }: Context, holder: { personId: string } | { guardianId: string }) {
+export function findActiveHolderAccount(
+  { database }: Context,
+  holder: { personId: string } | { guardianId: string },
+) {
   return database
     .selectFrom('users')
     .select(['loginId', 'role', 'displayName', 'email', 'language'])

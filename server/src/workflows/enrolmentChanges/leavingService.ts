@@ -72,14 +72,22 @@ async function revertScheduledTransfers(context: UnitContext, studentId: string)
  * Ends each of the student's enrolments today. A scheduled leaving keeps its reason and its mode. An enrolment in
  * a class that has ended stays, so that closing gives it a result.
  */
-export async function leaveAllClasses(context: UnitContext, studentId: string, defaultLeavingReason: Enrolment['leavingReason'] = null): Promise<DeparturePreview> {
+export async function leaveAllClasses(
+  context: UnitContext,
+  studentId: string,
+  defaultLeavingReason: Enrolment['leavingReason'] = null,
+): Promise<DeparturePreview> {
   await getPerson(context, studentId, 'student');
   await revertScheduledTransfers(context, studentId);
   const settlements: Settlement[] = [];
   for (const enrolment of await findActiveStudentEnrolments(context, studentId)) {
     if (enrolment.hasClassEnded) continue;
     const { settlementMode, leavingReason, cancellationReason: reason } = enrolment;
-    const input = { settlementMode: settlementMode ?? undefined, leavingReason: leavingReason ?? defaultLeavingReason, reason };
+    const input = {
+      settlementMode: settlementMode ?? undefined,
+      leavingReason: leavingReason ?? defaultLeavingReason,
+      reason,
+    };
     settlements.push(await applyLeaving(context, enrolment, input));
   }
   await cancelEnrolmentsInBulk(context, [studentId]);

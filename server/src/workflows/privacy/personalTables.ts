@@ -49,7 +49,11 @@ export const personalTables: Record<string, PersonalTable> = {
     preference: 'mark is null, updated_at desc nulls last, mark',
   },
   bank_payer_names: { columns: { payer_id: 'payer' }, erase: 'delete' },
-  carried_results: { columns: { student_id: 'person' }, erase: 'delete', uniqueKey: ['student_id', 'class_id'] },
+  carried_results: {
+    columns: { student_id: 'person' },
+    erase: 'delete',
+    uniqueKey: ['student_id', 'class_id'],
+  },
   classes: { columns: { teacher_id: 'person' }, erase: 'keep' },
   conversation_messages: { columns: { student_id: 'person', author_user_id: 'author' }, erase: 'delete' },
   // A conversation has its contact's id, so a merge moves its messages with mergeConversations.

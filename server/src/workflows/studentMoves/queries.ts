@@ -102,7 +102,11 @@ export async function lockMove({ database }: UnitContext, id: string) {
   await database.selectFrom('studentMoves').select('id').where('id', '=', id).forNoKeyUpdate().execute();
 }
 
-export async function updateMove({ database, now }: UnitContext, id: string, values: Updateable<StudentMoves>) {
+export async function updateMove(
+  { database, now }: UnitContext,
+  id: string,
+  values: Updateable<StudentMoves>,
+) {
   await database
     .updateTable('studentMoves')
     .set({ ...values, updatedAt: now })

@@ -48,7 +48,9 @@ export const moveStateSchema = z.object({
 });
 export type MoveState = z.infer<typeof moveStateSchema>;
 
-export const destinationSchema = z.object({ id: z.string(), name: z.string() }).meta({ id: 'MoveDestination' });
+export const destinationSchema = z
+  .object({ id: z.string(), name: z.string() })
+  .meta({ id: 'MoveDestination' });
 export type Destination = z.infer<typeof destinationSchema>;
 
 export const destinationQuerySchema = pageQuerySchema.extend({ search: searchSchema });

@@ -4,7 +4,12 @@ import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { recordActivities, type Activity } from '../../modules/activity/index.js';
 import { getTranscript } from '../../modules/grades/index.js';
-import { findStudentGuardians, getEditablePerson, getPerson, type Person } from '../../modules/people/index.js';
+import {
+  findStudentGuardians,
+  getEditablePerson,
+  getPerson,
+  type Person,
+} from '../../modules/people/index.js';
 import { findMatchingStudent } from './matchQueries.js';
 import {
   findDestinations,
@@ -70,18 +75,25 @@ export async function getMove(context: RequestContext, id: string): Promise<Stud
   return { ...move, review: move.allowedActions.includes('accept') ? await getReview(context, row) : null };
 }
 
-export async function listIncomingMoves(context: RequestContext, query: PageQuery): Promise<Page<StudentMove>> {
+export async function listIncomingMoves(
+  context: RequestContext,
+  query: PageQuery,
+): Promise<Page<StudentMove>> {
   const page = toPage(await findIncomingMoves(context, query), query.limit, (move) => [move.sequence]);
   return { ...page, items: page.items.map(toStudentMove) };
 }
 
-export async function listDestinations(context: UnitContext, query: DestinationQuery): Promise<Page<Destination>> {
+export async function listDestinations(
+  context: UnitContext,
+  query: DestinationQuery,
+): Promise<Page<Destination>> {
   return toPage(await findDestinations(context, query), query.limit, (unit) => [unit.searchName, unit.id]);
 }
 
 /** True while the student waits for an answer, or has moved out and not come back. */
 function isMovingOut(student: Person, move: MoveRow): boolean {
-  const hasMovedOut = move.status === 'accepted' && move.studentId === student.id && student.status === 'left';
+  const hasMovedOut =
+    move.status === 'accepted' && move.studentId === student.id && student.status === 'left';
   return move.status === 'pending' || hasMovedOut;
 }
 
@@ -122,10 +134,14 @@ export async function requestMove(
   if (!destination) throw new NotFoundError('destination unit', input.toUnitId);
   const latestMove = await findLatestMove(context, studentId);
   if (latestMove && isMovingOut(student, latestMove)) {
-    throw new ConflictError('move_exists', `studentId ${studentId} has the ${latestMove.status} move ${latestMove.id}`, {
-      name: student.fullName,
-      unit: latestMove.toUnitName,
-    });
+    throw new ConflictError(
+      'move_exists',
+      `studentId ${studentId} has the ${latestMove.status} move ${latestMove.id}`,
+      {
+        name: student.fullName,
+        unit: latestMove.toUnitName,
+      },
+    );
   }
   const move = await getMoveRow(context, (await insertMove(context, studentId, input)).id);
   await recordMoveActivity(context, 'move_requested', move);

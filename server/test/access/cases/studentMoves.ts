@@ -24,7 +24,10 @@ export const accessCases: AccessCases = {
   listMoveDestinations: () => ({ sharedWith: 'network' }),
   getStudentMove: createIncomingMoveCase,
   acceptStudentMove: async (owners) => ({ ...(await createIncomingMoveCase(owners)), body: {} }),
-  declineStudentMove: async (owners) => ({ ...(await createIncomingMoveCase(owners)), body: { reason: 'Full' } }),
+  declineStudentMove: async (owners) => ({
+    ...(await createIncomingMoveCase(owners)),
+    body: { reason: 'Full' },
+  }),
   async withdrawStudentMove(owners) {
     const { unit } = await createOtherSchool(owners);
     const student = await createTestStudent(owners.admin);

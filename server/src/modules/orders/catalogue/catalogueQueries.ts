@@ -86,7 +86,12 @@ export async function replaceCataloguePrices(
 }
 
 /** The catalogue belongs to no unit, so this takes its own lock, which reads and foreign keys do not wait for. */
-export async function lockAndFindItemByName({ database }: Context, name: string, format: MaterialFormat, ignoredId?: string) {
+export async function lockAndFindItemByName(
+  { database }: Context,
+  name: string,
+  format: MaterialFormat,
+  ignoredId?: string,
+) {
   await sql`lock table catalogue_items in share row exclusive mode`.execute(database);
   return database
     .selectFrom('catalogueItems')
