@@ -26,10 +26,10 @@ async function startStalledWorkers() {
   const modelPromise = new Promise((resolve) => (unblockModel = resolve));
   const { languageModel } = server.adapters;
   const answer = languageModel.answer.bind(languageModel);
-  vi.spyOn(languageModel, 'answer').mockImplementation(async (...modelArguments) => {
-    questions.push(modelArguments.at(-1));
-    if (modelArguments.includes(STALLED_QUESTION)) await modelPromise;
-    return answer(...modelArguments);
+  vi.spyOn(languageModel, 'answer').mockImplementation(async (profile, faq, question, history) => {
+    questions.push(question);
+    if (question === STALLED_QUESTION) await modelPromise;
+    return answer(profile, faq, question, history);
   });
   const stopWorker = await startWorker(server.createContext(), server.pool, jobHandlers);
   onTestFinished(async () => {

@@ -37,7 +37,7 @@ export async function createSenderFamily(server: TestServer, unitOverrides = {})
     selectRow: (title: string, overrides = {}) =>
       school.receiveSelection(
         listSentContents()
-          .at(-1)
+          .findLast(({ type }) => type === 'list')
           .rows.find((row) => row.title === title),
         overrides,
       ),

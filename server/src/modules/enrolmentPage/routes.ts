@@ -1,5 +1,5 @@
 import { getClientAddress } from '../../http/clientAddress.js';
-import { definePublicRoute, defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
+import { definePublicRoute, defineRoute, fileResponseSchema, KILOBYTE } from '../../http/defineRoute.js';
 import { selectLanguage } from '../../values/language.js';
 import { showPage, submitForm } from './pageService.js';
 import {
@@ -56,6 +56,7 @@ export const enrolmentPageRoutes = [
     path: '/enrol/{unitId}',
     query: pageQuerySchema.pick({ language: true }),
     formBody: true,
+    maxBodyBytes: 32 * KILOBYTE,
     body: formValuesSchema,
     rateLimit: 'page',
     response: fileResponseSchema,

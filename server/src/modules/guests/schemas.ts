@@ -25,16 +25,18 @@ export const rosterGuestSchema = z
   .meta({ id: 'RosterGuest' });
 export type RosterGuest = z.infer<typeof rosterGuestSchema>;
 
+const MAX_GUEST_RECORD_COUNT = 100;
+
 /** What a batch of attendance records about guests. */
 export const guestRecordsSchema = z.object({
   guestMarks: z
     .array(z.object({ guestId: idSchema, mark: nullableMarkSchema, updatedAt: instantSchema }))
-    .max(1000)
+    .max(MAX_GUEST_RECORD_COUNT)
     .optional(),
   /** A null or blank level withdraws the suggestion. */
   suggestedLevels: z
     .array(z.object({ guestId: idSchema, level: createOptionalTextSchema(60) }))
-    .max(1000)
+    .max(MAX_GUEST_RECORD_COUNT)
     .optional(),
 });
 export type GuestRecords = z.infer<typeof guestRecordsSchema>;

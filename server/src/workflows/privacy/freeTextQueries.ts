@@ -34,7 +34,10 @@ function selectFreeTexts(unitId: string): RawBuilder<unknown> {
       array[person_id, case when entity in ('guardian', 'lead', 'payer', 'user') then entity_id end]
     from activities, jsonb_each(parameters) where unit_id = ${unitId} and jsonb_typeof(value) = 'string'`;
   const notificationTexts = sql`
-    select 'message', 'notifications', key, id, value #>> '{}', array[]::uuid[]
+    select 'message', 'notifications', key, id, value #>> '{}',
+      array(
+        select student_id from notification_students where notification_id = notifications.id
+        union select student_id from documents where documents.id = notifications.record_id)
     from notifications, jsonb_each(parameters) where unit_id = ${unitId} and jsonb_typeof(value) = 'string'`;
   return sql`(${sql.join([...columnTexts, activityTexts, notificationTexts], sql` union all `)})
     as texts (source, table_name, field, record_id, text, owner_ids)`;
