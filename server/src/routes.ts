@@ -55,6 +55,7 @@ import { reportExportRoutes } from './modules/reports/export/exportRoutes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { settingsRoutes } from './modules/settings/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
+import { teacherPayRoutes } from './modules/teacherPay/routes.js';
 import { unitRoutes } from './modules/units/routes.js';
 import { passwordRoutes } from './modules/users/passwordRoutes.js';
 import { userRoutes } from './modules/users/routes.js';
@@ -107,6 +108,7 @@ export const routes: Route[] = [
   ...pendingChargeRoutes,
   ...delinquencyRoutes,
   ...expenseRoutes,
+  ...teacherPayRoutes,
   ...classRoutes,
   ...lessonRoutes,
   ...inventoryRoutes,

@@ -39,6 +39,9 @@ export const permissions = [
   'payments.refund',
   'revenue.read',
   'expenses.manage',
+  'pay.read', // Any teacher's pay for the office, otherwise one's own.
+  'pay.query',
+  'pay.manage',
   'bankStatements.manage',
   // Books and orders
   'books.read',

@@ -18,6 +18,7 @@ const permissionsByEventType: Record<UnitEvent['type'], Permission[]> = {
   task: ['tasks.manage'],
   lead: ['leads.manage'],
   conversation: ['conversations.use'],
+  pay: ['pay.read'],
   message: ['messages.manage'],
   account: ['staff.manage'],
   installment: ['invoices.read'],

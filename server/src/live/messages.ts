@@ -8,6 +8,7 @@ export const unitEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('task'), unitId: id, taskId: id }),
   z.object({ type: z.literal('lead'), unitId: id, leadId: id }),
   z.object({ type: z.literal('conversation'), unitId: id, contactId: id }),
+  z.object({ type: z.literal('pay'), unitId: id, contactId: id }),
   z.object({ type: z.literal('message'), unitId: id, messageId: id }),
   z.object({ type: z.literal('account'), unitId: id, userId: id }),
   z.object({ type: z.literal('installment'), unitId: id, studentId: id, invoiceId: id, installmentId: id }),

@@ -17,5 +17,6 @@ export { reports } from './reports.js';
 export { security } from './security.js';
 export { selfService } from './selfService.js';
 export { statements } from './statements.js';
+export { teacherPay } from './teacherPay.js';
 export { terms } from './terms.js';
 export { trials } from './trials.js';

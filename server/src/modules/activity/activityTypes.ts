@@ -107,6 +107,12 @@ export const activityTypes = [
   'expense_created',
   'expense_updated',
   'expense_deleted',
+  'pay_rate_set',
+  'pay_rate_deleted',
+  'pay_extra_added',
+  'pay_extra_deleted',
+  'pay_approved',
+  'pay_approval_undone',
   // Inventory and orders
   'materials_received',
   'material_title_updated',

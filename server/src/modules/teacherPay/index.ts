@@ -1,1 +1,2 @@
+export { assertStatementsMergeable } from './approvalService.js';
 export { lessonPay } from './lessonPayQueries.js';

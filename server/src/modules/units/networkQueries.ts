@@ -13,6 +13,8 @@ const moneyTables: (keyof DB)[] = [
   'invoices',
   'receipts',
   'expenses',
+  'payRates',
+  'payExtras',
   'bankLines',
   'creditTransactions',
   'orders',

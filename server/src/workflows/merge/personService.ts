@@ -13,6 +13,7 @@ import { applyCredit } from '../../modules/finance/index.js';
 import { mergeConversations } from '../../modules/messaging/index.js';
 import { releaseReservations } from '../../modules/inventory/index.js';
 import { getEditablePerson, recordPersonActivity, type Person } from '../../modules/people/index.js';
+import { assertStatementsMergeable } from '../../modules/teacherPay/index.js';
 import { renameHolderAccount, restorePersonAccount } from '../../modules/users/index.js';
 import { formatAmount } from '../../values/money.js';
 import { findDifferingResults, syncStudentAttendance } from './enrolmentQueries.js';
@@ -113,6 +114,7 @@ export async function mergePeople(
   const person = await getEditablePerson(context, id);
   const duplicatePerson = await getEditablePerson(context, duplicateId);
   assertMergeable(person, duplicatePerson);
+  if (person.kind === 'teacher') await assertStatementsMergeable(context, id, duplicateId);
   const people = { keptId: person.id, duplicateId: duplicatePerson.id };
 
   const discardedLogins = await mergeAccounts(context, people);

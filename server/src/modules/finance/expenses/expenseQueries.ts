@@ -23,6 +23,10 @@ export function findExpense(context: UnitContext, id: string) {
   return selectVisibleExpenses(context).selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export function findStatementExpense(context: UnitContext, statementId: string) {
+  return selectVisibleExpenses(context).selectAll().where('statementId', '=', statementId).executeTakeFirst();
+}
+
 export function findExpenses(context: UnitContext, filter: ExpenseQuery) {
   let query = selectVisibleExpenses(context).selectAll();
   if (filter.month) query = query.where(matchMonth(filter.month));
@@ -114,11 +118,6 @@ export function updateExpenseRow({ database, unit }: UnitContext, id: string, va
     .executeTakeFirst();
 }
 
-export function deleteExpenseRow({ database, unit }: UnitContext, id: string) {
-  return database
-    .deleteFrom('expenses')
-    .where('unitId', '=', unit.id)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+export async function deleteExpenseRow({ database, unit }: UnitContext, id: string) {
+  await database.deleteFrom('expenses').where('unitId', '=', unit.id).where('id', '=', id).execute();
 }

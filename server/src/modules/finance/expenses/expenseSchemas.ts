@@ -23,6 +23,8 @@ export const expenseSchema = z
     repeatsOn: z.string().nullable(),
     /** Changes when the photo is replaced. */
     photoKey: z.string().nullable(),
+    /** The pay statement that recorded the expense. It fixes the amount. */
+    statementId: z.string().nullable(),
   })
   .meta({ id: 'Expense' });
 export type Expense = z.infer<typeof expenseSchema>;

@@ -1,5 +1,5 @@
 import type { UnitContext } from '../../../context.js';
-import { NotFoundError } from '../../../errors/httpErrors.js';
+import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
@@ -11,6 +11,7 @@ import {
   findExpense,
   findExpenses,
   findFrequentCategories,
+  findStatementExpense,
   insertExpense,
   sumExpensesByCategory,
   updateExpenseRow,
@@ -70,7 +71,13 @@ export async function getExpense(context: UnitContext, id: string): Promise<Expe
   return toExpense(context, row);
 }
 
-export async function createExpense(context: UnitContext, input: CreateExpenseInput): Promise<Expense> {
+function assertNoStatement({ id, statementId }: Expense): void {
+  if (statementId) {
+    throw new ConflictError('expense_has_statement', `expense ${id} belongs to the statement ${statementId}`);
+  }
+}
+
+export async function createExpense(context: UnitContext, input: CreateExpenseInput & { statementId?: string }): Promise<Expense> {
   const date = input.date ?? context.today;
   await assertPeriodOpen(context, date);
   const row = await insertExpense(context, {
@@ -78,6 +85,7 @@ export async function createExpense(context: UnitContext, input: CreateExpenseIn
     amount: parseExpenseAmount(context, input.amount),
     date,
     note: input.note,
+    statementId: input.statementId,
     ...(input.repeatsMonthly && createRepeatSchedule(context, date)),
   });
   await recordExpenseActivity(context, 'expense_created', row);
@@ -91,6 +99,8 @@ export async function updateExpense(
   { repeatsMonthly, ...input }: UpdateExpenseInput,
 ): Promise<Expense> {
   const expense = await getExpense(context, id);
+  const changesAmount = input.amount !== undefined && parseExpenseAmount(context, input.amount) !== expense.amount;
+  if (changesAmount || repeatsMonthly) assertNoStatement(expense);
   if (Object.keys(input).length > 0) await assertPeriodOpen(context, expense.date);
   if (input.date) await assertPeriodOpen(context, input.date);
   const { date = expense.date } = input;
@@ -108,10 +118,21 @@ export async function updateExpense(
   return toExpense(context, row);
 }
 
+async function removeExpense(context: UnitContext, expense: ExpenseRow): Promise<void> {
+  await assertPeriodOpen(context, expense.date);
+  await deleteExpenseRow(context, expense.id);
+  if (expense.photoKey) await deleteFiles(context, [expense.photoKey]);
+  await recordExpenseActivity(context, 'expense_deleted', expense);
+}
+
 export async function deleteExpense(context: UnitContext, id: string): Promise<void> {
-  await assertPeriodOpen(context, (await getExpense(context, id)).date);
-  const row = await deleteExpenseRow(context, id);
-  if (!row) throw new NotFoundError('expense', id);
-  if (row.photoKey) await deleteFiles(context, [row.photoKey]);
-  await recordExpenseActivity(context, 'expense_deleted', row);
+  const expense = await getExpense(context, id);
+  assertNoStatement(expense);
+  await removeExpense(context, expense);
+}
+
+/** A statement with a total of 0 has no expense. */
+export async function deleteStatementExpense(context: UnitContext, statementId: string): Promise<void> {
+  const expense = await findStatementExpense(context, statementId);
+  if (expense) await removeExpense(context, expense);
 }
