@@ -21,6 +21,7 @@ const schedule = [
   '/holidays',
   '/rooms',
   '/teacher-schedule',
+  '/teacher-pay',
   '/gradebooks',
   '/students',
 ] as const;
@@ -74,6 +75,7 @@ const pathPrefixesByType = {
   attendance: [...schedule, '/notifications'],
   grade: [...grades, '/notifications'],
   schedule,
+  pay: ['/teacher-pay', '/pay-statements'],
   message: ['/messages', '/conversations'],
   conversation: ['/conversations'],
   notification: ['/notifications', '/announcements'],

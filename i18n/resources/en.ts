@@ -40,6 +40,7 @@ export { settings } from './settings/en';
 export { spreadsheets } from './spreadsheets/en';
 export { studentMoves } from './studentMoves/en';
 export { tasks } from './tasks/en';
+export { teacherPay } from './teacherPay/en';
 export { terms } from './terms/en';
 export { trials } from './trials/en';
 export { units } from './units/en';

@@ -40,6 +40,7 @@ export { settings } from './settings/es';
 export { spreadsheets } from './spreadsheets/es';
 export { studentMoves } from './studentMoves/es';
 export { tasks } from './tasks/es';
+export { teacherPay } from './teacherPay/es';
 export { terms } from './terms/es';
 export { trials } from './trials/es';
 export { units } from './units/es';

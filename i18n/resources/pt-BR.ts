@@ -40,6 +40,7 @@ export { settings } from './settings/pt-BR';
 export { spreadsheets } from './spreadsheets/pt-BR';
 export { studentMoves } from './studentMoves/pt-BR';
 export { tasks } from './tasks/pt-BR';
+export { teacherPay } from './teacherPay/pt-BR';
 export { terms } from './terms/pt-BR';
 export { trials } from './trials/pt-BR';
 export { units } from './units/pt-BR';

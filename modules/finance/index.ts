@@ -9,6 +9,7 @@ export { PayerRow } from './components/payers/PayerRow';
 export { AmountCard } from './components/payments/AmountCard';
 export { InstallmentPayButton, PayButton } from './components/payments/PayButton';
 export { PaymentSheet } from './components/payments/PaymentSheet';
+export { PeriodStepper } from './components/PeriodStepper';
 export { PreviewView } from './components/PreviewView';
 export { StudentFinanceTab } from './components/StudentFinanceTab';
 export { useDeskPaymentMethods } from './hooks/useDeskPaymentMethods';

@@ -46,6 +46,7 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
       return kind === 'substitute' ? '/classes?view=agenda' : `/lessons/${recordId}`;
     },
   },
+  pay: { icon: 'cash-outline', tone: 'success', getHref: () => '/my-pay' },
   receipt: { icon: 'receipt-outline', tone: 'success', getHref: ({ recordId }) => `/receipts/${recordId}` },
   seat_hold: {
     icon: 'ticket-outline',

@@ -14,9 +14,11 @@ export const errors = {
   period_locked:
     'This date is in a locked period. Use a later date, or have an admin unlock it under Month end.',
   statement_exists: 'This month already has a statement. Pull down to refresh.',
-  statement_not_latest: 'A later statement builds on this one. Undo that one first, or add an extra to the next.',
+  statement_not_latest:
+    'A later statement builds on this one. Undo that one first, or add an extra to the next.',
   pay_rate_missing: 'Set this teacher’s hourly rate first.',
-  expense_has_statement: 'This expense comes from a pay statement. To change it, undo the approval in Teacher pay.',
+  expense_has_statement:
+    'This expense comes from a pay statement. To change it, undo the approval in Teacher pay.',
   till_already_closed: 'This till is already closed. An admin can reopen it.',
   receipt_fully_corrected: 'This receipt was already voided, refunded or reversed.',
   receipt_partly_refunded:
@@ -177,7 +179,8 @@ export const errors = {
     '{{name}} still has a debt, credit or a pending payment. Settle it, or move the invoices to another payer, and then try again.',
   possible_duplicate: 'There is already a record with these details.',
   merge_kinds_differ: 'A student and a teacher can’t be merged.',
-  merge_statements_overlap: 'Both teachers have a pay statement for the same month. Undo one of them, or archive the duplicate instead.',
+  merge_statements_overlap:
+    'Both teachers have a pay statement for the same month. Undo one of them, or archive the duplicate instead.',
   merge_students_differ:
     'These leads became two different students. If they are one person, merge the students first.',
   learner_limit_reached: 'A lead can have up to 10 learners.',

@@ -16,9 +16,11 @@ export const errors: typeof english = {
   period_locked:
     'Esta fecha está en un periodo cerrado. Usa una fecha posterior o pide a un administrador que lo reabra en Cierre de mes.',
   statement_exists: 'Este mes ya tiene una liquidación. Desliza hacia abajo para actualizar.',
-  statement_not_latest: 'Una liquidación posterior depende de esta. Deshaz aquella primero o añade un extra a la siguiente.',
+  statement_not_latest:
+    'Una liquidación posterior depende de esta. Deshaz aquella primero o añade un extra a la siguiente.',
   pay_rate_missing: 'Primero define la tarifa por hora de este profesor.',
-  expense_has_statement: 'Este gasto viene de una liquidación. Para cambiarlo, deshaz la aprobación en Pago a profesores.',
+  expense_has_statement:
+    'Este gasto viene de una liquidación. Para cambiarlo, deshaz la aprobación en Pago a profesores.',
   till_already_closed: 'Esta caja ya está cerrada. Un administrador puede reabrirla.',
   receipt_fully_corrected: 'Este recibo ya fue anulado, reembolsado o revertido.',
   receipt_partly_refunded:
@@ -186,7 +188,8 @@ export const errors: typeof english = {
     '{{name}} aún tiene una deuda, saldo a favor o un pago pendiente. Liquídalo o pasa las facturas a otro pagador y vuelve a intentarlo.',
   possible_duplicate: 'Ya existe una ficha con estos datos.',
   merge_kinds_differ: 'No se pueden unir un alumno y un profesor.',
-  merge_statements_overlap: 'Ambos profesores tienen una liquidación del mismo mes. Deshaz una o archiva el duplicado.',
+  merge_statements_overlap:
+    'Ambos profesores tienen una liquidación del mismo mes. Deshaz una o archiva el duplicado.',
   merge_students_differ:
     'Estos leads pasaron a ser dos alumnos distintos. Si son la misma persona, une primero a los alumnos.',
   learner_limit_reached: 'Un lead puede tener hasta 10 interesados.',

@@ -16,9 +16,11 @@ export const errors: typeof english = {
   period_locked:
     'Esta data está em um período fechado. Use uma data posterior ou peça a um administrador para reabri-lo em Fechamento do mês.',
   statement_exists: 'Este mês já tem um demonstrativo. Puxe para atualizar.',
-  statement_not_latest: 'Um demonstrativo posterior depende deste. Desfaça aquele primeiro ou lance um adicional no próximo.',
+  statement_not_latest:
+    'Um demonstrativo posterior depende deste. Desfaça aquele primeiro ou lance um adicional no próximo.',
   pay_rate_missing: 'Defina primeiro o valor da hora deste professor.',
-  expense_has_statement: 'Esta despesa vem de um demonstrativo. Para alterá-la, desfaça a aprovação em Pagamento de professores.',
+  expense_has_statement:
+    'Esta despesa vem de um demonstrativo. Para alterá-la, desfaça a aprovação em Pagamento de professores.',
   till_already_closed: 'Este caixa já está fechado. Um administrador pode reabri-lo.',
   receipt_fully_corrected: 'Este recibo já foi anulado, reembolsado ou estornado.',
   receipt_partly_refunded:
@@ -182,7 +184,8 @@ export const errors: typeof english = {
     '{{name}} ainda tem dívida, crédito ou um pagamento pendente. Acerte o saldo ou passe as faturas para outro pagador e tente de novo.',
   possible_duplicate: 'Já existe um cadastro com esses dados.',
   merge_kinds_differ: 'Não é possível unir um aluno e um professor.',
-  merge_statements_overlap: 'Os dois professores têm um demonstrativo do mesmo mês. Desfaça um deles ou arquive o cadastro duplicado.',
+  merge_statements_overlap:
+    'Os dois professores têm um demonstrativo do mesmo mês. Desfaça um deles ou arquive o cadastro duplicado.',
   merge_students_differ:
     'Esses leads viraram dois alunos diferentes. Se forem a mesma pessoa, una os alunos primeiro.',
   learner_limit_reached: 'Um lead pode ter até 10 interessados.',

@@ -7,6 +7,8 @@ export const navigation = {
   leads: 'Leads',
   units: 'Units',
   orders: 'Orders',
+  teacherPay: 'Teacher pay',
+  myPay: 'My pay',
   bankStatements: 'Bank statements',
   reports: 'Reports',
   transcript: 'Transcript',

@@ -9,6 +9,8 @@ export const navigation: typeof english = {
   leads: 'Leads',
   units: 'Sedes',
   orders: 'Pedidos',
+  teacherPay: 'Pago a profesores',
+  myPay: 'Mi pago',
   bankStatements: 'Extractos bancarios',
   reports: 'Informes',
   transcript: 'Historial',

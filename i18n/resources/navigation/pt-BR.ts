@@ -9,6 +9,8 @@ export const navigation: typeof english = {
   leads: 'Leads',
   units: 'Unidades',
   orders: 'Pedidos',
+  teacherPay: 'Pagamento de professores',
+  myPay: 'Meu pagamento',
   bankStatements: 'Extratos bancários',
   reports: 'Relatórios',
   transcript: 'Histórico',

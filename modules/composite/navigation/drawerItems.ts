@@ -17,6 +17,8 @@ const drawerItems: DrawerItem[] = [
   { label: 'orders', icon: 'cube-outline', screen: 'unit-orders', needsNetwork: true },
   { label: 'catalogue', icon: 'book-outline', screen: 'catalogue/index' },
   { label: 'bankStatements', icon: 'swap-horizontal-outline', screen: 'bank-statements/index' },
+  { label: 'teacherPay', icon: 'cash-outline', screen: 'teacher-pay/index' },
+  { label: 'myPay', icon: 'cash-outline', screen: 'my-pay' },
   { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
   { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
   { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },

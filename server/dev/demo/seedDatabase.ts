@@ -6,6 +6,7 @@ import { seedBilling } from './finance/seedBilling.js';
 import { seedCheckout } from './finance/seedCheckout.js';
 import { seedFinance } from './finance/seedFinance.js';
 import { seedReminders } from './finance/seedReminders.js';
+import { seedTeacherPay } from './finance/seedTeacherPay.js';
 import { demoEmails } from './logins.js';
 import { seedUnit } from './seedAccounts.js';
 import { seedDocuments } from './seedDocuments.js';
@@ -57,6 +58,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedTrials(network);
   await seedReminders(network);
   await seedInbox(network);
+  await seedTeacherPay(network);
   await seedUsers(network);
   await seedTasks(network);
   await seedNotifications(network);

@@ -32,6 +32,9 @@ const violationQueries = {
     select unit_id from receipts join receipt_balances on receipt_id = id where credit_amount < 0`,
   'a payer has both credit and an unpaid installment': sql`
     select unit_id from installments join receipt_balances using (payer_id) where outstanding and credit_amount > 0`,
+  'a pay statement differs from its expense': sql`
+    select unit_id from statements
+    where kind = 'pay' and total <> coalesce((select amount from expenses where statement_id = statements.id), 0)`,
   'a copy is withdrawn twice': sql`
     select unit_id from material_transactions group by unit_id, material_id
     having count(*) filter (where type = 'withdraw') > count(*) filter (where type = 'return') + 1`,

@@ -10,6 +10,7 @@ import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
 import { createFullClass, createTestRenewalOffer } from '../factories/seatHolds.js';
+import { addTestExtra } from '../factories/teacherPay.js';
 import { readBody } from '../support/testClient.js';
 import { TERM, type FixtureName } from './raceFixture.js';
 
@@ -282,6 +283,12 @@ export const operations = {
   ),
   renegotiateInvoice: defineOperation(['enrolled'], ({ admin, invoiceId }) =>
     admin.post(`/invoices/${invoiceId}/renegotiate`, { installmentCount: 2, firstDueDate: '2027-05-10' }),
+  ),
+
+  approvePay: defineOperation(
+    ['enrolled'],
+    ({ admin, teacherId }) => admin.post('/pay-statements', { teacherId, month: '2027-03' }),
+    ({ admin, teacherId }) => addTestExtra(admin, teacherId, { month: '2027-03' }),
   ),
 
   editTitle: defineOperation(['enrolled'], ({ admin, materialIds }) =>

@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Schemas } from '@/common/api/types';
+import { Figure } from '@/common/components/content/Figure';
+import { Notice } from '@/common/components/content/Notice';
 import { Button } from '@/common/components/controls/Button';
 import { useFormatter } from '@/common/format/useFormatter';
 import { DateField } from '@/common/forms/DateField';
@@ -37,8 +39,8 @@ export function ExpenseForm({
   isDeleted,
   children,
 }: ExpenseFormProps): ReactElement {
-  const { t } = useTranslation('finance');
-  const { formatDate, formatDecimalInput, getToday } = useFormatter();
+  const { t } = useTranslation(['finance', 'errors']);
+  const { formatDate, formatDecimalInput, formatMoney, getToday } = useFormatter();
   const form = useAppForm({
     schema: expenseSchema,
     defaultValues: {
@@ -58,22 +60,31 @@ export function ExpenseForm({
       form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
       needsConnection
     >
-      <MoneyField control={control} name="amount" label={t('amount')} isLarge autoFocus={!expense} />
+      {expense?.statementId ? (
+        <>
+          <Figure value={formatMoney(expense.amount)} />
+          <Notice icon="lock-closed-outline" message={t('errors:expense_has_statement')} />
+        </>
+      ) : (
+        <MoneyField control={control} name="amount" label={t('amount')} isLarge autoFocus={!expense} />
+      )}
       <ExpenseCategoryField control={control} name="category" />
       <DateField control={control} name="date" label={t('date')} />
       <TextField control={control} name="note" label={t('expense.note')} enterKeyHint="done" />
-      <SwitchField
-        control={control}
-        name="repeatsMonthly"
-        label={t('expense.repeats')}
-        hint={
-          expense?.repeatsOn
-            ? t('expense.repeatsOn', { date: formatDate(expense.repeatsOn) })
-            : t('expense.repeatsHint')
-        }
-      />
+      {!expense?.statementId && (
+        <SwitchField
+          control={control}
+          name="repeatsMonthly"
+          label={t('expense.repeats')}
+          hint={
+            expense?.repeatsOn
+              ? t('expense.repeatsOn', { date: formatDate(expense.repeatsOn) })
+              : t('expense.repeatsHint')
+          }
+        />
+      )}
       {children}
-      {onDelete && (
+      {onDelete && !expense?.statementId && (
         <Button
           label={t('expense.delete')}
           icon="trash-outline"

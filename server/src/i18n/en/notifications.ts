@@ -69,7 +69,10 @@ export const notifications = {
       body: 'The {{className}} lesson on {{date}} at {{start}} will take place after all.',
     },
     pay_approved: { title: 'Your pay statement is ready', body: '{{amount}} was approved for {{month}}.' },
-    pay_query_answered: { title: 'Your question was answered', body: 'The school answered your question about your pay for {{month}}.' },
+    pay_query_answered: {
+      title: 'Your question was answered',
+      body: 'The school answered your question about your pay for {{month}}.',
+    },
     receipt: {
       title: 'Payment received',
       body: 'We received {{amount}}. Your receipt is no. {{number}}.',

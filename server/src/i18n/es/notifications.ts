@@ -68,8 +68,14 @@ export const notifications = {
       title: 'La clase se mantiene',
       body: 'Al final sí habrá clase de {{className}} el {{date}} a las {{start}}.',
     },
-    pay_approved: { title: 'Tu liquidación está lista', body: 'Se aprobó un pago de {{amount}} por {{month}}.' },
-    pay_query_answered: { title: 'Tu consulta tiene respuesta', body: 'La escuela respondió a tu consulta sobre el pago de {{month}}.' },
+    pay_approved: {
+      title: 'Tu liquidación está lista',
+      body: 'Se aprobó un pago de {{amount}} por {{month}}.',
+    },
+    pay_query_answered: {
+      title: 'Tu consulta tiene respuesta',
+      body: 'La escuela respondió a tu consulta sobre el pago de {{month}}.',
+    },
     receipt: {
       title: 'Pago recibido',
       body: 'Recibimos {{amount}}. Tu recibo es el n.º {{number}}.',

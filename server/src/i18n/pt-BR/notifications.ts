@@ -68,8 +68,14 @@ export const notifications = {
       title: 'A aula está mantida',
       body: 'A aula de {{className}} de {{date}}, às {{start}}, vai acontecer normalmente.',
     },
-    pay_approved: { title: 'Seu demonstrativo está pronto', body: 'Foi aprovado o valor de {{amount}} referente a {{month}}.' },
-    pay_query_answered: { title: 'Sua dúvida foi respondida', body: 'A escola respondeu à sua dúvida sobre o pagamento de {{month}}.' },
+    pay_approved: {
+      title: 'Seu demonstrativo está pronto',
+      body: 'Foi aprovado o valor de {{amount}} referente a {{month}}.',
+    },
+    pay_query_answered: {
+      title: 'Sua dúvida foi respondida',
+      body: 'A escola respondeu à sua dúvida sobre o pagamento de {{month}}.',
+    },
     receipt: {
       title: 'Pagamento recebido',
       body: 'Recebemos {{amount}}. Seu recibo é o nº {{number}}.',

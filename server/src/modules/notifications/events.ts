@@ -18,7 +18,7 @@ export interface NotificationEvent {
   eventKey: string;
   audience: Audience;
   /**
-   * The values of the kind's texts. `date` and `…Date` (YYYY-MM-DD) and `amount` are formatted for the reader.
+   * The values of the kind's texts. `date` and `…Date` (YYYY-MM-DD), `month` (YYYY-MM) and `amount` are formatted for the reader.
    * The texts also get `students`, the first names of the recipient's `audience.studentIds`.
    */
   parameters: NotificationParameters;

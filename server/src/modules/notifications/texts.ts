@@ -1,4 +1,5 @@
 import { getTranslator } from '../../i18n/translator.js';
+import { formatMonth } from '../../values/dates.js';
 import { getLocale, languageSchema, type Language } from '../../values/language.js';
 import { formatCurrency } from '../../values/money.js';
 import { defineTemplate, renderTemplate, type TemplateDefinition } from '../messaging/index.js';
@@ -57,6 +58,7 @@ function formatValues(
   for (const [name, value] of Object.entries(parameters)) {
     if (name === 'date' || name.endsWith('Date')) values[name] = day.format(new Date(value));
     else if (name === 'amount') values[name] = formatCurrency(String(value), currency, language);
+    else if (name === 'month') values[name] = formatMonth(`${value}-01`, language);
     else values[name] = String(value);
   }
   const { startDate, endDate } = parameters;

@@ -1,4 +1,4 @@
-export { getLineKey, subtractStatedLines, type StatementLine } from './lines.js';
+export { subtractStatedLines, type StatementLine } from './lines.js';
 export { deleteStatement, findStatementLines, findStatements, type Statement } from './queries.js';
 export { issueStatement } from './service.js';
 export { renderStatementPdf } from './statementPdf.js';

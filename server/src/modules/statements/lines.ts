@@ -17,11 +17,7 @@ export interface StatementLine {
 }
 
 /** Lines with the same key state the same fact. */
-export function getLineKey({
-  type,
-  sourceId,
-  date,
-}: Pick<StatementLine, 'type' | 'sourceId' | 'date'>): string {
+function getLineKey({ type, sourceId, date }: Pick<StatementLine, 'type' | 'sourceId' | 'date'>): string {
   return `${type} ${sourceId} ${date}`;
 }
 

@@ -48,14 +48,21 @@ function assertApprovable(context: UnitContext, { payMonth, lines }: TeacherMont
     throw new InvalidFieldError('month', 'future_date', `month ${month} has not started`);
   }
   if (!statementId && lines.length === 0 && unratedLessons.length > 0) {
-    throw new ConflictError('pay_rate_missing', `no lesson of teacherId ${teacherId} in month ${month} has a rate`);
+    throw new ConflictError(
+      'pay_rate_missing',
+      `no lesson of teacherId ${teacherId} in month ${month} has a rate`,
+    );
   }
   if (AMOUNT_LIMIT.lte(total)) {
     throw new InvalidFieldError('month', 'too_big', `total ${total} must be below ${AMOUNT_LIMIT.toFixed()}`);
   }
 }
 
-async function approveMonth(context: UnitContext, teacherMonth: TeacherMonth, expectedAmount?: string): Promise<string> {
+async function approveMonth(
+  context: UnitContext,
+  teacherMonth: TeacherMonth,
+  expectedAmount?: string,
+): Promise<string> {
   assertApprovable(context, teacherMonth);
   const { teacher, payMonth, lines } = teacherMonth;
   const { month } = payMonth;
@@ -88,7 +95,10 @@ export async function approvePay(
 }
 
 /** Approves all of `approvals`, or none. */
-export async function approvePayroll(context: UnitContext, { month, approvals }: ApprovePayrollInput): Promise<Payroll> {
+export async function approvePayroll(
+  context: UnitContext,
+  { month, approvals }: ApprovePayrollInput,
+): Promise<Payroll> {
   const teacherMonths = await loadTeacherMonths(context, month);
   for (const { teacherId, expectedAmount } of approvals) {
     const teacherMonth = teacherMonths.find(({ teacher }) => teacher.id === teacherId);
@@ -108,7 +118,10 @@ export async function undoPayApproval(context: UnitContext, id: string): Promise
   const { teacher, month, total } = await getPayStatementRow(context, id);
   const statements = await findStatements(context, { kind: 'pay', teacherId: teacher.id });
   if (statements.at(-1)?.id !== id) {
-    throw new ConflictError('statement_not_latest', `statement ${id} is not the last of teacherId ${teacher.id}`);
+    throw new ConflictError(
+      'statement_not_latest',
+      `statement ${id} is not the last of teacherId ${teacher.id}`,
+    );
   }
   await deleteStatementExpense(context, id);
   await deleteStatement(context, id);
@@ -117,11 +130,18 @@ export async function undoPayApproval(context: UnitContext, id: string): Promise
 }
 
 /** Throws 409 when both teachers have a statement for one month, which one teacher cannot have. */
-export async function assertStatementsMergeable(context: UnitContext, keptId: string, duplicateId: string): Promise<void> {
+export async function assertStatementsMergeable(
+  context: UnitContext,
+  keptId: string,
+  duplicateId: string,
+): Promise<void> {
   const kept = await findStatements(context, { kind: 'pay', teacherId: keptId });
   const duplicate = await findStatements(context, { kind: 'pay', teacherId: duplicateId });
   const collision = duplicate.find(({ month }) => kept.some((statement) => statement.month === month));
   if (collision) {
-    throw new ConflictError('merge_statements_overlap', `both teachers have a statement for month ${collision.month}`);
+    throw new ConflictError(
+      'merge_statements_overlap',
+      `both teachers have a statement for month ${collision.month}`,
+    );
   }
 }

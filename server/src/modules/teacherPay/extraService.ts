@@ -14,7 +14,8 @@ export async function createPayExtra(
   const teacher = await getTeacher(context, teacherId);
   const magnitude = parsePositiveAmount(input.amount, currency, 'amount');
   const [statement] = await findStatements(context, { kind: 'pay', teacherId, month });
-  if (statement) throw new ConflictError('statement_exists', `month ${month} has the statement ${statement.id}`);
+  if (statement)
+    throw new ConflictError('statement_exists', `month ${month} has the statement ${statement.id}`);
   const amount = formatAmount(isDeduction ? magnitude.neg() : magnitude, currency);
   const extra = await insertPayExtra(context, { teacherId, month, description, amount });
   await recordPayActivity(context, 'pay_extra_added', teacher, { amount, month });
@@ -26,5 +27,8 @@ export async function deletePayExtra(context: UnitContext, id: string): Promise<
   const extra = await deletePayExtraRow(context, id);
   if (!extra) throw new NotFoundError('pay extra', id);
   const teacher = await getTeacher(context, extra.teacherId);
-  await recordPayActivity(context, 'pay_extra_deleted', teacher, { amount: extra.amount, month: extra.month });
+  await recordPayActivity(context, 'pay_extra_deleted', teacher, {
+    amount: extra.amount,
+    month: extra.month,
+  });
 }

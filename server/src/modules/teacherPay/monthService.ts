@@ -13,7 +13,13 @@ import {
   type PayLineRow,
 } from './lineQueries.js';
 import { carryNegativeTotal, priceLessonLines, sumMinutes, toPayGroups } from './payLines.js';
-import { findMonthQueries, findPayRates, findRecentQueries, findVisibleTeachers, type Teacher } from './queries.js';
+import {
+  findMonthQueries,
+  findPayRates,
+  findRecentQueries,
+  findVisibleTeachers,
+  type Teacher,
+} from './queries.js';
 import type { PayMonth, Payroll, TeacherPay } from './schemas.js';
 import { getTeacher } from './teacherService.js';
 
@@ -51,13 +57,21 @@ function listAllowedActions(
   return lines.length > 0 && hasMonthStarted(context, month) ? ['approve', 'add_extra'] : ['add_extra'];
 }
 
-function buildTeacherMonth(context: UnitContext, teacher: Teacher, month: string, rows: MonthRows): TeacherMonth {
+function buildTeacherMonth(
+  context: UnitContext,
+  teacher: Teacher,
+  month: string,
+  rows: MonthRows,
+): TeacherMonth {
   const { currency } = context.unit;
   const isInMonth = (line: PayLineRow): boolean => line.date.startsWith(month);
   const ratedLessons = rows.lessonDifferences.filter((line) => line.rate !== null);
   const extras = rows.amountLines.filter((line) => !line.isStated);
   const statedAmounts = rows.amountLines.filter((line) => line.isStated);
-  const changes = [...priceLessonLines(ratedLessons, month, currency), ...subtractStatedLines(extras, statedAmounts)];
+  const changes = [
+    ...priceLessonLines(ratedLessons, month, currency),
+    ...subtractStatedLines(extras, statedAmounts),
+  ];
   const statement = rows.statements.find((candidate) => candidate.month === month);
   const lines = statement ? rows.approvedLines : carryNegativeTotal(changes, teacher.id, month);
   const ownLessons = lines.filter((line) => line.quantity !== null && isInMonth(line));
@@ -72,7 +86,11 @@ function buildTeacherMonth(context: UnitContext, teacher: Teacher, month: string
     total: formatAmount(sumAmounts(lines.map((line) => line.amount)), currency),
     minutes: sumMinutes(ownLessons),
     lessonCount: ownLessons.length,
-    groups: toPayGroups(lines, { month, currency, deletableIds: new Set(deletableExtras.map((line) => line.sourceId)) }),
+    groups: toPayGroups(lines, {
+      month,
+      currency,
+      deletableIds: new Set(deletableExtras.map((line) => line.sourceId)),
+    }),
     unmarkedLessons: rows.unmarkedLessons,
     unratedLessons: rows.lessonDifferences
       .filter((line) => line.rate === null && isInMonth(line))
@@ -82,14 +100,18 @@ function buildTeacherMonth(context: UnitContext, teacher: Teacher, month: string
         date,
         minutes: Number(quantity),
       })),
-    pendingChangeCount: statement ? changes.filter((line) => isInMonth(line) && line.type !== 'carry').length : 0,
+    pendingChangeCount: statement
+      ? changes.filter((line) => isInMonth(line) && line.type !== 'carry').length
+      : 0,
     queries: rows.queries,
     allowedActions: listAllowedActions(context, month, rows.statements, lines),
   };
   return { teacher, payMonth, lines };
 }
 
-function indexByTeacher<TRow extends { teacherId: string | null }>(rows: TRow[]): (teacher: Teacher) => TRow[] {
+function indexByTeacher<TRow extends { teacherId: string | null }>(
+  rows: TRow[],
+): (teacher: Teacher) => TRow[] {
   const rowsByTeacherId = groupBy(rows, (row) => row.teacherId ?? undefined);
   return (teacher) => rowsByTeacherId.get(teacher.id) ?? [];
 }
@@ -123,7 +145,11 @@ export async function loadTeacherMonths(context: UnitContext, month: string): Pr
   return teachers.map(await createMonthBuilder(context, month));
 }
 
-export async function loadTeacherMonth(context: UnitContext, teacherId: string, month: string): Promise<TeacherMonth> {
+export async function loadTeacherMonth(
+  context: UnitContext,
+  teacherId: string,
+  month: string,
+): Promise<TeacherMonth> {
   const teacher = await getTeacher(context, teacherId);
   const buildMonth = await createMonthBuilder(context, month, teacherId);
   return buildMonth(teacher);
@@ -134,7 +160,10 @@ export async function getPayMonth(context: UnitContext, teacherId: string, month
 }
 
 /** Throws 404 unless the actor may read the statement's teacher. */
-export async function getPayStatementRow(context: UnitContext, id: string): Promise<Statement & { teacher: Teacher }> {
+export async function getPayStatementRow(
+  context: UnitContext,
+  id: string,
+): Promise<Statement & { teacher: Teacher }> {
   const [statement] = await findStatements(context, { kind: 'pay', id });
   const [teacher] = statement?.teacherId ? await findVisibleTeachers(context, statement.teacherId) : [];
   if (!statement || !teacher) throw new NotFoundError('pay statement', id);
@@ -147,14 +176,20 @@ export async function getPayroll(context: UnitContext, month: string): Promise<P
     const unmarkedCount = payMonth.unmarkedLessons.length;
     const unratedCount = payMonth.unratedLessons.length;
     const openQueryCount = payMonth.queries.filter((query) => query.answer === null).length;
-    const isEmpty = !payMonth.statementId && lines.length + unmarkedCount + unratedCount + openQueryCount === 0;
+    const isEmpty =
+      !payMonth.statementId && lines.length + unmarkedCount + unratedCount + openQueryCount === 0;
     if (isEmpty && !teacher.isEmployed) return [];
     const isReady = payMonth.allowedActions.includes('approve') && unratedCount + openQueryCount === 0;
     return { ...payMonth, unmarkedCount, unratedCount, openQueryCount, isReady };
   });
   const sumTotals = (summedItems: Payroll['items']): string =>
     formatAmount(sumAmounts(summedItems.map((item) => item.total)), context.unit.currency);
-  return { items, nextCursor: null, total: sumTotals(items), readyTotal: sumTotals(items.filter((item) => item.isReady)) };
+  return {
+    items,
+    nextCursor: null,
+    total: sumTotals(items),
+    readyTotal: sumTotals(items.filter((item) => item.isReady)),
+  };
 }
 
 export async function getTeacherPay(context: UnitContext, teacherId: string): Promise<TeacherPay> {

@@ -5,7 +5,15 @@ import type { PayLineRow } from './lineQueries.js';
 import type { PayGroup } from './schemas.js';
 
 const MINUTES_PER_HOUR = 60;
-const groupOrder: PayGroup['type'][] = ['class', 'private', 'missed', 'substitution', 'correction', 'extra', 'carry'];
+const groupOrder: PayGroup['type'][] = [
+  'class',
+  'private',
+  'missed',
+  'substitution',
+  'correction',
+  'extra',
+  'carry',
+];
 
 function getGroupType({ type, quantity, date }: PayLineRow, month: string): PayGroup['type'] {
   return quantity !== null && !date.startsWith(month) ? 'correction' : type;
@@ -49,7 +57,10 @@ export function carryNegativeTotal(lines: PayLineRow[], teacherId: string, month
   const total = sumAmounts(lines.map((line) => line.amount));
   if (total.gte(0)) return lines;
   const emptyFields = { sourceId: null, description: null, quantity: null, rate: null, level: null };
-  return [...lines, { ...emptyFields, type: 'carry', teacherId, date: `${month}-01`, amount: total.neg().toFixed() }];
+  return [
+    ...lines,
+    { ...emptyFields, type: 'carry', teacherId, date: `${month}-01`, amount: total.neg().toFixed() },
+  ];
 }
 
 export function sumMinutes(lines: PayLineRow[]): number {

@@ -62,7 +62,10 @@ export function deletePayRateRow({ database, unit }: UnitContext, id: string) {
     .executeTakeFirst();
 }
 
-export function insertPayExtra({ database, unit }: UnitContext, values: Omit<Insertable<PayExtras>, 'unitId'>) {
+export function insertPayExtra(
+  { database, unit }: UnitContext,
+  values: Omit<Insertable<PayExtras>, 'unitId'>,
+) {
   return database
     .insertInto('payExtras')
     .values({ ...values, unitId: unit.id })

@@ -13,7 +13,11 @@ export async function listPayRates(context: UnitContext, teacherId: string): Pro
   return { items: await findPayRates(context, teacherId), nextCursor: null };
 }
 
-export async function setPayRate(context: UnitContext, teacherId: string, input: CreatePayRateInput): Promise<PayRate> {
+export async function setPayRate(
+  context: UnitContext,
+  teacherId: string,
+  input: CreatePayRateInput,
+): Promise<PayRate> {
   const teacher = await getEditablePerson(context, teacherId, 'teacher');
   const hourlyRate = normalizeAmount(input.hourlyRate, context.unit.currency, 'hourlyRate');
   const { id } = await upsertPayRate(context, { ...input, teacherId, hourlyRate }).catch((error: unknown) => {
@@ -29,5 +33,8 @@ export async function deletePayRate(context: UnitContext, id: string): Promise<v
   const rate = await deletePayRateRow(context, id);
   if (!rate) throw new NotFoundError('pay rate', id);
   const teacher = await getTeacher(context, rate.teacherId);
-  await recordPayActivity(context, 'pay_rate_deleted', teacher, { amount: rate.hourlyRate, date: rate.startDate });
+  await recordPayActivity(context, 'pay_rate_deleted', teacher, {
+    amount: rate.hourlyRate,
+    date: rate.startDate,
+  });
 }

@@ -49,7 +49,13 @@ export const createPayExtraSchema = z.object({
 export type CreatePayExtraInput = z.infer<typeof createPayExtraSchema>;
 
 export const payExtraSchema = z
-  .object({ id: z.string(), teacherId: z.string(), month: z.string(), description: z.string(), amount: z.string() })
+  .object({
+    id: z.string(),
+    teacherId: z.string(),
+    month: z.string(),
+    description: z.string(),
+    amount: z.string(),
+  })
   .meta({ id: 'PayExtra' });
 export type PayExtra = z.infer<typeof payExtraSchema>;
 

@@ -77,7 +77,10 @@ function assertNoStatement({ id, statementId }: Expense): void {
   }
 }
 
-export async function createExpense(context: UnitContext, input: CreateExpenseInput & { statementId?: string }): Promise<Expense> {
+export async function createExpense(
+  context: UnitContext,
+  input: CreateExpenseInput & { statementId?: string },
+): Promise<Expense> {
   const date = input.date ?? context.today;
   await assertPeriodOpen(context, date);
   const row = await insertExpense(context, {
@@ -99,7 +102,8 @@ export async function updateExpense(
   { repeatsMonthly, ...input }: UpdateExpenseInput,
 ): Promise<Expense> {
   const expense = await getExpense(context, id);
-  const changesAmount = input.amount !== undefined && parseExpenseAmount(context, input.amount) !== expense.amount;
+  const changesAmount =
+    input.amount !== undefined && parseExpenseAmount(context, input.amount) !== expense.amount;
   if (changesAmount || repeatsMonthly) assertNoStatement(expense);
   if (Object.keys(input).length > 0) await assertPeriodOpen(context, expense.date);
   if (input.date) await assertPeriodOpen(context, input.date);

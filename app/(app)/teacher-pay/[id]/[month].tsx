@@ -1,0 +1,1 @@
+export { PayMonthScreen as default } from '@/modules/teacherPay/screens/PayMonthScreen';

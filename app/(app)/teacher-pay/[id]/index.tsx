@@ -1,0 +1,1 @@
+export { TeacherPayScreen as default } from '@/modules/teacherPay/screens/TeacherPayScreen';

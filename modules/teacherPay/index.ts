@@ -1,0 +1,1 @@
+export { TeacherPayRow } from './components/TeacherPayRow';
