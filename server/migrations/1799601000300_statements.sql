@@ -18,6 +18,7 @@ CREATE TABLE statements (
 CREATE INDEX ON statements (teacher_id, month) WHERE teacher_id IS NOT NULL;
 
 CREATE TABLE statement_lines (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   unit_id uuid NOT NULL,
   statement_id uuid NOT NULL,
   position integer NOT NULL,
@@ -30,7 +31,7 @@ CREATE TABLE statement_lines (
   quantity numeric,
   rate numeric,
   amount money_amount NOT NULL,
-  PRIMARY KEY (statement_id, position),
+  UNIQUE (statement_id, position),
   FOREIGN KEY (unit_id, statement_id) REFERENCES statements (unit_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON statement_lines (unit_id, date);

@@ -22,6 +22,7 @@ const tableByTarget = {
 /** The unique keys whose collisions workflows/merge resolves in code. */
 const resolvedUniqueKeys = [
   'enrolments: class_id, student_id',
+  'statements: kind, month, teacher_id',
   'users: guardian_id',
   'users: person_id',
   // Only staff close a till, and staff accounts are never merged.
@@ -64,6 +65,7 @@ const impersonalTables = [
   'second_factors',
   'sessions',
   'settings',
+  'statements',
   'templates',
   'unit_counters',
   'units',
