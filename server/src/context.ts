@@ -50,9 +50,9 @@ interface NonUserActor {
   displayName: null;
 }
 
-/** A guardian or student who writes on WhatsApp, with or without an account. */
+/** Someone without a session, whom a WhatsApp number or a private link identifies. */
 interface ContactActor {
-  role: 'guardian' | 'student';
+  role: UserRole;
   userId: null;
   personId: string | null;
   guardianId: string | null;

@@ -13,6 +13,7 @@ import { checkoutRoutes } from './modules/checkout/routes.js';
 import { holidayRoutes } from './modules/classes/holidays/holidayRoutes.js';
 import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
 import { roomRoutes } from './modules/classes/rooms/roomRoutes.js';
+import { timetableRoutes } from './modules/classes/timetable/timetableRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { acceptancePageRoutes } from './modules/documents/acceptance/pageRoutes.js';
@@ -63,6 +64,7 @@ import { staffTwoFactorRoutes } from './modules/users/twoFactorRoutes.js';
 import { bankLineRoutes } from './workflows/bankStatements/lines/lineRoutes.js';
 import { whatsAppTemplateRoutes } from './modules/whatsAppTemplates/routes.js';
 import { bankStatementRoutes } from './workflows/bankStatements/routes.js';
+import { calendarFeedRoutes } from './workflows/calendarFeeds/routes.js';
 import { classWorkflowRoutes } from './workflows/classes/routes.js';
 import { enrolmentChangeRoutes } from './workflows/enrolmentChanges/routes.js';
 import { enrolmentWorkflowRoutes } from './workflows/enrolments/routes.js';
@@ -144,6 +146,8 @@ export const routes: Route[] = [
   ...creditRoutes,
   ...holidayRoutes,
   ...roomRoutes,
+  ...timetableRoutes,
+  ...calendarFeedRoutes,
   ...termRoutes,
   ...studentMoveRoutes,
   ...seatHoldRoutes,

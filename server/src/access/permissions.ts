@@ -73,6 +73,7 @@ export const permissions = [
   // Portal
   'portal.read',
   'portal.pay',
+  'calendar.subscribe', // The caller's own lessons.
 ] as const;
 
 export type Permission = (typeof permissions)[number];

@@ -44,6 +44,7 @@ const familyPermissions: Permission[] = [
   ...studentRecordPermissions,
   'portal.read',
   'portal.pay',
+  'calendar.subscribe',
 ];
 
 const teacherPermissions: Permission[] = [
@@ -52,6 +53,7 @@ const teacherPermissions: Permission[] = [
   'classes.teach',
   'pay.read',
   'pay.query',
+  'calendar.subscribe',
   'announcements.send',
   'attendance.record',
   'grades.record',

@@ -1,6 +1,7 @@
 export const contentTypes = {
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
   html: 'text/html',
+  ics: 'text/calendar',
   pdf: 'application/pdf',
   jpg: 'image/jpeg',
   png: 'image/png',

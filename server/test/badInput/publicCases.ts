@@ -47,6 +47,10 @@ export const publicCases: AccessCases = {
   confirmEmailChange: () => ({ body: { token: 'unknown' } }),
   getPasswordPage: async ({ admin }) => ({ query: { token: (await inviteTestUser(admin)).token } }),
   setPassword: async ({ admin }) => ({ body: { token: (await inviteTestUser(admin)).token, password } }),
+  getCalendarFeed: async ({ student }) => {
+    const { url } = await readBody(student.post('/calendar-feeds'));
+    return { query: { token: new URL(url).searchParams.get('token') } };
+  },
   getContractPage: requestLinkedContract,
   submitContractPage: async (owners) => ({
     ...(await requestLinkedContract(owners)),

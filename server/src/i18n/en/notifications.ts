@@ -64,6 +64,10 @@ export const notifications = {
       title: 'Lesson cancelled',
       body: 'The {{className}} lesson on {{date}} at {{start}} is cancelled. The make-up is on {{replacementDate}} at {{replacementStart}}.',
     },
+    room_changed: {
+      title: 'Change of room',
+      body: 'The {{className}} lesson on {{date}} at {{start}} is in another room: {{room}}.',
+    },
     lesson_restored: {
       title: 'Lesson is back on',
       body: 'The {{className}} lesson on {{date}} at {{start}} will take place after all.',

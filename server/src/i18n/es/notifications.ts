@@ -64,6 +64,10 @@ export const notifications = {
       title: 'Clase cancelada',
       body: 'La clase de {{className}} del {{date}} a las {{start}} está cancelada. Se recupera el {{replacementDate}} a las {{replacementStart}}.',
     },
+    room_changed: {
+      title: 'Cambio de aula',
+      body: 'La clase de {{className}} del {{date}} a las {{start}} cambia de aula: {{room}}.',
+    },
     lesson_restored: {
       title: 'La clase se mantiene',
       body: 'Al final sí habrá clase de {{className}} el {{date}} a las {{start}}.',

@@ -1,5 +1,6 @@
 export { auth } from './auth.js';
 export { branding } from './branding.js';
+export { calendarFeeds } from './calendarFeeds.js';
 export { checkout } from './checkout.js';
 export { common } from './common.js';
 export { documents } from './documents.js';

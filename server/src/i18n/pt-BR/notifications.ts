@@ -64,6 +64,10 @@ export const notifications = {
       title: 'Aula cancelada',
       body: 'A aula de {{className}} de {{date}}, às {{start}}, foi cancelada. A reposição será em {{replacementDate}}, às {{replacementStart}}.',
     },
+    room_changed: {
+      title: 'Troca de sala',
+      body: 'A aula de {{className}} de {{date}}, às {{start}}, será em outra sala: {{room}}.',
+    },
     lesson_restored: {
       title: 'A aula está mantida',
       body: 'A aula de {{className}} de {{date}}, às {{start}}, vai acontecer normalmente.',

@@ -4,6 +4,7 @@ import type { Actor, Context, RequestContext } from '../../context.js';
 import { isUniqueViolation } from '../../database/constraintErrors.js';
 import { ConflictError, InvalidFieldError, UnauthenticatedError } from '../../errors/httpErrors.js';
 import { publishEvents } from '../../live/events.js';
+import { revokeUserLinks } from '../links/index.js';
 import { findLoginByEmail, lockLogin, updateLogin, type Login } from './loginQueries.js';
 import { deleteLoginTokens, deletePasswordTokens } from './passwordQueries.js';
 import { deleteLoginSessions, deleteUserSessions } from './sessionQueries.js';
@@ -31,6 +32,7 @@ export async function publishEndedSessions(
 /** Ends the links, sockets and sessions of one membership or invitation. */
 export async function revokeAccess(context: Context, userId: string): Promise<void> {
   await deletePasswordTokens(context, userId);
+  await revokeUserLinks(context, { id: userId });
   await publishEndedSessions(context, await deleteUserSessions(context, userId));
 }
 
@@ -41,6 +43,7 @@ export async function revokeLoginAccess(
   keptSessionId?: string,
 ): Promise<void> {
   await deleteLoginTokens(context, loginId);
+  await revokeUserLinks(context, { loginId });
   await publishEndedSessions(context, await deleteLoginSessions(context, loginId, keptSessionId));
 }
 

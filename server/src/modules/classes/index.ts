@@ -5,6 +5,8 @@ export {
   selectMarkableLessons,
   selectVisibleLessons,
 } from './lessons/lessonQueries.js';
+export { findHolidaysInRange } from './holidays/holidayQueries.js';
+export { holidaySchema, type Holiday } from './holidays/holidaySchemas.js';
 export { attendanceMarkSchema, lessonSchema } from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
 export { isChargedAbsence, lessonUsesHours } from './lessons/privateLessonQueries.js';

@@ -75,6 +75,7 @@ export async function notifyLessonCancelled(
     'lesson_restored',
     'substitute',
     'lesson_assigned',
+    'room_changed',
   ]);
   const event = toLessonEvent(replacement ? 'lesson_replaced' : 'lesson_cancelled', lesson);
   const replacementTime = replacement && {
@@ -136,6 +137,13 @@ export async function notifyLessonEdited(
   if (lesson.status === 'cancelled' || !isUpcoming(context, lesson)) return;
   await withdrawLessonNotifications(context, lesson, ['substitute', 'lesson_assigned']);
   await (isMoved ? notifyLessonMoved : notifyLessonReassigned)(context, previous, lesson);
+}
+
+export async function notifyRoomChanged(context: UnitContext, lesson: Lesson): Promise<void> {
+  await withdrawLessonNotifications(context, lesson, ['room_changed']);
+  if (!lesson.room || lesson.status === 'cancelled' || !isUpcoming(context, lesson)) return;
+  const event = toLessonEvent('room_changed', lesson);
+  await notifyLessonAudience(context, lesson, { ...event, parameters: { ...event.parameters, room: lesson.room } });
 }
 
 function listUpcomingStarts(

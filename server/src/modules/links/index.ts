@@ -1,6 +1,8 @@
 export {
+  countPrivateLinks,
   createPrivateLink,
   deleteExpiredPrivateLinks,
   findPrivateLink,
   revokePrivateLinks,
+  revokeUserLinks,
 } from './queries.js';

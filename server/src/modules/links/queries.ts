@@ -1,8 +1,9 @@
+import { sql } from 'kysely';
 import { generateToken, hashToken } from '../../access/tokens.js';
 import type { Context, UnitContext } from '../../context.js';
 
 /** A token opens only the route of its purpose. */
-type LinkPurpose = 'contract';
+type LinkPurpose = 'calendar' | 'contract';
 
 interface LinkSubject {
   purpose: LinkPurpose;
@@ -31,6 +32,23 @@ export function findPrivateLink({ database, now }: Context, purpose: LinkPurpose
     .where('purpose', '=', purpose)
     .where((link) => link.or([link('expiresAt', 'is', null), link('expiresAt', '>', now)]))
     .executeTakeFirst();
+}
+
+export async function countPrivateLinks({ database, unit }: UnitContext, { purpose, subjectId }: LinkSubject) {
+  const { linkCount } = await database
+    .selectFrom('privateLinks')
+    .select(sql<number>`count(*)::int`.as('linkCount'))
+    .where('unitId', '=', unit.id)
+    .where('purpose', '=', purpose)
+    .where('subjectId', '=', subjectId)
+    .executeTakeFirstOrThrow();
+  return linkCount;
+}
+
+/** Revokes the links whose subject is the membership `id`, or any membership of `loginId`. */
+export async function revokeUserLinks({ database }: Context, users: { id: string } | { loginId: string }) {
+  const userIds = database.selectFrom('users').select('id').where((user) => user.and(users));
+  await database.deleteFrom('privateLinks').where('subjectId', 'in', userIds).execute();
 }
 
 export async function revokePrivateLinks(

@@ -26,30 +26,35 @@ export async function findFamilyClasses(context: UnitContext) {
   return rows;
 }
 
-/** The lessons of the actor's students, each with those of them who attend it. */
-function selectFamilyLessons(context: UnitContext) {
-  return selectLessonDetails(context).select(
-    sql<string[]>`array(
-      select distinct student_id from enrolments
-      where class_id = lessons.class_id and is_in_class(enrolments, lessons.date)
-        and ${matchStudentScope(context, 'enrolments.studentId')})`.as('studentIds'),
-  );
+/** For a row of `lessons`: the actor's students who attend it. */
+export function selectFamilyStudentIds(context: UnitContext) {
+  return sql<string[]>`array(
+    select distinct student_id from enrolments
+    where class_id = lessons.class_id and is_in_class(enrolments, lessons.date)
+      and ${matchStudentScope(context, 'enrolments.studentId')})`;
 }
 
-export function findFamilyLessons(context: UnitContext, { lessonId, cursor, limit }: FamilyLessonQuery) {
-  let query = selectFamilyLessons(context);
+export function findFamilyLessons(context: UnitContext, filter: FamilyLessonQuery) {
+  const { lessonId, studentId, period, cursor } = filter;
+  const order = period === 'past' ? 'desc' : 'asc';
+  const studentIds = selectFamilyStudentIds(context);
+  let query = selectLessonDetails(context).select([
+    studentIds.as('studentIds'),
+    sql<string | null>`(select name from holidays where id = lessons.holiday_id)`.as('holidayName'),
+  ]);
   query = lessonId
     ? query.where('lessons.id', '=', lessonId)
-    : query.where('lessons.date', '>=', context.today);
+    : query.where('lessons.date', period === 'past' ? '<' : '>=', context.today);
+  if (studentId) query = query.where(sql<SqlBool>`${studentId} = any(${studentIds})`);
   if (cursor) {
-    const sortKey = sql.join(decodeCursor(cursor, lessonSortKeySchema));
-    query = query.where(sql<SqlBool>`(lessons.date, lessons.start, lessons.id) > (${sortKey})`);
+    const sortKey = sql`(${sql.join(decodeCursor(cursor, lessonSortKeySchema))})`;
+    query = query.where(sql`(lessons.date, lessons.start, lessons.id)`, order === 'asc' ? '>' : '<', sortKey);
   }
   return query
-    .orderBy('lessons.date')
-    .orderBy('lessons.start')
-    .orderBy('lessons.id')
-    .limit(getPageLimit({ limit }))
+    .orderBy('lessons.date', order)
+    .orderBy('lessons.start', order)
+    .orderBy('lessons.id', order)
+    .limit(getPageLimit(filter))
     .execute();
 }
 

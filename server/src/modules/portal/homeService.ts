@@ -1,9 +1,10 @@
 import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { toLesson } from '../classes/index.js';
+import { addCalendarDays } from '../../values/dates.js';
+import { findHolidaysInRange, toLesson } from '../classes/index.js';
 import { listNotifications, listOpenChanges } from '../notifications/index.js';
 import { findFamilyClasses, findFamilyLessons, findLatestScores } from './homeQueries.js';
-import type { FamilyHome, FamilyLesson, FamilyLessonQuery } from './schemas.js';
+import type { FamilyHolidays, FamilyHome, FamilyLesson, FamilyLessonQuery } from './schemas.js';
 
 const OTHER_LESSON_COUNT = 4;
 const LATEST_COUNT = 3;
@@ -11,15 +12,21 @@ const LATEST_COUNT = 3;
 const CANDIDATE_LESSON_COUNT = 20;
 // Leaves room for the notifications that other sections show.
 const CANDIDATE_NOTIFICATION_COUNT = 10;
+const HOLIDAY_HORIZON_DAY_COUNT = 366;
 
-/** The lessons of the actor's students from today on, cancelled ones included. */
+/** The lessons of the actor's students in `query.period`, cancelled ones included. */
 export async function listFamilyLessons(
   context: UnitContext,
   query: FamilyLessonQuery,
 ): Promise<Page<FamilyLesson>> {
   const rows = await findFamilyLessons(context, query);
-  const lessons = rows.map((row) => ({ ...toLesson(context, row), studentIds: row.studentIds }));
+  const lessons = rows.map((row) => ({ ...row, ...toLesson(context, row) }));
   return toPage(lessons, query.limit, ({ date, start, id }) => [date, start, id]);
+}
+
+export async function listFamilyHolidays(context: UnitContext): Promise<FamilyHolidays> {
+  const endDate = addCalendarDays(context.today, HOLIDAY_HORIZON_DAY_COUNT);
+  return { items: await findHolidaysInRange(context, { startDate: context.today, endDate }) };
 }
 
 export async function getFamilyHome(context: RequestContext): Promise<FamilyHome> {

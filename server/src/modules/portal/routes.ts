@@ -1,9 +1,10 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getPortalBalance } from './balanceService.js';
-import { getFamilyHome, listFamilyLessons } from './homeService.js';
+import { getFamilyHome, listFamilyHolidays, listFamilyLessons } from './homeService.js';
 import { getPortal } from './queries.js';
 import {
+  familyHolidaysSchema,
   familyHomeSchema,
   familyLessonQuerySchema,
   familyLessonSchema,
@@ -38,6 +39,14 @@ export const portalRoutes = [
     query: familyLessonQuerySchema,
     response: createPageSchema(familyLessonSchema),
     handler: (context, { query }) => listFamilyLessons(context, query),
+  }),
+  defineRoute({
+    operationId: 'listFamilyHolidays',
+    method: 'get',
+    path: '/portal/holidays',
+    permission: 'portal.read',
+    response: familyHolidaysSchema,
+    handler: (context) => listFamilyHolidays(context),
   }),
   defineRoute({
     operationId: 'getPortalBalance',

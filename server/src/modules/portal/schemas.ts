@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { noticeStatusSchema, paymentNoticeSchema } from '../checkout/index.js';
-import { lessonSchema } from '../classes/index.js';
+import { holidaySchema, lessonSchema } from '../classes/index.js';
 import { studentScoreSchema } from '../grades/index.js';
 import { notificationSchema } from '../notifications/index.js';
 
@@ -67,6 +67,8 @@ export const familyLessonSchema = z
     ...lessonSchema.shape,
     /** The caller's students who attend it. */
     studentIds: z.array(z.string()),
+    /** The holiday that cancelled it. */
+    holidayName: z.string().nullable(),
   })
   .meta({ id: 'FamilyLesson' });
 export type FamilyLesson = z.infer<typeof familyLessonSchema>;
@@ -74,8 +76,17 @@ export type FamilyLesson = z.infer<typeof familyLessonSchema>;
 export const familyLessonQuerySchema = pageQuerySchema.extend({
   /** Only this lesson, which may be a past one. */
   lessonId: idSchema.optional(),
+  studentId: idSchema.optional(),
+  /** `upcoming`, the default, starts today. `past` runs backwards from yesterday. */
+  period: z.enum(['upcoming', 'past']).optional(),
 });
 export type FamilyLessonQuery = z.infer<typeof familyLessonQuerySchema>;
+
+export const familyHolidaysSchema = z.object({
+  /** The holidays of the next 12 months, in no order. */
+  items: z.array(holidaySchema.omit({ cancelledLessonCount: true }).meta({ id: 'FamilyHoliday' })),
+});
+export type FamilyHolidays = z.infer<typeof familyHolidaysSchema>;
 
 export const familyHomeSchema = z
   .object({

@@ -93,6 +93,14 @@ export const accessCases: AccessCases = {
   listHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id], sharedWith: 'unit' }),
   createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, sharedWith: 'network' }),
   deleteHoliday: async (owners) => ({ params: { id: (await createHoliday(owners)).id } }),
+  listFamilyHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id], sharedWith: 'unit' }),
+  getTimetable: async (owners) => ({
+    query: { date: '2027-03-15' },
+    privateIds: [(await createRecords(owners)).classId],
+  }),
+  getCalendarFeedStatus: () => ({ sharedWith: 'network' }),
+  createCalendarFeed: () => ({ sharedWith: 'network' }),
+  revokeCalendarFeeds: () => ({ sharedWith: 'network' }),
   listRooms: async (owners) => ({ privateIds: [(await createRoom(owners)).id] }),
   createRoom: () => ({ body: { name: randomUUID() }, sharedWith: 'network' }),
   updateRoom: async (owners) => ({

@@ -9,6 +9,7 @@ import {
   notifyLessonCancelled,
   notifyLessonEdited,
   notifyLessonRestored,
+  notifyRoomChanged,
 } from '../notificationService.js';
 import { fitEndDateToLessons, updateClassRow } from '../queries.js';
 import { recordTeacherChange } from '../replacedTeacherQueries.js';
@@ -155,6 +156,7 @@ export async function updateLesson(
   const inPlaceActivity = isReassigned ? 'lesson_teacher_changed' : 'lesson_room_changed';
   const editedLesson = await completeLessonChange(context, isMoved ? 'lesson_moved' : inPlaceActivity, id);
   if (isMoved || isReassigned) await notifyLessonEdited(context, lesson, editedLesson, isMoved);
+  if (editedLesson.room !== lesson.room) await notifyRoomChanged(context, editedLesson);
   return editedLesson;
 }
 

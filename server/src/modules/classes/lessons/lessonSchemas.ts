@@ -17,6 +17,7 @@ export const lessonSchema = z
     level: z.string(),
     /** The lesson's own room, or else its class's. */
     room: z.string().nullable(),
+    /** A family gets it only until the lesson ends or is cancelled. */
     meetingUrl: z.string().nullable(),
     date: z.string(),
     start: z.string(),
@@ -29,6 +30,8 @@ export const lessonSchema = z
     teacherName: z.string(),
     /** True when `teacherId` is not the class's teacher. */
     hasSubstitute: z.boolean(),
+    /** True when it was added in place of a cancelled lesson. */
+    isReplacement: z.boolean(),
     isClassClosed: z.boolean(),
     /** True for a lesson of an hour package. `classId` is then also the package's id. */
     isPrivate: z.boolean(),

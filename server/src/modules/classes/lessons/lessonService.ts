@@ -13,15 +13,18 @@ import type { Lesson, LessonQuery } from './lessonSchemas.js';
 type LessonRow = Omit<Lesson, 'allowedActions' | 'end' | 'startsAt' | 'endsAt'>;
 
 /** Completes a row of `selectLessonDetails`. */
-export function toLesson({ unit, actor }: UnitContext, row: LessonRow): Lesson {
+export function toLesson({ unit, actor, now }: UnitContext, row: LessonRow): Lesson {
   const startsAt = toInstant(row.date, row.start, unit.timeZone);
+  const endsAt = addMinutes(startsAt, row.minutes);
+  const isJoinable = row.status !== 'cancelled' && endsAt > now;
   const readsStaffFields = hasPermission(actor, 'classes.read');
   return {
     ...row,
     allowedActions: listLessonActions(actor, row),
     end: getEndTime(row),
     startsAt,
-    endsAt: addMinutes(startsAt, row.minutes),
+    endsAt,
+    meetingUrl: readsStaffFields || isJoinable ? row.meetingUrl : null,
     note: readsStaffFields ? row.note : null,
   };
 }

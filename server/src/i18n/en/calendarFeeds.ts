@@ -1,0 +1,4 @@
+export const calendarFeeds = {
+  cancelled: 'Cancelled: {{title}}',
+  teacher: 'Teacher: {{teacherName}}',
+};

@@ -1,0 +1,4 @@
+export const calendarFeeds = {
+  cancelled: 'Cancelada: {{title}}',
+  teacher: 'Docente: {{teacherName}}',
+};

@@ -1,0 +1,15 @@
+import { defineRoute } from '../../../http/defineRoute.js';
+import { timetableQuerySchema, timetableSchema } from './timetableSchemas.js';
+import { getTimetable } from './timetableService.js';
+
+export const timetableRoutes = [
+  defineRoute({
+    operationId: 'getTimetable',
+    method: 'get',
+    path: '/timetable',
+    permission: 'classes.manage',
+    query: timetableQuerySchema,
+    response: timetableSchema,
+    handler: (context, { query }) => getTimetable(context, query.date),
+  }),
+];
