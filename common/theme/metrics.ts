@@ -1,7 +1,7 @@
 export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 export type Spacing = keyof typeof spacing;
 
-export const radii = { tile: 12, control: 14, card: 20, sheet: 28, pill: 999 };
+export const radii = { block: 8, tile: 12, control: 14, card: 20, sheet: 28, pill: 999 };
 
 export const sizes = { header: 56, row: 62, control: 50, touchTarget: 44, maxContentWidth: 720 };
 

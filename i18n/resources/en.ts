@@ -42,6 +42,7 @@ export { studentMoves } from './studentMoves/en';
 export { tasks } from './tasks/en';
 export { teacherPay } from './teacherPay/en';
 export { terms } from './terms/en';
+export { timetable } from './timetable/en';
 export { trials } from './trials/en';
 export { units } from './units/en';
 export { users } from './users/en';

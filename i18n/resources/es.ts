@@ -42,6 +42,7 @@ export { studentMoves } from './studentMoves/es';
 export { tasks } from './tasks/es';
 export { teacherPay } from './teacherPay/es';
 export { terms } from './terms/es';
+export { timetable } from './timetable/es';
 export { trials } from './trials/es';
 export { units } from './units/es';
 export { users } from './users/es';

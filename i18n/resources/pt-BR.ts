@@ -42,6 +42,7 @@ export { studentMoves } from './studentMoves/pt-BR';
 export { tasks } from './tasks/pt-BR';
 export { teacherPay } from './teacherPay/pt-BR';
 export { terms } from './terms/pt-BR';
+export { timetable } from './timetable/pt-BR';
 export { trials } from './trials/pt-BR';
 export { units } from './units/pt-BR';
 export { users } from './users/pt-BR';

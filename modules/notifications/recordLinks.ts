@@ -41,7 +41,7 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
     icon: 'calendar-outline',
     tone: 'warning',
     getHref: ({ recordId, kind }, isFamily) => {
-      if (isFamily) return `/agenda?lessonId=${recordId}`;
+      if (isFamily) return `/my-lessons/${recordId}`;
       // The teacher who was replaced may no longer be able to open the lesson.
       return kind === 'substitute' ? '/classes?view=agenda' : `/lessons/${recordId}`;
     },

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
+import { spacing } from '../../theme';
 import type { IconName } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { ListRow } from '../lists/ListRow';
@@ -20,6 +22,8 @@ export interface SheetAction {
 interface ActionSheetProps {
   title: string;
   subtitle?: string;
+  /** Shown above the actions. */
+  header?: ReactNode;
   /** A false entry is skipped, so an action can be conditional. */
   actions: (SheetAction | false)[];
   onClose(): void;
@@ -31,11 +35,12 @@ export function closeSheetThen(closeSheet: () => void, nextStep: () => unknown):
   setTimeout(nextStep, MODAL_DISMISSAL_MS);
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ header, actions, ...sheetProps }: ActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <Sheet layout="rows" {...sheetProps}>
+      {header && <View style={styles.header}>{header}</View>}
       {actions
         .filter((action) => action !== false)
         .map(({ label, icon, description, isDestructive, needsConnection, onPress }) => (
@@ -54,3 +59,5 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

@@ -15,7 +15,7 @@ defineScreens([
   { name: 'notifications-teacher', role: 'teacher', path: '/notifications' },
   { name: 'notification-preferences', role: 'guardian', path: '/settings/my-notifications' },
   { name: 'notification-settings', path: '/settings/notifications', hasEmptyState: true },
-  { name: 'family-agenda', role: 'guardian', path: createRecordPath('lesson', '/agenda?lessonId=') },
+  { name: 'family-lesson-changed', role: 'guardian', path: createRecordPath('lesson', '/my-lessons/') },
   { name: 'announcements', path: '/announcements', hasEmptyState: true },
   { name: 'announcement', path: getAnnouncementPath },
   {

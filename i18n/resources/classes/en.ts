@@ -30,7 +30,6 @@ export const classes = {
     name: 'Name',
     level: 'Level',
     teacher: 'Teacher',
-    room: 'Room',
     capacity: 'Capacity',
     schedule: 'Schedule',
     weekdays: 'Days of the week',
@@ -133,6 +132,7 @@ export const classes = {
     lesson: {
       actionsLabel: 'Change the {{className}} lesson of {{date}}',
       cancelled: 'Cancelled',
+      replacement: 'Replacement',
       unmarked: 'Attendance due',
       substitute: 'Substitute',
       held: 'Attendance taken',

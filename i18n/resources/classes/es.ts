@@ -32,7 +32,6 @@ export const classes: typeof english = {
     name: 'Nombre',
     level: 'Nivel',
     teacher: 'Profesor',
-    room: 'Aula',
     capacity: 'Plazas',
     schedule: 'Horario',
     weekdays: 'Días de la semana',
@@ -135,6 +134,7 @@ export const classes: typeof english = {
     lesson: {
       actionsLabel: 'Cambiar la clase de {{className}} del {{date}}',
       cancelled: 'Cancelada',
+      replacement: 'Sustitución',
       unmarked: 'Sin pasar lista',
       substitute: 'Suplencia',
       held: 'Lista pasada',

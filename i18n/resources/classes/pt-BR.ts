@@ -32,7 +32,6 @@ export const classes: typeof english = {
     name: 'Nome',
     level: 'Nível',
     teacher: 'Professor',
-    room: 'Sala',
     capacity: 'Vagas',
     schedule: 'Horários',
     weekdays: 'Dias da semana',
@@ -135,6 +134,7 @@ export const classes: typeof english = {
     lesson: {
       actionsLabel: 'Alterar a aula de {{className}} em {{date}}',
       cancelled: 'Cancelada',
+      replacement: 'Reposição',
       unmarked: 'Sem chamada',
       substitute: 'Substituição',
       held: 'Chamada feita',

@@ -17,6 +17,7 @@ export const navigation = {
   textbook: 'Textbook',
   inventory: 'Inventory',
   catalogue: 'Catalogue',
+  agenda: 'Agenda',
   documents: 'Documents',
   announcements: 'Announcements',
   tasks: 'Tasks',

@@ -19,6 +19,7 @@ export const navigation: typeof english = {
   textbook: 'Libro',
   inventory: 'Inventario',
   catalogue: 'Catálogo',
+  agenda: 'Agenda',
   documents: 'Documentos',
   announcements: 'Comunicados',
   tasks: 'Tareas',

@@ -19,6 +19,7 @@ export const navigation: typeof english = {
   textbook: 'Livro',
   inventory: 'Estoque',
   catalogue: 'Catálogo',
+  agenda: 'Agenda',
   documents: 'Documentos',
   announcements: 'Comunicados',
   tasks: 'Tarefas',

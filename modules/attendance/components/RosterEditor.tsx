@@ -15,7 +15,7 @@ import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { useLessonActions } from '@/modules/classes';
+import { JoinLessonButton, useLessonActions } from '@/modules/classes';
 import { BookTrialRow } from '@/modules/leads';
 import { useDiscardDraft } from '../hooks/useDiscardDraft';
 import { useRosterActions } from '../hooks/useRosterActions';
@@ -103,6 +103,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       {roster.status === 'cancelled' && <Notice tone="warning" message={t('roster.cancelled')} />}
       {actions.isFuture && roster.status === 'scheduled' && <Notice message={t('roster.future')} />}
       <OutboxStatus lessonId={roster.id} />
+      <JoinLessonButton lesson={roster} />
       <RosterStudents roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
       {isOpen && excusedCount > 0 && <Notice message={t('roster.excusedNotice', { count: excusedCount })} />}
       {roster.status === 'held' && unmarkedStudentCount > 0 && (

@@ -8,6 +8,7 @@ import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
 import { MoneyField, TextField } from '@/common/forms/TextField';
 import { PersonField } from '@/modules/people';
+import { RoomField } from '../rooms/RoomField';
 import { billingModes } from '../validation/classForm';
 import { SchedulePreview } from './SchedulePreview';
 import { SlotFields, type ClassFormControl } from './SlotFields';
@@ -20,7 +21,7 @@ interface ClassFieldsProps {
 }
 
 export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): ReactElement {
-  const { t } = useTranslation('classes');
+  const { t } = useTranslation(['classes', 'timetable']);
   const isMonthly = useWatch({ control, name: 'billingMode' }) === 'monthly';
   return (
     <>
@@ -44,7 +45,15 @@ export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): 
         <TextField control={control} name="capacity" label={t('form.capacity')} kind="integer" grows />
       </Row>
       <PersonField control={control} name="teacher" label={t('form.teacher')} kind="teacher" />
-      <TextField control={control} name="room" label={t('form.room')} kind="name" />
+      <RoomField control={control} name="room" />
+      <TextField
+        control={control}
+        name="meetingUrl"
+        label={t('timetable:online.link')}
+        hint={t('timetable:online.linkHint')}
+        placeholder="https://"
+        kind="url"
+      />
       <Section title={t('form.schedule')}>
         <Column gap="lg">
           <DateField control={control} name="startDate" label={t('form.startDate')} />

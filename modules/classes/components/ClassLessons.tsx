@@ -2,19 +2,17 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
-import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { Chip, ChipRow } from '@/common/components/controls/Chip';
 import { RowGroup } from '@/common/components/layout/Card';
 import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
 import { QueryView } from '@/common/feedback/QueryView';
-import { showToast } from '@/common/feedback/toastStore';
 import { addCalendarDays } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { useLessonActions } from '../hooks/useLessonActions';
-import { LessonFormSheet, type LessonInput } from './calendar/LessonFormSheet';
+import { AddLessonSheet } from './calendar/AddLessonSheet';
 import { LessonRow } from './calendar/LessonRow';
 
 const PAGE_SIZE = 20;
@@ -23,26 +21,18 @@ const periods = ['upcoming', 'past'] as const;
 export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
   const { t } = useTranslation('classes');
   const today = useFormatter().getToday();
-  const { id, status, teacherId, teacherName } = schoolClass;
+  const { id, status } = schoolClass;
   const [period, setPeriod] = useState<(typeof periods)[number]>(
     status === 'ended' || status === 'closed' ? 'past' : 'upcoming',
   );
   const { openActions, sheet } = useLessonActions();
   const addSheet = useDisclosure();
-  const createLesson = useApiMutation('post', '/classes/{id}/lessons');
   const periodQuery =
     period === 'upcoming' ? { from: today } : { to: addCalendarDays(today, -1), order: 'desc' as const };
   const lessons = useApiList('/classes/{id}/lessons', {
     path: { id },
     query: { ...periodQuery, limit: PAGE_SIZE },
   });
-  const { start = '', minutes = 60 } = schoolClass.slots[0] ?? {};
-
-  async function addLesson(body: LessonInput): Promise<void> {
-    await createLesson.mutateAsync({ path: { id }, body });
-    showToast(t('calendar.add.done'));
-    addSheet.close();
-  }
 
   return (
     <>
@@ -80,17 +70,7 @@ export function ClassLessons({ schoolClass }: { schoolClass: Schemas['Class'] })
       </QueryView>
       <LoadMoreButton list={lessons} />
       {sheet}
-      {addSheet.isOpen && (
-        <LessonFormSheet
-          title={t('calendar.add.title')}
-          subtitle={schoolClass.name}
-          submitLabel={t('calendar.add.submit')}
-          fields="all"
-          lesson={{ classId: id, date: '', start, minutes, teacherId, teacherName }}
-          onSubmit={addLesson}
-          onClose={addSheet.close}
-        />
-      )}
+      {addSheet.isOpen && <AddLessonSheet schoolClass={schoolClass} onClose={addSheet.close} />}
     </>
   );
 }

@@ -29,7 +29,7 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 }
 
 export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
-  const { t } = useTranslation('classes');
+  const { t } = useTranslation(['classes', 'timetable']);
   const { formatDateRange, formatMoney, formatSlots } = useFormatter();
   const canManage = usePermissions().hasPermission('classes.manage');
   const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
@@ -83,7 +83,11 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
         <Column gap="sm">
           <IconLine
             icon="time-outline"
-            text={joinDetails(formatSlots(schoolClass.slots), formatRoom(schoolClass.room))}
+            text={joinDetails(
+              formatSlots(schoolClass.slots),
+              formatRoom(schoolClass.room),
+              schoolClass.meetingUrl && t('timetable:grid.online'),
+            )}
           />
           <IconLine
             icon="calendar-outline"

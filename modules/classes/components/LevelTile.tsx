@@ -6,7 +6,12 @@ import { radii, tones, useColors, type Tone } from '@/common/theme';
 const MAX_LABEL_LENGTH = 3;
 const toneByInitial: Record<string, Tone> = { A: 'success', B: 'primary', C: 'accent' };
 
-/** A short level such as B1, or the first two letters of a longer one. CEFR bands have their own tones. */
+/** CEFR bands have their own tones. */
+export function getLevelTone(level: string): Tone {
+  return (level.length <= MAX_LABEL_LENGTH && toneByInitial[level.charAt(0)]) || 'info';
+}
+
+/** A short level such as B1, or the first two letters of a longer one. */
 export function LevelTile({
   level,
   size = 'regular',
@@ -16,7 +21,7 @@ export function LevelTile({
 }): ReactElement {
   const characters = [...level];
   const isShort = characters.length <= MAX_LABEL_LENGTH;
-  const { foreground, background } = tones[(isShort && toneByInitial[level.charAt(0)]) || 'info'];
+  const { foreground, background } = tones[getLevelTone(level)];
   return (
     <View aria-hidden style={[styles.tile, styles[size], { backgroundColor: useColors()[background] }]}>
       <Text variant={size === 'large' ? 'title' : 'label'} color={foreground} allowFontScaling={false}>

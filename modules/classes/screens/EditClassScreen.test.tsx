@@ -11,6 +11,7 @@ const schoolClass = {
   teacherId: '2',
   teacherName: 'Marta Lopes',
   room: null,
+  meetingUrl: null,
   capacity: 12,
   startDate: '2027-02-01',
   endDate: '2027-06-30',

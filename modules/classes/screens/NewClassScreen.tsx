@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { goBack } from '@/common/components/layout/ScreenHeader';
 import { showToast } from '@/common/feedback/toastStore';
+import { getIsoWeekday } from '@/common/format/calendar';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { ClassFields } from '../components/ClassFields';
-import { classFormSchema, toClassFormValues } from '../validation/classForm';
+import { classFormSchema, emptySlotGroup, toClassFormValues } from '../validation/classForm';
 
 /**
- * The `teacherId` and `teacherName` parameters of the route preset the teacher. With `from=picker`, saving
+ * The `teacherId` and `teacherName` parameters of the route preset the teacher, `room` the room, and `date`
+ * with `start` the first lesson. With `from=picker`, saving
  * returns to the form that needs the class.
  */
 export function NewClassScreen(): ReactElement {
@@ -18,10 +20,16 @@ export function NewClassScreen(): ReactElement {
   const {
     teacherId,
     teacherName = '',
+    room = '',
+    date,
+    start,
     from,
   } = useLocalSearchParams<{
     teacherId?: string;
     teacherName?: string;
+    room?: string;
+    date?: string;
+    start?: string;
     from?: 'picker';
   }>();
   const createClass = useApiMutation('post', '/classes');
@@ -30,6 +38,9 @@ export function NewClassScreen(): ReactElement {
     defaultValues: {
       ...toClassFormValues(),
       teacher: teacherId ? { id: teacherId, fullName: teacherName } : null,
+      room,
+      ...(date &&
+        start && { startDate: date, slots: [{ ...emptySlotGroup, weekdays: [getIsoWeekday(date)], start }] }),
     },
     async onSubmit(body) {
       const { id, lessonCount } = await createClass.mutateAsync({ body });

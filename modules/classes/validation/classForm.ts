@@ -5,6 +5,7 @@ import {
   allowBlank,
   requireAmount,
   requireDate,
+  requireHttpsUrl,
   requireNumber,
   requireSelection,
   requireText,
@@ -16,6 +17,10 @@ export type ClassInput = ApiInput<'post', '/classes'>['body'];
 
 export function requireLessonMinutes(): z.ZodType<number, string> {
   return requireNumber({ min: 5, max: 720 });
+}
+
+export function requireRoomName(): z.ZodType<string, string> {
+  return requireText(60);
 }
 
 /** The form groups the slots that share a start and a duration. */
@@ -44,7 +49,8 @@ export const classFormSchema = z
     name: requireText(120),
     level: requireText(60),
     teacher: requireSelection<PersonReference>(),
-    room: allowBlank(requireText(60)),
+    room: allowBlank(requireRoomName()),
+    meetingUrl: allowBlank(requireHttpsUrl()),
     capacity: requireNumber({ min: 1, max: 1000 }),
     billingMode: z.enum(billingModes),
     tuitionAmount: allowBlank(requireAmount({ allowsZero: true })),
@@ -72,6 +78,7 @@ export function toClassFormValues(schoolClass?: Schemas['ClassSummary']): ClassF
     level: schoolClass?.level ?? '',
     teacher: schoolClass ? { id: schoolClass.teacherId, fullName: schoolClass.teacherName } : null,
     room: schoolClass?.room ?? '',
+    meetingUrl: schoolClass?.meetingUrl ?? '',
     capacity: String(schoolClass?.capacity ?? 12),
     startDate: schoolClass?.startDate ?? getToday(),
     endDate: schoolClass?.endDate ?? '',

@@ -21,6 +21,7 @@ const drawerItems: DrawerItem[] = [
   { label: 'myPay', icon: 'cash-outline', screen: 'my-pay' },
   { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
   { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
+  { label: 'agenda', icon: 'calendar-outline', screen: 'agenda' },
   { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
   { label: 'tasks', icon: 'checkmark-done-outline', screen: 'tasks/index' },
   { label: 'inbox', icon: 'chatbubbles-outline', screen: 'conversations/index' },

@@ -66,6 +66,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'enrolments/new': { permission: 'enrolments.manage', isModal: true },
   'people/[id]/agenda': { permission: 'classes.manage' },
   holidays: { permission: 'classes.manage' },
+  rooms: { permission: 'classes.manage' },
   'settings/passing': { permission: 'settings.manage', isModal: true },
   // Attendance and grades
   'lessons/[id]': { permission: 'attendance.record' },
@@ -151,6 +152,8 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'pending-requests': { permission: 'requests.read', scope: 'any' },
   // Portal
   agenda: { permission: 'portal.read' },
+  'my-lessons/[id]': { permission: 'portal.read' },
+  'calendar-feed': { permission: 'calendar.subscribe' },
   'pay/[ids]': { permission: 'portal.pay', isModal: true },
   'settings/payment-details': { permission: 'paymentDetails.manage', isModal: true },
 };

@@ -24,6 +24,12 @@ export const settingsLinks: SettingsLink[] = [
     href: '/holidays',
   },
   {
+    title: 'timetable:rooms.title',
+    subtitle: 'timetable:rooms.subtitle',
+    icon: 'location-outline',
+    href: '/rooms',
+  },
+  {
     title: 'finance:autoCollection.title',
     subtitle: 'finance:autoCollection.summary',
     icon: 'repeat-outline',

@@ -19,7 +19,15 @@ async function subscribe(user: TestUser) {
     return calendar.getAllSubcomponents('vevent').map((component) => {
       const { uid, sequence, summary, location, startDate, endDate } = new ICAL.Event(component);
       const status = component.getFirstPropertyValue('status');
-      return { uid, sequence, summary, location, status, start: startDate.toString(), end: endDate.toString() };
+      return {
+        uid,
+        sequence,
+        summary,
+        location,
+        status,
+        start: startDate.toString(),
+        end: endDate.toString(),
+      };
     });
   }
 
@@ -61,7 +69,9 @@ describe('events', () => {
 
   test("a change of the class's slots raises the sequence", async () => {
     const { admin, classId, lessonId, feed } = await createSubscribedFamily();
-    await readBody(admin.patch(`/classes/${classId}`, { slots: [{ weekday: 3, start: '09:00', minutes: 60 }] }));
+    await readBody(
+      admin.patch(`/classes/${classId}`, { slots: [{ weekday: 3, start: '09:00', minutes: 60 }] }),
+    );
     expect(await feed.findEvent(lessonId)).toMatchObject({ start: '2027-03-24T08:00:00Z', sequence: 1 });
   });
 
@@ -86,13 +96,20 @@ describe('events', () => {
     const { admin, feed } = await createSubscribedFamily();
     const holiday = { name: 'Easter', startDate: '2027-03-26', endDate: '2027-03-29' };
     const { id } = await readBody(admin.post('/holidays', holiday));
-    expect(await feed.findEvent(id)).toMatchObject({ summary: 'Easter · Centro', start: '2027-03-26', end: '2027-03-30' });
+    expect(await feed.findEvent(id)).toMatchObject({
+      summary: 'Easter · Centro',
+      start: '2027-03-26',
+      end: '2027-03-30',
+    });
   });
 
   test("iCalendar syntax in a class's name and room stays text", async () => {
     const name = 'A, B; C\\D\nEND:VEVENT';
     const { lessonId, feed } = await createSubscribedFamily({ name, room: 'Sala; Três' });
-    expect(await feed.findEvent(lessonId)).toMatchObject({ summary: `Bruno · ${name}`, location: 'Centro, Sala; Três' });
+    expect(await feed.findEvent(lessonId)).toMatchObject({
+      summary: `Bruno · ${name}`,
+      location: 'Centro, Sala; Três',
+    });
   });
 
   test('a carriage return in a name starts no property', async () => {
@@ -145,7 +162,12 @@ describe('access', () => {
 
   test('a new password ends the feed', async () => {
     const { guardian, feed } = await createSubscribedFamily();
-    await readBody(guardian.put('/auth/me/password', { currentPassword: TEST_PASSWORD, password: 'another long password' }));
+    await readBody(
+      guardian.put('/auth/me/password', {
+        currentPassword: TEST_PASSWORD,
+        password: 'another long password',
+      }),
+    );
     expect(await feed.getStatus()).toBe(404);
   });
 

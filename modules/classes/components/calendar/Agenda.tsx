@@ -18,6 +18,8 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 import { PersonPickerSheet, type PersonReference } from '@/modules/people';
 import { useLessonActions } from '../../hooks/useLessonActions';
+import type { Grouping } from '../../timetable/columns';
+import { Timetable } from '../../timetable/Timetable';
 import { LessonRow } from './LessonRow';
 import { OtherUnitLessonRow } from './OtherUnitLessonRow';
 import { WeekStrip } from './WeekStrip';
@@ -30,8 +32,15 @@ function compareLessons(first: AgendaLesson, second: AgendaLesson): number {
   return first.date.localeCompare(second.date) || first.startsAt.localeCompare(second.startsAt);
 }
 
-/** The body of a Screen. With `teacherId` it shows that teacher; without, staff can filter by any teacher. */
-export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
+interface AgendaProps {
+  /** Shows only this teacher. Without it, staff can filter by any teacher. */
+  teacherId?: string;
+  /** Shows the day as a grid, with these columns, in place of the list. */
+  grouping?: Grouping;
+}
+
+/** The body of a Screen. */
+export function Agenda({ teacherId, grouping }: AgendaProps): ReactElement {
   const { t } = useTranslation('classes');
   const { getToday, formatRelativeDate, formatDateRange } = useFormatter();
   const { hasPermission } = usePermissions();
@@ -45,13 +54,16 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
 
   const week = { from: getWeekStart(date), to: addCalendarDays(getWeekStart(date), 6) };
   const lessons = useAllPages(
-    useApiList('/lessons', { query: { ...week, teacherId: teacherId ?? teacher?.id, limit: MAX_PAGE_SIZE } }),
+    useApiList('/lessons', {
+      query: { ...week, teacherId: grouping ? undefined : (teacherId ?? teacher?.id), limit: MAX_PAGE_SIZE },
+    }),
   );
   const otherUnitQuery = useApiQuery('/other-unit-lessons', { query: week }, { enabled: isOwnAgenda });
   const weekLessons: AgendaLesson[] = [...lessons.items, ...(otherUnitQuery.data?.items ?? [])].sort(
     compareLessons,
   );
-  const { from, to } = span === 'week' ? week : { from: date, to: date };
+  const showsWeek = span === 'week' && !grouping;
+  const { from, to } = showsWeek ? week : { from: date, to: date };
   const holidays = useApiList('/holidays', { query: week }).items.filter(
     (holiday) => holiday.startDate <= to && holiday.endDate >= from,
   );
@@ -67,21 +79,33 @@ export function Agenda({ teacherId }: { teacherId?: string }): ReactElement {
     />
   ));
 
+  const weekStrip = (
+    <WeekStrip
+      date={date}
+      highlightsDate={!showsWeek}
+      countLessons={(day) =>
+        weekLessons.filter((lesson) => lesson.date === day && lesson.status !== 'cancelled').length
+      }
+      onChange={setDate}
+      onSelectDay={(day) => {
+        setDate(day);
+        setSpan('day');
+      }}
+    />
+  );
+
+  if (grouping) {
+    return (
+      <>
+        <Toolbar>{weekStrip}</Toolbar>
+        <Timetable date={date} grouping={grouping} notices={holidayNotices} />
+      </>
+    );
+  }
   return (
     <>
       <Toolbar>
-        <WeekStrip
-          date={date}
-          highlightsDate={span === 'day'}
-          countLessons={(day) =>
-            weekLessons.filter((lesson) => lesson.date === day && lesson.status !== 'cancelled').length
-          }
-          onChange={setDate}
-          onSelectDay={(day) => {
-            setDate(day);
-            setSpan('day');
-          }}
-        />
+        {weekStrip}
         <ChipRow>
           {spans.map((value) => (
             <Chip

@@ -10,19 +10,21 @@ import { DateField } from '@/common/forms/DateField';
 import type { FormChanges } from '@/common/forms/formChanges';
 import { FormSheet } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { requireDate, requireSelection, requireTime } from '@/common/forms/validation';
+import { allowBlank, requireDate, requireSelection, requireTime } from '@/common/forms/validation';
 import { PersonField, type PersonReference } from '@/modules/people';
-import { requireLessonMinutes } from '../../validation/classForm';
+import { RoomField } from '../../rooms/RoomField';
+import { requireLessonMinutes, requireRoomName } from '../../validation/classForm';
 import { ClashNotices } from './ClashNotices';
 import { LessonTimeFields } from './LessonTimeFields';
 
-export type LessonInput = ApiInput<'post', '/classes/{id}/lessons'>['body'];
+type LessonInput = ApiInput<'post', '/classes/{id}/lessons'>['body'];
 
 const lessonFormSchema = z
   .object({
     date: requireDate(),
     start: requireTime(),
     minutes: requireLessonMinutes(),
+    room: allowBlank(requireRoomName()),
     teacher: requireSelection<PersonReference>(),
   })
   .transform(({ teacher, ...occurrence }): LessonInput => ({ ...occurrence, teacherId: teacher.id }));
@@ -32,7 +34,10 @@ interface LessonFormSheetProps {
   subtitle: string;
   submitLabel: string;
   fields: 'time' | 'teacher' | 'all';
-  lesson: Pick<Schemas['Lesson'], 'classId' | 'date' | 'start' | 'minutes' | 'teacherId' | 'teacherName'>;
+  lesson: Pick<
+    Schemas['Lesson'],
+    'classId' | 'date' | 'start' | 'minutes' | 'room' | 'teacherId' | 'teacherName'
+  >;
   onSubmit(input: LessonInput, changes: FormChanges<LessonInput>): Promise<void>;
   onClose(): void;
 }
@@ -71,6 +76,7 @@ export function LessonFormSheet({
       date: lesson.date,
       start: lesson.start,
       minutes: String(lesson.minutes),
+      room: lesson.room ?? '',
       teacher: { id: lesson.teacherId, fullName: lesson.teacherName },
     },
     onSubmit,
@@ -84,6 +90,7 @@ export function LessonFormSheet({
         <>
           <DateField control={control} name="date" label={t('calendar.fields.date')} />
           <LessonTimeFields control={control} startName="start" minutesName="minutes" />
+          <RoomField control={control} name="room" />
         </>
       )}
       {fields !== 'time' && (

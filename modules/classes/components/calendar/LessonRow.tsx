@@ -21,6 +21,8 @@ interface LessonRowProps {
   lesson: Lesson;
   /** Replaces the class's name. */
   title?: string;
+  /** Follows the status, such as the holiday that cancelled the lesson. */
+  remark?: string | null;
   /** `time` suits a list grouped by day, `date` one that spans days, and `class` the lessons of one class. */
   layout?: 'time' | 'date' | 'class';
   /** Leaves the teacher's name out of the `time` layout, for one teacher's agenda. */
@@ -37,25 +39,29 @@ const statusColors = {
   cancelled: 'error',
   unmarked: 'warning',
   substitute: 'accent',
+  replacement: 'info',
 } as const;
 
 function getNotableStatus(lesson: Lesson, takesAttendance: boolean): keyof typeof statusColors | undefined {
   if (lesson.status !== 'scheduled') return lesson.status;
   const hasEnded = new Date(lesson.endsAt) < getServerTime();
   if (hasEnded && takesAttendance) return 'unmarked';
-  return lesson.hasSubstitute && !hasEnded ? 'substitute' : undefined;
+  if (hasEnded) return undefined;
+  if (lesson.isReplacement) return 'replacement';
+  return lesson.hasSubstitute ? 'substitute' : undefined;
 }
 
 export function LessonRow({
   lesson,
   title = lesson.className,
+  remark,
   layout = 'time',
   hidesTeacher,
   unitName,
   onPress,
   onOpenActions,
 }: LessonRowProps): ReactElement {
-  const { t } = useTranslation('classes');
+  const { t } = useTranslation(['classes', 'timetable']);
   const styles = useStyles();
   const { hasPermission } = usePermissions();
   const { formatDate, formatWeekday } = useFormatter();
@@ -69,9 +75,10 @@ export function LessonRow({
     layout === 'time'
       ? [lesson.start, lesson.end]
       : [String(Number(lesson.date.slice(8))), formatDate(lesson.date, 'shortMonth')];
+  const location = joinDetails(formatRoom(lesson.room), lesson.meetingUrl && t('timetable:grid.online'));
   const details = {
-    time: joinDetails(unitName, !hidesTeacher && lesson.teacherName, formatRoom(lesson.room)),
-    date: joinDetails(weekdayAndTime, formatRoom(lesson.room)),
+    time: joinDetails(unitName, !hidesTeacher && lesson.teacherName, location),
+    date: joinDetails(weekdayAndTime, location),
     class: lesson.topic ?? lesson.teacherName,
   };
 
@@ -89,7 +96,7 @@ export function LessonRow({
     <ListRow
       title={layout === 'class' ? weekdayAndTime : title}
       titleColor={isCancelled ? 'secondaryText' : 'text'}
-      subtitle={joinDetails(textStatus && t(`calendar.lesson.${textStatus}`), details[layout])}
+      subtitle={joinDetails(textStatus && t(`calendar.lesson.${textStatus}`), remark, details[layout])}
       subtitleColor={textStatus && statusColors[textStatus]}
       lineCount={2}
       leading={

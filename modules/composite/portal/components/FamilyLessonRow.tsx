@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/common/api/types';
 import { joinDetails } from '@/common/format/text';
@@ -12,5 +13,13 @@ export function FamilyLessonRow({
   layout: 'date' | 'time';
 }): ReactElement {
   const childNames = useChildNames()(lesson.studentIds);
-  return <LessonRow lesson={lesson} title={joinDetails(childNames, lesson.className)} layout={layout} />;
+  return (
+    <LessonRow
+      lesson={lesson}
+      title={joinDetails(childNames, lesson.className)}
+      remark={lesson.holidayName}
+      layout={layout}
+      onPress={() => router.push(`/my-lessons/${lesson.id}`)}
+    />
+  );
 }

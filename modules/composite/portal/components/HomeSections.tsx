@@ -7,6 +7,7 @@ import { Section } from '@/common/components/layout/Section';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
+import { JoinLessonButton } from '@/modules/classes';
 import { ScoreBadge } from '@/modules/grades';
 import { ChangeNotice, NotificationRow } from '@/modules/notifications';
 import { useChildNames } from '../hooks/useChildNames';
@@ -58,6 +59,7 @@ export function HomeSections({ home, students, balanceCard }: HomeSectionsProps)
         <ChangeNotice key={change.id} notification={change} />
       ))}
       <NextLessonCard lesson={nextLesson} />
+      {nextLesson && <JoinLessonButton lesson={nextLesson} />}
       {balanceCard}
       {students.length > 1 ? (
         <ChildrenSection students={students} classes={classes} />

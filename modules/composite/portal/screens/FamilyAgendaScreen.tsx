@@ -1,65 +1,107 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/content/Badge';
-import { Text } from '@/common/components/content/Text';
-import { Card } from '@/common/components/layout/Card';
-import { Row } from '@/common/components/layout/Layout';
+import { IconTile } from '@/common/components/content/IconTile';
+import { FilterChips } from '@/common/components/controls/Chip';
+import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
 import { Screen } from '@/common/components/layout/Screen';
-import { DetailRow } from '@/common/components/lists/DetailRow';
+import { HeaderButton } from '@/common/components/layout/ScreenHeader';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState } from '@/common/feedback/EmptyState';
+import { RefreshFailureNotice } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { FamilyLessonRow } from '../components/FamilyLessonRow';
 import { useChildNames } from '../hooks/useChildNames';
+import { usePortalStudent } from '../hooks/usePortalStudent';
+import { mergeHolidays } from '../mergeHolidays';
 
-function LessonCard({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
-  const { t } = useTranslation(['portal', 'classes']);
-  const { formatDate } = useFormatter();
-  const childNames = useChildNames()(lesson.studentIds);
+const periods = ['upcoming', 'past'] as const;
+
+function HolidayRow({ holiday }: { holiday: Schemas['FamilyHoliday'] }): ReactElement {
+  const { t } = useTranslation('portal');
+  const { formatDateRange } = useFormatter();
+  const { name, startDate, endDate } = holiday;
   return (
-    <Card>
-      <Row justify="space-between" wraps>
-        <Text variant="section" shrinks>
-          {joinDetails(childNames, lesson.className)}
-        </Text>
-        {lesson.status === 'cancelled' && (
-          <Badge label={t('classes:calendar.lesson.cancelled')} tone="error" />
-        )}
-      </Row>
-      <DetailRow label={t('agenda.date')} value={formatDate(lesson.date, 'weekday')} />
-      <DetailRow label={t('agenda.time')} value={`${lesson.start}–${lesson.end}`} />
-      <DetailRow label={t('agenda.teacher')} value={lesson.teacherName} />
-      {lesson.room ? <DetailRow label={t('agenda.room')} value={lesson.room} /> : null}
-    </Card>
+    <ListRow
+      title={name}
+      subtitle={joinDetails(
+        t('agenda.schoolClosed'),
+        startDate !== endDate && formatDateRange(startDate, endDate),
+      )}
+      lineCount={2}
+      leading={<IconTile icon="sunny-outline" tone="accent" />}
+    />
   );
 }
 
-/** The coming lessons of the whole family, under the lesson that a notification opened. */
+/** Every lesson of the family, with the school's holidays. */
 export function FamilyAgendaScreen(): ReactElement {
-  const { t } = useTranslation('portal');
-  const { formatRelativeDate } = useFormatter();
-  const { lessonId } = useLocalSearchParams<{ lessonId?: string }>();
-  const lessons = useApiList('/portal/lessons', { query: {} });
-  const openedQuery = useApiQuery(
-    '/portal/lessons',
-    { query: { lessonId, limit: 1 } },
-    { enabled: Boolean(lessonId) },
-  );
-  const openedLesson = openedQuery.data?.items[0];
+  const { t } = useTranslation(['portal', 'classes', 'timetable']);
+  const { formatRelativeDate, getToday } = useFormatter();
+  const [period, setPeriod] = useState<(typeof periods)[number]>('upcoming');
+  const [studentId, setStudentId] = useState<string>();
+  const students = usePortalStudent().query.data?.students ?? [];
+  const getChildNames = useChildNames();
+  const lessons = useApiList('/portal/lessons', { query: { period, studentId } });
+  const holidaysQuery = useApiQuery('/portal/holidays', {});
+  const entries =
+    period === 'upcoming'
+      ? mergeHolidays(lessons.items, holidaysQuery.data?.items ?? [], getToday())
+      : lessons.items;
+  const childOptions = [
+    { value: undefined, label: t('agenda.everyone') },
+    ...students.map(({ id }) => ({ value: id, label: getChildNames([id]) })),
+  ];
+
   return (
-    <Screen title={t('agenda.title')}>
+    <Screen
+      title={t('agenda.title')}
+      actions={
+        <HeaderButton
+          label={t('timetable:feed.open')}
+          icon="sync-outline"
+          onPress={() => router.push('/calendar-feed')}
+        />
+      }
+      toolbar={
+        <>
+          <SegmentedControl
+            options={periods.map((value) => ({ value, label: t(`classes:detail.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          {students.length > 1 && (
+            <FilterChips options={childOptions} value={studentId} onChange={setStudentId} />
+          )}
+        </>
+      }
+    >
       <PagedList
-        list={lessons}
-        header={openedLesson && <LessonCard lesson={openedLesson} />}
+        list={{ ...lessons, items: entries }}
+        header={
+          holidaysQuery.isError && !lessons.query.isError && <RefreshFailureNotice query={holidaysQuery} />
+        }
         getKey={({ id }) => id}
         getGroupTitle={({ date }) => formatRelativeDate(date)}
-        renderRow={(lesson) => <FamilyLessonRow lesson={lesson} layout="time" />}
-        empty={<EmptyState icon="calendar" title={t('home.noLesson')} message={t('agenda.emptyMessage')} />}
+        renderRow={(entry) =>
+          'classId' in entry ? (
+            <FamilyLessonRow lesson={entry} layout="time" />
+          ) : (
+            <HolidayRow holiday={entry} />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="calendar"
+            title={t(`classes:detail.noLessons.${period}`)}
+            message={t('agenda.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ export interface DemoCourse {
   studentCount: number;
   capacity: number;
   monthlyPrice: number;
+  meetingUrl?: string;
 }
 
 export function createSlots(weekdays: number[], start: string, minutes = 90): Slot[] {
@@ -58,6 +59,7 @@ export const demoCourses: DemoCourse[] = [
     level: 'A2',
     previousLevel: 'A1',
     slots: createSlots([2, 4], '19:30'),
+    meetingUrl: 'https://meet.example/spanish',
     studentCount: 12,
     capacity: 14,
     monthlyPrice: 300,

@@ -52,7 +52,7 @@ async function seedClass(
   term: Term,
   renewedFromClassId?: string,
 ): Promise<Class> {
-  const { level, teacherId, room, capacity, slots } = group;
+  const { level, teacherId, room, meetingUrl, capacity, slots } = group;
   const startDate = addCalendarDays(context.today, term.startOffsetDays);
   const earlierContext = backdateContext(context, addCalendarDays(startDate, -3));
   const schoolClass = await createClass(earlierContext, {
@@ -60,6 +60,7 @@ async function seedClass(
     level,
     teacherId,
     room,
+    meetingUrl,
     capacity,
     slots,
     startDate,

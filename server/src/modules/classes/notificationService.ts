@@ -143,7 +143,10 @@ export async function notifyRoomChanged(context: UnitContext, lesson: Lesson): P
   await withdrawLessonNotifications(context, lesson, ['room_changed']);
   if (!lesson.room || lesson.status === 'cancelled' || !isUpcoming(context, lesson)) return;
   const event = toLessonEvent('room_changed', lesson);
-  await notifyLessonAudience(context, lesson, { ...event, parameters: { ...event.parameters, room: lesson.room } });
+  await notifyLessonAudience(context, lesson, {
+    ...event,
+    parameters: { ...event.parameters, room: lesson.room },
+  });
 }
 
 function listUpcomingStarts(

@@ -34,7 +34,10 @@ export function findPrivateLink({ database, now }: Context, purpose: LinkPurpose
     .executeTakeFirst();
 }
 
-export async function countPrivateLinks({ database, unit }: UnitContext, { purpose, subjectId }: LinkSubject) {
+export async function countPrivateLinks(
+  { database, unit }: UnitContext,
+  { purpose, subjectId }: LinkSubject,
+) {
   const { linkCount } = await database
     .selectFrom('privateLinks')
     .select(sql<number>`count(*)::int`.as('linkCount'))
@@ -47,7 +50,10 @@ export async function countPrivateLinks({ database, unit }: UnitContext, { purpo
 
 /** Revokes the links whose subject is the membership `id`, or any membership of `loginId`. */
 export async function revokeUserLinks({ database }: Context, users: { id: string } | { loginId: string }) {
-  const userIds = database.selectFrom('users').select('id').where((user) => user.and(users));
+  const userIds = database
+    .selectFrom('users')
+    .select('id')
+    .where((user) => user.and(users));
   await database.deleteFrom('privateLinks').where('subjectId', 'in', userIds).execute();
 }
 

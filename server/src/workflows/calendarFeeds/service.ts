@@ -62,7 +62,10 @@ function toLessonEvent(context: UnitContext & { language: Language }, row: FeedL
   };
 }
 
-function toHolidayEvent({ now, unit }: UnitContext, holiday: Omit<Holiday, 'cancelledLessonCount'>): ICalEventData {
+function toHolidayEvent(
+  { now, unit }: UnitContext,
+  holiday: Omit<Holiday, 'cancelledLessonCount'>,
+): ICalEventData {
   return {
     id: holiday.id,
     stamp: now,

@@ -93,7 +93,10 @@ export const accessCases: AccessCases = {
   listHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id], sharedWith: 'unit' }),
   createHoliday: () => ({ body: { name: 'Easter', startDate: '2027-03-26' }, sharedWith: 'network' }),
   deleteHoliday: async (owners) => ({ params: { id: (await createHoliday(owners)).id } }),
-  listFamilyHolidays: async (owners) => ({ privateIds: [(await createHoliday(owners)).id], sharedWith: 'unit' }),
+  listFamilyHolidays: async (owners) => ({
+    privateIds: [(await createHoliday(owners)).id],
+    sharedWith: 'unit',
+  }),
   getTimetable: async (owners) => ({
     query: { date: '2027-03-15' },
     privateIds: [(await createRecords(owners)).classId],

@@ -1,0 +1,1 @@
+export { FamilyLessonScreen as default } from '@/modules/composite/portal/screens/FamilyLessonScreen';

@@ -1,0 +1,1 @@
+export { RoomsScreen as default } from '@/modules/classes/screens/RoomsScreen';

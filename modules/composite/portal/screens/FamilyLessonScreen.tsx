@@ -1,0 +1,102 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
+import { IconTile } from '@/common/components/content/IconTile';
+import { Notice } from '@/common/components/content/Notice';
+import { RowGroup } from '@/common/components/layout/Card';
+import { RecordHeading } from '@/common/components/layout/RecordHeading';
+import { ScrollScreen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
+import { EmptyState } from '@/common/feedback/EmptyState';
+import { QueryView } from '@/common/feedback/QueryView';
+import { formatRoom } from '@/common/format/room';
+import { joinDetails } from '@/common/format/text';
+import { useFormatter } from '@/common/format/useFormatter';
+import { useSession } from '@/common/session/useSession';
+import { JoinLessonButton, LevelTile } from '@/modules/classes';
+import { useChildNames } from '../hooks/useChildNames';
+
+function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
+  const { t } = useTranslation(['portal', 'attendance']);
+  const { formatRelativeDate } = useFormatter();
+  const { unit } = useSession();
+  const childNames = useChildNames()(lesson.studentIds);
+  const { holidayName, room, topic } = lesson;
+  const isCancelled = lesson.status === 'cancelled';
+  return (
+    <>
+      <RecordHeading
+        leading={<LevelTile level={lesson.level} size="large" />}
+        title={lesson.className}
+        subtitle={childNames || unit.name}
+      />
+      {isCancelled && (
+        <Notice
+          tone="error"
+          message={holidayName ? t('agenda.cancelledByHoliday', { holidayName }) : t('agenda.cancelled')}
+        />
+      )}
+      {!isCancelled && lesson.isReplacement && <Notice message={t('agenda.replacement')} />}
+      <JoinLessonButton lesson={lesson} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="time-outline" />}
+          title={formatRelativeDate(lesson.date)}
+          subtitle={joinDetails(
+            `${lesson.start}–${lesson.end}`,
+            t('home.minutes', { minutes: lesson.minutes }),
+          )}
+          lineCount={2}
+        />
+        {room ? (
+          <ListRow
+            leading={<IconTile icon="location-outline" />}
+            title={formatRoom(room)}
+            subtitle={unit.name}
+            lineCount={2}
+          />
+        ) : null}
+        <ListRow
+          leading={<IconTile icon="person-outline" />}
+          title={lesson.teacherName}
+          subtitle={t(lesson.hasSubstitute ? 'attendance:roster.substitute' : 'attendance:roster.teacher')}
+          lineCount={2}
+        />
+        {topic ? (
+          <ListRow
+            leading={<IconTile icon="reader-outline" />}
+            title={topic}
+            subtitle={t('agenda.topic')}
+            lineCount={6}
+          />
+        ) : null}
+      </RowGroup>
+    </>
+  );
+}
+
+export function FamilyLessonScreen(): ReactElement {
+  const { t } = useTranslation('portal');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('/portal/lessons', { query: { lessonId: id, limit: 1 } });
+  return (
+    <ScrollScreen title={t('agenda.lesson')}>
+      <QueryView query={query} skeleton={['card', 3]}>
+        {({ items: [lesson] }) =>
+          lesson ? (
+            <LessonDetails lesson={lesson} />
+          ) : (
+            <EmptyState
+              icon="calendar"
+              title={t('agenda.missingTitle')}
+              message={t('agenda.missingMessage')}
+              action={{ label: t('agenda.title'), onPress: () => router.replace('/agenda') }}
+            />
+          )
+        }
+      </QueryView>
+    </ScrollScreen>
+  );
+}
