@@ -43,6 +43,7 @@ export const studentMoves = {
     note: 'Note for the new unit (optional)',
     submit: 'Send request',
     done: 'Request sent to {{unit}}',
+    ifAcceptedToday: 'If it is accepted today:',
     noUnitsTitle: 'No other unit',
     noUnitsMessage: 'A student can move only to another unit of your network.',
   },

@@ -45,6 +45,7 @@ export const studentMoves: typeof english = {
     note: 'Nota para la nueva sede (opcional)',
     submit: 'Enviar solicitud',
     done: 'Solicitud enviada a {{unit}}',
+    ifAcceptedToday: 'Si se acepta hoy:',
     noUnitsTitle: 'No hay otra sede',
     noUnitsMessage: 'Un alumno solo puede trasladarse a otra sede de tu red.',
   },

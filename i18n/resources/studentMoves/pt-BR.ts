@@ -45,6 +45,7 @@ export const studentMoves: typeof english = {
     note: 'Recado para a nova unidade (opcional)',
     submit: 'Enviar solicitação',
     done: 'Solicitação enviada para {{unit}}',
+    ifAcceptedToday: 'Se for aceita hoje:',
     noUnitsTitle: 'Nenhuma outra unidade',
     noUnitsMessage: 'Um aluno só pode mudar para outra unidade da sua rede.',
   },

@@ -72,7 +72,7 @@ async function seedShortDelivery(
   const order = await placeOrder(context, 21, { lines: createLines(books.slice(6, 8), 4) });
   await priceAsSuggested(franchisorContext, 20, order);
   await confirmOrder(backdateByDays(franchisorContext, 19), order.id);
-  const lines = order.lines.map(({ id, qty }, index) => ({ id, qty: qty - 3 * index }));
+  const lines = order.lines.map(({ id, qty }, index) => ({ id, qty: index === 0 ? 1 : qty }));
   await receiveOrder(backdateByDays(context, 12), order.id, lines);
   await setShortfallReported(backdateByDays(context, 2), order.id, true, 'The carrier lost the second box');
 }

@@ -11,6 +11,8 @@ import { createTestLead } from '../factories/leads.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
 import { createFullClass, createTestRenewalOffer } from '../factories/seatHolds.js';
 import { addTestExtra } from '../factories/teacherPay.js';
+import { requestTestMove } from '../factories/studentMoves.js';
+import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { TERM, type FixtureName } from './raceFixture.js';
 
@@ -52,10 +54,20 @@ async function prepareClosedClass({ admin, studentId, teacherId }) {
   return classId;
 }
 
+async function prepareMove({ server, unitId, admin, studentId }) {
+  const { unit, admin: receiver } = await createTestSchool(server, { parentUnitId: unitId });
+  return { receiver, move: await requestTestMove(admin, studentId, unit.id) };
+}
+
 /** To race a new kind of write against the others, add its entry. */
 export const operations = {
   editPerson: defineOperation(['new', 'archived'], ({ admin, student }) =>
     admin.patch(`/people/${student.id}`, { fullName: `${student.fullName} Neto` }),
+  ),
+  acceptMove: defineOperation(
+    ['enrolled'],
+    (_fixture, { receiver, move }) => receiver.post(`/student-moves/${move.id}/accept`),
+    prepareMove,
   ),
   markAsLeft: defineOperation(['enrolled'], ({ admin, studentId }) =>
     admin.patch(`/people/${studentId}`, { status: 'left' }),

@@ -1,1 +1,2 @@
 export { addGuardian, updateStudentGuardian } from './guardianService.js';
+export { applyStudentDeparture } from './service.js';

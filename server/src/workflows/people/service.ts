@@ -1,5 +1,5 @@
 import type { RequestContext, UnitContext } from '../../context.js';
-import { applyPausedStatus, resumeStudents } from '../../modules/enrolments/index.js';
+import { applyPausedStatus, resumeStudents, type Enrolment } from '../../modules/enrolments/index.js';
 import { eraseDeletedRecords } from '../../modules/activity/index.js';
 import { raiseReassignmentTasks } from '../../modules/classes/index.js';
 import { releaseReservations } from '../../modules/inventory/index.js';
@@ -23,11 +23,16 @@ import {
 import { leaveAllClasses } from '../enrolmentChanges/index.js';
 import { applyPayerChange } from './guardianService.js';
 
-/** A student loses the seats and reserved books, and keeps the account, to pay. A teacher loses the account. */
+/** The student loses the seats and reserved books, and keeps the account, to pay. */
+export async function applyStudentDeparture(context: UnitContext, studentId: string, leavingReason?: Enrolment['leavingReason']): Promise<void> {
+  await leaveAllClasses(context, studentId, leavingReason);
+  await releaseReservations(context, [studentId]);
+}
+
+/** A teacher loses the account. */
 async function applyDeparture(context: RequestContext, person: Person): Promise<void> {
   if (person.kind === 'student') {
-    await leaveAllClasses(context, person.id);
-    await releaseReservations(context, [person.id]);
+    await applyStudentDeparture(context, person.id);
   } else {
     await disablePersonAccount(context, person.id);
     await raiseReassignmentTasks(context, [person]);

@@ -1,10 +1,9 @@
 import { createUnitContext } from '../../access/unitContext.js';
-import { runInTransaction, type RequestContext, type UnitContext } from '../../context.js';
+import { runInTransaction, type RequestContext } from '../../context.js';
 import { lockUnit } from '../../database/unitLock.js';
 import { recordActivity } from '../../modules/activity/index.js';
 import { getFile } from '../../modules/files/index.js';
 import { carryTranscript } from '../../modules/grades/index.js';
-import { releaseReservations } from '../../modules/inventory/index.js';
 import {
   addStudentGuardian,
   createGuardian,
@@ -18,18 +17,11 @@ import {
   type StudentGuardian,
 } from '../../modules/people/index.js';
 import { copyAccount } from '../../modules/users/index.js';
-import { leaveAllClasses } from '../enrolmentChanges/index.js';
+import { applyStudentDeparture } from '../people/index.js';
 import { findMatchingGuardian } from './matchQueries.js';
 import { updateMove } from './queries.js';
 import type { StudentMoveDetail } from './schemas.js';
 import { createSenderContext, getMove, getMoveRow, lockMoveFor, recordMoveActivity } from './service.js';
-
-/** The student leaves as of today. Invoices, payments and accounts stay. */
-async function applyDeparture(senderContext: UnitContext, studentId: string): Promise<void> {
-  await leaveAllClasses(senderContext, studentId, 'moving_away');
-  await releaseReservations(senderContext, [studentId]);
-  await updatePersonRecord(senderContext, studentId, { status: 'left' });
-}
 
 /** Staff notes and a paying company belong to the sending unit, and are not copied. */
 async function copyStudent(context: RequestContext, student: Person): Promise<Person> {
@@ -81,7 +73,8 @@ async function applyMove(context: RequestContext, id: string, existingStudentId?
     isNetworkScope: false,
   };
   const student = await getEditablePerson(senderContext, move.studentId, 'student');
-  await applyDeparture(senderContext, student.id);
+  await applyStudentDeparture(senderContext, student.id, 'moving_away');
+  await updatePersonRecord(senderContext, student.id, { status: 'left' });
 
   const { id: toStudentId, fullName } = existingStudentId
     ? await reactivateStudent(receiverContext, existingStudentId)
