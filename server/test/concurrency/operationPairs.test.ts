@@ -52,6 +52,8 @@ describe('a pair in which one operation invalidates a check of the other', () =>
     ['archived', 'anonymizePerson', 'inviteStudent'],
     ['enrolled', 'removePerson', 'enrolStudent'],
     ['enrolled', 'removePerson', 'renewClass'],
+    ['enrolled', 'acceptMove', 'removePerson'],
+    ['enrolled', 'acceptMove', 'recordPayment'],
     ['enrolled', 'removePerson', 'reopenClass'],
     ['enrolled', 'recordPayment', 'settleInstallment'],
     ['enrolled', 'recordPayment', 'recordReceipt'],
