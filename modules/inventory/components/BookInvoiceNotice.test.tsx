@@ -4,9 +4,11 @@ import { BookInvoiceNotice } from './BookInvoiceNotice';
 
 const textbook = { title: 'Pathways Online', format: 'digital', price: '50.00', issueCharge: null } as const;
 
-test('a digital book with a price is named as raising no invoice', () => {
+test('a digital book with a price is named as raising no invoice', async () => {
   renderComponent(<BookInvoiceNotice books={[textbook]} />);
-  expect(screen.getByText(/No invoice is created for Pathways Online: digital books/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/No invoice is created for Pathways Online: digital books/),
+  ).toBeOnTheScreen();
 });
 
 test('a free book gets no notice', () => {

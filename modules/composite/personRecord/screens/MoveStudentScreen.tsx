@@ -13,7 +13,10 @@ export function MoveStudentScreen(): ReactElement {
   return (
     <EditScreenLoader query={personQuery} title={t('request.title')}>
       {(student) => (
-        <MoveRequestForm student={student} departureNotice={<DepartureNotice studentId={id} heading={t('request.ifAcceptedToday')} />} />
+        <MoveRequestForm
+          student={student}
+          departureNotice={<DepartureNotice studentId={id} heading={t('request.ifAcceptedToday')} />}
+        />
       )}
     </EditScreenLoader>
   );

@@ -24,7 +24,11 @@ import { leaveAllClasses } from '../enrolmentChanges/index.js';
 import { applyPayerChange } from './guardianService.js';
 
 /** The student loses the seats and reserved books, and keeps the account, to pay. */
-export async function applyStudentDeparture(context: UnitContext, studentId: string, leavingReason?: Enrolment['leavingReason']): Promise<void> {
+export async function applyStudentDeparture(
+  context: UnitContext,
+  studentId: string,
+  leavingReason?: Enrolment['leavingReason'],
+): Promise<void> {
   await leaveAllClasses(context, studentId, leavingReason);
   await releaseReservations(context, [studentId]);
 }
