@@ -53,6 +53,7 @@ const pathPrefixesByEntity = {
   person: [...people, ...finance, ...schedule, ...documents, ...inventory, ...leads, '/tasks', '/units'],
   guardian: [...people, ...finance],
   class: [...schedule, '/people'],
+  course: ['/courses', '/classes'],
   lesson: schedule,
   holiday: schedule,
   room: schedule,

@@ -15,6 +15,7 @@ import { lessonRoutes } from './modules/classes/lessons/lessonRoutes.js';
 import { roomRoutes } from './modules/classes/rooms/roomRoutes.js';
 import { timetableRoutes } from './modules/classes/timetable/timetableRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
+import { courseRoutes } from './modules/courses/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { acceptancePageRoutes } from './modules/documents/acceptance/pageRoutes.js';
 import { acceptanceRoutes } from './modules/documents/acceptance/routes.js';
@@ -112,6 +113,7 @@ export const routes: Route[] = [
   ...expenseRoutes,
   ...teacherPayRoutes,
   ...classRoutes,
+  ...courseRoutes,
   ...lessonRoutes,
   ...inventoryRoutes,
   ...templateRoutes,

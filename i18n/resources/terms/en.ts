@@ -78,9 +78,9 @@ export const terms = {
     incomplete: 'Complete the next class’s details below.',
   },
   passMarks: {
-    kept: 'This class keeps the pass marks under which it closed. The school’s have changed since.',
+    kept: 'This class keeps its earlier pass marks. Those of its course or school have changed since.',
     useCurrent: 'Use today’s',
-    current: 'Today’s pass marks replace those under which this class closed.',
+    current: 'Today’s pass marks replace this class’s earlier ones.',
     useKept: 'Keep the earlier ones',
   },
   criteria: {

@@ -80,9 +80,9 @@ export const terms: typeof english = {
     incomplete: 'Completa abajo los datos del siguiente grupo.',
   },
   passMarks: {
-    kept: 'Este grupo conserva los criterios con los que se cerró. Los de la escuela han cambiado.',
+    kept: 'Este grupo conserva sus criterios anteriores. Los del curso o la escuela han cambiado.',
     useCurrent: 'Usar los actuales',
-    current: 'Los criterios actuales sustituyen a aquellos con los que se cerró el grupo.',
+    current: 'Los criterios actuales sustituyen a los anteriores del grupo.',
     useKept: 'Conservar los anteriores',
   },
   criteria: {

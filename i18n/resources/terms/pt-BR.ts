@@ -80,9 +80,9 @@ export const terms: typeof english = {
     incomplete: 'Preencha abaixo os dados da próxima turma.',
   },
   passMarks: {
-    kept: 'Esta turma mantém os critérios com que foi encerrada. Os da escola mudaram desde então.',
+    kept: 'Esta turma mantém os critérios anteriores. Os do curso ou da escola mudaram desde então.',
     useCurrent: 'Usar os atuais',
-    current: 'Os critérios atuais substituem aqueles com que a turma foi encerrada.',
+    current: 'Os critérios atuais substituem os anteriores desta turma.',
     useKept: 'Manter os anteriores',
   },
   criteria: {

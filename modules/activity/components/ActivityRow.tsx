@@ -16,6 +16,7 @@ const tileByEntity: Record<Schemas['ActivityEntity'], ComponentProps<typeof Icon
   user: { icon: 'key-outline', tone: 'neutral' },
   person: { icon: 'person-outline', tone: 'primary' },
   guardian: { icon: 'people-outline', tone: 'primary' },
+  course: { icon: 'school-outline', tone: 'primary' },
   class: { icon: 'calendar-outline', tone: 'primary' },
   lesson: { icon: 'checkmark-done-outline', tone: 'primary' },
   holiday: { icon: 'sunny-outline', tone: 'warning' },

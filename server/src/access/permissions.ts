@@ -24,6 +24,8 @@ export const permissions = [
   'classes.read',
   'classes.manage',
   'classes.teach', // A teacher's own schedule and gradebooks.
+  'courses.manage', // The unit's own courses, and its prices for any course.
+  'courses.publish',
   'lessons.read',
   'enrolments.read',
   'enrolments.manage',

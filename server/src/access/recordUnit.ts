@@ -17,6 +17,7 @@ const tableByPathPrefix = {
   documents: 'documents',
   imports: 'imports',
   classes: 'classes',
+  courses: 'courses',
   lessons: 'lessons',
   holidays: 'holidays',
   rooms: 'rooms',

@@ -103,6 +103,7 @@ const adminPermissions: Permission[] = [
   'bankStatements.manage',
   'books.writeOff',
   'orders.manage',
+  'courses.manage',
   'templates.manage',
   'reports.finance',
   'reports.teaching',
@@ -117,6 +118,7 @@ const franchisorPermissions: Permission[] = [
   'orders.supply',
   'catalogue.manage',
   'credit.manage',
+  'courses.publish',
   'templates.publish',
 ];
 

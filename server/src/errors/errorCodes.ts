@@ -42,6 +42,7 @@ export const errorCodes = [
   'teacher_replaced',
   'class_not_closed',
   'class_in_use',
+  'course_archived',
   'room_in_use',
   'room_name_taken',
   'company_in_use',

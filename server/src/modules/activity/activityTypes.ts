@@ -32,6 +32,10 @@ export const activityTypes = [
   'guardian_removed',
   'guardian_deleted',
   // Classes and enrolments
+  'course_created',
+  'course_updated',
+  'course_archived',
+  'course_price_changed',
   'class_created',
   'class_updated',
   'class_deleted',
@@ -174,6 +178,7 @@ export const activityEntities = [
   'user',
   'person',
   'guardian',
+  'course',
   'class',
   'lesson',
   'holiday',

@@ -13,7 +13,8 @@ export { isChargedAbsence, lessonUsesHours } from './lessons/privateLessonQuerie
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
 export { classRoomName } from './rooms/roomQueries.js';
-export { findClass, selectJoinableClasses, selectVisibleClasses } from './queries.js';
+export { calculateEndDate, repriceClasses, setClassCourse } from './courseService.js';
+export { findClass, findCurrentCourseClasses, selectJoinableClasses, selectVisibleClasses } from './queries.js';
 export {
   countFreeSeats,
   matchCurrentHold,
@@ -30,11 +31,14 @@ export {
   updateClassAndLessons,
 } from './schedule/scheduleService.js';
 export {
+  billingModeSchema,
   classSchema,
   classSummarySchema,
   createClassSchema,
   updateClassSchema,
   type Class,
+  type ClassSummary,
+  type CreateClassInput,
   type UpdateClassInput,
 } from './schemas.js';
 export {

@@ -55,6 +55,7 @@ export function findClasses(context: UnitContext, filter: ClassQuery) {
   if (filter.status === 'open') query = query.where('classes.closedAt', 'is', null);
   else if (filter.status) query = query.where(selectClassStatus(context.today), '=', filter.status);
   if (filter.teacherId) query = query.where('classes.teacherId', '=', filter.teacherId);
+  if (filter.courseId) query = query.where('classes.courseId', '=', filter.courseId);
   if (filter.search) query = query.where(matchSearch('classes.searchName', filter.search));
   if (filter.cursor) {
     const [searchName, id] = decodeCursor(filter.cursor, nameSortKeySchema);
@@ -64,6 +65,17 @@ export function findClasses(context: UnitContext, filter: ClassQuery) {
     .orderBy('classes.searchName')
     .orderBy('classes.id')
     .limit(filter.limit + 1)
+    .execute();
+}
+
+/** The course's classes that have not ended, by first day. */
+export function findCurrentCourseClasses(context: UnitContext, courseId: string) {
+  return selectClassSummaries(context)
+    .where('classes.courseId', '=', courseId)
+    .where('classes.closedAt', 'is', null)
+    .where('classes.endDate', '>=', context.today)
+    .orderBy('classes.startDate')
+    .orderBy('classes.searchName')
     .execute();
 }
 
@@ -81,6 +93,9 @@ export function findClass(context: UnitContext, id: string) {
           .orderBy('nextClasses.startDate', 'desc')
           .limit(1),
       ).as('nextClass'),
+      jsonObjectFrom(
+        row.selectFrom('courses').select(['courses.id', 'courses.name']).whereRef('courses.id', '=', 'classes.courseId'),
+      ).as('course'),
     ])
     .where('classes.id', '=', id)
     .executeTakeFirst();
@@ -114,6 +129,19 @@ export async function updateClassRow(
     .set({ ...values, id })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
+    .execute();
+}
+
+export async function updateClassPrices(
+  { database, unit }: UnitContext,
+  ids: string[],
+  price: Pick<Updateable<Classes>, 'billingMode' | 'tuitionAmount' | 'installmentCount'>,
+) {
+  await database
+    .updateTable('classes')
+    .set(price)
+    .where('unitId', '=', unit.id)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
     .execute();
 }
 

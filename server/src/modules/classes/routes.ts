@@ -5,11 +5,10 @@ import {
   classQuerySchema,
   classSchema,
   classSummarySchema,
-  createClassSchema,
   schedulePreviewInputSchema,
   schedulePreviewSchema,
 } from './schemas.js';
-import { createClass, getClass, listClasses } from './service.js';
+import { getClass, listClasses } from './service.js';
 
 export const classRoutes = [
   defineRoute({
@@ -20,16 +19,6 @@ export const classRoutes = [
     query: classQuerySchema,
     response: createPageSchema(classSummarySchema),
     handler: (context, { query }) => listClasses(context, query),
-  }),
-  defineRoute({
-    operationId: 'createClass',
-    method: 'post',
-    path: '/classes',
-    permission: 'classes.manage',
-    body: createClassSchema,
-    response: classSchema,
-    status: 201,
-    handler: (context, { body }) => createClass(context, body),
   }),
   defineRoute({
     operationId: 'getClass',

@@ -27,7 +27,7 @@ const classStatusSchema = z.enum(['upcoming', 'running', 'ended', 'closed']).met
 export type ClassStatus = z.infer<typeof classStatusSchema>;
 
 /** `monthly` makes `tuitionAmount` the price of one month, and ignores `installmentCount`. */
-const billingModeSchema = z.enum(['course', 'monthly']).meta({ id: 'BillingMode' });
+export const billingModeSchema = z.enum(['course', 'monthly']).meta({ id: 'BillingMode' });
 
 export const classSummarySchema = z
   .object({
@@ -75,6 +75,7 @@ export const classSchema = z
     /** Lessons that are not cancelled. */
     lessonCount: z.number(),
     heldLessonCount: z.number(),
+    course: z.object({ id: z.string(), name: z.string() }).nullable(),
     /** The latest class that renewed this one. */
     nextClass: z.object({ id: z.string(), name: z.string() }).nullable(),
   })
@@ -89,6 +90,8 @@ export const scheduleSchema = z.object({
 export type Schedule = z.infer<typeof scheduleSchema>;
 
 export const createClassSchema = scheduleSchema.extend({
+  /** Gives the class the course's topics, assessments, pass marks and books. */
+  courseId: idSchema.nullish(),
   name: createTextSchema(120),
   level: createTextSchema(60),
   teacherId: idSchema,
@@ -108,6 +111,7 @@ export const classQuerySchema = pageQuerySchema.extend({
   /** `open` is every class that is not closed. */
   status: z.enum(['open', ...classStatusSchema.options]).optional(),
   teacherId: idSchema.optional(),
+  courseId: idSchema.optional(),
   search: searchSchema,
 });
 export type ClassQuery = z.infer<typeof classQuerySchema>;

@@ -1,7 +1,8 @@
 export { selectBlankScores } from './blankScoreQueries.js';
 export { resolveBlankScores } from './blankScoreService.js';
 export { finalGrade, selectFinalGrades, selectResultGrade, selectScores } from './finalGradeQueries.js';
-export { studentScoreSchema } from './schemas.js';
 export { carryTranscript } from './transcriptQueries.js';
+export { deleteUnscoredCourseAssessments, insertCourseAssessments, rescheduleCourseAssessments } from './courseAssessmentQueries.js';
+export { createAssessmentSchema, studentScoreSchema } from './schemas.js';
 export { getTranscript, listStudentScores } from './transcriptService.js';
 export { deleteUnenrolledScores } from './queries.js';

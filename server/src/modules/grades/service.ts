@@ -112,8 +112,9 @@ export async function updateAssessment(
   id: string,
   input: UpdateAssessmentInput,
 ): Promise<Assessment> {
-  const { className } = await getEditableAssessment(context, id);
-  await updateAssessmentRow(context, id, input);
+  const { className, date } = await getEditableAssessment(context, id);
+  const isRedated = input.date !== undefined && input.date !== date;
+  await updateAssessmentRow(context, id, { ...input, ...(isRedated && { lessonNumber: null }) });
   const assessment = await getAssessment(context, id);
   await recordAssessmentChange(context, 'assessment_updated', { ...assessment, className });
   return assessment;

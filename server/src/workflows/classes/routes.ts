@@ -1,8 +1,19 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { classSchema, updateClassSchema } from '../../modules/classes/index.js';
-import { deleteClass, updateClass } from './service.js';
+import { newClassSchema } from './schemas.js';
+import { completeClassInput, createClassWithCourse, deleteClass, updateClass } from './service.js';
 
 export const classWorkflowRoutes = [
+  defineRoute({
+    operationId: 'createClass',
+    method: 'post',
+    path: '/classes',
+    permission: 'classes.manage',
+    body: newClassSchema,
+    response: classSchema,
+    status: 201,
+    handler: async (context, { body }) => createClassWithCourse(context, await completeClassInput(context, body)),
+  }),
   defineRoute({
     operationId: 'updateClass',
     method: 'patch',

@@ -28,6 +28,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
     columns: ['accepted_name', 'void_reason'],
     ownerIds: sql`payer_id, (select student_id from documents where documents.id = contracts.id)`,
   },
+  courses: { source: 'class', columns: ['name'] },
   credit_transactions: { source: 'credit', columns: ['note'] },
   enrolments: { source: 'enrolment', columns: ['cancellation_reason'], ownerIds: sql`student_id` },
   expenses: { source: 'expense', columns: ['category', 'note'] },

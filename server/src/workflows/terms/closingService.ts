@@ -13,6 +13,7 @@ import {
   recordClassActivity,
   type Class,
 } from '../../modules/classes/index.js';
+import { getCourse } from '../../modules/courses/index.js';
 import { deleteCertificates } from '../../modules/documents/index.js';
 import {
   finishEnrolments,
@@ -29,8 +30,13 @@ import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.j
 type PassCriteria = Pick<ClosingPreview, 'passingGrade' | 'minimumAttendancePct'>;
 type StudentMetrics = Omit<StudentResult, 'result' | 'isGradeBelowMinimum' | 'isAttendanceBelowMinimum'>;
 
-function toPassCriteria(row: Record<keyof PassCriteria, string | null>): PassCriteria {
-  return { passingGrade: Number(row.passingGrade), minimumAttendancePct: Number(row.minimumAttendancePct) };
+type PassMarks = Record<keyof PassCriteria, string | number | null>;
+
+function toPassCriteria(marks: PassMarks | null, unitMarks: PassMarks): PassCriteria {
+  return {
+    passingGrade: Number(marks?.passingGrade ?? unitMarks.passingGrade),
+    minimumAttendancePct: Number(marks?.minimumAttendancePct ?? unitMarks.minimumAttendancePct),
+  };
 }
 
 /** Compares the rounded figures that users see. A criterion without a figure is skipped. */
@@ -50,13 +56,14 @@ export async function calculateResults(
 ): Promise<PassCriteria & Pick<ClosingPreview, 'hasEarlierPassMarks' | 'results'>> {
   const settings = await getUnitSettings(context);
   const schoolClass = await getClassRow(context, classId);
-  const unitCriteria = toPassCriteria(settings);
-  const classCriteria = schoolClass.passingGrade === null ? unitCriteria : toPassCriteria(schoolClass);
-  const criteria = usesCurrentPassMarks ? unitCriteria : classCriteria;
+  const course = schoolClass.courseId ? await getCourse(context, schoolClass.courseId) : null;
+  const currentCriteria = toPassCriteria(course, settings);
+  const classCriteria = toPassCriteria(schoolClass, settings);
+  const criteria = usesCurrentPassMarks ? currentCriteria : classCriteria;
   const studentMetrics = await findStudentMetrics(context, classId);
   return {
     ...criteria,
-    hasEarlierPassMarks: !isDeepStrictEqual(classCriteria, unitCriteria),
+    hasEarlierPassMarks: !isDeepStrictEqual(classCriteria, currentCriteria),
     results: studentMetrics.map((metrics) => calculateResult(metrics, criteria)),
   };
 }

@@ -2,12 +2,12 @@ import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import {
-  createClass,
   getClass,
   parseTuitionAmount,
   recordClassActivity,
   type Class,
 } from '../../modules/classes/index.js';
+import { proposeRenewalCourse, type CourseSummary } from '../../modules/courses/index.js';
 import { queueDefaultContracts } from '../../modules/documents/index.js';
 import {
   createEnrolmentsInBulk,
@@ -21,6 +21,7 @@ import { billNewEnrolments, planFirstInvoice } from '../../modules/finance/index
 import { assertNotArchived } from '../../modules/people/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { assertExpectedAmount, formatAmount, sumAmounts } from '../../values/money.js';
+import { createClassWithCourse } from '../classes/index.js';
 import { calculateResults } from './closingService.js';
 import { findLatestEnrolments, findRenewableEnrolments } from './queries.js';
 import type {
@@ -40,8 +41,8 @@ interface Renewal {
 export async function listRenewalCandidates(
   context: UnitContext,
   classId: string,
-): Promise<{ items: RenewalCandidate[] }> {
-  await getClass(context, classId);
+): Promise<{ items: RenewalCandidate[]; proposedCourse: CourseSummary | null }> {
+  const { course } = await getClass(context, classId);
   const { results } = await calculateResults(context, classId);
   const enrolments = await findRenewableEnrolments(context, classId);
   const items = enrolments.map((enrolment) => {
@@ -49,7 +50,7 @@ export async function listRenewalCandidates(
     const isLeaving = enrolment.status === 'active' && enrolment.endDate !== null;
     return { ...candidate, isLeaving, isPreselected: candidate.result !== 'failed' && !isLeaving };
   });
-  return { items };
+  return { items, proposedCourse: course && (await proposeRenewalCourse(context, course.id)) };
 }
 
 /** Each student must have had an enrolment in the class, whose discount and payer carry over. */
@@ -141,7 +142,7 @@ export async function renewClass(
   { studentIds, expectedAmount, offerEndDate, ...classInput }: RenewClassInput,
 ): Promise<RenewalResult> {
   const renewals = await planRenewals(context, classId, { ...classInput, studentIds });
-  const nextClass = await createClass(context, { ...classInput, renewedFromClassId: classId });
+  const nextClass = await createClassWithCourse(context, { ...classInput, renewedFromClassId: classId });
   let counts = { invoiceCount: 0, blockedContractCount: 0 };
   if (offerEndDate) await createRenewalOffers(context, nextClass.id, renewals, offerEndDate);
   else counts = await enrolRenewals(context, nextClass, renewals, expectedAmount);

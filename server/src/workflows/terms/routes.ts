@@ -9,7 +9,7 @@ import {
   closeClassSchema,
   closingPreviewSchema,
   closingResultSchema,
-  renewalCandidateSchema,
+  renewalCandidatesSchema,
   renewalPreviewInputSchema,
   renewalPreviewSchema,
   renewalResultSchema,
@@ -61,7 +61,7 @@ export const termRoutes = [
     method: 'get',
     path: '/classes/{id}/renewal-candidates',
     permission: 'classes.manage',
-    response: z.object({ items: z.array(renewalCandidateSchema) }),
+    response: renewalCandidatesSchema,
     handler: (context, { params }) => listRenewalCandidates(context, params.id),
   }),
   defineRoute({

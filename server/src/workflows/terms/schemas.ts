@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, expectedAmountSchema, idSchema } from '../../http/schemas.js';
 import { classSchema, createClassSchema } from '../../modules/classes/index.js';
+import { courseSummarySchema } from '../../modules/courses/index.js';
 import { enrolmentResultSchema, enrolmentSchema } from '../../modules/enrolments/index.js';
 import { tuitionPreviewSchema } from '../../modules/finance/index.js';
 
@@ -9,7 +10,7 @@ export const closeClassSchema = z.object({
     .array(z.object({ studentId: idSchema, assessmentId: idSchema, resolution: z.enum(['zero', 'exempt']) }))
     .max(10_000)
     .default([]),
-  /** Replaces the pass marks under which a reopened class closed with the unit's. */
+  /** Replaces the pass marks that the class holds with its course's, or else the unit's. */
   usesCurrentPassMarks: z.boolean().optional(),
 });
 export type CloseClassInput = z.infer<typeof closeClassSchema>;
@@ -33,7 +34,7 @@ export const closingPreviewSchema = z
   .object({
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
-    /** True when the class closed before, under pass marks that differ from the unit's. */
+    /** True when the class closed or started under pass marks that differ from today's. */
     hasEarlierPassMarks: z.boolean(),
     /** Scheduled lessons that have started. They count for nobody. */
     unmarkedLessonCount: z.number(),
@@ -57,7 +58,7 @@ export type ClosingPreview = z.infer<typeof closingPreviewSchema>;
 
 export const closingResultSchema = z.object({ results: z.array(studentResultSchema) });
 
-export const renewalCandidateSchema = z
+const renewalCandidateSchema = z
   .object({
     ...enrolmentSchema.pick({ studentId: true, studentName: true, discountPct: true }).shape,
     ...studentResultSchema.pick({ finalGrade: true, attendancePct: true, result: true }).shape,
@@ -67,6 +68,12 @@ export const renewalCandidateSchema = z
   })
   .meta({ id: 'RenewalCandidate' });
 export type RenewalCandidate = z.infer<typeof renewalCandidateSchema>;
+
+export const renewalCandidatesSchema = z.object({
+  items: z.array(renewalCandidateSchema),
+  /** The course that follows the class's, or else the class's own. */
+  proposedCourse: z.union([courseSummarySchema, z.null()]),
+});
 
 export const renewClassSchema = createClassSchema.extend({
   studentIds: z.array(idSchema).max(1000),

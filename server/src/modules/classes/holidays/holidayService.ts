@@ -7,6 +7,7 @@ import { notifyHolidayCreated, notifyHolidayDeleted } from '../notificationServi
 import { isWithinRange, listOccurrences, validateDateRange, type DateRange } from '../schedule/schedule.js';
 import { findStoredLessons } from '../schedule/scheduleQueries.js';
 import { publishScheduleChanges, toSlotLesson, type ClassRow } from '../service.js';
+import { assignPlannedTopics } from '../topicQueries.js';
 import {
   cancelHolidayLessons,
   deleteHolidayRow,
@@ -27,12 +28,14 @@ export async function listHolidays(context: UnitContext, query: HolidayQuery): P
   ]);
 }
 
-async function recordHolidayActivity(
+/** Fits the classes' planned topics to their lessons, and records the activity. */
+async function completeHolidayChange(
   context: UnitContext,
   type: Activity['type'],
   { id, name, startDate }: Omit<Holiday, 'cancelledLessonCount'>,
   classIds: string[],
 ): Promise<void> {
+  await assignPlannedTopics(context, classIds);
   const parameters = { holidayName: name, date: startDate };
   await recordActivity(context, { type, parameters, entity: 'holiday', entityId: id });
   await publishScheduleChanges(context, classIds);
@@ -45,7 +48,7 @@ export async function createHoliday(context: UnitContext, input: CreateHolidayIn
   const classIds = (await findOpenClassesInRange(context, values)).map((schoolClass) => schoolClass.id);
   const holiday = await insertHoliday(context, values);
   const cancelledLessons = await cancelHolidayLessons(context, holiday, classIds);
-  await recordHolidayActivity(context, 'holiday_created', holiday, classIds);
+  await completeHolidayChange(context, 'holiday_created', holiday, classIds);
   await notifyHolidayCreated(context, holiday, cancelledLessons);
   return { ...holiday, cancelledLessonCount: cancelledLessons.length };
 }
@@ -84,6 +87,6 @@ export async function deleteHoliday(context: UnitContext, id: string): Promise<v
   const classIds = classes.map((schoolClass) => schoolClass.id);
   await deleteHolidayRow(context, id, classIds);
   await generateSkippedLessons(context, classes, holiday);
-  await recordHolidayActivity(context, 'holiday_deleted', holiday, classIds);
+  await completeHolidayChange(context, 'holiday_deleted', holiday, classIds);
   await notifyHolidayDeleted(context, holiday);
 }

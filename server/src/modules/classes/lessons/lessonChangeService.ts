@@ -31,6 +31,7 @@ import {
   toSlotLesson,
   type ClassRow,
 } from '../service.js';
+import { assignPlannedTopics } from '../topicQueries.js';
 import { insertLessons, restoreLessonRow, updateLessonRow, type NewLesson } from './lessonQueries.js';
 import type {
   CancelLessonResult,
@@ -45,7 +46,7 @@ import { resolveReassignmentTask } from './reassignmentService.js';
 
 const REPLACEMENT_SEARCH_DAY_COUNT = 400;
 
-/** Fits the class's last day to the changed lesson, and records the activity. */
+/** Fits the class's last day and planned topics to the changed lesson, and records the activity. */
 async function completeLessonChange(
   context: UnitContext,
   type: Activity['type'],
@@ -53,6 +54,7 @@ async function completeLessonChange(
 ): Promise<Lesson> {
   const lesson = await getLesson(context, id);
   await fitEndDateToLessons(context, lesson.classId);
+  await assignPlannedTopics(context, [lesson.classId]);
   const parameters = { className: lesson.className, date: lesson.date };
   await recordActivity(context, { type, parameters, entity: 'class', entityId: lesson.classId });
   await publishScheduleChanges(context, [lesson.classId]);

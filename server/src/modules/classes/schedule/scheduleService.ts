@@ -19,6 +19,7 @@ import {
   recordClassActivity,
   toSlotLesson,
 } from '../service.js';
+import { assignPlannedTopics } from '../topicQueries.js';
 import { listClashes } from './clashService.js';
 import { planLessonChanges, type LessonPlan } from './lessonPlan.js';
 import { getPlannedSchedule, listOccurrences, sortSlots, validateSchedule } from './schedule.js';
@@ -92,6 +93,7 @@ async function rescheduleLessons(context: UnitContext, previous: Class, next: Sc
     context,
     additions.map((occurrence) => toSlotLesson(previous, occurrence)),
   );
+  await assignPlannedTopics(context, [previous.id]);
 }
 
 async function replaceClassTeacher(context: UnitContext, previous: Class, teacherId: string): Promise<void> {

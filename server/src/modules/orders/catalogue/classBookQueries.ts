@@ -38,15 +38,16 @@ export function findClassBooks({ database, unit }: UnitContext, classId: string)
     .execute();
 }
 
-export async function replaceClassBooks(
-  { database, unit }: UnitContext,
-  classId: string,
-  catalogueItemIds: string[],
-) {
-  await database.deleteFrom('classBooks').where('classId', '=', classId).execute();
+export async function addClassBooks({ database, unit }: UnitContext, classId: string, catalogueItemIds: string[]) {
   if (catalogueItemIds.length === 0) return;
   await database
     .insertInto('classBooks')
     .values(catalogueItemIds.map((catalogueItemId) => ({ catalogueItemId, classId, unitId: unit.id })))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+export async function replaceClassBooks(context: UnitContext, classId: string, catalogueItemIds: string[]) {
+  await context.database.deleteFrom('classBooks').where('classId', '=', classId).execute();
+  await addClassBooks(context, classId, catalogueItemIds);
 }

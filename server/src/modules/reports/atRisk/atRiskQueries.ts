@@ -25,8 +25,8 @@ function selectRiskReasons(context: RequestContext) {
       where enrolments.student_id = people.id and enrolments.status = 'active'
         and not is_paused(enrolments.id, ${today}) and case measures.type
         when 'absence_streak' then measures.value >= ${MIN_ABSENCE_STREAK}
-        when 'low_attendance' then measures.value < settings.minimum_attendance_pct
-        else measures.value < settings.passing_grade end
+        when 'low_attendance' then measures.value < coalesce(classes.minimum_attendance_pct, settings.minimum_attendance_pct)
+        else measures.value < coalesce(classes.passing_grade, settings.passing_grade) end
       union all
       select 4, 'overdue', days_overdue, null from (
         select ${today} - min(due_date) as days_overdue

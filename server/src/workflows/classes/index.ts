@@ -1,0 +1,1 @@
+export { createClassWithCourse } from './service.js';
