@@ -11,6 +11,7 @@ const hrefByEntity: Record<Entity, (id: string) => string> = {
   user: (id) => `/users/${id}`,
   person: (id) => `/people/${id}`,
   guardian: (id) => `/guardians/${id}`,
+  course: (id) => `/courses/${id}`,
   class: (id) => `/classes/${id}`,
   lesson: (id) => `/lessons/${id}`,
   holiday: () => '/holidays',

@@ -8,6 +8,7 @@ export { branding } from './branding/en';
 export { checkout } from './checkout/en';
 export { classes } from './classes/en';
 export { common } from './common/en';
+export { courses } from './courses/en';
 export { dashboard } from './dashboard/en';
 export { dataExport } from './dataExport/en';
 export { documents } from './documents/en';

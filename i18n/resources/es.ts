@@ -8,6 +8,7 @@ export { branding } from './branding/es';
 export { checkout } from './checkout/es';
 export { classes } from './classes/es';
 export { common } from './common/es';
+export { courses } from './courses/es';
 export { dashboard } from './dashboard/es';
 export { dataExport } from './dataExport/es';
 export { documents } from './documents/es';

@@ -8,6 +8,7 @@ export { branding } from './branding/pt-BR';
 export { checkout } from './checkout/pt-BR';
 export { classes } from './classes/pt-BR';
 export { common } from './common/pt-BR';
+export { courses } from './courses/pt-BR';
 export { dashboard } from './dashboard/pt-BR';
 export { dataExport } from './dataExport/pt-BR';
 export { documents } from './documents/pt-BR';

@@ -1,2 +1,3 @@
+export { CataloguePickerSheet, type CatalogueBook } from './components/CataloguePickerSheet';
 export { ClassBooksSection } from './components/ClassBooksSection';
 export { CreditBalanceCard } from './components/CreditBalanceCard';

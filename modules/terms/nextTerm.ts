@@ -17,3 +17,14 @@ export function suggestNextTerm(term: Term, today: string): Term {
     endDate: addCalendarDays(startDate, countDaysBetween(term.startDate, term.endDate)),
   };
 }
+
+/** Keeps what the class's name adds to its course's, such as a weekday. */
+export function suggestCourseNames(
+  { name, course }: Pick<Schemas['Class'], 'name' | 'course'>,
+  nextCourse: Pick<Schemas['CourseSummary'], 'id' | 'name' | 'level'>,
+): Pick<Term, 'name' | 'level'> {
+  const { level } = nextCourse;
+  if (course?.id === nextCourse.id) return { name, level };
+  const hasCourseName = course !== null && name.includes(course.name);
+  return { name: hasCourseName ? name.replace(course.name, () => nextCourse.name) : nextCourse.name, level };
+}

@@ -16,6 +16,7 @@ export const navigation = {
   materials: 'Materials',
   textbook: 'Textbook',
   inventory: 'Inventory',
+  courses: 'Courses',
   catalogue: 'Catalogue',
   agenda: 'Agenda',
   documents: 'Documents',
@@ -24,6 +25,10 @@ export const navigation = {
   inbox: 'Inbox',
   users: 'Accounts',
   settings: 'Settings',
+  officeGroup: 'Front desk',
+  teachingGroup: 'Teaching',
+  moneyGroup: 'Money',
+  settingsGroup: 'Administration',
   backToNetwork: 'Back to all units',
   signOut: 'Sign out',
 };

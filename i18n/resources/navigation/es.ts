@@ -18,6 +18,7 @@ export const navigation: typeof english = {
   materials: 'Materiales',
   textbook: 'Libro',
   inventory: 'Inventario',
+  courses: 'Cursos',
   catalogue: 'Catálogo',
   agenda: 'Agenda',
   documents: 'Documentos',
@@ -26,6 +27,10 @@ export const navigation: typeof english = {
   inbox: 'Mensajes',
   users: 'Cuentas',
   settings: 'Ajustes',
+  officeGroup: 'Recepción',
+  teachingGroup: 'Enseñanza',
+  moneyGroup: 'Gestión financiera',
+  settingsGroup: 'Administración',
   backToNetwork: 'Volver a la red',
   signOut: 'Cerrar sesión',
 };

@@ -18,6 +18,7 @@ export const navigation: typeof english = {
   materials: 'Materiais',
   textbook: 'Livro',
   inventory: 'Estoque',
+  courses: 'Cursos',
   catalogue: 'Catálogo',
   agenda: 'Agenda',
   documents: 'Documentos',
@@ -26,6 +27,10 @@ export const navigation: typeof english = {
   inbox: 'Conversas',
   users: 'Contas',
   settings: 'Configurações',
+  officeGroup: 'Recepção',
+  teachingGroup: 'Ensino',
+  moneyGroup: 'Gestão financeira',
+  settingsGroup: 'Administração',
   backToNetwork: 'Voltar para a rede',
   signOut: 'Sair',
 };

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/common/components/content/Text';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { Section } from '@/common/components/layout/Section';
-import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
-import { MoneyField, TextField } from '@/common/forms/TextField';
+import { TextField } from '@/common/forms/TextField';
 import { PersonField } from '@/modules/people';
 import { RoomField } from '../rooms/RoomField';
-import { billingModes } from '../validation/classForm';
+import { CourseField } from './course/CourseField';
+import { priceFieldNames, PriceFields } from './PriceFields';
 import { SchedulePreview } from './SchedulePreview';
 import { SlotFields, type ClassFormControl } from './SlotFields';
 
@@ -21,10 +21,12 @@ interface ClassFieldsProps {
 }
 
 export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): ReactElement {
-  const { t } = useTranslation(['classes', 'timetable']);
-  const isMonthly = useWatch({ control, name: 'billingMode' }) === 'monthly';
+  const { t } = useTranslation(['classes', 'courses', 'timetable']);
+  const hasCourse = useWatch({ control, name: 'course' }) !== null;
+  const courseEndDateHint = hasCourse ? t('courses:classForm.endDateHint') : undefined;
   return (
     <>
+      <CourseField control={control} name="course" label={t('courses:singular')} hint={t(classId ? 'courses:classForm.editHint' : 'courses:classForm.newHint')} />
       <TextField
         control={control}
         name="name"
@@ -61,37 +63,14 @@ export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): 
             control={control}
             name="endDate"
             label={t('form.endDate')}
-            hint={classId && t('form.editHint')}
+            hint={classId ? t('form.editHint') : courseEndDateHint}
           />
           <SlotFields control={control} />
           <SchedulePreview control={control} classId={classId} />
         </Column>
       </Section>
       <Section title={t('form.price')}>
-        <ChoiceField
-          control={control}
-          name="billingMode"
-          label={t('form.billingMode')}
-          options={billingModes.map((value) => ({ value, label: t(`form.billingModes.${value}`) }))}
-        />
-        <Row align="flex-start">
-          <MoneyField
-            control={control}
-            name="tuitionAmount"
-            label={t(isMonthly ? 'form.monthlyAmount' : 'form.tuitionAmount')}
-            grows
-          />
-          {!isMonthly && (
-            <TextField
-              control={control}
-              name="installmentCount"
-              label={t('form.installmentCount')}
-              kind="integer"
-              placeholder="1"
-              grows
-            />
-          )}
-        </Row>
+        <PriceFields control={control} names={priceFieldNames} />
         <Text variant="secondary" color="secondaryText">
           {t('form.priceHint')}
         </Text>

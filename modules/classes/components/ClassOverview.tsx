@@ -29,10 +29,10 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
 }
 
 export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
-  const { t } = useTranslation(['classes', 'timetable']);
+  const { t } = useTranslation(['classes', 'courses', 'timetable']);
   const { formatDateRange, formatMoney, formatSlots } = useFormatter();
   const canManage = usePermissions().hasPermission('classes.manage');
-  const { status, studentCount, capacity, tuitionAmount, nextClass } = schoolClass;
+  const { status, studentCount, capacity, tuitionAmount, course, nextClass } = schoolClass;
 
   function describeSeats(): string {
     if (status === 'ended') return t('detail.enrolled');
@@ -95,15 +95,16 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
           />
         </Column>
       </Card>
-      {canManage && nextClass && (
-        <RowGroup>
-          <ListRow
+      {canManage && (course || nextClass) && (
+<RowGroup>
+{course && (<ListRow title={course.name} subtitle={t('courses:singular')} leading={<IconTile icon="school-outline" />} onPress={() => router.push(`/courses/${course.id}`)} />)}
+{nextClass && (          <ListRow
             title={nextClass.name}
             subtitle={t('detail.nextClass')}
             leading={<IconTile icon="arrow-forward" tone="accent" />}
             onPress={() => router.push(`/classes/${nextClass.id}`)}
-          />
-        </RowGroup>
+          />)}
+</RowGroup>
       )}
     </>
   );

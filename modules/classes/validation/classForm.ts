@@ -13,7 +13,12 @@ import {
 } from '@/common/forms/validation';
 import type { PersonReference } from '@/modules/people';
 
-export type ClassInput = ApiInput<'post', '/classes'>['body'];
+type NewClassBody = ApiInput<'post', '/classes'>['body'];
+/** The form also sends the fields that a course would supply. */
+export type ClassInput = NewClassBody & Required<Pick<NewClassBody, 'name' | 'level' | 'capacity' | 'endDate'>>;
+
+/** A stored record names its course, and the picker gives the whole summary. */
+export type CourseReference = NonNullable<Schemas['Class']['course']> | Schemas['CourseSummary'];
 
 export function requireLessonMinutes(): z.ZodType<number, string> {
   return requireNumber({ min: 5, max: 720 });
@@ -46,6 +51,7 @@ export const billingModes = ['course', 'monthly'] as const;
 export const classFormSchema = z
   .object({
     ...scheduleFields,
+    course: z.custom<CourseReference | null>(),
     name: requireText(120),
     level: requireText(60),
     teacher: requireSelection<PersonReference>(),
@@ -56,7 +62,7 @@ export const classFormSchema = z
     tuitionAmount: allowBlank(requireAmount({ allowsZero: true })),
     installmentCount: allowBlank(requireNumber({ min: 1, max: 60 })),
   })
-  .transform(({ teacher, ...fields }): ClassInput => ({ ...fields, teacherId: teacher.id }));
+  .transform(({ course, teacher, ...fields }): ClassInput => ({ ...fields, courseId: course?.id ?? null, teacherId: teacher.id }));
 export type ClassFormValues = z.input<typeof classFormSchema>;
 
 export const emptySlotGroup: SlotGroup = { weekdays: [], start: '', minutes: '60' };
@@ -71,9 +77,22 @@ export function groupSlots(slots: Schemas['Slot'][]): SlotGroup[] {
   return [...groupByTime.values()];
 }
 
-export function toClassFormValues(schoolClass?: Schemas['ClassSummary']): ClassFormValues {
-  const { getToday, formatDecimalInput } = getFormatter();
+type PriceField = 'billingMode' | 'tuitionAmount' | 'installmentCount';
+export type PriceFormValues = Pick<ClassFormValues, PriceField>;
+
+export function toPriceFormValues(price?: Pick<Schemas['ClassSummary'], PriceField> | null): PriceFormValues {
+  const { formatDecimalInput } = getFormatter();
   return {
+    billingMode: price?.billingMode ?? 'course',
+    tuitionAmount: formatDecimalInput(price?.tuitionAmount),
+    installmentCount: formatDecimalInput(price?.installmentCount),
+  };
+}
+
+export function toClassFormValues(schoolClass?: Schemas['Class']): ClassFormValues {
+  const { getToday } = getFormatter();
+  return {
+    course: schoolClass?.course ?? null,
     name: schoolClass?.name ?? '',
     level: schoolClass?.level ?? '',
     teacher: schoolClass ? { id: schoolClass.teacherId, fullName: schoolClass.teacherName } : null,
@@ -83,8 +102,6 @@ export function toClassFormValues(schoolClass?: Schemas['ClassSummary']): ClassF
     startDate: schoolClass?.startDate ?? getToday(),
     endDate: schoolClass?.endDate ?? '',
     slots: schoolClass ? groupSlots(schoolClass.slots) : [emptySlotGroup],
-    billingMode: schoolClass?.billingMode ?? 'course',
-    tuitionAmount: formatDecimalInput(schoolClass?.tuitionAmount),
-    installmentCount: formatDecimalInput(schoolClass?.installmentCount),
+    ...toPriceFormValues(schoolClass),
   };
 }

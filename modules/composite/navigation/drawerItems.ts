@@ -13,6 +13,7 @@ interface DrawerItem {
 }
 
 const drawerItems: DrawerItem[] = [
+  { label: 'courses', icon: 'school-outline', screen: 'courses/index' },
   { label: 'inventory', icon: 'library-outline', screen: 'inventory/index' },
   { label: 'orders', icon: 'cube-outline', screen: 'unit-orders', needsNetwork: true },
   { label: 'catalogue', icon: 'book-outline', screen: 'catalogue/index' },

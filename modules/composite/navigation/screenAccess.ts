@@ -55,6 +55,11 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'settings/your-data': { permission: 'account.manage', scope: 'any' },
   'settings/password': { permission: 'account.manage', scope: 'any', isModal: true },
   // Classes and enrolments
+  'courses/index': { permission: 'classes.manage', scope: 'any' },
+  'courses/new': { permission: 'courses.manage', scope: 'any', isModal: true },
+  'courses/[id]/index': { permission: 'classes.manage', scope: 'any' },
+  'courses/[id]/edit': { permission: 'courses.manage', scope: 'any', isModal: true },
+  'courses/[id]/price': { permission: 'courses.manage', isModal: true },
   'classes/new': { permission: 'classes.manage', isModal: true },
   'classes/[id]/index': { permission: 'classes.read' },
   'classes/[id]/edit': { permission: 'classes.manage', isModal: true },

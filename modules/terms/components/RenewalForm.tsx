@@ -18,18 +18,19 @@ import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { ClassFields, classFormSchema, toClassFormValues, type ClassInput } from '@/modules/classes';
+import { ClassFields, classFormSchema, toClassFormValues, useCourseDefaults, type ClassInput } from '@/modules/classes';
 import { describeResultMetrics } from '@/modules/enrolments';
-import { suggestNextTerm } from '../nextTerm';
+import { suggestCourseNames, suggestNextTerm } from '../nextTerm';
 import { renewalModes, useRenewalMode } from '../useRenewalMode';
 import { RenewalSummary } from './RenewalSummary';
 
 interface RenewalFormProps {
   schoolClass: Schemas['Class'];
   candidates: Schemas['RenewalCandidate'][];
+  proposedCourse: Schemas['CourseSummary'] | null;
 }
 
-export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): ReactElement {
+export function RenewalForm({ schoolClass, candidates, proposedCourse }: RenewalFormProps): ReactElement {
   const { t } = useTranslation(['terms', 'enrolments']);
   const { getToday, formatMoney, formatNumber } = useFormatter();
   const renewClass = useApiMutation('post', '/classes/{id}/renew');
@@ -57,9 +58,10 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
 
   const form = useAppForm({
     schema: classFormSchema,
-    defaultValues: { ...toClassFormValues(schoolClass), ...suggestNextTerm(schoolClass, getToday()) },
+    defaultValues: { ...toClassFormValues(schoolClass), ...suggestNextTerm(schoolClass, getToday()), ...(proposedCourse && suggestCourseNames(schoolClass, proposedCourse)), course: proposedCourse },
     onSubmit: submitRenewal,
   });
+  const courseDefaults = useCourseDefaults(form);
 
   const nextClass = classFormSchema.safeParse(useWatch({ control: form.control })).data;
   const { control: modeControl, isOffer, offerEndDate } = useRenewalMode(nextClass?.endDate);
@@ -107,7 +109,7 @@ export function RenewalForm({ schoolClass, candidates }: RenewalFormProps): Reac
           ? t('renewal.submitEmpty')
           : t(isOffer ? 'renewal.submitOffers' : 'renewal.submit', { count })
       }
-      isSubmitDisabled={preview.isLoading || (isOffer && !offerEndDate)}
+      isSubmitDisabled={courseDefaults.isLoading || preview.isLoading || (isOffer && !offerEndDate)}
       needsConnection
     >
       {schoolClass.nextClass && (

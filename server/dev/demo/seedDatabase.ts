@@ -23,6 +23,7 @@ import { seedAbsenceReports } from './teaching/seedAbsenceReports.js';
 import { seedAttendance } from './teaching/seedAttendance.js';
 import { seedClasses } from './teaching/seedClasses.js';
 import { seedClosings } from './teaching/seedClosings.js';
+import { seedCourses } from './teaching/seedCourses.js';
 import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedGrades } from './teaching/seedGrades.js';
 import { seedPauses } from './teaching/seedPauses.js';
@@ -49,6 +50,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedBankStatements(network);
   await seedPauses(network);
   await seedInventory(network);
+  await seedCourses(network);
   await seedDocuments(network);
   await seedEnrolmentChanges(network);
   await seedSeatHolds(network);

@@ -33,7 +33,7 @@ async function listTopics(admin: TestUser, classId: string) {
 }
 
 async function listAssessments(admin: TestUser, classId: string) {
-  return (await readBody(admin.get(`/classes/${classId}/assessments`))).items;
+  return (await readBody(admin.get(`/classes/${classId}/gradebook`))).assessments;
 }
 
 test('a teacher, slots and a first day make a whole class', async () => {

@@ -7,6 +7,7 @@ export const permissionByEntity: Record<Activity['entity'], Permission> = {
   user: 'staff.manage',
   person: 'people.manage',
   guardian: 'people.manage',
+  course: 'classes.manage',
   class: 'classes.manage',
   lesson: 'classes.manage',
   holiday: 'classes.manage',

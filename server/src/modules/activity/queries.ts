@@ -24,6 +24,7 @@ const tableByEntity: Record<Activity['entity'], keyof DB> = {
   user: 'users',
   person: 'people',
   guardian: 'guardians',
+  course: 'courses',
   class: 'classes',
   lesson: 'lessons',
   holiday: 'holidays',

@@ -1,0 +1,1 @@
+export { CoursePriceScreen as default } from '@/modules/courses/screens/CoursePriceScreen';

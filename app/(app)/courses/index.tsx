@@ -1,0 +1,1 @@
+export { CoursesScreen as default } from '@/modules/courses/screens/CoursesScreen';

@@ -1,0 +1,101 @@
+export const courses = {
+  "title": "Courses",
+  "singular": "Course",
+  "create": "Create a course",
+  "searchPlaceholder": "Search courses",
+  "noCourse": "No course",
+  "published": "Published",
+  "fromNetwork": "From the network",
+  "unavailable": "This course takes no new classes. Its existing classes carry on.",
+  "hours": "Hours",
+  "seats_one": "{{count}} seat",
+  "seats_other": "{{count}} seats",
+  "grade": "Grade",
+  "attendance": "Attendance",
+  "toPass": "to pass",
+  "schoolDefault": "the school’s",
+  "passMarks": "Pass marks",
+  "nextCourse": "Next course",
+  "assessments": "Assessments",
+  "books": "Books",
+  "topics": "Lesson topics",
+  "lesson": "Lesson {{number}}",
+  "lastLesson": "Last lesson",
+  "showAll": "Show all {{count}}",
+  "filters": {
+    "offered": "Offered",
+    "archived": "Archived"
+  },
+  "empty": {
+    "title": "No courses yet",
+    "message": "Describe a course once, and each new class needs only a teacher, its times and a first day."
+  },
+  "classForm": {
+    "newHint": "Fills in the last day, price, topics, assessments, pass marks and books.",
+    "editHint": "A new course brings its pass marks, books and topics, and its assessments if the class has none. Dates and price stay.",
+    "endDateHint": "Follows the weekly times, to complete the course’s hours."
+  },
+  "form": {
+    "newTitle": "New course",
+    "editTitle": "Edit course",
+    "create": "Create course",
+    "editHint": "Changes reach new classes only. Existing classes keep what they have.",
+    "copyName": "{{name}} (copy)",
+    "namePlaceholder": "e.g. English B1",
+    "language": "Language",
+    "capacity": "Seats per class",
+    "nextCourseHint": "Proposed when a class is renewed.",
+    "topicsHint": "One line for each lesson, in order. You can paste a list.",
+    "assessmentTitle": "Title",
+    "weight": "Weight",
+    "lessonNumber": "In lesson",
+    "lastLesson": "Last",
+    "addAssessment": "Add an assessment",
+    "remove": "Remove",
+    "passingGrade": "Grade (0–10)",
+    "attendance": "Attendance (%)",
+    "passMarksHint": "Leave one blank to use the school’s.",
+    "chooseBooks": "Choose books",
+    "clearBooks": "Remove all"
+  },
+  "actions": {
+    "copy": "Make a copy",
+    "copyHint": "A separate course that you can change",
+    "publish": "Publish to all units",
+    "unpublish": "Stop publishing",
+    "archive": "Archive",
+    "restore": "Restore"
+  },
+  "confirm": {
+    "archive": "Archive {{name}}?",
+    "unpublish": "Stop publishing {{name}}?",
+    "message": "It will no longer be offered for new classes. Existing classes carry on unchanged."
+  },
+  "done": {
+    "create": "Course created",
+    "publish": "Every unit can now use this course",
+    "unpublish": "Course no longer published",
+    "archive": "Course archived",
+    "restore": "Course restored"
+  },
+  "price": {
+    "none": "No price",
+    "monthly": "{{amount}} a month",
+    "empty": "No price yet. Each class of this course then sets its own.",
+    "set": "Set a price",
+    "change": "Change price",
+    "current": "Current",
+    "from": "From {{date}}",
+    "newTitle": "New price",
+    "startDate": "For classes that start from",
+    "remove": "Remove this price",
+    "before": "Before",
+    "after": "After",
+    "enrolmentsKept": "Enrolled students and open renewal offers keep their price.",
+    "classes": "Apply to new students of",
+    "enrolled_one": "{{count}} student",
+    "enrolled_other": "{{count}} students",
+    "classChanges": "{{previous}} → {{next}}",
+    "classKeeps": "Unchanged: {{previous}}"
+  }
+};
