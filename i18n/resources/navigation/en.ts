@@ -27,7 +27,7 @@ export const navigation = {
   settings: 'Settings',
   officeGroup: 'Front desk',
   teachingGroup: 'Teaching',
-  moneyGroup: 'Money',
+  moneyGroup: 'Figures',
   settingsGroup: 'Administration',
   backToNetwork: 'Back to all units',
   signOut: 'Sign out',

@@ -29,7 +29,7 @@ export const navigation: typeof english = {
   settings: 'Ajustes',
   officeGroup: 'Recepción',
   teachingGroup: 'Enseñanza',
-  moneyGroup: 'Gestión financiera',
+  moneyGroup: 'Cifras',
   settingsGroup: 'Administración',
   backToNetwork: 'Volver a la red',
   signOut: 'Cerrar sesión',

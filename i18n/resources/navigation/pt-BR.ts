@@ -29,7 +29,7 @@ export const navigation: typeof english = {
   settings: 'Configurações',
   officeGroup: 'Recepção',
   teachingGroup: 'Ensino',
-  moneyGroup: 'Gestão financeira',
+  moneyGroup: 'Números',
   settingsGroup: 'Administração',
   backToNetwork: 'Voltar para a rede',
   signOut: 'Sair',

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { createTestSession } from '@/test/testSession';
-import { getDrawerItems } from './drawerItems';
+import { getDrawerGroups } from './drawerItems';
 import { canOpenScreen, screenAccess } from './screenAccess';
 import { getVisibleTabs } from './tabs';
 
@@ -17,7 +17,7 @@ test('every screen above the tabs declares its permission', () => {
 });
 
 test("a secretary's drawer has no orders and no catalogue", () => {
-  const hrefs = getDrawerItems(createSession({ role: 'secretary' })).map(({ href }) => href);
+  const hrefs = getDrawerGroups(createSession({ role: 'secretary' })).flatMap(({ items }) => items.map(({ href }) => href));
   expect(hrefs).toEqual(expect.arrayContaining(['/inventory', '/tasks', '/settings']));
   expect(hrefs).not.toContain('/unit-orders');
   expect(hrefs).not.toContain('/catalogue');

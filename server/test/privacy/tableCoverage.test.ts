@@ -49,6 +49,7 @@ const clearedTables = [
 const impersonalTables = [
   'branding',
   'catalogue_items',
+  'class_topics',
   'discounts',
   'inbound_messages',
   'titles',

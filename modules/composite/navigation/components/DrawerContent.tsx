@@ -15,9 +15,12 @@ import { selectUnit } from '@/common/session/sessionActions';
 import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { sizes, spacing, type ColorRole } from '@/common/theme';
-import { getDrawerItems } from '../drawerItems';
+import { getDrawerGroups } from '../drawerItems';
 import { useSignOut } from '../hooks/useSignOut';
 import { MembershipSwitcher } from './MembershipSwitcher';
+
+// A longer menu gets headings and two columns, so that it fits one screen.
+const MAX_UNGROUPED_ITEM_COUNT = 6;
 
 interface DrawerRowProps {
   label: string;
@@ -31,6 +34,18 @@ function DrawerRow({ label, icon, color, onPress }: DrawerRowProps): ReactElemen
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={icon} size="lg" color={color} />
       <Text variant="row" color={color} shrinks>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Half of a line, or a whole one when its label needs more. */
+function DrawerCell({ label, icon, onPress }: Omit<DrawerRowProps, 'color'>): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.cell}>
+      <Icon name={icon} color="primary" />
+      <Text variant="label" shrinks>
         {label}
       </Text>
     </Touchable>
@@ -52,7 +67,8 @@ export const DrawerContent = memo(function DrawerContent({
   const { user, unit, audience } = session;
   const { hasPermission } = usePermissions();
   const signOut = useSignOut();
-  const items = getDrawerItems(session);
+  const groups = getDrawerGroups(session);
+  const items = groups.flatMap((group) => group.items);
 
   function openScreen(href: string): void {
     navigation.closeDrawer();
@@ -62,6 +78,21 @@ export const DrawerContent = memo(function DrawerContent({
   function returnToNetwork(): void {
     navigation.closeDrawer();
     selectUnit(null).catch(showErrorToast);
+  }
+
+  function renderGroup(group: (typeof groups)[number]): ReactElement {
+    return (
+      <View key={group.title} style={styles.group}>
+        <Text variant="badge" color="secondaryText" role="heading">
+          {t(group.title)}
+        </Text>
+        <View style={styles.cells}>
+          {group.items.map(({ label, icon, href }) => (
+            <DrawerCell key={href} label={t(label)} icon={icon} onPress={() => openScreen(href)} />
+          ))}
+        </View>
+      </View>
+    );
   }
 
   return (
@@ -87,9 +118,11 @@ export const DrawerContent = memo(function DrawerContent({
       {hasPermission('network.manage') && audience !== 'network' && (
         <DrawerRow label={t('backToNetwork')} icon="arrow-back" color="primary" onPress={returnToNetwork} />
       )}
-      {items.map(({ label, icon, href }) => (
-        <DrawerRow key={href} label={t(label)} icon={icon} onPress={() => openScreen(href)} />
-      ))}
+      {items.length <= MAX_UNGROUPED_ITEM_COUNT
+        ? items.map(({ label, icon, href }) => (
+            <DrawerRow key={href} label={t(label)} icon={icon} onPress={() => openScreen(href)} />
+          ))
+        : groups.map(renderGroup)}
       <View style={styles.spacer} />
       <DrawerRow label={t('signOut')} icon="log-out-outline" color="error" onPress={signOut} />
     </ScrollView>
@@ -105,6 +138,16 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     minHeight: sizes.control,
     paddingHorizontal: spacing.xs,
+  },
+  group: { marginBottom: spacing.md },
+  cells: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: '50%',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
   },
   spacer: { flexGrow: 1, minHeight: spacing.lg },
 });

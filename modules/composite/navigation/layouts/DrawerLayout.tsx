@@ -1,12 +1,17 @@
 import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import { Drawer } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { createStyles, radii, useColors } from '@/common/theme';
 import { DrawerContent } from '../components/DrawerContent';
+
+const MAX_WIDTH = 336;
+const MIN_SCRIM_WIDTH = 44;
 
 export function DrawerLayout(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const width = Math.min(useWindowDimensions().width - MIN_SCRIM_WIDTH, MAX_WIDTH);
   return (
     <Drawer
       drawerContent={({ navigation, state }) => (
@@ -15,7 +20,7 @@ export function DrawerLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: styles.drawer,
+        drawerStyle: [styles.drawer, { width }],
         overlayColor: colors.scrim,
       }}
     />
@@ -24,7 +29,6 @@ export function DrawerLayout(): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   drawer: {
-    width: 292,
     borderTopRightRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.card,
