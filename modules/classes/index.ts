@@ -14,4 +14,11 @@ export { TeacherSchedule } from './components/TeacherSchedule';
 export { useCourseDefaults } from './hooks/useCourseDefaults';
 export { useLessonActions } from './hooks/useLessonActions';
 export { RoomField } from './rooms/RoomField';
-export { billingModes, classFormSchema, toClassFormValues, toPriceFormValues, type CourseReference, type ClassInput } from './validation/classForm';
+export {
+  billingModes,
+  classFormSchema,
+  toClassFormValues,
+  toPriceFormValues,
+  type CourseReference,
+  type ClassInput,
+} from './validation/classForm';

@@ -3,8 +3,19 @@ import { createEmptySchool, getSchoolDate, type Account } from '../../support/ap
 import { findButton, findField, findText, openApp } from '../../support/app';
 import { pickRecord } from '../../support/schoolForms';
 
-async function createPricedCourse(admin: Account, name: string, tuitionAmount: string, nextCourseId?: string) {
-  const course = await admin.post('/courses', { name, language: 'German', level: 'A1', hours: 4, nextCourseId });
+async function createPricedCourse(
+  admin: Account,
+  name: string,
+  tuitionAmount: string,
+  nextCourseId?: string,
+) {
+  const course = await admin.post('/courses', {
+    name,
+    language: 'German',
+    level: 'A1',
+    hours: 4,
+    nextCourseId,
+  });
   const price = { billingMode: 'course', tuitionAmount };
   await admin.post(`/courses/${course.id}/prices`, { startDate: getSchoolDate(-30), price });
   return course;

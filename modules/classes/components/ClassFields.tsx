@@ -26,7 +26,12 @@ export function ClassFields({ control, classId, autoFocus }: ClassFieldsProps): 
   const courseEndDateHint = hasCourse ? t('courses:classForm.endDateHint') : undefined;
   return (
     <>
-      <CourseField control={control} name="course" label={t('courses:singular')} hint={t(classId ? 'courses:classForm.editHint' : 'courses:classForm.newHint')} />
+      <CourseField
+        control={control}
+        name="course"
+        label={t('courses:singular')}
+        hint={t(classId ? 'courses:classForm.editHint' : 'courses:classForm.newHint')}
+      />
       <TextField
         control={control}
         name="name"

@@ -96,15 +96,24 @@ export function ClassOverview({ schoolClass }: { schoolClass: Schemas['Class'] }
         </Column>
       </Card>
       {canManage && (course || nextClass) && (
-<RowGroup>
-{course && (<ListRow title={course.name} subtitle={t('courses:singular')} leading={<IconTile icon="school-outline" />} onPress={() => router.push(`/courses/${course.id}`)} />)}
-{nextClass && (          <ListRow
-            title={nextClass.name}
-            subtitle={t('detail.nextClass')}
-            leading={<IconTile icon="arrow-forward" tone="accent" />}
-            onPress={() => router.push(`/classes/${nextClass.id}`)}
-          />)}
-</RowGroup>
+        <RowGroup>
+          {course && (
+            <ListRow
+              title={course.name}
+              subtitle={t('courses:singular')}
+              leading={<IconTile icon="school-outline" />}
+              onPress={() => router.push(`/courses/${course.id}`)}
+            />
+          )}
+          {nextClass && (
+            <ListRow
+              title={nextClass.name}
+              subtitle={t('detail.nextClass')}
+              leading={<IconTile icon="arrow-forward" tone="accent" />}
+              onPress={() => router.push(`/classes/${nextClass.id}`)}
+            />
+          )}
+        </RowGroup>
       )}
     </>
   );

@@ -17,7 +17,10 @@ export const priceFieldNames = {
   installmentCount: 'installmentCount',
 } as const;
 
-export function PriceFields<TValues extends FieldValues>({ control, names }: PriceFieldsProps<TValues>): ReactElement {
+export function PriceFields<TValues extends FieldValues>({
+  control,
+  names,
+}: PriceFieldsProps<TValues>): ReactElement {
   const { t } = useTranslation('classes');
   const isMonthly = useWatch({ control, name: names.billingMode }) === 'monthly';
   return (

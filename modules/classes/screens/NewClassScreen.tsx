@@ -52,7 +52,12 @@ function NewClassForm({ course }: { course?: Schemas['Course'] }): ReactElement 
   const courseDefaults = useCourseDefaults(form);
 
   return (
-    <FormScreen form={form} title={t('form.newTitle')} submitLabel={t('form.create')} isSubmitDisabled={courseDefaults.isLoading}>
+    <FormScreen
+      form={form}
+      title={t('form.newTitle')}
+      submitLabel={t('form.create')}
+      isSubmitDisabled={courseDefaults.isLoading}
+    >
       <ClassFields control={form.control} autoFocus={!course} />
     </FormScreen>
   );

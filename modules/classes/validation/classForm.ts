@@ -15,7 +15,8 @@ import type { PersonReference } from '@/modules/people';
 
 type NewClassBody = ApiInput<'post', '/classes'>['body'];
 /** The form also sends the fields that a course would supply. */
-export type ClassInput = NewClassBody & Required<Pick<NewClassBody, 'name' | 'level' | 'capacity' | 'endDate'>>;
+export type ClassInput = NewClassBody &
+  Required<Pick<NewClassBody, 'name' | 'level' | 'capacity' | 'endDate'>>;
 
 /** A stored record names its course, and the picker gives the whole summary. */
 export type CourseReference = NonNullable<Schemas['Class']['course']> | Schemas['CourseSummary'];
@@ -62,7 +63,11 @@ export const classFormSchema = z
     tuitionAmount: allowBlank(requireAmount({ allowsZero: true })),
     installmentCount: allowBlank(requireNumber({ min: 1, max: 60 })),
   })
-  .transform(({ course, teacher, ...fields }): ClassInput => ({ ...fields, courseId: course?.id ?? null, teacherId: teacher.id }));
+  .transform(({ course, teacher, ...fields }): ClassInput => ({
+    ...fields,
+    courseId: course?.id ?? null,
+    teacherId: teacher.id,
+  }));
 export type ClassFormValues = z.input<typeof classFormSchema>;
 
 export const emptySlotGroup: SlotGroup = { weekdays: [], start: '', minutes: '60' };

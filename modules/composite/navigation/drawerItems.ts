@@ -21,37 +21,37 @@ const drawerGroups: DrawerGroup<DrawerItem>[] = [
   {
     title: 'officeGroup',
     items: [
-  { label: 'agenda', icon: 'calendar-outline', screen: 'agenda' },
-  { label: 'inbox', icon: 'chatbubbles-outline', screen: 'conversations/index' },
-  { label: 'announcements', icon: 'megaphone-outline', screen: 'announcements/index' },
-  { label: 'tasks', icon: 'checkmark-done-outline', screen: 'tasks/index' },
-  { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
-  { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
+      { label: 'agenda', icon: 'calendar-outline', screen: 'agenda' },
+      { label: 'inbox', icon: 'chatbubbles-outline', screen: 'conversations/index' },
+      { label: 'announcements', icon: 'megaphone-outline', screen: 'announcements/index' },
+      { label: 'tasks', icon: 'checkmark-done-outline', screen: 'tasks/index' },
+      { label: 'documents', icon: 'document-text-outline', screen: 'templates/index' },
+      { label: 'documents', icon: 'document-text-outline', screen: 'my-documents' },
     ],
   },
   {
     title: 'teachingGroup',
     items: [
-  { label: 'courses', icon: 'school-outline', screen: 'courses/index' },
-  { label: 'inventory', icon: 'library-outline', screen: 'inventory/index' },
-  { label: 'orders', icon: 'cube-outline', screen: 'unit-orders', needsNetwork: true },
-  { label: 'catalogue', icon: 'book-outline', screen: 'catalogue/index' },
+      { label: 'courses', icon: 'school-outline', screen: 'courses/index' },
+      { label: 'inventory', icon: 'library-outline', screen: 'inventory/index' },
+      { label: 'orders', icon: 'cube-outline', screen: 'unit-orders', needsNetwork: true },
+      { label: 'catalogue', icon: 'book-outline', screen: 'catalogue/index' },
     ],
   },
   {
     title: 'moneyGroup',
     items: [
-  { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
-  { label: 'bankStatements', icon: 'swap-horizontal-outline', screen: 'bank-statements/index' },
-  { label: 'teacherPay', icon: 'cash-outline', screen: 'teacher-pay/index' },
-  { label: 'myPay', icon: 'cash-outline', screen: 'my-pay' },
+      { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
+      { label: 'bankStatements', icon: 'swap-horizontal-outline', screen: 'bank-statements/index' },
+      { label: 'teacherPay', icon: 'cash-outline', screen: 'teacher-pay/index' },
+      { label: 'myPay', icon: 'cash-outline', screen: 'my-pay' },
     ],
   },
   {
     title: 'settingsGroup',
     items: [
-  { label: 'users', icon: 'key-outline', screen: 'users/index' },
-  { label: 'settings', icon: 'settings-outline', screen: 'settings/index' },
+      { label: 'users', icon: 'key-outline', screen: 'users/index' },
+      { label: 'settings', icon: 'settings-outline', screen: 'settings/index' },
     ],
   },
 ];

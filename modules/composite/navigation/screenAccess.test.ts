@@ -17,7 +17,9 @@ test('every screen above the tabs declares its permission', () => {
 });
 
 test("a secretary's drawer has no orders and no catalogue", () => {
-  const hrefs = getDrawerGroups(createSession({ role: 'secretary' })).flatMap(({ items }) => items.map(({ href }) => href));
+  const hrefs = getDrawerGroups(createSession({ role: 'secretary' })).flatMap(({ items }) =>
+    items.map(({ href }) => href),
+  );
   expect(hrefs).toEqual(expect.arrayContaining(['/inventory', '/tasks', '/settings']));
   expect(hrefs).not.toContain('/unit-orders');
   expect(hrefs).not.toContain('/catalogue');

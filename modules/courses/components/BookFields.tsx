@@ -28,7 +28,13 @@ export function BookFields({ control }: { control: CourseFormControl }): ReactEl
       action={books.length > 0 ? { label: t('form.clearBooks'), onPress: () => onChange([]) } : undefined}
     >
       {books.length > 0 && <CourseBookRows books={books} />}
-      <Button label={t('form.chooseBooks')} icon="book-outline" variant="tonal" size="small" onPress={picker.open} />
+      <Button
+        label={t('form.chooseBooks')}
+        icon="book-outline"
+        variant="tonal"
+        size="small"
+        onPress={picker.open}
+      />
       {picker.isOpen && (
         <CataloguePickerSheet
           title={t('books')}

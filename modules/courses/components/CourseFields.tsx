@@ -40,13 +40,29 @@ export function CourseFields({ control, autoFocus }: CourseFieldsProps): ReactEl
         <TextField control={control} name="hours" label={t('hours')} kind="decimal" />
         <TextField control={control} name="capacity" label={t('form.capacity')} kind="integer" />
       </FieldRow>
-      <CourseField control={control} name="nextCourse" label={t('nextCourse')} hint={t('form.nextCourseHint')} />
-      <TextField control={control} name="topics" label={t('topics')} hint={t('form.topicsHint')} kind="paragraph" />
+      <CourseField
+        control={control}
+        name="nextCourse"
+        label={t('nextCourse')}
+        hint={t('form.nextCourseHint')}
+      />
+      <TextField
+        control={control}
+        name="topics"
+        label={t('topics')}
+        hint={t('form.topicsHint')}
+        kind="paragraph"
+      />
       <AssessmentFields control={control} />
       <Section title={t('passMarks')}>
         <FieldRow>
           <TextField control={control} name="passingGrade" label={t('form.passingGrade')} kind="decimal" />
-          <TextField control={control} name="minimumAttendancePct" label={t('form.attendance')} kind="decimal" />
+          <TextField
+            control={control}
+            name="minimumAttendancePct"
+            label={t('form.attendance')}
+            kind="decimal"
+          />
         </FieldRow>
         <Text variant="secondary" color="secondaryText">
           {t('form.passMarksHint')}

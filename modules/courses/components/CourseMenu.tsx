@@ -41,7 +41,11 @@ export function CourseMenu({ course }: { course: Schemas['Course'] }): ReactElem
   return (
     <>
       {allowedActions.includes('edit') && (
-        <IconButton icon="create-outline" label={t('form.editTitle')} onPress={() => router.push(`/courses/${id}/edit`)} />
+        <IconButton
+          icon="create-outline"
+          label={t('form.editTitle')}
+          onPress={() => router.push(`/courses/${id}/edit`)}
+        />
       )}
       {allowedActions.includes('copy') && (
         <IconButton icon="ellipsis-horizontal" label={t('common:moreActions')} onPress={menu.open} />

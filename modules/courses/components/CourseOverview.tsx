@@ -25,12 +25,17 @@ export function CourseOverview({ course }: { course: Schemas['Course'] }): React
         title={course.name}
         subtitle={joinDetails(course.language, t('classes:detail.level', { level: course.level }))}
         badge={
-          isAvailable && course.published && <Badge label={t(course.isOwn ? 'published' : 'fromNetwork')} tone="info" />
+          isAvailable &&
+          course.published && <Badge label={t(course.isOwn ? 'published' : 'fromNetwork')} tone="info" />
         }
       />
       {!isAvailable && <Notice tone="warning" icon="archive-outline" message={t('unavailable')} />}
       <Row gap="sm" align="stretch" wraps>
-        <StatTile label={t('hours')} value={formatNumber(course.hours)} caption={t('seats', { count: course.capacity })} />
+        <StatTile
+          label={t('hours')}
+          value={formatNumber(course.hours)}
+          caption={t('seats', { count: course.capacity })}
+        />
         <StatTile
           label={t('grade')}
           value={passingGrade === null ? undefined : formatNumber(passingGrade)}

@@ -34,7 +34,11 @@ export function CoursePrices({ course }: { course: Schemas['Course'] }): ReactEl
           billingMode === 'course' && t('classes:detail.installments', { count: installmentCount ?? 1 }),
         )}
         lineCount={2}
-        trailing={startDate === currentPrice?.startDate ? <Badge label={t('price.current')} tone="success" /> : undefined}
+        trailing={
+          startDate === currentPrice?.startDate ? (
+            <Badge label={t('price.current')} tone="success" />
+          ) : undefined
+        }
         onPress={canSetPrice ? () => router.push(`/courses/${id}/price?startDate=${startDate}`) : undefined}
       />
     );

@@ -45,7 +45,12 @@ export function CourseSyllabus({ course }: { course: Schemas['Course'] }): React
         <Section title={t('topics')} action={visibleTopics.length < topics.length ? expandAction : undefined}>
           <RowGroup>
             {visibleTopics.map((topic, index) => (
-              <ListRow key={index} title={topic} subtitle={t('lesson', { number: index + 1 })} lineCount={3} />
+              <ListRow
+                key={index}
+                title={topic}
+                subtitle={t('lesson', { number: index + 1 })}
+                lineCount={3}
+              />
             ))}
           </RowGroup>
         </Section>

@@ -16,7 +16,11 @@ interface PriceChangeEffectProps {
   onSelect(classId: string, isSelected: boolean): void;
 }
 
-export function PriceChangeEffect({ preview, selectedClassIds, onSelect }: PriceChangeEffectProps): ReactElement {
+export function PriceChangeEffect({
+  preview,
+  selectedClassIds,
+  onSelect,
+}: PriceChangeEffectProps): ReactElement {
   const { t } = useTranslation('courses');
   const { formatDate } = useFormatter();
   const formatPrice = useFormatPrice();

@@ -69,7 +69,9 @@ function CoursePriceForm({ course, editedPrice }: CoursePriceFormProps): ReactEl
             <PriceChangeEffect
               preview={effect}
               selectedClassIds={classIds}
-              onSelect={(id, isSelected) => setSelectionByClassId({ ...selectionByClassId, [id]: isSelected })}
+              onSelect={(id, isSelected) =>
+                setSelectionByClassId({ ...selectionByClassId, [id]: isSelected })
+              }
             />
           )}
         </QueryView>
@@ -85,7 +87,10 @@ export function CoursePriceScreen(): ReactElement {
   return (
     <EditScreenLoader query={useApiQuery('/courses/{id}', { path: { id } })} title={t('form.price')}>
       {(course) => (
-        <CoursePriceForm course={course} editedPrice={course.prices.find((price) => price.startDate === startDate)} />
+        <CoursePriceForm
+          course={course}
+          editedPrice={course.prices.find((price) => price.startDate === startDate)}
+        />
       )}
     </EditScreenLoader>
   );

@@ -18,7 +18,12 @@ function PublishButton({ course }: { course: Schemas['Course'] }): ReactElement 
   const { t } = useTranslation('courses');
   const { changeStatus, isPending } = useCourseStatus(course);
   return (
-    <Button label={t('actions.publish')} isLoading={isPending} needsConnection onPress={() => changeStatus('publish')} />
+    <Button
+      label={t('actions.publish')}
+      isLoading={isPending}
+      needsConnection
+      onPress={() => changeStatus('publish')}
+    />
   );
 }
 

@@ -61,7 +61,9 @@ export function CoursesScreen(): ReactElement {
       <PagedList
         list={courses}
         getKey={(course) => course.id}
-        renderRow={(course) => <CourseRow course={course} onPress={() => router.push(`/courses/${course.id}`)} />}
+        renderRow={(course) => (
+          <CourseRow course={course} onPress={() => router.push(`/courses/${course.id}`)} />
+        )}
         empty={emptyState}
       />
       {canManage && courses.items.length > 0 && (

@@ -16,7 +16,9 @@ function NewCourseForm({ original }: { original?: Schemas['Course'] }): ReactEle
   const createCourse = useApiMutation('post', '/courses');
   const form = useAppForm({
     schema: courseFormSchema,
-    defaultValues: toCourseFormValues(original && { ...original, name: t('form.copyName', { name: original.name }) }),
+    defaultValues: toCourseFormValues(
+      original && { ...original, name: t('form.copyName', { name: original.name }) },
+    ),
     async onSubmit(input) {
       const { id } = await createCourse.mutateAsync({ body: { ...input, copiedFromCourseId: original?.id } });
       showToast(t('done.create'));

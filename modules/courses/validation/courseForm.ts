@@ -42,13 +42,11 @@ export const courseFormSchema = z
     books: z.custom<Schemas['Course']['books']>(),
     nextCourse: z.custom<CourseReference | null>(),
   })
-  .transform(
-    ({ books, nextCourse, ...fields }): CourseInput => ({
-      ...fields,
-      catalogueItemIds: books.map((book) => book.catalogueItemId),
-      nextCourseId: nextCourse?.id ?? null,
-    }),
-  );
+  .transform(({ books, nextCourse, ...fields }): CourseInput => ({
+    ...fields,
+    catalogueItemIds: books.map((book) => book.catalogueItemId),
+    nextCourseId: nextCourse?.id ?? null,
+  }));
 type CourseFormValues = z.input<typeof courseFormSchema>;
 export type CourseFormControl = Control<CourseFormValues, unknown, CourseInput>;
 

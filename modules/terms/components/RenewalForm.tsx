@@ -18,7 +18,13 @@ import { ChoiceField } from '@/common/forms/ChoiceField';
 import { DateField } from '@/common/forms/DateField';
 import { FormScreen } from '@/common/forms/FormScreen';
 import { useAppForm } from '@/common/forms/useAppForm';
-import { ClassFields, classFormSchema, toClassFormValues, useCourseDefaults, type ClassInput } from '@/modules/classes';
+import {
+  ClassFields,
+  classFormSchema,
+  toClassFormValues,
+  useCourseDefaults,
+  type ClassInput,
+} from '@/modules/classes';
 import { describeResultMetrics } from '@/modules/enrolments';
 import { suggestCourseNames, suggestNextTerm } from '../nextTerm';
 import { renewalModes, useRenewalMode } from '../useRenewalMode';
@@ -58,7 +64,12 @@ export function RenewalForm({ schoolClass, candidates, proposedCourse }: Renewal
 
   const form = useAppForm({
     schema: classFormSchema,
-    defaultValues: { ...toClassFormValues(schoolClass), ...suggestNextTerm(schoolClass, getToday()), ...(proposedCourse && suggestCourseNames(schoolClass, proposedCourse)), course: proposedCourse },
+    defaultValues: {
+      ...toClassFormValues(schoolClass),
+      ...suggestNextTerm(schoolClass, getToday()),
+      ...(proposedCourse && suggestCourseNames(schoolClass, proposedCourse)),
+      course: proposedCourse,
+    },
     onSubmit: submitRenewal,
   });
   const courseDefaults = useCourseDefaults(form);

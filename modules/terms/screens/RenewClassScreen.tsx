@@ -16,7 +16,13 @@ export function RenewClassScreen(): ReactElement {
   if (!isReady && candidateQuery.data && !candidateQuery.isFetching) setIsReady(true);
 
   if (isReady && classQuery.data && candidateQuery.data) {
-    return <RenewalForm schoolClass={classQuery.data} candidates={candidateQuery.data.items} proposedCourse={candidateQuery.data.proposedCourse} />;
+    return (
+      <RenewalForm
+        schoolClass={classQuery.data}
+        candidates={candidateQuery.data.items}
+        proposedCourse={candidateQuery.data.proposedCourse}
+      />
+    );
   }
   return (
     <ScrollScreen title={t('renewal.title')} isModal>

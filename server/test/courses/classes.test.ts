@@ -32,8 +32,9 @@ async function listTopics(admin: TestUser, classId: string) {
   return (await listTestLessons(admin, classId)).map((lesson) => lesson.topic);
 }
 
+/** Oldest first. */
 async function listAssessments(admin: TestUser, classId: string) {
-  return (await readBody(admin.get(`/classes/${classId}/gradebook`))).assessments;
+  return (await readBody(admin.get(`/classes/${classId}/gradebook`))).assessments.toReversed();
 }
 
 test('a teacher, slots and a first day make a whole class', async () => {
@@ -55,7 +56,12 @@ test('a class without a course still requires its name, level, capacity and last
   const { admin } = await createTestSchool(server);
   const { teacherId, startDate, slots } = await createClassInput(admin);
   const { body } = await admin.post('/classes', { teacherId, startDate, slots });
-  expect(body.details.fields.map(({ field }) => field).sort()).toEqual(['capacity', 'endDate', 'level', 'name']);
+  expect(body.details.fields.map(({ field }) => field).sort()).toEqual([
+    'capacity',
+    'endDate',
+    'level',
+    'name',
+  ]);
 });
 
 test('the last day makes up for a holiday', async () => {
@@ -151,7 +157,9 @@ test('renewal proposes the next course', async () => {
   const { admin, courseId: nextCourseId } = await createCourseFixture();
   const course = await createTestCourse(admin, { name: 'English A2', nextCourseId });
   const { id } = await createTestCourseClass(admin, course.id);
-  expect((await readBody(admin.get(`/classes/${id}/renewal-candidates`))).proposedCourse.id).toBe(nextCourseId);
+  expect((await readBody(admin.get(`/classes/${id}/renewal-candidates`))).proposedCourse.id).toBe(
+    nextCourseId,
+  );
 });
 
 test('renewal proposes the same course when the next is archived', async () => {
@@ -166,7 +174,9 @@ test("a renewed class takes its course's topics", async () => {
   const { admin, courseId } = await createCourseFixture();
   const { classId, studentId } = await createTestEnrolment(admin);
   const input = await createClassInput(admin, { courseId, startDate: '2027-08-02', endDate: '2027-08-09' });
-  const renewal = await readBody(admin.post(`/classes/${classId}/renew`, { ...input, studentIds: [studentId] }));
+  const renewal = await readBody(
+    admin.post(`/classes/${classId}/renew`, { ...input, studentIds: [studentId] }),
+  );
   expect(await listTopics(admin, renewal.class.id)).toEqual(topics);
 });
 

@@ -23,7 +23,8 @@ async function createPriceFixture() {
     admin,
     courseId,
     previewRise: () => readBody(admin.post(`/courses/${courseId}/price-preview`, rise)),
-    raisePrice: (overrides = {}) => readBody(admin.post(`/courses/${courseId}/prices`, { ...rise, ...overrides })),
+    raisePrice: (overrides = {}) =>
+      readBody(admin.post(`/courses/${courseId}/prices`, { ...rise, ...overrides })),
     getClassPrice: async (id: string) => (await readBody(admin.get(`/classes/${id}`))).tuitionAmount,
   };
 }
@@ -87,7 +88,11 @@ test('a renewal offer that is accepted after a rise is invoiced at its offered p
   const { unit, admin, courseId, raisePrice, getClassPrice } = await createPriceFixture();
   const { classId, studentId } = await createTestEnrolment(admin);
   const nextTerm = { courseId, startDate: '2027-08-02', endDate: '2027-12-15', tuitionAmount: '1200' };
-  const offer = { ...(await createClassInput(admin, nextTerm)), studentIds: [studentId], offerEndDate: '2027-04-01' };
+  const offer = {
+    ...(await createClassInput(admin, nextTerm)),
+    studentIds: [studentId],
+    offerEndDate: '2027-04-01',
+  };
   const renewal = await readBody(admin.post(`/classes/${classId}/renew`, offer));
   await raisePrice();
   await updateTestSettings(server, unit.id, { autoCollect: true });

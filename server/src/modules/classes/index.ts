@@ -14,7 +14,12 @@ export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
 export { classRoomName } from './rooms/roomQueries.js';
 export { calculateEndDate, repriceClasses, setClassCourse } from './courseService.js';
-export { findClass, findCurrentCourseClasses, selectJoinableClasses, selectVisibleClasses } from './queries.js';
+export {
+  findClass,
+  findCurrentCourseClasses,
+  selectJoinableClasses,
+  selectVisibleClasses,
+} from './queries.js';
 export {
   countFreeSeats,
   matchCurrentHold,

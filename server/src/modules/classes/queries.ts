@@ -94,7 +94,10 @@ export function findClass(context: UnitContext, id: string) {
           .limit(1),
       ).as('nextClass'),
       jsonObjectFrom(
-        row.selectFrom('courses').select(['courses.id', 'courses.name']).whereRef('courses.id', '=', 'classes.courseId'),
+        row
+          .selectFrom('courses')
+          .select(['courses.id', 'courses.name'])
+          .whereRef('courses.id', '=', 'classes.courseId'),
       ).as('course'),
     ])
     .where('classes.id', '=', id)

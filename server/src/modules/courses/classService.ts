@@ -24,7 +24,11 @@ export async function planCourseClass(
  * Gives the class the topics, pass marks and books of `course`, and its assessments unless the class has some.
  * A null `course` withdraws what an earlier course gave, except books and scored assessments.
  */
-export async function applyCourse(context: UnitContext, classId: string, course: Course | null): Promise<void> {
+export async function applyCourse(
+  context: UnitContext,
+  classId: string,
+  course: Course | null,
+): Promise<void> {
   await setClassCourse(context, classId, course);
   await deleteUnscoredCourseAssessments(context, classId);
   if (course === null) return;

@@ -38,13 +38,16 @@ export async function planPriceChange(
   const isInPeriod = (date: string): boolean =>
     date >= input.startDate && findPriceOnDate(prices, date) === newPrice;
   const classes = (await findCurrentCourseClasses(context, courseId))
-    .filter(({ startDate }) => isInPeriod(startDate) || (startDate < context.today && isInPeriod(context.today)))
+    .filter(
+      ({ startDate }) => isInPeriod(startDate) || (startDate < context.today && isInPeriod(context.today)),
+    )
     .filter((row) => !hasPrice(row, newPrice) || row.installmentCount !== newPrice.installmentCount)
     // A class's first price also becomes the price of its students, which is an edit of the class.
     .filter((row) => row.tuitionAmount !== null || row.studentCount + row.heldSeatCount === 0)
     .map((row) => ({
       ...row,
-      isPreselected: isInPeriod(row.startDate) && (row.tuitionAmount === null || hasPrice(row, previousPrice)),
+      isPreselected:
+        isInPeriod(row.startDate) && (row.tuitionAmount === null || hasPrice(row, previousPrice)),
     }));
   return { prices, previousPrice, newPrice, classes };
 }

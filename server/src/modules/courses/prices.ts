@@ -14,6 +14,7 @@ export function hasPrice(
 ): boolean {
   if (price === null || schoolClass.tuitionAmount === null) return false;
   return (
-    schoolClass.billingMode === price.billingMode && new Big(schoolClass.tuitionAmount).eq(price.tuitionAmount)
+    schoolClass.billingMode === price.billingMode &&
+    new Big(schoolClass.tuitionAmount).eq(price.tuitionAmount)
   );
 }

@@ -78,7 +78,12 @@ export async function recordCourseChange(
   id: string,
 ): Promise<Course> {
   const course = await getCourse(context, id);
-  await recordActivity(context, { type, parameters: { courseName: course.name }, entity: 'course', entityId: id });
+  await recordActivity(context, {
+    type,
+    parameters: { courseName: course.name },
+    entity: 'course',
+    entityId: id,
+  });
   return course;
 }
 

@@ -2,7 +2,11 @@ export { selectBlankScores } from './blankScoreQueries.js';
 export { resolveBlankScores } from './blankScoreService.js';
 export { finalGrade, selectFinalGrades, selectResultGrade, selectScores } from './finalGradeQueries.js';
 export { carryTranscript } from './transcriptQueries.js';
-export { deleteUnscoredCourseAssessments, insertCourseAssessments, rescheduleCourseAssessments } from './courseAssessmentQueries.js';
+export {
+  deleteUnscoredCourseAssessments,
+  insertCourseAssessments,
+  rescheduleCourseAssessments,
+} from './courseAssessmentQueries.js';
 export { createAssessmentSchema, studentScoreSchema } from './schemas.js';
 export { getTranscript, listStudentScores } from './transcriptService.js';
 export { deleteUnenrolledScores } from './queries.js';

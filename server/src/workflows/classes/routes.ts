@@ -12,7 +12,8 @@ export const classWorkflowRoutes = [
     body: newClassSchema,
     response: classSchema,
     status: 201,
-    handler: async (context, { body }) => createClassWithCourse(context, await completeClassInput(context, body)),
+    handler: async (context, { body }) =>
+      createClassWithCourse(context, await completeClassInput(context, body)),
   }),
   defineRoute({
     operationId: 'updateClass',

@@ -20,7 +20,10 @@ import { deleteUnscoredCourseAssessments, rescheduleCourseAssessments } from '..
 import type { NewClassInput } from './schemas.js';
 
 /** Fills what `input` omits from its course. A `tuitionAmount`, even null, replaces the course's whole price. */
-export async function completeClassInput(context: UnitContext, input: NewClassInput): Promise<CreateClassInput> {
+export async function completeClassInput(
+  context: UnitContext,
+  input: NewClassInput,
+): Promise<CreateClassInput> {
   if (!input.courseId) return createClassSchema.parse(input);
   const course = await getAvailableCourse(context, input.courseId);
   const { startDate, slots } = input;
@@ -41,7 +44,11 @@ export async function createClassWithCourse(
 }
 
 /** Edits a class. Enrolments that start on its first day follow that day when it moves, and new seats go to the waiting list. */
-export async function updateClass(context: UnitContext, id: string, { courseId, ...input }: UpdateClassInput): Promise<Class> {
+export async function updateClass(
+  context: UnitContext,
+  id: string,
+  { courseId, ...input }: UpdateClassInput,
+): Promise<Class> {
   const previous = await updateClassAndLessons(context, id, input);
   if (courseId !== undefined && courseId !== (previous.course?.id ?? null)) {
     await applyCourse(context, id, courseId === null ? null : await getAvailableCourse(context, courseId));

@@ -38,7 +38,11 @@ export function findClassBooks({ database, unit }: UnitContext, classId: string)
     .execute();
 }
 
-export async function addClassBooks({ database, unit }: UnitContext, classId: string, catalogueItemIds: string[]) {
+export async function addClassBooks(
+  { database, unit }: UnitContext,
+  classId: string,
+  catalogueItemIds: string[],
+) {
   if (catalogueItemIds.length === 0) return;
   await database
     .insertInto('classBooks')
