@@ -10,6 +10,15 @@ export type Database = Kysely<DB>;
 // By default pg parses DATE into a local Date, which shifts the day in other time zones.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 
+// The timeout frees the locks of a vanished instance. The planner's defaults suit spinning disks, and at
+// the default work_mem a large report sorts on disk.
+const SESSION_SETTINGS = `
+  set idle_in_transaction_session_timeout = '60s';
+  set timezone = 'UTC';
+  set jit = off;
+  set random_page_cost = 1.1;
+  set work_mem = '16MB'`;
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -18,12 +27,11 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     idleTimeoutMillis: 300_000,
     maxLifetimeSeconds: 3_600,
     connectionTimeoutMillis: 10_000,
-    // These end a connection whose other side has vanished, so that it holds no request or row lock.
+    // These end a connection whose other side has vanished, so that it holds no request.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    idle_in_transaction_session_timeout: 60_000,
-    // The planner's defaults suit spinning disks, and at the default work_mem a large report sorts on disk.
-    options: '-c jit=off -c timezone=UTC -c random_page_cost=1.1 -c work_mem=16MB',
+    // PgBouncer refuses these settings as startup parameters.
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   // Without these listeners a dropped connection would terminate the process.
   const logConnectionError = (error: Error): void => {
