@@ -35,6 +35,8 @@ export { portal } from './portal/en';
 export { privacy } from './privacy/en';
 export { reminders } from './reminders/en';
 export { reports } from './reports/en';
+export { royalties } from './royalties/en';
+export { scorecard } from './scorecard/en';
 export { seatHolds } from './seatHolds/en';
 export { security } from './security/en';
 export { settings } from './settings/en';

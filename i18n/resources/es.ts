@@ -35,6 +35,8 @@ export { portal } from './portal/es';
 export { privacy } from './privacy/es';
 export { reminders } from './reminders/es';
 export { reports } from './reports/es';
+export { royalties } from './royalties/es';
+export { scorecard } from './scorecard/es';
 export { seatHolds } from './seatHolds/es';
 export { security } from './security/es';
 export { settings } from './settings/es';

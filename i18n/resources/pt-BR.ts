@@ -35,6 +35,8 @@ export { portal } from './portal/pt-BR';
 export { privacy } from './privacy/pt-BR';
 export { reminders } from './reminders/pt-BR';
 export { reports } from './reports/pt-BR';
+export { royalties } from './royalties/pt-BR';
+export { scorecard } from './scorecard/pt-BR';
 export { seatHolds } from './seatHolds/pt-BR';
 export { security } from './security/pt-BR';
 export { settings } from './settings/pt-BR';

@@ -56,10 +56,11 @@ export const tablesByOwner = {
     'orders',
   ],
   'modules/people': ['former_guardians', 'guardians', 'people', 'student_guardians'],
+  'modules/royalties': ['royalty_terms'],
   'modules/statements': ['statement_lines', 'statements'],
   'modules/tasks': ['tasks'],
   'modules/teacherPay': ['pay_extras', 'pay_queries', 'pay_rates'],
-  'modules/units': ['settings', 'unit_counters', 'units'],
+  'modules/units': ['scorecard_targets', 'settings', 'unit_counters', 'units'],
   'workflows/bankStatements': [
     'bank_line_links',
     'bank_lines',

@@ -46,6 +46,9 @@ import { messagingRoutes } from './modules/messaging/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { catalogueRoutes } from './modules/orders/catalogue/catalogueRoutes.js';
 import { creditRoutes } from './modules/orders/credit/creditRoutes.js';
+import { scorecardRoutes } from './modules/reports/scorecard/scorecardRoutes.js';
+import { royaltyRoutes } from './modules/royalties/routes.js';
+import { targetRoutes } from './modules/units/targets/targetRoutes.js';
 import { orderGroupRoutes } from './modules/orders/groups/groupRoutes.js';
 import { deliveryRoutes } from './modules/orders/deliveries/deliveryRoutes.js';
 import { orderRoutes } from './modules/orders/routes.js';
@@ -146,6 +149,9 @@ export const routes: Route[] = [
   ...deliveryRoutes,
   ...orderGroupRoutes,
   ...creditRoutes,
+  ...royaltyRoutes,
+  ...scorecardRoutes,
+  ...targetRoutes,
   ...holidayRoutes,
   ...roomRoutes,
   ...timetableRoutes,

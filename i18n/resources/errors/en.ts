@@ -135,6 +135,10 @@ export const errors = {
   import_type_unsupported:
     'We can’t read this kind of file. Save it as XLSX or “CSV UTF-8”, with no password.',
   installment_paid: 'This installment is already paid.',
+  month_not_ended: 'This month hasn’t ended yet. Issue it once it has.',
+  royalty_month_issued: 'That month’s statement was already issued. Choose a later month.',
+  royalty_terms_missing: 'This unit has no royalty terms for that month.',
+  statement_out_of_order: 'An earlier month has no statement yet. Issue that one first.',
   insufficient_credit: 'Not enough credit. {{unitName}} is {{shortfallAmount}} short.',
   internal_error: 'Something went wrong on our side. Try again in a moment.',
   invalid_credentials: 'The email or password is not right.',

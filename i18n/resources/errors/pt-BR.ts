@@ -140,6 +140,10 @@ export const errors: typeof english = {
   import_type_unsupported:
     'Não conseguimos ler este tipo de arquivo. Salve-o como XLSX ou “CSV UTF-8”, sem senha.',
   installment_paid: 'Esta parcela já foi paga.',
+  month_not_ended: 'Este mês ainda não terminou. Emita depois que terminar.',
+  royalty_month_issued: 'O demonstrativo desse mês já foi emitido. Escolha um mês posterior.',
+  royalty_terms_missing: 'Esta unidade não tem condições de royalties para esse mês.',
+  statement_out_of_order: 'Um mês anterior ainda não tem demonstrativo. Emita-o primeiro.',
   insufficient_credit: 'Crédito insuficiente. Faltam {{shortfallAmount}} para {{unitName}}.',
   internal_error: 'Algo deu errado do nosso lado. Tente de novo em instantes.',
   invalid_credentials: 'O e-mail ou a senha não confere.',

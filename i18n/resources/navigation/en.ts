@@ -11,6 +11,7 @@ export const navigation = {
   myPay: 'My pay',
   bankStatements: 'Bank statements',
   reports: 'Reports',
+  scorecard: 'Scorecard',
   transcript: 'Transcript',
   invoices: 'Invoices',
   materials: 'Materials',

@@ -13,6 +13,7 @@ export const navigation: typeof english = {
   myPay: 'Mi pago',
   bankStatements: 'Extractos bancarios',
   reports: 'Informes',
+  scorecard: 'Indicadores',
   transcript: 'Historial',
   invoices: 'Facturas',
   materials: 'Materiales',

@@ -13,6 +13,7 @@ export const navigation: typeof english = {
   myPay: 'Meu pagamento',
   bankStatements: 'Extratos bancários',
   reports: 'Relatórios',
+  scorecard: 'Indicadores',
   transcript: 'Histórico',
   invoices: 'Faturas',
   materials: 'Materiais',

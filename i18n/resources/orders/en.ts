@@ -214,6 +214,7 @@ export const orders = {
       adjustmentOut: 'Credit removed',
       transferIn: 'From {{unit}}',
       transferOut: 'To {{unit}}',
+      royalty: 'Royalties · {{month}}',
       order: 'Order {{number}}',
       refund: 'Order {{number}} refund',
     },

@@ -217,6 +217,7 @@ export const orders: typeof english = {
       adjustmentOut: 'Crédito retirado',
       transferIn: 'De {{unit}}',
       transferOut: 'A {{unit}}',
+      royalty: 'Regalías · {{month}}',
       order: 'Pedido {{number}}',
       refund: 'Reembolso del pedido {{number}}',
     },

@@ -218,6 +218,7 @@ export const orders: typeof english = {
       adjustmentOut: 'Crédito retirado',
       transferIn: 'De {{unit}}',
       transferOut: 'Para {{unit}}',
+      royalty: 'Royalties · {{month}}',
       order: 'Pedido {{number}}',
       refund: 'Estorno do pedido {{number}}',
     },

@@ -10,6 +10,8 @@ interface DrawerItem {
   screen: ScreenName;
   /** Hidden in a school that has no franchisor. */
   needsNetwork?: true;
+  /** Hidden for a franchisor who has opened no unit. */
+  needsUnit?: true;
 }
 
 interface DrawerGroup<TItem> {
@@ -42,6 +44,7 @@ const drawerGroups: DrawerGroup<DrawerItem>[] = [
     title: 'moneyGroup',
     items: [
       { label: 'reports', icon: 'stats-chart-outline', screen: 'unit-reports' },
+      { label: 'scorecard', icon: 'speedometer-outline', screen: 'scorecard/index', needsUnit: true },
       { label: 'bankStatements', icon: 'swap-horizontal-outline', screen: 'bank-statements/index' },
       { label: 'teacherPay', icon: 'cash-outline', screen: 'teacher-pay/index' },
       { label: 'myPay', icon: 'cash-outline', screen: 'my-pay' },
@@ -64,6 +67,7 @@ export function getDrawerGroups(session: ActiveSession): DrawerGroup<DrawerItem 
       items: items
         .filter(({ screen }) => canOpenScreen(session, screenAccess[screen]))
         .filter(({ needsNetwork }) => !needsNetwork || session.unit.parentUnitId)
+        .filter(({ needsUnit }) => !needsUnit || session.audience !== 'network')
         .map((item) => ({ ...item, href: `/${item.screen.replace(/\/index$/, '')}` })),
     }))
     .filter(({ items }) => items.length > 0);

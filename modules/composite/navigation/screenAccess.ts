@@ -123,6 +123,8 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'catalogue/new': { permission: 'catalogue.manage', scope: 'network', isModal: true },
   'catalogue/[id]': { permission: 'catalogue.manage', scope: 'network', isModal: true },
   'units/[id]/credit': { permission: 'orders.manage', scope: 'any' },
+  'units/[id]/royalties': { permission: 'royalties.read', scope: 'any' },
+  'units/[id]/royalty-statement': { permission: 'royalties.read', scope: 'any' },
   // Documents and imports
   'templates/index': { permission: 'documents.manage', scope: 'any' },
   'templates/tags': { permission: 'templates.manage', scope: 'any' },
@@ -152,6 +154,9 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'settings/assistant': { permission: 'settings.manage' },
   // Dashboard and reports
   'unit-reports': { permission: 'reports.academic' },
+  'scorecard/index': { permission: 'reports.finance', scope: 'any' },
+  'scorecard/records': { permission: 'reports.finance', scope: 'any' },
+  'scorecard/margins': { permission: 'reports.finance' },
   search: { permission: 'records.search', scope: 'any' },
   activity: { permission: 'activity.read', scope: 'any' },
   'pending-requests': { permission: 'requests.read', scope: 'any' },

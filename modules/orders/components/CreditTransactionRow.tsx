@@ -12,6 +12,7 @@ const iconByKind = {
   adjustment: 'wallet-outline',
   order: 'cube-outline',
   refund: 'return-down-back-outline',
+  royalty: 'business-outline',
   transfer: 'swap-horizontal-outline',
 } as const;
 
@@ -28,12 +29,13 @@ export function CreditTransactionRow({ transaction, onPress }: CreditTransaction
   const date = formatDate(toCalendarDate(new Date(transaction.at)), 'short');
   const isDebit = amount.startsWith('-');
   const titleKey =
-    kind === 'order' || kind === 'refund' ? kind : (`${kind}${isDebit ? 'Out' : 'In'}` as const);
+    kind === 'adjustment' || kind === 'transfer' ? (`${kind}${isDebit ? 'Out' : 'In'}` as const) : kind;
   return (
     <ListRow
       title={t(`credit.kinds.${titleKey}`, {
         number: transaction.orderNumber,
         unit: transaction.counterpartUnitName,
+        month: transaction.statementMonth && formatDate(`${transaction.statementMonth}-01`, 'month'),
       })}
       subtitle={note ? `${date}\n${note}` : date}
       lineCount={4}

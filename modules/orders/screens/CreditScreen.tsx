@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/controls/Button';
 import { Row } from '@/common/components/layout/Layout';
 import { Screen } from '@/common/components/layout/Screen';
@@ -11,11 +12,21 @@ import { EmptyState } from '@/common/feedback/EmptyState';
 import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { usePermissions } from '@/common/session/usePermissions';
+import { openStatement } from '@/modules/royalties';
 import { CreditBalanceCard } from '../components/CreditBalanceCard';
 import { CreditChangeSheet, type CreditChange } from '../components/CreditChangeSheet';
 import { CreditTransactionRow } from '../components/CreditTransactionRow';
 
 const iconByChange = { add: 'add', remove: 'remove', transfer: 'swap-horizontal' } as const;
+
+function createOpenHandler({
+  unitId,
+  orderId,
+  statementMonth,
+}: Schemas['CreditTransaction']): (() => void) | undefined {
+  if (statementMonth) return () => openStatement({ unitId, month: statementMonth });
+  return orderId ? () => router.push(`/orders/${orderId}`) : undefined;
+}
 
 export function CreditScreen(): ReactElement {
   const { t } = useTranslation('orders');
@@ -57,10 +68,7 @@ export function CreditScreen(): ReactElement {
         getKey={(transaction) => transaction.id}
         getGroupTitle={(transaction) => formatDate(toCalendarDate(new Date(transaction.at)), 'month')}
         renderRow={(transaction) => (
-          <CreditTransactionRow
-            transaction={transaction}
-            onPress={transaction.orderId ? () => router.push(`/orders/${transaction.orderId}`) : undefined}
-          />
+          <CreditTransactionRow transaction={transaction} onPress={createOpenHandler(transaction)} />
         )}
         empty={
           <EmptyState

@@ -16,6 +16,7 @@ import { seedLeads } from './seedLeads.js';
 import { seedStudentMoves } from './seedStudentMoves.js';
 import { seedNetwork } from './seedNetwork.js';
 import { seedNotifications } from './seedNotifications.js';
+import { seedRoyalties } from './seedRoyalties.js';
 import { seedTasks } from './seedTasks.js';
 import { seedTrials } from './seedTrials.js';
 import { seedUsers } from './seedUsers.js';
@@ -61,6 +62,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedReminders(network);
   await seedInbox(network);
   await seedTeacherPay(network);
+  await seedRoyalties(network);
   await seedUsers(network);
   await seedTasks(network);
   await seedNotifications(network);

@@ -53,6 +53,8 @@ export const permissions = [
   'orders.supply', // Grouping, pricing, confirming and refunding the units' orders.
   'catalogue.manage',
   'credit.manage',
+  'royalties.read',
+  'royalties.manage', // Setting terms and issuing statements.
   // Documents
   'documents.read',
   'documents.manage',

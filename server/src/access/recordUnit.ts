@@ -55,6 +55,8 @@ const tableByPathPrefix = {
   'material-transactions': 'materialTransactions',
   orders: 'orders',
   'student-moves': null,
+  'royalty-statements': 'statements',
+  'royalty-terms': 'royaltyTerms',
   'catalogue-items': null,
   'order-groups': null,
   units: null,

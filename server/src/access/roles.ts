@@ -104,6 +104,7 @@ const adminPermissions: Permission[] = [
   'books.writeOff',
   'orders.manage',
   'courses.manage',
+  'royalties.read',
   'templates.manage',
   'reports.finance',
   'reports.teaching',
@@ -119,6 +120,7 @@ const franchisorPermissions: Permission[] = [
   'catalogue.manage',
   'credit.manage',
   'courses.publish',
+  'royalties.manage',
   'templates.publish',
 ];
 

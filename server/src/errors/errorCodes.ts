@@ -111,6 +111,11 @@ export const errorCodes = [
   'delivery_exceeds_order',
   'credit_currency_mismatch',
   'insufficient_credit',
+  // Royalties
+  'month_not_ended',
+  'royalty_month_issued',
+  'royalty_terms_missing',
+  'statement_out_of_order',
   'nothing_to_order',
   // Documents and imports
   'file_empty',

@@ -1,1 +1,1 @@
-export { UnitsScreen as default } from '@/modules/units/screens/UnitsScreen';
+export { UnitsScreen as default } from '@/modules/composite/network/screens/UnitsScreen';

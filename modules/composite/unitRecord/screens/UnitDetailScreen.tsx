@@ -16,6 +16,8 @@ import { openInUnit } from '@/common/hooks/useOpenRecord';
 import { useSession } from '@/common/session/useSession';
 import { languageOptions } from '@/i18n';
 import { CreditBalanceCard } from '@/modules/orders';
+import { RoyaltiesRow } from '@/modules/royalties';
+import { ScorecardRow } from '@/modules/scorecard';
 import { formatUtcOffset, getTimeZoneCity } from '@/modules/units';
 import { UnitAdmins } from '@/modules/users';
 
@@ -80,6 +82,12 @@ export function UnitDetailScreen(): ReactElement {
                 needsConnection
                 onPress={() => openInUnit(id, '/')}
               />
+            )}
+            {unit.parentUnitId !== null && (
+              <>
+                <ScorecardRow unitId={id} />
+                <RoyaltiesRow unitId={id} />
+              </>
             )}
             <UnitAdmins unitId={id} unitName={unit.name} />
             <ProfileSection unit={unit} />

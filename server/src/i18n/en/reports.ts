@@ -77,6 +77,16 @@ export const reports = {
       archived: 'Archived',
     },
   },
+  scorecard: {
+    title: 'Scorecard',
+    renewal: 'Renewed',
+    left: 'Left',
+    seats: 'Seats filled',
+    uninvoiced: 'No invoice',
+    royalties: 'Royalties',
+    issued: 'Issued',
+    draft: 'Draft',
+  },
   stages: {
     new: 'New',
     contacted: 'Contacted',

@@ -79,6 +79,16 @@ export const reports: typeof english = {
       archived: 'Archivado',
     },
   },
+  scorecard: {
+    title: 'Indicadores',
+    renewal: 'Renovación',
+    left: 'Bajas',
+    seats: 'Ocupación',
+    uninvoiced: 'Sin factura',
+    royalties: 'Regalías',
+    issued: 'Emitida',
+    draft: 'Borrador',
+  },
   stages: {
     new: 'Nuevo',
     contacted: 'Contactado',

@@ -15,6 +15,7 @@ export { people } from './people.js';
 export { privacy } from './privacy.js';
 export { reminders } from './reminders.js';
 export { reports } from './reports.js';
+export { royalties } from './royalties.js';
 export { security } from './security.js';
 export { selfService } from './selfService.js';
 export { statements } from './statements.js';

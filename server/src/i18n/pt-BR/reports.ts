@@ -79,6 +79,16 @@ export const reports: typeof english = {
       archived: 'Arquivado',
     },
   },
+  scorecard: {
+    title: 'Indicadores',
+    renewal: 'Renovação',
+    left: 'Saídas',
+    seats: 'Ocupação',
+    uninvoiced: 'Sem fatura',
+    royalties: 'Royalties',
+    issued: 'Emitido',
+    draft: 'Rascunho',
+  },
   stages: {
     new: 'Novo',
     contacted: 'Contatado',

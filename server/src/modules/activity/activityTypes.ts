@@ -3,6 +3,9 @@ export const activityTypes = [
   // Accounts and units
   'unit_created',
   'unit_updated',
+  'targets_changed',
+  'royalty_terms_changed',
+  'royalty_statement_issued',
   'settings_updated',
   'user_invited',
   'user_disabled',

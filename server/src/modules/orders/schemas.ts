@@ -84,7 +84,7 @@ export const creditTransactionSchema = z
   .object({
     id: z.string(),
     unitId: z.string(),
-    kind: z.enum(['adjustment', 'order', 'refund', 'transfer']),
+    kind: z.enum(['adjustment', 'order', 'refund', 'royalty', 'transfer']),
     amount: z.string(),
     balanceAfter: z.string(),
     currency: z.string(),
@@ -92,6 +92,8 @@ export const creditTransactionSchema = z
     orderId: z.string().nullable(),
     orderNumber: z.number().nullable(),
     counterpartUnitName: z.string().nullable(),
+    /** The month of the royalty statement that it is for. */
+    statementMonth: z.string().nullable(),
     byUserName: z.string().nullable(),
     at: z.date(),
   })

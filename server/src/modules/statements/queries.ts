@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { UnitContext } from '../../context.js';
+import type { Context, UnitContext } from '../../context.js';
 import type { StatementLine } from './lines.js';
 
 export type StatementKind = 'pay' | 'royalty';
@@ -49,31 +49,38 @@ export function findStatementLines(context: UnitContext, filter: StatementFilter
     .execute();
 }
 
-/** Returns undefined when the month already has a statement. */
-export function insertStatement(
-  { database, unit, now }: UnitContext,
-  values: Omit<NewStatement, 'lines'> & { total: string },
-) {
+export type StatementValues = NewStatement & { id: string; unitId: string; total: string };
+
+/** Skips a statement whose month already has one. */
+export function insertStatements({ database, now }: Context, statements: StatementValues[]) {
   return database
     .insertInto('statements')
-    .values({ ...values, unitId: unit.id, issuedAt: now })
+    .values(
+      statements.map(({ id, unitId, kind, teacherId, month, total }) => ({
+        id,
+        unitId,
+        kind,
+        teacherId,
+        month,
+        total,
+        issuedAt: now,
+      })),
+    )
     .onConflict((conflict) => conflict.doNothing())
     .returning(['id', 'unitId', 'teacherId', 'month', 'total', 'issuedAt'])
-    .executeTakeFirst();
+    .execute();
 }
 
-export async function insertStatementLines(
-  { database, unit }: UnitContext,
-  statementId: string,
-  lines: StatementLine[],
-) {
-  const rows = lines.map((line, position) => ({ ...line, position }));
+export async function insertStatementLines({ database }: Context, statements: StatementValues[]) {
+  const rows = statements.flatMap(({ id, unitId, lines }) =>
+    lines.map((line, position) => ({ ...line, unitId, statementId: id, position })),
+  );
   await sql`
     insert into statement_lines
       (unit_id, statement_id, position, type, source_id, date, description, quantity, rate, amount)
-    select ${unit.id}, ${statementId}, line.*
+    select line.*
     from jsonb_to_recordset(${JSON.stringify(rows)}) as line (
-      position integer, type text, "sourceId" uuid, date date, description text,
+      "unitId" uuid, "statementId" uuid, position integer, type text, "sourceId" uuid, date date, description text,
       quantity numeric, rate numeric, amount numeric)`.execute(database);
 }
 

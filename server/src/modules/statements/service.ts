@@ -1,25 +1,39 @@
-import type { UnitContext } from '../../context.js';
+import { randomUUID } from 'node:crypto';
+import type { Context, UnitContext } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
 import { assertExpectedAmount, formatAmount, sumAmounts } from '../../values/money.js';
-import { insertStatement, insertStatementLines, type NewStatement, type Statement } from './queries.js';
+import { insertStatementLines, insertStatements, type NewStatement, type Statement } from './queries.js';
 
 /**
- * Stores a statement of the context's unit, whose total is the sum of its lines. Throws 409 `statement_exists`
- * when the month has one, and 409 `amount_changed` when the total is not `expectedAmount`.
+ * Stores statements of any units. Each total is the sum of its lines. Throws 409 `statement_exists` when a month
+ * has one. The caller checks that the actor may write in those units.
  */
+export async function issueUnitStatements(
+  context: Context,
+  newStatements: (NewStatement & { unitId: string; currency: string })[],
+): Promise<[Statement, ...Statement[]]> {
+  const values = newStatements.map(({ lines, currency, ...columns }) => ({
+    ...columns,
+    id: randomUUID(),
+    total: formatAmount(sumAmounts(lines.map((line) => line.amount)), currency),
+    lines: lines.map((line) => ({ ...line, amount: formatAmount(line.amount, currency) })),
+  }));
+  const [firstStatement, ...otherStatements] = await insertStatements(context, values);
+  if (!firstStatement || otherStatements.length + 1 < values.length) {
+    throw new ConflictError('statement_exists', `month ${values[0]?.month} has a statement`);
+  }
+  await insertStatementLines(context, values);
+  return [firstStatement, ...otherStatements];
+}
+
+/** Issues a statement of the context's unit. Throws 409 `amount_changed` when its total is not `expectedAmount`. */
 export async function issueStatement(
   context: UnitContext,
-  { lines, ...values }: NewStatement,
+  newStatement: NewStatement,
   expectedAmount?: string,
 ): Promise<Statement> {
-  const { currency } = context.unit;
-  const total = formatAmount(sumAmounts(lines.map((line) => line.amount)), currency);
-  const statement = await insertStatement(context, { ...values, total });
-  if (!statement) {
-    throw new ConflictError('statement_exists', `month ${values.month} has a ${values.kind} statement`);
-  }
-  assertExpectedAmount(total, expectedAmount, currency);
-  const formattedLines = lines.map((line) => ({ ...line, amount: formatAmount(line.amount, currency) }));
-  await insertStatementLines(context, statement.id, formattedLines);
+  const { id: unitId, currency } = context.unit;
+  const [statement] = await issueUnitStatements(context, [{ ...newStatement, unitId, currency }]);
+  assertExpectedAmount(statement.total, expectedAmount, currency);
   return statement;
 }

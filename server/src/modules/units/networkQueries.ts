@@ -17,6 +17,7 @@ const moneyTables: (keyof DB)[] = [
   'payExtras',
   'bankLines',
   'creditTransactions',
+  'royaltyTerms',
   'orders',
   'titles',
 ];

@@ -97,6 +97,8 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   receipts: 'unit',
   replaced_teachers: 'unit',
   rooms: 'unit',
+  royalty_terms: 'unit',
+  scorecard_targets: 'unit',
   seat_holds: 'unit',
   second_factors: 'credentials',
   sessions: 'credentials',

@@ -47,12 +47,14 @@ export function findCreditTransactions(
     .innerJoin('units', 'units.id', 'entries.unitId')
     .leftJoin('units as counterparts', 'counterparts.id', 'entries.counterpartUnitId')
     .leftJoin('orders', 'orders.id', 'entries.orderId')
+    .leftJoin('statements', 'statements.id', 'entries.statementId')
     .leftJoin('users', 'users.id', 'entries.byUserId')
     .selectAll('entries')
     .select([
       'units.currency',
       'counterparts.name as counterpartUnitName',
       'orders.number as orderNumber',
+      'statements.month as statementMonth',
       'users.displayName as byUserName',
     ]);
   if (orderId) query = query.where('entries.orderId', '=', orderId);

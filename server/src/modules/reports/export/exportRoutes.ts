@@ -3,7 +3,14 @@ import { defineRoute, fileResponseSchema, type FileResponse, type Route } from '
 import { SerialQueue } from '../../../subprocess/SerialQueue.js';
 import { createReportContext } from '../reportContext.js';
 import { classReportQuerySchema, reportQuerySchema, type ClassReportQuery } from '../schemas.js';
-import { exportReport, exportWorkbook, type ReportName, type WorkbookName } from './exportService.js';
+import { monthQuerySchema } from '../scorecard/scorecardSchemas.js';
+import {
+  exportNetworkScorecard,
+  exportReport,
+  exportWorkbook,
+  type ReportName,
+  type WorkbookName,
+} from './exportService.js';
 
 // An instance builds one report file at a time, which bounds its memory.
 const exportQueue = new SerialQueue({ maxWaitingPerUnit: 10 });
@@ -31,6 +38,20 @@ function defineExportRoutes(name: ReportName, operationPrefix: string): Route[] 
     }),
   );
 }
+
+const scorecardExportRoutes = formats.map(({ format, operationSuffix }) =>
+  defineRoute({
+    operationId: `exportNetworkScorecard${operationSuffix}`,
+    method: 'get',
+    path: `/reports/network-scorecard/${format}`,
+    permission: 'network.manage',
+    query: monthQuerySchema,
+    response: fileResponseSchema,
+    rateLimit: 'export',
+    handler: (context, { query }) =>
+      exportQueue.runOperation(context, () => exportNetworkScorecard(context, format, query.month)),
+  }),
+);
 
 async function queueWorkbook(
   context: RequestContext,
@@ -70,6 +91,7 @@ export const reportExportRoutes = [
     query: classReportQuerySchema.pick({ unitId: true, classId: true }),
     handler: (context, { query }) => queueWorkbook(context, 'classLists', query),
   }),
+  ...scorecardExportRoutes,
   ...defineExportRoutes('attendance', 'exportAttendanceReport'),
   ...defineExportRoutes('grades', 'exportGradeReport'),
   ...defineExportRoutes('finance', 'exportFinanceReport'),

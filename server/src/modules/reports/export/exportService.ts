@@ -6,12 +6,13 @@ import type { FileResponse } from '../../../http/defineRoute.js';
 import { getTranslator } from '../../../i18n/translator.js';
 import { renderPdfTask } from '../../../pdf/subprocessTasks.js';
 import { runTask } from '../../../subprocess/runTask.js';
-import { formatDate, type Period } from '../../../values/dates.js';
+import { formatDate, formatMonth, type Period } from '../../../values/dates.js';
 import type { Language } from '../../../values/language.js';
 import { getClass } from '../../classes/index.js';
 import { getFinancePeriod } from '../finance/financeService.js';
 import { createLedgerTables } from '../ledger/ledgerTables.js';
 import { createClassListTables, createPeopleTables } from '../lists/listTables.js';
+import { createScorecardTables } from '../scorecard/scorecardTables.js';
 import type { ClassReportQuery } from '../schemas.js';
 import { renderReportXlsxTask } from '../subprocessTasks.js';
 import { createAttendanceTables, createGradeTables, createTeachingTables } from './academicTables.js';
@@ -129,4 +130,24 @@ export async function exportWorkbook(
   };
   const content = await renderReport(context, document, 'xlsx', t);
   return { content, contentType: 'xlsx', fileName: `${document.title} ${query.to ?? context.today}.xlsx` };
+}
+
+/** The network's scorecard and royalties of `month`. */
+export async function exportNetworkScorecard(
+  context: RequestContext,
+  format: ExportFormat,
+  month: string,
+): Promise<FileResponse> {
+  const { language } = context.actor;
+  const t = getTranslator(language, 'reports');
+  const document = {
+    title: t('scorecard.title'),
+    filters: [
+      { label: t('month'), value: formatMonth(`${month}-01`, language) },
+      { label: t('createdOn'), value: formatDate(context.today, language) },
+    ],
+    tables: await createScorecardTables(context, month, t),
+  };
+  const content = await renderReport(context, document, format, t);
+  return { content, contentType: format, fileName: `${document.title} ${month}.${format}` };
 }

@@ -1,0 +1,1 @@
+export { ScorecardScreen as default } from '@/modules/scorecard/screens/ScorecardScreen';

@@ -1,0 +1,1 @@
+export { ClassMarginsScreen as default } from '@/modules/scorecard/screens/ClassMarginsScreen';

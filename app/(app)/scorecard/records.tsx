@@ -1,0 +1,1 @@
+export { ScorecardRecordsScreen as default } from '@/modules/scorecard/screens/ScorecardRecordsScreen';

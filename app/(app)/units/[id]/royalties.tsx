@@ -1,0 +1,1 @@
+export { RoyaltiesScreen as default } from '@/modules/royalties/screens/RoyaltiesScreen';

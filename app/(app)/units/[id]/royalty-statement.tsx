@@ -1,0 +1,1 @@
+export { RoyaltyStatementScreen as default } from '@/modules/royalties/screens/RoyaltyStatementScreen';

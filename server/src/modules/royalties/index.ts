@@ -1,0 +1,1 @@
+export { getNetworkRoyalties } from './readService.js';
