@@ -1,0 +1,11 @@
+export { earlierHomework, lessonHomework } from './lessonQueries.js';
+export { findUpcomingHomework } from './queries.js';
+export {
+  homeworkBriefSchema,
+  homeworkInputSchema,
+  homeworkSummarySchema,
+  lessonHomeworkSchema,
+  lessonTimeSchema,
+  type LessonTime,
+} from './schemas.js';
+export { attachHomeworkFile, listHomework, saveLessonHomework } from './service.js';
