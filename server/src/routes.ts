@@ -16,6 +16,8 @@ import { roomRoutes } from './modules/classes/rooms/roomRoutes.js';
 import { timetableRoutes } from './modules/classes/timetable/timetableRoutes.js';
 import { classRoutes } from './modules/classes/routes.js';
 import { courseRoutes } from './modules/courses/routes.js';
+import { classMaterialRoutes } from './modules/classMaterials/routes.js';
+import { classStudentRoutes } from './modules/classStudents/routes.js';
 import { dashboardRoutes } from './modules/dashboard/routes.js';
 import { acceptancePageRoutes } from './modules/documents/acceptance/pageRoutes.js';
 import { acceptanceRoutes } from './modules/documents/acceptance/routes.js';
@@ -38,6 +40,8 @@ import { tillRoutes } from './modules/finance/till/tillRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
 import { guestRoutes } from './modules/guests/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { homeworkRoutes } from './modules/homework/routes.js';
+import { digitalBookRoutes } from './modules/inventory/digital/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { assistantRoutes } from './modules/leads/assistantRoutes.js';
 import { learnerRoutes } from './modules/leads/learners/learnerRoutes.js';
@@ -119,6 +123,7 @@ export const routes: Route[] = [
   ...courseRoutes,
   ...lessonRoutes,
   ...inventoryRoutes,
+  ...digitalBookRoutes,
   ...templateRoutes,
   ...documentRoutes,
   ...acceptanceRoutes,
@@ -161,6 +166,9 @@ export const routes: Route[] = [
   ...seatHoldRoutes,
   ...pauseRoutes,
   ...attendanceRoutes,
+  ...homeworkRoutes,
+  ...classMaterialRoutes,
+  ...classStudentRoutes,
   ...gradeRoutes,
   ...checkoutRoutes,
   ...noticeRoutes,

@@ -24,6 +24,9 @@ export const errors = {
   receipt_partly_refunded:
     'Part of this receipt was returned, so it can’t be voided. Refund the rest instead.',
   refund_exceeds_receipt: 'Only {{amount}} of this receipt is left to refund.',
+  homework_removed: 'This lesson’s homework was removed, so the file has nothing to attach to.',
+  homework_file_limit: 'Homework can have up to 10 files. Remove one first.',
+  homework_checked: 'The teacher has already checked this homework, so it can’t change.',
   teacher_replaced:
     'Another teacher has taken over, so you can’t change this lesson. Pass this on to the office.',
   class_full: 'This class is full. All {{capacity}} seats are taken.',
@@ -159,6 +162,8 @@ export const errors = {
   material_status_conflict: 'The status of this copy of {{title}} has changed. Refresh and try again.',
   delivery_exceeds_order:
     'That is more of “{{title}}” than the order still expects ({{count}}). Reopen the order and check.',
+  title_not_digital: 'This works only for digital books.',
+  not_enough_copies: 'There are no longer enough copies for the whole class. Check the figures and try again.',
   title_exists: '“{{title}}” already exists in this format. Choose another name.',
   material_unavailable:
     'This copy of {{title}} is already taken by {{holderName}}. Return or release it first, or choose another copy.',

@@ -26,6 +26,9 @@ export const errors: typeof english = {
   receipt_partly_refunded:
     'Parte de este recibo se devolvió, así que no se puede anular. Reembolsa el resto.',
   refund_exceeds_receipt: 'Solo queda {{amount}} de este recibo por reembolsar.',
+  homework_removed: 'Los deberes de esta clase se eliminaron, así que no se puede adjuntar el archivo.',
+  homework_file_limit: 'Los deberes pueden tener hasta 10 archivos. Quita uno primero.',
+  homework_checked: 'Estos deberes ya se corrigieron y no se pueden cambiar.',
   teacher_replaced:
     'Otro profesor se hizo cargo y ya no puedes cambiar esta clase. Comunica estos datos a la secretaría.',
   class_full: 'Este grupo está completo. Las {{capacity}} plazas están ocupadas.',
@@ -168,6 +171,8 @@ export const errors: typeof english = {
     'El estado de este ejemplar de {{title}} ha cambiado. Actualiza e inténtalo de nuevo.',
   delivery_exceeds_order:
     'Es más de «{{title}}» de lo que el pedido aún espera ({{count}}). Vuelve a abrirlo y revísalo.',
+  title_not_digital: 'Esto solo funciona con libros digitales.',
+  not_enough_copies: 'Ya no hay ejemplares para todo el grupo. Revisa las cifras e inténtalo de nuevo.',
   title_exists: '«{{title}}» ya existe en este formato. Elige otro nombre.',
   material_unavailable:
     'Este ejemplar de {{title}} ya lo tiene {{holderName}}. Devuélvelo o libéralo antes, o elige otro ejemplar.',

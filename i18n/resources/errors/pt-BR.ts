@@ -26,6 +26,9 @@ export const errors: typeof english = {
   receipt_partly_refunded:
     'Parte deste recibo foi devolvida, então ele não pode ser anulado. Reembolse o restante.',
   refund_exceeds_receipt: 'Só resta {{amount}} deste recibo para reembolsar.',
+  homework_removed: 'A lição de casa desta aula foi removida, então o arquivo não pode ser anexado.',
+  homework_file_limit: 'A lição de casa pode ter até 10 arquivos. Remova um primeiro.',
+  homework_checked: 'Esta lição já foi corrigida e não pode mais ser alterada.',
   teacher_replaced:
     'Outro professor assumiu, então você não pode alterar esta aula. Informe estes dados à secretaria.',
   class_full: 'Esta turma está lotada. As {{capacity}} vagas estão ocupadas.',
@@ -164,6 +167,8 @@ export const errors: typeof english = {
   material_status_conflict: 'A situação deste exemplar de {{title}} mudou. Atualize e tente de novo.',
   delivery_exceeds_order:
     'É mais de “{{title}}” do que o pedido ainda espera ({{count}}). Reabra o pedido e confira.',
+  title_not_digital: 'Isso só funciona para livros digitais.',
+  not_enough_copies: 'Não há mais exemplares para a turma toda. Confira os números e tente de novo.',
   title_exists: '“{{title}}” já existe neste formato. Escolha outro nome.',
   material_unavailable:
     'Este exemplar de {{title}} já está com {{holderName}}. Devolva ou libere antes, ou escolha outro exemplar.',

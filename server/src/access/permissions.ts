@@ -32,6 +32,9 @@ export const permissions = [
   'seatHolds.answer', // Reading, accepting and declining a held seat.
   'attendance.record',
   'grades.record',
+  'coursework.read', // A class's homework and materials.
+  'coursework.manage',
+  'homework.submit',
   'progress.read', // One student's attendance, grades and transcript.
   // Finance
   'invoices.read',

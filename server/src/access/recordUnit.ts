@@ -19,6 +19,8 @@ const tableByPathPrefix = {
   classes: 'classes',
   courses: 'courses',
   lessons: 'lessons',
+  homework: 'homework',
+  'class-materials': 'classMaterials',
   holidays: 'holidays',
   rooms: 'rooms',
   enrolments: 'enrolments',

@@ -28,6 +28,7 @@ const memberPermissions: Permission[] = [
   'erasures.read',
   'notifications.read',
   'lessons.read',
+  'coursework.read',
   'enrolments.read',
 ];
 
@@ -45,6 +46,7 @@ const familyPermissions: Permission[] = [
   'portal.read',
   'portal.pay',
   'calendar.subscribe',
+  'homework.submit',
 ];
 
 const teacherPermissions: Permission[] = [
@@ -56,6 +58,7 @@ const teacherPermissions: Permission[] = [
   'calendar.subscribe',
   'announcements.send',
   'attendance.record',
+  'coursework.manage',
   'grades.record',
   'reports.academic',
   'exports.academic',
@@ -76,6 +79,7 @@ const secretaryPermissions: Permission[] = [
   'classes.manage',
   'enrolments.manage',
   'attendance.record',
+  'coursework.manage',
   'invoices.manage',
   'payments.take',
   'books.manage',

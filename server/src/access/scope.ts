@@ -4,6 +4,9 @@ import { getPermissions, getRowScope, hasPermission, type RowScope } from './rol
 
 type Condition = RawBuilder<SqlBool>;
 
+/** How long after a lesson its substitute keeps the class's homework and materials. */
+const SUBSTITUTE_DAY_COUNT = 30;
+
 /** Picks the condition of the actor's row scope. The office sees every row, and an unlisted scope none. */
 function matchRowScope({ actor }: UnitContext, conditions: Partial<Record<RowScope, Condition>>): Condition {
   const rowScope = getRowScope(actor);
@@ -78,6 +81,33 @@ export function matchClassScope(context: UnitContext): Condition {
     taught: sql`classes.teacher_id = ${context.actor.personId}`,
     own: isEnrolled,
     linked: isEnrolled,
+  });
+}
+
+/** Applies `condition` to a student or guardian, and nothing to the office or a teacher. */
+export function matchFamilyScope(context: UnitContext, condition: Condition): Condition {
+  return matchRowScope(context, { taught: sql`true`, own: condition, linked: condition });
+}
+
+/** For rows of `enrolments` and `classes`: the student has not left that class. A family gets only its own. */
+export function matchClassMember(context: UnitContext): Condition {
+  return sql`enrolments.class_id = classes.id and enrolments.status <> 'cancelled'
+    and coalesce(enrolments.end_date, 'infinity') >= least(${context.today}, classes.end_date)
+    and ${matchFamilyScope(context, matchStudentScope(context, 'enrolments.studentId'))}`;
+}
+
+/** For a row of `classes`. Limits its homework and materials to its teacher, recent substitutes and members. */
+export function matchCourseworkScope(context: UnitContext): Condition {
+  const { personId } = context.actor;
+  const isMember: Condition = sql`exists (select from enrolments where ${matchClassMember(context)})`;
+  return matchRowScope(context, {
+    taught: sql`(classes.teacher_id = ${personId} or exists (
+      select from lessons as covered
+      where covered.class_id = classes.id and covered.teacher_id = ${personId} and covered.status <> 'cancelled'
+        and covered.date >= ${context.today}::date - ${sql.lit(SUBSTITUTE_DAY_COUNT)}
+        and not exists (select from replaced_teachers where lesson_id = covered.id and teacher_id = ${personId})))`,
+    own: isMember,
+    linked: isMember,
   });
 }
 

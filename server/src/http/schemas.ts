@@ -23,6 +23,12 @@ export const expectedAmountSchema = z
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
+/** An https address without credentials. */
+export const httpsUrlSchema = z
+  .url({ protocol: /^https$/, normalize: true, abort: true })
+  .max(2000)
+  .regex(/^https:\/\/[^/@]+\//);
+
 export const booleanQuerySchema = z.enum(['true', 'false']).transform((value) => value === 'true');
 
 export const searchSchema = z.string().trim().max(100).optional();

@@ -25,6 +25,7 @@ const permissionsByEventType: Record<UnitEvent['type'], Permission[]> = {
   attendance: ['attendance.record', 'progress.read'],
   grade: ['grades.record', 'progress.read'],
   schedule: ['lessons.read'],
+  coursework: ['coursework.read'],
   notification: ['notifications.read'],
   announcement: ['announcements.send'],
   guardian: ['people.manage', 'portal.read'],

@@ -15,6 +15,7 @@ export const unitEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('attendance'), unitId: id, studentId: id, classId: id, lessonId: id }),
   z.object({ type: z.literal('grade'), unitId: id, studentId: id, classId: id, assessmentId: id }),
   z.object({ type: z.literal('schedule'), unitId: id, classId: id }),
+  z.object({ type: z.literal('coursework'), unitId: id, classId: id, studentId: id.optional() }),
   z.object({ type: z.literal('notification'), unitId: id, recipientId: id }),
   z.object({ type: z.literal('announcement'), unitId: id, classId: id.optional() }),
   z.object({ type: z.literal('guardian'), unitId: id, guardianId: id }),

@@ -309,6 +309,9 @@ export const operations = {
   issueCopies: defineOperation(['enrolled'], ({ admin, studentId, materialIds }) =>
     admin.post(`/students/${studentId}/materials`, { materialIds }),
   ),
+  setHomework: defineOperation(['enrolled'], ({ admin, lessonId }) =>
+    admin.put(`/lessons/${lessonId}/attendance`, { homework: { text: 'Page 42' } }),
+  ),
   bookTrial: defineOperation(
     ['enrolled'],
     ({ admin, lessonId }, lead) => admin.post(`/lessons/${lessonId}/guests`, { leadId: lead.id }),

@@ -44,6 +44,14 @@ export const notifications = {
       title: 'Lessons are back on',
       body: 'Lessons will take place as usual on {{period}} after all.',
     },
+    homework: {
+      title: 'Homework for {{students}}',
+      body: '{{className}} · {{text}}',
+    },
+    homework_comment: {
+      title: 'A comment for {{students}}',
+      body: 'The teacher commented on the {{className}} homework.',
+    },
     lesson_added: {
       title: 'Extra lesson for {{className}}',
       body: 'There is an extra {{className}} lesson on {{date}} at {{start}}.',

@@ -44,6 +44,14 @@ export const notifications = {
       title: 'Las clases se mantienen',
       body: 'Al final sí habrá clases en estas fechas: {{period}}.',
     },
+    homework: {
+      title: 'Deberes de {{students}}',
+      body: '{{className}} · {{text}}',
+    },
+    homework_comment: {
+      title: 'Un comentario para {{students}}',
+      body: 'Los deberes de {{className}} tienen un comentario.',
+    },
     lesson_added: {
       title: 'Clase extra de {{className}}',
       body: 'Habrá una clase extra de {{className}} el {{date}} a las {{start}}.',

@@ -44,6 +44,14 @@ export const notifications = {
       title: 'As aulas estão mantidas',
       body: 'As aulas de {{period}} vão acontecer normalmente.',
     },
+    homework: {
+      title: 'Lição de casa de {{students}}',
+      body: '{{className}} · {{text}}',
+    },
+    homework_comment: {
+      title: 'Um comentário para {{students}}',
+      body: 'A lição de casa de {{className}} recebeu um comentário.',
+    },
     lesson_added: {
       title: 'Aula extra de {{className}}',
       body: 'Haverá uma aula extra de {{className}} em {{date}}, às {{start}}.',

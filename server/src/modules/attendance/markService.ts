@@ -4,7 +4,9 @@ import { publishEvents, type LiveEvent } from '../../live/events.js';
 import { getUnitDate } from '../../values/dates.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { assertClassOpen, saveLessonRecord } from '../classes/index.js';
+import type { Attachment } from '../files/index.js';
 import { clearGuestMarks, saveGuestRecords } from '../guests/index.js';
+import { attachHomeworkFile, saveLessonHomework } from '../homework/index.js';
 import { queueAbsenceNotifications } from './absenceNotifications.js';
 import { clearLessonMarks, syncClearedMarks, upsertMarks, type StoredMark } from './markQueries.js';
 import { lockLessonForAttendance } from './queries.js';
@@ -18,6 +20,14 @@ async function lockOpenLesson(context: UnitContext, lessonId: string): Promise<L
   const lesson = await lockLessonForAttendance(context, lessonId);
   if (!lesson) throw new NotFoundError('lesson', lessonId);
   assertClassOpen({ id: lesson.classId, closedAt: lesson.closedAt });
+  return lesson;
+}
+
+async function lockEditableLesson(context: UnitContext, lessonId: string): Promise<LockedLesson> {
+  const lesson = await lockOpenLesson(context, lessonId);
+  if (lesson.replacedAt) {
+    throw new ConflictError('teacher_replaced', `a replaced teacher cannot change lessonId ${lessonId}`);
+  }
   return lesson;
 }
 
@@ -119,19 +129,23 @@ export async function saveAttendance(
     await publishEvents(context, events);
   }
   const refusedGuestIds = await saveGuestRecords(context, lessonId, input);
+  if (input.homework !== undefined) await saveLessonHomework(context, lessonId, input.homework);
   return { ...(await getSavedRoster(context, lessonId)), refusedStudentIds, refusedGuestIds };
 }
 
 /** Clears every mark and makes the lesson scheduled again. Its topic and note stay. */
 export async function undoAttendance(context: UnitContext, lessonId: string): Promise<Roster> {
-  const lesson = await lockOpenLesson(context, lessonId);
-  if (lesson.replacedAt) {
-    throw new ConflictError('teacher_replaced', `a replaced teacher cannot undo lessonId ${lessonId}`);
-  }
+  const lesson = await lockEditableLesson(context, lessonId);
   const studentIds = await clearLessonMarks(context, lessonId);
   await clearGuestMarks(context, lessonId);
   await saveLessonRecord(context, lessonId, toLessonRecord(lesson, null));
   const events = createEvents(context, lesson, studentIds, true);
   await recordActivity(context, toActivity('attendance_undone', lesson), events);
+  return getRoster(context, lessonId);
+}
+
+export async function addHomeworkFile(context: UnitContext, lessonId: string, file: Attachment): Promise<Roster> {
+  await lockEditableLesson(context, lessonId);
+  await attachHomeworkFile(context, lessonId, file);
   return getRoster(context, lessonId);
 }

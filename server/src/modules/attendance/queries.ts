@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { matchClassScope } from '../../access/scope.js';
+import { matchClassScope, matchCourseworkScope } from '../../access/scope.js';
 import type { RequestContext, UnitContext } from '../../context.js';
 import { decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
@@ -12,6 +12,8 @@ import {
   selectVisibleLessons,
 } from '../classes/index.js';
 import { rosterGuests } from '../guests/index.js';
+import { earlierHomework, lessonHomework } from '../homework/index.js';
+import { nextLessons, previousLesson } from './adjacentLessonQueries.js';
 import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
 import type { RosterStudent } from './schemas.js';
 
@@ -57,6 +59,12 @@ function selectRosters(context: UnitContext) {
   return selectLessonDetails(context).select([
     selectRosterStudents(context).as('students'),
     rosterGuests.as('guests'),
+    previousLesson.as('previousLesson'),
+    earlierHomework.as('earlierHomework'),
+    lessonHomework.as('homework'),
+    nextLessons.as('nextLessons'),
+    matchCourseworkScope(context).as('readsCoursework'),
+    matchClassScope(context).as('canOpenStudents'),
     sql<boolean>`${selectReplacedAt(context)} is not null`.as('isTeacherReplaced'),
   ]);
 }

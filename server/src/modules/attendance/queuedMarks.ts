@@ -14,13 +14,13 @@ export function getMarkTime(updatedAt: Date, now: Date): Date {
 
 /** A replaced teacher may only deliver a batch of marks that were all made before `replacedAt`. */
 export function assertQueuedBeforeReplacement(
-  { marks: studentMarks = [], guestMarks = [], topic, note, suggestedLevels }: SaveAttendanceInput,
+  { marks: studentMarks = [], guestMarks = [], topic, note, homework, suggestedLevels }: SaveAttendanceInput,
   replacedAt: Date,
   now: Date,
 ): void {
   const marks = [...studentMarks, ...guestMarks];
   const hasOnlyMarks =
-    marks.length > 0 && [topic, note, suggestedLevels].every((value) => value === undefined);
+    marks.length > 0 && [topic, note, homework, suggestedLevels].every((value) => value === undefined);
   const isQueuedEarlier = marks.every(({ updatedAt }) => new Date(updatedAt) < replacedAt);
   if (hasOnlyMarks && isQueuedEarlier && now <= addDays(replacedAt, QUEUED_MARK_DAY_COUNT)) return;
   throw new ConflictError(

@@ -1,7 +1,9 @@
 import { defineRoute, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { getUploadedFile } from '../../http/requestInput.js';
 import { idSchema } from '../../http/schemas.js';
-import { saveAttendance, undoAttendance } from './markService.js';
+import { readAttachment } from '../files/index.js';
+import { addHomeworkFile, saveAttendance, undoAttendance } from './markService.js';
 import {
   attendanceRecordSchema,
   rosterSchema,
@@ -30,6 +32,18 @@ export const attendanceRoutes = [
     response: savedRosterSchema,
     unitLock: 'shared',
     handler: (context, { params, body }) => saveAttendance(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'addHomeworkFile',
+    method: 'post',
+    path: '/lessons/{id}/homework-files',
+    permission: 'attendance.record',
+    upload: true,
+    rateLimit: 'upload',
+    response: rosterSchema,
+    status: 201,
+    prepare: (context, { request }) => readAttachment(context, getUploadedFile(request), ['pdf', 'audio', 'image']),
+    handler: (context, { params, prepared }) => addHomeworkFile(context, params.id, prepared),
   }),
   defineRoute({
     operationId: 'undoAttendance',

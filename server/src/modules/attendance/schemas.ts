@@ -3,6 +3,7 @@ import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/sc
 import { reportedAbsenceSchema } from '../absences/index.js';
 import { attendanceMarkSchema, lessonSchema } from '../classes/index.js';
 import { guestRecordsSchema, rosterGuestSchema } from '../guests/index.js';
+import { homeworkBriefSchema, homeworkInputSchema, lessonHomeworkSchema, lessonTimeSchema } from '../homework/index.js';
 
 const rosterStudentSchema = z
   .object({
@@ -21,11 +22,25 @@ const rosterStudentSchema = z
   .meta({ id: 'RosterStudent' });
 export type RosterStudent = z.infer<typeof rosterStudentSchema>;
 
+const previousLessonSchema = z
+.object({ id: z.string(), date: z.string(), topic: z.string().nullable(), note: z.string().nullable() })
+.meta({ id: 'PreviousLesson' });
+
 export const rosterSchema = z
   .object({
     ...lessonSchema.shape,
     students: z.array(rosterStudentSchema),
     guests: z.array(rosterGuestSchema),
+    /** The class's uncancelled lesson before this one. */
+    previousLesson: z.union([previousLessonSchema, z.null()]),
+    /** The homework of earlier lessons that is due at this one or later. */
+    earlierHomework: z.array(homeworkBriefSchema),
+    /** The homework that this lesson sets. */
+    homework: z.union([lessonHomeworkSchema, z.null()]),
+    /** The first lessons at which `homework` can be due. */
+    nextLessons: z.array(lessonTimeSchema),
+    /** False for a substitute, who does not read the students' records. */
+    canOpenStudents: z.boolean(),
     /** True when the caller may book a guest into the lesson now, given a free seat. */
     acceptsGuests: z.boolean(),
     /** True when the caller is a teacher who was replaced, and so can only read the roster. */
@@ -51,6 +66,8 @@ export const saveAttendanceSchema = z.object({
   marks: z.array(markInputSchema).max(1000).optional(),
   topic: createOptionalTextSchema(200),
   note: createOptionalTextSchema(2000),
+  /** Omitted keeps the lesson's homework, and null removes it. */
+  homework: z.union([homeworkInputSchema, z.null()]).optional(),
 });
 export type SaveAttendanceInput = z.infer<typeof saveAttendanceSchema>;
 

@@ -13,10 +13,18 @@ const SCHEDULE_RADIUS_DAYS = 14;
 
 type RosterRow = NonNullable<Awaited<ReturnType<typeof findRoster>>>;
 
+const noCoursework = { previousLesson: null, earlierHomework: [], homework: null, nextLessons: [] };
+
 function toRoster(context: UnitContext, row: RosterRow): Roster {
+  const { previousLesson, earlierHomework, homework, nextLessons } = row.readsCoursework ? row : noCoursework;
   return {
     ...toLesson(context, row),
     students: row.students,
+    previousLesson,
+    earlierHomework,
+    homework,
+    nextLessons,
+    canOpenStudents: Boolean(row.canOpenStudents),
     guests: row.guests.map((guest) => toRosterGuest(context, guest)),
     acceptsGuests: hasPermission(context.actor, 'leads.manage') && isLessonBookable(context, row),
     isTeacherReplaced: row.isTeacherReplaced,
@@ -30,6 +38,8 @@ export async function getSavedRoster(context: UnitContext, lessonId: string): Pr
   const lesson = await getLesson({ ...context, actor: systemActor }, lessonId);
   return {
     ...lesson,
+    ...noCoursework,
+    canOpenStudents: false,
     topic: null,
     note: null,
     students: [],

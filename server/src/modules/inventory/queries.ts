@@ -1,8 +1,8 @@
-import { sql, type Updateable } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { matchFinanceScope, matchStudentScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
-import type { Materials } from '../../database/schema.generated.js';
+import type { MaterialStatus } from '../../database/schema.generated.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { addAllowedActions } from './actions.js';
 import type { Material, MaterialQuery } from './schemas.js';
@@ -58,6 +58,7 @@ function selectMaterialDetails(context: UnitContext) {
       'titles.format',
       'titles.isbn',
       'titles.price',
+      'titles.fileKey as pdfKey',
       'materials.status',
       'materials.updatedAt',
       'materials.holderStudentId',
@@ -136,13 +137,11 @@ export async function insertMaterialBatches(
 
 export async function updateMaterialStatus(
   { database, unit, now }: UnitContext,
-  ids: string[],
-  values: Pick<Updateable<Materials>, 'status' | 'holderStudentId'>,
+  status: MaterialStatus,
+  copies: { id: string; holderStudentId: string | null }[],
 ) {
-  await database
-    .updateTable('materials')
-    .set({ ...values, updatedAt: now })
-    .where('unitId', '=', unit.id)
-    .where('id', 'in', ids)
-    .execute();
+  await sql`
+    update materials set status = ${status}, holder_student_id = input."holderStudentId", updated_at = ${now}
+    from jsonb_to_recordset(${JSON.stringify(copies)}) as input (id uuid, "holderStudentId" uuid)
+    where materials.unit_id = ${unit.id} and materials.id = input.id`.execute(database);
 }

@@ -5,6 +5,7 @@ import {
   createOptionalTextSchema,
   createTextSchema,
   expectedAmountSchema,
+  httpsUrlSchema,
   idSchema,
   searchSchema,
 } from '../../http/schemas.js';
@@ -25,16 +26,8 @@ export type MaterialAction = z.infer<typeof materialActionSchema>;
 
 const adjustmentSchema = z.enum(['release', 'write_off']);
 
-/** An https address without credentials. Omitted keeps the stored value; null or blank clears it. */
-export const textbookUrlSchema = z
-  .union([
-    z
-      .url({ protocol: /^https$/, normalize: true, abort: true })
-      .max(2000)
-      .regex(/^https:\/\/[^/@]+\//),
-    z.literal('').transform(() => null),
-  ])
-  .nullish();
+/** Omitted keeps the stored value; null or blank clears it. */
+export const textbookUrlSchema = z.union([httpsUrlSchema, z.literal('').transform(() => null)]).nullish();
 
 export const materialIdsSchema = z.array(idSchema).max(MAX_ISSUED_COUNT);
 
@@ -54,6 +47,8 @@ export const materialSchema = z
     ...bookFields,
     isbn: z.string().nullable(),
     textbookUrl: z.string().nullable(),
+    /** Identifies the uploaded PDF, which is at `/materials/{id}/pdf`. */
+    pdfKey: z.string().nullable(),
     status: materialStatusSchema,
     updatedAt: z.date(),
     holderStudentId: z.string().nullable(),
@@ -82,6 +77,8 @@ export const materialTitleSchema = z
     ...bookFields,
     isbn: z.string().nullable(),
     textbookUrl: z.string().nullable(),
+    /** Identifies the uploaded PDF, which is at `/materials/{id}/pdf`. */
+    pdfKey: z.string().nullable(),
     /** The catalogue item that the title was ordered as. */
     catalogueItemId: z.string().nullable(),
     /** The amount that issuing a copy invoices. Null when it creates no invoice. */

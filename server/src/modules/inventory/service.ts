@@ -23,7 +23,11 @@ export async function listMaterials(
   return toPage(await findMaterials(context, query), query.limit, (material) => [material.number]);
 }
 
-/** The copies that a student holds or has reserved. Only a held digital copy gives its link. */
+export function isHeldTextbook({ status, format }: Material): boolean {
+  return status === 'withdrawn' && format === 'digital';
+}
+
+/** The copies that a student holds or has reserved. Only a held digital copy gives its link and its PDF. */
 export async function listStudentMaterials(
   context: UnitContext,
   studentId: string,
@@ -31,10 +35,8 @@ export async function listStudentMaterials(
 ): Promise<Page<Material>> {
   await getPerson(context, studentId, 'student');
   const page = await listMaterials(context, { ...query, studentId });
-  const items = page.items.map((material) => {
-    const isTextbook = material.status === 'withdrawn' && material.format === 'digital';
-    return isTextbook ? material : { ...material, textbookUrl: null };
-  });
+  const items = page.items.map((material) =>
+ isHeldTextbook(material) ? material : { ...material, textbookUrl: null, pdfKey: null });
   return { ...page, items };
 }
 

@@ -15,40 +15,57 @@ export interface StatusChange {
   transactions: Omit<NewMaterialTransaction, 'studentId'>[];
 }
 
+type CopyChange = Pick<StatusChange, 'student' | 'transactions'> & { material: Material };
+
 /** The only writer of a copy's status, so that every change has its history entries. */
-export async function applyStatusChange(
+export async function applyStatusChanges(
   context: UnitContext,
-  materials: Material[],
-  { status, activityType, student, transactions }: StatusChange,
+  { status, activityType }: Pick<StatusChange, 'status' | 'activityType'>,
+  changes: CopyChange[],
 ): Promise<void> {
   const unitId = context.unit.id;
-  const holderStudentId = student && (status === 'reserved' || status === 'withdrawn') ? student.id : null;
-  const materialIds = materials.map((material) => material.id);
-  await updateMaterialStatus(context, materialIds, { status, holderStudentId });
-  const studentByMaterialId = new Map(
-    materials.map((material) => [material.id, student ?? getHolder(material)]),
+  const hasHolder = status === 'reserved' || status === 'withdrawn';
+  await updateMaterialStatus(
+    context,
+    status,
+    changes.map(({ material, student }) => ({
+      id: material.id,
+      holderStudentId: hasHolder && student ? student.id : null,
+    })),
   );
   await insertMaterialTransactions(
     context,
-    transactions.map((entry) => ({ ...entry, studentId: studentByMaterialId.get(entry.materialId)?.id })),
+    changes.flatMap(({ student, transactions }) =>
+      transactions.map((transaction) => ({ ...transaction, studentId: student?.id })),
+    ),
   );
-  const activities = materials.map(({ id, title }) => {
-    const copyStudent = studentByMaterialId.get(id);
-    return {
-      type: activityType,
-      parameters: { title, ...(copyStudent && { name: copyStudent.fullName }) },
-      unitId,
-      entity: 'material' as const,
-      entityId: id,
-      personId: copyStudent?.id,
-    };
-  });
-  const studentIds = [...new Set(activities.flatMap(({ personId }) => personId ?? []))];
+  const studentIds = [...new Set(changes.flatMap(({ student }) => student?.id ?? []))];
   await recordActivities(
     context,
-    activities,
+    changes.map(({ material: { id, title }, student }) => ({
+      type: activityType,
+      parameters: { title, ...(student && { name: student.fullName }) },
+      unitId,
+      entity: 'material',
+      entityId: id,
+      personId: student?.id,
+    })),
     studentIds.map((studentId) => ({ type: 'student', unitId, studentId })),
   );
+}
+
+/** Without a `student`, each copy's entries name its holder. */
+export function applyStatusChange(
+  context: UnitContext,
+  materials: Material[],
+  { student, transactions, ...change }: StatusChange,
+): Promise<void> {
+  const changes = materials.map((material) => ({
+    material,
+    student: student ?? getHolder(material),
+    transactions: transactions.filter(({ materialId }) => materialId === material.id),
+  }));
+  return applyStatusChanges(context, change, changes);
 }
 
 /** Makes the copies that are reserved for the students available, in a fixed number of statements. */

@@ -47,6 +47,7 @@ function selectTitles(context: UnitContext, search?: string) {
   return selectTitleSummaries(context, search).select([
     'titles.id',
     'titles.isbn',
+    'titles.fileKey as pdfKey',
     'titles.catalogueItemId',
     'catalogueItems.textbookUrl as catalogueTextbookUrl',
     textbookUrlExpression.as('textbookUrl'),

@@ -2,6 +2,7 @@ import type { RequestContext, UnitContext } from '../../context.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { addCalendarDays } from '../../values/dates.js';
 import { findHolidaysInRange, toLesson } from '../classes/index.js';
+import { findUpcomingHomework } from '../homework/index.js';
 import { listNotifications, listOpenChanges } from '../notifications/index.js';
 import { findFamilyClasses, findFamilyLessons, findLatestScores } from './homeQueries.js';
 import type { FamilyHolidays, FamilyHome, FamilyLesson, FamilyLessonQuery } from './schemas.js';
@@ -30,8 +31,9 @@ export async function listFamilyHolidays(context: UnitContext): Promise<FamilyHo
 }
 
 export async function getFamilyHome(context: RequestContext): Promise<FamilyHome> {
-  const [classes, lessons, latestScores, changes, notifications] = await Promise.all([
+  const [classes, homework, lessons, latestScores, changes, notifications] = await Promise.all([
     findFamilyClasses(context),
+    findUpcomingHomework(context),
     listFamilyLessons(context, { limit: CANDIDATE_LESSON_COUNT }),
     findLatestScores(context, LATEST_COUNT),
     listOpenChanges(context),
@@ -44,6 +46,7 @@ export async function getFamilyHome(context: RequestContext): Promise<FamilyHome
     nextLesson,
     otherLessons: upcomingLessons.filter((lesson) => lesson !== nextLesson).slice(0, OTHER_LESSON_COUNT),
     classes,
+    homework,
     latestScores,
     latestNotifications: notifications.items
       .filter(({ id, kind }) => kind !== 'grade' && !changes.some((change) => change.id === id))

@@ -4,6 +4,7 @@ import { idSchema } from '../../http/schemas.js';
 import { noticeStatusSchema, paymentNoticeSchema } from '../checkout/index.js';
 import { holidaySchema, lessonSchema } from '../classes/index.js';
 import { studentScoreSchema } from '../grades/index.js';
+import { homeworkSummarySchema } from '../homework/index.js';
 import { notificationSchema } from '../notifications/index.js';
 
 export const portalSchema = z
@@ -95,6 +96,8 @@ export const familyHomeSchema = z
     nextLesson: z.union([familyLessonSchema, z.null()]),
     /** The coming lessons besides `nextLesson`, cancelled ones included. */
     otherLessons: z.array(familyLessonSchema),
+    /** Due from today on, earliest first. */
+    homework: z.array(homeworkSummarySchema),
     /** One for each active enrolment. */
     classes: z.array(
       z.object({

@@ -133,6 +133,7 @@ export async function findSubjectFiles({ database }: UnitContext, personId: stri
     from (
       select photo_key as file_key, 'photo' as directory from people where id = ${personId}
       union select file_key, 'documents/' || id from documents where student_id = ${personId}
+      union select file_key, 'homework/' || homework_id from homework_submissions where student_id = ${personId}
       union select file_key, 'messages/' || id from conversation_messages
         where conversation_id in (select ${personId}::uuid union select id from leads where student_id = ${personId})
       union select proof_key, 'paymentNotices/' || payment_notices.id from payment_notices

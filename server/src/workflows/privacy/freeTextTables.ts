@@ -21,6 +21,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   bank_payer_names: { source: 'payment', columns: ['name'], ownerIds: sql`payer_id` },
   bank_statements: { source: 'import', columns: ['file_name'] },
   carried_results: { source: 'enrolment', columns: ['class_name'], ownerIds: sql`student_id` },
+  class_materials: { source: 'class', columns: ['title'] },
   classes: { source: 'class', columns: ['name'] },
   conversation_messages: { source: 'message', columns: ['text'], ownerIds: sql`conversation_id, student_id` },
   contracts: {
@@ -35,6 +36,8 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   faq_entries: { source: 'faq', columns: ['question', 'answer'] },
   holidays: { source: 'holiday', columns: ['name'] },
   rooms: { source: 'class', columns: ['name'] },
+  homework: { source: 'lesson', columns: ['text'] },
+  homework_submissions: { source: 'lesson', columns: ['text', 'comment'], ownerIds: sql`student_id` },
   imports: { source: 'import', columns: ['file_name'] },
   interactions: { source: 'message', columns: ['text'], ownerIds: sql`lead_id` },
   invoice_items: {

@@ -81,6 +81,12 @@ export const personalTables: Record<string, PersonalTable> = {
     uniqueKey: ['assessment_id', 'student_id'],
     preference: 'score desc nulls last',
   },
+  homework_submissions: {
+    columns: { student_id: 'person' },
+    erase: 'delete',
+    uniqueKey: ['homework_id', 'student_id'],
+    preference: 'submitted_at desc nulls last, is_done desc',
+  },
   idempotency_keys: credentials,
   installments: { columns: { student_id: 'person' }, erase: 'keep', isMoved: false },
   interactions: { columns: { lead_id: 'lead', author_user_id: 'author' }, erase: 'delete' },

@@ -1,0 +1,1 @@
+export { ClassMaterialScreen as default } from '@/modules/classMaterials/screens/ClassMaterialScreen';

@@ -1,0 +1,1 @@
+export { ClassStudentScreen as default } from '@/modules/composite/classRecord/screens/ClassStudentScreen';

@@ -1,0 +1,2 @@
+export { ClassMaterialsSection } from './components/ClassMaterialsSection';
+export { LinkRow, MaterialRow } from './components/MaterialRow';

@@ -1,0 +1,3 @@
+export { HomeworkRow } from './components/HomeworkRow';
+export { HomeworkSection } from './components/HomeworkSection';
+export { useDueLabel } from './useDueLabel';
