@@ -19,6 +19,7 @@ function createProviders(deviceOverrides) {
     shareText: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),
     deleteSharedFiles: jest.fn(),
+    clearWebSession: jest.fn(async () => undefined),
     ...deviceOverrides,
   };
   const Providers = ({ children }) => (

@@ -29,7 +29,7 @@ const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 
 /** Provides the cache, stores it for offline starts, and erases a session's data and shared files when it ends. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
-  const { deleteSharedFiles } = useDevice();
+  const { clearWebSession, deleteSharedFiles } = useDevice();
 
   useEffect(monitorConnectivity, []);
 
@@ -46,11 +46,12 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
         const endedSessions = listSessions(previousState).filter(({ user }) => !findSession(user.id));
         if (endedSessions.length === 0) return;
         deleteSharedFiles();
+        void clearWebSession();
         if (session) return endedSessions.forEach(({ user }) => removeUserQueries(user.id));
         queryClient.clear();
         void cachePersister.removeClient();
       }),
-    [deleteSharedFiles],
+    [clearWebSession, deleteSharedFiles],
   );
 
   return (

@@ -2,9 +2,10 @@ import { defaultPathSerializer } from 'openapi-fetch';
 import type { PickedFile } from '../device/deviceAdapters';
 import { getServerUrl } from '../server/serverStore';
 import { ApiError, toApiError } from './ApiError';
-import { sendAuthorized } from './authorization';
+import { sendAuthorized, type RequestScope } from './authorization';
 import type { ApiOutput, ApiPath } from './types';
 
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface Upload {
@@ -42,8 +43,9 @@ function sendForm(url: string, upload: Upload, headers: Record<string, string>):
 export async function uploadFile<TPath extends ApiPath<'post'>>(
   path: TPath,
   upload: Upload,
+  scope?: RequestScope,
 ): Promise<ApiOutput<'post', TPath>> {
   const url = getServerUrl() + defaultPathSerializer(path, upload.path ?? {});
-  const output = await sendAuthorized((headers) => sendForm(url, upload, headers));
+  const output = await sendAuthorized((headers) => sendForm(url, upload, headers), scope);
   return output as ApiOutput<'post', TPath>;
 }

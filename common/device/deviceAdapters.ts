@@ -25,15 +25,24 @@ export interface DatePickerProps {
 
 export interface WebContentProps {
   title: string;
-  /** A `uri` runs its scripts and may navigate to https pages. `html` runs none and cannot navigate. */
+  /** A `uri` runs its scripts, keeps its cookies and may navigate to https pages. `html` runs none and cannot navigate. */
   source: { uri: string } | { html: string };
   onLoad?(): void;
+  onError?(): void;
+}
+
+export interface PdfViewProps {
+  title: string;
+  /** A local file. */
+  uri: string;
   onError?(): void;
 }
 
 export interface PickedFile {
   name: string;
   size: number | undefined;
+  /** A local URI, valid until the system empties the app's cache. */
+  uri: string;
   appendTo(form: FormData, partName: string): void;
 }
 
@@ -63,6 +72,20 @@ export interface SharedFile {
   content: Uint8Array<ArrayBuffer>;
 }
 
+/** Files that wait to be uploaded. They outlast a restart and a sign-out. */
+export interface QueuedFileStorage {
+  save(key: string, file: PickedFile): Promise<void>;
+  /** Resolves to null when nothing is stored under `key`. */
+  load(key: string, name: string): Promise<PickedFile | null>;
+  remove(key: string): Promise<void>;
+}
+
+/** Downloaded files, until `deleteSharedFiles`. Both methods return a local URI. */
+export interface FileCache {
+  find(fileName: string): string | null;
+  write(file: SharedFile): string;
+}
+
 /** What the app needs from the phone. The entry point supplies an implementation. */
 export interface DeviceAdapters {
   secureStorage: SecureStorage;
@@ -70,6 +93,11 @@ export interface DeviceAdapters {
   /** Open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   WebContent: ComponentType<WebContentProps>;
+  /** Signs out of every site that `WebContent` has shown. */
+  clearWebSession(): Promise<void>;
+  PdfView: ComponentType<PdfViewProps>;
+  queuedFiles: QueuedFileStorage;
+  fileCache: FileCache;
   /** Resolves to null when the user cancels. A HEIC image is converted to JPEG. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
   /** Resolves to a downscaled image, or to null when the user cancels. May reject with CameraDeniedError. */

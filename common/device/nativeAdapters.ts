@@ -3,8 +3,11 @@ import { Alert, Appearance, Linking, Share } from 'react-native';
 import type { Confirmation, DeviceAdapters } from './deviceAdapters';
 import { NativeDatePicker } from './NativeDatePicker';
 import { deleteSharedFiles, pickFile, shareFile, shareHtmlAsPdf, shareRemoteFile } from './nativeFiles';
+import { NativePdfView } from './NativePdfView';
 import { pickPhoto } from './nativePhotos';
+import { fileCache, queuedFiles } from './nativeStoredFiles';
 import { NativeWebContent } from './NativeWebContent';
+import { clearWebSession } from './nativeWebSession';
 
 // The session stays out of backups, and a token refresh can save it after the screen has locked.
 const keychainOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -37,6 +40,10 @@ export const nativeAdapters: DeviceAdapters = {
   confirm: showConfirmation,
   DatePicker: NativeDatePicker,
   WebContent: NativeWebContent,
+  clearWebSession,
+  PdfView: NativePdfView,
+  queuedFiles,
+  fileCache,
   pickFile,
   pickPhoto,
   openAppSettings: () => Linking.openSettings(),

@@ -23,7 +23,7 @@ const HEIC_MIME_TYPES = ['image/heic', 'image/heif'];
 async function convertHeicFile(heicUri: string, heicName: string): Promise<PickedFile> {
   const name = `${heicName.replace(/\.hei[cf]$/i, '')}.jpg`;
   const file = { uri: await convertToJpeg(heicUri, ATTACHED_PHOTO_SIZE), name, type: 'image/jpeg' };
-  return { name, size: undefined, appendTo: (form, partName) => form.append(partName, file) };
+  return { name, size: undefined, uri: file.uri, appendTo: (form, partName) => form.append(partName, file) };
 }
 
 export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
@@ -31,12 +31,21 @@ export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> 
   if (!assets?.[0]) return null;
   const { uri, name, size, mimeType = 'application/octet-stream' } = assets[0];
   if (HEIC_MIME_TYPES.includes(mimeType)) return convertHeicFile(uri, name);
-  return { name, size, appendTo: (form, partName) => form.append(partName, { uri, name, type: mimeType }) };
+  return {
+    name,
+    size,
+    uri,
+    appendTo: (form, partName) => form.append(partName, { uri, name, type: mimeType }),
+  };
 }
 
-function createSharedFile(fileName: string): File {
+export function getSharedFile(fileName: string): File {
   const safeFileName = fileName.replace(/[\\/:*?"<>|#%[\]{}^`]/g, '-');
-  const file = new File(Paths.cache, SHARED_DIRECTORY, safeFileName);
+  return new File(Paths.cache, SHARED_DIRECTORY, safeFileName);
+}
+
+export function createSharedFile(fileName: string): File {
+  const file = getSharedFile(fileName);
   file.create({ intermediates: true, overwrite: true });
   return file;
 }

@@ -47,5 +47,10 @@ export async function pickPhoto(request: PhotoRequest): Promise<PickedFile | nul
   const { assets } = await launchPicker(request);
   if (!assets?.[0]) return null;
   const file = { uri: await downscalePhoto(assets[0], request), ...fileByFormat[request.format ?? 'jpeg'] };
-  return { name: file.name, size: undefined, appendTo: (form, partName) => form.append(partName, file) };
+  return {
+    name: file.name,
+    size: undefined,
+    uri: file.uri,
+    appendTo: (form, partName) => form.append(partName, file),
+  };
 }

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
-import type { DeviceAdapters, SharedFile, WebContentProps } from '@/common/device/deviceAdapters';
+import type {
+  DeviceAdapters,
+  PdfViewProps,
+  SharedFile,
+  WebContentProps,
+} from '@/common/device/deviceAdapters';
 import { showToast } from '@/common/feedback/toastStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { pickFile, pickPhoto } from './browserPickers';
+import { fileCache, queuedFiles } from './browserStoredFiles';
 import { showConfirmation } from './ConfirmationDialog';
 
 function BrowserWebContent({ title, source, onLoad, onError }: WebContentProps): ReactElement {
@@ -19,6 +25,10 @@ function BrowserWebContent({ title, source, onLoad, onError }: WebContentProps):
   );
 }
 
+function BrowserPdfView({ title, uri }: PdfViewProps): ReactElement {
+  return <iframe title={title} src={uri} style={{ flex: 1, border: 0 }} />;
+}
+
 async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
   const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
@@ -33,6 +43,11 @@ export const browserAdapters: DeviceAdapters = {
   confirm: showConfirmation,
   DatePicker: BrowserDatePicker,
   WebContent: BrowserWebContent,
+  // The sandboxed frame keeps no cookies.
+  clearWebSession: async () => undefined,
+  PdfView: BrowserPdfView,
+  queuedFiles,
+  fileCache,
   pickFile,
   pickPhoto,
   openAppSettings: async () => showToast('A phone opens its settings here.'),

@@ -9,8 +9,13 @@ function openFileDialog(mimeTypes: string[]): Promise<File | null> {
   });
 }
 
-function toPickedFile(file: File): PickedFile {
-  return { name: file.name, size: file.size, appendTo: (form, partName) => form.append(partName, file) };
+export function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    size: file.size,
+    uri: URL.createObjectURL(file),
+    appendTo: (form, partName) => form.append(partName, file),
+  };
 }
 
 export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {

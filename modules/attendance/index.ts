@@ -1,4 +1,5 @@
 export { DraftNotices } from './components/DraftNotices';
+export { MarkBadge } from './components/MarkBadge';
 export { OutboxStatus } from './components/OutboxStatus';
 export { StudentAttendance } from './components/StudentAttendance';
 export { SyncBadge } from './components/SyncBadge';

@@ -37,6 +37,11 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
     tone: 'warning',
     getHref: (_notification, isFamily) => (isFamily ? '/agenda' : '/classes?view=agenda'),
   },
+  homework: {
+    icon: 'document-text-outline',
+    tone: 'info',
+    getHref: ({ recordId }) => `/homework/${recordId}`,
+  },
   lesson: {
     icon: 'calendar-outline',
     tone: 'warning',

@@ -3,10 +3,8 @@ import { useDevice, type PickedFile } from '../../device/deviceAdapters';
 import { showErrorToast } from '../../feedback/toastStore';
 import { ApiError } from '../ApiError';
 import type { ApiOutput, ApiPath } from '../types';
-import { uploadFile, type Upload } from '../uploadFile';
+import { MAX_UPLOAD_BYTES, uploadFile, type Upload } from '../uploadFile';
 import { useIdempotentMutation } from './useIdempotentMutation';
-
-const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
 interface FileUploadOptions<TOutput> {
   /** What `start` lets the user pick. */

@@ -16,7 +16,11 @@ export function PdfReader({ title, query }: { title: string; query: QueryState<s
   }
   return (
     <View style={styles.state}>
-      {hasFailed ? <Notice tone="error" message={t('file_damaged')} /> : <QueryFallback query={query} skeleton={['page']} />}
+      {hasFailed ? (
+        <Notice tone="error" message={t('file_damaged')} />
+      ) : (
+        <QueryFallback query={query} skeleton={['page']} />
+      )}
     </View>
   );
 }

@@ -63,6 +63,7 @@ export const classes = {
     level: 'Level {{level}}',
     students: 'Students',
     lessons: 'Lessons',
+    materials: 'Materials',
     seatsHeld_one: '{{count}} held',
     seatsHeld_other: '{{count}} held',
     waiting: '{{count}} waiting',

@@ -65,6 +65,7 @@ export const classes: typeof english = {
     level: 'Nivel {{level}}',
     students: 'Alumnos',
     lessons: 'Clases',
+    materials: 'Materiales',
     seatsHeld_one: '{{count}} reservada',
     seatsHeld_other: '{{count}} reservadas',
     waiting: '{{count}} en espera',

@@ -65,6 +65,7 @@ export const classes: typeof english = {
     level: 'Nível {{level}}',
     students: 'Alunos',
     lessons: 'Aulas',
+    materials: 'Materiais',
     seatsHeld_one: '{{count}} reservada',
     seatsHeld_other: '{{count}} reservadas',
     waiting: '{{count}} na espera',

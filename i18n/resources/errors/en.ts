@@ -163,7 +163,8 @@ export const errors = {
   delivery_exceeds_order:
     'That is more of “{{title}}” than the order still expects ({{count}}). Reopen the order and check.',
   title_not_digital: 'This works only for digital books.',
-  not_enough_copies: 'There are no longer enough copies for the whole class. Check the figures and try again.',
+  not_enough_copies:
+    'There are no longer enough copies for the whole class. Check the figures and try again.',
   title_exists: '“{{title}}” already exists in this format. Choose another name.',
   material_unavailable:
     'This copy of {{title}} is already taken by {{holderName}}. Return or release it first, or choose another copy.',

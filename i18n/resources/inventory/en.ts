@@ -141,6 +141,7 @@ export const inventory = {
     held: 'Books',
   },
   textbook: {
+    openInBrowser: 'Open in browser',
     reload: 'Reload the textbook',
     emptyTitle: 'No online textbook',
     emptyMessage: 'When the school issues a digital book, it opens here.',

@@ -144,6 +144,7 @@ export const inventory: typeof english = {
     held: 'Libros',
   },
   textbook: {
+    openInBrowser: 'Abrir en el navegador',
     reload: 'Recargar el libro',
     emptyTitle: 'Sin libro digital',
     emptyMessage: 'Cuando la escuela entregue un libro digital, se abrirá aquí.',

@@ -144,6 +144,7 @@ export const inventory: typeof english = {
     held: 'Livros',
   },
   textbook: {
+    openInBrowser: 'Abrir no navegador',
     reload: 'Recarregar o livro',
     emptyTitle: 'Nenhum livro digital',
     emptyMessage: 'Quando a escola entregar um livro digital, ele abre aqui.',

@@ -5,5 +5,7 @@ import { markAppearances, type Mark } from '../marks';
 
 export function MarkBadge({ mark }: { mark: Mark | null }): ReactElement {
   const { t } = useTranslation('attendance');
-  return <Badge tone={mark ? markAppearances[mark]?.tone : 'neutral'} label={t(`marks.${mark ?? 'unmarked'}`)} />;
+  return (
+    <Badge tone={mark ? markAppearances[mark]?.tone : 'neutral'} label={t(`marks.${mark ?? 'unmarked'}`)} />
+  );
 }

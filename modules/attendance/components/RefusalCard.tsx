@@ -61,7 +61,14 @@ export function RefusalCard({ batch }: { batch: Batch }): ReactElement {
         {describeRefusal()}
       </Text>
       <Text variant="secondary" color="secondaryText">
-        {[...describeMarks(batch.marks ?? []), ...suggestions, batch.topic, batch.note]
+        {[
+          ...describeMarks(batch.marks ?? []),
+          ...suggestions,
+          batch.topic,
+          batch.note,
+          batch.homework?.text,
+          batch.homeworkFile?.name,
+        ]
           .filter(Boolean)
           .join('\n')}
       </Text>

@@ -15,6 +15,8 @@ import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
+import { spacing } from '@/common/theme';
 import { JoinLessonButton, useLessonActions } from '@/modules/classes';
 import { BookTrialRow } from '@/modules/leads';
 import { useDiscardDraft } from '../hooks/useDiscardDraft';
@@ -22,6 +24,9 @@ import { useRosterActions } from '../hooks/useRosterActions';
 import { applyOutbox, getSyncState } from '../offline/applyOutbox';
 import { useOutbox } from '../offline/outboxStore';
 import { RosterGuests } from './guests/RosterGuests';
+import { HomeworkSheet } from './homework/HomeworkSheet';
+import { LastLessonCard } from './homework/LastLessonCard';
+import { LessonHomeworkRow } from './homework/LessonHomeworkRow';
 import { LessonNotesSheet } from './LessonNotesSheet';
 import { MarkCounts } from './MarkCounts';
 import { OutboxStatus } from './OutboxStatus';
@@ -34,11 +39,13 @@ interface RosterEditorProps {
 }
 
 export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactElement {
-  const { t } = useTranslation(['attendance', 'common']);
+  const { t } = useTranslation(['attendance', 'common', 'homework']);
   const { formatDate, formatRelativeDate, getToday } = useFormatter();
   const notesSheet = useDisclosure();
+  const homeworkSheet = useDisclosure();
   const { openActions, sheet: lessonSheet } = useLessonActions();
   const outbox = useOutbox();
+  const isNarrow = useIsNarrowScreen();
   const roster = applyOutbox(storedRoster, outbox);
   const syncState = getSyncState(storedRoster, outbox);
   const actions = useRosterActions(roster);
@@ -68,8 +75,30 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
     <Button
       label={presentCount > 0 ? t('roster.markRestPresent', { count: presentCount }) : t('roster.save')}
       isLoading={actions.isSubmitting}
+      grows
       onPress={actions.submitRestAsPresent}
     />
+  );
+  const footer = isOpen && (
+    <Row gap="sm">
+      {submitButton && isNarrow ? (
+        <IconButton
+          icon="document-text-outline"
+          color="primary"
+          label={t('homework:title')}
+          onPress={homeworkSheet.open}
+        />
+      ) : (
+        <Button
+          label={t('homework:title')}
+          variant="tonal"
+          grows={!submitButton}
+          style={{ paddingHorizontal: spacing.md }}
+          onPress={homeworkSheet.open}
+        />
+      )}
+      {submitButton}
+    </Row>
   );
   // The server accepts the marks that a teacher made before being replaced.
   const sendDraftButton = hasDraft && !roster.isClassClosed && (
@@ -91,7 +120,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
           <MarkCounts students={roster.students} unmarkedCount={unmarkedStudentCount} syncState={syncState} />
         )
       }
-      footer={roster.isTeacherReplaced ? sendDraftButton : submitButton}
+      footer={roster.isTeacherReplaced ? sendDraftButton : footer}
     >
       <RefreshFailureNotice query={query} />
       {!isOpen && (
@@ -104,6 +133,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       {actions.isFuture && roster.status === 'scheduled' && <Notice message={t('roster.future')} />}
       <OutboxStatus lessonId={roster.id} />
       <JoinLessonButton lesson={roster} />
+      <LastLessonCard roster={roster} />
       <RosterStudents roster={roster} isReadOnly={!isOpen} onSelect={actions.selectMark} />
       {isOpen && excusedCount > 0 && <Notice message={t('roster.excusedNotice', { count: excusedCount })} />}
       {roster.status === 'held' && unmarkedStudentCount > 0 && (
@@ -120,6 +150,13 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
           lineCount={6}
           onPress={isOpen ? notesSheet.open : undefined}
         />
+        {roster.homework && (
+          <LessonHomeworkRow
+            lessonId={roster.id}
+            homework={roster.homework}
+            onPress={isOpen ? homeworkSheet.open : undefined}
+          />
+        )}
         <ListRow
           leading={<IconTile icon="person-outline" tone="accent" />}
           title={roster.teacherName}
@@ -144,6 +181,7 @@ export function RosterEditor({ storedRoster, query }: RosterEditorProps): ReactE
       )}
       {isOpen && syncState === 'synced' && <UndoAttendanceButton lessonId={roster.id} />}
       {notesSheet.isOpen && <LessonNotesSheet roster={roster} onClose={notesSheet.close} />}
+      {homeworkSheet.isOpen && <HomeworkSheet roster={roster} onClose={homeworkSheet.close} />}
       {lessonSheet}
     </ScrollScreen>
   );

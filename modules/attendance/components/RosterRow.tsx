@@ -1,13 +1,15 @@
-import { memo, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/common/api/types';
 import { Avatar } from '@/common/components/content/Avatar';
 import { Notice } from '@/common/components/content/Notice';
 import { Text } from '@/common/components/content/Text';
+import { Touchable } from '@/common/components/controls/Touchable';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
-import { spacing } from '@/common/theme';
+import { sizes, spacing } from '@/common/theme';
 import type { Mark } from '../marks';
 import { MarkToggles } from './MarkToggles';
 
@@ -17,12 +19,24 @@ type RosterStudent = Schemas['RosterStudent'];
 
 interface RosterRowProps extends RosterStudent {
   isReadOnly: boolean;
+  /** The student's record, for a user who may open it. */
+  href?: string;
   onSelect(student: RosterStudent, mark: Mark | null): void;
+}
+
+function StudentLink({ href, children }: PropsWithChildren<{ href?: string }>): ReactElement {
+  if (!href) return <View style={styles.student}>{children}</View>;
+  return (
+    <Touchable role="link" style={styles.student} onPress={() => router.push(href)}>
+      {children}
+    </Touchable>
+  );
 }
 
 /** The student's fields are separate props, so that `memo` skips every row whose values did not change. */
 export const RosterRow = memo(function RosterRow({
   isReadOnly,
+  href,
   onSelect,
   ...student
 }: RosterRowProps): ReactElement {
@@ -40,27 +54,29 @@ export const RosterRow = memo(function RosterRow({
   return (
     <View>
       <View style={styles.row}>
-        {hasAvatar && <Avatar name={fullName} />}
-        <View style={styles.text}>
-          <Text variant="row" numberOfLines={3}>
-            {fullName}
-          </Text>
-          {reportedAbsence && (
-            <Text variant="secondary" color="info">
-              {t(`roster.reportedAbsence.${reportedAbsence.reason ?? 'other'}`)}
+        <StudentLink href={href}>
+          {hasAvatar && <Avatar name={fullName} />}
+          <View style={styles.text}>
+            <Text variant="row" numberOfLines={3}>
+              {fullName}
             </Text>
-          )}
-          {streakLength >= MIN_STREAK_LENGTH && (
-            <Text variant="secondary" color="error">
-              {t(student.mark ? 'roster.streak' : 'roster.previousStreak', { count: streakLength })}
-            </Text>
-          )}
-          {joinedOn ? (
-            <Text variant="secondary" color="secondaryText">
-              {t('roster.joinedOn', { date: formatDate(joinedOn, 'short') })}
-            </Text>
-          ) : null}
-        </View>
+            {reportedAbsence && (
+              <Text variant="secondary" color="info">
+                {t(`roster.reportedAbsence.${reportedAbsence.reason ?? 'other'}`)}
+              </Text>
+            )}
+            {streakLength >= MIN_STREAK_LENGTH && (
+              <Text variant="secondary" color="error">
+                {t(student.mark ? 'roster.streak' : 'roster.previousStreak', { count: streakLength })}
+              </Text>
+            )}
+            {joinedOn ? (
+              <Text variant="secondary" color="secondaryText">
+                {t('roster.joinedOn', { date: formatDate(joinedOn, 'short') })}
+              </Text>
+            ) : null}
+          </View>
+        </StudentLink>
         <MarkToggles
           fullName={fullName}
           value={student.mark}
@@ -85,6 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
+  student: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
   text: { flex: 1 },
   careNote: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -19,7 +19,13 @@ export function RosterStudents({ roster, isReadOnly, onSelect }: RosterStudentsP
   const enrolledStudents = roster.students.filter((student) => !student.joinedOn);
   const laterStudents = roster.students.filter((student) => student.joinedOn);
   const renderRow = (student: Schemas['RosterStudent']): ReactElement => (
-    <RosterRow key={student.studentId} {...student} isReadOnly={isReadOnly} onSelect={onSelect} />
+    <RosterRow
+      key={student.studentId}
+      {...student}
+      href={roster.canOpenStudents ? `/classes/${roster.classId}/students/${student.studentId}` : undefined}
+      isReadOnly={isReadOnly}
+      onSelect={onSelect}
+    />
   );
 
   if (roster.students.length === 0 && roster.guests.length === 0) {

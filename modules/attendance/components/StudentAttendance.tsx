@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
-import { Badge } from '@/common/components/content/Badge';
 import { RowGroup } from '@/common/components/layout/Card';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { LoadMoreButton } from '@/common/components/lists/LoadMoreButton';
@@ -11,7 +10,7 @@ import { QueryView } from '@/common/feedback/QueryView';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { usePermissions } from '@/common/session/usePermissions';
-import { markAppearances } from '../marks';
+import { MarkBadge } from './MarkBadge';
 
 const PAGE_SIZE = 20;
 
@@ -23,7 +22,7 @@ interface StudentAttendanceProps {
 
 /** A student's marks, latest first. For staff, a row opens its roster. */
 export function StudentAttendance({ studentId, classId }: StudentAttendanceProps): ReactElement {
-  const { t } = useTranslation(['grades', 'attendance']);
+  const { t } = useTranslation('grades');
   const { formatRelativeDate } = useFormatter();
   const canOpenRoster = usePermissions().hasPermission('attendance.record');
   const records = useApiList('/students/{id}/attendance', {
@@ -48,12 +47,7 @@ export function StudentAttendance({ studentId, classId }: StudentAttendanceProps
                   key={lessonId}
                   title={formatRelativeDate(date)}
                   subtitle={joinDetails(!classId && className, topic)}
-                  trailing={
-                    <Badge
-                      tone={mark ? markAppearances[mark]?.tone : 'neutral'}
-                      label={t(`attendance:marks.${mark ?? 'unmarked'}`)}
-                    />
-                  }
+                  trailing={<MarkBadge mark={mark} />}
                   onPress={canOpenRoster ? () => router.push(`/lessons/${lessonId}`) : undefined}
                 />
               ))}

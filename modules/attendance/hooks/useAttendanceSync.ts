@@ -2,8 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { queryClient } from '@/common/api/queryClient';
+import { useDevice } from '@/common/device/deviceAdapters';
 import { listSessions } from '@/common/session/sessionStore';
 import { useSessionUserIds } from '@/common/session/useSession';
+import { setQueuedFileStorage } from '../offline/queuedFiles';
 import { syncOutbox } from '../offline/syncOutbox';
 
 const RETRY_INTERVAL_MS = 30_000;
@@ -20,6 +22,9 @@ async function prefetchSchedules(): Promise<void> {
 /** Sends queued attendance, and keeps a teacher's rosters cached, whichever screen and membership is open. */
 export function useAttendanceSync(): void {
   const userIds = useSessionUserIds();
+  const { queuedFiles } = useDevice();
+
+  useEffect(() => setQueuedFileStorage(queuedFiles), [queuedFiles]);
 
   useEffect(() => {
     async function syncAndPrefetch(): Promise<void> {

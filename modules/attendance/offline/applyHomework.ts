@@ -7,7 +7,7 @@ type Roster = Schemas['Roster'];
 /** The id of homework that the server does not have yet. */
 export const UNSENT_HOMEWORK_ID = 'unsent';
 
-export function listWaitingBatches({ batches }: Outbox, lessonId: string | undefined): Batch[] {
+export function listWaitingBatches({ batches }: Outbox, lessonId: string): Batch[] {
   return batches.filter((batch) => batch.lessonId === lessonId && !batch.refusal);
 }
 
@@ -23,7 +23,10 @@ function applyEdit(current: Roster['homework'], edit: QueuedHomework | null | un
 }
 
 export function applyHomework({ id, homework }: Roster, outbox: Outbox): Roster['homework'] {
-  return listWaitingBatches(outbox, id).reduce((current, batch) => applyEdit(current, batch.homework), homework);
+  return listWaitingBatches(outbox, id).reduce(
+    (current, batch) => applyEdit(current, batch.homework),
+    homework,
+  );
 }
 
 /** "Last time" with the topic, note and homework that the previous lesson still has in the queue. */
@@ -35,7 +38,11 @@ export function applyPreviousLesson(
   const batches = listWaitingBatches(outbox, previousLesson.id);
   const edit = batches.filter(({ homework }) => homework !== undefined).at(-1)?.homework;
   const storedHomework = earlierHomework.find(({ lessonId }) => lessonId === previousLesson.id);
-  const editedHomework = edit && { ...edit, id: storedHomework?.id ?? UNSENT_HOMEWORK_ID, lessonId: previousLesson.id };
+  const editedHomework = edit && {
+    ...edit,
+    id: storedHomework?.id ?? UNSENT_HOMEWORK_ID,
+    lessonId: previousLesson.id,
+  };
   return {
     previousLesson: batches.reduce(
       (current, { topic = current.topic, note = current.note }) => ({ ...current, topic, note }),
@@ -44,6 +51,9 @@ export function applyPreviousLesson(
     earlierHomework:
       edit === undefined
         ? earlierHomework
-        : [...earlierHomework.filter((item) => item !== storedHomework), ...(editedHomework ? [editedHomework] : [])],
+        : [
+            ...earlierHomework.filter((item) => item !== storedHomework),
+            ...(editedHomework ? [editedHomework] : []),
+          ],
   };
 }

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/common/api/types';
 import { getAttendeeId, type Attendee } from '../attendees';
 import { marks } from '../marks';
+import { applyHomework, applyPreviousLesson, listWaitingBatches } from './applyHomework';
 import type { LocalMark, Outbox } from './outboxStore';
 
 type Roster = Schemas['Roster'];
@@ -21,11 +22,11 @@ function applyMark<TAttendee extends Attendee>(attendee: TAttendee, localMark: L
 }
 
 /** The roster as it will be once the lesson's waiting batches and its draft reach the server. */
-export function applyOutbox(roster: Roster, { batches, draftByLessonId }: Outbox): Roster {
-  const waitingBatches = batches.filter((batch) => batch.lessonId === roster.id && !batch.refusal);
+export function applyOutbox(roster: Roster, outbox: Outbox): Roster {
+  const waitingBatches = listWaitingBatches(outbox, roster.id);
   const localMarks = [
     ...waitingBatches.flatMap((batch) => batch.marks ?? []),
-    ...(draftByLessonId[roster.id]?.marks ?? []),
+    ...(outbox.draftByLessonId[roster.id]?.marks ?? []),
   ];
   const rosterWithNotes = waitingBatches.reduce(
     (current, { topic = current.topic, note = current.note }) => ({ ...current, topic, note }),
@@ -42,6 +43,8 @@ export function applyOutbox(roster: Roster, { batches, draftByLessonId }: Outbox
   });
   return {
     ...rosterWithNotes,
+    ...applyPreviousLesson(roster, outbox),
+    homework: applyHomework(roster, outbox),
     guests: guests.map((guest) => localMarks.reduce(applyMark, guest)),
     students: roster.students.map((student) => localMarks.reduce(applyMark, student)),
   };

@@ -4,7 +4,7 @@ import type { Batch } from './outboxStore';
 
 type RequestBody = ApiInput<'put', '/lessons/{id}/attendance'>['body'];
 
-export function toRequestBody({ marks, topic, note, suggestedLevels }: Batch): RequestBody {
+export function toRequestBody({ marks, topic, note, homework, suggestedLevels }: Batch): RequestBody {
   const studentMarks = marks
     ?.filter((item) => 'studentId' in item)
     .map(({ studentId, mark, updatedAt }) => ({ studentId, mark, updatedAt }));
@@ -18,6 +18,12 @@ export function toRequestBody({ marks, topic, note, suggestedLevels }: Batch): R
     guestMarks: hasGuestMarks ? guestMarks : undefined,
     topic,
     note,
+    homework: homework && {
+      text: homework.text,
+      links: homework.links,
+      dueLessonId: homework.dueLesson?.id,
+      removedFileIds: homework.removedFileIds,
+    },
     suggestedLevels: suggestedLevels?.map(({ guestId, level }) => ({ guestId, level })),
   };
 }

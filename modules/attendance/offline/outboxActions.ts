@@ -1,9 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import { getServerTime } from '@/common/api/serverClock';
 import type { Schemas } from '@/common/api/types';
+import type { PickedFile } from '@/common/device/deviceAdapters';
 import { getAttendeeId, toAttendeeReference, type Attendee } from '../attendees';
 import type { Mark } from '../marks';
-import { updateOutbox, type Batch, type LessonNotes, type LocalMark, type Outbox } from './outboxStore';
+import {
+  getOutbox,
+  updateOutbox,
+  type Batch,
+  type LessonNotes,
+  type LocalMark,
+  type Outbox,
+  type QueuedHomework,
+} from './outboxStore';
+import { saveQueuedFile } from './queuedFiles';
 import { replaceBatch, syncOutbox } from './syncOutbox';
 
 type User = Schemas['CurrentUser'];
@@ -79,6 +89,28 @@ export function enqueueAttendance(user: User, roster: Roster, remainingAttendees
 
 export function enqueueLessonNotes(user: User, roster: Roster, notes: LessonNotes): Promise<void> {
   return enqueueChanges(user, ({ batches }) => ({ batches: [...batches, createBatch(user, roster, notes)] }));
+}
+
+/** Null removes the homework. A removed file that is still in the queue is never sent. */
+export async function enqueueHomework(
+  user: User,
+  roster: Roster,
+  homework: QueuedHomework | null,
+  addedFiles: PickedFile[] = [],
+): Promise<void> {
+  const queuedFiles = await Promise.all(addedFiles.map(saveQueuedFile));
+  const removedFileBatches = getOutbox(user.id).batches.filter(
+    ({ lessonId, homeworkFile }) =>
+      lessonId === roster.id &&
+      homeworkFile &&
+      (!homework || homework.removedFileIds.includes(homeworkFile.key)),
+  );
+  await Promise.all(removedFileBatches.map((batch) => discardBatch(user, batch)));
+  const newBatches = [
+    createBatch(user, roster, { homework }),
+    ...queuedFiles.map((homeworkFile) => createBatch(user, roster, { homeworkFile })),
+  ];
+  await enqueueChanges(user, ({ batches }) => ({ batches: [...batches, ...newBatches] }));
 }
 
 /** The retry takes a new idempotency key, because the old one would replay the refusal of its marks. */

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { ApiErrorCode } from '@/common/api/ApiError';
+import type { Schemas } from '@/common/api/types';
 import { getServerStorageKey } from '@/common/server/serverStore';
 import { useSessionStore } from '@/common/session/sessionStore';
 import type { AttendeeReference } from '../attendees';
 import type { Mark } from '../marks';
+import type { QueuedFile } from './queuedFiles';
 
 const STORAGE_KEY = 'attendance-outbox';
 
@@ -15,6 +17,10 @@ export type LocalMark = AttendeeReference & {
   mark: Mark | null;
   updatedAt: string;
 };
+
+export interface QueuedHomework extends Pick<Schemas['LessonHomework'], 'text' | 'links' | 'dueLesson'> {
+  removedFileIds: string[];
+}
 
 /** An undefined field keeps the lesson's value. */
 export interface LessonNotes {
@@ -29,8 +35,12 @@ export interface Batch extends LessonNotes {
   lessonId: string;
   className: string;
   date: string;
-  /** Undefined when the batch holds only notes. */
+  /** Undefined when the batch holds only notes or homework. */
   marks?: LocalMark[];
+  /** Null removes the lesson's homework. */
+  homework?: QueuedHomework | null;
+  /** A batch with a file holds nothing else, because the file is a request of its own. */
+  homeworkFile?: QueuedFile;
   /** Why the server refused the batch. A refused batch is not sent again until the user retries it. */
   refusal?: ApiErrorCode | 'not_on_roster' | 'guest_removed' | 'lesson_cancelled';
 }

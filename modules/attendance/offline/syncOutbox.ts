@@ -3,14 +3,15 @@ import { ApiError, type ApiErrorCode } from '@/common/api/ApiError';
 import { createQueryOptions } from '@/common/api/hooks/useApiQuery';
 import { invalidateAllQueries, queryClient } from '@/common/api/queryClient';
 import { requestApi } from '@/common/api/requestApi';
-import type { ApiOutput } from '@/common/api/types';
+import type { ApiOutput, Schemas } from '@/common/api/types';
+import { uploadFile } from '@/common/api/uploadFile';
 import { showErrorToast, showToast } from '@/common/feedback/toastStore';
-import { findSession, listSessions, type StoredSession } from '@/common/session/sessionStore';
+import { findSession, listSessions } from '@/common/session/sessionStore';
 import { getRefusalTitle } from '../describeMarks';
 import { findRefusedPart, toRequestBody } from './batchRequest';
 import { getOutbox, updateOutbox, type Batch } from './outboxStore';
+import { loadQueuedFile, removeQueuedFile } from './queuedFiles';
 
-type SavedRoster = ApiOutput<'put', '/lessons/{id}/attendance'>;
 type TeacherSchedule = ApiOutput<'get', '/teacher-schedule'>;
 
 // These answers concern the batch itself, so sending it again unchanged would not help.
@@ -19,12 +20,13 @@ const TEMPORARY_ERROR_CODES: ApiErrorCode[] = ['network', 'two_factor_setup_requ
 
 let latestSync = Promise.resolve();
 
-export function replaceBatch(userId: string, batch: Batch, replacement: Batch | null): Promise<void> {
-  return updateOutbox(userId, ({ batches }) => ({
+export async function replaceBatch(userId: string, batch: Batch, replacement: Batch | null): Promise<void> {
+  await updateOutbox(userId, ({ batches }) => ({
     batches: batches.flatMap((item) =>
       item.idempotencyKey === batch.idempotencyKey ? (replacement ?? []) : item,
     ),
   }));
+  if (batch.homeworkFile && !replacement) await removeQueuedFile(batch.homeworkFile);
 }
 
 function renewKey(userId: string, batch: Batch): string {
@@ -34,7 +36,9 @@ function renewKey(userId: string, batch: Batch): string {
 }
 
 /** Without this, the marks would vanish from the screens between leaving the queue and the refetch. */
-function cacheRoster(session: StoredSession, roster: SavedRoster): void {
+function cacheRoster(userId: string, roster: Schemas['Roster']): void {
+  const session = findSession(userId);
+  if (!session) return;
   const { queryKey } = createQueryOptions('/lessons/{id}/attendance', { path: { id: roster.id } }, session);
   queryClient.setQueryData(queryKey, roster);
   const scheduleKey = createQueryOptions('/teacher-schedule', {}, session).queryKey;
@@ -49,16 +53,21 @@ function cacheRoster(session: StoredSession, roster: SavedRoster): void {
 
 /** Returns the refused part of the batch, or null when the server stored all of it. Throws when it should be retried. */
 async function sendBatch(userId: string, batch: Batch): Promise<Batch | null> {
-  const { idempotencyKey, unitId, lessonId } = batch;
-  const input = { path: { id: lessonId }, body: toRequestBody(batch) };
+  const { idempotencyKey, unitId, homeworkFile } = batch;
+  const path = { id: batch.lessonId };
   try {
+    if (homeworkFile) {
+      const upload = { file: await loadQueuedFile(homeworkFile), path, idempotencyKey };
+      cacheRoster(userId, await uploadFile('/lessons/{id}/homework-files', upload, { userId, unitId }));
+      return null;
+    }
+    const input = { path, body: toRequestBody(batch) };
     const roster = await requestApi('put', '/lessons/{id}/attendance', input, {
       idempotencyKey,
       userId,
       unitId,
     });
-    const session = findSession(userId);
-    if (session) cacheRoster(session, roster);
+    cacheRoster(userId, roster);
     if (roster.status === 'cancelled' && batch.marks?.some(({ mark }) => mark)) {
       return { ...batch, refusal: 'lesson_cancelled' };
     }
@@ -78,9 +87,11 @@ async function sendWaitingBatches(userId: string): Promise<void> {
   const failedLessonIds = new Set<string>();
   const renewedKeys = new Set<string>();
   while (findSession(userId)) {
-    const batch = getOutbox(userId).batches.find(
+    const batches = getOutbox(userId).batches.filter(
       (item) => !item.refusal && !failedLessonIds.has(item.lessonId),
     );
+    // Files go last, so that an upload on a weak signal does not delay marks.
+    const batch = batches.find((item) => !item.homeworkFile) ?? batches[0];
     if (!batch) return;
     const refusedBatch = await sendBatch(userId, batch).catch(() => 'failed' as const);
     if (refusedBatch === 'failed') {

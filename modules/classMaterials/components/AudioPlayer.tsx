@@ -49,14 +49,22 @@ export function AudioPlayer({ title, uri }: { title: string; uri: string }): Rea
         ))}
       </Row>
       <Row>
-        <IconButton icon="play-back" label={t('audio.back', { seconds: SKIP_SECONDS })} onPress={() => skipBy(-SKIP_SECONDS)} />
+        <IconButton
+          icon="play-back"
+          label={t('audio.back', { seconds: SKIP_SECONDS })}
+          onPress={() => skipBy(-SKIP_SECONDS)}
+        />
         <Button
           label={t(playing ? 'audio.pause' : 'audio.play')}
           icon={playing ? 'pause' : 'play'}
           grows
           onPress={() => (playing ? player.pause() : startPlayback().catch(showErrorToast))}
         />
-        <IconButton icon="play-forward" label={t('audio.forward', { seconds: SKIP_SECONDS })} onPress={() => skipBy(SKIP_SECONDS)} />
+        <IconButton
+          icon="play-forward"
+          label={t('audio.forward', { seconds: SKIP_SECONDS })}
+          onPress={() => skipBy(SKIP_SECONDS)}
+        />
       </Row>
     </Card>
   );

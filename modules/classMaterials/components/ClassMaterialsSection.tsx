@@ -52,18 +52,29 @@ function RemoveButton({ material: { id, title } }: { material: Schemas['ClassMat
 }
 
 /** A class's materials, for its teacher and the office. */
-export function ClassMaterialsSection({ classId, isOpen }: { classId: string; isOpen: boolean }): ReactElement {
+export function ClassMaterialsSection({
+  classId,
+  isOpen,
+}: {
+  classId: string;
+  isOpen: boolean;
+}): ReactElement {
   const { t } = useTranslation(['classMaterials', 'common']);
   const { formatDate } = useFormatter();
   const materials = useApiList('/class-materials', { query: { classId, limit: PAGE_SIZE } });
   const sourceSheet = useDisclosure();
   const linkSheet = useDisclosure();
   const [file, setFile] = useState<PickedFile>();
-  const shareAction = isOpen ? { label: t('share'), needsConnection: true, onPress: sourceSheet.open } : undefined;
+  const shareAction = isOpen
+    ? { label: t('share'), needsConnection: true, onPress: sourceSheet.open }
+    : undefined;
   const hasMaterials = materials.items.length > 0;
 
   return (
-    <Section title={t('title')} action={shareAction && hasMaterials ? { ...shareAction, label: t('common:add') } : undefined}>
+    <Section
+      title={t('title')}
+      action={shareAction && hasMaterials ? { ...shareAction, label: t('common:add') } : undefined}
+    >
       <QueryView query={materials.query} skeleton={[3]}>
         {() =>
           hasMaterials ? (
@@ -78,7 +89,12 @@ export function ClassMaterialsSection({ classId, isOpen }: { classId: string; is
               ))}
             </RowGroup>
           ) : (
-            <EmptyState icon="folder-open" title={t('emptyTitle')} message={t('emptyMessage')} action={shareAction} />
+            <EmptyState
+              icon="folder-open"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={shareAction}
+            />
           )
         }
       </QueryView>

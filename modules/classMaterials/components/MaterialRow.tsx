@@ -28,7 +28,11 @@ interface MaterialRowProps {
 }
 
 /** A link opens in the browser, and a file in the app. */
-export function MaterialRow({ material: { id, kind, title, url }, detail, action }: MaterialRowProps): ReactElement {
+export function MaterialRow({
+  material: { id, kind, title, url },
+  detail,
+  action,
+}: MaterialRowProps): ReactElement {
   const { t } = useTranslation('classMaterials');
   const openUrl = useOpenUrl();
   const hostName = url && getHostName(url);

@@ -28,14 +28,31 @@ export function ShareLinkSheet({ classId, onClose }: ShareSheetProps): ReactElem
     },
   });
   return (
-    <FormSheet title={t('shareLink')} submitLabel={t('common:share')} needsConnection form={form} onClose={onClose}>
-      <TextField control={form.control} name="url" kind="url" label={t('kinds.link')} placeholder="https://" autoFocus />
+    <FormSheet
+      title={t('shareLink')}
+      submitLabel={t('common:share')}
+      needsConnection
+      form={form}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="url"
+        kind="url"
+        label={t('kinds.link')}
+        placeholder="https://"
+        autoFocus
+      />
       <TextField control={form.control} name="title" label={t('fields.title')} />
     </FormSheet>
   );
 }
 
-export function ShareFileSheet({ classId, file, onClose }: ShareSheetProps & { file: PickedFile }): ReactElement {
+export function ShareFileSheet({
+  classId,
+  file,
+  onClose,
+}: ShareSheetProps & { file: PickedFile }): ReactElement {
   const { t } = useTranslation(['classMaterials', 'common']);
   const upload = useFileUpload('/classes/{id}/files', { path: { id: classId } });
   const form = useAppForm({

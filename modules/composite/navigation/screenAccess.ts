@@ -75,6 +75,9 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'settings/passing': { permission: 'settings.manage', isModal: true },
   // Attendance and grades
   'lessons/[id]': { permission: 'attendance.record' },
+  'homework/[id]': { permission: 'coursework.read' },
+  'class-materials/[id]': { permission: 'coursework.read' },
+  'classes/[id]/students/[studentId]': { permission: 'classes.read' },
   'classes/[id]/gradebook': { permission: 'grades.record' },
   'assessments/new': { permission: 'grades.record', isModal: true },
   'assessments/[id]/index': { permission: 'grades.record' },

@@ -34,12 +34,15 @@ export function EnrolmentList({
   function renderRow(enrolment: Enrolment): ReactElement {
     const href = subject === 'student' ? `/people/${enrolment.studentId}` : `/classes/${enrolment.classId}`;
     const staffProps = { onPress: () => router.push(href), onOpenActions: openActions };
+    const teacherProps = {
+      onPress: () => router.push(`/classes/${enrolment.classId}/students/${enrolment.studentId}`),
+    };
     return (
       <EnrolmentRow
         key={enrolment.id}
         enrolment={enrolment}
         subject={subject}
-        {...(canManage && staffProps)}
+        {...(canManage ? staffProps : teacherProps)}
       />
     );
   }

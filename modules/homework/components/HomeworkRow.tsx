@@ -15,7 +15,10 @@ interface HomeworkRowProps {
 }
 
 /** Shows the status and comment of a single student, and counts for several. */
-export function HomeworkRow({ homework: { id, text, dueLesson, students }, detail }: HomeworkRowProps): ReactElement {
+export function HomeworkRow({
+  homework: { id, text, dueLesson, students },
+  detail,
+}: HomeworkRowProps): ReactElement {
   const { t } = useTranslation('homework');
   const getDueLabel = useDueLabel();
   const onlyStudent = students.length === 1 ? students[0] : undefined;

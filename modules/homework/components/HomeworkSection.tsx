@@ -9,7 +9,11 @@ import { HomeworkRow } from './HomeworkRow';
 const PAGE_SIZE = 5;
 
 /** The homework of a class or of a student, latest first. Renders nothing when there is none. */
-export function HomeworkSection({ filter }: { filter: { classId?: string; studentId?: string } }): ReactElement | null {
+export function HomeworkSection({
+  filter,
+}: {
+  filter: { classId?: string; studentId?: string };
+}): ReactElement | null {
   const { t } = useTranslation('homework');
   const list = useApiList('/homework', { query: { ...filter, limit: PAGE_SIZE } });
   if (list.items.length === 0) return null;
@@ -17,7 +21,11 @@ export function HomeworkSection({ filter }: { filter: { classId?: string; studen
     <Section title={t('title')}>
       <RowGroup>
         {list.items.map((homework) => (
-          <HomeworkRow key={homework.id} homework={homework} detail={filter.classId ? null : homework.className} />
+          <HomeworkRow
+            key={homework.id}
+            homework={homework}
+            detail={filter.classId ? null : homework.className}
+          />
         ))}
       </RowGroup>
       <LoadMoreButton list={list} />

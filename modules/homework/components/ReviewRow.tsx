@@ -25,7 +25,10 @@ export function ReviewRow(work: StudentWorkProps): ReactElement {
   const review = useApiMutation('put', '/homework/{id}/students/{studentId}/review', {
     // Without this, the tick would flicker between the response and the refetch.
     onSuccess: (homework) =>
-      queryClient.setQueryData(createQueryOptions('/homework/{id}', { path: { id: homeworkId } }).queryKey, homework),
+      queryClient.setQueryData(
+        createQueryOptions('/homework/{id}', { path: { id: homeworkId } }).queryKey,
+        homework,
+      ),
     onError: (error) => showErrorToast(error),
   });
   const isDone = review.isPending ? review.variables.body.isDone : student.status === 'done';
@@ -54,7 +57,11 @@ export function ReviewRow(work: StudentWorkProps): ReactElement {
             style={styles.tick}
             onPress={review.isPending ? undefined : toggleDone}
           >
-            <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size="lg" color={isDone ? 'success' : 'outline'} />
+            <Icon
+              name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+              size="lg"
+              color={isDone ? 'success' : 'outline'}
+            />
           </Touchable>
         }
         onPress={sheet.open}
@@ -65,5 +72,10 @@ export function ReviewRow(work: StudentWorkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tick: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  tick: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

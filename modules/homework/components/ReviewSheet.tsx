@@ -25,9 +25,19 @@ export function ReviewSheet({ onClose, ...work }: StudentWorkProps & { onClose()
 
   return (
     <FormSheet title={student.fullName} needsConnection form={form} onClose={onClose}>
-      {student.submittedAt ? <SubmittedWork {...work} /> : <Text color="secondaryText">{t('review.noSubmission')}</Text>}
+      {student.submittedAt ? (
+        <SubmittedWork {...work} />
+      ) : (
+        <Text color="secondaryText">{t('review.noSubmission')}</Text>
+      )}
       <SwitchField control={form.control} name="isDone" label={t('statuses.done')} />
-      <TextField control={form.control} name="comment" kind="paragraph" label={t('review.comment')} hint={t('review.commentHint')} />
+      <TextField
+        control={form.control}
+        name="comment"
+        kind="paragraph"
+        label={t('review.comment')}
+        hint={t('review.commentHint')}
+      />
     </FormSheet>
   );
 }

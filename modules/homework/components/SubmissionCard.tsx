@@ -12,7 +12,10 @@ import { SubmissionSheet } from './SubmissionSheet';
 import { SubmittedWork, type StudentWorkProps } from './SubmittedWork';
 
 /** One student's work and the teacher's comment, as the family sees them. */
-export function SubmissionCard({ canSubmit, ...work }: StudentWorkProps & { canSubmit: boolean }): ReactElement {
+export function SubmissionCard({
+  canSubmit,
+  ...work
+}: StudentWorkProps & { canSubmit: boolean }): ReactElement {
   const { t } = useTranslation('homework');
   const sheet = useDisclosure();
   const { fullName, status, comment } = work.student;

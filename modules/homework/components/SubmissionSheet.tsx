@@ -16,7 +16,11 @@ import { createStyles, radii } from '@/common/theme';
 import { submissionFormSchema } from '../validation/homeworkForms';
 import type { StudentWorkProps } from './SubmittedWork';
 
-export function SubmissionSheet({ homeworkId, student, onClose }: StudentWorkProps & { onClose(): void }): ReactElement {
+export function SubmissionSheet({
+  homeworkId,
+  student,
+  onClose,
+}: StudentWorkProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation(['homework', 'common']);
   const styles = useStyles();
   const sourceSheet = useDisclosure();
@@ -49,7 +53,13 @@ export function SubmissionSheet({ homeworkId, student, onClose }: StudentWorkPro
       form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges || photo !== undefined }}
       onClose={onClose}
     >
-      <TextField control={form.control} name="text" kind="paragraph" label={t('submission.answer')} hint={t('submission.answerHint')} />
+      <TextField
+        control={form.control}
+        name="text"
+        kind="paragraph"
+        label={t('submission.answer')}
+        hint={t('submission.answerHint')}
+      />
       {photo && <Image aria-hidden source={{ uri: photo.uri }} resizeMode="contain" style={styles.photo} />}
       {hasPhoto ? (
         <Notice
@@ -58,10 +68,20 @@ export function SubmissionSheet({ homeworkId, student, onClose }: StudentWorkPro
           action={{ label: t('common:remove'), onPress: () => setPhoto(null) }}
         />
       ) : (
-        <Button label={t('submission.addPhoto')} icon="camera-outline" variant="tonal" onPress={sourceSheet.open} />
+        <Button
+          label={t('submission.addPhoto')}
+          icon="camera-outline"
+          variant="tonal"
+          onPress={sourceSheet.open}
+        />
       )}
       {sourceSheet.isOpen && (
-        <AttachmentSheet title={t('submission.addPhoto')} kinds={['image']} onPick={setPhoto} onClose={sourceSheet.close} />
+        <AttachmentSheet
+          title={t('submission.addPhoto')}
+          kinds={['image']}
+          onPick={setPhoto}
+          onClose={sourceSheet.close}
+        />
       )}
     </FormSheet>
   );

@@ -34,7 +34,10 @@ function Instructions({ homework }: HomeworkProps): ReactElement {
   return (
     <>
       {previousDueDate ? (
-        <Notice icon="calendar-outline" message={t('dueChanged', { date: formatDate(previousDueDate, 'short') })} />
+        <Notice
+          icon="calendar-outline"
+          message={t('dueChanged', { date: formatDate(previousDueDate, 'short') })}
+        />
       ) : null}
       <Card>
         <Column gap="xxs">
@@ -59,11 +62,18 @@ function Instructions({ homework }: HomeworkProps): ReactElement {
   );
 }
 
-function Students({ homework: { id, students, allowedActions } }: HomeworkProps): ReactElement | ReactElement[] {
+function Students({
+  homework: { id, students, allowedActions },
+}: HomeworkProps): ReactElement | ReactElement[] {
   const { t } = useTranslation('homework');
   if (!allowedActions.includes('review') || students.length === 0) {
     return students.map((student) => (
-      <SubmissionCard key={student.studentId} homeworkId={id} student={student} canSubmit={allowedActions.includes('submit')} />
+      <SubmissionCard
+        key={student.studentId}
+        homeworkId={id}
+        student={student}
+        canSubmit={allowedActions.includes('submit')}
+      />
     ));
   }
   const doneCount = students.filter(({ status }) => status === 'done').length;
@@ -99,7 +109,14 @@ function DeleteButton({ id }: { id: string }): ReactElement {
     if (isConfirmed) deletion.mutate({ path: { id } });
   }
 
-  return <IconButton icon="trash-outline" label={t('removal.label')} disabled={deletion.isPending} onPress={confirmDeletion} />;
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('removal.label')}
+      disabled={deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
 }
 
 export function HomeworkScreen(): ReactElement {

@@ -21,7 +21,10 @@ interface ClassIssueSheetProps {
 export function ClassIssueSheet({ book, schoolClass, onClose }: ClassIssueSheetProps): ReactElement {
   const { t } = useTranslation('classMaterials');
   const path = { id: book.id };
-  const preview = useApiQuery('/material-titles/{id}/class-issue', { path, query: { classId: schoolClass.id } });
+  const preview = useApiQuery('/material-titles/{id}/class-issue', {
+    path,
+    query: { classId: schoolClass.id },
+  });
   const issue = useApiMutation('post', '/material-titles/{id}/class-issue', {
     onSuccess({ recipientCount }) {
       showToast(t('issue.done', { count: recipientCount }));
@@ -44,13 +47,24 @@ export function ClassIssueSheet({ book, schoolClass, onClose }: ClassIssueSheetP
   );
 
   return (
-    <Sheet title={t('issue.title', { className: schoolClass.name })} subtitle={book.title} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t('issue.title', { className: schoolClass.name })}
+      subtitle={book.title}
+      footer={footer}
+      onClose={onClose}
+    >
       <QueryView query={preview} skeleton={[1]}>
         {({ recipientCount, holderCount, missingCopyCount }) => (
           <>
-            <Text>{recipientCount > 0 ? t('issue.recipients', { count: recipientCount }) : t('issue.noRecipients')}</Text>
+            <Text>
+              {recipientCount > 0
+                ? t('issue.recipients', { count: recipientCount })
+                : t('issue.noRecipients')}
+            </Text>
             {holderCount > 0 && <Notice message={t('issue.holders', { count: holderCount })} />}
-            {missingCopyCount > 0 && <Notice tone="warning" message={t('issue.missing', { count: missingCopyCount })} />}
+            {missingCopyCount > 0 && (
+              <Notice tone="warning" message={t('issue.missing', { count: missingCopyCount })} />
+            )}
           </>
         )}
       </QueryView>

@@ -74,8 +74,19 @@ export function DigitalBookRows({ book }: { book: Schemas['MaterialTitle'] }): R
               needsConnection: true,
               onPress: () => shareDownload('/materials/{id}/pdf', { path }, `${book.title}.pdf`),
             },
-            { label: t('book.replace'), icon: 'cloud-upload-outline', needsConnection: true, onPress: upload.start },
-            { label: t('common:remove'), icon: 'trash-outline', isDestructive: true, needsConnection: true, onPress: confirmRemoval },
+            {
+              label: t('book.replace'),
+              icon: 'cloud-upload-outline',
+              needsConnection: true,
+              onPress: upload.start,
+            },
+            {
+              label: t('common:remove'),
+              icon: 'trash-outline',
+              isDestructive: true,
+              needsConnection: true,
+              onPress: confirmRemoval,
+            },
           ]}
           onClose={pdfSheet.close}
         />
@@ -87,7 +98,9 @@ export function DigitalBookRows({ book }: { book: Schemas['MaterialTitle'] }): R
           onClose={classSheet.close}
         />
       )}
-      {schoolClass && <ClassIssueSheet book={book} schoolClass={schoolClass} onClose={() => setSchoolClass(undefined)} />}
+      {schoolClass && (
+        <ClassIssueSheet book={book} schoolClass={schoolClass} onClose={() => setSchoolClass(undefined)} />
+      )}
     </>
   );
 }

@@ -22,6 +22,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { BookCover } from '../components/BookCover';
 import { NoInvoiceNotice } from '../components/BookInvoiceNotice';
+import { DigitalBookRows } from '../components/DigitalBookRows';
 import { MaterialStatusBadge } from '../components/MaterialStatusBadge';
 import { ReceiveCopiesSheet } from '../components/ReceiveCopiesSheet';
 import { StatusFilter, type MaterialStatusFilter } from '../components/StatusFilter';
@@ -111,6 +112,7 @@ export function TitleScreen(): ReactElement {
         header={
           <>
             <TitleSummary book={titleQuery.data} />
+            {titleQuery.data.format === 'digital' && <DigitalBookRows book={titleQuery.data} />}
             <StatusFilter value={status} onChange={setStatus} />
           </>
         }

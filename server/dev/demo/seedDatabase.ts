@@ -25,6 +25,7 @@ import { seedAttendance } from './teaching/seedAttendance.js';
 import { seedClasses } from './teaching/seedClasses.js';
 import { seedClosings } from './teaching/seedClosings.js';
 import { seedCourses } from './teaching/seedCourses.js';
+import { seedCoursework } from './teaching/seedCoursework.js';
 import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedGrades } from './teaching/seedGrades.js';
 import { seedPauses } from './teaching/seedPauses.js';
@@ -57,6 +58,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedSeatHolds(network);
   await seedStudentMoves(network);
   await seedAbsenceReports(network);
+  await seedCoursework(network);
   await seedLeads(network);
   await seedTrials(network);
   await seedReminders(network);

@@ -23,7 +23,9 @@ async function createClassWithFile() {
 
 test("lists a student's materials newest first", async () => {
   const { teacher, guardian, classId, bruno } = await createClassWithFile();
-  await readBody(teacher.post(`/classes/${classId}/links`, { title: 'Quiz', url: 'https://example.com/quiz' }));
+  await readBody(
+    teacher.post(`/classes/${classId}/links`, { title: 'Quiz', url: 'https://example.com/quiz' }),
+  );
   const { items } = await readBody(guardian.get('/class-materials').query({ studentId: bruno.id }));
   expect(items.map(({ kind }) => kind)).toEqual(['link', 'pdf']);
 });

@@ -22,7 +22,9 @@ test("the teacher gets the student's attendance, comments and care note, and no 
     finalGrade: null,
     lessons: [expect.objectContaining({ date: '2027-03-08', mark: 'late' })],
     scores: [],
-    homework: [expect.objectContaining({ students: [{ studentId: bruno.id, status: 'pending', comment: 'Good' }] })],
+    homework: [
+      expect.objectContaining({ students: [{ studentId: bruno.id, status: 'pending', comment: 'Good' }] }),
+    ],
   });
 });
 

@@ -56,7 +56,11 @@ describe('setting homework', () => {
   test("shows it on the family's Home for each child", async () => {
     const { guardian } = await createClassWithHomework(server);
     expect((await readBody(guardian.get('/portal/home'))).homework).toMatchObject([
-      { text: 'Page 42', dueLesson: { date: '2027-03-15' }, students: [{ status: 'pending' }, { status: 'pending' }] },
+      {
+        text: 'Page 42',
+        dueLesson: { date: '2027-03-15' },
+        students: [{ status: 'pending' }, { status: 'pending' }],
+      },
     ]);
   });
 
@@ -164,7 +168,9 @@ describe('the due lesson', () => {
   test('when a new timetable deletes it, the homework is due at the first lesson after its date', async () => {
     const { admin, classId, homework } = await createClassWithHomework(server);
     const { slots } = await readBody(admin.get(`/classes/${classId}`));
-    await readBody(admin.patch(`/classes/${classId}`, { slots: slots.filter(({ weekday }) => weekday !== 1) }));
+    await readBody(
+      admin.patch(`/classes/${classId}`, { slots: slots.filter(({ weekday }) => weekday !== 1) }),
+    );
     expect((await getHomework(admin, homework)).dueLesson.date).toBe('2027-03-17');
   });
 });

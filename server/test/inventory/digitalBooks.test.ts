@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 import { createPdfFile, uploadTestFile } from '../factories/documents.js';
-import { createTestMaterials, listTestHistoryTypes, postMaterialTransaction } from '../factories/inventory.js';
+import {
+  createTestMaterials,
+  listTestHistoryTypes,
+  postMaterialTransaction,
+} from '../factories/inventory.js';
 import { createNotifiedClass } from '../factories/notifications.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';

@@ -44,7 +44,13 @@ export function HomeworkAttachments({ control }: HomeworkAttachmentsProps): Reac
           label={t('classMaterials:kinds.link')}
           placeholder="https://"
           trailing={
-            <IconButton icon="close" size="md" color="secondaryText" label={t('form.removeLink')} onPress={() => links.remove(index)} />
+            <IconButton
+              icon="close"
+              size="md"
+              color="secondaryText"
+              label={t('form.removeLink')}
+              onPress={() => links.remove(index)}
+            />
           }
         />
       ))}

@@ -36,7 +36,10 @@ export function HomeworkSheet({ roster, onClose }: HomeworkSheetProps): ReactEle
     ...queuedFiles.map(({ key, name }) => ({ fileId: key, name })),
   ]);
   const storedDueLessons = homework?.dueLesson ? [homework.dueLesson] : [];
-  const dueLessons = [...nextLessons, ...storedDueLessons.filter(({ id }) => !nextLessons.some((next) => next.id === id))];
+  const dueLessons = [
+    ...nextLessons,
+    ...storedDueLessons.filter(({ id }) => !nextLessons.some((next) => next.id === id)),
+  ];
 
   const form = useAppForm({
     schema: homeworkFormSchema,
@@ -54,7 +57,12 @@ export function HomeworkSheet({ roster, onClose }: HomeworkSheetProps): ReactEle
         dueLesson: dueLessons.find(({ id }) => id === dueLessonId) ?? null,
         removedFileIds: initialFiles.map(({ fileId }) => fileId).filter((id) => !keptFileIds.has(id)),
       };
-      await enqueueHomework(user, roster, edit, files.flatMap(({ pickedFile }) => pickedFile ?? []));
+      await enqueueHomework(
+        user,
+        roster,
+        edit,
+        files.flatMap(({ pickedFile }) => pickedFile ?? []),
+      );
       showToast(t(isOnline ? 'form.saved' : 'attendance:savedOffline'));
       onClose();
     },
@@ -72,14 +80,24 @@ export function HomeworkSheet({ roster, onClose }: HomeworkSheetProps): ReactEle
 
   return (
     <FormSheet title={t('title')} subtitle={roster.className} form={form} onClose={onClose}>
-      <TextField control={form.control} name="text" kind="paragraph" label={t('form.text')} hint={t('form.textHint')} autoFocus={!homework} />
+      <TextField
+        control={form.control}
+        name="text"
+        kind="paragraph"
+        label={t('form.text')}
+        hint={t('form.textHint')}
+        autoFocus={!homework}
+      />
       <SelectField
         control={form.control}
         name="dueLessonId"
         label={t('form.due')}
         placeholder={t('form.nextLesson')}
         disabled={dueLessons.length === 0}
-        options={dueLessons.map(({ id, date, start }) => ({ value: id, label: joinDetails(formatRelativeDate(date), start) }))}
+        options={dueLessons.map(({ id, date, start }) => ({
+          value: id,
+          label: joinDetails(formatRelativeDate(date), start),
+        }))}
       />
       <HomeworkAttachments control={form.control} />
       {homework && <Button label={t('removal.label')} variant="text" size="small" onPress={confirmRemoval} />}

@@ -14,7 +14,11 @@ import { sizes, spacing } from '@/common/theme';
 import { useDueLabel } from '@/modules/homework';
 import { UNSENT_HOMEWORK_ID } from '../../offline/applyHomework';
 
-function EarlierHomework({ homework: { id, text, dueLesson } }: { homework: Schemas['EarlierHomework'] }): ReactElement {
+function EarlierHomework({
+  homework: { id, text, dueLesson },
+}: {
+  homework: Schemas['EarlierHomework'];
+}): ReactElement {
   const { t } = useTranslation('homework');
   const getDueLabel = useDueLabel();
   const isSent = id !== UNSENT_HOMEWORK_ID;
@@ -59,5 +63,11 @@ export function LastLessonCard({ roster }: { roster: Schemas['Roster'] }): React
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingVertical: spacing.md },
-  homework: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget, paddingTop: spacing.xs },
+  homework: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingTop: spacing.xs,
+  },
 });

@@ -22,7 +22,11 @@ export function LessonHomeworkRow({ lessonId, homework, onPress }: LessonHomewor
     <ListRow
       leading={<IconTile icon="document-text-outline" tone="info" />}
       title={homework.text}
-      subtitle={joinDetails(t('title'), getDueLabel(homework.dueLesson), count > 0 && t('attachmentCount', { count }))}
+      subtitle={joinDetails(
+        t('title'),
+        getDueLabel(homework.dueLesson),
+        count > 0 && t('attachmentCount', { count }),
+      )}
       lineCount={3}
       onPress={onPress}
     />

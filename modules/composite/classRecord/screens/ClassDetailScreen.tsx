@@ -13,7 +13,9 @@ import { hasContent, QueryView } from '@/common/feedback/QueryView';
 import { usePermissions } from '@/common/session/usePermissions';
 import { useSession } from '@/common/session/useSession';
 import { ClassLessons, ClassOverview } from '@/modules/classes';
+import { ClassMaterialsSection } from '@/modules/classMaterials';
 import { ClassRoster } from '@/modules/enrolments';
+import { HomeworkSection } from '@/modules/homework';
 import { ClassBooksSection } from '@/modules/orders';
 import { ClassHeaderActions } from '../components/ClassHeaderActions';
 
@@ -52,7 +54,7 @@ function ClassShortcuts({
   );
 }
 
-/** The `tab` parameter of the route selects the students, the lessons or the books. */
+/** The `tab` parameter of the route selects the students, the lessons, the materials or the books. */
 export function ClassDetailScreen(): ReactElement {
   const { t } = useTranslation('classes');
   const { unit } = useSession();
@@ -61,7 +63,7 @@ export function ClassDetailScreen(): ReactElement {
   const hasCatalogue = hasPermission('books.manage') && unit.parentUnitId !== null;
   const { id, tab = 'students' } = useLocalSearchParams<{ id: string; tab?: string }>();
   const classQuery = useApiQuery('/classes/{id}', { path: { id } });
-  const tabs = ['students', 'lessons', ...(hasCatalogue ? (['books'] as const) : [])] as const;
+  const tabs = ['students', 'lessons', 'materials', ...(hasCatalogue ? (['books'] as const) : [])] as const;
   const tabOptions = tabs.map((value) => ({
     value,
     label: t(`detail.${value}`),
@@ -84,6 +86,12 @@ export function ClassDetailScreen(): ReactElement {
             />
             {tab === 'students' && <ClassRoster schoolClass={schoolClass} />}
             {tab === 'lessons' && <ClassLessons schoolClass={schoolClass} />}
+            {tab === 'materials' && (
+              <>
+                <ClassMaterialsSection classId={id} isOpen={schoolClass.status !== 'closed'} />
+                <HomeworkSection filter={{ classId: id }} />
+              </>
+            )}
             {tab === 'books' && <ClassBooksSection classId={id} />}
           </>
         )}

@@ -26,18 +26,18 @@ interface StudentProps {
 
 function StudentFigures({ student }: StudentProps): ReactElement {
   const { t } = useTranslation('homework');
-  const { formatNumber, formatPercent } = useFormatter();
+  const { formatPercent, formatScore } = useFormatter();
   const { attendancePct, attendedCount, heldCount, finalGrade, scores } = student;
   return (
     <Row gap="sm" align="stretch" wraps>
       <StatTile
         label={t('student.attendance')}
-        value={attendancePct === null ? undefined : formatPercent(attendancePct)}
+        value={formatPercent(attendancePct)}
         caption={t('student.attended', { attendedCount, count: heldCount })}
       />
       <StatTile
         label={t('student.grade')}
-        value={finalGrade === null ? undefined : formatNumber(finalGrade)}
+        value={formatScore(finalGrade)}
         caption={t('student.scoreCount', { count: scores.length })}
       />
     </Row>
@@ -70,7 +70,9 @@ function StudentHistory({ student: { lessons, scores, homework } }: StudentProps
                 title={title}
                 subtitle={formatDate(date)}
                 lineCount={2}
-                trailing={score === null ? <Badge label={t('student.exempt')} /> : <ScoreBadge score={score} />}
+                trailing={
+                  score === null ? <Badge label={t('student.exempt')} /> : <ScoreBadge score={score} />
+                }
               />
             ))}
           </RowGroup>
@@ -80,7 +82,12 @@ function StudentHistory({ student: { lessons, scores, homework } }: StudentProps
         <Section title={t('student.lessons')}>
           <RowGroup>
             {lessons.map(({ lessonId, date, topic, mark }) => (
-              <ListRow key={lessonId} title={formatRelativeDate(date)} subtitle={topic} trailing={<MarkBadge mark={mark} />} />
+              <ListRow
+                key={lessonId}
+                title={formatRelativeDate(date)}
+                subtitle={topic}
+                trailing={<MarkBadge mark={mark} />}
+              />
             ))}
           </RowGroup>
         </Section>
@@ -98,7 +105,11 @@ export function ClassStudentScreen(): ReactElement {
       <QueryView query={query} skeleton={['heading', 'twoTiles', 5]}>
         {(student) => (
           <>
-            <RecordHeading leading={<Avatar name={student.fullName} size="large" />} title={student.fullName} subtitle={student.className} />
+            <RecordHeading
+              leading={<Avatar name={student.fullName} size="large" />}
+              title={student.fullName}
+              subtitle={student.className}
+            />
             {student.careNote ? <Notice icon="medkit-outline" message={student.careNote} /> : null}
             <StudentFigures student={student} />
             <StudentHistory student={student} />

@@ -9,6 +9,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { JoinLessonButton } from '@/modules/classes';
 import { ScoreBadge } from '@/modules/grades';
+import { HomeworkRow } from '@/modules/homework';
 import { ChangeNotice, NotificationRow } from '@/modules/notifications';
 import { useChildNames } from '../hooks/useChildNames';
 import type { PortalStudent } from '../hooks/usePortalStudent';
@@ -44,6 +45,24 @@ function LatestGrades({ scores }: { scores: Schemas['FamilyHome']['latestScores'
   );
 }
 
+function UpcomingHomework({ items }: { items: Schemas['HomeworkSummary'][] }): ReactElement {
+  const { t } = useTranslation('homework');
+  const getChildNames = useChildNames();
+  return (
+    <Section title={t('title')}>
+      <RowGroup>
+        {items.map((homework) => (
+          <HomeworkRow
+            key={homework.id}
+            homework={homework}
+            detail={getChildNames(homework.students.map(({ studentId }) => studentId)) || homework.className}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 interface HomeSectionsProps {
   home: Schemas['FamilyHome'];
   students: PortalStudent[];
@@ -53,14 +72,17 @@ interface HomeSectionsProps {
 export function HomeSections({ home, students, balanceCard }: HomeSectionsProps): ReactElement {
   const { t } = useTranslation(['portal', 'common']);
   const { changes, nextLesson, otherLessons, classes, latestNotifications } = home;
+  const nextHomework = home.homework.filter(({ dueLesson }) => dueLesson && dueLesson.id === nextLesson?.id);
+  const laterHomework = home.homework.filter((homework) => !nextHomework.includes(homework));
   return (
     <>
       {changes.map((change) => (
         <ChangeNotice key={change.id} notification={change} />
       ))}
-      <NextLessonCard lesson={nextLesson} />
+      <NextLessonCard lesson={nextLesson} homework={nextHomework} />
       {nextLesson && <JoinLessonButton lesson={nextLesson} />}
       {balanceCard}
+      {laterHomework.length > 0 && <UpcomingHomework items={laterHomework} />}
       {students.length > 1 ? (
         <ChildrenSection students={students} classes={classes} />
       ) : (

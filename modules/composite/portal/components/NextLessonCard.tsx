@@ -9,6 +9,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { spacing } from '@/common/theme';
 import { useChildNames } from '../hooks/useChildNames';
+import { LessonHomeworkLink } from './LessonHomeworkLink';
 
 function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -21,7 +22,13 @@ function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElem
   );
 }
 
-export function NextLessonCard({ lesson }: { lesson: Schemas['FamilyLesson'] | null }): ReactElement {
+interface NextLessonCardProps {
+  lesson: Schemas['FamilyLesson'] | null;
+  /** Due at the lesson. */
+  homework: Schemas['HomeworkSummary'][];
+}
+
+export function NextLessonCard({ lesson, homework }: NextLessonCardProps): ReactElement {
   const { t } = useTranslation('portal');
   const { formatRelativeDate } = useFormatter();
   const childNames = useChildNames()(lesson?.studentIds ?? []);
@@ -46,6 +53,9 @@ export function NextLessonCard({ lesson }: { lesson: Schemas['FamilyLesson'] | n
           <LessonFact icon="time-outline" text={t('home.minutes', { minutes: lesson.minutes })} />
         </Row>
       )}
+      {homework.map((item) => (
+        <LessonHomeworkLink key={item.id} homework={item} />
+      ))}
     </BrandCard>
   );
 }

@@ -5,6 +5,7 @@ import { IconTile } from '@/common/components/content/IconTile';
 import { Text } from '@/common/components/content/Text';
 import { Button } from '@/common/components/controls/Button';
 import { useDevice } from '@/common/device/deviceAdapters';
+import { useOpenUrl } from '@/common/device/useOpenUrl';
 import { StateMessage } from '@/common/feedback/StateMessage';
 import { createStyles, spacing, useColors } from '@/common/theme';
 import { BookCover } from '@/modules/inventory';
@@ -17,6 +18,7 @@ type LoadStatus = 'loading' | 'loaded' | 'failed';
 export function TextbookViewer({ title, url }: { title: string; url: string }): ReactElement {
   const { t } = useTranslation('inventory');
   const { WebContent } = useDevice();
+  const openUrl = useOpenUrl();
   const styles = useStyles();
   const colors = useColors();
   const [status, setStatus] = useState<LoadStatus>('loading');
@@ -34,12 +36,15 @@ export function TextbookViewer({ title, url }: { title: string; url: string }): 
         title={t('textbook.failedTitle')}
         message={t('textbook.failedMessage')}
         action={
-          <Button
-            label={t('retry', { ns: 'common' })}
-            icon="refresh"
-            variant="tonal"
-            onPress={() => setStatus('loading')}
-          />
+          <>
+            <Button
+              label={t('retry', { ns: 'common' })}
+              icon="refresh"
+              variant="tonal"
+              onPress={() => setStatus('loading')}
+            />
+            <Button label={t('textbook.openInBrowser')} variant="text" onPress={() => openUrl(url)} />
+          </>
         }
       />
     );

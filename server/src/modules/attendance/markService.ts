@@ -144,7 +144,11 @@ export async function undoAttendance(context: UnitContext, lessonId: string): Pr
   return getRoster(context, lessonId);
 }
 
-export async function addHomeworkFile(context: UnitContext, lessonId: string, file: Attachment): Promise<Roster> {
+export async function addHomeworkFile(
+  context: UnitContext,
+  lessonId: string,
+  file: Attachment,
+): Promise<Roster> {
   await lockEditableLesson(context, lessonId);
   await attachHomeworkFile(context, lessonId, file);
   return getRoster(context, lessonId);

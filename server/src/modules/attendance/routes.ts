@@ -28,7 +28,7 @@ export const attendanceRoutes = [
     path: '/lessons/{id}/attendance',
     permission: 'attendance.record',
     body: saveAttendanceSchema,
-    maxBodyBytes: 256 * KILOBYTE,
+    maxBodyBytes: 512 * KILOBYTE,
     response: savedRosterSchema,
     unitLock: 'shared',
     handler: (context, { params, body }) => saveAttendance(context, params.id, body),
@@ -42,7 +42,8 @@ export const attendanceRoutes = [
     rateLimit: 'upload',
     response: rosterSchema,
     status: 201,
-    prepare: (context, { request }) => readAttachment(context, getUploadedFile(request), ['pdf', 'audio', 'image']),
+    prepare: (context, { request }) =>
+      readAttachment(context, getUploadedFile(request), ['pdf', 'audio', 'image']),
     handler: (context, { params, prepared }) => addHomeworkFile(context, params.id, prepared),
   }),
   defineRoute({

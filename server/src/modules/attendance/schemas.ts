@@ -3,7 +3,12 @@ import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/sc
 import { reportedAbsenceSchema } from '../absences/index.js';
 import { attendanceMarkSchema, lessonSchema } from '../classes/index.js';
 import { guestRecordsSchema, rosterGuestSchema } from '../guests/index.js';
-import { homeworkBriefSchema, homeworkInputSchema, lessonHomeworkSchema, lessonTimeSchema } from '../homework/index.js';
+import {
+  earlierHomeworkSchema,
+  homeworkInputSchema,
+  lessonHomeworkSchema,
+  lessonTimeSchema,
+} from '../homework/index.js';
 
 const rosterStudentSchema = z
   .object({
@@ -23,8 +28,8 @@ const rosterStudentSchema = z
 export type RosterStudent = z.infer<typeof rosterStudentSchema>;
 
 const previousLessonSchema = z
-.object({ id: z.string(), date: z.string(), topic: z.string().nullable(), note: z.string().nullable() })
-.meta({ id: 'PreviousLesson' });
+  .object({ id: z.string(), date: z.string(), topic: z.string().nullable(), note: z.string().nullable() })
+  .meta({ id: 'PreviousLesson' });
 
 export const rosterSchema = z
   .object({
@@ -34,7 +39,7 @@ export const rosterSchema = z
     /** The class's uncancelled lesson before this one. */
     previousLesson: z.union([previousLessonSchema, z.null()]),
     /** The homework of earlier lessons that is due at this one or later. */
-    earlierHomework: z.array(homeworkBriefSchema),
+    earlierHomework: z.array(earlierHomeworkSchema),
     /** The homework that this lesson sets. */
     homework: z.union([lessonHomeworkSchema, z.null()]),
     /** The first lessons at which `homework` can be due. */

@@ -53,7 +53,11 @@ async function addClassMaterial(context: UnitContext, values: NewClassMaterial):
   return getClassMaterial(context, id);
 }
 
-export function shareLink(context: UnitContext, classId: string, link: ShareLinkInput): Promise<ClassMaterial> {
+export function shareLink(
+  context: UnitContext,
+  classId: string,
+  link: ShareLinkInput,
+): Promise<ClassMaterial> {
   return addClassMaterial(context, { ...link, classId, kind: 'link' });
 }
 
@@ -63,7 +67,12 @@ export async function shareFile(
   file: Attachment,
 ): Promise<ClassMaterial> {
   const fileKey = await storeFile(context, file);
-  return addClassMaterial(context, { ...owner, title: title ?? parse(file.name).name, kind: file.kind, fileKey });
+  return addClassMaterial(context, {
+    ...owner,
+    title: title ?? parse(file.name).name,
+    kind: file.kind,
+    fileKey,
+  });
 }
 
 /** Also works in a closed class, so that a file that was shared by mistake can always be removed. */

@@ -33,7 +33,9 @@ export function findClassStudent(context: UnitContext, classId: string, studentI
     .select(['people.id as studentId', 'people.fullName', 'people.careNote', 'classes.name as className'])
     .select(['counts.attendedCount', 'counts.heldCount', 'counts.attendancePct'])
     .select([
-      sql<number | null>`(select final_grade::float8 from ${selectResultGrade(context)} as result)`.as('finalGrade'),
+      sql<number | null>`(select final_grade::float8 from ${selectResultGrade(context)} as result)`.as(
+        'finalGrade',
+      ),
       jsonArrayFrom(lessons).as('lessons'),
       jsonArrayFrom(scores).as('scores'),
     ])

@@ -24,7 +24,12 @@ export const classStudentSchema = z
     ),
     /** Latest first. A null `score` is an exemption. */
     scores: z.array(
-      z.object({ assessmentId: z.string(), title: z.string(), date: z.string(), score: z.number().nullable() }),
+      z.object({
+        assessmentId: z.string(),
+        title: z.string(),
+        date: z.string(),
+        score: z.number().nullable(),
+      }),
     ),
     /** The latest homework, with the teacher's comments. */
     homework: z.array(homeworkSummarySchema),

@@ -1,7 +1,7 @@
 export { earlierHomework, lessonHomework } from './lessonQueries.js';
 export { findUpcomingHomework } from './queries.js';
 export {
-  homeworkBriefSchema,
+  earlierHomeworkSchema,
   homeworkInputSchema,
   homeworkSummarySchema,
   lessonHomeworkSchema,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { homeworkFiles } from '../classMaterials/index.js';
-import type { HomeworkBrief, LessonHomework, LessonTime } from './schemas.js';
+import type { EarlierHomework, LessonHomework, LessonTime } from './schemas.js';
 
 /**
  * For a row of `homework`: the first uncancelled lesson from the chosen one on, after the lesson that set it.
@@ -28,9 +28,9 @@ export const lessonHomework = sql<LessonHomework | null>`(
 const EARLIER_HOMEWORK_COUNT = 10;
 
 /** For a row of `lessons`: the homework of earlier lessons that is due at it or later. */
-export const earlierHomework = sql<HomeworkBrief[]>`(
-  select coalesce(json_agg(json_build_object('id', homework.id, 'text', homework.text, 'dueLesson', to_json(due))
-    order by due.date, due.start, homework.date), '[]')
+export const earlierHomework = sql<EarlierHomework[]>`(
+  select coalesce(json_agg(json_build_object('id', homework.id, 'lessonId', homework.lesson_id, 'text', homework.text,
+    'dueLesson', to_json(due)) order by due.date, due.start, homework.date), '[]')
   from (
     select * from homework
     where class_id = lessons.class_id and date <= lessons.date and lesson_id is distinct from lessons.id

@@ -127,6 +127,8 @@ export async function upsertSubmission(
   await database
     .insertInto('homeworkSubmissions')
     .values({ ...values, ...key, unitId: unit.id })
-    .onConflict((conflict) => conflict.columns(['homeworkId', 'studentId']).doUpdateSet({ ...values, ...key }))
+    .onConflict((conflict) =>
+      conflict.columns(['homeworkId', 'studentId']).doUpdateSet({ ...values, ...key }),
+    )
     .execute();
 }

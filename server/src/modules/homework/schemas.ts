@@ -12,15 +12,21 @@ export const lessonTimeSchema = z
   .meta({ id: 'LessonTime' });
 export type LessonTime = z.infer<typeof lessonTimeSchema>;
 
-export const homeworkBriefSchema = z
+const homeworkBriefSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  /** Null while the class has no later lesson. */
+  dueLesson: z.union([lessonTimeSchema, z.null()]),
+});
+
+export const earlierHomeworkSchema = z
   .object({
-    id: z.string(),
-    text: z.string(),
-    /** Null while the class has no later lesson. */
-    dueLesson: z.union([lessonTimeSchema, z.null()]),
+    ...homeworkBriefSchema.shape,
+    /** The lesson that set it. */
+    lessonId: z.string().nullable(),
   })
-  .meta({ id: 'HomeworkBrief' });
-export type HomeworkBrief = z.infer<typeof homeworkBriefSchema>;
+  .meta({ id: 'EarlierHomework' });
+export type EarlierHomework = z.infer<typeof earlierHomeworkSchema>;
 
 export const lessonHomeworkSchema = z
   .object({

@@ -36,7 +36,8 @@ export async function listStudentMaterials(
   await getPerson(context, studentId, 'student');
   const page = await listMaterials(context, { ...query, studentId });
   const items = page.items.map((material) =>
- isHeldTextbook(material) ? material : { ...material, textbookUrl: null, pdfKey: null });
+    isHeldTextbook(material) ? material : { ...material, textbookUrl: null, pdfKey: null },
+  );
   return { ...page, items };
 }
 

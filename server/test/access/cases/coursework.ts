@@ -51,7 +51,10 @@ export const accessCases: AccessCases = {
     params: { id: await createTaughtClass(owners) },
     body: { title: 'Quiz', url: 'https://example.com/quiz' },
   }),
-  shareClassFile: async (owners) => ({ params: { id: await createTaughtClass(owners) }, file: createJpegFile() }),
+  shareClassFile: async (owners) => ({
+    params: { id: await createTaughtClass(owners) },
+    file: createJpegFile(),
+  }),
   getClassMaterial: createClassFile,
   getClassMaterialFile: createClassFile,
   deleteClassMaterial: createClassFile,

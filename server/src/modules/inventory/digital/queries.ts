@@ -11,12 +11,19 @@ export function findClassHolders({ database, unit, today }: UnitContext, classId
     order by number limit 1)`;
   return database
     .selectFrom('people')
-    .select(['id', 'fullName', selectCopyId('withdrawn').as('heldCopyId'), selectCopyId('reserved').as('reservedCopyId')])
+    .select([
+      'id',
+      'fullName',
+      selectCopyId('withdrawn').as('heldCopyId'),
+      selectCopyId('reserved').as('reservedCopyId'),
+    ])
     .where('unitId', '=', unit.id)
     .where('archivedAt', 'is', null)
-    .where(sql<SqlBool>`id in (
+    .where(
+      sql<SqlBool>`id in (
       select student_id from enrolments join classes on classes.id = enrolments.class_id
-      where classes.id = ${classId} and ${matchCurrentEnrolment(today)})`)
+      where classes.id = ${classId} and ${matchCurrentEnrolment(today)})`,
+    )
     .orderBy('searchName')
     .execute();
 }

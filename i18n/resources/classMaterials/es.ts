@@ -1,0 +1,58 @@
+import type { classMaterials as english } from './en';
+
+export const classMaterials: typeof english = {
+  title: 'Materiales del grupo',
+  emptyTitle: 'Aún no se compartió nada',
+  emptyMessage: 'Comparte fichas, audios y enlaces. Solo este grupo puede abrirlos.',
+  share: 'Compartir un material',
+  shareLink: 'Compartir un enlace',
+  shareFile: 'Compartir un archivo',
+  shared: 'Compartido con el grupo',
+  typesHint: 'PDF, audio o foto, hasta 10 MB',
+  fields: {
+    title: 'Título',
+  },
+  kinds: {
+    pdf: 'PDF',
+    audio: 'Audio',
+    image: 'Foto',
+    link: 'Enlace',
+  },
+  remove: {
+    label: 'Quitar {{title}}',
+    title: '¿Quitar «{{title}}»?',
+    message: 'El grupo ya no podrá abrirlo.',
+  },
+  audio: {
+    play: 'Reproducir',
+    pause: 'Pausar',
+    back: 'Retroceder {{seconds}} segundos',
+    forward: 'Avanzar {{seconds}} segundos',
+  },
+  book: {
+    pdf: 'PDF del libro',
+    pdfHint: 'Quien tiene un ejemplar lo lee en la app',
+    upload: 'Subir un PDF',
+    uploadHint: 'Los alumnos lo leen en la app. Hasta 10 MB.',
+    open: 'Abrir o compartir',
+    replace: 'Reemplazar',
+    removeTitle: '¿Quitar el PDF?',
+    removeMessage: 'Los alumnos conservan sus ejemplares, pero ya no podrán abrir este archivo.',
+  },
+  issue: {
+    action: 'Entregar a un grupo',
+    hint: 'Un ejemplar por alumno, sin cobro',
+    title: 'Entregar a {{className}}',
+    recipients_one: '{{count}} alumno recibe un ejemplar. No se factura nada.',
+    recipients_other: '{{count}} alumnos reciben un ejemplar. No se factura nada.',
+    noRecipients: 'Nadie de este grupo necesita un ejemplar.',
+    holders_one: '{{count}} alumno ya tiene este libro.',
+    holders_other: '{{count}} alumnos ya tienen este libro.',
+    missing_one: 'Falta {{count}} ejemplar. Se añadirá; comprueba que tu licencia lo cubra.',
+    missing_other: 'Faltan {{count}} ejemplares. Se añadirán; comprueba que tu licencia los cubra.',
+    submit: 'Entregar',
+    addAndSubmit: 'Añadir y entregar',
+    done_one: 'Entregado a {{count}} alumno',
+    done_other: 'Entregado a {{count}} alumnos',
+  },
+};
