@@ -59,6 +59,7 @@ export const teacherPay = {
     emptyTitle: 'Nothing counted yet',
     emptyMessage: 'Lessons appear here once they have attendance and an hourly rate.',
     approve: 'Approve {{amount}}',
+    approvedOn: 'Approved on {{date}}',
     approvedToast: 'Statement approved',
     undo: 'Undo approval',
     undoQuestion: 'Undo this approval?',

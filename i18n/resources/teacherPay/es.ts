@@ -61,6 +61,7 @@ export const teacherPay: typeof english = {
     emptyTitle: 'Aún no hay nada contado',
     emptyMessage: 'Las clases aparecen aquí cuando tienen asistencia y tarifa.',
     approve: 'Aprobar {{amount}}',
+    approvedOn: 'Aprobada el {{date}}',
     approvedToast: 'Liquidación aprobada',
     undo: 'Deshacer aprobación',
     undoQuestion: '¿Deshacer esta aprobación?',

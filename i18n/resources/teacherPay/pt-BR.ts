@@ -61,6 +61,7 @@ export const teacherPay: typeof english = {
     emptyTitle: 'Nada contado ainda',
     emptyMessage: 'As aulas aparecem aqui quando têm chamada e valor da hora.',
     approve: 'Aprovar {{amount}}',
+    approvedOn: 'Aprovado em {{date}}',
     approvedToast: 'Demonstrativo aprovado',
     undo: 'Desfazer aprovação',
     undoQuestion: 'Desfazer esta aprovação?',

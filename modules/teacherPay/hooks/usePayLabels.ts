@@ -28,7 +28,7 @@ export function usePayLabels(): PayLabels {
         : t('workload', { duration: formatDuration(minutes), count: lessonCount }),
     formatQuerySubject: ({ month, lineDescription, lineDate }) =>
       joinDetails(lineDescription, lineDate ? formatDate(lineDate, 'short') : formatMonth(month)),
-    getGroupTitle: ({ type, description }) => description ?? t(`types.${type}`),
+    getGroupTitle: ({ type, description }) => description ?? t(`types.${type}`, t('types.class')),
     getGroupDetail({ type, minutes, hourlyRate, amount, lines }, month) {
       if (minutes !== null && hourlyRate !== null)
         return `${formatDuration(minutes)} × ${formatMoney(hourlyRate)}`;

@@ -9,6 +9,7 @@ import { RowGroup } from '@/common/components/layout/Card';
 import { ScrollScreen } from '@/common/components/layout/Screen';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { hasContent, QueryView } from '@/common/feedback/QueryView';
+import { useFormatter } from '@/common/format/useFormatter';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 import { spacing } from '@/common/theme';
@@ -30,14 +31,16 @@ interface PayMonthContentProps {
 
 function PayMonthContent({ payMonth, onQuery }: PayMonthContentProps): ReactElement {
   const { t } = useTranslation('teacherPay');
+  const { formatDateTime } = useFormatter();
   const { formatWorkload } = usePayLabels();
   const canManage = usePermissions().hasPermission('pay.manage');
   const [selectedGroup, setSelectedGroup] = useState<Schemas['PayGroup']>();
-  const { teacherId, month, groups, total, currency } = payMonth;
+  const { teacherId, month, groups, total, currency, approvedAt } = payMonth;
+  const draftLabel = t(canManage ? 'month.toPay' : 'month.yourPay');
   return (
     <>
       <AmountCard
-        label={t(canManage ? 'month.toPay' : 'month.yourPay')}
+        label={approvedAt ? t('month.approvedOn', { date: formatDateTime(approvedAt) }) : draftLabel}
         amount={total}
         currency={currency}
         caption={formatWorkload(payMonth)}
