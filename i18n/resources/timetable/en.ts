@@ -14,6 +14,7 @@ export const timetable = {
     guests_one: '{{count}} guest',
     guests_other: '{{count}} guests',
     book: '+ Book {{time}}',
+    hint: 'Tap a free time to book it',
     gapLabel: 'Book {{name}} at {{time}}',
     empty: {
       room: { title: 'No rooms yet', message: 'Add your rooms to see which are free.', action: 'Add rooms' },

@@ -16,6 +16,7 @@ export const timetable: typeof english = {
     guests_one: '{{count}} invitado',
     guests_other: '{{count}} invitados',
     book: '+ Reservar {{time}}',
+    hint: 'Toca una hora libre para reservarla',
     gapLabel: 'Reservar {{name}} a las {{time}}',
     empty: {
       room: {

@@ -16,6 +16,7 @@ export const timetable: typeof english = {
     guests_one: '{{count}} visitante',
     guests_other: '{{count}} visitantes',
     book: '+ Marcar {{time}}',
+    hint: 'Toque em um horário livre para marcar',
     gapLabel: 'Marcar {{name}} às {{time}}',
     empty: {
       room: {

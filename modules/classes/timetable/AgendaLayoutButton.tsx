@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconTile } from '@/common/components/content/IconTile';
 import { Chip } from '@/common/components/controls/Chip';
 import { Divider } from '@/common/components/layout/Card';
@@ -9,6 +10,7 @@ import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
 import { OptionRows } from '@/common/components/sheets/OptionSheet';
 import { Sheet } from '@/common/components/sheets/Sheet';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
+import { spacing } from '@/common/theme';
 import type { Grouping } from './columns';
 
 type AgendaLayout = Grouping | 'list';
@@ -36,7 +38,7 @@ export function AgendaLayoutButton({ layout, onChange }: AgendaLayoutButtonProps
 
   return (
     <>
-      <Chip label={t(`layouts.${layout}.label`)} color="primary" hasMenu onPress={sheet.open} />
+      <View style={{ marginRight: spacing.sm }}><Chip label={t(`layouts.${layout}.label`)} color="primary" hasMenu onPress={sheet.open} /></View>
       {sheet.isOpen && (
         <Sheet layout="rows" title={t('layouts.title')} onClose={sheet.close}>
           <OptionRows

@@ -34,7 +34,7 @@ function getFrame(
     position: 'absolute',
     top: (start - day.start) * minuteHeight + 1,
     height: (end - start) * minuteHeight - spacing.xxs,
-    left: laneIndex * laneWidth,
+    left: laneIndex * laneWidth + 1,
     width: laneWidth - spacing.xxs,
   };
 }
@@ -84,10 +84,9 @@ export function TimetableColumn(props: TimetableColumnProps): ReactElement {
   );
   return (
     <View
-      style={{
-        width: metrics.columnWidth,
+      style={[styles.column, { width: metrics.columnWidth,
         height: (metrics.day.end - metrics.day.start) * metrics.minuteHeight,
-      }}
+      }]}
     >
       {cells.map((cell: Interval | PlacedLesson<TimetableLesson>) =>
         'lesson' in cell ? renderLesson(cell) : renderGap(cell),
@@ -97,6 +96,7 @@ export function TimetableColumn(props: TimetableColumnProps): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
+  column: { borderLeftWidth: 1, borderColor: colors.divider },
   selectedGap: {
     justifyContent: 'center',
     borderWidth: 1.5,

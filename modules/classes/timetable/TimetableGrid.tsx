@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -17,9 +18,9 @@ import type { GridMetrics } from './TimetableColumn';
 
 const HOUR_HEIGHT = 64;
 const GUTTER_WIDTH = 48;
-const MIN_COLUMN_WIDTH = 96;
+const MIN_COLUMN_WIDTH = 88;
 // The part of the next column that shows when the grid scrolls sideways.
-const PEEK_FRACTION = 0.3;
+const PEEK_FRACTION = 0.2;
 const INITIAL_COLUMN_COUNT = 6;
 
 function getColumnWidth(availableWidth: number, columnCount: number, minWidth: number): number {
@@ -46,6 +47,7 @@ interface TimetableGridProps {
 
 /** Hours down and columns across. The hours and the column titles stay in view while it scrolls. */
 export function TimetableGrid({ date, columns, renderColumn }: TimetableGridProps): ReactElement {
+  const { t } = useTranslation('timetable');
   const styles = useStyles();
   const colors = useColors();
   const fontScale = useFontScale();
@@ -69,7 +71,7 @@ export function TimetableGrid({ date, columns, renderColumn }: TimetableGridProp
   function scrollToFirstLesson(): void {
     const remainingLessons = lessons.filter(({ end }) => !isToday || end > getUnitTime());
     const [firstStart = getUnitTime()] = remainingLessons.map(({ start }) => start).sort();
-    const minute = parseTime(firstStart) - HOUR_MINUTES;
+    const minute = (Math.ceil(parseTime(firstStart) / HOUR_MINUTES) - 1) * HOUR_MINUTES;
     scrollView.current?.scrollTo({
       y: Math.max(0, minute - metrics.day.start) * metrics.minuteHeight,
       animated: false,
@@ -128,6 +130,7 @@ export function TimetableGrid({ date, columns, renderColumn }: TimetableGridProp
               {isToday && <CurrentTimeLine metrics={metrics} left={gutterWidth - spacing.xs} />}
             </View>
           </ScrollView>
+          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>{t('grid.hint')}</Text>
         </>
       )}
     </View>
@@ -140,6 +143,7 @@ const useStyles = createStyles((colors) => ({
   titles: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   title: { paddingHorizontal: spacing.xs },
   hour: { paddingTop: spacing.xs, paddingLeft: spacing.sm, borderTopWidth: 1, borderColor: colors.divider },
+  hint: { padding: spacing.xs, borderTopWidth: 1, borderColor: colors.divider },
   columns: { position: 'absolute', top: 0, right: 0, bottom: 0 },
   currentTime: {
     position: 'absolute',

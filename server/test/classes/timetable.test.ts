@@ -44,6 +44,12 @@ test('offers unused rooms, except archived ones', async () => {
   expect((await getTimetable()).rooms).toMatchObject([{ name: 'Blue' }, { name: 'Green' }]);
 });
 
+test('sorts numbered rooms by their number', async () => {
+  const { admin, getTimetable } = await createTimetable();
+  for (const name of ['Room 10', 'Room 2']) await readBody(admin.post('/rooms', { name }));
+  expect((await getTimetable()).rooms.map(({ name }) => name)).toEqual(['Blue', 'Room 2', 'Room 10']);
+});
+
 test('omits a teacher who has left', async () => {
   const { admin, teacherId, getTimetable } = await createTimetable();
   await createTestTeacher(admin, { status: 'left' });

@@ -21,7 +21,7 @@ interface LessonRowProps {
   lesson: Lesson;
   /** Replaces the class's name. */
   title?: string;
-  /** Follows the status, such as the holiday that cancelled the lesson. */
+  /** Replaces the details, such as with the holiday that cancelled the lesson. */
   remark?: string | null;
   /** `time` suits a list grouped by day, `date` one that spans days, and `class` the lessons of one class. */
   layout?: 'time' | 'date' | 'class';
@@ -96,7 +96,7 @@ export function LessonRow({
     <ListRow
       title={layout === 'class' ? weekdayAndTime : title}
       titleColor={isCancelled ? 'secondaryText' : 'text'}
-      subtitle={joinDetails(textStatus && t(`calendar.lesson.${textStatus}`), remark, details[layout])}
+      subtitle={joinDetails(textStatus && t(`calendar.lesson.${textStatus}`), remark ?? details[layout])}
       subtitleColor={textStatus && statusColors[textStatus]}
       lineCount={2}
       leading={

@@ -3,12 +3,15 @@ import type { UnitContext } from '../../../context.js';
 import { selectLessonDetails } from '../lessons/lessonQueries.js';
 import { lessonRoomId } from '../rooms/roomQueries.js';
 
+/** By name, with "Room 2" before "Room 10". */
 export function findActiveRooms({ database, unit }: UnitContext) {
   return database
     .selectFrom('rooms')
     .select(['id', 'name'])
     .where('unitId', '=', unit.id)
     .where('isArchived', '=', false)
+    .orderBy(sql`regexp_replace(search_name, '[0-9]', '', 'g')`)
+    .orderBy(sql`length(search_name)`)
     .orderBy('searchName')
     .execute();
 }
