@@ -8,12 +8,17 @@ function selectGap(page) {
 }
 
 function createLessonPath(isExpected) {
-  return async (account) => `/my-lessons/${(await account.get('/portal/lessons?limit=100')).items.find(isExpected).id}`;
+  return async (account) =>
+    `/my-lessons/${(await account.get('/portal/lessons?limit=100')).items.find(isExpected).id}`;
 }
 
 defineScreens([
   { name: 'timetable-rooms', path: roomGridPath, hasEmptyState: true },
-  { name: 'timetable-rooms-saturday', path: roomGridPath, prepare: (page) => page.getByRole('radio', { name: /^Sat/ }).click() },
+  {
+    name: 'timetable-rooms-saturday',
+    path: roomGridPath,
+    prepare: (page) => page.getByRole('radio', { name: /^Sat/ }).click(),
+  },
   { name: 'timetable-teachers', path: '/classes?view=agenda&layout=teacher', hasEmptyState: true },
   { name: 'timetable-layouts', path: roomGridPath, prepare: (page) => findButton(page, /^Rooms/).click() },
   { name: 'timetable-gap', path: roomGridPath, prepare: selectGap },
@@ -23,7 +28,10 @@ defineScreens([
     prepare: async (page) => {
       await selectGap(page);
       await findButton(page, /^Extra lesson/).click();
-      await page.getByRole('dialog').getByRole('button', { name: /^English B1/ }).click();
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: /^English B1/ })
+        .click();
       await findButton(page, 'Add lesson').waitFor();
     },
   },
@@ -40,7 +48,11 @@ defineScreens([
     },
   },
   { name: 'family-lesson-online', role: 'student', path: createLessonPath(({ meetingUrl }) => meetingUrl) },
-  { name: 'family-lesson-holiday', role: 'guardian', path: createLessonPath(({ holidayName }) => holidayName) },
+  {
+    name: 'family-lesson-holiday',
+    role: 'guardian',
+    path: createLessonPath(({ holidayName }) => holidayName),
+  },
   { name: 'calendar-feed', role: 'teacher', path: '/calendar-feed' },
   {
     name: 'calendar-feed-link',

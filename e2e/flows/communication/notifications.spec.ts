@@ -20,7 +20,7 @@ test('three taps cancel a lesson and tell its class', async ({ page, browser }) 
 
   await expect(findButton(studentPage, 'Notifications, 1')).toBeVisible();
   await findButton(studentPage, /^Lesson cancelled/).click();
-  await expect(findText(studentPage, "This lesson is cancelled.")).toBeVisible();
+  await expect(findText(studentPage, 'This lesson is cancelled.')).toBeVisible();
 });
 
 test('a teacher announces with an attachment, and sees who has read it', async ({ page, browser }) => {

@@ -11,7 +11,10 @@ test("four taps book an extra lesson in a room's gap", async ({ page }) => {
   await findButton(page, 'Book Blue at 18:00').click();
   await findText(page, 'Free teachers: Marta Lopes').waitFor();
   await findButton(page, /^Extra lesson/).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^English B1/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^English B1/ })
+    .click();
   await findButton(page, 'Add lesson').click();
 
   await expect(findButton(page, /^English.B1.*18:00–19:00.*Blue/)).toBeVisible();
@@ -22,7 +25,10 @@ test('a student opens an online lesson from the agenda', async ({ page }) => {
   await admin.patch(`/classes/${classId}`, { meetingUrl: 'https://meet.example/abc' });
   await openApp(page, await createAccount(admin, { role: 'student', personId: students[0].id }), '/agenda');
 
-  await page.getByRole('button', { name: /English.B1/ }).nth(2).click();
+  await page
+    .getByRole('button', { name: /English.B1/ })
+    .nth(2)
+    .click();
   await findButton(page, 'Join online').click();
 
   await expect(findText(page, 'A phone opens https://meet.example/abc')).toBeVisible();

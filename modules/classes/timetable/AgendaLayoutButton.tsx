@@ -38,7 +38,9 @@ export function AgendaLayoutButton({ layout, onChange }: AgendaLayoutButtonProps
 
   return (
     <>
-      <View style={{ marginRight: spacing.sm }}><Chip label={t(`layouts.${layout}.label`)} color="primary" hasMenu onPress={sheet.open} /></View>
+      <View style={{ marginRight: spacing.sm }}>
+        <Chip label={t(`layouts.${layout}.label`)} color="primary" hasMenu onPress={sheet.open} />
+      </View>
       {sheet.isOpen && (
         <Sheet layout="rows" title={t('layouts.title')} onClose={sheet.close}>
           <OptionRows

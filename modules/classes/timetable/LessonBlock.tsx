@@ -49,7 +49,7 @@ export function LessonBlock({ lesson, grouping, frame, ...pressHandlers }: Lesso
       )}
       style={[styles.block, frame, { backgroundColor: colors[background], borderColor: colors[foreground] }]}
     >
-      <Text variant="label" color={foreground} numberOfLines={detailLineCount > details.length ? 2 : 1}>
+      <Text variant="badge" color={foreground} numberOfLines={detailLineCount > details.length ? 2 : 1}>
         {className}
       </Text>
       {details.slice(0, detailLineCount).map((detail) => (

@@ -84,9 +84,10 @@ export function TimetableColumn(props: TimetableColumnProps): ReactElement {
   );
   return (
     <View
-      style={[styles.column, { width: metrics.columnWidth,
-        height: (metrics.day.end - metrics.day.start) * metrics.minuteHeight,
-      }]}
+      style={[
+        styles.column,
+        { width: metrics.columnWidth, height: (metrics.day.end - metrics.day.start) * metrics.minuteHeight },
+      ]}
     >
       {cells.map((cell: Interval | PlacedLesson<TimetableLesson>) =>
         'lesson' in cell ? renderLesson(cell) : renderGap(cell),

@@ -130,7 +130,9 @@ export function TimetableGrid({ date, columns, renderColumn }: TimetableGridProp
               {isToday && <CurrentTimeLine metrics={metrics} left={gutterWidth - spacing.xs} />}
             </View>
           </ScrollView>
-          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>{t('grid.hint')}</Text>
+          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>
+            {t('grid.hint')}
+          </Text>
         </>
       )}
     </View>
