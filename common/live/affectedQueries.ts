@@ -18,6 +18,8 @@ const schedule = [
   '/leads/{id}/trials',
   '/enrolments',
   '/seat-holds',
+  '/hour-packages',
+  '/lesson-requests',
   '/holidays',
   '/homework',
   '/rooms',
@@ -28,6 +30,7 @@ const schedule = [
   '/students',
 ] as const;
 const finance = [
+  '/hour-packages/{id}',
   '/bank-statements',
   '/invoices',
   '/payment-notices',

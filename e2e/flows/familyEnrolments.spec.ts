@@ -1,15 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { findButton, findField, findText, openApp, openTab } from '../support/app';
+import { countTaps } from '../support/countTaps';
 import { createFamilySchool } from '../support/createFamilySchool';
-
-/** Returns a function that reads how many taps the page has received. */
-async function countTaps(page: Page) {
-  await page.evaluate(() => {
-    sessionStorage.tapCount = 0;
-    addEventListener('pointerdown', () => sessionStorage.tapCount++, { capture: true });
-  });
-  return () => page.evaluate(() => Number(sessionStorage.tapCount));
-}
 
 async function tapAndType(page: Page, label: string, text: string) {
   await findField(page, label).click();

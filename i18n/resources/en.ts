@@ -21,6 +21,7 @@ export { familyEnrolments } from './familyEnrolments/en';
 export { finance } from './finance/en';
 export { grades } from './grades/en';
 export { homework } from './homework/en';
+export { hourPackages } from './hourPackages/en';
 export { imports } from './imports/en';
 export { inbox } from './inbox/en';
 export { inventory } from './inventory/en';

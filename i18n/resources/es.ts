@@ -21,6 +21,7 @@ export { familyEnrolments } from './familyEnrolments/es';
 export { finance } from './finance/es';
 export { grades } from './grades/es';
 export { homework } from './homework/es';
+export { hourPackages } from './hourPackages/es';
 export { imports } from './imports/es';
 export { inbox } from './inbox/es';
 export { inventory } from './inventory/es';

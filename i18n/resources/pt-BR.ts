@@ -21,6 +21,7 @@ export { familyEnrolments } from './familyEnrolments/pt-BR';
 export { finance } from './finance/pt-BR';
 export { grades } from './grades/pt-BR';
 export { homework } from './homework/pt-BR';
+export { hourPackages } from './hourPackages/pt-BR';
 export { imports } from './imports/pt-BR';
 export { inbox } from './inbox/pt-BR';
 export { inventory } from './inventory/pt-BR';

@@ -1,4 +1,6 @@
+export { ClashNotices } from './components/calendar/ClashNotices';
 export { LessonRow } from './components/calendar/LessonRow';
+export { LessonTimeFields } from './components/calendar/LessonTimeFields';
 export { ClassFields } from './components/ClassFields';
 export { ClassLessons } from './components/ClassLessons';
 export { ClassOverview } from './components/ClassOverview';
@@ -9,7 +11,7 @@ export { CourseRow } from './components/course/CourseRow';
 export { priceFieldNames, PriceFields } from './components/PriceFields';
 export { JoinLessonButton } from './components/JoinLessonButton';
 export { LevelTile } from './components/LevelTile';
-export type { ClassFormControl } from './components/SlotFields';
+export { WeekdayField, type ClassFormControl } from './components/SlotFields';
 export { TeacherSchedule } from './components/TeacherSchedule';
 export { useCourseDefaults } from './hooks/useCourseDefaults';
 export { useLessonActions } from './hooks/useLessonActions';
@@ -17,6 +19,7 @@ export { RoomField } from './rooms/RoomField';
 export {
   billingModes,
   classFormSchema,
+  requireLessonMinutes,
   toClassFormValues,
   toPriceFormValues,
   type CourseReference,

@@ -1,5 +1,6 @@
 export { ExpenseCategoryField } from './components/expenses/ExpenseCategoryField';
 export { InvoiceCard } from './components/invoices/InvoiceCard';
+export { InvoicePlanCard } from './components/invoices/InvoicePlanCard';
 export { InvoiceStatusBadge } from './components/invoices/InvoiceStatusBadge';
 export { ReportedTransferSheet } from './components/notices/ReportedTransferSheet';
 export { Panel } from './components/Panel';

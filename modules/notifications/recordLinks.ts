@@ -42,6 +42,11 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
     tone: 'info',
     getHref: ({ recordId }) => `/homework/${recordId}`,
   },
+  hour_package: {
+    icon: 'time-outline',
+    tone: 'accent',
+    getHref: ({ recordId }) => `/hour-packages/${recordId}`,
+  },
   lesson: {
     icon: 'calendar-outline',
     tone: 'warning',

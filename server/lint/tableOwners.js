@@ -37,6 +37,7 @@ export const tablesByOwner = {
   'modules/grades': ['assessments', 'carried_results', 'grades'],
   'modules/guests': ['lesson_guests'],
   'modules/homework': ['homework', 'homework_submissions'],
+  'modules/hourPackages': ['hour_packages', 'lesson_requests', 'teacher_availability'],
   'modules/inventory': ['material_transactions', 'materials', 'titles'],
   'modules/leads': ['faq_entries', 'interactions', 'lead_learners', 'leads', 'model_call_counts'],
   'modules/links': ['private_links'],

@@ -7,6 +7,7 @@ import { sendEmailConfirmation, sendEmailConfirmationJob } from './modules/auth/
 import { sendPasswordLinkJob } from './modules/auth/jobs.js';
 import { sendPasswordLink } from './modules/auth/passwordService.js';
 import { checkAttemptJob, reportUnfinishedAttempt } from './modules/checkout/charges/chargeService.js';
+import { checkRenewalsJob } from './modules/classes/lessons/packageLimits.js';
 import { issueContract, issueContractJob } from './modules/documents/contracts/defaultContractService.js';
 import { freeAllElapsedSeats } from './modules/enrolments/departureService.js';
 import { collectPendingCharges } from './modules/finance/billing/pendingChargeService.js';
@@ -15,6 +16,7 @@ import {
   publishOverdueEvents,
 } from './modules/finance/delinquency/delinquencyService.js';
 import { repeatExpenses } from './modules/finance/expenses/repeatService.js';
+import { checkAllRenewals, checkUnitRenewals } from './modules/hourPackages/renewalService.js';
 import { answerLead, answerLeadJob } from './modules/leads/answerService.js';
 import { deliverContactMessage } from './modules/messaging/contactDelivery.js';
 import { downloadMessageMedia } from './modules/messaging/conversations/mediaService.js';
@@ -47,6 +49,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   build_data_export: defineJobHandler(buildDataExportJob, buildDataExport),
   apply_sender_event: defineJobHandler(applySenderEventJob, applySenderEvent),
   change_whatsapp_user_id: defineJobHandler(changeUserIdJob, changeUserId),
+  check_package_renewals: defineJobHandler(checkRenewalsJob, checkUnitRenewals),
   check_payment_attempt: defineJobHandler(checkAttemptJob, reportUnfinishedAttempt),
   check_whatsapp_copies: defineJobHandler(checkWhatsAppCopiesJob, checkWhatsAppCopies),
   deliver_announcement: defineJobHandler(deliverAnnouncementJob, deliverAnnouncement),
@@ -75,6 +78,7 @@ const scheduledJobs: JobHandler[] = [
     publishOverdueEvents,
   ),
   defineScheduledJob('free_elapsed_seats', '*/15 * * * *', freeAllElapsedSeats),
+  defineScheduledJob('check_all_package_renewals', '27 * * * *', checkAllRenewals),
   defineScheduledJob('process_trials', '*/5 * * * *', processTrials),
   defineScheduledJob('repeat_expenses', '23 * * * *', repeatExpenses),
   defineScheduledJob('raise_adult_review_tasks', '41 */6 * * *', raiseAdultReviewTasks),

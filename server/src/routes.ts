@@ -42,6 +42,9 @@ import { guestRoutes } from './modules/guests/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { homeworkRoutes } from './modules/homework/routes.js';
 import { digitalBookRoutes } from './modules/inventory/digital/routes.js';
+import { bookingRoutes } from './modules/hourPackages/booking/bookingRoutes.js';
+import { lessonRequestRoutes } from './modules/hourPackages/requests/requestRoutes.js';
+import { hourPackageRoutes } from './modules/hourPackages/routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { assistantRoutes } from './modules/leads/assistantRoutes.js';
 import { learnerRoutes } from './modules/leads/learners/learnerRoutes.js';
@@ -148,6 +151,9 @@ export const routes: Route[] = [
   ...learnerRoutes,
   ...guestRoutes,
   ...trialRoutes,
+  ...hourPackageRoutes,
+  ...lessonRequestRoutes,
+  ...bookingRoutes,
   ...assistantRoutes,
   ...catalogueRoutes,
   ...orderRoutes,

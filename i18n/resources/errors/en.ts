@@ -58,6 +58,10 @@ export const errors = {
   fields: {
     after_class_end: 'This is after the class’s last day.',
     before_previous_transfer: 'This is before the student moved to this class.',
+    expiry_in_past: 'Choose today or a later day.',
+    expiry_before_lesson: 'A lesson is booked after this day.',
+    end_before_start_time: 'Must be after the start.',
+    lesson_too_old: 'This is too long ago.',
     before_class_start: 'This is before the class’s first day.',
     before_start: 'This can’t be before the first day.',
     discount_too_big: 'The discount must leave something to pay.',
@@ -156,6 +160,21 @@ export const errors = {
   invoice_paid: 'This invoice is already paid in full.',
   last_admin:
     'This is the last account that can manage the school. Invite another one, and wait until it has a password.',
+  private_class: 'These are private lessons. Change them from the student’s hours.',
+  hours_exceeded: 'There are not enough free hours: {{missingMinutes}} minutes are missing.',
+  package_expired: 'The hours expire before that day. Choose an earlier day, or extend them.',
+  package_voided: 'The sale of these hours was undone.',
+  package_in_use:
+    'Some of these hours were used, or a past lesson has no attendance. Settle the unused hours instead.',
+  package_student_left: 'This student has left the school, so no lesson can be booked.',
+  no_hours_to_settle:
+    'No hours are left to settle. If a past lesson has no attendance, mark or cancel it first.',
+  lesson_not_scheduled: 'This lesson has already taken place or was cancelled.',
+  lesson_not_charged: 'Only a missed lesson or a late cancellation can be given back.',
+  time_unavailable: 'That time is no longer free. Another one is needed.',
+  too_late_to_move: 'A lesson can be moved until {{noticeHours}} h before it starts. Message the school.',
+  request_pending: 'There is already a request about this lesson. Withdraw it first.',
+  request_closed: 'This request was already answered, or no longer applies.',
   lesson_overlap: 'This class already has a lesson at {{start}} that day.',
   logo_unsupported: 'This image can’t be used. Choose a PNG or JPEG of up to 1 MB and 2,000 pixels a side.',
   link_expired: 'This link has expired or was already used.',

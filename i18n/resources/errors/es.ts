@@ -62,6 +62,10 @@ export const errors: typeof english = {
   fields: {
     after_class_end: 'Es después del último día del grupo.',
     before_previous_transfer: 'Es antes de que el alumno pasara a este grupo.',
+    expiry_in_past: 'Elige hoy o un día posterior.',
+    expiry_before_lesson: 'Hay una clase reservada después de este día.',
+    end_before_start_time: 'Debe ser posterior al inicio.',
+    lesson_too_old: 'Esta fecha es demasiado antigua.',
     before_class_start: 'Es antes del primer día del grupo.',
     before_start: 'No puede ser antes del primer día.',
     discount_too_big: 'El descuento debe dejar algo por pagar.',
@@ -163,6 +167,21 @@ export const errors: typeof english = {
   invoice_has_payments: 'Esta factura tiene un pago y no se puede cancelar aquí.',
   invoice_paid: 'Esta factura ya está pagada.',
   last_admin: 'Es la última cuenta que administra la escuela. Invita a otra y espera a que tenga contraseña.',
+  private_class: 'Son clases particulares. Cámbialas desde las horas del alumno.',
+  hours_exceeded: 'No hay suficientes horas libres: faltan {{missingMinutes}} minutos.',
+  package_expired: 'Las horas caducan antes de ese día. Elige un día anterior o amplíalas.',
+  package_voided: 'La venta de estas horas se deshizo.',
+  package_in_use:
+    'Parte de estas horas se usó, o una clase pasada no tiene asistencia. Liquida las horas sin usar.',
+  package_student_left: 'Este alumno dejó la escuela, así que no se pueden reservar clases.',
+  no_hours_to_settle:
+    'No quedan horas por liquidar. Si una clase pasada no tiene asistencia, márcala o cancélala antes.',
+  lesson_not_scheduled: 'Esta clase ya tuvo lugar o se canceló.',
+  lesson_not_charged: 'Solo se puede devolver una falta o una cancelación fuera de plazo.',
+  time_unavailable: 'Esa hora ya no está libre. Hace falta elegir otra.',
+  too_late_to_move: 'Una clase se puede cambiar hasta {{noticeHours}} h antes. Escribe a la escuela.',
+  request_pending: 'Ya hay una solicitud sobre esta clase. Retírala primero.',
+  request_closed: 'Esta solicitud ya se respondió o ya no aplica.',
   lesson_overlap: 'Este grupo ya tiene una clase a las {{start}} ese día.',
   logo_unsupported:
     'No se puede usar esta imagen. Elige un PNG o JPEG de hasta 1 MB y 2000 píxeles por lado.',

@@ -61,6 +61,10 @@ export const errors: typeof english = {
   fields: {
     after_class_end: 'É depois do último dia da turma.',
     before_previous_transfer: 'É antes de o aluno mudar para esta turma.',
+    expiry_in_past: 'Escolha hoje ou um dia depois.',
+    expiry_before_lesson: 'Há uma aula marcada depois deste dia.',
+    end_before_start_time: 'Deve ser depois do início.',
+    lesson_too_old: 'Esta data é antiga demais.',
     before_class_start: 'É antes do primeiro dia da turma.',
     before_start: 'Não pode ser antes do primeiro dia.',
     discount_too_big: 'O desconto precisa deixar algo a pagar.',
@@ -160,6 +164,21 @@ export const errors: typeof english = {
   invoice_paid: 'Esta fatura já está quitada.',
   last_admin:
     'Esta é a última conta que administra a escola. Convide outra e espere até que ela tenha senha.',
+  private_class: 'Estas são aulas particulares. Altere pelas horas do aluno.',
+  hours_exceeded: 'Não há horas livres suficientes: faltam {{missingMinutes}} minutos.',
+  package_expired: 'As horas vencem antes desse dia. Escolha um dia anterior ou prorrogue.',
+  package_voided: 'A venda destas horas foi desfeita.',
+  package_in_use:
+    'Parte destas horas foi usada, ou uma aula passada está sem chamada. Acerte as horas não usadas.',
+  package_student_left: 'Este aluno saiu da escola, então não é possível marcar aulas.',
+  no_hours_to_settle:
+    'Não há horas para acertar. Se uma aula passada está sem chamada, faça a chamada ou cancele antes.',
+  lesson_not_scheduled: 'Esta aula já aconteceu ou foi cancelada.',
+  lesson_not_charged: 'Só dá para devolver uma falta ou um cancelamento fora do prazo.',
+  time_unavailable: 'Esse horário não está mais livre. É preciso escolher outro.',
+  too_late_to_move: 'Dá para remarcar até {{noticeHours}} h antes da aula. Fale com a escola.',
+  request_pending: 'Já existe um pedido sobre esta aula. Retire-o primeiro.',
+  request_closed: 'Este pedido já foi respondido ou não vale mais.',
   lesson_overlap: 'Esta turma já tem uma aula às {{start}} nesse dia.',
   logo_unsupported:
     'Esta imagem não pode ser usada. Escolha um PNG ou JPEG de até 1 MB e 2.000 pixels por lado.',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useController, useFieldArray, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/common/components/content/Text';
 import { Button } from '@/common/components/controls/Button';
@@ -7,7 +7,7 @@ import { Touchable } from '@/common/components/controls/Touchable';
 import { Card } from '@/common/components/layout/Card';
 import { Column, Row } from '@/common/components/layout/Layout';
 import { useFormatter } from '@/common/format/useFormatter';
-import { Field } from '@/common/forms/Field';
+import { Field, type FieldProps } from '@/common/forms/Field';
 import { useUndoableRemoval } from '@/common/forms/useUndoableRemoval';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { createStyles, radii, sizes } from '@/common/theme';
@@ -19,19 +19,24 @@ export type ClassFormControl = Control<ClassFormValues, unknown, ClassInput>;
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_GROUP_COUNT = 7;
 
-function WeekdayField({ control, index }: { control: ClassFormControl; index: number }): ReactElement {
+/** The value is an array of ISO weekdays. */
+export function WeekdayField<TValues extends FieldValues>({
+  control,
+  name,
+}: Pick<FieldProps<TValues>, 'control' | 'name'>): ReactElement {
   const { t } = useTranslation('classes');
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
   const isNarrowScreen = useIsNarrowScreen();
-  const { field, fieldState } = useController({ control, name: `slots.${index}.weekdays` });
+  const { field, fieldState } = useController({ control, name });
+  const weekdays: number[] = field.value;
 
   return (
     <Field label={t('form.weekdays')} errorReason={fieldState.error?.message}>
       <Row gap="xs" wraps>
         {ISO_WEEKDAYS.map((weekday) => {
-          const isSelected = field.value.includes(weekday);
-          const otherWeekdays = field.value.filter((value) => value !== weekday);
+          const isSelected = weekdays.includes(weekday);
+          const otherWeekdays = weekdays.filter((value) => value !== weekday);
           return (
             <Touchable
               key={weekday}
@@ -66,7 +71,7 @@ export function SlotFields({ control }: { control: ClassFormControl }): ReactEle
     <Column>
       {groups.map((group, index) => (
         <Card key={group.id}>
-          <WeekdayField control={control} index={index} />
+          <WeekdayField control={control} name={`slots.${index}.weekdays`} />
           <LessonTimeFields
             control={control}
             startName={`slots.${index}.start`}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
@@ -47,7 +48,11 @@ export function useLessonActions(): LessonActions {
         label: t('calendar.cancel.title'),
         icon: 'close-circle-outline',
         isDestructive: true,
-        onPress: createOpener('cancel'),
+        // A private lesson's package asks who cancels, which decides whether the hours are used.
+        onPress:
+          lesson.isPrivate && lesson.status === 'scheduled'
+            ? () => router.push(`/hour-packages/${lesson.classId}?cancelLessonId=${lesson.id}`)
+            : createOpener('cancel'),
       },
       restore: {
         label: t('calendar.restore.title'),

@@ -30,6 +30,12 @@ export const settingsLinks: SettingsLink[] = [
     href: '/rooms',
   },
   {
+    title: 'hourPackages:title',
+    subtitle: 'hourPackages:notice.summary',
+    icon: 'time-outline',
+    href: '/settings/private-lessons',
+  },
+  {
     title: 'finance:autoCollection.title',
     subtitle: 'finance:autoCollection.summary',
     icon: 'repeat-outline',

@@ -28,6 +28,7 @@ import { seedCourses } from './teaching/seedCourses.js';
 import { seedCoursework } from './teaching/seedCoursework.js';
 import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedGrades } from './teaching/seedGrades.js';
+import { seedHourPackages } from './teaching/seedHourPackages.js';
 import { seedPauses } from './teaching/seedPauses.js';
 import { seedSeatHolds } from './teaching/seedSeatHolds.js';
 
@@ -59,6 +60,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedStudentMoves(network);
   await seedAbsenceReports(network);
   await seedCoursework(network);
+  await seedHourPackages(network);
   await seedLeads(network);
   await seedTrials(network);
   await seedReminders(network);

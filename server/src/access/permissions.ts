@@ -30,6 +30,8 @@ export const permissions = [
   'enrolments.read',
   'enrolments.manage',
   'seatHolds.answer', // Reading, accepting and declining a held seat.
+  'privateLessons.manage', // Booking, moving and cancelling them, and a teacher's availability.
+  'privateLessons.request',
   'attendance.record',
   'grades.record',
   'coursework.read', // A class's homework and materials.

@@ -47,6 +47,7 @@ const familyPermissions: Permission[] = [
   'portal.pay',
   'calendar.subscribe',
   'homework.submit',
+  'privateLessons.request',
 ];
 
 const teacherPermissions: Permission[] = [
@@ -56,6 +57,7 @@ const teacherPermissions: Permission[] = [
   'pay.read',
   'pay.query',
   'calendar.subscribe',
+  'privateLessons.manage',
   'announcements.send',
   'attendance.record',
   'coursework.manage',
@@ -78,6 +80,7 @@ const secretaryPermissions: Permission[] = [
   'classes.read',
   'classes.manage',
   'enrolments.manage',
+  'privateLessons.manage',
   'attendance.record',
   'coursework.manage',
   'invoices.manage',

@@ -81,6 +81,20 @@ export const errorCodes = [
   'photo_unsupported',
   'lesson_overlap',
   'blank_scores_unresolved',
+  // Private lessons
+  'private_class',
+  'hours_exceeded',
+  'package_expired',
+  'package_voided',
+  'package_in_use',
+  'package_student_left',
+  'no_hours_to_settle',
+  'lesson_not_scheduled',
+  'lesson_not_charged',
+  'time_unavailable',
+  'too_late_to_move',
+  'request_pending',
+  'request_closed',
   // Attendance and grades
   // Finance
   'online_payment_unavailable',

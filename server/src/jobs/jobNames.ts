@@ -5,6 +5,7 @@ export type JobName =
   | 'apply_sender_event'
   | 'build_data_export'
   | 'change_whatsapp_user_id'
+  | 'check_package_renewals'
   | 'check_payment_attempt'
   | 'check_whatsapp_copies'
   | 'deliver_announcement'

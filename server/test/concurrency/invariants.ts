@@ -5,7 +5,16 @@ import { findTablesContaining } from '../support/findTablesContaining.js';
 const violationQueries = {
   'an archived or departed student has a seat': sql`
     select people.unit_id from people join enrolments on student_id = people.id
-    where enrolments.status = 'active' and (archived_at is not null or people.status = 'left')`,
+    where enrolments.status = 'active' and (archived_at is not null or people.status = 'left')
+      and enrolments.id not in (select enrolment_id from hour_packages)`,
+  'an archived or departed student has an upcoming private lesson': sql`
+    select people.unit_id from people join hour_packages on student_id = people.id
+    join lessons on class_id = hour_packages.id and lessons.status = 'scheduled' and date > '2027-03-10'
+    where archived_at is not null or people.status = 'left'`,
+  'a package has more lessons than hours': sql`
+    select unit_id from hour_packages where minutes - settled_minutes < (
+      select sum(minutes) from lessons
+      where class_id = hour_packages.id and (status <> 'cancelled' or is_late_cancellation))`,
   'an anonymized person is not archived': sql`
     select unit_id from people where anonymized_at is not null and archived_at is null`,
   'a guardian outlives the anonymization of every student': sql`

@@ -6,6 +6,7 @@ import { createOfxFile, createTestStatement } from '../factories/bankStatements.
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { createTestDocument, createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
+import { postTestBooking, sellTestPackage } from '../factories/hourPackages.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
@@ -44,6 +45,9 @@ async function prepareBankStatement({ admin, invoiceId, student }) {
   return createTestStatement(admin, createOfxFile([credit]));
 }
 
+const prepareHourPackage = ({ admin, studentId, teacherId }) =>
+  sellTestPackage(admin, { studentId, teacherId });
+
 const prepareClassInput = ({ admin, teacherId }) =>
   createClassInput(admin, { ...TERM, teacherId, tuitionAmount: '100.50' });
 
@@ -77,6 +81,19 @@ export const operations = {
   ),
   archivePerson: defineOperation(['new', 'enrolled'], ({ admin, studentId }) =>
     admin.post(`/people/${studentId}/archive`),
+  ),
+  sellHourPackage: defineOperation(['new'], ({ admin, studentId, teacherId }) =>
+    admin.post('/hour-packages', { studentId, teacherId, minutes: 600, price: '1000.00' }),
+  ),
+  bookPrivateLesson: defineOperation(
+    ['enrolled'],
+    ({ admin }, { id }) => postTestBooking(admin, id),
+    prepareHourPackage,
+  ),
+  settleHourPackage: defineOperation(
+    ['enrolled'],
+    ({ admin }, { id }) => admin.post(`/hour-packages/${id}/settlement`, {}),
+    prepareHourPackage,
   ),
   replaceGuardian: defineOperation(['new', 'enrolled', 'archived'], ({ admin, student }) =>
     admin.post(`/people/${student.id}/guardians`, {

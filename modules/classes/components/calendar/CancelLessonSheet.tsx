@@ -21,7 +21,11 @@ interface CancelLessonSheetProps {
 export function CancelLessonSheet({ lesson, subtitle, onClose }: CancelLessonSheetProps): ReactElement {
   const { t } = useTranslation('classes');
   const { formatDate } = useFormatter();
-  const slot = useApiQuery('/classes/{id}/replacement-slot', { path: { id: lesson.classId } }).data;
+  const slot = useApiQuery(
+    '/classes/{id}/replacement-slot',
+    { path: { id: lesson.classId } },
+    { enabled: !lesson.isPrivate },
+  ).data;
   const cancelLesson = useApiMutation('post', '/lessons/{id}/cancel');
   const form = useAppForm({
     schema: z.object({ addReplacement: z.boolean() }),
@@ -52,15 +56,20 @@ export function CancelLessonSheet({ lesson, subtitle, onClose }: CancelLessonShe
       {new Date(lesson.endsAt) > getServerTime() && (
         <Notice tone="primary" icon="notifications-outline" message={t('calendar.cancel.notifies')} />
       )}
-      <SwitchField
-        control={form.control}
-        name="addReplacement"
-        label={t('calendar.cancel.addReplacement')}
-        hint={
-          slot &&
-          t('calendar.cancel.replacementHint', { date: formatDate(slot.date, 'weekday'), start: slot.start })
-        }
-      />
+      {!lesson.isPrivate && (
+        <SwitchField
+          control={form.control}
+          name="addReplacement"
+          label={t('calendar.cancel.addReplacement')}
+          hint={
+            slot &&
+            t('calendar.cancel.replacementHint', {
+              date: formatDate(slot.date, 'weekday'),
+              start: slot.start,
+            })
+          }
+        />
+      )}
     </FormSheet>
   );
 }

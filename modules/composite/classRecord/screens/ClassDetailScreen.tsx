@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
@@ -69,6 +69,7 @@ export function ClassDetailScreen(): ReactElement {
     label: t(`detail.${value}`),
   }));
 
+  if (classQuery.data?.isPrivate) return <Redirect href={`/hour-packages/${id}`} />;
   return (
     <ScrollScreen
       isReadOnlyOffline={canManage}

@@ -8,6 +8,7 @@ import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { ActivityRow } from '@/modules/activity';
+import { LessonRequests } from '@/modules/hourPackages';
 import { IncomingMoves } from '@/modules/studentMoves';
 import { TaskSection } from '@/modules/tasks';
 import { PendingRequestSection } from './PendingRequestSection';
@@ -24,6 +25,7 @@ export function OfficeWork({ work, showsAtRisk }: OfficeWorkProps): ReactElement
     <>
       <PendingRequestSection requests={work.pendingRequests} totalCount={work.pendingRequestCount} />
       <IncomingMoves />
+      <LessonRequests />
       <TaskSection title={t('tasks.title')} tasks={work.tasks} />
       {work.hasMoreTasks && (
         <Button label={t('tasks.seeAll')} variant="text" size="small" onPress={() => router.push('/tasks')} />

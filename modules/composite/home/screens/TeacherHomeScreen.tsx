@@ -22,6 +22,7 @@ import {
   useOutbox,
 } from '@/modules/attendance';
 import { UnitLogo } from '@/modules/branding';
+import { LessonRequests, TeacherPackages } from '@/modules/hourPackages';
 import { NotificationsButton } from '@/modules/notifications';
 import { InboxButton } from '@/modules/inbox';
 import { FeaturedLessonCard } from '../components/FeaturedLessonCard';
@@ -30,6 +31,7 @@ import { groupLessons } from '../groupLessons';
 
 function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
+  const { personId } = useSession().user;
   const outbox = useOutbox();
   const now = useNow();
   const { featured, overdue, upcoming, recent } = groupLessons(rosters, outbox, now);
@@ -55,6 +57,7 @@ function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactEle
           </Text>
         </Row>
       )}
+      <LessonRequests />
       <LessonSection title={t('home.overdue')} rosters={overdue} icon="alert-outline" tone="warning" />
       <LessonSection
         title={t('home.upcoming')}
@@ -63,6 +66,7 @@ function TeacherLessons({ rosters }: { rosters: Schemas['Roster'][] }): ReactEle
         tone="primary"
         action={{ label: t('common:seeAll'), onPress: () => router.navigate('/classes?view=agenda') }}
       />
+      {personId && <TeacherPackages teacherId={personId} />}
       <LessonSection title={t('home.recent')} rosters={recent} icon="checkmark-done" tone="neutral" />
     </>
   );

@@ -5,6 +5,7 @@ import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { QueryView } from '@/common/feedback/QueryView';
 import { StudentSeatHolds } from '@/modules/enrolments';
+import { StudentPackages } from '@/modules/hourPackages';
 import { LatestMove } from '@/modules/studentMoves';
 import { FamilySection } from './FamilySection';
 import { PendingActions } from './PendingActions';
@@ -21,6 +22,7 @@ export function StudentOverview({ student }: { student: Schemas['Person'] }): Re
           <PendingActions overview={overview} />
           <StudentRecordTiles student={student} />
           <StudentSeatHolds studentId={student.id} />
+          <StudentPackages student={student} />
           {!student.anonymizedAt && <FamilySection student={student} overview={overview} />}
           {student.careNote ? (
             <Notice icon="medkit-outline" message={t('overview.careNote', { note: student.careNote })} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Section } from '@/common/components/layout/Section';
 import { TeacherSchedule } from '@/modules/classes';
+import { TeacherPackages } from '@/modules/hourPackages';
 import { TeacherPayRow } from '@/modules/teacherPay';
 import { PersonProfile } from './PersonProfile';
 
@@ -11,6 +12,7 @@ export function TeacherSections({ teacher }: { teacher: Schemas['Person'] }): Re
   return (
     <>
       <TeacherSchedule teacher={teacher} />
+      <TeacherPackages teacherId={teacher.id} />
       <TeacherPayRow teacherId={teacher.id} />
       <Section title={t('sections.profile')}>
         <PersonProfile person={teacher} />

@@ -10,6 +10,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { JoinLessonButton } from '@/modules/classes';
 import { ScoreBadge } from '@/modules/grades';
 import { HomeworkRow } from '@/modules/homework';
+import { FamilyPackages } from '@/modules/hourPackages';
 import { ChangeNotice, NotificationRow } from '@/modules/notifications';
 import { useChildNames } from '../hooks/useChildNames';
 import type { PortalStudent } from '../hooks/usePortalStudent';
@@ -83,6 +84,7 @@ export function HomeSections({ home, students, balanceCard }: HomeSectionsProps)
       {nextLesson && <JoinLessonButton lesson={nextLesson} />}
       {balanceCard}
       {laterHomework.length > 0 && <UpcomingHomework items={laterHomework} />}
+      <FamilyPackages />
       {students.length > 1 ? (
         <ChildrenSection students={students} classes={classes} />
       ) : (

@@ -19,7 +19,7 @@ import { JoinLessonButton, LevelTile } from '@/modules/classes';
 import { useChildNames } from '../hooks/useChildNames';
 
 function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
-  const { t } = useTranslation(['portal', 'attendance']);
+  const { t } = useTranslation(['portal', 'hourPackages', 'attendance']);
   const { formatRelativeDate } = useFormatter();
   const { unit } = useSession();
   const childNames = useChildNames()(lesson.studentIds);
@@ -72,6 +72,15 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
             lineCount={6}
           />
         ) : null}
+        {lesson.isPrivate && (
+          <ListRow
+            leading={<IconTile icon="swap-horizontal-outline" tone="accent" />}
+            title={t('hourPackages:title')}
+            subtitle={t('hourPackages:row.manage')}
+            lineCount={2}
+            onPress={() => router.push(`/hour-packages/${lesson.classId}`)}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Cancelled and moved lessons',
     substitute: 'Substitute teachers',
     absence: 'Absences',
+    private_lessons: 'Private lesson bookings and requests',
     seats: 'Free seats and renewals',
     trial: 'Trial lessons',
     contract: 'Contract reminders',
@@ -84,6 +85,34 @@ export const notifications = {
     pay_query_answered: {
       title: 'Your question was answered',
       body: 'The school answered your question about your pay for {{month}}.',
+    },
+    book_requested: {
+      title: '{{className}} asks for a lesson',
+      body: '{{className}} would like a private lesson on {{date}} at {{start}}. Confirm or decline it in the app.',
+    },
+    cancel_requested: {
+      title: '{{className}} asks to cancel',
+      body: '{{className}} asks to cancel the private lesson on {{date}} at {{start}}. Confirm it in the app.',
+    },
+    move_requested: {
+      title: '{{className}} asks to move a lesson',
+      body: '{{className}} would like to move the private lesson of {{previousDate}} to {{date}} at {{start}}. Confirm or decline it in the app.',
+    },
+    private_lesson_booked: {
+      title: 'Private lesson booked',
+      body: 'The private lesson for {{className}} with {{teacherName}} is booked for {{date}} at {{start}}.',
+    },
+    private_lessons_booked: {
+      title: 'Weekly lessons booked',
+      body: 'Private lessons for {{className}} with {{teacherName}} are booked every week at {{start}}, from {{date}} to {{lastDate}}.',
+    },
+    private_lessons_cancelled: {
+      title: 'Private lessons cancelled',
+      body: 'The private lessons booked for {{className}} are cancelled from {{date}} on.',
+    },
+    request_declined: {
+      title: 'Request declined',
+      body: 'We could not accept your request about the private lesson for {{className}} on {{date}} at {{start}}. Choose another time in the app, or message the school.',
     },
     receipt: {
       title: 'Payment received',

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Clases canceladas y reprogramadas',
     substitute: 'Profesores suplentes',
     absence: 'Ausencias',
+    private_lessons: 'Clases particulares: reservas y solicitudes',
     seats: 'Plazas libres y renovaciones',
     trial: 'Clases de prueba',
     contract: 'Recordatorios de contrato',
@@ -87,6 +88,34 @@ export const notifications = {
     pay_query_answered: {
       title: 'Tu consulta tiene respuesta',
       body: 'La escuela respondió a tu consulta sobre el pago de {{month}}.',
+    },
+    book_requested: {
+      title: '{{className}} pide una clase',
+      body: '{{className}} quiere una clase particular el {{date}} a las {{start}}. Confírmala o recházala en la app.',
+    },
+    cancel_requested: {
+      title: '{{className}} pide cancelar',
+      body: '{{className}} pide cancelar la clase particular del {{date}} a las {{start}}. Confírmalo en la app.',
+    },
+    move_requested: {
+      title: '{{className}} pide cambiar una clase',
+      body: '{{className}} quiere pasar la clase particular del {{previousDate}} al {{date}} a las {{start}}. Confírmalo o recházalo en la app.',
+    },
+    private_lesson_booked: {
+      title: 'Clase particular reservada',
+      body: 'La clase particular de {{className}} con {{teacherName}} está reservada para el {{date}} a las {{start}}.',
+    },
+    private_lessons_booked: {
+      title: 'Clases semanales reservadas',
+      body: 'Las clases particulares de {{className}} con {{teacherName}} están reservadas cada semana a las {{start}}, del {{date}} al {{lastDate}}.',
+    },
+    private_lessons_cancelled: {
+      title: 'Clases particulares canceladas',
+      body: 'Las clases particulares reservadas para {{className}} quedan canceladas desde el {{date}}.',
+    },
+    request_declined: {
+      title: 'Solicitud rechazada',
+      body: 'No pudimos aceptar tu solicitud sobre la clase particular de {{className}} del {{date}} a las {{start}}. Elige otra hora en la app o escribe a la escuela.',
     },
     receipt: {
       title: 'Pago recibido',

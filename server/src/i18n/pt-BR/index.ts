@@ -7,6 +7,7 @@ export { documents } from './documents.js';
 export { enrolmentPage } from './enrolmentPage.js';
 export { finance } from './finance.js';
 export { grades } from './grades.js';
+export { hourPackages } from './hourPackages.js';
 export { imports } from './imports.js';
 export { leads } from './leads.js';
 export { messaging } from './messaging.js';

@@ -3,6 +3,7 @@ export const notifications = {
     schedule: 'Aulas canceladas e remarcadas',
     substitute: 'Professores substitutos',
     absence: 'Faltas',
+    private_lessons: 'Aulas particulares: reservas e pedidos',
     seats: 'Vagas e rematrículas',
     trial: 'Aulas experimentais',
     contract: 'Lembretes de contrato',
@@ -87,6 +88,34 @@ export const notifications = {
     pay_query_answered: {
       title: 'Sua dúvida foi respondida',
       body: 'A escola respondeu à sua dúvida sobre o pagamento de {{month}}.',
+    },
+    book_requested: {
+      title: '{{className}} pediu uma aula',
+      body: '{{className}} gostaria de uma aula particular em {{date}}, às {{start}}. Confirme ou recuse no app.',
+    },
+    cancel_requested: {
+      title: '{{className}} pediu para cancelar',
+      body: '{{className}} pediu para cancelar a aula particular de {{date}}, às {{start}}. Confirme no app.',
+    },
+    move_requested: {
+      title: '{{className}} pediu para remarcar',
+      body: '{{className}} gostaria de passar a aula particular de {{previousDate}} para {{date}}, às {{start}}. Confirme ou recuse no app.',
+    },
+    private_lesson_booked: {
+      title: 'Aula particular marcada',
+      body: 'A aula particular de {{className}} com {{teacherName}} está marcada para {{date}}, às {{start}}.',
+    },
+    private_lessons_booked: {
+      title: 'Aulas semanais marcadas',
+      body: 'As aulas particulares de {{className}} com {{teacherName}} estão marcadas toda semana às {{start}}, de {{date}} até {{lastDate}}.',
+    },
+    private_lessons_cancelled: {
+      title: 'Aulas particulares canceladas',
+      body: 'As aulas particulares marcadas para {{className}} foram canceladas a partir de {{date}}.',
+    },
+    request_declined: {
+      title: 'Pedido recusado',
+      body: 'Não pudemos aceitar seu pedido sobre a aula particular de {{className}} em {{date}}, às {{start}}. Escolha outro horário no app ou fale com a escola.',
     },
     receipt: {
       title: 'Pagamento recebido',

@@ -71,6 +71,12 @@ export const activityTypes = [
   'seat_declined',
   'seat_withdrawn',
   'seat_hold_extended',
+  'package_sold',
+  'package_updated',
+  'package_settled',
+  'package_settlement_undone',
+  'package_voided',
+  'package_lesson_waived',
   // Attendance and grades
   'attendance_taken',
   'attendance_updated',

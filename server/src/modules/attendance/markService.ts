@@ -3,7 +3,7 @@ import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { publishEvents, type LiveEvent } from '../../live/events.js';
 import { getUnitDate } from '../../values/dates.js';
 import { recordActivity, type Activity } from '../activity/index.js';
-import { assertClassOpen, saveLessonRecord } from '../classes/index.js';
+import { assertClassOpen, queueRenewalCheck, saveLessonRecord } from '../classes/index.js';
 import type { Attachment } from '../files/index.js';
 import { clearGuestMarks, saveGuestRecords } from '../guests/index.js';
 import { attachHomeworkFile, saveLessonHomework } from '../homework/index.js';
@@ -115,6 +115,7 @@ export async function saveAttendance(
   const changesLesson = [heldAt, topic, note].some((value) => value !== undefined);
   if (changesLesson)
     await saveLessonRecord(context, lessonId, { ...toLessonRecord(lesson, heldAt), topic, note });
+  if (heldAt && lesson.isPrivate) await queueRenewalCheck(context);
 
   // A change of status also changes the percentage of each student who was left unmarked.
   const studentIds = heldAt === undefined ? storedMarks.map((mark) => mark.studentId) : lesson.studentIds;

@@ -108,6 +108,7 @@ export function lockLessonForAttendance(context: UnitContext, lessonId: string) 
       'lessons.heldAt',
       'classes.name',
       'classes.closedAt',
+      'classes.isPrivate',
       selectReplacedAt(context).as('replacedAt'),
     ])
     .select(

@@ -4,9 +4,9 @@ import type { Class } from './schemas.js';
 
 export function listClassActions(
   actor: RoleHolder,
-  { status }: Pick<Class, 'status'>,
+  { status, isPrivate }: Pick<Class, 'status' | 'isPrivate'>,
 ): Class['allowedActions'] {
-  if (!hasPermission(actor, 'classes.manage')) return [];
+  if (isPrivate || !hasPermission(actor, 'classes.manage')) return [];
   if (status === 'closed') return ['renew', 'reopen', 'delete'];
   const actions: Class['allowedActions'] = ['edit', 'renew', 'close', 'delete'];
   if (status !== 'ended' && hasPermission(actor, 'enrolments.manage')) actions.push('enrol');

@@ -5,11 +5,21 @@ export {
   selectMarkableLessons,
   selectVisibleLessons,
 } from './lessons/lessonQueries.js';
-export { findHolidaysInRange } from './holidays/holidayQueries.js';
 export { holidaySchema, type Holiday } from './holidays/holidaySchemas.js';
-export { attendanceMarkSchema, lessonSchema } from './lessons/lessonSchemas.js';
+export {
+  attendanceMarkSchema,
+  createLessonSchema,
+  lessonSchema,
+  occurrenceSchema,
+  type Lesson,
+} from './lessons/lessonSchemas.js';
 export { getLesson, listLessons, saveLessonRecord, toLesson } from './lessons/lessonService.js';
-export { isChargedAbsence, lessonUsesHours } from './lessons/privateLessonQueries.js';
+export {
+  bookedMinutes,
+  isChargedAbsence,
+  lessonUsesHours,
+  usedMinutes,
+} from './lessons/privateLessonQueries.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
 export { classRoomName } from './rooms/roomQueries.js';
@@ -30,6 +40,7 @@ export {
 export { haveSameCourse, matchSameCourse } from './sameCourseQueries.js';
 export { selectReplacedAt } from './replacedTeacherQueries.js';
 export {
+  changeClassTeacher,
   deleteClassAndLessons,
   markClassClosed,
   markClassOpen,
@@ -38,6 +49,7 @@ export {
 export {
   billingModeSchema,
   classSchema,
+  clashSchema,
   classSummarySchema,
   createClassSchema,
   updateClassSchema,
@@ -48,6 +60,7 @@ export {
 } from './schemas.js';
 export {
   assertClassOpen,
+  assertGroupClass,
   createClass,
   getClass,
   getClassRow,
@@ -57,3 +70,25 @@ export {
   recordClassActivity,
   type ClassRow,
 } from './service.js';
+export { findHolidaysInRange } from './holidays/holidayQueries.js';
+export { cancelLesson, updateLesson } from './lessons/lessonChangeService.js';
+export { listOtherUnitBusyIntervals } from './lessons/otherUnitService.js';
+export { queueRenewalCheck } from './lessons/packageLimits.js';
+export {
+  addPrivateLessons,
+  attributeCancellation,
+  cancelUpcomingLessons,
+  closePrivateClass,
+  createPrivateClass,
+  updatePrivateClass,
+} from './lessons/privateLessonService.js';
+export { listClashes } from './schedule/clashService.js';
+export {
+  areOverlapping,
+  getEndTime,
+  isWithinRange,
+  listOccurrences,
+  MAX_CLASS_DAY_COUNT,
+  toMinuteOfDay,
+  type Occurrence,
+} from './schedule/schedule.js';

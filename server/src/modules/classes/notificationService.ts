@@ -76,6 +76,7 @@ export async function notifyLessonCancelled(
     'substitute',
     'lesson_assigned',
     'room_changed',
+    'private_lesson_booked',
   ]);
   const event = toLessonEvent(replacement ? 'lesson_replaced' : 'lesson_cancelled', lesson);
   const replacementTime = replacement && {
@@ -101,7 +102,12 @@ export async function notifyLessonRestored(context: UnitContext, lesson: Lesson)
 }
 
 async function notifyLessonMoved(context: UnitContext, previous: Lesson, lesson: Lesson): Promise<void> {
-  await withdrawLessonNotifications(context, lesson, ['lesson_added', 'lesson_moved', 'lesson_restored']);
+  await withdrawLessonNotifications(context, lesson, [
+    'lesson_added',
+    'lesson_moved',
+    'lesson_restored',
+    'private_lesson_booked',
+  ]);
   const event = toLessonEvent('lesson_moved', lesson);
   const audience = await findLessonAudience(context, [lesson.id]);
   await createNotifications(context, [

@@ -45,13 +45,14 @@ function selectClassSummaries(context: UnitContext) {
 /** The classes that have not ended and have a seat for `studentIds`, or by default for anyone. */
 export function selectJoinableClasses(context: UnitContext, studentIds: string[] = []) {
   return selectClassSummaries(context)
+    .where('classes.isPrivate', '=', false)
     .where('classes.closedAt', 'is', null)
     .where('classes.endDate', '>=', context.today)
     .where(selectFreeSeatCount(context, studentIds), '>', 0);
 }
 
 export function findClasses(context: UnitContext, filter: ClassQuery) {
-  let query = selectClassSummaries(context);
+  let query = selectClassSummaries(context).where('classes.isPrivate', '=', false);
   if (filter.status === 'open') query = query.where('classes.closedAt', 'is', null);
   else if (filter.status) query = query.where(selectClassStatus(context.today), '=', filter.status);
   if (filter.teacherId) query = query.where('classes.teacherId', '=', filter.teacherId);

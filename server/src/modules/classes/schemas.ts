@@ -66,6 +66,8 @@ export const classSchema = z
   .object({
     ...classSummarySchema.shape,
     closedAt: z.date().nullable(),
+    /** True for the class of the hour package with the same id. Lists of classes omit it. */
+    isPrivate: z.boolean(),
     /** The last day of the slots. Null unless a moved or added lesson has made `endDate` later. */
     plannedEndDate: z.string().nullable(),
     /** What the caller may do to the class now. */

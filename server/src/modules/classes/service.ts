@@ -46,6 +46,11 @@ export function assertClassOpen({ id, closedAt }: Pick<ClassRow, 'id' | 'closedA
   if (closedAt) throw new ConflictError('class_closed', `classId ${id} is closed`);
 }
 
+/** A private class changes only through its hour package. */
+export function assertGroupClass({ id, isPrivate }: Pick<ClassRow, 'id' | 'isPrivate'>): void {
+  if (isPrivate) throw new ConflictError('private_class', `classId ${id} belongs to an hour package`);
+}
+
 export async function getOpenClassRow(context: UnitContext, id: string): Promise<ClassRow> {
   const row = await getClassRow(context, id);
   assertClassOpen(row);

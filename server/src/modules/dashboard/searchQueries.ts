@@ -30,6 +30,7 @@ export function searchClasses(context: RequestContext, search: string) {
     .innerJoin('classes', 'classes.unitId', 'units.id')
     .innerJoin('people as teachers', 'teachers.id', 'classes.teacherId')
     .select([...unitColumns, 'classes.id', 'classes.name', 'teachers.fullName as teacherName'])
+    .where('classes.isPrivate', '=', false)
     .where(matchSearch('classes.searchName', search))
     .orderBy('endDate', 'desc')
     .orderBy('classes.searchName')

@@ -10,6 +10,7 @@ export function cancelCurrentEnrolments({ database, unit, today }: UnitContext, 
     .set({ status: 'cancelled', endDate: sql`least(enrolments.end_date, ${today})` })
     .whereRef('classes.id', '=', 'enrolments.classId')
     .where('enrolments.unitId', '=', unit.id)
+    .where('classes.isPrivate', '=', false)
     .where(sql<boolean>`student_id = any(${studentIds}::uuid[])`)
     .where(({ eb, or }) =>
       or([

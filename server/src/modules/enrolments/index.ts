@@ -39,6 +39,7 @@ export {
 } from './pauses/pauseQueries.js';
 export { pauseBillingSchema, pauseSchema, type Pause } from './pauses/pauseSchemas.js';
 export { applyPausedStatus, resumeStudents } from './pauses/statusPauseService.js';
+export { enrolPrivateStudent, voidPrivateEnrolment } from './privateSeatService.js';
 export {
   findActiveStudentEnrolments,
   moveStartDates,

@@ -19,9 +19,11 @@ export interface EnrolmentOutcome extends Pick<Enrolment, 'finalGrade' | 'attend
   enrolmentId: string;
 }
 
+/** Omits the seat of an hour package, which changes only through the package. */
 export function selectVisibleEnrolments(context: UnitContext) {
   return selectVisibleClasses(context)
     .innerJoin('enrolments', 'enrolments.classId', 'classes.id')
+    .where('classes.isPrivate', '=', false)
     .where('enrolments.voidedAt', 'is', null)
     .where(matchStudentScope(context, 'enrolments.studentId'));
 }

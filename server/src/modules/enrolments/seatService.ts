@@ -1,7 +1,12 @@
 import type { UnitContext } from '../../context.js';
 import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { getNextMonthStart } from '../../values/dates.js';
-import { assertClassOpen, publishScheduleChanges, type ClassRow } from '../classes/index.js';
+import {
+  assertClassOpen,
+  assertGroupClass,
+  publishScheduleChanges,
+  type ClassRow,
+} from '../classes/index.js';
 import { reactivateDepartedStudents } from '../people/index.js';
 import { getUnitSettings } from '../units/index.js';
 import {
@@ -56,6 +61,7 @@ export function resolveStartDate(
 function reserveSeat(roster: Roster, { studentId, overridesWaitingList }: SeatRequest): void {
   const { schoolClass, studentIds, reservedSeatCount } = roster;
   const seatCount = overridesWaitingList ? schoolClass.overridableSeatCount : schoolClass.freeSeatCount;
+  assertGroupClass(schoolClass);
   assertClassOpen(schoolClass);
   if (studentIds.has(studentId)) throw createAlreadyEnrolledError(schoolClass, studentId);
   if (reservedSeatCount >= seatCount) throw createClassFullError(schoolClass);

@@ -20,21 +20,23 @@ const isClassClosed = sql<boolean>`(classes.closed_at is not null)`;
 
 function selectGradebookSummaries(context: UnitContext) {
   const finalGrades = selectFinalGrades(context).where(sql<boolean>`assessments.class_id = classes.id`);
-  return selectVisibleClasses(context).select([
-    'classes.id as classId',
-    'classes.name as className',
-    'classes.level',
-    'classes.searchName',
-    isClassClosed.as('isClassClosed'),
-    sql<number>`(select count(*)::int from assessments where class_id = classes.id)`.as('assessmentCount'),
-    sql<number>`(
+  return selectVisibleClasses(context)
+    .where('classes.isPrivate', '=', false)
+    .select([
+      'classes.id as classId',
+      'classes.name as className',
+      'classes.level',
+      'classes.searchName',
+      isClassClosed.as('isClassClosed'),
+      sql<number>`(select count(*)::int from assessments where class_id = classes.id)`.as('assessmentCount'),
+      sql<number>`(
       select coalesce(sum(${assessmentBlankCount}), 0)::int from assessments
       where class_id = classes.id and date <= ${context.today})`.as('dueScoreCount'),
-    sql<number | null>`(
+      sql<number | null>`(
       select round(avg(exact_final_grade), 1)::float8 from ${finalGrades} as final_grades)`.as(
-      'averageGrade',
-    ),
-  ]);
+        'averageGrade',
+      ),
+    ]);
 }
 
 /** Open classes first, then by name. */

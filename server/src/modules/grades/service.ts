@@ -3,7 +3,7 @@ import { InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { recordActivity, type Activity } from '../activity/index.js';
-import { getOpenClassRow } from '../classes/index.js';
+import { assertGroupClass, getOpenClassRow } from '../classes/index.js';
 import { createNotifications } from '../notifications/index.js';
 import { findGradebook, findGradebookSummaries } from './gradebookQueries.js';
 import {
@@ -100,7 +100,8 @@ export async function createAssessment(
   classId: string,
   input: CreateAssessmentInput,
 ): Promise<Assessment> {
-  const { name } = await getOpenClassRow(context, classId);
+  const { name, isPrivate } = await getOpenClassRow(context, classId);
+  assertGroupClass({ id: classId, isPrivate });
   const { id } = await insertAssessment(context, classId, input);
   const assessment = await getAssessment(context, id);
   await recordAssessmentChange(context, 'assessment_created', { ...assessment, className: name });

@@ -40,7 +40,7 @@ function selectEnrolledRows(context: UnitContext, studentId: string) {
       result_counts.attended_count, result_counts.held_count,
       counts.attended_count as class_attended_count, counts.held_count as class_held_count
     from enrolments
-    join classes on classes.id = enrolments.class_id
+    join classes on classes.id = enrolments.class_id and not classes.is_private
     join people as teachers on teachers.id = classes.teacher_id
     left join ${attendanceCounts} as counts on counts.class_id = classes.id
     left join ${finalGrades} as final_grades on final_grades.class_id = classes.id

@@ -6,7 +6,16 @@ export type Channel = z.infer<typeof channelSchema>;
 
 /** What a unit and a recipient turn on or off. Its name is `topics.<topic>` in i18n/<language>/notifications.ts. */
 export const topicSchema = z
-  .enum(['schedule', 'substitute', 'absence', 'trial', 'seats', 'contract', 'announcement'])
+  .enum([
+    'schedule',
+    'substitute',
+    'absence',
+    'trial',
+    'private_lessons',
+    'seats',
+    'contract',
+    'announcement',
+  ])
   .meta({ id: 'NotificationTopic' });
 export type Topic = z.infer<typeof topicSchema>;
 
@@ -20,6 +29,7 @@ export const definitionByTopic: Record<Topic, TopicDefinition> = {
   substitute: { defaultChannel: 'email', recipients: ['family', 'teacher'] },
   absence: { defaultChannel: 'whatsapp', recipients: ['family'] },
   trial: { defaultChannel: 'whatsapp', recipients: ['lead'] },
+  private_lessons: { defaultChannel: 'email', recipients: ['family', 'teacher'] },
   seats: { defaultChannel: 'whatsapp', recipients: ['family'] },
   contract: { defaultChannel: 'whatsapp', recipients: ['family'] },
   announcement: { defaultChannel: 'email', recipients: ['family'] },
@@ -46,6 +56,13 @@ export const kindSchema = z
     'lesson_restored',
     'pay_approved',
     'pay_query_answered',
+    'book_requested',
+    'cancel_requested',
+    'move_requested',
+    'private_lesson_booked',
+    'private_lessons_booked',
+    'private_lessons_cancelled',
+    'request_declined',
     'receipt',
     'renewal_offered',
     'room_changed',
@@ -80,6 +97,13 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
   lesson_restored: 'schedule',
   pay_approved: null,
   pay_query_answered: null,
+  book_requested: 'private_lessons',
+  cancel_requested: 'private_lessons',
+  move_requested: 'private_lessons',
+  private_lesson_booked: 'private_lessons',
+  private_lessons_booked: 'private_lessons',
+  private_lessons_cancelled: 'schedule',
+  request_declined: 'private_lessons',
   receipt: null,
   renewal_offered: 'seats',
   room_changed: null,
@@ -102,6 +126,7 @@ export const recordTypeSchema = z
     'document',
     'holiday',
     'homework',
+    'hour_package',
     'lesson',
     'pay',
     'receipt',

@@ -35,7 +35,7 @@ function selectChildren({ database, unit }: UnitContext) {
     .select(['people.id', 'people.fullName', sql<boolean>`people.archived_at is not null`.as('isArchived')])
     .select(
       sql<string[]>`array(
-        select name from enrolments join classes on classes.id = class_id
+        select name from enrolments join classes on classes.id = class_id and not classes.is_private
         where enrolments.student_id = people.id and enrolments.status = 'active' order by name)`.as(
         'classNames',
       ),

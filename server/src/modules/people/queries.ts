@@ -46,10 +46,11 @@ function selectCurrentClasses(today: string, kind: PeopleQuery['kind']) {
     case ${kind ? sql.lit(kind) : sql.ref('people.kind')}
       when 'student' then (
         select ${aggregate} from enrolments join classes on classes.id = enrolments.class_id
-        where enrolments.student_id = people.id and enrolments.status = 'active')
+        where enrolments.student_id = people.id and enrolments.status = 'active' and not classes.is_private)
       else (
         select ${aggregate} from classes
-        where classes.teacher_id = people.id and classes.closed_at is null and classes.end_date >= ${today})
+        where classes.teacher_id = people.id and classes.closed_at is null and classes.end_date >= ${today}
+          and not classes.is_private)
     end`;
 }
 

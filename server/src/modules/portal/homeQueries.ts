@@ -17,7 +17,7 @@ export async function findFamilyClasses(context: UnitContext) {
     select enrolments.student_id, classes.id as class_id, classes.name as class_name,
       result_counts.attendance_pct::float8, result_grade.final_grade::float8 as grade
     from enrolments
-    join classes on classes.id = enrolments.class_id
+    join classes on classes.id = enrolments.class_id and not classes.is_private
     cross join lateral ${selectResultAttendance(context)} as result_counts
     cross join lateral ${selectResultGrade(context)} as result_grade
     where enrolments.unit_id = ${context.unit.id} and ${matchStudentScope(context, 'enrolments.studentId')}

@@ -31,6 +31,8 @@ export const settingsSchema = z
     lockedThrough: z.string().nullable(),
     /** Charged on the price of the lessons after a student's last day. */
     cancellationFeePct: z.number().nullable(),
+    /** A student who cancels a private lesson with less notice uses its hours. */
+    cancellationNoticeHours: z.number(),
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
   })
@@ -52,6 +54,7 @@ export const updateSettingsSchema = z
     lateFeePct: rateSchema,
     monthlyInterestPct: rateSchema,
     cancellationFeePct: rateSchema,
+    cancellationNoticeHours: z.int().min(0).max(336),
     passingGrade: z.number().min(0).max(10).multipleOf(0.01),
     minimumAttendancePct: z.number().min(0).max(100).multipleOf(0.1),
   })

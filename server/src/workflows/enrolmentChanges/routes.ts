@@ -1,5 +1,4 @@
-import { runInTransaction, type UnitContext } from '../../context.js';
-import { runAndRollBack } from '../../database/runAndRollBack.js';
+import { previewChange } from '../../database/previewChange.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { enrolmentSchema } from '../../modules/enrolments/index.js';
 import { cancelEnrolment, leaveAllClasses, leaveClass } from './leavingService.js';
@@ -14,16 +13,6 @@ import {
 } from './schemas.js';
 import { transferEnrolment } from './transferService.js';
 import { undoScheduledChange, voidEnrolment } from './undoService.js';
-
-/** Makes the change and rolls it back. */
-function previewChange<TResult>(
-  context: UnitContext,
-  applyChange: (transaction: UnitContext) => Promise<TResult>,
-): Promise<TResult> {
-  return runInTransaction(context, (transaction) =>
-    runAndRollBack(transaction.database, () => applyChange(transaction)),
-  );
-}
 
 export const enrolmentChangeRoutes = [
   defineRoute({

@@ -10,6 +10,7 @@ import {
 } from '../../modules/enrolments/index.js';
 import { releaseReservations } from '../../modules/inventory/index.js';
 import { cancelOpeningBalanceInvoices, createOpeningBalanceInvoices } from '../../modules/finance/index.js';
+import { releaseStudentPackages } from '../../modules/hourPackages/index.js';
 import { linkGuardiansInBulk, savePeopleInBulk, type PersonDetails } from '../../modules/people/index.js';
 import { disablePersonAccount } from '../../modules/users/index.js';
 import type { PlannedRecords } from './planning/ImportPlan.js';
@@ -26,6 +27,7 @@ async function applyDepartures(context: RequestContext, people: PersonDetails[])
   const studentIds = getIds(people.filter(({ kind }) => kind === 'student'));
   await cancelEnrolmentsInBulk(context, studentIds);
   await releaseReservations(context, studentIds);
+  await releaseStudentPackages(context, studentIds);
   const teachers = people.filter(({ kind }) => kind === 'teacher');
   await raiseReassignmentTasks(context, teachers);
   for (const { personId } of await findActiveAccountHolders(context, getIds(teachers))) {

@@ -3,6 +3,7 @@ import { applyPausedStatus, resumeStudents, type Enrolment } from '../../modules
 import { eraseDeletedRecords } from '../../modules/activity/index.js';
 import { raiseReassignmentTasks } from '../../modules/classes/index.js';
 import { releaseReservations } from '../../modules/inventory/index.js';
+import { releaseStudentPackages } from '../../modules/hourPackages/index.js';
 import {
   archivePersonRecord,
   createPersonRecord,
@@ -23,7 +24,7 @@ import {
 import { leaveAllClasses } from '../enrolmentChanges/index.js';
 import { applyPayerChange } from './guardianService.js';
 
-/** The student loses the seats and reserved books, and keeps the account, to pay. */
+/** The student loses the seats, reserved books and booked private lessons, and keeps the account, to pay. */
 export async function applyStudentDeparture(
   context: UnitContext,
   studentId: string,
@@ -31,6 +32,7 @@ export async function applyStudentDeparture(
 ): Promise<void> {
   await leaveAllClasses(context, studentId, leavingReason);
   await releaseReservations(context, [studentId]);
+  await releaseStudentPackages(context, [studentId]);
 }
 
 /** A teacher loses the account. */

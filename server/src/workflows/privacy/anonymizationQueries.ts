@@ -137,3 +137,22 @@ export async function clearBankStatements(
     .where('unitId', '=', unit.id)
     .execute();
 }
+
+/** A private class has its student's name, which its activities and its teachers' notifications repeat. */
+export async function clearPrivateClassNames(
+  { database, unit }: UnitContext,
+  { personIds }: DataSubject,
+  pseudonym: string,
+) {
+  const recordIds = sql`(
+    select id from hour_packages where student_id = any(${personIds}::uuid[])
+    union all
+    select lessons.id from lessons join hour_packages on hour_packages.id = class_id
+    where student_id = any(${personIds}::uuid[]))`;
+  await sql`delete from notifications where unit_id = ${unit.id} and record_id in ${recordIds}`.execute(
+    database,
+  );
+  await sql`
+    update activities set parameters = jsonb_set(parameters, '{className}', to_jsonb(${pseudonym}::text), false)
+    where unit_id = ${unit.id} and entity_id in ${recordIds}`.execute(database);
+}

@@ -21,6 +21,7 @@ import {
   clearBankStatements,
   clearLeads,
   clearPerson,
+  clearPrivateClassNames,
   clearUsers,
   deleteGuardians,
   deletePaymentProofs,
@@ -91,6 +92,7 @@ async function eraseSubject(
   await clearBankStatements(context, subject);
   await deletePaymentProofs(context, subject);
   await renameInActivities(context, subject, pseudonym);
+  await clearPrivateClassNames(context, subject, pseudonym);
   if (fullNames.length > 0) await replaceNames(context, plan.ownMatches, fullNames, pseudonym);
   await replaceNames(context, selectedMatches, names, pseudonym);
   // As JSON strings, these match whole values only, and not a longer name.

@@ -22,7 +22,11 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   bank_statements: { source: 'import', columns: ['file_name'] },
   carried_results: { source: 'enrolment', columns: ['class_name'], ownerIds: sql`student_id` },
   class_materials: { source: 'class', columns: ['title'] },
-  classes: { source: 'class', columns: ['name'] },
+  classes: {
+    source: 'class',
+    columns: ['name'],
+    ownerIds: sql`(select student_id from hour_packages where hour_packages.id = classes.id)`,
+  },
   conversation_messages: { source: 'message', columns: ['text'], ownerIds: sql`conversation_id, student_id` },
   contracts: {
     source: 'enrolment',

@@ -87,6 +87,7 @@ export const personalTables: Record<string, PersonalTable> = {
     uniqueKey: ['homework_id', 'student_id'],
     preference: 'submitted_at desc nulls last, is_done desc',
   },
+  hour_packages: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'keep' },
   idempotency_keys: credentials,
   installments: { columns: { student_id: 'person' }, erase: 'keep', isMoved: false },
   interactions: { columns: { lead_id: 'lead', author_user_id: 'author' }, erase: 'delete' },
@@ -157,6 +158,7 @@ export const personalTables: Record<string, PersonalTable> = {
     columns: { student_id: 'person', lead_id: 'lead', assignee_id: 'author', assigned_by_user_id: 'author' },
     erase: 'delete',
   },
+  teacher_availability: { columns: { teacher_id: 'person' }, erase: 'delete', uniqueKey: ['teacher_id'] },
   till_closings: { columns: { user_id: 'author' }, erase: 'keep' },
   users: { columns: { person_id: 'person', guardian_id: 'guardian' }, erase: 'custom' },
 };

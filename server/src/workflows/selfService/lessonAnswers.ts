@@ -1,6 +1,7 @@
 import type { UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { absenceReasonSchema, reportAbsence, withdrawAbsenceReport } from '../../modules/absences/index.js';
+import { syncCancelRequest } from '../../modules/hourPackages/index.js';
 import { getLocale, type Language } from '../../values/language.js';
 import { createListAnswer, createMenuAnswer, type Answer } from './answers.js';
 import type { Family } from './family.js';
@@ -99,5 +100,6 @@ export async function changeAbsence(
     request.type === 'report_absence'
       ? await reportAbsence(context, lesson, request.reason ?? null)
       : await withdrawAbsenceReport(context, lesson);
+  if (isChanged) await syncCancelRequest(context, lesson.lessonId, request.type === 'report_absence');
   return isChanged ? [{ ...createConfirmation(request, lesson), studentId: lesson.studentId }] : null;
 }

@@ -5,6 +5,7 @@ import { ConflictError } from '../../errors/httpErrors.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
 import {
   assertClassOpen,
+  assertGroupClass,
   getClass,
   getClassRow,
   getOpenClassRow,
@@ -56,6 +57,7 @@ export async function calculateResults(
 ): Promise<PassCriteria & Pick<ClosingPreview, 'hasEarlierPassMarks' | 'results'>> {
   const settings = await getUnitSettings(context);
   const schoolClass = await getClassRow(context, classId);
+  assertGroupClass(schoolClass);
   const course = schoolClass.courseId ? await getCourse(context, schoolClass.courseId) : null;
   const currentCriteria = toPassCriteria(course, settings);
   const classCriteria = toPassCriteria(schoolClass, settings);
@@ -97,6 +99,7 @@ export async function storeClassResults(
   { resolutions, usesCurrentPassMarks }: CloseClassInput,
 ): Promise<StudentResult[]> {
   const schoolClass = await getOpenClassRow(context, classId);
+  assertGroupClass(schoolClass);
   await freeElapsedSeats(context);
   await resolveBlankScores(context, classId, resolutions);
   const blankScoreCount = (await findBlankScores(context, classId)).length;
@@ -130,6 +133,7 @@ export async function closeClass(
 /** Clears the fixed results and withdraws the certificates. Zeros and exemptions from closing stay. */
 export async function reopenClass(context: UnitContext, classId: string): Promise<Class> {
   const schoolClass = await getClassRow(context, classId);
+  assertGroupClass(schoolClass);
   if (!schoolClass.closedAt) throw new ConflictError('class_not_closed', `classId ${classId} is open`);
   await markClassOpen(context, classId);
   await deleteCertificates(context, await reactivateEnrolments(context, classId));

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import {
+  assertGroupClass,
   getClass,
   parseTuitionAmount,
   recordClassActivity,
@@ -59,7 +60,7 @@ async function planRenewals(
   classId: string,
   { studentIds, ...nextClass }: RenewalPreviewInput,
 ): Promise<Renewal[]> {
-  await getClass(context, classId);
+  assertGroupClass(await getClass(context, classId));
   const enrolments = await findLatestEnrolments(context, classId);
   const { defaultDueDay } = await getUnitSettings(context);
   const startDate = resolveStartDate(context, nextClass);

@@ -4,6 +4,7 @@ import type { UnitContext } from '../../../context.js';
 import { decodeCursor } from '../../../http/pagination.js';
 import { dateSchema, idSchema } from '../../../http/schemas.js';
 import { isLessonTimeFree, restoredLessonStatus } from '../lessons/lessonQueries.js';
+import { matchRestorableLesson } from '../lessons/privateLessonQueries.js';
 import type { DateRange } from '../schedule/schedule.js';
 import type { HolidayQuery } from './holidaySchemas.js';
 
@@ -89,8 +90,9 @@ export function selectCoveringHolidayId(excludedId: string | null = null) {
 }
 
 /**
- * Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date or
- * another lesson has their time. Those of any other class, which is closed, are restored when it is reopened.
+ * Restores the lessons of `classIds` that the holiday cancelled, unless another holiday covers their date,
+ * another lesson has their time or their hour package cannot take them.
+ * Those of any other class, which is closed, are restored when it is reopened.
  */
 export async function deleteHolidayRow({ database, unit }: UnitContext, id: string, classIds: string[]) {
   const otherHolidayId = selectCoveringHolidayId(id);
@@ -100,7 +102,7 @@ export async function deleteHolidayRow({ database, unit }: UnitContext, id: stri
     .set({
       holidayId: otherHolidayId,
       status: sql`case when ${otherHolidayId} is null and ${isClassOpen} and ${isLessonTimeFree}
-        then ${restoredLessonStatus} else status end`,
+        and ${matchRestorableLesson(id)} then ${restoredLessonStatus} else status end`,
       cancelledByClosing: sql`not ${isClassOpen}`,
     })
     .where('holidayId', '=', id)

@@ -24,6 +24,7 @@ import {
 import { listClashes } from '../schedule/clashService.js';
 import { findStoredLessons, selectOverlappingLessons } from '../schedule/scheduleQueries.js';
 import {
+  assertGroupClass,
   getAssignableTeacher,
   getClass,
   getOpenClassRow,
@@ -42,17 +43,19 @@ import type {
   UpdateLessonInput,
 } from './lessonSchemas.js';
 import { getLesson } from './lessonService.js';
+import { assertWithinPackage } from './packageLimits.js';
 import { resolveReassignmentTask } from './reassignmentService.js';
 
 const REPLACEMENT_SEARCH_DAY_COUNT = 400;
 
-/** Fits the class's last day and planned topics to the changed lesson, and records the activity. */
-async function completeLessonChange(
+/** Checks the changed lesson against its hour package, fits the class's last day and planned topics to it, and logs it. */
+export async function completeLessonChange(
   context: UnitContext,
   type: Activity['type'],
   id: string,
 ): Promise<Lesson> {
   const lesson = await getLesson(context, id);
+  if (lesson.isPrivate) await assertWithinPackage(context, lesson);
   await fitEndDateToLessons(context, lesson.classId);
   await assignPlannedTopics(context, [lesson.classId]);
   const parameters = { className: lesson.className, date: lesson.date };
@@ -70,7 +73,7 @@ async function getEditableLesson(
 }
 
 /** Refuses a time that another lesson of the class occupies. */
-async function validateLessonTime(
+export async function validateLessonTime(
   context: UnitContext,
   { id: classId, startDate }: ClassRow,
   lesson: Occurrence & { id: string },
@@ -164,7 +167,9 @@ export async function updateLesson(
 
 /** The first slot occurrence after the class's planned last day, and after today, that is free and not a holiday. */
 export async function getReplacementOccurrence(context: UnitContext, classId: string): Promise<Occurrence> {
-  const { slots, endDate } = getPlannedSchedule(await getClass(context, classId));
+  const schoolClass = await getClass(context, classId);
+  assertGroupClass(schoolClass);
+  const { slots, endDate } = getPlannedSchedule(schoolClass);
   const lessons = await findStoredLessons(context, [classId]);
   const startDate = addCalendarDays(endDate > context.today ? endDate : context.today, 1);
   const range = { startDate, endDate: addCalendarDays(startDate, REPLACEMENT_SEARCH_DAY_COUNT) };
@@ -229,6 +234,6 @@ export async function getLessonWarnings(
   return {
     clashes,
     holidayName: holiday?.name ?? null,
-    exceededEndDate: occurrence.date > endDate ? endDate : null,
+    exceededEndDate: !schoolClass.isPrivate && occurrence.date > endDate ? endDate : null,
   };
 }

@@ -116,7 +116,12 @@ export const restoredLessonStatus = sql<LessonStatus>`(case
 export async function restoreLessonRow({ database, unit }: UnitContext, id: string) {
   await database
     .updateTable('lessons')
-    .set({ holidayId: null, status: restoredLessonStatus })
+    .set({
+      holidayId: null,
+      studentCancelledAt: null,
+      isLateCancellation: false,
+      status: restoredLessonStatus,
+    })
     .where('unitId', '=', unit.id)
     .where('id', '=', id)
     .execute();

@@ -30,6 +30,22 @@ export async function listOtherUnitLessons(
   return { items };
 }
 
+/** When the teacher gives a lesson in another unit, on the local dates `from` to `to`. */
+export async function listOtherUnitBusyIntervals(
+  context: UnitContext,
+  teacherId: string,
+  { from, to }: { from: string; to: string },
+): Promise<{ startMs: number; endMs: number }[]> {
+  const lessons = await findOtherUnitLessons(context, teacherId, {
+    from: addCalendarDays(from, -TIME_ZONE_MARGIN_DAYS),
+    to: addCalendarDays(to, TIME_ZONE_MARGIN_DAYS),
+  });
+  return lessons
+    .filter((lesson) => lesson.status !== 'cancelled' && !lesson.isClassClosed)
+    .map((lesson) => toInterval(lesson, lesson.timeZone))
+    .map(({ startsAt, endsAt }) => ({ startMs: startsAt.getTime(), endMs: endsAt.getTime() }));
+}
+
 /** At most one clash. It describes only `occurrences`, so it reveals no other unit, class or lesson. */
 export async function findOtherUnitClashes(
   context: UnitContext,
@@ -38,14 +54,7 @@ export async function findOtherUnitClashes(
   const dates = occurrences.map(({ date }) => date).sort();
   const [from, to] = [dates[0], dates.at(-1)];
   if (!teacherId || !from || !to) return [];
-  const lessons = await findOtherUnitLessons(context, teacherId, {
-    from: addCalendarDays(from, -TIME_ZONE_MARGIN_DAYS),
-    to: addCalendarDays(to, TIME_ZONE_MARGIN_DAYS),
-  });
-  const busyIntervals = lessons
-    .filter((lesson) => lesson.status !== 'cancelled' && !lesson.isClassClosed)
-    .map((lesson) => toInterval(lesson, lesson.timeZone))
-    .map(({ startsAt, endsAt }) => ({ startMs: startsAt.getTime(), endMs: endsAt.getTime() }));
+  const busyIntervals = await listOtherUnitBusyIntervals(context, teacherId, { from, to });
 
   function isTeacherBusy(occurrence: Occurrence): boolean {
     const { startsAt, endsAt } = toInterval(occurrence, context.unit.timeZone);

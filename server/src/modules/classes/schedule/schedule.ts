@@ -16,7 +16,7 @@ export interface Occurrence {
   minutes: number;
 }
 
-function toMinuteOfDay(time: string): number {
+export function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

@@ -12,6 +12,7 @@ import { resolveRoomId } from '../rooms/roomService.js';
 import type { Class, Schedule, SchedulePreview, SchedulePreviewInput, UpdateClassInput } from '../schemas.js';
 import {
   assertClassOpen,
+  assertGroupClass,
   getAssignableTeacher,
   getClass,
   getClassRow,
@@ -104,6 +105,13 @@ async function replaceClassTeacher(context: UnitContext, previous: Class, teache
   await resolveReassignmentTask(context, previousTeacherId);
 }
 
+/** Gives the class and its remaining lessons to `teacherId`, and tells its students. */
+export async function changeClassTeacher(context: UnitContext, id: string, teacherId: string): Promise<void> {
+  await getAssignableTeacher(context, teacherId);
+  await replaceClassTeacher(context, await getClass(context, id), teacherId);
+  await notifyClassChanged(context, id, 'class_teacher_changed');
+}
+
 /** Returns the class as it was before the change. */
 export async function updateClassAndLessons(
   context: UnitContext,
@@ -111,6 +119,7 @@ export async function updateClassAndLessons(
   { room, ...input }: UpdateClassInput,
 ): Promise<Class> {
   const previous = await getClass(context, id);
+  assertGroupClass(previous);
   assertClassOpen(previous);
   const next = { ...previous, ...input };
   validateSchedule(next);
@@ -145,6 +154,7 @@ export async function updateClassAndLessons(
 /** Deletes a class that has no enrolment, attendance, assessment or renewal. */
 export async function deleteClassAndLessons(context: UnitContext, id: string): Promise<void> {
   const schoolClass = await getClassRow(context, id);
+  assertGroupClass(schoolClass);
   if (!(await deleteUnreferencedClass(context, id))) {
     throw new ConflictError('class_in_use', `classId ${id} has enrolments, attendance or assessments`);
   }

@@ -9,7 +9,13 @@ import {
 import { toPage, type Page } from '../../../http/pagination.js';
 import { addCalendarDays, getUnitDate, toInstant } from '../../../values/dates.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
-import { countFreeSeats, getClassRow, getOpenClassRow, type ClassRow } from '../../classes/index.js';
+import {
+  assertGroupClass,
+  countFreeSeats,
+  getClassRow,
+  getOpenClassRow,
+  type ClassRow,
+} from '../../classes/index.js';
 import { assertNotArchived, getPerson } from '../../people/index.js';
 import { findActiveEnrolments } from '../queries.js';
 import { createAlreadyEnrolledError, createClassFullError } from '../seatErrors.js';
@@ -109,6 +115,7 @@ export async function addToWaitingList(
   studentId: string,
 ): Promise<SeatHold> {
   const schoolClass = await getOpenClassRow(context, classId);
+  assertGroupClass(schoolClass);
   const student = await getPerson(context, studentId, 'student');
   assertNotArchived(student);
   await advanceWaitingLists(context);

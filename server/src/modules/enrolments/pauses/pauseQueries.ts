@@ -92,6 +92,7 @@ export async function insertStatusPauses({ database, unit, now, today }: UnitCon
       insert into enrolment_pauses (unit_id, enrolment_id, start_date, billing, created_at)
       select enrolments.unit_id, enrolments.id, ${startDate}, 'keep', ${now}
       from enrolments join people on people.id = enrolments.student_id and people.status = 'paused'
+      join classes on classes.id = enrolments.class_id and not classes.is_private
       where enrolments.unit_id = ${unit.id} and student_id = any(${studentIds}::uuid[])
         and enrolments.status = 'active' and not exists (
           select from enrolment_pauses as pauses

@@ -20,6 +20,7 @@ export function findUninvoicedEnrolments({ database, unit, today }: UnitContext,
     .where('enrolments.unitId', '=', unit.id)
     .where('enrolments.studentId', '=', studentId)
     .where('enrolments.status', '=', 'active')
+    .where('classes.isPrivate', '=', false)
     .where('enrolments.billingMode', '=', 'course')
     .where('enrolments.transferredToClassId', 'is', null)
     .where(

@@ -16,7 +16,7 @@ function selectRiskReasons(context: RequestContext) {
     select json_agg(reasons order by position, class_name) as reasons from (
       select measures.position, measures.type, measures.value, classes.name as class_name
       from enrolments
-      join classes on classes.id = enrolments.class_id
+      join classes on classes.id = enrolments.class_id and not classes.is_private
       cross join lateral (values
         (1, 'absence_streak', ${countConsecutiveAbsences('people.id', 'classes.id')}),
         (2, 'low_attendance', (select attendance_pct from ${selectResultAttendance(context)} as counts)),

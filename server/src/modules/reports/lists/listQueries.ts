@@ -52,6 +52,7 @@ export function findClassMembers(context: UnitContext, classId?: string) {
     .leftJoin('people as teachers', 'teachers.id', 'classes.teacherId')
     .select(['classes.name as className', 'teachers.fullName as teacherName'])
     .select(['enrolments.startDate', 'enrolments.endDate'])
+    .where('classes.isPrivate', '=', false)
     .where('enrolments.status', '<>', 'cancelled')
     .where((where) => (classId ? where('classes.id', '=', classId) : where('classes.closedAt', 'is', null)))
     .orderBy('classes.searchName')

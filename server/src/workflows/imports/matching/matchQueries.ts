@@ -75,6 +75,7 @@ export function findClassRosters(context: UnitContext) {
       selectStudentIds(`enrolments.status <> 'active'`).as('formerStudentIds'),
     ])
     .where('classes.unitId', '=', unit.id)
+    .where('classes.isPrivate', '=', false)
     .groupBy('classes.id')
     .execute();
 }

@@ -1,0 +1,1 @@
+export { PackageScreen as default } from '@/modules/hourPackages/screens/PackageScreen';

@@ -1,0 +1,1 @@
+export { RequestLessonScreen as default } from '@/modules/hourPackages/screens/RequestLessonScreen';

@@ -1,0 +1,1 @@
+export { BookLessonScreen as default } from '@/modules/hourPackages/screens/BookLessonScreen';

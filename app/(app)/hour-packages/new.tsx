@@ -1,0 +1,1 @@
+export { SellPackageScreen as default } from '@/modules/hourPackages/screens/SellPackageScreen';

@@ -1,0 +1,1 @@
+export { NoticePeriodScreen as default } from '@/modules/hourPackages/screens/NoticePeriodScreen';

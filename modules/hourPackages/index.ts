@@ -1,0 +1,2 @@
+export { LessonRequests } from './components/LessonRequests';
+export { FamilyPackages, StudentPackages, TeacherPackages } from './components/PackageSections';

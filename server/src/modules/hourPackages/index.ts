@@ -1,0 +1,2 @@
+export { syncCancelRequest } from './requests/requestService.js';
+export { releaseStudentPackages } from './settlementService.js';
