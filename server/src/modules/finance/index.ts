@@ -25,7 +25,12 @@ export { billNewEnrolment, billNewEnrolments, planFirstInvoice } from './billing
 export { selectOverdueInstallments } from './delinquency/delinquencyQueries.js';
 export type { DelinquentStudent } from './delinquency/delinquencySchemas.js';
 export { getDelinquencyReport } from './delinquency/delinquencyService.js';
-export { createExpense, deleteExpense, deleteStatementExpense } from './expenses/expenseService.js';
+export {
+  createExpense,
+  createStatementExpenses,
+  deleteExpense,
+  deleteStatementExpense,
+} from './expenses/expenseService.js';
 export { assertCanLowerDebt } from './financeAccess.js';
 export { getInvoice } from './invoices/invoiceReadService.js';
 export {

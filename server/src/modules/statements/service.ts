@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Context, UnitContext } from '../../context.js';
+import type { Context } from '../../context.js';
 import { ConflictError } from '../../errors/httpErrors.js';
-import { assertExpectedAmount, formatAmount, sumAmounts } from '../../values/money.js';
+import { formatAmount, sumAmounts } from '../../values/money.js';
 import { insertStatementLines, insertStatements, type NewStatement, type Statement } from './queries.js';
 
 /**
@@ -24,16 +24,4 @@ export async function issueUnitStatements(
   }
   await insertStatementLines(context, values);
   return [firstStatement, ...otherStatements];
-}
-
-/** Issues a statement of the context's unit. Throws 409 `amount_changed` when its total is not `expectedAmount`. */
-export async function issueStatement(
-  context: UnitContext,
-  newStatement: NewStatement,
-  expectedAmount?: string,
-): Promise<Statement> {
-  const { id: unitId, currency } = context.unit;
-  const [statement] = await issueUnitStatements(context, [{ ...newStatement, unitId, currency }]);
-  assertExpectedAmount(statement.total, expectedAmount, currency);
-  return statement;
 }

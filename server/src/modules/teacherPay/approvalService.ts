@@ -3,10 +3,10 @@ import type { UnitContext } from '../../context.js';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { addCalendarDays, formatMonth, getNextMonthStart } from '../../values/dates.js';
-import { AMOUNT_LIMIT } from '../../values/money.js';
-import { createExpense, deleteStatementExpense, resolveOpenDate } from '../finance/index.js';
+import { AMOUNT_LIMIT, assertExpectedAmount } from '../../values/money.js';
+import { createStatementExpenses, deleteStatementExpense } from '../finance/index.js';
 import { createNotifications, withdrawNotifications } from '../notifications/index.js';
-import { deleteStatement, findStatements, issueStatement, type Statement } from '../statements/index.js';
+import { deleteStatement, findStatements, issueUnitStatements, type Statement } from '../statements/index.js';
 import type { PayLineRow } from './lineQueries.js';
 import {
   getPayMonth,
@@ -18,7 +18,7 @@ import {
   type TeacherMonth,
 } from './monthService.js';
 import type { ApprovePayInput, ApprovePayrollInput, Payroll, PayStatement } from './schemas.js';
-import { recordPayActivity } from './teacherService.js';
+import { recordPayActivities, recordPayActivity } from './teacherService.js';
 
 function getNotificationKey(statementId: string): string {
   return `pay_approved:${statementId}`;
@@ -29,20 +29,33 @@ function omitStudentName(line: PayLineRow): PayLineRow {
   return line.type === 'private' || line.type === 'missed' ? { ...line, description: null } : line;
 }
 
-/** Dated the month's last day, or today while the month runs. In a locked period it takes the first open date. */
-async function recordExpense(context: UnitContext, statement: Statement, teacherName: string): Promise<void> {
+interface Approval extends TeacherMonth {
+  expectedAmount?: string;
+}
+
+interface IssuedPay {
+  statement: Statement;
+  teacher: TeacherMonth['teacher'];
+}
+
+/** Dated the month's last day, or today while the month runs. A total of 0 has no expense. */
+function recordExpenses(context: UnitContext, month: string, issuedPays: IssuedPay[]): Promise<void> {
   const { language } = context.unit;
-  const monthEnd = addCalendarDays(getNextMonthStart(`${statement.month}-01`), -1);
-  await createExpense(context, {
-    statementId: statement.id,
+  const monthEnd = addCalendarDays(getNextMonthStart(`${month}-01`), -1);
+  return createStatementExpenses(context, {
     category: getTranslator(language, 'teacherPay')('expenseCategory'),
-    amount: statement.total,
-    date: await resolveOpenDate(context, monthEnd < context.today ? monthEnd : context.today),
-    note: `${teacherName} · ${formatMonth(monthEnd, language)}`,
+    date: monthEnd < context.today ? monthEnd : context.today,
+    entries: issuedPays
+      .filter(({ statement }) => new Big(statement.total).gt(0))
+      .map(({ statement, teacher }) => ({
+        statementId: statement.id,
+        amount: statement.total,
+        note: `${teacher.fullName} · ${formatMonth(monthEnd, language)}`,
+      })),
   });
 }
 
-function assertApprovable(context: UnitContext, { payMonth, lines }: TeacherMonth): void {
+function assertApprovable(context: UnitContext, { payMonth, lines, expectedAmount }: Approval): void {
   const { teacherId, month, total, statementId, unratedLessons } = payMonth;
   if (!hasMonthStarted(context, month)) {
     throw new InvalidFieldError('month', 'future_date', `month ${month} has not started`);
@@ -53,59 +66,69 @@ function assertApprovable(context: UnitContext, { payMonth, lines }: TeacherMont
       `no lesson of teacherId ${teacherId} in month ${month} has a rate`,
     );
   }
+  assertExpectedAmount(total, expectedAmount, context.unit.currency);
   if (AMOUNT_LIMIT.lte(total)) {
     throw new InvalidFieldError('month', 'too_big', `total ${total} must be below ${AMOUNT_LIMIT.toFixed()}`);
   }
 }
 
-async function approveMonth(
-  context: UnitContext,
-  teacherMonth: TeacherMonth,
-  expectedAmount?: string,
-): Promise<string> {
-  assertApprovable(context, teacherMonth);
-  const { teacher, payMonth, lines } = teacherMonth;
-  const { month } = payMonth;
-  const statement = await issueStatement(
+/** Approves all of `approvals` or none, in a fixed number of statements. Returns the first statement's id. */
+async function approveMonths(context: UnitContext, month: string, approvals: Approval[]): Promise<string> {
+  const { id: unitId, currency } = context.unit;
+  for (const approval of approvals) assertApprovable(context, approval);
+  const statements = await issueUnitStatements(
     context,
-    { kind: 'pay', teacherId: teacher.id, month, lines: lines.map(omitStudentName) },
-    expectedAmount,
+    approvals.map(({ teacher, lines }) => ({
+      kind: 'pay',
+      unitId,
+      currency,
+      month,
+      teacherId: teacher.id,
+      lines: lines.map(omitStudentName),
+    })),
   );
-  const amount = statement.total;
-  if (new Big(amount).gt(0)) await recordExpense(context, statement, teacher.fullName);
-  await recordPayActivity(context, 'pay_approved', teacher, { amount, month });
-  await createNotifications(context, [
-    {
+  const issuedPays = approvals.flatMap(({ teacher }) =>
+    statements
+      .filter(({ teacherId }) => teacherId === teacher.id)
+      .map((statement) => ({ statement, teacher })),
+  );
+  await recordExpenses(context, month, issuedPays);
+  await recordPayActivities(
+    context,
+    'pay_approved',
+    issuedPays.map(({ statement, teacher }) => ({ teacher, values: { amount: statement.total, month } })),
+  );
+  await createNotifications(
+    context,
+    issuedPays.map(({ statement, teacher }) => ({
       kind: 'pay_approved',
       eventKey: getNotificationKey(statement.id),
       audience: { teacherIds: [teacher.id] },
-      parameters: { amount, month },
+      parameters: { amount: statement.total, month },
       record: { type: 'pay', id: statement.id },
-    },
-  ]);
-  return statement.id;
+    })),
+  );
+  return statements[0].id;
 }
 
 export async function approvePay(
   context: UnitContext,
   { teacherId, month, expectedAmount }: ApprovePayInput,
 ): Promise<PayStatement> {
-  const id = await approveMonth(context, await loadTeacherMonth(context, teacherId, month), expectedAmount);
+  const teacherMonth = await loadTeacherMonth(context, teacherId, month);
+  const id = await approveMonths(context, month, [{ ...teacherMonth, expectedAmount }]);
   return { ...(await getPayMonth(context, teacherId, month)), id };
 }
 
-/** Approves all of `approvals`, or none. */
-export async function approvePayroll(
-  context: UnitContext,
-  { month, approvals }: ApprovePayrollInput,
-): Promise<Payroll> {
-  const teacherMonths = await loadTeacherMonths(context, month);
-  for (const { teacherId, expectedAmount } of approvals) {
+export async function approvePayroll(context: UnitContext, input: ApprovePayrollInput): Promise<Payroll> {
+  const teacherMonths = await loadTeacherMonths(context, input.month);
+  const approvals = input.approvals.map(({ teacherId, expectedAmount }) => {
     const teacherMonth = teacherMonths.find(({ teacher }) => teacher.id === teacherId);
     if (!teacherMonth) throw new NotFoundError('teacher', teacherId);
-    await approveMonth(context, teacherMonth, expectedAmount);
-  }
-  return getPayroll(context, month);
+    return { ...teacherMonth, expectedAmount };
+  });
+  await approveMonths(context, input.month, approvals);
+  return getPayroll(context, input.month);
 }
 
 export async function getPayStatement(context: UnitContext, id: string): Promise<PayStatement> {

@@ -4,7 +4,8 @@ import { toPage, type Page } from '../../../http/pagination.js';
 import { formatAmount, parsePositiveAmount, sumAmounts } from '../../../values/money.js';
 import { recordActivity, type Activity } from '../../activity/index.js';
 import { deleteFiles } from '../../files/index.js';
-import { assertPeriodOpen } from '../periodLock.js';
+import { assertPeriodOpen, resolveOpenDate } from '../periodLock.js';
+import { createExpenses } from './bulkService.js';
 import {
   deleteExpenseRow,
   findCategorySpelling,
@@ -77,10 +78,7 @@ function assertNoStatement({ id, statementId }: Expense): void {
   }
 }
 
-export async function createExpense(
-  context: UnitContext,
-  input: CreateExpenseInput & { statementId?: string },
-): Promise<Expense> {
+export async function createExpense(context: UnitContext, input: CreateExpenseInput): Promise<Expense> {
   const date = input.date ?? context.today;
   await assertPeriodOpen(context, date);
   const row = await insertExpense(context, {
@@ -88,7 +86,6 @@ export async function createExpense(
     amount: parseExpenseAmount(context, input.amount),
     date,
     note: input.note,
-    statementId: input.statementId,
     ...(input.repeatsMonthly && createRepeatSchedule(context, date)),
   });
   await recordExpenseActivity(context, 'expense_created', row);
@@ -133,6 +130,23 @@ export async function deleteExpense(context: UnitContext, id: string): Promise<v
   const expense = await getExpense(context, id);
   assertNoStatement(expense);
   await removeExpense(context, expense);
+}
+
+interface StatementExpenses {
+  category: string;
+  /** A locked date is replaced by the first open one. */
+  date: string;
+  entries: { statementId: string; amount: string; note: string }[];
+}
+
+export async function createStatementExpenses(context: UnitContext, input: StatementExpenses): Promise<void> {
+  if (input.entries.length === 0) return;
+  const category = await resolveCategory(context, input.category);
+  const date = await resolveOpenDate(context, input.date);
+  await createExpenses(
+    context,
+    input.entries.map((entry) => ({ ...entry, category, date })),
+  );
 }
 
 /** A statement with a total of 0 has no expense. */

@@ -1,9 +1,9 @@
 import { createAllUnitContexts } from '../../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../../context.js';
 import { addCalendarDays, getNextDueDate } from '../../../values/dates.js';
-import { recordActivities } from '../../activity/index.js';
 import { findPeriodLock } from '../periodLock.js';
-import { clearDueRepeats, findDueRepeats, insertExpenses } from './expenseQueries.js';
+import { createExpenses } from './bulkService.js';
+import { clearDueRepeats, findDueRepeats } from './expenseQueries.js';
 
 interface RepeatSchedule {
   repeatsOn: string | null;
@@ -34,7 +34,7 @@ function listOccurrences(
 }
 
 async function repeatUnitExpenses(context: UnitContext): Promise<void> {
-  const { unit, today } = context;
+  const { today } = context;
   const originals = await findDueRepeats(context);
   if (originals.length === 0) return;
   await clearDueRepeats(context);
@@ -46,17 +46,7 @@ async function repeatUnitExpenses(context: UnitContext): Promise<void> {
       date: lock && date <= lock.lockedThrough ? lock.openDate : date,
     })),
   );
-  const expenses = await insertExpenses(context, copies);
-  await recordActivities(
-    context,
-    expenses.map(({ id, category, amount }) => ({
-      type: 'expense_created',
-      parameters: { category, amount, currency: unit.currency },
-      unitId: unit.id,
-      entity: 'expense',
-      entityId: id,
-    })),
-  );
+  await createExpenses(context, copies);
 }
 
 /** Copies each monthly expense whose day has come. */
