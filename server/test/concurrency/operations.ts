@@ -4,6 +4,7 @@ import { reportPayment } from '../../src/modules/checkout/notices/noticeService.
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
 import { createOfxFile, createTestStatement } from '../factories/bankStatements.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
+import { createPriceChange, createTestCourse } from '../factories/courses.js';
 import { createTestDocument, createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postTestBooking, sellTestPackage } from '../factories/hourPackages.js';
@@ -211,6 +212,21 @@ export const operations = {
     ['enrolled'],
     ({ admin }, classId) => admin.post(`/classes/${classId}/reopen`),
     prepareClosedClass,
+  ),
+  tieClassToCourse: defineOperation(
+    ['enrolled'],
+    ({ admin, classId }, course) => admin.patch(`/classes/${classId}`, { courseId: course.id }),
+    ({ admin }) => createTestCourse(admin, { topics: ['Greetings'], passingGrade: 5 }),
+  ),
+  changeCoursePrice: defineOperation(
+    ['enrolled'],
+    ({ admin, classId }, course) =>
+      admin.post(`/courses/${course.id}/prices`, { ...createPriceChange('2020-01-01', '777.00'), classIds: [classId] }),
+    async ({ admin, classId }) => {
+      const course = await createTestCourse(admin);
+      await readBody(admin.patch(`/classes/${classId}`, { courseId: course.id }));
+      return course;
+    },
   ),
   renewClass: defineOperation(
     ['enrolled'],

@@ -118,6 +118,14 @@ test("closing uses the course's pass mark, and the unit's for the one that it om
   });
 });
 
+test("the transcript states the course's pass mark", async () => {
+  const { admin, courseId } = await createCourseFixture({ passingGrade: 8.5 });
+  const { id: classId } = await createTestCourseClass(admin, courseId);
+  const { studentId } = await createTestEnrolment(admin, { classId });
+  const { items } = await readBody(admin.get(`/students/${studentId}/transcript`));
+  expect(items).toMatchObject([{ passingGrade: 8.5, minimumAttendancePct: null }]);
+});
+
 test('editing a course changes neither the topics nor the pass marks of its class', async () => {
   const { admin, courseId } = await createCourseFixture({ passingGrade: 8.5 });
   const { id } = await createTestCourseClass(admin, courseId);

@@ -53,7 +53,8 @@ interface TranscriptCardProps extends PropsWithChildren {
 export function TranscriptCard({ item, transcript, children }: TranscriptCardProps): ReactElement {
   const { t } = useTranslation('grades');
   const { formatDateRange, formatPercent, formatScore } = useFormatter();
-  const { passingGrade, minimumAttendancePct } = transcript;
+  const passingGrade = item.passingGrade ?? transcript.passingGrade;
+  const minimumAttendancePct = item.minimumAttendancePct ?? transcript.minimumAttendancePct;
   const outcome = item.isTransferred ? 'transferred' : (item.result ?? item.status);
   const period = formatDateRange(item.startDate, item.endDate);
 

@@ -18,6 +18,7 @@ export const grades = {
     failed: 'Not passed',
     empty: 'This student has not been enrolled in a class.',
     provisional: '* Provisional: some assessments have no score yet.',
+    classScale: '{{className}} requires a grade of {{grade}} and {{attendance}} attendance.',
     scale: 'Grades run from 0 to 10. Passing requires a grade of {{grade}} and {{attendance}} attendance.',
   },
 };

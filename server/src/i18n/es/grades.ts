@@ -20,6 +20,7 @@ export const grades: typeof english = {
     failed: 'No aprobado',
     empty: 'No hay matrículas en este historial.',
     provisional: '* Provisional: algunas evaluaciones aún no tienen nota.',
+    classScale: '{{className}} exige un {{grade}} y un {{attendance}} de asistencia.',
     scale:
       'Las notas van de 0 a 10. Para aprobar se necesita un {{grade}} y un {{attendance}} de asistencia.',
   },

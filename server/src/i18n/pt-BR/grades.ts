@@ -20,6 +20,7 @@ export const grades: typeof english = {
     failed: 'Reprovado(a)',
     empty: 'Não há matrículas neste histórico.',
     provisional: '* Provisória: algumas avaliações ainda não têm nota.',
+    classScale: '{{className}} exige nota {{grade}} e {{attendance}} de frequência.',
     scale: 'As notas vão de 0 a 10. A aprovação exige nota {{grade}} e {{attendance}} de frequência.',
   },
 };

@@ -136,6 +136,9 @@ const transcriptItemSchema = z
     attendancePct: z.number().nullable(),
     attendedCount: z.number(),
     heldCount: z.number(),
+    /** The class's own pass marks. Null when the transcript's apply. */
+    passingGrade: z.number().nullable(),
+    minimumAttendancePct: z.number().nullable(),
   })
   .meta({ id: 'TranscriptItem' });
 export type TranscriptItem = z.infer<typeof transcriptItemSchema>;

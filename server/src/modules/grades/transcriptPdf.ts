@@ -48,6 +48,12 @@ export function defineTranscriptPdf(
       attendance: formatPct(transcript.minimumAttendancePct),
     }),
   ];
+  for (const item of transcript.items) {
+    const grade = item.passingGrade ?? transcript.passingGrade;
+    const attendancePct = item.minimumAttendancePct ?? transcript.minimumAttendancePct;
+    if (grade === transcript.passingGrade && attendancePct === transcript.minimumAttendancePct) continue;
+    notes.push(t('classScale', { className: item.className, grade: formatGrade(grade), attendance: formatPct(attendancePct) }));
+  }
   if (transcript.items.some((item) => item.isProvisional)) notes.unshift(t('provisional'));
 
   return {

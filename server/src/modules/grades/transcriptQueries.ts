@@ -109,7 +109,10 @@ export function findTranscript(context: UnitContext, studentId: string) {
       coalesce(sum(class_held_count), 0)::int as held_count,
       ${calculateAttendancePct(sql`sum(class_attended_count)`, sql`sum(class_held_count)`)} as attendance_pct,
       round(avg(exact_final_grade), 1)::float8 as average_grade
-    from (${selectTranscriptRows(context, studentId)}) as items)`;
+    from (
+      select results.*, classes.passing_grade, classes.minimum_attendance_pct
+      from (${selectTranscriptRows(context, studentId)}) as results left join classes on classes.id = results.class_id
+    ) as items)`;
   return selectVisiblePeople(context)
     .innerJoin('settings', 'settings.unitId', 'people.unitId')
     .crossJoin(totals.as('totals'))
