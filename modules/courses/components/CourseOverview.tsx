@@ -31,11 +31,25 @@ export function CourseOverview({ course }: { course: Schemas['Course'] }): React
       />
       {!isAvailable && <Notice tone="warning" icon="archive-outline" message={t('unavailable')} />}
       <Row gap="sm" align="stretch" wraps>
-<StatTile label={t('hours')} value={formatNumber(course.hours)} caption={t('seats', { count: course.capacity })} />
-{passingGrade !== null && <StatTile label={t('grade')} value={formatNumber(passingGrade)} caption={t('toPass')} />}
-{minimumAttendancePct !== null && <StatTile label={t('attendance')} value={formatPercent(minimumAttendancePct)} caption={t('toPass')} />}
-{passingGrade === null && minimumAttendancePct === null && <StatTile label={t('passMarks')} value={t('schoolDefault')} />}
-</Row>
+        <StatTile
+          label={t('hours')}
+          value={formatNumber(course.hours)}
+          caption={t('seats', { count: course.capacity })}
+        />
+        {passingGrade !== null && (
+          <StatTile label={t('grade')} value={formatNumber(passingGrade)} caption={t('toPass')} />
+        )}
+        {minimumAttendancePct !== null && (
+          <StatTile
+            label={t('attendance')}
+            value={formatPercent(minimumAttendancePct)}
+            caption={t('toPass')}
+          />
+        )}
+        {passingGrade === null && minimumAttendancePct === null && (
+          <StatTile label={t('passMarks')} value={t('schoolDefault')} />
+        )}
+      </Row>
       {nextCourse && (
         <RowGroup>
           <ListRow

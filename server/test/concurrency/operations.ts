@@ -221,7 +221,10 @@ export const operations = {
   changeCoursePrice: defineOperation(
     ['enrolled'],
     ({ admin, classId }, course) =>
-      admin.post(`/courses/${course.id}/prices`, { ...createPriceChange('2020-01-01', '777.00'), classIds: [classId] }),
+      admin.post(`/courses/${course.id}/prices`, {
+        ...createPriceChange('2020-01-01', '777.00'),
+        classIds: [classId],
+      }),
     async ({ admin, classId }) => {
       const course = await createTestCourse(admin);
       await readBody(admin.patch(`/classes/${classId}`, { courseId: course.id }));

@@ -52,7 +52,13 @@ export function defineTranscriptPdf(
     const grade = item.passingGrade ?? transcript.passingGrade;
     const attendancePct = item.minimumAttendancePct ?? transcript.minimumAttendancePct;
     if (grade === transcript.passingGrade && attendancePct === transcript.minimumAttendancePct) continue;
-    notes.push(t('classScale', { className: item.className, grade: formatGrade(grade), attendance: formatPct(attendancePct) }));
+    notes.push(
+      t('classScale', {
+        className: item.className,
+        grade: formatGrade(grade),
+        attendance: formatPct(attendancePct),
+      }),
+    );
   }
   if (transcript.items.some((item) => item.isProvisional)) notes.unshift(t('provisional'));
 
