@@ -1,8 +1,8 @@
-import { createEmptySchool, getSchoolDate } from '../support/api';
+import { createEmptySchool, getPreviousMonth } from '../support/api';
 import { findButton, findText } from '../support/app';
 import { defineScreens } from '../support/defineScreens';
 
-const lastMonth = getSchoolDate(-Number(getSchoolDate().slice(8))).slice(0, 7);
+const lastMonth = getPreviousMonth();
 
 function createUnitPath(unitName: string, buildPath: (unitId: string) => string) {
   return async (account) => buildPath((await account.get(`/units?search=${unitName}`)).items[0].id);

@@ -73,3 +73,8 @@ export function getSchoolDate(dayOffset = 0) {
     timeZone: 'America/Sao_Paulo',
   });
 }
+
+/** The month before São Paulo's current one, as YYYY-MM. */
+export function getPreviousMonth() {
+  return getSchoolDate(-Number(getSchoolDate().slice(8))).slice(0, 7);
+}
