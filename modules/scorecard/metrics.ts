@@ -8,7 +8,6 @@ import { useSession } from '@/common/session/useSession';
 export type MetricName = Schemas['ScorecardMetricName'];
 
 export const rateNames = ['renewal', 'seats', 'overdue', 'conversion'] as const;
-export type RateName = (typeof rateNames)[number];
 
 /** The unit and the month that a scorecard screen shows. */
 export interface ScorecardScope {

@@ -9,8 +9,8 @@ CREATE TABLE scorecard_targets (
 );
 
 CREATE INDEX enrolments_ended_idx ON enrolments (unit_id, end_date) WHERE end_date IS NOT NULL;
-CREATE INDEX enrolments_dates_idx ON enrolments (unit_id, class_id) INCLUDE (start_date, end_date, status, id)
-  WHERE voided_at IS NULL;
+CREATE INDEX enrolments_dates_idx ON enrolments (unit_id, class_id)
+  INCLUDE (id, student_id, start_date, end_date, status, transferred_to_class_id) WHERE voided_at IS NULL;
 CREATE INDEX invoices_tuition_idx ON invoices (unit_id, enrolment_id) INCLUDE (billed_month)
   WHERE kind = 'tuition' AND status <> 'cancelled';
 CREATE INDEX installments_paid_late_idx ON installments (unit_id, paid_at) INCLUDE (due_date, student_id)

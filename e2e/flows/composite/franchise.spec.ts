@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { createEmptySchool, getPreviousMonth, logInAsDemo } from '../../support/api';
-import { findButton, findField, findText, openApp, openOtherDevice, pressConfirmationButton } from '../../support/app';
+import {
+  findButton,
+  findField,
+  findText,
+  openApp,
+  openOtherDevice,
+  pressConfirmationButton,
+} from '../../support/app';
 
 test("a franchisor sets terms and issues a statement, which the unit's admin finds in the credit ledger", async ({
   page,
@@ -8,7 +15,12 @@ test("a franchisor sets terms and issues a statement, which the unit's admin fin
 }) => {
   const admin = await createEmptySchool();
   const { payerId } = await admin.post('/people', { kind: 'student', fullName: 'Lia Prado' });
-  await admin.post('/receipts', { payerId, amount: '5000', method: 'pix', receivedOn: `${getPreviousMonth()}-15` });
+  await admin.post('/receipts', {
+    payerId,
+    amount: '5000',
+    method: 'pix',
+    receivedOn: `${getPreviousMonth()}-15`,
+  });
   await openApp(page, await logInAsDemo('franchisor'), `/units/${admin.unitId}`);
 
   await findButton(page, /Royalties/).click();

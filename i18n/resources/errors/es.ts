@@ -151,7 +151,7 @@ export const errors: typeof english = {
   installment_paid: 'Esta cuota ya está pagada.',
   month_not_ended: 'Este mes aún no ha terminado. Emítelo cuando termine.',
   royalty_month_issued: 'La liquidación de ese mes ya se emitió. Elige un mes posterior.',
-  royalty_terms_missing: 'Esta unidad no tiene condiciones de regalías para ese mes.',
+  royalty_terms_missing: 'Esta sede no tiene condiciones de regalías para ese mes.',
   statement_out_of_order: 'Un mes anterior aún no tiene liquidación. Emítela primero.',
   insufficient_credit: 'Crédito insuficiente. A {{unitName}} le faltan {{shortfallAmount}}.',
   internal_error: 'Algo falló de nuestro lado. Reintenta en un momento.',

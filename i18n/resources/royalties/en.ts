@@ -67,7 +67,7 @@ export const royalties = {
     from: 'From {{month}}',
     royalty: '{{pct}}% royalty',
     marketing: '{{pct}}% marketing',
-    minimum: 'minimum {{amount}}',
+    minimum: 'min. {{amount}}',
     royaltyPct: 'Royalty (%)',
     marketingPct: 'Marketing fund (%)',
     minimumAmount: 'Minimum royalty',

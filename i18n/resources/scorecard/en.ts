@@ -8,7 +8,7 @@ export const scorecard = {
   noRecords: 'Nothing in this month',
   uninvoiced_one: '{{count}} student attends with no invoice',
   uninvoiced_other: '{{count}} students attend with no invoice',
-  left_zero: 'No student left',
+  left_zero: 'Nobody left a class',
   left_one: '{{count}} student left',
   left_other: '{{count}} students left',
   metrics: {
@@ -20,7 +20,7 @@ export const scorecard = {
       target: 'Renewed, at least (%)',
       definition:
         'Students who finished a class in the last six months, and whether they began another within 120 days.',
-      date: 'ended {{date}}',
+      date: 'Ended {{date}}',
       met: 'Renewed',
       unmet: 'Not renewed',
     },
@@ -29,7 +29,7 @@ export const scorecard = {
       title: 'Students who left',
       definition:
         'Students who left a class before its end, with their last day in this month. Transfers don’t count.',
-      date: 'last day {{date}}',
+      date: 'Last day {{date}}',
     },
     seats: {
       label: 'Seats filled',
@@ -65,7 +65,7 @@ export const scorecard = {
       title: 'No invoice',
       definition:
         'Students who came to a lesson this month in a class for which they have no tuition invoice.',
-      date: 'last came {{date}}',
+      date: 'Last came {{date}}',
     },
   },
   targets: {
@@ -80,7 +80,7 @@ export const scorecard = {
   margins: {
     title: 'Class margins',
     summary: 'Tuition less teacher pay',
-    amounts: '{{tuition}} tuition · {{pay}} pay',
+    amounts: 'Tuition {{tuition}}\nTeacher {{pay}}',
     definition: 'Each lesson given earns its share of the class’s invoiced tuition, paid or not.',
     unrated_one: '{{count}} lesson has no pay rate',
     unrated_other: '{{count}} lessons have no pay rate',

@@ -22,7 +22,7 @@ export const scorecard: typeof english = {
       target: 'Renovación, al menos (%)',
       definition:
         'Alumnos que terminaron un grupo en los últimos seis meses, y si empezaron otro en 120 días.',
-      date: 'terminó el {{date}}',
+      date: 'Terminó el {{date}}',
       met: 'Renovó',
       unmet: 'No renovó',
     },
@@ -31,7 +31,7 @@ export const scorecard: typeof english = {
       title: 'Bajas de alumnos',
       definition:
         'Alumnos que dejaron un grupo antes de su fin, con su último día en este mes. Los traslados no cuentan.',
-      date: 'último día {{date}}',
+      date: 'Último día {{date}}',
     },
     seats: {
       label: 'Ocupación',
@@ -65,7 +65,7 @@ export const scorecard: typeof english = {
       label: 'Sin factura',
       title: 'Sin factura',
       definition: 'Alumnos que vinieron a una clase este mes en un grupo por el que no tienen factura.',
-      date: 'vino el {{date}}',
+      date: 'Vino el {{date}}',
     },
   },
   targets: {
@@ -80,7 +80,7 @@ export const scorecard: typeof english = {
   margins: {
     title: 'Margen por grupo',
     summary: 'Cuotas menos el pago a profesores',
-    amounts: '{{tuition}} de cuotas · {{pay}} de profesor',
+    amounts: 'Cuotas {{tuition}}\nProfesor {{pay}}',
     definition: 'Cada clase impartida aporta su parte de las cuotas facturadas del grupo, pagadas o no.',
     unrated_one: '{{count}} clase sin tarifa',
     unrated_other: '{{count}} clases sin tarifa',
@@ -88,7 +88,7 @@ export const scorecard: typeof english = {
   },
   network: {
     menu: 'Exportar y metas',
-    allUnits: 'Para todas las unidades',
+    allUnits: 'Para todas las sedes',
     views: {
       royalties: 'Regalías',
       retention: 'Retención',

@@ -22,7 +22,7 @@ export const scorecard: typeof english = {
       target: 'Renovação, no mínimo (%)',
       definition:
         'Alunos que concluíram uma turma nos últimos seis meses, e se começaram outra em até 120 dias.',
-      date: 'terminou em {{date}}',
+      date: 'Terminou em {{date}}',
       met: 'Renovou',
       unmet: 'Não renovou',
     },
@@ -31,7 +31,7 @@ export const scorecard: typeof english = {
       title: 'Alunos que saíram',
       definition:
         'Alunos que saíram de uma turma antes do fim, com o último dia neste mês. Transferências não contam.',
-      date: 'último dia {{date}}',
+      date: 'Último dia {{date}}',
     },
     seats: {
       label: 'Ocupação',
@@ -66,7 +66,7 @@ export const scorecard: typeof english = {
       title: 'Sem fatura',
       definition:
         'Alunos que vieram a uma aula neste mês em uma turma para a qual não têm fatura de mensalidade.',
-      date: 'veio em {{date}}',
+      date: 'Veio em {{date}}',
     },
   },
   targets: {
@@ -81,7 +81,7 @@ export const scorecard: typeof english = {
   margins: {
     title: 'Margem por turma',
     summary: 'Mensalidades menos o pagamento dos professores',
-    amounts: '{{tuition}} de mensalidades · {{pay}} de professor',
+    amounts: 'Faturado {{tuition}}\nProfessor {{pay}}',
     definition: 'Cada aula dada rende sua parte das mensalidades faturadas da turma, pagas ou não.',
     unrated_one: '{{count}} aula sem valor por hora',
     unrated_other: '{{count}} aulas sem valor por hora',

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import type { Schemas } from '@/common/api/types';
+import type { ButtonProps } from '@/common/components/controls/Button';
 import { RowGroup } from '@/common/components/layout/Card';
 import { Column } from '@/common/components/layout/Layout';
 import { ScrollScreen } from '@/common/components/layout/Screen';
@@ -49,7 +50,7 @@ export function RoyaltiesScreen(): ReactElement {
   const query = useApiQuery('/units/{id}/royalties', { path: { id } });
   const [sheet, setSheet] = useState<{ editedTerms?: Schemas['RoyaltyTerms'] } | null>(null);
 
-  const createAddAction = (label: string) =>
+  const createAddAction = (label: string): ButtonProps | undefined =>
     canManage ? { label, needsConnection: true, onPress: () => setSheet({}) } : undefined;
 
   function renderContent({

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useApiMutation } from '@/common/api/hooks/useApiMutation';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { useShareDownload } from '@/common/api/hooks/useShareDownload';
@@ -15,6 +16,7 @@ import { toCalendarDate } from '@/common/format/calendar';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useMonths } from '@/common/hooks/useMonths';
 import { usePermissions } from '@/common/session/usePermissions';
+import { spacing } from '@/common/theme';
 import { RoyaltyTotalCard } from '../components/RoyaltyTotalCard';
 import { StatementBadge } from '../components/StatementBadge';
 import { BaseSection, ChargeSection } from '../components/StatementSections';
@@ -108,7 +110,13 @@ export function RoyaltyStatementScreen(): ReactElement {
     <ScrollScreen
       title={loadedStatement?.unitName ?? t('title')}
       subtitle={loadedStatement && formatMonth(loadedStatement.month)}
-      actions={loadedStatement && <StatementBadge statement={loadedStatement} />}
+      actions={
+        loadedStatement && (
+          <View style={styles.badge}>
+            <StatementBadge statement={loadedStatement} />
+          </View>
+        )
+      }
       footer={loadedStatement && renderFooter(loadedStatement)}
       isReadOnlyOffline={canManage}
     >
@@ -125,3 +133,5 @@ export function RoyaltyStatementScreen(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { paddingRight: spacing.md } });

@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
-import { Figure } from '@/common/components/content/Figure';
 import { Text } from '@/common/components/content/Text';
-import { BrandCard } from '@/common/components/layout/Card';
 import { Screen } from '@/common/components/layout/Screen';
 import { ListRow } from '@/common/components/lists/ListRow';
 import { PagedList } from '@/common/components/lists/PagedList';
@@ -12,6 +10,7 @@ import { RowValue } from '@/common/components/lists/RowValue';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useMonths } from '@/common/hooks/useMonths';
+import { AmountCard } from '@/modules/finance';
 import { MonthButton } from '../components/MonthButton';
 import { useScorecardScope } from '../metrics';
 
@@ -21,7 +20,7 @@ export function ClassMarginsScreen(): ReactElement {
   const { formatMonth } = useMonths();
   const { month } = useScorecardScope();
   const margins = useApiList('/reports/class-margins', { query: { month } });
-  const totals = margins.items.length > 0 ? margins.firstPage?.totals : undefined;
+  const page = margins.items.length > 0 ? margins.firstPage : undefined;
 
   const describeAmounts = ({
     tuitionAmount,
@@ -31,17 +30,14 @@ export function ClassMarginsScreen(): ReactElement {
     payAmount: string;
   }): string => t('margins.amounts', { tuition: formatMoney(tuitionAmount), pay: formatMoney(payAmount) });
 
-  const header = totals && (
+  const header = page && (
     <>
-      <BrandCard>
-        <Text variant="secondary" color="onBrandSecondary">
-          {t('margins.summary')}
-        </Text>
-        <Figure value={formatMoney(totals.margin)} color="onBrand" />
-        <Text variant="secondary" color="onBrandSecondary">
-          {describeAmounts(totals)}
-        </Text>
-      </BrandCard>
+      <AmountCard
+        label={t('margins.summary')}
+        amount={page.totals.margin}
+        currency={page.currency}
+        caption={describeAmounts(page.totals)}
+      />
       <Text variant="secondary" color="secondaryText">
         {t('margins.definition')}
       </Text>
@@ -69,7 +65,7 @@ export function ClassMarginsScreen(): ReactElement {
               row.unratedLessonCount > 0 ? t('margins.unrated', { count: row.unratedLessonCount }) : null
             }
             footnoteColor="warning"
-            lineCount={3}
+            lineCount={4}
             trailing={
               <RowValue
                 value={formatMoney(row.margin)}

@@ -12,7 +12,6 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { RowValue } from '@/common/components/lists/RowValue';
 import { EmptyState } from '@/common/feedback/EmptyState';
-import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useMonths } from '@/common/hooks/useMonths';
@@ -57,8 +56,8 @@ function RecordRow({ metric, record, onPress }: RecordProps & { onPress(): void 
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(className, detail)}
-      lineCount={2}
+      subtitle={[className, detail].filter(Boolean).join('\n')}
+      lineCount={3}
       leading={
         !isNarrow && (metric === 'seats' ? <IconTile icon="people-outline" /> : <Avatar name={name} />)
       }

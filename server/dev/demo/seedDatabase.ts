@@ -27,6 +27,7 @@ import { seedClosings } from './teaching/seedClosings.js';
 import { seedCourses } from './teaching/seedCourses.js';
 import { seedCoursework } from './teaching/seedCoursework.js';
 import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
+import { seedFormerStudents } from './teaching/seedFormerStudents.js';
 import { seedGrades } from './teaching/seedGrades.js';
 import { seedHourPackages } from './teaching/seedHourPackages.js';
 import { seedPauses } from './teaching/seedPauses.js';
@@ -66,6 +67,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedReminders(network);
   await seedInbox(network);
   await seedTeacherPay(network);
+  await seedFormerStudents(network);
   await seedRoyalties(network);
   await seedUsers(network);
   await seedTasks(network);

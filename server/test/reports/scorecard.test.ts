@@ -88,6 +88,16 @@ test("seats are those taken on each month's last day", async () => {
   expect(history.map(({ metrics }) => metrics.seats.pct)).toEqual([null, null, null, null, 50, 25]);
 });
 
+test('a closed class keeps the seats of those who finished it', async () => {
+  const { id: classId } = await createTestClass(admin, { capacity: 4, endDate: '2027-02-28' });
+  const { id } = await enrolStudent(classId);
+  await server.pool.query(
+    `UPDATE enrolments SET status = 'finished', result = 'passed', end_date = '2027-02-24' WHERE id = $1`,
+    [id],
+  );
+  expect((await getMetrics('2027-02')).seats.pct).toBe(25);
+});
+
 describe('overdue share', () => {
   test("equals the dashboard's in the current month", async () => {
     await createTestDebt(admin, '100.00', '2027-03-01');

@@ -42,7 +42,7 @@ export function UnitCard({ unit, month, view }: UnitCardProps): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <Row gap="sm" justify="space-between" wraps style={styles.heading}>
+      <Row justify="space-between" wraps style={styles.heading}>
         <Touchable onPress={() => router.push(`/units/${id}`)} style={[styles.control, styles.name]}>
           <Text variant="row" shrinks>
             {name}
@@ -107,7 +107,7 @@ export function UnitCard({ unit, month, view }: UnitCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  heading: { rowGap: 0 },
+  heading: { gap: 0, columnGap: spacing.sm },
   control: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
   name: { flexGrow: 1, flexShrink: 1 },
   metric: { flexGrow: 1, minWidth: '30%', minHeight: sizes.touchTarget },

@@ -40,19 +40,25 @@ const isOwnGroupEnrolment = sql`enrolments.unit_id = periods.unit_id and enrolme
 const periodStartTime = sql`(periods.start_date::timestamp at time zone periods.time_zone)`;
 const periodEndTime = sql`((periods.end_date + 1)::timestamp at time zone periods.time_zone)`;
 
-const hasRenewed = sql`exists (
-  select from enrolments as next
-  where next.student_id = enrolments.student_id and next.class_id <> enrolments.class_id and next.voided_at is null
-    and next.start_date - classes.end_date between ${EARLIEST_RENEWAL_DAY} and ${LATEST_RENEWAL_DAY}
-    and (next.end_date is null or next.end_date > greatest(next.start_date, classes.end_date)))`;
+/** `offset 0` makes this one scan for a hash join, rather than one index lookup for each student. */
+const nextEnrolments = sql`
+  select student_id, class_id, start_date, end_date from enrolments
+  where unit_id = periods.unit_id and voided_at is null
+    and start_date > (periods.end_date - ${RENEWAL_WINDOW})::date + ${EARLIEST_RENEWAL_DAY}
+  offset 0`;
 
 const renewalRecords = sql`
-  select ${selectRecord({ ...enrolmentColumns, count: hasRenewed, date: sql`classes.end_date` })}
+  select ${selectRecord({ ...enrolmentColumns, count: sql`count(next.student_id) > 0`, date: sql`classes.end_date` })}
   from classes join enrolments on enrolments.class_id = classes.id
+  left join (${nextEnrolments}) as next
+    on next.student_id = enrolments.student_id and next.class_id <> enrolments.class_id
+      and next.start_date - classes.end_date between ${EARLIEST_RENEWAL_DAY} and ${LATEST_RENEWAL_DAY}
+      and (next.end_date is null or next.end_date > greatest(next.start_date, classes.end_date))
   where classes.unit_id = periods.unit_id and ${isOwnGroupEnrolment}
-    and classes.end_date > periods.end_date - ${RENEWAL_WINDOW} and classes.end_date <= periods.end_date
+    and classes.end_date > (periods.end_date - ${RENEWAL_WINDOW})::date and classes.end_date <= periods.end_date
     and (enrolments.status = 'finished' or enrolments.status = 'active' and classes.end_date < periods.today
-      and coalesce(enrolments.end_date, classes.end_date) >= classes.end_date)`;
+      and coalesce(enrolments.end_date, classes.end_date) >= classes.end_date)
+  group by enrolments.student_id, enrolments.class_id, classes.end_date`;
 
 const leftRecords = sql`
   select distinct on (enrolments.student_id)
@@ -64,10 +70,11 @@ const leftRecords = sql`
   order by enrolments.student_id, leaving_reason is null, enrolments.end_date desc, enrolments.id`;
 
 const seatDate = sql`least(periods.end_date, classes.end_date)`;
+/** A finished enrolment ends on the last lesson, which can precede the class's last day. */
 const takenSeatCount = sql`(
   select count(*) from enrolments
   where unit_id = classes.unit_id and class_id = classes.id and voided_at is null and start_date <= ${seatDate}
-    and (end_date is null or end_date > ${seatDate} or end_date = ${seatDate} and status <> 'cancelled'))`;
+    and (end_date is null or status = 'finished' or end_date > ${seatDate} or end_date = ${seatDate} and status = 'active'))`;
 
 const seatRecords = sql`
   select ${selectRecord({ entityId: sql`classes.id`, count: takenSeatCount, total: sql`capacity` })}

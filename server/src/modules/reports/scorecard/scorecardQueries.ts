@@ -72,7 +72,7 @@ export async function findRecords(
   const { rows } = await sql<Omit<ScorecardRecord, 'entity'> & { share: number }>`
     select * from (
       select records.*, entities.name, (select name from classes where id = records.class_id) as class_name,
-        concat(entity_id, class_id, row_number() over (partition by entity_id, class_id)) as key,
+        concat(entity_id, class_id) as key,
         count::float8 / total as share
       from ${selectPeriods([period])}, lateral (${recordsByMetric[metric]}) as records
       join ${sourceByEntity[entity]} as entities on entities.id = records.entity_id
