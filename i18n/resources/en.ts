@@ -1,3 +1,4 @@
+export { absences } from './absences/en';
 export { activity } from './activity/en';
 export { announcements } from './announcements/en';
 export { attendance } from './attendance/en';
@@ -36,6 +37,7 @@ export { pauses } from './pauses/en';
 export { people } from './people/en';
 export { portal } from './portal/en';
 export { privacy } from './privacy/en';
+export { progress } from './progress/en';
 export { reminders } from './reminders/en';
 export { reports } from './reports/en';
 export { royalties } from './royalties/en';

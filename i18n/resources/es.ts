@@ -1,3 +1,4 @@
+export { absences } from './absences/es';
 export { activity } from './activity/es';
 export { announcements } from './announcements/es';
 export { attendance } from './attendance/es';
@@ -36,6 +37,7 @@ export { pauses } from './pauses/es';
 export { people } from './people/es';
 export { portal } from './portal/es';
 export { privacy } from './privacy/es';
+export { progress } from './progress/es';
 export { reminders } from './reminders/es';
 export { reports } from './reports/es';
 export { royalties } from './royalties/es';

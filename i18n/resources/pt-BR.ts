@@ -1,3 +1,4 @@
+export { absences } from './absences/pt-BR';
 export { activity } from './activity/pt-BR';
 export { announcements } from './announcements/pt-BR';
 export { attendance } from './attendance/pt-BR';
@@ -36,6 +37,7 @@ export { pauses } from './pauses/pt-BR';
 export { people } from './people/pt-BR';
 export { portal } from './portal/pt-BR';
 export { privacy } from './privacy/pt-BR';
+export { progress } from './progress/pt-BR';
 export { reminders } from './reminders/pt-BR';
 export { reports } from './reports/pt-BR';
 export { royalties } from './royalties/pt-BR';

@@ -10,6 +10,7 @@ export { CourseField } from './components/course/CourseField';
 export { CourseRow } from './components/course/CourseRow';
 export { priceFieldNames, PriceFields } from './components/PriceFields';
 export { JoinLessonButton } from './components/JoinLessonButton';
+export { GuestLessonRow } from './components/GuestLessonRow';
 export { LevelTile } from './components/LevelTile';
 export { WeekdayField, type ClassFormControl } from './components/SlotFields';
 export { TeacherSchedule } from './components/TeacherSchedule';

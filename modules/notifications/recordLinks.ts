@@ -57,6 +57,7 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
     },
   },
   pay: { icon: 'cash-outline', tone: 'success', getHref: () => '/my-pay' },
+  make_up: { icon: 'swap-horizontal', tone: 'info', getHref: () => '/absences?view=makeUps' },
   receipt: { icon: 'receipt-outline', tone: 'success', getHref: ({ recordId }) => `/receipts/${recordId}` },
   seat_hold: {
     icon: 'ticket-outline',

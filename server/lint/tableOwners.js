@@ -2,7 +2,7 @@
 export const tablesByOwner = {
   http: ['idempotency_keys'],
   'rateLimits.ts': ['rate_limits'],
-  'modules/absences': ['absence_reports'],
+  'modules/absences': ['absence_reports', 'equivalent_classes'],
   'modules/activity': ['activities'],
   'modules/announcements': ['announcements'],
   'modules/attendance': ['attendance'],
@@ -35,6 +35,7 @@ export const tablesByOwner = {
     'till_closings',
   ],
   'modules/grades': ['assessments', 'carried_results', 'grades'],
+  'modules/progress': ['skill_records'],
   'modules/guests': ['lesson_guests'],
   'modules/homework': ['homework', 'homework_submissions'],
   'modules/hourPackages': ['hour_packages', 'lesson_requests', 'teacher_availability'],
@@ -74,6 +75,7 @@ export const tablesByOwner = {
   'workflows/dataExport': ['data_export_chunks', 'data_exports'],
   'workflows/imports': ['imports'],
   'workflows/studentMoves': ['student_moves'],
+  'workflows/terms': ['certificate_records'],
 };
 
 /** Anonymization and merging reach every table that refers to a person, through one list that can be audited. */

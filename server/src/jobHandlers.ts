@@ -41,7 +41,8 @@ import { changeUserId, receiveMessage } from './workflows/inbox/inboundService.j
 import { applySenderEvent } from './workflows/inbox/senderEventService.js';
 import { deleteExpiredRows } from './workflows/retention/service.js';
 import { issueCertificates, issueCertificatesJob } from './workflows/terms/certificateService.js';
-import { processTrials } from './workflows/trials/scheduleService.js';
+import { shareProgressReports, shareProgressReportsJob } from './workflows/terms/progressReportService.js';
+import { processGuests } from './workflows/guests/service.js';
 
 const handlerByJobName: Record<JobName, JobHandler> = {
   answer_lead: defineJobHandler(answerLeadJob, answerLead),
@@ -56,6 +57,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   dispatch_notification_copies: defineJobHandler(dispatchCopiesJob, dispatchCopies),
   download_message_media: defineJobHandler(downloadMediaJob, downloadMessageMedia),
   issue_certificates: defineJobHandler(issueCertificatesJob, issueCertificates),
+  share_progress_reports: defineJobHandler(shareProgressReportsJob, shareProgressReports),
   issue_contract: defineJobHandler(issueContractJob, issueContract),
   notify_absences: defineJobHandler(notifyAbsencesJob, notifyAbsences),
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),
@@ -79,7 +81,7 @@ const scheduledJobs: JobHandler[] = [
   ),
   defineScheduledJob('free_elapsed_seats', '*/15 * * * *', freeAllElapsedSeats),
   defineScheduledJob('check_all_package_renewals', '27 * * * *', checkAllRenewals),
-  defineScheduledJob('process_trials', '*/5 * * * *', processTrials),
+  defineScheduledJob('process_trials', '*/5 * * * *', processGuests),
   defineScheduledJob('repeat_expenses', '23 * * * *', repeatExpenses),
   defineScheduledJob('raise_adult_review_tasks', '41 */6 * * *', raiseAdultReviewTasks),
   // Every quarter of an hour reaches 09:00 in each time zone.

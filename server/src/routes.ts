@@ -38,7 +38,10 @@ import { paymentRoutes } from './modules/finance/payments/paymentRoutes.js';
 import { receiptRoutes } from './modules/finance/receipts/receiptRoutes.js';
 import { tillRoutes } from './modules/finance/till/tillRoutes.js';
 import { gradeRoutes } from './modules/grades/routes.js';
+import { progressRoutes } from './modules/progress/routes.js';
 import { guestRoutes } from './modules/guests/routes.js';
+import { absenceRoutes } from './modules/absences/routes.js';
+import { guestBookingRoutes } from './workflows/guests/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { homeworkRoutes } from './modules/homework/routes.js';
 import { digitalBookRoutes } from './modules/inventory/digital/routes.js';
@@ -150,6 +153,8 @@ export const routes: Route[] = [
   ...leadRoutes,
   ...learnerRoutes,
   ...guestRoutes,
+  ...guestBookingRoutes,
+  ...absenceRoutes,
   ...trialRoutes,
   ...hourPackageRoutes,
   ...lessonRequestRoutes,
@@ -176,6 +181,7 @@ export const routes: Route[] = [
   ...classMaterialRoutes,
   ...classStudentRoutes,
   ...gradeRoutes,
+  ...progressRoutes,
   ...checkoutRoutes,
   ...noticeRoutes,
   ...atRiskRoutes,

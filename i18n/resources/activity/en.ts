@@ -135,6 +135,8 @@ export const activity = {
   receipt_voided: 'Receipt {{number}} of {{amount}} was voided',
   reminder_sent: 'Payment reminder sent for {{name}}',
   scores_corrected: 'Score corrected in {{title}}, {{className}}',
+  make_up_booked: 'A make-up was booked for {{name}}',
+  make_up_cancelled: 'The make-up for {{name}} was cancelled',
   scores_entered: 'Scores entered for {{title}}, {{className}}',
   settings_updated: 'Settings changed',
   signed_copy_attached: 'Signed copy attached for {{name}}',

@@ -137,6 +137,8 @@ export const activity: typeof english = {
   receipt_voided: 'Recibo {{number}} de {{amount}} anulado',
   reminder_sent: 'Recordatorio de pago enviado: {{name}}',
   scores_corrected: 'Nota corregida en {{title}}, {{className}}',
+  make_up_booked: 'Recuperación reservada para {{name}}',
+  make_up_cancelled: 'Se canceló la recuperación de {{name}}',
   scores_entered: 'Notas puestas en {{title}}, {{className}}',
   settings_updated: 'Ajustes modificados',
   signed_copy_attached: 'Copia firmada adjuntada para {{name}}',

@@ -137,6 +137,8 @@ export const activity: typeof english = {
   receipt_voided: 'Recibo {{number}} de {{amount}} anulado',
   reminder_sent: 'Lembrete de pagamento enviado: {{name}}',
   scores_corrected: 'Nota corrigida em {{title}}, {{className}}',
+  make_up_booked: 'Reposição marcada para {{name}}',
+  make_up_cancelled: 'A reposição de {{name}} foi cancelada',
   scores_entered: 'Notas lançadas em {{title}}, {{className}}',
   settings_updated: 'Configurações alteradas',
   signed_copy_attached: 'Via assinada anexada para {{name}}',

@@ -224,8 +224,14 @@ export const errors: typeof english = {
     'Estos leads pasaron a ser dos alumnos distintos. Si son la misma persona, une primero a los alumnos.',
   learner_limit_reached: 'Un lead puede tener hasta 10 interesados.',
   guest_already_booked: 'Esta persona ya está en la lista de esa clase.',
-  guest_already_marked:
-    'El profesor ya marcó la asistencia de este invitado. Reserva una nueva clase de prueba.',
+  guest_already_marked: 'El profesor ya marcó la asistencia de este invitado. Haz una nueva reserva.',
+  absence_not_reportable: 'Esa clase ya se dio, se canceló o ya no es del alumno.',
+  make_up_already_booked: 'Esa clase ya tiene una recuperación.',
+  make_up_not_applicable:
+    'No hay nada que recuperar: el alumno asistió o ya se habrá ido, o el grupo está cerrado.',
+  make_up_not_available: 'Esta ausencia ya no tiene recuperación. Consulta a la escuela.',
+  make_up_not_offered: 'Esa clase no sirve para esta recuperación. Elige otra.',
+  make_up_started: 'Esa clase ya empezó. Pide el cambio a la escuela.',
   lesson_not_bookable: 'Esa clase se canceló o ya pasó. Elige otra.',
   lead_already_converted: 'Este lead ya está vinculado a otro alumno.',
   photo_unsupported: 'No se puede usar esta foto. Elige un JPEG o PNG de hasta 1 MB.',

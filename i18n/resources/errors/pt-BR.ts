@@ -220,8 +220,14 @@ export const errors: typeof english = {
     'Esses leads viraram dois alunos diferentes. Se forem a mesma pessoa, una os alunos primeiro.',
   learner_limit_reached: 'Um lead pode ter até 10 interessados.',
   guest_already_booked: 'Essa pessoa já está na chamada dessa aula.',
-  guest_already_marked:
-    'O professor já marcou a presença deste convidado. Agende uma nova aula experimental.',
+  guest_already_marked: 'O professor já marcou a presença deste convidado. Faça um novo agendamento.',
+  absence_not_reportable: 'Essa aula já aconteceu, foi cancelada ou não é mais do aluno.',
+  make_up_already_booked: 'Essa aula já tem uma reposição.',
+  make_up_not_applicable:
+    'Não há o que repor: o aluno esteve presente ou já terá saído, ou a turma foi encerrada.',
+  make_up_not_available: 'Esta falta não tem mais reposição. Fale com a escola.',
+  make_up_not_offered: 'Essa aula não pode ser usada nesta reposição. Escolha outra.',
+  make_up_started: 'Essa aula já começou. Peça à escola para alterar.',
   lesson_not_bookable: 'Essa aula foi cancelada ou já passou. Escolha outra.',
   lead_already_converted: 'Este lead já está vinculado a outro aluno.',
   photo_unsupported: 'Não é possível usar esta foto. Escolha um JPEG ou PNG de até 1 MB.',

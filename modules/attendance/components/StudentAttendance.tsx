@@ -42,12 +42,12 @@ export function StudentAttendance({ studentId, classId }: StudentAttendanceProps
         ) : (
           <>
             <RowGroup>
-              {records.items.map(({ lessonId, className, date, topic, mark }) => (
+              {records.items.map(({ lessonId, className, date, topic, mark, isMadeUp }) => (
                 <ListRow
                   key={lessonId}
                   title={formatRelativeDate(date)}
                   subtitle={joinDetails(!classId && className, topic)}
-                  trailing={<MarkBadge mark={mark} />}
+                  trailing={<MarkBadge mark={mark} isMadeUp={isMadeUp} />}
                   onPress={canOpenRoster ? () => router.push(`/lessons/${lessonId}`) : undefined}
                 />
               ))}

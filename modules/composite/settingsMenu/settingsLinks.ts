@@ -18,6 +18,12 @@ export const settingsLinks: SettingsLink[] = [
     href: '/settings/passing',
   },
   {
+    title: 'absences:settings.title',
+    subtitle: 'absences:settings.subtitle',
+    icon: 'swap-horizontal-outline',
+    href: '/settings/make-ups',
+  },
+  {
     title: 'classes:calendar.holidays.title',
     subtitle: 'classes:calendar.holidays.subtitle',
     icon: 'sunny-outline',

@@ -2,12 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
+import { IconTile } from '@/common/components/content/IconTile';
 import { Notice } from '@/common/components/content/Notice';
 import { StatTile } from '@/common/components/content/StatTile';
 import { Button } from '@/common/components/controls/Button';
 import { SegmentedControl } from '@/common/components/controls/SegmentedControl';
+import { RowGroup } from '@/common/components/layout/Card';
 import { Row } from '@/common/components/layout/Layout';
 import { ScrollScreen } from '@/common/components/layout/Screen';
+import { ListRow } from '@/common/components/lists/ListRow';
 import { QueryView } from '@/common/feedback/QueryView';
 import { useFormatter } from '@/common/format/useFormatter';
 import { GradebookAssessments } from '../components/GradebookAssessments';
@@ -16,7 +19,7 @@ import { GradebookStudents } from '../components/GradebookStudents';
 const views = ['assessments', 'students'] as const;
 
 export function GradebookScreen(): ReactElement {
-  const { t } = useTranslation('grades');
+  const { t } = useTranslation(['grades', 'progress']);
   const { formatNumber, formatPercent, formatScore } = useFormatter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [view, setView] = useState<(typeof views)[number]>('assessments');
@@ -52,6 +55,15 @@ export function GradebookScreen(): ReactElement {
                 caption={t('minimumAttendance', { percent: formatNumber(gradebook.minimumAttendancePct) })}
               />
             </Row>
+            <RowGroup>
+              <ListRow
+                title={t('progress:sheet.title')}
+                subtitle={t('progress:sheet.hint')}
+                lineCount={2}
+                leading={<IconTile icon="trending-up" />}
+                onPress={() => router.push(`/classes/${id}/skills`)}
+              />
+            </RowGroup>
             <SegmentedControl
               options={views.map((value) => ({ value, label: t(`gradebook.${value}`) }))}
               value={view}

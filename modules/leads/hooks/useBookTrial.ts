@@ -11,7 +11,9 @@ export function useBookTrial(): (lessonId: string, booking: Booking) => void {
   const { t } = useTranslation('trials');
   const { formatDate } = useFormatter();
   const bookGuest = useApiMutation('post', '/lessons/{id}/guests', {
-    onSuccess({ learnerName, date, start }) {
+    onSuccess(guest) {
+      if (!('learnerName' in guest)) return;
+      const { learnerName, date, start } = guest;
       playSuccessHaptic();
       showToast(t('toasts.booked', { name: learnerName, date: formatDate(date, 'weekday'), start }));
     },

@@ -26,7 +26,7 @@ function countResults(results: Schemas['StudentResult'][], result: Schemas['Enro
 }
 
 export function CloseClassScreen(): ReactElement {
-  const { t } = useTranslation('terms');
+  const { t } = useTranslation(['terms', 'absences']);
   const confirm = useConfirm();
   const { id } = useLocalSearchParams<{ id: string }>();
   const className = useApiQuery('/classes/{id}', { path: { id } }).data?.name;
@@ -102,6 +102,12 @@ export function CloseClassScreen(): ReactElement {
               <Notice
                 tone="warning"
                 message={t('closing.remainingLessons', { count: preview.remainingLessonCount })}
+              />
+            )}
+            {preview.bookedMakeUpCount > 0 && (
+              <Notice
+                tone="warning"
+                message={t('absences:closing.bookedMakeUps', { count: preview.bookedMakeUpCount })}
               />
             )}
             {preview.unmarkedLessonCount > 0 && (

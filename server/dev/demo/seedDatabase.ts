@@ -30,8 +30,10 @@ import { seedEnrolmentChanges } from './teaching/seedEnrolmentChanges.js';
 import { seedFormerStudents } from './teaching/seedFormerStudents.js';
 import { seedGrades } from './teaching/seedGrades.js';
 import { seedHourPackages } from './teaching/seedHourPackages.js';
+import { seedMakeUps } from './teaching/seedMakeUps.js';
 import { seedPauses } from './teaching/seedPauses.js';
 import { seedSeatHolds } from './teaching/seedSeatHolds.js';
+import { seedSkills } from './teaching/seedSkills.js';
 
 async function seedEmptySchool(context: Context): Promise<void> {
   await seedUnit(
@@ -47,6 +49,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedClasses(network);
   await seedAttendance(network);
   await seedGrades(network);
+  await seedSkills(network);
   await seedClosings(network);
   await seedFinance(network);
   await seedBilling(network);
@@ -62,6 +65,7 @@ async function seedDemoData(context: Context): Promise<void> {
   await seedAbsenceReports(network);
   await seedCoursework(network);
   await seedHourPackages(network);
+  await seedMakeUps(network);
   await seedLeads(network);
   await seedTrials(network);
   await seedReminders(network);

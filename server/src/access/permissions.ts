@@ -33,6 +33,8 @@ export const permissions = [
   'privateLessons.manage', // Booking, moving and cancelling them, and a teacher's availability.
   'privateLessons.request',
   'attendance.record',
+  'absences.report', // Reporting an absence, and booking the make-up that it earned.
+  'makeUps.grant', // Booking any make-up into any class.
   'grades.record',
   'coursework.read', // A class's homework and materials.
   'coursework.manage',

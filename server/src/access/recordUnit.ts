@@ -54,6 +54,7 @@ const tableByPathPrefix = {
   'conversation-messages': 'conversationMessages',
   messages: 'outboundMessages',
   guests: 'lessonGuests',
+  'make-ups': 'lessonGuests',
   'faq-entries': 'faqEntries',
   materials: 'materials',
   'material-titles': 'materials',
@@ -63,6 +64,7 @@ const tableByPathPrefix = {
   'royalty-statements': 'statements',
   'royalty-terms': 'royaltyTerms',
   'catalogue-items': null,
+  certificates: null,
   'order-groups': null,
   units: null,
 } satisfies Record<string, keyof DB | null>;

@@ -35,6 +35,7 @@ const memberPermissions: Permission[] = [
 const studentRecordPermissions: Permission[] = [
   'progress.read',
   'seatHolds.answer',
+  'absences.report',
   'invoices.read',
   'books.read',
   'documents.read',
@@ -81,6 +82,7 @@ const secretaryPermissions: Permission[] = [
   'classes.manage',
   'enrolments.manage',
   'privateLessons.manage',
+  'makeUps.grant',
   'attendance.record',
   'coursework.manage',
   'invoices.manage',

@@ -123,14 +123,16 @@ export function matchEnrolledLessons(enrolmentCondition: Condition): Condition {
 
 /**
  * For rows of `lessons` and `classes`. Limits a teacher to the lessons of their classes and those that they give
- * or gave, and a student or guardian to those within an enrolment's dates.
+ * or gave, and a student or guardian to those within an enrolment's dates or booked as a make-up.
  */
 export function matchLessonScope(context: UnitContext): Condition {
-  const isEnrolled = matchEnrolledLessons(matchStudentScope(context, 'enrolments.studentId'));
+  const isAttended: Condition = sql`(${matchEnrolledLessons(matchStudentScope(context, 'enrolments.studentId'))}
+    or lessons.id = any(array(
+      select lesson_id from current_make_ups where ${matchStudentScope(context, 'currentMakeUps.studentId')})))`;
   return matchRowScope(context, {
     taught: sql`${context.actor.personId} in (classes.teacher_id, lessons.teacher_id)`,
-    own: isEnrolled,
-    linked: isEnrolled,
+    own: isAttended,
+    linked: isAttended,
   });
 }
 

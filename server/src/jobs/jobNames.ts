@@ -12,6 +12,7 @@ export type JobName =
   | 'dispatch_notification_copies'
   | 'download_message_media'
   | 'issue_certificates'
+  | 'share_progress_reports'
   | 'issue_contract'
   | 'notify_absences'
   | 'receive_message'

@@ -13,7 +13,7 @@ export const unitEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('account'), unitId: id, userId: id }),
   z.object({ type: z.literal('installment'), unitId: id, studentId: id, invoiceId: id, installmentId: id }),
   z.object({ type: z.literal('attendance'), unitId: id, studentId: id, classId: id, lessonId: id }),
-  z.object({ type: z.literal('grade'), unitId: id, studentId: id, classId: id, assessmentId: id }),
+  z.object({ type: z.literal('grade'), unitId: id, studentId: id, classId: id, assessmentId: id.optional() }),
   z.object({ type: z.literal('schedule'), unitId: id, classId: id }),
   z.object({ type: z.literal('coursework'), unitId: id, classId: id, studentId: id.optional() }),
   z.object({ type: z.literal('notification'), unitId: id, recipientId: id }),

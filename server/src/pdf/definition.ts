@@ -61,5 +61,7 @@ export interface PdfDefinition {
   subtitle?: string;
   /** A certificate is in landscape, framed and centred, and has no footer. */
   isCertificate?: boolean;
+  /** Drawn at the foot of the last page, in the space between two signatures. */
+  footerQrCode?: { text: string; caption: string };
   blocks: PdfBlock[];
 }

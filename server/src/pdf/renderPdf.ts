@@ -11,10 +11,12 @@ import {
 } from './bands.js';
 import { createBodyBands } from './blocks.js';
 import type { PdfDefinition } from './definition.js';
+import { createQrCodeBand } from './qrCode.js';
 import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, textStyles } from './theme.js';
 
 const footerHeight = 16;
+const footerQrCodeSize = 68;
 const logoSize = { width: 140, height: 36 };
 const frameLines = [
   { inset: 22, lineWidth: 4 },
@@ -63,9 +65,16 @@ function drawFooter({ document, contentWidth }: Layout, title: string, pageLabel
   drawLines(document, [pageLabel], textStyles.note, { ...box, align: 'right' });
 }
 
+function drawFooterQrCode(layout: Layout, text: string, caption: string): void {
+  const { document, contentWidth } = layout;
+  const y = document.page.height - pageMargin - textStyles.note.lineHeight;
+  createQrCodeBand(layout, text, footerQrCodeSize).drawAt(y - footerQrCodeSize - 6);
+  drawLines(document, [caption], textStyles.note, { x: pageMargin, y, width: contentWidth, align: 'center' });
+}
+
 /** Renders an A4 document with the school's header, and a numbered footer or a frame, on every page. */
 export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
-  const { title, school, language, isCertificate } = definition;
+  const { title, school, language, isCertificate, footerQrCode } = definition;
   const document = new PDFDocument({
     size: 'A4',
     layout: isCertificate ? 'landscape' : 'portrait',
@@ -95,6 +104,7 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
         getTranslator(language)('pageNumber', { pageNumber: pageIndex + 1, pageCount: pages.length }),
       );
   }
+  if (footerQrCode) drawFooterQrCode(layout, footerQrCode.text, footerQrCode.caption);
   document.end();
   return output;
 }

@@ -1,5 +1,6 @@
 import type { AccessCases } from '../access/accessFixture.js';
 import { uploadTestLogo } from '../factories/branding.js';
+import { createTestEnrolment, markTestLesson } from '../factories/classes.js';
 import { createTestDocument } from '../factories/documents.js';
 import { inviteTestUser } from '../factories/users.js';
 import { whatsAppEnvironment } from '../factories/whatsApp.js';
@@ -26,6 +27,13 @@ export const publicCases: AccessCases = {
   getServerInfo: () => ({}),
   getJoinPage: () => ({}),
   getPrivacyPage: () => ({}),
+  async getCertificatePage({ server, admin }) {
+    const enrolment = await createTestEnrolment(admin);
+    await markTestLesson(admin, enrolment, '2027-03-10');
+    await readBody(admin.post(`/classes/${enrolment.classId}/close`, {}));
+    await server.runJobs();
+    return { params: { id: (await readBody(admin.get('/documents'))).items[0].id } };
+  },
   showEnrolmentForm: async ({ admin, unit }) => {
     await readBody(admin.patch('/enrolment-page', { isEnabled: true }));
     return { params: { unitId: unit.id } };

@@ -10,6 +10,7 @@ import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postTestBooking, sellTestPackage } from '../factories/hourPackages.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
+import { getUpcomingTestLesson } from '../factories/trials.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
 import { createFullClass, createTestRenewalOffer } from '../factories/seatHolds.js';
 import { addTestExtra } from '../factories/teacherPay.js';
@@ -352,6 +353,15 @@ export const operations = {
     ['enrolled'],
     ({ admin, lessonId }, lead) => admin.post(`/lessons/${lessonId}/guests`, { leadId: lead.id }),
     ({ admin }) => createTestLead(admin),
+  ),
+  bookMakeUp: defineOperation(
+    ['enrolled'],
+    ({ admin, studentId, lessonId }, hostLesson) =>
+      admin.post(`/lessons/${hostLesson.id}/guests`, { studentId, missedLessonId: lessonId }),
+    ({ admin }) => getUpcomingTestLesson(admin),
+  ),
+  saveSkills: defineOperation(['enrolled'], ({ admin, classId, studentId }) =>
+    admin.put(`/classes/${classId}/skills`, { records: [{ studentId, reading: 'B1' }] }),
   ),
   writeOffCopy: defineOperation(['enrolled'], ({ admin, materialIds }) =>
     postMaterialTransaction(admin, materialIds[0], 'adjust'),

@@ -1,10 +1,16 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { createUnitContext } from '../../src/access/unitContext.js';
+import { getClass } from '../../src/modules/classes/index.js';
+import { renderPdf } from '../../src/pdf/renderPdf.js';
+import { renderCertificates } from '../../src/workflows/terms/certificateService.js';
+import { storeClassResults } from '../../src/workflows/terms/closingService.js';
+import { findUncertifiedEnrolments } from '../../src/workflows/terms/queries.js';
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { readLinkedFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { createTestSchool, updateTestSettings } from '../factories/users.js';
-import { readPdfText } from '../support/readPdf.js';
-import { readBody } from '../support/testClient.js';
+import { readPdfPages, readPdfText } from '../support/readPdf.js';
+import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -66,6 +72,77 @@ describe('reissueCertificate', () => {
     const { admin, issueCertificate, listDocuments } = await createFinishedCourse();
     const { id } = await readBody(admin.post(`/documents/${(await issueCertificate()).id}/reissue`));
     expect(await listDocuments()).toMatchObject([{ id }]);
+  });
+});
+
+describe("a certificate's verification page", () => {
+  const getPage = ({ id }) => createTestClient(server).get(`/certificates/${id}`);
+
+  async function createCertificate() {
+    const course = await createFinishedCourse();
+    return { ...course, certificate: await course.issueCertificate() };
+  }
+
+  test('is the QR code of a one-page certificate', async () => {
+    const { admin, unit, classId } = await createFinishedCourse();
+    await storeClassResults(await admin.createContext(), classId, { resolutions: [] });
+    const context = await createUnitContext(server.createContext(), unit.id);
+    const renderSpy = vi.fn(renderPdf);
+    const enrolments = await findUncertifiedEnrolments(context, classId);
+    const [{ document }] = await renderCertificates(
+      context,
+      await getClass(context, classId),
+      enrolments,
+      renderSpy,
+    );
+    expect(renderSpy.mock.calls[0][0].footerQrCode.text).toBe(
+      `${context.config.PUBLIC_URL}/certificates/${document.id}`,
+    );
+    expect(await readPdfPages(document.file.content)).toEqual([expect.stringContaining('Scan to verify')]);
+  });
+
+  test('shows what was printed, and not a later name', async () => {
+    const { admin, studentId, certificate } = await createCertificate();
+    await readBody(admin.patch(`/people/${studentId}`, { fullName: 'Anna Ribeiro' }));
+    const { text } = await getPage(certificate);
+    expect(text).toContain(certificate.studentName);
+    expect(text).toContain('Final grade 7.0');
+    expect(text).not.toContain('Anna Ribeiro');
+  });
+
+  test('says replaced, without the name, after a reissue that corrects it', async () => {
+    const { admin, studentId, certificate } = await createCertificate();
+    await readBody(admin.patch(`/people/${studentId}`, { fullName: 'Anna Ribeiro' }));
+    await readBody(admin.post(`/documents/${certificate.id}/reissue`));
+    const { text } = await getPage(certificate);
+    expect(text).toContain('This certificate was replaced');
+    expect(text).not.toContain(certificate.studentName);
+  });
+
+  test('confirms a reissued certificate', async () => {
+    const { admin, certificate } = await createCertificate();
+    const replacement = await readBody(admin.post(`/documents/${certificate.id}/reissue`));
+    expect((await getPage(replacement)).text).toContain('This certificate is genuine');
+  });
+
+  test('says withdrawn while the class is reopened', async () => {
+    const { admin, classId, certificate } = await createCertificate();
+    await readBody(admin.post(`/classes/${classId}/reopen`));
+    expect((await getPage(certificate)).text).toContain('This certificate was withdrawn');
+  });
+
+  test('confirms the printed copy again when the class closes with the same result', async () => {
+    const { admin, classId, certificate, issueCertificate } = await createCertificate();
+    await readBody(admin.post(`/classes/${classId}/reopen`));
+    await issueCertificate();
+    expect((await getPage(certificate)).text).toContain('This certificate is genuine');
+  });
+
+  test('returns 404 once the student is anonymized', async () => {
+    const { admin, studentId, certificate } = await createCertificate();
+    await readBody(admin.post(`/people/${studentId}/archive`));
+    await readBody(admin.post(`/people/${studentId}/anonymize`));
+    expect((await getPage(certificate)).status).toBe(404);
   });
 });
 

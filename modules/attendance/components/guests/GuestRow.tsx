@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Schemas } from '@/common/api/types';
-import { Avatar } from '@/common/components/content/Avatar';
 import { Text } from '@/common/components/content/Text';
 import { Button } from '@/common/components/controls/Button';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { Column, Row } from '@/common/components/layout/Layout';
-import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { spacing } from '@/common/theme';
 import { describeLearner } from '@/modules/leads';
-import type { Mark } from '../../marks';
-import { MarkToggles } from '../MarkToggles';
+import { GuestHeading, type GuestMarkProps } from './GuestHeading';
 
-interface GuestRowProps {
-  guest: Schemas['RosterGuest'];
-  isReadOnly: boolean;
-  onSelectMark(mark: Mark | null): void;
+interface GuestRowProps extends GuestMarkProps {
   onSuggestLevel(): void;
   /** Undefined hides the menu's button. */
   onOpenMenu?(): void;
@@ -25,26 +18,19 @@ interface GuestRowProps {
 export function GuestRow(props: GuestRowProps): ReactElement {
   const { guest, isReadOnly, onSelectMark, onSuggestLevel, onOpenMenu } = props;
   const { t } = useTranslation('trials');
-  const hasAvatar = !useIsNarrowScreen();
-  const { fullName, mark, suggestedLevel } = guest;
+  const { fullName, suggestedLevel } = guest;
   const suggestionLabel = suggestedLevel
     ? t('suggestion.current', { level: suggestedLevel })
     : t('suggestion.action');
 
   return (
     <Column gap="xxs" style={styles.guest}>
-      <Row gap="sm">
-        {hasAvatar && <Avatar name={fullName} />}
-        <Column gap="xxs" grows>
-          <Text variant="row" numberOfLines={3}>
-            {fullName}
-          </Text>
-          <Text variant="secondary" color="secondaryText">
-            {t('trialLesson')}
-          </Text>
-        </Column>
-        <MarkToggles fullName={fullName} value={mark} isReadOnly={isReadOnly} onChange={onSelectMark} />
-      </Row>
+      <GuestHeading
+        guest={guest}
+        caption={t('trialLesson')}
+        isReadOnly={isReadOnly}
+        onSelectMark={onSelectMark}
+      />
       <Row gap="xs" justify="space-between" wraps>
         <Text variant="secondary" color="secondaryText" shrinks>
           {describeLearner(guest)}

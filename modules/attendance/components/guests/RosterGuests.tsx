@@ -5,9 +5,11 @@ import type { Schemas } from '@/common/api/types';
 import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
 import { ActionSheet, type SheetAction } from '@/common/components/sheets/ActionSheet';
+import { useCancelMakeUp } from '@/modules/absences';
 import { useTrialActions } from '@/modules/leads';
 import type { RosterActions } from '../../hooks/useRosterActions';
 import { GuestRow } from './GuestRow';
+import { MakeUpGuestRow } from './MakeUpGuestRow';
 import { LevelSuggestionSheet } from './LevelSuggestionSheet';
 
 type Guest = Schemas['RosterGuest'];
@@ -21,6 +23,7 @@ interface RosterGuestsProps {
 export function RosterGuests({ roster, isReadOnly, onSelect }: RosterGuestsProps): ReactElement {
   const { t } = useTranslation('trials');
   const trialActions = useTrialActions();
+  const cancelMakeUp = useCancelMakeUp();
   const [menuGuest, setMenuGuest] = useState<Guest | null>(null);
   const [assessedGuest, setAssessedGuest] = useState<Guest | null>(null);
 
@@ -38,16 +41,26 @@ export function RosterGuests({ roster, isReadOnly, onSelect }: RosterGuestsProps
   return (
     <Section title={t('guests')}>
       <RowGroup>
-        {roster.guests.map((guest) => (
-          <GuestRow
-            key={guest.guestId}
-            guest={guest}
-            isReadOnly={isReadOnly}
-            onSelectMark={(mark) => onSelect(guest, mark)}
-            onSuggestLevel={() => setAssessedGuest(guest)}
-            onOpenMenu={guest.leadId ? () => setMenuGuest(guest) : undefined}
-          />
-        ))}
+        {roster.guests.map((guest) =>
+          guest.kind === 'make_up' ? (
+            <MakeUpGuestRow
+              key={guest.guestId}
+              guest={guest}
+              isReadOnly={isReadOnly}
+              onSelectMark={(mark) => onSelect(guest, mark)}
+              onCancel={() => cancelMakeUp(guest.guestId, guest.fullName)}
+            />
+          ) : (
+            <GuestRow
+              key={guest.guestId}
+              guest={guest}
+              isReadOnly={isReadOnly}
+              onSelectMark={(mark) => onSelect(guest, mark)}
+              onSuggestLevel={() => setAssessedGuest(guest)}
+              onOpenMenu={guest.leadId ? () => setMenuGuest(guest) : undefined}
+            />
+          ),
+        )}
       </RowGroup>
       {menuGuest && (
         <ActionSheet

@@ -13,7 +13,7 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 
 export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Class'] }): ReactElement {
-  const { t } = useTranslation(['classes', 'common', 'dataExport', 'announcements']);
+  const { t } = useTranslation(['classes', 'common', 'dataExport', 'announcements', 'absences']);
   const confirm = useConfirm();
   const { hasPermission } = usePermissions();
   const { shareDownload } = useShareDownload();
@@ -48,6 +48,12 @@ export function ClassHeaderActions({ schoolClass }: { schoolClass: Schemas['Clas
       onPress: () =>
         router.push({ pathname: '/announcements/new', params: { classId: id, className: name } }),
     },
+    hasPermission('makeUps.grant') &&
+      allowedActions.includes('edit') && {
+        label: t('absences:equivalents.title'),
+        icon: 'swap-horizontal-outline',
+        onPress: () => router.push(`/classes/${id}/equivalents`),
+      },
     allowedActions.includes('renew') && {
       label: t('detail.renew'),
       description: t('detail.renewDescription'),

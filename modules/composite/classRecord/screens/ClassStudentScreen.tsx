@@ -19,6 +19,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { MarkBadge } from '@/modules/attendance';
 import { ScoreBadge } from '@/modules/grades';
 import { HomeworkRow } from '@/modules/homework';
+import { SkillSummary } from '@/modules/progress';
 
 interface StudentProps {
   student: Schemas['ClassStudent'];
@@ -81,12 +82,12 @@ function StudentHistory({ student: { lessons, scores, homework } }: StudentProps
       {lessons.length > 0 && (
         <Section title={t('student.lessons')}>
           <RowGroup>
-            {lessons.map(({ lessonId, date, topic, mark }) => (
+            {lessons.map(({ lessonId, date, topic, mark, isMadeUp }) => (
               <ListRow
                 key={lessonId}
                 title={formatRelativeDate(date)}
                 subtitle={topic}
-                trailing={<MarkBadge mark={mark} />}
+                trailing={<MarkBadge mark={mark} isMadeUp={isMadeUp} />}
               />
             ))}
           </RowGroup>
@@ -112,6 +113,7 @@ export function ClassStudentScreen(): ReactElement {
             />
             {student.careNote ? <Notice icon="medkit-outline" message={student.careNote} /> : null}
             <StudentFigures student={student} />
+            {student.skills && <SkillSummary record={student.skills} />}
             <StudentHistory student={student} />
           </>
         )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { TabStrip } from '@/common/components/controls/TabStrip';
+import { AbsencesButton } from '@/modules/absences';
 import { StudentAttendance } from '@/modules/attendance';
 import { StudentDocumentsTab } from '@/modules/documents';
 import { StudentEnrolments } from '@/modules/enrolments';
@@ -38,7 +39,12 @@ export function StudentSections({ student }: { student: Schemas['Person'] }): Re
       />
       {tab === 'overview' && <StudentOverview student={student} />}
       {tab === 'enrolment' && <StudentEnrolments student={student} />}
-      {tab === 'attendance' && <StudentAttendance studentId={student.id} />}
+      {tab === 'attendance' && (
+        <>
+          <AbsencesButton studentId={student.id} />
+          <StudentAttendance studentId={student.id} />
+        </>
+      )}
       {tab === 'grades' && <StudentScores studentId={student.id} />}
       {tab === 'transcript' && <StudentTranscript studentId={student.id} />}
       {tab === 'finance' && <StudentFinanceTab student={student} />}

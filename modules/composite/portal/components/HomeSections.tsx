@@ -8,6 +8,7 @@ import { ListRow } from '@/common/components/lists/ListRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { JoinLessonButton } from '@/modules/classes';
+import { FamilyMakeUps } from '@/modules/absences';
 import { ScoreBadge } from '@/modules/grades';
 import { HomeworkRow } from '@/modules/homework';
 import { FamilyPackages } from '@/modules/hourPackages';
@@ -85,6 +86,7 @@ export function HomeSections({ home, students, balanceCard }: HomeSectionsProps)
       {balanceCard}
       {laterHomework.length > 0 && <UpcomingHomework items={laterHomework} />}
       <FamilyPackages />
+      <FamilyMakeUps />
       {students.length > 1 ? (
         <ChildrenSection students={students} classes={classes} />
       ) : (

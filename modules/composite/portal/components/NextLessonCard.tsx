@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
@@ -9,6 +10,7 @@ import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { spacing } from '@/common/theme';
 import { useChildNames } from '../hooks/useChildNames';
+import { BrandCardLink } from './BrandCardLink';
 import { LessonHomeworkLink } from './LessonHomeworkLink';
 
 function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -29,7 +31,7 @@ interface NextLessonCardProps {
 }
 
 export function NextLessonCard({ lesson, homework }: NextLessonCardProps): ReactElement {
-  const { t } = useTranslation('portal');
+  const { t } = useTranslation(['portal', 'absences']);
   const { formatRelativeDate } = useFormatter();
   const childNames = useChildNames()(lesson?.studentIds ?? []);
   return (
@@ -56,6 +58,13 @@ export function NextLessonCard({ lesson, homework }: NextLessonCardProps): React
       {homework.map((item) => (
         <LessonHomeworkLink key={item.id} homework={item} />
       ))}
+      {lesson && !lesson.isPrivate && (
+        <BrandCardLink
+          icon="person-remove-outline"
+          label={t('absences:cantCome')}
+          onPress={() => router.push(`/absences?lessonId=${lesson.id}`)}
+        />
+      )}
     </BrandCard>
   );
 }

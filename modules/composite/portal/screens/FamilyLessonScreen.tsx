@@ -15,6 +15,7 @@ import { formatRoom } from '@/common/format/room';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
+import { LessonAbsences } from '@/modules/absences';
 import { JoinLessonButton, LevelTile } from '@/modules/classes';
 import { useChildNames } from '../hooks/useChildNames';
 
@@ -82,6 +83,7 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
           />
         )}
       </RowGroup>
+      <LessonAbsences lessonId={lesson.id} />
     </>
   );
 }

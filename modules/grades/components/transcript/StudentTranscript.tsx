@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
@@ -6,6 +7,7 @@ import type { Schemas } from '@/common/api/types';
 import { Button } from '@/common/components/controls/Button';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
+import { SkillSummary } from '@/modules/progress';
 import { TranscriptCard } from './TranscriptCard';
 
 interface StudentTranscriptProps {
@@ -16,7 +18,7 @@ interface StudentTranscriptProps {
 
 /** One card per class, and the button that shares them as a PDF. */
 export function StudentTranscript({ studentId, renderDetails }: StudentTranscriptProps): ReactElement {
-  const { t } = useTranslation('grades');
+  const { t } = useTranslation(['grades', 'progress']);
   const { shareDownload, isSharing } = useShareDownload();
   const input = { path: { id: studentId } };
   const transcriptQuery = useApiQuery('/students/{id}/transcript', input);
@@ -34,6 +36,16 @@ export function StudentTranscript({ studentId, renderDetails }: StudentTranscrip
           <>
             {transcript.items.map((item) => (
               <TranscriptCard key={item.classId} item={item} transcript={transcript}>
+                {item.skills && <SkillSummary record={item.skills} />}
+                {item.skills && !item.unitName && (
+                  <Button
+                    label={t('progress:title')}
+                    icon="trending-up"
+                    variant="tonal"
+                    size="small"
+                    onPress={() => router.push(`/people/${studentId}/progress?classId=${item.classId}`)}
+                  />
+                )}
                 {item.unitName ? null : renderDetails?.(item)}
               </TranscriptCard>
             ))}

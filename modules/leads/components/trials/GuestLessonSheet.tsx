@@ -3,19 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import type { Schemas } from '@/common/api/types';
-import { Badge } from '@/common/components/content/Badge';
 import { FilterChips } from '@/common/components/controls/Chip';
 import { SearchField } from '@/common/components/controls/SearchField';
-import { ListRow } from '@/common/components/lists/ListRow';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { Sheet } from '@/common/components/sheets/Sheet';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
-import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
-import { useIsNarrowScreen } from '@/common/hooks/useIsNarrowScreen';
 import { useSearch } from '@/common/hooks/useSearch';
 import { spacing } from '@/common/theme';
-import { LevelTile } from '@/modules/classes';
+import { GuestLessonRow } from '@/modules/classes';
 
 interface GuestLessonSheetProps {
   title: string;
@@ -30,7 +26,6 @@ export function GuestLessonSheet(props: GuestLessonSheetProps): ReactElement {
   const { title, learner, excludedId, onSelect, onClose } = props;
   const { t } = useTranslation('trials');
   const { formatRelativeDate } = useFormatter();
-  const hasLevelTile = !useIsNarrowScreen();
   const search = useSearch();
   const [level, setLevel] = useState(learner.level ?? undefined);
   const query = { level, search: search.query };
@@ -69,15 +64,7 @@ export function GuestLessonSheet(props: GuestLessonSheetProps): ReactElement {
         list={{ ...lessons, items: lessons.items.filter(({ id }) => id !== excludedId) }}
         getKey={(lesson) => lesson.id}
         getGroupTitle={(lesson) => formatRelativeDate(lesson.date)}
-        renderRow={(lesson) => (
-          <ListRow
-            title={lesson.className}
-            subtitle={joinDetails(lesson.start, lesson.teacherName)}
-            leading={hasLevelTile && <LevelTile level={lesson.level} />}
-            trailing={<Badge tone="success" label={t('picker.seatCount', { count: lesson.freeSeatCount })} />}
-            onPress={() => selectLesson(lesson.id)}
-          />
-        )}
+        renderRow={(lesson) => <GuestLessonRow lesson={lesson} onPress={() => selectLesson(lesson.id)} />}
         empty={search.query ? <NoMatchState onClear={() => search.setText('')} /> : emptyState}
       />
     </Sheet>

@@ -1,8 +1,7 @@
 import { getClass, listClasses } from '../../../src/modules/classes/service.js';
-import { attachDocuments } from '../../../src/modules/documents/service.js';
 import { renderPdf } from '../../../src/pdf/renderPdf.js';
 import { addCalendarDays } from '../../../src/values/dates.js';
-import { renderCertificates } from '../../../src/workflows/terms/certificateService.js';
+import { attachCertificates, renderCertificates } from '../../../src/workflows/terms/certificateService.js';
 import { storeClassResults } from '../../../src/workflows/terms/closingService.js';
 import { findBlankScores, findUncertifiedEnrolments } from '../../../src/workflows/terms/queries.js';
 import { backdateContext, type DemoNetwork } from '../demoNetwork.js';
@@ -22,7 +21,7 @@ export async function seedClosings({ schools }: DemoNetwork): Promise<void> {
       const enrolments = (await findUncertifiedEnrolments(context, id)).filter(({ studentId }) =>
         loginStudentIds.includes(studentId),
       );
-      await attachDocuments(
+      await attachCertificates(
         context,
         await renderCertificates(context, await getClass(context, id), enrolments, renderPdf),
       );

@@ -14,6 +14,7 @@ export { messaging } from './messaging.js';
 export { notifications } from './notifications.js';
 export { people } from './people.js';
 export { privacy } from './privacy.js';
+export { progress } from './progress.js';
 export { reminders } from './reminders.js';
 export { reports } from './reports.js';
 export { royalties } from './royalties.js';

@@ -114,6 +114,22 @@ export const notifications = {
       title: 'Request declined',
       body: 'We could not accept your request about the private lesson for {{className}} on {{date}} at {{start}}. Choose another time in the app, or message the school.',
     },
+    make_up_booked: {
+      title: 'Make-up booked',
+      body: 'The make-up for {{students}} is in {{className}} on {{date}} at {{start}}.',
+    },
+    make_up_cancelled: {
+      title: 'Make-up lesson cancelled',
+      body: 'The lesson on {{date}} at {{start}}, booked as a make-up for {{students}}, is cancelled. Choose another in the app, or ask the school.',
+    },
+    make_up_moved: {
+      title: 'Make-up lesson updated',
+      body: 'The make-up lesson for {{students}} is now on {{date}} at {{start}}.',
+    },
+    progress_report: {
+      title: 'Progress report for {{students}}',
+      body: 'See how the term went in {{className}}.',
+    },
     receipt: {
       title: 'Payment received',
       body: 'We received {{amount}}. Your receipt is no. {{number}}.',

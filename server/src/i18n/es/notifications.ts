@@ -117,6 +117,22 @@ export const notifications = {
       title: 'Solicitud rechazada',
       body: 'No pudimos aceptar tu solicitud sobre la clase particular de {{className}} del {{date}} a las {{start}}. Elige otra hora en la app o escribe a la escuela.',
     },
+    make_up_booked: {
+      title: 'Recuperación reservada',
+      body: 'La recuperación de {{students}} será en {{className}} el {{date}} a las {{start}}.',
+    },
+    make_up_cancelled: {
+      title: 'Recuperación cancelada',
+      body: 'La clase del {{date}} a las {{start}}, reservada como recuperación de {{students}}, se canceló. Elige otra en la app o consulta a la escuela.',
+    },
+    make_up_moved: {
+      title: 'Recuperación actualizada',
+      body: 'La clase de recuperación de {{students}} ahora es el {{date}} a las {{start}}.',
+    },
+    progress_report: {
+      title: 'Informe de progreso de {{students}}',
+      body: 'Mira cómo fue el periodo en {{className}}.',
+    },
     receipt: {
       title: 'Pago recibido',
       body: 'Recibimos {{amount}}. Tu recibo es el n.º {{number}}.',

@@ -117,6 +117,22 @@ export const notifications = {
       title: 'Pedido recusado',
       body: 'Não pudemos aceitar seu pedido sobre a aula particular de {{className}} em {{date}}, às {{start}}. Escolha outro horário no app ou fale com a escola.',
     },
+    make_up_booked: {
+      title: 'Reposição marcada',
+      body: 'A reposição de {{students}} será em {{className}}, em {{date}}, às {{start}}.',
+    },
+    make_up_cancelled: {
+      title: 'Reposição cancelada',
+      body: 'A aula de {{date}} às {{start}}, marcada como reposição de {{students}}, foi cancelada. Escolha outra no app ou fale com a escola.',
+    },
+    make_up_moved: {
+      title: 'Reposição atualizada',
+      body: 'A aula de reposição de {{students}} agora será em {{date}} às {{start}}.',
+    },
+    progress_report: {
+      title: 'Relatório de progresso de {{students}}',
+      body: 'Veja como foi o período em {{className}}.',
+    },
     receipt: {
       title: 'Pagamento recebido',
       body: 'Recebemos {{amount}}. Seu recibo é o nº {{number}}.',

@@ -1,7 +1,11 @@
+export { bookMakeUp } from './makeUps/bookingService.js';
+export { processUnitMakeUps } from './makeUps/noticeService.js';
 export { selectReportedAbsence } from './queries.js';
 export {
   absenceReasonSchema,
+  makeUpSchema,
   reportedAbsenceSchema,
+  type MakeUp,
   type AbsenceKey,
   type AbsenceReason,
 } from './schemas.js';

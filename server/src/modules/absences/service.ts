@@ -1,7 +1,17 @@
 import type { UnitContext } from '../../context.js';
+import { ConflictError } from '../../errors/httpErrors.js';
+import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
-import { deleteAbsenceReport, findReportableLesson, upsertAbsenceReport } from './queries.js';
-import type { AbsenceKey, AbsenceReason } from './schemas.js';
+import { getLesson } from '../classes/index.js';
+import { getPerson } from '../people/index.js';
+import { releaseUnmarkedMakeUp } from './makeUps/bookingService.js';
+import {
+  deleteAbsenceReport,
+  findReportableLesson,
+  findReportableLessons,
+  upsertAbsenceReport,
+} from './queries.js';
+import type { AbsenceKey, AbsenceReason, ReportableLesson, ReportableLessonQuery } from './schemas.js';
 
 function publishRosterChange(
   context: UnitContext,
@@ -13,9 +23,17 @@ function publishRosterChange(
   ]);
 }
 
+export async function listReportableLessons(
+  context: UnitContext,
+  query: ReportableLessonQuery,
+): Promise<Page<ReportableLesson>> {
+  const lessons = await findReportableLessons(context, query);
+  return toPage(lessons, query.limit, (row) => [row.date, row.start, row.lessonId, row.studentId]);
+}
+
 /**
  * Stores the report, or replaces its reason. Returns false when the lesson is past, held or cancelled, or the
- * student is not on its roster. The caller checks that the reporter may act for `key.studentId`.
+ * student is not on its roster or outside the actor's scope.
  */
 export async function reportAbsence(
   context: UnitContext,
@@ -24,16 +42,28 @@ export async function reportAbsence(
 ): Promise<boolean> {
   const lesson = await findReportableLesson(context, key);
   if (!lesson) return false;
-  await upsertAbsenceReport(context, key, { lessonDate: lesson.date, reason });
+  const { date: lessonDate, makeUpExpiresOn } = lesson;
+  await upsertAbsenceReport(context, key, { lessonDate, reason, makeUpExpiresOn });
   await publishRosterChange(context, key, lesson.classId);
   return true;
 }
 
-/** Returns false in the same cases as `reportAbsence`. */
+/** Also cancels the make-up, unless it was marked. Returns false in the same cases as `reportAbsence`. */
 export async function withdrawAbsenceReport(context: UnitContext, key: AbsenceKey): Promise<boolean> {
   const lesson = await findReportableLesson(context, key);
   if (!lesson) return false;
+  await releaseUnmarkedMakeUp(context, key);
   await deleteAbsenceReport(context, key);
   await publishRosterChange(context, key, lesson.classId);
   return true;
+}
+
+/** Throws 404 for a student or lesson outside the actor's scope, and otherwise 409. */
+export async function rejectUnreportableLesson(context: UnitContext, key: AbsenceKey): Promise<never> {
+  await getPerson(context, key.studentId, 'student');
+  await getLesson(context, key.lessonId);
+  throw new ConflictError(
+    'absence_not_reportable',
+    `lessonId ${key.lessonId} is past, held or cancelled, or studentId ${key.studentId} is not on its roster`,
+  );
 }

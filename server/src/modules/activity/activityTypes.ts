@@ -86,6 +86,8 @@ export const activityTypes = [
   'assessment_deleted',
   'scores_entered',
   'scores_corrected',
+  'make_up_booked',
+  'make_up_cancelled',
   // Finance
   'payment_details_updated',
   'payment_reported',

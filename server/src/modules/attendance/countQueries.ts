@@ -7,8 +7,17 @@ import { resultClassIds } from '../enrolments/index.js';
 /** Aggregate over `selectCountedAttendance`: the lessons that count, summed over students. */
 export const heldCount = sql<number>`count(*)::int`;
 
-/** Aggregate over `selectCountedAttendance`: present and late marks. An unmarked student did not attend. */
-export const attendedCount = sql<number>`(count(*) filter (where attendance.mark <> 'absent'))::int`;
+/** For a row of `attendance` named `table`: present, late or made up. An unmarked student did not attend. */
+export function matchAttended(table: string) {
+  const row = sql.table(table);
+  return sql<boolean>`(${row}.mark <> 'absent' or ${row}.is_made_up)`;
+}
+
+/** For a row of `attendance`: the student missed the lesson and attended its make-up. */
+export const isMadeUp = sql<boolean>`(attendance.is_made_up and coalesce(attendance.mark, 'absent') = 'absent')`;
+
+/** Aggregate over `selectCountedAttendance`: the attended lessons, summed over students. */
+export const attendedCount = sql<number>`(count(*) filter (where ${matchAttended('attendance')}))::int`;
 
 /** A percentage with one decimal, rounded half up. NULL when no lesson was held. */
 export function calculateAttendancePct(attended: Expression<unknown>, held: Expression<unknown>) {
@@ -57,7 +66,7 @@ export function countConsecutiveAbsences(
       and ${matchCounted('earlier')} and earlier.lesson_date < ${beforeDate}`;
   return sql<number>`(
     select count(*)::int from ${earlierLessons} and earlier.lesson_date > coalesce(
-      (select max(earlier.lesson_date) from ${earlierLessons} and earlier.mark in ('present', 'late')),
+      (select max(earlier.lesson_date) from ${earlierLessons} and ${matchAttended('earlier')}),
       '-infinity'))`;
 }
 

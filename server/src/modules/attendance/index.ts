@@ -4,6 +4,8 @@ export {
   calculateAttendancePct,
   countConsecutiveAbsences,
   heldCount,
+  isMadeUp,
+  matchAttended,
   selectAttendanceCounts,
   selectCountedAttendance,
   selectResultAttendance,

@@ -8,6 +8,7 @@ import type { Attachment } from '../files/index.js';
 import { clearGuestMarks, saveGuestRecords } from '../guests/index.js';
 import { attachHomeworkFile, saveLessonHomework } from '../homework/index.js';
 import { queueAbsenceNotifications } from './absenceNotifications.js';
+import { separateGuestMarks } from './guestMarks.js';
 import { clearLessonMarks, syncClearedMarks, upsertMarks, type StoredMark } from './markQueries.js';
 import { lockLessonForAttendance } from './queries.js';
 import { assertQueuedBeforeReplacement, getMarkTime, resolveMergedStudents } from './queuedMarks.js';
@@ -103,7 +104,8 @@ export async function saveAttendance(
 
   const { topic, note } = input;
   const rosterStudentIds = new Set(lesson.studentIds);
-  const marks = await resolveMergedStudents(context, input.marks ?? [], rosterStudentIds);
+  const resolvedMarks = await resolveMergedStudents(context, input.marks ?? [], rosterStudentIds);
+  const { marks, guestMarks } = await separateGuestMarks(context, lessonId, resolvedMarks, rosterStudentIds);
   const requestedStudentIds = [...new Set(marks.map((mark) => mark.studentId))];
   const refusedStudentIds = requestedStudentIds.filter((studentId) => !rosterStudentIds.has(studentId));
   const acceptedMarks = marks.filter((mark) => rosterStudentIds.has(mark.studentId));
@@ -129,7 +131,10 @@ export async function saveAttendance(
   } else {
     await publishEvents(context, events);
   }
-  const refusedGuestIds = await saveGuestRecords(context, lessonId, input);
+  const refusedGuestIds = await saveGuestRecords(context, lessonId, {
+    ...input,
+    guestMarks: [...(input.guestMarks ?? []), ...guestMarks],
+  });
   if (input.homework !== undefined) await saveLessonHomework(context, lessonId, input.homework);
   return { ...(await getSavedRoster(context, lessonId)), refusedStudentIds, refusedGuestIds };
 }

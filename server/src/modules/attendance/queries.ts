@@ -14,7 +14,7 @@ import {
 import { rosterGuests } from '../guests/index.js';
 import { earlierHomework, lessonHomework } from '../homework/index.js';
 import { nextLessons, previousLesson } from './adjacentLessonQueries.js';
-import { countConsecutiveAbsences, selectCountedAttendance } from './countQueries.js';
+import { countConsecutiveAbsences, isMadeUp, selectCountedAttendance } from './countQueries.js';
 import type { RosterStudent } from './schemas.js';
 
 const MAX_OVERDUE_ROSTER_COUNT = 30;
@@ -131,6 +131,7 @@ export function findAttendanceRecords(
     .innerJoin('classes', 'classes.id', 'attendance.classId')
     .select(['attendance.lessonId', 'attendance.classId', 'attendance.mark', 'classes.name as className'])
     .select(['lessons.date', 'lessons.start', 'lessons.topic'])
+    .select(isMadeUp.as('isMadeUp'))
     .where('attendance.studentId', '=', studentId);
   if (classId) query = query.where('attendance.classId', '=', classId);
   if (cursor) {

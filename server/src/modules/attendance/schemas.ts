@@ -95,6 +95,8 @@ export const attendanceRecordSchema = z
     topic: z.string().nullable(),
     /** Null when the student was left unmarked, which counts as not attending. */
     mark: z.union([attendanceMarkSchema, z.null()]),
+    /** True when the student missed the lesson and attended its make-up, which counts as attending. */
+    isMadeUp: z.boolean(),
   })
   .meta({ id: 'AttendanceRecord' });
 export type AttendanceRecord = z.infer<typeof attendanceRecordSchema>;

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { UnitContext } from '../../context.js';
-import { selectCountedAttendance, selectResultAttendance } from '../attendance/index.js';
+import { isMadeUp, selectCountedAttendance, selectResultAttendance } from '../attendance/index.js';
 import { selectVisibleClasses } from '../classes/index.js';
-import { selectResultGrade } from '../grades/index.js';
+import { selectResultGrade, selectSkillRecord } from '../grades/index.js';
 
 const LESSON_COUNT = 8;
 
@@ -11,7 +11,13 @@ const LESSON_COUNT = 8;
 export function findClassStudent(context: UnitContext, classId: string, studentId: string) {
   const lessons = selectCountedAttendance(context)
     .innerJoin('lessons', 'lessons.id', 'attendance.lessonId')
-    .select(['attendance.lessonId', 'attendance.mark', 'lessons.date', 'lessons.topic'])
+    .select([
+      'attendance.lessonId',
+      'attendance.mark',
+      'lessons.date',
+      'lessons.topic',
+      isMadeUp.as('isMadeUp'),
+    ])
     .where('attendance.studentId', '=', studentId)
     .where('attendance.classId', '=', classId)
     .orderBy('lessons.date', 'desc')
@@ -36,6 +42,7 @@ export function findClassStudent(context: UnitContext, classId: string, studentI
       sql<number | null>`(select final_grade::float8 from ${selectResultGrade(context)} as result)`.as(
         'finalGrade',
       ),
+      selectSkillRecord('classes.id', 'people.id').as('skills'),
       jsonArrayFrom(lessons).as('lessons'),
       jsonArrayFrom(scores).as('scores'),
     ])

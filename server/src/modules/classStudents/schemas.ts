@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { attendanceMarkSchema } from '../classes/index.js';
+import { skillRecordSchema } from '../grades/index.js';
 import { homeworkSummarySchema } from '../homework/index.js';
 
 /** A student as the teacher of one class sees them. It holds no contact and no finance. */
@@ -13,6 +14,7 @@ export const classStudentSchema = z
     heldCount: z.number(),
     attendancePct: z.number().nullable(),
     finalGrade: z.number().nullable(),
+    skills: z.union([skillRecordSchema, z.null()]),
     /** The latest lessons that count for the student, latest first. */
     lessons: z.array(
       z.object({
@@ -20,6 +22,7 @@ export const classStudentSchema = z
         date: z.string(),
         topic: z.string().nullable(),
         mark: z.union([attendanceMarkSchema, z.null()]),
+        isMadeUp: z.boolean(),
       }),
     ),
     /** Latest first. A null `score` is an exemption. */

@@ -5,7 +5,7 @@ export { documentSchema, type Document } from './schemas.js';
 export {
   attachDocument,
   attachDocuments,
-  deleteCertificates,
+  deleteResultDocuments,
   deleteStudentDocuments,
   getDocument,
   listUnacceptedContracts,

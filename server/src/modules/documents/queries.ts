@@ -158,19 +158,25 @@ export function insertDocuments({ database, unit, now }: UnitContext, documents:
     .execute();
 }
 
-/** Deletes the certificates and their signed copies. */
-export function deleteCertificateRows({ database, unit }: UnitContext, enrolmentIds: string[]) {
-  const certificateIds = database
+export type ResultDocumentKind = 'certificate' | 'progress_report';
+
+/** Deletes the documents and their signed copies. */
+export function deleteResultDocumentRows(
+  { database, unit }: UnitContext,
+  kind: ResultDocumentKind,
+  enrolmentIds: string[],
+) {
+  const originalIds = database
     .selectFrom('documents')
     .select('id')
-    .where('kind', '=', 'certificate')
+    .where('kind', '=', kind)
     .where('enrolmentId', 'in', enrolmentIds);
   return database
     .deleteFrom('documents')
     .where('unitId', '=', unit.id)
     .where('enrolmentId', 'in', enrolmentIds)
-    .where((row) => row.or([row('kind', '=', 'certificate'), row('originalId', 'in', certificateIds)]))
-    .returning(['studentId', 'fileKey'])
+    .where((row) => row.or([row('kind', '=', kind), row('originalId', 'in', originalIds)]))
+    .returning(['id', 'studentId', 'fileKey'])
     .execute();
 }
 

@@ -65,7 +65,9 @@ export const documentSchema = z
     className: z.string().nullable(),
     templateId: z.string().nullable(),
     originalId: z.string().nullable(),
-    kind: z.enum(['contract', 'certificate', 'signed_copy', 'attachment']).meta({ id: 'DocumentKind' }),
+    kind: z
+      .enum(['contract', 'certificate', 'progress_report', 'signed_copy', 'attachment'])
+      .meta({ id: 'DocumentKind' }),
     name: z.string(),
     fileName: z.string(),
     contentType: z.string(),

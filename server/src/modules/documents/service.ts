@@ -5,7 +5,7 @@ import { publishEvents } from '../../live/events.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { deleteFiles, storeFiles, type StoredFile } from '../files/index.js';
 import {
-  deleteCertificateRows,
+  deleteResultDocumentRows,
   deleteDocumentRows,
   findDocument,
   findDocuments,
@@ -14,6 +14,7 @@ import {
   insertDocuments,
   type DocumentRow,
   type DocumentValues,
+  type ResultDocumentKind,
 } from './queries.js';
 import type { Document, DocumentQuery } from './schemas.js';
 import { toDocument } from './toDocument.js';
@@ -102,10 +103,16 @@ async function releaseFiles(
   await publishStudentEvents(context, deletedDocuments);
 }
 
-/** Withdraws the certificates of enrolments whose result is no longer final. */
-export async function deleteCertificates(context: UnitContext, enrolmentIds: string[]): Promise<void> {
-  if (enrolmentIds.length > 0)
-    await releaseFiles(context, await deleteCertificateRows(context, enrolmentIds));
+/** Withdraws the documents of enrolments whose result is no longer final, and returns their ids. */
+export async function deleteResultDocuments(
+  context: UnitContext,
+  kind: ResultDocumentKind,
+  enrolmentIds: string[],
+): Promise<string[]> {
+  if (enrolmentIds.length === 0) return [];
+  const documents = await deleteResultDocumentRows(context, kind, enrolmentIds);
+  await releaseFiles(context, documents);
+  return documents.map(({ id }) => id);
 }
 
 export async function deleteDocumentWithFile(context: UnitContext, id: string): Promise<void> {

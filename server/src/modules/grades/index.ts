@@ -10,3 +10,13 @@ export {
 export { createAssessmentSchema, studentScoreSchema } from './schemas.js';
 export { getTranscript, listStudentScores } from './transcriptService.js';
 export { deleteUnenrolledScores } from './queries.js';
+export {
+  cefrLevelSchema,
+  nullableLevelSchema,
+  skillLevelsSchema,
+  skillRecordSchema,
+  skillSchema,
+  type SkillLevels,
+  type SkillRecord,
+} from './skillSchemas.js';
+export { selectSkillRecord } from './transcriptQueries.js';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { skillRecordSchema } from './skillSchemas.js';
 
 export const createAssessmentSchema = z.object({
   title: createTextSchema(120),
@@ -139,6 +140,7 @@ const transcriptItemSchema = z
     /** The class's own pass marks. Null when the transcript's apply. */
     passingGrade: z.number().nullable(),
     minimumAttendancePct: z.number().nullable(),
+    skills: z.union([skillRecordSchema, z.null()]),
   })
   .meta({ id: 'TranscriptItem' });
 export type TranscriptItem = z.infer<typeof transcriptItemSchema>;

@@ -3,6 +3,25 @@ import type { PdfBlock, PdfDefinition } from '../../pdf/definition.js';
 import { formatDate } from '../../values/dates.js';
 import { getLocale, type Language } from '../../values/language.js';
 import type { Transcript, TranscriptItem } from './schemas.js';
+import { skillSchema } from './skillSchemas.js';
+
+/** Empty when no class has a skill record. */
+function createSkillBlocks({ items }: Transcript, language: Language): PdfBlock[] {
+  const t = getTranslator(language, 'progress');
+  const rows = items.flatMap(({ className, skills }) =>
+    skills ? [[className, ...skillSchema.options.map((skill) => skills[skill] ?? '–')]] : [],
+  );
+  if (rows.length === 0) return [];
+  const skillColumns = skillSchema.options.map((skill) => ({
+    header: t(`skills.${skill}`),
+    align: 'center' as const,
+  }));
+  return [
+    { type: 'heading', text: t('report.levelsBySkill') },
+    { type: 'table', columns: [{ header: t('report.class'), weight: 2 }, ...skillColumns], rows },
+    { type: 'paragraph', style: 'note', text: t('report.scale') },
+  ];
+}
 
 export function defineTranscriptPdf(
   transcript: Transcript,
@@ -75,6 +94,7 @@ export function defineTranscriptPdf(
       },
       transcript.items.length > 0 ? table : { type: 'paragraph', text: t('empty') },
       { type: 'paragraph', style: 'note', text: notes.join('\n') },
+      ...createSkillBlocks(transcript, language),
     ],
   };
 }

@@ -11,9 +11,18 @@ import {
 import { selectVisiblePeople } from '../people/index.js';
 import { countBlankScores, selectFinalGrades, selectResultGrade } from './finalGradeQueries.js';
 import type { Transcript } from './schemas.js';
+import type { SkillRecord } from './skillSchemas.js';
 import { selectEnrolmentStatus } from '../classes/index.js';
 
 const scoreSortKeySchema = z.tuple([dateSchema, idSchema]);
+
+/** The student's levels and comment in the class, or null. The arguments name columns of the outer query. */
+export function selectSkillRecord(classIdColumn: string, studentIdColumn: string) {
+  return sql<SkillRecord | null>`(
+    select json_build_object(
+      'listening', listening, 'reading', reading, 'speaking', speaking, 'writing', writing, 'comment', comment)
+    from skill_records where class_id = ${sql.ref(classIdColumn)} and student_id = ${sql.ref(studentIdColumn)})`;
+}
 
 /**
  * One row per class. A student who enrolled in it again is described by the latest enrolment. An enrolment
@@ -34,6 +43,7 @@ function selectEnrolledRows(context: UnitContext, studentId: string) {
       ${status} = 'cancelled' and enrolments.transferred_to_class_id is not null as is_transferred,
       coalesce(enrolments.final_grade, result_grade.final_grade) as final_grade,
       final_grades.exact_final_grade,
+      ${selectSkillRecord('classes.id', 'enrolments.studentId')}::jsonb as skills,
       enrolments.result is null and result_grade.final_grade is not null
         and ${countBlankScores('enrolments.studentId', 'classes.id')} > 0 as is_provisional,
       coalesce(enrolments.attendance_pct, result_counts.attendance_pct) as attendance_pct,
@@ -65,6 +75,7 @@ const carriedColumns = [
   'held_count',
   'class_attended_count',
   'class_held_count',
+  'skills',
 ].map((column) => sql.id(column));
 
 /** The unit's own rows, then those carried from other units. A student who has returned keeps the unit's own. */

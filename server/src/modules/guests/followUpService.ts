@@ -1,9 +1,9 @@
-import { addMinutes, max } from 'date-fns';
+import { addMinutes, isEqual, max } from 'date-fns';
 import type { UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { formatDate, getUnitDate } from '../../values/dates.js';
 import { raiseTasks, resolveTask, reviseTasks, type NewTask } from '../tasks/index.js';
-import { updateGuestRows, type GuestRow } from './queries.js';
+import { updateGuestRows, type GuestRow, type GuestSchedule } from './queries.js';
 
 const outcomeByMark = { present: 'attended', late: 'attended', absent: 'missed' } as const;
 
@@ -13,6 +13,12 @@ export function getFollowUpTaskKey(guestId: string): string {
 
 export function getLessonEnd({ startsAt, minutes }: GuestRow): Date {
   return addMinutes(startsAt, minutes ?? 0);
+}
+
+/** True until the guest is told that the lesson was cancelled, deleted, restored or moved. */
+export function hasScheduleChanged(guest: GuestSchedule): boolean {
+  if (guest.isLessonCancelled !== guest.isCancellationKnown) return true;
+  return !guest.isLessonCancelled && !isEqual(guest.startsAt, guest.knownStartsAt);
 }
 
 /** False when the lead is lost or the learner is already a student. */

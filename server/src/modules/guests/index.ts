@@ -1,6 +1,13 @@
-export { publishGuestChanges } from './events.js';
-export { getFollowUpTaskKey, getLessonEnd, isProspect, raiseFollowUpTasks } from './followUpService.js';
-export { assertGuestSeat, isLessonBookable, listGuestLessons } from './lessonService.js';
+export { publishGuestChanges, publishMakeUpChanges } from './events.js';
+export {
+  getFollowUpTaskKey,
+  getLessonEnd,
+  hasScheduleChanged,
+  isProspect,
+  raiseFollowUpTasks,
+} from './followUpService.js';
+export { assertFreeGuestSeat, assertGuestSeat, isLessonBookable, listGuestLessons } from './lessonService.js';
+export { findLessonMakeUps, selectMakeUpGuests, type MakeUpGuest } from './makeUpQueries.js';
 export {
   deleteGuestRow,
   insertGuest,
@@ -12,4 +19,10 @@ export {
 } from './queries.js';
 export { rosterGuests } from './rosterQueries.js';
 export { clearGuestMarks, listGuestActions, saveGuestRecords, toRosterGuest } from './rosterService.js';
-export { guestActionSchema, guestRecordsSchema, rosterGuestSchema } from './schemas.js';
+export {
+  guestActionSchema,
+  guestLessonSchema,
+  guestRecordsSchema,
+  rosterGuestSchema,
+  type GuestLesson,
+} from './schemas.js';

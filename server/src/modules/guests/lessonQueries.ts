@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { UnitContext } from '../../context.js';
 import { matchSearch } from '../../database/search.js';
@@ -41,7 +41,11 @@ export function getLessonSeats(context: UnitContext, { id, classId }: { id: stri
     .executeTakeFirstOrThrow();
 }
 
-export function findGuestLessons(context: UnitContext, { level, search, cursor, limit }: GuestLessonQuery) {
+export function findGuestLessons(
+  context: UnitContext,
+  { level, search, cursor, limit }: GuestLessonQuery,
+  condition?: Expression<boolean>,
+) {
   let query = selectLessonSeats(context)
     .innerJoin('people as teachers', 'teachers.id', 'lessons.teacherId')
     .select(['lessons.id', 'lessons.classId', 'lessons.date', 'lessons.start'])
@@ -52,6 +56,7 @@ export function findGuestLessons(context: UnitContext, { level, search, cursor, 
     .where('lessons.status', '=', 'scheduled')
     .where(matchUpcomingLesson(context))
     .where(guestSeatCount, '>', 0);
+  if (condition) query = query.where(condition);
   if (level) query = query.where(sql<boolean>`lower(class_seats.level) = lower(${level})`);
   if (search) query = query.where(matchSearch('classSeats.searchName', search));
   if (cursor) {

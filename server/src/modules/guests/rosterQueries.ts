@@ -9,16 +9,24 @@ export type RosterGuestRow = Omit<RosterGuest, 'allowedActions'>;
 export const rosterGuests = sql<RosterGuestRow[]>`(
   select coalesce(json_agg(json_build_object(
     'guestId', lesson_guests.id,
-    'kind', 'trial',
-    'fullName', lead_learners.name,
+    'kind', case when people.id is null then 'trial' else 'make_up' end,
+    'fullName', coalesce(lead_learners.name, people.full_name),
+    'studentId', people.id,
+    'careNote', people.care_note,
+    'missedLesson', (
+      select json_build_object('className', classes.name, 'date', missed.date)
+      from lessons as missed join classes on classes.id = missed.class_id
+      where missed.id = lesson_guests.missed_lesson_id),
     'age', lead_learners.age,
     'level', lead_learners.level,
     'suggestedLevel', lesson_guests.suggested_level,
     'mark', lesson_guests.mark,
     'updatedAt', to_char(lesson_guests.marked_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
     'leadId', lead_learners.lead_id
-  ) order by lead_learners.name, lesson_guests.id), '[]')
-  from lesson_guests join lead_learners on lead_learners.id = lesson_guests.learner_id
+  ) order by coalesce(lead_learners.name, people.full_name), lesson_guests.id), '[]')
+  from lesson_guests
+  left join lead_learners on lead_learners.id = lesson_guests.learner_id
+  left join people on people.id = lesson_guests.student_id
   where lesson_guests.lesson_id = lessons.id and ${isCurrentGuest})`;
 
 /** Applies the rule of a student's mark: the greatest (updatedAt, mark) wins, and a bulk mark fills a cleared one. */
@@ -54,5 +62,7 @@ export async function updateSuggestedLevels(
     from unnest(
       ${suggestions.map((item) => item.guestId)}::uuid[], ${suggestions.map((item) => item.level ?? null)}::text[]
     ) as input (id, level)
-    where lesson_guests.id = input.id and lesson_id = ${lessonId}`.execute(database);
+    where lesson_guests.id = input.id and lesson_id = ${lessonId} and learner_id is not null`.execute(
+    database,
+  );
 }

@@ -1,7 +1,8 @@
 import { hasPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
-import { publishGuestChanges } from './events.js';
+import { publishGuestChanges, publishMakeUpChanges } from './events.js';
 import { getLessonEnd, raiseFollowUpTasks, withdrawFollowUpTasks } from './followUpService.js';
+import { findLessonMakeUps } from './makeUpQueries.js';
 import { selectGuests, updateGuestRows, type GuestRow } from './queries.js';
 import { updateGuestMarks, updateSuggestedLevels, type RosterGuestRow } from './rosterQueries.js';
 import type { GuestAction, GuestRecords, RosterGuest } from './schemas.js';
@@ -11,11 +12,15 @@ export function listGuestActions({ actor }: UnitContext, { mark }: Pick<GuestRow
   return hasPermission(actor, 'leads.manage') && !mark ? ['move', 'cancel'] : [];
 }
 
+function listMakeUpActions({ actor }: UnitContext, { mark }: RosterGuestRow): GuestAction[] {
+  return hasPermission(actor, 'makeUps.grant') && !mark ? ['cancel'] : [];
+}
+
 export function toRosterGuest(context: UnitContext, guest: RosterGuestRow): RosterGuest {
   return {
     ...guest,
     leadId: hasPermission(context.actor, 'leads.manage') ? guest.leadId : null,
-    allowedActions: listGuestActions(context, guest),
+    allowedActions: (guest.kind === 'trial' ? listGuestActions : listMakeUpActions)(context, guest),
   };
 }
 
@@ -45,14 +50,19 @@ export async function saveGuestRecords(
   if (suggestedLevels.length > 0) await updateSuggestedLevels(context, lessonId, suggestedLevels);
   const guests = (await findLessonGuests(context, lessonId)).filter(({ id }) => requestedIds.has(id));
   await reportOutcomes(context, guests);
-  return [...requestedIds].filter((guestId) => !guests.some(({ id }) => id === guestId));
+  const makeUps = (await findLessonMakeUps(context, lessonId)).filter(({ id }) => requestedIds.has(id));
+  await publishMakeUpChanges(context, makeUps);
+  const storedIds = new Set([...guests, ...makeUps].map(({ id }) => id));
+  return [...requestedIds].filter((guestId) => !storedIds.has(guestId));
 }
 
 /** Clears the marks as of now, so that an older one that is still queued on a phone does not restore them. */
 export async function clearGuestMarks(context: UnitContext, lessonId: string): Promise<void> {
   const guests = await findLessonGuests(context, lessonId);
-  const guestIds = guests.map(({ id }) => id);
+  const makeUps = await findLessonMakeUps(context, lessonId);
+  const guestIds = [...guests, ...makeUps].map(({ id }) => id);
   await updateGuestRows(context, guestIds, { mark: null, markedAt: context.now });
+  await publishMakeUpChanges(context, makeUps);
   await reportOutcomes(
     context,
     guests.map((guest) => ({ ...guest, mark: null })),

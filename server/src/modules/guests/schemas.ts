@@ -11,8 +11,12 @@ export type GuestAction = z.infer<typeof guestActionSchema>;
 export const rosterGuestSchema = z
   .object({
     guestId: z.string(),
-    kind: z.enum(['trial']).meta({ id: 'GuestKind' }),
+    kind: z.enum(['trial', 'make_up']).meta({ id: 'GuestKind' }),
     fullName: z.string(),
+    /** Null for a trial, like `careNote` and `missedLesson`. */
+    studentId: z.string().nullable(),
+    careNote: z.string().nullable(),
+    missedLesson: z.object({ className: z.string(), date: z.string() }).nullable(),
     age: z.number().nullable(),
     level: z.string().nullable(),
     suggestedLevel: z.string().nullable(),

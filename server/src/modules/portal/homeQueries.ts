@@ -29,9 +29,11 @@ export async function findFamilyClasses(context: UnitContext) {
 /** For a row of `lessons`: the actor's students who attend it. */
 export function selectFamilyStudentIds(context: UnitContext) {
   return sql<string[]>`array(
-    select distinct student_id from enrolments
+    select student_id from enrolments
     where class_id = lessons.class_id and is_in_class(enrolments, lessons.date)
-      and ${matchStudentScope(context, 'enrolments.studentId')})`;
+      and ${matchStudentScope(context, 'enrolments.studentId')}
+    union select student_id from current_make_ups
+    where lesson_id = lessons.id and ${matchStudentScope(context, 'currentMakeUps.studentId')})`;
 }
 
 export function findFamilyLessons(context: UnitContext, filter: FamilyLessonQuery) {

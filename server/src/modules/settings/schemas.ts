@@ -35,6 +35,10 @@ export const settingsSchema = z
     cancellationNoticeHours: z.number(),
     passingGrade: z.number(),
     minimumAttendancePct: z.number(),
+    /** An absence reported this long before its lesson earns a make-up. Null: only staff grant one. */
+    makeUpNoticeHours: z.number().nullable(),
+    /** Counted from the missed lesson. */
+    makeUpValidDays: z.number(),
   })
   .meta({ id: 'Settings' });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -57,6 +61,8 @@ export const updateSettingsSchema = z
     cancellationNoticeHours: z.int().min(0).max(336),
     passingGrade: z.number().min(0).max(10).multipleOf(0.01),
     minimumAttendancePct: z.number().min(0).max(100).multipleOf(0.1),
+    makeUpNoticeHours: z.int().min(0).max(720).nullable(),
+    makeUpValidDays: z.int().min(1).max(365),
   })
   .partial();
 export type UpdateSettingsInput = z.infer<typeof updateSettingsSchema>;

@@ -80,6 +80,7 @@ export const freeTextTables: Record<string, FreeTextTable> = {
   receipts: { source: 'payment', columns: ['external_ref'], ownerIds: sql`payer_id` },
   statement_lines: { source: 'expense', columns: ['description'] },
   student_moves: { source: 'person', columns: ['note', 'decline_reason'], ownerIds: sql`student_id` },
+  skill_records: { source: 'assessment', columns: ['comment'], ownerIds: sql`student_id` },
   tasks: { source: 'task', columns: ['title', 'note'], ownerIds: sql`student_id, lead_id` },
   till_closings: { source: 'payment', columns: ['note'] },
 };

@@ -54,6 +54,7 @@ export const personalTables: Record<string, PersonalTable> = {
     erase: 'delete',
     uniqueKey: ['student_id', 'class_id'],
   },
+  certificate_records: { columns: { student_id: 'person', enrolment_id: 'enrolment' }, erase: 'delete' },
   classes: { columns: { teacher_id: 'person' }, erase: 'keep' },
   conversation_messages: { columns: { student_id: 'person', author_user_id: 'author' }, erase: 'delete' },
   // A conversation has its contact's id, so a merge moves its messages with mergeConversations.
@@ -98,6 +99,12 @@ export const personalTables: Record<string, PersonalTable> = {
   lead_consents: { columns: { lead_id: 'lead' }, erase: 'delete' },
   lead_learners: { columns: { lead_id: 'lead', student_id: 'person' }, erase: 'custom' },
   leads: { columns: { student_id: 'person' }, erase: 'custom' },
+  lesson_guests: {
+    columns: { student_id: 'person' },
+    erase: 'keep',
+    uniqueKey: ['student_id', 'missed_lesson_id'],
+    preference: 'mark nulls last',
+  },
   lessons: { columns: { teacher_id: 'person' }, erase: 'keep' },
   material_transactions: { columns: { student_id: 'person', by_user_id: 'author' }, erase: 'keep' },
   materials: { columns: { holder_student_id: 'person' }, erase: 'keep' },
@@ -152,6 +159,12 @@ export const personalTables: Record<string, PersonalTable> = {
   },
   sessions: credentials,
   statements: { columns: { teacher_id: 'person' }, erase: 'keep' },
+  skill_records: {
+    columns: { student_id: 'person' },
+    erase: ['comment'],
+    uniqueKey: ['class_id', 'student_id'],
+    preference: 'recorded_on desc',
+  },
   student_guardians: guardianLinks,
   student_moves: { columns: { student_id: 'person', to_student_id: 'person' }, erase: 'delete' },
   tasks: {

@@ -13,7 +13,17 @@ export interface CompletedCourse {
   minutes: number;
 }
 
-export function createCertificateDefinition(
+/** What a certificate says about its student, as printed. The verification page shows the same. */
+export interface CertificateContent {
+  language: Language;
+  title: string;
+  introduction: string;
+  studentName: string;
+  description: string;
+  metrics: string;
+}
+
+export function createCertificateContent(
   course: CompletedCourse,
   {
     studentName,
@@ -21,7 +31,7 @@ export function createCertificateDefinition(
     attendancePct,
   }: Pick<StudentResult, 'studentName' | 'finalGrade' | 'attendancePct'>,
   language: Language,
-): Omit<PdfDefinition, 'school'> {
+): CertificateContent {
   const t = getTranslator(language, 'terms', 'certificate');
   const formatNumber = (value: number, options: Intl.NumberFormatOptions): string =>
     value.toLocaleString(getLocale(language), { maximumFractionDigits: 1, ...options });
@@ -39,15 +49,32 @@ export function createCertificateDefinition(
   return {
     language,
     title: t('title'),
+    introduction: t('introduction'),
+    studentName,
+    description,
+    metrics: metrics.filter(Boolean).join('  ·  '),
+  };
+}
+
+export function createCertificateDefinition(
+  { language, title, introduction, studentName, description, metrics }: CertificateContent,
+  teacherName: string,
+  verificationUrl: string,
+): Omit<PdfDefinition, 'school'> {
+  const t = getTranslator(language, 'terms', 'certificate');
+  return {
+    language,
+    title,
     isCertificate: true,
+    footerQrCode: { text: verificationUrl, caption: t('scanToVerify') },
     blocks: [
       { type: 'spacer', height: 20 },
-      { type: 'paragraph', text: t('introduction'), style: 'large', align: 'center' },
+      { type: 'paragraph', text: introduction, style: 'large', align: 'center' },
       { type: 'paragraph', text: studentName, style: 'display', align: 'center' },
       { type: 'paragraph', text: description, style: 'large', align: 'center' },
-      { type: 'paragraph', text: metrics.filter(Boolean).join('  ·  '), align: 'center' },
+      { type: 'paragraph', text: metrics, align: 'center' },
       { type: 'spacer', height: 36 },
-      { type: 'signatures', labels: [course.teacherName, t('management')] },
+      { type: 'signatures', labels: [teacherName, t('management')] },
     ],
   };
 }

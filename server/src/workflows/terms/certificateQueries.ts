@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import type { UnitContext } from '../../context.js';
+import type { Context, UnitContext } from '../../context.js';
+import type { CertificateContent } from './certificate.js';
 
 export interface StudyPeriod {
   enrolmentId: string;
@@ -31,4 +32,41 @@ export async function findStudyPeriods({ database, unit }: UnitContext, classId:
     from enrolments as finished
     where unit_id = ${unit.id} and class_id = ${classId} and status = 'finished'`.execute(database);
   return rows;
+}
+
+export interface CertificateRecord {
+  /** The document's id. */
+  id: string;
+  studentId: string;
+  enrolmentId: string;
+  content: CertificateContent;
+}
+
+export async function insertCertificateRecords(
+  { database, unit }: UnitContext,
+  records: CertificateRecord[],
+) {
+  if (records.length === 0) return;
+  const rows = records.map((record) => ({
+    ...record,
+    unitId: unit.id,
+    content: JSON.stringify(record.content),
+  }));
+  await database.insertInto('certificateRecords').values(rows).execute();
+}
+
+/** Checks no access: the id is printed on the certificate. It is valid while the enrolment's current one says the same. */
+export function findCertificateRecord({ database }: Context, id: string) {
+  return database
+    .selectFrom('certificateRecords as records')
+    .select(['unitId', sql<CertificateContent>`records.content`.as('content')])
+    .select(
+      sql<'valid' | 'replaced' | 'withdrawn'>`(
+        select case bool_or(issued.content = records.content)
+          when true then 'valid' when false then 'replaced' else 'withdrawn' end
+        from certificate_records as issued join documents using (id)
+        where issued.enrolment_id = records.enrolment_id)`.as('state'),
+    )
+    .where('id', '=', id)
+    .executeTakeFirst();
 }

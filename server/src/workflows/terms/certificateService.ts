@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
@@ -10,8 +11,8 @@ import type { PdfDefinition } from '../../pdf/definition.js';
 import { getPdfSchool } from '../../pdf/renderUnitPdf.js';
 import { renderPdfTask } from '../../pdf/subprocessTasks.js';
 import { runTask } from '../../subprocess/runTask.js';
-import { createCertificateDefinition } from './certificate.js';
-import { findStudyPeriods } from './certificateQueries.js';
+import { createCertificateContent, createCertificateDefinition } from './certificate.js';
+import { findStudyPeriods, insertCertificateRecords, type CertificateRecord } from './certificateQueries.js';
 import { findUncertifiedEnrolments } from './queries.js';
 
 export const issueCertificatesJob: Job<{ unitId: string; classId: string }> = {
@@ -20,15 +21,20 @@ export const issueCertificatesJob: Job<{ unitId: string; classId: string }> = {
   pool: 'rendering',
 };
 
+export interface RenderedCertificate {
+  document: NewDocument;
+  record: CertificateRecord;
+}
+
 export async function renderCertificates(
   context: UnitContext,
   schoolClass: Omit<Class, 'allowedActions'>,
   enrolments: Enrolment[],
   renderPdf: (definition: PdfDefinition) => Promise<Buffer>,
-): Promise<NewDocument[]> {
+): Promise<RenderedCertificate[]> {
   const school = await getPdfSchool(context);
   const studyPeriods = await findStudyPeriods(context, schoolClass.id);
-  const documents: NewDocument[] = [];
+  const certificates: RenderedCertificate[] = [];
   for (const enrolment of enrolments) {
     const { id: enrolmentId, studentId, studentName, className } = enrolment;
     const studyPeriod = studyPeriods.find((period) => period.enrolmentId === enrolmentId);
@@ -40,21 +46,35 @@ export async function renderCertificates(
       className,
       endDate: enrolment.endDate ?? schoolClass.endDate,
     };
-    const definition = createCertificateDefinition(course, enrolment, context.unit.language);
+    const id = randomUUID();
+    const content = createCertificateContent(course, enrolment, context.unit.language);
+    const verificationUrl = `${context.config.PUBLIC_URL}/certificates/${id}`;
+    const definition = createCertificateDefinition(content, course.teacherName, verificationUrl);
     const file = {
       name: toFileName(`${definition.title} - ${studentName}`, 'pdf'),
       contentType: contentTypes.pdf,
       content: await renderPdf({ ...definition, school }),
     };
-    documents.push({
-      kind: 'certificate',
-      studentId,
-      enrolmentId,
-      name: `${definition.title} · ${className}`,
-      file,
+    const name = `${definition.title} · ${className}`;
+    certificates.push({
+      document: { id, kind: 'certificate', studentId, enrolmentId, name, file },
+      record: { id, studentId, enrolmentId, content },
     });
   }
-  return documents;
+  return certificates;
+}
+
+/** Skips a student who was anonymized or deleted during the rendering. */
+export async function attachCertificates(
+  context: UnitContext,
+  certificates: RenderedCertificate[],
+): Promise<void> {
+  const documentIds = await attachDocuments(
+    context,
+    certificates.map(({ document }) => document),
+  );
+  const records = certificates.map(({ record }) => record).filter(({ id }) => documentIds.includes(id));
+  await insertCertificateRecords(context, records);
 }
 
 /** Attaches a certificate to each student who passed and has none. Rendering is slow, so it holds no lock. */
@@ -66,7 +86,7 @@ export async function issueCertificates(
   const schoolClass = await findClass(unitContext, classId);
   if (!schoolClass?.closedAt) return;
   const closingTime = schoolClass.closedAt.getTime();
-  const documents = await renderCertificates(
+  const certificates = await renderCertificates(
     unitContext,
     schoolClass,
     await findUncertifiedEnrolments(unitContext, classId),
@@ -77,9 +97,9 @@ export async function issueCertificates(
     // A reopening during the rendering invalidates the figures. The next closing enqueues its own job.
     if ((await getClassRow(context, classId)).closedAt?.getTime() !== closingTime) return;
     const enrolments = await findUncertifiedEnrolments(context, classId);
-    const missingDocuments = documents.filter(({ enrolmentId }) =>
-      enrolments.some(({ id }) => id === enrolmentId),
+    const missingCertificates = certificates.filter(({ record }) =>
+      enrolments.some(({ id }) => id === record.enrolmentId),
     );
-    await attachDocuments(context, missingDocuments);
+    await attachCertificates(context, missingCertificates);
   });
 }

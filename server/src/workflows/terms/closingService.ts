@@ -15,7 +15,7 @@ import {
   type Class,
 } from '../../modules/classes/index.js';
 import { getCourse } from '../../modules/courses/index.js';
-import { deleteCertificates } from '../../modules/documents/index.js';
+import { deleteResultDocuments } from '../../modules/documents/index.js';
 import {
   finishEnrolments,
   freeElapsedSeats,
@@ -25,7 +25,8 @@ import {
 import { resolveBlankScores } from '../../modules/grades/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { issueCertificatesJob } from './certificateService.js';
-import { findBlankScores, findStudentMetrics, getLessonTotals } from './queries.js';
+import { shareProgressReportsJob, withdrawProgressReports } from './progressReportService.js';
+import { countBookedMakeUps, findBlankScores, findStudentMetrics, getLessonTotals } from './queries.js';
 import type { CloseClassInput, ClosingPreview, StudentResult } from './schemas.js';
 
 type PassCriteria = Pick<ClosingPreview, 'passingGrade' | 'minimumAttendancePct'>;
@@ -85,6 +86,7 @@ export function previewClosing(
       await resolveBlankScores(context, classId, resolutions);
       return {
         ...lessonTotals,
+        bookedMakeUpCount: await countBookedMakeUps(context, classId),
         blankScores,
         ...(await calculateResults(context, classId, usesCurrentPassMarks)),
       };
@@ -92,7 +94,7 @@ export function previewClosing(
   );
 }
 
-/** Everything in closing except the certificates. */
+/** Everything in closing except the certificates and progress reports. */
 export async function storeClassResults(
   context: UnitContext,
   classId: string,
@@ -127,16 +129,19 @@ export async function closeClass(
 ): Promise<{ results: StudentResult[] }> {
   const results = await storeClassResults(context, classId, input);
   await enqueueJob(context, issueCertificatesJob, { unitId: context.unit.id, classId });
+  await enqueueJob(context, shareProgressReportsJob, { unitId: context.unit.id, classId });
   return { results };
 }
 
-/** Clears the fixed results and withdraws the certificates. Zeros and exemptions from closing stay. */
+/** Clears the fixed results and withdraws the certificates and reports. Zeros and exemptions from closing stay. */
 export async function reopenClass(context: UnitContext, classId: string): Promise<Class> {
   const schoolClass = await getClassRow(context, classId);
   assertGroupClass(schoolClass);
   if (!schoolClass.closedAt) throw new ConflictError('class_not_closed', `classId ${classId} is open`);
   await markClassOpen(context, classId);
-  await deleteCertificates(context, await reactivateEnrolments(context, classId));
+  const enrolmentIds = await reactivateEnrolments(context, classId);
+  await deleteResultDocuments(context, 'certificate', enrolmentIds);
+  await withdrawProgressReports(context, enrolmentIds);
   await recordClassActivity(context, 'class_reopened', schoolClass);
   return getClass(context, classId);
 }

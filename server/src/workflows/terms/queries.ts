@@ -4,6 +4,8 @@ import { selectResultAttendance } from '../../modules/attendance/index.js';
 import { matchUpcomingLesson } from '../../modules/classes/index.js';
 import { selectEnrolmentDetails, selectVisibleEnrolments } from '../../modules/enrolments/index.js';
 import { selectBlankScores, selectResultGrade } from '../../modules/grades/index.js';
+import { isCurrentGuest } from '../../modules/guests/index.js';
+import { selectTerms } from '../../modules/progress/index.js';
 
 export function findBlankScores(context: UnitContext, classId: string) {
   return selectBlankScores(context, classId)
@@ -48,6 +50,32 @@ export function findUncertifiedEnrolments(context: UnitContext, classId: string)
       sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'certificate')`,
     )
     .execute();
+}
+
+/** The skill records of those who finished the class and have no report. An anonymized student gets none. */
+export function findUnreportedTerms(context: UnitContext, classId: string) {
+  return selectTerms(context)
+    .where('classes.id', '=', classId)
+    .where('enrolments.status', '=', 'finished')
+    .where('people.anonymizedAt', 'is', null)
+    .where(
+      sql<boolean>`not exists (select from documents where enrolment_id = enrolments.id and kind = 'progress_report')`,
+    )
+    .execute();
+}
+
+export async function countBookedMakeUps({ database }: UnitContext, classId: string) {
+  const { makeUpCount } = await database
+    .selectFrom('lessonGuests')
+    .innerJoin('lessons as missed', 'missed.id', 'lessonGuests.missedLessonId')
+    .innerJoin('lessons as hosts', 'hosts.id', 'lessonGuests.lessonId')
+    .select(sql<number>`count(*)::int`.as('makeUpCount'))
+    .where('missed.classId', '=', classId)
+    .where('hosts.status', '<>', 'cancelled')
+    .where('lessonGuests.mark', 'is', null)
+    .where(isCurrentGuest)
+    .executeTakeFirstOrThrow();
+  return makeUpCount;
 }
 
 export function getLessonTotals(context: UnitContext, classId: string) {

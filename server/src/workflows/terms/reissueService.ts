@@ -2,17 +2,15 @@ import type { UnitContext } from '../../context.js';
 import { NotFoundError } from '../../errors/httpErrors.js';
 import { getClass } from '../../modules/classes/index.js';
 import {
-  attachDocument,
-  deleteCertificates,
+  deleteResultDocuments,
   getDocument,
   recordDocumentActivity,
   type Document,
-  type NewDocument,
 } from '../../modules/documents/index.js';
 import { getEnrolment, type Enrolment } from '../../modules/enrolments/index.js';
 import { renderPdfTask } from '../../pdf/subprocessTasks.js';
 import { runTask } from '../../subprocess/runTask.js';
-import { renderCertificates } from './certificateService.js';
+import { attachCertificates, renderCertificates, type RenderedCertificate } from './certificateService.js';
 
 async function getCertifiedEnrolment(context: UnitContext, documentId: string): Promise<Enrolment> {
   const { kind, enrolmentId } = await getDocument(context, documentId);
@@ -24,7 +22,7 @@ async function getCertifiedEnrolment(context: UnitContext, documentId: string): 
 export async function renderReplacementCertificate(
   context: UnitContext,
   documentId: string,
-): Promise<NewDocument> {
+): Promise<RenderedCertificate> {
   const enrolment = await getCertifiedEnrolment(context, documentId);
   const schoolClass = await getClass(context, enrolment.classId);
   const [certificate] = await renderCertificates(context, schoolClass, [enrolment], (definition) =>
@@ -38,11 +36,12 @@ export async function renderReplacementCertificate(
 export async function replaceCertificate(
   context: UnitContext,
   documentId: string,
-  replacement: NewDocument,
+  replacement: RenderedCertificate,
 ): Promise<Document> {
   const enrolment = await getCertifiedEnrolment(context, documentId);
-  await deleteCertificates(context, [enrolment.id]);
-  const certificate = await attachDocument(context, replacement);
+  await deleteResultDocuments(context, 'certificate', [enrolment.id]);
+  await attachCertificates(context, [replacement]);
+  const certificate = await getDocument(context, replacement.record.id);
   await recordDocumentActivity(context, 'certificate_reissued', certificate);
   return certificate;
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { defineRoute, MEGABYTE } from '../../http/defineRoute.js';
+import { definePublicRoute, defineRoute, fileResponseSchema, MEGABYTE } from '../../http/defineRoute.js';
 import { classSchema } from '../../modules/classes/index.js';
 import { documentSchema } from '../../modules/documents/index.js';
+import { selectLanguage } from '../../values/language.js';
 import { closeClass, previewClosing, reopenClass } from './closingService.js';
 import { renderReplacementCertificate, replaceCertificate } from './reissueService.js';
 import { listRenewalCandidates, previewRenewal, renewClass } from './renewalService.js';
@@ -15,6 +16,7 @@ import {
   renewalResultSchema,
   renewClassSchema,
 } from './schemas.js';
+import { renderVerificationPage } from './verificationService.js';
 
 export const termRoutes = [
   defineRoute({
@@ -47,6 +49,15 @@ export const termRoutes = [
     status: 201,
     prepare: (context, { params }) => renderReplacementCertificate(context, params.id),
     handler: (context, { params, prepared }) => replaceCertificate(context, params.id, prepared),
+  }),
+  definePublicRoute({
+    operationId: 'getCertificatePage',
+    method: 'get',
+    path: '/certificates/{id}',
+    rateLimit: 'page',
+    response: fileResponseSchema,
+    handler: (context, { params, request }) =>
+      renderVerificationPage(context, params.id, selectLanguage(request.acceptsLanguages())),
   }),
   defineRoute({
     operationId: 'reopenClass',

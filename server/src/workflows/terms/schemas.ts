@@ -40,6 +40,8 @@ export const closingPreviewSchema = z
     unmarkedLessonCount: z.number(),
     /** Scheduled lessons that have not started. Closing cancels them. */
     remainingLessonCount: z.number(),
+    /** The unmarked make-ups of the class's lessons. Closing cancels them. */
+    bookedMakeUpCount: z.number(),
     /** Every stored blank, whether or not the request resolves it. */
     blankScores: z.array(
       z

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
-import { bookTrial, cancelTrial, listLeadTrials, moveTrial } from './bookingService.js';
-import { bookTrialSchema, moveGuestSchema, trialListSchema, trialSchema } from './schemas.js';
+import { cancelTrial, listLeadTrials, moveTrial } from './bookingService.js';
+import { moveGuestSchema, trialListSchema, trialSchema } from './schemas.js';
 
 export const trialRoutes = [
   defineRoute({
@@ -10,16 +10,6 @@ export const trialRoutes = [
     permission: 'leads.manage',
     response: trialListSchema,
     handler: (context, { params }) => listLeadTrials(context, params.id),
-  }),
-  defineRoute({
-    operationId: 'bookGuest',
-    method: 'post',
-    path: '/lessons/{id}/guests',
-    permission: 'leads.manage',
-    body: bookTrialSchema,
-    response: trialSchema,
-    status: 201,
-    handler: (context, { params, body }) => bookTrial(context, params.id, body),
   }),
   defineRoute({
     operationId: 'moveGuest',

@@ -1,9 +1,8 @@
-import { isEqual } from 'date-fns';
-import { createAllUnitContexts } from '../../access/unitContext.js';
-import { runInTransaction, type Context, type UnitContext } from '../../context.js';
+import type { UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import {
   getLessonEnd,
+  hasScheduleChanged,
   isProspect,
   raiseFollowUpTasks,
   syncKnownSchedules,
@@ -17,11 +16,6 @@ import { buildTrialNotice, getReminderKey, getRescheduleTaskKey } from './notice
 import { findPendingGuests } from './queries.js';
 
 const REMINDER_TIME = '09:00';
-
-function hasScheduleChanged(guest: GuestRow): boolean {
-  if (guest.isLessonCancelled !== guest.isCancellationKnown) return true;
-  return !guest.isLessonCancelled && !isEqual(guest.startsAt, guest.knownStartsAt);
-}
 
 function buildRescheduleTask({ unit }: UnitContext, guest: GuestRow): NewTask {
   const t = getTranslator(unit.language, 'trials', guest.isLessonCancelled ? 'cancelled' : 'moved');
@@ -84,13 +78,4 @@ export async function processUnitTrials(context: UnitContext): Promise<void> {
     context,
     bookedGuests.filter((guest) => getLessonEnd(guest) <= context.now),
   );
-}
-
-/** One unit's failure does not stop the others. The next run retries it. */
-export async function processTrials(context: Context): Promise<void> {
-  for (const unitContext of await createAllUnitContexts(context)) {
-    await runInTransaction(unitContext, processUnitTrials).catch((error: unknown) => {
-      context.logger.error({ error, unitId: unitContext.unit.id }, 'processUnitTrials failed');
-    });
-  }
 }

@@ -25,11 +25,9 @@ export type Trial = z.infer<typeof trialSchema>;
 
 export const trialListSchema = z.object({ items: z.array(trialSchema) });
 
-export const bookTrialSchema = z.object({
-  leadId: idSchema,
-  /** Defaults to the first learner who is not a student. A lead without learners becomes its own. */
-  learnerId: idSchema.optional(),
-});
-export type BookTrialInput = z.infer<typeof bookTrialSchema>;
+export interface BookTrialInput {
+  leadId: string;
+  learnerId?: string;
+}
 
 export const moveGuestSchema = z.object({ lessonId: idSchema });

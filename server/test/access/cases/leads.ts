@@ -32,10 +32,6 @@ export const accessCases: AccessCases = {
   deleteLeadLearner: async ({ admin }) => ({ params: { id: (await createTestLearner(admin)).id } }),
   listLeadTrials: async ({ admin }) => ({ params: { id: (await createTestGuest(admin)).leadId } }),
   listGuestLessons: async ({ admin }) => ({ privateIds: [(await getUpcomingTestLesson(admin)).id] }),
-  bookGuest: async ({ admin }) => ({
-    params: { id: (await getUpcomingTestLesson(admin)).id },
-    body: { leadId: (await createTestLead(admin)).id },
-  }),
   moveGuest: async ({ admin }) => ({
     params: { id: (await createTestGuest(admin)).id },
     body: { lessonId: (await getUpcomingTestLesson(admin)).id },

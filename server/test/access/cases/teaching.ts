@@ -1,6 +1,7 @@
 import { EARLY_MARK_TIME } from '../../factories/attendance.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../../factories/classes.js';
 import { createScoredAssessment } from '../../factories/grades.js';
+import { readBody } from '../../support/testClient.js';
 import type { AccessCases } from '../accessFixture.js';
 
 async function createRecords({ admin, teacherPerson, studentPerson }) {
@@ -46,5 +47,17 @@ export const accessCases: AccessCases = {
   listStudentScores: defineRecordCase('studentId'),
   getTranscript: defineRecordCase('studentId'),
   getTranscriptPdf: defineRecordCase('studentId'),
+  getSkillSheet: defineRecordCase('classId'),
+  saveSkills: defineRecordCase('classId', (studentId) => ({
+    records: [{ studentId, reading: 'B1', comment: 'Good' }],
+  })),
+  getProgress: defineRecordCase('studentId'),
+  async getProgressReport(owners) {
+    const { classId, studentId } = await createRecords(owners);
+    await readBody(
+      owners.admin.put(`/classes/${classId}/skills`, { records: [{ studentId, reading: 'B1' }] }),
+    );
+    return { params: { id: studentId, classId } };
+  },
   listAtRiskStudents: defineListCase(['studentId']),
 };

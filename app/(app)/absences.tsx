@@ -1,0 +1,1 @@
+export { AbsencesScreen as default } from '@/modules/absences/screens/AbsencesScreen';

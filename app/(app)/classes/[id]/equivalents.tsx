@@ -1,0 +1,1 @@
+export { EquivalentClassesScreen as default } from '@/modules/absences/screens/EquivalentClassesScreen';

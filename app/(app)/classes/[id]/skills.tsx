@@ -1,0 +1,1 @@
+export { SkillSheetScreen as default } from '@/modules/progress/screens/SkillSheetScreen';

@@ -1,0 +1,1 @@
+export { MakeUpSettingsScreen as default } from '@/modules/absences/screens/MakeUpSettingsScreen';

@@ -1,0 +1,42 @@
+import type { progress as english } from './en';
+
+export const progress: typeof english = {
+  title: 'Progreso por destreza',
+  studentTitle: 'Progreso de {{name}}',
+  since: 'Desde {{date}}',
+  currentLevel: 'Nivel actual',
+  termLevel: 'Nivel alcanzado',
+  workingTowards: 'Camino del {{level}}',
+  lessonHours_one: '{{count}} hora de clase',
+  lessonHours_other: '{{count}} horas de clase',
+  gained: 'Logrado en este periodo',
+  upFrom: 'Subió de {{level}}',
+  notAssessed: 'Aún sin evaluar',
+  shareReport: 'Compartir el informe de progreso',
+  fileName: 'Informe de progreso - {{name}}.pdf',
+  emptyTitle: 'Aún no hay niveles',
+  emptyMessage: 'Aparecen aquí cuando el profesor los registra.',
+  skills: {
+    listening: 'Escucha',
+    reading: 'Lectura',
+    speaking: 'Habla',
+    writing: 'Escritura',
+  },
+  completed: {
+    title: 'Completados',
+    passed: 'Aprobado',
+    passedWith: 'Aprobado con {{grade}}',
+    certificate: 'Certificado',
+  },
+  sheet: {
+    title: 'Niveles por destreza',
+    hint: 'Niveles del MCER y un comentario para cada familia',
+    comments: 'Comentarios',
+    commentFor: 'Comentario sobre {{name}}',
+    commentPlaceholder: 'Qué ha ido bien y qué viene ahora. La familia lo lee.',
+    previousLevel: 'Periodo anterior: {{level}}',
+    closed: 'Este grupo está cerrado. Reábrelo para cambiar los niveles.',
+    emptyTitle: 'Aún no hay alumnos',
+    emptyMessage: 'Los niveles se registran cuando hay alumnos matriculados.',
+  },
+};

@@ -1,0 +1,42 @@
+import type { progress as english } from './en';
+
+export const progress: typeof english = {
+  title: 'Progresso por habilidade',
+  studentTitle: 'Progresso de {{name}}',
+  since: 'Desde {{date}}',
+  currentLevel: 'Nível atual',
+  termLevel: 'Nível alcançado',
+  workingTowards: 'A caminho do {{level}}',
+  lessonHours_one: '{{count}} hora de aula',
+  lessonHours_other: '{{count}} horas de aula',
+  gained: 'Conquistado neste período',
+  upFrom: 'Subiu do {{level}}',
+  notAssessed: 'Ainda sem avaliação',
+  shareReport: 'Compartilhar o relatório de progresso',
+  fileName: 'Relatório de progresso - {{name}}.pdf',
+  emptyTitle: 'Ainda sem níveis',
+  emptyMessage: 'Eles aparecem aqui quando o professor os registra.',
+  skills: {
+    listening: 'Escuta',
+    reading: 'Leitura',
+    speaking: 'Fala',
+    writing: 'Escrita',
+  },
+  completed: {
+    title: 'Concluídos',
+    passed: 'Aprovação',
+    passedWith: 'Aprovação com {{grade}}',
+    certificate: 'Certificado',
+  },
+  sheet: {
+    title: 'Níveis por habilidade',
+    hint: 'Níveis do QECR e um comentário para cada família',
+    comments: 'Comentários',
+    commentFor: 'Comentário sobre {{name}}',
+    commentPlaceholder: 'O que foi bem e o que vem a seguir. A família lê.',
+    previousLevel: 'Período anterior: {{level}}',
+    closed: 'Esta turma está encerrada. Reabra para mudar os níveis.',
+    emptyTitle: 'Ainda sem alunos',
+    emptyMessage: 'Os níveis podem ser registrados quando houver alunos matriculados.',
+  },
+};

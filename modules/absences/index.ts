@@ -1,0 +1,4 @@
+export { AbsencesButton } from './components/AbsencesButton';
+export { FamilyMakeUps } from './components/FamilyMakeUps';
+export { LessonAbsences } from './components/LessonAbsences';
+export { useCancelMakeUp } from './hooks/useCancelMakeUp';

@@ -1,0 +1,1 @@
+export { SkillSummary } from './components/SkillSummary';

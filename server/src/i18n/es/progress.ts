@@ -1,0 +1,61 @@
+import type { progress as english } from '../en/progress.js';
+
+export const progress: typeof english = {
+  skills: {
+    listening: 'Escucha',
+    reading: 'Lectura',
+    speaking: 'Habla',
+    writing: 'Escritura',
+  },
+  report: {
+    title: 'Informe de progreso',
+    class: 'Grupo',
+    period: 'Periodo',
+    teacher: 'Docente',
+    overallLevel: 'Nivel general',
+    grade: 'Nota',
+    attendance: 'Asistencia',
+    levelsBySkill: 'Niveles por destreza',
+    skill: 'Destreza',
+    previousLevel: 'Antes',
+    level: 'Ahora',
+    description: 'Qué significa',
+    notAssessed: 'Sin evaluar',
+    comment: 'Comentario del docente',
+    scale: 'Los niveles siguen el Marco Común Europeo de Referencia (MCER), de A1, para principiantes, a C2.',
+  },
+  descriptions: {
+    listening: {
+      A1: 'Reconoce palabras conocidas y saludos cuando le hablan despacio.',
+      A2: 'Capta lo esencial de mensajes breves y claros sobre la vida diaria.',
+      B1: 'Sigue conversaciones cotidianas y programas sobre temas conocidos.',
+      B2: 'Sigue la mayoría de las películas, noticias y charlas a ritmo natural.',
+      C1: 'Sigue el habla rápida y capta lo que solo se insinúa.',
+      C2: 'Entiende a cualquiera con facilidad, sea cual sea el ritmo o el acento.',
+    },
+    reading: {
+      A1: 'Lee nombres, letreros y frases muy cortas.',
+      A2: 'Encuentra información en menús, mensajes y relatos breves.',
+      B1: 'Entiende artículos y cartas sobre temas cotidianos.',
+      B2: 'Lee noticias y ficción actual, y ve el punto de vista del autor.',
+      C1: 'Lee textos largos y exigentes, y aprecia el tono y el estilo.',
+      C2: 'Lee literatura y textos especializados sin esfuerzo.',
+    },
+    speaking: {
+      A1: 'Saluda, y hace y responde preguntas personales sencillas.',
+      A2: 'Mantiene diálogos breves sobre la familia, la escuela y las compras.',
+      B1: 'Participa en conversaciones, cuenta historias y da opiniones sencillas.',
+      B2: 'Habla con soltura de muchos temas y defiende una opinión.',
+      C1: 'Habla con fluidez y se adapta a situaciones sociales y profesionales.',
+      C2: 'Expresa matices con naturalidad en cualquier debate.',
+    },
+    writing: {
+      A1: 'Rellena formularios y escribe algunas frases sencillas.',
+      A2: 'Escribe notas y mensajes breves sobre cosas cotidianas.',
+      B1: 'Escribe textos bien enlazados sobre experiencias y planes.',
+      B2: 'Escribe redacciones y correos claros que comparan argumentos.',
+      C1: 'Escribe textos bien organizados sobre temas complejos.',
+      C2: 'Escribe con precisión y estilo para cualquier lector.',
+    },
+  },
+};

@@ -1,0 +1,61 @@
+import type { progress as english } from '../en/progress.js';
+
+export const progress: typeof english = {
+  skills: {
+    listening: 'Escuta',
+    reading: 'Leitura',
+    speaking: 'Fala',
+    writing: 'Escrita',
+  },
+  report: {
+    title: 'Relatório de progresso',
+    class: 'Turma',
+    period: 'Período',
+    teacher: 'Professor(a)',
+    overallLevel: 'Nível geral',
+    grade: 'Nota',
+    attendance: 'Frequência',
+    levelsBySkill: 'Níveis por habilidade',
+    skill: 'Habilidade',
+    previousLevel: 'Antes',
+    level: 'Agora',
+    description: 'O que significa',
+    notAssessed: 'Não avaliado',
+    comment: 'Comentário do professor',
+    scale: 'Os níveis seguem o Quadro Europeu Comum de Referência (QECR), de A1, para iniciantes, a C2.',
+  },
+  descriptions: {
+    listening: {
+      A1: 'Reconhece palavras conhecidas e saudações quando falam devagar.',
+      A2: 'Entende o essencial de mensagens curtas e claras sobre o dia a dia.',
+      B1: 'Acompanha conversas cotidianas e programas sobre temas conhecidos.',
+      B2: 'Acompanha a maioria dos filmes, notícias e palestras em ritmo natural.',
+      C1: 'Acompanha a fala rápida e percebe o que fica subentendido.',
+      C2: 'Entende qualquer pessoa com facilidade, em qualquer ritmo ou sotaque.',
+    },
+    reading: {
+      A1: 'Lê nomes, placas e frases muito curtas.',
+      A2: 'Encontra informações em cardápios, mensagens e histórias curtas.',
+      B1: 'Entende artigos e cartas sobre assuntos do cotidiano.',
+      B2: 'Lê notícias e ficção atual e percebe o ponto de vista do autor.',
+      C1: 'Lê textos longos e exigentes e nota o tom e o estilo.',
+      C2: 'Lê literatura e textos especializados sem esforço.',
+    },
+    speaking: {
+      A1: 'Cumprimenta, faz e responde perguntas pessoais simples.',
+      A2: 'Mantém diálogos curtos sobre família, escola e compras.',
+      B1: 'Participa de conversas, conta histórias e dá opiniões simples.',
+      B2: 'Fala à vontade sobre muitos assuntos e defende uma opinião.',
+      C1: 'Fala com fluência e se adapta a situações sociais e profissionais.',
+      C2: 'Expressa nuances com naturalidade em qualquer discussão.',
+    },
+    writing: {
+      A1: 'Preenche formulários e escreve algumas frases simples.',
+      A2: 'Escreve bilhetes e mensagens curtas sobre o dia a dia.',
+      B1: 'Escreve textos coesos sobre experiências e planos.',
+      B2: 'Escreve redações e e-mails claros, comparando argumentos.',
+      C1: 'Escreve textos bem organizados sobre temas complexos.',
+      C2: 'Escreve com precisão e estilo para qualquer leitor.',
+    },
+  },
+};
