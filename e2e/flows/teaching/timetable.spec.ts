@@ -20,6 +20,16 @@ test("four taps book an extra lesson in a room's gap", async ({ page }) => {
   await expect(findButton(page, /^English.B1.*18:00–19:00.*Blue/)).toBeVisible();
 });
 
+test("a room's title follows its column when the grid scrolls sideways", async ({ page }) => {
+  const { admin } = await createClassroom();
+  for (const name of ['Blue', 'Green', 'Red', 'White', 'Yellow']) await admin.post('/rooms', { name });
+  await openApp(page, admin, '/classes?view=agenda&layout=room');
+
+  await findButton(page, 'Book Yellow at 18:00').scrollIntoViewIfNeeded();
+
+  await expect(findText(page, /^Yellow$/)).toBeInViewport();
+});
+
 test('a student opens an online lesson from the agenda', async ({ page }) => {
   const { admin, classId, students } = await createClassroom();
   await admin.patch(`/classes/${classId}`, { meetingUrl: 'https://meet.example/abc' });

@@ -18,7 +18,7 @@ import type { GridMetrics } from './TimetableColumn';
 
 const HOUR_HEIGHT = 64;
 const GUTTER_WIDTH = 48;
-const MIN_COLUMN_WIDTH = 88;
+const MIN_COLUMN_WIDTH = 80;
 // The part of the next column that shows when the grid scrolls sideways.
 const PEEK_FRACTION = 0.2;
 const INITIAL_COLUMN_COUNT = 6;
