@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
+import { createPackageFixture } from '../factories/hourPackages.js';
 import { addTestGuardian, createTestStudent, createTestTeacher } from '../factories/people.js';
 import { TEST_PASSWORD } from '../factories/security.js';
 import { createTestSchool, loginAsRole, type TestUser } from '../factories/users.js';
@@ -116,6 +117,15 @@ describe('events', () => {
     const { guardian } = await createSubscribedFamily({ name: 'A\rSTATUS:CANCELLED' });
     const { pathname, search } = new URL((await readBody(guardian.post('/calendar-feeds'))).url);
     expect((await calendarClient.get(pathname + search)).text).not.toMatch(/\r(?!\n)/);
+  });
+
+  test.each([
+    ['student', 'Private lesson'],
+    ['teacher', 'Caio Reis'],
+  ])("a private lesson in the %s's feed is called %s", async (role, summary) => {
+    const fixture = await createPackageFixture(server);
+    await fixture.bookLesson();
+    expect(await (await subscribe(fixture[role])).listEvents()).toMatchObject([{ summary }]);
   });
 
   test("omits another family's class", async () => {

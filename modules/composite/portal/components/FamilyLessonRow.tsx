@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/common/api/types';
 import { joinDetails } from '@/common/format/text';
 import { LessonRow } from '@/modules/classes';
+import { getLessonName } from '../getLessonName';
 import { useChildNames } from '../hooks/useChildNames';
 
 export function FamilyLessonRow({
@@ -16,7 +17,7 @@ export function FamilyLessonRow({
   return (
     <LessonRow
       lesson={lesson}
-      title={joinDetails(childNames, lesson.className)}
+      title={joinDetails(childNames, getLessonName(lesson))}
       remark={lesson.holidayName}
       layout={layout}
       onPress={() => router.push(`/my-lessons/${lesson.id}`)}

@@ -9,6 +9,7 @@ import { Row } from '@/common/components/layout/Layout';
 import { joinDetails } from '@/common/format/text';
 import { useFormatter } from '@/common/format/useFormatter';
 import { spacing } from '@/common/theme';
+import { getLessonName } from '../getLessonName';
 import { useChildNames } from '../hooks/useChildNames';
 import { BrandCardLink } from './BrandCardLink';
 import { LessonHomeworkLink } from './LessonHomeworkLink';
@@ -45,11 +46,11 @@ export function NextLessonCard({ lesson, homework }: NextLessonCardProps): React
         </Text>
       )}
       <Text variant="section" color="onBrand">
-        {lesson ? (lesson.topic ?? lesson.className) : t('home.noLesson')}
+        {lesson ? (lesson.topic ?? getLessonName(lesson)) : t('home.noLesson')}
       </Text>
       {lesson && (
         <Row wraps style={{ marginTop: spacing.sm, rowGap: spacing.xs }}>
-          {lesson.topic ? <LessonFact icon="school-outline" text={lesson.className} /> : null}
+          {lesson.topic ? <LessonFact icon="school-outline" text={getLessonName(lesson)} /> : null}
           {lesson.room ? <LessonFact icon="location-outline" text={lesson.room} /> : null}
           <LessonFact icon="person-outline" text={lesson.teacherName} />
           <LessonFact icon="time-outline" text={t('home.minutes', { minutes: lesson.minutes })} />

@@ -17,6 +17,7 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { LessonAbsences } from '@/modules/absences';
 import { JoinLessonButton, LevelTile } from '@/modules/classes';
+import { getLessonName } from '../getLessonName';
 import { useChildNames } from '../hooks/useChildNames';
 
 function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
@@ -29,8 +30,14 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
   return (
     <>
       <RecordHeading
-        leading={<LevelTile level={lesson.level} size="large" />}
-        title={lesson.className}
+        leading={
+          lesson.isPrivate ? (
+            <IconTile icon="person-outline" tone="accent" size="large" />
+          ) : (
+            <LevelTile level={lesson.level} size="large" />
+          )
+        }
+        title={getLessonName(lesson)}
         subtitle={childNames || unit.name}
       />
       {isCancelled && (

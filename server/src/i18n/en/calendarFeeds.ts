@@ -1,4 +1,5 @@
 export const calendarFeeds = {
   cancelled: 'Cancelled: {{title}}',
+  privateLesson: 'Private lesson',
   teacher: 'Teacher: {{teacherName}}',
 };

@@ -1,4 +1,5 @@
 export const calendarFeeds = {
   cancelled: 'Cancelada: {{title}}',
+  privateLesson: 'Clase particular',
   teacher: 'Docente: {{teacherName}}',
 };

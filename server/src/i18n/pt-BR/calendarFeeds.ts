@@ -1,4 +1,5 @@
 export const calendarFeeds = {
   cancelled: 'Cancelada: {{title}}',
+  privateLesson: 'Aula particular',
   teacher: 'Professor(a): {{teacherName}}',
 };

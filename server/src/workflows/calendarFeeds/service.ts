@@ -1,6 +1,7 @@
 import ical, { ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
-import { findMembershipContext } from '../../access/membershipContext.js';
 import { assertSessionActive } from '../../access/authentication.js';
+import { findMembershipContext } from '../../access/membershipContext.js';
+import { isTeachingScope } from '../../access/scope.js';
 import type { Context, RequestContext, UnitContext } from '../../context.js';
 import { HttpError } from '../../errors/httpErrors.js';
 import { getTranslator } from '../../i18n/translator.js';
@@ -45,7 +46,9 @@ export function revokeFeeds(context: RequestContext): Promise<void> {
 function toLessonEvent(context: UnitContext & { language: Language }, row: FeedLessonRow): ICalEventData {
   const t = getTranslator(context.language, 'calendarFeeds');
   const { id, className, startsAt, endsAt, status, room, meetingUrl, teacherName } = toLesson(context, row);
-  const title = row.childNames ? `${row.childNames} · ${className}` : className;
+  // A private lesson's class has the student's name, which only the teacher needs.
+  const name = row.isPrivate && !isTeachingScope(context) ? t('privateLesson') : className;
+  const title = row.childNames ? `${row.childNames} · ${name}` : name;
   const isCancelled = status === 'cancelled';
   return {
     id,
