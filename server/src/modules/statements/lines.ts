@@ -38,7 +38,7 @@ export function subtractStatedLines<TLine extends StatementLine>(
   const statedLinesByKey = groupBy(statedLines, getLineKey);
   const lineByKey = new Map([...statedLines, ...currentLines].map((line) => [getLineKey(line), line]));
   return [...lineByKey].flatMap(([key, line]) => {
-    const getDifference = (field: 'quantity' | 'amount') =>
+    const getDifference = (field: 'quantity' | 'amount'): Big =>
       sumField(currentLinesByKey.get(key) ?? [], field).minus(
         sumField(statedLinesByKey.get(key) ?? [], field),
       );
