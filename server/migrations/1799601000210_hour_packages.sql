@@ -7,7 +7,7 @@ CREATE TABLE hour_packages (
   unit_id uuid NOT NULL,
   student_id uuid NOT NULL,
   -- The student's seat in the class. The package's invoices refer to it.
-  enrolment_id uuid NOT NULL UNIQUE,
+  enrolment_id uuid NOT NULL,
   minutes integer NOT NULL CHECK (minutes > 0),
   settled_minutes integer NOT NULL DEFAULT 0 CHECK (settled_minutes BETWEEN 0 AND minutes),
   price money_amount NOT NULL CHECK (price >= 0),
@@ -24,6 +24,7 @@ CREATE TABLE hour_packages (
 );
 CREATE INDEX ON hour_packages (unit_id, sequence);
 CREATE INDEX ON hour_packages (student_id);
+CREATE INDEX ON hour_packages (enrolment_id);
 
 -- A private class has its student's name, also after an edit, an import, a merge or an anonymization.
 CREATE FUNCTION rename_private_classes() RETURNS trigger LANGUAGE plpgsql AS $$

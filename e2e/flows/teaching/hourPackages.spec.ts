@@ -30,7 +30,7 @@ test('a student asks for a lesson, and the teacher confirms it from Home', async
   await openApp(page, student);
   await findButton(page, /^Private lessons/).click();
   await findButton(page, 'Ask for a lesson').click();
-  await findButton(page, '17:00').click();
+  await findText(page, '17:00').click();
   await findButton(page, 'Send request').click();
   await expect(findText(page, 'You asked for a lesson')).toBeVisible();
 
@@ -42,9 +42,7 @@ test('a student asks for a lesson, and the teacher confirms it from Home', async
 test('an admin cancels a lesson for the student, and settles the unused hours', async ({ page }) => {
   const { admin, packageId } = await createPrivateStudent();
   await openApp(page, admin, `/hour-packages/${packageId}`);
-  await findButton(page, /^\w+\s.*14:30/)
-    .first()
-    .click();
+  await findButton(page, /^\w{3}\s.*14:30/).click();
   await findButton(page, 'Cancel lesson').click();
   await expect(findText(page, /No hours are used/)).toBeVisible();
   await findButton(page, 'Cancel lesson').click();

@@ -48,7 +48,6 @@ defineScreens([
     path: getPackagePath,
     prepare: (page) =>
       findButton(page, /^Move the lesson/)
-        .first()
         .click(),
   },
   {

@@ -102,7 +102,7 @@ export function PackageScreen(): ReactElement {
       actions={
         hasMenu && (
           <IconButton
-            icon="ellipsis-vertical"
+            icon="ellipsis-horizontal"
             label={t('common:moreActions')}
             onPress={() => openSheet('menu')}
           />

@@ -90,7 +90,6 @@ function SaleForm({ studentId, defaults }: SaleFormProps): ReactElement {
       </FieldRow>
       <PersonField control={control} name="teacher" label={t('fields.teacher')} kind="teacher" />
       <PayerField control={control} name="payer" label={t('fields.payer')} studentId={studentId} />
-      <FieldRow>
         <TextField
           control={control}
           name="installmentCount"
@@ -98,7 +97,6 @@ function SaleForm({ studentId, defaults }: SaleFormProps): ReactElement {
           kind="integer"
         />
         <DateField control={control} name="expiresOn" label={t('fields.optionalExpiry')} />
-      </FieldRow>
       {isInvoiced && <PreviewView preview={preview}>{(plan) => <InvoicePlanCard plan={plan} />}</PreviewView>}
       {terms && !isInvoiced && <Notice message={t('sell.free')} />}
     </FormScreen>

@@ -52,6 +52,8 @@ const impersonalTables = [
   'class_topics',
   'discounts',
   'inbound_messages',
+  'lesson_requests',
+  'teacher_availability',
   'titles',
   'migrations',
   'notification_channels',
