@@ -46,9 +46,7 @@ defineScreens([
   {
     name: 'hours-move',
     path: getPackagePath,
-    prepare: (page) =>
-      findButton(page, /^Move the lesson/)
-        .click(),
+    prepare: (page) => findButton(page, /^Move the lesson/).click(),
   },
   {
     name: 'hours-cancel',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { Card } from '@/common/components/layout/Card';
+import { Column } from '@/common/components/layout/Layout';
 import { DetailRow } from '@/common/components/lists/DetailRow';
 import { formatDuration } from '@/common/format/duration';
 import { useFormatter } from '@/common/format/useFormatter';
@@ -35,7 +36,7 @@ export function BookingEffect({ preview }: BookingEffectProps): ReactElement {
     return <Notice tone="error" message={t('book.exceeds', { duration: formatDuration(-freeMinutes) })} />;
   }
   return (
-    <>
+    <Column>
       <BookingWarnings preview={preview} />
       <Card>
         <DetailRow label={t('book.lessons')} value={String(dates.length)} />
@@ -48,6 +49,6 @@ export function BookingEffect({ preview }: BookingEffectProps): ReactElement {
         )}
         <DetailRow label={t('book.freeAfter')} value={formatDuration(freeMinutes)} isTotal />
       </Card>
-    </>
+    </Column>
   );
 }

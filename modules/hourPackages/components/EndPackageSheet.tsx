@@ -7,6 +7,7 @@ import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { Text } from '@/common/components/content/Text';
 import { Card } from '@/common/components/layout/Card';
+import { Column } from '@/common/components/layout/Layout';
 import { DetailRow } from '@/common/components/lists/DetailRow';
 import { showToast } from '@/common/feedback/toastStore';
 import { formatDuration } from '@/common/format/duration';
@@ -19,7 +20,7 @@ function PackageEffect({ effect }: { effect: Schemas['HourPackageEffect'] }): Re
   const { t } = useTranslation('hourPackages');
   const { formatMoney } = useFormatter();
   return (
-    <>
+    <Column>
       <Card>
         <DetailRow label={t('effect.hours')} value={formatDuration(effect.minutes)} />
         <DetailRow label={t('effect.reduced')} value={formatMoney(effect.reducedAmount)} />
@@ -29,7 +30,7 @@ function PackageEffect({ effect }: { effect: Schemas['HourPackageEffect'] }): Re
       {effect.cancelledLessonCount > 0 && (
         <Notice tone="warning" message={t('effect.lessons', { count: effect.cancelledLessonCount })} />
       )}
-    </>
+    </Column>
   );
 }
 

@@ -90,13 +90,8 @@ function SaleForm({ studentId, defaults }: SaleFormProps): ReactElement {
       </FieldRow>
       <PersonField control={control} name="teacher" label={t('fields.teacher')} kind="teacher" />
       <PayerField control={control} name="payer" label={t('fields.payer')} studentId={studentId} />
-        <TextField
-          control={control}
-          name="installmentCount"
-          label={t('fields.installments')}
-          kind="integer"
-        />
-        <DateField control={control} name="expiresOn" label={t('fields.optionalExpiry')} />
+      <TextField control={control} name="installmentCount" label={t('fields.installments')} kind="integer" />
+      <DateField control={control} name="expiresOn" label={t('fields.optionalExpiry')} />
       {isInvoiced && <PreviewView preview={preview}>{(plan) => <InvoicePlanCard plan={plan} />}</PreviewView>}
       {terms && !isInvoiced && <Notice message={t('sell.free')} />}
     </FormScreen>

@@ -59,11 +59,17 @@ export function NextLessonCard({ lesson, homework }: NextLessonCardProps): React
       {homework.map((item) => (
         <LessonHomeworkLink key={item.id} homework={item} />
       ))}
-      {lesson && !lesson.isPrivate && (
+      {lesson && (
         <BrandCardLink
           icon="person-remove-outline"
           label={t('absences:cantCome')}
-          onPress={() => router.push(`/absences?lessonId=${lesson.id}`)}
+          onPress={() =>
+            router.push(
+              lesson.isPrivate
+                ? `/hour-packages/${lesson.classId}?cancelLessonId=${lesson.id}`
+                : `/absences?lessonId=${lesson.id}`,
+            )
+          }
         />
       )}
     </BrandCard>
