@@ -35,6 +35,7 @@ export const portal = {
     topic: 'Topic',
     schoolClosed: 'School closed',
     cancelled: 'This lesson is cancelled.',
+    makeUp: '{{className}} (make-up)',
     cancelledByHoliday: 'There is no lesson on this day: {{holidayName}}.',
     replacement: 'This lesson replaces one that was cancelled.',
     missingTitle: 'This lesson is off the agenda',

@@ -37,6 +37,7 @@ export const portal: typeof english = {
     topic: 'Tema',
     schoolClosed: 'Escuela cerrada',
     cancelled: 'Esta clase está cancelada.',
+    makeUp: '{{className}} (recuperación)',
     cancelledByHoliday: 'Este día no hay clase: {{holidayName}}.',
     replacement: 'Esta clase sustituye a otra que se canceló.',
     missingTitle: 'Esta clase ya no está en la agenda',

@@ -37,6 +37,7 @@ export const portal: typeof english = {
     topic: 'Tema',
     schoolClosed: 'Escola fechada',
     cancelled: 'Esta aula foi cancelada.',
+    makeUp: '{{className}} (reposição)',
     cancelledByHoliday: 'Não há aula neste dia: {{holidayName}}.',
     replacement: 'Esta aula repõe outra que foi cancelada.',
     missingTitle: 'Esta aula saiu da agenda',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
+import { createMakeUpSchool } from '../factories/makeUps.js';
 import { createTestFamily, createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -48,6 +49,13 @@ test("pages past lessons backwards to the enrolment's start", async () => {
     '2027-03-03',
     '2027-03-01',
   ]);
+});
+
+test('marks a booked make-up', async () => {
+  const { guardian, hostLessonId, bookMakeUp } = await createMakeUpSchool(server);
+  await readBody(bookMakeUp(guardian));
+  const { items } = await readBody(guardian.get('/portal/lessons'));
+  expect(items.filter(({ isMakeUp }) => isMakeUp)).toMatchObject([{ id: hostLessonId }]);
 });
 
 test('filters by one child', async () => {

@@ -43,6 +43,11 @@ export function findFamilyLessons(context: UnitContext, filter: FamilyLessonQuer
   let query = selectLessonDetails(context).select([
     studentIds.as('studentIds'),
     sql<string | null>`(select name from holidays where id = lessons.holiday_id)`.as('holidayName'),
+    sql<boolean>`exists (
+      select from current_make_ups
+      where lesson_id = lessons.id and ${matchStudentScope(context, 'currentMakeUps.studentId')})`.as(
+      'isMakeUp',
+    ),
   ]);
   query = lessonId
     ? query.where('lessons.id', '=', lessonId)

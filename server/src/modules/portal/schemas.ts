@@ -70,6 +70,8 @@ export const familyLessonSchema = z
     studentIds: z.array(z.string()),
     /** The holiday that cancelled it. */
     holidayName: z.string().nullable(),
+    /** True when one of those students attends it as a make-up. */
+    isMakeUp: z.boolean(),
   })
   .meta({ id: 'FamilyLesson' });
 export type FamilyLesson = z.infer<typeof familyLessonSchema>;
