@@ -5,7 +5,7 @@ export const tablesByOwner = {
   'modules/absences': ['absence_reports', 'equivalent_classes'],
   'modules/activity': ['activities'],
   'modules/announcements': ['announcements'],
-  'modules/attendance': ['attendance'],
+  'modules/attendance': ['attendance', 'attendance_counts'],
   'modules/auth': ['email_changes', 'logins', 'password_tokens', 'second_factors', 'sessions', 'users'],
   'modules/branding': ['branding'],
   'modules/enrolmentPage': ['lead_consents'],

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { miscountedLessons } from '../attendance/miscountedLessons.js';
 import { findTablesContaining } from '../support/findTablesContaining.js';
 
 /** Each query selects the `unit_id` of the rows that break a rule. */
@@ -27,6 +28,7 @@ const violationQueries = {
   'a closed class has an active enrolment': sql`
     select classes.unit_id from classes join enrolments on class_id = classes.id
     where closed_at is not null and status = 'active'`,
+  "a lesson's stored counts differ from its marks": miscountedLessons,
   'a lesson is scheduled on a holiday': sql`
     select unit_id from lessons join holidays using (unit_id)
     where status = 'scheduled' and date between start_date and end_date`,

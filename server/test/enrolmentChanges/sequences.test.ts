@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { miscountedLessons } from '../attendance/miscountedLessons.js';
 import { createTestClass, createTestEnrolment, listTestLessons } from '../factories/classes.js';
 import { createTestStudent } from '../factories/people.js';
 import { createTestSchool, loginAsRole } from '../factories/users.js';
@@ -91,6 +92,7 @@ test('the amount owed, the rosters and the percentages match the model after any
     }
     await assertRosters(school);
     await assertPercentages(school);
+    expect((await miscountedLessons.execute(server.database)).rows).toEqual([]);
   });
   await fc.assert(property, { seed: 2027, numRuns: 20, endOnFailure: true });
 }, 240_000);

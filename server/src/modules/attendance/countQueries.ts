@@ -28,7 +28,7 @@ export function calculateAttendancePct(attended: Expression<unknown>, held: Expr
 export const attendancePct = calculateAttendancePct(attendedCount, heldCount);
 
 /** A lesson that is not held yet counts only for the students marked in it. This is the predicate of an index. */
-function matchCounted(table: string) {
+export function matchCounted(table: string) {
   const row = sql.table(table);
   return sql<boolean>`${row}.lesson_status <> 'cancelled' and not ${row}.is_excluded`;
 }
@@ -41,6 +41,16 @@ export function selectCountedAttendance({ database }: Context, period?: Period) 
   const query = database.selectFrom('attendance').where(matchCounted('attendance'));
   return period ? query.where(matchPeriod(sql.ref('attendance.lessonDate'), period)) : query;
 }
+
+/** `selectCountedAttendance` counted per lesson, as triggers store it. It applies no access scope either. */
+export function selectLessonCounts({ database }: Context, period?: Period) {
+  const query = database.selectFrom('attendanceCounts');
+  return period ? query.where(matchPeriod(sql.ref('attendanceCounts.lessonDate'), period)) : query;
+}
+
+/** Aggregates over rows with the columns `attended_count` and `held_count`. */
+export const attendedSum = sql<number>`coalesce(sum(attended_count), 0)::int`;
+export const heldSum = sql<number>`coalesce(sum(held_count), 0)::int`;
 
 /** The counts and percentage per student and class. A pair with no held lesson has no row. */
 export function selectAttendanceCounts(context: Context, period?: Period) {

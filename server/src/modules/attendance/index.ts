@@ -1,13 +1,16 @@
 export {
   attendancePct,
   attendedCount,
+  attendedSum,
   calculateAttendancePct,
   countConsecutiveAbsences,
   heldCount,
+  heldSum,
   isMadeUp,
   matchAttended,
   selectAttendanceCounts,
   selectCountedAttendance,
+  selectLessonCounts,
   selectResultAttendance,
 } from './countQueries.js';
 export { deleteUnenrolledMarks } from './unenrolledMarkQueries.js';

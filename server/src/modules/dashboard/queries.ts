@@ -1,12 +1,7 @@
 import { sql } from 'kysely';
 import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
-import {
-  attendedCount,
-  calculateAttendancePct,
-  heldCount,
-  selectCountedAttendance,
-} from '../attendance/index.js';
+import { attendedSum, calculateAttendancePct, heldSum, selectLessonCounts } from '../attendance/index.js';
 import { matchOverdue, selectUnpaidAmount } from '../finance/index.js';
 import { selectScopedUnits, toMonthStart } from '../reports/index.js';
 
@@ -75,9 +70,9 @@ export async function findUnitMetrics(context: RequestContext) {
 
 /** Each unit's attendance over its last 30 days, with the percentage pooled over all of them. */
 export function findRecentAttendance(context: RequestContext) {
-  const counts = selectCountedAttendance(context)
-    .select([attendedCount.as('attendedCount'), heldCount.as('heldCount')])
-    .where(sql<boolean>`attendance.unit_id = units.id`)
+  const counts = selectLessonCounts(context)
+    .select([attendedSum.as('attendedCount'), heldSum.as('heldCount')])
+    .where(sql<boolean>`attendance_counts.unit_id = units.id`)
     .where(
       sql<boolean>`lesson_date > units.today - ${sql.lit(ATTENDANCE_DAY_COUNT)} and lesson_date <= units.today`,
     );

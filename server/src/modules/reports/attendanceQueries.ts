@@ -3,40 +3,35 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { matchUnitScope } from '../../access/scope.js';
 import type { RequestContext } from '../../context.js';
 import {
-  attendedCount,
+  attendedSum,
   calculateAttendancePct,
-  heldCount,
+  heldSum,
   selectAttendanceCounts,
-  selectCountedAttendance,
+  selectLessonCounts,
 } from '../attendance/index.js';
 import type { ClassReportQuery, StudentRowsQuery } from './schemas.js';
 import { matchClassScope, selectGroupName, toMonthStart } from './scopeQueries.js';
 import { getStudentRowOrder, matchStudentRowsAfter, studentRowColumns } from './studentRowQueries.js';
 
-const attendedSum = sql<number>`coalesce(sum(attended_count), 0)::int`;
-const heldSum = sql<number>`coalesce(sum(held_count), 0)::int`;
 const pooledMetrics = [
   attendedSum.as('attendedCount'),
   heldSum.as('heldCount'),
   calculateAttendancePct(attendedSum, heldSum).as('attendancePct'),
 ] as const;
 
-/** Scans the marks once, into counts per group and day, and derives every figure from those. */
 export function findAttendanceMetrics(context: RequestContext, filter: ClassReportQuery) {
-  const dailyCounts = selectCountedAttendance(context, filter)
+  const lessonCounts = selectLessonCounts(context, filter)
     .select([
       sql.ref<string>(context.isNetworkScope ? 'unitId' : 'classId').as('groupId'),
       'lessonDate',
-      attendedCount.as('attendedCount'),
-      heldCount.as('heldCount'),
+      'attendedCount',
+      'heldCount',
     ])
-    .where(matchClassScope(context, 'attendance', filter.classId))
-    // The order of the index, so the marks need no sort or hash table.
-    .groupBy(['unitId', 'lessonDate', 'groupId']);
+    .where(matchClassScope(context, 'attendanceCounts', filter.classId));
 
   // One pass yields a row per day, whose groupId is null, and a row per group, whose lessonDate is null.
   const subtotals = context.database
-    .selectFrom(dailyCounts.as('dailyCounts'))
+    .selectFrom(lessonCounts.as('lessonCounts'))
     .select(['groupId', 'lessonDate', attendedSum.as('attendedCount'), heldSum.as('heldCount')])
     .groupBy(sql`grouping sets (lesson_date, group_id)`);
 

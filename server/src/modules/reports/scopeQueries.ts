@@ -15,7 +15,7 @@ export function selectScopedUnits(context: RequestContext) {
 /** Matches the rows of `table` in the classes that a report covers. A teacher's report covers their own. */
 export function matchClassScope(
   context: RequestContext,
-  table: 'attendance' | 'assessments',
+  table: 'attendance' | 'attendanceCounts' | 'assessments',
   classId?: string,
 ): RawBuilder<SqlBool> {
   const classIdColumn = sql.ref(`${table}.classId`);

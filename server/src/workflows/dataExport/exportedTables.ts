@@ -18,6 +18,7 @@ export const scopeByTable: Record<string, ExportedTable['scope'] | Exclusion> = 
   announcements: 'unit',
   assessments: 'unit',
   attendance: 'unit',
+  attendance_counts: 'internal',
   bank_line_links: 'unit',
   bank_lines: 'unit',
   bank_payer_names: 'unit',
