@@ -11,7 +11,7 @@ function getCoursePath(name: string, suffix = '') {
 }
 
 defineScreens([
-  { name: 'courses-list', path: '/courses', hasEmptyState: true },
+  { name: 'courses-list', path: '/courses' },
   { name: 'courses-new', path: '/courses/new' },
   { name: 'courses-detail', path: getCoursePath('English B2') },
   { name: 'courses-detail-franchisor', role: 'franchisor', path: getCoursePath('English B1') },
