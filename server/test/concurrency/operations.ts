@@ -228,7 +228,7 @@ export const operations = {
       }),
     async ({ admin, classId }) => {
       const course = await createTestCourse(admin);
-      await readBody(admin.patch(`/classes/${classId}`, { courseId: course.id }));
+      await readBody(admin.patch(`/classes/${classId}`, { courseId: course.id, tuitionAmount: '600.00' }));
       return course;
     },
   ),

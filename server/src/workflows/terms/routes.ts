@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { definePublicRoute, defineRoute, fileResponseSchema, MEGABYTE } from '../../http/defineRoute.js';
 import { classSchema } from '../../modules/classes/index.js';
 import { documentSchema } from '../../modules/documents/index.js';
