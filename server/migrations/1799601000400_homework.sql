@@ -21,6 +21,7 @@ CREATE INDEX ON homework (chosen_lesson_id) WHERE chosen_lesson_id IS NOT NULL;
 
 -- What a student handed in, and the teacher's review. Either can exist without the other.
 CREATE TABLE homework_submissions (
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   unit_id uuid NOT NULL,
   homework_id uuid NOT NULL,
   student_id uuid NOT NULL,
