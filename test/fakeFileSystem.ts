@@ -2,7 +2,7 @@
 
 const contentByUri = new Map<string, Uint8Array>();
 
-export const Paths = { cache: 'file:///cache' };
+export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 
 export class Directory {
   readonly uri: string;
@@ -25,12 +25,20 @@ export class Directory {
 }
 
 export class File extends Directory {
+  static async downloadFileAsync(url: string, file: File) {
+    file.write(url);
+  }
+
   create() {
     this.write(new Uint8Array());
   }
 
-  write(content: Uint8Array) {
-    contentByUri.set(this.uri, content);
+  write(content: Uint8Array | string) {
+    contentByUri.set(this.uri, typeof content === 'string' ? Buffer.from(content) : content);
+  }
+
+  textSync() {
+    return Buffer.from(contentByUri.get(this.uri) ?? []).toString();
   }
 
   async bytes() {

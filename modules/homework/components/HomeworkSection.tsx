@@ -8,11 +8,11 @@ import { HomeworkRow } from './HomeworkRow';
 
 const PAGE_SIZE = 5;
 
-/** The homework of a class or of a student, latest first. Renders nothing when there is none. */
+/** The homework of a class, a student or a lesson, latest first. Renders nothing when there is none. */
 export function HomeworkSection({
   filter,
 }: {
-  filter: { classId?: string; studentId?: string };
+  filter: { classId?: string; studentId?: string; lessonId?: string };
 }): ReactElement | null {
   const { t } = useTranslation('homework');
   const list = useApiList('/homework', { query: { ...filter, limit: PAGE_SIZE } });
@@ -24,7 +24,7 @@ export function HomeworkSection({
           <HomeworkRow
             key={homework.id}
             homework={homework}
-            detail={filter.classId ? null : homework.className}
+            detail={filter.studentId && homework.className}
           />
         ))}
       </RowGroup>

@@ -146,6 +146,12 @@ describe('the due lesson', () => {
     });
   });
 
+  test('lists the homework, and a later lesson does not', async () => {
+    const { guardian, dueLesson, laterLesson } = await createClassWithHomework(server);
+    const countHomework = async ({ id }) => (await readBody(guardian.get('/homework').query({ lessonId: id }))).items.length;
+    expect([await countHomework(dueLesson), await countHomework(laterLesson)]).toEqual([1, 0]);
+  });
+
   test('when it is restored, the homework is due at it again', async () => {
     const { admin, dueLesson, homework } = await createClassWithHomework(server);
     await cancelTestLesson(admin, dueLesson.id);

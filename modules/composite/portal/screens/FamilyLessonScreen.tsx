@@ -18,6 +18,7 @@ import { useSession } from '@/common/session/useSession';
 import { LessonAbsences } from '@/modules/absences';
 import { JoinLessonButton, LevelTile } from '@/modules/classes';
 import { getLessonName } from '../getLessonName';
+import { HomeworkSection } from '@/modules/homework';
 import { useChildNames } from '../hooks/useChildNames';
 
 function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
@@ -91,6 +92,7 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
         )}
       </RowGroup>
       <LessonAbsences lessonId={lesson.id} />
+      <HomeworkSection filter={{ lessonId: lesson.id }} />
     </>
   );
 }

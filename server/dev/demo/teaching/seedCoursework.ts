@@ -68,7 +68,7 @@ async function seedHomework(context: RequestContext, lessonId: string, ageIndex:
   if (!homework) return;
   const keys = homework.students.map(({ studentId }) => ({ homeworkId: homework.id, studentId }));
   if (ageIndex === 0) {
-    for (const [index, key] of keys.slice(-2).entries())
+    for (const [index, key] of keys.slice(2, 4).entries())
       await submitHomework(context, key, { text: answers[index] });
     return;
   }

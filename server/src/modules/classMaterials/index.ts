@@ -1,3 +1,3 @@
 export { deleteMaterialRows, homeworkFiles } from './queries.js';
-export { classMaterialSummarySchema, courseworkQuerySchema, type CourseworkQuery } from './schemas.js';
+export { classMaterialSummarySchema, courseworkQuerySchema } from './schemas.js';
 export { publishCourseworkChange, shareFile } from './service.js';

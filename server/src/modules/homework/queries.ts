@@ -5,9 +5,9 @@ import type { UnitContext } from '../../context.js';
 import type { HomeworkSubmissions } from '../../database/schema.generated.js';
 import { decodeCursor, getPageLimit } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
-import { homeworkFiles, type CourseworkQuery } from '../classMaterials/index.js';
+import { homeworkFiles } from '../classMaterials/index.js';
 import { dueLessonRow } from './lessonQueries.js';
-import type { HomeworkInput, HomeworkStudent, LessonTime } from './schemas.js';
+import type { HomeworkInput, HomeworkQuery, HomeworkStudent, LessonTime } from './schemas.js';
 
 /** How long Home shows homework that has no due lesson yet. */
 const UNDATED_DAY_COUNT = 14;
@@ -68,9 +68,13 @@ export function findHomework(context: UnitContext, column: 'id' | 'lessonId', id
 export type HomeworkRow = NonNullable<Awaited<ReturnType<typeof findHomework>>>;
 
 /** Latest first. */
-export function findHomeworkPage(context: UnitContext, filter: CourseworkQuery) {
+export function findHomeworkPage(context: UnitContext, filter: HomeworkQuery) {
   let query = selectVisibleHomework(context, filter.studentId);
   if (filter.classId) query = query.where('homework.classId', '=', filter.classId);
+  if (filter.lessonId) {
+    query = query.where(sql<SqlBool>`homework.class_id = (select class_id from lessons where id = ${filter.lessonId})
+      and ${filter.lessonId} in (homework.lesson_id, due.id)`);
+  }
   if (filter.cursor) {
     const sortKey = sql.join(decodeCursor(filter.cursor, sortKeySchema));
     query = query.where(sql<SqlBool>`(homework.date, homework.id) < (${sortKey})`);

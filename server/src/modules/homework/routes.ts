@@ -1,11 +1,11 @@
 import { defineRoute, fileResponseSchema, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { getUploadedFile } from '../../http/requestInput.js';
-import { courseworkQuerySchema } from '../classMaterials/index.js';
 import { readAttachment } from '../files/index.js';
 import type { SubmissionKey } from './queries.js';
 import {
   answerSchema,
+  homeworkQuerySchema,
   homeworkSchema,
   homeworkSummarySchema,
   reviewInputSchema,
@@ -24,7 +24,7 @@ export const homeworkRoutes = [
     method: 'get',
     path: '/homework',
     permission: 'coursework.read',
-    query: courseworkQuerySchema,
+    query: homeworkQuerySchema,
     response: createPageSchema(homeworkSummarySchema),
     handler: (context, { query }) => listHomework(context, query),
   }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, createTextSchema, httpsUrlSchema, idSchema } from '../../http/schemas.js';
-import { classMaterialSummarySchema } from '../classMaterials/index.js';
+import { classMaterialSummarySchema, courseworkQuerySchema } from '../classMaterials/index.js';
 
 export const MAX_FILE_COUNT = 10;
 const MAX_LINK_COUNT = 5;
@@ -77,6 +77,12 @@ export const homeworkSchema = z
   })
   .meta({ id: 'Homework' });
 export type Homework = z.infer<typeof homeworkSchema>;
+
+export const homeworkQuerySchema = courseworkQuerySchema.extend({
+  /** Only the homework that this lesson sets, or that is due at it. */
+  lessonId: idSchema.optional(),
+});
+export type HomeworkQuery = z.infer<typeof homeworkQuerySchema>;
 
 export const homeworkInputSchema = z.object({
   text: createTextSchema(MAX_TEXT_LENGTH),

@@ -7,7 +7,6 @@ import {
   deleteMaterialRows,
   publishCourseworkChange,
   shareFile,
-  type CourseworkQuery,
 } from '../classMaterials/index.js';
 import type { Attachment } from '../files/index.js';
 import { createNotifications, withdrawNotifications } from '../notifications/index.js';
@@ -19,7 +18,7 @@ import {
   type HomeworkRow,
   type SubmissionKey,
 } from './queries.js';
-import { MAX_FILE_COUNT, type Homework, type HomeworkInput, type HomeworkSummary } from './schemas.js';
+import { MAX_FILE_COUNT, type Homework, type HomeworkInput, type HomeworkQuery, type HomeworkSummary } from './schemas.js';
 
 function getEventKey(homeworkId: string): string {
   return `homework:${homeworkId}`;
@@ -48,7 +47,7 @@ export async function getHomework(context: UnitContext, id: string): Promise<Hom
 
 export async function listHomework(
   context: UnitContext,
-  query: CourseworkQuery,
+  query: HomeworkQuery,
 ): Promise<Page<HomeworkSummary>> {
   return toPage(await findHomeworkPage(context, query), query.limit, ({ date, id }) => [date, id]);
 }
