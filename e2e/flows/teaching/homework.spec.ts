@@ -38,14 +38,21 @@ test("a teacher's whole lesson works offline, survives a restart and syncs once"
 
   await dropResponses(page, `/lessons/${lesson.id}/homework-files`, 1);
   await reconnectApi(page);
-  await expect.poll(async () => (await admin.get(`/lessons/${lesson.id}/attendance`)).homework?.files.length).toBe(1);
+  await expect
+    .poll(async () => (await admin.get(`/lessons/${lesson.id}/attendance`)).homework?.files.length)
+    .toBe(1);
   await page.reload();
-  await expect(findText(page, 'All attendance is synced')).toBeVisible();
+  await expect(findButton(page, /(Today|In progress).*synced/i)).toBeVisible();
+  await expect(findText(page, /1 lesson is on this phone/)).toBeHidden();
 
   expect(await admin.get(`/lessons/${lesson.id}/attendance`)).toMatchObject({
     students: [{ mark: 'present' }, { mark: 'absent' }],
     guests: [{ mark: 'present' }],
-    homework: { text: 'Read the worksheet', links: ['https://example.com/quiz'], files: [{ title: 'Worksheet' }] },
+    homework: {
+      text: 'Read the worksheet',
+      links: ['https://example.com/quiz'],
+      files: [{ title: 'Worksheet' }],
+    },
   });
   const { items } = await student.get('/notifications');
   expect(items.filter(({ text }) => text.includes('Read the worksheet'))).toHaveLength(1);
@@ -54,7 +61,9 @@ test("a teacher's whole lesson works offline, survives a restart and syncs once"
 test('a student hands in from Home, and sees the tick and the comment', async ({ page, browser }) => {
   const { teacher, student, homework } = await createHomework();
   await openApp(page, student);
-  await findButton(page, /Page 42/).first().click();
+  await findButton(page, /Page 42/)
+    .first()
+    .click();
   await findButton(page, 'Hand in').click();
   await findField(page, 'Answer').fill('1 went, 2 saw');
   await findButton(page, 'Send to the teacher').click();
@@ -73,7 +82,12 @@ test('a student hands in from Home, and sees the tick and the comment', async ({
 
 test("an uploaded book is issued to a class and opens in a student's Textbook", async ({ page, browser }) => {
   const { admin, student } = await createHomework();
-  const { items } = await admin.post('/materials', { title: 'Our reader', format: 'digital', price: '0', quantity: 1 });
+  const { items } = await admin.post('/materials', {
+    title: 'Our reader',
+    format: 'digital',
+    price: '0',
+    quantity: 1,
+  });
   await openApp(page, admin, `/inventory/${items[0].id}`);
   await pickFile(page, /Upload a PDF/, 'reader.pdf', createBlankPdf(2));
   await expect(findButton(page, /The book’s PDF/)).toBeVisible();

@@ -8,7 +8,8 @@ async function findDemoHomework(account) {
 
 const getHomeworkPath = async (account) => `/homework/${(await findDemoHomework(account)).id}`;
 const getDueRosterPath = async (account) => `/lessons/${(await findDemoHomework(account)).dueLesson.id}`;
-const getMaterialsPath = async (account) => `/classes/${(await findDemoHomework(account)).classId}?tab=materials`;
+const getMaterialsPath = async (account) =>
+  `/classes/${(await findDemoHomework(account)).classId}?tab=materials`;
 
 async function getStudentPath(account) {
   const { classId, students } = await findDemoHomework(account);
@@ -44,7 +45,10 @@ defineScreens([
     name: 'homework-review-sheet',
     role: 'teacher',
     path: getHomeworkPath,
-    prepare: (page) => findButton(page, /Handed in/).first().click(),
+    prepare: (page) =>
+      findButton(page, /Handed in/)
+        .first()
+        .click(),
   },
   { name: 'homework-family', role: 'student', path: getHomeworkPath },
   {

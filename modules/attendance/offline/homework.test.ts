@@ -45,7 +45,10 @@ afterEach(syncOutbox);
 test("the next lesson's roster shows the waiting note and homework", async () => {
   await enqueueLessonNotes(user, roster, { note: 'Revise tenses' });
   await enqueueHomework(user, roster, homework);
-  const nextRoster = createTestRoster(['Ana'], { id: 'lesson-2', previousLesson: { id: roster.id, note: null } });
+  const nextRoster = createTestRoster(['Ana'], {
+    id: 'lesson-2',
+    previousLesson: { id: roster.id, note: null },
+  });
   expect(applyOutbox(nextRoster, getOutbox(user.id))).toMatchObject({
     previousLesson: { note: 'Revise tenses' },
     earlierHomework: [{ text: 'Page 42' }],

@@ -148,7 +148,8 @@ describe('the due lesson', () => {
 
   test('lists the homework, and a later lesson does not', async () => {
     const { guardian, dueLesson, laterLesson } = await createClassWithHomework(server);
-    const countHomework = async ({ id }) => (await readBody(guardian.get('/homework').query({ lessonId: id }))).items.length;
+    const countHomework = async ({ id }) =>
+      (await readBody(guardian.get('/homework').query({ lessonId: id }))).items.length;
     expect([await countHomework(dueLesson), await countHomework(laterLesson)]).toEqual([1, 0]);
   });
 

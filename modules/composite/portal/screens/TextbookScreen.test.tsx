@@ -66,7 +66,9 @@ test('shows the failure after the timeout', () => {
 
 test('offers the browser after a failure', () => {
   const WebContent = jest.fn(() => null);
-  const { device } = renderComponent(<TextbookViewer title="Horizons B1" url={TEXTBOOK_URL} />, { WebContent });
+  const { device } = renderComponent(<TextbookViewer title="Horizons B1" url={TEXTBOOK_URL} />, {
+    WebContent,
+  });
   act(WebContent.mock.lastCall[0].onError);
   fireEvent.press(screen.getByRole('button', { name: 'Open in browser' }));
   expect(device.openUrl).toHaveBeenCalledWith(TEXTBOOK_URL);

@@ -72,7 +72,8 @@ export function findHomeworkPage(context: UnitContext, filter: HomeworkQuery) {
   let query = selectVisibleHomework(context, filter.studentId);
   if (filter.classId) query = query.where('homework.classId', '=', filter.classId);
   if (filter.lessonId) {
-    query = query.where(sql<SqlBool>`homework.class_id = (select class_id from lessons where id = ${filter.lessonId})
+    query =
+      query.where(sql<SqlBool>`homework.class_id = (select class_id from lessons where id = ${filter.lessonId})
       and ${filter.lessonId} in (homework.lesson_id, due.id)`);
   }
   if (filter.cursor) {

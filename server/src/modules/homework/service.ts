@@ -3,11 +3,7 @@ import { systemActor, type UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
 import { assertClassOpen } from '../classes/index.js';
-import {
-  deleteMaterialRows,
-  publishCourseworkChange,
-  shareFile,
-} from '../classMaterials/index.js';
+import { deleteMaterialRows, publishCourseworkChange, shareFile } from '../classMaterials/index.js';
 import type { Attachment } from '../files/index.js';
 import { createNotifications, withdrawNotifications } from '../notifications/index.js';
 import {
@@ -18,7 +14,13 @@ import {
   type HomeworkRow,
   type SubmissionKey,
 } from './queries.js';
-import { MAX_FILE_COUNT, type Homework, type HomeworkInput, type HomeworkQuery, type HomeworkSummary } from './schemas.js';
+import {
+  MAX_FILE_COUNT,
+  type Homework,
+  type HomeworkInput,
+  type HomeworkQuery,
+  type HomeworkSummary,
+} from './schemas.js';
 
 function getEventKey(homeworkId: string): string {
   return `homework:${homeworkId}`;
