@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebContentProps } from './deviceAdapters';
@@ -44,18 +44,20 @@ async function isPdfUrl(url: string): Promise<boolean> {
 function AndroidSite(props: SiteProps): ReactElement {
   const { title, url, onLoad, onError } = props;
   const [content, setContent] = useState<'site' | { pdfUri: string }>();
+  // A new callback must not restart the download.
+  const callbacks = useRef({ onLoad, onError });
 
-  const loadContent = useEffectEvent(async () => {
-    if (!(await isPdfUrl(url))) return setContent('site');
-    // The download of a large book can outlast the caller's timeout.
-    onLoad?.();
-    const file = createSharedFile(`${title}.pdf`);
-    await File.downloadFileAsync(url, file, { idempotent: true }).then(
-      () => setContent({ pdfUri: file.uri }),
-      onError,
-    );
-  });
-  useEffect(() => void loadContent(), [url]);
+  useEffect(() => {
+    async function loadContent(): Promise<void> {
+      if (!(await isPdfUrl(url))) return setContent('site');
+      // The download of a large book can outlast the caller's timeout.
+      callbacks.current.onLoad?.();
+      const file = createSharedFile(`${title}.pdf`);
+      await File.downloadFileAsync(url, file, { idempotent: true });
+      setContent({ pdfUri: file.uri });
+    }
+    loadContent().catch(callbacks.current.onError);
+  }, [title, url]);
 
   if (!content) return <ActivityIndicator style={StyleSheet.absoluteFill} />;
   if (content === 'site') return <Site {...props} />;

@@ -22,6 +22,7 @@ test("the teacher gets the student's attendance, comments and care note, and no 
     finalGrade: null,
     lessons: [expect.objectContaining({ date: '2027-03-08', mark: 'late' })],
     scores: [],
+    skills: null,
     homework: [
       expect.objectContaining({ students: [{ studentId: bruno.id, status: 'pending', comment: 'Good' }] }),
     ],
