@@ -4,6 +4,7 @@ CREATE TYPE cefr_level AS ENUM ('A1', 'A2', 'B1', 'B2', 'C1', 'C2');
 
 -- A student's level by skill in one class. A NULL level was not assessed.
 CREATE TABLE skill_records (
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
   unit_id uuid NOT NULL,
   class_id uuid NOT NULL,
   student_id uuid NOT NULL,

@@ -18,8 +18,9 @@ test('a student reports an absence and books its make-up', async ({ page }) => {
   });
   await openApp(page, await createAccount(admin, { role: 'student', personId: students[0].id }), '/absences');
 
-  await findButton(page, /English B1/)
-    .nth(1)
+  await page
+    .getByRole('button', { name: /English B1/ })
+    .nth(2)
     .click();
   await page.getByRole('radio', { name: 'Travelling' }).click();
   await findButton(page, 'Tell the teacher').click();

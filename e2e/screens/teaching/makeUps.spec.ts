@@ -23,8 +23,9 @@ defineScreens([
     role: 'guardian',
     path: '/absences',
     prepare: (page) =>
-      findButton(page, /Kids A1/)
-        .nth(1)
+      page
+        .getByRole('button', { name: /Kids A1/ })
+        .nth(2)
         .click(),
   },
   { name: 'absences-make-ups', role: 'guardian', path: '/absences?view=makeUps' },
@@ -32,7 +33,7 @@ defineScreens([
     name: 'absences-booking',
     role: 'guardian',
     path: '/absences?view=makeUps',
-    prepare: (page) => findButton(page, 'Choose a lesson').first().click(),
+    prepare: (page) => findButton(page, 'Choose a lesson').click(),
   },
   {
     name: 'absences-student',

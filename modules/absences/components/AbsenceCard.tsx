@@ -39,8 +39,8 @@ export function AbsenceCard({ absence }: { absence: Schemas['Absence'] }): React
   });
   const expiryKey = makeUpStatus === 'expired' ? 'makeUps.expiredOn' : 'makeUps.validUntil';
   const lines = [
-    makeUp &&
-      joinDetails(formatRelativeDate(makeUp.date), makeUp.start, makeUp.className, makeUp.teacherName),
+    makeUp && joinDetails(formatRelativeDate(makeUp.date), makeUp.start),
+    makeUp && joinDetails(makeUp.className, makeUp.teacherName),
     !makeUp && makeUpExpiresOn && t(expiryKey, { date: formatDate(makeUpExpiresOn) }),
     t('makeUps.missedLesson', { className: absence.className, date: formatDate(absence.date) }),
   ];

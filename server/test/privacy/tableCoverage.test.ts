@@ -33,6 +33,7 @@ const resolvedUniqueKeys = [
 const clearedTables = [
   'absence_reports',
   'activities',
+  'certificate_records',
   'conversations',
   'documents',
   'email_changes',

@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { guestLessonSchema } from '../guests/index.js';
+import { syncCancelRequest } from '../hourPackages/index.js';
 import { listAbsences } from './makeUps/absenceService.js';
 import { cancelMakeUp, listMakeUpLessons } from './makeUps/bookingService.js';
 import { listEquivalentClasses, setEquivalence } from './makeUps/equivalenceService.js';
@@ -39,6 +40,7 @@ export const absenceRoutes = [
     async handler(context, { params, body }) {
       const key = { studentId: params.id, lessonId: params.lessonId };
       if (!(await reportAbsence(context, key, body.reason))) await rejectUnreportableLesson(context, key);
+      await syncCancelRequest(context, key.lessonId, true);
     },
   }),
   defineRoute({
@@ -49,6 +51,7 @@ export const absenceRoutes = [
     async handler(context, { params }) {
       const key = { studentId: params.id, lessonId: params.lessonId };
       if (!(await withdrawAbsenceReport(context, key))) await rejectUnreportableLesson(context, key);
+      await syncCancelRequest(context, key.lessonId, false);
     },
   }),
   defineRoute({
