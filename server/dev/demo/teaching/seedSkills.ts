@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DemoNetwork } from '../demoNetwork.js';
 
 const comments = [
@@ -11,7 +11,7 @@ const comments = [
 export async function seedSkills({ schools: [school] }: DemoNetwork): Promise<void> {
   if (!school) return;
   const { database, unit, today } = school.context;
-  const selectLevel = (currentStep: number) =>
+  const selectLevel = (currentStep: number): RawBuilder<unknown> =>
     sql`levels[greatest(1, least(6, class_index + case when is_current then ${sql.lit(currentStep)} else -1 + variant / 2 end))]`;
   await sql`
     insert into skill_records (
