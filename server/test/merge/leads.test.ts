@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import { getHandoverTaskKey } from '../../src/modules/messaging/index.js';
 import { raiseTask } from '../../src/modules/tasks/index.js';
 import { openTestReplyWindow } from '../factories/conversations.js';
+import { createTestClass, getTestLesson } from '../factories/classes.js';
 import { createTestLead } from '../factories/leads.js';
+import { bookTestTrial, getUpcomingTestLesson, saveTestGuestMark } from '../factories/trials.js';
 import { createTestSchool } from '../factories/users.js';
 import { findTablesContaining } from '../support/findTablesContaining.js';
 import { readBody } from '../support/testClient.js';
@@ -73,6 +75,38 @@ test('of two handover tasks, one stays open', async () => {
     .orderBy('done')
     .execute();
   expect(tasks).toEqual([{ done: false }, { done: true }]);
+});
+
+test('a learner that both leads have is listed once, with the details of both', async () => {
+  const { requestMerge } = await createPair(
+    { learners: [{ name: 'Tomás', age: 13 }] },
+    { learners: [{ name: 'tomas', age: 12, level: 'A2' }, { name: 'Inês' }] },
+  );
+  expect((await readBody(requestMerge())).learners).toMatchObject([
+    { name: 'Tomás', age: 13, level: 'A2' },
+    { name: 'Inês' },
+  ]);
+});
+
+test("a merged learner keeps the duplicate's trial", async () => {
+  const learners = [{ name: 'Tomás' }];
+  const { admin, kept, duplicate, requestMerge } = await createPair({ learners }, { learners });
+  const { id } = await bookTestTrial(admin, (await getUpcomingTestLesson(admin)).id, duplicate.id);
+  await readBody(requestMerge());
+  expect((await readBody(admin.get(`/leads/${kept.id}/trials`))).items).toMatchObject([
+    { id, learnerId: kept.learners[0].id },
+  ]);
+});
+
+test("of a merged learner's two bookings of one lesson, the marked one stays", async () => {
+  const learners = [{ name: 'Tomás' }];
+  const { admin, kept, duplicate, requestMerge } = await createPair({ learners }, { learners });
+  const lesson = await getTestLesson(admin, (await createTestClass(admin)).id, '2027-03-10');
+  await bookTestTrial(admin, lesson.id, kept.id);
+  await saveTestGuestMark(admin, await bookTestTrial(admin, lesson.id, duplicate.id), 'present');
+  await readBody(requestMerge());
+  const { guests } = await readBody(admin.get(`/lessons/${lesson.id}/attendance`));
+  expect(guests).toMatchObject([{ mark: 'present' }]);
 });
 
 test('returns 409 merge_students_differ when the leads became two students', async () => {

@@ -12,6 +12,7 @@ import {
 } from '../../modules/leads/index.js';
 import { getContact, mergeConversations, type Contact } from '../../modules/messaging/index.js';
 import { joinNotes } from './joinNotes.js';
+import { mergeSharedLearners } from './learnerService.js';
 import { combineLeadRows } from './queries.js';
 import { moveActivities, moveReferences, moveTaskKeys } from './referenceQueries.js';
 import type { MergePreview } from './schemas.js';
@@ -74,6 +75,7 @@ export async function mergeLeads(
   const fields = combineFields(kept, duplicate, contact);
 
   const messageCount = await mergeConversations(context, leads);
+  await mergeSharedLearners(context, leads);
   const rowCountByTable = await moveReferences(context, ['lead'], leads);
   await moveActivities(context, leads);
   await moveTaskKeys(context, leads);
