@@ -255,6 +255,30 @@ describe('from a lead', () => {
     expect((await readBody(admin.get(`/leads/${leadId}`))).stage).toBe('new');
   });
 
+  async function createHeldSeatFixture() {
+    const { unit, admin, postFamily, listItems, leadId, learners } = await createLeadFixture();
+    const classId = await createFullClass(admin);
+    const waitingLearner = { ...learners[0], classId, joinsWaitingList: true };
+    await readBody(postFamily({ leadId, learners: [waitingLearner] }));
+    await readBody(admin.patch(`/classes/${classId}`, { capacity: 2 }));
+    const [hold] = await listItems(`/seat-holds?classId=${classId}`);
+    return { unit, admin, hold, getLead: () => readBody(admin.get(`/leads/${leadId}`)) };
+  }
+
+  test('wins the lead when the family accepts the seat that it waited for', async () => {
+    const { unit, admin, hold, getLead } = await createHeldSeatFixture();
+    const { guardianId } = await readBody(admin.get(`/people/${hold.studentId}`));
+    const guardian = await loginAsRole(server, unit.id, 'guardian', { guardianId });
+    await readBody(guardian.post(`/seat-holds/${hold.id}/accept`));
+    expect(await getLead()).toMatchObject({ stage: 'won', studentId: hold.studentId });
+  });
+
+  test('wins the lead when staff enrol its waiting learner in another class', async () => {
+    const { admin, hold, getLead } = await createHeldSeatFixture();
+    await createTestEnrolment(admin, { studentId: hold.studentId });
+    expect((await getLead()).stage).toBe('won');
+  });
+
   test('returns 409 lead_already_converted when a colleague enrolled the learner first', async () => {
     const { postFamily, leadId, learners } = await createLeadFixture();
     await readBody(postFamily({ leadId, learners }));

@@ -1,6 +1,6 @@
 export { findLearners, linkLearners } from './learners/learnerQueries.js';
 export { learnerInputSchema, MAX_LEARNER_COUNT, type Learner } from './learners/learnerSchemas.js';
-export { addLearner, getLearner, updateLearner } from './learners/learnerService.js';
+export { addLearner, convertLeadsOfStudent, getLearner, updateLearner } from './learners/learnerService.js';
 export type { LeadRow } from './queries.js';
 export { leadSchema, leadStageSchema, lostReasonSchema } from './schemas.js';
 export {

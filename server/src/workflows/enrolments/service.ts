@@ -3,6 +3,7 @@ import { queueDefaultContracts } from '../../modules/documents/index.js';
 import { enrolStudent, recordEnrolmentActivity } from '../../modules/enrolments/index.js';
 import { billNewEnrolment, getEligiblePayer } from '../../modules/finance/index.js';
 import { issueMaterials } from '../../modules/inventory/index.js';
+import { convertLeadsOfStudent } from '../../modules/leads/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import { calculateOffer } from './offerService.js';
 import type { CreatedEnrolment, CreateEnrolmentInput } from './schemas.js';
@@ -31,6 +32,7 @@ export async function createEnrolment(
 
   const { id: enrolmentId, className } = enrolment;
   await recordEnrolmentActivity(context, 'enrolment_created', enrolment);
+  await convertLeadsOfStudent(context, studentId);
   const tuitionInvoiceId = await billNewEnrolment(context, { enrolmentId, studentId, className, terms });
   await issueMaterials(context, { enrolmentId, studentId, materialIds, expectedMaterialAmounts });
   const contractOutcomes = await queueDefaultContracts(context, [enrolmentId]);

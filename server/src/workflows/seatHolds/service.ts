@@ -17,6 +17,7 @@ import {
   planFirstInvoice,
   raiseInvoiceTask,
 } from '../../modules/finance/index.js';
+import { convertLeadsOfStudent } from '../../modules/leads/index.js';
 import { getUnitSettings } from '../../modules/units/index.js';
 import { assertExpectedAmount } from '../../values/money.js';
 import { calculateOffer } from '../enrolments/index.js';
@@ -76,6 +77,7 @@ export async function acceptSeatOffer(
 
   const { id: enrolmentId } = await enrolStudent(systemContext, { classId, studentId, terms });
   await recordHoldActivity(context, 'seat_accepted', hold);
+  await convertLeadsOfStudent(systemContext, studentId);
   await billNewEnrolment(systemContext, { enrolmentId, studentId, className, terms });
   if (tuition.outcome === 'auto_collect_off')
     await raiseInvoiceTask(systemContext, { ...hold, enrolmentId }, terms);

@@ -29,6 +29,19 @@ export function findLearners(context: UnitContext, leadId: string) {
   return selectLearners(context).where('leadId', '=', leadId).orderBy('sequence').execute();
 }
 
+/** The leads that have the student as a learner and were never converted. */
+export function findUnconvertedLeads({ database, unit }: UnitContext, studentId: string) {
+  return database
+    .selectFrom('leadLearners')
+    .innerJoin('leads', 'leads.id', 'leadLearners.leadId')
+    .select('leads.id')
+    .distinct()
+    .where('leadLearners.unitId', '=', unit.id)
+    .where('leadLearners.studentId', '=', studentId)
+    .where('leads.studentId', 'is', null)
+    .execute();
+}
+
 export function insertLearners({ database, unit }: UnitContext, leadId: string, learners: LearnerInput[]) {
   return database
     .insertInto('leadLearners')

@@ -1,10 +1,11 @@
 import type { UnitContext } from '../../../context.js';
 import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
-import { getLeadRow, publishLeadChange } from '../service.js';
+import { convertLead, getLeadRow, publishLeadChange } from '../service.js';
 import {
   deleteLearnerRow,
   findLearner,
   findLearners,
+  findUnconvertedLeads,
   insertLearners,
   updateLearnerRow,
 } from './learnerQueries.js';
@@ -51,4 +52,11 @@ export async function deleteLearner(context: UnitContext, id: string): Promise<v
   const { leadId } = await getLearner(context, id);
   await deleteLearnerRow(context, id);
   await publishLeadChange(context, leadId);
+}
+
+/** A learner who joins a waiting list becomes a student, but their lead is won only when they enrol. */
+export async function convertLeadsOfStudent(context: UnitContext, studentId: string): Promise<void> {
+  for (const { id } of await findUnconvertedLeads(context, studentId)) {
+    await convertLead(context, id, { studentId });
+  }
 }
