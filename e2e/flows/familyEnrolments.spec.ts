@@ -74,10 +74,10 @@ test("a request from the enrolment page is enrolled with the family's existing g
   await findButton(page, /Rita M\. Alves/).click();
   await chooseClass(page, /Teens A2/);
   await findButton(page, 'Next').click();
-  await page.getByRole('tab', { name: 'Later' }).click();
   await findButton(page, /^Enrol$/).click();
 
   await expect(findText(page, '1 learner enrolled')).toBeVisible();
+  await expect(findButton(page, /^Receipt/)).toBeHidden();
   const { studentId } = await admin.get(`/leads/${lead.id}`);
   expect(await admin.get(`/people/${studentId}`)).toMatchObject({ fullName: 'Tomás Alves', guardianId });
 });

@@ -24,7 +24,7 @@ async function openReview(page) {
     .last()
     .click();
   await findButton(page, 'Next').click();
-  await findText(page, 'First installments').waitFor();
+  await page.getByRole('tab', { name: 'Pix' }).click();
 }
 
 defineScreens([

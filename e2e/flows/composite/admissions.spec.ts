@@ -35,6 +35,7 @@ test('a lead goes through trial, waiting list, enrolment, first payment and acce
   await findButton(page, /Rita Alves.*Guardian/).click();
   await findButton(page, /Teens A2.*1 seat/).click();
   await findButton(page, 'Next').click();
+  await page.getByRole('tab', { name: 'Cash' }).click();
   await findButton(page, /^Enrol and take R\$\s?410\.00/).click();
 
   await findButton(page, /Tomás Alves.*awaits acceptance/).click();

@@ -22,7 +22,7 @@ export function FamilyWizard({ lead }: { lead?: Schemas['Lead'] }): ReactElement
   const [step, setStep] = useState<Step>('members');
   const [hasLeftFirstStep, setHasLeftFirstStep] = useState(false);
   const [choices, setChoices] = useState<ReviewChoices>({
-    method: 'cash',
+    method: 'later',
     invite: true,
     whatsappOptOut: undefined,
   });
