@@ -4,11 +4,14 @@ import { showErrorToast } from '../feedback/toastStore';
 import { ATTACHED_PHOTO_SIZE, useDevice, type PhotoRequest, type PickedFile } from './deviceAdapters';
 import { usePickPhoto } from './usePickPhoto';
 
-export type AttachmentKind = 'image' | 'pdf' | 'audio';
+export type AttachmentKind = 'image' | 'pdf' | 'word' | 'audio';
+
+export const WORD_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 
 const mimeTypesByKind: Record<AttachmentKind, string[]> = {
   image: ['image/jpeg', 'image/png', 'image/heic', 'image/heif'],
   pdf: ['application/pdf'],
+  word: [WORD_MIME_TYPE],
   audio: ['audio/*'],
 };
 

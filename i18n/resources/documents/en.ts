@@ -222,7 +222,7 @@ export const documents = {
   },
   attachment: {
     attach: 'Attach a document',
-    typesHint: 'A photo or a PDF, up to 10 MB',
+    typesHint: 'A photo, PDF or Word file, up to 10 MB',
     nameHint: 'Such as “ID card” or “Medical note”.',
     share: 'Share with the family',
     shareHint: 'Otherwise only the office sees it.',

@@ -225,7 +225,7 @@ export const documents: typeof english = {
   },
   attachment: {
     attach: 'Adjuntar un documento',
-    typesHint: 'Una foto o un PDF, hasta 10 MB',
+    typesHint: 'Foto, PDF o Word, hasta 10 MB',
     nameHint: 'Por ejemplo, “Identificación” o “Justificante médico”.',
     share: 'Compartir con la familia',
     shareHint: 'Si no, solo lo ve la administración.',

@@ -225,7 +225,7 @@ export const documents: typeof english = {
   },
   attachment: {
     attach: 'Anexar documento',
-    typesHint: 'Foto ou PDF, até 10 MB',
+    typesHint: 'Foto, PDF ou Word, até 10 MB',
     nameHint: 'Por exemplo, “RG” ou “Atestado médico”.',
     share: 'Compartilhar com a família',
     shareHint: 'Caso contrário, só a secretaria vê.',

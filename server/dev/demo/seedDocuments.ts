@@ -1,4 +1,6 @@
+import { Document, HeadingLevel, Packer, Paragraph } from 'docx';
 import type { RequestContext } from '../../src/context.js';
+import { contentTypes } from '../../src/fileFormats/fileTypes.js';
 import { recordAcceptance } from '../../src/modules/documents/acceptance/acceptanceService.js';
 import {
   findBlockers,
@@ -17,10 +19,12 @@ import {
 } from '../../src/modules/documents/templates/templateFile.js';
 import { findDefaultTemplate } from '../../src/modules/documents/templates/templateQueries.js';
 import { createTemplate, updateTemplate } from '../../src/modules/documents/templates/templateService.js';
+import { createAttachment } from '../../src/modules/documents/uploadService.js';
 import { addCalendarDays } from '../../src/values/dates.js';
 import { backdateContext, type DemoNetwork, type DemoSchool } from './demoNetwork.js';
 
 const TEMPLATE_AGE_DAYS = 190;
+const ATTACHMENT_AGE_DAYS = 40;
 const CONTRACT_STUDENT_COUNT = 12;
 const UNACCEPTED_STUDENT_INDEXES = [1, 2, 5, 8];
 
@@ -28,6 +32,15 @@ const proofOfEnrolment = `<h1>Proof of enrolment</h1>
 <p>{{unit.legalName}}, tax ID {{unit.taxId}}, confirms that <b>{{student.fullName}}</b>, ID {{student.docId}},
 attends {{class.name}} from {{enrolment.startDate}} to {{enrolment.endDate}}, on {{class.schedule}}.</p>
 <p>{{unit.address}}<br>{{today}}</p>`;
+
+const attachments = [
+  {
+    name: 'Placement test',
+    isShared: true,
+    text: 'Listening 17 of 20, reading 15 of 20, speaking 16 of 20.',
+  },
+  { name: 'Medical note', isShared: false, text: 'Should sit near the board until the new glasses arrive.' },
+];
 
 function backdateToSetup(context: RequestContext): RequestContext {
   return backdateContext(context, addCalendarDays(context.today, -TEMPLATE_AGE_DAYS));
@@ -71,6 +84,19 @@ async function seedContracts(
   }
 }
 
+/** For the students with logins. */
+async function seedAttachments({ context, students }: DemoSchool): Promise<void> {
+  const attachmentContext = backdateContext(context, addCalendarDays(context.today, -ATTACHMENT_AGE_DAYS));
+  for (const { name, isShared, text } of attachments) {
+    const children = [new Paragraph({ text: name, heading: HeadingLevel.HEADING_1 }), new Paragraph(text)];
+    const content = await Packer.toBuffer(new Document({ sections: [{ children }] }));
+    const file = { name: `${name}.docx`, contentType: contentTypes.docx, content };
+    for (const { id: studentId } of students.slice(0, 2)) {
+      await createAttachment(attachmentContext, { kind: 'attachment', studentId, name, isShared, file });
+    }
+  }
+}
+
 export async function seedDocuments({ franchisorContext, schools }: DemoNetwork): Promise<void> {
   const networkContext = backdateToSetup(franchisorContext);
   const file = await readTemplateFile({
@@ -91,4 +117,5 @@ export async function seedDocuments({ franchisorContext, schools }: DemoNetwork)
     await readTemplateFile(await createStarterFile('pt-BR')),
   );
   await seedContracts(school, starterFile);
+  await seedAttachments(school);
 }

@@ -1,11 +1,15 @@
 import { buffer } from 'node:stream/consumers';
+import { Paragraph } from 'docx';
 import PDFDocument from 'pdfkit';
+import PizZip from 'pizzip';
 import { describe, expect, test } from 'vitest';
 import { readAttachment } from '../../src/modules/files/index.js';
 import {
   attachTestDocument,
+  createDocxFile,
   createHtmlFile,
   createJpegFile,
+  readLinkedFile,
   uploadTestFile,
 } from '../factories/documents.js';
 import { createTestFamily, testPhoto } from '../factories/people.js';
@@ -18,6 +22,11 @@ function truncateFile({ name, content }) {
   return { name, content: content.subarray(0, content.length - 20) };
 }
 
+function createZipFile(entryName: string) {
+  const content = new PizZip().file(entryName, '<broken').generate({ type: 'nodebuffer' });
+  return { name: 'Report.docx', content };
+}
+
 async function createAttachment(file = createJpegFile(), fields = {}) {
   const family = await createTestFamily(server);
   const attachment = await readBody(attachTestDocument(family.admin, family.student.id, file, fields));
@@ -28,6 +37,14 @@ describe('an attachment', () => {
   test("takes its name from the file, and its type from the file's content", async () => {
     const { attachment } = await createAttachment({ ...testPhoto, name: 'ID card.pdf' });
     expect(attachment).toMatchObject({ name: 'ID card', fileName: 'ID card.png', contentType: 'image/png' });
+  });
+
+  test('can be a Word file, which the viewer shows', async () => {
+    const { admin, attachment } = await createAttachment(
+      await createDocxFile([new Paragraph('Dear {school}')]),
+    );
+    const page = await readLinkedFile(server, admin, attachment.id, 'viewUrl');
+    expect(page.toString()).toContain('<p>Dear {school}</p>');
   });
 
   test('is for staff only by default', async () => {
@@ -55,6 +72,8 @@ describe('an attachment', () => {
   test.each([
     ['a truncated JPEG', truncateFile(createJpegFile()), 'file_damaged'],
     ['a truncated PNG', truncateFile(testPhoto), 'file_damaged'],
+    ['a damaged Word file', createZipFile('word/document.xml'), 'file_damaged'],
+    ['a spreadsheet', createZipFile('xl/workbook.xml'), 'attachment_type_unsupported'],
     ['HTML', createHtmlFile('<p>ID</p>'), 'attachment_type_unsupported'],
     ['audio', { name: 'note.ogg', content: Buffer.from('OggS') }, 'attachment_type_unsupported'],
   ])('cannot be %s', async (_description, file, expectedCode) => {

@@ -11,7 +11,9 @@ const server = await startTestServer();
 /** The payer has no account. */
 async function remindPayer(contactFields) {
   const { admin } = await createTestSchool(server, { whatsappPhoneNumberId: randomUUID() });
-  const student = await createTestStudent(admin, { guardian: { fullName: 'Paula Carvalho', ...contactFields } });
+  const student = await createTestStudent(admin, {
+    guardian: { fullName: 'Paula Carvalho', ...contactFields },
+  });
   const path = `/documents/${(await createTestDocument(admin, student.id)).id}`;
   await readBody(admin.post(`${path}/reminders`));
   await server.runJobs();
@@ -21,7 +23,10 @@ async function remindPayer(contactFields) {
 
 function acceptThroughLink(text: string) {
   const [path] = /\/contract\?token=\S+/.exec(text) ?? [];
-  return createTestClient(server).post(path).type('form').send({ fullName: 'Paula Carvalho', agreement: 'on' });
+  return createTestClient(server)
+    .post(path)
+    .type('form')
+    .send({ fullName: 'Paula Carvalho', agreement: 'on' });
 }
 
 test("the link in a reminder's WhatsApp copy accepts the contract", async () => {

@@ -46,7 +46,7 @@ export function AttachDocumentButton({ student }: { student: Schemas['Person'] }
         <AttachmentSheet
           title={t('attachment.attach')}
           subtitle={t('attachment.typesHint')}
-          kinds={['image', 'pdf']}
+          kinds={['image', 'pdf', 'word']}
           onPick={openForm}
           onClose={sourceSheet.close}
         />

@@ -47,3 +47,9 @@ export const renderWordViewTask = defineTask(
   'renderWordView',
   async () => (await import('./views/wordView.js')).renderWordView,
 );
+
+export const repackWordAttachmentTask = defineTask(
+  import.meta.url,
+  'repackWordAttachment',
+  async () => (await import('./wordAttachment.js')).repackWordAttachment,
+);

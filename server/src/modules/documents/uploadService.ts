@@ -2,9 +2,11 @@ import { parse } from 'node:path';
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
 import { InvalidFileError } from '../../fileFormats/errors.js';
-import { getBinaryType, toFileName } from '../../fileFormats/fileTypes.js';
+import { isLargeFile } from '../../fileFormats/fileSize.js';
+import { contentTypes, getBinaryType, toFileName } from '../../fileFormats/fileTypes.js';
 import type { UploadedFile } from '../../http/defineRoute.js';
-import { readAttachment } from '../files/index.js';
+import { runTask } from '../../subprocess/runTask.js';
+import { readAttachment, type Attachment } from '../files/index.js';
 import { getPerson } from '../people/index.js';
 import { recordAcceptance } from './acceptance/acceptanceService.js';
 import { clearPaperAcceptance } from './acceptance/queries.js';
@@ -18,6 +20,7 @@ import {
   recordDocumentActivity,
   type NewDocument,
 } from './service.js';
+import { repackWordAttachmentTask } from './subprocessTasks.js';
 
 type NewSignedCopy = NewDocument & { originalId: string };
 
@@ -55,6 +58,17 @@ export async function attachSignedCopy(context: UnitContext, newCopy: NewSignedC
   return copy;
 }
 
+async function readStudentFile(
+  context: UnitContext,
+  upload: UploadedFile,
+): Promise<Omit<Attachment, 'kind'>> {
+  if (getBinaryType(upload.content) !== 'zip') return readAttachment(context, upload, ['image', 'pdf']);
+  const isLarge = await isLargeFile(upload.content);
+  const content = await runTask(context, repackWordAttachmentTask, [upload.content], { isLarge });
+  const name = toFileName(parse(upload.name).name || 'document', 'docx');
+  return { name, extension: 'docx', contentType: contentTypes.docx, content };
+}
+
 export async function readStudentAttachment(
   context: UnitContext,
   studentId: string,
@@ -62,7 +76,7 @@ export async function readStudentAttachment(
   input: CreateAttachmentInput,
 ): Promise<NewDocument> {
   await getPerson(context, studentId, 'student');
-  const attachment = await readAttachment(context, upload, ['image', 'pdf']);
+  const attachment = await readStudentFile(context, upload);
   const name = input.name ?? parse(attachment.name).name;
   const file = { ...attachment, name: toFileName(name, attachment.extension) };
   return { kind: 'attachment', studentId, name, isShared: input.isShared ?? false, file };
