@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import { createNamePattern } from './namePattern.js';
 import { personalTables } from './personalTables.js';
 import { matchSubjectRows, type DataSubject } from './queries.js';
 
@@ -86,6 +87,32 @@ export async function deleteRemindersByName(
   await sql`
     delete from outbound_messages
     where student_id = any(${studentIds}) and payer_id is null and recipient_name = any(${names})`.execute(
+    database,
+  );
+}
+
+/**
+ * A notification's copy or a self-service answer names a student, often by first name, in the conversation of a
+ * guardian, payer or lead who stays. It reads the guardian links, so it runs before `eraseSubjectRows`.
+ */
+export async function deleteAutomaticMessages({ database }: UnitContext, { personIds, names }: DataSubject) {
+  const firstNames = names.map((name) => name.split(' ')[0] ?? name);
+  await sql`
+    delete from outbound_messages
+    where kind in ('notification', 'auto_reply') and concat(text, ' ', content) ~* ${createNamePattern(firstNames)}
+      and id in (
+        select outbound_message_id from conversation_messages where conversation_id in (
+          select guardian_id from student_guardians where student_id = any(${personIds})
+          union select guardian_id from former_guardians where student_id = any(${personIds})
+          union select payer_id from enrolments where student_id = any(${personIds})
+          union select lead_id from lead_learners where student_id = any(${personIds})))`.execute(database);
+}
+
+/** `content` repeats a message's text for its delivery, and no screen shows it. */
+export async function clearMessageContents({ database, unit }: UnitContext, { names }: DataSubject) {
+  await sql`
+    update outbound_messages set content = null
+    where unit_id = ${unit.id} and status <> 'queued' and content::text ~* ${createNamePattern(names)}`.execute(
     database,
   );
 }

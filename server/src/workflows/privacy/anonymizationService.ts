@@ -20,9 +20,11 @@ import {
 import {
   clearBankStatements,
   clearLeads,
+  clearMessageContents,
   clearPerson,
   clearPrivateClassNames,
   clearUsers,
+  deleteAutomaticMessages,
   deleteGuardians,
   deletePaymentProofs,
   deletePendingImports,
@@ -85,6 +87,8 @@ async function eraseSubject(
 
   for (const userId of userIds) await revokeAccess(context, userId);
   await clearUsers(context, subject, pseudonym);
+  await deleteAutomaticMessages(context, subject);
+  await clearMessageContents(context, subject);
   await eraseSubjectRows(context, subject);
   await deleteGuardians(context, subject, pseudonym);
   await clearLeads(context, subject, pseudonym);
