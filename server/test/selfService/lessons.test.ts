@@ -2,8 +2,9 @@ import { describe, expect, test, vi } from 'vitest';
 import { MAX_AUTO_REPLIES_PER_DAY } from '../../src/workflows/selfService/service.js';
 import { toOptionId } from '../../src/workflows/selfService/requests.js';
 import { createTestEnrolment, getTestLesson } from '../factories/classes.js';
-import { addTestGuardian } from '../factories/people.js';
-import { SENDER_PHONE, whatsAppEnvironment } from '../factories/whatsApp.js';
+import { createReportedAbsence } from '../factories/makeUps.js';
+import { addTestGuardian, createTestStudent } from '../factories/people.js';
+import { createWhatsAppSchool, SENDER_PHONE, whatsAppEnvironment } from '../factories/whatsApp.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 import { createSenderFamily } from './selfServiceFixture.js';
@@ -141,4 +142,15 @@ describe('reported absence', () => {
     await receiveSelection({ id, title: MONDAY_TITLE });
     expect(await listReportedAbsences()).toEqual([null, null]);
   });
+});
+
+test('the next lessons include a booked make-up', async () => {
+  const { admin, receiveMessage } = await createWhatsAppSchool(server);
+  const { id: studentId } = await createTestStudent(admin, {
+    guardian: { fullName: 'Paula Carvalho', phone: SENDER_PHONE },
+  });
+  const { missedLessonId, hostLessonId } = await createReportedAbsence(admin, studentId);
+  await readBody(admin.post(`/lessons/${hostLessonId}/guests`, { studentId, missedLessonId }));
+  await receiveMessage('lessons');
+  expect(server.adapters.whatsAppSender.acceptedMessages.at(-1).content.body).toContain('Tue 16 Mar');
 });

@@ -36,14 +36,23 @@ export async function haveCommonGuardian({ database, unit }: UnitContext, studen
   return guardian !== undefined;
 }
 
+interface Seat {
+  lessonId: string;
+  studentId: string;
+}
+
+const enrolledSeats = sql<Seat>`lesson_enrolments`;
+const enrolledAndMakeUpSeats = sql<Seat>`(
+  select lesson_id, student_id from lesson_enrolments union all select lesson_id, student_id from current_make_ups)`;
+
 /** One row per student and lesson that has not ended, cancelled lessons included. */
-function selectUpcomingLessons({ database, unit, today, now }: UnitContext, students: FamilyStudent[]) {
+function selectUpcomingLessons({ database, unit, today, now }: UnitContext, students: FamilyStudent[], seats = enrolledSeats) {
   const endsAt = sql`(lessons.date + lessons.start::time) at time zone ${unit.timeZone} + make_interval(mins => lessons.minutes)`;
   return database
-    .selectFrom('lessonEnrolments')
-    .innerJoin('lessons', 'lessons.id', 'lessonEnrolments.lessonId')
+    .selectFrom(seats.as('seats'))
+    .innerJoin('lessons', 'lessons.id', 'seats.lessonId')
     .innerJoin('classes', 'classes.id', 'lessons.classId')
-    .innerJoin('people', 'people.id', 'lessonEnrolments.studentId')
+    .innerJoin('people', 'people.id', 'seats.studentId')
     .select(['lessons.id as lessonId', 'lessons.date', 'lessons.start', 'lessons.status'])
     .select(['classes.name as className', 'people.id as studentId', 'people.fullName as studentName'])
     .select(
@@ -64,7 +73,7 @@ function selectUpcomingLessons({ database, unit, today, now }: UnitContext, stud
 }
 
 export function findUpcomingLessons(context: UnitContext, students: FamilyStudent[]) {
-  return selectUpcomingLessons(context, students).execute();
+  return selectUpcomingLessons(context, students, enrolledAndMakeUpSeats).execute();
 }
 export type UpcomingLesson = Awaited<ReturnType<typeof findUpcomingLessons>>[number];
 
