@@ -21,12 +21,6 @@ export const classMaterials = {
     title: 'Remove “{{title}}”?',
     message: 'The class will no longer be able to open it.',
   },
-  audio: {
-    play: 'Play',
-    pause: 'Pause',
-    back: 'Back {{seconds}} seconds',
-    forward: 'Forward {{seconds}} seconds',
-  },
   book: {
     pdf: 'The book’s PDF',
     pdfHint: 'Students who hold a copy read it in the app',

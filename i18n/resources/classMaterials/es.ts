@@ -23,12 +23,6 @@ export const classMaterials: typeof english = {
     title: '¿Quitar «{{title}}»?',
     message: 'El grupo ya no podrá abrirlo.',
   },
-  audio: {
-    play: 'Reproducir',
-    pause: 'Pausar',
-    back: 'Retroceder {{seconds}} segundos',
-    forward: 'Avanzar {{seconds}} segundos',
-  },
   book: {
     pdf: 'PDF del libro',
     pdfHint: 'Quien tiene un ejemplar lo lee en la app',

@@ -23,12 +23,6 @@ export const classMaterials: typeof english = {
     title: 'Remover “{{title}}”?',
     message: 'A turma não poderá mais abri-lo.',
   },
-  audio: {
-    play: 'Reproduzir',
-    pause: 'Pausar',
-    back: 'Voltar {{seconds}} segundos',
-    forward: 'Avançar {{seconds}} segundos',
-  },
   book: {
     pdf: 'PDF do livro',
     pdfHint: 'Quem tem um exemplar lê no app',

@@ -19,6 +19,12 @@ export const common = {
   search: 'Search',
   seeAll: 'See all',
   share: 'Share',
+  audio: {
+    play: 'Play',
+    pause: 'Pause',
+    back: 'Back {{seconds}} seconds',
+    forward: 'Forward {{seconds}} seconds',
+  },
   showMore: 'Show more',
   menu: 'Menu',
   moreActions: 'More actions',

@@ -21,6 +21,12 @@ export const common: typeof english = {
   search: 'Buscar',
   seeAll: 'Ver todo',
   share: 'Compartir',
+  audio: {
+    play: 'Reproducir',
+    pause: 'Pausar',
+    back: 'Retroceder {{seconds}} segundos',
+    forward: 'Avanzar {{seconds}} segundos',
+  },
   showMore: 'Mostrar más',
   menu: 'Menú',
   moreActions: 'Más acciones',

@@ -21,6 +21,12 @@ export const common: typeof english = {
   search: 'Buscar',
   seeAll: 'Ver tudo',
   share: 'Compartilhar',
+  audio: {
+    play: 'Reproduzir',
+    pause: 'Pausar',
+    back: 'Voltar {{seconds}} segundos',
+    forward: 'Avançar {{seconds}} segundos',
+  },
   showMore: 'Mostrar mais',
   menu: 'Menu',
   moreActions: 'Mais ações',

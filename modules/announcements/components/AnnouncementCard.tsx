@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiFile } from '@/common/api/hooks/useApiFile';
 import { useApiImage } from '@/common/api/hooks/useApiImage';
 import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
@@ -9,7 +10,23 @@ import { Text } from '@/common/components/content/Text';
 import { Button } from '@/common/components/controls/Button';
 import { Card } from '@/common/components/layout/Card';
 import { Column, Row } from '@/common/components/layout/Layout';
+import { FileViewerSheet } from '@/common/components/sheets/FileViewerSheet';
 import { useFormatter } from '@/common/format/useFormatter';
+import { useDisclosure } from '@/common/hooks/useDisclosure';
+
+const ATTACHMENT_PATH = '/announcements/{id}/attachment';
+
+interface PdfViewerProps {
+  announcementId: string;
+  fileName: string;
+  onShare(): void;
+  onClose(): void;
+}
+
+function PdfViewer({ announcementId: id, fileName, ...sheetProps }: PdfViewerProps): ReactElement {
+  const fileQuery = useApiFile(ATTACHMENT_PATH, { path: { id } }, `${id} ${fileName}`);
+  return <FileViewerSheet kind="pdf" title={fileName} query={fileQuery} {...sheetProps} />;
+}
 
 export function AnnouncementCard({ announcement }: { announcement: Schemas['Announcement'] }): ReactElement {
   const { t } = useTranslation('announcements');
@@ -18,7 +35,9 @@ export function AnnouncementCard({ announcement }: { announcement: Schemas['Anno
   const { id, title, text, attachment, authorName, audienceName, createdAt } = announcement;
   const input = { path: { id } };
   const hasImage = attachment?.contentType.startsWith('image/');
-  const imageQuery = useApiImage('/announcements/{id}/attachment', input, hasImage ? id : null);
+  const imageQuery = useApiImage(ATTACHMENT_PATH, input, hasImage ? id : null);
+  const pdfViewer = useDisclosure();
+  const shareAttachment = (): void => shareDownload(ATTACHMENT_PATH, input, attachment?.name ?? '');
 
   return (
     <Card>
@@ -46,7 +65,15 @@ export function AnnouncementCard({ announcement }: { announcement: Schemas['Anno
             label={t(hasImage ? 'sharePhoto' : 'openPdf')}
             isLoading={isSharing}
             needsConnection
-            onPress={() => shareDownload('/announcements/{id}/attachment', input, attachment.name)}
+            onPress={hasImage ? shareAttachment : pdfViewer.open}
+          />
+        )}
+        {attachment && pdfViewer.isOpen && (
+          <PdfViewer
+            announcementId={id}
+            fileName={attachment.name}
+            onShare={shareAttachment}
+            onClose={pdfViewer.close}
           />
         )}
       </Column>

@@ -6,11 +6,11 @@ import { useApiFile } from '@/common/api/hooks/useApiFile';
 import { useApiQuery } from '@/common/api/hooks/useApiQuery';
 import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
+import { AudioPlayer } from '@/common/components/content/AudioPlayer';
 import { PdfReader } from '@/common/components/content/PdfReader';
 import { IconButton } from '@/common/components/controls/IconButton';
 import { Screen, ScrollScreen } from '@/common/components/layout/Screen';
 import { hasContent, QueryFallback, QueryView } from '@/common/feedback/QueryView';
-import { AudioPlayer } from '../components/AudioPlayer';
 
 function MaterialViewer({ material }: { material: Schemas['ClassMaterial'] }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, useWindowDimensions } from 'react-native';
+import { Image } from 'react-native';
+import { useApiFile } from '@/common/api/hooks/useApiFile';
 import { useApiImage } from '@/common/api/hooks/useApiImage';
 import { useShareDownload } from '@/common/api/hooks/useShareDownload';
 import type { Schemas } from '@/common/api/types';
@@ -11,104 +12,115 @@ import { Button } from '@/common/components/controls/Button';
 import { Touchable } from '@/common/components/controls/Touchable';
 import { Row } from '@/common/components/layout/Layout';
 import { closeSheetThen } from '@/common/components/sheets/ActionSheet';
-import { Sheet } from '@/common/components/sheets/Sheet';
-import { QueryView } from '@/common/feedback/QueryView';
+import { FileViewerSheet } from '@/common/components/sheets/FileViewerSheet';
 import { useDisclosure } from '@/common/hooks/useDisclosure';
-import { createStyles, radii, spacing, useColors } from '@/common/theme';
+import { createStyles, radii, spacing } from '@/common/theme';
 import { describeMedia } from '../inboxLabels';
 
 const FILE_PATH = '/conversation-messages/{id}/file';
-const ENLARGED_HEIGHT_FRACTION = 0.55;
+
+type Message = Pick<
+  Schemas['ConversationMessage'],
+  'id' | 'mediaType' | 'fileKey' | 'fileName' | 'isDownloading'
+>;
 
 interface MessageAttachmentProps {
-  message: Pick<
-    Schemas['ConversationMessage'],
-    'id' | 'mediaType' | 'fileKey' | 'fileName' | 'isDownloading'
-  >;
-  /** Offered with an enlarged photo. */
+  message: Message;
+  /** Offered with an opened photo or PDF. */
   onRecordPayment?(): void;
 }
 
-function PhotoAttachment({ message, onRecordPayment }: MessageAttachmentProps): ReactElement {
+interface AttachmentViewerProps extends Pick<
+  ComponentProps<typeof FileViewerSheet>,
+  'title' | 'kind' | 'onClose'
+> {
+  messageId: string;
+  fileName: string;
+  onRecordPayment?(): void;
+}
+
+function AttachmentViewer({
+  messageId,
+  fileName,
+  onRecordPayment,
+  ...sheetProps
+}: AttachmentViewerProps): ReactElement {
   const { t } = useTranslation('inbox');
-  const styles = useStyles();
-  const enlargedHeight = useWindowDimensions().height * ENLARGED_HEIGHT_FRACTION;
-  const sheet = useDisclosure();
   const { shareDownload } = useShareDownload();
-  const input = { path: { id: message.id } };
-  const imageQuery = useApiImage(FILE_PATH, input, message.fileKey);
-  const sharePhoto = (): void => shareDownload(FILE_PATH, input, message.fileName ?? '');
+  const input = { path: { id: messageId } };
+  const fileQuery = useApiFile(FILE_PATH, input, `${messageId} ${fileName}`);
+  const paymentButton = onRecordPayment && sheetProps.kind !== 'audio' && (
+    <Button
+      label={t('recordPayment')}
+      icon="cash-outline"
+      needsConnection
+      onPress={() => closeSheetThen(sheetProps.onClose, onRecordPayment)}
+    />
+  );
   return (
-    <>
-      <Touchable aria-label={t('attachment.openPhoto')} style={styles.thumbnail} onPress={sheet.open}>
-        {imageQuery.data ? (
-          <Image source={{ uri: imageQuery.data }} style={styles.image} />
-        ) : (
-          <Icon name="image-outline" size="lg" />
-        )}
-      </Touchable>
-      {sheet.isOpen && (
-        <Sheet
-          title={t('media.image')}
-          onClose={sheet.close}
-          footer={
-            <>
-              {onRecordPayment && (
-                <Button
-                  label={t('recordPayment')}
-                  icon="cash-outline"
-                  needsConnection
-                  onPress={() => closeSheetThen(sheet.close, onRecordPayment)}
-                />
-              )}
-              <Button
-                label={t('attachment.share')}
-                variant="tonal"
-                needsConnection
-                onPress={() => closeSheetThen(sheet.close, sharePhoto)}
-              />
-            </>
-          }
-        >
-          <QueryView query={imageQuery} skeleton={['card']}>
-            {(uri) => <Image source={{ uri }} resizeMode="contain" style={{ height: enlargedHeight }} />}
-          </QueryView>
-        </Sheet>
-      )}
-    </>
+    <FileViewerSheet
+      {...sheetProps}
+      query={fileQuery}
+      action={paymentButton}
+      onShare={() => shareDownload(FILE_PATH, input, fileName)}
+    />
   );
 }
 
-/** A photo as a thumbnail. A PDF or a voice note opens in the phone's share sheet, which can preview it. */
-export function MessageAttachment(props: MessageAttachmentProps): ReactElement | null {
-  const { id, mediaType, fileKey, fileName, isDownloading } = props.message;
+function PhotoThumbnail({ message, onPress }: { message: Message; onPress(): void }): ReactElement {
   const { t } = useTranslation('inbox');
   const styles = useStyles();
-  const colors = useColors();
-  const { shareDownload, isSharing } = useShareDownload();
+  const uri = useApiImage(FILE_PATH, { path: { id: message.id } }, message.fileKey).data;
+  return (
+    <Touchable aria-label={t('attachment.openPhoto')} style={styles.thumbnail} onPress={onPress}>
+      {uri ? <Image source={{ uri }} style={styles.image} /> : <Icon name="image-outline" size="lg" />}
+    </Touchable>
+  );
+}
+
+/** A photo as a thumbnail, and any other file as a row. A stored file opens in a sheet. */
+export function MessageAttachment({ message, onRecordPayment }: MessageAttachmentProps): ReactElement | null {
+  const { id, mediaType, fileName, isDownloading } = message;
+  const { t } = useTranslation('inbox');
+  const styles = useStyles();
+  const viewer = useDisclosure();
   if (!mediaType) return null;
-  if (mediaType === 'image' && fileKey) return <PhotoAttachment {...props} />;
 
   const { label, icon } = describeMedia(mediaType);
+  const title = mediaType === 'document' ? (fileName ?? label) : label;
   const missingState = isDownloading ? 'downloading' : 'unavailable';
-  const content = (
+  const fileRow = (
     <Row gap="sm" style={styles.file}>
-      <IconTile icon={icon} tone={fileKey ? 'primary' : 'neutral'} />
+      <IconTile icon={icon} tone={fileName ? 'primary' : 'neutral'} />
       <Text variant="label" shrinks>
-        {mediaType === 'document' ? (fileName ?? label) : label}
+        {title}
         {'\n'}
         <Text variant="caption" color="secondaryText">
-          {t(`attachment.${fileKey ? 'open' : missingState}`)}
+          {t(`attachment.${fileName ? 'open' : missingState}`)}
         </Text>
       </Text>
-      {isSharing && <ActivityIndicator aria-hidden color={colors.primary} />}
     </Row>
   );
-  if (!fileName) return content;
+  if (!fileName) return fileRow;
+
   return (
-    <Touchable disabled={isSharing} onPress={() => shareDownload(FILE_PATH, { path: { id } }, fileName)}>
-      {content}
-    </Touchable>
+    <>
+      {mediaType === 'image' ? (
+        <PhotoThumbnail message={message} onPress={viewer.open} />
+      ) : (
+        <Touchable onPress={viewer.open}>{fileRow}</Touchable>
+      )}
+      {viewer.isOpen && (
+        <AttachmentViewer
+          title={title}
+          kind={mediaType === 'image' || mediaType === 'audio' ? mediaType : 'pdf'}
+          messageId={id}
+          fileName={fileName}
+          onRecordPayment={onRecordPayment}
+          onClose={viewer.close}
+        />
+      )}
+    </>
   );
 }
 

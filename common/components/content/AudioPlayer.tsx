@@ -1,14 +1,14 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '@/common/components/content/IconTile';
-import { ProgressBar } from '@/common/components/content/ProgressBar';
-import { Text } from '@/common/components/content/Text';
-import { Button } from '@/common/components/controls/Button';
-import { IconButton } from '@/common/components/controls/IconButton';
-import { Card } from '@/common/components/layout/Card';
-import { Column, Row } from '@/common/components/layout/Layout';
-import { showErrorToast } from '@/common/feedback/toastStore';
+import { IconTile } from './IconTile';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { Card } from '../layout/Card';
+import { Column, Row } from '../layout/Layout';
+import { showErrorToast } from '../../feedback/toastStore';
 
 const SKIP_SECONDS = 10;
 
@@ -17,8 +17,8 @@ function formatPosition(seconds: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
-export function AudioPlayer({ title, uri }: { title: string; uri: string }): ReactElement {
-  const { t } = useTranslation('classMaterials');
+export function AudioPlayer({ title, uri }: { title?: string; uri: string }): ReactElement {
+  const { t } = useTranslation();
   const player = useAudioPlayer(uri);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
 
@@ -36,9 +36,11 @@ export function AudioPlayer({ title, uri }: { title: string; uri: string }): Rea
     <Card>
       <Column align="center">
         <IconTile icon="headset-outline" tone="accent" size="large" />
-        <Text variant="section" align="center">
-          {title}
-        </Text>
+        {title ? (
+          <Text variant="section" align="center">
+            {title}
+          </Text>
+        ) : null}
       </Column>
       <ProgressBar fraction={currentTime / duration} />
       <Row justify="space-between">
