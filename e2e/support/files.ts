@@ -25,7 +25,7 @@ export async function shareFile(page: Page, buttonName: string | RegExp) {
 }
 
 /** Posts a file to an upload route, and resolves to the response body. */
-export async function uploadFile(account: Account, path: string, fileName: string, content: string) {
+export async function uploadFile(account: Account, path: string, fileName: string, content: BlobPart) {
   const body = new FormData();
   body.append('file', new File([content], fileName));
   const headers = { Authorization: `Bearer ${account.session.accessToken}` };

@@ -1,11 +1,11 @@
 import { createHmac, randomInt } from 'node:crypto';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import {
   createTextMessage,
   createWebhookBody,
   DEV_WHATSAPP_APP_SECRET,
 } from '../../server/dev/whatsAppWebhook';
-import { createEmptySchool, logInAsDemo } from './api';
+import { createEmptySchool, getSchoolDate, logInAsDemo } from './api';
 import { API_URL } from './environment';
 
 const LONG_PRESS_WAIT_MS = 700;
@@ -30,6 +30,26 @@ export async function createWhatsAppSchool() {
     if (!response.ok) throw new Error(`POST /webhooks/whatsapp returned ${response.status}`);
   }
   return { admin, receiveMessage };
+}
+
+/** A lead who has picked tomorrow's lesson, in the words that the dev assistant recognizes. */
+export async function createTrialRequest() {
+  const { admin, receiveMessage } = await createWhatsAppSchool();
+  const { id: teacherId } = await admin.post('/people', { kind: 'teacher', fullName: 'Marta Lopes' });
+  const date = getSchoolDate(1);
+  await admin.post('/classes', {
+    name: 'English B1',
+    level: 'B1',
+    teacherId,
+    capacity: 10,
+    startDate: date,
+    endDate: getSchoolDate(7),
+    slots: [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, start: '09:00', minutes: 60 })),
+  });
+  const weekday = new Date(date).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+  await receiveMessage(`${weekday} ${date} 09:00 suits me`);
+  await expect.poll(async () => (await admin.get('/tasks')).items).toHaveLength(1);
+  return { admin, leadId: (await admin.get('/leads')).items[0].id };
 }
 
 export const createLeadPath = (name: string) => async (account) =>

@@ -16,7 +16,10 @@ function countSharedKeywords({ question }: FaqItem, message: string): number {
   return extractKeywords(question).filter((keyword) => extractKeywords(message).includes(keyword)).length;
 }
 
-/** Answers with the FAQ entry that shares the most keywords with the message, or offers trial lessons, and otherwise hands over. */
+/**
+ * Answers with the FAQ entry that shares the most keywords with the message, or offers trial lessons, and otherwise
+ * hands over. A message that repeats an offered time picks that lesson.
+ */
 export class FakeLanguageModel implements LanguageModel {
   isUnreachable = false;
 
@@ -30,6 +33,10 @@ export class FakeLanguageModel implements LanguageModel {
         (first, second) => countSharedKeywords(second, message) - countSharedKeywords(first, message),
       );
     if (closestEntry) return { reply: closestEntry.answer, handover: false };
+    const pickedTrial = profile.trialLessons.find(({ time }) => message.includes(time));
+    if (pickedTrial) {
+      return { reply: 'The school will confirm it soon.', handover: true, trialNumber: pickedTrial.number };
+    }
     const offeredTimes = profile.trialLessons
       .slice(0, 3)
       .map(({ className, time }) => `${className}, ${time}`);

@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { logInAsDemo } from '../../support/api';
+import { createAccount, logInAsDemo } from '../../support/api';
 import { findButton, findField, findText, openApp } from '../../support/app';
 import { createOverdueInvoice } from '../../support/createOverdueInvoice';
-import { createWhatsAppSchool } from '../../support/leads';
+import { createBlankPdf, uploadFile } from '../../support/files';
+import { createTrialRequest, createWhatsAppSchool } from '../../support/leads';
 
 const SENDER_PHONE = '+5511976543210';
 
@@ -42,16 +43,45 @@ test("the office's reply reaches a teacher's open conversation", async ({ page }
   await expect(findText(page, text)).toBeVisible();
 });
 
-test('a failed reminder is sent again after the phone is added, and leaves the list', async ({ page }) => {
+test('failed reminders are sent again after the phone is added, and leave the list', async ({ page }) => {
   const { admin, student } = await createFamily(null);
-  await createOverdueInvoice(admin, student.id);
-  await admin.post(`/students/${student.id}/reminders`, {});
+  const sibling = await admin.post('/people', { kind: 'student', fullName: 'Rui Prado', siblingId: student.id });
+  for (const { id } of [student, sibling]) {
+    await createOverdueInvoice(admin, id);
+    await admin.post(`/students/${id}/reminders`, {});
+  }
   await admin.patch(`/guardians/${student.guardianId}`, { phone: SENDER_PHONE });
 
   await openApp(page, admin, '/conversations');
   await findButton(page, 'Review').click();
-  await findButton(page, /Joana Prado.*No phone/).click();
-  await findButton(page, 'Send again').click();
+  await findButton(page, 'Send all again').click();
+  await findButton(page, /^Send again$/).click();
   await expect(findText(page, 'Nothing needs attention')).toBeVisible();
-  await expect.poll(async () => (await admin.get('/messages?status=sent')).items).toHaveLength(1);
+  await expect.poll(async () => (await admin.get('/messages?status=sent')).items).toHaveLength(2);
+});
+
+test("a parent's proof opens in the conversation, and leads to the payment", async ({ page }) => {
+  const { admin, student } = await createFamily(SENDER_PHONE);
+  const { guardianId } = student;
+  await createOverdueInvoice(admin, student.id);
+  const guardian = await createAccount(admin, { role: 'guardian', guardianId });
+  await uploadFile(guardian, `/conversations/${guardianId}/attachments`, 'proof.pdf', createBlankPdf(1));
+
+  await openApp(page, admin, `/conversations/${guardianId}`);
+  await findButton(page, /proof\.pdf/).click();
+  await findButton(page, 'Record payment').click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Record R\$/ }).click();
+  await findButton(page, 'Done').click();
+  await expect(findButton(page, /overdue/)).toBeHidden();
+});
+
+test('two taps book the trial that a lead picked, and tell the lead', async ({ page }) => {
+  const { admin, leadId } = await createTrialRequest();
+  await openApp(page, admin, `/conversations/${leadId}`);
+  await findButton(page, 'Book this trial').click();
+  await expect(findField(page, 'Reply on WhatsApp')).toHaveValue(/^Your trial lesson is booked/);
+  await findButton(page, 'Send').click();
+
+  await expect(findField(page, 'Reply on WhatsApp')).toHaveValue('');
+  expect((await admin.get(`/leads/${leadId}/trials`)).items).toMatchObject([{ status: 'booked' }]);
 });

@@ -37,6 +37,7 @@ test('a teacher announces with an attachment, and sees who has read it', async (
 
   const studentPage = await openOtherDevice(browser, student, '/notifications');
   await findButton(studentPage, /Bring a dictionary/).click();
-  await expect(findButton(studentPage, 'Open the PDF')).toBeVisible();
+  await findButton(studentPage, 'Open the PDF').click();
+  await expect(studentPage.getByRole('heading', { name: 'homework.pdf' })).toBeVisible();
   await expect(findText(page, 'Read by 1 of 2')).toBeVisible();
 });

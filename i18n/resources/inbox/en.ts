@@ -62,9 +62,14 @@ export const inbox = {
     location: 'Location',
     other: 'Attachment',
   },
+  requestedTrial: {
+    summary: 'Wants a trial: {{className}} · {{date}}, {{start}}',
+    book: 'Book this trial',
+    bookFor: 'Book for {{name}}',
+    confirmation: 'Your trial lesson is booked: {{className}}, {{date}} at {{start}}. See you then!',
+  },
   attachment: {
     openPhoto: 'Open photo',
-    share: 'Share or save',
     open: 'Tap to open',
     downloading: 'Downloading…',
     unavailable: 'Can’t be opened here',

@@ -64,9 +64,15 @@ export const inbox: typeof english = {
     location: 'Ubicación',
     other: 'Adjunto',
   },
+  requestedTrial: {
+    summary: 'Quiere una clase de prueba: {{className}} · {{date}}, {{start}}',
+    book: 'Reservar esta clase',
+    bookFor: 'Reservar para {{name}}',
+    confirmation:
+      'Tu clase de prueba está reservada: {{className}}, {{date}}, a las {{start}}. ¡Te esperamos!',
+  },
   attachment: {
     openPhoto: 'Abrir foto',
-    share: 'Compartir o guardar',
     open: 'Toca para abrir',
     downloading: 'Descargando…',
     unavailable: 'No se puede abrir aquí',

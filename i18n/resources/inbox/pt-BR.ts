@@ -64,9 +64,14 @@ export const inbox: typeof english = {
     location: 'Localização',
     other: 'Anexo',
   },
+  requestedTrial: {
+    summary: 'Quer uma aula experimental: {{className}} · {{date}}, {{start}}',
+    book: 'Agendar esta aula',
+    bookFor: 'Agendar para {{name}}',
+    confirmation: 'Sua aula experimental está agendada: {{className}}, {{date}}, às {{start}}. Até lá!',
+  },
   attachment: {
     openPhoto: 'Abrir foto',
-    share: 'Compartilhar ou salvar',
     open: 'Toque para abrir',
     downloading: 'Baixando…',
     unavailable: 'Não pode ser aberto aqui',

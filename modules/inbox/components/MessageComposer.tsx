@@ -20,6 +20,7 @@ import { useDisclosure } from '@/common/hooks/useDisclosure';
 import { usePermissions } from '@/common/session/usePermissions';
 import { sizes, spacing } from '@/common/theme';
 import { ChannelHint } from './ChannelHint';
+import { RequestedTrialActions } from './RequestedTrialActions';
 
 const MAX_MESSAGE_LENGTH = 4096;
 
@@ -66,7 +67,7 @@ function UnavailableComposer({ conversation, draft, extraAction }: MessageCompos
 /** Writes on the channel that was last used, unless staff choose the other. */
 export function MessageComposer(props: MessageComposerProps): ReactElement {
   const { conversation, draft, onChangeDraft, onChangeFocus, autoFocus, extraAction } = props;
-  const { id, channels, whatsappState, maxTemplateTextLength } = conversation;
+  const { id, channels, whatsappState, maxTemplateTextLength, requestedTrial } = conversation;
   const { t } = useTranslation('inbox');
   const isOnline = useIsOnline();
   const isOffice = usePermissions().hasPermission('messages.manage');
@@ -99,6 +100,13 @@ export function MessageComposer(props: MessageComposerProps): ReactElement {
   );
   return (
     <>
+      {requestedTrial && (
+        <RequestedTrialActions
+          leadId={id}
+          trial={requestedTrial}
+          onBooked={(confirmation) => onChangeDraft((text) => `${text} ${confirmation}`.trim())}
+        />
+      )}
       <SubmitErrorNotice error={sendMessage.error} />
       <UploadStatus upload={upload} />
       <Row gap="xxs" style={(extraAction ?? !usesTemplate) && styles.rowWithButton}>

@@ -44,8 +44,8 @@ function LoadedConversationScreen({ conversation, messages, notice }: LoadedConv
   const [draft, setDraft] = useState('');
   useDiscardGuard(draft.trim() !== '');
   const { id, name, kind, phone, students, needsReply, lastMessage } = conversation;
-  // The keyboard would cover an attachment, which staff open before they reply.
-  const startsReply = needsReply && !lastMessage?.mediaType;
+  // Staff open an attachment or book a trial before they reply.
+  const startsReply = needsReply && !lastMessage?.mediaType && !conversation.requestedTrial;
   const onRecordPayment = account?.installments.length ? paymentSheet.open : undefined;
 
   return (

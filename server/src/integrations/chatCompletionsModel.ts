@@ -17,8 +17,8 @@ const FAILED_FINISH_REASONS = ['length', 'content_filter', 'tool_calls', 'functi
 
 const answerJsonSchema = {
   type: 'object',
-  properties: { reply: { type: 'string' }, handover: { type: 'boolean' } },
-  required: ['reply', 'handover'],
+  properties: { reply: { type: 'string' }, handover: { type: 'boolean' }, trialNumber: { type: 'integer' } },
+  required: ['reply', 'handover', 'trialNumber'],
   additionalProperties: false,
 };
 
@@ -45,6 +45,7 @@ const answerSchema = z.object({
     .min(1)
     .max(MAX_REPLY_LENGTH),
   handover: z.boolean(),
+  trialNumber: z.number().optional().catch(undefined),
 });
 
 interface CompletionResponse {

@@ -13,6 +13,8 @@ export interface OpenClass {
 
 /** An upcoming lesson with a seat for a guest. */
 export interface TrialLesson {
+  /** Its position in the list, from 1. */
+  number: number;
   className: string;
   level: string;
   /** Such as "Monday 2027-03-15 18:00". */
@@ -45,6 +47,8 @@ export interface ModelAnswer {
   reply: string;
   /** True when a person must take over the conversation. */
   handover: boolean;
+  /** The `number` of the trial lesson that the user picked. Absent or 0 for none. */
+  trialNumber?: number;
 }
 
 export interface LanguageModel {

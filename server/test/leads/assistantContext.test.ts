@@ -61,9 +61,38 @@ test('the profile offers only the lessons that have a seat', async () => {
   });
   await receiveMessage('Can I book a trial?');
   expect(answer.mock.lastCall[0].trialLessons).toEqual([
-    { className: 'English B1', level: 'B1', time: 'Wednesday 2027-03-10 18:00' },
-    { className: 'English B1', level: 'B1', time: 'Monday 2027-03-15 18:00' },
+    { number: 1, className: 'English B1', level: 'B1', time: 'Wednesday 2027-03-10 18:00' },
+    { number: 2, className: 'English B1', level: 'B1', time: 'Monday 2027-03-15 18:00' },
   ]);
+});
+
+describe('the trial lesson that a lead picks', () => {
+  async function pickTrial(trialNumber: number) {
+    const { admin, lead, receiveMessage, answer } = await createChat();
+    await createTestClass(admin);
+    answer.mockResolvedValue({ reply: 'The school will confirm it.', handover: false, trialNumber });
+    await receiveMessage('Monday, please');
+    const getRequestedTrial = async () =>
+      (await readBody(admin.get(`/conversations/${lead.id}`))).requestedTrial;
+    return { admin, lead, getRequestedTrial };
+  }
+
+  test('waits for staff, also when the model asks for no handover', async () => {
+    const { getRequestedTrial } = await pickTrial(2);
+    expect(await getRequestedTrial()).toMatchObject({ className: 'English B1', date: '2027-03-15', start: '18:00' });
+  });
+
+  test('is no longer offered once it is booked', async () => {
+    const { admin, lead, getRequestedTrial } = await pickTrial(2);
+    const { lessonId } = await getRequestedTrial();
+    await readBody(admin.post(`/lessons/${lessonId}/guests`, { leadId: lead.id }));
+    expect(await getRequestedTrial()).toBeNull();
+  });
+
+  test.each([0, -1, 99])('is none for trialNumber %i', async (trialNumber) => {
+    const { getRequestedTrial } = await pickTrial(trialNumber);
+    expect(await getRequestedTrial()).toBeNull();
+  });
 });
 
 describe('dailyModelCallLimit', () => {

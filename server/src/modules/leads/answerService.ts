@@ -10,6 +10,7 @@ import {
   getHandoverTaskKey,
   markMessageAnswered,
   queueReply,
+  updateConversationMessages,
 } from '../messaging/index.js';
 import { raiseTask } from '../tasks/index.js';
 import { askAssistant } from './assistantService.js';
@@ -99,6 +100,8 @@ export async function answerLead(
       return handOverLead(context, lead, blockingReason ?? modelFailure, question.text);
     }
     await queueReply(context, await getContact(context, lead.id), { kind: 'ai_reply', text: result.reply });
+    const { requestedLessonId } = result;
+    if (requestedLessonId) await updateConversationMessages(context, [question.id], { requestedLessonId });
     if (result.outcome === 'handover') await handOverLead(context, lead, 'person_needed', question.text);
     else await markMessageAnswered(context, question.id);
   });

@@ -4,7 +4,7 @@ import type { Page } from '../../http/pagination.js';
 import type { ChatTurn, SchoolProfile, TrialLesson } from '../../integrations/languageModel.js';
 import { getIsoWeekday } from '../../values/dates.js';
 import { formatCurrency } from '../../values/money.js';
-import { listGuestLessons } from '../guests/index.js';
+import { listGuestLessons, type GuestLesson } from '../guests/index.js';
 import { getUnitSettings } from '../units/index.js';
 import {
   deleteFaqEntryRow,
@@ -23,16 +23,21 @@ export const MAX_FAQ_ENTRY_COUNT = 50;
 const MAX_TRIAL_LESSON_COUNT = 40;
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
-async function listTrialLessons(context: UnitContext): Promise<TrialLesson[]> {
-  const { items } = await listGuestLessons(context, { limit: MAX_TRIAL_LESSON_COUNT });
-  return items.map(({ className, level, date, start }) => ({
+export interface AssistantAnswer extends AssistantResult {
+  /** The trial lesson that the lead picked. */
+  requestedLessonId?: string;
+}
+
+function toTrialLesson({ className, level, date, start }: GuestLesson, index: number): TrialLesson {
+  return {
+    number: index + 1,
     className,
     level,
     time: `${WEEKDAY_NAMES[getIsoWeekday(date) - 1]} ${date} ${start}`,
-  }));
+  };
 }
 
-async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
+async function getSchoolProfile(context: UnitContext, guestLessons: GuestLesson[]): Promise<SchoolProfile> {
   const { name, language, currency } = context.unit;
   const classes = await findClassesWithSeats(context);
   const classesWithSeats = classes.map(({ slots, tuitionAmount, ...facts }) => ({
@@ -48,7 +53,7 @@ async function getSchoolProfile(context: UnitContext): Promise<SchoolProfile> {
     ...(await findUnitContact(context)),
     today: context.today,
     classesWithSeats,
-    trialLessons: await listTrialLessons(context),
+    trialLessons: guestLessons.map(toTrialLesson),
   };
 }
 
@@ -57,17 +62,20 @@ export async function askAssistant(
   context: UnitContext,
   message: string,
   history: ChatTurn[] = [],
-): Promise<AssistantResult> {
+): Promise<AssistantAnswer> {
   const { languageModel } = context.adapters;
   if (!languageModel) return { outcome: 'not_configured', reply: null };
   const { dailyModelCallLimit } = await getUnitSettings(context);
   if (!(await reserveModelCall(context, dailyModelCallLimit)))
     return { outcome: 'limit_reached', reply: null };
-  const profile = await getSchoolProfile(context);
+  const { items: guestLessons } = await listGuestLessons(context, { limit: MAX_TRIAL_LESSON_COUNT });
+  const profile = await getSchoolProfile(context, guestLessons);
   const faq = (await findFaqEntries(context)).map(({ question, answer }) => ({ question, answer }));
   try {
-    const { reply, handover } = await languageModel.answer(profile, faq, message, history);
-    return { outcome: handover || isPersonRequest(message) ? 'handover' : 'answered', reply };
+    const { reply, handover, trialNumber = 0 } = await languageModel.answer(profile, faq, message, history);
+    const requestedLessonId = guestLessons[trialNumber - 1]?.id;
+    const needsPerson = handover || requestedLessonId !== undefined || isPersonRequest(message);
+    return { outcome: needsPerson ? 'handover' : 'answered', reply, requestedLessonId };
   } catch (error) {
     context.logger.warn({ error, unitId: context.unit.id }, 'languageModel.answer failed');
     return { outcome: 'failed', reply: null };

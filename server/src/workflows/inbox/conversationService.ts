@@ -22,6 +22,7 @@ import {
   findConversations,
 } from './conversationQueries.js';
 import { isOfficeActor } from './inboxAccess.js';
+import { findRequestedTrial } from './messageQueries.js';
 import type {
   Channel,
   ContactQuery,
@@ -101,7 +102,9 @@ export async function getReplyOptions(context: UnitContext, contact: Contact): P
 export async function getConversation(context: UnitContext, id: string): Promise<Conversation> {
   const summary = await findConversation(context, id);
   if (!summary) throw new NotFoundError('conversation', id);
-  return { ...summary, ...(await getReplyOptions(context, await getContact(context, id))) };
+  const replyOptions = await getReplyOptions(context, await getContact(context, id));
+  const requestedTrial = summary.kind === 'lead' ? await findRequestedTrial(context, id) : undefined;
+  return { ...summary, ...replyOptions, requestedTrial: requestedTrial ?? null };
 }
 
 export async function markConversationRead(context: UnitContext, id: string): Promise<void> {

@@ -54,3 +54,30 @@ export function findMessages(context: UnitContext, conversationId: string, pageQ
   }
   return query.orderBy('at', 'desc').orderBy('sequence', 'desc').limit(getPageLimit(pageQuery)).execute();
 }
+
+/** The lesson that the lead's last unanswered choice names, while it is scheduled and not booked for the lead. */
+export function findRequestedTrial({ database, unit, today }: UnitContext, leadId: string) {
+  return database
+    .selectFrom('conversationMessages as messages')
+    .innerJoin('lessons', 'lessons.id', 'messages.requestedLessonId')
+    .innerJoin('classes', 'classes.id', 'lessons.classId')
+    .select(['lessons.id as lessonId', 'classes.name as className', 'lessons.date', 'lessons.start'])
+    .select(
+      sql<{ id: string; name: string }[]>`(
+        select coalesce(json_agg(json_build_object('id', id, 'name', name) order by name), '[]')
+        from lead_learners where lead_id = ${leadId} and student_id is null)`.as('learners'),
+    )
+    .where('messages.unitId', '=', unit.id)
+    .where('messages.conversationId', '=', leadId)
+    .where('messages.isUnanswered', '=', true)
+    .where('lessons.status', '=', 'scheduled')
+    .where('lessons.date', '>=', today)
+    .where(
+      sql<boolean>`not exists (
+        select from lesson_guests join lead_learners on lead_learners.id = learner_id
+        where lesson_id = lessons.id and lead_learners.lead_id = ${leadId})`,
+    )
+    .orderBy('messages.sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}

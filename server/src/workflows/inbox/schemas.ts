@@ -63,8 +63,24 @@ const replyOptionsShape = {
 };
 export type ReplyOptions = z.infer<z.ZodObject<typeof replyOptionsShape>>;
 
+const requestedTrialSchema = z
+  .object({
+    lessonId: z.string(),
+    className: z.string(),
+    date: z.string(),
+    start: z.string(),
+    /** The lead's learners who are not students yet. */
+    learners: z.array(z.object({ id: z.string(), name: z.string() })),
+  })
+  .meta({ id: 'RequestedTrial' });
+
 export const conversationSchema = z
-  .object({ ...conversationShape, ...replyOptionsShape })
+  .object({
+    ...conversationShape,
+    ...replyOptionsShape,
+    /** The trial lesson that a lead picked from the assistant's offer, until staff book it or reply. */
+    requestedTrial: z.union([requestedTrialSchema, z.null()]),
+  })
   .meta({ id: 'Conversation' });
 export type Conversation = z.infer<typeof conversationSchema>;
 
