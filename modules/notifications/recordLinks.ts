@@ -58,6 +58,7 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
   },
   pay: { icon: 'cash-outline', tone: 'success', getHref: () => '/my-pay' },
   make_up: { icon: 'swap-horizontal', tone: 'info', getHref: () => '/absences?view=makeUps' },
+  payment_notice: { icon: 'alert-circle-outline', tone: 'error', getHref: () => '/invoices' },
   receipt: { icon: 'receipt-outline', tone: 'success', getHref: ({ recordId }) => `/receipts/${recordId}` },
   seat_hold: {
     icon: 'ticket-outline',

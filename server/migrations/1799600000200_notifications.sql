@@ -43,7 +43,8 @@ CREATE TABLE notifications (
   -- The start of the upcoming lesson that it concerns.
   starts_at timestamptz(3),
   -- The state of the WhatsApp or email copy.
-  copy_status text NOT NULL CHECK (copy_status IN ('none', 'pending', 'whatsapp', 'email_queued', 'email')),
+  copy_status text NOT NULL
+    CHECK (copy_status IN ('none', 'pending', 'whatsapp', 'email_queued', 'email_sending', 'email')),
   message_id uuid,
   read_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,

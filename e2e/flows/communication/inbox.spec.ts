@@ -45,7 +45,11 @@ test("the office's reply reaches a teacher's open conversation", async ({ page }
 
 test('failed reminders are sent again after the phone is added, and leave the list', async ({ page }) => {
   const { admin, student } = await createFamily(null);
-  const sibling = await admin.post('/people', { kind: 'student', fullName: 'Rui Prado', siblingId: student.id });
+  const sibling = await admin.post('/people', {
+    kind: 'student',
+    fullName: 'Rui Prado',
+    siblingId: student.id,
+  });
   for (const { id } of [student, sibling]) {
     await createOverdueInvoice(admin, id);
     await admin.post(`/students/${id}/reminders`, {});
@@ -70,7 +74,10 @@ test("a parent's proof opens in the conversation, and leads to the payment", asy
   await openApp(page, admin, `/conversations/${guardianId}`);
   await findButton(page, /proof\.pdf/).click();
   await findButton(page, 'Record payment').click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Record R\$/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Record R\$/ })
+    .click();
   await findButton(page, 'Done').click();
   await expect(findButton(page, /overdue/)).toBeHidden();
 });

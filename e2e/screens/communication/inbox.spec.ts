@@ -52,7 +52,11 @@ defineScreens([
     path: findFirstPath,
     prepare: (page) => findButton(page, /^Voice/).click(),
   },
-  { name: 'inbox-trial-request', createAccount: async () => (await createTrialRequest()).admin, path: findFirstPath },
+  {
+    name: 'inbox-trial-request',
+    createAccount: async () => (await createTrialRequest()).admin,
+    path: findFirstPath,
+  },
   {
     name: 'inbox-failed-reminder',
     path: async (account) =>

@@ -92,7 +92,7 @@ export const messaging = {
     },
     superseded: {
       title: 'No longer needed',
-      help: 'Someone from the school answered before the assistant’s reply went out.',
+      help: 'Before it went out, someone from the school answered, or what it said changed.',
     },
     service_unavailable: {
       title: 'WhatsApp unavailable',

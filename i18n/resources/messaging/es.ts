@@ -94,7 +94,7 @@ export const messaging: typeof english = {
     },
     superseded: {
       title: 'Ya no hace falta',
-      help: 'Alguien de la escuela respondió antes de que saliera la respuesta del asistente.',
+      help: 'Antes de que saliera, alguien de la escuela respondió o cambió lo que decía.',
     },
     service_unavailable: {
       title: 'WhatsApp no disponible',

@@ -94,7 +94,7 @@ export const messaging: typeof english = {
     },
     superseded: {
       title: 'Não é mais necessária',
-      help: 'Alguém da escola respondeu antes de a resposta do assistente sair.',
+      help: 'Antes de ela sair, alguém da escola respondeu ou o que ela dizia mudou.',
     },
     service_unavailable: {
       title: 'WhatsApp indisponível',

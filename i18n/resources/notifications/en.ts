@@ -16,7 +16,8 @@ export const notifications = {
     app: 'Only in the app',
   },
   channelHints: {
-    whatsapp: 'For those who agreed to WhatsApp, which charges for each message.',
+    whatsapp:
+      'WhatsApp charges for each message and requires prior consent, such as in the contract. On the record of anyone who hasn’t agreed, turn WhatsApp off.',
     email: 'Free. It reaches everyone who has an address.',
     app: 'People without the app are not told.',
   },

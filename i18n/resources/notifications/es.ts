@@ -19,7 +19,8 @@ export const notifications: typeof english = {
     app: 'Solo en la aplicación',
   },
   channelHints: {
-    whatsapp: 'Para quienes aceptaron WhatsApp, que cobra por mensaje.',
+    whatsapp:
+      'WhatsApp cobra por mensaje y exige consentimiento previo, por ejemplo en el contrato. Desactívalo en la ficha de quien no haya aceptado.',
     email: 'Gratis. Llega a todos los que tienen correo.',
     app: 'No se avisa a quien no usa la aplicación.',
   },

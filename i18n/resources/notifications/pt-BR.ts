@@ -18,7 +18,8 @@ export const notifications: typeof english = {
     app: 'Só no aplicativo',
   },
   channelHints: {
-    whatsapp: 'Para quem aceitou o WhatsApp, que cobra por mensagem.',
+    whatsapp:
+      'O WhatsApp cobra por mensagem e exige consentimento prévio, como no contrato. Desative-o no cadastro de quem não aceitou.',
     email: 'Grátis. Chega a todos que têm e-mail.',
     app: 'Quem não usa o aplicativo não é avisado.',
   },

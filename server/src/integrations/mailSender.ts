@@ -9,6 +9,8 @@ export interface MailMessage {
   subject: string;
   text: string;
   html: string;
+  /** The Message-ID header. The default is random. */
+  messageId?: string;
 }
 
 export interface MailSender {

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createTestPayer, proofFile, reportTestPayment, requestCheckout } from '../factories/checkout.js';
 import { createPdfFile, uploadTestFile } from '../factories/documents.js';
 import { createTestInvoice, recordTestPayment } from '../factories/finance.js';
+import { listTestNotifications } from '../factories/notifications.js';
 import { TEST_PASSWORD } from '../factories/security.js';
 import { updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
@@ -168,6 +169,14 @@ describe('a declined notice', () => {
       noticeStatus: 'declined',
       notices: [{ status: 'declined' }],
     });
+  });
+
+  test('gives the payer a notification', async () => {
+    const { admin, student, noticePath } = await createReportedPayment();
+    await readBody(admin.post(`${noticePath}/decline`));
+    expect(await listTestNotifications(student)).toMatchObject([
+      { kind: 'payment_declined', text: expect.stringContaining('300.00') },
+    ]);
   });
 
   test('is replaced by the next report', async () => {

@@ -79,7 +79,11 @@ describe('the trial lesson that a lead picks', () => {
 
   test('waits for staff, also when the model asks for no handover', async () => {
     const { getRequestedTrial } = await pickTrial(2);
-    expect(await getRequestedTrial()).toMatchObject({ className: 'English B1', date: '2027-03-15', start: '18:00' });
+    expect(await getRequestedTrial()).toMatchObject({
+      className: 'English B1',
+      date: '2027-03-15',
+      start: '18:00',
+    });
   });
 
   test('is no longer offered once it is booked', async () => {

@@ -33,6 +33,17 @@ describe('GET /whatsapp-templates', () => {
     expect([...purposes]).toEqual(['due_reminder', 'overdue_reminder', 'staff_reply', 'notification']);
   });
 
+  test('omits the templates of a topic that goes by email', async () => {
+    const names = (await listTemplates()).items.map(({ name }) => name);
+    expect(names).toContain('notice_absence');
+    expect(names).not.toContain('notice_announcement');
+  });
+
+  test("gives a notification's template the title of its kind", async () => {
+    const { items } = await listTemplates();
+    expect(items.find(({ name }) => name === 'notice_holiday').title).toBe('No lessons: …');
+  });
+
   test('has unknown statuses without a business account id', async () => {
     const { items, failureReason } = await listTemplates({ whatsappBusinessAccountId: null });
     expect([failureReason, items[0].status]).toEqual(['missing_account_id', 'unknown']);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createUnitContext } from '../../src/access/unitContext.js';
 import { dispatchCopies, sendMailCopy } from '../../src/modules/notifications/copyService.js';
 import { createNotifications, listNotificationTemplates } from '../../src/modules/notifications/index.js';
@@ -19,6 +19,7 @@ const server = await startTestServer();
 const SUNDAY_22_00 = '2027-03-15T01:00:00Z';
 const MONDAY_08_00 = '2027-03-15T11:00:00Z';
 const TEMPLATE_MISSING_ERROR_CODE = 132001;
+const RATE_LIMIT_ERROR_CODE = 130429;
 
 async function createWhatsAppClass(guardianOverrides = {}) {
   const school = await createNotifiedClass(
@@ -144,18 +145,65 @@ describe('delivery once', () => {
     expect(countCopies().whatsApp).toBe(1);
   });
 
-  test('two concurrent mail jobs and a repeat send one email', async () => {
-    const { unit, admin, guardian, lesson, countCopies } = await createWhatsAppClass({
+  /** Starts the mail job, and leaves it waiting for the mail server, as a killed instance does. */
+  async function startStalledMailJob() {
+    const school = await createWhatsAppClass({ whatsappOptOut: true });
+    await cancelTestLesson(school.admin, school.lesson.id);
+    await dispatchCopies(server.createContext(), { unitId: school.unit.id });
+    const [{ id: notificationId }] = await listTestNotifications(school.guardian);
+    const sendMail = vi
+      .spyOn(server.adapters.mailSender, 'sendMail')
+      .mockReturnValueOnce(new Promise(() => {}));
+    void sendMailCopy(server.createContext(), { unitId: school.unit.id, notificationId });
+    await vi.waitFor(() => expect(sendMail).toHaveBeenCalled(), 10_000);
+    return { ...school, notificationId, stalledMail: sendMail.mock.calls[0][0] };
+  }
+
+  test('an email whose job was interrupted is sent by the retry, with the same Message-ID', async () => {
+    const { guardian, stalledMail } = await startStalledMailJob();
+    await server.runJobs();
+    expect(stalledMail.messageId).toMatch(/^<.+@school\.example\.com>$/);
+    expect(server.adapters.mailSender.getMessagesTo(guardian.user.email)).toEqual([stalledMail]);
+  });
+
+  test('an undo during the send of an email is followed by a correction', async () => {
+    const { admin, guardian, lesson } = await startStalledMailJob();
+    await readBody(admin.post(`/lessons/${lesson.id}/restore`));
+    expect(await listTestNotifications(guardian)).toMatchObject([{ kind: 'lesson_restored' }]);
+  });
+
+  test('a repeated mail job sends no second email', async () => {
+    const { unit, guardian, countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass({
       whatsappOptOut: true,
     });
-    await cancelTestLesson(admin, lesson.id);
-    await dispatchCopies(server.createContext(), { unitId: unit.id });
+    await cancelLessonAndRunJobs();
     const [{ id: notificationId }] = await listTestNotifications(guardian);
-    await Promise.all(
-      [1, 2].map(() => sendMailCopy(server.createContext(), { unitId: unit.id, notificationId })),
-    );
-    await server.runJobs();
+    await sendMailCopy(server.createContext(), { unitId: unit.id, notificationId });
     expect(countCopies().email).toBe(1);
+  });
+
+  test('"Send all again" leaves out a copy that went by email instead', async () => {
+    const { admin, countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    server.adapters.whatsAppSender.errorCode = TEMPLATE_MISSING_ERROR_CODE;
+    await cancelLessonAndRunJobs();
+    await server.runJobs();
+    server.adapters.whatsAppSender.errorCode = null;
+    await readBody(admin.post('/messages/resend'));
+    await server.runJobs();
+    expect(countCopies()).toEqual({ whatsApp: 0, email: 1 });
+  });
+
+  test('a cancellation that waits for a retry is not sent after its undo', async () => {
+    const { admin, lesson, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    server.adapters.whatsAppSender.errorCode = RATE_LIMIT_ERROR_CODE;
+    await cancelLessonAndRunJobs();
+    server.adapters.whatsAppSender.errorCode = null;
+    await readBody(admin.post(`/lessons/${lesson.id}/restore`));
+    await server.runJobs();
+    const copies = server.adapters.whatsAppSender.acceptedMessages.filter(
+      ({ recipient }) => recipient.phone === GUARDIAN_PHONE,
+    );
+    expect(copies.map(({ content }) => content.name)).toEqual(['notice_lesson_restored']);
   });
 
   test('an email that the mail server refused is sent by the retry', async () => {

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createUnitContext } from '../../src/access/unitContext.js';
 import { reportAbsence } from '../../src/modules/absences/index.js';
 import { saveTestMarks } from '../factories/attendance.js';
-import { createTestEnrolment, getTestLesson } from '../factories/classes.js';
+import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { recordTestReceipt } from '../factories/finance.js';
 import { createScoredAssessment, createTestAssessment, saveTestScores } from '../factories/grades.js';
 import {
@@ -79,7 +79,9 @@ describe('lessons', () => {
     await readBody(admin.patch(`/lessons/${lesson.id}`, { start: '17:00' }));
     await readBody(admin.patch(`/lessons/${lesson.id}`, { date: '2027-03-16' }));
     expect(await listTestNotifications(guardian)).toMatchObject([
-      { text: 'The English B1 lesson of Monday 15 March is now on Tuesday 16 March from 17:00 to 18:30.' },
+      {
+        text: 'The English B1 lesson of Monday 15 March has a new time: Tuesday 16 March, from 17:00 to 18:30.',
+      },
     ]);
   });
 
@@ -252,5 +254,28 @@ describe('recipients', () => {
     await recordTestReceipt(admin, bruno.guardianId, '120.00');
     await readBody(guardian.post('/notifications/read', { recordId: lesson.id }));
     expect(await readBody(guardian.get('/notifications/unread-count'))).toEqual({ unreadCount: 1 });
+  });
+});
+
+describe('a transfer', () => {
+  async function transferBruno() {
+    const { admin, guardian, bruno } = await createNotifiedClass(server);
+    const [{ id }] = (await readBody(admin.get('/enrolments').query({ studentId: bruno.id }))).items;
+    const { id: classId } = await createTestClass(admin, { name: 'English B2' });
+    await readBody(admin.post(`/enrolments/${id}/transfer`, { classId, startDate: '2027-03-15' }));
+    return { admin, guardian, enrolmentId: id };
+  }
+
+  test('tells the family both classes and the date', async () => {
+    const { guardian } = await transferBruno();
+    expect(await listTestNotifications(guardian)).toMatchObject([
+      { text: 'The move from English B1 to English B2 takes effect on Monday 15 March.' },
+    ]);
+  });
+
+  test('that is undone leaves no notification', async () => {
+    const { admin, guardian, enrolmentId } = await transferBruno();
+    await readBody(admin.post(`/enrolments/${enrolmentId}/undo-change`));
+    expect(await listNotificationKinds(guardian)).toEqual([]);
   });
 });

@@ -19,6 +19,16 @@ test.each(languageSchema.options.map(getDefaultTemplates).flatMap(Object.values)
   },
 );
 
+// Meta holds the wording that a school registered, and fills it with these values by position.
+test.each(languageSchema.options)('the %s defaults keep the tag order of the released ones', (language) => {
+  const listTags = (template: string) => Array.from(template.matchAll(/{{(.+?)}}/g), ([, tag]) => tag);
+  const { due, overdue } = getDefaultTemplates(language);
+  expect([listTags(due), listTags(overdue)]).toEqual([
+    ['payer.fullName', 'unit.name', 'amount', 'student.fullName', 'dueDate'],
+    ['payer.fullName', 'unit.name', 'student.fullName', 'amount', 'dueDate'],
+  ]);
+});
+
 test('a parameter has no newline, tab or run of spaces', () => {
   const values = { 'payer.fullName': 'Ana\n\tde   Souza' };
   expect(renderMessageTemplate('Hi {{payer.fullName}}!', values).parameters).toEqual(['Ana de Souza']);

@@ -8,7 +8,8 @@ import { findUncertifiedEnrolments } from '../../src/workflows/terms/queries.js'
 import { createTestClass, createTestEnrolment } from '../factories/classes.js';
 import { readLinkedFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
-import { createTestSchool, updateTestSettings } from '../factories/users.js';
+import { listTestNotifications } from '../factories/notifications.js';
+import { createTestSchool, loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readPdfPages, readPdfText } from '../support/readPdf.js';
 import { createTestClient, readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -66,6 +67,14 @@ describe('reissueCertificate', () => {
     const { id } = await issueCertificate();
     await readBody(admin.patch(`/people/${studentId}`, { fullName: 'Anna Ribeiro' }));
     expect(await readText(await readBody(admin.post(`/documents/${id}/reissue`)))).toContain('Anna Ribeiro');
+  });
+
+  test("replaces the student's notification of the previous certificate", async () => {
+    const { unit, admin, studentId, issueCertificate } = await createFinishedCourse();
+    const student = await loginAsRole(server, unit.id, 'student', { personId: studentId });
+    const { id } = await readBody(admin.post(`/documents/${(await issueCertificate()).id}/reissue`));
+    const notifications = await listTestNotifications(student);
+    expect(notifications.filter(({ kind }) => kind === 'certificate')).toMatchObject([{ recordId: id }]);
   });
 
   test('withdraws the previous certificate', async () => {

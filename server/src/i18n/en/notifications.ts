@@ -19,9 +19,17 @@ export const notifications = {
       body: '{{text}}',
       copyBody: 'We have a new announcement, “{{title}}”, which says:\n\n{{text}}',
     },
+    certificate: {
+      title: 'A certificate for {{students}}',
+      body: '{{documentName}}',
+    },
     class_teacher_changed: {
       title: 'New teacher for {{className}}',
       body: '{{teacherName}} now teaches {{className}}.',
+    },
+    class_transferred: {
+      title: 'New class for {{students}}',
+      body: 'The move from {{previousClassName}} to {{className}} takes effect on {{date}}.',
     },
     contract_reminder: {
       title: 'Your contract is waiting',
@@ -67,7 +75,7 @@ export const notifications = {
     },
     lesson_moved: {
       title: 'Lesson moved',
-      body: 'The {{className}} lesson of {{previousDate}} is now on {{date}} from {{start}} to {{end}}.',
+      body: 'The {{className}} lesson of {{previousDate}} has a new time: {{date}}, from {{start}} to {{end}}.',
     },
     lesson_replaced: {
       title: 'Lesson cancelled',
@@ -129,6 +137,10 @@ export const notifications = {
     progress_report: {
       title: 'Progress report for {{students}}',
       body: 'See how the term went in {{className}}.',
+    },
+    payment_declined: {
+      title: 'We couldn’t find your payment',
+      body: 'The transfer of {{amount}} that you reported has not reached us. Check it with your bank, or write to us.',
     },
     receipt: {
       title: 'Payment received',

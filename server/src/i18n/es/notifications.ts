@@ -19,9 +19,17 @@ export const notifications = {
       body: '{{text}}',
       copyBody: 'Tenemos un nuevo comunicado, “{{title}}”, que dice:\n\n{{text}}',
     },
+    certificate: {
+      title: 'Certificado de {{students}}',
+      body: '{{documentName}}',
+    },
     class_teacher_changed: {
       title: 'Cambio de profesor en {{className}}',
       body: '{{teacherName}} ahora da las clases de {{className}}.',
+    },
+    class_transferred: {
+      title: 'Nuevo grupo de {{students}}',
+      body: 'El cambio de {{previousClassName}} a {{className}} rige desde el {{date}}.',
     },
     contract_reminder: {
       title: 'Tu contrato está pendiente',
@@ -67,7 +75,7 @@ export const notifications = {
     },
     lesson_moved: {
       title: 'Clase reprogramada',
-      body: 'La clase de {{className}} del {{previousDate}} pasa al {{date}}, de {{start}} a {{end}}.',
+      body: 'La clase de {{className}} del {{previousDate}} tiene un nuevo horario: {{date}}, de {{start}} a {{end}}.',
     },
     lesson_replaced: {
       title: 'Clase cancelada',
@@ -132,6 +140,10 @@ export const notifications = {
     progress_report: {
       title: 'Informe de progreso de {{students}}',
       body: 'Mira cómo fue el periodo en {{className}}.',
+    },
+    payment_declined: {
+      title: 'No encontramos tu pago',
+      body: 'La transferencia de {{amount}} que informaste no nos ha llegado. Consúltalo con tu banco o escríbenos.',
     },
     receipt: {
       title: 'Pago recibido',

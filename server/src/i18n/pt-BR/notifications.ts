@@ -19,9 +19,17 @@ export const notifications = {
       body: '{{text}}',
       copyBody: 'Temos um novo comunicado, “{{title}}”, que diz:\n\n{{text}}',
     },
+    certificate: {
+      title: 'Certificado de {{students}}',
+      body: '{{documentName}}',
+    },
     class_teacher_changed: {
       title: 'Troca de professor em {{className}}',
       body: '{{teacherName}} agora dá as aulas de {{className}}.',
+    },
+    class_transferred: {
+      title: 'Nova turma de {{students}}',
+      body: 'A mudança de {{previousClassName}} para {{className}} vale a partir de {{date}}.',
     },
     contract_reminder: {
       title: 'Seu contrato está aguardando',
@@ -67,7 +75,7 @@ export const notifications = {
     },
     lesson_moved: {
       title: 'Aula remarcada',
-      body: 'A aula de {{className}} de {{previousDate}} passou para {{date}}, das {{start}} às {{end}}.',
+      body: 'A aula de {{className}} de {{previousDate}} tem novo horário: {{date}}, das {{start}} às {{end}}.',
     },
     lesson_replaced: {
       title: 'Aula cancelada',
@@ -132,6 +140,10 @@ export const notifications = {
     progress_report: {
       title: 'Relatório de progresso de {{students}}',
       body: 'Veja como foi o período em {{className}}.',
+    },
+    payment_declined: {
+      title: 'Não encontramos seu pagamento',
+      body: 'A transferência de {{amount}} que você informou não chegou. Confira com seu banco ou escreva para nós.',
     },
     receipt: {
       title: 'Pagamento recebido',

@@ -136,7 +136,7 @@ export function deleteDocumentRows({ database, unit }: UnitContext, column: 'id'
     .deleteFrom('documents')
     .where('unitId', '=', unit.id)
     .where(column, '=', id)
-    .returning(['studentId', 'fileKey'])
+    .returning(['id', 'studentId', 'fileKey'])
     .execute();
 }
 
@@ -154,7 +154,7 @@ export function insertDocuments({ database, unit, now }: UnitContext, documents:
   return database
     .insertInto('documents')
     .values(documents.map((document) => ({ ...document, unitId: unit.id, createdAt: now })))
-    .returning(['id', 'studentId'])
+    .returning(['id', 'studentId', 'kind', 'name'])
     .execute();
 }
 

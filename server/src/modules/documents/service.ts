@@ -4,6 +4,7 @@ import { toPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../live/events.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { deleteFiles, storeFiles, type StoredFile } from '../files/index.js';
+import { notifyCertificates, withdrawCertificateNotifications } from './certificateNotifications.js';
 import {
   deleteResultDocumentRows,
   deleteDocumentRows,
@@ -82,6 +83,7 @@ export async function attachDocuments(context: UnitContext, documents: NewDocume
   if (allowedDocuments.length === 0) return [];
   const insertedDocuments = await insertDocuments(context, await storeFiles(context, allowedDocuments));
   await publishStudentEvents(context, insertedDocuments);
+  await notifyCertificates(context, insertedDocuments);
   return insertedDocuments.map((document) => document.id);
 }
 
@@ -94,13 +96,14 @@ export async function attachDocument(context: UnitContext, document: NewDocument
 
 async function releaseFiles(
   context: UnitContext,
-  deletedDocuments: { studentId: string; fileKey: string }[],
+  deletedDocuments: { id: string; studentId: string; fileKey: string }[],
 ): Promise<void> {
   await deleteFiles(
     context,
     deletedDocuments.map((document) => document.fileKey),
   );
   await publishStudentEvents(context, deletedDocuments);
+  await withdrawCertificateNotifications(context, deletedDocuments);
 }
 
 /** Withdraws the documents of enrolments whose result is no longer final, and returns their ids. */

@@ -1,15 +1,14 @@
 import { addMinutes } from 'date-fns';
-import pRetry from 'p-retry';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import type { MessageFailureReason } from '../../database/schema.generated.js';
-import { isTransientDatabaseError } from '../../database/transientErrors.js';
 import {
   classifyWhatsAppError,
   type WhatsAppContent,
   type WhatsAppRecipient,
 } from '../../integrations/whatsAppSender.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
+import { recordOutcome } from '../../jobs/recordOutcome.js';
 import { updateDeliveredMessage } from './conversations/messageQueries.js';
 import { raiseFailureTasks, resolveFailureTask, type MessageFailure } from './failureTasks.js';
 import { getDeliveryJob, type DeliveryPayload, type DeliveryStatus, type WithUnitId } from './jobs.js';
@@ -25,9 +24,6 @@ import { publishMessageChanges } from './service.js';
 
 /** Three retries, so four attempts in all. */
 const RETRY_DELAYS_MINUTES = [1, 5, 30];
-
-// With the send's own timeout, this stays under the 60 seconds after which a job counts as abandoned.
-const RECORDING_RETRY_OPTIONS = { minTimeout: 100, maxRetryTime: 20_000 };
 
 /** What an attempt sends, or the reason to send nothing. */
 export type PreparedAttempt =
@@ -130,12 +126,7 @@ export async function deliverMessage(
   const queuedMessage = await findMessage(unitContext, messageId);
   if (queuedMessage?.status !== 'queued') return;
   const result = await runAttempt(unitContext, queuedMessage, prepareAttempt);
-
-  // A failure here would run the job again and send the message twice.
-  await pRetry(() => recordAttempt(unitContext, messageId, result), {
-    ...RECORDING_RETRY_OPTIONS,
-    shouldRetry: ({ error }) => isTransientDatabaseError(error),
-  });
+  await recordOutcome(() => recordAttempt(unitContext, messageId, result));
 }
 
 export async function applyDeliveryStatus(

@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type Updateable } from 'kysely';
 import type { UnitContext } from '../../context.js';
+import type { OutboundMessages } from '../../database/schema.generated.js';
 
 /** After this, a notification or an automatic reply is out of date. */
 const AUTOMATIC_MESSAGE_LIFETIME_HOURS = 24;
@@ -48,7 +49,7 @@ export async function findResendableIds(context: UnitContext): Promise<string[]>
   return rows.map(({ id }) => id);
 }
 
-/** Changes and returns only those of `ids` that were not sent. */
+/** Changes and returns only those of `ids` that were not sent and are still needed. */
 export function requeueMessageRows({ database, unit, now }: UnitContext, ids: string[]) {
   return database
     .updateTable('outboundMessages')
@@ -62,7 +63,23 @@ export function requeueMessageRows({ database, unit, now }: UnitContext, ids: st
     })
     .where('unitId', '=', unit.id)
     .where('status', '=', 'not_sent')
+    .where('reason', '!=', 'superseded')
     .where(sql<boolean>`id = any(${ids})`)
     .returning(['id', 'unitId', 'kind', 'status', 'leadId'])
+    .execute();
+}
+
+/** Changes and returns only those of `ids` that have not left. They can span units, like a network's announcement. */
+export function updateUnsentMessageRows(
+  { database }: UnitContext,
+  ids: string[],
+  values: Updateable<OutboundMessages>,
+) {
+  return database
+    .updateTable('outboundMessages')
+    .set(values)
+    .where('status', 'in', ['queued', 'not_sent'])
+    .where(sql<boolean>`id = any(${ids})`)
+    .returning(['id', 'unitId', 'leadId'])
     .execute();
 }

@@ -1,6 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { ConflictError, NotFoundError } from '../../errors/httpErrors.js';
-import { findResendableIds, requeueMessageRows } from './failureQueries.js';
+import { findResendableIds, requeueMessageRows, updateUnsentMessageRows } from './failureQueries.js';
 import { findMessage, updateMessage } from './queries.js';
 import type { OutboundMessage } from './schemas.js';
 import { enqueueDeliveries, publishMessageChanges } from './service.js';
@@ -42,4 +42,17 @@ export async function setMessageDismissed(
   await updateMessage(context, id, { isDismissed });
   await publishMessageChanges(context, [{ ...message, unitId: context.unit.id }]);
   return { ...message, isDismissed };
+}
+
+/** Removes the failures among `ids` from the list. */
+export async function dismissMessages(context: UnitContext, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await publishMessageChanges(context, await updateUnsentMessageRows(context, ids, { isDismissed: true }));
+}
+
+/** Ends the attempts at those of `ids` that have not left. They cannot be sent again. */
+export async function supersedeMessages(context: UnitContext, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const messages = await updateUnsentMessageRows(context, ids, { status: 'not_sent', reason: 'superseded' });
+  await publishMessageChanges(context, messages);
 }

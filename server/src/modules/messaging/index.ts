@@ -30,7 +30,7 @@ export {
 } from './conversations/replyWindow.js';
 export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
 export { matchOpenFailure } from './failureQueries.js';
-export { requeueMessages } from './failureService.js';
+export { dismissMessages, requeueMessages, supersedeMessages } from './failureService.js';
 export { getHandoverTaskKey } from './failureTasks.js';
 export type {
   DeliveryPayload,

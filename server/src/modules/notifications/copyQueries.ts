@@ -69,13 +69,13 @@ export async function updateCopies({ database }: UnitContext, updates: CopyUpdat
     where notifications.id = changed.id`.execute(database);
 }
 
-/** Returns false when the copy's status is no longer `from`, so that of two jobs only one proceeds. */
-export async function moveCopy({ database }: UnitContext, id: string, from: CopyStatus, to: CopyStatus) {
+/** Changes the status of an email that has not been sent. Returns false when it was sent or withdrawn. */
+export async function updateUnsentMail({ database }: UnitContext, id: string, copyStatus: CopyStatus) {
   const { numUpdatedRows } = await database
     .updateTable('notifications')
-    .set({ copyStatus: to })
+    .set({ copyStatus })
     .where('id', '=', id)
-    .where('copyStatus', '=', from)
+    .where('copyStatus', 'in', ['email_queued', 'email_sending'])
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
 }

@@ -3,15 +3,16 @@ import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { enqueueJob, enqueueJobs } from '../../jobs/defineJob.js';
+import { recordOutcome } from '../../jobs/recordOutcome.js';
 import type { Language } from '../../values/language.js';
 import { composeMail } from '../branding/index.js';
-import { createMessages, type NewMessage } from '../messaging/index.js';
+import { createMessages, dismissMessages, type NewMessage } from '../messaging/index.js';
 import {
   findCopy,
   findWhatsAppCopies,
   lockPendingCopies,
-  moveCopy,
   updateCopies,
+  updateUnsentMail,
   type Copy,
   type CopyStatus,
   type CopyUpdate,
@@ -83,15 +84,21 @@ async function queueWhatsAppCopies(
   return new Map(copies.map(({ id }, index) => [id, messages[index]?.id]));
 }
 
+/** A failed WhatsApp copy that an email replaces leaves the list of failures, or "Send all again" would repeat it. */
+async function queueMailCopies(context: UnitContext, copies: Copy[]): Promise<void> {
+  const payloads = copies.map(({ id }) => ({ unitId: context.unit.id, notificationId: id }));
+  await enqueueJobs(context, sendMailCopyJob, payloads);
+  await dismissMessages(
+    context,
+    copies.flatMap(({ messageId }) => messageId ?? []),
+  );
+}
+
 async function queueCopies(context: UnitContext, copies: Copy[]): Promise<void> {
   const filterCopies = (status: CopyStatus): Copy[] =>
     copies.filter((copy) => selectCopyStatus(copy) === status);
   const messageIdById = await queueWhatsAppCopies(context, filterCopies('whatsapp'));
-  const mails = filterCopies('email_queued').map(({ id }) => ({
-    unitId: context.unit.id,
-    notificationId: id,
-  }));
-  await enqueueJobs(context, sendMailCopyJob, mails);
+  await queueMailCopies(context, filterCopies('email_queued'));
   const updates = copies.map((copy): CopyUpdate => ({
     id: copy.id,
     copyStatus: selectCopyStatus(copy),
@@ -132,7 +139,10 @@ export async function checkWhatsAppCopies(
   });
 }
 
-/** Marks the copy as sent before sending, so that a repeated job cannot send it again. A refusal is retried. */
+/**
+ * A refusal is retried, and so is an attempt that a crash left in `email_sending`. Every attempt has the same
+ * Message-ID, by which a mailbox can drop a repeat.
+ */
 export async function sendMailCopy(
   baseContext: Context,
   { unitId, notificationId }: MailCopyPayload,
@@ -141,7 +151,7 @@ export async function sendMailCopy(
   const { mailSender } = context.adapters;
   const copy = await findCopy(context, notificationId);
   if (!mailSender || !copy?.email || !copy.isCurrent || copy.isOptedOut) {
-    await moveCopy(context, notificationId, 'email_queued', 'none');
+    await updateUnsentMail(context, notificationId, 'none');
     return;
   }
   const language = copy.language ?? context.unit.language;
@@ -157,11 +167,13 @@ export async function sendMailCopy(
       footer: t('mailFooter'),
     },
   );
-  if (!(await moveCopy(context, notificationId, 'email_queued', 'email'))) return;
+  if (!(await updateUnsentMail(context, notificationId, 'email_sending'))) return;
+  const messageId = `<${notificationId}@${new URL(context.config.PUBLIC_URL).hostname}>`;
   try {
-    await mailSender.sendMail(mail);
+    await mailSender.sendMail({ ...mail, messageId });
   } catch (error) {
-    await moveCopy(context, notificationId, 'email', 'email_queued');
+    await updateUnsentMail(context, notificationId, 'email_queued');
     throw error;
   }
+  await recordOutcome(() => updateUnsentMail(context, notificationId, 'email'));
 }

@@ -5,5 +5,6 @@ export { selectOwnNotifications } from './queries.js';
 export { listNotifications, listOpenChanges } from './readService.js';
 export { notificationSchema } from './schemas.js';
 export { createNotifications, withdrawNotifications } from './service.js';
+export { listUnitNotificationTemplates } from './settingsService.js';
 export { listNotificationTemplates } from './texts.js';
 export { selectFamilyMembers } from './writeQueries.js';

@@ -40,7 +40,9 @@ export const kindSchema = z
   .enum([
     'absence',
     'announcement',
+    'certificate',
     'class_teacher_changed',
+    'class_transferred',
     'contract_reminder',
     'contract_to_accept',
     'grade',
@@ -67,6 +69,7 @@ export const kindSchema = z
     'make_up_cancelled',
     'make_up_moved',
     'progress_report',
+    'payment_declined',
     'receipt',
     'renewal_offered',
     'room_changed',
@@ -85,7 +88,9 @@ export type NotificationKind = z.infer<typeof kindSchema>;
 export const topicByKind: Record<NotificationKind, Topic | null> = {
   absence: 'absence',
   announcement: 'announcement',
+  certificate: null,
   class_teacher_changed: null,
+  class_transferred: null,
   contract_reminder: 'contract',
   contract_to_accept: null,
   grade: null,
@@ -112,6 +117,7 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
   make_up_cancelled: 'schedule',
   make_up_moved: 'schedule',
   progress_report: null,
+  payment_declined: null,
   receipt: null,
   renewal_offered: 'seats',
   room_changed: null,
@@ -138,6 +144,7 @@ export const recordTypeSchema = z
     'lesson',
     'pay',
     'make_up',
+    'payment_notice',
     'receipt',
     'seat_hold',
   ])

@@ -1,5 +1,6 @@
 import type { UnitContext } from '../../context.js';
 import { enqueueJob } from '../../jobs/defineJob.js';
+import { supersedeMessages } from '../messaging/index.js';
 import type { Audience, NotificationEvent } from './events.js';
 import { dispatchCopiesJob } from './jobs.js';
 import { deleteEventNotifications, insertNotifications } from './writeQueries.js';
@@ -21,6 +22,10 @@ export async function withdrawNotifications(
 ): Promise<Audience | null> {
   const rows = await deleteEventNotifications(context, eventKeys);
   if (rows.length === 0) return null;
+  await supersedeMessages(
+    context,
+    rows.flatMap(({ messageId }) => messageId ?? []),
+  );
   const seenRows = rows.filter(({ wasSeen }) => wasSeen);
   return {
     payerIds: seenRows.flatMap(({ payerId }) => payerId ?? []),

@@ -12,9 +12,20 @@ import {
 import { definitionByTopic, topicSchema, type Channel, type Topic } from './kinds.js';
 import { getRecipientId } from './queries.js';
 import type { Preferences, UnitSettings } from './schemas.js';
+import { listNotificationTemplates, type NotificationTemplate } from './texts.js';
 
 function getTopicName({ actor }: RequestContext, topic: Topic): string {
   return getTranslator(actor.language, 'notifications', 'topics')(topic);
+}
+
+/** The templates of the topics that the unit sends by WhatsApp. It need not register the others. */
+export async function listUnitNotificationTemplates(
+  context: RequestContext,
+): Promise<NotificationTemplate[]> {
+  const { topics } = await getUnitSettings(context);
+  return listNotificationTemplates(context.unit.language).filter((template) =>
+    topics.some(({ topic, channel }) => topic === template.topic && channel === 'whatsapp'),
+  );
 }
 
 export async function getUnitSettings(context: RequestContext): Promise<UnitSettings> {

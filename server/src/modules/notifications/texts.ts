@@ -4,7 +4,7 @@ import { getLocale, languageSchema, type Language } from '../../values/language.
 import { formatCurrency } from '../../values/money.js';
 import { defineTemplate, renderTemplate, type TemplateDefinition } from '../messaging/index.js';
 import type { NotificationParameters } from './events.js';
-import { kindSchema, topicByKind, type NotificationKind } from './kinds.js';
+import { kindSchema, topicByKind, topicSchema, type NotificationKind, type Topic } from './kinds.js';
 
 const PLACEHOLDER_PATTERN = /{{(\w+)}}/g;
 // With a template's own words, this stays under WhatsApp's 1,024 characters for a filled body.
@@ -137,13 +137,23 @@ export function renderWhatsAppCopy(
   return renderTemplate(template, Object.fromEntries(entries), maxLengths);
 }
 
-/** The WhatsApp template of each urgent kind. `title` is the name of its topic. */
-export function listNotificationTemplates(
-  language: Language,
-): (TemplateDefinition & { kind: NotificationKind; title: string })[] {
-  const t = getTranslator(language, 'notifications', 'topics');
-  return kindSchema.options.flatMap((kind) => {
-    const topic = topicByKind[kind];
-    return topic ? { ...getTemplate(kind, language), kind, title: t(topic) } : [];
-  });
+export interface NotificationTemplate extends TemplateDefinition {
+  topic: Topic;
+  /** The kind's title, with an ellipsis for each value. */
+  title: string;
+}
+
+function getTemplateTitle(kind: NotificationKind, language: Language): string {
+  // An announcement's title is only a value.
+  if (kind === 'announcement') return getTranslator(language, 'notifications', 'topics')(kind);
+  return getKindTexts(kind, language).title.replace(PLACEHOLDER_PATTERN, '…');
+}
+
+/** The WhatsApp template of each urgent kind, ordered by topic. */
+export function listNotificationTemplates(language: Language): NotificationTemplate[] {
+  return topicSchema.options.flatMap((topic) =>
+    kindSchema.options
+      .filter((kind) => topicByKind[kind] === topic)
+      .map((kind) => ({ ...getTemplate(kind, language), topic, title: getTemplateTitle(kind, language) })),
+  );
 }

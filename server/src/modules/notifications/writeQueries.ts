@@ -83,7 +83,9 @@ interface DeletedNotification {
   payerId: string | null;
   teacherId: string | null;
   leadId: string | null;
-  /** True when it was read, or its copy has left. */
+  /** Its WhatsApp copy. */
+  messageId: string | null;
+  /** True when it was read, or its copy may have left. */
   wasSeen: boolean;
 }
 
@@ -94,7 +96,9 @@ export async function deleteEventNotifications(
 ): Promise<DeletedNotification[]> {
   const { rows } = await sql<DeletedNotification>`
     delete from notifications where event_key = any(${eventKeys}::text[])
-    returning payer_id, teacher_id, lead_id, read_at is not null or copy_status in ('whatsapp', 'email') as was_seen,
-      ${notifyRecipient}`.execute(database);
+    returning payer_id, teacher_id, lead_id, message_id,
+      read_at is not null or copy_status in ('whatsapp', 'email_sending', 'email') as was_seen, ${notifyRecipient}`.execute(
+    database,
+  );
   return rows;
 }

@@ -1,8 +1,8 @@
-import type { RequestContext, UnitContext } from '../../context.js';
+import type { RequestContext } from '../../context.js';
 import type { RegisteredTemplate } from '../../integrations/whatsAppSender.js';
 import { toRegistrationText } from '../../values/messageTemplate.js';
 import { getReplyOpenerTemplate, type TemplateDefinition } from '../messaging/index.js';
-import { listNotificationTemplates } from '../notifications/index.js';
+import { listUnitNotificationTemplates } from '../notifications/index.js';
 import { getReminderTemplates } from '../reminders/index.js';
 import { getUnit } from '../units/index.js';
 import type { TemplateStatus, WhatsAppTemplate, WhatsAppTemplates } from './schemas.js';
@@ -23,14 +23,14 @@ const statusByMetaStatus = new Map<string, TemplateStatus>([
   ['DELETED', 'missing'],
 ]);
 
-async function listRequiredTemplates(context: UnitContext): Promise<RequiredTemplate[]> {
+async function listRequiredTemplates(context: RequestContext): Promise<RequiredTemplate[]> {
   const { language } = context.unit;
   const { due, overdue, languageCode } = await getReminderTemplates(context);
   return [
     { purpose: 'due_reminder', name: due.name, wording: due.template, languageCode },
     { purpose: 'overdue_reminder', name: overdue.name, wording: overdue.template, languageCode },
     { purpose: 'staff_reply', ...getReplyOpenerTemplate(language) },
-    ...listNotificationTemplates(language).map((template) => ({
+    ...(await listUnitNotificationTemplates(context)).map((template) => ({
       ...template,
       purpose: 'notification' as const,
     })),

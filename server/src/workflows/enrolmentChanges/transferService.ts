@@ -39,6 +39,7 @@ import {
   type EnrolmentRecord,
 } from './queries.js';
 import type { TransferInput, TransferPreview } from './schemas.js';
+import { notifyTransfer } from './transferNotifications.js';
 import { getTuitionValue, priceRemainingLessons } from './tuitionValue.js';
 import { revertChange } from './undoService.js';
 
@@ -143,6 +144,7 @@ export async function transferEnrolment(
   await recordEnrolmentActivity(context, 'enrolment_transferred', target, {
     previousClassName: enrolment.className,
   });
+  await notifyTransfer(context, enrolment, target);
   await advanceWaitingLists(context);
   return {
     currency,

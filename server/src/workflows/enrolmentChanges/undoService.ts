@@ -28,6 +28,7 @@ import { revertPauseBilling } from './pauseBillingService.js';
 import { findTransferTarget, getEnrolmentRecord } from './queries.js';
 import type { UndoEffect } from './schemas.js';
 import { getTuitionValue, priceLessons } from './tuitionValue.js';
+import { withdrawTransferNotification } from './transferNotifications.js';
 
 type DeletedCounts = Pick<UndoEffect, 'deletedMarkCount' | 'deletedScoreCount'>;
 
@@ -49,6 +50,7 @@ export async function revertChange(context: UnitContext, enrolment: Enrolment): 
     for (const pause of await findEnrolmentPauses(context, target.id))
       await revertPauseBilling(context, pause);
     await moveTuitionInvoices(context, target.id, enrolment.id);
+    await withdrawTransferNotification(context, target);
   }
   await undoTuitionChange(context, enrolment.id);
   await undoTuitionRaise(context, { enrolmentId: enrolment.id, changeId: enrolment.id });

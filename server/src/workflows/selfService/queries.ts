@@ -46,7 +46,11 @@ const enrolledAndMakeUpSeats = sql<Seat>`(
   select lesson_id, student_id from lesson_enrolments union all select lesson_id, student_id from current_make_ups)`;
 
 /** One row per student and lesson that has not ended, cancelled lessons included. */
-function selectUpcomingLessons({ database, unit, today, now }: UnitContext, students: FamilyStudent[], seats = enrolledSeats) {
+function selectUpcomingLessons(
+  { database, unit, today, now }: UnitContext,
+  students: FamilyStudent[],
+  seats = enrolledSeats,
+) {
   const endsAt = sql`(lessons.date + lessons.start::time) at time zone ${unit.timeZone} + make_interval(mins => lessons.minutes)`;
   return database
     .selectFrom(seats.as('seats'))

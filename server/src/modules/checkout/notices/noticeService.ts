@@ -4,6 +4,7 @@ import { toPage, type Page } from '../../../http/pagination.js';
 import { assertExpectedAmount } from '../../../values/money.js';
 import type { Activity } from '../../activity/index.js';
 import { findDebts, recordInvoiceActivity, recordReceipt, type Receipt } from '../../finance/index.js';
+import { createNotifications } from '../../notifications/index.js';
 import { reportDoublePayment } from '../doublePaymentService.js';
 import type { PaymentRequest, PricedInstallments } from '../schemas.js';
 import { priceSelection } from '../selectionService.js';
@@ -73,4 +74,13 @@ export async function declineNotice(context: UnitContext, id: string): Promise<v
   const notice = await getOpenNotice(context, id);
   await updateNotice(context, id, { status: 'declined', answeredOn: context.today });
   await recordNoticeActivity(context, 'payment_notice_declined', notice);
+  await createNotifications(context, [
+    {
+      kind: 'payment_declined',
+      eventKey: `payment_declined:${id}`,
+      audience: { payerIds: [notice.payerId] },
+      parameters: { amount: notice.amount },
+      record: { type: 'payment_notice', id },
+    },
+  ]);
 }
