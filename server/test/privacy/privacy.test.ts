@@ -97,21 +97,34 @@ describe('exportPersonalData', () => {
   test("fills the section of every feature that holds the student's records", async () => {
     const { admin, student } = await createStudentHistory();
     const data = await exportData(admin, student.id);
-    const emptySections = Object.keys(data).filter((section) => data[section].length === 0);
-    expect(emptySections.sort()).toEqual([
-      'adjustments',
-      'bankLines',
-      'bankPayerNames',
-      'classes',
-      'enrolmentPauses',
-      'formerGuardians',
-      'formerNames',
-      'lessons',
-      'paymentAttempts',
-      'paymentNotices',
-      'receiptCorrections',
-      'receipts',
-      'replacedTeachers',
+    const filledSections = Object.keys(data).filter((section) => data[section].length !== 0);
+    expect(filledSections.sort()).toEqual([
+      'activities',
+      'attendance',
+      'contracts',
+      'conversationMessages',
+      'conversations',
+      'documents',
+      'enrolments',
+      'exportedAt',
+      'grades',
+      'installments',
+      'interactions',
+      'invoiceItems',
+      'invoices',
+      'leads',
+      'materialTransactions',
+      'materials',
+      'notificationStudents',
+      'notifications',
+      'outboundMessages',
+      'payers',
+      'payments',
+      'person',
+      'studentGuardians',
+      'tasks',
+      'unit',
+      'users',
     ]);
   });
 
