@@ -21,33 +21,30 @@ import { usePayLabels } from '../hooks/usePayLabels';
 // Until this day of a month, the screen opens on the previous one, which is then being paid.
 const LAST_DAY_OF_PREVIOUS_PAYROLL = 20;
 
-function ApproveReadyButton({
-  month,
-  payroll,
-}: {
+interface ApproveReadyButtonProps {
   month: string;
-  payroll: Schemas['Payroll'];
-}): ReactElement {
+  ready: Schemas['Payroll']['ready'];
+}
+
+function ApproveReadyButton({ month, ready }: ApproveReadyButtonProps): ReactElement {
   const { t } = useTranslation('teacherPay');
   const { formatMoney } = useFormatter();
   const confirm = useConfirm();
-  const readyItems = payroll.items.filter((item) => item.isReady);
-  const values = { count: readyItems.length, amount: formatMoney(payroll.readyTotal) };
+  const { approvals, total, unmarkedCount } = ready;
+  const values = { count: approvals.length, amount: formatMoney(total) };
   const approvePayroll = useApiMutation('post', '/teacher-pay/approvals', {
-    onSuccess: (_payroll, { body }) =>
+    onSuccess: (_response, { body }) =>
       showToast(t('payroll.approvedToast', { count: body.approvals.length })),
     onError: (error) => showErrorToast(error),
   });
 
   async function confirmApproval(): Promise<void> {
-    const unmarkedCount = readyItems.reduce((count, item) => count + item.unmarkedCount, 0);
     const warnings = unmarkedCount > 0 ? [t('month.unmarked', { count: unmarkedCount })] : [];
     const isConfirmed = await confirm({
       title: t('payroll.approveQuestion', values),
       message: [t('payroll.approveEffect', values), ...warnings].join(' '),
       confirmLabel: t('payroll.confirm'),
     });
-    const approvals = readyItems.map(({ teacherId, total }) => ({ teacherId, expectedAmount: total }));
     if (isConfirmed) approvePayroll.mutate({ body: { month, approvals } });
   }
 
@@ -70,8 +67,7 @@ export function PayrollScreen(): ReactElement {
     addCalendarDays(getToday(), -LAST_DAY_OF_PREVIOUS_PAYROLL).slice(0, 7),
   );
   const payrollList = useApiList('/teacher-pay', { query: { month } });
-  const { items, firstPage: payroll } = payrollList;
-  const approvedCount = items.filter((item) => item.statementId).length;
+  const payroll = payrollList.firstPage;
 
   return (
     <Screen
@@ -88,7 +84,7 @@ export function PayrollScreen(): ReactElement {
         </PeriodStepper>
       }
       footer={
-        payroll?.items.some((item) => item.isReady) && <ApproveReadyButton month={month} payroll={payroll} />
+        payroll && payroll.ready.approvals.length > 0 && <ApproveReadyButton month={month} ready={payroll.ready} />
       }
     >
       <PagedList
@@ -98,12 +94,12 @@ export function PayrollScreen(): ReactElement {
         headerSkeleton={['card']}
         header={
           payroll &&
-          items.length > 0 && (
+          payroll.teacherCount > 0 && (
             <AmountCard
               label={t('payroll.total')}
               amount={payroll.total}
               currency={unit.currency}
-              caption={t('payroll.progress', { approvedCount, teacherCount: items.length })}
+              caption={t('payroll.progress', { approvedCount: payroll.approvedCount, teacherCount: payroll.teacherCount })}
             />
           )
         }

@@ -26,7 +26,7 @@ beforeEach(() => giveTestLesson(admin, classId, '2027-01-05'));
 
 const month = '2027-01';
 const listExpenses = async () => (await readBody(admin.get('/expenses'))).items;
-const getPayroll = () => readBody(admin.get('/teacher-pay').query({ month }));
+const getPayroll = (query = {}) => readBody(admin.get('/teacher-pay').query({ month, ...query }));
 
 describe('approvePay', () => {
   test("records one expense, on the month's last day", async () => {
@@ -139,8 +139,27 @@ describe('the payroll', () => {
     await askTestQuery(teacher);
     expect(await getPayroll()).toMatchObject({
       total: '60.00',
-      readyTotal: '0.00',
+      ready: { total: '0.00', approvals: [] },
       items: [{ isReady: false }],
+    });
+  });
+
+  test('lists each teacher on one page', async () => {
+    const colleague = await createTestTeacher(admin, { fullName: 'Zoe Zanetti' });
+    const firstPage = await getPayroll({ limit: 1 });
+    const secondPage = await getPayroll({ limit: 1, cursor: firstPage.nextCursor });
+    expect([firstPage, secondPage]).toMatchObject([
+      { items: [{ teacherId }] },
+      { items: [{ teacherId: colleague.id }], nextCursor: null },
+    ]);
+  });
+
+  test('totals the teachers of every page', async () => {
+    await addTestExtra(admin, (await createTestTeacher(admin)).id);
+    expect(await getPayroll({ limit: 1 })).toMatchObject({
+      total: '255.00',
+      teacherCount: 2,
+      ready: { total: '255.00', approvals: { length: 2 } },
     });
   });
 

@@ -10,14 +10,13 @@ import { deleteStatement, findStatements, issueUnitStatements, type Statement } 
 import type { PayLineRow } from './lineQueries.js';
 import {
   getPayMonth,
-  getPayroll,
   getPayStatementRow,
   hasMonthStarted,
   loadTeacherMonth,
   loadTeacherMonths,
   type TeacherMonth,
 } from './monthService.js';
-import type { ApprovePayInput, ApprovePayrollInput, Payroll, PayStatement } from './schemas.js';
+import type { ApprovePayInput, ApprovePayrollInput, PayStatement } from './schemas.js';
 import { recordPayActivities, recordPayActivity } from './teacherService.js';
 
 function getNotificationKey(statementId: string): string {
@@ -120,7 +119,7 @@ export async function approvePay(
   return { ...(await getPayMonth(context, teacherId, month)), id };
 }
 
-export async function approvePayroll(context: UnitContext, input: ApprovePayrollInput): Promise<Payroll> {
+export async function approvePayroll(context: UnitContext, input: ApprovePayrollInput): Promise<void> {
   const teacherMonths = await loadTeacherMonths(context, input.month);
   const approvals = input.approvals.map(({ teacherId, expectedAmount }) => {
     const teacherMonth = teacherMonths.find(({ teacher }) => teacher.id === teacherId);
@@ -128,7 +127,6 @@ export async function approvePayroll(context: UnitContext, input: ApprovePayroll
     return { ...teacherMonth, expectedAmount };
   });
   await approveMonths(context, input.month, approvals);
-  return getPayroll(context, input.month);
 }
 
 export async function getPayStatement(context: UnitContext, id: string): Promise<PayStatement> {

@@ -20,7 +20,7 @@ import {
   findVisibleTeachers,
   type Teacher,
 } from './queries.js';
-import type { PayMonth, Payroll, TeacherPay } from './schemas.js';
+import type { PayMonth, TeacherPay } from './schemas.js';
 import { getTeacher } from './teacherService.js';
 
 /** A teacher's month as the API shows it, with the lines of its statement or draft. */
@@ -168,28 +168,6 @@ export async function getPayStatementRow(
   const [teacher] = statement?.teacherId ? await findVisibleTeachers(context, statement.teacherId) : [];
   if (!statement || !teacher) throw new NotFoundError('pay statement', id);
   return { ...statement, teacher };
-}
-
-/** Lists every current teacher, and a former one whose month has anything in it. */
-export async function getPayroll(context: UnitContext, month: string): Promise<Payroll> {
-  const items = (await loadTeacherMonths(context, month)).flatMap(({ teacher, payMonth, lines }) => {
-    const unmarkedCount = payMonth.unmarkedLessons.length;
-    const unratedCount = payMonth.unratedLessons.length;
-    const openQueryCount = payMonth.queries.filter((query) => query.answer === null).length;
-    const isEmpty =
-      !payMonth.statementId && lines.length + unmarkedCount + unratedCount + openQueryCount === 0;
-    if (isEmpty && !teacher.isEmployed) return [];
-    const isReady = payMonth.allowedActions.includes('approve') && unratedCount + openQueryCount === 0;
-    return { ...payMonth, unmarkedCount, unratedCount, openQueryCount, isReady };
-  });
-  const sumTotals = (summedItems: Payroll['items']): string =>
-    formatAmount(sumAmounts(summedItems.map((item) => item.total)), context.unit.currency);
-  return {
-    items,
-    nextCursor: null,
-    total: sumTotals(items),
-    readyTotal: sumTotals(items.filter((item) => item.isReady)),
-  };
 }
 
 export async function getTeacherPay(context: UnitContext, teacherId: string): Promise<TeacherPay> {

@@ -2,6 +2,7 @@ import { sql, type Insertable } from 'kysely';
 import { matchContactScope } from '../../access/scope.js';
 import type { UnitContext } from '../../context.js';
 import type { PayExtras, PayQueries, PayRates } from '../../database/schema.generated.js';
+import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 
 const RECENT_QUERY_COUNT = 20;
 
@@ -9,7 +10,7 @@ const RECENT_QUERY_COUNT = 20;
 export function findVisibleTeachers(context: UnitContext, teacherId?: string) {
   let query = context.database
     .selectFrom('people')
-    .select(['id', 'fullName', sql<boolean>`status <> 'left' and archived_at is null`.as('isEmployed')])
+    .select(['id', 'fullName', 'searchName', sql<boolean>`status <> 'left' and archived_at is null`.as('isEmployed')])
     .where('unitId', '=', context.unit.id)
     .where('kind', '=', 'teacher')
     .where(matchContactScope(context, 'people.id'));
@@ -17,6 +18,18 @@ export function findVisibleTeachers(context: UnitContext, teacherId?: string) {
   return query.orderBy('searchName').orderBy('id').execute();
 }
 export type Teacher = Awaited<ReturnType<typeof findVisibleTeachers>>[number];
+
+/** The teachers who follow `cursor` in the order of `findVisibleTeachers`. */
+export async function findTeacherIdsAfter({ database, unit }: UnitContext, cursor: string) {
+  const rows = await database
+    .selectFrom('people')
+    .select('id')
+    .where('unitId', '=', unit.id)
+    .where('kind', '=', 'teacher')
+    .where(sql<boolean>`(search_name, id) > (${sql.join(decodeCursor(cursor, nameSortKeySchema))})`)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
 
 /** Rates in force come first: the general ones, those for private lessons, then those for a class. */
 export function findPayRates({ database, unit, today }: UnitContext, teacherId: string) {

@@ -2,7 +2,8 @@ import { defineRoute, fileResponseSchema } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { approvePay, approvePayroll, getPayStatement, undoPayApproval } from './approvalService.js';
 import { createPayExtra, deletePayExtra } from './extraService.js';
-import { getPayMonth, getPayroll, getTeacherPay } from './monthService.js';
+import { getPayMonth, getTeacherPay } from './monthService.js';
+import { getPayroll } from './payrollService.js';
 import { renderPayStatement } from './payStatementPdf.js';
 import { answerPayQuery, createPayQuery } from './queryService.js';
 import { deletePayRate, listPayRates, setPayRate } from './rateService.js';
@@ -18,6 +19,7 @@ import {
   payMonthSchema,
   payQuerySchema,
   payRateSchema,
+  payrollQuerySchema,
   payrollSchema,
   payStatementSchema,
   teacherPaySchema,
@@ -29,9 +31,9 @@ export const teacherPayRoutes = [
     method: 'get',
     path: '/teacher-pay',
     permission: 'pay.manage',
-    query: payMonthQuerySchema,
+    query: payrollQuerySchema,
     response: payrollSchema,
-    handler: (context, { query }) => getPayroll(context, query.month),
+    handler: (context, { query }) => getPayroll(context, query),
   }),
   defineRoute({
     operationId: 'approvePayroll',
@@ -39,7 +41,6 @@ export const teacherPayRoutes = [
     path: '/teacher-pay/approvals',
     permission: 'pay.manage',
     body: approvePayrollSchema,
-    response: payrollSchema,
     handler: (context, { body }) => approvePayroll(context, body),
   }),
   defineRoute({

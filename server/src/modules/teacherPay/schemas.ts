@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
 import {
   amountSchema,
   createOptionalTextSchema,
@@ -158,6 +159,12 @@ export type PayStatement = z.infer<typeof payStatementSchema>;
 
 export const payMonthQuerySchema = z.object({ month: monthSchema });
 
+export const MAX_APPROVAL_COUNT = 200;
+
+export const payrollQuerySchema = pageQuerySchema.extend({ month: monthSchema });
+export type PayrollQuery = z.infer<typeof payrollQuerySchema>;
+
+/** A page of teachers. The other fields cover every page. */
 export const payrollSchema = z
   .object({
     items: z.array(
@@ -171,10 +178,16 @@ export const payrollSchema = z
         })
         .meta({ id: 'PayrollItem' }),
     ),
-    nextCursor: z.null(),
+    nextCursor: z.string().nullable(),
     total: z.string(),
-    /** The sum of the items that are ready. */
-    readyTotal: z.string(),
+    teacherCount: z.number(),
+    approvedCount: z.number(),
+    /** The drafts that are ready, up to the number that one request approves. */
+    ready: z.object({
+      total: z.string(),
+      unmarkedCount: z.number(),
+      approvals: z.array(z.object({ teacherId: z.string(), expectedAmount: z.string() })),
+    }),
   })
   .meta({ id: 'Payroll' });
 export type Payroll = z.infer<typeof payrollSchema>;
@@ -200,6 +213,6 @@ export type ApprovePayInput = z.infer<typeof approvePaySchema>;
 
 export const approvePayrollSchema = z.object({
   month: monthSchema,
-  approvals: z.array(approvalSchema).min(1).max(200),
+  approvals: z.array(approvalSchema).min(1).max(MAX_APPROVAL_COUNT),
 });
 export type ApprovePayrollInput = z.infer<typeof approvePayrollSchema>;
