@@ -41,6 +41,7 @@ import { gradeRoutes } from './modules/grades/routes.js';
 import { progressRoutes } from './modules/progress/routes.js';
 import { guestRoutes } from './modules/guests/routes.js';
 import { absenceRoutes } from './modules/absences/routes.js';
+import { absenceReportRoutes } from './workflows/absenceReports/routes.js';
 import { guestBookingRoutes } from './workflows/guests/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { homeworkRoutes } from './modules/homework/routes.js';
@@ -155,6 +156,7 @@ export const routes: Route[] = [
   ...guestRoutes,
   ...guestBookingRoutes,
   ...absenceRoutes,
+  ...absenceReportRoutes,
   ...trialRoutes,
   ...hourPackageRoutes,
   ...lessonRequestRoutes,

@@ -53,3 +53,25 @@ test('an admin cancels a lesson for the student, and settles the unused hours', 
   await findButton(page, /^Settle$/).click();
   await expect(findText(page, /^10\sh\ssettled$/)).toBeVisible();
 });
+
+test('staff book a private lesson in a gap of the timetable', async ({ page }) => {
+  const { admin } = await createPrivateStudent();
+  await admin.post('/rooms', { name: 'Blue' });
+  await openApp(page, admin, '/classes?view=agenda&layout=room');
+  await findButton(page, 'Book Blue at 18:00').click();
+  await findButton(page, /^Private lesson/).click();
+  await findButton(page, /^Caio Reis/).click();
+  await findButton(page, 'Book the lesson').click();
+
+  await expect(findButton(page, /^Caio.Reis.*18:00–19:00.*Blue/)).toBeVisible();
+});
+
+test('a student asks to cancel a private lesson from the agenda', async ({ page }) => {
+  const { student } = await createPrivateStudent();
+  await openApp(page, student, '/agenda');
+  await findButton(page, /Private.lesson/).click();
+  await findButton(page, /^Can.t come/).click();
+  await findButton(page, /^Ask to cancel$/).click();
+
+  await expect(findText(page, /^You asked to cancel/)).toBeVisible();
+});

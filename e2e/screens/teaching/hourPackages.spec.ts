@@ -14,6 +14,8 @@ function createMenuOpener(label: string) {
   };
 }
 
+const createStudentAccount = async () => (await createPrivateStudent()).student;
+
 /** The student has asked to cancel the booked lesson. */
 function createRequestingAccount(role: 'student' | 'teacher') {
   return async () => {
@@ -62,6 +64,18 @@ defineScreens([
   { name: 'hours-notice-period', path: '/settings/private-lessons' },
   { name: 'hours-teacher-home', createAccount: createRequestingAccount('teacher'), path: '/' },
   { name: 'hours-family', createAccount: createRequestingAccount('student'), path: getPackagePath },
+  { name: 'hours-family-agenda', createAccount: createStudentAccount, path: '/agenda' },
+  {
+    name: 'hours-family-lesson',
+    createAccount: createStudentAccount,
+    path: async (student) => `/my-lessons/${(await student.get('/portal/lessons')).items[0].id}`,
+  },
+  {
+    name: 'hours-family-cancel',
+    createAccount: createStudentAccount,
+    path: '/',
+    prepare: (page) => findText(page, /^Can.t come/).click(),
+  },
   {
     name: 'hours-request',
     createAccount: createRequestingAccount('student'),

@@ -84,7 +84,8 @@ export function PayrollScreen(): ReactElement {
         </PeriodStepper>
       }
       footer={
-        payroll && payroll.ready.approvals.length > 0 && <ApproveReadyButton month={month} ready={payroll.ready} />
+        payroll &&
+        payroll.ready.approvals.length > 0 && <ApproveReadyButton month={month} ready={payroll.ready} />
       }
     >
       <PagedList
@@ -99,7 +100,10 @@ export function PayrollScreen(): ReactElement {
               label={t('payroll.total')}
               amount={payroll.total}
               currency={unit.currency}
-              caption={t('payroll.progress', { approvedCount: payroll.approvedCount, teacherCount: payroll.teacherCount })}
+              caption={t('payroll.progress', {
+                approvedCount: payroll.approvedCount,
+                teacherCount: payroll.teacherCount,
+              })}
             />
           )
         }

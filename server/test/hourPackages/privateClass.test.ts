@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { setTestHomework } from '../factories/homework.js';
 import { createPackageFixture, postTestBooking } from '../factories/hourPackages.js';
+import { cancelTestLesson, listNotificationKinds } from '../factories/notifications.js';
 import { createTestStudent, mergeTestPeople } from '../factories/people.js';
 import { findTablesContaining } from '../support/findTablesContaining.js';
 import { readBody } from '../support/testClient.js';
@@ -61,6 +63,27 @@ describe("a package's class", () => {
     const { admin, studentId, bookLesson } = await createPackageFixture(server);
     await readBody(admin.patch(`/people/${studentId}`, { fullName: 'Caio Reis Neto' }));
     expect(await bookLesson()).toMatchObject({ className: 'Caio Reis Neto' });
+  });
+});
+
+describe("a package's lesson", () => {
+  test('takes homework, which the student hands in', async () => {
+    const { teacher, student, studentId, holdLesson } = await createPackageFixture(server);
+    const { id } = await setTestHomework(teacher, (await holdLesson('2027-03-09', 60)).id);
+    await readBody(student.put(`/homework/${id}/students/${studentId}/submission`, { text: '1 b, 2 a' }));
+    expect(JSON.stringify(await readBody(teacher.get(`/homework/${id}`)))).toContain('1 b, 2 a');
+  });
+
+  test('tells the student of its homework', async () => {
+    const { teacher, student, holdLesson } = await createPackageFixture(server);
+    await setTestHomework(teacher, (await holdLesson('2027-03-09', 60)).id);
+    expect(await listNotificationKinds(student)).toContain('homework');
+  });
+
+  test('tells the student that the school cancelled it', async () => {
+    const { admin, student, bookLesson } = await createPackageFixture(server);
+    await cancelTestLesson(admin, (await bookLesson()).id);
+    expect(await listNotificationKinds(student)).toContain('lesson_cancelled');
   });
 });
 

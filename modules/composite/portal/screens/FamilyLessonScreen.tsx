@@ -21,8 +21,32 @@ import { getLessonName } from '../getLessonName';
 import { HomeworkSection } from '@/modules/homework';
 import { useChildNames } from '../hooks/useChildNames';
 
+function PrivateLessonLinks({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
+  const { t } = useTranslation(['hourPackages', 'absences']);
+  const packagePath = `/hour-packages/${lesson.classId}`;
+  return (
+    <RowGroup>
+      {lesson.status === 'scheduled' && (
+        <ListRow
+          leading={<IconTile icon="person-remove-outline" tone="warning" />}
+          title={t('absences:cantCome')}
+          subtitle={t('cancel.ask')}
+          onPress={() => router.push(`${packagePath}?cancelLessonId=${lesson.id}`)}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon="swap-horizontal-outline" tone="accent" />}
+        title={t('title')}
+        subtitle={t('row.manage')}
+        lineCount={2}
+        onPress={() => router.push(packagePath)}
+      />
+    </RowGroup>
+  );
+}
+
 function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
-  const { t } = useTranslation(['portal', 'hourPackages', 'attendance']);
+  const { t } = useTranslation(['portal', 'attendance']);
   const { formatRelativeDate } = useFormatter();
   const { unit } = useSession();
   const childNames = useChildNames()(lesson.studentIds);
@@ -81,18 +105,8 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
             lineCount={6}
           />
         ) : null}
-        {lesson.isPrivate && (
-          <ListRow
-            leading={<IconTile icon="swap-horizontal-outline" tone="accent" />}
-            title={t('hourPackages:title')}
-            subtitle={t('hourPackages:row.manage')}
-            lineCount={2}
-            onPress={() => router.push(`/hour-packages/${lesson.classId}`)}
-          />
-        )}
       </RowGroup>
-      <LessonAbsences lessonId={lesson.id} />
-      <HomeworkSection filter={{ lessonId: lesson.id }} />
+      {lesson.isPrivate ? <PrivateLessonLinks lesson={lesson} /> : <LessonAbsences lessonId={lesson.id} />}
     </>
   );
 }

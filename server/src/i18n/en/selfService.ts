@@ -28,6 +28,7 @@ export const selfService = {
     title: 'Next lessons:',
     none: 'There are no upcoming lessons.',
     cancelled: 'cancelled',
+    privateLesson: 'Private lesson',
     absenceReported: 'absence reported',
   },
   absence: {
@@ -44,6 +45,9 @@ export const selfService = {
     },
     reasonSaved: 'Thank you. The teacher will see the reason.',
     withdraw: 'Coming after all',
+    cancellationRequested:
+      'Noted: we have asked the teacher to cancel {{studentName}}’s private lesson on {{time}}. With less than {{noticeHours}} h of notice, it still uses hours. You can add the reason, or undo this.',
+    cancellationWithdrawn: 'Undone. We expect {{studentName}} at the private lesson on {{time}}.',
     withdrawn: 'Undone. We expect {{studentName}} at {{className}} on {{time}}.',
   },
 };

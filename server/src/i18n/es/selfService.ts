@@ -30,6 +30,7 @@ export const selfService: typeof english = {
     title: 'Próximas clases:',
     none: 'No hay próximas clases programadas.',
     cancelled: 'cancelada',
+    privateLesson: 'Clase particular',
     absenceReported: 'ausencia avisada',
   },
   absence: {
@@ -46,6 +47,9 @@ export const selfService: typeof english = {
     },
     reasonSaved: 'Gracias. El profesor verá el motivo.',
     withdraw: 'Al final sí irá',
+    cancellationRequested:
+      'Anotado: pedimos al profesor que cancele la clase particular de {{studentName}} del {{time}}. Con menos de {{noticeHours}} h de aviso, las horas se descuentan igual. Puedes indicar el motivo o deshacerlo.',
+    cancellationWithdrawn: 'Deshecho. Esperamos a {{studentName}} en la clase particular el {{time}}.',
     withdrawn: 'Deshecho. Esperamos a {{studentName}} en {{className}} el {{time}}.',
   },
 };

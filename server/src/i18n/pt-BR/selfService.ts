@@ -30,6 +30,7 @@ export const selfService: typeof english = {
     title: 'Próximas aulas:',
     none: 'Não há próximas aulas marcadas.',
     cancelled: 'cancelada',
+    privateLesson: 'Aula particular',
     absenceReported: 'falta avisada',
   },
   absence: {
@@ -46,6 +47,9 @@ export const selfService: typeof english = {
     },
     reasonSaved: 'Obrigado! O professor verá o motivo.',
     withdraw: 'Não vai mais faltar',
+    cancellationRequested:
+      'Anotado: pedimos ao professor para cancelar a aula particular de {{studentName}} em {{time}}. Com menos de {{noticeHours}} h de antecedência, as horas são descontadas. Você pode informar o motivo ou desfazer.',
+    cancellationWithdrawn: 'Desfeito. Esperamos {{studentName}} na aula particular em {{time}}.',
     withdrawn: 'Desfeito. Esperamos {{studentName}} na aula de {{className}} em {{time}}.',
   },
 };

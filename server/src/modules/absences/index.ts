@@ -4,9 +4,10 @@ export { selectReportedAbsence } from './queries.js';
 export {
   absenceReasonSchema,
   makeUpSchema,
+  reportAbsenceSchema,
   reportedAbsenceSchema,
   type MakeUp,
   type AbsenceKey,
   type AbsenceReason,
 } from './schemas.js';
-export { reportAbsence, withdrawAbsenceReport } from './service.js';
+export { rejectUnreportableLesson, reportAbsence, withdrawAbsenceReport } from './service.js';

@@ -1,7 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { guestLessonSchema } from '../guests/index.js';
-import { syncCancelRequest } from '../hourPackages/index.js';
 import { listAbsences } from './makeUps/absenceService.js';
 import { cancelMakeUp, listMakeUpLessons } from './makeUps/bookingService.js';
 import { listEquivalentClasses, setEquivalence } from './makeUps/equivalenceService.js';
@@ -12,14 +11,8 @@ import {
   makeUpLessonQuerySchema,
   reportableLessonQuerySchema,
   reportableLessonSchema,
-  reportAbsenceSchema,
 } from './schemas.js';
-import {
-  listReportableLessons,
-  rejectUnreportableLesson,
-  reportAbsence,
-  withdrawAbsenceReport,
-} from './service.js';
+import { listReportableLessons } from './service.js';
 
 export const absenceRoutes = [
   defineRoute({
@@ -30,29 +23,6 @@ export const absenceRoutes = [
     query: reportableLessonQuerySchema,
     response: createPageSchema(reportableLessonSchema),
     handler: (context, { query }) => listReportableLessons(context, query),
-  }),
-  defineRoute({
-    operationId: 'reportAbsence',
-    method: 'put',
-    path: '/students/{id}/absences/{lessonId}',
-    permission: 'absences.report',
-    body: reportAbsenceSchema,
-    async handler(context, { params, body }) {
-      const key = { studentId: params.id, lessonId: params.lessonId };
-      if (!(await reportAbsence(context, key, body.reason))) await rejectUnreportableLesson(context, key);
-      await syncCancelRequest(context, key.lessonId, true);
-    },
-  }),
-  defineRoute({
-    operationId: 'withdrawAbsenceReport',
-    method: 'delete',
-    path: '/students/{id}/absences/{lessonId}',
-    permission: 'absences.report',
-    async handler(context, { params }) {
-      const key = { studentId: params.id, lessonId: params.lessonId };
-      if (!(await withdrawAbsenceReport(context, key))) await rejectUnreportableLesson(context, key);
-      await syncCancelRequest(context, key.lessonId, false);
-    },
   }),
   defineRoute({
     operationId: 'listAbsences',

@@ -1,2 +1,2 @@
-export { syncCancelRequest } from './requests/requestService.js';
+export { requestCancellation, withdrawCancellation } from './requests/requestService.js';
 export { releaseStudentPackages } from './settlementService.js';

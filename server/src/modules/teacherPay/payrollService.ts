@@ -36,7 +36,10 @@ function sumTotals({ unit }: UnitContext, rows: PayrollRow[]): string {
 }
 
 /** The totals need every teacher's draft, so each page derives all of them. */
-export async function getPayroll(context: UnitContext, { month, cursor, limit }: PayrollQuery): Promise<Payroll> {
+export async function getPayroll(
+  context: UnitContext,
+  { month, cursor, limit }: PayrollQuery,
+): Promise<Payroll> {
   const rows = (await loadTeacherMonths(context, month)).filter(isListed).map(toPayrollRow);
   const readyRows = rows.filter((row) => row.isReady).slice(0, MAX_APPROVAL_COUNT);
   const followingIds = cursor ? await findTeacherIdsAfter(context, cursor) : null;

@@ -10,7 +10,12 @@ const RECENT_QUERY_COUNT = 20;
 export function findVisibleTeachers(context: UnitContext, teacherId?: string) {
   let query = context.database
     .selectFrom('people')
-    .select(['id', 'fullName', 'searchName', sql<boolean>`status <> 'left' and archived_at is null`.as('isEmployed')])
+    .select([
+      'id',
+      'fullName',
+      'searchName',
+      sql<boolean>`status <> 'left' and archived_at is null`.as('isEmployed'),
+    ])
     .where('unitId', '=', context.unit.id)
     .where('kind', '=', 'teacher')
     .where(matchContactScope(context, 'people.id'));

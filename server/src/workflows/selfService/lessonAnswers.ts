@@ -1,8 +1,8 @@
 import type { UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { absenceReasonSchema, reportAbsence, withdrawAbsenceReport } from '../../modules/absences/index.js';
-import { syncCancelRequest } from '../../modules/hourPackages/index.js';
+import { absenceReasonSchema } from '../../modules/absences/index.js';
 import { getLocale, type Language } from '../../values/language.js';
+import { cancelAbsenceReport, submitAbsenceReport } from '../absenceReports/index.js';
 import { createListAnswer, createMenuAnswer, type Answer } from './answers.js';
 import type { Family } from './family.js';
 import {
@@ -32,7 +32,8 @@ function describeLesson(lesson: UpcomingLesson, language: Language): string {
   const t = getTranslator(language, 'selfService', 'lessons');
   const note =
     lesson.status === 'cancelled' ? t('cancelled') : lesson.isAbsenceReported && t('absenceReported');
-  return [lesson.studentName, lesson.className, note].filter(Boolean).join(' · ');
+  const name = lesson.isPrivate ? t('privateLesson') : lesson.className;
+  return [lesson.studentName, name, note].filter(Boolean).join(' · ');
 }
 
 export async function answerLessons(
@@ -73,7 +74,12 @@ function createConfirmation(request: AbsenceRequest, lesson: UpcomingLesson): An
   const { language, lessonId, studentId } = request;
   const t = getTranslator(language, 'selfService', 'absence');
   const parameters = { ...lesson, time: formatLessonTime(lesson, language) };
-  if (request.type === 'withdraw_absence') return createMenuAnswer(t('withdrawn', parameters), language);
+  if (request.type === 'withdraw_absence') {
+    return createMenuAnswer(
+      t(lesson.isPrivate ? 'cancellationWithdrawn' : 'withdrawn', parameters),
+      language,
+    );
+  }
   if (request.reason) return createMenuAnswer(t('reasonSaved'), language);
 
   const reasonRows = absenceReasonSchema.options.map((reason) => ({
@@ -84,7 +90,8 @@ function createConfirmation(request: AbsenceRequest, lesson: UpcomingLesson): An
     id: toOptionId({ type: 'withdraw_absence', language, lessonId, studentId }),
     title: t('withdraw'),
   };
-  return createListAnswer(t('reported', parameters), t('reasonButton'), [...reasonRows, withdrawalRow]);
+  const text = t(lesson.isPrivate ? 'cancellationRequested' : 'reported', parameters);
+  return createListAnswer(text, t('reasonButton'), [...reasonRows, withdrawalRow]);
 }
 
 /** Null when the student is not the family's, or the lesson has ended, been held or been cancelled. */
@@ -98,8 +105,7 @@ export async function changeAbsence(
   if (!lesson) return null;
   const isChanged =
     request.type === 'report_absence'
-      ? await reportAbsence(context, lesson, request.reason ?? null)
-      : await withdrawAbsenceReport(context, lesson);
-  if (isChanged) await syncCancelRequest(context, lesson.lessonId, request.type === 'report_absence');
+      ? await submitAbsenceReport(context, lesson, request.reason ?? null)
+      : await cancelAbsenceReport(context, lesson);
   return isChanged ? [{ ...createConfirmation(request, lesson), studentId: lesson.studentId }] : null;
 }

@@ -57,6 +57,8 @@ function selectUpcomingLessons(
     .innerJoin('lessons', 'lessons.id', 'seats.lessonId')
     .innerJoin('classes', 'classes.id', 'lessons.classId')
     .innerJoin('people', 'people.id', 'seats.studentId')
+    .innerJoin('settings', 'settings.unitId', 'lessons.unitId')
+    .select(['classes.isPrivate', 'settings.cancellationNoticeHours as noticeHours'])
     .select(['lessons.id as lessonId', 'lessons.date', 'lessons.start', 'lessons.status'])
     .select(['classes.name as className', 'people.id as studentId', 'people.fullName as studentName'])
     .select(

@@ -13,7 +13,7 @@ import {
 } from '../../classes/index.js';
 import { recordPackageActivity } from '../events.js';
 import { getPackageRecord, getUnvoidedPackage } from '../readService.js';
-import { findPendingCancellation } from '../requests/requestQueries.js';
+import { findPendingLessonRequest } from '../requests/requestQueries.js';
 import { findPackageLessons, findPrivateLesson, type PrivateLessonRow } from './bookingQueries.js';
 import type { CancelledBy, PackageLesson, PackageLessonQuery } from './bookingSchemas.js';
 import { assertCanScheduleAt, coverDate } from './bookingService.js';
@@ -101,7 +101,7 @@ export async function cancelPrivateLesson(
   cancelledBy: CancelledBy,
 ): Promise<PackageLesson> {
   const lesson = await getPrivateLesson(context, id);
-  const request = await findPendingCancellation(context, id);
+  const request = await findPendingLessonRequest(context, id, 'cancel');
   // A timely request still holds after the student was marked absent.
   if (!request) assertScheduled(lesson);
   await cancelLesson(context, id, false);

@@ -76,11 +76,11 @@ function selectPendingRows(context: UnitContext) {
     .where(matchPendingRequest(context));
 }
 
-export function findPendingCancellation(context: UnitContext, lessonId: string) {
+export function findPendingLessonRequest(context: UnitContext, lessonId: string, kind: 'move' | 'cancel') {
   return selectPendingRows(context)
     .select(['id', 'createdAt as givenAt', 'isLate'])
     .where('lessonId', '=', lessonId)
-    .where('kind', '=', 'cancel')
+    .where('kind', '=', kind)
     .executeTakeFirst();
 }
 

@@ -3,6 +3,7 @@ import type { UnitContext } from '../../../context.js';
 import { ConflictError, NotFoundError } from '../../../errors/httpErrors.js';
 import { toPage, type Page } from '../../../http/pagination.js';
 import { toInstant } from '../../../values/dates.js';
+import { withdrawAbsenceReport } from '../../absences/index.js';
 import { publishScheduleChanges, type Occurrence } from '../../classes/index.js';
 import { createNotifications, withdrawNotifications } from '../../notifications/index.js';
 import { findPrivateLesson } from '../booking/bookingQueries.js';
@@ -12,7 +13,7 @@ import { cancelPrivateLesson, getPrivateLesson, movePrivateLesson } from '../boo
 import { getUnvoidedPackage, type PackageRecord } from '../readService.js';
 import { assertStillFree, createUnavailableError, listOpenOccurrences } from './availabilityService.js';
 import {
-  findPendingCancellation,
+  findPendingLessonRequest,
   findPendingRequests,
   findRequest,
   insertRequest,
@@ -179,25 +180,25 @@ export async function declineRequest(context: UnitContext, id: string): Promise<
   ]);
 }
 
+/** Withdrawing a cancellation also withdraws the absence report that may have caused it. */
 export async function withdrawRequest(context: UnitContext, id: string): Promise<void> {
-  await closeRequest(context, await getPendingRequest(context, id), 'withdrawn');
+  const request = await getPendingRequest(context, id);
+  const { kind, lesson, studentId } = request;
+  await closeRequest(context, request, 'withdrawn');
+  if (kind === 'cancel' && lesson) await withdrawAbsenceReport(context, { lessonId: lesson.id, studentId });
 }
 
-/** A family's report that it cannot come to a private lesson is a request to cancel it. Other lessons are ignored. */
-export async function syncCancelRequest(
-  context: UnitContext,
-  lessonId: string,
-  isReported: boolean,
-): Promise<void> {
+/** Replaces a pending request to move the lesson. Ignores a group lesson, and one that has started. */
+export async function requestCancellation(context: UnitContext, lessonId: string): Promise<void> {
   const lesson = await findPrivateLesson(context, lessonId);
-  if (!lesson) return;
-  if (!isReported) {
-    const request = await findPendingCancellation(context, lessonId);
-    if (request) await withdrawRequest(context, request.id);
-  } else if (
-    !lesson.hasPendingRequest &&
-    toInstant(lesson.date, lesson.start, context.unit.timeZone) > context.now
-  ) {
-    await createRequest(context, lesson.classId, { kind: 'cancel', lessonId });
-  }
+  if (!lesson || toInstant(lesson.date, lesson.start, context.unit.timeZone) <= context.now) return;
+  if (await findPendingLessonRequest(context, lessonId, 'cancel')) return;
+  const moveRequest = await findPendingLessonRequest(context, lessonId, 'move');
+  if (moveRequest) await withdrawRequest(context, moveRequest.id);
+  await createRequest(context, lesson.classId, { kind: 'cancel', lessonId });
+}
+
+export async function withdrawCancellation(context: UnitContext, lessonId: string): Promise<void> {
+  const request = await findPendingLessonRequest(context, lessonId, 'cancel');
+  if (request) await withdrawRequest(context, request.id);
 }

@@ -1,0 +1,1 @@
+export { cancelAbsenceReport, submitAbsenceReport } from './service.js';
