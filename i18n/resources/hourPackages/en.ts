@@ -67,7 +67,7 @@ export const hourPackages = {
     done: 'Lesson booked',
     doneWeekly: 'Weekly lessons booked',
     chooseStudent: 'Choose the student',
-    emptyTitle: 'Nobody has hours left',
+    emptyTitle: 'Nobody has hours to book',
     emptyMessage: 'Private hours are sold from the student’s record.',
   },
   outcomes: {

@@ -69,7 +69,7 @@ export const hourPackages: typeof english = {
     done: 'Clase reservada',
     doneWeekly: 'Clases semanales reservadas',
     chooseStudent: 'Elige al alumno',
-    emptyTitle: 'Nadie tiene horas restantes',
+    emptyTitle: 'Nadie tiene horas por reservar',
     emptyMessage: 'Las horas particulares se venden en la ficha del alumno.',
   },
   outcomes: {

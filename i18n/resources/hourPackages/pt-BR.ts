@@ -69,7 +69,7 @@ export const hourPackages: typeof english = {
     done: 'Aula marcada',
     doneWeekly: 'Aulas semanais marcadas',
     chooseStudent: 'Escolha o aluno',
-    emptyTitle: 'Ninguém tem saldo de horas',
+    emptyTitle: 'Ninguém tem horas para marcar',
     emptyMessage: 'As horas particulares são vendidas na ficha do aluno.',
   },
   outcomes: {

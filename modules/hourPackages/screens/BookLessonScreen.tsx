@@ -106,7 +106,7 @@ function BookingLoader({ packageId }: { packageId: string }): ReactElement {
 
 function PackagePicker(): ReactElement {
   const { t } = useTranslation('hourPackages');
-  const packages = useApiList('/hour-packages', { query: { hasHoursLeft: 'true' } });
+  const packages = useApiList('/hour-packages', { query: { isBookable: 'true' } });
   return (
     <Screen title={t('actions.book')} subtitle={t('book.chooseStudent')} isModal>
       <PagedList

@@ -20,7 +20,7 @@ function NoticePeriodForm({ noticeHours }: { noticeHours: number }): ReactElemen
     onSubmit: useSaveSettings(),
   });
   return (
-    <FormScreen form={form} title={t('title')}>
+    <FormScreen needsConnection form={form} title={t('title')}>
       <TextField
         control={form.control}
         name="cancellationNoticeHours"

@@ -162,3 +162,29 @@ describe('updateHourPackage', () => {
     });
   });
 });
+
+describe('listHourPackages with isBookable', () => {
+  const listBookable = async (admin) =>
+    (await readBody(admin.get('/hour-packages').query({ isBookable: 'true' }))).items;
+
+  test.each([
+    [30, 1],
+    [60, 0],
+  ])('with %i of 60 minutes booked lists %i', async (minutes, packageCount) => {
+    const { admin, bookLesson } = await createPackageFixture(server, { minutes: 60 });
+    await bookLesson({ minutes });
+    expect(await listBookable(admin)).toHaveLength(packageCount);
+  });
+
+  test('omits an expired package', async () => {
+    const { admin } = await createPackageFixture(server, { expiresOn: '2027-03-10' });
+    server.adapters.clock.setTime('2027-03-11T12:00:00Z');
+    expect(await listBookable(admin)).toEqual([]);
+  });
+
+  test("omits an archived student's package", async () => {
+    const { admin, studentId } = await createPackageFixture(server);
+    await readBody(admin.post(`/people/${studentId}/archive`));
+    expect(await listBookable(admin)).toEqual([]);
+  });
+});

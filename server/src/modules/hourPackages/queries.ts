@@ -7,6 +7,7 @@ import { bookedMinutes, usedMinutes } from '../classes/index.js';
 import type { HourPackage, PackageQuery } from './schemas.js';
 
 const remainingMinutes = sql<number>`(hour_packages.minutes - hour_packages.settled_minutes - ${usedMinutes})`;
+const hasStudentLeft = sql<boolean>`(students.status = 'left' or students.archived_at is not null)`;
 
 /** The query is joined to `classes`, `students` and `teachers`. */
 export function selectVisiblePackages(context: UnitContext) {
@@ -36,6 +37,12 @@ export function findPackages(context: UnitContext, filter: PackageQuery) {
   if (filter.studentId) query = query.where('hourPackages.studentId', '=', filter.studentId);
   if (filter.teacherId) query = query.where('classes.teacherId', '=', filter.teacherId);
   if (filter.hasHoursLeft) query = query.where(remainingMinutes, '>', 0);
+  if (filter.isBookable) {
+    query = query
+      .where(remainingMinutes, '>', bookedMinutes)
+      .where(sql<boolean>`coalesce(hour_packages.expires_on >= ${context.today}, true)`)
+      .where(sql<boolean>`not ${hasStudentLeft}`);
+  }
   if (filter.cursor) query = query.where('hourPackages.sequence', '<', decodeSequenceCursor(filter.cursor));
   return query
     .orderBy('hourPackages.sequence', 'desc')
@@ -62,7 +69,7 @@ export function findPackage(context: UnitContext, id: string) {
       'classes.meetingUrl',
       'settings.cancellationNoticeHours',
       selectLatestInvoice(context).as('invoice'),
-      sql<boolean>`students.status = 'left' or students.archived_at is not null`.as('hasStudentLeft'),
+      hasStudentLeft.as('hasStudentLeft'),
       sql<number | null>`(
         select minutes from lessons where class_id = hour_packages.id order by date desc, start desc limit 1
       )`.as('lastLessonMinutes'),
@@ -122,8 +129,7 @@ export function findPackagesToRenew(context: UnitContext, limits: { minutes: num
   return selectPackageSummaries(context)
     .where('hourPackages.isRenewalRaised', '=', false)
     .where('hourPackages.settledMinutes', '=', 0)
-    .where('students.archivedAt', 'is', null)
-    .where('students.status', '<>', 'left')
+    .where(sql<boolean>`not ${hasStudentLeft}`)
     .where(
       sql<boolean>`not exists (
         select from hour_packages as later

@@ -69,6 +69,8 @@ export const packageQuerySchema = pageQuerySchema.extend({
   teacherId: idSchema.optional(),
   /** True lists only the packages with hours left. */
   hasHoursLeft: booleanQuerySchema.optional(),
+  /** True lists only the unexpired packages of current students that have free hours. */
+  isBookable: booleanQuerySchema.optional(),
 });
 export type PackageQuery = z.infer<typeof packageQuerySchema>;
 
