@@ -8,6 +8,7 @@ import { createTestLead } from '../factories/leads.js';
 import {
   cancelTestLesson,
   createNotifiedClass,
+  createTestAnnouncement,
   GUARDIAN_PHONE,
   listTestNotifications,
 } from '../factories/notifications.js';
@@ -106,6 +107,19 @@ describe('channel', () => {
   });
 });
 
+test("a cancellation's email leaves before that of an earlier announcement", async () => {
+  const { unit, admin, guardian, classId, cancelLessonAndRunJobs } = await createWhatsAppClass({
+    whatsappOptOut: true,
+  });
+  await createTestAnnouncement(admin, { classId, title: 'Open day' });
+  await dispatchCopies(server.createContext(), { unitId: unit.id });
+  await cancelLessonAndRunJobs();
+  expect(server.adapters.mailSender.getMessagesTo(guardian.user.email)).toMatchObject([
+    { subject: expect.stringContaining('Lesson cancelled') },
+    { subject: expect.stringContaining('Open day') },
+  ]);
+});
+
 describe('quiet hours', () => {
   test('a copy waits from 22:00 until 08:00', async () => {
     const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
@@ -115,6 +129,19 @@ describe('quiet hours', () => {
     server.adapters.clock.setTime(MONDAY_08_00);
     await server.runJobs();
     expect(countCopies().whatsApp).toBe(1);
+  });
+
+  test('an email whose retry falls at 22:00 waits until 08:00', async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass({ whatsappOptOut: true });
+    server.adapters.mailSender.isFailing = true;
+    await cancelLessonAndRunJobs();
+    server.adapters.mailSender.isFailing = false;
+    server.adapters.clock.setTime(SUNDAY_22_00);
+    await server.runJobs();
+    expect(countCopies().email).toBe(0);
+    server.adapters.clock.setTime(MONDAY_08_00);
+    await server.runJobs();
+    expect(countCopies().email).toBe(1);
   });
 
   test('a copy about a lesson at 07:30 does not wait', async () => {

@@ -20,6 +20,7 @@ function selectCopies(context: UnitContext) {
       'payerId',
       'leadId',
       'messageId',
+      'startsAt',
       ...contentColumns,
       isCurrent.as('isCurrent'),
     ])

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 import { createUnitContext } from '../../access/unitContext.js';
 import { runInTransaction, type Context, type UnitContext } from '../../context.js';
 import { getTranslator } from '../../i18n/translator.js';
-import { enqueueJob, enqueueJobs } from '../../jobs/defineJob.js';
+import { enqueueJob, enqueueJobs, type Job } from '../../jobs/defineJob.js';
 import { recordOutcome } from '../../jobs/recordOutcome.js';
 import type { Language } from '../../values/language.js';
 import { composeMail } from '../branding/index.js';
@@ -20,6 +20,7 @@ import {
 import {
   checkWhatsAppCopiesJob,
   dispatchCopiesJob,
+  sendAnnouncementMailJob,
   sendMailCopyJob,
   type MailCopyPayload,
   type WhatsAppCheckPayload,
@@ -84,10 +85,18 @@ async function queueWhatsAppCopies(
   return new Map(copies.map(({ id }, index) => [id, messages[index]?.id]));
 }
 
+function getMailJob({ kind }: Copy): Job<MailCopyPayload> {
+  return kind === 'announcement' ? sendAnnouncementMailJob : sendMailCopyJob;
+}
+
 /** A failed WhatsApp copy that an email replaces leaves the list of failures, or "Send all again" would repeat it. */
 async function queueMailCopies(context: UnitContext, copies: Copy[]): Promise<void> {
-  const payloads = copies.map(({ id }) => ({ unitId: context.unit.id, notificationId: id }));
-  await enqueueJobs(context, sendMailCopyJob, payloads);
+  for (const job of [sendMailCopyJob, sendAnnouncementMailJob]) {
+    const payloads = copies
+      .filter((copy) => getMailJob(copy) === job)
+      .map(({ id }) => ({ unitId: context.unit.id, notificationId: id }));
+    await enqueueJobs(context, job, payloads);
+  }
   await dismissMessages(
     context,
     copies.flatMap(({ messageId }) => messageId ?? []),
@@ -154,6 +163,11 @@ export async function sendMailCopy(
     await updateUnsentMail(context, notificationId, 'none');
     return;
   }
+  // A backlog or a retry can reach into the quiet hours.
+  const runAt = getQuietHoursEnd(context);
+  if (runAt && (!copy.startsAt || copy.startsAt > runAt))
+    return enqueueJob(context, getMailJob(copy), { unitId, notificationId }, { runAt });
+
   const language = copy.language ?? context.unit.language;
   const t = getTranslator(language, 'notifications', 'copy');
   const { subject, text } = renderMailCopy(toCopyContent(copy, language), { ...context.unit, language });

@@ -22,6 +22,9 @@ export const sendMailCopyJob: Job<MailCopyPayload> = {
   priority: BULK_PRIORITY,
 };
 
+/** The same job. A network's announcement must not delay the email about a cancelled lesson. */
+export const sendAnnouncementMailJob: Job<MailCopyPayload> = { ...sendMailCopyJob, priority: BULK_PRIORITY + 1 };
+
 export interface WhatsAppCheckPayload {
   unitId: string;
   notificationIds: string[];
