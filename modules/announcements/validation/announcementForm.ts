@@ -21,5 +21,4 @@ export const announcementFormSchema = z
     classId: audience === 'class' ? schoolClass?.id : undefined,
   }));
 
-export type AnnouncementFormValues = z.input<typeof announcementFormSchema>;
 export type AnnouncementInput = z.output<typeof announcementFormSchema>;

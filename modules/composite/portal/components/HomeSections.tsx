@@ -12,7 +12,7 @@ import { FamilyMakeUps } from '@/modules/absences';
 import { ScoreBadge } from '@/modules/grades';
 import { HomeworkRow } from '@/modules/homework';
 import { FamilyPackages } from '@/modules/hourPackages';
-import { ChangeNotice, NotificationRow } from '@/modules/notifications';
+import { NotificationRow } from '@/modules/notifications';
 import { useChildNames } from '../hooks/useChildNames';
 import type { PortalStudent } from '../hooks/usePortalStudent';
 import { ChildrenSection } from './ChildrenSection';
@@ -73,20 +73,14 @@ interface HomeSectionsProps {
 
 export function HomeSections({ home, students, balanceCard }: HomeSectionsProps): ReactElement {
   const { t } = useTranslation(['portal', 'common']);
-  const { changes, nextLesson, otherLessons, classes, latestNotifications } = home;
+  const { nextLesson, otherLessons, classes, latestNotifications } = home;
   const nextHomework = home.homework.filter(({ dueLesson }) => dueLesson && dueLesson.id === nextLesson?.id);
   const laterHomework = home.homework.filter((homework) => !nextHomework.includes(homework));
   return (
     <>
-      {changes.map((change) => (
-        <ChangeNotice key={change.id} notification={change} />
-      ))}
       <NextLessonCard lesson={nextLesson} homework={nextHomework} />
       {nextLesson && <JoinLessonButton lesson={nextLesson} />}
       {balanceCard}
-      {laterHomework.length > 0 && <UpcomingHomework items={laterHomework} />}
-      <FamilyPackages />
-      <FamilyMakeUps />
       {students.length > 1 ? (
         <ChildrenSection students={students} classes={classes} />
       ) : (
@@ -96,6 +90,9 @@ export function HomeSections({ home, students, balanceCard }: HomeSectionsProps)
           </Section>
         ))
       )}
+      {laterHomework.length > 0 && <UpcomingHomework items={laterHomework} />}
+      <FamilyPackages />
+      <FamilyMakeUps />
       {latestNotifications.length > 0 && (
         <Section
           title={t('home.latest')}

@@ -13,7 +13,7 @@ import { UnitLogo } from '@/modules/branding';
 import { ContractsToAccept } from '@/modules/documents';
 import { FamilySeatOffers } from '@/modules/enrolments';
 import { InboxButton } from '@/modules/inbox';
-import { NotificationsButton } from '@/modules/notifications';
+import { ChangeNotice, NotificationsButton } from '@/modules/notifications';
 import { BalanceCard } from '../components/BalanceCard';
 import { HomeSections } from '../components/HomeSections';
 import { useChildNames } from '../hooks/useChildNames';
@@ -59,6 +59,9 @@ export function PortalHomeScreen(): ReactElement {
             <EmptyState icon="people" title={t('noStudents.title')} message={t('noStudents.message')} />
           ) : (
             <>
+              {homeQuery.data?.changes.map((change) => (
+                <ChangeNotice key={change.id} notification={change} />
+              ))}
               <ContractsToAccept />
               <FamilySeatOffers />
               <QueryView query={homeQuery} skeleton={homeSkeleton}>

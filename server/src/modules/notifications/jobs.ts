@@ -23,7 +23,10 @@ export const sendMailCopyJob: Job<MailCopyPayload> = {
 };
 
 /** The same job. A network's announcement must not delay the email about a cancelled lesson. */
-export const sendAnnouncementMailJob: Job<MailCopyPayload> = { ...sendMailCopyJob, priority: BULK_PRIORITY + 1 };
+export const sendAnnouncementMailJob: Job<MailCopyPayload> = {
+  ...sendMailCopyJob,
+  priority: BULK_PRIORITY + 1,
+};
 
 export interface WhatsAppCheckPayload {
   unitId: string;
