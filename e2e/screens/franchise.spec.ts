@@ -1,5 +1,6 @@
 import { createEmptySchool, getPreviousMonth } from '../support/api';
 import { findButton, findText } from '../support/app';
+import { createClassroom } from '../support/createClassroom';
 import { defineScreens } from '../support/defineScreens';
 
 const lastMonth = getPreviousMonth();
@@ -9,6 +10,13 @@ function createUnitPath(unitName: string, buildPath: (unitId: string) => string)
 }
 
 const getRoyaltiesPath = createUnitPath('Campinas', (id) => `/units/${id}/royalties`);
+
+async function createUninvoicedSchool() {
+  const { admin, students, lessons } = await createClassroom();
+  const marks = [{ studentId: students[0].id, mark: 'present', updatedAt: new Date().toISOString() }];
+  await admin.put(`/lessons/${lessons[1].id}/attendance`, { marks });
+  return admin;
+}
 
 defineScreens([
   {
@@ -45,6 +53,7 @@ defineScreens([
     path: async (account) => `/units/${account.unitId}/royalty-statement?month=${lastMonth}`,
   },
   { name: 'scorecard', path: '/scorecard', hasEmptyState: true },
+  { name: 'scorecard-uninvoiced', createAccount: createUninvoicedSchool, path: '/scorecard' },
   {
     name: 'scorecard-history',
     path: '/scorecard',

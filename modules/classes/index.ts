@@ -22,7 +22,7 @@ export {
   classFormSchema,
   requireLessonMinutes,
   toClassFormValues,
-  toPriceFormValues,
+  toPriceFormValues, type PriceFormValues,
   type CourseReference,
   type ClassInput,
 } from './validation/classForm';

@@ -65,6 +65,7 @@ const linkByRecordType: Record<Schemas['NotificationRecordType'], RecordLink> = 
     tone: 'accent',
     getHref: ({ recordId }) => `/seat-holds/${recordId}`,
   },
+  student_move: { icon: 'business-outline', tone: 'info', getHref: getTranscriptHref },
 };
 
 /** A newer server can name a record that this version has no screen for. */

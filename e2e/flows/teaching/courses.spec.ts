@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { createEmptySchool, getSchoolDate, type Account } from '../../support/api';
+import { createEmptySchool, getSchoolDate, logInAsDemo, type Account } from '../../support/api';
 import { findButton, findField, findText, openApp } from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
 import { pickRecord } from '../../support/schoolForms';
 
 async function createPricedCourse(
@@ -69,4 +71,39 @@ test('renewal proposes the next course at its price', async ({ page }) => {
   await openApp(page, admin, `/classes/${id}/renew`);
   await expect(findButton(page, 'Course: German A2')).toBeAttached();
   await expect(findField(page, 'Whole course')).toHaveValue(/^1100/);
+});
+
+test('the franchisor publishes a course and corrects a unit’s price, and that unit copies it', async ({ page, browser }) => {
+  const admin = await createEmptySchool();
+  const franchisor = await logInAsDemo('franchisor');
+  const name = `Italian ${randomUUID().slice(0, 8)}`;
+  const { id } = await franchisor.post('/courses', { name, language: 'Italian', level: 'A1', hours: 4 });
+  await openApp(page, franchisor, `/courses/${id}`);
+  await findButton(page, 'Publish to all units').click();
+  await expect(findText(page, /have no price/)).toBeVisible();
+  const price = { billingMode: 'course', tuitionAmount: '777' };
+  await admin.post(`/courses/${id}/prices`, { startDate: getSchoolDate(-30), price });
+  await findButton(page, /777\.00/).click();
+  await findField(page, 'Whole course').fill('900');
+  await expect(findText(page, /777\.00 → .*900\.00/)).toBeVisible();
+  await findButton(page, 'Save').click();
+  await expect(findText(page, 'Saved in 1 unit')).toBeVisible();
+
+  const adminPage = await browser.newPage();
+  await openApp(adminPage, admin, `/courses/${id}`);
+  await findButton(adminPage, 'More actions').click();
+  await findButton(adminPage, /Make a copy/).click();
+  await findButton(adminPage, 'Create course').click();
+  await expect(findText(adminPage, 'Course created')).toBeVisible();
+  const { items } = await admin.get(`/courses?search=${encodeURIComponent(`${name} (copy)`)}`);
+  expect(items).toMatchObject([{ isOwn: true, currentPrice: { tuitionAmount: '900.00' } }]);
+});
+
+test('an existing class is given a course', async ({ page }) => {
+  const { admin, classId } = await createClassroom();
+  const course = await createPricedCourse(admin, 'German A1', '900');
+  await openApp(page, admin, `/classes/${classId}/edit`);
+  await pickRecord(page, 'Course', 'German A1');
+  await findButton(page, /^Save/).click();
+  await expect.poll(async () => (await admin.get(`/classes/${classId}`)).course?.id).toBe(course.id);
 });

@@ -1,4 +1,4 @@
-import { findButton, findField } from '../../support/app';
+import { findButton, findField, findText } from '../../support/app';
 import { defineScreens } from '../../support/defineScreens';
 import { findClassId } from '../../support/demoRecords';
 
@@ -12,6 +12,11 @@ function getCoursePath(name: string, suffix = '') {
 
 defineScreens([
   { name: 'courses-list', path: '/courses' },
+  {
+    name: 'courses-archived',
+    path: '/courses',
+    prepare: (page) => findText(page, 'Archived').click(),
+  },
   { name: 'courses-new', path: '/courses/new' },
   { name: 'courses-detail', path: getCoursePath('English B2') },
   { name: 'courses-detail-franchisor', role: 'franchisor', path: getCoursePath('English B1') },
@@ -35,6 +40,13 @@ defineScreens([
       await page.getByRole('checkbox', { name: /English Morning B2/ }).click();
     },
   },
+  {
+    name: 'courses-network-price',
+    role: 'franchisor',
+    path: getCoursePath('English B1', '/network-price'),
+    prepare: (page) => findField(page, 'Whole course').fill('2700'),
+  },
+  { name: 'courses-picker', path: '/classes/new', prepare: (page) => findButton(page, /^Course/).click() },
   {
     name: 'courses-new-class',
     path: async (account) => `/classes/new?courseId=${await findCourseId(account, 'English B1')}`,

@@ -99,4 +99,18 @@ export const courses = {
     classChanges: '{{previous}} → {{next}}',
     classKeeps: 'Unchanged: {{previous}}',
   },
+  network: {
+    title: 'Units’ prices',
+    units_one: '{{count}} unit',
+    units_other: '{{count}} units',
+    unpriced_one: '{{count}} unit has no price for this course.',
+    unpriced_other: '{{count}} units have no price for this course.',
+    otherPrices: 'These are the most common prices. Change price lists every unit.',
+    applyTo: 'Apply to',
+    classes_one: '{{count}} class',
+    classes_other: '{{count}} classes',
+    pricesKept: 'Enrolled students, open renewal offers, classes that start earlier and classes with their own price are unchanged.',
+    saved_one: 'Saved in {{count}} unit',
+    saved_other: 'Saved in {{count}} units',
+  },
 };

@@ -64,7 +64,7 @@ export const courses: typeof english = {
   actions: {
     copy: 'Hacer una copia',
     copyHint: 'Un curso aparte que puedes cambiar',
-    publish: 'Publicar en las unidades',
+    publish: 'Publicar en las sedes',
     unpublish: 'Dejar de publicar',
     archive: 'Archivar',
     restore: 'Restaurar',
@@ -76,7 +76,7 @@ export const courses: typeof english = {
   },
   done: {
     create: 'Curso creado',
-    publish: 'Todas las unidades ya pueden usar este curso',
+    publish: 'Todas las sedes ya pueden usar este curso',
     unpublish: 'El curso ya no está publicado',
     archive: 'Curso archivado',
     restore: 'Curso restaurado',
@@ -100,5 +100,19 @@ export const courses: typeof english = {
     enrolled_other: '{{count}} alumnos',
     classChanges: '{{previous}} → {{next}}',
     classKeeps: 'Sin cambio: {{previous}}',
+  },
+  network: {
+    title: 'Precios de las sedes',
+    units_one: '{{count}} sede',
+    units_other: '{{count}} sedes',
+    unpriced_one: '{{count}} sede no tiene precio para este curso.',
+    unpriced_other: '{{count}} sedes no tienen precio para este curso.',
+    otherPrices: 'Estos son los precios más comunes. Cambiar precio muestra todas las sedes.',
+    applyTo: 'Aplicar a',
+    classes_one: '{{count}} grupo',
+    classes_other: '{{count}} grupos',
+    pricesKept: 'Nada cambia para los alumnos matriculados, las ofertas de renovación abiertas, los grupos que empiezan antes ni los que tienen precio propio.',
+    saved_one: 'Guardado en {{count}} sede',
+    saved_other: 'Guardado en {{count}} sedes',
   },
 };

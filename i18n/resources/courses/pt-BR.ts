@@ -101,4 +101,18 @@ export const courses: typeof english = {
     classChanges: '{{previous}} → {{next}}',
     classKeeps: 'Sem mudança: {{previous}}',
   },
+  network: {
+    title: 'Preços das unidades',
+    units_one: '{{count}} unidade',
+    units_other: '{{count}} unidades',
+    unpriced_one: '{{count}} unidade não tem preço para este curso.',
+    unpriced_other: '{{count}} unidades não têm preço para este curso.',
+    otherPrices: 'Estes são os preços mais comuns. Alterar preço mostra todas as unidades.',
+    applyTo: 'Aplicar a',
+    classes_one: '{{count}} turma',
+    classes_other: '{{count}} turmas',
+    pricesKept: 'Nada muda para alunos matriculados, ofertas de renovação abertas, turmas que começam antes e turmas com preço próprio.',
+    saved_one: 'Salvo em {{count}} unidade',
+    saved_other: 'Salvo em {{count}} unidades',
+  },
 };

@@ -9,6 +9,8 @@ import { billingModes, type PriceFormValues } from '../validation/classForm';
 
 interface PriceFieldsProps<TValues extends FieldValues> extends Pick<FieldProps<TValues>, 'control'> {
   names: Record<keyof PriceFormValues, FieldPath<TValues>>;
+  /** Defaults to the active unit's. */
+  currency?: string;
 }
 
 export const priceFieldNames = {
@@ -20,6 +22,7 @@ export const priceFieldNames = {
 export function PriceFields<TValues extends FieldValues>({
   control,
   names,
+  currency,
 }: PriceFieldsProps<TValues>): ReactElement {
   const { t } = useTranslation('classes');
   const isMonthly = useWatch({ control, name: names.billingMode }) === 'monthly';
@@ -35,6 +38,7 @@ export function PriceFields<TValues extends FieldValues>({
         <MoneyField
           control={control}
           name={names.tuitionAmount}
+          currency={currency}
           label={t(isMonthly ? 'form.monthlyAmount' : 'form.tuitionAmount')}
           grows
         />

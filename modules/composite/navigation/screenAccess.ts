@@ -59,6 +59,7 @@ export const screenAccess: Record<ScreenName, ScreenAccess> = {
   'courses/new': { permission: 'courses.manage', scope: 'any', isModal: true },
   'courses/[id]/index': { permission: 'classes.manage', scope: 'any' },
   'courses/[id]/edit': { permission: 'courses.manage', scope: 'any', isModal: true },
+  'courses/[id]/network-price': { permission: 'courses.publish', scope: 'any', isModal: true },
   'courses/[id]/price': { permission: 'courses.manage', isModal: true },
   'classes/new': { permission: 'classes.manage', isModal: true },
   'classes/[id]/index': { permission: 'classes.read' },

@@ -4,12 +4,12 @@ import { useFormatter } from '@/common/format/useFormatter';
 
 type Price = Pick<Schemas['ClassSummary'], 'billingMode' | 'tuitionAmount'>;
 
-export function useFormatPrice(): (price: Price | null) => string {
+export function useFormatPrice(): (price: Price | null, currency?: string) => string {
   const { t } = useTranslation('courses');
   const { formatMoney } = useFormatter();
-  return (price) => {
+  return (price, currency) => {
     if (!price?.tuitionAmount) return t('price.none');
-    const amount = formatMoney(price.tuitionAmount);
+    const amount = formatMoney(price.tuitionAmount, { currency });
     return price.billingMode === 'monthly' ? t('price.monthly', { amount }) : amount;
   };
 }

@@ -17,7 +17,9 @@ import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { priceFieldNames, PriceFields, toPriceFormValues } from '@/modules/classes';
 import { PriceChangeEffect } from '../components/PriceChangeEffect';
-import { priceFormSchema } from '../validation/priceForm';
+import { createPriceFormSchema } from '../validation/priceForm';
+
+const priceFormSchema = createPriceFormSchema();
 
 interface CoursePriceFormProps {
   course: Schemas['Course'];

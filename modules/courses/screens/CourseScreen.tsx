@@ -12,6 +12,7 @@ import { CourseMenu } from '../components/CourseMenu';
 import { CourseOverview } from '../components/CourseOverview';
 import { CoursePrices } from '../components/CoursePrices';
 import { CourseSyllabus } from '../components/CourseSyllabus';
+import { NetworkPrices } from '../components/NetworkPrices';
 import { useCourseStatus } from '../hooks/useCourseStatus';
 
 function PublishButton({ course }: { course: Schemas['Course'] }): ReactElement {
@@ -27,7 +28,7 @@ function PublishButton({ course }: { course: Schemas['Course'] }): ReactElement 
   );
 }
 
-/** Prices and classes belong to a unit, so a franchisor sees them only inside one. */
+/** Outside a unit, a franchisor sees every unit's prices and no classes. */
 export function CourseScreen(): ReactElement {
   const { t } = useTranslation(['courses', 'classes']);
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -57,6 +58,7 @@ export function CourseScreen(): ReactElement {
             <CourseOverview course={loadedCourse} />
             {isInUnit && <CoursePrices course={loadedCourse} />}
             {isInUnit && <CourseClasses courseId={id} />}
+            {!isInUnit && loadedCourse.published && loadedCourse.isAvailable && <NetworkPrices courseId={id} />}
             <CourseSyllabus course={loadedCourse} />
           </>
         )}

@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
-import type { Context, RequestContext, UnitContext } from '../context.js';
+import { runInTransaction, type Context, type RequestContext, type UnitContext } from '../context.js';
 import { activeUnitColumns, type ActiveUnit } from '../database/activeUnit.js';
+import { lockUnits } from '../database/unitLock.js';
 import { NotFoundError } from '../errors/httpErrors.js';
 import { getUnitDate } from '../values/dates.js';
 
@@ -16,6 +17,19 @@ export async function createUnitContext(context: Context, unitId: string): Promi
     .where('id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError('unit', unitId));
   return toUnitContext(context, unit);
+}
+
+/** Runs `operation` in a new transaction that holds the lock of each unit. Locking in id order prevents deadlocks. */
+export async function runInUnitsTransaction<TContext extends UnitContext, TResult>(
+  context: TContext,
+  unitIds: string[],
+  operation: (context: TContext) => Promise<TResult>,
+): Promise<TResult> {
+  const [firstUnitId = context.unit.id, ...otherUnitIds] = unitIds.toSorted();
+  return runInTransaction(await createUnitContext(context, firstUnitId), async ({ database }) => {
+    await lockUnits(database, otherUnitIds);
+    return operation({ ...context, database });
+  });
 }
 
 /** One context per unit, for scheduled jobs. */

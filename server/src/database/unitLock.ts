@@ -15,8 +15,7 @@ function getLimiter(unitId: string): LimitFunction {
   return limiter;
 }
 
-/** A transaction that locks two units takes them in id order. */
-export function lockUnit(transaction: Database, unitId: string, mode: UnitLockMode): Promise<ActiveUnit> {
+function lockUnit(transaction: Database, unitId: string, mode: UnitLockMode): Promise<ActiveUnit> {
   return transaction
     .selectFrom(sql<ActiveUnit>`lock_unit(${unitId}, ${mode === 'shared'})`.as('units'))
     .select(activeUnitColumns)
@@ -35,4 +34,11 @@ export function runWithUnitLock<TResult>(
       .transaction()
       .execute(async (transaction) => operation(transaction, await lockUnit(transaction, unitId, mode))),
   );
+}
+
+/** Locks each unit exclusively, in the order of `unitIds`. */
+export async function lockUnits(transaction: Database, unitIds: string[]): Promise<void> {
+  await sql`
+    select from unnest(${unitIds}::uuid[]) as unit_ids (id), lock_unit(unit_ids.id, false)
+  `.execute(transaction);
 }

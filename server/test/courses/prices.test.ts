@@ -116,3 +116,8 @@ test('removing a price returns its classes to the earlier one', async () => {
   await raisePrice({ price: null });
   expect(await getClassPrice(id)).toBe('1200.00');
 });
+
+test('a price locks the unit’s currency', async () => {
+  const { unit, admin } = await createPriceFixture();
+  expect((await admin.patch(`/units/${unit.id}`, { currency: 'JPY' })).body.code).toBe('currency_locked');
+});

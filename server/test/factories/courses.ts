@@ -8,6 +8,11 @@ export function createTestCourse(user: TestUser, overrides = {}) {
   return readBody(user.post('/courses', { ...courseInput, ...overrides }));
 }
 
+export async function publishTestCourse(franchisor: TestUser) {
+  const { id } = await createTestCourse(franchisor);
+  return readBody(franchisor.patch(`/courses/${id}`, { published: true }));
+}
+
 export function createPriceChange(startDate: string, tuitionAmount: string) {
   return { startDate, price: { billingMode: 'course', tuitionAmount, installmentCount: 4 } };
 }

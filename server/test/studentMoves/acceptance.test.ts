@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createTestEnrolment, markTestLesson } from '../factories/classes.js';
+import { uploadTestFile } from '../factories/documents.js';
 import { createTestInvoice } from '../factories/finance.js';
 import { createScoredAssessment } from '../factories/grades.js';
 import { createTestHeldMaterial } from '../factories/inventory.js';
-import { createTestStudent } from '../factories/people.js';
+import { listTestNotifications } from '../factories/notifications.js';
+import { createTestStudent, testPhoto } from '../factories/people.js';
 import { addTestWaitingStudent, createFullClass, getHoldStatus } from '../factories/seatHolds.js';
 import { createMoveParties, moveTestStudent, requestTestMove } from '../factories/studentMoves.js';
 import { loginAsRole } from '../factories/users.js';
@@ -33,6 +35,14 @@ describe('the receiving unit', () => {
       status: 'active',
       notes: null,
     });
+  });
+
+  test('gets a photo that outlives the sender’s', async () => {
+    const { sender, receiver, student, moveStudent } = await setUpMove();
+    await readBody(uploadTestFile(sender, `/people/${student.id}/photo`, testPhoto));
+    const { id } = await moveStudent();
+    await readBody(sender.delete(`/people/${student.id}/photo`));
+    expect(await readBody(receiver.get(`/people/${id}/photo`).responseType('blob'))).toEqual(testPhoto.content);
   });
 
   test('gets no invoice', async () => {
@@ -172,4 +182,13 @@ describe('a guardian’s login', () => {
     await moveStudent();
     expect(await listAccounts()).toHaveLength(1);
   });
+});
+
+test('the family is notified of an accepted move', async () => {
+  const { student, moveStudent } = await setUpMove();
+  const guardian = await loginAsRole(server, student.unitId, 'guardian', { guardianId: student.guardianId });
+  await moveStudent();
+  expect(await listTestNotifications(guardian)).toMatchObject([
+    { kind: 'student_moved', title: expect.stringMatching(/^Ana.* moved to Santos$/) },
+  ]);
 });

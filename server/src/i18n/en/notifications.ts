@@ -162,6 +162,10 @@ export const notifications = {
       title: 'Seat no longer held',
       body: 'The seat that we were holding in {{className}} is no longer available. We are sorry for the change.',
     },
+    student_moved: {
+      title: '{{students}} moved to {{toUnitName}}',
+      body: '{{toUnitName}} accepted the move and has the profile and transcript. Earlier invoices and receipts stay with this school.',
+    },
     trial_cancelled: {
       title: 'Trial lesson cancelled',
       body: 'The lesson on {{date}} at {{start}}, booked as a trial for {{name}}, is cancelled. We will be in touch to find another day.',

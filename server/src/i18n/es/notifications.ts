@@ -165,6 +165,10 @@ export const notifications = {
       title: 'Reserva de plaza cancelada',
       body: 'La plaza que estaba reservada en {{className}} ya no está disponible. Lamentamos el cambio.',
     },
+    student_moved: {
+      title: 'Traslado de {{students}} a {{toUnitName}}',
+      body: '{{toUnitName}} aceptó el traslado y ya tiene la ficha y el historial. Las facturas y los recibos anteriores se quedan en esta escuela.',
+    },
     trial_cancelled: {
       title: 'Clase de prueba cancelada',
       body: 'La clase de prueba de {{name}} del {{date}} a las {{start}} se canceló. Nos pondremos en contacto para buscar otro día.',

@@ -165,6 +165,10 @@ export const notifications = {
       title: 'Reserva de vaga cancelada',
       body: 'A vaga que estava reservada em {{className}} não está mais disponível. Pedimos desculpas pela mudança.',
     },
+    student_moved: {
+      title: 'Transferência de {{students}} para {{toUnitName}}',
+      body: '{{toUnitName}} aceitou a transferência e já tem o cadastro e o histórico. As faturas e os recibos anteriores ficam nesta escola.',
+    },
     trial_cancelled: {
       title: 'Aula experimental cancelada',
       body: 'A aula experimental de {{name}} em {{date}}, às {{start}}, foi cancelada. Vamos entrar em contato para combinar outro dia.',

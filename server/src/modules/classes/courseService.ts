@@ -1,11 +1,11 @@
 import type { UnitContext } from '../../context.js';
 import { InvalidFieldError } from '../../errors/httpErrors.js';
+import { publishEvents } from '../../live/events.js';
 import { addCalendarDays } from '../../values/dates.js';
 import { findHolidaysInRange } from './holidays/holidayQueries.js';
-import { updateClassPrices, updateClassRow } from './queries.js';
+import { updateClassPrices, updateClassRow, type ClassPrice } from './queries.js';
 import { listOccurrences, MAX_CLASS_DAY_COUNT } from './schedule/schedule.js';
-import type { ClassSummary, Schedule } from './schemas.js';
-import { publishScheduleChanges } from './service.js';
+import type { Schedule } from './schemas.js';
 import { replacePlannedTopics } from './topicQueries.js';
 
 interface ClassCourse {
@@ -45,15 +45,11 @@ export async function setClassCourse(
   await replacePlannedTopics(context, classId, course?.topics ?? []);
 }
 
-export async function repriceClasses(
-  context: UnitContext,
-  classIds: string[],
-  {
-    billingMode,
-    tuitionAmount,
-    installmentCount,
-  }: Pick<ClassSummary, 'billingMode' | 'tuitionAmount' | 'installmentCount'>,
-): Promise<void> {
-  await updateClassPrices(context, classIds, { billingMode, tuitionAmount, installmentCount });
-  await publishScheduleChanges(context, classIds);
+/** The caller holds the lock of each class's unit. */
+export async function repriceClasses(context: UnitContext, prices: ClassPrice[]): Promise<void> {
+  await updateClassPrices(context, prices);
+  await publishEvents(
+    context,
+    prices.map(({ id, unitId }) => ({ type: 'schedule', unitId, classId: id })),
+  );
 }

@@ -26,7 +26,7 @@ export { classRoomName } from './rooms/roomQueries.js';
 export { calculateEndDate, repriceClasses, setClassCourse } from './courseService.js';
 export {
   findClass,
-  findCurrentCourseClasses,
+  findCurrentCourseClasses, type CourseClass,
   selectJoinableClasses,
   selectVisibleClasses,
 } from './queries.js';

@@ -7,7 +7,7 @@ import { matchSearch } from '../../database/search.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
 import { matchCurrentEnrolment } from './enrolmentStatus.js';
 import { classRoomName } from './rooms/roomQueries.js';
-import type { ClassQuery, ClassStatus } from './schemas.js';
+import type { ClassQuery, ClassStatus, ClassSummary } from './schemas.js';
 import { selectFreeSeatCount, selectHeldSeatCount, waitingCount } from './seatQueries.js';
 
 export function selectVisibleClasses(context: UnitContext) {
@@ -25,6 +25,11 @@ function selectClassStatus(today: string) {
     else 'running' end`;
 }
 
+function selectStudentCount(today: string) {
+  return sql<number>`(
+    select count(*)::int from enrolments where class_id = classes.id and ${matchCurrentEnrolment(today)})`;
+}
+
 function selectClassSummaries(context: UnitContext) {
   return selectVisibleClasses(context)
     .innerJoin('people as teachers', 'teachers.id', 'classes.teacherId')
@@ -33,9 +38,7 @@ function selectClassSummaries(context: UnitContext) {
       'teachers.fullName as teacherName',
       classRoomName.as('room'),
       selectClassStatus(context.today).as('status'),
-      sql<number>`(
-        select count(*)::int from enrolments where class_id = classes.id and ${matchCurrentEnrolment(context.today)}
-      )`.as('studentCount'),
+      selectStudentCount(context.today).as('studentCount'),
       selectFreeSeatCount(context).as('freeSeatCount'),
       selectHeldSeatCount(context).as('heldSeatCount'),
       waitingCount.as('waitingCount'),
@@ -69,16 +72,24 @@ export function findClasses(context: UnitContext, filter: ClassQuery) {
     .execute();
 }
 
-/** The course's classes that have not ended, by first day. */
-export function findCurrentCourseClasses(context: UnitContext, courseId: string) {
-  return selectClassSummaries(context)
-    .where('classes.courseId', '=', courseId)
-    .where('classes.closedAt', 'is', null)
-    .where('classes.endDate', '>=', context.today)
-    .orderBy('classes.startDate')
-    .orderBy('classes.searchName')
+/** The course's classes that have not ended, by first day. The caller checks that the actor may read `unitIds`. */
+export function findCurrentCourseClasses(context: UnitContext, courseId: string, unitIds: string[]) {
+  return context.database
+    .selectFrom('classes')
+    .select(['id', 'unitId', 'name', 'startDate', 'billingMode', 'tuitionAmount', 'installmentCount'])
+    .select([
+      selectStudentCount(context.today).as('studentCount'),
+      selectHeldSeatCount(context).as('heldSeatCount'),
+    ])
+    .where(sql<boolean>`unit_id = any(${unitIds}::uuid[])`)
+    .where('courseId', '=', courseId)
+    .where('closedAt', 'is', null)
+    .where('endDate', '>=', context.today)
+    .orderBy('startDate')
+    .orderBy('searchName')
     .execute();
 }
+export type CourseClass = Awaited<ReturnType<typeof findCurrentCourseClasses>>[number];
 
 export function findClass(context: UnitContext, id: string) {
   const countLessons = sql`select count(*)::int from lessons where class_id = classes.id`;
@@ -136,17 +147,17 @@ export async function updateClassRow(
     .execute();
 }
 
-export async function updateClassPrices(
-  { database, unit }: UnitContext,
-  ids: string[],
-  price: Pick<Updateable<Classes>, 'billingMode' | 'tuitionAmount' | 'installmentCount'>,
-) {
-  await database
-    .updateTable('classes')
-    .set(price)
-    .where('unitId', '=', unit.id)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .execute();
+export type ClassPrice = Pick<ClassSummary, 'id' | 'billingMode' | 'tuitionAmount' | 'installmentCount'> & {
+  unitId: string;
+};
+
+export async function updateClassPrices({ database }: UnitContext, prices: ClassPrice[]) {
+  await sql`
+    update classes
+    set (billing_mode, tuition_amount, installment_count) = ("billingMode", "tuitionAmount", "installmentCount")
+    from jsonb_to_recordset(${JSON.stringify(prices)}) as prices (
+      id uuid, "unitId" uuid, "billingMode" billing_mode, "tuitionAmount" numeric, "installmentCount" integer)
+    where classes.id = prices.id and classes.unit_id = prices."unitId"`.execute(database);
 }
 
 /** Makes the class end on its planned last day, or with its last uncancelled lesson when that is later. */

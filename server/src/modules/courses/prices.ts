@@ -1,6 +1,11 @@
 import Big from 'big.js';
+import { formatAmount } from '../../values/money.js';
 import type { ClassSummary } from '../classes/index.js';
 import type { CoursePrice } from './schemas.js';
+
+export function formatPrices(prices: CoursePrice[], currency: string): CoursePrice[] {
+  return prices.map((price) => ({ ...price, tuitionAmount: formatAmount(price.tuitionAmount, currency) }));
+}
 
 /** `prices` must be sorted by `startDate`. */
 export function findPriceOnDate(prices: CoursePrice[], date: string): CoursePrice | null {

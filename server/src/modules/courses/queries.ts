@@ -4,7 +4,8 @@ import type { UnitContext } from '../../context.js';
 import type { Courses } from '../../database/schema.generated.js';
 import { matchSearch } from '../../database/search.js';
 import { decodeCursor, nameSortKeySchema } from '../../http/pagination.js';
-import type { CoursePrice, CourseQuery } from './schemas.js';
+import { selectPrices } from './priceQueries.js';
+import type { CourseQuery } from './schemas.js';
 
 function matchAvailableCourse({ unit }: UnitContext) {
   return sql<boolean>`(courses.archived_at is null and (courses.unit_id = ${unit.id} or courses.published))`;
@@ -22,11 +23,7 @@ function selectVisibleCourses(context: UnitContext) {
       sql<number>`courses.total_minutes / 60::float8`.as('hours'),
       sql<boolean>`courses.unit_id = ${unit.id}`.as('isOwn'),
       matchAvailableCourse(context).as('isAvailable'),
-      sql<CoursePrice[]>`(
-        select coalesce(json_agg(prices order by start_date), '[]') from (
-          select start_date, billing_mode, tuition_amount::text, installment_count
-          from course_prices where unit_id = ${unit.id} and course_id = courses.id
-        ) as prices)`.as('prices'),
+      selectPrices(sql`${unit.id}`, sql`courses.id`).as('prices'),
     ])
     .where(
       sql<boolean>`(courses.unit_id = ${unit.id} or ${matchAvailableCourse(context)}
@@ -110,22 +107,5 @@ export async function replaceCourseBooks(
   await database
     .insertInto('courseBooks')
     .values(catalogueItemIds.map((catalogueItemId) => ({ catalogueItemId, courseId, unitId: unit.id })))
-    .execute();
-}
-
-export async function replaceCoursePrices(
-  { database, unit }: UnitContext,
-  courseId: string,
-  prices: CoursePrice[],
-) {
-  await database
-    .deleteFrom('coursePrices')
-    .where('unitId', '=', unit.id)
-    .where('courseId', '=', courseId)
-    .execute();
-  if (prices.length === 0) return;
-  await database
-    .insertInto('coursePrices')
-    .values(prices.map((price) => ({ ...price, courseId, unitId: unit.id })))
     .execute();
 }

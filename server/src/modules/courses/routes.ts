@@ -1,6 +1,7 @@
 import { defineRoute, KILOBYTE } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { planCourseClass } from './classService.js';
+import { changeNetworkPrice, getNetworkPrices, previewNetworkPrice } from './networkPriceService.js';
 import { changeCoursePrice, planPriceChange } from './priceService.js';
 import {
   classPlanInputSchema,
@@ -9,6 +10,10 @@ import {
   courseSchema,
   courseSummarySchema,
   createCourseSchema,
+  networkPriceChangeSchema,
+  networkPricePreviewInputSchema,
+  networkPricePreviewSchema,
+  networkPricesSchema,
   priceChangePreviewSchema,
   priceChangeSchema,
   updateCourseSchema,
@@ -74,6 +79,34 @@ export const courseRoutes = [
     body: priceChangeSchema,
     response: courseSchema,
     handler: (context, { params, body }) => changeCoursePrice(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'getNetworkCoursePrices',
+    method: 'get',
+    path: '/courses/{id}/network-prices',
+    permission: 'courses.publish',
+    response: networkPricesSchema,
+    handler: (context, { params }) => getNetworkPrices(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewNetworkCoursePrice',
+    method: 'post',
+    path: '/courses/{id}/network-price-preview',
+    permission: 'courses.publish',
+    body: networkPricePreviewInputSchema,
+    response: networkPricePreviewSchema,
+    transaction: false,
+    handler: (context, { params, body }) => previewNetworkPrice(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'changeNetworkCoursePrice',
+    method: 'post',
+    path: '/courses/{id}/network-prices',
+    permission: 'courses.publish',
+    body: networkPriceChangeSchema,
+    response: networkPricesSchema,
+    transaction: false,
+    handler: (context, { params, body }) => changeNetworkPrice(context, params.id, body),
   }),
   defineRoute({
     operationId: 'planCourseClass',

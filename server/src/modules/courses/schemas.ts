@@ -11,6 +11,7 @@ import {
 import { billingModeSchema, classSummarySchema, createClassSchema } from '../classes/index.js';
 import { createAssessmentSchema } from '../grades/index.js';
 import { MAX_CLASS_BOOK_COUNT } from '../orders/index.js';
+import { currencySchema } from '../units/index.js';
 
 const MAX_LESSON_NUMBER = 300;
 
@@ -148,7 +149,42 @@ export const priceChangePreviewSchema = z
     ),
   })
   .meta({ id: 'PriceChangePreview' });
-export type PriceChangePreview = z.infer<typeof priceChangePreviewSchema>;
+
+export const networkPricesSchema = z
+  .object({
+    /** The currency of the most schools is first. */
+    currencies: z.array(z.string()),
+    /** The schools' current and future prices. The one that the most schools have is first. */
+    prices: z.array(z.object({ currency: z.string(), price: coursePriceSchema, unitCount: z.number() })),
+    unpricedUnitCount: z.number(),
+  })
+  .meta({ id: 'NetworkCoursePrices' });
+export type NetworkPrices = z.infer<typeof networkPricesSchema>;
+
+export const networkPricePreviewInputSchema = priceChangeSchema
+  .omit({ classIds: true })
+  .extend({ currency: currencySchema });
+export type NetworkPricePreviewInput = z.infer<typeof networkPricePreviewInputSchema>;
+
+export const networkPriceChangeSchema = networkPricePreviewInputSchema.extend({
+  /** The schools of the preview that take the change. */
+  unitIds: z.array(idSchema).min(1).max(1000),
+});
+export type NetworkPriceChangeInput = z.infer<typeof networkPriceChangeSchema>;
+
+export const networkPricePreviewSchema = z
+  .object({
+    /** The schools in the currency, grouped by their amounts before and after. The largest group is first. */
+    groups: z.array(
+      priceChangePreviewSchema.omit({ classes: true }).extend({
+        units: z.array(z.object({ id: z.string(), name: z.string() })),
+        /** The preselected classes of those schools, which take `newPrice`. */
+        classCount: z.number(),
+      }),
+    ),
+  })
+  .meta({ id: 'NetworkPricePreview' });
+export type NetworkPricePreview = z.infer<typeof networkPricePreviewSchema>;
 
 export const classPlanInputSchema = createClassSchema
   .pick({ startDate: true, slots: true })

@@ -2,17 +2,16 @@ import { assertPermission } from '../../access/roles.js';
 import type { UnitContext } from '../../context.js';
 import { ConflictError, ForbiddenError, InvalidFieldError, NotFoundError } from '../../errors/httpErrors.js';
 import { toPage, type Page } from '../../http/pagination.js';
-import { formatAmount } from '../../values/money.js';
 import { recordActivity, type Activity } from '../activity/index.js';
 import { getCatalogueItems } from '../orders/index.js';
 import { listCourseActions } from './actions.js';
-import { findPriceOnDate } from './prices.js';
+import { insertCoursePrices } from './priceQueries.js';
+import { findPriceOnDate, formatPrices } from './prices.js';
 import {
   findCourse,
   findCourses,
   insertCourse,
   replaceCourseBooks,
-  replaceCoursePrices,
   updateCourseRow,
 } from './queries.js';
 import {
@@ -31,10 +30,7 @@ function toPriceFields(
   { unit, today }: UnitContext,
   storedPrices: CoursePrice[],
 ): Pick<Course, 'prices' | 'currentPrice'> {
-  const prices = storedPrices.map((price) => ({
-    ...price,
-    tuitionAmount: formatAmount(price.tuitionAmount, unit.currency),
-  }));
+  const prices = formatPrices(storedPrices, unit.currency);
   return { prices, currentPrice: findPriceOnDate(prices, today) };
 }
 
@@ -103,7 +99,7 @@ export async function createCourse(context: UnitContext, input: CreateCourseInpu
     assessments: JSON.stringify(assessments),
   });
   await setCourseBooks(context, id, catalogueItemIds);
-  await replaceCoursePrices(context, id, prices);
+  await insertCoursePrices(context, id, prices.map((price) => ({ ...price, unitId: context.unit.id })));
   return recordCourseChange(context, 'course_created', id);
 }
 

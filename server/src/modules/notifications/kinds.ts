@@ -76,6 +76,7 @@ export const kindSchema = z
     'schedule_changed',
     'seat_held',
     'seat_withdrawn',
+    'student_moved',
     'substitute',
     'trial_cancelled',
     'trial_moved',
@@ -124,6 +125,7 @@ export const topicByKind: Record<NotificationKind, Topic | null> = {
   schedule_changed: 'schedule',
   seat_held: 'seats',
   seat_withdrawn: 'seats',
+  student_moved: null,
   substitute: 'substitute',
   trial_cancelled: 'trial',
   trial_moved: 'trial',
@@ -147,6 +149,7 @@ export const recordTypeSchema = z
     'payment_notice',
     'receipt',
     'seat_hold',
+    'student_move',
   ])
   .meta({ id: 'NotificationRecordType' });
 export type RecordType = z.infer<typeof recordTypeSchema>;

@@ -18,6 +18,7 @@ const moneyTables: (keyof DB)[] = [
   'bankLines',
   'creditTransactions',
   'royaltyTerms',
+  'coursePrices',
   'orders',
   'titles',
 ];

@@ -36,12 +36,14 @@ export const unitSchema = unitBaseSchema
   .meta({ id: 'Unit' });
 export type Unit = z.infer<typeof unitSchema>;
 
+export const currencySchema = z
+  .string()
+  .toUpperCase()
+  .refine((currency) => currencies.has(currency), 'must be an ISO 4217 code, such as BRL');
+
 export const createUnitSchema = z.object({
   name: createTextSchema(120),
-  currency: z
-    .string()
-    .toUpperCase()
-    .refine((currency) => currencies.has(currency), 'must be an ISO 4217 code, such as BRL'),
+  currency: currencySchema,
   timeZone: z
     .string()
     .max(64)

@@ -1,9 +1,9 @@
-import { createUnitContext } from '../../access/unitContext.js';
-import { runInTransaction, type RequestContext } from '../../context.js';
-import { lockUnit } from '../../database/unitLock.js';
+import { createUnitContext, runInUnitsTransaction } from '../../access/unitContext.js';
+import type { RequestContext } from '../../context.js';
 import { recordActivity } from '../../modules/activity/index.js';
 import { getFile } from '../../modules/files/index.js';
 import { carryTranscript } from '../../modules/grades/index.js';
+import { createNotifications } from '../../modules/notifications/index.js';
 import {
   addStudentGuardian,
   createGuardian,
@@ -83,6 +83,16 @@ async function applyMove(context: RequestContext, id: string, existingStudentId?
   await carryTranscript(senderContext, student.id, { unitId: move.toUnitId, studentId: toStudentId });
 
   await updateMove(context, id, { status: 'accepted', toStudentId });
+  // The sending unit notifies, because it is the one that the family has open in the app.
+  await createNotifications(senderContext, [
+    {
+      kind: 'student_moved',
+      eventKey: `student_moved:${id}`,
+      audience: { studentIds: [student.id] },
+      parameters: { toUnitName: move.toUnitName },
+      record: { type: 'student_move', id },
+    },
+  ]);
   await recordMoveActivity(senderContext, 'student_moved_out', move);
   await recordActivity(receiverContext, {
     type: 'student_moved_in',
@@ -93,17 +103,14 @@ async function applyMove(context: RequestContext, id: string, existingStudentId?
   });
 }
 
-/** Writes in both units. It takes their locks in id order, so that opposite moves cannot deadlock. */
 export async function acceptMove(
   context: RequestContext,
   id: string,
   existingStudentId?: string,
 ): Promise<StudentMoveDetail> {
   const { unitId, toUnitId } = await getMoveRow(context, id);
-  const [firstUnitId, secondUnitId] = unitId < toUnitId ? [unitId, toUnitId] : [toUnitId, unitId];
-  await runInTransaction(await createUnitContext(context, firstUnitId), async ({ database }) => {
-    await lockUnit(database, secondUnitId, 'exclusive');
-    await applyMove({ ...context, database }, id, existingStudentId);
-  });
+  await runInUnitsTransaction(context, [unitId, toUnitId], (lockedContext) =>
+    applyMove(lockedContext, id, existingStudentId),
+  );
   return getMove(context, id);
 }

@@ -1,10 +1,14 @@
-import { courseInput, createPriceChange, createTestCourse } from '../../factories/courses.js';
+import { courseInput, createPriceChange, createTestCourse, publishTestCourse } from '../../factories/courses.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const priceChange = createPriceChange('2027-04-01', '1200.00');
 
 async function requestCourse({ admin }, body?: object) {
   return { params: { id: (await createTestCourse(admin)).id }, body };
+}
+
+async function requestPublishedCourse({ franchisor }, body?: object) {
+  return { params: { id: (await publishTestCourse(franchisor)).id }, body };
 }
 
 export const accessCases: AccessCases = {
@@ -22,6 +26,10 @@ export const accessCases: AccessCases = {
   updateCourse: (owners) => requestCourse(owners, { hours: 40 }),
   previewCoursePrice: (owners) => requestCourse(owners, priceChange),
   changeCoursePrice: (owners) => requestCourse(owners, priceChange),
+  getNetworkCoursePrices: (owners) => requestPublishedCourse(owners),
+  previewNetworkCoursePrice: (owners) => requestPublishedCourse(owners, { ...priceChange, currency: 'BRL' }),
+  changeNetworkCoursePrice: (owners) =>
+    requestPublishedCourse(owners, { ...priceChange, currency: 'BRL', unitIds: [owners.unit.id] }),
   planCourseClass: (owners) =>
     requestCourse(owners, { startDate: '2027-04-05', slots: [{ weekday: 1, start: '18:00', minutes: 90 }] }),
 };

@@ -1,0 +1,1 @@
+export { NetworkPriceScreen as default } from '@/modules/courses/screens/NetworkPriceScreen';
