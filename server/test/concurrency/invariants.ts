@@ -46,6 +46,15 @@ const violationQueries = {
   'a pay statement differs from its expense': sql`
     select unit_id from statements
     where kind = 'pay' and total <> coalesce((select amount from expenses where statement_id = statements.id), 0)`,
+  'a royalty statement differs from its debit': sql`
+    select unit_id from statements
+    where kind = 'royalty' and total <> coalesce((select -amount from credit_transactions where statement_id = statements.id), 0)`,
+  'a royalty statement has another minimum than its terms': sql`
+    select unit_id from statement_lines join royalty_terms using (unit_id)
+    where type = 'minimum' and start_month = to_char(date, 'YYYY-MM') and quantity <> minimum_amount`,
+  'a credit balance differs from its ledger': sql`
+    select id as unit_id from units
+    where credit_balance <> (select coalesce(sum(amount), 0) from credit_transactions where unit_id = units.id)`,
   'a copy is withdrawn twice': sql`
     select unit_id from material_transactions group by unit_id, material_id
     having count(*) filter (where type = 'withdraw') > count(*) filter (where type = 'return') + 1`,

@@ -4,7 +4,7 @@ import { reportPayment } from '../../src/modules/checkout/notices/noticeService.
 import { queueUnitReminders } from '../../src/modules/reminders/scheduleService.js';
 import { createOfxFile, createTestStatement } from '../factories/bankStatements.js';
 import { createClassInput, createTestClass, createTestEnrolment } from '../factories/classes.js';
-import { createPriceChange, createTestCourse } from '../factories/courses.js';
+import { createPriceChange, createTestCourse, publishTestCourse } from '../factories/courses.js';
 import { createTestDocument, createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
 import { postTestBooking, sellTestPackage } from '../factories/hourPackages.js';
@@ -12,10 +12,11 @@ import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
 import { getUpcomingTestLesson } from '../factories/trials.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
+import { setTestTerms, TEST_TERMS } from '../factories/royalties.js';
 import { createFullClass, createTestRenewalOffer } from '../factories/seatHolds.js';
 import { addTestExtra } from '../factories/teacherPay.js';
 import { requestTestMove } from '../factories/studentMoves.js';
-import { createTestSchool } from '../factories/users.js';
+import { createTestSchool, createTestUnit, loginAsRole } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { TERM, type FixtureName } from './raceFixture.js';
 
@@ -63,6 +64,17 @@ async function prepareClosedClass({ admin, studentId, teacherId }) {
 async function prepareMove({ server, unitId, admin, studentId }) {
   const { unit, admin: receiver } = await createTestSchool(server, { parentUnitId: unitId });
   return { receiver, move: await requestTestMove(admin, studentId, unit.id) };
+}
+
+async function loginAsFranchisor({ server }) {
+  const headOffice = await createTestUnit(server, { name: 'Head office' });
+  return loginAsRole(server, headOffice.id, 'franchisor');
+}
+
+async function prepareRoyaltyTerms(fixture) {
+  const franchisor = await loginAsFranchisor(fixture);
+  await setTestTerms(franchisor, fixture.unitId, { startMonth: '2027-02', minimumAmount: '600' });
+  return franchisor;
 }
 
 /** To race a new kind of write against the others, add its entry. */
@@ -232,6 +244,21 @@ export const operations = {
       return course;
     },
   ),
+  changeNetworkPrice: defineOperation(
+    ['enrolled'],
+    ({ unitId }, { franchisor, course }) =>
+      franchisor.post(`/courses/${course.id}/network-prices`, {
+        ...createPriceChange('2020-01-01', '777.00'),
+        currency: 'BRL',
+        unitIds: [unitId],
+      }),
+    async (fixture) => {
+      const franchisor = await loginAsFranchisor(fixture);
+      const course = await publishTestCourse(franchisor);
+      await readBody(fixture.admin.patch(`/classes/${fixture.emptyClassId}`, { courseId: course.id }));
+      return { franchisor, course };
+    },
+  ),
   renewClass: defineOperation(
     ['enrolled'],
     ({ admin, classId, studentId }, input) =>
@@ -338,6 +365,22 @@ export const operations = {
     ['enrolled'],
     ({ admin, teacherId }) => admin.post('/pay-statements', { teacherId, month: '2027-03' }),
     ({ admin, teacherId }) => addTestExtra(admin, teacherId, { month: '2027-03' }),
+  ),
+
+  issueRoyaltyStatement: defineOperation(
+    ['enrolled'],
+    ({ unitId }, franchisor) => franchisor.post('/royalty-statements', { unitId, month: '2027-02' }),
+    prepareRoyaltyTerms,
+  ),
+  changeRoyaltyTerms: defineOperation(
+    ['enrolled'],
+    ({ unitId }, franchisor) =>
+      franchisor.put(`/units/${unitId}/royalty-terms`, {
+        ...TEST_TERMS,
+        startMonth: '2027-02',
+        minimumAmount: '900',
+      }),
+    prepareRoyaltyTerms,
   ),
 
   editTitle: defineOperation(['enrolled'], ({ admin, materialIds }) =>
