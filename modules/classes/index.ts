@@ -22,7 +22,8 @@ export {
   classFormSchema,
   requireLessonMinutes,
   toClassFormValues,
-  toPriceFormValues, type PriceFormValues,
+  toPriceFormValues,
+  type PriceFormValues,
   type CourseReference,
   type ClassInput,
 } from './validation/classForm';

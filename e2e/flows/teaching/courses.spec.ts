@@ -73,7 +73,10 @@ test('renewal proposes the next course at its price', async ({ page }) => {
   await expect(findField(page, 'Whole course')).toHaveValue(/^1100/);
 });
 
-test('the franchisor publishes a course and corrects a unit’s price, and that unit copies it', async ({ page, browser }) => {
+test('the franchisor publishes a course and corrects a unit’s price, and that unit copies it', async ({
+  page,
+  browser,
+}) => {
   const admin = await createEmptySchool();
   const franchisor = await logInAsDemo('franchisor');
   const name = `Italian ${randomUUID().slice(0, 8)}`;

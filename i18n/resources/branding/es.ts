@@ -5,7 +5,7 @@ export const branding: typeof english = {
   about: 'Aplicación y privacidad',
   logo: {
     hint: 'Tu logotipo aparece en la aplicación, en los correos y en cada PDF. Una imagen cuadrada se ve mejor.',
-    inherited: 'Este es el logotipo de la red. Elige otro para usarlo en esta unidad.',
+    inherited: 'Este es el logotipo de la red. Elige otro para usarlo en esta sede.',
     fromPhotos: 'Desde fotos',
     fromFiles: 'Desde archivos',
     remove: 'Quitar logotipo',

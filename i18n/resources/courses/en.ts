@@ -109,7 +109,8 @@ export const courses = {
     applyTo: 'Apply to',
     classes_one: '{{count}} class',
     classes_other: '{{count}} classes',
-    pricesKept: 'Enrolled students, open renewal offers, classes that start earlier and classes with their own price are unchanged.',
+    pricesKept:
+      'Enrolled students, open renewal offers, classes that start earlier and classes with their own price are unchanged.',
     saved_one: 'Saved in {{count}} unit',
     saved_other: 'Saved in {{count}} units',
   },

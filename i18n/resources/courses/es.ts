@@ -111,7 +111,8 @@ export const courses: typeof english = {
     applyTo: 'Aplicar a',
     classes_one: '{{count}} grupo',
     classes_other: '{{count}} grupos',
-    pricesKept: 'Nada cambia para los alumnos matriculados, las ofertas de renovación abiertas, los grupos que empiezan antes ni los que tienen precio propio.',
+    pricesKept:
+      'Nada cambia para los alumnos matriculados, las ofertas de renovación abiertas, los grupos que empiezan antes ni los que tienen precio propio.',
     saved_one: 'Guardado en {{count}} sede',
     saved_other: 'Guardado en {{count}} sedes',
   },

@@ -111,7 +111,8 @@ export const courses: typeof english = {
     applyTo: 'Aplicar a',
     classes_one: '{{count}} turma',
     classes_other: '{{count}} turmas',
-    pricesKept: 'Nada muda para alunos matriculados, ofertas de renovação abertas, turmas que começam antes e turmas com preço próprio.',
+    pricesKept:
+      'Nada muda para alunos matriculados, ofertas de renovação abertas, turmas que começam antes e turmas com preço próprio.',
     saved_one: 'Salvo em {{count}} unidade',
     saved_other: 'Salvo em {{count}} unidades',
   },

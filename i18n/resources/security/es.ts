@@ -66,7 +66,7 @@ export const security: typeof english = {
   },
   policy: {
     unitTitle: 'Personal de esta escuela',
-    networkTitle: 'Personal de todas las unidades',
+    networkTitle: 'Personal de todas las sedes',
     required: 'Obligatoria',
     inherited: 'Exigida por la franquicia',
     optional: 'Opcional',

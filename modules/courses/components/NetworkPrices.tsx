@@ -50,7 +50,9 @@ export function NetworkPrices({ courseId }: { courseId: string }): ReactElement 
           <>
             {prices.length > 0 && <RowGroup>{prices.slice(0, MAX_ROW_COUNT).map(renderPrice)}</RowGroup>}
             {prices.length > MAX_ROW_COUNT && <Notice message={t('network.otherPrices')} />}
-            {unpricedUnitCount > 0 && <Notice message={t('network.unpriced', { count: unpricedUnitCount })} />}
+            {unpricedUnitCount > 0 && (
+              <Notice message={t('network.unpriced', { count: unpricedUnitCount })} />
+            )}
           </>
         )}
       </QueryView>

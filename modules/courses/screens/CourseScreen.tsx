@@ -58,7 +58,9 @@ export function CourseScreen(): ReactElement {
             <CourseOverview course={loadedCourse} />
             {isInUnit && <CoursePrices course={loadedCourse} />}
             {isInUnit && <CourseClasses courseId={id} />}
-            {!isInUnit && loadedCourse.published && loadedCourse.isAvailable && <NetworkPrices courseId={id} />}
+            {!isInUnit && loadedCourse.published && loadedCourse.isAvailable && (
+              <NetworkPrices courseId={id} />
+            )}
             <CourseSyllabus course={loadedCourse} />
           </>
         )}

@@ -90,7 +90,9 @@ function NetworkPriceForm({ courseId, network, editedRow }: NetworkPriceFormProp
         />
       )}
       {!editedRow && <DateField control={form.control} name="startDate" label={t('price.startDate')} />}
-      {!values.isRemoved && <PriceFields control={form.control} names={priceFieldNames} currency={currency} />}
+      {!values.isRemoved && (
+        <PriceFields control={form.control} names={priceFieldNames} currency={currency} />
+      )}
       {editedRow && <SwitchField control={form.control} name="isRemoved" label={t('price.remove')} />}
       {change && (
         <QueryView query={preview.query} skeleton={['card']}>

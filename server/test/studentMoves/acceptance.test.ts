@@ -42,7 +42,9 @@ describe('the receiving unit', () => {
     await readBody(uploadTestFile(sender, `/people/${student.id}/photo`, testPhoto));
     const { id } = await moveStudent();
     await readBody(sender.delete(`/people/${student.id}/photo`));
-    expect(await readBody(receiver.get(`/people/${id}/photo`).responseType('blob'))).toEqual(testPhoto.content);
+    expect(await readBody(receiver.get(`/people/${id}/photo`).responseType('blob'))).toEqual(
+      testPhoto.content,
+    );
   });
 
   test('gets no invoice', async () => {

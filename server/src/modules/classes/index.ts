@@ -26,7 +26,8 @@ export { classRoomName } from './rooms/roomQueries.js';
 export { calculateEndDate, repriceClasses, setClassCourse } from './courseService.js';
 export {
   findClass,
-  findCurrentCourseClasses, type CourseClass,
+  findCurrentCourseClasses,
+  type CourseClass,
   selectJoinableClasses,
   selectVisibleClasses,
 } from './queries.js';

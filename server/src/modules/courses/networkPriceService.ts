@@ -67,7 +67,9 @@ async function planSchoolPriceChanges(
   input: NetworkPricePreviewInput,
 ): Promise<SchoolPricePlan[]> {
   const change = parsePriceChange(input, input.currency);
-  const schools = (await listSchools(context, courseId)).filter(({ currency }) => currency === input.currency);
+  const schools = (await listSchools(context, courseId)).filter(
+    ({ currency }) => currency === input.currency,
+  );
   const unitIds = schools.map((school) => school.id);
   const classes = await findCurrentCourseClasses(context, courseId, unitIds);
   const classesByUnitId = groupBy(classes, (row) => row.unitId);
@@ -86,7 +88,9 @@ export async function previewNetworkPrice(
   await getPublishedCourse(context, courseId);
   const plans = await planSchoolPriceChanges(context, courseId, input);
   // A removal concerns only the schools with a price that starts on that day.
-  const changedPlans = plans.filter((plan) => input.price || plan.previousPrice?.startDate === input.startDate);
+  const changedPlans = plans.filter(
+    (plan) => input.price || plan.previousPrice?.startDate === input.startDate,
+  );
   const groups = groupByValue(changedPlans, ({ previousPrice, newPrice }) =>
     [previousPrice, newPrice].map((price) => [price?.billingMode, price?.tuitionAmount]),
   );

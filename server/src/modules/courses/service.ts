@@ -7,13 +7,7 @@ import { getCatalogueItems } from '../orders/index.js';
 import { listCourseActions } from './actions.js';
 import { insertCoursePrices } from './priceQueries.js';
 import { findPriceOnDate, formatPrices } from './prices.js';
-import {
-  findCourse,
-  findCourses,
-  insertCourse,
-  replaceCourseBooks,
-  updateCourseRow,
-} from './queries.js';
+import { findCourse, findCourses, insertCourse, replaceCourseBooks, updateCourseRow } from './queries.js';
 import {
   courseAssessmentsSchema,
   type Course,
@@ -99,7 +93,11 @@ export async function createCourse(context: UnitContext, input: CreateCourseInpu
     assessments: JSON.stringify(assessments),
   });
   await setCourseBooks(context, id, catalogueItemIds);
-  await insertCoursePrices(context, id, prices.map((price) => ({ ...price, unitId: context.unit.id })));
+  await insertCoursePrices(
+    context,
+    id,
+    prices.map((price) => ({ ...price, unitId: context.unit.id })),
+  );
   return recordCourseChange(context, 'course_created', id);
 }
 

@@ -1,4 +1,9 @@
-import { courseInput, createPriceChange, createTestCourse, publishTestCourse } from '../../factories/courses.js';
+import {
+  courseInput,
+  createPriceChange,
+  createTestCourse,
+  publishTestCourse,
+} from '../../factories/courses.js';
 import type { AccessCases } from '../accessFixture.js';
 
 const priceChange = createPriceChange('2027-04-01', '1200.00');
