@@ -107,6 +107,7 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
         ) : null}
       </RowGroup>
       {lesson.isPrivate ? <PrivateLessonLinks lesson={lesson} /> : <LessonAbsences lessonId={lesson.id} />}
+      <HomeworkSection filter={{ lessonId: lesson.id }} />
     </>
   );
 }
