@@ -20,6 +20,7 @@ test('the libraries add only the documented Android permissions', () => {
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.CAMERA',
     'android.permission.INTERNET',
+    'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.VIBRATE',
   ]);
 });

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { NativeWebContent } from './NativeWebContent';
 import { clearWebSession, createStorageResetScript } from './nativeWebSession';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-file-system', () => require('@/test/fakeFileSystem'));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 

@@ -1,6 +1,7 @@
-import CookieManager from '@preeternal/react-native-cookie-manager';
+import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
+import { clearCookies } from './nativeCookies';
 
 const SESSION_FILE_NAME = 'web-session';
 const SESSION_STORAGE_KEY = 'cognate-web-session';
@@ -22,5 +23,5 @@ export function createStorageResetScript(): string {
 export async function clearWebSession(): Promise<void> {
   const file = new File(Paths.document, SESSION_FILE_NAME);
   if (file.exists) file.delete();
-  await CookieManager.clearAllStores();
+  if (!isRunningInExpoGo()) await clearCookies();
 }
