@@ -22,7 +22,7 @@ export {
 } from './lessons/privateLessonQueries.js';
 export { raiseReassignmentTasks } from './lessons/reassignmentService.js';
 export { matchCurrentEnrolment, matchElapsedEnrolment, selectEnrolmentStatus } from './enrolmentStatus.js';
-export { classRoomName } from './rooms/roomQueries.js';
+export { classRoomName, lessonRoomId } from './rooms/roomQueries.js';
 export { calculateEndDate, repriceClasses, setClassCourse } from './courseService.js';
 export {
   findClass,

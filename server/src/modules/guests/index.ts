@@ -10,6 +10,7 @@ export { assertFreeGuestSeat, assertGuestSeat, isLessonBookable, listGuestLesson
 export { findLessonMakeUps, selectMakeUpGuests, type MakeUpGuest } from './makeUpQueries.js';
 export {
   deleteGuestRow,
+  guestCount,
   insertGuest,
   isCurrentGuest,
   selectGuests,

@@ -6,14 +6,13 @@ import { decodeCursor } from '../../http/pagination.js';
 import { dateSchema, idSchema, timeSchema } from '../../http/schemas.js';
 import { addCalendarDays } from '../../values/dates.js';
 import { matchUpcomingLesson, selectFreeSeatCount } from '../classes/index.js';
-import { isCurrentGuest } from './queries.js';
+import { guestCount } from './queries.js';
 import type { GuestLessonQuery } from './schemas.js';
 
 const OFFERED_DAY_COUNT = 60;
 const sortKeySchema = z.tuple([dateSchema, timeSchema, idSchema]);
 
-const guestSeatCount = sql<number>`(class_seats.free_seat_count - (
-  select count(*)::int from lesson_guests where lesson_id = lessons.id and ${isCurrentGuest}))`;
+const guestSeatCount = sql<number>`(class_seats.free_seat_count - ${guestCount})`;
 
 /** The lessons of open classes. A class's free seats are counted once, and not for each of its lessons. */
 function selectLessonSeats(context: UnitContext, classId?: string) {

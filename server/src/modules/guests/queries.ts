@@ -12,6 +12,10 @@ export const isCurrentGuest = sql<boolean>`(lesson_guests.mark is not null or no
     lesson_guests.student_id, (select student_id from lead_learners where id = lesson_guests.learner_id))
 ) and (lesson_guests.student_id is null or exists (select from current_make_ups where id = lesson_guests.id)))`;
 
+/** For a row of `lessons`. */
+export const guestCount = sql<number>`(
+  select count(*)::int from lesson_guests where lesson_id = lessons.id and ${isCurrentGuest})`;
+
 /** For a row of `lesson_guests` and its row of `lessons`, which is null when the lesson was deleted. */
 export function selectGuestStart({ unit }: UnitContext) {
   return sql<Date>`coalesce(

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
+import { createMakeUpSchool } from '../factories/makeUps.js';
+import { cancelTestLesson } from '../factories/notifications.js';
 import { createTestTeacher } from '../factories/people.js';
 import { createTestSchool } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
@@ -21,6 +23,15 @@ test("counts the students enrolled by the lesson's date", async () => {
   await createTestEnrolment(admin, { classId });
   await createTestEnrolment(admin, { classId, startDate: '2027-04-01' });
   expect((await getTimetable()).lessons).toMatchObject([{ roomId, start: '18:00', studentCount: 1 }]);
+});
+
+test('stops counting a guest whose make-up has lapsed', async () => {
+  const { admin, bookMakeUp, missedLessonId } = await createMakeUpSchool(server);
+  const listLessons = async () => (await readBody(admin.get('/timetable?date=2027-03-16'))).lessons;
+  await readBody(bookMakeUp(admin));
+  expect(await listLessons()).toMatchObject([{ guestCount: 1 }]);
+  await cancelTestLesson(admin, missedLessonId);
+  expect(await listLessons()).toMatchObject([{ guestCount: 0 }]);
 });
 
 test('places a lesson in its own room', async () => {

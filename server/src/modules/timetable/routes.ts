@@ -1,6 +1,6 @@
-import { defineRoute } from '../../../http/defineRoute.js';
-import { timetableQuerySchema, timetableSchema } from './timetableSchemas.js';
-import { getTimetable } from './timetableService.js';
+import { defineRoute } from '../../http/defineRoute.js';
+import { timetableQuerySchema, timetableSchema } from './schemas.js';
+import { getTimetable } from './service.js';
 
 export const timetableRoutes = [
   defineRoute({

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import type { UnitContext } from '../../../context.js';
-import { selectLessonDetails } from '../lessons/lessonQueries.js';
-import { lessonRoomId } from '../rooms/roomQueries.js';
+import type { UnitContext } from '../../context.js';
+import { lessonRoomId, selectLessonDetails } from '../classes/index.js';
+import { guestCount } from '../guests/index.js';
 
 /** By name, with "Room 2" before "Room 10". */
 export function findActiveRooms({ database, unit }: UnitContext) {
@@ -35,7 +35,7 @@ export function findDayLessons(context: UnitContext, date: string) {
       sql<number>`(
         select count(distinct student_id)::int from enrolments
         where class_id = lessons.class_id and is_in_class(enrolments, lessons.date))`.as('studentCount'),
-      sql<number>`(select count(*)::int from lesson_guests where lesson_id = lessons.id)`.as('guestCount'),
+      guestCount.as('guestCount'),
     ])
     .where('lessons.date', '=', date)
     .where('lessons.status', '<>', 'cancelled')

@@ -1,7 +1,7 @@
-import type { UnitContext } from '../../../context.js';
-import { toLesson } from '../lessons/lessonService.js';
-import { findActiveRooms, findAssignableTeachers, findDayLessons } from './timetableQueries.js';
-import type { Timetable } from './timetableSchemas.js';
+import type { UnitContext } from '../../context.js';
+import { toLesson } from '../classes/index.js';
+import { findActiveRooms, findAssignableTeachers, findDayLessons } from './queries.js';
+import type { Timetable } from './schemas.js';
 
 export async function getTimetable(context: UnitContext, date: string): Promise<Timetable> {
   const [rooms, teachers, rows] = await Promise.all([

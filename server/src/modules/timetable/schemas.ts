@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { dateSchema } from '../../../http/schemas.js';
-import { lessonSchema } from '../lessons/lessonSchemas.js';
+import { dateSchema } from '../../http/schemas.js';
+import { lessonSchema } from '../classes/index.js';
 
 const resourceSchema = z.object({ id: z.string(), name: z.string() });
 
