@@ -3,7 +3,7 @@ import { processUnitMakeUps } from '../../src/modules/absences/index.js';
 import { saveTestMarks } from '../factories/attendance.js';
 import { createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { createTestLead } from '../factories/leads.js';
-import { createHostClass, createMakeUpSchool } from '../factories/makeUps.js';
+import { createHostClass, createMakeUpSchool, reportTestAbsence } from '../factories/makeUps.js';
 import { cancelTestLesson, listNotificationKinds } from '../factories/notifications.js';
 import { saveTestGuestMark } from '../factories/trials.js';
 import { readBody } from '../support/testClient.js';
@@ -67,6 +67,16 @@ describe('a family', () => {
     const { id: classId } = await createHostClass(admin, otherCourse);
     await createTestEnrolment(admin, { classId, studentId });
     expect((await bookMakeUp(guardian)).body.code).toBe('make_up_not_offered');
+  });
+
+  test("cannot book a lesson at the time of the student's other make-up", async () => {
+    const { admin, guardian, studentId, classId } = await createBookedMakeUp();
+    const { id: missedLessonId } = await getTestLesson(admin, classId, '2027-03-17');
+    await readBody(reportTestAbsence(guardian, studentId, missedLessonId));
+    const { id: parallelClassId } = await createHostClass(admin);
+    const { id: lessonId } = await getTestLesson(admin, parallelClassId, '2027-03-16');
+    const response = await guardian.post(`/lessons/${lessonId}/guests`, { studentId, missedLessonId });
+    expect(response.body.code).toBe('make_up_not_offered');
   });
 
   test('cannot book a full lesson', async () => {

@@ -16,7 +16,7 @@ function matchBeforeLeaving({ studentId, lessonId }: AbsenceRow) {
   return sql<boolean>`can_make_up(${studentId}, ${lessonId}, lessons.date)`;
 }
 
-/** Of the same course or an equivalent class, before the expiry, and when the student has no other lesson. */
+/** Of the same course or an equivalent class, before the expiry, and when the student has no other lesson or make-up. */
 function matchOpenToFamily({ unit }: UnitContext, { studentId, classId, makeUpExpiresOn }: AbsenceRow) {
   return sql<boolean>`(lessons.date <= coalesce(${makeUpExpiresOn}::date, 'infinity')
     and lessons.class_id = any(array(
@@ -27,7 +27,10 @@ function matchOpenToFamily({ unit }: UnitContext, { studentId, classId, makeUpEx
     and not exists (
       select from enrolments join lessons as own using (class_id)
       where student_id = ${studentId} and own.status <> 'cancelled'
-        and ${matchOverlap('own', 'lessons')} and is_in_class(enrolments, own.date)))`;
+        and ${matchOverlap('own', 'lessons')} and is_in_class(enrolments, own.date))
+    and not exists (
+      select from current_make_ups join lessons as booked on booked.id = current_make_ups.lesson_id
+      where student_id = ${studentId} and booked.status <> 'cancelled' and ${matchOverlap('booked', 'lessons')}))`;
 }
 
 export function matchHostLesson(context: UnitContext, absence: AbsenceRow, isAnyClass: boolean) {
