@@ -32,6 +32,10 @@ const violationQueries = {
   'a lesson is scheduled on a holiday': sql`
     select unit_id from lessons join holidays using (unit_id)
     where status = 'scheduled' and date between start_date and end_date`,
+  'an archived room has a scheduled lesson': sql`
+    select lessons.unit_id from lessons join classes on classes.id = class_id
+    join rooms on rooms.id = coalesce(lessons.room_id, classes.room_id)
+    where is_archived and lessons.status = 'scheduled' and date > '2027-03-10'`,
   'an amount in JPY has decimals': sql`
     select unit_id from (select unit_id, amount from installments union select unit_id, amount from expenses
       union select unit_id, amount from receipts union select unit_id, tuition_amount from classes) as amounts

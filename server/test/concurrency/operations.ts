@@ -7,6 +7,7 @@ import { createClassInput, createTestClass, createTestEnrolment } from '../facto
 import { createPriceChange, createTestCourse, publishTestCourse } from '../factories/courses.js';
 import { createTestDocument, createTestTemplate, uploadTestFile } from '../factories/documents.js';
 import { createTestAssessment, saveTestScores } from '../factories/grades.js';
+import { setTestHomework } from '../factories/homework.js';
 import { postTestBooking, sellTestPackage } from '../factories/hourPackages.js';
 import { postMaterialTransaction } from '../factories/inventory.js';
 import { createTestLead } from '../factories/leads.js';
@@ -75,6 +76,14 @@ async function prepareRoyaltyTerms(fixture) {
   const franchisor = await loginAsFranchisor(fixture);
   await setTestTerms(franchisor, fixture.unitId, { startMonth: '2027-02', minimumAmount: '600' });
   return franchisor;
+}
+
+const prepareHomework = ({ admin, lessonId }) => setTestHomework(admin, lessonId);
+
+/** Creates the room, or finds the one that the other operation of the pair has prepared. */
+async function prepareRoom({ admin }, name = 'Blue') {
+  await admin.post('/rooms', { name });
+  return (await readBody(admin.get('/rooms'))).items.find((room) => room.name === name);
 }
 
 /** To race a new kind of write against the others, add its entry. */
@@ -391,6 +400,30 @@ export const operations = {
   ),
   setHomework: defineOperation(['enrolled'], ({ admin, lessonId }) =>
     admin.put(`/lessons/${lessonId}/attendance`, { homework: { text: 'Page 42' } }),
+  ),
+  reviewHomework: defineOperation(
+    ['enrolled'],
+    ({ admin, studentId }, { id }) =>
+      admin.put(`/homework/${id}/students/${studentId}/review`, { isDone: true, comment: 'Good' }),
+    prepareHomework,
+  ),
+  deleteHomework: defineOperation(
+    ['enrolled'],
+    ({ admin }, { id }) => admin.delete(`/homework/${id}`),
+    prepareHomework,
+  ),
+  assignRoom: defineOperation(['enrolled'], ({ admin, classId }) =>
+    admin.patch(`/classes/${classId}`, { room: 'Blue' }),
+  ),
+  archiveRoom: defineOperation(
+    ['enrolled'],
+    ({ admin }, { id }) => admin.patch(`/rooms/${id}`, { isArchived: true }),
+    prepareRoom,
+  ),
+  mergeRoom: defineOperation(
+    ['enrolled'],
+    ({ admin }, [kept, duplicate]) => admin.post(`/rooms/${kept.id}/merge`, { duplicateId: duplicate.id }),
+    async (fixture) => [await prepareRoom(fixture, 'Green'), await prepareRoom(fixture)],
   ),
   bookTrial: defineOperation(
     ['enrolled'],
