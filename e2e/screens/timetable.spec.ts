@@ -35,6 +35,14 @@ defineScreens([
       await findButton(page, 'Add lesson').waitFor();
     },
   },
+  {
+    name: 'timetable-new-class',
+    path: roomGridPath,
+    prepare: async (page) => {
+      await selectGap(page);
+      await findButton(page, /^New class.*Every week/).click();
+    },
+  },
   { name: 'rooms', path: '/rooms', hasEmptyState: true },
   { name: 'rooms-actions', path: '/rooms', prepare: (page) => findButton(page, /^Room 1/).click() },
   { name: 'family-agenda', role: 'guardian', path: '/agenda' },

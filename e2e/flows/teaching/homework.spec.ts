@@ -9,8 +9,24 @@ import {
   openOtherDevice,
   reconnectApi,
 } from '../../support/app';
+import { countTaps } from '../../support/countTaps';
 import { createHomework } from '../../support/createHomework';
 import { createBlankPdf, pickFile } from '../../support/files';
+
+test("the last lesson's note takes one tap, and attendance with one absence three", async ({ page }) => {
+  const { teacher } = await createHomework();
+  await openApp(page, teacher);
+  const getTapCount = await countTaps(page);
+
+  await findButton(page, /Today|In progress/).click();
+  await expect(findText(page, 'Stopped at exercise 3')).toBeInViewport();
+  expect(await getTapCount()).toBe(1);
+  await page.getByRole('radio', { name: 'Bruno Carvalho: Absent' }).click();
+  await findButton(page, 'Mark 2 present and save').click();
+
+  await expect(findButton(page, /(Today|In progress).*synced/i)).toBeVisible();
+  expect(await getTapCount()).toBe(3);
+});
 
 test("a teacher's whole lesson works offline, survives a restart and syncs once", async ({ page }) => {
   const { admin, teacher, student, lesson } = await createHomework();

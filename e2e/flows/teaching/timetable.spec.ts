@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createAccount } from '../../support/api';
-import { findButton, findText, openApp, pressConfirmationButton } from '../../support/app';
+import { findButton, findField, findText, openApp, pressConfirmationButton } from '../../support/app';
 import { createClassroom } from '../../support/createClassroom';
 
 test("four taps book an extra lesson in a room's gap", async ({ page }) => {
@@ -18,6 +18,26 @@ test("four taps book an extra lesson in a room's gap", async ({ page }) => {
   await findButton(page, 'Add lesson').click();
 
   await expect(findButton(page, /^English.B1.*18:00–19:00.*Blue/)).toBeVisible();
+});
+
+test('a room is renamed, and merged into another', async ({ page }) => {
+  const { admin, classId } = await createClassroom();
+  await admin.patch(`/classes/${classId}`, { room: 'Blue' });
+  await admin.post('/rooms', { name: 'Gren' });
+  await openApp(page, admin, '/rooms');
+
+  await findButton(page, /^Gren/).click();
+  await findButton(page, 'Rename').click();
+  await findField(page, 'Name').fill('Green');
+  await findButton(page, 'Save').click();
+  await findButton(page, /^Green/).waitFor();
+  await findButton(page, /^Blue/).click();
+  await findButton(page, /^Merge into/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Green' }).click();
+  await pressConfirmationButton(page, 'Merge');
+
+  await expect(findButton(page, /^Blue/)).toBeHidden();
+  expect((await admin.get(`/classes/${classId}`)).room).toBe('Green');
 });
 
 test("a room's title follows its column when the grid scrolls sideways", async ({ page }) => {

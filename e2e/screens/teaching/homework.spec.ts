@@ -1,4 +1,5 @@
 import { findButton } from '../../support/app';
+import { createClassroom } from '../../support/createClassroom';
 import { createHomework } from '../../support/createHomework';
 import { defineScreens } from '../../support/defineScreens';
 
@@ -59,6 +60,11 @@ defineScreens([
   },
   { name: 'class-student', role: 'teacher', path: getStudentPath },
   { name: 'class-materials', role: 'teacher', path: getMaterialsPath },
+  {
+    name: 'class-materials-none',
+    createAccount: async () => (await createClassroom()).teacher,
+    path: async (teacher) => `/classes/${(await teacher.get('/classes')).items[0].id}?tab=materials`,
+  },
   {
     name: 'class-materials-link',
     role: 'teacher',
