@@ -31,6 +31,12 @@ test('a student reports an absence and books its make-up', async ({ page }) => {
   const { items: hostLessons } = await admin.get(`/classes/${hostClassId}/lessons`);
   const { guests } = await admin.get(`/lessons/${hostLessons[0].id}/attendance`);
   expect(guests).toMatchObject([{ kind: 'make_up', fullName: 'Ana Ribeiro' }]);
+
+  await page.goto('/agenda');
+  await expect(findButton(page, /Not.coming/)).toBeVisible();
+  await findButton(page, /Evening.\(make-up\)/).click();
+  await findButton(page, /See or cancel the booking/).click();
+  await expect(findButton(page, 'Cancel booking')).toBeVisible();
 });
 
 test('the levels that a teacher records reach the student', async ({ page, browser }) => {

@@ -45,6 +45,8 @@ export const absences = {
   makeUps: {
     hint: 'A make-up counts as attendance',
     missedLesson: 'For {{className}} on {{date}}',
+    manage: 'See or cancel the booking',
+    notEarned: 'Ask the school if you’d like to make it up.',
     validUntil: 'Valid until {{date}}',
     expiredOn: 'It was valid until {{date}}',
     emptyTitle: 'Nothing to make up',

@@ -49,6 +49,8 @@ export const absences: typeof english = {
   makeUps: {
     hint: 'Recuperar cuenta como asistencia',
     missedLesson: 'Por {{className}} del {{date}}',
+    manage: 'Ver o cancelar la reserva',
+    notEarned: 'Para recuperarla, hay que consultar con la escuela.',
     validUntil: 'Válida hasta el {{date}}',
     expiredOn: 'Era válida hasta el {{date}}',
     emptyTitle: 'Nada que recuperar',

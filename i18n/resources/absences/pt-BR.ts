@@ -47,6 +47,8 @@ export const absences: typeof english = {
   makeUps: {
     hint: 'A reposição conta como presença',
     missedLesson: 'Pela aula de {{className}} em {{date}}',
+    manage: 'Ver ou cancelar o agendamento',
+    notEarned: 'Para repor a aula, fale com a escola.',
     validUntil: 'Válida até {{date}}',
     expiredOn: 'Era válida até {{date}}',
     emptyTitle: 'Nada para repor',

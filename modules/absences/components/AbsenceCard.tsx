@@ -43,6 +43,7 @@ export function AbsenceCard({ absence }: { absence: Schemas['Absence'] }): React
     makeUp && joinDetails(makeUp.className, makeUp.teacherName),
     !makeUp && makeUpExpiresOn && t(expiryKey, { date: formatDate(makeUpExpiresOn) }),
     t('makeUps.missedLesson', { className: absence.className, date: formatDate(absence.date) }),
+    makeUpStatus === 'not_earned' && allowedActions.length === 0 && t('makeUps.notEarned'),
   ];
 
   return (

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
-import { createMakeUpSchool } from '../factories/makeUps.js';
+import { createMakeUpSchool, reportTestAbsence } from '../factories/makeUps.js';
 import { createTestFamily, createTestStudent } from '../factories/people.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -89,4 +89,12 @@ test("a lesson's new room notifies the family", async () => {
   expect((await readBody(mother.get('/notifications'))).items).toMatchObject([
     { kind: 'room_changed', text: expect.stringContaining('Blue') },
   ]);
+});
+
+test("a lesson has the family's reported absences, and no classmate's", async () => {
+  const { admin, guardian, studentId, classId, missedLessonId } = await createMakeUpSchool(server);
+  const classmate = await createTestEnrolment(admin, { classId });
+  await readBody(reportTestAbsence(admin, classmate.studentId, missedLessonId));
+  const { items } = await readBody(guardian.get('/portal/lessons').query({ lessonId: missedLessonId }));
+  expect(items[0].absentStudentIds).toEqual([studentId]);
 });

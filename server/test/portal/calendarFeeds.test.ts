@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { createPackageFixture } from '../factories/hourPackages.js';
+import { createMakeUpSchool } from '../factories/makeUps.js';
 import { addTestGuardian, createTestStudent, createTestTeacher } from '../factories/people.js';
 import { TEST_PASSWORD } from '../factories/security.js';
 import { createTestSchool, loginAsRole, type TestUser } from '../factories/users.js';
@@ -186,4 +187,11 @@ describe('access', () => {
     await readBody(admin.delete(`/people/${studentId}/guardians/${guardianId}`));
     expect(await feed.listEvents()).toEqual([]);
   });
+});
+
+test("a family's feed labels a make-up", async () => {
+  const { guardian, hostLessonId, bookMakeUp } = await createMakeUpSchool(server);
+  await readBody(bookMakeUp(guardian));
+  const { findEvent } = await subscribe(guardian);
+  expect((await findEvent(hostLessonId)).summary).toBe('Bruno · English B1 (make-up)');
 });

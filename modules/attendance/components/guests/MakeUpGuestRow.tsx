@@ -21,7 +21,7 @@ export function MakeUpGuestRow({
   });
 
   return (
-    <Column gap="xs" style={styles.guest}>
+    <Column gap="sm" style={styles.guest}>
       <GuestHeading {...markProps} caption={caption} />
       {careNote ? <Notice icon="medkit-outline" message={careNote} /> : null}
       {allowedActions.includes('cancel') && (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/common/api/types';
 import { joinDetails } from '@/common/format/text';
 import { LessonRow } from '@/modules/classes';
@@ -13,12 +14,19 @@ export function FamilyLessonRow({
   lesson: Schemas['FamilyLesson'];
   layout: 'date' | 'time';
 }): ReactElement {
-  const childNames = useChildNames()(lesson.studentIds);
+  const { t } = useTranslation('absences');
+  const getChildNames = useChildNames();
+  const { studentIds, absentStudentIds, holidayName, status } = lesson;
+  const hasAbsence = status === 'scheduled' && absentStudentIds.length > 0;
+  const absenceRemark = joinDetails(
+    absentStudentIds.length < studentIds.length && getChildNames(absentStudentIds),
+    t('lessons.reported'),
+  );
   return (
     <LessonRow
       lesson={lesson}
-      title={joinDetails(childNames, getLessonName(lesson))}
-      remark={lesson.holidayName}
+      title={joinDetails(getChildNames(studentIds), getLessonName(lesson))}
+      remark={hasAbsence ? absenceRemark : holidayName}
       layout={layout}
       onPress={() => router.push(`/my-lessons/${lesson.id}`)}
     />

@@ -25,6 +25,12 @@ function LessonFact({ icon, text }: { icon: IconName; text: string }): ReactElem
   );
 }
 
+/** A private lesson or a make-up is cancelled, and any other lesson takes an absence report. */
+function getAbsencePath({ id, classId, isPrivate, isMakeUp, studentIds }: Schemas['FamilyLesson']): string {
+  if (isPrivate) return `/hour-packages/${classId}?cancelLessonId=${id}`;
+  return isMakeUp && studentIds.length === 1 ? '/absences?view=makeUps' : `/absences?lessonId=${id}`;
+}
+
 interface NextLessonCardProps {
   lesson: Schemas['FamilyLesson'] | null;
   /** Due at the lesson. */
@@ -63,13 +69,7 @@ export function NextLessonCard({ lesson, homework }: NextLessonCardProps): React
         <BrandCardLink
           icon="person-remove-outline"
           label={t('absences:cantCome')}
-          onPress={() =>
-            router.push(
-              lesson.isPrivate
-                ? `/hour-packages/${lesson.classId}?cancelLessonId=${lesson.id}`
-                : `/absences?lessonId=${lesson.id}`,
-            )
-          }
+          onPress={() => router.push(getAbsencePath(lesson))}
         />
       )}
     </BrandCard>

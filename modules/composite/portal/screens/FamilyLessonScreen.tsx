@@ -46,7 +46,7 @@ function PrivateLessonLinks({ lesson }: { lesson: Schemas['FamilyLesson'] }): Re
 }
 
 function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
-  const { t } = useTranslation(['portal', 'attendance']);
+  const { t } = useTranslation(['portal', 'attendance', 'absences']);
   const { formatRelativeDate } = useFormatter();
   const { unit } = useSession();
   const childNames = useChildNames()(lesson.studentIds);
@@ -105,6 +105,15 @@ function LessonDetails({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactEl
             lineCount={6}
           />
         ) : null}
+        {lesson.isMakeUp && (
+          <ListRow
+            leading={<IconTile icon="swap-horizontal-outline" tone="info" />}
+            title={t('absences:views.makeUps')}
+            subtitle={t('absences:makeUps.manage')}
+            lineCount={2}
+            onPress={() => router.push('/absences?view=makeUps')}
+          />
+        )}
       </RowGroup>
       {lesson.isPrivate ? <PrivateLessonLinks lesson={lesson} /> : <LessonAbsences lessonId={lesson.id} />}
       <HomeworkSection filter={{ lessonId: lesson.id }} />

@@ -1,5 +1,6 @@
 export const calendarFeeds = {
   cancelled: 'Cancelada: {{title}}',
+  makeUp: '{{name}} (recuperación)',
   privateLesson: 'Clase particular',
   teacher: 'Docente: {{teacherName}}',
 };

@@ -1,5 +1,6 @@
 export const calendarFeeds = {
   cancelled: 'Cancelada: {{title}}',
+  makeUp: '{{name}} (reposição)',
   privateLesson: 'Aula particular',
   teacher: 'Professor(a): {{teacherName}}',
 };

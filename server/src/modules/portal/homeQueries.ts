@@ -36,6 +36,13 @@ export function selectFamilyStudentIds(context: UnitContext) {
     where lesson_id = lessons.id and ${matchStudentScope(context, 'currentMakeUps.studentId')})`;
 }
 
+/** For a row of `lessons`: one of the actor's students attends it as a make-up. */
+export function matchFamilyMakeUp(context: UnitContext) {
+  return sql<boolean>`exists (
+    select from current_make_ups
+    where lesson_id = lessons.id and ${matchStudentScope(context, 'currentMakeUps.studentId')})`;
+}
+
 export function findFamilyLessons(context: UnitContext, filter: FamilyLessonQuery) {
   const { lessonId, studentId, period, cursor } = filter;
   const order = period === 'past' ? 'desc' : 'asc';
@@ -43,10 +50,11 @@ export function findFamilyLessons(context: UnitContext, filter: FamilyLessonQuer
   let query = selectLessonDetails(context).select([
     studentIds.as('studentIds'),
     sql<string | null>`(select name from holidays where id = lessons.holiday_id)`.as('holidayName'),
-    sql<boolean>`exists (
-      select from current_make_ups
-      where lesson_id = lessons.id and ${matchStudentScope(context, 'currentMakeUps.studentId')})`.as(
-      'isMakeUp',
+    matchFamilyMakeUp(context).as('isMakeUp'),
+    sql<string[]>`array(
+      select student_id from reported_absences
+      where lesson_id = lessons.id and ${matchStudentScope(context, 'reportedAbsences.studentId')})`.as(
+      'absentStudentIds',
     ),
   ]);
   query = lessonId

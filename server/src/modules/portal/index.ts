@@ -1,3 +1,3 @@
 export { listBalancesDue } from './balanceService.js';
-export { selectFamilyStudentIds } from './homeQueries.js';
+export { matchFamilyMakeUp, selectFamilyStudentIds } from './homeQueries.js';
 export type { BalanceDue } from './schemas.js';

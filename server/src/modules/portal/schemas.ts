@@ -72,6 +72,8 @@ export const familyLessonSchema = z
     holidayName: z.string().nullable(),
     /** True when one of those students attends it as a make-up. */
     isMakeUp: z.boolean(),
+    /** Those students who have a reported absence from it. */
+    absentStudentIds: z.array(z.string()),
   })
   .meta({ id: 'FamilyLesson' });
 export type FamilyLesson = z.infer<typeof familyLessonSchema>;

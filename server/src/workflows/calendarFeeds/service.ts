@@ -48,7 +48,7 @@ function toLessonEvent(context: UnitContext & { language: Language }, row: FeedL
   const { id, className, startsAt, endsAt, status, room, meetingUrl, teacherName } = toLesson(context, row);
   // A private lesson's class has the student's name, which only the teacher needs.
   const name = row.isPrivate && !isTeachingScope(context) ? t('privateLesson') : className;
-  const title = row.childNames ? `${row.childNames} · ${name}` : name;
+  const title = [row.childNames, row.isMakeUp ? t('makeUp', { name }) : name].filter(Boolean).join(' · ');
   const isCancelled = status === 'cancelled';
   return {
     id,
