@@ -17,8 +17,8 @@ import { useFormatter } from '@/common/format/useFormatter';
 import { useSession } from '@/common/session/useSession';
 import { LessonAbsences } from '@/modules/absences';
 import { JoinLessonButton, LevelTile } from '@/modules/classes';
-import { getLessonName } from '../getLessonName';
 import { HomeworkSection } from '@/modules/homework';
+import { getLessonName } from '../getLessonName';
 import { useChildNames } from '../hooks/useChildNames';
 
 function PrivateLessonLinks({ lesson }: { lesson: Schemas['FamilyLesson'] }): ReactElement {
