@@ -1,5 +1,6 @@
 export const familyEnrolments = {
   title: 'Enrol a family',
+  shortTitle: 'Family',
   step: 'Step {{number}} of {{stepCount}}',
   steps: {
     members: 'People',

@@ -2,6 +2,7 @@ import type { familyEnrolments as english } from './en';
 
 export const familyEnrolments: typeof english = {
   title: 'Matricular familia',
+  shortTitle: 'Familia',
   step: 'Paso {{number}} de {{stepCount}}',
   steps: {
     members: 'Personas',

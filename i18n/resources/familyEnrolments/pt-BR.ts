@@ -2,6 +2,7 @@ import type { familyEnrolments as english } from './en';
 
 export const familyEnrolments: typeof english = {
   title: 'Matricular família',
+  shortTitle: 'Família',
   step: 'Etapa {{number}} de {{stepCount}}',
   steps: {
     members: 'Pessoas',

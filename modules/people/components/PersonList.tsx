@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '@/common/api/hooks/useApiList';
 import type { ApiInput, Schemas } from '@/common/api/types';
-import { Button } from '@/common/components/controls/Button';
-import { Fab } from '@/common/components/controls/Fab';
+import type { ButtonProps } from '@/common/components/controls/Button';
+import { FabRow } from '@/common/components/controls/Fab';
 import { PagedList } from '@/common/components/lists/PagedList';
 import { EmptyState, NoMatchState } from '@/common/feedback/EmptyState';
 import { PersonRow } from './PersonRow';
@@ -41,31 +41,30 @@ export function PersonList({
     />
   );
 
+  const createActions: ButtonProps[] = [];
+  if (kind === 'student' && !filter?.search) {
+    createActions.push({
+      label: t('familyEnrolments:shortTitle'),
+      accessibilityLabel: t('familyEnrolments:title'),
+      variant: 'tonal',
+      onPress: () => router.push('/enrolments/family'),
+    });
+  }
+  if (people.items.length > 0) {
+    createActions.push({ ...addAction, label: t(`kind.${kind}`), accessibilityLabel: addAction.label });
+  }
+
   return (
     <>
       <PagedList
         list={people}
-        header={
-          kind === 'student' &&
-          !filter?.search && (
-            <Button
-              label={t('familyEnrolments:title')}
-              icon="people-outline"
-              variant="tonal"
-              size="small"
-              onPress={() => router.push('/enrolments/family')}
-            />
-          )
-        }
         getKey={(person) => person.id}
         renderRow={(person) => (
           <PersonRow person={person} onPress={() => router.push(`/people/${person.id}`)} />
         )}
         empty={emptyState}
       />
-      {people.items.length > 0 && (
-        <Fab label={t(`kind.${kind}`)} accessibilityLabel={t(`add.${kind}`)} onPress={openForm} />
-      )}
+      <FabRow actions={createActions} />
     </>
   );
 }
