@@ -7,7 +7,7 @@ import {
   type Layout,
 } from './bands.js';
 import { createBarChartBand } from './barChart.js';
-import type { PdfBlock, PdfDefinition, PdfTable } from './definition.js';
+import { hasFrame, type PdfBlock, type PdfDefinition, type PdfTable } from './definition.js';
 import { createQrCodeBand } from './qrCode.js';
 import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, textStyles, type TextStyle } from './theme.js';
@@ -83,13 +83,14 @@ function createBlockBands(layout: Layout, block: PdfBlock): Iterable<Band> {
 
 /** The title and every block, in reading order. */
 export function* createBodyBands(layout: Layout, definition: PdfDefinition): Generator<Band> {
-  const { title, subtitle, isCertificate, blocks } = definition;
-  const titleAlign = isCertificate ? 'center' : 'left';
-  if (isCertificate) yield createSpacerBand(36);
+  const { title, subtitle, blocks } = definition;
+  const isFramed = hasFrame(definition);
+  const titleAlign = isFramed ? 'center' : 'left';
+  if (isFramed) yield createSpacerBand(36);
   yield* createTextBands(
     layout,
     title,
-    isCertificate ? textStyles.certificateTitle : textStyles.title,
+    isFramed ? textStyles.framedTitle : textStyles.title,
     titleAlign,
   );
   if (subtitle) yield* createTextBands(layout, subtitle, textStyles.label, titleAlign);

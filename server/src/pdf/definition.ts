@@ -61,7 +61,13 @@ export interface PdfDefinition {
   subtitle?: string;
   /** A certificate is in landscape, framed and centred, and has no footer. */
   isCertificate?: boolean;
+  /** A poster is laid out like a certificate, in portrait. */
+  isPoster?: boolean;
   /** Drawn at the foot of the last page, in the space between two signatures. */
   footerQrCode?: { text: string; caption: string };
   blocks: PdfBlock[];
+}
+
+export function hasFrame({ isCertificate = false, isPoster = false }: PdfDefinition): boolean {
+  return isCertificate || isPoster;
 }

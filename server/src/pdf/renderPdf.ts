@@ -10,7 +10,7 @@ import {
   type Layout,
 } from './bands.js';
 import { createBodyBands } from './blocks.js';
-import type { PdfDefinition } from './definition.js';
+import { hasFrame, type PdfDefinition } from './definition.js';
 import { createQrCodeBand } from './qrCode.js';
 import { drawLines, wrapText } from './text.js';
 import { colors, pageMargin, textStyles } from './theme.js';
@@ -35,16 +35,18 @@ function createLogoBand({ document, contentWidth }: Layout, logo: Buffer, isCent
   };
 }
 
-function createSchoolBands(layout: Layout, { school, isCertificate }: PdfDefinition): Band[] {
+function createSchoolBands(layout: Layout, definition: PdfDefinition): Band[] {
+  const { school } = definition;
+  const isFramed = hasFrame(definition);
   const details = [school.legalName, school.taxId, school.address, school.phone].filter(Boolean).join(' · ');
-  const align = isCertificate ? 'center' : 'left';
+  const align = isFramed ? 'center' : 'left';
   const rule: Band = { height: 16, drawAt: (y) => drawRule(layout, y, colors.primary, 1) };
   return [
-    createSpacerBand(isCertificate ? 20 : 0),
-    ...(school.logo ? [createLogoBand(layout, school.logo, isCertificate)] : []),
+    createSpacerBand(isFramed ? 20 : 0),
+    ...(school.logo ? [createLogoBand(layout, school.logo, isFramed)] : []),
     ...createTextBands(layout, school.name, textStyles.schoolName, align),
     ...(details ? createTextBands(layout, details.replace(/\s+/g, ' '), textStyles.note, align) : []),
-    ...(isCertificate ? [] : [createSpacerBand(8), rule]),
+    ...(isFramed ? [] : [createSpacerBand(8), rule]),
   ];
 }
 
@@ -96,7 +98,7 @@ export async function renderPdf(definition: PdfDefinition): Promise<Buffer> {
       band.drawAt(y);
       y += band.height;
     }
-    if (isCertificate) drawFrame(layout);
+    if (hasFrame(definition)) drawFrame(layout);
     else
       drawFooter(
         layout,

@@ -15,7 +15,7 @@ export interface TextStyle {
 }
 
 export const textStyles = {
-  certificateTitle: { size: 36, lineHeight: 48, weight: 'semibold', color: colors.text },
+  framedTitle: { size: 36, lineHeight: 48, weight: 'semibold', color: colors.text },
   display: { size: 26, lineHeight: 36, weight: 'semibold', color: colors.primary },
   title: { size: 20, lineHeight: 28, weight: 'semibold', color: colors.text },
   schoolName: { size: 13, lineHeight: 18, weight: 'semibold', color: colors.primary },

@@ -18,14 +18,13 @@ export async function renderQrPoster(context: UnitContext, poster: Poster): Prom
   const { title, instruction, url, footer = [] } = poster;
   const { language } = context.unit;
   const blocks: PdfBlock[] = [
-    { type: 'spacer', height: 48 },
     { type: 'paragraph', text: instruction, style: 'large', align: 'center' },
     { type: 'spacer', height: 16 },
     { type: 'qrCode', text: url, size: 300 },
     { type: 'spacer', height: 16 },
     ...footer,
   ];
-  const content = await renderUnitPdf(context, { language, title, blocks });
+  const content = await renderUnitPdf(context, { language, title, blocks, isPoster: true });
   return { content, contentType: contentTypes.pdf, fileName: toFileName(title, 'pdf') };
 }
 
