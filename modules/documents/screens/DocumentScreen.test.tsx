@@ -8,6 +8,8 @@ function renderDocument({
   contentType = 'application/msword',
   deviceOverrides = {},
   allowedActions = [],
+  contract = null,
+  viewResponse = new Response('<p>Matrícula</p>'),
 } = {}) {
   const requests = installFakeApi({
     'GET /documents/1': {
@@ -19,12 +21,13 @@ function renderDocument({
       signedCopies: [],
       isShared: true,
       allowedActions,
+      contract,
     },
     'GET /documents/1/link': {
       url: 'https://school.example.com/documents/1/file?token=signed',
       viewUrl: 'https://school.example.com/documents/1/view?token=signed',
     },
-    'GET /documents/1/view': new Response('<p>Matrícula</p>'),
+    'GET /documents/1/view': viewResponse,
     'GET /documents/1/file': new Response('<p>Terms</p>', { headers: { 'Content-Type': contentType } }),
   });
   return { requests, ...renderScreen(DocumentScreen, { params: { id: '1' }, deviceOverrides }) };
@@ -63,4 +66,15 @@ test('offers no signed copy unless the server allows it', async () => {
   renderDocument();
   await screen.findByRole('button', { name: 'Share' });
   expect(screen.queryByRole('button', { name: 'Add signed copy' })).toBeNull();
+});
+
+test('a contract whose text failed to load cannot be accepted', async () => {
+  renderDocument({
+    allowedActions: ['accept'],
+    contract: { payerName: 'Paula', terms: null },
+    viewResponse: Response.json({ code: 'file_too_complex', message: '', details: {} }, { status: 400 }),
+  });
+  await screen.findByRole('button', { name: 'Try again' });
+  fireEvent.press(screen.getByRole('checkbox'));
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
 });
