@@ -87,12 +87,7 @@ export function* createBodyBands(layout: Layout, definition: PdfDefinition): Gen
   const isFramed = hasFrame(definition);
   const titleAlign = isFramed ? 'center' : 'left';
   if (isFramed) yield createSpacerBand(36);
-  yield* createTextBands(
-    layout,
-    title,
-    isFramed ? textStyles.framedTitle : textStyles.title,
-    titleAlign,
-  );
+  yield* createTextBands(layout, title, isFramed ? textStyles.framedTitle : textStyles.title, titleAlign);
   if (subtitle) yield* createTextBands(layout, subtitle, textStyles.label, titleAlign);
   for (const block of blocks) {
     yield createSpacerBand(blockGap, true);

@@ -41,7 +41,11 @@ export function GuestLessonSheet(props: GuestLessonSheetProps): ReactElement {
       icon="calendar"
       title={t('picker.emptyTitle')}
       message={t(level ? 'picker.emptyLevelMessage' : 'picker.emptyMessage', { level })}
-      action={level ? { label: t('picker.showAllLevels'), icon: 'list-outline', onPress: () => setLevel(undefined) } : undefined}
+      action={
+        level
+          ? { label: t('picker.showAllLevels'), icon: 'list-outline', onPress: () => setLevel(undefined) }
+          : undefined
+      }
     />
   );
 
