@@ -8,7 +8,7 @@ import { listTestNotifications } from '../factories/notifications.js';
 import { createTestStudent, testPhoto } from '../factories/people.js';
 import { addTestWaitingStudent, createFullClass, getHoldStatus } from '../factories/seatHolds.js';
 import { createMoveParties, moveTestStudent, requestTestMove } from '../factories/studentMoves.js';
-import { loginAsRole } from '../factories/users.js';
+import { loginAsRole, updateTestSettings } from '../factories/users.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -137,6 +137,14 @@ describe('the transcript', () => {
       attendancePct: 100,
       items: [{ unitName: 'Pinheiros', finalGrade: 8, attendedCount: 1, heldCount: 1 }],
     });
+  });
+
+  test('is measured against the sending unit’s pass marks', async () => {
+    const { receiver, student, movedStudent } = await setUpGradedMove();
+    await updateTestSettings(server, student.unitId, { passingGrade: 5, minimumAttendancePct: 60 });
+    expect(await listItems(receiver, `/students/${movedStudent.id}/transcript`)).toMatchObject([
+      { passingGrade: 5, minimumAttendancePct: 60 },
+    ]);
   });
 
   test('has each class once after a return to the first record', async () => {

@@ -137,7 +137,7 @@ const transcriptItemSchema = z
     attendancePct: z.number().nullable(),
     attendedCount: z.number(),
     heldCount: z.number(),
-    /** The class's own pass marks. Null when the transcript's apply. */
+    /** The class's own pass marks, or those of the unit that a row was carried from. Null when the transcript's apply. */
     passingGrade: z.number().nullable(),
     minimumAttendancePct: z.number().nullable(),
     skills: z.union([skillRecordSchema, z.null()]),

@@ -121,8 +121,10 @@ export function findTranscript(context: UnitContext, studentId: string) {
       ${calculateAttendancePct(sql`sum(class_attended_count)`, sql`sum(class_held_count)`)} as attendance_pct,
       round(avg(exact_final_grade), 1)::float8 as average_grade
     from (
-      select results.*, classes.passing_grade, classes.minimum_attendance_pct
+      select results.*, coalesce(classes.passing_grade, origin_settings.passing_grade) as passing_grade,
+        coalesce(classes.minimum_attendance_pct, origin_settings.minimum_attendance_pct) as minimum_attendance_pct
       from (${selectTranscriptRows(context, studentId)}) as results left join classes on classes.id = results.class_id
+      left join settings as origin_settings on origin_settings.unit_id = classes.unit_id and results.unit_name is not null
     ) as items)`;
   return selectVisiblePeople(context)
     .innerJoin('settings', 'settings.unitId', 'people.unitId')
