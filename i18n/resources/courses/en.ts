@@ -30,6 +30,10 @@ export const courses = {
     title: 'No courses yet',
     message: 'Describe a course once, and each new class needs only a teacher, its times and a first day.',
   },
+  emptyArchive: {
+    title: 'No archived courses',
+    message: 'A course that you archive stays here, and can be restored.',
+  },
   classForm: {
     newHint: 'Fills in the last day, price, topics, assessments, pass marks and books.',
     editHint:

@@ -32,6 +32,10 @@ export const courses: typeof english = {
     title: 'Aún no hay cursos',
     message: 'Describe un curso una vez, y cada grupo nuevo solo necesita profesor, horarios y primer día.',
   },
+  emptyArchive: {
+    title: 'No hay cursos archivados',
+    message: 'Un curso que archives queda aquí y se puede restaurar.',
+  },
   classForm: {
     newHint: 'Completa último día, precio, temas, evaluaciones, criterios y libros.',
     editHint:

@@ -32,6 +32,10 @@ export const courses: typeof english = {
     title: 'Nenhum curso ainda',
     message: 'Descreva um curso uma vez, e cada turma nova só precisa de professor, horários e primeiro dia.',
   },
+  emptyArchive: {
+    title: 'Nenhum curso arquivado',
+    message: 'Um curso que você arquivar fica aqui e pode ser restaurado.',
+  },
   classForm: {
     newHint: 'Preenche último dia, preço, temas, avaliações, critérios e livros.',
     editHint:

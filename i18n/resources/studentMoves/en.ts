@@ -49,7 +49,7 @@ export const studentMoves = {
   },
   existing: {
     label: 'Use the existing record',
-    hint: 'You already have a student named {{name}}. Turn this off if it is someone else.',
+    hint: 'You already have a student named {{name}}. That record keeps its own details and sign-in. Turn this off if it is someone else.',
   },
   accept: {
     label: 'Accept student',

@@ -51,7 +51,7 @@ export const studentMoves: typeof english = {
   },
   existing: {
     label: 'Usar la ficha existente',
-    hint: 'Ya tienes la ficha de {{name}}. Desactívalo si es otra persona.',
+    hint: 'Ya tienes la ficha de {{name}}. Esa ficha conserva sus datos y su acceso. Desactívalo si es otra persona.',
   },
   accept: {
     label: 'Aceptar alumno',

@@ -51,7 +51,7 @@ export const studentMoves: typeof english = {
   },
   existing: {
     label: 'Usar o cadastro existente',
-    hint: 'Você já tem o cadastro de {{name}}. Desligue se for outra pessoa.',
+    hint: 'Você já tem o cadastro de {{name}}. Esse cadastro mantém seus dados e seu acesso. Desligue se for outra pessoa.',
   },
   accept: {
     label: 'Aceitar aluno',

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '@/common/api/types';
 import { Notice } from '@/common/components/content/Notice';
 import { RowGroup } from '@/common/components/layout/Card';
 import { Section } from '@/common/components/layout/Section';
 import { CheckRow } from '@/common/components/lists/CheckRow';
 import { joinDetails } from '@/common/format/text';
 import { useFormatPrice } from '../hooks/useFormatPrice';
-
-export type UnitGroup = Schemas['NetworkPricePreview']['groups'][number];
+import type { UnitGroup } from '../unitGroups';
 
 interface NetworkPriceEffectProps {
   currency: string;

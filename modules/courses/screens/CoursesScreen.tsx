@@ -24,15 +24,14 @@ export function CoursesScreen(): ReactElement {
   );
   const openForm = (): void => router.push('/courses/new');
 
-  function clearFilters(): void {
-    search.setText('');
-    setIsArchived(false);
-  }
-
-  const emptyState =
-    search.query || isArchived ? (
-      <NoMatchState onClear={clearFilters} />
-    ) : (
+  function renderEmptyState(): ReactElement {
+    if (search.query) return <NoMatchState onClear={() => search.setText('')} />;
+    if (isArchived) {
+      return (
+        <EmptyState icon="archive" title={t('emptyArchive.title')} message={t('emptyArchive.message')} />
+      );
+    }
+    return (
       <EmptyState
         icon="school"
         title={t('empty.title')}
@@ -40,6 +39,7 @@ export function CoursesScreen(): ReactElement {
         action={canManage ? { label: t('create'), onPress: openForm } : undefined}
       />
     );
+  }
 
   return (
     <Screen
@@ -64,7 +64,7 @@ export function CoursesScreen(): ReactElement {
         renderRow={(course) => (
           <CourseRow course={course} onPress={() => router.push(`/courses/${course.id}`)} />
         )}
-        empty={emptyState}
+        empty={renderEmptyState()}
       />
       {canManage && courses.items.length > 0 && (
         <Fab label={t('singular')} accessibilityLabel={t('create')} onPress={openForm} />

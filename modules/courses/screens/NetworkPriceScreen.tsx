@@ -17,17 +17,14 @@ import { FormScreen } from '@/common/forms/FormScreen';
 import { SwitchField } from '@/common/forms/SwitchField';
 import { useAppForm } from '@/common/forms/useAppForm';
 import { priceFieldNames, PriceFields, toPriceFormValues } from '@/modules/classes';
-import { NetworkPriceEffect, type UnitGroup } from '../components/NetworkPriceEffect';
+import { NetworkPriceEffect } from '../components/NetworkPriceEffect';
+import { getGroupKey, isGroupPreselected, type UnitGroup } from '../unitGroups';
 import { createPriceFormSchema } from '../validation/priceForm';
 
 interface NetworkPriceFormProps {
   courseId: string;
   network: Schemas['NetworkCoursePrices'];
   editedRow?: Schemas['NetworkCoursePrices']['prices'][number];
-}
-
-function getGroupKey({ units }: UnitGroup): string {
-  return units.map((unit) => unit.id).join();
 }
 
 function NetworkPriceForm({ courseId, network, editedRow }: NetworkPriceFormProps): ReactElement {
@@ -55,12 +52,6 @@ function NetworkPriceForm({ courseId, network, editedRow }: NetworkPriceFormProp
     },
   });
 
-  /** Units that sell at another price than the edited one, or than most units, change only when ticked. */
-  function isPreselected({ previousPrice }: UnitGroup, index: number): boolean {
-    if (editedRow) return previousPrice?.tuitionAmount === editedRow.price.tuitionAmount;
-    return index === 0 || previousPrice === null;
-  }
-
   const values = useWatch({ control: form.control });
   const change = schema.safeParse(values).data;
   const preview = useApiPreview(
@@ -68,7 +59,8 @@ function NetworkPriceForm({ courseId, network, editedRow }: NetworkPriceFormProp
     change ? { path, body: { ...change, currency } } : null,
   );
   const selectedGroups: UnitGroup[] = (preview.query.data?.groups ?? []).filter(
-    (group, index) => selectionByGroupKey[getGroupKey(group)] ?? isPreselected(group, index),
+    (group, _index, groups) =>
+      selectionByGroupKey[getGroupKey(group)] ?? isGroupPreselected(group, groups, editedRow?.price),
   );
   const unitIds: string[] = selectedGroups.flatMap((group) => group.units.map((unit) => unit.id));
 
