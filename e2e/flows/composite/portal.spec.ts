@@ -167,10 +167,10 @@ async function createTwoChildren() {
   return { admin, clara, account: await createAccount(admin, { role: 'guardian', guardianId: guardian.id }) };
 }
 
-test('a guardian switches between children', async ({ page }) => {
+test('a guardian switches between children on the transcript', async ({ page }) => {
   const { admin, clara, account } = await createTwoChildren();
   await gradeStudents(admin, { [clara.id]: 9.5 });
-  await openApp(page, account);
+  await openApp(page, account, '/transcript');
   await page.getByRole('checkbox', { name: 'Clara' }).click();
   await expect(findText(page, '9.5')).toBeVisible();
 });
