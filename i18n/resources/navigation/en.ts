@@ -9,7 +9,7 @@ export const navigation = {
   orders: 'Orders',
   teacherPay: 'Teacher pay',
   myPay: 'My pay',
-  bankStatements: 'Bank statements',
+  bankStatements: 'Bank',
   reports: 'Reports',
   scorecard: 'Scorecard',
   transcript: 'Transcript',

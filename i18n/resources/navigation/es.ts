@@ -11,7 +11,7 @@ export const navigation: typeof english = {
   orders: 'Pedidos',
   teacherPay: 'Pago a profesores',
   myPay: 'Mi pago',
-  bankStatements: 'Extractos bancarios',
+  bankStatements: 'Banco',
   reports: 'Informes',
   scorecard: 'Indicadores',
   transcript: 'Historial',

@@ -11,7 +11,7 @@ export const navigation: typeof english = {
   orders: 'Pedidos',
   teacherPay: 'Pagamento de professores',
   myPay: 'Meu pagamento',
-  bankStatements: 'Extratos bancários',
+  bankStatements: 'Banco',
   reports: 'Relatórios',
   scorecard: 'Indicadores',
   transcript: 'Histórico',
