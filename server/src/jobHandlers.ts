@@ -31,7 +31,12 @@ import {
   sendReminderJob,
   sendReplyJob,
 } from './modules/messaging/jobs.js';
-import { checkWhatsAppCopies, dispatchCopies, sendMailCopy } from './modules/notifications/copyService.js';
+import {
+  checkWhatsAppCopies,
+  dispatchCopies,
+  sendMailCopy,
+  sendWhatsAppCopy,
+} from './modules/notifications/copyService.js';
 import { checkWhatsAppCopiesJob, dispatchCopiesJob, sendMailCopyJob } from './modules/notifications/jobs.js';
 import { raiseAdultReviewTasks } from './modules/people/adultReviewService.js';
 import { queueScheduledReminders } from './modules/reminders/scheduleService.js';
@@ -63,7 +68,7 @@ const handlerByJobName: Record<JobName, JobHandler> = {
   receive_message: defineJobHandler(receiveMessageJob, receiveMessage),
   send_email_confirmation: defineJobHandler(sendEmailConfirmationJob, sendEmailConfirmation),
   send_lead_reply: defineJobHandler(sendReplyJob, deliverContactMessage),
-  send_whatsapp_notification: defineJobHandler(sendNotificationJob, deliverContactMessage),
+  send_whatsapp_notification: defineJobHandler(sendNotificationJob, sendWhatsAppCopy),
   send_notification_mail: defineJobHandler(sendMailCopyJob, sendMailCopy),
   send_password_link: defineJobHandler(sendPasswordLinkJob, sendPasswordLink),
   send_reminder: defineJobHandler(sendReminderJob, deliverReminder),

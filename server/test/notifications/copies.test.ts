@@ -120,6 +120,21 @@ test("a cancellation's email leaves before that of an earlier announcement", asy
   ]);
 });
 
+test("a cancellation's WhatsApp message leaves before that of an earlier announcement", async () => {
+  const { unit, admin, classId, cancelLessonAndRunJobs } = await createWhatsAppClass();
+  await readBody(admin.patch('/notification-settings', { topic: 'announcement', channel: 'whatsapp' }));
+  await createTestAnnouncement(admin, { classId, title: 'Open day' });
+  await dispatchCopies(server.createContext(), { unitId: unit.id });
+  await cancelLessonAndRunJobs();
+  const copies = server.adapters.whatsAppSender.acceptedMessages.filter(
+    ({ recipient }) => recipient.phone === GUARDIAN_PHONE,
+  );
+  expect(copies.map(({ content }) => content.name)).toEqual([
+    'notice_lesson_cancelled',
+    'notice_announcement',
+  ]);
+});
+
 describe('quiet hours', () => {
   test('a copy waits from 22:00 until 08:00', async () => {
     const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
@@ -142,6 +157,19 @@ describe('quiet hours', () => {
     server.adapters.clock.setTime(MONDAY_08_00);
     await server.runJobs();
     expect(countCopies().email).toBe(1);
+  });
+
+  test('a WhatsApp message whose retry falls at 22:00 waits until 08:00', async () => {
+    const { countCopies, cancelLessonAndRunJobs } = await createWhatsAppClass();
+    server.adapters.whatsAppSender.errorCode = RATE_LIMIT_ERROR_CODE;
+    await cancelLessonAndRunJobs();
+    server.adapters.whatsAppSender.errorCode = null;
+    server.adapters.clock.setTime(SUNDAY_22_00);
+    await server.runJobs();
+    expect(countCopies().whatsApp).toBe(0);
+    server.adapters.clock.setTime(MONDAY_08_00);
+    await server.runJobs();
+    expect(countCopies().whatsApp).toBe(1);
   });
 
   test('a copy about a lesson at 07:30 does not wait', async () => {

@@ -5,6 +5,7 @@ import { saveTestMarks } from '../factories/attendance.js';
 import { createTestClass, createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { recordTestReceipt } from '../factories/finance.js';
 import { createScoredAssessment, createTestAssessment, saveTestScores } from '../factories/grades.js';
+import { createPackageFixture } from '../factories/hourPackages.js';
 import {
   cancelTestLesson,
   createNotifiedClass,
@@ -82,6 +83,32 @@ describe('lessons', () => {
       {
         text: 'The English B1 lesson of Monday 15 March has a new time: Tuesday 16 March, from 17:00 to 18:30.',
       },
+    ]);
+  });
+
+  test('a second move names the date that each recipient knew', async () => {
+    const { admin, guardian, teacher, lesson } = await createNotifiedClass(server);
+    await readBody(admin.patch(`/lessons/${lesson.id}`, { date: '2027-03-16' }));
+    await readBody(teacher.post('/notifications/read', {}));
+    await readBody(admin.patch(`/lessons/${lesson.id}`, { date: '2027-03-18' }));
+    expect(await listTestNotifications(guardian)).toMatchObject([
+      { text: expect.stringContaining('of Monday 15 March has a new time: Thursday 18 March') },
+    ]);
+    expect(await listTestNotifications(teacher)).toMatchObject([
+      { text: expect.stringContaining('of Tuesday 16 March has a new time: Thursday 18 March') },
+    ]);
+  });
+
+  test.each([
+    ['en', 'The private lesson on '],
+    ['pt-BR', 'A aula particular de quinta-feira'],
+    ['es', 'La clase particular del jueves'],
+  ])('in %s, a private lesson is not named after its student', async (language, expectedText) => {
+    const { admin, student, bookLesson } = await createPackageFixture(server);
+    await readBody(student.patch('/auth/me', { language }));
+    await cancelTestLesson(admin, (await bookLesson()).id);
+    expect(await listTestNotifications(student)).toMatchObject([
+      { text: expect.stringContaining(expectedText) },
     ]);
   });
 

@@ -12,7 +12,7 @@ export const notifications = {
   kinds: {
     absence: {
       title: 'Absence: {{students}}',
-      body: 'We missed {{students}} in the {{className}} lesson on {{date}} at {{start}}.',
+      body: 'We missed {{students}} in the {{lessonQualifier}} lesson on {{date}} at {{start}}.',
     },
     announcement: {
       title: '{{title}}',
@@ -63,31 +63,31 @@ export const notifications = {
     },
     lesson_added: {
       title: 'Extra lesson for {{className}}',
-      body: 'There is an extra {{className}} lesson on {{date}} at {{start}}.',
+      body: 'There is an extra {{lessonQualifier}} lesson on {{date}} at {{start}}.',
     },
     lesson_assigned: {
       title: 'You are covering {{className}}',
-      body: 'You are teaching the {{className}} lesson on {{date}} at {{start}}.',
+      body: 'You are teaching the {{lessonQualifier}} lesson on {{date}} at {{start}}.',
     },
     lesson_cancelled: {
       title: 'Lesson cancelled',
-      body: 'The {{className}} lesson on {{date}} at {{start}} is cancelled.',
+      body: 'The {{lessonQualifier}} lesson on {{date}} at {{start}} is cancelled.',
     },
     lesson_moved: {
       title: 'Lesson moved',
-      body: 'The {{className}} lesson of {{previousDate}} has a new time: {{date}}, from {{start}} to {{end}}.',
+      body: 'The {{lessonQualifier}} lesson of {{previousDate}} has a new time: {{date}}, from {{start}} to {{end}}.',
     },
     lesson_replaced: {
       title: 'Lesson cancelled',
-      body: 'The {{className}} lesson on {{date}} at {{start}} is cancelled. The make-up is on {{replacementDate}} at {{replacementStart}}.',
+      body: 'The {{lessonQualifier}} lesson on {{date}} at {{start}} is cancelled. The make-up is on {{replacementDate}} at {{replacementStart}}.',
     },
     room_changed: {
       title: 'Change of room',
-      body: 'The {{className}} lesson on {{date}} at {{start}} is in another room: {{room}}.',
+      body: 'The {{lessonQualifier}} lesson on {{date}} at {{start}} is in another room: {{room}}.',
     },
     lesson_restored: {
       title: 'Lesson is back on',
-      body: 'The {{className}} lesson on {{date}} at {{start}} will take place after all.',
+      body: 'The {{lessonQualifier}} lesson on {{date}} at {{start}} will take place after all.',
     },
     pay_approved: { title: 'Your pay statement is ready', body: '{{amount}} was approved for {{month}}.' },
     pay_query_answered: {
@@ -180,9 +180,10 @@ export const notifications = {
     },
     substitute: {
       title: 'Change of teacher',
-      body: '{{teacherName}} will teach the {{className}} lesson on {{date}} at {{start}}.',
+      body: '{{teacherName}} will teach the {{lessonQualifier}} lesson on {{date}} at {{start}}.',
     },
   },
+  lessonQualifier: { class: '{{className}}', private: 'private' },
   scoreTitle: '{{students}} scored {{score}}',
   copy: {
     greeting: 'Hello {{recipientName}},',

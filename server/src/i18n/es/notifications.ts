@@ -12,7 +12,7 @@ export const notifications = {
   kinds: {
     absence: {
       title: 'Ausencia: {{students}}',
-      body: 'Echamos de menos a {{students}} en la clase de {{className}} del {{date}} a las {{start}}.',
+      body: 'Echamos de menos a {{students}} en la clase {{lessonQualifier}} del {{date}} a las {{start}}.',
     },
     announcement: {
       title: '{{title}}',
@@ -63,31 +63,31 @@ export const notifications = {
     },
     lesson_added: {
       title: 'Clase extra de {{className}}',
-      body: 'Habrá una clase extra de {{className}} el {{date}} a las {{start}}.',
+      body: 'Habrá una clase extra {{lessonQualifier}} el {{date}} a las {{start}}.',
     },
     lesson_assigned: {
       title: 'Tienes una suplencia en {{className}}',
-      body: 'Darás la clase de {{className}} del {{date}} a las {{start}}.',
+      body: 'Darás la clase {{lessonQualifier}} del {{date}} a las {{start}}.',
     },
     lesson_cancelled: {
       title: 'Clase cancelada',
-      body: 'La clase de {{className}} del {{date}} a las {{start}} está cancelada.',
+      body: 'La clase {{lessonQualifier}} del {{date}} a las {{start}} está cancelada.',
     },
     lesson_moved: {
       title: 'Clase reprogramada',
-      body: 'La clase de {{className}} del {{previousDate}} tiene un nuevo horario: {{date}}, de {{start}} a {{end}}.',
+      body: 'La clase {{lessonQualifier}} del {{previousDate}} tiene un nuevo horario: {{date}}, de {{start}} a {{end}}.',
     },
     lesson_replaced: {
       title: 'Clase cancelada',
-      body: 'La clase de {{className}} del {{date}} a las {{start}} está cancelada. Se recupera el {{replacementDate}} a las {{replacementStart}}.',
+      body: 'La clase {{lessonQualifier}} del {{date}} a las {{start}} está cancelada. Se recupera el {{replacementDate}} a las {{replacementStart}}.',
     },
     room_changed: {
       title: 'Cambio de aula',
-      body: 'La clase de {{className}} del {{date}} a las {{start}} cambia de aula: {{room}}.',
+      body: 'La clase {{lessonQualifier}} del {{date}} a las {{start}} cambia de aula: {{room}}.',
     },
     lesson_restored: {
       title: 'La clase se mantiene',
-      body: 'Al final sí habrá clase de {{className}} el {{date}} a las {{start}}.',
+      body: 'Al final sí habrá clase {{lessonQualifier}} el {{date}} a las {{start}}.',
     },
     pay_approved: {
       title: 'Tu liquidación está lista',
@@ -183,9 +183,10 @@ export const notifications = {
     },
     substitute: {
       title: 'Cambio de profesor',
-      body: '{{teacherName}} dará la clase de {{className}} del {{date}} a las {{start}}.',
+      body: '{{teacherName}} dará la clase {{lessonQualifier}} del {{date}} a las {{start}}.',
     },
   },
+  lessonQualifier: { class: 'de {{className}}', private: 'particular' },
   scoreTitle: '{{students}} sacó {{score}}',
   copy: {
     greeting: 'Hola, {{recipientName}}:',

@@ -12,7 +12,7 @@ export const notifications = {
   kinds: {
     absence: {
       title: 'Falta: {{students}}',
-      body: 'Sentimos a falta de {{students}} na aula de {{className}} de {{date}}, às {{start}}.',
+      body: 'Sentimos a falta de {{students}} na aula {{lessonQualifier}} de {{date}}, às {{start}}.',
     },
     announcement: {
       title: '{{title}}',
@@ -63,31 +63,31 @@ export const notifications = {
     },
     lesson_added: {
       title: 'Aula extra de {{className}}',
-      body: 'Haverá uma aula extra de {{className}} em {{date}}, às {{start}}.',
+      body: 'Haverá uma aula extra {{lessonQualifier}} em {{date}}, às {{start}}.',
     },
     lesson_assigned: {
       title: 'Você vai substituir em {{className}}',
-      body: 'Você dará a aula de {{className}} de {{date}}, às {{start}}.',
+      body: 'Você dará a aula {{lessonQualifier}} de {{date}}, às {{start}}.',
     },
     lesson_cancelled: {
       title: 'Aula cancelada',
-      body: 'A aula de {{className}} de {{date}}, às {{start}}, foi cancelada.',
+      body: 'A aula {{lessonQualifier}} de {{date}}, às {{start}}, foi cancelada.',
     },
     lesson_moved: {
       title: 'Aula remarcada',
-      body: 'A aula de {{className}} de {{previousDate}} tem novo horário: {{date}}, das {{start}} às {{end}}.',
+      body: 'A aula {{lessonQualifier}} de {{previousDate}} tem novo horário: {{date}}, das {{start}} às {{end}}.',
     },
     lesson_replaced: {
       title: 'Aula cancelada',
-      body: 'A aula de {{className}} de {{date}}, às {{start}}, foi cancelada. A reposição será em {{replacementDate}}, às {{replacementStart}}.',
+      body: 'A aula {{lessonQualifier}} de {{date}}, às {{start}}, foi cancelada. A reposição será em {{replacementDate}}, às {{replacementStart}}.',
     },
     room_changed: {
       title: 'Troca de sala',
-      body: 'A aula de {{className}} de {{date}}, às {{start}}, será em outra sala: {{room}}.',
+      body: 'A aula {{lessonQualifier}} de {{date}}, às {{start}}, será em outra sala: {{room}}.',
     },
     lesson_restored: {
       title: 'A aula está mantida',
-      body: 'A aula de {{className}} de {{date}}, às {{start}}, vai acontecer normalmente.',
+      body: 'A aula {{lessonQualifier}} de {{date}}, às {{start}}, vai acontecer normalmente.',
     },
     pay_approved: {
       title: 'Seu demonstrativo está pronto',
@@ -183,9 +183,10 @@ export const notifications = {
     },
     substitute: {
       title: 'Troca de professor',
-      body: '{{teacherName}} dará a aula de {{className}} de {{date}}, às {{start}}.',
+      body: '{{teacherName}} dará a aula {{lessonQualifier}} de {{date}}, às {{start}}.',
     },
   },
+  lessonQualifier: { class: 'de {{className}}', private: 'particular' },
   scoreTitle: '{{students}} tirou {{score}}',
   copy: {
     greeting: 'Olá, {{recipientName}},',

@@ -3,6 +3,7 @@ import type { UnitContext } from '../../context.js';
 import { toInstant } from '../../values/dates.js';
 import {
   createNotifications,
+  findUnseenNotifications,
   withdrawNotifications,
   type NotificationEvent,
 } from '../notifications/index.js';
@@ -101,7 +102,21 @@ export async function notifyLessonRestored(context: UnitContext, lesson: Lesson)
   await createNotifications(context, [{ ...toLessonEvent('lesson_restored', lesson), audience }]);
 }
 
+/** A recipient who has not seen the lesson's last move still knows it by that notification's `previousDate`. */
+async function findKnownDates(
+  context: UnitContext,
+  { id }: Lesson,
+): Promise<NotificationEvent['parametersByRecipientId']> {
+  const unseenMoves = await findUnseenNotifications(context, getEventKey('lesson_moved', id));
+  return Object.fromEntries(
+    unseenMoves.flatMap(({ recipientId, parameters: { previousDate } }) =>
+      previousDate ? [[recipientId, { previousDate }]] : [],
+    ),
+  );
+}
+
 async function notifyLessonMoved(context: UnitContext, previous: Lesson, lesson: Lesson): Promise<void> {
+  const parametersByRecipientId = await findKnownDates(context, lesson);
   await withdrawLessonNotifications(context, lesson, [
     'lesson_added',
     'lesson_moved',
@@ -115,6 +130,7 @@ async function notifyLessonMoved(context: UnitContext, previous: Lesson, lesson:
       ...event,
       audience: { ...audience, teacherIds: [previous.teacherId, lesson.teacherId] },
       parameters: { ...event.parameters, previousDate: previous.date, end: lesson.end },
+      parametersByRecipientId,
       startsAt: isUpcoming(context, previous) ? min([previous.startsAt, lesson.startsAt]) : lesson.startsAt,
     },
   ]);

@@ -16,6 +16,7 @@ export {
 } from './conversations/conversationService.js';
 export { applyMessageRevision } from './conversations/revisionService.js';
 export { isStartCommand, isStopCommand } from './consentCommands.js';
+export { deliverContactMessage } from './contactDelivery.js';
 export { mediaTypeByAttachmentKind } from './conversations/mediaService.js';
 export {
   countMessagesToday,
@@ -32,6 +33,7 @@ export { deliverMessage, type PreparedAttempt } from './deliveryService.js';
 export { matchOpenFailure } from './failureQueries.js';
 export { dismissMessages, requeueMessages, supersedeMessages } from './failureService.js';
 export { getHandoverTaskKey } from './failureTasks.js';
+export { getDeliveryJob } from './jobs.js';
 export type {
   DeliveryPayload,
   InboundMessage,

@@ -79,6 +79,12 @@ export const sendNotificationJob: Job<DeliveryPayload> = {
   priority: BULK_PRIORITY,
 };
 
+/** The same job. An announcement's backlog must not delay the message about a cancelled lesson. */
+export const sendAnnouncementJob: Job<DeliveryPayload> = {
+  ...sendNotificationJob,
+  priority: BULK_PRIORITY + 1,
+};
+
 /** For every kind of contact. It keeps the name under which earlier releases queued it. */
 export const sendReplyJob: Job<DeliveryPayload> = {
   name: 'send_lead_reply',
@@ -130,8 +136,8 @@ const deliveryJobByKind: Record<MessageKind, Job<DeliveryPayload>> = {
   notification: sendNotificationJob,
 };
 
-export const deliveryJobs = [...new Set(Object.values(deliveryJobByKind))];
+export const deliveryJobs = [...new Set(Object.values(deliveryJobByKind)), sendAnnouncementJob];
 
-export function getDeliveryJob(kind: MessageKind): Job<DeliveryPayload> {
-  return deliveryJobByKind[kind];
+export function getDeliveryJob(kind: MessageKind, isAnnouncement = false): Job<DeliveryPayload> {
+  return isAnnouncement ? sendAnnouncementJob : deliveryJobByKind[kind];
 }

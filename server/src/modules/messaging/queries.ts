@@ -20,6 +20,8 @@ export type NewMessage = Pick<MessageRow, 'kind' | 'status' | 'recipientName' | 
   > & {
     /** The conversation that shows the message. Defaults to payerId, then leadId. */
     contactId?: string;
+    /** Gives the delivery job a lower priority than other notifications have. Not stored. */
+    isAnnouncement?: boolean;
   };
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);

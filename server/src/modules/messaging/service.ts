@@ -69,11 +69,14 @@ export function publishMessageChanges(
 /** Enqueues a delivery for each queued message, in a constant number of statements. */
 export async function enqueueDeliveries(
   context: UnitContext,
-  messages: Pick<MessageRow, 'id' | 'kind' | 'status'>[],
+  messages: (Pick<MessageRow, 'id'> & Pick<NewMessage, 'kind' | 'status' | 'isAnnouncement'>)[],
 ): Promise<void> {
   for (const job of deliveryJobs) {
     const payloads = messages
-      .filter(({ status, kind }) => status === 'queued' && getDeliveryJob(kind) === job)
+      .filter(
+        ({ status, kind, isAnnouncement }) =>
+          status === 'queued' && getDeliveryJob(kind, isAnnouncement) === job,
+      )
       .map(({ id }) => ({ unitId: context.unit.id, messageId: id }));
     await enqueueJobs(context, job, payloads);
   }
@@ -95,6 +98,7 @@ export async function createMessages(
   const rows = insertedRows.map((row) => ({
     ...row,
     conversationId: messageById.get(row.id)?.contactId ?? row.payerId ?? row.leadId,
+    isAnnouncement: messageById.get(row.id)?.isAnnouncement,
   }));
   await addMessages(
     context,

@@ -56,6 +56,15 @@ export function findCopy(context: UnitContext, id: string) {
   return selectCopies(context).where('id', '=', id).executeTakeFirst();
 }
 
+export function findCopyByMessageId({ database, unit }: UnitContext, messageId: string) {
+  return database
+    .selectFrom('notifications')
+    .select(['kind', 'startsAt'])
+    .where('unitId', '=', unit.id)
+    .where('messageId', '=', messageId)
+    .executeTakeFirst();
+}
+
 export interface CopyUpdate {
   id: string;
   copyStatus: CopyStatus;

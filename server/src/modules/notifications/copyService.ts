@@ -6,9 +6,17 @@ import { enqueueJob, enqueueJobs, type Job } from '../../jobs/defineJob.js';
 import { recordOutcome } from '../../jobs/recordOutcome.js';
 import type { Language } from '../../values/language.js';
 import { composeMail } from '../branding/index.js';
-import { createMessages, dismissMessages, type NewMessage } from '../messaging/index.js';
+import {
+  createMessages,
+  deliverContactMessage,
+  dismissMessages,
+  getDeliveryJob,
+  type DeliveryPayload,
+  type NewMessage,
+} from '../messaging/index.js';
 import {
   findCopy,
+  findCopyByMessageId,
   findWhatsAppCopies,
   lockPendingCopies,
   updateCopies,
@@ -25,7 +33,7 @@ import {
   type MailCopyPayload,
   type WhatsAppCheckPayload,
 } from './jobs.js';
-import { getQuietHoursEnd } from './quietHours.js';
+import { getPostponedSendTime, getQuietHoursEnd } from './quietHours.js';
 import { renderMailCopy, renderWhatsAppCopy, type NotificationContent } from './texts.js';
 
 const BATCH_SIZE = 200;
@@ -54,6 +62,7 @@ function toMessage({ unit }: UnitContext, copy: Copy): NewMessage {
   return {
     kind: 'notification',
     status: 'queued',
+    isAnnouncement: copy.kind === 'announcement',
     contactId: copy.recipientId,
     payerId: copy.payerId,
     leadId: copy.leadId,
@@ -130,6 +139,14 @@ export async function dispatchCopies(baseContext: Context, payload: { unitId: st
   });
 }
 
+export async function sendWhatsAppCopy(baseContext: Context, payload: DeliveryPayload): Promise<void> {
+  const context = await createUnitContext(baseContext, payload.unitId);
+  const copy = await findCopyByMessageId(context, payload.messageId);
+  const runAt = copy && getPostponedSendTime(context, copy.startsAt);
+  if (!runAt) return deliverContactMessage(baseContext, payload);
+  await enqueueJob(context, getDeliveryJob('notification', copy.kind === 'announcement'), payload, { runAt });
+}
+
 export async function checkWhatsAppCopies(
   baseContext: Context,
   { unitId, notificationIds }: WhatsAppCheckPayload,
@@ -163,10 +180,8 @@ export async function sendMailCopy(
     await updateUnsentMail(context, notificationId, 'none');
     return;
   }
-  // A backlog or a retry can reach into the quiet hours.
-  const runAt = getQuietHoursEnd(context);
-  if (runAt && (!copy.startsAt || copy.startsAt > runAt))
-    return enqueueJob(context, getMailJob(copy), { unitId, notificationId }, { runAt });
+  const runAt = getPostponedSendTime(context, copy.startsAt);
+  if (runAt) return enqueueJob(context, getMailJob(copy), { unitId, notificationId }, { runAt });
 
   const language = copy.language ?? context.unit.language;
   const t = getTranslator(language, 'notifications', 'copy');

@@ -22,6 +22,8 @@ export interface NotificationEvent {
    * The texts also get `students`, the first names of the recipient's `audience.studentIds`.
    */
   parameters: NotificationParameters;
+  /** Overrides values of `parameters` for single recipients. */
+  parametersByRecipientId?: Record<string, NotificationParameters>;
   record: { type: RecordType; id: string };
   /** The start of the upcoming lesson. A copy does not wait for a morning that would be too late. */
   startsAt?: Date;

@@ -7,4 +7,4 @@ export { notificationSchema } from './schemas.js';
 export { createNotifications, withdrawNotifications } from './service.js';
 export { listUnitNotificationTemplates } from './settingsService.js';
 export { listNotificationTemplates } from './texts.js';
-export { selectFamilyMembers } from './writeQueries.js';
+export { findUnseenNotifications, selectFamilyMembers } from './writeQueries.js';

@@ -52,6 +52,9 @@ export const contentColumns = [
     join units on units.id = announcements.unit_id
     left join classes on classes.id = announcements.class_id
     where announcements.id = notifications.record_id) end`.as('parameters'),
+  sql<boolean>`coalesce((
+    select classes.is_private from lessons join classes on classes.id = lessons.class_id
+    where lessons.id = notifications.record_id), false)`.as('isPrivateLesson'),
   sql<ContentStudent[]>`(
     select coalesce(json_agg(json_build_object('id', students.id, 'fullName', students.full_name, 'score', grades.score)
       order by students.search_name), '[]')

@@ -11,3 +11,12 @@ export function getQuietHoursEnd({ now, today, unit: { timeZone } }: UnitContext
   if (now < toInstant(today, QUIET_START, timeZone)) return null;
   return toInstant(addCalendarDays(today, 1), QUIET_END, timeZone);
 }
+
+/**
+ * The time to postpone a queued copy to, when a backlog or a retry reaches into the quiet hours. Null outside them,
+ * and when `startsAt`, the start of its lesson, is not after their end.
+ */
+export function getPostponedSendTime(context: UnitContext, startsAt: Date | null): Date | null {
+  const quietHoursEnd = getQuietHoursEnd(context);
+  return quietHoursEnd && (!startsAt || startsAt > quietHoursEnd) ? quietHoursEnd : null;
+}

@@ -13,6 +13,7 @@ const MAX_WHATSAPP_TEXT_LENGTH = 550;
 export interface NotificationContent {
   kind: NotificationKind;
   parameters: NotificationParameters;
+  isPrivateLesson: boolean;
   students: { fullName: string; score: number | null }[];
 }
 
@@ -48,7 +49,7 @@ function getKindTexts(kind: NotificationKind, language: Language): KindTexts {
 }
 
 function formatValues(
-  { parameters, students }: NotificationContent,
+  { parameters, isPrivateLesson, students }: NotificationContent,
   { language, currency }: Reader,
 ): TextValues {
   const { day, list } = formatsByLanguage.get(language) ?? createFormats(language);
@@ -60,6 +61,11 @@ function formatValues(
     else if (name === 'amount') values[name] = formatCurrency(String(value), currency, language);
     else if (name === 'month') values[name] = formatMonth(`${value}-01`, language);
     else values[name] = String(value);
+  }
+  if (values.className) {
+    // A private lesson's class is named after its student, so that name cannot qualify the word "lesson".
+    const t = getTranslator(language, 'notifications', 'lessonQualifier');
+    values.lessonQualifier = isPrivateLesson ? t('private') : t('class', { className: values.className });
   }
   const { startDate, endDate } = parameters;
   if (startDate && endDate) values.period = day.formatRange(new Date(startDate), new Date(endDate));

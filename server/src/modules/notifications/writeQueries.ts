@@ -1,7 +1,7 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { UnitContext } from '../../context.js';
 import { LIVE_CHANNEL } from '../../live/events.js';
-import type { NotificationEvent } from './events.js';
+import type { NotificationEvent, NotificationParameters } from './events.js';
 import { topicByKind } from './kinds.js';
 
 /**
@@ -42,7 +42,7 @@ export async function insertNotifications(
     with events as (
       select * from jsonb_to_recordset(${JSON.stringify(events.map(toEventRow))}::jsonb) as event (
         index int, kind text, "eventKey" text, parameters jsonb, "recordType" text, "recordId" uuid,
-        "startsAt" timestamptz, "isUrgent" boolean,
+        "startsAt" timestamptz, "isUrgent" boolean, "parametersByRecipientId" jsonb,
         "studentIds" uuid[], "payerIds" uuid[], "teacherIds" uuid[], "leadIds" uuid[])
     ), members as (
       select events.index, events."eventKey" as event_key, member.*,
@@ -59,7 +59,8 @@ export async function insertNotifications(
       insert into notifications (unit_id, payer_id, teacher_id, lead_id, kind, event_key, parameters, record_type,
         record_id, is_about_students, starts_at, copy_status, created_at)
       select distinct on (event_key, recipient_id)
-        ${unit.id}::uuid, payer_id, teacher_id, lead_id, kind, event_key, parameters, "recordType", "recordId",
+        ${unit.id}::uuid, payer_id, teacher_id, lead_id, kind, event_key,
+        parameters || coalesce("parametersByRecipientId" -> recipient_id::text, '{}'), "recordType", "recordId",
         student_id is not null, "startsAt", case when "isUrgent" and gets_copy then 'pending' else 'none' end,
         ${now}::timestamptz
       from members join events using (index)
@@ -79,13 +80,23 @@ export async function insertNotifications(
   return rows[0]?.pendingCopyCount ?? 0;
 }
 
+/** For a row of `notifications`: true when it was read, or its copy may have left. */
+const wasSeen = sql<boolean>`(read_at is not null or copy_status in ('whatsapp', 'email_sending', 'email'))`;
+
+export async function findUnseenNotifications({ database }: UnitContext, eventKey: string) {
+  const { rows } = await sql<{ recipientId: string; parameters: NotificationParameters }>`
+    select recipient_id, parameters from notifications where event_key = ${eventKey} and not ${wasSeen}`.execute(
+    database,
+  );
+  return rows;
+}
+
 interface DeletedNotification {
   payerId: string | null;
   teacherId: string | null;
   leadId: string | null;
   /** Its WhatsApp copy. */
   messageId: string | null;
-  /** True when it was read, or its copy may have left. */
   wasSeen: boolean;
 }
 
@@ -96,8 +107,7 @@ export async function deleteEventNotifications(
 ): Promise<DeletedNotification[]> {
   const { rows } = await sql<DeletedNotification>`
     delete from notifications where event_key = any(${eventKeys}::text[])
-    returning payer_id, teacher_id, lead_id, message_id,
-      read_at is not null or copy_status in ('whatsapp', 'email_sending', 'email') as was_seen, ${notifyRecipient}`.execute(
+    returning payer_id, teacher_id, lead_id, message_id, ${wasSeen} as was_seen, ${notifyRecipient}`.execute(
     database,
   );
   return rows;
