@@ -31,6 +31,10 @@ function getAbsencePath({ id, classId, isPrivate, isMakeUp, studentIds }: Schema
   return isMakeUp && studentIds.length === 1 ? '/absences?view=makeUps' : `/absences?lessonId=${id}`;
 }
 
+function isEveryStudentAbsent({ studentIds, absentStudentIds }: Schemas['FamilyLesson']): boolean {
+  return studentIds.every((studentId) => absentStudentIds.includes(studentId));
+}
+
 interface NextLessonCardProps {
   lesson: Schemas['FamilyLesson'] | null;
   /** Due at the lesson. */
@@ -68,7 +72,7 @@ export function NextLessonCard({ lesson, homework }: NextLessonCardProps): React
       {lesson && (
         <BrandCardLink
           icon="person-remove-outline"
-          label={t('absences:cantCome')}
+          label={t(isEveryStudentAbsent(lesson) ? 'absences:lessons.reported' : 'absences:cantCome')}
           onPress={() => router.push(getAbsencePath(lesson))}
         />
       )}
