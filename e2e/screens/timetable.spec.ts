@@ -4,7 +4,7 @@ import { defineScreens } from '../support/defineScreens';
 const roomGridPath = '/classes?view=agenda&layout=room';
 
 function selectGap(page) {
-  return findButton(page, /^Book Room 2 at 13:00/).click();
+  return findButton(page, /^Book Room 2\b.* at 13:00/).click();
 }
 
 function createLessonPath(isExpected) {

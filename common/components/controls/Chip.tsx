@@ -38,7 +38,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
       {icon && <Icon name={icon} size="sm" color={contentColor} />}
-      <Text variant="label" color={contentColor} numberOfLines={1} shrinks>
+      <Text variant="label" color={contentColor} numberOfLines={2} shrinks>
         {label}
       </Text>
       {hasMenu && <Icon name="chevron-down" size="sm" color={contentColor} />}
@@ -85,8 +85,10 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xxs,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.pill,

@@ -56,7 +56,7 @@ defineScreens([
     name: 'homework-hand-in',
     role: 'student',
     path: getHomeworkPath,
-    prepare: (page) => findButton(page, /Hand in|handed in/).click(),
+    prepare: (page) => findButton(page, /Hand in|Change the answer/).click(),
   },
   { name: 'class-student', role: 'teacher', path: getStudentPath },
   { name: 'class-materials', role: 'teacher', path: getMaterialsPath },

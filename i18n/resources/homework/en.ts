@@ -35,7 +35,7 @@ export const homework = {
   },
   submission: {
     title: 'Hand in',
-    edit: 'Change what was handed in',
+    edit: 'Change the answer',
     send: 'Send to the teacher',
     answer: 'Answer',
     answerHint: 'Type the answer, add a photo of it, or both.',

@@ -31,7 +31,7 @@ function StatementRow({ statement }: { statement: Schemas['RoyaltyStatementSumma
       subtitle={t('onBase', { amount: formatMoney(baseAmount, { currency }) })}
       lineCount={2}
       trailing={
-        <Column gap="xxs" align="flex-end">
+        <Column gap="xxs" align="flex-end" style={{ marginLeft: 'auto' }}>
           <RowValue value={formatMoney(total, { currency })} />
           <StatementBadge statement={statement} />
         </Column>
