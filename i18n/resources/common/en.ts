@@ -76,11 +76,7 @@ export const common = {
     minutesAgo: '{{count}} min ago',
     hoursAgo: '{{count}} h ago',
   },
-  greeting: {
-    morning: 'Good morning, {{name}}',
-    afternoon: 'Good afternoon, {{name}}',
-    evening: 'Good evening, {{name}}',
-  },
+  greeting: 'Hi, {{name}}',
   roles: {
     franchisor: 'Franchisor',
     admin: 'Admin',

@@ -78,11 +78,7 @@ export const common: typeof english = {
     minutesAgo: 'Hace {{count}} min',
     hoursAgo: 'Hace {{count}} h',
   },
-  greeting: {
-    morning: 'Buenos días, {{name}}',
-    afternoon: 'Buenas tardes, {{name}}',
-    evening: 'Buenas noches, {{name}}',
-  },
+  greeting: 'Hola, {{name}}',
   roles: {
     franchisor: 'Franquiciador',
     admin: 'Administración',

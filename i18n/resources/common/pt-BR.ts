@@ -78,11 +78,7 @@ export const common: typeof english = {
     minutesAgo: 'Há {{count}} min',
     hoursAgo: 'Há {{count}} h',
   },
-  greeting: {
-    morning: 'Bom dia, {{name}}',
-    afternoon: 'Boa tarde, {{name}}',
-    evening: 'Boa noite, {{name}}',
-  },
+  greeting: 'Olá, {{name}}',
   roles: {
     franchisor: 'Franqueador',
     admin: 'Administração',

@@ -5,7 +5,6 @@ export const portal = {
   },
   messageSchool: 'Message the school',
   home: {
-    greeting: 'Hi, {{name}}',
     nextLesson: 'Next lesson',
     noLesson: 'No lessons scheduled',
     minutes: '{{minutes}} min',

@@ -7,7 +7,6 @@ export const portal: typeof english = {
   },
   messageSchool: 'Escribir a la escuela',
   home: {
-    greeting: 'Hola, {{name}}',
     nextLesson: 'Próxima clase',
     noLesson: 'No hay clases programadas',
     minutes: '{{minutes}} min',

@@ -7,7 +7,6 @@ export const portal: typeof english = {
   },
   messageSchool: 'Falar com a escola',
   home: {
-    greeting: 'Olá, {{name}}',
     nextLesson: 'Próxima aula',
     noLesson: 'Nenhuma aula marcada',
     minutes: '{{minutes}} min',

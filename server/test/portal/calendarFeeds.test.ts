@@ -12,7 +12,7 @@ import { startTestServer } from '../support/testServer.js';
 const server = await startTestServer();
 const calendarClient = createTestClient(server);
 
-async function subscribe(user: TestUser) {
+async function subscribeToFeed(user: TestUser) {
   const { pathname, search } = new URL((await readBody(user.post('/calendar-feeds'))).url);
   const fetchFeed = () => calendarClient.get(pathname + search);
 
@@ -50,7 +50,7 @@ async function createSubscribedFamily(classOverrides = {}) {
   const { id: guardianId } = await addTestGuardian(admin, studentId);
   const guardian = await loginAsRole(server, unit.id, 'guardian', { guardianId });
   const { id: lessonId } = await getTestLesson(admin, classId, '2027-03-24');
-  const feed = await subscribe(guardian);
+  const feed = await subscribeToFeed(guardian);
   return { admin, unit, classId, teacherId, studentId, guardianId, guardian, lessonId, feed };
 }
 
@@ -126,7 +126,7 @@ describe('events', () => {
   ])("a private lesson in the %s's feed is called %s", async (role, summary) => {
     const fixture = await createPackageFixture(server);
     await fixture.bookLesson();
-    expect(await (await subscribe(fixture[role])).listEvents()).toMatchObject([{ summary }]);
+    expect(await (await subscribeToFeed(fixture[role])).listEvents()).toMatchObject([{ summary }]);
   });
 
   test("omits another family's class", async () => {
@@ -137,7 +137,7 @@ describe('events', () => {
 
   test("a teacher's feed omits a lesson that a substitute gives", async () => {
     const { admin, unit, teacherId, lessonId } = await createSubscribedFamily();
-    const feed = await subscribe(await loginAsRole(server, unit.id, 'teacher', { personId: teacherId }));
+    const feed = await subscribeToFeed(await loginAsRole(server, unit.id, 'teacher', { personId: teacherId }));
     await readBody(admin.patch(`/lessons/${lessonId}`, { teacherId: (await createTestTeacher(admin)).id }));
     expect(await feed.listEvents()).toMatchObject([{ summary: 'English B1', start: '2027-03-29T16:00:00Z' }]);
   });
@@ -146,13 +146,13 @@ describe('events', () => {
 describe('access', () => {
   test('a second feed leaves the first one working', async () => {
     const { guardian, feed } = await createSubscribedFamily();
-    await subscribe(guardian);
+    await subscribeToFeed(guardian);
     expect(await feed.getStatus()).toBe(200);
   });
 
   test('revoking ends every feed of the user', async () => {
     const { guardian, feed } = await createSubscribedFamily();
-    const secondFeed = await subscribe(guardian);
+    const secondFeed = await subscribeToFeed(guardian);
     await guardian.delete('/calendar-feeds');
     expect([await feed.getStatus(), await secondFeed.getStatus()]).toEqual([404, 404]);
   });
@@ -192,6 +192,6 @@ describe('access', () => {
 test("a family's feed labels a make-up", async () => {
   const { guardian, hostLessonId, bookMakeUp } = await createMakeUpSchool(server);
   await readBody(bookMakeUp(guardian));
-  const { findEvent } = await subscribe(guardian);
+  const { findEvent } = await subscribeToFeed(guardian);
   expect((await findEvent(hostLessonId)).summary).toBe('Bruno · English B1 (make-up)');
 });

@@ -7,7 +7,8 @@ import { createWhatsAppUrl, useOpenUrl } from '@/common/device/useOpenUrl';
 import { EmptyState } from '@/common/feedback/EmptyState';
 import { QueryView } from '@/common/feedback/QueryView';
 import type { SkeletonBlock } from '@/common/feedback/Skeleton';
-import { getFirstName, joinDetails } from '@/common/format/text';
+import { joinDetails } from '@/common/format/text';
+import { useGreeting } from '@/common/hooks/useGreeting';
 import { useSession } from '@/common/session/useSession';
 import { UnitLogo } from '@/modules/branding';
 import { ContractsToAccept } from '@/modules/documents';
@@ -24,7 +25,7 @@ const homeSkeleton: SkeletonBlock[] = ['card', 'card', 'twoTiles', 3];
 /** Every child at once. The other tabs show one child at a time. */
 export function PortalHomeScreen(): ReactElement {
   const { t } = useTranslation('portal');
-  const { user, unit } = useSession();
+  const { unit } = useSession();
   const openUrl = useOpenUrl();
   const { query: portalQuery } = usePortalStudent();
   const homeQuery = useApiQuery('/portal/home', {});
@@ -44,7 +45,7 @@ export function PortalHomeScreen(): ReactElement {
     <ScrollScreen
       logo={<UnitLogo />}
       isReadOnlyOffline={Boolean(balanceQuery.data?.balancesDue.length)}
-      title={t('home.greeting', { name: getFirstName(user.displayName) })}
+      title={useGreeting()}
       subtitle={joinDetails(students.length === 1 && childNames, unit.name)}
       actions={
         <>
