@@ -137,7 +137,9 @@ describe('events', () => {
 
   test("a teacher's feed omits a lesson that a substitute gives", async () => {
     const { admin, unit, teacherId, lessonId } = await createSubscribedFamily();
-    const feed = await subscribeToFeed(await loginAsRole(server, unit.id, 'teacher', { personId: teacherId }));
+    const feed = await subscribeToFeed(
+      await loginAsRole(server, unit.id, 'teacher', { personId: teacherId }),
+    );
     await readBody(admin.patch(`/lessons/${lessonId}`, { teacherId: (await createTestTeacher(admin)).id }));
     expect(await feed.listEvents()).toMatchObject([{ summary: 'English B1', start: '2027-03-29T16:00:00Z' }]);
   });
