@@ -90,6 +90,12 @@ describe('3 of 4', () => {
     expect((await getTranscriptItem(admin, keptId)).attendancePct).toBe(100);
   });
 
+  test('stays 4 of 4 when the host class is edited to start after the make-up', async () => {
+    const { admin, makeUp, getAttendancePct } = await createAttendedMakeUp();
+    await readBody(admin.patch(`/classes/${makeUp.classId}`, { startDate: '2027-03-20' }));
+    expect(await getAttendancePct()).toBe(100);
+  });
+
   test.each(['absent', null])("returns when the guest's mark is corrected to %s", async (mark) => {
     const { admin, makeUp, getAttendancePct } = await createAttendedMakeUp();
     await saveTestGuestMark(admin, makeUp, mark, LATER_MARK_TIME);
@@ -115,6 +121,11 @@ describe('an attended make-up', () => {
     const hostStudent = await enrolTestStudent(admin, makeUp.classId, 'Hugo Batista');
     await saveTestMarks(admin, makeUp.lessonId, { [studentId]: 'present', [hostStudent.id]: 'absent' });
     expect((await readBody(admin.get(`/classes/${makeUp.classId}/gradebook`))).attendancePct).toBe(0);
+  });
+
+  test('makes deleting the host class return 409 class_in_use', async () => {
+    const { admin, makeUp } = await createAttendedMakeUp();
+    expect((await admin.delete(`/classes/${makeUp.classId}`)).body.code).toBe('class_in_use');
   });
 
   test('counts when it took place before the missed lesson', async () => {

@@ -187,3 +187,8 @@ describe('merging two teachers', () => {
     expect(response.body.code).toBe('merge_statements_overlap');
   });
 });
+
+test('deleting a class without students returns 409 class_in_use once a lesson was paid', async () => {
+  await approveTestPay(admin, teacherId);
+  expect((await admin.delete(`/classes/${classId}`)).body.code).toBe('class_in_use');
+});

@@ -47,7 +47,7 @@ function isSlotChanged({ previous, next }: ScheduleChange, occurrence: Occurrenc
   return findSlot(previous, occurrence)?.minutes !== findSlot(next, occurrence)?.minutes;
 }
 
-function hasAttendance(lesson: StoredLesson): boolean {
+export function hasAttendance(lesson: StoredLesson): boolean {
   return lesson.status === 'held' || lesson.hasMarks;
 }
 

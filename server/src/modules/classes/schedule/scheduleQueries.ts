@@ -12,8 +12,9 @@ import { lessonRoomId, selectRoomIdByName } from '../rooms/roomQueries.js';
 import type { StoredLesson } from './lessonPlan.js';
 import type { Occurrence } from './schedule.js';
 
-const hasMarks = sql<boolean>`exists (
-  select from attendance where lesson_id = lessons.id and mark is not null)`;
+const hasMarks = sql<boolean>`(
+  exists (select from attendance where lesson_id = lessons.id and mark is not null)
+  or exists (select from lesson_guests where lesson_id = lessons.id and mark is not null))`;
 
 export function findStoredLessons({ database, unit }: UnitContext, classIds: string[]) {
   return database

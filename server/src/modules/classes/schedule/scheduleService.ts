@@ -22,7 +22,7 @@ import {
 } from '../service.js';
 import { assignPlannedTopics } from '../topicQueries.js';
 import { listClashes } from './clashService.js';
-import { planLessonChanges, type LessonPlan } from './lessonPlan.js';
+import { hasAttendance, planLessonChanges, type LessonPlan } from './lessonPlan.js';
 import { getPlannedSchedule, listOccurrences, sortSlots, validateSchedule } from './schedule.js';
 import {
   cancelLessonsOnClosing,
@@ -155,7 +155,9 @@ export async function updateClassAndLessons(
 export async function deleteClassAndLessons(context: UnitContext, id: string): Promise<void> {
   const schoolClass = await getClassRow(context, id);
   assertGroupClass(schoolClass);
-  if (!(await deleteUnreferencedClass(context, id))) {
+  // No foreign key protects a held lesson without marks, which earns pay, or a guest's mark.
+  const lessons = await findStoredLessons(context, [id]);
+  if (lessons.some(hasAttendance) || !(await deleteUnreferencedClass(context, id))) {
     throw new ConflictError('class_in_use', `classId ${id} has enrolments, attendance or assessments`);
   }
   await recordClassActivity(context, 'class_deleted', schoolClass);
