@@ -3,8 +3,14 @@ import { processUnitMakeUps } from '../../src/modules/absences/index.js';
 import { saveTestMarks } from '../factories/attendance.js';
 import { createTestEnrolment, getTestLesson } from '../factories/classes.js';
 import { createTestLead } from '../factories/leads.js';
-import { createHostClass, createMakeUpSchool, reportTestAbsence } from '../factories/makeUps.js';
+import {
+  createHostClass,
+  createMakeUpSchool,
+  createReportedAbsence,
+  reportTestAbsence,
+} from '../factories/makeUps.js';
 import { cancelTestLesson, listNotificationKinds } from '../factories/notifications.js';
+import { createTestStudent, mergeTestPeople } from '../factories/people.js';
 import { saveTestGuestMark } from '../factories/trials.js';
 import { readBody } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
@@ -199,6 +205,15 @@ describe('a booked make-up', () => {
     const { admin, enrolmentId, listHostGuests } = await createBookedMakeUp();
     await readBody(admin.post(`/enrolments/${enrolmentId}/cancel`, { endDate: '2027-03-15' }));
     expect(await listHostGuests()).toEqual([]);
+  });
+
+  test('is on the roster once after a merge with another guest of its lesson', async () => {
+    const { admin, studentId, hostLessonId, listHostGuests } = await createBookedMakeUp();
+    const { id: duplicateId } = await createTestStudent(admin);
+    const { missedLessonId } = await createReportedAbsence(admin, duplicateId);
+    await readBody(admin.post(`/lessons/${hostLessonId}/guests`, { studentId: duplicateId, missedLessonId }));
+    await mergeTestPeople(admin, studentId, duplicateId);
+    expect(await listHostGuests()).toHaveLength(1);
   });
 
   test("is counted in the preview of its class's closing", async () => {

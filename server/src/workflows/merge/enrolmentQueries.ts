@@ -115,6 +115,16 @@ export async function syncStudentAttendance({ database }: UnitContext, studentId
   );
 }
 
+/** Of the two students' make-ups in one lesson, deletes an unmarked one: the duplicate's, if neither is marked. */
+export async function deleteCollidingMakeUps({ database }: UnitContext, { keptId, duplicateId }: MergePair) {
+  await sql`
+    delete from lesson_guests where mark is null and id in (
+      select (array_agg(id order by mark is null, student_id = ${duplicateId}))[2] from current_make_ups
+      join lesson_guests using (id, lesson_id, student_id)
+      where student_id in (${keptId}, ${duplicateId}) and lesson_id is not null
+      group by lesson_id having count(*) > 1)`.execute(database);
+}
+
 /** By class, the number of lessons and assessments in which the two students have different marks or scores. */
 export async function findDifferingResults({ database }: UnitContext, { keptId, duplicateId }: MergePair) {
   const isPair = sql`kept.student_id = ${keptId} and duplicate.student_id = ${duplicateId}`;

@@ -16,7 +16,7 @@ import { getEditablePerson, recordPersonActivity, type Person } from '../../modu
 import { assertStatementsMergeable } from '../../modules/teacherPay/index.js';
 import { renameHolderAccount, restorePersonAccount } from '../../modules/users/index.js';
 import { formatAmount } from '../../values/money.js';
-import { findDifferingResults, syncStudentAttendance } from './enrolmentQueries.js';
+import { deleteCollidingMakeUps, findDifferingResults, syncStudentAttendance } from './enrolmentQueries.js';
 import { mergeEnrolments } from './enrolmentService.js';
 import {
   alignGuardianLinks,
@@ -118,6 +118,7 @@ export async function mergePeople(
   const people = { keptId: person.id, duplicateId: duplicatePerson.id };
 
   const discardedLogins = await mergeAccounts(context, people);
+  await deleteCollidingMakeUps(context, people);
   const staysActive = person.status === 'active' && !person.archivedAt;
   if (staysActive && duplicatePerson.status === 'paused') await resumeStudents(context, [duplicateId]);
   const collisions = [
