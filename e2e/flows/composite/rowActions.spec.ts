@@ -3,6 +3,7 @@ import { createEmptySchool, getSchoolDate } from '../../support/api';
 import { findButton, findText, openApp, pressConfirmationButton } from '../../support/app';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
+const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 /** Clicks the same point twice, whichever element is there by the second click. */
 async function doubleTap(page, locator) {
@@ -54,6 +55,8 @@ test('undoing a handover restores the reservation and cancels its invoice', asyn
   await openApp(page, admin);
   await findHandOverButtons(page).first().click();
   await expect(findHandOverButtons(page)).toHaveCount(1);
+  // Undo can appear where Hand over was, and an immediate tap there counts as a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
 
   await findButton(page, 'Undo').click();
 

@@ -12,7 +12,7 @@ test("staff sell a first ten hours in 5 taps from the student's record, and book
   const getTapCount = await countTaps(page);
   await findButton(page, 'Sell private hours').click();
   await findField(page, 'Total price').click();
-  await page.keyboard.type('1200');
+  await findField(page, 'Total price').fill('1200');
   await pickRecord(page, 'Teacher', 'Théo Almeida');
   await findButton(page, /^Sell and invoice R\$\s?1,200\.00/).click();
   await expect(findButton(page, /^Invoice 1/)).toBeVisible();
